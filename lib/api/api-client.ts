@@ -1,0 +1,64 @@
+import createClient, { type Client } from "openapi-fetch";
+
+import { ApiError } from "./api-error";
+import type { ErrorBody, paths } from "./schema.gen";
+
+export const REQUEST_TIMEOUT_MS = 10_000;
+
+/** A typed client whose methods reject with `ApiError` unless the response status is 2xx. */
+export type ApiClient = Client<paths>;
+
+export type SendRequest = (request: Request, options: { signal: AbortSignal }) => Promise<Response>;
+
+interface ApiClientOptions {
+  baseUrl: string;
+  sendRequest: SendRequest;
+  getToken: () => string | undefined;
+  onUnauthorized?: () => void;
+}
+
+export function createApiClient({ baseUrl, sendRequest, getToken, onUnauthorized }: ApiClientOptions): ApiClient {
+  return createClient<paths>({
+    baseUrl,
+    fetch: async (request) => {
+      const token = getToken();
+      if (token) request.headers.set("Authorization", `Bearer ${token}`);
+
+      const response = await sendWithTimeout(sendRequest, request);
+      if (response.ok) return response;
+
+      const error = await readError(response);
+      // A late 401 for a replaced token says nothing about the current session.
+      if (error.code === "unauthorized" && token === getToken()) onUnauthorized?.();
+      throw error;
+    },
+  });
+}
+
+/** Returns the response body of a route that always has one. */
+export async function getBody<Body>(result: Promise<{ data?: Body; response: Response }>): Promise<NonNullable<Body>> {
+  const { data, response } = await result;
+  if (data == null) throw new ApiError("internal_error", `response with status ${response.status} has no body`);
+  return data;
+}
+
+async function sendWithTimeout(sendRequest: SendRequest, request: Request): Promise<Response> {
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  try {
+    return await sendRequest(request, { signal: controller.signal });
+  } catch (error) {
+    throw new ApiError(controller.signal.aborted ? "timeout" : "network_error", `request failed: ${String(error)}`);
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+async function readError(response: Response): Promise<ApiError> {
+  // A proxy in front of the server reports its own failures as HTML.
+  if (!response.headers.get("Content-Type")?.startsWith("application/json")) {
+    return new ApiError("service_unavailable", `response with status ${response.status} is not JSON`);
+  }
+  const { code, message } = (await response.json()) as ErrorBody;
+  return new ApiError(code, message);
+}
