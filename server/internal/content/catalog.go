@@ -1,0 +1,101 @@
+// Package content provides the built-in themed collections, which all users share.
+package content
+
+import (
+	"crypto/sha256"
+	"encoding/json"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"dilo.app/server/internal/language"
+)
+
+// Catalog indexes the built-in content. It is safe for concurrent use.
+// Callers must not modify the slices and maps that it returns.
+type Catalog struct {
+	collections []Collection
+	wordsByID   map[uuid.UUID]Word
+	texts       map[localizedText]bool
+	checksum    [sha256.Size]byte
+}
+
+type localizedText struct {
+	lang language.Code
+	text string
+}
+
+// Load parses the embedded theme files.
+func Load() (*Catalog, error) {
+	themes, err := readThemes()
+	if err != nil {
+		return nil, err
+	}
+	return newCatalog(themes)
+}
+
+func newCatalog(themes []theme) (*Catalog, error) {
+	encodedThemes, err := json.Marshal(themes)
+	if err != nil {
+		return nil, fmt.Errorf("encode themes for the checksum: %w", err)
+	}
+	catalog := &Catalog{
+		wordsByID: map[uuid.UUID]Word{},
+		texts:     map[localizedText]bool{},
+		checksum:  sha256.Sum256(encodedThemes),
+	}
+	for _, source := range themes {
+		catalog.addCollection(newCollection(source, language.English))
+		catalog.addCollection(newCollection(source, language.Spanish))
+	}
+	return catalog, nil
+}
+
+func (catalog *Catalog) addCollection(collection Collection) {
+	catalog.collections = append(catalog.collections, collection)
+	for _, word := range collection.Words {
+		catalog.wordsByID[word.ID] = word
+		catalog.texts[localizedText{word.Lang, word.Term}] = true
+		catalog.texts[localizedText{word.Lang, word.Definition}] = true
+		for lang, translation := range word.Translations {
+			catalog.texts[localizedText{lang, translation}] = true
+		}
+	}
+}
+
+// ListCollections returns the collections of both target languages in display order.
+func (catalog *Catalog) ListCollections() []Collection {
+	return catalog.collections
+}
+
+// FindCollection returns the built-in collection with the given ID.
+func (catalog *Catalog) FindCollection(id uuid.UUID) (Collection, bool) {
+	for _, collection := range catalog.collections {
+		if collection.ID == id {
+			return collection, true
+		}
+	}
+	return Collection{}, false
+}
+
+// FindWord returns the built-in word with the given ID.
+func (catalog *Catalog) FindWord(id uuid.UUID) (Word, bool) {
+	word, found := catalog.wordsByID[id]
+	return word, found
+}
+
+// ListThemeWords returns the words of a theme in lang, or nil for an unknown themeKey.
+func (catalog *Catalog) ListThemeWords(lang language.Code, themeKey string) []Word {
+	collection, _ := catalog.FindCollection(deriveID(string(lang), themeKey))
+	return collection.Words
+}
+
+// ContainsText reports whether text is exactly a built-in term, translation or definition in lang.
+func (catalog *Catalog) ContainsText(lang language.Code, text string) bool {
+	return catalog.texts[localizedText{lang, text}]
+}
+
+// Version returns a value that changes with the content and with nativeLang.
+func (catalog *Catalog) Version(nativeLang language.Code) string {
+	return fmt.Sprintf("%x-%s", catalog.checksum[:8], nativeLang)
+}
