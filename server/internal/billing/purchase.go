@@ -1,0 +1,51 @@
+package billing
+
+import (
+	"context"
+	"errors"
+	"time"
+
+	"github.com/google/uuid"
+
+	"dilo.app/server/api"
+)
+
+// The subscription products, which have the same IDs in both stores.
+const (
+	MonthlyProductID = "dilo_monthly"
+	AnnualProductID  = "dilo_annual"
+)
+
+// The errors that Service.SubmitPurchase wraps.
+var (
+	ErrInvalidReceipt        = errors.New("receipt is invalid")
+	ErrPurchaseAlreadyLinked = errors.New("purchase is linked to another account")
+	ErrStoreUnsupported      = errors.New("store is not supported")
+	ErrStoreUnavailable      = errors.New("store is unavailable")
+)
+
+// Purchase is the state of one subscription as its store reported it.
+type Purchase struct {
+	// ID identifies the subscription within its store, and is constant across renewals.
+	ID string
+	// ReplacedID is the ID of the purchase that this one supersedes, or empty.
+	ReplacedID string
+	ProductID  string
+	IsTrial    bool
+	// ExpiresAt is the end of access, which a revocation moves earlier. It is nil until the first payment completes.
+	ExpiresAt *time.Time
+	// PeriodStartedAt, then ReportedAt, order the states of one subscription. PeriodStartedAt is zero
+	// for a store that only reports the current billing period.
+	PeriodStartedAt time.Time
+	ReportedAt      time.Time
+}
+
+// Verifier authenticates the receipts of one store.
+type Verifier interface {
+	// VerifyReceipt returns the purchase for a receipt that userID submitted.
+	// Its error wraps ErrInvalidReceipt or ErrStoreUnavailable.
+	VerifyReceipt(ctx context.Context, userID uuid.UUID, receipt string) (Purchase, error)
+}
+
+// Verifiers holds the verifier of each supported store.
+type Verifiers map[api.Store]Verifier

@@ -1,0 +1,2 @@
+DROP VIEW entitlements;
+DROP TABLE purchases;
