@@ -15,7 +15,7 @@ var themeFiles embed.FS
 
 // themeKeys names the files in themes/, in display order. The app maps each key to an icon.
 var themeKeys = []string{
-	"cafe",
+	"cafe", "airport", "interview", "doctor",
 }
 
 // theme is the content of one file in themes/.
