@@ -1,0 +1,45 @@
+// Command server is the production entry point. docs/configuration.md lists its environment variables.
+package main
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"net"
+	"os"
+	"os/signal"
+	"syscall"
+
+	"github.com/caarlos0/env/v11"
+
+	"dilo.app/server/internal/app"
+	"dilo.app/server/internal/config"
+)
+
+func main() {
+	slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stderr, nil)))
+	if err := runServer(); err != nil {
+		slog.Error("server failed", "error", err)
+		os.Exit(1)
+	}
+}
+
+func runServer() error {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	defer stop()
+
+	settings, err := config.Load(env.ToMap(os.Environ()))
+	if err != nil {
+		return err
+	}
+	server, err := app.New(app.Options{Config: settings, Logger: slog.Default()})
+	if err != nil {
+		return err
+	}
+	listener, err := net.Listen("tcp", fmt.Sprintf(":%d", settings.Port))
+	if err != nil {
+		return err
+	}
+	slog.Info("server is listening", "address", listener.Addr().String())
+	return server.Serve(ctx, listener)
+}

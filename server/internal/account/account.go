@@ -1,0 +1,96 @@
+// Package account manages users, their passwords and their session tokens.
+package account
+
+import (
+	"context"
+	"errors"
+	"fmt"
+
+	"github.com/google/uuid"
+	"golang.org/x/crypto/bcrypt"
+	"gorm.io/gorm"
+
+	"dilo.app/server/api"
+	"dilo.app/server/internal/apierror"
+)
+
+var (
+	errEmailTaken         = apierror.New(api.ErrorCodeEmailTaken, "email already has an account")
+	errInvalidCredentials = apierror.New(api.ErrorCodeInvalidCredentials, "email or password is incorrect")
+)
+
+type userRecord struct {
+	api.User
+	PasswordHash []byte
+	TokenVersion int
+}
+
+func (userRecord) TableName() string { return "users" }
+
+// Service stores accounts and issues their session tokens.
+type Service struct {
+	db         *gorm.DB
+	secret     []byte
+	bcryptCost int
+	// placeholderHash is compared for an unknown email, so that sign-in takes as long as for a known one.
+	placeholderHash []byte
+}
+
+// NewService returns a Service that signs tokens with secret and hashes passwords at bcryptCost.
+func NewService(db *gorm.DB, secret string, bcryptCost int) (*Service, error) {
+	placeholderHash, err := bcrypt.GenerateFromPassword(nil, bcryptCost)
+	if err != nil {
+		return nil, fmt.Errorf("hash with BCRYPT_COST %d: %w", bcryptCost, err)
+	}
+	return &Service{db: db, secret: []byte(secret), bcryptCost: bcryptCost, placeholderHash: placeholderHash}, nil
+}
+
+// SignUp creates an account whose preferences are defaults until onboarding replaces them.
+func (service *Service) SignUp(ctx context.Context, credentials api.Credentials) (api.Session, error) {
+	email, err := parseEmail(credentials.Email)
+	if err != nil {
+		return api.Session{}, err
+	}
+	passwordHash, err := service.hashPassword(credentials.Password)
+	if err != nil {
+		return api.Session{}, err
+	}
+	record := userRecord{PasswordHash: passwordHash, User: api.User{
+		ID:            uuid.New(),
+		Email:         email,
+		TargetLang:    api.TargetLanguageEs,
+		NativeLang:    "en",
+		InterfaceLang: api.TargetLanguageEn,
+		Level:         api.LevelA1,
+		Appearance:    api.AppearanceSystem,
+	}}
+	err = service.db.WithContext(ctx).Create(&record).Error
+	if errors.Is(err, gorm.ErrDuplicatedKey) {
+		return api.Session{}, errEmailTaken
+	}
+	if err != nil {
+		return api.Session{}, fmt.Errorf("create user: %w", err)
+	}
+	return service.createSession(record)
+}
+
+// SignIn returns a new session. An unknown email and an incorrect password give the same error.
+func (service *Service) SignIn(ctx context.Context, credentials api.Credentials) (api.Session, error) {
+	email, err := parseEmail(credentials.Email)
+	if err != nil {
+		return api.Session{}, err
+	}
+	if err := checkMaxPasswordLength(credentials.Password); err != nil {
+		return api.Session{}, err
+	}
+	record := userRecord{PasswordHash: service.placeholderHash}
+	result := service.db.WithContext(ctx).Find(&record, "email = ?", email)
+	if result.Error != nil {
+		return api.Session{}, fmt.Errorf("find user by email: %w", result.Error)
+	}
+	isMatch := bcrypt.CompareHashAndPassword(record.PasswordHash, []byte(credentials.Password)) == nil
+	if !isMatch || result.RowsAffected == 0 {
+		return api.Session{}, errInvalidCredentials
+	}
+	return service.createSession(record)
+}

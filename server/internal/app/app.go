@@ -1,0 +1,57 @@
+// Package app composes the server. The production entry point, the dev entry point and the API tests all use it.
+package app
+
+import (
+	"errors"
+	"fmt"
+	"log/slog"
+	"net/http"
+
+	"gorm.io/gorm"
+
+	"dilo.app/server/internal/account"
+	"dilo.app/server/internal/config"
+	"dilo.app/server/internal/database"
+	"dilo.app/server/internal/httpapi"
+)
+
+// Options holds what an entry point passes to the server.
+type Options struct {
+	Config config.Config
+	Logger *slog.Logger
+}
+
+// App is a composed server.
+type App struct {
+	Handler  http.Handler
+	DB       *gorm.DB
+	Accounts *account.Service
+}
+
+// New migrates the database and creates all services. Serve releases them when it returns.
+func New(options Options) (*App, error) {
+	if err := database.Migrate(options.Config.DatabaseURL); err != nil {
+		return nil, err
+	}
+	db, err := database.Open(options.Config.DatabaseURL)
+	if err != nil {
+		return nil, fmt.Errorf("open database: %w", err)
+	}
+	app := &App{DB: db}
+	if err := app.createServices(options); err != nil {
+		return nil, errors.Join(err, database.Close(db))
+	}
+	return app, nil
+}
+
+func (app *App) createServices(options Options) (err error) {
+	app.Accounts, err = account.NewService(app.DB, options.Config.JWTSecret, options.Config.BcryptCost)
+	if err != nil {
+		return err
+	}
+	app.Handler, err = httpapi.NewRouter(httpapi.Handlers{
+		HealthHandler:  httpapi.HealthHandler{DB: app.DB},
+		AccountHandler: httpapi.AccountHandler{Accounts: app.Accounts},
+	}, httpapi.RouterOptions{Logger: options.Logger, TrustedProxies: options.Config.TrustedProxies})
+	return err
+}

@@ -1,0 +1,47 @@
+package httpapi
+
+import (
+	"context"
+
+	"dilo.app/server/api"
+	"dilo.app/server/internal/account"
+)
+
+// AccountHandler serves /auth and /me.
+type AccountHandler struct {
+	Accounts *account.Service
+}
+
+// SignUp serves POST /auth/sign-up.
+func (handler AccountHandler) SignUp(ctx context.Context, request api.SignUpRequestObject) (api.SignUpResponseObject, error) {
+	session, err := handler.Accounts.SignUp(ctx, *request.Body)
+	return api.SignUp201JSONResponse(session), err
+}
+
+// SignIn serves POST /auth/sign-in.
+func (handler AccountHandler) SignIn(ctx context.Context, request api.SignInRequestObject) (api.SignInResponseObject, error) {
+	session, err := handler.Accounts.SignIn(ctx, *request.Body)
+	return api.SignIn200JSONResponse(session), err
+}
+
+// RefreshSession serves POST /auth/refresh.
+func (handler AccountHandler) RefreshSession(ctx context.Context, _ api.RefreshSessionRequestObject) (api.RefreshSessionResponseObject, error) {
+	session, err := handler.Accounts.RefreshSession(ctx, getBearerToken(ctx))
+	return api.RefreshSession200JSONResponse(session), err
+}
+
+// GetUser serves GET /me.
+func (AccountHandler) GetUser(ctx context.Context, _ api.GetUserRequestObject) (api.GetUserResponseObject, error) {
+	return api.GetUser200JSONResponse(getCurrentUser(ctx)), nil
+}
+
+// UpdateUser serves PATCH /me.
+func (handler AccountHandler) UpdateUser(ctx context.Context, request api.UpdateUserRequestObject) (api.UpdateUserResponseObject, error) {
+	user, err := handler.Accounts.UpdateUser(ctx, getCurrentUser(ctx).ID, *request.Body)
+	return api.UpdateUser200JSONResponse(user), err
+}
+
+// DeleteUser serves DELETE /me.
+func (handler AccountHandler) DeleteUser(ctx context.Context, _ api.DeleteUserRequestObject) (api.DeleteUserResponseObject, error) {
+	return api.DeleteUser204Response{}, handler.Accounts.DeleteUser(ctx, getCurrentUser(ctx).ID)
+}

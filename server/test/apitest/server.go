@@ -1,0 +1,72 @@
+// Package apitest runs the composed server on loopback, with real PostgreSQL, for tests that go through HTTP.
+package apitest
+
+import (
+	"context"
+	"log/slog"
+	"net"
+	"net/http"
+	"sync"
+	"testing"
+
+	"github.com/alicebob/miniredis/v2"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"dilo.app/server/internal/app"
+	"dilo.app/server/internal/config"
+	"dilo.app/server/test/testdb"
+)
+
+// Server is a running server. Its embedded Client sends requests without a token.
+type Server struct {
+	*Client
+	App    *app.App
+	Config config.Config
+	Logs   *LogBuffer
+	// Stop shuts the server down gracefully. It also runs at the end of the test.
+	Stop func()
+}
+
+// Option changes the server's options before it starts.
+type Option func(*app.Options)
+
+// StartServer starts a server with an empty database.
+func StartServer(t testing.TB, options ...Option) *Server {
+	t.Helper()
+	settings, err := config.Load(map[string]string{
+		"DATABASE_URL": testdb.CreateDatabase(t),
+		"JWT_SECRET":   "a-secret-of-32-bytes-for-api-tests",
+		"BCRYPT_COST":  "4",
+		"REDIS_URL":    "redis://" + miniredis.RunT(t).Addr(),
+		"SMTP_URL":     "smtp://unused.invalid",
+	})
+	require.NoError(t, err)
+	return StartInstance(t, settings, options...)
+}
+
+// StartInstance starts a server with settings. The Config of another Server gives a second instance of it.
+func StartInstance(t testing.TB, settings config.Config, options ...Option) *Server {
+	t.Helper()
+	logs := newLogBuffer(t)
+	appOptions := app.Options{Config: settings, Logger: slog.New(slog.NewJSONHandler(logs, nil))}
+	for _, applyOption := range options {
+		applyOption(&appOptions)
+	}
+	application, err := app.New(appOptions)
+	require.NoError(t, err)
+	listener, err := net.Listen("tcp", "127.0.0.1:0")
+	require.NoError(t, err)
+
+	ctx, cancel := context.WithCancel(context.Background())
+	serveErrors := make(chan error, 1)
+	go func() { serveErrors <- application.Serve(ctx, listener) }()
+	client := &Client{t: t, URL: "http://" + listener.Addr().String(), httpClient: &http.Client{Transport: &http.Transport{}}}
+	stop := sync.OnceFunc(func() {
+		client.httpClient.CloseIdleConnections()
+		cancel()
+		assert.NoError(t, <-serveErrors)
+	})
+	t.Cleanup(stop)
+	return &Server{Client: client, App: application, Config: appOptions.Config, Logs: logs, Stop: stop}
+}

@@ -1,0 +1,26 @@
+package apitest
+
+import (
+	"net/http"
+
+	"github.com/google/uuid"
+
+	"dilo.app/server/api"
+)
+
+// Password is the password of every user from CreateUser.
+const Password = "test-password"
+
+// User is an account with a Client that sends its token.
+type User struct {
+	*Client
+	api.User
+}
+
+// CreateUser signs up a non-subscriber with the default preferences: Spanish at A1, with English as native language.
+func (server *Server) CreateUser() User {
+	server.t.Helper()
+	credentials := api.Credentials{Email: uuid.NewString() + "@dilo.test", Password: Password}
+	session := Decode[api.Session](server.Post("/auth/sign-up", credentials), http.StatusCreated)
+	return User{Client: server.WithToken(session.Token), User: session.User}
+}

@@ -1,0 +1,71 @@
+// Package testdb gives each test a migrated database of its own on the PostgreSQL server of DATABASE_URL, or of the
+// default Unix socket.
+package testdb
+
+import (
+	"cmp"
+	"context"
+	"database/sql"
+	"errors"
+	"io/fs"
+	"net/url"
+	"os"
+	"path/filepath"
+	"runtime"
+	"strconv"
+	"sync"
+	"testing"
+
+	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/joho/godotenv"
+	"github.com/peterldowns/pgtestdb"
+	"github.com/peterldowns/pgtestdb/migrators/common"
+	"github.com/stretchr/testify/require"
+
+	"dilo.app/server/internal/database"
+	"dilo.app/server/migrations"
+)
+
+// CreateDatabase returns the URL of a new database, which is dropped after the test unless the test fails.
+func CreateDatabase(t testing.TB) string {
+	t.Helper()
+	require.NoError(t, loadEnvironmentFile())
+	serverURL, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), "postgres:///postgres"))
+	require.NoError(t, err)
+	server, err := pgconn.ParseConfig(serverURL.String())
+	require.NoError(t, err)
+
+	// pgtestdb does not escape the URL's authority, which therefore cannot hold a socket path or a password.
+	options := serverURL.Query()
+	options.Set("host", server.Host)
+	options.Set("password", server.Password)
+	return pgtestdb.Custom(t, pgtestdb.Config{
+		DriverName: "pgx",
+		User:       server.User,
+		Port:       strconv.Itoa(int(server.Port)),
+		Database:   "postgres",
+		Options:    options.Encode(),
+		// Peer authentication on a Unix socket accepts only the developer's own role.
+		TestRole:                  &pgtestdb.Role{Username: server.User},
+		ForceTerminateConnections: true,
+	}, migrator{}).URL()
+}
+
+var loadEnvironmentFile = sync.OnceValue(func() error {
+	_, sourcePath, _, _ := runtime.Caller(0)
+	err := godotenv.Load(filepath.Join(filepath.Dir(sourcePath), "../../../.env"))
+	if errors.Is(err, fs.ErrNotExist) {
+		return nil
+	}
+	return err
+})
+
+type migrator struct{}
+
+func (migrator) Hash() (string, error) {
+	return common.HashDirs(migrations.Files, "*.sql", ".")
+}
+
+func (migrator) Migrate(_ context.Context, _ *sql.DB, template pgtestdb.Config) error {
+	return database.Migrate(template.URL())
+}
