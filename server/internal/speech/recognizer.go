@@ -1,0 +1,40 @@
+// Package speech holds the speech recognition and synthesis engines.
+package speech
+
+import (
+	"context"
+
+	"dilo.app/server/internal/language"
+)
+
+// Recognizer transcribes audio.
+type Recognizer interface {
+	// CheckAvailability returns an error when no stream can be opened for lang.
+	CheckAvailability(ctx context.Context, lang language.Code) error
+	// OpenStream starts a transcription. Cancelling ctx aborts the stream.
+	OpenStream(ctx context.Context, config StreamConfig) (Stream, error)
+}
+
+// StreamConfig describes the audio of a Stream.
+type StreamConfig struct {
+	Language   language.Code
+	SampleRate int
+}
+
+// Stream is one transcription, which the recognizer splits into segments. It is not safe for concurrent use.
+type Stream interface {
+	// Recognize takes 16-bit little-endian mono PCM and returns the result for the current segment.
+	Recognize(pcm []byte) (Result, error)
+	// Finish returns the final result of the current segment. Only Close may follow it.
+	Finish() (Result, error)
+	// Close releases the stream. It is idempotent.
+	Close()
+}
+
+// Result is the transcription of one segment.
+type Result struct {
+	// IsFinal reports that the segment is complete, and that the next result starts a new one.
+	IsFinal bool
+	// Alternatives holds at least one transcript, best first. A partial result has exactly one.
+	Alternatives []string
+}
