@@ -17,6 +17,8 @@ CREATE TABLE users (
     trial_reminder_sent_at timestamptz,
     -- The highest change_number assigned to any of the user's rows.
     change_counter         bigint NOT NULL DEFAULT 0,
+    -- The value of change_counter when daily_stats was last computed.
+    stats_change_counter   bigint NOT NULL DEFAULT 0,
     created_at             timestamptz NOT NULL
 );
 

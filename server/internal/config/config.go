@@ -5,6 +5,8 @@ import (
 	"fmt"
 
 	"github.com/caarlos0/env/v11"
+
+	"dilo.app/server/internal/billing"
 )
 
 const minJWTSecretBytes = 32
@@ -19,6 +21,7 @@ type Config struct {
 	RedisURL       string   `env:"REDIS_URL,notEmpty"`
 	SMTPURL        string   `env:"SMTP_URL,notEmpty"`
 	MailFrom       string   `env:"MAIL_FROM" envDefault:"Dilo <no-reply@dilo.app>"`
+	Billing        billing.Config
 }
 
 // Load parses the variables in environment. Its error names every required variable that is missing.

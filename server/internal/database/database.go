@@ -21,9 +21,10 @@ import (
 )
 
 const (
-	maxConnectionCount = 20
-	maxIdleTime        = time.Minute
-	connectTimeout     = 5 * time.Second
+	maxConnectionCount       = 20
+	descriptionCacheCapacity = 64
+	maxIdleTime              = time.Minute
+	connectTimeout           = 5 * time.Second
 )
 
 // Open connects to the database at url. Timestamps are read in UTC.
@@ -33,6 +34,10 @@ func Open(url string) (*gorm.DB, error) {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
 	connectionConfig.ConnectTimeout = connectTimeout
+	// The text of a batch statement depends on its row count. The default mode would keep hundreds of large prepared
+	// statements on each connection.
+	connectionConfig.DefaultQueryExecMode = pgx.QueryExecModeCacheDescribe
+	connectionConfig.DescriptionCacheCapacity = descriptionCacheCapacity
 	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(registerUTCTimestamps))
 	pool.SetMaxOpenConns(maxConnectionCount)
 	pool.SetMaxIdleConns(maxConnectionCount)

@@ -2,45 +2,56 @@ package httpapi
 
 import (
 	"context"
-	"errors"
 
 	"dilo.app/server/api"
+	"dilo.app/server/internal/review"
+	"dilo.app/server/internal/vocabulary"
 )
 
-// SyncHandler serves the sync routes.
-type SyncHandler struct{}
-
-// ListCollections is not implemented yet.
-func (SyncHandler) ListCollections(context.Context, api.ListCollectionsRequestObject) (api.ListCollectionsResponseObject, error) {
-	return nil, errors.ErrUnsupported
+// SyncHandler serves the routes through which devices push and pull their rows.
+type SyncHandler struct {
+	Vocabulary *vocabulary.Store
+	Reviews    *review.Store
 }
 
-// SaveCollections is not implemented yet.
-func (SyncHandler) SaveCollections(context.Context, api.SaveCollectionsRequestObject) (api.SaveCollectionsResponseObject, error) {
-	return nil, errors.ErrUnsupported
+// ListCollections serves GET /collections.
+func (handler SyncHandler) ListCollections(ctx context.Context, request api.ListCollectionsRequestObject) (api.ListCollectionsResponseObject, error) {
+	page, err := handler.Vocabulary.ListCollections(ctx, getCurrentUser(ctx).ID, request.Params.Cursor)
+	return api.ListCollections200JSONResponse(page), err
 }
 
-// ListWords is not implemented yet.
-func (SyncHandler) ListWords(context.Context, api.ListWordsRequestObject) (api.ListWordsResponseObject, error) {
-	return nil, errors.ErrUnsupported
+// SaveCollections serves PUT /collections.
+func (handler SyncHandler) SaveCollections(ctx context.Context, request api.SaveCollectionsRequestObject) (api.SaveCollectionsResponseObject, error) {
+	result, err := handler.Vocabulary.SaveCollections(ctx, getCurrentUser(ctx).ID, request.Body.Collections)
+	return api.SaveCollections200JSONResponse(result), err
 }
 
-// SaveWords is not implemented yet.
-func (SyncHandler) SaveWords(context.Context, api.SaveWordsRequestObject) (api.SaveWordsResponseObject, error) {
-	return nil, errors.ErrUnsupported
+// ListEnrollments serves GET /enrollments.
+func (handler SyncHandler) ListEnrollments(ctx context.Context, request api.ListEnrollmentsRequestObject) (api.ListEnrollmentsResponseObject, error) {
+	page, err := handler.Vocabulary.ListEnrollments(ctx, getCurrentUser(ctx).ID, request.Params.Cursor)
+	return api.ListEnrollments200JSONResponse(page), err
 }
 
-// ListEnrollments is not implemented yet.
-func (SyncHandler) ListEnrollments(context.Context, api.ListEnrollmentsRequestObject) (api.ListEnrollmentsResponseObject, error) {
-	return nil, errors.ErrUnsupported
+// SaveEnrollments serves PUT /enrollments.
+func (handler SyncHandler) SaveEnrollments(ctx context.Context, request api.SaveEnrollmentsRequestObject) (api.SaveEnrollmentsResponseObject, error) {
+	result, err := handler.Vocabulary.SaveEnrollments(ctx, getCurrentUser(ctx).ID, request.Body.Enrollments)
+	return api.SaveEnrollments200JSONResponse(result), err
 }
 
-// SaveEnrollments is not implemented yet.
-func (SyncHandler) SaveEnrollments(context.Context, api.SaveEnrollmentsRequestObject) (api.SaveEnrollmentsResponseObject, error) {
-	return nil, errors.ErrUnsupported
+// ListWords serves GET /words.
+func (handler SyncHandler) ListWords(ctx context.Context, request api.ListWordsRequestObject) (api.ListWordsResponseObject, error) {
+	page, err := handler.Vocabulary.ListWords(ctx, getCurrentUser(ctx).ID, request.Params.Cursor)
+	return api.ListWords200JSONResponse(page), err
 }
 
-// SyncReviews is not implemented yet.
-func (SyncHandler) SyncReviews(context.Context, api.SyncReviewsRequestObject) (api.SyncReviewsResponseObject, error) {
-	return nil, errors.ErrUnsupported
+// SaveWords serves PUT /words.
+func (handler SyncHandler) SaveWords(ctx context.Context, request api.SaveWordsRequestObject) (api.SaveWordsResponseObject, error) {
+	result, err := handler.Vocabulary.SaveWords(ctx, getCurrentUser(ctx).ID, request.Body.Words)
+	return api.SaveWords200JSONResponse(result), err
+}
+
+// SyncReviews serves POST /reviews/sync.
+func (handler SyncHandler) SyncReviews(ctx context.Context, request api.SyncReviewsRequestObject) (api.SyncReviewsResponseObject, error) {
+	page, err := handler.Reviews.SyncReviews(ctx, getCurrentUser(ctx).ID, *request.Body)
+	return api.SyncReviews200JSONResponse(page), err
 }

@@ -13,7 +13,10 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"dilo.app/server/api"
+	"dilo.app/server/dev/standin/devstore"
 	"dilo.app/server/internal/app"
+	"dilo.app/server/internal/billing"
 	"dilo.app/server/internal/config"
 	"dilo.app/server/test/testdb"
 )
@@ -49,7 +52,11 @@ func StartServer(t testing.TB, options ...Option) *Server {
 func StartInstance(t testing.TB, settings config.Config, options ...Option) *Server {
 	t.Helper()
 	logs := newLogBuffer(t)
-	appOptions := app.Options{Config: settings, Logger: slog.New(slog.NewJSONHandler(logs, nil))}
+	appOptions := app.Options{
+		Config:         settings,
+		Logger:         slog.New(slog.NewJSONHandler(logs, nil)),
+		ExtraVerifiers: billing.Verifiers{api.StoreDev: devstore.Verifier{}},
+	}
 	for _, applyOption := range options {
 		applyOption(&appOptions)
 	}

@@ -24,3 +24,17 @@ func (server *Server) CreateUser() User {
 	session := Decode[api.Session](server.Post("/auth/sign-up", credentials), http.StatusCreated)
 	return User{Client: server.WithToken(session.Token), User: session.User}
 }
+
+// CreateSubscriber signs up a user with an active subscription.
+func (server *Server) CreateSubscriber() User {
+	server.t.Helper()
+	user := server.CreateUser()
+	user.SetSubscriptionStatus(api.EntitlementStatusActive)
+	return user
+}
+
+// SetSubscriptionStatus submits a receipt of the dev store.
+func (user User) SetSubscriptionStatus(status api.EntitlementStatus) {
+	user.t.Helper()
+	user.Post("/entitlement/purchases", api.Purchase{Store: api.StoreDev, Receipt: string(status)}).RequireStatus(http.StatusOK)
+}

@@ -1,0 +1,94 @@
+// Package review stores the review states and logs that the app computes, and the daily totals derived from them.
+package review
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"dilo.app/server/api"
+	"dilo.app/server/internal/content"
+	"dilo.app/server/internal/database"
+	"dilo.app/server/internal/rowsync"
+)
+
+// Store reads and writes the reviews of one user per call.
+type Store struct {
+	db      *gorm.DB
+	catalog *content.Catalog
+}
+
+// NewStore returns a Store.
+func NewStore(db *gorm.DB, catalog *content.Catalog) *Store {
+	return &Store{db: db, catalog: catalog}
+}
+
+// SyncReviews merges the states and logs of batch, then returns those that changed after its cursor.
+func (store *Store) SyncReviews(ctx context.Context, userID uuid.UUID, batch api.ReviewBatch) (api.ReviewPage, error) {
+	rejectedRows := []api.RejectedRow{}
+	if len(batch.States) > 0 || len(batch.Logs) > 0 {
+		err := database.WithUserLock(ctx, store.db, userID, func(tx database.UserTx) (err error) {
+			rejectedRows, err = store.mergeBatch(tx, batch)
+			return err
+		})
+		if err != nil {
+			return api.ReviewPage{}, err
+		}
+	}
+	page, err := listChanges(store.db.WithContext(ctx), userID, batch.Cursor)
+	page.RejectedRows = rejectedRows
+	return page, err
+}
+
+func (store *Store) mergeBatch(tx database.UserTx, batch api.ReviewBatch) ([]api.RejectedRow, error) {
+	knownWords, err := store.findKnownWords(tx, batch)
+	if err != nil {
+		return nil, err
+	}
+	rejectedStates, err := stateTable.Merge(tx, batch.States, knownWords.checkState)
+	if err != nil {
+		return nil, err
+	}
+	rejectedLogs, err := logTable.Merge(tx, convertToLogRows(batch.Logs), knownWords.checkLog)
+	return append(rejectedStates, rejectedLogs...), err
+}
+
+// findKnownWords returns the words of batch that are built in or the user's own, deleted ones included.
+func (store *Store) findKnownWords(tx database.UserTx, batch api.ReviewBatch) (wordSet, error) {
+	var wordIDs []uuid.UUID
+	for _, state := range batch.States {
+		wordIDs = append(wordIDs, state.WordID)
+	}
+	for _, log := range batch.Logs {
+		wordIDs = append(wordIDs, log.WordID)
+	}
+	var ownWordIDs []uuid.UUID
+	if err := tx.Table("words").Where("user_id = ? AND id IN ?", tx.UserID, wordIDs).Pluck("id", &ownWordIDs).Error; err != nil {
+		return nil, fmt.Errorf("find reviewed words: %w", err)
+	}
+	knownWords := wordSet{}
+	for _, wordID := range wordIDs {
+		_, knownWords[wordID] = store.catalog.FindWord(wordID)
+	}
+	for _, wordID := range ownWordIDs {
+		knownWords[wordID] = true
+	}
+	return knownWords, nil
+}
+
+func listChanges(db *gorm.DB, userID uuid.UUID, cursor *api.Cursor) (api.ReviewPage, error) {
+	page, err := database.FindChangePage(db, userID, cursor, rowsync.PageSize, stateTable.Name, logTable.Name)
+	if err != nil {
+		return api.ReviewPage{}, err
+	}
+	states, err := stateTable.ListRows(db, page)
+	if err != nil {
+		return api.ReviewPage{}, err
+	}
+	logRows, err := logTable.ListRows(db, page)
+	return api.ReviewPage{
+		States: states, Logs: convertToLogs(logRows), Cursor: page.Cursor, HasMore: page.HasMore, ServerTime: page.ServerTime,
+	}, err
+}

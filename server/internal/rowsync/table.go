@@ -1,0 +1,106 @@
+// Package rowsync merges the rows that a user's devices submit, with one conflict rule for every synced table.
+package rowsync
+
+import (
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"dilo.app/server/api"
+	"dilo.app/server/internal/database"
+)
+
+// PageSize is the maximum number of rows in one pull.
+const PageSize = 2000
+
+// Table describes a synced table, whose columns are the fields of Row, user_id and change_number.
+type Table[Row any] struct {
+	Name string
+	// PrimaryKey ends with the column of Version.ID. Without user_id before it, an ID belongs to one user.
+	PrimaryKey []string
+	GetVersion func(row *Row) Version
+}
+
+// Version holds the fields of a row that decide a conflict.
+type Version struct {
+	ID uuid.UUID
+	// UpdatedAt points into the row, so that Merge can clamp it.
+	UpdatedAt *time.Time
+	IsDeleted bool
+}
+
+type record[Row any] struct {
+	Row          Row `gorm:"embedded"`
+	UserID       uuid.UUID
+	ChangeNumber int64
+}
+
+// ListChanges returns the page of the user's rows that follows cursor.
+func (table Table[Row]) ListChanges(db *gorm.DB, userID uuid.UUID, cursor *api.Cursor) ([]Row, api.PageInfo, error) {
+	page, err := database.FindChangePage(db, userID, cursor, PageSize, table.Name)
+	if err != nil {
+		return nil, api.PageInfo{}, err
+	}
+	rows, err := table.ListRows(db, page)
+	return rows, page.PageInfo, err
+}
+
+// ListRows returns the table's rows in page, tombstones included.
+func (table Table[Row]) ListRows(db *gorm.DB, page database.ChangePage) ([]Row, error) {
+	rows := []Row{}
+	if err := db.Table(table.Name).Scopes(page.FilterRows).Find(&rows).Error; err != nil {
+		return nil, fmt.Errorf("list %s: %w", table.Name, err)
+	}
+	return rows, nil
+}
+
+// findRecords returns the stored records that conflict with ids, which can include those of other users.
+func (table Table[Row]) findRecords(tx database.UserTx, ids []uuid.UUID) (map[uuid.UUID]record[Row], error) {
+	query := tx.Table(table.Name).Where(table.PrimaryKey[len(table.PrimaryKey)-1]+" IN ?", ids)
+	if table.PrimaryKey[0] == "user_id" {
+		query = query.Where("user_id = ?", tx.UserID)
+	}
+	var records []record[Row]
+	if err := query.Find(&records).Error; err != nil {
+		return nil, fmt.Errorf("find stored %s: %w", table.Name, err)
+	}
+	recordsByID := make(map[uuid.UUID]record[Row], len(ids))
+	for _, record := range records {
+		recordsByID[table.GetVersion(&record.Row).ID] = record
+	}
+	return recordsByID, nil
+}
+
+// writeRecords gives records new change numbers and upserts them in one statement.
+func (table Table[Row]) writeRecords(tx database.UserTx, records []record[Row]) error {
+	if len(records) == 0 {
+		return nil
+	}
+	firstNumber, err := tx.ReserveChangeNumbers(len(records))
+	if err != nil {
+		return err
+	}
+	for index := range records {
+		records[index].ChangeNumber = firstNumber + int64(index)
+	}
+	query := tx.Table(table.Name)
+	if err := query.Statement.Parse(records); err != nil {
+		return err
+	}
+	upsert := clause.OnConflict{
+		// UpdateAll would replace updated_at with the current time.
+		DoUpdates: clause.AssignmentColumns(query.Statement.Schema.DBNames),
+		// Another user, whose lock is not held, can insert the same ID after findRecords.
+		Where: clause.Where{Exprs: []clause.Expression{gorm.Expr(table.Name + ".user_id = excluded.user_id")}},
+	}
+	for _, name := range table.PrimaryKey {
+		upsert.Columns = append(upsert.Columns, clause.Column{Name: name})
+	}
+	if err := query.Clauses(upsert).Create(&records).Error; err != nil {
+		return fmt.Errorf("write %d %s: %w", len(records), table.Name, err)
+	}
+	return nil
+}

@@ -1,0 +1,52 @@
+package vocabulary
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"dilo.app/server/api"
+	"dilo.app/server/internal/database"
+	"dilo.app/server/internal/rowsync"
+)
+
+const (
+	maxTitleLength = 50
+	maxThemeLength = 50
+)
+
+var collectionTable = rowsync.Table[api.Collection]{
+	Name:       "collections",
+	PrimaryKey: []string{"id"},
+	GetVersion: func(collection *api.Collection) rowsync.Version {
+		return rowsync.Version{ID: collection.ID, UpdatedAt: &collection.UpdatedAt, IsDeleted: collection.DeletedAt != nil}
+	},
+}
+
+// ListCollections returns the user's collections that changed after cursor.
+func (store *Store) ListCollections(ctx context.Context, userID uuid.UUID, cursor *api.Cursor) (api.CollectionPage, error) {
+	collections, page, err := collectionTable.ListChanges(store.db.WithContext(ctx), userID, cursor)
+	return api.CollectionPage{Collections: collections, Cursor: page.Cursor, HasMore: page.HasMore, ServerTime: page.ServerTime}, err
+}
+
+// SaveCollections merges collections into those of the user.
+func (store *Store) SaveCollections(ctx context.Context, userID uuid.UUID, collections []api.Collection) (result api.SaveResult, err error) {
+	err = database.WithUserLock(ctx, store.db, userID, func(tx database.UserTx) error {
+		result.RejectedRows, err = collectionTable.Merge(tx, collections, store.checkCollection)
+		return err
+	})
+	return result, err
+}
+
+func (store *Store) checkCollection(collection api.Collection, _ *api.Collection) api.RejectionCode {
+	if _, isBuiltin := store.catalog.FindCollection(collection.ID); isBuiltin {
+		return api.RejectionCodeNotFound
+	}
+	isValid := isValidRequiredText(collection.Title, maxTitleLength) &&
+		isValidOptionalText(&collection.Theme, maxThemeLength) &&
+		rowsync.IsValidTime(collection.DeletedAt)
+	if !isValid {
+		return api.RejectionCodeInvalidRow
+	}
+	return rowsync.Accepted
+}

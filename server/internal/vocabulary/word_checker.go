@@ -1,0 +1,99 @@
+package vocabulary
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"dilo.app/server/api"
+	"dilo.app/server/internal/billing"
+	"dilo.app/server/internal/content"
+	"dilo.app/server/internal/database"
+	"dilo.app/server/internal/rowsync"
+)
+
+const (
+	maxTermLength        = 60
+	maxTranslationLength = 120
+	maxExampleLength     = 200
+	maxDefinitionLength  = 500
+)
+
+// wordChecker checks the words of one batch. A word is active unless it or its collection is deleted.
+type wordChecker struct {
+	catalog *content.Catalog
+	// isCollectionActive has an entry for each of the user's collections.
+	isCollectionActive map[uuid.UUID]bool
+	hasSubscription    bool
+	// activeWordCount is loaded only for a non-subscriber.
+	activeWordCount int64
+}
+
+func (store *Store) loadWordChecker(ctx context.Context, tx database.UserTx) (*wordChecker, error) {
+	hasSubscription, err := billing.HasSubscription(ctx, tx.DB, tx.UserID)
+	if err != nil {
+		return nil, err
+	}
+	var collections []api.Collection
+	if err := tx.Select("id", "deleted_at").Find(&collections, "user_id = ?", tx.UserID).Error; err != nil {
+		return nil, fmt.Errorf("list collections: %w", err)
+	}
+	checker := &wordChecker{catalog: store.catalog, isCollectionActive: map[uuid.UUID]bool{}, hasSubscription: hasSubscription}
+	for _, collection := range collections {
+		checker.isCollectionActive[collection.ID] = collection.DeletedAt == nil
+	}
+	if hasSubscription {
+		return checker, nil
+	}
+	err = tx.Table("words").Joins("JOIN collections ON collections.id = words.collection_id").
+		Where("words.user_id = ? AND words.deleted_at IS NULL AND collections.deleted_at IS NULL", tx.UserID).
+		Count(&checker.activeWordCount).Error
+	if err != nil {
+		return nil, fmt.Errorf("count active words: %w", err)
+	}
+	return checker, nil
+}
+
+func (checker *wordChecker) checkWord(word api.Word, stored *api.Word) api.RejectionCode {
+	if _, isBuiltin := checker.catalog.FindWord(word.ID); isBuiltin {
+		return api.RejectionCodeNotFound
+	}
+	if !isValidWord(word) {
+		return api.RejectionCodeInvalidRow
+	}
+	if _, hasCollection := checker.isCollectionActive[word.CollectionID]; !hasCollection {
+		return api.RejectionCodeMissingParent
+	}
+	if checker.hasSubscription {
+		return rowsync.Accepted
+	}
+	return checker.applyWordLimit(checker.isActive(stored), checker.isActive(&word))
+}
+
+// applyWordLimit rejects only additions, so that words from an expired subscription keep syncing.
+func (checker *wordChecker) applyWordLimit(wasActive, isActive bool) api.RejectionCode {
+	switch {
+	case wasActive && !isActive:
+		checker.activeWordCount--
+	case !wasActive && isActive:
+		if checker.activeWordCount >= billing.FreeOwnWordCount {
+			return api.RejectionCodeSubscriptionRequired
+		}
+		checker.activeWordCount++
+	}
+	return rowsync.Accepted
+}
+
+func (checker *wordChecker) isActive(word *api.Word) bool {
+	return word != nil && word.DeletedAt == nil && checker.isCollectionActive[word.CollectionID]
+}
+
+func isValidWord(word api.Word) bool {
+	return isValidRequiredText(word.Term, maxTermLength) &&
+		isValidRequiredText(word.Translation, maxTranslationLength) &&
+		isValidOptionalText(word.Example, maxExampleLength) &&
+		isValidOptionalText(word.Definition, maxDefinitionLength) &&
+		rowsync.IsValidTime(&word.CreatedAt) &&
+		rowsync.IsValidTime(word.DeletedAt)
+}

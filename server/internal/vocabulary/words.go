@@ -1,0 +1,51 @@
+package vocabulary
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"dilo.app/server/api"
+	"dilo.app/server/internal/database"
+	"dilo.app/server/internal/rowsync"
+)
+
+var wordTable = rowsync.Table[api.Word]{
+	Name:       "words",
+	PrimaryKey: []string{"id"},
+	GetVersion: func(word *api.Word) rowsync.Version {
+		return rowsync.Version{ID: word.ID, UpdatedAt: &word.UpdatedAt, IsDeleted: word.DeletedAt != nil}
+	},
+}
+
+// ListWords returns the user's words that changed after cursor.
+func (store *Store) ListWords(ctx context.Context, userID uuid.UUID, cursor *api.Cursor) (api.WordPage, error) {
+	words, page, err := wordTable.ListChanges(store.db.WithContext(ctx), userID, cursor)
+	return api.WordPage{Words: words, Cursor: page.Cursor, HasMore: page.HasMore, ServerTime: page.ServerTime}, err
+}
+
+// SaveWords merges words into those of the user.
+func (store *Store) SaveWords(ctx context.Context, userID uuid.UUID, words []api.Word) (result api.SaveResult, err error) {
+	err = database.WithUserLock(ctx, store.db, userID, func(tx database.UserTx) error {
+		checker, err := store.loadWordChecker(ctx, tx)
+		if err != nil {
+			return err
+		}
+		result.RejectedRows, err = wordTable.Merge(tx, moveDeletionsFirst(words), checker.checkWord)
+		return err
+	})
+	return result, err
+}
+
+// moveDeletionsFirst lets a non-subscriber at the word limit replace a word in one batch.
+func moveDeletionsFirst(words []api.Word) []api.Word {
+	var deletions, edits []api.Word
+	for _, word := range words {
+		if word.DeletedAt != nil {
+			deletions = append(deletions, word)
+		} else {
+			edits = append(edits, word)
+		}
+	}
+	return append(deletions, edits...)
+}
