@@ -2,35 +2,70 @@ package httpapi
 
 import (
 	"context"
-	"errors"
+	"fmt"
+	"net/http"
+
+	"github.com/gorilla/websocket"
 
 	"dilo.app/server/api"
+	"dilo.app/server/internal/apierror"
+	"dilo.app/server/internal/call"
 )
 
+var errInvalidUpgrade = apierror.New(api.ErrorCodeInvalidRequest, "request is not a WebSocket handshake")
+
+var callUpgrader = websocket.Upgrader{
+	// The token is in the first frame and not in a cookie, so another origin gains nothing by connecting.
+	CheckOrigin: func(*http.Request) bool { return true },
+	// writeError sends the response for a failed handshake.
+	Error: func(http.ResponseWriter, *http.Request, int, error) {},
+}
+
 // CallHandler serves /calls.
-type CallHandler struct{}
-
-// ListCalls is not implemented yet.
-func (CallHandler) ListCalls(context.Context, api.ListCallsRequestObject) (api.ListCallsResponseObject, error) {
-	return nil, errors.ErrUnsupported
+type CallHandler struct {
+	Calls *call.Service
 }
 
-// CreateCall is not implemented yet.
-func (CallHandler) CreateCall(context.Context, api.CreateCallRequestObject) (api.CreateCallResponseObject, error) {
-	return nil, errors.ErrUnsupported
+// ListCalls serves GET /calls.
+func (handler CallHandler) ListCalls(ctx context.Context, request api.ListCallsRequestObject) (api.ListCallsResponseObject, error) {
+	page, err := handler.Calls.ListCalls(ctx, getCurrentUser(ctx).ID, request.Params.Cursor)
+	return api.ListCalls200JSONResponse(page), err
 }
 
-// GetCall is not implemented yet.
-func (CallHandler) GetCall(context.Context, api.GetCallRequestObject) (api.GetCallResponseObject, error) {
-	return nil, errors.ErrUnsupported
+// CreateCall serves POST /calls.
+func (handler CallHandler) CreateCall(ctx context.Context, request api.CreateCallRequestObject) (api.CreateCallResponseObject, error) {
+	createdCall, err := handler.Calls.CreateCall(ctx, getCurrentUser(ctx), *request.Body)
+	return api.CreateCall201JSONResponse(createdCall), err
 }
 
-// EndCall is not implemented yet.
-func (CallHandler) EndCall(context.Context, api.EndCallRequestObject) (api.EndCallResponseObject, error) {
-	return nil, errors.ErrUnsupported
+// GetCall serves GET /calls/{id}.
+func (handler CallHandler) GetCall(ctx context.Context, request api.GetCallRequestObject) (api.GetCallResponseObject, error) {
+	storedCall, err := handler.Calls.GetCall(ctx, getCurrentUser(ctx).ID, request.ID)
+	return api.GetCall200JSONResponse(storedCall), err
 }
 
-// StreamCall is not implemented yet.
-func (CallHandler) StreamCall(context.Context, api.StreamCallRequestObject) (api.StreamCallResponseObject, error) {
-	return nil, errors.ErrUnsupported
+// EndCall serves POST /calls/{id}/end.
+func (handler CallHandler) EndCall(ctx context.Context, request api.EndCallRequestObject) (api.EndCallResponseObject, error) {
+	endedCall, err := handler.Calls.EndCall(ctx, getCurrentUser(ctx).ID, request.ID)
+	return api.EndCall200JSONResponse(endedCall), err
+}
+
+// StreamCall serves GET /calls/{id}/stream.
+func (handler CallHandler) StreamCall(ctx context.Context, request api.StreamCallRequestObject) (api.StreamCallResponseObject, error) {
+	return streamCallResponse(func(writer http.ResponseWriter) error {
+		// Gin only records this status, for the access log; Upgrade writes the response.
+		writer.WriteHeader(http.StatusSwitchingProtocols)
+		connection, err := callUpgrader.Upgrade(writer, getHTTPRequest(ctx), nil)
+		if err != nil {
+			return fmt.Errorf("%w: %w", errInvalidUpgrade, err)
+		}
+		return handler.Calls.ServeStream(ctx, connection, request.ID)
+	}), nil
+}
+
+// streamCallResponse gives StreamCall access to the response writer, which the upgrade needs.
+type streamCallResponse func(writer http.ResponseWriter) error
+
+func (serve streamCallResponse) VisitStreamCallResponse(writer http.ResponseWriter) error {
+	return serve(writer)
 }

@@ -1,0 +1,111 @@
+package call
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"dilo.app/server/api"
+	"dilo.app/server/internal/apierror"
+	"dilo.app/server/internal/database"
+	"dilo.app/server/internal/language"
+)
+
+var (
+	errMissingCustomScenario = apierror.New(api.ErrorCodeInvalidRequest, "customScenario is required when scenario is custom")
+	errSpeechUnavailable     = apierror.New(api.ErrorCodeSpeechUnavailable, "speech recognizer is unavailable")
+	errCapacityReached       = apierror.New(api.ErrorCodeCallCapacityReached, "maximum number of concurrent calls is reached")
+)
+
+// CreateCall creates a call with the status connecting, which replaces the user's unfinished call.
+// A refusal changes nothing.
+func (service *Service) CreateCall(ctx context.Context, user api.User, request api.CallRequest) (api.Call, error) {
+	row, err := newCallRow(user, request)
+	if err != nil {
+		return api.Call{}, err
+	}
+	if request.InputMode == api.InputModeVoice {
+		if err := service.Recognizer.CheckAvailability(ctx, language.Code(row.Lang)); err != nil {
+			return api.Call{}, fmt.Errorf("%w: %w", errSpeechUnavailable, err)
+		}
+	}
+	words, err := service.findSuggestedWords(ctx, row, language.Code(user.NativeLang))
+	if err != nil {
+		return api.Call{}, err
+	}
+	row.SuggestedWordIDs = make([]uuid.UUID, len(words))
+	for index, word := range words {
+		row.SuggestedWordIDs[index] = word.ID
+	}
+	err = database.WithUserLock(ctx, service.DB, user.ID, func(tx database.UserTx) error {
+		return service.insertCall(ctx, tx, &row)
+	})
+	return row.toAPI(), err
+}
+
+func (service *Service) insertCall(ctx context.Context, tx database.UserTx, row *callRow) error {
+	if err := service.finishCall(tx, outcome{status: api.CallStatusFailed}); err != nil {
+		return err
+	}
+	if err := applyEntitlement(ctx, tx, row); err != nil {
+		return err
+	}
+	if err := service.checkCapacity(tx); err != nil {
+		return err
+	}
+	return tx.Create(row).Error
+}
+
+// checkCapacity holds an advisory lock until tx ends, so the limit holds under concurrent requests.
+func (service *Service) checkCapacity(tx database.UserTx) error {
+	if err := tx.Exec("SELECT pg_advisory_xact_lock(hashtext('call_capacity'))").Error; err != nil {
+		return fmt.Errorf("lock call capacity: %w", err)
+	}
+	var callCount int64
+	if err := tx.Model(&callRow{}).Where("ended_at IS NULL").Count(&callCount).Error; err != nil {
+		return fmt.Errorf("count unfinished calls: %w", err)
+	}
+	if int(callCount) >= service.MaxConcurrentCalls {
+		return errCapacityReached
+	}
+	return nil
+}
+
+func newCallRow(user api.User, request api.CallRequest) (callRow, error) {
+	now := database.Now()
+	row := callRow{
+		ID:               uuid.New(),
+		UserID:           user.ID,
+		Scenario:         request.Scenario,
+		Lang:             user.TargetLang,
+		Level:            user.Level,
+		InputMode:        request.InputMode,
+		LengthMinutes:    int(request.LengthMinutes),
+		SuggestedWordIDs: request.SuggestedWordIds,
+		NewWords:         []api.NewWord{},
+		Status:           api.CallStatusConnecting,
+		LocalDate:        now,
+		StartedAt:        now,
+		HeartbeatAt:      now,
+	}
+	if request.LocalDate != nil {
+		row.LocalDate = request.LocalDate.Time
+	}
+	if request.Scenario != api.ScenarioCustom {
+		return row, nil
+	}
+	description := normalizeWhitespace(getValueOrEmpty(request.CustomScenario))
+	if description == "" {
+		return callRow{}, errMissingCustomScenario
+	}
+	row.CustomScenario = &description
+	return row, nil
+}
+
+func getValueOrEmpty(text *string) string {
+	if text == nil {
+		return ""
+	}
+	return *text
+}

@@ -1,0 +1,91 @@
+package call
+
+import (
+	"context"
+	"encoding/json"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"dilo.app/server/api"
+	"dilo.app/server/internal/database"
+)
+
+const storageTimeout = 10 * time.Second
+
+// databaseRecorder implements Recorder for one active call.
+type databaseRecorder struct {
+	db     *gorm.DB
+	callID uuid.UUID
+}
+
+func (recorder databaseRecorder) SaveTurn(ctx context.Context, turn api.CallTurn) error {
+	row := turnRow{ID: turn.ID, CallID: recorder.callID, Speaker: turn.Speaker, Text: turn.Text, Translation: turn.Translation, At: turn.At}
+	return recorder.writeWhileActive(ctx, "turn", func(tx *gorm.DB) error { return tx.Create(&row).Error })
+}
+
+func (recorder databaseRecorder) SaveTranslation(ctx context.Context, turnID uuid.UUID, translation string) error {
+	return recorder.writeWhileActive(ctx, "translation", func(tx *gorm.DB) error {
+		return tx.Updates(&turnRow{ID: turnID, Translation: &translation}).Error
+	})
+}
+
+func (recorder databaseRecorder) SaveCorrection(ctx context.Context, correction api.Correction) error {
+	return recorder.writeWhileActive(ctx, "correction", func(tx *gorm.DB) error {
+		return tx.Updates(&turnRow{ID: correction.TurnID, Correction: &correction}).Error
+	})
+}
+
+func (recorder databaseRecorder) SaveUsedWord(ctx context.Context, usedWord api.UsedWord) error {
+	return recorder.writeWhileActive(ctx, "used word", func(tx *gorm.DB) error {
+		return tx.Create(&usedWordRow{CallID: recorder.callID, UsedWord: usedWord}).Error
+	})
+}
+
+func (recorder databaseRecorder) SaveNewWords(ctx context.Context, candidates []api.NewWord) error {
+	if len(candidates) == 0 {
+		return nil
+	}
+	return recorder.writeWhileActive(ctx, "new words", func(tx *gorm.DB) error {
+		encoded, err := json.Marshal(candidates)
+		if err != nil {
+			return err
+		}
+		return tx.Exec("UPDATE calls SET new_words = new_words || ?::jsonb WHERE id = ?", string(encoded), recorder.callID).Error
+	})
+}
+
+// writeWhileActive runs write under the call's row lock, so nothing is added after any instance
+// has finished the call.
+func (recorder databaseRecorder) writeWhileActive(ctx context.Context, subject string, write func(tx *gorm.DB) error) error {
+	ctx, cancel := createStorageContext(ctx)
+	defer cancel()
+	err := recorder.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		activeIDs, err := renewHeartbeats(tx, []uuid.UUID{recorder.callID})
+		if err != nil {
+			return err
+		}
+		if len(activeIDs) == 0 {
+			return ErrFinished
+		}
+		return write(tx)
+	})
+	if err != nil {
+		return fmt.Errorf("save %s: %w", subject, err)
+	}
+	return nil
+}
+
+// renewHeartbeats returns the IDs among callIDs whose calls are still active.
+func renewHeartbeats(db *gorm.DB, callIDs []uuid.UUID) (activeIDs []uuid.UUID, err error) {
+	err = db.Raw("UPDATE calls SET heartbeat_at = ? WHERE id IN ? AND status = ? RETURNING id",
+		database.Now(), callIDs, api.CallStatusActive).Scan(&activeIDs).Error
+	return activeIDs, err
+}
+
+// createStorageContext outlives ctx, so that the end of a call does not abort its last writes.
+func createStorageContext(ctx context.Context) (context.Context, context.CancelFunc) {
+	return context.WithTimeout(context.WithoutCancel(ctx), storageTimeout)
+}

@@ -1,0 +1,80 @@
+// Package call stores tutor calls, controls their lifecycle and serves their WebSocket streams.
+package call
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"dilo.app/server/api"
+	"dilo.app/server/internal/language"
+	"dilo.app/server/internal/tutor"
+)
+
+// TutorSession holds the conversation of a call. One value serves all calls concurrently.
+type TutorSession interface {
+	// Run returns when the conversation ends or ctx is canceled, and leaves no goroutine running.
+	// An error marks the call as failed.
+	Run(ctx context.Context, activeCall ActiveCall) (api.EndReason, error)
+}
+
+// ActiveCall connects a TutorSession to the stream and the storage of one call.
+type ActiveCall struct {
+	Setup
+	// Inputs delivers the app's validated frames in order. It is never closed.
+	Inputs <-chan Input
+	// SendEvent writes one variant of api.CallEvent and must not be called concurrently.
+	// A write failure cancels the context of Run.
+	SendEvent func(event any)
+	Recorder  Recorder
+}
+
+// Setup holds the values that are constant during a call.
+type Setup struct {
+	tutor.Setup
+	CallID            uuid.UUID
+	InterfaceLanguage language.Code
+	InputMode         api.InputMode
+	LengthMinutes     int
+	SuggestedWords    []SuggestedWord
+}
+
+// SuggestedWord is a word that the learner is asked to use.
+type SuggestedWord struct {
+	ID uuid.UUID
+	tutor.Word
+}
+
+// Recorder stores the content of one call. Each method returns ErrFinished once the call is finished.
+type Recorder interface {
+	SaveTurn(ctx context.Context, turn api.CallTurn) error
+	SaveTranslation(ctx context.Context, turnID uuid.UUID, translation string) error
+	SaveCorrection(ctx context.Context, correction api.Correction) error
+	SaveUsedWord(ctx context.Context, usedWord api.UsedWord) error
+	// SaveNewWords adds candidates for the summary, which omits duplicates and words that the learner has.
+	SaveNewWords(ctx context.Context, candidates []api.NewWord) error
+}
+
+// InputType identifies a frame from the app.
+type InputType string
+
+// The input types. InputAudio is a binary frame; the others are the type values of api.CallCommand.
+const (
+	InputStartTurn = InputType(api.StartTurnCommandTypeStartTurn)
+	InputPauseTurn = InputType(api.PauseTurnCommandTypePauseTurn)
+	InputEndTurn   = InputType(api.EndTurnCommandTypeEndTurn)
+	InputTextTurn  = InputType(api.TextTurnCommandTypeTextTurn)
+	InputAudio     = InputType("audio")
+)
+
+// Input is one frame from the app, after authentication.
+type Input struct {
+	Type InputType `json:"type"`
+	// SampleRate and IsManual belong to InputStartTurn.
+	SampleRate int  `json:"sampleRate"`
+	IsManual   bool `json:"isManual"`
+	// Text belongs to InputTextTurn.
+	Text string `json:"text"`
+	// PCM belongs to InputAudio.
+	PCM []byte `json:"-"`
+}

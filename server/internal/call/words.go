@@ -1,0 +1,112 @@
+package call
+
+import (
+	"context"
+	"fmt"
+	"regexp"
+	"slices"
+	"strings"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"dilo.app/server/api"
+	"dilo.app/server/internal/content"
+	"dilo.app/server/internal/language"
+	"dilo.app/server/internal/lemma"
+	"dilo.app/server/internal/tutor"
+)
+
+const maxNewWordCount = 10
+
+var termPrefixPattern = regexp.MustCompile(`^(the|an?|to|el|la|los|las|una?) `)
+
+// findSuggestedWords returns the built-in and own words in row.SuggestedWordIDs that are in the call's language.
+// It omits any other ID, such as that of a word that the phone has not synced yet.
+func (service *Service) findSuggestedWords(ctx context.Context, row callRow, nativeLang language.Code) ([]SuggestedWord, error) {
+	var ownWords []SuggestedWord
+	err := queryOwnWords(service.DB.WithContext(ctx), row).Where("words.id IN ?", row.SuggestedWordIDs).
+		Select("words.id", "term", "translation", "example", "definition").Scan(&ownWords).Error
+	if err != nil {
+		return nil, fmt.Errorf("find suggested words: %w", err)
+	}
+	var words []SuggestedWord
+	for _, wordID := range row.SuggestedWordIDs {
+		if word, found := service.Catalog.FindWord(wordID); found && word.Lang == language.Code(row.Lang) {
+			words = append(words, convertBuiltInWord(word, nativeLang))
+		} else if index := slices.IndexFunc(ownWords, func(word SuggestedWord) bool { return word.ID == wordID }); index >= 0 {
+			words = append(words, ownWords[index])
+		}
+	}
+	return words, nil
+}
+
+func convertBuiltInWord(word content.Word, nativeLang language.Code) SuggestedWord {
+	translation, _ := word.Translate(nativeLang)
+	return SuggestedWord{
+		ID:   word.ID,
+		Word: tutor.Word{Term: word.Term, Translation: translation, Example: word.Example, Definition: word.Definition},
+	}
+}
+
+// selectNewWords returns the first distinct candidates in row.NewWords that the learner does not have.
+func (service *Service) selectNewWords(db *gorm.DB, row callRow) ([]api.NewWord, error) {
+	newWords := []api.NewWord{}
+	if len(row.NewWords) == 0 {
+		return newWords, nil
+	}
+	terms, err := service.listLearnerTerms(db, row)
+	if err != nil {
+		return nil, fmt.Errorf("list terms of user %s: %w", row.UserID, err)
+	}
+	isExcluded := map[string]bool{}
+	for _, term := range terms {
+		isExcluded[getTermKey(term)] = true
+	}
+	for _, candidate := range row.NewWords {
+		if key := getTermKey(candidate.Term); !isExcluded[key] && len(newWords) < maxNewWordCount {
+			isExcluded[key] = true
+			newWords = append(newWords, candidate)
+		}
+	}
+	return newWords, nil
+}
+
+// listLearnerTerms returns the terms of the learner's own words, and of the built-in words that are
+// in an enrolled collection, reviewed, or suggested in the call.
+func (service *Service) listLearnerTerms(db *gorm.DB, row callRow) ([]string, error) {
+	var terms []string
+	if err := queryOwnWords(db, row).Pluck("term", &terms).Error; err != nil {
+		return nil, err
+	}
+	var studiedIDs []uuid.UUID
+	err := db.Raw(`
+		SELECT collection_id FROM enrollments WHERE user_id = ? AND is_enrolled
+		UNION ALL SELECT word_id FROM review_states WHERE user_id = ?`, row.UserID, row.UserID).Scan(&studiedIDs).Error
+	if err != nil {
+		return nil, err
+	}
+	isStudied := map[uuid.UUID]bool{}
+	for _, id := range slices.Concat(studiedIDs, row.SuggestedWordIDs) {
+		isStudied[id] = true
+	}
+	for _, collection := range service.Catalog.ListCollections() {
+		for _, word := range collection.Words {
+			if word.Lang == language.Code(row.Lang) && (isStudied[collection.ID] || isStudied[word.ID]) {
+				terms = append(terms, word.Term)
+			}
+		}
+	}
+	return terms, nil
+}
+
+func queryOwnWords(db *gorm.DB, row callRow) *gorm.DB {
+	return db.Table("words").Joins("JOIN collections ON collections.id = words.collection_id").
+		Where("words.user_id = ? AND collections.lang = ?", row.UserID, row.Lang).
+		Where("words.deleted_at IS NULL AND collections.deleted_at IS NULL")
+}
+
+// getTermKey is equal for terms that differ only in case, punctuation, or a leading article or "to".
+func getTermKey(term string) string {
+	return termPrefixPattern.ReplaceAllString(strings.Join(lemma.Tokenize(term), " "), "")
+}

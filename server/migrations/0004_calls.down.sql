@@ -1,0 +1,1 @@
+DROP TABLE call_used_words, call_turns, calls;
