@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"dilo.app/server/api"
+	"dilo.app/server/internal/apierror"
 )
 
 // Config holds the credentials of both stores. A store whose file is unset is unavailable.
@@ -33,10 +34,12 @@ func NewVerifiers(config Config) (Verifiers, error) {
 	return Verifiers{api.StoreApple: apple, api.StoreGoogle: google}, nil
 }
 
+var errStoreNotConfigured = apierror.New(api.ErrorCodeStoreUnavailable, "store is not configured on this server")
+
 type unconfiguredVerifier struct {
 	variableName string
 }
 
 func (v unconfiguredVerifier) VerifyReceipt(context.Context, uuid.UUID, string) (Purchase, error) {
-	return Purchase{}, fmt.Errorf("%w: %s is not set", ErrStoreUnavailable, v.variableName)
+	return Purchase{}, fmt.Errorf("%w: %s is not set", errStoreNotConfigured, v.variableName)
 }

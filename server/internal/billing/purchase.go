@@ -2,12 +2,12 @@ package billing
 
 import (
 	"context"
-	"errors"
 	"time"
 
 	"github.com/google/uuid"
 
 	"dilo.app/server/api"
+	"dilo.app/server/internal/apierror"
 )
 
 // The subscription products, which have the same IDs in both stores.
@@ -16,12 +16,10 @@ const (
 	AnnualProductID  = "dilo_annual"
 )
 
-// The errors that Service.SubmitPurchase wraps.
+// The errors that a Verifier wraps.
 var (
-	ErrInvalidReceipt        = errors.New("receipt is invalid")
-	ErrPurchaseAlreadyLinked = errors.New("purchase is linked to another account")
-	ErrStoreUnsupported      = errors.New("store is not supported")
-	ErrStoreUnavailable      = errors.New("store is unavailable")
+	ErrInvalidReceipt   = apierror.New(api.ErrorCodeInvalidReceipt, "receipt is not a valid purchase of this app")
+	ErrStoreUnavailable = apierror.New(api.ErrorCodeStoreUnavailable, "store is unavailable")
 )
 
 // Purchase is the state of one subscription as its store reported it.
@@ -43,7 +41,6 @@ type Purchase struct {
 // Verifier authenticates the receipts of one store.
 type Verifier interface {
 	// VerifyReceipt returns the purchase for a receipt that userID submitted.
-	// Its error wraps ErrInvalidReceipt or ErrStoreUnavailable.
 	VerifyReceipt(ctx context.Context, userID uuid.UUID, receipt string) (Purchase, error)
 }
 

@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"dilo.app/server/api"
+	"dilo.app/server/internal/apierror"
 )
 
 // Service records verified purchases.
@@ -25,7 +26,7 @@ func NewService(db *gorm.DB, verifiers Verifiers) *Service {
 func (s *Service) SubmitPurchase(ctx context.Context, userID uuid.UUID, store api.Store, receipt string) error {
 	verifier, isSupported := s.verifiers[store]
 	if !isSupported {
-		return fmt.Errorf("%w: %q", ErrStoreUnsupported, store)
+		return apierror.New(api.ErrorCodeInvalidReceipt, "this server does not accept store %q", store)
 	}
 	purchase, err := verifier.VerifyReceipt(ctx, userID, receipt)
 	if err != nil {
@@ -58,7 +59,7 @@ func linkPurchase(tx *gorm.DB, store api.Store, purchaseID string, userID uuid.U
 		return fmt.Errorf("link %s purchase to user %s: %w", store, userID, result.Error)
 	}
 	if result.RowsAffected == 0 {
-		return ErrPurchaseAlreadyLinked
+		return apierror.New(api.ErrorCodePurchaseAlreadyLinked, "purchase is linked to another account")
 	}
 	return nil
 }
