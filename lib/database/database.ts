@@ -1,0 +1,75 @@
+import { Mutex } from "async-mutex";
+import type { BaseSQLiteDatabase } from "drizzle-orm/sqlite-core";
+import { drizzle, type SqliteRemoteResult } from "drizzle-orm/sqlite-proxy";
+
+import type { SqlConnection } from "@/services/database/database-service";
+
+import { applyMigrations } from "./apply-migrations";
+import bundle from "./migrations/migrations";
+
+/** Builds and runs queries inside `Database.read` or `Database.write`. */
+export type Executor = BaseSQLiteDatabase<"async", SqliteRemoteResult>;
+
+/** Whether the learner made a change on this device or sync made it. */
+export type ChangeOrigin = "local" | "sync";
+
+export interface DatabaseOptions {
+  connection: SqlConnection;
+  /** Returns the device time in epoch milliseconds. */
+  getTime: () => number;
+  /** Returns a new UUID. */
+  generateId: () => string;
+}
+
+/** One account's data. Operations run one at a time, so calling `read` or `write` inside an operation deadlocks. */
+export interface Database extends Pick<DatabaseOptions, "getTime" | "generateId"> {
+  read<Result>(operation: (executor: Executor) => PromiseLike<Result>): Promise<Result>;
+  /** Runs `operation` in a transaction and notifies the subscribers after the commit. */
+  write<Result>(operation: (executor: Executor) => PromiseLike<Result>, origin?: ChangeOrigin): Promise<Result>;
+  /** Returns the function that unsubscribes. */
+  subscribe(listener: (origin: ChangeOrigin) => void): () => void;
+  /** Waits for the queued operations. Later operations reject. */
+  close(): Promise<void>;
+}
+
+export async function openDatabase({ connection, getTime, generateId }: DatabaseOptions): Promise<Database> {
+  await applyMigrations(connection, Object.values(bundle.migrations));
+
+  const executor = createExecutor(connection);
+  const mutex = new Mutex();
+  const listeners = new Set<(origin: ChangeOrigin) => void>();
+  let isClosed = false;
+
+  async function runExclusive<Result>(operation: () => PromiseLike<Result>): Promise<Result> {
+    if (isClosed) throw new Error("database is closed");
+    return mutex.runExclusive(async () => operation());
+  }
+
+  return {
+    getTime,
+    generateId,
+    read: (operation) => runExclusive(() => operation(executor)),
+    async write(operation, origin = "local") {
+      const result = await runExclusive(() => executor.transaction(async (transaction) => operation(transaction)));
+      listeners.forEach((listener) => listener(origin));
+      return result;
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    async close() {
+      if (isClosed) return mutex.waitForUnlock();
+      isClosed = true;
+      await mutex.runExclusive(() => connection.close());
+    },
+  };
+}
+
+function createExecutor(connection: SqlConnection): Executor {
+  return drizzle(async (statement, parameters, method) => {
+    const rows = await connection.executeQuery(statement, parameters);
+    // For "get", Drizzle expects the first row or undefined, although its type omits undefined.
+    return { rows: method === "get" ? (rows[0] as unknown[]) : rows };
+  });
+}

@@ -1,0 +1,18 @@
+import { eq } from "drizzle-orm";
+
+import { upsertRows } from "./bulk-queries";
+import type { Executor } from "./database";
+import { metadata } from "./schema";
+
+export type CursorKey = `${"collection" | "enrollment" | "word" | "review" | "call"}Cursor`;
+
+type MetadataKey = CursorKey | "builtinVersion" | "clockOffsetMs" | "lastPlayedCollectionId";
+
+export async function getMetadata(executor: Executor, key: MetadataKey): Promise<string | undefined> {
+  const row = await executor.select().from(metadata).where(eq(metadata.key, key)).get();
+  return row?.value;
+}
+
+export function setMetadata(executor: Executor, key: MetadataKey, value: string): Promise<void> {
+  return upsertRows(executor, metadata, [{ key, value }]);
+}
