@@ -1,7 +1,6 @@
 package call
 
 import (
-	"cmp"
 	"context"
 	"errors"
 	"fmt"
@@ -89,53 +88,6 @@ func (service *Service) activateCall(ctx context.Context, callID uuid.UUID) erro
 		return errAlreadyStreaming
 	}
 	return nil
-}
-
-// runSession runs the TutorSession, then stores the outcome, and only then reports it to the app.
-func (service *Service) runSession(ctx context.Context, stream *socket, userID uuid.UUID, setup Setup) error {
-	// net/http can cancel ctx when the socket fails, which would hide the cause.
-	sessionCtx, cancel := context.WithCancelCause(context.WithoutCancel(ctx))
-	defer cancel(nil)
-	unregister := service.streams.register(setup.CallID, userID, cancel)
-	defer unregister()
-
-	sendEvent := func(event any) {
-		if err := stream.writeEvent(event); err != nil {
-			cancel(err)
-		}
-	}
-	reason, err := service.TutorSession.Run(sessionCtx, ActiveCall{
-		Setup:     setup,
-		Inputs:    stream.startWorkers(sessionCtx, cancel),
-		SendEvent: sendEvent,
-		Recorder:  databaseRecorder{db: service.DB, callID: setup.CallID},
-	})
-	if err != nil {
-		err = cmp.Or(context.Cause(sessionCtx), err)
-	}
-	if errors.Is(err, ErrFinished) {
-		reason, err = api.EndReasonUserEnded, nil
-	}
-
-	result := getOutcome(reason, err)
-	storageCtx, cancelStorage := createStorageContext(ctx)
-	defer cancelStorage()
-	finishErr := service.lockAndFinishCall(storageCtx, userID, result, "id = ?", setup.CallID)
-	if result.reason != nil {
-		sendEvent(api.EndedEvent{Type: api.EndedEventTypeEnded, Reason: *result.reason})
-	}
-	return errors.Join(err, finishErr)
-}
-
-func getOutcome(reason api.EndReason, err error) outcome {
-	result := outcome{status: api.CallStatusFailed, endedAt: database.Now()}
-	_, isRefusal := errors.AsType[*apierror.Error](err)
-	if err == nil {
-		result.status, result.reason = api.CallStatusEnded, &reason
-	} else if !isRefusal && !errors.Is(err, errConnectionLost) {
-		result.reason = new(api.EndReasonServerError)
-	}
-	return result
 }
 
 // getCloseReason returns the empty code for a nil err.

@@ -1,0 +1,69 @@
+package call
+
+import (
+	"cmp"
+	"context"
+	"errors"
+
+	"github.com/google/uuid"
+
+	"dilo.app/server/api"
+	"dilo.app/server/internal/apierror"
+	"dilo.app/server/internal/database"
+)
+
+// runSession runs the TutorSession, then stores the outcome, and only then reports it to the app.
+func (service *Service) runSession(ctx context.Context, stream *socket, userID uuid.UUID, setup Setup) error {
+	// net/http can cancel the request's context when the socket fails, which would hide the cause.
+	ctx, cancel := context.WithCancelCause(context.WithoutCancel(ctx))
+	defer cancel(nil)
+	unregister := service.streams.register(setup.CallID, userID, cancel)
+	defer unregister()
+
+	sendEvent := func(event any) {
+		if err := stream.writeEvent(event); err != nil {
+			cancel(err)
+		}
+	}
+	reason, err := service.TutorSession.Run(ctx, ActiveCall{
+		Setup:     setup,
+		Inputs:    stream.startWorkers(ctx, cancel),
+		SendEvent: sendEvent,
+		Recorder:  databaseRecorder{db: service.DB, callID: setup.CallID},
+	})
+	if err != nil {
+		err = cmp.Or(context.Cause(ctx), err)
+	}
+	if errors.Is(err, ErrFinished) {
+		reason, err = api.EndReasonUserEnded, nil
+	}
+
+	result := outcome{status: api.CallStatusFailed, endedAt: database.Now()}
+	if err == nil {
+		result.status, result.reason = api.CallStatusEnded, &reason
+	} else if !isClientFailure(err) {
+		result.reason = new(api.EndReasonServerError)
+		service.Logger.ErrorContext(ctx, "call failed", "callId", setup.CallID, "error", err)
+	}
+	service.saveOutcome(ctx, userID, setup.CallID, result)
+	if result.reason != nil {
+		sendEvent(api.EndedEvent{Type: api.EndedEventTypeEnded, Reason: *result.reason})
+	}
+	return err
+}
+
+// saveOutcome only logs a failure, because the call then expires after heartbeatTimeout.
+func (service *Service) saveOutcome(ctx context.Context, userID, callID uuid.UUID, result outcome) {
+	ctx, cancel := createStorageContext(ctx)
+	defer cancel()
+	err := service.lockAndFinishCall(ctx, userID, result, "id = ?", callID)
+	if err != nil && !errors.Is(err, database.ErrUserNotFound) {
+		service.Logger.ErrorContext(ctx, "call outcome was not saved", "callId", callID, "error", err)
+	}
+}
+
+// isClientFailure reports whether err is a refused frame or a lost connection.
+func isClientFailure(err error) bool {
+	_, isRefusal := errors.AsType[*apierror.Error](err)
+	return isRefusal || errors.Is(err, errConnectionLost)
+}
