@@ -2,20 +2,56 @@ package httpapi
 
 import (
 	"context"
-	"errors"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"dilo.app/server/api"
+	"dilo.app/server/internal/billing"
+	"dilo.app/server/internal/call"
 )
 
 // BillingHandler serves /entitlement.
-type BillingHandler struct{}
-
-// GetEntitlement is not implemented yet.
-func (BillingHandler) GetEntitlement(context.Context, api.GetEntitlementRequestObject) (api.GetEntitlementResponseObject, error) {
-	return nil, errors.ErrUnsupported
+type BillingHandler struct {
+	DB      *gorm.DB
+	Billing *billing.Service
 }
 
-// SubmitPurchase is not implemented yet.
-func (BillingHandler) SubmitPurchase(context.Context, api.SubmitPurchaseRequestObject) (api.SubmitPurchaseResponseObject, error) {
-	return nil, errors.ErrUnsupported
+// GetEntitlement serves GET /entitlement.
+func (handler BillingHandler) GetEntitlement(ctx context.Context, _ api.GetEntitlementRequestObject) (api.GetEntitlementResponseObject, error) {
+	entitlement, err := handler.loadEntitlement(ctx, getCurrentUser(ctx).ID)
+	return api.GetEntitlement200JSONResponse(entitlement), err
+}
+
+// SubmitPurchase serves POST /entitlement/purchases.
+func (handler BillingHandler) SubmitPurchase(ctx context.Context, request api.SubmitPurchaseRequestObject) (api.SubmitPurchaseResponseObject, error) {
+	userID := getCurrentUser(ctx).ID
+	if err := handler.Billing.SubmitPurchase(ctx, userID, request.Body.Store, request.Body.Receipt); err != nil {
+		return nil, err
+	}
+	entitlement, err := handler.loadEntitlement(ctx, userID)
+	return api.SubmitPurchase200JSONResponse(entitlement), err
+}
+
+func (handler BillingHandler) loadEntitlement(ctx context.Context, userID uuid.UUID) (api.Entitlement, error) {
+	entitlement, err := billing.GetEntitlement(ctx, handler.DB, userID)
+	if err != nil {
+		return api.Entitlement{}, err
+	}
+	freeCollectionID, err := billing.GetFreeCollectionID(ctx, handler.DB, userID)
+	if err != nil {
+		return api.Entitlement{}, err
+	}
+	isTrialCallAvailable, err := call.IsTrialCallAvailable(ctx, handler.DB, userID)
+	if err != nil {
+		return api.Entitlement{}, err
+	}
+	return api.Entitlement{
+		Status:               entitlement.Status,
+		ProductID:            entitlement.ProductID,
+		ExpiresAt:            entitlement.ExpiresAt,
+		FreeLimits:           api.FreeLimits{OwnWordCount: billing.FreeOwnWordCount, TrialCallMinutes: billing.TrialCallMinutes},
+		FreeCollectionID:     freeCollectionID,
+		IsTrialCallAvailable: isTrialCallAvailable,
+	}, nil
 }
