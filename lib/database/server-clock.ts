@@ -1,18 +1,24 @@
+import { clamp } from "es-toolkit";
+
 import type { Database, Executor } from "./database";
 import { getMetadata, setMetadata } from "./metadata";
 
-/** A smaller change of the offset is network latency, and is not worth a write. */
-const OFFSET_TOLERANCE_MS = 1000;
+/** A smaller correction is not worth a write, which refreshes every screen. */
+const OFFSET_TOLERANCE_MS = 500;
 
 /** Returns `updatedAt` for a local write: the estimated server time, and always later than the previous version. */
 export async function getNextUpdatedAt(executor: Executor, deviceTime: number, previousUpdatedAt = 0): Promise<number> {
   return Math.max(deviceTime + (await getClockOffset(executor)), previousUpdatedAt + 1);
 }
 
-/** Stores the difference between `serverTime`, which a response has just reported, and the device time. */
-export async function updateClockOffset(database: Database, serverTime: number): Promise<void> {
-  const offset = serverTime - database.getTime();
-  if (Math.abs(offset - (await database.read(getClockOffset))) < OFFSET_TOLERANCE_MS) return;
+/** Corrects the stored clock offset with the `serverTime` of a response to a request sent at `requestedAt`. */
+export async function updateClockOffset(database: Database, serverTime: number, requestedAt: number): Promise<void> {
+  // The server read its clock between the request and the response, so any offset in this range can be right.
+  const minOffset = serverTime - database.getTime();
+  const maxOffset = serverTime - requestedAt;
+  const storedOffset = await database.read(getClockOffset);
+  const offset = clamp(storedOffset, minOffset, maxOffset);
+  if (Math.abs(offset - storedOffset) < OFFSET_TOLERANCE_MS) return;
   await database.write((executor) => setMetadata(executor, "clockOffsetMs", String(offset)), "sync");
 }
 

@@ -1,0 +1,64 @@
+import { and, countDistinct, eq, inArray, isNull, lt, notExists, sql, type SQL } from "drizzle-orm";
+import { alias } from "drizzle-orm/sqlite-core";
+
+import type { Level } from "@/lib/api/schema.gen";
+import type { Executor } from "@/lib/database/database";
+import { cards, reviewLogs, words } from "@/lib/database/schema";
+import { selectWordIds } from "@/lib/words/word";
+
+import { formatLocalDate } from "./local-date";
+
+export const DAILY_NEW_WORD_LIMIT = 20;
+
+const LEVELS: Level[] = ["A1", "A2", "B1", "B2", "C1", "C2"];
+
+interface NewWordQuery {
+  where: SQL | undefined;
+  level: Level;
+  limit: number;
+}
+
+/** Selects new words in study order: manual and call words, imported words, then built-in words nearest `level`. */
+export async function selectNewWordIds(executor: Executor, { where, level, limit }: NewWordQuery): Promise<string[]> {
+  const isNew = and(where, eq(cards.stage, "new"));
+  const selectOwnWordIds = (isSource: SQL) =>
+    selectWordIds(executor, { where: and(isNew, isSource), orderBy: cards.createdAt, limit });
+
+  return [
+    ...(await selectOwnWordIds(inArray(cards.source, ["manual", "call"]))),
+    ...(await selectOwnWordIds(eq(cards.source, "import"))),
+    ...(await selectBuiltinWordIds(executor, { where: isNew, level, limit })),
+  ].slice(0, limit);
+}
+
+/** Returns how many more new words the learner can start on the local date of `now`. */
+export async function getRemainingNewWordCount(executor: Executor, now: number): Promise<number> {
+  const today = formatLocalDate(now);
+  const earlierLogs = alias(reviewLogs, "earlier_logs");
+  const earlierLogsOfWord = executor
+    .select({ wordId: earlierLogs.wordId })
+    .from(earlierLogs)
+    .where(
+      and(eq(earlierLogs.wordId, reviewLogs.wordId), isNull(earlierLogs.deletedAt), lt(earlierLogs.localDate, today)),
+    );
+  const row = await executor
+    .select({ startedCount: countDistinct(reviewLogs.wordId) })
+    .from(reviewLogs)
+    .where(and(eq(reviewLogs.localDate, today), isNull(reviewLogs.deletedAt), notExists(earlierLogsOfWord)))
+    .get();
+  return Math.max(0, DAILY_NEW_WORD_LIMIT - (row?.startedCount ?? 0));
+}
+
+async function selectBuiltinWordIds(executor: Executor, { where, level, limit }: NewWordQuery): Promise<string[]> {
+  const distanceCases = LEVELS.map(
+    (wordLevel, index) => sql`when ${wordLevel} then ${Math.abs(index - LEVELS.indexOf(level))}`,
+  );
+  const rows = await executor
+    .select({ id: cards.wordId })
+    .from(cards)
+    .innerJoin(words, eq(words.id, cards.wordId))
+    .where(and(where, eq(cards.source, "builtin")))
+    .orderBy(sql`case ${words.level} ${sql.join(distanceCases, sql` `)} end`, words.level, cards.createdAt)
+    .limit(limit);
+  return rows.map((row) => row.id);
+}

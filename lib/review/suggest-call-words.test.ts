@@ -1,0 +1,57 @@
+import type { Scenario } from "@/lib/api/schema.gen";
+import type { Database } from "@/lib/database/database";
+import { setEnrollment } from "@/lib/words/collection-mutations";
+import {
+  buildBuiltinCollection,
+  buildBuiltinWord,
+  NON_SUBSCRIBER_SCOPE,
+  seedBuiltinContent,
+  seedCollection,
+  seedReviewState,
+  SUBSCRIBER_SCOPE,
+} from "@/test/builders/words";
+import { createTestDatabase } from "@/test/fakes/sqljs-database";
+
+import { suggestCallWords } from "./suggest-call-words";
+
+const NOW = Date.UTC(2026, 5, 1);
+const milk = buildBuiltinWord({ term: "la leche" });
+const cafe = buildBuiltinCollection({ theme: "cafe", words: [milk, buildBuiltinWord({ term: "la cuenta" })] });
+
+let database: Database;
+
+beforeEach(async () => {
+  database = await createTestDatabase({ getTime: () => NOW });
+  await seedBuiltinContent(database, [cafe]);
+});
+
+async function listSuggestedTerms(scenario: Scenario, scope = SUBSCRIBER_SCOPE) {
+  return (await suggestCallWords(database, scope, scenario)).map((word) => word.term);
+}
+
+test("orders due words before new and reviewed ones, with the scenario's words first in each group", async () => {
+  await setEnrollment(database, SUBSCRIBER_SCOPE, cafe.id, true);
+  await seedReviewState(database, milk.id, { dueAt: NOW });
+  await seedCollection(database, {
+    words: [
+      { term: "reviewed", state: { dueAt: NOW + 1 } },
+      { term: "new" },
+      { term: "overdue", state: { dueAt: NOW - 1 } },
+    ],
+  });
+
+  expect(await listSuggestedTerms("cafe")).toEqual(["la leche", "overdue", "la cuenta", "new", "reviewed"]);
+});
+
+test("suggests at most five words", async () => {
+  await seedCollection(database, { words: [..."abcdef"].map((term, index) => ({ term, state: { dueAt: index } })) });
+
+  expect(await listSuggestedTerms("cafe")).toEqual([..."abcde"]);
+});
+
+test.each(["cafe", "free_talk", "custom"] as const)(
+  "suggests built-in words for %s to a learner with no words",
+  async (scenario) => {
+    expect(await listSuggestedTerms(scenario, NON_SUBSCRIBER_SCOPE)).toEqual(["la leche", "la cuenta"]);
+  },
+);

@@ -1,0 +1,41 @@
+import type { RejectedRow } from "@/lib/api/schema.gen";
+import type { Database } from "@/lib/database/database";
+import {
+  clearPendingChanges,
+  listPendingChanges,
+  type PendingChange,
+  type SyncedTable,
+} from "@/lib/database/pending-changes";
+
+/** Half of the API's maximum, so that a batch uploads within the request timeout on a slow connection. */
+const BATCH_SIZE = 1000;
+
+/** Reads one table's pending rows in batches during one sync. It never rereads a rejected row, which stays pending. */
+export class PushQueue<Table extends SyncedTable> {
+  private batch: PendingChange<Table["$inferSelect"]>[] = [];
+  private lastVersion = 0;
+
+  constructor(
+    private readonly database: Database,
+    private readonly table: Table,
+  ) {}
+
+  get hasMore(): boolean {
+    return this.batch.length === BATCH_SIZE;
+  }
+
+  async readBatch(): Promise<Table["$inferSelect"][]> {
+    this.batch = await this.database.read((executor) =>
+      listPendingChanges(executor, this.table, { afterVersion: this.lastVersion, limit: BATCH_SIZE }),
+    );
+    this.lastVersion = this.batch.at(-1)?.version ?? this.lastVersion;
+    return this.batch.map((change) => change.row);
+  }
+
+  async acknowledgeBatch(rejectedRows: RejectedRow[]): Promise<void> {
+    const rejectedIds = new Set(rejectedRows.map((row) => row.id));
+    const acceptedChanges = this.batch.filter((change) => !rejectedIds.has(change.rowId));
+    if (acceptedChanges.length === 0) return;
+    await this.database.write((executor) => clearPendingChanges(executor, acceptedChanges), "sync");
+  }
+}
