@@ -1,0 +1,78 @@
+package detection
+
+import (
+	"slices"
+	"strings"
+
+	"dilo.app/server/internal/lemma"
+)
+
+// element is one word of a term, with the data that identifies its inflections.
+type element struct {
+	word
+	// dictionaryReadings is empty for a word that is already inflected ("quisiera"), which must be said as it is.
+	dictionaryReadings []lemma.Analysis
+	// paradigms replaces dictionaryReadings for a word that the form table lacks.
+	paradigms   []paradigm
+	isReflexive bool
+	// allowsGap lets modifiers or an object come before this word.
+	allowsGap bool
+}
+
+func (g *grammar) newElement(termWord word, partsOfSpeech ...lemma.PartOfSpeech) element {
+	result := element{word: termWord}
+	for _, analysis := range termWord.analyses {
+		if slices.Contains(partsOfSpeech, analysis.PartOfSpeech) && isDictionaryForm(analysis) {
+			result.dictionaryReadings = append(result.dictionaryReadings, analysis)
+		}
+	}
+	// A single part of speech is certain, so the table lacks that reading: "to text".
+	isMissing := termWord.analyses == nil || (len(partsOfSpeech) == 1 && !termWord.canBe(partsOfSpeech...))
+	for _, candidate := range g.paradigms {
+		if isMissing && slices.Contains(partsOfSpeech, candidate.partOfSpeech) && strings.HasSuffix(termWord.Text, candidate.ending) {
+			result.paradigms = append(result.paradigms, candidate)
+		}
+	}
+	return result
+}
+
+func isDictionaryForm(analysis lemma.Analysis) bool {
+	if analysis.PartOfSpeech == lemma.Verb {
+		return analysis.Tense == lemma.Infinitive && !analysis.HasEnclitic
+	}
+	return analysis.Number != lemma.Plural && analysis.Degree == ""
+}
+
+// listInflectedPartsOfSpeech returns the parts of speech in which candidate is a form of the element.
+func (g *grammar) listInflectedPartsOfSpeech(e element, candidate word) []lemma.PartOfSpeech {
+	var partsOfSpeech []lemma.PartOfSpeech
+	for _, reading := range e.dictionaryReadings {
+		if slices.ContainsFunc(candidate.analyses, func(form lemma.Analysis) bool { return isFormOf(form, reading) }) {
+			partsOfSpeech = append(partsOfSpeech, reading.PartOfSpeech)
+		}
+	}
+	for _, model := range e.paradigms {
+		if g.followsParadigm(e.Text, candidate.Text, model) {
+			partsOfSpeech = append(partsOfSpeech, model.partOfSpeech)
+		}
+	}
+	return partsOfSpeech
+}
+
+// isFormOf treats nouns of different gender as different words: "el hermano", "la hermana".
+func isFormOf(form, reading lemma.Analysis) bool {
+	isOtherNoun := form.PartOfSpeech == lemma.Noun && form.Gender != "" && reading.Gender != "" && form.Gender != reading.Gender
+	return form.Lemma == reading.Lemma && form.PartOfSpeech == reading.PartOfSpeech && !isOtherNoun
+}
+
+// followsParadigm moves the ending of form onto the model's stem, and looks the result up.
+func (g *grammar) followsParadigm(dictionaryForm, form string, model paradigm) bool {
+	ending, hasStem := strings.CutPrefix(form, strings.TrimSuffix(dictionaryForm, model.ending))
+	if !hasStem {
+		return false
+	}
+	modelForm := g.analyzeToken(lemma.Token{Text: strings.TrimSuffix(model.lemma, model.ending) + ending})
+	return slices.ContainsFunc(modelForm.analyses, func(analysis lemma.Analysis) bool {
+		return analysis.Lemma == model.lemma && analysis.PartOfSpeech == model.partOfSpeech
+	})
+}
