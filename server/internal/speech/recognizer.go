@@ -7,6 +7,9 @@ import (
 	"dilo.app/server/internal/language"
 )
 
+// MaxAlternatives is the number of transcripts requested for each final result.
+const MaxAlternatives = 10
+
 // Recognizer transcribes audio.
 type Recognizer interface {
 	// CheckAvailability returns an error when no stream can be opened for lang.

@@ -13,10 +13,9 @@ import (
 )
 
 const (
-	maxAlternatives = 10
-	maxReplyBytes   = 1 << 20
-	dialTimeout     = 3 * time.Second
-	replyTimeout    = 10 * time.Second
+	maxReplyBytes = 1 << 20
+	dialTimeout   = 3 * time.Second
+	replyTimeout  = 10 * time.Second
 	// eofMessage keeps its spaces because vosk-server compares it as a string.
 	eofMessage = `{"eof" : 1}`
 )
@@ -63,7 +62,7 @@ func (recognizer *VoskRecognizer) OpenStream(ctx context.Context, config StreamC
 		return nil, err
 	}
 	message := map[string]voskConfig{
-		"config": {SampleRate: config.SampleRate, Words: true, MaxAlternatives: maxAlternatives},
+		"config": {SampleRate: config.SampleRate, Words: true, MaxAlternatives: MaxAlternatives},
 	}
 	if err := stream.connection.WriteJSON(message); err != nil {
 		stream.Close()

@@ -1,0 +1,94 @@
+package turn
+
+import (
+	"math"
+	"slices"
+	"time"
+
+	"dilo.app/server/internal/speech"
+)
+
+const (
+	frameDuration = 40 * time.Millisecond
+	// historyFrames covers 6 s, which exceeds every silence timeout.
+	historyFrames = 150
+	// minRunFrames is the shortest sound that counts. A click or a tap is shorter.
+	minRunFrames = 2
+
+	// A frame is active above all of: 8 dB over the noise floor, 30 dB under the speech level, and -60 dBFS.
+	noiseFloorPercentile  = 10
+	noiseFloorRatio       = 2.5
+	speechLevelPercentile = 90
+	speechLevelRatio      = 1.0 / 32
+	minActiveLevel        = 32
+)
+
+type frame struct {
+	// level is the RMS amplitude without the DC offset.
+	level    float64
+	isVoiced bool
+}
+
+// activityDetector measures speech and silence against the noise floor. It reclassifies its whole history on
+// each query, because audio that starts with speech reveals its noise floor only at the first pause.
+type activityDetector struct {
+	frameSampleCount int
+	pendingSamples   []float64
+	frames           []frame
+}
+
+func newActivityDetector(sampleRate int) *activityDetector {
+	return &activityDetector{frameSampleCount: speech.CountSamples(frameDuration, sampleRate)}
+}
+
+func (detector *activityDetector) addAudio(pcm []byte) {
+	samples := append(detector.pendingSamples, speech.DecodePCM(pcm)...)
+	for ; len(samples) >= detector.frameSampleCount; samples = samples[detector.frameSampleCount:] {
+		frameSamples := samples[:detector.frameSampleCount]
+		level := speech.MeasureLevel(frameSamples)
+		detector.frames = append(detector.frames, frame{level: level, isVoiced: level > minActiveLevel && hasPitch(frameSamples)})
+	}
+	detector.pendingSamples = samples
+	detector.frames = detector.frames[max(0, len(detector.frames)-historyFrames):]
+}
+
+// measureSilence returns the time since the last sound.
+func (detector *activityDetector) measureSilence() time.Duration {
+	threshold := detector.computeThreshold()
+	elapsed, _ := detector.findLastRun(func(f frame) bool { return f.level > threshold })
+	return elapsed
+}
+
+// hasRecentVoice reports whether the last period contains a pitched sound, which noise and coughs lack.
+func (detector *activityDetector) hasRecentVoice(period time.Duration) bool {
+	threshold := detector.computeThreshold()
+	elapsed, found := detector.findLastRun(func(f frame) bool { return f.isVoiced && f.level > threshold })
+	return found && elapsed < period
+}
+
+// findLastRun returns the time since the last minRunFrames consecutive matching frames, or the whole history.
+func (detector *activityDetector) findLastRun(isMatch func(frame) bool) (elapsed time.Duration, found bool) {
+	runLength, runEnd := 0, 0
+	for index, candidate := range detector.frames {
+		if !isMatch(candidate) {
+			runLength = 0
+		} else if runLength++; runLength >= minRunFrames {
+			runEnd = index + 1
+		}
+	}
+	return time.Duration(len(detector.frames)-runEnd) * frameDuration, runEnd > 0
+}
+
+func (detector *activityDetector) computeThreshold() float64 {
+	if len(detector.frames) == 0 {
+		return math.Inf(1)
+	}
+	levels := make([]float64, len(detector.frames))
+	for index, f := range detector.frames {
+		levels[index] = f.level
+	}
+	slices.Sort(levels)
+	noiseFloor := levels[len(levels)*noiseFloorPercentile/100]
+	speechLevel := levels[len(levels)*speechLevelPercentile/100]
+	return max(noiseFloor*noiseFloorRatio, speechLevel*speechLevelRatio, minActiveLevel)
+}

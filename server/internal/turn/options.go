@@ -1,0 +1,39 @@
+package turn
+
+import (
+	"time"
+
+	"dilo.app/server/internal/language"
+)
+
+// Options holds every timeout of a turn. All are measured in audio time, never by a clock.
+type Options struct {
+	// SilenceTimeouts is the silence after speech that ends a turn, by level band.
+	SilenceTimeouts map[language.Band]time.Duration
+	// IncompleteUtteranceTimeout replaces SilenceTimeouts after a function word or filler.
+	IncompleteUtteranceTimeout time.Duration
+	// UnchangedTranscriptTimeout ends a turn whose background noise is too irregular to measure as silence.
+	UnchangedTranscriptTimeout time.Duration
+	// RecognizerLatency is the longest expected delay from the end of a word to its first result.
+	RecognizerLatency time.Duration
+	// PartialStability is how long a term must stay in the partial result to count as used.
+	PartialStability time.Duration
+	// MaxDuration limits a turn, manual or not, from its first speech.
+	MaxDuration time.Duration
+}
+
+// DefaultOptions returns the production timeouts.
+func DefaultOptions() Options {
+	return Options{
+		SilenceTimeouts: map[language.Band]time.Duration{
+			language.BandA: 1600 * time.Millisecond,
+			language.BandB: 1200 * time.Millisecond,
+			language.BandC: 900 * time.Millisecond,
+		},
+		IncompleteUtteranceTimeout: 3 * time.Second,
+		UnchangedTranscriptTimeout: 5 * time.Second,
+		RecognizerLatency:          700 * time.Millisecond,
+		PartialStability:           300 * time.Millisecond,
+		MaxDuration:                time.Minute,
+	}
+}

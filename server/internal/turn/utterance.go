@@ -1,0 +1,116 @@
+package turn
+
+import (
+	"strings"
+	"time"
+
+	"dilo.app/server/internal/speech"
+)
+
+// utterance combines the audio and the recognizer's results of one turn. Positions are in audio time.
+type utterance struct {
+	config     Config
+	activity   *activityDetector
+	transcript transcript
+	usage      usageTracker
+	segment    segment
+	// isIncomplete reports that the last voiced segment ends in a function word or filler.
+	isIncomplete bool
+
+	position         time.Duration
+	lastWordPosition time.Duration
+	speechDuration   time.Duration
+}
+
+// segment is the state of the recognizer's current segment.
+type segment struct {
+	startPosition time.Duration
+	hasVoice      bool
+	maxWordCount  int
+}
+
+func newUtterance(config Config) *utterance {
+	return &utterance{config: config, usage: usageTracker{usedTermIDs: map[string]bool{}}}
+}
+
+// restartAudio discards the noise floor and the silence measured before a pause.
+func (u *utterance) restartAudio(sampleRate int) {
+	u.activity = newActivityDetector(sampleRate)
+	u.lastWordPosition = u.position
+}
+
+func (u *utterance) addAudio(pcm []byte, sampleRate int) {
+	duration := speech.MeasureDuration(pcm, sampleRate)
+	u.activity.addAudio(pcm)
+	u.position += duration
+	if u.hasSpeech() {
+		u.speechDuration += duration
+	}
+}
+
+func (u *utterance) addResult(result speech.Result) {
+	text := u.filterNoise(result.Alternatives[0])
+	switch {
+	case result.IsFinal:
+		u.transcript.partial = ""
+		u.usage.replaceCandidates(nil, u.position)
+		u.segment = segment{startPosition: u.position}
+		if text != "" {
+			u.transcript.segments = append(u.transcript.segments, result.Alternatives)
+			u.confirmFinalMatches(false)
+		}
+	case text != u.transcript.partial:
+		u.transcript.partial = text
+		u.usage.replaceCandidates(u.config.Matcher.FindMatchesInAlternatives(u.transcript.listAlternatives(1), false), u.position)
+	}
+	u.usage.confirmCandidates(u.position - u.config.Options.PartialStability)
+}
+
+// filterNoise returns the text of the current segment, or "" when it is not speech, and records its progress.
+func (u *utterance) filterNoise(text string) string {
+	if text == "" {
+		return ""
+	}
+	u.segment.hasVoice = u.segment.hasVoice || u.activity.hasRecentVoice(u.position-u.segment.startPosition)
+	isSegmentSpeech := isSpeech(text, u.segment.hasVoice)
+	if isSegmentSpeech || u.segment.hasVoice {
+		u.isIncomplete = isIncomplete(u.config.Language, text)
+	}
+	if !isSegmentSpeech {
+		return ""
+	}
+	if wordCount := len(strings.Fields(text)); wordCount > u.segment.maxWordCount {
+		u.segment.maxWordCount, u.lastWordPosition = wordCount, u.position
+	}
+	return text
+}
+
+// confirmFinalMatches searches the whole turn, because a term or a question can span segments.
+func (u *utterance) confirmFinalMatches(isComplete bool) {
+	alternatives := u.transcript.listAlternatives(speech.MaxAlternatives)
+	u.usage.confirmMatches(u.config.Matcher.FindMatchesInAlternatives(alternatives, isComplete)...)
+}
+
+func (u *utterance) hasSpeech() bool {
+	return len(u.transcript.segments) > 0 || u.transcript.partial != ""
+}
+
+func (u *utterance) isAtMaxDuration() bool {
+	return u.hasSpeech() && u.speechDuration >= u.config.Options.MaxDuration
+}
+
+// isFollowedBySilence reports whether the learner has spoken and then stopped for the applicable timeout.
+func (u *utterance) isFollowedBySilence() bool {
+	if !u.hasSpeech() {
+		return false
+	}
+	options := u.config.Options
+	timeout := options.SilenceTimeouts[u.config.Level.Band()]
+	if u.isIncomplete {
+		timeout = options.IncompleteUtteranceTimeout
+	}
+	sinceLastWord := u.position - u.lastWordPosition
+	// New words prove speech that is too close to the noise floor to measure by its energy.
+	silence := min(u.activity.measureSilence(), sinceLastWord+options.RecognizerLatency)
+	return silence >= timeout || sinceLastWord >= options.UnchangedTranscriptTimeout
+}
