@@ -14,6 +14,7 @@ import (
 
 	"dilo.app/server/internal/app"
 	"dilo.app/server/internal/config"
+	"dilo.app/server/internal/speech"
 )
 
 func main() {
@@ -32,7 +33,13 @@ func runServer() error {
 	if err != nil {
 		return err
 	}
-	server, err := app.New(app.Options{Config: settings, Logger: slog.Default()})
+	synthesizer := speech.NewCommandSynthesizer(settings.GetTTSCommands())
+	server, err := app.New(app.Options{
+		Config:           settings,
+		Logger:           slog.Default(),
+		TutorSynthesizer: synthesizer,
+		WordSynthesizer:  synthesizer,
+	})
 	if err != nil {
 		return err
 	}

@@ -12,6 +12,8 @@ import (
 
 	"dilo.app/server/api"
 	"dilo.app/server/internal/apierror"
+	"dilo.app/server/internal/jobs"
+	"dilo.app/server/internal/mail"
 )
 
 var (
@@ -27,22 +29,41 @@ type userRecord struct {
 
 func (userRecord) TableName() string { return "users" }
 
-// Service stores accounts and issues their session tokens.
+// Options holds the dependencies of a Service.
+type Options struct {
+	DB         *gorm.DB
+	Queue      *jobs.Queue
+	MailSender *mail.Sender
+	// Secret signs tokens and reset codes.
+	Secret     string
+	BcryptCost int
+}
+
+// Service stores accounts, issues their session tokens and sends their emails.
 type Service struct {
 	db         *gorm.DB
+	queue      *jobs.Queue
+	mailSender *mail.Sender
 	secret     []byte
 	bcryptCost int
 	// placeholderHash is compared for an unknown email, so that sign-in takes as long as for a known one.
 	placeholderHash []byte
 }
 
-// NewService returns a Service that signs tokens with secret and hashes passwords at bcryptCost.
-func NewService(db *gorm.DB, secret string, bcryptCost int) (*Service, error) {
-	placeholderHash, err := bcrypt.GenerateFromPassword(nil, bcryptCost)
+// NewService returns a Service.
+func NewService(options Options) (*Service, error) {
+	placeholderHash, err := bcrypt.GenerateFromPassword(nil, options.BcryptCost)
 	if err != nil {
-		return nil, fmt.Errorf("hash with BCRYPT_COST %d: %w", bcryptCost, err)
+		return nil, fmt.Errorf("hash with BCRYPT_COST %d: %w", options.BcryptCost, err)
 	}
-	return &Service{db: db, secret: []byte(secret), bcryptCost: bcryptCost, placeholderHash: placeholderHash}, nil
+	return &Service{
+		db:              options.DB,
+		queue:           options.Queue,
+		mailSender:      options.MailSender,
+		secret:          []byte(options.Secret),
+		bcryptCost:      options.BcryptCost,
+		placeholderHash: placeholderHash,
+	}, nil
 }
 
 // SignUp creates an account whose preferences are defaults until onboarding replaces them.

@@ -5,76 +5,106 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
-	"maps"
 	"net/http"
 
+	"github.com/redis/go-redis/v9"
 	"gorm.io/gorm"
 
-	"dilo.app/server/internal/account"
 	"dilo.app/server/internal/billing"
+	"dilo.app/server/internal/call"
 	"dilo.app/server/internal/config"
-	"dilo.app/server/internal/content"
 	"dilo.app/server/internal/database"
 	"dilo.app/server/internal/httpapi"
-	"dilo.app/server/internal/review"
-	"dilo.app/server/internal/vocabulary"
+	"dilo.app/server/internal/jobs"
+	"dilo.app/server/internal/ratelimit"
+	"dilo.app/server/internal/speech"
 )
 
 // Options holds what an entry point passes to the server.
 type Options struct {
-	Config config.Config
-	Logger *slog.Logger
+	Config           config.Config
+	Logger           *slog.Logger
+	TutorSynthesizer speech.Synthesizer
+	WordSynthesizer  speech.Synthesizer
 	// ExtraVerifiers adds stores to those of Apple and Google. Production passes none.
 	ExtraVerifiers billing.Verifiers
+	// TutorSession replaces the real session when it is not nil.
+	TutorSession call.TutorSession
 }
 
 // App is a composed server.
 type App struct {
-	Handler    http.Handler
-	DB         *gorm.DB
-	Accounts   *account.Service
-	Billing    *billing.Service
-	Catalog    *content.Catalog
-	Vocabulary *vocabulary.Store
-	Reviews    *review.Store
+	Services
+	Handler http.Handler
+	DB      *gorm.DB
+	Queue   *jobs.Queue
+
+	redisClient *redis.Client
+	worker      *jobs.Worker
 }
 
-// New migrates the database and creates all services. Serve releases them when it returns.
+// New migrates the database and creates all services. Of the servers in Config, only PostgreSQL must be reachable.
 func New(options Options) (*App, error) {
-	if err := database.Migrate(options.Config.DatabaseURL); err != nil {
+	app, err := openConnections(options.Config)
+	if err != nil {
 		return nil, err
 	}
-	db, err := database.Open(options.Config.DatabaseURL)
-	if err != nil {
-		return nil, fmt.Errorf("open database: %w", err)
-	}
-	app := &App{DB: db}
-	if err := app.createServices(options); err != nil {
-		return nil, errors.Join(err, database.Close(db))
+	for _, createPart := range []func(Options) error{app.createServices, app.createHandler, app.createWorker} {
+		if err := createPart(options); err != nil {
+			return nil, errors.Join(err, app.closeConnections())
+		}
 	}
 	return app, nil
 }
 
-func (app *App) createServices(options Options) (err error) {
-	app.Accounts, err = account.NewService(app.DB, options.Config.JWTSecret, options.Config.BcryptCost)
+func openConnections(settings config.Config) (*App, error) {
+	redisOptions, err := redis.ParseURL(settings.RedisURL)
 	if err != nil {
-		return err
+		// The parser's error would quote the password.
+		return nil, errors.New("REDIS_URL does not have the form redis[s]://[:password@]host:port[/database]")
 	}
-	verifiers, err := billing.NewVerifiers(options.Config.Billing)
+	// Requests use this client and continue without Redis, so it must fail quickly.
+	redisOptions.ContextTimeoutEnabled = true
+	redisOptions.DialerRetries = 1
+	redisOptions.MaxRetries = 1
+
+	if err := database.Migrate(settings.DatabaseURL); err != nil {
+		return nil, err
+	}
+	db, err := database.Open(settings.DatabaseURL)
 	if err != nil {
-		return err
+		return nil, fmt.Errorf("open database: %w", err)
 	}
-	maps.Copy(verifiers, options.ExtraVerifiers)
-	app.Billing = billing.NewService(app.DB, verifiers)
-	if app.Catalog, err = content.Load(); err != nil {
-		return err
-	}
-	app.Vocabulary = vocabulary.NewStore(app.DB, app.Catalog)
-	app.Reviews = review.NewStore(app.DB, app.Catalog)
+	redisClient := redis.NewClient(redisOptions)
+	return &App{DB: db, Queue: jobs.NewQueue(redisClient), redisClient: redisClient}, nil
+}
+
+func (app *App) closeConnections() error {
+	return errors.Join(app.redisClient.Close(), database.Close(app.DB))
+}
+
+func (app *App) createHandler(options Options) (err error) {
 	app.Handler, err = httpapi.NewRouter(httpapi.Handlers{
 		HealthHandler:  httpapi.HealthHandler{DB: app.DB},
-		AccountHandler: httpapi.AccountHandler{Accounts: app.Accounts},
-		SyncHandler:    httpapi.SyncHandler{Vocabulary: app.Vocabulary, Reviews: app.Reviews},
-	}, httpapi.RouterOptions{Logger: options.Logger, TrustedProxies: options.Config.TrustedProxies})
+		AccountHandler: httpapi.AccountHandler{Accounts: app.Accounts, Audio: app.Audio},
+		SyncHandler:    httpapi.SyncHandler{Vocabulary: app.Vocabulary, Reviews: app.Reviews, Audio: app.Audio},
+		AudioHandler:   httpapi.AudioHandler{Audio: app.Audio},
+		BillingHandler: httpapi.BillingHandler{DB: app.DB, Billing: app.Billing},
+		CallHandler:    httpapi.CallHandler{Calls: app.Calls},
+	}, httpapi.RouterOptions{
+		Accounts:       app.Accounts,
+		Limiter:        ratelimit.NewLimiter(app.redisClient, options.Config.RateLimitMultiplier, options.Logger),
+		Logger:         options.Logger,
+		TrustedProxies: options.Config.TrustedProxies,
+	})
 	return err
+}
+
+func (app *App) createWorker(options Options) (err error) {
+	app.worker, err = jobs.NewWorker(options.Config.RedisURL, options.Config.JobPollInterval, options.Logger)
+	if err != nil {
+		return err
+	}
+	app.Audio.RegisterTasks(app.worker)
+	return errors.Join(app.Accounts.RegisterTasks(app.worker), app.Reviews.RegisterTasks(app.worker))
 }

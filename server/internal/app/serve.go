@@ -7,7 +7,7 @@ import (
 	"net/http"
 	"time"
 
-	"dilo.app/server/internal/database"
+	"golang.org/x/sync/errgroup"
 )
 
 const (
@@ -19,7 +19,7 @@ const (
 	maxHeaderBytes    = 16 << 10
 )
 
-// Serve handles requests on listener until ctx is canceled, then shuts down gracefully.
+// Serve handles requests and tasks until ctx is canceled. It then ends calls, requests and tasks, in that order.
 func (app *App) Serve(ctx context.Context, listener net.Listener) error {
 	server := &http.Server{
 		Handler:           app.Handler,
@@ -29,19 +29,23 @@ func (app *App) Serve(ctx context.Context, listener net.Listener) error {
 		IdleTimeout:       idleTimeout,
 		MaxHeaderBytes:    maxHeaderBytes,
 	}
-	serveErrors := make(chan error, 1)
-	go func() { serveErrors <- server.Serve(listener) }()
-
-	select {
-	case err := <-serveErrors:
-		return errors.Join(err, app.shutDown(server))
-	case <-ctx.Done():
-		return app.shutDown(server)
+	if err := app.worker.Start(); err != nil {
+		return errors.Join(err, app.closeConnections())
 	}
-}
+	group, ctx := errgroup.WithContext(ctx)
+	group.Go(func() error {
+		if err := server.Serve(listener); !errors.Is(err, http.ErrServerClosed) {
+			return err
+		}
+		return nil
+	})
 
-func (app *App) shutDown(server *http.Server) error {
-	ctx, cancel := context.WithTimeout(context.Background(), shutdownTimeout)
+	// Run returns once ctx is canceled and the running calls are stored. Server.Shutdown does not wait for WebSockets.
+	app.Calls.Run(ctx)
+
+	shutdownContext, cancel := context.WithTimeout(context.Background(), shutdownTimeout)
 	defer cancel()
-	return errors.Join(server.Shutdown(ctx), database.Close(app.DB))
+	shutdownError := server.Shutdown(shutdownContext)
+	app.worker.Shutdown()
+	return errors.Join(group.Wait(), shutdownError, app.closeConnections())
 }

@@ -3,25 +3,37 @@ package config
 
 import (
 	"fmt"
+	"time"
 
 	"github.com/caarlos0/env/v11"
 
+	"dilo.app/server/internal/audio"
 	"dilo.app/server/internal/billing"
+	"dilo.app/server/internal/language"
+	"dilo.app/server/internal/mail"
 )
 
 const minJWTSecretBytes = 32
 
 // Config holds every setting. docs/configuration.md describes each variable.
 type Config struct {
-	Port           int      `env:"PORT" envDefault:"8080"`
-	TrustedProxies []string `env:"TRUSTED_PROXIES"`
-	DatabaseURL    string   `env:"DATABASE_URL,notEmpty"`
-	JWTSecret      string   `env:"JWT_SECRET,notEmpty"`
-	BcryptCost     int      `env:"BCRYPT_COST" envDefault:"11"`
-	RedisURL       string   `env:"REDIS_URL,notEmpty"`
-	SMTPURL        string   `env:"SMTP_URL,notEmpty"`
-	MailFrom       string   `env:"MAIL_FROM" envDefault:"Dilo <no-reply@dilo.app>"`
-	Billing        billing.Config
+	Port                int           `env:"PORT" envDefault:"8080"`
+	TrustedProxies      []string      `env:"TRUSTED_PROXIES"`
+	DatabaseURL         string        `env:"DATABASE_URL,notEmpty"`
+	JWTSecret           string        `env:"JWT_SECRET,notEmpty"`
+	BcryptCost          int           `env:"BCRYPT_COST" envDefault:"11"`
+	RedisURL            string        `env:"REDIS_URL,notEmpty"`
+	JobPollInterval     time.Duration `env:"JOB_POLL_INTERVAL" envDefault:"1s"`
+	RateLimitMultiplier int           `env:"RATE_LIMIT_MULTIPLIER" envDefault:"1"`
+	MaxConcurrentCalls  int           `env:"MAX_CONCURRENT_CALLS" envDefault:"200"`
+	EnglishVoskURL      string        `env:"VOSK_URL_EN,notEmpty"`
+	SpanishVoskURL      string        `env:"VOSK_URL_ES,notEmpty"`
+	EnglishTTSCommand   string        `env:"TTS_COMMAND_EN"`
+	SpanishTTSCommand   string        `env:"TTS_COMMAND_ES"`
+
+	Storage audio.StorageConfig
+	Mail    mail.Config
+	Billing billing.Config
 }
 
 // Load parses the variables in environment. Its error names every required variable that is missing.
@@ -33,5 +45,18 @@ func Load(environment map[string]string) (Config, error) {
 	if len(config.JWTSecret) < minJWTSecretBytes {
 		return Config{}, fmt.Errorf("JWT_SECRET has %d bytes, minimum is %d", len(config.JWTSecret), minJWTSecretBytes)
 	}
+	if config.RateLimitMultiplier < 1 {
+		return Config{}, fmt.Errorf("RATE_LIMIT_MULTIPLIER is %d, minimum is 1", config.RateLimitMultiplier)
+	}
 	return config, nil
+}
+
+// GetVoskURLs returns the recognizer address of each target language.
+func (config Config) GetVoskURLs() map[language.Code]string {
+	return map[language.Code]string{language.English: config.EnglishVoskURL, language.Spanish: config.SpanishVoskURL}
+}
+
+// GetTTSCommands returns the synthesis command of each target language, which is empty for the default.
+func (config Config) GetTTSCommands() map[language.Code]string {
+	return map[language.Code]string{language.English: config.EnglishTTSCommand, language.Spanish: config.SpanishTTSCommand}
 }

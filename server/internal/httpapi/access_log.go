@@ -30,9 +30,11 @@ func logRequests(logger *slog.Logger) gin.HandlerFunc {
 		if _, isAuthenticated := ctx.Get(userKey); isAuthenticated {
 			attributes = append(attributes, slog.String("userId", getCurrentUser(ctx).ID.String()))
 		}
-		if err := ctx.Errors.Last(); err != nil {
-			attributes = append(attributes, slog.String("code", string(describeError(err).Code)))
-			if ctx.Writer.Status() >= http.StatusInternalServerError {
+		if err := ctx.Errors.Last(); err != nil && ctx.Writer.Status() != statusClientClosedRequest {
+			// The code decides, because a failed call stream has already answered with status 101.
+			code := describeError(err).Code
+			attributes = append(attributes, slog.String("code", string(code)))
+			if statusByErrorCode[code] >= http.StatusInternalServerError {
 				level = slog.LevelError
 				attributes = append(attributes, slog.String("error", err.Error()))
 			}

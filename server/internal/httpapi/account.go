@@ -5,11 +5,13 @@ import (
 
 	"dilo.app/server/api"
 	"dilo.app/server/internal/account"
+	"dilo.app/server/internal/audio"
 )
 
 // AccountHandler serves /auth and /me.
 type AccountHandler struct {
 	Accounts *account.Service
+	Audio    *audio.Service
 }
 
 // SignUp serves POST /auth/sign-up.
@@ -41,7 +43,12 @@ func (handler AccountHandler) UpdateUser(ctx context.Context, request api.Update
 	return api.UpdateUser200JSONResponse(user), err
 }
 
-// DeleteUser serves DELETE /me.
+// DeleteUser serves DELETE /me. A running call stops at its next heartbeat, which finds the call's row gone.
 func (handler AccountHandler) DeleteUser(ctx context.Context, _ api.DeleteUserRequestObject) (api.DeleteUserResponseObject, error) {
-	return api.DeleteUser204Response{}, handler.Accounts.DeleteUser(ctx, getCurrentUser(ctx).ID)
+	userID := getCurrentUser(ctx).ID
+	if err := handler.Accounts.DeleteUser(ctx, userID); err != nil {
+		return nil, err
+	}
+	handler.Audio.DeleteUserAudio(ctx, userID)
+	return api.DeleteUser204Response{}, nil
 }

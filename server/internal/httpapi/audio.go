@@ -1,16 +1,21 @@
 package httpapi
 
 import (
+	"bytes"
 	"context"
-	"errors"
 
 	"dilo.app/server/api"
+	"dilo.app/server/internal/audio"
+	"dilo.app/server/internal/language"
 )
 
-// AudioHandler serves /audio.
-type AudioHandler struct{}
+// AudioHandler serves word audio.
+type AudioHandler struct {
+	Audio *audio.Service
+}
 
-// GetAudio is not implemented yet.
-func (AudioHandler) GetAudio(context.Context, api.GetAudioRequestObject) (api.GetAudioResponseObject, error) {
-	return nil, errors.ErrUnsupported
+// GetAudio serves GET /audio.
+func (handler AudioHandler) GetAudio(ctx context.Context, request api.GetAudioRequestObject) (api.GetAudioResponseObject, error) {
+	wav, err := handler.Audio.GetAudio(ctx, getCurrentUser(ctx).ID, language.Code(request.Params.Lang), request.Params.Text)
+	return api.GetAudio200AudioWavResponse{Body: bytes.NewReader(wav), ContentLength: int64(len(wav))}, err
 }

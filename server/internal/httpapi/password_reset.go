@@ -2,17 +2,17 @@ package httpapi
 
 import (
 	"context"
-	"errors"
 
 	"dilo.app/server/api"
 )
 
-// RequestPasswordReset is not implemented yet.
-func (AccountHandler) RequestPasswordReset(context.Context, api.RequestPasswordResetRequestObject) (api.RequestPasswordResetResponseObject, error) {
-	return nil, errors.ErrUnsupported
+// RequestPasswordReset serves POST /auth/password-reset.
+func (handler AccountHandler) RequestPasswordReset(ctx context.Context, request api.RequestPasswordResetRequestObject) (api.RequestPasswordResetResponseObject, error) {
+	return api.RequestPasswordReset204Response{}, handler.Accounts.RequestPasswordReset(ctx, *request.Body)
 }
 
-// ConfirmPasswordReset is not implemented yet.
-func (AccountHandler) ConfirmPasswordReset(context.Context, api.ConfirmPasswordResetRequestObject) (api.ConfirmPasswordResetResponseObject, error) {
-	return nil, errors.ErrUnsupported
+// ConfirmPasswordReset serves POST /auth/password-reset/confirm.
+func (handler AccountHandler) ConfirmPasswordReset(ctx context.Context, request api.ConfirmPasswordResetRequestObject) (api.ConfirmPasswordResetResponseObject, error) {
+	session, err := handler.Accounts.ConfirmPasswordReset(ctx, *request.Body)
+	return api.ConfirmPasswordReset200JSONResponse(session), err
 }

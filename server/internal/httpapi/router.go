@@ -9,6 +9,8 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"dilo.app/server/api"
+	"dilo.app/server/internal/account"
+	"dilo.app/server/internal/ratelimit"
 )
 
 // Handlers implements api.StrictServerInterface with one handler per area.
@@ -25,7 +27,9 @@ type Handlers struct {
 
 // RouterOptions holds the dependencies of the middleware.
 type RouterOptions struct {
-	Logger *slog.Logger
+	Accounts *account.Service
+	Limiter  *ratelimit.Limiter
+	Logger   *slog.Logger
 	// TrustedProxies lists the addresses whose X-Forwarded-For header is used. When empty, the header is ignored.
 	TrustedProxies []string
 }
@@ -36,7 +40,7 @@ func init() {
 
 // NewRouter returns the handler of all routes.
 func NewRouter(handlers Handlers, options RouterOptions) (http.Handler, error) {
-	contract, err := loadContract(handlers.AccountHandler.Accounts) //nolint:staticcheck // Other areas have Accounts too.
+	contract, err := loadContract(options.Accounts)
 	if err != nil {
 		return nil, err
 	}
@@ -48,7 +52,9 @@ func NewRouter(handlers Handlers, options RouterOptions) (http.Handler, error) {
 	}
 	router.Use(logRequests(options.Logger), gin.CustomRecoveryWithWriter(nil, writePanic), contract.checkRequest)
 
-	server := api.NewStrictHandlerWithOptions(&handlers, []api.StrictMiddlewareFunc{copyContext}, api.StrictGinServerOptions{
+	// The last strict middleware runs first.
+	middlewares := []api.StrictMiddlewareFunc{copyContext, limitRequestRate(options.Limiter)}
+	server := api.NewStrictHandlerWithOptions(&handlers, middlewares, api.StrictGinServerOptions{
 		RequestErrorHandlerFunc:  writeBindingError,
 		HandlerErrorFunc:         writeError,
 		ResponseErrorHandlerFunc: writeError,

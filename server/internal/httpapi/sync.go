@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"dilo.app/server/api"
+	"dilo.app/server/internal/audio"
 	"dilo.app/server/internal/review"
 	"dilo.app/server/internal/vocabulary"
 )
@@ -12,6 +13,7 @@ import (
 type SyncHandler struct {
 	Vocabulary *vocabulary.Store
 	Reviews    *review.Store
+	Audio      *audio.Service
 }
 
 // ListCollections serves GET /collections.
@@ -46,8 +48,13 @@ func (handler SyncHandler) ListWords(ctx context.Context, request api.ListWordsR
 
 // SaveWords serves PUT /words.
 func (handler SyncHandler) SaveWords(ctx context.Context, request api.SaveWordsRequestObject) (api.SaveWordsResponseObject, error) {
-	result, err := handler.Vocabulary.SaveWords(ctx, getCurrentUser(ctx).ID, request.Body.Words)
-	return api.SaveWords200JSONResponse(result), err
+	userID := getCurrentUser(ctx).ID
+	result, err := handler.Vocabulary.SaveWords(ctx, userID, request.Body.Words)
+	if err != nil {
+		return nil, err
+	}
+	handler.Audio.QueuePreparation(ctx, userID, request.Body.Words)
+	return api.SaveWords200JSONResponse(result), nil
 }
 
 // SyncReviews serves POST /reviews/sync.

@@ -4,12 +4,12 @@ package apitest
 import (
 	"context"
 	"log/slog"
+	"maps"
 	"net"
 	"net/http"
 	"sync"
 	"testing"
 
-	"github.com/alicebob/miniredis/v2"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -24,6 +24,7 @@ import (
 // Server is a running server. Its embedded Client sends requests without a token.
 type Server struct {
 	*Client
+	StandIns
 	App    *app.App
 	Config config.Config
 	Logs   *LogBuffer
@@ -37,15 +38,19 @@ type Option func(*app.Options)
 // StartServer starts a server with an empty database.
 func StartServer(t testing.TB, options ...Option) *Server {
 	t.Helper()
-	settings, err := config.Load(map[string]string{
-		"DATABASE_URL": testdb.CreateDatabase(t),
-		"JWT_SECRET":   "a-secret-of-32-bytes-for-api-tests",
-		"BCRYPT_COST":  "4",
-		"REDIS_URL":    "redis://" + miniredis.RunT(t).Addr(),
-		"SMTP_URL":     "smtp://unused.invalid",
+	standIns, environment := startStandIns(t)
+	maps.Copy(environment, map[string]string{
+		"DATABASE_URL":          testdb.CreateDatabase(t),
+		"JWT_SECRET":            "a-secret-of-32-bytes-for-api-tests",
+		"BCRYPT_COST":           "4",
+		"JOB_POLL_INTERVAL":     "20ms",
+		"RATE_LIMIT_MULTIPLIER": "1000",
 	})
+	settings, err := config.Load(environment)
 	require.NoError(t, err)
-	return StartInstance(t, settings, options...)
+	server := StartInstance(t, settings, options...)
+	server.StandIns = standIns
+	return server
 }
 
 // StartInstance starts a server with settings. The Config of another Server gives a second instance of it.
@@ -53,9 +58,11 @@ func StartInstance(t testing.TB, settings config.Config, options ...Option) *Ser
 	t.Helper()
 	logs := newLogBuffer(t)
 	appOptions := app.Options{
-		Config:         settings,
-		Logger:         slog.New(slog.NewJSONHandler(logs, nil)),
-		ExtraVerifiers: billing.Verifiers{api.StoreDev: devstore.Verifier{}},
+		Config:           settings,
+		Logger:           slog.New(slog.NewJSONHandler(logs, nil)),
+		TutorSynthesizer: &FakeSynthesizer{},
+		WordSynthesizer:  &FakeSynthesizer{},
+		ExtraVerifiers:   billing.Verifiers{api.StoreDev: devstore.Verifier{}},
 	}
 	for _, applyOption := range options {
 		applyOption(&appOptions)

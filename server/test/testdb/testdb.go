@@ -6,22 +6,17 @@ import (
 	"cmp"
 	"context"
 	"database/sql"
-	"errors"
-	"io/fs"
 	"net/url"
 	"os"
-	"path/filepath"
-	"runtime"
 	"strconv"
-	"sync"
 	"testing"
 
 	"github.com/jackc/pgx/v5/pgconn"
-	"github.com/joho/godotenv"
 	"github.com/peterldowns/pgtestdb"
 	"github.com/peterldowns/pgtestdb/migrators/common"
 	"github.com/stretchr/testify/require"
 
+	"dilo.app/server/dev/envfile"
 	"dilo.app/server/internal/database"
 	"dilo.app/server/migrations"
 )
@@ -29,7 +24,7 @@ import (
 // CreateDatabase returns the URL of a new database, which is dropped after the test unless the test fails.
 func CreateDatabase(t testing.TB) string {
 	t.Helper()
-	require.NoError(t, loadEnvironmentFile())
+	require.NoError(t, envfile.Load())
 	serverURL, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), "postgres:///postgres"))
 	require.NoError(t, err)
 	server, err := pgconn.ParseConfig(serverURL.String())
@@ -50,15 +45,6 @@ func CreateDatabase(t testing.TB) string {
 		ForceTerminateConnections: true,
 	}, migrator{}).URL()
 }
-
-var loadEnvironmentFile = sync.OnceValue(func() error {
-	_, sourcePath, _, _ := runtime.Caller(0)
-	err := godotenv.Load(filepath.Join(filepath.Dir(sourcePath), "../../../.env"))
-	if errors.Is(err, fs.ErrNotExist) {
-		return nil
-	}
-	return err
-})
 
 type migrator struct{}
 

@@ -1,0 +1,66 @@
+// Command dev runs the server for development, with test logins and a loopback stand-in for each unset address.
+package main
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"net"
+	"os"
+	"os/signal"
+	"syscall"
+
+	"dilo.app/server/api"
+	"dilo.app/server/dev/standin/devspeech"
+	"dilo.app/server/dev/standin/devstore"
+	"dilo.app/server/internal/app"
+	"dilo.app/server/internal/billing"
+	"dilo.app/server/internal/config"
+)
+
+func main() {
+	if err := runServer(); err != nil {
+		fmt.Fprintln(os.Stderr, err)
+		os.Exit(1)
+	}
+}
+
+func runServer() error {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	defer stop()
+
+	settings, err := loadConfig()
+	if err != nil {
+		return err
+	}
+	// The server listens on all interfaces, so that a phone on the same network reaches it.
+	listener, err := net.Listen("tcp", fmt.Sprintf(":%d", settings.Port))
+	if err != nil {
+		return fmt.Errorf("%w\nStop the other process, or set PORT in .env", err)
+	}
+	server, err := createServer(ctx, settings)
+	if err != nil {
+		return err
+	}
+	fmt.Printf("\nDilo API: http://localhost:%d\n", listener.Addr().(*net.TCPAddr).Port)
+	return server.Serve(ctx, listener)
+}
+
+func createServer(ctx context.Context, settings config.Config) (*app.App, error) {
+	if err := createMissingDatabase(ctx, settings.DatabaseURL); err != nil {
+		return nil, fmt.Errorf("%w\n%s", err, databaseRemedy)
+	}
+	tutorSynthesizer, wordSynthesizer := devspeech.NewSynthesizers(settings.GetTTSCommands())
+	server, err := app.New(app.Options{
+		Config:           settings,
+		Logger:           slog.Default(),
+		TutorSynthesizer: tutorSynthesizer,
+		WordSynthesizer:  wordSynthesizer,
+		ExtraVerifiers:   billing.Verifiers{api.StoreDev: devstore.Verifier{}},
+	})
+	if err != nil {
+		return nil, err
+	}
+	server.Handler = addDevRoutes(server.Handler, isSpeechScripted())
+	return server, nil
+}

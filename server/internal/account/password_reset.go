@@ -1,0 +1,121 @@
+package account
+
+import (
+	"context"
+	"crypto/hmac"
+	"crypto/rand"
+	"crypto/sha256"
+	"errors"
+	"fmt"
+	"math/big"
+	"strings"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/hibiken/asynq"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"dilo.app/server/api"
+	"dilo.app/server/internal/apierror"
+	"dilo.app/server/internal/mail"
+)
+
+const (
+	resetCodeLifetime    = 15 * time.Minute
+	maxResetAttemptCount = 5
+	// The retries end after about ten minutes, when the user no longer expects the email.
+	maxResetMailRetryCount = 5
+)
+
+var errInvalidResetCode = apierror.New(api.ErrorCodeInvalidResetCode, "code is incorrect, expired or out of attempts")
+
+type passwordReset struct {
+	UserID       uuid.UUID `gorm:"primaryKey"`
+	CodeHash     []byte
+	AttemptCount int
+	ExpiresAt    time.Time
+}
+
+// RequestPasswordReset queues the email with a reset code. Only the task looks the account up, so neither the
+// response nor its duration depends on whether the account exists.
+func (service *Service) RequestPasswordReset(ctx context.Context, request api.PasswordResetRequest) error {
+	email, err := parseEmail(request.Email)
+	if err != nil {
+		return err
+	}
+	return service.queue.Enqueue(ctx, sendResetCodeTask, email, asynq.MaxRetry(maxResetMailRetryCount))
+}
+
+// ConfirmPasswordReset sets a new password and revokes all earlier tokens.
+func (service *Service) ConfirmPasswordReset(ctx context.Context, confirmation api.PasswordResetConfirmation) (api.Session, error) {
+	email, err := parseEmail(confirmation.Email)
+	if err != nil {
+		return api.Session{}, err
+	}
+	passwordHash, err := service.hashPassword(confirmation.Password)
+	if err != nil {
+		return api.Session{}, err
+	}
+	reset, err := service.verifyResetCode(ctx, email, strings.TrimSpace(confirmation.Code))
+	if err != nil {
+		return api.Session{}, err
+	}
+	var record userRecord
+	result := service.db.WithContext(ctx).Raw(`
+		WITH used AS (DELETE FROM password_resets WHERE user_id = ? AND code_hash = ? RETURNING user_id)
+		UPDATE users SET password_hash = ?, token_version = token_version + 1
+		FROM used WHERE users.id = used.user_id
+		RETURNING users.*`, reset.UserID, reset.CodeHash, passwordHash).Scan(&record)
+	if result.Error != nil {
+		return api.Session{}, fmt.Errorf("replace password: %w", result.Error)
+	}
+	if result.RowsAffected == 0 {
+		return api.Session{}, errInvalidResetCode
+	}
+	return service.createSession(record)
+}
+
+// verifyResetCode counts the attempt before it compares, so that concurrent attempts cannot exceed the limit.
+func (service *Service) verifyResetCode(ctx context.Context, email, code string) (passwordReset, error) {
+	var reset passwordReset
+	err := service.db.WithContext(ctx).Raw(`
+		UPDATE password_resets SET attempt_count = attempt_count + 1
+		WHERE user_id = (SELECT id FROM users WHERE email = ?) AND attempt_count < ? AND expires_at > now()
+		RETURNING *`, email, maxResetAttemptCount).Scan(&reset).Error
+	if err != nil {
+		return passwordReset{}, fmt.Errorf("count reset attempt: %w", err)
+	}
+	if !hmac.Equal(reset.CodeHash, service.hashResetCode(email, code)) {
+		return passwordReset{}, errInvalidResetCode
+	}
+	return reset, nil
+}
+
+func (service *Service) sendResetCode(ctx context.Context, email string) error {
+	var user api.User
+	err := service.db.WithContext(ctx).Take(&user, "email = ?", email).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return nil
+	}
+	if err != nil {
+		return fmt.Errorf("find user by email: %w", err)
+	}
+	number, err := rand.Int(rand.Reader, big.NewInt(1_000_000))
+	if err != nil {
+		return fmt.Errorf("generate reset code: %w", err)
+	}
+	code := fmt.Sprintf("%06d", number)
+	reset := passwordReset{UserID: user.ID, CodeHash: service.hashResetCode(email, code), ExpiresAt: time.Now().Add(resetCodeLifetime)}
+	if err := service.db.WithContext(ctx).Clauses(clause.OnConflict{UpdateAll: true}).Create(&reset).Error; err != nil {
+		return fmt.Errorf("store reset code: %w", err)
+	}
+	return service.mailSender.SendMessage(ctx, email, mail.ComposePasswordReset(user.InterfaceLang, code, resetCodeLifetime))
+}
+
+// hashResetCode is keyed, because an unkeyed hash of six digits can be reversed by enumeration.
+func (service *Service) hashResetCode(email, code string) []byte {
+	hash := hmac.New(sha256.New, service.secret)
+	hash.Write([]byte("password-reset " + email + " " + code))
+	return hash.Sum(nil)
+}

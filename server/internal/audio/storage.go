@@ -1,0 +1,96 @@
+package audio
+
+import (
+	"bytes"
+	"context"
+	"errors"
+	"fmt"
+	"io"
+	"time"
+
+	"github.com/aws/aws-sdk-go-v2/aws"
+	awshttp "github.com/aws/aws-sdk-go-v2/aws/transport/http"
+	"github.com/aws/aws-sdk-go-v2/credentials"
+	"github.com/aws/aws-sdk-go-v2/service/s3"
+	"github.com/aws/aws-sdk-go-v2/service/s3/types"
+)
+
+const storageTimeout = 5 * time.Second
+
+var errObjectNotFound = errors.New("object does not exist")
+
+// StorageConfig holds the address of an S3 bucket. Without an access key, requests are unsigned.
+type StorageConfig struct {
+	Endpoint        string `env:"S3_ENDPOINT,notEmpty"`
+	Bucket          string `env:"S3_BUCKET,notEmpty"`
+	Region          string `env:"S3_REGION" envDefault:"us-east-1"`
+	AccessKeyID     string `env:"S3_ACCESS_KEY_ID"`
+	SecretAccessKey string `env:"S3_SECRET_ACCESS_KEY"`
+}
+
+type storage struct {
+	client *s3.Client
+	bucket string
+}
+
+func newStorage(config StorageConfig) storage {
+	options := s3.Options{
+		BaseEndpoint: &config.Endpoint,
+		Region:       config.Region,
+		HTTPClient:   awshttp.NewBuildableClient().WithTimeout(storageTimeout),
+		// A request falls back to synthesis and a task is retried by asynq, so retries here would only add delay.
+		Retryer: aws.NopRetryer{},
+		// Many S3-compatible servers support neither bucket subdomains nor the optional checksums.
+		UsePathStyle:               true,
+		RequestChecksumCalculation: aws.RequestChecksumCalculationWhenRequired,
+		ResponseChecksumValidation: aws.ResponseChecksumValidationWhenRequired,
+	}
+	if config.AccessKeyID != "" {
+		options.Credentials = credentials.NewStaticCredentialsProvider(config.AccessKeyID, config.SecretAccessKey, "")
+	}
+	return storage{client: s3.New(options), bucket: config.Bucket}
+}
+
+func (storage storage) readObject(ctx context.Context, key string) ([]byte, error) {
+	object, err := storage.client.GetObject(ctx, &s3.GetObjectInput{Bucket: &storage.bucket, Key: &key})
+	if _, isMissing := errors.AsType[*types.NoSuchKey](err); isMissing {
+		return nil, errObjectNotFound
+	}
+	if err != nil {
+		return nil, err
+	}
+	defer object.Body.Close()
+	return io.ReadAll(object.Body)
+}
+
+func (storage storage) writeObject(ctx context.Context, key string, wav []byte) error {
+	_, err := storage.client.PutObject(ctx, &s3.PutObjectInput{
+		Bucket: &storage.bucket, Key: &key, Body: bytes.NewReader(wav), ContentType: new("audio/wav"),
+	})
+	return err
+}
+
+func (storage storage) deleteObjects(ctx context.Context, keyPrefix string) error {
+	pages := s3.NewListObjectsV2Paginator(storage.client, &s3.ListObjectsV2Input{Bucket: &storage.bucket, Prefix: &keyPrefix})
+	for pages.HasMorePages() {
+		page, err := pages.NextPage(ctx)
+		if err != nil {
+			return err
+		}
+		if len(page.Contents) == 0 {
+			continue
+		}
+		var deletion types.Delete
+		for _, object := range page.Contents {
+			deletion.Objects = append(deletion.Objects, types.ObjectIdentifier{Key: object.Key})
+		}
+		result, err := storage.client.DeleteObjects(ctx, &s3.DeleteObjectsInput{Bucket: &storage.bucket, Delete: &deletion})
+		if err != nil {
+			return err
+		}
+		if len(result.Errors) > 0 {
+			return fmt.Errorf("%d objects with prefix %s were not deleted", len(result.Errors), keyPrefix)
+		}
+	}
+	return nil
+}
