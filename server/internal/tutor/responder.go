@@ -94,6 +94,8 @@ type Reply struct {
 
 // Help is the part of a tutor turn that is displayed and not spoken. Any field can be empty.
 type Help struct {
+	// Language is the language of Translation, of the hint translations and of the explanation.
+	Language    language.Code
 	Translation string
 	Hints       []api.Hint
 	// Correction applies to Request.Utterance. The call session sets its TurnID.
