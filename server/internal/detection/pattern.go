@@ -37,7 +37,7 @@ func (g *grammar) matchElement(e element, words []word, index int) int {
 		return 0
 	}
 	candidate, next := words[index], getWord(words, index+1)
-	if e.hasSameSpelling(candidate) || isUnaccentedNoun(e, getWord(words, index-1), candidate) {
+	if e.hasSameSpelling(candidate) || candidate.addsEncliticTo(e.word) || isUnaccentedNoun(e, getWord(words, index-1), candidate) {
 		return 1
 	}
 	for _, partOfSpeech := range g.listInflectedPartsOfSpeech(e, candidate) {

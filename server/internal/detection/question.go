@@ -50,9 +50,11 @@ var questionsByLanguage = map[language.Code]questionPatterns{
 			`(?:significado|definici[oó]n) de (?:la palabra )?SUBJECT`,
 			`c[oó]mo se (?:dice|escribe|pronuncia|traduce) SUBJECT`,
 			`no (?:entiendo|conozco|s[eé]) la palabra SUBJECT`,
-			`SUBJECT qu[eé] (?:significa|quiere decir)END`,
 		),
-		definitions: compileQuestions(`(?:^\W*que|qué) es (?:(?:el|la|una?) )?WORDEND`),
+		definitions: compileQuestions(
+			`(?:^\W*que|qué) es (?:(?:el|la|una?) )?WORDEND`,
+			`WORD qu[eé] (?:significa|quiere decir)END`,
+		),
 	},
 }
 

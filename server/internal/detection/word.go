@@ -4,6 +4,7 @@ import (
 	"slices"
 	"strings"
 
+	"dilo.app/server/internal/language"
 	"dilo.app/server/internal/lemma"
 )
 
@@ -28,6 +29,10 @@ func (g *grammar) parseWords(tokens []lemma.Token) []word {
 }
 
 func (g *grammar) analyzeToken(token lemma.Token) word {
+	// Accents are optional in English: "café", "cafe".
+	if g.lang == language.English {
+		token.Text = lemma.FoldAccents(token.Text)
+	}
 	analyses := lemma.Analyze(g.lang, token.Text)
 	if analyses != nil {
 		return word{Token: token, isKnown: true, analyses: analyses}
@@ -51,6 +56,13 @@ func (w word) hasSameSpelling(other word) bool {
 		return w.Text == other.Text
 	}
 	return lemma.FoldAccents(w.Text) == lemma.FoldAccents(other.Text)
+}
+
+// addsEncliticTo reports whether the word is the given infinitive with a pronoun attached: "llevarlo".
+func (w word) addsEncliticTo(infinitive word) bool {
+	return slices.ContainsFunc(w.analyses, func(analysis lemma.Analysis) bool {
+		return analysis.HasEnclitic && analysis.Tense == lemma.Infinitive && analysis.Lemma == infinitive.Text
+	})
 }
 
 // getWord returns the empty word for an index outside words.

@@ -1,0 +1,107 @@
+package detection_test
+
+import (
+	"os"
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"dilo.app/server/internal/detection"
+	"dilo.app/server/internal/language"
+)
+
+func TestFindTermAgreesWithTheFixtures(t *testing.T) {
+	for _, path := range []string{"testdata/word-detection.tsv", "testdata/general-rules.tsv"} {
+		content, err := os.ReadFile(path)
+		require.NoError(t, err)
+		for _, line := range strings.Split(strings.TrimSpace(string(content)), "\n")[1:] {
+			fields := strings.Split(line, "\t")
+			lang, term, utterance, expected := language.Code(fields[0]), fields[1], fields[2], fields[3] == "true"
+			t.Run(term+" in "+utterance, func(t *testing.T) {
+				_, isUsed := detection.FindTerm(lang, term, utterance)
+
+				assert.Equal(t, expected, isUsed)
+			})
+		}
+	}
+}
+
+func TestMatchesHoldTheTextAsWritten(t *testing.T) {
+	matcher := detection.NewMatcher(language.Spanish, []detection.Term{
+		{ID: "1", Text: "pedir"}, {ID: "2", Text: "la leche"}, {ID: "3", Text: "el café solo"},
+	})
+
+	matches := matcher.FindMatches("¡PEDÍ dos cafe\u0301s solos!")
+
+	assert.Equal(t, []detection.Match{{TermID: "1", Text: "PEDÍ"}, {TermID: "3", Text: "cafés solos"}}, matches)
+}
+
+func createBillMatcher() *detection.Matcher {
+	return detection.NewMatcher(language.English, []detection.Term{{ID: "1", Text: "bill"}})
+}
+
+func TestAnyAlternativeCanUseATerm(t *testing.T) {
+	matches := createBillMatcher().FindMatchesInAlternatives([]string{"the bell", "the bill"}, true)
+
+	assert.Equal(t, []detection.Match{{TermID: "1", Text: "bill"}}, matches)
+}
+
+func TestAQuestionInOneAlternativeOverridesTheOthers(t *testing.T) {
+	matches := createBillMatcher().FindMatchesInAlternatives([]string{"what does bill men", "what does bill mean"}, true)
+
+	assert.Empty(t, matches)
+}
+
+func TestAnUnfinishedQuestionDoesNotUseItsSubject(t *testing.T) {
+	matches := createBillMatcher().FindMatchesInAlternatives([]string{"what does bill"}, false)
+
+	assert.Empty(t, matches)
+}
+
+func TestFindMeaningQuestionReturnsTheSubject(t *testing.T) {
+	for _, testCase := range []struct {
+		lang                language.Code
+		utterance, expected string
+	}{
+		{language.English, "Sorry, what does 'boarding pass' mean?", "boarding pass"},
+		{language.English, "what do you mean by receipt", "receipt"},
+		{language.English, "what is your name", ""},
+		{language.English, "what is that", ""},
+		{language.Spanish, "¿Qué significa la palabra propina?", "propina"},
+		{language.Spanish, "qué es esto", ""},
+		{language.Spanish, "no sé qué significa", ""},
+	} {
+		t.Run(testCase.utterance, func(t *testing.T) {
+			subject, found := detection.FindMeaningQuestion(testCase.lang, testCase.utterance)
+
+			assert.Equal(t, testCase.expected, subject)
+			assert.Equal(t, testCase.expected != "", found)
+		})
+	}
+}
+
+func FuzzFindTermReturnsTextOnlyForAUse(f *testing.F) {
+	for _, term := range []string{"", "to", "the", "to a", "el /", "()", "-", "¿?", "'s", "n't", "to n't", "rse", "日本語", "\xff"} {
+		f.Add(term, "to the "+term)
+	}
+	f.Fuzz(func(t *testing.T, term, utterance string) {
+		for _, lang := range []language.Code{language.English, language.Spanish} {
+			matchedText, isUsed := detection.FindTerm(lang, term, utterance)
+
+			assert.Equal(t, isUsed, matchedText != "")
+		}
+	})
+}
+
+func BenchmarkFindMatches(b *testing.B) {
+	var terms []detection.Term
+	for text := range strings.SplitSeq("la leche,quisiera,el azúcar,la cuenta,para llevar,levantarse,tener hambre,el cruasán", ",") {
+		terms = append(terms, detection.Term{ID: text, Text: text})
+	}
+	matcher := detection.NewMatcher(language.Spanish, terms)
+	for b.Loop() {
+		matcher.FindMatches("buenos días quisiera un café con leche y dos cruasanes para llevar por favor")
+	}
+}
