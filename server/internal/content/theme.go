@@ -15,7 +15,8 @@ var themeFiles embed.FS
 
 // themeKeys names the files in themes/, in display order. The app maps each key to an icon.
 var themeKeys = []string{
-	"cafe", "airport", "interview", "doctor",
+	"basics", "family", "cafe", "airport", "interview", "doctor", "home", "food", "shopping",
+	"city", "hotel", "leisure", "nature", "feelings", "technology", "money", "society", "idioms",
 }
 
 // theme is the content of one file in themes/.
