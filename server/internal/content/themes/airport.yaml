@@ -321,11 +321,11 @@ entries:
       example: A pesar del contratiempo, llegamos puntuales.
       definition: problema inesperado que retrasa tus planes
     translations: { fr: le contretemps, de: der Rückschlag, it: il contrattempo, pt: o contratempo }
-  - key: mislay
+  - key: misplace
     level: C2
     en:
-      term: to mislay
-      example: How did the airline manage to mislay both bags?
+      term: to misplace
+      example: How did the airline manage to misplace both bags?
       definition: to lose something by forgetting where it was put
     es:
       term: extraviar

@@ -317,8 +317,8 @@ entries:
       example: Dinner was served in a sumptuous dining hall.
       definition: magnificent and obviously costly
     es:
-      term: suntuoso
-      example: La cena se sirvió en un suntuoso comedor.
+      term: fastuoso
+      example: La cena se sirvió en un fastuoso comedor.
       definition: magnífico y de gran lujo
     translations: { fr: somptueux, de: prunkvoll, it: sontuoso, pt: suntuoso }
   - key: obsequious

@@ -306,8 +306,8 @@ entries:
       example: The agreement proved too onerous for small firms.
       definition: imposing a heavy burden or cost
     es:
-      term: oneroso
-      example: El acuerdo resultó demasiado oneroso para las pymes.
+      term: gravoso
+      example: El acuerdo resultó demasiado gravoso para las pymes.
       definition: que supone una carga o un gasto excesivos
     translations: { fr: onéreux, de: belastend, it: oneroso, pt: oneroso }
   - key: usury

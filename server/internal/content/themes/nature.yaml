@@ -321,14 +321,14 @@ entries:
       example: Solo las cabras cruzan un terreno tan escarpado.
       definition: con mucha pendiente y lleno de rocas
     translations: { fr: escarpé, de: schroff, it: scosceso, pt: escarpado }
-  - key: wither
+  - key: inhospitable
     level: C2
     en:
-      term: to wither
-      example: The vines began to wither in the heat.
-      definition: to dry up and lose life, as a plant does
+      term: inhospitable
+      example: Few species survive in such an inhospitable place.
+      definition: so harsh that it is difficult to live there
     es:
-      term: marchitarse
-      example: Las vides empezaron a marchitarse con el calor.
-      definition: perder una planta su frescura y secarse
-    translations: { fr: se faner, de: verwelken, it: appassire, pt: murchar }
+      term: inhóspito
+      example: Pocas especies sobreviven en un lugar tan inhóspito.
+      definition: tan duro que no ofrece abrigo ni seguridad
+    translations: { fr: inhospitalier, de: unwirtlich, it: inospitale, pt: inóspito }

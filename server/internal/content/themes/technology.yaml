@@ -328,7 +328,7 @@ entries:
       example: The system is inscrutable even to its designers.
       definition: impossible to interpret or understand
     es:
-      term: inescrutable
-      example: El sistema resulta inescrutable hasta para sus creadores.
+      term: impenetrable
+      example: El sistema resulta impenetrable hasta para sus creadores.
       definition: imposible de averiguar o comprender
     translations: { fr: impénétrable, de: unergründlich, it: imperscrutabile, pt: inescrutável }
