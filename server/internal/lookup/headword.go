@@ -1,0 +1,81 @@
+package lookup
+
+import (
+	"slices"
+	"strings"
+
+	"dilo.app/server/internal/language"
+	"dilo.app/server/internal/lemma"
+)
+
+// prefixes maps each word that can lead a term to the part of speech that it marks.
+var prefixes = map[language.Code]map[string]lemma.PartOfSpeech{
+	language.English: {"to": lemma.Verb, "the": lemma.Noun, "a": lemma.Noun, "an": lemma.Noun},
+	language.Spanish: {
+		"el": lemma.Noun, "la": lemma.Noun, "los": lemma.Noun, "las": lemma.Noun,
+		"un": lemma.Noun, "una": lemma.Noun, "unos": lemma.Noun, "unas": lemma.Noun,
+	},
+}
+
+var reflexivePronouns = []string{"me", "te", "se", "nos", "os"}
+
+// headword is a normalized term, split from its leading article or "to".
+type headword struct {
+	prefix, text string
+	// partOfSpeech is empty when it is not known.
+	partOfSpeech lemma.PartOfSpeech
+}
+
+func parseHeadword(term string, lang language.Code) headword {
+	text := strings.Join(lemma.Tokenize(term), " ")
+	prefix, remainder, hasSeveralWords := strings.Cut(text, " ")
+	if partOfSpeech, isPrefix := prefixes[lang][prefix]; isPrefix && hasSeveralWords {
+		return headword{prefix: prefix, text: remainder, partOfSpeech: partOfSpeech}
+	}
+	return headword{text: text}
+}
+
+// listBaseForms returns the headwords of which text can be an inflection. Each differs from
+// text in one word, so a phrase stays whole: "woke up" gives "wake up".
+func listBaseForms(text string, lang language.Code) []headword {
+	tokens := strings.Fields(text)
+	baseForms := listPronominalVerbs(tokens, lang)
+	for index, token := range tokens {
+		for _, analysis := range analyzeToken(token, lang) {
+			baseTokens := slices.Clone(tokens)
+			baseTokens[index] = analysis.Lemma
+			baseForms = append(baseForms, headword{text: strings.Join(baseTokens, " "), partOfSpeech: analysis.PartOfSpeech})
+		}
+	}
+	return slices.DeleteFunc(slices.Compact(baseForms), func(baseForm headword) bool { return baseForm.text == text })
+}
+
+// listPronominalVerbs returns the infinitives for a Spanish pronoun and verb: "me di cuenta" gives "darse cuenta".
+func listPronominalVerbs(tokens []string, lang language.Code) []headword {
+	if lang != language.Spanish || len(tokens) < 2 || !slices.Contains(reflexivePronouns, tokens[0]) {
+		return nil
+	}
+	var verbs []headword
+	for _, analysis := range analyzeToken(tokens[1], lang) {
+		baseTokens := append([]string{analysis.Lemma + "se"}, tokens[2:]...)
+		verbs = append(verbs, headword{text: strings.Join(baseTokens, " "), partOfSpeech: lemma.Verb})
+	}
+	return verbs
+}
+
+// analyzeToken tolerates a missing accent, and reads a token outside the form tables as a regular plural.
+func analyzeToken(token string, lang language.Code) []lemma.Analysis {
+	analyses := lemma.Analyze(lang, token)
+	if analyses != nil {
+		return analyses
+	}
+	for _, form := range lemma.RestoreAccents(lang, token) {
+		analyses = append(analyses, lemma.Analyze(lang, form)...)
+	}
+	for _, suffix := range []string{"s", "es"} {
+		if singular, found := strings.CutSuffix(token, suffix); found && singular != "" {
+			analyses = append(analyses, lemma.Analysis{Lemma: singular, PartOfSpeech: lemma.Noun})
+		}
+	}
+	return analyses
+}

@@ -1,0 +1,117 @@
+// Package lookup translates and defines terms from bundled data.
+package lookup
+
+import (
+	"slices"
+
+	"dilo.app/server/internal/content"
+	"dilo.app/server/internal/language"
+	"dilo.app/server/internal/lookup/table"
+)
+
+const maxTranslationCount = 5
+
+// Result holds what is known about a term. An unknown field is empty.
+type Result struct {
+	Translation       string
+	OtherTranslations []string
+	Definition        string
+	Example           string
+}
+
+// Dictionary searches the built-in content, then the project's lexicon, then third-party dictionaries.
+// It is safe for concurrent use.
+type Dictionary struct {
+	lexicon lexicon
+	sources sources
+}
+
+// Load indexes catalog and the embedded dictionary files.
+func Load(catalog *content.Catalog) (*Dictionary, error) {
+	index, err := loadLexicon(catalog)
+	if err != nil {
+		return nil, err
+	}
+	data, err := loadSources()
+	if err != nil {
+		return nil, err
+	}
+	return &Dictionary{lexicon: index, sources: data}, nil
+}
+
+// LookUp returns the translations of term from lang into to, with a definition and an example in lang.
+// It reports false when it knows neither a translation nor a definition.
+func (dictionary *Dictionary) LookUp(term string, lang, to language.Code) (Result, bool) {
+	query := parseHeadword(term, lang)
+	senses := searchAllForms(query, lang, dictionary.findTranslatedSenses)
+	if len(senses) == 0 {
+		senses = searchAllForms(query, lang, dictionary.findDefinedSenses)
+	}
+	if len(senses) == 0 {
+		return Result{}, false
+	}
+
+	var result Result
+	result.Definition, result.Example = dictionary.describeSense(senses[0], lang)
+	// A translation of a later sense alone would contradict the definition.
+	if senses[0].translations[to] != "" {
+		translations := listTranslations(senses, to)
+		result.Translation, result.OtherTranslations = translations[0], translations[1:]
+	}
+	return result, result.Translation != "" || result.Definition != ""
+}
+
+// searchAllForms returns the senses of query and of the base forms that it can inflect, best first.
+func searchAllForms(query headword, lang language.Code, findSenses func(headword, language.Code) []sense) []sense {
+	exactSenses, respelledSenses := partitionSenses(findSenses(query, lang), query.matchesText)
+	var baseFormSenses []sense
+	for _, baseForm := range listBaseForms(query.text, lang) {
+		senses, _ := partitionSenses(findSenses(baseForm, lang), baseForm.matchesText)
+		baseFormSenses = append(baseFormSenses, narrowSenses(senses, baseForm.matchesPartOfSpeech)...)
+	}
+
+	senses := slices.Concat(exactSenses, baseFormSenses)
+	// "medico" lacks an accent of "médico", but the accent of "trabajó" shows that it is not "trabajo".
+	isUnaccented := query.text == table.FormatKey(query.text)
+	if len(exactSenses) == 0 && (isUnaccented || len(baseFormSenses) == 0) {
+		senses = slices.Concat(respelledSenses, baseFormSenses)
+	}
+	return narrowSenses(senses, query.matchesPartOfSpeech)
+}
+
+func (dictionary *Dictionary) findTranslatedSenses(word headword, lang language.Code) []sense {
+	// The prefix distinguishes "season" from "to season", and "el orden" from "la orden".
+	lexiconSenses := slices.Concat(partitionSenses(dictionary.lexicon.findSenses(word.text, lang), word.matchesPrefix))
+	return append(lexiconSenses, dictionary.sources.findSenses(word.text, lang)...)
+}
+
+func (dictionary *Dictionary) findDefinedSenses(word headword, lang language.Code) []sense {
+	return dictionary.sources.findDefinitions(word.text, lang)
+}
+
+// describeSense returns the sense's own texts, or else WordNet's for the same part of speech.
+func (dictionary *Dictionary) describeSense(meaning sense, lang language.Code) (definition, example string) {
+	if meaning.definition != "" {
+		return meaning.definition, meaning.example
+	}
+	for _, defined := range dictionary.findDefinedSenses(meaning.headword, lang) {
+		if defined.partOfSpeech == meaning.partOfSpeech {
+			return defined.definition, defined.example
+		}
+	}
+	return "", ""
+}
+
+// listTranslations omits a translation that differs from an earlier one only by its article or "to".
+func listTranslations(senses []sense, to language.Code) []string {
+	var translations []string
+	isListed := map[string]bool{}
+	for _, meaning := range senses {
+		translation := meaning.translations[to]
+		if text := parseHeadword(translation, to).text; text != "" && !isListed[text] {
+			isListed[text] = true
+			translations = append(translations, translation)
+		}
+	}
+	return translations[:min(len(translations), maxTranslationCount)]
+}
