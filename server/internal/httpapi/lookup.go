@@ -2,15 +2,40 @@ package httpapi
 
 import (
 	"context"
-	"errors"
+	"net/url"
+	"strings"
 
 	"dilo.app/server/api"
+	"dilo.app/server/internal/apierror"
+	"dilo.app/server/internal/language"
+	"dilo.app/server/internal/lookup"
 )
 
 // LookupHandler serves /lookup.
-type LookupHandler struct{}
+type LookupHandler struct {
+	Dictionary *lookup.Dictionary
+}
 
-// LookUpTerm is not implemented yet.
-func (LookupHandler) LookUpTerm(context.Context, api.LookUpTermRequestObject) (api.LookUpTermResponseObject, error) {
-	return nil, errors.ErrUnsupported
+// LookUpTerm returns the known fields of a term.
+func (handler LookupHandler) LookUpTerm(_ context.Context, request api.LookUpTermRequestObject) (api.LookUpTermResponseObject, error) {
+	term, lang, to := strings.TrimSpace(request.Params.Term), request.Params.Lang, request.Params.To
+	result, found := handler.Dictionary.LookUp(term, language.Code(lang), language.Code(to))
+	if !found {
+		return nil, apierror.New(api.ErrorCodeTermNotFound, "no dictionary has the term for lang %q and to %q", lang, to)
+	}
+	return api.LookUpTerm200JSONResponse{
+		Translation: convertEmptyToNil(result.Translation),
+		// A nil slice would be encoded as null.
+		OtherTranslations: append([]string{}, result.OtherTranslations...),
+		Definition:        convertEmptyToNil(result.Definition),
+		Example:           convertEmptyToNil(result.Example),
+		AudioURL:          "/audio?" + url.Values{"text": {term}, "lang": {string(lang)}}.Encode(),
+	}, nil
+}
+
+func convertEmptyToNil(text string) *string {
+	if text == "" {
+		return nil
+	}
+	return &text
 }
