@@ -81,7 +81,7 @@ func convertSubscription(subscription playSubscription, purchaseToken string, no
 	return purchase
 }
 
-// hashPurchaseToken keeps purchase tokens out of the database and its logs.
+// hashPurchaseToken keeps purchase tokens out of the database.
 func hashPurchaseToken(purchaseToken string) string {
 	return fmt.Sprintf("%x", sha256.Sum256([]byte(purchaseToken)))
 }
