@@ -11,13 +11,13 @@ import (
 
 	"dilo.app/server/api"
 	"dilo.app/server/internal/apierror"
+	"dilo.app/server/internal/speech"
 )
 
 const (
-	minSampleRate  = 16_000
-	maxSampleRate  = 48_000
-	bytesPerSample = 2
-	maxTextLength  = 500
+	minSampleRate = 16_000
+	maxSampleRate = 48_000
+	maxTextLength = 500
 
 	// maxAudioSpeed is the sustained limit as a multiple of real time. audioBurst allows for the
 	// backlog that arrives after a network stall.
@@ -75,10 +75,10 @@ func (validator *inputValidator) parseFrame(received frame) (Input, error) {
 }
 
 func (validator *inputValidator) parseAudio(pcm []byte) (Input, error) {
-	if len(pcm)%bytesPerSample != 0 {
+	if len(pcm)%speech.BytesPerSample != 0 {
 		return Input{}, apierror.New(api.ErrorCodeInvalidRequest, "PCM frame has odd length %d", len(pcm))
 	}
-	duration := time.Duration(len(pcm)/bytesPerSample) * time.Second / time.Duration(validator.sampleRate)
+	duration := speech.MeasureDuration(pcm, validator.sampleRate)
 	if !validator.audioLimiter.AllowN(time.Now(), int(max(duration, minAudioFrameCost).Microseconds())) {
 		return Input{}, apierror.New(api.ErrorCodeRateLimited, "audio is faster than %d times real time", maxAudioSpeed)
 	}

@@ -1,0 +1,148 @@
+package session
+
+import (
+	"context"
+	"log/slog"
+	"slices"
+	"testing"
+	"testing/synctest"
+	"time"
+
+	"github.com/google/uuid"
+
+	"dilo.app/server/api"
+	"dilo.app/server/internal/call"
+	"dilo.app/server/internal/language"
+	"dilo.app/server/internal/tutor"
+	"dilo.app/server/test/testaudio"
+)
+
+const (
+	sampleRate    = 16_000
+	frameDuration = 100 * time.Millisecond
+	frameSize     = 3200
+)
+
+var (
+	milk  = call.SuggestedWord{ID: uuid.New(), Word: tutor.Word{Term: "la leche"}}
+	sugar = call.SuggestedWord{ID: uuid.New(), Word: tutor.Word{Term: "el azúcar"}}
+)
+
+// testCall is a 5-minute Spanish voice call at level A1 with fake engines.
+type testCall struct {
+	setup       call.Setup
+	recognizer  fakeRecognizer
+	responder   fakeResponder
+	recorder    fakeRecorder
+	synthesizer synthesizerFunc
+
+	ctx       context.Context
+	cancel    context.CancelFunc
+	inputs    chan call.Input
+	events    []any
+	endReason api.EndReason
+	err       error
+}
+
+// runCallTest runs test with a fake clock. synctest fails it if a goroutine outlives the call.
+func runCallTest(t *testing.T, test func(t *testing.T, c *testCall)) {
+	synctest.Test(t, func(t *testing.T) {
+		c := &testCall{
+			setup: call.Setup{
+				Setup:             tutor.Setup{Language: language.Spanish, NativeLanguage: language.English, Level: "A1"},
+				InterfaceLanguage: language.English,
+				InputMode:         api.InputModeVoice,
+				LengthMinutes:     5,
+				SuggestedWords:    []call.SuggestedWord{milk, sugar},
+			},
+			responder:   fakeResponder{reply: tutor.Reply{Text: "Muy bien. ¿Algo más?", HasWordPrompt: true}},
+			synthesizer: func(_ context.Context, text string) ([]byte, error) { return []byte(text), nil },
+			inputs:      make(chan call.Input),
+		}
+		c.ctx, c.cancel = context.WithCancel(t.Context())
+		test(t, c)
+	})
+}
+
+func (c *testCall) startSession() {
+	session := TutorSession{
+		Recognizer: &c.recognizer, Synthesizer: c.synthesizer, Responder: &c.responder, Logger: slog.New(slog.DiscardHandler),
+	}
+	sendEvent := func(event any) { c.events = append(c.events, event) }
+	go func() {
+		c.endReason, c.err = session.Run(c.ctx, call.ActiveCall{Setup: c.setup, Inputs: c.inputs, SendEvent: sendEvent, Recorder: &c.recorder})
+	}()
+	synctest.Wait()
+}
+
+func (c *testCall) startSessionAndTurn() {
+	c.startSession()
+	c.startTurn()
+}
+
+func (c *testCall) cancelSession() {
+	c.cancel()
+	synctest.Wait()
+}
+
+func (c *testCall) sendInput(input call.Input) {
+	c.inputs <- input
+	synctest.Wait()
+}
+
+func (c *testCall) startTurn() {
+	c.sendInput(call.Input{Type: call.InputStartTurn, SampleRate: sampleRate})
+}
+
+func (c *testCall) pauseTurn() { c.sendInput(call.Input{Type: call.InputPauseTurn}) }
+
+func (c *testCall) endTurn() { c.sendInput(call.Input{Type: call.InputEndTurn}) }
+
+func (c *testCall) sendText(text string) {
+	c.sendInput(call.Input{Type: call.InputTextTurn, Text: text})
+}
+
+// sendSpeech sends one second of audio that is recognized as text.
+func (c *testCall) sendSpeech(text string) {
+	c.recognizer.segmentText = text
+	c.sendAudio(testaudio.GenerateSpeech(time.Second, sampleRate))
+}
+
+func (c *testCall) sendSilence(duration time.Duration) {
+	c.sendAudio(testaudio.GenerateSilence(duration, sampleRate))
+}
+
+// sendAudio advances the clock by the duration of pcm.
+func (c *testCall) sendAudio(pcm []byte) {
+	for frame := range slices.Chunk(pcm, frameSize) {
+		c.sendInput(call.Input{Type: call.InputAudio, PCM: frame})
+		advanceClock(frameDuration)
+	}
+}
+
+func advanceClock(duration time.Duration) {
+	<-time.After(duration)
+	synctest.Wait()
+}
+
+func listEvents[Event any](c *testCall) (events []Event) {
+	for _, candidate := range c.events {
+		if event, isMatch := candidate.(Event); isMatch {
+			events = append(events, event)
+		}
+	}
+	return events
+}
+
+func (c *testCall) listFinalTranscripts() (texts []string) {
+	for _, event := range listEvents[api.TranscriptEvent](c) {
+		if event.IsFinal {
+			texts = append(texts, event.Text)
+		}
+	}
+	return texts
+}
+
+func getLast[Element any](elements []Element) Element {
+	return elements[len(elements)-1]
+}

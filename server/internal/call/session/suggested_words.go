@@ -1,0 +1,106 @@
+package session
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"dilo.app/server/api"
+	"dilo.app/server/internal/call"
+	"dilo.app/server/internal/database"
+	"dilo.app/server/internal/detection"
+	"dilo.app/server/internal/language"
+	"dilo.app/server/internal/tutor"
+)
+
+// wordPromptInterval is the number of tutor turns per word prompt.
+const wordPromptInterval = 3
+
+type trackedWord struct {
+	call.SuggestedWord
+	promptCount int
+}
+
+// wordTracker records which suggested words are used, and schedules the prompts for the others.
+type wordTracker struct {
+	matcher *detection.Matcher
+	words   []*trackedWord
+
+	tutorTurnCount int
+	isPromptDue    bool
+}
+
+func newWordTracker(lang language.Code, suggestedWords []call.SuggestedWord) *wordTracker {
+	var words []*trackedWord
+	var terms []detection.Term
+	for _, word := range suggestedWords {
+		words = append(words, &trackedWord{SuggestedWord: word})
+		terms = append(terms, detection.Term{ID: word.ID.String(), Text: word.Term})
+	}
+	return &wordTracker{matcher: detection.NewMatcher(lang, terms), words: words}
+}
+
+// startTutorTurn counts a tutor turn and returns the word that it should prompt for, or nil.
+// Only a reply can carry a prompt; one that falls on another turn stays due.
+func (tracker *wordTracker) startTutorTurn(kind tutor.TurnKind) *trackedWord {
+	tracker.tutorTurnCount++
+	if tracker.tutorTurnCount%wordPromptInterval == 0 {
+		tracker.isPromptDue = true
+	}
+	if !tracker.isPromptDue || kind != tutor.KindReply {
+		return nil
+	}
+	// Rotate, so that a word that the recognizer keeps missing does not take every prompt.
+	var leastPrompted *trackedWord
+	for _, word := range tracker.words {
+		if !word.IsUsed && (leastPrompted == nil || word.promptCount < leastPrompted.promptCount) {
+			leastPrompted = word
+		}
+	}
+	return leastPrompted
+}
+
+func (tracker *wordTracker) recordPrompt(word *trackedWord) {
+	word.promptCount++
+	tracker.isPromptDue = false
+}
+
+func (tracker *wordTracker) findUnusedWord(termID string) (*trackedWord, bool) {
+	for _, word := range tracker.words {
+		if word.ID.String() == termID && !word.IsUsed {
+			return word, true
+		}
+	}
+	return nil, false
+}
+
+func (tracker *wordTracker) listTutorWords() []tutor.Word {
+	tutorWords := make([]tutor.Word, len(tracker.words))
+	for index, word := range tracker.words {
+		tutorWords[index] = word.Word
+	}
+	return tutorWords
+}
+
+// publishUsedWords stores and then reports each matched word, once per call.
+func (c *conversation) publishUsedWords(ctx context.Context, matches []detection.Match) error {
+	for _, match := range matches {
+		word, found := c.words.findUnusedWord(match.TermID)
+		if !found {
+			continue
+		}
+		usedWord := api.UsedWord{WordID: word.ID, ReviewLogID: uuid.New(), UsedAt: database.Now(), MatchedText: match.Text}
+		if err := c.Recorder.SaveUsedWord(ctx, usedWord); err != nil {
+			return err
+		}
+		word.IsUsed = true
+		c.SendEvent(api.WordUsedEvent{
+			Type:        api.WordUsedEventTypeWordUsed,
+			WordID:      usedWord.WordID,
+			ReviewLogID: usedWord.ReviewLogID,
+			UsedAt:      usedWord.UsedAt,
+			MatchedText: usedWord.MatchedText,
+		})
+	}
+	return nil
+}
