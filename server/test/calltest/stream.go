@@ -1,0 +1,149 @@
+// Package calltest provides a client of the call stream and a scripted TutorSession to tests and benchmarks.
+package calltest
+
+import (
+	"errors"
+	"fmt"
+	"slices"
+	"strings"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/gorilla/websocket"
+
+	"dilo.app/server/api"
+	"dilo.app/server/internal/speech"
+)
+
+// The format of the audio that a Stream sends.
+const (
+	SampleRate    = 16_000
+	FrameDuration = 100 * time.Millisecond
+)
+
+const (
+	eventTimeout     = 90 * time.Second
+	maxPendingEvents = 1000
+)
+
+// Event has the fields of all api.CallEvent variants that tests inspect.
+type Event struct {
+	api.UsedWord
+	Type       string
+	Text       string
+	IsFinal    bool
+	IsLast     bool
+	Reason     api.EndReason
+	ReceivedAt time.Time
+}
+
+// Stream is the app's side of a call's WebSocket. The read methods report the failure of a send.
+type Stream struct {
+	connection *websocket.Conn
+	events     chan Event
+	// readErr is set before events is closed.
+	readErr error
+}
+
+// Dial opens the stream of callID without authenticating.
+func Dial(dialer *websocket.Dialer, serverURL string, callID uuid.UUID) (*Stream, error) {
+	connection, _, err := dialer.Dial(fmt.Sprintf("ws%s/calls/%s/stream", strings.TrimPrefix(serverURL, "http"), callID), nil)
+	if err != nil {
+		return nil, fmt.Errorf("open stream of call %s: %w", callID, err)
+	}
+	stream := &Stream{connection: connection, events: make(chan Event, maxPendingEvents)}
+	go stream.receiveEvents()
+	return stream, nil
+}
+
+func (stream *Stream) receiveEvents() {
+	defer close(stream.events)
+	for {
+		var event Event
+		if stream.readErr = stream.connection.ReadJSON(&event); stream.readErr != nil {
+			return
+		}
+		event.ReceivedAt = time.Now()
+		stream.events <- event
+	}
+}
+
+// Close drops the connection without a closing handshake.
+func (stream *Stream) Close() {
+	stream.connection.Close()
+}
+
+// SendFrame sends data as one frame of websocket.TextMessage or websocket.BinaryMessage.
+func (stream *Stream) SendFrame(messageType int, data []byte) {
+	_ = stream.connection.WriteMessage(messageType, data)
+}
+
+// SendCommand sends one variant of api.CallCommand.
+func (stream *Stream) SendCommand(command any) {
+	_ = stream.connection.WriteJSON(command)
+}
+
+// SendToken sends authenticate.
+func (stream *Stream) SendToken(token string) {
+	stream.SendCommand(api.AuthenticateCommand{Type: api.AuthenticateCommandTypeAuthenticate, Token: token})
+}
+
+// StartTurn sends start_turn.
+func (stream *Stream) StartTurn() {
+	stream.SendCommand(api.StartTurnCommand{Type: api.StartTurnCommandTypeStartTurn, SampleRate: SampleRate})
+}
+
+// SendText sends text_turn.
+func (stream *Stream) SendText(text string) {
+	stream.SendCommand(api.TextTurnCommand{Type: api.TextTurnCommandTypeTextTurn, Text: text})
+}
+
+// SendAudio sends the concatenated clips in frames of FrameDuration, with no delay between them.
+func (stream *Stream) SendAudio(clips ...[]byte) {
+	for _, frame := range SplitFrames(slices.Concat(clips...)) {
+		stream.SendFrame(websocket.BinaryMessage, frame)
+	}
+}
+
+// SplitFrames splits pcm into frames of FrameDuration.
+func SplitFrames(pcm []byte) [][]byte {
+	return slices.Collect(slices.Chunk(pcm, speech.CountSamples(FrameDuration, SampleRate)*speech.BytesPerSample))
+}
+
+// ReadUntil discards events up to the first one that satisfies isMatch, and returns that one.
+func (stream *Stream) ReadUntil(isMatch func(Event) bool) (Event, error) {
+	timeout := time.After(eventTimeout)
+	for {
+		select {
+		case event, isOpen := <-stream.events:
+			if !isOpen {
+				return Event{}, stream.readErr
+			}
+			if isMatch(event) {
+				return event, nil
+			}
+		case <-timeout:
+			return Event{}, fmt.Errorf("no matching event within %s", eventTimeout)
+		}
+	}
+}
+
+// ReadCloseReason discards all events and returns the reason in the server's close frame.
+func (stream *Stream) ReadCloseReason() (api.ErrorCode, error) {
+	_, err := stream.ReadUntil(func(Event) bool { return false })
+	if closeError, isClosed := errors.AsType[*websocket.CloseError](err); isClosed {
+		return api.ErrorCode(closeError.Text), nil
+	}
+	return "", err
+}
+
+// HasType returns a ReadUntil predicate for eventType.
+func HasType(eventType string) func(Event) bool {
+	return func(event Event) bool { return event.Type == eventType }
+}
+
+// IsFinalTranscript is a ReadUntil predicate for the end of a learner turn.
+func IsFinalTranscript(event Event) bool { return event.IsFinal }
+
+// IsLastAudio is a ReadUntil predicate for the end of a tutor turn.
+func IsLastAudio(event Event) bool { return event.IsLast }
