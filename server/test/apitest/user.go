@@ -38,3 +38,10 @@ func (user User) SetSubscriptionStatus(status api.EntitlementStatus) {
 	user.t.Helper()
 	user.Post("/entitlement/purchases", api.Purchase{Store: api.StoreDev, Receipt: string(status)}).RequireStatus(http.StatusOK)
 }
+
+// SignIn returns an existing user with a new token.
+func (server *Server) SignIn(email, password string) User {
+	server.t.Helper()
+	session := Decode[api.Session](server.Post("/auth/sign-in", api.Credentials{Email: email, Password: password}), http.StatusOK)
+	return User{Client: server.WithToken(session.Token), User: session.User}
+}
