@@ -11,6 +11,7 @@ import (
 	"syscall"
 
 	"dilo.app/server/api"
+	"dilo.app/server/dev/seed"
 	"dilo.app/server/dev/standin/devspeech"
 	"dilo.app/server/dev/standin/devstore"
 	"dilo.app/server/internal/app"
@@ -42,7 +43,7 @@ func runServer() error {
 	if err != nil {
 		return err
 	}
-	fmt.Printf("\nDilo API: http://localhost:%d\n", listener.Addr().(*net.TCPAddr).Port)
+	printLogins(listener.Addr().(*net.TCPAddr).Port)
 	return server.Serve(ctx, listener)
 }
 
@@ -62,5 +63,13 @@ func createServer(ctx context.Context, settings config.Config) (*app.App, error)
 		return nil, err
 	}
 	server.Handler = addDevRoutes(server.Handler, isSpeechScripted())
-	return server, nil
+	return server, seed.CreateLogins(ctx, server)
+}
+
+func printLogins(port int) {
+	fmt.Printf("\nDilo API: http://localhost:%d\nTest logins, with the password %s:\n", port, seed.Password)
+	for _, login := range seed.Logins {
+		fmt.Printf("  %-18s %s\n", login.Email, login.Description)
+	}
+	fmt.Println()
 }
