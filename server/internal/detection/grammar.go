@@ -14,7 +14,7 @@ func (list wordList) contains(text string) bool {
 	return slices.Contains(list, text)
 }
 
-// paradigm names a regular lemma that inflects like any other word with the same ending.
+// paradigm names a lemma that inflects like most words with the same ending.
 type paradigm struct {
 	partOfSpeech  lemma.PartOfSpeech
 	ending, lemma string
@@ -32,9 +32,6 @@ type grammar struct {
 	particles wordList
 	// prepositionalParticles are the particles that more often start a phrase: "put it on the table".
 	prepositionalParticles wordList
-	reflexivePronouns      wordList
-	// verbCues precede a verb and hardly ever a function word with the same spelling: "yo como".
-	verbCues wordList
 	// contractions expands tokens that are delimited by ^ and $.
 	contractions *strings.Replacer
 	// paradigms inflect the words that the form table lacks.
@@ -61,18 +58,18 @@ var grammars = map[language.Code]*grammar{
 		},
 	},
 	language.Spanish: {
-		lang:              language.Spanish,
-		articles:          strings.Fields("el la los las un una unos unas"),
-		placeholders:      strings.Fields("algo alguien mi mis tu tus su sus"),
-		reflexivePronouns: strings.Fields("me te se nos os"),
-		verbCues:          strings.Fields("yo tú él ella usted me te se nos os lo la los las siempre"),
-		contractions:      strings.NewReplacer("^al$", "a el", "^del$", "de el"),
+		lang:         language.Spanish,
+		articles:     strings.Fields("el la los las un una unos unas"),
+		placeholders: strings.Fields("algo alguien mi mis tu tus su sus"),
+		contractions: strings.NewReplacer("^al$", "a el", "^del$", "de el"),
 		paradigms: []paradigm{
 			{lemma.Noun, "", "libro"}, {lemma.Noun, "", "hotel"}, {lemma.Noun, "ón", "razón"},
 			{lemma.Noun, "ín", "jardín"}, {lemma.Noun, "án", "volcán"}, {lemma.Noun, "z", "luz"},
 			{lemma.Adjective, "o", "alto"},
 			{lemma.Verb, "ar", "hablar"}, {lemma.Verb, "car", "tocar"}, {lemma.Verb, "gar", "pagar"},
 			{lemma.Verb, "zar", "cruzar"}, {lemma.Verb, "er", "comer"}, {lemma.Verb, "ir", "vivir"},
+			{lemma.Verb, "iar", "enviar"}, {lemma.Verb, "uar", "actuar"}, {lemma.Verb, "ecer", "parecer"},
+			{lemma.Verb, "uir", "incluir"}, {lemma.Verb, "entir", "sentir"}, {lemma.Verb, "endar", "recomendar"},
 		},
 	},
 }

@@ -11,37 +11,52 @@ import (
 // maxPronounDistance covers "me voy a levantar" and "me tengo que levantar".
 const maxPronounDistance = 3
 
-var reflexiveEncliticPattern = regexp.MustCompile(`(?:me|te|se|nos|ros|doos)(?:l[ao]s?)?$`)
+var (
+	reflexivePronouns        = wordList{"me", "te", "se", "nos", "os"}
+	reflexiveEncliticPattern = regexp.MustCompile(`(?:me|te|se|nos|ros|doos)(?:l[ao]s?)?$`)
+	// spanishVerbCues precede a verb, and hardly ever a function word with the same spelling.
+	spanishVerbCues = append(wordList{"yo", "tú", "él", "ella", "usted", "lo", "la", "los", "las", "siempre"}, reflexivePronouns...)
+)
 
-// isVerbInContext rejects a verb form that is more probably another word: "de nada", "la cuenta".
-func (g *grammar) isVerbInContext(previous, candidate word) bool {
-	if candidate.canBe(lemma.Preposition, lemma.Conjunction, lemma.Pronoun, lemma.Article) && g.lang == language.Spanish {
-		return g.verbCues.contains(previous.Text)
+// isPlausibleReading rejects an inflection that is more probably another word: "de nada" is no form of "nadar".
+func (g *grammar) isPlausibleReading(partOfSpeech lemma.PartOfSpeech, previous, candidate word) bool {
+	switch {
+	case partOfSpeech == lemma.Noun:
+		return true
+	case isNounAfterDeterminer(previous, candidate):
+		return false
+	case partOfSpeech == lemma.Verb && g.lang == language.Spanish:
+		return g.isPlausibleSpanishVerb(previous, candidate)
+	default:
+		return true
 	}
-	// A Spanish preposition takes no verb form but the infinitive: "en casa", "con vino".
-	if g.lang == language.Spanish && previous.canBe(lemma.Preposition) && !previous.canBe(lemma.Conjunction) {
-		return g.isInfinitive(candidate)
+}
+
+func (g *grammar) isPlausibleSpanishVerb(previous, candidate word) bool {
+	switch {
+	case candidate.canBe(lemma.Preposition, lemma.Conjunction, lemma.Pronoun, lemma.Article):
+		return spanishVerbCues.contains(previous.Text) // "yo como", not "alto como"
+	case previous.canBe(lemma.Preposition) && !previous.canBe(lemma.Conjunction):
+		return g.isInfinitive(candidate) // "sin venir", not "con vino"
+	case candidate.canBe(lemma.Noun) && candidate.hasTense(lemma.Participle):
+		return previous.hasLemma("haber") // "he pedido", not "quiero comida"
+	default:
+		return true
 	}
-	return !isNounAfterDeterminer(previous, candidate)
 }
 
 // isNounAfterDeterminer uses gender to separate "la cuenta" (the bill) from "la pago" (I pay it).
 func isNounAfterDeterminer(previous, candidate word) bool {
-	// "this works", "este funciona": the determiner is the subject.
-	if previous.canBe(lemma.Pronoun, lemma.Adverb) && !previous.canBe(lemma.Article) {
+	// These stand alone in "this works" and "lo pago".
+	if previous.Text == "lo" || (previous.canBe(lemma.Pronoun, lemma.Adverb) && !previous.canBe(lemma.Article)) {
 		return false
 	}
-	for _, determiner := range previous.analyses {
-		if determiner.PartOfSpeech != lemma.Article && determiner.PartOfSpeech != lemma.Determiner || determiner.Form == "lo" {
-			continue
-		}
-		for _, noun := range candidate.analyses {
-			if noun.PartOfSpeech == lemma.Noun && (determiner.Gender == "" || determiner.Gender == noun.Gender) {
-				return true
-			}
-		}
-	}
-	return false
+	return slices.ContainsFunc(previous.analyses, func(determiner lemma.Analysis) bool {
+		isDeterminer := determiner.PartOfSpeech == lemma.Article || determiner.PartOfSpeech == lemma.Determiner
+		return isDeterminer && slices.ContainsFunc(candidate.analyses, func(noun lemma.Analysis) bool {
+			return noun.PartOfSpeech == lemma.Noun && haveCompatibleGender(determiner, noun)
+		})
+	})
 }
 
 // isUnaccentedNoun accepts "un te" for "el té": after an article, the pronoun "te" is impossible.
@@ -51,13 +66,13 @@ func isUnaccentedNoun(e element, previous, candidate word) bool {
 }
 
 // hasReflexivePronoun separates "me llamo" (llamarse) from "llamo" (llamar).
-func (g *grammar) hasReflexivePronoun(words []word, index int) bool {
+func hasReflexivePronoun(words []word, index int) bool {
 	verb := words[index]
 	canHaveEnclitic := verb.analyses == nil || verb.analyses[0].HasEnclitic
 	if canHaveEnclitic && reflexiveEncliticPattern.MatchString(verb.Text) {
 		return true
 	}
 	return slices.ContainsFunc(words[max(0, index-maxPronounDistance):index], func(w word) bool {
-		return g.reflexivePronouns.contains(w.Text)
+		return reflexivePronouns.contains(w.Text)
 	})
 }

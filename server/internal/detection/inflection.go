@@ -61,8 +61,12 @@ func (g *grammar) listInflectedPartsOfSpeech(e element, candidate word) []lemma.
 
 // isFormOf treats nouns of different gender as different words: "el hermano", "la hermana".
 func isFormOf(form, reading lemma.Analysis) bool {
-	isOtherNoun := form.PartOfSpeech == lemma.Noun && form.Gender != "" && reading.Gender != "" && form.Gender != reading.Gender
+	isOtherNoun := form.PartOfSpeech == lemma.Noun && !haveCompatibleGender(form, reading)
 	return form.Lemma == reading.Lemma && form.PartOfSpeech == reading.PartOfSpeech && !isOtherNoun
+}
+
+func haveCompatibleGender(a, b lemma.Analysis) bool {
+	return a.Gender == "" || b.Gender == "" || a.Gender == b.Gender
 }
 
 // followsParadigm moves the ending of form onto the model's stem, and looks the result up.

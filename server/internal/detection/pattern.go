@@ -33,15 +33,15 @@ func (g *grammar) matchPattern(elements pattern, words []word, start int) (end i
 
 // matchElement returns the number of words from words[index] that say the element, or 0.
 func (g *grammar) matchElement(e element, words []word, index int) int {
-	if e.isReflexive && !g.hasReflexivePronoun(words, index) {
+	if e.isReflexive && !hasReflexivePronoun(words, index) {
 		return 0
 	}
-	candidate, next := words[index], getWord(words, index+1)
-	if e.hasSameSpelling(candidate) || candidate.addsEncliticTo(e.word) || isUnaccentedNoun(e, getWord(words, index-1), candidate) {
+	previous, candidate, next := getWord(words, index-1), words[index], getWord(words, index+1)
+	if e.hasSameSpelling(candidate) || candidate.addsEncliticTo(e.word) || isUnaccentedNoun(e, previous, candidate) {
 		return 1
 	}
 	for _, partOfSpeech := range g.listInflectedPartsOfSpeech(e, candidate) {
-		if partOfSpeech != lemma.Verb || g.isVerbInContext(getWord(words, index-1), candidate) {
+		if g.isPlausibleReading(partOfSpeech, previous, candidate) {
 			return 1
 		}
 	}

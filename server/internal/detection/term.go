@@ -13,7 +13,7 @@ var (
 	// annotationPattern matches notes and gender endings: "to pack (a suitcase)", "cansado/a", "alto, -a".
 	annotationPattern = regexp.MustCompile(`\([^)]*\)|\[[^\]]*\]|(?:/-?|, ?-)[ao]s?(?:\s|$)`)
 	synonymSeparator  = regexp.MustCompile(`[/;]`)
-	spanishInfinitive = regexp.MustCompile(`^(\pL*[aeií]r)(se)?$`)
+	spanishInfinitive = regexp.MustCompile(`[aeií]r(?:[mts]e|n?os)?(?:l[aeo]s?)?$`)
 
 	nominalPartsOfSpeech = []lemma.PartOfSpeech{lemma.Noun, lemma.Adjective}
 )
@@ -97,9 +97,7 @@ func (g *grammar) isInfinitive(w word) bool {
 	if w.analyses == nil {
 		return g.lang == language.Spanish && spanishInfinitive.MatchString(w.Text)
 	}
-	return slices.ContainsFunc(w.analyses, func(analysis lemma.Analysis) bool {
-		return analysis.PartOfSpeech == lemma.Verb && analysis.Tense == lemma.Infinitive
-	})
+	return w.canBe(lemma.Verb) && w.hasTense(lemma.Infinitive)
 }
 
 func (g *grammar) isReflexiveInfinitive(w word) bool {

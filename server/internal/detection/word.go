@@ -50,6 +50,14 @@ func (w word) canBe(partsOfSpeech ...lemma.PartOfSpeech) bool {
 	})
 }
 
+func (w word) hasTense(tense lemma.Tense) bool {
+	return slices.ContainsFunc(w.analyses, func(analysis lemma.Analysis) bool { return analysis.Tense == tense })
+}
+
+func (w word) hasLemma(text string) bool {
+	return slices.ContainsFunc(w.analyses, func(analysis lemma.Analysis) bool { return analysis.Lemma == text })
+}
+
 // hasSameSpelling ignores accents unless they distinguish two known words, as in "te" and "té".
 func (w word) hasSameSpelling(other word) bool {
 	if w.isKnown && other.isKnown {
@@ -60,9 +68,7 @@ func (w word) hasSameSpelling(other word) bool {
 
 // addsEncliticTo reports whether the word is the given infinitive with a pronoun attached: "llevarlo".
 func (w word) addsEncliticTo(infinitive word) bool {
-	return slices.ContainsFunc(w.analyses, func(analysis lemma.Analysis) bool {
-		return analysis.HasEnclitic && analysis.Tense == lemma.Infinitive && analysis.Lemma == infinitive.Text
-	})
+	return w.hasTense(lemma.Infinitive) && w.hasLemma(infinitive.Text) && w.analyses[0].HasEnclitic
 }
 
 // getWord returns the empty word for an index outside words.
