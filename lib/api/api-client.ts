@@ -29,7 +29,7 @@ export function createApiClient({ baseUrl, sendRequest, getToken, onUnauthorized
 
       const error = await readError(response);
       // A late 401 for a replaced token says nothing about the current session.
-      if (error.code === "unauthorized" && token === getToken()) onUnauthorized?.();
+      if (error.code === "unauthorized" && token && token === getToken()) onUnauthorized?.();
       throw error;
     },
   });

@@ -16,3 +16,8 @@ export class ApiError extends Error {
 export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean {
   return error instanceof ApiError && codes.includes(error.code);
 }
+
+/** Returns the translation key of the message that a learner sees for `error`. */
+export function getErrorKey(error: unknown) {
+  return `errors.${error instanceof ApiError ? error.code : "unknown"}` as const;
+}

@@ -395,7 +395,20 @@ components:
         user: { $ref: "#/components/schemas/User" }
     User:
       type: object
-      required: [id, email, targetLang, nativeLang, interfaceLang, level, reminderTime, widgetCollectionId, appearance, isOnboarded, createdAt]
+      required:
+        [
+          id,
+          email,
+          targetLang,
+          nativeLang,
+          interfaceLang,
+          level,
+          reminderTime,
+          widgetCollectionId,
+          appearance,
+          isOnboarded,
+          createdAt,
+        ]
       properties:
         id: { type: string, format: uuid }
         email: { type: string }
@@ -672,7 +685,28 @@ components:
         localDate: { $ref: "#/components/schemas/LocalDate" }
     Call:
       type: object
-      required: [id, scenario, customScenario, lang, level, inputMode, lengthMinutes, isTrial, status, startedAt, endedAt, localDate, durationSec, suggestedWordIds, usedWordIds, usedWords, turns, corrections, newWords]
+      required:
+        [
+          id,
+          scenario,
+          customScenario,
+          lang,
+          level,
+          inputMode,
+          lengthMinutes,
+          isTrial,
+          status,
+          startedAt,
+          endedAt,
+          localDate,
+          durationSec,
+          suggestedWordIds,
+          usedWordIds,
+          usedWords,
+          turns,
+          corrections,
+          newWords,
+        ]
       properties:
         id: { type: string, format: uuid }
         scenario: { $ref: "#/components/schemas/Scenario" }

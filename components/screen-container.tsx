@@ -1,0 +1,67 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { useIsFocused } from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
+import { useContext, type PropsWithChildren, type ReactNode } from "react";
+import { ScrollView, View, type ScrollViewProps, type ViewProps } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { mergeClasses } from "@/lib/theme/merge-classes";
+
+import { Gradient } from "./ui/gradient";
+import { ThemeScope } from "./ui/theme-scope";
+
+interface ScreenContainerProps extends PropsWithChildren, Pick<ViewProps, "onMagicTap"> {
+  header?: ReactNode;
+  /** Holds the main actions. It stays above the keyboard. */
+  footer?: ReactNode;
+  /** Uses the dark gradient in both color schemes. */
+  isAlwaysDark?: boolean;
+  /** Set to false when the child is a virtualized list. The child then adds the horizontal padding itself. */
+  isScrollable?: boolean;
+  refreshControl?: ScrollViewProps["refreshControl"];
+  contentClassName?: string;
+}
+
+/** The root of every screen: background, safe areas, keyboard avoidance and scrolling. */
+export function ScreenContainer({
+  header,
+  footer,
+  isAlwaysDark = false,
+  isScrollable = true,
+  refreshControl,
+  contentClassName,
+  onMagicTap,
+  children,
+}: ScreenContainerProps) {
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = hasTabBar ? 0 : Math.max(insets.bottom, 8);
+
+  return (
+    <ThemeScope colorScheme={isAlwaysDark ? "dark" : undefined}>
+      <View className="flex-1 bg-background" onMagicTap={onMagicTap}>
+        {isAlwaysDark && <Gradient name="night" />}
+        {isAlwaysDark && isFocused && <StatusBar style="light" />}
+        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={{ flex: 1 }}>
+          <View className="flex-1" style={{ paddingTop: Math.max(insets.top, 8), paddingBottom: bottomInset }}>
+            {header}
+            {isScrollable ? (
+              <ScrollView
+                refreshControl={refreshControl}
+                keyboardShouldPersistTaps="handled"
+                contentContainerClassName={mergeClasses("grow gap-3 px-4 pb-4 pt-1", contentClassName)}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View className={mergeClasses("flex-1", contentClassName)}>{children}</View>
+            )}
+            {footer ? <View className="gap-2.5 px-4 py-2">{footer}</View> : null}
+          </View>
+        </KeyboardAvoidingView>
+      </View>
+    </ThemeScope>
+  );
+}

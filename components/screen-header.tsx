@@ -1,0 +1,41 @@
+import { useNavigation } from "@react-navigation/native";
+import type { PropsWithChildren, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { AppText } from "./ui/app-text";
+import { IconButton } from "./ui/icon-button";
+
+interface ScreenHeaderProps extends PropsWithChildren {
+  title?: string;
+  exitKind?: "back" | "close";
+  /** Defaults to going back. */
+  onExit?: () => void;
+  trailing?: ReactNode;
+}
+
+/** The top bar of a stack screen. Children replace the title. */
+export function ScreenHeader({ title, exitKind = "back", onExit, trailing, children }: ScreenHeaderProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View className="min-h-[52px] flex-row items-center gap-1 px-2">
+      <IconButton
+        accessibilityLabel={t(`common.${exitKind}`)}
+        icon={exitKind === "back" ? "chevron-back" : "close"}
+        iconSize={26}
+        onPress={() => (onExit ? onExit() : navigation.goBack())}
+      />
+      <View className="flex-1">
+        {title ? (
+          <AppText role="heading" variant="strong" numberOfLines={1} className="text-center">
+            {title}
+          </AppText>
+        ) : (
+          children
+        )}
+      </View>
+      <View className="min-w-11 flex-row items-center justify-end">{trailing}</View>
+    </View>
+  );
+}

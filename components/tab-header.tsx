@@ -1,0 +1,30 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { AppText } from "./ui/app-text";
+
+interface TabHeaderProps {
+  title: string;
+  titleLang?: string;
+  overline?: string;
+  trailing?: ReactNode;
+}
+
+/** The large title of a tab screen. */
+export function TabHeader({ title, titleLang, overline, trailing }: TabHeaderProps) {
+  return (
+    <View className="min-h-[68px] flex-row items-center gap-3 px-4 py-2">
+      <View className="flex-1">
+        {overline ? (
+          <AppText variant="label" color="muted">
+            {overline}
+          </AppText>
+        ) : null}
+        <AppText role="heading" variant="title" accessibilityLanguage={titleLang}>
+          {title}
+        </AppText>
+      </View>
+      {trailing}
+    </View>
+  );
+}

@@ -1,0 +1,54 @@
+import { View } from "react-native";
+
+import { useServices } from "@/hooks/use-services";
+import { mergeClasses } from "@/lib/theme/merge-classes";
+
+import { AppText } from "./app-text";
+import { Touchable } from "./touchable";
+
+interface SegmentedControlProps<Value> {
+  accessibilityLabel: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value>({
+  accessibilityLabel,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>) {
+  const { haptics } = useServices();
+  return (
+    <View
+      role="radiogroup"
+      accessibilityLabel={accessibilityLabel}
+      className="flex-row rounded-control border border-border bg-surface p-1"
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            aria-checked={isSelected}
+            accessibilityLabel={option.label}
+            onPress={() => {
+              haptics.play("light");
+              onChange(option.value);
+            }}
+            className={mergeClasses(
+              "flex-1 justify-center rounded-[11px] px-1",
+              isSelected ? "bg-primary-fill" : "bg-surface",
+            )}
+          >
+            <AppText variant="bodyStrong" color={isSelected ? "on-fill" : "muted"} className="text-center">
+              {option.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

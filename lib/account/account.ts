@@ -1,0 +1,57 @@
+import { createApiClient, type ApiClient } from "@/lib/api/api-client";
+import type { User } from "@/lib/api/schema.gen";
+import { openDatabase, type Database } from "@/lib/database/database";
+import { loadEntitlementCache, type EntitlementCache } from "@/lib/entitlement/entitlement-cache";
+import { createSyncEngine, type SyncEngine } from "@/lib/sync/sync-engine";
+import { synchronize } from "@/lib/sync/synchronize";
+import type { AppServices } from "@/services/app-services";
+
+import { loadProfile, type Profile } from "./profile";
+import type { SessionStore } from "./session-store";
+
+/** The signed-in user's data and connections. */
+export interface Account {
+  userId: string;
+  /** Returns undefined once this user is no longer signed in. */
+  getToken: () => string | undefined;
+  api: ApiClient;
+  database: Database;
+  entitlement: EntitlementCache;
+  profile: Profile;
+  sync: SyncEngine;
+}
+
+/** Opens the account of `user`. It closes when the session ends. */
+export async function openAccount(services: AppServices, sessionStore: SessionStore, user: User): Promise<Account> {
+  const { network, billing, settingsStorage: storage, generateId } = services;
+  const userId = user.id;
+
+  function getToken() {
+    const { session } = sessionStore.getState();
+    return session?.user.id === userId ? session.token : undefined;
+  }
+
+  const api = createApiClient({
+    baseUrl: network.apiUrl,
+    sendRequest: network.sendRequest,
+    getToken,
+    onUnauthorized: () => sessionStore.setState({ session: null, isExpired: true }),
+  });
+  const profile = await loadProfile(api, storage, user);
+  const entitlement = await loadEntitlementCache({ api, billing, storage, userId });
+  const connection = await services.database.openConnection(userId);
+  const database = await openDatabase({ connection, generateId, getTime: () => Date.now() });
+
+  const sync = createSyncEngine(database, async () => {
+    await profile.sync();
+    await synchronize({ database, api, nativeLang: profile.state.getState().user.nativeLang });
+  });
+
+  const unsubscribe = sessionStore.subscribe(({ session }) => {
+    if (session) return;
+    unsubscribe();
+    void database.close();
+  });
+
+  return { userId, getToken, api, database, entitlement, profile, sync };
+}

@@ -1,0 +1,45 @@
+import { auth } from "./auth";
+import { call } from "./call";
+import { collections } from "./collections";
+import { common } from "./common";
+import { downloads } from "./downloads";
+import { errors } from "./errors";
+import { home } from "./home";
+import { importWords } from "./import-words";
+import { languages } from "./languages";
+import { legal } from "./legal";
+import { listen } from "./listen";
+import { onboarding } from "./onboarding";
+import { paywall } from "./paywall";
+import { progress } from "./progress";
+import { reminders } from "./reminders";
+import { scenarios } from "./scenarios";
+import { settings } from "./settings";
+import { study } from "./study";
+import { time } from "./time";
+import { widget } from "./widget";
+import { wordEditor } from "./word-editor";
+
+export const en = {
+  auth,
+  call,
+  collections,
+  common,
+  downloads,
+  errors,
+  home,
+  importWords,
+  languages,
+  legal,
+  listen,
+  onboarding,
+  paywall,
+  progress,
+  reminders,
+  scenarios,
+  settings,
+  study,
+  time,
+  widget,
+  wordEditor,
+};

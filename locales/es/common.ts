@@ -1,0 +1,21 @@
+import type { en } from "../en";
+
+export const common: typeof en.common = {
+  back: "Atrás",
+  close: "Cerrar",
+  cancel: "Cancelar",
+  continue: "Continuar",
+  done: "Listo",
+  save: "Guardar",
+  retry: "Reintentar",
+  loading: "Cargando",
+  errorTitle: "No ha funcionado",
+  offline: "Sin conexión. Tu progreso se sincronizará después.",
+  homeTab: "Inicio",
+  collectionsTab: "Colecciones",
+  progressTab: "Progreso",
+  settingsTab: "Ajustes",
+  newCall: "Nueva llamada",
+  wordCount_one: "{{count}} palabra",
+  wordCount_other: "{{count, number}} palabras",
+};

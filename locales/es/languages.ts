@@ -1,0 +1,26 @@
+import type { en } from "../en";
+
+export const languages: typeof en.languages = {
+  en: "Inglés",
+  es: "Español",
+  fr: "Francés",
+  de: "Alemán",
+  it: "Italiano",
+  pt: "Portugués",
+  ar: "Árabe",
+  ca: "Catalán",
+  zh: "Chino",
+  nl: "Neerlandés",
+  el: "Griego",
+  hi: "Hindi",
+  id: "Indonesio",
+  ja: "Japonés",
+  ko: "Coreano",
+  pl: "Polaco",
+  ro: "Rumano",
+  ru: "Ruso",
+  sv: "Sueco",
+  tr: "Turco",
+  uk: "Ucraniano",
+  vi: "Vietnamita",
+};

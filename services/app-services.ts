@@ -1,0 +1,22 @@
+import type { BillingService } from "./billing/billing-service";
+import type { DatabaseService } from "./database/database-service";
+import type { HapticsService } from "./haptics/haptics-service";
+import type { LifecycleService } from "./lifecycle/lifecycle-service";
+import type { NetworkService } from "./network/network-service";
+import type { ScreenReaderService } from "./screen-reader/screen-reader-service";
+import type { StorageService } from "./storage/storage-service";
+
+/** Everything that the app needs from the device. An entry point creates it and passes it to <App>. */
+export interface AppServices {
+  /** The device's preferred language as a BCP 47 tag. */
+  languageTag: string;
+  generateId: () => string;
+  billing: BillingService;
+  database: DatabaseService;
+  haptics: HapticsService;
+  lifecycle: LifecycleService;
+  network: NetworkService;
+  screenReader: ScreenReaderService;
+  secureStorage: StorageService;
+  settingsStorage: StorageService;
+}

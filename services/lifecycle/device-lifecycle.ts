@@ -1,0 +1,10 @@
+import { AppState } from "react-native";
+import { createStore } from "zustand/vanilla";
+
+import type { LifecycleService } from "./lifecycle-service";
+
+export function createDeviceLifecycle(): LifecycleService {
+  const isForeground = createStore(() => AppState.currentState !== "background");
+  AppState.addEventListener("change", (state) => isForeground.setState(state !== "background"));
+  return { isForeground };
+}

@@ -1,0 +1,6 @@
+import type { ReadableStore } from "@/lib/store/readable-store";
+
+export interface LifecycleService {
+  /** Stays true while a system dialog, such as a permission prompt, covers the app on iOS. */
+  isForeground: ReadableStore<boolean>;
+}
