@@ -1,0 +1,7 @@
+import "../global.css";
+
+import { registerRootComponent } from "expo";
+
+import { DevApp } from "./dev-app";
+
+registerRootComponent(DevApp);

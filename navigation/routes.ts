@@ -1,0 +1,42 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+import type { Call } from "@/lib/api/schema.gen";
+
+export type TabParams = {
+  Home: undefined;
+  Collections: undefined;
+  Progress: undefined;
+  Settings: undefined;
+};
+
+export type StackParams = {
+  Welcome: undefined;
+  SignUp: undefined;
+  SignIn: { email: string } | undefined;
+  PasswordReset: { email: string };
+  NewPassword: { email: string };
+  Legal: { document: "terms" | "privacy" };
+  Onboarding: undefined;
+  Paywall: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  CallSetup: undefined;
+  Call: { call: Call };
+  CallSummary: { callId: string };
+  CallTranscript: { callId: string };
+  Study: { collectionId: string } | undefined;
+  Listen: { collectionId: string };
+  CollectionDetail: { collectionId: string };
+  WordEditor: { collectionId: string; wordId?: string };
+  Import: { collectionId: string } | undefined;
+  Credits: undefined;
+  DeleteAccount: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParams {}
+  }
+}

@@ -1,0 +1,5 @@
+import { ScreenContainer } from "@/components/screen-container";
+
+export function HomeScreen() {
+  return <ScreenContainer />;
+}

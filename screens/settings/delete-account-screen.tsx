@@ -1,0 +1,5 @@
+import { ScreenContainer } from "@/components/screen-container";
+
+export function DeleteAccountScreen() {
+  return <ScreenContainer />;
+}
