@@ -1,0 +1,37 @@
+import { defineConfig } from "@playwright/test";
+
+import { apiUrl, previewUrl, serverEnvironment } from "./test/browser/environment";
+import { createLaunchOptions } from "./test/browser/launch-options";
+
+export default defineConfig({
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  workers: 1,
+  reporter: "list",
+  use: {
+    baseURL: previewUrl,
+    actionTimeout: 30_000,
+    viewport: { width: 390, height: 844 },
+    locale: "en-GB",
+    hasTouch: true,
+    screenshot: "only-on-failure",
+    launchOptions: createLaunchOptions(),
+  },
+  projects: [
+    { name: "e2e", testDir: "test/e2e" },
+    { name: "screenshots", testDir: "test/screenshots", use: { deviceScaleFactor: 2 } },
+    {
+      name: "screenshots-small",
+      testDir: "test/screenshots",
+      use: { deviceScaleFactor: 2, viewport: { width: 320, height: 568 }, locale: "es-ES" },
+    },
+  ],
+  globalSetup: "./test/browser/wait-for-preview.ts",
+  webServer: {
+    command: "npm run dev",
+    url: `${apiUrl}/healthz`,
+    env: serverEnvironment,
+    reuseExistingServer: !process.env.CI,
+    timeout: 600_000,
+  },
+});

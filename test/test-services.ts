@@ -1,0 +1,30 @@
+import { randomUUID } from "node:crypto";
+
+import { createStore } from "zustand/vanilla";
+
+import { createFakeBilling } from "@/dev/billing/fake-billing";
+import type { AppServices } from "@/services/app-services";
+
+import { createFakeServer, type FakeServerOptions } from "./fakes/fake-server";
+import { createMemoryStorage } from "./fakes/memory-storage";
+import { createSqlJsDatabaseService } from "./fakes/sqljs-database";
+
+export type TestServices = ReturnType<typeof createTestServices>;
+
+/** Fakes of all device services. `server` is the fake API behind `network`. */
+export function createTestServices(serverOptions: FakeServerOptions = {}) {
+  const server = createFakeServer(serverOptions);
+  const services = {
+    languageTag: "en-GB",
+    generateId: () => randomUUID(),
+    billing: createFakeBilling(),
+    database: createSqlJsDatabaseService(),
+    haptics: { play: jest.fn() },
+    lifecycle: { isForeground: createStore<boolean>(() => true) },
+    network: server.network,
+    screenReader: { isEnabled: createStore<boolean>(() => false), announce: jest.fn<void, [string]>() },
+    secureStorage: createMemoryStorage(),
+    settingsStorage: createMemoryStorage(),
+  } satisfies AppServices;
+  return { ...services, server };
+}
