@@ -1,9 +1,12 @@
+import type { ClipPlayerService } from "./audio/clip-player-service";
 import type { BillingService } from "./billing/billing-service";
 import type { DatabaseService } from "./database/database-service";
+import type { FileService } from "./files/file-service";
 import type { HapticsService } from "./haptics/haptics-service";
 import type { LifecycleService } from "./lifecycle/lifecycle-service";
 import type { NetworkService } from "./network/network-service";
 import type { ScreenReaderService } from "./screen-reader/screen-reader-service";
+import type { SpeechService } from "./speech/speech-service";
 import type { StorageService } from "./storage/storage-service";
 
 /** Everything that the app needs from the device. An entry point creates it and passes it to <App>. */
@@ -12,11 +15,14 @@ export interface AppServices {
   languageTag: string;
   generateId: () => string;
   billing: BillingService;
+  clipPlayer: ClipPlayerService;
   database: DatabaseService;
+  files: FileService;
   haptics: HapticsService;
   lifecycle: LifecycleService;
   network: NetworkService;
   screenReader: ScreenReaderService;
   secureStorage: StorageService;
   settingsStorage: StorageService;
+  speech: SpeechService;
 }

@@ -4,7 +4,9 @@ import { createStore } from "zustand/vanilla";
 
 import { createFakeBilling } from "@/dev/billing/fake-billing";
 import type { AppServices } from "@/services/app-services";
+import type { Utterance } from "@/services/speech/speech-service";
 
+import { createFakeFiles } from "./fakes/fake-files";
 import { createFakeServer, type FakeServerOptions } from "./fakes/fake-server";
 import { createMemoryStorage } from "./fakes/memory-storage";
 import { createSqlJsDatabaseService } from "./fakes/sqljs-database";
@@ -18,13 +20,16 @@ export function createTestServices(serverOptions: FakeServerOptions = {}) {
     languageTag: "en-GB",
     generateId: () => randomUUID(),
     billing: createFakeBilling(),
+    clipPlayer: { playFile: jest.fn(async (_uri: string, _signal: AbortSignal) => {}) },
     database: createSqlJsDatabaseService(),
+    files: createFakeFiles(),
     haptics: { play: jest.fn() },
     lifecycle: { isForeground: createStore<boolean>(() => true) },
     network: server.network,
     screenReader: { isEnabled: createStore<boolean>(() => false), announce: jest.fn<void, [string]>() },
     secureStorage: createMemoryStorage(),
     settingsStorage: createMemoryStorage(),
+    speech: { speak: jest.fn(async (_utterance: Utterance, _signal: AbortSignal) => {}) },
   } satisfies AppServices;
   return { ...services, server };
 }

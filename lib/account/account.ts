@@ -1,5 +1,7 @@
 import { createApiClient, type ApiClient } from "@/lib/api/api-client";
 import type { User } from "@/lib/api/schema.gen";
+import { createAudioCache, type AudioCache } from "@/lib/audio/audio-cache";
+import { createWordPlayer, type WordPlayer } from "@/lib/audio/word-player";
 import { openDatabase, type Database } from "@/lib/database/database";
 import { loadEntitlementCache, type EntitlementCache } from "@/lib/entitlement/entitlement-cache";
 import { createSyncEngine, type SyncEngine } from "@/lib/sync/sync-engine";
@@ -15,10 +17,12 @@ export interface Account {
   /** Returns undefined once this user is no longer signed in. */
   getToken: () => string | undefined;
   api: ApiClient;
+  audioCache: AudioCache;
   database: Database;
   entitlement: EntitlementCache;
   profile: Profile;
   sync: SyncEngine;
+  wordPlayer: WordPlayer;
 }
 
 /** Opens the account of `user`. It closes when the session ends. */
@@ -41,6 +45,8 @@ export async function openAccount(services: AppServices, sessionStore: SessionSt
   const entitlement = await loadEntitlementCache({ api, billing, storage, userId });
   const connection = await services.database.openConnection(userId);
   const database = await openDatabase({ connection, generateId, getTime: () => Date.now() });
+  const audioCache = createAudioCache(api, services.files, userId);
+  const wordPlayer = createWordPlayer(audioCache, services);
 
   const sync = createSyncEngine(database, async () => {
     await profile.sync();
@@ -53,5 +59,5 @@ export async function openAccount(services: AppServices, sessionStore: SessionSt
     void database.close();
   });
 
-  return { userId, getToken, api, database, entitlement, profile, sync };
+  return { userId, getToken, api, audioCache, database, entitlement, profile, sync, wordPlayer };
 }

@@ -14,6 +14,7 @@ export const common = {
   progressTab: "Progress",
   settingsTab: "Settings",
   newCall: "New call",
+  playAudio: "Play {{text}}",
   wordCount_one: "{{count}} word",
   wordCount_other: "{{count, number}} words",
 };

@@ -16,6 +16,7 @@ export const common: typeof en.common = {
   progressTab: "Progreso",
   settingsTab: "Ajustes",
   newCall: "Nueva llamada",
+  playAudio: "Escuchar {{text}}",
   wordCount_one: "{{count}} palabra",
   wordCount_other: "{{count, number}} palabras",
 };

@@ -1,11 +1,13 @@
 import { createStore } from "zustand/vanilla";
 
+import { createApiClient } from "@/lib/api/api-client";
 import type { Entitlement, EntitlementStatus, ErrorCode, Purchase, User, UserPatch } from "@/lib/api/schema.gen";
 
 /** Returns a Response, a value to send as JSON, or undefined for status 204. */
 type RouteHandler = (body: never, url: URL) => unknown;
 
 export const TEST_TOKEN = "test-token";
+const apiUrl = "http://localhost";
 
 const defaultUser: User = {
   id: "00000000-0000-4000-8000-000000000001",
@@ -64,7 +66,8 @@ export function createFakeServer(options: FakeServerOptions = {}) {
   return {
     user,
     entitlement,
-    network: { apiUrl: "http://localhost", isOnline, sendRequest },
+    api: createApiClient({ baseUrl: apiUrl, sendRequest, getToken: () => TEST_TOKEN }),
+    network: { apiUrl, isOnline, sendRequest },
     setHandler: (route: string, handler: RouteHandler) => void (handlers[route] = handler),
     listRequestBodies: (route: string) => requests.filter((entry) => entry.route === route).map((entry) => entry.body),
   };
@@ -91,6 +94,7 @@ function createSyncHandlers(): Record<string, RouteHandler> {
   const getPageInfo = () => ({ cursor: "0", hasMore: false, serverTime: new Date().toISOString() });
   const acceptRows = () => ({ rejectedRows: [] });
   return {
+    "GET /audio": (_, url) => new Response(url.searchParams.get("text")),
     "GET /builtin-collections": () => undefined,
     "GET /enrollments": () => ({ ...getPageInfo(), enrollments: [] }),
     "GET /collections": () => ({ ...getPageInfo(), collections: [] }),
