@@ -1,0 +1,30 @@
+# The first answer that matches is used.
+answers:
+  - match: how much is, how much does, how much are, how much do, what does it cost, what's the price | cuánto es, cuánto cuesta, cuánto cuestan, cuánto vale, cuánto te debo, qué precio
+    say: It's five euros, with a snack included. | Son cinco euros, con algo de comer incluido.
+  - match: the bill please, the check please, have the bill, get the bill, have the check, bring the bill | la cuenta por favor, traes la cuenta, trae la cuenta, me cobras
+    say: Of course, here's the bill. | Claro, aquí tienes la cuenta.
+  - match: do you recommend, would you recommend, can you recommend, what's good, do you suggest | me recomiendas, me recomienda, qué recomiendas, me aconsejas
+    say: I recommend the cappuccino and the carrot cake. | Te recomiendo el capuchino y el pastel de zanahoria.
+  - match: what do you have, what have you got, see the menu, have a menu, have the menu, what is there | qué tienes, qué tienen, qué tenéis, qué hay de, qué hay para, ver la carta, ver el menú
+    say: Here's the menu. There are hot drinks, juices, sandwiches and cakes. | Aquí tienes la carta. Hay bebidas calientes, zumos, bocadillos y pasteles.
+  - match: bathroom, restroom, toilet, toilets | el baño, los baños, un baño, los servicios, el aseo, los aseos
+    say: The restroom is at the back, on the left. | El baño está al fondo, a la izquierda.
+  - match: wifi, wi fi, password, have internet | wifi, contraseña, hay internet
+    say: The internet is free. The password is on the wall. | Internet es gratis. La contraseña está en la pared.
+  - match: do you close, do you open, are you open, opening hours | hora cierran, hora cierra, hora cerráis, hora abren, hora abre, hora abrís, cuándo cierran, qué horario
+    say: We're open from seven to eight every day. | Abrimos todos los días de siete a ocho.
+  - match: can I pay, do you take cards, do you accept | puedo pagar, se puede pagar, aceptan, aceptáis, aceptas
+    say: We take both cards and cash. | Aceptamos tarjeta y efectivo.
+  - match: gluten, vegan, anything vegetarian, vegetarian options, lactose | gluten, vegano, vegana, algo vegetariano, opciones vegetarianas, lactosa
+    say: We have options for every diet. They're marked on the menu. | Tenemos opciones para todas las dietas. Están marcadas en la carta.
+  - match: have nuts, contain nuts, any nuts, what's in the, what is in the | lleva frutos secos, tiene frutos secos, lleva nueces, qué lleva
+    say: The ingredients are on the label. Only the cake has nuts. | Los ingredientes están en la etiqueta. Solo el pastel lleva frutos secos.
+  - match: can I sit, can we sit, a table for, table free | puedo sentarme, me puedo sentar, podemos sentarnos, una mesa para, mesa libre
+    say: Sit wherever you like. | Siéntate donde quieras.
+  - match: how long will, how long does, is it ready | cuánto tarda, cuánto va a tardar, cuánto falta
+    say: It only takes a couple of minutes. | Solo tarda un par de minutos.
+  - match: a receipt, the receipt | el recibo, un recibo, el tique, el ticket
+    say: I'll print your receipt now. | Ahora te imprimo el recibo.
+  - match: do you have oat, do you have soy, do you have decaf, do you have almond, do you have ice | tienes leche de, tienen leche de, tenéis leche de, tienen descafeinado, tienes hielo
+    say: Yes, we have that. | Sí, tenemos.

@@ -1,0 +1,64 @@
+slots:
+  symptom:
+    - say: a headache | dolor de cabeza
+      match: headache, headaches, my head, migraine | dolor de cabeza, la cabeza, migraña
+    - say: a sore throat | dolor de garganta
+      match: sore throat, throat | dolor de garganta, garganta
+    - say: a stomachache | dolor de estómago
+      match: stomachache, stomach, belly | dolor de estómago, estómago, barriga, tripa
+    - say: back pain | dolor de espalda
+      match: backache, back pain, my back | dolor de espalda, espalda
+    - say: an earache | dolor de oído
+      match: earache, my ear, my ears | dolor de oído, el oído, los oídos
+    - say: pain in your leg | dolor en la pierna
+      match: leg | pierna
+    - say: pain in your knee | dolor en la rodilla
+      match: knee | rodilla
+    - say: pain in your arm | dolor en el brazo
+      match: arm | brazo
+    - say: pain in your foot | dolor en el pie
+      match: my foot | el pie
+    - say: a cough | tos
+      match: cough, coughing | tos
+    - say: a fever | fiebre
+      match: fever, a temperature | fiebre
+    - say: a cold | un resfriado
+      match: a cold, runny nose | resfriado, resfriada, catarro, mocos
+    - say: flu symptoms | síntomas de gripe
+      match: flu | gripe
+    - say: dizzy spells | mareos
+      match: dizzy, dizziness | mareado, mareada, mareo, mareos
+    - say: very little energy | muy poca energía
+      match: tired, exhausted | cansado, cansada, cansancio
+  fever:
+    - say: you have a fever | tienes fiebre
+      match: fever, a temperature | fiebre
+      negated: you have no fever | no tienes fiebre
+  duration:
+    - say: since this morning | desde esta mañana
+      match: this morning | esta mañana
+    - say: since last night | desde anoche
+      match: last night | anoche
+    - say: since yesterday | desde ayer
+      match: yesterday, one day | ayer, un día
+    - say: for two days | desde hace dos días
+      match: two days, 2 days, couple of days | dos días, 2 días, par de días
+    - say: for three days | desde hace tres días
+      match: three days, 3 days | tres días, 3 días
+    - say: for several days | desde hace varios días
+      match: four days, five days, six days, few days, several days | cuatro días, cinco días, seis días, unos días, varios días
+    - say: for a week | desde hace una semana
+      match: a week, one week, last week | una semana, semana pasada
+    - say: for two weeks | desde hace dos semanas
+      match: two weeks, 2 weeks | dos semanas, 2 semanas, quince días
+    - say: for a month | desde hace un mes
+      match: a month, one month | un mes
+  allergen:
+    - penicillin | la penicilina
+    - aspirin | la aspirina
+    - ibuprofen | el ibuprofeno
+    - pollen | el polen
+    - dust | el polvo
+    - nuts | los frutos secos
+    - peanuts | los cacahuetes
+    - seafood | el marisco
