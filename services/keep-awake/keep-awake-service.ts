@@ -1,0 +1,4 @@
+export interface KeepAwakeService {
+  /** Keeps the screen on until the returned function is called. */
+  acquireLock(): () => void;
+}
