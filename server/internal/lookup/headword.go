@@ -42,12 +42,26 @@ func listBaseForms(text string, lang language.Code) []headword {
 	baseForms := listPronominalVerbs(tokens, lang)
 	for index, token := range tokens {
 		for _, analysis := range analyzeToken(token, lang) {
-			baseTokens := slices.Clone(tokens)
-			baseTokens[index] = analysis.Lemma
-			baseForms = append(baseForms, headword{text: strings.Join(baseTokens, " "), partOfSpeech: analysis.PartOfSpeech})
+			for _, baseToken := range listBaseTokens(analysis, lang) {
+				baseText := strings.Join(slices.Concat(tokens[:index], []string{baseToken}, tokens[index+1:]), " ")
+				baseForms = append(baseForms, headword{text: baseText, partOfSpeech: analysis.PartOfSpeech})
+			}
 		}
 	}
 	return slices.DeleteFunc(slices.Compact(baseForms), func(baseForm headword) bool { return baseForm.text == text })
+}
+
+// listBaseTokens returns the spellings under which a dictionary can list the lemma of analysis.
+func listBaseTokens(analysis lemma.Analysis, lang language.Code) []string {
+	switch {
+	case analysis.PartOfSpeech == lemma.Noun && analysis.Gender == lemma.Feminine && strings.HasSuffix(analysis.Form, "as"):
+		// The lemma of "niñas" is "niño", but its headword is "niña".
+		return []string{strings.TrimSuffix(analysis.Form, "s"), analysis.Lemma}
+	case analysis.PartOfSpeech == lemma.Verb && lang == language.Spanish:
+		return []string{analysis.Lemma, analysis.Lemma + "se"}
+	default:
+		return []string{analysis.Lemma}
+	}
 }
 
 // listPronominalVerbs returns the infinitives for a Spanish pronoun and verb: "me di cuenta" gives "darse cuenta".
@@ -67,7 +81,8 @@ func listPronominalVerbs(tokens []string, lang language.Code) []headword {
 func analyzeToken(token string, lang language.Code) []lemma.Analysis {
 	analyses := lemma.Analyze(lang, token)
 	if analyses != nil {
-		return analyses
+		// A plural ("razones") is more common than the verb form with the same spelling.
+		return slices.Concat(partitionItems(analyses, func(analysis lemma.Analysis) bool { return analysis.PartOfSpeech != lemma.Verb }))
 	}
 	for _, form := range lemma.RestoreAccents(lang, token) {
 		analyses = append(analyses, lemma.Analyze(lang, form)...)

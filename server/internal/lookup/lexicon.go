@@ -35,6 +35,7 @@ func (index lexicon) findSenses(text string, lang language.Code) []sense {
 }
 
 func (index lexicon) addSense(meaning sense, lang language.Code) {
+	meaning.isFromLexicon = true
 	key := table.FormatKey(meaning.text)
 	index[lang][key] = append(index[lang][key], meaning)
 }

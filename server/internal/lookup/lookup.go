@@ -63,12 +63,14 @@ func (dictionary *Dictionary) LookUp(term string, lang, to language.Code) (Resul
 
 // searchAllForms returns the senses of query and of the base forms that it can inflect, best first.
 func searchAllForms(query headword, lang language.Code, findSenses func(headword, language.Code) []sense) []sense {
-	exactSenses, respelledSenses := partitionSenses(findSenses(query, lang), query.matchesText)
+	exactSenses, respelledSenses := partitionItems(findSenses(query, lang), query.matchesText)
 	var baseFormSenses []sense
 	for _, baseForm := range listBaseForms(query.text, lang) {
-		senses, _ := partitionSenses(findSenses(baseForm, lang), baseForm.matchesText)
+		senses, _ := partitionItems(findSenses(baseForm, lang), baseForm.matchesText)
 		baseFormSenses = append(baseFormSenses, narrowSenses(senses, baseForm.matchesPartOfSpeech)...)
 	}
+	// The lexicon holds the common words, so "creo" is more likely "creer" than "crear".
+	baseFormSenses = slices.Concat(partitionItems(baseFormSenses, func(meaning sense) bool { return meaning.isFromLexicon }))
 
 	senses := slices.Concat(exactSenses, baseFormSenses)
 	// "medico" lacks an accent of "médico", but the accent of "trabajó" shows that it is not "trabajo".
@@ -81,7 +83,7 @@ func searchAllForms(query headword, lang language.Code, findSenses func(headword
 
 func (dictionary *Dictionary) findTranslatedSenses(word headword, lang language.Code) []sense {
 	// The prefix distinguishes "season" from "to season", and "el orden" from "la orden".
-	lexiconSenses := slices.Concat(partitionSenses(dictionary.lexicon.findSenses(word.text, lang), word.matchesPrefix))
+	lexiconSenses := slices.Concat(partitionItems(dictionary.lexicon.findSenses(word.text, lang), word.matchesPrefix))
 	return append(lexiconSenses, dictionary.sources.findSenses(word.text, lang)...)
 }
 
@@ -91,15 +93,10 @@ func (dictionary *Dictionary) findDefinedSenses(word headword, lang language.Cod
 
 // describeSense returns the sense's own texts, or else WordNet's for the same part of speech.
 func (dictionary *Dictionary) describeSense(meaning sense, lang language.Code) (definition, example string) {
-	if meaning.definition != "" {
-		return meaning.definition, meaning.example
+	if meaning.definition == "" {
+		meaning = dictionary.sources.findDefinition(meaning.headword, lang)
 	}
-	for _, defined := range dictionary.findDefinedSenses(meaning.headword, lang) {
-		if defined.partOfSpeech == meaning.partOfSpeech {
-			return defined.definition, defined.example
-		}
-	}
-	return "", ""
+	return meaning.definition, meaning.example
 }
 
 // listTranslations omits a translation that differs from an earlier one only by its article or "to".

@@ -20,7 +20,8 @@ type sense struct {
 	definition   string
 	example      string
 	// weight ranks the senses from one third-party source, highest first.
-	weight int
+	weight        int
+	isFromLexicon bool
 }
 
 // newSense infers the part of speech from the form of the pair: a Spanish noun has an article, and an English verb has "to".
@@ -50,13 +51,13 @@ func (word headword) matchesPartOfSpeech(meaning sense) bool {
 	}
 }
 
-// partitionSenses splits senses by isMatch and keeps their order.
-func partitionSenses(senses []sense, isMatch func(sense) bool) (matches, others []sense) {
-	for _, meaning := range senses {
-		if isMatch(meaning) {
-			matches = append(matches, meaning)
+// partitionItems splits items by isMatch and keeps their order.
+func partitionItems[T any](items []T, isMatch func(T) bool) (matches, others []T) {
+	for _, item := range items {
+		if isMatch(item) {
+			matches = append(matches, item)
 		} else {
-			others = append(others, meaning)
+			others = append(others, item)
 		}
 	}
 	return matches, others
@@ -64,7 +65,7 @@ func partitionSenses(senses []sense, isMatch func(sense) bool) (matches, others 
 
 // narrowSenses returns the senses that satisfy isPreferred, or all of them when none does.
 func narrowSenses(senses []sense, isPreferred func(sense) bool) []sense {
-	if matches, _ := partitionSenses(senses, isPreferred); len(matches) > 0 {
+	if matches, _ := partitionItems(senses, isPreferred); len(matches) > 0 {
 		return matches
 	}
 	return senses

@@ -6,6 +6,7 @@ import (
 	"errors"
 	"fmt"
 	"slices"
+	"strings"
 	"sync"
 
 	"dilo.app/server/internal/language"
@@ -16,8 +17,12 @@ import (
 //go:embed data/*/*.tsv.gz
 var dataFiles embed.FS
 
-// usualPartOfSpeechWeight is added for a sense in the part of speech that WordNet ranks first.
-const usualPartOfSpeechWeight = 2
+const (
+	// cognateWeight favours "presidente" = "president" over "chairman". It does not apply
+	// from English, where it would favour anglicisms such as "remark" = "remarcar".
+	cognateWeight       = 2
+	cognatePrefixLength = 4
+)
 
 // sources holds the third-party data that scripts/dictionary builds.
 type sources struct {
@@ -58,7 +63,7 @@ func readTable(path string) (table.Table, error) {
 	return rows, nil
 }
 
-// findSenses returns Apertium's senses, ranked by their agreement across both directions of both dictionaries.
+// findSenses returns Apertium's senses, ranked by agreement across both directions of both dictionaries.
 // FreeDict is less accurate, so its own senses are returned only when Apertium has none.
 func (data sources) findSenses(text string, lang language.Code) []sense {
 	rows, freeDictRows := data.apertium[lang].FindRows(text), data.freeDict[lang].FindRows(text)
@@ -69,19 +74,27 @@ func (data sources) findSenses(text string, lang language.Code) []sense {
 	for _, row := range freeDictRows {
 		freeDictWeights[lemma.Normalize(row.Fields[1])] = row.Weight
 	}
-	definitions := data.findDefinitions(text, lang)
 
 	senses := make([]sense, len(rows))
 	for index, row := range rows {
-		term, translation := row.Fields[0], row.Fields[1]
-		meaning := newSense(term, translation, lang)
-		meaning.weight = row.Weight + freeDictWeights[parseHeadword(translation, pairedLanguages[lang]).text]
-		if len(definitions) > 0 && meaning.partOfSpeech == definitions[0].partOfSpeech {
-			meaning.weight += usualPartOfSpeechWeight
-		}
+		meaning := newSense(row.Fields[0], row.Fields[1], lang)
+		translation := parseHeadword(row.Fields[1], pairedLanguages[lang]).text
+		meaning.weight = row.Weight + freeDictWeights[translation] + data.estimateUsage(meaning.headword, translation, lang)
 		senses[index] = meaning
 	}
 	return sortByWeight(senses)
+}
+
+// estimateUsage weighs a pair by the frequency of its English word in that part of speech.
+func (data sources) estimateUsage(word headword, translation string, lang language.Code) int {
+	if lang == language.English {
+		return data.findDefinition(word, lang).weight
+	}
+	weight := data.findDefinition(headword{text: translation, partOfSpeech: word.partOfSpeech}, language.English).weight
+	if areCognates(word.text, translation) {
+		weight += cognateWeight
+	}
+	return weight
 }
 
 // findDefinitions returns one untranslated sense per part of speech, the most used first.
@@ -92,6 +105,21 @@ func (data sources) findDefinitions(text string, lang language.Code) []sense {
 		senses = append(senses, sense{headword: word, definition: row.Fields[1], example: row.Fields[2], weight: row.Weight})
 	}
 	return sortByWeight(senses)
+}
+
+// findDefinition returns the most used sense with the part of speech of word, or the zero sense.
+func (data sources) findDefinition(word headword, lang language.Code) sense {
+	for _, meaning := range data.findDefinitions(word.text, lang) {
+		if meaning.partOfSpeech == word.partOfSpeech {
+			return meaning
+		}
+	}
+	return sense{}
+}
+
+func areCognates(text, translation string) bool {
+	key := table.FormatKey(text)
+	return len(key) >= cognatePrefixLength && strings.HasPrefix(table.FormatKey(translation), key[:cognatePrefixLength])
 }
 
 func sortByWeight(senses []sense) []sense {

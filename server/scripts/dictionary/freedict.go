@@ -69,16 +69,25 @@ func parseFreeDict(text string, from language.Code) []pair {
 	return pairs
 }
 
-// removeMisspelledPairs deletes pairs with an English word that neither WordNet nor the form table contains.
-// FreeDict has lost the spaces of many phrases, as in "middaymeal".
+// removeMisspelledPairs deletes phrases that have lost their spaces, such as "middaymeal" and "bolsadetrabajo".
+// They are never headwords, and no other source contains them.
 func removeMisspelledPairs(pairs pairSet, definitions []table.Row) {
-	isDefined := map[string]bool{}
+	isKnown := map[string]bool{}
 	for _, row := range definitions {
-		isDefined[row.Term] = true
+		isKnown[row.Term] = true
+	}
+	for wordPair, directions := range pairs {
+		for from := range directions {
+			headword, _ := swapIfSpanish(from, wordPair.english, wordPair.spanish)
+			isKnown[headword.text] = true
+		}
+	}
+	isMisspelled := func(text string, lang language.Code) bool {
+		return !isKnown[text] && slices.ContainsFunc(lemma.Tokenize(text), func(token string) bool {
+			return lemma.Analyze(lang, token) == nil
+		})
 	}
 	maps.DeleteFunc(pairs, func(wordPair pair, _ map[language.Code]bool) bool {
-		return slices.ContainsFunc(lemma.Tokenize(wordPair.english.text), func(token string) bool {
-			return !isDefined[token] && lemma.Analyze(language.English, token) == nil
-		})
+		return isMisspelled(wordPair.english.text, language.English) || isMisspelled(wordPair.spanish.text, language.Spanish)
 	})
 }

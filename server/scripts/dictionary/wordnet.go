@@ -2,6 +2,7 @@ package main
 
 import (
 	"fmt"
+	"math/bits"
 	"os"
 	"path/filepath"
 	"regexp"
@@ -20,39 +21,66 @@ const (
 )
 
 var (
-	// indexLinePattern captures the word, the tagged sense count and the synset offsets of an index line.
-	indexLinePattern     = regexp.MustCompile(`(?m)^([a-z][a-z_'-]+) .*? (\d+)((?: \d{8})+) *$`)
+	// indexLinePattern captures the word and the synset offsets of an index line.
+	indexLinePattern = regexp.MustCompile(`(?m)^([a-z][a-z_'-]+) .*?((?: \d{8})+) *$`)
+	// countLinePattern captures "run%1" and the tag count of a line such as "run%1:04:01:: 1 18".
+	countLinePattern     = regexp.MustCompile(`(?m)^(\S+%\d)\S* \d+ (\d+)$`)
 	quotedExamplePattern = regexp.MustCompile(`"([^"]+)"`)
 	// adjectiveMarkerPattern matches the syntactic marker in "afraid(p)".
 	adjectiveMarkerPattern = regexp.MustCompile(`\(\w+\)`)
 )
 
-// partsOfSpeech is keyed by file extension. Look-up distinguishes only nouns and verbs from other words.
-var partsOfSpeech = map[string]lemma.PartOfSpeech{"noun": lemma.Noun, "verb": lemma.Verb, "adj": "", "adv": ""}
+// wordClass describes one pair of WordNet index and data files.
+type wordClass struct {
+	extension string
+	// senseTypes holds the digits that mark the class in a sense key.
+	senseTypes string
+	// partOfSpeech is empty for adjectives and adverbs, which look-up does not distinguish.
+	partOfSpeech lemma.PartOfSpeech
+}
 
-// readWordNet returns one "part of speech, definition, example" row per term and part of speech,
-// weighted by how many of its senses occur in WordNet's tagged corpus. The file formats are described in wndb(5WN).
+var wordClasses = []wordClass{{"noun", "1", lemma.Noun}, {"verb", "2", lemma.Verb}, {"adj", "35", ""}, {"adv", "4", ""}}
+
+// readWordNet returns one "part of speech, definition, example" row per word and class. Its weight is
+// the binary logarithm of its count in WordNet's tagged corpus. See wndb(5WN) for the file formats.
 func readWordNet(directory string) ([]table.Row, error) {
+	tagCounts, err := readTagCounts(filepath.Join(directory, "cntlist.rev"))
+	if err != nil {
+		return nil, err
+	}
 	var rows []table.Row
-	for extension, partOfSpeech := range partsOfSpeech {
-		index, err := os.ReadFile(filepath.Join(directory, "index."+extension))
+	for _, class := range wordClasses {
+		index, err := os.ReadFile(filepath.Join(directory, "index."+class.extension))
 		if err != nil {
 			return nil, err
 		}
-		data, err := os.ReadFile(filepath.Join(directory, "data."+extension))
+		data, err := os.ReadFile(filepath.Join(directory, "data."+class.extension))
 		if err != nil {
 			return nil, err
 		}
-		fileRows, err := parseWordNet(partOfSpeech, string(index), string(data))
-		if err != nil {
-			return nil, err
-		}
-		rows = append(rows, fileRows...)
+		rows = append(rows, parseWordClass(class, string(index), string(data), tagCounts)...)
 	}
 	return rows, nil
 }
 
-func parseWordNet(partOfSpeech lemma.PartOfSpeech, index, data string) ([]table.Row, error) {
+// readTagCounts sums the counts of all senses by word and sense type.
+func readTagCounts(path string) (map[string]uint64, error) {
+	text, err := os.ReadFile(path)
+	if err != nil {
+		return nil, err
+	}
+	tagCounts := map[string]uint64{}
+	for _, groups := range countLinePattern.FindAllStringSubmatch(string(text), -1) {
+		count, err := strconv.ParseUint(groups[2], 10, 64)
+		if err != nil {
+			return nil, fmt.Errorf("parse the tag count of %q: %w", groups[1], err)
+		}
+		tagCounts[groups[1]] += count
+	}
+	return tagCounts, nil
+}
+
+func parseWordClass(class wordClass, index, data string, tagCounts map[string]uint64) []table.Row {
 	synsetsByOffset := map[string]string{}
 	for line := range strings.Lines(data) {
 		offset, synset, _ := strings.Cut(line, " ")
@@ -60,29 +88,27 @@ func parseWordNet(partOfSpeech lemma.PartOfSpeech, index, data string) ([]table.
 	}
 	var rows []table.Row
 	for _, groups := range indexLinePattern.FindAllStringSubmatch(index, -1) {
-		word, offsets := groups[1], strings.Fields(groups[3])
-		taggedSenseCount, err := strconv.Atoi(groups[2])
-		if err != nil {
-			return nil, fmt.Errorf("parse the tagged sense count of %q: %w", word, err)
-		}
-		if isExcludedWord(word, partOfSpeech, taggedSenseCount) {
-			continue
+		word, offsets := groups[1], strings.Fields(groups[2])
+		var tagCount uint64
+		for _, senseType := range class.senseTypes {
+			tagCount += tagCounts[word+"%"+string(senseType)]
 		}
 		text := strings.ReplaceAll(word, "_", " ")
 		definition, example := parseGloss(findGloss(word, offsets, synsetsByOffset), text)
-		if definition != "" && len(definition) <= maxDefinitionLength {
-			fields := []string{string(partOfSpeech), definition, example}
-			rows = append(rows, table.Row{Term: text, Weight: taggedSenseCount, Fields: fields})
+		if definition == "" || len(definition) > maxDefinitionLength || isExcludedWord(word, class.partOfSpeech, tagCount) {
+			continue
 		}
+		fields := []string{string(class.partOfSpeech), definition, example}
+		rows = append(rows, table.Row{Term: text, Weight: bits.Len64(tagCount), Fields: fields})
 	}
-	return rows, nil
+	return rows
 }
 
 // isExcludedWord reports unattested compound nouns, which are mostly names of species,
 // and two-letter words other than verbs, which are mostly abbreviations.
-func isExcludedWord(word string, partOfSpeech lemma.PartOfSpeech, taggedSenseCount int) bool {
+func isExcludedWord(word string, partOfSpeech lemma.PartOfSpeech, tagCount uint64) bool {
 	if strings.Contains(word, "_") {
-		return partOfSpeech == lemma.Noun && taggedSenseCount == 0
+		return partOfSpeech == lemma.Noun && tagCount == 0
 	}
 	return len(word) == 2 && partOfSpeech != lemma.Verb
 }
