@@ -5,6 +5,7 @@ import (
 	"crypto/sha256"
 	"encoding/json"
 	"fmt"
+	"sync"
 
 	"github.com/google/uuid"
 
@@ -25,14 +26,14 @@ type localizedText struct {
 	text string
 }
 
-// Load parses the embedded theme files.
-func Load() (*Catalog, error) {
+// Load parses the embedded theme files, once per process.
+var Load = sync.OnceValues(func() (*Catalog, error) {
 	themes, err := readThemes()
 	if err != nil {
 		return nil, err
 	}
 	return newCatalog(themes)
-}
+})
 
 func newCatalog(themes []theme) (*Catalog, error) {
 	encodedThemes, err := json.Marshal(themes)

@@ -1,0 +1,194 @@
+package content
+
+import (
+	"maps"
+	"slices"
+	"strings"
+	"testing"
+	"unicode/utf8"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"dilo.app/server/internal/detection"
+	"dilo.app/server/internal/language"
+	"dilo.app/server/internal/lemma"
+)
+
+var levels = []language.Level{"A1", "A2", "B1", "B2", "C1", "C2"}
+
+func listWords(t *testing.T) []Word {
+	t.Helper()
+	var words []Word
+	for _, collection := range loadCatalog(t).ListCollections() {
+		words = append(words, collection.Words...)
+	}
+	return words
+}
+
+func assertLength(t *testing.T, text string, maxLength int, word Word) {
+	t.Helper()
+	assert.NotEmpty(t, text, "%s/%s has an empty field", word.Theme, word.Key)
+	assert.LessOrEqual(t, utf8.RuneCountInString(text), maxLength, text)
+}
+
+func assertUnique(t *testing.T, values []string) {
+	t.Helper()
+	isSeen := map[string]bool{}
+	for _, value := range values {
+		assert.False(t, isSeen[value], "duplicate %q", value)
+		isSeen[value] = true
+	}
+}
+
+func TestEveryThemeFileIsListed(t *testing.T) {
+	files, err := themeFiles.ReadDir("themes")
+	require.NoError(t, err)
+
+	var fileKeys []string
+	for _, file := range files {
+		fileKeys = append(fileKeys, strings.TrimSuffix(file.Name(), ".yaml"))
+	}
+
+	assert.ElementsMatch(t, fileKeys, themeKeys)
+}
+
+func TestEveryCallScenarioHasATheme(t *testing.T) {
+	assert.Subset(t, themeKeys, []string{"cafe", "interview", "airport", "doctor"})
+}
+
+func TestThemesHaveATitleInBothInterfaceLanguages(t *testing.T) {
+	for _, collection := range loadCatalog(t).ListCollections() {
+		assert.Regexp(t, `^.{1,50}$`, collection.Titles[language.English], collection.Theme)
+		assert.Regexp(t, `^.{1,50}$`, collection.Titles[language.Spanish], collection.Theme)
+	}
+}
+
+func TestThemesHaveAtLeastThirtyEntries(t *testing.T) {
+	for _, collection := range loadCatalog(t).ListCollections() {
+		assert.GreaterOrEqual(t, len(collection.Words), 30, collection.Theme)
+	}
+}
+
+func TestEntriesAreSortedByLevel(t *testing.T) {
+	compareLevels := func(a, b Word) int { return strings.Compare(string(a.Level), string(b.Level)) }
+	for _, collection := range loadCatalog(t).ListCollections() {
+		assert.True(t, slices.IsSortedFunc(collection.Words, compareLevels), collection.Theme)
+	}
+}
+
+func TestTwoThemesAreWhollyA1(t *testing.T) {
+	var beginnerThemes []string
+	for _, collection := range loadCatalog(t).ListCollections() {
+		if _, maxLevel := collection.LevelRange(); maxLevel == "A1" {
+			beginnerThemes = append(beginnerThemes, collection.Theme)
+		}
+	}
+
+	assert.Subset(t, beginnerThemes, []string{"basics", "family"})
+}
+
+func TestEveryLevelHasAtLeastFiftyEntries(t *testing.T) {
+	entryCounts := map[language.Level]int{}
+	for _, word := range listWords(t) {
+		if word.Lang == language.English {
+			entryCounts[word.Level]++
+		}
+	}
+
+	require.Equal(t, levels, slices.Sorted(maps.Keys(entryCounts)))
+	for level, entryCount := range entryCounts {
+		assert.GreaterOrEqual(t, entryCount, 50, "level %s", level)
+	}
+}
+
+func TestKeysAreUniqueWithinATheme(t *testing.T) {
+	var paths []string
+	for _, word := range listWords(t) {
+		assert.Regexp(t, `^[a-z_]+$`, word.Key)
+		paths = append(paths, string(word.Lang)+"/"+word.Theme+"/"+word.Key)
+	}
+
+	assertUnique(t, paths)
+}
+
+func TestNoTermIsInTwoThemes(t *testing.T) {
+	var terms []string
+	for _, word := range listWords(t) {
+		terms = append(terms, string(word.Lang)+"/"+lemma.Normalize(word.Term))
+	}
+
+	assertUnique(t, terms)
+}
+
+func TestNoTwoWordsOfACollectionHaveTheSameTranslation(t *testing.T) {
+	var translations []string
+	for _, word := range listWords(t) {
+		for _, nativeLang := range []language.Code{"en", "es", "fr", "de", "it", "pt"} {
+			text, _ := word.Translate(nativeLang)
+			translations = append(translations, strings.Join([]string{string(word.Lang), word.Theme, string(nativeLang), text}, "/"))
+		}
+	}
+
+	assertUnique(t, translations)
+}
+
+func TestWordsExistInSixLanguages(t *testing.T) {
+	for _, word := range listWords(t) {
+		langs := append(slices.Collect(maps.Keys(word.Translations)), word.Lang)
+
+		assert.ElementsMatch(t, []language.Code{"en", "es", "fr", "de", "it", "pt"}, langs, word.Term)
+	}
+}
+
+func TestTextsFitTheWordLimits(t *testing.T) {
+	for _, word := range listWords(t) {
+		assertLength(t, word.Term, 60, word)
+		assertLength(t, word.Example, 200, word)
+		// A definition replaces a missing translation, so it has the same limit.
+		assertLength(t, word.Definition, 120, word)
+		for _, translation := range word.Translations {
+			assertLength(t, translation, 120, word)
+		}
+	}
+}
+
+func TestExamplesUseTheirTerm(t *testing.T) {
+	for _, word := range listWords(t) {
+		_, isUsed := detection.FindTerm(word.Lang, word.Term, word.Example)
+
+		assert.True(t, isUsed, "%q is not detected in %q", word.Term, word.Example)
+	}
+}
+
+func TestDefinitionsDoNotUseTheirTerm(t *testing.T) {
+	for _, word := range listWords(t) {
+		_, isUsed := detection.FindTerm(word.Lang, word.Term, word.Definition)
+
+		assert.False(t, isUsed, "%q is detected in %q", word.Term, word.Definition)
+	}
+}
+
+func TestSpanishNounsHaveAnArticle(t *testing.T) {
+	for _, word := range listWords(t) {
+		if word.Lang == language.Spanish {
+			assert.False(t, isOnlyPartOfSpeech(word, lemma.Noun), "%q has no article", word.Term)
+		}
+	}
+}
+
+func TestEnglishVerbsStartWithTo(t *testing.T) {
+	for _, word := range listWords(t) {
+		if word.Lang == language.Spanish && isOnlyPartOfSpeech(word, lemma.Verb) {
+			assert.Regexp(t, "^to ", word.Translations[language.English])
+		}
+	}
+}
+
+// isOnlyPartOfSpeech reports whether the term is a single lemma whose every reading has partOfSpeech.
+func isOnlyPartOfSpeech(word Word, partOfSpeech lemma.PartOfSpeech) bool {
+	analyses := lemma.Analyze(word.Lang, word.Term)
+	return analyses != nil && !slices.ContainsFunc(analyses, func(analysis lemma.Analysis) bool {
+		return analysis.PartOfSpeech != partOfSpeech || analysis.Lemma != word.Term
+	})
+}

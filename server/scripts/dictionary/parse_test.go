@@ -1,0 +1,82 @@
+package main
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"dilo.app/server/internal/language"
+	"dilo.app/server/internal/lookup/table"
+)
+
+func createPair(english, spanish string) pair {
+	return pair{term{text: english}, term{text: spanish}}
+}
+
+func TestWalkPathsSkipsCyclesAndLaterSections(t *testing.T) {
+	text := "0\t1\ta\t@0@\t0.0\t\n1\t1\tx\tx\t0.0\t\n1\t2\t@_SPACE_@\tb\t0.0\t\n2\t0.0\n--\n0\t2\tz\tz\t0.0\t\n"
+	var paths []string
+
+	parseTransducer(text).walkPaths(func(input, output string) { paths = append(paths, input+":"+output) })
+
+	assert.Equal(t, []string{"a :b"}, paths)
+}
+
+func TestSpanishUnitsAreFormattedAsCardTerms(t *testing.T) {
+	for text, expected := range map[string]string{
+		"casa<n><f>":               "la casa",
+		"agua<n><f>":               "el agua",
+		"arena<n><f>":              "la arena",
+		"chico<n><f>":              "la chica",
+		"tijeras<n><f>":            "las tijeras",
+		"dar# cuenta<vblex><pron>": "darse cuenta",
+	} {
+		unit, isValid := parseLexicalUnit(text)
+		require.True(t, isValid, text)
+
+		formatted := formatSpanishTerm(unit)
+
+		assert.Equal(t, expected, formatted.prefix+formatted.text)
+	}
+}
+
+func TestApertiumProperNamesAreSkipped(t *testing.T) {
+	_, isValid := parseApertiumPair("John<np><ant>", "Juan<np><ant>")
+
+	assert.False(t, isValid)
+}
+
+func TestFreeDictEntryGivesOnePairPerTranslation(t *testing.T) {
+	pairs := parseFreeDict("Preamble\ncaja /kaxa/\n1. box, case\n2. till (shop)\n", language.Spanish)
+
+	assert.Equal(t, []pair{createPair("box", "caja"), createPair("case", "caja")}, pairs)
+}
+
+func TestPhrasesWithoutSpacesAreRemoved(t *testing.T) {
+	pairs := pairSet{}
+	pairs.addPair(createPair("meal", "comida"), language.Spanish)
+	pairs.addPair(createPair("middaymeal", "comida"), language.Spanish)
+
+	removeMisspelledPairs(pairs, nil)
+
+	assert.Equal(t, pairSet{createPair("meal", "comida"): {language.Spanish: true}}, pairs)
+}
+
+func TestPairWeighsMoreInTheDirectionThatListsIt(t *testing.T) {
+	pairs := pairSet{}
+	pairs.addPair(createPair("box", "caja"), language.English)
+
+	assert.Equal(t, []table.Row{{Term: "box", Weight: forwardWeight, Fields: []string{"box", "caja"}}}, pairs.listRows("en"))
+	assert.Equal(t, []table.Row{{Term: "caja", Weight: reverseWeight, Fields: []string{"caja", "box"}}}, pairs.listRows("es"))
+}
+
+func TestWordNetRowDescribesTheFirstSenseThatIsNotAProperName(t *testing.T) {
+	index := "china n 2 1 @ 2 2 00000001 00000002  \n"
+	data := "00000001 15 n 01 China 0 000 | a country in Asia\n" +
+		"00000002 06 n 01 china 0 000 | fine porcelain; \"a white cup\"; \"a china cup\"\n"
+
+	rows := parseWordClass(wordClasses[0], index, data, map[string]uint64{"china%1": 4})
+
+	assert.Equal(t, []table.Row{{Term: "china", Weight: 3, Fields: []string{"noun", "fine porcelain", "a china cup"}}}, rows)
+}
