@@ -91,6 +91,8 @@ func (app *App) createHandler(options Options) (err error) {
 		AudioHandler:   httpapi.AudioHandler{Audio: app.Audio},
 		BillingHandler: httpapi.BillingHandler{DB: app.DB, Billing: app.Billing},
 		CallHandler:    httpapi.CallHandler{Calls: app.Calls},
+		ContentHandler: httpapi.ContentHandler{Catalog: app.Catalog},
+		LookupHandler:  httpapi.LookupHandler{Dictionary: app.Dictionary},
 	}, httpapi.RouterOptions{
 		Accounts:       app.Accounts,
 		Limiter:        ratelimit.NewLimiter(app.redisClient, options.Config.RateLimitMultiplier, options.Logger),

@@ -7,10 +7,13 @@ import (
 	"dilo.app/server/internal/audio"
 	"dilo.app/server/internal/billing"
 	"dilo.app/server/internal/call"
+	"dilo.app/server/internal/call/session"
 	"dilo.app/server/internal/content"
+	"dilo.app/server/internal/lookup"
 	"dilo.app/server/internal/mail"
 	"dilo.app/server/internal/review"
 	"dilo.app/server/internal/speech"
+	"dilo.app/server/internal/tutor"
 	"dilo.app/server/internal/vocabulary"
 )
 
@@ -21,12 +24,16 @@ type Services struct {
 	Billing    *billing.Service
 	Calls      *call.Service
 	Catalog    *content.Catalog
+	Dictionary *lookup.Dictionary
 	Reviews    *review.Store
 	Vocabulary *vocabulary.Store
 }
 
 func (app *App) createServices(options Options) (err error) {
 	if app.Catalog, err = content.Load(); err != nil {
+		return err
+	}
+	if app.Dictionary, err = lookup.Load(app.Catalog); err != nil {
 		return err
 	}
 	if app.Accounts, err = app.createAccountService(options); err != nil {
@@ -75,6 +82,18 @@ func (app *App) createBillingService(options Options) (*billing.Service, error) 
 func (app *App) createCallService(options Options) (*call.Service, error) {
 	recognizer := speech.NewVoskRecognizer(options.Config.GetVoskURLs())
 	tutorSession := options.TutorSession
+	if tutorSession == nil {
+		responder, err := tutor.NewBuiltIn(app.Catalog, app.Dictionary)
+		if err != nil {
+			return nil, err
+		}
+		tutorSession = session.TutorSession{
+			Recognizer:  recognizer,
+			Synthesizer: options.TutorSynthesizer,
+			Responder:   responder,
+			Logger:      options.Logger,
+		}
+	}
 	return &call.Service{
 		DB:                 app.DB,
 		Accounts:           app.Accounts,
