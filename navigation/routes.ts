@@ -21,7 +21,7 @@ export type StackParams = {
   Paywall: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   CallSetup: undefined;
-  Call: { call: Call };
+  Call: { call: Call; isManual: boolean };
   CallSummary: { callId: string };
   CallTranscript: { callId: string };
   Study: { collectionId: string } | undefined;

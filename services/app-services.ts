@@ -3,11 +3,15 @@ import type { BillingService } from "./billing/billing-service";
 import type { DatabaseService } from "./database/database-service";
 import type { FileService } from "./files/file-service";
 import type { HapticsService } from "./haptics/haptics-service";
+import type { KeepAwakeService } from "./keep-awake/keep-awake-service";
 import type { LifecycleService } from "./lifecycle/lifecycle-service";
+import type { MicrophoneService } from "./microphone/microphone-service";
 import type { NetworkService } from "./network/network-service";
 import type { ScreenReaderService } from "./screen-reader/screen-reader-service";
+import type { SocketService } from "./socket/socket-service";
 import type { SpeechService } from "./speech/speech-service";
 import type { StorageService } from "./storage/storage-service";
+import type { TutorPlaybackService } from "./tutor-playback/tutor-playback-service";
 
 /** Everything that the app needs from the device. An entry point creates it and passes it to <App>. */
 export interface AppServices {
@@ -19,10 +23,14 @@ export interface AppServices {
   database: DatabaseService;
   files: FileService;
   haptics: HapticsService;
+  keepAwake: KeepAwakeService;
   lifecycle: LifecycleService;
+  microphone: MicrophoneService;
   network: NetworkService;
   screenReader: ScreenReaderService;
   secureStorage: StorageService;
   settingsStorage: StorageService;
+  socket: SocketService;
   speech: SpeechService;
+  tutorPlayback: TutorPlaybackService;
 }

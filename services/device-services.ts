@@ -8,11 +8,15 @@ import { createDeviceBilling } from "./billing/device-billing";
 import { createDeviceDatabaseService } from "./database/device-database";
 import { deviceFiles } from "./files/device-files";
 import { deviceHaptics } from "./haptics/device-haptics";
+import { deviceKeepAwake } from "./keep-awake/device-keep-awake";
 import { createDeviceLifecycle } from "./lifecycle/device-lifecycle";
+import { createDeviceMicrophone } from "./microphone/device-microphone";
 import { createDeviceNetwork } from "./network/device-network";
 import { createDeviceScreenReader } from "./screen-reader/device-screen-reader";
+import { deviceSocket } from "./socket/device-socket";
 import { deviceSpeech } from "./speech/device-speech";
 import { deviceSecureStorage } from "./storage/device-secure-storage";
+import { deviceTutorPlayback } from "./tutor-playback/device-tutor-playback";
 
 export function createDeviceServices(apiUrl: string): AppServices {
   return {
@@ -23,11 +27,15 @@ export function createDeviceServices(apiUrl: string): AppServices {
     database: createDeviceDatabaseService(),
     files: deviceFiles,
     haptics: deviceHaptics,
+    keepAwake: deviceKeepAwake,
     lifecycle: createDeviceLifecycle(),
+    microphone: createDeviceMicrophone(),
     network: createDeviceNetwork(apiUrl),
     screenReader: createDeviceScreenReader(),
     secureStorage: deviceSecureStorage,
     settingsStorage: AsyncStorage,
+    socket: deviceSocket,
     speech: deviceSpeech,
+    tutorPlayback: deviceTutorPlayback,
   };
 }

@@ -7,7 +7,11 @@ import type { AppServices } from "@/services/app-services";
 import type { Utterance } from "@/services/speech/speech-service";
 
 import { createFakeFiles } from "./fakes/fake-files";
+import { createFakeKeepAwake } from "./fakes/fake-keep-awake";
+import { createFakeMicrophone } from "./fakes/fake-microphone";
 import { createFakeServer, type FakeServerOptions } from "./fakes/fake-server";
+import { createFakeSocket } from "./fakes/fake-socket";
+import { createFakeTutorPlayback } from "./fakes/fake-tutor-playback";
 import { createMemoryStorage } from "./fakes/memory-storage";
 import { createSqlJsDatabaseService } from "./fakes/sqljs-database";
 
@@ -24,12 +28,16 @@ export function createTestServices(serverOptions: FakeServerOptions = {}) {
     database: createSqlJsDatabaseService(),
     files: createFakeFiles(),
     haptics: { play: jest.fn() },
+    keepAwake: createFakeKeepAwake(),
     lifecycle: { isForeground: createStore<boolean>(() => true) },
+    microphone: createFakeMicrophone(),
     network: server.network,
     screenReader: { isEnabled: createStore<boolean>(() => false), announce: jest.fn<void, [string]>() },
     secureStorage: createMemoryStorage(),
     settingsStorage: createMemoryStorage(),
+    socket: createFakeSocket(),
     speech: { speak: jest.fn(async (_utterance: Utterance, _signal: AbortSignal) => {}) },
+    tutorPlayback: createFakeTutorPlayback(),
   } satisfies AppServices;
   return { ...services, server };
 }

@@ -5,11 +5,15 @@ import type { AppServices } from "@/services/app-services";
 import { createDeviceDatabaseService } from "@/services/database/device-database";
 import { createDeviceLifecycle } from "@/services/lifecycle/device-lifecycle";
 import { createDeviceNetwork } from "@/services/network/device-network";
+import { deviceSocket } from "@/services/socket/device-socket";
 import { deviceSpeech } from "@/services/speech/device-speech";
 
 import { browserClipPlayer } from "./browser-clip-player";
 import { browserFiles } from "./browser-files";
+import { browserKeepAwake } from "./browser-keep-awake";
+import { createBrowserMicrophone } from "./browser-microphone";
 import { createBrowserScreenReader } from "./browser-screen-reader";
+import { browserTutorPlayback } from "./browser-tutor-playback";
 
 /** The device adapters that also run in a browser, and stand-ins for the others. */
 export function createBrowserServices(apiUrl: string): Omit<AppServices, "billing"> {
@@ -20,11 +24,15 @@ export function createBrowserServices(apiUrl: string): Omit<AppServices, "billin
     database: createDeviceDatabaseService(),
     files: browserFiles,
     haptics: { play: noop },
+    keepAwake: browserKeepAwake,
     lifecycle: createDeviceLifecycle(),
+    microphone: createBrowserMicrophone(),
     network: createDeviceNetwork(apiUrl),
     screenReader: createBrowserScreenReader(),
     secureStorage: AsyncStorage,
     settingsStorage: AsyncStorage,
+    socket: deviceSocket,
     speech: deviceSpeech,
+    tutorPlayback: browserTutorPlayback,
   };
 }
