@@ -1,0 +1,130 @@
+package chat_test
+
+import (
+	"context"
+	"fmt"
+	"net/http"
+	"strings"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"dilo.app/server/internal/chat"
+	"dilo.app/server/internal/tutor"
+)
+
+func serveLine(text string, isGoodbye bool) http.HandlerFunc {
+	return serveContent(fmt.Sprintf(`{"text": "%s", "isSlow": false, "isGoodbye": %t}`, text, isGoodbye))
+}
+
+func TestLineIsReturnedBeforeHelpIsRequested(t *testing.T) {
+	config, requests := startModelServer(t, serveContent(validLine), waitForDisconnect)
+
+	reply := getReply(t, config, createRequest())
+
+	assert.Equal(t, "Muy bien. ¿Quiere azúcar?", reply.Text)
+	assert.Len(t, requests, 1)
+}
+
+func TestFailedCompletionUsesTheFallback(t *testing.T) {
+	validCompletion := formatCompletion(validLine, "stop")
+	for name, handler := range map[string]http.HandlerFunc{
+		"llama.cpp numeric code": serveJSON(503, `{"error": {"code": 503, "message": "Loading model", "type": "unavailable_error"}}`),
+		"Ollama null code":       serveJSON(404, `{"error": {"message": "model not found", "type": "api_error", "param": null, "code": null}}`),
+		"string code":            serveJSON(400, `{"error": {"message": "too long", "type": "invalid_request_error", "code": "context_length_exceeded"}}`),
+		"proxy error page":       serveJSON(502, "<html>Bad Gateway</html>"),
+		"truncated body":         serveJSON(200, validCompletion[:150]),
+		"oversized body":         serveJSON(200, strings.Repeat(" ", 1<<20)+validCompletion),
+		"null body":              serveJSON(200, "null"),
+		"no choices":             serveJSON(200, `{"choices": []}`),
+		"token limit":            serveJSON(200, formatCompletion(validLine, "length")),
+		"dropped connection":     func(http.ResponseWriter, *http.Request) { panic(http.ErrAbortHandler) },
+		"plain text":             serveContent("Hola, ¿qué tal?"),
+		"wrong type":             serveContent(`{"text": 7, "isSlow": false, "isGoodbye": false}`),
+		"claim of a used word":   serveContent(`{"text": "Bien.", "isSlow": false, "isGoodbye": false, "usedWords": ["azúcar"]}`),
+		"line without words":     serveLine(" ... ", false),
+		"line too long":          serveLine(strings.Repeat("hola ", 81), false),
+		"line with U+0000":       serveLine(`Hola\u0000`, false),
+	} {
+		t.Run(name, func(t *testing.T) {
+			config, _ := startModelServer(t, handler)
+
+			assert.Equal(t, fallbackReply, getReply(t, config, createRequest()))
+		})
+	}
+}
+
+func TestTimeoutUsesTheFallback(t *testing.T) {
+	config, _ := startModelServer(t, waitForDisconnect)
+	config.Timeout = 20 * time.Millisecond
+
+	assert.Equal(t, fallbackReply, getReply(t, config, createRequest()))
+}
+
+func TestModelAnswersTheTurnAfterAFailure(t *testing.T) {
+	config, _ := startModelServer(t, serveContent("invalid"), serveLine("Claro.", false))
+	responder, err := chat.NewResponder(config, fallbackResponder{})
+	require.NoError(t, err)
+	_, err = responder.Respond(t.Context(), createRequest())
+	require.NoError(t, err)
+
+	reply, err := responder.Respond(t.Context(), createRequest())
+
+	require.NoError(t, err)
+	assert.Equal(t, "Claro.", reply.Text)
+}
+
+func TestCancellationDoesNotUseTheFallback(t *testing.T) {
+	ctx, cancel := context.WithCancel(t.Context())
+	config, _ := startModelServer(t, func(http.ResponseWriter, *http.Request) { cancel() })
+	responder, err := chat.NewResponder(config, fallbackResponder{})
+	require.NoError(t, err)
+
+	_, err = responder.Respond(ctx, createRequest())
+
+	assert.ErrorIs(t, err, context.Canceled)
+}
+
+func TestWordPromptCountsOnlyWhenTheLineHasTheWord(t *testing.T) {
+	for term, expected := range map[string]bool{"el azúcar": true, "la cuenta": false} {
+		config, _ := startModelServer(t, serveContent(validLine))
+		request := createRequest()
+		request.WordToPrompt = &tutor.Word{Term: term}
+
+		assert.Equal(t, expected, getReply(t, config, request).HasWordPrompt, term)
+	}
+}
+
+func TestOnlyAFarewellOrAWrapUpEndsTheCall(t *testing.T) {
+	for name, test := range map[string]struct {
+		kind     tutor.TurnKind
+		handler  http.HandlerFunc
+		expected bool
+	}{
+		"farewell":          {tutor.KindReply, serveLine("Adiós.", true), true},
+		"flagged question":  {tutor.KindReply, serveLine("¿Algo más?", true), false},
+		"flagged greeting":  {tutor.KindGreeting, serveLine("Hola.", true), false},
+		"unflagged wrap-up": {tutor.KindWrapUp, serveLine("Adiós.", false), true},
+	} {
+		config, _ := startModelServer(t, test.handler)
+		request := createRequest()
+		request.Kind = test.kind
+
+		assert.Equal(t, test.expected, getReply(t, config, request).IsGoodbye, name)
+	}
+}
+
+func TestInvalidConfigIsRejected(t *testing.T) {
+	for config, expectedError := range map[chat.Config]string{
+		{Model: "model", Timeout: time.Second}:                        "URL",
+		{URL: "localhost:9140", Model: "model", Timeout: time.Second}: "URL",
+		{URL: "http://localhost:9140", Timeout: time.Second}:          "model name",
+		{URL: "http://localhost:9140", Model: "model"}:                "timeout",
+	} {
+		_, err := chat.NewResponder(config, fallbackResponder{})
+
+		assert.ErrorContains(t, err, expectedError)
+	}
+}
