@@ -1,0 +1,93 @@
+package test
+
+import (
+	"net/http"
+	"net/url"
+	"slices"
+	"strings"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+
+	"dilo.app/server/api"
+	"dilo.app/server/test/apitest"
+)
+
+func formatLookupPath(term, lang, to string) string {
+	return "/lookup?" + url.Values{"term": {term}, "lang": {lang}, "to": {to}}.Encode()
+}
+
+func TestLookupReturnsEveryFieldOfABuiltinWord(t *testing.T) {
+	user := apitest.StartServer(t).CreateUser()
+
+	response := user.Get(formatLookupPath("boarding pass", "en", "es"))
+
+	assert.JSONEq(t, `{
+		"translation": "la tarjeta de embarque",
+		"otherTranslations": [],
+		"definition": "the card that you show to get on a plane",
+		"example": "I have my boarding pass on my phone.",
+		"audioUrl": "/audio?lang=en&text=boarding+pass"
+	}`, string(response.Body))
+}
+
+func TestLookupLeavesUnknownFieldsNull(t *testing.T) {
+	user := apitest.StartServer(t).CreateUser()
+
+	response := user.Get(formatLookupPath("serendipity", "en", "es"))
+
+	assert.JSONEq(t, `{
+		"translation": null,
+		"otherTranslations": [],
+		"definition": "good luck in making unexpected and fortunate discoveries",
+		"example": null,
+		"audioUrl": "/audio?lang=en&text=serendipity"
+	}`, string(response.Body))
+}
+
+func TestLookupAudioURLServesAudio(t *testing.T) {
+	user := apitest.StartServer(t).CreateUser()
+	result := apitest.Decode[api.LookupResult](user.Get(formatLookupPath("¿Qué hora es?", "es", "en")), http.StatusOK)
+
+	response := user.Get(result.AudioURL)
+
+	response.RequireStatus(http.StatusOK)
+	assert.Equal(t, "audio/wav", response.Header.Get("Content-Type"))
+}
+
+func TestLookupOfAnUnknownTermIsNotFound(t *testing.T) {
+	user := apitest.StartServer(t).CreateUser()
+
+	user.Get(formatLookupPath("zzxqy", "en", "es")).RequireError(http.StatusNotFound, api.ErrorCodeTermNotFound)
+}
+
+func TestLookupRefusesInvalidParameters(t *testing.T) {
+	user := apitest.StartServer(t).CreateUser()
+
+	user.Get(formatLookupPath(strings.Repeat("a", 61), "en", "es")).RequireStatus(http.StatusBadRequest)
+	user.Get(formatLookupPath("", "en", "es")).RequireStatus(http.StatusBadRequest)
+	user.Get(formatLookupPath("lait", "fr", "es")).RequireStatus(http.StatusBadRequest)
+}
+
+// BenchmarkLookup reports the 95th percentile of GET /lookup, whose target is 10 ms.
+func BenchmarkLookup(b *testing.B) {
+	user := apitest.StartServer(b).CreateUser()
+	var paths []string
+	for _, term := range []string{"boarding pass", "Woke up", "light", "zebras", "serendipity"} {
+		paths = append(paths, formatLookupPath(term, "en", "es"))
+	}
+	for _, term := range []string{"azucar", "me di cuenta", "dámelo", "los martillos", "fui"} {
+		paths = append(paths, formatLookupPath(term, "es", "en"))
+	}
+
+	var durations []time.Duration
+	for b.Loop() {
+		startTime := time.Now()
+		user.Get(paths[len(durations)%len(paths)]).RequireStatus(http.StatusOK)
+		durations = append(durations, time.Since(startTime))
+	}
+
+	slices.Sort(durations)
+	b.ReportMetric(durations[len(durations)*95/100].Seconds()*1000, "p95-ms")
+}
