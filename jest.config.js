@@ -2,6 +2,7 @@ const untranspiledPackages = [
   "(jest-)?react-native",
   "@react-native",
   "@?expo",
+  "@noble/hashes",
   "@react-navigation",
   "@shopify/flash-list",
   "nativewind",

@@ -1,5 +1,5 @@
-import { sha256 } from "@noble/hashes/sha2";
-import { bytesToHex } from "@noble/hashes/utils";
+import { sha256 } from "@noble/hashes/sha2.js";
+import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
 
 import { getBody, type ApiClient } from "@/lib/api/api-client";
 import type { FileService } from "@/services/files/file-service";
@@ -14,7 +14,7 @@ export interface AudioCache {
 
 /** The name depends only on the utterance, so an edited word never plays its old audio. */
 export function getAudioFileName({ text, lang }: Utterance): string {
-  return `${lang}-${bytesToHex(sha256(text)).slice(0, 32)}.wav`;
+  return `${lang}-${bytesToHex(sha256(utf8ToBytes(text))).slice(0, 32)}.wav`;
 }
 
 export function createAudioCache(api: ApiClient, files: FileService, userId: string): AudioCache {

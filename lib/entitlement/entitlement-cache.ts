@@ -57,9 +57,13 @@ export async function loadEntitlementCache(options: EntitlementCacheOptions): Pr
 
   async function refreshEntitlement() {
     state.setState(evaluateCache);
-    await updateState(fetchEntitlement);
-    const receipt = await withTimeout(() => billing.currentEntitlement(), REQUEST_TIMEOUT_MS);
-    if (receipt) await submitReceipt(receipt);
+    try {
+      const receipt = await withTimeout(() => billing.currentEntitlement(), REQUEST_TIMEOUT_MS);
+      await (receipt ? submitReceipt(receipt) : updateState(fetchEntitlement));
+    } catch {
+      // The store can be unavailable, or hold the receipt of another account.
+      await updateState(fetchEntitlement);
+    }
   }
 
   return { state, refresh: refreshEntitlement, submitReceipt, deleteStoredState: () => storage.removeItem(storageKey) };

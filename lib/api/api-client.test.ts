@@ -1,0 +1,61 @@
+import { createErrorResponse } from "@/test/fakes/fake-server";
+
+import { createApiClient, REQUEST_TIMEOUT_MS, type SendRequest } from "./api-client";
+
+function createTestClient(sendRequest: SendRequest, getToken = () => "token") {
+  const onUnauthorized = jest.fn();
+  return {
+    api: createApiClient({ baseUrl: "http://localhost", sendRequest, getToken, onUnauthorized }),
+    onUnauthorized,
+  };
+}
+
+test("sends the token as a Bearer header", async () => {
+  const sendRequest = jest.fn(async (_request: Request) => Response.json({}));
+
+  await createTestClient(sendRequest).api.GET("/me");
+
+  expect(sendRequest.mock.lastCall?.[0].headers.get("Authorization")).toBe("Bearer token");
+});
+
+test("rejects with the server's error code", async () => {
+  const { api } = createTestClient(async () => createErrorResponse(429, "rate_limited"));
+
+  await expect(api.GET("/me")).rejects.toMatchObject({ code: "rate_limited" });
+});
+
+test("reports an HTML error page as service_unavailable", async () => {
+  const { api } = createTestClient(async () => new Response("<h1>Bad Gateway</h1>", { status: 502 }));
+
+  await expect(api.GET("/me")).rejects.toMatchObject({ code: "service_unavailable" });
+});
+
+test("rejects with timeout after 10 seconds without a response", async () => {
+  jest.useFakeTimers();
+  const { api } = createTestClient(
+    (_, { signal }) => new Promise((_, reject) => signal.addEventListener("abort", reject)),
+  );
+
+  const assertion = expect(api.GET("/me")).rejects.toMatchObject({ code: "timeout" });
+  await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
+
+  await assertion;
+  jest.useRealTimers();
+});
+
+test("reports a 401 for the current token", async () => {
+  const { api, onUnauthorized } = createTestClient(async () => createErrorResponse(401, "unauthorized"));
+
+  await expect(api.GET("/me")).rejects.toThrow();
+
+  expect(onUnauthorized).toHaveBeenCalledTimes(1);
+});
+
+test("does not report a 401 for a token that was replaced during the request", async () => {
+  const getToken = jest.fn().mockReturnValueOnce("old token").mockReturnValue("new token");
+  const { api, onUnauthorized } = createTestClient(async () => createErrorResponse(401, "unauthorized"), getToken);
+
+  await expect(api.GET("/me")).rejects.toThrow();
+
+  expect(onUnauthorized).not.toHaveBeenCalled();
+});
