@@ -42,8 +42,9 @@ export function createDeviceMicrophone(): MicrophoneService {
     activeListener = undefined;
     restartBufferTimeout.cancel();
     stream.stop();
-    // On iOS, start() leaves the audio session in a category that has no output.
-    await setAudioMode();
+    // On iOS, start() selects the record category, which has no output, and the measurement mode, which lowers the
+    // volume. expo-audio resets that mode only for doNotMix.
+    await setAudioMode({ interruptionMode: "doNotMix" });
   }
 
   return {

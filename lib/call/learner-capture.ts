@@ -1,0 +1,57 @@
+import { createStore } from "zustand/vanilla";
+
+import type { MicrophoneService } from "@/services/microphone/microphone-service";
+
+import { measureAudioLevel } from "./audio-level";
+import type { CallConnection } from "./call-connection";
+
+/** The microphone has no echo cancellation, so it opens only after the tutor's audio has decayed. */
+export const ECHO_DELAY_MS = 250;
+
+interface LearnerCaptureOptions {
+  microphone: MicrophoneService;
+  connection: CallConnection;
+  onFailure(): void;
+}
+
+/** Streams the microphone to the server, between a `start_turn` and a `pause_turn`. */
+export function createLearnerCapture({ microphone, connection, onFailure }: LearnerCaptureOptions) {
+  const level = createStore(() => 0);
+  let isStreaming = false;
+
+  function sendAudio(pcm: ArrayBuffer) {
+    if (!isStreaming) return;
+    connection.sendAudio(pcm);
+    level.setState(measureAudioLevel(pcm));
+  }
+
+  async function openMicrophone(isManual: boolean, signal: AbortSignal) {
+    try {
+      const sampleRate = await microphone.startCapture({ onAudio: sendAudio, onInterruption: onFailure });
+      if (signal.aborted) return;
+      connection.sendCommand({ type: "start_turn", sampleRate, isManual });
+      isStreaming = true;
+    } catch {
+      if (!signal.aborted) onFailure();
+    }
+  }
+
+  function closeMicrophone() {
+    // The server ignores pause_turn for a turn that it has closed already.
+    if (isStreaming) connection.sendCommand({ type: "pause_turn" });
+    isStreaming = false;
+    level.setState(0);
+    microphone.stopCapture().catch(onFailure);
+  }
+
+  /** Streams until `signal` aborts. */
+  function startStreaming(isManual: boolean, signal: AbortSignal) {
+    const timer = setTimeout(() => void openMicrophone(isManual, signal), ECHO_DELAY_MS);
+    signal.addEventListener("abort", () => {
+      clearTimeout(timer);
+      closeMicrophone();
+    });
+  }
+
+  return { level, startStreaming, isStreaming: () => isStreaming };
+}
