@@ -1,19 +1,28 @@
-import type { StoreApi } from "zustand/vanilla";
-
 import type { Scenario } from "@/lib/api/schema.gen";
+import { listCalls } from "@/lib/call-history/call-history";
+import type { Database } from "@/lib/database/database";
 import { loadPersistentStore } from "@/lib/store/persistent-store";
 import type { StorageService } from "@/services/storage/storage-service";
 
 export const CALL_LENGTHS_MINUTES = [5, 10, 15] as const;
+export const TURN_MODES = ["hands_free", "manual", "text"] as const;
 
-/** The latest choices in Call setup on this phone. They exclude the custom scenario's text, which is personal. */
-export interface CallPreferences {
+const RECENT_CALL_COUNT = 10;
+
+export interface CallChoices {
   scenario: Scenario;
   lengthMinutes: (typeof CALL_LENGTHS_MINUTES)[number];
-  isManual: boolean;
+  turnMode: (typeof TURN_MODES)[number];
 }
 
-export function loadCallPreferences(storage: StorageService): Promise<StoreApi<CallPreferences>> {
-  const defaults: CallPreferences = { scenario: "cafe", lengthMinutes: 5, isManual: false };
-  return loadPersistentStore(storage, "callPreferences", defaults);
+export type CallPreferences = Awaited<ReturnType<typeof loadCallPreferences>>;
+
+/** Loads the latest choices in Call setup. The custom scenario is personal, so it comes from the account's calls. */
+export async function loadCallPreferences(storage: StorageService, database: Database) {
+  const defaults: CallChoices = { scenario: "cafe", lengthMinutes: 5, turnMode: "hands_free" };
+  const recentCalls = await listCalls(database, RECENT_CALL_COUNT);
+  return {
+    choices: await loadPersistentStore(storage, "callChoices", defaults),
+    customScenario: recentCalls.find((call) => call.customScenario)?.customScenario ?? "",
+  };
 }

@@ -1,3 +1,5 @@
+import { differenceInSeconds } from "date-fns";
+import { clamp } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
 import type { Account } from "@/lib/account/account";
@@ -56,7 +58,8 @@ function buildLocalResult(call: Call, { outcome, turns, corrections, usedWords }
     status: outcome === "dropped" || outcome === "server_error" ? "failed" : "ended",
     endReason: outcome === "dropped" || outcome === null ? undefined : outcome,
     endedAt: new Date().toISOString(),
-    durationSec: Math.max(0, Math.min(Math.round((Date.now() - startedAt) / 1000), call.lengthMinutes * 60)),
+    // A suspended app can learn of the end hours later.
+    durationSec: clamp(differenceInSeconds(Date.now(), startedAt), 0, call.lengthMinutes * 60),
     turns,
     corrections,
     usedWords,

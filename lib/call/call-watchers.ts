@@ -19,11 +19,15 @@ const timeoutsByStatus: Partial<Record<CallStatus, number>> = {
  */
 export function watchServerTimeout(state: ReadableStore<CallState>, onTimeout: () => void) {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  return observeStore(state, (current) => {
+  const unsubscribe = observeStore(state, (current) => {
     clearTimeout(timer);
     const timeoutMs = timeoutsByStatus[getCallStatus(current)];
     if (timeoutMs) timer = setTimeout(onTimeout, timeoutMs);
   });
+  return () => {
+    unsubscribe();
+    clearTimeout(timer);
+  };
 }
 
 /**

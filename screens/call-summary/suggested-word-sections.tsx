@@ -1,0 +1,101 @@
+import { useNavigation } from "@react-navigation/native";
+import { differenceInCalendarDays } from "date-fns";
+import { partition } from "es-toolkit";
+import type { TFunction } from "i18next";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { QueryContent } from "@/components/query-content";
+import { AppText } from "@/components/ui/app-text";
+import { Icon } from "@/components/ui/icon";
+import { ListCard } from "@/components/ui/list-card";
+import { ListRow } from "@/components/ui/list-row";
+import { Section } from "@/components/ui/section";
+import { useDatabaseQuery } from "@/hooks/use-database-query";
+import type { Call } from "@/lib/api/schema.gen";
+import { isDue, type ReviewState } from "@/lib/review/schedule-review";
+import { formatDuration } from "@/lib/i18n/format-duration";
+import type { Word } from "@/lib/words/word";
+import { getWords } from "@/lib/words/word-queries";
+
+/** The used words, then the unused ones that are new or due, each with the time of its next review. */
+export function SuggestedWordSections({ call }: { call: Call }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const query = useDatabaseQuery(["words", call.suggestedWordIds], (database) =>
+    getWords(database, call.suggestedWordIds),
+  );
+  const now = query.dataUpdatedAt;
+
+  function renderSections(words: Word[]) {
+    const [usedWords, unusedWords] = partition(words, (word) => call.usedWordIds.includes(word.id));
+    const pendingWords = unusedWords.filter(({ state }) => state.stage === "new" || isDue(state, now));
+    return (
+      <>
+        {usedWords.length > 0 && (
+          <Section title={t("call.summary.usedWords")}>
+            <ListCard>
+              {usedWords.map((word) => (
+                <WordRow key={word.id} word={word} now={now} isUsed />
+              ))}
+            </ListCard>
+          </Section>
+        )}
+        {pendingWords.length > 0 && (
+          <Section title={t("call.summary.unusedWords")}>
+            <ListCard>
+              {pendingWords.map((word) => (
+                <WordRow key={word.id} word={word} now={now} isUsed={false} />
+              ))}
+              {pendingWords.some(({ state }) => isDue(state, now)) && (
+                <ListRow
+                  title={t("call.summary.reviewDue")}
+                  titleColor="primary"
+                  onPress={() => navigation.navigate("Study")}
+                />
+              )}
+            </ListCard>
+          </Section>
+        )}
+      </>
+    );
+  }
+
+  return (
+    <QueryContent query={query} skeletonHeights={[172]}>
+      {renderSections}
+    </QueryContent>
+  );
+}
+
+function WordRow({ word, now, isUsed }: { word: Word; now: number; isUsed: boolean }) {
+  const { t } = useTranslation();
+  const { term } = word;
+  return (
+    <View className="min-h-11 flex-row items-center gap-3 py-2">
+      <Icon
+        name={isUsed ? "checkmark-circle" : "ellipse-outline"}
+        size={22}
+        color={isUsed ? "success-vivid" : "muted"}
+      />
+      <AppText
+        variant="bodyStrong"
+        accessibilityLabel={t(isUsed ? "call.usedChip" : "call.unusedChip", { term })}
+        accessibilityLanguage={word.collection.lang}
+        className="flex-1"
+      >
+        {term}
+      </AppText>
+      <AppText variant="caption" color="muted" className="max-w-[50%] text-right">
+        {formatNextReview(t, word.state, now)}
+      </AppText>
+    </View>
+  );
+}
+
+function formatNextReview(t: TFunction, { dueAt }: ReviewState, now: number): string {
+  if (dueAt === null) return t("call.summary.notStudied");
+  if (dueAt <= now) return t("call.summary.due");
+  if (differenceInCalendarDays(dueAt, now) === 1) return t("call.summary.nextReviewTomorrow");
+  return t("call.summary.nextReview", { duration: formatDuration(t, dueAt - now) });
+}
