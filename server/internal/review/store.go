@@ -65,7 +65,9 @@ func (store *Store) findKnownWords(tx database.UserTx, batch api.ReviewBatch) (w
 		wordIDs = append(wordIDs, log.WordID)
 	}
 	var ownWordIDs []uuid.UUID
-	if err := tx.Table("words").Where("user_id = ? AND id IN ?", tx.UserID, wordIDs).Pluck("id", &ownWordIDs).Error; err != nil {
+	err := tx.Table("words").Where("user_id = ? AND id = ANY(?)", tx.UserID, database.NewIDArray(wordIDs)).
+		Pluck("id", &ownWordIDs).Error
+	if err != nil {
 		return nil, fmt.Errorf("find reviewed words: %w", err)
 	}
 	knownWords := wordSet{}

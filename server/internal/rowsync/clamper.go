@@ -29,7 +29,8 @@ type clamper struct {
 
 func loadClamper(tx database.UserTx, tableName string, ids []uuid.UUID) (*clamper, error) {
 	var writes []clampedWrite
-	if err := tx.Find(&writes, "user_id = ? AND row_table = ? AND row_id IN ?", tx.UserID, tableName, ids).Error; err != nil {
+	err := tx.Find(&writes, "user_id = ? AND row_table = ? AND row_id = ANY(?)", tx.UserID, tableName, database.NewIDArray(ids)).Error
+	if err != nil {
 		return nil, fmt.Errorf("find clamped writes of %s: %w", tableName, err)
 	}
 	isClamped := make(map[clampedWrite]bool, len(writes))

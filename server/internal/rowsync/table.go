@@ -59,7 +59,7 @@ func (table Table[Row]) ListRows(db *gorm.DB, page database.ChangePage) ([]Row, 
 
 // findRecords returns the stored records that conflict with ids, which can include those of other users.
 func (table Table[Row]) findRecords(tx database.UserTx, ids []uuid.UUID) (map[uuid.UUID]record[Row], error) {
-	query := tx.Table(table.Name).Where(table.PrimaryKey[len(table.PrimaryKey)-1]+" IN ?", ids)
+	query := tx.Table(table.Name).Where(table.PrimaryKey[len(table.PrimaryKey)-1]+" = ANY(?)", database.NewIDArray(ids))
 	if table.PrimaryKey[0] == "user_id" {
 		query = query.Where("user_id = ?", tx.UserID)
 	}

@@ -6,11 +6,13 @@ import (
 	"cmp"
 	"context"
 	"database/sql"
+	"fmt"
 	"net/url"
 	"os"
 	"strconv"
 	"testing"
 
+	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/peterldowns/pgtestdb"
 	"github.com/peterldowns/pgtestdb/migrators/common"
@@ -44,6 +46,23 @@ func CreateDatabase(t testing.TB) string {
 		TestRole:                  &pgtestdb.Role{Username: server.User},
 		ForceTerminateConnections: true,
 	}, migrator{}).URL()
+}
+
+// SetAvailability starts or ends an outage of the test database at url, which closes and refuses its connections.
+func SetAvailability(t testing.TB, url string, isAvailable bool) {
+	t.Helper()
+	connectionConfig, err := pgx.ParseConfig(url)
+	require.NoError(t, err)
+	name := connectionConfig.Database
+	connectionConfig.Database = "postgres"
+	connection, err := pgx.ConnectConfig(t.Context(), connectionConfig)
+	require.NoError(t, err)
+	defer connection.Close(t.Context())
+
+	_, err = connection.Exec(t.Context(), fmt.Sprintf("ALTER DATABASE %s ALLOW_CONNECTIONS %t", pgx.Identifier{name}.Sanitize(), isAvailable))
+	require.NoError(t, err)
+	_, err = connection.Exec(t.Context(), "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = $1 AND NOT $2", name, isAvailable)
+	require.NoError(t, err)
 }
 
 type migrator struct{}

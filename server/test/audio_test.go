@@ -1,0 +1,91 @@
+package test
+
+import (
+	"context"
+	"errors"
+	"net/http"
+	"net/url"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"dilo.app/server/api"
+	"dilo.app/server/internal/app"
+	"dilo.app/server/internal/language"
+	"dilo.app/server/internal/speech"
+	"dilo.app/server/test/apitest"
+)
+
+const (
+	builtinAudioText = "la leche"
+	privateAudioText = "mi ../frase privada"
+)
+
+type wordSynthesizerFunc func(context.Context, language.Code, string) ([]byte, error)
+
+func (synthesize wordSynthesizerFunc) Synthesize(ctx context.Context, lang language.Code, text string) ([]byte, error) {
+	return synthesize(ctx, lang, text)
+}
+
+func startServerWithWordSynthesizer(t *testing.T, synthesizer speech.Synthesizer) *apitest.Server {
+	return apitest.StartServer(t, func(options *app.Options) { options.WordSynthesizer = synthesizer })
+}
+
+func requestAudio(user apitest.User, text string) apitest.Response {
+	return user.Get("/audio?lang=es&text=" + url.QueryEscape(text))
+}
+
+func listAudioKeys(t *testing.T, server *apitest.Server) []string {
+	keys, err := server.Storage.ListKeys()
+	require.NoError(t, err)
+	return keys
+}
+
+func TestAudioIsSynthesizedOnceForConcurrentAndLaterRequests(t *testing.T) {
+	synthesizer := &apitest.FakeSynthesizer{}
+	user := startServerWithWordSynthesizer(t, synthesizer).CreateUser()
+	runInParallel(5, func(int) { requestAudio(user, privateAudioText) })
+
+	response := requestAudio(user, privateAudioText)
+
+	assert.Equal(t, "audio/wav", response.Header.Get("Content-Type"))
+	assert.Equal(t, "es:"+privateAudioText, string(response.Body))
+	assert.EqualValues(t, 1, synthesizer.CallCount.Load())
+}
+
+func TestUsersShareAudioOfBuiltinText(t *testing.T) {
+	server := apitest.StartServer(t)
+
+	requestAudio(server.CreateUser(), builtinAudioText)
+	requestAudio(server.CreateUser(), builtinAudioText)
+
+	assert.Len(t, listAudioKeys(t, server), 1)
+}
+
+func TestSavingWordPreparesAudioOfTermAndTranslation(t *testing.T) {
+	synthesizer := &apitest.FakeSynthesizer{}
+	server := startServerWithWordSynthesizer(t, synthesizer)
+	user := server.CreateUser()
+
+	word := user.CreateWord()
+
+	server.WaitUntil(func() bool { return len(listAudioKeys(t, server)) == 2 })
+	requestAudio(user, word.Term).RequireStatus(http.StatusOK)
+	user.Get("/audio?lang=en&text=" + url.QueryEscape(word.Translation)).RequireStatus(http.StatusOK)
+	assert.EqualValues(t, 2, synthesizer.CallCount.Load())
+}
+
+func TestSynthesisFailureAnswersAudioUnavailable(t *testing.T) {
+	server := startServerWithWordSynthesizer(t, wordSynthesizerFunc(func(context.Context, language.Code, string) ([]byte, error) {
+		return nil, errors.New("program is not installed")
+	}))
+
+	requestAudio(server.CreateUser(), builtinAudioText).RequireError(http.StatusServiceUnavailable, api.ErrorCodeAudioUnavailable)
+}
+
+func TestAudioOfBlankTextIsRefused(t *testing.T) {
+	user := apitest.StartServer(t).CreateUser()
+
+	requestAudio(user, "  ").RequireError(http.StatusBadRequest, api.ErrorCodeInvalidRequest)
+}
