@@ -22,7 +22,7 @@ const (
 )
 
 const (
-	eventTimeout     = 90 * time.Second
+	eventTimeout     = time.Minute
 	maxPendingEvents = 1000
 )
 
