@@ -21,7 +21,7 @@ type variables = map[string]string
 var defaultVariables = variables{
 	"DATABASE_URL":          "postgres:///dilo",
 	"JWT_SECRET":            "a-public-secret-for-development-only",
-	"BCRYPT_COST":           "4",
+	"BCRYPT_COST":           "10",
 	"JOB_POLL_INTERVAL":     "250ms",
 	"RATE_LIMIT_MULTIPLIER": "1000",
 }

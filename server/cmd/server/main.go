@@ -11,14 +11,23 @@ import (
 	"syscall"
 
 	"github.com/caarlos0/env/v11"
+	"github.com/redis/go-redis/v9"
 
 	"dilo.app/server/internal/app"
 	"dilo.app/server/internal/config"
 	"dilo.app/server/internal/speech"
 )
 
+// redisLogger keeps the messages of go-redis in the structured log.
+type redisLogger struct{}
+
+func (redisLogger) Printf(ctx context.Context, format string, arguments ...any) {
+	slog.WarnContext(ctx, fmt.Sprintf(format, arguments...))
+}
+
 func main() {
 	slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stderr, nil)))
+	redis.SetLogger(redisLogger{})
 	if err := runServer(); err != nil {
 		slog.Error("server failed", "error", err)
 		os.Exit(1)

@@ -7,13 +7,10 @@ import (
 	"dilo.app/server/internal/audio"
 	"dilo.app/server/internal/billing"
 	"dilo.app/server/internal/call"
-	"dilo.app/server/internal/call/session"
 	"dilo.app/server/internal/content"
 	"dilo.app/server/internal/lookup"
 	"dilo.app/server/internal/mail"
 	"dilo.app/server/internal/review"
-	"dilo.app/server/internal/speech"
-	"dilo.app/server/internal/tutor"
 	"dilo.app/server/internal/vocabulary"
 )
 
@@ -77,30 +74,4 @@ func (app *App) createBillingService(options Options) (*billing.Service, error) 
 	}
 	maps.Copy(verifiers, options.ExtraVerifiers)
 	return billing.NewService(app.DB, verifiers), nil
-}
-
-func (app *App) createCallService(options Options) (*call.Service, error) {
-	recognizer := speech.NewVoskRecognizer(options.Config.GetVoskURLs())
-	tutorSession := options.TutorSession
-	if tutorSession == nil {
-		responder, err := tutor.NewBuiltIn(app.Catalog, app.Dictionary)
-		if err != nil {
-			return nil, err
-		}
-		tutorSession = session.TutorSession{
-			Recognizer:  recognizer,
-			Synthesizer: options.TutorSynthesizer,
-			Responder:   responder,
-			Logger:      options.Logger,
-		}
-	}
-	return &call.Service{
-		DB:                 app.DB,
-		Accounts:           app.Accounts,
-		Catalog:            app.Catalog,
-		Recognizer:         recognizer,
-		TutorSession:       tutorSession,
-		Logger:             options.Logger,
-		MaxConcurrentCalls: options.Config.MaxConcurrentCalls,
-	}, nil
 }

@@ -30,6 +30,10 @@ type Config struct {
 	SpanishVoskURL      string        `env:"VOSK_URL_ES,notEmpty"`
 	EnglishTTSCommand   string        `env:"TTS_COMMAND_EN"`
 	SpanishTTSCommand   string        `env:"TTS_COMMAND_ES"`
+	ChatAPIURL          string        `env:"CHAT_API_URL"`
+	ChatModel           string        `env:"CHAT_MODEL"`
+	ChatAPIKey          string        `env:"CHAT_API_KEY"`
+	ChatTimeout         time.Duration `env:"CHAT_TIMEOUT" envDefault:"8s"`
 
 	Storage audio.StorageConfig
 	Mail    mail.Config
