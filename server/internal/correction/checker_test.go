@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"dilo.app/server/internal/content"
 	"dilo.app/server/internal/language"
 )
 
@@ -105,6 +106,31 @@ func TestCorrectSpeechClipTranscriptsAreNotCorrected(t *testing.T) {
 		fileName, setName, transcript := columns[0], columns[1], columns[2]
 		if fileName != ungrammaticalClip {
 			assertNotCorrected(t, checker, language.Code(setName[:2]), transcript)
+		}
+	}
+}
+
+// The model-written sentences in testdata are correct but resemble mistakes.
+func TestSentencesThatResembleMistakesAreNotCorrected(t *testing.T) {
+	checker := createChecker(t)
+	for code := range checker.rewrites {
+		sentences, err := os.ReadFile("testdata/correct-" + string(code) + ".txt")
+		require.NoError(t, err)
+
+		for text := range strings.Lines(string(sentences)) {
+			assertNotCorrected(t, checker, code, text)
+		}
+	}
+}
+
+func TestBuiltInExamplesAreNotCorrected(t *testing.T) {
+	catalog, err := content.Load()
+	require.NoError(t, err)
+	checker := createChecker(t)
+
+	for _, collection := range catalog.ListCollections() {
+		for _, word := range collection.Words {
+			assertNotCorrected(t, checker, word.Lang, word.Example)
 		}
 	}
 }

@@ -1,5 +1,8 @@
 - id: age-with-be
   explanation: "La edad se dice con «be» y «years old»: «I am 20 years old»."
+  unless:
+    - i|we|you have two|three|four|five|six|seven|eight|nine|ten|2|3|4|5|6|7|8|9|10 years @end
+    - years and @number|a|an
   cases:
     - match: who=@personal [have|has age=<numeral>|@number+ years|year old]
       replace: "{who/be_for} {age} years old"

@@ -85,6 +85,10 @@
       replace: went
       wrong: I have been to London last year.
       right: I went to London last year.
+    - match: "@start @subject [have|has been] in @region last|yesterday"
+      replace: was
+      wrong: I have been in London last summer.
+      right: I was in London last summer.
     - match: ^ yesterday|last @period? ,? @subject [had|have|has action=gone|seen|eaten|bought] @clause_word&!before|by|already* $
       replace: "{action:past}"
       wrong: Yesterday I have gone to the beach.
@@ -120,6 +124,10 @@
       replace: "{who/have_for} been"
       wrong: I am learning English for two years.
       right: I have been learning English for two years.
+    - match: ^ my @word [hurts] since @number|yesterday|last|@weekday
+      replace: has hurt
+      wrong: My throat hurts since Monday.
+      right: My throat has hurt since Monday.
 
 - id: perfect-needs-participle
   explanation: "Después de «have» o «has» va el participio: «I have gone»."
@@ -161,6 +169,9 @@
 
 - id: base-form-after-do
   explanation: Después de «do», «does» o «did», el verbo va en su forma base.
+  unless:
+    - ^ don't saw|wound|ground
+    - who|that|which|what @subject? don't|doesn't|didn't has|had
   cases:
     - match: don't|doesn't|didn't @mid_adverb? [action=<verb.past>|<verb.third>&@past_verb|@third_verb|saw&!used|got]
       replace: "{action:infinitive}"
@@ -196,6 +207,18 @@
       replace: "{action:infinitive}"
       wrong: Can he comes today?
       right: Can he come today?
+
+- id: modal-without-s
+  explanation: Los verbos modales no llevan «-s».
+  cases:
+    - match: he|she [cans] @base_verb
+      replace: can
+      wrong: She cans swim.
+      right: She can swim.
+    - match: he|she [musts]
+      replace: must
+      wrong: He musts go.
+      right: He must go.
 
 - id: base-form-after-to
   explanation: Después de este «to» va la forma base del verbo.

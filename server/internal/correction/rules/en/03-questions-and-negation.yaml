@@ -30,6 +30,8 @@
   explanation: "En inglés basta una negación: «I don't know anything»."
   unless:
     - nothing but|to|is
+    - nobody|nothing @finite_be|@auxiliary|@past_verb|@third_verb
+    - know no problem
     - no for|one|longer|more|matter|to|thanks|thank|i|$
   cases:
     - match: don't|doesn't|didn't|can't|won't|haven't|never <verb>&!say<verb>|think<verb>|believe<verb>|mean<verb> [negative=@any_word]
@@ -121,7 +123,7 @@
 - id: asking-for-meaning
   explanation: Se pregunta «What does … mean?» o «How much does … cost?».
   cases:
-    - match: ^ what [means term=@word&!more|most|a|so|everything rest=word?] $
+    - match: ^ what [means term=@word&!more|most|a|so|everything|of|to|nothing|@auxiliary|@be|the rest=@word?] $
       replace: does {term} {rest} mean
       wrong: What means this word?
       right: What does this word mean?
@@ -147,6 +149,10 @@
       replace: "{who}"
       wrong: Can you tell me where do you live?
       right: Can you tell me where you live?
+    - match: asked me where|what|why [do who=i] @base_verb
+      replace: "{who}"
+      wrong: He asked me where do I live.
+      right: He asked me where I live.
     - match: don't|you know where|what [does who=@third action=<verb>&@base_verb] $
       replace: "{who} {action:present.third.singular}"
       wrong: I don't know where does he live.

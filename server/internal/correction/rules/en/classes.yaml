@@ -3,7 +3,9 @@
 # Clause edges
 start: ^ but because so if when although while sometimes usually now today yesterday maybe think yes hello
 end: $ and but because so please
-phrase_end: "@end in at on for with from near to today now here there yesterday tomorrow every last ago too"
+phrase_end: >-
+  @end tonight after before since when in at on for with from near to today now here there yesterday tomorrow every
+  last ago too
 question_word: what where when why how
 word: _&!<boundary>
 clause_word: >-
@@ -19,7 +21,8 @@ object: me you him her us them
 possessive: my your his her our their
 determiner: a an the this that these those some any @possessive
 everyone: everyone everybody nobody someone somebody everything
-number: <numeral>&!i|one|1|first|second|third|<adjective> @compound_number
+fraction: /[0-9][/:.][0-9]/
+number: <numeral>&!@fraction|i|one|1|first|second|third|<adjective> @compound_number
 compound_number: /^(twen|thir|for|fif|six|seven|eigh|nine)ty-[a-z]+$/
 
 # Verbs
@@ -47,7 +50,7 @@ activity_verb: >-
   work play study drink watch cook drive walk sleep start finish look sing dance swim run travel talk wear help call
   visit stay feel taste smell rise
 verbless: "@word&!@finite_be|@auxiliary|has|have|had|<verb.past>|<verb.third> @plural_noun&@noun"
-third_verb: <verb.present.third>&!is|<name>|@contraction
+third_verb: <verb.present.third>&!is|thanks|<name>|@contraction
 present_verb: "@base_verb <verb.present.third>&!<name>|@contraction am are"
 contraction: /'/
 past_verb: <verb.past>&!<infinitive>|was|were|<modal>|<name>|@contraction

@@ -61,3 +61,6 @@ round_number: { hundreds: hundred, thousands: thousand, millions: million }
 owner_form: {
   brother: brother's, sister: sister's, mother: mother's, father: father's, friend: friend's, wife: wife's,
   husband: husband's, son: son's, daughter: daughter's, uncle: uncle's, aunt: aunt's }
+cause: { bored: boring, interested: interesting, excited: exciting }
+adverb_stem: {
+  easily: easy, slowly: slow, quickly: quick, carefully: careful, happily: happy, beautifully: beautiful }

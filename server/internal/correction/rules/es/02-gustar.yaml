@@ -71,7 +71,7 @@
 - id: gustar-agreement
   explanation: “Gustar”, “encantar” and “doler” agree with the thing, not the person.
   unless:
-    - "@like_gustar mucho? los|las @weekday|sábados|domingos|fines|días|mañanas|noches|tardes|<numeral> de|del|por|que|cuando|horas"
+    - "@like_gustar mucho? los|las @weekday|sábados|domingos|fines|días|mañanas|noches|tardes|<numeral> de|del|por|que|cuando|horas|@infinitive"
     - que|quien no? @dative @like_gustar
   cases:
     - match: "@dative [action=@like_gustar&@indicative&<third.singular>] mucho|más? @plural_determiner <noun>"
@@ -90,7 +90,7 @@
 - id: gustar-needs-article
   explanation: "What you like in general takes the article: “me gusta el café”."
   cases:
-    - match: "@start no? @dative gusta|encanta|gustan|encantan mucho? [thing=@gendered_noun&@noun|@sport|@language&!mamá|papá|señor|señora] @end"
+    - match: "@start no? @dative gusta|encanta|gustan|encantan mucho? [thing=@gendered_noun&@noun|@sport|@language&!mamá|papá|señor|señora|@month|@region|@first_name|navidad|dios] @end"
       replace: el {thing}
       wrong: Me gusta música.
       right: Me gusta la música.

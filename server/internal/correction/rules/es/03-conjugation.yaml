@@ -36,6 +36,8 @@
   explanation: The verb ending must match the subject.
   unless:
     - hace|hacía <numeral>|un|una|unos|unas|mucho|tiempo|años|poco|días|meses|rato
+    - tú habla en
+    - yo|ellos|nosotros mira|espera
   cases:
     - match: "@start yo @mid_adverb? @clitic? [action=@finite&!<first>|@like_gustar]"
       replace: "{action:first.singular}"
@@ -65,6 +67,10 @@
       replace: habla
       wrong: Ella hablo inglés.
       right: Ella habla inglés.
+    - match: "@finite @word* y yo @mid_adverb? [action=@finite&<singular>&!<first>|@like_gustar|es|hace|ha|está|fue]"
+      replace: "{action:first}"
+      wrong: Ella trabaja y yo estudia.
+      right: Ella trabaja y yo estudio.
 
 - id: verb-agrees-with-noun
   explanation: A plural subject needs a plural verb, and a singular subject a singular one.
@@ -245,7 +251,8 @@
 - id: subjunctive-after-conjunction
   explanation: Use the subjunctive after “para que”, and after “cuando” about the future.
   unless:
-    - ^|¿|y|sé|sabes|saber|sabe|dime para que @word+
+    - ^|¿|y|pregunto|sé|sabes|saber|sabe|dime para que @word+
+    - para que sirve|sirven|es
   cases:
     - match: "@word para que @subject? no? @clitic* [action=@only_indicative]"
       replace: "{action:present_subjunctive}"

@@ -3,7 +3,9 @@
 # Clause edges
 start: ^ pero porque cuando si aunque hoy ayer anoche ahora mañana días siempre normalmente entonces hola
 end: $ y pero porque
-phrase_end: "@end en con para por a hoy ahora aquí ayer mañana también"
+phrase_end: >-
+  @end desde hasta sin este esta cuando todos últimamente siempre allí en con para por a hoy ahora aquí ayer mañana
+  también
 word: _&!<boundary>
 plain_word: "@word&!<verb>|<conjunction>|que|de|desde|hasta|como|donde|del @usual_noun"
 
@@ -25,7 +27,8 @@ number: <numeral>&!un|una|uno|1|mi|di|vi|medio|media|<determiner>
 indicative: <verb.present> <verb.past> <verb.imperfect> <verb.future> <verb.conditional>
 finite: >-
   @indicative&!<noun>|<adjective>|<adverb>|<preposition>|<conjunction>|<name>|<numeral>|<pronoun>|<article>|hay|bordo|mienta|mientas|mientan|miente|mientes|mienten
-  <verb.present>&trabajo|vivo|estudio|cocino|juego|cocina|toma|son|habla|hablas|vamos <verb>&era|eras
+  <verb.present>&trabajo|vivo|estudio|cocino|juego|cocina|toma|compra|ayuda|ayudas|paga|llama|llamas|busca|visita|mira|espera|son|habla|hablas|vamos
+  <verb>&era|eras
 infinitive: <verb.infinitive>&!<name>
 ser: ser<verb>&@indicative
 estar: estar<verb>&@indicative
@@ -61,11 +64,15 @@ noun: >-
   <noun>&!<verb>|<adjective>|<adverb>|<pronoun>|<determiner>|<preposition>|<numeral>|<conjunction>|<name>
   <noun>&@usual_noun&!<name>
 usual_noun: >-
-  idea<noun> @person @place casa<noun> libro<noun> comida<noun> bebida<noun> programa<noun> tema<noun> vino<noun>
-  trabajo<noun> viaje<noun> vestido<noun> helado<noun> música entrada<noun> pregunta<noun> regalo<noun> gato<noun>
-  perro<noun> agua noche<noun> leche carne calle<noun> cuenta<noun> reserva<noun> plato<noun> fruta<noun>
+  piso<noun> vuelo<noun> asiento<noun> equipo<noun> precio<noun> número<noun> camino<noun> barrio<noun>
+  horario<noun> curso<noun> dibujo<noun> abrigo<noun> proyecto<noun> sueño<noun> cambio<noun> nombre<noun>
+  paseo<noun> partido<noun> pescado<noun> planta<noun> revista<noun> receta<noun> cita<noun> tostada<noun>
+  pelota<noun> idea<noun> @person @place casa<noun> libro<noun> comida<noun> bebida<noun> programa<noun> tema<noun>
+  vino<noun> trabajo<noun> viaje<noun> vestido<noun> helado<noun> música entrada<noun> pregunta<noun> regalo<noun>
+  gato<noun> perro<noun> agua noche<noun> leche carne calle<noun> cuenta<noun> reserva<noun> plato<noun> fruta<noun>
   tarea<noun> cerveza<noun> dinero pelo ojo<noun> zapato<noun> cuarto<noun> animal<noun> naranjas cabeza
   ensalada<noun> desayuno cena deporte<noun>
+also_verb: cuenta cuentas pregunta cena reserva planta receta cita citas
 person: >-
   hermano<noun> amigo<noun> madre padre<noun> hijo<noun> esposo<noun> marido novio<noun> abuelo<noun> tío<noun>
   primo<noun> chico<noun> niño<noun> mujer<noun> hombre<noun> jefe<noun> mamá papá vecino<noun> @job
@@ -75,8 +82,8 @@ job: >-
   actor actriz
 place: >-
   baño<noun> banco<noun> hotel<noun> restaurante<noun> estación aeropuerto museo<noun> farmacia hospital
-  supermercado tienda<noun> playa<noun> parque<noun> biblioteca oficina escuela cine mercado universidad casa salida
-  puerta ciudad
+  supermercado tienda<noun> playa<noun> parque<noun> biblioteca oficina escuela cine mercado universidad casa puerta
+  ciudad
 thing: >-
   libro<noun> llave<noun> maleta<noun> coche<noun> pasaporte teléfono gato<noun> perro<noun> mesa bolso familia
 region: >-
@@ -87,20 +94,24 @@ weekday: lunes martes miércoles jueves viernes sábado domingo
 month: enero febrero marzo abril mayo junio julio agosto septiembre octubre noviembre diciembre
 durations: años anos meses semanas días horas minutos
 sport: fútbol tenis baloncesto béisbol golf voleibol ajedrez
+
+# Nouns whose article cannot be derived from the gender in the lemma table
 stressed_a: >-
   álgebra anca ánima ánfora agua águila aula alma arma hambre área hacha ala ave hada ancla asma alba habla ama arpa
   aura alga acta ansia asa alta alza haba arca aria asta
 unreliable_gender: >-
-  cría cata tumba precedente hambre estuche estuches pilar pilares microondas hematoma hematomas electricista
-  electricistas acompañante acompañantes anagrama anatema apotema apócope avestruz avestruces bocata bocatas califa
-  casete champaña comandante concejal delta diástole estupor gobernante herbicida hiel marine obstetra parón
-  portaaviones psicoanálisis raticida rinitis salazón sátrapa sílice urdimbre vodka zombi par manga mangas pica
-  enzima cookie pitón paparazzi botones ex afín
+  interlingua amazonas cría cata tumba precedente hambre estuche estuches pilar pilares microondas hematoma
+  hematomas electricista electricistas acompañante acompañantes anagrama anatema apotema apócope avestruz avestruces
+  bocata bocatas califa casete champaña comandante concejal delta diástole estupor gobernante herbicida hiel marine
+  obstetra parón portaaviones psicoanálisis raticida rinitis salazón sátrapa sílice urdimbre vodka zombi par manga
+  mangas pica enzima cookie pitón paparazzi botones ex afín
 two_genders: >-
   @unreliable_gender mar radio capital cura policía guía orden frente corte cometa pendiente papa mañana final parte
   margen azúcar arte artes internet modelo piloto testigo miembro soldado bebé cámara defensa coma cólera editorial
   terminal sartén rosa naranja violeta lente lentes juez jefe presidente cliente médico dj web tele pijama sauna
   maratón caza disco génesis espada escolta recluta vocal
+
+# Nouns with one certain gender
 gendered: >-
   <noun>&!<noun.any_gender>|<adjective.any_gender>|<preposition>|<pronoun>|<determiner>|<article>|<numeral>|<conjunction>|<name>|<adverb>|<infinitive>|@two_genders|policías|guías|curas|modelos|testigos|pendientes|cortes|finales|cometas|papas|órdenes|márgenes|radios
   <noun>&noche|tarde|hombre|animal|animales&!<name>

@@ -33,11 +33,11 @@ irregular_first: {
   vieno: vengo, deco: digo, dico: digo, trao: traigo, conduco: conduzco, traduco: traduzco, pareco: parezco }
 stem_change: {
   quero: quiero, quere: quiere, queren: quieren, podo: puedo, pode: puede, poden: pueden, dormo: duermo,
-  dormes: duermes, dorme: duerme, dormen: duermen, prefero: prefiero, preferes: prefieres, prefere: prefiere,
-  entendo: entiendo, entende: entiende, pensa: piensa, pensan: piensan, empeza: empieza, empezan: empiezan,
-  volvo: vuelvo, volve: vuelve, juga: juega, jugan: juegan, tene: tiene, tenen: tienen, cerra: cierra,
-  cerran: cierran, dole: duele, dolen: duelen, costan: cuestan, recorda: recuerda, encontra: encuentra, pede: pide,
-  repeto: repito, vene: viene, llove: llueve }
+  dormes: duermes, dorme: duerme, dormen: duermen, prefero: prefiero, preferio: prefiero, preferes: prefieres,
+  prefere: prefiere, entendo: entiendo, entende: entiende, pensa: piensa, pensan: piensan, empeza: empieza,
+  empezan: empiezan, volvo: vuelvo, volve: vuelve, juga: juega, jugan: juegan, tene: tiene, tenen: tienen,
+  cerra: cierra, cerran: cierran, dole: duele, dolen: duelen, costan: cuestan, recorda: recuerda,
+  encontra: encuentra, pede: pide, repeto: repito, vene: viene, llove: llueve }
 no_stem_change: {
   quieremos: queremos, puedemos: podemos, tienemos: tenemos, duermimos: dormimos, juegamos: jugamos,
   piensamos: pensamos, prefierimos: preferimos, entiendemos: entendemos, vuelvemos: volvemos, empiezamos: empezamos,
@@ -71,5 +71,6 @@ invented_word: {
   estudianta: estudiante, estudianto: estudiante, inteligenta: inteligente, interesanta: interesante,
   importanta: importante, granda: grande, grando: grande, verda: verde, feliza: feliz }
 imaginary: { tendría: tuviera, sería: fuera, podría: pudiera, tendrías: tuvieras, estaría: estuviera }
+neuter: { esto: este, eso: ese }
 subject_pronoun: { mí: yo, ti: tú }
 excited: { excitado: emocionado, excitada: emocionada, excitados: emocionados, excitadas: emocionadas }

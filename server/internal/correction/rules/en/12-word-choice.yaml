@@ -31,7 +31,7 @@
 - id: fixed-verb
   explanation: Esta expresión lleva otro verbo en inglés.
   cases:
-    - match: "@subject|to|can|let's [action=make<verb>|do<verb>] a|some|many? photo<noun> @phrase_end|of"
+    - match: "@subject|to|can|let's [action=make<verb>|do<verb>] a|some|many|lot|of* photo<noun> @phrase_end|of"
       replace: "{take:action}"
       wrong: Can you make a photo?
       right: Can you take a photo?

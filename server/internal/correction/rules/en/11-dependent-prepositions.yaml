@@ -25,7 +25,7 @@
       replace: at
       wrong: She is good in math.
       right: She is good at math.
-    - match: afraid|scared|proud [from|about|to] @object|dogs|spiders|heights|snakes
+    - match: afraid|scared|proud [from|about|to] @object|dogs|spiders|heights|snakes|the
       replace: of
       wrong: I am afraid from dogs.
       right: I am afraid of dogs.
@@ -77,6 +77,10 @@
       replace: of
       wrong: The test consists in three parts.
       right: The test consists of three parts.
+    - match: i'm|am|is|are thinking [to action=<verb>&@base_verb]
+      replace: of {action:gerund}
+      wrong: I am thinking to change my job.
+      right: I am thinking of changing my job.
 
 - id: verb-without-preposition
   explanation: Este verbo va sin preposición en inglés.

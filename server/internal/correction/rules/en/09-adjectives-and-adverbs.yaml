@@ -49,7 +49,7 @@
   unless:
     - it|it's is|was|be|would|much* <comparative> that
   cases:
-    - match: "@be much? <adjective.comparative>&!more|less|later|earlier [that|then] me|him|her|us|them|mine|yours|you|@possessive|<name>"
+    - match: "@be much? <adjective.comparative>&!more|less|later|earlier [that|then] me|him|her|us|them|mine|yours|you|@possessive|the|<name> <noun>&!<verb.third>? $"
       replace: than
       wrong: She is taller that me.
       right: She is taller than me.
@@ -142,11 +142,17 @@
 
 - id: adjective-before-noun
   explanation: En inglés el adjetivo va delante del sustantivo.
+  unless:
+    - <adjective> and <adjective>
   cases:
     - match: have<verb>|is|it's|buy<verb>|want<verb>|in|need<verb>|like|wear<verb> a|an [thing=@countable|@person|dress|coffee|film|jacket|apartment&!year|month|week|day|hour|minute|night level=very? quality=@colour|big|small|new|old|beautiful|expensive|interesting|nice|cheap|important|difficult|intelligent|modern|good|large] @end|yesterday|with
       replace: "{level} {quality} {thing}"
       wrong: I have a car red.
       right: I have a red car.
+    - match: have|has|is a [thing=@countable very quality=fast|comfortable|friendly|funny|famous|quiet|tall|pretty] $
+      replace: very {quality} {thing}
+      wrong: He has a car very fast.
+      right: He has a very fast car.
     - match: have|has [the? thing=eyes|hair quality=@colour|long|short|blond|dark] @end
       replace: "{quality} {thing}"
       wrong: She has the eyes blue.
@@ -181,6 +187,10 @@
       replace: "{state/feeling}"
       wrong: I feel confusing.
       right: I feel confused.
+    - match: ^ the|this|that movie|film|book|job|lesson|game|trip is|was @degree? [state=@cause] $
+      replace: "{state/cause}"
+      wrong: The movie was bored.
+      right: The movie was boring.
 
 - id: manner-adverb
   explanation: "Para decir cómo se hace algo se usa un adverbio: «well», «carefully»."
@@ -189,6 +199,14 @@
       replace: "{quality/manner}"
       wrong: She speaks English very good.
       right: She speaks English very well.
+
+- id: adjective-after-be
+  explanation: Después de «be» va el adjetivo, no el adverbio en «-ly».
+  cases:
+    - match: ^ @determiner? @word is|was|are|were @degree [quality=@adverb_stem] $
+      replace: "{quality/adverb_stem}"
+      wrong: The exam was very easily.
+      right: The exam was very easy.
 
 - id: very-much-position
   explanation: «Very much» y «a lot» van después del objeto.
@@ -227,7 +245,7 @@
       replace: "{who} {when}"
       wrong: Always I drink tea.
       right: I always drink tea.
-    - match: ^ @personal [when=always|never link=am|is|are] late|tired|happy|busy|hungry
+    - match: ^ @personal [when=always|never|usually link=am|is|are] late|tired|happy|busy|hungry
       replace: "{link} {when}"
       wrong: He always is late.
       right: He is always late.

@@ -125,6 +125,10 @@
       replace: "{who}"
       wrong: She made me to laugh.
       right: She made me laugh.
+    - match: "[let's to] <verb.infinitive>"
+      replace: let's
+      wrong: Let's to go.
+      right: Let's go.
 
 - id: go-plus-activity
   explanation: Con actividades se dice «go shopping» o «go swimming», sin preposición.

@@ -1,85 +1,3 @@
-- id: age-with-tener
-  explanation: "Age takes “tener”: “tengo 20 años”."
-  unless:
-    - "@durations mayor|menor|más|menos|mayores|menores|de|luz"
-  cases:
-    - match: "[link=@ser_personal|<verb>&soy|eres|estoy|estás age=@number+ años|anos viejo|vieja?] @end"
-      replace: "{tener:link} {age} años"
-      wrong: Soy veinte años.
-      right: Tengo veinte años.
-    - match: "[link=<verb>&soy|eres|estoy|estás] @number y <numeral>|un años @end"
-      replace: "{tener:link}"
-      wrong: Soy treinta y dos años.
-      right: Tengo treinta y dos años.
-    - match: "@start @possessive? @third|@person|el [link=<verb>&es|está] @number+ años|anos @end"
-      replace: "{tener:link}"
-      wrong: Mi hijo es seis años.
-      right: Mi hijo tiene seis años.
-    - match: cuántos|cuantos años [link=<verb>&eres|es|estás] $|tú|usted
-      replace: "{tener:link}"
-      wrong: ¿Cuántos años eres?
-      right: ¿Cuántos años tienes?
-    - match: cuando yo? [era|estaba] @number años
-      replace: tenía
-      wrong: Cuando era diez años, vivía en Lima.
-      right: Cuando tenía diez años, vivía en Lima.
-    - match: tener<verb> @number+ [años viejo|vieja] $
-      replace: años
-      wrong: Tiene veinte años viejo.
-      right: Tiene veinte años.
-    - match: "@third|@person|@first_name [link=<verb>&es|está] @number y? <numeral>? años @end"
-      replace: "{tener:link}"
-      wrong: Mi madre es cuarenta y cinco años.
-      right: Mi madre tiene cuarenta y cinco años.
-
-- id: sensation-with-tener
-  explanation: "Hunger, thirst, cold, fear and being right take “tener”: “tengo hambre”."
-  cases:
-    - match: "@start|y @possessive? @subject|@person? no? [link=@ser_personal|@estar] muy|mucho|mucha? hambre|sed|miedo|sueño|prisa|razón|suerte"
-      replace: "{tener:link}"
-      wrong: Estoy hambre.
-      right: Tengo hambre.
-    - match: "@start @third|@third_plural [link=@ser] muy|mucho|mucha? hambre|sed|miedo|sueño|razón"
-      replace: "{tener:link}"
-      wrong: Ella es sed.
-      right: Ella tiene sed.
-    - match: "[link=<verb>&soy|estoy|estamos|estás] muy|mucho? calor"
-      replace: "{tener:link}"
-      wrong: Estoy calor.
-      right: Tengo calor.
-    - match: ^ yo? [estoy] muy|mucho? frío $
-      replace: tengo
-      wrong: Estoy frío.
-      right: Tengo frío.
-
-- id: mucho-with-sensation
-  explanation: “Hambre”, “frío” and “calor” are nouns here, so use “mucho” or “mucha”, not “muy”.
-  cases:
-    - match: tener<verb>|hacer<verb> [muy state=@sensation_amount] _&!@determiner
-      replace: "{state/sensation_amount} {state}"
-      wrong: Tengo muy hambre.
-      right: Tengo mucha hambre.
-
-- id: weather-with-hacer
-  explanation: "Weather takes “hacer”: “hace calor”, “hace sol”."
-  cases:
-    - match: "@start|aquí|verano|invierno no? [link=<verb>&es|está|estaba] muy|mucho? calor|sol|viento @phrase_end"
-      replace: "{hacer:link}"
-      wrong: Hoy es calor.
-      right: Hoy hace calor.
-    - match: ^ [es] muy|mucho? frío hoy|afuera|aquí
-      replace: hace
-      wrong: Es frío hoy.
-      right: Hace frío hoy.
-    - match: ^ hoy [es] muy|mucho? frío $
-      replace: hace
-      wrong: Hoy es frío.
-      right: Hoy hace frío.
-    - match: "@start [es|está] buen|mal tiempo $|hoy"
-      replace: hace
-      wrong: Hoy es buen tiempo.
-      right: Hoy hace buen tiempo.
-
 - id: state-with-estar
   explanation: Use “estar” for how someone or something is right now.
   cases:
@@ -133,15 +51,15 @@
   unless:
     - es|son en el|su|mi fondo|mayoría|opinión
   cases:
-    - match: "@start @subject? no? [link=@ser_personal] en @place|@region|clase"
+    - match: "@start|y|que @subject? no? [link=@ser_personal] en @place|@region|clase"
       replace: "{estar:link}"
       wrong: Soy en casa.
       right: Estoy en casa.
-    - match: "@start @subject? no? [link=@ser_personal] en @determiner @place|trabajo|centro|cocina|habitación"
+    - match: "@start|y|que @subject? no? [link=@ser_personal] en @determiner @place|trabajo|centro|cocina|habitación"
       replace: "{estar:link}"
       wrong: Somos en el parque.
       right: Estamos en el parque.
-    - match: "@start @subject? [link=@ser_personal] aquí @phrase_end"
+    - match: "@start @subject? [link=@ser_personal] aquí @phrase_end|de"
       replace: "{estar:link}"
       wrong: Soy aquí.
       right: Estoy aquí.
@@ -153,7 +71,7 @@
       replace: "{estar:link}"
       wrong: Madrid es en España.
       right: Madrid está en España.
-    - match: ^ dónde|donde [link=<verb>&es|son] @determiner @place|@thing|@person
+    - match: ^ dónde|donde [link=<verb>&es|son] @determiner salida|@place|@thing|@person
       replace: "{estar:link}"
       wrong: ¿Dónde es el baño?
       right: ¿Dónde está el baño?
@@ -161,6 +79,14 @@
       replace: estás
       wrong: ¿Dónde eres?
       right: ¿Dónde estás?
+    - match: "@start @determiner @place|@thing [link=<verb>&es|son] a la derecha|izquierda"
+      replace: "{estar:link}"
+      wrong: El baño es a la derecha.
+      right: El baño está a la derecha.
+    - match: ^ @determiner @thing|@person [link=<verb>&es|son] aquí|allí $
+      replace: "{estar:link}"
+      wrong: Mis llaves son aquí.
+      right: Mis llaves están aquí.
 
 - id: identity-with-ser
   explanation: Use “ser” for profession, origin and what someone or something is like.
@@ -259,47 +185,3 @@
       replace: hay
       wrong: Han muchos coches.
       right: Hay muchos coches.
-
-- id: llamarse
-  explanation: Say “me llamo Ana” or “mi nombre es Ana”, without mixing the two.
-  cases:
-    - match: "[me|mi llamo es]"
-      replace: me llamo
-      wrong: Me llamo es Ana.
-      right: Me llamo Ana.
-    - match: ^ [me nombre] es
-      replace: mi nombre
-      wrong: Me nombre es Ana.
-      right: Mi nombre es Ana.
-    - match: ^ @possessive? @person|@third? se [llama es]
-      replace: llama
-      wrong: Mi amigo se llama es Luis.
-      right: Mi amigo se llama Luis.
-    - match: ^ yo [llamo] <name> $|y
-      replace: me llamo
-      wrong: Yo llamo Ana.
-      right: Yo me llamo Ana.
-    - match: ^ [qué|que] te llamas $
-      replace: cómo
-      wrong: ¿Qué te llamas?
-      right: ¿Cómo te llamas?
-
-- id: reflexive-routine
-  explanation: "This verb is reflexive when you do it yourself: “me levanto”."
-  cases:
-    - match: "@start who=@reflexive_for @mid_adverb? [action=levantar<verb>|despertar<verb>|acostar<verb>|ducho&!<imperative>&!<infinitive>] temprano|tarde|por"
-      replace: "{who/reflexive_for} {action}"
-      wrong: Yo levanto temprano.
-      right: Yo me levanto temprano.
-    - match: "@start who=@reflexive_for @mid_adverb? [action=levantar<verb>|despertar<verb>|acostar<verb>|ducho|ducha] a las @number @end|de|todos"
-      replace: "{who/reflexive_for} {action}"
-      wrong: Ella levanta a las siete.
-      right: Ella se levanta a las siete.
-    - match: ^ @mid_adverb? [action=levanto|acuesto|ducho] a las @number @end|de|todos
-      replace: me {action}
-      wrong: Levanto a las seis.
-      right: Me levanto a las seis.
-    - match: "@start yo no? [se] llamo|levanto|acuesto|ducho|despierto|siento"
-      replace: me
-      wrong: Yo se llamo Ana.
-      right: Yo me llamo Ana.

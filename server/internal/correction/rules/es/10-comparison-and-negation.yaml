@@ -33,6 +33,10 @@
       replace: bien
       wrong: Estoy bueno, gracias.
       right: Estoy bien, gracias.
+    - match: me siento muy? [bueno|buena] $|hoy
+      replace: bien
+      wrong: Me siento muy bueno.
+      right: Me siento muy bien.
 
 - id: irregular-comparative
   explanation: “Better” is “mejor” and “worse” is “peor”, without “más”.

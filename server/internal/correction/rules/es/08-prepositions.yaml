@@ -1,5 +1,7 @@
 - id: contraction
   explanation: “A + el” becomes “al”, and “de + el” becomes “del”.
+  unless:
+    - el salvador|cairo|paso|escorial|corte
   cases:
     - match: "[a el&!<name>] @noun&!<verb.third>"
       replace: al
@@ -39,6 +41,7 @@
   unless:
     - que|qué @word* tener<verb>|aprender<verb> @infinitive
     - tener<verb> a|de @infinitive&!trabajar|estudiar|ir|salir|hacer|comprar
+    - ganas|miedo|tiempo|intención tener<verb> de
   cases:
     - match: "[action=tener<verb> a|de?] @infinitive&!<noun>"
       replace: "{action} que"
@@ -58,6 +61,7 @@
   unless:
     - a ver|pesar|partir|saber|decir|ser
     - que|qué|como|cuanto @word* a|de
+    - querer<verb> de comer|beber|cenar
   cases:
     - match: "[action=querer<verb>|poder<verb>|necesitar<verb>|preferir<verb>|intentar<verb>&@finite a|de|que] @infinitive"
       replace: "{action}"
@@ -107,6 +111,14 @@
       replace: "{action} a"
       wrong: Conozco María.
       right: Conozco a María.
+    - match: "[action=conozco|conoces|veo|vi] nadie|alguien"
+      replace: "{action} a"
+      wrong: No conozco nadie.
+      right: No conozco a nadie.
+    - match: "[action=esperar<verb>|buscar<verb>&<gerund> para] mi|mis @person $"
+      replace: "{action} a"
+      wrong: Estoy esperando para mi amigo.
+      right: Estoy esperando a mi amigo.
 
 - id: no-personal-a
   explanation: “Tener” takes no personal “a” when you count your family.
@@ -185,6 +197,10 @@
       replace: para
       wrong: Este regalo es por ti.
       right: Este regalo es para ti.
+    - match: necesito dinero|tiempo|ayuda [por] @infinitive&!haber|ser|estar|tener
+      replace: para
+      wrong: Necesito dinero por comprar una casa.
+      right: Necesito dinero para comprar una casa.
 
 - id: pronoun-after-preposition
   explanation: After a preposition use “mí” and “ti”; with “con”, “conmigo” and “contigo”.
@@ -201,6 +217,7 @@
 - id: day-with-article
   explanation: "Days take “el” or “los”, not “en”: “el lunes”."
   unless:
+    - no @word* en domingo|sábado
     - caer<verb>|ser<verb>|estar<verb>|de|convertir<verb>|excepto|salvo|incluso|ni|nunca|no|trabajar<verb>|abrir<verb>|pensar<verb> @word? en
     - ^ en @weekday ,|y
   cases:
@@ -248,7 +265,7 @@
 - id: time-with-hace
   explanation: “Ago” is “hace”, and “for” up to now is “desde hace”.
   cases:
-    - match: vivo|trabajo|estudio|estoy|vivimos|vive @plain_word* [desde] @number @durations $
+    - match: vivo|trabajo|estudio|estoy|vivimos|vive|vivido|trabajado|estudiado|tengo @plain_word* [desde] @number @durations $
       replace: desde hace
       wrong: Vivo aquí desde dos años.
       right: Vivo aquí desde hace dos años.

@@ -10,14 +10,6 @@
       wrong: Cuesta un mil euros.
       right: Cuesta mil euros.
 
-- id: job-without-article
-  explanation: "A profession on its own takes no article: “soy profesora”."
-  cases:
-    - match: ^ yo? soy [un|una role=@job&!estudiante] $
-      replace: "{role}"
-      wrong: Soy una profesora.
-      right: Soy profesora.
-
 - id: needs-article
   explanation: Spanish needs the article here.
   cases:

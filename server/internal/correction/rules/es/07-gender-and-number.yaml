@@ -41,8 +41,9 @@
     - ^ el <verb.third> ,|por _&!por|favor
     - sobre|de|a|con|para|ante todo|todos
     - y|, a otros|unos|muchos
+    - ^|, como mucho
   cases:
-    - match: tener<verb> [mucho] hambre
+    - match: tener<verb> [mucho] hambre|sed|suerte|prisa
       replace: mucha
       wrong: Tengo mucho hambre.
       right: Tengo mucha hambre.
@@ -50,7 +51,7 @@
       replace: "{article/feminine}"
       wrong: Tengo un casa.
       right: Tengo una casa.
-    - match: "[article=@feminine&!todo|todos|el|tanto|mucho|poco|demasiado|cuánto] @feminine_noun&@noun&!@stressed_a|cuenta|cuentas|pregunta|cena|reserva"
+    - match: "[article=@feminine&!todo|todos|el|tanto|mucho|poco|demasiado|cuánto] @feminine_noun&@noun&!@stressed_a|@also_verb"
       replace: "{article/feminine}"
       wrong: Tengo muchos amigas.
       right: Tengo muchas amigas.
@@ -58,7 +59,7 @@
       replace: "{article/feminine}"
       wrong: Hay mucho gente.
       right: Hay mucha gente.
-    - match: "[el] @feminine_noun&@noun&!@stressed_a|cuenta|pregunta|cena|reserva"
+    - match: "[el] @feminine_noun&@noun&!@stressed_a|@also_verb"
       replace: la
       wrong: El ciudad es grande.
       right: La ciudad es grande.
@@ -74,6 +75,10 @@
       replace: "{article/feminine}"
       wrong: Corro todos las mañanas.
       right: Corro todas las mañanas.
+    - match: "[article=un|el] buena|mala|nueva|pequeña|primera|última|próxima|misma|gran|mejor @feminine_noun&@noun&!@stressed_a"
+      replace: "{article/feminine}"
+      wrong: Es un buena amiga.
+      right: Es una buena amiga.
 
 - id: masculine-noun
   explanation: This noun is masculine, so the words that go with it are masculine too.
@@ -94,6 +99,14 @@
       replace: "{article/masculine}"
       wrong: Trabajo todas los días.
       right: Trabajo todos los días.
+    - match: "[article=una|la] buen|primer|nuevo|último|próximo|mismo|gran|mejor @masculine_noun&@noun"
+      replace: "{article/masculine}"
+      wrong: Es una gran problema.
+      right: Es un gran problema.
+    - match: "[una buena] @masculine_noun&@noun"
+      replace: un buen
+      wrong: Que tengas una buena día.
+      right: Que tengas un buen día.
 
 - id: determiner-number
   explanation: Articles and possessives agree with the noun in number.
@@ -102,6 +115,7 @@
     - <preposition> mi|el <verb>
     - <verb> mucho @durations|veces antes|después|atrás
     - <numeral> y un|una
+    - ^ para|a mi @word
   cases:
     - match: "[article=@plural&!esta|tu|una|mucho] @noun&<plural>&!<singular>|<noun.any_number>|gracias|@compound_noun|@unreliable_gender"
       replace: "{article/plural}"
@@ -126,6 +140,8 @@
 
 - id: short-form
   explanation: This word drops its ending before a masculine singular noun.
+  unless:
+    - "@ser uno <adjective>|niño"
   cases:
     - match: un|el|mi|muy|hace|al|del|su|tu [quality=bueno|malo|primero|tercero] @masculine_noun&@noun&<singular>&!vino|trabajo
       replace: "{quality/short_form}"
@@ -139,6 +155,18 @@
       replace: "{article/short_form}"
       wrong: Tengo uno hermano.
       right: Tengo un hermano.
+
+- id: neuter-demonstrative
+  explanation: “Esto” and “eso” stand alone; before a noun, use “este” and “ese”.
+  cases:
+    - match: ^ [pointer=@neuter] @masculine_noun&@noun&<singular> es|está
+      replace: "{pointer/neuter}"
+      wrong: Esto libro es bueno.
+      right: Este libro es bueno.
+    - match: quiero|gusta [pointer=@neuter] @masculine_noun&@noun&<singular>&!@person|señor $
+      replace: "{pointer/neuter}"
+      wrong: Quiero eso coche.
+      right: Quiero ese coche.
 
 - id: gran-and-cien
   explanation: “Grande” becomes “gran” and “ciento” becomes “cien” before a noun.
@@ -172,6 +200,9 @@
   unless:
     - <numeral>|@indefinite @durations|año|semana|hora|vez|veces|mes|rato|tiempo|poco|poquito @degree? <adjective>
     - cara a cara
+    - rápido
+    - comprar<verb> @word @word barato|caro
+    - en @word @word @language
   cases:
     - match: ^|@ser|querer<verb>|hay|comprar<verb>|@like_gustar|necesitar<verb>|buscar<verb>|tener<verb> @determiner|@number thing=@gendered_noun&@noun muy? [quality=@adjective&!<noun>] @phrase_end|@copula
       replace: "{quality:thing}"

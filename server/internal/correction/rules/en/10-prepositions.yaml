@@ -44,6 +44,9 @@
 
 - id: depend-on
   explanation: Se dice «depend on».
+  unless:
+    - of course
+    - from @word to
   cases:
     - match: depend<verb> [of|from]
       replace: "on"
@@ -61,10 +64,14 @@
       replace: "{action}"
       wrong: I arrived to home late.
       right: I arrived home late.
-    - match: arrive<verb> late|early? [to] the|@possessive|school
+    - match: arrive<verb> late|early? [to] the|@possessive? @place|school|house|university|gate|meeting|hospital|destination
       replace: at
       wrong: We arrived to the airport.
       right: We arrived at the airport.
+    - match: arrive<verb> late|early? [to] work $|late|early
+      replace: at
+      wrong: I arrive to work late.
+      right: I arrive at work late.
 
 - id: home-without-to
   explanation: «Home», «there» y «abroad» van sin «to».
