@@ -49,7 +49,7 @@ func NewBuiltIn(catalog *content.Catalog, dictionary *lookup.Dictionary) (*Built
 
 // Respond implements Responder.
 func (tutor *BuiltIn) Respond(_ context.Context, request Request) (Reply, error) {
-	c := tutor.restoreConversation(request)
+	c := tutor.restoreConversation(removeUnspeakableWords(request))
 	var result response
 	switch request.Kind {
 	case KindGreeting:

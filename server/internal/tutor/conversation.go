@@ -33,6 +33,7 @@ type conversation struct {
 // learnerTurn is the analysis of one learner turn.
 type learnerTurn struct {
 	input    dialogue.Input
+	intent   intent
 	polarity dialogue.Polarity
 	// changedSlots names the remembered slots that the turn set.
 	changedSlots []string
@@ -71,7 +72,7 @@ func (c *conversation) applyTutorTurn(text string, questions []question) {
 	index := slices.IndexFunc(questions, isInText)
 	if index < 0 {
 		// Another Responder produced the turn. Advancing the plan avoids restarting the scene.
-		c.current = question{line: dialogue.NewLine(c.Language, text, "")}
+		c.current = question{line: dialogue.Line{English: text, Spanish: text}}
 		c.nextStepIndex++
 		return
 	}
@@ -83,11 +84,11 @@ func (c *conversation) applyTutorTurn(text string, questions []question) {
 
 func (c *conversation) applyLearnerTurn(text string) learnerTurn {
 	input := dialogue.NewInput(c.Language, text)
-	turn := learnerTurn{input: input, polarity: c.script.DetectPolarity(input)}
+	turn := learnerTurn{input: input, intent: c.detectIntent(text, input), polarity: c.script.DetectPolarity(input)}
 	if c.current.kind == questionKindStep {
 		c.stepPolarity = turn.polarity
 	}
-	switch c.detectIntent(text, input) {
+	switch turn.intent {
 	case intentSlowDown:
 		c.prefersSlowSpeech = true
 	case intentNotUnderstood:
@@ -125,5 +126,6 @@ func (c *conversation) isSlotWritable(slot string, input dialogue.Input) bool {
 		return false
 	}
 	_, isSet := c.remembered[slot]
-	return (!isSet && c.current.word == nil) || c.script.Cues.Change.MatchesAnywhere(input)
+	isAboutScene := c.current.word == nil || c.script.Cues.Request.MatchesAnywhere(input)
+	return (!isSet && isAboutScene) || c.script.Cues.Change.MatchesAnywhere(input)
 }

@@ -73,5 +73,5 @@ func (g *glossary) findSense(lang language.Code, word Word) (glossaryEntry, bool
 }
 
 func normalizeTerm(term string) string {
-	return dialogue.TrimArticle(strings.Join(lemma.Tokenize(term), " "))
+	return strings.TrimPrefix(dialogue.TrimArticle(strings.Join(lemma.Tokenize(term), " ")), "to ")
 }

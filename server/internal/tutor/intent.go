@@ -1,6 +1,8 @@
 package tutor
 
 import (
+	"slices"
+
 	"dilo.app/server/internal/detection"
 	"dilo.app/server/internal/tutor/dialogue"
 )
@@ -25,6 +27,9 @@ func (c *conversation) detectIntent(text string, input dialogue.Input) intent {
 	switch {
 	case asksMeaning && !isSubjectPronoun:
 		return intentMeaning
+	case c.usesPromptedWord(text):
+		// The prompted word can itself be "goodbye" or "slowly".
+		return intentNone
 	case c.script.HasIntent(input, intents.SlowDown):
 		return intentSlowDown
 	case c.script.HasIntent(input, intents.NotUnderstood):
@@ -38,12 +43,19 @@ func (c *conversation) detectIntent(text string, input dialogue.Input) intent {
 	}
 }
 
+func (c *conversation) usesPromptedWord(text string) bool {
+	if c.current.word == nil {
+		return false
+	}
+	_, isUsed := detection.FindTerm(c.Language, c.current.word.Term, text)
+	return isUsed
+}
+
 func (c *conversation) handleIntent(turn learnerTurn) (result response, isHandled bool) {
-	turnIntent := c.detectIntent(c.Utterance.Text, turn.input)
-	if c.isGoodbyeConfirmed(turn, turnIntent) {
+	if c.isGoodbyeConfirmed(turn) {
 		return c.endCall(dialogue.Line{}), true
 	}
-	switch turnIntent {
+	switch turn.intent {
 	case intentSlowDown:
 		return c.repeatQuestion(c.selectLine(c.script.Responses.SlowDown, nil), c.findLastAnswer()), true
 	case intentRepeat:
@@ -80,11 +92,11 @@ func (c *conversation) suggestHint() dialogue.Line {
 	return c.selectLine(c.script.Responses.Suggestion, dialogue.Values{"hint": {Say: c.current.hint}})
 }
 
-func (c *conversation) isGoodbyeConfirmed(turn learnerTurn, turnIntent intent) bool {
+func (c *conversation) isGoodbyeConfirmed(turn learnerTurn) bool {
 	if c.current.kind != questionKindGoodbyeCheck || turn.polarity == dialogue.PolarityNo {
 		return false
 	}
-	return turnIntent == intentGoodbye || (turnIntent == intentNone && turn.polarity == dialogue.PolarityYes)
+	return turn.intent == intentGoodbye || (turn.intent == intentNone && turn.polarity == dialogue.PolarityYes)
 }
 
 func (c *conversation) respondToGoodbye(input dialogue.Input) response {
@@ -95,11 +107,14 @@ func (c *conversation) respondToGoodbye(input dialogue.Input) response {
 	return response{line: check.line, hint: check.hint}
 }
 
-// isGoodbyeCertain requires a turn with no other content. A single recognized token can be a
-// misrecognition, so the second alternative must then agree.
+// isGoodbyeCertain requires a turn with no other content that is not vocabulary practice. A single
+// recognized token can be a misrecognition, so the second alternative must then agree.
 func (c *conversation) isGoodbyeCertain(input dialogue.Input) bool {
 	cues := c.script.Cues
-	if !cues.Goodbye.MatchesWhole(input, cues.Fillers, 0) {
+	isGoodbyeSuggested := slices.ContainsFunc(c.SuggestedWords, func(word Word) bool {
+		return cues.Goodbye.MatchesAnywhere(dialogue.NewInput(c.Language, word.Term))
+	})
+	if isGoodbyeSuggested || !cues.Goodbye.MatchesWhole(input, cues.Fillers, 0) {
 		return false
 	}
 	alternatives := c.Utterance.Alternatives

@@ -37,7 +37,8 @@ func (c *conversation) buildLesson(word *Word) question {
 // selectLessonQuestion alternates between a role-play question, where a scene has one for word,
 // and a generic question.
 func (c *conversation) selectLessonQuestion(word *Word, wordIndex int) question {
-	if (wordIndex+c.Variation)%2 == 0 {
+	_, isBuiltIn := c.glossary.findSense(c.Language, *word)
+	if isBuiltIn && (wordIndex+c.Variation)%2 == 0 {
 		for _, scene := range listSortedValues(c.script.Scenes) {
 			if prompt, found := c.findScenePrompt(word, scene); found {
 				prompt.line = dialogue.JoinLines(scene.LessonLead, prompt.line)

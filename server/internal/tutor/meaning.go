@@ -5,6 +5,7 @@ import (
 	"strings"
 
 	"dilo.app/server/internal/detection"
+	"dilo.app/server/internal/language"
 	"dilo.app/server/internal/tutor/dialogue"
 )
 
@@ -51,9 +52,9 @@ func (c *conversation) lookUpSubject(subject string) (Word, bool) {
 
 // lookUpTerm tries the learner's own cards, the scene's sense of term, and then the dictionary.
 func (c *conversation) lookUpTerm(term string) (Word, bool) {
-	for _, words := range [][]Word{c.SuggestedWords, c.listSceneWords()} {
+	for _, words := range [][]Word{c.SuggestedWords, c.listThemeWords(c.scene.Theme, language.BandA), c.listExpressions()} {
 		for _, word := range words {
-			if normalizeTerm(word.Term) == normalizeTerm(term) {
+			if word.Translation != "" && normalizeTerm(word.Term) == normalizeTerm(term) {
 				return word, true
 			}
 		}

@@ -68,7 +68,8 @@ func (c *conversation) selectAnswer(turn learnerTurn) dialogue.Line {
 	if c.script.Cues.AndYou.MatchesSuffix(turn.input) {
 		return cmp.Or(c.findUnspokenLine(c.current.aboutTutor), c.selectLine(c.script.Responses.AboutTutor, nil))
 	}
-	isQuestion := c.script.IsQuestion(turn.input) || strings.HasSuffix(c.Utterance.Text, "?")
+	isQuestion := c.script.IsQuestion(turn.input) ||
+		(strings.HasSuffix(c.Utterance.Text, "?") && turn.polarity == dialogue.PolarityUnknown)
 	// "Do you have tea?" is an order, and a sentence made for a word prompt needs no answer.
 	if isQuestion && len(turn.changedSlots) == 0 && c.current.kind != questionKindInvitation {
 		return c.selectUnspokenLine(c.script.Responses.UnknownQuestion, nil)

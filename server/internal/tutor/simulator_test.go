@@ -51,6 +51,7 @@ func runForEachSetup(t *testing.T, test func(t *testing.T, setup Setup)) {
 		for _, lang := range targetLanguages {
 			for _, level := range []language.Level{"A1", "B1", "C1"} {
 				t.Run(fmt.Sprintf("%s_%s_%s", scenario, lang, level), func(t *testing.T) {
+					t.Parallel()
 					test(t, createSetup(scenario, lang, level))
 				})
 			}
@@ -79,10 +80,6 @@ func startCafeCall(t testing.TB, lang language.Code, words ...Word) *testCall {
 
 func (call *testCall) sendRequest(request Request) Reply {
 	call.t.Helper()
-	for index, word := range call.words {
-		_, isUsed := detection.FindTerm(call.setup.Language, word.Term, request.Utterance.Text)
-		call.words[index].IsUsed = word.IsUsed || isUsed
-	}
 	request.Setup, request.SuggestedWords, request.History = call.setup, call.words, call.history
 	reply, err := getTestTutor(call.t).Respond(call.t.Context(), request)
 	require.NoError(call.t, err)
@@ -98,6 +95,7 @@ func (call *testCall) sendRequest(request Request) Reply {
 // sendTexts sends one typed turn for each text and returns the last reply.
 func (call *testCall) sendTexts(texts ...string) Reply {
 	for _, text := range texts {
+		call.markUsedWords(text)
 		call.sendRequest(Request{Kind: KindReply, Utterance: Utterance{Text: text}})
 	}
 	return call.getLastReply()
@@ -105,6 +103,18 @@ func (call *testCall) sendTexts(texts ...string) Reply {
 
 func (call *testCall) sendSpeech(alternatives ...string) Reply {
 	return call.sendRequest(Request{Kind: KindReply, Utterance: Utterance{Text: alternatives[0], Alternatives: alternatives}})
+}
+
+func (call *testCall) sendTextWithWordPrompt(text string) Reply {
+	return call.sendRequest(Request{Kind: KindReply, Utterance: Utterance{Text: text}, WordToPrompt: &call.words[0]})
+}
+
+func (call *testCall) markUsedWords(text string) {
+	for index, word := range call.words {
+		if !word.IsUsed {
+			_, call.words[index].IsUsed = detection.FindTerm(call.setup.Language, word.Term, text)
+		}
+	}
 }
 
 func (call *testCall) getLastReply() Reply {
@@ -115,6 +125,7 @@ func (call *testCall) getLastReply() Reply {
 func (call *testCall) runUntilTurn(turnCount int, createAnswer func(*testCall) string) *testCall {
 	for turnNumber := len(call.replies) + 1; turnNumber <= turnCount; turnNumber++ {
 		request := Request{Kind: KindReply, Utterance: Utterance{Text: createAnswer(call)}}
+		call.markUsedWords(request.Utterance.Text)
 		if turnNumber%wordPromptInterval == 0 {
 			request.WordToPrompt = call.findUnusedWord(turnNumber/wordPromptInterval - 1)
 		}

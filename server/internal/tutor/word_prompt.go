@@ -36,7 +36,9 @@ func (c *conversation) findFirstPrompt(word *Word) (question, bool) {
 	if c.Scenario == api.ScenarioFreeTalk {
 		return c.buildLesson(word), true
 	}
-	return c.findScenePrompt(word, c.scene)
+	prompt, found := c.findScenePrompt(word, c.scene)
+	prompt.step.Lead = c.selectUnspokenLine(c.script.Responses.Aside, nil)
+	return prompt, found
 }
 
 func (c *conversation) findScenePrompt(word *Word, scene *dialogue.Scene) (question, bool) {
@@ -66,4 +68,14 @@ func (c *conversation) listInvitations(word *Word, steps []dialogue.Step) []ques
 		}
 	}
 	return invitations
+}
+
+// removeUnspeakableWords drops the suggested words that consist of symbols only.
+func removeUnspeakableWords(request Request) Request {
+	isUnspeakable := func(word Word) bool { return sanitizeText(word.Term) == "" }
+	request.SuggestedWords = slices.DeleteFunc(slices.Clone(request.SuggestedWords), isUnspeakable)
+	if request.WordToPrompt != nil && isUnspeakable(*request.WordToPrompt) {
+		request.WordToPrompt = nil
+	}
+	return request
 }

@@ -25,14 +25,6 @@ type Line struct {
 	Spanish string
 }
 
-// NewLine returns the line that has text in lang and translation in the other language.
-func NewLine(lang language.Code, text, translation string) Line {
-	if lang == language.English {
-		return Line{English: text, Spanish: translation}
-	}
-	return Line{English: translation, Spanish: text}
-}
-
 // JoinLines concatenates the non-empty lines.
 func JoinLines(lines ...Line) Line {
 	var joined Line

@@ -29,6 +29,8 @@ type Script struct {
 	// Invitations are word prompts that work for any {word}.
 	Invitations []Step `yaml:"invitations"`
 	Lesson      Lesson `yaml:"lesson"`
+	// Expressions are the terms in the script that the summary can offer as new words.
+	Expressions Variants `yaml:"expressions"`
 	// GoodbyeCheck asks whether an uncertain goodbye was intended.
 	GoodbyeCheck Step `yaml:"goodbyeCheck"`
 	FarewellHint Line `yaml:"farewellHint"`
@@ -42,6 +44,7 @@ type Script struct {
 // Responses holds equivalent lines for situations that occur in every scene.
 type Responses struct {
 	Acknowledgement []Line `yaml:"acknowledgement"`
+	Aside           []Line `yaml:"aside"`
 	WordUsed        []Line `yaml:"wordUsed"`
 	Unsure          []Line `yaml:"unsure"`
 	AboutTutor      []Line `yaml:"aboutTutor"`
@@ -95,6 +98,8 @@ type Cues struct {
 	Goodbye Phrases `yaml:"goodbye"`
 	// Change allows a mention to overwrite a remembered value.
 	Change Phrases `yaml:"change"`
+	// Request allows the answer to a word prompt to set a remembered value.
+	Request Phrases `yaml:"request"`
 	// Pronouns are the subjects of a meaning question that name no word.
 	Pronouns Phrases `yaml:"pronouns"`
 }

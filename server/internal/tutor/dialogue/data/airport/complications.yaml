@@ -5,7 +5,7 @@ complications:
       - lead: Oh, there's a message on my screen. | Vaya, me sale un aviso en la pantalla.
         ask:
           A: Your flight is two hours late. Can you wait? | Tu vuelo sale dos horas tarde. ¿Puedes esperar?
-          BC: There's a two-hour delay because of a storm. Can your plans cope with that? | Hay dos horas de retraso por una tormenta. ¿Puedes adaptar tus planes?
+          BC: There's a two-hour delay because of a storm. Can you work around that? | Hay dos horas de retraso por una tormenta. ¿Puedes adaptar tus planes?
         hint: Yes, I can wait. | Sí, puedo esperar.
         ifYes: Thank you for understanding. | Gracias por tu comprensión.
         ifNo: I'm sorry, there's no earlier flight. | Lo siento, no hay ningún vuelo antes.

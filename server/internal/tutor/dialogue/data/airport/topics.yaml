@@ -33,7 +33,7 @@ topics:
       - lead: I need some details about your stay. | Necesito unos datos de tu estancia.
         ask:
           A: Are you staying in a hotel? | ¿Vas a dormir en un hotel?
-          BC: Have you booked a hotel for your stay? | ¿Has reservado hotel para estos días?
+          BC: Have you booked a hotel yet? | ¿Has reservado hotel para estos días?
         hint: Yes, a small hotel in the center. | Sí, un hotel pequeño en el centro.
         ifYes: Keep the address with you. | Lleva la dirección contigo.
         ifNo: They may ask you for an address. | Puede que te pidan una dirección.

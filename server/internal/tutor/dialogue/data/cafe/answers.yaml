@@ -28,3 +28,5 @@ answers:
     say: I'll print your receipt now. | Ahora te imprimo el recibo.
   - match: do you have oat, do you have soy, do you have decaf, do you have almond, do you have ice | tienes leche de, tienen leche de, tenéis leche de, tienen descafeinado, tienes hielo
     say: Yes, we have that. | Sí, tenemos.
+  - match: can I have, could I have, can I get, another coffee, another tea | me pones, me pone, me traes, me das, otro café, otro té
+    say: Coming right up. | Ahora mismo.

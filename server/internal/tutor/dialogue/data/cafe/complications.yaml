@@ -1,7 +1,7 @@
 # Each complication can follow the opening or any topic.
 complications:
   - steps:
-      - lead: Oh no, bad news about your {drink.noun}. | Vaya, malas noticias sobre tu {drink.noun}.
+      - lead: Oh no, I have bad news. | Vaya, tengo malas noticias.
         ask:
           A: I can't make your drink today. What other drink do you want? | Hoy no puedo preparar tu bebida. ¿Qué otra bebida quieres?
           BC: We've just run out of what you ordered. What can I get you instead? | Se nos acaba de terminar lo que has pedido. ¿Qué te pongo en su lugar?
@@ -27,7 +27,7 @@ complications:
           A: There's a mistake in your bill. Can I see it, please? | Hay un error en tu cuenta. ¿Puedo verla, por favor?
           BC: I think I've overcharged you. Could you read me the total on your bill? | Creo que te he cobrado de más. ¿Me lees el total de tu cuenta?
         hint: Yes, it says seven euros. | Sí, pone siete euros.
-        otherwise: It's two euros too much. | Son dos euros de más.
+        otherwise: Yes, it's my mistake. | Sí, el error es mío.
       - ask:
           A: I owe you two euros. Do you want the money or a muffin? | Te debo dos euros. ¿Quieres el dinero o una magdalena?
           BC: I owe you two euros. Would you rather have a refund or something to eat? | Te debo dos euros. ¿Prefieres que te los devuelva o algo de comer?

@@ -56,7 +56,7 @@ opening:
   - skipIf: [size]
     ask:
       A:
-        - Is your drink small, medium or large? | ¿La bebida pequeña, mediana o grande?
+        - Do you want a small, medium or large drink? | ¿Quieres la bebida pequeña, mediana o grande?
         - What size drink do you want? | ¿De qué tamaño quieres la bebida?
       B:
         - What size would you like your drink? | ¿De qué tamaño te pongo la bebida?

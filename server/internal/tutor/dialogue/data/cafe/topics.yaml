@@ -4,7 +4,7 @@ topics:
     steps:
       - lead: We open very early here. | Aquí abrimos muy temprano.
         ask:
-          A: Do you get up early? | ¿Te levantas temprano?
+          A: Do you get up early? | ¿Tú te levantas pronto?
           BC: Would you call yourself a morning person? | ¿Se te da bien madrugar?
         hint: Yes, I get up at seven. | Sí, me levanto a las siete.
         ifYes: Then come for the first bread of the day. | Pues ven a probar el primer pan del día.
@@ -172,7 +172,7 @@ topics:
         hint: Everyone likes pizza. | A todo el mundo le gusta la pizza.
         echo: I'll add {food} to my list. | Apunto {food} en mi lista.
       - ask:
-          A: What is a good time to start a party? | ¿A qué hora es bueno empezar una fiesta?
+          A: What is a good time to start a party? | ¿Cuál es una buena hora para empezar una fiesta?
           BC: How can I get the word out about the party without spending much? | ¿Cómo puedo anunciar la fiesta sin gastar mucho?
         hint:
           A: At eight in the evening. | A las ocho de la tarde.

@@ -33,7 +33,7 @@ wordPrompts:
     hint: My favorite is a cheese sandwich. | Mi favorito es el bocadillo de queso.
   cake:
     ask: I bake a cake every day. What cake should I make tomorrow? | Hago un pastel cada día. ¿Qué pastel hago mañana?
-    hint: A lemon cake, please. | Un pastel de limón, por favor.
+    hint: You can make a lemon cake. | Puedes hacer un pastel de limón.
   i_would_like:
     ask: Try a free cookie or a muffin. Just say "I would like" and choose. | Prueba gratis una galleta o una magdalena. Solo di "quisiera" y elige.
     hint: I would like a cookie. | Quisiera una galleta.

@@ -1,7 +1,7 @@
 # Each complication can follow the opening or any topic.
 complications:
   - steps:
-      - lead: I want to be sure, though. | Aun así, quiero asegurarme.
+      - lead: I want to check one more thing. | Quiero comprobar una cosa más.
         ask:
           A: We need to test your blood. Did you eat this morning? | Hay que hacerte un análisis. ¿Has comido esta mañana?
           BC: I'd like to run a blood test. Have you had anything to eat today? | Me gustaría hacerte un análisis de sangre. ¿Has comido algo hoy?
@@ -40,7 +40,7 @@ complications:
   - steps:
       - lead: Let me check your blood pressure. | Voy a tomarte la presión arterial.
         ask:
-          A: It's a little high. Are you nervous? | Está un poco alta. ¿Tienes nervios?
+          A: It's a little high. Are you stressed? | Está un poco alta. ¿Tienes estrés?
           BC: It's on the high side. Have you been under a lot of stress? | Está tirando a alta. ¿Has tenido mucho estrés últimamente?
         hint: Yes, I have a lot of work. | Sí, tengo mucho trabajo.
         ifYes: That could be the reason. | Puede ser por eso.

@@ -15,7 +15,7 @@ lessonLead: Imagine this is a job interview. | Imagina que esto es una entrevist
 
 remember: [field]
 confirmations:
-  - Ah, so you know about {field}. | Ah, así que lo tuyo tiene que ver con {field}.
+  - Ah, so you know {field} well. | Ah, así que conoces bien {field}.
 
 opening:
   - ask:
@@ -33,7 +33,7 @@ opening:
     otherwise: Let's get started. | Vamos a empezar.
   - ask:
       A:
-        - Tell me a little about you. | Háblame un poco de ti.
+        - Tell me a little about yourself. | Háblame un poco de ti.
         - Please introduce yourself. | Preséntate, por favor.
       B:
         - Could you tell me a bit about yourself? | ¿Podrías hablarme un poco de ti?

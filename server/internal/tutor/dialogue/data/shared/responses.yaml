@@ -25,6 +25,13 @@ responses:
     - Okay, one more thing. | Vale, una cosa más.
     - Well, let's continue. | Bueno, continuemos.
     - All right, tell me. | De acuerdo, cuéntame.
+  # These introduce a scene's question about a suggested word.
+  aside:
+    - Oh, by the way. | Ah, por cierto.
+    - A quick question. | Una pregunta rápida.
+    - That reminds me. | Ahora que me acuerdo.
+    - One thing before we go on. | Una cosa antes de seguir.
+    - Oh, and something else. | Ah, y otra cosa.
   # These say that the word was heard, not that the sentence was right.
   wordUsed:
     - Yes, that's the word. | Sí, esa es la palabra.
@@ -58,7 +65,7 @@ responses:
   notUnderstood:
     - Don't worry. Listen again. | No te preocupes. Escucha otra vez.
     - Let me help you. | Yo te ayudo.
-    - Let's try it together. | Vamos a intentarlo de nuevo.
+    - Let's try it again. | Vamos a intentarlo de nuevo.
   skipQuestion:
     - Let's try something else. | Vamos a probar otra cosa.
     - Don't worry, we'll move on. | No te preocupes, pasamos a otra cosa.

@@ -53,12 +53,21 @@ slots:
       match: two weeks, 2 weeks | dos semanas, 2 semanas, quince días
     - say: for a month | desde hace un mes
       match: a month, one month | un mes
+  # "Allergic to" negates a mention elsewhere, so these matches include it.
   allergen:
-    - penicillin | la penicilina
-    - aspirin | la aspirina
-    - ibuprofen | el ibuprofeno
-    - pollen | el polen
-    - dust | el polvo
-    - nuts | los frutos secos
-    - peanuts | los cacahuetes
-    - seafood | el marisco
+    - say: penicillin | la penicilina
+      match: penicillin, allergic to penicillin | penicilina, alergia a la penicilina
+    - say: aspirin | la aspirina
+      match: aspirin, allergic to aspirin | aspirina, alergia a la aspirina
+    - say: ibuprofen | el ibuprofeno
+      match: ibuprofen, allergic to ibuprofen | ibuprofeno, alergia al ibuprofeno
+    - say: pollen | el polen
+      match: pollen, allergic to pollen | polen, alergia al polen
+    - say: dust | el polvo
+      match: dust, allergic to dust | polvo, alergia al polvo
+    - say: nuts | los frutos secos
+      match: nuts, allergic to nuts | frutos secos, alergia a los frutos secos
+    - say: peanuts | los cacahuetes
+      match: peanuts, allergic to peanuts | cacahuetes, alergia a los cacahuetes
+    - say: seafood | el marisco
+      match: seafood, allergic to seafood | marisco, alergia al marisco

@@ -43,12 +43,12 @@ smallTalk:
           A: What is your favorite food? | ¿Cuál es tu comida favorita?
           BC: Which dish could you eat every day without getting bored? | ¿Qué plato podrías comer a diario sin cansarte?
         hint: I love pizza. | Me encanta la pizza.
-        echo: I never say no to {food}. | Yo también disfruto mucho con {food}.
+        echo: I really enjoy {food} too. | Yo también disfruto mucho con {food}.
       - ask:
           A: Who cooks in your home? | ¿Quién cocina en tu casa?
           BC: Who taught you what you know about cooking? | ¿Quién te enseñó lo que sabes de cocina?
         hint: Mostly my father. | Sobre todo mi padre.
-        echo: So {person} must spend hours in the kitchen. | Así que la cocina es cosa de {person}.
+        echo: So the kitchen belongs to {person}. | Así que la cocina es cosa de {person}.
       - ask:
           A: Do you like to try new food? | ¿Te gusta probar comida nueva?
           BC: Are you adventurous when it comes to food? | ¿Te atreves con todo a la hora de comer?

@@ -11,13 +11,11 @@ intents:
       | otra vez, de nuevo, una vez más, perdón, perdona, cómo, qué, mande, disculpa
   slowDown:
     phrases: >-
-      speak slowly, speak more slowly, talk more slowly, speak slower, talk slower, speak slow, slow down, slowly please,
-      slower please, that slowly, that more slowly, it more slowly, not so fast, speak too fast, speaking too fast,
-      talking too fast, speak very fast
-      | habla más despacio, hable más despacio, hablar más despacio, habla despacio, hablar despacio, despacio por favor,
-      habla más lento, hablar más lento, lento por favor, no tan rápido, no hables tan rápido, hablas muy rápido,
-      hablas demasiado rápido, repetir más despacio, repetirlo más despacio, decirlo más despacio
-    alone: slowly, more slowly, slower, slow, more slow, too fast | despacio, más despacio, más lento, más lentamente, demasiado rápido
+      more slowly, slower, speak slowly, talk slowly, speak slow, slow down please, slowly please, that slowly, it slowly,
+      not so fast, speak too fast, speaking too fast, talk too fast, talking too fast, speak very fast
+      | más despacio, más lento, más lentamente, habla despacio, hablar despacio, despacio por favor, no tan rápido,
+      no hables tan rápido, hablas muy rápido, hablas demasiado rápido
+    alone: slowly, slow, more slow, slow down, too fast | despacio, lento, demasiado rápido
   notUnderstood:
     phrases: >-
       don't understand, do not understand, didn't understand, not understand, no understand, can't understand,
@@ -34,11 +32,12 @@ intents:
 cues:
   fillers: >-
     please, Luna, sorry, excuse me, okay, ok, well, oh, um, uh, so, and, but, I, I'm, I am, can you, could you, that,
-    now, then, really, a bit, a little, the question, thanks, thank you, very much, so much, for everything, for now,
-    for your help, doctor, great, all right, have a nice day, have a good day
+    now, then, really, a bit, a little, the question, the last part, thanks, thank you, very much, so much, for everything, for now,
+    for your help, doctor, great, all right, have a nice day, have a good day, that's all, that is all,
+    it was nice talking to you, in English, in Spanish
     | por favor, Luna, perdón, perdona, perdone, lo siento, vale, ok, bueno, pues, eh, y, pero, yo, puedes, puede,
-    podrías, podría, eso, ya, ahora, un poco, la pregunta, gracias, muchas gracias, por todo, por tu ayuda, doctora,
-    muy bien, venga, buen día, que tengas un buen día
+    podrías, podría, eso, ya, ahora, un poco, la pregunta, la última parte, gracias, muchas gracias, por todo, por tu ayuda, doctora,
+    muy bien, venga, buen día, que tengas un buen día, eso es todo, ha sido un placer, en inglés, en español
   hesitations: well, oh, um, uh, ah, hmm, so, and, but, sorry, excuse me, hello, hi | pues, bueno, eh, ah, oh, y, pero, perdona, perdón, oye, hola
   "yes": >-
     yes, yeah, yep, sure, of course, certainly, absolutely, definitely, I think so, that's fine, that's right,
@@ -59,7 +58,7 @@ cues:
     cuántas, cómo es, cómo se, cómo puedo, tienes, tenéis, sabes, te gusta, te gustan, conoces
   andYou: and you, what about you, how about you, and yours, and yourself | y tú, y a ti, y usted, y a usted, y el tuyo, y la tuya
   goodbye: >-
-    goodbye, good bye, bye, see you, see you later, see you soon, see you tomorrow, see you next time,
+    goodbye, good bye, bye, see you later, see you soon, see you tomorrow, see you next time,
     talk to you later, I have to go, I need to go, I must go, I've got to go, I have to leave, I have to go now,
     end the call, I want to stop, that's all for today
     | adiós, chao, chau, hasta luego, hasta pronto, hasta mañana, hasta la próxima, nos vemos, me tengo que ir,
@@ -69,6 +68,7 @@ cues:
     sorry, not
     | mejor, en realidad, he dicho, dije, he pedido, pedí, cambiar, cambia, en vez de, en lugar de, que sea, no un,
     no una, no quiero, perdón, perdona, sino
+  request: please, I want, I'd like, I would like, I'll have | por favor, quiero, quisiera, me gustaría, ponme
   pronouns: that, this, it, that word, this word | eso, esto, esa palabra, esta palabra
 
 negation:
@@ -77,7 +77,7 @@ negation:
     rather than, allergic to
     | no, sin, ni, nunca, odio, tampoco, en vez de, en lugar de, alergia a, alergia al
   links: >-
-    a, an, the, any, my, to, in, on, by, at, for, with, or, want, like, need, have, got, take, drink, eat, play, feel, go,
+    a, an, the, any, my, to, in, on, by, at, for, or, want, like, need, have, got, take, drink, eat, play, feel, go,
     going, use, pay, really, much, very, too, large, small, milk, sugar, fever, cough, coffee, tea
     | un, una, el, la, los, las, mi, a, al, en, de, con, por, para, nada, me, gusta, gustan, quiero, necesito, tengo, tomo,
     bebo, como, juego, voy, uso, llevo, duele, es, estoy, mucho, mucha, muy, pongas

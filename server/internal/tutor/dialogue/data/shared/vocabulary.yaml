@@ -3,7 +3,7 @@
 invitations:
   - ask:
       A: Let's practice a word. Can you say something with "{word}"? | Vamos a practicar una palabra. ¿Puedes decir algo con "{word}"?
-      BC: Let's fit in one of your words. What could you tell me using "{word}"? | Vamos a meter una de tus palabras. ¿Qué podrías contarme usando "{word}"?
+      BC: Let's fit in one of your words. What could you tell me using "{word}"? | Vamos a aprovechar una de tus palabras. ¿Qué podrías contarme usando "{word}"?
     hint: &learning Today I am learning to say "{word}". | Hoy estoy aprendiendo a decir "{word}".
   - ask: Before I forget, tell me something with "{word}". | Antes de que se me olvide, dime algo con "{word}".
     hint: &remember I want to remember how to use "{word}". | Quiero recordar cómo se usa "{word}".
@@ -11,10 +11,10 @@ invitations:
       A: Here's a little game. Make a short sentence with "{word}". | Te propongo un juego. Haz una frase corta con "{word}".
       BC: Here's a small challenge. Work "{word}" into your next sentence. | Te propongo un pequeño reto. Incluye "{word}" en tu próxima frase.
     hint: &useful I think "{word}" is very useful. | Creo que "{word}" es muy útil.
-  - ask: I see "{word}" on your list. How would you use it? | Veo "{word}" en tu lista. ¿Cómo lo usarías?
+  - ask: You have "{word}" on your list. How would you use it? | Tienes "{word}" en tu lista. ¿Cómo lo usarías?
     hint: *learning
   - ask:
-      A: Tell me about you. Try to use "{word}". | Háblame de ti. Intenta usar "{word}".
+      A: Tell me about yourself. Try to use "{word}". | Háblame de ti. Intenta usar "{word}".
       BC: Tell me something true about yourself, using "{word}". | Cuéntame algo cierto sobre ti usando "{word}".
     hint: *remember
   - ask: I'd like to hear you say "{word}". Can you give me an example? | Me gustaría oírte decir "{word}". ¿Me pones un ejemplo?

@@ -1,0 +1,110 @@
+# Words and phrases of the dialogue that the summary offers once Luna or a hint has used them,
+# in addition to the words of the current theme. List only terms that keep one sense in every line.
+expressions:
+  A:
+    - lemonade | la limonada
+    - cookie | la galleta
+    - croissant | el cruasán
+    - jacket | la chaqueta
+    - umbrella | el paraguas
+    - mistake | el error
+    - neighbor | el vecino
+    - market | el mercado
+    - customer | el cliente
+    - to earn | ganar
+    - full time | a tiempo completo
+    - language | el idioma
+    - vacation | las vacaciones
+    - backpack | la mochila
+    - message | el mensaje
+    - coat | el abrigo
+    - last name | el apellido
+    - charger | el cargador
+    - to hurt | doler
+    - to breathe | respirar
+    - medicine | el medicamento
+    - needle | la aguja
+    - syrup | el jarabe
+    - pet | la mascota
+    - spider | la araña
+    - screen | la pantalla
+    - birthday | el cumpleaños
+    - surprise | la sorpresa
+    - weekend | el fin de semana
+    - free time | el tiempo libre
+    - beach | la playa
+    - clothes | la ropa
+    - movie | la película
+    - sentence | la frase
+    - topic | el tema
+  BC:
+    - oat milk | la leche de avena
+    - by any chance | por casualidad
+    - to overcharge | cobrar de más
+    - on the house | invita la casa
+    - neighborhood | el barrio
+    - anniversary | el aniversario
+    - spicy | picante
+    - staff | el personal
+    - discount | el descuento
+    - under pressure | bajo presión
+    - to commit | comprometerse
+    - budget | el presupuesto
+    - supplier | el proveedor
+    - to switch off | desconectar
+    - beginner | el principiante
+    - hectic | frenético
+    - booking | la reserva
+    - hand luggage | el equipaje de mano
+    - meal voucher | el vale de comida
+    - date of birth | la fecha de nacimiento
+    - travel insurance | el seguro de viaje
+    - to kill time | matar el tiempo
+    - turbulence | las turbulencias
+    - storm | la tormenta
+    - to confirm | confirmar
+    - chills | los escalofríos
+    - painkiller | el calmante
+    - medication | la medicación
+    - to get worse | empeorar
+    - just in case | por si acaso
+    - appetite | el apetito
+    - home remedy | el remedio casero
+    - headphones | los auriculares
+    - lately | últimamente
+    - childhood | la infancia
+    - in the wild | en libertad
+    - to get along | llevarse bien
+    - nap | la siesta
+    - to keep in touch | mantener el contacto
+    - to strike up a conversation | entablar conversación
+    - misunderstanding | el malentendido
+    - to lose track of time | perder la noción del tiempo
+    - to dare | atreverse
+    - tournament | el torneo
+    - invention | el invento
+    - advice | el consejo
+    - to rehearse | ensayar
+  C:
+    - to tempt | tentar
+    - enormous | enorme
+    - to sink | hundir
+    - criticism | la crítica
+    - perfectionism | el perfeccionismo
+    - to weigh up | sopesar
+    - pitfall | el inconveniente
+    - up front | de antemano
+    - off season | la temporada baja
+    - preference | la preferencia
+    - to put up with | aguantar
+    - to pinpoint | precisar
+    - discomfort | el malestar
+    - to what extent | hasta qué punto
+    - to ease off | aflojar
+    - to boast | presumir
+    - insofar as | en la medida en que
+    - overrated | sobrevalorado
+    - nuance | el matiz
+    - to convey | transmitir
+    - at the expense of | a costa de
+    - devil's advocate | el abogado del diablo
