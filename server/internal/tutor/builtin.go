@@ -78,7 +78,11 @@ func (c *conversation) respondToUtterance() response {
 		return result
 	}
 
-	reaction, answer := c.selectReaction(turn), c.selectAnswer(turn)
+	answer := c.selectAnswer(turn)
+	reaction := c.selectReaction(turn)
+	if reaction.IsEmpty() && answer.IsEmpty() {
+		reaction = c.findUnspokenLine(c.current.step.Otherwise)
+	}
 	next := c.findNextQuestion()
 	// A learner who only asked something has not answered the current question yet.
 	if reaction.IsEmpty() && !answer.IsEmpty() && c.WordToPrompt == nil {

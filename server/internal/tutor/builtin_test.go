@@ -94,9 +94,13 @@ func TestNewWordsAreTranslatedIntoTheNativeLanguage(t *testing.T) {
 }
 
 func TestNewWordsMatchTheLearnersBand(t *testing.T) {
-	reply := startCall(t, createSetup(api.ScenarioCafe, language.English, "B1")).sendTexts("A large tea.")
+	setup := createSetup(api.ScenarioCafe, language.English, "B1")
+	setup.Variation = 1
 
-	assert.Equal(t, map[string]string{"oat milk": "la leche de avena"}, mapNewWordTranslations(reply))
+	reply := startCall(t, setup).sendTexts("A large coffee.")
+
+	assert.Contains(t, reply.Text, "a splash of milk")
+	assert.Equal(t, map[string]string{"splash": "el chorrito"}, mapNewWordTranslations(reply))
 }
 
 func TestExplainedWordIsANewWord(t *testing.T) {

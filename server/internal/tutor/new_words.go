@@ -24,8 +24,7 @@ func (c *conversation) listNewWords(result response) []api.NewWord {
 	if result.explainedWord != nil {
 		newWords = c.appendNewWord(newWords, *result.explainedWord)
 	}
-	text := result.line.Text(c.Language) + " " + result.hint.Text(c.Language)
-	for _, match := range detection.NewMatcher(c.Language, terms).FindMatches(text) {
+	for _, match := range detection.NewMatcher(c.Language, terms).FindMatches(result.line.Text(c.Language)) {
 		newWords = c.appendNewWord(newWords, wordsByTerm[match.TermID])
 	}
 	return newWords

@@ -76,7 +76,7 @@ func (c *conversation) findNextQuestion() question {
 			return c.listStepWordings(index)[0]
 		}
 	}
-	// Only a call of about 100 turns exhausts the plan.
+	// The plan is exhausted, which takes at least 80 turns.
 	return c.listStepWordings(c.plan.smallTalkIndex)[0]
 }
 

@@ -24,7 +24,6 @@ func (c *conversation) selectReaction(turn learnerTurn) dialogue.Line {
 		case dialogue.PolarityNo:
 			candidates = append(candidates, step.IfNo)
 		}
-		candidates = append(candidates, step.Otherwise)
 	}
 	return c.findUnspokenLine(append(candidates, c.acknowledgeWordUse())...)
 }
@@ -58,12 +57,15 @@ func (c *conversation) acknowledgeWordUse() dialogue.Line {
 	return c.selectUnspokenLine(c.script.Responses.WordUsed, nil)
 }
 
-// selectAnswer returns the answer to a question in turn, or an empty line when it has none.
+// selectAnswer returns the answer to a question or a greeting in turn, or an empty line.
 func (c *conversation) selectAnswer(turn learnerTurn) dialogue.Line {
 	for _, answer := range slices.Concat(c.scene.Answers, c.script.Answers) {
 		if answer.Match.MatchesAnywhere(turn.input) {
 			return answer.Say
 		}
+	}
+	if c.script.HasIntent(turn.input, c.script.Intents.Greeting) {
+		return c.selectLine(c.script.Responses.Greeting, nil)
 	}
 	if c.script.Cues.AndYou.MatchesSuffix(turn.input) {
 		return cmp.Or(c.findUnspokenLine(c.current.aboutTutor), c.selectLine(c.script.Responses.AboutTutor, nil))

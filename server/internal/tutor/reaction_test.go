@@ -100,3 +100,9 @@ func TestTutorAnswersAndYou(t *testing.T) {
 
 	assert.Contains(t, reply.Text, "I'm sorry to hear that. I'm having a good day, thanks.")
 }
+
+func TestGreetingIsReturnedAndTheQuestionReworded(t *testing.T) {
+	reply := startCafeCall(t, language.Spanish).sendSpeech("hola buenos días")
+
+	assert.Equal(t, "Qué gusto verte. ¿Qué te pongo de beber?", reply.Text)
+}

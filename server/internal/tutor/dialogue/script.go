@@ -44,6 +44,7 @@ type Script struct {
 // Responses holds equivalent lines for situations that occur in every scene.
 type Responses struct {
 	Acknowledgement []Line `yaml:"acknowledgement"`
+	Greeting        []Line `yaml:"greeting"`
 	Aside           []Line `yaml:"aside"`
 	WordUsed        []Line `yaml:"wordUsed"`
 	Unsure          []Line `yaml:"unsure"`
@@ -74,6 +75,7 @@ type Intents struct {
 	Repeat        Intent `yaml:"repeat"`
 	SlowDown      Intent `yaml:"slowDown"`
 	NotUnderstood Intent `yaml:"notUnderstood"`
+	Greeting      Intent `yaml:"greeting"`
 	Unsure        Intent `yaml:"unsure"`
 }
 

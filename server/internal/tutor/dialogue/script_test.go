@@ -214,3 +214,26 @@ func TestHintIsTakenForAQuestionOnlyWhenItAsksOne(t *testing.T) {
 		}
 	}
 }
+
+func TestEveryExpressionIsSpokenByTheTutor(t *testing.T) {
+	script := loadScript(t)
+	var spokenParts []any
+	for _, step := range collectValues[Step](script) {
+		step.Hint = nil
+		spokenParts = append(spokenParts, step)
+	}
+	unspokenTerms := map[language.Code][]detection.Term{}
+	visitTexts(script.Expressions, func(lang language.Code, text string) {
+		unspokenTerms[lang] = append(unspokenTerms[lang], detection.Term{ID: text, Text: text})
+	})
+
+	for lang, terms := range unspokenTerms {
+		matcher := detection.NewMatcher(lang, terms)
+		for _, line := range collectValues[Line](spokenParts) {
+			for _, match := range matcher.FindMatches(line.Text(lang)) {
+				terms = slices.DeleteFunc(slices.Clone(terms), func(term detection.Term) bool { return term.ID == match.TermID })
+			}
+		}
+		assert.Empty(t, terms)
+	}
+}

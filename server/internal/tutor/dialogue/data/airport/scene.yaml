@@ -16,7 +16,7 @@ lessonLead: Imagine we're at the airport. | Imagina que estamos en el aeropuerto
 remember: [place, purpose, bags, carryOnOnly, seat]
 confirmations:
   - To {place}, with {bags}. | A {place}, con {bags}.
-  - Ah, {purpose} in {place}. | Ah, {purpose} en {place}.
+  - Ah, {place}, for {purpose}. | Ah, {purpose} con destino a {place}.
   - To {place}, yes, here's your flight. | A {place}, sí, aquí está tu vuelo.
   - Ah, {purpose}. | Ah, {purpose}.
   - "{bags}, then. | {bags}, entonces."

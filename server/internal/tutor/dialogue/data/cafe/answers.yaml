@@ -1,6 +1,6 @@
 # The first answer that matches is used.
 answers:
-  - match: how much is, how much does, how much are, how much do, what does it cost, what's the price | cuánto es, cuánto cuesta, cuánto cuestan, cuánto vale, cuánto te debo, qué precio
+  - match: how much, what does it cost, what's the price | cuánto es, cuánto cuesta, cuánto cuestan, cuánto vale, cuánto te debo, qué precio
     say: It's five euros, with a snack included. | Son cinco euros, con algo de comer incluido.
   - match: the bill please, the check please, have the bill, get the bill, have the check, bring the bill | la cuenta por favor, traes la cuenta, trae la cuenta, me cobras
     say: Of course, here's the bill. | Claro, aquí tienes la cuenta.

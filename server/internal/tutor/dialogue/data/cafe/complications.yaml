@@ -3,8 +3,12 @@ complications:
   - steps:
       - lead: Oh no, I have bad news. | Vaya, tengo malas noticias.
         ask:
-          A: I can't make your drink today. What other drink do you want? | Hoy no puedo preparar tu bebida. ¿Qué otra bebida quieres?
-          BC: We've just run out of what you ordered. What can I get you instead? | Se nos acaba de terminar lo que has pedido. ¿Qué te pongo en su lugar?
+          A:
+            - I can't make your drink today. What other drink do you want? | Hoy no puedo preparar tu bebida. ¿Qué otra bebida quieres?
+            - We don't have your drink now. Can you choose another? | Ya no tenemos tu bebida. ¿Puedes elegir otra?
+          BC:
+            - We've just run out of the drink you ordered. What can I get you instead? | Se nos acaba de terminar la bebida que has pedido. ¿Qué te pongo en su lugar?
+            - Your drink is sold out. What would your second choice be? | Tu bebida se ha agotado. ¿Cuál sería tu segunda opción?
         hint:
           A: A lemonade, please. | Una limonada, por favor.
           BC: In that case, I'll have a lemonade. | En ese caso, tomaré una limonada.

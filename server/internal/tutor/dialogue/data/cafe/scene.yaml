@@ -120,6 +120,7 @@ opening:
     hint:
       A: For here, please. | Para tomar aquí, por favor.
       BC: I'll have it here, since I have time. | Me lo tomo aquí, que tengo tiempo.
+    echo: For {here}, then. | Para tomar {here}, entonces.
   - ask:
       A:
         - What is your name, for the order? | ¿Cómo te llamas? Es para el pedido.

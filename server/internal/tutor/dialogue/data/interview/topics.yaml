@@ -40,7 +40,7 @@ topics:
           B: What are the good and bad sides of working from home? | ¿Qué tiene de bueno y de malo trabajar desde casa?
           C: What does a team lose, if anything, by working remotely? | ¿Qué pierde un equipo al teletrabajar, si es que pierde algo?
         hint: At home I concentrate better, but I miss people. | En casa me concentro mejor, pero echo de menos a la gente.
-        otherwise: Here we do a bit of both. | Aquí combinamos casa y oficina.
+        otherwise: We do a bit of both. | Nosotros combinamos casa y oficina.
       - ask:
           A: Summer is very busy here. Can you work fast? | En verano hay mucho trabajo. ¿Puedes trabajar rápido?
           BC: Summers are hectic here. Do you cope well under pressure? | Aquí los veranos son frenéticos. ¿Llevas bien la presión?
@@ -64,7 +64,7 @@ topics:
           A: Do you want to study more? | ¿Quieres estudiar más?
           BC: Would you go back to studying if we paid for it? | ¿Volverías a estudiar si te lo pagáramos?
         hint: Yes, I'd like to study design. | Sí, me gustaría estudiar diseño.
-        echo: We have a course on {field}. | Tenemos un curso sobre {field}.
+        echo: We could use more people who know {field}. | Nos vendría bien más gente que conozca {field}.
         ifNo: You can learn a lot on the job. | También se aprende mucho trabajando.
       - ask:
           A: What is your dream job? | ¿Cuál es el trabajo de tus sueños?
@@ -75,7 +75,7 @@ topics:
           C: It used to mean status, and now it means freedom. | Antes significaba prestigio y ahora significa libertad.
       - ask:
           A: What makes you happy at work? | ¿Qué te hace feliz en el trabajo?
-          BC: What keeps you motivated once the novelty wears off? | ¿Qué te mantiene con ganas cuando pasa la novedad?
+          BC: What keeps you motivated once the novelty wears off? | ¿Qué te sigue motivando cuando pasa la novedad?
         hint: I like to see that my work helps people. | Me gusta ver que mi trabajo ayuda a la gente.
   - aboutTutor: I speak two languages, and I still fight with the printer. | Yo hablo dos idiomas y todavía me peleo con la impresora.
     steps:
@@ -130,7 +130,7 @@ topics:
           B: What would you do with an extra day off each week? | ¿Qué harías con un día libre más a la semana?
           C: We're weighing up a four-day week. What pitfalls do you foresee? | Estamos sopesando la semana de cuatro días. ¿Qué inconvenientes le ves?
         hint:
-          A: I like August. | Me gusta agosto.
+          A: I like the month of August. | Me gusta el mes de agosto.
           B: I would spend it with my children. | Lo pasaría con mis hijos.
           C: People might end up squeezing five days into four. | La gente podría acabar haciendo en cuatro días el trabajo de cinco.
   - aboutTutor: I started here as a receptionist. | Yo empecé aquí como recepcionista.

@@ -1,4 +1,4 @@
-# Words and phrases of the dialogue that the summary offers once Luna or a hint has used them,
+# Words and phrases of the dialogue that the summary offers once Luna has used them,
 # in addition to the words of the current theme. List only terms that keep one sense in every line.
 expressions:
   A:
@@ -38,7 +38,10 @@ expressions:
     - sentence | la frase
     - topic | el tema
   BC:
-    - oat milk | la leche de avena
+    - splash | el chorrito
+    - to sweeten | endulzar
+    - handy | a mano
+    - challenge | el reto
     - by any chance | por casualidad
     - to overcharge | cobrar de más
     - on the house | invita la casa
@@ -46,11 +49,8 @@ expressions:
     - anniversary | el aniversario
     - spicy | picante
     - staff | el personal
-    - discount | el descuento
-    - under pressure | bajo presión
     - to commit | comprometerse
     - budget | el presupuesto
-    - supplier | el proveedor
     - to switch off | desconectar
     - beginner | el principiante
     - hectic | frenético
@@ -64,7 +64,6 @@ expressions:
     - storm | la tormenta
     - to confirm | confirmar
     - chills | los escalofríos
-    - painkiller | el calmante
     - medication | la medicación
     - to get worse | empeorar
     - just in case | por si acaso
@@ -93,8 +92,6 @@ expressions:
     - perfectionism | el perfeccionismo
     - to weigh up | sopesar
     - pitfall | el inconveniente
-    - up front | de antemano
-    - off season | la temporada baja
     - preference | la preferencia
     - to put up with | aguantar
     - to pinpoint | precisar
@@ -102,9 +99,17 @@ expressions:
     - to what extent | hasta qué punto
     - to ease off | aflojar
     - to boast | presumir
-    - insofar as | en la medida en que
     - overrated | sobrevalorado
-    - nuance | el matiz
     - to convey | transmitir
-    - at the expense of | a costa de
     - devil's advocate | el abogado del diablo
+    - to warn | avisar
+    - freedom | la libertad
+    - to fill up | llenarse
+    - application | la solicitud
+    - responsibility | la responsabilidad
+    - to suspect | sospechar
+    - to interfere | interferir
+    - to wear down | desgastar
+    - skeptic | el escéptico
+    - headline | el titular
+    - to spoil | estropear

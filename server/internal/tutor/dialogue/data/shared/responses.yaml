@@ -39,6 +39,9 @@ responses:
     - That's one more word for today. | Una palabra más por hoy.
     - I heard the word, thank you. | He oído la palabra, gracias.
     - We can cross that one off. | Esa ya la podemos tachar.
+  greeting:
+    - Good to see you. | Qué gusto verte.
+    - Yes, I can hear you. | Sí, te oigo.
   unsure:
     - That's all right. | No pasa nada.
     - Never mind. | No importa.

@@ -3,6 +3,7 @@ slots:
     - a coffee | un café
     - say: a latte | un café con leche
       match: latte | café con leche, latte
+    - { say: coffee | café, match: coffees | cafés }
     - a black coffee | un café solo
     - an iced coffee | un café con hielo
     - a cappuccino | un capuchino
@@ -87,6 +88,9 @@ slots:
       match: to go, take away, takeaway, take out, takeout | para llevar
     - say: for here | para tomar aquí
       match: for here, it here, here please, eat in, drink here, stay here | para aquí, tomar aquí, tomo aquí, tomarlo aquí, aquí por favor
+  # A bare "here" settles the service only as the answer to that question.
+  here:
+    - here | aquí
   payment:
     - say: by card | con tarjeta
       match: card | tarjeta

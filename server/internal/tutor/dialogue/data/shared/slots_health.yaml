@@ -18,6 +18,24 @@ slots:
       match: arm | brazo
     - say: pain in your foot | dolor en el pie
       match: my foot | el pie
+    - say: a toothache | dolor de muelas
+      match: toothache, tooth, teeth | muela, muelas, diente, dientes
+    - say: chest pain | dolor en el pecho
+      match: chest | pecho
+    - say: neck pain | dolor de cuello
+      match: neck | cuello
+    - say: pain in your shoulder | dolor en el hombro
+      match: shoulder | hombro
+    - say: pain in your hand | dolor en la mano
+      match: my hand | la mano
+    - say: pain in your ankle | dolor en el tobillo
+      match: ankle | tobillo
+    - say: sore eyes | molestias en los ojos
+      match: my eye, my eyes | el ojo, los ojos
+    - say: nausea | náuseas
+      match: nausea, nauseous, vomiting | náuseas, vómitos
+    - say: trouble sleeping | problemas para dormir
+      match: can't sleep, insomnia | no puedo dormir, insomnio
     - say: a cough | tos
       match: cough, coughing | tos
     - say: a fever | fiebre
@@ -41,6 +59,13 @@ slots:
       match: last night | anoche
     - say: since yesterday | desde ayer
       match: yesterday, one day | ayer, un día
+    - { say: since Monday | desde el lunes, match: Monday | lunes }
+    - { say: since Tuesday | desde el martes, match: Tuesday | martes }
+    - { say: since Wednesday | desde el miércoles, match: Wednesday | miércoles }
+    - { say: since Thursday | desde el jueves, match: Thursday | jueves }
+    - { say: since Friday | desde el viernes, match: Friday | viernes }
+    - { say: since Saturday | desde el sábado, match: Saturday | sábado }
+    - { say: since Sunday | desde el domingo, match: Sunday | domingo }
     - say: for two days | desde hace dos días
       match: two days, 2 days, couple of days | dos días, 2 días, par de días
     - say: for three days | desde hace tres días

@@ -31,7 +31,7 @@ smallTalk:
           C: Can zoos still be justified, in your opinion? | En tu opinión, ¿siguen teniendo justificación los zoológicos?
         hint:
           A: I like the name Milo. | Me gusta el nombre Milo.
-          B: They should think about how much time they have. | Deberían pensar en cuánto tiempo tienen.
+          B: They should ask themselves if they have enough time. | Deberían preguntarse si tienen tiempo suficiente.
           C: Only insofar as they protect endangered species. | Solo en la medida en que protejan especies amenazadas.
   food:
     theme: food

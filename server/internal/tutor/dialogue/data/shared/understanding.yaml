@@ -24,6 +24,8 @@ intents:
       | no entiendo, no te entiendo, no lo entiendo, no le entiendo, no entendí, no te entendí, no he entendido,
       no te he entendido, no comprendo, qué quieres decir, qué significa, qué quiere decir, qué puedo decir
     alone: help, help me, I'm lost, I'm confused | ayuda, ayúdame, me he perdido, qué digo
+  greeting:
+    alone: hello, hi, hey, hi there, good morning, good afternoon, good evening | hola, buenas, buenos días, buenas tardes
   unsure:
     alone: >-
       don't know, do not know, not sure, no idea, have no idea, don't remember, can't remember
@@ -34,11 +36,11 @@ cues:
     please, Luna, sorry, excuse me, okay, ok, well, oh, um, uh, so, and, but, I, I'm, I am, can you, could you, that,
     now, then, really, a bit, a little, the question, the last part, thanks, thank you, very much, so much, for everything, for now,
     for your help, doctor, great, all right, have a nice day, have a good day, that's all, that is all,
-    it was nice talking to you, in English, in Spanish
+    it was nice talking to you, see you, in English, in Spanish
     | por favor, Luna, perdón, perdona, perdone, lo siento, vale, ok, bueno, pues, eh, y, pero, yo, puedes, puede,
     podrías, podría, eso, ya, ahora, un poco, la pregunta, la última parte, gracias, muchas gracias, por todo, por tu ayuda, doctora,
     muy bien, venga, buen día, que tengas un buen día, eso es todo, ha sido un placer, en inglés, en español
-  hesitations: well, oh, um, uh, ah, hmm, so, and, but, sorry, excuse me, hello, hi | pues, bueno, eh, ah, oh, y, pero, perdona, perdón, oye, hola
+  hesitations: well, oh, um, uh, ah, hmm, ouch, so, and, but, sorry, excuse me, hello, hi | pues, bueno, eh, ah, ay, oh, y, pero, perdona, perdón, oye, hola
   "yes": >-
     yes, yeah, yep, sure, of course, certainly, absolutely, definitely, I think so, that's fine, that's right,
     no problem, why not, sounds good, I'd love to, go ahead
