@@ -16,15 +16,17 @@ export async function upsertRows<Table extends SQLiteTable>(
   const tuples = rows.map((row: Record<string, unknown>) =>
     columns.map(([key, column]) => (row[key] == null ? null : column.mapToDriverValue(row[key]))),
   );
-  const names = columns.map(([, column]) => `"${column.name}"`);
-  const values = names.map((_, index) => `value ->> ${index}`);
-  const assignments = names.map((name) => `${name} = excluded.${name}`);
+  const names = sql.raw(columns.map(([, column]) => `"${column.name}"`).join());
+  const jsonValues = sql.raw(columns.map((_, index) => `value ->> ${index}`).join());
+  const newValues = sql.raw(columns.map(([, column]) => `excluded."${column.name}"`).join());
 
-  // SQLite needs a WHERE clause to parse ON CONFLICT after a SELECT.
+  // SQLite needs "where true" to parse ON CONFLICT after a SELECT. The last line skips unchanged rows, which are
+  // common because a pull returns the rows that this device pushed.
   await executor.run(sql`
-    insert into ${table} (${sql.raw(names.join())})
-    select ${sql.raw(values.join())} from json_each(${JSON.stringify(tuples)}) where true
-    on conflict do update set ${sql.raw(assignments.join())}`);
+    insert into ${table} (${names})
+    select ${jsonValues} from json_each(${JSON.stringify(tuples)}) where true
+    on conflict do update set (${names}) = (${newValues})
+    where (${names}) is not (${newValues})`);
 }
 
 /** Drizzle's `inArray` for any number of values. */

@@ -1,4 +1,4 @@
-import { eachDayOfInterval, subDays } from "date-fns";
+import { eachDayOfInterval, endOfISOWeek, startOfISOWeek, subDays } from "date-fns";
 import { eq, gt } from "drizzle-orm";
 
 import type { Database } from "@/lib/database/database";
@@ -21,6 +21,8 @@ export interface Activity {
   streak: Streak;
   /** The last 30 days, ending with today. */
   recentDays: DayActivity[];
+  /** The current week, from Monday to Sunday. */
+  weekDays: DayActivity[];
 }
 
 /** Returns the learner's activity in both languages. */
@@ -34,17 +36,23 @@ export function getActivity(database: Database): Promise<Activity> {
     const reviewCounts = new Map(totals.map((total) => [total.localDate, total.reviewCount]));
     const activeDates = new Set([...totals, ...callDates].map((row) => row.localDate));
 
-    const now = database.getTime();
+    function listDays(start: Date, end: Date): DayActivity[] {
+      return eachDayOfInterval({ start, end })
+        .map(formatLocalDate)
+        .map((localDate) => ({
+          localDate,
+          reviewCount: reviewCounts.get(localDate) ?? 0,
+          isActive: activeDates.has(localDate),
+        }));
+    }
+
+    const now = new Date(database.getTime());
     const today = formatLocalDate(now);
-    const recentDates = eachDayOfInterval({ start: subDays(now, RECENT_DAY_COUNT - 1), end: now }).map(formatLocalDate);
     return {
       today,
       streak: calculateStreak(activeDates, today),
-      recentDays: recentDates.map((localDate) => ({
-        localDate,
-        reviewCount: reviewCounts.get(localDate) ?? 0,
-        isActive: activeDates.has(localDate),
-      })),
+      recentDays: listDays(subDays(now, RECENT_DAY_COUNT - 1), now),
+      weekDays: listDays(startOfISOWeek(now), endOfISOWeek(now)),
     };
   });
 }

@@ -1,5 +1,8 @@
-import type { Database } from "@/lib/database/database";
+import { desc, eq } from "drizzle-orm";
+
+import type { Database, Executor } from "@/lib/database/database";
 import { getMetadata, setMetadata } from "@/lib/database/metadata";
+import { reviewLogs, words } from "@/lib/database/schema";
 import { getCollection, type CollectionSummary } from "@/lib/words/collection-queries";
 import type { StudyScope } from "@/lib/words/study-scope";
 
@@ -8,11 +11,25 @@ export function setLastPlayedCollection(database: Database, collectionId: string
   return database.write((executor) => setMetadata(executor, "lastPlayedCollectionId", collectionId));
 }
 
+/** On a device that has played nothing yet, this is the collection of the account's latest review. */
 export async function getLastPlayedCollection(
   database: Database,
   scope: StudyScope,
 ): Promise<CollectionSummary | null> {
-  const collectionId = await database.read((executor) => getMetadata(executor, "lastPlayedCollectionId"));
+  const collectionId = await database.read(
+    async (executor) =>
+      (await getMetadata(executor, "lastPlayedCollectionId")) ?? findLastReviewedCollectionId(executor),
+  );
   const collection = collectionId ? await getCollection(database, scope, collectionId) : null;
   return collection?.lang === scope.targetLang ? collection : null;
+}
+
+async function findLastReviewedCollectionId(executor: Executor): Promise<string | undefined> {
+  const [row] = await executor
+    .select({ collectionId: words.collectionId })
+    .from(reviewLogs)
+    .innerJoin(words, eq(words.id, reviewLogs.wordId))
+    .orderBy(desc(reviewLogs.localDate), desc(reviewLogs.at))
+    .limit(1);
+  return row?.collectionId;
 }

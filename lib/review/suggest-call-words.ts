@@ -9,7 +9,7 @@ import { loadWords, selectWordIds, type Word } from "@/lib/words/word";
 
 import { selectNewWordIds } from "./new-words";
 
-const MAX_SUGGESTED_WORD_COUNT = 5;
+export const MAX_SUGGESTED_WORD_COUNT = 5;
 
 /**
  * Suggests due words, those of the scenario's collection first. Then come the new words of that collection, which

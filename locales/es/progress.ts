@@ -1,3 +1,27 @@
 import type { en } from "../en";
 
-export const progress: typeof en.progress = {};
+export const progress: typeof en.progress = {
+  streak_one: "Racha de {{count}} día",
+  streak_other: "Racha de {{count}} días",
+  noStreak: "Empieza una racha",
+  bestStreak_one: "Tu récord es de {{count}} día",
+  bestStreak_other: "Tu récord es de {{count}} días",
+  reviews: "Repasos",
+  last30Days: "Últimos 30 días",
+  shortDate: "{{date, datetime(day: numeric; month: short)}}",
+  chartDay_one: "{{date, datetime(day: numeric; month: long)}}: {{count}} repaso",
+  chartDay_other: "{{date, datetime(day: numeric; month: long)}}: {{count}} repasos",
+  stagesTitle: "Palabras por etapa",
+  stages: { new: "Nuevas", learning: "Aprendiendo", review: "En repaso", mastered: "Dominadas" },
+  callMinutes: "Minutos de llamada",
+  usedWords: "Palabras usadas en llamadas",
+  pastCalls: "Llamadas anteriores",
+  usedWordCount_one: "{{count}} palabra usada",
+  usedWordCount_other: "{{count}} palabras usadas",
+  showMoreCalls: "Ver más llamadas",
+  firstCallTitle: "Haz tu primera llamada",
+  firstCallMessage: "Aquí se guardarán el resumen y la transcripción.",
+  emptyTitle: "Tu progreso empieza con una palabra",
+  emptyMessage: "Estudia o llama a Luna y aquí verás tu racha, tus repasos y tus llamadas.",
+  startStudying: "Empezar a estudiar",
+};

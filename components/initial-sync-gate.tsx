@@ -1,0 +1,32 @@
+import { useMutation } from "@tanstack/react-query";
+import type { PropsWithChildren } from "react";
+import { useStore } from "zustand";
+
+import { useAccount } from "@/hooks/use-account";
+import { useDatabaseQuery } from "@/hooks/use-database-query";
+import { getInitialSyncState } from "@/lib/sync/initial-sync";
+
+import { ErrorState } from "./error-state";
+import { QueryContent } from "./query-content";
+import { Skeleton } from "./ui/skeleton";
+
+/** Delays its children until a new installation has synced, so that an existing account never looks empty. */
+export function InitialSyncGate({
+  skeletonHeights,
+  children,
+}: PropsWithChildren<{ skeletonHeights: readonly number[] }>) {
+  const { sync } = useAccount();
+  const syncError = useStore(sync.status, (status) => status.lastError);
+  const stateQuery = useDatabaseQuery(["initialSyncState"], getInitialSyncState);
+  const retry = useMutation({ mutationFn: () => sync.syncNow() });
+
+  return (
+    <QueryContent query={stateQuery} skeletonHeights={skeletonHeights}>
+      {(state) => {
+        if (state === "complete") return children;
+        if (!syncError || retry.isPending) return <Skeleton blockHeights={skeletonHeights} />;
+        return state === "partial" ? children : <ErrorState error={syncError} onRetry={() => retry.mutate()} />;
+      }}
+    </QueryContent>
+  );
+}

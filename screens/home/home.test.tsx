@@ -1,0 +1,157 @@
+import { act, screen } from "@testing-library/react-native";
+import { subDays } from "date-fns";
+import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
+
+import { setLastPlayedCollection } from "@/lib/progress/last-played";
+import { recordReview } from "@/lib/review/record-review";
+import { GRADES } from "@/lib/review/schedule-review";
+import { PaywallScreen } from "@/screens/paywall/paywall-screen";
+import { seedReviewLogs } from "@/test/builders/history";
+import { seedCollection } from "@/test/builders/words";
+import { createErrorResponse } from "@/test/fakes/fake-server";
+import { openTestDatabase, pressButton, renderApp } from "@/test/render-app";
+import { createTestServices, type TestServices } from "@/test/test-services";
+
+const WEDNESDAY_MORNING = new Date(2026, 5, 3, 9).getTime();
+
+let services: TestServices;
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: WEDNESDAY_MORNING });
+  services = createTestServices();
+});
+
+afterEach(() => {
+  jest.useRealTimers();
+});
+
+function failEverySync() {
+  services.server.setHandler("GET /builtin-collections", () => createErrorResponse(503, "service_unavailable"));
+}
+
+test("offers a call and the collections to a learner with no words", async () => {
+  await renderApp(services);
+  expect(await screen.findByRole("heading", { name: "Add or pick a collection to start." })).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Start call" })).toBeEnabled();
+
+  await pressButton("Browse collections");
+
+  expect(await screen.findByRole("tab", { name: "Collections" })).toBeSelected();
+});
+
+test("greets the learner in the target language", async () => {
+  await renderApp(services);
+
+  expect(await screen.findByRole("heading", { name: "¡Buenos días!" })).toHaveProp("accessibilityLanguage", "es");
+});
+
+test("shows the due, new and learned words although sync fails", async () => {
+  await seedCollection(await openTestDatabase(services), {
+    words: [
+      { term: "la cuenta", state: { dueAt: 1 } },
+      { term: "quisiera", state: { stage: "learning" } },
+      { term: "el té" },
+    ],
+  });
+  failEverySync();
+
+  await renderApp(services);
+
+  expect(await screen.findByText("2 words due")).toBeOnTheScreen();
+  expect(screen.getByText("plus 1 new · about 1 min")).toBeOnTheScreen();
+  expect(screen.getByLabelText("la cuenta, quisiera")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Words learned, 1 of 2 you have started" })).toBeOnTheScreen();
+});
+
+test("offers new words when none is due", async () => {
+  await seedCollection(await openTestDatabase(services), { words: [{ term: "el té" }] });
+
+  await renderApp(services);
+
+  expect(await screen.findByText("1 new word")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Learn" })).toBeEnabled();
+});
+
+test("says when the next review is after the last due word is reviewed", async () => {
+  const { words } = await seedCollection(await openTestDatabase(services), {
+    words: [{ term: "el té", state: { intervalDays: 2 } }],
+  });
+  const { account } = await renderApp(services);
+
+  await act(() => recordReview(account.database, { wordId: words[0].id, grade: GRADES.good, mechanic: "flip" }));
+
+  expect(await screen.findByRole("button", { name: "All caught up, Next review in 5 days" })).toBeOnTheScreen();
+});
+
+test("counts a word that becomes due while Home stays open", async () => {
+  const dueAt = WEDNESDAY_MORNING + millisecondsInHour;
+  await seedCollection(await openTestDatabase(services), { words: [{ term: "el té", state: { dueAt } }] });
+  await renderApp(services);
+  await screen.findByText("All caught up");
+
+  jest.setSystemTime(dueAt);
+  await act(() => jest.advanceTimersByTimeAsync(millisecondsInMinute));
+
+  expect(await screen.findByText("1 word due")).toBeOnTheScreen();
+});
+
+test("shows the streak and this week's active days, and opens Progress", async () => {
+  const database = await openTestDatabase(services);
+  await seedCollection(database, { words: [{ term: "el té" }] });
+  await seedReviewLogs(
+    database,
+    [1, 2, 3].map((dayCount) => subDays(WEDNESDAY_MORNING, dayCount)),
+  );
+  await renderApp(services);
+  expect(await screen.findByRole("img", { name: "You practised on 2 days this week" })).toBeOnTheScreen();
+
+  await pressButton("3 days in a row");
+
+  expect(await screen.findByRole("tab", { name: "Progress" })).toBeSelected();
+});
+
+describe("the last played collection", () => {
+  test("is that of the latest review on a new device", async () => {
+    const database = await openTestDatabase(services);
+    const { words } = await seedCollection(database, { title: "Drinks", words: [{ term: "el té" }] });
+    await recordReview(database, { wordId: words[0].id, grade: GRADES.good, mechanic: "flip" });
+
+    await renderApp(services);
+
+    expect(await screen.findByRole("button", { name: "Drinks, 1 word, 0% mastered" })).toBeOnTheScreen();
+  });
+
+  test("opens the Paywall when a non-subscriber presses Listen", async () => {
+    services.server.entitlement.status = "none";
+    const database = await openTestDatabase(services);
+    const { collectionId } = await seedCollection(database, { title: "Drinks", words: [{ term: "el té" }] });
+    await setLastPlayedCollection(database, collectionId);
+    await renderApp(services);
+
+    await pressButton("Listen to Drinks");
+
+    expect(screen.UNSAFE_queryByType(PaywallScreen)).not.toBeNull();
+  });
+});
+
+describe("after the first sync fails", () => {
+  beforeEach(async () => {
+    failEverySync();
+    await renderApp(services);
+  });
+
+  test("shows the cause instead of the empty state", async () => {
+    expect(await screen.findByText(/Dilo is unavailable/)).toBeOnTheScreen();
+    expect(screen.queryByText("Add or pick a collection to start.")).not.toBeOnTheScreen();
+  });
+
+  test("shows the skeleton until a retry has finished", async () => {
+    services.server.setHandler("GET /builtin-collections", () => new Promise((resolve) => setTimeout(resolve, 5000)));
+
+    await pressButton("Try again");
+    expect(await screen.findByRole("progressbar", { name: "Loading" })).toBeOnTheScreen();
+    await act(() => jest.advanceTimersByTimeAsync(5000));
+
+    expect(await screen.findByRole("button", { name: "Start call" })).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,123 @@
+import { screen } from "@testing-library/react-native";
+import { subDays } from "date-fns";
+import { range } from "es-toolkit";
+
+import { saveCall } from "@/lib/call-history/call-history";
+import type { Database } from "@/lib/database/database";
+import { CallSummaryScreen } from "@/screens/call-summary/call-summary-screen";
+import { buildCall, buildUsedWord, seedReviewLogs } from "@/test/builders/history";
+import { seedCollection } from "@/test/builders/words";
+import { openTestDatabase, pressButton, renderApp } from "@/test/render-app";
+import { createTestServices, type TestServices } from "@/test/test-services";
+
+const NOW = new Date(2026, 5, 3, 9);
+
+let services: TestServices;
+let database: Database;
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: NOW });
+  services = createTestServices();
+  database = await openTestDatabase(services);
+});
+
+afterEach(() => {
+  jest.useRealTimers();
+});
+
+async function openProgress() {
+  const { openScreen } = await renderApp(services);
+  await openScreen("Tabs", { screen: "Progress" });
+}
+
+const seedReviews = (agesInDays: number[]) =>
+  seedReviewLogs(
+    database,
+    agesInDays.map((dayCount) => subDays(NOW, dayCount)),
+  );
+
+test.each([
+  { words: [], actionName: "Browse collections" },
+  { words: [{ term: "el té" }], actionName: "Start studying" },
+])("the empty state offers $actionName", async ({ words, actionName }) => {
+  await seedCollection(database, { words });
+
+  await openProgress();
+
+  expect(await screen.findByRole("heading", { name: "Your progress starts with one word" })).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: actionName })).toBeEnabled();
+});
+
+test("shows the current and the best streak", async () => {
+  await seedReviews([0, 1, 40, 41, 42]);
+
+  await openProgress();
+
+  expect(await screen.findByText("2-day streak")).toBeOnTheScreen();
+  expect(screen.getByText("Your best is 3 days")).toBeOnTheScreen();
+});
+
+test("invites a learner whose streak has ended to start another", async () => {
+  await seedReviews([2]);
+
+  await openProgress();
+
+  expect(await screen.findByText("Start a streak")).toBeOnTheScreen();
+});
+
+test("describes each of the last 30 days that has reviews", async () => {
+  await seedReviews([0, 0, 29, 30]);
+
+  await openProgress();
+
+  const bars = await screen.findAllByRole("img", { name: /review/ });
+  expect(bars.map((bar) => bar.props.accessibilityLabel)).toEqual(["5 May: 1 review", "3 June: 2 reviews"]);
+});
+
+test("counts the target language's words by stage", async () => {
+  await seedReviews([0]);
+  await seedCollection(database, {
+    words: [{ term: "uno" }, { term: "dos" }, { term: "tres", state: { stage: "mastered" } }],
+  });
+  await seedCollection(database, { lang: "en", words: [{ term: "four" }] });
+
+  await openProgress();
+
+  expect(await screen.findByLabelText("New, 2 words")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Mastered, 1 word")).toBeOnTheScreen();
+});
+
+test("totals the minutes and used words of all calls", async () => {
+  await saveCall(
+    database,
+    buildCall({ durationSec: 290, usedWords: [buildUsedWord("first"), buildUsedWord("second")] }),
+  );
+  await saveCall(database, buildCall({ durationSec: 130, usedWords: [buildUsedWord("third")] }));
+
+  await openProgress();
+
+  expect(await screen.findByLabelText("Call minutes, 7")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Words used in calls, 3")).toBeOnTheScreen();
+});
+
+test("opens the summary of a past call", async () => {
+  const call = buildCall({ scenario: "airport" });
+  await saveCall(database, call);
+  await openProgress();
+
+  await pressButton("Airport check-in, 3 Jun · 5 min · 0 words used");
+
+  expect(screen.UNSAFE_getByType(CallSummaryScreen).props.route.params).toEqual({ callId: call.id });
+});
+
+test("shows earlier calls on request", async () => {
+  for (const dayCount of range(11))
+    await saveCall(database, buildCall({ startedAt: subDays(NOW, dayCount).toISOString() }));
+  await openProgress();
+  expect(await screen.findAllByRole("button", { name: /^Café order/ })).toHaveLength(10);
+
+  await pressButton("Show earlier calls");
+
+  expect(await screen.findByRole("button", { name: /^Café order, 24 May/ })).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Show earlier calls" })).not.toBeOnTheScreen();
+});
