@@ -1,0 +1,168 @@
+import { act, screen, userEvent } from "@testing-library/react-native";
+
+import { buildNewCall } from "@/test/builders/call-events";
+import { seedCollection } from "@/test/builders/words";
+import { createErrorResponse } from "@/test/fakes/fake-server";
+import { enterText, pressButton } from "@/test/render-app";
+import { renderCallSetup } from "@/test/render-call";
+import { createTestServices } from "@/test/test-services";
+
+const selectOption = (name: string) => userEvent.press(screen.getByRole("radio", { name }));
+const waitForCallScreen = () => screen.findByText("Calling Luna…");
+
+test("acceptance check 7: offline, the message appears and the start button is disabled", async () => {
+  const { services } = await renderCallSetup();
+
+  await act(async () => services.network.isOnline.setState(false));
+
+  expect(screen.getByText("Calls need an internet connection.")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Call Luna" })).toBeDisabled();
+});
+
+test("acceptance check 9: a denied microphone shows the explanation and creates no session", async () => {
+  const { services } = await renderCallSetup();
+  services.microphone.requestPermission.mockResolvedValue(false);
+
+  await pressButton("Call Luna");
+  await pressButton("Open settings");
+
+  expect(screen.getByText(/allow the microphone for Dilo/)).toBeOnTheScreen();
+  expect(services.microphone.openSystemSettings).toHaveBeenCalled();
+  expect(services.server.listRequestBodies("POST /calls")).toEqual([]);
+});
+
+test("creates the call with the chosen scenario and length, and the due words", async () => {
+  const { services, words } = await renderCallSetup();
+
+  await selectOption("Doctor visit");
+  await selectOption("10 min");
+  await pressButton("Call Luna");
+  await waitForCallScreen();
+
+  const suggestedWordIds = expect.arrayContaining(words.map((word) => word.id));
+  expect(services.server.listRequestBodies("POST /calls")).toMatchObject([
+    { scenario: "doctor", lengthMinutes: 10, inputMode: "voice", suggestedWordIds },
+  ]);
+});
+
+test("sends the pending profile and words before it creates the call", async () => {
+  const { account, services } = await renderCallSetup();
+  const { server } = services;
+  account.sync.stop();
+  await act(async () => {
+    await seedCollection(account.database, { words: [{ term: "el té" }] });
+    account.profile.update({ level: "B2" });
+  });
+  let serverState: unknown;
+  server.setHandler("POST /calls", () => {
+    serverState = { level: server.user.level, lastPush: server.listRequestBodies("PUT /words").at(-1) };
+    return buildNewCall();
+  });
+
+  await pressButton("Call Luna");
+  await waitForCallScreen();
+
+  expect(serverState).toMatchObject({ level: "B2", lastPush: { words: [{ term: "el té" }] } });
+});
+
+test("remembers the choices", async () => {
+  const { openScreen } = await renderCallSetup();
+  const choices = ["Free talk", "15 min", "Tap to talk"];
+  for (const name of choices) await selectOption(name);
+
+  await pressButton("Close");
+  await openScreen("CallSetup");
+
+  for (const name of choices) expect(await screen.findByRole("radio", { name })).toBeChecked();
+});
+
+test.each([
+  { text: "  ", message: "Tell Luna what the call is about." },
+  { text: "a".repeat(201), message: "Use up to 200 characters." },
+])("refuses a custom scenario with the message: $message", async ({ text, message }) => {
+  const { services } = await renderCallSetup();
+  await selectOption("Your own");
+
+  await enterText("Describe the situation", text);
+  await pressButton("Call Luna");
+
+  expect(screen.getByText(message)).toBeOnTheScreen();
+  expect(services.server.listRequestBodies("POST /calls")).toEqual([]);
+});
+
+test("sends the text of a custom scenario", async () => {
+  const { services } = await renderCallSetup();
+  await selectOption("Your own");
+
+  await enterText("Describe the situation", " Returning shoes ");
+  await pressButton("Call Luna");
+  await waitForCallScreen();
+
+  expect(services.server.listRequestBodies("POST /calls")).toMatchObject([{ customScenario: "Returning shoes" }]);
+});
+
+test("offers a typed call when voice is unavailable", async () => {
+  const { services } = await renderCallSetup();
+  services.server.setHandler("POST /calls", ({ inputMode }) =>
+    inputMode === "voice" ? createErrorResponse(503, "speech_unavailable") : buildNewCall({ inputMode }),
+  );
+
+  await pressButton("Call Luna");
+  await pressButton("Start a typed call");
+
+  expect(await screen.findByLabelText("Your answer")).toBeOnTheScreen();
+});
+
+test("a typed call asks for no microphone permission", async () => {
+  const { services } = await renderCallSetup();
+
+  await selectOption("Type");
+  await pressButton("Call Luna");
+  await waitForCallScreen();
+
+  expect(services.microphone.requestPermission).not.toHaveBeenCalled();
+});
+
+test("says that Luna is busy and allows another try", async () => {
+  const { services } = await renderCallSetup();
+  services.server.setHandler("POST /calls", () => createErrorResponse(503, "call_capacity_reached"));
+
+  await pressButton("Call Luna");
+
+  expect(await screen.findByText(/Luna is very busy/)).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Call Luna" })).toBeEnabled();
+});
+
+describe("a non-subscriber", () => {
+  const createServices = (isTrialCallAvailable: boolean) =>
+    createTestServices({ entitlement: { status: "none", isTrialCallAvailable } });
+
+  test("sees the free call in place of the lengths", async () => {
+    await renderCallSetup(createServices(true));
+
+    expect(screen.getByText("Your free 3-minute call")).toBeOnTheScreen();
+    expect(screen.queryByRole("radio", { name: "5 min" })).toBeNull();
+  });
+
+  test("gets the Paywall after the free call, and the call after a purchase", async () => {
+    const { account, services } = await renderCallSetup(createServices(false));
+
+    await pressButton("Unlock calls");
+    expect(await screen.findByRole("button", { name: /^Restore/ })).toBeOnTheScreen();
+    expect(services.server.listRequestBodies("POST /calls")).toEqual([]);
+
+    await act(() => account.entitlement.submitReceipt({ store: "dev", receipt: "active" }));
+    await pressButton("Close");
+    expect(await waitForCallScreen()).toBeOnTheScreen();
+  });
+
+  test("gets the Paywall when the free call was used on another phone", async () => {
+    const { services } = await renderCallSetup(createServices(true));
+    services.server.entitlement.isTrialCallAvailable = false;
+    services.server.setHandler("POST /calls", () => createErrorResponse(402, "subscription_required"));
+
+    await pressButton("Start my free call");
+
+    expect(await screen.findByRole("button", { name: /^Restore/ })).toBeOnTheScreen();
+  });
+});

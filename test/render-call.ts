@@ -1,0 +1,37 @@
+import { act, screen } from "@testing-library/react-native";
+
+import type { CallEvent, CallRequest } from "@/lib/api/schema.gen";
+
+import { buildNewCall, buildTutorTurn } from "./builders/call-events";
+import { seedCollection } from "./builders/words";
+import { openTestDatabase, pressButton, renderApp } from "./render-app";
+import { createTestServices } from "./test-services";
+
+/** Opens Call setup for a learner with three due words. The fake server gives each call the ID "call-id". */
+export async function renderCallSetup(services = createTestServices()) {
+  const { words } = await seedCollection(await openTestDatabase(services), {
+    words: [
+      { term: "la leche", translation: "milk", state: {} },
+      { term: "el azúcar", translation: "sugar", state: {} },
+      { term: "la cuenta", translation: "bill", state: {} },
+    ],
+  });
+  services.server.setHandler("POST /calls", (request: CallRequest) => buildNewCall({ ...request, id: "call-id" }));
+  const app = await renderApp(services);
+  await app.openScreen("CallSetup");
+  await screen.findByRole("heading", { name: "Due words to use" });
+  return { ...app, words };
+}
+
+/** Starts a voice call from Call setup, and returns while the tutor's greeting is playing. */
+export async function renderCall(services = createTestServices()) {
+  const app = await renderCallSetup(services);
+  const receiveEvents = (...events: CallEvent[]) => act(async () => services.socket.emitEvents(...events));
+  const finishPlayback = () => act(async () => services.tutorPlayback.finishQueuedSentences());
+
+  await pressButton("Call Luna");
+  await screen.findByRole("button", { name: "la leche, not used yet" });
+  services.socket.acceptConnection();
+  await receiveEvents(...buildTutorTurn());
+  return { ...app, receiveEvents, finishPlayback };
+}

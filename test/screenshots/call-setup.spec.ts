@@ -1,0 +1,53 @@
+import { expect } from "@playwright/test";
+
+import type { ErrorCode } from "@/lib/api/schema.gen";
+import { microphoneLaunchOptions, selectOption, setMicrophoneClip } from "@/test/browser/call-page";
+import { apiUrl } from "@/test/browser/environment";
+import { seededUsers } from "@/test/browser/test-user";
+
+import { test } from "./screenshot-test";
+
+test.use({ launchOptions: microphoneLaunchOptions });
+
+test.beforeEach(async ({ app, page }) => {
+  await app.signIn(seededUsers.es);
+  await app.pressButton(app.t("common.newCall"));
+  await expect(page.getByRole("heading", { name: app.t("call.setup.dueWords") })).toBeVisible();
+});
+
+test("call setup", async ({ app, page, captureScreen }) => {
+  await captureScreen("call-setup");
+
+  await selectOption(app, app.t("call.setup.turnModes.manual"));
+  await page.getByText(app.t("call.setup.turnModeNotes.manual")).scrollIntoViewIfNeeded();
+  await captureScreen("call-setup-manual");
+
+  await selectOption(app, app.t("scenarios.custom"));
+  await captureScreen("call-setup-custom");
+});
+
+test("refused calls", async ({ app, page, captureScreen }) => {
+  async function refuseCall(code: ErrorCode) {
+    await page.route(`${apiUrl}/calls`, (route) => route.fulfill({ status: 503, json: { code, message: code } }));
+    await app.pressButton(app.t("call.setup.start"));
+  }
+
+  await app.pressButton(app.t("call.setup.start"));
+  await expect(app.getButton(app.t("call.setup.openSettings"))).toBeVisible();
+  await captureScreen("call-setup-microphone-denied");
+  await page.keyboard.press("Escape");
+
+  await setMicrophoneClip(app, "es-cafe-order.wav");
+  await refuseCall("speech_unavailable");
+  await expect(page.getByText(app.t("call.setup.voiceUnavailableMessage"))).toBeVisible();
+  await captureScreen("call-setup-voice-unavailable");
+  await page.keyboard.press("Escape");
+
+  await refuseCall("call_capacity_reached");
+  await expect(page.getByText(app.t("errors.call_capacity_reached"))).toBeVisible();
+  await captureScreen("call-setup-busy");
+
+  await page.context().setOffline(true);
+  await expect(page.getByText(app.t("call.setup.offline"))).toBeVisible();
+  await captureScreen("call-setup-offline");
+});
