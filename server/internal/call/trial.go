@@ -24,13 +24,13 @@ const spentTrialCallsQuery = `
 	)`
 
 // IsTrialCallAvailable reports whether userID has spent no trial call, or only one that failed.
-// db may be a transaction.
+// An unfinished call counts as failed, because a new call fails it. db may be a transaction.
 func IsTrialCallAvailable(ctx context.Context, db *gorm.DB, userID uuid.UUID) (bool, error) {
 	var statuses []api.CallStatus
 	if err := db.WithContext(ctx).Raw(spentTrialCallsQuery, userID).Scan(&statuses).Error; err != nil {
 		return false, fmt.Errorf("list spent trial calls of user %s: %w", userID, err)
 	}
-	isRetry := len(statuses) == 1 && statuses[0] == api.CallStatusFailed
+	isRetry := len(statuses) == 1 && statuses[0] != api.CallStatusEnded
 	return len(statuses) == 0 || isRetry, nil
 }
 
