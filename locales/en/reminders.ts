@@ -1,1 +1,3 @@
-export const reminders = {};
+export const reminders = {
+  title: "Daily reminder",
+};

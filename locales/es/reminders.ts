@@ -1,3 +1,5 @@
 import type { en } from "../en";
 
-export const reminders: typeof en.reminders = {};
+export const reminders: typeof en.reminders = {
+  title: "Recordatorio diario",
+};
