@@ -7,6 +7,7 @@ import type { KeepAwakeService } from "./keep-awake/keep-awake-service";
 import type { LifecycleService } from "./lifecycle/lifecycle-service";
 import type { MicrophoneService } from "./microphone/microphone-service";
 import type { NetworkService } from "./network/network-service";
+import type { NotificationService } from "./notifications/notification-service";
 import type { ScreenReaderService } from "./screen-reader/screen-reader-service";
 import type { SocketService } from "./socket/socket-service";
 import type { SpeechService } from "./speech/speech-service";
@@ -27,6 +28,7 @@ export interface AppServices {
   lifecycle: LifecycleService;
   microphone: MicrophoneService;
   network: NetworkService;
+  notifications: NotificationService;
   screenReader: ScreenReaderService;
   secureStorage: StorageService;
   settingsStorage: StorageService;

@@ -12,6 +12,7 @@ import { deviceKeepAwake } from "./keep-awake/device-keep-awake";
 import { createDeviceLifecycle } from "./lifecycle/device-lifecycle";
 import { createDeviceMicrophone } from "./microphone/device-microphone";
 import { createDeviceNetwork } from "./network/device-network";
+import { createDeviceNotifications } from "./notifications/device-notifications";
 import { createDeviceScreenReader } from "./screen-reader/device-screen-reader";
 import { deviceSocket } from "./socket/device-socket";
 import { deviceSpeech } from "./speech/device-speech";
@@ -19,8 +20,9 @@ import { deviceSecureStorage } from "./storage/device-secure-storage";
 import { deviceTutorPlayback } from "./tutor-playback/device-tutor-playback";
 
 export function createDeviceServices(apiUrl: string): AppServices {
+  const { languageTag } = getLocales()[0];
   return {
-    languageTag: getLocales()[0].languageTag,
+    languageTag,
     generateId: randomUUID,
     billing: createDeviceBilling(),
     clipPlayer: deviceClipPlayer,
@@ -31,6 +33,7 @@ export function createDeviceServices(apiUrl: string): AppServices {
     lifecycle: createDeviceLifecycle(),
     microphone: createDeviceMicrophone(),
     network: createDeviceNetwork(apiUrl),
+    notifications: createDeviceNotifications(languageTag),
     screenReader: createDeviceScreenReader(),
     secureStorage: deviceSecureStorage,
     settingsStorage: AsyncStorage,

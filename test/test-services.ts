@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { createStore } from "zustand/vanilla";
 
 import { createFakeBilling } from "@/dev/billing/fake-billing";
+import { createFakeNotifications } from "@/dev/notifications/fake-notifications";
 import type { AppServices } from "@/services/app-services";
 import type { Utterance } from "@/services/speech/speech-service";
 
@@ -32,6 +33,7 @@ export function createTestServices(serverOptions: FakeServerOptions = {}) {
     lifecycle: { isForeground: createStore<boolean>(() => true) },
     microphone: createFakeMicrophone(),
     network: server.network,
+    notifications: createFakeNotifications(),
     screenReader: { isEnabled: createStore<boolean>(() => false), announce: jest.fn<void, [string]>() },
     secureStorage: createMemoryStorage(),
     settingsStorage: createMemoryStorage(),

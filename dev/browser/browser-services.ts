@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { noop } from "es-toolkit";
 
+import { createFakeNotifications } from "@/dev/notifications/fake-notifications";
 import type { AppServices } from "@/services/app-services";
 import { createDeviceDatabaseService } from "@/services/database/device-database";
 import { createDeviceLifecycle } from "@/services/lifecycle/device-lifecycle";
@@ -28,6 +29,7 @@ export function createBrowserServices(apiUrl: string): Omit<AppServices, "billin
     lifecycle: createDeviceLifecycle(),
     microphone: createBrowserMicrophone(),
     network: createDeviceNetwork(apiUrl),
+    notifications: createFakeNotifications(),
     screenReader: createBrowserScreenReader(),
     secureStorage: AsyncStorage,
     settingsStorage: AsyncStorage,
