@@ -1,3 +1,35 @@
 import type { en } from "../en";
 
-export const downloads: typeof en.downloads = {};
+export const downloads: typeof en.downloads = {
+  title: "Descargas",
+  download: "Descargar",
+  downloadCollection: "Descargar {{title}}",
+  status: {
+    downloading: "Descargando",
+    paused: "En pausa",
+    failed: "Incompleta",
+    complete: "Descargada",
+  },
+  heading: {
+    downloading: "Descargando el audio",
+    paused: "Descarga en pausa",
+    failed: "Descarga incompleta",
+    complete: "Disponible sin conexión",
+  },
+  progress: "Progreso de la descarga",
+  percent: "{{percent}} %",
+  kilobytes: "{{size, number}} KB",
+  megabytes: "{{size, number}} MB",
+  cancel: "Cancelar descarga",
+  resume: "Reanudar",
+  remove: "Quitar descarga",
+  removeCollection: "Quitar descarga de {{title}}",
+  removeAll: "Quitar todas las descargas",
+  removalNote: "Al quitar una descarga liberas espacio. Conservas tus palabras y tu progreso.",
+  offline: "No tienes conexión. La descarga continuará cuando vuelvas a conectarte.",
+  storageFull: "No queda espacio para el audio en este teléfono. Libera un poco y vuelve a intentarlo.",
+  none: "Ninguna",
+  emptyTitle: "Aún no hay descargas",
+  emptyMessage: "Descarga una colección para estudiar y escuchar sin conexión.",
+  browseCollections: "Ver colecciones",
+};
