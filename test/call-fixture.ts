@@ -28,7 +28,11 @@ export function startTestCall(options: TestCallOptions = {}) {
     controller,
     getStatus: () => getCallStatus(controller.state.getState()),
     /** Lists the commands after `authenticate`. */
-    listCommandTypes: () => services.socket.listCommands().slice(1).map((command) => command.type),
+    listCommandTypes: () =>
+      services.socket
+        .listCommands()
+        .slice(1)
+        .map((command) => command.type),
     async receiveEvents(...events: Parameters<typeof services.socket.emitEvents>) {
       services.socket.emitEvents(...events);
       await jest.advanceTimersByTimeAsync(0);

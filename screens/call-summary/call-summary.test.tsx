@@ -50,7 +50,9 @@ test("plays a correction", async () => {
 
   await pressButton(/Quiero otro café/);
 
-  await waitFor(() => expect(services.speech.speak.mock.lastCall?.[0]).toEqual({ text: "Quiero otro café", lang: "es" }));
+  await waitFor(() =>
+    expect(services.speech.speak.mock.lastCall?.[0]).toEqual({ text: "Quiero otro café", lang: "es" }),
+  );
 });
 
 test("adds a new word to From my calls with one press", async () => {

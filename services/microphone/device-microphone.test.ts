@@ -45,9 +45,16 @@ beforeEach(() => {
 });
 
 test("the stream stops, then the audio mode is reset, and only then the tutor's playback starts", async () => {
-  const services = { microphone: createDeviceMicrophone(), tutorPlayback: createFakeTutorPlayback(), speech: { speak: jest.fn() } };
+  const services = {
+    microphone: createDeviceMicrophone(),
+    tutorPlayback: createFakeTutorPlayback(),
+    speech: { speak: jest.fn() },
+  };
   await services.microphone.startCapture(listener);
-  const getAudioState = () => ({ isStreaming: mockStream.isStreaming, queueCount: services.tutorPlayback.listOpenQueues().length });
+  const getAudioState = () => ({
+    isStreaming: mockStream.isStreaming,
+    queueCount: services.tutorPlayback.listOpenQueues().length,
+  });
   const statesDuringReset: unknown[] = [];
   jest.mocked(setAudioModeAsync).mockImplementationOnce(async () => {
     statesDuringReset.push(getAudioState());

@@ -3,6 +3,8 @@ import path from "node:path";
 
 import { expect } from "@playwright/test";
 
+import type { CallChoices } from "@/lib/call/call-preferences";
+
 import type { AppPage } from "./app-page";
 import { createLaunchOptions } from "./launch-options";
 
@@ -25,9 +27,18 @@ export async function selectOption({ page }: AppPage, name: string) {
   await page.getByRole("radio", { name, exact: true }).click();
 }
 
-export async function startTypedCall(app: AppPage, action: "start" | "startTrial" = "start") {
-  await app.pressButton(app.t("common.newCall"));
-  await selectOption(app, app.t("call.setup.turnModes.text"));
+/** Home shows its button only after the first sync, so Call setup has the account's words. */
+export async function openCallSetup(app: AppPage) {
+  await app.pressButton(app.t("home.startCall"));
+}
+
+export async function startCall(
+  app: AppPage,
+  turnMode: CallChoices["turnMode"],
+  action: "start" | "startTrial" = "start",
+) {
+  await openCallSetup(app);
+  await selectOption(app, app.t(`call.setup.turnModes.${turnMode}`));
   await app.pressButton(app.t(`call.setup.${action}`));
 }
 

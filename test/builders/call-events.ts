@@ -6,7 +6,14 @@ import { buildCall, buildUsedWord } from "./history";
 
 /** Builds a call as POST /calls returns it. */
 export function buildNewCall(overrides: Partial<Call> = {}): Call {
-  return buildCall({ status: "connecting", endReason: undefined, endedAt: null, durationSec: 0, turns: [], ...overrides });
+  return buildCall({
+    status: "connecting",
+    endReason: undefined,
+    endedAt: null,
+    durationSec: 0,
+    turns: [],
+    ...overrides,
+  });
 }
 
 export function buildTutorText(overrides: Partial<TutorTextEvent> = {}): TutorTextEvent {

@@ -5,7 +5,7 @@ export function createFakeMicrophone() {
   let isCapturing = false;
 
   const service = {
-    requestPermission: jest.fn(async () => true),
+    requestPermission: jest.fn(async (): Promise<boolean> => true),
     openSystemSettings: jest.fn(async () => undefined),
     startCapture: jest.fn(async (newListener: MicrophoneListener) => {
       listener = newListener;

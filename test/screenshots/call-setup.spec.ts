@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 
 import type { ErrorCode } from "@/lib/api/schema.gen";
-import { microphoneLaunchOptions, selectOption, setMicrophoneClip } from "@/test/browser/call-page";
+import { microphoneLaunchOptions, openCallSetup, selectOption, setMicrophoneClip } from "@/test/browser/call-page";
 import { apiUrl } from "@/test/browser/environment";
 import { seededUsers } from "@/test/browser/test-user";
 
@@ -11,7 +11,7 @@ test.use({ launchOptions: microphoneLaunchOptions });
 
 test.beforeEach(async ({ app, page }) => {
   await app.signIn(seededUsers.es);
-  await app.pressButton(app.t("common.newCall"));
+  await openCallSetup(app);
   await expect(page.getByRole("heading", { name: app.t("call.setup.dueWords") })).toBeVisible();
 });
 

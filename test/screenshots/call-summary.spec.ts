@@ -1,16 +1,21 @@
 import { expect } from "@playwright/test";
 
-import { sendTypedTurn, startTypedCall } from "@/test/browser/call-page";
+import { openCallSetup, sendTypedTurn, startCall } from "@/test/browser/call-page";
 import { createTestUser } from "@/test/browser/test-user";
 
 import { test } from "./screenshot-test";
 
-const learnerLines = ["Quisiera un café con leche", "Sin azúcar, gracias", "Quiero un otro café", "La cuenta, por favor"];
+const learnerLines = [
+  "Quisiera un café con leche",
+  "Sin azúcar, gracias",
+  "Quiero un otro café",
+  "La cuenta, por favor",
+];
 
 test("summary and transcript", async ({ app, page, captureScreen }) => {
   const dueTerms = ["la leche", "quisiera", "el azúcar", "la cuenta", "para llevar"];
   await app.signIn(await createTestUser({ themes: ["cafe"], dueTerms }));
-  await startTypedCall(app);
+  await startCall(app, "text");
   for (const text of learnerLines) await sendTypedTurn(app, text);
   await captureScreen("call-typed");
 
@@ -30,7 +35,7 @@ test("summary and transcript", async ({ app, page, captureScreen }) => {
 
 test("free call", async ({ app, captureScreen }) => {
   await app.signIn(await createTestUser({ status: "none", themes: ["cafe"] }));
-  await startTypedCall(app, "startTrial");
+  await startCall(app, "text", "startTrial");
   await app.pressButton(app.t("call.controls.end"));
   await expect(app.getButton(app.t("call.summary.callAgain"))).toBeVisible();
   await captureScreen("call-summary-silent");
@@ -46,7 +51,7 @@ test("free call", async ({ app, captureScreen }) => {
   await captureScreen("call-summary-free");
 
   await app.pressButton(app.t("common.done"));
-  await app.pressButton(app.t("common.newCall"));
+  await openCallSetup(app);
   await expect(app.getButton(app.t("call.setup.unlock"))).toBeEnabled();
   await captureScreen("call-setup-locked");
 });

@@ -3,9 +3,15 @@ import { expect, type WebSocketRoute } from "@playwright/test";
 import type { CallEvent } from "@/lib/api/schema.gen";
 import type { CallStatus } from "@/lib/call/call-state";
 import type { AppPage } from "@/test/browser/app-page";
-import { microphoneLaunchOptions, selectOption, setMicrophoneClip } from "@/test/browser/call-page";
+import { microphoneLaunchOptions, setMicrophoneClip, startCall } from "@/test/browser/call-page";
 import { createTestUser } from "@/test/browser/test-user";
-import { buildTranscript, buildTutorText, buildTutorTurn, buildWordUsed, CORRECTION } from "@/test/builders/call-events";
+import {
+  buildTranscript,
+  buildTutorText,
+  buildTutorTurn,
+  buildWordUsed,
+  CORRECTION,
+} from "@/test/builders/call-events";
 
 import { test } from "./screenshot-test";
 
@@ -20,10 +26,7 @@ async function startScriptedCall(app: AppPage, turnMode: "hands_free" | "manual"
   await setMicrophoneClip(app, "es-cafe-order.wav");
   const user = await createTestUser({ themes: ["cafe"], dueTerms });
   await app.signIn(user);
-  await app.pressButton(app.t("common.newCall"));
-  await expect(app.page.getByRole("heading", { name: app.t("call.setup.dueWords") })).toBeVisible();
-  await selectOption(app, app.t(`call.setup.turnModes.${turnMode}`));
-  await app.pressButton(app.t("call.setup.start"));
+  await startCall(app, turnMode);
   await expect.poll(() => socket !== undefined).toBe(true);
   return {
     getWordId: (term: string) => user.dueWords.find((word) => word.term === term)?.id ?? "",
