@@ -1,3 +1,34 @@
 import type { en } from "../en";
 
-export const wordEditor: typeof en.wordEditor = {};
+export const wordEditor: typeof en.wordEditor = {
+  addTitle: "Nueva palabra",
+  editTitle: "Editar palabra",
+  term: { en: "Palabra en inglés", es: "Palabra en español" },
+  termPlaceholder: "Una palabra o una frase",
+  translation: "Traducción",
+  example: "Ejemplo",
+  definition: "Definición",
+  optionalExample: "Ejemplo (opcional)",
+  optionalDefinition: "Definición (opcional)",
+  collection: "Colección",
+  fieldErrors: {
+    required: "Este campo no puede quedar vacío.",
+    too_long: "Usa {{limit}} caracteres como máximo.",
+    duplicate_term: "Ya está en esta colección.",
+  },
+  lookUp: "Buscar en el diccionario",
+  lookupFound: "Encontrada: {{text}}",
+  lookupOffline: "Diccionario no disponible sin conexión",
+  lookupOfflineHint: "Puedes rellenar tú los campos.",
+  otherTranslations: "Otras traducciones",
+  useTranslation: "{{translation}}, usar esta traducción",
+  delete: "Eliminar palabra",
+  deleteTitle: "¿Eliminar «{{term}}»?",
+  deleteMessage: "También se eliminará tu progreso con esta palabra. No se puede deshacer.",
+  deleteConfirm: "Eliminar",
+  discardTitle: "¿Descartar los cambios?",
+  discardMessage: "Lo que has escrito no se ha guardado.",
+  discard: "Descartar",
+  keepEditing: "Seguir editando",
+  missingTitle: "Esta palabra se ha eliminado",
+};
