@@ -14,7 +14,7 @@ interface VocabularyFieldProps<Values extends FieldValues> extends FormFieldProp
 export function VocabularyField<Values extends FieldValues>(props: VocabularyFieldProps<Values>) {
   const { t } = useTranslation();
   const { fieldState } = useController({ control: props.control, name: props.name });
-  const limit = MAX_LENGTHS[props.name];
+  const limit: number = MAX_LENGTHS[props.name];
   const errorCode = ERROR_CODES.find((code) => code === fieldState.error?.message);
   const error = errorCode && t(`wordEditor.fieldErrors.${errorCode}`, { limit });
   return <FormField characterLimit={limit} error={error} {...props} />;
