@@ -20,6 +20,7 @@ type variables = map[string]string
 
 var defaultVariables = variables{
 	"DATABASE_URL":          "postgres:///dilo",
+	"LOG_LEVEL":             "warn",
 	"JWT_SECRET":            "a-public-secret-for-development-only",
 	"BCRYPT_COST":           "10",
 	"JOB_POLL_INTERVAL":     "250ms",

@@ -34,6 +34,7 @@ func runServer() error {
 	if err != nil {
 		return err
 	}
+	slog.SetLogLoggerLevel(settings.LogLevel)
 	// The server listens on all interfaces, so that a phone on the same network reaches it.
 	listener, err := net.Listen("tcp", fmt.Sprintf(":%d", settings.Port))
 	if err != nil {

@@ -25,8 +25,10 @@ func (redisLogger) Printf(ctx context.Context, format string, arguments ...any) 
 	slog.WarnContext(ctx, fmt.Sprintf(format, arguments...))
 }
 
+var logLevel slog.LevelVar
+
 func main() {
-	slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stderr, nil)))
+	slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: &logLevel})))
 	redis.SetLogger(redisLogger{})
 	if err := runServer(); err != nil {
 		slog.Error("server failed", "error", err)
@@ -42,6 +44,7 @@ func runServer() error {
 	if err != nil {
 		return err
 	}
+	logLevel.Set(settings.LogLevel)
 	synthesizer := speech.NewCommandSynthesizer(settings.GetTTSCommands())
 	server, err := app.New(app.Options{
 		Config:           settings,

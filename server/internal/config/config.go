@@ -3,6 +3,7 @@ package config
 
 import (
 	"fmt"
+	"log/slog"
 	"time"
 
 	"github.com/caarlos0/env/v11"
@@ -18,6 +19,7 @@ const minJWTSecretBytes = 32
 // Config holds every setting. docs/configuration.md describes each variable.
 type Config struct {
 	Port                int           `env:"PORT" envDefault:"8080"`
+	LogLevel            slog.Level    `env:"LOG_LEVEL" envDefault:"info"`
 	TrustedProxies      []string      `env:"TRUSTED_PROXIES"`
 	DatabaseURL         string        `env:"DATABASE_URL,notEmpty"`
 	JWTSecret           string        `env:"JWT_SECRET,notEmpty"`

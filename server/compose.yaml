@@ -1,0 +1,78 @@
+# One host that runs everything. Copy .env.example to .env first; docs/deployment.md has the steps.
+name: dilo
+
+services:
+  proxy:
+    image: caddy:2
+    command: caddy reverse-proxy --from ${API_DOMAIN:?} --to server:8080
+    ports: ["80:80", "443:443"]
+    volumes: ["certificates:/data"]
+    restart: unless-stopped
+
+  server:
+    build: .
+    env_file: .env
+    environment:
+      DATABASE_URL: postgres://dilo:${POSTGRES_PASSWORD:?}@postgres/dilo
+      REDIS_URL: redis://redis:6379
+      S3_ENDPOINT: http://storage:8333
+      S3_BUCKET: dilo-audio
+      S3_ACCESS_KEY_ID: dilo
+      VOSK_URL_EN: ws://vosk-en:2700
+      VOSK_URL_ES: ws://vosk-es:2700
+      TRUSTED_PROXIES: &subnet 172.28.0.0/24
+    volumes: ["./secrets:/secrets:ro"]
+    depends_on:
+      postgres:
+        condition: service_healthy
+    # Shutdown stores the running calls, then waits for requests and jobs.
+    stop_grace_period: 45s
+    restart: unless-stopped
+
+  postgres:
+    image: postgres:15
+    environment:
+      POSTGRES_USER: dilo
+      POSTGRES_PASSWORD: ${POSTGRES_PASSWORD:?}
+    healthcheck:
+      test: ["CMD", "pg_isready", "--host", "localhost", "--username", "dilo"]
+      interval: 5s
+      retries: 12
+    volumes: ["postgres:/var/lib/postgresql/data"]
+    restart: unless-stopped
+
+  redis:
+    image: redis:7
+    command: redis-server --appendonly yes
+    volumes: ["redis:/data"]
+    restart: unless-stopped
+
+  # SeaweedFS creates the bucket at the first upload.
+  storage:
+    image: chrislusf/seaweedfs:4.18
+    command: server -s3
+    environment:
+      AWS_ACCESS_KEY_ID: dilo
+      AWS_SECRET_ACCESS_KEY: ${S3_SECRET_ACCESS_KEY:?}
+    volumes: ["storage:/data"]
+    restart: unless-stopped
+
+  vosk-en:
+    image: alphacep/kaldi-en
+    restart: unless-stopped
+
+  vosk-es:
+    image: alphacep/kaldi-es
+    restart: unless-stopped
+
+networks:
+  default:
+    ipam:
+      config:
+        - subnet: *subnet
+
+volumes:
+  certificates:
+  postgres:
+  redis:
+  storage:
