@@ -6,9 +6,11 @@ import { View } from "react-native";
 import { AppText } from "./ui/app-text";
 import { IconButton } from "./ui/icon-button";
 
+const exitIcons = { back: "chevron-back", close: "close", dismiss: "chevron-down" } as const;
+
 interface ScreenHeaderProps extends PropsWithChildren {
   title?: string;
-  exitKind?: "back" | "close";
+  exitKind?: keyof typeof exitIcons;
   /** Defaults to going back. */
   onExit?: () => void;
   trailing?: ReactNode;
@@ -21,8 +23,8 @@ export function ScreenHeader({ title, exitKind = "back", onExit, trailing, child
   return (
     <View className="min-h-[52px] flex-row items-center gap-1 px-2">
       <IconButton
-        accessibilityLabel={t(`common.${exitKind}`)}
-        icon={exitKind === "back" ? "chevron-back" : "close"}
+        accessibilityLabel={t(exitKind === "back" ? "common.back" : "common.close")}
+        icon={exitIcons[exitKind]}
         iconSize={26}
         onPress={() => (onExit ? onExit() : navigation.goBack())}
       />

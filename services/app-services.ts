@@ -1,6 +1,8 @@
 import type { ClipPlayerService } from "./audio/clip-player-service";
 import type { BillingService } from "./billing/billing-service";
+import type { ClipboardService } from "./clipboard/clipboard-service";
 import type { DatabaseService } from "./database/database-service";
+import type { DocumentPickerService } from "./document-picker/document-picker-service";
 import type { FileService } from "./files/file-service";
 import type { HapticsService } from "./haptics/haptics-service";
 import type { KeepAwakeService } from "./keep-awake/keep-awake-service";
@@ -21,7 +23,9 @@ export interface AppServices {
   generateId: () => string;
   billing: BillingService;
   clipPlayer: ClipPlayerService;
+  clipboard: ClipboardService;
   database: DatabaseService;
+  documentPicker: DocumentPickerService;
   files: FileService;
   haptics: HapticsService;
   keepAwake: KeepAwakeService;

@@ -5,7 +5,9 @@ import { getLocales } from "expo-localization";
 import type { AppServices } from "./app-services";
 import { deviceClipPlayer } from "./audio/device-clip-player";
 import { createDeviceBilling } from "./billing/device-billing";
+import { deviceClipboard } from "./clipboard/device-clipboard";
 import { createDeviceDatabaseService } from "./database/device-database";
+import { deviceDocumentPicker } from "./document-picker/device-document-picker";
 import { deviceFiles } from "./files/device-files";
 import { deviceHaptics } from "./haptics/device-haptics";
 import { deviceKeepAwake } from "./keep-awake/device-keep-awake";
@@ -26,7 +28,9 @@ export function createDeviceServices(apiUrl: string): AppServices {
     generateId: randomUUID,
     billing: createDeviceBilling(),
     clipPlayer: deviceClipPlayer,
+    clipboard: deviceClipboard,
     database: createDeviceDatabaseService(),
+    documentPicker: deviceDocumentPicker,
     files: deviceFiles,
     haptics: deviceHaptics,
     keepAwake: deviceKeepAwake,

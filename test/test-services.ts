@@ -7,6 +7,7 @@ import { createFakeNotifications } from "@/dev/notifications/fake-notifications"
 import type { AppServices } from "@/services/app-services";
 import type { Utterance } from "@/services/speech/speech-service";
 
+import { createFakeDocumentPicker } from "./fakes/fake-document-picker";
 import { createFakeFiles } from "./fakes/fake-files";
 import { createFakeKeepAwake } from "./fakes/fake-keep-awake";
 import { createFakeMicrophone } from "./fakes/fake-microphone";
@@ -26,7 +27,9 @@ export function createTestServices(serverOptions: FakeServerOptions = {}) {
     generateId: () => randomUUID(),
     billing: createFakeBilling(),
     clipPlayer: { playFile: jest.fn(async (_uri: string, _signal: AbortSignal) => {}) },
+    clipboard: { readText: jest.fn(async () => "") },
     database: createSqlJsDatabaseService(),
+    documentPicker: createFakeDocumentPicker(),
     files: createFakeFiles(),
     haptics: { play: jest.fn() },
     keepAwake: createFakeKeepAwake(),

@@ -3,6 +3,7 @@ import { noop } from "es-toolkit";
 
 import { createFakeNotifications } from "@/dev/notifications/fake-notifications";
 import type { AppServices } from "@/services/app-services";
+import { deviceClipboard } from "@/services/clipboard/device-clipboard";
 import { createDeviceDatabaseService } from "@/services/database/device-database";
 import { createDeviceLifecycle } from "@/services/lifecycle/device-lifecycle";
 import { createDeviceNetwork } from "@/services/network/device-network";
@@ -10,6 +11,7 @@ import { deviceSocket } from "@/services/socket/device-socket";
 import { deviceSpeech } from "@/services/speech/device-speech";
 
 import { browserClipPlayer } from "./browser-clip-player";
+import { browserDocumentPicker } from "./browser-document-picker";
 import { browserFiles } from "./browser-files";
 import { browserKeepAwake } from "./browser-keep-awake";
 import { createBrowserMicrophone } from "./browser-microphone";
@@ -22,7 +24,9 @@ export function createBrowserServices(apiUrl: string): Omit<AppServices, "billin
     languageTag: navigator.language,
     generateId: () => crypto.randomUUID(),
     clipPlayer: browserClipPlayer,
+    clipboard: deviceClipboard,
     database: createDeviceDatabaseService(),
+    documentPicker: browserDocumentPicker,
     files: browserFiles,
     haptics: { play: noop },
     keepAwake: browserKeepAwake,

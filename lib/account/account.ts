@@ -3,6 +3,7 @@ import type { User } from "@/lib/api/schema.gen";
 import { createAudioCache, type AudioCache } from "@/lib/audio/audio-cache";
 import { createWordPlayer, type WordPlayer } from "@/lib/audio/word-player";
 import { openDatabase, type Database } from "@/lib/database/database";
+import { loadDownloadManager, type DownloadManager } from "@/lib/downloads/download-manager";
 import { loadEntitlementCache, type EntitlementCache } from "@/lib/entitlement/entitlement-cache";
 import { createSyncEngine, type SyncEngine } from "@/lib/sync/sync-engine";
 import { synchronize } from "@/lib/sync/synchronize";
@@ -19,6 +20,7 @@ export interface Account {
   api: ApiClient;
   audioCache: AudioCache;
   database: Database;
+  downloads: DownloadManager;
   entitlement: EntitlementCache;
   profile: Profile;
   sync: SyncEngine;
@@ -47,6 +49,14 @@ export async function openAccount(services: AppServices, sessionStore: SessionSt
   const database = await openDatabase({ connection, generateId, getTime: () => Date.now() });
   const audioCache = createAudioCache(api, services.files, userId);
   const wordPlayer = createWordPlayer(audioCache, services);
+  const downloads = await loadDownloadManager({
+    audioCache,
+    database,
+    storage,
+    userId,
+    getNativeLang: () => profile.state.getState().user.nativeLang,
+    isSubscribed: () => entitlement.state.getState().isSubscribed,
+  });
 
   const sync = createSyncEngine(database, async () => {
     await profile.sync();
@@ -59,5 +69,5 @@ export async function openAccount(services: AppServices, sessionStore: SessionSt
     void database.close();
   });
 
-  return { userId, getToken, api, audioCache, database, entitlement, profile, sync, wordPlayer };
+  return { userId, getToken, api, audioCache, database, downloads, entitlement, profile, sync, wordPlayer };
 }

@@ -1,4 +1,5 @@
 import { getBody } from "@/lib/api/api-client";
+import { startDownloadUpdates } from "@/lib/downloads/download-updates";
 import type { AppServices } from "@/services/app-services";
 
 import type { Account } from "./account";
@@ -29,6 +30,7 @@ export function startBackgroundUpdates(account: Account, services: AppServices, 
   }
 
   const unsubscribeFunctions = [
+    startDownloadUpdates(account, services),
     services.lifecycle.isForeground.subscribe(handleAvailabilityChange),
     services.network.isOnline.subscribe(handleAvailabilityChange),
     profile.state.subscribe(({ pendingPatch }, previous) => {
