@@ -20,14 +20,15 @@ export function createDeviceNotifications(languageTag: string): NotificationServ
 
   return {
     async getPermission() {
-      const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-      if (granted) return "granted";
+      // On Android only `status`, not `granted`, reflects the notification switch in the system settings.
+      const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+      if (status === "granted") return "granted";
       return canAskAgain ? "undetermined" : "denied";
     },
     async requestPermission() {
       await createChannel();
-      const { granted } = await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
-      return granted;
+      const { status } = await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
+      return status === "granted";
     },
     openSystemSettings: () => Linking.openSettings(),
     async scheduleDaily(time, payload) {
