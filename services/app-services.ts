@@ -14,7 +14,9 @@ import type { ScreenReaderService } from "./screen-reader/screen-reader-service"
 import type { SocketService } from "./socket/socket-service";
 import type { SpeechService } from "./speech/speech-service";
 import type { StorageService } from "./storage/storage-service";
+import type { TimePickerService } from "./time-picker/time-picker-service";
 import type { TutorPlaybackService } from "./tutor-playback/tutor-playback-service";
+import type { WidgetService } from "./widget/widget-service";
 
 /** Everything that the app needs from the device. An entry point creates it and passes it to <App>. */
 export interface AppServices {
@@ -38,5 +40,7 @@ export interface AppServices {
   settingsStorage: StorageService;
   socket: SocketService;
   speech: SpeechService;
+  timePicker: TimePickerService;
   tutorPlayback: TutorPlaybackService;
+  widget: WidgetService;
 }

@@ -19,7 +19,9 @@ import { createDeviceScreenReader } from "./screen-reader/device-screen-reader";
 import { deviceSocket } from "./socket/device-socket";
 import { deviceSpeech } from "./speech/device-speech";
 import { deviceSecureStorage } from "./storage/device-secure-storage";
+import { deviceTimePicker } from "./time-picker/device-time-picker";
 import { deviceTutorPlayback } from "./tutor-playback/device-tutor-playback";
+import { createDeviceWidget } from "./widget/device-widget";
 
 export function createDeviceServices(apiUrl: string): AppServices {
   const { languageTag } = getLocales()[0];
@@ -43,6 +45,8 @@ export function createDeviceServices(apiUrl: string): AppServices {
     settingsStorage: AsyncStorage,
     socket: deviceSocket,
     speech: deviceSpeech,
+    timePicker: deviceTimePicker,
     tutorPlayback: deviceTutorPlayback,
+    widget: createDeviceWidget(),
   };
 }

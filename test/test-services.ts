@@ -4,6 +4,7 @@ import { createStore } from "zustand/vanilla";
 
 import { createFakeBilling } from "@/dev/billing/fake-billing";
 import { createFakeNotifications } from "@/dev/notifications/fake-notifications";
+import { createFakeWidget } from "@/dev/widget/fake-widget";
 import type { AppServices } from "@/services/app-services";
 import type { Utterance } from "@/services/speech/speech-service";
 
@@ -13,6 +14,7 @@ import { createFakeKeepAwake } from "./fakes/fake-keep-awake";
 import { createFakeMicrophone } from "./fakes/fake-microphone";
 import { createFakeServer, type FakeServerOptions } from "./fakes/fake-server";
 import { createFakeSocket } from "./fakes/fake-socket";
+import { fakeTimePicker } from "./fakes/fake-time-picker";
 import { createFakeTutorPlayback } from "./fakes/fake-tutor-playback";
 import { createMemoryStorage } from "./fakes/memory-storage";
 import { createSqlJsDatabaseService } from "./fakes/sqljs-database";
@@ -42,7 +44,9 @@ export function createTestServices(serverOptions: FakeServerOptions = {}) {
     settingsStorage: createMemoryStorage(),
     socket: createFakeSocket(),
     speech: { speak: jest.fn(async (_utterance: Utterance, _signal: AbortSignal) => {}) },
+    timePicker: fakeTimePicker,
     tutorPlayback: createFakeTutorPlayback(),
+    widget: createFakeWidget(),
   } satisfies AppServices;
   return { ...services, server };
 }

@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { noop } from "es-toolkit";
 
 import { createFakeNotifications } from "@/dev/notifications/fake-notifications";
+import { createFakeWidget } from "@/dev/widget/fake-widget";
 import type { AppServices } from "@/services/app-services";
 import { deviceClipboard } from "@/services/clipboard/device-clipboard";
 import { createDeviceDatabaseService } from "@/services/database/device-database";
@@ -16,6 +17,7 @@ import { browserFiles } from "./browser-files";
 import { browserKeepAwake } from "./browser-keep-awake";
 import { createBrowserMicrophone } from "./browser-microphone";
 import { createBrowserScreenReader } from "./browser-screen-reader";
+import { browserTimePicker } from "./browser-time-picker";
 import { browserTutorPlayback } from "./browser-tutor-playback";
 
 /** The device adapters that also run in a browser, and stand-ins for the others. */
@@ -39,6 +41,8 @@ export function createBrowserServices(apiUrl: string): Omit<AppServices, "billin
     settingsStorage: AsyncStorage,
     socket: deviceSocket,
     speech: deviceSpeech,
+    timePicker: browserTimePicker,
     tutorPlayback: browserTutorPlayback,
+    widget: createFakeWidget(),
   };
 }
