@@ -3,18 +3,13 @@ import { debounce } from "es-toolkit";
 import type { Account } from "@/lib/account/account";
 import type { AppServices } from "@/services/app-services";
 
-import type { DownloadManager } from "./download-manager";
-
 /** Database writes within this delay share one check. */
 export const UPDATE_DELAY_MS = 300;
 /** The limit for audio that was played without being part of a download. */
 const MAX_CACHE_BYTE_COUNT = 50_000_000;
 
 /** Keeps the downloads current as words, the connection and the entitlement change. Returns the function that stops it. */
-export function startDownloadUpdates(
-  account: Account & { downloads: DownloadManager },
-  { lifecycle, network }: AppServices,
-) {
+export function startDownloadUpdates(account: Account, { lifecycle, network }: AppServices) {
   const { database, downloads, entitlement, profile } = account;
   // A check that cannot read the database is repeated after the next write.
   const scheduleUpdate = debounce(() => void Promise.allSettled([downloads.updateChangedDownloads()]), UPDATE_DELAY_MS);

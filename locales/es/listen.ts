@@ -1,3 +1,32 @@
 import type { en } from "../en";
 
-export const listen: typeof en.listen = {};
+export const listen: typeof en.listen = {
+  title: "Escuchar",
+  play: "Reproducir",
+  pause: "Pausar",
+  previous: "Palabra anterior",
+  next: "Palabra siguiente",
+  replay: "Volver a escuchar",
+  position: "Palabra {{number}} de {{total}}",
+  loadingAudio: "Cargando el audio…",
+  finishedTitle: "¡Muy bien!",
+  finishedMessage_one: "Has escuchado {{count}} palabra.",
+  finishedMessage_other: "Has escuchado {{count}} palabras.",
+  music: "Música",
+  musicNames: { morning: "Mañana", stroll: "Paseo", night: "Noche" },
+  musicVolume: "Volumen",
+  pauseLength: "Duración de la pausa",
+  seconds: "{{count}} s",
+  pauseSeconds_one: "Pausa de {{count}} segundo",
+  pauseSeconds_other: "Pausa de {{count}} segundos",
+  shorterPause: "Acortar la pausa",
+  longerPause: "Alargar la pausa",
+  emptyTitle: "Aún no hay nada que escuchar",
+  emptyMessage: "Añade una palabra a esta colección y escúchala aquí, con música.",
+  addWord: "Añadir palabra",
+  offlineTitle: "Esta colección no está descargada",
+  offlineMessage: "Conéctate para escucharla ahora y descárgala para llevarla a cualquier parte.",
+  lockedTitle: "Aprende mientras caminas",
+  lockedMessage: "Con una suscripción escuchas tus palabras con música tranquila, incluso con la pantalla bloqueada.",
+  seePlans: "Ver planes",
+};
