@@ -1,0 +1,61 @@
+import { shuffle, sortBy } from "es-toolkit";
+
+import { normalizeSearchText } from "@/lib/words/normalize-text";
+import type { Word } from "@/lib/words/word";
+
+import { getArticle, getBaseTerm, normalizeAnswer } from "./answer-text";
+import { hasOverlappingMeaning } from "./compare-meanings";
+
+const OPTION_COUNT = 4;
+
+/**
+ * Returns `word` and three plausible distractors in random order, or null if `candidates` has too few.
+ * The translations of the returned words are the options.
+ */
+export function buildQuizOptions(word: Word, candidates: Word[], mechanic: "choice" | "listen"): Word[] | null {
+  // Every meaning of a word with the same prompt is a right answer: "el banco" is both "bank" and "bench".
+  const getPromptKey = mechanic === "listen" ? getPhoneticKey : getSpellingKey;
+  const promptKey = getPromptKey(word);
+  const homonyms = candidates.filter((candidate) => getPromptKey(candidate) === promptKey);
+
+  const options = [word];
+  for (const candidate of rankCandidates(word, candidates)) {
+    const isAmbiguous = [...options, ...homonyms].some(({ translation }) =>
+      hasOverlappingMeaning(translation, candidate.translation),
+    );
+    if (!isAmbiguous && !homonyms.includes(candidate)) options.push(candidate);
+    if (options.length === OPTION_COUNT) return shuffle(options);
+  }
+  return null;
+}
+
+/** Sorts by the same word class first, then by the same collection, and otherwise at random. */
+function rankCandidates(word: Word, candidates: Word[]): Word[] {
+  const wordClass = getWordClass(word);
+  const entries = shuffle(candidates).map((candidate) => ({
+    candidate,
+    isOtherClass: getWordClass(candidate) !== wordClass,
+    isOtherCollection: candidate.collection.id !== word.collection.id,
+  }));
+  return sortBy(entries, ["isOtherClass", "isOtherCollection"]).map(({ candidate }) => candidate);
+}
+
+/** Estimates the class from the form of the term, because words store no part of speech. */
+function getWordClass({ term, translation, collection }: Word): "noun" | "verb" | "phrase" | "other" {
+  const [spanish, english] = collection.lang === "es" ? [term, translation] : [translation, term];
+  if (getArticle(spanish, "es")) return "noun";
+  if (getArticle(english, "en") === "to " || /^\S+[aeií]r(se)?( |$)/.test(normalizeAnswer(spanish))) return "verb";
+  return term.includes(" ") ? "phrase" : "other";
+}
+
+function getSpellingKey({ term, collection }: Word): string {
+  return getBaseTerm(term, collection.lang);
+}
+
+/** Reduces a term to its consonant sounds, which homophones share: "hola" and "ola", "right" and "write". */
+function getPhoneticKey(word: Word): string {
+  return normalizeSearchText(getSpellingKey(word))
+    .replace(/gh|ll|k(?=n)|[aeiouhwy ]/g, "")
+    .replace(/[cz]/g, "s")
+    .replaceAll("v", "b");
+}

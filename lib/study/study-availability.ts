@@ -1,0 +1,33 @@
+import { and, isNull, type SQL } from "drizzle-orm";
+
+import type { Database } from "@/lib/database/database";
+import { cards } from "@/lib/database/schema";
+import { getNextDueAt, getStudyCounts } from "@/lib/review/study-queue";
+import { isStudyable, type StudyScope } from "@/lib/words/study-scope";
+
+export interface StudyAvailability {
+  /** The due and new words that can be studied now. */
+  availableCount: number;
+  nextDueAt: number | null;
+  /** Whether there are new words that today's limit excludes. */
+  isNewWordLimitReached: boolean;
+  /** Whether there are words that only a subscriber can study. */
+  hasLockedWords: boolean;
+}
+
+export async function getStudyAvailability(
+  database: Database,
+  scope: StudyScope,
+  collectionId?: string,
+): Promise<StudyAvailability> {
+  const countCards = (where: SQL | undefined) => database.read((executor) => executor.$count(cards, where));
+  const isInScope = isStudyable(scope, collectionId);
+  const isInSubscriberScope = isStudyable({ ...scope, limits: null }, collectionId);
+  const { dueCount, newCount } = await getStudyCounts(database, scope, collectionId);
+  return {
+    availableCount: dueCount + newCount,
+    nextDueAt: await getNextDueAt(database, scope, collectionId),
+    isNewWordLimitReached: newCount === 0 && (await countCards(and(isInScope, isNull(cards.dueAt)))) > 0,
+    hasLockedWords: scope.limits !== null && (await countCards(isInSubscriberScope)) > (await countCards(isInScope)),
+  };
+}

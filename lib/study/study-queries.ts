@@ -1,0 +1,49 @@
+import { and, isNull, sql } from "drizzle-orm";
+import { maxBy, uniqBy } from "es-toolkit";
+
+import type { TargetLanguage } from "@/lib/api/schema.gen";
+import type { Database } from "@/lib/database/database";
+import { words } from "@/lib/database/schema";
+import { normalizeTerm } from "@/lib/words/normalize-text";
+import { loadWords, type Word } from "@/lib/words/word";
+import { findWordsByTerms, listDistractorWords } from "@/lib/words/word-queries";
+
+import { ARTICLES, getBaseTerm, removeArticle } from "./answer-text";
+
+const MAX_SIMILAR_WORD_COUNT = 30;
+
+/** Lists the distractors for the words of `queue`, and their homonyms, whose meanings must not be wrong options. */
+export async function listOptionCandidates(database: Database, lang: TargetLanguage, queue: Word[]): Promise<Word[]> {
+  const collectionIds = queue.map((word) => word.collection.id);
+  const spellings = queue.flatMap(({ term }) => listArticleVariants(term, lang));
+  const distractors = await listDistractorWords(database, lang, collectionIds);
+  const homonyms = await findWordsByTerms(database, lang, spellings);
+  return uniqBy([...distractors, ...homonyms], (word) => word.id);
+}
+
+/** Lists the words of any collection whose term could be the typed `text`. */
+export async function listTypedWordCandidates(database: Database, lang: TargetLanguage, text: string): Promise<Word[]> {
+  const exactWords = await findWordsByTerms(database, lang, listArticleVariants(text, lang));
+  const similarWords = await listSimilarWords(database, removeArticle(normalizeTerm(text), lang));
+  return [...exactWords, ...similarWords.filter((word) => word.collection.lang === lang)];
+}
+
+function listArticleVariants(term: string, lang: TargetLanguage): string[] {
+  const baseTerm = getBaseTerm(term, lang);
+  return [term, baseTerm, ...ARTICLES[lang].map((article) => article + baseTerm)];
+}
+
+/** Matches on the longest token of `text`, which also finds a term with punctuation or an annotation: "¡chao!". */
+function listSimilarWords(database: Database, text: string): Promise<Word[]> {
+  const longestToken = maxBy(text.split(/[\p{P}\s]/u), (token) => token.length);
+  return database.read(async (executor) => {
+    const rows = await executor
+      .select({ id: words.id })
+      .from(words)
+      .where(and(sql`instr(${words.normalizedTerm}, ${longestToken}) > 0`, isNull(words.deletedAt)))
+      .orderBy(sql`abs(length(${words.normalizedTerm}) - ${text.length})`)
+      .limit(MAX_SIMILAR_WORD_COUNT);
+    const wordIds = rows.map((row) => row.id);
+    return loadWords(executor, wordIds);
+  });
+}

@@ -1,0 +1,76 @@
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { AppText } from "@/components/ui/app-text";
+import { Button } from "@/components/ui/button";
+import { FadeInView } from "@/components/ui/fade-in-view";
+import { Icon } from "@/components/ui/icon";
+import { TintedView } from "@/components/ui/tinted-view";
+import { Touchable } from "@/components/ui/touchable";
+import { useServices } from "@/hooks/use-services";
+import { GRADES } from "@/lib/review/schedule-review";
+import type { Feedback } from "@/lib/study/evaluate-response";
+import type { Answer } from "@/lib/study/session-state";
+
+import { formatInterval, formatMistake } from "./card-text";
+import { useStudySession } from "./use-study-session";
+import { VERDICT_STYLES } from "./verdict-styles";
+
+export function FeedbackPanel({ answer: { card, grade, review }, feedback }: { answer: Answer; feedback: Feedback }) {
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+  const { session } = useStudySession();
+  const { word } = card;
+  const { hue } = VERDICT_STYLES[feedback.verdict];
+  const mistake = formatMistake(t, word, feedback);
+  // The background continues under the bottom padding of ScreenContainer.
+  const backgroundStyle = { bottom: -Math.max(useSafeAreaInsets().bottom, 8) };
+
+  useEffect(() => {
+    haptics.play(grade === GRADES.again ? "error" : "success");
+  }, [grade, haptics]);
+
+  return (
+    <FadeInView riseDistance={32} style={{ maxHeight: "60%" }}>
+      <TintedView hue={hue} className="absolute inset-x-0 top-0 rounded-t-sheet" style={backgroundStyle} />
+      <View className="shrink px-5 py-2">
+        <View className="flex-row flex-wrap items-center justify-between">
+          <AppText role="heading" variant="subheading" color={hue}>
+            {t(`study.verdicts.${feedback.verdict}`)}
+          </AppText>
+          <Touchable
+            accessibilityLabel={t("study.undo")}
+            onPress={() => void session.undoAnswer()}
+            className="flex-row items-center gap-1.5"
+          >
+            <Icon name="arrow-undo" size={16} color="muted" />
+            <AppText variant="captionStrong" color="muted">
+              {t("study.undo")}
+            </AppText>
+          </Touchable>
+        </View>
+        <ScrollView className="mb-3.5 grow-0" alwaysBounceVertical={false}>
+          {mistake ? (
+            <AppText variant="bodyStrong" color={hue}>
+              {mistake}
+            </AppText>
+          ) : null}
+          <AppText>
+            <AppText variant="bodyStrong" accessibilityLanguage={word.collection.lang}>
+              {word.term}
+            </AppText>{" "}
+            {t("study.means", { translation: word.translation })}
+          </AppText>
+          <AppText color="muted">
+            {review
+              ? t("study.feedback.nextDue", { duration: formatInterval(t, review.state) })
+              : t("study.feedback.practice")}
+          </AppText>
+        </ScrollView>
+        <Button label={t("common.continue")} onPress={session.dismissFeedback} />
+      </View>
+    </FadeInView>
+  );
+}

@@ -1,0 +1,48 @@
+import { compact } from "es-toolkit";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions, View } from "react-native";
+
+import { AppText } from "@/components/ui/app-text";
+import { TintedView } from "@/components/ui/tinted-view";
+import { Touchable } from "@/components/ui/touchable";
+import { scheduleReview, type Grade } from "@/lib/review/schedule-review";
+import type { StudyCard } from "@/lib/study/study-card";
+
+import { formatInterval } from "./card-text";
+import { getGradeOptions } from "./grade-options";
+
+/** With larger text, four labels do not fit on one row, so the buttons form two rows. */
+const MAX_SINGLE_ROW_FONT_SCALE = 1.2;
+
+export function GradeButtons({ card, onGrade }: { card: StudyCard; onGrade: (grade: Grade) => void }) {
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const { state } = card.word;
+  return (
+    <View className="-mx-1 flex-row flex-wrap gap-1.5">
+      {Object.values(getGradeOptions(card)).map(({ grade, labelKey, hue }) => {
+        // The interval does not depend on the time of the review.
+        const interval = card.isPractice ? null : formatInterval(t, scheduleReview(state, grade, state.dueAt));
+        return (
+          <Touchable
+            key={grade}
+            accessibilityLabel={compact([t(labelKey), interval]).join(", ")}
+            onPress={() => onGrade(grade)}
+            className={fontScale > MAX_SINGLE_ROW_FONT_SCALE ? "grow basis-2/5" : "flex-1"}
+          >
+            <TintedView hue={hue} className="min-h-16 grow items-center justify-center rounded-option border py-1.5">
+              <AppText variant="bodyStrong" color={hue} className="text-center font-inter-bold">
+                {t(labelKey)}
+              </AppText>
+              {interval ? (
+                <AppText variant="caption" color={hue}>
+                  {interval}
+                </AppText>
+              ) : null}
+            </TintedView>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,82 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { SpeakButton } from "@/components/speak-button";
+import { Button } from "@/components/ui/button";
+import { IconButton } from "@/components/ui/icon-button";
+import { useAccount } from "@/hooks/use-account";
+import { getTermUtterance } from "@/lib/study/audio-preloader";
+import { getCurrentAnswer } from "@/lib/study/session-state";
+import type { StudyCard } from "@/lib/study/study-card";
+import type { Word } from "@/lib/words/word";
+
+import { PromptText } from "./prompt-text";
+import { QuizInstruction } from "./quiz-instruction";
+import { QuizOption, type OptionStatus } from "./quiz-option";
+import { SessionLayout } from "./session-layout";
+import { useStudySession } from "./use-study-session";
+
+/** The "choice" and "listen" mechanics, which differ only in their prompt. */
+export function OptionExercise({ card }: { card: StudyCard }) {
+  const { t } = useTranslation();
+  const { session, state } = useStudySession();
+  const feedback = getCurrentAnswer(state)?.feedback;
+  const isListenCard = card.mechanic === "listen";
+
+  function getOptionStatus({ id }: Word): OptionStatus {
+    if (!feedback) return "selectable";
+    if (id === card.word.id) return "correct";
+    return id === feedback.selectedWordId ? "wrong" : "unselected";
+  }
+
+  const footer = isListenCard && (
+    <Button label={t("study.listen.skip")} variant="plain" onPress={() => session.setAudioEnabled(false)} />
+  );
+
+  return (
+    <SessionLayout footer={footer}>
+      <QuizInstruction card={card} />
+      <View className="max-h-11 min-h-2 grow" />
+      {isListenCard ? <AudioPrompt word={card.word} /> : <TermPrompt word={card.word} />}
+      <View className="max-h-12 min-h-4 grow" />
+      <View className="gap-2.5">
+        {card.options.map((option, index) => (
+          <QuizOption
+            key={option.id}
+            word={option}
+            index={index}
+            status={getOptionStatus(option)}
+            onSelect={() => session.submitResponse(card, { kind: "option", wordId: option.id })}
+          />
+        ))}
+      </View>
+    </SessionLayout>
+  );
+}
+
+function TermPrompt({ word }: { word: Word }) {
+  return (
+    <View className="flex-row items-center justify-center gap-3">
+      <PromptText text={word.term} lang={word.collection.lang} />
+      <SpeakButton {...getTermUtterance(word)} />
+    </View>
+  );
+}
+
+/** Not a SpeakButton, whose label would reveal the term. */
+function AudioPrompt({ word }: { word: Word }) {
+  const { t } = useTranslation();
+  const { wordPlayer } = useAccount();
+  return (
+    <View className="self-center rounded-full bg-primary-tint p-2">
+      <IconButton
+        accessibilityLabel={t("study.listen.play")}
+        icon="volume-high"
+        iconSize={34}
+        color="on-fill"
+        className="size-[68px] bg-primary-fill"
+        onPress={() => void wordPlayer.play(getTermUtterance(word))}
+      />
+    </View>
+  );
+}

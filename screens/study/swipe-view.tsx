@@ -1,0 +1,104 @@
+import type { PropsWithChildren } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+  withTiming,
+  type SharedValue,
+} from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+
+import { AppText } from "@/components/ui/app-text";
+import { TintedView } from "@/components/ui/tinted-view";
+import type { Grade } from "@/lib/review/schedule-review";
+
+import type { GradeOption } from "./grade-options";
+
+// An offset is a fraction of the card's width, negative to the left.
+const SWIPE_THRESHOLD_OFFSET = 0.35;
+const EXIT_OFFSET = 1.3;
+const EXIT_DURATION_MS = 160;
+/** A release counts as far as the card would travel in this time, so that a short flick is enough. */
+const VELOCITY_PROJECTION_SEC = 0.08;
+const ACTIVATION_DISTANCE = 12;
+const HORIZONTAL_MARGIN = 40;
+
+interface SwipeViewProps extends PropsWithChildren {
+  isEnabled: boolean;
+  leftOption: GradeOption;
+  rightOption: GradeOption;
+  onSwipe: (grade: Grade) => Promise<void>;
+}
+
+export function SwipeView({ isEnabled, leftOption, rightOption, onSwipe, children }: SwipeViewProps) {
+  const cardWidth = useWindowDimensions().width - HORIZONTAL_MARGIN;
+  const offset = useSharedValue(0);
+
+  async function completeSwipe(direction: number) {
+    await onSwipe((direction < 0 ? leftOption : rightOption).grade);
+    // The card is still mounted if its grade was not saved.
+    offset.set(withSpring(0));
+  }
+
+  const panGesture = Gesture.Pan()
+    .withTestId("card-swipe")
+    .enabled(isEnabled)
+    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onUpdate(({ translationX }) => offset.set(translationX / cardWidth))
+    .onEnd(({ translationX, velocityX }, isReleased) => {
+      const direction = Math.sign(translationX);
+      const projectedOffset = (translationX + velocityX * VELOCITY_PROJECTION_SEC) / cardWidth;
+      if (isReleased && direction * projectedOffset >= SWIPE_THRESHOLD_OFFSET) {
+        const config = { duration: EXIT_DURATION_MS };
+        offset.set(withTiming(direction * EXIT_OFFSET, config, () => scheduleOnRN(completeSwipe, direction)));
+      } else {
+        offset.set(withSpring(0));
+      }
+    });
+
+  const cardStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: offset.get() * cardWidth },
+      { rotate: `${offset.get() * 10}deg` },
+      { scale: 1 - Math.abs(offset.get()) / 10 },
+    ],
+  }));
+
+  return (
+    <GestureDetector gesture={panGesture} touchAction="pan-y">
+      <Animated.View style={[{ flexGrow: 1 }, cardStyle]}>
+        {children}
+        <GradeOverlay option={leftOption} offset={offset} direction={-1} />
+        <GradeOverlay option={rightOption} offset={offset} direction={1} />
+      </Animated.View>
+    </GestureDetector>
+  );
+}
+
+interface GradeOverlayProps {
+  option: GradeOption;
+  offset: SharedValue<number>;
+  direction: -1 | 1;
+}
+
+/** Shows the grade that a release gives. It is fully opaque from the threshold on. */
+function GradeOverlay({ option: { hue, labelKey }, offset, direction }: GradeOverlayProps) {
+  const { t } = useTranslation();
+  const opacityStyle = useAnimatedStyle(() => ({
+    opacity: Math.min(1, Math.max(0, (direction * offset.get()) / SWIPE_THRESHOLD_OFFSET)),
+  }));
+  return (
+    <Animated.View aria-hidden style={[StyleSheet.absoluteFill, { pointerEvents: "none" }, opacityStyle]}>
+      <TintedView hue={hue} className="flex-1 rounded-sheet border-2 px-5 pt-16">
+        <View className={direction > 0 ? "self-start" : "self-end"}>
+          <AppText variant="title" color={hue}>
+            {t(labelKey)}
+          </AppText>
+        </View>
+      </TintedView>
+    </Animated.View>
+  );
+}

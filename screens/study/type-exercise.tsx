@@ -1,0 +1,54 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { getCurrentAnswer } from "@/lib/study/session-state";
+import type { StudyCard } from "@/lib/study/study-card";
+
+import { AnswerComparison } from "./answer-comparison";
+import { AnswerInput } from "./answer-input";
+import { CollectionBadge } from "./collection-badge";
+import { PromptText } from "./prompt-text";
+import { QuizInstruction } from "./quiz-instruction";
+import { SessionLayout } from "./session-layout";
+import { useStudySession } from "./use-study-session";
+
+export function TypeExercise({ card }: { card: StudyCard }) {
+  const { t } = useTranslation();
+  const { session, state } = useStudySession();
+  // The text outlives the input, so that Undo restores it.
+  const [text, setText] = useState("");
+  const feedback = getCurrentAnswer(state)?.feedback;
+  const { word } = card;
+
+  const input = (
+    <AnswerInput
+      text={text}
+      lang={word.collection.lang}
+      onChangeText={setText}
+      onSubmit={() => session.submitResponse(card, { kind: "text", text })}
+    />
+  );
+
+  return (
+    <SessionLayout footer={input}>
+      <QuizInstruction card={card}>
+        {!feedback && (
+          <Button
+            label={t("study.type.skip")}
+            variant="plain"
+            size="compact"
+            className="-my-2 -mr-2"
+            onPress={() => session.submitResponse(card, { kind: "skip" })}
+          />
+        )}
+      </QuizInstruction>
+      <View className="grow items-center justify-center gap-3 py-2">
+        <PromptText text={word.translation} lang={word.translationLang} />
+        <CollectionBadge collection={word.collection} />
+      </View>
+      {feedback && <AnswerComparison word={word} feedback={feedback} />}
+    </SessionLayout>
+  );
+}
