@@ -32,7 +32,7 @@ module.exports = defineConfig([
       "import/no-unresolved": "off",
     },
   },
-  { files: ["**/*.config.js"], languageOptions: { globals: globals.node } },
+  { files: ["**/*.config.js", "plugins/*.js"], languageOptions: { globals: globals.node } },
   { files: ["tailwind.config.ts", "test/setup.ts"], rules: { "@typescript-eslint/no-require-imports": "off" } },
   restrictImports(["index.ts", "{services,widgets,modules}/**"], [devImports]),
   restrictImports(["{navigation,screens}/**"], [devImports, adapterImports]),

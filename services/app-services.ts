@@ -7,6 +7,7 @@ import type { FileService } from "./files/file-service";
 import type { HapticsService } from "./haptics/haptics-service";
 import type { KeepAwakeService } from "./keep-awake/keep-awake-service";
 import type { LifecycleService } from "./lifecycle/lifecycle-service";
+import type { ListenPlaybackService } from "./listen-playback/listen-playback-service";
 import type { MicrophoneService } from "./microphone/microphone-service";
 import type { NetworkService } from "./network/network-service";
 import type { NotificationService } from "./notifications/notification-service";
@@ -32,6 +33,7 @@ export interface AppServices {
   haptics: HapticsService;
   keepAwake: KeepAwakeService;
   lifecycle: LifecycleService;
+  listenPlayback: ListenPlaybackService;
   microphone: MicrophoneService;
   network: NetworkService;
   notifications: NotificationService;

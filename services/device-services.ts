@@ -12,6 +12,7 @@ import { deviceFiles } from "./files/device-files";
 import { deviceHaptics } from "./haptics/device-haptics";
 import { deviceKeepAwake } from "./keep-awake/device-keep-awake";
 import { createDeviceLifecycle } from "./lifecycle/device-lifecycle";
+import { deviceListenPlayback } from "./listen-playback/device-listen-playback";
 import { createDeviceMicrophone } from "./microphone/device-microphone";
 import { createDeviceNetwork } from "./network/device-network";
 import { createDeviceNotifications } from "./notifications/device-notifications";
@@ -37,6 +38,7 @@ export function createDeviceServices(apiUrl: string): AppServices {
     haptics: deviceHaptics,
     keepAwake: deviceKeepAwake,
     lifecycle: createDeviceLifecycle(),
+    listenPlayback: deviceListenPlayback,
     microphone: createDeviceMicrophone(),
     network: createDeviceNetwork(apiUrl),
     notifications: createDeviceNotifications(languageTag),

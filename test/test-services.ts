@@ -11,6 +11,7 @@ import type { Utterance } from "@/services/speech/speech-service";
 import { createFakeDocumentPicker } from "./fakes/fake-document-picker";
 import { createFakeFiles } from "./fakes/fake-files";
 import { createFakeKeepAwake } from "./fakes/fake-keep-awake";
+import { createFakeListenPlayback } from "./fakes/fake-listen-playback";
 import { createFakeMicrophone } from "./fakes/fake-microphone";
 import { createFakeServer, type FakeServerOptions } from "./fakes/fake-server";
 import { createFakeSocket } from "./fakes/fake-socket";
@@ -36,6 +37,7 @@ export function createTestServices(serverOptions: FakeServerOptions = {}) {
     haptics: { play: jest.fn() },
     keepAwake: createFakeKeepAwake(),
     lifecycle: { isForeground: createStore<boolean>(() => true) },
+    listenPlayback: createFakeListenPlayback(),
     microphone: createFakeMicrophone(),
     network: server.network,
     notifications: createFakeNotifications(),

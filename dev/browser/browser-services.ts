@@ -15,6 +15,7 @@ import { browserClipPlayer } from "./browser-clip-player";
 import { browserDocumentPicker } from "./browser-document-picker";
 import { browserFiles } from "./browser-files";
 import { browserKeepAwake } from "./browser-keep-awake";
+import { createBrowserListenPlayback } from "./browser-listen-playback";
 import { createBrowserMicrophone } from "./browser-microphone";
 import { createBrowserScreenReader } from "./browser-screen-reader";
 import { browserTimePicker } from "./browser-time-picker";
@@ -33,6 +34,7 @@ export function createBrowserServices(apiUrl: string): Omit<AppServices, "billin
     haptics: { play: noop },
     keepAwake: browserKeepAwake,
     lifecycle: createDeviceLifecycle(),
+    listenPlayback: createBrowserListenPlayback(),
     microphone: createBrowserMicrophone(),
     network: createDeviceNetwork(apiUrl),
     notifications: createFakeNotifications(),
