@@ -11,17 +11,24 @@ export function setLastPlayedCollection(database: Database, collectionId: string
   return database.write((executor) => setMetadata(executor, "lastPlayedCollectionId", collectionId));
 }
 
-/** On a device that has played nothing yet, this is the collection of the account's latest review. */
+/**
+ * Falls back to the collection of the account's latest review when this device has played nothing, or when its
+ * collection was deleted or is in the other language.
+ */
 export async function getLastPlayedCollection(
   database: Database,
   scope: StudyScope,
 ): Promise<CollectionSummary | null> {
-  const collectionId = await database.read(
-    async (executor) =>
-      (await getMetadata(executor, "lastPlayedCollectionId")) ?? findLastReviewedCollectionId(executor),
-  );
-  const collection = collectionId ? await getCollection(database, scope, collectionId) : null;
-  return collection?.lang === scope.targetLang ? collection : null;
+  for (const findCollectionId of [findLastOpenedCollectionId, findLastReviewedCollectionId]) {
+    const collectionId = await database.read(findCollectionId);
+    const collection = collectionId ? await getCollection(database, scope, collectionId) : null;
+    if (collection?.lang === scope.targetLang) return collection;
+  }
+  return null;
+}
+
+function findLastOpenedCollectionId(executor: Executor): Promise<string | undefined> {
+  return getMetadata(executor, "lastPlayedCollectionId");
 }
 
 async function findLastReviewedCollectionId(executor: Executor): Promise<string | undefined> {

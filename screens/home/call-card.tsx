@@ -7,6 +7,7 @@ import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Gradient } from "@/components/ui/gradient";
 import { useUser } from "@/hooks/use-account";
+import { useIsOnline } from "@/hooks/use-services";
 import type { HomeSummary } from "@/lib/progress/home-summary";
 import { MAX_SUGGESTED_WORD_COUNT } from "@/lib/review/suggest-call-words";
 
@@ -18,8 +19,11 @@ type DueWords = Pick<HomeSummary, "dueCount" | "dueTerms">;
 export function CallCard({ dueCount, dueTerms }: DueWords) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const { width } = useWindowDimensions();
   const suggestedCount = Math.min(dueCount, MAX_SUGGESTED_WORD_COUNT);
+  const invitation =
+    dueCount > 0 ? t("home.callWithDueWords", { count: suggestedCount }) : t("home.callWithoutDueWords");
 
   return (
     <View className="gap-3.5 overflow-hidden rounded-card p-5">
@@ -27,11 +31,9 @@ export function CallCard({ dueCount, dueTerms }: DueWords) {
       <View className="flex-row items-start">
         <View className="flex-1 gap-1.5">
           <AppText role="heading" variant="heading" color="on-fill">
-            {t("home.callTitle")}
+            {t(isOnline ? "home.callTitle" : "home.offlineCallTitle")}
           </AppText>
-          <AppText color="on-fill">
-            {dueCount > 0 ? t("home.callWithDueWords", { count: suggestedCount }) : t("home.callWithoutDueWords")}
-          </AppText>
+          <AppText color="on-fill">{isOnline ? invitation : t("home.offlineCallMessage")}</AppText>
         </View>
         <View className="-mr-3 -mt-3">
           <Luna size={Math.min(width * AVATAR_WIDTH_FRACTION, MAX_AVATAR_SIZE)} />

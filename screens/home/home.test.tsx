@@ -63,6 +63,14 @@ test("shows the due, new and learned words although sync fails", async () => {
   expect(screen.getByRole("button", { name: "Words learned, 1 of 2 you have started" })).toBeOnTheScreen();
 });
 
+test("says that the call must wait while the phone is offline", async () => {
+  await renderApp(services);
+
+  await act(async () => services.network.isOnline.setState(false));
+
+  expect(await screen.findByText(/Call her when you’re back online/)).toBeOnTheScreen();
+});
+
 test("offers new words when none is due", async () => {
   await seedCollection(await openTestDatabase(services), { words: [{ term: "el té" }] });
 
