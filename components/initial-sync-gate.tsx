@@ -3,8 +3,7 @@ import type { PropsWithChildren } from "react";
 import { useStore } from "zustand";
 
 import { useAccount } from "@/hooks/use-account";
-import { useDatabaseQuery } from "@/hooks/use-database-query";
-import { getInitialSyncState } from "@/lib/sync/initial-sync";
+import { useInitialSyncState } from "@/hooks/use-initial-sync-state";
 
 import { ErrorState } from "./error-state";
 import { QueryContent } from "./query-content";
@@ -17,7 +16,7 @@ export function InitialSyncGate({
 }: PropsWithChildren<{ skeletonHeights: readonly number[] }>) {
   const { sync } = useAccount();
   const syncError = useStore(sync.status, (status) => status.lastError);
-  const stateQuery = useDatabaseQuery(["initialSyncState"], getInitialSyncState);
+  const stateQuery = useInitialSyncState();
   const retry = useMutation({ mutationFn: () => sync.syncNow() });
 
   return (

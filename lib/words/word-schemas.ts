@@ -3,7 +3,7 @@ import { z } from "zod";
 export const MAX_LENGTHS = { title: 50, term: 60, translation: 120, example: 200, definition: 500 } as const;
 
 /** Returns one trimmed line without control characters, with accents in their composed form. */
-function cleanText(text: string): string {
+export function cleanText(text: string): string {
   return text
     .normalize("NFC")
     .replace(/[\s\p{Cc}]+/gu, " ")

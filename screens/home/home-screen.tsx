@@ -6,6 +6,7 @@ import { ScreenContainer } from "@/components/screen-container";
 import { FadeInView } from "@/components/ui/fade-in-view";
 import { useCurrentTime } from "@/hooks/use-current-time";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
+import { useInitialSyncState } from "@/hooks/use-initial-sync-state";
 import { useSyncRefreshControl } from "@/hooks/use-sync-refresh-control";
 import { getHomeSummary, type HomeSummary } from "@/lib/progress/home-summary";
 
@@ -22,12 +23,12 @@ export function HomeScreen() {
   const now = useCurrentTime();
   const summaryQuery = useDatabaseQuery(["homeSummary", now], getHomeSummary);
   const refreshControl = useSyncRefreshControl();
+  // Until the first sync has pulled every log, the streak would be too low.
+  const hasFullHistory = useInitialSyncState().data === "complete";
+  const streakDays = hasFullHistory ? summaryQuery.data?.streak.currentDays : undefined;
 
   return (
-    <ScreenContainer
-      header={<HomeHeader now={now} streakDays={summaryQuery.data?.streak.currentDays} />}
-      refreshControl={refreshControl}
-    >
+    <ScreenContainer header={<HomeHeader now={now} streakDays={streakDays} />} refreshControl={refreshControl}>
       <InitialSyncGate skeletonHeights={SKELETON_HEIGHTS}>
         <QueryContent query={summaryQuery} skeletonHeights={SKELETON_HEIGHTS}>
           {(summary) => <HomeContent summary={summary} now={now} />}

@@ -153,6 +153,12 @@ describe("after the first sync fails", () => {
     expect(screen.queryByText("Add or pick a collection to start.")).not.toBeOnTheScreen();
   });
 
+  test("does not show a streak of 0", async () => {
+    await screen.findByRole("button", { name: "Try again" });
+
+    expect(screen.queryByRole("button", { name: /in a row/ })).not.toBeOnTheScreen();
+  });
+
   test("shows the skeleton until a retry has finished", async () => {
     services.server.setHandler("GET /builtin-collections", () => new Promise((resolve) => setTimeout(resolve, 5000)));
 

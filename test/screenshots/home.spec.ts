@@ -12,8 +12,10 @@ test("a month of history", async ({ app, page, context, captureScreen }) => {
 
   await context.setOffline(true);
   await expect(page.getByRole("alert")).toBeVisible();
-  await page.getByRole("button", { name: app.t("home.listenTo", { title: "" }) }).scrollIntoViewIfNeeded();
   await captureScreen("home-offline");
+
+  await page.getByRole("heading", { name: app.t("home.lastPlayed") }).evaluate((heading) => heading.scrollIntoView());
+  await captureScreen("home-last-played");
 });
 
 test("no words", async ({ app, captureScreen }) => {
@@ -40,6 +42,7 @@ test("a first sync that times out", async ({ app, page, captureScreen }) => {
   // A route handler that never responds.
   await page.route("**/builtin-collections*", () => undefined);
   await app.signIn(seededUsers.es);
+  await app.openTab("home");
   await expect(page.getByRole("progressbar", { name: app.t("common.loading") })).toBeVisible();
   await captureScreen("home-loading");
 
