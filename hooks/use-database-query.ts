@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { keepPreviousData, useQuery, useQueryClient, type QueryKey } from "@tanstack/react-query";
 import { useEffect } from "react";
 
@@ -13,9 +14,12 @@ export function useDatabaseQuery<Data>(
 ) {
   const { database, userId } = useAccount();
   const scope = useStudyScope();
+  const isFocused = useIsFocused();
   return useQuery({
     queryKey: ["database", userId, scope, ...key],
     queryFn: () => readData(database, scope),
+    // A covered screen reloads when it is shown again, so that it does not delay the visible one.
+    enabled: isFocused,
     placeholderData: keepPreviousData,
   });
 }

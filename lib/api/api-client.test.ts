@@ -43,6 +43,13 @@ test("rejects with timeout after 10 seconds without a response", async () => {
   jest.useRealTimers();
 });
 
+test("rejects with network_error when the connection drops during the body", async () => {
+  const body = new ReadableStream({ pull: (controller) => controller.error(new Error("connection reset")) });
+  const { api } = createTestClient(async () => new Response(body));
+
+  await expect(api.GET("/me")).rejects.toMatchObject({ code: "network_error" });
+});
+
 test("reports a 401 for the current token", async () => {
   const { api, onUnauthorized } = createTestClient(async () => createErrorResponse(401, "unauthorized"));
 

@@ -46,7 +46,10 @@ async function sendWithTimeout(sendRequest: SendRequest, request: Request): Prom
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
   try {
-    return await sendRequest(request, { signal: controller.signal });
+    const response = await sendRequest(request, { signal: controller.signal });
+    // fetch resolves at the headers. Reading a clone applies the timeout and the error codes to the body too.
+    await response.clone().arrayBuffer();
+    return response;
   } catch (error) {
     throw new ApiError(controller.signal.aborted ? "timeout" : "network_error", `request failed: ${String(error)}`);
   } finally {

@@ -86,3 +86,11 @@ func TestLogContainsNoCredentialsOrUserText(t *testing.T) {
 		assert.NotContains(t, server.Logs.String(), privateText)
 	}
 }
+
+func TestLargeJSONResponseIsCompressed(t *testing.T) {
+	user := apitest.StartServer(t).CreateUser()
+	request := user.NewRequest(http.MethodGet, "/builtin-collections?nativeLang=en", nil)
+	request.Header.Set("Accept-Encoding", "gzip")
+
+	assert.Equal(t, "gzip", user.Do(request).Header.Get("Content-Encoding"))
+}

@@ -7,6 +7,7 @@ import (
 	"net/http"
 
 	"github.com/gin-gonic/gin"
+	"github.com/klauspost/compress/gzhttp"
 
 	"dilo.app/server/api"
 	"dilo.app/server/internal/account"
@@ -62,7 +63,11 @@ func NewRouter(handlers Handlers, options RouterOptions) (http.Handler, error) {
 	api.RegisterHandlersWithOptions(router, server, api.GinServerOptions{
 		ErrorHandler: func(ctx *gin.Context, err error, _ int) { writeBindingError(ctx, err) },
 	})
-	return router, nil
+	compress, err := gzhttp.NewWrapper(gzhttp.ContentTypes([]string{"application/json"}), gzhttp.EnableZstd(false))
+	if err != nil {
+		return nil, err
+	}
+	return compress(router), nil
 }
 
 // copyContext passes handlers a copy of the Gin context. Gin reuses the original for the next request, while
