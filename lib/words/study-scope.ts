@@ -1,8 +1,7 @@
-import { and, eq, inArray, ne, or, sql, type SQL } from "drizzle-orm";
-import { QueryBuilder } from "drizzle-orm/sqlite-core";
+import { and, eq, sql, type SQL } from "drizzle-orm";
 
 import type { Level, TargetLanguage } from "@/lib/api/schema.gen";
-import { calls, cards, enrollments } from "@/lib/database/schema";
+import { cards, enrollments } from "@/lib/database/schema";
 
 export interface StudyLimits {
   /** Null until the server has seen the first enrollment. */
@@ -33,18 +32,13 @@ export function selectFreeCollectionId({ freeCollectionId }: StudyLimits): SQL {
   return sql`coalesce(${freeCollectionId}, (select collection_id from ${enrollments} order by rowid limit 1))`;
 }
 
-function isWithinLimits(limits: StudyLimits): SQL | undefined {
-  const oldestOwnWordIds = new QueryBuilder()
-    .select({ wordId: cards.wordId })
-    .from(cards)
-    .where(ne(cards.source, "builtin"))
-    .orderBy(cards.createdAt, cards.wordId)
-    .limit(limits.ownWordCount);
-  const trialCallWordIds = sql`(select value from ${calls}, json_each(${calls.usedWordIds}) where ${calls.isTrial})`;
-
-  return or(
-    eq(cards.collectionId, selectFreeCollectionId(limits)),
-    inArray(cards.wordId, oldestOwnWordIds),
-    inArray(cards.wordId, trialCallWordIds),
-  );
+/** Matches the free collection, the oldest own words and the words used in the trial call. */
+function isWithinLimits(limits: StudyLimits): SQL {
+  // Every index contains rowid, so the outer query does not read the table rows that it discards.
+  return sql`${cards}.rowid in (
+    select rowid from cards where collection_id = ${selectFreeCollectionId(limits)}
+    union all select * from (
+      select rowid from cards where source != 'builtin' order by created_at, word_id limit ${limits.ownWordCount})
+    union all select rowid from cards
+      where word_id in (select value from calls, json_each(used_word_ids) where is_trial))`;
 }
