@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import type { TextInput } from "react-native";
+import { View, type TextInput } from "react-native";
 import { useStore } from "zustand";
 
 import { ScreenContainer } from "@/components/screen-container";
@@ -18,7 +18,7 @@ import { suggestCallWords } from "@/lib/review/suggest-call-words";
 import { ScenarioGrid } from "./scenario-grid";
 import { StartCallFooter } from "./start-call-footer";
 import { SuggestedWordsSection } from "./suggested-words-section";
-import { TurnModeSection } from "./turn-mode-section";
+import { TurnModePicker } from "./turn-mode-picker";
 
 export function CallSetupForm({ header, preferences }: { header: ReactNode; preferences: CallPreferences }) {
   const { t } = useTranslation();
@@ -54,20 +54,22 @@ export function CallSetupForm({ header, preferences }: { header: ReactNode; pref
   const footer = (
     <>
       {scenario === "custom" && (
-        <TextField
-          ref={customField}
-          label={t("call.setup.customLabel")}
-          placeholder={t("call.setup.customPlaceholder")}
-          hint={t("call.setup.customNote")}
-          error={isSubmitted && customError ? t(`call.setup.customErrors.${customError}`, { maxLength }) : undefined}
-          characterLimit={maxLength}
-          value={customScenario}
-          onChangeText={setCustomScenario}
-          multiline
-          returnKeyType="done"
-          submitBehavior="blurAndSubmit"
-          className="max-h-24"
-        />
+        <View className="-mx-4 -mt-2 border-t border-border px-4 pt-3">
+          <TextField
+            ref={customField}
+            label={t("call.setup.customLabel")}
+            placeholder={t("call.setup.customPlaceholder")}
+            hint={t("call.setup.customNote")}
+            error={isSubmitted && customError ? t(`call.setup.customErrors.${customError}`, { maxLength }) : undefined}
+            characterLimit={maxLength}
+            value={customScenario}
+            onChangeText={setCustomScenario}
+            multiline
+            returnKeyType="done"
+            submitBehavior="blurAndSubmit"
+            className="max-h-24"
+          />
+        </View>
       )}
       <StartCallFooter isManual={turnMode === "manual"} isReady={!words.isPending} validateRequest={validateRequest} />
     </>
@@ -88,7 +90,7 @@ export function CallSetupForm({ header, preferences }: { header: ReactNode; pref
         </Section>
       )}
       <SuggestedWordsSection query={words} />
-      <TurnModeSection value={turnMode} onChange={(value) => choices.setState({ turnMode: value })} />
+      <TurnModePicker value={turnMode} onChange={(value) => choices.setState({ turnMode: value })} />
     </ScreenContainer>
   );
 }

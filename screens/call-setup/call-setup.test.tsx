@@ -7,8 +7,13 @@ import { enterText, pressButton } from "@/test/render-app";
 import { renderCallSetup } from "@/test/render-call";
 import { createTestServices } from "@/test/test-services";
 
-const selectOption = (name: string) => userEvent.press(screen.getByRole("radio", { name }));
+const selectOption = (name: string | RegExp) => userEvent.press(screen.getByRole("radio", { name }));
 const waitForCallScreen = () => screen.findByText("Calling Luna…");
+
+async function selectTurnMode(name: RegExp) {
+  await pressButton(/^How you answer/);
+  await selectOption(name);
+}
 
 test("acceptance check 7: offline, the message appears and the start button is disabled", async () => {
   const { services } = await renderCallSetup();
@@ -67,13 +72,15 @@ test("sends the pending profile and words before it creates the call", async () 
 
 test("remembers the choices", async () => {
   const { openScreen } = await renderCallSetup();
-  const choices = ["Free talk", "15 min", "Tap to talk"];
+  const choices = ["Free talk", "15 min"];
   for (const name of choices) await selectOption(name);
+  await selectTurnMode(/^Tap to talk/);
 
   await pressButton("Close");
   await openScreen("CallSetup");
 
   for (const name of choices) expect(await screen.findByRole("radio", { name })).toBeChecked();
+  expect(screen.getByRole("button", { name: "How you answer, Tap to talk" })).toBeOnTheScreen();
 });
 
 test.each([
@@ -116,7 +123,7 @@ test("offers a typed call when voice is unavailable", async () => {
 test("a typed call asks for no microphone permission", async () => {
   const { services } = await renderCallSetup();
 
-  await selectOption("Type");
+  await selectTurnMode(/^Type/);
   await pressButton("Call Luna");
   await waitForCallScreen();
 

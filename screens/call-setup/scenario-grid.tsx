@@ -14,16 +14,16 @@ export function ScenarioGrid({ value, onChange }: { value: Scenario; onChange: (
   const hasTwoColumns = useWindowDimensions().fontScale <= MAX_TWO_COLUMN_FONT_SCALE;
   return (
     <Section title={t("call.setup.situation")}>
-      <View role="radiogroup" accessibilityLabel={t("call.setup.situation")} className="flex-row flex-wrap gap-2.5">
+      <View role="radiogroup" accessibilityLabel={t("call.setup.situation")} className="flex-row flex-wrap gap-2">
         {scenarioValues.map((scenario) => (
           <OptionCard
             key={scenario}
             title={t(`scenarios.${scenario}`)}
-            leading={<IconTile {...scenarioIcons[scenario]} size={40} />}
+            leading={<IconTile {...scenarioIcons[scenario]} size={36} />}
             isStacked={hasTwoColumns}
             isSelected={scenario === value}
             onSelect={() => onChange(scenario)}
-            className={hasTwoColumns ? "grow basis-2/5 py-3" : "w-full"}
+            className={hasTwoColumns ? "grow basis-2/5 gap-1.5 py-2.5" : "w-full"}
           />
         ))}
       </View>

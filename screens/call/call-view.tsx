@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { useWindowDimensions } from "react-native";
 import { useStore } from "zustand";
 
 import { ScreenContainer } from "@/components/screen-container";
@@ -15,11 +14,9 @@ import { CallHeader } from "./call-header";
 import { LiveTranscript } from "./live-transcript";
 import { getTurnAction } from "./turn-action";
 import { TutorStage } from "./tutor-stage";
+import { useCallLayout } from "./use-call-layout";
 import { useTurnAnnouncements } from "./use-turn-announcements";
 import { WordChecklist } from "./word-checklist";
-
-const MIN_STAGE_WINDOW_HEIGHT = 740;
-const MAX_REGULAR_FONT_SCALE = 1.3;
 
 export function CallView({ call, session }: { call: Call; session: CallSession }) {
   const state = useStore(session.state);
@@ -30,11 +27,7 @@ export function CallView({ call, session }: { call: Call; session: CallSession }
   const [hintTurnId, setHintTurnId] = useState<string>();
   const [wordToType, setWordToType] = useState<Word>();
   useTurnAnnouncements(session.state, words);
-
-  // When space is short, the transcript keeps it: Luna moves into the header, and then the words into one row.
-  const { height, fontScale } = useWindowDimensions();
-  const isDense = state.isTyping || fontScale > MAX_REGULAR_FONT_SCALE;
-  const hasStage = !isDense && height >= MIN_STAGE_WINDOW_HEIGHT;
+  const { stageAvatarSize, isSingleRow } = useCallLayout(hasCaptions);
 
   const hasHint = state.tutorLine !== null && state.tutorLine.turnId === hintTurnId;
   const usedWordIds = state.usedWords.map((usedWord) => usedWord.wordId);
@@ -50,7 +43,7 @@ export function CallView({ call, session }: { call: Call; session: CallSession }
       isAlwaysDark
       isScrollable={false}
       onMagicTap={() => getTurnAction(state, session).run?.()}
-      header={<CallHeader call={call} session={session} hasAvatar={!hasStage} />}
+      header={<CallHeader call={call} session={session} hasAvatar={stageAvatarSize === null} />}
       footer={
         <CallFooter session={session} lang={call.lang} termToType={termToType}>
           <CallControls
@@ -64,12 +57,15 @@ export function CallView({ call, session }: { call: Call; session: CallSession }
         </CallFooter>
       }
     >
-      {hasStage && <TutorStage session={session} isLarge={!hasCaptions} />}
+      {stageAvatarSize !== null && (
+        <TutorStage session={session} avatarSize={stageAvatarSize} isExpanded={!hasCaptions} />
+      )}
       <WordChecklist
         words={words}
         usedWordIds={usedWordIds}
+        promptedWordId={state.tutorLine?.promptedWordId}
         isTyping={state.isTyping}
-        isSingleRow={isDense}
+        isSingleRow={isSingleRow}
         onTypeWord={startTypingWord}
       />
       <LiveTranscript session={session} lang={call.lang} words={words} hasCaptions={hasCaptions} hasHint={hasHint} />

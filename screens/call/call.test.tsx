@@ -41,6 +41,23 @@ test("Translate shows the translation of the tutor's line", async () => {
   expect(screen.getByText("Hello, good morning! What can I get you?")).toBeOnTheScreen();
 });
 
+test("an earlier tutor line can still be translated", async () => {
+  const { receiveEvents } = await renderCall();
+  await receiveEvents(...buildTutorTurn({ text: "¿Algo más?", translation: "Anything else?" }));
+
+  await pressButton(`Translate “${GREETING}”`);
+
+  expect(screen.getByText("Hello, good morning! What can I get you?")).toBeOnTheScreen();
+});
+
+test("says so when every word is used", async () => {
+  const { words, receiveEvents } = await renderCall();
+
+  await receiveEvents(...words.map((word) => buildWordUsed(word.id)));
+
+  expect(await screen.findByRole("heading", { name: "You used them all" })).toBeOnTheScreen();
+});
+
 test("a hint stays until the tutor's next line", async () => {
   const { receiveEvents } = await renderCall();
 

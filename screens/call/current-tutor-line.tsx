@@ -35,7 +35,7 @@ export function CurrentTutorLine({
   const sizeClassName = text.length > MAX_LARGE_TEXT_LENGTH && "text-[17px] leading-[23px]";
   const textProps = { variant: "subheading", className: mergeClasses("font-inter-semibold", sizeClassName) } as const;
   return (
-    <FadeInView>
+    <FadeInView style={{ marginTop: 4 }}>
       {hasCaptions && (
         <AppText {...textProps} accessibilityLanguage={lang} accessibilityLabel={t("call.tutorLine", { text })}>
           <HighlightedText text={text} terms={compact([promptedTerm])} {...textProps} color="warning" />

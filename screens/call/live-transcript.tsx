@@ -1,4 +1,4 @@
-import { memo, useRef } from "react";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import { useStore } from "zustand";
@@ -12,10 +12,13 @@ import { mergeClasses } from "@/lib/theme/merge-classes";
 import type { Word } from "@/lib/words/word";
 
 import { CurrentTutorLine } from "./current-tutor-line";
+import { EarlierTutorLine } from "./earlier-tutor-line";
 import { HintCard } from "./hint-card";
+import { useAutoScroll } from "./use-auto-scroll";
 
-// A partial transcript changes several times a second, and a long call has about 45 learner turns.
+// A partial transcript changes several times a second, and a long call has about 90 turns.
 const MemoizedLearnerLine = memo(LearnerLine);
+const MemoizedTutorLine = memo(EarlierTutorLine);
 
 interface LiveTranscriptProps {
   session: CallSession;
@@ -29,8 +32,8 @@ export function LiveTranscript({ session, lang, words, hasCaptions, hasHint }: L
   const { t } = useTranslation();
   const state = useStore(session.state);
   const { turns, tutorLine, usedWords, corrections, partialTurnId } = state;
-  const scrollView = useRef<ScrollView>(null);
-  const scrollToEnd = () => scrollView.current?.scrollToEnd({ animated: false });
+  const autoScrollProps = useAutoScroll(`${turns.length} ${hasHint}`);
+  const hasWordsTip = hasCaptions && !hasHint && words.length > 0 && turns.length <= 1;
   const visibleTurns = turns.filter((turn) => hasCaptions || turn.id === tutorLine?.turnId);
 
   function renderTurn(turn: CallTurn) {
@@ -52,22 +55,21 @@ export function LiveTranscript({ session, lang, words, hasCaptions, hasHint }: L
         />
       );
     }
-    return (
-      <AppText key={id} color="muted" accessibilityLanguage={lang} accessibilityLabel={t("call.tutorLine", { text })}>
-        {text}
-      </AppText>
-    );
+    return <MemoizedTutorLine key={id} turn={turn} lang={lang} />;
   }
 
   return (
     <ScrollView
-      ref={scrollView}
-      onLayout={scrollToEnd}
-      onContentSizeChange={scrollToEnd}
+      {...autoScrollProps}
       keyboardShouldPersistTaps="handled"
       className={mergeClasses("mt-1 border-t", visibleTurns.length > 2 ? "border-white/10" : "border-transparent")}
       contentContainerClassName="grow justify-end gap-2 px-4 pb-1.5 pt-2"
     >
+      {hasWordsTip && (
+        <AppText variant="caption" color="muted" className="-mt-2 mb-auto">
+          {t("call.wordsTip")}
+        </AppText>
+      )}
       {visibleTurns.map(renderTurn)}
       {hasHint && <HintCard hint={tutorLine?.hints[0]} lang={lang} />}
     </ScrollView>

@@ -5,6 +5,7 @@ import { Luna } from "@/components/luna/luna";
 import type { LunaExpression } from "@/components/luna/luna-face";
 import type { CallSession } from "@/lib/call/call-session";
 import { getCallStatus, type CallStatus } from "@/lib/call/call-state";
+import { mergeClasses } from "@/lib/theme/merge-classes";
 
 import { CallStatusLabel } from "./call-status-label";
 import { useMicrophoneLevel } from "./use-microphone-level";
@@ -15,10 +16,17 @@ const expressionsByStatus: Partial<Record<CallStatus, LunaExpression>> = {
   speaking: "speaking",
 };
 
-export function TutorStage({ session, isLarge }: { session: CallSession; isLarge: boolean }) {
+interface TutorStageProps {
+  session: CallSession;
+  avatarSize: number;
+  /** Takes the free height of the screen. */
+  isExpanded: boolean;
+}
+
+export function TutorStage({ session, avatarSize, isExpanded }: TutorStageProps) {
   return (
-    <View className={isLarge ? "items-center gap-2 px-4 py-4" : "items-center gap-1 px-4 pb-1"}>
-      <TutorAvatar session={session} size={isLarge ? 216 : 148} />
+    <View className={mergeClasses("items-center justify-center gap-1 px-4 pb-1", isExpanded && "grow-[4]")}>
+      <TutorAvatar session={session} size={avatarSize} />
       <CallStatusLabel session={session} variant="bodyStrong" />
     </View>
   );

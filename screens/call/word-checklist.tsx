@@ -1,3 +1,4 @@
+import { sortBy } from "es-toolkit";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
@@ -14,18 +15,25 @@ import type { Word } from "@/lib/words/word";
 interface WordChecklistProps {
   words: Word[];
   usedWordIds: string[];
+  promptedWordId: string | null | undefined;
   isTyping: boolean;
   isSingleRow: boolean;
   onTypeWord: (word: Word) => void;
 }
 
 /** The suggested words. Pressing one shows its translation. */
-export function WordChecklist({ words, usedWordIds, isTyping, isSingleRow, onTypeWord }: WordChecklistProps) {
+export function WordChecklist(props: WordChecklistProps) {
   const { t } = useTranslation();
+  const { words, usedWordIds, promptedWordId, isTyping, isSingleRow, onTypeWord } = props;
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedWord = words.find((word) => word.id === selectedId);
   const isUsed = (word: Word) => usedWordIds.includes(word.id);
   if (words.length === 0) return null;
+
+  // One row shows only two or three words, so it starts with the prompted one and ends with the used ones.
+  const orderedWords = isSingleRow ? sortBy(words, [isUsed, (word) => word.id !== promptedWordId]) : words;
+  const instruction = t(isTyping ? "call.useWords" : "call.sayWords");
+  const areAllUsed = words.every(isUsed);
 
   function typeWord(word: Word) {
     setSelectedId(null);
@@ -35,8 +43,14 @@ export function WordChecklist({ words, usedWordIds, isTyping, isSingleRow, onTyp
   return (
     <View className="pb-1 pt-2.5">
       <View className="mb-1.5 flex-row justify-between gap-3 px-4">
-        <AppText role="heading" variant="label" color="muted" maxFontSizeMultiplier={1.3} className="shrink">
-          {t(isTyping ? "call.useWords" : "call.sayWords")}
+        <AppText
+          role="heading"
+          variant="label"
+          color={areAllUsed ? "success" : "muted"}
+          maxFontSizeMultiplier={1.3}
+          className="shrink"
+        >
+          {areAllUsed ? t("call.allWordsUsed") : instruction}
         </AppText>
         <AppText variant="label" color={usedWordIds.length > 0 ? "success" : "muted"} maxFontSizeMultiplier={1.3}>
           {t("call.usedCount", { usedCount: usedWordIds.length, wordCount: words.length })}
@@ -50,7 +64,7 @@ export function WordChecklist({ words, usedWordIds, isTyping, isSingleRow, onTyp
         className="max-h-[154px] grow-0"
         contentContainerClassName={mergeClasses("flex-row gap-x-2 px-4", !isSingleRow && "flex-wrap")}
       >
-        {words.map((word) => (
+        {orderedWords.map((word) => (
           <Touchable
             key={word.id}
             accessibilityLabel={t(isUsed(word) ? "call.usedChip" : "call.unusedChip", { term: word.term })}

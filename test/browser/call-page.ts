@@ -24,12 +24,16 @@ export async function setMicrophoneClip({ page }: AppPage, fileName: string) {
 }
 
 export async function selectOption({ page }: AppPage, name: string) {
-  await page.getByRole("radio", { name, exact: true }).click();
+  await page.getByRole("radio", { name: new RegExp(`^${name}`) }).click();
 }
 
 /** Home shows its button only after the first sync, so Call setup has the account's words. */
 export async function openCallSetup(app: AppPage) {
   await app.pressButton(app.t("home.startCall"));
+}
+
+export async function openTurnModeSheet(app: AppPage) {
+  await app.pressButton(new RegExp(`^${app.t("call.setup.turnMode")}`));
 }
 
 export async function startCall(
@@ -38,6 +42,7 @@ export async function startCall(
   action: "start" | "startTrial" = "start",
 ) {
   await openCallSetup(app);
+  await openTurnModeSheet(app);
   await selectOption(app, app.t(`call.setup.turnModes.${turnMode}`));
   await app.pressButton(app.t(`call.setup.${action}`));
 }

@@ -1,7 +1,13 @@
 import { expect } from "@playwright/test";
 
 import type { ErrorCode } from "@/lib/api/schema.gen";
-import { microphoneLaunchOptions, openCallSetup, selectOption, setMicrophoneClip } from "@/test/browser/call-page";
+import {
+  microphoneLaunchOptions,
+  openCallSetup,
+  openTurnModeSheet,
+  selectOption,
+  setMicrophoneClip,
+} from "@/test/browser/call-page";
 import { apiUrl } from "@/test/browser/environment";
 import { seededUsers } from "@/test/browser/test-user";
 
@@ -18,9 +24,9 @@ test.beforeEach(async ({ app, page }) => {
 test("call setup", async ({ app, page, captureScreen }) => {
   await captureScreen("call-setup");
 
-  await selectOption(app, app.t("call.setup.turnModes.manual"));
-  await page.getByText(app.t("call.setup.turnModeNotes.manual")).scrollIntoViewIfNeeded();
-  await captureScreen("call-setup-manual");
+  await openTurnModeSheet(app);
+  await captureScreen("call-setup-turn-mode");
+  await page.keyboard.press("Escape");
 
   await selectOption(app, app.t("scenarios.custom"));
   await captureScreen("call-setup-custom");

@@ -9,6 +9,7 @@ const learnerLines = [
   "Quisiera un café con leche",
   "Sin azúcar, gracias",
   "Quiero un otro café",
+  "¿Qué significa maleta?",
   "La cuenta, por favor",
 ];
 

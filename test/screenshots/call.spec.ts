@@ -39,7 +39,7 @@ async function waitForStatus({ page, t }: AppPage, status: CallStatus) {
   await expect(page.getByText(t(`call.statuses.${status}`), { exact: true })).toBeVisible();
 }
 
-async function toggleControl({ page, t }: AppPage, control: "mute" | "captions" | "hint") {
+async function toggleControl({ page, t }: AppPage, control: "mute" | "captions" | "hint" | "type") {
   await page.getByRole("switch", { name: t(`call.controls.${control}`) }).click();
 }
 
@@ -92,6 +92,7 @@ test("manual call and its controls", async ({ app, page, captureScreen }) => {
 
   await app.pressButton(app.t("call.typeWord"));
   await captureScreen("call-typing");
+  await toggleControl(app, "type");
 
   await page.evaluate(() => {
     Object.defineProperty(document, "visibilityState", { value: "hidden" });
