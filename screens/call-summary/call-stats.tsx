@@ -1,8 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
-import { AppText } from "@/components/ui/app-text";
-import { TintedView } from "@/components/ui/tinted-view";
+import { StatTiles } from "@/components/stat-tiles";
 import type { Call } from "@/lib/api/schema.gen";
 import { formatMinutesAndSeconds } from "@/lib/i18n/format-duration";
 
@@ -14,24 +12,5 @@ export function CallStats({ call }: { call: Call }) {
     { hue: "success", value: `${usedWordIds.length} / ${suggestedWordIds.length}`, label: t("call.summary.usedWords") },
     { hue: "warning", value: corrections.length, label: t("call.summary.corrections", { count: corrections.length }) },
   ] as const;
-  return (
-    <View className="flex-row gap-2">
-      {stats.map(({ hue, value, label }) => (
-        <TintedView
-          key={hue}
-          hue={hue}
-          accessible
-          accessibilityLabel={`${value} ${label}`}
-          className="flex-1 items-center rounded-card border px-0.5 py-3"
-        >
-          <AppText variant="heading" color={hue} maxFontSizeMultiplier={1.3}>
-            {value}
-          </AppText>
-          <AppText variant="captionStrong" color={hue} maxFontSizeMultiplier={1.2} className="text-center">
-            {label}
-          </AppText>
-        </TintedView>
-      ))}
-    </View>
-  );
+  return <StatTiles stats={stats} />;
 }

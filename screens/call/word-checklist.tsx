@@ -73,7 +73,7 @@ export function WordChecklist(props: WordChecklistProps) {
             onPress={() => setSelectedId(word.id === selectedId ? null : word.id)}
             className={mergeClasses("justify-center py-1", !isSingleRow && "max-w-full")}
           >
-            <WordChip term={word.term} isUsed={isUsed(word)} />
+            <WordChip term={word.term} isUsed={isUsed(word)} isPrompted={word.id === promptedWordId} />
           </Touchable>
         ))}
       </ScrollView>
