@@ -1,3 +1,5 @@
+import { uniq } from "es-toolkit";
+
 import type { TargetLanguage } from "@/lib/api/schema.gen";
 import { normalizeTerm } from "@/lib/words/normalize-text";
 
@@ -7,10 +9,10 @@ export const ARTICLES: Record<TargetLanguage, string[]> = {
   es: ["el ", "la ", "los ", "las ", "un ", "una ", "unos ", "unas "],
 };
 
-/** Removes what does not matter in an answer: case, punctuation and apostrophes. Accents stay. */
+/** Removes what does not matter in an answer: case, punctuation and invisible characters. Accents stay. */
 export function normalizeAnswer(text: string): string {
   return normalizeTerm(text)
-    .replaceAll("'", "")
+    .replace(/['\p{Cf}]/gu, "")
     .replace(/[\p{P}\s]+/gu, " ")
     .trim();
 }
@@ -27,6 +29,11 @@ export function removeArticle(text: string, lang: TargetLanguage): string {
 /** Removes annotations such as the one in "usted (formal)". */
 export function removeParentheticals(text: string): string {
   return text.replace(/\([^)]*\)/g, "").trim();
+}
+
+/** Returns `term` itself, followed by each alternative of a term such as "el coche / el carro". */
+export function splitAlternatives(term: string): string[] {
+  return uniq([term, ...term.split(/;\s*| \/ /)]);
 }
 
 /** Returns the normalized term without its article and annotations: "banco" for "El banco (m.)". */

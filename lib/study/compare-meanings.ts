@@ -15,7 +15,7 @@ export function hasOverlappingMeaning(firstTranslation: string, secondTranslatio
 }
 
 function listMeanings(translation: string): string[] {
-  return compact(translation.split(/[,;/]/).map(normalizeAnswer));
+  return compact(translation.split(/[,;/]/).map((meaning) => normalizeAnswer(meaning).replace(/^(the|an?) /, "")));
 }
 
 function listBaseMeanings(translation: string): string[] {

@@ -1,42 +1,57 @@
 import { diffChars, type Change } from "diff";
-import { sumBy } from "es-toolkit";
+import { minBy, sumBy } from "es-toolkit";
 
 import type { TextSegment } from "@/lib/call/highlight-terms";
+import { normalizeSearchText } from "@/lib/words/normalize-text";
 import type { Word } from "@/lib/words/word";
 
-import { getArticle } from "./answer-text";
+import { getArticle, removeArticle, removeParentheticals, splitAlternatives } from "./answer-text";
 
-/** Texts with a smaller fraction of common characters are different words, and their diff would be noise. */
-const MIN_SIMILARITY = 0.5;
+/** Texts with a larger distance are different words, and their diff would be noise. */
+const MAX_DISTANCE = 0.4;
 
 /** Highlights the letters of `text` that the term lacks (`actual`), and those of the term that `text` lacks (`expected`). */
-export function diffAnswer(text: string, { term, collection }: Word): Record<"actual" | "expected", TextSegment[]> {
+export function diffAnswer(text: string, word: Word): Record<"actual" | "expected", TextSegment[]> {
   const answer = text.normalize("NFC").replace(/\s+/g, " ").trim();
-  const answerArticle = getArticle(answer, collection.lang);
-  const termArticle = getArticle(term, collection.lang);
+  const parts = findClosestParts(answer, word);
+  if (!parts) return { actual: [createPlainSegment(answer)], expected: [createPlainSegment(word.term)] };
 
-  // An article on only one side is not a difference.
-  const answerOffset = termArticle ? 0 : answerArticle.length;
-  const termOffset = answerArticle ? 0 : termArticle.length;
-  const changes = diffChars(answer.slice(answerOffset), term.slice(termOffset), { ignoreCase: true });
-
-  const commonLength = sumBy(changes, ({ value, added, removed }) => (added || removed ? 0 : value.length));
-  if (commonLength < MIN_SIMILARITY * Math.max(answer.length - answerOffset, term.length - termOffset)) {
-    return { actual: createSegments(answer, []), expected: createSegments(term, []) };
-  }
-
-  const actualChanges = changes.filter((change) => !change.added);
-  const expectedChanges = changes.filter((change) => !change.removed);
+  const changes = diffChars(parts.answerPart, parts.termPart, { ignoreCase: true });
+  const answerChanges = changes.filter((change) => !change.added);
+  const termChanges = changes.filter((change) => !change.removed);
   return {
-    actual: createSegments(answer.slice(0, answerOffset), actualChanges),
-    expected: createSegments(term.slice(0, termOffset), expectedChanges),
+    actual: highlightPart(answer, parts.answerPart, answerChanges),
+    expected: highlightPart(word.term, parts.termPart, termChanges),
   };
 }
 
-function createSegments(prefix: string, changes: Change[]): TextSegment[] {
-  const segments = changes.map(({ value, added, removed }) => ({
-    text: value,
-    isHighlighted: (added || removed) && /\P{P}/u.test(value),
-  }));
-  return [{ text: prefix, isHighlighted: false }, ...segments];
+/** Leaves out what an answer may omit: other alternatives, an annotation, and an article that only one side has. */
+function findClosestParts(answer: string, { term, collection: { lang } }: Word) {
+  const spellings = splitAlternatives(term).flatMap((spelling) => [spelling, removeParentheticals(spelling)]);
+  const candidates = spellings.map((spelling) => {
+    const answerPart = getArticle(spelling, lang) ? answer : removeArticle(answer, lang);
+    const termPart = getArticle(answer, lang) ? spelling : removeArticle(spelling, lang);
+    return { answerPart, termPart, distance: measureDistance(answerPart, termPart) };
+  });
+  const closeCandidates = candidates.filter(({ termPart, distance }) => term.includes(termPart) && distance <= MAX_DISTANCE);
+  return minBy(closeCandidates, ({ distance }) => distance);
+}
+
+/** Returns the fraction of all characters that the texts do not share, ignoring case and accents. */
+function measureDistance(first: string, second: string): number {
+  const changes = diffChars(normalizeSearchText(first), normalizeSearchText(second));
+  return sumBy(changes, ({ count, added, removed }) => (added || removed ? count : 0)) / (first.length + second.length);
+}
+
+/** `changes` spell out `part`, which is a substring of `text`. */
+function highlightPart(text: string, part: string, changes: Change[]): TextSegment[] {
+  const start = text.lastIndexOf(part);
+  const segments = changes.flatMap(({ value, added, removed }) =>
+    value.split(/(\p{P}+)/u).map((token) => ({ text: token, isHighlighted: (added || removed) && /\P{P}/u.test(token) })),
+  );
+  return [createPlainSegment(text.slice(0, start)), ...segments, createPlainSegment(text.slice(start + part.length))];
+}
+
+function createPlainSegment(text: string): TextSegment {
+  return { text, isHighlighted: false };
 }

@@ -1,0 +1,140 @@
+import { expect } from "@playwright/test";
+import { addHours } from "date-fns";
+
+import type { AppPage } from "@/test/browser/app-page";
+import { dragCard, gradeFlipCard, seedServerWords, stubWordAudio, submitTypedAnswer } from "@/test/browser/study-page";
+import { createTestUser } from "@/test/browser/test-user";
+
+import { test } from "./screenshot-test";
+
+const KEYBOARD_HEIGHT_FRACTION = 0.44;
+
+const airportWords = [
+  {
+    term: "la tarjeta de embarque",
+    translation: "boarding pass",
+    example: "Muestre su tarjeta de embarque en la puerta, por favor.",
+  },
+  { term: "el equipaje", translation: "luggage" },
+  { term: "la compañía", translation: "company" },
+  { term: "el retraso", translation: "delay" },
+  { term: "el puerto", translation: "port" },
+  { term: "la tripulación", translation: "crew" },
+  { term: "la puerta", translation: "gate" },
+];
+
+const longestWords = ["primer", "segundo", "tercer", "cuarto"].map((ordinal, index) => ({
+  term: `pedir cita con el ${ordinal} otorrinolaringólogo del hospital`,
+  translation: `to make an appointment with ear specialist number ${index + 1} at the hospital before the long waiting list closes for the summer`,
+  example:
+    "Como llevaba varias semanas sin oír bien por el oído izquierdo y las gotas de la farmacia no me hacían ningún efecto, mi médica de cabecera me recomendó pedir cita con el especialista cuanto antes.",
+}));
+
+async function startSession(app: AppPage, words: typeof airportWords, title?: string) {
+  const user = await createTestUser();
+  const dueWords = words.map((word) => ({ ...word, state: {} }));
+  await seedServerWords(user.api, dueWords, title);
+  await stubWordAudio(app);
+  await app.signIn(user);
+  await app.pressButton(app.t("home.review"));
+  await expect(app.getButton(app.t("study.flip.showAnswer"))).toBeVisible();
+}
+
+async function openStudyFromProgress(app: AppPage) {
+  await app.openTab("progress");
+  await app.pressButton(app.t("progress.startStudying"));
+}
+
+test("every mechanic and the summary", async ({ app, page, viewport, captureScreen }) => {
+  async function captureFeedback(name: string) {
+    await expect(app.getButton(app.t("common.continue"))).toBeVisible();
+    await captureScreen(name);
+    await app.pressButton(app.t("common.continue"));
+  }
+
+  await startSession(app, airportWords);
+  await captureScreen("study-flip-front");
+  await app.pressButton(app.t("study.flip.showAnswer"));
+  await captureScreen("study-flip-back");
+  await dragCard(app, 0.4);
+  await captureScreen("study-flip-swipe");
+  await page.mouse.up();
+
+  await expect(app.getButton("luggage")).toBeVisible();
+  await captureScreen("study-choice");
+  await app
+    .getButton(/^(boarding pass|company|delay|port|crew|gate)$/)
+    .first()
+    .click();
+  await captureFeedback("study-choice-wrong");
+
+  // The browser has no on-screen keyboard, so a shorter viewport stands in for it.
+  const { width, height } = viewport!;
+  await page.setViewportSize({ width, height: Math.round(height * (1 - KEYBOARD_HEIGHT_FRACTION)) });
+  await app.enterText(app.t("study.type.answer"), "la compa");
+  await captureScreen("study-type-above-keyboard");
+  await page.setViewportSize({ width, height });
+  await captureScreen("study-type");
+  await submitTypedAnswer(app, "la compania");
+  await captureFeedback("study-type-accent");
+
+  await expect(app.getButton(app.t("study.listen.play"))).toBeVisible();
+  await captureScreen("study-listen");
+  await app.pressButton("delay");
+  await captureFeedback("study-listen-correct");
+
+  await gradeFlipCard(app, "good");
+  await app.pressButton("crew");
+  await app.pressButton(app.t("common.continue"));
+  await submitTypedAnswer(app, "puerto");
+  await captureFeedback("study-type-wrong");
+
+  await app.pressButton(app.t("study.listen.skip"));
+  await app.pressButton(app.t("study.flip.showAnswer"));
+  await captureScreen("study-practice");
+  await app.pressButton(app.t("study.grades.gotIt"));
+  await app.pressButton("gate");
+  await captureFeedback("study-practice-correct");
+
+  await expect(page.getByText(app.t("study.summary.correct"), { exact: true })).toBeVisible();
+  await expect(page.getByRole("progressbar", { name: app.t("common.loading") })).toBeHidden();
+  await captureScreen("study-summary");
+});
+
+test("the longest content", async ({ app, captureScreen }) => {
+  await startSession(app, longestWords, "Words from my summer course at Salamanca, week two");
+  await app.pressButton(app.t("study.flip.showAnswer"));
+  await captureScreen("study-longest-flip");
+
+  await app.pressButton(new RegExp(`^${app.t("study.grades.good")}`));
+  await expect(app.getButton(/number 2/)).toBeVisible();
+  await captureScreen("study-longest-choice");
+
+  await app.pressButton(/number 2/);
+  await app.pressButton(app.t("common.continue"));
+  await app.pressButton(app.t("study.type.skip"));
+  await expect(app.getButton(app.t("common.continue"))).toBeVisible();
+  await captureScreen("study-longest-skipped");
+});
+
+test("a new built-in word", async ({ app, captureScreen }) => {
+  await app.signIn(await createTestUser({ targetLang: "en", themes: ["cafe"] }));
+  await app.pressButton(app.t("home.learn"));
+  await app.pressButton(app.t("study.flip.showAnswer"));
+  await captureScreen("study-new-word");
+});
+
+test("no words, then nothing due", async ({ app, page, captureScreen }) => {
+  const user = await createTestUser();
+  await app.signIn(user);
+  await openStudyFromProgress(app);
+  await expect(page.getByRole("heading", { name: app.t("study.empty.noWordsTitle") })).toBeVisible();
+  await captureScreen("study-no-words");
+
+  const state = { dueAt: addHours(Date.now(), 3).getTime() };
+  await seedServerWords(user.api, [{ term: "el vuelo", translation: "flight", state }]);
+  await page.reload();
+  await openStudyFromProgress(app);
+  await expect(page.getByRole("heading", { name: app.t("study.empty.nothingDueTitle") })).toBeVisible();
+  await captureScreen("study-nothing-due");
+});
