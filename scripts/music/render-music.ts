@@ -14,7 +14,9 @@ import { scores, type Score } from "./scores";
 
 const SAMPLE_RATE = 44_100;
 const AAC_FRAME_SAMPLE_COUNT = 1024;
-/** Word audio measures about -22 LUFS. */
+/** The encoder's delay and one frame of preceding audio, which the file's edit list tells players to skip. */
+const SKIPPED_FRAME_COUNT = 2;
+/** Word audio measures -24 to -17 LUFS. */
 const TARGET_LUFS = -30;
 
 const outputDirectory = resolve("assets/music");
@@ -47,10 +49,11 @@ function renderLoop(score: Score, name: string) {
   runCommand(`sox score.wav tail.wav trim ${sampleCount}s`);
   runCommand(`sox -m -v 1 score.wav -v 1 tail.wav loop.wav trim 0 ${sampleCount}s`);
   const gainDb = TARGET_LUFS - measureLoudness("loop.wav");
-  runCommand(
-    `ffmpeg -y -i loop.wav -af volume=${gainDb}dB -b:a 112k -movie_timescale ${SAMPLE_RATE} -movflags +faststart -bitexact`,
-    outputPath,
-  );
+  // An AAC frame overlaps its neighbors. The encoder gets the audio around both ends, or the seam would click.
+  runCommand(`sox loop.wav extended.wav gain ${gainDb} repeat 2 trim ${sampleCount - AAC_FRAME_SAMPLE_COUNT}s`);
+  const trimOptions = `-af asetpts=PTS-${AAC_FRAME_SAMPLE_COUNT} -frames:a ${frameCount + SKIPPED_FRAME_COUNT}`;
+  const formatOptions = `-b:a 112k -movie_timescale ${SAMPLE_RATE} -movflags +faststart -bitexact`;
+  runCommand(`ffmpeg -y -i extended.wav ${trimOptions} ${formatOptions}`, outputPath);
   return { seconds: round(seconds, 1), byteCount: statSync(outputPath).size, lufs: measureLoudness(outputPath) };
 }
 

@@ -55,11 +55,11 @@ const stroll: Score = {
            G2 D2 F#3 B3 D4 | F#2 C#2 E3 A3 C#4 | B1 F#2 F#3 A3 D4 | E2 B2 G#3 B3 D4 |
            E2 B2 G3 B3 D4 | F#2 C#2 E3 A3 C#4 | G2 D2 F#3 B3 D4 | A1 E2 G3 B3 E4`,
   parts: [
-    { program: programs.bass, velocity: 58, pan: 64, pattern: "0 - - 1 1 - - ." },
-    { program: programs.guitar, velocity: 52, pan: 46, pattern: "2+3+4 - 2 3+4 - 2 3+4 - | 2 3+4 - 2 3+4 - 2 3" },
+    { program: programs.bass, velocity: 54, pan: 64, pattern: "0 - - 1 1 - - ." },
+    { program: programs.guitar, velocity: 48, pan: 46, pattern: "2+3+4 - 2 3+4 - 2 3+4 - | 2 3+4 - 2 3+4 - 2 3" },
     {
       program: programs.vibraphone,
-      velocity: 46,
+      velocity: 62,
       pan: 86,
       pattern: `. F#4 A4 B4 | A4 - - . | . G4 B4 D5 | B4 - - . | . A4 C#5 E5 | D5 - B4 - | G4 - - . | . |
                 B4 - D5 - | C#5 - A4 - | G4 - B4 - | A4 - - . | B4 - F#5 - | E5 - C#5 - | D5 - - . | B4 - - . |
@@ -74,11 +74,11 @@ const night: Score = {
   chords: `C3 G3 Bb3 D4 Eb4 | Ab2 Eb3 G3 C4 Eb4 | Eb3 G3 Bb3 D4 G4 | Bb2 F3 Bb3 C4 D4 |
            F2 F3 Ab3 C4 Eb4 | C3 G3 Bb3 D4 Eb4 | Ab2 Eb3 G3 C4 Eb4 | G2 F3 Bb3 D4 F4`,
   parts: [
-    { program: programs.pad, velocity: 46, pan: 64, pattern: "0+1+2+4" },
-    { program: programs.harp, velocity: 36, pan: 42, pattern: "0 1 3 - - - | 0 1 4 - - -" },
+    { program: programs.pad, velocity: 36, pan: 64, pattern: "0+1+2+4" },
+    { program: programs.harp, velocity: 48, pan: 42, pattern: "0 1 3 - - - | 0 1 4 - - -" },
     {
       program: programs.electricPiano,
-      velocity: 36,
+      velocity: 42,
       pan: 82,
       pattern: `. . . G4 - - | . . . C5 - Bb4 | . . . Bb4 - - | . . . F4 - - |
                 . . . Ab4 - C5 | . . . G4 - - | . . . Eb5 - C5 | . . . D5 - -`,
