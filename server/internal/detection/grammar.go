@@ -55,13 +55,16 @@ var grammars = map[language.Code]*grammar{
 			{lemma.Noun, "", "book"}, {lemma.Noun, "", "box"}, {lemma.Noun, "y", "city"},
 			{lemma.Verb, "", "work"}, {lemma.Verb, "e", "like"}, {lemma.Verb, "y", "study"},
 			{lemma.Verb, "g", "beg"}, {lemma.Verb, "p", "stop"}, {lemma.Verb, "t", "admit"}, {lemma.Verb, "h", "wash"},
+			{lemma.Verb, "b", "rob"}, {lemma.Verb, "m", "slam"}, {lemma.Verb, "n", "plan"},
 		},
 	},
 	language.Spanish: {
 		lang:         language.Spanish,
 		articles:     strings.Fields("el la los las un una unos unas"),
 		placeholders: strings.Fields("algo alguien mi mis tu tus su sus"),
-		contractions: strings.NewReplacer("^al$", "a el", "^del$", "de el"),
+		contractions: strings.NewReplacer(
+			"^al$", "a el", "^del$", "de el", "^buen$", "bueno", "^gran$", "grande", "^primer$", "primero", "^tercer$", "tercero",
+		),
 		paradigms: []paradigm{
 			{lemma.Noun, "", "libro"}, {lemma.Noun, "", "hotel"}, {lemma.Noun, "ón", "razón"},
 			{lemma.Noun, "ín", "jardín"}, {lemma.Noun, "án", "volcán"}, {lemma.Noun, "z", "luz"},
@@ -69,7 +72,7 @@ var grammars = map[language.Code]*grammar{
 			{lemma.Verb, "ar", "hablar"}, {lemma.Verb, "car", "tocar"}, {lemma.Verb, "gar", "pagar"},
 			{lemma.Verb, "zar", "cruzar"}, {lemma.Verb, "er", "comer"}, {lemma.Verb, "ir", "vivir"},
 			{lemma.Verb, "iar", "enviar"}, {lemma.Verb, "uar", "actuar"}, {lemma.Verb, "ecer", "parecer"},
-			{lemma.Verb, "uir", "incluir"}, {lemma.Verb, "entir", "sentir"}, {lemma.Verb, "endar", "recomendar"},
+			{lemma.Verb, "uir", "incluir"},
 		},
 	},
 }

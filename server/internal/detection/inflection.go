@@ -4,6 +4,7 @@ import (
 	"slices"
 	"strings"
 
+	"dilo.app/server/internal/language"
 	"dilo.app/server/internal/lemma"
 )
 
@@ -22,7 +23,10 @@ type element struct {
 func (g *grammar) newElement(termWord word, partsOfSpeech ...lemma.PartOfSpeech) element {
 	result := element{word: termWord}
 	for _, analysis := range termWord.analyses {
-		if slices.Contains(partsOfSpeech, analysis.PartOfSpeech) && isDictionaryForm(analysis) {
+		// A Spanish participle agrees like an adjective: "reservado", "reservadas".
+		isAdjectivalParticiple := analysis.Tense == lemma.Participle && analysis.Number == lemma.Singular &&
+			slices.Contains(partsOfSpeech, lemma.Adjective) && !termWord.canBe(lemma.Noun)
+		if isAdjectivalParticiple || (slices.Contains(partsOfSpeech, analysis.PartOfSpeech) && isDictionaryForm(analysis)) {
 			result.dictionaryReadings = append(result.dictionaryReadings, analysis)
 		}
 	}
@@ -62,7 +66,8 @@ func (g *grammar) listInflectedPartsOfSpeech(e element, candidate word) []lemma.
 // isFormOf treats nouns of different gender as different words: "el hermano", "la hermana".
 func isFormOf(form, reading lemma.Analysis) bool {
 	isOtherNoun := form.PartOfSpeech == lemma.Noun && !haveCompatibleGender(form, reading)
-	return form.Lemma == reading.Lemma && form.PartOfSpeech == reading.PartOfSpeech && !isOtherNoun
+	isOtherTense := reading.Tense == lemma.Participle && form.Tense != lemma.Participle
+	return form.Lemma == reading.Lemma && form.PartOfSpeech == reading.PartOfSpeech && !isOtherNoun && !isOtherTense
 }
 
 func haveCompatibleGender(a, b lemma.Analysis) bool {
@@ -71,12 +76,38 @@ func haveCompatibleGender(a, b lemma.Analysis) bool {
 
 // followsParadigm moves the ending of form onto the model's stem, and looks the result up.
 func (g *grammar) followsParadigm(dictionaryForm, form string, model paradigm) bool {
-	ending, hasStem := strings.CutPrefix(form, strings.TrimSuffix(dictionaryForm, model.ending))
-	if !hasStem {
-		return false
+	stems := []string{strings.TrimSuffix(dictionaryForm, model.ending)}
+	if g.lang == language.Spanish && model.partOfSpeech == lemma.Verb {
+		stems = append(stems, listChangedStems(stems[0], model.ending)...)
 	}
+	return slices.ContainsFunc(stems, func(stem string) bool {
+		ending, hasStem := strings.CutPrefix(form, stem)
+		return hasStem && g.hasModelEnding(model, ending)
+	})
+}
+
+func (g *grammar) hasModelEnding(model paradigm, ending string) bool {
 	modelForm := g.analyzeToken(lemma.Token{Text: strings.TrimSuffix(model.lemma, model.ending) + ending})
 	return slices.ContainsFunc(modelForm.analyses, func(analysis lemma.Analysis) bool {
 		return analysis.Lemma == model.lemma && analysis.PartOfSpeech == model.partOfSpeech
 	})
+}
+
+// listChangedStems returns the stems that a stem-changing Spanish verb would have: "suelt", "mient", "mint".
+func listChangedStems(stem, infinitiveEnding string) []string {
+	index := strings.LastIndexAny(stem, "aeiou")
+	if index < 0 {
+		return nil
+	}
+	prefix, suffix := stem[:index], stem[index+1:]
+	switch {
+	case stem[index] == 'o':
+		return []string{prefix + "ue" + suffix}
+	case stem[index] == 'e' && infinitiveEnding == "ir":
+		return []string{prefix + "ie" + suffix, prefix + "i" + suffix}
+	case stem[index] == 'e':
+		return []string{prefix + "ie" + suffix}
+	default:
+		return nil
+	}
 }

@@ -41,7 +41,7 @@ func (g *grammar) matchElement(e element, words []word, index int) int {
 		return 1
 	}
 	for _, partOfSpeech := range g.listInflectedPartsOfSpeech(e, candidate) {
-		if g.isPlausibleReading(partOfSpeech, previous, candidate) {
+		if g.isPlausibleReading(partOfSpeech, words, index) {
 			return 1
 		}
 	}

@@ -41,8 +41,12 @@ var questionsByLanguage = map[language.Code]questionPatterns{
 			`how (?:do you|do i|to) (?:say|spell|pronounce|translate) SUBJECT`,
 			`(?:understand|know|explain) the word SUBJECT`,
 		),
-		definitions: compileQuestions(`what(?: is|['’]s) (?:an? )?WORDEND`),
-		unfinished:  compileQuestions(`(?:what does|(?:know|understand|me) what) (?:the word )?SUBJECT$`),
+		definitions: compileQuestions(
+			`what(?: is|['’]s) (?:an? )?WORDEND`,
+			`(?:(?:not|n['’]t) understand|you explain|you translate) WORDEND`,
+			`WORD what does (?:it|that) meanEND`,
+		),
+		unfinished: compileQuestions(`(?:what does|(?:know|understand|me) what) (?:the word )?SUBJECT$`),
 	},
 	language.Spanish: {
 		complete: compileQuestions(
@@ -53,6 +57,7 @@ var questionsByLanguage = map[language.Code]questionPatterns{
 		),
 		definitions: compileQuestions(
 			`(?:^\W*que|qué) es (?:(?:el|la|una?) )?WORDEND`,
+			`no entiendo WORDEND`,
 			`WORD qu[eé] (?:significa|quiere decir)END`,
 		),
 	},

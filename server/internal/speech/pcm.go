@@ -18,6 +18,15 @@ func DecodePCM(pcm []byte) []float64 {
 	return samples
 }
 
+// EncodePCM is the inverse of DecodePCM. It clips samples outside the 16-bit range.
+func EncodePCM(samples []float64) []byte {
+	pcm := make([]byte, 0, len(samples)*BytesPerSample)
+	for _, sample := range samples {
+		pcm = binary.LittleEndian.AppendUint16(pcm, uint16(int16(min(max(sample, math.MinInt16), math.MaxInt16))))
+	}
+	return pcm
+}
+
 // MeasureDuration returns the playing time of mono PCM.
 func MeasureDuration(pcm []byte, sampleRate int) time.Duration {
 	return time.Duration(len(pcm)/BytesPerSample) * time.Second / time.Duration(sampleRate)

@@ -41,8 +41,8 @@ func newActivityDetector(sampleRate int) *activityDetector {
 	return &activityDetector{frameSampleCount: speech.CountSamples(frameDuration, sampleRate)}
 }
 
-func (detector *activityDetector) addAudio(pcm []byte) {
-	samples := append(detector.pendingSamples, speech.DecodePCM(pcm)...)
+func (detector *activityDetector) addSamples(newSamples []float64) {
+	samples := slices.Concat(detector.pendingSamples, newSamples)
 	for ; len(samples) >= detector.frameSampleCount; samples = samples[detector.frameSampleCount:] {
 		frameSamples := samples[:detector.frameSampleCount]
 		level := speech.MeasureLevel(frameSamples)

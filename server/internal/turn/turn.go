@@ -56,6 +56,7 @@ type Turn struct {
 	input  Input
 	// stream is nil while the turn is paused or ended.
 	stream    speech.Stream
+	gain      gainControl
 	utterance *utterance
 	// reportedTranscript is the Transcript of the previous Update.
 	reportedTranscript string
@@ -81,7 +82,7 @@ func (turn *Turn) Resume(ctx context.Context, input Input) (Update, error) {
 	if err != nil {
 		return turn.buildUpdate(), err
 	}
-	turn.stream, turn.input = stream, input
+	turn.stream, turn.input, turn.gain = stream, input, gainControl{}
 	turn.utterance.restartAudio(input.SampleRate)
 	return turn.buildUpdate(), nil
 }
@@ -94,12 +95,13 @@ func (turn *Turn) ProcessAudio(pcm []byte) (Update, error) {
 	if turn.stream == nil || len(pcm) == 0 {
 		return turn.buildUpdate(), nil
 	}
-	result, err := turn.stream.Recognize(pcm)
+	samples := speech.DecodePCM(pcm)
+	result, err := turn.stream.Recognize(speech.EncodePCM(turn.gain.amplifySamples(samples)))
 	if err != nil {
 		turn.Close()
 		return turn.buildUpdate(), err
 	}
-	turn.utterance.addAudio(pcm, turn.input.SampleRate)
+	turn.utterance.addSamples(samples, speech.MeasureDuration(pcm, turn.input.SampleRate))
 	turn.utterance.addResult(result)
 	if turn.utterance.isAtMaxDuration() || (!turn.input.IsManual && turn.utterance.isFollowedBySilence()) {
 		return turn.Finish()

@@ -39,9 +39,8 @@ func (u *utterance) restartAudio(sampleRate int) {
 	u.lastWordPosition = u.position
 }
 
-func (u *utterance) addAudio(pcm []byte, sampleRate int) {
-	duration := speech.MeasureDuration(pcm, sampleRate)
-	u.activity.addAudio(pcm)
+func (u *utterance) addSamples(samples []float64, duration time.Duration) {
+	u.activity.addSamples(samples)
 	u.position += duration
 	if u.hasSpeech() {
 		u.speechDuration += duration

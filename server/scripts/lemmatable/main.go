@@ -44,6 +44,11 @@ func main() {
 		if err != nil {
 			log.Fatal(err)
 		}
+		for _, verb := range modelVerbs[lang] {
+			rows = applyModelVerb(rows, verb)
+		}
+		slices.Sort(rows)
+		rows = slices.Compact(rows)
 		if err := writeTable(filepath.Join(*outputDirectory, string(lang)+".tsv.gz"), rows); err != nil {
 			log.Fatal(err)
 		}
@@ -51,7 +56,7 @@ func main() {
 	}
 }
 
-// listRows returns the sorted "form, lemma, tags" rows of an analyser.
+// listRows returns the "form, lemma, tags" rows of an analyser.
 func listRows(analyserPath string) ([]string, error) {
 	var queries strings.Builder
 	for _, tag := range partOfSpeechTags {
@@ -71,8 +76,7 @@ func listRows(analyserPath string) ([]string, error) {
 			rows = append(rows, formatRow(groups[3], groups[1], strings.Split(groups[2], "><")))
 		}
 	}
-	slices.Sort(rows)
-	return slices.Compact(rows), nil
+	return rows, nil
 }
 
 func formatRow(form, lemma string, tags []string) string {

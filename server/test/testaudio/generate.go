@@ -2,7 +2,6 @@
 package testaudio
 
 import (
-	"encoding/binary"
 	"math"
 	"math/rand/v2"
 	"time"
@@ -43,10 +42,9 @@ func ApplyGain(pcm []byte, gain float64) []byte {
 }
 
 func generatePCM(sampleCount int, getSample func(index int) float64) []byte {
-	pcm := make([]byte, 0, sampleCount*speech.BytesPerSample)
-	for index := range sampleCount {
-		sample := int16(min(max(getSample(index), math.MinInt16), math.MaxInt16))
-		pcm = binary.LittleEndian.AppendUint16(pcm, uint16(sample))
+	samples := make([]float64, sampleCount)
+	for index := range samples {
+		samples[index] = getSample(index)
 	}
-	return pcm
+	return speech.EncodePCM(samples)
 }

@@ -14,8 +14,8 @@ import (
 )
 
 const (
-	// minSpeechLevel is an RMS amplitude of -40 dBFS.
-	minSpeechLevel  = 330
+	// minSpeechLevel is an RMS amplitude of -30 dBFS. A turn amplifies quiet speech beyond it.
+	minSpeechLevel  = 1000
 	wordInterval    = 200 * time.Millisecond
 	endpointSilence = 500 * time.Millisecond
 )

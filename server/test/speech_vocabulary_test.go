@@ -1,0 +1,26 @@
+package test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"dilo.app/server/internal/content"
+	"dilo.app/server/internal/lemma"
+	"dilo.app/server/test/testspeech"
+)
+
+func TestEveryBuiltInTermIsInTheRecognizerVocabulary(t *testing.T) {
+	catalog, err := content.Load()
+	require.NoError(t, err)
+
+	for _, collection := range catalog.ListCollections() {
+		model := testspeech.LoadModel(t, collection.Lang)
+		for _, word := range collection.Words {
+			for _, token := range lemma.Tokenize(word.Term) {
+				assert.True(t, model.ContainsWord(token), "the %s model lacks %q of term %q", collection.Lang, token, word.Term)
+			}
+		}
+	}
+}
