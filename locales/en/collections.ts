@@ -15,7 +15,6 @@ export const collections = {
   newCollection: "New collection",
   firstCollection: "Start a collection",
   firstCollectionHint: "For words you want to remember",
-  importWords: "Import words",
   importHint: "From Quizlet, Anki or a spreadsheet",
   titleLabel: "Name",
   titlePlaceholder: "Travel, work, my class…",

@@ -17,7 +17,6 @@ export const collections: typeof en.collections = {
   newCollection: "Nueva colección",
   firstCollection: "Crea una colección",
   firstCollectionHint: "Para las palabras que quieres recordar",
-  importWords: "Importar palabras",
   importHint: "De Quizlet, Anki o una hoja de cálculo",
   titleLabel: "Nombre",
   titlePlaceholder: "Viajes, trabajo, mi clase…",

@@ -21,7 +21,7 @@ export function NoOwnCollections({ onCreate }: { onCreate: () => void }) {
           onPress={onCreate}
         />
         <ListRow
-          title={t("collections.importWords")}
+          title={t("importWords.title")}
           subtitle={t("collections.importHint")}
           leading={<IconTile icon="document-text" />}
           onPress={() => requireSubscription(() => navigation.navigate("Import"))}

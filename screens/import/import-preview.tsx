@@ -1,0 +1,69 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ScreenContainer } from "@/components/screen-container";
+import { ScreenHeader } from "@/components/screen-header";
+import { Button } from "@/components/ui/button";
+import { collectionSchema } from "@/lib/words/word-schemas";
+
+import { ColumnControls } from "./column-controls";
+import { DestinationRow } from "./destination-row";
+import { PreviewList } from "./preview-list";
+import { SeparatorButton } from "./separator-button";
+import { SourceCard } from "./source-card";
+import type { ImportSource } from "./source-form";
+import { useImport, type ImportDestination } from "./use-import";
+
+interface ImportPreviewProps {
+  source: ImportSource;
+  defaultCollectionId: string | undefined;
+  onChangeSource: () => void;
+  onImported: (collectionId: string) => void;
+}
+
+export function ImportPreview({ source, defaultCollectionId, onChangeSource, onImported }: ImportPreviewProps) {
+  const { t } = useTranslation();
+  const defaultTitle = getFileTitle(source) ?? t("importWords.defaultCollectionTitle");
+  const [destination, setDestination] = useState<ImportDestination>(
+    defaultCollectionId ? { collectionId: defaultCollectionId } : { newCollectionTitle: defaultTitle },
+  );
+  const { preview, validCount, setFormat, submission } = useImport(source.text, destination, onImported);
+
+  return (
+    <ScreenContainer
+      isScrollable={false}
+      header={
+        <ScreenHeader
+          title={t("importWords.title")}
+          trailing={
+            <SeparatorButton separator={preview.separator} onSelect={(separator) => setFormat({ separator })} />
+          }
+        />
+      }
+      footer={
+        <>
+          <DestinationRow destination={destination} defaultTitle={defaultTitle} onChange={setDestination} />
+          <Button
+            label={t("importWords.submit", { count: validCount })}
+            isDisabled={validCount === 0}
+            isLoading={submission.isPending || submission.isSuccess}
+            onPress={() => submission.mutate()}
+          />
+        </>
+      }
+    >
+      <PreviewList preview={preview}>
+        <SourceCard fileName={source.fileName} preview={preview} onChange={onChangeSource} />
+        <ColumnControls
+          preview={preview}
+          onChange={(columns) => setFormat({ separator: preview.separator, columns })}
+        />
+      </PreviewList>
+    </ScreenContainer>
+  );
+}
+
+/** Returns the file name without its extension, if that is a valid collection title. */
+function getFileTitle({ fileName }: ImportSource): string | undefined {
+  return collectionSchema.shape.title.safeParse(fileName?.replace(/\.\w+$/, "")).data;
+}
