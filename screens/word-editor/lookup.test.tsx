@@ -1,0 +1,94 @@
+import { act, screen, waitFor } from "@testing-library/react-native";
+
+import type { LookupResult } from "@/lib/api/schema.gen";
+import { createErrorResponse } from "@/test/fakes/fake-server";
+import { enterText, pressButton } from "@/test/render-app";
+import { renderOwnCollection } from "@/test/render-collection";
+import { createTestServices, type TestServices } from "@/test/test-services";
+
+const resultsByTerm: Record<string, LookupResult> = {
+  maleta: {
+    translation: "suitcase",
+    otherTranslations: ["bag"],
+    definition: "Caja para llevar ropa de viaje.",
+    example: "Mi maleta pesa mucho.",
+    audioUrl: "/audio",
+  },
+  vuelo: { translation: "flight", otherTranslations: [], definition: null, example: null, audioUrl: "/audio" },
+};
+
+let services: TestServices;
+
+beforeEach(async () => {
+  services = createTestServices();
+  services.server.setHandler(
+    "GET /lookup",
+    (_, url) => resultsByTerm[String(url.searchParams.get("term"))] ?? createErrorResponse(404, "term_not_found"),
+  );
+  await renderOwnCollection([], services);
+  await pressButton("Add word");
+});
+
+async function lookUpTerm(term: string) {
+  await enterText("Spanish word", term);
+  await pressButton("Look up");
+}
+
+test("fills the translation, example and definition", async () => {
+  await lookUpTerm("maleta");
+
+  expect(await screen.findByDisplayValue("suitcase")).toHaveAccessibleName("Translation");
+  expect(screen.getByLabelText("Example (optional)")).toHaveDisplayValue("Mi maleta pesa mucho.");
+  expect(screen.getByLabelText("Definition (optional)")).toHaveDisplayValue("Caja para llevar ropa de viaje.");
+});
+
+test("plays the audio of the term", async () => {
+  await lookUpTerm("maleta");
+
+  const { calls } = services.clipPlayer.playFile.mock;
+  await waitFor(() => expect(calls.map(([uri]) => services.files.readText(uri))).toEqual(["maleta"]));
+});
+
+test("never overwrites a typed translation, and offers the dictionary's as a chip", async () => {
+  await enterText("Translation", "luggage");
+
+  await lookUpTerm("maleta");
+
+  expect(await screen.findByRole("button", { name: "suitcase, use this translation" })).toBeOnTheScreen();
+  expect(screen.getByLabelText("Translation")).toHaveDisplayValue("luggage");
+});
+
+test("a chip replaces the translation", async () => {
+  await lookUpTerm("maleta");
+
+  await pressButton("bag, use this translation");
+
+  expect(screen.getByLabelText("Translation")).toHaveDisplayValue("bag");
+});
+
+test("the result for another term replaces the previous result, and leaves unknown fields empty", async () => {
+  await lookUpTerm("maleta");
+  await screen.findByDisplayValue("suitcase");
+
+  await lookUpTerm("vuelo");
+
+  expect(await screen.findByDisplayValue("flight")).toHaveAccessibleName("Translation");
+  expect(screen.getByLabelText("Example (optional)")).toHaveDisplayValue("");
+});
+
+test("says when the dictionary lacks the term", async () => {
+  await lookUpTerm("xyzzy");
+
+  expect(await screen.findByRole("alert", { name: /We don’t have that word/ })).toBeOnTheScreen();
+});
+
+test("is unavailable offline, where the word can still be saved", async () => {
+  act(() => services.network.isOnline.setState(false));
+
+  await lookUpTerm("maleta");
+  expect(await screen.findByText("Lookup unavailable offline")).toBeOnTheScreen();
+  await enterText("Translation", "luggage");
+  await pressButton("Save");
+
+  expect(await screen.findByRole("button", { name: /^maleta, luggage/ })).toBeOnTheScreen();
+});
