@@ -15,6 +15,5 @@ export const reminders = {
   turnOff: "Turn off reminder",
   notAllowed: "Notifications are off",
   notAllowedMessage: "Allow notifications for Dilo in your phone’s settings to get your reminder.",
-  allow: "Allow notifications",
   openSettings: "Open phone settings",
 };

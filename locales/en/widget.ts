@@ -8,7 +8,7 @@ export const widget = {
   locked: { title: "Your words here", hint: "Subscribe to unlock" },
   signedOut: { title: "Your words here", hint: "Sign in to start" },
   preview: "Widget preview: {{title}}, {{subtitle}}",
-  collection: "Words from",
+  collection: "Collection",
   allCollections: "All collections",
   instructionsTitle: "How to add it",
   placement: "Where to show the widget",

@@ -17,6 +17,5 @@ export const reminders: typeof en.reminders = {
   turnOff: "Desactivar recordatorio",
   notAllowed: "Notificaciones desactivadas",
   notAllowedMessage: "Permite las notificaciones de Dilo en los ajustes del teléfono para recibir tu recordatorio.",
-  allow: "Permitir notificaciones",
   openSettings: "Abrir ajustes del teléfono",
 };

@@ -10,7 +10,7 @@ export const widget: typeof en.widget = {
   locked: { title: "Tus palabras, aquí", hint: "Requiere suscripción" },
   signedOut: { title: "Tus palabras, aquí", hint: "Inicia sesión para empezar" },
   preview: "Vista previa del widget: {{title}}, {{subtitle}}",
-  collection: "Palabras de",
+  collection: "Colección",
   allCollections: "Todas las colecciones",
   instructionsTitle: "Cómo añadirlo",
   placement: "Dónde mostrar el widget",

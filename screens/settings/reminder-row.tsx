@@ -1,0 +1,32 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { IconTile } from "@/components/ui/icon-tile";
+import { ListRow } from "@/components/ui/list-row";
+import { useUser } from "@/hooks/use-account";
+import { useNotificationPermission } from "@/hooks/use-notification-permission";
+import { formatTime } from "@/lib/reminders/reminder-time";
+
+import { ReminderSheet } from "./reminder-sheet";
+
+export function ReminderRow() {
+  const { t, i18n } = useTranslation();
+  const { reminderTime } = useUser();
+  const permission = useNotificationPermission();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // The time can come from another device, and the permission can be revoked in the system settings.
+  const isBlocked = reminderTime !== null && permission.isSuccess && permission.data !== "granted";
+
+  return (
+    <>
+      <ListRow
+        leading={<IconTile icon={isBlocked ? "notifications-off" : "notifications"} hue="warning" size={36} />}
+        title={t("reminders.title")}
+        subtitle={isBlocked ? t("reminders.notAllowed") : undefined}
+        value={reminderTime ? formatTime(reminderTime, i18n.language) : t("reminders.off")}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && <ReminderSheet onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}
