@@ -6,7 +6,7 @@ loadEnvironment();
 const serverPort = process.env.PORT ?? "8080";
 const previewPort = process.env.PREVIEW_PORT ?? "8081";
 
-console.log(`Browser preview: http://localhost:${previewPort}`);
+console.log(`Browser preview: http://localhost:${previewPort} (F2 opens the developer menu)`);
 
 const { result } = concurrently(
   [

@@ -41,7 +41,7 @@ export async function openAccount(services: AppServices, sessionStore: SessionSt
     baseUrl: network.apiUrl,
     sendRequest: network.sendRequest,
     getToken,
-    onUnauthorized: () => sessionStore.setState({ session: null, isExpired: true }),
+    onUnauthorized: () => sessionStore.setState({ session: null, endReason: "expired" }),
   });
   const profile = await loadProfile(api, storage, user);
   const entitlement = await loadEntitlementCache({ api, billing, storage, userId });

@@ -42,6 +42,6 @@ export async function loadProfile(api: ApiClient, storage: StorageService, initi
         pendingPatch: { ...pendingPatch, ...patch },
       })),
     sync: () => mutex.runExclusive(syncUser),
-    deleteStoredState: () => storage.removeItem(storageKey),
+    deleteStoredState: () => mutex.runExclusive(() => storage.removeItem(storageKey)),
   };
 }

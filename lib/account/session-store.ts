@@ -6,12 +6,12 @@ import type { StorageService } from "@/services/storage/storage-service";
 
 interface SessionState {
   session: Session | null;
-  /** True when the last session ended with a 401 instead of a sign-out. */
-  isExpired: boolean;
+  /** Why the last session ended: a 401 or the deletion of its account. Null after a sign-out. */
+  endReason: "expired" | "deleted" | null;
 }
 
 export type SessionStore = StoreApi<SessionState>;
 
 export function loadSessionStore(secureStorage: StorageService): Promise<SessionStore> {
-  return loadPersistentStore<SessionState>(secureStorage, "session", { session: null, isExpired: false });
+  return loadPersistentStore<SessionState>(secureStorage, "session", { session: null, endReason: null });
 }

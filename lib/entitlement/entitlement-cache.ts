@@ -66,7 +66,12 @@ export async function loadEntitlementCache(options: EntitlementCacheOptions): Pr
     }
   }
 
-  return { state, refresh: refreshEntitlement, submitReceipt, deleteStoredState: () => storage.removeItem(storageKey) };
+  return {
+    state,
+    refresh: refreshEntitlement,
+    submitReceipt,
+    deleteStoredState: () => mutex.runExclusive(() => storage.removeItem(storageKey)),
+  };
 }
 
 function evaluateCache(cached: CachedEntitlement): EntitlementState {

@@ -1,10 +1,14 @@
 import { millisecondsInWeek } from "date-fns/constants";
 
-import type { Entitlement } from "@/lib/api/schema.gen";
+import type { Entitlement, EntitlementStatus } from "@/lib/api/schema.gen";
 
 export interface CachedEntitlement {
   entitlement: Entitlement;
   checkedAt: number;
+}
+
+export function isSubscribedStatus(status: EntitlementStatus): boolean {
+  return status === "trial" || status === "active";
 }
 
 /**
@@ -12,6 +16,5 @@ export interface CachedEntitlement {
  * the store can renew the subscription while the phone is offline.
  */
 export function hasSubscription({ entitlement, checkedAt }: CachedEntitlement, now: number): boolean {
-  const isSubscribed = entitlement.status === "trial" || entitlement.status === "active";
-  return isSubscribed && now - checkedAt <= millisecondsInWeek;
+  return isSubscribedStatus(entitlement.status) && now - checkedAt <= millisecondsInWeek;
 }

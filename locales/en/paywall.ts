@@ -1,1 +1,39 @@
-export const paywall = {};
+export const paywall = {
+  title: "Unlock everything\nin Dilo",
+  trialTitle: "Try everything\nfree for {{trialDays}} days",
+  benefits: {
+    calls: "Calls with Luna in every situation",
+    words: "All collections, and your own words",
+    extras: "Listen mode, offline study and widget",
+  },
+  timeline: { day: "Day {{day}}", access: "Full access", reminder: "We remind you", charge: "Plan starts" },
+  trialUsed: "You’ve already had your free trial, so your plan starts today.",
+  plan: "Plan",
+  plans: {
+    month: { name: "Monthly", frequency: "a month" },
+    year: { name: "Annual", frequency: "a year" },
+  },
+  saving: "Save {{percent}}%",
+  freePlan:
+    "Without a plan, you get one collection, {{ownWordCount}} words of your own and one {{trialCallMinutes}}-minute call.",
+  startTrial: "Start free trial",
+  subscribe: "Subscribe",
+  chargeAfterTrial: "Then {{price}} {{frequency}} from {{date, datetime(day: numeric; month: long)}}. Cancel any time.",
+  chargeToday: "{{price}} {{frequency}}, starting today. Cancel any time.",
+  restore: "Restore purchases",
+  offline: "Connect to the internet to subscribe.",
+  unavailableTitle: "The store isn’t answering",
+  unavailableMessage: "We can’t show the plans right now. Check your connection and try again.",
+  outcomes: {
+    subscribed: "Your subscription is active and everything is unlocked.",
+    pending: "Your purchase is waiting for approval. Everything unlocks once the store confirms it.",
+    cancelled: "Purchase cancelled. You haven’t been charged.",
+    failed: "The purchase didn’t go through. Check your payment method and try again.",
+    unconfirmed:
+      "Your purchase is safe, but we couldn’t confirm it yet. Restore purchases, or we’ll finish next time you open Dilo.",
+    nothingToRestore: "Nothing to restore. This store account has no active subscription.",
+  },
+  successTitle: "You’re all set!",
+  trialStarted:
+    "Your free trial runs until {{date, datetime(day: numeric; month: long)}}. We’ll email you before it ends.",
+};

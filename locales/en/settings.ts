@@ -1,1 +1,85 @@
-export const settings = {};
+export const settings = {
+  statuses: {
+    none: {
+      title: "Free plan",
+      message: "One collection, {{ownWordCount}} words of your own and one {{trialCallMinutes}}-minute call",
+    },
+    trial: { title: "Free trial", message: "Full access until {{date, datetime(day: numeric; month: long)}}" },
+    active: { title: "You’re subscribed", message: "Paid until {{date, datetime(dateStyle: long)}}" },
+    expired: { title: "Your plan has ended", message: "Your words and progress are all still here." },
+    unconfirmed: {
+      title: "Let’s check your plan",
+      message: "We haven’t been able to confirm it for a week. Go online to unlock everything again.",
+    },
+  },
+  seePlans: "See plans",
+  learning: "Learning",
+  targetLang: "I’m learning",
+  targetLangNote: "Your words and progress in each language are kept when you switch.",
+  nativeLang: "Native language",
+  level: "Level",
+  preferences: "Preferences",
+  appearance: "Appearance",
+  appearances: { system: "System", light: "Light", dark: "Dark" },
+  subscription: "Subscription",
+  manageSubscription: "Manage subscription",
+  restore: "Restore purchases",
+  restoring: "Checking with the store…",
+  account: "Account",
+  sync: {
+    title: "Sync",
+    syncing: "Syncing…",
+    upToDate: "Everything is up to date",
+    pending_one: "{{count}} change waiting to sync",
+    pending_other: "{{count, number}} changes waiting to sync",
+    offline: "Paused while you’re offline",
+    failed: "Couldn’t sync. Tap to try again.",
+  },
+  signOut: {
+    title: "Sign out?",
+    message: "Your words and progress are saved to your account.",
+    warning_one:
+      "{{count}} change hasn’t synced yet. It stays on this phone only, until you sign in here again with a connection.",
+    warning_other:
+      "{{count, number}} changes haven’t synced yet. They stay on this phone only, until you sign in here again with a connection.",
+    action: "Sign out",
+    actionWithWarning: "Sign out anyway",
+  },
+  deletion: {
+    title: "Delete account",
+    heading: "This can’t be undone",
+    subscriptionWarning:
+      "Deleting your account doesn’t cancel a subscription. Cancel it separately in the App Store or Google Play.",
+    dataTitle: "What we delete",
+    data: {
+      account: "Your account, {{email}}",
+      words: "Your collections, words and progress",
+      calls: "Your calls and their transcripts",
+      phone: "Your data and downloads on this phone",
+    },
+    confirmationWord: "DELETE",
+    confirmationLabel: "Type {{word}} to confirm",
+    action: "Delete my account",
+    done: "Your account has been deleted.",
+  },
+  about: "About",
+  version: "Dilo {{version}}",
+  credits: {
+    title: "Credits",
+    contentTitle: "Our content",
+    contentMessage:
+      "Dilo’s collections, everyday dictionary and Luna’s lines are model-written. No native speaker has reviewed them, so you may find mistakes. We owe the rest to the people below.",
+    groups: { dictionaries: "Dictionaries", audio: "Speech and music", design: "Design" },
+    descriptions: {
+      apertium: "Translations and word forms",
+      freedict: "English and Spanish translations",
+      wordnet: "English definitions and examples",
+      vosk: "Speech recognition in calls",
+      espeak: "Speech synthesis",
+      fluid: "The instruments in Listen mode’s music",
+      inter: "The typeface",
+      ionicons: "The icons",
+    },
+    license: "Licence: {{license}}",
+  },
+};

@@ -1,3 +1,34 @@
 import type { en } from "../en";
 
-export const onboarding: typeof en.onboarding = {};
+export const onboarding: typeof en.onboarding = {
+  progress: "Paso {{stepNumber}} de {{stepCount}}",
+  targetLang: {
+    title: "¿Qué idioma quieres hablar?",
+    message: "Soy Luna, tu tutora. Cada palabra que digas en nuestras llamadas cuenta como un repaso.",
+  },
+  nativeLang: {
+    title: "¿Cuál es tu lengua materna?",
+    message: "Traduciré tus palabras a ella. Si no puedo, las tarjetas mostrarán una definición breve.",
+    definitions: { en: "Con definiciones en inglés", es: "Con definiciones en español" },
+  },
+  levelTitle: { en: "¿Qué tal va tu inglés?", es: "¿Qué tal va tu español?" },
+  levels: {
+    A1: { name: "Estoy empezando", description: "Sé algunas palabras" },
+    A2: { name: "Me defiendo", description: "Sé pedir comida e indicaciones" },
+    B1: { name: "Puedo conversar", description: "Hablo de mi día y mis planes" },
+    B2: { name: "Con soltura", description: "Sé defender una opinión" },
+    C1: { name: "Avanzado", description: "Trabajo o estudio en este idioma" },
+    C2: { name: "Casi nativo", description: "Busco palabras poco comunes" },
+  },
+  reminder: {
+    title: "¿Te lo recuerdo cada día?",
+    message: "Un aviso al día como mucho, y solo si hay palabras por repasar. Puedes cambiar la hora en Ajustes.",
+    enable: "Recuérdamelo",
+    skip: "Ahora no",
+  },
+  sample: {
+    tutorLine: "¡Hola! ¿Qué te pongo?",
+    learnerLine: "Un café con leche, por favor.",
+    term: "la leche",
+  },
+};

@@ -1,3 +1,42 @@
 import type { en } from "../en";
 
-export const paywall: typeof en.paywall = {};
+export const paywall: typeof en.paywall = {
+  title: "Desbloquea\ntodo Dilo",
+  trialTitle: "Pruébalo todo\ngratis {{trialDays}} días",
+  benefits: {
+    calls: "Llamadas con Luna en cualquier situación",
+    words: "Todas las colecciones y tus palabras",
+    extras: "Modo Escuchar, descargas y widget",
+  },
+  timeline: { day: "Día {{day}}", access: "Acceso total", reminder: "Te avisamos", charge: "Primer cobro" },
+  trialUsed: "Ya has usado tu prueba gratis, así que tu plan empieza hoy.",
+  plan: "Plan",
+  plans: {
+    month: { name: "Mensual", frequency: "al mes" },
+    year: { name: "Anual", frequency: "al año" },
+  },
+  saving: "Ahorra {{percent}} %",
+  freePlan:
+    "Sin plan tienes una colección, {{ownWordCount}} palabras propias y una llamada de {{trialCallMinutes}} minutos.",
+  startTrial: "Empezar prueba gratis",
+  subscribe: "Suscribirme",
+  chargeAfterTrial:
+    "Después, {{price}} {{frequency}} desde el {{date, datetime(day: numeric; month: long)}}. Cancela cuando quieras.",
+  chargeToday: "{{price}} {{frequency}} a partir de hoy. Cancela cuando quieras.",
+  restore: "Restaurar",
+  offline: "Conéctate a internet para suscribirte.",
+  unavailableTitle: "La tienda no responde",
+  unavailableMessage: "Ahora no podemos mostrar los planes. Revisa tu conexión y vuelve a intentarlo.",
+  outcomes: {
+    subscribed: "Tu suscripción está activa y lo tienes todo desbloqueado.",
+    pending: "Tu compra está pendiente de aprobación. Tendrás acceso cuando la tienda la confirme.",
+    cancelled: "Compra cancelada. No se te ha cobrado nada.",
+    failed: "La compra no se ha completado. Revisa tu método de pago y vuelve a intentarlo.",
+    unconfirmed:
+      "Tu compra está a salvo, pero falta confirmarla. Pulsa Restaurar, o lo haremos cuando vuelvas a abrir Dilo.",
+    nothingToRestore: "Nada que restaurar. Esta cuenta de la tienda no tiene una suscripción activa.",
+  },
+  successTitle: "¡Todo listo!",
+  trialStarted:
+    "Tu prueba gratis dura hasta el {{date, datetime(day: numeric; month: long)}}. Te avisaremos por correo antes de que termine.",
+};

@@ -1,3 +1,87 @@
 import type { en } from "../en";
 
-export const settings: typeof en.settings = {};
+export const settings: typeof en.settings = {
+  statuses: {
+    none: {
+      title: "Plan gratuito",
+      message: "Una colección, {{ownWordCount}} palabras propias y una llamada de {{trialCallMinutes}} minutos",
+    },
+    trial: { title: "Prueba gratis", message: "Acceso total hasta el {{date, datetime(day: numeric; month: long)}}" },
+    active: { title: "Suscripción activa", message: "Pagada hasta el {{date, datetime(dateStyle: long)}}" },
+    expired: { title: "Tu plan ha terminado", message: "Tus palabras y tu progreso siguen aquí." },
+    unconfirmed: {
+      title: "Revisemos tu plan",
+      message: "Llevamos una semana sin poder confirmarlo. Conéctate para volver a desbloquearlo todo.",
+    },
+  },
+  seePlans: "Ver planes",
+  learning: "Aprendizaje",
+  targetLang: "Aprendo",
+  targetLangNote: "Al cambiar, conservas tus palabras y tu progreso de cada idioma.",
+  nativeLang: "Lengua materna",
+  level: "Nivel",
+  preferences: "Preferencias",
+  appearance: "Aspecto",
+  appearances: { system: "Sistema", light: "Claro", dark: "Oscuro" },
+  subscription: "Suscripción",
+  manageSubscription: "Gestionar suscripción",
+  restore: "Restaurar compras",
+  restoring: "Consultando la tienda…",
+  account: "Cuenta",
+  sync: {
+    title: "Sincronización",
+    syncing: "Sincronizando…",
+    upToDate: "Todo está al día",
+    pending_one: "{{count}} cambio pendiente",
+    pending_other: "{{count, number}} cambios pendientes",
+    offline: "En pausa: no hay conexión",
+    failed: "Ha fallado. Toca para reintentar.",
+  },
+  signOut: {
+    title: "¿Cerrar sesión?",
+    message: "Tus palabras y tu progreso están guardados en tu cuenta.",
+    warning_one:
+      "Hay {{count}} cambio sin sincronizar. Se quedará solo en este teléfono hasta que vuelvas a iniciar sesión aquí con conexión.",
+    warning_other:
+      "Hay {{count, number}} cambios sin sincronizar. Se quedarán solo en este teléfono hasta que vuelvas a iniciar sesión aquí con conexión.",
+    action: "Cerrar sesión",
+    actionWithWarning: "Cerrar sesión igualmente",
+  },
+  deletion: {
+    title: "Eliminar cuenta",
+    heading: "No se puede deshacer",
+    subscriptionWarning:
+      "Eliminar tu cuenta no cancela la suscripción. Cancélala por separado en App Store o Google Play.",
+    dataTitle: "Qué eliminamos",
+    data: {
+      account: "Tu cuenta, {{email}}",
+      words: "Tus colecciones, palabras y progreso",
+      calls: "Tus llamadas y sus transcripciones",
+      phone: "Tus datos y descargas de este teléfono",
+    },
+    confirmationWord: "ELIMINAR",
+    confirmationLabel: "Escribe {{word}} para confirmar",
+    action: "Eliminar mi cuenta",
+    done: "Tu cuenta se ha eliminado.",
+  },
+  about: "Información",
+  version: "Dilo {{version}}",
+  credits: {
+    title: "Créditos",
+    contentTitle: "Nuestro contenido",
+    contentMessage:
+      "Las colecciones, el diccionario básico y las frases de Luna los ha escrito un modelo de IA. Ningún hablante nativo los ha revisado, así que puede haber errores. El resto se lo debemos a estas personas.",
+    groups: { dictionaries: "Diccionarios", audio: "Voz y música", design: "Diseño" },
+    descriptions: {
+      apertium: "Traducciones y formas de las palabras",
+      freedict: "Traducciones de inglés y español",
+      wordnet: "Definiciones y ejemplos en inglés",
+      vosk: "Reconocimiento de voz en las llamadas",
+      espeak: "Síntesis de voz",
+      fluid: "Los instrumentos de la música del modo Escuchar",
+      inter: "La tipografía",
+      ionicons: "Los iconos",
+    },
+    license: "Licencia: {{license}}",
+  },
+};

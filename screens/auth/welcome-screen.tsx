@@ -21,7 +21,7 @@ const illustrationChips = [
 
 export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
   const { t } = useTranslation();
-  const isSessionExpired = useStore(useSessionStore(), (state) => state.isExpired);
+  const endReason = useStore(useSessionStore(), (state) => state.endReason);
   const isShortScreen = useWindowDimensions().height < 700;
 
   return (
@@ -29,7 +29,10 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
       isAlwaysDark
       footer={
         <>
-          {isSessionExpired && <Notice hue="primary" icon="lock-closed" message={t("errors.unauthorized")} />}
+          {endReason === "expired" && <Notice hue="primary" icon="lock-closed" message={t("errors.unauthorized")} />}
+          {endReason === "deleted" && (
+            <Notice hue="success" icon="checkmark-circle" message={t("settings.deletion.done")} />
+          )}
           <Button label={t("auth.createAccount")} onPress={() => navigation.navigate("SignUp")} />
           <Button label={t("auth.signIn")} variant="neutral" onPress={() => navigation.navigate("SignIn")} />
         </>

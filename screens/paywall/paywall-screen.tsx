@@ -1,5 +1,93 @@
-import { ScreenContainer } from "@/components/screen-container";
+import { useQuery } from "@tanstack/react-query";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 
-export function PaywallScreen() {
-  return <ScreenContainer />;
+import { EmptyState } from "@/components/empty-state";
+import { LegalLinks } from "@/components/legal-links";
+import { PurchaseNotice } from "@/components/purchase-notice";
+import { ScreenContainer } from "@/components/screen-container";
+import { Button } from "@/components/ui/button";
+import { IconButton } from "@/components/ui/icon-button";
+import { useAccount, useEntitlement, useUser } from "@/hooks/use-account";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import { usePurchase } from "@/hooks/use-purchase";
+import { useServices } from "@/hooks/use-services";
+import { loadProducts } from "@/lib/entitlement/products";
+import type { ScreenProps } from "@/navigation/routes";
+import type { Product } from "@/services/billing/billing-service";
+
+import { Offer, OfferSkeleton } from "./offer";
+import { PurchaseButton } from "./purchase-button";
+import { PurchaseSuccess } from "./purchase-success";
+
+export function PaywallScreen({ navigation }: ScreenProps<"Paywall">) {
+  const { t } = useTranslation();
+  const { profile } = useAccount();
+  const { isOnboarded } = useUser();
+  const { isSubscribed } = useEntitlement();
+
+  // As the last step of Onboarding, the Paywall is replaced by Home when isOnboarded changes.
+  const closePaywall = () => (isOnboarded ? navigation.goBack() : profile.update({ isOnboarded: true }));
+
+  // The negative margin lets the content start beside the button.
+  const header = (
+    <IconButton
+      accessibilityLabel={t("common.close")}
+      icon="close"
+      iconSize={26}
+      onPress={closePaywall}
+      className="z-10 -mb-12 ml-2 mt-1 self-start bg-background"
+    />
+  );
+  return isSubscribed ? (
+    <PurchaseSuccess header={header} onContinue={closePaywall} />
+  ) : (
+    <PurchaseForm header={header} />
+  );
+}
+
+function PurchaseForm({ header }: { header: ReactNode }) {
+  const { t } = useTranslation();
+  const { billing } = useServices();
+  const products = useQuery({ queryKey: ["products"], queryFn: () => loadProducts(billing) });
+  const [period, setPeriod] = useState<Product["period"]>("year");
+  const purchase = usePurchase();
+
+  const footer = (
+    <>
+      <PurchaseNotice outcome={purchase.outcome} error={purchase.error} />
+      {products.data && <PurchaseButton product={products.data[period]} purchase={purchase} />}
+      <LegalLinks>
+        <Button
+          label={t("paywall.restore")}
+          variant="plain"
+          size="compact"
+          isLoading={purchase.isRestoring}
+          isDisabled={purchase.isPurchasing}
+          onPress={purchase.restorePurchases}
+        />
+      </LegalLinks>
+    </>
+  );
+
+  function renderContent() {
+    if (products.data) return <Offer products={products.data} period={period} onSelectPeriod={setPeriod} />;
+    return products.isError ? <StoreUnavailable onRetry={() => void products.refetch()} /> : <OfferSkeleton />;
+  }
+
+  return (
+    <ScreenContainer header={header} footer={footer} contentClassName="pb-1">
+      {renderContent()}
+    </ScreenContainer>
+  );
+}
+
+function StoreUnavailable({ onRetry }: { onRetry: () => void }) {
+  const { t } = useTranslation();
+  useAnnouncement(t("paywall.unavailableTitle"));
+  return (
+    <EmptyState expression="concerned" title={t("paywall.unavailableTitle")} message={t("paywall.unavailableMessage")}>
+      <Button label={t("common.retry")} icon="refresh" onPress={onRetry} />
+    </EmptyState>
+  );
 }

@@ -1,0 +1,64 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Luna } from "@/components/luna/luna";
+import { AppText } from "@/components/ui/app-text";
+import { Button } from "@/components/ui/button";
+import { Icon } from "@/components/ui/icon";
+import { useAccount, useEntitlement, useUser } from "@/hooks/use-account";
+import { useReminderActivation } from "@/hooks/use-reminder-activation";
+import { DEFAULT_REMINDER_TIME } from "@/lib/reminders/reminder-time";
+
+import { IllustrationCard } from "./illustration-card";
+import { StepLayout } from "./step-layout";
+
+export function ReminderStep() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { profile } = useAccount();
+  const { isSubscribed } = useEntitlement();
+  const activation = useReminderActivation();
+
+  // For a non-subscriber, closing the Paywall completes Onboarding.
+  const finishStep = () => (isSubscribed ? profile.update({ isOnboarded: true }) : navigation.navigate("Paywall"));
+
+  const footer = (
+    <>
+      <Button
+        label={t("onboarding.reminder.enable")}
+        icon="notifications"
+        isLoading={activation.isPending}
+        onPress={() => activation.mutate(DEFAULT_REMINDER_TIME, { onSettled: finishStep })}
+      />
+      <Button label={t("onboarding.reminder.skip")} variant="neutral" onPress={finishStep} />
+    </>
+  );
+
+  return (
+    <StepLayout step="reminder" title={t("onboarding.reminder.title")} footer={footer}>
+      <AppText color="muted">{t("onboarding.reminder.message")}</AppText>
+      <LockScreenPreview />
+    </StepLayout>
+  );
+}
+
+function LockScreenPreview() {
+  const { t } = useTranslation();
+  const term = t("onboarding.sample.term", { lng: useUser().targetLang });
+  return (
+    <IllustrationCard>
+      <View className="items-center gap-1">
+        <Icon name="lock-closed" size={16} color="muted" />
+        <AppText variant="display">{DEFAULT_REMINDER_TIME}</AppText>
+      </View>
+      <View className="flex-row items-center gap-2 rounded-card bg-neutral-fill p-2.5">
+        <Luna size={52} expression="happy" />
+        <View className="flex-1">
+          <AppText variant="bodyStrong">Dilo</AppText>
+          <AppText variant="caption">{t("reminders.notificationTitle", { term })}</AppText>
+        </View>
+      </View>
+    </IllustrationCard>
+  );
+}

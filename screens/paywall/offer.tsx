@@ -1,0 +1,64 @@
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions, View } from "react-native";
+
+import { Luna } from "@/components/luna/luna";
+import { AppText } from "@/components/ui/app-text";
+import { Notice } from "@/components/ui/notice";
+import { Skeleton } from "@/components/ui/skeleton";
+import { useEntitlement } from "@/hooks/use-account";
+
+import { BenefitList } from "./benefit-list";
+import { PlanOptions, type PlanOptionsProps } from "./plan-options";
+import { TrialTimeline } from "./trial-timeline";
+
+const MIN_FULL_LAYOUT_HEIGHT = 780;
+
+/** On a short screen the plans come first, so that the prices are visible without scrolling. */
+export function Offer(props: PlanOptionsProps) {
+  const { t } = useTranslation();
+  const { freeLimits } = useEntitlement();
+  const isShortScreen = useIsShortScreen();
+  const { trialDays } = props.products[props.period];
+  return (
+    <>
+      <OfferTitle title={trialDays ? t("paywall.trialTitle", { trialDays }) : t("paywall.title")} />
+      {isShortScreen && <PlanOptions {...props} />}
+      <BenefitList />
+      {trialDays ? (
+        <TrialTimeline trialDays={trialDays} />
+      ) : (
+        <Notice hue="primary" icon="information-circle" message={t("paywall.trialUsed")} />
+      )}
+      {!isShortScreen && <PlanOptions {...props} />}
+      <AppText variant="caption" color="muted" className="px-2 text-center">
+        {t("paywall.freePlan", freeLimits)}
+      </AppText>
+    </>
+  );
+}
+
+export function OfferSkeleton() {
+  const { t } = useTranslation();
+  return (
+    <>
+      <OfferTitle title={t("paywall.title")} />
+      <Skeleton blockHeights={[82, 112, 108]} />
+    </>
+  );
+}
+
+function OfferTitle({ title }: { title: string }) {
+  const isShortScreen = useIsShortScreen();
+  return (
+    <View className="items-center">
+      <Luna size={isShortScreen ? 76 : 108} expression="happy" />
+      <AppText role="heading" variant={isShortScreen ? "heading" : "title"} className="text-center">
+        {title}
+      </AppText>
+    </View>
+  );
+}
+
+function useIsShortScreen(): boolean {
+  return useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
+}

@@ -1,0 +1,71 @@
+/** The public data, programs and assets in the app and its server. `key` names the translated description. */
+export const creditGroups = [
+  {
+    key: "dictionaries",
+    credits: [
+      {
+        key: "apertium",
+        name: "Apertium eng-spa",
+        authors:
+          "Universitat d’Alacant (Transducens group), Generalitat de Catalunya, Universitat Pompeu Fabra (IULA), Universitat Politècnica de Catalunya, Jimmy O’Regan, Paul “greenbreen” Breen",
+        license: "GNU GPL 2",
+        url: "https://github.com/apertium/apertium-eng-spa",
+      },
+      {
+        key: "freedict",
+        name: "FreeDict",
+        authors: "FreeDict contributors",
+        license: "GNU GPL 2+",
+        url: "https://freedict.org",
+      },
+      {
+        key: "wordnet",
+        name: "WordNet 3.0",
+        authors: "2006 Princeton University",
+        license: "WordNet 3.0",
+        url: "https://wordnet.princeton.edu",
+      },
+    ],
+  },
+  {
+    key: "audio",
+    credits: [
+      {
+        key: "vosk",
+        name: "Vosk",
+        authors: "Alpha Cephei Inc.",
+        license: "Apache 2.0",
+        url: "https://alphacephei.com/vosk",
+      },
+      {
+        key: "espeak",
+        name: "eSpeak NG",
+        authors: "Jonathan Duddington, Reece H. Dunn et al.",
+        license: "GNU GPL 3+",
+        url: "https://github.com/espeak-ng/espeak-ng",
+      },
+      {
+        key: "fluid",
+        name: "FluidR3",
+        authors: "Frank Wen, Toby Smithe",
+        license: "MIT",
+        url: "https://packages.debian.org/stable/fluid-soundfont-gm",
+      },
+    ],
+  },
+  {
+    key: "design",
+    credits: [
+      {
+        key: "inter",
+        name: "Inter",
+        authors: "The Inter Project Authors",
+        license: "SIL OFL 1.1",
+        url: "https://github.com/rsms/inter",
+      },
+      { key: "ionicons", name: "Ionicons", authors: "Ionic", license: "MIT", url: "https://ionic.io/ionicons" },
+    ],
+  },
+] as const;
+
+export type Credit = (typeof creditGroups)[number]["credits"][number];
