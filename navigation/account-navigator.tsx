@@ -3,8 +3,10 @@ import { useEffect, type ReactNode } from "react";
 import { useAccount, useUser } from "@/hooks/use-account";
 import { useDatabaseInvalidation } from "@/hooks/use-database-query";
 import { useInterfaceLang } from "@/hooks/use-interface-lang";
+import { useReminderUpdates } from "@/hooks/use-reminder-updates";
 import { useServices } from "@/hooks/use-services";
 import { useSessionStore } from "@/hooks/use-session";
+import { useWidgetUpdates } from "@/hooks/use-widget-updates";
 import { startBackgroundUpdates } from "@/lib/account/background-updates";
 
 import { AccountStack } from "./account-stack";
@@ -25,6 +27,8 @@ export function AccountNavigator({ overlay }: { overlay: ReactNode }) {
   }, [account, interfaceLang]);
   useEffect(() => startBackgroundUpdates(account, services, sessionStore), [account, services, sessionStore]);
   useDatabaseInvalidation();
+  useReminderUpdates();
+  useWidgetUpdates();
 
   return (
     <ThemedContainer appearance={appearance}>

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
+import { useSignOutCleanup } from "@/hooks/use-sign-out-cleanup";
 import { NewPasswordScreen } from "@/screens/auth/new-password-screen";
 import { PasswordResetScreen } from "@/screens/auth/password-reset-screen";
 import { SignInScreen } from "@/screens/auth/sign-in-screen";
@@ -12,6 +13,7 @@ import type { StackParams } from "./routes";
 const Stack = createNativeStackNavigator<StackParams>();
 
 export function AuthStack() {
+  useSignOutCleanup();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Welcome" component={WelcomeScreen} />

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
+import { useExternalTaps } from "@/hooks/use-external-taps";
 import { CollectionsScreen } from "@/screens/collections/collections-screen";
 import { HomeScreen } from "@/screens/home/home-screen";
 import { ProgressScreen } from "@/screens/progress/progress-screen";
@@ -11,6 +12,7 @@ import { TabBar } from "./tab-bar";
 const Tabs = createBottomTabNavigator<TabParams>();
 
 export function MainTabs() {
+  useExternalTaps();
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="Home" component={HomeScreen} />

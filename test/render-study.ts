@@ -20,7 +20,10 @@ const answersByMechanic = {
 
 /** Renders the app with one collection and opens Study. */
 export async function renderStudy({ words = DUE_WORD_SEEDS, services = createTestServices() }: StudyOptions = {}) {
-  const collection = await seedCollection(await openTestDatabase(services), { lang: services.server.user.targetLang, words });
+  const collection = await seedCollection(await openTestDatabase(services), {
+    lang: services.server.user.targetLang,
+    words,
+  });
   const app = await renderApp(services);
   await app.openScreen("Study");
   await screen.findByRole("button", { name: "Close" });

@@ -4,7 +4,14 @@ import type { TargetLanguage } from "@/lib/api/schema.gen";
 import { normalizeSearchText } from "@/lib/words/normalize-text";
 import type { Word } from "@/lib/words/word";
 
-import { getArticle, getBaseTerm, normalizeAnswer, removeArticle, removeParentheticals, splitAlternatives } from "./answer-text";
+import {
+  getArticle,
+  getBaseTerm,
+  normalizeAnswer,
+  removeArticle,
+  removeParentheticals,
+  splitAlternatives,
+} from "./answer-text";
 import { isSameMeaning } from "./compare-meanings";
 
 const MIN_LETTER_COUNT_FOR_TYPO = 5;
@@ -48,7 +55,9 @@ function findWordIgnoringArticle(text: string, word: Word, knownWords: Word[]): 
 
 function matchesTerm(text: string, { term, collection: { lang } }: Word, isMatch: Comparator): boolean {
   const answers = listSpellings([text]);
-  const terms = listSpellings(splitAlternatives(term).flatMap((spelling) => [spelling, removeParentheticals(spelling)]));
+  const terms = listSpellings(
+    splitAlternatives(term).flatMap((spelling) => [spelling, removeParentheticals(spelling)]),
+  );
   return answers.some((actual) =>
     terms.some(
       (expected) =>

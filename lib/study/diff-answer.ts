@@ -33,7 +33,9 @@ function findClosestParts(answer: string, { term, collection: { lang } }: Word) 
     const termPart = getArticle(answer, lang) ? spelling : removeArticle(spelling, lang);
     return { answerPart, termPart, distance: measureDistance(answerPart, termPart) };
   });
-  const closeCandidates = candidates.filter(({ termPart, distance }) => term.includes(termPart) && distance <= MAX_DISTANCE);
+  const closeCandidates = candidates.filter(
+    ({ termPart, distance }) => term.includes(termPart) && distance <= MAX_DISTANCE,
+  );
   return minBy(closeCandidates, ({ distance }) => distance);
 }
 
@@ -47,7 +49,9 @@ function measureDistance(first: string, second: string): number {
 function highlightPart(text: string, part: string, changes: Change[]): TextSegment[] {
   const start = text.lastIndexOf(part);
   const segments = changes.flatMap(({ value, added, removed }) =>
-    value.split(/(\p{P}+)/u).map((token) => ({ text: token, isHighlighted: (added || removed) && /\P{P}/u.test(token) })),
+    value
+      .split(/(\p{P}+)/u)
+      .map((token) => ({ text: token, isHighlighted: (added || removed) && /\P{P}/u.test(token) })),
   );
   return [createPlainSegment(text.slice(0, start)), ...segments, createPlainSegment(text.slice(start + part.length))];
 }

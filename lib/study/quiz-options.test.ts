@@ -6,7 +6,9 @@ import { buildWord } from "@/test/builders/words";
 import { buildQuizOptions } from "./quiz-options";
 
 function buildWords(translationsByTerm: Record<string, string>, overrides: Partial<Word> = {}): Word[] {
-  return Object.entries(translationsByTerm).map(([term, translation]) => buildWord({ term, translation, ...overrides }));
+  return Object.entries(translationsByTerm).map(([term, translation]) =>
+    buildWord({ term, translation, ...overrides }),
+  );
 }
 
 function listTranslations(options: Word[] | null) {
@@ -36,7 +38,11 @@ test("puts the right answer at every index", () => {
 test("prefers words of the same class", () => {
   const verbs = buildWords({ volar: "to fly", subir: "to board", quedarse: "to stay" });
 
-  const options = buildQuizOptions(buildWord({ term: "aterrizar", translation: "to land" }), [...nouns, ...verbs], "choice");
+  const options = buildQuizOptions(
+    buildWord({ term: "aterrizar", translation: "to land" }),
+    [...nouns, ...verbs],
+    "choice",
+  );
 
   expect(listTranslations(options)).toEqual(["to board", "to fly", "to land", "to stay"]);
 });

@@ -43,7 +43,10 @@ function submitGrade(session: StudySession, grade: Grade) {
 async function finishSession(session: StudySession, grade: Grade = GRADES.good) {
   const { cardIndex } = session.state.getState();
   while (session.state.getState().card) await submitGrade(session, grade);
-  return session.state.getState().answers.slice(cardIndex).map((answer) => answer.card);
+  return session.state
+    .getState()
+    .answers.slice(cardIndex)
+    .map((answer) => answer.card);
 }
 
 async function listMechanics(session: StudySession) {

@@ -1,6 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { DownloadButton } from "@/components/download/download-button";
+import { DownloadNotice } from "@/components/download/download-notice";
 import { Button } from "@/components/ui/button";
 import type { CollectionSummary } from "@/lib/words/collection-queries";
 
@@ -39,7 +41,9 @@ export function CollectionActions({ collection }: { collection: CollectionSummar
             />
           </>
         )}
+        <DownloadButton collection={collection} className="grow" />
       </View>
+      <DownloadNotice collection={collection} />
     </>
   );
 }

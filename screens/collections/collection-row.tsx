@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { getCollectionIcon } from "@/components/collection-icon";
+import { DownloadIndicator } from "@/components/download/download-indicator";
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { IconTile } from "@/components/ui/icon-tile";
@@ -45,6 +46,7 @@ export function CollectionRow({ collection }: { collection: CollectionSummary })
         </View>
         {isLocked && <Icon name="lock-closed" color="muted" />}
       </Touchable>
+      {!isLocked && wordCount > 0 && <DownloadIndicator collection={collection} />}
     </View>
   );
 }

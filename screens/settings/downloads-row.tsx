@@ -3,12 +3,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
-import { IconTile } from "@/components/ui/icon-tile";
-import { ListRow } from "@/components/ui/list-row";
 import { useAccount } from "@/hooks/use-account";
 import { formatByteCount } from "@/lib/downloads/format-byte-count";
 
 import { DownloadsSheet } from "./downloads-sheet";
+import { SettingsRow } from "./settings-row";
 
 export function DownloadsRow() {
   const { t } = useTranslation();
@@ -18,10 +17,11 @@ export function DownloadsRow() {
   const totalByteCount = sumBy(Object.values(downloadsById), (download) => download.byteCount);
   return (
     <>
-      <ListRow
+      <SettingsRow
+        icon="cloud-download"
+        hue="cyan"
         title={t("downloads.title")}
         value={collectionIds.length > 0 ? formatByteCount(t, totalByteCount) : t("downloads.none")}
-        leading={<IconTile icon="cloud-download" hue="cyan" size={36} />}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && <DownloadsSheet collectionIds={collectionIds} onClose={() => setIsSheetOpen(false)} />}

@@ -1,13 +1,12 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { IconTile } from "@/components/ui/icon-tile";
-import { ListRow } from "@/components/ui/list-row";
 import { useUser } from "@/hooks/use-account";
 import { useNotificationPermission } from "@/hooks/use-notification-permission";
 import { formatTime } from "@/lib/reminders/reminder-time";
 
 import { ReminderSheet } from "./reminder-sheet";
+import { SettingsRow } from "./settings-row";
 
 export function ReminderRow() {
   const { t, i18n } = useTranslation();
@@ -19,8 +18,9 @@ export function ReminderRow() {
 
   return (
     <>
-      <ListRow
-        leading={<IconTile icon={isBlocked ? "notifications-off" : "notifications"} hue="warning" size={36} />}
+      <SettingsRow
+        icon={isBlocked ? "notifications-off" : "notifications"}
+        hue="warning"
         title={t("reminders.title")}
         subtitle={isBlocked ? t("reminders.notAllowed") : undefined}
         value={reminderTime ? formatTime(reminderTime, i18n.language) : t("reminders.off")}

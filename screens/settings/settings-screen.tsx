@@ -12,9 +12,11 @@ import { AccountSection } from "./account-section";
 import { AppearanceRow } from "./appearance-row";
 import { DownloadsRow } from "./downloads-row";
 import { LearningSection } from "./learning-section";
+import { ReminderRow } from "./reminder-row";
 import { SettingsRow } from "./settings-row";
 import { SubscriptionCard } from "./subscription-card";
 import { SubscriptionSection } from "./subscription-section";
+import { WidgetRow } from "./widget-row";
 
 export function SettingsScreen() {
   const { t } = useTranslation();
@@ -24,6 +26,8 @@ export function SettingsScreen() {
       <LearningSection />
       <Section title={t("settings.preferences")}>
         <ListCard>
+          <ReminderRow />
+          <WidgetRow />
           <DownloadsRow />
           <AppearanceRow />
         </ListCard>

@@ -2,8 +2,6 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Icon } from "@/components/ui/icon";
-import { IconTile } from "@/components/ui/icon-tile";
-import { ListRow } from "@/components/ui/list-row";
 import { useEntitlement, useUser } from "@/hooks/use-account";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { useInterfaceLang } from "@/hooks/use-interface-lang";
@@ -11,6 +9,7 @@ import { useSubscriptionGate } from "@/hooks/use-subscription-gate";
 import { findWidgetCollection } from "@/lib/widget/widget-collections";
 import { getCollectionTitle } from "@/lib/words/collection";
 
+import { SettingsRow } from "./settings-row";
 import { WidgetSheet } from "./widget-sheet";
 
 export function WidgetRow() {
@@ -27,8 +26,9 @@ export function WidgetRow() {
 
   return (
     <>
-      <ListRow
-        leading={<IconTile icon="grid" hue="pink" size={36} />}
+      <SettingsRow
+        icon="grid"
+        hue="pink"
         title={t("widget.title")}
         subtitle={isSubscribed ? undefined : t("widget.locked.hint")}
         value={isSubscribed ? collectionTitle : undefined}

@@ -126,7 +126,8 @@ describe("without words to study", () => {
     const database = await openTestDatabase(services);
     const seeds = range(DAILY_NEW_WORD_LIMIT + 1).map((index) => ({ term: `palabra ${index}` }));
     const { words } = await seedCollection(database, { words: seeds });
-    for (const { id } of words.slice(1)) await recordReview(database, { wordId: id, grade: GRADES.good, mechanic: "flip" });
+    for (const { id } of words.slice(1))
+      await recordReview(database, { wordId: id, grade: GRADES.good, mechanic: "flip" });
     const { openScreen } = await renderApp(services);
 
     await openScreen("Study");

@@ -18,7 +18,11 @@ interface WordSeed {
 }
 
 /** Stores a Spanish collection on the server. Its due words are studied in the order of `seeds`. Returns their IDs. */
-export async function seedServerWords(api: ApiClient, seeds: readonly WordSeed[], title = "At the airport"): Promise<string[]> {
+export async function seedServerWords(
+  api: ApiClient,
+  seeds: readonly WordSeed[],
+  title = "At the airport",
+): Promise<string[]> {
   const yesterday = Date.now() - millisecondsInDay;
   const updatedAt = new Date(yesterday).toISOString();
   const collection = { id: randomUUID(), lang: "es", title, theme: "airport", updatedAt } as const;
