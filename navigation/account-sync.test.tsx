@@ -3,6 +3,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { REQUEST_TIMEOUT_MS } from "@/lib/api/api-client";
 import type { ReviewBatch } from "@/lib/api/schema.gen";
 import type { Database } from "@/lib/database/database";
+import { loadEntitlementCache } from "@/lib/entitlement/entitlement-cache";
 import { recordReview } from "@/lib/review/record-review";
 import { GRADES } from "@/lib/review/schedule-review";
 import { CHANGE_DELAY_MS } from "@/lib/sync/sync-engine";
@@ -41,7 +42,9 @@ const gradeGood = (database: Database, wordId: string) =>
 async function seedDueWord(): Promise<string> {
   const database = await openTestDatabase(services);
   const { words } = await seedCollection(database, { words: [{ term: "el té", state: {} }] });
-  await synchronize({ database, api: services.server.api, nativeLang: "en" });
+  const { api, user } = services.server;
+  await synchronize({ database, api, nativeLang: "en" });
+  await loadEntitlementCache({ api, billing: services.billing, storage: services.settingsStorage, userId: user.id });
   return words[0].id;
 }
 

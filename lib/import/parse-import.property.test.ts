@@ -5,6 +5,7 @@ import { normalizeTerm } from "@/lib/words/normalize-text";
 import { wordSchema } from "@/lib/words/word-schemas";
 
 import { parseImport } from "./parse-import";
+import { LINE_BREAK } from "./source-lines";
 
 const parameters = { seed: 20_260_105, numRuns: 1000 };
 const options = { targetLang: "es" } as const;
@@ -53,7 +54,7 @@ test("never throws, and every unflagged row is a valid word", () => {
 
 test("never silently drops a card between arbitrary lines", () => {
   const property = fc.property(arbitraryText, arbitraryText, (prefix, suffix) => {
-    const lineNumber = `${prefix}x\n`.replaceAll("\ufeff", "").split(/\r\n|[\r\n]/).length;
+    const lineNumber = `${prefix}x\n`.replaceAll("\ufeff", "").split(LINE_BREAK).length;
 
     const { rows, skippedLineNumbers } = parseImport(`${prefix}x\nel sol\tsun\n${suffix}`, options);
 

@@ -5,7 +5,7 @@ export interface SourceLine {
   text: string;
 }
 
-const LINE_BREAK = /\r?\n|[\r\v\f\u0085\u2028\u2029]/;
+export const LINE_BREAK = /\r?\n|[\r\v\f\u0085\u2028\u2029]/;
 // Soft hyphen, end-of-file mark, zero-width space, direction marks, word joiner and byte order mark.
 const INVISIBLE_CHARACTERS = /[\u00ad\u001a\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
 // A bullet with an optional checkbox, or a list number such as "1." or "1)".
@@ -26,9 +26,9 @@ export function isComment({ text }: SourceLine): boolean {
   return /^(\/\/|#(?![,;|]))[^\t]*$/.test(text.trim());
 }
 
-/** Quizlet can export a whole set on one line, with a semicolon between rows. */
+/** Quizlet can export a whole set on one line, with a semicolon between rows. Unlike CSV, it never quotes a field. */
 function splitSemicolonRows(line: SourceLine): SourceLine[] {
   const rows = compact(line.text.trim().split(/;(?! )/));
-  const isRowList = rows.length > 1 && rows.every((row) => /\t|,\S| - /.test(row));
+  const isRowList = rows.length > 1 && rows.every((row) => !row.startsWith('"') && /\t|,\S| - /.test(row));
   return isRowList ? rows.map((text) => ({ ...line, text })) : [line];
 }

@@ -48,7 +48,7 @@ export function FlipExercise({ card }: { card: StudyCard }) {
 
   return (
     <SessionLayout footer={footer}>
-      <SwipeView isEnabled={isFlipped} leftOption={again} rightOption={good} onSwipe={submitGrade}>
+      <SwipeView isFlipped={isFlipped} leftOption={again} rightOption={good} onFlip={flipCard} onSwipe={submitGrade}>
         <FlipView
           isFlipped={isFlipped}
           front={<CardFront card={card} onFlip={flipCard} />}

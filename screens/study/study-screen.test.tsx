@@ -162,6 +162,7 @@ describe("without words to study", () => {
 
 test("a session that fails to load can be retried", async () => {
   const { database, openScreen } = await renderStudy();
+  await screen.findByRole("button", { name: "Show answer" });
   await pressButton("Close");
   const readDatabase = jest.spyOn(database, "read").mockRejectedValue(new Error("disk I/O error"));
   await openScreen("Study");

@@ -27,13 +27,15 @@ const ACTIVATION_DISTANCE = 12;
 const HORIZONTAL_MARGIN = 40;
 
 interface SwipeViewProps extends PropsWithChildren {
-  isEnabled: boolean;
+  isFlipped: boolean;
   leftOption: GradeOption;
   rightOption: GradeOption;
+  /** Receives a swipe on the front of the card, which grades nothing. */
+  onFlip: () => void;
   onSwipe: (grade: Grade) => Promise<void>;
 }
 
-export function SwipeView({ isEnabled, leftOption, rightOption, onSwipe, children }: SwipeViewProps) {
+export function SwipeView({ isFlipped, leftOption, rightOption, onFlip, onSwipe, children }: SwipeViewProps) {
   const cardWidth = useWindowDimensions().width - HORIZONTAL_MARGIN;
   const offset = useSharedValue(0);
 
@@ -45,17 +47,18 @@ export function SwipeView({ isEnabled, leftOption, rightOption, onSwipe, childre
 
   const panGesture = Gesture.Pan()
     .withTestId("card-swipe")
-    .enabled(isEnabled)
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onUpdate(({ translationX }) => offset.set(translationX / cardWidth))
     .onEnd(({ translationX, velocityX }, isReleased) => {
       const direction = Math.sign(translationX);
       const projectedOffset = (translationX + velocityX * VELOCITY_PROJECTION_SEC) / cardWidth;
-      if (isReleased && direction * projectedOffset >= SWIPE_THRESHOLD_OFFSET) {
+      const isSwipe = isReleased && direction * projectedOffset >= SWIPE_THRESHOLD_OFFSET;
+      if (isSwipe && isFlipped) {
         const config = { duration: EXIT_DURATION_MS };
         offset.set(withTiming(direction * EXIT_OFFSET, config, () => scheduleOnRN(completeSwipe, direction)));
       } else {
         offset.set(withSpring(0));
+        if (isSwipe) scheduleOnRN(onFlip);
       }
     });
 
@@ -71,8 +74,8 @@ export function SwipeView({ isEnabled, leftOption, rightOption, onSwipe, childre
     <GestureDetector gesture={panGesture} touchAction="pan-y">
       <Animated.View style={[{ flexGrow: 1 }, cardStyle]}>
         {children}
-        <GradeOverlay option={leftOption} offset={offset} direction={-1} />
-        <GradeOverlay option={rightOption} offset={offset} direction={1} />
+        {isFlipped && <GradeOverlay option={leftOption} offset={offset} direction={-1} />}
+        {isFlipped && <GradeOverlay option={rightOption} offset={offset} direction={1} />}
       </Animated.View>
     </GestureDetector>
   );
