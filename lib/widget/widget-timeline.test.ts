@@ -1,0 +1,53 @@
+import { range } from "es-toolkit";
+
+import { createI18n } from "@/lib/i18n/create-i18n";
+import { buildDueState, buildWord } from "@/test/builders/words";
+
+import { buildWidgetTimeline, getContentAt } from "./widget-timeline";
+
+const { t } = createI18n("en");
+const parseUtcTime = (time: string) => Date.parse(`2026-06-01T${time}Z`);
+const now = parseUtcTime("12:00");
+
+function buildWordDueAt(time: string, term = "la maleta") {
+  return buildWord({ term, state: buildDueState({ dueAt: parseUtcTime(time) }) });
+}
+
+test("shows the first due word, its translation and the due count", () => {
+  const timeline = buildWidgetTimeline(t, [buildWordDueAt("08:00"), buildWordDueAt("09:00", "el vuelo")], now);
+
+  expect(getContentAt(timeline, now)).toEqual({
+    kind: "word",
+    caption: "2 due",
+    title: "la maleta",
+    subtitle: "suitcase",
+  });
+});
+
+test("shows “Nothing due.” before the first word is due", () => {
+  const timeline = buildWidgetTimeline(t, [buildWordDueAt("13:10")], now);
+
+  expect(getContentAt(timeline, parseUtcTime("13:09")).title).toBe("Nothing due.");
+});
+
+test("shows a word from the half hour after it becomes due", () => {
+  const timeline = buildWidgetTimeline(t, [buildWordDueAt("13:10")], now);
+
+  expect(getContentAt(timeline, parseUtcTime("13:30")).title).toBe("la maleta");
+});
+
+test("words that become due in the same half hour share one entry", () => {
+  const timeline = buildWidgetTimeline(t, [buildWordDueAt("13:10"), buildWordDueAt("13:20")], now);
+
+  expect(timeline.map(({ startAt }) => startAt)).toEqual([now, parseUtcTime("13:30")]);
+});
+
+test("caps the due count", () => {
+  const timeline = buildWidgetTimeline(
+    t,
+    range(100).map(() => buildWordDueAt("08:00")),
+    now,
+  );
+
+  expect(getContentAt(timeline, now).caption).toBe("99+ due");
+});
