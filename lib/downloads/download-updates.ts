@@ -4,7 +4,7 @@ import type { Account } from "@/lib/account/account";
 import type { AppServices } from "@/services/app-services";
 
 /** Database writes within this delay share one check. */
-export const UPDATE_DELAY_MS = 300;
+const UPDATE_DELAY_MS = 300;
 /** The limit for audio that was played without being part of a download. */
 const MAX_CACHE_BYTE_COUNT = 50_000_000;
 

@@ -37,7 +37,7 @@ export function LiveTranscript({ session, lang, words, hasCaptions, hasHint }: L
   const visibleTurns = turns.filter((turn) => hasCaptions || turn.id === tutorLine?.turnId);
 
   function renderTurn(turn: CallTurn) {
-    const { id, speaker, text } = turn;
+    const { id, speaker } = turn;
     if (speaker === "user") {
       const lineProps = { turn, lang, usedWords, corrections };
       return <MemoizedLearnerLine key={id} {...lineProps} isPartial={id === partialTurnId} />;

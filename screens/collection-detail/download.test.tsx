@@ -27,6 +27,7 @@ describe("acceptance check 6: a downloaded collection in airplane mode", () => {
     const { clipPlayer, files } = await renderOffline();
 
     await pressButton("Study");
+    await pressButton("Show answer");
 
     await waitFor(() =>
       expect(clipPlayer.playFile.mock.calls.map(([uri]) => files.readText(uri))).toEqual(["la maleta"]),

@@ -66,7 +66,8 @@ test("turning the reminder off cancels the pending notifications", async () => {
 test("signing out cancels the pending notifications", async () => {
   const services = await renderSettingsWithReminder();
 
-  await pressButton("Sign out");
+  await pressButton("Sign out, learner@example.com");
+  await userEvent.press(screen.getByLabelText("Sign out"));
 
   await waitFor(() => expect(listScheduled(services)).toEqual([]));
 });

@@ -1,4 +1,5 @@
 import { expect, test as baseTest, type Page } from "@playwright/test";
+import { escapeRegExp } from "es-toolkit";
 import type { TFunction } from "i18next";
 
 import type { Credentials } from "@/lib/api/schema.gen";
@@ -17,6 +18,11 @@ export class AppPage {
 
   async pressButton(name: string | RegExp) {
     await this.getButton(name).click();
+  }
+
+  /** Presses the list row whose label starts with `title`. */
+  async pressRow(title: string) {
+    await this.pressButton(new RegExp(`^${escapeRegExp(title)}`));
   }
 
   async enterText(label: string, text: string) {

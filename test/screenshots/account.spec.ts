@@ -61,7 +61,6 @@ test("settings and paywall of a non-subscriber", async ({ app, page, captureScre
 
 test("settings of a subscriber", async ({ app, page, captureScreen }) => {
   const { t } = app;
-  const pressRow = (title: string) => app.pressButton(new RegExp(`^${title}`));
   await app.signIn(await createTestUser({ themes: ["cafe"], dueTerms: ["la leche"] }));
   await app.openTab("settings");
   await expect(page.getByText(t("settings.sync.upToDate"))).toBeVisible();
@@ -72,26 +71,26 @@ test("settings of a subscriber", async ({ app, page, captureScreen }) => {
   await app.pressButton(t("common.close"));
 
   for (const document of ["terms", "privacy"] as const) {
-    await pressRow(t(`legal.${document}.title`));
+    await app.pressRow(t(`legal.${document}.title`));
     await captureScreen(`legal-${document}`);
     await app.pressButton(t("common.back"));
   }
-  await pressRow(t("settings.credits.title"));
+  await app.pressRow(t("settings.credits.title"));
   await captureScreen("settings-credits");
   await app.pressButton(t("common.back"));
   await app.getButton(t("settings.credits.title")).scrollIntoViewIfNeeded();
   await captureScreen("settings-bottom");
 
   await page.context().setOffline(true);
-  await pressRow(t("settings.level"));
+  await app.pressRow(t("settings.level"));
   await captureScreen("settings-level");
   await page.getByRole("radio", { name: t("onboarding.levels.B1.name") }).click();
-  await pressRow(t("settings.signOut.action"));
+  await app.pressRow(t("settings.signOut.action"));
   await captureScreen("settings-sign-out-warning");
   await app.pressButton(t("common.cancel"));
   await page.context().setOffline(false);
 
-  await pressRow(t("settings.deletion.title"));
+  await app.pressRow(t("settings.deletion.title"));
   await enterDeletionConfirmation(app);
   await captureScreen("settings-delete-account");
 

@@ -1,9 +1,12 @@
+import { expect } from "@playwright/test";
+
 import { test as appTest } from "@/test/browser/app-page";
+import { listAccessibilityViolations } from "@/test/browser/audit-accessibility";
 
 const NOTCHED_PHONE_INSETS = { top: 47, bottom: 34 };
 const SMALL_PHONE_INSETS = { top: 20, bottom: 0 };
 
-/** `captureScreen` writes screenshots/<width>-<color scheme>/<name>.png in both color schemes. */
+/** `captureScreen` writes screenshots/<width>-<color scheme>/<name>.png in both color schemes, and audits each. */
 export const test = appTest.extend<{ captureScreen: (name: string) => Promise<void> }>({
   captureScreen: async ({ page, viewport }, provideFixture) => {
     const devTools = await page.context().newCDPSession(page);
@@ -16,6 +19,7 @@ export const test = appTest.extend<{ captureScreen: (name: string) => Promise<vo
         await page.emulateMedia({ colorScheme });
         await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve))));
         await page.screenshot({ path: `screenshots/${viewport?.width}-${colorScheme}/${name}.png` });
+        expect.soft(await listAccessibilityViolations(page), `${name} in ${colorScheme}`).toEqual([]);
       }
     });
   },

@@ -5,7 +5,7 @@ import { formatLocalDate } from "@/lib/review/local-date";
 import { GRADES, NEW_REVIEW_STATE, scheduleReview } from "@/lib/review/schedule-review";
 import { serializeState } from "@/lib/sync/row-mappers";
 
-const LONGEST_TITLE = "Words from my summer course at Salamanca, week two";
+import { LONGEST_TITLE } from "./word-seeds";
 
 /** Stores a collection with one word that was graded Easy at `reviewedAt`. */
 export async function seedReviewedWord(api: ApiClient, reviewedAt: Date): Promise<void> {

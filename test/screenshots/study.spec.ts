@@ -6,6 +6,7 @@ import { dragCard, gradeFlipCard, seedServerWords, stubWordAudio, submitTypedAns
 import { createTestUser } from "@/test/browser/test-user";
 
 import { test } from "./screenshot-test";
+import { buildLongestWord, LONGEST_TITLE } from "./word-seeds";
 
 const KEYBOARD_HEIGHT_FRACTION = 0.44;
 
@@ -22,13 +23,6 @@ const airportWords = [
   { term: "la tripulación", translation: "crew" },
   { term: "la puerta", translation: "gate" },
 ];
-
-const longestWords = ["primer", "segundo", "tercer", "cuarto"].map((ordinal, index) => ({
-  term: `pedir cita con el ${ordinal} otorrinolaringólogo del hospital`,
-  translation: `to make an appointment with ear specialist number ${index + 1} at the hospital before the long waiting list closes for the summer`,
-  example:
-    "Como llevaba varias semanas sin oír bien por el oído izquierdo y las gotas de la farmacia no me hacían ningún efecto, mi médica de cabecera me recomendó pedir cita con el especialista cuanto antes.",
-}));
 
 async function startSession(app: AppPage, words: typeof airportWords, title?: string) {
   const user = await createTestUser();
@@ -102,7 +96,7 @@ test("every mechanic and the summary", async ({ app, page, viewport, captureScre
 });
 
 test("the longest content", async ({ app, captureScreen }) => {
-  await startSession(app, longestWords, "Words from my summer course at Salamanca, week two");
+  await startSession(app, [1, 2, 3, 4].map(buildLongestWord), LONGEST_TITLE);
   await app.pressButton(app.t("study.flip.showAnswer"));
   await captureScreen("study-longest-flip");
 

@@ -1,11 +1,13 @@
 import { execFileSync, spawn } from "node:child_process";
 import { once } from "node:events";
-import { existsSync, mkdtempSync, openSync, readFileSync, rmSync } from "node:fs";
+import { mkdtempSync, openSync, readFileSync, rmSync } from "node:fs";
 import { createServer, type AddressInfo } from "node:net";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
 import { retry } from "es-toolkit";
+
+import { getTestDatabaseUrl } from "../test-database-url";
 
 const PROJECT_DIRECTORY = join(__dirname, "../..");
 
@@ -20,7 +22,7 @@ export async function startTestServer(): Promise<string> {
   const port = await findFreePort();
   const logFile = openSync(logPath, "w");
   const server = spawn(executablePath, {
-    env: { ...process.env, PORT: String(port), DATABASE_URL: getTestDatabaseUrl() },
+    env: { ...process.env, PORT: String(port), DATABASE_URL: getTestDatabaseUrl("_sync_test") },
     stdio: ["ignore", logFile, logFile],
   });
   server.unref();
@@ -33,15 +35,6 @@ export async function startTestServer(): Promise<string> {
     throw new Error(`server/dev did not start:\n${readFileSync(logPath, "utf8")}`, { cause: error });
   }
   return baseUrl;
-}
-
-/** Returns the development database's URL with another database name. The server creates that database. */
-function getTestDatabaseUrl(): string {
-  const envFilePath = join(PROJECT_DIRECTORY, ".env");
-  if (existsSync(envFilePath)) process.loadEnvFile(envFilePath);
-  const url = new URL(process.env.DATABASE_URL ?? "postgres:///dilo");
-  url.pathname += "_sync_test";
-  return url.href;
 }
 
 async function findFreePort(): Promise<number> {
