@@ -74,7 +74,7 @@ func (c *conversation) selectAnswer(turn learnerTurn) dialogue.Line {
 		(strings.HasSuffix(c.Utterance.Text, "?") && turn.polarity == dialogue.PolarityUnknown)
 	// "Do you have tea?" is an order, and a sentence made for a word prompt needs no answer.
 	if isQuestion && len(turn.changedSlots) == 0 && c.current.kind != questionKindInvitation {
-		return c.selectUnspokenLine(c.script.Responses.UnknownQuestion, nil)
+		return cmp.Or(c.findUnspokenLine(c.scene.FallbackAnswers...), c.selectUnspokenLine(c.script.Responses.UnknownQuestion, nil))
 	}
 	return dialogue.Line{}
 }

@@ -87,8 +87,8 @@ func TestTutorAnswersAQuestionAndRewordsHerOwn(t *testing.T) {
 	assert.Equal(t, "The restroom is at the back, on the left. What drink can I get you?", reply.Text)
 }
 
-func TestTutorAdmitsThatSheHasNoAnswer(t *testing.T) {
-	reply := startCafeCall(t, language.English).sendSpeech("who is the president of france")
+func TestTutorAdmitsThatSheHasNoAnswerInFreeTalk(t *testing.T) {
+	reply := startCall(t, createSetup(api.ScenarioFreeTalk, language.English, "A1")).sendSpeech("who is the president of france")
 
 	assert.Contains(t, reply.Text, "Sorry, I don't know.")
 }
@@ -105,4 +105,10 @@ func TestGreetingIsReturnedAndTheQuestionReworded(t *testing.T) {
 	reply := startCafeCall(t, language.Spanish).sendSpeech("hola buenos días")
 
 	assert.Equal(t, "Qué gusto verte. ¿Qué te pongo de beber?", reply.Text)
+}
+
+func TestUnknownQuestionIsAnsweredInRole(t *testing.T) {
+	reply := startCafeCall(t, language.English).sendTexts("Do you have pizza?")
+
+	assert.Contains(t, reply.Text, "I'll ask in the kitchen.")
 }

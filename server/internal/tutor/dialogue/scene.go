@@ -23,6 +23,8 @@ type Scene struct {
 	Topics        []Episode       `yaml:"topics"`
 	Answers       []Answer        `yaml:"answers"`
 	WordPrompts   map[string]Step `yaml:"wordPrompts"`
+	// FallbackAnswers respond in role to a question that no answer matches.
+	FallbackAnswers []Line `yaml:"fallbackAnswers"`
 }
 
 // Episode is a sequence of steps on one subject.

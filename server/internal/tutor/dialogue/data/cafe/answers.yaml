@@ -6,7 +6,21 @@ answers:
     say: Of course, here's the bill. | Claro, aquí tienes la cuenta.
   - match: do you recommend, would you recommend, can you recommend, what's good, do you suggest | me recomiendas, me recomienda, qué recomiendas, me aconsejas
     say: I recommend the cappuccino and the carrot cake. | Te recomiendo el capuchino y el pastel de zanahoria.
-  - match: what do you have, what have you got, see the menu, have a menu, have the menu, what is there | qué tienes, qué tienen, qué tenéis, qué hay de, qué hay para, ver la carta, ver el menú
+  - match: what cake, what cakes, which cakes, kind of cake, kinds of cake, any cakes, what desserts, any desserts | qué tartas, qué pasteles, qué postres, tipos de tarta, hay tarta, hay postre
+    say: There's carrot cake, chocolate cake and cheesecake. | Hay pastel de zanahoria, de chocolate y de queso.
+  - match: what teas, which teas, kind of tea, kinds of tea, types of tea | qué tés, qué té, tipo de té, tipos de té, qué infusiones
+    say: There's black, green and mint tea. | Hay té negro, verde y de menta.
+  - match: what coffees, kind of coffee, kinds of coffee, types of coffee | qué cafés, tipo de café, tipos de café
+    say: There's espresso, latte and cappuccino. | Hay café solo, con leche y capuchino.
+  - match: >-
+      what sandwiches, which sandwiches, kind of sandwich, kind of sandwiches, you have sandwiches, any sandwiches
+      | qué bocadillos, hay bocadillos, tienen bocadillos, tenéis bocadillos, tienes bocadillos
+    say: The sandwiches come with ham, cheese or tuna. | Hay bocadillos de jamón, de queso y de atún.
+  - match: what juices, which juices, kind of juice, cold drinks | qué zumos, tipo de zumo, bebidas frías
+    say: There's orange juice, apple juice and lemonade. | Hay zumo de naranja, zumo de manzana y limonada.
+  - match: what sizes, which sizes, how big is | qué tamaños, cómo es de grande
+    say: There are three sizes, and the large one is really big. | Hay tres tamaños, y el grande es enorme.
+  - match: what do you have, what food, what drinks, bring the menu, the menu please, on the menu, what have you got, see the menu, have a menu, have the menu, what is there | qué tienes, qué tienen, qué tenéis, qué hay de, qué hay para, qué bebidas, trae la carta, traes la carta, la carta por favor, ver la carta, ver el menú
     say: Here's the menu. There are hot drinks, juices, sandwiches and cakes. | Aquí tienes la carta. Hay bebidas calientes, zumos, bocadillos y pasteles.
   - match: bathroom, restroom, toilet, toilets | el baño, los baños, un baño, los servicios, el aseo, los aseos
     say: The restroom is at the back, on the left. | El baño está al fondo, a la izquierda.
@@ -30,3 +44,7 @@ answers:
     say: Yes, we have that. | Sí, tenemos.
   - match: can I have, could I have, can I get, another coffee, another tea | me pones, me pone, me traes, me das, otro café, otro té
     say: Coming right up. | Ahora mismo.
+
+fallbackAnswers:
+  - I'll ask in the kitchen. | Lo pregunto en la cocina.
+  - I'd have to ask my colleague. | Tendría que preguntárselo a mi compañero.

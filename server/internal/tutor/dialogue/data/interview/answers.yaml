@@ -20,11 +20,21 @@ answers:
     say: We'll decide this week and give you a call. | Lo decidiremos esta semana y te llamaremos.
   - match: when can I start, when do I start, when would I start | cuándo empiezo, cuándo empezaría, cuándo puedo empezar
     say: We'd like someone by next month. | Nos gustaría tener a alguien el mes que viene.
-  - match: is there training, any training, offer training, get promoted, opportunities to grow | hay formación, ofrecen formación, posibilidades de ascenso, puedo ascender
+  - match: is there training, any training, offer training, get promoted, chances for promotion, chance of promotion, opportunities for promotion, opportunities to grow | hay formación, ofrecen formación, posibilidades de ascenso, puedo ascender
     say: We pay for courses, and we promote from within. | Pagamos cursos y promocionamos a la gente de la casa.
   - match: kind of contract, type of contract, is it permanent | tipo de contrato, es indefinido, es fijo
     say: The contract is permanent, after three trial months. | El contrato es indefinido, tras tres meses de prueba.
-  - match: what would I do, what will I do, what are the duties, what are the responsibilities, typical day like | qué haría, qué tengo que hacer, cuáles son las funciones, en qué consiste
+  - match: what would I do, what will I do, what are the duties, what are the responsibilities, my responsibilities be, my duties be, typical day like | qué haría, qué tengo que hacer, cuáles son las funciones, serían mis funciones, serían mis tareas, serían mis responsabilidades, en qué consiste
     say: You would work on projects for our clients. | Trabajarías en proyectos para nuestros clientes.
   - match: who is the boss, who is my boss, be my boss, be my manager | quién es el jefe, sería mi jefe, será mi jefe
     say: You would report to me. | Tu jefa sería yo.
+  - match: where is the office, where's the office, where would I work, where will I work | dónde está la oficina, dónde trabajaría, dónde voy a trabajar
+    say: You would work here, on the third floor. | Trabajarías aquí, en la tercera planta.
+  - match: is it full time, is it a full time, is it part time, is the job full time | es a tiempo completo, es jornada completa, es a jornada completa, es media jornada
+    say: It's forty hours a week. | Son cuarenta horas a la semana.
+  - match: do I have to travel, would I have to travel, will I have to travel, will I travel, would I travel | hay que viajar, tendría que viajar, tendré que viajar
+    say: You would travel two or three times a year. | Viajarías dos o tres veces al año.
+
+fallbackAnswers:
+  - Good question. I'll check and send you an email. | Buena pregunta. Lo consulto y te mando un correo.
+  - We can go into that in the second interview. | Podemos verlo en la segunda entrevista.
