@@ -1,5 +1,6 @@
 import { sortBy } from "es-toolkit";
 import type { TFunction } from "i18next";
+import { View } from "react-native";
 
 import { hasBuiltinTranslations, NATIVE_LANGUAGES } from "@/lib/account/native-languages";
 import { levelValues, targetLanguageValues, type Level, type TargetLanguage } from "@/lib/api/schema.gen";
@@ -52,15 +53,14 @@ export function listLevelOptions(t: TFunction) {
 }
 
 function CodeTile({ code, hue, size = 44 }: { code: string; hue: Hue; size?: number }) {
+  // The opaque base keeps the text's contrast on the tint of a selected option.
   return (
-    <TintedView
-      hue={hue}
-      className="items-center justify-center"
-      style={{ width: size, height: size, borderRadius: size * 0.32 }}
-    >
-      <AppText variant="bodyStrong" color={hue} maxFontSizeMultiplier={1.2} className="font-inter-bold uppercase">
-        {code}
-      </AppText>
-    </TintedView>
+    <View className="overflow-hidden bg-surface" style={{ width: size, height: size, borderRadius: size * 0.32 }}>
+      <TintedView hue={hue} className="flex-1 items-center justify-center">
+        <AppText variant="bodyStrong" color={hue} maxFontSizeMultiplier={1.2} className="font-inter-bold uppercase">
+          {code}
+        </AppText>
+      </TintedView>
+    </View>
   );
 }

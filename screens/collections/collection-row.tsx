@@ -28,7 +28,7 @@ export function CollectionRow({ collection }: { collection: CollectionSummary })
   ]);
 
   return (
-    <View className="flex-row items-center gap-1">
+    <View className="-mr-2 flex-row items-center gap-1">
       <Touchable
         accessibilityLabel={compact([title, ...details, isLocked && t("collections.locked")]).join(", ")}
         onPress={() => navigation.navigate("CollectionDetail", { collectionId })}
@@ -44,7 +44,11 @@ export function CollectionRow({ collection }: { collection: CollectionSummary })
           </AppText>
           <ProgressBar accessibilityLabel={title} percent={masteredPercent} hue={hue} className="mt-1.5" />
         </View>
-        {isLocked && <Icon name="lock-closed" color="muted" />}
+        {isLocked && (
+          <View className="-ml-2 w-11 items-center">
+            <Icon name="lock-closed" color="muted" />
+          </View>
+        )}
       </Touchable>
       {!isLocked && wordCount > 0 && <DownloadIndicator collection={collection} />}
     </View>

@@ -92,3 +92,23 @@ test("is unavailable offline, where the word can still be saved", async () => {
 
   expect(await screen.findByRole("button", { name: /^maleta, luggage/ })).toBeOnTheScreen();
 });
+
+test("an unknown term does not keep the previous term's translation", async () => {
+  await lookUpTerm("maleta");
+  await screen.findByDisplayValue("suitcase");
+
+  await lookUpTerm("xyzzy");
+
+  expect(screen.getByLabelText("Translation")).toHaveDisplayValue("");
+});
+
+test("a filled translation loses its error", async () => {
+  await enterText("Spanish word", "maleta");
+  await pressButton("Save");
+  await screen.findByText("This can’t be empty.");
+
+  await pressButton("Look up");
+
+  await screen.findByDisplayValue("suitcase");
+  expect(screen.queryByText("This can’t be empty.")).not.toBeOnTheScreen();
+});

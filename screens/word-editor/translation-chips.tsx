@@ -17,7 +17,7 @@ export function TranslationChips({ translations, onSelect }: TranslationChipsPro
   if (translations.length === 0) return null;
   return (
     <View className="-mb-1.5 flex-row flex-wrap items-center gap-x-2">
-      <AppText variant="caption" color="muted">
+      <AppText variant="caption" color="muted" className="-mb-1 mt-1 w-full">
         {t("wordEditor.otherTranslations")}
       </AppText>
       {translations.map((translation) => (

@@ -9,7 +9,7 @@ import { useAccount, useUser } from "@/hooks/use-account";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useIsScreenReaderEnabled } from "@/hooks/use-services";
 import type { LookupResult, TargetLanguage } from "@/lib/api/schema.gen";
-import { listLookupChanges, lookUpTerm, type LookupFieldName } from "@/lib/words/lookup";
+import { listLookupChanges, lookUpTerm, type LookupFieldName, type LookupFields } from "@/lib/words/lookup";
 import { wordSchema } from "@/lib/words/word-schemas";
 
 import type { WordFormApi } from "./use-word-form";
@@ -25,7 +25,7 @@ export function useLookup(form: WordFormApi, lang: TargetLanguage) {
   const { api, wordPlayer } = useAccount();
   const { nativeLang } = useUser();
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
-  const autofilledValues = useRef<Partial<Record<LookupFieldName, string>>>({});
+  const autofilledValues = useRef<LookupFields>({});
   const [termInput, translation] = useWatch({ control: form.control, name: ["term", "translation"] });
   const term = parseTerm(termInput);
 
@@ -36,15 +36,19 @@ export function useLookup(form: WordFormApi, lang: TargetLanguage) {
 
   function autofillField(name: LookupFieldName, value: string) {
     autofilledValues.current[name] = value;
-    form.setValue(name, value, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
+    form.setValue(name, value, { shouldDirty: true });
+    form.clearErrors(name);
+  }
+
+  function autofillFields(fields: LookupFields) {
+    for (const { name, value } of listLookupChanges(fields, form.getValues(), autofilledValues.current)) {
+      autofillField(name, value);
+    }
   }
 
   function applyResult(newResult: LookupResult, requestedTerm: string) {
-    const values = form.getValues();
-    if (parseTerm(values.term) !== requestedTerm) return;
-    for (const { name, value } of listLookupChanges(newResult, values, autofilledValues.current)) {
-      autofillField(name, value);
-    }
+    if (parseTerm(form.getValues("term")) !== requestedTerm) return;
+    autofillFields(newResult);
     if (!isScreenReaderEnabled) void wordPlayer.play({ text: requestedTerm, lang });
   }
 
@@ -58,6 +62,8 @@ export function useLookup(form: WordFormApi, lang: TargetLanguage) {
     selectTranslation: (value: string) => autofillField("translation", value),
     startLookup() {
       Keyboard.dismiss();
+      // The values of the previous term must not remain if this request fails.
+      if (!currentRequest) autofillFields({});
       request.mutate(term, { onSuccess: applyResult });
     },
   };

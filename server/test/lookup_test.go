@@ -24,7 +24,7 @@ func TestLookupReturnsEveryFieldOfABuiltinWord(t *testing.T) {
 	response := user.Get(formatLookupPath("boarding pass", "en", "es"))
 
 	assert.JSONEq(t, `{
-		"translation": "la tarjeta de embarque",
+		"translation": "tarjeta de embarque",
 		"otherTranslations": [],
 		"definition": "the card that you show to get on a plane",
 		"example": "I have my boarding pass on my phone.",

@@ -24,13 +24,11 @@ test("acceptance check 1: a looked-up word in a new collection shows 0% and reac
   await app.pressButton("Add word");
   await app.enterText("English word", "boarding pass");
   await app.pressButton("Look up");
-  await expect(page.getByRole("textbox", { name: "Translation" })).toHaveValue(/tarjeta de embarque$/);
+  await expect(page.getByRole("textbox", { name: "Translation" })).toHaveValue("tarjeta de embarque");
   await app.pressButton("Save");
 
-  await expect(app.getButton(/^boarding pass, .*, 0% memorised$/)).toBeVisible();
-  await expect
-    .poll(() => listServerCards(user.api))
-    .toEqual([["boarding pass", expect.stringContaining("tarjeta de embarque")]]);
+  await expect(app.getButton("boarding pass, tarjeta de embarque, 0% memorised")).toBeVisible();
+  await expect.poll(() => listServerCards(user.api)).toEqual([["boarding pass", "tarjeta de embarque"]]);
 });
 
 test("the valid rows of a spreadsheet's CSV file reach the server", async ({ app }) => {

@@ -23,9 +23,9 @@ test("an import from a file", async ({ app, page, captureScreen }) => {
   await captureScreen("import-file-error");
 
   await app.pressRow(t("importWords.guides.anki.name"));
-  await page.getByText(t("importWords.guides.anki.step3")).scrollIntoViewIfNeeded();
   await captureScreen("import-guide");
 
+  await app.pressButton(t("common.done"));
   await chooseImportFile(app, "vocabulario.csv", Buffer.from(CSV_TEXT));
   await expect(page.getByText("platform")).toBeVisible();
   await captureScreen("import-preview");

@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 import { addHours } from "date-fns";
 
+import { openDeveloperMenu } from "@/test/browser/account-page";
 import type { AppPage } from "@/test/browser/app-page";
 import { dragCard, gradeFlipCard, seedServerWords, stubWordAudio, submitTypedAnswer } from "@/test/browser/study-page";
 import { createTestUser } from "@/test/browser/test-user";
@@ -34,9 +35,10 @@ async function startSession(app: AppPage, words: typeof airportWords, title?: st
   await expect(app.getButton(app.t("study.flip.showAnswer"))).toBeVisible();
 }
 
-async function openStudyFromProgress(app: AppPage) {
-  await app.openTab("progress");
-  await app.pressButton(app.t("progress.startStudying"));
+async function openStudyFromWidget(app: AppPage) {
+  await expect(app.getButton(app.t("home.startCall"))).toBeVisible();
+  await openDeveloperMenu(app);
+  await app.pressRow(app.t("widget.nothingDue.title"));
 }
 
 test("every mechanic and the summary", async ({ app, page, viewport, captureScreen }) => {
@@ -121,14 +123,14 @@ test("a new built-in word", async ({ app, captureScreen }) => {
 test("no words, then nothing due", async ({ app, page, captureScreen }) => {
   const user = await createTestUser();
   await app.signIn(user);
-  await openStudyFromProgress(app);
+  await openStudyFromWidget(app);
   await expect(page.getByRole("heading", { name: app.t("study.empty.noWordsTitle") })).toBeVisible();
   await captureScreen("study-no-words");
 
   const state = { dueAt: addHours(Date.now(), 3).getTime() };
   await seedServerWords(user.api, [{ term: "el vuelo", translation: "flight", state }]);
   await page.reload();
-  await openStudyFromProgress(app);
+  await openStudyFromWidget(app);
   await expect(page.getByRole("heading", { name: app.t("study.empty.nothingDueTitle") })).toBeVisible();
   await captureScreen("study-nothing-due");
 });

@@ -23,6 +23,7 @@ func (handler LookupHandler) LookUpTerm(_ context.Context, request api.LookUpTer
 	if !found {
 		return nil, apierror.New(api.ErrorCodeTermNotFound, "no dictionary has the term for lang %q and to %q", lang, to)
 	}
+	result = result.RemoveSpanishArticles(language.Code(to))
 	return api.LookUpTerm200JSONResponse{
 		Translation: convertEmptyToNil(result.Translation),
 		// A nil slice would be encoded as null.

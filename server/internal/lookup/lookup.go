@@ -2,6 +2,7 @@
 package lookup
 
 import (
+	"regexp"
 	"slices"
 
 	"dilo.app/server/internal/content"
@@ -17,6 +18,21 @@ type Result struct {
 	OtherTranslations []string
 	Definition        string
 	Example           string
+}
+
+var spanishArticle = regexp.MustCompile(`^(el|la|los|las) `)
+
+// RemoveSpanishArticles adapts translations into lang for a native speaker, who knows the gender of a noun.
+func (result Result) RemoveSpanishArticles(lang language.Code) Result {
+	if lang != language.Spanish {
+		return result
+	}
+	result.Translation = spanishArticle.ReplaceAllString(result.Translation, "")
+	result.OtherTranslations = slices.Clone(result.OtherTranslations)
+	for index, translation := range result.OtherTranslations {
+		result.OtherTranslations[index] = spanishArticle.ReplaceAllString(translation, "")
+	}
+	return result
 }
 
 // Dictionary searches the built-in content, then the project's lexicon, then third-party dictionaries.
