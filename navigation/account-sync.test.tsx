@@ -7,7 +7,7 @@ import { loadEntitlementCache } from "@/lib/entitlement/entitlement-cache";
 import { recordReview } from "@/lib/review/record-review";
 import { GRADES } from "@/lib/review/schedule-review";
 import { CHANGE_DELAY_MS } from "@/lib/sync/sync-engine";
-import { synchronize } from "@/lib/sync/synchronize";
+import { syncDatabase } from "@/lib/sync/sync-database";
 import { seedCollection } from "@/test/builders/words";
 import { createErrorResponse } from "@/test/fakes/fake-server";
 import {
@@ -43,7 +43,7 @@ async function seedDueWord(): Promise<string> {
   const database = await openTestDatabase(services);
   const { words } = await seedCollection(database, { words: [{ term: "el té", state: {} }] });
   const { api, user } = services.server;
-  await synchronize({ database, api, nativeLang: "en" });
+  await syncDatabase({ database, api, nativeLang: "en" });
   await loadEntitlementCache({ api, billing: services.billing, storage: services.settingsStorage, userId: user.id });
   return words[0].id;
 }

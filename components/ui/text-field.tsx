@@ -62,6 +62,7 @@ export function TextField({
           accessibilityLabel={label}
           accessibilityHint={description}
           maxFontSizeMultiplier={2}
+          placeholderTextColor={colors.muted}
           selectionColor={colors["primary-vivid"]}
           textAlignVertical={inputProps.multiline ? "top" : "center"}
           onFocus={(event) => {
@@ -73,7 +74,7 @@ export function TextField({
             onBlur?.(event);
           }}
           className={mergeClasses(
-            "min-h-[50px] min-w-0 flex-1 py-3 font-inter text-[16px] text-foreground outline-none placeholder:text-muted",
+            "min-h-[50px] min-w-0 flex-1 py-3 font-inter text-[16px] text-foreground outline-none",
             className,
           )}
           {...inputProps}

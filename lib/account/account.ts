@@ -6,7 +6,7 @@ import { openDatabase, type Database } from "@/lib/database/database";
 import { loadDownloadManager, type DownloadManager } from "@/lib/downloads/download-manager";
 import { loadEntitlementCache, type EntitlementCache } from "@/lib/entitlement/entitlement-cache";
 import { createSyncEngine, type SyncEngine } from "@/lib/sync/sync-engine";
-import { synchronize } from "@/lib/sync/synchronize";
+import { syncDatabase } from "@/lib/sync/sync-database";
 import type { AppServices } from "@/services/app-services";
 
 import { loadProfile, type Profile } from "./profile";
@@ -60,7 +60,7 @@ export async function openAccount(services: AppServices, sessionStore: SessionSt
 
   const sync = createSyncEngine(database, async () => {
     await profile.sync();
-    await synchronize({ database, api, nativeLang: profile.state.getState().user.nativeLang });
+    await syncDatabase({ database, api, nativeLang: profile.state.getState().user.nativeLang });
   });
 
   const unsubscribe = sessionStore.subscribe(({ session }) => {

@@ -36,15 +36,15 @@ interface CallControllerOptions {
 export function startCallController(services: AppServices, options: CallControllerOptions): CallController {
   const { call, token, isManual } = options;
   const state = createStore(() => createCallState({ isManual, isTyping: call.inputMode === "text" }));
-  const dispatch = (action: CallAction) => state.setState((current) => reduceCall(current, action));
-  const setControls = (controls: Partial<CallControls>) => dispatch({ type: "setControls", controls });
-  const onDisconnect = () => dispatch({ type: "loseConnection" });
+  const dispatchAction = (action: CallAction) => state.setState((current) => reduceCall(current, action));
+  const setControls = (controls: Partial<CallControls>) => dispatchAction({ type: "setControls", controls });
+  const onDisconnect = () => dispatchAction({ type: "loseConnection" });
 
   const connection = openCallConnection(services, { callId: call.id, token, onEvent: handleEvent, onDisconnect });
   const audio = createCallAudio(services, {
     connection,
     lang: call.lang,
-    onPlaybackFinish: () => dispatch({ type: "finishPlayback" }),
+    onPlaybackFinish: () => dispatchAction({ type: "finishPlayback" }),
     onMicrophoneFailure: () => setControls({ pauseReason: "microphone_lost" }),
   });
   const cleanupFunctions = [
@@ -63,11 +63,11 @@ export function startCallController(services: AppServices, options: CallControll
   function handleEvent(event: CallEvent) {
     if (event.type === "tutor_audio") return audio.player.addSentence(event);
     if (event.type === "word_used") options.onWordUsed(event);
-    dispatch({ type: "receiveEvent", event });
+    dispatchAction({ type: "receiveEvent", event });
   }
 
   function dispatchResponse(action: CallAction) {
-    if (canRespond(state.getState())) dispatch(action);
+    if (canRespond(state.getState())) dispatchAction(action);
   }
 
   return {
@@ -80,12 +80,12 @@ export function startCallController(services: AppServices, options: CallControll
       // The server does not answer an end_turn that precedes start_turn.
       if (!audio.capture.isStreaming()) return;
       connection.sendCommand({ type: "end_turn" });
-      dispatch({ type: "submitTurn" });
+      dispatchAction({ type: "submitTurn" });
     },
     submitTypedTurn(text) {
       connection.sendCommand({ type: "text_turn", text });
-      dispatch({ type: "submitTurn" });
+      dispatchAction({ type: "submitTurn" });
     },
-    endCall: () => dispatch({ type: "endCall" }),
+    endCall: () => dispatchAction({ type: "endCall" }),
   };
 }

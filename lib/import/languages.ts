@@ -25,7 +25,7 @@ const TYPICAL_SPELLINGS: Record<TargetLanguage, RegExp> = {
   en: /^(to|the|an) |[wk]|th|sh|gh|ee|oo|ou|ss|tt|(ing|\wy|[tpgmfh])$/i,
   es: /^(el|la|los|las|un|una) |[ñáéíóú¿¡]|([ao]s?|[ai]r|rse|dad)$/i,
 };
-const MIN_SAMPLE_SIZE = 5;
+const MIN_SAMPLE_SIZE = 3;
 const MIN_FRACTION_DIFFERENCE = 0.3;
 
 /** Returns the ISO 639-1 code for a name such as "Spanish" or "inglés". */

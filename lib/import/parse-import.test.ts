@@ -28,6 +28,8 @@ test.each([
   ["a custom Quizlet separator", "el sol ## sun\nla luna ## moon"],
   ["Quizlet's semicolons between rows", "el sol,sun;la luna,moon;"],
   ["dashes with uneven spaces", "el sol- sun\nla luna -moon"],
+  ["translations in parentheses", "el sol (sun)\nla luna (moon)"],
+  ["each side on its own line", "el sol\nsun\n\nla luna\nmoon"],
   ["a numbered list", "1. el sol - sun\n2) la luna - moon"],
   ["bullets and checkboxes", "• el sol: sun\n- [x] la luna: moon"],
   ["an indented list with bold terms", "\t**el sol** - sun\n\t**la luna** - moon"],

@@ -5,6 +5,7 @@ import type { TargetLanguage } from "@/lib/api/schema.gen";
 import { readDirectives } from "./directives";
 import { isGoogleTranslateExport, orientSavedPhrase } from "./google-translate";
 import { isHeader } from "./header";
+import { insertSeparators } from "./insert-separators";
 import { mergeExtraFields } from "./merge-extra-fields";
 import { detectSeparator, splitUnquotedText, type Separator } from "./separators";
 import { isComment, splitLines } from "./source-lines";
@@ -29,7 +30,8 @@ export interface Table {
 export function readTable(text: string, targetLang: TargetLanguage, selectedSeparator?: Separator): Table {
   const allLines = splitLines(text);
   const directives = readDirectives(allLines);
-  const [comments, lines] = partition(allLines.slice(directives.lineCount), isComment);
+  const [comments, contentLines] = partition(allLines.slice(directives.lineCount), isComment);
+  const lines = insertSeparators(contentLines);
   const separator =
     selectedSeparator ?? directives.separator ?? detectSeparator(lines.slice(0, SAMPLE_SIZE).map((line) => line.text));
 

@@ -45,6 +45,14 @@ export function detectSeparator(lines: string[]): Separator {
   return maxBy(SEPARATORS, (separator) => scoreSeparator(separator, maskedLines)) ?? "tab";
 }
 
+/** Whether `text` has an unambiguous separator outside its quotes and parentheses. */
+export function hasSeparator(text: string): boolean {
+  const maskedText = text.replace(FIELD_CONTENT, "x");
+  return Object.values(SEPARATOR_SYNTAXES).some(
+    ({ patterns, isAmbiguous }) => !isAmbiguous && patterns.some((pattern) => pattern.test(maskedText)),
+  );
+}
+
 export function splitUnquotedText(text: string, separator: Separator): string[] {
   const pattern = SEPARATOR_SYNTAXES[separator].patterns.find((candidate) => candidate.test(text));
   return pattern ? text.split(pattern) : [text];

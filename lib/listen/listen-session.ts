@@ -68,7 +68,7 @@ export function createListenSession(options: ListenSessionOptions): ListenSessio
     return { title: term, artist: translation, albumTitle: collectionTitle };
   }
 
-  async function play() {
+  async function startPlayback() {
     const { status, wordIndex } = state.getState();
     state.setState({ status: "playing", wordIndex: status === "finished" ? 0 : wordIndex, error: null });
     try {
@@ -87,7 +87,7 @@ export function createListenSession(options: ListenSessionOptions): ListenSessio
     const player = await playback.openPlayer({
       ...settings.getState(),
       metadata: getMetadata(),
-      onPlayingChange: (isResumed) => (isResumed ? void play() : state.setState({ status: "paused" })),
+      onPlayingChange: (isResumed) => (isResumed ? void startPlayback() : state.setState({ status: "paused" })),
       onTrackChange: handleTrackChange,
       onQueueEnd: handleQueueEnd,
     });
@@ -116,7 +116,7 @@ export function createListenSession(options: ListenSessionOptions): ListenSessio
     } catch (error) {
       // Queued words keep playing, and loading is retried when they run out.
       if (state.getState().wordIndex < loadedAudio.length) return;
-      pause();
+      pausePlayback();
       state.setState({ error });
     }
   }
@@ -151,17 +151,26 @@ export function createListenSession(options: ListenSessionOptions): ListenSessio
     output?.player.setMetadata(getMetadata());
   }
 
-  function pause() {
+  function pausePlayback() {
     output?.player.pause();
     if (isPlaying()) state.setState({ status: "paused" });
   }
 
   function releasePlayer() {
-    pause();
+    pausePlayback();
     output?.unsubscribe();
     output?.player.release();
     output = undefined;
   }
 
-  return { state, settings, wordCount: words.length, getWord, play, pause, skipToWord, releasePlayer };
+  return {
+    state,
+    settings,
+    wordCount: words.length,
+    getWord,
+    play: startPlayback,
+    pause: pausePlayback,
+    skipToWord,
+    releasePlayer,
+  };
 }

@@ -63,7 +63,7 @@ export function createSyncEngine(database: Database, synchronize: () => Promise<
     status.setState({ isSyncing: true });
     try {
       await updatePendingCount();
-      await synchronize().finally(updatePendingCount);
+      await syncDatabase().finally(updatePendingCount);
       failureCount = 0;
       status.setState({ isSyncing: false, lastSuccessAt: database.getTime(), lastError: null });
     } catch (error) {

@@ -4,7 +4,9 @@ import (
 	"context"
 	"errors"
 	"net/http"
+	"net/http/httptest"
 	"net/url"
+	"sync/atomic"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -88,4 +90,21 @@ func TestAudioOfBlankTextIsRefused(t *testing.T) {
 	user := apitest.StartServer(t).CreateUser()
 
 	requestAudio(user, "  ").RequireError(http.StatusBadRequest, api.ErrorCodeInvalidRequest)
+}
+
+func TestAudioIsUploadedToABucketThatTheFirstWriteCreates(t *testing.T) {
+	var hasUpload atomic.Bool
+	storage := httptest.NewServer(http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
+		if request.Method == http.MethodPut {
+			hasUpload.Store(true)
+			return
+		}
+		http.Error(writer, "<Error><Code>NoSuchBucket</Code></Error>", http.StatusNotFound)
+	}))
+	t.Cleanup(storage.Close)
+	user := apitest.StartServer(t, func(options *app.Options) { options.Config.Storage.Endpoint = storage.URL }).CreateUser()
+
+	requestAudio(user, privateAudioText)
+
+	assert.True(t, hasUpload.Load())
 }

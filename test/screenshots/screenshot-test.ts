@@ -18,8 +18,8 @@ export const test = appTest.extend<{ captureScreen: (name: string) => Promise<vo
       for (const colorScheme of ["dark", "light"] as const) {
         await page.emulateMedia({ colorScheme });
         await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve))));
-        await page.screenshot({ path: `screenshots/${viewport?.width}-${colorScheme}/${name}.png` });
         expect.soft(await listAccessibilityViolations(page), `${name} in ${colorScheme}`).toEqual([]);
+        await page.screenshot({ path: `screenshots/${viewport?.width}-${colorScheme}/${name}.png` });
       }
     });
   },

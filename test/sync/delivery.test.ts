@@ -8,7 +8,7 @@ import { getActivity } from "@/lib/progress/activity";
 import { recordReview } from "@/lib/review/record-review";
 import { GRADES } from "@/lib/review/schedule-review";
 import { buildStudyQueue } from "@/lib/review/study-queue";
-import { synchronize } from "@/lib/sync/synchronize";
+import { syncDatabase } from "@/lib/sync/sync-database";
 import { setEnrollment } from "@/lib/words/collection-mutations";
 import { listCollections } from "@/lib/words/collection-queries";
 import { countOwnWords, findWordsByTerms, getWord } from "@/lib/words/word-queries";
@@ -127,7 +127,7 @@ test("a finished call reaches every device", async () => {
 test("another native language replaces the built-in translations", async () => {
   await deviceA.sync();
 
-  await synchronize({ database: deviceA.database, api: account.api, nativeLang: "fr" });
+  await syncDatabase({ database: deviceA.database, api: account.api, nativeLang: "fr" });
 
   expect(await findWordsByTerms(deviceA.database, "es", ["la leche"])).toMatchObject([{ translationLang: "fr" }]);
 });

@@ -5,7 +5,7 @@ import type { EntitlementStatus } from "@/lib/api/schema.gen";
 import { getPrimaryKey } from "@/lib/database/bulk-queries";
 import type { Database } from "@/lib/database/database";
 import * as schema from "@/lib/database/schema";
-import { synchronize } from "@/lib/sync/synchronize";
+import { syncDatabase } from "@/lib/sync/sync-database";
 import { createTestDatabase } from "@/test/fakes/sqljs-database";
 
 type Transport = (request: Request) => Promise<Response>;
@@ -42,7 +42,7 @@ export async function createTestDevice({ baseUrl, token }: TestAccount, getTime 
   const database = await createTestDatabase({ getTime });
   return {
     database,
-    sync: (transport) => synchronize({ database, api: createClient(baseUrl, token, transport), nativeLang: "en" }),
+    sync: (transport) => syncDatabase({ database, api: createClient(baseUrl, token, transport), nativeLang: "en" }),
   };
 }
 

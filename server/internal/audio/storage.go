@@ -6,6 +6,7 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"net/http"
 	"time"
 
 	"github.com/aws/aws-sdk-go-v2/aws"
@@ -53,7 +54,7 @@ func newStorage(config StorageConfig) storage {
 
 func (storage storage) readObject(ctx context.Context, key string) ([]byte, error) {
 	object, err := storage.client.GetObject(ctx, &s3.GetObjectInput{Bucket: &storage.bucket, Key: &key})
-	if _, isMissing := errors.AsType[*types.NoSuchKey](err); isMissing {
+	if isNotFound(err) {
 		return nil, errObjectNotFound
 	}
 	if err != nil {
@@ -74,6 +75,9 @@ func (storage storage) deleteObjects(ctx context.Context, keyPrefix string) erro
 	pages := s3.NewListObjectsV2Paginator(storage.client, &s3.ListObjectsV2Input{Bucket: &storage.bucket, Prefix: &keyPrefix})
 	for pages.HasMorePages() {
 		page, err := pages.NextPage(ctx)
+		if isNotFound(err) {
+			return nil
+		}
 		if err != nil {
 			return err
 		}
@@ -93,4 +97,10 @@ func (storage storage) deleteObjects(ctx context.Context, keyPrefix string) erro
 		}
 	}
 	return nil
+}
+
+// isNotFound also matches a missing bucket, which SeaweedFS creates at the first write.
+func isNotFound(err error) bool {
+	responseError, isResponseError := errors.AsType[*awshttp.ResponseError](err)
+	return isResponseError && responseError.HTTPStatusCode() == http.StatusNotFound
 }

@@ -18,7 +18,7 @@ interface SyncContext {
 }
 
 /** Pushes and pulls each table once, parents first. Every request is safe to repeat after a failure. */
-export async function synchronize(context: SyncContext): Promise<void> {
+export async function syncDatabase(context: SyncContext): Promise<void> {
   await syncBuiltinContent(context);
   await syncCollections(context);
   await syncEnrollments(context);

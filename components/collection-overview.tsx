@@ -1,0 +1,55 @@
+import { useNavigation } from "@react-navigation/native";
+import { compact } from "es-toolkit";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { useInterfaceLang } from "@/hooks/use-interface-lang";
+import { mergeClasses } from "@/lib/theme/merge-classes";
+import { getCollectionTitle } from "@/lib/words/collection";
+import type { CollectionSummary } from "@/lib/words/collection-queries";
+import { formatLevelRange } from "@/lib/words/format-level-range";
+
+import { getCollectionIcon } from "./collection-icon";
+import { AppText } from "./ui/app-text";
+import { Icon } from "./ui/icon";
+import { IconTile } from "./ui/icon-tile";
+import { ProgressBar } from "./ui/progress-bar";
+import { Touchable } from "./ui/touchable";
+
+/** A collection's title, size and progress. Pressing it opens the collection. */
+export function CollectionOverview({ collection, className }: { collection: CollectionSummary; className?: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const title = getCollectionTitle(collection, useInterfaceLang());
+  const { id: collectionId, wordCount, masteredPercent, isLocked } = collection;
+  const { icon, hue } = getCollectionIcon(collection.theme);
+  const details = compact([
+    formatLevelRange(collection),
+    t("common.wordCount", { count: wordCount }),
+    t("home.masteredPercent", { percent: masteredPercent }),
+  ]);
+
+  return (
+    <Touchable
+      accessibilityLabel={compact([title, ...details, isLocked && t("collections.locked")]).join(", ")}
+      onPress={() => navigation.navigate("CollectionDetail", { collectionId })}
+      className={mergeClasses("flex-1 flex-row items-center gap-3", className)}
+    >
+      <IconTile icon={icon} hue={hue} />
+      <View aria-hidden className="flex-1">
+        <AppText variant="strong" numberOfLines={2}>
+          {title}
+        </AppText>
+        <AppText variant="caption" color="muted">
+          {details.join(" · ")}
+        </AppText>
+        <ProgressBar accessibilityLabel={title} percent={masteredPercent} hue={hue} className="mt-1.5" />
+      </View>
+      {isLocked && (
+        <View className="-ml-2 w-11 items-center">
+          <Icon name="lock-closed" color="muted" />
+        </View>
+      )}
+    </Touchable>
+  );
+}
