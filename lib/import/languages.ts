@@ -3,8 +3,6 @@ import { normalizeSearchText } from "@/lib/words/normalize-text";
 import { languages as englishNames } from "@/locales/en/languages";
 import { languages as spanishNames } from "@/locales/es/languages";
 
-import { getFraction } from "./get-fraction";
-
 // Abbreviations, and names in other languages than English and Spanish.
 const OTHER_NAMES = {
   en: ["en", "eng", "anglais", "englisch", "inglese"],
@@ -25,7 +23,7 @@ const TYPICAL_SPELLINGS: Record<TargetLanguage, RegExp> = {
   en: /^(to|the|an) |[wk]|th|sh|gh|ee|oo|ou|ss|tt|(ing|\wy|[tpgmfh])$/i,
   es: /^(el|la|los|las|un|una) |[ñáéíóú¿¡]|([ao]s?|[ai]r|rse|dad)$/i,
 };
-const MIN_SAMPLE_SIZE = 3;
+const MIN_COUNT_DIFFERENCE = 2;
 const MIN_FRACTION_DIFFERENCE = 0.3;
 
 /** Returns the ISO 639-1 code for a name such as "Spanish" or "inglés". */
@@ -35,8 +33,8 @@ export function findLanguageCode(name: string): string | undefined {
 
 /** Returns the language of a column, or undefined when `values` are too few or too mixed to tell. */
 export function detectLanguage(values: string[]): TargetLanguage | undefined {
-  const getScore = (lang: TargetLanguage) => getFraction(values, (value) => TYPICAL_SPELLINGS[lang].test(value));
-  const difference = getScore("es") - getScore("en");
-  if (values.length < MIN_SAMPLE_SIZE || Math.abs(difference) < MIN_FRACTION_DIFFERENCE) return undefined;
+  const countMatches = (lang: TargetLanguage) => values.filter((value) => TYPICAL_SPELLINGS[lang].test(value)).length;
+  const difference = countMatches("es") - countMatches("en");
+  if (Math.abs(difference) < Math.max(MIN_COUNT_DIFFERENCE, MIN_FRACTION_DIFFERENCE * values.length)) return undefined;
   return difference > 0 ? "es" : "en";
 }

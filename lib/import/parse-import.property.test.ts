@@ -29,8 +29,8 @@ const arbitraryText = fc
   )
   .map((tokens) => tokens.join(""));
 
-// These letters spell no column name, level or grammar label.
-const word = fc.string({ unit: fc.constantFrom(..."bjkzñúx"), minLength: 2, maxLength: 8 });
+// These letters spell no column name, level or grammar label, and nothing English that would swap the columns.
+const word = fc.string({ unit: fc.constantFrom(..."bjqzñúx"), minLength: 2, maxLength: 8 });
 
 function createCardsArbitrary(wordJoiners: string[]) {
   const field = fc

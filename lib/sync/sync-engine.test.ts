@@ -13,14 +13,14 @@ import {
 const networkError = new Error("network is unreachable");
 
 let database: Database;
-let synchronize: jest.Mock<Promise<void>, []>;
+let syncDatabase: jest.Mock<Promise<void>, []>;
 let engine: SyncEngine;
 
 beforeEach(async () => {
   database = await createTestDatabase();
   jest.useFakeTimers({ now: 0 });
-  synchronize = jest.fn(() => Promise.resolve());
-  engine = createSyncEngine(database, synchronize);
+  syncDatabase = jest.fn(() => Promise.resolve());
+  engine = createSyncEngine(database, syncDatabase);
 });
 
 afterEach(() => {
@@ -37,7 +37,7 @@ const writeLocalChange = () => seedCollection(database, { words: [] });
 test("syncs at start and reports the success", async () => {
   await startEngine();
 
-  expect(synchronize).toHaveBeenCalledTimes(1);
+  expect(syncDatabase).toHaveBeenCalledTimes(1);
   expect(engine.status.getState()).toEqual({ isSyncing: false, pendingCount: 0, lastSuccessAt: 0, lastError: null });
 });
 
@@ -48,7 +48,7 @@ test("syncs several local changes together", async () => {
   await writeLocalChange();
   await jest.advanceTimersByTimeAsync(CHANGE_DELAY_MS);
 
-  expect(synchronize).toHaveBeenCalledTimes(2);
+  expect(syncDatabase).toHaveBeenCalledTimes(2);
 });
 
 test("counts a local change as pending before it syncs", async () => {
@@ -66,12 +66,12 @@ test("does not sync after a change that sync made", async () => {
   await seedBuiltinContent(database, []);
   await jest.runAllTimersAsync();
 
-  expect(synchronize).toHaveBeenCalledTimes(1);
+  expect(syncDatabase).toHaveBeenCalledTimes(1);
 });
 
 test("doubles the retry delay up to five minutes", async () => {
   const attemptSeconds: number[] = [];
-  synchronize.mockImplementation(() => {
+  syncDatabase.mockImplementation(() => {
     attemptSeconds.push(Date.now() / 1000);
     return Promise.reject(networkError);
   });
@@ -83,7 +83,7 @@ test("doubles the retry delay up to five minutes", async () => {
 });
 
 test("reports a failure until a retry succeeds", async () => {
-  synchronize.mockRejectedValueOnce(networkError);
+  syncDatabase.mockRejectedValueOnce(networkError);
   await startEngine();
   expect(engine.status.getState().lastError).toBe(networkError);
 
@@ -93,29 +93,29 @@ test("reports a failure until a retry succeeds", async () => {
 });
 
 test("rejects an awaited sync with its error", async () => {
-  synchronize.mockRejectedValue(networkError);
+  syncDatabase.mockRejectedValue(networkError);
 
   await expect(engine.syncNow()).rejects.toBe(networkError);
 });
 
 test("answers all requests made during a sync with one further sync", async () => {
-  synchronize.mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 1000)));
+  syncDatabase.mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 1000)));
   await startEngine();
 
   const finishTimes = Promise.all([engine.syncNow().then(Date.now), engine.syncNow().then(Date.now)]);
   await jest.runAllTimersAsync();
 
   expect(await finishTimes).toEqual([2000, 2000]);
-  expect(synchronize).toHaveBeenCalledTimes(2);
+  expect(syncDatabase).toHaveBeenCalledTimes(2);
 });
 
 test("neither retries nor follows changes after stop", async () => {
-  synchronize.mockRejectedValue(networkError);
+  syncDatabase.mockRejectedValue(networkError);
   await startEngine();
 
   engine.stop();
   await writeLocalChange();
   await jest.runAllTimersAsync();
 
-  expect(synchronize).toHaveBeenCalledTimes(1);
+  expect(syncDatabase).toHaveBeenCalledTimes(1);
 });

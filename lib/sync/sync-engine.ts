@@ -31,8 +31,8 @@ export interface SyncEngine {
   syncNow(): Promise<void>;
 }
 
-/** Decides when `synchronize` runs, and never runs it concurrently. */
-export function createSyncEngine(database: Database, synchronize: () => Promise<void>): SyncEngine {
+/** Decides when `syncDatabase` runs, and never runs it concurrently. */
+export function createSyncEngine(database: Database, syncDatabase: () => Promise<void>): SyncEngine {
   const status = createStore<SyncStatus>(() => ({
     isSyncing: false,
     pendingCount: 0,

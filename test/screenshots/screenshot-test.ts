@@ -8,19 +8,25 @@ const SMALL_PHONE_INSETS = { top: 20, bottom: 0 };
 
 /** `captureScreen` writes screenshots/<width>-<color scheme>/<name>.png in both color schemes, and audits each. */
 export const test = appTest.extend<{ captureScreen: (name: string) => Promise<void> }>({
-  captureScreen: async ({ page, viewport }, provideFixture) => {
-    const devTools = await page.context().newCDPSession(page);
-    const insets = viewport?.width === 320 ? SMALL_PHONE_INSETS : NOTCHED_PHONE_INSETS;
-    await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets });
-    await page.emulateMedia({ reducedMotion: "reduce" });
+  // It is automatic, so that its emulation applies before a beforeEach hook loads the app.
+  captureScreen: [
+    async ({ page, viewport }, provideFixture) => {
+      const devTools = await page.context().newCDPSession(page);
+      const insets = viewport?.width === 320 ? SMALL_PHONE_INSETS : NOTCHED_PHONE_INSETS;
+      await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets });
+      await page.emulateMedia({ reducedMotion: "reduce" });
 
-    await provideFixture(async (name) => {
-      for (const colorScheme of ["dark", "light"] as const) {
-        await page.emulateMedia({ colorScheme });
-        await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve))));
-        expect.soft(await listAccessibilityViolations(page), `${name} in ${colorScheme}`).toEqual([]);
-        await page.screenshot({ path: `screenshots/${viewport?.width}-${colorScheme}/${name}.png` });
-      }
-    });
-  },
+      await provideFixture(async (name) => {
+        for (const colorScheme of ["dark", "light"] as const) {
+          await page.emulateMedia({ colorScheme });
+          await page.evaluate(
+            () => new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve))),
+          );
+          expect.soft(await listAccessibilityViolations(page), `${name} in ${colorScheme}`).toEqual([]);
+          await page.screenshot({ path: `screenshots/${viewport?.width}-${colorScheme}/${name}.png` });
+        }
+      });
+    },
+    { auto: true },
+  ],
 });
