@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useInterfaceLang } from "@/hooks/use-interface-lang";
+import { joinDetails } from "@/lib/i18n/join-details";
 import { mergeClasses } from "@/lib/theme/merge-classes";
 import { getCollectionTitle } from "@/lib/words/collection";
 import type { CollectionSummary } from "@/lib/words/collection-queries";
@@ -41,7 +42,7 @@ export function CollectionOverview({ collection, className }: { collection: Coll
           {title}
         </AppText>
         <AppText variant="caption" color="muted">
-          {details.join(" · ")}
+          {joinDetails(details)}
         </AppText>
         <ProgressBar accessibilityLabel={title} percent={masteredPercent} hue={hue} className="mt-1.5" />
       </View>

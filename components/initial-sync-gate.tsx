@@ -3,7 +3,7 @@ import type { PropsWithChildren } from "react";
 import { useStore } from "zustand";
 
 import { useAccount } from "@/hooks/use-account";
-import { useInitialSyncState } from "@/hooks/use-initial-sync-state";
+import { useHasInitialData, useInitialSyncState } from "@/hooks/use-initial-sync-state";
 
 import { ErrorState } from "./error-state";
 import { QueryContent } from "./query-content";
@@ -17,14 +17,15 @@ export function InitialSyncGate({
   const { sync } = useAccount();
   const syncError = useStore(sync.status, (status) => status.lastError);
   const stateQuery = useInitialSyncState();
+  const hasInitialData = useHasInitialData();
   const retry = useMutation({ mutationFn: () => sync.syncNow() });
 
   return (
     <QueryContent query={stateQuery} skeletonHeights={skeletonHeights}>
-      {(state) => {
-        if (state === "complete") return children;
+      {() => {
+        if (hasInitialData) return children;
         if (!syncError || retry.isPending) return <Skeleton blockHeights={skeletonHeights} />;
-        return state === "partial" ? children : <ErrorState error={syncError} onRetry={() => retry.mutate()} />;
+        return <ErrorState error={syncError} onRetry={() => retry.mutate()} />;
       }}
     </QueryContent>
   );

@@ -7,6 +7,7 @@ import { AppText } from "@/components/ui/app-text";
 import { IconTile } from "@/components/ui/icon-tile";
 import { ProgressRing } from "@/components/ui/progress-ring";
 import { useInterfaceLang } from "@/hooks/use-interface-lang";
+import { joinDetails } from "@/lib/i18n/join-details";
 import { getCollectionTitle } from "@/lib/words/collection";
 import type { CollectionSummary } from "@/lib/words/collection-queries";
 import { formatLevelRange } from "@/lib/words/format-level-range";
@@ -30,7 +31,7 @@ export function CollectionHeading({ collection }: { collection: CollectionSummar
         <AppText role="heading" variant={title.length > MAX_LARGE_TITLE_LENGTH ? "subheading" : "title"}>
           {title}
         </AppText>
-        <AppText color="muted">{details.join(" · ")}</AppText>
+        <AppText color="muted">{joinDetails(details)}</AppText>
       </View>
       {wordCount > 0 && (
         <ProgressRing

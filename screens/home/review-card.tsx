@@ -9,6 +9,7 @@ import { Card } from "@/components/ui/card";
 import { IconTile } from "@/components/ui/icon-tile";
 import { ListRow } from "@/components/ui/list-row";
 import { formatDuration } from "@/lib/i18n/format-duration";
+import { joinDetails } from "@/lib/i18n/join-details";
 import type { HomeSummary } from "@/lib/progress/home-summary";
 
 const ESTIMATED_MS_PER_WORD = 12_000;
@@ -34,7 +35,7 @@ export function ReviewCard({ summary: { dueCount, newCount, nextDueAt }, now }: 
             {hasDueWords ? t("home.dueCount", { count: dueCount }) : t("home.newCount", { count: newCount })}
           </AppText>
           <AppText variant="caption" color="muted">
-            {details.join(" · ")}
+            {joinDetails(details)}
           </AppText>
         </View>
       </View>

@@ -14,6 +14,7 @@ import { useDatabaseQuery } from "@/hooks/use-database-query";
 import type { Call } from "@/lib/api/schema.gen";
 import { listCalls } from "@/lib/call-history/call-history";
 import { formatDuration } from "@/lib/i18n/format-duration";
+import { joinDetails } from "@/lib/i18n/join-details";
 
 const PAGE_SIZE = 10;
 
@@ -57,7 +58,7 @@ function CallRow({ call }: { call: Call }) {
   return (
     <ListRow
       title={t(`scenarios.${call.scenario}`)}
-      subtitle={details.join(" · ")}
+      subtitle={joinDetails(details)}
       leading={<IconTile {...scenarioIcons[call.scenario]} />}
       onPress={() => navigation.navigate("CallSummary", { callId: call.id })}
     />

@@ -14,6 +14,7 @@ import { scheduleOnRN } from "react-native-worklets";
 import { AppText } from "@/components/ui/app-text";
 import { TintedView } from "@/components/ui/tinted-view";
 import type { Grade } from "@/lib/review/schedule-review";
+import { mergeClasses } from "@/lib/theme/merge-classes";
 
 import type { GradeOption } from "./grade-options";
 
@@ -96,7 +97,9 @@ function GradeOverlay({ option: { hue, labelKey }, offset, direction }: GradeOve
   return (
     <Animated.View aria-hidden style={[StyleSheet.absoluteFill, { pointerEvents: "none" }, opacityStyle]}>
       <TintedView hue={hue} className="flex-1 rounded-sheet border-2 px-5 pt-16">
-        <View className={direction > 0 ? "self-start" : "self-end"}>
+        <View
+          className={mergeClasses("rounded-control bg-background px-3 py-1", direction > 0 ? "self-start" : "self-end")}
+        >
           <AppText variant="title" color={hue}>
             {t(labelKey)}
           </AppText>
