@@ -2,6 +2,7 @@ import { compact } from "es-toolkit";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 import type { ColorName } from "@/theme.config";
 
 import { AppText } from "./app-text";
@@ -28,6 +29,7 @@ export function ListRow({
   leading,
   trailing = <Icon name="chevron-forward" size={18} color="muted" />,
 }: ListRowProps) {
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       accessibilityLabel={compact([title, subtitle, value]).join(", ")}
@@ -44,8 +46,9 @@ export function ListRow({
             {subtitle}
           </AppText>
         ) : null}
+        {value && isLargeText ? <AppText color="muted">{value}</AppText> : null}
       </View>
-      {value ? (
+      {value && !isLargeText ? (
         <AppText color="muted" numberOfLines={2} className="max-w-[40%] text-right">
           {value}
         </AppText>

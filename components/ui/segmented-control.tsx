@@ -1,5 +1,6 @@
 import { View } from "react-native";
 
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { useServices } from "@/hooks/use-services";
 import { mergeClasses } from "@/lib/theme/merge-classes";
 
@@ -20,11 +21,12 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const { haptics } = useServices();
+  const isLargeText = useIsLargeText();
   return (
     <View
       role="radiogroup"
       accessibilityLabel={accessibilityLabel}
-      className="flex-row rounded-control border border-border bg-surface p-1"
+      className={mergeClasses("rounded-control border border-border bg-surface p-1", !isLargeText && "flex-row")}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -39,7 +41,8 @@ export function SegmentedControl<Value>({
               onChange(option.value);
             }}
             className={mergeClasses(
-              "flex-1 justify-center rounded-[11px] px-1",
+              "justify-center rounded-[11px] px-1",
+              !isLargeText && "flex-1",
               isSelected ? "bg-primary-fill" : "bg-surface",
             )}
           >

@@ -17,13 +17,12 @@ interface SyncContext {
   nativeLang: string;
 }
 
-/** Pushes and pulls each table once, parents first. Every request is safe to repeat after a failure. */
+/** Pushes and pulls each table once. Every request is safe to repeat after a failure. */
 export async function syncDatabase(context: SyncContext): Promise<void> {
   await syncBuiltinContent(context);
-  await syncCollections(context);
-  await syncEnrollments(context);
-  await syncWords(context);
+  await pushVocabulary(context);
   await syncReviews(context);
+  await pullVocabulary(context);
   await syncCalls(context);
 }
 
@@ -33,32 +32,31 @@ async function syncBuiltinContent({ database, api, nativeLang }: SyncContext): P
   if (content) await replaceBuiltinContent(database, content);
 }
 
-async function syncCollections({ database, api }: SyncContext): Promise<void> {
+/** Parents go first, because the server rejects a row whose parent it lacks. */
+async function pushVocabulary({ database, api }: SyncContext): Promise<void> {
   await pushRows(database, collections, (rows) =>
     getBody(api.PUT("/collections", { body: { collections: rows.map(mappers.serializeCollection) } })),
   );
+  await pushRows(database, enrollments, (rows) =>
+    getBody(api.PUT("/enrollments", { body: { enrollments: rows.map(mappers.serializeEnrollment) } })),
+  );
+  await pushRows(database, words, (rows) =>
+    getBody(api.PUT("/words", { body: { words: rows.map(mappers.serializeWord) } })),
+  );
+}
+
+/** Runs after `syncReviews`. A word without its review state looks new, and grading it would replace its schedule. */
+async function pullVocabulary({ database, api }: SyncContext): Promise<void> {
   await pullPages(database, {
     cursorKey: "collectionCursor",
     fetchPage: (cursor) => getBody(api.GET("/collections", { params: { query: { cursor } } })),
     savePage: (executor, page) => saveRemoteRows(executor, collections, page.collections.map(mappers.parseCollection)),
   });
-}
-
-async function syncEnrollments({ database, api }: SyncContext): Promise<void> {
-  await pushRows(database, enrollments, (rows) =>
-    getBody(api.PUT("/enrollments", { body: { enrollments: rows.map(mappers.serializeEnrollment) } })),
-  );
   await pullPages(database, {
     cursorKey: "enrollmentCursor",
     fetchPage: (cursor) => getBody(api.GET("/enrollments", { params: { query: { cursor } } })),
     savePage: (executor, page) => saveRemoteRows(executor, enrollments, page.enrollments.map(mappers.parseEnrollment)),
   });
-}
-
-async function syncWords({ database, api }: SyncContext): Promise<void> {
-  await pushRows(database, words, (rows) =>
-    getBody(api.PUT("/words", { body: { words: rows.map(mappers.serializeWord) } })),
-  );
   await pullPages(database, {
     cursorKey: "wordCursor",
     fetchPage: (cursor) => getBody(api.GET("/words", { params: { query: { cursor } } })),

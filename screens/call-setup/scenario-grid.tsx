@@ -1,17 +1,16 @@
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { scenarioIcons } from "@/components/scenario-icons";
 import { IconTile } from "@/components/ui/icon-tile";
 import { OptionCard } from "@/components/ui/option-card";
 import { Section } from "@/components/ui/section";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { scenarioValues, type Scenario } from "@/lib/api/schema.gen";
-
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
 export function ScenarioGrid({ value, onChange }: { value: Scenario; onChange: (scenario: Scenario) => void }) {
   const { t } = useTranslation();
-  const hasTwoColumns = useWindowDimensions().fontScale <= MAX_TWO_COLUMN_FONT_SCALE;
+  const hasTwoColumns = !useIsLargeText();
   return (
     <Section title={t("call.setup.situation")}>
       <View role="radiogroup" accessibilityLabel={t("call.setup.situation")} className="flex-row flex-wrap gap-2">

@@ -23,7 +23,7 @@ export function ColumnSelect<Value>({ label, options, value, onSelect }: ColumnS
         onPress={() => setIsSheetOpen(true)}
         className="flex-1 justify-center rounded-option border border-border bg-surface px-3 py-2"
       >
-        <AppText variant="caption" color="muted">
+        <AppText variant="caption" color="muted" maxFontSizeMultiplier={1.4}>
           {label}
         </AppText>
         <AppText variant="bodyStrong" numberOfLines={2}>

@@ -2,13 +2,12 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import { compact } from "es-toolkit";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { useStore } from "zustand";
 
 import { EmptyState } from "@/components/empty-state";
+import { InitialSyncGate } from "@/components/initial-sync-gate";
 import { QueryContent } from "@/components/query-content";
 import { Button } from "@/components/ui/button";
 import { Skeleton } from "@/components/ui/skeleton";
-import { useAccount } from "@/hooks/use-account";
 import { formatDuration } from "@/lib/i18n/format-duration";
 import { DAILY_NEW_WORD_LIMIT } from "@/lib/review/new-words";
 import type { StudyAvailability } from "@/lib/study/study-availability";
@@ -25,17 +24,18 @@ interface EmptyQueueProps {
 
 export function EmptyQueue({ collectionId, onWordsAvailable }: EmptyQueueProps) {
   const { query, now } = useStudyAvailability(collectionId);
-  const isSyncing = useStore(useAccount().sync.status, (status) => status.isSyncing);
   const hasAvailableWords = Boolean(query.data?.availableCount);
   useEffect(() => {
-    if (hasAvailableWords && !isSyncing) onWordsAvailable();
-  }, [hasAvailableWords, isSyncing, onWordsAvailable]);
+    if (hasAvailableWords) onWordsAvailable();
+  }, [hasAvailableWords, onWordsAvailable]);
 
   if (hasAvailableWords) return <Skeleton blockHeights={SKELETON_HEIGHTS} />;
   return (
-    <QueryContent query={query} skeletonHeights={SKELETON_HEIGHTS}>
-      {(availability) => <EmptyQueueReason availability={availability} now={now} />}
-    </QueryContent>
+    <InitialSyncGate skeletonHeights={SKELETON_HEIGHTS}>
+      <QueryContent query={query} skeletonHeights={SKELETON_HEIGHTS}>
+        {(availability) => <EmptyQueueReason availability={availability} now={now} />}
+      </QueryContent>
+    </InitialSyncGate>
   );
 }
 

@@ -1,10 +1,11 @@
 import { compact } from "es-toolkit";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { TintedView } from "@/components/ui/tinted-view";
 import { Touchable } from "@/components/ui/touchable";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { scheduleReview, type Grade } from "@/lib/review/schedule-review";
 import type { StudyCard } from "@/lib/study/study-card";
 
@@ -12,11 +13,9 @@ import { formatInterval } from "./card-text";
 import { getGradeOptions } from "./grade-options";
 
 /** With larger text, four labels do not fit on one row, so the buttons form two rows. */
-const MAX_SINGLE_ROW_FONT_SCALE = 1.2;
-
 export function GradeButtons({ card, onGrade }: { card: StudyCard; onGrade: (grade: Grade) => void }) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const { state } = card.word;
   return (
     <View className="-mx-1 flex-row flex-wrap gap-1.5">
@@ -28,7 +27,7 @@ export function GradeButtons({ card, onGrade }: { card: StudyCard; onGrade: (gra
             key={grade}
             accessibilityLabel={compact([t(labelKey), interval]).join(", ")}
             onPress={() => onGrade(grade)}
-            className={fontScale > MAX_SINGLE_ROW_FONT_SCALE ? "grow basis-2/5" : "flex-1"}
+            className={isLargeText ? "grow basis-2/5" : "flex-1"}
           >
             <TintedView hue={hue} className="min-h-16 grow items-center justify-center rounded-option border py-1.5">
               <AppText variant="bodyStrong" color={hue} className="text-center font-inter-bold">

@@ -64,6 +64,17 @@ test("a reinstall gets the same words, schedule and streak", async () => {
   expect((await getActivity(deviceA.database)).streak.currentDays).toBe(3);
 });
 
+test("an interrupted sync never shows a reviewed word as new", async () => {
+  await gradeGood(deviceA, await addTestWord(deviceA));
+  await deviceA.sync();
+  const dropReviewRequests = (request: Request) =>
+    request.url.endsWith("/reviews/sync") ? Promise.reject(new TypeError("connection lost")) : fetch(request);
+
+  await expect(deviceB.sync(dropReviewRequests)).rejects.toThrow();
+
+  expect(await buildStudyQueue(deviceB.database, SUBSCRIBER_SCOPE)).toEqual([]);
+});
+
 test("another account receives none of the first account's words", async () => {
   const otherAccount = await createTestAccount();
   const otherDevice = await createTestDevice(otherAccount);
