@@ -35,8 +35,8 @@ var standIns = []struct {
 	{"REDIS_URL", startRedis},
 	{"S3_ENDPOINT", startStorage},
 	{"SMTP_URL", startMailSink},
-	{"VOSK_URL_EN", func() (variables, error) { return startRecognizer("VOSK_URL_EN", language.English) }},
-	{"VOSK_URL_ES", func() (variables, error) { return startRecognizer("VOSK_URL_ES", language.Spanish) }},
+	{"VOSK_URL_EN", func() (variables, error) { return startRecognizer("EN", language.English) }},
+	{"VOSK_URL_ES", func() (variables, error) { return startRecognizer("ES", language.Spanish) }},
 }
 
 func loadConfig() (config.Config, error) {
@@ -90,7 +90,11 @@ func startMailSink() (variables, error) {
 	return variables{"SMTP_URL": url}, err
 }
 
-func startRecognizer(variableName string, lang language.Code) (variables, error) {
+func startRecognizer(variableSuffix string, lang language.Code) (variables, error) {
 	url, _, err := devspeech.StartRecognizer(lang)
-	return variables{variableName: url}, err
+	result := variables{"VOSK_URL_" + variableSuffix: url}
+	if devspeech.IsVoskConfigured() {
+		result["VOSK_KEYWORD_URL_"+variableSuffix] = url
+	}
+	return result, err
 }

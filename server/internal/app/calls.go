@@ -10,7 +10,11 @@ import (
 )
 
 func (app *App) createCallService(options Options) (*call.Service, error) {
-	recognizer := speech.NewVoskRecognizer(options.Config.GetVoskURLs())
+	recognizer := speech.KeywordRecognizer{
+		Recognizer: speech.NewVoskRecognizer(options.Config.GetVoskURLs()),
+		Spotter:    speech.NewVoskRecognizer(options.Config.GetKeywordURLs()),
+		Logger:     options.Logger,
+	}
 	tutorSession := options.TutorSession
 	if tutorSession == nil {
 		responder, err := app.createResponder(options.Config)

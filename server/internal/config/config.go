@@ -30,6 +30,8 @@ type Config struct {
 	MaxConcurrentCalls  int           `env:"MAX_CONCURRENT_CALLS" envDefault:"200"`
 	EnglishVoskURL      string        `env:"VOSK_URL_EN,notEmpty"`
 	SpanishVoskURL      string        `env:"VOSK_URL_ES,notEmpty"`
+	EnglishKeywordURL   string        `env:"VOSK_KEYWORD_URL_EN"`
+	SpanishKeywordURL   string        `env:"VOSK_KEYWORD_URL_ES"`
 	EnglishTTSCommand   string        `env:"TTS_COMMAND_EN"`
 	SpanishTTSCommand   string        `env:"TTS_COMMAND_ES"`
 	ChatAPIURL          string        `env:"CHAT_API_URL"`
@@ -55,6 +57,11 @@ func Load(environment map[string]string) (Config, error) {
 		return Config{}, fmt.Errorf("RATE_LIMIT_MULTIPLIER is %d, minimum is 1", config.RateLimitMultiplier)
 	}
 	return config, nil
+}
+
+// GetKeywordURLs returns the keyword recognizer address of each target language, which can be empty.
+func (config Config) GetKeywordURLs() map[language.Code]string {
+	return map[language.Code]string{language.English: config.EnglishKeywordURL, language.Spanish: config.SpanishKeywordURL}
 }
 
 // GetVoskURLs returns the recognizer address of each target language.

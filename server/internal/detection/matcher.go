@@ -3,6 +3,7 @@ package detection
 
 import (
 	"slices"
+	"strings"
 
 	"golang.org/x/text/unicode/norm"
 
@@ -46,6 +47,21 @@ func NewMatcher(lang language.Code, terms []Term) *Matcher {
 		matcher.terms = append(matcher.terms, compiledTerm{id: term.ID, patterns: matcher.grammar.compileTerm(term.Text)})
 	}
 	return matcher
+}
+
+// ListPhrases returns each way to say a term, in lower case and without its optional words.
+func (matcher *Matcher) ListPhrases() []string {
+	var phrases []string
+	for _, term := range matcher.terms {
+		for _, elements := range term.patterns {
+			var texts []string
+			for _, current := range elements {
+				texts = append(texts, current.Text)
+			}
+			phrases = append(phrases, strings.Join(texts, " "))
+		}
+	}
+	return phrases
 }
 
 // FindTerm reports whether a complete utterance uses one term.

@@ -8,7 +8,7 @@ import (
 )
 
 // MaxAlternatives is the number of transcripts requested for each final result.
-const MaxAlternatives = 10
+const MaxAlternatives = 30
 
 // Recognizer transcribes audio.
 type Recognizer interface {
@@ -22,6 +22,8 @@ type Recognizer interface {
 type StreamConfig struct {
 	Language   language.Code
 	SampleRate int
+	// Keywords are the lower-case words and phrases that the speaker is likely to say.
+	Keywords []string
 }
 
 // Stream is one transcription, which the recognizer splits into segments. It is not safe for concurrent use.
@@ -40,4 +42,6 @@ type Result struct {
 	IsFinal bool
 	// Alternatives holds at least one transcript, best first. A partial result has exactly one.
 	Alternatives []string
+	// KeywordText is the transcript of a segment that KeywordRecognizer has just completed, or empty.
+	KeywordText string
 }

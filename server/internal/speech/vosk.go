@@ -27,9 +27,10 @@ type VoskRecognizer struct {
 }
 
 type voskConfig struct {
-	SampleRate      int  `json:"sample_rate"`
-	Words           bool `json:"words"`
-	MaxAlternatives int  `json:"max_alternatives"`
+	SampleRate      int      `json:"sample_rate"`
+	Words           bool     `json:"words"`
+	MaxAlternatives int      `json:"max_alternatives"`
+	PhraseList      []string `json:"phrase_list,omitempty"`
 }
 
 type voskReply struct {
@@ -57,14 +58,15 @@ func (recognizer *VoskRecognizer) CheckAvailability(ctx context.Context, lang la
 
 // OpenStream implements Recognizer.
 func (recognizer *VoskRecognizer) OpenStream(ctx context.Context, config StreamConfig) (Stream, error) {
-	stream, err := recognizer.dialServer(ctx, config.Language)
+	return recognizer.openStream(ctx, config.Language, voskConfig{SampleRate: config.SampleRate, Words: true, MaxAlternatives: MaxAlternatives})
+}
+
+func (recognizer *VoskRecognizer) openStream(ctx context.Context, lang language.Code, config voskConfig) (Stream, error) {
+	stream, err := recognizer.dialServer(ctx, lang)
 	if err != nil {
 		return nil, err
 	}
-	message := map[string]voskConfig{
-		"config": {SampleRate: config.SampleRate, Words: true, MaxAlternatives: MaxAlternatives},
-	}
-	if err := stream.connection.WriteJSON(message); err != nil {
+	if err := stream.connection.WriteJSON(map[string]voskConfig{"config": config}); err != nil {
 		stream.Close()
 		return nil, fmt.Errorf("send config to vosk-server: %w", err)
 	}

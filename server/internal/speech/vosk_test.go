@@ -67,7 +67,7 @@ func TestStreamSendsConfigThenAudioThenTheExactEOFMessage(t *testing.T) {
 	_, err = stream.Finish()
 	require.NoError(t, err)
 
-	assert.JSONEq(t, `{"config":{"sample_rate":44100,"words":true,"max_alternatives":10}}`, <-server.messages)
+	assert.JSONEq(t, `{"config":{"sample_rate":44100,"words":true,"max_alternatives":30}}`, <-server.messages)
 	assert.Equal(t, "pcm!", <-server.messages)
 	assert.Equal(t, `{"eof" : 1}`, <-server.messages)
 }

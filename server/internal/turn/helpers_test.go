@@ -24,6 +24,7 @@ const (
 type fakeRecognizer struct {
 	partial           string
 	finalAlternatives []string
+	keywordText       string
 	err               error
 	sampleRates       []int
 	openStreamCount   int
@@ -47,7 +48,7 @@ func (fake *fakeRecognizer) Recognize([]byte) (speech.Result, error) {
 }
 
 func (fake *fakeRecognizer) Finish() (speech.Result, error) {
-	result := speech.Result{IsFinal: true, Alternatives: fake.finalAlternatives}
+	result := speech.Result{IsFinal: true, Alternatives: fake.finalAlternatives, KeywordText: fake.keywordText}
 	if result.Alternatives == nil {
 		result.Alternatives = []string{fake.partial}
 	}

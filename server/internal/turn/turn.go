@@ -77,7 +77,7 @@ func (turn *Turn) Resume(ctx context.Context, input Input) (Update, error) {
 	if err := turn.finishStream(); err != nil || turn.isEnded {
 		return turn.buildUpdate(), err
 	}
-	streamConfig := speech.StreamConfig{Language: turn.config.Language, SampleRate: input.SampleRate}
+	streamConfig := speech.StreamConfig{Language: turn.config.Language, SampleRate: input.SampleRate, Keywords: listKeywords(turn.config.Matcher)}
 	stream, err := turn.config.Recognizer.OpenStream(ctx, streamConfig)
 	if err != nil {
 		return turn.buildUpdate(), err
@@ -119,6 +119,7 @@ func (turn *Turn) Pause() (Update, error) {
 func (turn *Turn) Finish() (Update, error) {
 	err := turn.finishStream()
 	turn.utterance.confirmFinalMatches(true)
+	turn.utterance.confirmKeywordMatches()
 	turn.isEnded = true
 	return turn.buildUpdate(), err
 }

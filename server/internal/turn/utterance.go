@@ -14,6 +14,8 @@ type utterance struct {
 	transcript transcript
 	usage      usageTracker
 	segment    segment
+	// keywordSegments holds each KeywordText that followed speech.
+	keywordSegments []string
 	// isIncomplete reports that the last voiced segment ends in a function word or filler.
 	isIncomplete bool
 
@@ -63,6 +65,9 @@ func (u *utterance) addResult(result speech.Result) {
 		u.usage.replaceCandidates(u.config.Matcher.FindMatchesInAlternatives(u.transcript.listAlternatives(1), false), u.position)
 	}
 	u.usage.confirmCandidates(u.position - u.config.Options.PartialStability)
+	if result.KeywordText != "" && u.hasSpeech() {
+		u.keywordSegments = append(u.keywordSegments, result.KeywordText)
+	}
 }
 
 // filterNoise returns the text of the current segment, or "" when it is not speech, and records its progress.

@@ -1,6 +1,7 @@
 package turn_test
 
 import (
+	"log/slog"
 	"slices"
 	"testing"
 	"time"
@@ -15,7 +16,8 @@ import (
 )
 
 func openVoskTurn(t *testing.T, lang language.Code, terms ...string) *testTurn {
-	recognizer := speech.NewVoskRecognizer(map[language.Code]string{lang: testspeech.StartVosk(t, lang)})
+	vosk := speech.NewVoskRecognizer(map[language.Code]string{lang: testspeech.StartVosk(t, lang)})
+	recognizer := speech.KeywordRecognizer{Recognizer: vosk, Spotter: vosk, Logger: slog.Default()}
 	return openTurn(t, turn.Config{Recognizer: recognizer, Language: lang, Level: "B1"}, terms...)
 }
 
@@ -80,7 +82,7 @@ func TestVoskCompletesATurnInPoorConditions(t *testing.T) {
 func TestVoskFindsNoSpeechInNoise(t *testing.T) {
 	for _, lang := range []language.Code{language.English, language.Spanish} {
 		t.Run(string(lang), func(t *testing.T) {
-			current := openVoskTurn(t, lang, "hi")
+			current := openVoskTurn(t, lang, "hi", "fresh", "fiesta")
 
 			for _, duration := range []time.Duration{150 * time.Millisecond, 400 * time.Millisecond, 3 * time.Second} {
 				current.sendSilence(time.Second)

@@ -13,17 +13,18 @@ const errorsOnlyLogLevel = -2
 
 // library holds the functions of vosk_api.h.
 type library struct {
-	setLogLevel        func(level int32)
-	newModel           func(path string) uintptr
-	findWord           func(model uintptr, word string) int32
-	newRecognizer      func(model uintptr, sampleRate float32) uintptr
-	setWords           func(recognizer uintptr, isEnabled bool)
-	setMaxAlternatives func(recognizer uintptr, count int32)
-	acceptWaveform     func(recognizer uintptr, pcm []byte, length int32) int32
-	getPartialResult   func(recognizer uintptr) string
-	getResult          func(recognizer uintptr) string
-	getFinalResult     func(recognizer uintptr) string
-	freeRecognizer     func(recognizer uintptr)
+	setLogLevel         func(level int32)
+	newModel            func(path string) uintptr
+	findWord            func(model uintptr, word string) int32
+	newRecognizer       func(model uintptr, sampleRate float32) uintptr
+	newPhraseRecognizer func(model uintptr, sampleRate float32, phraseList string) uintptr
+	setWords            func(recognizer uintptr, isEnabled bool)
+	setMaxAlternatives  func(recognizer uintptr, count int32)
+	acceptWaveform      func(recognizer uintptr, pcm []byte, length int32) int32
+	getPartialResult    func(recognizer uintptr) string
+	getResult           func(recognizer uintptr) string
+	getFinalResult      func(recognizer uintptr) string
+	freeRecognizer      func(recognizer uintptr)
 }
 
 // Model is a loaded Vosk model. It stays in memory until the process exits.
@@ -53,13 +54,20 @@ func (model *Model) ContainsWord(word string) bool {
 
 // NewDecoder is a voskserver.Handler.
 func (model *Model) NewDecoder(config voskserver.Config) (voskserver.Decoder, error) {
-	recognizer := model.vosk.newRecognizer(model.handle, float32(config.SampleRate))
+	recognizer := model.createRecognizer(config)
 	if recognizer == 0 {
 		return nil, fmt.Errorf("vosk_recognizer_new failed for sample rate %d", config.SampleRate)
 	}
 	model.vosk.setWords(recognizer, config.Words)
 	model.vosk.setMaxAlternatives(recognizer, int32(config.MaxAlternatives))
 	return decoder{vosk: model.vosk, recognizer: recognizer}, nil
+}
+
+func (model *Model) createRecognizer(config voskserver.Config) uintptr {
+	if config.PhraseList == nil {
+		return model.vosk.newRecognizer(model.handle, float32(config.SampleRate))
+	}
+	return model.vosk.newPhraseRecognizer(model.handle, float32(config.SampleRate), string(config.PhraseList))
 }
 
 func loadLibrary(path string) (*library, error) {
@@ -72,6 +80,7 @@ func loadLibrary(path string) (*library, error) {
 	purego.RegisterLibFunc(&vosk.newModel, handle, "vosk_model_new")
 	purego.RegisterLibFunc(&vosk.findWord, handle, "vosk_model_find_word")
 	purego.RegisterLibFunc(&vosk.newRecognizer, handle, "vosk_recognizer_new")
+	purego.RegisterLibFunc(&vosk.newPhraseRecognizer, handle, "vosk_recognizer_new_grm")
 	purego.RegisterLibFunc(&vosk.setWords, handle, "vosk_recognizer_set_words")
 	purego.RegisterLibFunc(&vosk.setMaxAlternatives, handle, "vosk_recognizer_set_max_alternatives")
 	purego.RegisterLibFunc(&vosk.acceptWaveform, handle, "vosk_recognizer_accept_waveform")

@@ -21,6 +21,8 @@ type Config struct {
 	SampleRate      int  `json:"sample_rate"`
 	Words           bool `json:"words"`
 	MaxAlternatives int  `json:"max_alternatives"`
+	// PhraseList is a JSON array of the only phrases to recognize.
+	PhraseList json.RawMessage `json:"phrase_list"`
 }
 
 // Decoder transcribes the audio of one connection. Its results are in Vosk's JSON format.

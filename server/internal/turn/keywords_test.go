@@ -1,0 +1,28 @@
+package turn_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+)
+
+func TestKeywordText(t *testing.T) {
+	for _, testCase := range []struct {
+		name, transcript, keywordText string
+		expected                      []string
+	}{
+		{"marks a misrecognized term as used", "an or range jews please", "an orange juice please", []string{"orange juice"}},
+		{"does not count for a short term", "i will be there", "i bill be there", nil},
+		{"does not count in a question about a meaning", "what does or range jews mean", "what orange juice me", nil},
+		{"does not count without speech", "", "orange juice", nil},
+	} {
+		t.Run(testCase.name, func(t *testing.T) {
+			current := openFakeTurn(t, "B1")
+			current.recognizer.partial, current.recognizer.keywordText = testCase.transcript, testCase.keywordText
+
+			current.recordUpdate(current.Finish())
+
+			assert.Equal(t, testCase.expected, current.usedTerms)
+		})
+	}
+}
