@@ -19,7 +19,7 @@ fi
 export_bundles https://api.example.com
 
 for platform in ios android; do
-  module_paths=$(node -p 'JSON.parse(fs.readFileSync(0)).sources.join("\n")' <"$output_directory"/_expo/static/js/$platform/*.map)
+  module_paths=$(node -p 'JSON.parse(fs.readFileSync(0)).sources.join("\n").replaceAll("\0", "")' <"$output_directory"/_expo/static/js/$platform/*.map)
   grep -qx /index.ts <<<"$module_paths"
   if grep -E '^/(dev|test)/' <<<"$module_paths"; then
     echo "The $platform bundle contains the development modules listed above." >&2

@@ -65,5 +65,5 @@ func (service *Service) saveOutcome(ctx context.Context, userID, callID uuid.UUI
 // isClientFailure reports whether err is a refused frame or a lost connection.
 func isClientFailure(err error) bool {
 	_, isRefusal := errors.AsType[*apierror.Error](err)
-	return isRefusal || errors.Is(err, errConnectionLost)
+	return isRefusal || errors.Is(err, ErrConnectionLost)
 }

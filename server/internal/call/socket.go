@@ -28,7 +28,8 @@ const (
 	inputQueueLength = 512
 )
 
-var errConnectionLost = errors.New("connection lost")
+// ErrConnectionLost marks a stream whose client stopped responding or disconnected.
+var ErrConnectionLost = errors.New("connection lost")
 
 type frame struct {
 	isBinary bool
@@ -140,5 +141,5 @@ func wrapConnectionError(err error) error {
 	if err == nil {
 		return nil
 	}
-	return fmt.Errorf("%w: %w", errConnectionLost, err)
+	return fmt.Errorf("%w: %w", ErrConnectionLost, err)
 }

@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"net/http"
 
@@ -59,7 +60,11 @@ func (handler CallHandler) StreamCall(ctx context.Context, request api.StreamCal
 		if err != nil {
 			return fmt.Errorf("%w: %w", errInvalidUpgrade, err)
 		}
-		return handler.Calls.ServeStream(ctx, connection, request.ID)
+		err = handler.Calls.ServeStream(ctx, connection, request.ID)
+		if errors.Is(err, call.ErrConnectionLost) {
+			return nil // The access log would report a phone that lost its network as a server error.
+		}
+		return err
 	}), nil
 }
 
