@@ -2,6 +2,7 @@ import { CommonActions, useNavigation } from "@react-navigation/native";
 import { act, render, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { invariant } from "es-toolkit";
 import { createRef, useContext, useImperativeHandle, type Ref } from "react";
+import initSqlJs from "sql.js";
 
 import { AccountContext } from "@/hooks/use-account";
 import type { Account } from "@/lib/account/account";
@@ -12,6 +13,9 @@ import type { StackParams } from "@/navigation/routes";
 import { TEST_TOKEN } from "./fakes/fake-server";
 import { createTestDatabase } from "./fakes/sqljs-database";
 import { createTestServices, type TestServices } from "./test-services";
+
+// Compiling SQLite takes real time, which waitFor does not wait for under fake timers.
+beforeAll(() => initSqlJs());
 
 interface AppHandle {
   account: Account;
