@@ -11,7 +11,8 @@ export function createQueryClient(lifecycle: LifecycleService): QueryClient {
   return new QueryClient({
     defaultOptions: {
       queries: { networkMode: "always", retry: false, gcTime: 0 },
-      mutations: { networkMode: "always", gcTime: 0 },
+      // The cache polls a pending mutation of a closed screen every gcTime, so 0 would be a busy loop.
+      mutations: { networkMode: "always", gcTime: 250 },
     },
   });
 }

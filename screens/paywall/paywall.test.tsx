@@ -85,13 +85,17 @@ describe("the offer", () => {
 describe("a purchase", () => {
   test("requests the selected plan and is busy until the store responds", async () => {
     const { services } = await renderPaywall();
-    const purchase = jest.spyOn(services.billing, "purchase").mockReturnValue(new Promise(noop));
+    let failPurchase = noop;
+    const storeResponse = new Promise<never>((_, reject) => (failPurchase = reject));
+    const purchase = jest.spyOn(services.billing, "purchase").mockReturnValue(storeResponse);
 
     await userEvent.press(await screen.findByRole("radio", { name: /^Monthly/ }));
     await pressButton("Start free trial");
 
     expect(await screen.findByRole("button", { name: "Start free trial", busy: true })).toBeDisabled();
     expect(purchase).toHaveBeenCalledWith("dilo_monthly");
+    // A mutation that never settles keeps Jest from exiting.
+    await act(async () => failPurchase());
   });
 
   test("that succeeds is confirmed, and returns to the previous screen", async () => {
