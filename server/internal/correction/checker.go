@@ -24,11 +24,30 @@ var ruleFiles embed.FS
 
 var sentencePattern = regexp.MustCompile(`(?s).+?(?:[.!?]+\s+|$)`)
 
-// Correction is a learner's phrase with every detected mistake corrected.
+// Turn is the text of one learner turn.
+type Turn struct {
+	Lang language.Code
+	Text string
+	// IsSpoken reports that Text is a transcript, whose spelling the learner did not choose.
+	IsSpoken bool
+}
+
+// Edit identifies a corrected mistake regardless of its offset, so that transcripts can be compared.
+type Edit struct {
+	RuleID string
+	// Original and Replacement are the changed words, normalized.
+	Original, Replacement string
+}
+
+// Correction is the clause around one Edit.
 type Correction struct {
-	// OriginalText runs from the first to the last sentence that has a mistake.
 	OriginalText  string
 	CorrectedText string
+	// Explanations holds the explanation of Edit in English and in Spanish.
+	Explanations map[language.Code]string
+	Edit         Edit
+	// ClauseEdits lists every edit that CorrectedText includes, Edit among them.
+	ClauseEdits []Edit
 	// Explanation is in Spanish for English text, and in English for Spanish text.
 	Explanation string
 }
@@ -49,6 +68,26 @@ func NewChecker() (*Checker, error) {
 		checker.rewrites[code] = rewrites
 	}
 	return checker, nil
+}
+
+// FindCorrections returns one correction for each mistake in the turn, the most important first.
+func (c *Checker) FindCorrections(turn Turn) []Correction {
+	var corrections []Correction
+	for _, sentence := range sentencePattern.FindAllString(turn.Text, -1) {
+		correctedText, edits := c.correctSentence(turn.Lang, sentence)
+		var clauseEdits []Edit
+		for _, applied := range edits {
+			clauseEdits = append(clauseEdits, Edit{applied.explanation, applied.originalText, applied.correctedText})
+		}
+		for index, applied := range edits {
+			corrections = append(corrections, Correction{
+				OriginalText: strings.TrimSpace(sentence), CorrectedText: strings.TrimSpace(correctedText),
+				Explanations: map[language.Code]string{language.English: applied.explanation, language.Spanish: applied.explanation},
+				Edit:         clauseEdits[index], ClauseEdits: clauseEdits,
+			})
+		}
+	}
+	return corrections
 }
 
 // Check corrects text and reports whether it has a mistake. alternatives holds the recognizer's
