@@ -64,7 +64,7 @@ func (catalog *Catalog) addCollection(collection Collection) {
 	}
 }
 
-// ListCollections returns the collections of both target languages in display order.
+// ListCollections returns the collections of both target languages in teaching order.
 func (catalog *Catalog) ListCollections() []Collection {
 	return catalog.collections
 }

@@ -1,6 +1,9 @@
 package content
 
 import (
+	"os"
+	"slices"
+	"strings"
 	"testing"
 
 	"github.com/google/uuid"
@@ -24,7 +27,35 @@ func loadCatalog(t *testing.T) *Catalog {
 	return catalog
 }
 
-func TestWordIDsAreStable(t *testing.T) {
+func TestCollectionsAreSortedByLevelThenPosition(t *testing.T) {
+	expected := []string{"basics", "family", "cafe", "food", "airport", "interview"}
+
+	var themes []string
+	for _, collection := range loadCatalog(t).ListCollections() {
+		if collection.Lang == language.Spanish && slices.Contains(expected, collection.Theme) {
+			themes = append(themes, collection.Theme)
+		}
+	}
+
+	assert.Equal(t, expected, themes)
+}
+
+func TestEveryReleasedWordKeepsItsID(t *testing.T) {
+	rows, err := os.ReadFile("testdata/released_word_ids.tsv")
+	require.NoError(t, err)
+
+	for row := range strings.Lines(string(rows)) {
+		columns := strings.Fields(row)
+		path, ids := columns[0], columns[1:]
+		for _, id := range ids {
+			_, found := loadCatalog(t).FindWord(uuid.MustParse(id))
+
+			assert.True(t, found, "%s no longer has the ID %s", path, id)
+		}
+	}
+}
+
+func TestEachLanguageOfAnEntryHasItsOwnID(t *testing.T) {
 	catalog := loadCatalog(t)
 
 	spanishWord, _ := catalog.FindWord(spanishMilkID)

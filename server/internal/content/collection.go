@@ -19,6 +19,14 @@ type Collection struct {
 	Theme string
 	// Titles holds the title in each interface language.
 	Titles map[language.Code]string
+	// Picture is the name of a Fluent Emoji Flat drawing.
+	Picture string
+	// Hue is the name of one of the app's hues.
+	Hue string
+	// Level is the level at which the collection is taught. Its words can have other levels.
+	Level language.Level
+	// Scene is the key of the call scene in which the words fit, or empty.
+	Scene string
 	// Words is sorted by level, lowest first.
 	Words []Word
 }
@@ -35,8 +43,12 @@ type Word struct {
 	Term       string
 	Example    string
 	Definition string
+	// Picture is the name of a Fluent Emoji Flat drawing, or empty.
+	Picture string
 	// Translations holds the term in each supported language other than Lang.
 	Translations map[language.Code]string
+	// ExampleTranslations holds the example in the other target language.
+	ExampleTranslations map[language.Code]string
 }
 
 // LevelRange returns the lowest and the highest level of the collection's words.
@@ -54,7 +66,16 @@ func (word Word) Translate(nativeLang language.Code) (text string, textLang lang
 }
 
 func newCollection(source theme, lang language.Code) Collection {
-	collection := Collection{ID: deriveID(string(lang), source.Key), Lang: lang, Theme: source.Key, Titles: source.Titles}
+	collection := Collection{
+		ID:      deriveID(string(lang), source.Key),
+		Lang:    lang,
+		Theme:   source.Key,
+		Titles:  source.Titles,
+		Picture: source.Picture,
+		Hue:     source.Hue,
+		Level:   source.Level,
+		Scene:   source.Scene,
+	}
 	for _, themeEntry := range source.Entries {
 		collection.Words = append(collection.Words, newWord(themeEntry, collection))
 	}
@@ -62,24 +83,25 @@ func newCollection(source theme, lang language.Code) Collection {
 }
 
 func newWord(source entry, collection Collection) Word {
-	text := source.English
-	translations := map[language.Code]string{language.Spanish: source.Spanish.Term}
+	text, otherText, otherLang := source.English, source.Spanish, language.Spanish
 	if collection.Lang == language.Spanish {
-		text = source.Spanish
-		translations = map[language.Code]string{language.English: source.English.Term}
+		text, otherText, otherLang = source.Spanish, source.English, language.English
 	}
+	translations := map[language.Code]string{otherLang: otherText.Term}
 	maps.Copy(translations, source.Translations)
 	return Word{
-		ID:           deriveID(string(collection.Lang), collection.Theme, source.Key),
-		CollectionID: collection.ID,
-		Lang:         collection.Lang,
-		Theme:        collection.Theme,
-		Key:          source.Key,
-		Level:        source.Level,
-		Term:         text.Term,
-		Example:      text.Example,
-		Definition:   text.Definition,
-		Translations: translations,
+		ID:                  deriveID(string(collection.Lang), collection.Theme, source.Key),
+		CollectionID:        collection.ID,
+		Lang:                collection.Lang,
+		Theme:               collection.Theme,
+		Key:                 source.Key,
+		Level:               source.Level,
+		Term:                text.Term,
+		Example:             text.Example,
+		Definition:          text.Definition,
+		Picture:             source.Picture,
+		Translations:        translations,
+		ExampleTranslations: map[language.Code]string{otherLang: otherText.Example},
 	}
 }
 

@@ -2,8 +2,11 @@ package content
 
 import (
 	"bytes"
+	"cmp"
 	"embed"
 	"fmt"
+	"slices"
+	"strings"
 
 	"go.yaml.in/yaml/v3"
 
@@ -13,23 +16,24 @@ import (
 //go:embed themes/*.yaml
 var themeFiles embed.FS
 
-// themeKeys names the files in themes/, in display order. The app maps each key to an icon.
-var themeKeys = []string{
-	"basics", "family", "cafe", "airport", "interview", "doctor", "home", "food", "shopping",
-	"city", "hotel", "leisure", "nature", "feelings", "technology", "money", "society", "idioms",
-}
-
-// theme is the content of one file in themes/.
+// theme is the content of one file in themes/. Key is the file name without its extension.
 type theme struct {
 	Key     string                   `yaml:"-"`
 	Titles  map[language.Code]string `yaml:"titles"`
-	Entries []entry                  `yaml:"entries"`
+	Picture string                   `yaml:"picture"`
+	Hue     string                   `yaml:"hue"`
+	Level   language.Level           `yaml:"level"`
+	// Position orders the themes of one level. Values need not be consecutive.
+	Position int     `yaml:"position"`
+	Scene    string  `yaml:"scene"`
+	Entries  []entry `yaml:"entries"`
 }
 
 // entry is one meaning. It yields one word in each target language.
 type entry struct {
 	Key          string                   `yaml:"key"`
 	Level        language.Level           `yaml:"level"`
+	Picture      string                   `yaml:"picture"`
 	English      entryText                `yaml:"en"`
 	Spanish      entryText                `yaml:"es"`
 	Translations map[language.Code]string `yaml:"translations"`
@@ -41,19 +45,32 @@ type entryText struct {
 	Definition string `yaml:"definition"`
 }
 
+// readThemes returns the themes in teaching order.
 func readThemes() ([]theme, error) {
-	themes := make([]theme, len(themeKeys))
-	for index, key := range themeKeys {
-		data, err := themeFiles.ReadFile("themes/" + key + ".yaml")
-		if err != nil {
-			return nil, fmt.Errorf("read theme %q: %w", key, err)
-		}
-		decoder := yaml.NewDecoder(bytes.NewReader(data))
-		decoder.KnownFields(true)
-		if err := decoder.Decode(&themes[index]); err != nil {
-			return nil, fmt.Errorf("decode theme %q: %w", key, err)
-		}
-		themes[index].Key = key
+	files, err := themeFiles.ReadDir("themes")
+	if err != nil {
+		return nil, fmt.Errorf("list themes: %w", err)
 	}
+	themes := make([]theme, len(files))
+	for index, file := range files {
+		if themes[index], err = readTheme(file.Name()); err != nil {
+			return nil, fmt.Errorf("read theme %q: %w", file.Name(), err)
+		}
+	}
+	slices.SortFunc(themes, func(a, b theme) int {
+		return cmp.Or(cmp.Compare(a.Level, b.Level), cmp.Compare(a.Position, b.Position))
+	})
 	return themes, nil
+}
+
+func readTheme(fileName string) (theme, error) {
+	data, err := themeFiles.ReadFile("themes/" + fileName)
+	if err != nil {
+		return theme{}, err
+	}
+	decoded := theme{Key: strings.TrimSuffix(fileName, ".yaml")}
+	decoder := yaml.NewDecoder(bytes.NewReader(data))
+	decoder.KnownFields(true)
+	err = decoder.Decode(&decoded)
+	return decoded, err
 }

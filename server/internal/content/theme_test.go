@@ -1,6 +1,7 @@
 package content
 
 import (
+	"fmt"
 	"maps"
 	"slices"
 	"strings"
@@ -41,20 +42,37 @@ func assertUnique(t *testing.T, values []string) {
 	}
 }
 
-func TestEveryThemeFileIsListed(t *testing.T) {
-	files, err := themeFiles.ReadDir("themes")
-	require.NoError(t, err)
-
-	var fileKeys []string
-	for _, file := range files {
-		fileKeys = append(fileKeys, strings.TrimSuffix(file.Name(), ".yaml"))
+func TestThemesHaveAPictureAHueAndALevel(t *testing.T) {
+	for _, collection := range loadCatalog(t).ListCollections() {
+		assert.NotEmpty(t, collection.Picture, collection.Theme)
+		assert.NotEmpty(t, collection.Hue, collection.Theme)
+		assert.Contains(t, levels, collection.Level, collection.Theme)
 	}
-
-	assert.ElementsMatch(t, fileKeys, themeKeys)
 }
 
-func TestEveryCallScenarioHasATheme(t *testing.T) {
-	assert.Subset(t, themeKeys, []string{"cafe", "interview", "airport", "doctor"})
+func TestPositionsAreUniqueWithinALevel(t *testing.T) {
+	themes, err := readThemes()
+	require.NoError(t, err)
+
+	var positions []string
+	for _, source := range themes {
+		assert.Positive(t, source.Position, source.Key)
+		positions = append(positions, fmt.Sprintf("%s/%d", source.Level, source.Position))
+	}
+
+	assertUnique(t, positions)
+}
+
+func TestThemesNameExactlyTheCallScenes(t *testing.T) {
+	scenes := map[string]bool{}
+	for _, collection := range loadCatalog(t).ListCollections() {
+		if collection.Scene != "" {
+			scenes[collection.Scene] = true
+		}
+	}
+
+	expected := []string{"airport", "cafe", "directions", "doctor", "hotel", "interview", "meeting", "renting", "shop"}
+	assert.Equal(t, expected, slices.Sorted(maps.Keys(scenes)))
 }
 
 func TestThemesHaveATitleInBothInterfaceLanguages(t *testing.T) {

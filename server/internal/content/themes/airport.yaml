@@ -1,6 +1,11 @@
 titles:
   en: At the airport
   es: En el aeropuerto
+picture: airplane
+hue: cyan
+level: A2
+position: 60
+scene: airport
 entries:
   - key: passport
     level: A1

@@ -1,6 +1,10 @@
 titles:
   en: First words
   es: Primeras palabras
+picture: waving-hand
+hue: primary
+level: A1
+position: 10
 entries:
   - key: hello
     level: A1

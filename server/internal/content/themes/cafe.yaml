@@ -1,6 +1,11 @@
 titles:
   en: Café and restaurant
   es: Cafetería y restaurante
+picture: hot-beverage
+hue: warning
+level: A1
+position: 70
+scene: cafe
 entries:
   - key: coffee
     level: A1
@@ -15,6 +20,7 @@ entries:
     translations: { fr: le café, de: der Kaffee, it: il caffè, pt: o café }
   - key: milk
     level: A1
+    picture: glass-of-milk
     en:
       term: milk
       example: A coffee with milk, please.

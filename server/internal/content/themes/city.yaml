@@ -1,6 +1,11 @@
 titles:
   en: Around the city
   es: Por la ciudad
+picture: cityscape
+hue: cyan
+level: A2
+position: 160
+scene: directions
 entries:
   - key: street
     level: A1

@@ -1,6 +1,11 @@
 titles:
   en: At the doctor's
   es: En el médico
+picture: stethoscope
+hue: error
+level: A2
+position: 100
+scene: doctor
 entries:
   - key: doctor
     level: A1

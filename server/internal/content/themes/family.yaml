@@ -1,6 +1,11 @@
 titles:
   en: Family and people
   es: Familia y personas
+picture: people-hugging
+hue: pink
+level: A1
+position: 50
+scene: meeting
 entries:
   - key: family
     level: A1

@@ -1,6 +1,10 @@
 titles:
   en: Feelings and character
   es: Emociones y carácter
+picture: red-heart
+hue: error
+level: B2
+position: 10
 entries:
   - key: happy
     level: A1

@@ -1,6 +1,10 @@
 titles:
   en: Food and cooking
   es: Comida y cocina
+picture: cooking
+hue: warning
+level: A2
+position: 20
 entries:
   - key: bread
     level: A1

@@ -1,6 +1,11 @@
 titles:
   en: At home
   es: En casa
+picture: house-with-garden
+hue: success
+level: A2
+position: 120
+scene: renting
 entries:
   - key: house
     level: A1

@@ -1,6 +1,11 @@
 titles:
   en: At the hotel
   es: En el hotel
+picture: hotel
+hue: primary
+level: A2
+position: 80
+scene: hotel
 entries:
   - key: room
     level: A1

@@ -1,6 +1,10 @@
 titles:
   en: Idioms
   es: Expresiones y modismos
+picture: sparkles
+hue: warning
+level: C1
+position: 50
 entries:
   - key: be_worth_it
     level: B1

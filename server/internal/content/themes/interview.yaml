@@ -1,6 +1,11 @@
 titles:
   en: Job interview
   es: Entrevista de trabajo
+picture: briefcase
+hue: secondary
+level: B1
+position: 10
+scene: interview
 entries:
   - key: job
     level: A1

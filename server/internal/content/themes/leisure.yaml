@@ -1,6 +1,10 @@
 titles:
   en: Free time and sport
   es: Ocio y deporte
+picture: person-biking
+hue: secondary
+level: A2
+position: 180
 entries:
   - key: music
     level: A1

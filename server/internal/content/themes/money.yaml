@@ -1,6 +1,10 @@
 titles:
   en: Money and business
   es: Dinero y negocios
+picture: money-bag
+hue: success
+level: B2
+position: 50
 entries:
   - key: money
     level: A1

@@ -1,6 +1,10 @@
 titles:
   en: Nature and weather
   es: Naturaleza y clima
+picture: deciduous-tree
+hue: success
+level: B1
+position: 50
 entries:
   - key: sun
     level: A1

@@ -1,6 +1,11 @@
 titles:
   en: Shopping and clothes
   es: Compras y ropa
+picture: shopping-bags
+hue: pink
+level: A2
+position: 40
+scene: shop
 entries:
   - key: store
     level: A1

@@ -1,6 +1,10 @@
 titles:
   en: Society and debate
   es: Sociedad y debate
+picture: newspaper
+hue: primary
+level: C1
+position: 10
 entries:
   - key: government
     level: B1

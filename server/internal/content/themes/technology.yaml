@@ -1,6 +1,10 @@
 titles:
   en: Technology
   es: Tecnología
+picture: laptop
+hue: cyan
+level: B1
+position: 90
 entries:
   - key: computer
     level: A1
