@@ -79,6 +79,7 @@ export const settings = {
       fluid: "The instruments in Listen mode’s music",
       inter: "The typeface",
       ionicons: "The icons",
+      fluentEmoji: "The pictures",
     },
     license: "Licence: {{license}}",
   },

@@ -81,6 +81,7 @@ export const settings: typeof en.settings = {
       fluid: "Los instrumentos de la música del modo Escuchar",
       inter: "La tipografía",
       ionicons: "Los iconos",
+      fluentEmoji: "Las ilustraciones",
     },
     license: "Licencia: {{license}}",
   },

@@ -64,6 +64,13 @@ export const creditGroups = [
         url: "https://github.com/rsms/inter",
       },
       { key: "ionicons", name: "Ionicons", authors: "Ionic", license: "MIT", url: "https://ionic.io/ionicons" },
+      {
+        key: "fluentEmoji",
+        name: "Fluent Emoji",
+        authors: "Microsoft Corporation",
+        license: "MIT",
+        url: "https://github.com/microsoft/fluentui-emoji",
+      },
     ],
   },
 ] as const;
