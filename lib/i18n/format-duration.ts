@@ -1,5 +1,8 @@
+import { differenceInCalendarDays } from "date-fns";
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
 import type { TFunction } from "i18next";
+
+import { getDueStart, type ReviewState } from "@/lib/review/schedule-review";
 
 const units = [
   { name: "minutes", sizeMs: millisecondsInMinute, maxCount: 59 },
@@ -15,6 +18,12 @@ export function formatDuration(t: TFunction, durationMs: number): string {
     if (count <= maxCount) return t(`time.${name}`, { count });
   }
   return t("time.years", { count: Math.round(durationMs / (365 * millisecondsInDay)) });
+}
+
+/** Formats the time from `now` until a word is due. An interval of a day or more is counted in local dates. */
+export function formatTimeUntilDue(t: TFunction, state: ReviewState, now: number): string {
+  const dayCount = state.intervalDays >= 1 ? differenceInCalendarDays(state.dueAt, now) : 0;
+  return formatDuration(t, dayCount > 0 ? dayCount * millisecondsInDay : getDueStart(state) - now);
 }
 
 /** Formats a duration as "m:ss". */

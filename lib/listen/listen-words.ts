@@ -2,6 +2,7 @@ import { eq, sql } from "drizzle-orm";
 
 import type { Database } from "@/lib/database/database";
 import { cards } from "@/lib/database/schema";
+import { isCardDue } from "@/lib/review/due-cards";
 import { loadWords, selectWordIds, type Word } from "@/lib/words/word";
 import { listWords } from "@/lib/words/word-queries";
 
@@ -14,7 +15,7 @@ export async function selectListenWords(database: Database, collectionId: string
   const wordCount = await database.read((executor) => executor.$count(cards, where));
   if (wordCount <= MAX_WORD_COUNT) return listWords(database, collectionId);
 
-  const orderBy = sql`coalesce(${cards.dueAt} <= ${database.getTime()}, false) desc, random()`;
+  const orderBy = sql`coalesce(${isCardDue(database.getTime())}, false) desc, random()`;
   return database.read(async (executor) =>
     loadWords(executor, await selectWordIds(executor, { where, orderBy, limit: MAX_WORD_COUNT })),
   );

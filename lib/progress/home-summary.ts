@@ -1,6 +1,7 @@
 import { sum } from "es-toolkit";
 
 import type { Database } from "@/lib/database/database";
+import type { ReviewState } from "@/lib/review/schedule-review";
 import { getStudyCounts, listScheduledWords, type StudyCounts } from "@/lib/review/study-queue";
 import type { CollectionSummary } from "@/lib/words/collection-queries";
 import type { StudyScope } from "@/lib/words/study-scope";
@@ -14,7 +15,7 @@ const DUE_TERM_PREVIEW_COUNT = 3;
 export interface HomeSummary extends Activity, StudyCounts {
   /** The terms of the most overdue words. */
   dueTerms: string[];
-  nextDueAt: number | null;
+  nextDueState: ReviewState | null;
   wordCount: number;
   startedCount: number;
   learnedCount: number;
@@ -34,7 +35,7 @@ export async function getHomeSummary(database: Database, scope: StudyScope): Pro
     ...activity,
     ...studyCounts,
     dueTerms: scheduledWords.slice(0, studyCounts.dueCount).map((word) => word.term),
-    nextDueAt: scheduledWords[0]?.state.dueAt ?? null,
+    nextDueState: scheduledWords[0]?.state ?? null,
     wordCount,
     startedCount: wordCount - stageCounts.new,
     learnedCount: stageCounts.review + stageCounts.mastered,

@@ -80,11 +80,11 @@ describe("a call review", () => {
   });
 
   test("keeps the interval of a word that is not due", async () => {
-    await seedReviewState(database, wordId, { intervalDays: 6, dueAt: NOW });
+    await seedReviewState(database, wordId, { intervalDays: 6, dueAt: NOW + millisecondsInDay });
 
     await recordCallReview(database, buildUsedWord(wordId, usedAt));
 
-    expect(await getStoredState()).toMatchObject({ intervalDays: 6, dueAt: NOW });
+    expect(await getStoredState()).toMatchObject({ intervalDays: 6, dueAt: NOW + millisecondsInDay });
     expect(await listLogs()).toHaveLength(1);
   });
 

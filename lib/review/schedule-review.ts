@@ -1,3 +1,4 @@
+import { addDays, set, startOfDay } from "date-fns";
 import { millisecondsInDay, minutesInDay } from "date-fns/constants";
 import { clamp, round } from "es-toolkit";
 
@@ -27,6 +28,7 @@ const HARD_MULTIPLIER = 1.2;
 const EASY_MULTIPLIER = 1.3;
 const MIN_EASE = 1.3;
 const MAX_EASE = 3;
+const DAY_START_TIME = { hours: 4, minutes: 0, seconds: 0, milliseconds: 0 };
 const EASE_CHANGES = { [GRADES.again]: -0.2, [GRADES.hard]: 0, [GRADES.good]: 0, [GRADES.easy]: 0.15 };
 
 /** Returns the state after a review with `grade` at `now`, in epoch milliseconds. */
@@ -48,8 +50,26 @@ export function getProgressPercent({ stage, intervalDays }: ReviewState): number
   return stage === "new" ? 0 : Math.min(100, (intervalDays / MASTERED_INTERVAL_DAYS) * 100);
 }
 
-export function isDue({ stage, dueAt }: ReviewState, now: number): boolean {
-  return stage !== "new" && dueAt <= now;
+export function isDue(state: ReviewState, now: number): boolean {
+  return state.stage !== "new" && getDueStart(state) <= now;
+}
+
+/**
+ * Returns the time from which a word is due. That is `dueAt`, but for an interval of a day or more it is no later than
+ * 04:00 on the local date of `dueAt`, so that one session covers the date's reviews.
+ */
+export function getDueStart({ intervalDays, dueAt }: ReviewState): number {
+  return intervalDays >= 1 ? Math.min(dueAt, getDayStart(dueAt)) : dueAt;
+}
+
+/** The inverse of `getDueStart`: returns the latest `dueAt` at which an interval of a day or more is due at `now`. */
+export function getDayIntervalCutoff(now: number): number {
+  // endOfDay omits the repeated hour where daylight saving ends at midnight.
+  return now < getDayStart(now) ? now : startOfDay(addDays(now, 1)).getTime() - 1;
+}
+
+function getDayStart(time: number): number {
+  return set(time, DAY_START_TIME).getTime();
 }
 
 function getNextInterval({ intervalDays, ease }: ReviewState, grade: Grade): number {

@@ -6,6 +6,7 @@ import type { Database } from "@/lib/database/database";
 import { setEnrollment } from "@/lib/words/collection-mutations";
 import { buildCall, buildUsedWord } from "@/test/builders/history";
 import {
+  AGAIN_STATE,
   buildBuiltinCollection,
   buildBuiltinWord,
   NON_SUBSCRIBER_SCOPE,
@@ -18,7 +19,7 @@ import { createTestDatabase } from "@/test/fakes/sqljs-database";
 import { DAILY_NEW_WORD_LIMIT } from "./new-words";
 import { recordCallReview, recordReview, undoReview } from "./record-review";
 import { GRADES } from "./schedule-review";
-import { buildStudyQueue, getNextDueAt, getStudyCounts, MAX_SESSION_WORD_COUNT } from "./study-queue";
+import { buildStudyQueue, getNextDueState, getStudyCounts, MAX_SESSION_WORD_COUNT } from "./study-queue";
 
 let now: number;
 let database: Database;
@@ -42,7 +43,7 @@ describe("order", () => {
         { term: "new" },
         { term: "due", state: { dueAt: now } },
         { term: "overdue", state: { dueAt: now - millisecondsInDay } },
-        { term: "not due", state: { dueAt: now + 1 } },
+        { term: "not due", state: { ...AGAIN_STATE, dueAt: now + 1 } },
       ],
     });
 
@@ -155,8 +156,8 @@ describe("daily limit of new words", () => {
   });
 });
 
-describe("next due time", () => {
-  test("is the earliest due time of a scheduled word", async () => {
+describe("next due state", () => {
+  test("belongs to the word with the earliest due time", async () => {
     await seedCollection(database, {
       words: [
         { term: "new" },
@@ -165,12 +166,12 @@ describe("next due time", () => {
       ],
     });
 
-    expect(await getNextDueAt(database, SUBSCRIBER_SCOPE)).toBe(now + 1000);
+    expect(await getNextDueState(database, SUBSCRIBER_SCOPE)).toMatchObject({ dueAt: now + 1000 });
   });
 
   test("is null when every word is new", async () => {
     await seedCollection(database, { words: [{ term: "new" }] });
 
-    expect(await getNextDueAt(database, SUBSCRIBER_SCOPE)).toBeNull();
+    expect(await getNextDueState(database, SUBSCRIBER_SCOPE)).toBeNull();
   });
 });

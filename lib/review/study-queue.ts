@@ -1,11 +1,14 @@
-import { and, isNotNull, isNull, lte } from "drizzle-orm";
+import { and, isNotNull, isNull } from "drizzle-orm";
+import { sortBy, union } from "es-toolkit";
 
 import type { Database } from "@/lib/database/database";
 import { cards } from "@/lib/database/schema";
 import { isStudyable, type StudyScope } from "@/lib/words/study-scope";
 import { loadWords, selectWordIds, type Word } from "@/lib/words/word";
 
+import { hasDayInterval, isCardDue } from "./due-cards";
 import { getRemainingNewWordCount, selectNewWordIds } from "./new-words";
+import { getDueStart, type ReviewState } from "./schedule-review";
 
 /** A longer backlog is studied in several sessions. */
 export const MAX_SESSION_WORD_COUNT = 100;
@@ -24,7 +27,7 @@ export function buildStudyQueue(database: Database, scope: StudyScope, collectio
     const now = database.getTime();
     const where = isStudyable(scope, collectionId);
     const dueIds = await selectWordIds(executor, {
-      where: and(where, lte(cards.dueAt, now)),
+      where: and(where, isCardDue(now)),
       orderBy: cards.dueAt,
       limit: MAX_SESSION_WORD_COUNT,
     });
@@ -42,30 +45,35 @@ export function getStudyCounts(
   return database.read(async (executor) => {
     const now = database.getTime();
     const where = isStudyable(scope, collectionId);
-    const dueCount = await executor.$count(cards, and(where, lte(cards.dueAt, now)));
+    const dueCount = await executor.$count(cards, and(where, isCardDue(now)));
     const unscheduledCount = await executor.$count(cards, and(where, isNull(cards.dueAt)));
     return { dueCount, newCount: Math.min(unscheduledCount, await getRemainingNewWordCount(executor, now)) };
   });
 }
 
-/** Lists the scheduled words by `state.dueAt`, starting with the most overdue one. */
+/** Lists the scheduled words in the order in which they become due, starting with the most overdue one. */
 export function listScheduledWords(
   database: Database,
   scope: StudyScope,
   { collectionId, limit }: { collectionId?: string | null; limit: number },
 ): Promise<Word[]> {
   const where = and(isStudyable(scope, collectionId), isNotNull(cards.dueAt));
-  return database.read(async (executor) =>
-    loadWords(executor, await selectWordIds(executor, { where, orderBy: cards.dueAt, limit })),
-  );
+  const orderBy = cards.dueAt;
+  return database.read(async (executor) => {
+    const earliestIds = await selectWordIds(executor, { where, orderBy, limit });
+    // An interval of a day or more can become due before a shorter one that has an earlier dueAt.
+    const dayIntervalIds = await selectWordIds(executor, { where: and(where, hasDayInterval), orderBy, limit });
+    const words = await loadWords(executor, union(earliestIds, dayIntervalIds));
+    return sortBy(words, [({ state }) => getDueStart(state)]).slice(0, limit);
+  });
 }
 
-/** Returns the earliest due time, which is in the past while a word is due, or null if no word is scheduled. */
-export async function getNextDueAt(
+/** Returns the state of the word that is or becomes due first, or null if no word is scheduled. */
+export async function getNextDueState(
   database: Database,
   scope: StudyScope,
   collectionId?: string | null,
-): Promise<number | null> {
+): Promise<ReviewState | null> {
   const [word] = await listScheduledWords(database, scope, { collectionId, limit: 1 });
-  return word?.state.dueAt ?? null;
+  return word?.state ?? null;
 }

@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, lte, type SQL } from "drizzle-orm";
+import { and, desc, eq, isNotNull, type SQL } from "drizzle-orm";
 import { union } from "es-toolkit";
 
 import type { Scenario, TargetLanguage } from "@/lib/api/schema.gen";
@@ -7,6 +7,7 @@ import { cards, collections, reviewStates } from "@/lib/database/schema";
 import { isStudyable, type StudyScope } from "@/lib/words/study-scope";
 import { loadWords, selectWordIds, type Word } from "@/lib/words/word";
 
+import { isCardDue } from "./due-cards";
 import { selectNewWordIds } from "./new-words";
 
 export const MAX_SUGGESTED_WORD_COUNT = 5;
@@ -22,14 +23,14 @@ export function suggestCallWords(database: Database, scope: StudyScope, scenario
     const { level } = scope;
     const limit = MAX_SUGGESTED_WORD_COUNT;
     const isInScenario = eq(cards.collectionId, (await findCollectionId(executor, scope.targetLang, scenario)) ?? "");
-    const isDue = and(isStudyable(scope), lte(cards.dueAt, now));
+    const isDue = and(isStudyable(scope), isCardDue(now));
     const isBuiltin = and(eq(cards.lang, scope.targetLang), eq(cards.source, "builtin"));
     const queries = [
       () => selectWordIds(executor, { where: and(isDue, isInScenario), orderBy: cards.dueAt, limit }),
       () => selectWordIds(executor, { where: isDue, orderBy: cards.dueAt, limit }),
       () => selectNewWordIds(executor, { where: isInScenario, level, limit }),
       () => selectNewWordIds(executor, { where: isStudyable(scope), level, limit }),
-      () => selectRecentWordIds(executor, and(isStudyable(scope), gt(cards.dueAt, now))),
+      () => selectRecentWordIds(executor, and(isStudyable(scope), isNotNull(cards.dueAt))),
       () => selectNewWordIds(executor, { where: isBuiltin, level, limit }),
     ];
 

@@ -2,13 +2,14 @@ import { and, isNull, type SQL } from "drizzle-orm";
 
 import type { Database } from "@/lib/database/database";
 import { cards } from "@/lib/database/schema";
-import { getNextDueAt, getStudyCounts } from "@/lib/review/study-queue";
+import type { ReviewState } from "@/lib/review/schedule-review";
+import { getNextDueState, getStudyCounts } from "@/lib/review/study-queue";
 import { isStudyable, type StudyScope } from "@/lib/words/study-scope";
 
 export interface StudyAvailability {
   /** The due and new words that can be studied now. */
   availableCount: number;
-  nextDueAt: number | null;
+  nextDueState: ReviewState | null;
   /** Whether there are new words that today's limit excludes. */
   isNewWordLimitReached: boolean;
   /** Whether there are words that only a subscriber can study. */
@@ -26,7 +27,7 @@ export async function getStudyAvailability(
   const { dueCount, newCount } = await getStudyCounts(database, scope, collectionId);
   return {
     availableCount: dueCount + newCount,
-    nextDueAt: await getNextDueAt(database, scope, collectionId),
+    nextDueState: await getNextDueState(database, scope, collectionId),
     isNewWordLimitReached: newCount === 0 && (await countCards(and(isInScope, isNull(cards.dueAt)))) > 0,
     hasLockedWords: scope.limits !== null && (await countCards(isInSubscriberScope)) > (await countCards(isInScope)),
   };

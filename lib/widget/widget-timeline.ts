@@ -2,7 +2,7 @@ import { millisecondsInMinute } from "date-fns/constants";
 import { uniq } from "es-toolkit";
 import type { TFunction } from "i18next";
 
-import { isDue } from "@/lib/review/schedule-review";
+import { getDueStart, isDue } from "@/lib/review/schedule-review";
 import type { Word } from "@/lib/words/word";
 import type { WidgetContent, WidgetTimeline } from "@/services/widget/widget-service";
 
@@ -20,7 +20,7 @@ export function buildWidgetTimeline(t: TFunction, scheduledWords: Word[], now: n
   const buildEntry = (startAt: number) => ({ startAt, content: buildDueContent(t, scheduledWords, startAt) });
   const refreshTimes = scheduledWords
     .filter(({ state }) => !isDue(state, now))
-    .map(({ state }) => Math.ceil(state.dueAt / REFRESH_INTERVAL_MS) * REFRESH_INTERVAL_MS);
+    .map(({ state }) => Math.ceil(getDueStart(state) / REFRESH_INTERVAL_MS) * REFRESH_INTERVAL_MS);
   return [buildEntry(now), ...uniq(refreshTimes).slice(0, MAX_REFRESH_COUNT).map(buildEntry)];
 }
 

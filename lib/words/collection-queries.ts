@@ -1,8 +1,9 @@
-import { and, count, eq, isNull, lte, sql, type SQL } from "drizzle-orm";
+import { and, count, eq, isNull, sql, type SQL } from "drizzle-orm";
 
 import type { Level } from "@/lib/api/schema.gen";
 import type { Database, Executor } from "@/lib/database/database";
 import { cards, collections, enrollments } from "@/lib/database/schema";
+import { isCardDue } from "@/lib/review/due-cards";
 
 import { collectionColumns, type Collection } from "./collection";
 import { isStudyable, selectFreeCollectionId, type StudyScope } from "./study-scope";
@@ -55,7 +56,7 @@ export async function selectCollectionSummaries(
       isEnrolled: sql`coalesce(${enrollments.isEnrolled}, false)`.mapWith(Boolean),
       isLocked: sql`coalesce(${isLocked}, false)`.mapWith(Boolean),
       wordCount: count(cards.stage),
-      dueCount: countWhere(and(lte(cards.dueAt, now), isStudyable(scope))),
+      dueCount: countWhere(and(isCardDue(now), isStudyable(scope))),
       masteredCount: countWhere(eq(cards.stage, "mastered")),
     })
     .from(collections)

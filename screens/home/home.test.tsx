@@ -7,7 +7,7 @@ import { recordReview } from "@/lib/review/record-review";
 import { GRADES } from "@/lib/review/schedule-review";
 import { PaywallScreen } from "@/screens/paywall/paywall-screen";
 import { seedReviewLogs } from "@/test/builders/history";
-import { seedCollection } from "@/test/builders/words";
+import { AGAIN_STATE, seedCollection } from "@/test/builders/words";
 import { createErrorResponse } from "@/test/fakes/fake-server";
 import { openTestDatabase, pressButton, renderApp } from "@/test/render-app";
 import { createTestServices, type TestServices } from "@/test/test-services";
@@ -93,7 +93,9 @@ test("says when the next review is after the last due word is reviewed", async (
 
 test("counts a word that becomes due while Home stays open", async () => {
   const dueAt = WEDNESDAY_MORNING + millisecondsInHour;
-  await seedCollection(await openTestDatabase(services), { words: [{ term: "el té", state: { dueAt } }] });
+  await seedCollection(await openTestDatabase(services), {
+    words: [{ term: "el té", state: { ...AGAIN_STATE, dueAt } }],
+  });
   await renderApp(services);
   await screen.findByText("All caught up");
 

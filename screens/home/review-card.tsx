@@ -8,16 +8,23 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { IconTile } from "@/components/ui/icon-tile";
 import { ListRow } from "@/components/ui/list-row";
-import { formatDuration } from "@/lib/i18n/format-duration";
+import { formatDuration, formatTimeUntilDue } from "@/lib/i18n/format-duration";
 import { joinDetails } from "@/lib/i18n/join-details";
 import type { HomeSummary } from "@/lib/progress/home-summary";
+import type { ReviewState } from "@/lib/review/schedule-review";
 
 const ESTIMATED_MS_PER_WORD = 12_000;
 
-export function ReviewCard({ summary: { dueCount, newCount, nextDueAt }, now }: { summary: HomeSummary; now: number }) {
+export function ReviewCard({
+  summary: { dueCount, newCount, nextDueState },
+  now,
+}: {
+  summary: HomeSummary;
+  now: number;
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (dueCount + newCount === 0) return <NothingDueCard nextDueAt={nextDueAt} now={now} />;
+  if (dueCount + newCount === 0) return <NothingDueCard nextDueState={nextDueState} now={now} />;
 
   const hasDueWords = dueCount > 0;
   const details = compact([
@@ -48,7 +55,7 @@ export function ReviewCard({ summary: { dueCount, newCount, nextDueAt }, now }: 
   );
 }
 
-function NothingDueCard({ nextDueAt, now }: { nextDueAt: number | null; now: number }) {
+function NothingDueCard({ nextDueState, now }: { nextDueState: ReviewState | null; now: number }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -56,9 +63,9 @@ function NothingDueCard({ nextDueAt, now }: { nextDueAt: number | null; now: num
       <ListRow
         title={t("home.nothingDue")}
         subtitle={
-          nextDueAt === null
+          nextDueState === null
             ? t("home.addMoreWords")
-            : t("home.nextDue", { duration: formatDuration(t, nextDueAt - now) })
+            : t("home.nextDue", { duration: formatTimeUntilDue(t, nextDueState, now) })
         }
         leading={<IconTile icon="checkmark-done" hue="success" />}
         onPress={() => navigation.navigate("Tabs", { screen: "Collections" })}

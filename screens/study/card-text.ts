@@ -1,19 +1,12 @@
-import { millisecondsInDay } from "date-fns/constants";
 import { compact, uniq } from "es-toolkit";
 import type { TFunction } from "i18next";
 
-import { formatDuration } from "@/lib/i18n/format-duration";
-import type { ReviewState } from "@/lib/review/schedule-review";
 import { getBaseTerm } from "@/lib/study/answer-text";
 import { diffAnswer } from "@/lib/study/diff-answer";
 import type { Feedback } from "@/lib/study/evaluate-response";
 import { getCardPosition, getCurrentAnswer, type SessionState } from "@/lib/study/session-state";
 import type { StudyCard } from "@/lib/study/study-card";
 import type { Word } from "@/lib/words/word";
-
-export function formatInterval(t: TFunction, { intervalDays }: ReviewState): string {
-  return formatDuration(t, intervalDays * millisecondsInDay);
-}
 
 export function formatInstruction(t: TFunction, { mechanic, word }: StudyCard): string {
   return mechanic === "type" ? t(`study.type.instruction.${word.collection.lang}`) : t(`study.${mechanic}.instruction`);

@@ -8,7 +8,7 @@ import { InitialSyncGate } from "@/components/initial-sync-gate";
 import { QueryContent } from "@/components/query-content";
 import { Button } from "@/components/ui/button";
 import { Skeleton } from "@/components/ui/skeleton";
-import { formatDuration } from "@/lib/i18n/format-duration";
+import { formatTimeUntilDue } from "@/lib/i18n/format-duration";
 import { DAILY_NEW_WORD_LIMIT } from "@/lib/review/new-words";
 import type { StudyAvailability } from "@/lib/study/study-availability";
 
@@ -42,13 +42,13 @@ export function EmptyQueue({ collectionId, onWordsAvailable }: EmptyQueueProps) 
 function EmptyQueueReason({ availability, now }: { availability: StudyAvailability; now: number }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { nextDueAt, isNewWordLimitReached, hasLockedWords } = availability;
+  const { nextDueState, isNewWordLimitReached, hasLockedWords } = availability;
   const openCallSetup = () => navigation.dispatch(StackActions.replace("CallSetup"));
   const openCollections = () => navigation.dispatch(StackActions.popTo("Tabs", { screen: "Collections" }));
 
-  if (nextDueAt !== null || isNewWordLimitReached) {
+  if (nextDueState !== null || isNewWordLimitReached) {
     const sentences = compact([
-      nextDueAt !== null && t("study.empty.nextDue", { duration: formatDuration(t, nextDueAt - now) }),
+      nextDueState !== null && t("study.empty.nextDue", { duration: formatTimeUntilDue(t, nextDueState, now) }),
       isNewWordLimitReached && t("study.empty.newWordLimit", { count: DAILY_NEW_WORD_LIMIT }),
     ]);
     return (

@@ -9,12 +9,14 @@ import { FadeInView } from "@/components/ui/fade-in-view";
 import { Icon } from "@/components/ui/icon";
 import { TintedView } from "@/components/ui/tinted-view";
 import { Touchable } from "@/components/ui/touchable";
+import { useCurrentTime } from "@/hooks/use-current-time";
 import { useServices } from "@/hooks/use-services";
+import { formatTimeUntilDue } from "@/lib/i18n/format-duration";
 import { GRADES } from "@/lib/review/schedule-review";
 import type { Feedback } from "@/lib/study/evaluate-response";
 import type { Answer } from "@/lib/study/session-state";
 
-import { formatInterval, formatMistake } from "./card-text";
+import { formatMistake } from "./card-text";
 import { useStudySession } from "./use-study-session";
 import { VERDICT_STYLES } from "./verdict-styles";
 
@@ -22,6 +24,7 @@ export function FeedbackPanel({ answer: { card, grade, review }, feedback }: { a
   const { t } = useTranslation();
   const { haptics } = useServices();
   const { session } = useStudySession();
+  const now = useCurrentTime();
   const { word } = card;
   const { hue } = VERDICT_STYLES[feedback.verdict];
   const mistake = formatMistake(t, word, feedback);
@@ -65,7 +68,7 @@ export function FeedbackPanel({ answer: { card, grade, review }, feedback }: { a
           </AppText>
           <AppText color="muted">
             {review
-              ? t("study.feedback.nextDue", { duration: formatInterval(t, review.state) })
+              ? t("study.feedback.nextDue", { duration: formatTimeUntilDue(t, review.state, now) })
               : t("study.feedback.practice")}
           </AppText>
         </ScrollView>

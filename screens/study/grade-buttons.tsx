@@ -5,23 +5,24 @@ import { View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { TintedView } from "@/components/ui/tinted-view";
 import { Touchable } from "@/components/ui/touchable";
+import { useCurrentTime } from "@/hooks/use-current-time";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
+import { formatTimeUntilDue } from "@/lib/i18n/format-duration";
 import { scheduleReview, type Grade } from "@/lib/review/schedule-review";
 import type { StudyCard } from "@/lib/study/study-card";
 
-import { formatInterval } from "./card-text";
 import { getGradeOptions } from "./grade-options";
 
 /** With larger text, four labels do not fit on one row, so the buttons form two rows. */
 export function GradeButtons({ card, onGrade }: { card: StudyCard; onGrade: (grade: Grade) => void }) {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
+  const now = useCurrentTime();
   const { state } = card.word;
   return (
     <View className="-mx-1 flex-row flex-wrap gap-1.5">
       {Object.values(getGradeOptions(card)).map(({ grade, labelKey, hue }) => {
-        // The interval does not depend on the time of the review.
-        const interval = card.isPractice ? null : formatInterval(t, scheduleReview(state, grade, state.dueAt));
+        const interval = card.isPractice ? null : formatTimeUntilDue(t, scheduleReview(state, grade, now), now);
         return (
           <Touchable
             key={grade}

@@ -5,7 +5,7 @@ import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { IconTile } from "@/components/ui/icon-tile";
-import { formatDuration } from "@/lib/i18n/format-duration";
+import { formatTimeUntilDue } from "@/lib/i18n/format-duration";
 
 import { useStudyAvailability } from "./use-study-availability";
 
@@ -20,11 +20,11 @@ export function NextReviewCard({ collectionId, onRestart }: NextReviewCardProps)
   const { query, now } = useStudyAvailability(collectionId);
   return (
     <QueryContent query={query} skeletonHeights={[70]}>
-      {({ availableCount, nextDueAt }) => {
+      {({ availableCount, nextDueState }) => {
         const nextDueText =
-          nextDueAt === null
+          nextDueState === null
             ? t("study.empty.nothingDueTitle")
-            : t("home.nextDue", { duration: formatDuration(t, nextDueAt - now) });
+            : t("home.nextDue", { duration: formatTimeUntilDue(t, nextDueState, now) });
         return (
           <Card className="flex-row flex-wrap items-center gap-3 p-3">
             <IconTile icon={availableCount > 0 ? "layers" : "time"} />

@@ -5,7 +5,7 @@ import { range } from "es-toolkit";
 import { DAILY_NEW_WORD_LIMIT } from "@/lib/review/new-words";
 import { recordReview } from "@/lib/review/record-review";
 import { GRADES } from "@/lib/review/schedule-review";
-import { seedCollection } from "@/test/builders/words";
+import { AGAIN_STATE, seedCollection } from "@/test/builders/words";
 import { openTestDatabase, pressButton, renderApp } from "@/test/render-app";
 import { advanceTo, gradeFlipCard, renderStudy, submitTypedAnswer } from "@/test/render-study";
 import { DUE_WORD_SEEDS, listReviews } from "@/test/study-fixture";
@@ -106,14 +106,18 @@ describe("the summary", () => {
 
 describe("without words to study", () => {
   test("says when the next word is due", async () => {
-    await renderStudy({ words: [{ term: "el pan", state: { dueAt: Date.now() + 3 * millisecondsInHour } }] });
+    await renderStudy({
+      words: [{ term: "el pan", state: { ...AGAIN_STATE, dueAt: Date.now() + 3 * millisecondsInHour } }],
+    });
 
     expect(await screen.findByRole("heading", { name: "Nothing due" })).toBeOnTheScreen();
     expect(screen.getByText("Your next word is due in 3 hours.")).toBeOnTheScreen();
   });
 
   test("starts a session when that word becomes due", async () => {
-    await renderStudy({ words: [{ term: "el pan", state: { dueAt: Date.now() + millisecondsInMinute } }] });
+    await renderStudy({
+      words: [{ term: "el pan", state: { ...AGAIN_STATE, dueAt: Date.now() + millisecondsInMinute } }],
+    });
     await screen.findByRole("heading", { name: "Nothing due" });
 
     await act(() => jest.advanceTimersByTimeAsync(millisecondsInMinute));

@@ -4,7 +4,7 @@ import type { BuiltinCollection, BuiltinWord, TargetLanguage, WordSource } from 
 import type { Database } from "@/lib/database/database";
 import { saveLocalRows } from "@/lib/database/pending-changes";
 import { reviewStates } from "@/lib/database/schema";
-import { NEW_REVIEW_STATE, type ReviewState } from "@/lib/review/schedule-review";
+import { GRADES, NEW_REVIEW_STATE, scheduleReview, type ReviewState } from "@/lib/review/schedule-review";
 import { addWords } from "@/lib/words/add-words";
 import { replaceBuiltinContent } from "@/lib/words/builtin-content";
 import type { StudyScope } from "@/lib/words/study-scope";
@@ -17,6 +17,9 @@ export const NON_SUBSCRIBER_SCOPE: StudyScope = {
   ...SUBSCRIBER_SCOPE,
   limits: { freeCollectionId: null, ownWordCount: 3 },
 };
+
+/** Its interval is shorter than a day, so a word with this state is not due before `dueAt`. */
+export const AGAIN_STATE = scheduleReview(NEW_REVIEW_STATE, GRADES.again, 0);
 
 interface WordSeed extends Partial<WordInput> {
   term: string;

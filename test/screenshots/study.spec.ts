@@ -127,7 +127,7 @@ test("no words, then nothing due", async ({ app, page, captureScreen }) => {
   await expect(page.getByRole("heading", { name: app.t("study.empty.noWordsTitle") })).toBeVisible();
   await captureScreen("study-no-words");
 
-  const state = { dueAt: addHours(Date.now(), 3).getTime() };
+  const state = { intervalDays: 0.5, dueAt: addHours(Date.now(), 3).getTime() };
   await seedServerWords(user.api, [{ term: "el vuelo", translation: "flight", state }]);
   await page.reload();
   await openStudyFromWidget(app);
