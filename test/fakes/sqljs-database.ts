@@ -6,12 +6,12 @@ import { openDatabase, type Database, type DatabaseOptions } from "@/lib/databas
 import type { DatabaseService, SqlConnection } from "@/services/database/database-service";
 
 /** Real SQLite in memory. An account's data outlives its connection, as a file does. */
-export function createSqlJsDatabaseService(): DatabaseService {
+export function createSqlJsDatabaseService(initialContent?: Uint8Array): DatabaseService {
   const databasesByUserId = new Map<string, SqlJsDatabase>();
   return {
     async openConnection(userId) {
       const sqlJs = await initSqlJs();
-      const sqlite = databasesByUserId.get(userId) ?? new sqlJs.Database();
+      const sqlite = databasesByUserId.get(userId) ?? new sqlJs.Database(initialContent);
       databasesByUserId.set(userId, sqlite);
       return createConnection(sqlite);
     },

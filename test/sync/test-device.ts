@@ -1,11 +1,12 @@
 import { randomUUID } from "node:crypto";
 
 import { createApiClient, getBody, type ApiClient } from "@/lib/api/api-client";
-import type { EntitlementStatus } from "@/lib/api/schema.gen";
+import type { Credentials, EntitlementStatus } from "@/lib/api/schema.gen";
 import { getPrimaryKey } from "@/lib/database/bulk-queries";
 import type { Database } from "@/lib/database/database";
 import * as schema from "@/lib/database/schema";
 import { syncDatabase } from "@/lib/sync/sync-database";
+import type { SqlConnection } from "@/services/database/database-service";
 import { createTestDatabase } from "@/test/fakes/sqljs-database";
 
 type Transport = (request: Request) => Promise<Response>;
@@ -33,13 +34,22 @@ export async function createTestAccount(
   return account;
 }
 
+export async function signInTestAccount(baseUrl: string, credentials: Credentials): Promise<TestAccount> {
+  const { token } = await getBody(createClient(baseUrl).POST("/auth/sign-in", { body: credentials }));
+  return { baseUrl, token, api: createClient(baseUrl, token) };
+}
+
 export async function setSubscriptionStatus({ api }: TestAccount, status: EntitlementStatus): Promise<void> {
   await api.POST("/entitlement/purchases", { body: { store: "dev", receipt: status } });
 }
 
-/** Creates a fresh installation that is signed in to `account`. */
-export async function createTestDevice({ baseUrl, token }: TestAccount, getTime = Date.now): Promise<TestDevice> {
-  const database = await createTestDatabase({ getTime });
+/** Creates an installation that is signed in to `account`. Without `connection`, it has no data. */
+export async function createTestDevice(
+  { baseUrl, token }: TestAccount,
+  getTime = Date.now,
+  connection?: SqlConnection,
+): Promise<TestDevice> {
+  const database = await createTestDatabase({ getTime, connection });
   return {
     database,
     sync: (transport) => syncDatabase({ database, api: createClient(baseUrl, token, transport), nativeLang: "en" }),

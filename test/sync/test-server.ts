@@ -11,30 +11,53 @@ import { getTestDatabaseUrl } from "../test-database-url";
 
 const PROJECT_DIRECTORY = join(__dirname, "../..");
 
+export interface TestServer {
+  baseUrl: string;
+  stop(): void;
+}
+
 /** Builds and starts `server/dev` on a free port, and returns its URL. The server stops when this process exits. */
 export async function startTestServer(): Promise<string> {
   const outputDirectory = mkdtempSync(join(tmpdir(), "dilo-sync-"));
   const executablePath = join(outputDirectory, "server");
-  const logPath = join(outputDirectory, "server.log");
   process.once("exit", () => rmSync(outputDirectory, { recursive: true }));
   execFileSync("go", ["-C", "server", "build", "-o", executablePath, "./dev"], { cwd: PROJECT_DIRECTORY });
+  process.env.TEST_SERVER_PATH = executablePath;
 
+  const { baseUrl, stop } = await startServerInstance(getTestDatabaseUrl("_sync_test"));
+  process.once("exit", stop);
+  return baseUrl;
+}
+
+/** Starts the executable that `startTestServer` built, for a test that needs a database of its own. */
+export async function startServerInstance(databaseUrl: string): Promise<TestServer> {
+  const executablePath = String(process.env.TEST_SERVER_PATH);
   const port = await findFreePort();
+  const logPath = `${executablePath}-${port}.log`;
   const logFile = openSync(logPath, "w");
   const server = spawn(executablePath, {
-    env: { ...process.env, PORT: String(port), DATABASE_URL: getTestDatabaseUrl("_sync_test") },
+    env: { ...process.env, PORT: String(port), DATABASE_URL: databaseUrl },
     stdio: ["ignore", logFile, logFile],
   });
   server.unref();
-  process.once("exit", () => server.kill());
 
   const baseUrl = `http://127.0.0.1:${port}`;
   try {
     await retry(() => checkHealth(baseUrl), { retries: 600, delay: 100, shouldRetry: () => server.exitCode === null });
   } catch (error) {
+    server.kill();
     throw new Error(`server/dev did not start:\n${readFileSync(logPath, "utf8")}`, { cause: error });
   }
-  return baseUrl;
+  return { baseUrl, stop: () => void server.kill() };
+}
+
+/** Replaces the test database whose name ends with `suffix` by an empty one, and returns its URL. */
+export function createEmptyDatabase(suffix: string): string {
+  const databaseUrl = getTestDatabaseUrl(suffix);
+  const options = ["--maintenance-db", getTestDatabaseUrl("_sync_test"), new URL(databaseUrl).pathname.slice(1)];
+  execFileSync("dropdb", ["--if-exists", "--force", ...options], { stdio: "pipe" });
+  execFileSync("createdb", options);
+  return databaseUrl;
 }
 
 async function findFreePort(): Promise<number> {
