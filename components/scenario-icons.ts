@@ -9,6 +9,12 @@ export const scenarioIcons: Record<Scenario, { icon: IconName; hue: Hue }> = {
   interview: getCollectionIcon("interview"),
   airport: getCollectionIcon("airport"),
   doctor: getCollectionIcon("doctor"),
+  hotel: getCollectionIcon("hotel"),
+  shop: getCollectionIcon("shop"),
+  directions: getCollectionIcon("directions"),
+  renting: getCollectionIcon("renting"),
+  meeting: getCollectionIcon("meeting"),
   free_talk: { icon: "chatbubbles", hue: "success" },
+  my_words: { icon: "book", hue: "success" },
   custom: { icon: "create", hue: "pink" },
 };

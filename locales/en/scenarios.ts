@@ -3,6 +3,12 @@ export const scenarios = {
   interview: "Job interview",
   airport: "Airport check-in",
   doctor: "Doctor visit",
+  hotel: "Hotel",
+  shop: "Shop",
+  directions: "Directions",
+  renting: "Renting",
+  meeting: "New people",
   free_talk: "Free talk",
+  my_words: "My words",
   custom: "Your own",
 };

@@ -5,6 +5,12 @@ export const scenarios: typeof en.scenarios = {
   interview: "Entrevista de trabajo",
   airport: "En el aeropuerto",
   doctor: "Visita al médico",
+  hotel: "Hotel",
+  shop: "Tienda",
+  directions: "Direcciones",
+  renting: "Alquiler",
+  meeting: "Gente nueva",
   free_talk: "Charla libre",
+  my_words: "Mis palabras",
   custom: "Tu propio tema",
 };

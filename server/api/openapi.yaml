@@ -111,6 +111,23 @@ paths:
         "204": { description: The account was deleted. }
         default: { $ref: "#/components/responses/Error" }
 
+  /me/facts:
+    get:
+      operationId: listFacts
+      summary: Returns what the tutor remembers about the user from earlier calls.
+      responses:
+        "200":
+          description: The facts.
+          content: { application/json: { schema: { $ref: "#/components/schemas/FactList" } } }
+        default: { $ref: "#/components/responses/Error" }
+    delete:
+      operationId: deleteFacts
+      summary: Erases the fact of one kind, or all facts when kind is absent. Idempotent.
+      parameters: [{ name: kind, in: query, schema: { $ref: "#/components/schemas/FactKind" } }]
+      responses:
+        "204": { description: The facts were erased. }
+        default: { $ref: "#/components/responses/Error" }
+
   /entitlement:
     get:
       operationId: getEntitlement
@@ -254,6 +271,29 @@ paths:
           content: { audio/wav: { schema: { type: string, format: binary } } }
         default: { $ref: "#/components/responses/Error" }
 
+  /scenes:
+    get:
+      operationId: listScenes
+      summary: Returns the scenes with their missions, which are the same for every user and target language.
+      responses:
+        "200":
+          description: The catalog.
+          content: { application/json: { schema: { $ref: "#/components/schemas/SceneCatalog" } } }
+        default: { $ref: "#/components/responses/Error" }
+
+  /scenes/match:
+    post:
+      operationId: matchScenario
+      summary: Returns how the tutor would play a custom scenario. Stores nothing.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: "#/components/schemas/ScenarioMatchRequest" } } }
+      responses:
+        "200":
+          description: The match.
+          content: { application/json: { schema: { $ref: "#/components/schemas/ScenarioMatch" } } }
+        default: { $ref: "#/components/responses/Error" }
+
   /calls:
     get:
       operationId: listCalls
@@ -296,6 +336,24 @@ paths:
         "200":
           description: The call with its summary and transcript.
           content: { application/json: { schema: { $ref: "#/components/schemas/Call" } } }
+        default: { $ref: "#/components/responses/Error" }
+
+  /calls/{id}/meaning:
+    parameters: [{ $ref: "#/components/parameters/CallId" }]
+    get:
+      operationId: getWordMeaning
+      summary: Returns the meaning that a word has in a line of the tutor. An unknown word answers 404 term_not_found.
+      parameters:
+        - { name: turnId, in: query, required: true, schema: { type: string, format: uuid } }
+        - name: offset
+          in: query
+          required: true
+          description: The index, in code points, of any character of the word in the turn's text.
+          schema: { type: integer, minimum: 0 }
+      responses:
+        "200":
+          description: The meaning.
+          content: { application/json: { schema: { $ref: "#/components/schemas/WordMeaning" } } }
         default: { $ref: "#/components/responses/Error" }
 
   /calls/{id}/stream:
@@ -665,7 +723,66 @@ components:
         example: { type: string, nullable: true }
         audioUrl: { type: string, description: A path on this server. }
 
-    Scenario: { type: string, enum: [cafe, interview, airport, doctor, free_talk, custom] }
+    Scenario:
+      type: string
+      enum: [cafe, airport, interview, doctor, hotel, shop, directions, renting, meeting, free_talk, my_words, custom]
+    SceneCatalog:
+      type: object
+      required: [scenes, hasLanguageModel]
+      properties:
+        scenes: { type: array, items: { $ref: "#/components/schemas/Scene" } }
+        hasLanguageModel: { type: boolean, description: The tutor can play any custom scenario. }
+    Scene:
+      type: object
+      description: A scenario that has missions.
+      required: [scenario, missions]
+      properties:
+        scenario: { $ref: "#/components/schemas/Scenario" }
+        missions: { type: array, items: { $ref: "#/components/schemas/Mission" } }
+    Mission:
+      type: object
+      required: [id, scenario, title, situation, goals]
+      properties:
+        id: { type: string, description: Unique among all scenes. }
+        scenario: { $ref: "#/components/schemas/Scenario" }
+        title: { $ref: "#/components/schemas/LocalizedText" }
+        situation: { $ref: "#/components/schemas/LocalizedText" }
+        picture: { type: string, description: The name of a Fluent Emoji Flat picture. }
+        goals: { type: array, items: { $ref: "#/components/schemas/Goal" } }
+    Goal:
+      type: object
+      required: [id, title]
+      properties:
+        id: { type: string, description: Unique in its mission. }
+        title: { $ref: "#/components/schemas/LocalizedText" }
+    ScenarioMatchRequest:
+      type: object
+      required: [customScenario]
+      properties:
+        customScenario: { type: string, minLength: 1, maxLength: 200 }
+    ScenarioMatch:
+      type: object
+      required: [kind]
+      properties:
+        kind:
+          type: string
+          enum: [scene, topic, language_model, none]
+          description: A scene match has mission and a topic match has topic. With none, the call is free talk.
+        mission: { $ref: "#/components/schemas/Mission" }
+        topic: { $ref: "#/components/schemas/LocalizedText" }
+    FactKind: { type: string, enum: [job, pet, hobby, usual_order] }
+    Fact:
+      type: object
+      required: [kind, value]
+      properties:
+        kind: { $ref: "#/components/schemas/FactKind" }
+        value: { $ref: "#/components/schemas/LocalizedText" }
+    FactList:
+      type: object
+      required: [facts]
+      properties:
+        facts: { type: array, items: { $ref: "#/components/schemas/Fact" } }
+
     InputMode: { type: string, enum: [voice, text] }
     CallStatus: { type: string, enum: [connecting, active, ended, failed] }
     EndReason: { type: string, enum: [user_ended, time_limit, silence_timeout, server_error] }
@@ -676,6 +793,13 @@ components:
       properties:
         scenario: { $ref: "#/components/schemas/Scenario" }
         customScenario: { type: string, maxLength: 200, description: Required when scenario is custom. }
+        missionId:
+          type: string
+          maxLength: 100
+          description: A mission of the scene. The default is the first that the user has not completed in the language.
+        isFromMemory:
+          type: boolean
+          description: The learner recalls the suggested words, so the tutor's prompts do not name them.
         lengthMinutes:
           type: integer
           enum: [3, 5, 10, 15]
@@ -685,6 +809,9 @@ components:
         localDate: { $ref: "#/components/schemas/LocalDate" }
     Call:
       type: object
+      description: >-
+        The server always sends completedGoalIds, suggestedWords, hintCount and spokenWordCount. They are optional
+        because the app keeps calls that it stored without them.
       required:
         [
           id,
@@ -728,6 +855,14 @@ components:
         turns: { type: array, items: { $ref: "#/components/schemas/CallTurn" } }
         corrections: { type: array, items: { $ref: "#/components/schemas/Correction" } }
         newWords: { type: array, items: { $ref: "#/components/schemas/NewWord" } }
+        mission: { $ref: "#/components/schemas/Mission" }
+        completedGoalIds:
+          type: array
+          description: In order of completion. The mission is completed when all of its goals are here.
+          items: { type: string }
+        suggestedWords: { type: array, items: { $ref: "#/components/schemas/SuggestedWord" } }
+        hintCount: { type: integer, description: The number of tutor turns whose hint the learner opened. }
+        spokenWordCount: { type: integer, description: The number of words in the learner's turns. }
     CallPage:
       allOf:
         - $ref: "#/components/schemas/PageInfo"
@@ -743,8 +878,16 @@ components:
         speaker: { $ref: "#/components/schemas/Speaker" }
         text: { type: string }
         translation: { type: string, nullable: true }
-        correction: { type: string, nullable: true, description: The correctedText of this turn's Correction. }
+        correction: { type: string, nullable: true, description: The correctedText of this turn's first Correction. }
         at: { type: string, format: date-time }
+    SuggestedWord:
+      type: object
+      description: A suggested word as it was when the call was created.
+      required: [id, term, translation]
+      properties:
+        id: { type: string, format: uuid }
+        term: { type: string }
+        translation: { type: string }
     UsedWord:
       type: object
       required: [wordId, reviewLogId, usedAt, matchedText]
@@ -755,6 +898,9 @@ components:
         matchedText: { type: string, description: The form of the term that the learner used. }
     Correction:
       type: object
+      description: >-
+        A short clause of a learner turn, before and after one edit: the texts differ in one run of words. A turn's
+        corrections are sent and listed with the most important first.
       required: [turnId, originalText, correctedText, explanation]
       properties:
         turnId: { type: string, format: uuid }
@@ -768,6 +914,15 @@ components:
         term: { type: string }
         translation: { type: string }
         example: { type: string, nullable: true }
+    WordMeaning:
+      type: object
+      required: [text, term, translation, translationLang, example]
+      properties:
+        text: { type: string, description: "The word as it is in the line, or the fixed phrase that contains it." }
+        term: { type: string, description: "The dictionary form, for a card." }
+        translation: { type: string }
+        translationLang: { $ref: "#/components/schemas/LanguageCode" }
+        example: { type: string, description: The tutor's sentence that contains the word. }
     Hint:
       type: object
       required: [text, translation]
@@ -783,6 +938,9 @@ components:
         - $ref: "#/components/schemas/PauseTurnCommand"
         - $ref: "#/components/schemas/EndTurnCommand"
         - $ref: "#/components/schemas/TextTurnCommand"
+        - $ref: "#/components/schemas/AwaitTurnCommand"
+        - $ref: "#/components/schemas/SimplifyLineCommand"
+        - $ref: "#/components/schemas/UseHintCommand"
     AuthenticateCommand:
       type: object
       required: [type, token]
@@ -798,6 +956,9 @@ components:
         isManual: { type: boolean, description: Silence after speech does not close a manual turn. }
     PauseTurnCommand:
       type: object
+      description: >-
+        Valid at any time. It stops the silence timeouts, and until the next frame the socket can go without pongs
+        for 3 minutes, as it does while the app is suspended.
       required: [type]
       properties:
         type: { type: string, enum: [pause_turn] }
@@ -812,16 +973,43 @@ components:
       properties:
         type: { type: string, enum: [text_turn] }
         text: { type: string, minLength: 1, maxLength: 500 }
+    AwaitTurnCommand:
+      type: object
+      description: >-
+        Playback is over and the microphone stays closed until the learner starts a manual turn. The silence timeouts
+        run as in an open turn.
+      required: [type]
+      properties:
+        type: { type: string, enum: [await_turn] }
+        hasExtendedTimeout:
+          type: boolean
+          description: For screen reader users. The tutor does not prompt, and the call ends after 3 minutes.
+    SimplifyLineCommand:
+      type: object
+      description: >-
+        "I'm lost". Discards the speech of the open turn; the tutor says her last line again, simpler and slower.
+      required: [type]
+      properties:
+        type: { type: string, enum: [simplify_line] }
+    UseHintCommand:
+      type: object
+      description: The learner opened the hint of the tutor's last line. It counts once per line.
+      required: [type]
+      properties:
+        type: { type: string, enum: [use_hint] }
 
     CallEvent:
       description: A text frame from the server.
       oneOf:
         - $ref: "#/components/schemas/TranscriptEvent"
         - $ref: "#/components/schemas/WordUsedEvent"
+        - $ref: "#/components/schemas/GoalCompletedEvent"
         - $ref: "#/components/schemas/CorrectionEvent"
         - $ref: "#/components/schemas/TutorTextEvent"
+        - $ref: "#/components/schemas/TutorTextUpdateEvent"
         - $ref: "#/components/schemas/TutorHelpEvent"
         - $ref: "#/components/schemas/TutorAudioEvent"
+        - $ref: "#/components/schemas/SpeechUnavailableEvent"
         - $ref: "#/components/schemas/EndedEvent"
     TranscriptEvent:
       type: object
@@ -835,6 +1023,12 @@ components:
       allOf:
         - { type: object, required: [type], properties: { type: { type: string, enum: [word_used] } } }
         - $ref: "#/components/schemas/UsedWord"
+    GoalCompletedEvent:
+      type: object
+      required: [type, goalId]
+      properties:
+        type: { type: string, enum: [goal_completed] }
+        goalId: { type: string }
     CorrectionEvent:
       allOf:
         - { type: object, required: [type], properties: { type: { type: string, enum: [correction] } } }
@@ -851,6 +1045,14 @@ components:
         promptedWordId: { type: string, format: uuid, nullable: true }
         hasAudio: { type: boolean }
         isSlow: { type: boolean, description: The learner asked for slower speech; the app lowers the playback rate. }
+    TutorTextUpdateEvent:
+      type: object
+      description: A language model finished a line whose first sentences were already sent as tutor_text with audio.
+      required: [type, turnId, text]
+      properties:
+        type: { type: string, enum: [tutor_text_update] }
+        turnId: { type: string, format: uuid }
+        text: { type: string, description: The whole line. }
     TutorHelpEvent:
       type: object
       required: [type, turnId, translation, hints]
@@ -868,6 +1070,14 @@ components:
         sentenceIndex: { type: integer }
         isLast: { type: boolean }
         wavBase64: { type: string, format: byte }
+    SpeechUnavailableEvent:
+      type: object
+      description: >-
+        The recognizer failed. The open turn is closed and its speech discarded. The call continues with text_turn,
+        and a later start_turn tries the recognizer again.
+      required: [type]
+      properties:
+        type: { type: string, enum: [speech_unavailable] }
     EndedEvent:
       type: object
       required: [type, reason]

@@ -122,6 +122,11 @@ func (owner dataOwner) buildForeignRequests() map[string]foreignRequest {
 		"getAudio":               {"?text=leche&lang=es", nil, http.StatusOK},
 		"listCalls":              {"", nil, http.StatusOK},
 		"createCall":             {"", owner.buildCallRequest("another scenario"), http.StatusCreated},
+		"listFacts":              {"", nil, http.StatusNotFound},
+		"deleteFacts":            {"", nil, http.StatusNotFound},
+		"listScenes":             {"", nil, http.StatusNotFound},
+		"matchScenario":          {"", api.ScenarioMatchRequest{CustomScenario: "a hotel"}, http.StatusNotFound},
+		"getWordMeaning":         {"?offset=0&turnId=" + uuid.NewString(), nil, http.StatusNotFound},
 		"getCall":                {"", nil, http.StatusNotFound},
 		"endCall":                {"", nil, http.StatusNotFound},
 	}

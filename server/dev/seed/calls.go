@@ -41,7 +41,7 @@ type callTurn struct {
 	Speaker     api.Speaker
 	Text        string
 	Translation *string
-	Correction  *api.Correction `gorm:"serializer:json"`
+	Corrections []api.Correction `gorm:"serializer:json"`
 	At          time.Time
 }
 
@@ -111,9 +111,9 @@ func (user subscriber) buildCall(source pastCall) call {
 func buildTurn(source pastTurn, at time.Time) callTurn {
 	turn := callTurn{ID: uuid.New(), Speaker: source.Speaker, Text: source.Text, Translation: source.Translation, At: at}
 	if source.CorrectedText != "" {
-		turn.Correction = &api.Correction{
+		turn.Corrections = []api.Correction{{
 			TurnID: turn.ID, OriginalText: source.Text, CorrectedText: source.CorrectedText, Explanation: source.Explanation,
-		}
+		}}
 	}
 	return turn
 }

@@ -34,7 +34,7 @@ func (recorder databaseRecorder) SaveTranslation(ctx context.Context, turnID uui
 
 func (recorder databaseRecorder) SaveCorrection(ctx context.Context, correction api.Correction) error {
 	return recorder.writeWhileActive(ctx, "correction", func(tx *gorm.DB) error {
-		return tx.Updates(&turnRow{ID: correction.TurnID, Correction: &correction}).Error
+		return tx.Updates(&turnRow{ID: correction.TurnID, Corrections: []api.Correction{correction}}).Error
 	})
 }
 

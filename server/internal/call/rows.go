@@ -41,7 +41,7 @@ type turnRow struct {
 	Speaker     api.Speaker
 	Text        string
 	Translation *string
-	Correction  *api.Correction `gorm:"serializer:json"`
+	Corrections []api.Correction `gorm:"serializer:json"`
 	At          time.Time
 }
 
@@ -86,17 +86,15 @@ func (row callRow) toAPI() api.Call {
 	}
 	for _, turn := range row.Turns {
 		result.Turns = append(result.Turns, turn.toAPI())
-		if turn.Correction != nil {
-			result.Corrections = append(result.Corrections, *turn.Correction)
-		}
+		result.Corrections = append(result.Corrections, turn.Corrections...)
 	}
 	return result
 }
 
 func (row turnRow) toAPI() api.CallTurn {
 	turn := api.CallTurn{ID: row.ID, Speaker: row.Speaker, Text: row.Text, Translation: row.Translation, At: row.At}
-	if row.Correction != nil {
-		turn.Correction = &row.Correction.CorrectedText
+	if len(row.Corrections) > 0 {
+		turn.Correction = &row.Corrections[0].CorrectedText
 	}
 	return turn
 }
