@@ -106,7 +106,7 @@ export const cards = sqliteTable(
     wordId: text("word_id").primaryKey(),
     collectionId: text("collection_id").notNull(),
     lang: text("lang").$type<TargetLanguage>().notNull(),
-    /** True for an own word, a word of an enrolled collection and a word that was used in a call. */
+    /** True for an own word, a word of an enrolled collection and one used in a call since its collection was dropped. */
     isActive: integer("is_active", { mode: "boolean" }).notNull(),
     source: text("source").$type<WordSource>().notNull(),
     stage: text("stage").$type<Stage>().notNull(),

@@ -98,6 +98,22 @@ describe("scope", () => {
     expect(await listQueuedTerms()).toEqual(["la leche"]);
   });
 
+  test.each([
+    { useTime: "before", offsetMs: -millisecondsInHour, expectedTerms: [] },
+    { useTime: "after", offsetMs: millisecondsInHour, expectedTerms: ["la leche"] },
+  ])("takes $expectedTerms from a call $useTime its collection was dropped", async ({ offsetMs, expectedTerms }) => {
+    const word = buildBuiltinWord({ term: "la leche" });
+    const collection = buildBuiltinCollection({ words: [word] });
+    await seedBuiltinContent(database, [collection]);
+    await setEnrollment(database, SUBSCRIBER_SCOPE, collection.id, true);
+    await recordCallReview(database, buildUsedWord(word.id, now + offsetMs));
+
+    await setEnrollment(database, SUBSCRIBER_SCOPE, collection.id, false);
+    now += millisecondsInDay;
+
+    expect(await listQueuedTerms()).toEqual(expectedTerms);
+  });
+
   test("limits a non-subscriber to the three oldest own words and the first picked collection", async () => {
     const builtinCollections = ["first", "second"].map((term) =>
       buildBuiltinCollection({ words: [buildBuiltinWord({ term })] }),
