@@ -102,6 +102,43 @@ test("turning the reminder off and on after a delivery adds no second notificati
   expect(listScheduled()[0]?.localDate).toBe("2026-06-02");
 });
 
+test("an unchanged plan is not scheduled again", async () => {
+  await scheduleOverdueWord("09:00");
+  const scheduleDaily = jest.spyOn(services.notifications, "scheduleDaily");
+  setLocalTime("2026-06-01T08:05");
+
+  await scheduleOverdueWord("09:00");
+
+  expect(scheduleDaily).not.toHaveBeenCalled();
+});
+
+test("an unchanged plan is scheduled again after it was cancelled", async () => {
+  await scheduleOverdueWord("09:00");
+  await cancelReminders(services);
+
+  await scheduleOverdueWord("09:00");
+
+  expect(listScheduled()).not.toEqual([]);
+});
+
+test("a plan that the system refused is scheduled again", async () => {
+  jest.spyOn(services.notifications, "scheduleDaily").mockRejectedValueOnce(new Error("scheduling failed"));
+  await expect(scheduleOverdueWord("09:00")).rejects.toThrow();
+
+  await scheduleOverdueWord("09:00");
+
+  expect(listScheduled()).not.toEqual([]);
+});
+
+test("a time zone change moves the reminders to the new local time", async () => {
+  await scheduleOverdueWord("09:00");
+  setTimeZone("Europe/London");
+
+  await scheduleOverdueWord("09:00");
+
+  expect(listScheduled()[0]?.deliveryAt).toBe(new Date("2026-06-01T09:00").getTime());
+});
+
 test("a later time that is set before the delivery applies on the same day", async () => {
   await scheduleOverdueWord("09:00");
 
