@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { CommonActions, StackActions, useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 
 import { findWidgetCollection } from "@/lib/widget/widget-collections";
@@ -15,20 +15,26 @@ export function useExternalTaps() {
   const { isSubscribed } = useEntitlement();
   const scope = useStudyScope();
 
-  // A tap during a call or a study session only returns to it.
-  const isSessionOpen = () => navigation.getState()?.routes.some(({ name }) => name === "Call" || name === "Study");
+  // A tap during a call or an unfinished study session only returns to it.
+  function openScreen(name: "Study" | "Paywall", params?: { collectionId?: string }) {
+    const routes = navigation.getState()?.routes ?? [];
+    if (routes.some(isSessionInProgress)) return;
+    const isStudyOpen = routes.at(-1)?.name === "Study";
+    navigation.dispatch(isStudyOpen ? StackActions.replace(name, params) : CommonActions.navigate(name, params));
+  }
 
-  const handleReminderTap = useEffectEvent(() => {
-    if (!isSessionOpen()) navigation.navigate("Study");
-  });
+  const handleReminderTap = useEffectEvent(() => openScreen("Study"));
 
   const handleWidgetTap = useEffectEvent(async () => {
     const collection = await findWidgetCollection(database, scope, widgetCollectionId);
-    if (isSessionOpen()) return;
-    if (isSubscribed) navigation.navigate("Study", collection ? { collectionId: collection.id } : undefined);
-    else navigation.navigate("Paywall");
+    if (isSubscribed) openScreen("Study", { collectionId: collection?.id });
+    else openScreen("Paywall");
   });
 
   useEffect(() => notifications.subscribeToTaps(() => handleReminderTap()), [notifications]);
   useEffect(() => widget.subscribeToTaps(() => void handleWidgetTap()), [widget]);
+}
+
+function isSessionInProgress({ name, params = {} }: { name: string; params?: object }): boolean {
+  return name === "Call" || ("hasCard" in params && params.hasCard === true);
 }

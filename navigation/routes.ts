@@ -24,7 +24,8 @@ export type StackParams = {
   Call: { call: Call; isManual: boolean };
   CallSummary: { callId: string };
   CallTranscript: { callId: string };
-  Study: { collectionId: string } | undefined;
+  /** The screen itself sets `hasCard`, which is true until the session ends. */
+  Study: { collectionId?: string; hasCard?: boolean } | undefined;
   Listen: { collectionId: string };
   CollectionDetail: { collectionId: string };
   WordEditor: { collectionId: string; wordId?: string };

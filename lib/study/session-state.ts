@@ -28,8 +28,8 @@ export interface SessionState extends SessionContent {
   isAudioEnabled: boolean;
 }
 
-export function createSessionState(content: SessionContent): SessionState {
-  return showNextCard({ ...content, answers: [], cardIndex: 0, card: null, isFlipped: false, isAudioEnabled: true });
+export function createSessionState(content: SessionContent, isAudioEnabled: boolean): SessionState {
+  return showNextCard({ ...content, answers: [], cardIndex: 0, card: null, isFlipped: false, isAudioEnabled });
 }
 
 /** Creates the card of the first word that has no answer. */

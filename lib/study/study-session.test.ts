@@ -162,3 +162,17 @@ test("a session for one collection has only its words and makes it the last play
   expect(session.state.getState().queue).toMatchObject([{ term: "el pan" }]);
   expect(await getLastPlayedCollection(database, SUBSCRIBER_SCOPE)).toMatchObject({ title: "Food" });
 });
+
+describe("the next session", () => {
+  test("has no audio after it was disabled", async () => {
+    await (await startSession()).setAudioEnabled(false);
+
+    expect((await startSession()).state.getState().isAudioEnabled).toBe(false);
+  });
+
+  test("has audio after one session was muted", async () => {
+    await (await startSession()).muteSession();
+
+    expect((await startSession()).state.getState().isAudioEnabled).toBe(true);
+  });
+});

@@ -2,6 +2,7 @@ import { createStore } from "zustand/vanilla";
 
 import type { Account } from "@/lib/account/account";
 import type { Database } from "@/lib/database/database";
+import { getMetadata, setMetadata } from "@/lib/database/metadata";
 import { setLastPlayedCollection } from "@/lib/progress/last-played";
 import { recordReview, undoReview } from "@/lib/review/record-review";
 import { buildStudyQueue } from "@/lib/review/study-queue";
@@ -41,7 +42,10 @@ export interface StudySession {
   flipCard(): Promise<void>;
   dismissFeedback(): Promise<void>;
   undoAnswer(): Promise<void>;
+  /** Also applies to later sessions on this device. */
   setAudioEnabled(isEnabled: boolean): Promise<void>;
+  /** Disables audio for this session only. */
+  muteSession(): Promise<void>;
 }
 
 /** Starts a session for one collection or, without `collectionId`, for all of them. */
@@ -54,8 +58,10 @@ export async function startStudySession(
   const optionCandidates = await listOptionCandidates(database, scope.targetLang, queue);
   if (queue[0]) await setLastPlayedCollection(database, queue[0].collection.id);
 
+  const audioSetting = await database.read((executor) => getMetadata(executor, "isStudyAudioEnabled"));
   const { preloadWords, hasAudioFile } = createAudioPreloader(audioCache);
-  const session = createStudySession(database, createSessionState({ queue, optionCandidates, hasAudioFile }));
+  const initialState = createSessionState({ queue, optionCandidates, hasAudioFile }, audioSetting !== "false");
+  const session = createStudySession(database, initialState);
 
   function preloadNextWords(state: SessionState) {
     const nextIndex = state.cardIndex + 1;
@@ -92,7 +98,8 @@ function createStudySession(database: Database, initialState: SessionState): Stu
     flipCard: () => runTransition((state) => ({ ...state, isFlipped: true })),
     dismissFeedback: () => runTransition((state) => (getCurrentAnswer(state) ? showNextCard(state) : state)),
     undoAnswer: () => runTransition((state) => revertLastAnswer(database, state)),
-    setAudioEnabled: (isEnabled) => runTransition((state) => setAudioEnabled(state, isEnabled)),
+    setAudioEnabled: (isEnabled) => runTransition((state) => saveAudioSetting(database, state, isEnabled)),
+    muteSession: () => runTransition((state) => setAudioEnabled(state, false)),
   };
 }
 
@@ -102,6 +109,11 @@ async function saveAnswer(database: Database, state: SessionState, card: StudyCa
   const { grade, feedback } = await evaluateResponse(database, word, response);
   const review = isPractice ? null : await recordReview(database, { wordId: word.id, grade, mechanic });
   return addAnswer(state, { card, grade, feedback, review });
+}
+
+async function saveAudioSetting(database: Database, state: SessionState, isEnabled: boolean) {
+  await database.write((executor) => setMetadata(executor, "isStudyAudioEnabled", String(isEnabled)));
+  return setAudioEnabled(state, isEnabled);
 }
 
 async function revertLastAnswer(database: Database, state: SessionState) {

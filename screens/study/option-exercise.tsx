@@ -30,7 +30,7 @@ export function OptionExercise({ card }: { card: StudyCard }) {
   }
 
   const footer = isListenCard && (
-    <Button label={t("study.listen.skip")} variant="plain" onPress={() => session.setAudioEnabled(false)} />
+    <Button label={t("study.listen.skip")} variant="plain" onPress={session.muteSession} />
   );
 
   return (

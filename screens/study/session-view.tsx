@@ -1,3 +1,5 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
@@ -6,6 +8,7 @@ import { ScreenContainer } from "@/components/screen-container";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import type { StudyCard } from "@/lib/study/study-card";
+import type { ScreenProps } from "@/navigation/routes";
 
 import { FlipExercise } from "./flip-exercise";
 import { OptionExercise } from "./option-exercise";
@@ -19,6 +22,10 @@ const exercisesByMechanic = { flip: FlipExercise, choice: OptionExercise, type: 
 
 export function SessionView(summaryProps: SessionSummaryProps) {
   const { card, cardIndex } = useStudySession().state;
+  const navigation = useNavigation<ScreenProps<"Study">["navigation"]>();
+  const hasCard = card !== null;
+  useEffect(() => navigation.setParams({ hasCard }), [navigation, hasCard]);
+
   return (
     <ScreenContainer header={<SessionHeader />} isScrollable={false}>
       <SaveFailureNotice />

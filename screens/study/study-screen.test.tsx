@@ -177,3 +177,25 @@ test("a session that fails to load can be retried", async () => {
 
   expect(await screen.findByRole("button", { name: "Show answer" })).toBeOnTheScreen();
 });
+
+describe("a tap on a reminder", () => {
+  test("starts a new session from a summary", async () => {
+    const { services, database } = await renderStudy({ words: [{ term: "el pan" }] });
+    await gradeFlipCard(/^Good/);
+    await screen.findByRole("button", { name: "Done" });
+    await act(() => seedCollection(database, { words: [{ term: "la sal" }] }));
+
+    await act(async () => services.notifications.emitTap());
+
+    expect(await screen.findByRole("button", { name: "Show answer" })).toBeOnTheScreen();
+  });
+
+  test("keeps an unfinished session", async () => {
+    const { services } = await renderStudy();
+    await pressButton("Show answer");
+
+    await act(async () => services.notifications.emitTap());
+
+    expect(screen.getByRole("button", { name: /^Good/ })).toBeOnTheScreen();
+  });
+});
