@@ -34,6 +34,9 @@ var partOfSpeechTags = strings.Fields(
 // The analysis of a contraction ("de<pr>+el<det><def><m><sg>:del") is that of its first part.
 var pathPattern = regexp.MustCompile(`^(\pL+)<([\w<>]+)>(?:\+[^:]+)?:(\pL+(?:'\pL+)?)$`)
 
+// romanNumeralPattern matches the readings that make numerals of "mi", "di", "vi" and "I".
+var romanNumeralPattern = regexp.MustCompile(`^[ivxlcdm]+<num><mf><sg>`)
+
 func main() {
 	sourceDirectory := flag.String("source", "/usr/share/apertium/apertium-eng-spa", "directory of the analysers")
 	outputDirectory := flag.String("output", "internal/lemma/data", "directory of the form tables")
@@ -44,8 +47,8 @@ func main() {
 		if err != nil {
 			log.Fatal(err)
 		}
-		for _, verb := range modelVerbs[lang] {
-			rows = applyModelVerb(rows, verb)
+		if rows, err = applyAdditions(lang, rows); err != nil {
+			log.Fatal(err)
 		}
 		slices.Sort(rows)
 		rows = slices.Compact(rows)
@@ -72,7 +75,7 @@ func listRows(analyserPath string) ([]string, error) {
 
 	var rows []string
 	for line := range strings.SplitSeq(strings.ToLower(string(output)), "\n") {
-		if groups := pathPattern.FindStringSubmatch(line); groups != nil {
+		if groups := pathPattern.FindStringSubmatch(line); groups != nil && !romanNumeralPattern.MatchString(line) {
 			rows = append(rows, formatRow(groups[3], groups[1], strings.Split(groups[2], "><")))
 		}
 	}
@@ -83,6 +86,10 @@ func formatRow(form, lemma string, tags []string) string {
 	// Apertium gives all personal pronouns one artificial lemma.
 	if lemma == "prpers" {
 		lemma = form
+	}
+	// Apertium misspells this form.
+	if form == "teachs" {
+		form = "teaches"
 	}
 	// A pronominal verb ("levantarse") is stored under its plain infinitive.
 	if index := slices.Index(tags, "pron"); index >= 0 {
