@@ -5,7 +5,7 @@ import { normalizeTerm } from "@/lib/words/normalize-text";
 import { wordSchema } from "@/lib/words/word-schemas";
 
 import { parseImport } from "./parse-import";
-import { LINE_BREAK } from "./source-lines";
+import { LINE_BREAK } from "./records";
 
 const parameters = { seed: 20_260_105, numRuns: 1000 };
 const options = { targetLang: "es" } as const;

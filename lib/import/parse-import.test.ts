@@ -4,7 +4,7 @@ import type { TargetLanguage } from "@/lib/api/schema.gen";
 import cases from "@/test/fixtures/import/cases.json";
 
 import { parseImport, type ImportOptions } from "./parse-import";
-import { flagStoredTerms } from "./validate-rows";
+import { flagStoredTerms, mergeMeanings } from "./validation";
 
 function parseRows(text: string, options: Partial<ImportOptions> = {}) {
   return parseImport(text, { targetLang: "es", ...options }).rows;
@@ -35,6 +35,7 @@ test.each([
   ["an indented list with bold terms", "\t**el sol** - sun\n\t**la luna** - moon"],
   ["a comma at the end of each line", "el sol - sun,\nla luna - moon,"],
   ["alignment with repeated tabs", "el sol\t\t\tsun\nla luna\tmoon"],
+  ["a Markdown code fence", "```csv\nel sol,sun\nla luna,moon\n```"],
   ["a Markdown table", "| English | Spanish |\n|:--|--|\n| sun | el sol |\n| moon | la luna |"],
   ["carriage returns as line breaks", "el sol\tsun\rla luna\tmoon"],
   ["zero-width and non-breaking spaces", "el\u00a0sol\u200b\u00a0-\u00a0sun\n\u200ela luna - moon"],
@@ -71,6 +72,12 @@ describe("a separator inside a field", () => {
     expect(formatRows("a - b, c")).toEqual(["a - b|c"]);
   });
 
+  test.each([",", ": ", "; ", " - "])("can be a comma in every translation of a list separated by %j", (separator) => {
+    const text = `grande${separator}big, large\npequeño${separator}small, little`;
+
+    expect(formatRows(text)).toEqual(["grande|big, large", "pequeño|small, little"]);
+  });
+
   test("is a hyphen without spaces only when most lines have one", () => {
     expect(formatRows("sol-sun\nluna-moon\nmar-sea")).toEqual(["sol|sun", "luna|moon", "mar|sea"]);
     expect(formatRows("sol - sun\ncheck-in")).toEqual(["sol|sun", "translation_required"]);
@@ -91,13 +98,20 @@ describe("a separator inside a field", () => {
 describe("columns", () => {
   const englishFirstText = "the house,la casa\nto eat,comer\nwater,el agua\nsmall,pequeño\nbook,libro";
 
-  test.each(["palabra,word", "español,Spanish", "pregunta,question"])("the card %j is not a header", (text) => {
-    expect(formatRows(text)).toEqual([text.replace(",", "|")]);
-  });
+  test.each(["palabra,word", "español,Spanish", "pregunta,question", "frase,sentence"])(
+    "the card %j is not a header",
+    (text) => {
+      expect(formatRows(text)).toEqual([text.replace(",", "|")]);
+    },
+  );
 
   test("are swapped when their spelling shows that the target language is second", () => {
     expect(formatRows(englishFirstText, { targetLang: "es" })[0]).toBe("la casa|the house");
     expect(formatRows(englishFirstText, { targetLang: "en" })[0]).toBe("the house|la casa");
+  });
+
+  test("are swapped when the first one is in another script", () => {
+    expect(formatRows("дом,the house\nвода,water\nкнига,book", { targetLang: "en" })[0]).toBe("the house|дом");
   });
 
   test("include the translation in the native language", () => {
@@ -140,6 +154,38 @@ describe("flags", () => {
     expect(formatRows(text)).toEqual([expectedError]);
   });
 
+  test("an unclosed quote, and reads the quoted rows after it", () => {
+    expect(formatRows('"sí, claro,yes\n"no, gracias","no, thanks"')).toEqual([
+      "unclosed_quote",
+      "no, gracias|no, thanks",
+    ]);
+  });
+
+  test("a table row with more fields than the header", () => {
+    expect(formatRows("English,Spanish,Unit\nto go,to leave,irse,1\nto eat,comer,1")).toEqual([
+      "extra_fields",
+      "comer|to eat",
+    ]);
+  });
+
+  test("a title with a dash above a tab-separated list", () => {
+    const lines = range(12).map((index) => `palabra ${index}\tword ${index}`);
+
+    expect(formatRows(["Unit 4 - Food", ...lines].join("\n"))[0]).toBe("other_separator");
+  });
+
+  test("an empty side before a note, in a table without trailing tabs", () => {
+    expect(formatRows("la mesa\ttable\nla silla\t\task teacher\nel libro\tbook")[1]).toBe("translation_required");
+  });
+
+  test.each([
+    ["an unclosed cloze", `el sol\t{{c1::${":".repeat(100_000)}`],
+    ["commas", `el sol,sun${", x".repeat(100_000)}`],
+    ["nested tags", `el sol\t${"<b>".repeat(300_000)}`],
+  ])("an oversized row of %s", (_, text) => {
+    expect(formatRows(text)).toEqual(["translation_too_long"]);
+  });
+
   test("each row past the 2,000th", () => {
     const lines = range(2002).map((index) => `palabra ${index}\tword ${index}`);
 
@@ -159,6 +205,32 @@ describe("flags", () => {
 
     expect(rows.map((row) => row.error)).toEqual(["duplicate_term", null]);
   });
+});
+
+describe("a repeated term", () => {
+  test("is a duplicate when its meaning is already listed", () => {
+    expect(formatRows("la carta = letter, menu\nLa carta = Menu")[1]).toBe("duplicate_row");
+  });
+
+  test("adds each new meaning to the first row once", () => {
+    const rows = mergeMeanings(parseRows("la carta = letter\nla carta = menu\nla carta = menu; card"));
+
+    expect(rows).toMatchObject([{ translation: "letter; menu; card", error: null }]);
+  });
+
+  test("stays flagged when the merged translation would be too long", () => {
+    const rows = mergeMeanings(parseRows(`la carta = ${"a".repeat(118)}\nla carta = menu`));
+
+    expect(rows.map((row) => row.error)).toEqual([null, "translation_too_long"]);
+  });
+});
+
+test("adds no semicolon to an HTML line that ends in punctuation", () => {
+  expect(formatRows("la olla\t<div>pot,</div><div>pan</div><br>[sound:olla.mp3]")).toEqual(["la olla|pot, pan"]);
+});
+
+test("removes the apostrophe that escapes a spreadsheet formula", () => {
+  expect(formatRows(`"'-mente","'-ly"`)).toEqual(["-mente|-ly"]);
 });
 
 test("keeps text that only resembles markup or a comment", () => {

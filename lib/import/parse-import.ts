@@ -1,13 +1,10 @@
-import { compact } from "es-toolkit";
-
 import type { TargetLanguage } from "@/lib/api/schema.gen";
 
-import type { ColumnMapping } from "./column-mapping";
-import { detectColumns, listColumns, type Column } from "./detect-columns";
-import { readTable } from "./read-table";
+import { createRow, detectColumns, listColumns, type Column, type ColumnMapping } from "./columns";
+import { splitFields } from "./fields";
+import { readRecords } from "./records";
 import type { Separator } from "./separators";
-import type { SourceRecord } from "./split-records";
-import { validateRows, type ImportRow } from "./validate-rows";
+import { validateRows, type ImportRow } from "./validation";
 
 export interface ImportOptions {
   targetLang: TargetLanguage;
@@ -17,6 +14,8 @@ export interface ImportOptions {
   separator?: Separator;
   /** Overrides the detected columns. */
   columns?: ColumnMapping;
+  /** The lines with an ambiguous reading that the learner has confirmed. */
+  confirmedLineNumbers?: number[];
 }
 
 export interface ParsedImport {
@@ -28,32 +27,21 @@ export interface ParsedImport {
   skippedLineNumbers: number[];
 }
 
-/** Reads exported or typed flashcards. It accepts any text, and reports each problem as the `error` of a row. */
+/**
+ * Reads exported or typed flashcards in four stages: records, fields, columns and validation.
+ * It accepts any text, and reports each problem as the `error` of a row.
+ */
 export function parseImport(text: string, options: ImportOptions): ParsedImport {
-  const table = readTable(text, options.targetLang, options.separator);
-  const { separator, records, skippedLineNumbers } = table;
-  const availableColumns = listColumns(table);
+  const source = readRecords(text, options.separator);
+  const table = splitFields(source, options.targetLang);
+  const availableColumns = listColumns(table, source.metadataColumns);
   const columns = options.columns ?? detectColumns(availableColumns, options.targetLang, options.nativeLang);
-  const isPairList = !table.header && records.every(({ fields }) => compact(fields).length <= 2);
-  const rows = validateRows(records.map((record) => createRow(record, columns, isPairList)));
-  return { rows, separator, columns, availableColumns, skippedLineNumbers };
-}
-
-function createRow(record: SourceRecord, columns: ColumnMapping, isPairList: boolean): ImportRow {
-  const { lineNumber, fields } = record;
-  const error = record.isOtherLanguage ? "other_language" : null;
-
-  // Column indexes do not apply to a line with another separator, or to a list that is aligned with repeated tabs.
-  const pair = record.isFallback ? [...fields] : compact(fields);
-  if (record.isFallback || (isPairList && pair.length === 2)) {
-    const [term = "", translation = ""] = columns.term > columns.translation ? pair.reverse() : pair;
-    return { lineNumber, term, translation, example: null, error };
-  }
+  const rows = table.records.map((record) => createRow(record, columns));
   return {
-    lineNumber,
-    term: fields[columns.term] ?? "",
-    translation: fields[columns.translation] ?? "",
-    example: (columns.example !== null && fields[columns.example]) || null,
-    error,
+    rows: validateRows(rows, options.confirmedLineNumbers ?? []),
+    separator: source.separator,
+    columns,
+    availableColumns,
+    skippedLineNumbers: table.skippedLineNumbers,
   };
 }

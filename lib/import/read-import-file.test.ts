@@ -30,12 +30,12 @@ test("refuses a file over 1 MB before reading it", async () => {
 test.each([
   ["an empty file", "file_empty", ""],
   ["a file of blank lines", "file_empty", "\ufeff \r\n\r\n"],
-  ["an .xlsx or .apkg archive", "file_binary", Buffer.from("504b030414000600ff", "hex")],
-  ["a PDF document", "file_binary", "%PDF-1.7\n"],
-  ["an RTF document", "file_binary", "{\\rtf1\\ansi el sol - sun}"],
+  ["an .xlsx or .apkg archive", "file_not_utf8", Buffer.from("504b030414000600ff", "hex")],
+  ["a PDF document", "file_not_utf8", Buffer.from("%PDF-1.7\n%âãÏÓ", "latin1")],
   ["Latin-1 text", "file_not_utf8", Buffer.from(text, "latin1")],
   ["Latin-1 text whose only accent is its last byte", "file_not_utf8", Buffer.from("tea,té", "latin1")],
   ["UTF-16 text", "file_not_utf8", Buffer.from(`\ufeff${text}`, "utf16le")],
+  ["UTF-16 text without a byte order mark", "file_not_utf8", Buffer.from("el sol,sun", "utf16le")],
 ])("refuses %s with %s", async (_, code, content) => {
   await expect(readImportFile(buildPickedFile(content))).rejects.toMatchObject({ code });
 });

@@ -4,7 +4,7 @@ import type { PickedFile } from "@/services/document-picker/document-picker-serv
 
 export const MAX_FILE_BYTE_COUNT = 1024 * 1024;
 
-type ImportSourceErrorCode = "file_too_large" | "file_empty" | "file_binary" | "file_not_utf8" | "clipboard_empty";
+type ImportSourceErrorCode = "file_too_large" | "file_empty" | "file_not_utf8" | "clipboard_empty";
 
 export class ImportSourceError extends Error {
   constructor(
@@ -16,10 +16,6 @@ export class ImportSourceError extends Error {
   }
 }
 
-const UTF16_BYTE_ORDER_MARK = /^(\xff\xfe|\xfe\xff)/;
-// PDF and RTF documents need not contain a NUL byte.
-const DOCUMENT_SIGNATURE = /^(%PDF-|\{\\rtf)/;
-
 /** Returns the text of a UTF-8 file. Throws `ImportSourceError` with the cause for any other file. */
 export async function readImportFile(file: PickedFile): Promise<string> {
   if (file.byteCount > MAX_FILE_BYTE_COUNT) {
@@ -29,15 +25,10 @@ export async function readImportFile(file: PickedFile): Promise<string> {
     );
   }
   const bytes = await file.readBytes();
-  if (isBinary(bytes)) throw new ImportSourceError("file_binary", `file ${file.name} is not plain text`);
-
   const [, text] = attempt(() => new TextDecoder("utf-8", { fatal: true }).decode(bytes));
-  if (text === null) throw new ImportSourceError("file_not_utf8", `file ${file.name} is not valid UTF-8`);
+  if (text === null || text.includes("\0")) {
+    throw new ImportSourceError("file_not_utf8", `file ${file.name} is not UTF-8 text`);
+  }
   if (text.trim() === "") throw new ImportSourceError("file_empty", `file ${file.name} has no text`);
   return text;
-}
-
-function isBinary(bytes: Uint8Array): boolean {
-  const signature = String.fromCharCode(...bytes.subarray(0, 5));
-  return DOCUMENT_SIGNATURE.test(signature) || (bytes.includes(0) && !UTF16_BYTE_ORDER_MARK.test(signature));
 }

@@ -1,4 +1,4 @@
-import { maxBy, sumBy, trimEnd } from "es-toolkit";
+import { compact, maxBy, meanBy, sumBy, trimEnd } from "es-toolkit";
 
 interface SeparatorSyntax {
   /** A line is split at the first of these patterns that it matches. */
@@ -20,9 +20,9 @@ const syntaxes = {
   // The lookahead excludes a comma inside parentheses.
   comma: { patterns: [/,(?![^()]{0,80}\))/], joiner: ", ", delimiter: "," },
   dash: { patterns: [/\s[-–—]{1,3}(?:\s|$)/, /[–—]|--|-\s/, /\s-/], joiner: " - " },
+  colon: { patterns: [/:+(?!\d\d)/], joiner: ": " },
   semicolon: { patterns: [/;/], joiner: "; ", delimiter: ";" },
-  colon: { patterns: [/:+/], joiner: ": " },
-  symbol: { patterns: [/\s[#@$%~^*/\\>]{1,3}\s|[#@$%~^]{2,}/], joiner: " / " },
+  symbol: { patterns: [/[#@$%~^]{2,}/, /\s[#@$%~^*/\\>]{1,3}\s/], joiner: " / " },
   spaces: { patterns: [/\s{2,}/], joiner: " ", isAmbiguous: true },
   hyphen: { patterns: [/-/], joiner: "-", isAmbiguous: true },
 } satisfies Record<string, SeparatorSyntax>;
@@ -31,31 +31,18 @@ export type Separator = keyof typeof syntaxes;
 export const SEPARATOR_SYNTAXES: Record<Separator, SeparatorSyntax> = syntaxes;
 export const SEPARATORS = Object.keys(syntaxes) as Separator[];
 
-// Quoted text, parentheses, HTML tags and entities, decimal numbers and times.
-const FIELD_CONTENT = /"[^"\t]{0,500}"|\([^()\n\t]*\)|<\w[^<>\n\t]*>|&#?\w+;|\d[,:]\d/g;
+/** The number of lines from which the format of a text is detected. */
+export const SAMPLE_SIZE = 200;
+
+// Quoted text, parentheses, HTML tags and entities, Anki's media tags, and decimal numbers.
+const FIELD_CONTENT = /"[^"\t]*"|\([^()\n\t]*\)|<\w[^<>\n\t]*>|&#?\w+;|\[sound:|\d,\d/g;
 const MIN_AMBIGUOUS_LINE_COUNT = 3;
 
-/** Returns the separator that the most lines contain. */
-export function detectSeparator(lines: string[]): Separator {
-  const maskedLines = lines
-    .join("\n")
-    .replace(FIELD_CONTENT, "x")
-    .split("\n")
-    .map((line) => trimEnd(line.trim(), [",", ";"]));
-  return maxBy(SEPARATORS, (separator) => scoreSeparator(separator, maskedLines)) ?? "tab";
-}
-
-/** Whether `text` has an unambiguous separator outside its quotes and parentheses. */
-export function hasSeparator(text: string): boolean {
-  const maskedText = text.replace(FIELD_CONTENT, "x");
-  return Object.values(SEPARATOR_SYNTAXES).some(
-    ({ patterns, isAmbiguous }) => !isAmbiguous && patterns.some((pattern) => pattern.test(maskedText)),
-  );
-}
-
-export function splitUnquotedText(text: string, separator: Separator): string[] {
-  const pattern = SEPARATOR_SYNTAXES[separator].patterns.find((candidate) => candidate.test(text));
-  return pattern ? text.split(pattern) : [text];
+/** Returns the separator that the most lines of `text` contain. */
+export function detectSeparator(text: string): Separator {
+  const maskedLines = text.replace(FIELD_CONTENT, "x").split("\n");
+  const sample = compact(maskedLines.map((line) => trimEnd(line.trim(), [",", ";"]))).slice(0, SAMPLE_SIZE);
+  return maxBy(SEPARATORS, (separator) => scoreSeparator(separator, sample)) ?? "tab";
 }
 
 function scoreSeparator(separator: Separator, lines: string[]): number {
@@ -67,11 +54,31 @@ function scoreSeparator(separator: Separator, lines: string[]): number {
   if (isAmbiguous) {
     return splitLines.length >= Math.max(MIN_AMBIGUOUS_LINE_COUNT, lines.length / 2) ? splitLines.length / 2 : 0;
   }
-  // Punctuation is followed by a space and a delimiter is not, which decides "shelf;estante, repisa".
-  return sumBy(splitLines, (fields) => (delimiter && hasUnpaddedField(fields) ? 1.1 : 1));
+  // Punctuation is followed by a space and a delimiter is not. This decides "shelf;estante, repisa", and a list of
+  // lines like "grande - big, large".
+  const paddedScore = separator === "comma" && lines.length > 1 ? 0.9 : 1;
+  return sumBy(splitLines, (fields) => (delimiter && hasUnpaddedField(fields) ? 1.1 : paddedScore));
+}
+
+/** Whether `line` has an unambiguous separator outside its quotes and parentheses. */
+export function hasSeparator(line: string): boolean {
+  const maskedLine = line.replace(FIELD_CONTENT, "x");
+  return Object.values(SEPARATOR_SYNTAXES).some(
+    ({ patterns, isAmbiguous }) => !isAmbiguous && patterns.some((pattern) => pattern.test(maskedLine)),
+  );
+}
+
+export function splitUnquotedText(text: string, separator: Separator): string[] {
+  const pattern = SEPARATOR_SYNTAXES[separator].patterns.find((candidate) => candidate.test(text));
+  return pattern ? text.split(pattern) : [text];
 }
 
 /** Whether a field after the first one starts directly after its separator. */
 export function hasUnpaddedField(fields: string[]): boolean {
   return fields.slice(1).some((field) => /^\S/.test(field));
+}
+
+/** Returns the fraction of the first `SAMPLE_SIZE` items that satisfy `predicate`, or 0 for an empty list. */
+export function getSampleFraction<Item>(items: Item[], predicate: (item: Item) => boolean): number {
+  return meanBy(items.slice(0, SAMPLE_SIZE), (item) => Number(predicate(item))) || 0;
 }

@@ -12,9 +12,8 @@ export const importWords: typeof en.importWords = {
   sourceErrors: {
     file_too_large: "El archivo ocupa más de 1 MB. Divídelo en archivos más pequeños e impórtalos de uno en uno.",
     file_empty: "El archivo está vacío. Elige otro o pega tu lista.",
-    file_binary: "No es un archivo de texto sin formato. Expórtalo o guárdalo como .txt o .csv y vuelve a elegirlo.",
     file_not_utf8:
-      "El archivo no está guardado en UTF-8 y las tildes saldrían mal. Guárdalo como «CSV UTF-8» o pega el texto.",
+      "El archivo no es texto en UTF-8 y no podemos leerlo bien. Guárdalo como «CSV UTF-8» o como .txt en UTF-8, o pega las palabras.",
     clipboard_empty: "No hay nada que pegar. Copia primero tu lista y permite pegar si el teléfono te lo pregunta.",
     unreadable: "No hemos podido abrirlo. Inténtalo de nuevo o pega el texto en el cuadro de abajo.",
   },
@@ -74,7 +73,19 @@ export const importWords: typeof en.importWords = {
   showFlaggedHint: "Muestra solo estas filas",
   flaggedExplanation: "Estas filas no se importarán.",
   showAll: "Ver todas",
+  keep: "Incluir",
+  otherMeanings_one: "{{count}} fila da otro significado de una palabra anterior. Los dos caben en una tarjeta.",
+  otherMeanings_other:
+    "{{count, number}} filas dan otros significados de palabras anteriores. En una tarjeta caben varios.",
+  meaningsMerged_one: "El otro significado ya está en la tarjeta de su palabra.",
+  meaningsMerged_other: "Los otros significados ya están en las tarjetas de sus palabras.",
+  merge: "Unir significados",
+  undoMerge: "Deshacer",
   rowErrors: {
+    other_separator: "La línea {{lineNumber}} puede ser un título o parte de la anterior",
+    extra_fields: "La línea {{lineNumber}} tiene más columnas que las demás",
+    unclosed_quote: "La línea {{lineNumber}} tiene comillas sin cerrar",
+    other_meaning: "La línea {{lineNumber}} da otro significado de una palabra anterior",
     term_required: "Falta la palabra en la línea {{lineNumber}}",
     translation_required: "Falta la traducción en la línea {{lineNumber}}",
     term_too_long: "Línea {{lineNumber}}: la palabra supera los {{limits.term}} caracteres",

@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import { IconButton } from "@/components/ui/icon-button";
 import { useUser } from "@/hooks/use-account";
-import { assignColumn, swapColumns, type ColumnMapping } from "@/lib/import/column-mapping";
+import { assignColumn, swapColumns, type ColumnMapping } from "@/lib/import/columns";
 import type { ParsedImport } from "@/lib/import/parse-import";
 
 import { ColumnSelect } from "./column-select";

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ScreenContainer } from "@/components/screen-container";
 import { ScreenHeader } from "@/components/screen-header";
 import { Button } from "@/components/ui/button";
+import { Notice } from "@/components/ui/notice";
 import { collectionSchema } from "@/lib/words/word-schemas";
 
 import { ColumnControls } from "./column-controls";
@@ -27,7 +28,11 @@ export function ImportPreview({ source, defaultCollectionId, onChangeSource, onI
   const [destination, setDestination] = useState<ImportDestination>(
     defaultCollectionId ? { collectionId: defaultCollectionId } : { newCollectionTitle: defaultTitle },
   );
-  const { preview, validCount, setFormat, submission } = useImport(source.text, destination, onImported);
+  const { preview, validCount, merge, selectSeparator, selectColumns, confirmLine, submission } = useImport(
+    source.text,
+    destination,
+    onImported,
+  );
 
   return (
     <ScreenContainer
@@ -35,9 +40,7 @@ export function ImportPreview({ source, defaultCollectionId, onChangeSource, onI
       header={
         <ScreenHeader
           title={t("importWords.title")}
-          trailing={
-            <SeparatorButton separator={preview.separator} onSelect={(separator) => setFormat({ separator })} />
-          }
+          trailing={<SeparatorButton separator={preview.separator} onSelect={selectSeparator} />}
         />
       }
       footer={
@@ -52,14 +55,37 @@ export function ImportPreview({ source, defaultCollectionId, onChangeSource, onI
         </>
       }
     >
-      <PreviewList preview={preview}>
+      <PreviewList preview={preview} onConfirmLine={confirmLine}>
         <SourceCard fileName={source.fileName} preview={preview} onChange={onChangeSource} />
-        <ColumnControls
-          preview={preview}
-          onChange={(columns) => setFormat({ separator: preview.separator, columns })}
-        />
+        <ColumnControls preview={preview} onChange={selectColumns} />
+        {merge.rowCount > 0 && <MergeOffer {...merge} />}
       </PreviewList>
     </ScreenContainer>
+  );
+}
+
+interface MergeOfferProps {
+  /** The number of rows that give another meaning of an earlier term. */
+  rowCount: number;
+  isMerged: boolean;
+  onChange: (isMerged: boolean) => void;
+}
+
+function MergeOffer({ rowCount, isMerged, onChange }: MergeOfferProps) {
+  const { t } = useTranslation();
+  return (
+    <Notice
+      hue={isMerged ? "success" : "primary"}
+      icon="git-merge"
+      message={t(isMerged ? "importWords.meaningsMerged" : "importWords.otherMeanings", { count: rowCount })}
+    >
+      <Button
+        label={t(isMerged ? "importWords.undoMerge" : "importWords.merge")}
+        variant={isMerged ? "neutral" : "primary"}
+        size="compact"
+        onPress={() => onChange(!isMerged)}
+      />
+    </Notice>
   );
 }
 

@@ -40,6 +40,23 @@ test("flags a word that the collection already has", async () => {
   expect(screen.getByRole("button", { name: "Nothing to import" })).toBeDisabled();
 });
 
+test("offers to merge two meanings of a term into one card", async () => {
+  await pasteText("la carta = letter\nel tren = train\nla carta = menu");
+
+  await pressButton("Merge meanings");
+  await pressButton("Import 2 words");
+
+  expect(await screen.findByRole("button", { name: /^la carta, letter; menu/ })).toBeOnTheScreen();
+});
+
+test("imports an ambiguous line once it is confirmed", async () => {
+  await pasteText("el tren\ttrain\nla vía, track\nel andén\tplatform");
+
+  await pressButton("Keep la vía");
+
+  expect(await screen.findByRole("button", { name: "Import 3 words" })).toBeEnabled();
+});
+
 test("can list only the flagged rows", async () => {
   await pasteText("el tren - train\nel horario");
 
@@ -108,8 +125,8 @@ test("asks before typed text is lost", async () => {
 test.each([
   [/larger than 1 MB/, "a".repeat(2_000_000)],
   [/file is empty/, ""],
-  [/isn’t a plain text file/, Buffer.from("504b03040000", "hex")],
-  [/isn’t saved as UTF-8.*“CSV UTF-8”/, Buffer.from("el andén,platform", "latin1")],
+  [/isn’t UTF-8 text/, Buffer.from("504b03040000", "hex")],
+  [/isn’t UTF-8 text.*“CSV UTF-8”/, Buffer.from("el andén,platform", "latin1")],
 ])("names the cause of a refused file: %s", async (expectedMessage, content) => {
   await pickFile(content);
 

@@ -13,8 +13,13 @@ import { RowCounts } from "./row-counts";
 
 const MAX_LISTED_LINE_COUNT = 20;
 
+interface PreviewListProps extends PropsWithChildren {
+  preview: ParsedImport;
+  onConfirmLine: (lineNumber: number) => void;
+}
+
 /** Lists the parsed rows, or only the flagged ones. Children come above the list and scroll with it. */
-export function PreviewList({ preview, children }: PropsWithChildren<{ preview: ParsedImport }>) {
+export function PreviewList({ preview, onConfirmLine, children }: PreviewListProps) {
   const { t } = useTranslation();
   const [isFilterSelected, setIsFilterSelected] = useState(false);
   const flaggedRows = preview.rows.filter((row) => row.error);
@@ -26,7 +31,7 @@ export function PreviewList({ preview, children }: PropsWithChildren<{ preview: 
       data={rows}
       renderItem={({ item, index }) => (
         <ListCardSegment index={index} rowCount={rows.length}>
-          <PreviewRow row={item} />
+          <PreviewRow row={item} onConfirm={() => onConfirmLine(item.lineNumber)} />
         </ListCardSegment>
       )}
       ListHeaderComponent={

@@ -5,8 +5,10 @@ import { useTranslation } from "react-i18next";
 import { useAccount, useStudyScope, useUser } from "@/hooks/use-account";
 import { useServices } from "@/hooks/use-services";
 import { useToast } from "@/hooks/use-toast";
+import type { ColumnMapping } from "@/lib/import/columns";
 import { parseImport, type ImportOptions } from "@/lib/import/parse-import";
-import { flagStoredTerms } from "@/lib/import/validate-rows";
+import type { Separator } from "@/lib/import/separators";
+import { flagStoredTerms, mergeMeanings } from "@/lib/import/validation";
 import { addWords } from "@/lib/words/add-words";
 import { listNormalizedTerms } from "@/lib/words/word-queries";
 
@@ -20,7 +22,8 @@ export function useImport(text: string, destination: ImportDestination, onImport
   const { haptics } = useServices();
   const scope = useStudyScope();
   const toast = useToast();
-  const [format, setFormat] = useState<Pick<ImportOptions, "separator" | "columns">>({});
+  const [format, setFormat] = useState<Omit<ImportOptions, "targetLang" | "nativeLang">>({});
+  const [isMerged, setIsMerged] = useState(false);
   // useDatabaseQuery would reload after the import, and flag every row while the screen closes.
   const { data: storedTerms } = useQuery({
     queryKey: ["storedTerms", destination],
@@ -31,7 +34,11 @@ export function useImport(text: string, destination: ImportDestination, onImport
     () => parseImport(text, { targetLang, nativeLang, ...format }),
     [text, targetLang, nativeLang, format],
   );
-  const rows = useMemo(() => flagStoredTerms(parsedImport.rows, storedTerms ?? []), [parsedImport, storedTerms]);
+  const unmergedRows = useMemo(
+    () => flagStoredTerms(parsedImport.rows, storedTerms ?? []),
+    [parsedImport, storedTerms],
+  );
+  const rows = useMemo(() => (isMerged ? mergeMeanings(unmergedRows) : unmergedRows), [unmergedRows, isMerged]);
   const validRows = rows.filter((row) => !row.error);
 
   const submission = useMutation({
@@ -44,5 +51,18 @@ export function useImport(text: string, destination: ImportDestination, onImport
     onError: toast.showError,
   });
 
-  return { preview: { ...parsedImport, rows }, validCount: validRows.length, setFormat, submission };
+  return {
+    preview: { ...parsedImport, rows },
+    validCount: validRows.length,
+    merge: {
+      rowCount: unmergedRows.filter((row) => row.error === "other_meaning").length,
+      isMerged,
+      onChange: setIsMerged,
+    },
+    selectSeparator: (separator: Separator) => setFormat({ separator }),
+    selectColumns: (columns: ColumnMapping) => setFormat({ ...format, columns }),
+    confirmLine: (lineNumber: number) =>
+      setFormat({ ...format, confirmedLineNumbers: [...(format.confirmedLineNumbers ?? []), lineNumber] }),
+    submission,
+  };
 }

@@ -12,6 +12,19 @@ const CSV_TEXT = `1;el andén;platform
 5;la maleta;suitcase
 6;ida y vuelta;round trip`;
 
+test("an import with doubtful rows", async ({ app, page, captureScreen }) => {
+  const { t } = app;
+  await openOwnCollection(app, TRAVEL_WORD_SEEDS);
+  await app.pressButton(t("collections.import"));
+  const text = "llevar\tto carry\nto wear, to take\nla carta\tletter\nla carta\tmenu";
+  await chooseImportFile(app, "notas.txt", Buffer.from(text));
+  await expect(page.getByText("to carry")).toBeVisible();
+  await captureScreen("import-doubtful");
+
+  await app.pressButton(t("importWords.merge"));
+  await captureScreen("import-merged");
+});
+
 test("an import from a file", async ({ app, page, captureScreen }) => {
   const { t } = app;
   await openOwnCollection(app, TRAVEL_WORD_SEEDS);

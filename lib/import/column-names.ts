@@ -1,17 +1,15 @@
 import { compact, difference, uniq, words } from "es-toolkit";
 
 import { normalizeSearchText } from "@/lib/words/normalize-text";
-
-import { findLanguageCode } from "./languages";
+import { languages as englishNames } from "@/locales/en/languages";
+import { languages as spanishNames } from "@/locales/es/languages";
 
 // A name with several keywords takes the first role, so "word type" is metadata.
 const ROLE_KEYWORDS = [
-  [
-    "metadata",
-    /^(id|number|numero|rank|unit|unidad|lesson|leccion|chapter|level|nivel|category|categoria|topic|tema)$/,
-  ],
+  ["metadata", /^(id|number|numero|rank|frequency|frecuencia|page|pagina|level|nivel)$/],
+  ["metadata", /^(unit|unidad|module|modulo|lesson|leccion|chapter|capitulo|category|categoria|topic|tema|deck)$/],
   ["metadata", /^(type|tipo|pos|speech|gender|genero|tags?|notes?|notas?|date|fecha|ipa|pronunciation|pronunciacion)$/],
-  ["example", /^(examples?|ejemplos?|sentences?|oracion|context|contexto|usage)$/],
+  ["example", /^(examples?|ejemplos?|sentences?|oracion|context|contexto|usage|exemplo|exemple|esempio|beispiel)$/],
   ["translation", /^(translations?|traduccion(es)?|meanings?|significados?|back|reverso|dorso|answers?|respuestas?)$/],
   ["definition", /^(definitions?|definicion(es)?)$/],
   ["term", /^(terms?|terminos?|words?|palabras?|front|frente|anverso|questions?|preguntas?|vocab(ulary|ulario)?)$/],
@@ -19,6 +17,21 @@ const ROLE_KEYWORDS = [
 ] as const;
 const MAX_NAME_LENGTH = 40;
 const FILLER_WORD = /^(in|of|the|en|de|al|part|text|texto|side|card|phrasal)$/;
+
+// Abbreviations, and names in other languages than English and Spanish.
+const OTHER_NAMES = {
+  en: ["en", "eng", "anglais", "englisch", "inglese"],
+  es: ["es", "esp", "spa", "span", "castellano", "espagnol", "spanisch", "spagnolo", "espanhol"],
+  fr: ["fr", "français"],
+  de: ["ger", "deutsch"],
+  pt: ["pt", "português"],
+};
+
+const codesByName = new Map(
+  [englishNames, spanishNames, OTHER_NAMES]
+    .flatMap((namesByCode) => Object.entries<string | string[]>(namesByCode))
+    .flatMap(([code, names]) => [names].flat().map((name) => [normalizeSearchText(name), code] as const)),
+);
 
 export interface ColumnName {
   role?: (typeof ROLE_KEYWORDS)[number][0];
@@ -44,6 +57,11 @@ export function isHeader(fields: string[]): boolean {
   const knownMeanings = uniq(compact(meanings));
   const sideCount = difference(knownMeanings, ["metadata", "example"]).length;
   return sideCount >= 2 || knownMeanings.length >= 3;
+}
+
+/** Returns the ISO 639-1 code for a name such as "Spanish" or "inglés". */
+export function findLanguageCode(name: string): string | undefined {
+  return codesByName.get(normalizeSearchText(name).replace(/ \(.*/, ""));
 }
 
 function findRole(keywords: string[]): ColumnName["role"] {
