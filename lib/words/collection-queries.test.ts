@@ -8,7 +8,8 @@ import {
 import { createTestDatabase } from "@/test/fakes/sqljs-database";
 
 import { getCollectionTitle } from "./collection";
-import { listCollections } from "./collection-queries";
+import { setEnrollment } from "./collection-mutations";
+import { getFreeCollection, listCollections } from "./collection-queries";
 
 const cafe = buildBuiltinCollection({ titles: { en: "Café", es: "Cafetería" } });
 const airport = buildBuiltinCollection({ titles: { en: "Airport", es: "Aeropuerto" } });
@@ -64,4 +65,29 @@ test("locks every built-in collection except the free one", async () => {
   });
 
   expect(collections.filter((collection) => collection.isLocked)).toMatchObject([{ id: cafe.id }]);
+});
+
+describe("after expiry, the free collection", () => {
+  const buildScope = (freeCollectionId: string) => ({
+    ...SUBSCRIBER_SCOPE,
+    limits: { freeCollectionId, ownWordCount: 3 },
+  });
+
+  test("is an enrolled one rather than a dropped one", async () => {
+    const database = await createTestDatabase();
+    await seedBuiltinContent(database, [cafe, airport]);
+    await setEnrollment(database, SUBSCRIBER_SCOPE, cafe.id, false);
+    await setEnrollment(database, SUBSCRIBER_SCOPE, airport.id, true);
+
+    expect(await getFreeCollection(database, buildScope(cafe.id))).toMatchObject({ id: airport.id });
+  });
+
+  test("is in the target language if an enrolled one is", async () => {
+    const database = await createTestDatabase();
+    const englishCafe = buildBuiltinCollection({ lang: "en" });
+    await seedBuiltinContent(database, [englishCafe, airport]);
+    for (const { id } of [englishCafe, airport]) await setEnrollment(database, SUBSCRIBER_SCOPE, id, true);
+
+    expect(await getFreeCollection(database, buildScope(englishCafe.id))).toMatchObject({ id: airport.id });
+  });
 });

@@ -39,6 +39,19 @@ export async function getCollection(
   return summary ?? null;
 }
 
+/** Returns null for a subscriber, and before the first enrollment. */
+export async function getFreeCollection(
+  database: Database,
+  { targetLang, limits }: StudyScope,
+): Promise<Collection | null> {
+  if (!limits) return null;
+  const isFree = eq(collections.id, selectFreeCollectionId(targetLang, limits));
+  const collection = await database.read((executor) =>
+    executor.select(collectionColumns).from(collections).where(isFree).get(),
+  );
+  return collection ?? null;
+}
+
 export async function selectCollectionSummaries(
   executor: Executor,
   scope: StudyScope,
@@ -46,7 +59,7 @@ export async function selectCollectionSummaries(
   condition: SQL,
 ): Promise<CollectionSummary[]> {
   const isLocked = scope.limits
-    ? sql`${collections.isBuiltin} and ${collections.id} != ${selectFreeCollectionId(scope.limits)}`
+    ? sql`${collections.isBuiltin} and ${collections.id} != ${selectFreeCollectionId(scope.targetLang, scope.limits)}`
     : sql`false`;
   const rows = await executor
     .select({

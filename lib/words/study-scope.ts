@@ -1,7 +1,7 @@
 import { and, eq, sql, type SQL } from "drizzle-orm";
 
 import type { Level, TargetLanguage } from "@/lib/api/schema.gen";
-import { cards, enrollments } from "@/lib/database/schema";
+import { cards } from "@/lib/database/schema";
 
 export interface StudyLimits {
   /** Null until the server has seen the first enrollment. */
@@ -23,20 +23,27 @@ export function isStudyable({ targetLang, limits }: StudyScope, collectionId?: s
     eq(cards.lang, targetLang),
     eq(cards.isActive, true),
     collectionId ? eq(cards.collectionId, collectionId) : undefined,
-    limits ? isWithinLimits(limits) : undefined,
+    limits ? isWithinLimits(targetLang, limits) : undefined,
   );
 }
 
-/** Offline, the first local enrollment is the one that the server will record as free. */
-export function selectFreeCollectionId({ freeCollectionId }: StudyLimits): SQL {
-  return sql`coalesce(${freeCollectionId}, (select collection_id from ${enrollments} order by rowid limit 1))`;
+/**
+ * Applies the server's rule to the local enrollments, which can be newer than the entitlement. An enrolled collection
+ * comes first, preferably of `targetLang`. Without one, a dropped collection stays the free one.
+ */
+export function selectFreeCollectionId(targetLang: TargetLanguage, { freeCollectionId }: StudyLimits): SQL {
+  return sql`coalesce(
+    (select id from enrollments join collections on id = collection_id where is_enrolled
+      order by lang != ${targetLang}, id is not ${freeCollectionId}, enrollments.updated_at, enrollments.rowid limit 1),
+    ${freeCollectionId},
+    (select collection_id from enrollments order by rowid limit 1))`;
 }
 
 /** Matches the free collection, the oldest own words and the words used in the trial call. */
-function isWithinLimits(limits: StudyLimits): SQL {
+function isWithinLimits(targetLang: TargetLanguage, limits: StudyLimits): SQL {
   // Every index contains rowid, so the outer query does not read the table rows that it discards.
   return sql`${cards}.rowid in (
-    select rowid from cards where collection_id = ${selectFreeCollectionId(limits)}
+    select rowid from cards where collection_id = ${selectFreeCollectionId(targetLang, limits)}
     union all select * from (
       select rowid from cards where source != 'builtin' order by created_at, word_id limit ${limits.ownWordCount})
     union all select rowid from cards

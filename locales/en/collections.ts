@@ -11,6 +11,11 @@ export const collections = {
   moreThemesSection: "More themes",
   wordsSection: "Words",
   freeThemeHint: "One theme is free. Open any of them to see its words before you pick.",
+  lockReason: "“{{title}}” is your free theme. The others need a subscription.",
+  otherLanguageLockReason: {
+    en: "Your free theme is “{{title}}”, in English. Choose English in Settings to study it, or subscribe for every theme.",
+    es: "Your free theme is “{{title}}”, in Spanish. Choose Spanish in Settings to study it, or subscribe for every theme.",
+  },
   locked: "Needs a subscription",
   newCollection: "New collection",
   firstCollection: "Start a collection",

@@ -13,6 +13,11 @@ export const collections: typeof en.collections = {
   moreThemesSection: "Más temas",
   wordsSection: "Palabras",
   freeThemeHint: "Tienes un tema gratis. Abre cualquiera para ver sus palabras antes de elegir.",
+  lockReason: "«{{title}}» es tu tema gratis. Los demás requieren suscripción.",
+  otherLanguageLockReason: {
+    en: "Tu tema gratis es «{{title}}», en inglés. Elige inglés en Ajustes para estudiarlo o suscríbete para tenerlos todos.",
+    es: "Tu tema gratis es «{{title}}», en español. Elige español en Ajustes para estudiarlo o suscríbete para tenerlos todos.",
+  },
   locked: "Requiere suscripción",
   newCollection: "Nueva colección",
   firstCollection: "Crea una colección",

@@ -73,11 +73,12 @@ describe("an own collection", () => {
 describe("a built-in collection", () => {
   const cafe = buildBuiltinCollection();
   const airport = buildBuiltinCollection({ theme: "airport" });
+  const englishCafe = buildBuiltinCollection({ lang: "en" });
 
   async function renderCafe(status: EntitlementStatus, enrolledId?: string) {
     const services = createTestServices({ entitlement: { status } });
     const database = await openTestDatabase(services);
-    await seedBuiltinContent(database, [cafe, airport]);
+    await seedBuiltinContent(database, [cafe, airport, englishCafe]);
     if (enrolledId) await setEnrollment(database, SUBSCRIBER_SCOPE, enrolledId, true);
     const { openScreen } = await renderApp(services);
     await openScreen("CollectionDetail", { collectionId: cafe.id });
@@ -117,6 +118,18 @@ describe("a built-in collection", () => {
     await purchaseSubscription();
 
     expect(await screen.findByRole("button", { name: "Study" })).toBeOnTheScreen();
+  });
+
+  test("names the free collection when it is locked", async () => {
+    await renderCafe("none", airport.id);
+
+    expect(await screen.findByText(/is your free theme. The others need a subscription/)).toBeOnTheScreen();
+  });
+
+  test("says when the free collection is in the other language", async () => {
+    await renderCafe("none", englishCafe.id);
+
+    expect(await screen.findByText(/^Your free theme is “Café and restaurant”, in English/)).toBeOnTheScreen();
   });
 
   test("can be dropped", async () => {

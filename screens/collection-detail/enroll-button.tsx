@@ -3,8 +3,10 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ConfirmSheet } from "@/components/confirm-sheet";
+import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { useAccount, useEntitlement, useStudyScope } from "@/hooks/use-account";
+import { useFreeThemeHint } from "@/hooks/use-free-theme-hint";
 import { useInterfaceLang } from "@/hooks/use-interface-lang";
 import { useSubscriptionGate } from "@/hooks/use-subscription-gate";
 import { useToast } from "@/hooks/use-toast";
@@ -20,6 +22,7 @@ export function EnrollButton({ collection }: { collection: CollectionSummary }) 
   const scope = useStudyScope();
   const toast = useToast();
   const requireSubscription = useSubscriptionGate();
+  const freeThemeHint = useFreeThemeHint();
   const title = getCollectionTitle(collection, useInterfaceLang());
   const [isConfirming, setIsConfirming] = useState(false);
   const enrollment = useMutation({
@@ -37,6 +40,11 @@ export function EnrollButton({ collection }: { collection: CollectionSummary }) 
 
   return (
     <>
+      {collection.isLocked && (
+        <AppText variant="caption" color="muted">
+          {freeThemeHint}
+        </AppText>
+      )}
       <Button
         label={t(collection.isLocked ? "collections.unlock" : "collections.enroll")}
         icon={collection.isLocked ? "lock-closed" : "add-circle"}

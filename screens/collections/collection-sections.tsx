@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { FadeInView } from "@/components/ui/fade-in-view";
-import { useEntitlement } from "@/hooks/use-account";
+import { useFreeThemeHint } from "@/hooks/use-free-theme-hint";
 import type { CollectionSummary } from "@/lib/words/collection-queries";
 
 import { CollectionList } from "./collection-list";
@@ -16,10 +16,9 @@ interface CollectionSectionsProps {
 
 export function CollectionSections({ collections, onCreate }: CollectionSectionsProps) {
   const { t } = useTranslation();
-  const { isSubscribed } = useEntitlement();
+  const freeThemeHint = useFreeThemeHint();
   const [builtinCollections, ownCollections] = partition(collections, ({ isBuiltin }) => isBuiltin);
   const [enrolledCollections, otherCollections] = partition(builtinCollections, ({ isEnrolled }) => isEnrolled);
-  const canPickFreeCollection = !isSubscribed && !collections.some(({ isLocked }) => isLocked);
 
   return (
     <FadeInView>
@@ -29,7 +28,7 @@ export function CollectionSections({ collections, onCreate }: CollectionSections
         <CollectionList title={t("collections.enrolledSection")} collections={enrolledCollections} />
         <CollectionList
           title={t(enrolledCollections.length > 0 ? "collections.moreThemesSection" : "collections.themesSection")}
-          hint={canPickFreeCollection ? t("collections.freeThemeHint") : undefined}
+          hint={freeThemeHint}
           collections={otherCollections}
         />
       </View>

@@ -108,6 +108,33 @@ func TestLeavingFreeCollectionDoesNotUnlockAnother(t *testing.T) {
 	assert.Equal(t, []api.Enrollment{first}, user.PullEnrollments("").Enrollments)
 }
 
+func TestFreeCollectionAfterExpiryIsAnEnrolledOne(t *testing.T) {
+	server := apitest.StartServer(t)
+	user := server.CreateSubscriber()
+	dropped, enrolled := server.BuildEnrollment(1), server.BuildEnrollment(3)
+	user.PushEnrollments(dropped)
+	dropped.IsEnrolled, dropped.UpdatedAt = false, dropped.UpdatedAt.Add(time.Second)
+	user.PushEnrollments(dropped, enrolled)
+	dropped.IsEnrolled, dropped.UpdatedAt = true, dropped.UpdatedAt.Add(time.Second)
+
+	user.SetSubscriptionStatus(api.EntitlementStatusExpired)
+
+	assert.Equal(t, &enrolled.CollectionID, apitest.Decode[api.Entitlement](user.Get("/entitlement"), http.StatusOK).FreeCollectionID)
+	assert.Equal(t, buildRejection(dropped.CollectionID, api.RejectionCodeSubscriptionRequired), user.PushEnrollments(dropped))
+}
+
+func TestFreeCollectionAfterExpiryIsInTargetLanguage(t *testing.T) {
+	server := apitest.StartServer(t)
+	user := server.CreateSubscriber()
+	english, spanish := server.BuildEnrollment(0), server.BuildEnrollment(1)
+	user.PushEnrollments(english)
+	user.PushEnrollments(spanish)
+
+	user.SetSubscriptionStatus(api.EntitlementStatusExpired)
+
+	assert.Equal(t, &spanish.CollectionID, apitest.Decode[api.Entitlement](user.Get("/entitlement"), http.StatusOK).FreeCollectionID)
+}
+
 func TestEnrollmentLimitHoldsForConcurrentRequests(t *testing.T) {
 	server := apitest.StartServer(t)
 	user := server.CreateUser()

@@ -89,7 +89,7 @@ func (app *App) createHandler(options Options) (err error) {
 		AccountHandler: httpapi.AccountHandler{Accounts: app.Accounts, Audio: app.Audio},
 		SyncHandler:    httpapi.SyncHandler{Vocabulary: app.Vocabulary, Reviews: app.Reviews, Audio: app.Audio},
 		AudioHandler:   httpapi.AudioHandler{Audio: app.Audio},
-		BillingHandler: httpapi.BillingHandler{DB: app.DB, Billing: app.Billing},
+		BillingHandler: httpapi.BillingHandler{DB: app.DB, Billing: app.Billing, Vocabulary: app.Vocabulary},
 		CallHandler:    httpapi.CallHandler{Calls: app.Calls},
 		ContentHandler: httpapi.ContentHandler{Catalog: app.Catalog},
 		LookupHandler:  httpapi.LookupHandler{Dictionary: app.Dictionary},

@@ -9,12 +9,14 @@ import (
 	"dilo.app/server/api"
 	"dilo.app/server/internal/billing"
 	"dilo.app/server/internal/call"
+	"dilo.app/server/internal/vocabulary"
 )
 
 // BillingHandler serves /entitlement.
 type BillingHandler struct {
-	DB      *gorm.DB
-	Billing *billing.Service
+	DB         *gorm.DB
+	Billing    *billing.Service
+	Vocabulary *vocabulary.Store
 }
 
 // GetEntitlement serves GET /entitlement.
@@ -38,7 +40,7 @@ func (handler BillingHandler) loadEntitlement(ctx context.Context, userID uuid.U
 	if err != nil {
 		return api.Entitlement{}, err
 	}
-	freeCollectionID, err := billing.GetFreeCollectionID(ctx, handler.DB, userID)
+	freeCollectionID, err := handler.Vocabulary.GetFreeCollectionID(ctx, userID)
 	if err != nil {
 		return api.Entitlement{}, err
 	}

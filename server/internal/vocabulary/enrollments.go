@@ -6,11 +6,13 @@ import (
 	"slices"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"dilo.app/server/api"
 	"dilo.app/server/internal/billing"
 	"dilo.app/server/internal/content"
 	"dilo.app/server/internal/database"
+	"dilo.app/server/internal/language"
 	"dilo.app/server/internal/rowsync"
 )
 
@@ -28,7 +30,8 @@ func (store *Store) ListEnrollments(ctx context.Context, userID uuid.UUID, curso
 	return api.EnrollmentPage{Enrollments: enrollments, Cursor: page.Cursor, HasMore: page.HasMore, ServerTime: page.ServerTime}, err
 }
 
-// SaveEnrollments merges enrollments into those of the user. The user's first one becomes their free collection.
+// SaveEnrollments merges enrollments into those of the user. It stores their free collection,
+// so that dropping it frees no other.
 func (store *Store) SaveEnrollments(ctx context.Context, userID uuid.UUID, enrollments []api.Enrollment) (result api.SaveResult, err error) {
 	enrollments = slices.SortedStableFunc(slices.Values(enrollments), func(left, right api.Enrollment) int {
 		return left.UpdatedAt.Compare(right.UpdatedAt)
@@ -46,6 +49,39 @@ func (store *Store) SaveEnrollments(ctx context.Context, userID uuid.UUID, enrol
 	return result, err
 }
 
+// GetFreeCollectionID returns the built-in collection that userID may study without a subscription,
+// or nil before their first enrollment.
+func (store *Store) GetFreeCollectionID(ctx context.Context, userID uuid.UUID) (*uuid.UUID, error) {
+	return store.selectFreeCollectionID(store.db.WithContext(ctx), userID)
+}
+
+// selectFreeCollectionID ranks the enrolled collections: those of the target language first, then the stored free
+// collection, then the earliest enrollment. Without any it returns the stored one. The app applies the same rule offline.
+func (store *Store) selectFreeCollectionID(db *gorm.DB, userID uuid.UUID) (*uuid.UUID, error) {
+	var user struct {
+		TargetLang       language.Code
+		FreeCollectionID *uuid.UUID
+	}
+	if err := db.Table("users").Select("target_lang", "free_collection_id").Take(&user, "id = ?", userID).Error; err != nil {
+		return nil, fmt.Errorf("read free collection of user %s: %w", userID, err)
+	}
+	var enrolledIDs []uuid.UUID
+	err := db.Raw(`SELECT collection_id FROM enrollments WHERE user_id = ? AND is_enrolled
+		ORDER BY collection_id IS DISTINCT FROM ?, updated_at, collection_id`, userID, user.FreeCollectionID).Scan(&enrolledIDs).Error
+	if err != nil {
+		return nil, fmt.Errorf("list enrolled collections of user %s: %w", userID, err)
+	}
+	if len(enrolledIDs) == 0 {
+		return user.FreeCollectionID, nil
+	}
+	for _, id := range enrolledIDs {
+		if collection, _ := store.catalog.FindCollection(id); collection.Lang == user.TargetLang {
+			return &id, nil
+		}
+	}
+	return &enrolledIDs[0], nil
+}
+
 type enrollmentChecker struct {
 	catalog          *content.Catalog
 	hasSubscription  bool
@@ -57,11 +93,11 @@ func (store *Store) loadEnrollmentChecker(ctx context.Context, tx database.UserT
 	if err != nil {
 		return nil, err
 	}
-	var user struct{ FreeCollectionID *uuid.UUID }
-	if err := tx.Table("users").Select("free_collection_id").Take(&user, "id = ?", tx.UserID).Error; err != nil {
-		return nil, fmt.Errorf("read free collection: %w", err)
+	freeCollectionID, err := store.selectFreeCollectionID(tx.DB, tx.UserID)
+	if err != nil {
+		return nil, err
 	}
-	return &enrollmentChecker{catalog: store.catalog, hasSubscription: hasSubscription, freeCollectionID: user.FreeCollectionID}, nil
+	return &enrollmentChecker{catalog: store.catalog, hasSubscription: hasSubscription, freeCollectionID: freeCollectionID}, nil
 }
 
 func (checker *enrollmentChecker) checkEnrollment(enrollment api.Enrollment, stored *api.Enrollment) api.RejectionCode {
