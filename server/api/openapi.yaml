@@ -165,6 +165,16 @@ paths:
         "204": { description: knownVersion is the current version for nativeLang. }
         default: { $ref: "#/components/responses/Error" }
 
+  /sync/status:
+    get:
+      operationId: getSyncStatus
+      summary: Returns what a device checks before it syncs.
+      responses:
+        "200":
+          description: The status.
+          content: { application/json: { schema: { $ref: "#/components/schemas/SyncStatus" } } }
+        default: { $ref: "#/components/responses/Error" }
+
   /enrollments:
     get:
       operationId: listEnrollments
@@ -242,6 +252,19 @@ paths:
         "200":
           description: One page of changes and the rejected rows.
           content: { application/json: { schema: { $ref: "#/components/schemas/ReviewPage" } } }
+        default: { $ref: "#/components/responses/Error" }
+
+  /reviews/logs:
+    get:
+      operationId: listReviewLogs
+      summary: Returns the review logs changed after the cursor.
+      parameters:
+        - { $ref: "#/components/parameters/CursorQuery" }
+        - { name: minLocalDate, in: query, schema: { $ref: "#/components/schemas/LocalDate" } }
+      responses:
+        "200":
+          description: One page of changes.
+          content: { application/json: { schema: { $ref: "#/components/schemas/ReviewLogPage" } } }
         default: { $ref: "#/components/responses/Error" }
 
   /lookup:
@@ -479,9 +502,19 @@ components:
         appearance: { $ref: "#/components/schemas/Appearance" }
         isOnboarded: { type: boolean }
         createdAt: { type: string, format: date-time }
+        settingTimes: { $ref: "#/components/schemas/SettingTimes" }
+    SettingTimes:
+      type: object
+      description: >-
+        When each setting was changed, by its property name. The later change of a setting wins. In a UserPatch, a
+        missing or future time means now.
+      additionalProperties: { type: string, format: date-time }
+      x-go-type-skip-optional-pointer: true
+      x-oapi-codegen-extra-tags: { gorm: "serializer:json" }
     UserPatch:
       type: object
       properties:
+        settingTimes: { $ref: "#/components/schemas/SettingTimes" }
         targetLang: { $ref: "#/components/schemas/TargetLanguage" }
         nativeLang: { $ref: "#/components/schemas/LanguageCode" }
         interfaceLang: { $ref: "#/components/schemas/TargetLanguage" }
@@ -574,6 +607,15 @@ components:
         example: { type: string }
         definition: { type: string }
 
+    SyncStatus:
+      type: object
+      required: [epoch, serverTime]
+      properties:
+        epoch:
+          type: string
+          format: uuid
+          description: Changes when a backup is restored. A device then discards its cursors and pushes all of its rows.
+        serverTime: { type: string, format: date-time }
     Cursor:
       type: string
       pattern: "^[0-9]{0,18}$"
@@ -657,7 +699,13 @@ components:
         source: { $ref: "#/components/schemas/WordSource" }
         createdAt: { type: string, format: date-time }
         updatedAt: { type: string, format: date-time }
-        deletedAt: { type: string, format: date-time, nullable: true }
+        deletedAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: >-
+            Later than updatedAt for a word that was deleted with its collection. Such a deletion loses to a version
+            with a later updatedAt in another collection.
     WordBatch:
       type: object
       required: [words]
@@ -701,8 +749,16 @@ components:
       required: [states, logs]
       properties:
         cursor: { $ref: "#/components/schemas/Cursor" }
+        omitLogs: { type: boolean, description: The page and its cursor cover only states. }
         states: { type: array, maxItems: 2000, items: { $ref: "#/components/schemas/ReviewState" } }
         logs: { type: array, maxItems: 2000, items: { $ref: "#/components/schemas/ReviewLog" } }
+    ReviewLogPage:
+      allOf:
+        - $ref: "#/components/schemas/PageInfo"
+        - type: object
+          required: [logs]
+          properties:
+            logs: { type: array, items: { $ref: "#/components/schemas/ReviewLog" } }
     ReviewPage:
       allOf:
         - $ref: "#/components/schemas/PageInfo"

@@ -118,6 +118,8 @@ func (owner dataOwner) buildForeignRequests() map[string]foreignRequest {
 		"listWords":              {"", nil, http.StatusOK},
 		"saveWords":              {"", api.WordBatch{Words: []api.Word{owner.word}}, http.StatusOK},
 		"syncReviews":            {"", reviews, http.StatusOK},
+		"listReviewLogs":         {"", nil, http.StatusOK},
+		"getSyncStatus":          {"", nil, http.StatusOK},
 		"lookUpTerm":             {"?term=leche&lang=es&to=en", nil, http.StatusOK},
 		"getAudio":               {"?text=leche&lang=es", nil, http.StatusOK},
 		"listCalls":              {"", nil, http.StatusOK},

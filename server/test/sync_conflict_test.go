@@ -1,6 +1,7 @@
 package test
 
 import (
+	"net/http"
 	"testing"
 	"time"
 
@@ -90,6 +91,39 @@ func TestLaterEditDoesNotRestoreDeletedWord(t *testing.T) {
 	assert.Equal(t, []api.Word{markWordDeleted(word)}, user.PullWords(cursor).Words)
 }
 
+func TestDeletionWithCollectionLosesOnlyToLaterVersionInAnotherCollection(t *testing.T) {
+	user := apitest.StartServer(t).CreateSubscriber()
+	otherCollectionID := user.CreateCollection().ID
+	for name, testCase := range map[string]struct {
+		deletionDelay, editDelay time.Duration
+		isMoved, isKept          bool
+	}{
+		"later move":                         {time.Hour, time.Second, true, true},
+		"earlier version elsewhere":          {time.Hour, -time.Second, true, false},
+		"later edit in the collection":       {time.Hour, time.Second, false, false},
+		"later move of a word deleted alone": {0, time.Second, true, false},
+	} {
+		for _, isDeletionFirst := range []bool{true, false} {
+			tombstone := apitest.BuildWord(user.CreateCollection().ID)
+			editedWord := editWord(tombstone, "edited", testCase.editDelay)
+			if testCase.isMoved {
+				editedWord.CollectionID = otherCollectionID
+			}
+			tombstone.DeletedAt = new(tombstone.UpdatedAt.Add(testCase.deletionDelay))
+			first, second := editedWord, tombstone
+			if isDeletionFirst {
+				first, second = second, first
+			}
+			cursor := user.PullWords("").Cursor
+
+			user.PushWords(first)
+			user.PushWords(second)
+
+			assert.Equal(t, testCase.isKept, user.PullWords(cursor).Words[0].DeletedAt == nil, name)
+		}
+	}
+}
+
 func TestLatestOfDuplicateIDsInOneBatchWins(t *testing.T) {
 	user := apitest.StartServer(t).CreateUser()
 	word := apitest.BuildWord(user.CreateCollection().ID)
@@ -152,4 +186,27 @@ func TestReplayDoesNotRestoreUndoneLog(t *testing.T) {
 	user.PushLogs(log)
 
 	assert.Equal(t, []api.ReviewLog{undoneLog}, user.PullReviews("").Logs)
+}
+
+func TestLaterChangeOfEachSettingWins(t *testing.T) {
+	user := apitest.StartServer(t).CreateUser()
+	user.Patch("/me", api.UserPatch{Level: new(api.LevelC1)})
+
+	response := user.Patch("/me", api.UserPatch{
+		Level: new(api.LevelA2), Appearance: new(api.AppearanceDark),
+		SettingTimes: api.SettingTimes{"level": apitest.BaseTime, "appearance": apitest.BaseTime},
+	})
+
+	updatedUser := apitest.Decode[api.User](response, http.StatusOK)
+	assert.Equal(t, api.LevelC1, updatedUser.Level)
+	assert.Equal(t, api.AppearanceDark, updatedUser.Appearance)
+}
+
+func TestSettingDatedInFutureLosesToLaterChange(t *testing.T) {
+	user := apitest.StartServer(t).CreateUser()
+	user.Patch("/me", api.UserPatch{Level: new(api.LevelA2), SettingTimes: api.SettingTimes{"level": year2099}})
+
+	response := user.Patch("/me", api.UserPatch{Level: new(api.LevelC1)})
+
+	assert.Equal(t, api.LevelC1, apitest.Decode[api.User](response, http.StatusOK).Level)
 }

@@ -1,6 +1,7 @@
 package test
 
 import (
+	"net/http"
 	"sync"
 	"sync/atomic"
 	"testing"
@@ -60,6 +61,29 @@ func TestPagesContainEachStateAndLogOnce(t *testing.T) {
 	assert.False(t, secondPage.HasMore)
 	assert.Equal(t, batch.States, append(firstPage.States, secondPage.States...))
 	assert.Equal(t, batch.Logs, append(firstPage.Logs, secondPage.Logs...))
+}
+
+func TestStatesAndLogsCanBePulledSeparately(t *testing.T) {
+	user := apitest.StartServer(t).CreateUser()
+	batch := buildReviewBatch(user.CreateWords(2))
+	batch.OmitLogs = new(true)
+
+	page := user.SyncReviews(batch)
+
+	assert.Equal(t, batch.States, page.States)
+	assert.Empty(t, page.Logs)
+	assert.Equal(t, batch.Logs, apitest.Decode[api.ReviewLogPage](user.Get("/reviews/logs"), http.StatusOK).Logs)
+}
+
+func TestMinLocalDateOmitsEarlierLogs(t *testing.T) {
+	user := apitest.StartServer(t).CreateUser()
+	logs := buildReviewBatch(user.CreateWords(2)).Logs
+	logs[0].LocalDate.Time = logs[0].LocalDate.AddDate(0, 0, -1)
+	user.PushLogs(logs...)
+
+	response := user.Get("/reviews/logs?minLocalDate=" + logs[1].LocalDate.String())
+
+	assert.Equal(t, logs[1:], apitest.Decode[api.ReviewLogPage](response, http.StatusOK).Logs)
 }
 
 func TestPullsDuringConcurrentPushesMissNothing(t *testing.T) {

@@ -142,3 +142,16 @@ func TestEachUserHasOwnStateOfBuiltinWord(t *testing.T) {
 	assert.Equal(t, []api.ReviewState{firstState}, firstUser.PullReviews("").States)
 	assert.Equal(t, []api.ReviewState{secondState}, secondUser.PullReviews("").States)
 }
+
+func TestOnlyOneOfUsersWhoPushSameIDAtOnceIsAccepted(t *testing.T) {
+	server := apitest.StartServer(t)
+	users := []apitest.User{server.CreateUser(), server.CreateUser()}
+	for range 20 {
+		collection := apitest.BuildCollection()
+		var rejectedRows [2][]api.RejectedRow
+
+		runInParallel(len(users), func(index int) { rejectedRows[index] = users[index].PushCollections(collection) })
+
+		assert.Equal(t, buildRejection(collection.ID, api.RejectionCodeNotFound), append(rejectedRows[0], rejectedRows[1]...))
+	}
+}

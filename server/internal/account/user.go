@@ -11,21 +11,25 @@ import (
 	"dilo.app/server/internal/database"
 )
 
-// UpdateUser changes the fields that are present in patch.
+// UpdateUser changes the fields that are present in patch, except those that another device changed later.
 func (service *Service) UpdateUser(ctx context.Context, userID uuid.UUID, patch api.UserPatch) (api.User, error) {
 	var user api.User
 	err := database.WithUserLock(ctx, service.db, userID, func(tx database.UserTx) error {
 		if err := tx.Take(&user, "id = ?", userID).Error; err != nil {
 			return err
 		}
-		patchField(&user.TargetLang, patch.TargetLang)
-		patchField(&user.NativeLang, patch.NativeLang)
-		patchField(&user.InterfaceLang, patch.InterfaceLang)
-		patchField(&user.Level, patch.Level)
-		patchField(&user.Appearance, patch.Appearance)
-		patchField(&user.IsOnboarded, patch.IsOnboarded)
-		patchNullableField(&user.ReminderTime, patch.ReminderTime)
-		patchNullableField(&user.WidgetCollectionID, patch.WidgetCollectionID)
+		if user.SettingTimes == nil {
+			user.SettingTimes = api.SettingTimes{}
+		}
+		times := settingTimes{stored: user.SettingTimes, submitted: patch.SettingTimes}
+		patchField(times, "targetLang", &user.TargetLang, patch.TargetLang)
+		patchField(times, "nativeLang", &user.NativeLang, patch.NativeLang)
+		patchField(times, "interfaceLang", &user.InterfaceLang, patch.InterfaceLang)
+		patchField(times, "level", &user.Level, patch.Level)
+		patchField(times, "appearance", &user.Appearance, patch.Appearance)
+		patchField(times, "isOnboarded", &user.IsOnboarded, patch.IsOnboarded)
+		patchNullableField(times, "reminderTime", &user.ReminderTime, patch.ReminderTime)
+		patchNullableField(times, "widgetCollectionId", &user.WidgetCollectionID, patch.WidgetCollectionID)
 		return tx.Save(&user).Error
 	})
 	if err != nil {
@@ -39,17 +43,35 @@ func (service *Service) DeleteUser(ctx context.Context, userID uuid.UUID) error 
 	return service.db.WithContext(ctx).Delete(&userRecord{}, "id = ?", userID).Error
 }
 
-func patchField[T any](field, value *T) {
-	if value != nil {
+type settingTimes struct {
+	stored, submitted api.SettingTimes
+}
+
+// acceptChange reports whether the submitted change of a setting is its latest one, and if so stores its time.
+func (s settingTimes) acceptChange(name string) bool {
+	changedAt, isSubmitted := s.submitted[name]
+	if now := database.Now(); !isSubmitted || changedAt.After(now) {
+		changedAt = now
+	}
+	if changedAt.Before(s.stored[name]) {
+		return false
+	}
+	s.stored[name] = changedAt.UTC()
+	return true
+}
+
+func patchField[T any](times settingTimes, name string, field, value *T) {
+	if value != nil && times.acceptChange(name) {
 		*field = *value
 	}
 }
 
-func patchNullableField[T any](field **T, value nullable.Nullable[T]) {
-	switch {
-	case value.IsNull():
-		*field = nil
-	case value.IsSpecified():
+func patchNullableField[T any](times settingTimes, name string, field **T, value nullable.Nullable[T]) {
+	if !value.IsSpecified() || !times.acceptChange(name) {
+		return
+	}
+	*field = nil
+	if !value.IsNull() {
 		*field = new(value.MustGet())
 	}
 }

@@ -87,7 +87,7 @@ func (app *App) createHandler(options Options) (err error) {
 	app.Handler, err = httpapi.NewRouter(httpapi.Handlers{
 		HealthHandler:  httpapi.HealthHandler{DB: app.DB},
 		AccountHandler: httpapi.AccountHandler{Accounts: app.Accounts, Audio: app.Audio},
-		SyncHandler:    httpapi.SyncHandler{Vocabulary: app.Vocabulary, Reviews: app.Reviews, Audio: app.Audio},
+		SyncHandler:    httpapi.SyncHandler{DB: app.DB, Vocabulary: app.Vocabulary, Reviews: app.Reviews, Audio: app.Audio},
 		AudioHandler:   httpapi.AudioHandler{Audio: app.Audio},
 		BillingHandler: httpapi.BillingHandler{DB: app.DB, Billing: app.Billing, Vocabulary: app.Vocabulary},
 		CallHandler:    httpapi.CallHandler{Calls: app.Calls},

@@ -3,17 +3,27 @@ package httpapi
 import (
 	"context"
 
+	"gorm.io/gorm"
+
 	"dilo.app/server/api"
 	"dilo.app/server/internal/audio"
+	"dilo.app/server/internal/database"
 	"dilo.app/server/internal/review"
 	"dilo.app/server/internal/vocabulary"
 )
 
 // SyncHandler serves the routes through which devices push and pull their rows.
 type SyncHandler struct {
+	DB         *gorm.DB
 	Vocabulary *vocabulary.Store
 	Reviews    *review.Store
 	Audio      *audio.Service
+}
+
+// GetSyncStatus serves GET /sync/status.
+func (handler SyncHandler) GetSyncStatus(ctx context.Context, _ api.GetSyncStatusRequestObject) (api.GetSyncStatusResponseObject, error) {
+	status, err := database.GetSyncStatus(ctx, handler.DB)
+	return api.GetSyncStatus200JSONResponse(status), err
 }
 
 // ListCollections serves GET /collections.
@@ -61,4 +71,10 @@ func (handler SyncHandler) SaveWords(ctx context.Context, request api.SaveWordsR
 func (handler SyncHandler) SyncReviews(ctx context.Context, request api.SyncReviewsRequestObject) (api.SyncReviewsResponseObject, error) {
 	page, err := handler.Reviews.SyncReviews(ctx, getCurrentUser(ctx).ID, *request.Body)
 	return api.SyncReviews200JSONResponse(page), err
+}
+
+// ListReviewLogs serves GET /reviews/logs.
+func (handler SyncHandler) ListReviewLogs(ctx context.Context, request api.ListReviewLogsRequestObject) (api.ListReviewLogsResponseObject, error) {
+	page, err := handler.Reviews.ListLogs(ctx, getCurrentUser(ctx).ID, request.Params)
+	return api.ListReviewLogs200JSONResponse(page), err
 }

@@ -37,9 +37,19 @@ func (store *Store) SyncReviews(ctx context.Context, userID uuid.UUID, batch api
 			return api.ReviewPage{}, err
 		}
 	}
-	page, err := listChanges(store.db.WithContext(ctx), userID, batch.Cursor)
+	page, err := listChanges(store.db.WithContext(ctx), userID, batch)
 	page.RejectedRows = rejectedRows
 	return page, err
+}
+
+// ListLogs returns the user's logs that changed after the cursor of params.
+func (store *Store) ListLogs(ctx context.Context, userID uuid.UUID, params api.ListReviewLogsParams) (api.ReviewLogPage, error) {
+	query := store.db
+	if params.MinLocalDate != nil {
+		query = query.Where("local_date >= ?", params.MinLocalDate.Time)
+	}
+	rows, page, err := logTable.ListChanges(query.WithContext(ctx), userID, params.Cursor)
+	return api.ReviewLogPage{Logs: convertToLogs(rows), Cursor: page.Cursor, HasMore: page.HasMore, ServerTime: page.ServerTime}, err
 }
 
 func (store *Store) mergeBatch(tx database.UserTx, batch api.ReviewBatch) ([]api.RejectedRow, error) {
@@ -80,8 +90,14 @@ func (store *Store) findKnownWords(tx database.UserTx, batch api.ReviewBatch) (w
 	return knownWords, nil
 }
 
-func listChanges(db *gorm.DB, userID uuid.UUID, cursor *api.Cursor) (api.ReviewPage, error) {
-	page, err := database.FindChangePage(db, userID, cursor, rowsync.PageSize, stateTable.Name, logTable.Name)
+func listChanges(db *gorm.DB, userID uuid.UUID, batch api.ReviewBatch) (api.ReviewPage, error) {
+	if batch.OmitLogs != nil && *batch.OmitLogs {
+		states, page, err := stateTable.ListChanges(db, userID, batch.Cursor)
+		return api.ReviewPage{
+			States: states, Logs: []api.ReviewLog{}, Cursor: page.Cursor, HasMore: page.HasMore, ServerTime: page.ServerTime,
+		}, err
+	}
+	page, err := database.FindChangePage(db, userID, batch.Cursor, rowsync.PageSize, stateTable.Name, logTable.Name)
 	if err != nil {
 		return api.ReviewPage{}, err
 	}

@@ -44,8 +44,9 @@ func (clamper *clamper) isReplay(version Version) bool {
 	return clamper.isClamped[clamper.describeWrite(version)]
 }
 
+// clampUpdatedAt leaves a tombstone unchanged, because its updatedAt tells whether it was deleted with its parent.
 func (clamper *clamper) clampUpdatedAt(version Version) {
-	if version.UpdatedAt.After(clamper.now) {
+	if !version.IsDeleted && version.UpdatedAt.After(clamper.now) {
 		clamper.newWrites = append(clamper.newWrites, clamper.describeWrite(version))
 		*version.UpdatedAt = clamper.now
 	}

@@ -17,8 +17,8 @@ const Accepted api.RejectionCode = ""
 // Every accepted row is stored, so a CheckFunc can count rows toward a limit.
 type CheckFunc[Row any] func(row Row, stored *Row) api.RejectionCode
 
-// Merge applies rows in order and returns the rejected ones. A deletion wins over an edit; otherwise the later
-// updatedAt wins, and the stored row wins a tie.
+// Merge applies rows in order and returns the rejected ones. A deletion wins over an edit, unless the edit took the
+// row out of a parent that was deleted; otherwise the later updatedAt wins, and the stored row wins a tie.
 //
 // A row that loses is not rejected. Its winner gets a new change number instead, because the device may have pulled
 // past the winner while its own row was pending.
@@ -48,10 +48,11 @@ func (table Table[Row]) Merge(tx database.UserTx, rows []Row, checkRow CheckFunc
 			rejectedRows = append(rejectedRows, api.RejectedRow{ID: ids[index], Code: code})
 		}
 	}
-	if err := table.writeRecords(tx, merger.takeChangedRecords(ids)); err != nil {
+	foreignRows, err := table.writeRecords(tx, merger.takeChangedRecords(ids))
+	if err != nil {
 		return nil, err
 	}
-	return rejectedRows, clamper.saveWrites(tx)
+	return append(rejectedRows, foreignRows...), clamper.saveWrites(tx)
 }
 
 // merger holds the state of one batch in memory.
@@ -95,10 +96,16 @@ func (merger merger[Row]) mergeRow(row Row) api.RejectionCode {
 }
 
 func (merger merger[Row]) isWinner(submitted, stored Version) bool {
-	if submitted.IsDeleted || stored.IsDeleted {
-		return !stored.IsDeleted
+	switch {
+	case merger.clamper.isReplay(submitted):
+		return false
+	case submitted.IsDeleted == stored.IsDeleted:
+		return submitted.UpdatedAt.After(*stored.UpdatedAt)
+	case submitted.IsDeleted:
+		return !stored.survives(submitted)
+	default:
+		return submitted.survives(stored)
 	}
-	return submitted.UpdatedAt.After(*stored.UpdatedAt) && !merger.clamper.isReplay(submitted)
 }
 
 // takeChangedRecords returns each changed record once, in the order of ids.

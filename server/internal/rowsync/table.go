@@ -30,6 +30,14 @@ type Version struct {
 	// UpdatedAt points into the row, so that Merge can clamp it.
 	UpdatedAt *time.Time
 	IsDeleted bool
+	ParentID  uuid.UUID
+	// IsDeletedWithParent marks a tombstone whose UpdatedAt is that of the version that the deleting device had.
+	IsDeletedWithParent bool
+}
+
+// survives reports whether a version that is not deleted wins over tombstone. It does if it has left the deleted parent.
+func (v Version) survives(tombstone Version) bool {
+	return tombstone.IsDeletedWithParent && v.ParentID != tombstone.ParentID && v.UpdatedAt.After(*tombstone.UpdatedAt)
 }
 
 type record[Row any] struct {
@@ -74,33 +82,50 @@ func (table Table[Row]) findRecords(tx database.UserTx, ids []uuid.UUID) (map[uu
 	return recordsByID, nil
 }
 
-// writeRecords gives records new change numbers and upserts them in one statement.
-func (table Table[Row]) writeRecords(tx database.UserTx, records []record[Row]) error {
+// writeRecords gives records new change numbers and upserts them in one statement. It rejects those whose ID another
+// user, whose lock is not held, has inserted since findRecords.
+func (table Table[Row]) writeRecords(tx database.UserTx, records []record[Row]) ([]api.RejectedRow, error) {
 	if len(records) == 0 {
-		return nil
+		return nil, nil
 	}
 	firstNumber, err := tx.ReserveChangeNumbers(len(records))
 	if err != nil {
-		return err
+		return nil, err
 	}
+	ids := make([]uuid.UUID, len(records))
 	for index := range records {
+		ids[index] = table.GetVersion(&records[index].Row).ID
 		records[index].ChangeNumber = firstNumber + int64(index)
 	}
 	query := tx.Table(table.Name)
 	if err := query.Statement.Parse(records); err != nil {
-		return err
+		return nil, err
 	}
 	upsert := clause.OnConflict{
 		// UpdateAll would replace updated_at with the current time.
 		DoUpdates: clause.AssignmentColumns(query.Statement.Schema.DBNames),
-		// Another user, whose lock is not held, can insert the same ID after findRecords.
-		Where: clause.Where{Exprs: []clause.Expression{gorm.Expr(table.Name + ".user_id = excluded.user_id")}},
+		Where:     clause.Where{Exprs: []clause.Expression{gorm.Expr(table.Name + ".user_id = excluded.user_id")}},
 	}
 	for _, name := range table.PrimaryKey {
 		upsert.Columns = append(upsert.Columns, clause.Column{Name: name})
 	}
-	if err := query.Clauses(upsert).Create(&records).Error; err != nil {
-		return fmt.Errorf("write %d %s: %w", len(records), table.Name, err)
+	result := query.Clauses(upsert).Create(&records)
+	if result.Error != nil {
+		return nil, fmt.Errorf("write %d %s: %w", len(records), table.Name, result.Error)
 	}
-	return nil
+	if result.RowsAffected == int64(len(records)) {
+		return nil, nil
+	}
+	return table.rejectForeignRecords(tx, ids)
+}
+
+func (table Table[Row]) rejectForeignRecords(tx database.UserTx, ids []uuid.UUID) ([]api.RejectedRow, error) {
+	records, err := table.findRecords(tx, ids)
+	var rejectedRows []api.RejectedRow
+	for id, record := range records {
+		if record.UserID != tx.UserID {
+			rejectedRows = append(rejectedRows, api.RejectedRow{ID: id, Code: api.RejectionCodeNotFound})
+		}
+	}
+	return rejectedRows, err
 }

@@ -14,7 +14,10 @@ var wordTable = rowsync.Table[api.Word]{
 	Name:       "words",
 	PrimaryKey: []string{"id"},
 	GetVersion: func(word *api.Word) rowsync.Version {
-		return rowsync.Version{ID: word.ID, UpdatedAt: &word.UpdatedAt, IsDeleted: word.DeletedAt != nil}
+		return rowsync.Version{
+			ID: word.ID, UpdatedAt: &word.UpdatedAt, IsDeleted: word.DeletedAt != nil,
+			ParentID: word.CollectionID, IsDeletedWithParent: word.DeletedAt != nil && word.DeletedAt.After(word.UpdatedAt),
+		}
 	},
 }
 
