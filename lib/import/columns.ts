@@ -2,6 +2,7 @@
 import { compact, maxBy, range, uniq } from "es-toolkit";
 
 import type { TargetLanguage } from "@/lib/api/schema.gen";
+import { splitArticle } from "@/lib/words/parse-term";
 
 import { parseColumnName, type ColumnName } from "./column-names";
 import type { Table, TableRecord } from "./fields";
@@ -27,10 +28,10 @@ const DEFAULT_MAPPING: ColumnMapping = { term: 0, translation: 1, example: null 
 const NON_VOCABULARY = /^\P{L}*$|^[abc][12]$|^\d{4}-\d\d-|^https?:|\.(mp3|jpg|png)$|^\/.*\/$|^\[.*\]$/iu;
 const GRAMMAR_LABEL = /^([nvmf]|n[mf]|adj|adv|prep|noun|verbo?|adjective|adjetivo|adverb(io)?|sustantivo|phrase)\.?$/i;
 const MIN_SENTENCE_WORD_COUNT = 3;
-// Articles, letters and endings that are frequent in one language and rare in the other.
+// Letters and endings that are frequent in one language and rare in the other.
 const TYPICAL_SPELLINGS: Record<TargetLanguage, RegExp> = {
-  en: /^(to|the|an) |[wk]|th|sh|gh|ee|oo|ou|ss|tt|(ing|\wy|[tpgmfh])$/i,
-  es: /^(el|la|los|las|un|una) |[ñáéíóú¿¡]|([ao]s?|[ai]r|rse|dad)$/i,
+  en: /[wk]|th|sh|gh|ee|oo|ou|ss|tt|(ing|\wy|[tpgmfh])$/i,
+  es: /[ñáéíóú¿¡]|([ao]s?|[ai]r|rse|dad)$/i,
 };
 const NON_LATIN_TEXT = /^[^a-z]+$/i;
 const MIN_DECISIVE_SCORE = 2;
@@ -114,9 +115,12 @@ function isReversed(term: Column, translation: Column, targetLang: TargetLanguag
 
 /** Counts the values that look like `lang`, less those that look like another language. */
 function scoreSpelling(values: string[], lang: TargetLanguage): number {
-  const countMatches = (pattern: RegExp) => values.filter((value) => pattern.test(value)).length;
-  const otherSpelling = TYPICAL_SPELLINGS[lang === "en" ? "es" : "en"];
-  return countMatches(TYPICAL_SPELLINGS[lang]) - countMatches(otherSpelling) - countMatches(NON_LATIN_TEXT);
+  const nonLatinCount = values.filter((value) => NON_LATIN_TEXT.test(value)).length;
+  return countTypicalValues(values, lang) - countTypicalValues(values, lang === "en" ? "es" : "en") - nonLatinCount;
+}
+
+function countTypicalValues(values: string[], lang: TargetLanguage): number {
+  return values.filter((value) => TYPICAL_SPELLINGS[lang].test(value) || splitArticle(value, lang).article).length;
 }
 
 function getDecisiveScore(values: string[]): number {
