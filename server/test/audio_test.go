@@ -21,7 +21,7 @@ import (
 
 const (
 	builtinAudioText = "la leche"
-	privateAudioText = "mi ../frase privada"
+	privateAudioText = "mi frase privada 1/2"
 )
 
 type wordSynthesizerFunc func(context.Context, language.Code, string) ([]byte, error)
@@ -54,6 +54,14 @@ func TestAudioIsSynthesizedOnceForConcurrentAndLaterRequests(t *testing.T) {
 	assert.Equal(t, "audio/wav", response.Header.Get("Content-Type"))
 	assert.Equal(t, "es:"+privateAudioText, string(response.Body))
 	assert.EqualValues(t, 1, synthesizer.CallCount.Load())
+}
+
+func TestAudioSpellsOutTheNotationOfATerm(t *testing.T) {
+	user := startServerWithWordSynthesizer(t, &apitest.FakeSynthesizer{}).CreateUser()
+
+	response := requestAudio(user, "cansado/a (adj.)")
+
+	assert.Equal(t, "es:cansado, cansada", string(response.Body))
 }
 
 func TestUsersShareAudioOfBuiltinText(t *testing.T) {

@@ -20,6 +20,7 @@ import (
 	"dilo.app/server/internal/jobs"
 	"dilo.app/server/internal/language"
 	"dilo.app/server/internal/speech"
+	"dilo.app/server/internal/term"
 )
 
 const builtinKeyPrefix = "builtin/"
@@ -55,7 +56,8 @@ func NewService(options Options) *Service {
 	return &Service{options: options, storage: newStorage(options.Storage)}
 }
 
-// GetAudio returns text as a WAV file. While S3 is down, it synthesizes on every request.
+// GetAudio returns the spoken form of a term or translation as a WAV file.
+// While S3 is down, it synthesizes on every request.
 func (service *Service) GetAudio(ctx context.Context, userID uuid.UUID, lang language.Code, text string) ([]byte, error) {
 	if strings.TrimSpace(text) == "" {
 		return nil, apierror.New(api.ErrorCodeInvalidRequest, "text has only white space")
@@ -73,7 +75,8 @@ func (service *Service) loadRecording(ctx context.Context, userID uuid.UUID, lan
 	if service.options.Catalog.ContainsText(lang, text) {
 		keyPrefix = builtinKeyPrefix
 	}
-	key := fmt.Sprintf("%s%s/%x.wav", keyPrefix, lang, sha256.Sum256([]byte(text)))
+	spokenText := term.ParseTerm(lang, text).SpokenText
+	key := fmt.Sprintf("%s%s/%x.wav", keyPrefix, lang, sha256.Sum256([]byte(spokenText)))
 
 	// Concurrent callers share one load, which therefore must outlive the caller that started it.
 	ctx = context.WithoutCancel(ctx)
@@ -82,7 +85,7 @@ func (service *Service) loadRecording(ctx context.Context, userID uuid.UUID, lan
 		if storageError == nil {
 			return recording{wav: wav}, nil
 		}
-		wav, err := service.options.Synthesizer.Synthesize(ctx, lang, text)
+		wav, err := service.options.Synthesizer.Synthesize(ctx, lang, spokenText)
 		if err != nil {
 			return recording{}, fmt.Errorf("%w: %w", errAudioUnavailable, err)
 		}

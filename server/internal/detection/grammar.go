@@ -22,18 +22,17 @@ type paradigm struct {
 
 // grammar holds the closed word classes of one language.
 type grammar struct {
-	lang     language.Code
-	articles wordList
-	// infinitiveMarker precedes a verb in dictionary form.
-	infinitiveMarker string
-	// placeholders stand for the learner's own words in a verb phrase: "to brush one's teeth".
-	placeholders wordList
+	lang language.Code
 	// particles can follow the object of a phrasal verb: "pick it up".
 	particles wordList
 	// prepositionalParticles are the particles that more often start a phrase: "put it on the table".
 	prepositionalParticles wordList
-	// contractions expands tokens that are delimited by ^ and $.
-	contractions *strings.Replacer
+	// verbCues directly precede a verb, and never a noun.
+	verbCues wordList
+	// nameCues directly precede a person's name.
+	nameCues []string
+	// fullForms maps each shortened adjective to its dictionary form.
+	fullForms map[string]string
 	// paradigms inflect the words that the form table lacks.
 	paradigms []paradigm
 }
@@ -41,16 +40,10 @@ type grammar struct {
 var grammars = map[language.Code]*grammar{
 	language.English: {
 		lang:                   language.English,
-		articles:               strings.Fields("a an the"),
-		infinitiveMarker:       "to",
-		placeholders:           strings.Fields("something someone somebody sth sb one's someone's somebody's oneself yourself my your"),
 		particles:              strings.Fields("up down out off on in back away over around through together"),
 		prepositionalParticles: strings.Fields("off on in over around through"),
-		contractions: strings.NewReplacer(
-			"^can't$", "can not", "^cannot$", "can not", "^won't$", "will not", "^let's$", "let us",
-			"n't$", " not", "'m$", " am", "'re$", " are", "'s$", " is", "'ve$", " have", "'ll$", " will", "'d$", " would",
-			"^ok$", "okay",
-		),
+		verbCues:               strings.Fields("i he she we they will would could should must might"),
+		nameCues:               []string{"name is", "am called", "named", "mister", "mrs", "ms"},
 		paradigms: []paradigm{
 			{lemma.Noun, "", "book"}, {lemma.Noun, "", "box"}, {lemma.Noun, "y", "city"},
 			{lemma.Verb, "", "work"}, {lemma.Verb, "e", "like"}, {lemma.Verb, "y", "study"},
@@ -59,12 +52,10 @@ var grammars = map[language.Code]*grammar{
 		},
 	},
 	language.Spanish: {
-		lang:         language.Spanish,
-		articles:     strings.Fields("el la los las un una unos unas"),
-		placeholders: strings.Fields("algo alguien mi mis tu tus su sus"),
-		contractions: strings.NewReplacer(
-			"^al$", "a el", "^del$", "de el", "^buen$", "bueno", "^gran$", "grande", "^primer$", "primero", "^tercer$", "tercero",
-		),
+		lang:      language.Spanish,
+		verbCues:  strings.Fields("yo tú él ella me se nos le les"),
+		nameCues:  []string{"me llamo", "se llama", "nombre es", "apellido es", "don", "doña"},
+		fullForms: map[string]string{"buen": "bueno", "gran": "grande", "primer": "primero", "tercer": "tercero"},
 		paradigms: []paradigm{
 			{lemma.Noun, "", "libro"}, {lemma.Noun, "", "hotel"}, {lemma.Noun, "ón", "razón"},
 			{lemma.Noun, "ín", "jardín"}, {lemma.Noun, "án", "volcán"}, {lemma.Noun, "z", "luz"},

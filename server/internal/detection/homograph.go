@@ -20,8 +20,8 @@ var (
 )
 
 // isPlausibleReading rejects an inflection that is more probably another word: "de nada" is no form of "nadar".
-func (g *grammar) isPlausibleReading(partOfSpeech lemma.PartOfSpeech, words []word, index int) bool {
-	previous, candidate := getWord(words, index-1), words[index]
+func (g *grammar) isPlausibleReading(partOfSpeech lemma.PartOfSpeech, words []lemma.Word, index int) bool {
+	previous, candidate := lemma.GetWord(words, index-1), words[index]
 	switch {
 	case partOfSpeech == lemma.Noun:
 		return true
@@ -36,28 +36,28 @@ func (g *grammar) isPlausibleReading(partOfSpeech lemma.PartOfSpeech, words []wo
 	}
 }
 
-func isPlausibleEnglishVerb(words []word, index int) bool {
-	previous, candidate := getWord(words, index-1), words[index]
+func isPlausibleEnglishVerb(words []lemma.Word, index int) bool {
+	previous, candidate := lemma.GetWord(words, index-1), words[index]
 	switch {
-	case previous.canBe(lemma.Adjective) && !previous.canBe(lemma.Noun, lemma.Pronoun, lemma.Verb, lemma.Adverb):
-		return !candidate.canBe(lemma.Noun) // "busy packing", not "a tall building"
+	case previous.CanBe(lemma.Adjective) && !previous.CanBe(lemma.Noun, lemma.Pronoun, lemma.Verb, lemma.Adverb):
+		return !candidate.CanBe(lemma.Noun) // "busy packing", not "a tall building"
 	case isMainVerb(words, index-1):
-		return !candidate.canBe(lemma.Adverb) // "the train left", not "turn left"
+		return !candidate.CanBe(lemma.Adverb) // "the train left", not "turn left"
 	default:
 		return true
 	}
 }
 
-func (g *grammar) isPlausibleSpanishVerb(words []word, index int) bool {
-	previous, candidate := getWord(words, index-1), words[index]
+func (g *grammar) isPlausibleSpanishVerb(words []lemma.Word, index int) bool {
+	previous, candidate := lemma.GetWord(words, index-1), words[index]
 	switch {
-	case candidate.canBe(lemma.Preposition, lemma.Conjunction, lemma.Pronoun, lemma.Article):
+	case candidate.CanBe(lemma.Preposition, lemma.Conjunction, lemma.Pronoun, lemma.Article):
 		return spanishVerbCues.contains(previous.Text) // "yo como", not "alto como"
-	case previous.canBe(lemma.Preposition) && !previous.canBe(lemma.Conjunction):
+	case previous.CanBe(lemma.Preposition) && !previous.CanBe(lemma.Conjunction):
 		return g.isInfinitive(candidate) // "sin venir", not "con vino"
-	case candidate.canBe(lemma.Noun) && candidate.hasTense(lemma.Participle):
-		return previous.hasLemma("haber") // "he pedido", not "quiero comida"
-	case candidate.canBe(lemma.Noun, lemma.Adverb) && isMainVerb(words, index-1):
+	case candidate.CanBe(lemma.Noun) && candidate.HasTense(lemma.Participle):
+		return previous.HasLemma("haber") // "he pedido", not "quiero comida"
+	case candidate.CanBe(lemma.Noun, lemma.Adverb) && isMainVerb(words, index-1):
 		return g.isInfinitive(candidate) // "quiero poder", not "quiero vino"
 	default:
 		return true
@@ -65,41 +65,41 @@ func (g *grammar) isPlausibleSpanishVerb(words []word, index int) bool {
 }
 
 // isMainVerb reports whether words[index] is a verb other than an auxiliary.
-func isMainVerb(words []word, index int) bool {
-	candidate := getWord(words, index)
-	return candidate.canBe(lemma.Verb) && !slices.ContainsFunc(auxiliaryLemmas, candidate.hasLemma) &&
-		!candidate.canBe(lemma.Adjective, lemma.Adverb, lemma.Conjunction, lemma.Pronoun) &&
-		!isNounAfterDeterminer(getWord(words, index-1), candidate)
+func isMainVerb(words []lemma.Word, index int) bool {
+	candidate := lemma.GetWord(words, index)
+	return candidate.CanBe(lemma.Verb) && !candidate.HasLemma(auxiliaryLemmas...) &&
+		!candidate.CanBe(lemma.Adjective, lemma.Adverb, lemma.Conjunction, lemma.Pronoun) &&
+		!isNounAfterDeterminer(lemma.GetWord(words, index-1), candidate)
 }
 
 // isNounAfterDeterminer uses gender to separate "la cuenta" (the bill) from "la pago" (I pay it).
-func isNounAfterDeterminer(previous, candidate word) bool {
+func isNounAfterDeterminer(previous, candidate lemma.Word) bool {
 	// These stand alone in "this works" and "lo pago".
-	if previous.Text == "lo" || (previous.canBe(lemma.Pronoun, lemma.Adverb) && !previous.canBe(lemma.Article)) {
+	if previous.Text == "lo" || (previous.CanBe(lemma.Pronoun, lemma.Adverb) && !previous.CanBe(lemma.Article)) {
 		return false
 	}
-	return slices.ContainsFunc(previous.analyses, func(determiner lemma.Analysis) bool {
+	return slices.ContainsFunc(previous.Readings, func(determiner lemma.Analysis) bool {
 		isDeterminer := determiner.PartOfSpeech == lemma.Article || determiner.PartOfSpeech == lemma.Determiner
-		return isDeterminer && slices.ContainsFunc(candidate.analyses, func(noun lemma.Analysis) bool {
+		return isDeterminer && slices.ContainsFunc(candidate.Readings, func(noun lemma.Analysis) bool {
 			return noun.PartOfSpeech == lemma.Noun && haveCompatibleGender(determiner, noun)
 		})
 	})
 }
 
 // isUnaccentedNoun accepts "un te" for "el té": after an article, the pronoun "te" is impossible.
-func isUnaccentedNoun(e element, previous, candidate word) bool {
-	return previous.canBe(lemma.Article) && e.canBe(lemma.Noun) && !candidate.canBe(lemma.Noun) &&
+func isUnaccentedNoun(e element, previous, candidate lemma.Word) bool {
+	return previous.CanBe(lemma.Article) && e.CanBe(lemma.Noun) && !candidate.CanBe(lemma.Noun) &&
 		candidate.Text == lemma.FoldAccents(e.Text)
 }
 
 // hasReflexivePronoun separates "me llamo" (llamarse) from "llamo" (llamar).
-func hasReflexivePronoun(words []word, index int) bool {
+func hasReflexivePronoun(words []lemma.Word, index int) bool {
 	verb := words[index]
-	canHaveEnclitic := verb.analyses == nil || verb.analyses[0].HasEnclitic
+	canHaveEnclitic := len(verb.Readings) == 0 || verb.Readings[0].HasEnclitic
 	if canHaveEnclitic && reflexiveEncliticPattern.MatchString(verb.Text) {
 		return true
 	}
-	return slices.ContainsFunc(words[max(0, index-maxPronounDistance):index], func(w word) bool {
+	return slices.ContainsFunc(words[max(0, index-maxPronounDistance):index], func(w lemma.Word) bool {
 		return reflexivePronouns.contains(w.Text)
 	})
 }

@@ -10,28 +10,32 @@ import (
 
 // element is one word of a term, with the data that identifies its inflections.
 type element struct {
-	word
+	lemma.Word
 	// dictionaryReadings is empty for a word that is already inflected ("quisiera"), which must be said as it is.
 	dictionaryReadings []lemma.Analysis
 	// paradigms replaces dictionaryReadings for a word that the form table lacks.
-	paradigms   []paradigm
-	isReflexive bool
-	// allowsGap lets modifiers or an object come before this word.
-	allowsGap bool
+	paradigms []paradigm
+	// partOfSpeech is empty unless the form of the term determines it: "la cuenta", "to book".
+	partOfSpeech lemma.PartOfSpeech
+	isReflexive  bool
+	gap          gapKind
 }
 
-func (g *grammar) newElement(termWord word, partsOfSpeech ...lemma.PartOfSpeech) element {
-	result := element{word: termWord}
-	for _, analysis := range termWord.analyses {
+func (g *grammar) newElement(termWord lemma.Word, partsOfSpeech ...lemma.PartOfSpeech) element {
+	result := element{Word: termWord}
+	if len(partsOfSpeech) == 1 {
+		result.partOfSpeech = partsOfSpeech[0]
+	}
+	for _, analysis := range termWord.Readings {
 		// A Spanish participle agrees like an adjective: "reservado", "reservadas".
 		isAdjectivalParticiple := analysis.Tense == lemma.Participle && analysis.Number == lemma.Singular &&
-			slices.Contains(partsOfSpeech, lemma.Adjective) && !termWord.canBe(lemma.Noun)
+			slices.Contains(partsOfSpeech, lemma.Adjective) && !termWord.CanBe(lemma.Noun)
 		if isAdjectivalParticiple || (slices.Contains(partsOfSpeech, analysis.PartOfSpeech) && isDictionaryForm(analysis)) {
 			result.dictionaryReadings = append(result.dictionaryReadings, analysis)
 		}
 	}
 	// A single part of speech is certain, so the table lacks that reading: "to text".
-	isMissing := termWord.analyses == nil || (len(partsOfSpeech) == 1 && !termWord.canBe(partsOfSpeech...))
+	isMissing := len(termWord.Readings) == 0 || (len(partsOfSpeech) == 1 && !termWord.CanBe(partsOfSpeech...))
 	for _, candidate := range g.paradigms {
 		if isMissing && slices.Contains(partsOfSpeech, candidate.partOfSpeech) && strings.HasSuffix(termWord.Text, candidate.ending) {
 			result.paradigms = append(result.paradigms, candidate)
@@ -48,10 +52,10 @@ func isDictionaryForm(analysis lemma.Analysis) bool {
 }
 
 // listInflectedPartsOfSpeech returns the parts of speech in which candidate is a form of the element.
-func (g *grammar) listInflectedPartsOfSpeech(e element, candidate word) []lemma.PartOfSpeech {
+func (g *grammar) listInflectedPartsOfSpeech(e element, candidate lemma.Word) []lemma.PartOfSpeech {
 	var partsOfSpeech []lemma.PartOfSpeech
 	for _, reading := range e.dictionaryReadings {
-		if slices.ContainsFunc(candidate.analyses, func(form lemma.Analysis) bool { return isFormOf(form, reading) }) {
+		if slices.ContainsFunc(candidate.Readings, func(form lemma.Analysis) bool { return isFormOf(form, reading) }) {
 			partsOfSpeech = append(partsOfSpeech, reading.PartOfSpeech)
 		}
 	}
@@ -88,7 +92,7 @@ func (g *grammar) followsParadigm(dictionaryForm, form string, model paradigm) b
 
 func (g *grammar) hasModelEnding(model paradigm, ending string) bool {
 	modelForm := g.analyzeToken(lemma.Token{Text: strings.TrimSuffix(model.lemma, model.ending) + ending})
-	return slices.ContainsFunc(modelForm.analyses, func(analysis lemma.Analysis) bool {
+	return slices.ContainsFunc(modelForm.Readings, func(analysis lemma.Analysis) bool {
 		return analysis.Lemma == model.lemma && analysis.PartOfSpeech == model.partOfSpeech
 	})
 }

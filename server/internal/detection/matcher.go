@@ -3,7 +3,6 @@ package detection
 
 import (
 	"slices"
-	"strings"
 
 	"golang.org/x/text/unicode/norm"
 
@@ -15,6 +14,8 @@ import (
 type Term struct {
 	ID   string
 	Text string
+	// Translation is optional. A Spanish one separates "to go" as "para llevar" from the verb.
+	Translation string
 }
 
 // Match is the first use of a term. Text is the part of the utterance that matched.
@@ -32,19 +33,24 @@ type Matcher struct {
 type compiledTerm struct {
 	id       string
 	patterns []pattern
+	// idioms are the fixed phrases in which the term has another sense.
+	idioms []pattern
 }
 
 type parsedUtterance struct {
 	text             string
-	words            []word
+	words            []lemma.Word
 	questionSubjects []span
+	isSpoken         bool
+	isComplete       bool
 }
 
 // NewMatcher compiles terms. lang must be a target language.
 func NewMatcher(lang language.Code, terms []Term) *Matcher {
 	matcher := &Matcher{grammar: grammars[lang]}
 	for _, term := range terms {
-		matcher.terms = append(matcher.terms, compiledTerm{id: term.ID, patterns: matcher.grammar.compileTerm(term.Text)})
+		patterns := matcher.grammar.compileTerm(term)
+		matcher.terms = append(matcher.terms, compiledTerm{id: term.ID, patterns: patterns, idioms: matcher.grammar.compileIdioms(patterns)})
 	}
 	return matcher
 }
@@ -54,11 +60,9 @@ func (matcher *Matcher) ListPhrases() []string {
 	var phrases []string
 	for _, term := range matcher.terms {
 		for _, elements := range term.patterns {
-			var texts []string
-			for _, current := range elements {
-				texts = append(texts, current.Text)
+			if phrase := elements.String(); !slices.Contains(phrases, phrase) {
+				phrases = append(phrases, phrase)
 			}
-			phrases = append(phrases, strings.Join(texts, " "))
 		}
 	}
 	return phrases
@@ -73,23 +77,35 @@ func FindTerm(lang language.Code, term, utterance string) (matchedText string, i
 	return matches[0].Text, true
 }
 
-// FindMatches returns the terms that a complete utterance uses, in the order given to NewMatcher.
+// FindMatches returns the terms that a complete written utterance uses, in the order given to NewMatcher.
 func (matcher *Matcher) FindMatches(utterance string) []Match {
-	return matcher.FindMatchesInAlternatives([]string{utterance}, true)
+	return matcher.findMatches([]parsedUtterance{matcher.parseUtterance(utterance, true)})
 }
 
-// FindMatchesInAlternatives returns the terms that any transcript of one utterance uses, unless another
-// transcript only asks about them. While isComplete is false, the start of such a question counts as one.
+// FindMatchesInAlternatives returns the terms that any transcript of one spoken utterance uses, unless another
+// transcript only asks about them. A homophone of a term counts. While isComplete is false, the start of a question
+// counts as one.
 func (matcher *Matcher) FindMatchesInAlternatives(alternatives []string, isComplete bool) []Match {
 	var utterances []parsedUtterance
 	for _, alternative := range alternatives {
-		text := norm.NFC.String(alternative)
-		utterances = append(utterances, parsedUtterance{
-			text:             text,
-			words:            matcher.grammar.parseWords(lemma.FindTokens(text)),
-			questionSubjects: findQuestionSubjects(matcher.grammar.lang, text, isComplete),
-		})
+		utterance := matcher.parseUtterance(alternative, isComplete)
+		utterance.isSpoken = true
+		utterances = append(utterances, utterance)
 	}
+	return matcher.findMatches(utterances)
+}
+
+func (matcher *Matcher) parseUtterance(text string, isComplete bool) parsedUtterance {
+	text = norm.NFC.String(text)
+	return parsedUtterance{
+		text:             text,
+		words:            matcher.grammar.parseWords(text),
+		questionSubjects: findQuestionSubjects(matcher.grammar.lang, text, isComplete),
+		isComplete:       isComplete,
+	}
+}
+
+func (matcher *Matcher) findMatches(utterances []parsedUtterance) []Match {
 	var matches []Match
 	for _, term := range matcher.terms {
 		if text := matcher.findFirstUse(term, utterances); text != "" {
@@ -102,7 +118,7 @@ func (matcher *Matcher) FindMatchesInAlternatives(alternatives []string, isCompl
 func (matcher *Matcher) findFirstUse(term compiledTerm, utterances []parsedUtterance) string {
 	firstUse := ""
 	for _, utterance := range utterances {
-		occurrences := matcher.findOccurrences(term, utterance.words)
+		occurrences := matcher.grammar.findOccurrences(term, utterance)
 		index := slices.IndexFunc(occurrences, utterance.isOutsideQuestions)
 		if index < 0 && len(occurrences) > 0 {
 			return ""
@@ -114,15 +130,22 @@ func (matcher *Matcher) findFirstUse(term compiledTerm, utterances []parsedUtter
 	return firstUse
 }
 
-func (matcher *Matcher) findOccurrences(term compiledTerm, words []word) []span {
+// findOccurrences omits the matches in which the words have another sense than in term.
+func (g *grammar) findOccurrences(term compiledTerm, utterance parsedUtterance) []span {
 	var occurrences []span
-	for start := range words {
-		for _, elements := range term.patterns {
-			if end, found := matcher.grammar.matchPattern(elements, words, start); found {
+	for _, elements := range term.patterns {
+		words := utterance.words
+		if utterance.isSpoken {
+			words = g.replaceHomophones(elements, utterance)
+		}
+		for start := range words {
+			end, found := g.matchPattern(elements, words, start)
+			if found && !g.contradictsSyntax(elements, words, start, end) && !g.isInIdiom(term.idioms, words, start) {
 				occurrences = append(occurrences, span{start: words[start].Start, end: words[end-1].End})
 			}
 		}
 	}
+	slices.SortStableFunc(occurrences, func(a, b span) int { return a.start - b.start })
 	return occurrences
 }
 

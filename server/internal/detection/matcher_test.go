@@ -12,20 +12,62 @@ import (
 	"dilo.app/server/internal/language"
 )
 
-func TestFindTermAgreesWithTheFixtures(t *testing.T) {
-	for _, path := range []string{"testdata/word-detection.tsv", "testdata/general-rules.tsv"} {
-		content, err := os.ReadFile(path)
-		require.NoError(t, err)
-		for _, line := range strings.Split(strings.TrimSpace(string(content)), "\n")[1:] {
-			fields := strings.Split(line, "\t")
-			lang, term, utterance, expected := language.Code(fields[0]), fields[1], fields[2], fields[3] == "true"
-			t.Run(term+" in "+utterance, func(t *testing.T) {
-				_, isUsed := detection.FindTerm(lang, term, utterance)
-
-				assert.Equal(t, expected, isUsed)
-			})
-		}
+// runFixture runs a subtest for each row of a file with the columns lang, term, utterance and expected result.
+func runFixture(t *testing.T, path string, isUsed func(lang language.Code, term, utterance string) bool) {
+	content, err := os.ReadFile(path)
+	require.NoError(t, err)
+	for _, line := range strings.Split(strings.TrimSpace(string(content)), "\n")[1:] {
+		fields := strings.Split(line, "\t")
+		lang, term, utterance, expected := language.Code(fields[0]), fields[1], fields[2], fields[3] == "true"
+		t.Run(term+" in "+utterance, func(t *testing.T) {
+			assert.Equal(t, expected, isUsed(lang, term, utterance))
+		})
 	}
+}
+
+func TestFindTermAgreesWithTheFixtures(t *testing.T) {
+	for _, path := range []string{"testdata/word-detection.tsv", "testdata/general-rules.tsv", "../term/testdata/answers.tsv"} {
+		runFixture(t, path, func(lang language.Code, term, utterance string) bool {
+			_, isUsed := detection.FindTerm(lang, term, utterance)
+			return isUsed
+		})
+	}
+}
+
+func TestTranscriptsAgreeWithTheFixtures(t *testing.T) {
+	for _, path := range []string{"testdata/homophones.tsv", "testdata/word-detection.tsv", "testdata/general-rules.tsv"} {
+		runFixture(t, path, func(lang language.Code, term, utterance string) bool {
+			return detection.NewMatcher(lang, []detection.Term{{Text: term}}).FindMatchesInAlternatives([]string{utterance}, true) != nil
+		})
+	}
+}
+
+func TestATypedHomophoneIsNoUse(t *testing.T) {
+	_, isUsed := detection.FindTerm(language.English, "knight", "night")
+
+	assert.False(t, isUsed)
+}
+
+func TestAHomophoneAtTheStartOfAnUnfinishedUtteranceIsNoUse(t *testing.T) {
+	matcher := detection.NewMatcher(language.English, []detection.Term{{Text: "eye"}})
+
+	assert.Empty(t, matcher.FindMatchesInAlternatives([]string{"i"}, false))
+}
+
+func TestTheTranslationSeparatesAFixedPhraseFromAVerb(t *testing.T) {
+	matcher := detection.NewMatcher(language.English, []detection.Term{{Text: "to go", Translation: "para llevar"}})
+	for utterance, expected := range map[string]bool{
+		"to go please": true, "i want a latte to go": true, "can i have it to go": true,
+		"I want to go to the toilet": false, "i have to go": false, "a bus to go home": false, "she went home": false,
+	} {
+		assert.Equal(t, expected, matcher.FindMatches(utterance) != nil, utterance)
+	}
+}
+
+func TestPhrasesListEachVariantAsARecognizerSpellsIt(t *testing.T) {
+	matcher := detection.NewMatcher(language.English, []detection.Term{{Text: "cup/mug"}, {Text: "2nd colour"}, {Text: "to look after sb"}})
+
+	assert.Equal(t, []string{"cup", "mug", "second color", "look after"}, matcher.ListPhrases())
 }
 
 func TestMatchesHoldTheTextAsWritten(t *testing.T) {

@@ -90,7 +90,7 @@ func findQuestionSubjects(lang language.Code, utterance string, isComplete bool)
 	questions := questionsByLanguage[lang]
 	definitionSubjects := slices.DeleteFunc(findSubjects(questions.definitions, utterance), func(subject span) bool {
 		subjectWord := grammars[lang].analyzeToken(lemma.Token{Text: lemma.Normalize(utterance[subject.start:subject.end])})
-		return subjectWord.canBe(lemma.Pronoun, lemma.Adjective) || (subjectWord.isKnown && !subjectWord.canBe(lemma.Noun))
+		return subjectWord.CanBe(lemma.Pronoun, lemma.Adjective) || (subjectWord.IsKnown && !subjectWord.CanBe(lemma.Noun))
 	})
 	subjects := append(findSubjects(questions.complete, utterance), definitionSubjects...)
 	if !isComplete {

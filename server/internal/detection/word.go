@@ -1,80 +1,47 @@
 package detection
 
 import (
+	"cmp"
 	"slices"
 	"strings"
 
 	"dilo.app/server/internal/language"
 	"dilo.app/server/internal/lemma"
+	"dilo.app/server/internal/term"
 )
 
-// word is a token of a term or an utterance, with its readings.
-type word struct {
-	lemma.Token
-	// isKnown reports that the form table has the token exactly as it is spelled.
-	isKnown  bool
-	analyses []lemma.Analysis
-}
-
-// parseWords expands contractions, so that "I'd like" and "I would like" are the same words.
-func (g *grammar) parseWords(tokens []lemma.Token) []word {
-	var words []word
-	for _, token := range tokens {
-		expansion := strings.Trim(g.contractions.Replace("^"+token.Text+"$"), "^$")
-		for text := range strings.FieldsSeq(expansion) {
-			words = append(words, g.analyzeToken(lemma.Token{Text: text, Start: token.Start, End: token.End}))
-		}
+// parseWords standardizes the spelling of text, so that "I'd like 2" and "I would like two" are the same words.
+func (g *grammar) parseWords(text string) []lemma.Word {
+	var words []lemma.Word
+	for _, token := range term.StandardizeTokens(g.lang, lemma.FindTokens(text)) {
+		words = append(words, g.analyzeToken(token))
 	}
 	return words
 }
 
-func (g *grammar) analyzeToken(token lemma.Token) word {
+func (g *grammar) analyzeToken(token lemma.Token) lemma.Word {
+	token.Text = cmp.Or(g.fullForms[token.Text], token.Text)
 	// Accents are optional in English: "café", "cafe".
 	if g.lang == language.English {
 		token.Text = lemma.FoldAccents(token.Text)
 	}
-	analyses := lemma.Analyze(g.lang, token.Text)
-	if analyses != nil {
-		return word{Token: token, isKnown: true, analyses: analyses}
-	}
-	for _, form := range lemma.RestoreAccents(g.lang, token.Text) {
-		analyses = append(analyses, lemma.Analyze(g.lang, form)...)
-	}
-	return word{Token: token, analyses: analyses}
-}
-
-// canBe reports whether the word has a reading in one of partsOfSpeech.
-func (w word) canBe(partsOfSpeech ...lemma.PartOfSpeech) bool {
-	return slices.ContainsFunc(w.analyses, func(analysis lemma.Analysis) bool {
-		return slices.Contains(partsOfSpeech, analysis.PartOfSpeech)
+	word := lemma.NewWord(g.lang, token)
+	// A restored tilde makes another word: "cana", "caña".
+	word.Readings = slices.DeleteFunc(slices.Clone(word.Readings), func(reading lemma.Analysis) bool {
+		return strings.Count(reading.Form, "ñ") > strings.Count(word.Text, "ñ")
 	})
+	return word
 }
 
-func (w word) hasTense(tense lemma.Tense) bool {
-	return slices.ContainsFunc(w.analyses, func(analysis lemma.Analysis) bool { return analysis.Tense == tense })
-}
-
-func (w word) hasLemma(text string) bool {
-	return slices.ContainsFunc(w.analyses, func(analysis lemma.Analysis) bool { return analysis.Lemma == text })
-}
-
-// hasSameSpelling ignores accents unless they distinguish two known words, as in "te" and "té".
-func (w word) hasSameSpelling(other word) bool {
-	if w.isKnown && other.isKnown {
-		return w.Text == other.Text
+// haveSameSpelling ignores accents unless they distinguish two known words, as in "te" and "té".
+func haveSameSpelling(a, b lemma.Word) bool {
+	if a.IsKnown && b.IsKnown {
+		return a.Text == b.Text
 	}
-	return lemma.FoldAccents(w.Text) == lemma.FoldAccents(other.Text)
+	return a.Folded == b.Folded
 }
 
-// addsEncliticTo reports whether the word is the given infinitive with a pronoun attached: "llevarlo".
-func (w word) addsEncliticTo(infinitive word) bool {
-	return w.hasTense(lemma.Infinitive) && w.hasLemma(infinitive.Text) && w.analyses[0].HasEnclitic
-}
-
-// getWord returns the empty word for an index outside words.
-func getWord(words []word, index int) word {
-	if index < 0 || index >= len(words) {
-		return word{}
-	}
-	return words[index]
+// addsEnclitic reports whether candidate is infinitive with a pronoun attached: "llevarlo".
+func addsEnclitic(candidate, infinitive lemma.Word) bool {
+	return candidate.HasTense(lemma.Infinitive) && candidate.HasLemma(infinitive.Text) && candidate.Readings[0].HasEnclitic
 }

@@ -6,16 +6,8 @@ import (
 
 	"dilo.app/server/internal/language"
 	"dilo.app/server/internal/lemma"
+	"dilo.app/server/internal/term"
 )
-
-// prefixes maps each word that can lead a term to the part of speech that it marks.
-var prefixes = map[language.Code]map[string]lemma.PartOfSpeech{
-	language.English: {"to": lemma.Verb, "the": lemma.Noun, "a": lemma.Noun, "an": lemma.Noun},
-	language.Spanish: {
-		"el": lemma.Noun, "la": lemma.Noun, "los": lemma.Noun, "las": lemma.Noun,
-		"un": lemma.Noun, "una": lemma.Noun, "unos": lemma.Noun, "unas": lemma.Noun,
-	},
-}
 
 var reflexivePronouns = []string{"me", "te", "se", "nos", "os"}
 
@@ -26,13 +18,16 @@ type headword struct {
 	partOfSpeech lemma.PartOfSpeech
 }
 
-func parseHeadword(term string, lang language.Code) headword {
-	text := strings.Join(lemma.Tokenize(term), " ")
-	prefix, remainder, hasSeveralWords := strings.Cut(text, " ")
-	if partOfSpeech, isPrefix := prefixes[lang][prefix]; isPrefix && hasSeveralWords {
-		return headword{prefix: prefix, text: remainder, partOfSpeech: partOfSpeech}
+// parseHeadword parses one form of a term, which has no notation.
+func parseHeadword(text string, lang language.Code) headword {
+	form := term.SplitArticle(lang, strings.Join(lemma.Tokenize(text), " "))
+	word := headword{prefix: form.Article, text: form.Text}
+	if form.IsInfinitive() {
+		word.partOfSpeech = lemma.Verb
+	} else if form.Article != "" {
+		word.partOfSpeech = lemma.Noun
 	}
-	return headword{text: text}
+	return word
 }
 
 // listBaseForms returns the headwords of which text can be an inflection. Each differs from

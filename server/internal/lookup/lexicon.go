@@ -8,6 +8,7 @@ import (
 	"dilo.app/server/internal/content"
 	"dilo.app/server/internal/language"
 	"dilo.app/server/internal/lookup/table"
+	"dilo.app/server/internal/term"
 )
 
 //go:embed lexicon/*.tsv
@@ -43,9 +44,11 @@ func (index lexicon) addSense(meaning sense, lang language.Code) {
 func (index lexicon) addCatalog(catalog *content.Catalog) {
 	for _, collection := range catalog.ListCollections() {
 		for _, word := range collection.Words {
-			meaning := newSense(word.Term, word.Translations[pairedLanguages[word.Lang]], word.Lang)
-			meaning.translations, meaning.definition, meaning.example = word.Translations, word.Definition, word.Example
-			index.addSense(meaning, word.Lang)
+			for _, alternative := range term.ParseTerm(word.Lang, word.Term).Alternatives {
+				meaning := newSense(alternative.String(), word.Translations[pairedLanguages[word.Lang]], word.Lang)
+				meaning.translations, meaning.definition, meaning.example = word.Translations, word.Definition, word.Example
+				index.addSense(meaning, word.Lang)
+			}
 		}
 	}
 }

@@ -2,12 +2,13 @@
 package lookup
 
 import (
-	"regexp"
 	"slices"
+	"strings"
 
 	"dilo.app/server/internal/content"
 	"dilo.app/server/internal/language"
 	"dilo.app/server/internal/lookup/table"
+	"dilo.app/server/internal/term"
 )
 
 const maxTranslationCount = 5
@@ -20,19 +21,29 @@ type Result struct {
 	Example           string
 }
 
-var spanishArticle = regexp.MustCompile(`^(el|la|los|las) `)
-
 // RemoveSpanishArticles adapts translations into lang for a native speaker, who knows the gender of a noun.
 func (result Result) RemoveSpanishArticles(lang language.Code) Result {
 	if lang != language.Spanish {
 		return result
 	}
-	result.Translation = spanishArticle.ReplaceAllString(result.Translation, "")
+	result.Translation = removeDefiniteArticles(result.Translation)
 	result.OtherTranslations = slices.Clone(result.OtherTranslations)
 	for index, translation := range result.OtherTranslations {
-		result.OtherTranslations[index] = spanishArticle.ReplaceAllString(translation, "")
+		result.OtherTranslations[index] = removeDefiniteArticles(translation)
 	}
 	return result
+}
+
+// removeDefiniteArticles keeps an indefinite article, which is part of a phrase ("un poco"), and a capitalized one,
+// which is part of a name ("El Salvador").
+func removeDefiniteArticles(translation string) string {
+	alternatives := strings.Split(translation, " / ")
+	for index, alternative := range alternatives {
+		if form := term.SplitArticle(language.Spanish, alternative); !strings.HasPrefix(form.Article, "un") && form.String() == alternative {
+			alternatives[index] = form.Text
+		}
+	}
+	return strings.Join(alternatives, " / ")
 }
 
 // Dictionary searches the built-in content, then the project's lexicon, then third-party dictionaries.
@@ -55,10 +66,18 @@ func Load(catalog *content.Catalog) (*Dictionary, error) {
 	return &Dictionary{lexicon: index, sources: data}, nil
 }
 
-// LookUp returns the translations of term from lang into to, with a definition and an example in lang.
+// LookUp returns the translations of text from lang into to, with a definition and an example in lang.
 // It reports false when it knows neither a translation nor a definition.
-func (dictionary *Dictionary) LookUp(term string, lang, to language.Code) (Result, bool) {
-	query := parseHeadword(term, lang)
+func (dictionary *Dictionary) LookUp(text string, lang, to language.Code) (Result, bool) {
+	for _, variant := range term.ParseTerm(lang, text).Variants {
+		if result, found := dictionary.lookUpHeadword(parseHeadword(variant.String(), lang), lang, to); found {
+			return result, true
+		}
+	}
+	return Result{}, false
+}
+
+func (dictionary *Dictionary) lookUpHeadword(query headword, lang, to language.Code) (Result, bool) {
 	senses := searchAllForms(query, lang, dictionary.findTranslatedSenses)
 	if len(senses) == 0 {
 		senses = searchAllForms(query, lang, dictionary.findDefinedSenses)

@@ -46,6 +46,11 @@ func TestEverydaySenseRanksBeforeTheNarrowSenseOfATheme(t *testing.T) {
 	assert.NotContains(t, result.Example, "coffees")
 }
 
+func TestNotationOfATermIsParsed(t *testing.T) {
+	assertTranslations(t, "en", map[string]string{"to give sth up": "rendirse", "zebra (n.)": "la cebra"})
+	assertTranslations(t, "es", map[string]string{"cansado/a": "tired", "el/la estudiante": "student", "rezar (por)": "to pray"})
+}
+
 func TestLexiconTranslatesPhrasesAndFunctionWords(t *testing.T) {
 	assertTranslations(t, "en", map[string]string{"by the way": "por cierto", "give up": "rendirse", "the": "el", "a lot": "mucho"})
 	assertTranslations(t, "es", map[string]string{"de nada": "you're welcome", "echar de menos": "to miss", "la": "the"})

@@ -16,6 +16,8 @@ import (
 // maxExpansionCount bounds each expansion step, whose output is otherwise exponential in the length of the term.
 const maxExpansionCount = 32
 
+const infinitiveMarker = "to"
+
 var (
 	apostrophePattern    = regexp.MustCompile("[‘’ʼ´`]")
 	genderLabelPattern   = regexp.MustCompile(`(?i)\((?:n\.? ?)?(?:(m|masc)|f|fem)\.?(?:,? ?pl\.?)?\)`)
@@ -35,6 +37,11 @@ type Form struct {
 // String returns the form with its article.
 func (f Form) String() string {
 	return strings.TrimSpace(f.Article + " " + f.Text)
+}
+
+// IsInfinitive reports whether the form starts with the English "to".
+func (f Form) IsInfinitive() bool {
+	return f.Article == infinitiveMarker
 }
 
 // Term is a parsed term.
@@ -85,6 +92,11 @@ func SplitArticle(lang language.Code, text string) Form {
 		return Form{Article: strings.ToLower(article), Text: remainder}
 	}
 	return Form{Text: text}
+}
+
+// IsArticle reports whether word is a definite or indefinite article.
+func IsArticle(lang language.Code, word string) bool {
+	return getNotation(lang).isArticle(word) && !strings.EqualFold(word, infinitiveMarker)
 }
 
 // IsPlaceholder reports whether a normalized token can stand for the learner's own words: "something", "one's".
