@@ -580,15 +580,26 @@ components:
         collections: { type: array, items: { $ref: "#/components/schemas/BuiltinCollection" } }
     BuiltinCollection:
       type: object
-      required: [id, lang, theme, titles, minLevel, maxLevel, words]
+      description: Listed in teaching order. It is taught at level, and its words range from minLevel to maxLevel.
+      required: [id, lang, theme, titles, picture, hue, level, minLevel, maxLevel, words]
       properties:
         id: { type: string, format: uuid }
         lang: { $ref: "#/components/schemas/TargetLanguage" }
         theme: { type: string }
         titles: { $ref: "#/components/schemas/LocalizedText" }
+        picture: { $ref: "#/components/schemas/PictureName" }
+        hue: { $ref: "#/components/schemas/ThemeHue" }
+        scene: { type: string, description: The call scene in which the words fit. }
+        level: { $ref: "#/components/schemas/Level" }
         minLevel: { $ref: "#/components/schemas/Level" }
         maxLevel: { $ref: "#/components/schemas/Level" }
         words: { type: array, items: { $ref: "#/components/schemas/BuiltinWord" } }
+    PictureName:
+      type: string
+      description: An icon name of the npm package @iconify-json/fluent-emoji-flat.
+    ThemeHue:
+      type: string
+      enum: [primary, secondary, success, warning, error, cyan, pink]
     LocalizedText:
       type: object
       required: [en, es]
@@ -605,7 +616,9 @@ components:
         translation: { type: string, description: The definition when nativeLang has no translation. }
         translationLang: { $ref: "#/components/schemas/LanguageCode" }
         example: { type: string }
+        exampleTranslation: { type: string, description: Present when nativeLang is the other target language. }
         definition: { type: string }
+        picture: { $ref: "#/components/schemas/PictureName" }
 
     SyncStatus:
       type: object

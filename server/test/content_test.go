@@ -50,6 +50,35 @@ func TestBuiltinCollectionHasTitlesAndALevelRange(t *testing.T) {
 	assert.Equal(t, []api.Level{"A1", "C2"}, []api.Level{collection.MinLevel, collection.MaxLevel})
 }
 
+func TestBuiltinCollectionHasItsLevelAndScene(t *testing.T) {
+	user := apitest.StartServer(t).CreateUser()
+
+	collection, _ := findBuiltinMilk(t, getBuiltinContent(user, "nativeLang=en"))
+
+	assert.Equal(t, api.Level("A1"), collection.Level)
+	assert.Equal(t, "cafe", *collection.Scene)
+}
+
+func TestBuiltinContentHasPicturesAndTheirHue(t *testing.T) {
+	user := apitest.StartServer(t).CreateUser()
+
+	collection, word := findBuiltinMilk(t, getBuiltinContent(user, "nativeLang=en"))
+
+	assert.Equal(t, "hot-beverage", collection.Picture)
+	assert.Equal(t, "glass-of-milk", *word.Picture)
+	assert.Equal(t, api.ThemeHue("warning"), collection.Hue)
+}
+
+func TestBuiltinExampleIsTranslatedOnlyIntoTheOtherTargetLanguage(t *testing.T) {
+	user := apitest.StartServer(t).CreateUser()
+
+	_, englishCard := findBuiltinMilk(t, getBuiltinContent(user, "nativeLang=en"))
+	_, germanCard := findBuiltinMilk(t, getBuiltinContent(user, "nativeLang=de"))
+
+	assert.Equal(t, "A coffee with milk, please.", *englishCard.ExampleTranslation)
+	assert.Nil(t, germanCard.ExampleTranslation)
+}
+
 func TestBuiltinWordKeepsItsIDAcrossNativeLanguages(t *testing.T) {
 	user := apitest.StartServer(t).CreateUser()
 

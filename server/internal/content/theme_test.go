@@ -11,6 +11,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"dilo.app/server/api"
 	"dilo.app/server/internal/detection"
 	"dilo.app/server/internal/language"
 	"dilo.app/server/internal/lemma"
@@ -45,7 +46,7 @@ func assertUnique(t *testing.T, values []string) {
 func TestThemesHaveAPictureAHueAndALevel(t *testing.T) {
 	for _, collection := range loadCatalog(t).ListCollections() {
 		assert.NotEmpty(t, collection.Picture, collection.Theme)
-		assert.NotEmpty(t, collection.Hue, collection.Theme)
+		assert.True(t, api.ThemeHue(collection.Hue).Valid(), "%s has hue %q", collection.Theme, collection.Hue)
 		assert.Contains(t, levels, collection.Level, collection.Theme)
 	}
 }

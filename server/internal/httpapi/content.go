@@ -38,6 +38,10 @@ func translateCollection(collection content.Collection, nativeLang language.Code
 		Lang:     api.TargetLanguage(collection.Lang),
 		Theme:    collection.Theme,
 		Titles:   api.LocalizedText{En: collection.Titles[language.English], Es: collection.Titles[language.Spanish]},
+		Picture:  collection.Picture,
+		Hue:      api.ThemeHue(collection.Hue),
+		Scene:    convertEmptyToNil(collection.Scene),
+		Level:    api.Level(collection.Level),
 		MinLevel: api.Level(minLevel),
 		MaxLevel: api.Level(maxLevel),
 		Words:    words,
@@ -47,12 +51,14 @@ func translateCollection(collection content.Collection, nativeLang language.Code
 func translateWord(word content.Word, nativeLang language.Code) api.BuiltinWord {
 	translation, translationLang := word.Translate(nativeLang)
 	return api.BuiltinWord{
-		ID:              word.ID,
-		Level:           api.Level(word.Level),
-		Term:            word.Term,
-		Translation:     translation,
-		TranslationLang: string(translationLang),
-		Example:         word.Example,
-		Definition:      word.Definition,
+		ID:                 word.ID,
+		Level:              api.Level(word.Level),
+		Term:               word.Term,
+		Translation:        translation,
+		TranslationLang:    string(translationLang),
+		Example:            word.Example,
+		ExampleTranslation: convertEmptyToNil(word.ExampleTranslations[nativeLang]),
+		Definition:         word.Definition,
+		Picture:            convertEmptyToNil(word.Picture),
 	}
 }
