@@ -39,6 +39,15 @@ test("uses the phone's voice for a missing file while offline", async () => {
   expect(speech.speak).toHaveBeenCalledWith(utterance, expect.anything());
 });
 
+test("spells out a term's notation for the phone's voice", async () => {
+  const { player, network, speech } = createTestPlayer();
+  network.isOnline.setState(false);
+
+  await player.play({ text: "cansado/a (adj.)", lang: "es" });
+
+  expect(speech.speak).toHaveBeenCalledWith({ text: "cansado, cansada", lang: "es" }, expect.anything());
+});
+
 test("uses the phone's voice when the download is slow", async () => {
   const { player, server, speech } = createTestPlayer();
   server.setHandler("GET /audio", () => new Promise(() => undefined));

@@ -1,5 +1,6 @@
 import { withTimeout } from "es-toolkit";
 
+import { parseTerm } from "@/lib/words/parse-term";
 import type { AppServices } from "@/services/app-services";
 import type { Utterance } from "@/services/speech/speech-service";
 
@@ -29,7 +30,7 @@ export function createWordPlayer(
         const uri = await withTimeout(() => cache.loadFileUri(utterance), DOWNLOAD_WAIT_MS);
         await clipPlayer.playFile(uri, signal);
       } catch {
-        await speech.speak(utterance, signal);
+        await speech.speak({ ...utterance, text: parseTerm(utterance.text, utterance.lang).spokenText }, signal);
       }
     },
     stop: () => controller.abort(),

@@ -10,6 +10,9 @@ test.each([
   ["without the term's punctuation", ["¿cuánto cuesta?"], "Dime [cuánto cuesta] eso"],
   ["with either apostrophe", ["I'd like"], "[I’d like] tea"],
   ["by the longer of two overlapping terms", ["café", "café con leche"], "Un [café con leche]"],
+  ["in either gender", ["cansado/a"], "Voy a casa [cansada]"],
+  ["by any alternative", ["el zumo / el jugo"], "Un [jugo] de naranja"],
+  ["without its placeholder", ["to look after sb (formal)"], "I [look after] my son"],
   ["nowhere when it has no letters", ["(*)"], "Un café (*)"],
 ])("highlights a term %s", (_description, terms, expected) => {
   const segments = highlightTerms(expected.replace(/[[\]]/g, ""), terms);

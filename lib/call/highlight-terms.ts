@@ -1,4 +1,5 @@
 import { normalizeTerm } from "@/lib/words/normalize-text";
+import { parseTerm } from "@/lib/words/parse-term";
 
 export interface TextSegment {
   text: string;
@@ -12,12 +13,14 @@ interface Token {
 }
 
 const WORD_PATTERN = /[\p{L}\p{M}\p{N}]+(?:['’]\p{L}+)*/gu;
-const TERM_PREFIX_PATTERN = /^(the|an?|to|el|la|los|las|una?)\s+/i;
 
-/** Splits `text` at each whole-word occurrence of one of `terms`, ignoring case, punctuation and a leading article. */
+/** Splits `text` at each whole-word occurrence of a variant of `terms`, ignoring case, punctuation and the article. */
 export function highlightTerms(text: string, terms: string[]): TextSegment[] {
   const tokens = tokenizeText(text);
-  const ranges = terms.flatMap((term) => findRanges(tokens, term)).sort((a, b) => a.start - b.start || b.end - a.end);
+  const ranges = terms
+    .flatMap(listVariantTexts)
+    .flatMap((variant) => findRanges(tokens, variant))
+    .sort((a, b) => a.start - b.start || b.end - a.end);
 
   const segments: TextSegment[] = [];
   let offset = 0;
@@ -31,8 +34,13 @@ export function highlightTerms(text: string, terms: string[]): TextSegment[] {
   return segments.filter((segment) => segment.text !== "");
 }
 
-function findRanges(tokens: Token[], term: string) {
-  const termTokens = tokenizeText(term.replace(TERM_PREFIX_PATTERN, ""));
+/** Applies the Spanish and then the English notation, so it serves a term of either language. */
+function listVariantTexts(term: string): string[] {
+  return parseTerm(term, "es").variants.flatMap((form) => parseTerm(form.text, "en").variants.map(({ text }) => text));
+}
+
+function findRanges(tokens: Token[], variant: string) {
+  const termTokens = tokenizeText(variant);
   return tokens.flatMap(({ start }, index) => {
     const candidates = tokens.slice(index, index + termTokens.length);
     const isMatch = termTokens.every((token, offset) => token.normalizedText === candidates[offset]?.normalizedText);

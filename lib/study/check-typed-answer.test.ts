@@ -1,6 +1,7 @@
 import fc from "fast-check";
 
 import { buildWord } from "@/test/builders/words";
+import { readTermFixture } from "@/test/term-fixtures";
 
 import { checkTypedAnswer } from "./check-typed-answer";
 
@@ -30,6 +31,11 @@ test.each([
   ["no infinitive marker", "en", "to land", "land"],
   ["no annotation", "es", "usted (formal)", "usted"],
   ["one of two alternatives", "es", "el coche / el carro", "carro"],
+  ["both alternatives in another order", "es", "el zumo / el jugo", "el jugo, el zumo"],
+  ["its own notation", "es", "alto, -a", "alto/a"],
+  ["all principal parts", "en", "go, went, gone", "go went gone"],
+  ["digits", "en", "twenty-four hours", "24 hours"],
+  ["a masculine article before a stressed a", "es", "agua (f.)", "el agua"],
 ] as const)("accepts an answer with %s", (_description, lang, term, text) => {
   expect(getVerdict(lang, term, text)).toBe("correct");
 });
@@ -61,10 +67,28 @@ test.each([
   ["a typo in a short alternative", "el bus / el autobús", "bis"],
   ["the wrong gender", "la maleta", "el maleta"],
   ["the wrong gender in the plural", "las gafas", "los gafas"],
+  ["another gender than the label's", "mapa (m.)", "la mapa"],
+  ["an article that does not agree", "el/la camarero/a", "la camarero"],
+  ["one wrong alternative", "el zumo / el jugo", "el zumo / el vino"],
+  ["only the annotation", "usted (formal)", "formal"],
+  ["only the noun of a verb phrase", "tener frío/calor", "calor"],
+  ["half of a proverb", "de tal palo, tal astilla", "de tal palo"],
+  ["another number", "las 24 horas", "las 25 horas"],
+  ["only digits for a numeral", "veinticuatro", "24"],
   ["only the article", "la maleta", "la"],
   ["only punctuation", "la maleta", "?!"],
 ])("rejects an answer with %s", (_description, term, text) => {
   expect(getVerdict("es", term, text)).toBe("wrong");
+});
+
+test.each(readTermFixture("answers.tsv"))("checks the %s term %s typed as %s", (lang, term, text, isAccepted) => {
+  expect(getVerdict(lang === "es" ? "es" : "en", term, text)).toBe(isAccepted === "true" ? "correct" : "wrong");
+});
+
+test("does not take the first word of a phrase as its synonym", () => {
+  const word = buildWord({ term: "sí, por favor", translation: "yes, please" });
+
+  expect(checkTypedAnswer("sí", word, [buildWord({ term: "sí", translation: "yes" })]).verdict).toBe("wrong");
 });
 
 test("accepts every term that is typed exactly, in either Unicode form", () => {

@@ -27,3 +27,9 @@ test.each([
 
   expect([formatSegments(actual), formatSegments(expected)]).toEqual([expectedAnswer, expectedTerm]);
 });
+
+test("compares with the gender that the term only abbreviates", () => {
+  const { expected } = diffAnswer("simpatica", buildWord({ term: "simpático/a" }));
+
+  expect(formatSegments(expected)).toBe("simp[á]tica");
+});

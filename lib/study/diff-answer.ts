@@ -3,9 +3,8 @@ import { minBy, sumBy } from "es-toolkit";
 
 import type { TextSegment } from "@/lib/call/highlight-terms";
 import { normalizeSearchText } from "@/lib/words/normalize-text";
+import { formatForm, parseTerm, splitArticle } from "@/lib/words/parse-term";
 import type { Word } from "@/lib/words/word";
-
-import { getArticle, removeArticle, removeParentheticals, splitAlternatives } from "./answer-text";
 
 /** Texts with a larger distance are different words, and their diff would be noise. */
 const MAX_DISTANCE = 0.4;
@@ -21,21 +20,21 @@ export function diffAnswer(text: string, word: Word): Record<"actual" | "expecte
   const termChanges = changes.filter((change) => !change.removed);
   return {
     actual: highlightPart(answer, parts.answerPart, answerChanges),
-    expected: highlightPart(word.term, parts.termPart, termChanges),
+    expected: highlightPart(parts.expectedText, parts.termPart, termChanges),
   };
 }
 
 /** Leaves out what an answer may omit: other alternatives, an annotation, and an article that only one side has. */
 function findClosestParts(answer: string, { term, collection: { lang } }: Word) {
-  const spellings = splitAlternatives(term).flatMap((spelling) => [spelling, removeParentheticals(spelling)]);
-  const candidates = spellings.map((spelling) => {
-    const answerPart = getArticle(spelling, lang) ? answer : removeArticle(answer, lang);
-    const termPart = getArticle(answer, lang) ? spelling : removeArticle(spelling, lang);
-    return { answerPart, termPart, distance: measureDistance(answerPart, termPart) };
+  const answerForm = splitArticle(answer, lang);
+  const candidates = parseTerm(term, lang).variants.map((variant) => {
+    const answerPart = variant.article ? answer : answerForm.text;
+    const termPart = answerForm.article ? formatForm(variant) : variant.text;
+    // "simpático/a" does not spell out "simpática", so the variant replaces the term.
+    const expectedText = term.includes(termPart) ? term : formatForm(variant);
+    return { answerPart, termPart, expectedText, distance: measureDistance(answerPart, termPart) };
   });
-  const closeCandidates = candidates.filter(
-    ({ termPart, distance }) => term.includes(termPart) && distance <= MAX_DISTANCE,
-  );
+  const closeCandidates = candidates.filter(({ distance }) => distance <= MAX_DISTANCE);
   return minBy(closeCandidates, ({ distance }) => distance);
 }
 

@@ -1,9 +1,10 @@
 import { shuffle, sortBy } from "es-toolkit";
 
 import { normalizeSearchText } from "@/lib/words/normalize-text";
+import { splitArticle } from "@/lib/words/parse-term";
 import type { Word } from "@/lib/words/word";
 
-import { getArticle, getBaseTerm, normalizeAnswer } from "./answer-text";
+import { getBaseTerm, normalizeAnswer } from "./answer-text";
 import { hasOverlappingMeaning } from "./compare-meanings";
 
 const OPTION_COUNT = 4;
@@ -20,9 +21,7 @@ export function buildQuizOptions(word: Word, candidates: Word[], mechanic: "choi
 
   const options = [word];
   for (const candidate of rankCandidates(word, candidates)) {
-    const isAmbiguous = [...options, ...homonyms].some(({ translation }) =>
-      hasOverlappingMeaning(translation, candidate.translation),
-    );
+    const isAmbiguous = [...options, ...homonyms].some((option) => hasOverlappingMeaning(option, candidate));
     if (!isAmbiguous && !homonyms.includes(candidate)) options.push(candidate);
     if (options.length === OPTION_COUNT) return shuffle(options);
   }
@@ -43,8 +42,9 @@ function rankCandidates(word: Word, candidates: Word[]): Word[] {
 /** Estimates the class from the form of the term, because words store no part of speech. */
 function getWordClass({ term, translation, collection }: Word): "noun" | "verb" | "phrase" | "other" {
   const [spanish, english] = collection.lang === "es" ? [term, translation] : [translation, term];
-  if (getArticle(spanish, "es")) return "noun";
-  if (getArticle(english, "en") === "to " || /^\S+[aeií]r(se)?( |$)/.test(normalizeAnswer(spanish))) return "verb";
+  if (splitArticle(normalizeAnswer(spanish), "es").article) return "noun";
+  if (splitArticle(english, "en").article === "to" || /^\S+[aeií]r(se)?( |$)/.test(normalizeAnswer(spanish)))
+    return "verb";
   return term.includes(" ") ? "phrase" : "other";
 }
 

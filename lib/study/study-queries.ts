@@ -5,10 +5,12 @@ import type { TargetLanguage } from "@/lib/api/schema.gen";
 import type { Database } from "@/lib/database/database";
 import { words } from "@/lib/database/schema";
 import { normalizeTerm } from "@/lib/words/normalize-text";
+import { splitArticle } from "@/lib/words/parse-term";
+import { getNotation } from "@/lib/words/term-notation";
 import { loadWords, type Word } from "@/lib/words/word";
 import { findWordsByTerms, listDistractorWords } from "@/lib/words/word-queries";
 
-import { ARTICLES, getBaseTerm, removeArticle } from "./answer-text";
+import { getBaseTerm } from "./answer-text";
 
 const MAX_SIMILAR_WORD_COUNT = 30;
 
@@ -24,13 +26,13 @@ export async function listOptionCandidates(database: Database, lang: TargetLangu
 /** Lists the words of any collection whose term could be the typed `text`. */
 export async function listTypedWordCandidates(database: Database, lang: TargetLanguage, text: string): Promise<Word[]> {
   const exactWords = await findWordsByTerms(database, lang, listArticleVariants(text, lang));
-  const similarWords = await listSimilarWords(database, removeArticle(normalizeTerm(text), lang));
+  const similarWords = await listSimilarWords(database, splitArticle(normalizeTerm(text), lang).text);
   return [...exactWords, ...similarWords.filter((word) => word.collection.lang === lang)];
 }
 
 function listArticleVariants(term: string, lang: TargetLanguage): string[] {
   const baseTerm = getBaseTerm(term, lang);
-  return [term, baseTerm, ...ARTICLES[lang].map((article) => article + baseTerm)];
+  return [term, baseTerm, ...getNotation(lang).articles.map((article) => `${article} ${baseTerm}`)];
 }
 
 /** Matches on the longest token of `text`, which also finds a term with punctuation or an annotation: "¡chao!". */

@@ -11,6 +11,7 @@ const americanSpellings = new Map(Object.entries(americanSpellingTable));
 export function standardizeSpelling(text: string, lang: string): string {
   const words =
     text
+      .normalize("NFC")
       .toLowerCase()
       .replaceAll("’", "'")
       .match(/[\p{L}\p{N}]+(?:'\p{L}+)*/gu) ?? [];
