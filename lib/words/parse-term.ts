@@ -93,6 +93,7 @@ function findGender(text: string): Term["gender"] {
 function removeAnnotations(text: string, notation: Notation): string {
   return text.replace(new RegExp(PARENTHETICAL_PATTERN, "g"), (parenthetical) => {
     const content = parenthetical.slice(1, -1).replace(/ ?[,/] ?/g, "/");
+    if (content === content.toUpperCase()) return ""; // "(US)" is no pronoun.
     return splitWords(content.replaceAll("/", " ")).every((word) => isFunctionWord(word, notation)) ? content : "";
   });
 }

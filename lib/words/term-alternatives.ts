@@ -47,6 +47,12 @@ function isHeadword(text: string, notation: Notation): boolean {
   return notation.infinitivePattern.test(text);
 }
 
+/** Whether `text` has several words, and starts with a pronoun or a conjunction: "I'm hot", "si llueve". */
+function isClause(text: string, { pronouns, conjunctions }: Notation): boolean {
+  const [firstWord = "", ...otherWords] = splitWords(text.toLowerCase());
+  return otherWords.length > 0 && [...pronouns, ...conjunctions].includes(firstWord.replace(/'.*/, ""));
+}
+
 /** Splits a list of synonyms ("big, large"), but not a phrase ("yes, please", "easy come, easy go"). */
 function splitAtCommas(text: string, notation: Notation): string[] {
   const items = text.split(", ");
@@ -60,9 +66,7 @@ function splitAtCommas(text: string, notation: Notation): string[] {
 /** Rejects a clause ("well, I think so") and the repeated word of a proverb ("no pain, no gain"). */
 function areShortSynonyms(items: string[], notation: Notation): boolean {
   const wordsByItem = items.map((item) => splitWords(item.toLowerCase()));
-  const hasClause = wordsByItem.some(
-    ([firstWord = "", secondWord]) => secondWord && notation.pronouns.includes(firstWord.replace(/'.*/, "")),
-  );
+  const hasClause = items.some((item) => isClause(item, notation));
   const lengths = wordsByItem.map((words) => words.length);
   if (hasClause || Math.max(...lengths) > MAX_LONGEST_ITEM_LENGTH) return false;
 
@@ -131,6 +135,8 @@ export function isWordChoice(left: string, right: string, notation: Notation): b
   if (functionWordCount > 0) return functionWordCount === 2;
   // "tener frío/calor", "el coche/carro"
   if (notation.infinitivePattern.test(left) || (startsWithArticle && leftWords.length === 2)) return true;
+  // "I don't drink/smoke", "Tengo calor/frío."
+  if (rightWords.length === 1 && (isClause(left, notation) || isSentence(right))) return leftWords.length > 1;
   // "make/take a decision" and "take a bath/shower", not "car park/parking lot"
   const hasInnerArticle = [...leftWords.slice(1), ...rightWords].some((word) => isArticle(word, notation));
   return leftWords.length !== rightWords.length && hasInnerArticle;

@@ -31,7 +31,13 @@ function loadNotation(lang: keyof typeof wordTables) {
   return {
     ...tables,
     placeholderNames,
-    functionWords: new Set([...tables.articles, ...tables.prepositions, ...tables.pronouns, ...placeholderNames]),
+    functionWords: new Set([
+      ...tables.articles,
+      ...tables.prepositions,
+      ...tables.pronouns,
+      ...tables.conjunctions,
+      ...placeholderNames,
+    ]),
     infinitivePattern: new RegExp(tables.infinitivePattern, "iu"),
     definiteArticles: new Map<string, string>(Object.entries(tables.definiteArticles)),
     feminineArticles: new Map<string, string>(Object.entries(tables.feminineArticles)),

@@ -71,13 +71,10 @@ func (n *notation) areShortSynonyms(items []string) bool {
 	var lengths []int
 	for _, item := range items {
 		itemWords := strings.Fields(strings.ToLower(item))
-		if len(itemWords) > 1 && slices.Contains(n.Pronouns, strings.Split(itemWords[0], "'")[0]) {
-			return false
-		}
 		words, lengths = append(words, itemWords...), append(lengths, len(itemWords))
 	}
 	shortestLength, hasRepeatedWord := slices.Min(lengths), len(removeDuplicates(words)) < len(words)
-	return slices.Max(lengths) <= maxLongestItemLength &&
+	return !slices.ContainsFunc(items, n.isClause) && slices.Max(lengths) <= maxLongestItemLength &&
 		(shortestLength == 1 || (shortestLength <= maxShortestItemLength && !hasRepeatedWord))
 }
 
@@ -151,6 +148,8 @@ func (n *notation) isWordChoice(left, right string) bool {
 		return n.isFunctionWord(previous) && n.isFunctionWord(next) // "get on/off", not "give up/quit"
 	case n.infinitivePattern.MatchString(left) || (len(leftWords) == 2 && n.isArticle(leftWords[0])):
 		return true // "tener frío/calor", "el coche/carro"
+	case len(rightWords) == 1 && (n.isClause(left) || sentencePattern.MatchString(right)):
+		return len(leftWords) > 1 // "I don't drink/smoke", "Tengo calor/frío."
 	default:
 		// "make/take a decision" and "take a bath/shower", not "car park/parking lot"
 		return len(leftWords) != len(rightWords) && slices.ContainsFunc(slices.Concat(leftWords[1:], rightWords), n.isArticle)

@@ -24,6 +24,7 @@ type wordTables struct {
 	InfinitivePattern string
 	Prepositions      []string
 	Pronouns          []string
+	Conjunctions      []string
 	Placeholders      map[string][]string
 	Formulas          [][]string
 	Contractions      map[string]string
@@ -105,7 +106,14 @@ func (n *notation) isArticle(word string) bool {
 func (n *notation) isFunctionWord(word string) bool {
 	word = strings.ToLower(strings.Trim(word, "¿?¡!.,"))
 	return n.isArticle(word) || slices.Contains(n.Prepositions, word) || slices.Contains(n.Pronouns, word) ||
-		slices.Contains(n.placeholderNames, word)
+		slices.Contains(n.Conjunctions, word) || slices.Contains(n.placeholderNames, word)
+}
+
+// isClause reports whether text has several words, and starts with a pronoun or a conjunction: "I'm hot", "si llueve".
+func (n *notation) isClause(text string) bool {
+	firstWord, _, hasSeveralWords := strings.Cut(strings.ToLower(strings.TrimSpace(text)), " ")
+	host, _, _ := strings.Cut(firstWord, "'")
+	return hasSeveralWords && (slices.Contains(n.Pronouns, host) || slices.Contains(n.Conjunctions, host))
 }
 
 // isHeadword reports whether text starts as a dictionary entry does: with an article and a content word, or an infinitive.

@@ -128,7 +128,8 @@ func findGender(text string) lemma.Gender {
 func (n *notation) removeAnnotations(text string) string {
 	return parentheticalPattern.ReplaceAllStringFunc(text, func(parenthetical string) string {
 		content := choiceSeparator.ReplaceAllString(strings.Trim(parenthetical, "()"), "/")
-		if areAll(strings.Fields(strings.ReplaceAll(content, "/", " ")), n.isFunctionWord) {
+		isAcronym := content == strings.ToUpper(content) // "(US)" is no pronoun.
+		if !isAcronym && areAll(strings.Fields(strings.ReplaceAll(content, "/", " ")), n.isFunctionWord) {
 			return content
 		}
 		return ""
