@@ -2,7 +2,7 @@ import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import { useContext, type PropsWithChildren, type ReactNode } from "react";
-import { ScrollView, View, type ScrollViewProps, type ViewProps } from "react-native";
+import { ScrollView, View, type ScrollViewProps } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -11,7 +11,7 @@ import { mergeClasses } from "@/lib/theme/merge-classes";
 import { Gradient } from "./ui/gradient";
 import { ThemeScope } from "./ui/theme-scope";
 
-interface ScreenContainerProps extends PropsWithChildren, Pick<ViewProps, "onMagicTap"> {
+interface ScreenContainerProps extends PropsWithChildren {
   header?: ReactNode;
   /** Holds the main actions. It stays above the keyboard. */
   footer?: ReactNode;
@@ -31,7 +31,6 @@ export function ScreenContainer({
   isScrollable = true,
   refreshControl,
   contentClassName,
-  onMagicTap,
   children,
 }: ScreenContainerProps) {
   const insets = useSafeAreaInsets();
@@ -41,7 +40,7 @@ export function ScreenContainer({
 
   return (
     <ThemeScope colorScheme={isAlwaysDark ? "dark" : undefined}>
-      <View className="flex-1 bg-background" onMagicTap={onMagicTap}>
+      <View className="flex-1 bg-background">
         {isAlwaysDark && <Gradient name="night" />}
         {isAlwaysDark && isFocused && <StatusBar style="light" />}
         <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={{ flex: 1 }}>

@@ -1,17 +1,10 @@
-import { useEffect } from "react";
 import { View } from "react-native";
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withSpring,
-  withTiming,
-} from "react-native-reanimated";
 
 import { mergeClasses } from "@/lib/theme/merge-classes";
 
 import { AppText } from "./ui/app-text";
 import { Icon } from "./ui/icon";
+import { PopView } from "./ui/pop-view";
 
 const stylesByState = {
   unused: { className: "border-white/20 bg-neutral-fill", icon: "ellipse-outline", color: "foreground" },
@@ -24,23 +17,21 @@ interface WordChipProps {
   isUsed: boolean;
   /** The tutor's current line asks for the word. */
   isPrompted?: boolean;
+  /** `term` is the translation of a word that the learner has to recall. */
+  isCue?: boolean;
 }
 
 /** A suggested word. It scales up briefly when `isUsed` becomes true. */
-export function WordChip({ term, isUsed, isPrompted = false }: WordChipProps) {
-  const scale = useSharedValue(1);
-  useEffect(() => {
-    if (isUsed) scale.set(withSequence(withTiming(1.15, { duration: 120 }), withSpring(1)));
-  }, [isUsed, scale]);
-  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+export function WordChip({ term, isUsed, isPrompted = false, isCue = false }: WordChipProps) {
   const unusedState = isPrompted ? "prompted" : "unused";
   const { className, icon, color } = stylesByState[isUsed ? "used" : unusedState];
 
   return (
-    <Animated.View style={scaleStyle}>
+    <PopView isActive={isUsed}>
       <View
         className={mergeClasses(
-          "min-h-9 flex-row items-center gap-1.5 rounded-card border py-1 pl-3 pr-3.5",
+          "min-h-9 flex-row items-center gap-1.5 rounded-card border py-1 pl-2.5 pr-3",
+          isCue ? "border-dashed" : "border-solid",
           className,
         )}
       >
@@ -49,6 +40,6 @@ export function WordChip({ term, isUsed, isPrompted = false }: WordChipProps) {
           {term}
         </AppText>
       </View>
-    </Animated.View>
+    </PopView>
   );
 }

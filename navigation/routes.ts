@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
-import type { Call } from "@/lib/api/schema.gen";
+import type { Call, Scenario } from "@/lib/api/schema.gen";
 
 export type TabParams = {
   Home: undefined;
@@ -20,9 +20,10 @@ export type StackParams = {
   Onboarding: undefined;
   Paywall: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  CallSetup: undefined;
-  Call: { call: Call; isManual: boolean };
-  CallSummary: { callId: string };
+  /** `missionId` takes precedence over `scenario`. `wordIds` are suggested before any other word. */
+  CallSetup: { missionId?: string; scenario?: Scenario; wordIds?: string[] } | undefined;
+  Call: { call: Call; isManual: boolean; isFromMemory: boolean };
+  CallSummary: { callId: string; unsentText?: string | null };
   CallTranscript: { callId: string };
   /** The screen itself sets `hasCard`, which is true until the session ends. */
   Study: { collectionId?: string; hasCard?: boolean } | undefined;

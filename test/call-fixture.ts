@@ -1,3 +1,5 @@
+import { delay } from "es-toolkit";
+
 import type { Call } from "@/lib/api/schema.gen";
 import { startCallController } from "@/lib/call/call-controller";
 import { getCallStatus, type CallState } from "@/lib/call/call-state";
@@ -6,6 +8,8 @@ import { ECHO_DELAY_MS } from "@/lib/call/learner-capture";
 import { buildNewCall, buildTutorTurn } from "./builders/call-events";
 import { TEST_TOKEN } from "./fakes/fake-server";
 import { createTestServices, type TestServices } from "./test-services";
+
+export const PRONUNCIATION_DURATION_MS = 2000;
 
 interface TestCallOptions {
   services?: TestServices;
@@ -19,13 +23,15 @@ export type TestCall = ReturnType<typeof startTestCall>;
 export function startTestCall(options: TestCallOptions = {}) {
   const { services = createTestServices(), call = buildNewCall(), isManual = false } = options;
   const callbacks = { onWordUsed: jest.fn(), onEnd: jest.fn(async (_state: CallState) => {}) };
-  const controller = startCallController(services, { call, token: TEST_TOKEN, isManual, ...callbacks });
+  const wordPlayer = { play: jest.fn(() => delay(PRONUNCIATION_DURATION_MS)), stop: jest.fn() };
+  const controller = startCallController(services, { call, token: TEST_TOKEN, isManual, wordPlayer, ...callbacks });
   services.socket.acceptConnection();
 
   return {
     ...services,
     ...callbacks,
     controller,
+    wordPlayer,
     getStatus: () => getCallStatus(controller.state.getState()),
     /** Lists the commands after `authenticate`. */
     listCommandTypes: () =>

@@ -1,14 +1,16 @@
 import { act, screen } from "@testing-library/react-native";
 
 import type { CallEvent, CallRequest } from "@/lib/api/schema.gen";
+import type { StackParams } from "@/navigation/routes";
 
 import { buildNewCall, buildTutorTurn } from "./builders/call-events";
+import { SCENES } from "./builders/missions";
 import { seedCollection } from "./builders/words";
 import { openTestDatabase, pressButton, renderApp } from "./render-app";
 import { createTestServices } from "./test-services";
 
 /** Opens Call setup for a learner with three due words. The fake server gives each call the ID "call-id". */
-export async function renderCallSetup(services = createTestServices()) {
+export async function renderCallSetup(services = createTestServices(), params?: StackParams["CallSetup"]) {
   const { words } = await seedCollection(await openTestDatabase(services), {
     words: [
       { term: "la leche", translation: "milk", state: {} },
@@ -16,10 +18,17 @@ export async function renderCallSetup(services = createTestServices()) {
       { term: "la cuenta", translation: "bill", state: {} },
     ],
   });
-  services.server.setHandler("POST /calls", (request: CallRequest) => buildNewCall({ ...request, id: "call-id" }));
+  services.server.setHandler("POST /calls", (request: CallRequest) =>
+    buildNewCall({
+      ...request,
+      id: "call-id",
+      mission: SCENES.flatMap((scene) => scene.missions).find(({ id }) => id === request.missionId),
+      suggestedWords: words,
+    }),
+  );
   const app = await renderApp(services);
-  await app.openScreen("CallSetup");
-  await screen.findByRole("heading", { name: "Due words to use" });
+  await app.openScreen("CallSetup", params);
+  await screen.findByRole("button", { name: "la leche, milk" });
   return { ...app, words };
 }
 

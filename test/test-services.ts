@@ -41,7 +41,11 @@ export function createTestServices(serverOptions: FakeServerOptions = {}) {
     microphone: createFakeMicrophone(),
     network: server.network,
     notifications: createFakeNotifications(),
-    screenReader: { isEnabled: createStore<boolean>(() => false), announce: jest.fn<void, [string]>() },
+    screenReader: {
+      isEnabled: createStore<boolean>(() => false),
+      announce: jest.fn<void, [string]>(),
+      moveFocus: jest.fn(),
+    },
     secureStorage: createMemoryStorage(),
     settingsStorage: createMemoryStorage(),
     socket: createFakeSocket(),

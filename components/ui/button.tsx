@@ -5,7 +5,7 @@ import { mergeClasses } from "@/lib/theme/merge-classes";
 
 import { AppText } from "./app-text";
 import { Icon, type IconName } from "./icon";
-import { Touchable } from "./touchable";
+import { Touchable, type TouchableProps } from "./touchable";
 
 const variants = {
   primary: { className: "bg-primary-fill", color: "on-fill" },
@@ -22,7 +22,7 @@ const sizes = {
   compact: { className: "gap-1.5 px-3", textVariant: "captionStrong", iconSize: 17 },
 } as const;
 
-interface ButtonProps {
+interface ButtonProps extends Pick<TouchableProps, "ref"> {
   label: string;
   onPress: () => void;
   /** Replaces `label` for assistive technology. It must start with `label`. */
@@ -45,11 +45,13 @@ export function Button({
   isLoading = false,
   isDisabled = false,
   className,
+  ref,
 }: ButtonProps) {
   const colors = useColors();
   const { color } = variants[variant];
   return (
     <Touchable
+      ref={ref}
       accessibilityLabel={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}

@@ -1,10 +1,12 @@
-import { Pressable, type PressableProps } from "react-native";
+import type { Ref } from "react";
+import { Pressable, type PressableProps, type View } from "react-native";
 
 import { mergeClasses } from "@/lib/theme/merge-classes";
 
 export interface TouchableProps extends PressableProps {
   /** Starts with the visible text, so that voice control can name the control. */
   accessibilityLabel: string;
+  ref?: Ref<View>;
 }
 
 /** The base of every control: labelled, at least 44 points wide and high, and dimmed while pressed. */

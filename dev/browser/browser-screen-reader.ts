@@ -14,5 +14,8 @@ export function createBrowserScreenReader(): ScreenReaderService {
     announce(message) {
       if (isEnabled) liveRegion.appendChild(document.createElement("p")).textContent = message;
     },
+    moveFocus(view) {
+      if (isEnabled) view.focus();
+    },
   };
 }

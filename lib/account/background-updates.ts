@@ -1,12 +1,13 @@
 import { getBody } from "@/lib/api/api-client";
 import { startDownloadUpdates } from "@/lib/downloads/download-updates";
+import { refreshScenes } from "@/lib/missions/missions";
 import type { AppServices } from "@/services/app-services";
 
 import type { Account } from "./account";
 import type { SessionStore } from "./session-store";
 
 /**
- * Syncs, renews the token and checks the entitlement now, on each return to the foreground and on each
+ * Syncs, and refreshes the token, the entitlement and the scenes, now, on each return to the foreground and on each
  * reconnection. Returns the function that stops it.
  */
 export function startBackgroundUpdates(account: Account, services: AppServices, sessionStore: SessionStore) {
@@ -18,15 +19,15 @@ export function startBackgroundUpdates(account: Account, services: AppServices, 
     if (isSignedIn) sessionStore.setState({ session });
   }
 
-  function refreshAccess() {
-    // After a failure the stored token and entitlement stay in use until the next attempt.
-    void Promise.allSettled([renewToken(), entitlement.refresh()]);
+  function refreshStoredValues() {
+    // After a failure the stored values stay in use until the next attempt.
+    void Promise.allSettled([renewToken(), entitlement.refresh(), refreshScenes(account.database, account.api)]);
   }
 
   function handleAvailabilityChange(isAvailable: boolean) {
     if (!isAvailable) return;
     sync.requestSync();
-    refreshAccess();
+    refreshStoredValues();
   }
 
   const unsubscribeFunctions = [
@@ -42,7 +43,7 @@ export function startBackgroundUpdates(account: Account, services: AppServices, 
     }),
   ];
   sync.start();
-  refreshAccess();
+  refreshStoredValues();
 
   return () => {
     unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());

@@ -1,5 +1,11 @@
 import { buildNewCall, buildTranscript, buildTutorTurn } from "@/test/builders/call-events";
-import { startLearnerTurn, startTestCall, startTutorTurn, waitForEchoDelay } from "@/test/call-fixture";
+import {
+  PRONUNCIATION_DURATION_MS,
+  startLearnerTurn,
+  startTestCall,
+  startTutorTurn,
+  waitForEchoDelay,
+} from "@/test/call-fixture";
 import { TEST_TOKEN } from "@/test/fakes/fake-server";
 
 jest.useFakeTimers();
@@ -78,7 +84,7 @@ describe("hands-free turns", () => {
     expect(call.getStatus()).toBe("listening");
   });
 
-  test.each(["isMuted", "isTyping"])("%s pauses the turn until it is cleared", async (control) => {
+  test.each(["isMuted", "isTyping", "isLookingUp"])("%s pauses the turn until it is cleared", async (control) => {
     const call = await startLearnerTurn();
 
     call.controller.setControls({ [control]: true });
@@ -110,6 +116,23 @@ describe("manual turns", () => {
     expect(call.socket.listCommands().at(-1)).toEqual({ type: "start_turn", sampleRate: 16_000, isManual: true });
   });
 
+  test.each([false, true])("the silence timeouts start with the turn (screen reader: %s)", async (isEnabled) => {
+    const call = await startTutorTurn({ isManual: true });
+    call.screenReader.isEnabled.setState(isEnabled);
+
+    await call.finishPlayback();
+
+    expect(call.socket.listCommands().at(-1)).toEqual({ type: "await_turn", hasExtendedTimeout: isEnabled });
+  });
+
+  test("typing stops the silence timeouts", async () => {
+    const call = await startLearnerTurn({ isManual: true });
+
+    call.controller.setControls({ isTyping: true });
+
+    expect(call.listCommandTypes()).toEqual(["await_turn", "pause_turn"]);
+  });
+
   test("unmuting does not reopen the microphone", async () => {
     const call = await startLearnerTurn({ isManual: true });
     call.controller.openTurn();
@@ -136,5 +159,46 @@ describe("typed turns", () => {
 
     expect(call.socket.listCommands().at(-1)).toEqual({ type: "text_turn", text: "Un café" });
     expect(call.tutorPlayback.listOpenQueues()).toEqual([]);
+  });
+});
+
+describe("help", () => {
+  test("simplifyLine closes the microphone and waits for the tutor", async () => {
+    const call = await startLearnerTurn();
+
+    call.controller.simplifyLine();
+
+    expect(call.listCommandTypes()).toEqual(["start_turn", "pause_turn", "simplify_line"]);
+    expect(call.getStatus()).toBe("thinking");
+  });
+
+  test("the microphone is closed while a hint plays, and opens after it", async () => {
+    const call = await startLearnerTurn();
+
+    call.controller.pronounceText("Un café, por favor.");
+    await jest.advanceTimersByTimeAsync(PRONUNCIATION_DURATION_MS);
+    expect(call.wordPlayer.play).toHaveBeenCalledWith({ text: "Un café, por favor.", lang: "es" });
+    expect(call.microphone.isCapturing()).toBe(false);
+
+    await waitForEchoDelay();
+    expect(call.microphone.isCapturing()).toBe(true);
+  });
+
+  test("a tutor line stops a hint that is playing", async () => {
+    const call = await startLearnerTurn();
+    call.controller.pronounceText("Un café, por favor.");
+
+    await call.receiveEvents(...buildTutorTurn());
+
+    expect(call.wordPlayer.stop).toHaveBeenCalled();
+  });
+
+  test("opening a hint is reported, and closing it is not", async () => {
+    const call = await startTutorTurn();
+
+    call.controller.toggleHint();
+    call.controller.toggleHint();
+
+    expect(call.listCommandTypes()).toEqual(["use_hint"]);
   });
 });

@@ -2,7 +2,7 @@ import { endReasonValues } from "@/lib/api/schema.gen";
 import { buildTutorTurn } from "@/test/builders/call-events";
 import { startLearnerTurn, startTutorTurn, waitForEchoDelay, type TestCall } from "@/test/call-fixture";
 
-import { OPEN_TURN_TIMEOUT_MS } from "./call-watchers";
+import { OPEN_TURN_TIMEOUT_MS } from "./call-controller";
 
 jest.useFakeTimers();
 

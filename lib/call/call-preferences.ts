@@ -13,13 +13,15 @@ export interface CallChoices {
   scenario: Scenario;
   lengthMinutes: (typeof CALL_LENGTHS_MINUTES)[number];
   turnMode: (typeof TURN_MODES)[number];
+  /** A suggested word shows its translation until it is used. */
+  isFromMemory: boolean;
 }
 
 export type CallPreferences = Awaited<ReturnType<typeof loadCallPreferences>>;
 
 /** Loads the latest choices in Call setup. The custom scenario is personal, so it comes from the account's calls. */
 export async function loadCallPreferences(storage: StorageService, database: Database) {
-  const defaults: CallChoices = { scenario: "cafe", lengthMinutes: 5, turnMode: "hands_free" };
+  const defaults: CallChoices = { scenario: "cafe", lengthMinutes: 5, turnMode: "hands_free", isFromMemory: false };
   const recentCalls = await listCalls(database, RECENT_CALL_COUNT);
   return {
     choices: await loadPersistentStore(storage, "callChoices", defaults),

@@ -12,8 +12,10 @@ import type { AppServices } from "@/services/app-services";
 
 import { startCallController, type CallController } from "./call-controller";
 import type { CallState } from "./call-state";
+import { countLearnerWords } from "./rate-call";
 
 export interface CallSession extends CallController {
+  call: Call;
   /** By the phone's clock, unlike `Call.startedAt`. */
   startedAt: number;
   /** True once the call has ended and its summary can be read from the phone. */
@@ -31,15 +33,15 @@ export function startCallSession(account: Account, services: AppServices, option
   const { call, isManual, onStorageError } = options;
   const startedAt = Date.now();
   const isFinished = createStore(() => false);
+  // Word audio from the previous screen would reach the microphone.
+  account.wordPlayer.stop();
 
   const controller = startCallController(services, {
     call,
     isManual,
     token: account.getToken() ?? "",
-    onWordUsed(usedWord) {
-      services.haptics.play("success");
-      recordCallReview(account.database, usedWord).catch(onStorageError);
-    },
+    wordPlayer: account.wordPlayer,
+    onWordUsed: (usedWord) => void recordCallReview(account.database, usedWord).catch(onStorageError),
     async onEnd(state) {
       await saveLocalResult(account, buildLocalResult(call, state, startedAt)).catch(onStorageError);
       isFinished.setState(true);
@@ -49,10 +51,11 @@ export function startCallSession(account: Account, services: AppServices, option
       if (call.isTrial) void Promise.allSettled([account.entitlement.refresh()]);
     },
   });
-  return { ...controller, startedAt, isFinished };
+  return { ...controller, call, startedAt, isFinished };
 }
 
-function buildLocalResult(call: Call, { outcome, turns, corrections, usedWords }: CallState, startedAt: number): Call {
+function buildLocalResult(call: Call, state: CallState, startedAt: number): Call {
+  const { outcome, turns, corrections, usedWords, completedGoalIds, hintTurnIds } = state;
   return {
     ...call,
     status: outcome === "dropped" || outcome === "server_error" ? "failed" : "ended",
@@ -64,6 +67,9 @@ function buildLocalResult(call: Call, { outcome, turns, corrections, usedWords }
     corrections,
     usedWords,
     usedWordIds: usedWords.map((usedWord) => usedWord.wordId),
+    completedGoalIds,
+    hintCount: hintTurnIds.length,
+    spokenWordCount: countLearnerWords(turns),
   };
 }
 

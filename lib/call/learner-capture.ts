@@ -1,12 +1,16 @@
+import { clamp } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
 import type { MicrophoneService } from "@/services/microphone/microphone-service";
 
-import { measureAudioLevel } from "./audio-level";
 import type { CallConnection } from "./call-connection";
 
 /** The microphone has no echo cancellation, so it opens only after the tutor's audio has decayed. */
 export const ECHO_DELAY_MS = 250;
+
+const FULL_SCALE = 32_768;
+const SILENCE_DBFS = -55;
+const LOUD_SPEECH_DBFS = -20;
 
 interface LearnerCaptureOptions {
   microphone: MicrophoneService;
@@ -54,4 +58,12 @@ export function createLearnerCapture({ microphone, connection, onFailure }: Lear
   }
 
   return { level, startStreaming, isStreaming: () => isStreaming };
+}
+
+/** Returns the loudness of 16-bit PCM, from 0 for silence to 1 for loud speech. */
+function measureAudioLevel(pcm: ArrayBuffer): number {
+  const samples = new Int16Array(pcm);
+  const meanSquare = samples.reduce((sum, sample) => sum + sample * sample, 0) / Math.max(samples.length, 1);
+  const dbfs = 20 * Math.log10(Math.sqrt(meanSquare) / FULL_SCALE);
+  return clamp((dbfs - SILENCE_DBFS) / (LOUD_SPEECH_DBFS - SILENCE_DBFS), 0, 1);
 }

@@ -1,5 +1,6 @@
 import type { Call, CallTurn } from "@/lib/api/schema.gen";
 import { buildCall } from "@/test/builders/history";
+import { WRONG_ORDER } from "@/test/builders/missions";
 
 import { rateCall, type CallRating } from "./rate-call";
 
@@ -17,6 +18,8 @@ test.each<[string, CallRating, Partial<Call>]>([
   ["has only one-word answers", "brief", { turns: buildTurns(5, "sí") }],
   ["used less than half of its words", "good", { turns: conversation, usedWordIds: ["a"] }],
   ["used most of its words", "great", { turns: conversation, usedWordIds: ["a", "b"] }],
+  ["reached every goal", "completed", { mission: WRONG_ORDER, completedGoalIds: ["complain", "eat", "pay"] }],
+  ["missed a goal", "good", { turns: conversation, mission: WRONG_ORDER, completedGoalIds: ["complain", "eat"] }],
 ])("a call that %s is %s", (_description, expected, overrides) => {
   expect(rateCall(buildCall({ suggestedWordIds: ["a", "b", "c"], ...overrides }))).toBe(expected);
 });

@@ -1,4 +1,5 @@
 import type { TargetLanguage, TutorAudioEvent, TutorTextEvent } from "@/lib/api/schema.gen";
+import type { WordPlayer } from "@/lib/audio/word-player";
 import type { AppServices } from "@/services/app-services";
 
 export const SLOW_PLAYBACK_RATE = 0.7;
@@ -13,9 +14,13 @@ interface PlaybackRequest {
   signal: AbortSignal;
 }
 
+interface TutorPlayerServices extends Pick<AppServices, "microphone" | "speech" | "tutorPlayback"> {
+  wordPlayer: WordPlayer;
+}
+
 /** Plays the latest tutor line from the server's audio, or with the phone's voice when that is unavailable. */
 export function createTutorPlayer(
-  { microphone, speech, tutorPlayback }: Pick<AppServices, "microphone" | "speech" | "tutorPlayback">,
+  { microphone, speech, tutorPlayback, wordPlayer }: TutorPlayerServices,
   lang: TargetLanguage,
 ) {
   let sentences: TutorAudioEvent[] = [];
@@ -65,5 +70,15 @@ export function createTutorPlayer(
     playAudio(request).then(finishPlayback, finishPlayback);
   }
 
-  return { addSentence, playLine };
+  /** Plays a hint or a word, and calls `onFinish` as `playLine` does. */
+  function playText(text: string, signal: AbortSignal, onFinish: () => void) {
+    signal.addEventListener("abort", wordPlayer.stop);
+    const finishPlayback = () => !signal.aborted && onFinish();
+    microphone
+      .stopCapture()
+      .then(() => (signal.aborted ? undefined : wordPlayer.play({ text, lang })))
+      .then(finishPlayback, finishPlayback);
+  }
+
+  return { addSentence, playLine, playText };
 }

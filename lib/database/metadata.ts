@@ -6,7 +6,8 @@ import { metadata } from "./schema";
 
 export type CursorKey = `${"collection" | "enrollment" | "word" | "review" | "call"}Cursor`;
 
-type MetadataKey = CursorKey | "builtinVersion" | "clockOffsetMs" | "lastPlayedCollectionId" | "isStudyAudioEnabled";
+type MetadataKey =
+  CursorKey | "builtinVersion" | "clockOffsetMs" | "lastPlayedCollectionId" | "scenes" | "isStudyAudioEnabled";
 
 export async function getMetadata(executor: Executor, key: MetadataKey): Promise<string | undefined> {
   const row = await executor.select().from(metadata).where(eq(metadata.key, key)).get();

@@ -12,7 +12,7 @@ import {
 } from "@/test/builders/words";
 import { createTestDatabase } from "@/test/fakes/sqljs-database";
 
-import { suggestCallWords } from "./suggest-call-words";
+import { listCallWordCandidates, suggestCallWords, swapCallWord } from "./suggest-call-words";
 
 const NOW = Date.UTC(2026, 5, 1);
 const milk = buildBuiltinWord({ term: "la leche" });
@@ -55,3 +55,26 @@ test.each(["cafe", "free_talk", "custom"] as const)(
     expect(await listSuggestedTerms(scenario, NON_SUBSCRIBER_SCOPE)).toEqual(["la leche", "la cuenta"]);
   },
 );
+
+test("the scenario's new words are the first spare words", async () => {
+  await seedCollection(database, { words: [..."abcdef"].map((term, index) => ({ term, state: { dueAt: index } })) });
+
+  const candidates = await listCallWordCandidates(database, SUBSCRIBER_SCOPE, "cafe");
+
+  expect(candidates.map((word) => word.term)).toEqual([..."abcde", "la leche", "la cuenta", "f"]);
+});
+
+test("preferred words precede the suggested ones", async () => {
+  await seedCollection(database, { words: [{ term: "due", state: { dueAt: 0 } }] });
+
+  const candidates = await listCallWordCandidates(database, SUBSCRIBER_SCOPE, "cafe", [milk.id]);
+
+  expect(candidates.map((word) => word.term)).toEqual(["la leche", "due", "la cuenta"]);
+});
+
+test.each([
+  { candidates: "abcdefg", expected: "afcdegb" },
+  { candidates: "abc", expected: "abc" },
+])("swapping the second of $candidates gives $expected", ({ candidates, expected }) => {
+  expect(swapCallWord([...candidates], 1)).toEqual([...expected]);
+});

@@ -60,7 +60,7 @@ export const legal = {
       },
       {
         heading: "Calls",
-        body: "Dilo uses the microphone only during a call. Your voice is sent to our server, turned into text and discarded. We store the transcript, corrections and words you used, with the time, length and situation of the call. To write Luna’s replies, we may pass that text to a language model that we run ourselves.",
+        body: "Dilo uses the microphone only during a call. Your voice is sent to our server, turned into text and discarded. We store the transcript, corrections and words you used, with the time, length, situation and goals of the call. Luna also remembers your job, pet, hobby and usual order if you mention them; you can see and erase these in Settings. To write Luna’s replies, we may pass that text to a language model that we run ourselves.",
       },
       {
         heading: "Purchases",

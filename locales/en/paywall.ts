@@ -2,7 +2,7 @@ export const paywall = {
   title: "Unlock everything\nin Dilo",
   trialTitle: "Try everything\nfree for {{trialDays}} days",
   benefits: {
-    calls: "Calls with Luna in every situation",
+    calls: "Calls with Luna: 27 missions and free talk",
     words: "All collections, and your own words",
     extras: "Listen mode, offline study and widget",
   },

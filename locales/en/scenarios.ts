@@ -1,8 +1,8 @@
 export const scenarios = {
-  cafe: "Café order",
-  interview: "Job interview",
-  airport: "Airport check-in",
-  doctor: "Doctor visit",
+  cafe: "Café",
+  interview: "Interview",
+  airport: "Airport",
+  doctor: "Doctor",
   hotel: "Hotel",
   shop: "Shop",
   directions: "Directions",

@@ -62,7 +62,7 @@ export const legal: typeof en.legal = {
       },
       {
         heading: "Llamadas",
-        body: "Dilo solo usa el micrófono durante una llamada. Tu voz se envía a nuestro servidor, se convierte en texto y se descarta. Guardamos la transcripción, las correcciones y las palabras que usaste, junto con la hora, la duración y la situación de la llamada. Para redactar las respuestas de Luna, podemos pasar ese texto a un modelo de lenguaje que alojamos nosotros.",
+        body: "Dilo solo usa el micrófono durante una llamada. Tu voz se envía a nuestro servidor, se convierte en texto y se descarta. Guardamos la transcripción, las correcciones y las palabras que usaste, junto con la hora, la duración, la situación y los objetivos de la llamada. Luna también recuerda tu trabajo, tu mascota, tu afición y lo que sueles pedir si se lo cuentas; puedes verlo y borrarlo en Ajustes. Para redactar las respuestas de Luna, podemos pasar ese texto a un modelo de lenguaje que alojamos nosotros.",
       },
       {
         heading: "Compras",

@@ -4,7 +4,7 @@ export const paywall: typeof en.paywall = {
   title: "Desbloquea\ntodo Dilo",
   trialTitle: "Pruébalo todo\ngratis {{trialDays}} días",
   benefits: {
-    calls: "Llamadas con Luna en cualquier situación",
+    calls: "27 misiones y charla libre con Luna",
     words: "Todas las colecciones y tus palabras",
     extras: "Modo Escuchar, descargas y widget",
   },

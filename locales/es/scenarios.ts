@@ -1,10 +1,10 @@
 import type { en } from "../en";
 
 export const scenarios: typeof en.scenarios = {
-  cafe: "En la cafetería",
-  interview: "Entrevista de trabajo",
-  airport: "En el aeropuerto",
-  doctor: "Visita al médico",
+  cafe: "Cafetería",
+  interview: "Entrevista",
+  airport: "Aeropuerto",
+  doctor: "Médico",
   hotel: "Hotel",
   shop: "Tienda",
   directions: "Direcciones",
@@ -12,5 +12,5 @@ export const scenarios: typeof en.scenarios = {
   meeting: "Gente nueva",
   free_talk: "Charla libre",
   my_words: "Mis palabras",
-  custom: "Tu propio tema",
+  custom: "Tu tema",
 };

@@ -1,18 +1,24 @@
 import { act, screen, userEvent } from "@testing-library/react-native";
 
-import { buildNewCall } from "@/test/builders/call-events";
+import type { ScenarioMatch } from "@/lib/api/schema.gen";
+import { saveCall } from "@/lib/call-history/call-history";
+import { buildNewCall, buildWordUsed } from "@/test/builders/call-events";
+import { buildCompletedCall, LUNCH, SORE_THROAT, WRONG_ORDER } from "@/test/builders/missions";
 import { seedCollection } from "@/test/builders/words";
 import { createErrorResponse } from "@/test/fakes/fake-server";
 import { enterText, pressButton } from "@/test/render-app";
 import { renderCallSetup } from "@/test/render-call";
 import { createTestServices } from "@/test/test-services";
 
+jest.useFakeTimers();
+
 const selectOption = (name: string | RegExp) => userEvent.press(screen.getByRole("radio", { name }));
 const waitForCallScreen = () => screen.findByText("Calling Luna…");
 
-async function selectTurnMode(name: RegExp) {
-  await pressButton(/^How you answer/);
-  await selectOption(name);
+async function selectCallOptions(...names: (string | RegExp)[]) {
+  await pressButton(/Call options$/);
+  for (const name of names) await selectOption(name);
+  await pressButton("Done");
 }
 
 test("acceptance check 7: offline, the message appears and the start button is disabled", async () => {
@@ -39,14 +45,14 @@ test("acceptance check 9: a denied microphone shows the explanation and creates 
 test("creates the call with the chosen scenario and length, and the due words", async () => {
   const { services, words } = await renderCallSetup();
 
-  await selectOption("Doctor visit");
-  await selectOption("10 min");
+  await selectOption(/^Doctor/);
+  await selectCallOptions("10 min");
   await pressButton("Call Luna");
   await waitForCallScreen();
 
   const suggestedWordIds = expect.arrayContaining(words.map((word) => word.id));
   expect(services.server.listRequestBodies("POST /calls")).toMatchObject([
-    { scenario: "doctor", lengthMinutes: 10, inputMode: "voice", suggestedWordIds },
+    { scenario: "doctor", missionId: SORE_THROAT.id, lengthMinutes: 10, inputMode: "voice", suggestedWordIds },
   ]);
 });
 
@@ -72,15 +78,14 @@ test("sends the pending profile and words before it creates the call", async () 
 
 test("remembers the choices", async () => {
   const { openScreen } = await renderCallSetup();
-  const choices = ["Free talk", "15 min"];
-  for (const name of choices) await selectOption(name);
-  await selectTurnMode(/^Tap to talk/);
+  await selectOption("Free talk");
+  await selectCallOptions("15 min", /^Tap to talk/);
 
   await pressButton("Close");
   await openScreen("CallSetup");
 
-  for (const name of choices) expect(await screen.findByRole("radio", { name })).toBeChecked();
-  expect(screen.getByRole("button", { name: "How you answer, Tap to talk" })).toBeOnTheScreen();
+  expect(await screen.findByRole("radio", { name: "Free talk" })).toBeChecked();
+  expect(screen.getByRole("button", { name: "15 min, Tap to talk, Call options" })).toBeOnTheScreen();
 });
 
 test.each([
@@ -97,15 +102,130 @@ test.each([
   expect(services.server.listRequestBodies("POST /calls")).toEqual([]);
 });
 
-test("sends the text of a custom scenario", async () => {
-  const { services } = await renderCallSetup();
-  await selectOption("Your own");
+describe("a custom scenario", () => {
+  async function describeScenario(match: ScenarioMatch) {
+    const app = await renderCallSetup();
+    app.services.server.setHandler("POST /scenes/match", () => match);
+    await selectOption("Your own");
+    await enterText("Describe the situation", " Sending a coffee back ");
+    return app;
+  }
 
-  await enterText("Describe the situation", " Returning shoes ");
-  await pressButton("Call Luna");
-  await waitForCallScreen();
+  test.each<{ match: ScenarioMatch; expected: string }>([
+    { match: { kind: "scene", mission: WRONG_ORDER }, expected: "Café: The wrong order" },
+    { match: { kind: "topic", topic: { en: "television", es: "la televisión" } }, expected: "A chat about television" },
+    { match: { kind: "language_model" }, expected: "Luna will improvise" },
+    { match: { kind: "none" }, expected: "Luna can’t play this yet" },
+  ])("shows a match of the kind $match.kind before the call", async ({ match, expected }) => {
+    await describeScenario(match);
 
-  expect(services.server.listRequestBodies("POST /calls")).toMatchObject([{ customScenario: "Returning shoes" }]);
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+  });
+
+  test("is sent with the call", async () => {
+    const { services } = await describeScenario({ kind: "scene", mission: WRONG_ORDER });
+
+    await pressButton("Call Luna");
+    await waitForCallScreen();
+
+    expect(services.server.listRequestBodies("POST /calls")).toMatchObject([
+      { customScenario: "Sending a coffee back" },
+    ]);
+  });
+
+  test("without a match offers free talk", async () => {
+    const { services } = await describeScenario({ kind: "none" });
+
+    await pressButton("Start free talk");
+    await waitForCallScreen();
+
+    expect(services.server.listRequestBodies("POST /calls")).toMatchObject([{ scenario: "free_talk" }]);
+  });
+});
+
+describe("missions", () => {
+  test("a scene shows its progress and opens on its first open mission", async () => {
+    const { account } = await renderCallSetup();
+
+    await act(() => saveCall(account.database, buildCompletedCall(WRONG_ORDER)));
+
+    expect(await screen.findByRole("radio", { name: "Café, 1 of 2 missions completed" })).toBeChecked();
+    expect(screen.getByLabelText("Ask for a table, to do")).toBeOnTheScreen();
+  });
+
+  test("any mission of the scene can be chosen", async () => {
+    const { services } = await renderCallSetup();
+    await pressButton(/^Café · 1 of 2/);
+
+    await selectOption(/^Lunch for three/);
+    await pressButton("Call Luna");
+    await waitForCallScreen();
+
+    expect(services.server.listRequestBodies("POST /calls")).toMatchObject([{ scenario: "cafe", missionId: LUNCH.id }]);
+  });
+
+  test("the route's mission selects its scene", async () => {
+    await renderCallSetup(createTestServices(), { missionId: SORE_THROAT.id });
+
+    expect(screen.getByRole("radio", { name: /^Doctor/ })).toBeChecked();
+  });
+
+  test("the doctor scene says that it is language practice", async () => {
+    await renderCallSetup();
+
+    await selectOption(/^Doctor/);
+
+    expect(screen.getByText("This is language practice, not medical advice.")).toBeOnTheScreen();
+  });
+
+  test("a scene can be called when the scenes could not be loaded", async () => {
+    const services = createTestServices();
+    services.server.setHandler("GET /scenes", () => createErrorResponse(503, "service_unavailable"));
+    await renderCallSetup(services);
+
+    await pressButton("Call Luna");
+
+    expect(await waitForCallScreen()).toBeOnTheScreen();
+  });
+});
+
+describe("suggested words", () => {
+  async function renderWithSpareWord() {
+    const { account } = await renderCallSetup();
+    await act(() =>
+      seedCollection(account.database, { words: ["el té", "la tarta", "el zumo"].map((term) => ({ term })) }),
+    );
+    await screen.findByRole("button", { name: /^la tarta/ });
+  }
+
+  test("one word can be swapped", async () => {
+    await renderWithSpareWord();
+    await pressButton("la leche, milk");
+
+    await pressButton("Swap la leche");
+
+    expect(screen.getByRole("button", { name: "Swap el zumo" })).toBeOnTheScreen();
+    expect(screen.queryByText("la leche")).toBeNull();
+  });
+
+  test("all words can be swapped at once", async () => {
+    await renderWithSpareWord();
+
+    await pressButton("Swap all words");
+
+    expect(screen.getByRole("button", { name: /^el zumo/ })).toBeOnTheScreen();
+  });
+
+  test("from memory, a chip shows the translation until the word is used", async () => {
+    const { services, words } = await renderCallSetup();
+    await selectCallOptions("From memory");
+    await pressButton("Call Luna");
+    expect(await screen.findByRole("button", { name: "milk, not used yet" })).toBeOnTheScreen();
+
+    await act(async () => services.socket.emitEvents(buildWordUsed(words[0].id)));
+
+    expect(screen.getByRole("button", { name: "la leche, used" })).toBeOnTheScreen();
+  });
 });
 
 test("offers a typed call when voice is unavailable", async () => {
@@ -123,7 +243,7 @@ test("offers a typed call when voice is unavailable", async () => {
 test("a typed call asks for no microphone permission", async () => {
   const { services } = await renderCallSetup();
 
-  await selectTurnMode(/^Type/);
+  await selectCallOptions(/^Type/);
   await pressButton("Call Luna");
   await waitForCallScreen();
 
@@ -148,7 +268,7 @@ describe("a non-subscriber", () => {
     await renderCallSetup(createServices(true));
 
     expect(screen.getByText("Your free 3-minute call")).toBeOnTheScreen();
-    expect(screen.queryByRole("radio", { name: "5 min" })).toBeNull();
+    expect(screen.getByRole("button", { name: /^3 min/ })).toBeOnTheScreen();
   });
 
   test("gets the Paywall after the free call, and the call after a purchase", async () => {

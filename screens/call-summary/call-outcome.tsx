@@ -7,10 +7,14 @@ import type { LunaExpression } from "@/components/luna/luna-face";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
+import { PopView } from "@/components/ui/pop-view";
+import { useCallTitle } from "@/hooks/use-missions";
 import type { Call } from "@/lib/api/schema.gen";
 import { rateCall, type CallRating } from "@/lib/call/rate-call";
+import { formatMinutesAndSeconds } from "@/lib/i18n/format-duration";
 
 const expressionsByRating: Record<CallRating, LunaExpression> = {
+  completed: "happy",
   great: "happy",
   good: "happy",
   brief: "listening",
@@ -22,48 +26,66 @@ const expressionsByRating: Record<CallRating, LunaExpression> = {
 const noteIcons = {
   dropped: "cloud-offline",
   unconnected: "cloud-offline",
+  server_error: "alert-circle",
   silent: "bulb",
   silence_timeout: "time",
 } as const;
 
-/** The summary's headline, and a note when the call did not run its course. */
-export function CallOutcome({ call, onCallAgain }: { call: Call; onCallAgain: () => void }) {
+export function CallHeadline({ call }: { call: Call }) {
   const { t } = useTranslation();
+  const title = useCallTitle(call);
   const rating = rateCall(call);
-  const note = selectNote(call, rating);
   // Luna praises in the language of the call.
-  const headlineLang = rating === "great" ? call.lang : undefined;
+  const headlineLang = rating === "completed" || rating === "great" ? call.lang : undefined;
   const date = new Date(call.startedAt);
   return (
-    <>
-      <View className="flex-row items-center gap-3 pt-1">
+    <View className="flex-row items-center gap-3 pt-1">
+      <PopView isActive={rating === "completed"}>
         <Luna size={92} expression={expressionsByRating[rating]} />
-        <View className="flex-1">
-          <AppText role="heading" variant="title" accessibilityLanguage={headlineLang}>
-            {t(`call.summary.headlines.${rating}`, { lng: headlineLang })}
+      </PopView>
+      <View className="flex-1">
+        <AppText role="heading" variant="title" accessibilityLanguage={headlineLang}>
+          {t(`call.summary.headlines.${rating}`, { lng: headlineLang })}
+        </AppText>
+        <AppText color="muted" numberOfLines={3}>
+          {title} · {formatMinutesAndSeconds(call.durationSec)}
+        </AppText>
+        {!isToday(date) && (
+          <AppText variant="caption" color="muted">
+            {t("call.summary.date", { date })}
           </AppText>
-          <AppText color="muted" numberOfLines={3}>
-            {call.customScenario
-              ? t("call.summary.customSubtitle", { text: call.customScenario })
-              : t("call.summary.subtitle", { scenario: t(`scenarios.${call.scenario}`) })}
-          </AppText>
-          {!isToday(date) && (
-            <AppText variant="caption" color="muted">
-              {t("call.summary.date", { date })}
-            </AppText>
-          )}
-        </View>
+        )}
       </View>
-      {note && (
-        <Notice hue="warning" icon={noteIcons[note]} message={t(`call.summary.notes.${note}`)}>
-          <Button label={t("call.summary.callAgain")} icon="call" size="compact" onPress={onCallAgain} />
-        </Notice>
-      )}
-    </>
+    </View>
   );
 }
 
-function selectNote({ endReason }: Call, rating: CallRating) {
+interface CallNoteProps {
+  call: Call;
+  unsentText: string | null | undefined;
+  onCallAgain: () => void;
+}
+
+/** Explains why a call did not run its course. It renders nothing for one that did. */
+export function CallNote({ call, unsentText, onCallAgain }: CallNoteProps) {
+  const { t } = useTranslation();
+  const note = selectNote(call);
+  if (!note) return null;
+  return (
+    <Notice hue="warning" icon={noteIcons[note]} message={t(`call.summary.notes.${note}`)}>
+      {unsentText ? (
+        <AppText variant="bodyStrong" selectable>
+          {t("call.unsentLine", { text: unsentText })}
+        </AppText>
+      ) : null}
+      <Button label={t("call.summary.callAgain")} icon="call" size="compact" onPress={onCallAgain} />
+    </Notice>
+  );
+}
+
+function selectNote(call: Call) {
+  const rating = rateCall(call);
+  if (call.endReason === "server_error") return call.endReason;
   if (rating === "dropped" || rating === "unconnected" || rating === "silent") return rating;
-  return endReason === "silence_timeout" ? endReason : null;
+  return call.endReason === "silence_timeout" ? call.endReason : null;
 }

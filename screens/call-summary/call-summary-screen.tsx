@@ -1,24 +1,41 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { formatMissionPosition } from "@/components/missions/format-mission-position";
+import { GoalList } from "@/components/missions/goal-list";
+import { MissionTile } from "@/components/missions/mission-tile";
 import { ScreenContainer } from "@/components/screen-container";
+import { SpeakButton } from "@/components/speak-button";
+import { StatTiles } from "@/components/stat-tiles";
+import { CorrectionText } from "@/components/transcript/correction-text";
 import { TrialCallCard } from "@/components/trial-call-card";
 import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
 import { FadeInView } from "@/components/ui/fade-in-view";
+import { ListCard } from "@/components/ui/list-card";
+import { ListRow } from "@/components/ui/list-row";
+import { Section } from "@/components/ui/section";
 import { useEntitlement } from "@/hooks/use-account";
+import { useInterfaceLang } from "@/hooks/use-interface-lang";
+import { useMissions } from "@/hooks/use-missions";
+import type { Call } from "@/lib/api/schema.gen";
+import { countLearnerWords } from "@/lib/call/rate-call";
+import { findNextMission, isMissionCompleted } from "@/lib/missions/missions";
 import type { ScreenProps } from "@/navigation/routes";
 
-import { CallOutcome } from "./call-outcome";
-import { CallStats } from "./call-stats";
-import { CorrectionsSection } from "./corrections-section";
+import { CallHeadline, CallNote } from "./call-outcome";
 import { NewWordsSection } from "./new-words-section";
 import { StoredCall } from "./stored-call";
 import { SuggestedWordSections } from "./suggested-word-sections";
 
 export function CallSummaryScreen({ navigation, route }: ScreenProps<"CallSummary">) {
   const { t } = useTranslation();
-  const { callId } = route.params;
+  const { callId, unsentText } = route.params;
   const { isSubscribed, isTrialCallAvailable } = useEntitlement();
+
+  function repeatCall({ scenario, mission }: Call) {
+    navigation.replace("CallSetup", { scenario, missionId: scenario === "custom" ? undefined : mission?.id });
+  }
 
   const footer = (
     <View className="flex-row flex-wrap gap-3">
@@ -38,20 +55,79 @@ export function CallSummaryScreen({ navigation, route }: ScreenProps<"CallSummar
         {(call) => (
           <FadeInView>
             <View className="gap-3">
-              <CallOutcome call={call} onCallAgain={() => navigation.replace("CallSetup")} />
+              <CallHeadline call={call} />
+              <CallNote call={call} unsentText={unsentText} onCallAgain={() => repeatCall(call)} />
+              {call.mission && (
+                <Card className={isMissionCompleted(call) ? "border-success-outline bg-success-tint" : undefined}>
+                  <GoalList goals={call.mission.goals} completedGoalIds={call.completedGoalIds} />
+                </Card>
+              )}
               <CallStats call={call} />
+              {call.corrections.length > 0 && <CorrectionsSection call={call} />}
               {!isSubscribed && !isTrialCallAvailable && (
                 <TrialCallCard>
                   <Button label={t("call.summary.seePlans")} onPress={() => navigation.navigate("Paywall")} />
                 </TrialCallCard>
               )}
+              <NextMissionSection call={call} onOpen={(missionId) => navigation.replace("CallSetup", { missionId })} />
               <SuggestedWordSections call={call} />
-              {call.corrections.length > 0 && <CorrectionsSection call={call} />}
               {call.newWords.length > 0 && <NewWordsSection call={call} />}
             </View>
           </FadeInView>
         )}
       </StoredCall>
     </ScreenContainer>
+  );
+}
+
+function CallStats({ call }: { call: Call }) {
+  const { t } = useTranslation();
+  const { usedWordIds, suggestedWordIds, hintCount = 0, spokenWordCount = countLearnerWords(call.turns) } = call;
+  const wordCountKey = call.inputMode === "voice" ? "spokenWords" : "typedWords";
+  const stats = [
+    { hue: "success", value: `${usedWordIds.length} / ${suggestedWordIds.length}`, label: t("call.summary.usedWords") },
+    { hue: "primary", value: spokenWordCount, label: t(`call.summary.${wordCountKey}`, { count: spokenWordCount }) },
+    { hue: "warning", value: hintCount, label: t("call.summary.hints", { count: hintCount }) },
+  ] as const;
+  return <StatTiles stats={stats} />;
+}
+
+function CorrectionsSection({ call: { corrections, lang } }: { call: Call }) {
+  const { t } = useTranslation();
+  return (
+    <Section title={t("call.summary.sayItBetter")}>
+      <ListCard>
+        {corrections.map((correction, index) => (
+          <View key={index} className="flex-row items-center gap-3 py-3">
+            <View className="flex-1">
+              <CorrectionText correction={correction} lang={lang} />
+            </View>
+            <SpeakButton text={correction.correctedText} lang={lang} />
+          </View>
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
+
+/** Offers the call's own mission while it is open, and otherwise the next one. */
+function NextMissionSection({ call, onOpen }: { call: Call; onOpen: (missionId: string) => void }) {
+  const { t } = useTranslation();
+  const interfaceLang = useInterfaceLang();
+  const { data: missions = [] } = useMissions();
+  const openMission = missions.find(({ id, isCompleted }) => id === call.mission?.id && !isCompleted);
+  const mission = openMission ?? findNextMission(missions, call.mission?.scenario);
+  if (!mission) return null;
+  return (
+    <Section title={t(openMission ? "call.summary.retryMission" : "call.summary.nextMission")}>
+      <ListCard>
+        <ListRow
+          title={mission.title[interfaceLang]}
+          subtitle={formatMissionPosition(t, missions, mission)}
+          leading={<MissionTile mission={mission} />}
+          onPress={() => onOpen(mission.id)}
+        />
+      </ListCard>
+    </Section>
   );
 }

@@ -2,14 +2,16 @@ import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import type { Call } from "@/lib/api/schema.gen";
 import { saveCall } from "@/lib/call-history/call-history";
+import { deleteWord } from "@/lib/words/word-mutations";
 import { findWordsByTerms } from "@/lib/words/word-queries";
-import { CORRECTION } from "@/test/builders/call-events";
+import { CORRECTION, SECOND_CORRECTION } from "@/test/builders/call-events";
 import { buildCall, buildUsedWord } from "@/test/builders/history";
+import { WRONG_ORDER } from "@/test/builders/missions";
 import { seedCollection } from "@/test/builders/words";
 import { openTestDatabase, pressButton, renderApp } from "@/test/render-app";
 import { createTestServices } from "@/test/test-services";
 
-/** Opens, offline, the summary of a past call in which one of three due words was used. */
+/** Opens, offline, the summary of a past call in which one of three due words was used, and a new word was not. */
 async function renderSummary(overrides: Partial<Call> = {}, services = createTestServices()) {
   const database = await openTestDatabase(services);
   const { words } = await seedCollection(database, {
@@ -18,10 +20,12 @@ async function renderSummary(overrides: Partial<Call> = {}, services = createTes
       { term: "la leche", state: {} },
       { term: "el azúcar", state: {} },
       { term: "la cuenta", state: {} },
+      { term: "la tarta" },
     ],
   });
   const call = buildCall({
     suggestedWordIds: words.map((word) => word.id),
+    suggestedWords: words.map(({ id, term, translation }) => ({ id, term, translation })),
     usedWords: [buildUsedWord(words[0].id)],
     corrections: [CORRECTION],
     newWords: [{ term: "la propina", translation: "tip", example: null }],
@@ -33,13 +37,13 @@ async function renderSummary(overrides: Partial<Call> = {}, services = createTes
   await act(async () => services.network.isOnline.setState(false));
   await app.openScreen("CallSummary", { callId: call.id });
   await screen.findByRole("heading", { name: "Still to practise" });
-  return { ...app, findAddedWords: () => findWordsByTerms(app.account.database, "es", ["la propina"]) };
+  return { ...app, words, findAddedWords: () => findWordsByTerms(app.account.database, "es", ["la propina"]) };
 }
 
 test("lists the used word with its next review, and the words that are still due", async () => {
   await renderSummary();
 
-  expect(screen.getByLabelText("5:00 Duration")).toBeOnTheScreen();
+  expect(screen.getByText("Café · 5:00")).toBeOnTheScreen();
   expect(screen.getByText("Next in 6 days")).toBeOnTheScreen();
   expect(screen.getByLabelText("el azúcar, not used yet")).toBeOnTheScreen();
   expect(screen.getAllByText("Due now")).toHaveLength(2);
@@ -96,4 +100,47 @@ test("offers to call again after a dropped call", async () => {
   await pressButton("Call again");
 
   expect(await screen.findByRole("heading", { name: "Situation" })).toBeOnTheScreen();
+});
+
+test("an unused word that was never studied is new, not due", async () => {
+  await renderSummary();
+
+  expect(screen.getByText("New")).toBeOnTheScreen();
+});
+
+test("a used word keeps its term after it is deleted", async () => {
+  const { account, words } = await renderSummary();
+
+  await act(() => deleteWord(account.database, words[0].id));
+
+  expect(await screen.findByText("Deleted")).toBeOnTheScreen();
+  expect(screen.getByLabelText("la leche, used")).toBeOnTheScreen();
+});
+
+test("lists every correction of a turn with its own explanation", async () => {
+  await renderSummary({ corrections: [CORRECTION, SECOND_CORRECTION] });
+
+  expect(screen.getByText(CORRECTION.explanation)).toBeOnTheScreen();
+  expect(screen.getByText(SECOND_CORRECTION.explanation)).toBeOnTheScreen();
+});
+
+test("does not blame the connection for a server error", async () => {
+  await renderSummary({ status: "failed", endReason: "server_error" });
+
+  expect(screen.getByText(/went wrong on our side/)).toBeOnTheScreen();
+});
+
+test("a completed mission leads to the next one", async () => {
+  await renderSummary({ mission: WRONG_ORDER, completedGoalIds: ["complain", "eat", "pay"] });
+
+  await pressButton("Lunch for three, Café · 2 of 2");
+
+  expect(await screen.findByLabelText("Ask for a table, to do")).toBeOnTheScreen();
+});
+
+test("an unfinished mission shows its open goal and is offered again", async () => {
+  await renderSummary({ mission: WRONG_ORDER, completedGoalIds: ["complain", "eat"] });
+
+  expect(screen.getByLabelText("Ask for the bill, to do")).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: "The wrong order, Café · 1 of 2" })).toBeOnTheScreen();
 });

@@ -1,19 +1,25 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { OptionSheet } from "@/components/option-sheet";
+import { AddWordButton } from "@/components/transcript/add-word-button";
+import { AppText } from "@/components/ui/app-text";
 import { ListCard } from "@/components/ui/list-card";
 import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
+import { useSubscriptionGate } from "@/hooks/use-subscription-gate";
+import { useToast } from "@/hooks/use-toast";
 import type { Call } from "@/lib/api/schema.gen";
 import { CALLS_THEME } from "@/lib/words/collection";
 import { listCollections } from "@/lib/words/collection-queries";
-
-import { NewWordRow } from "./new-word-row";
+import { isVocabularyError } from "@/lib/words/vocabulary-error";
 
 export function NewWordsSection({ call: { newWords, lang } }: { call: Call }) {
   const { t } = useTranslation();
+  const toast = useToast();
+  const requireSubscription = useSubscriptionGate();
   // Null stands for "From my calls", which may not exist yet.
   const [collectionId, setCollectionId] = useState<string | null>(null);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -21,20 +27,33 @@ export function NewWordsSection({ call: { newWords, lang } }: { call: Call }) {
     listCollections(database, { ...scope, targetLang: lang }),
   );
 
-  const callsCollectionTitle = t("call.summary.callsCollection");
   const options = [
-    { value: null, title: callsCollectionTitle },
+    { value: null, title: t("call.summary.callsCollection") },
     ...collections
       .filter(({ isBuiltin, theme }) => !isBuiltin && theme !== CALLS_THEME)
       .map(({ id, title }) => ({ value: id, title })),
   ];
-  const destination = collectionId ? { collectionId } : { callsCollectionTitle };
+
+  function handleAdditionError(error: Error, retryAddition: () => void) {
+    if (isVocabularyError(error, "subscription_required")) requireSubscription(retryAddition);
+    else toast.showError(error);
+  }
 
   return (
     <Section title={t("call.summary.newWords")}>
       <ListCard>
         {newWords.map((word) => (
-          <NewWordRow key={word.term} word={word} lang={lang} destination={destination} />
+          <View key={word.term} className="flex-row items-center gap-3 py-2">
+            <View accessible className="flex-1">
+              <AppText variant="strong" accessibilityLanguage={lang}>
+                {word.term}
+              </AppText>
+              <AppText variant="caption" color="muted">
+                {word.translation}
+              </AppText>
+            </View>
+            <AddWordButton word={word} lang={lang} collectionId={collectionId} onError={handleAdditionError} />
+          </View>
         ))}
         <ListRow
           title={t("call.summary.destination")}

@@ -12,11 +12,18 @@ import { ListCard } from "@/components/ui/list-card";
 import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
-import type { Call } from "@/lib/api/schema.gen";
+import type { Call, TargetLanguage } from "@/lib/api/schema.gen";
 import { isDue, type ReviewState } from "@/lib/review/schedule-review";
-import { formatDuration } from "@/lib/i18n/format-duration";
+import { formatTimeUntilDue } from "@/lib/i18n/format-duration";
 import type { Word } from "@/lib/words/word";
 import { getWords } from "@/lib/words/word-queries";
+
+interface CallWord {
+  id: string;
+  term: string;
+  /** Undefined for a word that was deleted after the call. */
+  state: ReviewState | undefined;
+}
 
 /** The used words, then the unused ones that are new or due, each with the time of its next review. */
 export function SuggestedWordSections({ call }: { call: Call }) {
@@ -28,15 +35,17 @@ export function SuggestedWordSections({ call }: { call: Call }) {
   const now = query.dataUpdatedAt;
 
   function renderSections(words: Word[]) {
-    const [usedWords, unusedWords] = partition(words, (word) => call.usedWordIds.includes(word.id));
-    const pendingWords = unusedWords.filter(({ state }) => state.stage === "new" || isDue(state, now));
+    const [usedWords, unusedWords] = partition(listCallWords(call, words), (word) =>
+      call.usedWordIds.includes(word.id),
+    );
+    const pendingWords = unusedWords.filter(({ state }) => state && (state.stage === "new" || isDue(state, now)));
     return (
       <>
         {usedWords.length > 0 && (
           <Section title={t("call.summary.usedWords")}>
             <ListCard>
               {usedWords.map((word) => (
-                <WordRow key={word.id} word={word} now={now} isUsed />
+                <WordRow key={word.id} word={word} lang={call.lang} now={now} isUsed />
               ))}
             </ListCard>
           </Section>
@@ -45,9 +54,9 @@ export function SuggestedWordSections({ call }: { call: Call }) {
           <Section title={t("call.summary.unusedWords")}>
             <ListCard>
               {pendingWords.map((word) => (
-                <WordRow key={word.id} word={word} now={now} isUsed={false} />
+                <WordRow key={word.id} word={word} lang={call.lang} now={now} isUsed={false} />
               ))}
-              {pendingWords.some(({ state }) => isDue(state, now)) && (
+              {pendingWords.some(({ state }) => state && isDue(state, now)) && (
                 <ListRow
                   title={t("call.summary.reviewDue")}
                   titleColor="primary"
@@ -68,9 +77,18 @@ export function SuggestedWordSections({ call }: { call: Call }) {
   );
 }
 
-function WordRow({ word, now, isUsed }: { word: Word; now: number; isUsed: boolean }) {
+/** Lists the terms as they were in the call. A call from release 1.0 did not store them, and gets the current ones. */
+function listCallWords({ suggestedWordIds, suggestedWords = [] }: Call, storedWords: Word[]): CallWord[] {
+  return suggestedWordIds.flatMap((id) => {
+    const storedWord = storedWords.find((word) => word.id === id);
+    const term = (suggestedWords.find((word) => word.id === id) ?? storedWord)?.term;
+    return term ? [{ id, term, state: storedWord?.state }] : [];
+  });
+}
+
+function WordRow({ word, lang, now, isUsed }: { word: CallWord; lang: TargetLanguage; now: number; isUsed: boolean }) {
   const { t } = useTranslation();
-  const { term } = word;
+  const { term, state } = word;
   return (
     <View className="min-h-11 flex-row items-center gap-3 py-2">
       <Icon
@@ -81,21 +99,21 @@ function WordRow({ word, now, isUsed }: { word: Word; now: number; isUsed: boole
       <AppText
         variant="bodyStrong"
         accessibilityLabel={t(isUsed ? "call.usedChip" : "call.unusedChip", { term })}
-        accessibilityLanguage={word.collection.lang}
+        accessibilityLanguage={lang}
         className="flex-1"
       >
         {term}
       </AppText>
       <AppText variant="caption" color="muted" className="max-w-[50%] text-right">
-        {formatNextReview(t, word.state, now)}
+        {state ? formatNextReview(t, state, now) : t("call.summary.deleted")}
       </AppText>
     </View>
   );
 }
 
-function formatNextReview(t: TFunction, { dueAt }: ReviewState, now: number): string {
-  if (dueAt === null) return t("call.summary.notStudied");
-  if (dueAt <= now) return t("call.summary.due");
-  if (differenceInCalendarDays(dueAt, now) === 1) return t("call.summary.nextReviewTomorrow");
-  return t("call.summary.nextReview", { duration: formatDuration(t, dueAt - now) });
+function formatNextReview(t: TFunction, state: ReviewState, now: number): string {
+  if (state.stage === "new") return t("call.summary.notStudied");
+  if (isDue(state, now)) return t("call.summary.due");
+  if (differenceInCalendarDays(state.dueAt, now) === 1) return t("call.summary.nextReviewTomorrow");
+  return t("call.summary.nextReview", { duration: formatTimeUntilDue(t, state, now) });
 }

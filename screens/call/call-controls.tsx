@@ -1,3 +1,4 @@
+import { compact } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
@@ -10,77 +11,68 @@ import type { CallSession } from "@/lib/call/call-session";
 import { mergeClasses } from "@/lib/theme/merge-classes";
 import type { ColorName } from "@/theme.config";
 
-interface CallControlsProps {
+export interface CallControlsProps {
   session: CallSession;
-  hasVoice: boolean;
   hasCaptions: boolean;
-  hasHint: boolean;
   onToggleCaptions: () => void;
-  onToggleHint: () => void;
 }
 
-export function CallControls(props: CallControlsProps) {
-  const { t } = useTranslation();
-  const { session, hasVoice } = props;
-  const { isMuted, isTyping } = useStore(session.state);
-  return (
-    <View className={mergeClasses("mt-1 flex-row", hasVoice ? "justify-between" : "justify-evenly")}>
-      {hasVoice && (
-        <ToggleControl
-          label={t("call.controls.mute")}
-          icon={isMuted ? "mic-off" : "mic"}
-          isOn={isMuted}
-          onToggle={() => session.setControls({ isMuted: !isMuted })}
-        />
-      )}
-      <ToggleControl
-        label={t("call.controls.captions")}
-        icon="chatbox-ellipses"
-        isOn={props.hasCaptions}
-        onToggle={props.onToggleCaptions}
-      />
-      <ToggleControl label={t("call.controls.hint")} icon="bulb" isOn={props.hasHint} onToggle={props.onToggleHint} />
-      {hasVoice && (
-        <ToggleControl
-          label={t("call.controls.type")}
-          icon="keypad"
-          isOn={isTyping}
-          onToggle={() => session.setControls({ isTyping: !isTyping, pauseReason: null })}
-        />
-      )}
-      <RoundControl
-        accessibilityLabel={t("call.controls.end")}
-        icon="call"
-        iconColor="on-fill"
-        circleClassName="rotate-[135deg] bg-error-fill"
-        onPress={session.endCall}
-      />
-    </View>
-  );
-}
-
-interface ToggleControlProps {
-  label: string;
+interface Toggle {
+  name: "mute" | "captions" | "hint" | "type";
   icon: IconName;
   isOn: boolean;
   onToggle: () => void;
 }
 
-function ToggleControl({ label, icon, isOn, onToggle }: ToggleControlProps) {
+/** The round controls. While the learner types they are small and have no visible label. */
+export function CallControls({ session, hasCaptions, onToggleCaptions }: CallControlsProps) {
+  const { t } = useTranslation();
   const { haptics } = useServices();
+  const { isMuted, isTyping, isHintOpen } = useStore(session.state);
+  const toggles = compact<Toggle | false>([
+    !isTyping && {
+      name: "mute",
+      icon: isMuted ? "mic-off" : "mic",
+      isOn: isMuted,
+      onToggle: () => session.setControls({ isMuted: !isMuted }),
+    },
+    { name: "captions", icon: "chatbox-ellipses", isOn: hasCaptions, onToggle: onToggleCaptions },
+    { name: "hint", icon: "bulb", isOn: isHintOpen, onToggle: session.toggleHint },
+    session.call.inputMode === "voice" && {
+      name: "type",
+      icon: "keypad",
+      isOn: isTyping,
+      onToggle: () => session.setControls({ isTyping: !isTyping, pauseReason: null }),
+    },
+  ]);
+
   return (
-    <RoundControl
-      role="switch"
-      aria-checked={isOn}
-      accessibilityLabel={label}
-      icon={icon}
-      iconColor={isOn ? "background" : "foreground"}
-      circleClassName={isOn ? "bg-foreground" : "bg-neutral-fill"}
-      onPress={() => {
-        haptics.play("light");
-        onToggle();
-      }}
-    />
+    <View className={mergeClasses("flex-row justify-between", isTyping && "gap-1.5")}>
+      {toggles.map(({ name, icon, isOn, onToggle }) => (
+        <RoundControl
+          key={name}
+          role="switch"
+          aria-checked={isOn}
+          accessibilityLabel={t(`call.controls.${name}`)}
+          icon={icon}
+          iconColor={isOn ? "background" : "foreground"}
+          circleClassName={isOn ? "bg-foreground" : "bg-neutral-fill"}
+          isCompact={isTyping}
+          onPress={() => {
+            haptics.play("light");
+            onToggle();
+          }}
+        />
+      ))}
+      <RoundControl
+        accessibilityLabel={t("call.controls.end")}
+        icon="call"
+        iconColor="on-fill"
+        circleClassName="rotate-[135deg] bg-error-fill"
+        isCompact={isTyping}
+        onPress={session.endCall}
+      />
+    </View>
   );
 }
 
@@ -88,10 +80,12 @@ interface RoundControlProps extends TouchableProps {
   icon: IconName;
   iconColor: ColorName;
   circleClassName: string;
+  isCompact: boolean;
 }
 
-function RoundControl({ icon, iconColor, circleClassName, ...touchableProps }: RoundControlProps) {
+function RoundControl({ icon, iconColor, circleClassName, isCompact, ...touchableProps }: RoundControlProps) {
   const label = touchableProps.accessibilityLabel;
+  const size = isCompact ? 44 : 54;
   return (
     <Touchable
       accessibilityShowsLargeContentViewer
@@ -99,12 +93,17 @@ function RoundControl({ icon, iconColor, circleClassName, ...touchableProps }: R
       className="items-center gap-1.5"
       {...touchableProps}
     >
-      <View className={mergeClasses("h-[54px] w-[54px] items-center justify-center rounded-full", circleClassName)}>
-        <Icon name={icon} size={24} color={iconColor} />
+      <View
+        className={mergeClasses("items-center justify-center rounded-full", circleClassName)}
+        style={{ width: size, height: size }}
+      >
+        <Icon name={icon} size={isCompact ? 20 : 24} color={iconColor} />
       </View>
-      <AppText variant="captionStrong" maxFontSizeMultiplier={1.1}>
-        {label}
-      </AppText>
+      {!isCompact && (
+        <AppText variant="captionStrong" maxFontSizeMultiplier={1.1}>
+          {label}
+        </AppText>
+      )}
     </Touchable>
   );
 }

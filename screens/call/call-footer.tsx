@@ -1,63 +1,172 @@
-import { useState, type PropsWithChildren } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Keyboard, useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
 
 import { Button } from "@/components/ui/button";
+import type { IconName } from "@/components/ui/icon";
+import { IconButton } from "@/components/ui/icon-button";
 import { Notice } from "@/components/ui/notice";
-import type { TargetLanguage } from "@/lib/api/schema.gen";
+import { TextField } from "@/components/ui/text-field";
+import { useServices } from "@/hooks/use-services";
+import type { SuggestedWord } from "@/lib/api/schema.gen";
 import type { CallSession } from "@/lib/call/call-session";
-import { canRespond } from "@/lib/call/call-state";
+import { canRespond, getCallStatus, type CallState } from "@/lib/call/call-state";
+import { findLengthError, MAX_TYPED_TURN_LENGTH } from "@/lib/call/text-limits";
+import type { en } from "@/locales/en";
 
-import { getTurnAction } from "./turn-action";
-import { TurnComposer } from "./turn-composer";
+import { CallControls, type CallControlsProps } from "./call-controls";
+import { useTurnAnnouncements } from "./use-turn-announcements";
 
-interface CallFooterProps extends PropsWithChildren {
-  session: CallSession;
-  lang: TargetLanguage;
-  termToType: string | undefined;
+const MIN_WIDE_WINDOW_WIDTH = 375;
+
+interface CallFooterProps extends CallControlsProps {
+  wordToType: SuggestedWord | undefined;
 }
 
-/** The main button or the text field of the learner's turn. Children follow it, unless the keyboard is open. */
-export function CallFooter({ session, lang, termToType, children }: CallFooterProps) {
+/** The main button or the text field of the learner's turn, with the help button and the controls. */
+export function CallFooter({ wordToType, ...controlProps }: CallFooterProps) {
   const { t } = useTranslation();
+  const { haptics } = useServices();
+  const { session } = controlProps;
   const state = useStore(session.state);
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isWide = useWindowDimensions().width >= MIN_WIDE_WINDOW_WIDTH;
   // The draft outlives the field, which a pause or a return to speech unmounts.
   const [draft, setDraft] = useState("");
-  const action = getTurnAction(state, session);
-  const hasComposer = state.isTyping && !state.pauseReason && !state.outcome;
+  const mainButton = useRef<View>(null);
+  useTurnAnnouncements(session, mainButton);
 
-  function submitDraft() {
-    session.submitTypedTurn(draft.trim());
-    setDraft("");
-  }
+  const { isTyping, pauseReason } = state;
+  const action = getTurnAction(state, session);
+  const helpButton = (
+    <Button
+      label={t("call.lost")}
+      icon={isWide ? "help-circle" : undefined}
+      variant="neutral"
+      size={isWide && !isTyping ? "regular" : "compact"}
+      isDisabled={!canRespond(state)}
+      className={isTyping ? "flex-1 rounded-full px-1" : "max-w-[45%] px-3.5"}
+      onPress={session.simplifyLine}
+    />
+  );
 
   return (
     <>
-      {state.pauseReason && (
-        <Notice hue="warning" icon="pause-circle" message={t(`call.pauseReasons.${state.pauseReason}`)} />
-      )}
-      {hasComposer ? (
-        <TurnComposer
-          draft={draft}
-          lang={lang}
-          termToType={termToType}
-          canSubmit={canRespond(state)}
-          isKeyboardVisible={isKeyboardVisible}
-          onChange={setDraft}
-          onSubmit={submitDraft}
-        />
+      {pauseReason && <Notice hue="warning" icon="pause-circle" message={t(`call.pauseReasons.${pauseReason}`)} />}
+      {state.isSpeechUnavailable && <Notice hue="warning" icon="mic-off" message={t("call.speechUnavailable")} />}
+      {isTyping && !pauseReason && !state.outcome ? (
+        <TurnComposer session={session} draft={draft} wordToType={wordToType} onChange={setDraft} />
       ) : (
-        <Button
-          label={t(`call.actions.${action.name}`)}
-          icon={action.icon}
-          variant={action.name === "interrupt" ? "neutral" : "primary"}
-          isDisabled={!action.run}
-          onPress={() => action.run?.()}
+        <View className="flex-row gap-2">
+          {!isTyping && helpButton}
+          <Button
+            ref={mainButton}
+            label={t(`call.actions.${action.name}`)}
+            icon={action.icon}
+            variant={action.name === "interrupt" ? "neutral" : "primary"}
+            isDisabled={!action.run}
+            className="flex-1 px-2"
+            onPress={() => {
+              // iOS may silence a screen reader while the microphone is open, so the press is also felt.
+              haptics.play("light");
+              action.run?.();
+            }}
+          />
+        </View>
+      )}
+      {!isTyping && <CallControls {...controlProps} />}
+      {isTyping && !isKeyboardVisible && (
+        <View className="flex-row items-center gap-1.5">
+          {helpButton}
+          <CallControls {...controlProps} />
+        </View>
+      )}
+    </>
+  );
+}
+
+interface TurnAction {
+  name: keyof typeof en.call.actions;
+  icon: IconName;
+  /** Undefined while the action is unavailable. */
+  run?: () => void;
+}
+
+function getTurnAction(state: CallState, session: CallSession): TurnAction {
+  if (state.outcome) return { name: "showSummary", icon: "list", run: session.endCall };
+  switch (getCallStatus(state)) {
+    case "paused":
+      return { name: "resume", icon: "play", run: () => session.setControls({ pauseReason: null }) };
+    case "muted":
+      return { name: "unmute", icon: "mic", run: session.openTurn };
+    case "waiting":
+      return { name: "openTurn", icon: "mic", run: session.openTurn };
+    case "listening":
+      return { name: "submitTurn", icon: "arrow-up", run: session.submitSpokenTurn };
+    case "speaking":
+    case "pronouncing":
+      return { name: "interrupt", icon: "mic", run: session.openTurn };
+    default:
+      return { name: "interrupt", icon: "mic" };
+  }
+}
+
+interface TurnComposerProps extends Pick<CallFooterProps, "session" | "wordToType"> {
+  draft: string;
+  onChange: (draft: string) => void;
+}
+
+function TurnComposer({ session, draft, wordToType, onChange }: TurnComposerProps) {
+  const { t } = useTranslation();
+  const state = useStore(session.state);
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const maxLength = MAX_TYPED_TURN_LENGTH;
+  const lengthError = findLengthError(draft, maxLength);
+  const canSubmit = canRespond(state) && !lengthError;
+  const term = state.usedWords.some(({ wordId }) => wordId === wordToType?.id) ? undefined : wordToType?.term;
+
+  function submitDraft() {
+    session.submitTypedTurn(draft.trim());
+    onChange("");
+  }
+
+  return (
+    <View className="flex-row items-start gap-2">
+      {isKeyboardVisible && (
+        <IconButton
+          accessibilityLabel={t("call.composer.hideKeyboard")}
+          icon="chevron-down"
+          className="-mx-2 h-[52px]"
+          onPress={Keyboard.dismiss}
         />
       )}
-      {!isKeyboardVisible && children}
-    </>
+      <View className="flex-1">
+        <TextField
+          label={t("call.composer.label")}
+          isLabelHidden
+          placeholder={term ? t("call.composer.wordPlaceholder", { term }) : t("call.composer.placeholder")}
+          error={lengthError === "tooLong" ? t("call.composer.tooLong", { maxLength }) : undefined}
+          accessibilityLanguage={session.call.lang}
+          value={draft}
+          onChangeText={onChange}
+          autoFocus
+          // The keyboard would correct towards the learner's native language.
+          autoCorrect={false}
+          returnKeyType="send"
+          submitBehavior="submit"
+          onSubmitEditing={canSubmit ? submitDraft : undefined}
+        />
+      </View>
+      <IconButton
+        accessibilityLabel={t("call.composer.send")}
+        icon="arrow-up"
+        color="on-fill"
+        className="h-[52px] w-[52px] rounded-control bg-primary-fill"
+        disabled={!canSubmit}
+        onPress={submitDraft}
+      />
+    </View>
   );
 }

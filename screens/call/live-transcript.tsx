@@ -1,61 +1,65 @@
-import { memo } from "react";
+import { memo, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
+import { ScrollView, View, type NativeScrollEvent, type NativeSyntheticEvent } from "react-native";
 import { useStore } from "zustand";
 
 import { LearnerLine } from "@/components/transcript/learner-line";
+import type { WordSelection } from "@/components/transcript/tutor-text";
 import { AppText } from "@/components/ui/app-text";
-import type { CallTurn, TargetLanguage } from "@/lib/api/schema.gen";
+import { FadeInView } from "@/components/ui/fade-in-view";
+import { IconButton } from "@/components/ui/icon-button";
+import { TintedView } from "@/components/ui/tinted-view";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import type { CallTurn, Hint, TargetLanguage } from "@/lib/api/schema.gen";
 import type { CallSession } from "@/lib/call/call-session";
 import { canRespond } from "@/lib/call/call-state";
 import { mergeClasses } from "@/lib/theme/merge-classes";
-import type { Word } from "@/lib/words/word";
 
-import { CurrentTutorLine } from "./current-tutor-line";
-import { EarlierTutorLine } from "./earlier-tutor-line";
-import { HintCard } from "./hint-card";
-import { useAutoScroll } from "./use-auto-scroll";
+import { CurrentTutorLine, EarlierTutorLine } from "./tutor-lines";
+
+const UNSENT_WARNING_DELAY_MS = 2000;
+const SCROLL_END_TOLERANCE = 24;
 
 // A partial transcript changes several times a second, and a long call has about 90 turns.
 const MemoizedLearnerLine = memo(LearnerLine);
-const MemoizedTutorLine = memo(EarlierTutorLine);
+const MemoizedCurrentLine = memo(CurrentTutorLine);
+const MemoizedEarlierLine = memo(EarlierTutorLine);
 
 interface LiveTranscriptProps {
   session: CallSession;
-  lang: TargetLanguage;
-  words: Word[];
+  isFromMemory: boolean;
   hasCaptions: boolean;
-  hasHint: boolean;
+  onSelectWord: (selection: WordSelection) => void;
 }
 
-export function LiveTranscript({ session, lang, words, hasCaptions, hasHint }: LiveTranscriptProps) {
+export function LiveTranscript({ session, isFromMemory, hasCaptions, onSelectWord }: LiveTranscriptProps) {
   const { t } = useTranslation();
+  const { lang, suggestedWords = [] } = session.call;
   const state = useStore(session.state);
-  const { turns, tutorLine, usedWords, corrections, partialTurnId } = state;
-  const autoScrollProps = useAutoScroll(`${turns.length} ${hasHint}`);
-  const hasWordsTip = hasCaptions && !hasHint && words.length > 0 && turns.length <= 1;
+  const { turns, tutorLine, usedWords, corrections, partialTurnId, unsentText, isHintOpen } = state;
+  const autoScrollProps = useAutoScroll(`${turns.length} ${isHintOpen} ${unsentText}`);
+  const hasTip = hasCaptions && !isHintOpen && suggestedWords.length > 0 && turns.length <= 1;
   const visibleTurns = turns.filter((turn) => hasCaptions || turn.id === tutorLine?.turnId);
+  const promptedWord = suggestedWords.find((word) => word.id === tutorLine?.promptedWordId);
 
   function renderTurn(turn: CallTurn) {
     const { id, speaker } = turn;
     if (speaker === "user") {
       const lineProps = { turn, lang, usedWords, corrections };
-      return <MemoizedLearnerLine key={id} {...lineProps} isPartial={id === partialTurnId} />;
+      return <MemoizedLearnerLine key={id} {...lineProps} isPartial={id === partialTurnId} maxCorrectionCount={1} />;
     }
-    if (id === tutorLine?.turnId) {
-      return (
-        <CurrentTutorLine
-          key={id}
-          line={tutorLine}
-          lang={lang}
-          promptedTerm={words.find((word) => word.id === tutorLine.promptedWordId)?.term}
-          hasCaptions={hasCaptions}
-          canReplay={canRespond(state)}
-          onReplay={session.replayLineSlowly}
-        />
-      );
-    }
-    return <MemoizedTutorLine key={id} turn={turn} lang={lang} />;
+    const lineProps = { turn, lang, onSelectWord };
+    if (id !== tutorLine?.turnId) return <MemoizedEarlierLine key={id} {...lineProps} />;
+    return (
+      <MemoizedCurrentLine
+        key={id}
+        {...lineProps}
+        promptedTerm={isFromMemory ? undefined : promptedWord?.term}
+        hasCaptions={hasCaptions}
+        canReplay={canRespond(state)}
+        onReplay={session.replayLineSlowly}
+      />
+    );
   }
 
   return (
@@ -63,15 +67,101 @@ export function LiveTranscript({ session, lang, words, hasCaptions, hasHint }: L
       {...autoScrollProps}
       keyboardShouldPersistTaps="handled"
       className={mergeClasses("mt-1 border-t", visibleTurns.length > 2 ? "border-white/10" : "border-transparent")}
-      contentContainerClassName="grow justify-end gap-2 px-4 pb-1.5 pt-2"
+      contentContainerClassName="grow justify-end gap-2 px-4 pb-1 pt-2"
     >
-      {hasWordsTip && (
+      {hasTip && (
         <AppText variant="caption" color="muted" className="-mt-2 mb-auto">
-          {t("call.wordsTip")}
+          {t(isFromMemory ? "call.memoryTip" : "call.wordsTip")}
         </AppText>
       )}
       {visibleTurns.map(renderTurn)}
-      {hasHint && <HintCard hint={tutorLine?.hints[0]} lang={lang} />}
+      {isHintOpen && <HintCard hint={tutorLine?.hints[0]} lang={lang} onPlay={session.pronounceText} />}
+      {unsentText !== null && <UnsentLine text={unsentText} lang={lang} />}
     </ScrollView>
   );
+}
+
+interface HintCardProps {
+  hint: Hint | undefined;
+  lang: TargetLanguage;
+  onPlay: (text: string) => void;
+}
+
+function HintCard({ hint, lang, onPlay }: HintCardProps) {
+  const { t } = useTranslation();
+  return (
+    <FadeInView>
+      <TintedView hue="warning" className="min-h-11 flex-row items-center gap-2 rounded-option border py-2 pl-3.5 pr-2">
+        <View className="flex-1">
+          <AppText variant="bodyStrong" accessibilityLanguage={hint && lang}>
+            {hint?.text ?? t("call.noHint")}
+          </AppText>
+          {hint?.translation ? (
+            <AppText variant="caption" color="muted">
+              {hint.translation}
+            </AppText>
+          ) : null}
+        </View>
+        {hint && (
+          <IconButton
+            accessibilityLabel={t("common.playAudio", { text: hint.text })}
+            icon="volume-high"
+            iconSize={20}
+            className="bg-neutral-fill"
+            onPress={() => onPlay(hint.text)}
+          />
+        )}
+      </TintedView>
+    </FadeInView>
+  );
+}
+
+/** A typed turn before its acknowledgement. The warning is delayed, so that it does not flash on a good connection. */
+function UnsentLine({ text, lang }: { text: string; lang: TargetLanguage }) {
+  const { t } = useTranslation();
+  const [isOverdue, setIsOverdue] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsOverdue(true), UNSENT_WARNING_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  useAnnouncement(isOverdue ? t("call.unsentWarning") : undefined);
+  return (
+    <View className="items-end gap-1 pl-8">
+      <TintedView hue="primary" className="max-w-full rounded-card rounded-br-md border px-[15px] py-[9px]">
+        <AppText
+          className="text-[16px]"
+          accessibilityLanguage={lang}
+          accessibilityLabel={t("call.unsentLine", { text })}
+        >
+          {text}
+        </AppText>
+      </TintedView>
+      {isOverdue && (
+        <AppText variant="captionStrong" color="warning" className="text-right">
+          {t("call.unsentWarning")}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+/** Returns the props that keep a ScrollView at its end. A drag away from the end suspends that until `resetKey` changes. */
+function useAutoScroll(resetKey: string) {
+  const ref = useRef<ScrollView>(null);
+  const isEnabled = useRef(true);
+  useEffect(() => {
+    isEnabled.current = true;
+    ref.current?.scrollToEnd({ animated: false });
+  }, [resetKey]);
+
+  function scrollToEnd() {
+    if (isEnabled.current) ref.current?.scrollToEnd({ animated: false });
+  }
+
+  function handleDragEnd({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+    isEnabled.current = contentOffset.y + layoutMeasurement.height >= contentSize.height - SCROLL_END_TOLERANCE;
+  }
+
+  return { ref, onLayout: scrollToEnd, onContentSizeChange: scrollToEnd, onScrollEndDrag: handleDragEnd };
 }

@@ -1,39 +1,75 @@
-import { View } from "react-native";
-import { useStore } from "zustand";
+import { useWindowDimensions, View } from "react-native";
+import Svg, { Defs, LinearGradient, RadialGradient, Rect, Stop } from "react-native-svg";
 
-import { Luna } from "@/components/luna/luna";
-import type { LunaExpression } from "@/components/luna/luna-face";
+import { scenarioStyles } from "@/components/scenario-styles";
+import { Picture } from "@/components/ui/picture";
+import { useColors } from "@/hooks/use-colors";
+import type { Scenario } from "@/lib/api/schema.gen";
 import type { CallSession } from "@/lib/call/call-session";
-import { getCallStatus, type CallStatus } from "@/lib/call/call-state";
-import { mergeClasses } from "@/lib/theme/merge-classes";
 
-import { CallStatusLabel } from "./call-status-label";
-import { useMicrophoneLevel } from "./use-microphone-level";
+import { sceneSettings, SETTING_WIDTH } from "./scene-settings";
+import { CallStatusLabel, TutorAvatar } from "./tutor-status";
 
-const expressionsByStatus: Partial<Record<CallStatus, LunaExpression>> = {
-  connecting: "thinking",
-  thinking: "thinking",
-  speaking: "speaking",
-};
+const COUNTER_HEIGHT = 12;
+/** The counter covers the lowest part of Luna's halo. */
+const COUNTER_TOP_FRACTION = 0.9;
+/** A drawing has this much empty space below it. */
+const PICTURE_MARGIN_FRACTION = 1 / 16;
 
-interface TutorStageProps {
-  session: CallSession;
-  avatarSize: number;
-  /** Takes the free height of the screen. */
-  isExpanded: boolean;
-}
-
-export function TutorStage({ session, avatarSize, isExpanded }: TutorStageProps) {
+/** Luna in the setting of the call's scenario, with the status on the counter in front of her. */
+export function TutorStage({ session, avatarSize }: { session: CallSession; avatarSize: number }) {
+  const { mission, scenario } = session.call;
+  const counterTop = avatarSize * COUNTER_TOP_FRACTION;
   return (
-    <View className={mergeClasses("items-center justify-center gap-1 px-4 pb-1", isExpanded && "grow-[4]")}>
-      <TutorAvatar session={session} size={avatarSize} />
-      <CallStatusLabel session={session} variant="bodyStrong" />
+    <View className="-mt-2 items-center pb-1.5">
+      <View className="w-full items-center" style={{ height: counterTop - 7 }}>
+        <SceneSetting scenario={mission?.scenario ?? scenario} counterTop={counterTop} />
+        <TutorAvatar session={session} size={avatarSize} />
+      </View>
+      <View className="max-w-[90%] rounded-full border border-white/20 bg-surface px-3 py-[3px]">
+        <CallStatusLabel session={session} />
+      </View>
     </View>
   );
 }
 
-export function TutorAvatar({ session, size }: { session: CallSession; size: number }) {
-  const status = useStore(session.state, getCallStatus);
-  const level = useMicrophoneLevel(session);
-  return <Luna size={size} expression={expressionsByStatus[status]} microphoneLevel={level} />;
+function SceneSetting({ scenario, counterTop }: { scenario: Scenario; counterTop: number }) {
+  const color = useColors()[`${scenarioStyles[scenario].hue}-vivid`];
+  const { width } = useWindowDimensions();
+  // The setting is three times as wide as it is high.
+  const scale = Math.min(width, counterTop * 3) / SETTING_WIDTH;
+  return (
+    <View aria-hidden className="absolute w-full">
+      <Svg width={width} height={counterTop + COUNTER_HEIGHT}>
+        <Defs>
+          <RadialGradient id="glow" cx="50%" cy="100%" fx="50%" fy="100%" r="100%">
+            <Stop offset={0} stopColor={color} stopOpacity={0.42} />
+            <Stop offset={0.85} stopColor={color} stopOpacity={0} />
+          </RadialGradient>
+          <LinearGradient id="counter">
+            <Stop offset={0} stopColor={color} stopOpacity={0.1} />
+            <Stop offset={0.2} stopColor={color} stopOpacity={0.75} />
+            <Stop offset={0.8} stopColor={color} stopOpacity={0.75} />
+            <Stop offset={1} stopColor={color} stopOpacity={0.1} />
+          </LinearGradient>
+        </Defs>
+        <Rect width={width} height={counterTop} fill="url(#glow)" />
+        <Rect y={counterTop} width={width} height={COUNTER_HEIGHT} fill="url(#counter)" />
+        <Rect y={counterTop} width={width} height={3} fill="url(#counter)" />
+      </Svg>
+      {sceneSettings[scenario].map(({ picture, x, size, elevation = 0 }) => (
+        <View
+          key={x}
+          className="absolute"
+          style={{
+            left: width / 2 + (x - size / 2) * scale,
+            top: counterTop - (elevation + size * (1 - PICTURE_MARGIN_FRACTION)) * scale,
+            opacity: elevation > 0 ? 0.55 : 1,
+          }}
+        >
+          <Picture name={picture} size={size * scale} />
+        </View>
+      ))}
+    </View>
+  );
 }

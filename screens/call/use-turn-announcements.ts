@@ -1,39 +1,47 @@
 import { compact } from "es-toolkit";
-import { useEffect, useEffectEvent } from "react";
+import { useEffect, useEffectEvent, useRef, type RefObject } from "react";
 import { useTranslation } from "react-i18next";
+import type { View } from "react-native";
+import { useStore } from "zustand";
 
+import { useInterfaceLang } from "@/hooks/use-interface-lang";
 import { useServices } from "@/hooks/use-services";
-import { getCallStatus, type CallState } from "@/lib/call/call-state";
-import type { ReadableStore } from "@/lib/store/readable-store";
-import type { Word } from "@/lib/words/word";
+import type { CallSession } from "@/lib/call/call-session";
+import { getCallStatus } from "@/lib/call/call-state";
 
 /**
- * Announces the learner's turn, with the words used and the corrections made since the last announcement.
- * That is the only time at which neither the tutor's audio nor the microphone is active.
+ * At the start of the learner's turn, moves the screen reader's focus to `mainButton` and announces the new goals, used
+ * words and correction. That is the only time at which neither the tutor's audio nor the microphone is active.
  */
-export function useTurnAnnouncements(store: ReadableStore<CallState>, words: Word[]) {
+export function useTurnAnnouncements(session: CallSession, mainButton: RefObject<View | null>) {
   const { t } = useTranslation();
+  const interfaceLang = useInterfaceLang();
   const { screenReader } = useServices();
+  const { mission, suggestedWords = [] } = session.call;
+  const state = useStore(session.state);
+  const announcedState = useRef(state);
 
-  const announceTurn = useEffectEvent((state: CallState, announcedState: CallState) => {
-    const newWordIds = state.usedWords.slice(announcedState.usedWords.length).map(({ wordId }) => wordId);
-    const terms = words.filter(({ id }) => newWordIds.includes(id)).map(({ term }) => term);
-    const corrections = state.corrections.slice(announcedState.corrections.length);
+  const announceTurn = useEffectEvent(() => {
+    if (!["waiting", "typing", "muted"].includes(getCallStatus(state))) return;
+    const previous = announcedState.current;
+    announcedState.current = state;
+
+    const goalIds = state.completedGoalIds.slice(previous.completedGoalIds.length);
+    const goals = mission?.goals.filter(({ id }) => goalIds.includes(id)) ?? [];
+    const wordIds = state.usedWords.slice(previous.usedWords.length).map(({ wordId }) => wordId);
+    const terms = suggestedWords.filter(({ id }) => wordIds.includes(id)).map(({ term }) => term);
+    const correction = state.corrections[previous.corrections.length];
     const messages = [
+      ...goals.map((goal) => t("call.goals.completed", { title: goal.title[interfaceLang] })),
       terms.length > 0 && t("call.usedAnnouncement", { terms: terms.join(", ") }),
-      ...corrections.map(({ correctedText }) => t("call.correctionAnnouncement", { text: correctedText })),
+      correction && t("call.correctionLabel", correction),
       t(state.isRetry ? "call.statuses.retry" : "call.statuses.waiting"),
     ];
+
+    // A change of focus interrupts speech, so it precedes the queued announcement.
+    if (mainButton.current) screenReader.moveFocus(mainButton.current);
     screenReader.announce(compact(messages).join("\n"));
   });
 
-  useEffect(() => {
-    let announcedState = store.getState();
-    return store.subscribe((state, previous) => {
-      const isAudioIdle = ["waiting", "typing", "muted"].includes(getCallStatus(state));
-      if (!isAudioIdle || state.phase === previous.phase) return;
-      announceTurn(state, announcedState);
-      announcedState = state;
-    });
-  }, [store]);
+  useEffect(() => announceTurn(), [state.phase]);
 }

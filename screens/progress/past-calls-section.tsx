@@ -4,13 +4,15 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { QueryContent } from "@/components/query-content";
-import { scenarioIcons } from "@/components/scenario-icons";
+import { getMissionPicture, scenarioStyles } from "@/components/scenario-styles";
 import { Button } from "@/components/ui/button";
 import { IconTile } from "@/components/ui/icon-tile";
 import { ListCard } from "@/components/ui/list-card";
 import { ListRow } from "@/components/ui/list-row";
+import { PictureTile } from "@/components/ui/picture";
 import { Section } from "@/components/ui/section";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
+import { useCallTitle } from "@/hooks/use-missions";
 import type { Call } from "@/lib/api/schema.gen";
 import { listCalls } from "@/lib/call-history/call-history";
 import { formatDuration } from "@/lib/i18n/format-duration";
@@ -50,6 +52,8 @@ export function PastCallsSection() {
 function CallRow({ call }: { call: Call }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const title = useCallTitle(call);
+  const { picture, hue } = scenarioStyles[call.scenario];
   const details = [
     t("progress.shortDate", { date: parseISO(call.localDate) }),
     formatDuration(t, secondsToMilliseconds(call.durationSec)),
@@ -57,9 +61,9 @@ function CallRow({ call }: { call: Call }) {
   ];
   return (
     <ListRow
-      title={t(`scenarios.${call.scenario}`)}
+      title={title}
       subtitle={joinDetails(details)}
-      leading={<IconTile {...scenarioIcons[call.scenario]} />}
+      leading={<PictureTile name={call.mission ? getMissionPicture(call.mission) : picture} hue={hue} size={44} />}
       onPress={() => navigation.navigate("CallSummary", { callId: call.id })}
     />
   );

@@ -105,7 +105,7 @@ test("opens the summary of a past call", async () => {
   await saveCall(database, call);
   await openProgress();
 
-  await pressButton("Airport check-in, 3 Jun · 5 min · 0 words used");
+  await pressButton("Airport, 3 Jun · 5 min · 0 words used");
 
   expect(screen.UNSAFE_getByType(CallSummaryScreen).props.route.params).toEqual({ callId: call.id });
 });
@@ -114,10 +114,10 @@ test("shows earlier calls on request", async () => {
   for (const dayCount of range(11))
     await saveCall(database, buildCall({ startedAt: subDays(NOW, dayCount).toISOString() }));
   await openProgress();
-  expect(await screen.findAllByRole("button", { name: /^Café order/ })).toHaveLength(10);
+  expect(await screen.findAllByRole("button", { name: /^Café/ })).toHaveLength(10);
 
   await pressButton("Show earlier calls");
 
-  expect(await screen.findByRole("button", { name: /^Café order, 24 May/ })).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: /^Café, 24 May/ })).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Show earlier calls" })).not.toBeOnTheScreen();
 });

@@ -6,6 +6,7 @@ import { ListCard } from "@/components/ui/list-card";
 import { Section } from "@/components/ui/section";
 import { useAccount, useUser } from "@/hooks/use-account";
 
+import { MemoryRow } from "./memory-row";
 import { OptionRow } from "./settings-row";
 
 export function LearningSection() {
@@ -42,6 +43,7 @@ export function LearningSection() {
           selectedValue={user.level}
           onSelect={(level) => profile.update({ level })}
         />
+        <MemoryRow />
       </ListCard>
     </Section>
   );

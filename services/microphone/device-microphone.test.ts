@@ -63,7 +63,8 @@ test("the stream stops, then the audio mode is reset, and only then the tutor's 
   });
 
   const request = { line: buildTutorText(), rate: 1, signal: new AbortController().signal };
-  createTutorPlayer(services, "es").playLine(request, jest.fn());
+  const wordPlayer = { play: jest.fn(), stop: jest.fn() };
+  createTutorPlayer({ ...services, wordPlayer }, "es").playLine(request, jest.fn());
   await jest.advanceTimersByTimeAsync(50);
 
   expect(statesDuringReset).toEqual(Array(2).fill({ isStreaming: false, queueCount: 0 }));

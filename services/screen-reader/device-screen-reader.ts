@@ -10,5 +10,6 @@ export function createDeviceScreenReader(): ScreenReaderService {
   return {
     isEnabled,
     announce: (message) => AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
+    moveFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, "focus"),
   };
 }

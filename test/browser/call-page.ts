@@ -32,8 +32,8 @@ export async function openCallSetup(app: AppPage) {
   await app.pressButton(app.t("home.startCall"));
 }
 
-export async function openTurnModeSheet(app: AppPage) {
-  await app.pressButton(new RegExp(`^${app.t("call.setup.turnMode")}`));
+export async function openCallOptions(app: AppPage) {
+  await app.pressButton(new RegExp(`${app.t("call.setup.options")}$`));
 }
 
 export async function startCall(
@@ -42,8 +42,9 @@ export async function startCall(
   action: "start" | "startTrial" = "start",
 ) {
   await openCallSetup(app);
-  await openTurnModeSheet(app);
+  await openCallOptions(app);
   await selectOption(app, app.t(`call.setup.turnModes.${turnMode}`));
+  await app.pressButton(app.t("common.done"));
   await app.pressButton(app.t(`call.setup.${action}`));
 }
 

@@ -54,3 +54,10 @@ export const CORRECTION = {
   correctedText: "Quiero otro café",
   explanation: "“Otro” never takes “un” before it.",
 };
+
+export const SECOND_CORRECTION = {
+  turnId: "learner-turn",
+  originalText: "¿Puedo pago con tarjeta?",
+  correctedText: "¿Puedo pagar con tarjeta?",
+  explanation: "After “puedo”, use the infinitive.",
+};

@@ -2,6 +2,7 @@ import { createStore } from "zustand/vanilla";
 
 import { createApiClient } from "@/lib/api/api-client";
 import type { Entitlement, EntitlementStatus, ErrorCode, Purchase, User, UserPatch } from "@/lib/api/schema.gen";
+import { SCENES } from "@/test/builders/missions";
 
 /** Returns a Response, a value to send as JSON, or undefined for status 204. */
 type RouteHandler = (body: never, url: URL) => unknown;
@@ -99,6 +100,7 @@ function createSyncHandlers(): Record<string, RouteHandler> {
     "GET /enrollments": () => ({ ...getPageInfo(), enrollments: [] }),
     "GET /collections": () => ({ ...getPageInfo(), collections: [] }),
     "GET /words": () => ({ ...getPageInfo(), words: [] }),
+    "GET /scenes": () => ({ scenes: SCENES, hasLanguageModel: false }),
     "GET /calls": () => ({ ...getPageInfo(), calls: [] }),
     "PUT /enrollments": acceptRows,
     "PUT /collections": acceptRows,

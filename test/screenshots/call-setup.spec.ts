@@ -4,7 +4,7 @@ import type { ErrorCode } from "@/lib/api/schema.gen";
 import {
   microphoneLaunchOptions,
   openCallSetup,
-  openTurnModeSheet,
+  openCallOptions,
   selectOption,
   setMicrophoneClip,
 } from "@/test/browser/call-page";
@@ -15,17 +15,17 @@ import { test } from "./screenshot-test";
 
 test.use({ launchOptions: microphoneLaunchOptions });
 
-test.beforeEach(async ({ app, page }) => {
+test.beforeEach(async ({ app }) => {
   await app.signIn(seededUsers.es);
   await openCallSetup(app);
-  await expect(page.getByRole("heading", { name: app.t("call.setup.dueWords") })).toBeVisible();
+  await expect(app.getButton(app.t("call.setup.swapWords"))).toBeVisible();
 });
 
 test("call setup", async ({ app, page, captureScreen }) => {
   await captureScreen("call-setup");
 
-  await openTurnModeSheet(app);
-  await captureScreen("call-setup-turn-mode");
+  await openCallOptions(app);
+  await captureScreen("call-setup-options");
   await page.keyboard.press("Escape");
 
   await selectOption(app, app.t("scenarios.custom"));

@@ -2,10 +2,10 @@ import type { CallEvent } from "@/lib/api/schema.gen";
 import { buildTranscript, buildTutorText, buildWordUsed, CORRECTION } from "@/test/builders/call-events";
 
 import { createCallState } from "./call-state";
-import { reduceTranscript } from "./reduce-transcript";
+import { reduceCall } from "./reduce-call";
 
 function applyEvents(...events: CallEvent[]) {
-  return events.reduce((state, event) => ({ ...state, ...reduceTranscript(state, event) }), createCallState({}));
+  return events.reduce((state, event) => reduceCall(state, { type: "receiveEvent", event }), createCallState({}));
 }
 
 test("a later transcript replaces the text of its turn", () => {
@@ -52,4 +52,29 @@ test("a correction that arrives after the reply is attached to its turn", () => 
 
 test("a repeated word_used counts once", () => {
   expect(applyEvents(buildWordUsed("milk"), buildWordUsed("milk")).usedWords).toHaveLength(1);
+});
+
+test("a turn keeps the first of its corrections as its own", () => {
+  const { turns, corrections } = applyEvents(
+    buildTranscript(CORRECTION.originalText),
+    { type: "correction", ...CORRECTION },
+    { type: "correction", ...CORRECTION, correctedText: "puedo pagar" },
+  );
+
+  expect(turns[0]?.correction).toBe(CORRECTION.correctedText);
+  expect(corrections).toHaveLength(2);
+});
+
+test("tutor_text_update extends a line without restarting its playback", () => {
+  const line = buildTutorText({ text: "Hola." });
+  const state = applyEvents(line);
+  const text = "Hola. ¿Qué tal?";
+
+  const nextState = reduceCall(state, {
+    type: "receiveEvent",
+    event: { type: "tutor_text_update", turnId: line.turnId, text },
+  });
+
+  expect(nextState).toMatchObject({ tutorLine: { text }, turns: [{ text }] });
+  expect(nextState.phase).toBe(state.phase);
 });

@@ -1,7 +1,7 @@
 import { startLearnerTurn, startTestCall, startTutorTurn, waitForEchoDelay } from "@/test/call-fixture";
 import { createTestServices } from "@/test/test-services";
 
-import { REPLY_TIMEOUT_MS } from "./call-watchers";
+import { REPLY_TIMEOUT_MS } from "./call-controller";
 
 jest.useFakeTimers();
 
@@ -67,4 +67,30 @@ test("no server timeout runs while the call waits for the learner", async () => 
   jest.advanceTimersByTime(170_000);
 
   expect(call.getStatus()).toBe("waiting");
+});
+
+test("the background pauses the server's timeouts while the tutor speaks", async () => {
+  const call = await startTutorTurn();
+
+  call.lifecycle.isForeground.setState(false);
+
+  expect(call.listCommandTypes()).toEqual(["pause_turn"]);
+});
+
+test("a recognizer failure closes the microphone and continues by typing", async () => {
+  const call = await startLearnerTurn();
+
+  await call.receiveEvents({ type: "speech_unavailable" });
+
+  expect(call.getStatus()).toBe("typing");
+  expect(call.microphone.isCapturing()).toBe(false);
+});
+
+test("a recognizer failure after end_turn returns the turn to the learner", async () => {
+  const call = await startLearnerTurn();
+  call.controller.submitSpokenTurn();
+
+  await call.receiveEvents({ type: "speech_unavailable" });
+
+  expect(call.getStatus()).toBe("typing");
 });

@@ -1,0 +1,127 @@
+import { useQuery } from "@tanstack/react-query";
+import { delay } from "es-toolkit";
+import { useState, type Ref } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, View, type TextInput } from "react-native";
+
+import { ErrorNotice } from "@/components/error-notice";
+import { getMissionPicture } from "@/components/scenario-styles";
+import { AppText } from "@/components/ui/app-text";
+import { Picture, type PictureName } from "@/components/ui/picture";
+import { TextField } from "@/components/ui/text-field";
+import { useAccount } from "@/hooks/use-account";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import { useColors } from "@/hooks/use-colors";
+import { useInterfaceLang } from "@/hooks/use-interface-lang";
+import { useIsOnline } from "@/hooks/use-services";
+import { getBody } from "@/lib/api/api-client";
+import type { ScenarioMatch } from "@/lib/api/schema.gen";
+import { findLengthError, MAX_CUSTOM_SCENARIO_LENGTH } from "@/lib/call/text-limits";
+
+import { MissionGoals } from "./scenario-card";
+
+const MATCH_DEBOUNCE_MS = 400;
+
+const stylesByMatchKind: Record<ScenarioMatch["kind"], { picture: PictureName }> = {
+  scene: { picture: "performing-arts" },
+  topic: { picture: "speech-balloon" },
+  language_model: { picture: "sparkles" },
+  none: { picture: "thinking-face" },
+};
+
+/** Holds the text of a custom scenario, and asks the server how the tutor would play it. */
+export function useCustomScenario(initialText: string, isSelected: boolean) {
+  const { api } = useAccount();
+  const isOnline = useIsOnline();
+  const [text, setText] = useState(initialText);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const lengthError = findLengthError(text, MAX_CUSTOM_SCENARIO_LENGTH);
+  const customScenario = text.trim();
+  const query = useQuery({
+    queryKey: ["scenarioMatch", customScenario],
+    async queryFn({ signal }) {
+      // The next keystroke changes the key, which aborts the delay.
+      await delay(MATCH_DEBOUNCE_MS, { signal });
+      return getBody(api.POST("/scenes/match", { body: { customScenario } }));
+    },
+    enabled: isSelected && isOnline && !lengthError,
+    staleTime: "static",
+  });
+
+  return {
+    text,
+    setText,
+    visibleError: isSubmitted || lengthError === "tooLong" ? lengthError : null,
+    match: isSelected ? query.data : undefined,
+    matchError: query.error,
+    isMatching: isSelected && query.isLoading,
+    validateText() {
+      setIsSubmitted(true);
+      return !lengthError;
+    },
+  };
+}
+
+interface CustomScenarioFormProps {
+  custom: ReturnType<typeof useCustomScenario>;
+  fieldRef: Ref<TextInput>;
+}
+
+export function CustomScenarioForm({ custom, fieldRef }: CustomScenarioFormProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { visibleError, match } = custom;
+  const maxLength = MAX_CUSTOM_SCENARIO_LENGTH;
+  return (
+    <>
+      <TextField
+        ref={fieldRef}
+        label={t("call.setup.customLabel")}
+        placeholder={t("call.setup.customPlaceholder")}
+        error={visibleError ? t(`call.setup.customErrors.${visibleError}`, { maxLength }) : undefined}
+        characterLimit={maxLength}
+        value={custom.text}
+        onChangeText={custom.setText}
+        multiline
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+        className="max-h-24"
+      />
+      {custom.isMatching && (
+        <View className="min-h-11 flex-row items-center gap-2.5 pl-1.5">
+          <ActivityIndicator aria-hidden color={colors.muted} />
+          <AppText variant="caption" color="muted">
+            {t("call.setup.matching")}
+          </AppText>
+        </View>
+      )}
+      {match && <MatchDescription match={match} />}
+      {match?.mission && <MissionGoals mission={match.mission} />}
+      <ErrorNotice error={custom.matchError} />
+    </>
+  );
+}
+
+function MatchDescription({ match: { kind, mission, topic } }: { match: ScenarioMatch }) {
+  const { t } = useTranslation();
+  const interfaceLang = useInterfaceLang();
+  const values = {
+    scene: mission && t(`scenarios.${mission.scenario}`),
+    mission: mission?.title[interfaceLang],
+    topic: topic?.[interfaceLang],
+  };
+  const title = t(`call.setup.matches.${kind}.title`, values);
+  const message = t(`call.setup.matches.${kind}.message`);
+  useAnnouncement(`${title}. ${message}`);
+  return (
+    <View accessible className="min-h-11 flex-row items-center gap-2.5">
+      <Picture name={mission ? getMissionPicture(mission) : stylesByMatchKind[kind].picture} size={32} />
+      <View className="flex-1">
+        <AppText variant="bodyStrong">{title}</AppText>
+        <AppText variant="caption" color="muted">
+          {message}
+        </AppText>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,119 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { ErrorNotice } from "@/components/error-notice";
+import { SpeakButton } from "@/components/speak-button";
+import { AppText } from "@/components/ui/app-text";
+import { Icon } from "@/components/ui/icon";
+import { IconButton } from "@/components/ui/icon-button";
+import { ListCard } from "@/components/ui/list-card";
+import { Sheet } from "@/components/ui/sheet";
+import { Skeleton } from "@/components/ui/skeleton";
+import { Touchable } from "@/components/ui/touchable";
+import { useDatabaseQuery } from "@/hooks/use-database-query";
+import { useServices } from "@/hooks/use-services";
+import type { Scenario } from "@/lib/api/schema.gen";
+import { listCallWordCandidates, MAX_SUGGESTED_WORD_COUNT, swapCallWord } from "@/lib/review/suggest-call-words";
+
+const CHIP_CLASS_NAME = "min-h-[34px] justify-center rounded-card border border-border bg-background px-3 py-1";
+
+/** Returns the words for a call in `scenario`, starting with `preferredWordIds`, after the learner's swaps. */
+export function useSuggestedWords(scenario: Scenario, preferredWordIds: string[] = []) {
+  const { haptics } = useServices();
+  const [swappedIndexes, setSwappedIndexes] = useState<Partial<Record<Scenario, number[]>>>({});
+  const query = useDatabaseQuery(["callWords", scenario, preferredWordIds], (database, scope) =>
+    listCallWordCandidates(database, scope, scenario, preferredWordIds),
+  );
+  const candidates = query.data ?? [];
+  const earlierIndexes = swappedIndexes[scenario] ?? [];
+  return {
+    words: earlierIndexes.reduce(swapCallWord, candidates).slice(0, MAX_SUGGESTED_WORD_COUNT),
+    error: query.error,
+    isPending: query.isPending || query.isPlaceholderData,
+    canSwap: candidates.length > MAX_SUGGESTED_WORD_COUNT,
+    swapWords(indexes: number[]) {
+      haptics.play("light");
+      setSwappedIndexes({ ...swappedIndexes, [scenario]: [...earlierIndexes, ...indexes] });
+    },
+  };
+}
+
+interface SuggestedWordsProps {
+  suggestion: ReturnType<typeof useSuggestedWords>;
+  isFromMemory: boolean;
+}
+
+/** The words as chips. Pressing one opens the list in which each can be heard and swapped. */
+export function SuggestedWords({ suggestion, isFromMemory }: SuggestedWordsProps) {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { words, error, isPending, canSwap, swapWords } = suggestion;
+
+  if (error) return <ErrorNotice error={error} />;
+  if (words.length === 0 && isPending) return <Skeleton blockHeights={[44]} />;
+  if (words.length === 0) return <AppText color="muted">{t("call.setup.noWords")}</AppText>;
+  return (
+    <View className="flex-row flex-wrap gap-x-1.5">
+      {words.map(({ id, term, translation }) => (
+        <Touchable
+          key={id}
+          accessibilityLabel={isFromMemory ? translation : `${term}, ${translation}`}
+          accessibilityHint={t("call.setup.words")}
+          onPress={() => setIsSheetOpen(true)}
+          className="max-w-full justify-center py-1"
+        >
+          <View className={CHIP_CLASS_NAME}>
+            <AppText variant="captionStrong">{isFromMemory ? translation : term}</AppText>
+          </View>
+        </Touchable>
+      ))}
+      {canSwap && (
+        <Touchable
+          accessibilityLabel={t("call.setup.swapWords")}
+          onPress={() => swapWords(words.map((_, index) => index))}
+          className="justify-center"
+        >
+          <View className={CHIP_CLASS_NAME}>
+            <Icon name="shuffle" size={19} />
+          </View>
+        </Touchable>
+      )}
+      {isSheetOpen && <WordSheet suggestion={suggestion} onClose={() => setIsSheetOpen(false)} />}
+    </View>
+  );
+}
+
+function WordSheet({ suggestion, onClose }: Pick<SuggestedWordsProps, "suggestion"> & { onClose: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t("call.setup.words")} onClose={onClose}>
+      <AppText color="muted">{t("call.setup.wordsNote")}</AppText>
+      <ListCard>
+        {suggestion.words.map(({ term, translation, collection }, index) => (
+          // The key is the index, so that a screen reader's focus stays on the button after a swap.
+          <View key={index} className="flex-row items-center gap-3 py-2">
+            <SpeakButton text={term} lang={collection.lang} />
+            <View accessible className="flex-1">
+              <AppText variant="strong" accessibilityLanguage={collection.lang}>
+                {term}
+              </AppText>
+              <AppText variant="caption" color="muted">
+                {translation}
+              </AppText>
+            </View>
+            {suggestion.canSwap && (
+              <IconButton
+                accessibilityLabel={t("call.setup.swapWord", { term })}
+                icon="shuffle"
+                color="primary"
+                className="-mr-2"
+                onPress={() => suggestion.swapWords([index])}
+              />
+            )}
+          </View>
+        ))}
+      </ListCard>
+    </Sheet>
+  );
+}

@@ -1,0 +1,107 @@
+import { compact } from "es-toolkit";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { TutorText, type WordSelection } from "@/components/transcript/tutor-text";
+import { AppText } from "@/components/ui/app-text";
+import { Button } from "@/components/ui/button";
+import { FadeInView } from "@/components/ui/fade-in-view";
+import { IconButton } from "@/components/ui/icon-button";
+import type { CallTurn, TargetLanguage } from "@/lib/api/schema.gen";
+import { mergeClasses } from "@/lib/theme/merge-classes";
+
+const MAX_LARGE_TEXT_LENGTH = 70;
+
+interface TutorLineProps {
+  turn: CallTurn;
+  lang: TargetLanguage;
+  onSelectWord: (selection: WordSelection) => void;
+}
+
+interface CurrentTutorLineProps extends TutorLineProps {
+  promptedTerm: string | undefined;
+  hasCaptions: boolean;
+  canReplay: boolean;
+  onReplay: () => void;
+}
+
+export function CurrentTutorLine({
+  promptedTerm,
+  hasCaptions,
+  canReplay,
+  onReplay,
+  ...lineProps
+}: CurrentTutorLineProps) {
+  const { t } = useTranslation();
+  const { turn, onSelectWord } = lineProps;
+  const [isTranslated, setIsTranslated] = useState(false);
+  const isLong = turn.text.length > MAX_LARGE_TEXT_LENGTH;
+  return (
+    <FadeInView style={{ marginTop: 4 }}>
+      {hasCaptions && (
+        <TutorText
+          {...lineProps}
+          highlightedTerms={compact([promptedTerm])}
+          isUnderlined
+          variant="subheading"
+          className={mergeClasses("font-inter-semibold leading-[28px]", isLong && "text-[17px] leading-[25px]")}
+        />
+      )}
+      {isTranslated && (
+        <AppText color="muted" className={mergeClasses("mt-0.5", !hasCaptions && "text-center")}>
+          {turn.translation ?? t("call.noTranslation")}
+        </AppText>
+      )}
+      <View className={mergeClasses("-mx-2 -mb-2 flex-row flex-wrap", !hasCaptions && "justify-center")}>
+        <Button
+          label={t(isTranslated ? "call.hideTranslation" : "call.translate")}
+          icon="language"
+          variant="plain"
+          size="compact"
+          onPress={() => setIsTranslated(!isTranslated)}
+        />
+        <Button
+          label={t("call.replay")}
+          icon="volume-medium"
+          variant="plain"
+          size="compact"
+          isDisabled={!canReplay}
+          onPress={onReplay}
+        />
+        <IconButton
+          accessibilityLabel={t("call.meaning.open")}
+          icon="search"
+          iconSize={17}
+          color="primary"
+          onPress={() => onSelectWord({ turn })}
+        />
+      </View>
+    </FadeInView>
+  );
+}
+
+export function EarlierTutorLine(lineProps: TutorLineProps) {
+  const { t } = useTranslation();
+  const { text, translation } = lineProps.turn;
+  const [isTranslated, setIsTranslated] = useState(false);
+  return (
+    <View className="flex-row items-center">
+      <View className="shrink">
+        <TutorText {...lineProps} color="muted" />
+        {isTranslated && <AppText variant="caption">{translation}</AppText>}
+      </View>
+      {translation !== null && (
+        <IconButton
+          accessibilityLabel={t("call.translateLine", { text })}
+          aria-expanded={isTranslated}
+          icon="language"
+          iconSize={17}
+          color={isTranslated ? "primary" : "muted"}
+          className="-mr-3"
+          onPress={() => setIsTranslated(!isTranslated)}
+        />
+      )}
+    </View>
+  );
+}
