@@ -6,6 +6,7 @@ import (
 
 	"golang.org/x/text/unicode/norm"
 
+	"dilo.app/server/internal/help/intent"
 	"dilo.app/server/internal/language"
 	"dilo.app/server/internal/lemma"
 )
@@ -38,11 +39,10 @@ type compiledTerm struct {
 }
 
 type parsedUtterance struct {
-	text             string
-	words            []lemma.Word
-	questionSubjects []span
-	isSpoken         bool
-	isComplete       bool
+	text       string
+	words      []lemma.Word
+	isSpoken   bool
+	isComplete bool
 }
 
 // NewMatcher compiles terms. lang must be a target language.
@@ -97,12 +97,7 @@ func (matcher *Matcher) FindMatchesInAlternatives(alternatives []string, isCompl
 
 func (matcher *Matcher) parseUtterance(text string, isComplete bool) parsedUtterance {
 	text = norm.NFC.String(text)
-	return parsedUtterance{
-		text:             text,
-		words:            matcher.grammar.parseWords(text),
-		questionSubjects: findQuestionSubjects(matcher.grammar.lang, text, isComplete),
-		isComplete:       isComplete,
-	}
+	return parsedUtterance{text: text, words: matcher.grammar.parseWords(text), isComplete: isComplete}
 }
 
 func (matcher *Matcher) findMatches(utterances []parsedUtterance) []Match {
@@ -119,20 +114,22 @@ func (matcher *Matcher) findFirstUse(term compiledTerm, utterances []parsedUtter
 	firstUse := ""
 	for _, utterance := range utterances {
 		occurrences := matcher.grammar.findOccurrences(term, utterance)
-		index := slices.IndexFunc(occurrences, utterance.isOutsideQuestions)
+		index := slices.IndexFunc(occurrences, func(occurrence intent.Span) bool {
+			return !intent.IsAskedAbout(matcher.grammar.lang, utterance.text, occurrence, utterance.isComplete)
+		})
 		if index < 0 && len(occurrences) > 0 {
 			return ""
 		}
 		if index >= 0 && firstUse == "" {
-			firstUse = utterance.text[occurrences[index].start:occurrences[index].end]
+			firstUse = utterance.text[occurrences[index].Start:occurrences[index].End]
 		}
 	}
 	return firstUse
 }
 
 // findOccurrences omits the matches in which the words have another sense than in term.
-func (g *grammar) findOccurrences(term compiledTerm, utterance parsedUtterance) []span {
-	var occurrences []span
+func (g *grammar) findOccurrences(term compiledTerm, utterance parsedUtterance) []intent.Span {
+	var occurrences []intent.Span
 	for _, elements := range term.patterns {
 		words := utterance.words
 		if utterance.isSpoken {
@@ -141,16 +138,10 @@ func (g *grammar) findOccurrences(term compiledTerm, utterance parsedUtterance) 
 		for start := range words {
 			end, found := g.matchPattern(elements, words, start)
 			if found && !g.contradictsSyntax(elements, words, start, end) && !g.isInIdiom(term.idioms, words, start) {
-				occurrences = append(occurrences, span{start: words[start].Start, end: words[end-1].End})
+				occurrences = append(occurrences, intent.Span{Start: words[start].Start, End: words[end-1].End})
 			}
 		}
 	}
-	slices.SortStableFunc(occurrences, func(a, b span) int { return a.start - b.start })
+	slices.SortStableFunc(occurrences, func(a, b intent.Span) int { return a.Start - b.Start })
 	return occurrences
-}
-
-func (utterance parsedUtterance) isOutsideQuestions(occurrence span) bool {
-	return !slices.ContainsFunc(utterance.questionSubjects, func(subject span) bool {
-		return subject.start <= occurrence.start && occurrence.start < subject.end
-	})
 }

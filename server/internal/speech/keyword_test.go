@@ -55,3 +55,9 @@ func TestStreamWorksWhileTheSpotterIsUnavailable(t *testing.T) {
 
 	assert.Equal(t, []string{"a lay of"}, result.Alternatives)
 }
+
+func TestStreamContinuesAfterTheSpotterFails(t *testing.T) {
+	result := recognizeWithSpotter(t, startFakeVoskServer(t, "not JSON"))
+
+	assert.Equal(t, []string{"a lay of"}, result.Alternatives)
+}

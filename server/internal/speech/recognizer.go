@@ -24,6 +24,9 @@ type StreamConfig struct {
 	SampleRate int
 	// Keywords are the lower-case words and phrases that the speaker is likely to say.
 	Keywords []string
+	// NativeKeywords are the phrases that the speaker may say in NativeLanguage instead.
+	NativeKeywords []string
+	NativeLanguage language.Code
 }
 
 // Stream is one transcription, which the recognizer splits into segments. It is not safe for concurrent use.
@@ -44,4 +47,6 @@ type Result struct {
 	Alternatives []string
 	// KeywordText is the transcript of a segment that KeywordRecognizer has just completed, or empty.
 	KeywordText string
+	// NativeText is the same in StreamConfig.NativeLanguage.
+	NativeText string
 }

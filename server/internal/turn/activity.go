@@ -21,6 +21,8 @@ const (
 	speechLevelPercentile = 90
 	speechLevelRatio      = 1.0 / 32
 	minActiveLevel        = 32
+	// onsetRatio is 3.5 dB over the noise floor, so that the recognizer also gets speech too quiet to be active.
+	onsetRatio = 1.5
 )
 
 type frame struct {
@@ -54,15 +56,33 @@ func (detector *activityDetector) addSamples(newSamples []float64) {
 
 // measureSilence returns the time since the last sound.
 func (detector *activityDetector) measureSilence() time.Duration {
-	threshold := detector.computeThreshold()
+	threshold := detector.computeThreshold(noiseFloorRatio)
 	elapsed, _ := detector.findLastRun(func(f frame) bool { return f.level > threshold })
 	return elapsed
 }
 
 // hasRecentVoice reports whether the last period contains a pitched sound, which noise and coughs lack.
 func (detector *activityDetector) hasRecentVoice(period time.Duration) bool {
-	threshold := detector.computeThreshold()
+	threshold := detector.computeThreshold(noiseFloorRatio)
 	elapsed, found := detector.findLastRun(func(f frame) bool { return f.isVoiced && f.level > threshold })
+	return found && elapsed < period
+}
+
+// measureVoice returns the total duration of pitched sound in the history.
+func (detector *activityDetector) measureVoice() (duration time.Duration) {
+	threshold := detector.computeThreshold(noiseFloorRatio)
+	for _, f := range detector.frames {
+		if f.isVoiced && f.level > threshold {
+			duration += frameDuration
+		}
+	}
+	return duration
+}
+
+// hasRecentSound reports whether anything in the last period rose above the background noise.
+func (detector *activityDetector) hasRecentSound(period time.Duration) bool {
+	threshold := detector.computeThreshold(onsetRatio)
+	elapsed, found := detector.findLastRun(func(f frame) bool { return f.level > threshold })
 	return found && elapsed < period
 }
 
@@ -79,7 +99,7 @@ func (detector *activityDetector) findLastRun(isMatch func(frame) bool) (elapsed
 	return time.Duration(len(detector.frames)-runEnd) * frameDuration, runEnd > 0
 }
 
-func (detector *activityDetector) computeThreshold() float64 {
+func (detector *activityDetector) computeThreshold(minNoiseRatio float64) float64 {
 	if len(detector.frames) == 0 {
 		return math.Inf(1)
 	}
@@ -90,5 +110,5 @@ func (detector *activityDetector) computeThreshold() float64 {
 	slices.Sort(levels)
 	noiseFloor := levels[len(levels)*noiseFloorPercentile/100]
 	speechLevel := levels[len(levels)*speechLevelPercentile/100]
-	return max(noiseFloor*noiseFloorRatio, speechLevel*speechLevelRatio, minActiveLevel)
+	return max(noiseFloor*minNoiseRatio, speechLevel*speechLevelRatio, minActiveLevel)
 }

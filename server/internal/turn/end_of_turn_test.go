@@ -65,8 +65,9 @@ func TestIrregularNoiseEndsTheTurnOnceTheTranscriptStopsGrowing(t *testing.T) {
 	assert.Equal(t, 5*time.Second, current.sendAudio(bytes.Repeat(burst, 20)))
 }
 
-func TestNewWordsKeepATurnOpenWhenSpeechIsNoLouderThanTheNoise(t *testing.T) {
+func TestNewWordsKeepATurnOpenWhenSpeechIsBarelyLouderThanTheNoise(t *testing.T) {
 	current := openFakeTurn(t, "A1")
+	current.sendAudio(testaudio.GenerateNoise(time.Second, defaultSampleRate, 600))
 
 	for _, partial := range []string{"i would like", "i would like one", "i would like one large", "i would like one large tea"} {
 		current.recognizer.partial = partial

@@ -25,6 +25,7 @@ type fakeRecognizer struct {
 	partial           string
 	finalAlternatives []string
 	keywordText       string
+	receivedByteCount int
 	err               error
 	sampleRates       []int
 	openStreamCount   int
@@ -40,7 +41,8 @@ func (fake *fakeRecognizer) OpenStream(_ context.Context, config speech.StreamCo
 	return fake, nil
 }
 
-func (fake *fakeRecognizer) Recognize([]byte) (speech.Result, error) {
+func (fake *fakeRecognizer) Recognize(pcm []byte) (speech.Result, error) {
+	fake.receivedByteCount += len(pcm)
 	if fake.finalAlternatives != nil {
 		return fake.Finish()
 	}
@@ -83,9 +85,10 @@ func openTurn(t *testing.T, config turn.Config, terms ...string) *testTurn {
 }
 
 // openFakeTurn opens an English turn whose suggested words are "milk", "bill" and "orange juice".
-func openFakeTurn(t *testing.T, level language.Level) *testTurn {
+func openFakeTurn(t *testing.T, level language.Level, expectedPhrases ...string) *testTurn {
 	recognizer := &fakeRecognizer{}
-	current := openTurn(t, turn.Config{Recognizer: recognizer, Language: language.English, Level: level}, "milk", "bill", "orange juice")
+	config := turn.Config{Recognizer: recognizer, Language: language.English, Level: level, ExpectedPhrases: expectedPhrases}
+	current := openTurn(t, config, "milk", "bill", "orange juice")
 	current.recognizer = recognizer
 	return current
 }

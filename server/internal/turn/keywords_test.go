@@ -26,3 +26,28 @@ func TestKeywordText(t *testing.T) {
 		})
 	}
 }
+
+func TestExpectedPhrase(t *testing.T) {
+	const hint = "i would like a small coffee"
+	for _, testCase := range []struct {
+		name                  string
+		alternatives          []string
+		keywordText, expected string
+	}{
+		{"replaces a garbled transcript", []string{"i wood lie cause more coffee"}, hint, hint},
+		{"replaces one word that an alternative has", []string{"i would like a smell coffee", "i would like small coffee"}, hint, hint},
+		{"does not replace another choice", []string{"i would like a tall coffee"}, hint, ""},
+		{"does not hide a mistake", []string{"i would likes small coffee"}, hint, ""},
+		{"must be recognized exactly", []string{"i wood lie cause more kombucha"}, "i would like a small [unk]", ""},
+	} {
+		t.Run(testCase.name, func(t *testing.T) {
+			current := openFakeTurn(t, "B1", "I would like a small coffee.")
+			current.sendSegment(testCase.alternatives...)
+			current.recognizer.keywordText = testCase.keywordText
+
+			current.recordUpdate(current.Finish())
+
+			assert.Equal(t, testCase.expected, current.lastUpdate.ExpectedPhrase)
+		})
+	}
+}

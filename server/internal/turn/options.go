@@ -18,6 +18,12 @@ type Options struct {
 	RecognizerLatency time.Duration
 	// PartialStability is how long a term must stay in the partial result to count as used.
 	PartialStability time.Duration
+	// PreRoll is the audio before a sound that the recognizer gets with it. Earlier silence is dropped.
+	PreRoll time.Duration
+	// SoundTimeout is how long the recognizer gets audio after a sound in which it has found no words.
+	SoundTimeout time.Duration
+	// MinUnrecognizedDuration is the voiced audio from which a turn without words counts as speech.
+	MinUnrecognizedDuration time.Duration
 	// MaxDuration limits a turn, manual or not, from its first speech.
 	MaxDuration time.Duration
 }
@@ -34,6 +40,9 @@ func DefaultOptions() Options {
 		UnchangedTranscriptTimeout: 5 * time.Second,
 		RecognizerLatency:          700 * time.Millisecond,
 		PartialStability:           300 * time.Millisecond,
+		PreRoll:                    500 * time.Millisecond,
+		SoundTimeout:               1500 * time.Millisecond,
+		MinUnrecognizedDuration:    400 * time.Millisecond,
 		MaxDuration:                time.Minute,
 	}
 }

@@ -6,6 +6,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"strings"
 
 	"dilo.app/server/internal/detection"
 	"dilo.app/server/internal/language"
@@ -20,13 +21,18 @@ const (
 // ErrInvalidAudio marks an error of the client. Any other error is a recognizer failure.
 var ErrInvalidAudio = errors.New("invalid audio")
 
-// Config holds what the turns of one call share.
+// Config describes the call and what the learner is likely to say.
 type Config struct {
 	Recognizer speech.Recognizer
 	Language   language.Code
 	Level      language.Level
 	Matcher    *detection.Matcher
 	Options    Options
+	// ExpectedPhrases are the likely whole turns: hints, answers and requests for help.
+	ExpectedPhrases []string
+	// NativePhrases are the requests for help that the learner may say in NativeLanguage.
+	NativePhrases  []string
+	NativeLanguage language.Code
 }
 
 // Input describes the microphone from one Resume to the next Pause.
@@ -48,6 +54,13 @@ type Update struct {
 	IsEnded   bool
 	// Alternatives holds the leading transcripts of an ended turn, best first.
 	Alternatives []string
+	// ExpectedPhrase is set when the second recognizer understood an ended turn better than Transcript does.
+	// It is biased towards correct language, so it is no evidence about grammar or pronunciation.
+	ExpectedPhrase string
+	// NativeTranscript is an ended turn as it sounds in Config.NativeLanguage, unless it is clearly in Config.Language.
+	NativeTranscript string
+	// IsUnrecognized reports that an ended turn had speech, and Transcript is empty.
+	IsUnrecognized bool
 }
 
 // Turn is one learner voice turn. It starts paused, and is not safe for concurrent use.
@@ -58,6 +71,8 @@ type Turn struct {
 	stream    speech.Stream
 	gain      gainControl
 	utterance *utterance
+	// preRoll holds the latest samples that were withheld from the recognizer.
+	preRoll []float64
 	// reportedTranscript is the Transcript of the previous Update.
 	reportedTranscript string
 	isEnded            bool
@@ -77,12 +92,17 @@ func (turn *Turn) Resume(ctx context.Context, input Input) (Update, error) {
 	if err := turn.finishStream(); err != nil || turn.isEnded {
 		return turn.buildUpdate(), err
 	}
-	streamConfig := speech.StreamConfig{Language: turn.config.Language, SampleRate: input.SampleRate, Keywords: listKeywords(turn.config.Matcher)}
-	stream, err := turn.config.Recognizer.OpenStream(ctx, streamConfig)
+	stream, err := turn.config.Recognizer.OpenStream(ctx, speech.StreamConfig{
+		Language:       turn.config.Language,
+		SampleRate:     input.SampleRate,
+		Keywords:       listKeywords(turn.config),
+		NativeKeywords: turn.config.NativePhrases,
+		NativeLanguage: turn.config.NativeLanguage,
+	})
 	if err != nil {
 		return turn.buildUpdate(), err
 	}
-	turn.stream, turn.input, turn.gain = stream, input, gainControl{}
+	turn.stream, turn.input, turn.gain, turn.preRoll = stream, input, gainControl{}, nil
 	turn.utterance.restartAudio(input.SampleRate)
 	return turn.buildUpdate(), nil
 }
@@ -96,17 +116,32 @@ func (turn *Turn) ProcessAudio(pcm []byte) (Update, error) {
 		return turn.buildUpdate(), nil
 	}
 	samples := speech.DecodePCM(pcm)
-	result, err := turn.stream.Recognize(speech.EncodePCM(turn.gain.amplifySamples(samples)))
-	if err != nil {
+	turn.utterance.addSamples(samples, speech.MeasureDuration(pcm, turn.input.SampleRate))
+	if err := turn.recognizeSamples(samples); err != nil {
 		turn.Close()
 		return turn.buildUpdate(), err
 	}
-	turn.utterance.addSamples(samples, speech.MeasureDuration(pcm, turn.input.SampleRate))
-	turn.utterance.addResult(result)
 	if turn.utterance.isAtMaxDuration() || (!turn.input.IsManual && turn.utterance.isFollowedBySilence()) {
 		return turn.Finish()
 	}
 	return turn.buildUpdate(), nil
+}
+
+// recognizeSamples withholds the silence before speech, which costs a recognizer as much CPU time as speech does.
+func (turn *Turn) recognizeSamples(samples []float64) error {
+	options := turn.config.Options
+	turn.preRoll = append(turn.preRoll, samples...)
+	if !turn.utterance.hasSpeech() && !turn.utterance.activity.hasRecentSound(options.SoundTimeout) {
+		turn.preRoll = turn.preRoll[max(0, len(turn.preRoll)-speech.CountSamples(options.PreRoll, turn.input.SampleRate)):]
+		return nil
+	}
+	result, err := turn.stream.Recognize(speech.EncodePCM(turn.gain.amplifySamples(turn.preRoll)))
+	if err != nil {
+		return err
+	}
+	turn.preRoll = nil
+	turn.utterance.addResult(result)
+	return nil
 }
 
 // Pause transcribes the remaining audio and closes the recognizer stream.
@@ -118,8 +153,7 @@ func (turn *Turn) Pause() (Update, error) {
 // Finish ends the turn, with or without speech.
 func (turn *Turn) Finish() (Update, error) {
 	err := turn.finishStream()
-	turn.utterance.confirmFinalMatches(true)
-	turn.utterance.confirmKeywordMatches()
+	turn.utterance.confirmTurnMatches()
 	turn.isEnded = true
 	return turn.buildUpdate(), err
 }
@@ -160,6 +194,9 @@ func (turn *Turn) buildUpdate() Update {
 	}
 	if turn.isEnded {
 		update.Alternatives = turn.utterance.transcript.listAlternatives(leadingAlternativeCount)
+		update.ExpectedPhrase = turn.utterance.findExpectedPhrase()
+		update.NativeTranscript = strings.Join(turn.utterance.nativeWords, " ")
+		update.IsUnrecognized = turn.utterance.isUnrecognized()
 	}
 	turn.reportedTranscript = text
 	return update

@@ -7,6 +7,7 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"dilo.app/server/internal/turn"
+	"dilo.app/server/test/testaudio"
 )
 
 func TestOnlyANewTranscriptIsMarkedAsChanged(t *testing.T) {
@@ -103,4 +104,22 @@ func TestAFrameOfOddLengthIsRefused(t *testing.T) {
 	_, err := openFakeTurn(t, "A1").ProcessAudio([]byte{0, 0, 0})
 
 	assert.ErrorIs(t, err, turn.ErrInvalidAudio)
+}
+
+func TestRecognizerGetsOnlyThePreRollOfTheSilenceBeforeSpeech(t *testing.T) {
+	current := openFakeTurn(t, "A1")
+
+	current.sendAudio(testaudio.GenerateNoise(10*time.Second, defaultSampleRate, 100))
+	current.sendSpeech("a coffee", time.Second)
+
+	assert.Equal(t, len(testaudio.GenerateSilence(1500*time.Millisecond, defaultSampleRate)), current.recognizer.receivedByteCount)
+}
+
+func TestSpeechWithoutWordsEndsTheTurnAsUnrecognized(t *testing.T) {
+	current := openFakeTurn(t, "A1")
+
+	current.sendSpeech("", time.Second)
+	current.sendSilence(4 * time.Second)
+
+	assert.Equal(t, turn.Update{IsEnded: true, IsUnrecognized: true}, current.lastUpdate)
 }

@@ -14,8 +14,10 @@ type utterance struct {
 	transcript transcript
 	usage      usageTracker
 	segment    segment
-	// keywordSegments holds each KeywordText that followed speech.
-	keywordSegments []string
+	// keywordWords and nativeWords are those of each KeywordText and NativeText that followed speech.
+	keywordWords, nativeWords []string
+	// hasVoice reports that the audio has had enough pitched sound to be speech, with or without words.
+	hasVoice bool
 	// isIncomplete reports that the last voiced segment ends in a function word or filler.
 	isIncomplete bool
 
@@ -44,6 +46,7 @@ func (u *utterance) restartAudio(sampleRate int) {
 func (u *utterance) addSamples(samples []float64, duration time.Duration) {
 	u.activity.addSamples(samples)
 	u.position += duration
+	u.hasVoice = u.hasVoice || u.activity.measureVoice() >= u.config.Options.MinUnrecognizedDuration
 	if u.hasSpeech() {
 		u.speechDuration += duration
 	}
@@ -65,8 +68,9 @@ func (u *utterance) addResult(result speech.Result) {
 		u.usage.replaceCandidates(u.config.Matcher.FindMatchesInAlternatives(u.transcript.listAlternatives(1), false), u.position)
 	}
 	u.usage.confirmCandidates(u.position - u.config.Options.PartialStability)
-	if result.KeywordText != "" && u.hasSpeech() {
-		u.keywordSegments = append(u.keywordSegments, result.KeywordText)
+	if u.hasSpeech() || u.hasVoice {
+		u.keywordWords = append(u.keywordWords, strings.Fields(result.KeywordText)...)
+		u.nativeWords = append(u.nativeWords, strings.Fields(result.NativeText)...)
 	}
 }
 
@@ -99,16 +103,21 @@ func (u *utterance) hasSpeech() bool {
 	return len(u.transcript.segments) > 0 || u.transcript.partial != ""
 }
 
+// isUnrecognized reports whether the learner has said more than a filler, and the recognizer found no words in it.
+func (u *utterance) isUnrecognized() bool {
+	return u.hasVoice && !u.hasSpeech() && !u.isIncomplete
+}
+
 func (u *utterance) isAtMaxDuration() bool {
 	return u.hasSpeech() && u.speechDuration >= u.config.Options.MaxDuration
 }
 
 // isFollowedBySilence reports whether the learner has spoken and then stopped for the applicable timeout.
 func (u *utterance) isFollowedBySilence() bool {
-	if !u.hasSpeech() {
-		return false
-	}
 	options := u.config.Options
+	if !u.hasSpeech() {
+		return u.isUnrecognized() && u.activity.measureSilence() >= options.IncompleteUtteranceTimeout
+	}
 	timeout := options.SilenceTimeouts[u.config.Level.Band()]
 	if u.isIncomplete {
 		timeout = options.IncompleteUtteranceTimeout

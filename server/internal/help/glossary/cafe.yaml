@@ -1,0 +1,2 @@
+es:
+  mediano: medium

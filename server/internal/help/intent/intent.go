@@ -1,0 +1,183 @@
+// Package intent recognizes a learner's requests for help, in English and Spanish, by the patterns in requests.yaml.
+package intent
+
+import (
+	"slices"
+	"strings"
+
+	"dilo.app/server/api"
+	"dilo.app/server/internal/language"
+	"dilo.app/server/internal/lemma"
+	"dilo.app/server/internal/term"
+)
+
+// maxOtherWordCount tolerates misrecognized words around a request, but not a whole sentence such as
+// "I don't understand why people like football".
+const maxOtherWordCount = 2
+
+// Kind is what a learner asks for.
+type Kind string
+
+// The kinds of request. The last three have a subject.
+const (
+	KindRepeat Kind = "repeat"
+	KindSlower Kind = "slower"
+	KindLost   Kind = "lost"
+	// KindMeaning asks about a word of the target language, and KindTranslation asks for one.
+	KindMeaning     Kind = "meaning"
+	KindTranslation Kind = "translation"
+	KindExample     Kind = "example"
+)
+
+// Request is a request for help.
+type Request struct {
+	Kind Kind
+	// Subject is the word or phrase asked about, as the learner gave it.
+	Subject string
+}
+
+// Context is the state of the call that decides whether a turn is a request.
+type Context struct {
+	Lang     language.Code
+	Scenario api.Scenario
+	// TutorText is the tutor's last line.
+	TutorText string
+	// Terms are the suggested words.
+	Terms []string
+}
+
+// ListSpokenRequests returns the likeliest requests in c.Lang, for a recognizer to expect.
+func (c Context) ListSpokenRequests() []string {
+	subjects := slices.DeleteFunc(lemma.Tokenize(c.TutorText), func(word string) bool { return !isContentWord(c.Lang, word) })
+	for _, text := range c.Terms {
+		subjects = append(subjects, term.ParseTerm(c.Lang, text).Alternatives[0].Text)
+	}
+	requests := slices.Clone(grammar.SpokenRequests[c.Lang])
+	for _, subject := range subjects {
+		requests = append(requests, strings.Replace(grammar.SpokenQuestion[c.Lang], "SUBJECT", subject, 1))
+	}
+	return requests
+}
+
+// DetectRequest returns the request that text makes. alternatives are the other transcripts of a spoken turn.
+func (c Context) DetectRequest(text string, alternatives ...string) (Request, bool) {
+	request, found := c.detectQuestion(text)
+	if !found {
+		return c.detectLineRequest(text)
+	}
+	// An unfamiliar word is the likeliest one to be misrecognized, so prefer a subject that the call has introduced.
+	for _, alternative := range alternatives {
+		if other, found := c.detectQuestion(alternative); found && !c.isIntroduced(request.Subject) && c.isIntroduced(other.Subject) {
+			request = other
+		}
+	}
+	return request, true
+}
+
+// DetectNativeRequest returns the request in a turn that was spoken in the learner's own language. nativeText is
+// its transcript in that language, which lacks the subject. targetText is its transcript in the target language.
+func (c Context) DetectNativeRequest(nativeText, targetText string) (Request, bool) {
+	words := listFoldedWords(nativeText)
+	if request, found := c.detectQuestion(nativeText); found && request.Kind == KindMeaning {
+		subjects := slices.DeleteFunc(lemma.Tokenize(targetText), func(word string) bool { return !c.isIntroduced(word) })
+		if len(subjects) == 0 {
+			return Request{Kind: KindLost}, true
+		}
+		return Request{Kind: KindMeaning, Subject: slices.MaxFunc(subjects, func(a, b string) int { return len(a) - len(b) })}, true
+	}
+	// Speech in the target language yields arbitrary native words, so the request must be the whole turn.
+	for _, form := range grammar.Requests {
+		if consistsOf(words, form.Phrases, 0) {
+			return Request{Kind: form.Kind}, true
+		}
+	}
+	return Request{}, false
+}
+
+func (c Context) detectQuestion(text string) (Request, bool) {
+	folded := foldText(text)
+	for _, current := range findQuestions(folded) {
+		request := Request{Kind: current.kind, Subject: text[current.subject.Start:current.subject.End]}
+		if current.isAmbiguous && !c.isIntroduced(request.Subject) {
+			continue
+		}
+		if request.Kind == KindTranslation && c.namesOtherLanguage(folded.words) {
+			request.Kind = KindMeaning
+		}
+		return request, true
+	}
+	return c.detectEcho(text)
+}
+
+// detectEcho recognizes a word that is repeated with a question mark: "sugar?". With an article, a word that the
+// tutor has not just said asks for the thing: "¿La cuenta?".
+func (c Context) detectEcho(text string) (Request, bool) {
+	subject := strings.Trim(text, `¿?!.…"'“”‘’«» `)
+	form := term.SplitArticle(c.Lang, subject)
+	isEcho := c.isTerm(subject) && form.Article == "" ||
+		c.isInTutorText(subject) && (c.isTerm(subject) || isContentWord(c.Lang, form.Text))
+	if !isEcho || !strings.Contains(text, "?") || grammar.Fillers.countOtherWords(listFoldedWords(subject)) == 0 {
+		return Request{}, false
+	}
+	return Request{Kind: KindMeaning, Subject: subject}, true
+}
+
+func (c Context) detectLineRequest(text string) (Request, bool) {
+	words := listFoldedWords(text)
+	isScenePhrase := grammar.ScenePhrases[c.Scenario].occursIn(words)
+	for _, form := range grammar.Requests {
+		if consistsOf(words, form.Phrases, maxOtherWordCount) || (consistsOf(words, form.Alone, 0) && !isScenePhrase) {
+			return Request{Kind: form.Kind}, true
+		}
+	}
+	return Request{}, false
+}
+
+// consistsOf reports whether words has one of phrases, and at most maxOtherCount words beside them and fillers.
+func consistsOf(words []string, phrases phraseList, maxOtherCount int) bool {
+	return phrases.occursIn(words) && slices.Concat(phrases, grammar.Fillers).countOtherWords(words) <= maxOtherCount
+}
+
+func (c Context) namesOtherLanguage(words []string) bool {
+	for lang, names := range grammar.LanguageNames {
+		if lang != c.Lang && names.occursIn(words) {
+			return true
+		}
+	}
+	return false
+}
+
+// isIntroduced reports whether subject is vocabulary of the call. After a determiner it is a thing in the scene:
+// "what is the price".
+func (c Context) isIntroduced(subject string) bool {
+	first := lemma.GetWord(lemma.AnalyzeText(c.Lang, subject), 0)
+	return (c.isTerm(subject) && !first.Is("the")) ||
+		(c.isInTutorText(subject) && isContentWord(c.Lang, first.Text) && !isOnlyParticiple(first))
+}
+
+func (c Context) isTerm(subject string) bool {
+	words := listFoldedWords(term.SplitArticle(c.Lang, subject).Text)
+	return slices.ContainsFunc(c.Terms, func(text string) bool {
+		return slices.ContainsFunc(term.ParseTerm(c.Lang, text).Variants, func(form term.Form) bool {
+			return slices.Equal(listFoldedWords(form.Text), words)
+		})
+	})
+}
+
+func (c Context) isInTutorText(subject string) bool {
+	return phraseList{listFoldedWords(subject)}.occursIn(listFoldedWords(c.TutorText))
+}
+
+func isContentWord(lang language.Code, text string) bool {
+	words := lemma.AnalyzeText(lang, text)
+	if len(words) != 1 || strings.ContainsAny(text, "0123456789") {
+		return false
+	}
+	return (words[0].Readings == nil || words[0].CanBe(lemma.Noun, lemma.Verb, lemma.Adjective)) &&
+		!words[0].CanBe(lemma.Article, lemma.Determiner, lemma.Pronoun, lemma.Numeral, lemma.Preposition)
+}
+
+// isOnlyParticiple recognizes the passive in "what is included".
+func isOnlyParticiple(word lemma.Word) bool {
+	return word.HasTense(lemma.Participle) && !word.CanBe(lemma.Noun)
+}

@@ -1,0 +1,149 @@
+package intent_test
+
+import (
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"dilo.app/server/api"
+	"dilo.app/server/internal/help/intent"
+	"dilo.app/server/internal/language"
+)
+
+var (
+	englishCall = intent.Context{
+		Lang:      language.English,
+		TutorText: "Sorry! Breakfast is included. Would you like sugar or a pastry? The price is five euros. And you?",
+		Terms:     []string{"tip", "disingenuous", "boarding pass", "bill"},
+	}
+	spanishCall = intent.Context{
+		Lang:      language.Spanish,
+		TutorText: "¿Qué te pasa hoy? ¿Quieres una taza mediana? ¿Y tú?",
+		Terms:     []string{"la cuenta", "el azúcar"},
+	}
+)
+
+func assertRequests(t *testing.T, call intent.Context, kind intent.Kind, subjectsByText map[string]string) {
+	t.Helper()
+	for text, subject := range subjectsByText {
+		request, _ := call.DetectRequest(text)
+		assert.Equal(t, intent.Request{Kind: kind, Subject: subject}, request, text)
+	}
+}
+
+func TestMeaningIsAskedInEitherLanguage(t *testing.T) {
+	assertRequests(t, englishCall, intent.KindMeaning, map[string]string{
+		"Sorry, what does 'boarding pass' mean?": "boarding pass",
+		"what do you mean by receipt":            "receipt",
+		"I don't know what tip is":               "tip",
+		"i dont know what a pastry is":           "pastry",
+		"what means pastry please":               "pastry",
+		"whats a tip":                            "tip",
+		"what is disingenuous?":                  "disingenuous",
+		"Pastry? What's that?":                   "Pastry",
+		"pastry meaning":                         "pastry",
+		"sugar?":                                 "sugar",
+		"boarding pass??":                        "boarding pass",
+		"que significa tip":                      "tip",
+		"¿qué es pastry?":                        "pastry",
+		"how do you say pastry in Spanish":       "pastry",
+		"I don't understand the word would":      "would",
+	})
+	assertRequests(t, spanishCall, intent.KindMeaning, map[string]string{
+		"what does la cuenta mean?":                 "la cuenta",
+		"what is la cuenta":                         "la cuenta",
+		"qué significa la palabra cuenta por favor": "cuenta",
+		"¿Qué quiere decir «por favor»?":            "por favor",
+		"no sé qué es una taza":                     "taza",
+		"no entiendo mediana":                       "mediana",
+		"¿mediana?":                                 "mediana",
+		"azucar?":                                   "azucar",
+		"what's taza in english":                    "taza",
+	})
+}
+
+func TestTranslationIsAskedInEitherLanguage(t *testing.T) {
+	assertRequests(t, spanishCall, intent.KindTranslation, map[string]string{
+		"¿Cómo se dice red?":                  "red",
+		"como se dice to go en español":       "to go",
+		"how do you say thank you":            "thank you",
+		"how do you say thank you in spanish": "thank you",
+		"How do I say spoon in Spanish?":      "spoon",
+		"what's the word for napkin":          "napkin",
+	})
+}
+
+func TestExampleIsAskedInEitherLanguage(t *testing.T) {
+	assertRequests(t, englishCall, intent.KindExample, map[string]string{
+		"could you give me an example with disingenuous": "disingenuous",
+		"can you use tip in a sentence":                  "tip",
+		"un ejemplo con tip por favor":                   "tip",
+	})
+}
+
+func TestRequestsAboutTheLineCountInBothLanguages(t *testing.T) {
+	for kind, texts := range map[intent.Kind][]string{
+		intent.KindRepeat: {"repeat that", "Sorry?", "can you say that again please", "¿Puede repetir, por favor?", "¿cómo?"},
+		intent.KindSlower: {"slower please", "can you repeat more slowly", "mas despacio porfa", "hablas muy rápido"},
+		intent.KindLost: {
+			"sorry i dont understand", "no entiendo", "What does that mean?", "what do you mean", "¿Qué significa eso?",
+			"I don't understand what you are saying", "I'm lost", "no sé qué decir", "in English please",
+		},
+	} {
+		for _, text := range texts {
+			assertRequests(t, englishCall, kind, map[string]string{text: ""})
+			assertRequests(t, spanishCall, kind, map[string]string{text: ""})
+		}
+	}
+}
+
+func TestOrdinaryTurnsAreNotRequests(t *testing.T) {
+	for _, text := range []string{
+		"sugar", "what is the price?", "what is included?", "what is your name", "five?", "and you?", "the bill?", "what is the bill",
+		"I don't understand why people like football", "I had to repeat a year", "the bus is slower", "can you help me",
+		"what I mean is milk", "I don't know", "",
+	} {
+		assertRequests(t, englishCall, "", map[string]string{text: ""})
+	}
+	for _, text := range []string{"¿La cuenta?", "¿y tú?", "creo que es mediana", "no sé", "¿cómo estás?", "por ejemplo con leche"} {
+		assertRequests(t, spanishCall, "", map[string]string{text: ""})
+	}
+}
+
+func TestBeingLostBelongsToTheDirectionsScene(t *testing.T) {
+	_, found := intent.Context{Lang: language.English, Scenario: api.ScenarioDirections}.DetectRequest("Excuse me, I'm lost")
+
+	assert.False(t, found)
+}
+
+func TestSubjectComesFromTheTranscriptThatHasTheTutorsWord(t *testing.T) {
+	request, _ := englishCall.DetectRequest("what does paste tree mean", "what does pastry mean")
+
+	assert.Equal(t, "pastry", request.Subject)
+}
+
+func TestNativeQuestionTakesItsSubjectFromTheTargetTranscript(t *testing.T) {
+	request, _ := spanishCall.DetectNativeRequest("what does like went mean", "guardas la cuenta min")
+
+	assert.Equal(t, intent.Request{Kind: intent.KindMeaning, Subject: "cuenta"}, request)
+}
+
+func TestNativeRequestMustBeTheWholeTurn(t *testing.T) {
+	for nativeText, expected := range map[string]bool{"no entiendo": true, "no entiendo mesa": false, "qué": false} {
+		_, found := englishCall.DetectNativeRequest(nativeText, "no in the end")
+
+		assert.Equal(t, expected, found, nativeText)
+	}
+}
+
+func TestOnlyTheSubjectOfAQuestionIsAskedAbout(t *testing.T) {
+	for text, expected := range map[string]bool{
+		"I don't know what tip is": true, "qué significa tip": true, "give me an example with tip": true,
+		"what is the tip": false, "what is a good tip": false, "What does bill mean? A tip for you.": false,
+	} {
+		start := strings.Index(text, "tip")
+
+		assert.Equal(t, expected, intent.IsAskedAbout(language.English, text, intent.Span{Start: start, End: start + len("tip")}, true), text)
+	}
+}

@@ -1,0 +1,84 @@
+package intent
+
+import (
+	"regexp"
+	"slices"
+	"strings"
+
+	"dilo.app/server/internal/language"
+	"dilo.app/server/internal/term"
+)
+
+// Span is a range of byte offsets.
+type Span struct {
+	Start, End int
+}
+
+// question is a match of a questionForm.
+type question struct {
+	kind        Kind
+	isAmbiguous bool
+	subject     Span
+}
+
+// AsksAboutWord reports whether text is certainly a question about some word.
+func AsksAboutWord(text string) bool {
+	return slices.ContainsFunc(findQuestions(foldText(text)), func(q question) bool { return !q.isAmbiguous })
+}
+
+// IsAskedAbout reports whether text asks about the words at occurrence, as "what does bill mean" does about "bill".
+// While isComplete is false, the start of such a question counts as one.
+func IsAskedAbout(lang language.Code, text string, occurrence Span, isComplete bool) bool {
+	folded := foldText(text)
+	containsOccurrence := func(subject Span) bool { return subject.Start <= occurrence.Start && occurrence.Start < subject.End }
+	if !isComplete && slices.ContainsFunc(matchSubjects(grammar.unfinishedExpressions, folded), containsOccurrence) {
+		return true
+	}
+	return slices.ContainsFunc(findQuestions(folded), func(q question) bool {
+		// "What is the bill" and "what is the wifi password" use their words.
+		form := term.SplitArticle(lang, text[q.subject.Start:q.subject.End])
+		isWholeSubject := form.Article != "the" && strings.HasSuffix(text[occurrence.Start:occurrence.End], form.Text)
+		return containsOccurrence(q.subject) && (isWholeSubject || !q.isAmbiguous)
+	})
+}
+
+func findQuestions(text foldedText) (questions []question) {
+	for _, form := range grammar.Questions {
+		for _, subject := range matchSubjects(form.expressions, text) {
+			questions = append(questions, question{kind: form.Kind, isAmbiguous: form.IsAmbiguous, subject: subject})
+		}
+	}
+	return questions
+}
+
+func matchSubjects(expressions []*regexp.Regexp, text foldedText) (subjects []Span) {
+	for _, expression := range expressions {
+		for _, offsets := range expression.FindAllStringSubmatchIndex(text.joined, -1) {
+			start, end := strings.Count(text.joined[:offsets[2]], " ")-1, strings.Count(text.joined[:offsets[3]], " ")
+			if subject, found := trimSubject(text, start, end); found {
+				subjects = append(subjects, subject)
+			}
+		}
+	}
+	return subjects
+}
+
+// trimSubject removes "the word" and trailing fillers from the words between start and end. Speech has no
+// punctuation to set them apart: "qué significa la palabra cuenta por favor".
+func trimSubject(text foldedText, start, end int) (Span, bool) {
+	if length := grammar.SubjectPrefixes.measurePrefix(text.words[start:end]); start+length < end {
+		start += length
+	}
+	clauseEnd := end
+	for text.words[clauseEnd] != pauseToken {
+		clauseEnd++
+	}
+	// A filler can itself be the subject: "how do you say thank you".
+	for index := start + max(1, grammar.Fillers.measurePrefix(text.words[start:end])); index < end; index++ {
+		if grammar.Fillers.countOtherWords(text.words[index:clauseEnd]) == 0 {
+			end = index
+		}
+	}
+	subject := text.words[start:end]
+	return Span{text.spans[start].Start, text.spans[end-1].End}, grammar.EmptySubjects.measurePrefix(subject) < len(subject)
+}
