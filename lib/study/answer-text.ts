@@ -1,3 +1,5 @@
+import { memoize } from "es-toolkit";
+
 import { normalizeTerm } from "@/lib/words/normalize-text";
 import { parseTerm } from "@/lib/words/parse-term";
 
@@ -9,7 +11,12 @@ export function normalizeAnswer(text: string): string {
     .trim();
 }
 
+// Every quiz card compares the same few hundred candidates, so each term is parsed once.
+const getBaseTermParser = memoize((lang: string) =>
+  memoize((term: string) => normalizeAnswer(parseTerm(term, lang).alternatives[0].text)),
+);
+
 /** Returns the normalized first alternative without its article: "banco" for "El banco (m.)". */
 export function getBaseTerm(term: string, lang: string): string {
-  return normalizeAnswer(parseTerm(term, lang).alternatives[0].text);
+  return getBaseTermParser(lang)(term);
 }

@@ -3,9 +3,7 @@ package call
 import (
 	"context"
 	"fmt"
-	"regexp"
 	"slices"
-	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -13,13 +11,11 @@ import (
 	"dilo.app/server/api"
 	"dilo.app/server/internal/content"
 	"dilo.app/server/internal/language"
-	"dilo.app/server/internal/lemma"
+	"dilo.app/server/internal/term"
 	"dilo.app/server/internal/tutor"
 )
 
 const maxNewWordCount = 10
-
-var termPrefixPattern = regexp.MustCompile(`^(the|an?|to|el|la|los|las|una?) `)
 
 // findSuggestedWords returns the built-in and own words in row.SuggestedWordIDs that are in the call's language.
 // It omits any other ID, such as that of a word that the phone has not synced yet.
@@ -59,12 +55,13 @@ func (service *Service) selectNewWords(db *gorm.DB, row callRow) ([]api.NewWord,
 	if err != nil {
 		return nil, fmt.Errorf("list terms of user %s: %w", row.UserID, err)
 	}
+	lang := language.Code(row.Lang)
 	isExcluded := map[string]bool{}
-	for _, term := range terms {
-		isExcluded[getTermKey(term)] = true
+	for _, text := range terms {
+		isExcluded[term.ParseTerm(lang, text).GetKey()] = true
 	}
 	for _, candidate := range row.NewWords {
-		if key := getTermKey(candidate.Term); !isExcluded[key] && len(newWords) < maxNewWordCount {
+		if key := term.ParseTerm(lang, candidate.Term).GetKey(); !isExcluded[key] && len(newWords) < maxNewWordCount {
 			isExcluded[key] = true
 			newWords = append(newWords, candidate)
 		}
@@ -104,9 +101,4 @@ func queryOwnWords(db *gorm.DB, row callRow) *gorm.DB {
 	return db.Table("words").Joins("JOIN collections ON collections.id = words.collection_id").
 		Where("words.user_id = ? AND collections.lang = ?", row.UserID, row.Lang).
 		Where("words.deleted_at IS NULL AND collections.deleted_at IS NULL")
-}
-
-// getTermKey is equal for terms that differ only in case, punctuation, or a leading article or "to".
-func getTermKey(term string) string {
-	return termPrefixPattern.ReplaceAllString(strings.Join(lemma.Tokenize(term), " "), "")
 }

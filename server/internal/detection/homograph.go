@@ -66,10 +66,10 @@ func (g *grammar) isPlausibleSpanishVerb(words []lemma.Word, index int) bool {
 
 // isMainVerb reports whether words[index] is a verb other than an auxiliary.
 func isMainVerb(words []lemma.Word, index int) bool {
-	candidate := lemma.GetWord(words, index)
-	return candidate.CanBe(lemma.Verb) && !candidate.HasLemma(auxiliaryLemmas...) &&
-		!candidate.CanBe(lemma.Adjective, lemma.Adverb, lemma.Conjunction, lemma.Pronoun) &&
-		!isNounAfterDeterminer(lemma.GetWord(words, index-1), candidate)
+	previous, candidate := lemma.GetWord(words, index-1), lemma.GetWord(words, index)
+	isNoun := isNounAfterDeterminer(previous, candidate) || (previous.CanBe(lemma.Determiner) && candidate.CanBe(lemma.Noun))
+	return !isNoun && candidate.CanBe(lemma.Verb) && !candidate.HasLemma(auxiliaryLemmas...) &&
+		!candidate.CanBe(lemma.Adjective, lemma.Adverb, lemma.Conjunction, lemma.Pronoun)
 }
 
 // isNounAfterDeterminer uses gender to separate "la cuenta" (the bill) from "la pago" (I pay it).

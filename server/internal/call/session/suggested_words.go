@@ -35,7 +35,7 @@ func newWordTracker(lang language.Code, suggestedWords []call.SuggestedWord) *wo
 	var terms []detection.Term
 	for _, word := range suggestedWords {
 		words = append(words, &trackedWord{SuggestedWord: word})
-		terms = append(terms, detection.Term{ID: word.ID.String(), Text: word.Term})
+		terms = append(terms, detection.Term{ID: word.ID.String(), Text: word.Term, Translation: word.Translation})
 	}
 	return &wordTracker{matcher: detection.NewMatcher(lang, terms), words: words}
 }
