@@ -8,5 +8,4 @@ compatibility:
   always-prefix-enum-values: true
 output-options:
   skip-prune: true
-  exclude-operation-ids: [listFacts, deleteFacts, listScenes, matchScenario, getWordMeaning]
   name-normalizer: ToCamelCaseWithInitialisms

@@ -1052,7 +1052,7 @@ components:
         type: { type: string, enum: [await_turn] }
         hasExtendedTimeout:
           type: boolean
-          description: For screen reader users. The tutor does not prompt, and the call ends after 3 minutes.
+          description: For screen reader users. Silence ends the call after 3 minutes instead of 60 seconds.
     SimplifyLineCommand:
       type: object
       description: >-

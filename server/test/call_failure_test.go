@@ -14,6 +14,7 @@ import (
 	"dilo.app/server/dev/standin/devspeech"
 	"dilo.app/server/dev/standin/scriptedspeech"
 	"dilo.app/server/test/apitest"
+	"dilo.app/server/test/calltest"
 )
 
 func requireFailedCall(t *testing.T, summary api.Call, expectedLearnerTexts ...string) {
@@ -40,7 +41,7 @@ func TestDroppedSocketFailsTheCallAndKeepsTheTranscript(t *testing.T) {
 	requireFailedCall(t, c.endCall(), "Buenos días.", interruptedText)
 }
 
-func TestRecognizerOutageEndsTheCallWithServerError(t *testing.T) {
+func TestCallContinuesByTypingAfterARecognizerOutage(t *testing.T) {
 	var isDown atomic.Bool
 	recognizer := scriptedspeech.NewHandler([]string{"hola"})
 	url, stop := devspeech.StartServer(http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
@@ -55,8 +56,9 @@ func TestRecognizerOutageEndsTheCallWithServerError(t *testing.T) {
 	isDown.Store(true)
 	c.StartTurn()
 
-	assert.Equal(t, api.EndReasonServerError, c.readEndReason())
-	requireFailedCall(t, c.getSummary(), "Buenos días.")
+	c.readEvent(calltest.HasType("speech_unavailable"))
+	c.completeTextTurn("Un café.")
+	assert.Equal(t, []string{"Buenos días.", "Un café."}, listCallTexts(c.endCall(), api.SpeakerUser))
 }
 
 func TestShutdownEndsCallsAndKeepsTheirTranscripts(t *testing.T) {

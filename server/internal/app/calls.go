@@ -4,7 +4,7 @@ import (
 	"dilo.app/server/internal/call"
 	"dilo.app/server/internal/call/session"
 	"dilo.app/server/internal/chat"
-	"dilo.app/server/internal/config"
+	"dilo.app/server/internal/help"
 	"dilo.app/server/internal/speech"
 	"dilo.app/server/internal/tutor"
 )
@@ -15,39 +15,41 @@ func (app *App) createCallService(options Options) (*call.Service, error) {
 		Spotter:    speech.NewVoskRecognizer(options.Config.GetKeywordURLs()),
 		Logger:     options.Logger,
 	}
-	tutorSession := options.TutorSession
-	if tutorSession == nil {
-		responder, err := app.createResponder(options.Config)
-		if err != nil {
-			return nil, err
-		}
-		tutorSession = session.TutorSession{
-			Recognizer:  recognizer,
-			Synthesizer: options.TutorSynthesizer,
-			Responder:   responder,
-			Logger:      options.Logger,
-		}
+	builtin, err := tutor.NewBuiltin(app.Catalog)
+	if err != nil {
+		return nil, err
 	}
-	return &call.Service{
+	helpProvider, err := help.NewProvider(app.Catalog, app.Dictionary)
+	if err != nil {
+		return nil, err
+	}
+	service := &call.Service{
 		DB:                 app.DB,
 		Accounts:           app.Accounts,
 		Catalog:            app.Catalog,
+		Tutor:              builtin,
+		Help:               helpProvider,
 		Recognizer:         recognizer,
-		TutorSession:       tutorSession,
+		TutorSession:       options.TutorSession,
 		Logger:             options.Logger,
 		MaxConcurrentCalls: options.Config.MaxConcurrentCalls,
-	}, nil
+		HasLanguageModel:   options.Config.ChatAPIURL != "",
+	}
+	if service.TutorSession == nil {
+		service.TutorSession, err = createTutorSession(service, options)
+	}
+	return service, err
 }
 
-func (app *App) createResponder(settings config.Config) (tutor.Responder, error) {
-	builtIn, err := tutor.NewBuiltIn(app.Catalog, app.Dictionary)
-	if err != nil || settings.ChatAPIURL == "" {
-		return builtIn, err
+func createTutorSession(service *call.Service, options Options) (call.TutorSession, error) {
+	tutorSession, err := session.NewTutorSession(service.Tutor, service.Help, options.Logger)
+	if err != nil {
+		return nil, err
 	}
-	return chat.NewResponder(chat.Config{
-		URL:     settings.ChatAPIURL,
-		Model:   settings.ChatModel,
-		APIKey:  settings.ChatAPIKey,
-		Timeout: settings.ChatTimeout,
-	}, builtIn)
+	tutorSession.Recognizer, tutorSession.Synthesizer = service.Recognizer, options.TutorSynthesizer
+	if settings := options.Config; service.HasLanguageModel {
+		chatConfig := chat.Config{URL: settings.ChatAPIURL, Model: settings.ChatModel, APIKey: settings.ChatAPIKey, Timeout: settings.ChatTimeout}
+		tutorSession.Responder, err = chat.NewResponder(chatConfig, service.Tutor, options.Logger)
+	}
+	return tutorSession, err
 }

@@ -34,9 +34,13 @@ func (service *Service) CreateCall(ctx context.Context, user api.User, request a
 	if err != nil {
 		return api.Call{}, err
 	}
-	row.SuggestedWordIDs = make([]uuid.UUID, len(words))
+	row.SuggestedWordIDs, row.SuggestedWords = make([]uuid.UUID, len(words)), make([]api.SuggestedWord, len(words))
 	for index, word := range words {
 		row.SuggestedWordIDs[index] = word.ID
+		row.SuggestedWords[index] = api.SuggestedWord{ID: word.ID, Term: word.Term, Translation: word.Translation}
+	}
+	if row.Mission, err = service.selectMission(ctx, row, getValueOrZero(request.MissionID)); err != nil {
+		return api.Call{}, err
 	}
 	err = database.WithUserLock(ctx, service.DB, user.ID, func(tx database.UserTx) error {
 		return service.insertCall(ctx, tx, &row)
@@ -83,6 +87,8 @@ func newCallRow(user api.User, request api.CallRequest) (callRow, error) {
 		InputMode:        request.InputMode,
 		LengthMinutes:    int(request.LengthMinutes),
 		SuggestedWordIDs: request.SuggestedWordIds,
+		IsFromMemory:     getValueOrZero(request.IsFromMemory),
+		CompletedGoalIDs: []string{},
 		NewWords:         []api.NewWord{},
 		Status:           api.CallStatusConnecting,
 		LocalDate:        now,
@@ -95,7 +101,7 @@ func newCallRow(user api.User, request api.CallRequest) (callRow, error) {
 	if request.Scenario != api.ScenarioCustom {
 		return row, nil
 	}
-	description := normalizeWhitespace(getValueOrEmpty(request.CustomScenario))
+	description := normalizeWhitespace(getValueOrZero(request.CustomScenario))
 	if description == "" {
 		return callRow{}, errMissingCustomScenario
 	}
@@ -103,9 +109,9 @@ func newCallRow(user api.User, request api.CallRequest) (callRow, error) {
 	return row, nil
 }
 
-func getValueOrEmpty(text *string) string {
-	if text == nil {
-		return ""
+func getValueOrZero[Value any](pointer *Value) (value Value) {
+	if pointer != nil {
+		value = *pointer
 	}
-	return *text
+	return value
 }

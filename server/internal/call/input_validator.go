@@ -67,7 +67,9 @@ func (validator *inputValidator) parseFrame(received frame) (Input, error) {
 		return validator.parseStartTurn(input)
 	case InputTextTurn:
 		return validator.parseTextTurn(input)
-	case InputPauseTurn, InputEndTurn:
+	case InputSimplifyLine:
+		return input, validator.countTextTurn()
+	case InputPauseTurn, InputEndTurn, InputAwaitTurn, InputUseHint:
 		return input, nil
 	default:
 		return Input{}, apierror.New(api.ErrorCodeInvalidRequest, "command type is unsupported")
@@ -98,11 +100,16 @@ func (validator *inputValidator) parseTextTurn(input Input) (Input, error) {
 	if length := utf8.RuneCountInString(input.Text); length == 0 || length > maxTextLength {
 		return Input{}, apierror.New(api.ErrorCodeInvalidRequest, "text has %d characters, range is 1 to %d", length, maxTextLength)
 	}
-	if !validator.textTurnLimiter.Allow() {
-		return Input{}, apierror.New(api.ErrorCodeRateLimited, "more than %g text turns per second", textTurnsPerSecond)
-	}
 	input.Text = normalizeWhitespace(input.Text)
-	return input, nil
+	return input, validator.countTextTurn()
+}
+
+// countTextTurn limits the commands that cause a tutor turn without any audio.
+func (validator *inputValidator) countTextTurn() error {
+	if !validator.textTurnLimiter.Allow() {
+		return apierror.New(api.ErrorCodeRateLimited, "more than %g text turns per second", textTurnsPerSecond)
+	}
+	return nil
 }
 
 // normalizeWhitespace trims text and replaces each run of whitespace and control characters with

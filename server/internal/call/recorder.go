@@ -8,22 +8,31 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"dilo.app/server/api"
 	"dilo.app/server/internal/database"
+	"dilo.app/server/internal/tutor"
 )
 
 const storageTimeout = 10 * time.Second
 
 // databaseRecorder implements Recorder for one active call.
 type databaseRecorder struct {
-	db     *gorm.DB
-	callID uuid.UUID
+	db             *gorm.DB
+	callID, userID uuid.UUID
 }
 
-func (recorder databaseRecorder) SaveTurn(ctx context.Context, turn api.CallTurn) error {
-	row := turnRow{ID: turn.ID, CallID: recorder.callID, Speaker: turn.Speaker, Text: turn.Text, Translation: turn.Translation, At: turn.At}
+func (recorder databaseRecorder) SaveTurn(ctx context.Context, turn Turn) error {
+	row := turnRow{
+		ID: turn.ID, CallID: recorder.callID, Speaker: turn.Speaker, Text: turn.Text, At: turn.At,
+		Translation: turn.Translation, HiddenTranslation: turn.HiddenTranslation,
+	}
 	return recorder.writeWhileActive(ctx, "turn", func(tx *gorm.DB) error { return tx.Create(&row).Error })
+}
+
+func (recorder databaseRecorder) SaveText(ctx context.Context, turnID uuid.UUID, text string) error {
+	return recorder.writeWhileActive(ctx, "text", func(tx *gorm.DB) error { return tx.Updates(&turnRow{ID: turnID, Text: text}).Error })
 }
 
 func (recorder databaseRecorder) SaveTranslation(ctx context.Context, turnID uuid.UUID, translation string) error {
@@ -34,7 +43,7 @@ func (recorder databaseRecorder) SaveTranslation(ctx context.Context, turnID uui
 
 func (recorder databaseRecorder) SaveCorrection(ctx context.Context, correction api.Correction) error {
 	return recorder.writeWhileActive(ctx, "correction", func(tx *gorm.DB) error {
-		return tx.Updates(&turnRow{ID: correction.TurnID, Corrections: []api.Correction{correction}}).Error
+		return appendToArray(tx.Model(&turnRow{ID: correction.TurnID}), "corrections", correction)
 	})
 }
 
@@ -44,17 +53,46 @@ func (recorder databaseRecorder) SaveUsedWord(ctx context.Context, usedWord api.
 	})
 }
 
+func (recorder databaseRecorder) SaveCompletedGoal(ctx context.Context, goalID string) error {
+	return recorder.writeWhileActive(ctx, "goal", func(tx *gorm.DB) error {
+		return appendToArray(tx.Model(&callRow{ID: recorder.callID}), "completed_goal_ids", goalID)
+	})
+}
+
+func (recorder databaseRecorder) SaveFact(ctx context.Context, fact tutor.Fact) error {
+	ctx, cancel := createStorageContext(ctx)
+	defer cancel()
+	// The foreign key locks the user's row, which finishCall locks before the call's, so this write cannot hold the call's.
+	err := recorder.db.WithContext(ctx).Clauses(clause.OnConflict{UpdateAll: true}).
+		Create(&factRow{UserID: recorder.userID, Kind: api.FactKind(fact.Kind), Value: convertText(fact.Value)}).Error
+	if err != nil {
+		return fmt.Errorf("save fact: %w", err)
+	}
+	return nil
+}
+
+func (recorder databaseRecorder) SaveHintUse(ctx context.Context) error {
+	return recorder.writeWhileActive(ctx, "hint use", func(tx *gorm.DB) error {
+		return tx.Model(&callRow{ID: recorder.callID}).Update("hint_count", gorm.Expr("hint_count + 1")).Error
+	})
+}
+
 func (recorder databaseRecorder) SaveNewWords(ctx context.Context, candidates []api.NewWord) error {
 	if len(candidates) == 0 {
 		return nil
 	}
 	return recorder.writeWhileActive(ctx, "new words", func(tx *gorm.DB) error {
-		encoded, err := json.Marshal(candidates)
-		if err != nil {
-			return err
-		}
-		return tx.Exec("UPDATE calls SET new_words = new_words || ?::jsonb WHERE id = ?", string(encoded), recorder.callID).Error
+		return appendToArray(tx.Model(&callRow{ID: recorder.callID}), "new_words", candidates...)
 	})
+}
+
+// appendToArray appends items to a jsonb column of the row that query selects.
+func appendToArray[Item any](query *gorm.DB, column string, items ...Item) error {
+	encoded, err := json.Marshal(items)
+	if err != nil {
+		return err
+	}
+	return query.Update(column, gorm.Expr("coalesce(?, '[]') || ?::jsonb", clause.Column{Name: column}, string(encoded))).Error
 }
 
 // writeWhileActive runs write under the call's row lock, so nothing is added after any instance

@@ -1,6 +1,7 @@
 package call
 
 import (
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -18,7 +19,12 @@ type callRow struct {
 	InputMode        api.InputMode
 	LengthMinutes    int
 	IsTrial          bool
-	SuggestedWordIDs []uuid.UUID   `gorm:"serializer:json"`
+	SuggestedWordIDs []uuid.UUID         `gorm:"serializer:json"`
+	SuggestedWords   []api.SuggestedWord `gorm:"serializer:json"`
+	IsFromMemory     bool
+	Mission          *api.Mission `gorm:"serializer:json"`
+	CompletedGoalIDs []string     `gorm:"serializer:json"`
+	HintCount        int
 	NewWords         []api.NewWord `gorm:"serializer:json"`
 	Status           api.CallStatus
 	EndReason        *api.EndReason
@@ -36,13 +42,14 @@ type callRow struct {
 func (callRow) TableName() string { return "calls" }
 
 type turnRow struct {
-	ID          uuid.UUID
-	CallID      uuid.UUID
-	Speaker     api.Speaker
-	Text        string
-	Translation *string
-	Corrections []api.Correction `gorm:"serializer:json"`
-	At          time.Time
+	ID                uuid.UUID
+	CallID            uuid.UUID
+	Speaker           api.Speaker
+	Text              string
+	Translation       *string
+	HiddenTranslation *string
+	Corrections       []api.Correction `gorm:"serializer:json"`
+	At                time.Time
 }
 
 func (turnRow) TableName() string { return "call_turns" }
@@ -76,6 +83,11 @@ func (row callRow) toAPI() api.Call {
 		Turns:            []api.CallTurn{},
 		Corrections:      []api.Correction{},
 		NewWords:         []api.NewWord{},
+		Mission:          row.Mission,
+		CompletedGoalIds: &row.CompletedGoalIDs,
+		SuggestedWords:   &row.SuggestedWords,
+		HintCount:        &row.HintCount,
+		SpokenWordCount:  new(0),
 	}
 	if row.EndedAt != nil {
 		result.NewWords = row.NewWords
@@ -87,6 +99,9 @@ func (row callRow) toAPI() api.Call {
 	for _, turn := range row.Turns {
 		result.Turns = append(result.Turns, turn.toAPI())
 		result.Corrections = append(result.Corrections, turn.Corrections...)
+		if turn.Speaker == api.SpeakerUser {
+			*result.SpokenWordCount += len(strings.Fields(turn.Text))
+		}
 	}
 	return result
 }

@@ -10,14 +10,15 @@ import (
 	"dilo.app/server/api"
 	"dilo.app/server/internal/apierror"
 	"dilo.app/server/internal/database"
+	"dilo.app/server/internal/help"
 )
 
 // runSession runs the TutorSession, then stores the outcome, and only then reports it to the app.
-func (service *Service) runSession(ctx context.Context, stream *socket, userID uuid.UUID, setup Setup) error {
+func (service *Service) runSession(ctx context.Context, stream *socket, row callRow, setup Setup) error {
 	// net/http can cancel the request's context when the socket fails, which would hide the cause.
 	ctx, cancel := context.WithCancelCause(context.WithoutCancel(ctx))
 	defer cancel(nil)
-	unregister := service.streams.register(setup.CallID, userID, cancel)
+	unregister := service.streams.register(row.ID, row.UserID, cancel)
 	defer unregister()
 
 	sendEvent := func(event any) {
@@ -29,7 +30,10 @@ func (service *Service) runSession(ctx context.Context, stream *socket, userID u
 		Setup:     setup,
 		Inputs:    stream.startWorkers(ctx, cancel),
 		SendEvent: sendEvent,
-		Recorder:  databaseRecorder{db: service.DB, callID: setup.CallID},
+		Recorder:  databaseRecorder{db: service.DB, callID: row.ID, userID: row.UserID},
+		FindOwnCards: func(ctx context.Context, text string) ([]help.Card, error) {
+			return service.findOwnCards(ctx, row, text)
+		},
 	})
 	if err != nil {
 		err = cmp.Or(context.Cause(ctx), err)
@@ -45,7 +49,7 @@ func (service *Service) runSession(ctx context.Context, stream *socket, userID u
 		result.reason = new(api.EndReasonServerError)
 		service.Logger.ErrorContext(ctx, "call failed", "callId", setup.CallID, "error", err)
 	}
-	service.saveOutcome(ctx, userID, setup.CallID, result)
+	service.saveOutcome(ctx, row.UserID, row.ID, result)
 	if result.reason != nil {
 		sendEvent(api.EndedEvent{Type: api.EndedEventTypeEnded, Reason: *result.reason})
 	}

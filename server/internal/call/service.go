@@ -14,7 +14,9 @@ import (
 	"dilo.app/server/internal/apierror"
 	"dilo.app/server/internal/content"
 	"dilo.app/server/internal/database"
+	"dilo.app/server/internal/help"
 	"dilo.app/server/internal/speech"
+	"dilo.app/server/internal/tutor"
 )
 
 // pageSize is small because each call carries its transcript.
@@ -31,11 +33,14 @@ type Service struct {
 	DB           *gorm.DB
 	Accounts     *account.Service
 	Catalog      *content.Catalog
+	Tutor        *tutor.Builtin
+	Help         *help.Provider
 	Recognizer   speech.Recognizer
 	TutorSession TutorSession
 	Logger       *slog.Logger
 	// MaxConcurrentCalls limits the unfinished calls of all instances together.
 	MaxConcurrentCalls int
+	HasLanguageModel   bool
 
 	streams streamRegistry
 }

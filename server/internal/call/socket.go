@@ -19,9 +19,12 @@ const (
 	authenticationTimeout = 5 * time.Second
 	pingInterval          = 10 * time.Second
 	// readTimeout is the time without a frame or a pong after which the socket is dead.
-	readTimeout  = 30 * time.Second
-	writeTimeout = 15 * time.Second
-	closeTimeout = 5 * time.Second
+	readTimeout = 30 * time.Second
+	// pausedReadTimeout applies after pause_turn, because a suspended app sends no pongs. It exceeds the
+	// session's idle timeout, so that a call that is never resumed ends and does not fail.
+	pausedReadTimeout = 3*time.Minute + readTimeout
+	writeTimeout      = 15 * time.Second
+	closeTimeout      = 5 * time.Second
 	// maxFrameSize holds more than one second of audio at maxSampleRate.
 	maxFrameSize = 128 << 10
 	// inputQueueLength lets the reader detect a closed socket or a flood while the session is busy.
@@ -55,24 +58,25 @@ func (s *socket) readToken() (string, error) {
 // startWorkers reads inputs and sends pings until ctx is done. It passes any failure to cancel.
 func (s *socket) startWorkers(ctx context.Context, cancel context.CancelCauseFunc) <-chan Input {
 	inputs := make(chan Input, inputQueueLength)
-	s.connection.SetPongHandler(func(string) error {
-		return s.connection.SetReadDeadline(time.Now().Add(readTimeout))
-	})
 	s.workers.Go(func() { cancel(s.readInputs(ctx, inputs)) })
 	s.workers.Go(func() { cancel(s.sendPings(ctx)) })
 	return inputs
 }
 
 func (s *socket) readInputs(ctx context.Context, inputs chan<- Input) error {
-	validator := newInputValidator()
+	validator, timeout := newInputValidator(), readTimeout
+	s.connection.SetPongHandler(func(string) error { return s.connection.SetReadDeadline(time.Now().Add(timeout)) })
 	for {
-		received, err := s.readFrame(readTimeout)
+		received, err := s.readFrame(timeout)
 		if err != nil {
 			return err
 		}
 		input, err := validator.parseFrame(received)
 		if err != nil {
 			return err
+		}
+		if timeout = readTimeout; input.Type == InputPauseTurn {
+			timeout = pausedReadTimeout
 		}
 		select {
 		case inputs <- input:

@@ -31,21 +31,21 @@ func (service *Service) ServeStream(ctx context.Context, connection *websocket.C
 	if err != nil {
 		return err
 	}
-	setup, err := service.loadSetup(ctx, user, callID)
+	row, err := findCall(service.DB.WithContext(ctx), user.ID, callID)
+	if err != nil {
+		return err
+	}
+	setup, err := service.loadSetup(ctx, user, row)
 	if err != nil {
 		return err
 	}
 	if err := service.activateCall(ctx, callID); err != nil {
 		return err
 	}
-	return service.runSession(ctx, stream, user.ID, setup)
+	return service.runSession(ctx, stream, row, setup)
 }
 
-func (service *Service) loadSetup(ctx context.Context, user api.User, callID uuid.UUID) (Setup, error) {
-	row, err := findCall(service.DB.WithContext(ctx), user.ID, callID)
-	if err != nil {
-		return Setup{}, err
-	}
+func (service *Service) loadSetup(ctx context.Context, user api.User, row callRow) (Setup, error) {
 	if row.EndedAt != nil {
 		return Setup{}, ErrFinished
 	}
@@ -60,21 +60,34 @@ func (service *Service) loadSetup(ctx context.Context, user api.User, callID uui
 	if err != nil {
 		return Setup{}, fmt.Errorf("count earlier calls: %w", err)
 	}
-	return Setup{
+	facts, err := service.ListFacts(ctx, user.ID)
+	if err != nil {
+		return Setup{}, err
+	}
+	mission := getValueOrZero(row.Mission)
+	setup := Setup{
 		Setup: tutor.Setup{
 			Scenario:       row.Scenario,
-			CustomScenario: getValueOrEmpty(row.CustomScenario),
+			CustomScenario: getValueOrZero(row.CustomScenario),
+			MissionID:      mission.ID,
+			IsFromMemory:   row.IsFromMemory,
 			Language:       language.Code(row.Lang),
 			NativeLanguage: language.Code(user.NativeLang),
 			Level:          language.Level(row.Level),
 			Variation:      int(earlierCallCount),
 		},
-		CallID:            callID,
+		CallID:            row.ID,
+		Scene:             mission.Scenario,
 		InterfaceLanguage: language.Code(user.InterfaceLang),
 		InputMode:         row.InputMode,
 		LengthMinutes:     row.LengthMinutes,
 		SuggestedWords:    words,
-	}, nil
+	}
+	for _, fact := range facts {
+		value := tutor.Text{English: fact.Value.En, Spanish: fact.Value.Es}
+		setup.Facts = append(setup.Facts, tutor.Fact{Kind: tutor.FactKind(fact.Kind), Value: value})
+	}
+	return setup, nil
 }
 
 // activateCall succeeds for one stream per call, on all instances together.

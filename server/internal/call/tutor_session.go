@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"dilo.app/server/api"
+	"dilo.app/server/internal/help"
 	"dilo.app/server/internal/language"
 	"dilo.app/server/internal/tutor"
 )
@@ -27,12 +28,16 @@ type ActiveCall struct {
 	// A write failure cancels the context of Run.
 	SendEvent func(event any)
 	Recorder  Recorder
+	// FindOwnCards returns the learner's own words that can be a form of text.
+	FindOwnCards func(ctx context.Context, text string) ([]help.Card, error)
 }
 
 // Setup holds the values that are constant during a call.
 type Setup struct {
 	tutor.Setup
-	CallID            uuid.UUID
+	CallID uuid.UUID
+	// Scene is the scenario of the mission, also in a custom call. It is empty without a mission.
+	Scene             api.Scenario
 	InterfaceLanguage language.Code
 	InputMode         api.InputMode
 	LengthMinutes     int
@@ -45,12 +50,26 @@ type SuggestedWord struct {
 	tutor.Word
 }
 
-// Recorder stores the content of one call. Each method returns ErrFinished once the call is finished.
+// Turn is a turn to store.
+type Turn struct {
+	api.CallTurn
+	// HiddenTranslation is in a language that the learner does not read. It selects the senses of the line's words.
+	HiddenTranslation *string
+}
+
+// Recorder stores the content of one call. Each method but SaveFact returns ErrFinished once the call is finished.
 type Recorder interface {
-	SaveTurn(ctx context.Context, turn api.CallTurn) error
+	SaveTurn(ctx context.Context, turn Turn) error
+	// SaveText replaces the text of a turn.
+	SaveText(ctx context.Context, turnID uuid.UUID, text string) error
 	SaveTranslation(ctx context.Context, turnID uuid.UUID, translation string) error
+	// SaveCorrection appends to the corrections of its turn.
 	SaveCorrection(ctx context.Context, correction api.Correction) error
 	SaveUsedWord(ctx context.Context, usedWord api.UsedWord) error
+	SaveCompletedGoal(ctx context.Context, goalID string) error
+	// SaveFact replaces the user's fact of the same kind.
+	SaveFact(ctx context.Context, fact tutor.Fact) error
+	SaveHintUse(ctx context.Context) error
 	// SaveNewWords adds candidates for the summary, which omits duplicates and words that the learner has.
 	SaveNewWords(ctx context.Context, candidates []api.NewWord) error
 }
@@ -60,11 +79,14 @@ type InputType string
 
 // The input types. InputAudio is a binary frame; the others are the type values of api.CallCommand.
 const (
-	InputStartTurn = InputType(api.StartTurnCommandTypeStartTurn)
-	InputPauseTurn = InputType(api.PauseTurnCommandTypePauseTurn)
-	InputEndTurn   = InputType(api.EndTurnCommandTypeEndTurn)
-	InputTextTurn  = InputType(api.TextTurnCommandTypeTextTurn)
-	InputAudio     = InputType("audio")
+	InputStartTurn    = InputType(api.StartTurnCommandTypeStartTurn)
+	InputPauseTurn    = InputType(api.PauseTurnCommandTypePauseTurn)
+	InputEndTurn      = InputType(api.EndTurnCommandTypeEndTurn)
+	InputTextTurn     = InputType(api.TextTurnCommandTypeTextTurn)
+	InputAwaitTurn    = InputType(api.AwaitTurnCommandTypeAwaitTurn)
+	InputSimplifyLine = InputType(api.SimplifyLineCommandTypeSimplifyLine)
+	InputUseHint      = InputType(api.UseHintCommandTypeUseHint)
+	InputAudio        = InputType("audio")
 )
 
 // Input is one frame from the app, after authentication.
@@ -73,6 +95,8 @@ type Input struct {
 	// SampleRate and IsManual belong to InputStartTurn.
 	SampleRate int  `json:"sampleRate"`
 	IsManual   bool `json:"isManual"`
+	// HasExtendedTimeout belongs to InputAwaitTurn.
+	HasExtendedTimeout bool `json:"hasExtendedTimeout"`
 	// Text belongs to InputTextTurn.
 	Text string `json:"text"`
 	// PCM belongs to InputAudio.

@@ -29,7 +29,7 @@ func (service *Service) findSuggestedWords(ctx context.Context, row callRow, nat
 	var words []SuggestedWord
 	for _, wordID := range row.SuggestedWordIDs {
 		if word, found := service.Catalog.FindWord(wordID); found && word.Lang == language.Code(row.Lang) {
-			words = append(words, convertBuiltInWord(word, nativeLang))
+			words = append(words, convertBuiltinWord(word, nativeLang))
 		} else if index := slices.IndexFunc(ownWords, func(word SuggestedWord) bool { return word.ID == wordID }); index >= 0 {
 			words = append(words, ownWords[index])
 		}
@@ -37,7 +37,7 @@ func (service *Service) findSuggestedWords(ctx context.Context, row callRow, nat
 	return words, nil
 }
 
-func convertBuiltInWord(word content.Word, nativeLang language.Code) SuggestedWord {
+func convertBuiltinWord(word content.Word, nativeLang language.Code) SuggestedWord {
 	translation, _ := word.Translate(nativeLang)
 	return SuggestedWord{
 		ID:   word.ID,

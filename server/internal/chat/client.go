@@ -1,6 +1,7 @@
 package chat
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"fmt"
@@ -13,7 +14,8 @@ import (
 	"github.com/openai/openai-go/v3/shared"
 )
 
-const maxResponseBytes = 256 << 10
+// maxResponseBytes allows for the event around each streamed token.
+const maxResponseBytes = 1 << 20
 
 // client requests structured completions from one server and model.
 type client struct {
@@ -38,6 +40,9 @@ func newClient(config Config) (*client, error) {
 		option.WithAPIKey(config.APIKey),
 		// The fallback answers sooner than a retry.
 		option.WithMaxRetries(0),
+		// Thinking would use up the token limit. Ollama reads the first field, and llama.cpp and vLLM the second.
+		option.WithJSONSet("reasoning_effort", "none"),
+		option.WithJSONSet("chat_template_kwargs.enable_thinking", false),
 		option.WithMiddleware(limitResponseSize),
 	)
 	return &client{completions: completions, model: config.Model}, nil
@@ -52,9 +57,12 @@ func limitResponseSize(request *http.Request, next option.MiddlewareNext) (*http
 	return response, nil
 }
 
-// requestOutput returns the model's output for messages, validated against format.
-func requestOutput[T any](ctx context.Context, c *client, format outputFormat[T], messages []message) (output T, err error) {
-	completion, err := c.completions.New(ctx, openai.ChatCompletionNewParams{
+// requestOutput returns the model's output for messages, validated against format. While the output arrives, it
+// passes the content so far to handleProgress.
+func requestOutput[T any](
+	ctx context.Context, c *client, format outputFormat[T], messages []message, handleProgress func(content string),
+) (output T, err error) {
+	stream := c.completions.NewStreaming(ctx, openai.ChatCompletionNewParams{
 		Model:    c.model,
 		Messages: messages,
 		// Self-hosted servers support max_tokens more widely than max_completion_tokens.
@@ -67,15 +75,19 @@ func requestOutput[T any](ctx context.Context, c *client, format outputFormat[T]
 			},
 		},
 	})
-	if err != nil {
+	defer stream.Close()
+	var content, finishReason string
+	for stream.Next() {
+		for _, choice := range stream.Current().Choices {
+			content, finishReason = content+choice.Delta.Content, cmp.Or(choice.FinishReason, finishReason)
+			handleProgress(content)
+		}
+	}
+	if err := stream.Err(); err != nil {
 		return output, fmt.Errorf("request %s: %w", format.name, err)
 	}
-	if completion == nil || len(completion.Choices) == 0 {
-		return output, errors.New("completion has no choices")
+	if finishReason != "stop" {
+		return output, fmt.Errorf("finish_reason is %.20q, expected \"stop\"", finishReason)
 	}
-	choice := completion.Choices[0]
-	if choice.FinishReason != "stop" {
-		return output, fmt.Errorf("finish_reason is %.20q, expected \"stop\"", choice.FinishReason)
-	}
-	return format.parseOutput(choice.Message.Content)
+	return format.parseOutput(content)
 }

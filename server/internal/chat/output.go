@@ -4,14 +4,14 @@ import (
 	_ "embed"
 	"encoding/json"
 	"fmt"
-	"slices"
+	"regexp"
 	"strings"
 
 	"github.com/getkin/kin-openapi/openapi3"
 
 	"dilo.app/server/api"
 	"dilo.app/server/internal/lemma"
-	"dilo.app/server/internal/tutor"
+	"dilo.app/server/internal/sentence"
 )
 
 var (
@@ -34,7 +34,6 @@ type outputFormat[T any] struct {
 
 type lineOutput struct {
 	Text      string `json:"text"`
-	IsSlow    bool   `json:"isSlow"`
 	IsGoodbye bool   `json:"isGoodbye"`
 }
 
@@ -66,20 +65,19 @@ func (f outputFormat[T]) parseOutput(content string) (output T, err error) {
 	return output, err
 }
 
-// isCorrectionSupported reports whether correction changes words that the learner said: its
-// original phrase must occur in the utterance and in each leading recognizer alternative.
-func isCorrectionSupported(correction api.Correction, utterance tutor.Utterance) bool {
-	original, corrected := normalizePhrase(correction.OriginalText), normalizePhrase(correction.CorrectedText)
-	if original == "" || corrected == "" || original == corrected {
-		return false
-	}
-	lacksOriginal := func(transcript string) bool {
-		return !strings.Contains(" "+normalizePhrase(transcript)+" ", " "+original+" ")
-	}
-	return !lacksOriginal(utterance.Text) && !slices.ContainsFunc(utterance.Alternatives, lacksOriginal)
-}
+// unfinishedTextPattern captures the text of a tutor_line whose closing quotation mark has not arrived.
+var unfinishedTextPattern = regexp.MustCompile(`^\s*\{[^{]*?"text"\s*:\s*("(?:[^"\\]|\\.){1,400})$`)
 
-// normalizePhrase removes case, punctuation and accents, which speech does not have.
-func normalizePhrase(text string) string {
-	return lemma.FoldAccents(strings.Join(lemma.Tokenize(text), " "))
+// parseCompleteSentences returns the sentences of an unfinished tutor_line that another one already follows, or "".
+func parseCompleteSentences(content string) string {
+	var text string
+	groups := unfinishedTextPattern.FindStringSubmatch(content)
+	if groups == nil || json.Unmarshal([]byte(groups[1]+`"`), &text) != nil || strings.ContainsRune(text, 0) {
+		return ""
+	}
+	sentences := sentence.SplitText(text)
+	if len(sentences) < 2 || len(lemma.Tokenize(sentences[0])) == 0 {
+		return ""
+	}
+	return strings.Join(sentences[:len(sentences)-1], " ")
 }

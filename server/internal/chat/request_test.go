@@ -42,7 +42,7 @@ func TestLearnerTextIsOnlyJSONData(t *testing.T) {
 	request := createRequest()
 	request.Scenario, request.CustomScenario = api.ScenarioCustom, learnerText
 	request.Utterance.Text = learnerText
-	request.WordToPrompt = &tutor.Word{Term: learnerText}
+	request.WordsToPrompt = []tutor.Word{{Term: learnerText}}
 
 	messages := captureRequest(t, request).Messages
 

@@ -10,6 +10,7 @@ import (
 	"time"
 
 	"dilo.app/server/internal/detection"
+	"dilo.app/server/internal/lemma"
 	"dilo.app/server/internal/tutor"
 )
 
@@ -27,15 +28,22 @@ type Config struct {
 	Timeout time.Duration
 }
 
-// Responder asks the model for each tutor turn. It is safe for concurrent use.
-type Responder struct {
-	client   *client
-	timeout  time.Duration
-	fallback tutor.Responder
+// BuiltinTutor supplies the missions, and answers each turn that the model fails to answer.
+type BuiltinTutor interface {
+	tutor.Responder
+	FindMission(setup tutor.Setup) (tutor.Mission, bool)
 }
 
-// NewResponder returns a Responder that uses fallback for each turn that the model fails to answer.
-func NewResponder(config Config, fallback tutor.Responder) (*Responder, error) {
+// Responder asks the model for each tutor turn. It is safe for concurrent use.
+type Responder struct {
+	client  *client
+	timeout time.Duration
+	builtin BuiltinTutor
+	logger  *slog.Logger
+}
+
+// NewResponder validates config. It does not contact the server.
+func NewResponder(config Config, builtin BuiltinTutor, logger *slog.Logger) (*Responder, error) {
 	if config.Timeout <= 0 {
 		return nil, fmt.Errorf("chat timeout is %s, expected a positive duration", config.Timeout)
 	}
@@ -43,85 +51,108 @@ func NewResponder(config Config, fallback tutor.Responder) (*Responder, error) {
 	if err != nil {
 		return nil, err
 	}
-	return &Responder{client: modelClient, timeout: config.Timeout, fallback: fallback}, nil
+	return &Responder{client: modelClient, timeout: config.Timeout, builtin: builtin, logger: logger}, nil
 }
 
-// Respond returns as soon as the spoken line is ready. Reply.LoadHelp makes a second request.
+// Respond returns as soon as the line's first sentence is complete. Reply.LoadHelp makes a second request.
 func (r *Responder) Respond(ctx context.Context, request tutor.Request) (tutor.Reply, error) {
-	line, err := r.requestLine(ctx, request)
+	replies := make(chan tutor.Reply, 2)
+	go r.streamReplies(ctx, request, replies)
+	reply, isAnswered := <-replies
 	if ctx.Err() != nil {
 		return tutor.Reply{}, ctx.Err()
 	}
-	if err != nil {
-		slog.WarnContext(ctx, "chat completion failed, using the fallback responder", "error", err)
-		return r.fallback.Respond(ctx, request)
-	}
-	reply := tutor.Reply{
-		Text:      line.Text,
-		IsSlow:    line.IsSlow,
-		IsGoodbye: request.Kind == tutor.KindWrapUp || (request.Kind == tutor.KindReply && isFarewell(line)),
-		LoadHelp: func(ctx context.Context) (tutor.Help, error) {
-			return r.loadHelp(ctx, request, line.Text)
-		},
-	}
-	if request.WordToPrompt != nil {
-		_, reply.HasWordPrompt = detection.FindTerm(request.Language, request.WordToPrompt.Term, line.Text)
+	if !isAnswered {
+		return r.builtin.Respond(ctx, request)
 	}
 	return reply, nil
 }
 
-// isFarewell ignores the model's flag on a line that still asks the learner something.
-func isFarewell(line lineOutput) bool {
-	return line.IsGoodbye && !strings.Contains(line.Text, "?")
+// streamReplies sends the start of the line if it is ready early, and then the whole line. It sends nothing when
+// the model fails before the start, and only the start again when it fails after it.
+func (r *Responder) streamReplies(ctx context.Context, request tutor.Request, replies chan tutor.Reply) {
+	defer close(replies)
+	var start string
+	line, err := r.requestLine(ctx, request, func(content string) {
+		if start != "" {
+			return
+		}
+		if start = parseCompleteSentences(content); start != "" {
+			replies <- tutor.Reply{Text: start, PromptedTerm: getWordToPrompt(request).Term, Completion: replies}
+		}
+	})
+	if err == nil && !strings.HasPrefix(line.Text, start) {
+		err = errors.New("tutor_line has more than one text")
+	}
+	if err != nil && ctx.Err() == nil {
+		r.logger.WarnContext(ctx, "chat completion failed", "error", err)
+	}
+	if err == nil {
+		replies <- r.buildReply(request, line)
+	} else if start != "" {
+		replies <- r.buildReply(request, lineOutput{Text: start})
+	}
 }
 
-func (r *Responder) requestLine(ctx context.Context, request tutor.Request) (lineOutput, error) {
+func (r *Responder) buildReply(request tutor.Request, line lineOutput) tutor.Reply {
+	// The model's flag does not count on a line that still asks the learner something.
+	isFarewell := line.IsGoodbye && !strings.Contains(line.Text, "?")
+	// State stays zero, so that goal detection does not assume the pending step of an earlier fallback.
+	reply := tutor.Reply{
+		Text:      line.Text,
+		IsGoodbye: request.Kind == tutor.KindWrapUp || (request.Kind == tutor.KindReply && isFarewell),
+		LoadHelp:  func(ctx context.Context) (tutor.Help, error) { return r.requestHelp(ctx, request, line.Text) },
+	}
+	word := getWordToPrompt(request)
+	if _, isNamed := detection.FindTerm(request.Language, word.Term, line.Text); isNamed || request.IsFromMemory {
+		reply.PromptedTerm = word.Term
+	}
+	mission, _ := r.builtin.FindMission(request.Setup)
+	for _, goal := range mission.Goals {
+		reply.ExpectedPhrases = append(reply.ExpectedPhrases, goal.Hint.Text(request.Language))
+	}
+	return reply
+}
+
+// getWordToPrompt returns the zero Word when no prompt is due.
+func getWordToPrompt(request tutor.Request) tutor.Word {
+	if len(request.WordsToPrompt) == 0 {
+		return tutor.Word{}
+	}
+	return request.WordsToPrompt[0]
+}
+
+func (r *Responder) requestLine(ctx context.Context, request tutor.Request, handleProgress func(content string)) (lineOutput, error) {
 	ctx, cancel := context.WithTimeout(ctx, r.timeout)
 	defer cancel()
-	messages, err := buildMessages("line.tmpl", request, "")
+	messages, err := r.buildMessages("line.tmpl", request, "")
 	if err != nil {
 		return lineOutput{}, err
 	}
-	line, err := requestOutput(ctx, r.client, lineFormat, messages)
+	line, err := requestOutput(ctx, r.client, lineFormat, messages, handleProgress)
 	if err != nil {
 		return lineOutput{}, err
 	}
-	if normalizePhrase(line.Text) == "" {
+	if len(lemma.Tokenize(line.Text)) == 0 {
 		return lineOutput{}, errors.New("tutor_line text has no words")
 	}
 	line.Text = strings.Join(strings.Fields(line.Text), " ")
 	return line, nil
 }
 
-// loadHelp keeps only the fallback's correction on failure, since its other help is for another line.
-func (r *Responder) loadHelp(ctx context.Context, request tutor.Request, tutorLine string) (tutor.Help, error) {
-	help, err := r.requestHelp(ctx, request, tutorLine)
-	if err == nil || ctx.Err() != nil {
-		return help, err
-	}
-	slog.WarnContext(ctx, "chat help failed, using the fallback correction", "error", err)
-	reply, err := r.fallback.Respond(ctx, request)
-	return tutor.Help{Language: reply.Help.Language, Correction: reply.Help.Correction}, err
-}
-
 func (r *Responder) requestHelp(ctx context.Context, request tutor.Request, tutorLine string) (tutor.Help, error) {
 	ctx, cancel := context.WithTimeout(ctx, helpTimeoutFactor*r.timeout)
 	defer cancel()
-	messages, err := buildMessages("help.tmpl", request, tutorLine)
+	messages, err := r.buildMessages("help.tmpl", request, tutorLine)
 	if err != nil {
 		return tutor.Help{}, err
 	}
-	output, err := requestOutput(ctx, r.client, helpFormat, messages)
+	output, err := requestOutput(ctx, r.client, helpFormat, messages, func(string) {})
 	if err != nil {
 		return tutor.Help{}, err
 	}
-	help := tutor.Help{
-		Language:    request.NativeLanguage,
-		Translation: output.Translation,
-		Hints:       output.Hints,
-		NewWords:    output.NewWords,
-	}
-	if len(output.Corrections) > 0 && isCorrectionSupported(output.Corrections[0], request.Utterance) {
+	help := tutor.Help{Language: request.NativeLanguage, Translation: output.Translation, Hints: output.Hints, NewWords: output.NewWords}
+	if len(output.Corrections) > 0 {
 		help.Correction = &output.Corrections[0]
 	}
 	return help, nil

@@ -3,6 +3,7 @@ package chat_test
 import (
 	"context"
 	"fmt"
+	"log/slog"
 	"net/http"
 	"strings"
 	"testing"
@@ -13,10 +14,11 @@ import (
 
 	"dilo.app/server/internal/chat"
 	"dilo.app/server/internal/tutor"
+	"dilo.app/server/test/chattest"
 )
 
 func serveLine(text string, isGoodbye bool) http.HandlerFunc {
-	return serveContent(fmt.Sprintf(`{"text": "%s", "isSlow": false, "isGoodbye": %t}`, text, isGoodbye))
+	return serveContent(fmt.Sprintf(`{"text": "%s", "isGoodbye": %t}`, text, isGoodbye))
 }
 
 func TestLineIsReturnedBeforeHelpIsRequested(t *testing.T) {
@@ -29,21 +31,21 @@ func TestLineIsReturnedBeforeHelpIsRequested(t *testing.T) {
 }
 
 func TestFailedCompletionUsesTheFallback(t *testing.T) {
-	validCompletion := formatCompletion(validLine, "stop")
+	validCompletion := chattest.FormatChunk(validLine, "stop")
 	for name, handler := range map[string]http.HandlerFunc{
 		"llama.cpp numeric code": serveJSON(503, `{"error": {"code": 503, "message": "Loading model", "type": "unavailable_error"}}`),
 		"Ollama null code":       serveJSON(404, `{"error": {"message": "model not found", "type": "api_error", "param": null, "code": null}}`),
 		"string code":            serveJSON(400, `{"error": {"message": "too long", "type": "invalid_request_error", "code": "context_length_exceeded"}}`),
 		"proxy error page":       serveJSON(502, "<html>Bad Gateway</html>"),
-		"truncated body":         serveJSON(200, validCompletion[:150]),
-		"oversized body":         serveJSON(200, strings.Repeat(" ", 1<<20)+validCompletion),
-		"null body":              serveJSON(200, "null"),
-		"no choices":             serveJSON(200, `{"choices": []}`),
-		"token limit":            serveJSON(200, formatCompletion(validLine, "length")),
+		"truncated body":         serveEvents(validCompletion[:150]),
+		"oversized body":         serveEvents(strings.Repeat(": comment\n", 1<<17) + validCompletion),
+		"null body":              serveEvents("data: null\n\n"),
+		"no choices":             serveEvents(`data: {"choices": []}` + "\n\n"),
+		"token limit":            serveEvents(chattest.FormatChunk(validLine, "length")),
 		"dropped connection":     func(http.ResponseWriter, *http.Request) { panic(http.ErrAbortHandler) },
 		"plain text":             serveContent("Hola, ¿qué tal?"),
-		"wrong type":             serveContent(`{"text": 7, "isSlow": false, "isGoodbye": false}`),
-		"claim of a used word":   serveContent(`{"text": "Bien.", "isSlow": false, "isGoodbye": false, "usedWords": ["azúcar"]}`),
+		"wrong type":             serveContent(`{"text": 7, "isGoodbye": false}`),
+		"claim of a used word":   serveContent(`{"text": "Bien.", "isGoodbye": false, "usedWords": ["azúcar"]}`),
 		"line without words":     serveLine(" ... ", false),
 		"line too long":          serveLine(strings.Repeat("hola ", 81), false),
 		"line with U+0000":       serveLine(`Hola\u0000`, false),
@@ -65,7 +67,7 @@ func TestTimeoutUsesTheFallback(t *testing.T) {
 
 func TestModelAnswersTheTurnAfterAFailure(t *testing.T) {
 	config, _ := startModelServer(t, serveContent("invalid"), serveLine("Claro.", false))
-	responder, err := chat.NewResponder(config, fallbackResponder{})
+	responder, err := chat.NewResponder(config, fallbackResponder{}, slog.New(slog.DiscardHandler))
 	require.NoError(t, err)
 	_, err = responder.Respond(t.Context(), createRequest())
 	require.NoError(t, err)
@@ -79,7 +81,7 @@ func TestModelAnswersTheTurnAfterAFailure(t *testing.T) {
 func TestCancellationDoesNotUseTheFallback(t *testing.T) {
 	ctx, cancel := context.WithCancel(t.Context())
 	config, _ := startModelServer(t, func(http.ResponseWriter, *http.Request) { cancel() })
-	responder, err := chat.NewResponder(config, fallbackResponder{})
+	responder, err := chat.NewResponder(config, fallbackResponder{}, slog.New(slog.DiscardHandler))
 	require.NoError(t, err)
 
 	_, err = responder.Respond(ctx, createRequest())
@@ -91,9 +93,9 @@ func TestWordPromptCountsOnlyWhenTheLineHasTheWord(t *testing.T) {
 	for term, expected := range map[string]bool{"el azúcar": true, "la cuenta": false} {
 		config, _ := startModelServer(t, serveContent(validLine))
 		request := createRequest()
-		request.WordToPrompt = &tutor.Word{Term: term}
+		request.WordsToPrompt = []tutor.Word{{Term: term}}
 
-		assert.Equal(t, expected, getReply(t, config, request).HasWordPrompt, term)
+		assert.Equal(t, expected, getReply(t, config, request).PromptedTerm == term, term)
 	}
 }
 
@@ -123,7 +125,7 @@ func TestInvalidConfigIsRejected(t *testing.T) {
 		{URL: "http://localhost:9140", Timeout: time.Second}:          "model name",
 		{URL: "http://localhost:9140", Model: "model"}:                "timeout",
 	} {
-		_, err := chat.NewResponder(config, fallbackResponder{})
+		_, err := chat.NewResponder(config, fallbackResponder{}, slog.New(slog.DiscardHandler))
 
 		assert.ErrorContains(t, err, expectedError)
 	}

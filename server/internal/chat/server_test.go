@@ -4,6 +4,7 @@ import (
 	"context"
 	"encoding/json"
 	"fmt"
+	"log/slog"
 	"net/http"
 	"net/http/httptest"
 	"testing"
@@ -16,18 +17,12 @@ import (
 	"dilo.app/server/internal/chat"
 	"dilo.app/server/internal/language"
 	"dilo.app/server/internal/tutor"
+	"dilo.app/server/test/chattest"
 )
 
-const validLine = `{"text": "Muy bien. ¿Quiere azúcar?", "isSlow": false, "isGoodbye": false}`
+const validLine = `{"text": "Muy bien. ¿Quiere azúcar?", "isGoodbye": false}`
 
-var fallbackReply = tutor.Reply{
-	Text: "¿Algo más?",
-	Help: tutor.Help{
-		Language:    language.English,
-		Translation: "Anything else?",
-		Correction:  &api.Correction{OriginalText: "quiero una café", CorrectedText: "quiero un café"},
-	},
-}
+var fallbackReply = tutor.Reply{Text: "¿Algo más?"}
 
 type fallbackResponder struct{}
 
@@ -35,13 +30,23 @@ func (fallbackResponder) Respond(context.Context, tutor.Request) (tutor.Reply, e
 	return fallbackReply, nil
 }
 
+func (fallbackResponder) FindMission(tutor.Setup) (tutor.Mission, bool) {
+	return tutor.Mission{
+		ID: "cafe.first_order", Situation: tutor.Text{English: "You are thirsty."},
+		Goals: []tutor.Goal{{ID: "order", Title: tutor.Text{English: "Order a drink"}}, {ID: "pay", Title: tutor.Text{English: "Pay"}}},
+	}, true
+}
+
 // completionRequest is a request as the loopback server received it.
 type completionRequest struct {
-	Header         http.Header `json:"-"`
-	Model          string
-	Messages       []struct{ Role, Content string }
-	MaxTokens      int `json:"max_tokens"`
-	ResponseFormat struct {
+	Header            http.Header `json:"-"`
+	Model             string
+	Messages          []struct{ Role, Content string }
+	MaxTokens         int `json:"max_tokens"`
+	Stream            bool
+	ReasoningEffort   string          `json:"reasoning_effort"`
+	TemplateArguments map[string]bool `json:"chat_template_kwargs"`
+	ResponseFormat    struct {
 		Type       string
 		JSONSchema struct {
 			Schema struct{ Required []string }
@@ -82,14 +87,12 @@ func serveJSON(status int, body string) http.HandlerFunc {
 	}
 }
 
-func formatCompletion(content, finishReason string) string {
-	return fmt.Sprintf(`{"id": "chatcmpl-1", "object": "chat.completion", "created": 1, "model": "test-model",
-		"choices": [{"index": 0, "message": {"role": "assistant", "content": %q}, "finish_reason": %q}],
-		"usage": {"prompt_tokens": 300, "completion_tokens": 20, "total_tokens": 320}}`, content, finishReason)
+func serveContent(content string) http.HandlerFunc {
+	return serveEvents(chattest.FormatChunk(content, "") + chattest.FormatChunk("", "stop"))
 }
 
-func serveContent(content string) http.HandlerFunc {
-	return serveJSON(http.StatusOK, formatCompletion(content, "stop"))
+func serveEvents(events string) http.HandlerFunc {
+	return func(writer http.ResponseWriter, _ *http.Request) { chattest.SendEvents(writer, events) }
 }
 
 func waitForDisconnect(_ http.ResponseWriter, request *http.Request) {
@@ -107,7 +110,7 @@ func createRequest() tutor.Request {
 
 func getReply(t *testing.T, config chat.Config, request tutor.Request) tutor.Reply {
 	t.Helper()
-	responder, err := chat.NewResponder(config, fallbackResponder{})
+	responder, err := chat.NewResponder(config, fallbackResponder{}, slog.New(slog.DiscardHandler))
 	require.NoError(t, err)
 	reply, err := responder.Respond(t.Context(), request)
 	require.NoError(t, err)

@@ -45,6 +45,11 @@ type Line struct {
 	Translation string
 }
 
+// Contains reports whether the line has subject, ignoring case, accents and the subject's article.
+func (l Line) Contains(lang language.Code, subject string) bool {
+	return strings.Contains(" "+foldWords(l.Text)+" ", " "+newTermKey(lang, subject).text+" ")
+}
+
 // Meaning is one sense of a word or fixed phrase.
 type Meaning struct {
 	// Text is the word or phrase as it was used, and Term is its dictionary form.

@@ -41,6 +41,11 @@ func (p *Provider) SelectNewWord(learner Learner, line Line, level language.Leve
 	return current.buildMeaning(best), true
 }
 
+// IsBelowLevel reports whether the built-in content teaches termText before level.
+func (p *Provider) IsBelowLevel(lang language.Code, termText string, level language.Level) bool {
+	return slices.ContainsFunc(p.builtinWords[newTermKey(lang, termText)], func(word content.Word) bool { return word.Level < level })
+}
+
 // getLevel gives an unlisted phrase the level of its hardest word.
 func (p *Provider) getLevel(lang language.Code, s sense) (level language.Level) {
 	if words := p.builtinWords[newTermKey(lang, s.term)]; len(words) > 0 {

@@ -22,7 +22,7 @@ var callUpgrader = websocket.Upgrader{
 	Error: func(http.ResponseWriter, *http.Request, int, error) {},
 }
 
-// CallHandler serves /calls.
+// CallHandler serves /calls, /scenes and /me/facts.
 type CallHandler struct {
 	Calls *call.Service
 }
@@ -49,6 +49,34 @@ func (handler CallHandler) GetCall(ctx context.Context, request api.GetCallReque
 func (handler CallHandler) EndCall(ctx context.Context, request api.EndCallRequestObject) (api.EndCallResponseObject, error) {
 	endedCall, err := handler.Calls.EndCall(ctx, getCurrentUser(ctx).ID, request.ID)
 	return api.EndCall200JSONResponse(endedCall), err
+}
+
+// GetWordMeaning serves GET /calls/{id}/meaning.
+func (handler CallHandler) GetWordMeaning(ctx context.Context, request api.GetWordMeaningRequestObject) (api.GetWordMeaningResponseObject, error) {
+	meaning, err := handler.Calls.GetWordMeaning(ctx, getCurrentUser(ctx), request.ID, request.Params.TurnID, request.Params.Offset)
+	return api.GetWordMeaning200JSONResponse(meaning), err
+}
+
+// ListScenes serves GET /scenes.
+func (handler CallHandler) ListScenes(context.Context, api.ListScenesRequestObject) (api.ListScenesResponseObject, error) {
+	return api.ListScenes200JSONResponse(handler.Calls.ListScenes()), nil
+}
+
+// MatchScenario serves POST /scenes/match.
+func (handler CallHandler) MatchScenario(_ context.Context, request api.MatchScenarioRequestObject) (api.MatchScenarioResponseObject, error) {
+	match, err := handler.Calls.MatchScenario(request.Body.CustomScenario)
+	return api.MatchScenario200JSONResponse(match), err
+}
+
+// ListFacts serves GET /me/facts.
+func (handler CallHandler) ListFacts(ctx context.Context, _ api.ListFactsRequestObject) (api.ListFactsResponseObject, error) {
+	facts, err := handler.Calls.ListFacts(ctx, getCurrentUser(ctx).ID)
+	return api.ListFacts200JSONResponse{Facts: facts}, err
+}
+
+// DeleteFacts serves DELETE /me/facts.
+func (handler CallHandler) DeleteFacts(ctx context.Context, request api.DeleteFactsRequestObject) (api.DeleteFactsResponseObject, error) {
+	return api.DeleteFacts204Response{}, handler.Calls.DeleteFacts(ctx, getCurrentUser(ctx).ID, request.Params.Kind)
 }
 
 // StreamCall serves GET /calls/{id}/stream.

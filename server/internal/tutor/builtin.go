@@ -5,117 +5,127 @@ import (
 	"context"
 	"fmt"
 
+	"dilo.app/server/api"
 	"dilo.app/server/internal/content"
-	"dilo.app/server/internal/correction"
-	"dilo.app/server/internal/lookup"
+	"dilo.app/server/internal/language"
 	"dilo.app/server/internal/tutor/dialogue"
 )
 
-// BuiltIn is the Responder that follows the script of package dialogue. Its replies are a pure
+// Builtin is the Responder that follows the script of package dialogue. Its replies are a pure
 // function of the request.
-type BuiltIn struct {
-	script     *dialogue.Script
-	catalog    *content.Catalog
-	glossary   *glossary
-	dictionary *lookup.Dictionary
-	checker    *correction.Checker
+type Builtin struct {
+	script *dialogue.Script
+	words  wordIndex
 }
 
-// response is a tutor turn in both languages.
-type response struct {
-	line          dialogue.Line
-	hint          dialogue.Line
-	isSlow        bool
-	isGoodbye     bool
-	hasWordPrompt bool
-	// theme is the content theme from which new words are taken.
-	theme string
-	// explainedWord is the word whose meaning line gives, or nil.
-	explainedWord *Word
+// conversation holds what is constant during a turn.
+type conversation struct {
+	Request
+	*Builtin
+	band  language.Band
+	scene *dialogue.Scene
+	// mission is nil in a scene without missions.
+	mission *dialogue.Mission
+	// customTopic is the topic that a custom scenario matched, or nil.
+	customTopic *dialogue.Topic
 }
 
-// NewBuiltIn loads the embedded dialogue and correction rules.
-func NewBuiltIn(catalog *content.Catalog, dictionary *lookup.Dictionary) (*BuiltIn, error) {
+// NewBuiltin loads the embedded dialogue.
+func NewBuiltin(catalog *content.Catalog) (*Builtin, error) {
 	script, err := dialogue.Load()
 	if err != nil {
 		return nil, err
 	}
-	checker, err := correction.NewChecker()
-	if err != nil {
-		return nil, fmt.Errorf("create correction checker: %w", err)
-	}
-	return &BuiltIn{script: script, catalog: catalog, glossary: newGlossary(catalog), dictionary: dictionary, checker: checker}, nil
+	return &Builtin{script: script, words: newWordIndex(catalog)}, nil
 }
 
 // Respond implements Responder.
-func (tutor *BuiltIn) Respond(_ context.Context, request Request) (Reply, error) {
-	c := tutor.restoreConversation(removeUnspeakableWords(request))
-	var result response
-	switch request.Kind {
-	case KindGreeting:
-		result = c.askQuestion(c.selectLine(c.scene.Greetings, nil), c.findNextQuestion())
-	case KindReply:
-		result = c.respondToUtterance()
-	case KindSilencePrompt:
-		result = c.respondToSilence()
-	case KindWrapUp:
-		result = c.endCall(c.selectLine(c.script.Responses.TimeLimit, nil))
-	default:
-		return Reply{}, fmt.Errorf("unknown turn kind %q", request.Kind)
+func (b *Builtin) Respond(_ context.Context, request Request) (Reply, error) {
+	c, err := b.newConversation(request)
+	if err != nil {
+		return Reply{}, err
 	}
-	return Reply{
-		Text:          result.line.Text(request.Language),
-		IsSlow:        result.isSlow || c.prefersSlowSpeech,
-		IsGoodbye:     result.isGoodbye,
-		HasWordPrompt: result.hasWordPrompt,
-		Help:          c.buildHelp(result),
-	}, nil
+	state := c.getStartState()
+	selected, state, err := c.selectAction(state, c.analyzeUtterance(state, request.Utterance.Text))
+	if err != nil {
+		return Reply{}, err
+	}
+	reply := c.renderReply(selected)
+	reply.State = state
+	return reply, nil
 }
 
-func (c *conversation) respondToUtterance() response {
-	turn := c.applyLearnerTurn(c.Utterance.Text)
-	if result, isHandled := c.handleIntent(turn); isHandled {
-		return result
+func (b *Builtin) newConversation(request Request) (*conversation, error) {
+	c := &conversation{Request: request, Builtin: b, scene: b.script.Scenes[string(request.Scenario)]}
+	c.band = cmp.Or(request.Level, "A1").Band()
+	if request.Scenario == api.ScenarioCustom {
+		match := b.matchScenario(request.CustomScenario)
+		c.scene, c.mission, c.customTopic = match.scene, match.mission, match.topic
 	}
-
-	answer := c.selectAnswer(turn)
-	reaction := c.selectReaction(turn)
-	if reaction.IsEmpty() && answer.IsEmpty() {
-		reaction = c.findUnspokenLine(c.current.step.Otherwise)
+	c.scene = cmp.Or(c.scene, b.script.Scenes[string(api.ScenarioFreeTalk)])
+	if request.MissionID == "" {
+		if c.mission == nil && len(c.scene.Missions) > 0 {
+			c.mission = c.scene.Missions[0]
+		}
+		return c, nil
 	}
-	next := c.findNextQuestion()
-	// A learner who only asked something has not answered the current question yet.
-	if reaction.IsEmpty() && !answer.IsEmpty() && c.WordToPrompt == nil {
-		if reworded, found := c.rewordCurrentQuestion(); found {
-			next = reworded
+	for _, mission := range c.scene.Missions {
+		if formatMissionID(c.scene, mission) == request.MissionID {
+			c.mission = mission
+			return c, nil
 		}
 	}
-	prefix := dialogue.JoinLines(reaction, answer)
-	if prefix.IsEmpty() && next.step.Lead.IsEmpty() {
-		prefix = c.selectUnspokenLine(c.script.Responses.Acknowledgement, nil)
-	}
-	return c.askQuestion(prefix, next)
+	return nil, fmt.Errorf("scenario %q has no mission %q", request.Scenario, request.MissionID)
 }
 
-func (c *conversation) respondToSilence() response {
-	prompt := c.selectLine(c.script.Responses.Silence, nil)
-	return response{line: dialogue.JoinLines(prompt, c.suggestHint()), hint: c.current.hint}
+// getStartState returns Request.State, or the initial state in place of the zero value.
+func (c *conversation) getStartState() State {
+	if c.State.variables != nil {
+		return c.State
+	}
+	state := State{variables: dialogue.Variables{}, steps: map[string]stepProgress{}, useCounts: map[string]int{}}
+	for _, fact := range c.Facts {
+		state.variables[dialogue.FactVariablePrefix+string(fact.Kind)] = dialogue.NewTextItems(fact.Value)
+	}
+	if c.mission != nil {
+		c.mission.Set.Apply(state.variables, state.variables)
+	}
+	return state
 }
 
-// askQuestion requires next to be the prompt for WordToPrompt when the request has one.
-func (c *conversation) askQuestion(prefix dialogue.Line, next question) response {
-	return response{
-		line:          dialogue.JoinLines(prefix, next.step.Lead.Render(c.remembered), next.line),
-		hint:          next.hint,
-		theme:         cmp.Or(next.theme, c.scene.Theme),
-		hasWordPrompt: c.WordToPrompt != nil,
+// collectVariables returns the slots and flags of state, with the variables that the engine derives from it.
+func (c *conversation) collectVariables(state State) dialogue.Variables {
+	var doneNames []string
+	for id, progress := range state.steps {
+		if progress.isDone {
+			doneNames = append(doneNames, c.script.FindStep(id).Name)
+		}
 	}
+	var items []dialogue.Item
+	for _, slot := range c.scene.Slots {
+		items = append(items, state.variables[slot.Name]...)
+	}
+	variables := state.variables.Merge(dialogue.Variables{
+		dialogue.VariableBand:  dialogue.NewLabelItems(string(c.band)),
+		dialogue.VariableScene: dialogue.NewLabelItems(c.scene.Key),
+		dialogue.VariableGoal:  dialogue.NewLabelItems(state.completedGoalIDs...),
+		dialogue.VariableDone:  dialogue.NewLabelItems(doneNames...),
+		dialogue.VariableFrame: dialogue.NewLabelItems(state.topic.frameID),
+		dialogue.VariableTopic: newTopicItems(c.findTopic(state.topic.id)),
+		dialogue.VariableTotal: dialogue.NewTotalItems(items),
+	})
+	if c.mission != nil {
+		variables[dialogue.VariableMission] = dialogue.NewLabelItems(c.mission.ID)
+	}
+	step := c.getPendingStep(state)
+	variables[dialogue.VariableStep] = dialogue.NewLabelItems(step.Name)
+	if step.Kind == dialogue.StepSmallTalk {
+		variables[dialogue.VariableSmallTalk] = dialogue.NewLabelItems(dialogue.VariableSmallTalk)
+	}
+	return variables
 }
 
-func (c *conversation) endCall(prefix dialogue.Line) response {
-	return response{
-		line:      dialogue.JoinLines(prefix, c.selectLine(c.scene.Farewells, c.remembered)),
-		hint:      c.script.FarewellHint,
-		isGoodbye: true,
-	}
+// getPendingStep returns an empty step when none is pending, as with another responder.
+func (c *conversation) getPendingStep(state State) *dialogue.Step {
+	return cmp.Or(c.script.FindStep(state.pending.id), &dialogue.Step{})
 }

@@ -24,7 +24,7 @@ type ScriptedTurn struct {
 func (script ScriptedSession) Run(ctx context.Context, activeCall call.ActiveCall) (api.EndReason, error) {
 	for _, scriptedTurn := range script {
 		turn := api.CallTurn{ID: uuid.New(), Speaker: api.SpeakerTutor, Text: scriptedTurn.Text, At: time.Now()}
-		if err := activeCall.Recorder.SaveTurn(ctx, turn); err != nil {
+		if err := activeCall.Recorder.SaveTurn(ctx, call.Turn{CallTurn: turn}); err != nil {
 			return "", err
 		}
 		if err := activeCall.Recorder.SaveNewWords(ctx, scriptedTurn.NewWords); err != nil {

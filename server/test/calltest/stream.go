@@ -30,6 +30,10 @@ const (
 type Event struct {
 	api.UsedWord
 	Type       string
+	TurnID     uuid.UUID
+	GoalID     string
+	Hints      []api.Hint
+	IsSlow     bool
 	Text       string
 	IsFinal    bool
 	IsLast     bool

@@ -4,15 +4,20 @@ import (
 	"context"
 	"log/slog"
 	"slices"
+	"sync"
 	"testing"
 	"testing/synctest"
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
 
 	"dilo.app/server/api"
 	"dilo.app/server/internal/call"
+	"dilo.app/server/internal/content"
+	"dilo.app/server/internal/help"
 	"dilo.app/server/internal/language"
+	"dilo.app/server/internal/lookup"
 	"dilo.app/server/internal/tutor"
 	"dilo.app/server/test/testaudio"
 )
@@ -28,13 +33,28 @@ var (
 	sugar = call.SuggestedWord{ID: uuid.New(), Word: tutor.Word{Term: "el azúcar"}}
 )
 
+var loadHelpProvider = sync.OnceValues(func() (*help.Provider, error) {
+	catalog, err := content.Load()
+	if err != nil {
+		return nil, err
+	}
+	dictionary, err := lookup.Load(catalog)
+	if err != nil {
+		return nil, err
+	}
+	return help.NewProvider(catalog, dictionary)
+})
+
 // testCall is a 5-minute Spanish voice call at level A1 with fake engines.
 type testCall struct {
-	setup       call.Setup
-	recognizer  fakeRecognizer
-	responder   fakeResponder
-	recorder    fakeRecorder
-	synthesizer synthesizerFunc
+	setup        call.Setup
+	recognizer   fakeRecognizer
+	responder    fakeResponder
+	progress     fakeProgress
+	corrector    fakeCorrector
+	helpProvider *help.Provider
+	recorder     fakeRecorder
+	synthesizer  synthesizerFunc
 
 	ctx       context.Context
 	cancel    context.CancelFunc
@@ -46,6 +66,8 @@ type testCall struct {
 
 // runCallTest runs test with a fake clock. synctest fails it if a goroutine outlives the call.
 func runCallTest(t *testing.T, test func(t *testing.T, c *testCall)) {
+	helpProvider, err := loadHelpProvider()
+	require.NoError(t, err)
 	synctest.Test(t, func(t *testing.T) {
 		c := &testCall{
 			setup: call.Setup{
@@ -55,9 +77,12 @@ func runCallTest(t *testing.T, test func(t *testing.T, c *testCall)) {
 				LengthMinutes:     5,
 				SuggestedWords:    []call.SuggestedWord{milk, sugar},
 			},
-			responder:   fakeResponder{reply: tutor.Reply{Text: "Muy bien. ¿Algo más?", HasWordPrompt: true}},
-			synthesizer: func(_ context.Context, text string) ([]byte, error) { return []byte(text), nil },
-			inputs:      make(chan call.Input),
+			responder:    fakeResponder{reply: tutor.Reply{Text: "Muy bien. ¿Algo más?"}},
+			progress:     fakeProgress{},
+			corrector:    fakeCorrector{},
+			helpProvider: helpProvider,
+			synthesizer:  func(_ context.Context, text string) ([]byte, error) { return []byte(text), nil },
+			inputs:       make(chan call.Input),
 		}
 		c.ctx, c.cancel = context.WithCancel(t.Context())
 		test(t, c)
@@ -67,10 +92,14 @@ func runCallTest(t *testing.T, test func(t *testing.T, c *testCall)) {
 func (c *testCall) startSession() {
 	session := TutorSession{
 		Recognizer: &c.recognizer, Synthesizer: c.synthesizer, Responder: &c.responder, Logger: slog.New(slog.DiscardHandler),
+		Progress: c.progress, Corrector: c.corrector, Help: c.helpProvider,
 	}
 	sendEvent := func(event any) { c.events = append(c.events, event) }
 	go func() {
-		c.endReason, c.err = session.Run(c.ctx, call.ActiveCall{Setup: c.setup, Inputs: c.inputs, SendEvent: sendEvent, Recorder: &c.recorder})
+		c.endReason, c.err = session.Run(c.ctx, call.ActiveCall{
+			Setup: c.setup, Inputs: c.inputs, SendEvent: sendEvent, Recorder: &c.recorder,
+			FindOwnCards: func(context.Context, string) ([]help.Card, error) { return nil, nil },
+		})
 	}()
 	synctest.Wait()
 }

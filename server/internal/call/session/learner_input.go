@@ -1,8 +1,9 @@
 package session
 
 import (
+	"cmp"
 	"context"
-	"fmt"
+	"slices"
 	"strings"
 	"time"
 
@@ -11,14 +12,22 @@ import (
 	"dilo.app/server/api"
 	"dilo.app/server/internal/call"
 	"dilo.app/server/internal/database"
+	"dilo.app/server/internal/detection"
+	"dilo.app/server/internal/help/intent"
+	"dilo.app/server/internal/language"
 	"dilo.app/server/internal/turn"
 	"dilo.app/server/internal/tutor"
 )
 
-// utterance is a stored learner turn. The zero value means that the learner said nothing.
+// utterance is a learner turn. An empty Text means that the learner said nothing.
 type utterance struct {
 	turnID uuid.UUID
 	tutor.Utterance
+	isSpoken bool
+	// isBiased reports that Text is the turn.Update.ExpectedPhrase.
+	isBiased bool
+	// nativeText is the turn.Update.NativeTranscript.
+	nativeText string
 }
 
 // startTurn does nothing in a typed call, which must not depend on the recognizer.
@@ -27,35 +36,57 @@ func (c *conversation) startTurn(ctx context.Context, input call.Input) error {
 		return nil
 	}
 	if c.turn.recognition == nil {
-		c.turn.recognition = turn.New(turn.Config{
-			Recognizer: c.engines.Recognizer,
-			Language:   c.Language,
-			Level:      c.Level,
-			Matcher:    c.words.matcher,
-			Options:    turn.DefaultOptions(),
-		})
+		c.turn.recognition = turn.New(c.buildTurnConfig())
 	}
 	update, err := c.turn.recognition.Resume(ctx, turn.Input{SampleRate: input.SampleRate, IsManual: input.IsManual})
 	if err != nil {
-		return fmt.Errorf("resume turn: %w", err)
+		return c.reportRecognizerFailure(ctx, err)
 	}
-	c.turn.markOpen()
+	c.turn.markListening()
 	return c.publishUpdate(ctx, update)
+}
+
+func (c *conversation) buildTurnConfig() turn.Config {
+	config := turn.Config{
+		Recognizer:      c.engines.Recognizer,
+		Language:        c.Language,
+		Level:           c.Level,
+		Matcher:         c.words.matcher,
+		Options:         turn.DefaultOptions(),
+		ExpectedPhrases: slices.Concat(c.lastReply.ExpectedPhrases, c.getIntentContext().ListSpokenRequests()),
+	}
+	for _, hint := range c.lastReply.Help.Hints {
+		config.ExpectedPhrases = append(config.ExpectedPhrases, hint.Text)
+	}
+	for _, lang := range []language.Code{c.InterfaceLanguage, c.NativeLanguage} {
+		if requests := (intent.Context{Lang: lang}).ListSpokenRequests(); lang != c.Language && len(requests) > 0 {
+			config.NativeLanguage, config.NativePhrases = lang, requests
+		}
+	}
+	return config
+}
+
+// awaitTurn starts the silence timeouts of a manual turn before its microphone opens.
+func (c *conversation) awaitTurn(input call.Input) {
+	if c.InputMode == api.InputModeVoice && !c.turn.isOpen() {
+		c.turn.markAwaited(input.HasExtendedTimeout)
+	}
 }
 
 // processAudio drops audio outside an open turn, where it can be the tutor's own voice.
 func (c *conversation) processAudio(ctx context.Context, pcm []byte) error {
-	if !c.turn.isOpen() {
+	if !c.turn.isListening() {
 		return nil
 	}
 	update, err := c.turn.recognition.ProcessAudio(pcm)
-	if err != nil {
-		return fmt.Errorf("process audio: %w", err)
+	switch {
+	case err != nil:
+		return c.reportRecognizerFailure(ctx, err)
+	case update.IsEnded:
+		return c.replyToTurn(ctx, update, "")
+	default:
+		return c.publishUpdate(ctx, update)
 	}
-	if err := c.publishUpdate(ctx, update); err != nil || !update.IsEnded {
-		return err
-	}
-	return c.replyToTurn(ctx, "")
 }
 
 func (c *conversation) pauseTurn(ctx context.Context) error {
@@ -64,9 +95,12 @@ func (c *conversation) pauseTurn(ctx context.Context) error {
 	}
 	c.turn.markClosed()
 	c.idleSince = time.Now()
+	if c.turn.recognition == nil {
+		return nil
+	}
 	update, err := c.turn.recognition.Pause()
 	if err != nil {
-		return fmt.Errorf("pause turn: %w", err)
+		return c.reportRecognizerFailure(ctx, err)
 	}
 	return c.publishUpdate(ctx, update)
 }
@@ -82,64 +116,102 @@ func (c *conversation) endTurn(ctx context.Context) error {
 
 // completeTurn ends the learner's turn with typedText appended to the speech so far.
 func (c *conversation) completeTurn(ctx context.Context, typedText string) error {
-	if c.turn.recognition != nil {
-		update, err := c.turn.recognition.Finish()
-		if err != nil {
-			return fmt.Errorf("finish turn: %w", err)
-		}
-		if err := c.publishUpdate(ctx, update); err != nil {
-			return err
-		}
+	if c.turn.recognition == nil {
+		return c.replyToTurn(ctx, turn.Update{}, typedText)
 	}
-	if err := c.publishUsedWords(ctx, c.words.matcher.FindMatches(typedText)); err != nil {
-		return err
+	update, err := c.turn.recognition.Finish()
+	if err != nil && typedText == "" && !update.HasSpeech {
+		return c.reportRecognizerFailure(ctx, err)
 	}
-	return c.replyToTurn(ctx, typedText)
+	if err != nil {
+		c.logEngineFailure(ctx, "finish recognition", err)
+	}
+	return c.replyToTurn(ctx, update, typedText)
+}
+
+// reportRecognizerFailure closes the turn and lets the call continue by typing.
+func (c *conversation) reportRecognizerFailure(ctx context.Context, err error) error {
+	// The end of the call aborts the recognizer too, and the speech so far then belongs to the transcript.
+	if ctx.Err() != nil {
+		return ctx.Err()
+	}
+	c.logEngineFailure(ctx, "recognize speech", err)
+	c.turn.discardAudio()
+	c.idleSince = time.Now()
+	c.SendEvent(api.SpeechUnavailableEvent{Type: api.SpeechUnavailableEventTypeSpeechUnavailable})
+	return nil
 }
 
 func (c *conversation) publishUpdate(ctx context.Context, update turn.Update) error {
 	c.turn.applyUpdate(update)
-	if update.IsTranscriptChanged && !update.IsEnded {
+	if update.IsTranscriptChanged {
 		c.sendTranscript(update.Transcript, false)
 	}
 	return c.publishUsedWords(ctx, update.Matches)
 }
 
-func (c *conversation) replyToTurn(ctx context.Context, typedText string) error {
-	learnerUtterance, err := c.saveLearnerTurn(ctx, typedText)
-	switch {
-	case err != nil:
+// replyToTurn answers the turn that consists of the speech of the ended update and typedText.
+func (c *conversation) replyToTurn(ctx context.Context, update turn.Update, typedText string) error {
+	c.turn.applyUpdate(update)
+	learnerUtterance := buildUtterance(c.turn.id, update, typedText)
+	request, isRequest := c.detectHelpRequest(learnerUtterance)
+	matches := slices.DeleteFunc(slices.Concat(update.Matches, c.words.matcher.FindMatches(typedText)), func(match detection.Match) bool {
+		return containsPhrase(request.Subject, match.Text) || containsPhrase(match.Text, request.Subject)
+	})
+	if err := c.publishUsedWords(ctx, matches); err != nil {
 		return err
+	}
+	if err := c.saveLearnerTurn(ctx, learnerUtterance.Text); err != nil {
+		return err
+	}
+	if !isRequest {
+		if err := c.assessUtterance(ctx, learnerUtterance); err != nil {
+			return err
+		}
+	}
+	switch {
 	case c.isPastTimeLimit():
-		return c.runTutorTurn(ctx, tutor.KindWrapUp, learnerUtterance)
-	case learnerUtterance.Text == "":
+		return c.runTutorTurn(ctx, tutorTurn{kind: tutor.KindWrapUp, answeredUtterance: learnerUtterance})
+	case isRequest:
+		return c.answerHelpRequest(ctx, request, learnerUtterance)
+	case learnerUtterance.Text != "":
+		return c.runTutorTurn(ctx, tutorTurn{kind: tutor.KindReply, answeredUtterance: learnerUtterance})
+	case update.IsUnrecognized:
+		return c.runTutorTurn(ctx, tutorTurn{kind: tutor.KindNotHeard})
+	default:
 		// An empty final transcript makes the app reopen the turn.
 		c.sendTranscript("", true)
 		c.idleSince = time.Now()
 		return nil
-	default:
-		return c.runTutorTurn(ctx, tutor.KindReply, learnerUtterance)
 	}
 }
 
-// saveLearnerTurn closes the turn. Unless it is empty, it stores and then acknowledges it.
-func (c *conversation) saveLearnerTurn(ctx context.Context, typedText string) (utterance, error) {
-	result := utterance{turnID: c.turn.id}
-	result.Text = strings.TrimSpace(c.turn.transcript + " " + typedText)
+func buildUtterance(turnID uuid.UUID, update turn.Update, typedText string) utterance {
+	spokenText := cmp.Or(update.ExpectedPhrase, update.Transcript)
+	result := utterance{turnID: turnID, isSpoken: spokenText != "", isBiased: update.ExpectedPhrase != ""}
+	result.Text = strings.TrimSpace(spokenText + " " + typedText)
 	if typedText == "" {
-		result.Alternatives = c.turn.alternatives
+		result.Alternatives, result.nativeText = update.Alternatives, update.NativeTranscript
+		if result.isBiased {
+			result.Alternatives = slices.Insert(result.Alternatives, 0, spokenText)
+		}
 	}
+	return result
+}
+
+// saveLearnerTurn closes the turn. Unless text is empty, it stores and then acknowledges it.
+func (c *conversation) saveLearnerTurn(ctx context.Context, text string) error {
 	c.turn.discardAudio()
-	if result.Text == "" {
-		return utterance{}, nil
+	if text == "" {
+		return nil
 	}
-	err := c.Recorder.SaveTurn(ctx, api.CallTurn{ID: result.turnID, Speaker: api.SpeakerUser, Text: result.Text, At: database.Now()})
-	if err != nil {
-		return utterance{}, err
+	stored := call.Turn{CallTurn: api.CallTurn{ID: c.turn.id, Speaker: api.SpeakerUser, Text: text, At: database.Now()}}
+	if err := c.Recorder.SaveTurn(ctx, stored); err != nil {
+		return err
 	}
-	c.sendTranscript(result.Text, true)
+	c.sendTranscript(text, true)
 	c.turn = newLearnerTurn()
-	return result, nil
+	return nil
 }
 
 func (c *conversation) sendTranscript(text string, isFinal bool) {

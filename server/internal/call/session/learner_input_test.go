@@ -158,15 +158,28 @@ func TestCancellationClosesTheRecognizerStream(t *testing.T) {
 	})
 }
 
-func TestRecognizerFailureFailsTheCallAndKeepsTheTranscript(t *testing.T) {
+func TestCallContinuesByTypingAfterARecognizerFailure(t *testing.T) {
 	runCallTest(t, func(t *testing.T, c *testCall) {
 		c.startSessionAndTurn()
 		c.sendSpeech("quiero un")
 
 		c.recognizer.err = errUnavailable
-		c.sendSilence(frameDuration)
+		c.sendSilence(time.Second)
+		c.sendText("un café")
 
-		assert.ErrorIs(t, c.err, errUnavailable)
-		assert.Equal(t, []string{"quiero un"}, c.recorder.learnerTexts)
+		assert.Len(t, listEvents[api.SpeechUnavailableEvent](c), 1)
+		assert.Equal(t, []string{"un café"}, c.recorder.learnerTexts)
+	})
+}
+
+func TestTutorSaysThatSheDidNotCatchSpeechWithoutWords(t *testing.T) {
+	runCallTest(t, func(t *testing.T, c *testCall) {
+		c.startSessionAndTurn()
+
+		c.sendSpeech("")
+		c.sendSilence(4 * time.Second)
+
+		assert.Equal(t, []tutor.TurnKind{tutor.KindGreeting, tutor.KindNotHeard}, c.responder.listKinds())
+		assert.Empty(t, c.listFinalTranscripts())
 	})
 }

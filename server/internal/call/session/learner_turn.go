@@ -13,13 +13,15 @@ import (
 type learnerTurn struct {
 	id uuid.UUID
 	// recognition is nil until start_turn.
-	recognition  *turn.Turn
-	transcript   string
-	alternatives []string
+	recognition *turn.Turn
+	transcript  string
 
-	// openedAt is zero while the microphone is closed.
+	// openedAt is zero while the silence timeouts are stopped.
 	openedAt time.Time
-	// previousOpenDuration is the time that the microphone was open before openedAt.
+	// isAwaited reports that a manual turn is open and its microphone is not.
+	isAwaited          bool
+	hasExtendedTimeout bool
+	// previousOpenDuration is the time that the turn was open before openedAt.
 	previousOpenDuration time.Duration
 	hasSpeech            bool
 	// speechOffset is the open duration at which hasSpeech became true.
@@ -42,8 +44,20 @@ func (t *learnerTurn) getOpenDuration() time.Duration {
 	return t.previousOpenDuration + time.Since(t.openedAt)
 }
 
-func (t *learnerTurn) markOpen() {
+func (t *learnerTurn) isListening() bool {
+	return t.isOpen() && !t.isAwaited
+}
+
+func (t *learnerTurn) markAwaited(hasExtendedTimeout bool) {
+	t.openedAt, t.isAwaited, t.hasExtendedTimeout = time.Now(), true, hasExtendedTimeout
+}
+
+// markListening restarts the timeouts of an awaited turn, so that no prompt interrupts a learner who has just tapped.
+func (t *learnerTurn) markListening() {
 	t.previousOpenDuration, t.openedAt = t.getOpenDuration(), time.Now()
+	if t.isAwaited {
+		t.previousOpenDuration, t.speechOffset, t.isAwaited = 0, 0, false
+	}
 }
 
 func (t *learnerTurn) markClosed() {
@@ -54,7 +68,7 @@ func (t *learnerTurn) applyUpdate(update turn.Update) {
 	if update.HasSpeech && !t.hasSpeech {
 		t.speechOffset = t.getOpenDuration()
 	}
-	t.hasSpeech, t.transcript, t.alternatives = update.HasSpeech, update.Transcript, update.Alternatives
+	t.hasSpeech, t.transcript = update.HasSpeech, update.Transcript
 }
 
 // discardAudio closes the microphone and releases the recognizer with its results.

@@ -1,4 +1,4 @@
-// Package session implements call.TutorSession: turn-taking, timeouts, word prompts and wrap-up.
+// Package session implements call.TutorSession: turn-taking, timeouts, help requests, goals and word prompts.
 package session
 
 import (
@@ -9,8 +9,12 @@ import (
 	"sync"
 	"time"
 
+	"github.com/google/uuid"
+
 	"dilo.app/server/api"
 	"dilo.app/server/internal/call"
+	"dilo.app/server/internal/correction"
+	"dilo.app/server/internal/help"
 	"dilo.app/server/internal/speech"
 	"dilo.app/server/internal/tutor"
 )
@@ -20,7 +24,29 @@ type TutorSession struct {
 	Recognizer  speech.Recognizer
 	Synthesizer speech.Synthesizer
 	Responder   tutor.Responder
+	Progress    ProgressDetector
+	Corrector   Corrector
+	Help        *help.Provider
 	Logger      *slog.Logger
+}
+
+// ProgressDetector finds the goals that an utterance completes and the facts that it states.
+type ProgressDetector interface {
+	DetectProgress(request tutor.Request) tutor.Progress
+}
+
+// Corrector finds the mistakes of a learner turn, the most important first.
+type Corrector interface {
+	FindCorrections(turn correction.Turn) []correction.Correction
+}
+
+// NewTutorSession returns a session in which builtin responds. The caller sets Recognizer and Synthesizer.
+func NewTutorSession(builtin *tutor.Builtin, helpProvider *help.Provider, logger *slog.Logger) (TutorSession, error) {
+	checker, err := correction.NewChecker()
+	if err != nil {
+		return TutorSession{}, fmt.Errorf("create correction checker: %w", err)
+	}
+	return TutorSession{Responder: builtin, Progress: builtin, Corrector: checker, Help: helpProvider, Logger: logger}, nil
 }
 
 // conversation is the state of one call. Only the goroutine of runLoop accesses it.
@@ -31,6 +57,15 @@ type conversation struct {
 	words   *wordTracker
 	history []tutor.Turn
 	turn    learnerTurn
+	// tutorLines are the lines whose words the learner can ask about.
+	tutorLines      []help.Line
+	lastReply       tutor.Reply
+	lastTutorTurnID uuid.UUID
+	// isHintUsed refers to the hint of lastReply.
+	isHintUsed        bool
+	prefersSlowSpeech bool
+	completedGoalIDs  []string
+	correctedTurnIDs  map[uuid.UUID]bool
 	// timeLimit is the time at which the chosen length is reached.
 	timeLimit time.Time
 	// idleSince is the time at which the current wait without an open voice turn began.
@@ -38,19 +73,20 @@ type conversation struct {
 	// endReason is empty until the conversation is over.
 	endReason api.EndReason
 
-	lateHelp    chan turnHelp
+	lateHelp    chan lateHelp
 	helpLoaders sync.WaitGroup
 }
 
 // Run implements call.TutorSession.
 func (session TutorSession) Run(ctx context.Context, activeCall call.ActiveCall) (api.EndReason, error) {
 	c := &conversation{
-		ActiveCall: activeCall,
-		engines:    session,
-		words:      newWordTracker(activeCall.Language, activeCall.SuggestedWords),
-		turn:       newLearnerTurn(),
-		timeLimit:  time.Now().Add(time.Duration(activeCall.LengthMinutes) * time.Minute),
-		lateHelp:   make(chan turnHelp),
+		ActiveCall:       activeCall,
+		engines:          session,
+		words:            newWordTracker(activeCall.Language, activeCall.SuggestedWords),
+		turn:             newLearnerTurn(),
+		timeLimit:        time.Now().Add(time.Duration(activeCall.LengthMinutes) * time.Minute),
+		lateHelp:         make(chan lateHelp),
+		correctedTurnIDs: map[uuid.UUID]bool{},
 	}
 	ctx, cancel := context.WithCancel(ctx)
 	defer c.helpLoaders.Wait()
@@ -58,13 +94,13 @@ func (session TutorSession) Run(ctx context.Context, activeCall call.ActiveCall)
 
 	loopErr := c.runLoop(ctx)
 	// An utterance that the end of the call interrupted belongs to the transcript too.
-	_, saveErr := c.saveLearnerTurn(ctx, "")
+	saveErr := c.saveLearnerTurn(ctx, c.turn.transcript)
 	return c.endReason, errors.Join(loopErr, saveErr)
 }
 
 // runLoop handles one event at a time. Inputs that arrive during a tutor turn wait in c.Inputs.
 func (c *conversation) runLoop(ctx context.Context) error {
-	err := c.runTutorTurn(ctx, tutor.KindGreeting, utterance{})
+	err := c.runTutorTurn(ctx, tutorTurn{kind: tutor.KindGreeting})
 	for err == nil && c.endReason == "" {
 		err = c.handleNextEvent(ctx)
 	}
@@ -80,8 +116,8 @@ func (c *conversation) handleNextEvent(ctx context.Context) error {
 	select {
 	case input := <-c.Inputs:
 		return c.handleInput(ctx, input)
-	case help := <-c.lateHelp:
-		return c.handleLateHelp(ctx, help)
+	case loadedHelp := <-c.lateHelp:
+		return c.handleLateHelp(ctx, loadedHelp)
 	case <-time.After(timeout.delay):
 		return timeout.handle(ctx)
 	case <-ctx.Done():
@@ -101,7 +137,21 @@ func (c *conversation) handleInput(ctx context.Context, input call.Input) error 
 		return c.completeTurn(ctx, input.Text)
 	case call.InputEndTurn:
 		return c.endTurn(ctx)
+	case call.InputAwaitTurn:
+		c.awaitTurn(input)
+		return nil
+	case call.InputSimplifyLine:
+		return c.simplifyLine(ctx)
+	case call.InputUseHint:
+		return c.recordHintUse(ctx)
 	default:
 		return fmt.Errorf("unsupported input type %q", input.Type)
+	}
+}
+
+// logEngineFailure logs an error after which the call continues. Cancellation is not a failure.
+func (c *conversation) logEngineFailure(ctx context.Context, operation string, err error) {
+	if ctx.Err() == nil {
+		c.engines.Logger.WarnContext(ctx, "call engine failed", "operation", operation, "callId", c.CallID, "error", err)
 	}
 }

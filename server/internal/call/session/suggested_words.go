@@ -2,6 +2,7 @@ package session
 
 import (
 	"context"
+	"slices"
 
 	"github.com/google/uuid"
 
@@ -40,9 +41,9 @@ func newWordTracker(lang language.Code, suggestedWords []call.SuggestedWord) *wo
 	return &wordTracker{matcher: detection.NewMatcher(lang, terms), words: words}
 }
 
-// startTutorTurn counts a tutor turn and returns the word that it should prompt for, or nil.
+// startTutorTurn counts a tutor turn and returns the words of which it should prompt for one.
 // Only a reply can carry a prompt; one that falls on another turn stays due.
-func (tracker *wordTracker) startTutorTurn(kind tutor.TurnKind) *trackedWord {
+func (tracker *wordTracker) startTutorTurn(kind tutor.TurnKind) []tutor.Word {
 	tracker.tutorTurnCount++
 	if tracker.tutorTurnCount%wordPromptInterval == 0 {
 		tracker.isPromptDue = true
@@ -51,18 +52,26 @@ func (tracker *wordTracker) startTutorTurn(kind tutor.TurnKind) *trackedWord {
 		return nil
 	}
 	// Rotate, so that a word that the recognizer keeps missing does not take every prompt.
-	var leastPrompted *trackedWord
-	for _, word := range tracker.words {
-		if !word.IsUsed && (leastPrompted == nil || word.promptCount < leastPrompted.promptCount) {
-			leastPrompted = word
-		}
-	}
-	return leastPrompted
+	unusedWords := slices.DeleteFunc(slices.Clone(tracker.words), func(word *trackedWord) bool { return word.IsUsed })
+	slices.SortStableFunc(unusedWords, func(a, b *trackedWord) int { return a.promptCount - b.promptCount })
+	return listTutorWords(unusedWords)
 }
 
-func (tracker *wordTracker) recordPrompt(word *trackedWord) {
-	word.promptCount++
-	tracker.isPromptDue = false
+// recordPrompt leaves a due prompt due when promptedTerm is empty.
+func (tracker *wordTracker) recordPrompt(promptedTerm string) {
+	if word, found := tracker.findTerm(promptedTerm); found {
+		word.promptCount++
+		tracker.isPromptDue = false
+	}
+}
+
+func (tracker *wordTracker) findTerm(term string) (*trackedWord, bool) {
+	for _, word := range tracker.words {
+		if word.Term == term {
+			return word, true
+		}
+	}
+	return nil, false
 }
 
 func (tracker *wordTracker) findUnusedWord(termID string) (*trackedWord, bool) {
@@ -74,9 +83,9 @@ func (tracker *wordTracker) findUnusedWord(termID string) (*trackedWord, bool) {
 	return nil, false
 }
 
-func (tracker *wordTracker) listTutorWords() []tutor.Word {
-	tutorWords := make([]tutor.Word, len(tracker.words))
-	for index, word := range tracker.words {
+func listTutorWords(words []*trackedWord) []tutor.Word {
+	tutorWords := make([]tutor.Word, len(words))
+	for index, word := range words {
 		tutorWords[index] = word.Word
 	}
 	return tutorWords

@@ -98,11 +98,11 @@ func TestUsedWordsAreNotPrompted(t *testing.T) {
 
 func TestPromptThatTheResponderSkipsMovesToTheNextTurn(t *testing.T) {
 	runCallTest(t, func(t *testing.T, c *testCall) {
-		c.responder.reply.HasWordPrompt = false
+		c.responder.skipsPrompts = true
 		c.startSession()
 		sendTextTurns(c, 2)
 
-		c.responder.reply.HasWordPrompt = true
+		c.responder.skipsPrompts = false
 		sendTextTurns(c, 3)
 
 		assert.Equal(t, map[int]uuid.UUID{4: milk.ID, 6: sugar.ID}, getPromptedWordIDs(c))

@@ -43,7 +43,9 @@ func (c *conversation) getNextTimeout() timeout {
 		return timeout{c.turn.speechOffset + speechTimeout - openDuration, c.endTurn}
 	}
 	silence := timeout{silencePromptTimeout - openDuration, c.sendSilencePrompt}
-	if c.turn.hasSilencePrompt {
+	if c.turn.hasSilencePrompt && c.turn.hasExtendedTimeout {
+		silence = timeout{idleTimeout - openDuration, c.endForSilence}
+	} else if c.turn.hasSilencePrompt {
 		silence = timeout{silenceEndTimeout - openDuration, c.endForSilence}
 	}
 	return selectEarlier(silence, timeout{max(remainingTime, lastAnswerTimeout-openDuration), c.wrapUpCall})
@@ -64,7 +66,7 @@ func (c *conversation) isPastTimeLimit() bool {
 func (c *conversation) sendSilencePrompt(ctx context.Context) error {
 	c.turn.discardAudio()
 	c.turn.hasSilencePrompt = true
-	return c.runTutorTurn(ctx, tutor.KindSilencePrompt, utterance{})
+	return c.runTutorTurn(ctx, tutorTurn{kind: tutor.KindSilencePrompt})
 }
 
 func (c *conversation) endForSilence(context.Context) error {

@@ -3,11 +3,11 @@ package session
 import (
 	"context"
 	_ "embed"
-	"regexp"
-	"strings"
 	"time"
 
 	"dilo.app/server/api"
+	"dilo.app/server/internal/sentence"
+	"dilo.app/server/internal/tutor"
 )
 
 const synthesisTimeout = 5 * time.Second
@@ -17,32 +17,47 @@ const synthesisTimeout = 5 * time.Second
 //go:embed silence.wav
 var silentWAV []byte
 
-var (
-	sentenceEndPattern  = regexp.MustCompile(`[.!?…]["'”’»)]*$`)
-	abbreviationPattern = regexp.MustCompile(`^(Mrs?|Ms|Dra?|Sra?|Srta|St|Uds?|(\pL\.)+\pL)\.$`)
-)
-
-// sendTutorLine sends line, and then each sentence's audio as soon as it is synthesized.
+// speakReply sends the line, and then each sentence's audio as soon as it is synthesized. It returns the whole reply.
 // HasAudio is true only when the first sentence succeeded, and then an event with IsLast always follows.
-func (c *conversation) sendTutorLine(ctx context.Context, line api.TutorTextEvent) {
-	sentences := splitSentences(line.Text)
+func (c *conversation) speakReply(ctx context.Context, reply tutor.Reply, isSlow bool) (tutor.Reply, error) {
 	var wav []byte
-	if len(sentences) > 0 {
-		wav, line.HasAudio = c.synthesizeSentence(ctx, sentences[0])
+	hasAudio := false
+	if sentences := sentence.SplitText(reply.Text); len(sentences) > 0 {
+		wav, hasAudio = c.synthesizeSentence(ctx, sentences[0])
 	}
-	c.SendEvent(line)
+	// Without audio the phone speaks the text, so it needs all of it.
+	if reply.Completion != nil && (!hasAudio || len(reply.Completion) > 0) {
+		reply = <-reply.Completion
+	}
+	if err := c.publishLine(ctx, reply, api.TutorTextEvent{HasAudio: hasAudio, IsSlow: isSlow}); err != nil || !hasAudio {
+		return reply, err
+	}
 
-	for index, hasAudio := 0, line.HasAudio; hasAudio && index < len(sentences); index++ {
-		if index > 0 {
-			wav, hasAudio = c.synthesizeSentence(ctx, sentences[index])
+	audio := api.TutorAudioEvent{Type: api.TutorAudioEventTypeTutorAudio, TurnID: c.lastTutorTurnID, WavBase64: wav}
+	audio.IsLast = reply.Completion == nil && len(sentence.SplitText(reply.Text)) == 1
+	c.SendEvent(audio)
+	if reply.Completion != nil {
+		reply = <-reply.Completion
+		if err := c.Recorder.SaveText(ctx, audio.TurnID, reply.Text); err != nil {
+			return reply, err
 		}
-		c.SendEvent(api.TutorAudioEvent{
-			Type:          api.TutorAudioEventTypeTutorAudio,
-			TurnID:        line.TurnID,
-			SentenceIndex: index,
-			IsLast:        index == len(sentences)-1 || !hasAudio,
-			WavBase64:     wav,
-		})
+		c.SendEvent(api.TutorTextUpdateEvent{Type: api.TutorTextUpdateEventTypeTutorTextUpdate, TurnID: audio.TurnID, Text: reply.Text})
+	}
+	c.sendLaterSentences(ctx, audio, sentence.SplitText(reply.Text))
+	return reply, nil
+}
+
+// sendLaterSentences sends the audio of the sentences after that of audio, which was the last event.
+func (c *conversation) sendLaterSentences(ctx context.Context, audio api.TutorAudioEvent, sentences []string) {
+	for !audio.IsLast {
+		audio.SentenceIndex++
+		audio.WavBase64 = silentWAV
+		hasAudio := false
+		if audio.SentenceIndex < len(sentences) {
+			audio.WavBase64, hasAudio = c.synthesizeSentence(ctx, sentences[audio.SentenceIndex])
+		}
+		audio.IsLast = !hasAudio || audio.SentenceIndex == len(sentences)-1
+		c.SendEvent(audio)
 	}
 }
 
@@ -56,18 +71,4 @@ func (c *conversation) synthesizeSentence(ctx context.Context, sentence string) 
 		return silentWAV, false
 	}
 	return wav, true
-}
-
-func splitSentences(text string) []string {
-	var sentences []string
-	words := strings.Fields(text)
-	startIndex := 0
-	for index, word := range words {
-		isSentenceEnd := sentenceEndPattern.MatchString(word) && !abbreviationPattern.MatchString(word)
-		if isSentenceEnd || index == len(words)-1 {
-			sentences = append(sentences, strings.Join(words[startIndex:index+1], " "))
-			startIndex = index + 1
-		}
-	}
-	return sentences
 }

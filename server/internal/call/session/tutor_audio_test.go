@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"dilo.app/server/api"
+	"dilo.app/server/internal/tutor"
 )
 
 func blockSynthesisOf(blockedSentence string) synthesizerFunc {
@@ -68,13 +69,31 @@ func TestTimeoutOfALaterSentenceEndsTheAudioWithSilence(t *testing.T) {
 	})
 }
 
-func TestSentencesEndAtPunctuationExceptInAbbreviationsAndNumbers(t *testing.T) {
-	for text, expected := range map[string][]string{
-		"¡Hola! ¿Qué tal?":                   {"¡Hola!", "¿Qué tal?"},
-		"I'm Dr. Luna. Come at 9 a.m. sharp": {"I'm Dr. Luna.", "Come at 9 a.m. sharp"},
-		"That's $3.50. Say “milk.” Good.":    {"That's $3.50.", "Say “milk.”", "Good."},
-		" ":                                  nil,
-	} {
-		assert.Equal(t, expected, splitSentences(text))
-	}
+func TestStartOfAStreamedLineIsSpokenBeforeItsEnd(t *testing.T) {
+	runCallTest(t, func(t *testing.T, c *testCall) {
+		completion := make(chan tutor.Reply, 1)
+		c.responder.reply = tutor.Reply{Text: "Hola.", Completion: completion}
+		c.startSession()
+		require.Len(t, listEvents[api.TutorAudioEvent](c), 1)
+
+		completion <- tutor.Reply{Text: "Hola. ¿Qué tal?"}
+		advanceClock(0)
+
+		assert.Equal(t, "Hola. ¿Qué tal?", getLast(listEvents[api.TutorTextUpdateEvent](c)).Text)
+		assert.Equal(t, []string{"Hola. ¿Qué tal?"}, c.recorder.updatedTexts)
+		assert.Equal(t, "¿Qué tal?", string(getLast(listEvents[api.TutorAudioEvent](c)).WavBase64))
+	})
+}
+
+func TestStreamedLineThatBreaksOffStillHasALastAudioEvent(t *testing.T) {
+	runCallTest(t, func(t *testing.T, c *testCall) {
+		completion := make(chan tutor.Reply, 1)
+		c.responder.reply = tutor.Reply{Text: "Hola.", Completion: completion}
+		c.startSession()
+
+		completion <- tutor.Reply{Text: "Hola."}
+		advanceClock(0)
+
+		assert.True(t, getLast(listEvents[api.TutorAudioEvent](c)).IsLast)
+	})
 }

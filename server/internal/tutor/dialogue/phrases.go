@@ -1,103 +1,80 @@
 package dialogue
 
 import (
+	"fmt"
 	"slices"
-	"strings"
 
 	"go.yaml.in/yaml/v3"
 
 	"dilo.app/server/internal/language"
-	"dilo.app/server/internal/lemma"
+	"dilo.app/server/internal/tutor/pattern"
 )
 
-// Input is learner text prepared for phrase matching.
-type Input struct {
-	Language language.Code
-	Tokens   []string
+// noPattern stands for the side of a language that needs no phrases.
+const noPattern = "-"
+
+// Phrases is a pattern for each language, written in YAML as "English phrases | Spanish phrases".
+type Phrases struct {
+	source   Line
+	patterns map[language.Code]*pattern.Pattern
 }
 
-// NewInput tokenizes text, ignoring case, accents and apostrophes.
-func NewInput(lang language.Code, text string) Input {
-	tokens := lemma.Tokenize(text)
-	for index, token := range tokens {
-		// Folding "té" would make it equal to the pronoun "te".
-		if token != "té" {
-			tokens[index] = strings.ReplaceAll(lemma.FoldAccents(token), "'", "")
+func parsePhrases(source Line) (Phrases, error) {
+	phrases := Phrases{source: source, patterns: map[language.Code]*pattern.Pattern{}}
+	for _, lang := range languages {
+		if source.Text(lang) == noPattern {
+			continue
 		}
+		parsed, err := pattern.Parse(lang, source.Text(lang))
+		if err != nil {
+			return Phrases{}, err
+		}
+		phrases.patterns[lang] = parsed
 	}
-	return Input{Language: lang, Tokens: tokens}
+	return phrases, nil
 }
-
-// Phrases holds tokenized phrases for each language, written in YAML as "yes, sure | sí, claro".
-type Phrases map[language.Code][][]string
 
 // UnmarshalYAML implements yaml.Unmarshaler.
-func (phrases *Phrases) UnmarshalYAML(node *yaml.Node) error {
-	var line Line
-	if err := node.Decode(&line); err != nil {
+func (p *Phrases) UnmarshalYAML(node *yaml.Node) error {
+	var source Line
+	err := node.Decode(&source)
+	if err != nil {
 		return err
 	}
-	*phrases = parsePhrases(line)
+	if *p, err = parsePhrases(source); err != nil {
+		return fmt.Errorf("line %d: %w", node.Line, err)
+	}
 	return nil
 }
 
-func parsePhrases(line Line) Phrases {
-	phrases := Phrases{}
-	for _, lang := range []language.Code{language.English, language.Spanish} {
-		for phrase := range strings.SplitSeq(line.Text(lang), ",") {
-			phrases[lang] = append(phrases[lang], NewInput(lang, phrase).Tokens)
-		}
-	}
-	return phrases
+// IsEmpty reports whether no phrases were given.
+func (p Phrases) IsEmpty() bool {
+	return p.patterns == nil
 }
 
-// MatchAt returns the token count of the longest phrase that starts at token index, or 0.
-func (phrases Phrases) MatchAt(input Input, index int) int {
-	remaining := input.Tokens[index:]
-	length := 0
-	for _, phrase := range phrases[input.Language] {
-		if len(phrase) <= len(remaining) && slices.Equal(phrase, remaining[:len(phrase)]) {
-			length = max(length, len(phrase))
-		}
+func (p Phrases) getPattern(lang language.Code) *pattern.Pattern {
+	if parsed, found := p.patterns[lang]; found {
+		return parsed
 	}
-	return length
+	return &pattern.Pattern{}
 }
 
-// CountMatches returns the number of token indexes at which a phrase starts.
-func (phrases Phrases) CountMatches(input Input) int {
-	count := 0
-	for index := range input.Tokens {
-		if phrases.MatchAt(input, index) > 0 {
-			count++
-		}
-	}
-	return count
+// FindAll returns every match in input, including negated ones, ordered by start.
+func (p Phrases) FindAll(input *pattern.Input) []pattern.Match {
+	return p.FindWithin(input, input.GetSpan())
 }
 
-// MatchesAnywhere reports whether input contains a phrase.
-func (phrases Phrases) MatchesAnywhere(input Input) bool {
-	return phrases.CountMatches(input) > 0
+// FindWithin is FindAll for a part of input.
+func (p Phrases) FindWithin(input *pattern.Input, span pattern.Span) []pattern.Match {
+	return input.FindAll(p.getPattern(input.Lang), span)
 }
 
-// MatchesSuffix reports whether input ends with a phrase.
-func (phrases Phrases) MatchesSuffix(input Input) bool {
-	for index := range input.Tokens {
-		if index+phrases.MatchAt(input, index) == len(input.Tokens) {
-			return true
-		}
-	}
-	return false
+// FindAffirmed returns the matches of FindAll that are not negated.
+func (p Phrases) FindAffirmed(input *pattern.Input) []pattern.Match {
+	return slices.DeleteFunc(p.FindAll(input), func(match pattern.Match) bool { return match.IsNegated })
 }
 
-// MatchesWhole reports whether input contains a phrase and at most maxOtherTokens tokens that
-// belong neither to phrases nor to ignored.
-func (phrases Phrases) MatchesWhole(input Input, ignored Phrases, maxOtherTokens int) bool {
-	otherTokenCount, matchEnd := 0, 0
-	for index := range input.Tokens {
-		matchEnd = max(matchEnd, index+phrases.MatchAt(input, index), index+ignored.MatchAt(input, index))
-		if matchEnd == index {
-			otherTokenCount++
-		}
-	}
-	return otherTokenCount <= maxOtherTokens && phrases.MatchesAnywhere(input)
+// Matches reports whether input has a match that is not negated.
+func (p Phrases) Matches(input *pattern.Input) bool {
+	return len(p.FindAffirmed(input)) > 0
 }

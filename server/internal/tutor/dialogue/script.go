@@ -1,141 +1,159 @@
-// Package dialogue loads the built-in tutor's script from data/ and matches learner text against it.
+// Package dialogue loads and validates the built-in tutor's data. docs/tutor.md describes the files.
 package dialogue
 
 import (
 	"bytes"
 	"embed"
+	"errors"
 	"fmt"
 	"io/fs"
+	"maps"
 	"path"
+	"reflect"
+	"slices"
+	"strconv"
+	"sync"
 
 	"go.yaml.in/yaml/v3"
 
-	"dilo.app/server/api"
+	"dilo.app/server/internal/language"
+	"dilo.app/server/internal/tutor/pattern"
 )
 
-// sharedDirectory holds the fields of Script. Every other directory holds one Scene.
 const sharedDirectory = "shared"
 
 //go:embed data
-var dataFiles embed.FS
+var embeddedFiles embed.FS
 
-// Script is the whole dialogue. It is read-only after Load.
+// Script is all dialogue data. It is immutable.
 type Script struct {
-	Scenes map[api.Scenario]*Scene `yaml:"-"`
+	Shared
+	Scenes map[string]*Scene
 
-	SmallTalk map[string]Episode `yaml:"smallTalk"`
-	Answers   []Answer           `yaml:"answers"`
-	Responses Responses          `yaml:"responses"`
-	// Invitations are word prompts that work for any {word}.
-	Invitations []Step `yaml:"invitations"`
-	Lesson      Lesson `yaml:"lesson"`
-	// Expressions are the terms in the script that the summary can offer as new words.
-	Expressions Variants `yaml:"expressions"`
-	// GoodbyeCheck asks whether an uncertain goodbye was intended.
-	GoodbyeCheck Step `yaml:"goodbyeCheck"`
-	FarewellHint Line `yaml:"farewellHint"`
-
-	Intents  Intents            `yaml:"intents"`
-	Cues     Cues               `yaml:"cues"`
-	Negation Negation           `yaml:"negation"`
-	Slots    map[string][]Value `yaml:"slots"`
+	stepsByID     map[string]*Step
+	valuesByClass map[*pattern.Class][]*Value
+	spellers      map[language.Code]*pattern.Speller
 }
 
-// Responses holds equivalent lines for situations that occur in every scene.
-type Responses struct {
-	Acknowledgement []Line `yaml:"acknowledgement"`
-	Greeting        []Line `yaml:"greeting"`
-	Aside           []Line `yaml:"aside"`
-	WordUsed        []Line `yaml:"wordUsed"`
-	Unsure          []Line `yaml:"unsure"`
-	AboutTutor      []Line `yaml:"aboutTutor"`
-	UnknownQuestion []Line `yaml:"unknownQuestion"`
-	Repeat          []Line `yaml:"repeat"`
-	SlowDown        []Line `yaml:"slowDown"`
-	NotUnderstood   []Line `yaml:"notUnderstood"`
-	SkipQuestion    []Line `yaml:"skipQuestion"`
-	Suggestion      []Line `yaml:"suggestion"`
-	Meaning         []Line `yaml:"meaning"`
-	UnknownMeaning  []Line `yaml:"unknownMeaning"`
-	Silence         []Line `yaml:"silence"`
-	TimeLimit       []Line `yaml:"timeLimit"`
-}
+var loadEmbedded = sync.OnceValues(func() (*Script, error) { return loadScript(embeddedFiles) })
 
-// Lesson holds the parts of a vocabulary lesson turn.
-type Lesson struct {
-	Introductions []Line `yaml:"introductions"`
-	Definition    Line   `yaml:"definition"`
-	Example       Line   `yaml:"example"`
-	Translation   Line   `yaml:"translation"`
-	Questions     []Step `yaml:"questions"`
-}
-
-// Intents holds the learner's requests about the conversation itself.
-type Intents struct {
-	Repeat        Intent `yaml:"repeat"`
-	SlowDown      Intent `yaml:"slowDown"`
-	NotUnderstood Intent `yaml:"notUnderstood"`
-	Greeting      Intent `yaml:"greeting"`
-	Unsure        Intent `yaml:"unsure"`
-}
-
-// Intent holds the ways to make one request.
-type Intent struct {
-	// Phrases match with a few other tokens in the turn, and Alone only with none.
-	Phrases Phrases `yaml:"phrases"`
-	Alone   Phrases `yaml:"alone"`
-}
-
-// Cues holds the phrases that classify a learner turn.
-type Cues struct {
-	// Fillers do not count as other tokens in an Intent or a goodbye.
-	Fillers Phrases `yaml:"fillers"`
-	// Hesitations can precede Yes, No and Question, which match at the start of a turn.
-	Hesitations Phrases `yaml:"hesitations"`
-	Yes         Phrases `yaml:"yes"`
-	No          Phrases `yaml:"no"`
-	Question    Phrases `yaml:"question"`
-	// AndYou and Goodbye match at the end of a turn.
-	AndYou  Phrases `yaml:"andYou"`
-	Goodbye Phrases `yaml:"goodbye"`
-	// Change allows a mention to overwrite a remembered value.
-	Change Phrases `yaml:"change"`
-	// Request allows the answer to a word prompt to set a remembered value.
-	Request Phrases `yaml:"request"`
-	// Pronouns are the subjects of a meaning question that name no word.
-	Pronouns Phrases `yaml:"pronouns"`
-}
-
-// Load parses the embedded data files. The files of one directory are merged.
+// Load returns the embedded script.
 func Load() (*Script, error) {
-	script := &Script{Scenes: map[api.Scenario]*Scene{}}
-	filePaths, err := fs.Glob(dataFiles, "data/*/*.yaml")
+	return loadEmbedded()
+}
+
+func loadScript(files fs.FS) (*Script, error) {
+	directories, err := fs.ReadDir(files, "data")
 	if err != nil {
-		return nil, fmt.Errorf("list dialogue files: %w", err)
+		return nil, fmt.Errorf("list dialogue directories: %w", err)
 	}
-	for _, filePath := range filePaths {
-		if err := script.loadFile(filePath); err != nil {
-			return nil, fmt.Errorf("load dialogue file %s: %w", filePath, err)
+	s := &Script{Scenes: map[string]*Scene{}, stepsByID: map[string]*Step{}, valuesByClass: map[*pattern.Class][]*Value{}}
+	for _, directory := range directories {
+		if key := directory.Name(); key == sharedDirectory {
+			err = errors.Join(err, decodeDirectory(files, key, &s.Shared))
+		} else {
+			s.Scenes[key] = &Scene{Key: key}
+			err = errors.Join(err, decodeDirectory(files, key, s.Scenes[key]))
 		}
 	}
-	return script, nil
+	if err == nil {
+		err = s.linkScopes()
+	}
+	if err != nil {
+		return nil, fmt.Errorf("load dialogue: %w", err)
+	}
+	s.spellers = map[language.Code]*pattern.Speller{}
+	for _, lang := range languages {
+		var patterns []*pattern.Pattern
+		visitAll(s, func(phrases *Phrases) { patterns = append(patterns, phrases.getPattern(lang)) })
+		s.spellers[lang] = pattern.NewSpeller(patterns)
+	}
+	return s, nil
 }
 
-func (script *Script) loadFile(filePath string) error {
-	data, err := dataFiles.ReadFile(filePath)
-	if err != nil {
-		return err
-	}
-	decoder := yaml.NewDecoder(bytes.NewReader(data))
-	decoder.KnownFields(true)
+// decodeDirectory merges all files below directory into target, in lexical order.
+func decodeDirectory[T any](files fs.FS, directory string, target *T) error {
+	return fs.WalkDir(files, path.Join("data", directory), func(filePath string, entry fs.DirEntry, err error) error {
+		if err != nil || entry.IsDir() {
+			return err
+		}
+		data, err := fs.ReadFile(files, filePath)
+		if err != nil {
+			return err
+		}
+		decoder := yaml.NewDecoder(bytes.NewReader(data))
+		decoder.KnownFields(true)
+		var file T
+		if err = decoder.Decode(&file); err == nil {
+			err = mergeFields(reflect.ValueOf(target).Elem(), reflect.ValueOf(file))
+		}
+		if err != nil {
+			return fmt.Errorf("%s: %w", filePath, err)
+		}
+		return nil
+	})
+}
 
-	directory := path.Base(path.Dir(filePath))
-	if directory == sharedDirectory {
-		return decoder.Decode(script)
+// NewInput analyzes text, and corrects misspellings of the words that the script's patterns use.
+func (s *Script) NewInput(lang language.Code, text string) *pattern.Input {
+	return pattern.NewInput(lang, text, s.spellers[lang])
+}
+
+// FindStep returns the step whose ID is id, or nil.
+func (s *Script) FindStep(id string) *Step {
+	return s.stepsByID[id]
+}
+
+// ListLines returns every line of the script in both registers, with its placeholders.
+func (s *Script) ListLines() []Line {
+	var lines []Line
+	visitLines(s, func(line Line) { lines = append(lines, line.SelectRegister(false), line.SelectRegister(true)) })
+	return slices.Compact(lines)
+}
+
+// ListSteps returns every step that root, a part of a Script, defines.
+func ListSteps(root any) []*Step {
+	var steps []*Step
+	visitAll(root, func(step *Step) { steps = append(steps, step) })
+	return steps
+}
+
+// ResolveCaptures returns the values that a match captured, by list name. A second capture of "number" is "number2".
+func (s *Script) ResolveCaptures(captures []pattern.Capture) Variables {
+	variables := Variables{}
+	for _, capture := range captures {
+		value := s.ResolveCapture(capture)
+		if value == nil {
+			maps.Copy(variables, s.ResolveCaptures(capture.Captures))
+			continue
+		}
+		name := capture.Name
+		for count := 2; variables[name] != nil; count++ {
+			name = capture.Name + strconv.Itoa(count)
+		}
+		variables[name] = []Item{{Value: value}}
 	}
-	scenario := api.Scenario(directory)
-	if script.Scenes[scenario] == nil {
-		script.Scenes[scenario] = &Scene{}
+	return variables
+}
+
+// ResolveCapture returns the captured value with its own placeholders filled, or nil for a class of phrases.
+func (s *Script) ResolveCapture(capture pattern.Capture) *Value {
+	if capture.Class == nil {
+		text := capture.Text
+		if capture.Name == "name" {
+			text = capitalizeText(text)
+		}
+		return &Value{ID: text, Say: Line{English: text, Spanish: text}, Number: capture.Number}
 	}
-	return decoder.Decode(script.Scenes[scenario])
+	values, isList := s.valuesByClass[capture.Class]
+	if !isList {
+		return nil
+	}
+	value := *values[capture.MemberIndex]
+	parts := s.ResolveCaptures(capture.Captures)
+	value.Say = value.Say.RenderFragment(parts)
+	if numbers := parts["number"]; value.Number == 0 && numbers != nil {
+		value.Number = numbers[0].Number
+	}
+	return &value
 }

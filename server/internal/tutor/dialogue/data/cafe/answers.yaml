@@ -1,50 +1,262 @@
-# The first answer that matches is used.
+classes:
+  takeOffer: <want> it/one/that/this, i will try | <want> uno/una/eso/ese/esa $, lo/la quiero/pruebo, probarlo, probarla
+  theUsual: the/my usual, same as always/usual | lo de siempre, lo mismo de siempre
+  giveWay: no problem, i do not mind, that is fine/okay, ^ okay/fine/sure $, i will take it | no pasa nada, no hay problema, no me importa, ^ (vale/de acuerdo/está bien) $
+  meatless: >-
+    vegetarian, vegan, veggie, meatless, meat free, plant based, without/no [any] meat, not eat/have/contain [any] meat, have/contain/has/there [any] meat
+    | vegetariano, vegetariana, vegano, vegana, vegetal, sin carne, no como/come/comen/comemos/lleve/tenga carne, no puede comer carne, lleva/tiene carne
+  whatKind: what/which [kind/type/sort/flavor/other] [of], the different | qué [tipo/clase/sabor/otro/otra] [de], cuáles
+
+# The rule that names the most words of a question wins.
 answers:
-  - match: how much, what does it cost, what's the price | cuánto es, cuánto cuesta, cuánto cuestan, cuánto vale, cuánto te debo, qué precio
-    say: It's five euros, with a snack included. | Son cinco euros, con algo de comer incluido.
-  - match: the bill please, the check please, have the bill, get the bill, have the check, bring the bill | la cuenta por favor, traes la cuenta, trae la cuenta, me cobras
-    say: Of course, here's the bill. | Claro, aquí tienes la cuenta.
-  - match: do you recommend, would you recommend, can you recommend, what's good, do you suggest | me recomiendas, me recomienda, qué recomiendas, me aconsejas
-    say: I recommend the cappuccino and the carrot cake. | Te recomiendo el capuchino y el pastel de zanahoria.
-  - match: what cake, what cakes, which cakes, kind of cake, kinds of cake, any cakes, what desserts, any desserts | qué tartas, qué pasteles, qué postres, tipos de tarta, hay tarta, hay postre
-    say: There's carrot cake, chocolate cake and cheesecake. | Hay pastel de zanahoria, de chocolate y de queso.
-  - match: what teas, which teas, kind of tea, kinds of tea, types of tea | qué tés, qué té, tipo de té, tipos de té, qué infusiones
-    say: There's black, green and mint tea. | Hay té negro, verde y de menta.
-  - match: what coffees, kind of coffee, kinds of coffee, types of coffee | qué cafés, tipo de café, tipos de café
-    say: There's espresso, latte and cappuccino. | Hay café solo, con leche y capuchino.
-  - match: >-
-      what sandwiches, which sandwiches, kind of sandwich, kind of sandwiches, you have sandwiches, any sandwiches
-      | qué bocadillos, hay bocadillos, tienen bocadillos, tenéis bocadillos, tienes bocadillos
-    say: The sandwiches come with ham, cheese or tuna. | Hay bocadillos de jamón, de queso y de atún.
-  - match: what juices, which juices, kind of juice, cold drinks | qué zumos, tipo de zumo, bebidas frías
-    say: There's orange juice, apple juice and lemonade. | Hay zumo de naranja, zumo de manzana y limonada.
-  - match: what sizes, which sizes, how big is | qué tamaños, cómo es de grande
-    say: There are three sizes, and the large one is really big. | Hay tres tamaños, y el grande es enorme.
-  - match: what do you have, what food, what drinks, bring the menu, the menu please, on the menu, what have you got, see the menu, have a menu, have the menu, what is there | qué tienes, qué tienen, qué tenéis, qué hay de, qué hay para, qué bebidas, trae la carta, traes la carta, la carta por favor, ver la carta, ver el menú
-    say: Here's the menu. There are hot drinks, juices, sandwiches and cakes. | Aquí tienes la carta. Hay bebidas calientes, zumos, bocadillos y pasteles.
-  - match: bathroom, restroom, toilet, toilets | el baño, los baños, un baño, los servicios, el aseo, los aseos
+  # Prices and paying
+  - match: <howMuch> & <drink> | <howMuch> & <drink>
+    say: "{drink} is {drink.price}. | {drink} cuesta {drink.price}."
+  - match: <howMuch> & <food> | <howMuch> & <food>
+    say: It's {food.price} for {food}. | Son {food.price} por {food}.
+  - match: <howMuch> & <size>/<milk>/<extra>, cost/charge/pay extra/more, is ... extra $ | <howMuch> & <size>/<milk>/<extra>, cuesta/cobran más/extra, suplemento
+    say: It's the same price. We don't charge extra. | Es el mismo precio. No cobramos suplemento.
+  - match: <howMuch> | <howMuch>
+    say:
+      A: That's {total}, please. | Son {total}, por favor.
+      BC: That comes to {total} altogether. | En total son {total}.
+    set: billed
+    then: pay
+  - match: <howMuch>, prices, expensive | <howMuch>, precios, caro
+    say: Drinks are between two and four euros, and sandwiches are five. | Las bebidas cuestan entre dos y cuatro euros, y los bocadillos, cinco.
+  - match: <askBill> | <askBill>
+    if: no total
+    unless: <payment> | <payment>
+    say: There's nothing to pay yet. | Todavía no hay nada que pagar.
+  - match: take/accept/pay/use ... <payment> | aceptar+/admitir+/pagar/usar ... <payment>
+    say: Yes, you can pay {payment}. | Sí, puede pagar {payment}.
+  - match: dollars, pounds, bitcoin, crypto | dólares, libras, pesos, bitcoin
+    say: Sorry, we only take euros. | Lo siento, solo aceptamos euros.
+  - match: "[<canI>/<want>] [pay] <askSplit> [the bill/the check] | [<canI>/<want>] [pagar] <askSplit> [la cuenta]"
+    say: Of course, you can pay separately. | Claro, pueden pagar por separado.
+  - match: receipt, invoice | recibo, ticket, tique, factura
+    say: Of course, I'll print your receipt. | Claro, ahora le imprimo el recibo.
+  - match: tip, service included/charge | propina, servicio incluido
+    say: Service is included, so a tip is up to you. | El servicio está incluido, la propina es voluntaria.
+  - match: discount, loyalty, coupon, cheaper, for free, on the house | descuento, fidelidad, cupón, más barato, invita la casa
+    say: I can give you our card. Every tenth drink is free. | Le puedo dar nuestra tarjeta. La décima bebida es gratis.
+  - match: <haveYou> change, change for, break a | <haveYou> cambio, cambio de <number>
+    say: Yes, I have change. | Sí, tengo cambio.
+
+  # The menu
+  - match: <askAdvice> & eat/food/lunch/dish | <askAdvice> & comer/comida/plato
+    say: &omelet I recommend the Spanish omelet. We make it fresh every day. | Le recomiendo la tortilla de patatas. La hacemos cada día.
+    set: offer=food.omelet
+    then: offerFood
+  - match: <askAdvice> & cake/dessert/sweet | <askAdvice> & tarta/postre/dulce
+    say: &carrotCake The carrot cake is my favorite. It's homemade. | La tarta de zanahoria es mi favorita. Es casera.
+    set: offer=food.carrot_cake
+    then: offerFood
+  - { match: <askAdvice> | <askAdvice>, if: "mission=lunch_for_three, no step=tableDrinks", say: *omelet, set: offer=food.omelet, then: offerFood }
+  - { match: <askAdvice> | <askAdvice>, if: step=snack/whichFood/eat, say: *carrotCake, set: offer=food.carrot_cake, then: offerFood }
+  - match: <askAdvice>, your favorite coffee/drink | <askAdvice>, su/tu café/bebida favorito/favorita
+    if: no smallTalk
+    say: I love our cappuccino. It's very creamy. | A mí me encanta nuestro capuchino. Es muy cremoso.
+    set: offer=drink.cappuccino
+    then: offerDrink
+  - match: <haveYou> ... <unavailable>, <unavailable> | <haveYou> ... <unavailable>, <unavailable>
+    say: &unavailable Sorry, we don't have {unavailable}. | Lo siento, no tenemos {unavailable}.
+  - match: <whatKind> coffee [<haveYou>] | <whatKind> café [<haveYou>]
+    say: We have espresso, americano, latte, cappuccino and mocha. | Tenemos café solo, americano, con leche, capuchino y moca.
+  - match: <whatKind> tea/matcha/chai [<haveYou>] | <whatKind> té/tés/infusiones [<haveYou>]
+    say: We have green, black, mint and chamomile tea, and also chai and matcha. | Tenemos té verde, negro y de menta, manzanilla, chai y matcha.
+  - match: <whatKind> milk [<haveYou>], (non dairy/dairy free/plant/plant based/vegan) milk, milk alternative/option | <whatKind> leche [<haveYou>], [<haveYou>] leche vegetal
+    say: We have whole, non-fat, lactose-free, oat, soy and almond milk. | Tenemos leche entera, desnatada, sin lactosa, de avena, de soja y de almendras.
+  - match: <whatKind> juice [<haveYou>] | <whatKind> zumo/jugo [<haveYou>]
+    say: We have fresh orange juice and apple juice. | Tenemos zumo natural de naranja y de manzana.
+  - match: <whatKind> cake/pastry/pie [<haveYou>], dessert, something/anything sweet | <whatKind> tarta/pastel/dulce [<haveYou>], postre, algo dulce
+    say: We have chocolate cake, carrot cake, cheesecake and apple pie. | Tenemos tarta de chocolate, de zanahoria, de queso y de manzana.
+  - match: <whatKind> sandwich [<haveYou>] | <whatKind> <sandwich> [<haveYou>], de qué son los <sandwich>
+    say: We have ham, cheese, chicken, tuna and vegetable sandwiches. | Hay bocadillos de jamón, de queso, de pollo, de atún y vegetales.
+  - match: <whatKind> soup [<haveYou>], soup of the day | <whatKind> sopa [<haveYou>], sopa del día
+    say: Today's soup is tomato and vegetable. | La sopa de hoy es de tomate y verduras.
+  - match: <whatKind> size [<haveYou>], how big/large | <whatKind> tamaño [<haveYou>], cómo de grande
+    say: The small is a cup, the medium is a mug, and the large is almost half a liter. | El pequeño es una taza, el mediano un tazón y el grande casi medio litro.
+  - match: special, dish/menu of the day | plato/menú del día, especial
+    say: Today's set lunch is soup, roast chicken and dessert, for 12 euros. | El menú de hoy es sopa, pollo asado y postre, por 12 euros.
+  - match: <haveYou> ... <meatless> [<food>], <meatless> | <haveYou> ... <meatless>, <meatless>
+    say: &meatless The salad, the soup and the pasta are vegan, and the Spanish omelet has no meat either. | La ensalada, la sopa y la pasta son veganas, y la tortilla tampoco lleva carne.
+  - match: "[<haveYou> ...] gluten [free] [<food>] | [<haveYou> ...] [<food>] [sin] gluten"
+    say: &glutenFree The brownie, the salad and the omelet are gluten-free, and we have gluten-free bread. | El brownie, la ensalada y la tortilla no llevan gluten, y tenemos pan sin gluten.
+  - match: "[<haveYou> ...] nut/peanut/walnut/allergen [... <food>] | [tiene/lleva] (frutos secos/nueces/cacahuetes/alérgenos)"
+    say: Only the carrot cake, the brownie and the almond croissant have nuts. | Solo llevan frutos secos la tarta de zanahoria, el brownie y el cruasán de almendras.
+  - match: <haveYou> [<a>] <milk> | <haveYou> <milk>
+    say: Yes, I can make any drink {milk}. | Sí, puedo preparar cualquier bebida {milk}.
+  - match: <haveYou> [<a>] <extra> | <haveYou> <extra>
+    say: Yes, I can make it {extra}. | Sí, se lo puedo poner {extra}.
+  - match: <haveYou> ... <caffeine> [coffee], caffeine | <haveYou> ... [café] <caffeine>, cafeína
+    say: Any coffee can be decaf, and the chamomile tea has no caffeine. | Todos los cafés pueden ser descafeinados, y la manzanilla no tiene cafeína.
+  - match: <haveYou> ... <drink> | <haveYou> ... <drink>, tiene/tienen/hay & <drink>
+    say: Yes, we do. | Sí, tenemos.
+    set: offer={drink}
+    then: offerDrink
+  - match: <haveYou> ... <food> | <haveYou> ... <food>
+    say: Yes, we do. | Sí, tenemos.
+    set: offer={food}
+    then: offerFood
+  - match: difference between [<a>] <drink> and [<a>] <drink> | diferencia ... entre [<a>] <drink> y [<a>] <drink>
+    say: "{drink} is {drink.about}, and {drink2} is {drink2.about}. | {drink} es {drink.about}, y {drink2} es {drink2.about}."
+  - match: what is [in] [<a>] <drink>, how do you make [<a>] <drink> | qué/cómo es/lleva/tiene [<a>] <drink>
+    say: It's {drink.about}. | Es {drink.about}.
+  - match: what is/are/comes [in/with] [<a>] <food>, what does [<a>] <food> have/come | qué/cómo es/son/lleva/llevan/tiene/incluye [<a>] <food>, <food> qué lleva, <food> lleva/tiene
+    say: It's {food.about}. | Es {food.about}.
+  - match: fresh, homemade, made here/today | fresco, fresca, casero, casera, de hoy, natural
+    say: Yes, we make everything here each morning. | Sí, lo hacemos todo aquí cada mañana.
+  - match: spicy | pica, picante
+    say: Nothing on our menu is spicy. | No tenemos nada picante.
+  - match: is/are ... <food>/<drink> good/nice/tasty | está/es bueno/buena/rico/rica, qué tal [está] <a> <food>/<drink>
+    say: Yes, it's one of our customers' favorites. | Es de lo que más gusta a nuestros clientes.
+  - match: where ... coffee/beans ... from, what/which beans | de dónde es/viene el café
+    say: Our coffee comes from a small farm in Colombia. | Nuestro café viene de una finca pequeña de Colombia.
+  - match: "[what <haveYou>] to eat, food, breakfast, snack, for lunch | [qué <haveYou>] de/para comer/desayunar/picar, comida, desayuno"
+    if: no smallTalk
+    say: We have croissants, toast, sandwiches, salad, soup, omelet and cake. | Tenemos cruasanes, tostadas, bocadillos, ensalada, sopa, tortilla y tartas.
+  - match: "[what <haveYou>] to drink, <whatKind> drinks [<haveYou>], something/anything cold/hot/warm/refreshing | [qué <haveYou>] de/para beber/tomar, <whatKind> bebidas [<haveYou>], algo frío/caliente/fresco"
+    say: We have coffee, tea and hot chocolate, and cold juice, lemonade and soft drinks. | Tenemos café, té y chocolate caliente, y también zumos, limonada y refrescos.
+  - match: menu, what [else] <haveYou>, options, what can i/we/she/he have/get/eat/order | carta, menú, qué [más] <haveYou>, opciones, qué puedo/puede/podemos pedir/tomar/comer
+    unless: <meatless> | <meatless>
+    say: Here is the menu. We have coffee, tea and juice, and sandwiches, salads, soup and cakes. | Aquí tiene la carta. Hay café, té y zumos, y también bocadillos, ensaladas, sopa y tartas.
+  - match: what can i/we/she/he have/get/eat/order, what <haveYou>, options, <haveYou> anything/something | qué puedo/puede/podemos pedir/tomar/comer, qué <haveYou>, opciones, <haveYou> algo
+    if: new=diet
+    say: *meatless
+
+  # Service
+  - match: napkin, spoon, fork, knife, straw, lid, bag, tray, cutlery, salt, pepper, ketchup, another cup/glass/plate/chair, bread | servilleta, cuchara, cucharilla, tenedor, cuchillo, pajita, tapa, bolsa, bandeja, cubiertos, sal, pimienta, kétchup, otro/otra taza/vaso/plato/silla, pan
+    say: Of course, I'll bring that right away. | Claro, ahora mismo se lo traigo.
+  - match: heat/warm/toast it/that/this/up/the | calentar+, calienta
+    say: Of course, I'll warm it up for you. | Claro, ahora se lo caliento.
+  - match: change my/the order, change it $, cancel my/the order | cambiar/cancelar mi/el pedido, cambiarlo $
+    say: Of course. What would you like instead? | Claro. ¿Qué prefiere?
+    wait: true
+  - match: how long, is ... ready, where is my <drink>/<food>/order/food, take long | cuánto [tiempo] [va a] tarda/tardar/tardará/falta, tarda mucho, está listo, dónde está mi (<drink>/<food>/pedido/comida/té)
+    if: no smallTalk
+    say: It will only take a couple of minutes. | Solo serán un par de minutos.
+
+  # The café
+  - match: wifi, wi fi, internet, password | wifi, wi fi, internet, contraseña, clave
+    say: The wifi is free, and the password is "luna123". | El wifi es gratis y la contraseña es "luna123".
+  - match: toilet, bathroom, restroom, washroom, loo, wash my hands | baño, aseo, servicios, lavabo, el servicio $
     say: The restroom is at the back, on the left. | El baño está al fondo, a la izquierda.
-  - match: wifi, wi fi, password, have internet | wifi, contraseña, hay internet
-    say: The internet is free. The password is on the wall. | Internet es gratis. La contraseña está en la pared.
-  - match: do you close, do you open, are you open, opening hours | hora cierran, hora cierra, hora cerráis, hora abren, hora abre, hora abrís, cuándo cierran, qué horario
-    say: We're open from seven to eight every day. | Abrimos todos los días de siete a ocho.
-  - match: can I pay, do you take cards, do you accept | puedo pagar, se puede pagar, aceptan, aceptáis, aceptas
-    say: We take both cards and cash. | Aceptamos tarjeta y efectivo.
-  - match: gluten, vegan, anything vegetarian, vegetarian options, lactose | gluten, vegano, vegana, algo vegetariano, opciones vegetarianas, lactosa
-    say: We have options for every diet. They're marked on the menu. | Tenemos opciones para todas las dietas. Están marcadas en la carta.
-  - match: have nuts, contain nuts, any nuts, what's in the, what is in the | lleva frutos secos, tiene frutos secos, lleva nueces, qué lleva
-    say: The ingredients are on the label. Only the cake has nuts. | Los ingredientes están en la etiqueta. Solo el pastel lleva frutos secos.
-  - match: can I sit, can we sit, a table for, table free | puedo sentarme, me puedo sentar, podemos sentarnos, una mesa para, mesa libre
-    say: Sit wherever you like. | Siéntate donde quieras.
-  - match: how long will, how long does, is it ready | cuánto tarda, cuánto va a tardar, cuánto falta
-    say: It only takes a couple of minutes. | Solo tarda un par de minutos.
-  - match: a receipt, the receipt | el recibo, un recibo, el tique, el ticket
-    say: I'll print your receipt now. | Ahora te imprimo el recibo.
-  - match: do you have oat, do you have soy, do you have decaf, do you have almond, do you have ice | tienes leche de, tienen leche de, tenéis leche de, tienen descafeinado, tienes hielo
-    say: Yes, we have that. | Sí, tenemos.
-  - match: can I have, could I have, can I get, another coffee, another tea | me pones, me pone, me traes, me das, otro café, otro té
-    say: Coming right up. | Ahora mismo.
+  - match: (what time/when) & open/close, opening hours, are you open, until when | hora/cuándo & abrir+/cerrar+, horario, abren, cierran, está/están abierto
+    say: We're open every day from seven to eight in the evening. | Abrimos todos los días de siete de la mañana a ocho de la tarde.
+  - match: terrace, patio, sit/table/eat outside | terraza, sentarme/sentarnos/sentar/mesa/comer fuera/afuera
+    say: Yes, there's room on the terrace. | Sí, hay sitio en la terraza.
+  - match: sit, seat, table, chair | sentar+, sentarme, sentarnos, mesa, sitio, silla
+    say: You can sit wherever you like. The table by the window is nice. | Puede sentarse donde quiera. La mesa de la ventana está muy bien.
+  - match: charge my, charger, socket, outlet, plug, laptop, i work/study here | cargar, cargador, enchufe, portátil, trabajar/estudiar aquí
+    say: Of course. There's an outlet under each table. | Claro. Hay un enchufe debajo de cada mesa.
+  - match: bring/allow+ ... dog/pet, dog/pet ... allowed/come/okay/welcome/friendly | entrar/traer/admiten/permiten/aceptan ... perro/mascota
+    say: Yes, dogs are welcome here. | Sí, los perros son bienvenidos.
+  - match: smoke, vape | fumar
+    say: Only on the terrace, please. | Solo en la terraza, por favor.
+  - match: manager, owner, boss | encargado, encargada, gerente, dueño, dueña, jefe
+    say: That's me. This is my café. | Soy yo. La cafetería es mía.
+  - match: how long have you work+/been, do you like (your job/working), do you work here | cuánto [tiempo] lleva/hace ... aquí/trabajando, le/te gusta (su trabajo/tu trabajo/trabajar), trabaja aquí
+    say: I've worked here for five years, and I love it. | Llevo cinco años aquí y me encanta.
+  - match: busy, crowded, quiet, many customers/people | mucha gente, lleno, tranquilo, muchos clientes, mucho trabajo
+    say: Mornings are busy, but the afternoons are quiet. | Por la mañana hay mucha gente, pero las tardes son tranquilas.
+  - match: hiring, job here | buscan personal/camareros, contratando
+    say: Not right now, but you can leave your résumé. | Ahora mismo no, pero puede dejar su currículum.
+  - match: do you like/drink coffee/tea | le/te gusta el café/té, toma/bebe café
+    say: I love both coffee and tea, but I start every day with a cappuccino. | Me encantan el café y el té, pero siempre empiezo el día con un capuchino.
+  - match: (<whereIs>/<haveYou>) & station/metro/subway/bus/bank/atm/pharmacy/supermarket/parking/museum/park/taxi | (<whereIs>/<haveYou>) & estación/metro/autobús/banco/cajero/farmacia/supermercado/aparcamiento/museo/parque/taxi
+    say: Go right when you leave. It's about five minutes on foot. | Al salir, vaya a la derecha. Está a unos cinco minutos a pie.
+
+reactions:
+  - match: (<want>/<canI>/^) ... <unavailable> | (<want>/<canI>/pone/trae/^) ... <unavailable>
+    if: no smallTalk
+    say: *unavailable
+  - match: <theUsual> | <theUsual>
+    if: no drink
+    say: &usual "{fact_usual_order}, as always. | {fact_usual_order}, como siempre."
+    set: drink=usual
+  - { if: "step=usual, answer=yes, no new=drink", say: *usual, set: drink=usual }
+  - match: <theUsual> | <theUsual>
+    if: no drink
+    say: You'll have to remind me what that is. | Tendrá que recordarme qué es.
+  - match: <askBill> | <askBill>
+    unless: <payment>, <askSplit> | <payment>, <askSplit>
+    say:
+      A: Of course. That's {total}. | Claro. Son {total}.
+      BC: Certainly. That comes to {total} altogether. | Por supuesto. En total son {total}.
+    set: billed
+    then: pay
+  - if: new=payment, no payment=cash
+    say: Of course, {payment}. Here is the reader. | Claro, {payment}. Aquí tiene el datáfono.
+  - if: new=payment
+    say: Cash is fine, thank you. | En efectivo, muy bien. Gracias.
+  - if: new=allergen
+    say: Thank you for telling me. I'll make sure your order has no {allergen}. | Gracias por avisar. Me aseguro de que su pedido no lleve {allergen}.
+  - match: allergic, allergy | alérgico, alérgica, alergia
+    if: no new=allergen
+    say: Thank you for telling me. I'll let the kitchen know. | Gracias por avisar. Se lo digo a la cocina.
+  - { if: "new=diet, diet=celiac", say: *glutenFree }
+  - { if: new=diet, say: *meatless }
+  - match: keep the change, this/that is for you, here is a/your tip, leave [you] a tip | quédese/quédate [con] el/la cambio/vuelta, esto es para usted/ti, dejo/dejar [una] propina, de propina
+    say: That's very kind, thank you! | ¡Muy amable, muchas gracias!
+  - match: here you are/go, here is/are <number>/<price> | aquí tiene, ^ tome/tenga $
+    if: no new=payment
+    say: Thank you very much. | Muchas gracias.
+  - match: <drink>/<food>/it/this/food is/was/are [<very>] cold | <drink>/<food>/esto/comida/^ está/es/estaba/están [<very>] frío/fría
+    unless: outside, today, weather | fuera, hoy, día
+    say: Oh, I'm sorry. I'll bring you a hot one right away. | Vaya, lo siento. Ahora mismo se lo cambio por algo recién hecho.
+  - match: >-
+      too sweet/bitter/strong/weak/salty, taste+ [<very>] bad/strange/weird/awful/burnt/terrible, <drink>/<food> is/was [<very>] bad/terrible/awful/horrible/disgusting/burnt/stale, a fly/hair/bug in, is dirty
+      | demasiado dulce/amargo/fuerte/salado/salada, sabe [<very>] mal/raro/fatal, está/es [<very>] malo/mala/horrible/asqueroso/quemado/quemada/sucio/sucia, una mosca, un pelo/bicho
+    say: I'm so sorry. I'll change it for you right away. | Lo siento muchísimo. Se lo cambio ahora mismo.
+  - match: spill+, spilt, dropped/broke my/the | derramar+, se me [ha] cayó/caído, he tirado/roto
+    say: Don't worry, it happens all the time. I'll clean it up. | No se preocupe, pasa mucho. Ahora lo limpio.
+  - match: been waiting, taking [<very>] long, service is [<very>] slow/bad/terrible | llevo/llevamos ... esperando, tarda/tardan/tardando mucho, servicio es [<very>] lento/malo
+    say: I'm very sorry about the wait. | Siento mucho la espera.
+  - match: in a hurry/rush, <iAm> [running] late, do not have [much] time, quickly, hurry up | tengo/tenemos [<very>] [de] prisa, llego/voy tarde, no tengo [mucho] tiempo, rápido $
+    say: Don't worry, I'll be quick. | No se preocupe, no tardo nada.
+  - match: "[<very>] expensive, that is (a lot/too much), rip off | qué/muy/es/demasiado caro, carísimo, es mucho/demasiado $"
+    say: I know, prices have gone up. Let me add a cookie on the house. | Lo sé, todo ha subido. Le pongo una galleta de regalo.
+  - match: bill/check/total is wrong, charged me, mistake in/on the bill/check | cuenta está mal, cobrado de más, error en la cuenta
+    say: I'm sorry, let me check. I have {drink}, and the total is {total}. | Perdone, lo reviso. Tengo apuntado {drink}, y el total es de {total}.
+  - match: forgot/lost/left my wallet/card/money/purse, (do not have/have no) [any/enough] money | olvidé/olvidado/perdí/perdido/dejé/dejado la/mi cartera/tarjeta/billetera, no tengo/llevo [suficiente] dinero
+    say: Don't worry, you can pay next time. | No se preocupe, me lo paga otro día.
+    set: payment=cash
+  - match: (do not have/have no) [any] cash | no tengo/llevo efectivo
+    if: no new=payment
+    say: No problem, you can pay by card. | No pasa nada, puede pagar con tarjeta.
+    set: payment=card
+  - match: delicious, tasty, yummy, <drink>/<food>/food/everything is/was [<very>] good/great/amazing/lovely/excellent/perfect, smells [<very>] good/great/amazing | delicioso, deliciosa, riquísimo, riquísima, buenísimo, buenísima, qué rico, está/estaba [muy] rico/rica/bueno/buena, huele [muy] bien
+    say: Thank you, I'm so glad you like it! | ¡Gracias, me alegro de que le guste!
+  - match: nice/lovely/beautiful/cozy/cute/great place/cafe, love/like this/your place/cafe, place/cafe is [<very>] nice/lovely/beautiful/cozy | sitio/lugar/cafetería/local [es] [<very>] bonito/bonita/acogedor/acogedora/agradable, me gusta/encanta este/esta/su sitio/lugar/cafetería, bonito/bonita sitio/lugar/cafetería
+    say: Thank you! We've put a lot of love into this place. | ¡Gracias! Le hemos puesto mucho cariño a este sitio.
+  - match: <iAm> [<very>] hungry/starving | tengo/tenemos [<very>] hambre, muero/muerto/muerta de hambre
+    if: no new=food
+    say: Then you've come to the right place. | Entonces ha venido al sitio adecuado.
+    then: whichFood
+  - match: <iAm> [<very>] thirsty | tengo/tenemos [<very>] sed
+    if: no new=drink
+    say: Our lemonade is very refreshing. | Nuestra limonada es muy refrescante.
+    set: offer=drink.lemonade
+    then: offerDrink
+  - match: i do not like/drink coffee, i hate coffee | no me gusta el café, no tomo/bebo café, odio el café
+    if: no new=drink, no smallTalk
+    say: No problem, we also have tea, juice and hot chocolate. | No pasa nada, también tenemos té, zumo y chocolate caliente.
+  - match: waiting for my/a <relative>/colleague, waiting for someone | espero/esperando a [un/una/mi] <relative>/alguien
+    say: No problem, you can wait here as long as you like. | Sin problema, puede esperar aquí todo lo que quiera.
 
 fallbackAnswers:
-  - I'll ask in the kitchen. | Lo pregunto en la cocina.
-  - I'd have to ask my colleague. | Tendría que preguntárselo a mi compañero.
+  - match: <haveYou> | <haveYou>
+    if: no smallTalk
+    say: I'm afraid we don't have that. | Me temo que de eso no tenemos.
+  - match: <canI> [please] have/get/order <a> | me/nos pone/trae/da <a>, <canI> pedir/tomar/tener <a>
+    say: &notOnMenu Sorry, I don't think that's on our menu. | Lo siento, creo que eso no está en la carta.
+  - if: turn=request, no smallTalk
+    say: I'm not sure that's possible, but I'll ask my colleague. | No sé si es posible, pero se lo pregunto a mi compañero.
+
+fallbackReactions:
+  - match: <want> <a> [<adjective>] <noun> | <want> <a> <noun>
+    if: no smallTalk
+    say: *notOnMenu
+  - match: that is all/it/everything, nothing else | es todo, nada más
+    say: Very good. | Muy bien.

@@ -1,29 +1,28 @@
-# Luna is herself, the tutor. The vocabulary lesson follows the first step, then small talk.
-greetings:
-  - Hi, it's Luna! Today we'll practice your words and chat. | ¡Hola, soy Luna! Hoy vamos a practicar tus palabras y a charlar.
-  - Hello! I have your words ready. | ¡Hola! Ya tengo tus palabras preparadas.
-  - Hi there! I'm glad you called. | ¡Buenas! Me alegro de que llames.
-farewells:
-  - Thanks for the chat. See you next time! | Gracias por la charla. ¡Hasta la próxima!
-  - It was nice talking to you. Goodbye! | Me ha gustado hablar contigo. ¡Adiós!
-  - Take care. Call me again soon! | Cuídate. ¡Vuelve a llamarme pronto!
-aboutTutor: I'm having a good day, thanks. | Yo tengo un buen día, gracias.
+greeting:
+  - Hi, I'm Luna! | ¡Hola, soy Luna!
+  - Hello! It's good to talk to you. | ¡Hola! Qué bien hablar contigo.
+farewell:
+  - It was lovely talking to you. See you soon! | Me ha encantado hablar contigo. ¡Hasta pronto!
+  - Thanks for the chat. Take care! | Gracias por la charla. ¡Cuídate!
+plan: [mood, freeTime]
 
-opening:
-  - ask:
-      A:
-        - How are you today? | ¿Cómo estás hoy?
-        - How is your day? | ¿Qué tal tu día?
-        - How do you feel today? | ¿Cómo te sientes hoy?
-      B:
-        - How has your day been so far? | ¿Cómo te ha ido el día hasta ahora?
-        - How is your week going? | ¿Qué tal va tu semana?
-        - How have you been lately? | ¿Cómo has estado últimamente?
-      C:
-        - How has life been treating you? | ¿Cómo te trata la vida?
-        - What sort of mood have I caught you in? | ¿De qué humor te pillo?
-        - How is the week shaping up? | ¿Cómo se presenta la semana?
-    hint:
-      A: I'm fine, thank you. And you? | Estoy bien, gracias. ¿Y tú?
-      BC: Pretty good, thanks. What about you? | Bastante bien, gracias. ¿Y tú?
-    echo: "{moodReaction} | {moodReaction}"
+steps:
+  mood:
+    ask:
+      A: How are you today? | ¿Cómo estás hoy?
+      BC: How has your day been so far? | ¿Qué tal te va el día?
+    hint: I'm fine, thanks. And you? | Estoy bien, gracias. ¿Y tú?
+    self: I'm very well, thank you. | Yo estoy muy bien, gracias.
+    replies:
+      - match: not [<very>] good/well/great, bad, terrible, awful | no [estoy] [<very>] bien, mal, fatal
+        say: I'm sorry to hear that. | Vaya, lo siento.
+        then: whatHappened
+      - match: fine, good $, great, very well, i am well/okay/good, happy, not [too] bad | bien, genial, fenomenal, contento, contenta, feliz
+        say: I'm glad to hear that. | Me alegro.
+  freeTime:
+    ask:
+      A: What do you like to do in your free time? | ¿Qué te gusta hacer en tu tiempo libre?
+      BC: What do you most enjoy doing when you have time to yourself? | ¿Con qué disfrutas más cuando tienes tiempo para ti?
+    hint: I like listening to music. | Me gusta escuchar música.
+    self: I love music and mystery series. | A mí me encantan la música y las series de misterio.
+    frame: like

@@ -1,0 +1,80 @@
+package tutor
+
+import (
+	"dilo.app/server/internal/language"
+	"dilo.app/server/internal/tutor/dialogue"
+)
+
+// maxLostCount is the number of consecutive KindLost turns at which the tutor moves on.
+const maxLostCount = 2
+
+// giveHelp handles the turns that leave the pending step unanswered.
+func (s *selector) giveHelp() {
+	switch s.Kind {
+	case KindRepeat:
+		s.addLine(s.responses.Repeat, nil)
+		s.lines = append(s.lines, s.state.lastLines...)
+	case KindSlower:
+		s.addLine(s.responses.Slower, nil)
+		s.lines = append(s.lines, s.state.lastLines...)
+	case KindSilencePrompt:
+		s.addLine(s.responses.Silence, nil)
+		s.suggestHint()
+	case KindLost:
+		s.simplifyStep()
+	case KindExplanation:
+		s.explainTerm()
+		s.repeatStep()
+	default:
+		s.addLine(s.responses.NotHeard, nil)
+		s.repeatStep()
+	}
+}
+
+// repeatStep says the last line again if it is the pending question, and otherwise a rewording of that question.
+func (s *selector) repeatStep() {
+	step := s.previousStep
+	if count := len(s.state.lastLines); count > 0 && !s.state.isAnswered(step) {
+		last := s.state.lastLines[count-1]
+		if id := last.wording.GetID(); id == step.Ask.GetID() || id == step.Again.GetID() || id == step.Simple.GetID() {
+			s.lines = append(s.lines, last)
+		} else {
+			s.addLine(selectRewording(step, 1), nil)
+		}
+	}
+}
+
+func (s *selector) simplifyStep() {
+	step := s.previousStep
+	if s.state.pending.lostCount++; s.state.pending.lostCount >= maxLostCount || step.ID == "" {
+		s.closePreviousStep()
+		s.addLine(s.responses.SkipStep, nil)
+		s.askNextStep()
+	} else {
+		s.addLine(s.responses.Lost, nil)
+		if s.addLine(step.Simple, nil); step.Simple.IsEmpty() {
+			s.addLine(dialogue.NewWording(step.Ask.SelectLine(language.BandA, 0)), nil)
+		}
+		s.suggestHint()
+	}
+	s.state.lastLines = s.lines[1:]
+}
+
+func (s *selector) suggestHint() {
+	s.addLine(s.responses.Suggestion, dialogue.Variables{dialogue.VariableHint: dialogue.NewTextItems(s.renderLine(s.selectHint()))})
+}
+
+func (s *selector) explainTerm() {
+	wording := map[ExplanationKind]dialogue.Wording{
+		ExplanationMeaning:     s.responses.Meaning,
+		ExplanationTranslation: s.responses.Translation,
+		ExplanationExample:     s.responses.Example,
+	}[s.Explanation.Kind]
+	text := newQuotedItems(s.Explanation.Text)
+	s.addLine(wording, dialogue.Variables{
+		dialogue.VariableTerm: newQuotedItems(s.Explanation.Term), dialogue.VariableMeaning: text, dialogue.VariableExample: text,
+	})
+	if len(s.lines) == 0 {
+		s.addLine(s.responses.UnknownTerm, nil)
+	}
+}

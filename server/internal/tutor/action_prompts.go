@@ -1,0 +1,188 @@
+package tutor
+
+import (
+	"slices"
+
+	"dilo.app/server/internal/tutor/dialogue"
+)
+
+const (
+	maxTopicQuestionCount = 4
+	// An open goal is raised again deferralTurnCount turns after it was set aside, up to maxDeferralCount times.
+	deferralTurnCount = 3
+	maxDeferralCount  = 2
+	// topicStride spreads the first topics of consecutive calls over the list.
+	topicStride = 7
+)
+
+// askNextStep ends the turn with the question that has the highest priority.
+func (s *selector) askNextStep() {
+	if s.followUp != nil {
+		s.askStep(s.followUp)
+		return
+	}
+	if s.omitsPrompt {
+		return
+	}
+	step := s.findNextStep()
+	if s.askWordPrompt(step) {
+		return
+	}
+	if s.mission != nil && len(s.listOpenGoals(s.state)) == 0 && s.findTaskStep() == nil {
+		s.addLineOnce(s.mission.Closing)
+	}
+	if step == nil {
+		step = s.raiseTopic()
+	}
+	// A learner who keeps asking is not given the same question after every answer.
+	if count := s.state.pending.digressionCount; step == s.previousStep && count > 0 && count%2 == 0 && len(s.analysis.answers) > 0 {
+		return
+	}
+	if step != s.previousStep && s.state.steps[step.ID].deferralCount > 0 && s.previousStep.Kind == dialogue.StepSmallTalk {
+		s.addLine(s.responses.ResumeMission, nil)
+	}
+	s.askStep(step)
+}
+
+// findNextStep returns nil when only a new topic is left.
+func (s *selector) findNextStep() *dialogue.Step {
+	topicStep := s.findTopicStep()
+	if topicStep != nil && (s.hasNewTopic || s.state.topic.isRequested) {
+		return topicStep
+	}
+	if step := s.findTaskStep(); step != nil {
+		return step
+	}
+	if s.previousStep.ID != "" && s.canAskStep(s.previousStep) {
+		return s.previousStep
+	}
+	if topicStep != nil {
+		return topicStep
+	}
+	// The opening questions of a call do not return after a topic.
+	for _, ref := range s.scene.Plan {
+		if step := ref.GetStep(); len(s.state.closedTopicIDs) == 0 && s.isUnasked(step) {
+			return step
+		}
+	}
+	return nil
+}
+
+// findTaskStep returns the unanswered follow-up, the first open step of the plan, or a deferred goal that is due.
+func (s *selector) findTaskStep() *dialogue.Step {
+	if s.mission == nil {
+		return nil
+	}
+	var plan, followUps []*dialogue.Step
+	for _, ref := range s.mission.Plan {
+		plan = append(plan, ref.GetStep())
+	}
+	for _, id := range slices.Backward(append(slices.Clip(s.state.suspendedStepIDs), s.state.pending.id)) {
+		if step := s.script.FindStep(id); step != nil && step.Kind != dialogue.StepSmallTalk && !slices.Contains(plan, step) {
+			followUps = append(followUps, step)
+		}
+	}
+	var deferredGoal *dialogue.Step
+	for _, step := range slices.Concat(followUps, plan) {
+		switch {
+		case !s.canAskStep(step):
+		case s.state.steps[step.ID].deferralCount == 0:
+			return step
+		case deferredGoal == nil:
+			deferredGoal = step
+		}
+	}
+	return deferredGoal
+}
+
+func (s *selector) canAskStep(step *dialogue.Step) bool {
+	progress := s.state.steps[step.ID]
+	isDeferred := progress.deferralCount > maxDeferralCount || (progress.deferralCount > 0 && s.state.turnCount < progress.deferredAt+deferralTurnCount)
+	if isDeferred || s.state.isAnswered(step) {
+		return false
+	}
+	variables := s.collectVariables(s.state)
+	return step.If.Holds(variables) && step.Ask.CanRender(s.band, variables)
+}
+
+func (s *selector) isUnasked(step *dialogue.Step) bool {
+	return step != nil && s.state.steps[step.ID].askCount == 0 && s.canAskStep(step)
+}
+
+func (s *selector) findTopicStep() *dialogue.Step {
+	topic := s.findTopic(s.state.topic.id)
+	if topic == nil || s.state.topic.questionCount >= maxTopicQuestionCount && (s.mission != nil || !s.state.topic.isRequested) {
+		return nil
+	}
+	steps := append([]*dialogue.Step{topic.Opener}, topic.Steps...)
+	if index := slices.IndexFunc(steps, s.isUnasked); index >= 0 {
+		return steps[index]
+	}
+	return nil
+}
+
+// startTopic makes topic current. A learner who requested it or spoke about it is not asked its opener.
+func (s *selector) startTopic(topic *dialogue.Topic, current currentTopic) {
+	current.id = topic.ID
+	s.state.topic, s.hasNewTopic = current, true
+	s.state.closedTopicIDs = append(s.state.closedTopicIDs, topic.ID)
+	if topic.Opener != nil && (current.isRequested || current.frameID != "") {
+		s.state.closeStep(topic.Opener)
+	}
+}
+
+func (s *selector) rejectTopic(topic *dialogue.Topic) {
+	s.state.closedTopicIDs = append(s.state.closedTopicIDs, topic.ID)
+	if s.state.topic.id == topic.ID {
+		s.state.topic = currentTopic{}
+	}
+}
+
+// raiseTopic starts the next topic of the scene, or a shared one that has an opener, and returns its first step.
+func (s *selector) raiseTopic() *dialogue.Step {
+	shared := s.script.Topics
+	offset := s.Variation * topicStride % len(shared)
+	for index, topic := range slices.Concat(s.scene.Topics, shared[offset:], shared[:offset]) {
+		isSceneTopic := index < len(s.scene.Topics)
+		if slices.Contains(s.state.closedTopicIDs, topic.ID) || (!s.isUnasked(topic.Opener) && (!isSceneTopic || topic.Opener != nil)) {
+			continue
+		}
+		s.startTopic(topic, currentTopic{})
+		if step := s.findTopicStep(); step != nil {
+			if step.Lead.IsEmpty() && s.previousStep.Kind == dialogue.StepSmallTalk && s.Kind == KindReply {
+				s.addLine(s.responses.NewTopic, nil)
+			}
+			return step
+		}
+	}
+	s.state.topic = currentTopic{}
+	return s.script.Prompts.ChooseTopic
+}
+
+// askStep makes step pending and says it, in other words than the last time.
+func (s *selector) askStep(step *dialogue.Step) {
+	if step.ID != s.state.pending.id || step == s.followUp {
+		if previous := s.previousStep; previous.ID != "" && previous.Kind != dialogue.StepSmallTalk && !s.state.isAnswered(previous) {
+			s.state.suspendedStepIDs = append(s.state.suspendedStepIDs, previous.ID)
+		}
+		s.state.pending = pendingStep{id: step.ID}
+	}
+	progress := s.state.steps[step.ID]
+	if progress.isDone {
+		progress = stepProgress{}
+	}
+	if progress.askCount == 0 {
+		s.addLine(step.Lead, s.followUpCaptures)
+		s.addLine(step.Ask, s.followUpCaptures)
+		s.state.topic.questionCount++
+	} else {
+		s.addLine(selectRewording(step, progress.askCount), s.followUpCaptures)
+	}
+	progress.askCount++
+	s.state.steps[step.ID] = progress
+}
+
+func selectRewording(step *dialogue.Step, askCount int) dialogue.Wording {
+	wordings := slices.DeleteFunc([]dialogue.Wording{step.Again, step.Simple, step.Ask}, dialogue.Wording.IsEmpty)
+	return wordings[(askCount-1)%len(wordings)]
+}

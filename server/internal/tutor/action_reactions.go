@@ -1,0 +1,266 @@
+package tutor
+
+import (
+	"slices"
+	"strings"
+
+	"dilo.app/server/internal/language"
+	"dilo.app/server/internal/tutor/dialogue"
+)
+
+const (
+	// maxMissCount is the number of turns without a recognized answer after which a step is set aside.
+	maxMissCount = 2
+	// maxDigressionCount is the same limit for turns that got a reaction of their own.
+	maxDigressionCount = 6
+)
+
+// reactToActs says the reaction to each dialogue act: news, the task, and then the learner's questions.
+func (s *selector) reactToActs() {
+	result := s.analysis
+	var matches []*ruleMatch
+	if result.news != nil {
+		matches = append(matches, result.news)
+	}
+	if reply := s.selectStepReply(); reply != nil {
+		matches = append(matches, reply)
+		if !reply.KeepsStep && (s.previousStep.Kind != dialogue.StepGoal || (reply.Then == nil && !reply.OmitsPrompt)) {
+			s.closePreviousStep()
+		}
+	}
+	for _, goal := range result.goals {
+		matches = append(matches, goal.ruleMatch)
+	}
+	matches = append(matches, s.listReactions(len(matches) > 0)...)
+	if index := slices.IndexFunc(matches, func(match *ruleMatch) bool { return match.IsExclusive }); index >= 0 {
+		s.applyOutcome(matches[index])
+		return
+	}
+	// The confirmation precedes a goal's reaction, which can be the price of what was just ordered.
+	echoIndex := slices.IndexFunc(matches, func(match *ruleMatch) bool { return match.Say.HasPlaceholder(s.band, dialogue.VariableTotal) })
+	if echoIndex < 0 {
+		echoIndex = len(matches)
+	}
+	if echo := s.selectEcho(slices.Concat(matches, result.answers)); echo != nil {
+		matches = slices.Insert(matches, echoIndex, echo)
+	}
+	for _, match := range matches {
+		s.applyOutcome(match)
+	}
+	s.reactToFrame()
+	if len(s.lines) == 0 && s.followUp == nil && result.hasStatement && !result.requests.saysGoodbye {
+		s.reactToOpenAnswer()
+	}
+	for _, answer := range result.answers {
+		s.applyOutcome(answer)
+	}
+}
+
+// listReactions drops a courtesy when the turn also answers the step: "yes, thank you".
+func (s *selector) listReactions(hasOtherReaction bool) []*ruleMatch {
+	return slices.DeleteFunc(slices.Clone(s.analysis.reactions), func(match *ruleMatch) bool {
+		return match.isShared && match.KeepsStep && (hasOtherReaction || s.analysis.hasStatement || s.analysis.requests.saysGoodbye)
+	})
+}
+
+// selectStepReply returns the step's matching reply, or its reaction to yes or no.
+// In small talk, news and a new topic take their place.
+func (s *selector) selectStepReply() *ruleMatch {
+	result, step := s.analysis, s.previousStep
+	if step.Kind == dialogue.StepSmallTalk && result.news != nil {
+		return nil
+	}
+	if result.stepReply != nil {
+		return result.stepReply
+	}
+	outcome := getPolarityOutcome(step, result.polarity)
+	hasValue := slices.Contains(result.slots.newNames, step.Slot) || result.slots.isReplacement
+	completesGoal := slices.ContainsFunc(result.goals, func(match goalMatch) bool { return match.isSpoken() })
+	hasSceneReaction := step.Kind != dialogue.StepSmallTalk && slices.ContainsFunc(result.reactions, func(match *ruleMatch) bool { return !match.isShared })
+	if outcome == nil || hasValue || (step.Kind == dialogue.StepSmallTalk && s.hasOtherTopic()) {
+		return nil
+	}
+	// In "yes, where is the toilet?" the rest of the turn says what the learner wants, so the outcome's question is not needed.
+	if completesGoal || hasSceneReaction || (len(result.answers) > 0 && outcome.OmitsPrompt) || (result.slots.isEchoed && outcome.Then == nil) {
+		return &ruleMatch{Outcome: dialogue.Outcome{Set: outcome.Set, KeepsStep: outcome.KeepsStep || outcome.OmitsPrompt}}
+	}
+	return &ruleMatch{Outcome: outcome.Outcome}
+}
+
+func (s *selector) hasOtherTopic() bool {
+	frame := s.analysis.frame
+	return frame != nil && frame.topic.ID != s.state.topic.id && !frame.frame.RejectsTopic && s.analysis.polarity != polarityYes
+}
+
+// selectEcho confirms the changed slots that no other line of the turn says. It is silent during a pushback.
+func (s *selector) selectEcho(others []*ruleMatch) *ruleMatch {
+	update := s.analysis.slots
+	var items []dialogue.Item
+	var fragments []dialogue.Line
+	for _, slot := range s.listSlots() {
+		isSaid := slices.ContainsFunc(others, func(match *ruleMatch) bool {
+			isPushback := match.Then != nil && match.Then.GetStep().Kind == dialogue.StepPushback
+			return isPushback || (match.Say.HasPlaceholder(s.band, slot.Name) && (match.captures[slot.Name] == nil || overlapsAny(match.span, update.spans)))
+		})
+		if isSaid || len(update.changes[slot.Name]) == 0 {
+			continue
+		}
+		fragment := slot.Echo.RenderFragment(update.variables.Merge(update.changes))
+		if slot.IsMany && slot.Of == "" {
+			items = append(items, dialogue.NewTextItems(fragment)...)
+		} else if !fragment.IsEmpty() {
+			fragments = append(fragments, fragment)
+		}
+	}
+	if len(items) > 0 {
+		fragments = slices.Insert(fragments, 0, dialogue.DescribeItems(items))
+	}
+	echo := newSayMatch(s.responses.Confirmation)
+	echo.captures = dialogue.Variables{dialogue.VariableDetails: dialogue.NewTextItems(joinFragments(fragments))}
+	switch {
+	case len(fragments) == 0 && (len(update.removedItems) == 0 || len(others) > 0):
+		return nil
+	case len(fragments) == 0:
+		echo.Say, echo.captures[dialogue.VariableDetails] = s.responses.Removal, update.removedItems
+	case update.isReplacement || len(update.removedItems) > 0:
+		echo.Say = s.responses.Replacement
+	}
+	return echo
+}
+
+func joinFragments(fragments []dialogue.Line) dialogue.Line {
+	return dialogue.NewLine(func(lang language.Code) string {
+		var texts []string
+		for _, fragment := range fragments {
+			texts = append(texts, fragment.Text(lang))
+		}
+		return strings.Join(texts, ", ")
+	})
+}
+
+// applyOutcome ignores a move into small talk while the mission has a step to ask.
+func (s *selector) applyOutcome(match *ruleMatch) {
+	s.addLine(match.Say, match.captures)
+	match.Set.Apply(s.state.variables, s.state.variables.Merge(match.captures))
+	s.endsCall = s.endsCall || match.EndsCall
+	s.omitsPrompt = s.omitsPrompt || match.OmitsPrompt
+
+	allowsSmallTalk := s.findTaskStep() == nil || s.state.topic.isRequested
+	if step := match.Then.GetStep(); step != nil && s.canFollowUp(step, match.captures) && (allowsSmallTalk || step.Kind != dialogue.StepSmallTalk) {
+		if s.followUp == nil {
+			s.followUp, s.followUpCaptures = step, match.captures
+		} else if step.Kind != dialogue.StepSmallTalk {
+			s.state.suspendedStepIDs = append(s.state.suspendedStepIDs, step.ID)
+		}
+	}
+	if topic := s.findTopic(match.Topic); topic != nil && allowsSmallTalk && topic.ID != s.state.topic.id {
+		s.startTopic(topic, currentTopic{})
+	}
+}
+
+// canFollowUp lets a task ask a step again, as for a second offer. Small talk asks each step once.
+func (s *selector) canFollowUp(step *dialogue.Step, captures dialogue.Variables) bool {
+	if step.Kind == dialogue.StepSmallTalk && (s.state.isAnswered(step) || s.state.steps[step.ID].askCount > 0) {
+		return false
+	}
+	isVolunteered := s.state.steps[step.ID].isDone && s.state.steps[step.ID].askCount == 0
+	variables := s.collectVariables(s.state).Merge(captures)
+	return !isVolunteered && !s.hasSingleValue(step.Slot) && step.If.Holds(variables) && step.Ask.CanRender(s.band, variables) ||
+		step.Kind == dialogue.StepPushback
+}
+
+func (s *selector) hasSingleValue(slotName string) bool {
+	return len(s.state.variables[slotName]) > 0 &&
+		slices.ContainsFunc(s.listSlots(), func(slot *dialogue.Slot) bool { return slot.Name == slotName && !slot.IsMany })
+}
+
+// reactToFrame follows the learner's topic. It speaks only when the turn has no other reaction.
+func (s *selector) reactToFrame() {
+	match := s.analysis.frame
+	if match == nil || s.analysis.news != nil || s.hasNewTopic {
+		return
+	}
+	reaction := newSayMatch(match.frame.Say)
+	if outcome := match.topic.Frames[match.frame.ID]; outcome != nil && s.state.useCounts[outcome.Say.GetID()] == 0 {
+		reaction.Outcome = outcome.Outcome
+	}
+	reaction.captures = dialogue.Variables{dialogue.VariableTopic: newTopicItems(match.topic)}
+	isCurrentTopic := match.topic.ID == s.state.topic.id
+	// Within the current topic, and for an open task question, the step's own reaction fits better.
+	prefersStep := !match.frame.RejectsTopic && (isCurrentTopic || (s.previousStep.Kind == dialogue.StepTask && s.previousStep.Otherwise != nil))
+	switch {
+	case match.frame.RejectsTopic:
+		s.rejectTopic(match.topic)
+	case !isCurrentTopic && !reaction.Say.IsEmpty() && len(s.lines) == 0 && (s.findTaskStep() == nil || s.previousStep == s.script.Prompts.ChooseTopic):
+		s.startTopic(match.topic, currentTopic{frameID: match.frame.ID, isRequested: s.previousStep == s.script.Prompts.ChooseTopic})
+	case match.topic.Opener != nil:
+		s.state.closeStep(match.topic.Opener)
+	}
+	if len(s.lines) == 0 && s.followUp == nil && !prefersStep {
+		s.applyOutcome(reaction)
+	}
+}
+
+// reactToOpenAnswer handles a statement that no rule recognized.
+func (s *selector) reactToOpenAnswer() {
+	result, step := s.analysis, s.previousStep
+	switch {
+	case result.isUnintelligible:
+	case result.polarity == polarityUnsure:
+		if len(result.answers) == 0 {
+			s.state.pending.missCount++
+			s.addLine(s.responses.Unsure, nil)
+		}
+	case step.Otherwise != nil && (result.fallback == nil || step.Kind != dialogue.StepSmallTalk) && !result.isBarePolarity:
+		s.applyOutcome(&ruleMatch{Outcome: step.Otherwise.Outcome})
+		if !step.Otherwise.KeepsStep && step.Kind != dialogue.StepGoal {
+			s.closePreviousStep()
+		}
+		s.state.pending.missCount++
+	case result.fallback != nil:
+		s.applyOutcome(result.fallback)
+	}
+}
+
+// resolvePreviousStep decides whether the step stays pending, and acknowledges a turn that has no reaction.
+func (s *selector) resolvePreviousStep() {
+	result, step, pending := s.analysis, s.previousStep, &s.state.pending
+	isRecognized := len(s.lines) > 0 || s.followUp != nil || len(result.goals) > 0 || len(result.slots.newNames) > 0
+	isUnderstood := isRecognized || (!result.isUnintelligible && !result.isOtherLanguage)
+	switch {
+	case result.isOtherLanguage:
+		s.addLine(s.responses.OtherLanguage, nil)
+	case !isUnderstood:
+		s.addLine(s.responses.NotUnderstood, nil)
+	case len(s.lines) == 0 && s.followUp == nil:
+		s.addLine(s.responses.Acknowledgement, nil)
+	}
+	if isRecognized || result.isOtherLanguage {
+		pending.digressionCount++
+	} else {
+		pending.missCount++
+	}
+	// A statement can be an answer in unknown words, so only a goal is asked again after it.
+	isOpenQuestion := step.Kind == dialogue.StepSmallTalk || (step.Slot == "" && step.IfYes == nil && step.Kind == dialogue.StepTask)
+	isKept := result.stepReply != nil && result.stepReply.KeepsStep
+	isAnswered := isUnderstood && result.hasStatement && step.Kind != dialogue.StepGoal && !isKept &&
+		(isOpenQuestion || (!isRecognized && !result.isBarePolarity))
+	isAbandoned := step.Kind == dialogue.StepSmallTalk && isRecognized && (pending.digressionCount > 1 || (step.Again.IsEmpty() && !isKept))
+	if isAnswered || isAbandoned || pending.missCount >= maxMissCount || pending.digressionCount >= maxDigressionCount ||
+		slices.Contains(result.slots.newNames, step.Slot) && step.Kind != dialogue.StepGoal {
+		s.closePreviousStep()
+	}
+}
+
+// closePreviousStep also leaves a topic whose opener got a no.
+func (s *selector) closePreviousStep() {
+	step := s.previousStep
+	if progress := s.state.steps[step.ID]; step.ID == "" || (progress.deferralCount > 0 && progress.deferredAt == s.state.turnCount) {
+		return
+	}
+	s.state.closeStep(step)
+	if topic := s.findTopic(s.state.topic.id); topic != nil && topic.Opener == step && !s.hasNewTopic &&
+		(s.analysis.polarity == polarityNo || !s.analysis.hasStatement) {
+		s.rejectTopic(topic)
+	}
+}

@@ -1,0 +1,223 @@
+package tutor
+
+import (
+	"slices"
+
+	"dilo.app/server/internal/detection"
+	"dilo.app/server/internal/language"
+	"dilo.app/server/internal/tutor/dialogue"
+	"dilo.app/server/internal/tutor/pattern"
+)
+
+// polarity is the value of the variable "answer".
+type polarity string
+
+const (
+	polarityYes    polarity = "yes"
+	polarityNo     polarity = "no"
+	polarityUnsure polarity = "unsure"
+)
+
+// The labels of the variable "turn".
+const (
+	turnQuestion  = "question"
+	turnRequest   = "request"
+	turnStatement = "statement"
+	turnTerm      = "term"
+)
+
+// analysis lists the dialogue acts of one utterance.
+type analysis struct {
+	requests conversationRequests
+	polarity polarity
+	slots    slotUpdate
+	goals    []goalMatch
+	// answeredSteps are the steps whose answeredBy phrases occur.
+	answeredSteps []*dialogue.Step
+
+	news      *ruleMatch
+	stepReply *ruleMatch
+	reactions []*ruleMatch
+	answers   []*ruleMatch
+	frame     *frameMatch
+	fallback  *ruleMatch
+
+	// hasStatement reports words outside questions and courtesies, which can answer an open question.
+	hasStatement bool
+	// isBarePolarity reports a yes or no without content words.
+	isBarePolarity   bool
+	isUnintelligible bool
+	isOtherLanguage  bool
+}
+
+// analyzer holds the intermediate results of analyzeUtterance.
+type analyzer struct {
+	*conversation
+	analysis
+	state     State
+	step      *dialogue.Step
+	cues      *dialogue.Cues
+	input     *pattern.Input
+	questions []question
+	variables dialogue.Variables
+	usesTerm  bool
+	// claimedSpans are the parts of the utterance that already have a reaction.
+	claimedSpans []pattern.Span
+}
+
+// analyzeUtterance is the first stage of a turn. Specific rules claim their words before general ones.
+func (c *conversation) analyzeUtterance(state State, text string) analysis {
+	a := &analyzer{conversation: c, state: state, step: c.getPendingStep(state), cues: &c.script.Cues}
+	a.input, a.variables = c.script.NewInput(c.Language, text), c.collectVariables(state)
+	a.slots = slotUpdate{variables: state.variables.Merge(nil), changes: dialogue.Variables{}}
+	if len(a.input.Tokens) == 0 {
+		a.isUnintelligible = text != ""
+		return a.analysis
+	}
+	if a.isOtherLanguage = a.detectOtherLanguage(text); a.isOtherLanguage {
+		return a.analysis
+	}
+	if state.pending.term != "" {
+		_, a.usesTerm = detection.FindTerm(c.Language, state.pending.term, text)
+	}
+	a.questions = a.findQuestions()
+	if a.requests = a.detectRequests(); a.requests.changesSubject() {
+		return a.analysis
+	}
+	a.polarity, a.isBarePolarity = a.detectPolarity()
+	a.fillSlots()
+	a.updateVariables()
+	a.matchRules()
+	a.answeredSteps = a.listAnsweredSteps()
+	a.hasStatement = a.detectStatement()
+	a.isUnintelligible = !a.usesTerm && countUnknownTokens(a.input)*2 > len(a.input.Tokens) && !a.canBeProperName()
+	return a.analysis
+}
+
+func (a *analyzer) updateVariables() {
+	state := a.state
+	state.variables = a.slots.variables
+	a.variables = a.collectVariables(state)
+	a.variables[dialogue.VariableAnswer] = dialogue.NewLabelItems(string(a.polarity))
+	a.variables[dialogue.VariableNew] = dialogue.NewLabelItems(a.slots.newNames...)
+	a.variables[dialogue.VariableWordCount] = []dialogue.Item{{Value: &dialogue.Value{Number: len(a.input.Tokens)}}}
+}
+
+// detectPolarity reads the longest yes, no or "I don't know" that only fillers precede.
+func (a *analyzer) detectPolarity() (result polarity, isBare bool) {
+	firstIndex := slices.IndexFunc(a.input.Tokens, func(token pattern.Token) bool { return !token.IsFiller })
+	var best pattern.Match
+	for _, candidate := range []struct {
+		polarity polarity
+		phrases  dialogue.Phrases
+	}{{polarityUnsure, a.cues.Unsure}, {polarityYes, a.cues.Yes}, {polarityNo, a.cues.No}} {
+		for _, match := range candidate.phrases.FindAll(a.input) {
+			if (firstIndex < 0 || match.Start <= firstIndex) && (result == "" || match.Start < best.Start || (match.Start == best.Start && match.End > best.End)) {
+				result, best = candidate.polarity, match
+			}
+		}
+	}
+	if result == "" && len(a.questions) == 0 && a.coversTurn(a.cues.WeakYes.FindAffirmed(a.input)) {
+		return polarityYes, true
+	}
+	return result, result != "" && a.coversTurn([]pattern.Match{best})
+}
+
+// coversTurn reports whether there are matches, and only fillers outside them.
+func (a *analyzer) coversTurn(matches []pattern.Match) bool {
+	return len(matches) > 0 && len(a.listTokensOutside(listSpans(matches))) == 0
+}
+
+// listTokensOutside omits fillers.
+func (a *analyzer) listTokensOutside(spans []pattern.Span) []*pattern.Token {
+	var tokens []*pattern.Token
+	for index := range a.input.Tokens {
+		if token := &a.input.Tokens[index]; !token.IsFiller && !overlapsAny(pattern.Span{Start: index, End: index + 1}, spans) {
+			tokens = append(tokens, token)
+		}
+	}
+	return tokens
+}
+
+func (a *analyzer) detectStatement() bool {
+	var spans []pattern.Span
+	for _, question := range a.questions {
+		if question.kind != questionPossible || overlapsAny(question.Span, a.claimedSpans) {
+			spans = append(spans, question.Span)
+		}
+	}
+	for _, match := range slices.Concat(a.reactions, a.answers) {
+		if match.KeepsStep {
+			spans = append(spans, a.expandToClause(match.span))
+		}
+	}
+	return a.polarity != "" || len(a.listTokensOutside(spans)) > 0
+}
+
+// expandToClause widens span to the clauses that it touches. A span of fillers stays as it is.
+func (a *analyzer) expandToClause(span pattern.Span) pattern.Span {
+	tokens := a.input.Tokens
+	if !slices.ContainsFunc(tokens[span.Start:span.End], func(token pattern.Token) bool { return !token.IsFiller }) {
+		return span
+	}
+	for span.Start > 0 && !tokens[span.Start].StartsClause {
+		span.Start--
+	}
+	for span.End < len(tokens) && !tokens[span.End].StartsClause {
+		span.End++
+	}
+	return span
+}
+
+func (a *analyzer) listAnsweredSteps() []*dialogue.Step {
+	var steps []*dialogue.Step
+	for _, step := range a.scene.ListAnswerableSteps() {
+		if slices.ContainsFunc(step.AnsweredBy.FindAll(a.input), func(match pattern.Match) bool { return !a.isInInquiry(match.Span) }) {
+			steps = append(steps, step)
+		}
+	}
+	return steps
+}
+
+// canBeProperName accepts a short answer of unknown words to an open question, such as a band or a town.
+func (a *analyzer) canBeProperName() bool {
+	const maxNameLength = 2
+	isOpenQuestion := a.step.Kind == dialogue.StepSmallTalk && a.step.IfYes == nil && a.state.pending.term == ""
+	return isOpenQuestion && countUnknownTokens(a.input) <= maxNameLength &&
+		!slices.ContainsFunc(a.input.Tokens, func(token pattern.Token) bool { return token.IsUnknown() && !token.IsPronounceable() })
+}
+
+func (a *analyzer) detectOtherLanguage(text string) bool {
+	const minUnknownCount = 2
+	unknownCount := countUnknownTokens(a.input)
+	return unknownCount >= minUnknownCount && unknownCount*2 >= len(a.input.Tokens) &&
+		countUnknownTokens(a.script.NewInput(getOtherLanguage(a.Language), text))*3 <= unknownCount
+}
+
+func countUnknownTokens(input *pattern.Input) (count int) {
+	for index := range input.Tokens {
+		if input.Tokens[index].IsUnknown() {
+			count++
+		}
+	}
+	return count
+}
+
+func getOtherLanguage(lang language.Code) language.Code {
+	if lang == language.English {
+		return language.Spanish
+	}
+	return language.English
+}
+
+func listSpans(matches []pattern.Match) []pattern.Span {
+	spans := make([]pattern.Span, len(matches))
+	for index, match := range matches {
+		spans[index] = match.Span
+	}
+	return spans
+}
+
+func overlapsAny(span pattern.Span, others []pattern.Span) bool {
+	return slices.ContainsFunc(others, span.Overlaps)
+}

@@ -1,0 +1,187 @@
+package tutor
+
+import (
+	"slices"
+
+	"dilo.app/server/internal/language"
+	"dilo.app/server/internal/tutor/dialogue"
+	"dilo.app/server/internal/tutor/pattern"
+)
+
+// maxAnswerCount keeps a reply short enough to listen to.
+const maxAnswerCount = 2
+
+// matchAnswers gives each question that has no reaction yet an answer or an honest deferral.
+func (a *analyzer) matchAnswers() {
+	var unanswered []question
+	for _, q := range a.questions {
+		if overlapsAny(q.Span, a.claimedSpans) {
+			continue
+		}
+		if answer := a.findSpecificAnswer(q); answer != nil {
+			a.addAnswer(answer, q.Span)
+		} else if q.kind != questionPossible && !overlapsAny(q.Span, a.slots.spans) && !a.isRhetorical(q) {
+			unanswered = append(unanswered, q)
+		}
+	}
+	// A question of one or two words beside an answered one is a part of it: "and you, where do you live".
+	const maxFragmentLength = 2
+	for _, q := range slices.Backward(unanswered) {
+		if len(a.answers) == 0 || q.Length() > maxFragmentLength {
+			a.addAnswer(a.findFallbackAnswer(q), q.Span)
+			return
+		}
+	}
+}
+
+func (a *analyzer) addAnswer(answer *ruleMatch, span pattern.Span) {
+	a.claimedSpans = append(a.claimedSpans, span)
+	isRepeated := slices.ContainsFunc(a.answers, func(other *ruleMatch) bool { return other.Say.GetID() == answer.Say.GetID() })
+	if len(a.answers) < maxAnswerCount && !isRepeated {
+		a.answers = append(a.answers, answer)
+	}
+}
+
+// isRhetorical reports a tag after a statement ("..., is that okay?") or a hesitant answer ("yes?").
+func (a *analyzer) isRhetorical(q question) bool {
+	for _, tag := range a.cues.TagQuestion.FindWithin(a.input, q.Span) {
+		if tag.Start > 0 && (tag.Start == q.Start || q.kind == questionMarkOnly) && len(a.listTokensOutside([]pattern.Span{tag.Span})) > 0 {
+			return true
+		}
+	}
+	return q.kind == questionMarkOnly && a.polarity != "" && q.Start == 0 && q.Length() <= 2
+}
+
+func (a *analyzer) findSpecificAnswer(q question) *ruleMatch {
+	if len(a.cues.ReturnQuestion.FindWithin(a.input, q.Span)) > 0 {
+		if !a.step.Self.IsEmpty() {
+			return newSayMatch(a.step.Self)
+		}
+		if frame := a.findFrame(); frame != nil && !frame.topic.Opinion.IsEmpty() {
+			return newSayMatch(frame.topic.Opinion)
+		}
+	}
+	isOutsideSlots := func(_ *dialogue.Trigger, span pattern.Span) bool { return !overlapsAny(span, a.slots.spans) }
+	for _, rules := range [][]*dialogue.Rule{a.scene.Answers, a.script.Answers} {
+		if answer := a.findLongestRule(rules, q.Span, isOutsideSlots); answer != nil {
+			return answer
+		}
+	}
+	if answer := a.findOwnAnswer(q); answer != nil {
+		return answer
+	}
+	return a.findTopicAnswer(q)
+}
+
+func (a *analyzer) findTopicAnswer(q question) *ruleMatch {
+	asksFavorite := len(a.cues.FavoriteQuestion.FindWithin(a.input, q.Span)) > 0
+	if !asksFavorite && len(a.cues.OpinionQuestion.FindWithin(a.input, q.Span)) == 0 {
+		return nil
+	}
+	topic := a.findTopicWithin(q.Span)
+	if topic == nil && asksFavorite && !slices.ContainsFunc(a.input.Tokens[q.Start:q.End], isUnambiguousNoun) {
+		// "What is your favorite?" continues the current topic.
+		topic = a.findTopic(a.state.topic.id)
+	}
+	if topic == nil {
+		return nil
+	}
+	answer := newSayMatch(topic.Opinion)
+	if asksFavorite {
+		answer.Say = topic.Favorite
+	}
+	if answer.Topic = topic.ID; answer.Say.IsEmpty() {
+		return nil
+	}
+	return answer
+}
+
+func (a *analyzer) findFallbackAnswer(q question) *ruleMatch {
+	for _, rules := range [][]*dialogue.Rule{a.scene.FallbackAnswers, a.script.FallbackAnswers} {
+		if answer := a.findLongestRule(rules, q.Span, nil); answer != nil {
+			return answer
+		}
+	}
+	return newSayMatch(a.script.Responses.UnknownQuestion)
+}
+
+// matchImplicitQuestion applies the scene's answers to a wish or a bare noun phrase: "I need the wifi", "the toilet, please".
+func (a *analyzer) matchImplicitQuestion() {
+	var spans []pattern.Span
+	for _, wish := range a.cues.Want.FindAffirmed(a.input) {
+		spans = append(spans, a.expandToClause(wish.Span))
+	}
+	if a.step.Kind != dialogue.StepSmallTalk && a.step.Otherwise == nil && len(a.slots.spans) == 0 && a.isFragment(nil) {
+		spans = append(spans, a.input.GetSpan())
+	}
+	for _, span := range spans {
+		if overlapsAny(span, a.claimedSpans) || overlapsAny(span, a.slots.spans) {
+			continue
+		}
+		if answer := a.findLongestRule(a.scene.Answers, span, nil); answer != nil {
+			a.questions = append(a.questions, question{Span: span, kind: questionRequest})
+			a.addAnswer(answer, span)
+		}
+	}
+}
+
+// findOwnAnswer returns the tutor's own answer to a question that one of her steps also asks, or nil.
+// She then returns the question.
+func (a *analyzer) findOwnAnswer(q question) *ruleMatch {
+	if len(a.cues.FirstPerson.FindWithin(a.input, q.Span)) > 0 {
+		return nil
+	}
+	steps, mentioned := []*dialogue.Step{a.step}, a.findTopicWithin(q.Span)
+	for _, topic := range []*dialogue.Topic{a.findTopic(a.state.topic.id), mentioned} {
+		if topic != nil {
+			steps = slices.Concat(steps, []*dialogue.Step{topic.Opener}, topic.Steps)
+		}
+	}
+	asked := a.summarizeQuestion(a.input, q.Span)
+	for _, step := range slices.Concat(steps, a.scene.ListSelfAnsweredSteps()) {
+		if step == nil || step.Self.IsEmpty() || len(asked.keywords) == 0 || !step.Self.CanRender(a.band, a.variables) {
+			continue
+		}
+		for _, line := range slices.Compact([]dialogue.Line{step.Ask.SelectLine(language.BandA, 0), step.Ask.SelectLine(a.band, 0)}) {
+			input := pattern.NewInput(a.Language, line.SelectRegister(a.scene.IsFormal).Text(a.Language), nil)
+			if asked.resembles(a.summarizeQuestion(input, input.GetLastSentence())) {
+				answer := newSayMatch(step.Self)
+				if step.Kind == dialogue.StepSmallTalk {
+					answer.Then = dialogue.NewStepRef(step)
+				}
+				if mentioned != nil {
+					answer.Topic = mentioned.ID
+				}
+				return answer
+			}
+		}
+	}
+	return nil
+}
+
+// questionSummary is what distinguishes a question from others.
+type questionSummary struct {
+	// interrogative is the question word. It is empty for a yes-or-no question.
+	interrogative string
+	keywords      []*pattern.Token
+}
+
+func (a *analyzer) summarizeQuestion(input *pattern.Input, span pattern.Span) (summary questionSummary) {
+	ignored := listSpans(a.cues.LightWord.FindWithin(input, span))
+	if matches := a.cues.Interrogative.FindWithin(input, span); len(matches) > 0 {
+		summary.interrogative = a.script.ResolveCapture(matches[0].Captures[0]).ID
+		ignored = append(ignored, matches[0].Span)
+	}
+	for index := span.Start; index < span.End; index++ {
+		if token := &input.Tokens[index]; token.IsContentWord() && !overlapsAny(pattern.Span{Start: index, End: index + 1}, ignored) {
+			summary.keywords = append(summary.keywords, token)
+		}
+	}
+	return summary
+}
+
+// resembles requires the same question word, and that other has every keyword of q and at most one more.
+func (q questionSummary) resembles(other questionSummary) bool {
+	return q.interrogative == other.interrogative && len(other.keywords) <= len(q.keywords)+min(1, len(q.keywords)-1) &&
+		!slices.ContainsFunc(q.keywords, func(keyword *pattern.Token) bool { return !slices.ContainsFunc(other.keywords, keyword.SharesLemma) })
+}

@@ -1,0 +1,263 @@
+package tutor
+
+import (
+	"slices"
+
+	"dilo.app/server/internal/tutor/dialogue"
+	"dilo.app/server/internal/tutor/pattern"
+)
+
+const maxQuantity = 20
+
+// itemGroup holds the mentions that describe one item: "two large lattes with oat milk".
+type itemGroup struct {
+	// head is nil for a pronoun ("the other with soy milk") and for details alone ("large, please").
+	head      *slotMention
+	isPronoun bool
+	quantity  int
+	details   []slotMention
+}
+
+// itemList is the value of a slot with many items, while an utterance changes it.
+type itemList struct {
+	items []dialogue.Item
+	// isChanged is parallel to items.
+	isChanged []bool
+}
+
+// fillItems applies the mentions of slot and of its detail slots.
+func (a *analyzer) fillItems(slot *dialogue.Slot, mentions []slotMention) {
+	previous := a.slots.variables[slot.Name]
+	list := &itemList{items: slices.Clone(previous), isChanged: make([]bool, len(previous))}
+	groups := a.groupMentions(mentions)
+	for index, group := range groups {
+		switch {
+		case group.head != nil && group.head.isNegated:
+			a.removeItem(list, *group.head)
+		case group.head != nil:
+			a.addItem(list, slot, group)
+		case len(list.items) == 0:
+			a.storeLooseDetails(group.details)
+		case group.isPronoun:
+			list.describeOneItem(group.details, index > 0 && groups[index-1].isPronoun)
+		default:
+			list.describeAllItems(group.details)
+		}
+	}
+	a.slots.variables[slot.Name] = list.items
+	for index, item := range list.items {
+		if list.isChanged[index] {
+			a.slots.changes[slot.Name] = append(a.slots.changes[slot.Name], item)
+		}
+	}
+	for _, mention := range mentions {
+		if value, isKnown := mention.getDetailValue(); isKnown && mention.slot != slot {
+			a.slots.variables[mention.slot.Name] = []dialogue.Item{{Value: value}}
+			a.recordMention(mention)
+		}
+	}
+}
+
+// groupMentions gives a head the details that directly precede it, and those that follow it before the next item.
+func (a *analyzer) groupMentions(mentions []slotMention) []itemGroup {
+	pronouns := a.cues.ItemPronoun.FindAll(a.input)
+	var groups []itemGroup
+	previousEnd := 0
+	for index := 0; index < len(mentions); index++ {
+		first, headIndex := mentions[index], index
+		for headIndex+1 < len(mentions) && mentions[headIndex].slot.Of != "" && mentions[headIndex+1].Start == mentions[headIndex].End &&
+			!a.input.Tokens[mentions[headIndex].End].FollowsPunctuation {
+			headIndex++
+		}
+		if head := mentions[headIndex]; head.slot.Of == "" {
+			groups = append(groups, itemGroup{head: &head, quantity: a.findQuantity(first.Start), details: slices.Clone(mentions[index:headIndex])})
+			index, previousEnd = headIndex, head.End
+			continue
+		}
+		isPronoun := slices.ContainsFunc(pronouns, func(match pattern.Match) bool { return match.Start >= previousEnd && match.End == first.Start })
+		if isPronoun || len(groups) == 0 {
+			groups = append(groups, itemGroup{isPronoun: isPronoun})
+		}
+		last := &groups[len(groups)-1]
+		last.details, previousEnd = append(last.details, first), first.End
+	}
+	// Details before the first head describe it: "a large, very hot latte".
+	if len(groups) > 1 && groups[0].head == nil && !groups[0].isPronoun && groups[1].head != nil && len(a.state.variables[groups[1].head.slot.Name]) == 0 {
+		groups[1].details = slices.Concat(groups[0].details, groups[1].details)
+		return groups[1:]
+	}
+	return groups
+}
+
+// findQuantity returns the number before start, also across "cups of", or 0.
+func (a *analyzer) findQuantity(start int) int {
+	for _, container := range a.cues.Container.FindAll(a.input) {
+		if container.End == start {
+			start = container.Start
+		}
+	}
+	if quantity, found := a.input.FindNumberBefore(start); found && quantity <= maxQuantity {
+		return quantity
+	}
+	return 0
+}
+
+func (a *analyzer) removeItem(list *itemList, mention slotMention) {
+	if index := list.findUnchanged(func(item dialogue.Item) bool { return item.HasLabel(mention.value.ID) }); index >= 0 {
+		a.slots.removedItems = append(a.slots.removedItems, list.items[index])
+		a.slots.spans = append(a.slots.spans, mention.Span)
+		list.items, list.isChanged = slices.Delete(list.items, index, index+1), slices.Delete(list.isChanged, index, index+1)
+	}
+}
+
+// addItem refines the item that the head names again, replaces one after a change of mind, or appends a new one.
+// A value that is a tag of another is its general name: "the coffee" can be the latte.
+func (a *analyzer) addItem(list *itemList, slot *dialogue.Slot, group itemGroup) {
+	value, precedingWords := group.head.value, pattern.Span{End: group.head.End}
+	isAddition := len(a.cues.Addition.FindWithin(a.input, a.expandToClause(group.head.Span))) > 0 ||
+		(a.input.Tokens[0].Is("and", "y") && len(a.questions) == 0)
+	isReplacement := a.cues.Replacement.Matches(a.input) || (a.polarity == polarityNo && a.step.IfNo == nil && a.step.Slot != slot.Name)
+	item := dialogue.Item{Value: value, Quantity: group.quantity}
+	index := list.findUnchanged(func(other dialogue.Item) bool { return other.HasLabel(value.ID) || value.HasLabel(other.ID) })
+	lastIndex := len(list.items) - 1
+	switch {
+	case lastIndex < 0:
+		item.Details = a.listLooseDetails(slot, value)
+	case isAddition:
+		index = -1
+	case index >= 0:
+		if item.Details = list.items[index].Details; list.items[index].HasLabel(value.ID) {
+			item.Value = list.items[index].Value
+		}
+		if item.Quantity == 0 {
+			item.Quantity = list.items[index].Quantity
+		}
+	case list.isChanged[lastIndex] && a.hasReplacementBefore(precedingWords):
+		index = lastIndex
+	case isReplacement && !slices.Contains(list.isChanged, true) && !a.mentionsRemoval(slot):
+		index, a.slots.isReplacement = lastIndex, true
+	}
+	if index < 0 {
+		index = list.appendItem(item)
+	}
+	list.items[index] = item
+	list.describeItem(index, group.details)
+	a.recordMention(*group.head)
+}
+
+// hasReplacementBefore reports a change of mind between the last accepted value and the end of span: "a tea, no, a coffee".
+func (a *analyzer) hasReplacementBefore(span pattern.Span) bool {
+	if len(a.slots.spans) > 0 {
+		span.Start = a.slots.spans[len(a.slots.spans)-1].End
+	}
+	return len(a.cues.Replacement.FindWithin(a.input, span)) > 0
+}
+
+// mentionsRemoval reports that the turn names the item to replace: "a tea instead of the coffee".
+func (a *analyzer) mentionsRemoval(slot *dialogue.Slot) bool {
+	return slices.ContainsFunc(slot.FindValues(a.input, false), func(match pattern.Match) bool { return match.IsNegated })
+}
+
+// storeLooseDetails confirms details that precede any item. listLooseDetails gives them to the first item.
+func (a *analyzer) storeLooseDetails(details []slotMention) {
+	for _, mention := range details {
+		if value, isKnown := mention.getDetailValue(); isKnown {
+			a.slots.changes[mention.slot.Name] = append(a.slots.changes[mention.slot.Name], dialogue.Item{Value: value})
+		}
+	}
+}
+
+func (a *analyzer) listLooseDetails(head *dialogue.Slot, value *dialogue.Value) []dialogue.Detail {
+	var details []dialogue.Detail
+	for _, slot := range a.scene.Slots {
+		for _, item := range a.state.variables[slot.Name] {
+			if slot.Of == head.Name && slot.Describes(value) {
+				details = append(details, dialogue.Detail{Value: item.Value, SlotName: slot.Name})
+			}
+		}
+	}
+	return details
+}
+
+// getDetailValue reports false for a negation that only rules a value out: "not large".
+func (m slotMention) getDetailValue() (*dialogue.Value, bool) {
+	if m.isNegated {
+		return m.value.Negate()
+	}
+	return m.value, true
+}
+
+func (l *itemList) appendItem(item dialogue.Item) (index int) {
+	l.items, l.isChanged = append(l.items, item), append(l.isChanged, true)
+	return len(l.items) - 1
+}
+
+func (l *itemList) findUnchanged(matches func(dialogue.Item) bool) int {
+	for index, item := range l.items {
+		if !l.isChanged[index] && matches(item) {
+			return index
+		}
+	}
+	return -1
+}
+
+func (l *itemList) describeItem(index int, mentions []slotMention) {
+	item := &l.items[index]
+	l.isChanged[index] = true
+	for _, mention := range mentions {
+		value, isKnown := mention.getDetailValue()
+		item.Details = slices.DeleteFunc(slices.Clone(item.Details), func(detail dialogue.Detail) bool {
+			return detail.SlotName == mention.slot.Name && (detail.HasLabel(value.ID) && mention.isNegated || detail.ID == value.ID ||
+				(!mention.slot.IsMany && !mention.isNegated && !detail.HasLabel(value.ID)))
+		})
+		// What remains of a single-valued slot is more specific: "oat milk, not whole milk".
+		hasValue := !mention.slot.IsMany && hasDetail(*item, mention.slot)
+		if isKnown && !hasValue && mention.slot.Describes(item.Value) {
+			item.Details = append(item.Details, dialogue.Detail{Value: value, SlotName: mention.slot.Name})
+		}
+	}
+}
+
+// describeOneItem handles "one with oat milk" and "the other decaf". It takes one from a quantity,
+// or the next item without these details, or adds another item like the last.
+func (l *itemList) describeOneItem(details []slotMention, followsPronoun bool) {
+	index := slices.IndexFunc(l.items, func(item dialogue.Item) bool { return item.Quantity > 1 })
+	if index >= 0 {
+		single := l.items[index]
+		single.Quantity, l.items[index].Quantity, l.isChanged[index] = 1, single.Quantity-1, true
+		l.items, l.isChanged = slices.Insert(l.items, index, single), slices.Insert(l.isChanged, index, true)
+	} else if index = l.findUnchanged(func(item dialogue.Item) bool { return !hasDetail(item, details[0].slot) }); index < 0 {
+		if index = len(l.items) - 1; l.isChanged[index] && (!followsPronoun || index == 0) {
+			index = l.appendItem(dialogue.Item{Value: l.items[index].Value})
+		}
+	}
+	l.describeItem(index, details)
+}
+
+// describeAllItems gives each detail to the items that lack its slot, or else to the last one that it fits.
+// Two values of one slot go to different items: "a small and a large".
+func (l *itemList) describeAllItems(details []slotMention) {
+	for position, mention := range details {
+		var fitting, lacking []int
+		for index, item := range l.items {
+			if mention.slot.Describes(item.Value) {
+				if fitting = append(fitting, index); !hasDetail(item, mention.slot) {
+					lacking = append(lacking, index)
+				}
+			}
+		}
+		hasRival := slices.ContainsFunc(details[position+1:], func(m slotMention) bool { return m.slot == mention.slot && !m.slot.IsMany && !m.isNegated })
+		if len(lacking) == 0 {
+			lacking = fitting[max(0, len(fitting)-1):]
+		} else if hasRival {
+			lacking = lacking[:1]
+		}
+		for _, index := range lacking {
+			l.describeItem(index, []slotMention{mention})
+		}
+	}
+}
+
+func hasDetail(item dialogue.Item, slot *dialogue.Slot) bool {
+	return slices.ContainsFunc(item.Details, func(detail dialogue.Detail) bool { return detail.SlotName == slot.Name })
+}

@@ -1,0 +1,126 @@
+package tutor
+
+import (
+	"slices"
+
+	"dilo.app/server/internal/language"
+	"dilo.app/server/internal/tutor/dialogue"
+	"dilo.app/server/internal/tutor/pattern"
+)
+
+type questionKind int
+
+const (
+	// questionInquiry asks for information, so its words fill no slot: "do you have tea".
+	questionInquiry questionKind = iota
+	// questionRequest asks for an action: "can I have a tea".
+	questionRequest
+	// questionMarkOnly has the word order of a statement: "a tea?".
+	questionMarkOnly
+	// questionPossible is unpunctuated and can also be a statement: "hay wifi".
+	questionPossible
+)
+
+type question struct {
+	pattern.Span
+	kind questionKind
+	// opener holds the words that make it a question. It is empty for questionMarkOnly.
+	opener pattern.Span
+	// isComplete reports that the question ends with its opener: "how are you".
+	isComplete bool
+}
+
+// findQuestions returns the questions in order. One reaches from its opener to the end of the sentence,
+// or to the next question or statement, because speech has no punctuation.
+func (a *analyzer) findQuestions() []question {
+	var questions []question
+	for _, opener := range a.listOpeners() {
+		if last := len(questions) - 1; last >= 0 && opener.Start < questions[last].End {
+			if !a.input.Tokens[opener.Start].StartsClause || opener.Start < questions[last].opener.End {
+				continue
+			}
+			questions[last].End = opener.Start
+		}
+		if !opener.isComplete {
+			opener.End = a.findQuestionEnd(opener.End)
+		}
+		opener.kind = a.resolveQuestionKind(opener)
+		questions = append(questions, opener)
+	}
+	for index, token := range a.input.Tokens {
+		span := pattern.Span{Start: index, End: index + 1}
+		if !token.PrecedesQuestionMark {
+			continue
+		}
+		for !a.input.Tokens[span.Start].StartsSentence {
+			span.Start--
+		}
+		if !slices.ContainsFunc(questions, func(other question) bool { return other.Overlaps(span) }) {
+			questions = append(questions, question{Span: span, kind: questionMarkOnly})
+		}
+	}
+	slices.SortFunc(questions, func(a, b question) int { return a.Start - b.Start })
+	return questions
+}
+
+// resolveQuestionKind weighs the opener of q against the punctuation and the setting.
+func (a *analyzer) resolveQuestionKind(q question) questionKind {
+	last := a.input.Tokens[q.End-1]
+	switch {
+	case last.PrecedesQuestionMark && q.kind == questionPossible:
+		return questionInquiry
+	case last.PrecedesQuestionMark:
+		return q.kind
+	case last.PrecedesPeriod && q.kind == questionInquiry && a.Language == language.Spanish,
+		a.mission == nil && overlapsAny(q.opener, listSpans(a.cues.RolePlayQuestion.FindAll(a.input))):
+		return questionPossible
+	default:
+		return q.kind
+	}
+}
+
+// listOpeners orders the openers by start. Of two with the same start, the more specific kind is first.
+func (a *analyzer) listOpeners() []question {
+	exclusions := listSpans(a.cues.NotQuestion.FindAll(a.input))
+	var openers []question
+	addOpeners := func(phrases dialogue.Phrases, kind questionKind, isComplete bool) {
+		matches := phrases.FindAll(a.input)
+		slices.SortStableFunc(matches, func(a, b pattern.Match) int { return b.End - a.End })
+		for _, match := range matches {
+			if !overlapsAny(pattern.Span{Start: match.Start, End: match.Start + 1}, exclusions) {
+				openers = append(openers, question{Span: match.Span, opener: match.Span, kind: kind, isComplete: isComplete})
+			}
+		}
+	}
+	addOpeners(a.cues.CompleteQuestion, questionInquiry, true)
+	addOpeners(a.cues.ReturnQuestion, questionInquiry, true)
+	addOpeners(a.cues.Request, questionRequest, false)
+	addOpeners(a.cues.OpenQuestion, questionInquiry, false)
+	addOpeners(a.cues.Question, questionInquiry, false)
+	addOpeners(a.cues.WeakQuestion, questionPossible, false)
+	slices.SortStableFunc(openers, func(a, b question) int { return a.Start - b.Start })
+	return openers
+}
+
+func (a *analyzer) findQuestionEnd(openerEnd int) int {
+	statements, subordinators := a.cues.Statement.FindAll(a.input), a.cues.Subordinator.FindAll(a.input)
+	for index := openerEnd; index < len(a.input.Tokens); index++ {
+		startsStatement := index > openerEnd && slices.ContainsFunc(statements, func(match pattern.Match) bool { return match.Start == index }) &&
+			!slices.ContainsFunc(subordinators, func(match pattern.Match) bool { return match.End == index })
+		if a.input.Tokens[index].StartsSentence || startsStatement {
+			return index
+		}
+	}
+	return len(a.input.Tokens)
+}
+
+func (a *analyzer) isInInquiry(span pattern.Span) bool {
+	return slices.ContainsFunc(a.questions, func(q question) bool { return q.kind == questionInquiry && q.Overlaps(span) })
+}
+
+// isProposal reports a yes-or-no question that no rule answers, which offers its value: "is Friday okay".
+func (a *analyzer) isProposal(span pattern.Span) bool {
+	return a.step.Kind != dialogue.StepSmallTalk && slices.ContainsFunc(a.questions, func(q question) bool {
+		return q.Overlaps(span) && len(a.cues.OpenQuestion.FindWithin(a.input, q.Span)) == 0 && a.findSpecificAnswer(q) == nil
+	})
+}

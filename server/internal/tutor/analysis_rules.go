@@ -1,0 +1,208 @@
+package tutor
+
+import (
+	"slices"
+
+	"dilo.app/server/internal/language"
+	"dilo.app/server/internal/tutor/dialogue"
+	"dilo.app/server/internal/tutor/pattern"
+)
+
+const maxReactionCount = 2
+
+// ruleMatch is an outcome with the part of the utterance that triggered it.
+type ruleMatch struct {
+	dialogue.Outcome
+	// span is empty for a trigger without phrases.
+	span      pattern.Span
+	wordCount int
+	captures  dialogue.Variables
+	// isShared marks a shared reaction. One that keeps the step is a courtesy, such as "hello".
+	isShared bool
+}
+
+type goalMatch struct {
+	*ruleMatch
+	goal *dialogue.Goal
+}
+
+// spanFilter reports whether trigger may match at span. A nil filter accepts everything.
+type spanFilter func(trigger *dialogue.Trigger, span pattern.Span) bool
+
+func newSayMatch(wording dialogue.Wording) *ruleMatch {
+	return &ruleMatch{Outcome: dialogue.Outcome{Say: wording}}
+}
+
+func (a *analyzer) matchRules() {
+	a.news = a.claimSpan(a.findStatementRule(a.scene.News))
+	a.matchGoals()
+	if !slices.ContainsFunc(a.goals, func(match goalMatch) bool { return &match.goal.Step == a.step && match.isSpoken() }) {
+		a.stepReply = a.findStepReply()
+	}
+	// A small-talk reply such as "<pet>" must not hide the news in "my dog died".
+	if a.news == nil && a.step.Kind == dialogue.StepSmallTalk {
+		a.news = a.claimSpan(a.findStatementRule(a.script.News))
+	}
+	a.claimSpan(a.stepReply)
+	rules := a.scene.Reactions
+	for range maxReactionCount {
+		if reaction := a.claimSpan(a.findStatementRule(rules)); reaction != nil {
+			a.reactions = append(a.reactions, reaction)
+			// One rule without phrases is enough, and no rule applies twice.
+			rules = slices.DeleteFunc(slices.Clone(rules), func(rule *dialogue.Rule) bool {
+				return rule.Match.IsEmpty() || rule.Say.GetID() == reaction.Say.GetID()
+			})
+		}
+	}
+	if a.news == nil {
+		a.news = a.claimSpan(a.findStatementRule(a.script.News))
+	}
+	hasReaction := a.news != nil || a.stepReply != nil || len(a.reactions) > 0 || len(a.goals) > 0
+	a.matchAnswers()
+	a.matchImplicitQuestion()
+	a.frame = a.findFrame()
+	if !hasReaction && !a.slots.isEchoed {
+		// A courtesy gives way to a frame: "hello, I love football".
+		if reaction := a.findStatementRule(a.script.Reactions); reaction != nil && (a.frame == nil || !reaction.KeepsStep) {
+			reaction.isShared = true
+			a.reactions = append(a.reactions, reaction)
+		}
+	}
+	if a.fallback = a.findStatementRule(a.scene.FallbackReactions); a.fallback == nil {
+		a.fallback = a.findStatementRule(a.script.FallbackReactions)
+	}
+}
+
+func (m *ruleMatch) isSpoken() bool {
+	return !m.Say.IsEmpty() || m.Then != nil
+}
+
+// claimSpan claims the clause of a match that the tutor reacts to, and returns match, which can be nil.
+func (a *analyzer) claimSpan(match *ruleMatch) *ruleMatch {
+	if match == nil || !match.isSpoken() || match.span.Length() == 0 {
+		return match
+	}
+	clause := a.expandToClause(match.span)
+	// Unpunctuated speech can continue with a question, which still needs its answer.
+	for _, q := range a.questions {
+		if q.Start >= match.span.End {
+			clause.End = min(clause.End, q.Start)
+		} else if q.End <= match.span.Start {
+			clause.Start = max(clause.Start, q.End)
+		}
+	}
+	a.claimedSpans = append(a.claimedSpans, clause)
+	return match
+}
+
+// matchGoals replaces a goal's reaction with its pushback in band C.
+func (a *analyzer) matchGoals() {
+	for _, goal := range a.listOpenGoals(a.state) {
+		for _, trigger := range goal.When {
+			match := a.matchTrigger(trigger, dialogue.Outcome{}, a.input.GetSpan(), nil)
+			if match == nil {
+				continue
+			}
+			match.Outcome = goal.Outcome
+			if goal.Pushback != nil && a.band == language.BandC && goal.Pushback.If.Holds(a.variables) {
+				match.Outcome = dialogue.Outcome{Set: goal.Set, Then: dialogue.NewStepRef(goal.Pushback)}
+			}
+			a.goals = append(a.goals, goalMatch{ruleMatch: a.claimSpan(match), goal: goal})
+			break
+		}
+	}
+}
+
+// findStepReply returns the first of the pending step's replies that applies. Any intelligible
+// turn but an inquiry answers a pushback.
+func (a *analyzer) findStepReply() *ruleMatch {
+	for _, rule := range a.step.Replies {
+		if match := a.matchTrigger(&rule.Trigger, rule.Outcome, a.input.GetSpan(), a.isFreeStatement); match != nil {
+			return match
+		}
+	}
+	if a.step.Kind != dialogue.StepPushback || countUnknownTokens(a.input)*2 > len(a.input.Tokens) {
+		return nil
+	}
+	match := &ruleMatch{Outcome: a.step.Otherwise.Outcome, span: a.input.GetSpan()}
+	if outcome := getPolarityOutcome(a.step, a.polarity); outcome != nil {
+		match.Outcome = outcome.Outcome
+	}
+	for _, q := range a.questions {
+		if q.kind == questionInquiry && a.findSpecificAnswer(q) != nil {
+			match.span.End = min(match.span.End, q.Start)
+		}
+	}
+	if match.span.Length() == 0 {
+		return nil
+	}
+	return match
+}
+
+func getPolarityOutcome(step *dialogue.Step, answer polarity) *dialogue.ShortOutcome {
+	return map[polarity]*dialogue.ShortOutcome{polarityYes: step.IfYes, polarityNo: step.IfNo}[answer]
+}
+
+func (a *analyzer) findStatementRule(rules []*dialogue.Rule) *ruleMatch {
+	return a.findLongestRule(rules, a.input.GetSpan(), a.isFreeStatement)
+}
+
+// isFreeStatement rejects claimed words, and words of an inquiry unless the trigger is written for one.
+func (a *analyzer) isFreeStatement(trigger *dialogue.Trigger, span pattern.Span) bool {
+	return !overlapsAny(span, a.claimedSpans) && !slices.ContainsFunc(a.questions, func(q question) bool {
+		return q.kind == questionInquiry && q.Overlaps(span) && span.Start > q.Start && !trigger.If.Requires(dialogue.VariableTurn)
+	})
+}
+
+// findLongestRule returns the rule that names the most words of within. The first one wins a tie.
+func (a *analyzer) findLongestRule(rules []*dialogue.Rule, within pattern.Span, filter spanFilter) *ruleMatch {
+	var best *ruleMatch
+	for _, rule := range rules {
+		if match := a.matchTrigger(&rule.Trigger, rule.Outcome, within, filter); match != nil && (best == nil || match.wordCount > best.wordCount) {
+			best = match
+		}
+	}
+	return best
+}
+
+// matchTrigger returns the longest affirmed match for which the condition holds and outcome can be said, or nil.
+func (a *analyzer) matchTrigger(trigger *dialogue.Trigger, outcome dialogue.Outcome, within pattern.Span, filter spanFilter) *ruleMatch {
+	matches := []pattern.Match{{}}
+	if !trigger.Match.IsEmpty() {
+		matches = trigger.Match.FindWithin(a.input, within)
+	}
+	if len(matches) == 0 || len(trigger.Unless.FindAll(a.input)) > 0 {
+		return nil
+	}
+	slices.SortStableFunc(matches, func(a, b pattern.Match) int { return b.WordCount - a.WordCount })
+	for _, match := range matches {
+		// A negative question still asks: "don't you have wifi?".
+		if (match.IsNegated && !a.isInInquiry(match.Span)) || (filter != nil && !filter(trigger, match.Span)) {
+			continue
+		}
+		captures := a.script.ResolveCaptures(match.Captures)
+		variables := a.variables.Merge(captures)
+		variables[dialogue.VariableTurn] = a.labelSpan(match.Span, within)
+		if trigger.If.Holds(variables) && outcome.Say.CanRender(a.band, variables) {
+			return &ruleMatch{Outcome: outcome, span: match.Span, wordCount: match.WordCount, captures: captures}
+		}
+	}
+	return nil
+}
+
+// labelSpan returns the variable "turn" for span, or for within when span is empty.
+func (a *analyzer) labelSpan(span, within pattern.Span) []dialogue.Item {
+	if span.Length() == 0 {
+		span = within
+	}
+	label := turnStatement
+	if index := slices.IndexFunc(a.questions, func(q question) bool { return q.Overlaps(span) }); index >= 0 {
+		if label = turnQuestion; a.questions[index].kind == questionRequest {
+			label = turnRequest
+		}
+	}
+	if a.usesTerm {
+		return dialogue.NewLabelItems(label, turnTerm)
+	}
+	return dialogue.NewLabelItems(label)
+}

@@ -1,0 +1,183 @@
+package tutor
+
+import (
+	"cmp"
+	"slices"
+
+	"dilo.app/server/internal/lemma"
+	"dilo.app/server/internal/tutor/dialogue"
+	"dilo.app/server/internal/tutor/pattern"
+)
+
+// slotUpdate is the effect of an utterance on the slots.
+type slotUpdate struct {
+	// variables holds all slots and flags after the utterance, and changes only the items that it gave.
+	variables, changes dialogue.Variables
+	// newNames are the slots that received a value.
+	newNames      []string
+	removedItems  []dialogue.Item
+	isReplacement bool
+	// isEchoed reports a change that the tutor confirms.
+	isEchoed bool
+	spans    []pattern.Span
+}
+
+// mentionRank is the evidence that a mentioned value is meant for a slot.
+type mentionRank int
+
+const (
+	rankNone mentionRank = iota
+	rankVolunteered
+	rankExpected
+	rankCued
+)
+
+type slotMention struct {
+	pattern.Span
+	slot      *dialogue.Slot
+	value     *dialogue.Value
+	rank      mentionRank
+	isNegated bool
+}
+
+// listSlots returns the scene's slots, and the shared ones that they do not hide.
+func (c *conversation) listSlots() []*dialogue.Slot {
+	slots := slices.Clone(c.scene.Slots)
+	for _, shared := range c.script.Slots {
+		if !slices.ContainsFunc(slots, func(slot *dialogue.Slot) bool { return slot.Name == shared.Name }) {
+			slots = append(slots, shared)
+		}
+	}
+	return slots
+}
+
+func (a *analyzer) fillSlots() {
+	slots := a.listSlots()
+	// A shared slot can take the same words as a scene's slot.
+	mentions := slices.Concat(a.findMentions(slots[:len(a.scene.Slots)]), a.findMentions(slots[len(a.scene.Slots):]))
+	if len(mentions) > 0 && mentions[0].isNegated && mentions[0].slot.Name != a.step.Slot && a.polarity == polarityNo {
+		// "No sugar, please" does not answer another question with no.
+		a.polarity = ""
+	}
+	for _, slot := range slots {
+		own := slices.DeleteFunc(slices.Clone(mentions), func(m slotMention) bool { return m.slot != slot && m.slot.Of != slot.Name })
+		switch {
+		case len(own) == 0 || slot.Of != "":
+		case slot.IsMany:
+			a.fillItems(slot, own)
+		default:
+			a.fillSingleValue(slot, own)
+		}
+	}
+	for _, slot := range slots {
+		a.slots.isEchoed = a.slots.isEchoed || (len(a.slots.changes[slot.Name]) > 0 && !slot.Echo.IsEmpty())
+	}
+}
+
+// fillSingleValue takes the last affirmed value, so that a learner can correct themselves.
+func (a *analyzer) fillSingleValue(slot *dialogue.Slot, mentions []slotMention) {
+	for _, mention := range mentions {
+		current := a.slots.variables[slot.Name]
+		if !mention.isNegated {
+			items := []dialogue.Item{{Value: mention.value}}
+			a.slots.variables[slot.Name], a.slots.changes[slot.Name] = items, items
+			a.recordMention(mention)
+		} else if len(current) > 0 && current[0].Say == mention.value.Say {
+			a.slots.variables[slot.Name] = nil
+		}
+	}
+}
+
+func (a *analyzer) recordMention(mention slotMention) {
+	a.slots.newNames = append(a.slots.newNames, mention.slot.Name)
+	a.slots.spans = append(a.slots.spans, mention.Span)
+}
+
+// findMentions returns the values that fill slots, in order. Of overlapping ones, the longest wins, then the best ranked.
+func (a *analyzer) findMentions(slots []*dialogue.Slot) []slotMention {
+	var candidates []slotMention
+	for _, slot := range slots {
+		for _, match := range slot.FindValues(a.input, slot.Name == a.step.Slot) {
+			mention := slotMention{Span: match.Span, slot: slot, value: a.script.ResolveCapture(match.Captures[0]), isNegated: match.IsNegated}
+			mention.rank = a.rankMention(mention)
+			candidates = append(candidates, mention)
+		}
+	}
+	slices.SortStableFunc(candidates, func(a, b slotMention) int { return cmp.Or(b.Length()-a.Length(), int(b.rank-a.rank)) })
+	var mentions []slotMention
+	var spans []pattern.Span
+	for _, candidate := range candidates {
+		// A slot that needs a cue and has none leaves its words to the other slots.
+		if !overlapsAny(candidate.Span, spans) && (candidate.rank > rankNone || candidate.slot.Cue.IsEmpty()) {
+			mentions, spans = append(mentions, candidate), append(spans, candidate.Span)
+		}
+	}
+	slices.SortFunc(mentions, func(a, b slotMention) int { return a.Start - b.Start })
+
+	// One accepted value carries the other uncued values of a task turn, and so does a turn of values only.
+	isTask := a.step.Kind != dialogue.StepSmallTalk
+	acceptsAll := (isTask && a.isFragment(spans)) || slices.ContainsFunc(mentions, func(m slotMention) bool {
+		return m.rank == rankVolunteered || (isTask && m.rank > rankNone)
+	})
+	return slices.DeleteFunc(mentions, func(m slotMention) bool {
+		return m.rank == rankNone && (!acceptsAll || a.isInInquiry(m.Span))
+	})
+}
+
+func (a *analyzer) rankMention(mention slotMention) mentionRank {
+	slot := mention.slot
+	isExpected := slot.Name == a.step.Slot || slices.Contains(a.step.Accepts, slot.Name)
+	if a.isInInquiry(mention.Span) && (!isExpected || !a.isProposal(mention.Span)) {
+		return rankNone
+	}
+	rank := rankNone
+	if slot.Cue.IsEmpty() && a.followsWish(mention.Span) {
+		rank = rankVolunteered
+	}
+	for _, cue := range slot.Cue.FindAffirmed(a.input) {
+		index := slices.IndexFunc(cue.Captures, func(capture pattern.Capture) bool { return capture.Name == slot.List })
+		if index < 0 {
+			rank = rankVolunteered
+		} else if cue.Captures[index].Span == mention.Span {
+			return rankCued
+		}
+	}
+	if isExpected {
+		return rankExpected
+	}
+	return rank
+}
+
+// followsWish reports a wish, request or change of mind before span. In small talk it must be
+// adjacent, so that "I want to visit Colombia for its coffee" orders nothing.
+func (a *analyzer) followsWish(span pattern.Span) bool {
+	const maxTaskDistance = 5
+	for _, phrases := range []dialogue.Phrases{a.cues.Want, a.cues.Request, a.cues.Replacement, a.cues.Addition, a.cues.Removal} {
+		for _, cue := range phrases.FindAll(a.input) {
+			if cue.Start > span.Start {
+				continue
+			}
+			between := a.input.Tokens[min(cue.End, span.Start):span.Start]
+			isAdjacent := !slices.ContainsFunc(between, func(token pattern.Token) bool {
+				return token.CanBe(lemma.Preposition) && !token.CanBe(lemma.Article) || token.IsContentWord() && token.CanBe(lemma.Verb, lemma.Noun)
+			})
+			if len(between) <= maxTaskDistance && (isAdjacent || a.step.Kind != dialogue.StepSmallTalk) {
+				return true
+			}
+		}
+	}
+	return false
+}
+
+// isFragment reports that the statements of the turn have no verb or predicate outside spans.
+func (a *analyzer) isFragment(spans []pattern.Span) bool {
+	for _, q := range a.questions {
+		if q.kind == questionInquiry {
+			spans = append(slices.Clip(spans), q.Span)
+		}
+	}
+	return !slices.ContainsFunc(a.listTokensOutside(spans), func(token *pattern.Token) bool {
+		return token.Is("i", "we", "is", "es") ||
+			(token.IsContentWord() && token.CanBe(lemma.Verb, lemma.Adjective) && !token.CanBe(lemma.Noun, lemma.Adverb, lemma.Numeral))
+	})
+}

@@ -1,0 +1,169 @@
+# Phrases that any pattern can use, as in "<want> ... bill".
+classes:
+  want: >-
+    i/we [also/just/really/only/still] want/wanted/need/fancy/prefer [to] [have/get/order/take/try/buy/book/add],
+    i/we would/will [also/just/really] like/love/prefer/rather [to] [have/get/order/take/try/buy/book/add],
+    i/we/he/she/they will [also/just] (have/take/get/try/do/go for/go with),
+    (i am/we are) (going to have/going to need/going to take/going to get/going to go for/looking for/looking to buy/in the mood for),
+    give/get/bring/make me/us, let me/us get/have/try, ^ want/need/add, i feel like
+    | quiero/queremos/quería/queríamos/querría/quisiera/quisiéramos/necesito/necesitamos/necesitaría/prefiero/preferimos/preferiría/deseo/busco/buscaba
+    [pedir/tomar/comer/beber/probar/comprar/reservar/ordenar/tener],
+    me/nos gustaría/apetece/encantaría [pedir/tomar/comer/beber/probar/comprar/reservar/ordenar/tener],
+    voy/vamos a pedir/tomar/querer/probar/llevar, tomaré, tomaremos, pediré, estoy buscando, me quedo con, me llevo,
+    ponme, póngame, pónganos, ponnos, dame, deme, denos, tráeme, tráigame, tráiganos, para mí, ^ yo querer, ^ querer, añada, añade
+  canI: >-
+    can/could/may i/we, (is it/would it be) possible [to], is it okay if/to, do you mind if, am i allowed to
+    | ^ [yo] [me/lo/la/le] puedo/podemos/podríamos, ^ podría, ^ se puede/podría, ^ es/sería posible
+  canYou: >-
+    can/could/will you, would you mind/please/bring/give/make/add/put
+    | ^ [usted/tú] [me/nos] [lo/la/los/las] puede/podría/pueden/podrían, me/nos [lo/la] puede/podría, le/te importa/importaría
+  haveYou: >-
+    do you [guys/also/still] have/sell/serve/offer/do/carry, have you [got], ^ you have/got, is/are there, got any
+    | tiene/tienen/tenéis/tendría/tendrían/hay/queda/quedan/venden/sirven/ofrecen
+  howMuch: >-
+    how much, what is the price/cost/total/damage, what/the price, what do/does ... cost, what do i/we owe
+    | cuánto cuesta/cuestan/costaría/vale/valen/es/son/sería/será/sale/cobran, cuánto [le/te] debo/debemos, qué [le/te] debo, qué/el precio,
+    cuánto tengo que pagar, a cuánto está/están
+  whereIs: >-
+    where, how do/can i get to, which way, looking for | dónde, cómo llego/voy, cómo se llega/va, busco, buscando
+  iAm: >-
+    i am [feeling/getting], i feel, i have been [feeling], we are | estoy, estamos, me siento/encuentro, ando, soy
+  very: >-
+    very, really, so, too, quite, pretty, super, a bit, a little [bit], kind of, extremely, just, still, also
+    | muy, mucho, mucha, tan, bastante, súper, un poco, un poquito, algo, demasiado, realmente
+  a: a, an, one, some, the, any | un, una, unos, unas, el, la, los, las, algún, alguna
+  relative: >-
+    mother, mom, mum, father, dad, parent, brother, sister, son, daughter, child, kid, baby, wife, husband, partner, boyfriend, girlfriend,
+    grandmother, grandma, granny, grandfather, grandpa, grandparent, uncle, aunt, cousin, nephew, niece, [best] friend, family
+    | madre, mamá, padre, papá, hermano, hermana, hijo, hija, niño, niña, bebé, mujer, esposa, esposo, marido, pareja, novio, novia,
+    abuela, abuelo, abuelita, abuelito, tío, tía, primo, prima, sobrino, sobrina, [mejor] amigo/amiga, familia
+
+lists:
+  questionWord:
+    - { say: why | por qué }
+    - { say: what | qué, also: "which | cuál, cuáles" }
+    - { say: where | dónde, also: "- | adónde" }
+    - { say: when | cuándo }
+    - { say: who | quién }
+    - { say: how | cómo, also: "- | cuánto, cuánta" }
+
+cues:
+  # The answers to a yes-or-no question, at the start of a turn. The longest match wins.
+  yes: >-
+    yes, yeah, yea, yep, yup, sure, of course, certainly, definitely, absolutely, exactly, correct, indeed, why not, no problem, go ahead, go on,
+    (that is/you are) right/correct/true, i do/did/am/have/would/will/can $, i think/guess/hope so, i would love/like (to/that/it/one) $,
+    i [really] love/like it/them/that, [that/it] sounds good/great/nice/fine/perfect/lovely, that would be good/great/nice/fine/perfect/lovely, that works,
+    ^ always/sometimes/often/usually $, ^ (a lot/very much/a little/a bit/all the time/every day) $
+    | sí, claro, por supuesto, desde luego, cómo no $, por qué no $, exacto, correcto, eso es $, así es, efectivamente, sip, adelante, venga $, dale $,
+    creo/supongo/espero que sí, no hay problema, sin problema, me encanta/encantan/encantaría $, me gusta/gustan [mucho] $,
+    me parece/viene/va [muy] bien/perfecto/genial, suena [muy] bien, ^ (siempre/a veces/a menudo/mucho/un poco/todos los días) $
+  # These mean yes only when they are the whole turn.
+  weakYes: >-
+    okay, alright, all right, please, great, perfect, fine, deal, good idea, (that is/it is) fine/okay/good/great/perfect
+    | vale, bueno, de acuerdo, ok, okay, por favor, perfecto, genial, [está] [muy] bien, buena idea
+  no: >-
+    no, nope, nah, never, nothing [else], none, not (really/at all/yet/now/today/much/often/very/for me/anymore/right now), (of course/absolutely/definitely/certainly/maybe/probably/better) not,
+    i/we [really] do/did/have/would/will/can not [think so], i am not $, i [have] never, i hate it/them/that, i am good/fine/okay thanks/thank, that is all/it/everything,
+    that will be all, i would rather not, maybe (later/next time), i will pass, hardly ever, rarely
+    | [yo] no, nunca, nada [más], ninguno, ninguna, tampoco, qué va, para nada, (claro/creo/por supuesto) que no, mejor/todavía/aún/ahora/hoy no, (por ahora/de momento/la verdad es que/la verdad/a mí) no,
+    [eso] es todo, así está bien, casi nunca, en absoluto
+  unsure: >-
+    i [really/still] do not [really] know/remember [yet], [i am] not [really] sure, [i have] no idea, ^ maybe/perhaps $, it depends, i can not decide/remember, i have not decided, hard to say
+    | [yo/todavía/aún] no [lo] sé $, no sé qué/cuál/si, no estoy seguro/segura, [no tengo] ni idea, no tengo idea, ^ (quizás/quizá/tal vez/a lo mejor/puede ser) $, depende, no me acuerdo, no recuerdo
+
+  # A question starts at one of these. A request asks for an action, so its values fill slots.
+  request: >-
+    <canI>, can/could/will/would you [please/also] get/give/bring/make/add/put/change/do/book/send/swap/take/leave/hold/heat/warm, how about <a>
+    | <canI>, ^ [me/nos] [lo/la] puede/podría poner/dar/traer/hacer/cambiar/añadir/ponerme/darme/traerme/hacerme/cambiarme/preparar/calentar,
+    me/nos [lo/la/los/las] pone/trae/cobra/cambia/pondría/daría/traería/regala/prepara/calienta, me/nos da/das (<a>/<number>/otro/otra)
+  openQuestion: >-
+    ^ [at/in/from/for/to/with/on/until] what/where/when/why/who/which/how/whose, what/where/when/why/how is/are/was/were/do/does/did/can/could/should/would/will,
+    how much/many/long/far/often [<word>] is/are/do/does/did/will/would/can, what (time/kind of/type of/sort of) [<word>] is/are/do/does/did/will/can,
+    ^ tell me, [can/could] you tell me, i (want/would like/need/wanted) to know/ask, i (wonder/was wondering)
+    | ^ [a/de/en/con/por/para/desde/hasta] qué/cómo/quién/quiénes, ^ [desde/hasta/para] cuándo <word> [<word>] [<word>] [<word>] $, [a/de/en/por] dónde/adónde/cuál/cuáles/cuánto/cuánta, [a] qué hora, qué tipo/clase de,
+    qué me/nos recomienda/aconseja/sugiere, cómo (se llama/te llamas/puedo/llego), ^ dime/dígame/cuéntame/cuénteme/háblame/hábleme, me puede/podría decir, puede/podría decirme,
+    (quiero/quería/quisiera/necesito/me gustaría) saber/preguntar, ^ tú/usted qué/cómo/cuándo
+  question: >-
+    do/did/are/were/have/can/could/would/will/should [not] you/they, do/did/should/shall/must/will/am i/we, ^ are we, does/is/was/will [not] it/there/he/she, are there, does this/that/the/your,
+    ^ is/are/was/were/does/has [not] <word>, is/are your, ^ you like/have/know/got, ^ any <noun>, ^ will/do/did/can the/this/that/these/my/your
+    | ^ [a ti/a usted/tú/usted] [no] te/le gusta/gustan/gustaría/gustó/interesa/parece/apetece, ^ [tú] [no] [me/te/lo/la] <secondPersonVerb>, ^ [tú] [no] tienes/eres/estás/puedes/sabes/conoces/has/vas/ves/lees/crees/hablas/trabajas/cocinas/juegas,
+    ^ [usted/ustedes] tienen/tenéis/tendría/aceptan/acepta/admiten/venden/sirven/abren/cierran/hacen/ofrecen/conoce/incluye, ^ usted <verb>, ^ <verb> usted, <canYou>,
+    te gusta/gustan, me recomienda, hay algún/alguna, ^ sabe si
+  # In speech these can also start a statement. They are answered when a rule matches, and never deferred.
+  weakQuestion: >-
+    - | ^ cuándo, ^ [no] hay/tiene/es/son/está/están/lleva/llevan/viene/queda/quedan/debo/va/hace, ^ tengo que, ^ <a> <noun> [de <noun>] tiene/lleva/llevan/incluye/viene, ^ <a> <noun> está incluido/incluida
+  # Outside a mission, these more often tell than ask, and count as weak.
+  rolePlayQuestion: ^ you know/have/got | le gusta/gustan/gustaría/gustó/parece, ^ puedo/podemos/puede/pueden/podría/tienen/hacen/conoce, me da, hay algún/alguna, es posible
+  # These end where they end, so that a statement can follow without a pause.
+  completeQuestion: >-
+    how are you [doing] [today], how is (it going/your day/everything/life) [going], how was your day/weekend, how have you been, what is up, how do you do $
+    | cómo (estás/está usted/te va/le va/andas) [tú] [hoy], cómo está $, qué tal (estás/está usted/tu día/su día/el día/todo), qué tal $, hola qué tal, hola cómo está
+  returnQuestion: >-
+    and you/yours/yourself $, what/how about you/yours/yourself $, ^ you $, what is yours, ^ do/are/have you $
+    | y [a/para] tú/ti/usted/vos $, y el/la tuyo/tuya/suyo/suya $, y tú/usted qué [tal] $
+  notQuestion: >-
+    what a/an, how nice/lovely/cool/sad/interesting/strange/funny/wonderful/awful $, ^ when/what/where/how i/we/he/she/they/my, ^ when it/the, ^ which is/was/means why/good/great/nice/very/really/a, ^ which was/means, ^ you know $, ^ tell me $,
+    i/we/they do/did/have/can/could/would/will/should/am/are, problem/thing/truth/reason/point/that/this/here is, ^ is/was [not] <very>/good/nice/okay/fine/great/bad/cold/hot/a/my/for/because/difficult/easy/important/better,
+    ^ have a/an, (that is/this is/not know/not sure/no idea) what/where/when/why/who/how/which
+    | qué bien/bueno/buena/rico/rica/pena/lástima/suerte/bonito/bonita/guay/interesante/caro/cara/raro/horror/mal/asco/amable/lindo/divertido/va/sí/no/tenga/tengas/genial/alegría/susto/casualidad/calor/frío,
+    ^ que te/le vaya, ^ como (<a>/en/con/mucho/mucha/poco/siempre/de/a/yo/quiera/<noun> $), ^ cuando [yo/no] era/tenía/estaba/estoy/como/camino/hace/llueve/fui/termine,
+    tan <word> como, ^ como soy/estoy, sino/desde/ojalá que, hasta que <verb>, porque/aunque [no/me/le/te] <verb>, ^ que (<a>/él/ella/yo/todo/mi), ^ estas (son/<noun>), me gustas/haces, puede ser <adjective>, en cuanto,
+    <noun> donde, el/la/lo/los/las cual/cuales, (no sé/seguro de/segura de) qué/dónde/cuál/cuánto/cómo/cuándo, tienes razón, eres muy/un/una/la/genial, unos/unas cuantos/cuantas
+  tagQuestion: >-
+    can you do that, is that okay/possible/alright/fine, would that be okay/possible, okay $, right $, you know $, please $, is it possible $
+    | vale $, verdad $, no $, sabe $, puede ser $, es/sería posible $, está bien $, de acuerdo $
+  opinionQuestion: >-
+    do you [not] [also/really/ever] like/love/enjoy/play/watch/follow/read/listen/cook/travel/practice/do/go, ^ you like, what do you think, are you (into/a fan/interested), your opinion, how do you feel about
+    | te/le gusta/gustan/encanta/interesa/interesan, qué piensa/opina, qué te/le parece/parecen, juegas/practicas/escuchas/lees/ves/cocinas/viajas/haces, tu/su opinión
+  favoriteQuestion: >-
+    your favorite, what/which/who ... do you like/prefer/love/enjoy/recommend/suggest/watch/play/listen/read, recommend/suggest [me] <a>, any recommendation/suggestion
+    | tu/su/tus/sus ... favorito/favorita/preferido/preferida, qué/cuál/cuáles ... (te gusta/te gustan/le gusta/le gustan/prefiere/recomienda/escuchas/ves/lees/practicas), me recomienda, recomendarme, recomendar
+  # Luna answers a question with a step's "self" when both have the same question word and, apart from light words, the same content words.
+  interrogative: ^ [at/in/for/with] <questionWord> | ^ [a/de/en/con/tú/usted] <questionWord>
+  lightWord: >-
+    be+, do+, have+, got, like, favorite, usually, normally, really, ever, also, kind, type, sort, most
+    | ser+, estar+, haber+, tener+, gustar+, soler+, favorito, favorita, preferido, preferida, normalmente, también, tipo, clase, más, vez
+  firstPerson: i, we, my | yo, mi, mis, puedo, debo, tengo
+  # A statement ends the question before it, unless a subordinator precedes it.
+  statement: >-
+    ^ i/we <verb>, ^ my <word> is/are, because, ^ but | quiero/quería/quisiera/necesito/soy/estoy/tengo/prefiero, me llamo/gusta/gustaría/encanta, ^ yo/porque/pero, es que
+  subordinator: >-
+    if, that, when, where, what, how, which, who, whether, before, after, until, while, think, time, much, long, because
+    | si, que, cuando, donde, como, cuanto, cual, quien, hora, tiempo, días, veces, porque
+
+  # A wish lets the learner give a value that no step expects.
+  want: <want>, ^ just/only, my <relative> (wants/would like/will have), make it/that/them | <want>, ^ solo/solamente, mi <relative> quiere/tomará, que sea/sean
+  replacement: >-
+    instead, actually, make that/it <a>, change [it/that/my order] to/for, changed my mind, on second thought, i mean, i meant, i said, switch, would rather, no wait, sorry no, no sorry
+    | mejor, en vez, en lugar, en realidad, cambiar/cambio/cambie/cámbielo/cámbiamelo/cambiarlo [<a> <word>] por/a, cambiado/cambié de idea/opinión, quiero decir, digo, he dicho, dije, no espere/espera
+  addition: another, one more, also, too $, as well, add, for my <relative>, for him/her | otro, otra, también, además, más $, añadir, añada, para mi <relative>, para él/ella $
+  removal: cancel, forget, remove, do not want/need, no longer | cancele, cancela, cancelar, quite, quita, olvide, no quiero/necesito
+  # Directly before a detail, these stand for one of several items: "one with oat milk".
+  itemPronoun: >-
+    (one [of them/of those]/another [one]/the other [one]/the first [one]/the second [one]) [with/without/no]
+    | (uno/otro/otra/una de ellas/uno de ellos/el primero/el segundo) [con/sin]
+  container: >-
+    [cup/glass/bottle/mug/piece/slice/order/portion/shot/pair] of [the/your/those] | taza/vaso/botella/trozo/porción/ración/pedazo/par de
+  # Between a frame and a topic, these show that the activity is somebody else's.
+  otherPerson: >-
+    he, she, they, his, her, their, you, your, people, my <relative> | él $, ella, ellos, ellas, su, sus, tu, tus, gente, mi/mis <relative>
+
+  # A goodbye counts only at the end of a turn.
+  goodbye: >-
+    goodbye, [good/bye] bye [for now], see you [later/soon/tomorrow/next time/next week/around], good night, talk [to you] later/soon, have a good/nice/great/lovely day/one/evening/night/weekend, ^ take care,
+    i (have to/have got to/got to/need to/must/should) go/leave [now], i want to (stop/finish/hang up) [now], end the call
+    | adiós, chao, chau, ciao, hasta (luego/pronto/mañana/la próxima/la vista/otro día), nos vemos [pronto/mañana/luego], que tenga [un] buen día, ^ cuídate/cuídese,
+    me tengo que ir [ya/ahora], tengo que irme/colgar [ya/ahora], ^ [ya] me voy [ya], terminar la llamada
+  proposeTopic: >-
+    (can we/could we/shall we/let us/want to/like to/love to/prefer to/rather/why do not we/why do we not/we can/we could/^) [just/please] (talk/speak/chat/talking/chatting) [a bit/a little/more] about,
+    (can we/let us/want to/like to) discuss, a conversation/chat about
+    | (podemos/podríamos/quiero/quisiera/quería/prefiero/preferiría/gustaría/vamos a/^) hablar/charlar/conversar/platicar [un poco/más/mejor] de/sobre, hablemos/hablamos [mejor] de/sobre, una conversación/charla sobre
+  changeTopic: >-
+    change [the] topic/subject, talk/speak about (something else/something different/other things/another thing), another/different/other/next/new topic/subject, do not want to talk/speak about,
+    rather not talk/say, ask me something else, next question, stop asking [me] about
+    | cambiar/cambiemos/cambia/cambiamos de/el tema, hablar/hablemos/hablamos de (otra cosa/algo diferente/algo más), otro tema, no quiero hablar de/sobre, prefiero no hablar, pregúntame otra cosa, siguiente pregunta
+  declineWords: >-
+    drop/skip/forget/stop/leave [about/with] the/these/my word/vocabulary/list, no more words/vocabulary, (can we/let us/want to/rather/like to) just talk/chat $, just want to talk/chat $,
+    do not want to practice/study/learn/use/do ... word/vocabulary, enough [with the] words/vocabulary, tired of [the/these] words
+    | dejar/dejemos/deja/dejamos/olvida/olvidar/saltar [de] la/las/el palabra/lista/vocabulario, no más palabras, solo [quiero] hablar/charlar/conversar $, simplemente hablar/charlar,
+    no quiero [practicar/estudiar/repasar/usar] [más/las/estas/el] palabras/vocabulario, basta de palabras/vocabulario

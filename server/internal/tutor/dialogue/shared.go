@@ -1,0 +1,103 @@
+package dialogue
+
+// Shared is the merged files of the directory "shared". It applies in every scene, after the scene's own Content.
+type Shared struct {
+	Content   `yaml:",inline"`
+	Cues      Cues      `yaml:"cues"`
+	Frames    []*Frame  `yaml:"frames"`
+	Responses Responses `yaml:"responses"`
+	Prompts   Prompts   `yaml:"prompts"`
+}
+
+// Frame is the learner's relation to a topic, such as liking it or planning it.
+type Frame struct {
+	ID    string  `yaml:"id"`
+	Match Phrases `yaml:"match"`
+	// MatchAfter holds the phrases that follow the topic: "... is my favorite".
+	MatchAfter Phrases `yaml:"matchAfter"`
+	// Say can be empty. The frame then applies only to topics that have their own reaction to it.
+	Say          Wording `yaml:"say"`
+	RejectsTopic bool    `yaml:"rejects"`
+	ShowsHobby   bool    `yaml:"hobby"`
+}
+
+// Cues are the phrases that the engine itself looks for. shared/cues.yaml describes each.
+type Cues struct {
+	Yes              Phrases `yaml:"yes"`
+	WeakYes          Phrases `yaml:"weakYes"`
+	No               Phrases `yaml:"no"`
+	Unsure           Phrases `yaml:"unsure"`
+	Question         Phrases `yaml:"question"`
+	WeakQuestion     Phrases `yaml:"weakQuestion"`
+	RolePlayQuestion Phrases `yaml:"rolePlayQuestion"`
+	OpenQuestion     Phrases `yaml:"openQuestion"`
+	CompleteQuestion Phrases `yaml:"completeQuestion"`
+	NotQuestion      Phrases `yaml:"notQuestion"`
+	TagQuestion      Phrases `yaml:"tagQuestion"`
+	ReturnQuestion   Phrases `yaml:"returnQuestion"`
+	OpinionQuestion  Phrases `yaml:"opinionQuestion"`
+	FavoriteQuestion Phrases `yaml:"favoriteQuestion"`
+	Interrogative    Phrases `yaml:"interrogative"`
+	LightWord        Phrases `yaml:"lightWord"`
+	FirstPerson      Phrases `yaml:"firstPerson"`
+	Statement        Phrases `yaml:"statement"`
+	Subordinator     Phrases `yaml:"subordinator"`
+	Request          Phrases `yaml:"request"`
+	Want             Phrases `yaml:"want"`
+	Replacement      Phrases `yaml:"replacement"`
+	Addition         Phrases `yaml:"addition"`
+	Removal          Phrases `yaml:"removal"`
+	ItemPronoun      Phrases `yaml:"itemPronoun"`
+	Container        Phrases `yaml:"container"`
+	OtherPerson      Phrases `yaml:"otherPerson"`
+	Goodbye          Phrases `yaml:"goodbye"`
+	ProposeTopic     Phrases `yaml:"proposeTopic"`
+	ChangeTopic      Phrases `yaml:"changeTopic"`
+	DeclineWords     Phrases `yaml:"declineWords"`
+}
+
+// Responses are the lines that the engine itself says. shared/responses.yaml describes each.
+type Responses struct {
+	Acknowledgement Wording `yaml:"acknowledgement"`
+	Confirmation    Wording `yaml:"confirmation"`
+	Replacement     Wording `yaml:"replacement"`
+	Removal         Wording `yaml:"removal"`
+	Unsure          Wording `yaml:"unsure"`
+	UnknownQuestion Wording `yaml:"unknownQuestion"`
+	NotUnderstood   Wording `yaml:"notUnderstood"`
+	OtherLanguage   Wording `yaml:"otherLanguage"`
+	NotHeard        Wording `yaml:"notHeard"`
+	Repeat          Wording `yaml:"repeat"`
+	Slower          Wording `yaml:"slower"`
+	Lost            Wording `yaml:"lost"`
+	SkipStep        Wording `yaml:"skipStep"`
+	Suggestion      Wording `yaml:"suggestion"`
+	Meaning         Wording `yaml:"meaning"`
+	Translation     Wording `yaml:"translation"`
+	Example         Wording `yaml:"example"`
+	Definition      Wording `yaml:"definition"`
+	UnknownTerm     Wording `yaml:"unknownTerm"`
+	Silence         Wording `yaml:"silence"`
+	TimeLimit       Wording `yaml:"timeLimit"`
+	FarewellHint    Wording `yaml:"farewellHint"`
+	TopicGreeting   Wording `yaml:"topicGreeting"`
+	NoMatchGreeting Wording `yaml:"noMatchGreeting"`
+	AcceptTopic     Wording `yaml:"acceptTopic"`
+	ChangeTopic     Wording `yaml:"changeTopic"`
+	NewTopic        Wording `yaml:"newTopic"`
+	ResumeMission   Wording `yaml:"resumeMission"`
+	DeclineWords    Wording `yaml:"declineWords"`
+	HiddenTerm      Wording `yaml:"hiddenTerm"`
+	ShortAnswers    Wording `yaml:"shortAnswers"`
+	LessonWord      Wording `yaml:"lessonWord"`
+	LessonEnd       Wording `yaml:"lessonEnd"`
+}
+
+// Prompts are the steps that the engine itself asks. shared/prompts.yaml describes each.
+type Prompts struct {
+	GoodbyeCheck *Step   `yaml:"goodbyeCheck"`
+	ChooseTopic  *Step   `yaml:"chooseTopic"`
+	UnknownTopic *Step   `yaml:"unknownTopic"`
+	Invitations  []*Step `yaml:"invitations"`
+	Lessons      []*Step `yaml:"lessons"`
+}

@@ -1,0 +1,151 @@
+package pattern
+
+import (
+	"slices"
+
+	"dilo.app/server/internal/language"
+)
+
+// maxTokenCount bounds the matching time. Later tokens of a turn are ignored.
+const maxTokenCount = 100
+
+// Input is an analyzed turn. It caches matches, so it must not be used concurrently.
+type Input struct {
+	Lang   language.Code
+	Tokens []Token
+
+	numbersByStart map[int]number
+	classMatches   map[classPosition][]Match
+}
+
+type classPosition struct {
+	class *Class
+	start int
+}
+
+// Span is a half-open range of token indexes.
+type Span struct{ Start, End int }
+
+// Overlaps reports whether the spans share a token.
+func (s Span) Overlaps(other Span) bool {
+	return max(s.Start, other.Start) < min(s.End, other.End)
+}
+
+// Length returns the number of tokens.
+func (s Span) Length() int {
+	return s.End - s.Start
+}
+
+// Match is one occurrence of a pattern.
+type Match struct {
+	Span
+	// WordCount is the number of tokens that the pattern names, which excludes gaps and parts of speech.
+	WordCount int
+	Captures  []Capture
+	// IsNegated reports that the match starts in the scope of a negator.
+	IsNegated bool
+}
+
+// Capture is the part of a Match that one "<name>" matched.
+type Capture struct {
+	Span
+	Name string
+	// Class is nil for a built-in class, which sets Text, and Number for "<number>".
+	Class       *Class
+	MemberIndex int
+	Text        string
+	Number      int
+	Captures    []Capture
+}
+
+// NewInput analyzes text. speller can be nil.
+func NewInput(lang language.Code, text string, speller *Speller) *Input {
+	tokens := tokenizeText(lang, text)
+	if speller != nil {
+		speller.correctTokens(lang, tokens)
+	}
+	markClauses(lang, tokens)
+	markNegations(lang, tokens)
+	return &Input{Lang: lang, Tokens: tokens, numbersByStart: findNumbers(lang, tokens), classMatches: map[classPosition][]Match{}}
+}
+
+// GetSpan returns the span of all tokens.
+func (i *Input) GetSpan() Span {
+	return Span{End: len(i.Tokens)}
+}
+
+// GetLastSentence returns the span of the last sentence.
+func (i *Input) GetLastSentence() Span {
+	span := i.GetSpan()
+	for index := range i.Tokens {
+		if i.Tokens[index].StartsSentence {
+			span.Start = index
+		}
+	}
+	return span
+}
+
+// FindAll returns the non-empty matches of pattern inside span, including negated ones, ordered by start.
+func (i *Input) FindAll(pattern *Pattern, span Span) []Match {
+	var matches []Match
+	for start := span.Start; start < span.End; start++ {
+		for _, operands := range pattern.phrases {
+			matches = append(matches, operands.matchAt(i, start, span)...)
+		}
+	}
+	return matches
+}
+
+// FindClass returns the matches of every member of class. Each has one Capture.
+func (i *Input) FindClass(class *Class) []Match {
+	return i.FindAll(&Pattern{phrases: []phrase{{&referenceNode{class: class}}}}, i.GetSpan())
+}
+
+// FindNumberBefore returns the number whose last token precedes the token index end.
+func (i *Input) FindNumberBefore(end int) (value int, found bool) {
+	for _, number := range i.numbersByStart {
+		if number.end == end {
+			return number.value, true
+		}
+	}
+	return 0, false
+}
+
+// SelectLongest returns the first of the matches with the highest WordCount.
+func SelectLongest(matches []Match) (Match, bool) {
+	if len(matches) == 0 {
+		return Match{}, false
+	}
+	return slices.MaxFunc(matches, func(a, b Match) int { return a.WordCount - b.WordCount }), true
+}
+
+// matchAt anchors the first operand at start, and searches span for the others.
+func (p phrase) matchAt(input *Input, start int, span Span) []Match {
+	var matches []Match
+	for _, match := range p[0].matchAt(input, start) {
+		if match.Length() > 0 && match.End <= span.End {
+			match.IsNegated = input.Tokens[start].IsNegated
+			matches = append(matches, match)
+		}
+	}
+	if len(matches) == 0 || len(p) == 1 {
+		return matches
+	}
+	rest, found := SelectLongest(input.FindAll(&Pattern{phrases: []phrase{p[1:]}}, span))
+	if !found {
+		return nil
+	}
+	for index, match := range matches {
+		matches[index] = joinMatches(match, rest)
+	}
+	return matches
+}
+
+func joinMatches(a, b Match) Match {
+	return Match{
+		Span:      Span{Start: min(a.Start, b.Start), End: max(a.End, b.End)},
+		WordCount: a.WordCount + b.WordCount,
+		Captures:  slices.Concat(a.Captures, b.Captures),
+		IsNegated: a.IsNegated || b.IsNegated,
+	}
+}

@@ -1,0 +1,78 @@
+package tutor
+
+import (
+	"slices"
+	"strings"
+
+	"dilo.app/server/api"
+	"dilo.app/server/internal/lemma"
+	"dilo.app/server/internal/tutor/dialogue"
+)
+
+// verbatimWording says a text that is not a template.
+var verbatimWording = dialogue.NewWording(dialogue.Line{English: "{hint}", Spanish: "{hint}"})
+
+// renderReply is the last stage of a turn. It words selected for the call's band, language and register.
+func (c *conversation) renderReply(selected action) Reply {
+	var lines []dialogue.Line
+	for _, line := range selected.lines {
+		lines = append(lines, c.renderLine(line))
+	}
+	text := dialogue.JoinLines(slices.Compact(lines)...)
+	reply := Reply{
+		Text:            text.Text(c.Language),
+		IsGoodbye:       selected.endsCall,
+		PromptedTerm:    selected.promptedTerm,
+		ExpectedPhrases: c.listExpectedPhrases(selected),
+		Help:            Help{Language: getOtherLanguage(c.Language), Translation: text.Translation(c.Language)},
+	}
+	for _, source := range selected.hints {
+		line := c.renderLine(source)
+		if line.IsEmpty() {
+			continue
+		}
+		hint := api.Hint{Text: line.Text(c.Language)}
+		if translation := line.Translation(c.Language); translation != hint.Text {
+			hint.Translation = &translation
+		}
+		reply.Help.Hints = append(reply.Help.Hints, hint)
+	}
+	return reply
+}
+
+func (c *conversation) renderLine(line selectedLine) dialogue.Line {
+	return line.wording.SelectLine(c.band, line.variantIndex).SelectRegister(c.scene.IsFormal).Render(line.variables)
+}
+
+// listExpectedPhrases lists every value of the expected slots and of their details, so that both sides of a choice are equally likely.
+func (c *conversation) listExpectedPhrases(selected action) []string {
+	if selected.step == nil {
+		return nil
+	}
+	var lines []dialogue.Line
+	for _, hint := range selected.hints {
+		lines = append(lines, c.renderLine(hint))
+	}
+	for _, goal := range selected.openGoals {
+		lines = append(lines, goal.Hint.ListLines(c.band)...)
+	}
+	lines = append(lines, c.script.Responses.ShortAnswers.ListLines(c.band)...)
+	names := append([]string{selected.step.Slot}, selected.step.Accepts...)
+	for _, slot := range c.listSlots() {
+		if slices.Contains(names, slot.Name) || (slot.Of != "" && slices.Contains(names, slot.Of)) {
+			for _, value := range slot.ListValues() {
+				lines = append(lines, value.Say.RenderFragment(nil))
+				if negated, found := value.Negate(); found {
+					lines = append(lines, negated.Say.RenderFragment(nil))
+				}
+			}
+		}
+	}
+	var phrases []string
+	for _, line := range lines {
+		if phrase := strings.Join(lemma.Tokenize(line.Text(c.Language)), " "); phrase != "" && !slices.Contains(phrases, phrase) {
+			phrases = append(phrases, phrase)
+		}
+	}
+	return phrases
+}

@@ -1,0 +1,92 @@
+package tutor
+
+import (
+	"slices"
+
+	"dilo.app/server/api"
+	"dilo.app/server/internal/language"
+	"dilo.app/server/internal/tutor/dialogue"
+	"dilo.app/server/internal/tutor/pattern"
+)
+
+// The score of each token that a phrase matches. A scene needs one of its own phrases or two related ones.
+const (
+	relatedScore       = 2
+	topicScore         = 3
+	sceneScore         = 5
+	proposedTopicScore = 6
+	minScenarioScore   = 3
+)
+
+// ScenarioMatch is what the built-in tutor plays for a custom scenario.
+type ScenarioMatch struct {
+	// Scenario is a scene, free talk for a topic, or empty when nothing matches.
+	Scenario  api.Scenario
+	MissionID string
+	Topic     Text
+}
+
+type scenarioCandidate struct {
+	scene   *dialogue.Scene
+	mission *dialogue.Mission
+	topic   *dialogue.Topic
+	score   float64
+}
+
+// MatchScenario matches the whole text of a custom scenario, in either language.
+func (b *Builtin) MatchScenario(text string) ScenarioMatch {
+	switch match := b.matchScenario(text); {
+	case match.scene != nil:
+		return ScenarioMatch{Scenario: api.Scenario(match.scene.Key), MissionID: formatMissionID(match.scene, match.mission)}
+	case match.topic != nil:
+		return ScenarioMatch{Scenario: api.ScenarioFreeTalk, Topic: match.topic.Name}
+	default:
+		return ScenarioMatch{}
+	}
+}
+
+func (b *Builtin) matchScenario(text string) scenarioCandidate {
+	input := b.script.NewInput(language.English, text)
+	if spanish := b.script.NewInput(language.Spanish, text); countUnknownTokens(spanish) < countUnknownTokens(input) {
+		input = spanish
+	}
+	best := scenarioCandidate{score: minScenarioScore - 1}
+	for _, scenario := range sceneOrder {
+		scene, found := b.script.Scenes[string(scenario)]
+		if !found || len(scene.Missions) == 0 || scene.NotAbout.Matches(input) {
+			continue
+		}
+		score := scorePhrases(input, scene.About)*sceneScore + scorePhrases(input, scene.Related)*relatedScore
+		if score > best.score {
+			best = scenarioCandidate{scene: scene, score: score}
+			best.mission = slices.MaxFunc(scene.Missions, func(a, b *dialogue.Mission) int {
+				return len(a.About.FindAll(input)) - len(b.About.FindAll(input))
+			})
+		}
+	}
+	weight := float64(topicScore)
+	if b.script.Cues.ProposeTopic.Matches(input) {
+		weight = proposedTopicScore
+	}
+	for _, topic := range b.script.Topics {
+		// A topic counts once, so that a scene's vocabulary does not outweigh the scene's name.
+		if score := min(1, scorePhrases(input, topic.Match)) * weight; score > best.score && !topic.Unless.Matches(input) {
+			best = scenarioCandidate{topic: topic, score: score}
+		}
+	}
+	return best
+}
+
+// scorePhrases counts the separate matches. A later one counts slightly less, because a description
+// names its setting first: "a hotel after a long flight".
+func scorePhrases(input *pattern.Input, phrases dialogue.Phrases) (score float64) {
+	const lossPerToken = 0.002
+	end := 0
+	for _, match := range phrases.FindAll(input) {
+		if match.Start >= end {
+			score += 1 - lossPerToken*float64(match.Start)
+		}
+		end = max(end, match.End)
+	}
+	return score
+}

@@ -1,0 +1,84 @@
+package tutor
+
+import (
+	"maps"
+	"slices"
+
+	"dilo.app/server/internal/tutor/dialogue"
+)
+
+// State is all that the built-in tutor knows about a call. A turn returns a new State and leaves
+// its input unchanged. The zero value is the start of a call.
+type State struct {
+	turnCount int
+	// variables holds the slots and flags.
+	variables dialogue.Variables
+
+	pending pendingStep
+	// suspendedStepIDs are unanswered task steps that another question replaced, oldest first.
+	suspendedStepIDs []string
+	steps            map[string]stepProgress
+	completedGoalIDs []string
+
+	topic currentTopic
+	// closedTopicIDs are the topics that were raised or rejected, which the tutor does not raise again.
+	closedTopicIDs []string
+
+	promptedTerms          []string
+	isWordPromptPostponed  bool
+	areWordPromptsDeclined bool
+
+	// useCounts is keyed by wording ID.
+	useCounts map[string]int
+	// lastLines is the last turn without help lines, for a repetition.
+	lastLines []selectedLine
+}
+
+type pendingStep struct {
+	id string
+	// term is the suggested word that the step elicits, or empty.
+	term string
+	// The counts are of consecutive learner turns that did not answer the step.
+	digressionCount, missCount, lostCount int
+}
+
+type stepProgress struct {
+	askCount int
+	isDone   bool
+	// deferralCount is the number of times that an open goal was set aside, last in the turn deferredAt.
+	deferralCount, deferredAt int
+}
+
+type currentTopic struct {
+	id      string
+	frameID string
+	// isRequested gives the topic priority over the mission.
+	isRequested   bool
+	questionCount int
+}
+
+func (s State) clone() State {
+	s.variables, s.steps, s.useCounts = maps.Clone(s.variables), maps.Clone(s.steps), maps.Clone(s.useCounts)
+	s.suspendedStepIDs, s.completedGoalIDs = slices.Clone(s.suspendedStepIDs), slices.Clone(s.completedGoalIDs)
+	s.closedTopicIDs, s.promptedTerms = slices.Clone(s.closedTopicIDs), slices.Clone(s.promptedTerms)
+	return s
+}
+
+// closeStep marks step as done. An open goal is only deferred.
+func (s State) closeStep(step *dialogue.Step) {
+	progress := s.steps[step.ID]
+	if step.Kind == dialogue.StepGoal {
+		progress.deferralCount, progress.deferredAt = progress.deferralCount+1, s.turnCount
+	} else {
+		progress.isDone = true
+	}
+	s.steps[step.ID] = progress
+}
+
+// isAnswered reports that step needs no asking: its goal is complete, its slot is known, or it is done.
+func (s State) isAnswered(step *dialogue.Step) bool {
+	if step.Kind == dialogue.StepGoal {
+		return slices.Contains(s.completedGoalIDs, step.Name)
+	}
+	return s.steps[step.ID].isDone || len(s.variables[step.Slot]) > 0
+}
