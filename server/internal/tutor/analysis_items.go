@@ -187,6 +187,23 @@ func (m slotMention) getDetailValue() (*dialogue.Value, bool) {
 	return m.value, true
 }
 
+// isRival reports that other affirms a value of the same single-valued slot.
+func (m slotMention) isRival(other slotMention) bool {
+	return other.slot == m.slot && !m.slot.IsMany && !other.isNegated
+}
+
+// replacesDetail keeps a specific value when the learner only repeats its general name: "oat milk" after "milk".
+func (m slotMention) replacesDetail(detail dialogue.Detail) bool {
+	switch {
+	case detail.SlotName != m.slot.Name:
+		return false
+	case detail.HasLabel(m.value.ID):
+		return m.isNegated || detail.ID == m.value.ID
+	default:
+		return !m.isNegated && !m.slot.IsMany
+	}
+}
+
 func (l *itemList) appendItem(item dialogue.Item) (index int) {
 	l.items, l.isChanged = append(l.items, item), append(l.isChanged, true)
 	return len(l.items) - 1
@@ -205,12 +222,12 @@ func (l *itemList) describeItem(index int, mentions []slotMention) {
 	item := &l.items[index]
 	l.isChanged[index] = true
 	for _, mention := range mentions {
+		// A negation beside a value of the same slot is only a contrast: "oat milk, not whole milk".
+		if mention.isNegated && !mention.slot.IsMany && slices.ContainsFunc(mentions, mention.isRival) {
+			continue
+		}
 		value, isKnown := mention.getDetailValue()
-		item.Details = slices.DeleteFunc(slices.Clone(item.Details), func(detail dialogue.Detail) bool {
-			return detail.SlotName == mention.slot.Name && (detail.HasLabel(value.ID) && mention.isNegated || detail.ID == value.ID ||
-				(!mention.slot.IsMany && !mention.isNegated && !detail.HasLabel(value.ID)))
-		})
-		// What remains of a single-valued slot is more specific: "oat milk, not whole milk".
+		item.Details = slices.DeleteFunc(slices.Clone(item.Details), mention.replacesDetail)
 		hasValue := !mention.slot.IsMany && hasDetail(*item, mention.slot)
 		if isKnown && !hasValue && mention.slot.Describes(item.Value) {
 			item.Details = append(item.Details, dialogue.Detail{Value: value, SlotName: mention.slot.Name})
@@ -246,7 +263,7 @@ func (l *itemList) describeAllItems(details []slotMention) {
 				}
 			}
 		}
-		hasRival := slices.ContainsFunc(details[position+1:], func(m slotMention) bool { return m.slot == mention.slot && !m.slot.IsMany && !m.isNegated })
+		hasRival := slices.ContainsFunc(details[position+1:], mention.isRival)
 		if len(lacking) == 0 {
 			lacking = fitting[max(0, len(fitting)-1):]
 		} else if hasRival {

@@ -81,7 +81,7 @@ func (b *Builtin) FindMission(setup Setup) (Mission, bool) {
 }
 
 // DetectProgress returns the goals that request.Utterance adds to request.CompletedGoalIDs, and the
-// facts that all its transcripts state. It does not depend on which Responder holds the call.
+// facts that its text states. It does not depend on which Responder holds the call.
 func (b *Builtin) DetectProgress(request Request) Progress {
 	c, err := b.newConversation(request)
 	if err != nil {
@@ -93,12 +93,6 @@ func (b *Builtin) DetectProgress(request Request) Progress {
 	progress := Progress{Facts: c.listFacts(result)}
 	for _, match := range result.goals {
 		progress.GoalIDs = append(progress.GoalIDs, match.goal.Name)
-	}
-	for _, alternative := range request.Utterance.Alternatives {
-		if len(progress.Facts) > 0 {
-			confirmed := c.listFacts(c.analyzeUtterance(state, alternative))
-			progress.Facts = slices.DeleteFunc(progress.Facts, func(fact Fact) bool { return !slices.Contains(confirmed, fact) })
-		}
 	}
 	return progress
 }
