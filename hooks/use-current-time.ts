@@ -2,16 +2,19 @@ import { useFocusEffect } from "@react-navigation/native";
 import { millisecondsInMinute } from "date-fns/constants";
 import { useCallback, useState } from "react";
 
-/** Returns the time in epoch milliseconds. It updates when the screen gains focus, and then once a minute. */
+import { useAccount } from "./use-account";
+
+/** Returns `Database.getTime()`. It updates when the screen gains focus, and then once a minute. */
 export function useCurrentTime(): number {
-  const [now, setNow] = useState(() => Date.now());
+  const { database } = useAccount();
+  const [now, setNow] = useState(() => database.getTime());
   useFocusEffect(
     useCallback(() => {
-      const updateTime = () => setNow(Date.now());
+      const updateTime = () => setNow(database.getTime());
       updateTime();
       const timer = setInterval(updateTime, millisecondsInMinute);
       return () => clearInterval(timer);
-    }, []),
+    }, [database]),
   );
   return now;
 }

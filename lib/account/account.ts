@@ -43,10 +43,10 @@ export async function openAccount(services: AppServices, sessionStore: SessionSt
     getToken,
     onUnauthorized: () => sessionStore.setState({ session: null, endReason: "expired" }),
   });
-  const profile = await loadProfile(api, storage, user);
   const entitlement = await loadEntitlementCache({ api, billing, storage, userId });
   const connection = await services.database.openConnection(userId);
   const database = await openDatabase({ connection, generateId, getTime: () => Date.now() });
+  const profile = await loadProfile(api, storage, user, database.getTime);
   const audioCache = createAudioCache(api, services.files, userId);
   const wordPlayer = createWordPlayer(audioCache, services);
   const downloads = await loadDownloadManager({

@@ -1,7 +1,8 @@
 import { Mutex } from "async-mutex";
+import { mapValues, pick } from "es-toolkit";
 
 import { getBody, type ApiClient } from "@/lib/api/api-client";
-import type { User, UserPatch } from "@/lib/api/schema.gen";
+import type { SettingTimes, User, UserPatch } from "@/lib/api/schema.gen";
 import { loadPersistentStore } from "@/lib/store/persistent-store";
 import type { ReadableStore } from "@/lib/store/readable-store";
 import type { StorageService } from "@/services/storage/storage-service";
@@ -21,27 +22,59 @@ export interface Profile {
   deleteStoredState(): Promise<void>;
 }
 
-export async function loadProfile(api: ApiClient, storage: StorageService, initialUser: User): Promise<Profile> {
+/** `getTime` dates each change. Of two changes of a setting, the server keeps the later one. */
+export async function loadProfile(
+  api: ApiClient,
+  storage: StorageService,
+  initialUser: User,
+  getTime = () => Date.now(),
+): Promise<Profile> {
   const storageKey = `profile.${initialUser.id}`;
   const state = await loadPersistentStore<ProfileState>(storage, storageKey, { user: initialUser, pendingPatch: null });
   const mutex = new Mutex();
 
   async function syncUser() {
-    const sentPatch = state.getState().pendingPatch;
-    const serverUser = await getBody(sentPatch ? api.PATCH("/me", { body: sentPatch }) : api.GET("/me"));
-    // An update made during the request replaced the patch object, and stays pending.
-    const pendingPatch = state.getState().pendingPatch === sentPatch ? null : state.getState().pendingPatch;
-    state.setState({ user: { ...serverUser, ...pendingPatch }, pendingPatch });
+    const { user, pendingPatch: sentPatch } = state.getState();
+    const sendPatch = (patch: UserPatch) =>
+      getBody(api.PATCH("/me", { body: { ...patch, settingTimes: user.settingTimes } }));
+    let serverUser = await (sentPatch ? sendPatch(sentPatch) : getBody(api.GET("/me")));
+
+    // A server that was restored from a backup lacks changes that it has acknowledged.
+    const lostNames = listSettingNames(user.settingTimes).filter(
+      (name) => sentPatch?.[name] === undefined && getSettingTime(user, name) > getSettingTime(serverUser, name),
+    );
+    if (lostNames.length > 0) serverUser = await sendPatch(pick(user, lostNames));
+
+    state.setState((current) => {
+      // An update made during the request replaced the patch object, and stays pending.
+      const pendingPatch = current.pendingPatch === sentPatch ? null : current.pendingPatch;
+      const pendingTimes = pick(current.user.settingTimes ?? {}, listSettingNames(pendingPatch));
+      return { user: applyPatch(serverUser, pendingPatch, pendingTimes), pendingPatch };
+    });
   }
 
   return {
     state,
     update: (patch) =>
-      state.setState(({ user, pendingPatch }) => ({
-        user: { ...user, ...patch },
-        pendingPatch: { ...pendingPatch, ...patch },
-      })),
+      state.setState(({ user, pendingPatch }) => {
+        const times = mapValues(patch, (_, name) =>
+          new Date(Math.max(getTime(), getSettingTime(user, name) + 1)).toISOString(),
+        );
+        return { user: applyPatch(user, patch, times), pendingPatch: { ...pendingPatch, ...patch } };
+      }),
     sync: () => mutex.runExclusive(syncUser),
     deleteStoredState: () => mutex.runExclusive(() => storage.removeItem(storageKey)),
   };
+}
+
+function applyPatch(user: User, patch: UserPatch | null, times: SettingTimes): User {
+  return { ...user, ...patch, settingTimes: { ...user.settingTimes, ...times } };
+}
+
+function listSettingNames(settings: UserPatch | SettingTimes | null | undefined) {
+  return Object.keys(settings ?? {}) as (keyof UserPatch)[];
+}
+
+function getSettingTime({ settingTimes }: User, name: string): number {
+  return settingTimes?.[name] ? Date.parse(settingTimes[name]) : 0;
 }

@@ -5,6 +5,7 @@ import { drizzle, type SqliteRemoteResult } from "drizzle-orm/sqlite-proxy";
 import type { SqlConnection } from "@/services/database/database-service";
 
 import { applyMigrations } from "./apply-migrations";
+import { getMetadata, setMetadata } from "./metadata";
 import bundle from "./migrations/migrations";
 
 /** Builds and runs queries inside `Database.read` or `Database.write`. */
@@ -22,7 +23,13 @@ export interface DatabaseOptions {
 }
 
 /** One account's data. Operations run one at a time, so calling `read` or `write` inside an operation deadlocks. */
-export interface Database extends Pick<DatabaseOptions, "getTime" | "generateId"> {
+export interface Database extends Pick<DatabaseOptions, "generateId"> {
+  /** Returns the device time corrected by the clock offset. Rows are dated, and words are due, by this time. */
+  getTime(): number;
+  /** Returns the uncorrected time, by which the operating system runs schedules. */
+  getDeviceTime(): number;
+  /** Stores the server time minus the device time. */
+  setClockOffset(offsetMs: number): Promise<void>;
   read<Result>(operation: (executor: Executor) => PromiseLike<Result>): Promise<Result>;
   /** Runs `operation` in a transaction and notifies the subscribers after the commit. */
   write<Result>(operation: (executor: Executor) => PromiseLike<Result>, origin?: ChangeOrigin): Promise<Result>;
@@ -39,14 +46,20 @@ export async function openDatabase({ connection, getTime, generateId }: Database
   const mutex = new Mutex();
   const listeners = new Set<(origin: ChangeOrigin) => void>();
   let isClosed = false;
+  let clockOffsetMs = Number((await getMetadata(executor, "clockOffsetMs")) ?? 0);
 
   async function runExclusive<Result>(operation: () => PromiseLike<Result>): Promise<Result> {
     if (isClosed) throw new Error("database is closed");
     return mutex.runExclusive(async () => operation());
   }
 
-  return {
-    getTime,
+  const database: Database = {
+    getTime: () => getTime() + clockOffsetMs,
+    getDeviceTime: getTime,
+    setClockOffset(offsetMs) {
+      clockOffsetMs = offsetMs;
+      return database.write((transaction) => setMetadata(transaction, "clockOffsetMs", String(offsetMs)), "sync");
+    },
     generateId,
     read: (operation) => runExclusive(() => operation(executor)),
     async write(operation, origin = "local") {
@@ -64,6 +77,7 @@ export async function openDatabase({ connection, getTime, generateId }: Database
       await mutex.runExclusive(() => connection.close());
     },
   };
+  return database;
 }
 
 function createExecutor(connection: SqlConnection): Executor {

@@ -4,10 +4,16 @@ import { upsertRows } from "./bulk-queries";
 import type { Executor } from "./database";
 import { metadata } from "./schema";
 
-export type CursorKey = `${"collection" | "enrollment" | "word" | "review" | "call"}Cursor`;
+export type CursorKey = `${"collection" | "enrollment" | "word" | "review" | "recentLog" | "log" | "call"}Cursor`;
 
 type MetadataKey =
-  CursorKey | "builtinVersion" | "clockOffsetMs" | "lastPlayedCollectionId" | "scenes" | "isStudyAudioEnabled";
+  | CursorKey
+  | "builtinVersion"
+  | "clockOffsetMs"
+  | "syncEpoch"
+  | "lastPlayedCollectionId"
+  | "scenes"
+  | "isStudyAudioEnabled";
 
 export async function getMetadata(executor: Executor, key: MetadataKey): Promise<string | undefined> {
   const row = await executor.select().from(metadata).where(eq(metadata.key, key)).get();

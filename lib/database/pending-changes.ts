@@ -1,4 +1,6 @@
-import { and, count, eq, getTableColumns, getTableName, gt, sql } from "drizzle-orm";
+import { and, count, eq, getTableColumns, getTableName, gt, isNotNull, sql, type SQL } from "drizzle-orm";
+
+import type { RejectionCode } from "@/lib/api/schema.gen";
 
 import { getPrimaryKey, isOneOf, upsertRows } from "./bulk-queries";
 import type { Executor } from "./database";
@@ -32,6 +34,13 @@ export async function saveLocalRows<Table extends SyncedTable>(
     select ${getTableName(table)}, value from json_each(${JSON.stringify(rows.map(createIdGetter(table)))})`);
 }
 
+/** Marks the stored rows that match `where` as pending. */
+export async function markRowsPending(executor: Executor, table: SyncedTable, where: SQL = sql`true`): Promise<void> {
+  await executor.run(sql`
+    insert or replace into ${pendingChanges} (table_name, row_id)
+    select ${getTableName(table)}, ${getPrimaryKey(table).column} from ${table} where ${where}`);
+}
+
 /** Stores pulled rows, except those with a pending change: the server resolves these after the next push. */
 export async function saveRemoteRows<Table extends SyncedTable>(
   executor: Executor,
@@ -51,14 +60,14 @@ export async function saveRemoteRows<Table extends SyncedTable>(
 export async function listPendingChanges<Table extends SyncedTable>(
   executor: Executor,
   table: Table,
-  { afterVersion, limit }: { afterVersion: number; limit: number },
+  { afterVersion, limit, where }: { afterVersion: number; limit: number; where?: SQL },
 ): Promise<PendingChange<Table["$inferSelect"]>[]> {
   const joinedTable: SyncedTable = table;
   return executor
     .select({ version: pendingChanges.version, rowId: pendingChanges.rowId, row: getTableColumns(joinedTable) })
     .from(pendingChanges)
     .innerJoin(joinedTable, eq(getPrimaryKey(table).column, pendingChanges.rowId))
-    .where(and(eq(pendingChanges.tableName, getTableName(table)), gt(pendingChanges.version, afterVersion)))
+    .where(and(eq(pendingChanges.tableName, getTableName(table)), gt(pendingChanges.version, afterVersion), where))
     .orderBy(pendingChanges.version)
     .limit(limit);
 }
@@ -67,6 +76,24 @@ export async function listPendingChanges<Table extends SyncedTable>(
 export async function clearPendingChanges(executor: Executor, changes: PendingChange[]): Promise<void> {
   const versions = changes.map((change) => change.version);
   await executor.delete(pendingChanges).where(isOneOf(pendingChanges.version, versions));
+}
+
+export async function setRejectionCode(
+  executor: Executor,
+  changes: PendingChange[],
+  rejectionCode: RejectionCode,
+): Promise<void> {
+  const versions = changes.map((change) => change.version);
+  await executor.update(pendingChanges).set({ rejectionCode }).where(isOneOf(pendingChanges.version, versions));
+}
+
+/** Counts the rejected changes for each table and code. */
+export function countRejectedChanges(executor: Executor) {
+  return executor
+    .select({ tableName: pendingChanges.tableName, code: pendingChanges.rejectionCode, changeCount: count() })
+    .from(pendingChanges)
+    .where(isNotNull(pendingChanges.rejectionCode))
+    .groupBy(pendingChanges.tableName, pendingChanges.rejectionCode);
 }
 
 export async function countPendingChanges(executor: Executor): Promise<number> {

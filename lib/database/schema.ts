@@ -1,7 +1,16 @@
 import { sql } from "drizzle-orm";
 import { index, integer, real, sqliteTable, text, uniqueIndex } from "drizzle-orm/sqlite-core";
 
-import type { Call, Level, LocalizedText, Mechanic, Stage, TargetLanguage, WordSource } from "@/lib/api/schema.gen";
+import type {
+  Call,
+  Level,
+  LocalizedText,
+  Mechanic,
+  RejectionCode,
+  Stage,
+  TargetLanguage,
+  WordSource,
+} from "@/lib/api/schema.gen";
 
 // Times are epoch milliseconds. There are no foreign keys, because sync can deliver a row before its parent.
 
@@ -135,9 +144,16 @@ export const pendingChanges = sqliteTable(
     version: integer("version").primaryKey({ autoIncrement: true }),
     tableName: text("table_name").notNull(),
     rowId: text("row_id").notNull(),
+    /** Null unless the server has rejected this version. */
+    rejectionCode: text("rejection_code").$type<RejectionCode>(),
   },
   (table) => [uniqueIndex("pending_changes_by_row").on(table.rowId, table.tableName)],
 );
+
+/** The words with a log or an undo that their state may not account for. The next complete sync checks them. */
+export const unverifiedStates = sqliteTable("unverified_states", {
+  wordId: text("word_id").primaryKey(),
+});
 
 export const metadata = sqliteTable("metadata", {
   key: text("key").primaryKey(),

@@ -1,9 +1,9 @@
-import { and, countDistinct, eq, inArray, isNull, lt, notExists, sql, type SQL } from "drizzle-orm";
+import { and, countDistinct, eq, gt, inArray, isNull, lt, notExists, sql, type SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/sqlite-core";
 
 import type { Level } from "@/lib/api/schema.gen";
 import type { Executor } from "@/lib/database/database";
-import { cards, reviewLogs, words } from "@/lib/database/schema";
+import { cards, reviewLogs, reviewStates, words } from "@/lib/database/schema";
 import { selectWordIds } from "@/lib/words/word";
 
 import { formatLocalDate } from "./local-date";
@@ -41,10 +41,17 @@ export async function getRemainingNewWordCount(executor: Executor, now: number):
     .where(
       and(eq(earlierLogs.wordId, reviewLogs.wordId), isNull(earlierLogs.deletedAt), lt(earlierLogs.localDate, today)),
     );
+  // A new installation has today's logs before the earlier ones, which the state has already counted.
+  const logCount = sql`(select count(*) from review_logs where word_id = review_states.word_id and deleted_at is null)`;
+  const stateWithMissingLogs = executor
+    .select({ wordId: reviewStates.wordId })
+    .from(reviewStates)
+    .where(and(eq(reviewStates.wordId, reviewLogs.wordId), gt(reviewStates.reps, logCount)));
+  const isStartedToday = and(notExists(earlierLogsOfWord), notExists(stateWithMissingLogs));
   const row = await executor
     .select({ startedCount: countDistinct(reviewLogs.wordId) })
     .from(reviewLogs)
-    .where(and(eq(reviewLogs.localDate, today), isNull(reviewLogs.deletedAt), notExists(earlierLogsOfWord)))
+    .where(and(eq(reviewLogs.localDate, today), isNull(reviewLogs.deletedAt), isStartedToday))
     .get();
   return Math.max(0, DAILY_NEW_WORD_LIMIT - (row?.startedCount ?? 0));
 }

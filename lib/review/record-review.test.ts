@@ -40,6 +40,14 @@ describe("a study review", () => {
     expect(getProgressPercent(state)).toBe(100);
   });
 
+  test("follows the word's latest log, even if that is dated in the future", async () => {
+    await recordCallReview(database, buildUsedWord(wordId, NOW + millisecondsInHour));
+
+    await gradeWord(GRADES.again);
+
+    expect((await listLogs()).map((log) => log.at - NOW)).toEqual([millisecondsInHour, millisecondsInHour + 1]);
+  });
+
   test("is logged with its local date", async () => {
     await gradeWord(GRADES.hard);
 

@@ -1,4 +1,5 @@
-import { eq } from "drizzle-orm";
+import { and, eq, isNull, max } from "drizzle-orm";
+import { isEqual } from "es-toolkit";
 
 import type { Mechanic, UsedWord } from "@/lib/api/schema.gen";
 import type { Database, Executor } from "@/lib/database/database";
@@ -6,8 +7,9 @@ import { saveLocalRows } from "@/lib/database/pending-changes";
 import { reviewLogs, reviewStates } from "@/lib/database/schema";
 import { getNextUpdatedAt } from "@/lib/database/server-clock";
 
+import { applyLog, markStatesUnverified } from "./derive-state";
 import { formatLocalDate } from "./local-date";
-import { GRADES, isDue, NEW_REVIEW_STATE, scheduleReview, type Grade, type ReviewState } from "./schedule-review";
+import { GRADES, NEW_REVIEW_STATE, type Grade, type ReviewState } from "./schedule-review";
 
 interface Review {
   wordId: string;
@@ -27,27 +29,24 @@ type CallReview = Pick<UsedWord, "wordId" | "reviewLogId" | "usedAt">;
 export function recordReview(database: Database, review: Review): Promise<RecordedReview> {
   return database.write(async (executor) => {
     const now = database.getTime();
-    const logId = database.generateId();
-    const { wordId, updatedAt: previousUpdatedAt, ...previousState } = await getStateRow(executor, review.wordId);
-    const state = scheduleReview(previousState, review.grade, now);
-    const updatedAt = await getNextUpdatedAt(executor, now, previousUpdatedAt);
-
-    await saveLocalRows(executor, reviewStates, [{ ...state, wordId, updatedAt }]);
-    await saveLocalRows(executor, reviewLogs, [{ ...review, id: logId, at: now, localDate: formatLocalDate(now) }]);
-    return { logId, previousState, state };
+    // The log must be the last one in a replay, even if the clock was set back.
+    const at = Math.max(now, (await getLatestLogTime(executor, review.wordId)) + 1);
+    return appendLog(executor, { ...review, id: database.generateId(), at, localDate: formatLocalDate(now) });
   });
 }
 
 /** Deletes the log and restores the previous state as a new version. A repeated undo does nothing. */
-export function undoReview(database: Database, { logId, previousState }: RecordedReview): Promise<void> {
+export function undoReview(database: Database, { logId, previousState, state }: RecordedReview): Promise<void> {
   return database.write(async (executor) => {
     const log = await findLogRow(executor, logId);
     if (!log || log.deletedAt !== null) return;
 
-    const current = await getStateRow(executor, log.wordId);
-    const updatedAt = await getNextUpdatedAt(executor, database.getTime(), current.updatedAt);
-    await saveLocalRows(executor, reviewStates, [{ ...previousState, wordId: log.wordId, updatedAt }]);
+    const { wordId, updatedAt: previousUpdatedAt, ...currentState } = await getStateRow(executor, log.wordId);
+    const updatedAt = getNextUpdatedAt(database, previousUpdatedAt);
+    await saveLocalRows(executor, reviewStates, [{ ...previousState, wordId, updatedAt }]);
     await saveLocalRows(executor, reviewLogs, [{ ...log, deletedAt: updatedAt }]);
+    // previousState lacks whatever has changed the state since the review.
+    if (!isEqual(currentState, state)) await markStatesUnverified(executor, [log]);
   });
 }
 
@@ -59,17 +58,40 @@ export function recordCallReview(database: Database, review: CallReview): Promis
 export async function applyCallReview(executor: Executor, { wordId, reviewLogId, usedAt }: CallReview): Promise<void> {
   if (await findLogRow(executor, reviewLogId)) return;
   const at = Date.parse(usedAt);
-  await saveLocalRows(executor, reviewLogs, [
-    { id: reviewLogId, wordId, grade: GRADES.good, mechanic: "call", at, localDate: formatLocalDate(at) },
-  ]);
+  const log = {
+    id: reviewLogId,
+    wordId,
+    grade: GRADES.good,
+    mechanic: "call" as const,
+    at,
+    localDate: formatLocalDate(at),
+  };
+  if (at > (await getLatestLogTime(executor, wordId))) {
+    await appendLog(executor, log);
+  } else {
+    await saveLocalRows(executor, reviewLogs, [log]);
+    await markStatesUnverified(executor, [log]);
+  }
+}
 
-  // A word that was not due at usedAt keeps its interval. That includes a word that was reviewed after the call.
-  const current = await getStateRow(executor, wordId);
-  if (current.stage !== "new" && !isDue(current, at)) return;
+/** Stores the latest log of a word and applies it to the state. */
+async function appendLog(executor: Executor, log: typeof reviewLogs.$inferInsert): Promise<RecordedReview> {
+  const { wordId, updatedAt: previousUpdatedAt, ...previousState } = await getStateRow(executor, log.wordId);
+  const state = applyLog(previousState, log);
+  // The version has the time of the log, so that a call that is applied late loses to a review made since.
+  const updatedAt = Math.max(log.at, previousUpdatedAt + 1);
+  await saveLocalRows(executor, reviewStates, [{ ...state, wordId, updatedAt }]);
+  await saveLocalRows(executor, reviewLogs, [log]);
+  return { logId: log.id, previousState, state };
+}
 
-  // The version is dated usedAt, not now, so that a later review on another device still wins.
-  const updatedAt = Math.max(at, current.updatedAt + 1);
-  await saveLocalRows(executor, reviewStates, [{ ...scheduleReview(current, GRADES.good, at), wordId, updatedAt }]);
+async function getLatestLogTime(executor: Executor, wordId: string): Promise<number> {
+  const row = await executor
+    .select({ at: max(reviewLogs.at) })
+    .from(reviewLogs)
+    .where(and(eq(reviewLogs.wordId, wordId), isNull(reviewLogs.deletedAt)))
+    .get();
+  return row?.at ?? -Infinity;
 }
 
 async function getStateRow(executor: Executor, wordId: string): Promise<typeof reviewStates.$inferSelect> {

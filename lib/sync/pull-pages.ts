@@ -1,7 +1,6 @@
 import type { PageInfo } from "@/lib/api/schema.gen";
 import type { Database, Executor } from "@/lib/database/database";
 import { getMetadata, setMetadata, type CursorKey } from "@/lib/database/metadata";
-import { updateClockOffset } from "@/lib/database/server-clock";
 
 interface PageSource<Page> {
   cursorKey: CursorKey;
@@ -17,9 +16,7 @@ export async function pullPages<Page extends PageInfo>(
   let cursor = await database.read((executor) => getMetadata(executor, cursorKey));
   let hasMore = true;
   while (hasMore) {
-    const requestedAt = database.getTime();
     const page = await fetchPage(cursor);
-    await updateClockOffset(database, Date.parse(page.serverTime), requestedAt);
     if (page.cursor !== cursor) {
       await database.write(async (executor) => {
         await savePage(executor, page);

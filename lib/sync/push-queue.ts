@@ -1,8 +1,11 @@
-import type { RejectedRow } from "@/lib/api/schema.gen";
+import type { SQL } from "drizzle-orm";
+
+import type { RejectedRow, RejectionCode } from "@/lib/api/schema.gen";
 import type { Database } from "@/lib/database/database";
 import {
   clearPendingChanges,
   listPendingChanges,
+  setRejectionCode,
   type PendingChange,
   type SyncedTable,
 } from "@/lib/database/pending-changes";
@@ -18,6 +21,7 @@ export class PushQueue<Table extends SyncedTable> {
   constructor(
     private readonly database: Database,
     private readonly table: Table,
+    private readonly where?: SQL,
   ) {}
 
   get hasMore(): boolean {
@@ -26,16 +30,24 @@ export class PushQueue<Table extends SyncedTable> {
 
   async readBatch(): Promise<Table["$inferSelect"][]> {
     this.batch = await this.database.read((executor) =>
-      listPendingChanges(executor, this.table, { afterVersion: this.lastVersion, limit: BATCH_SIZE }),
+      listPendingChanges(executor, this.table, {
+        afterVersion: this.lastVersion,
+        limit: BATCH_SIZE,
+        where: this.where,
+      }),
     );
     this.lastVersion = this.batch.at(-1)?.version ?? this.lastVersion;
     return this.batch.map((change) => change.row);
   }
 
   async acknowledgeBatch(rejectedRows: RejectedRow[]): Promise<void> {
-    const rejectedIds = new Set(rejectedRows.map((row) => row.id));
-    const acceptedChanges = this.batch.filter((change) => !rejectedIds.has(change.rowId));
-    if (acceptedChanges.length === 0) return;
-    await this.database.write((executor) => clearPendingChanges(executor, acceptedChanges), "sync");
+    if (this.batch.length === 0) return;
+    const codesByRowId = new Map(rejectedRows.map((row) => [row.id, row.code]));
+    const listChanges = (code?: RejectionCode) =>
+      this.batch.filter((change) => codesByRowId.get(change.rowId) === code);
+    await this.database.write(async (executor) => {
+      await clearPendingChanges(executor, listChanges());
+      for (const code of new Set(codesByRowId.values())) await setRejectionCode(executor, listChanges(code), code);
+    }, "sync");
   }
 }

@@ -15,9 +15,9 @@ export async function loadWidgetTimeline(
   widgetCollectionId: string | null,
 ): Promise<WidgetTimeline> {
   const isSubscribed = scope.limits === null;
-  if (!isSubscribed) return buildStatusTimeline(t, "locked", database.getTime());
+  if (!isSubscribed) return buildStatusTimeline(t, "locked", database.getDeviceTime());
 
   const collection = await findWidgetCollection(database, scope, widgetCollectionId);
   const words = await listScheduledWords(database, scope, { collectionId: collection?.id, limit: MAX_DUE_COUNT + 1 });
-  return buildWidgetTimeline(t, words, database.getTime());
+  return buildWidgetTimeline(t, words, database.getDeviceTime());
 }

@@ -52,7 +52,7 @@ export function addWords(database: Database, scope: StudyScope, batch: WordBatch
     const newWords = await parseNewWords(executor, collectionId, batch.words);
     await checkOwnWordLimit(executor, scope, newWords.length);
 
-    const updatedAt = await getNextUpdatedAt(executor, database.getTime());
+    const updatedAt = getNextUpdatedAt(database);
     // Consecutive values of createdAt keep the order of the words on every device.
     const firstCreatedAt = Math.max(updatedAt, (await getLatestCreatedAt(executor)) + 1);
     const rows = newWords.map((word, index) => ({

@@ -26,7 +26,7 @@ export function createCollection(database: Database, input: CollectionInput): Pr
 export function renameCollection(database: Database, collectionId: string, title: string): Promise<void> {
   return database.write(async (executor) => {
     const collection = await getOwnCollectionRow(executor, collectionId);
-    const updatedAt = await getNextUpdatedAt(executor, database.getTime(), collection.updatedAt);
+    const updatedAt = getNextUpdatedAt(database, collection.updatedAt);
     await saveLocalRows(executor, collections, [{ ...collection, ...collectionSchema.parse({ title }), updatedAt }]);
   });
 }
@@ -35,12 +35,13 @@ export function renameCollection(database: Database, collectionId: string, title
 export function deleteCollection(database: Database, collectionId: string): Promise<void> {
   return database.write(async (executor) => {
     const collection = await getOwnCollectionRow(executor, collectionId);
-    const deletedAt = await getNextUpdatedAt(executor, database.getTime(), collection.updatedAt);
+    const deletedAt = getNextUpdatedAt(database, collection.updatedAt);
     const wordRows = await executor
       .select()
       .from(words)
       .where(and(eq(words.collectionId, collectionId), isNull(words.deletedAt)));
-    const wordTombstones = wordRows.map((word) => ({ ...word, updatedAt: deletedAt, deletedAt }));
+    // A tombstone keeps the updatedAt of its word, so that it loses to a move that this device has not pulled.
+    const wordTombstones = wordRows.map((word) => ({ ...word, deletedAt: getNextUpdatedAt(database, word.updatedAt) }));
     await saveLocalRows(executor, collections, [{ ...collection, updatedAt: deletedAt, deletedAt }]);
     await saveLocalRows(executor, words, wordTombstones);
   });
@@ -62,7 +63,7 @@ export function setEnrollment(
     }
 
     const previous = await executor.select().from(enrollments).where(eq(enrollments.collectionId, collectionId)).get();
-    const updatedAt = await getNextUpdatedAt(executor, now, previous?.updatedAt);
+    const updatedAt = getNextUpdatedAt(database, previous?.updatedAt);
     await saveLocalRows(executor, enrollments, [{ collectionId, isEnrolled, updatedAt }]);
   });
 }
@@ -73,7 +74,7 @@ export async function insertCollection(
   { lang, title, theme = CUSTOM_THEME }: CollectionInput,
 ): Promise<string> {
   const id = database.generateId();
-  const updatedAt = await getNextUpdatedAt(executor, database.getTime());
+  const updatedAt = getNextUpdatedAt(database);
   await saveLocalRows(executor, collections, [
     { ...collectionSchema.parse({ title }), id, lang, theme, isBuiltin: false, updatedAt },
   ]);

@@ -28,7 +28,7 @@ export function updateWord(
       throw new VocabularyError("duplicate_term", `collection ${collectionId} already has the term`);
     }
 
-    const updatedAt = await getNextUpdatedAt(executor, database.getTime(), word.updatedAt);
+    const updatedAt = getNextUpdatedAt(database, word.updatedAt);
     await saveLocalRows(executor, words, [{ ...word, ...fields, collectionId, updatedAt }]);
   });
 }
@@ -36,7 +36,7 @@ export function updateWord(
 export function deleteWord(database: Database, wordId: string): Promise<void> {
   return database.write(async (executor) => {
     const word = await getOwnWordRow(executor, wordId);
-    const deletedAt = await getNextUpdatedAt(executor, database.getTime(), word.updatedAt);
+    const deletedAt = getNextUpdatedAt(database, word.updatedAt);
     await saveLocalRows(executor, words, [{ ...word, updatedAt: deletedAt, deletedAt }]);
   });
 }

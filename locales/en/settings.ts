@@ -34,14 +34,24 @@ export const settings = {
     pending_other: "{{count, number}} changes waiting to sync",
     offline: "Paused while you’re offline",
     failed: "Couldn’t sync. Tap to try again.",
+    rejected: {
+      wordLimit_one: "{{count}} word is over the free limit and only on this phone. Subscribe, or delete a word.",
+      wordLimit_other:
+        "{{count, number}} words are over the free limit and only on this phone. Subscribe, or delete some words.",
+      collectionLimit_one: "{{count}} collection is over the free limit and only on this phone. Subscribe to sync it.",
+      collectionLimit_other:
+        "{{count, number}} collections are over the free limit and only on this phone. Subscribe to sync them.",
+      unexpected_one: "{{count}} change couldn’t be saved to your account. It stays on this phone.",
+      unexpected_other: "{{count, number}} changes couldn’t be saved to your account. They stay on this phone.",
+    },
   },
   signOut: {
     title: "Sign out?",
     message: "Your words and progress are saved to your account.",
     warning_one:
-      "{{count}} change hasn’t synced yet. It stays on this phone only, until you sign in here again with a connection.",
+      "{{count}} change hasn’t synced yet. It stays on this phone only, until you sign in here again and it syncs.",
     warning_other:
-      "{{count, number}} changes haven’t synced yet. They stay on this phone only, until you sign in here again with a connection.",
+      "{{count, number}} changes haven’t synced yet. They stay on this phone only, until you sign in here again and they sync.",
     action: "Sign out",
     actionWithWarning: "Sign out anyway",
   },

@@ -36,14 +36,26 @@ export const settings: typeof en.settings = {
     pending_other: "{{count, number}} cambios pendientes",
     offline: "En pausa: no hay conexión",
     failed: "Ha fallado. Toca para reintentar.",
+    rejected: {
+      wordLimit_one:
+        "{{count}} palabra supera el límite gratuito y solo está en este teléfono. Suscríbete o elimina una.",
+      wordLimit_other:
+        "{{count, number}} palabras superan el límite gratuito y solo están en este teléfono. Suscríbete o elimina algunas.",
+      collectionLimit_one:
+        "{{count}} colección supera el límite gratuito y solo está en este teléfono. Suscríbete para sincronizarla.",
+      collectionLimit_other:
+        "{{count, number}} colecciones superan el límite gratuito y solo están en este teléfono. Suscríbete para sincronizarlas.",
+      unexpected_one: "{{count}} cambio no se ha podido guardar en tu cuenta. Sigue en este teléfono.",
+      unexpected_other: "{{count, number}} cambios no se han podido guardar en tu cuenta. Siguen en este teléfono.",
+    },
   },
   signOut: {
     title: "¿Cerrar sesión?",
     message: "Tus palabras y tu progreso están guardados en tu cuenta.",
     warning_one:
-      "Hay {{count}} cambio sin sincronizar. Se quedará solo en este teléfono hasta que vuelvas a iniciar sesión aquí con conexión.",
+      "Hay {{count}} cambio sin sincronizar. Se quedará solo en este teléfono hasta que vuelvas a iniciar sesión aquí y se sincronice.",
     warning_other:
-      "Hay {{count, number}} cambios sin sincronizar. Se quedarán solo en este teléfono hasta que vuelvas a iniciar sesión aquí con conexión.",
+      "Hay {{count, number}} cambios sin sincronizar. Se quedarán solo en este teléfono hasta que vuelvas a iniciar sesión aquí y se sincronicen.",
     action: "Cerrar sesión",
     actionWithWarning: "Cerrar sesión igualmente",
   },

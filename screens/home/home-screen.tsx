@@ -6,7 +6,7 @@ import { ScreenContainer } from "@/components/screen-container";
 import { FadeInView } from "@/components/ui/fade-in-view";
 import { useCurrentTime } from "@/hooks/use-current-time";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
-import { useInitialSyncState } from "@/hooks/use-initial-sync-state";
+import { useHasFullHistory } from "@/hooks/use-initial-sync-state";
 import { useSyncRefreshControl } from "@/hooks/use-sync-refresh-control";
 import { getHomeSummary, type HomeSummary } from "@/lib/progress/home-summary";
 
@@ -23,8 +23,7 @@ export function HomeScreen() {
   const now = useCurrentTime();
   const summaryQuery = useDatabaseQuery(["homeSummary", now], getHomeSummary);
   const refreshControl = useSyncRefreshControl();
-  // Until the first sync has pulled every log, the streak would be too low.
-  const hasFullHistory = useInitialSyncState().data === "complete";
+  const hasFullHistory = useHasFullHistory();
   const streakDays = hasFullHistory ? summaryQuery.data?.streak.currentDays : undefined;
 
   return (

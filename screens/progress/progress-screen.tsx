@@ -33,7 +33,7 @@ export function ProgressScreen() {
 
   return (
     <ScreenContainer header={<TabHeader title={t("common.progressTab")} />} refreshControl={refreshControl}>
-      <InitialSyncGate skeletonHeights={SKELETON_HEIGHTS}>
+      <InitialSyncGate skeletonHeights={SKELETON_HEIGHTS} needsHistory>
         <QueryContent query={summaryQuery} skeletonHeights={SKELETON_HEIGHTS}>
           {(summary) => <ProgressContent summary={summary} />}
         </QueryContent>

@@ -7,6 +7,7 @@ import type { Database } from "@/lib/database/database";
 import { CallSummaryScreen } from "@/screens/call-summary/call-summary-screen";
 import { buildCall, buildUsedWord, seedReviewLogs } from "@/test/builders/history";
 import { seedCollection } from "@/test/builders/words";
+import { createErrorResponse } from "@/test/fakes/fake-server";
 import { openTestDatabase, pressButton, renderApp } from "@/test/render-app";
 import { createTestServices, type TestServices } from "@/test/test-services";
 
@@ -120,4 +121,15 @@ test("shows earlier calls on request", async () => {
 
   expect(await screen.findByRole("button", { name: /^Café, 24 May/ })).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Show earlier calls" })).not.toBeOnTheScreen();
+});
+
+test("shows no streak while a new installation lacks part of its history", async () => {
+  await seedCollection(database, { words: [{ term: "el té" }] });
+  await seedReviews([0]);
+  services.server.setHandler("GET /reviews/logs", () => createErrorResponse(503, "service_unavailable"));
+
+  await openProgress();
+
+  expect(await screen.findByRole("button", { name: "Try again" })).toBeOnTheScreen();
+  expect(screen.queryByText(/in a row/)).not.toBeOnTheScreen();
 });

@@ -1,7 +1,9 @@
 import { act, screen, userEvent } from "@testing-library/react-native";
 import { addDays } from "date-fns";
 
+import type { WordBatch } from "@/lib/api/schema.gen";
 import { createCollection } from "@/lib/words/collection-mutations";
+import { seedCollection } from "@/test/builders/words";
 import { createErrorResponse, type FakeServerOptions } from "@/test/fakes/fake-server";
 import { pressButton, renderApp, renderSignedOutApp, waitForSync } from "@/test/render-app";
 import { createTestServices } from "@/test/test-services";
@@ -93,6 +95,19 @@ describe("the sync row", () => {
     await renderSettingsWithUnsyncedChanges();
 
     expect(await screen.findByRole("button", { name: "Sync, 2 changes waiting to sync" })).toBeOnTheScreen();
+  });
+
+  test("names the free limit that rejects a word, and leads to the plans", async () => {
+    const { account, services } = await renderSettings({ entitlement: { status: "none" } });
+    services.server.setHandler("PUT /words", ({ words }: WordBatch) => ({
+      rejectedRows: words.map(({ id }) => ({ id, code: "subscription_required" })),
+    }));
+    await act(() => seedCollection(account.database, { words: [{ term: "el té" }] }));
+    await waitForSync(account);
+
+    await pressButton(/^Sync, 1 word is over the free limit/);
+
+    expect(await screen.findByRole("button", { name: "Start free trial" })).toBeOnTheScreen();
   });
 
   test("retries a failed sync", async () => {

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { compact } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -10,6 +11,7 @@ import { Button } from "@/components/ui/button";
 import { useUser } from "@/hooks/use-account";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
+import { useHasFullHistory } from "@/hooks/use-initial-sync-state";
 import { getActivity } from "@/lib/progress/activity";
 import { listMissedWords } from "@/lib/study/session-state";
 
@@ -30,6 +32,7 @@ export function SessionSummary({ collectionId, onRestart }: SessionSummaryProps)
   const { targetLang } = useUser();
   const { state } = useStudySession();
   const activityQuery = useDatabaseQuery(["activity"], getActivity);
+  const hasFullHistory = useHasFullHistory();
 
   const missedWords = listMissedWords(state);
   const wordCount = state.queue.length;
@@ -51,10 +54,14 @@ export function SessionSummary({ collectionId, onRestart }: SessionSummaryProps)
         <QueryContent query={activityQuery} skeletonHeights={[74]}>
           {({ streak: { currentDays } }) => (
             <StatTiles
-              stats={[
+              stats={compact([
                 { hue: "success", value: `${correctCount} / ${wordCount}`, label: t("study.summary.correct") },
-                { hue: "warning", value: currentDays, label: t("study.summary.streak", { count: currentDays }) },
-              ]}
+                hasFullHistory && {
+                  hue: "warning",
+                  value: currentDays,
+                  label: t("study.summary.streak", { count: currentDays }),
+                },
+              ])}
             />
           )}
         </QueryContent>

@@ -8,6 +8,7 @@ import { SCENES } from "@/test/builders/missions";
 type RouteHandler = (body: never, url: URL) => unknown;
 
 export const TEST_TOKEN = "test-token";
+const SYNC_EPOCH = "00000000-0000-4000-8000-000000000002";
 const apiUrl = "http://localhost";
 
 const defaultUser: User = {
@@ -83,7 +84,8 @@ function createAccountHandlers(user: User, entitlement: Entitlement): Record<str
     "POST /auth/password-reset": () => undefined,
     "POST /auth/password-reset/confirm": getSession,
     "GET /me": () => user,
-    "PATCH /me": (patch: UserPatch) => Object.assign(user, patch),
+    "PATCH /me": (patch: UserPatch) =>
+      Object.assign(user, patch, { settingTimes: { ...user.settingTimes, ...patch.settingTimes } }),
     "DELETE /me": () => undefined,
     "GET /entitlement": () => entitlement,
     "POST /entitlement/purchases": ({ receipt }: Purchase) =>
@@ -96,11 +98,13 @@ function createSyncHandlers(): Record<string, RouteHandler> {
   const acceptRows = () => ({ rejectedRows: [] });
   return {
     "GET /audio": (_, url) => new Response(url.searchParams.get("text")),
+    "GET /sync/status": () => ({ epoch: SYNC_EPOCH, serverTime: new Date().toISOString() }),
     "GET /builtin-collections": () => undefined,
     "GET /enrollments": () => ({ ...getPageInfo(), enrollments: [] }),
     "GET /collections": () => ({ ...getPageInfo(), collections: [] }),
     "GET /words": () => ({ ...getPageInfo(), words: [] }),
     "GET /scenes": () => ({ scenes: SCENES, hasLanguageModel: false }),
+    "GET /reviews/logs": () => ({ ...getPageInfo(), logs: [] }),
     "GET /calls": () => ({ ...getPageInfo(), calls: [] }),
     "PUT /enrollments": acceptRows,
     "PUT /collections": acceptRows,

@@ -1,30 +1,34 @@
-import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
 import { isNull } from "drizzle-orm";
 
-import { countPendingChanges } from "@/lib/database/pending-changes";
+import { loadProfile } from "@/lib/account/profile";
+import { getBody } from "@/lib/api/api-client";
 import { reviewLogs } from "@/lib/database/schema";
 import { recordCallReview, recordReview, undoReview } from "@/lib/review/record-review";
 import { GRADES, type Grade } from "@/lib/review/schedule-review";
+import { buildStudyQueue } from "@/lib/review/study-queue";
 import { serializeState } from "@/lib/sync/row-mappers";
 import { addWord } from "@/lib/words/add-words";
-import { deleteCollection } from "@/lib/words/collection-mutations";
 import type { Word } from "@/lib/words/word";
 import { deleteWord, updateWord } from "@/lib/words/word-mutations";
 import { countOwnWords, getWord } from "@/lib/words/word-queries";
 import { buildUsedWord } from "@/test/builders/history";
-import { buildDueState, seedCollection, SUBSCRIBER_SCOPE } from "@/test/builders/words";
+import { buildDueState, seedCollection, seedReviewState, SUBSCRIBER_SCOPE } from "@/test/builders/words";
+import { createMemoryStorage } from "@/test/fakes/memory-storage";
 
 import { createTestAccount, createTestDevice, syncInOrder, type TestAccount, type TestDevice } from "./test-device";
 
 let account: TestAccount;
 let deviceA: TestDevice;
 let deviceB: TestDevice;
+let daysAgoOnB: number;
 let word: Word;
 
 beforeEach(async () => {
   account = await createTestAccount();
   deviceA = await createTestDevice(account);
-  deviceB = await createTestDevice(account);
+  daysAgoOnB = 0;
+  deviceB = await createTestDevice(account, () => Date.now() - daysAgoOnB * millisecondsInDay);
   [word] = (await seedCollection(deviceA.database, { words: [{ term: "el vuelo" }] })).words;
   await syncInOrder(deviceA, deviceB);
 });
@@ -55,14 +59,74 @@ test("keeps both an offline review and another device's edit of the word", async
   await expectOnDevices([deviceA, deviceB], { translation: "flight", state: { intervalDays: 1 }, logCount: 1 });
 });
 
-test("gives the winning state to a device whose older review arrives last", async () => {
-  await gradeWord(deviceA, GRADES.easy);
-  await deviceB.sync();
-  const { state } = await gradeWord(deviceB, GRADES.good);
+describe("reviews of one word on two devices", () => {
+  /** Reviews the word on B whenever it is due, for an interval of 39 days that has 29 left. */
+  async function masterWordOnB() {
+    for (daysAgoOnB of [37, 36, 33, 26, 10]) await gradeWord(deviceB, GRADES.good);
+    daysAgoOnB = 0;
+    await deviceB.sync();
+  }
 
-  await syncInOrder(deviceB, deviceA, deviceB);
+  test("both count, in the order in which they were made", async () => {
+    daysAgoOnB = 1;
+    await gradeWord(deviceB, GRADES.again);
+    daysAgoOnB = 0;
+    await gradeWord(deviceA, GRADES.good);
 
-  await expectOnDevices([deviceA, deviceB], { state, logCount: 2 });
+    await syncInOrder(deviceA, deviceB, deviceA);
+
+    await expectOnDevices([deviceA, deviceB], { state: { intervalDays: 1, ease: 2.3, reps: 2, lapses: 1 } });
+  });
+
+  test("leave one standing when the other is undone", async () => {
+    const { state } = await gradeWord(deviceA, GRADES.good);
+    await undoReview(deviceB.database, await gradeWord(deviceB, GRADES.again));
+
+    await syncInOrder(deviceA, deviceB, deviceA);
+
+    await expectOnDevices([deviceA, deviceB], { state, logCount: 1 });
+  });
+
+  test("leave one standing when the other is undone after both have synced", async () => {
+    const review = await gradeWord(deviceB, GRADES.again);
+    const { state } = await gradeWord(deviceA, GRADES.good);
+    await syncInOrder(deviceA, deviceB);
+
+    await undoReview(deviceB.database, review);
+    await deviceB.sync();
+
+    await expectOnDevices([deviceB], { state, logCount: 1 });
+  });
+
+  test("keep a mastered word mastered when a device that had it as new passes it", async () => {
+    await masterWordOnB();
+    await gradeWord(deviceA, GRADES.good);
+
+    await syncInOrder(deviceA, deviceB);
+
+    await expectOnDevices([deviceA, deviceB], { state: { stage: "mastered", intervalDays: 39.0625 } });
+  });
+
+  test("make a mastered word lapse when a device that had it as new fails it", async () => {
+    await masterWordOnB();
+    await gradeWord(deviceA, GRADES.again);
+
+    await syncInOrder(deviceA, deviceB);
+
+    await expectOnDevices([deviceA, deviceB], { state: { stage: "learning", reps: 6, lapses: 1 } });
+  });
+
+  test("do not compound when both pass the same due card", async () => {
+    await seedReviewState(deviceA.database, word.id, { intervalDays: 4 });
+    await syncInOrder(deviceA, deviceB);
+    await gradeWord(deviceB, GRADES.good);
+    await syncInOrder(deviceB, deviceA);
+
+    await gradeWord(deviceA, GRADES.good);
+    await syncInOrder(deviceA, deviceB);
+
+    await expectOnDevices([deviceA, deviceB], { state: { intervalDays: 10 }, logCount: 2 });
+  });
 });
 
 test("syncs the undo of a synced review", async () => {
@@ -95,31 +159,41 @@ test("keeps a term that two offline devices both added", async () => {
   expect(await countOwnWords(deviceA.database)).toBe(3);
 });
 
-describe("a deletion", () => {
-  test("of a word wins over a later edit", async () => {
-    await deleteWord(deviceA.database, word.id);
-    await deviceA.sync();
-    await updateWord(deviceB.database, word.id, { translation: "flight" });
+test("the deletion of a word wins over a later edit", async () => {
+  await deleteWord(deviceA.database, word.id);
+  await deviceA.sync();
+  await updateWord(deviceB.database, word.id, { translation: "flight" });
 
-    await syncInOrder(deviceB, deviceA);
+  await syncInOrder(deviceB, deviceA);
 
-    expect(await getWord(deviceA.database, word.id)).toBeNull();
-    expect(await getWord(deviceB.database, word.id)).toBeNull();
-  });
+  expect(await getWord(deviceA.database, word.id)).toBeNull();
+  expect(await getWord(deviceB.database, word.id)).toBeNull();
+});
 
-  test("of a collection leaves nothing pending on a device that was still using it", async () => {
-    await deleteCollection(deviceA.database, word.collection.id);
-    await addSecondWord(deviceB);
-    await gradeWord(deviceB, GRADES.good);
+test("the later change of a setting wins over one that arrives after it", async () => {
+  const user = await getBody(account.api.GET("/me"));
+  const profileA = await loadProfile(account.api, createMemoryStorage(), user, () => Date.now() - millisecondsInMinute);
+  const profileB = await loadProfile(account.api, createMemoryStorage(), user);
+  profileA.update({ level: "A2", appearance: "dark" });
+  profileB.update({ level: "C1" });
 
-    await syncInOrder(deviceA, deviceB);
+  for (const profile of [profileB, profileA, profileB]) await profile.sync();
 
-    expect(await countOwnWords(deviceB.database)).toBe(0);
-    expect(await deviceB.database.read(countPendingChanges)).toBe(0);
-  });
+  for (const { state } of [profileA, profileB])
+    expect(state.getState().user).toMatchObject({ level: "C1", appearance: "dark" });
 });
 
 describe("with a wrong clock", () => {
+  test("a device that is a year ahead schedules and studies by the server's time", async () => {
+    const fastDevice = await createTestDevice(account, () => Date.now() + 365 * millisecondsInDay);
+    await fastDevice.sync();
+
+    const { state } = await gradeWord(fastDevice, GRADES.good);
+
+    expect((state.dueAt - Date.now()) / millisecondsInDay).toBeCloseTo(1);
+    expect(await buildStudyQueue(fastDevice.database, SUBSCRIBER_SCOPE)).toEqual([]);
+  });
+
   test("a slow device's later review wins", async () => {
     const slowDevice = await createTestDevice(account, () => Date.now() - 5 * millisecondsInMinute);
     await gradeWord(deviceA, GRADES.good);

@@ -7,7 +7,9 @@ import { countPendingChanges } from "@/lib/database/pending-changes";
 import { getActivity } from "@/lib/progress/activity";
 import { recordReview } from "@/lib/review/record-review";
 import { GRADES } from "@/lib/review/schedule-review";
-import { buildStudyQueue } from "@/lib/review/study-queue";
+import { buildStudyQueue, getStudyCounts } from "@/lib/review/study-queue";
+import { getInitialSyncState } from "@/lib/sync/initial-sync";
+import { findRejection } from "@/lib/sync/rejections";
 import { syncDatabase } from "@/lib/sync/sync-database";
 import { setEnrollment } from "@/lib/words/collection-mutations";
 import { listCollections } from "@/lib/words/collection-queries";
@@ -75,6 +77,40 @@ test("an interrupted sync never shows a reviewed word as new", async () => {
   expect(await buildStudyQueue(deviceB.database, SUBSCRIBER_SCOPE)).toEqual([]);
 });
 
+describe("a reinstall that has not pulled its history", () => {
+  let dueWordId: string;
+
+  beforeEach(async () => {
+    let daysAgo = 0;
+    const oldDevice = await createTestDevice(account, () => Date.now() - daysAgo * millisecondsInDay);
+    dueWordId = await addTestWord(oldDevice);
+    const { words } = await importWords(oldDevice, 30);
+    for (daysAgo of [5, 4]) await gradeGood(oldDevice, dueWordId);
+    daysAgo = 0;
+    for (const word of words.slice(0, 5)) await gradeGood(oldDevice, word.id);
+    await oldDevice.sync();
+
+    const dropHistoryRequest = (request: Request) =>
+      request.url.endsWith("/reviews/logs") ? Promise.reject(new TypeError("connection lost")) : fetch(request);
+    await expect(deviceA.sync(dropHistoryRequest)).rejects.toThrow();
+  });
+
+  test("counts only the words that were started today toward the limit of new words", async () => {
+    await gradeGood(deviceA, dueWordId);
+
+    expect(await getStudyCounts(deviceA.database, SUBSCRIBER_SCOPE)).toEqual({ dueCount: 0, newCount: 15 });
+  });
+
+  test("keeps a review that it records meanwhile", async () => {
+    const { state } = await gradeGood(deviceA, dueWordId);
+
+    await deviceA.sync();
+
+    expect(await getInitialSyncState(deviceA.database)).toBe("complete");
+    expect(await getWord(deviceA.database, dueWordId)).toMatchObject({ state: { ...state, intervalDays: 6.25 } });
+  });
+});
+
 test("another account receives none of the first account's words", async () => {
   const otherAccount = await createTestAccount();
   const otherDevice = await createTestDevice(otherAccount);
@@ -117,6 +153,7 @@ test("a word over the free limit blocks no other row, and syncs with its review 
   await setSubscriptionStatus(account, "expired");
   await syncInOrder(deviceA, deviceB);
   expect(await countOwnWords(deviceB.database)).toBe(3);
+  expect(await findRejection(deviceA.database)).toEqual({ cause: "wordLimit", count: 1 });
 
   await setSubscriptionStatus(account, "active");
   await syncInOrder(deviceA, deviceB);

@@ -13,7 +13,7 @@ const PROJECT_DIRECTORY = join(__dirname, "../..");
 
 export interface TestServer {
   baseUrl: string;
-  stop(): void;
+  stop(): Promise<void>;
 }
 
 /** Builds and starts `server/dev` on a free port, and returns its URL. The server stops when this process exits. */
@@ -30,9 +30,9 @@ export async function startTestServer(): Promise<string> {
 }
 
 /** Starts the executable that `startTestServer` built, for a test that needs a database of its own. */
-export async function startServerInstance(databaseUrl: string): Promise<TestServer> {
+export async function startServerInstance(databaseUrl: string, port?: number): Promise<TestServer> {
   const executablePath = String(process.env.TEST_SERVER_PATH);
-  const port = await findFreePort();
+  port ??= await findFreePort();
   const logPath = `${executablePath}-${port}.log`;
   const logFile = openSync(logPath, "w");
   const server = spawn(executablePath, {
@@ -48,7 +48,12 @@ export async function startServerInstance(databaseUrl: string): Promise<TestServ
     server.kill();
     throw new Error(`server/dev did not start:\n${readFileSync(logPath, "utf8")}`, { cause: error });
   }
-  return { baseUrl, stop: () => void server.kill() };
+  return {
+    baseUrl,
+    async stop() {
+      if (server.kill()) await once(server, "exit");
+    },
+  };
 }
 
 /** Replaces the test database whose name ends with `suffix` by an empty one, and returns its URL. */
@@ -58,6 +63,16 @@ export function createEmptyDatabase(suffix: string): string {
   execFileSync("dropdb", ["--if-exists", "--force", ...options], { stdio: "pipe" });
   execFileSync("createdb", options);
   return databaseUrl;
+}
+
+export function createBackup(databaseUrl: string): Buffer {
+  return execFileSync("pg_dump", ["--format", "custom", databaseUrl], { maxBuffer: Infinity });
+}
+
+export function restoreBackup(databaseUrl: string, backup: Buffer): void {
+  execFileSync("pg_restore", ["--clean", "--if-exists", "--single-transaction", "--dbname", databaseUrl], {
+    input: backup,
+  });
 }
 
 async function findFreePort(): Promise<number> {
