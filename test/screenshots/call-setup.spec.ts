@@ -28,8 +28,30 @@ test("call setup", async ({ app, page, captureScreen }) => {
   await captureScreen("call-setup-options");
   await page.keyboard.press("Escape");
 
+  await app.pressRow(`${app.t("scenarios.cafe")} ·`);
+  await captureScreen("call-setup-missions");
+  await page.keyboard.press("Escape");
+
+  await app.getButton(app.t("call.setup.swapWords")).locator("xpath=preceding-sibling::*[1]").click();
+  await captureScreen("call-setup-words");
+  await page.keyboard.press("Escape");
+
+  await selectOption(app, app.t("scenarios.doctor"));
+  await captureScreen("call-setup-doctor");
+
+  await selectOption(app, app.t("scenarios.free_talk"));
+  await captureScreen("call-setup-free-talk");
+});
+
+test("custom scenario", async ({ app, page, captureScreen }) => {
   await selectOption(app, app.t("scenarios.custom"));
+  await app.enterText(app.t("call.setup.customLabel"), app.t("call.setup.customPlaceholder"));
+  await expect(page.getByText(app.t("call.setup.matches.scene.message"))).toBeVisible();
   await captureScreen("call-setup-custom");
+
+  await app.enterText(app.t("call.setup.customLabel"), "Quantum chromodynamics");
+  await expect(app.getButton(app.t("call.setup.startFreeTalk"))).toBeVisible();
+  await captureScreen("call-setup-custom-no-match");
 });
 
 test("refused calls", async ({ app, page, captureScreen }) => {

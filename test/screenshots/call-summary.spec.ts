@@ -1,5 +1,6 @@
 import { expect } from "@playwright/test";
 
+import type { Fact } from "@/lib/api/schema.gen";
 import { openCallSetup, sendTypedTurn, startCall } from "@/test/browser/call-page";
 import { createTestUser } from "@/test/browser/test-user";
 
@@ -55,4 +56,22 @@ test("free call", async ({ app, captureScreen }) => {
   await openCallSetup(app);
   await expect(app.getButton(app.t("call.setup.unlock"))).toBeEnabled();
   await captureScreen("call-setup-locked");
+});
+
+test("what Luna remembers", async ({ app, page, captureScreen }) => {
+  const facts: Fact[] = [
+    { kind: "job", value: { en: "nurse", es: "enfermera" } },
+    { kind: "pet", value: { en: "dog", es: "perro" } },
+    { kind: "usual_order", value: { en: "a latte with oat milk", es: "un café con leche de avena" } },
+  ];
+  await page.route(/\/me\/facts$/, (route) => route.fulfill({ json: { facts } }), { times: 1 });
+  await app.signIn(await createTestUser());
+  await app.openTab("settings");
+  await app.pressRow(app.t("call.memory.title"));
+  await expect(app.getButton(app.t("call.memory.forgetAll"))).toBeVisible();
+  await captureScreen("settings-memory");
+
+  await app.pressButton(app.t("call.memory.forgetAll"));
+  await expect(page.getByText(app.t("call.memory.emptyTitle"))).toBeVisible();
+  await captureScreen("settings-memory-empty");
 });
