@@ -40,6 +40,8 @@ type selector struct {
 	followUp         *dialogue.Step
 	followUpCaptures dialogue.Variables
 	omitsPrompt      bool
+	// keepsStep reports that the previous step's own reply left it open.
+	keepsStep bool
 	// hasNewTopic reports that the learner chose the current topic in this turn.
 	hasNewTopic bool
 }
@@ -63,7 +65,9 @@ func (c *conversation) selectAction(state State, result analysis) (action, State
 		return action{}, State{}, fmt.Errorf("unknown turn kind %q", c.Kind)
 	}
 	if c.Kind == KindGreeting || c.Kind == KindReply {
-		s.state.lastLines = s.lines
+		s.state.lastLines = slices.DeleteFunc(slices.Clone(s.lines), func(line selectedLine) bool {
+			return len(s.lines) > 1 && line.wording.GetID() == s.responses.Acknowledgement.GetID()
+		})
 	}
 	if !s.endsCall {
 		s.step, s.openGoals = c.getPendingStep(s.state), c.listOpenGoals(s.state)
@@ -113,7 +117,7 @@ func (s *selector) replyToUtterance() {
 // applyAnalysis stores what the utterance established, whatever the tutor says about it.
 func (s *selector) applyAnalysis() {
 	s.state.turnCount++
-	s.state.pending.lostCount = 0
+	s.state.pending.lostCount, s.state.pending.isStale = 0, true
 	s.state.variables = s.analysis.slots.variables
 	goalIDs := slices.Concat(s.state.completedGoalIDs, s.CompletedGoalIDs)
 	for _, match := range s.analysis.goals {

@@ -31,6 +31,9 @@ func (s *selector) askNextStep() {
 	if s.mission != nil && len(s.listOpenGoals(s.state)) == 0 && s.findTaskStep() == nil {
 		s.addLineOnce(s.mission.Closing)
 	}
+	if s.returnsToTask() && (step == nil || step.Kind == dialogue.StepSmallTalk) {
+		step = s.script.Prompts.AnythingElse
+	}
 	if step == nil {
 		step = s.raiseTopic()
 	}
@@ -42,6 +45,15 @@ func (s *selector) askNextStep() {
 		s.addLine(s.responses.ResumeMission, nil)
 	}
 	s.askStep(step)
+}
+
+// returnsToTask reports that the learner left the small talk of a service scene for another request.
+func (s *selector) returnsToTask() bool {
+	result := s.analysis
+	asksScene := !result.hasStatement && slices.ContainsFunc(result.answers, func(answer *ruleMatch) bool {
+		return slices.ContainsFunc(s.scene.Answers, func(rule *dialogue.Rule) bool { return &rule.Trigger == answer.trigger })
+	})
+	return s.scene.IsFormal && s.previousStep.Kind == dialogue.StepSmallTalk && !s.hasNewTopic && (asksScene || result.slots.isEchoed)
 }
 
 // findNextStep returns nil when only a new topic is left.
@@ -115,6 +127,9 @@ func (s *selector) findTopicStep() *dialogue.Step {
 		return nil
 	}
 	steps := append([]*dialogue.Step{topic.Opener}, topic.Steps...)
+	if s.state.topic.isRequested && s.mission == nil {
+		steps = append(steps, s.script.Prompts.TopicSteps...)
+	}
 	if index := slices.IndexFunc(steps, s.isUnasked); index >= 0 {
 		return steps[index]
 	}
@@ -171,6 +186,10 @@ func (s *selector) askStep(step *dialogue.Step) {
 	if progress.isDone {
 		progress = stepProgress{}
 	}
+	if len(s.analysis.answers) > 0 && s.analysis.polarity == polarityYes && step == s.followUp && !step.Again.IsEmpty() {
+		// The answer to "yes, what do you have?" has said what Ask would offer.
+		progress.askCount = 1
+	}
 	if progress.askCount == 0 {
 		s.addLine(step.Lead, s.followUpCaptures)
 		s.addLine(step.Ask, s.followUpCaptures)
@@ -179,10 +198,12 @@ func (s *selector) askStep(step *dialogue.Step) {
 		s.addLine(selectRewording(step, progress.askCount), s.followUpCaptures)
 	}
 	progress.askCount++
+	s.state.pending.isStale = false
 	s.state.steps[step.ID] = progress
 }
 
+// selectRewording alternates between two wordings. Ask is the last choice, because it can refer to its moment in the scene.
 func selectRewording(step *dialogue.Step, askCount int) dialogue.Wording {
 	wordings := slices.DeleteFunc([]dialogue.Wording{step.Again, step.Simple, step.Ask}, dialogue.Wording.IsEmpty)
-	return wordings[(askCount-1)%len(wordings)]
+	return wordings[(askCount-1)%min(2, len(wordings))]
 }

@@ -8,13 +8,6 @@ import (
 	"dilo.app/server/internal/tutor/dialogue"
 )
 
-const (
-	// maxMissCount is the number of turns without a recognized answer after which a step is set aside.
-	maxMissCount = 2
-	// maxDigressionCount is the same limit for turns that got a reaction of their own.
-	maxDigressionCount = 6
-)
-
 // reactToActs says the reaction to each dialogue act: news, the task, and then the learner's questions.
 func (s *selector) reactToActs() {
 	result := s.analysis
@@ -24,7 +17,7 @@ func (s *selector) reactToActs() {
 	}
 	if reply := s.selectStepReply(); reply != nil {
 		matches = append(matches, reply)
-		if !reply.KeepsStep && (s.previousStep.Kind != dialogue.StepGoal || (reply.Then == nil && !reply.OmitsPrompt)) {
+		if s.keepsStep = reply.KeepsStep; !s.keepsStep && (s.previousStep.Kind != dialogue.StepGoal || (reply.Then == nil && !reply.OmitsPrompt)) {
 			s.closePreviousStep()
 		}
 	}
@@ -59,7 +52,8 @@ func (s *selector) reactToActs() {
 // listReactions drops a courtesy when the turn also answers the step: "yes, thank you".
 func (s *selector) listReactions(hasOtherReaction bool) []*ruleMatch {
 	return slices.DeleteFunc(slices.Clone(s.analysis.reactions), func(match *ruleMatch) bool {
-		return match.isShared && match.KeepsStep && (hasOtherReaction || s.analysis.hasStatement || s.analysis.requests.saysGoodbye)
+		return match.isShared && match.KeepsStep &&
+			(hasOtherReaction || s.analysis.hasStatement || s.analysis.requests.saysGoodbye || (match.OmitsPrompt && len(s.analysis.answers) > 0))
 	})
 }
 
@@ -213,54 +207,11 @@ func (s *selector) reactToOpenAnswer() {
 		}
 	case step.Otherwise != nil && (result.fallback == nil || step.Kind != dialogue.StepSmallTalk) && !result.isBarePolarity:
 		s.applyOutcome(&ruleMatch{Outcome: step.Otherwise.Outcome})
-		if !step.Otherwise.KeepsStep && step.Kind != dialogue.StepGoal {
+		if s.keepsStep = step.Otherwise.KeepsStep; !s.keepsStep && step.Kind != dialogue.StepGoal {
 			s.closePreviousStep()
 		}
 		s.state.pending.missCount++
 	case result.fallback != nil:
 		s.applyOutcome(result.fallback)
-	}
-}
-
-// resolvePreviousStep decides whether the step stays pending, and acknowledges a turn that has no reaction.
-func (s *selector) resolvePreviousStep() {
-	result, step, pending := s.analysis, s.previousStep, &s.state.pending
-	isRecognized := len(s.lines) > 0 || s.followUp != nil || len(result.goals) > 0 || len(result.slots.newNames) > 0
-	isUnderstood := isRecognized || (!result.isUnintelligible && !result.isOtherLanguage)
-	switch {
-	case result.isOtherLanguage:
-		s.addLine(s.responses.OtherLanguage, nil)
-	case !isUnderstood:
-		s.addLine(s.responses.NotUnderstood, nil)
-	case len(s.lines) == 0 && s.followUp == nil:
-		s.addLine(s.responses.Acknowledgement, nil)
-	}
-	if isRecognized || result.isOtherLanguage {
-		pending.digressionCount++
-	} else {
-		pending.missCount++
-	}
-	// A statement can be an answer in unknown words, so only a goal is asked again after it.
-	isOpenQuestion := step.Kind == dialogue.StepSmallTalk || (step.Slot == "" && step.IfYes == nil && step.Kind == dialogue.StepTask)
-	isKept := result.stepReply != nil && result.stepReply.KeepsStep
-	isAnswered := isUnderstood && result.hasStatement && step.Kind != dialogue.StepGoal && !isKept &&
-		(isOpenQuestion || (!isRecognized && !result.isBarePolarity))
-	isAbandoned := step.Kind == dialogue.StepSmallTalk && isRecognized && (pending.digressionCount > 1 || (step.Again.IsEmpty() && !isKept))
-	if isAnswered || isAbandoned || pending.missCount >= maxMissCount || pending.digressionCount >= maxDigressionCount ||
-		slices.Contains(result.slots.newNames, step.Slot) && step.Kind != dialogue.StepGoal {
-		s.closePreviousStep()
-	}
-}
-
-// closePreviousStep also leaves a topic whose opener got a no.
-func (s *selector) closePreviousStep() {
-	step := s.previousStep
-	if progress := s.state.steps[step.ID]; step.ID == "" || (progress.deferralCount > 0 && progress.deferredAt == s.state.turnCount) {
-		return
-	}
-	s.state.closeStep(step)
-	if topic := s.findTopic(s.state.topic.id); topic != nil && topic.Opener == step && !s.hasNewTopic &&
-		(s.analysis.polarity == polarityNo || !s.analysis.hasStatement) {
-		s.rejectTopic(topic)
 	}
 }

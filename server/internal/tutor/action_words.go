@@ -1,6 +1,7 @@
 package tutor
 
 import (
+	"cmp"
 	"slices"
 
 	"dilo.app/server/api"
@@ -12,11 +13,11 @@ import (
 
 // askWordPrompt asks for a suggested word in place of nextStep, which can be nil, and reports whether it did.
 func (s *selector) askWordPrompt(nextStep *dialogue.Step) bool {
-	// After news, and when a question is asked again, the conversation goes first.
+	// After news or a change of subject, the conversation goes first.
 	if s.state.areWordPromptsDeclined || s.analysis.news != nil || s.analysis.requests.changesSubject() {
 		return false
 	}
-	if s.Scenario == api.ScenarioMyWords && !s.state.topic.isRequested {
+	if s.Scenario == api.ScenarioMyWords && !s.state.topic.isRequested && !s.hasNewTopic {
 		if nextStep != nil && nextStep == s.previousStep && s.state.pending.term != "" {
 			s.promptedTerm = s.state.pending.term
 			return false
@@ -26,7 +27,8 @@ func (s *selector) askWordPrompt(nextStep *dialogue.Step) bool {
 		}
 	}
 	words := slices.DeleteFunc(slices.Clone(s.WordsToPrompt), s.isUnspeakable)
-	if len(words) == 0 || (nextStep != nil && nextStep.Kind == dialogue.StepPushback) {
+	followsWordPrompt := s.state.pending.term != "" && s.Scenario != api.ScenarioMyWords
+	if len(words) == 0 || followsWordPrompt || (nextStep != nil && nextStep.Kind == dialogue.StepPushback) {
 		return false
 	}
 	if s.hasNewTopic && !s.state.isWordPromptPostponed {
@@ -121,7 +123,7 @@ func (s *selector) teachNextWord() bool {
 		}
 	}
 	lessons := s.script.Prompts.Lessons
-	s.promptWord(word, lessons[(s.Variation+len(s.state.promptedTerms))%len(lessons)])
+	s.promptWord(word, cmp.Or(s.findScenePrompt(word), lessons[(s.Variation+len(s.state.promptedTerms))%len(lessons)]))
 	return true
 }
 

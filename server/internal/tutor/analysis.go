@@ -44,6 +44,8 @@ type analysis struct {
 
 	// hasStatement reports words outside questions and courtesies, which can answer an open question.
 	hasStatement bool
+	// usesTerm reports the suggested word that the pending step elicits.
+	usesTerm bool
 	// isBarePolarity reports a yes or no without content words.
 	isBarePolarity   bool
 	isUnintelligible bool
@@ -60,7 +62,6 @@ type analyzer struct {
 	input     *pattern.Input
 	questions []question
 	variables dialogue.Variables
-	usesTerm  bool
 	// claimedSpans are the parts of the utterance that already have a reaction.
 	claimedSpans []pattern.Span
 }
@@ -117,7 +118,7 @@ func (a *analyzer) detectPolarity() (result polarity, isBare bool) {
 			}
 		}
 	}
-	if result == "" && len(a.questions) == 0 && a.coversTurn(a.cues.WeakYes.FindAffirmed(a.input)) {
+	if result == "" && len(a.questions) == 0 && !a.state.pending.isStale && a.coversTurn(a.cues.WeakYes.FindAffirmed(a.input)) {
 		return polarityYes, true
 	}
 	return result, result != "" && a.coversTurn([]pattern.Match{best})

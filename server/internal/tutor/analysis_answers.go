@@ -97,6 +97,10 @@ func (a *analyzer) findTopicAnswer(q question) *ruleMatch {
 }
 
 func (a *analyzer) findFallbackAnswer(q question) *ruleMatch {
+	// A practice sentence can be a question without being meant as one.
+	if a.usesTerm && a.step.Hint.HasPlaceholder(a.band, dialogue.VariableTerm) {
+		return newSayMatch(a.script.Responses.PracticeQuestion)
+	}
 	for _, rules := range [][]*dialogue.Rule{a.scene.FallbackAnswers, a.script.FallbackAnswers} {
 		if answer := a.findLongestRule(rules, q.Span, nil); answer != nil {
 			return answer

@@ -8,11 +8,10 @@ import (
 	"dilo.app/server/internal/tutor/pattern"
 )
 
-const maxReactionCount = 2
-
 // ruleMatch is an outcome with the part of the utterance that triggered it.
 type ruleMatch struct {
 	dialogue.Outcome
+	trigger *dialogue.Trigger
 	// span is empty for a trigger without phrases.
 	span      pattern.Span
 	wordCount int
@@ -44,16 +43,7 @@ func (a *analyzer) matchRules() {
 		a.news = a.claimSpan(a.findStatementRule(a.script.News))
 	}
 	a.claimSpan(a.stepReply)
-	rules := a.scene.Reactions
-	for range maxReactionCount {
-		if reaction := a.claimSpan(a.findStatementRule(rules)); reaction != nil {
-			a.reactions = append(a.reactions, reaction)
-			// One rule without phrases is enough, and no rule applies twice.
-			rules = slices.DeleteFunc(slices.Clone(rules), func(rule *dialogue.Rule) bool {
-				return rule.Match.IsEmpty() || rule.Say.GetID() == reaction.Say.GetID()
-			})
-		}
-	}
+	a.matchSceneReactions()
 	if a.news == nil {
 		a.news = a.claimSpan(a.findStatementRule(a.script.News))
 	}
@@ -71,6 +61,35 @@ func (a *analyzer) matchRules() {
 	if a.fallback = a.findStatementRule(a.scene.FallbackReactions); a.fallback == nil {
 		a.fallback = a.findStatementRule(a.script.FallbackReactions)
 	}
+}
+
+// matchSceneReactions finds up to two reactions, each to another clause.
+func (a *analyzer) matchSceneReactions() {
+	first := a.claimSpan(a.findStatementRule(a.scene.Reactions))
+	if first == nil {
+		return
+	}
+	a.reactions = append(a.reactions, first)
+	firstClause := a.expandToClause(a.locateTrigger(first.trigger, first.span))
+	second := a.findLongestRule(a.scene.Reactions, a.input.GetSpan(), func(trigger *dialogue.Trigger, span pattern.Span) bool {
+		return trigger != first.trigger && a.isFreeStatement(trigger, span) && !a.locateTrigger(trigger, span).Overlaps(firstClause)
+	})
+	if second != nil && second.Say.GetID() != first.Say.GetID() {
+		a.reactions = append(a.reactions, a.claimSpan(second))
+	}
+}
+
+// locateTrigger returns span. For a trigger without phrases it returns the words of its new slot, or else the whole turn.
+func (a *analyzer) locateTrigger(trigger *dialogue.Trigger, span pattern.Span) pattern.Span {
+	if span.Length() > 0 {
+		return span
+	}
+	for index, name := range a.slots.newNames {
+		if trigger.If.RequiresLabel(dialogue.VariableNew, name) {
+			return a.slots.newSpans[index]
+		}
+	}
+	return a.input.GetSpan()
 }
 
 func (m *ruleMatch) isSpoken() bool {
@@ -184,7 +203,7 @@ func (a *analyzer) matchTrigger(trigger *dialogue.Trigger, outcome dialogue.Outc
 		variables := a.variables.Merge(captures)
 		variables[dialogue.VariableTurn] = a.labelSpan(match.Span, within)
 		if trigger.If.Holds(variables) && outcome.Say.CanRender(a.band, variables) {
-			return &ruleMatch{Outcome: outcome, span: match.Span, wordCount: match.WordCount, captures: captures}
+			return &ruleMatch{Outcome: outcome, trigger: trigger, span: match.Span, wordCount: match.WordCount, captures: captures}
 		}
 	}
 	return nil

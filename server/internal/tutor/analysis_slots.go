@@ -13,8 +13,9 @@ import (
 type slotUpdate struct {
 	// variables holds all slots and flags after the utterance, and changes only the items that it gave.
 	variables, changes dialogue.Variables
-	// newNames are the slots that received a value.
+	// newNames are the slots that received a value, and newSpans is parallel to it.
 	newNames      []string
+	newSpans      []pattern.Span
 	removedItems  []dialogue.Item
 	isReplacement bool
 	// isEchoed reports a change that the tutor confirms.
@@ -89,7 +90,7 @@ func (a *analyzer) fillSingleValue(slot *dialogue.Slot, mentions []slotMention) 
 }
 
 func (a *analyzer) recordMention(mention slotMention) {
-	a.slots.newNames = append(a.slots.newNames, mention.slot.Name)
+	a.slots.newNames, a.slots.newSpans = append(a.slots.newNames, mention.slot.Name), append(a.slots.newSpans, mention.Span)
 	a.slots.spans = append(a.slots.spans, mention.Span)
 }
 
@@ -100,6 +101,8 @@ func (a *analyzer) findMentions(slots []*dialogue.Slot) []slotMention {
 		for _, match := range slot.FindValues(a.input, slot.Name == a.step.Slot) {
 			mention := slotMention{Span: match.Span, slot: slot, value: a.script.ResolveCapture(match.Captures[0]), isNegated: match.IsNegated}
 			mention.rank = a.rankMention(mention)
+			// A cue that contains the negator affirms its value: "allergic to <allergen>".
+			mention.isNegated = mention.isNegated && (mention.rank != rankCued || slot.Of != "")
 			candidates = append(candidates, mention)
 		}
 	}
@@ -114,14 +117,18 @@ func (a *analyzer) findMentions(slots []*dialogue.Slot) []slotMention {
 	}
 	slices.SortFunc(mentions, func(a, b slotMention) int { return a.Start - b.Start })
 
-	// One accepted value carries the other uncued values of a task turn, and so does a turn of values only.
+	// One accepted value carries the other uncued values of a task turn, and so does a first clause of values only.
 	isTask := a.step.Kind != dialogue.StepSmallTalk
-	acceptsAll := (isTask && a.isFragment(spans)) || slices.ContainsFunc(mentions, func(m slotMention) bool {
+	acceptsAll := (isTask && len(mentions) > 0 && a.isFragment(append(spans, a.getTextAfterClause(mentions[0].Span)))) || slices.ContainsFunc(mentions, func(m slotMention) bool {
 		return m.rank == rankVolunteered || (isTask && m.rank > rankNone)
 	})
 	return slices.DeleteFunc(mentions, func(m slotMention) bool {
 		return m.rank == rankNone && (!acceptsAll || a.isInInquiry(m.Span))
 	})
+}
+
+func (a *analyzer) getTextAfterClause(span pattern.Span) pattern.Span {
+	return pattern.Span{Start: a.expandToClause(span).End, End: len(a.input.Tokens)}
 }
 
 func (a *analyzer) rankMention(mention slotMention) mentionRank {

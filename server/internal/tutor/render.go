@@ -5,7 +5,9 @@ import (
 	"strings"
 
 	"dilo.app/server/api"
+	"dilo.app/server/internal/language"
 	"dilo.app/server/internal/lemma"
+	"dilo.app/server/internal/sentence"
 	"dilo.app/server/internal/tutor/dialogue"
 )
 
@@ -18,7 +20,8 @@ func (c *conversation) renderReply(selected action) Reply {
 	for _, line := range selected.lines {
 		lines = append(lines, c.renderLine(line))
 	}
-	text := dialogue.JoinLines(slices.Compact(lines)...)
+	joined := dialogue.JoinLines(lines...)
+	text := dialogue.NewLine(func(lang language.Code) string { return removeRepeatedSentences(joined.Text(lang)) })
 	reply := Reply{
 		Text:            text.Text(c.Language),
 		IsGoodbye:       selected.endsCall,
@@ -38,6 +41,17 @@ func (c *conversation) renderReply(selected action) Reply {
 		reply.Help.Hints = append(reply.Help.Hints, hint)
 	}
 	return reply
+}
+
+// removeRepeatedSentences keeps one "Of course." when two reactions of a turn start alike.
+func removeRepeatedSentences(text string) string {
+	var sentences []string
+	for _, next := range sentence.SplitText(text) {
+		if !slices.Contains(sentences, next) {
+			sentences = append(sentences, next)
+		}
+	}
+	return strings.Join(sentences, " ")
 }
 
 func (c *conversation) renderLine(line selectedLine) dialogue.Line {

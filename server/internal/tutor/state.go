@@ -38,6 +38,8 @@ type pendingStep struct {
 	id string
 	// term is the suggested word that the step elicits, or empty.
 	term string
+	// isStale reports that the tutor's last turn did not ask the step, so that "okay" does not answer it.
+	isStale bool
 	// The counts are of consecutive learner turns that did not answer the step.
 	digressionCount, missCount, lostCount int
 }
@@ -64,13 +66,13 @@ func (s State) clone() State {
 	return s
 }
 
-// closeStep marks step as done. An open goal is only deferred.
+// closeStep marks step as done. An open goal is only deferred, at most once in a turn.
 func (s State) closeStep(step *dialogue.Step) {
 	progress := s.steps[step.ID]
-	if step.Kind == dialogue.StepGoal {
-		progress.deferralCount, progress.deferredAt = progress.deferralCount+1, s.turnCount
-	} else {
+	if step.Kind != dialogue.StepGoal {
 		progress.isDone = true
+	} else if progress.deferralCount == 0 || progress.deferredAt < s.turnCount {
+		progress.deferralCount, progress.deferredAt = progress.deferralCount+1, s.turnCount
 	}
 	s.steps[step.ID] = progress
 }

@@ -58,46 +58,49 @@ type Cues struct {
 
 // Responses are the lines that the engine itself says. shared/responses.yaml describes each.
 type Responses struct {
-	Acknowledgement Wording `yaml:"acknowledgement"`
-	Confirmation    Wording `yaml:"confirmation"`
-	Replacement     Wording `yaml:"replacement"`
-	Removal         Wording `yaml:"removal"`
-	Unsure          Wording `yaml:"unsure"`
-	UnknownQuestion Wording `yaml:"unknownQuestion"`
-	NotUnderstood   Wording `yaml:"notUnderstood"`
-	OtherLanguage   Wording `yaml:"otherLanguage"`
-	NotHeard        Wording `yaml:"notHeard"`
-	Repeat          Wording `yaml:"repeat"`
-	Slower          Wording `yaml:"slower"`
-	Lost            Wording `yaml:"lost"`
-	SkipStep        Wording `yaml:"skipStep"`
-	Suggestion      Wording `yaml:"suggestion"`
-	Meaning         Wording `yaml:"meaning"`
-	Translation     Wording `yaml:"translation"`
-	Example         Wording `yaml:"example"`
-	Definition      Wording `yaml:"definition"`
-	UnknownTerm     Wording `yaml:"unknownTerm"`
-	Silence         Wording `yaml:"silence"`
-	TimeLimit       Wording `yaml:"timeLimit"`
-	FarewellHint    Wording `yaml:"farewellHint"`
-	TopicGreeting   Wording `yaml:"topicGreeting"`
-	NoMatchGreeting Wording `yaml:"noMatchGreeting"`
-	AcceptTopic     Wording `yaml:"acceptTopic"`
-	ChangeTopic     Wording `yaml:"changeTopic"`
-	NewTopic        Wording `yaml:"newTopic"`
-	ResumeMission   Wording `yaml:"resumeMission"`
-	DeclineWords    Wording `yaml:"declineWords"`
-	HiddenTerm      Wording `yaml:"hiddenTerm"`
-	ShortAnswers    Wording `yaml:"shortAnswers"`
-	LessonWord      Wording `yaml:"lessonWord"`
-	LessonEnd       Wording `yaml:"lessonEnd"`
+	Acknowledgement  Wording `yaml:"acknowledgement"`
+	Confirmation     Wording `yaml:"confirmation"`
+	Replacement      Wording `yaml:"replacement"`
+	Removal          Wording `yaml:"removal"`
+	Unsure           Wording `yaml:"unsure"`
+	UnknownQuestion  Wording `yaml:"unknownQuestion"`
+	NotUnderstood    Wording `yaml:"notUnderstood"`
+	OtherLanguage    Wording `yaml:"otherLanguage"`
+	NotHeard         Wording `yaml:"notHeard"`
+	Repeat           Wording `yaml:"repeat"`
+	Slower           Wording `yaml:"slower"`
+	Lost             Wording `yaml:"lost"`
+	SkipStep         Wording `yaml:"skipStep"`
+	Suggestion       Wording `yaml:"suggestion"`
+	Meaning          Wording `yaml:"meaning"`
+	Translation      Wording `yaml:"translation"`
+	Example          Wording `yaml:"example"`
+	Definition       Wording `yaml:"definition"`
+	UnknownTerm      Wording `yaml:"unknownTerm"`
+	Silence          Wording `yaml:"silence"`
+	TimeLimit        Wording `yaml:"timeLimit"`
+	FarewellHint     Wording `yaml:"farewellHint"`
+	TopicGreeting    Wording `yaml:"topicGreeting"`
+	NoMatchGreeting  Wording `yaml:"noMatchGreeting"`
+	AcceptTopic      Wording `yaml:"acceptTopic"`
+	ChangeTopic      Wording `yaml:"changeTopic"`
+	NewTopic         Wording `yaml:"newTopic"`
+	ResumeMission    Wording `yaml:"resumeMission"`
+	DeclineWords     Wording `yaml:"declineWords"`
+	HiddenTerm       Wording `yaml:"hiddenTerm"`
+	ShortAnswers     Wording `yaml:"shortAnswers"`
+	PracticeQuestion Wording `yaml:"practiceQuestion"`
+	LessonWord       Wording `yaml:"lessonWord"`
+	LessonEnd        Wording `yaml:"lessonEnd"`
 }
 
 // Prompts are the steps that the engine itself asks. shared/prompts.yaml describes each.
 type Prompts struct {
 	GoodbyeCheck *Step   `yaml:"goodbyeCheck"`
+	AnythingElse *Step   `yaml:"anythingElse"`
 	ChooseTopic  *Step   `yaml:"chooseTopic"`
 	UnknownTopic *Step   `yaml:"unknownTopic"`
+	TopicSteps   []*Step `yaml:"topicSteps"`
 	Invitations  []*Step `yaml:"invitations"`
 	Lessons      []*Step `yaml:"lessons"`
 }

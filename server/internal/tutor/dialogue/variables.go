@@ -39,7 +39,7 @@ const (
 )
 
 var (
-	conditionPattern  = regexp.MustCompile(`^(no )?(\w+)(?:=([\w/]+)|([<>])(\d+))?$`)
+	conditionPattern  = regexp.MustCompile(`^(no )?(\w+)(?:=([\w/]+)|([<>])(\d+)|=\{(\w+)\})?$`)
 	assignmentPattern = regexp.MustCompile(`^(?:no (\w+)|(\w+)(?:(\+?)=(?:([\w.]+)|\{(\w+)\}))?)$`)
 )
 
@@ -77,6 +77,8 @@ type conditionTerm struct {
 	isNegated bool
 	name      string
 	labels    []string
+	// otherName is the variable whose IDs replace labels, or empty.
+	otherName string
 	// operator is "<", ">" or empty.
 	operator string
 	operand  int
@@ -89,7 +91,7 @@ func (c *Condition) UnmarshalYAML(node *yaml.Node) error {
 		if parts == nil {
 			return fmt.Errorf(`line %d: condition %q is not "[no] name", "[no] name=a/b" or "name>1"`, node.Line, text)
 		}
-		term := conditionTerm{isNegated: parts[1] != "", name: parts[2], operator: parts[4]}
+		term := conditionTerm{isNegated: parts[1] != "", name: parts[2], operator: parts[4], otherName: parts[6]}
 		if parts[3] != "" {
 			term.labels = strings.Split(parts[3], "/")
 		}
@@ -104,15 +106,23 @@ func (c Condition) Requires(name string) bool {
 	return slices.ContainsFunc(c.terms, func(term conditionTerm) bool { return term.name == name && !term.isNegated })
 }
 
-// Holds reports whether every term is true of variables.
-func (c Condition) Holds(variables Variables) bool {
-	return !slices.ContainsFunc(c.terms, func(term conditionTerm) bool { return term.matchesItems(variables[term.name]) == term.isNegated })
+// RequiresLabel is Requires for a term that lists label.
+func (c Condition) RequiresLabel(name, label string) bool {
+	return slices.ContainsFunc(c.terms, func(term conditionTerm) bool {
+		return term.name == name && !term.isNegated && slices.Contains(term.labels, label)
+	})
 }
 
-func (t conditionTerm) matchesItems(items []Item) bool {
+// Holds reports whether every term is true of variables.
+func (c Condition) Holds(variables Variables) bool {
+	return !slices.ContainsFunc(c.terms, func(term conditionTerm) bool { return term.matchesVariables(variables) == term.isNegated })
+}
+
+func (t conditionTerm) matchesVariables(variables Variables) bool {
 	amount := 0
-	for _, item := range items {
-		if slices.ContainsFunc(t.labels, item.HasLabel) {
+	for _, item := range variables[t.name] {
+		isOtherValue := func(other Item) bool { return item.HasLabel(other.ID) }
+		if slices.ContainsFunc(t.labels, item.HasLabel) || slices.ContainsFunc(variables[t.otherName], isOtherValue) {
 			return true
 		}
 		amount += max(1, item.Quantity, item.Number)
@@ -123,7 +133,7 @@ func (t conditionTerm) matchesItems(items []Item) bool {
 	case ">":
 		return amount > t.operand
 	default:
-		return amount > 0 && t.labels == nil
+		return amount > 0 && t.labels == nil && t.otherName == ""
 	}
 }
 

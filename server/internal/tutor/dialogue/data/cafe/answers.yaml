@@ -12,8 +12,12 @@ answers:
   # Prices and paying
   - match: <howMuch> & <drink> | <howMuch> & <drink>
     say: "{drink} is {drink.price}. | {drink} cuesta {drink.price}."
+    set: offer={drink}
+    then: offerDrink
   - match: <howMuch> & <food> | <howMuch> & <food>
     say: It's {food.price} for {food}. | Son {food.price} por {food}.
+    set: offer={food}
+    then: offerFood
   - match: <howMuch> & <size>/<milk>/<extra>, cost/charge/pay extra/more, is ... extra $ | <howMuch> & <size>/<milk>/<extra>, cuesta/cobran más/extra, suplemento
     say: It's the same price. We don't charge extra. | Es el mismo precio. No cobramos suplemento.
   - match: <howMuch> | <howMuch>
@@ -71,6 +75,12 @@ answers:
     say: We have fresh orange juice and apple juice. | Tenemos zumo natural de naranja y de manzana.
   - match: <whatKind> cake/pastry/pie [<haveYou>], dessert, something/anything sweet | <whatKind> tarta/pastel/dulce [<haveYou>], postre, algo dulce
     say: We have chocolate cake, carrot cake, cheesecake and apple pie. | Tenemos tarta de chocolate, de zanahoria, de queso y de manzana.
+  - match: something/anything with chocolate | algo con/de chocolate
+    say: We have chocolate cake, brownies and chocolate croissants. | Tenemos tarta de chocolate, brownies y cruasanes de chocolate.
+  - match: something/anything light/healthy/small, low calorie, calories | algo ligero/sano/saludable/pequeño, calorías
+    say: The fruit salad and the yogurt are our lightest options. | Lo más ligero que tenemos es la macedonia o el yogur.
+  - match: something/anything savory/salty | algo salado
+    say: We have sandwiches, toast with tomato and Spanish omelet. | Tenemos bocadillos, tostadas con tomate y tortilla.
   - match: <whatKind> sandwich [<haveYou>] | <whatKind> <sandwich> [<haveYou>], de qué son los <sandwich>
     say: We have ham, cheese, chicken, tuna and vegetable sandwiches. | Hay bocadillos de jamón, de queso, de pollo, de atún y vegetales.
   - match: <whatKind> soup [<haveYou>], soup of the day | <whatKind> sopa [<haveYou>], sopa del día
@@ -154,7 +164,13 @@ answers:
     say: Yes, dogs are welcome here. | Sí, los perros son bienvenidos.
   - match: smoke, vape | fumar
     say: Only on the terrace, please. | Solo en la terraza, por favor.
-  - match: manager, owner, boss | encargado, encargada, gerente, dueño, dueña, jefe
+  - match: are you from here/around, do you live near/here/nearby | (eres/es usted) de aquí, vive [usted] (cerca/aquí/por aquí)
+    say: Yes, I live just above the café. | Sí, vivo justo encima de la cafetería.
+  - match: this song/music, who is singing, what is playing | esta canción/música, quién canta
+    say: It's a jazz station. I don't know the song, I'm afraid. | Es una emisora de jazz. Me temo que no conozco la canción.
+  - match: turn ... down/off/up, lower the, open/close the window/door | bajar/subir/apagar la/el, abrir/cerrar la ventana/puerta
+    say: Of course, I'll do it right now. | Claro, ahora mismo.
+  - match: manager, owner, your boss, this your cafe | encargado, encargada, gerente, dueño, dueña, su/el jefe
     say: That's me. This is my café. | Soy yo. La cafetería es mía.
   - match: how long have you work+/been, do you like (your job/working), do you work here | cuánto [tiempo] lleva/hace ... aquí/trabajando, le/te gusta (su trabajo/tu trabajo/trabajar), trabaja aquí
     say: I've worked here for five years, and I love it. | Llevo cinco años aquí y me encanta.
@@ -203,12 +219,17 @@ reactions:
     if: no new=payment
     say: Thank you very much. | Muchas gracias.
   - match: <drink>/<food>/it/this/food is/was/are [<very>] cold | <drink>/<food>/esto/comida/^ está/es/estaba/están [<very>] frío/fría
-    unless: outside, today, weather | fuera, hoy, día
+    unless: outside, today, weather, here | fuera, hoy, día, aquí
     say: Oh, I'm sorry. I'll bring you a hot one right away. | Vaya, lo siento. Ahora mismo se lo cambio por algo recién hecho.
   - match: >-
       too sweet/bitter/strong/weak/salty, taste+ [<very>] bad/strange/weird/awful/burnt/terrible, <drink>/<food> is/was [<very>] bad/terrible/awful/horrible/disgusting/burnt/stale, a fly/hair/bug in, is dirty
       | demasiado dulce/amargo/fuerte/salado/salada, sabe [<very>] mal/raro/fatal, está/es [<very>] malo/mala/horrible/asqueroso/quemado/quemada/sucio/sucia, una mosca, un pelo/bicho
     say: I'm so sorry. I'll change it for you right away. | Lo siento muchísimo. Se lo cambio ahora mismo.
+  - match: cold/hot/warm/loud/noisy [in] here, music is [<very>] loud | hace [<very>] frío/calor aquí, música está [<very>] alta
+    say: Sorry about that. I'll adjust it right away. | Disculpe. Ahora mismo lo ajusto.
+  - match: i/we have a reservation/booking, i/we [have] booked/reserved | tengo/tenemos [una] reserva/reservación, he/hemos reservado, reservé
+    if: no new=guests
+    say: Wonderful, let me find it. | Estupendo, ahora la busco.
   - match: spill+, spilt, dropped/broke my/the | derramar+, se me [ha] cayó/caído, he tirado/roto
     say: Don't worry, it happens all the time. I'll clean it up. | No se preocupe, pasa mucho. Ahora lo limpio.
   - match: been waiting, taking [<very>] long, service is [<very>] slow/bad/terrible | llevo/llevamos ... esperando, tarda/tardan/tardando mucho, servicio es [<very>] lento/malo
@@ -222,6 +243,13 @@ reactions:
   - match: forgot/lost/left my wallet/card/money/purse, (do not have/have no) [any/enough] money | olvidé/olvidado/perdí/perdido/dejé/dejado la/mi cartera/tarjeta/billetera, no tengo/llevo [suficiente] dinero
     say: Don't worry, you can pay next time. | No se preocupe, me lo paga otro día.
     set: payment=cash
+  - match: only have a <number>, <number> [euro] note/bill | billete de <number>
+    say: No problem, I have change. | No pasa nada, tengo cambio.
+    set: payment=cash
+  - match: the same, same as/for | lo mismo, otro igual
+    if: food, no smallTalk
+    unless: <theUsual> | <theUsual>
+    say: And one more of the same. | Y otro igual.
   - match: (do not have/have no) [any] cash | no tengo/llevo efectivo
     if: no new=payment
     say: No problem, you can pay by card. | No pasa nada, puede pagar con tarjeta.
@@ -239,13 +267,16 @@ reactions:
     say: Our lemonade is very refreshing. | Nuestra limonada es muy refrescante.
     set: offer=drink.lemonade
     then: offerDrink
-  - match: i do not like/drink coffee, i hate coffee | no me gusta el café, no tomo/bebo café, odio el café
+  - match: i do not like/drink coffee, i hate coffee, without coffee | sin café, no me gusta el café, no tomo/bebo café, odio el café
     if: no new=drink, no smallTalk
     say: No problem, we also have tea, juice and hot chocolate. | No pasa nada, también tenemos té, zumo y chocolate caliente.
   - match: waiting for my/a <relative>/colleague, waiting for someone | espero/esperando a [un/una/mi] <relative>/alguien
     say: No problem, you can wait here as long as you like. | Sin problema, puede esperar aquí todo lo que quiera.
 
 fallbackAnswers:
+  - match: <haveYou> something/anything | <haveYou> algo
+    if: no smallTalk
+    say: I'm sure we can find something. Have a look at the menu. | Seguro que encontramos algo. Eche un vistazo a la carta.
   - match: <haveYou> | <haveYou>
     if: no smallTalk
     say: I'm afraid we don't have that. | Me temo que de eso no tenemos.

@@ -34,7 +34,7 @@ lists:
     - { say: a steamer | una leche caliente, tags: [brewed], price: 2 }
     - { say: a glass of milk | un vaso de leche, price: 1.5 }
     - { say: a juice | un zumo, also: "- | jugo", tags: [sized], price: 3 }
-    - { say: an orange juice | un zumo de naranja, also: "- | jugo de naranja, zumo/jugo naranja", tags: [juice, sized], price: 3 }
+    - { say: an orange juice | un zumo de naranja, also: "juice of orange | jugo de naranja, zumo/jugo naranja", tags: [juice, sized], price: 3 }
     - { say: an apple juice | un zumo de manzana, also: "- | jugo de manzana", tags: [juice, sized], price: 3 }
     - { say: a smoothie | un batido, also: "milkshake | licuado, smoothie", tags: [sized], price: 4 }
     - { say: a lemonade | una limonada, price: 2.5 }
@@ -129,10 +129,11 @@ lists:
     - { say: a chicken sandwich | un bocadillo de pollo, also: "- | (<sandwich>/uno/otro) de pollo", tags: [sandwich], price: 5.5 }
     - { say: a tuna sandwich | un bocadillo de atún, also: "- | (<sandwich>/uno/otro) de atún", short: "^ tuna $, the tuna one | ^ [el] de atún $", tags: [sandwich], price: 5 }
     - { say: a vegetable sandwich | un bocadillo vegetal, also: "veggie/vegetarian/vegan sandwich | <sandwich> vegetal/vegetariano/vegano", tags: [sandwich], price: 5 }
-    - { say: a salad | una ensalada, price: 7, texts: { about: "lettuce, tomato, avocado and olives | lechuga, tomate, aguacate y aceitunas" } }
+    - { say: a salad | una ensalada, price: 7, texts: { about: "lettuce, tomato, avocado and olives | de lechuga, tomate, aguacate y aceitunas" } }
     - { say: a chicken salad | una ensalada de pollo, also: caesar salad | ensalada césar, tags: [salad], price: 8 }
-    - { say: a soup | una sopa, also: "tomato/vegetable soup | sopa de tomate/verduras, gazpacho", price: 5, texts: { about: "tomato and vegetables, with no meat or cream | tomate y verduras, sin carne ni nata" } }
-    - { id: omelet, say: a Spanish omelet | una tortilla de patatas, also: "[spanish] omelet/omelette/tortilla | tortilla", price: 6, texts: { about: "eggs, potatoes and onion | huevo, patata y cebolla" } }
+    - { say: a soup | una sopa, also: "tomato/vegetable soup | sopa de tomate/verduras", price: 5, texts: { about: "tomato and vegetables, with no meat or cream | de tomate y verduras, sin carne ni nata" } }
+    - { say: a gazpacho | un gazpacho, tags: [soup], price: 5, texts: { about: a cold tomato soup | una sopa fría de tomate } }
+    - { id: omelet, say: a Spanish omelet | una tortilla de patatas, also: "[spanish] omelet/omelette/tortilla | tortilla", price: 6, texts: { about: "made with eggs, potatoes and onion | de huevo, patata y cebolla" } }
     - { id: eggs, say: a plate of eggs | un plato de huevos, also: "[scrambled/fried] eggs | huevos [revueltos/fritos]", price: 5 }
     - { id: pasta, say: a plate of pasta | un plato de pasta, also: "pasta, spaghetti | pasta, espaguetis, macarrones", price: 8, texts: { about: pasta with tomato and basil | pasta con tomate y albahaca } }
     - { id: chicken, say: a roast chicken | un pollo asado, also: chicken | pollo, price: 9, texts: { about: chicken with potatoes and herbs | pollo con patatas y hierbas } }
@@ -169,13 +170,13 @@ lists:
     - id: to_go
       say: to go | para llevar
       match: >-
-        to go, take [it/them] away/out, takeaway, takeout, take it with me, on the go
-        | para llevar/llevármelo/llevarlo, me lo/la/los llevo
+        to go, take [it/them] away/out, takeaway, takeout, take it (with me/to work/to the office/home), on the go
+        | para llevar/llevármelo/llevarlo, lo/la/los llevo, llevármelo
       short: ^ go $, away | llevar, para ir $
     - id: here
       say: for here | para tomar aquí
-      match: for here, have/drink/eat [it/them/that] here, eat/dine/drink in $, to stay $ | para [tomar/comer/beber] aquí/acá, tomo/tomaré/tomarlo/tomar/quedo aquí/acá
-      short: here $, stay, inside, sit | aquí $, acá, dentro, sentarme
+      match: for here, have/drink/eat [it/them/that] here, eat/dine/drink in $, to stay $, (i will/i am/want to) sit/stay/staying | para [tomar/comer/beber] aquí/acá, tomo/tomaré/tomarlo/tomar/quedo aquí/acá
+      short: ^ [for/in] here $, stay, inside, sit | ^ [es/por] aquí/acá $, dentro, sentarme
   payment:
     - { id: card, say: by card | con tarjeta, match: "[credit/debit] card, visa, mastercard, credit, contactless | tarjeta, visa" }
     - { id: cash, say: in cash | en efectivo, match: "cash, coins | efectivo, metálico, monedas" }

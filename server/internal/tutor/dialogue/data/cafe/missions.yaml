@@ -246,6 +246,6 @@ missions:
         when:
           - if: new=food, food>2
           - if: food
-            match: for everyone/everybody/all, to share, the same, for the three, each | para todos/compartir, lo mismo, para los/las tres, cada uno
+            match: for everyone/everybody/all, to share, the same, same as/for, for the three, each | para todos/compartir, lo mismo, para los/las tres, cada uno
         replies: *suggestFood
         ifYes: { say: "Great, tell me. | Estupendo, díganme.", wait: true }

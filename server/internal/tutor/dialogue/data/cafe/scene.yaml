@@ -7,8 +7,18 @@ farewell:
   - Thank you for coming. Have a lovely day! | Gracias por venir. ¡Que tenga un buen día!
   - Come back soon! | ¡Vuelva pronto!
 
+classes:
+  # What follows these words is not an order.
+  describing: >-
+    this/that is, you [have] brought/gave/given/bring/give [me], i [already] had/ate/drank, i [already] got, i love, (in my country/at home) we [usually] drink/eat/have
+    | esto/este/eso es, me [ha] trajo/traído/dio/dado/puesto, [ya] [he] tomé/comí/bebí/tomado/comido, me encanta, en mi país <word>
+
 slots:
-  - { name: drink, many: true, echo: "{drink} | {drink}", fact: usual_order }
+  - name: drink
+    many: true
+    echo: "{drink} | {drink}"
+    except: <describing> [<a>] <drink> | <describing> [<a>] <drink>
+    fact: usual_order
   - { name: size, of: drink, echo: "{size} | {size}" }
   - { name: milk, of: drink, echo: "{milk} | {milk}" }
   - { name: sugar, of: drink, echo: "{sugar} | {sugar}" }
@@ -16,7 +26,7 @@ slots:
   - { name: strength, of: drink, for: brewed }
   - { name: temperature, of: drink, for: brewed }
   - { name: extra, of: drink, many: true, echo: "{extra} | {extra}" }
-  - { name: food, many: true, echo: "{food} | {food}" }
+  - { name: food, many: true, echo: "{food} | {food}", except: "<describing> [<a>] <food> | <describing> [<a>] <food>" }
   - { name: topping, of: food, many: true }
   - name: place
     echo: "{place} | {place}"
@@ -78,7 +88,7 @@ steps:
     answeredBy: &finished >-
       that is all/it/everything, that will be all, nothing (else/to eat), not hungry, no food, just/only the/a <drink>, not want ... eat
       | es todo, nada más, nada de/para comer, no tengo hambre, solo el/un/la/una <drink>, no quiero ... comer
-    if: drink, no goal=price
+    if: drink, no billed
     ifYes: { then: whichFood }
     ifNo: No problem. | Muy bien.
   whichFood:
@@ -89,6 +99,7 @@ steps:
     ifNo: No problem. | Muy bien.
   # These two follow an answer that sets "offer".
   offerDrink:
+    if: no drink={offer}
     ask: Would you like {offer}? | ¿Le pongo {offer}?
     hint: Yes, please. | Sí, por favor.
     accepts: [drink, size, milk]
@@ -96,8 +107,10 @@ steps:
       - { if: new=drink }
       - { if: answer=yes, say: &offered "{offer}, coming right up. | {offer}, ahora mismo.", set: "drink+={offer}" }
       - { match: <takeOffer> | <takeOffer>, say: *offered, set: "drink+={offer}" }
+      - { match: &two "^ [yes] two $ | ^ [sí] dos $", say: &twoOffered "Two, coming right up. | Dos, ahora mismo.", set: "drink+={offer}, drink+={offer}" }
       - { if: answer=no, say: No problem. | Sin problema. }
   offerFood:
+    if: no food={offer}
     ask: Shall I bring you {offer}? | ¿Le traigo {offer}?
     hint: Yes, please. | Sí, por favor.
     accepts: [food]
@@ -105,6 +118,7 @@ steps:
       - { if: new=food }
       - { if: answer=yes, say: *offered, set: "food+={offer}" }
       - { match: <takeOffer> | <takeOffer>, say: *offered, set: "food+={offer}" }
+      - { match: *two, say: *twoOffered, set: "food+={offer}, food+={offer}" }
       - { if: answer=no, say: No problem. | Sin problema. }
   tableDrinks:
     ask:

@@ -66,7 +66,7 @@ cues:
     i/we [really] do/did/have/would/will/can not [think so], i am not $, i [have] never, i hate it/them/that, i am good/fine/okay thanks/thank, that is all/it/everything,
     that will be all, i would rather not, maybe (later/next time), i will pass, hardly ever, rarely
     | [yo] no, nunca, nada [más], ninguno, ninguna, tampoco, qué va, para nada, (claro/creo/por supuesto) que no, mejor/todavía/aún/ahora/hoy no, (por ahora/de momento/la verdad es que/la verdad/a mí) no,
-    [eso] es todo, así está bien, casi nunca, en absoluto
+    [eso] es todo, así está bien, ya está $, estoy bien gracias, casi nunca, en absoluto
   unsure: >-
     i [really/still] do not [really] know/remember [yet], [i am] not [really] sure, [i have] no idea, ^ maybe/perhaps $, it depends, i can not decide/remember, i have not decided, hard to say
     | [yo/todavía/aún] no [lo] sé $, no sé qué/cuál/si, no estoy seguro/segura, [no tengo] ni idea, no tengo idea, ^ (quizás/quizá/tal vez/a lo mejor/puede ser) $, depende, no me acuerdo, no recuerdo
@@ -107,6 +107,7 @@ cues:
     ^ have a/an, (that is/this is/not know/not sure/no idea) what/where/when/why/who/how/which
     | qué bien/bueno/buena/rico/rica/pena/lástima/suerte/bonito/bonita/guay/interesante/caro/cara/raro/horror/mal/asco/amable/lindo/divertido/va/sí/no/tenga/tengas/genial/alegría/susto/casualidad/calor/frío,
     ^ que te/le vaya, ^ como (<a>/en/con/mucho/mucha/poco/siempre/de/a/yo/quiera/<noun> $), ^ cuando [yo/no] era/tenía/estaba/estoy/como/camino/hace/llueve/fui/termine,
+    ^ es/son para/que/mi/mis/muy/verdad/solo/porque/todo/demasiado, ^ es un/una, ^ está/están (muy/en mi/un poco/demasiado/bien $),
     tan <word> como, ^ como soy/estoy, sino/desde/ojalá que, hasta que <verb>, porque/aunque [no/me/le/te] <verb>, ^ que (<a>/él/ella/yo/todo/mi), ^ estas (son/<noun>), me gustas/haces, puede ser <adjective>, en cuanto,
     <noun> donde, el/la/lo/los/las cual/cuales, (no sé/seguro de/segura de) qué/dónde/cuál/cuánto/cómo/cuándo, tienes razón, eres muy/un/una/la/genial, unos/unas cuantos/cuantas
   tagQuestion: >-
@@ -132,9 +133,9 @@ cues:
     | si, que, cuando, donde, como, cuanto, cual, quien, hora, tiempo, días, veces, porque
 
   # A wish lets the learner give a value that no step expects.
-  want: <want>, ^ just/only, my <relative> (wants/would like/will have), make it/that/them | <want>, ^ solo/solamente, mi <relative> quiere/tomará, que sea/sean
+  want: <want>, ^ just/only, (my <relative>/he/she/they) (want/would like/will have), make it/that/them | <want>, ^ solo/solamente, (mi <relative>/él/ella/ellos) (quiere/quieren/tomará/va a tomar), que sea/sean
   replacement: >-
-    instead, actually, make that/it <a>, change [it/that/my order] to/for, changed my mind, on second thought, i mean, i meant, i said, switch, would rather, no wait, sorry no, no sorry
+    instead, actually, make that/it <a>, change [it/that/my order] to/for, change+ my mind, on second thought, i mean, i meant, i said, switch, would rather, no wait, sorry no, no sorry
     | mejor, en vez, en lugar, en realidad, cambiar/cambio/cambie/cámbielo/cámbiamelo/cambiarlo [<a> <word>] por/a, cambiado/cambié de idea/opinión, quiero decir, digo, he dicho, dije, no espere/espera
   addition: another, one more, also, too $, as well, add, for my <relative>, for him/her | otro, otra, también, además, más $, añadir, añada, para mi <relative>, para él/ella $
   removal: cancel, forget, remove, do not want/need, no longer | cancele, cancela, cancelar, quite, quita, olvide, no quiero/necesito

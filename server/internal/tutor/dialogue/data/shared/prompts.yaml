@@ -8,6 +8,16 @@ prompts:
     ifYes: { end: true }
     ifNo: Then let's keep going. | Entonces seguimos.
 
+  # Asked in place of small talk, when the learner of a formal scene returns to its business.
+  anythingElse:
+    ask:
+      - Is there anything else? | ¿Alguna otra cosa?
+      - Anything else you'd like to know? | ¿[Quieres/Quiere] saber algo más?
+    hint: No, that's all, thank you. | No, eso es todo, gracias.
+    replies:
+      - { match: "^ yes $ | ^ sí $", if: wordCount<4, say: "Of course, tell me. | Claro, [dime/dígame].", stay: true, wait: true }
+    ifNo: Very good. | Muy bien.
+
   # Asked when the learner proposes a subject that no topic covers.
   unknownTopic: &unknownTopic
     lead: Sure. I don't know much about that, so you'll have to teach me. | Claro. No sé mucho de eso, así que [tendrás/tendrá] que enseñarme.
@@ -27,6 +37,21 @@ prompts:
     hint: Let's talk about music. | Hablemos de música.
     frame: subject
     otherwise: { then: *unknownTopic }
+
+  # These continue a topic that the learner requested, after its own steps.
+  topicSteps:
+    - ask:
+        A: Why do you like talking about {topic}? | ¿Por qué [te/le] gusta hablar de {topic}?
+        BC: How did you first get interested in {topic}? | ¿Cómo empezó [tu/su] interés por {topic}?
+      hint: It has been important to me for years. | Es algo importante para mí desde hace años.
+      otherwise: That helps me know you better. | Así [te/le] voy conociendo mejor.
+    - ask: Do your friends talk about {topic} too? | ¿[Tus/Sus] amigos también hablan de {topic}?
+      hint: Yes, we talk about it a lot. | Sí, hablamos mucho de eso.
+      ifYes: It's good to have that in common. | Está bien tener eso en común.
+      ifNo: Then you can always talk about it with me. | Pues conmigo siempre [puedes/puede] hablar de ello.
+    - ask: What else should I know about {topic}? | ¿Qué más debería saber yo sobre {topic}?
+      hint: There is always something new to learn. | Siempre hay algo nuevo que aprender.
+      otherwise: I'll keep that in mind. | Lo tendré en cuenta.
 
   # These name {term}, so they fit any part of speech. A word's own example replaces the hint.
   invitations:
@@ -87,3 +112,21 @@ prompts:
       hint: *hint
       self: *self
       replies: *replies
+
+# Reactions to what a sentence with the prompted word is about, when no topic applies.
+fallbackReactions:
+  - if: turn=term
+    match: i [really] do not like, i hate | no me gusta/gustan, odio
+    say: Fair enough, we can't like everything. | Lo entiendo, no nos puede gustar todo.
+  - if: turn=term
+    match: i [really] like/love/enjoy, my favorite | me gusta/gustan/encanta/encantan, favorito, favorita
+    say: It's nice to hear what you like. | Me alegra saber lo que [te/le] gusta.
+  - if: turn=term
+    match: i want/need <a>, i would like <a> | quiero/necesito <a>
+    say: I hope you get it soon. | Espero que lo [consigas/consiga] pronto.
+  - if: turn=term
+    match: i/we ... every day/morning/night/week/weekend, i always/usually | todos los días, todas las mañanas/noches/semanas, cada día/mañana/semana, siempre <firstPersonVerb>
+    say: So it's part of your routine. | Así que es parte de [tu/su] rutina.
+  - if: turn=term
+    match: i will, i am going to | voy a <infinitive>
+    say: I hope it goes well. | Espero que vaya bien.

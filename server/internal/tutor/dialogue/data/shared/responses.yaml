@@ -82,6 +82,10 @@ responses:
 
   # Replaces {term} when the learner practices from memory.
   hiddenTerm: the word for {meaning} | la palabra que significa {meaning}
+  # Follows a practice sentence that is a question.
+  practiceQuestion:
+    - That's a useful question to have ready. | Es una pregunta muy útil.
+    - You'll need that question in real life. | Esa pregunta [te/le] servirá en la vida real.
   lessonWord:
     - Let's look at {term}. | Vamos a ver {term}.
     - Let's work on {term}. | Vamos a trabajar {term}.

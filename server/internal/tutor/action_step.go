@@ -1,0 +1,81 @@
+package tutor
+
+import (
+	"slices"
+
+	"dilo.app/server/internal/tutor/dialogue"
+)
+
+const (
+	// maxMissCount is the number of turns without a recognized answer after which a step is set aside.
+	maxMissCount = 2
+	// maxDigressionCount is the same limit for turns that got a reaction of their own.
+	maxDigressionCount = 5
+)
+
+// resolvePreviousStep decides whether the step stays pending, and acknowledges a turn that has no reaction.
+func (s *selector) resolvePreviousStep() {
+	result, pending := s.analysis, &s.state.pending
+	hasReaction := len(s.lines) > 0 || s.followUp != nil
+	isRecognized := hasReaction || len(result.goals) > 0 || len(result.slots.newNames) > 0
+	if isRecognized || result.isOtherLanguage {
+		pending.digressionCount++
+	} else {
+		pending.missCount++
+	}
+	isClosed := s.answersPreviousStep(isRecognized) || s.abandonsPreviousStep(isRecognized)
+	if isClosed {
+		s.closePreviousStep()
+	}
+	switch {
+	case result.isOtherLanguage:
+		s.addLine(s.responses.OtherLanguage, nil)
+	case result.isUnintelligible && !isRecognized:
+		s.addLine(s.responses.NotUnderstood, nil)
+	case !hasReaction && (isClosed || isRecognized || !result.isBarePolarity):
+		s.addLine(s.responses.Acknowledgement, nil)
+	}
+}
+
+// answersPreviousStep counts an unrecognized statement as an answer, because it can be one in unknown words.
+// Only a goal is asked again after it.
+func (s *selector) answersPreviousStep(isRecognized bool) bool {
+	result, step := s.analysis, s.previousStep
+	isOpenQuestion := step.Kind == dialogue.StepSmallTalk || (step.Kind == dialogue.StepTask && step.Slot == "" && step.IfYes == nil)
+	switch {
+	case step.Kind == dialogue.StepGoal || s.keepsStep:
+		return false
+	case result.usesTerm || slices.Contains(result.slots.newNames, step.Slot):
+		return true
+	case !result.hasStatement || (result.isUnintelligible && !isRecognized):
+		return false
+	default:
+		return isOpenQuestion || (!isRecognized && !result.isBarePolarity)
+	}
+}
+
+// abandonsPreviousStep lets small talk move on after a digression, unless the step has a wording for resuming.
+func (s *selector) abandonsPreviousStep(isRecognized bool) bool {
+	step, pending := s.previousStep, s.state.pending
+	if step.Kind == dialogue.StepSmallTalk && isRecognized && (pending.digressionCount > 1 || (step.Again.IsEmpty() && !s.keepsStep)) {
+		return true
+	}
+	return pending.missCount >= maxMissCount || pending.digressionCount >= maxDigressionCount
+}
+
+// closePreviousStep also closes what a no declines with it: the topic of an opener, or the goal that expects the same slot.
+func (s *selector) closePreviousStep() {
+	step, isDeclined := s.previousStep, s.analysis.polarity == polarityNo
+	if step.ID == "" {
+		return
+	}
+	s.state.closeStep(step)
+	if topic := s.findTopic(s.state.topic.id); topic != nil && topic.Opener == step && !s.hasNewTopic && (isDeclined || !s.analysis.hasStatement) {
+		s.rejectTopic(topic)
+	}
+	for _, goal := range s.listOpenGoals(s.state) {
+		if isDeclined && step.Slot != "" && goal.Slot == step.Slot {
+			s.state.closeStep(&goal.Step)
+		}
+	}
+}
