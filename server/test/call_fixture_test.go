@@ -130,14 +130,18 @@ func getCafeWordID(t *testing.T, server *apitest.Server, lang language.Code, key
 	return uuid.Nil
 }
 
-// createCallWord stores an own word of user in a new Spanish collection.
 func createCallWord(user apitest.User, term string) uuid.UUID {
+	return createOwnWord(user, term, "word").ID
+}
+
+// createOwnWord stores a word of user in a new Spanish collection.
+func createOwnWord(user apitest.User, term, translation string) api.Word {
 	now := time.Now()
 	collection := api.Collection{ID: uuid.New(), Lang: api.TargetLanguageEs, Title: "Mine", UpdatedAt: now}
-	word := api.Word{ID: uuid.New(), CollectionID: collection.ID, Term: term, Translation: "word", Source: api.WordSourceManual, CreatedAt: now, UpdatedAt: now}
+	word := api.Word{ID: uuid.New(), CollectionID: collection.ID, Term: term, Translation: translation, Source: api.WordSourceManual, CreatedAt: now, UpdatedAt: now}
 	user.Put("/collections", api.CollectionBatch{Collections: []api.Collection{collection}}).RequireStatus(http.StatusOK)
 	user.Put("/words", api.WordBatch{Words: []api.Word{word}}).RequireStatus(http.StatusOK)
-	return word.ID
+	return word
 }
 
 func withScriptedSession(turns ...calltest.ScriptedTurn) apitest.Option {

@@ -81,6 +81,15 @@ func (connection lossyConnection) Write(data []byte) (int, error) {
 	return connection.Conn.Write(data)
 }
 
+func (c *testCall) connectLossyStream(dialer *websocket.Dialer) (isOffline *atomic.Bool) {
+	isOffline = new(atomic.Bool)
+	c.connectStream(&websocket.Dialer{NetDial: func(network, address string) (net.Conn, error) {
+		connection, err := dialer.NetDial(network, address)
+		return lossyConnection{connection, isOffline}, err
+	}})
+	return isOffline
+}
+
 func TestCallStreamRequiresTheTokenWithin5Seconds(t *testing.T) {
 	server := apitest.StartServer(t)
 	c := createCall(t, server.CreateSubscriber())
@@ -110,16 +119,27 @@ func TestCallStreamWithoutPongsClosesAfter30Seconds(t *testing.T) {
 	server := apitest.StartServer(t)
 	c := createCall(t, server.CreateSubscriber())
 	c.runWithFakeClock(server, func(t *testing.T, dialer *websocket.Dialer) {
-		var isOffline atomic.Bool
-		c.connectStream(&websocket.Dialer{NetDial: func(network, address string) (net.Conn, error) {
-			connection, err := dialer.NetDial(network, address)
-			return lossyConnection{connection, &isOffline}, err
-		}})
+		isOffline := c.connectLossyStream(dialer)
 		startTime := time.Now()
 
 		isOffline.Store(true)
 
 		requireCallCloseReason(t, c.Stream, api.ErrorCodeServiceUnavailable)
 		assert.Equal(t, 30*time.Second, time.Since(startTime))
+	})
+}
+
+func TestPausedCallWithoutPongsCanBeResumed(t *testing.T) {
+	server := apitest.StartServer(t)
+	c := createCall(t, server.CreateSubscriber())
+	c.runWithFakeClock(server, func(t *testing.T, dialer *websocket.Dialer) {
+		isOffline := c.connectLossyStream(dialer)
+		c.SendCommand(api.PauseTurnCommand{Type: api.PauseTurnCommandTypePauseTurn})
+
+		isOffline.Store(true)
+		<-time.After(2*time.Minute + time.Second)
+		isOffline.Store(false)
+
+		assert.NotEmpty(t, c.completeTextTurn("Buenos días."))
 	})
 }

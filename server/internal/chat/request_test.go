@@ -100,3 +100,23 @@ func TestURLIsAcceptedWithOrWithoutVersionPath(t *testing.T) {
 		assert.Len(t, requests, 1, path)
 	}
 }
+
+func TestRequestStreamsWithThinkingOff(t *testing.T) {
+	received := captureRequest(t, createRequest())
+
+	assert.True(t, received.Stream)
+	assert.Equal(t, "none", received.ReasoningEffort)
+	assert.Equal(t, map[string]bool{"enable_thinking": false}, received.TemplateArguments)
+}
+
+func TestUserMessageHasTheMissionItsOpenGoalsAndTheFacts(t *testing.T) {
+	request := createRequest()
+	request.CompletedGoalIDs = []string{"order"}
+	request.Facts = []tutor.Fact{{Kind: tutor.FactPet, Value: tutor.Text{English: "a dog", Spanish: "un perro"}}}
+
+	content := captureRequest(t, request).Messages[1].Content
+
+	assert.Contains(t, content, `"mission":{"situation":"You are thirsty.","goals":["Order a drink","Pay"]}`)
+	assert.Contains(t, content, `"openGoals":["Pay"]`)
+	assert.Contains(t, content, `"facts":{"pet":"un perro"}`)
+}

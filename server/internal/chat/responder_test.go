@@ -130,3 +130,23 @@ func TestInvalidConfigIsRejected(t *testing.T) {
 		assert.ErrorContains(t, err, expectedError)
 	}
 }
+
+func TestFirstSentenceIsReturnedWhileTheRestIsGenerated(t *testing.T) {
+	for remainingEvents, expectedText := range map[string]string{
+		chattest.FormatChunk(` azúcar?", "isGoodbye": false}`, "stop"): "Muy bien. ¿Quiere azúcar?",
+		chattest.FormatChunk(" azúcar y", "length"):                    "Muy bien.",
+	} {
+		isReturned := make(chan struct{})
+		config, _ := startModelServer(t, func(writer http.ResponseWriter, _ *http.Request) {
+			chattest.SendEvents(writer, chattest.FormatChunk(`{"text": "Muy`, "")+chattest.FormatChunk(" bien. ¿Quiere", ""))
+			<-isReturned
+			chattest.SendEvents(writer, remainingEvents)
+		})
+
+		reply := getReply(t, config, createRequest())
+		close(isReturned)
+
+		assert.Equal(t, "Muy bien.", reply.Text)
+		assert.Equal(t, expectedText, (<-reply.Completion).Text)
+	}
+}

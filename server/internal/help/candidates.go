@@ -43,7 +43,7 @@ func (p *Provider) analyzeLine(learner Learner, line Line) analyzedLine {
 
 // listCandidates returns the senses of the word at index, and of each phrase that contains it.
 func (l analyzedLine) listCandidates(index int) (candidates []candidate) {
-	clauseStart, clauseEnd := l.findBounds(index, ".,;:!?…")
+	clauseStart, clauseEnd := l.findClause(index)
 	for start := max(clauseStart, index-maxPhraseLength+1); start <= index; start++ {
 		words := l.words[start:min(clauseEnd, start+maxPhraseLength)]
 		senses := slices.Concat(l.cards.findSenses(words), l.glossary[l.Lang].findSenses(words))
@@ -56,13 +56,21 @@ func (l analyzedLine) listCandidates(index int) (candidates []candidate) {
 			}
 		}
 	}
+	// The dictionary has only the first half of a contraction, and rare senses of an article.
+	word := l.words[index]
+	isListed := func(c candidate) bool {
+		return c.source == sourceGlossary && slices.Equal(c.tokens, []string{word.Form})
+	}
+	if (strings.Contains(word.Form, "'") || term.IsArticle(l.Lang, word.Form)) && slices.ContainsFunc(candidates, isListed) {
+		return slices.DeleteFunc(candidates, func(c candidate) bool { return len(c.tokens) == 1 && !isListed(c) })
+	}
 	return append(candidates, l.lookUpWord(index)...)
 }
 
-// findBounds returns the run of words around index that contains none of separators.
-func (l analyzedLine) findBounds(index int, separators string) (start, end int) {
+// findClause returns the run of words around index that no punctuation interrupts.
+func (l analyzedLine) findClause(index int) (start, end int) {
 	isJoined := func(next int) bool {
-		return next > 0 && next < len(l.words) && !strings.ContainsAny(l.Text[l.words[next-1].End:l.words[next].Start], separators)
+		return next > 0 && next < len(l.words) && !strings.ContainsAny(l.Text[l.words[next-1].End:l.words[next].Start], ".,;:!?…")
 	}
 	for start = index; isJoined(start); {
 		start--
@@ -75,12 +83,12 @@ func (l analyzedLine) findBounds(index int, separators string) (start, end int) 
 
 func (l analyzedLine) lookUpPhrase(words []lemma.Word) (senses []sense) {
 	text := l.Text[words[0].Start:words[len(words)-1].End]
-	// The dictionary would ignore a leading article or pronoun.
-	if term.SplitArticle(l.Lang, text).Article != "" || words[0].Is(reflexivePronouns...) {
+	// The dictionary would ignore a leading article or pronoun, and a trailing "something".
+	if term.SplitArticle(l.Lang, text).Article != "" || reflexivePersons[words[0].Form] != "" || term.IsPlaceholder(l.Lang, words[len(words)-1].Text) {
 		return nil
 	}
 	for _, current := range l.lookUpTerm(lemma.Normalize(text)) {
-		if l.getPartOfSpeech(current) == lemma.Verb {
+		if l.getPartOfSpeech(current) == lemma.Verb && !words[0].CanBe(lemma.Preposition) {
 			if index := slices.IndexFunc(words[0].Readings, func(r lemma.Analysis) bool { return r.PartOfSpeech == lemma.Verb }); index >= 0 {
 				current.term = formatHeadword(l.Lang, words[0].Readings[index]) + " " + strings.Join(current.tokens[1:], " ")
 			}
@@ -139,6 +147,11 @@ func (p *Provider) listTranslations(text string, lang, to language.Code) []strin
 
 // formatHeadword returns a reading as a card shows it: an English verb with "to", and a Spanish noun with its article.
 func formatHeadword(lang language.Code, reading lemma.Analysis) string {
+	// The lemma of an American spelling is the British one.
+	isBaseForm := reading.Tense == lemma.Infinitive || (reading.Tense == "" && reading.Number != lemma.Plural && reading.Degree == "")
+	if lang == language.English && isBaseForm {
+		reading.Lemma = reading.Form
+	}
 	switch {
 	case lang == language.English && reading.PartOfSpeech == lemma.Verb:
 		return "to " + reading.Lemma

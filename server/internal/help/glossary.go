@@ -15,12 +15,22 @@ import (
 	"dilo.app/server/internal/language"
 	"dilo.app/server/internal/lemma"
 	"dilo.app/server/internal/term"
+	"dilo.app/server/internal/tutor/dialogue"
 )
 
 //go:embed glossary/*.yaml
 var glossaryFiles embed.FS
 
-var firstConjugationEnding = regexp.MustCompile(`(o|as?|amos|an|ando|ado|es?|é|ó|aste|aba|aría)$`)
+// regularEndings undo a plural or possessive, a Spanish feminine and a form of a verb in -ar.
+var regularEndings = []struct {
+	pattern    *regexp.Regexp
+	baseEnding string
+}{
+	{regexp.MustCompile(`'?s$`), ""},
+	{regexp.MustCompile(`es$`), ""},
+	{regexp.MustCompile(`as?$`), "o"},
+	{regexp.MustCompile(`(o|as?|amos|an|ando|ado|es?|é|ó|aste|aba|aría)$`), "ar"},
+}
 
 // sense is a term in dictionary form with one translation.
 type sense struct {
@@ -34,9 +44,11 @@ type sense struct {
 type senseSource int
 
 const (
-	sourceDictionary senseSource = iota
-	sourceGlossary
-	sourceCard
+	// sourceDialogue can be a plural or a loose translation, so it ranks well below the dictionary.
+	sourceDialogue   senseSource = -3
+	sourceDictionary senseSource = 0
+	sourceGlossary   senseSource = 1
+	sourceCard       senseSource = 2
 )
 
 // senseIndex holds senses by their first token.
@@ -75,9 +87,13 @@ func ListBaseForms(word lemma.Word) []string {
 			forms = append(forms, reading.Lemma)
 		}
 	}
-	// The form tables lack rare words, most of which inflect regularly.
-	if word.Readings == nil {
-		forms = append(forms, strings.TrimSuffix(word.Form, "s"), firstConjugationEnding.ReplaceAllString(word.Form, "ar"))
+	// The form tables lack rare words and the adjectives that are participles. Most inflect regularly.
+	if word.Readings == nil || word.HasTense(lemma.Participle) {
+		for _, ending := range regularEndings {
+			if form := ending.pattern.ReplaceAllString(word.Form, ending.baseEnding); !slices.Contains(forms, form) {
+				forms = append(forms, form)
+			}
+		}
 	}
 	return forms
 }
@@ -117,5 +133,32 @@ var loadGlossary = sync.OnceValues(func() (map[language.Code]senseIndex, error) 
 			}
 		}
 	}
-	return glossary, nil
+	return glossary, addDialogueValues(glossary)
 })
+
+// valuePatterns split a slot value such as "with caramel" or "una magdalena" into its article and its words.
+var valuePatterns = map[language.Code]*regexp.Regexp{
+	language.English: regexp.MustCompile(`^(?:with )?(an? |the )?([\pL -]+)$`),
+	language.Spanish: regexp.MustCompile(`^(?:con )?(un |una |el |la |los |las )?([\pL -]+)$`),
+}
+
+// cardArticles maps the article of a value to the one that a card has.
+var cardArticles = map[string]string{"un ": "el ", "el ": "el ", "una ": "la ", "la ": "la ", "los ": "los ", "las ": "las "}
+
+// addDialogueValues adds each line of the dialogue that is one word, with its other language as the translation.
+func addDialogueValues(glossary map[language.Code]senseIndex) error {
+	script, err := dialogue.Load()
+	if err != nil {
+		return err
+	}
+	for _, line := range script.ListLines() {
+		for lang, index := range glossary {
+			value := valuePatterns[lang].FindStringSubmatch(line.Text(lang))
+			translation := valuePatterns[getPairedLanguage(lang)].FindStringSubmatch(line.Translation(lang))
+			if value != nil && translation != nil && !strings.Contains(value[2], " ") {
+				index.addSense(lang, cardArticles[value[1]]+value[2], cardArticles[translation[1]]+translation[2], sourceDialogue)
+			}
+		}
+	}
+	return nil
+}

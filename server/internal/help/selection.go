@@ -25,11 +25,13 @@ const (
 )
 
 var (
-	reflexivePronouns = []string{"me", "te", "se", "nos", "os"}
+	reflexivePersons = map[string]lemma.Person{
+		"me": lemma.FirstPerson, "nos": lemma.FirstPerson, "te": lemma.SecondPerson, "os": lemma.SecondPerson, "se": lemma.ThirdPerson,
+	}
 	// verbCues precede a verb far more often than a noun or an adjective.
 	verbCues = map[language.Code][]string{
-		language.English: strings.Fields("i you we they he she will would can could should let's i'll we'll you'll don't didn't please"),
-		language.Spanish: strings.Fields("yo tú él ella usted me te se nos os le les lo no"),
+		language.English: strings.Fields("i you we they he she will would can could should let's i'll we'll you'll don't didn't please to never"),
+		language.Spanish: strings.Fields("yo tú él ella usted me te se nos os le les lo no he has ha hemos han"),
 	}
 )
 
@@ -50,7 +52,7 @@ func (l analyzedLine) scoreCandidate(c candidate) float64 {
 	switch {
 	case len(c.tokens) == 1:
 		return score
-	case c.source != sourceDictionary:
+	case c.source > sourceDictionary:
 		score += listedPhraseWeight
 	case support == 0 && l.Translation != "":
 		// Adjacent words can spell a phrase by chance: "go on" in "go on vacation".
@@ -78,27 +80,31 @@ func (l analyzedLine) measureSupport(c candidate) (support float64) {
 	return support
 }
 
-// measureSyntacticFit returns 1 when the preceding word favors the candidate's part of speech, a negative value when
-// it speaks against it, and otherwise 0.
-func (l analyzedLine) measureSyntacticFit(c candidate) float64 {
+// measureSyntacticFit is positive when the preceding word favors the candidate, and negative when it speaks against it.
+func (l analyzedLine) measureSyntacticFit(c candidate) (fit float64) {
 	var previous lemma.Word
-	if clauseStart, _ := l.findBounds(c.start, ".,;:!?…"); clauseStart < c.start {
+	if clauseStart, _ := l.findClause(c.start); clauseStart < c.start {
 		previous = l.words[c.start-1]
 	}
 	word, partOfSpeech := l.words[c.start], l.getPartOfSpeech(c.sense)
-	hasEnclitic := word.HasReading(func(r lemma.Analysis) bool { return r.HasEnclitic })
-	followsDeterminer := previous.CanBe(lemma.Article, lemma.Determiner) && !previous.Is(verbCues[l.Lang]...)
+	if partOfSpeech == lemma.Verb && isPronominal(strings.Fields(c.term)[0]) {
+		fit = -0.5
+		person, isPronoun := reflexivePersons[previous.Form]
+		if isPronoun && word.HasReading(func(r lemma.Analysis) bool { return r.Person == person && r.Tense != lemma.Imperative }) {
+			fit = 0.1
+		}
+	}
+	followsVerbCue := previous.Is(verbCues[l.Lang]...)
+	followsDeterminer := previous.CanBe(lemma.Article, lemma.Determiner) && !followsVerbCue
 	switch {
-	case partOfSpeech == lemma.Verb && isPronominal(strings.Fields(c.term)[0]) && !previous.Is(reflexivePronouns...) && !hasEnclitic:
-		return -0.5
-	case previous.Is(verbCues[l.Lang]...) && partOfSpeech == lemma.Noun, followsDeterminer && partOfSpeech == lemma.Verb:
-		return -1
-	case followsDeterminer && partOfSpeech == lemma.Noun && !word.CanBe(lemma.Adjective):
-		return 1
+	case followsVerbCue && partOfSpeech == lemma.Noun, followsDeterminer && partOfSpeech == lemma.Verb:
+		return fit - 1
+	case followsVerbCue && partOfSpeech == lemma.Verb, followsDeterminer && partOfSpeech == lemma.Noun && !word.CanBe(lemma.Adjective):
+		return fit + 1
 	case !followsDeterminer && partOfSpeech == lemma.Noun && !previous.CanBe(lemma.Preposition):
-		return -0.1
+		return fit - 0.1
 	default:
-		return 0
+		return fit
 	}
 }
 
@@ -136,15 +142,22 @@ func (l analyzedLine) buildMeaning(c candidate) Meaning {
 
 // respellTerm prefers the dictionary's own spelling, which has the right article and capitals: "el agua", "Monday".
 func (l analyzedLine) respellTerm(s sense) string {
-	if s.source == sourceDictionary {
-		for _, text := range l.listTranslations(s.translation, l.pairedLang, l.Lang) {
-			hasSameArticle := (term.SplitArticle(l.Lang, text).Article == "") == (term.SplitArticle(l.Lang, s.term).Article == "")
-			if newTermKey(l.Lang, text) == newTermKey(l.Lang, s.term) && (hasSameArticle || len(s.tokens) > 1) {
-				return text
-			}
-		}
+	if s.source != sourceDictionary {
+		return s.term
 	}
-	return s.term
+	form := term.SplitArticle(l.Lang, s.term)
+	spellings := slices.DeleteFunc(l.listTranslations(s.translation, l.pairedLang, l.Lang), func(text string) bool {
+		spelling := term.SplitArticle(l.Lang, text)
+		tokens := lemma.Tokenize(spelling.Text)
+		// A word is in its dictionary form already, and a phrase is not: "zumos de naranja".
+		isSameTerm := slices.Equal(tokens, lemma.Tokenize(form.Text)) ||
+			(len(tokens) > 1 && slices.EqualFunc(tokens, lemma.AnalyzeText(l.Lang, form.Text), isFormOf))
+		return !isSameTerm || (form.Article != "" && spelling.Article == "")
+	})
+	if len(spellings) == 0 || slices.Contains(spellings, s.term) {
+		return s.term
+	}
+	return spellings[0]
 }
 
 // translateSense prefers a native translation that both languages of the sense share, since that keeps the sense.

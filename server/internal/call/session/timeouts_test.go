@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"dilo.app/server/api"
+	"dilo.app/server/internal/call"
 	"dilo.app/server/internal/tutor"
 	"dilo.app/server/test/testaudio"
 )
@@ -177,5 +178,32 @@ func TestWrapUpWaitsForTypingDuringTheGracePeriodOnly(t *testing.T) {
 		startNearTimeLimit(c, 2*time.Second)
 
 		requireTutorTurnAfter(t, c, 2*time.Second+wrapUpGracePeriod, tutor.KindWrapUp)
+	})
+}
+
+func TestManualTurnThatIsNeverOpenedGetsThePromptAndEndsTheCall(t *testing.T) {
+	for hasExtendedTimeout, expectedDuration := range map[bool]time.Duration{false: time.Minute, true: 3 * time.Minute} {
+		runCallTest(t, func(t *testing.T, c *testCall) {
+			input := call.Input{Type: call.InputAwaitTurn, HasExtendedTimeout: hasExtendedTimeout}
+			c.startSession()
+
+			c.sendInput(input)
+			requireTutorTurnAfter(t, c, 20*time.Second, tutor.KindSilencePrompt)
+			c.sendInput(input)
+
+			requireSilenceTimeoutAfter(t, c, expectedDuration-20*time.Second)
+		})
+	}
+}
+
+func TestOpeningAManualTurnRestartsTheSilenceTimeout(t *testing.T) {
+	runCallTest(t, func(t *testing.T, c *testCall) {
+		c.startSession()
+		c.sendInput(call.Input{Type: call.InputAwaitTurn})
+		advanceClock(19 * time.Second)
+
+		c.startTurn()
+
+		requireTutorTurnAfter(t, c, 20*time.Second, tutor.KindSilencePrompt)
 	})
 }

@@ -40,6 +40,24 @@ en:
   to get used to: acostumbrarse a
   to sort out: solucionar
   to stay up late: trasnochar
+  to keep in mind: tener en cuenta
+  in mind: en cuenta; en mente
+  I'd love: me encantaría
+  anything else: algo más
+  here we are: aquí tiene
+  mix-up: la confusión
+  World Cup: el Mundial
+  what's the matter: qué pasa
+  morning person: el madrugador
+  to come back: volver
+  to take it easy: tomárselo con calma
+  to make up my mind: decidirme
+  next time: la próxima vez
+  half past: y media
+  like that: así
+  something else: otra cosa
+  tap water: el agua del grifo
+  would you mind: le importaría; te importaría
 es:
   aquí tiene: here you are
   aquí tienes: here you are
@@ -84,3 +102,18 @@ es:
   vale: okay
   vaya: oh dear; wow
   trasnochar: to stay up late
+  darse bien: to be good at
+  dar ganas de: to make someone want to
+  dedicarse a: to work in
+  de regalo: as a gift
+  la hora punta: rush hour
+  dar abasto: to cope
+  que aproveche: enjoy your meal
+  qué va: not at all
+  dar igual: not to matter
+  claro: of course; sure; clear; light
+  al lado: next door
+  un poco: a little
+  cuidado: careful
+  el plato del día: dish of the day
+  a lo mejor: maybe

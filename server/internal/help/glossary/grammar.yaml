@@ -84,6 +84,11 @@ en:
   best: el mejor
   worse: peor
   worst: el peor
+  to: a; para
+  you: tú; usted; te
+  how many: cuántos
+  a few: unos pocos
+  not: "no"
 es:
   me: me; myself
   te: you; yourself
@@ -121,7 +126,7 @@ es:
   estar: to be
   haber: to have (done something)
   tener que: to have to
-  ir a: to be going to; to go to
+  ir a: going to
   poder: can / to be able to; could
   deber: must; should
   soler: usually (to do as a habit)
@@ -130,3 +135,8 @@ es:
   apetecer: to feel like; would like
   acabar de: to have just
   volver a: again (to do once more); to go back to
+  "no": not; no
+  quisiera: I would like
+  no sé: I don't know
+  al: to the; at the
+  del: of the; from the

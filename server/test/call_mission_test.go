@@ -1,0 +1,96 @@
+package test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"dilo.app/server/api"
+	"dilo.app/server/test/apitest"
+	"dilo.app/server/test/calltest"
+)
+
+func listFacts(user apitest.User) []api.Fact {
+	return apitest.Decode[api.FactList](user.Get("/me/facts"), http.StatusOK).Facts
+}
+
+func matchScenario(user apitest.User, text string) api.ScenarioMatch {
+	return apitest.Decode[api.ScenarioMatch](user.Post("/scenes/match", api.ScenarioMatchRequest{CustomScenario: text}), http.StatusOK)
+}
+
+func TestCallPlaysTheRequestedMissionOfTheCatalog(t *testing.T) {
+	user := apitest.StartServer(t).CreateSubscriber()
+	mission := apitest.Decode[api.SceneCatalog](user.Get("/scenes"), http.StatusOK).Scenes[0].Missions[2]
+	request := newCallRequest()
+	request.MissionID = &mission.ID
+
+	assert.Equal(t, &mission, apitest.Decode[api.Call](user.Post("/calls", request), http.StatusCreated).Mission)
+}
+
+func TestCallWithAMissionOfAnotherSceneIsRefused(t *testing.T) {
+	request := newCallRequest()
+	request.Scenario, request.MissionID = api.ScenarioAirport, new("cafe.first_order")
+
+	apitest.StartServer(t).CreateSubscriber().Post("/calls", request).RequireError(http.StatusBadRequest, api.ErrorCodeInvalidRequest)
+}
+
+func TestCompletedGoalIsReportedAndStoredWithTheCall(t *testing.T) {
+	c := startCall(t, apitest.StartServer(t).CreateSubscriber())
+
+	c.SendText("Un café con leche, por favor.")
+
+	goalID := c.readEvent(calltest.HasType("goal_completed")).GoalID
+	assert.Equal(t, c.Mission.Goals[0].ID, goalID)
+	assert.Equal(t, &[]string{goalID}, c.endCall().CompletedGoalIds)
+}
+
+func TestDefaultMissionAdvancesOnlyAfterAllGoalsAreCompleted(t *testing.T) {
+	user := apitest.StartServer(t).CreateSubscriber()
+	startCall(t, user).completeTextTurn("Un café con leche.")
+	second := startCall(t, user)
+	for _, text := range []string{"Un café con leche.", "Para llevar.", "¿Cuánto es?"} {
+		second.completeTextTurn(text)
+	}
+
+	assert.Equal(t, "cafe.first_order", second.Mission.ID)
+	assert.Equal(t, "cafe.wrong_order", createCall(t, user).Mission.ID)
+}
+
+func TestCustomScenarioIsMatchedBeforeTheCall(t *testing.T) {
+	user := apitest.StartServer(t).CreateSubscriber()
+	for text, expected := range map[string]api.ScenarioMatchKind{
+		"ordering a coffee in a café": api.ScenarioMatchKindScene,
+		"hablar de música":            api.ScenarioMatchKindTopic,
+		"xqzt vrrk":                   api.ScenarioMatchKindNone,
+	} {
+		assert.Equal(t, expected, matchScenario(user, text).Kind, text)
+	}
+}
+
+func TestFactOfACallIsListedUntilItsKindIsErased(t *testing.T) {
+	user := apitest.StartServer(t).CreateSubscriber()
+	startCall(t, user).completeTextTurn("Un té, por favor.")
+	startCall(t, user).completeTextTurn("Un capuchino, por favor.")
+	expected := []api.Fact{{Kind: api.FactKindUsualOrder, Value: api.LocalizedText{En: "a cappuccino", Es: "un capuchino"}}}
+
+	user.Delete("/me/facts?kind=pet").RequireStatus(http.StatusNoContent)
+	require.Equal(t, expected, listFacts(user))
+	user.Delete("/me/facts").RequireStatus(http.StatusNoContent)
+
+	assert.Empty(t, listFacts(user))
+}
+
+func TestFactsAreErasedWithTheAccount(t *testing.T) {
+	server := apitest.StartServer(t)
+	user := server.CreateSubscriber()
+	startCall(t, user).completeTextTurn("Un capuchino, por favor.")
+	require.NotEmpty(t, listFacts(user))
+
+	user.Delete("/me").RequireStatus(http.StatusNoContent)
+
+	var rowCount int64
+	require.NoError(t, server.App.DB.Table("user_facts").Count(&rowCount).Error)
+	assert.Zero(t, rowCount)
+}
