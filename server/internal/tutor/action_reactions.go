@@ -154,13 +154,18 @@ func (s *selector) applyOutcome(match *ruleMatch) {
 
 // canFollowUp lets a task ask a step again, as for a second offer. Small talk asks each step once.
 func (s *selector) canFollowUp(step *dialogue.Step, captures dialogue.Variables) bool {
-	if step.Kind == dialogue.StepSmallTalk && (s.state.isAnswered(step) || s.state.steps[step.ID].askCount > 0) {
+	progress := s.state.steps[step.ID]
+	isVolunteered := (progress.isDone && progress.askCount == 0) || s.hasSingleValue(step.Slot)
+	switch {
+	case step.Kind == dialogue.StepPushback:
+		return true
+	case isVolunteered, step.Kind == dialogue.StepSmallTalk && progress.askCount > 0, step.Kind != dialogue.StepTask && s.state.isAnswered(step):
 		return false
+	default:
+		// A step's condition is about the slots, which a capture of the same name would hide.
+		variables := s.collectVariables(s.state)
+		return step.If.Holds(variables) && step.Ask.CanRender(s.band, variables.Merge(captures))
 	}
-	isVolunteered := s.state.steps[step.ID].isDone && s.state.steps[step.ID].askCount == 0
-	variables := s.collectVariables(s.state).Merge(captures)
-	return !isVolunteered && !s.hasSingleValue(step.Slot) && step.If.Holds(variables) && step.Ask.CanRender(s.band, variables) ||
-		step.Kind == dialogue.StepPushback
 }
 
 func (s *selector) hasSingleValue(slotName string) bool {

@@ -267,7 +267,7 @@ reactions:
     say: Our lemonade is very refreshing. | Nuestra limonada es muy refrescante.
     set: offer=drink.lemonade
     then: offerDrink
-  - match: i do not like/drink coffee, i hate coffee, without coffee | sin café, no me gusta el café, no tomo/bebo café, odio el café
+  - match: i do not like/drink/want coffee, i hate coffee, without coffee | sin café, no me gusta el café, no tomo/bebo/quiero café, odio el café
     if: no new=drink, no smallTalk
     say: No problem, we also have tea, juice and hot chocolate. | No pasa nada, también tenemos té, zumo y chocolate caliente.
   - match: waiting for my/a <relative>/colleague, waiting for someone | espero/esperando a [un/una/mi] <relative>/alguien

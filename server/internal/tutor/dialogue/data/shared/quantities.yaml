@@ -21,6 +21,38 @@ lists:
     - October | octubre
     - November | noviembre
     - December | diciembre
+  ordinalDay:
+    - { say: 1 | 1, match: first | primero }
+    - { say: 2 | 2, match: second | - }
+    - { say: 3 | 3, match: third | - }
+    - { say: 4 | 4, match: fourth | - }
+    - { say: 5 | 5, match: fifth | - }
+    - { say: 6 | 6, match: sixth | - }
+    - { say: 7 | 7, match: seventh | - }
+    - { say: 8 | 8, match: eighth | - }
+    - { say: 9 | 9, match: ninth | - }
+    - { say: 10 | 10, match: tenth | - }
+    - { say: 11 | 11, match: eleventh | - }
+    - { say: 12 | 12, match: twelfth | - }
+    - { say: 13 | 13, match: thirteenth | - }
+    - { say: 14 | 14, match: fourteenth | - }
+    - { say: 15 | 15, match: fifteenth | - }
+    - { say: 16 | 16, match: sixteenth | - }
+    - { say: 17 | 17, match: seventeenth | - }
+    - { say: 18 | 18, match: eighteenth | - }
+    - { say: 19 | 19, match: nineteenth | - }
+    - { say: 20 | 20, match: twentieth | - }
+    - { say: 21 | 21, match: twenty first | - }
+    - { say: 22 | 22, match: twenty second | - }
+    - { say: 23 | 23, match: twenty third | - }
+    - { say: 24 | 24, match: twenty fourth | - }
+    - { say: 25 | 25, match: twenty fifth | - }
+    - { say: 26 | 26, match: twenty sixth | - }
+    - { say: 27 | 27, match: twenty seventh | - }
+    - { say: 28 | 28, match: twenty eighth | - }
+    - { say: 29 | 29, match: twenty ninth | - }
+    - { say: 30 | 30, match: thirtieth | - }
+    - { say: 31 | 31, match: thirty first | - }
   # Each value is an adverbial: "See you {date}".
   date:
     - say: today | hoy
@@ -33,6 +65,10 @@ lists:
     - id: day_of_month
       say: on {month} {number} | el {number} de {month}
       match: <month> [the] <number:1-31>, <number:1-31> [of] <month> | <number:1-31> [de] <month>
+    - id: ordinal_of_month
+      say: on {month} {ordinalDay} | el {ordinalDay} de {month}
+      match: <month> [the] <ordinalDay>, <ordinalDay> [of] <month> | <ordinalDay> de <month>
+      tags: [day_of_month]
     - id: weekday
       say: on {weekday} | {weekday}
       match: <weekday> | <weekday>

@@ -1,0 +1,29 @@
+package tutor_test
+
+import (
+	"cmp"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+)
+
+func TestMatchScenario(t *testing.T) {
+	builtin := createBuiltin(t)
+	for text, expected := range map[string]string{
+		"ordering a latte at starbucks":       "cafe",
+		"cenar en un restaurante con amigos":  "cafe",
+		"my favourite TV show, Doctor Who":    "television",
+		"negotiating a treaty with the elves": "",
+		"":                                    "",
+	} {
+		match := builtin.MatchScenario(text)
+
+		assert.Equal(t, expected, cmp.Or(match.Topic.English, string(match.Scenario)), text)
+	}
+}
+
+func TestMatchScenarioSelectsTheMission(t *testing.T) {
+	match := createBuiltin(t).MatchScenario("the waiter brought the wrong drink")
+
+	assert.Equal(t, "cafe.wrong_order", match.MissionID)
+}
