@@ -8,14 +8,18 @@ import (
 	"dilo.app/server/internal/tutor/pattern"
 )
 
-// maxAnswerCount keeps a reply short enough to listen to.
-const maxAnswerCount = 2
+const (
+	// maxAnswerCount keeps a reply short enough to listen to.
+	maxAnswerCount = 2
+	// maxPossibleQuestionLength separates "hay wifi" from an open answer such as "hay mucha gente en mi equipo".
+	maxPossibleQuestionLength = 3
+)
 
 // matchAnswers gives each question that has no reaction yet an answer or an honest deferral.
 func (a *analyzer) matchAnswers() {
 	var unanswered []question
 	for _, q := range a.questions {
-		if overlapsAny(q.Span, a.claimedSpans) {
+		if overlapsAny(q.Span, a.claimedSpans) || (q.kind == questionPossible && a.expectsStatement() && len(a.goals) == 0 && q.Length() > maxPossibleQuestionLength) {
 			continue
 		}
 		if answer := a.findSpecificAnswer(q); answer != nil {
@@ -32,6 +36,11 @@ func (a *analyzer) matchAnswers() {
 			return
 		}
 	}
+}
+
+// expectsStatement reports an open question, whose answer can contain any keyword.
+func (a *analyzer) expectsStatement() bool {
+	return a.step.Otherwise != nil && a.step.Slot == "" && !a.step.Otherwise.OmitsPrompt || a.state.pending.term != ""
 }
 
 func (a *analyzer) addAnswer(answer *ruleMatch, span pattern.Span) {
@@ -111,6 +120,9 @@ func (a *analyzer) findFallbackAnswer(q question) *ruleMatch {
 
 // matchImplicitQuestion applies the scene's answers to a wish or a bare noun phrase: "I need the wifi", "the toilet, please".
 func (a *analyzer) matchImplicitQuestion() {
+	if a.expectsStatement() && len(a.goals) == 0 {
+		return
+	}
 	var spans []pattern.Span
 	for _, wish := range a.cues.Want.FindAffirmed(a.input) {
 		spans = append(spans, a.expandToClause(wish.Span))

@@ -21,6 +21,10 @@ answers:
   - match: <howMuch> & <size>/<milk>/<extra>, cost/charge/pay extra/more, is ... extra $ | <howMuch> & <size>/<milk>/<extra>, cuesta/cobran más/extra, suplemento
     say: It's the same price. We don't charge extra. | Es el mismo precio. No cobramos suplemento.
   - match: <howMuch> | <howMuch>
+    if: step=offerDrink/offerFood
+    unless: everything, total, altogether, owe | todo, total, debo
+    say: It's {offer.price}. | Son {offer.price}.
+  - match: <howMuch> | <howMuch>
     say:
       A: That's {total}, please. | Son {total}, por favor.
       BC: That comes to {total} altogether. | En total son {total}.

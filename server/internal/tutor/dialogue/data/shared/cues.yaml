@@ -12,7 +12,7 @@ classes:
     voy/vamos a pedir/tomar/querer/probar/llevar, tomaré, tomaremos, pediré, estoy buscando, me quedo con, me llevo,
     ponme, póngame, pónganos, ponnos, dame, deme, denos, tráeme, tráigame, tráiganos, para mí, ^ yo querer, ^ querer, añada, añade
   canI: >-
-    can/could/may i/we, (is it/would it be) possible [to], is it okay if/to, do you mind if, am i allowed to
+    can/could/may i/we, (is it/would it be/^ is/^ it is) possible [to], is it okay if/to, do you mind if, am i allowed to
     | ^ [yo] [me/lo/la/le] puedo/podemos/podríamos, ^ podría, ^ se puede/podría, ^ es/sería posible
   canYou: >-
     can/could/will you, would you mind/please/bring/give/make/add/put
@@ -91,7 +91,8 @@ cues:
     te gusta/gustan, me recomienda, hay algún/alguna, ^ sabe si
   # In speech these can also start a statement. They are answered when a rule matches, and never deferred.
   weakQuestion: >-
-    - | ^ cuándo, ^ [no] hay/tiene/es/son/está/están/lleva/llevan/viene/queda/quedan/debo/va/hace, ^ tengo que, ^ <a> <noun> [de <noun>] tiene/lleva/llevan/incluye/viene, ^ <a> <noun> está incluido/incluida
+    ^ i/we can pay/have/use/bring/park/sit/try, ^ you can/accept/take/sell/open/close, ^ there is/are any, ^ [the] <noun> is included/free $
+    | ^ cuándo, ^ [no] hay/tiene/es/son/está/están/lleva/llevan/viene/queda/quedan/debo/va/hace, ^ tengo que, ^ <a> <noun> [de <noun>] tiene/lleva/llevan/incluye/viene, ^ <a> <noun> está incluido/incluida
   # Outside a mission, these more often tell than ask, and count as weak.
   rolePlayQuestion: ^ you know/have/got | le gusta/gustan/gustaría/gustó/parece, ^ puedo/podemos/puede/pueden/podría/tienen/hacen/conoce, me da, hay algún/alguna, es posible
   # These end where they end, so that a statement can follow without a pause.
@@ -103,7 +104,7 @@ cues:
     | y [a/para] tú/ti/usted/vos $, y el/la tuyo/tuya/suyo/suya $, y tú/usted qué [tal] $
   notQuestion: >-
     what a/an, how nice/lovely/cool/sad/interesting/strange/funny/wonderful/awful $, ^ when/what/where/how i/we/he/she/they/my, ^ when it/the, ^ which is/was/means why/good/great/nice/very/really/a, ^ which was/means, ^ you know $, ^ tell me $,
-    i/we/they do/did/have/can/could/would/will/should/am/are, problem/thing/truth/reason/point/that/this/here is, ^ is/was [not] <very>/good/nice/okay/fine/great/bad/cold/hot/a/my/for/because/difficult/easy/important/better,
+    i/we/they do/did/have/can/could/would/will/should/am/are [not] i/we/you/they/it/there, problem/thing/truth/reason/point/that/this/here is, ^ is/was [not] <very>/good/nice/okay/fine/great/bad/cold/hot/a/my/for/because/difficult/easy/important/better,
     ^ have a/an, (that is/this is/not know/not sure/no idea) what/where/when/why/who/how/which
     | qué bien/bueno/buena/rico/rica/pena/lástima/suerte/bonito/bonita/guay/interesante/caro/cara/raro/horror/mal/asco/amable/lindo/divertido/va/sí/no/tenga/tengas/genial/alegría/susto/casualidad/calor/frío,
     ^ que te/le vaya, ^ como (<a>/en/con/mucho/mucha/poco/siempre/de/a/yo/quiera/<noun> $), ^ cuando [yo/no] era/tenía/estaba/estoy/como/camino/hace/llueve/fui/termine,
@@ -136,7 +137,7 @@ cues:
   want: <want>, ^ just/only, (my <relative>/he/she/they) (want/would like/will have), make it/that/them | <want>, ^ solo/solamente, (mi <relative>/él/ella/ellos) (quiere/quieren/tomará/va a tomar), que sea/sean
   replacement: >-
     instead, actually, make that/it <a>, change [it/that/my order] to/for, change+ my mind, on second thought, i mean, i meant, i said, switch, would rather, no wait, sorry no, no sorry
-    | mejor, en vez, en lugar, en realidad, cambiar/cambio/cambie/cámbielo/cámbiamelo/cambiarlo [<a> <word>] por/a, cambiado/cambié de idea/opinión, quiero decir, digo, he dicho, dije, no espere/espera
+    | ^ [no] mejor, <verb> mejor <a>, en vez, en lugar, en realidad, cambiar/cambio/cambie/cámbielo/cámbiamelo/cambiarlo [<a> <word>] por/a, cambiado/cambié de idea/opinión, quiero decir, digo, he dicho, dije, no espere/espera
   addition: another, one more, also, too $, as well, add, for my <relative>, for him/her | otro, otra, también, además, más $, añadir, añada, para mi <relative>, para él/ella $
   removal: cancel, forget, remove, do not want/need, no longer | cancele, cancela, cancelar, quite, quita, olvide, no quiero/necesito
   # Directly before a detail, these stand for one of several items: "one with oat milk".
