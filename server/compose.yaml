@@ -65,6 +65,14 @@ services:
     image: alphacep/kaldi-es
     restart: unless-stopped
 
+  # Optional: see docs/language-model.md.
+  chat:
+    profiles: [language-model]
+    image: ghcr.io/ggml-org/llama.cpp:server
+    command: --model /models/chat.gguf --host 0.0.0.0 --port 8080 --jinja --parallel 4 --ctx-size 16384
+    volumes: ["./models:/models:ro"]
+    restart: unless-stopped
+
 networks:
   default:
     ipam:

@@ -1,7 +1,7 @@
 package help
 
 import (
-	"cmp"
+	"maps"
 	"slices"
 	"strings"
 	"unicode/utf8"
@@ -22,23 +22,26 @@ const (
 // line.Translation confirms, because the learner can add the word as a card.
 func (p *Provider) SelectNewWord(learner Learner, line Line, level language.Level) (Meaning, bool) {
 	current := p.analyzeLine(learner, line)
-	var best candidate
+	indexesByLevel := map[language.Level][]int{}
 	for index, word := range current.words {
-		if !isContentWord(word) {
-			continue
-		}
-		selected, found := current.selectSense(index)
-		if !found || selected.source == sourceCard || current.measureSupport(selected) == 0 {
-			continue
-		}
-		if wordLevel := p.getLevel(learner.Lang, selected.sense); wordLevel > level || (wordLevel == level && len(selected.term) > len(best.term)) {
-			best, level = selected, wordLevel
+		if isContentWord(word) {
+			wordLevel := p.getLevel(learner.Lang, word)
+			indexesByLevel[wordLevel] = append(indexesByLevel[wordLevel], index)
 		}
 	}
-	if best.term == "" {
-		return Meaning{}, false
+	for _, wordLevel := range slices.Backward(slices.Sorted(maps.Keys(indexesByLevel))) {
+		if wordLevel < level {
+			break
+		}
+		// The end of a line is its question, whose words are more specific than those of the reaction.
+		for _, index := range slices.Backward(indexesByLevel[wordLevel]) {
+			selected, found := current.selectSense(index)
+			if found && selected.source != sourceCard && current.measureSupport(selected) > 0 && !p.IsBelowLevel(learner.Lang, selected.term, level) {
+				return current.buildMeaning(selected), true
+			}
+		}
 	}
-	return current.buildMeaning(best), true
+	return Meaning{}, false
 }
 
 // IsBelowLevel reports whether the built-in content teaches termText before level.
@@ -46,20 +49,18 @@ func (p *Provider) IsBelowLevel(lang language.Code, termText string, level langu
 	return slices.ContainsFunc(p.builtinWords[newTermKey(lang, termText)], func(word content.Word) bool { return word.Level < level })
 }
 
-// getLevel gives an unlisted phrase the level of its hardest word.
-func (p *Provider) getLevel(lang language.Code, s sense) (level language.Level) {
-	if words := p.builtinWords[newTermKey(lang, s.term)]; len(words) > 0 {
-		return slices.MinFunc(words, func(a, b content.Word) int { return cmp.Compare(a.Level, b.Level) }).Level
-	}
-	if len(s.tokens) == 1 {
-		return unlistedWordLevel
-	}
-	for _, word := range lemma.AnalyzeText(lang, s.term) {
-		if isContentWord(word) {
-			level = max(level, p.getLevel(lang, sense{term: word.Readings[0].Lemma, tokens: []string{word.Text}}))
+// getLevel returns the lowest level at which the built-in content has a base form of word.
+func (p *Provider) getLevel(lang language.Code, word lemma.Word) language.Level {
+	var levels []language.Level
+	for _, form := range ListBaseForms(word) {
+		for _, builtinWord := range p.builtinWords[newTermKey(lang, form)] {
+			levels = append(levels, builtinWord.Level)
 		}
 	}
-	return level
+	if len(levels) == 0 {
+		return unlistedWordLevel
+	}
+	return slices.Min(levels)
 }
 
 func isContentWord(word lemma.Word) bool {
