@@ -22,6 +22,7 @@ export function PlaybackControls({ session }: { session: ListenSession }) {
         icon="play-skip-back"
         iconSize={28}
         disabled={isFinished}
+        isRepeatable
         className="h-14 w-14"
         onPress={() => session.skipToWord(wordIndex - 1)}
       />
@@ -38,6 +39,7 @@ export function PlaybackControls({ session }: { session: ListenSession }) {
         icon="play-skip-forward"
         iconSize={28}
         disabled={isFinished}
+        isRepeatable
         className="h-14 w-14"
         onPress={() => session.skipToWord(wordIndex + 1)}
       />

@@ -90,6 +90,7 @@ function AccentKeys({ onPress }: { onPress: (letter: string) => void }) {
           key={letter}
           accessibilityLabel={letter}
           accessibilityLanguage="es"
+          isRepeatable
           onPress={() => onPress(letter)}
           className="max-w-[51px] flex-1 px-[3px] pt-1"
         >

@@ -23,8 +23,8 @@ export async function openDeveloperMenu({ page }: AppPage) {
 /** Selects an option of the developer menu, such as a store outcome or a subscription status. */
 export async function setDeveloperOption(app: AppPage, value: string) {
   const menu = await openDeveloperMenu(app);
-  await menu.getByRole("radio", { name: value, exact: true }).click();
-  await menu.getByRole("button", { name: app.t("common.close"), exact: true }).click();
+  await app.pressControl(menu.getByRole("radio", { name: value, exact: true }));
+  await app.pressControl(menu.getByRole("button", { name: app.t("common.close"), exact: true }));
 }
 
 export async function enterDeletionConfirmation(app: AppPage) {

@@ -1,12 +1,15 @@
-import { expect, test as baseTest, type Page } from "@playwright/test";
-import { escapeRegExp } from "es-toolkit";
+import { expect, test as baseTest, type Locator, type Page } from "@playwright/test";
+import { delay, escapeRegExp, invariant } from "es-toolkit";
 import type { TFunction } from "i18next";
 
 import type { Credentials } from "@/lib/api/schema.gen";
 import { createI18n } from "@/lib/i18n/create-i18n";
+import { DOUBLE_TAP_TIMEOUT_MS, isDoubleTap, type Tap } from "@/lib/touch/double-tap";
 
 /** Drives the app by role and label. `t` translates into the language of the Playwright project. */
 export class AppPage {
+  private lastTap: Tap | undefined;
+
   constructor(
     readonly page: Page,
     readonly t: TFunction,
@@ -16,8 +19,34 @@ export class AppPage {
     return this.page.getByRole("button", { name, exact: true });
   }
 
+  /** Waits only if the app would take the press for the second tap of a double tap. */
+  async pressControl(control: Locator) {
+    const center = await getStableCenter(control);
+    if (this.lastTap && isDoubleTap(this.lastTap, { ...center, timeMs: Date.now() })) {
+      await delay(this.lastTap.timeMs + DOUBLE_TAP_TIMEOUT_MS - Date.now());
+    }
+    // getStableCenter has made the checks that `force` skips.
+    await control.click({ force: true });
+    this.lastTap = { ...center, timeMs: Date.now() };
+  }
+
   async pressButton(name: string | RegExp) {
-    await this.getButton(name).click();
+    await this.pressControl(this.getButton(name));
+  }
+
+  /** Touches the center of a button twice. The events carry their times, so a busy machine cannot spread them. */
+  async tapTwice(name: string | RegExp, intervalMs: number) {
+    const center = await getStableCenter(this.getButton(name));
+    const devTools = await this.page.context().newCDPSession(this.page);
+    await delay(DOUBLE_TAP_TIMEOUT_MS);
+    const startTimeMs = Date.now();
+    for (const timeMs of [startTimeMs, startTimeMs + intervalMs]) {
+      await delay(Math.max(0, timeMs - Date.now()));
+      const timestamp = timeMs / 1000;
+      await devTools.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: [center], timestamp });
+      await devTools.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [], timestamp });
+    }
+    this.lastTap = { ...center, timeMs: Date.now() };
   }
 
   /** Presses the list row whose label starts with `title`. */
@@ -30,7 +59,7 @@ export class AppPage {
   }
 
   async openTab(tab: "home" | "collections" | "progress" | "settings") {
-    await this.page.getByRole("tab", { name: this.t(`common.${tab}Tab`) }).click();
+    await this.pressControl(this.page.getByRole("tab", { name: this.t(`common.${tab}Tab`) }));
   }
 
   async signIn({ email, password }: Credentials, path = "/") {
@@ -40,6 +69,14 @@ export class AppPage {
     await this.enterText(this.t("auth.password"), password);
     await this.pressButton(this.t("auth.signIn"));
   }
+}
+
+/** Waits until `control` is visible, enabled, uncovered and at rest. */
+async function getStableCenter(control: Locator) {
+  await control.click({ trial: true });
+  const box = await control.boundingBox();
+  invariant(box, "the control has no bounding box");
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
 export const test = baseTest.extend<{ app: AppPage }>({

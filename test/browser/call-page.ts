@@ -23,8 +23,8 @@ export async function setMicrophoneClip({ page }: AppPage, fileName: string) {
   await page.context().grantPermissions(["microphone"]);
 }
 
-export async function selectOption({ page }: AppPage, name: string) {
-  await page.getByRole("radio", { name: new RegExp(`^${name}`) }).click();
+export async function selectOption(app: AppPage, name: string) {
+  await app.pressControl(app.page.getByRole("radio", { name: new RegExp(`^${name}`) }));
 }
 
 /** Home shows its button only after the first sync, so Call setup has the account's words. */

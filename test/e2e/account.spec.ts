@@ -10,7 +10,7 @@ import { createTestUser } from "@/test/browser/test-user";
 test.use({ launchOptions: microphoneLaunchOptions });
 
 async function answerQuestion(app: AppPage, optionName: RegExp) {
-  await app.page.getByRole("radio", { name: optionName }).click();
+  await app.pressControl(app.page.getByRole("radio", { name: optionName }));
   await app.pressButton("Continue");
 }
 
