@@ -5,8 +5,7 @@ import { AppText } from "./ui/app-text";
 import { Button } from "./ui/button";
 import { Sheet } from "./ui/sheet";
 
-interface ConfirmSheetProps {
-  title: string;
+interface ConfirmationProps {
   message: string;
   confirmLabel: string;
   onConfirm: () => void;
@@ -17,10 +16,19 @@ interface ConfirmSheetProps {
   error?: Error | null;
 }
 
-export function ConfirmSheet(props: ConfirmSheetProps) {
+export function ConfirmSheet({ title, ...confirmationProps }: ConfirmationProps & { title: string }) {
+  return (
+    <Sheet title={title} onClose={confirmationProps.onClose}>
+      <Confirmation {...confirmationProps} />
+    </Sheet>
+  );
+}
+
+/** The content of ConfirmSheet, for a sheet with several steps. */
+export function Confirmation(props: ConfirmationProps) {
   const { t } = useTranslation();
   return (
-    <Sheet title={props.title} onClose={props.onClose}>
+    <>
       <AppText color="muted" className="mb-2">
         {props.message}
       </AppText>
@@ -32,6 +40,6 @@ export function ConfirmSheet(props: ConfirmSheetProps) {
         onPress={props.onConfirm}
       />
       <Button label={props.cancelLabel ?? t("common.cancel")} variant="neutral" onPress={props.onClose} />
-    </Sheet>
+    </>
   );
 }

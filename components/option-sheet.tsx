@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { OptionCard } from "./ui/option-card";
 import { Sheet } from "./ui/sheet";
 
-interface OptionSheetProps<Value> extends PropsWithChildren {
+interface OptionListProps<Value> {
   title: string;
   options: readonly { value: Value; title: string; subtitle?: string; leading?: ReactNode }[];
   selectedValue: Value | undefined;
@@ -13,30 +13,30 @@ interface OptionSheetProps<Value> extends PropsWithChildren {
 }
 
 /** A sheet for choosing one value. It closes after a choice. Children follow the options. */
-export function OptionSheet<Value>({
-  title,
-  options,
-  selectedValue,
-  onSelect,
-  onClose,
-  children,
-}: OptionSheetProps<Value>) {
+export function OptionSheet<Value>({ children, ...listProps }: PropsWithChildren<OptionListProps<Value>>) {
   return (
-    <Sheet title={title} onClose={onClose}>
-      <View role="radiogroup" accessibilityLabel={title} className="gap-2">
-        {options.map(({ value, ...option }) => (
-          <OptionCard
-            key={String(value)}
-            {...option}
-            isSelected={value === selectedValue}
-            onSelect={() => {
-              onClose();
-              onSelect(value);
-            }}
-          />
-        ))}
-      </View>
+    <Sheet title={listProps.title} onClose={listProps.onClose}>
+      <OptionList {...listProps} />
       {children}
     </Sheet>
+  );
+}
+
+/** The content of OptionSheet, for a sheet with several steps. */
+export function OptionList<Value>({ title, options, selectedValue, onSelect, onClose }: OptionListProps<Value>) {
+  return (
+    <View role="radiogroup" accessibilityLabel={title} className="gap-2">
+      {options.map(({ value, ...option }) => (
+        <OptionCard
+          key={String(value)}
+          {...option}
+          isSelected={value === selectedValue}
+          onSelect={() => {
+            onClose();
+            onSelect(value);
+          }}
+        />
+      ))}
+    </View>
   );
 }

@@ -10,8 +10,7 @@ import { collectionSchema } from "@/lib/words/word-schemas";
 
 import { VocabularyField } from "./vocabulary-field";
 
-interface CollectionTitleSheetProps {
-  heading: string;
+interface CollectionTitleFormProps {
   submitLabel: string;
   defaultTitle?: string;
   /** The sheet closes when this succeeds, and shows the error otherwise. */
@@ -19,7 +18,16 @@ interface CollectionTitleSheetProps {
   onClose: () => void;
 }
 
-export function CollectionTitleSheet(props: CollectionTitleSheetProps) {
+export function CollectionTitleSheet({ heading, ...formProps }: CollectionTitleFormProps & { heading: string }) {
+  return (
+    <Sheet title={heading} onClose={formProps.onClose}>
+      <CollectionTitleForm {...formProps} />
+    </Sheet>
+  );
+}
+
+/** The content of CollectionTitleSheet, for a sheet with several steps. */
+export function CollectionTitleForm(props: CollectionTitleFormProps) {
   const { t } = useTranslation();
   const form = useForm({ resolver: zodResolver(collectionSchema), defaultValues: { title: props.defaultTitle ?? "" } });
   const submission = useMutation({
@@ -31,7 +39,7 @@ export function CollectionTitleSheet(props: CollectionTitleSheetProps) {
   });
 
   return (
-    <Sheet title={props.heading} onClose={props.onClose}>
+    <>
       <VocabularyField
         control={form.control}
         name="title"
@@ -44,6 +52,6 @@ export function CollectionTitleSheet(props: CollectionTitleSheetProps) {
       />
       <ErrorNotice error={submission.error} />
       <Button label={props.submitLabel} isLoading={submission.isPending} onPress={submitForm} />
-    </Sheet>
+    </>
   );
 }

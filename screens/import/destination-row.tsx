@@ -1,12 +1,13 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { OptionSheet } from "@/components/option-sheet";
+import { OptionList } from "@/components/option-sheet";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
+import { Sheet } from "@/components/ui/sheet";
 import { Touchable } from "@/components/ui/touchable";
-import { CollectionTitleSheet } from "@/components/words/collection-title-sheet";
+import { CollectionTitleForm } from "@/components/words/collection-title-sheet";
 import { useUser } from "@/hooks/use-account";
 import { useOwnCollections } from "@/hooks/use-own-collections";
 
@@ -22,7 +23,8 @@ interface DestinationRowProps {
 export function DestinationRow({ destination, defaultTitle, onChange }: DestinationRowProps) {
   const { t } = useTranslation();
   const collections = useOwnCollections(useUser().targetLang);
-  const [openSheet, setOpenSheet] = useState<"collections" | "title" | null>(null);
+  const [sheetStep, setSheetStep] = useState<"collections" | "title" | null>(null);
+  const closeSheet = () => setSheetStep(null);
   const isNew = "newCollectionTitle" in destination;
   const label = t("importWords.destination");
   const title = isNew
@@ -33,7 +35,7 @@ export function DestinationRow({ destination, defaultTitle, onChange }: Destinat
     <>
       <Touchable
         accessibilityLabel={`${label} ${title}`}
-        onPress={() => setOpenSheet(collections.length > 0 ? "collections" : "title")}
+        onPress={() => setSheetStep(collections.length > 0 ? "collections" : "title")}
         className="-my-1.5 flex-row items-center gap-2 px-1"
       >
         <AppText color="muted">{label}</AppText>
@@ -42,30 +44,33 @@ export function DestinationRow({ destination, defaultTitle, onChange }: Destinat
         </AppText>
         <Icon name="chevron-forward" size={18} color="muted" />
       </Touchable>
-      {openSheet === "collections" && (
-        <OptionSheet
-          title={label}
-          options={collections.map((collection) => ({ value: collection.id, title: collection.title }))}
-          selectedValue={isNew ? undefined : destination.collectionId}
-          onSelect={(collectionId) => onChange({ collectionId })}
-          onClose={() => setOpenSheet(null)}
-        >
-          <Button
-            label={t("collections.newCollection")}
-            icon="add"
-            variant="tinted"
-            onPress={() => setOpenSheet("title")}
-          />
-        </OptionSheet>
-      )}
-      {openSheet === "title" && (
-        <CollectionTitleSheet
-          heading={t("collections.newCollection")}
-          submitLabel={t("common.done")}
-          defaultTitle={isNew ? destination.newCollectionTitle : defaultTitle}
-          onSubmit={(newCollectionTitle) => onChange({ newCollectionTitle })}
-          onClose={() => setOpenSheet(null)}
-        />
+      {sheetStep && (
+        <Sheet title={sheetStep === "collections" ? label : t("collections.newCollection")} onClose={closeSheet}>
+          {sheetStep === "collections" ? (
+            <>
+              <OptionList
+                title={label}
+                options={collections.map((collection) => ({ value: collection.id, title: collection.title }))}
+                selectedValue={isNew ? undefined : destination.collectionId}
+                onSelect={(collectionId) => onChange({ collectionId })}
+                onClose={closeSheet}
+              />
+              <Button
+                label={t("collections.newCollection")}
+                icon="add"
+                variant="tinted"
+                onPress={() => setSheetStep("title")}
+              />
+            </>
+          ) : (
+            <CollectionTitleForm
+              submitLabel={t("common.done")}
+              defaultTitle={isNew ? destination.newCollectionTitle : defaultTitle}
+              onSubmit={(newCollectionTitle) => onChange({ newCollectionTitle })}
+              onClose={closeSheet}
+            />
+          )}
+        </Sheet>
       )}
     </>
   );
