@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { mergeClasses } from "@/lib/theme/merge-classes";
 
+import { ToastOutlet } from "./toast-provider";
 import { Gradient } from "./ui/gradient";
 import { ThemeScope } from "./ui/theme-scope";
 
@@ -57,6 +58,7 @@ export function ScreenContainer({
             ) : (
               <View className={mergeClasses("flex-1", contentClassName)}>{children}</View>
             )}
+            {isFocused && <ToastOutlet />}
             {footer ? <View className="gap-2.5 px-4 py-2">{footer}</View> : null}
           </View>
         </KeyboardAvoidingView>

@@ -1,6 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { range } from "es-toolkit";
+import { Modal } from "react-native";
 
 import type { EntitlementStatus } from "@/lib/api/schema.gen";
 import { deleteCollection, setEnrollment } from "@/lib/words/collection-mutations";
@@ -9,6 +10,8 @@ import { buildBuiltinCollection, seedBuiltinContent, SUBSCRIBER_SCOPE } from "@/
 import { enterText, openTestDatabase, pressButton, renderApp } from "@/test/render-app";
 import { purchaseSubscription, renderOwnCollection } from "@/test/render-collection";
 import { createTestServices } from "@/test/test-services";
+
+afterEach(() => jest.useRealTimers());
 
 describe("an own collection", () => {
   const words = [{ term: "el vuelo", translation: "flight", state: { intervalDays: 10.5 } }];
@@ -38,6 +41,16 @@ describe("an own collection", () => {
     await pressButton("Save");
 
     expect(await screen.findByRole("heading", { name: "Holidays" })).toBeOnTheScreen();
+  });
+
+  test.each(["Rename", "Delete collection"])("shows %s in the modal of its menu", async (label) => {
+    await renderOwnCollection(words);
+    await pressButton("Collection options");
+    const modal = screen.UNSAFE_getByType(Modal);
+
+    await pressButton(label);
+
+    expect(screen.UNSAFE_getByType(Modal) === modal).toBe(true);
   });
 
   test("is deleted only after a confirmation", async () => {
@@ -99,6 +112,18 @@ describe("a built-in collection", () => {
     await pressButton("Learn this theme");
 
     expect(await screen.findByRole("button", { name: "Study" })).toBeOnTheScreen();
+  });
+
+  test("leaves its toast behind when Study opens", async () => {
+    jest.useFakeTimers();
+    await renderCafe("active");
+    await pressButton("Learn this theme");
+    await screen.findByText(/is now one of your themes/);
+    await act(() => jest.advanceTimersByTimeAsync(500));
+
+    await pressButton("Study");
+
+    expect(screen.queryByText(/is now one of your themes/)).not.toBeOnTheScreen();
   });
 
   test("is picked by a non-subscriber after a confirmation", async () => {

@@ -45,8 +45,16 @@ test("the collections of a non-subscriber", async ({ app, captureScreen }) => {
   await captureScreen("collection-free-theme");
 
   await app.pressButton(t("collections.freeThemeConfirm"));
+  await expect(app.getButton(t("collections.study"))).toBeVisible();
+  await captureScreen("collection-toast");
+
   await app.pressButton(t("common.back"));
   await captureScreen("collections-locked");
+
+  await app.pressControl(app.getButton(new RegExp(t("collections.locked"))).first());
+  await expect(app.getButton(t("collections.unlock"))).toBeVisible();
+  await captureScreen("collection-locked");
+  await app.pressButton(t("common.back"));
 
   await app.pressButton(t("collections.newCollection"));
   await app.enterText(t("collections.titleLabel"), "Travel");
