@@ -11,81 +11,128 @@ import (
 
 	"dilo.app/server/internal/content"
 	"dilo.app/server/internal/language"
+	"dilo.app/server/internal/lemma"
 )
 
-func assertNotCorrected(t *testing.T, checker *Checker, code language.Code, text string) {
+func createChecker(t testing.TB) *Checker {
 	t.Helper()
-	correction, found := checker.Check(code, text, nil)
-	assert.False(t, found, "%q was corrected to %q", text, correction.CorrectedText)
+	checker, err := NewChecker()
+	require.NoError(t, err)
+	return checker
 }
 
-func TestCorrectedText(t *testing.T) {
+// createSpokenTurn gives text as a recognizer would: in lower case, without punctuation.
+func createSpokenTurn(lang language.Code, text string) Turn {
+	return Turn{Lang: lang, Text: strings.Join(lemma.Tokenize(text), " "), IsSpoken: true}
+}
+
+// listClauses returns each correction as "original → corrected".
+func listClauses(checker *Checker, turn Turn) []string {
+	var clauses []string
+	for _, correction := range checker.FindCorrections(turn) {
+		clauses = append(clauses, correction.OriginalText+" → "+correction.CorrectedText)
+	}
+	return clauses
+}
+
+func assertNotCorrected(t *testing.T, checker *Checker, lang language.Code, text string) {
+	t.Helper()
+	assert.Empty(t, listClauses(checker, Turn{Lang: lang, Text: text}))
+}
+
+func TestTypedSentenceIsCorrected(t *testing.T) {
 	checker := createChecker(t)
-	for _, test := range []struct {
+	for _, testCase := range []struct {
 		name           string
-		code           language.Code
+		lang           language.Code
 		text, expected string
 	}{
-		{"fixes every mistake", language.English, "She have two brother.", "She has two brothers."},
-		{"keeps names and punctuation", language.English, "Well, Ana, he don't know!", "Well, Ana, he doesn't know!"},
+		{"fixes every mistake in the clause", language.English, "She have two brother.", "She has two brothers."},
+		{"omits the other clauses", language.English, "Well, Ana, he don't know!", "he doesn't know"},
+		{"omits the other sentences", language.English, "Hello. I am agree. Thank you.", "I agree."},
 		{"accepts a curly apostrophe", language.English, "He don’t know.", "He doesn't know."},
-		{"accepts run-together sentences", language.English, "hello i have twenty years", "hello i am twenty years old"},
+		{"restores a missing apostrophe", language.English, "Im student", "I'm a student"},
 		{"restores missing accents", language.Spanish, "Tambien soy cansado.", "También estoy cansado."},
 		{"capitalizes after an opening mark", language.Spanish, "¿Eres cansada?", "¿Estás cansada?"},
 		{"propagates agreement", language.Spanish, "El casa es bonito.", "La casa es bonita."},
 	} {
-		t.Run(test.name, func(t *testing.T) {
-			correction, _ := checker.Check(test.code, test.text, nil)
+		t.Run(testCase.name, func(t *testing.T) {
+			corrections := checker.FindCorrections(Turn{Lang: testCase.lang, Text: testCase.text})
 
-			assert.Equal(t, test.expected, correction.CorrectedText)
+			require.NotEmpty(t, corrections)
+			assert.Equal(t, testCase.expected, corrections[0].CorrectedText)
 		})
 	}
 }
 
-func TestCorrectionOmitsSurroundingCorrectSentences(t *testing.T) {
-	correction, _ := createChecker(t).Check(language.English, "Hello. I am agree. Thank you.", nil)
+func TestLongSpokenTurnGivesOneShortClauseForEachMistake(t *testing.T) {
+	turn := createSpokenTurn(language.English, "I live in Lima, my sister work in a bank and I have two dog, they are very nice.")
 
-	assert.Equal(t, "I am agree.", correction.OriginalText)
-	assert.Equal(t, "I agree.", correction.CorrectedText)
+	assert.Equal(t, []string{
+		"my sister work in a bank → my sister works in a bank",
+		"i have two dog → i have two dogs",
+	}, listClauses(createChecker(t), turn))
 }
 
-func TestRepeatedMistakeIsExplainedOnce(t *testing.T) {
-	correction, _ := createChecker(t).Check(language.English, "I goed out and buyed bread.", nil)
+func TestLongClauseIsCutAtWholePhrases(t *testing.T) {
+	turn := createSpokenTurn(language.Spanish, "El próximo verano me quedaré en un hotel bonita con toda la familia de mi novia.")
 
-	assert.Equal(t, "Este verbo tiene una forma especial en pasado.", correction.Explanation)
+	assert.Equal(t, []string{"en un hotel bonita → en un hotel bonito"}, listClauses(createChecker(t), turn))
+}
+
+func TestMostImportantCorrectionComesFirst(t *testing.T) {
+	turn := createSpokenTurn(language.Spanish, "Hablo español y inglés pero hoy soy cansado.")
+
+	assert.Equal(t, []string{
+		"hoy soy cansado → hoy estoy cansado",
+		"hablo español y inglés → hablo español e inglés",
+	}, listClauses(createChecker(t), turn))
+}
+
+func TestTwoMistakesInAClauseHaveTheirOwnExplanations(t *testing.T) {
+	corrections := createChecker(t).FindCorrections(Turn{Lang: language.English, Text: "She have two brother."})
+
+	require.Len(t, corrections, 2)
+	assert.NotEqual(t, corrections[0].Explanations, corrections[1].Explanations)
+	assert.Equal(t, []Edit{corrections[0].Edit, corrections[1].Edit}, corrections[0].ClauseEdits)
+}
+
+func TestRepeatedMistakeInAClauseIsReportedOnce(t *testing.T) {
+	turn := Turn{Lang: language.Spanish, Text: "Leo todos los noches."}
+
+	assert.Equal(t, []string{"Leo todos los noches. → Leo todas las noches."}, listClauses(createChecker(t), turn))
+}
+
+func TestEditIsEqualInTranscriptsThatShareTheMistake(t *testing.T) {
+	checker := createChecker(t)
+
+	first := checker.FindCorrections(createSpokenTurn(language.English, "she work in a bank"))
+	second := checker.FindCorrections(createSpokenTurn(language.English, "and she work in the tank"))
+
+	assert.Equal(t, first[0].Edit, second[0].Edit)
+}
+
+func TestInaudibleMistakeIsCorrectedOnlyWhenTyped(t *testing.T) {
+	checker := createChecker(t)
+	for text, lang := range map[string]language.Code{
+		"its a nice day": language.English, "your welcome": language.English, "their is a problem": language.English,
+		"i travel alot": language.English, "she is taller then me": language.English, "ella va estudiar": language.Spanish,
+	} {
+		t.Run(text, func(t *testing.T) {
+			assert.Len(t, listClauses(checker, Turn{Lang: lang, Text: text}), 1)
+			assert.Empty(t, listClauses(checker, createSpokenTurn(lang, text)))
+		})
+	}
 }
 
 func TestMissingAccentsAloneAreNotCorrected(t *testing.T) {
 	assertNotCorrected(t, createChecker(t), language.Spanish, "el esta aqui y tu estas en el cafe")
 }
 
-func TestTextWithoutWordsIsNotCorrected(t *testing.T) {
-	checker := createChecker(t)
-	for _, text := range []string{"", " \n", "¿?", "🙂", "\xff"} {
-		assertNotCorrected(t, checker, language.Spanish, text)
-	}
-}
+func TestClauseWithTooManyMistakesIsNotShown(t *testing.T) {
+	turn := Turn{Lang: language.Spanish, Text: "Soy cansado. Tengo un casa" + strings.Repeat(" y un casa", maxPassCount)}
 
-func TestSpokenTextIsCorrectedOnlyWhenLeadingAlternativesAgree(t *testing.T) {
-	const transcript = "she work in a bank"
-	checker := createChecker(t)
-	for _, test := range []struct {
-		name              string
-		otherAlternatives []string
-		isCorrected       bool
-	}{
-		{"only alternative", nil, true},
-		{"same mistake in all", []string{"she work in the bank", "and she work in a bank"}, true},
-		{"one is correct", []string{"she works in a bank"}, false},
-		{"different mistake", []string{"she walk in a bank"}, false},
-		{"fourth is ignored", []string{"she work in a tank", "she work in a band", "she works in a bank"}, true},
-	} {
-		t.Run(test.name, func(t *testing.T) {
-			_, found := checker.Check(language.English, transcript, append([]string{transcript}, test.otherAlternatives...))
-
-			assert.Equal(t, test.isCorrected, found)
-		})
-	}
+	assert.Equal(t, []string{"Soy cansado. → Estoy cansado."}, listClauses(createChecker(t), turn))
 }
 
 func TestCorrectSpeechClipTranscriptsAreNotCorrected(t *testing.T) {
@@ -110,20 +157,7 @@ func TestCorrectSpeechClipTranscriptsAreNotCorrected(t *testing.T) {
 	}
 }
 
-// The model-written sentences in testdata are correct but resemble mistakes.
-func TestSentencesThatResembleMistakesAreNotCorrected(t *testing.T) {
-	checker := createChecker(t)
-	for code := range checker.rewrites {
-		sentences, err := os.ReadFile("testdata/correct-" + string(code) + ".txt")
-		require.NoError(t, err)
-
-		for text := range strings.Lines(string(sentences)) {
-			assertNotCorrected(t, checker, code, text)
-		}
-	}
-}
-
-func TestBuiltInExamplesAreNotCorrected(t *testing.T) {
+func TestBuiltinExamplesAreNotCorrected(t *testing.T) {
 	catalog, err := content.Load()
 	require.NoError(t, err)
 	checker := createChecker(t)
@@ -135,9 +169,17 @@ func TestBuiltInExamplesAreNotCorrected(t *testing.T) {
 	}
 }
 
-func BenchmarkCheck(b *testing.B) {
-	checker := createChecker(b)
-	for b.Loop() {
-		checker.Check(language.Spanish, "Hola, yo soy veinte años y me gusta los perros de mi hermana.", nil)
+func FuzzCorrectionQuotesTheTurn(f *testing.F) {
+	for _, text := range []string{"", " \n", "¿?", "🙂", "\xff", "I’m agree", "İ'm agree", "¿Yo gusto los perros?", "no no no no"} {
+		f.Add(text)
 	}
+	checker := createChecker(f)
+	f.Fuzz(func(t *testing.T, text string) {
+		for lang := range checker.ruleSets {
+			for _, correction := range checker.FindCorrections(Turn{Lang: lang, Text: text}) {
+				assert.Contains(t, text, correction.OriginalText)
+				assert.NotEqual(t, correction.OriginalText, correction.CorrectedText)
+			}
+		}
+	})
 }

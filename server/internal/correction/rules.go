@@ -3,91 +3,67 @@ package correction
 import (
 	"bytes"
 	"fmt"
-	"io/fs"
-	"path"
 
 	"go.yaml.in/yaml/v3"
+
+	"dilo.app/server/internal/correction/pattern"
+	"dilo.app/server/internal/correction/syntax"
 )
 
-// rule is one class of mistake, as written in a rule file.
+// rule is one class of mistake, as written in rules.yaml.
 type rule struct {
-	ID          string `yaml:"id"`
-	Explanation string `yaml:"explanation"`
-	// Unless holds patterns of correct usage that no case of the rule changes.
-	Unless []string   `yaml:"unless"`
-	Cases  []ruleCase `yaml:"cases"`
+	ID string `yaml:"id"`
+	// Importance is 1 for a mistake that can obscure the meaning, -1 for a slight one, and otherwise 0.
+	Importance         int      `yaml:"importance"`
+	EnglishExplanation string   `yaml:"en"`
+	SpanishExplanation string   `yaml:"es"`
+	Patterns           []string `yaml:"patterns"`
+
+	// checks holds the compiled Patterns, followed by the grammar's Go check for ID.
+	checks []syntax.Check
 }
 
-type ruleCase struct {
-	Match   string `yaml:"match"`
-	Replace string `yaml:"replace"`
-	Wrong   string `yaml:"wrong"`
-	Right   string `yaml:"right"`
+// ruleSet holds the rules of one language, in the order in which they are tried.
+type ruleSet struct {
+	grammar *syntax.Grammar
+	rules   []*rule
 }
 
-// loadRewrites compiles the numbered rule files of directory in name order, which is their priority.
-func loadRewrites(files fs.FS, directory string) ([]rewrite, error) {
-	words := &vocabulary{compiledClasses: map[string]condition{}}
-	if err := decodeFile(files, path.Join(directory, "classes.yaml"), &words.classes); err != nil {
-		return nil, err
-	}
-	if err := decodeFile(files, path.Join(directory, "tables.yaml"), &words.tables); err != nil {
-		return nil, err
-	}
-	fileNames, err := fs.Glob(files, path.Join(directory, "[0-9]*.yaml"))
-	if err != nil {
-		return nil, err
-	}
-	var rewrites []rewrite
-	for _, fileName := range fileNames {
-		var rules []rule
-		if err := decodeFile(files, fileName, &rules); err != nil {
-			return nil, err
-		}
-		for _, source := range rules {
-			compiled, err := words.compileRule(source)
-			if err != nil {
-				return nil, fmt.Errorf("%s: rule %q: %w", fileName, source.ID, err)
-			}
-			rewrites = append(rewrites, compiled...)
-		}
-	}
-	return rewrites, nil
-}
-
-func decodeFile[T any](files fs.FS, fileName string, target *T) error {
-	data, err := fs.ReadFile(files, fileName)
-	if err != nil {
-		return err
-	}
-	decoder := yaml.NewDecoder(bytes.NewReader(data))
+func newRuleSet(grammar *syntax.Grammar) (*ruleSet, error) {
+	set := &ruleSet{grammar: grammar}
+	decoder := yaml.NewDecoder(bytes.NewReader(grammar.Rules))
 	decoder.KnownFields(true)
-	if err := decoder.Decode(target); err != nil {
-		return fmt.Errorf("%s: %w", fileName, err)
+	if err := decoder.Decode(&set.rules); err != nil {
+		return nil, err
 	}
-	return nil
+	for _, r := range set.rules {
+		for _, source := range r.Patterns {
+			check, err := pattern.Compile(source, grammar.Lexicon)
+			if err != nil {
+				return nil, fmt.Errorf("rule %q: pattern %q: %w", r.ID, source, err)
+			}
+			r.checks = append(r.checks, check)
+		}
+		if check, found := grammar.Checks[r.ID]; found {
+			r.checks = append(r.checks, check)
+		}
+		if r.checks == nil {
+			return nil, fmt.Errorf("rule %q has neither patterns nor a check", r.ID)
+		}
+	}
+	return set, nil
 }
 
-func (v *vocabulary) compileRule(source rule) ([]rewrite, error) {
-	var exceptions []pattern
-	for _, exception := range source.Unless {
-		compiled, err := v.compilePattern(exception)
-		if err != nil {
-			return nil, err
+// findFix returns the first fix in the clause, from the first rule that has any.
+func (s *ruleSet) findFix(c clause) (*rule, *syntax.Fix) {
+	for _, r := range s.rules {
+		for _, check := range r.checks {
+			for _, word := range c {
+				if fix := check(word); fix != nil {
+					return r, fix
+				}
+			}
 		}
-		exceptions = append(exceptions, compiled)
 	}
-	var rewrites []rewrite
-	for _, sourceCase := range source.Cases {
-		compiled, err := v.compilePattern(sourceCase.Match)
-		if err != nil {
-			return nil, err
-		}
-		replacement, err := v.compileReplacement(sourceCase.Replace, compiled)
-		if err != nil {
-			return nil, err
-		}
-		rewrites = append(rewrites, rewrite{source, sourceCase, compiled, exceptions, replacement})
-	}
-	return rewrites, nil
+	return nil, nil
 }

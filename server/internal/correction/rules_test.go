@@ -1,98 +1,128 @@
 package correction
 
 import (
+	"fmt"
+	"os"
+	"path/filepath"
+	"regexp"
+	"slices"
 	"strings"
 	"testing"
-	"testing/fstest"
+	"unicode/utf8"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"dilo.app/server/internal/correction/syntax"
 	"dilo.app/server/internal/language"
-	"dilo.app/server/internal/lemma"
 )
 
-func createChecker(t testing.TB) *Checker {
+// readTestLines returns the model-written sentences of a file in testdata.
+func readTestLines(t *testing.T, pathFormat string, lang language.Code) []string {
 	t.Helper()
-	checker, err := NewChecker()
+	data, err := os.ReadFile(fmt.Sprintf(pathFormat, lang))
 	require.NoError(t, err)
-	return checker
+	return strings.Split(strings.TrimSpace(string(data)), "\n")
 }
 
-func runForEachCase(t *testing.T, checker *Checker, test func(*testing.T, language.Code, rewrite)) {
-	for code, rewrites := range checker.rewrites {
-		for _, compiled := range rewrites {
-			t.Run(string(code)+"/"+compiled.rule.ID, func(t *testing.T) { test(t, code, compiled) })
+// readExamples returns the corrected sentence for each sentence with a mistake.
+func readExamples(t *testing.T, lang language.Code) map[string]string {
+	t.Helper()
+	examples := map[string]string{}
+	for _, line := range readTestLines(t, "testdata/mistakes-%s.tsv", lang) {
+		text, expected, _ := strings.Cut(line, "\t")
+		examples[text] = expected
+	}
+	return examples
+}
+
+func TestExampleMistakesAreCorrected(t *testing.T) {
+	checker := createChecker(t)
+	for lang := range checker.ruleSets {
+		for text, expected := range readExamples(t, lang) {
+			assert.Equal(t, expected, checker.CorrectText(Turn{Lang: lang, Text: text}))
 		}
 	}
 }
 
-func TestEachCaseMatchesItsWrongExample(t *testing.T) {
-	runForEachCase(t, createChecker(t), func(t *testing.T, code language.Code, compiled rewrite) {
-		_, _, found := applyFirstRewrite([]rewrite{compiled}, parseSentence(code, compiled.source.Wrong))
-
-		assert.True(t, found, "no match in %q", compiled.source.Wrong)
-	})
-}
-
-func TestWrongExamplesBecomeTheRightExamples(t *testing.T) {
+func TestCorrectedExamplesAreUnchangedTypedOrSpoken(t *testing.T) {
 	checker := createChecker(t)
-	runForEachCase(t, checker, func(t *testing.T, code language.Code, compiled rewrite) {
-		correction, _ := checker.Check(code, compiled.source.Wrong, nil)
-
-		assert.Equal(t, compiled.source.Right, correction.CorrectedText)
-	})
-}
-
-func TestRightExamplesAreNotCorrectedTypedOrRecognized(t *testing.T) {
-	checker := createChecker(t)
-	runForEachCase(t, checker, func(t *testing.T, code language.Code, compiled rewrite) {
-		assertNotCorrected(t, checker, code, compiled.source.Right)
-		assertNotCorrected(t, checker, code, strings.Join(lemma.Tokenize(compiled.source.Right), " "))
-	})
-}
-
-func TestEachRuleHasAOneLineExplanation(t *testing.T) {
-	runForEachCase(t, createChecker(t), func(t *testing.T, _ language.Code, compiled rewrite) {
-		assert.Regexp(t, `^.{10,110}$`, compiled.rule.Explanation)
-	})
-}
-
-func TestEachLanguageHasAtLeastSixtyRules(t *testing.T) {
-	checker := createChecker(t)
-	for _, code := range []language.Code{language.English, language.Spanish} {
-		ruleIDs := map[string]bool{}
-		for _, compiled := range checker.rewrites[code] {
-			ruleIDs[compiled.rule.ID] = true
+	for lang := range checker.ruleSets {
+		for _, text := range readExamples(t, lang) {
+			assertNotCorrected(t, checker, lang, text)
+			assert.Empty(t, listClauses(checker, createSpokenTurn(lang, text)))
 		}
-		assert.GreaterOrEqual(t, len(ruleIDs), 60, code)
 	}
 }
 
-func TestInvalidRuleIsReportedWithItsFile(t *testing.T) {
-	for ruleCase, expectedError := range map[string]string{
-		`{match: "@missing", replace: a}`:       `unknown class "missing"`,
-		`{match: "@cycle", replace: a}`:         `class "cycle" refers to itself`,
-		`{match: "<verb.pst>", replace: a}`:     `unknown tag "pst"`,
-		`{match: "a||b", replace: a}`:           `invalid condition ""`,
-		`{match: "[a b", replace: a}`:           "unbalanced brackets",
-		`{match: a, replace: "{word}"}`:         `unknown capture "word"`,
-		`{match: word=a, replace: "{word/x}"}`:  `unknown table "x"`,
-		`{match: word=a, replace: "{word:x}"}`:  `unknown tag or capture "x"`,
-		`{match: word=a, replace: "{word"}`:     "invalid syntax",
-		`{match: word=a, replacement: "other"}`: "field replacement not found",
-	} {
-		t.Run(expectedError, func(t *testing.T) {
-			files := fstest.MapFS{
-				"en/classes.yaml": {Data: []byte(`cycle: "@cycle"`)},
-				"en/tables.yaml":  {Data: []byte("{}")},
-				"en/01-test.yaml": {Data: []byte("- {id: test, cases: [" + ruleCase + "]}")},
+func TestSentencesThatResembleMistakesAreNotCorrected(t *testing.T) {
+	checker := createChecker(t)
+	for lang := range checker.ruleSets {
+		for _, text := range readTestLines(t, "testdata/correct-%s.txt", lang) {
+			assertNotCorrected(t, checker, lang, text)
+		}
+	}
+}
+
+func TestEachPatternAndCheckHasAnExample(t *testing.T) {
+	for lang, set := range createChecker(t).ruleSets {
+		var words []*syntax.Word
+		for text := range readExamples(t, lang) {
+			words = append(words, set.grammar.Parse(text)...)
+		}
+		for _, r := range set.rules {
+			names := append(slices.Clone(r.Patterns), "the Go check")
+			for index, check := range r.checks {
+				hasExample := slices.ContainsFunc(words, func(w *syntax.Word) bool { return check(w) != nil })
+				assert.True(t, hasExample, "%s/%s has no example for %s", lang, r.ID, names[index])
 			}
+		}
+	}
+}
 
-			_, err := loadRewrites(files, "en")
+func TestEachCheckBelongsToARule(t *testing.T) {
+	for _, set := range createChecker(t).ruleSets {
+		for ruleID := range set.grammar.Checks {
+			assert.True(t, slices.ContainsFunc(set.rules, func(r *rule) bool { return r.ID == ruleID }), ruleID)
+		}
+	}
+}
 
-			assert.ErrorContains(t, err, "en/01-test.yaml")
-			assert.ErrorContains(t, err, expectedError)
-		})
+func TestEachRuleHasAOneLineExplanationInBothLanguages(t *testing.T) {
+	for _, set := range createChecker(t).ruleSets {
+		for _, r := range set.rules {
+			assert.Regexp(t, `^.{10,110}$`, r.EnglishExplanation, r.ID)
+			assert.Regexp(t, `^.{10,110}$`, r.SpanishExplanation, r.ID)
+		}
+	}
+}
+
+func TestNoPatternExceeds100Characters(t *testing.T) {
+	for _, set := range createChecker(t).ruleSets {
+		for _, r := range set.rules {
+			for _, source := range r.Patterns {
+				assert.LessOrEqual(t, utf8.RuneCountInString(source), 100, source)
+			}
+		}
+	}
+}
+
+func TestEachClassThatACheckNamesExists(t *testing.T) {
+	callPattern := regexp.MustCompile(`\.(?:In|CanBeIn|Lookup)\("([^)]+)"\)`)
+	directories := map[language.Code]string{language.English: "english", language.Spanish: "spanish"}
+	for lang, set := range createChecker(t).ruleSets {
+		for _, directory := range []string{".", "syntax", directories[lang]} {
+			paths, err := filepath.Glob(directory + "/*.go")
+			require.NoError(t, err)
+			for _, path := range paths {
+				source, err := os.ReadFile(path)
+				require.NoError(t, err)
+				for _, call := range callPattern.FindAllStringSubmatch(string(source), -1) {
+					for name := range strings.SplitSeq(call[1], `", "`) {
+						assert.True(t, set.grammar.Lexicon.HasClass(name), "%s: %s has no class %q", path, lang, name)
+					}
+				}
+			}
+		}
 	}
 }

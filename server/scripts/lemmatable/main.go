@@ -34,8 +34,8 @@ var partOfSpeechTags = strings.Fields(
 // The analysis of a contraction ("de<pr>+el<det><def><m><sg>:del") is that of its first part.
 var pathPattern = regexp.MustCompile(`^(\pL+)<([\w<>]+)>(?:\+[^:]+)?:(\pL+(?:'\pL+)?)$`)
 
-// romanNumeralPattern matches the readings that make numerals of "mi", "di", "vi" and "I".
-var romanNumeralPattern = regexp.MustCompile(`^[ivxlcdm]+<num><mf><sg>`)
+// excludedPathPattern matches Roman numerals, such as "mi", "di" and "vi", and a singular "students".
+var excludedPathPattern = regexp.MustCompile(`^([ivxlcdm]+<num><mf><sg>|students<n>)`)
 
 func main() {
 	sourceDirectory := flag.String("source", "/usr/share/apertium/apertium-eng-spa", "directory of the analysers")
@@ -75,21 +75,30 @@ func listRows(analyserPath string) ([]string, error) {
 
 	var rows []string
 	for line := range strings.SplitSeq(strings.ToLower(string(output)), "\n") {
-		if groups := pathPattern.FindStringSubmatch(line); groups != nil && !romanNumeralPattern.MatchString(line) {
-			rows = append(rows, formatRow(groups[3], groups[1], strings.Split(groups[2], "><")))
+		if groups := pathPattern.FindStringSubmatch(line); groups != nil && !excludedPathPattern.MatchString(line) {
+			rows = append(rows, formatRow(correctSpelling(groups[3], groups[1]), groups[1], strings.Split(groups[2], "><")))
 		}
 	}
 	return rows, nil
+}
+
+var consonantYPattern = regexp.MustCompile(`[^aeiou]y$`)
+
+// correctSpelling replaces the misspellings that Apertium accepts, such as "citys" and "teachs".
+func correctSpelling(form, lemma string) string {
+	switch {
+	case form == "teachs":
+		return "teaches"
+	case form == lemma+"s" && consonantYPattern.MatchString(lemma):
+		return strings.TrimSuffix(lemma, "y") + "ies"
+	}
+	return form
 }
 
 func formatRow(form, lemma string, tags []string) string {
 	// Apertium gives all personal pronouns one artificial lemma.
 	if lemma == "prpers" {
 		lemma = form
-	}
-	// Apertium misspells this form.
-	if form == "teachs" {
-		form = "teaches"
 	}
 	// A pronominal verb ("levantarse") is stored under its plain infinitive.
 	if index := slices.Index(tags, "pron"); index >= 0 {

@@ -1,0 +1,63 @@
+// Package english checks the English of learners.
+package english
+
+import (
+	_ "embed"
+
+	"dilo.app/server/internal/correction/syntax"
+	"dilo.app/server/internal/language"
+)
+
+var (
+	//go:embed rules.yaml
+	rules []byte
+	//go:embed words.yaml
+	words []byte
+)
+
+var checks = map[string]syntax.Check{
+	"missing-it":               checkMissingIt,
+	"missing-be":               checkMissingBe,
+	"missing-object":           checkMissingObject,
+	"be-before-main-verb":      checkExtraBe,
+	"continuous-needs-ing":     checkContinuous,
+	"passive-needs-participle": checkPassive,
+	"perfect-needs-participle": checkPerfect,
+	"base-form":                checkBaseForm,
+	"verb-needs-to":            checkMissingTo,
+	"verb-needs-ing":           checkGerundComplement,
+	"preposition-needs-ing":    checkGerundAfterPreposition,
+	"want-someone-to":          checkWantThat,
+	"past-time-needs-past":     checkPastTime,
+	"duration-needs-perfect":   checkSince,
+	"no-will-after-if":         checkConditionModal,
+	"negation-needs-do":        checkNegation,
+	"question-word-order":      checkQuestionOrder,
+	"indirect-question":        checkIndirectQuestion,
+	"singular-subject":         checkSingularSubject,
+	"subject-agreement":        checkOtherSubject,
+	"there-is-or-are":          checkExistential,
+	"plural-noun":              checkMissingPlural,
+	"generic-plural":           checkGenericPlural,
+	"determiner-number":        checkDeterminerNumber,
+	"much-or-many":             checkMuchOrMany,
+	"singular-needs-article":   checkMissingArticle,
+	"no-indefinite-article":    checkExtraArticle,
+	"a-or-an":                  checkArticleSound,
+	"adjective-before-noun":    checkAdjectivePosition,
+	"adverb-after-object":      checkAdverbPosition,
+	"comparative-before-than":  checkMissingComparative,
+	"be-before-past":           checkBeBeforePast,
+	"subject-needs-ing":        checkVerbAsSubject,
+}
+
+// NewGrammar loads the embedded word tables.
+func NewGrammar() (*syntax.Grammar, error) {
+	lexicon, err := syntax.NewLexicon(words)
+	if err != nil {
+		return nil, err
+	}
+	return &syntax.Grammar{
+		Lang: language.English, Lexicon: lexicon, Rules: rules, Checks: checks, SplitWord: splitContraction, TagWord: tagWord,
+	}, nil
+}

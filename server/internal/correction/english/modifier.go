@@ -1,0 +1,50 @@
+package english
+
+import (
+	"cmp"
+
+	"dilo.app/server/internal/correction/syntax"
+	"dilo.app/server/internal/correction/tag"
+)
+
+// checkAdjectivePosition corrects "I have a car red".
+func checkAdjectivePosition(noun *syntax.Word) *syntax.Fix {
+	if !noun.Previous.Is("a", "an") || !noun.In("countable") || noun.In("time_noun") {
+		return nil
+	}
+	adjective := noun.SkipForward(func(w *syntax.Word) bool { return w.Is("very") })
+	governor := noun.Previous.Previous
+	// Other verbs take a result: "I painted a house red".
+	if !adjective.CanBeIn("usual_adjective") || !adjective.EndsClause() || adjective.Next.Is("and") && adjective.Next.Next.Can(tag.Adjective) ||
+		!governor.IsFormOf("have", "be", "buy", "want", "need", "wear", "in") {
+		return nil
+	}
+	return syntax.ReplaceRange(noun.Previous, adjective, chooseArticle(noun.Next), syntax.JoinRange(noun.Next, adjective), noun.Form)
+}
+
+// checkAdverbPosition corrects "I like very much football" and "he speaks very well English".
+func checkAdverbPosition(verb *syntax.Word) *syntax.Fix {
+	if !verb.Has(tag.Verb) || !verb.In("liking") && !verb.IsFormOf("speak", "play") || isInRelativeClause(verb) {
+		return nil
+	}
+	adverb := verb.SkipForward(func(w *syntax.Word) bool { return w.Is("very", "so", "a") })
+	head := findPhraseHead(adverb.Next)
+	if adverb.Next.In("language", "sport") {
+		head = adverb.Next
+	}
+	if !adverb.Is("much", "lot", "well", "fluently") || head == nil || !head.EndsPhrase() || head.Next.Has(tag.Finite) {
+		return nil
+	}
+	return syntax.ReplaceRange(verb.Next, head, syntax.JoinRange(adverb.Next, head), syntax.JoinRange(verb.Next, adverb))
+}
+
+// checkMissingComparative corrects "he is tall than me".
+func checkMissingComparative(adjective *syntax.Word) *syntax.Fix {
+	if !adjective.Next.Is("than") || !adjective.Previous.In("be") || !adjective.In("usual_adjective") || adjective.Has(tag.Comparative) || adjective.Is("different") {
+		return nil
+	}
+	if adjective.FindBefore(12, func(w *syntax.Word) bool { return w.Is("more", "less", "rather") || w.Can(tag.Comparative) }) != nil {
+		return nil
+	}
+	return adjective.Replace(cmp.Or(adjective.Inflect(tag.Comparative), "more "+adjective.Form))
+}

@@ -1,0 +1,903 @@
+- id: possessive-or-contraction
+  importance: -1
+  en: “You're”, “it's” and “they're” include “be”; “your”, “its” and “their” are possessives.
+  es: «You're», «it's» y «they're» llevan el verbo «be»; «your», «its» y «their» son posesivos.
+  patterns:
+    - "^ [your] welcome|right $ => you're"
+    - "[its] @article|@possessive|not|raining|too|so|been|about|like => it's"
+    - "^ [its] @degree? <adjective> / => it's"
+    - '^ [their] is|are => there'
+
+- id: irregular-past
+  en: This verb has a special form in the past.
+  es: Este verbo tiene una forma especial en pasado.
+  patterns:
+    - '[@irregular_past] => $1:irregular_past'
+    - 'it [costed] => cost'
+    - '@nominative [seed] a|him|her|you|them => saw'
+
+- id: irregular-plural
+  en: This noun has a special plural.
+  es: Este sustantivo tiene un plural irregular.
+  patterns:
+    - '[@irregular_plural] !the => $1:irregular_plural'
+    - 'many|of|some|<numeral> [peoples] / => people'
+
+- id: modal-without-s
+  en: Modal verbs never end in “-s”.
+  es: Los verbos modales no llevan «-s».
+  patterns:
+    - 'he|she [cans] => can'
+    - 'he|she [musts] => must'
+
+- id: similar-spelling
+  en: This word is a little different in English.
+  es: Esta palabra se parece a la española, pero en inglés es distinta.
+  patterns:
+    - '[@invented_word] => $1:invented_word'
+    - '[specially] when|if|with|in|the|because|now|at|on|during|my => especially'
+
+- id: reflexive-form
+  en: Say “myself”, “himself”, “ourselves” and “themselves”.
+  es: Los reflexivos son «myself», «himself», «ourselves» y «themselves».
+  patterns:
+    - '[@reflexive] => $1:reflexive'
+
+- id: age-with-be
+  importance: 1
+  en: 'Say your age with “be” and “years old”: “I am 20 years old”.'
+  es: 'La edad se dice con «be» y «years old»: «I am 20 years old».'
+  patterns:
+    - '[have|has|had <numeral> <numeral>? years|year old] $ => ~be $2 $3 years old'
+    - '@nominative|@person [have|has|had <numeral> <numeral> years] $ => ~be $2 $3 years old'
+    - '@nominative|@person [have|has !@small_number|<determiner>|<adjective> years] $ => ~be $2 years old'
+    - 'he|she|@person [has @small_number years] $ => is $2 years old'
+    - 'when i|he|she [had <numeral> years] $ => was $2 years old'
+    - 'i|he|she|@person am|is <numeral> <numeral>? [years] $ => years old'
+    - '^ [how many years do? you have] $ => how old are you'
+
+- id: sensation-with-be
+  importance: 1
+  en: Use “be” with “hungry”, “thirsty”, “cold”, “afraid” and “right”.
+  es: Hambre, sed, frío, miedo y razón se expresan con «be» y un adjetivo.
+  patterns:
+    - '@subject|@person [have|has very? @sensation] now|today? $ => ~be $2 $3:sensation'
+    - '@subject [have|has much hunger|thirst|cold] $ => ~be very $3:sensation'
+    - '@subject [have|has fear|afraid] of => ~be afraid'
+    - '@subject [have|has a? hurry] $ => ~be in a hurry'
+
+- id: born-in-the-past
+  en: Say “I was born”.
+  es: «Nací» es «I was born».
+  patterns:
+    - '^ i|he|she [am|is? born] in|on => was born'
+    - 'where|when [did|are|do you born] => were you born'
+
+- id: introducing-yourself
+  importance: 1
+  en: To give your name, say “My name is…”.
+  es: Para presentarte se dice «My name is…».
+  patterns:
+    - '^ [me call] <name> $ => my name is'
+    - '^ [i call me] <name> $ => my name is'
+    - '^ my [name] <name> $ => name is'
+
+- id: there-is-for-existence
+  importance: 1
+  en: Use “there is” or “there are” to say that something exists.
+  es: «Hay» es «there is» o «there are».
+  patterns:
+    - '^ [there have|has] a|an|many|<numeral> => there is'
+    - '^ in my|the|this city|town|country|street|room [have|has] a|an|many|<numeral> => there is'
+
+- id: subject-pronoun
+  en: The subject is “I”, “he”, “she”, “we” or “they”.
+  es: Como sujeto se usan «I», «he», «she», «we» y «they».
+  patterns:
+    - '^ [me and my @person|family] <verb> => my $4 and I'
+    - '^ [him|them] is|are|was|were|has => $1:subject_form'
+    - '^ [me] like|want|need|have|am <determiner>|to|<noun> => I'
+
+- id: repeated-subject
+  en: Say the subject only once.
+  es: El sujeto se dice una sola vez.
+  patterns:
+    - '^ @possessive [@relation he|she] <finite> => $1'
+    - '^ @possessive favorite|favourite [<noun> it] is => $1'
+    - '^ this|that|the|my [movie|film|book|city|food|job|series|song it] is|was|has => $1'
+
+- id: object-pronoun
+  en: After a verb or a preposition, use “me”, “him”, “her”, “us” and “them”.
+  es: Después de un verbo o una preposición se usan «me», «him», «her», «us» y «them».
+  patterns:
+    - 'with|for|to|at|about|love|help|call|saw|told [he|she|we|they] $ => $1:object_form'
+
+- id: relative-pronoun
+  en: Use “who” for people, and “that” after “everything” or “something”.
+  es: Para personas se usa «who»; después de «everything» o «something», «that».
+  patterns:
+    - '^ @article @job|@relation|man|woman|person|people [which] <finite> => who'
+    - 'everything|something [what] @subject => that'
+
+- id: negation-after-auxiliary
+  importance: 1
+  en: “Not” goes after “be” and after a modal verb.
+  es: «Not» va después de «be» y de los verbos modales.
+  patterns:
+    - "^ @subject [no|not|don't|doesn't can] !@subject => can't"
+    - "^ @subject [no|not|don't|doesn't am|is|are|was|were|will|should|must] !@subject|there|that => $2 not"
+
+- id: negation-needs-do
+  importance: 1
+  en: Make a verb negative with “don't”, “doesn't” or “didn't”.
+  es: Para negar un verbo se usa «don't», «doesn't» o «didn't».
+
+- id: not-or-no
+  en: Before an adjective or “much”, use “not”, not “no”.
+  es: Delante de un adjetivo o de «much» se usa «not», no «no».
+  patterns:
+    - '@subject|that @be [no] @degree|sure|my|a|the => not'
+    - '@subject|that @be [no] easy|possible|bad|true|important|difficult / => not'
+
+- id: double-negative
+  en: "One negative is enough: “I don't know anything”."
+  es: "En inglés basta una negación: «I don't know anything»."
+  patterns:
+    - '@negative|never <verb> [@any_word] $ => $1:any_word'
+    - "don't|doesn't|didn't have|want|need [no] <noun> => any"
+
+- id: no-do-with-modal
+  en: A question with “can” or “be” has no “do”.
+  es: Con «can» o «be», la pregunta no lleva «do».
+  patterns:
+    - '^ [do|does you|he|she|they can|could|must|should|are|is] => $3 $2'
+
+- id: asking-for-meaning
+  en: Ask “What does … mean?” or “How much does … cost?”.
+  es: Se pregunta «What does … mean?» o «How much does … cost?».
+  patterns:
+    - '^ what [means this|that? <noun>|<name>|this|that] $ => does $2 $3 mean'
+    - '^ how much [costs|cost it|this|that|the|a <noun>?] $ => does $2 $3 cost'
+
+- id: how-long
+  en: Ask “how long”, without “time”.
+  es: «Cuánto tiempo» es «how long».
+  patterns:
+    - 'how [long time] => long'
+
+- id: what-not-how
+  en: This question starts with “what”, not “how”.
+  es: Aquí «cómo» se traduce por «what».
+  patterns:
+    - '^ [how] is your|his|her name $ => what'
+    - '^ [how] do you call this|that|it / => what'
+    - '[how] does|do? @subject look|looks like $ => what'
+
+- id: want-someone-to
+  importance: 1
+  en: Say “I want you to come”, without “that”.
+  es: «Quiero que vengas» es «I want you to come».
+
+- id: no-will-after-if
+  en: The part with “if” or “when” has no “will” or “would”.
+  es: La parte con «if» o «when» no lleva «will» ni «would».
+
+- id: question-word-order
+  importance: 1
+  en: A question needs “do”, “be” or a modal verb before the subject.
+  es: Las preguntas llevan «do», «be» o un verbo modal delante del sujeto.
+
+- id: indirect-question
+  en: In an indirect question, the subject goes before the verb.
+  es: En una pregunta indirecta, el sujeto va delante del verbo.
+
+- id: missing-it
+  importance: 1
+  en: Every English sentence needs a subject. Add “it” or “I”.
+  es: 'En inglés el sujeto no se omite: hace falta «it» o «I».'
+  patterns:
+    - '!and|but|so|,|@question_word ^ [am] @degree|not? <adjective>|<gerund>|a|from => I am'
+    - '^ [depends] of => it depends'
+
+- id: be-before-main-verb
+  importance: 1
+  en: This verb goes alone, without “am”, “is” or “are”.
+  es: Este verbo va solo, sin «am», «is» ni «are».
+  patterns:
+    - '^ i [am like] @sport|pizza|coffee|music $ => like'
+    - '@nominative [am|is|are having] a|<numeral> ~brother|~sister|~car $ => have'
+
+- id: be-before-past
+  importance: 1
+  en: A verb in the simple past needs no “was” or “is”.
+  es: Un verbo en pasado simple no lleva «was» ni «is».
+
+- id: simple-present
+  importance: 1
+  en: 'This verb takes the simple present here: “I live”, “I feel”.'
+  es: 'Aquí este verbo va en presente simple: «I live», «I feel».'
+  patterns:
+    - '^ i|we|they [living|feeling|liking|loving|wanting|knowing|having] => $1:<verb.infinitive>'
+
+- id: missing-be
+  importance: 1
+  en: The verb “be” (am, is, are) is missing.
+  es: Falta el verbo «be» (am, is, are).
+
+- id: passive-needs-participle
+  en: 'Here the verb needs its participle: “it was written”, “I am worried”.'
+  es: 'Aquí hace falta el participio: «it was written», «I am worried».'
+
+- id: continuous-needs-ing
+  importance: 1
+  en: After “am”, “is” or “are”, an action in progress ends in “-ing”.
+  es: Después de «am», «is» o «are», la acción en curso lleva «-ing».
+
+- id: verb-needs-to
+  importance: 1
+  en: 'This verb takes “to” before another verb: “I want to go”.'
+  es: 'Este verbo lleva «to» delante de otro verbo: «I want to go».'
+  patterns:
+    - 'it is|was @degree|not? [important|difficult|easy|hard|possible|necessary] @plain_verb => $1 to'
+
+- id: perfect-needs-participle
+  en: 'After “have” or “has”, use the participle: “I have gone”.'
+  es: 'Después de «have» o «has» va el participio: «I have gone».'
+
+- id: base-form
+  en: After “do”, “to” or a modal verb such as “can”, use only the base form.
+  es: Después de «do», «to» o un modal como «can», va solo la forma base.
+  patterns:
+    - '[~let|~make me|him|her|us|you to] <infinitive> => $1 $2'
+    - "[let's to] <infinitive> => let's"
+    - '~make me|you|us [feeling|feels|laughing|laughed|thinking] => $1:<verb.infinitive>'
+
+- id: verb-needs-ing
+  en: After “like”, “enjoy”, “finish” or “avoid”, the activity ends in “-ing”.
+  es: Después de «like», «enjoy», «finish» o «avoid», la actividad lleva «-ing».
+  patterns:
+    - 'should|must|to stop [to smoke] => smoking'
+
+- id: subject-needs-ing
+  en: 'A verb that is the subject ends in “-ing”: “swimming is fun”.'
+  es: 'Un verbo que hace de sujeto lleva «-ing»: «swimming is fun».'
+
+- id: purpose-with-to
+  en: For a purpose, use “to” and a verb, not “for”.
+  es: «Para» + verbo se dice con «to», no con «for».
+  patterns:
+    - '!~look|~ask|~wait|~pay|there [for to] <infinitive> => to'
+    - '!~look|~ask|~wait|~pay|thanks|you [for] learn|buy|see|get|improve|eat|speak|go|find|make|meet => to'
+    - '!thanks|you [for] visit|study|practice|watch|pay|take|do @possessive|@language|movies|tv => to'
+
+- id: preposition-needs-ing
+  en: After a preposition, a verb ends in “-ing”.
+  es: Después de una preposición, el verbo lleva «-ing».
+  patterns:
+    - 'without|before|after [to go|eat|leave|say|start|sleep] => $2:<verb.gerund>'
+
+- id: for-a-duration
+  en: Use “for” with a length of time, and “since” with its start.
+  es: Una duración va con «for»; «since» marca el comienzo.
+  patterns:
+    - '[since|during] <numeral>|many|several @duration !ago|of|before|after => for'
+    - '[since <numeral> @duration ago] => for $2 $3'
+    - '@have been|lived|worked here|there [from] <numeral> $ => since'
+
+- id: ago-position
+  en: '“Ago” goes after the time: “two years ago”.'
+  es: «Hace dos años» es «two years ago».
+  patterns:
+    - '!@time_noun|long|while [ago <numeral> @duration] => $2 $3 ago'
+
+- id: past-time-needs-past
+  importance: 1
+  en: With “yesterday”, “last…” or “ago”, use the simple past.
+  es: Con «yesterday», «last…» o «ago», el verbo va en pasado simple.
+  patterns:
+    - '@nominative [have|has graduated|started|moved|arrived|finished] in <numeral> $ => $2'
+
+- id: duration-needs-perfect
+  en: For something that started before and continues, say “I have lived here since…”.
+  es: 'Lo que empezó antes y continúa va en «present perfect»: «I have lived here since…».'
+
+- id: used-to
+  en: “Used to” is for the past; for a habit now, use “usually”.
+  es: «Solía» es «used to»; para un hábito actual se usa «usually».
+  patterns:
+    - '^ @nominative [use to] <infinitive> <noun>? when @subject was|were => used to'
+    - '!<noun> @nominative [use to] <infinitive> <noun>? every => usually'
+
+- id: uncountable-noun
+  en: This noun is uncountable, so it has no plural.
+  es: 'Este sustantivo es incontable: no tiene plural.'
+  patterns:
+    - '<numeral>|several|few [luggages|advices|informations|furnitures] => pieces of $1:uncountable_plural'
+    - '[@uncountable_plural] => $1:uncountable_plural'
+    - 'has|have long|short|brown|black|blond|curly [hairs] $ => hair'
+
+- id: adjective-without-plural
+  en: English adjectives have no plural.
+  es: Los adjetivos no tienen plural en inglés.
+  patterns:
+    - '[@plural_adjective] => $1:plural_adjective'
+    - '!<verb>|<preposition> [favorites|favourites|others] <noun.plural> => $1:noun_like_plural'
+    - '[@noun_like_plural] friends|things|countries|shoes|eyes|cities|places => $1:noun_like_plural'
+
+- id: determiner-number
+  en: “This”, “that”, “another” and “every” take a singular; “these”, “those” and “other” a plural.
+  es: «This», «that», «another» y «every» van con singular; «these», «those» y «other», con plural.
+  patterns:
+    - '^ [this] are @possessive|the => these'
+    - '[a|an other] => another'
+
+- id: much-or-many
+  en: “Many” goes with plurals, “much” with uncountable nouns, and “a lot of” with both.
+  es: «Many» va con plurales, «much» con incontables y «a lot of» con ambos.
+
+- id: a-lot-of
+  en: Write “a lot”, and “a lot of” before a noun.
+  es: Se escribe «a lot», y «a lot of» delante de un sustantivo.
+  patterns:
+    - '~have|@be|~watch a [lot] <noun.plural>|@uncountable / => lot of'
+    - '[alot] => a lot'
+    - '[a lots] of => a lot'
+    - '~have|@be|~watch [lot] of => a lot'
+    - '@liking|changed|thanks it? [lot] $ => a lot'
+
+- id: plural-noun
+  en: After a number, “many” or “one of”, the noun is plural.
+  es: Después de un número, de «many» o de «one of», el sustantivo va en plural.
+  patterns:
+    - 'all|many|several|various|these|those [kind|type|sort] of <noun> => $1:<noun.plural>'
+    - '<verb>|<preposition> different [kind|type] of => $1:<noun.plural>'
+    - '!@have|so|too|how|@be many|several|few|three|two [time] $ => times'
+
+- id: number-without-s
+  en: “Hundred”, “thousand” and “million” have no “-s” after a number.
+  es: «Hundred», «thousand» y «million» no llevan «-s» después de un número.
+  patterns:
+    - '@cardinal [@round_number of?] <noun> => $1:round_number'
+
+- id: there-is-or-are
+  en: Use “there is” with a singular and “there are” with a plural.
+  es: Se dice «there is» con un singular y «there are» con un plural.
+
+- id: singular-subject
+  en: 'With “he”, “she”, “it” or one thing, the verb ends in “-s”: “works”, “is”, “has”.'
+  es: 'Con «he», «she», «it» o un singular, el verbo termina en «-s»: «works», «is», «has».'
+
+- id: subject-agreement
+  en: 'The verb must match its subject: “I am”, “they are”, “people like”.'
+  es: 'El verbo concuerda con su sujeto: «I am», «they are», «people like».'
+
+- id: missing-object
+  en: This verb needs an object, such as “it”.
+  es: Este verbo necesita un objeto, como «it».
+  patterns:
+    - '^ @subject? have? never heard [of|about] $ => $1 it'
+
+- id: work-as
+  en: For a job, say “work as”.
+  es: «Trabajar de» o «como» es «work as».
+  patterns:
+    - '@nominative ~work [like] a|an? @job in|at|for => as'
+
+- id: adjective-before-noun
+  en: In English the adjective goes before the noun.
+  es: En inglés el adjetivo va delante del sustantivo.
+  patterns:
+    - 'have|has [the? eyes|hair @colour|long|short|blond|dark] $ => $3 $2'
+
+- id: generic-plural
+  importance: -1
+  en: 'For things in general, use the plural: “I like dogs”.'
+  es: 'Para hablar en general se usa el plural: «I like dogs».'
+
+- id: singular-needs-article
+  en: A singular countable noun needs an article, such as “a” or “the”.
+  es: Un sustantivo contable en singular necesita un artículo, como «a» o «the».
+  patterns:
+    - '@subject @have [cold|fever|cough] since|and|today => a $1'
+    - 'for|~take|been|is|was [very? long] time / => a $1 long'
+    - '@be|just|~feel [little? bit] <adjective> => a $1 bit'
+    - 'for|in|after|just [few] @duration => a few'
+    - '~go for|on [walk|run|trip|ride] / => a $1'
+
+- id: no-indefinite-article
+  en: Plurals and uncountable nouns take no “a” or “an”.
+  es: Los plurales y los incontables no llevan «a» ni «an».
+
+- id: a-or-an
+  importance: -1
+  en: Use “an” before a vowel sound and “a” before a consonant sound.
+  es: Se usa «an» ante un sonido vocálico y «a» ante un sonido consonántico.
+
+- id: no-the
+  importance: -1
+  en: English does not use “the” here.
+  es: Aquí el inglés no usa «the».
+  patterns:
+    - '~play [the @sport] / => $2'
+    - '~speak|~learn|~study [the @language] $ => $2'
+    - '^ [the life|love] is beautiful|hard|short|important|difficult => $2'
+    - 'go|goes to [the bed] at|early|late => bed'
+    - 'in|to|from|~visit [the @region] $ => $2'
+    - 'see you [the next] week|@weekday => next'
+    - '~go to [the work] / => work'
+    - '^ [the last] week|weekend i|we went => last'
+    - '~have|~eat [the breakfast|lunch|dinner] at <numeral> => $2'
+    - 'all [the day|night] long? $ => $2'
+    - '@liking|in|with [the nature] $ => $2'
+    - 'sport is [the @sport] $ => $2'
+    - '~stay|@be at [the home] $ => $2'
+
+- id: needs-the
+  importance: -1
+  en: English needs “the” here.
+  es: Aquí hace falta «the».
+  patterns:
+    - 'in|to|from [usa|uk] / => the $1'
+    - 'in|to|from [united] states|kingdom => the $1'
+    - 'in [morning|afternoon|evening|past|world|beginning] $ => the $1'
+    - '@be|@have|at|in [same] as|<noun> => the same'
+    - 'most|all|rest [of time] $ => of the time'
+    - '~go to [park|store|bank|station|beach] $ => the $1'
+    - 'on|~use [internet] / => the internet'
+    - 'during|since|before|after [pandemic|weekend] / => the $1'
+    - 'at [moment|beginning|end] $ => the $1'
+    - 'for|is|was [first] time / => the first'
+    - 'one of [<superlative>|most] <noun>|<adjective> => the $1'
+    - 'around|over [world] / => the world'
+
+- id: determiner-order
+  en: Say “all my…” or “my…”, with no other word in front.
+  es: Se dice «all my…» o «my…», sin otra palabra delante.
+  patterns:
+    - '[my|our|their all] <noun.plural> => all $1'
+    - '[the @possessive] <noun>|<adjective> => $2'
+
+- id: most-people
+  en: Say “most people”, without “the” or “of”.
+  es: «La mayoría de» es «most», sin «the» ni «of».
+  patterns:
+    - '^ [the? most of] people|students|children|women|men => most'
+    - '^ [the most] people|of => most'
+
+- id: possessive-s
+  en: "Show who owns something with “'s”: “my brother's car”."
+  es: "La posesión se marca con «'s»: «my brother's car»."
+  patterns:
+    - '^ [the car|house|name|dog|phone|birthday of @possessive @owner_form] is => $4 $5:owner_form $2'
+    - '@possessive [@owner_form] car|house|name|birthday is => $1:owner_form'
+    - 'at|in|to @possessive [@owner_form] car|house|birthday => $1:owner_form'
+
+- id: double-comparative
+  en: Use “-er” or “more”, and “-est” or “most”, but not both.
+  es: El comparativo y el superlativo se marcan una sola vez.
+  patterns:
+    - '@be|much|~feel|the|lot|even [more <comparative>] / => $2'
+    - 'the [most <superlative>] => $2'
+
+- id: short-comparative
+  en: Short adjectives compare with “-er” and “-est”.
+  es: Los adjetivos cortos se comparan con «-er» y «-est».
+  patterns:
+    - '[more @short_adjective] than|that !<adjective>|<participle> => $2:<adjective.comparative>'
+    - '@be much? [more @short_adjective] now|today? $ => $2:<adjective.comparative>'
+    - '@be much? [more @short_adjective] to|for => $2:<adjective.comparative>'
+    - '@be the [most @short_adjective] !<gerund>|<participle> => $2:<adjective.superlative>'
+
+- id: irregular-comparative
+  en: This adjective compares in a different way.
+  es: Este adjetivo forma el comparativo y el superlativo de otra manera.
+  patterns:
+    - '[@bad_comparison] => $1:bad_comparison'
+
+- id: comparison-word
+  en: Say “bigger than”, “as big as” and “the same as”.
+  es: Se dice «bigger than», «as big as» y «the same as».
+  patterns:
+    - '@be much? <comparative> [that|then] @object|mine|yours|<name> $ => than'
+    - '@be much? <comparative> [that|then] @possessive|the <noun> $ => than'
+    - '@be more <adjective> [that|then] @object|mine|yours|<name> $ => than'
+    - 'the same <noun>? [than|like] => as'
+    - 'the same <noun>? [that] me|mine|yours|him|you $ => as'
+    - 'as @short_adjective [than|like] => as'
+    - '~prefer <noun>|<gerund> [than] <noun>|<gerund> $ => to'
+
+- id: comparative-before-than
+  en: 'Before “than”, use a comparative: “taller”, “more expensive”.'
+  es: 'Delante de «than» va un comparativo: «taller», «more expensive».'
+
+- id: superlative-not-comparative
+  en: 'For number one, use the superlative: “the best”, “the most beautiful”.'
+  es: 'Para «el más…» se usa el superlativo: «the best», «the most beautiful».'
+  patterns:
+    - 'is the [more] <adjective> <noun> in|of the world => most'
+    - 'is|was the [better] <noun> in|of the|my world|life => best'
+
+- id: such-a
+  en: Before “a” and a noun, use “such”, not “so”.
+  es: Delante de «a» y un sustantivo se usa «such», no «so».
+  patterns:
+    - '[a so] @usual_adjective <noun> => such a'
+
+- id: yet-in-negatives
+  en: In a negative sentence, use “yet”.
+  es: «Todavía no» es «not … yet».
+  patterns:
+    - "haven't|hasn't <participle> it? [already|still] . => yet"
+
+- id: any-in-negatives
+  en: In a negative sentence, use “any”, not “some”.
+  es: En las frases negativas se usa «any», no «some».
+  patterns:
+    - "@nominative don't|doesn't|didn't have|need [some] <noun> $ => any"
+    - "there isn't|aren't [some|no] <noun> => any"
+
+- id: either-in-negatives
+  en: In a negative sentence, use “either”, not “too”.
+  es: «Tampoco» es «either» en una frase negativa.
+  patterns:
+    - "i don't|can't|didn't <verb> it|<noun>? [too] $ => either"
+
+- id: superlative-in
+  importance: -1
+  en: After a superlative, a place takes “in”.
+  es: Después de un superlativo, el lugar va con «in».
+  patterns:
+    - '<superlative>|most <adjective>? <noun.singular> [of] the world|class $ => in'
+
+- id: feeling-with-ed
+  importance: 1
+  en: Your feeling ends in “-ed”; its cause ends in “-ing”.
+  es: Lo que sientes termina en «-ed»; lo que lo causa, en «-ing».
+  patterns:
+    - 'am @degree? [boring|interesting|exciting|confusing] in|about|with|because|to => $1:feeling'
+    - 'he|she|we|they is|are @degree? [interesting|exciting] in|about !that|a|the => $1:feeling'
+    - 'i feel|felt @degree? [@feeling] / => $1:feeling'
+    - '^ the|this|that movie|film|book|job|lesson|game|trip is|was @degree? [@cause] $ => $1:cause'
+    - 'i|we ~get @degree? [boring|confusing|tiring] / => $1:feeling'
+    - 'i am|was @degree? [exciting|surprising] $ => $1:feeling'
+    - 'it|that is|was @degree? [bored|excited|interested] $ => $1:cause'
+
+- id: manner-adverb
+  en: 'To say how you do something, use an adverb: “well”, “carefully”.'
+  es: 'Para decir cómo se hace algo se usa un adverbio: «well», «carefully».'
+  patterns:
+    - '~speak|~sing|~play|~cook|~drive|~dance|~sleep @language|@sport? @degree? [@manner] $ => $1:manner'
+
+- id: adjective-after-be
+  en: After “be”, use the adjective, not the “-ly” adverb.
+  es: Después de «be» va el adjetivo, no el adverbio en «-ly».
+  patterns:
+    - '@be @degree [@adverb_stem] $ => $1:adverb_stem'
+
+- id: adverb-after-object
+  en: “Very much”, “a lot” and “well” go after the object.
+  es: «Very much», «a lot» y «well» van después del objeto.
+
+- id: really-not-very
+  en: Before a verb, use “really”, not “very”.
+  es: Delante de un verbo se usa «really», no «very».
+  patterns:
+    - '^ @subject [very] like|likes|love|loves|want|enjoy => really'
+
+- id: frequency-position
+  en: “Always”, “never” and “usually” go before the verb, but after “be”.
+  es: «Always», «never» y «usually» van delante del verbo, pero detrás de «be».
+  patterns:
+    - '@nominative [go|eat|drink|play|watch|take|get|work always|usually|never] => $2 $1'
+    - '^ [always|never @nominative] <present> => $2 $1'
+    - '@nominative [always|never|usually am|is|are] late|tired|happy|busy|hungry => $2 $1'
+
+- id: enough-position
+  en: “Enough” goes after the adjective.
+  es: «Enough» va detrás del adjetivo.
+  patterns:
+    - '@be not? [enough @short_adjective] / => $2 enough'
+
+- id: too-without-much
+  en: Before an adjective, use “too”, without “much”.
+  es: Delante de un adjetivo se usa «too», sin «much».
+  patterns:
+    - '!there @be [too much] @usual_adjective|tired / => too'
+    - '!there @be [so|very much] @opinion|happy|easy|tired|expensive $ => $1'
+
+- id: feel-without-pronoun
+  en: “Feel” and “relax” take no “me” or “myself”.
+  es: «Feel» y «relax» no son reflexivos en inglés.
+  patterns:
+    - 'i [feel|felt me|myself] @degree? @state|@opinion|happy|sad|better|alone|similar => $1'
+    - 'i|to [relax myself] => relax'
+
+- id: verb-needs-preposition
+  en: 'This verb needs a preposition: “listen to”, “wait for”, “look at”.'
+  es: 'Este verbo necesita una preposición: «listen to», «wait for», «look at».'
+  patterns:
+    - '[~listen] music|me|him|them|us|podcasts|songs|rock|pop|jazz => $1 to'
+    - '[listening|listened|listens] the|my|some|it => $1 to'
+    - '@nominative|to [listen] the|my|some|it => $1 to'
+    - '[~wait to?] me|him|them|us => $1 for'
+    - '@be|will [~wait] you|her / => $1 for'
+    - '@subject|@be|to [~wait] the|my|a bus|train|taxi|flight|friend|doctor $ => $1 for'
+    - '^ [look] this|that|the picture|photo|sky|menu|map $ => $1 at'
+    - '@subject|to|will|can [~pay] the|my|your coffee|dinner|lunch|drinks|meal|food / => $1 for'
+    - '[~agree|~disagree] you|him|her|them|me $ => $1 with'
+    - '@be [looking] a|an new? job|house|flat|apartment|movie $ => $1 for'
+    - '[~talk|~speak] you|him|them|me $ => $1 to'
+
+- id: depend-on
+  en: Say “depend on”.
+  es: Se dice «depend on».
+  patterns:
+    - '~depend [of|from] !course => on'
+
+- id: arrive-at-or-in
+  en: Say “arrive at” a place, and “arrive in” a city or a country.
+  es: Se dice «arrive at» un lugar y «arrive in» una ciudad o un país.
+  patterns:
+    - '~arrive [to] @region => in'
+    - '~arrive late|early? [to] the|@possessive @place|school|university|gate|meeting => at'
+    - '~arrive late|early? [to] work|school late|early? $ => at'
+
+- id: home-without-to
+  en: “Home”, “there” and “abroad” take no “to”.
+  es: «Home», «there» y «abroad» van sin «to».
+  patterns:
+    - '@motion back? [to home|abroad|outside] !<noun> => $2'
+    - '~go|~come back? [at home] => home'
+    - '~go|~come|been [to there|here] => $2'
+
+- id: go-plus-activity
+  en: Say “go shopping” or “go swimming”, without a preposition.
+  es: Con actividades se dice «go shopping» o «go swimming», sin preposición.
+  patterns:
+    - '~go [to|of shopping|swimming|running|fishing|dancing|skiing|camping|hiking] / => $2'
+
+- id: go-to
+  en: 'A destination takes “to”: “go to school”.'
+  es: 'El destino va con «to»: «go to school».'
+  patterns:
+    - 'go|goes|went [at|in] school|work|@region / => to'
+    - '~go|~come back? [at] the @place => to'
+    - '[~go] school|bed|church|@region / => $1 to'
+    - '@subject|to [go|goes|went] the @place / => $1 to'
+
+- id: day-with-on
+  en: Days take “on”.
+  es: Los días van con «on».
+  patterns:
+    - '!~come|~move|~check|~get|it|them|@be [in|at] @weekday !<noun> => on'
+    - 'is|born [in|at] @month @small_number => on'
+    - '[in] the? weekend|weekends $ => on'
+
+- id: period-with-in
+  en: Months, years, seasons and parts of the day take “in”.
+  es: Los meses, los años, las estaciones y las partes del día van con «in».
+  patterns:
+    - '[on|at] @month|@season $ => in'
+    - 'born|graduated [on] <numeral> $ => in'
+    - '[on|at] the morning|afternoon|evening $ => in'
+
+- id: time-with-at
+  en: Clock times and “night” take “at”.
+  es: Las horas y «night» van con «at».
+  patterns:
+    - "[in|on] <numeral> o'clock|pm|p.m|a.m => at"
+    - '[in|on] night|noon|midnight $ => at'
+    - 'get|gets|wake|wakes up [on] <numeral> $ => at'
+
+- id: no-preposition-before-next
+  en: “Next” and “last” take no preposition.
+  es: Con «next» o «last» no se usa preposición.
+  patterns:
+    - 'you|<name> [in|on|at next|last] week|month|year $ => $2'
+
+- id: married-to
+  en: Say “married to” and “marry someone”, without “with”.
+  es: Se dice «married to» y «marry someone», sin «with».
+  patterns:
+    - '@be|~get married [with] @object|<name>|@possessive => to'
+    - '@be|~get married [with] a|an <adjective>? @job|man|woman => to'
+    - '@subject|to|will [~marry with] @object|<name> => $1'
+
+- id: adjective-preposition
+  en: This adjective takes a different preposition.
+  es: Este adjetivo lleva otra preposición en inglés.
+  patterns:
+    - 'interested [on|for|about|of|at] <noun>|<gerund>|the|this => in'
+    - 'am|is|are not? @degree? good|bad [in] @language|@sport|math|maths|sports|<gerund> => at'
+    - 'afraid|scared|proud [from|about|to] @object|dogs|spiders|heights|snakes|the => of'
+    - 'is|are @degree? different [of] !course => from'
+    - 'responsible [of] !course => for'
+    - 'allergic|similar [at|of|with] !course|all|first => to'
+    - 'in love [of] !course => with'
+    - 'is|are famous [by|of] its|their|his|her => for'
+    - '^ same [to] me => for'
+    - 'addicted [in|on|of|with] => to'
+    - '@be|~live @degree? far [of] !course => from'
+    - '@be|~live @degree? close [of|from] <determiner>|@object => to'
+    - 'based [in] a|the true|real? story|book|novel $ => on'
+
+- id: verb-preposition
+  en: This verb takes a different preposition.
+  es: Este verbo lleva otra preposición en inglés.
+  patterns:
+    - '~think [in] you|him|me|them|buying|going|moving => about'
+    - '@subject|@mid_adverb ~dream [with] @object|a|<gerund> => about'
+    - '~spend a? lot|much? of? money [in] clothes|food|books|games|shoes => on'
+    - '~laugh [of] @object => at'
+    - 'congratulations [for] your => on'
+    - '~consist [in|on] <numeral> => of'
+    - 'am|is|are thinking [to <infinitive>] => of $2:<gerund>'
+    - '~look forward [on|for|of] => to'
+    - '~listen [at] music|the => to'
+    - '~focus|~concentrate [in] @possessive|work|<gerund> => on'
+    - 'according [with] => to'
+    - '~travel|~move [for|at] @region / => to'
+    - '~participate [to|on|of] the|a => in'
+    - '~live [to] @region / => in'
+
+- id: verb-without-preposition
+  en: This word takes no preposition in English.
+  es: Esta palabra va sin preposición en inglés.
+  patterns:
+    - '[~discuss about] => $1'
+    - '@subject|to|will [~call|~phone|~visit|~ask|~help to] @possessive @person|family => $1'
+    - '@subject|to|will [~ask|~phone|~help to] me|him|us|them => $1'
+    - '@subject|to [~enter to|in] the room|building|classroom|@place => $1'
+    - '[near|despite of] => $1'
+    - '@subject|to [~watch to] <determiner>? ~movie|~film|tv|series => $1'
+    - 'i|we [like|love|need of] !course|it|them => $1'
+
+- id: fixed-preposition
+  en: This expression takes a different preposition.
+  es: Esta expresión lleva otra preposición en inglés.
+  patterns:
+    - '^ [on|at|for] my opinion => in'
+    - '[on|at] @possessive free|spare time => in'
+    - '^ [in|on] my point of view => from'
+    - '^ [in|by|at] the other hand => on'
+    - '[in] the same time $ => at'
+    - '[in] the end of the|this|that => at'
+    - '@be|~go [in|of|at] vacation|holiday $ => on'
+    - '~talk|~speak [in|at] the phone $ => on'
+    - '~live|stuck|here [at|on] my|this|a city|country|town / => in'
+
+- id: missing-preposition
+  en: 'This expression needs its preposition: “because of”, “in front of”.'
+  es: 'A esta expresión le falta la preposición: «because of», «in front of».'
+  patterns:
+    - '[because] the|this|my <noun> . => because of'
+    - 'in [front] me|us|them|the|@possessive => front of'
+    - '!@be [due] the|this|my !@time_noun|<determiner> => due to'
+    - 'what|this|that|every|any [kind|type] <noun.plural>|music|food|movie => $1 of'
+    - '^ [most|some] my|our <noun.plural> => $1 of'
+    - '~go|~come [back] the|my @place|country $ => back to'
+    - '~look [forward] <gerund> => forward to'
+
+- id: say-or-tell
+  en: Say “tell someone”, but “say something”.
+  es: Se dice «tell someone», pero «say something».
+  patterns:
+    - '[~say] me|us|him|them => ~tell'
+    - '^ @subject [~tell to] @object => $1'
+    - '^ @nominative [told] that @subject => said'
+    - '[~say] the|a truth|lie $ => ~tell'
+
+- id: explain-to
+  en: Say “explain something to someone”.
+  es: Se dice «explain something to someone».
+  patterns:
+    - '~explain [me|us|him this|that|it] $ => $2 to $1'
+    - '~explain [me|us|him the|this|that <noun>] $ => $2 $3 to $1'
+    - '[~explain] me|us|him @question_word => $1 to'
+
+- id: means-of-transport
+  en: Say “by car” or “by bus”, but “on foot”.
+  es: Se dice «by car» o «by bus», pero «on foot».
+  patterns:
+    - '[in|with|on] car|bus|train|plane|taxi|bike $ => by'
+    - '[by foot|feet] => on foot'
+
+- id: location-preposition
+  en: This place takes a different preposition.
+  es: Este lugar lleva otra preposición en inglés.
+  patterns:
+    - '~live|born [at|on] @region / => in'
+    - '@be|~stay [in] home !<noun> => at'
+    - '!interested|~invest [in the? internet] / => on the $3'
+    - '!interested|~invest|~work [in] netflix|youtube|facebook|instagram => on'
+    - '~watch|~see it|@article? <noun>? [in the? tv|television] / => on $3'
+    - '~live|is [in] the first|second|third|fourth|fifth|ground floor / => on'
+
+- id: make-not-do
+  en: This expression uses “make”, not “do”.
+  es: Aquí «hacer» es «make».
+  patterns:
+    - '@subject|to [~do] <determiner> <adjective>? ~mistake|~decision|effort|reservation|cake / => ~make'
+    - '@subject|to [~do] a lot of mistakes|noise => ~make'
+    - '@subject|to|@frequency [~do] new? mistakes|friends => ~make'
+
+- id: do-not-make
+  en: This expression uses “do”, not “make”.
+  es: Aquí «hacer» es «do».
+  patterns:
+    - '[~make] <determiner>? homework|housework|exercise|sport|shopping|laundry / => ~do'
+    - '[~make] @object a favor|favour => ~do'
+
+- id: fixed-verb
+  en: This expression uses a different verb.
+  es: Esta expresión lleva otro verbo en inglés.
+  patterns:
+    - "@subject|to|can|let's [~make|~do] <determiner>? ~photo|walk / => ~take"
+    - '@subject|to [~make|~do] you? a question / => ~ask'
+    - "@subject|to|will|let's [~make] a party / => ~have"
+    - '[~lose] the|my|our bus|train|flight|plane / => ~miss'
+    - '[~win] a good|high? salary => ~earn'
+    - '@subject|to [~pass] my|our|the holidays|vacation|weekend in|at|with => ~spend'
+    - '@nominative [practice|practise] sport / => do'
+    - '[put|make] attention / => pay'
+
+- id: lend-or-borrow
+  importance: 1
+  en: You “lend” something to someone, and “borrow” it from someone.
+  es: «Lend» es prestar; «borrow» es pedir prestado.
+  patterns:
+    - '[~borrow] me|him|us <determiner>|money|<numeral> => ~lend'
+
+- id: attend-not-assist
+  importance: 1
+  en: You “attend” a class or an event; “assist” means help.
+  es: «Asistir a» es «attend»; «assist» significa ayudar.
+  patterns:
+    - '[~assist|~attend to] <determiner>? ~class|~meeting|concert|school|wedding|course => ~attend'
+
+- id: degree-not-career
+  en: At university you study for a “degree”; a “career” is your working life.
+  es: La carrera universitaria es «degree»; «career» es la vida profesional.
+  patterns:
+    - '~study [a career] => for a degree'
+
+- id: bookshop-not-library
+  en: You borrow books at a “library” and buy them at a “bookshop”.
+  es: «Library» es biblioteca; los libros se compran en una «bookshop».
+  patterns:
+    - '~buy <determiner>? ~book in|at the|a [library] $ => bookshop'
+
+- id: job-not-work
+  en: Say “a job”; “work” is uncountable.
+  es: Un empleo es «a job»; «work» es incontable.
+  patterns:
+    - 'for|~have|~find|~get|~need a new|good? [work] $ => job'
+
+- id: meet-not-know
+  en: The first time you see someone, you “meet” them.
+  es: Conocer a alguien por primera vez es «meet».
+  patterns:
+    - '^ nice|pleased to [know] you $ => meet'
+    - '@subject [knew] my wife|husband|girlfriend|boyfriend in <numeral> => met'
+
+- id: word-choice
+  en: English uses a different word here.
+  es: En inglés aquí se usa otra palabra.
+  patterns:
+    - 'i think|hope|guess [that? yes] . => so'
+    - '[terror] ~movie|~film => horror'
+    - '^ [sometime] @nominative <present> => sometimes'
+    - 'many|some|other [persons] / => people'
+    - "@modal|to|don't [loose] <determiner>|weight|time|money => lose"
+    - '^ [thanks you] for|very|so => thank you'
+    - '^ [thank] for => thanks'
+    - 'thanks|you for [you] help|time|advice|answer|~suggestion|~recommendation $ => your'
+    - '~want|~need|~have|like [other] coffee|question|drink|beer|one|chance $ => another'
+
+- id: every-day
+  importance: -1
+  en: Say “every day”, in two words.
+  es: «Todos los días» es «every day», en dos palabras.
+  patterns:
+    - '<noun>|@language [all the? days] $ => every day'
+    - '[everyday] $ => every day'

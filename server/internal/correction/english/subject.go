@@ -1,0 +1,163 @@
+package english
+
+import (
+	"strings"
+
+	"dilo.app/server/internal/correction/syntax"
+	"dilo.app/server/internal/correction/tag"
+)
+
+// subject is the pronoun or noun phrase in front of a verb group.
+type subject struct {
+	first, head *syntax.Word
+	// tags holds the person, and the number when it is certain.
+	tags tag.Set
+}
+
+func (s *subject) isPronoun() bool {
+	return s.first == s.head && s.head.In("subject")
+}
+
+func (s *subject) isPerson() bool {
+	return s.head.In("person", "first_name", "everyone") || s.head.In("subject") && !s.head.Is("it")
+}
+
+func (s *subject) isThirdSingular() bool {
+	return s.tags == tag.Third|tag.Singular
+}
+
+// findPhraseStart returns the first word of the noun's phrase.
+func findPhraseStart(noun *syntax.Word) *syntax.Word {
+	first := noun.SkipBack(func(w *syntax.Word) bool { return w.Has(tag.Noun, tag.Name) }).Next
+	first = first.SkipBack(func(w *syntax.Word) bool {
+		return w.Has(tag.Adjective, tag.Numeral) || w.In("degree") && w.Next.Has(tag.Adjective, tag.Adverb)
+	}).Next
+	return first.SkipBack(func(w *syntax.Word) bool { return w.Has(tag.Determiner) }).Next
+}
+
+// findPhraseHead returns the last noun of the phrase that starts at first, or nil.
+func findPhraseHead(first *syntax.Word) *syntax.Word {
+	head := first.Previous.SkipForward(func(w *syntax.Word) bool { return w.Has(tag.Determiner, tag.Adjective, tag.Numeral) || w.In("degree") })
+	if !head.Has(tag.Noun, tag.Name) {
+		return nil
+	}
+	return head.SkipForward(func(w *syntax.Word) bool { return w.Has(tag.Noun, tag.Name) }).Previous
+}
+
+// getNumber returns no tag for a noun that takes either number, such as "family" or "fish".
+func getNumber(noun *syntax.Word) tag.Set {
+	switch {
+	case noun.Is("news"):
+		return tag.Singular
+	case noun.Is("police"):
+		return tag.Plural
+	case noun.In("two_numbers") || noun.Get(tag.Number) == tag.Number || noun.Can(tag.Adjective) && !noun.In("countable", "uncountable"):
+		return 0
+	}
+	return noun.Get(tag.Number)
+}
+
+// findNominal returns the pronoun or noun phrase that ends at last, with its complements: "the people in my city".
+func findNominal(last *syntax.Word) *subject {
+	if last.Is("here", "there") && last.Previous.Is("people", "food", "weather") {
+		last = last.Previous
+	}
+	switch {
+	case last.Is("you"):
+		return &subject{first: last, head: last, tags: tag.Second | tag.Plural}
+	case last.In("subject"):
+		return &subject{first: last, head: last, tags: last.Get(tag.Person | tag.Number)}
+	case last.In("everyone"), last.In("first_name") && !last.Previous.Has(tag.Noun), last.Is("this", "that") && last.Has(tag.Pronoun):
+		return &subject{first: last, head: last, tags: tag.Third | tag.Singular}
+	case !last.Has(tag.Noun, tag.Name):
+		return nil
+	}
+	first := findPhraseStart(last)
+	if link := first.Previous; link.Is("of") && link.Previous.Is("one") {
+		return &subject{first: link.Previous, head: last, tags: tag.Third | tag.Singular}
+	} else if link.Is("of", "in") && link.Previous.Has(tag.Noun) {
+		return findNominal(link.Previous)
+	}
+	return &subject{first: first, head: last, tags: tag.Third | getNumber(last)}
+}
+
+// findSubject returns nil when the verb's subject is omitted, follows it, or is uncertain.
+func findSubject(verb *syntax.Word) *subject {
+	s := findNominal(verb.SkipBack(isMidAdverb))
+	if s == nil || !s.first.StartsClause {
+		return nil
+	}
+	previous := s.first.Previous
+	if previous.Is(",") && previous.Previous.Has(tag.Noun, tag.Name, tag.Pronoun) && !s.isPronoun() {
+		return nil
+	}
+	if !previous.Is("and") {
+		return s
+	}
+	// "And" joins two subjects, two objects or two clauses.
+	left := findNominal(previous.Previous)
+	switch {
+	case left != nil && left.first.StartsClause && left.isPerson() && s.isPerson() && !left.first.Previous.Has(tag.Verb):
+		return &subject{first: left.first, head: s.head, tags: tag.Third | tag.Plural}
+	case left != nil && left.first.StartsClause, previous.Previous.Is(",") && !s.isPronoun():
+		return nil
+	case left == nil && !previous.Previous.Has(tag.Pronoun, tag.Gerund, tag.Adjective), s.head.In("nominative") && followsVerb(previous):
+		return s
+	}
+	return nil
+}
+
+func followsVerb(w *syntax.Word) bool {
+	return w.SkipBack(func(word *syntax.Word) bool { return !word.Has(tag.Finite) && !word.StartsClause }).Has(tag.Finite) &&
+		!w.Previous.In("first_name", "person", "subject")
+}
+
+// findAuxiliary returns the word that governs the verb's form: the one before it, or before its subject in a question.
+func findAuxiliary(verb *syntax.Word) *syntax.Word {
+	previous := verb.SkipBack(isMidAdverb)
+	if s := findNominal(previous); s != nil && isInverted(s.first.Previous) && (s.isPronoun() || !s.first.Previous.In("be") && verb.CanBeIn("usual_verb")) {
+		return s.first.Previous
+	}
+	return previous
+}
+
+// isInverted reports whether w is an auxiliary that opens a question.
+func isInverted(w *syntax.Word) bool {
+	if !w.In("be", "do", "modal", "have") || !w.Has(tag.Finite) {
+		return false
+	}
+	return w.StartsClause || w.Previous.In("question_word") || w.Previous.Previous.Is("how", "what", "which") && !w.Previous.In("subject")
+}
+
+// isInRelativeClause reports whether the verb's object can lie before it, as in "what I want" or "the book I like".
+func isInRelativeClause(verb *syntax.Word) bool {
+	last := verb.SkipBack(func(w *syntax.Word) bool { return w.Has(tag.Adverb, tag.Verb, tag.Modal) || w.Is("to") })
+	s := findNominal(last)
+	if s == nil {
+		return last.In("relative")
+	}
+	opener := s.first.SkipBack(func(w *syntax.Word) bool { return w.In("do", "modal", "be", "have") })
+	return opener.In("relative") || opener.Has(tag.Noun, tag.Name, tag.Numeral, tag.Pronoun, tag.Superlative)
+}
+
+// conjugate returns the verb's form for the subject, in the same tense.
+func conjugate(verb *syntax.Word, s *subject) string {
+	if forms := strings.Fields(verb.Lookup("conjugation")); len(forms) > 0 {
+		return s.selectForm(forms[0], forms[1], forms[2])
+	}
+	base := verb.Inflect(tag.Verb | tag.Infinitive)
+	if verb.IsFormOf("be") {
+		return s.selectForm("am", "is", "are")
+	}
+	return s.selectForm(base, verb.Inflect(tag.Verb|tag.Present|tag.Third|tag.Singular), base)
+}
+
+func (s *subject) selectForm(firstSingular, thirdSingular, other string) string {
+	switch s.tags {
+	case tag.First | tag.Singular:
+		return firstSingular
+	case tag.Third | tag.Singular:
+		return thirdSingular
+	}
+	return other
+}

@@ -1,0 +1,171 @@
+package english
+
+import (
+	"slices"
+	"strings"
+
+	"dilo.app/server/internal/correction/syntax"
+	"dilo.app/server/internal/correction/tag"
+	"dilo.app/server/internal/language"
+	"dilo.app/server/internal/lemma"
+)
+
+var (
+	fullForms = map[string]string{"'m": "am", "'re": "are", "'s": "is", "'ve": "have", "'ll": "will", "'d": "would"}
+	// hostsOfIs are the words whose "'s" is never a possessive.
+	hostsOfIs = strings.Fields("he she it that there here what where who how")
+)
+
+// splitContraction reads "I'm" as "I" and "am".
+func splitContraction(word lemma.Word) []lemma.Word {
+	hostForm := strings.TrimSuffix(word.Form, word.Clitic)
+	isSplittable := fullForms[word.Clitic] != "" && strings.EqualFold(word.Written[:min(len(hostForm), len(word.Written))], hostForm)
+	if !isSplittable || word.Clitic == "'s" && !slices.Contains(hostsOfIs, hostForm) {
+		return []lemma.Word{word}
+	}
+	offset := word.Start + len(hostForm)
+	host := lemma.NewWord(language.English, lemma.Token{Text: hostForm, Start: word.Start, End: offset})
+	clitic := lemma.NewWord(language.English, lemma.Token{Text: fullForms[word.Clitic], Start: offset, End: word.End})
+	host.Written, clitic.Clitic = word.Written[:len(hostForm)], word.Clitic
+	return []lemma.Word{host, clitic}
+}
+
+// tagWord never relies on agreement, which is what the learner may have wrong.
+func tagWord(w *syntax.Word) {
+	next := w.SkipForward(isMidAdverb)
+	if w.Clitic == "'d" && next.Can(tag.Participle) {
+		w.Respell("had")
+	} else if w.Clitic == "'s" && w.Is("is") && next.Is("been", "got", "had") {
+		w.Respell("has")
+	}
+	selectReadings(w)
+	w.StartsClause = startsClause(w)
+}
+
+func selectReadings(w *syntax.Word) {
+	followsDeterminer := w.Previous.Has(tag.Determiner)
+	switch {
+	case strings.HasSuffix(w.Form, "'s") && !w.Is("let's"):
+		w.SetTags(tag.Determiner)
+	case w.In("modal") && !w.Previous.Has(tag.Determiner, tag.Preposition) && !w.Previous.Is("free", "good"):
+		w.SetTags(tag.Modal | tag.Finite)
+	case w.In("interjection"), w.Is("no", "well") && (w.Next.Can(tag.Pronoun, tag.Boundary) || w.Next.In("possessive", "be")) && !w.Next.Is("one"):
+		w.SetTags(tag.Interjection)
+	case w.Is("mine", "yours", "hers", "ours", "theirs") && !followsDeterminer:
+		w.Select(tag.Pronoun)
+	case w.Is("like") && !isVerbPosition(w):
+		w.Select(tag.Preposition)
+	case w.Is("that") && (w.Previous.Has(tag.Noun, tag.Adjective) || w.Previous.In("reporting_verb", "demand")):
+		w.Select(tag.Conjunction)
+	case w.In("function_word") && !followsDeterminer:
+		w.Select(tag.Pronoun, tag.Conjunction, tag.Preposition)
+	case w.In("adverb") && !followsDeterminer, w.Is("pretty") && w.Next.Can(tag.Adjective, tag.Adverb):
+		w.SetTags(tag.Adverb)
+	case w.Can(tag.Determiner) && precedesNominal(w):
+		w.Select(tag.Determiner)
+	case w.Can(tag.Determiner), w.Is("one"):
+		w.Select(tag.Numeral, tag.Pronoun, tag.Adverb)
+	default:
+		selectContentWord(w)
+	}
+}
+
+// precedesNominal tells "this book" from "this sounds good".
+func precedesNominal(determiner *syntax.Word) bool {
+	next := determiner.SkipForward(syntax.IsDegree)
+	isVerbNext := next.In("modal") || next.Can(tag.Finite) && (next.CanBeIn("usual_verb") || next.Next.In("relative", "article")) && !next.Can(tag.Noun|tag.Singular) && !next.Next.In("be")
+	isLinkingVerbNext := next.CanBeIn("linking_verb") && next.Next.Can(tag.Adjective) && determiner.Is("this", "that")
+	return next.Can(tag.Noun, tag.Adjective, tag.Numeral, tag.Name, tag.Determiner, tag.Gerund) &&
+		!(determiner.Can(tag.Pronoun) && isVerbNext) && !isLinkingVerbNext
+}
+
+func isVerbPosition(w *syntax.Word) bool {
+	previous := w.SkipBack(func(word *syntax.Word) bool { return isMidAdverb(word) || word.Is("very", "no") })
+	if s := findNominal(previous); s != nil {
+		return (s.first.StartsClause || s.first.Previous.In("do", "modal")) && (s.isPronoun() && !s.head.Is("it") || s.isPerson() && !w.Next.Can(tag.Pronoun, tag.Name) && !w.Next.In("possessive"))
+	}
+	return previous.In("do", "modal") || previous.Is("to", "who")
+}
+
+func selectContentWord(w *syntax.Word) {
+	previous := w.SkipBack(isMidAdverb)
+	auxiliary := findAuxiliary(w)
+	switch {
+	case w.In("be", "do") && !w.Is("be", "do"), w.Is("has"):
+		w.Select(tag.Finite)
+	case auxiliary.In("modal") || auxiliary.In("do") && (auxiliary != w.Previous || auxiliary.In("negative")):
+		w.Select(tag.Infinitive, tag.Adverb, tag.Verb)
+	case previous.Is("to") && w.Can(tag.Infinitive) && (w.CanBeIn("usual_verb") || isCertainVerb(w)):
+		w.Select(tag.Infinitive)
+	case auxiliary.IsFormOf("have") && w.Can(tag.Participle):
+		w.Select(tag.Participle)
+	case previous.Has(tag.Pronoun) && (previous.StartsClause || previous.Is("who", "which")):
+		w.Select(tag.Finite, tag.Adverb, tag.Adjective, tag.Gerund)
+	case isAttributive(w):
+		w.Select(tag.Adjective)
+	case w.Previous.Has(tag.Determiner, tag.Numeral) || w.Previous.Has(tag.Adjective) && isAttributive(w.Previous):
+		w.Select(tag.Numeral, tag.Noun, tag.Adjective, tag.Finite)
+	case w.CanBeIn("countable") && auxiliary.IsFormOf("be") && !w.Can(tag.Gerund):
+		w.Select(tag.Noun)
+	case auxiliary.IsFormOf("be") || w.Previous.In("degree") || previous.In("linking_verb"):
+		w.Select(tag.Adjective, tag.Gerund, tag.Participle, tag.Noun)
+	case previous.Has(tag.Noun, tag.Name) && followsSubject(w):
+		w.Select(tag.Finite)
+	case previous.Has(tag.Noun, tag.Name, tag.Preposition, tag.Verb):
+		w.Select(tag.Gerund, tag.Adverb, tag.Noun, tag.Adjective, tag.Participle, tag.Infinitive)
+	case w.CanBeIn("usual_verb"):
+		w.Select(tag.Finite, tag.Gerund)
+	default:
+		w.Select(tag.Adverb, tag.Adjective, tag.Noun, tag.Finite)
+	}
+}
+
+// followsSubject tells the verb in "my brother work here" from the noun in "my dog walk takes an hour".
+func followsSubject(w *syntax.Word) bool {
+	s := findNominal(w.SkipBack(isMidAdverb))
+	if s == nil || !s.first.StartsClause && !s.first.Previous.Previous.Is("what") || !w.Can(tag.Finite) {
+		return w.Is("have", "do")
+	}
+	if !w.Can(tag.Noun, tag.Adjective, tag.Adverb) {
+		return true
+	}
+	isVerbNext := w.Next.In("be", "modal", "do") || w.Next.Can(tag.Finite) && !w.Next.Can(tag.Noun, tag.Adjective, tag.Preposition)
+	return w.CanBeIn("usual_verb") && !isVerbNext && !w.Next.Is("of")
+}
+
+// isAttributive reports whether w is an adjective in front of its noun.
+func isAttributive(w *syntax.Word) bool {
+	next := w.Next
+	if !w.Can(tag.Adjective) || w.CanBeIn("countable") && !w.CanBeIn("usual_adjective") {
+		return false
+	}
+	return next.Can(tag.Noun, tag.Adjective) && !next.In("adverb", "function_word", "modal") && !next.Can(tag.Determiner)
+}
+
+// isCertainVerb reports whether w is a base form that cannot be a noun here: "play" but not "work", unless an object follows.
+func isCertainVerb(w *syntax.Word) bool {
+	if !w.Can(tag.Verb|tag.Infinitive) || w.Has(tag.Preposition) {
+		return false
+	}
+	hasObject := w.Next.In("possessive", "article", "object") && !w.Next.Is("you") && !w.Can(tag.Adjective)
+	return !w.Can(tag.Noun, tag.Adjective, tag.Adverb) || w.In("plain_verb") || w.CanBeIn("usual_verb") && hasObject && !w.In("uncountable")
+}
+
+func startsClause(w *syntax.Word) bool {
+	previous := w.SkipBack(func(word *syntax.Word) bool { return word.Is("not") })
+	if w.In("nominative") {
+		return !previous.In("be", "do", "modal") && !previous.IsFormOf("have") && !previous.Is("or", "nor", "dare", "need")
+	}
+	isReported := previous.Has(tag.Verb) && previous.In("reporting_verb") && !isInRelativeClause(previous)
+	if previous.Is("how", "what", "that") && (w.Is("many", "much") || w.Can(tag.Finite|tag.Third|tag.Singular)) {
+		return false
+	}
+	// Without punctuation, a clause can follow a complete one: "I live in Lima my sister lives in Quito".
+	followsClause := (w.In("possessive") && !w.Is("her") || w.Is("it")) && previous.Has(tag.Noun, tag.Name, tag.Adjective) && !previous.Can(tag.Verb) && !previous.Is("worth")
+	return followsClause || previous.Has(tag.Boundary, tag.Interjection) || previous.In("clause_opener") || isReported ||
+		previous.StartsClause && previous.In("opening_adverb")
+}
+
+func isMidAdverb(w *syntax.Word) bool {
+	return w.In("mid_adverb")
+}

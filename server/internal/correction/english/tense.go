@@ -1,0 +1,128 @@
+package english
+
+import (
+	"cmp"
+
+	"dilo.app/server/internal/correction/syntax"
+	"dilo.app/server/internal/correction/tag"
+)
+
+// skipComplements returns the first word after the verb's objects and place phrases.
+func skipComplements(verb *syntax.Word) *syntax.Word {
+	return verb.SkipForward(func(w *syntax.Word) bool {
+		return w.Has(tag.Noun, tag.Name, tag.Adjective, tag.Numeral) || w.In("article", "possessive", "object") ||
+			w.Is("to", "in", "at", "with", "here", "there", "home", "out", "work", "shopping", "some", "few", "many")
+	})
+}
+
+// opensWithPastTime reports whether "yesterday", "last week" or "two days ago" stands before the clause at first.
+func opensWithPastTime(first *syntax.Word) bool {
+	marker := first.Previous
+	if marker.Is(",") {
+		marker = marker.Previous
+	}
+	switch {
+	case marker.Is("ago"):
+		marker = findPhraseStart(marker.Previous)
+	case marker.In("time_noun") && marker.Previous.Is("last", "yesterday"):
+		marker = marker.Previous
+	case !marker.Is("yesterday"):
+		return false
+	}
+	// Without punctuation, the time can instead end a past clause: "I saw her yesterday she is fine".
+	earlierVerb := marker.FindBefore(12, func(w *syntax.Word) bool { return w.Has(tag.Finite, tag.Participle) || w.In("relative_time") })
+	return marker.StartsClause || earlierVerb != nil && earlierVerb.Has(tag.Present) && !earlierVerb.Can(tag.Past) && !marker.Previous.Has(tag.Determiner, tag.Preposition, tag.Verb)
+}
+
+func endsWithPastTime(verb *syntax.Word) bool {
+	marker := skipComplements(verb)
+	if marker.Is("last") && marker.Next.In("time_noun") && !marker.Previous.Has(tag.Determiner, tag.Preposition) {
+		marker = marker.Next
+	} else if !marker.Is("yesterday", "ago") {
+		return false
+	}
+	// A clause that follows can be the one that the time belongs to.
+	return marker.Next.Is("", ".", "!", "and", "but", "with", "at", "morning", "afternoon", "evening") && !precedesFiniteVerb(marker)
+}
+
+// continuesPastSeries covers "yesterday I went out and buy a hat".
+func continuesPastSeries(verb *syntax.Word) bool {
+	conjunction := verb.SkipBack(func(w *syntax.Word) bool { return w.In("nominative") || w.Is("then") })
+	if !conjunction.Is("and") || verb.In("be", "stative") && !verb.IsFormOf("like", "have") || !verb.CanBeIn("usual_verb") {
+		return false
+	}
+	earlier := conjunction.SkipBack(func(w *syntax.Word) bool { return !w.Has(tag.Verb) })
+	s := findSubject(earlier)
+	return earlier.Has(tag.Past) && s != nil && (opensWithPastTime(s.first) || continuesPastSeries(earlier))
+}
+
+// checkPastTime corrects "yesterday I go" and "I have seen him last week".
+func checkPastTime(verb *syntax.Word) *syntax.Fix {
+	if !verb.Has(tag.Verb|tag.Present) || verb.Can(tag.Past) || verb.In("reporting_verb", "same_in_past") {
+		return nil
+	}
+	s := findSubject(verb)
+	main := verb
+	if next := findComplement(verb); verb.In("have", "do") && next.Has(tag.Participle, tag.Infinitive) {
+		main = next
+	}
+	isPast := s != nil && (opensWithPastTime(s.first) || endsWithPastTime(main) && !verb.In("be") && !s.first.Previous.Has(tag.Noun) && !s.first.Previous.In("relative"))
+	switch {
+	case !isPast && !continuesPastSeries(verb) || main.Is("got"):
+		return nil
+	case main.Has(tag.Participle) && (main != verb.Next || verb.In("negative")):
+		return nil
+	case main.Is("been") && main.Next.Is("to"):
+		return syntax.ReplaceRange(verb, main, "went")
+	case main.Has(tag.Participle):
+		return syntax.ReplaceRange(verb, main, main.Inflect(tag.Past))
+	}
+	return verb.Replace(cmp.Or(verb.Lookup("negative_past"), verb.Inflect(tag.Past)))
+}
+
+// checkSince corrects "I live here since 2015" and "I am working here since March".
+func checkSince(verb *syntax.Word) *syntax.Fix {
+	if !verb.Has(tag.Verb|tag.Present) || verb.In("negative") || !verb.In("be", "continuing") {
+		return nil
+	}
+	main := verb
+	if verb.Next.Has(tag.Gerund) || verb.In("be") && verb.Next.Has(tag.Participle) {
+		main = verb.Next
+	}
+	link, s := skipComplements(main), findSubject(verb)
+	startsAtTime := link.Is("since") && (link.Next.Has(tag.Numeral) || link.Next.In("weekday", "month") || link.Next.Is("last", "yesterday") ||
+		link.Next.Next.Is("beginning") || link.Next.Is("i") && link.Next.Next.Is("was"))
+	lastsYears := link.Is("for") && link.Next.Next.Is("years") && main.IsFormOf("know", "learn", "live")
+	if s == nil || s.head.Is("it", "this") || !s.isPerson() && verb.In("be") || !startsAtTime && !lastsYears || verb.Next.Has(tag.Comparative) {
+		return nil
+	}
+	return verb.Replace(s.selectForm("have", "has", "have"), verb.Inflect(tag.Participle))
+}
+
+// checkConditionModal corrects "if it will rain, we will stay" and "if I would have known".
+func checkConditionModal(modal *syntax.Word) *syntax.Fix {
+	if !modal.Is("will", "would") || !modal.Next.Has(tag.Infinitive) {
+		return nil
+	}
+	verb, s := modal.Next, findSubject(modal)
+	if s == nil || !s.first.Previous.Is("if", "when") {
+		return nil
+	}
+	// "If" means "whether" in "I wonder if it will rain".
+	conjunction := s.first.Previous
+	if conjunction.FindBefore(3, func(w *syntax.Word) bool { return w.CanBeIn("takes_whether") }) != nil {
+		return nil
+	}
+	followsFuture := conjunction.FindBefore(4, func(w *syntax.Word) bool { return w.Is("will") }) != nil
+	switch {
+	case modal.Is("would") && verb.Is("have") && verb.Next.Has(tag.Participle):
+		return syntax.ReplaceRange(modal, verb, "had")
+	case s.head.Is("you"):
+		return nil
+	case modal.Is("would") && conjunction.Is("if") && conjunction.StartsClause && verb.Is("have", "know", "be") && !s.head.Is("it"):
+		return syntax.ReplaceRange(modal, verb, verb.Inflect(tag.Past))
+	case modal.Is("will") && (conjunction.StartsClause && !isSimpleQuestion(modal) || followsFuture) && !verb.Is("help", "make"):
+		return syntax.ReplaceRange(modal, verb, conjugate(verb, s))
+	}
+	return nil
+}

@@ -1,0 +1,150 @@
+package spanish
+
+import (
+	"cmp"
+
+	"dilo.app/server/internal/correction/syntax"
+	"dilo.app/server/internal/correction/tag"
+)
+
+func isLikingVerb(w *syntax.Word) bool {
+	return w.Has(tag.Finite) && w.IsFormOf("gustar", "encantar")
+}
+
+// findTheme returns the first word of what is liked.
+func findTheme(verb *syntax.Word) *syntax.Word {
+	return verb.SkipForward(func(w *syntax.Word) bool { return w.Is("mucho", "muchísimo", "más", "también", "tanto", "bastante") })
+}
+
+func hasTheme(verb *syntax.Word) bool {
+	return findTheme(verb).Has(tag.Infinitive, tag.Determiner, tag.Noun, tag.Gerund)
+}
+
+// findExperiencer returns the person in front of the verb group, with or without "a".
+func findExperiencer(verb *syntax.Word) *subject {
+	last := findGroupStart(verb).Previous
+	if last.Is("mí", "ti") && last.Previous.Is("a") {
+		return &subject{first: last, head: last, last: last, tags: last.Get(tag.Person | tag.Number)}
+	}
+	s := findNominal(last)
+	if s == nil || !s.first.Previous.Is("a") || !s.first.Previous.StartsClause || isCoordinator(s.first.Previous.Previous) {
+		s = findSubject(verb)
+	}
+	if s == nil || !s.isPerson() && !s.head.In("pet") {
+		return nil
+	}
+	return s
+}
+
+func getDativePronoun(person tag.Set) string {
+	switch {
+	case person.Has(tag.Third | tag.Plural):
+		return "les"
+	case person.Has(tag.Third):
+		return "le"
+	case person.Has(tag.First | tag.Plural):
+		return "nos"
+	case person.Has(tag.First):
+		return "me"
+	case person.Has(tag.Plural):
+		return "os"
+	}
+	return "te"
+}
+
+// checkGustarPronoun corrects "yo gusto el café", "mi madre gusta cocinar" and "a ellos le gusta".
+func checkGustarPronoun(verb *syntax.Word) *syntax.Fix {
+	if !isLikingVerb(verb) || !hasTheme(verb) {
+		return nil
+	}
+	clitic := verb.Previous
+	s := findExperiencer(verb)
+	switch {
+	case s == nil && clitic.Is("se", "lo", "la"):
+		return clitic.Replace("le")
+	case s == nil:
+		return nil
+	case !isClitic(clitic):
+		first := verb
+		if s.isPronoun() && s.head == clitic && !clitic.Previous.Is("a") {
+			first = s.head
+		}
+		number := cmp.Or(getThemeNumber(findTheme(verb)), tag.Singular)
+		return syntax.ReplaceRange(first, verb, getDativePronoun(s.tags), verb.Inflect(tag.Third|number))
+	case clitic.Is("se", "lo", "la") || clitic.Is("le", "les") && s.first.Previous.Is("a"):
+		return clitic.Replace(getDativePronoun(s.tags))
+	}
+	return nil
+}
+
+// checkGustarPreposition corrects "ella le gusta el cine" and "yo me gusta bailar".
+func checkGustarPreposition(verb *syntax.Word) *syntax.Fix {
+	if !verb.Has(tag.Finite|tag.Third) || !verb.In("like_gustar") || !verb.Previous.In("dative") {
+		return nil
+	}
+	s := findExperiencer(verb)
+	if s == nil || s.first.Previous.Is("a") {
+		return nil
+	}
+	isSamePerson := verb.Previous.Is(getDativePronoun(s.tags)) || verb.Previous.Is("le", "les") && s.tags.Has(tag.Third)
+	switch {
+	case isSamePerson && s.isPronoun() && s.head.Is("yo", "tú"):
+		return syntax.ReplaceRange(s.first, s.first.Next, s.first.Next.Form)
+	// "Ella le gusta" alone means that he likes her.
+	case isSamePerson && (hasTheme(verb) || !verb.AgreesWith(s.tags)):
+		return s.first.InsertBefore("a")
+	}
+	return nil
+}
+
+// checkGustarAgreement corrects "me gusta los perros" and "me gusto hablar".
+func checkGustarAgreement(verb *syntax.Word) *syntax.Fix {
+	if !verb.Has(tag.Finite) || !verb.In("like_gustar") || !verb.Previous.In("dative") || isInRelativeClause(verb) {
+		return nil
+	}
+	theme := findTheme(verb)
+	number := getThemeNumber(theme)
+	// "Me gusto la película" can be "gustó" without its accent.
+	canLackAccent := verb.Is("gusto", "encanto") && !theme.Has(tag.Infinitive) && number == tag.Singular && !findGroupStart(verb).Previous.Is("yo")
+	// Native speakers commonly say "me gusta el café y el té".
+	isEstablished := verb.IsFormOf("gustar") && verb.Has(tag.Third|tag.Singular) && theme.Get(tag.Number) == tag.Singular
+	if number == 0 || canLackAccent || isEstablished || verb.AgreesWith(tag.Third|number) || !verb.Has(tag.Third) && !isLikingVerb(verb) {
+		return nil
+	}
+	return verb.Replace(verb.Inflect(tag.Third | number))
+}
+
+// getThemeNumber returns no tag when the phrase at first can be a time or the subject of the next clause.
+func getThemeNumber(first *syntax.Word) tag.Set {
+	if first.Has(tag.Infinitive) {
+		return tag.Singular
+	}
+	if first.Is("muchos", "muchas", "todos", "todas") && !first.Next.Next.In("time_noun") && !first.Next.In("time_noun") {
+		return tag.Plural
+	}
+	head, next := findPhraseEnd(first)
+	switch {
+	case head == nil || head.In("time_noun") && !next.Has(tag.Boundary) || next.Has(tag.Finite|tag.Third) && next.AgreesWith(head.Get(tag.Number)):
+		return 0
+	case !first.AgreesWith(head.Get(tag.Number)):
+		return 0
+	case first.Get(tag.Number) == tag.Plural:
+		return tag.Plural
+	case isCoordinator(next) && next.Next.In("article"):
+		if second, end := findPhraseEnd(next.Next); second != nil && (end.Has(tag.Boundary) || end.Is("porque", "pero", "y")) {
+			return tag.Plural
+		}
+	case first.Get(tag.Number) == tag.Singular && !head.In("partitive") && (next.Has(tag.Boundary) && !next.Is(",") || next.Is("porque", "pero")):
+		return tag.Singular
+	}
+	return 0
+}
+
+// findPhraseEnd returns the noun of the phrase that starts at a determiner, or nil, and the word after the phrase.
+func findPhraseEnd(determiner *syntax.Word) (head, next *syntax.Word) {
+	head = determiner.SkipForward(func(w *syntax.Word) bool { return isModifier(w) && !w.Has(tag.Preposition) })
+	if !determiner.Has(tag.Determiner) || !head.Has(tag.Noun, tag.Name) {
+		return nil, head
+	}
+	return head, head.SkipForward(func(w *syntax.Word) bool { return w.Has(tag.Adjective) || w.In("degree") })
+}

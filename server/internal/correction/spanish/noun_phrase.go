@@ -1,0 +1,220 @@
+package spanish
+
+import (
+	"regexp"
+	"strings"
+
+	"dilo.app/server/internal/correction/syntax"
+	"dilo.app/server/internal/correction/tag"
+)
+
+// isModifier reports whether w can stand in front of a noun, in its phrase.
+func isModifier(w *syntax.Word) bool {
+	return isDeterminer(w) || w.Has(tag.Numeral) || w.Has(tag.Adjective) && isPrenominal(w) && !w.Previous.Has(tag.Noun) ||
+		w.Is("muy") && isDeterminer(w.Previous)
+}
+
+// getGender returns no tag for a noun that can have either gender.
+func getGender(noun *syntax.Word) tag.Set {
+	gender := noun.Get(tag.Gender)
+	if noun.In("two_genders") || gender == tag.Gender || noun.Can(tag.Adjective|tag.Gender&^gender) && !noun.In("usual_noun") {
+		return 0
+	}
+	return gender
+}
+
+// getNumber returns both numbers for a noun such as "lunes" or "paraguas".
+func getNumber(noun *syntax.Word) tag.Set {
+	if noun.In("two_numbers") || noun.Has(tag.Plural) && noun.IsFormOf(noun.Form) && noun.Has(tag.Masculine) {
+		return tag.Number
+	}
+	return noun.Get(tag.Number)
+}
+
+// listModifiers returns the words in front of a noun that must agree with it, the nearest first.
+func listModifiers(noun *syntax.Word) []*syntax.Word {
+	// In "la número uno", the article belongs to an omitted noun.
+	isLabel := noun.Is("número") && (noun.Next.Has(tag.Numeral) || noun.Next.Is("uno"))
+	isQuestionTag := noun.Is("verdad") && noun.Next.Has(tag.Boundary)
+	if !noun.Has(tag.Noun) || isQuestionTag || noun.Can(tag.Infinitive) || noun.In("adverb") && !noun.Is("tarde") || isLabel {
+		return nil
+	}
+	var modifiers []*syntax.Word
+	for w := noun.Previous; isModifier(w) && !canStandAlone(w, noun); w = w.Previous {
+		if !w.Has(tag.Numeral, tag.Adverb) {
+			modifiers = append(modifiers, w)
+		}
+		if w.In("article", "possessive", "demonstrative") && !w.Previous.IsFormOf("todo") || w.Has(tag.Preposition, tag.Numeral) {
+			break
+		}
+	}
+	return modifiers
+}
+
+// canStandAlone reports whether a modifier can be an adverb or a pronoun instead: "como mucho fruta", "para mi patatas".
+func canStandAlone(w, noun *syntax.Word) bool {
+	previous := w.Previous
+	switch {
+	case w.Is("mucho", "poco", "demasiado", "tanto", "cuánto", "bastante"):
+		return !previous.In("verb_with_object") && !previous.Has(tag.Preposition, tag.Boundary) || w.Is("tanto") || previous.Is("como")
+	case w.IsFormOf("todo"):
+		return previous.Is("sobre", "con", "a", "para", "de", "del") && !noun.In("time_noun") && !w.AgreesWith(noun.Get(tag.Number)) ||
+			previous.Is("sobre", "ante", "del") || w.Is("todos") && noun.Has(tag.Singular) || w.Next.In("indefinite") || w.Next == noun
+	case w.Is("un", "una") && previous.Is("y") && previous.Previous.Has(tag.Numeral):
+		return true
+	case w.Is("mi"):
+		return previous.Is("para") && !noun.In("person") || previous.Is("a") && previous.StartsClause && !noun.In("person")
+	case w.Has(tag.Adjective):
+		return w.Is("medio") || !isModifier(previous) && (w.Is("primero", "bueno") || !previous.Has(tag.Verb) && !previous.Is("muy") || w.Has(tag.Gender))
+	}
+	return w.Is("lo", "qué") || w.Can(tag.Pronoun) && isLikelyVerb(noun) && !noun.In("usual_noun") && !previous.Has(tag.Verb, tag.Preposition)
+}
+
+// inflectModifier uses the table of paradigms, since the form table mixes "un" with "uno" and "mi" with "mío".
+func inflectModifier(w *syntax.Word, changes tag.Set) string {
+	forms := strings.Fields(w.Lookup("paradigm"))
+	if len(forms) == 0 {
+		return w.Inflect(changes)
+	}
+	return strings.ReplaceAll(selectForm(forms, getModifierTags(w).Override(changes)), "_", " ")
+}
+
+// selectForm takes the forms in the order "el la los las".
+func selectForm(forms []string, target tag.Set) string {
+	index := 0
+	if !target.Has(tag.Masculine) {
+		index++
+	}
+	if !target.Has(tag.Singular) {
+		index += 2
+	}
+	return forms[index]
+}
+
+func getModifierTags(w *syntax.Word) tag.Set {
+	if w.Is("al", "del", "todo") {
+		return tag.Masculine | tag.Singular
+	}
+	return w.Get(tag.Gender | tag.Number)
+}
+
+// checkModifierGender corrects "un casa" and "todos los noches".
+func checkModifierGender(noun *syntax.Word) *syntax.Fix {
+	for _, modifier := range listModifiers(noun) {
+		gender := getGender(noun)
+		if noun.In("stressed_a") && modifier.Next == noun && modifier.In("masculine_before_stressed_a") {
+			if !modifier.Is("la") {
+				continue
+			}
+			gender = tag.Masculine
+		}
+		if !getModifierTags(modifier).AgreesWith(gender) {
+			return modifier.Replace(inflectModifier(modifier, gender))
+		}
+	}
+	return nil
+}
+
+// checkModifierNumber corrects "mi padres", "mis amigo" and "dos hermano".
+func checkModifierNumber(noun *syntax.Word) *syntax.Fix {
+	if isCounted(noun) {
+		return noun.Replace(noun.Inflect(tag.Plural))
+	}
+	for _, modifier := range listModifiers(noun) {
+		number := getNumber(noun)
+		if getModifierTags(modifier).AgreesWith(number) || modifier.Is("cada") || noun.Next.Is("y") && number == tag.Singular && !noun.In("person") {
+			continue
+		}
+		isSingularIntended := noun.In("mass_noun") || noun.Is("familia") || noun.Next.Has(tag.Finite|tag.Singular) || modifier.Next != noun
+		if number == tag.Singular && !isSingularIntended {
+			return noun.Replace(noun.Inflect(tag.Plural))
+		}
+		return modifier.Replace(inflectModifier(modifier, number))
+	}
+	return nil
+}
+
+// isCounted tells "tengo dos hermano" from a time or a label, as in "a las dos trabajo" and "mesa dos señor".
+func isCounted(noun *syntax.Word) bool {
+	if !noun.Previous.In("cardinal") || !noun.Has(tag.Noun) || getNumber(noun) != tag.Singular {
+		return false
+	}
+	return noun.Previous.Previous.Has(tag.Verb, tag.Preposition) && !noun.In("adverb", "vocative", "mass_noun") && !isLikelyVerb(noun) &&
+		(!noun.Can(tag.Adjective) || noun.In("person", "usual_noun"))
+}
+
+// checkShortForm corrects "un bueno libro" and "uno hermano".
+func checkShortForm(w *syntax.Word) *syntax.Fix {
+	noun := w.Next
+	if !w.In("short_form") || !noun.Has(tag.Noun|tag.Singular) || noun.Can(tag.Adjective) && !noun.In("person") || noun.In("adverb") {
+		return nil
+	}
+	isDeterminerUse := w.Has(tag.Pronoun) && (w.Previous.In("verb_with_object") && !isCopula(w.Previous) || w.Previous.Is("y", "con", "en")) && !noun.In("mass_noun")
+	if isDeterminerUse || w.Has(tag.Adjective) && (isModifier(w.Previous) && !w.Previous.Is("lo") || w.Previous.Is("hace")) {
+		return w.Replace(w.Lookup("short_form"))
+	}
+	return nil
+}
+
+// checkAdjectivePosition corrects "mi favorito color".
+func checkAdjectivePosition(w *syntax.Word) *syntax.Fix {
+	if !w.Has(tag.Adjective) || !w.In("postnominal") || !w.Previous.In("indefinite", "possessive") || !w.Next.Has(tag.Noun) {
+		return nil
+	}
+	return syntax.ReplaceRange(w, w.Next, w.Next.Form, w.Form)
+}
+
+// checkGenericArticle corrects "me gusta música" and "mi comida favorita es pizza".
+func checkGenericArticle(noun *syntax.Word) *syntax.Fix {
+	if !noun.Has(tag.Noun) || noun.In("without_article", "adverb") || isLikelyVerb(noun) || noun.Can(tag.Infinitive) || noun.Next.Is("como") || noun.Can(tag.Adjective) && !noun.In("usual_noun", "language") {
+		return nil
+	}
+	verb := noun.SkipBack(func(w *syntax.Word) bool { return w.Is("mucho", "muchísimo") })
+	isLiked := verb.Has(tag.Finite|tag.Third) && verb.IsFormOf("gustar", "encantar", "fascinar", "interesar") && verb.Previous.In("dative") &&
+		!verb.Has(tag.Conditional) && !isInRelativeClause(verb)
+	following := noun.SkipForward(func(w *syntax.Word) bool { return w.Has(tag.Adjective) })
+	isSubject := (noun.Previous.Is("", ".", "porque") || noun.Previous.Is("que") && noun.Previous.Previous.In("reporting_verb")) &&
+		following.Is("es", "son") && noun.In("generic_subject")
+	if !isLiked && !isSubject || getGender(noun) == 0 {
+		return nil
+	}
+	return noun.InsertBefore(chooseArticle(noun))
+}
+
+func chooseArticle(noun *syntax.Word) string {
+	if noun.In("stressed_a") {
+		return "el"
+	}
+	return selectForm([]string{"el", "la", "los", "las"}, noun.Get(tag.Gender|tag.Number))
+}
+
+// checkTodoArticle corrects "todos días".
+func checkTodoArticle(noun *syntax.Word) *syntax.Fix {
+	quantifier := noun.Previous
+	if !quantifier.Is("todos", "todas") || !noun.Has(tag.Noun|tag.Plural) || noun.Can(tag.Adjective) || noun.In("bare_after_todos") || isLikelyVerb(noun) {
+		return nil
+	}
+	// "Todos" is a pronoun in "son todos amigos" and "a todos gracias".
+	if isCopula(quantifier.Previous) || quantifier.Previous.Is("a", "para") && !noun.In("person") {
+		return nil
+	}
+	return quantifier.InsertAfter(chooseArticle(noun))
+}
+
+var (
+	iSoundPattern = regexp.MustCompile(`^h?[ií][^aeouáéóú]`)
+	oSoundPattern = regexp.MustCompile(`^h?[oó].`)
+)
+
+// checkConjunctionSound corrects "español y inglés" and "siete o ocho".
+func checkConjunctionSound(w *syntax.Word) *syntax.Fix {
+	switch {
+	case w.Previous.Has(tag.Boundary) || w.Next.Has(tag.Name) && !w.Next.In("region"):
+		return nil
+	case w.Is("y") && iSoundPattern.MatchString(w.Next.Form):
+		return w.Replace("e")
+	case w.Is("o") && oSoundPattern.MatchString(w.Next.Form):
+		return w.Replace("u")
+	}
+	return nil
+}

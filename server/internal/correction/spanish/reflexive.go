@@ -1,0 +1,77 @@
+package spanish
+
+import (
+	"strings"
+
+	"dilo.app/server/internal/correction/syntax"
+	"dilo.app/server/internal/correction/tag"
+)
+
+// getReflexivePronoun returns "" when the verb's person is uncertain, as in "levantaba" without a subject.
+func getReflexivePronoun(verb *syntax.Word) string {
+	tags := verb.Get(tag.Person | tag.Number)
+	if s := findSubject(verb); s != nil {
+		tags &= s.tags
+	}
+	return map[tag.Set]string{
+		tag.First | tag.Singular: "me", tag.Second | tag.Singular: "te", tag.Third | tag.Singular: "se",
+		tag.First | tag.Plural: "nos", tag.Third | tag.Plural: "se",
+	}[tags]
+}
+
+// findControllingPronoun returns the pronoun for whoever performs an infinitive: "me" in "voy a ducharme".
+func findControllingPronoun(infinitive *syntax.Word) string {
+	governor := infinitive.Previous
+	if governor.Is("a") && governor.Previous.IsFormOf("ir") || governor.Is("que") && governor.Previous.IsFormOf("tener") {
+		governor = governor.Previous
+	} else if governor.IsFormOf("gustar", "encantar") && governor.Previous.Is("me", "te", "nos") {
+		return governor.Previous.Form
+	} else if !governor.In("modal") {
+		return ""
+	}
+	if !governor.Has(tag.Finite) || isClitic(governor.Previous) {
+		return ""
+	}
+	return getReflexivePronoun(governor)
+}
+
+// checkMissingReflexive corrects "levanto a las seis" and "quiero relajar".
+func checkMissingReflexive(verb *syntax.Word) *syntax.Fix {
+	if !verb.Has(tag.Verb) || verb.Has(tag.Enclitic) || isClitic(verb.Previous) || !isUsedReflexively(verb) {
+		return nil
+	}
+	if verb.Has(tag.Infinitive) {
+		if pronoun := findControllingPronoun(verb); pronoun != "" {
+			return verb.Replace(verb.Form + pronoun)
+		}
+	}
+	if verb.Has(tag.Finite) && hasPersonalSubject(verb) && !isInRelativeClause(verb) {
+		return verb.InsertBefore(getReflexivePronoun(verb))
+	}
+	return nil
+}
+
+// isUsedReflexively reports whether the verb lacks the object that it would need without a pronoun.
+func isUsedReflexively(verb *syntax.Word) bool {
+	next := verb.SkipForward(func(w *syntax.Word) bool { return w.In("degree") || w.Is("mucho", "temprano", "tarde") })
+	if verb.IsFormOf("sentir") {
+		return (next.In("state", "mood") || next.Is("bien", "mal", "mejor", "feliz")) && next.EndsPhrase()
+	}
+	hasPersonalObject := next.Is("a", "al") && !next.Next.Is("las") && !verb.IsFormOf("mudar")
+	return verb.In("reflexive") && next.Previous.EndsPhrase() && !next.Has(tag.Adverb) && !hasPersonalObject
+}
+
+// checkReflexiveAgreement corrects "yo se llamo" and "vamos a relajarse".
+func checkReflexiveAgreement(verb *syntax.Word) *syntax.Fix {
+	if stem, found := strings.CutSuffix(verb.Form, "se"); found && verb.Has(tag.Infinitive) {
+		if pronoun := findControllingPronoun(verb); pronoun != "" {
+			return verb.Replace(stem + pronoun)
+		}
+	}
+	// "Se" can also be "sé" without its accent: "no se tengo que pensar".
+	isPronominal := verb.In("reflexive") || verb.IsFormOf("llamar", "sentir", "despertar", "quedar")
+	if verb.Previous.Is("se") && isPronominal && verb.Has(tag.Finite) && !verb.Has(tag.Third) && (verb.Has(tag.Plural) || findGroupStart(verb).Previous.Is("yo")) {
+		return verb.Previous.Replace(getReflexivePronoun(verb))
+	}
+	return nil
+}

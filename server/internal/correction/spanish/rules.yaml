@@ -1,0 +1,702 @@
+- id: irregular-yo-form
+  en: This verb has an irregular “yo” form.
+  es: Este verbo es irregular con «yo».
+  patterns:
+    - '[@irregular_first] => $1:irregular_first'
+
+- id: stem-change
+  en: This verb changes its stem vowel, except with “nosotros” and “vosotros”.
+  es: Este verbo cambia una vocal, pero no con «nosotros» ni «vosotros».
+  patterns:
+    - '[@stem_change] => $1:stem_change'
+    - '[podo] <infinitive> => puedo'
+    - 'yo|no [jugo] al => juego'
+    - 'cuánto|cuanto [costa] => cuesta'
+
+- id: irregular-preterite
+  en: This verb is irregular in the preterite.
+  es: Este verbo es irregular en pasado.
+  patterns:
+    - '[@irregular_preterite] => $1:irregular_preterite'
+
+- id: irregular-participle
+  en: This verb has an irregular past participle.
+  es: Este verbo tiene un participio irregular.
+  patterns:
+    - '~haber|~estar [@irregular_participle] => $1:irregular_participle'
+
+- id: irregular-future
+  en: This verb has a shortened stem in the future and the conditional.
+  es: Este verbo es irregular en futuro y en condicional.
+  patterns:
+    - '[@irregular_future] => $1:irregular_future'
+
+- id: invented-form
+  en: This word has a different form in Spanish.
+  es: Esta palabra tiene otra forma en español.
+  patterns:
+    - '[@invented_word] => $1:invented_word'
+
+- id: vacaciones
+  en: “Vacaciones” is always plural.
+  es: «Vacaciones» va siempre en plural.
+  patterns:
+    - '[vacación|vacacion] => vacaciones'
+
+- id: llamarse
+  importance: 1
+  en: Say “me llamo Ana” or “mi nombre es Ana”, without mixing the two.
+  es: Se dice «me llamo Ana» o «mi nombre es Ana».
+  patterns:
+    - '[me|mi llamo es] => me llamo'
+    - 'se [llama es] <name> => llama'
+    - '^ [yo llamo] <name> $ => yo me llamo'
+    - '^ [qué|que] te llamas $ => cómo'
+
+- id: me-or-mi
+  en: “Mi” goes before a noun, and “me” before a verb.
+  es: «Mi» va con un nombre y «me» va con un verbo.
+  patterns:
+    - '^ [mí|mi] me @like_gustar => a mí'
+    - '!<preposition> [mi] gusta|gustan|gustaba|gustaría|encanta|encantan|llamo|duele => me'
+    - '[me] nombre|madre|padre|mamá|papá|familia|hermano|hermana|amigo|amiga|abuela|abuelo => mi'
+    - '[me] padres|amigos|amigas|hermanos|hermanas|abuelos => mis'
+
+- id: no-before-verb
+  en: “No” goes before the verb and its pronouns.
+  es: «No» va antes del verbo y de sus pronombres.
+  patterns:
+    - '^ [@dative no] <finite> => no $1'
+    - 'yo [soy|estoy|tengo|quiero|entiendo|hablo no] <noun>|<adjective> => no $1'
+
+- id: gustar-needs-pronoun
+  importance: 1
+  en: '“Gustar” needs the right pronoun: “me gusta”, “le gusta”, “les gusta”.'
+  es: '«Gustar» necesita su pronombre: «me gusta», «le gusta», «les gusta».'
+
+- id: gustar-agreement
+  en: “Gustar”, “encantar” and “doler” agree with the thing, not the person.
+  es: «Gustar», «encantar» y «doler» concuerdan con la cosa, no con la persona.
+
+- id: gustar-needs-a
+  en: 'With “gustar”, say “me gusta” or “a ella le gusta”: the person is not the subject.'
+  es: 'Se dice «me gusta» o «a ella le gusta»: la persona no es el sujeto.'
+  patterns:
+    - 'a @possessive @person|@collective y [yo] nos @like_gustar => a mí'
+
+- id: body-part-article
+  en: With “doler” and reflexive verbs, body parts take the article, not “mi”.
+  es: Con «doler» o «lavarse», las partes del cuerpo llevan artículo, no «mi».
+  patterns:
+    - 'me ~doler|~lavar|~cepillar|~romper [mi] @body_part => el'
+    - 'me ~doler|~lavar|~cepillar|~romper [mis] @body_part => los'
+    - '^ [mi @body_part duele] => me duele el $2'
+    - '^ [yo? tengo dolor en mi] @body_part => me duele el'
+
+- id: age-with-tener
+  importance: 1
+  en: 'Age takes “tener”: “tengo 20 años”.'
+  es: 'La edad se dice con «tener»: «tengo 20 años».'
+  patterns:
+    - '[soy|eres|estoy|estás|somos] <numeral> y? <numeral>|un? años viejo|vieja? $ => ~tener'
+    - '@subject|@person|@first_name [~ser|~estar] <numeral> y? <numeral>? años $ => ~tener'
+    - 'cuántos|cuantos años [eres|es|estás] tú|usted? $ => ~tener'
+    - 'cuando [era|estaba] <numeral> años => tenía'
+    - '~tener <numeral> [años viejo|vieja] $ => años'
+
+- id: weather-with-hacer
+  en: 'Weather takes “hacer”: “hace calor”, “hace sol”.'
+  es: 'El tiempo se dice con «hacer»: «hace calor», «hace sol».'
+  patterns:
+    - '^ [es|está|estaba|era] muy|mucho? calor|sol|viento / => ~hacer'
+    - '^ [es] muy|mucho? frío hoy|afuera|aquí => hace'
+    - '^ hoy [es] muy|mucho? frío $ => hace'
+    - '^ [es|está] buen|mal tiempo hoy? $ => hace'
+
+- id: sensation-with-tener
+  importance: 1
+  en: 'Hunger, thirst, cold, fear and being right take “tener”: “tengo hambre”.'
+  es: 'Hambre, sed, frío, miedo y razón van con «tener»: «tengo hambre».'
+  patterns:
+    - '[~estar|soy|eres|somos] muy|mucho|mucha? hambre|sed|miedo|sueño|prisa|razón|suerte => ~tener'
+    - '@subject|@person [~ser] muy|mucho|mucha? hambre|sed|miedo|sueño|razón => ~tener'
+    - '[soy|estoy|estamos|estás] muy|mucho? calor => ~tener'
+    - '[estoy] muy|mucho? frío $ => tengo'
+
+- id: perfect-participle
+  en: After “he”, “has” or “ha”, use the past participle.
+  es: Después de «he», «has» o «ha» va el participio.
+  patterns:
+    - 'yo nunca? [visto|estado|ido|sido|tenido] @article|<gerund>|a|en => he $1'
+
+- id: progressive
+  en: An action in progress is “estar” plus the -ando or -iendo form.
+  es: Una acción en curso lleva «estar» y la forma en -ando o -iendo.
+
+- id: second-verb-infinitive
+  importance: 1
+  en: A verb that follows another verb or a preposition stays in the infinitive.
+  es: Después de otro verbo o de una preposición, el verbo va en infinitivo.
+  patterns:
+    - 'favorito|favorita|favoritos|favoritas es|son [<gerund>] => $1:<infinitive>'
+
+- id: state-with-estar
+  importance: 1
+  en: Use “estar” for how someone or something is right now.
+  es: Usa «estar» para decir cómo se encuentra alguien o algo ahora.
+  patterns:
+    - '^ cómo|como [eres] hoy $ => estás'
+    - '^ el|la|mi sopa|café|comida|té [es] @degree? ~frío $ => está'
+
+- id: location-with-estar
+  importance: 1
+  en: Use “estar” to say where a person or a thing is.
+  es: Usa «estar» para decir dónde se encuentra una persona o una cosa.
+  patterns:
+    - '^ dónde|donde [eres] $ => estás'
+    - '[soy|eres|somos] en el|mi? clase|trabajo $ => ~estar'
+
+- id: identity-with-ser
+  importance: 1
+  en: Use “ser” for profession, origin, events and what someone is like.
+  es: Usa «ser» para la profesión, el origen, los eventos y el carácter.
+  patterns:
+    - '^ de dónde|donde [~estar] tú|usted? $ => ~ser'
+    - '^ mi nombre [está] <name> => es'
+    - '^ la|el fiesta|reunión|concierto|clase|examen [está] a las => es'
+    - '^ la|el fiesta|concierto|boda [está] en <determiner> @place => es'
+    - '[estoy] @degree? alto|alta $ => soy'
+    - '^ mi cumpleaños [está] => es'
+
+- id: time-with-ser
+  en: 'Days and clock times take “ser”: “es lunes”, “es la una”, “son las dos”.'
+  es: 'Los días y las horas van con «ser»: «es lunes», «es la una», «son las dos».'
+  patterns:
+    - '^ [es|está] las <numeral> / => son'
+    - '^ [son] la una => es'
+    - 'hoy|mañana [está] @weekday => es'
+    - '^ qué|que hora [está] $ => es'
+
+- id: existence-with-hay
+  en: Use “hay” to say that something exists, and “estar” to locate a specific thing.
+  es: «Hay» dice que algo existe; «estar» dice dónde se encuentra.
+  patterns:
+    - '^ [está|están] un|una|muchos|muchas @place / => hay'
+    - '^ en <determiner> <noun> [son|están|es] muchos|muchas|mucha <noun> => hay'
+    - 'dónde [hay] el|la|mi @place|@thing $ => está'
+
+- id: impersonal-haber
+  en: “Hay”, “había” and “hubo” stay singular, even before a plural.
+  es: «Hay», «había» y «hubo» no tienen plural.
+  patterns:
+    - '[habían] muchos|muchas|<numeral>|varios|varias !veces => había'
+    - '[hayn|han] muchos|muchas !veces => hay'
+
+- id: greeting-gender
+  en: It is “buenos días”, but “buenas tardes” and “buenas noches”.
+  es: Se dice «buenos días», pero «buenas tardes» y «buenas noches».
+  patterns:
+    - '^ [buenos|buenas|bueno|buena @greeting] !después|antes => $2:greeting $2'
+
+- id: muchas-gracias
+  en: '“Gracias” is feminine plural: “muchas gracias”.'
+  es: '«Gracias» es femenino plural: «muchas gracias».'
+  patterns:
+    - '^ [mucho|muchos|mucha|muy] gracias => muchas'
+
+- id: neuter-demonstrative
+  en: “Esto” and “eso” stand alone; before a noun, use “este” and “ese”.
+  es: «Esto» y «eso» van solos; con un nombre se usan «este» y «ese».
+  patterns:
+    - '^ [@neuter] <noun.singular> es|está => $1:neuter'
+    - 'quiero|gusta|en [@neuter] @thing|@place|@time_noun / => $1:neuter'
+    - '^ [este] es|fue porque|lo => esto'
+
+- id: no-article-before-otro
+  en: “Otro”, “cien” and “mil” take no “un” or “una”.
+  es: «Otro», «cien» y «mil» no llevan «un» ni «una».
+  patterns:
+    - '[un otro|otra] => $2'
+    - '[una otra] <noun> => $2'
+    - '[un mil|cien] <noun> => $2'
+
+- id: short-form
+  en: 'This word has a short form before a noun: “un”, “buen”, “gran”.'
+  es: 'Esta palabra es más corta delante de un nombre: «un», «buen», «gran».'
+  patterns:
+    - '!por [ciento] <noun.plural> => cien'
+
+- id: adjective-after-noun
+  en: Colours, nationalities and “favorito” go after the noun.
+  es: Los colores, las nacionalidades y «favorito» van después del nombre.
+
+- id: adjective-before-noun
+  en: '“Mejor” and “primero” go before the noun: “mi mejor amiga”.'
+  es: '«Mejor» y «primero» van delante del nombre: «mi mejor amiga».'
+  patterns:
+    - '@possessive [~amigo mejor|mejores] !que => $2 $1'
+    - 'en|es|fue @possessive [<noun> primero|primera] / => $2 $1'
+
+- id: noun-gender
+  en: 'The words before a noun match its gender: “un libro”, “una casa”, but “el agua”.'
+  es: 'Las palabras que acompañan al nombre llevan su género: «un libro», «una casa», pero «el agua».'
+  patterns:
+    - '[uno] de las => una'
+    - '[una] de los => uno'
+    - 'por [la] tanto => lo'
+
+- id: noun-number
+  en: A noun and the words before it are all singular or all plural.
+  es: El nombre y las palabras que lo acompañan van todos en singular o en plural.
+  patterns:
+    - '[un|unos] de los|mis => uno'
+    - 'de [todo] modos => todos'
+    - 'fines de [semanas] => semana'
+    - '[les] <noun.plural> / => los'
+
+- id: conjugate-the-verb
+  importance: 1
+  en: After a subject, conjugate the verb instead of using the infinitive.
+  es: 'Después del sujeto, el verbo se conjuga: no va en infinitivo.'
+
+- id: subject-agreement
+  importance: 1
+  en: The verb ending must match the subject.
+  es: La terminación del verbo concuerda con el sujeto.
+  patterns:
+    - '^ todo el mundo [<finite.third.plural>] => $1:<singular>'
+    - '^ cuánto|cuanto|dónde|donde [cuesta|está] <determiner.plural> !@time_noun $ => $1:<plural>'
+    - 'favorito|favorita|problema [es] los|las|mis <noun.plural> / => son'
+
+- id: past-time-needs-past
+  importance: 1
+  en: With “ayer”, “anoche” or “… pasado”, use the preterite.
+  es: Con «ayer», «anoche» o «… pasado», el verbo va en pasado.
+
+- id: childhood-imperfect
+  en: 'Describe how things used to be with the imperfect: “cuando era niño”.'
+  es: 'Para describir cómo era la vida antes, usa el imperfecto: «cuando era niño».'
+
+- id: missing-que
+  en: 'Spanish does not drop “que”: “creo que…”.'
+  es: 'Aquí hace falta «que»: «creo que…».'
+
+- id: subjunctive
+  en: After a wish, a doubt, a judgement or a purpose with “que”, use the subjunctive.
+  es: Después de un deseo, una duda, una valoración o un fin con «que», usa el subjuntivo.
+
+- id: future-subjunctive
+  en: “Cuando” takes the subjunctive when it is about the future.
+  es: «Cuando» lleva subjuntivo si habla del futuro.
+  patterns:
+    - 'cuando yo? [soy] mayor|grande|viejo|vieja => sea'
+
+- id: imaginary-condition
+  en: In an imaginary condition, “si” takes the past subjunctive.
+  es: En una condición imaginaria, «si» lleva imperfecto de subjuntivo.
+
+- id: reflexive-verb
+  en: 'This verb is reflexive when you do it yourself: “me levanto”.'
+  es: 'Aquí el verbo necesita su pronombre: «me levanto».'
+
+- id: reflexive-agreement
+  en: 'The reflexive pronoun matches the subject: “me”, “te”, “se”, “nos”.'
+  es: 'El pronombre concuerda con el sujeto: «me», «te», «se», «nos».'
+
+- id: muy-or-mucho
+  en: “Muy” goes with adjectives and adverbs; “mucho” with verbs and nouns.
+  es: «Muy» va con adjetivos y adverbios; «mucho», con verbos y nombres.
+  patterns:
+    - '[muy mucho] => muchísimo'
+    - 'gusta|gustan|trabajo|duele|estudio [muy] @article => mucho'
+    - '[muy] mejor|peor|más|menos => mucho'
+
+- id: adjective-agreement
+  en: An adjective agrees with its noun in gender and number.
+  es: El adjetivo concuerda con el nombre en género y número.
+
+- id: predicate-agreement
+  en: After “ser” or “estar”, the adjective agrees with the subject.
+  es: Después de «ser» o «estar», el adjetivo concuerda con el sujeto.
+  patterns:
+    - '^ [este] es mi|tu hermana|madre|amiga|hija|esposa|novia|abuela|mamá => esta'
+    - '^ [esta] es mi|tu hermano|padre|amigo|hijo|esposo|novio|abuelo|papá => este'
+
+- id: generic-article
+  importance: -1
+  en: 'Things in general take the article: “me gusta el café”.'
+  es: 'Para hablar de algo en general se usa el artículo: «me gusta el café».'
+
+- id: contraction
+  importance: -1
+  en: “A + el” becomes “al”, and “de + el” becomes “del”.
+  es: «A + el» es «al», y «de + el» es «del».
+  patterns:
+    - '[a el] !salvador|cairo|paso|<name>|<verb>|<preposition>|que|no => al'
+    - '[de el] !salvador|cairo|paso|<name>|<verb>|<preposition>|que|no => del'
+
+- id: ir-a
+  en: “Ir” and “viajar” need “a” before a destination.
+  es: «Ir» y «viajar» llevan «a» delante del destino.
+  patterns:
+    - '[voy|vas|vamos|ir] la|el @place / => $1 a'
+    - 'voy|vamos|vas|ir|fui [en] la|el playa|cine|escuela|supermercado|tienda|biblioteca|museo / => a'
+    - 'voy|vamos|ir|fui|fuimos [en] @region => a'
+    - '[voy|vamos|ir|viajar|viajé] @region => $1 a'
+
+- id: verb-needs-link
+  en: 'This verb needs a linking word before an infinitive: “ir a”, “tener que”, “tratar de”.'
+  es: 'Este verbo necesita otra palabra antes del infinitivo: «ir a», «tener que», «tratar de».'
+  patterns:
+    - '^ ~tener [a|de] trabajar|estudiar|ir|salir|hacer|comprar => que'
+    - 'mucho|cosas|nada|algo [a] hacer|ver|visitar $ => que'
+
+- id: verb-without-link
+  en: Here the infinitive follows directly, without a preposition.
+  es: Aquí el infinitivo va sin preposición.
+
+- id: verb-without-preposition
+  en: “Buscar”, “esperar”, “escuchar” and “mirar” take a thing without a preposition.
+  es: «Buscar», «esperar», «escuchar» y «mirar» no llevan preposición delante de una cosa.
+  patterns:
+    - '[~buscar por] @indefinite|@possessive @thing|trabajo|hotel|restaurante|regalo => $1'
+    - '!@object_pronoun|que [~buscar para] @indefinite|<noun> => $1'
+    - '[~esperar por|para] el|un|mi autobús|tren|taxi|vuelo|bus => $1'
+    - '[~escuchar|~mirar|~ver a|de] la? música|radio|televisión|películas / => $1'
+    - '[~pedir por|para] la|un|una? cuenta|café|cerveza|taxi|ayuda $ => $1'
+
+- id: personal-a
+  en: A specific person as the object takes the personal “a”.
+  es: Si el objeto es una persona concreta, lleva «a».
+  patterns:
+    - 'esperando|buscando [para] mi|mis @person $ => a'
+    - 'conozco|conoces|veo|vi [alguien] => a alguien'
+
+- id: no-personal-a
+  importance: -1
+  en: “Tener” takes no personal “a” when you count your family.
+  es: «Tener» no lleva «a» cuando cuentas a tu familia.
+  patterns:
+    - '^ yo? [tengo a] un|una|<numeral> ~hermano|~hijo $ => $1'
+
+- id: verb-preposition
+  en: This word takes a different preposition in Spanish.
+  es: Esta palabra lleva otra preposición.
+  patterns:
+    - '~depender [en|sobre] @article|@possessive|ti|mí !mayor|mayoría|medida|parte => de'
+    - '~soñar [de|sobre] <infinitive>|ti|un|una => con'
+    - '^ yo? sueño [de|sobre] <infinitive>|ti => con'
+    - '^ yo? pienso mucho? [de|sobre] ti $ => en'
+    - '~enamorar|~enamorado [con] <name>|@subject|@article|@possessive => de'
+    - 'casarme|casarse|casó|casé [a] <name>|él|ella => con'
+    - '~llegar [en] @region|casa / => a'
+    - '~llegar [en] el|la aeropuerto|hotel|estación|oficina|escuela / => a'
+    - '~tener ganas [a|para] <infinitive> => de'
+    - '~importante|~especial|importancia|~difícil|~fácil [a] mí|ti|nosotros / => para'
+    - '~salir [el] baño|restaurante|hotel|cuarto|parque|trabajo $ => del'
+    - '~jugar [el] @sport $ => al'
+    - '~emocionado|~agradecido|~preocupado|respeto [para] <determiner>|@subject|todo|mí => por'
+    - '~preocupar|~preocupado [sobre] !todo => por'
+    - '~consistir [de] => en'
+    - 'en contacto [de] => con'
+    - '~ir [a] bicicleta|coche|carro|autobús|tren => en'
+    - '[millón|millones] <noun.plural> => $1 de'
+    - '[~asistir] @article|@possessive @place|clase|clases|reunión|fiesta|concierto => $1 a'
+    - '~llegar [tarde] @possessive|la clase|clases|escuela $ => tarde a'
+    - '~bueno|~malo [a] <infinitive>|@sport|matemáticas => para'
+
+- id: extra-preposition
+  en: This preposition is not needed here.
+  es: Aquí sobra esta preposición.
+  patterns:
+    - '!<determiner> [sobre|entre|desde de] <determiner>|<pronoun> => $1'
+    - '@dative [gusta|encanta a] la|el @place => $1'
+    - '[~visitar a] la|los|las @place => $1'
+    - '[todos|todas de] los|las|mis <noun> => $1'
+
+- id: por-not-para
+  en: Use “por” for thanks, causes, means and parts of the day.
+  es: Usa «por» para dar las gracias y para la causa o el medio.
+  patterns:
+    - '^ muchas? gracias [para] todo|tu|su|la|el|<infinitive> => por'
+    - '[para] favor|ejemplo|supuesto $ => por'
+    - '~hablar|~llamar [para] teléfono => por'
+    - '^ [para] ahora|fin|supuesto => por'
+
+- id: para-not-por
+  en: Use “para” for a purpose or a recipient.
+  es: Usa «para» para la finalidad o el destinatario.
+  patterns:
+    - '^ yo? ~estudiar|~aprender|~ahorrar|~practicar @language|dinero|mucho? [por] <infinitive> => para'
+    - 'regalo|carta|café|libro es [por] ti|mi|mí|usted|ella|él => para'
+    - '~necesitar dinero|tiempo|ayuda [por] comprar|hacer|ir|pagar|estudiar|viajar => para'
+
+- id: pronoun-after-preposition
+  en: After a preposition use “mí” and “ti”; with “con”, “conmigo” and “contigo”.
+  es: Tras una preposición se usan «mí» y «ti»; con «con», «conmigo» y «contigo».
+  patterns:
+    - '[con mí|ti|migo|tigo] / => $2:with_pronoun'
+    - '[con @with_pronoun] $ => $2:with_pronoun'
+    - 'para|sin|por|de [@prepositional] $ => $1:prepositional'
+
+- id: day-with-article
+  en: 'Days take “el” or “los”, not “en”: “el lunes”.'
+  es: 'Los días llevan «el» o «los», no «en»: «el lunes».'
+  patterns:
+    - '<noun>|<infinitive> [en el? @weekday] $ => el $3'
+    - '^ [en el @weekday] => el $3'
+    - '!~pensar [en los] @weekday => los'
+    - '^ [a @weekday] !y|a => el $2'
+    - '!~pensar [en los] fines de => los'
+
+- id: clock-time
+  en: Say “a las ocho de la mañana” for the time of an event.
+  es: Para la hora de algo se dice «a las ocho de la mañana».
+  patterns:
+    - 'es|empieza|sale|llega|levanto|termina|abre|cierra [en] las <numeral> $ => a'
+    - 'a|son las <numeral> [en] la mañana|tarde|noche / => de'
+
+- id: month-without-article
+  importance: -1
+  en: Months take “en”, without an article.
+  es: Los meses van con «en», sin artículo.
+  patterns:
+    - 'en [el @month] $ => $2'
+
+- id: transport-with-en
+  en: Say “en coche” or “en autobús”, but “a pie”.
+  es: Se dice «en coche» o «en autobús», pero «a pie».
+  patterns:
+    - '~ir|~viajar|@place|trabajo [por] coche|carro|bicicleta|taxi $ => en'
+    - 'voy|vamos|va|ir [en|por] pie $ => a'
+
+- id: time-with-hace
+  en: “Ago” is “hace”, and “for” up to now is “desde hace”.
+  es: Para el tiempo pasado se usan «hace», «desde hace» o «durante».
+  patterns:
+    - '[desde] <numeral> @duration $ => desde hace'
+    - 'vivo|vivimos aquí|en <name>? [por|para] <numeral> años $ => desde hace'
+    - 'vivo|trabajo|estudio|vivimos aquí|@language [para] <numeral> @duration $ => desde hace'
+    - 'viví|trabajé|estudié|vivido|estudiado|dormí allí|aquí? [para] <numeral> @duration => durante'
+    - '<past> [<numeral> @duration pasados|hace] $ => hace $1 $2'
+
+- id: location-needs-de
+  en: “Cerca”, “lejos”, “antes” and “después” need “de” before a noun or a verb.
+  es: «Cerca», «lejos», «antes» y «después» llevan «de» ante un nombre o un verbo.
+  patterns:
+    - '~vivir|estoy|estamos muy? [cerca|lejos a|con?] <determiner> @place|@person|familia => $1 de'
+    - '[debajo|detrás|dentro|encima] la|el|mi @place|@thing $ => $1 de'
+    - '^ [antes|después] comer|cenar|dormir|trabajar|estudiar|salir , => $1 de'
+
+- id: needs-article
+  importance: -1
+  en: Spanish needs the article here.
+  es: Aquí hace falta el artículo.
+  patterns:
+    - '!<numeral>|una [a] @cardinal de la mañana|tarde|noche => a las'
+    - '~ir [a] escuela|playa|universidad|oficina|biblioteca|tienda|iglesia|piscina|cama / => a la'
+    - '~ir [a] cine|parque|supermercado|gimnasio|aeropuerto|trabajo|banco|médico|baño / => al'
+    - '[en] escuela|universidad|playa|biblioteca / => en la'
+    - '[en] futuro|parque|gimnasio|mundo / => en el'
+    - '^ [semana] pasada => la semana'
+    - '^ [año|mes|verano] pasado => el $1'
+    - 'toco|toca|tocar [guitarra] muy bien => la guitarra'
+    - '~hacer|por|de|es [todo] que <finite> => todo lo'
+    - '^ [mayoría] de => la mayoría'
+    - '[por] mañana|tarde|noche $ => por la'
+    - 'desde|después|antes de? [escuela|universidad] => la $1'
+
+- id: profession-without-article
+  importance: -1
+  en: 'A profession takes no “un” or “una”: “quiero ser doctora”.'
+  es: 'La profesión va sin «un» ni «una»: «quiero ser doctora».'
+  patterns:
+    - '~querer|gustaría|para [ser un|una] @job / => ser'
+
+- id: bien-or-bueno
+  en: “Bien” describes an action; “bueno” describes a noun.
+  es: «Bien» describe una acción; «bueno» describe un nombre.
+  patterns:
+    - '~hablar|~cocinar|~cantar|~bailar|~dormir @language? muy? [bueno] $ => bien'
+    - '^ estoy muy? [bueno] , gracias => bien'
+    - 'me siento muy? [bueno|buena] hoy? $ => bien'
+
+- id: irregular-comparative
+  en: “Better” is “mejor” and “worse” is “peor”, without “más”.
+  es: Se dice «mejor» y «peor», sin «más».
+  patterns:
+    - '~ser|~estar|mucho [más mejor|peor|mejores|peores] => $2'
+    - '~ser [más @irregular_comparative] que !malo|mala => $2:irregular_comparative'
+
+- id: comparison-word
+  en: Say “más … que”, “tan … como” and, before a number, “más de”.
+  es: Se dice «más … que», «tan … como» y, con un número, «más de».
+  patterns:
+    - 'tan <adjective> [que] @subject|<name> $ => como'
+    - 'tan <adjective> [que] @possessive <noun> $ => como'
+    - 'más|menos <adjective> [como|de] yo|tú $ => que'
+    - '~ser más|menos <adjective> [como|de] @possessive @person $ => que'
+    - '!@negation tengo|hay|cuesta|tiene|tenemos más|menos [que] @cardinal <noun> => de'
+    - '~ser|~estar [tanto] <adjective> como @subject => tan'
+    - '~ser más|menos <adjective> [de mí] $ => que yo'
+    - 'más|menos <adjective> que [@subject_pronoun] $ => $1:subject_pronoun'
+    - '~ser mayor|menor [de] yo|tú|mi|él|ella => que'
+    - 'como [me|mí] $ => yo'
+
+- id: negative-needs-no
+  en: 'Spanish uses two negatives together: “no tengo nada”.'
+  es: 'En español se usan dos negaciones juntas: «no tengo nada».'
+
+- id: tampoco
+  en: “Me neither” and “not … either” are “tampoco”.
+  es: En una frase negativa se usa «tampoco», no «también no».
+  patterns:
+    - '@subject|<noun> [también no] <finite> => tampoco'
+
+- id: que-not-quien
+  importance: -1
+  en: Right after a noun, “who” is “que”.
+  es: Justo después de un nombre se usa «que», no «quien».
+  patterns:
+    - '@indefinite <adjective>? @person [quien] @clitic|no? <finite> => que'
+
+- id: missing-ser
+  importance: 1
+  en: The verb “ser” is missing.
+  es: Falta el verbo «ser».
+  patterns:
+    - '^ mi <noun> [favorito|favorita] el|la <noun> $ => $1 es'
+    - '^ [él|ella] muy @trait|~simpático|~alto|amable $ => $1 es'
+    - '^ [yo] muy? @trait|@nationality|estudiante $ => yo soy'
+    - '@indefinite @person [que] muy <adjective> / => que es'
+
+- id: sino
+  en: After “no solo”, use “sino”, not “pero”.
+  es: Después de «no solo» se usa «sino», no «pero».
+  patterns:
+    - 'no solo|sólo es? <adjective>|<noun> ,? [pero] también => sino'
+
+- id: pronoun-position
+  en: A pronoun goes before a conjugated verb, or joined to the end of an infinitive.
+  es: El pronombre va delante del verbo conjugado, o unido al final del infinitivo.
+  patterns:
+    - '^ yo? no? [quiero|amo|veo|tengo|llamo|necesito|entiendo|conozco te|lo|la|los|las] $ => $2 $1'
+
+- id: saber-or-conocer
+  en: “Conocer” is for people and places; “saber” is for facts and skills.
+  es: «Conocer» es para personas y lugares; «saber», para datos y habilidades.
+  patterns:
+    - '[sé|sabes|sabemos] a @possessive @person $ => ~conocer'
+    - '[sé|sabes|sabemos] a? @region|@first_name $ => ~conocer'
+    - '^ yo? [conozco|conoces cómo?] <infinitive> => ~saber'
+    - '^ yo? [conozco|conoces] dónde|cuándo|si => ~saber'
+
+- id: pedir-or-preguntar
+  en: “Pedir” is to ask for something; “preguntar” is to ask a question.
+  es: «Pedir» es para conseguir algo; «preguntar», para saber algo.
+  patterns:
+    - '[~preguntar por|para?] ayuda|permiso / => ~pedir'
+    - '[~preguntar] la|un|una cuenta|café|favor|cerveza => ~pedir'
+    - '[~preguntar|~pedir] una pregunta => ~hacer'
+
+- id: jugar-or-tocar
+  en: “Tocar” is for instruments; “jugar” is for games.
+  es: «Tocar» es para instrumentos; «jugar», para juegos.
+  patterns:
+    - '[~jugar] el|la|un? @instrument => ~tocar'
+    - '[toco|tocamos al|el?] @sport => ~jugar al'
+
+- id: time-words
+  en: “Vez” is an occasion, “hora” is clock time, and “tiempo” is duration.
+  es: «Vez» es una ocasión, «hora» es la del reloj y «tiempo» es la duración.
+  patterns:
+    - '!en|de|a|los|tiene|hay|son @cardinal [tiempos] / => veces'
+    - '[muchos tiempos] $ => muchas veces'
+    - '^ qué|que [tiempo] es $ => hora'
+    - '^ a qué|que [tiempo] <finite> => hora'
+
+- id: que-or-cual
+  en: Use “cuál” to ask for a name, a number or a favourite.
+  es: Usa «cuál» para preguntar un nombre, un número o un favorito.
+  patterns:
+    - '^ [qué|que] es tu nombre|dirección|número|apellido|teléfono => cuál'
+    - '^ [qué] es tu|su <noun> favorito|favorita $ => cuál'
+
+- id: conjunction-sound
+  importance: -1
+  en: “Y” becomes “e” before an “i” sound, and “o” becomes “u” before an “o” sound.
+  es: «Y» cambia a «e» delante del sonido «i», y «o» cambia a «u» delante del sonido «o».
+
+- id: because-of
+  en: “Because of” is “por” or “a causa de”.
+  es: Delante de un nombre se usa «por», no «porque de».
+  patterns:
+    - '[porque de] <determiner> <noun> $ => por'
+    - '[porque del] <noun> $ => por el'
+
+- id: having-a-good-time
+  en: “To have a good time” is “pasarlo bien”.
+  es: Para decir que te diviertes se usa «pasarlo bien».
+  patterns:
+    - '[tuve|tuvimos un buen|gran tiempo] / => lo ~pasar bien'
+    - '[tuve|tuvimos mucha? diversión] / => lo ~pasar bien'
+    - '[tener un buen tiempo] $ => pasarlo bien'
+
+- id: embarrassed
+  importance: 1
+  en: “Embarazado” means pregnant; “embarrassed” is “avergonzado”.
+  es: «Embarazado» es esperar un bebé; con vergüenza estás «avergonzado».
+  patterns:
+    - 'estoy|estaba|siento muy? [embarazado] => avergonzado'
+
+- id: short-person
+  en: A short person is “bajo”; “corto” is for things.
+  es: Una persona es «baja»; «corto» es para cosas.
+  patterns:
+    - 'soy @degree? [~corto] $ => ~bajo'
+    - '@subject|@person ~ser @degree? [~corto] $ => ~bajo'
+
+- id: excited
+  importance: 1
+  en: “Excited” is “emocionado”; “excitado” usually means aroused.
+  es: Para la ilusión se dice «emocionado»; «excitado» suele tener sentido sexual.
+  patterns:
+    - 'estoy|estamos muy? [@excited] por|de|para => $1:excited'
+
+- id: realize
+  en: “To realize” is “darse cuenta”; “realizar” means to carry out.
+  es: «Realizar» es hacer algo; comprender algo es «darse cuenta».
+  patterns:
+    - '^ yo? [realicé] que => me di cuenta de'
+
+- id: attend
+  en: “To attend” an event is “asistir a”.
+  es: Ir a una clase o a un evento es «asistir a».
+  patterns:
+    - '[~atender a?] la|una|el|un universidad|escuela|reunión|concierto|fiesta|boda => ~asistir a'
+
+- id: return-something
+  en: To give something back is “devolver”; “volver” is to come back.
+  es: Una cosa se «devuelve»; «volver» es regresar.
+  patterns:
+    - 'quiero|necesito|quisiera [volver] este|esta|el|la libro|camisa|producto|vestido => devolver'
+
+- id: fixed-expression
+  en: This expression uses other words in Spanish.
+  es: Esta expresión se dice con otras palabras.
+  patterns:
+    - '[~hacer] una decisión => ~tomar'
+    - 'eso|esto no? [hace] sentido => tiene'
+    - '^ [en adición] !a|al => además'
+    - '[en facto] => de hecho'
+    - '[~pagar] atención => ~prestar'
+    - '[~gastar] tiempo con => ~pasar'
+    - 'por [la primera] vez / => primera'
+    - '@cardinal [gente|gentes] => personas'
+    - 'yo [amor] => amo'
+
+- id: ordering
+  en: To order, ask “¿me trae…?”; “¿puedo tener…?” is word-for-word English.
+  es: Para pedir algo se dice «¿me trae…?», no «¿puedo tener…?».
+  patterns:
+    - '^ [puedo tener] un|una|la|el café|té|cerveza|cuenta|menú|vaso|agua => me trae'

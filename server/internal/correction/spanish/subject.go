@@ -1,0 +1,127 @@
+package spanish
+
+import (
+	"dilo.app/server/internal/correction/syntax"
+	"dilo.app/server/internal/correction/tag"
+)
+
+// subject is the pronoun or noun phrase in front of a verb group.
+type subject struct {
+	first, head, last *syntax.Word
+	// tags holds the person and number, and the gender when it is certain.
+	tags tag.Set
+}
+
+// findGroupStart returns the first word of the verb's group, such as "no" in "no me gusta".
+func findGroupStart(verb *syntax.Word) *syntax.Word {
+	return verb.SkipBack(func(w *syntax.Word) bool { return isClitic(w) || isMidAdverb(w) }).Next
+}
+
+// findSubject returns nil when the verb's subject is omitted, follows it, or is uncertain.
+func findSubject(verb *syntax.Word) *subject {
+	s := findNominal(findGroupStart(verb).Previous)
+	if s == nil || s.head.In("time_noun", "partitive") {
+		return nil
+	}
+	if isCoordinator(s.first.Previous) {
+		return joinCoordinatedSubject(s)
+	}
+	if !s.startsClause() {
+		return nil
+	}
+	return s
+}
+
+// findNominal returns the pronoun or noun phrase that ends at last, with its complements: "la casa de mi padre".
+func findNominal(last *syntax.Word) *subject {
+	if last.In("subject") {
+		return &subject{first: last, head: last, last: last, tags: last.Get(tag.Person | tag.Number | tag.Gender)}
+	}
+	head := last.Next.SkipBack(func(w *syntax.Word) bool { return w.Has(tag.Adjective) || w.In("degree") && w != last })
+	if head.Has(tag.Name) && head.Previous.In("person") {
+		head = head.Previous
+	}
+	if !head.Has(tag.Noun, tag.Name) {
+		return nil
+	}
+	first := head.SkipBack(func(w *syntax.Word) bool { return isModifier(w) && !w.Has(tag.Preposition) }).Next
+	if link := first.Previous; link.Is("de", "del", "en") {
+		if owner := findNominal(link.Previous); owner != nil && !owner.head.In("subject") {
+			owner.last = last
+			return owner
+		}
+	}
+	switch {
+	case head.In("first_name"):
+		return &subject{first: first, head: head, last: last, tags: tag.Third | tag.Singular | getNameGender(head)}
+	case head.Has(tag.Noun) && first != head && !first.Is("lo", "qué") && first.AgreesWith(head.Get(tag.Number)):
+		return &subject{first: first, head: head, last: last, tags: tag.Third | getNumber(head) | getGender(head)}
+	}
+	return nil
+}
+
+func getNameGender(name *syntax.Word) tag.Set {
+	if name.In("female_name") {
+		return tag.Feminine
+	}
+	return tag.Masculine
+}
+
+func (s *subject) startsClause() bool {
+	previous := s.first.Previous
+	if previous.Is("o", "u", "ni", "sino") || previous.Is(",") && previous.Previous.Has(tag.Noun, tag.Name, tag.Pronoun) && !previous.Previous.In("clause_opener") {
+		return false
+	}
+	// Without punctuation, "mi hermana" starts a clause in "tengo un perro mi hermana tiene un gato".
+	followsClause := s.first.In("possessive") && previous.Has(tag.Noun, tag.Adjective) && !previous.In("person")
+	return s.first.StartsClause || followsClause
+}
+
+// joinCoordinatedSubject reads "mi padre y yo" as one subject, and "… y yo" after a whole clause as a new one.
+func joinCoordinatedSubject(right *subject) *subject {
+	beforeCoordinator := right.first.Previous.Previous
+	left := findNominal(beforeCoordinator)
+	switch {
+	case left == nil && !beforeCoordinator.Has(tag.Noun, tag.Name, tag.Pronoun, tag.Numeral, tag.Determiner) && !beforeCoordinator.Previous.Has(tag.Boundary):
+		return right
+	case left == nil || !left.startsClause() || !left.isPerson() || !right.isPerson() || left.head != left.last && !left.last.Has(tag.Adjective):
+		return nil
+	}
+	person := tag.Third
+	if (left.tags | right.tags).Has(tag.First) {
+		person = tag.First
+	} else if (left.tags | right.tags).Has(tag.Second) {
+		person |= tag.Second
+	}
+	gender := (left.tags | right.tags) & tag.Gender
+	if left.tags&tag.Gender == 0 || right.tags&tag.Gender == 0 {
+		gender = 0
+	}
+	return &subject{first: left.first, head: left.head, last: right.last, tags: person | tag.Plural | gender}
+}
+
+func (s *subject) isPerson() bool {
+	return s.head.In("subject", "person", "first_name", "collective")
+}
+
+func (s *subject) isPronoun() bool {
+	return s.first == s.last && s.head.In("subject")
+}
+
+// hasSubjectPosition reports whether the verb follows its subject or begins a clause.
+func hasSubjectPosition(verb *syntax.Word) bool {
+	return findGroupStart(verb).StartsClause || findSubject(verb) != nil
+}
+
+// isInRelativeClause reports whether the verb's complement can lie before it, as in "lo que quiero" or "si puedo".
+func isInRelativeClause(verb *syntax.Word) bool {
+	start := findGroupStart(verb)
+	if s := findNominal(start.Previous); s != nil {
+		start = s.first
+	}
+	if start.Previous.Is("mí", "ti") {
+		start = start.Previous
+	}
+	opener := start.SkipBack(func(w *syntax.Word) bool { return w.Is("a", "más", "menos") })
+	return opener.In("relative") && !(opener.Is("que") && opener.Previous.In("reporting_verb"))
+}

@@ -1,0 +1,96 @@
+package spanish
+
+import (
+	"regexp"
+
+	"dilo.app/server/internal/correction/syntax"
+	"dilo.app/server/internal/correction/tag"
+)
+
+// findClauseOpener returns the word before the verb's subject, or before its group when it has none.
+func findClauseOpener(verb *syntax.Word) *syntax.Word {
+	if s := findSubject(verb); s != nil {
+		return s.first.Previous
+	}
+	return findGroupStart(verb).Previous
+}
+
+// checkSubjunctive corrects "quiero que vienes" and "para que puedo".
+func checkSubjunctive(verb *syntax.Word) *syntax.Fix {
+	if !verb.Has(tag.Present, tag.Imperfect) || verb.Can(tag.PresentSubjunctive) {
+		return nil
+	}
+	opener := findClauseOpener(verb)
+	trigger := opener.Previous
+	if !opener.Is("ojalá", "ojala") && !(opener.Is("que") && requiresSubjunctive(trigger)) {
+		return nil
+	}
+	switch {
+	case verb.Is("hay"):
+		return verb.Replace("haya")
+	case verb.Has(tag.Imperfect) || trigger.Has(tag.Imperfect, tag.Conditional):
+		return verb.Replace(inflectPastSubjunctive(verb))
+	}
+	return verb.Replace(verb.Inflect(tag.PresentSubjunctive))
+}
+
+// requiresSubjunctive takes the word in front of "que".
+func requiresSubjunctive(trigger *syntax.Word) bool {
+	before := trigger.SkipBack(syntax.IsDegree)
+	switch {
+	case trigger.Is("para"):
+		// "Para que" can be "para qué" without its accent.
+		return !trigger.StartsClause && !before.CanBeIn("reporting_verb") && !before.Is("se")
+	case trigger.Is("ojalá", "ojala", "sin"), trigger.Is("de") && before.Is("antes", "miedo"), trigger.Is("a") && before.IsFormOf("esperar"):
+		return true
+	case trigger.In("judgement"):
+		return before.IsFormOf("ser") && findGroupStart(before).StartsClause && !trigger.Previous.Is("tan", "más")
+	case !trigger.Has(tag.Finite):
+		return false
+	case trigger.Is("creo", "pienso"):
+		return before.Is("no")
+	case trigger.IsFormOf("gustar", "encantar", "molestar"):
+		return before.In("dative") && !isInRelativeClause(trigger)
+	}
+	return trigger.In("wish") && !before.In("object_pronoun") && !isComparisonWord(trigger.Next)
+}
+
+// inflectPastSubjunctive chooses "tuviera" over the rarer "tuviese".
+func inflectPastSubjunctive(verb *syntax.Word) string {
+	return rareSubjunctiveEnding.ReplaceAllString(verb.Inflect(tag.PastSubjunctive), "ra$1")
+}
+
+var rareSubjunctiveEnding = regexp.MustCompile(`se(s|mos|is|n)?$`)
+
+// findMainVerb returns the next finite verb of the sentence, after at most one comma and no conjunction.
+func findMainVerb(subordinateVerb *syntax.Word) *syntax.Word {
+	isSkipped := func(w *syntax.Word) bool { return !w.Has(tag.Finite, tag.Conjunction) }
+	next := subordinateVerb.SkipForward(isSkipped)
+	if next.Is(",") {
+		return next.SkipForward(isSkipped)
+	}
+	return next
+}
+
+// checkFutureCuando corrects "cuando tengo dinero, viajaré".
+func checkFutureCuando(verb *syntax.Word) *syntax.Fix {
+	if !verb.Has(tag.Present) || verb.Can(tag.PresentSubjunctive) {
+		return nil
+	}
+	if opener := findClauseOpener(verb); !opener.Is("cuando") || !opener.StartsClause || !findMainVerb(verb).Has(tag.Future) {
+		return nil
+	}
+	return verb.Replace(verb.Inflect(tag.PresentSubjunctive))
+}
+
+// checkImaginaryCondition corrects "si tendría dinero, viajaría".
+func checkImaginaryCondition(verb *syntax.Word) *syntax.Fix {
+	if !verb.Has(tag.Conditional, tag.Imperfect) {
+		return nil
+	}
+	opener := findClauseOpener(verb)
+	if !opener.Is("si") || !opener.StartsClause || opener.Previous.Is("que") || !findMainVerb(verb).Has(tag.Conditional) {
+		return nil
+	}
+	return verb.Replace(inflectPastSubjunctive(verb))
+}

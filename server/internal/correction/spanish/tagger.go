@@ -1,0 +1,161 @@
+package spanish
+
+import (
+	"dilo.app/server/internal/correction/syntax"
+	"dilo.app/server/internal/correction/tag"
+)
+
+// tagWord never relies on agreement, which is what the learner may have wrong.
+func tagWord(w *syntax.Word) {
+	if w.In("unaccented") {
+		w.Respell(w.Text)
+	} else if lacksAccent(w) && !w.Has(tag.Name) {
+		w.Respell(w.Lookup("accented"))
+	}
+	selectReadings(w)
+	w.StartsClause = startsClause(w)
+}
+
+// lacksAccent reports whether the context shows that w stands for its accented twin, as in "el esta aqui".
+func lacksAccent(w *syntax.Word) bool {
+	previous, next := w.Previous, w.Next
+	switch w.Form {
+	case "el":
+		isVerbNext := isLikelyVerb(next) && next.Can(tag.Verb|tag.Third) && !next.Can(tag.Noun|tag.Masculine) && !next.In("stressed_a") &&
+			!previous.Has(tag.Verb, tag.Preposition) && !next.Next.Can(tag.Boundary) && !next.Next.Is("es", "está", "de")
+		return isVerbNext || next.Is("habla", "ama") || !canFollowDeterminer(next) && !next.Is("que", "de", "del", "más", "mas", "menos", "no")
+	case "tu":
+		return !canFollowDeterminer(next) || next.Can(tag.Finite|tag.Second) && isLikelyVerb(next)
+	case "mi":
+		return previous.Has(tag.Preposition) && !canFollowDeterminer(next)
+	case "esta", "estas":
+		precedesNoun := next.Can(tag.Noun) && !next.Can(tag.Adjective, tag.Participle|tag.Masculine) && !next.In("adverb") || isPrenominal(next)
+		return !previous.Has(tag.Preposition) && !precedesNoun && next.Can(tag.Adjective, tag.Gerund, tag.Participle) ||
+			next.Is("en", "muy", "bien", "mal", "aquí", "cerca", "lejos") || previous.Is("no", "dónde", "donde", "cómo") || previous.In("subject")
+	case "mama", "papa", "papas":
+		return previous.In("possessive")
+	case "seria", "sabia", "tenia":
+		return !previous.Has(tag.Determiner, tag.Noun, tag.Verb, tag.Conjunction, tag.Adverb, tag.Adjective) || w.Is("tenia")
+	}
+	return w.In("accented")
+}
+
+func canFollowDeterminer(w *syntax.Word) bool {
+	return w.Can(tag.Noun, tag.Adjective, tag.Numeral, tag.Name, tag.Infinitive, tag.Participle) && !w.Is("son", "era") || w.In("prenominal") || w.Is("muy")
+}
+
+func selectReadings(w *syntax.Word) {
+	previous := w.Previous
+	switch {
+	case w.In("fixed_noun") && previous.Has(tag.Preposition):
+		w.SetTags(tag.Name)
+	case w.In("pronoun") && !w.Can(tag.Pronoun):
+		w.SetTags(tag.Pronoun)
+	case w.Is("como") && previous.Is("yo", "no", "siempre", "nunca"), w.Is("fuera") && previous.Is("si", "que", "yo", "no"):
+		w.Select(tag.Verb)
+	case w.In("function_word"), w.Is("bajo") && w.Next.Can(tag.Determiner, tag.Noun):
+		w.Select(tag.Conjunction, tag.Preposition, tag.Pronoun)
+	case w.In("adverb") && !isDeterminer(previous):
+		w.Select(tag.Adverb, tag.Interjection)
+	case w.Is("la", "las", "los", "lo") && isObjectPronoun(w):
+		w.Select(tag.Pronoun)
+	case w.Is("cuánto") && isLikelyVerb(w.Next), w.Is("demasiado", "mucho", "poco") && isCopula(previous) && precedesAdjective(w):
+		w.Select(tag.Adverb, tag.Pronoun)
+	case w.Can(tag.Determiner) && (canFollowDeterminer(w.Next) || w.HasLemma("todo") && w.Next.Can(tag.Determiner)) && !w.Is("más", "menos", "cuarto"):
+		w.Select(tag.Determiner)
+	case w.Can(tag.Determiner) && !isDeterminer(previous):
+		w.Select(tag.Adverb, tag.Pronoun, tag.Adjective)
+	default:
+		selectContentWord(w)
+	}
+}
+
+func precedesAdjective(w *syntax.Word) bool {
+	return w.Next.Can(tag.Adjective) && !w.Next.CanBeIn("usual_noun", "mass_noun") || w.Next.In("adverb")
+}
+
+// isObjectPronoun tells "la visito" from "la casa".
+func isObjectPronoun(w *syntax.Word) bool {
+	next := w.Next
+	if !next.Can(tag.Finite) || w.Previous.Has(tag.Preposition) {
+		return false
+	}
+	return !next.Can(tag.Noun, tag.Adjective) || w.Previous.In("clitic", "subject", "negation") || next.In("verb_after_pronoun") ||
+		isLikelyVerb(next) && !next.Can(tag.Noun|w.Get(tag.Gender)) && !next.Can(tag.Noun|w.Get(tag.Number)) || w.Is("lo") && !next.Can(tag.Adjective)
+}
+
+func selectContentWord(w *syntax.Word) {
+	previous := w.Previous
+	opener := w.SkipBack(isMidAdverb)
+	switch {
+	case w.Is("son") || w.Is("era", "eras") && !previous.Is("la", "una", "nueva", "nuestra"):
+		w.Select(tag.Finite)
+	case previous.IsFormOf("haber") && w.Can(tag.Participle) && (!w.Can(tag.Noun) || w.Can(tag.Participle|tag.Masculine|tag.Singular) || previous.Has(tag.Present)):
+		w.Select(tag.Participle)
+	case isClitic(previous) || opener.In("subject") && !opener.Previous.Has(tag.Preposition, tag.Finite) || previous.In("negation"):
+		w.Select(tag.Finite, tag.Infinitive, tag.Adverb)
+	case isPrenominal(w) && !previous.Has(tag.Noun):
+		w.Select(tag.Adjective)
+	case isDeterminer(previous) && !previous.In("degree") || previous.Has(tag.Numeral) || isModifier(previous) && previous.Has(tag.Adjective):
+		w.Select(tag.Numeral, tag.Noun, tag.Adjective)
+	case previous.In("degree") && !isLikelyVerb(w) || previous.Is("bien") && isCopula(previous.Previous) || isCopula(w.SkipBack(syntax.IsDegree)) || isCopula(opener):
+		w.Select(tag.Adjective, tag.Infinitive, tag.Noun)
+	case previous.Has(tag.Preposition, tag.Verb):
+		w.Select(tag.Infinitive, tag.Noun, tag.Adverb, tag.Adjective)
+	case isLikelyVerb(w):
+		w.Select(tag.Finite)
+	case previous.Has(tag.Noun, tag.Name, tag.Adjective) || isCoordinator(previous) && previous.Previous.Has(tag.Adjective):
+		w.Select(tag.Adjective, tag.Infinitive, tag.Noun)
+	default:
+		w.Select(tag.Interjection, tag.Adverb, tag.Infinitive, tag.Noun, tag.Adjective)
+	}
+}
+
+func startsClause(w *syntax.Word) bool {
+	previous := w.Previous
+	if w.In("subject") {
+		return !previous.Has(tag.Preposition, tag.Finite, tag.Participle) && !isComparisonWord(previous)
+	}
+	return previous.Has(tag.Boundary) || previous.In("clause_opener") && !isComparisonWord(previous) ||
+		previous.StartsClause && previous.Has(tag.Adverb, tag.Interjection) && !previous.In("degree")
+}
+
+// isComparisonWord reports whether w is "como", or "que" in "más alto que".
+func isComparisonWord(w *syntax.Word) bool {
+	return w.Is("como", "menos", "excepto", "ni") || w.Is("que") && w.FindBefore(5, func(word *syntax.Word) bool { return word.In("comparative") }) != nil
+}
+
+// isPrenominal reports whether w is an adjective in front of its noun.
+func isPrenominal(w *syntax.Word) bool {
+	next := w.Next
+	isNounNext := next.Can(tag.Noun) && !next.In("adverb") && !next.Is("son", "era", "este", "verdad") && !next.Can(tag.Infinitive)
+	if w.CanBeIn("prenominal") {
+		return isNounNext
+	}
+	return isNounNext && w.Previous.Has(tag.Determiner) && w.Can(tag.Adjective) && !next.Can(tag.Adjective) &&
+		(!w.Can(tag.Noun) || w.CanBeIn("postnominal") && !isLikelyVerb(next))
+}
+
+func isLikelyVerb(w *syntax.Word) bool {
+	return w.Can(tag.Finite) && (w.CanBeIn("usual_verb") || !w.Can(tag.Noun, tag.Adjective))
+}
+
+func isDeterminer(w *syntax.Word) bool {
+	return w.Has(tag.Determiner) || w.Is("al", "del")
+}
+
+func isClitic(w *syntax.Word) bool {
+	return w.In("clitic", "object_pronoun") && w.Has(tag.Pronoun)
+}
+
+func isMidAdverb(w *syntax.Word) bool {
+	return w.In("mid_adverb")
+}
+
+func isCopula(w *syntax.Word) bool {
+	return w.Has(tag.Verb) && w.IsFormOf("ser", "estar")
+}
+
+func isCoordinator(w *syntax.Word) bool {
+	return w.Is("y", "e")
+}

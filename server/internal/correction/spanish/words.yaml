@@ -1,0 +1,185 @@
+# Classes of exact forms.
+forms:
+  # Clause structure
+  connector: y e pero porque aunque entonces
+  subordinator: que quien quienes donde
+  clause_opener: '@connector que cuando si mientras donde pues hola gracias embargo ejemplo veces ojalá'
+  opening_adverb: no nunca siempre también hoy ayer anoche ahora luego después además normalmente entonces
+  relative: que qué quien cuando si como cómo donde dónde cuanto cuánto cuál mientras
+  comparative: más mas menos mejor mejores peor mayor mayores menor menores igual mismo misma antes después
+  noun_link: de del
+  time_determiner: todos todas cada
+  function_word: para como sobre entre nada que cuando si salvo apenas hasta ni mientras y o uno según
+
+  # Pronouns and determiners
+  subject: yo tú él ella usted nosotros nosotras vosotros vosotras ellos ellas ustedes
+  dative: me te le nos os les
+  clitic: '@dative se'
+  object_pronoun: lo la los las
+  pronoun: conmigo contigo vos
+  personal_pronoun: él ella ellos ellas nadie
+  possessive: mi tu su mis tus sus nuestro nuestra nuestros nuestras
+  indefinite: un una unos unas
+  article: '@indefinite el la los las'
+  demonstrative: este esta estos estas ese esa esos esas aquel aquella aquellos aquellas
+  masculine_before_stressed_a: el la un una al del algún alguna ningún ninguna
+  cardinal: dos tres cuatro cinco seis siete ocho nueve diez once doce quince veinte treinta cuarenta cincuenta
+
+  # Adverbs
+  negation: no nunca
+  degree: muy tan bastante demasiado más menos poco súper realmente
+  mid_adverb: '@negation siempre también tampoco ya todavía normalmente generalmente usualmente realmente solo sólo casi'
+  adverb: bien mal cerca fuera así mañana tarde adelante arriba temprano pronto gracias
+  location: aquí allí allá ahí cerca lejos debajo encima detrás delante afuera
+
+  # Verbs
+  impersonal: hay hace hacía hubo
+  # Verbs, not nouns, after "la" or "los".
+  verb_after_pronoun: extraño amo aprecio respeto odio recuerdo uso tomo encuentro cuento estudio paso cambio limpio corto apoyo
+
+  # Adjectives that are also adverbs, prepositions or nouns in apposition.
+  invariable: >-
+    justo ultravioleta rosa naranja violeta lila gratis extra estándar modelo clave tipo junto juntos juntas solo sola
+    solos solas mismo medio debido dado hecho puesto incluido incluso rumbo camino vía marino macho hembra súper rápido
+    primero claro seguro igual derecho todo mucho poco muchísimo demasiado tanto antes bastante nuestro café mejor peor
+    dura normal
+
+  # Nouns
+  stressed_a: >-
+    álgebra anca ánima ánfora agua águila aula alma arma hambre área hacha ala ave hada ancla asma alba habla ama arpa aura
+    alga acta ansia asa alta alza haba arca aria asta
+  two_numbers: gracias paraguas cumpleaños microondas lavavajillas lavaplatos rascacielos sacacorchos parabrisas rompecabezas
+  # Nouns that an adjective follows without describing them: "de color azul", "otra vez enfermo".
+  adverbial_noun: color vez veces verdad poco poquito rato favor embargo ejemplo general realidad fin parte cuenta falta caso
+  vocative: señor señora señorita mamá papá
+  # Words that are not verbs after a preposition: "a bordo", "de hace un año".
+  fixed_noun: bordo ganas tientas queda hace solas oscuras
+  bare_after_todos: modos lados partes maneras formas horas direcciones luces sitios
+  without_article: '@vocative @month @weekday navidad dios internet'
+  weekday: lunes martes miércoles jueves viernes sábado domingo sábados domingos
+  month: enero febrero marzo abril mayo junio julio agosto septiembre octubre noviembre diciembre
+  duration: años meses semanas días horas minutos
+  language: español inglés francés alemán italiano chino japonés portugués coreano ruso árabe
+  sport: fútbol tenis baloncesto béisbol golf voleibol ajedrez básquetbol hockey rugby
+  instrument: piano guitarra violín batería flauta trompeta saxofón clarinete instrumento instrumentos
+  region: >-
+    españa espana méxico mexico madrid barcelona inglaterra francia italia alemania argentina colombia perú londres
+    canadá europa parís japón australia irlanda california brasil asia áfrica portugal grecia roma
+  female_name: maría maria ana marta laura carmen elena sofía isabel julia sara paula
+  first_name: '@female_name juan pedro carlos luis josé pablo miguel david javier antonio diego jorge'
+  # Words that are names even in lower case, and capitalized words that are not names.
+  name: '@first_name san santa york ángeles angeles vegas @region quito pisa'
+  capitalized: ''
+  # Words that the form table lacks without this accent.
+  unaccented: cuál cuáles vídeo vídeos chófer río doña doñas daños teñí
+
+# Classes of lemmas, which include every inflected form.
+lemmas:
+  # Verbs whose forms are usually verbs, even when they can be nouns or adjectives: "trabajo", "vivo".
+  usual_verb: >-
+    ser trabajar ayudar hablar jugar cocinar preguntar llamar amar pasar comprar vivir estudiar recordar costar esperar
+    tomar odiar encontrar visitar buscar cenar tratar intentar cantar pagar lavar usar desear venir extrañar caminar
+    contar soler gustar encantar faltar valer descansar comenzar regresar almorzar dibujar mirar comer leer bailar nadar
+    escuchar viajar sentir creer ver salir ir despertar duchar pintar escribir dormir correr beber
+  modal: poder querer necesitar deber preferir soler
+  stative: ser estar tener haber hay parecer poder querer necesitar deber preferir saber sentir vivir
+  reporting_verb: creer pensar saber decir recordar suponer entender preguntar imaginar explicar
+  wish: querer esperar necesitar preferir recomendar desear dudar sugerir aconsejar pedir
+  like_gustar: gustar encantar doler interesar fascinar importar apetecer
+  verb_with_object: tener hay haber beber comer tomar necesitar ser comprar querer
+  personal_object: >-
+    visitar ver llamar conocer ayudar amar invitar extrañar abrazar besar admirar respetar esperar buscar cuidar apoyar
+    saludar enseñar
+  reflexive: levantar acostar duchar divertir relajar graduar mudar quejar enamorar arrepentir afeitar
+
+  # Adjectives
+  prenominal: >-
+    bueno buen malo mal gran grande nuevo viejo pequeño mejor peor mismo último primero primer segundo tercero tercer
+    próximo único propio otro bonito largo hermoso diferente mayor verdadero medio poco mucho demás varios suficiente
+    raro menudo
+  colour: rojo azul verde negro blanco amarillo marrón gris morado rosado
+  nationality: >-
+    español inglés americano mexicano francés alemán italiano chino canadiense estadounidense británico argentino colombiano
+    japonés coreano
+  postnominal: '@colour @nationality favorito'
+  # Adjectives that the form table also lists as nouns or participles.
+  usual_adjective: >-
+    @postnominal alto bajo bueno malo barato caro largo corto limpio frío nuevo lleno pequeño grande viejo rico joven mayor
+    menor rubio moreno castaño divertido preferido activo dulce fuerte especial gordo delgado pasado rizado cómico famoso
+    extranjero loco feo serio listo positivo negativo tímido casero salado guapo amable fresco ideal
+  state: >-
+    cansado enfermo contento ocupado preocupado enfadado enojado emocionado resfriado embarazada sentado perdido muerto
+    estresado asustado acostumbrado enamorado dispuesto mareado agotado harto deprimido confundido agradecido divorciado
+    frustrado aterrorizado decepcionado
+  mood: triste nervioso aburrido listo
+  thing_state: cerrado abierto roto lleno vacío sucio mojado hinchado
+  # Adjectives that can describe the subject from the end of a clause: "volvió a su casa feliz".
+  manner: '@mood feliz tranquilo vivo desnudo borracho descalzo despierto sano lento fuerte duro alto bajo barato caro libre atento'
+  trait: >-
+    inteligente importante necesario posible imposible honesto responsable tímido creativo famoso extrovertido
+    introvertido afortunado curioso trabajador paciente atlético generoso talentoso
+  judgement: importante necesario posible mejor probable imposible esencial normal bueno
+
+  # Nouns
+  job: >-
+    profesor estudiante médico doctor ingeniero abogado enfermero maestro camarero arquitecto dentista periodista cocinero
+    programador escritor actor actriz científico veterinario psicólogo mesero
+  person: >-
+    @job hermano hermanito hermanita amigo madre padre hijo esposo marido novio abuelo tío primo chico niño mujer hombre
+    jefe mamá papá vecino persona compañero sobrino nieto muchacho alumno cliente @nationality adulto joven bebé policía
+    gemelo familiar pariente
+  collective: gente familia
+  young: niño pequeño joven chico adolescente
+  pet: perro gato mascota
+  place: >-
+    baño banco hotel restaurante estación aeropuerto museo farmacia hospital supermercado tienda playa parque biblioteca
+    oficina escuela cine mercado universidad casa puerta ciudad centro cocina habitación gimnasio apartamento iglesia pueblo
+  thing: '@pet libro llave maleta coche carro pasaporte teléfono mesa bolso ventana computadora mochila'
+  body_part: cabeza estómago espalda garganta pierna brazo pie mano diente ojo cara pelo rodilla cuello
+  time_noun: >-
+    @weekday día noche tarde mañana semana mes año vez hora minuto momento rato fin verano invierno primavera otoño trimestre
+    semestre siglo época
+  partitive: mayoría mitad resto grupo montón tipo tercio parte par número cantidad verdad docena serie
+  mass_noun: >-
+    gente tarea dinero tiempo comida ropa agua música hambre sed miedo sueño calor frío suerte leche derecho experiencia
+    paciencia energía información
+  generic_subject: '@sport @language comida música vida educación familia gente perro gato pizza naturaleza salud tecnología pollo'
+  # Nouns that the form table also lists as adjectives or frequent verbs.
+  usual_noun: >-
+    animal música trabajo ayuda cena juego vino camino viaje almuerzo estudio cuenta pregunta cocina baile futuro deporte
+    comida bebida helado pescado vestido ensalada tostada químico físico matemáticas gato perro mundo hombre tarde noche
+  # Nouns with either gender, or whose gender is wrong in the form table.
+  two_genders: >-
+    mar radio capital cura policía guía orden frente corte cometa pendiente papa final margen azúcar arte internet
+    modelo piloto testigo miembro soldado bebé defensa coma cólera editorial terminal sartén rosa naranja violeta lente
+    juez jefe presidente cliente médico dj web tele pijama sauna maratón caza disco génesis escolta recluta vocal
+    interlingua amazonas pilar microondas hematoma acompañante anagrama avestruz bocata champaña comandante concejal
+    delta gobernante vodka zombi par manga enzima ex margarita rioja sirviente líder cría cercanías
+
+tables:
+  accented: { el: él, tu: tú, mi: mí, esta: está, estas: estás, mama: mamá, papa: papá, papas: papás, seria: sería, sabia: sabía,
+    tenia: tenía, anos: años, mas: más, ingles: inglés }
+  # Masculine and feminine singular, then masculine and feminine plural.
+  paradigm: { el: el la los las, uno: un una unos unas, al: al a_la a_los a_las, del: del de_la de_los de_las,
+    mío: mi mi mis mis, tuyo: tu tu tus tus, suyo: su su sus sus, alguno: algún alguna algunos algunas,
+    ninguno: ningún ninguna ningunos ningunas, buen: buen buena buenos buenas, bueno: buen buena buenos buenas,
+    mal: mal mala malos malas, malo: mal mala malos malas, gran: gran gran grandes grandes, todo: todo toda todos todas,
+    primer: primer primera primeros primeras, tercer: tercer tercera terceros terceras }
+  short_form: { bueno: buen, malo: mal, primero: primer, tercero: tercer, alguno: algún, ninguno: ningún, uno: un, grande: gran }
+  infinitive_link: { ir: a, aprender: a, empezar: a, comenzar: a, ayudar: a, enseñar: a, invitar: a, tener: que, acabar: de, tratar: de, terminar: de }
+  imperfect_of_ser: { fui: era, fue: era, fuiste: eras, fuimos: éramos, fueron: eran }
+  prepositional: { yo: mí, tú: ti, me: mí, te: ti }
+  with_pronoun: { mí: conmigo, mi: conmigo, yo: conmigo, me: conmigo, ti: contigo, tú: contigo, te: contigo, migo: conmigo, tigo: contigo }
+  subject_pronoun: { mí: yo, ti: tú, me: yo }
+  neuter: { esto: este, eso: ese }
+  irregular_first: { sabo: sé, teno: tengo, tieno: tengo, haco: hago, pono: pongo, salo: salgo, conoco: conozco, veno: vengo, vieno: vengo, deco: digo, dico: digo, trao: traigo, conduco: conduzco, traduco: traduzco, pareco: parezco }
+  stem_change: { quero: quiero, quere: quiere, queren: quieren, pode: puede, poden: pueden, dormo: duermo, dormes: duermes, dorme: duerme, dormen: duermen, prefero: prefiero, preferio: prefiero, preferes: prefieres, prefere: prefiere, entendo: entiendo, entende: entiende, pensa: piensa, pensan: piensan, empeza: empieza, empezan: empiezan, volvo: vuelvo, volve: vuelve, juga: juega, jugan: juegan, tene: tiene, tenen: tienen, cerra: cierra, cerran: cierran, dole: duele, dolen: duelen, costan: cuestan, recorda: recuerda, encontra: encuentra, pede: pide, repeto: repito, vene: viene, llove: llueve, quieremos: queremos, puedemos: podemos, tienemos: tenemos, duermimos: dormimos, juegamos: jugamos, piensamos: pensamos, prefierimos: preferimos, entiendemos: entendemos, vuelvemos: volvemos, empiezamos: empezamos, vienimos: venimos }
+  irregular_preterite: { tení: tuve, teniste: tuviste, tenió: tuvo, tenieron: tuvieron, hací: hice, haciste: hiciste, hació: hizo, hacieron: hicieron, hacimos: hicimos, andé: anduve, estaste: estuviste, estó: estuvo, estaron: estuvieron, podí: pude, podió: pudo, podieron: pudieron, poní: puse, ponió: puso, sabí: supe, sabió: supo, deció: dijo, decieron: dijeron, dijieron: dijeron, venió: vino, venieron: vinieron, traí: traje, querí: quise, conducí: conduje, dormió: durmió, pedió: pidió, morió: murió, leió: leyó }
+  irregular_participle: { hacido: hecho, escribido: escrito, abrido: abierto, ponido: puesto, rompido: roto, volvido: vuelto, decido: dicho, morido: muerto, veído: visto, vido: visto, descubrido: descubierto, resolvido: resuelto, devolvido: devuelto, cubrido: cubierto }
+  irregular_future: { teneré: tendré, tenerá: tendrá, teneremos: tendremos, tenería: tendría, haceré: haré, hacerá: hará, haceremos: haremos, hacería: haría, poderé: podré, poderá: podrá, podería: podría, saliré: saldré, salirá: saldrá, saliremos: saldremos, veniré: vendré, venirá: vendrá, deciré: diré, poneré: pondré, saberé: sabré, quereré: querré }
+  irregular_comparative: { bueno: mejor, buena: mejor, buenos: mejores, buenas: mejores, malo: peor, mala: peor, malos: peores, malas: peores }
+  sensation_amount: { hambre: mucha, sed: mucha, prisa: mucha, suerte: mucha, frío: mucho, calor: mucho, sueño: mucho, miedo: mucho, sol: mucho, viento: mucho }
+  greeting: { días: buenos, tardes: buenas, noches: buenas }
+  negative_word: { algo: nada, alguien: nadie }
+  invented_word: { problemo: problema, problemos: problemas, populación: población, attención: atención, ticketo: billete, realístico: realista, optimístico: optimista, turisto: turista, dentisto: dentista, estudianta: estudiante, estudianto: estudiante, inteligenta: inteligente, interesanta: interesante, importanta: importante, granda: grande, grando: grande, verda: verde, feliza: feliz, tranquil: tranquilo }
+  excited: { excitado: emocionado, excitada: emocionada, excitados: emocionados, excitadas: emocionadas }
