@@ -8,17 +8,19 @@ import (
 
 	"dilo.app/server/internal/content"
 	"dilo.app/server/internal/lemma"
+	"dilo.app/server/internal/term"
 	"dilo.app/server/test/testspeech"
 )
 
-func TestEveryBuiltInTermIsInTheRecognizerVocabulary(t *testing.T) {
+func TestFirstAlternativeOfEveryBuiltinTermIsInTheRecognizerVocabulary(t *testing.T) {
 	catalog, err := content.Load()
 	require.NoError(t, err)
 
 	for _, collection := range catalog.ListCollections() {
 		model := testspeech.LoadModel(t, collection.Lang)
 		for _, word := range collection.Words {
-			for _, token := range lemma.Tokenize(word.Term) {
+			alternative := term.ParseTerm(word.Lang, word.Term).Alternatives[0]
+			for _, token := range lemma.Tokenize(alternative.String()) {
 				assert.True(t, model.ContainsWord(token), "the %s model lacks %q of term %q", collection.Lang, token, word.Term)
 			}
 		}

@@ -20,10 +20,10 @@ var (
 	englishMilkID = uuid.MustParse("af60e8ba-73a9-5a73-ae8e-09efa9ea4c78")
 )
 
-func loadCatalog(t *testing.T) *Catalog {
-	t.Helper()
+func loadCatalog(tb testing.TB) *Catalog {
+	tb.Helper()
 	catalog, err := Load()
-	require.NoError(t, err)
+	require.NoError(tb, err)
 	return catalog
 }
 

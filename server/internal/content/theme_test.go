@@ -6,6 +6,7 @@ import (
 	"slices"
 	"strings"
 	"testing"
+	"time"
 	"unicode/utf8"
 
 	"github.com/stretchr/testify/assert"
@@ -15,14 +16,15 @@ import (
 	"dilo.app/server/internal/detection"
 	"dilo.app/server/internal/language"
 	"dilo.app/server/internal/lemma"
+	"dilo.app/server/internal/term"
 )
 
 var levels = []language.Level{"A1", "A2", "B1", "B2", "C1", "C2"}
 
-func listWords(t *testing.T) []Word {
-	t.Helper()
+func listWords(tb testing.TB) []Word {
+	tb.Helper()
 	var words []Word
-	for _, collection := range loadCatalog(t).ListCollections() {
+	for _, collection := range loadCatalog(tb).ListCollections() {
 		words = append(words, collection.Words...)
 	}
 	return words
@@ -188,26 +190,36 @@ func TestDefinitionsDoNotUseTheirTerm(t *testing.T) {
 	}
 }
 
-func TestSpanishNounsHaveAnArticle(t *testing.T) {
+func TestSpanishNounsOtherThanMonthsHaveAnArticle(t *testing.T) {
 	for _, word := range listWords(t) {
-		if word.Lang == language.Spanish {
-			assert.False(t, isOnlyPartOfSpeech(word, lemma.Noun), "%q has no article", word.Term)
+		if word.Lang != language.Spanish || isMonthName(word.Translations[language.English]) {
+			continue
+		}
+		for _, alternative := range term.ParseTerm(word.Lang, word.Term).Alternatives {
+			assert.False(t, isOnlyPartOfSpeech(alternative, lemma.Noun), "%q has no article", alternative)
 		}
 	}
 }
 
 func TestEnglishVerbsStartWithTo(t *testing.T) {
 	for _, word := range listWords(t) {
-		if word.Lang == language.Spanish && isOnlyPartOfSpeech(word, lemma.Verb) {
+		alternative := term.ParseTerm(word.Lang, word.Term).Alternatives[0]
+		// "hay" is a lemma of the form table, but not an infinitive.
+		if word.Lang == language.Spanish && alternative.Text != "hay" && isOnlyPartOfSpeech(alternative, lemma.Verb) {
 			assert.Regexp(t, "^to ", word.Translations[language.English])
 		}
 	}
 }
 
-// isOnlyPartOfSpeech reports whether the term is a single lemma whose every reading has partOfSpeech.
-func isOnlyPartOfSpeech(word Word, partOfSpeech lemma.PartOfSpeech) bool {
-	analyses := lemma.Analyze(word.Lang, word.Term)
+func isMonthName(text string) bool {
+	_, err := time.Parse("January", text)
+	return err == nil
+}
+
+// isOnlyPartOfSpeech reports whether the Spanish form is a single lemma whose every reading has partOfSpeech.
+func isOnlyPartOfSpeech(form term.Form, partOfSpeech lemma.PartOfSpeech) bool {
+	analyses := lemma.Analyze(language.Spanish, form.String())
 	return analyses != nil && !slices.ContainsFunc(analyses, func(analysis lemma.Analysis) bool {
-		return analysis.PartOfSpeech != partOfSpeech || analysis.Lemma != word.Term
+		return analysis.PartOfSpeech != partOfSpeech || analysis.Lemma != form.String()
 	})
 }

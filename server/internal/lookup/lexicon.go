@@ -3,6 +3,7 @@ package lookup
 import (
 	"embed"
 	"fmt"
+	"maps"
 	"strings"
 
 	"dilo.app/server/internal/content"
@@ -19,12 +20,12 @@ type lexicon map[language.Code]map[string][]sense
 
 func loadLexicon(catalog *content.Catalog) (lexicon, error) {
 	index := lexicon{language.English: {}, language.Spanish: {}}
-	if err := index.addFile("overrides"); err != nil {
+	if err := index.addFile("overrides", language.English); err != nil {
 		return nil, err
 	}
 	index.addCatalog(catalog)
 	for _, name := range []string{"function_words", "phrases", "adjectives", "nouns", "verbs"} {
-		if err := index.addFile(name); err != nil {
+		if err := index.addFile(name, language.English, language.Spanish); err != nil {
 			return nil, err
 		}
 	}
@@ -44,17 +45,28 @@ func (index lexicon) addSense(meaning sense, lang language.Code) {
 func (index lexicon) addCatalog(catalog *content.Catalog) {
 	for _, collection := range catalog.ListCollections() {
 		for _, word := range collection.Words {
-			for _, alternative := range term.ParseTerm(word.Lang, word.Term).Alternatives {
-				meaning := newSense(alternative.String(), word.Translations[pairedLanguages[word.Lang]], word.Lang)
-				meaning.translations, meaning.definition, meaning.example = word.Translations, word.Definition, word.Example
-				index.addSense(meaning, word.Lang)
-			}
+			index.addWord(word)
 		}
 	}
 }
 
-// addFile reads lines that hold English synonyms, a tab, and Spanish synonyms.
-func (index lexicon) addFile(name string) error {
+// addWord adds one sense for each pair of alternatives, so "juice" gives "el zumo" and "el jugo" as two translations.
+func (index lexicon) addWord(word content.Word) {
+	pairedLang := pairedLanguages[word.Lang]
+	pairedAlternatives := term.ParseTerm(pairedLang, word.Translations[pairedLang]).Alternatives
+	for _, alternative := range term.ParseTerm(word.Lang, word.Term).Alternatives {
+		for _, translation := range pairedAlternatives {
+			meaning := newSense(alternative.String(), translation.String(), word.Lang)
+			meaning.translations = maps.Clone(word.Translations)
+			meaning.translations[pairedLang] = translation.String()
+			meaning.definition, meaning.example = word.Definition, word.Example
+			index.addSense(meaning, word.Lang)
+		}
+	}
+}
+
+// addFile reads lines that hold English synonyms, a tab, and Spanish synonyms, and indexes their terms in langs.
+func (index lexicon) addFile(name string, langs ...language.Code) error {
 	data, err := lexiconFiles.ReadFile("lexicon/" + name + ".tsv")
 	if err != nil {
 		return fmt.Errorf("read lexicon %q: %w", name, err)
@@ -68,16 +80,21 @@ func (index lexicon) addFile(name string) error {
 		if len(columns) != 2 {
 			return fmt.Errorf("lexicon %q: line %q has %d columns, expected 2", name, line, len(columns))
 		}
-		index.addSynonyms(strings.Split(columns[0], "; "), strings.Split(columns[1], "; "))
+		synonyms := map[language.Code][]string{
+			language.English: strings.Split(columns[0], "; "),
+			language.Spanish: strings.Split(columns[1], "; "),
+		}
+		for _, lang := range langs {
+			index.addSynonyms(synonyms[lang], synonyms[pairedLanguages[lang]], lang)
+		}
 	}
 	return nil
 }
 
-func (index lexicon) addSynonyms(englishTerms, spanishTerms []string) {
-	for _, english := range englishTerms {
-		for _, spanish := range spanishTerms {
-			index.addSense(newSense(english, spanish, language.English), language.English)
-			index.addSense(newSense(spanish, english, language.Spanish), language.Spanish)
+func (index lexicon) addSynonyms(texts, translations []string, lang language.Code) {
+	for _, text := range texts {
+		for _, translation := range translations {
+			index.addSense(newSense(text, translation, lang), lang)
 		}
 	}
 }

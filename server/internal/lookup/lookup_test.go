@@ -46,6 +46,19 @@ func TestEverydaySenseRanksBeforeTheNarrowSenseOfATheme(t *testing.T) {
 	assert.NotContains(t, result.Example, "coffees")
 }
 
+func TestOverrideKeepsTheThemeSenseOfItsSpanishTerm(t *testing.T) {
+	result, _ := loadDictionary(t).LookUp("hablar", "es", "fr")
+
+	assert.Equal(t, "parler", result.Translation)
+}
+
+func TestRegionalVariantsAreSeparateTranslations(t *testing.T) {
+	result, _ := loadDictionary(t).LookUp("juice", "en", "es")
+
+	assert.Equal(t, "el zumo", result.Translation)
+	assert.Contains(t, result.OtherTranslations, "el jugo")
+}
+
 func TestNotationOfATermIsParsed(t *testing.T) {
 	assertTranslations(t, "en", map[string]string{"to give sth up": "rendirse", "zebra (n.)": "la cebra"})
 	assertTranslations(t, "es", map[string]string{"cansado/a": "tired", "el/la estudiante": "student", "rezar (por)": "to pray"})
@@ -113,11 +126,11 @@ func TestOtherTranslationsAreDistinctAndFew(t *testing.T) {
 func TestEnglishDefinitionHasThePartOfSpeechOfTheTranslation(t *testing.T) {
 	dictionary := loadDictionary(t)
 
-	noun, _ := dictionary.LookUp("a watch", "en", "es")
-	verb, _ := dictionary.LookUp("to watch", "en", "es")
+	noun, _ := dictionary.LookUp("a comb", "en", "es")
+	verb, _ := dictionary.LookUp("to comb", "en", "es")
 
-	assert.Equal(t, "a small portable timepiece", noun.Definition)
-	assert.Equal(t, "look attentively", verb.Definition)
+	assert.Equal(t, "a flat device with narrow pointed teeth on one edge; disentangles or arranges hair", noun.Definition)
+	assert.Equal(t, "straighten with a comb", verb.Definition)
 }
 
 func TestWordWithoutATranslationStillHasItsDefinition(t *testing.T) {

@@ -9,6 +9,7 @@ scene: airport
 entries:
   - key: passport
     level: A1
+    picture: passport-control
     en:
       term: passport
       example: Here is my passport.
@@ -20,6 +21,7 @@ entries:
     translations: { fr: le passeport, de: der Reisepass, it: il passaporto, pt: o passaporte }
   - key: suitcase
     level: A1
+    picture: luggage
     en:
       term: suitcase
       example: My suitcase is very heavy.
@@ -31,8 +33,9 @@ entries:
     translations: { fr: la valise, de: der Koffer, it: la valigia, pt: a mala }
   - key: plane
     level: A1
+    picture: airplane
     en:
-      term: plane
+      term: plane / airplane
       example: The plane leaves at nine.
       definition: a vehicle with wings that flies
     es:
@@ -42,12 +45,13 @@ entries:
     translations: { fr: l'avion, de: das Flugzeug, it: l'aereo, pt: o avião }
   - key: ticket
     level: A1
+    picture: ticket
     en:
       term: ticket
       example: I have a ticket to Madrid.
       definition: a paper that shows you have paid to travel
     es:
-      term: el billete
+      term: el billete / el boleto
       example: Tengo un billete para Madrid.
       definition: papel que demuestra que has pagado un viaje
     translations: { fr: le billet, de: das Ticket, it: il biglietto, pt: a passagem }
@@ -80,12 +84,13 @@ entries:
       example: I have my boarding pass on my phone.
       definition: the card that you show to get on a plane
     es:
-      term: la tarjeta de embarque
+      term: la tarjeta de embarque / el pase de abordar
       example: Tengo la tarjeta de embarque en el móvil.
       definition: documento que se enseña para subir al avión
     translations: { fr: la carte d'embarquement, de: die Bordkarte, it: la carta d'imbarco, pt: o cartão de embarque }
   - key: luggage
     level: A2
+    picture: baggage-claim
     en:
       term: luggage
       example: Where can I pick up my luggage?
@@ -108,6 +113,7 @@ entries:
     translations: { fr: le vol, de: der Flug, it: il volo, pt: o voo }
   - key: seat
     level: A2
+    picture: seat
     en:
       term: seat
       example: Excuse me, I think this is my seat.
@@ -121,7 +127,7 @@ entries:
     level: A2
     en:
       term: gate
-      example: The flight leaves from gate twelve.
+      example: Where is gate twelve?
       definition: the exit where passengers get on a plane
     es:
       term: la puerta de embarque
@@ -141,6 +147,7 @@ entries:
     translations: { fr: le retard, de: die Verspätung, it: il ritardo, pt: o atraso }
   - key: arrival
     level: A2
+    picture: airplane-arrival
     en:
       term: arrival
       example: What is the arrival time?
@@ -152,9 +159,10 @@ entries:
     translations: { fr: l'arrivée, de: die Ankunft, it: l'arrivo, pt: a chegada }
   - key: departure
     level: A2
+    picture: airplane-departure
     en:
       term: departure
-      example: Be there two hours before departure.
+      example: Arrive two hours before departure.
       definition: the moment when you leave a place
     es:
       term: la salida
@@ -190,12 +198,13 @@ entries:
       example: I need to check in two bags.
       definition: to show your ticket and hand over your bags before a flight
     es:
-      term: facturar
+      term: facturar / documentar
       example: Necesito facturar dos maletas.
       definition: entregar las maletas en el mostrador antes de un vuelo
     translations: { fr: enregistrer, de: einchecken, it: fare il check-in, pt: despachar }
   - key: take_off
     level: B1
+    picture: airplane-departure
     en:
       term: to take off
       example: We will take off in ten minutes.
@@ -207,20 +216,22 @@ entries:
     translations: { fr: décoller, de: abheben, it: decollare, pt: decolar }
   - key: land
     level: B1
+    picture: airplane-arrival
     en:
       term: to land
       example: What time do we land in Lima?
       definition: to come down to the ground after flying
     es:
       term: aterrizar
-      example: ¿A qué hora vamos a aterrizar en Lima?
+      example: ¿A qué hora aterrizamos en Lima?
       definition: bajar hasta el suelo después de volar
     translations: { fr: atterrir, de: landen, it: atterrare, pt: pousar }
   - key: customs
     level: B1
+    picture: customs
     en:
       term: customs
-      example: It took an hour to get through customs.
+      example: It took us an hour to get through customs.
       definition: the place where officers check goods entering a country
     es:
       term: la aduana
@@ -275,7 +286,7 @@ entries:
     level: B2
     en:
       term: crew
-      example: The crew was very helpful.
+      example: The crew was very attentive.
       definition: the people who work on a plane or ship
     es:
       term: la tripulación

@@ -8,6 +8,7 @@ position: 10
 entries:
   - key: hello
     level: A1
+    picture: waving-hand
     en:
       term: hello
       example: Hello, I'm Ana.
@@ -52,6 +53,7 @@ entries:
     translations: { fr: merci, de: danke, it: grazie, pt: obrigado }
   - key: "yes"
     level: A1
+    picture: check-mark-button
     en:
       term: "yes"
       example: Yes, I am a student.
@@ -74,6 +76,7 @@ entries:
     translations: { fr: je suis désolé, de: es tut mir leid, it: mi dispiace, pt: sinto muito }
   - key: good_morning
     level: A1
+    picture: sunrise
     en:
       term: good morning
       example: Good morning! How are you?
@@ -85,6 +88,7 @@ entries:
     translations: { fr: bonjour, de: guten Morgen, it: buongiorno, pt: bom dia }
   - key: name
     level: A1
+    picture: name-badge
     en:
       term: name
       example: My name is Pablo.
@@ -124,11 +128,12 @@ entries:
       definition: a period of twenty-four hours
     es:
       term: el día
-      example: Hace un día muy bonito.
+      example: Es un día precioso.
       definition: periodo de veinticuatro horas
     translations: { fr: le jour, de: der Tag, it: il giorno, pt: o dia }
   - key: night
     level: A1
+    picture: night-with-stars
     en:
       term: night
       example: I read at night.
@@ -151,6 +156,7 @@ entries:
     translations: { fr: la semaine, de: die Woche, it: la settimana, pt: a semana }
   - key: here
     level: A1
+    picture: round-pushpin
     en:
       term: here
       example: I live here.
@@ -190,7 +196,7 @@ entries:
       definition: every time
     es:
       term: siempre
-      example: Siempre voy a clase a pie.
+      example: Siempre voy a la escuela a pie.
       definition: todas las veces
     translations: { fr: toujours, de: immer, it: sempre, pt: sempre }
   - key: big
@@ -217,6 +223,7 @@ entries:
     translations: { fr: petit, de: klein, it: piccolo, pt: pequeno }
   - key: good
     level: A1
+    picture: thumbs-up
     en:
       term: good
       example: This book is very good.
@@ -239,9 +246,10 @@ entries:
     translations: { fr: nouveau, de: neu, it: nuovo, pt: novo }
   - key: speak
     level: A1
+    picture: speaking-head
     en:
       term: to speak
-      example: Can you speak slowly?
+      example: Can you speak more slowly?
       definition: to say words
     es:
       term: hablar
@@ -252,11 +260,11 @@ entries:
     level: A1
     en:
       term: to understand
-      example: I don't understand the question.
+      example: I don't quite understand the question.
       definition: to know what something means
     es:
       term: entender
-      example: Quiero entender la pregunta.
+      example: No entiendo bien la pregunta.
       definition: saber qué significa algo
     translations: { fr: comprendre, de: verstehen, it: capire, pt: entender }
   - key: have
@@ -267,7 +275,7 @@ entries:
       definition: to own or hold something
     es:
       term: tener
-      example: Es bueno tener amigos.
+      example: Tengo dos libros.
       definition: ser dueño de algo
     translations: { fr: avoir, de: haben, it: avere, pt: ter }
   - key: want
@@ -283,17 +291,19 @@ entries:
     translations: { fr: vouloir, de: wollen, it: volere, pt: querer }
   - key: eat
     level: A1
+    picture: fork-and-knife-with-plate
     en:
       term: to eat
       example: We eat at two o'clock.
       definition: to put food in your mouth and swallow it
     es:
       term: comer
-      example: Vamos a comer a las dos.
+      example: Comemos a las dos.
       definition: tomar alimentos
     translations: { fr: manger, de: essen, it: mangiare, pt: comer }
   - key: drink
     level: A1
+    picture: cup-with-straw
     en:
       term: to drink
       example: What do you want to drink?
@@ -305,6 +315,7 @@ entries:
     translations: { fr: boire, de: trinken, it: bere, pt: beber }
   - key: read
     level: A1
+    picture: open-book
     en:
       term: to read
       example: I like to read in bed.
@@ -316,6 +327,7 @@ entries:
     translations: { fr: lire, de: lesen, it: leggere, pt: ler }
   - key: write
     level: A1
+    picture: writing-hand
     en:
       term: to write
       example: Can you write your name here?

@@ -9,9 +9,10 @@ scene: cafe
 entries:
   - key: coffee
     level: A1
+    picture: hot-beverage
     en:
       term: coffee
-      example: This coffee is very hot.
+      example: The coffee is very hot.
       definition: a hot, dark drink made from roasted beans
     es:
       term: el café
@@ -34,7 +35,7 @@ entries:
     level: A1
     en:
       term: sugar
-      example: Do you take sugar?
+      example: Can you pass me the sugar?
       definition: small white or brown crystals that make things sweet
     es:
       term: el azúcar
@@ -43,6 +44,7 @@ entries:
     translations: { fr: le sucre, de: der Zucker, it: lo zucchero, pt: o açúcar }
   - key: tea
     level: A1
+    picture: teacup-without-handle
     en:
       term: tea
       example: I drink green tea every morning.
@@ -54,6 +56,7 @@ entries:
     translations: { fr: le thé, de: der Tee, it: il tè, pt: o chá }
   - key: water
     level: A1
+    picture: droplet
     en:
       term: water
       example: A glass of water, please.
@@ -65,13 +68,14 @@ entries:
     translations: { fr: l'eau, de: das Wasser, it: l'acqua, pt: a água }
   - key: juice
     level: A1
+    picture: beverage-box
     en:
       term: juice
-      example: The orange juice is fresh.
+      example: The orange juice is freshly squeezed.
       definition: a drink pressed from fruit
     es:
-      term: el zumo
-      example: El zumo de naranja es natural.
+      term: el zumo / el jugo
+      example: El zumo de naranja está recién exprimido.
       definition: bebida que se saca de la fruta
     translations: { fr: le jus, de: der Saft, it: il succo, pt: o suco }
   - key: table
@@ -109,17 +113,19 @@ entries:
     translations: { fr: la tasse, de: die Tasse, it: la tazza, pt: a xícara }
   - key: sandwich
     level: A1
+    picture: sandwich
     en:
       term: sandwich
-      example: I'll have a cheese sandwich.
+      example: I want a cheese sandwich.
       definition: two pieces of bread with food between them
     es:
-      term: el bocadillo
+      term: el bocadillo / el sándwich
       example: Quiero un bocadillo de queso.
       definition: pan abierto por la mitad con comida dentro
     translations: { fr: le sandwich, de: das Sandwich, it: il panino, pt: o sanduíche }
   - key: cake
     level: A1
+    picture: shortcake
     en:
       term: cake
       example: The chocolate cake looks good.
@@ -142,9 +148,10 @@ entries:
     translations: { fr: je voudrais, de: ich hätte gern, it: vorrei, pt: eu gostaria }
   - key: bill
     level: A2
+    picture: receipt
     en:
       term: bill
-      example: Can we have the bill, please?
+      example: Can you bring us the bill, please?
       definition: the paper that shows how much you must pay
     es:
       term: la cuenta
@@ -153,6 +160,7 @@ entries:
     translations: { fr: l'addition, de: die Rechnung, it: il conto, pt: a conta }
   - key: to_go
     level: A2
+    picture: takeout-box
     en:
       term: to go
       example: Two coffees to go, please.
@@ -177,10 +185,10 @@ entries:
     level: A2
     en:
       term: menu
-      example: Could I see the menu?
+      example: Can I see the menu?
       definition: the list of dishes and drinks in a restaurant
     es:
-      term: la carta
+      term: la carta / el menú
       example: ¿Puedo ver la carta?
       definition: lista de platos y bebidas de un restaurante
     translations: { fr: la carte, de: die Speisekarte, it: il menù, pt: o cardápio }
@@ -191,7 +199,7 @@ entries:
       example: The waiter brought our drinks.
       definition: a man who serves customers in a restaurant
     es:
-      term: el camarero
+      term: el camarero / el mesero
       example: El camarero nos trajo las bebidas.
       definition: hombre que sirve a los clientes en un bar o restaurante
     translations: { fr: le serveur, de: der Kellner, it: il cameriere, pt: o garçom }
@@ -203,11 +211,12 @@ entries:
       definition: to ask for food or drink in a restaurant
     es:
       term: pedir
-      example: ¿Ya saben qué van a pedir?
+      example: ¿Están listos para pedir?
       definition: decir qué quieres comer o beber en un restaurante
     translations: { fr: commander, de: bestellen, it: ordinare, pt: pedir }
   - key: dessert
     level: A2
+    picture: custard
     en:
       term: dessert
       example: What is there for dessert?
@@ -219,6 +228,7 @@ entries:
     translations: { fr: le dessert, de: der Nachtisch, it: il dolce, pt: a sobremesa }
   - key: ice
     level: A2
+    picture: ice
     en:
       term: ice
       example: A lemonade with no ice, please.
@@ -230,6 +240,7 @@ entries:
     translations: { fr: les glaçons, de: das Eis, it: il ghiaccio, pt: o gelo }
   - key: delicious
     level: A2
+    picture: face-savoring-food
     en:
       term: delicious
       example: The fish was delicious.
@@ -247,7 +258,7 @@ entries:
       definition: to say that something is a good choice
     es:
       term: recomendar
-      example: ¿Qué plato me puede recomendar?
+      example: ¿Qué plato recomienda?
       definition: decir que algo es una buena elección
     translations: { fr: recommander, de: empfehlen, it: consigliare, pt: recomendar }
   - key: main_course
@@ -320,7 +331,7 @@ entries:
     level: C1
     en:
       term: to savor
-      example: Take your time and savor every bite.
+      example: I like to savor every bite.
       definition: to enjoy food or drink slowly
     es:
       term: saborear

@@ -20,6 +20,7 @@ entries:
     translations: { fr: la rue, de: die Straße, it: la strada, pt: a rua }
   - key: city
     level: A1
+    picture: cityscape
     en:
       term: city
       example: Bogotá is a big city.
@@ -31,6 +32,7 @@ entries:
     translations: { fr: la ville, de: die Stadt, it: la città, pt: a cidade }
   - key: bus
     level: A1
+    picture: bus
     en:
       term: bus
       example: I go to work by bus.
@@ -42,6 +44,7 @@ entries:
     translations: { fr: le bus, de: der Bus, it: l'autobus, pt: o ônibus }
   - key: train
     level: A1
+    picture: train
     en:
       term: train
       example: The train arrives at six.
@@ -53,12 +56,13 @@ entries:
     translations: { fr: le train, de: der Zug, it: il treno, pt: o trem }
   - key: car
     level: A1
+    picture: automobile
     en:
       term: car
       example: My car is red.
       definition: a vehicle with four wheels for a few people
     es:
-      term: el coche
+      term: el coche / el carro / el auto
       example: Mi coche es rojo.
       definition: vehículo de cuatro ruedas para pocas personas
     translations: { fr: la voiture, de: das Auto, it: la macchina, pt: o carro }
@@ -75,6 +79,7 @@ entries:
     translations: { fr: le parc, de: der Park, it: il parco, pt: o parque }
   - key: school
     level: A1
+    picture: school
     en:
       term: school
       example: The school is near my house.
@@ -88,11 +93,11 @@ entries:
     level: A2
     en:
       term: square
-      example: Let's meet in the main square.
+      example: See you in the main square.
       definition: an open public space with buildings around it
     es:
       term: la plaza
-      example: Quedamos en la plaza mayor.
+      example: Nos vemos en la plaza mayor.
       definition: espacio público y amplio rodeado de edificios
     translations: { fr: la place, de: der Platz, it: la piazza, pt: a praça }
   - key: corner
@@ -108,6 +113,7 @@ entries:
     translations: { fr: le coin, de: die Ecke, it: l'angolo, pt: a esquina }
   - key: bridge
     level: A2
+    picture: bridge-at-night
     en:
       term: bridge
       example: The old bridge is made of stone.
@@ -119,6 +125,7 @@ entries:
     translations: { fr: le pont, de: die Brücke, it: il ponte, pt: a ponte }
   - key: left
     level: A2
+    picture: left-arrow
     en:
       term: left
       example: Take the first street on the left.
@@ -130,6 +137,7 @@ entries:
     translations: { fr: la gauche, de: links, it: la sinistra, pt: a esquerda }
   - key: right
     level: A2
+    picture: right-arrow
     en:
       term: right
       example: The bank is on the right.
@@ -152,6 +160,7 @@ entries:
     translations: { fr: traverser, de: überqueren, it: attraversare, pt: atravessar }
   - key: library
     level: A2
+    picture: books
     en:
       term: library
       example: I study at the library.
@@ -163,6 +172,7 @@ entries:
     translations: { fr: la bibliothèque, de: die Bibliothek, it: la biblioteca, pt: a biblioteca }
   - key: subway
     level: A2
+    picture: metro
     en:
       term: subway
       example: The subway is faster than the bus.
@@ -201,7 +211,7 @@ entries:
       example: Don't ride your bike on the sidewalk.
       definition: the path for people beside a street
     es:
-      term: la acera
+      term: la acera / la banqueta / la vereda
       example: No vayas en bici por la acera.
       definition: parte de la calle por donde se camina
     translations: { fr: le trottoir, de: der Gehweg, it: il marciapiede, pt: a calçada }
@@ -212,7 +222,7 @@ entries:
       example: We spent an hour in a traffic jam.
       definition: a long line of vehicles that can hardly move
     es:
-      term: el atasco
+      term: el atasco / el embotellamiento
       example: Pasamos una hora en un atasco.
       definition: fila de vehículos que apenas pueden avanzar
     translations: { fr: l'embouteillage, de: der Stau, it: l'ingorgo, pt: o engarrafamento }
@@ -223,8 +233,8 @@ entries:
       example: You can get the permit at city hall.
       definition: the building of a town's government
     es:
-      term: el ayuntamiento
-      example: El permiso se pide en el ayuntamiento.
+      term: el ayuntamiento / la municipalidad
+      example: Puedes conseguir el permiso en el ayuntamiento.
       definition: edificio del gobierno de una población
     translations: { fr: la mairie, de: das Rathaus, it: il municipio, pt: a prefeitura }
   - key: platform
@@ -240,9 +250,10 @@ entries:
     translations: { fr: le quai, de: der Bahnsteig, it: il binario, pt: a plataforma }
   - key: pedestrian
     level: B2
+    picture: person-walking
     en:
       term: pedestrian
-      example: The driver stopped for a pedestrian.
+      example: The driver yielded to a pedestrian.
       definition: a person who is walking in a street
     es:
       term: el peatón

@@ -9,6 +9,7 @@ scene: doctor
 entries:
   - key: doctor
     level: A1
+    picture: health-worker
     en:
       term: doctor
       example: I need to see a doctor.
@@ -31,6 +32,7 @@ entries:
     translations: { fr: la tête, de: der Kopf, it: la testa, pt: a cabeça }
   - key: sick
     level: A1
+    picture: face-with-thermometer
     en:
       term: sick
       example: My son is sick today.
@@ -42,6 +44,7 @@ entries:
     translations: { fr: malade, de: krank, it: malato, pt: doente }
   - key: arm
     level: A1
+    picture: flexed-biceps
     en:
       term: arm
       example: I can't move my arm.
@@ -53,6 +56,7 @@ entries:
     translations: { fr: le bras, de: der Arm, it: il braccio, pt: o braço }
   - key: leg
     level: A1
+    picture: leg
     en:
       term: leg
       example: I broke my leg last year.
@@ -75,6 +79,7 @@ entries:
     translations: { fr: la douleur, de: der Schmerz, it: il dolore, pt: a dor }
   - key: fever
     level: A2
+    picture: thermometer
     en:
       term: fever
       example: I have had a fever since Monday.
@@ -141,6 +146,7 @@ entries:
     translations: { fr: le rendez-vous, de: der Termin, it: l'appuntamento, pt: a consulta }
   - key: pill
     level: A2
+    picture: pill
     en:
       term: pill
       example: Take one pill every eight hours.
@@ -185,6 +191,7 @@ entries:
     translations: { fr: l'ordonnance, de: das Rezept, it: la ricetta medica, pt: a receita médica }
   - key: allergy
     level: B1
+    picture: sneezing-face
     en:
       term: allergy
       example: I have an allergy to nuts.
@@ -207,6 +214,7 @@ entries:
     translations: { fr: la grippe, de: die Grippe, it: l'influenza, pt: a gripe }
   - key: dizzy
     level: B1
+    picture: face-with-spiral-eyes
     en:
       term: dizzy
       example: I feel dizzy when I stand up.

@@ -20,6 +20,7 @@ entries:
     translations: { fr: la famille, de: die Familie, it: la famiglia, pt: a família }
   - key: mother
     level: A1
+    picture: woman-feeding-baby
     en:
       term: mother
       example: My mother is a teacher.
@@ -31,6 +32,7 @@ entries:
     translations: { fr: la mère, de: die Mutter, it: la madre, pt: a mãe }
   - key: father
     level: A1
+    picture: man-feeding-baby
     en:
       term: father
       example: My father cooks very well.
@@ -86,6 +88,7 @@ entries:
     translations: { fr: la fille, de: die Tochter, it: la figlia, pt: a filha }
   - key: grandmother
     level: A1
+    picture: old-woman
     en:
       term: grandmother
       example: My grandmother is eighty.
@@ -97,6 +100,7 @@ entries:
     translations: { fr: la grand-mère, de: die Großmutter, it: la nonna, pt: a avó }
   - key: grandfather
     level: A1
+    picture: old-man
     en:
       term: grandfather
       example: My grandfather lives with us.
@@ -113,7 +117,7 @@ entries:
       example: Her husband is from Chile.
       definition: the man that someone is married to
     es:
-      term: el marido
+      term: el marido / el esposo
       example: Su marido es de Chile.
       definition: hombre con el que alguien está casado
     translations: { fr: le mari, de: der Ehemann, it: il marito, pt: o marido }
@@ -163,6 +167,7 @@ entries:
     translations: { fr: le cousin, de: der Cousin, it: il cugino, pt: o primo }
   - key: baby
     level: A1
+    picture: baby
     en:
       term: baby
       example: The baby is sleeping.
@@ -174,6 +179,7 @@ entries:
     translations: { fr: le bébé, de: das Baby, it: il neonato, pt: o bebê }
   - key: boy
     level: A1
+    picture: boy
     en:
       term: boy
       example: The boy has a red ball.
@@ -185,6 +191,7 @@ entries:
     translations: { fr: le garçon, de: der Junge, it: il bambino, pt: o menino }
   - key: girl
     level: A1
+    picture: girl
     en:
       term: girl
       example: The girl is six years old.
@@ -196,6 +203,7 @@ entries:
     translations: { fr: la petite fille, de: das Mädchen, it: la bambina, pt: a menina }
   - key: man
     level: A1
+    picture: man
     en:
       term: man
       example: Who is that man?
@@ -207,6 +215,7 @@ entries:
     translations: { fr: l'homme, de: der Mann, it: l'uomo, pt: o homem }
   - key: woman
     level: A1
+    picture: woman
     en:
       term: woman
       example: That woman is my teacher.
@@ -229,6 +238,7 @@ entries:
     translations: { fr: l'ami, de: der Freund, it: l'amico, pt: o amigo }
   - key: dog
     level: A1
+    picture: dog
     en:
       term: dog
       example: Our dog is very friendly.
@@ -240,6 +250,7 @@ entries:
     translations: { fr: le chien, de: der Hund, it: il cane, pt: o cachorro }
   - key: cat
     level: A1
+    picture: cat
     en:
       term: cat
       example: The cat is on the sofa.
@@ -251,6 +262,7 @@ entries:
     translations: { fr: le chat, de: die Katze, it: il gatto, pt: o gato }
   - key: birthday
     level: A1
+    picture: birthday-cake
     en:
       term: birthday
       example: My birthday is in May.
@@ -301,11 +313,12 @@ entries:
       definition: to have your home in a place
     es:
       term: vivir
-      example: Me gusta vivir en un pueblo.
+      example: Vivimos en un pueblo pequeño.
       definition: tener tu casa en un lugar
     translations: { fr: vivre, de: leben, it: vivere, pt: viver }
   - key: love
     level: A1
+    picture: red-heart
     en:
       term: to love
       example: I love my children.
@@ -323,7 +336,7 @@ entries:
       definition: to have fun with toys or games
     es:
       term: jugar
-      example: Los niños van a jugar al parque.
+      example: Los niños juegan en el parque.
       definition: divertirse con juguetes o con un deporte
     translations: { fr: jouer, de: spielen, it: giocare, pt: brincar }
   - key: together

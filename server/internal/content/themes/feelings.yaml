@@ -8,6 +8,7 @@ position: 10
 entries:
   - key: happy
     level: A1
+    picture: grinning-face-with-smiling-eyes
     en:
       term: happy
       example: I am very happy here.
@@ -19,6 +20,7 @@ entries:
     translations: { fr: heureux, de: glücklich, it: felice, pt: feliz }
   - key: sad
     level: A1
+    picture: frowning-face
     en:
       term: sad
       example: Why are you sad?
@@ -30,6 +32,7 @@ entries:
     translations: { fr: triste, de: traurig, it: triste, pt: triste }
   - key: tired
     level: A1
+    picture: yawning-face
     en:
       term: tired
       example: I am tired after work.
@@ -41,17 +44,19 @@ entries:
     translations: { fr: fatigué, de: müde, it: stanco, pt: cansado }
   - key: angry
     level: A2
+    picture: angry-face
     en:
       term: angry
       example: Are you angry with me?
       definition: very annoyed with someone
     es:
-      term: enfadado
+      term: enfadado / enojado
       example: ¿Estás enfadado conmigo?
       definition: muy molesto con alguien
     translations: { fr: fâché, de: wütend, it: arrabbiato, pt: zangado }
   - key: fear
     level: A2
+    picture: fearful-face
     en:
       term: fear
       example: I have a fear of heights.
@@ -74,6 +79,7 @@ entries:
     translations: { fr: gentil, de: freundlich, it: gentile, pt: gentil }
   - key: laugh
     level: A2
+    picture: face-with-tears-of-joy
     en:
       term: to laugh
       example: You always make me laugh.
@@ -85,6 +91,7 @@ entries:
     translations: { fr: rire, de: lachen, it: ridere, pt: rir }
   - key: cry
     level: A2
+    picture: loudly-crying-face
     en:
       term: to cry
       example: That movie made me cry.
@@ -118,6 +125,7 @@ entries:
     translations: { fr: timide, de: schüchtern, it: timido, pt: tímido }
   - key: worried
     level: B1
+    picture: worried-face
     en:
       term: worried
       example: I'm worried about the exam.
@@ -151,9 +159,10 @@ entries:
     translations: { fr: faire confiance, de: vertrauen, it: fidarsi, pt: confiar }
   - key: relief
     level: B2
+    picture: relieved-face
     en:
       term: relief
-      example: What a relief to hear that you're safe!
+      example: What a relief to know that you're all right!
       definition: the good feeling when a worry ends
     es:
       term: el alivio
@@ -162,6 +171,7 @@ entries:
     translations: { fr: le soulagement, de: die Erleichterung, it: il sollievo, pt: o alívio }
   - key: disappointed
     level: B2
+    picture: disappointed-face
     en:
       term: disappointed
       example: I was disappointed with the result.
@@ -261,6 +271,7 @@ entries:
     translations: { fr: réticent, de: abgeneigt, it: riluttante, pt: relutante }
   - key: bewildered
     level: C1
+    picture: confused-face
     en:
       term: bewildered
       example: Her reply left me bewildered.

@@ -8,9 +8,10 @@ position: 20
 entries:
   - key: bread
     level: A1
+    picture: bread
     en:
       term: bread
-      example: I buy fresh bread every day.
+      example: I buy bread every day.
       definition: a basic food baked from flour and water
     es:
       term: el pan
@@ -19,6 +20,7 @@ entries:
     translations: { fr: le pain, de: das Brot, it: il pane, pt: o pão }
   - key: cheese
     level: A1
+    picture: cheese-wedge
     en:
       term: cheese
       example: This cheese is from France.
@@ -30,6 +32,7 @@ entries:
     translations: { fr: le fromage, de: der Käse, it: il formaggio, pt: o queijo }
   - key: egg
     level: A1
+    picture: egg
     en:
       term: egg
       example: I eat an egg for breakfast.
@@ -41,6 +44,7 @@ entries:
     translations: { fr: l'œuf, de: das Ei, it: l'uovo, pt: o ovo }
   - key: apple
     level: A1
+    picture: red-apple
     en:
       term: apple
       example: This apple is very sweet.
@@ -52,9 +56,10 @@ entries:
     translations: { fr: la pomme, de: der Apfel, it: la mela, pt: a maçã }
   - key: chicken
     level: A1
+    picture: poultry-leg
     en:
       term: chicken
-      example: We are having chicken for dinner.
+      example: Today we are having chicken for dinner.
       definition: the meat of the most common farm bird
     es:
       term: el pollo
@@ -63,6 +68,7 @@ entries:
     translations: { fr: le poulet, de: das Hähnchen, it: il pollo, pt: o frango }
   - key: fish
     level: A1
+    picture: fish
     en:
       term: fish
       example: I eat fish twice a week.
@@ -74,6 +80,7 @@ entries:
     translations: { fr: le poisson, de: der Fisch, it: il pesce, pt: o peixe }
   - key: rice
     level: A1
+    picture: cooked-rice
     en:
       term: rice
       example: The rice is ready.
@@ -85,6 +92,7 @@ entries:
     translations: { fr: le riz, de: der Reis, it: il riso, pt: o arroz }
   - key: meat
     level: A1
+    picture: cut-of-meat
     en:
       term: meat
       example: I don't eat meat.
@@ -96,6 +104,7 @@ entries:
     translations: { fr: la viande, de: das Fleisch, it: la carne, pt: a carne }
   - key: vegetables
     level: A2
+    picture: broccoli
     en:
       term: vegetables
       example: Wash the vegetables first.
@@ -107,6 +116,7 @@ entries:
     translations: { fr: les légumes, de: das Gemüse, it: le verdure, pt: os legumes }
   - key: onion
     level: A2
+    picture: onion
     en:
       term: onion
       example: Cut the onion into small pieces.
@@ -118,6 +128,7 @@ entries:
     translations: { fr: l'oignon, de: die Zwiebel, it: la cipolla, pt: a cebola }
   - key: salt
     level: A2
+    picture: salt
     en:
       term: salt
       example: The soup needs more salt.
@@ -140,9 +151,10 @@ entries:
     translations: { fr: l'huile, de: das Öl, it: l'olio, pt: o óleo }
   - key: knife
     level: A2
+    picture: kitchen-knife
     en:
       term: knife
-      example: This knife is very sharp.
+      example: This knife cuts very well.
       definition: a tool with a blade for cutting
     es:
       term: el cuchillo
@@ -151,6 +163,7 @@ entries:
     translations: { fr: le couteau, de: das Messer, it: il coltello, pt: a faca }
   - key: spoon
     level: A2
+    picture: spoon
     en:
       term: spoon
       example: I need a spoon for the soup.
@@ -162,6 +175,7 @@ entries:
     translations: { fr: la cuillère, de: der Löffel, it: il cucchiaio, pt: a colher }
   - key: cook
     level: A2
+    picture: cook
     en:
       term: to cook
       example: I love to cook for my friends.
@@ -195,6 +209,7 @@ entries:
     translations: { fr: le four, de: der Backofen, it: il forno, pt: o forno }
   - key: frying_pan
     level: B1
+    picture: cooking
     en:
       term: frying pan
       example: Heat the butter in a frying pan.
@@ -212,11 +227,12 @@ entries:
       definition: to become so hot that bubbles form
     es:
       term: hervir
-      example: Pon el agua a hervir.
+      example: Espera a que hierva el agua.
       definition: calentarse un líquido hasta hacer burbujas
     translations: { fr: bouillir, de: sieden, it: bollire, pt: ferver }
   - key: spicy
     level: B1
+    picture: hot-pepper
     en:
       term: spicy
       example: This sauce is too spicy for me.
@@ -239,6 +255,7 @@ entries:
     translations: { fr: la farine, de: das Mehl, it: la farina, pt: a farinha }
   - key: garlic
     level: B1
+    picture: garlic
     en:
       term: garlic
       example: Add two cloves of garlic.
@@ -300,7 +317,7 @@ entries:
       definition: to add salt, herbs or spices to food
     es:
       term: sazonar
-      example: Conviene sazonar la carne antes de dorarla.
+      example: Recuerda sazonar la carne antes de dorarla.
       definition: añadir sal, hierbas o especias a la comida
     translations: { fr: assaisonner, de: würzen, it: condire, pt: temperar }
   - key: bland
@@ -333,6 +350,6 @@ entries:
       definition: the habit of eating far more than you need
     es:
       term: la gula
-      example: Repitió por tercera vez por pura gula.
+      example: La tercera ración fue pura gula.
       definition: apetito desmedido por comer y beber
     translations: { fr: la gloutonnerie, de: die Völlerei, it: l'ingordigia, pt: a gula }

@@ -9,6 +9,7 @@ scene: renting
 entries:
   - key: house
     level: A1
+    picture: house
     en:
       term: house
       example: Our house has three bedrooms.
@@ -42,6 +43,7 @@ entries:
     translations: { fr: la salle de bains, de: das Badezimmer, it: il bagno, pt: o banheiro }
   - key: bed
     level: A1
+    picture: bed
     en:
       term: bed
       example: I make my bed every morning.
@@ -53,6 +55,7 @@ entries:
     translations: { fr: le lit, de: das Bett, it: il letto, pt: a cama }
   - key: door
     level: A1
+    picture: door
     en:
       term: door
       example: Close the door, please.
@@ -64,6 +67,7 @@ entries:
     translations: { fr: la porte, de: die Tür, it: la porta, pt: a porta }
   - key: window
     level: A1
+    picture: window
     en:
       term: window
       example: Can I open the window?
@@ -75,6 +79,7 @@ entries:
     translations: { fr: la fenêtre, de: das Fenster, it: la finestra, pt: a janela }
   - key: chair
     level: A1
+    picture: chair
     en:
       term: chair
       example: We need one more chair.
@@ -102,18 +107,19 @@ entries:
       example: My bedroom gets a lot of light.
       definition: the room where you sleep
     es:
-      term: el dormitorio
+      term: el dormitorio / la recámara
       example: Mi dormitorio tiene mucha luz.
       definition: cuarto donde se duerme
     translations: { fr: la chambre, de: das Schlafzimmer, it: la camera da letto, pt: o quarto }
   - key: living_room
     level: A2
+    picture: couch-and-lamp
     en:
       term: living room
       example: We watch TV in the living room.
       definition: the part of a home where people sit and relax
     es:
-      term: el salón
+      term: el salón / la sala
       example: Vemos la tele en el salón.
       definition: cuarto principal de la casa, donde está el sofá
     translations: { fr: le salon, de: das Wohnzimmer, it: il soggiorno, pt: a sala de estar }
@@ -124,12 +130,13 @@ entries:
       example: Put the milk in the fridge.
       definition: a machine that keeps food cold
     es:
-      term: la nevera
+      term: la nevera / el refrigerador
       example: Mete la leche en la nevera.
       definition: aparato que mantiene fríos los alimentos
     translations: { fr: le frigo, de: der Kühlschrank, it: il frigorifero, pt: a geladeira }
   - key: mirror
     level: A2
+    picture: mirror
     en:
       term: mirror
       example: She looked at herself in the mirror.
@@ -152,6 +159,7 @@ entries:
     translations: { fr: le voisin, de: der Nachbar, it: il vicino, pt: o vizinho }
   - key: clean
     level: A2
+    picture: broom
     en:
       term: to clean
       example: I have to clean the kitchen.
@@ -198,7 +206,7 @@ entries:
     level: B1
     en:
       term: rent
-      example: The rent is due on the first.
+      example: The rent is paid on the first.
       definition: money paid regularly to live in someone else's property
     es:
       term: el alquiler
@@ -251,12 +259,13 @@ entries:
     translations: { fr: le tiroir, de: die Schublade, it: il cassetto, pt: a gaveta }
   - key: faucet
     level: B2
+    picture: potable-water
     en:
       term: faucet
       example: The faucet has been dripping all night.
       definition: the device that controls the water from a pipe
     es:
-      term: el grifo
+      term: el grifo / la llave del agua
       example: El grifo lleva toda la noche goteando.
       definition: pieza que abre y cierra el paso del agua
     translations: { fr: le robinet, de: der Wasserhahn, it: il rubinetto, pt: a torneira }
@@ -278,7 +287,7 @@ entries:
       example: We had to call a plumber.
       definition: a person who repairs water pipes
     es:
-      term: el fontanero
+      term: el fontanero / el plomero
       example: Tuvimos que llamar a un fontanero.
       definition: persona que arregla tuberías y grifos
     translations: { fr: le plombier, de: der Klempner, it: l'idraulico, pt: o encanador }
@@ -317,6 +326,7 @@ entries:
     translations: { fr: le seuil, de: die Schwelle, it: la soglia, pt: a soleira }
   - key: ramshackle
     level: C2
+    picture: derelict-house
     en:
       term: ramshackle
       example: They inherited a ramshackle old mansion.

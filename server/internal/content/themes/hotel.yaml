@@ -20,6 +20,7 @@ entries:
     translations: { fr: la chambre, de: das Zimmer, it: la camera, pt: o quarto }
   - key: key
     level: A1
+    picture: key
     en:
       term: key
       example: Here is your key.
@@ -31,6 +32,7 @@ entries:
     translations: { fr: la clé, de: der Schlüssel, it: la chiave, pt: a chave }
   - key: shower
     level: A1
+    picture: shower
     en:
       term: shower
       example: The shower has no hot water.
@@ -42,6 +44,7 @@ entries:
     translations: { fr: la douche, de: die Dusche, it: la doccia, pt: o chuveiro }
   - key: sleep
     level: A1
+    picture: sleeping-face
     en:
       term: to sleep
       example: I can't sleep with the light on.
@@ -58,12 +61,13 @@ entries:
       example: Is the swimming pool open?
       definition: a large basin of water for exercise and fun
     es:
-      term: la piscina
+      term: la piscina / la alberca
       example: ¿Está abierta la piscina?
       definition: construcción llena de agua para nadar
     translations: { fr: la piscine, de: das Schwimmbad, it: la piscina, pt: a piscina }
   - key: vacation
     level: A1
+    picture: beach-with-umbrella
     en:
       term: vacation
       example: We are here on vacation.
@@ -80,7 +84,7 @@ entries:
       example: I have a reservation for tonight.
       definition: an arrangement that keeps a room or table for you
     es:
-      term: la reserva
+      term: la reserva / la reservación
       example: Tengo una reserva para esta noche.
       definition: acuerdo para que te guarden una habitación o una mesa
     translations: { fr: la réservation, de: die Reservierung, it: la prenotazione, pt: a reserva }
@@ -88,7 +92,7 @@ entries:
     level: A2
     en:
       term: towel
-      example: Could I have another towel?
+      example: Can you give me another towel?
       definition: a cloth for drying yourself
     es:
       term: la toalla
@@ -97,17 +101,19 @@ entries:
     translations: { fr: la serviette, de: das Handtuch, it: l'asciugamano, pt: a toalha }
   - key: elevator
     level: A2
+    picture: elevator
     en:
       term: elevator
       example: Take the elevator to the fifth floor.
       definition: a machine that carries people between floors
     es:
-      term: el ascensor
+      term: el ascensor / el elevador
       example: Suba en el ascensor a la quinta planta.
       definition: aparato que sube y baja a las personas en un edificio
     translations: { fr: l'ascenseur, de: der Aufzug, it: l'ascensore, pt: o elevador }
   - key: front_desk
     level: A2
+    picture: bellhop-bell
     en:
       term: front desk
       example: Leave the key at the front desk.
@@ -152,6 +158,7 @@ entries:
     translations: { fr: confortable, de: bequem, it: comodo, pt: confortável }
   - key: soap
     level: A2
+    picture: soap
     en:
       term: soap
       example: There is no soap in the bathroom.
@@ -187,10 +194,10 @@ entries:
     level: B1
     en:
       term: blanket
-      example: There is an extra blanket in the closet.
+      example: There is another blanket in the closet.
       definition: a warm cover for a bed
     es:
-      term: la manta
+      term: la manta / la cobija
       example: Hay otra manta en el armario.
       definition: tela gruesa para abrigarse en la cama
     translations: { fr: la couverture, de: die Decke, it: la coperta, pt: o cobertor }
@@ -264,7 +271,7 @@ entries:
     level: B2
     en:
       term: lobby
-      example: The guide will meet us in the lobby.
+      example: The guide is waiting for us in the lobby.
       definition: the large area just inside a building's entrance
     es:
       term: el vestíbulo

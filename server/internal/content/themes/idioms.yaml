@@ -135,7 +135,7 @@ entries:
       definition: to describe a problem exactly
     es:
       term: dar en el clavo
-      example: Acabas de dar en el clavo con ese comentario.
+      example: Diste en el clavo con ese comentario.
       definition: acertar de lleno
     translations: { fr: mettre dans le mille, de: den Nagel auf den Kopf treffen, it: cogliere nel segno, pt: acertar em cheio }
   - key: beat_around_the_bush
@@ -201,7 +201,7 @@ entries:
       definition: to make a conflict worse
     es:
       term: echar leña al fuego
-      example: Responder ahora sería echar leña al fuego.
+      example: Responder ahora solo echaría leña al fuego.
       definition: empeorar un conflicto
     translations: { fr: jeter de l'huile sur le feu, de: Öl ins Feuer gießen, it: gettare benzina sul fuoco, pt: pôr lenha na fogueira }
   - key: read_between_the_lines
@@ -322,7 +322,7 @@ entries:
       definition: to bring up the very subject that hurts someone
     es:
       term: poner el dedo en la llaga
-      example: Con su pregunta, volvió a poner el dedo en la llaga.
+      example: Su pregunta pareció poner el dedo en la llaga.
       definition: señalar justo el asunto que más duele
     translations: { fr: toucher un point sensible, de: den Finger in die Wunde legen, it: mettere il dito nella piaga, pt: pôr o dedo na ferida }
   - key: every_cloud_has_a_silver_lining

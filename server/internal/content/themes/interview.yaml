@@ -9,6 +9,7 @@ scene: interview
 entries:
   - key: job
     level: A1
+    picture: briefcase
     en:
       term: job
       example: I am looking for a new job.
@@ -20,6 +21,7 @@ entries:
     translations: { fr: le travail, de: die Arbeit, it: il lavoro, pt: o trabalho }
   - key: office
     level: A1
+    picture: office-building
     en:
       term: office
       example: The office is on the second floor.
@@ -185,6 +187,7 @@ entries:
     translations: { fr: la compétence, de: die Fähigkeit, it: l'abilità, pt: a habilidade }
   - key: goal
     level: B1
+    picture: bullseye
     en:
       term: goal
       example: My goal is to lead a team.
@@ -218,13 +221,14 @@ entries:
     translations: { fr: responsable, de: verantwortungsbewusst, it: responsabile, pt: responsável }
   - key: improve
     level: B1
+    picture: chart-increasing
     en:
       term: to improve
-      example: I want to improve my English.
+      example: I want to improve my pronunciation.
       definition: to make something better
     es:
       term: mejorar
-      example: Quiero mejorar mi español.
+      example: Quiero mejorar mi pronunciación.
       definition: hacer que algo esté más cerca de lo ideal
     translations: { fr: améliorer, de: verbessern, it: migliorare, pt: melhorar }
   - key: strength
@@ -246,7 +250,7 @@ entries:
       definition: a difficult task that tests your ability
     es:
       term: el reto
-      example: Tengo ganas de asumir un nuevo reto.
+      example: Estoy listo para un nuevo reto.
       definition: tarea difícil que pone a prueba tu capacidad
     translations: { fr: le défi, de: die Herausforderung, it: la sfida, pt: o desafio }
   - key: deadline
@@ -262,6 +266,7 @@ entries:
     translations: { fr: le délai, de: die Frist, it: la scadenza, pt: o prazo }
   - key: achievement
     level: B2
+    picture: trophy
     en:
       term: achievement
       example: That launch was my biggest achievement.
@@ -311,9 +316,9 @@ entries:
       example: The director decided to resign after the merger.
       definition: to formally give up a job or office
     es:
-      term: dimitir
+      term: dimitir / renunciar
       example: El director decidió dimitir tras la fusión.
-      definition: renunciar formalmente a un cargo
+      definition: dejar un cargo por decisión propia
     translations: { fr: démissionner, de: zurücktreten, it: dimettersi, pt: demitir-se }
   - key: acumen
     level: C2

@@ -8,6 +8,7 @@ position: 180
 entries:
   - key: music
     level: A1
+    picture: musical-notes
     en:
       term: music
       example: I listen to music every day.
@@ -19,6 +20,7 @@ entries:
     translations: { fr: la musique, de: die Musik, it: la musica, pt: a música }
   - key: book
     level: A1
+    picture: closed-book
     en:
       term: book
       example: I am reading a good book.
@@ -30,6 +32,7 @@ entries:
     translations: { fr: le livre, de: das Buch, it: il libro, pt: o livro }
   - key: movie
     level: A1
+    picture: clapper-board
     en:
       term: movie
       example: Let's watch a movie.
@@ -41,8 +44,9 @@ entries:
     translations: { fr: le film, de: der Film, it: il film, pt: o filme }
   - key: soccer
     level: A1
+    picture: soccer-ball
     en:
-      term: soccer
+      term: soccer / football
       example: We play soccer on Saturdays.
       definition: a sport in which two teams kick a ball
     es:
@@ -52,6 +56,7 @@ entries:
     translations: { fr: le football, de: der Fußball, it: il calcio, pt: o futebol }
   - key: dance
     level: A1
+    picture: woman-dancing
     en:
       term: to dance
       example: Do you want to dance?
@@ -63,6 +68,7 @@ entries:
     translations: { fr: danser, de: tanzen, it: ballare, pt: dançar }
   - key: swim
     level: A1
+    picture: person-swimming
     en:
       term: to swim
       example: I like to swim in the sea.
@@ -74,6 +80,7 @@ entries:
     translations: { fr: nager, de: schwimmen, it: nuotare, pt: nadar }
   - key: party
     level: A1
+    picture: party-popper
     en:
       term: party
       example: The party starts at eight.
@@ -85,6 +92,7 @@ entries:
     translations: { fr: la fête, de: die Party, it: la festa, pt: a festa }
   - key: song
     level: A2
+    picture: musical-note
     en:
       term: song
       example: This is my favorite song.
@@ -96,17 +104,19 @@ entries:
     translations: { fr: la chanson, de: das Lied, it: la canzone, pt: a canção }
   - key: run
     level: A2
+    picture: person-running
     en:
       term: to run
       example: I run in the park every morning.
       definition: to move fast on your feet
     es:
       term: correr
-      example: Salgo a correr cada mañana.
+      example: Corro en el parque cada mañana.
       definition: ir muy deprisa a pie
     translations: { fr: courir, de: laufen, it: correre, pt: correr }
   - key: museum
     level: A2
+    picture: classical-building
     en:
       term: museum
       example: The museum is free on Sundays.
@@ -129,6 +139,7 @@ entries:
     translations: { fr: le match, de: das Spiel, it: la partita, pt: a partida }
   - key: win
     level: A2
+    picture: trophy
     en:
       term: to win
       example: Our team is going to win.
@@ -173,6 +184,7 @@ entries:
     translations: { fr: le passe-temps, de: das Hobby, it: il passatempo, pt: o passatempo }
   - key: hiking
     level: B1
+    picture: hiking-boot
     en:
       term: hiking
       example: We go hiking in the mountains.
@@ -184,6 +196,7 @@ entries:
     translations: { fr: la randonnée, de: das Wandern, it: l'escursionismo, pt: a caminhada }
   - key: chess
     level: B1
+    picture: chess-pawn
     en:
       term: chess
       example: My grandfather taught me to play chess.
@@ -318,7 +331,7 @@ entries:
     level: C2
     en:
       term: hackneyed
-      example: Fine acting can't rescue such a hackneyed script.
+      example: Not even good actors can save such a hackneyed script.
       definition: used so often that it is no longer interesting
     es:
       term: trillado

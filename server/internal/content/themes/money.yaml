@@ -8,6 +8,7 @@ position: 50
 entries:
   - key: money
     level: A1
+    picture: money-bag
     en:
       term: money
       example: I don't have much money.
@@ -19,6 +20,7 @@ entries:
     translations: { fr: l'argent, de: das Geld, it: i soldi, pt: o dinheiro }
   - key: bank
     level: A1
+    picture: bank
     en:
       term: bank
       example: The bank closes at two.
@@ -41,6 +43,7 @@ entries:
     translations: { fr: payer, de: bezahlen, it: pagare, pt: pagar }
   - key: cash
     level: A2
+    picture: dollar-banknote
     en:
       term: cash
       example: Can I pay in cash?
@@ -52,6 +55,7 @@ entries:
     translations: { fr: les espèces, de: das Bargeld, it: i contanti, pt: o dinheiro vivo }
   - key: credit_card
     level: A2
+    picture: credit-card
     en:
       term: credit card
       example: I lost my credit card.
@@ -74,6 +78,7 @@ entries:
     translations: { fr: dépenser, de: ausgeben, it: spendere, pt: gastar }
   - key: coin
     level: A2
+    picture: coin
     en:
       term: coin
       example: I need a coin for the machine.
@@ -142,7 +147,7 @@ entries:
     level: B2
     en:
       term: mortgage
-      example: We took out a thirty-year mortgage.
+      example: We signed a thirty-year mortgage.
       definition: a long-term loan for buying a home
     es:
       term: la hipoteca
@@ -184,9 +189,10 @@ entries:
     translations: { fr: les revenus, de: das Einkommen, it: il reddito, pt: a renda }
   - key: invoice
     level: B2
+    picture: receipt
     en:
       term: invoice
-      example: Please send the invoice by Friday.
+      example: Send the invoice before Friday.
       definition: a document that lists what was sold and what is owed
     es:
       term: la factura
@@ -241,7 +247,7 @@ entries:
     level: C1
     en:
       term: merger
-      example: Regulators approved the merger.
+      example: The authorities approved the merger.
       definition: the joining of two companies into one
     es:
       term: la fusión
@@ -261,6 +267,7 @@ entries:
     translations: { fr: la subvention, de: die Subvention, it: la sovvenzione, pt: o subsídio }
   - key: squander
     level: C1
+    picture: money-with-wings
     en:
       term: to squander
       example: We can't afford to squander our reserves.
@@ -296,7 +303,7 @@ entries:
     level: C2
     en:
       term: to accrue
-      example: Interest starts to accrue from the first day.
+      example: The deposit starts to accrue interest on the first day.
       definition: to build up over time as an amount due
     es:
       term: devengar

@@ -8,6 +8,7 @@ position: 50
 entries:
   - key: sun
     level: A1
+    picture: sun
     en:
       term: sun
       example: The sun is very strong today.
@@ -19,6 +20,7 @@ entries:
     translations: { fr: le soleil, de: die Sonne, it: il sole, pt: o sol }
   - key: rain
     level: A1
+    picture: cloud-with-rain
     en:
       term: rain
       example: I like walking in the rain.
@@ -30,6 +32,7 @@ entries:
     translations: { fr: la pluie, de: der Regen, it: la pioggia, pt: a chuva }
   - key: tree
     level: A1
+    picture: deciduous-tree
     en:
       term: tree
       example: This tree is very old.
@@ -41,6 +44,7 @@ entries:
     translations: { fr: l'arbre, de: der Baum, it: l'albero, pt: a árvore }
   - key: sea
     level: A1
+    picture: water-wave
     en:
       term: sea
       example: We live near the sea.
@@ -52,6 +56,7 @@ entries:
     translations: { fr: la mer, de: das Meer, it: il mare, pt: o mar }
   - key: flower
     level: A1
+    picture: tulip
     en:
       term: flower
       example: This flower smells nice.
@@ -63,6 +68,7 @@ entries:
     translations: { fr: la fleur, de: die Blume, it: il fiore, pt: a flor }
   - key: beach
     level: A2
+    picture: beach-with-umbrella
     en:
       term: beach
       example: We spent the day at the beach.
@@ -74,6 +80,7 @@ entries:
     translations: { fr: la plage, de: der Strand, it: la spiaggia, pt: a praia }
   - key: mountain
     level: A2
+    picture: mountain
     en:
       term: mountain
       example: We climbed the mountain in four hours.
@@ -96,6 +103,7 @@ entries:
     translations: { fr: la rivière, de: der Fluss, it: il fiume, pt: o rio }
   - key: snow
     level: A2
+    picture: snowflake
     en:
       term: snow
       example: The children are playing in the snow.
@@ -107,17 +115,19 @@ entries:
     translations: { fr: la neige, de: der Schnee, it: la neve, pt: a neve }
   - key: wind
     level: A2
+    picture: wind-face
     en:
       term: wind
       example: The wind is cold today.
       definition: moving air
     es:
       term: el viento
-      example: Hoy hace mucho viento.
+      example: Hoy el viento es frío.
       definition: aire en movimiento
     translations: { fr: le vent, de: der Wind, it: il vento, pt: o vento }
   - key: bird
     level: A2
+    picture: bird
     en:
       term: bird
       example: A bird is singing outside.
@@ -140,6 +150,7 @@ entries:
     translations: { fr: la forêt, de: der Wald, it: il bosco, pt: a floresta }
   - key: storm
     level: B1
+    picture: cloud-with-lightning-and-rain
     en:
       term: storm
       example: A storm is coming.
@@ -151,6 +162,7 @@ entries:
     translations: { fr: la tempête, de: das Unwetter, it: la tempesta, pt: a tempestade }
   - key: landscape
     level: B1
+    picture: national-park
     en:
       term: landscape
       example: The landscape changes as you go south.
@@ -162,9 +174,10 @@ entries:
     translations: { fr: le paysage, de: die Landschaft, it: il paesaggio, pt: a paisagem }
   - key: fog
     level: B1
+    picture: fog
     en:
       term: fog
-      example: Drive slowly in the fog.
+      example: Drive slowly if there is fog.
       definition: thick cloud close to the ground
     es:
       term: la niebla
@@ -184,6 +197,7 @@ entries:
     translations: { fr: l'environnement, de: die Umwelt, it: l'ambiente, pt: o meio ambiente }
   - key: recycle
     level: B1
+    picture: recycling-symbol
     en:
       term: to recycle
       example: It is easy to recycle glass.
@@ -263,7 +277,7 @@ entries:
     level: C1
     en:
       term: thaw
-      example: The streams swell during the spring thaw.
+      example: The streams swell with the thaw.
       definition: the period when snow and ice melt
     es:
       term: el deshielo
@@ -283,6 +297,7 @@ entries:
     translations: { fr: épuiser, de: erschöpfen, it: esaurire, pt: esgotar }
   - key: barren
     level: C1
+    picture: desert
     en:
       term: barren
       example: Nothing grows on this barren land.
@@ -294,6 +309,7 @@ entries:
     translations: { fr: aride, de: karg, it: arido, pt: árido }
   - key: twilight
     level: C1
+    picture: cityscape-at-dusk
     en:
       term: twilight
       example: Bats come out at twilight.

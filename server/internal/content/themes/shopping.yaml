@@ -9,8 +9,9 @@ scene: shop
 entries:
   - key: store
     level: A1
+    picture: convenience-store
     en:
-      term: store
+      term: store / shop
       example: The store opens at ten.
       definition: a place where things are sold
     es:
@@ -20,6 +21,7 @@ entries:
     translations: { fr: le magasin, de: das Geschäft, it: il negozio, pt: a loja }
   - key: buy
     level: A1
+    picture: shopping-bags
     en:
       term: to buy
       example: I want to buy a hat.
@@ -31,6 +33,7 @@ entries:
     translations: { fr: acheter, de: kaufen, it: comprare, pt: comprar }
   - key: shirt
     level: A1
+    picture: necktie
     en:
       term: shirt
       example: I like this white shirt.
@@ -42,6 +45,7 @@ entries:
     translations: { fr: la chemise, de: das Hemd, it: la camicia, pt: a camisa }
   - key: shoes
     level: A1
+    picture: mans-shoe
     en:
       term: shoes
       example: These shoes are new.
@@ -53,6 +57,7 @@ entries:
     translations: { fr: les chaussures, de: die Schuhe, it: le scarpe, pt: os sapatos }
   - key: dress
     level: A1
+    picture: dress
     en:
       term: dress
       example: She is wearing a blue dress.
@@ -119,6 +124,7 @@ entries:
     translations: { fr: la taille, de: die Größe, it: la taglia, pt: o tamanho }
   - key: coat
     level: A2
+    picture: coat
     en:
       term: coat
       example: Put on your coat; it's cold.
@@ -130,17 +136,19 @@ entries:
     translations: { fr: le manteau, de: der Mantel, it: il cappotto, pt: o casaco }
   - key: pants
     level: A2
+    picture: jeans
     en:
-      term: pants
+      term: pants / trousers
       example: These pants are too long.
       definition: a garment that covers each leg separately
     es:
       term: los pantalones
-      example: Estos pantalones me quedan largos.
+      example: Estos pantalones son demasiado largos.
       definition: prenda que cubre cada pierna por separado
     translations: { fr: le pantalon, de: die Hose, it: i pantaloni, pt: a calça }
   - key: gift
     level: A2
+    picture: wrapped-gift
     en:
       term: gift
       example: It's a gift for my sister.
@@ -207,6 +215,7 @@ entries:
     translations: { fr: la réduction, de: der Rabatt, it: lo sconto, pt: o desconto }
   - key: receipt
     level: B1
+    picture: receipt
     en:
       term: receipt
       example: Keep the receipt in case it doesn't fit.
@@ -264,7 +273,7 @@ entries:
     level: B2
     en:
       term: bargain
-      example: At ten dollars, it's a real bargain.
+      example: At ten euros, it's a real bargain.
       definition: something bought for much less than it is worth
     es:
       term: la ganga
@@ -275,7 +284,7 @@ entries:
     level: B2
     en:
       term: warranty
-      example: It comes with a two-year warranty.
+      example: It has a two-year warranty.
       definition: a maker's promise to repair a faulty product
     es:
       term: la garantía
@@ -297,11 +306,11 @@ entries:
     level: C1
     en:
       term: to haggle
-      example: You are expected to haggle at the flea market.
+      example: It is normal to haggle at the flea market.
       definition: to argue over a price in order to lower it
     es:
       term: regatear
-      example: En el rastro lo normal es regatear.
+      example: En el mercadillo es normal regatear.
       definition: discutir un precio para rebajarlo
     translations: { fr: marchander, de: feilschen, it: contrattare, pt: pechinchar }
   - key: whim

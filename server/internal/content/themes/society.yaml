@@ -19,6 +19,7 @@ entries:
     translations: { fr: le gouvernement, de: die Regierung, it: il governo, pt: o governo }
   - key: law
     level: B1
+    picture: balance-scale
     en:
       term: law
       example: The new law protects workers.
@@ -30,6 +31,7 @@ entries:
     translations: { fr: la loi, de: das Gesetz, it: la legge, pt: a lei }
   - key: vote
     level: B1
+    picture: ballot-box-with-ballot
     en:
       term: to vote
       example: You can vote at eighteen.
@@ -157,7 +159,7 @@ entries:
       definition: to weaken something gradually
     es:
       term: socavar
-      example: Los bulos pueden socavar la confianza en las instituciones.
+      example: Los rumores pueden socavar la confianza en las instituciones.
       definition: debilitar algo poco a poco
     translations: { fr: saper, de: untergraben, it: minare, pt: minar }
   - key: nuance
@@ -201,7 +203,7 @@ entries:
       definition: to encourage something to develop
     es:
       term: fomentar
-      example: La escuela debe fomentar el pensamiento crítico.
+      example: Las escuelas deberían fomentar el pensamiento crítico.
       definition: impulsar el desarrollo de algo
     translations: { fr: favoriser, de: fördern, it: promuovere, pt: fomentar }
   - key: stance
@@ -274,7 +276,7 @@ entries:
     level: C2
     en:
       term: to misrepresent
-      example: The press tends to misrepresent her views.
+      example: The press tends to misrepresent her words.
       definition: to give a deliberately false account of something
     es:
       term: tergiversar

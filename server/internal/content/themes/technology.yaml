@@ -8,19 +8,21 @@ position: 90
 entries:
   - key: computer
     level: A1
+    picture: laptop
     en:
       term: computer
       example: I work on a computer.
       definition: an electronic machine that runs programs
     es:
-      term: el ordenador
+      term: el ordenador / la computadora
       example: Trabajo con un ordenador.
       definition: máquina electrónica que ejecuta programas
     translations: { fr: l'ordinateur, de: der Computer, it: il computer, pt: o computador }
   - key: phone
     level: A1
+    picture: telephone
     en:
-      term: phone
+      term: phone / telephone
       example: Where is my phone?
       definition: a device for talking to people far away
     es:
@@ -41,6 +43,7 @@ entries:
     translations: { fr: la photo, de: das Foto, it: la foto, pt: a foto }
   - key: message
     level: A2
+    picture: speech-balloon
     en:
       term: message
       example: Send me a message later.
@@ -74,6 +77,7 @@ entries:
     translations: { fr: le mot de passe, de: das Passwort, it: la password, pt: a senha }
   - key: email
     level: A2
+    picture: e-mail
     en:
       term: email
       example: I'll send you an email.
@@ -96,6 +100,7 @@ entries:
     translations: { fr: éteindre, de: ausschalten, it: spegnere, pt: desligar }
   - key: keyboard
     level: A2
+    picture: keyboard
     en:
       term: keyboard
       example: I spilled tea on the keyboard.
@@ -118,6 +123,7 @@ entries:
     translations: { fr: télécharger, de: herunterladen, it: scaricare, pt: baixar }
   - key: file
     level: B1
+    picture: page-facing-up
     en:
       term: file
       example: I can't open this file.
@@ -140,6 +146,7 @@ entries:
     translations: { fr: le chargeur, de: das Ladegerät, it: il caricabatterie, pt: o carregador }
   - key: delete
     level: B1
+    picture: wastebasket
     en:
       term: to delete
       example: I need to delete some videos.
@@ -151,6 +158,7 @@ entries:
     translations: { fr: supprimer, de: löschen, it: cancellare, pt: apagar }
   - key: link
     level: B1
+    picture: link
     en:
       term: link
       example: Click on the link below.
@@ -178,7 +186,7 @@ entries:
       example: Make a backup before you start.
       definition: a spare copy of data in case it is lost
     es:
-      term: la copia de seguridad
+      term: la copia de seguridad / el respaldo
       example: Haz una copia de seguridad antes de empezar.
       definition: duplicado de los datos por si se pierden
     translations: { fr: la sauvegarde, de: die Sicherungskopie, it: il backup, pt: o backup }
@@ -217,6 +225,7 @@ entries:
     translations: { fr: la vie privée, de: die Privatsphäre, it: la privacy, pt: a privacidade }
   - key: wireless
     level: B2
+    picture: wireless
     en:
       term: wireless
       example: I bought a wireless mouse.
@@ -239,9 +248,10 @@ entries:
     translations: { fr: le stockage, de: der Speicher, it: l'archiviazione, pt: o armazenamento }
   - key: encryption
     level: C1
+    picture: locked-with-key
     en:
       term: encryption
-      example: Encryption keeps your chats confidential.
+      example: Encryption protects your conversations.
       definition: turning data into a code that others cannot read
     es:
       term: el cifrado
