@@ -25,7 +25,7 @@ func TestLookupReturnsEveryFieldOfABuiltinWord(t *testing.T) {
 
 	assert.JSONEq(t, `{
 		"translation": "tarjeta de embarque",
-		"otherTranslations": [],
+		"otherTranslations": ["pase de abordar"],
 		"definition": "the card that you show to get on a plane",
 		"example": "I have my boarding pass on my phone.",
 		"audioUrl": "/audio?lang=en&text=boarding+pass"
