@@ -40,6 +40,7 @@ type selector struct {
 	followUp         *dialogue.Step
 	followUpCaptures dialogue.Variables
 	omitsPrompt      bool
+	omitsRepetition  bool
 	// keepsStep reports that the previous step's own reply left it open.
 	keepsStep bool
 	// hasNewTopic reports that the learner chose the current topic in this turn.

@@ -37,8 +37,7 @@ func (s *selector) askNextStep() {
 	if step == nil {
 		step = s.raiseTopic()
 	}
-	// A learner who keeps asking is not given the same question after every answer.
-	if count := s.state.pending.digressionCount; step == s.previousStep && count > 0 && count%2 == 0 && len(s.analysis.answers) > 0 {
+	if step == s.previousStep && s.omitsRepetition {
 		return
 	}
 	if step != s.previousStep && s.state.steps[step.ID].deferralCount > 0 && s.previousStep.Kind == dialogue.StepSmallTalk {
@@ -47,13 +46,14 @@ func (s *selector) askNextStep() {
 	s.askStep(step)
 }
 
-// returnsToTask reports that the learner left the small talk of a service scene for another request.
+// returnsToTask reports that the learner of a service scene is busy with its business, so that small talk would interrupt.
 func (s *selector) returnsToTask() bool {
 	result := s.analysis
 	asksScene := !result.hasStatement && slices.ContainsFunc(result.answers, func(answer *ruleMatch) bool {
 		return slices.ContainsFunc(s.scene.Answers, func(rule *dialogue.Rule) bool { return &rule.Trigger == answer.trigger })
 	})
-	return s.scene.IsFormal && s.previousStep.Kind == dialogue.StepSmallTalk && !s.hasNewTopic && (asksScene || result.slots.isEchoed)
+	return s.scene.IsFormal && !s.hasNewTopic && (s.previousStep.Kind == dialogue.StepSmallTalk || len(s.listOpenGoals(s.state)) > 0) &&
+		(asksScene || result.slots.isEchoed)
 }
 
 // findNextStep returns nil when only a new topic is left.

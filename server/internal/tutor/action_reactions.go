@@ -71,7 +71,7 @@ func (s *selector) selectStepReply() *ruleMatch {
 	hasValue := slices.Contains(result.slots.newNames, step.Slot) || result.slots.isReplacement
 	completesGoal := slices.ContainsFunc(result.goals, func(match goalMatch) bool { return match.isSpoken() })
 	hasSceneReaction := step.Kind != dialogue.StepSmallTalk && slices.ContainsFunc(result.reactions, func(match *ruleMatch) bool { return !match.isShared })
-	if outcome == nil || hasValue || (step.Kind == dialogue.StepSmallTalk && s.hasOtherTopic()) {
+	if outcome == nil || hasValue || (result.hasAnsweredWish && result.polarity == polarityNo) || (step.Kind == dialogue.StepSmallTalk && s.hasOtherTopic()) {
 		return nil
 	}
 	// In "yes, where is the toilet?" the rest of the turn says what the learner wants, so the outcome's question is not needed.

@@ -18,9 +18,14 @@ func (s *selector) resolvePreviousStep() {
 	result, pending := s.analysis, &s.state.pending
 	hasReaction := len(s.lines) > 0 || s.followUp != nil
 	isRecognized := hasReaction || len(result.goals) > 0 || len(result.slots.newNames) > 0
-	if isRecognized || result.isOtherLanguage {
+	switch {
+	case slices.Contains(result.slots.newNames, s.previousStep.Slot):
+		pending.digressionCount = 0
+	case isRecognized || result.isOtherLanguage:
 		pending.digressionCount++
-	} else {
+		// A learner who keeps digressing is not given the same question after every reaction.
+		s.omitsRepetition = pending.digressionCount%2 == 0 && len(s.lines) > 0 && len(result.goals) == 0 && len(result.slots.newNames) == 0
+	default:
 		pending.missCount++
 	}
 	isClosed := s.answersPreviousStep(isRecognized) || s.abandonsPreviousStep(isRecognized)

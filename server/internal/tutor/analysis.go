@@ -44,6 +44,8 @@ type analysis struct {
 
 	// hasStatement reports words outside questions and courtesies, which can answer an open question.
 	hasStatement bool
+	// hasAnsweredWish reports that one of the answers is to a wish: "I want something salty".
+	hasAnsweredWish bool
 	// usesTerm reports the suggested word that the pending step elicits.
 	usesTerm bool
 	// isBarePolarity reports a yes or no without content words.

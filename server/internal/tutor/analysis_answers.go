@@ -137,6 +137,7 @@ func (a *analyzer) matchImplicitQuestion() {
 		if answer := a.findLongestRule(a.scene.Answers, span, nil); answer != nil {
 			a.questions = append(a.questions, question{Span: span, kind: questionRequest})
 			a.addAnswer(answer, span)
+			a.hasAnsweredWish = true
 		}
 	}
 }

@@ -16,9 +16,10 @@ import (
 var (
 	articlePattern = regexp.MustCompile(`^(an?|the|some|un|una|unos|unas|el|la|los|las) `)
 	// prepositionPattern finds the start of a noun's complement, which follows it and is not inflected.
-	prepositionPattern = regexp.MustCompile(`(^| )(with|without|of|for|to|in|on|con|sin|de|del|para|en|a|al) `)
-	definiteArticles   = map[string]string{"a": "the", "an": "the", "some": "the", "un": "el", "una": "la", "unos": "los", "unas": "las"}
-	conjunction        = Line{English: " and ", Spanish: " y "}
+	prepositionPattern  = regexp.MustCompile(`(^| )(with|without|of|for|to|in|on|con|sin|de|del|para|en|a|al) `)
+	definiteArticles    = map[string]string{"a": "the", "an": "the", "some": "the", "un": "el", "una": "la", "unos": "los", "unas": "las"}
+	conjunction         = Line{English: " and ", Spanish: " y "}
+	negativeConjunction = Line{English: " or ", Spanish: " ni "}
 )
 
 // Value is an entry of a list. In YAML it is a mapping, or only the line of Say.
@@ -117,7 +118,7 @@ func formatItems(lang language.Code, items []Item, property string) string {
 		}
 		texts = append(texts, text)
 	}
-	return joinTexts(lang, texts)
+	return joinTexts(texts, conjunction.Text(lang))
 }
 
 func (i Item) formatProperty(lang language.Code, property string) string {
@@ -183,7 +184,11 @@ func (i Item) splitDetails(lang language.Code) (adjectives, complements []string
 		objects[preposition] = append(objects[preposition], object)
 	}
 	for _, preposition := range prepositions {
-		complements = append(complements, preposition+" "+joinTexts(lang, objects[preposition]))
+		separator := conjunction
+		if preposition == "without" || preposition == "sin" {
+			separator = negativeConjunction
+		}
+		complements = append(complements, preposition+" "+joinTexts(objects[preposition], separator.Text(lang)))
 	}
 	return adjectives, complements
 }
@@ -235,11 +240,11 @@ func pluralizeWord(lang language.Code, word string) string {
 	return strings.TrimSuffix(word, "s") + "s"
 }
 
-func joinTexts(lang language.Code, texts []string) string {
+func joinTexts(texts []string, lastSeparator string) string {
 	if len(texts) < 2 {
 		return strings.Join(texts, "")
 	}
-	return strings.Join(texts[:len(texts)-1], ", ") + conjunction.Text(lang) + texts[len(texts)-1]
+	return strings.Join(texts[:len(texts)-1], ", ") + lastSeparator + texts[len(texts)-1]
 }
 
 func sumPrices(items []Item) (total float64) {

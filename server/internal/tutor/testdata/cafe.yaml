@@ -116,3 +116,25 @@ conversations:
     turns:
       - { say: que significa la cuenta, goals: [] }
       - { say: como se dice tea, goals: [] }
+  - name: takes one from a quantity
+    mission: cafe.first_order
+    language: es
+    turns:
+      - { say: ponme dos cañas }
+      - { say: no espera quita una caña, expect: [entonces una cerveza] }
+  - name: reads a general and a specific name as one drink
+    mission: cafe.first_order
+    turns:
+      - { say: one coffee americano no sugar no milk, expect: ["Sure, an americano without sugar or milk."] }
+  - name: does not take a complaint as an order
+    mission: cafe.lunch_for_three
+    turns:
+      - { say: a table for three }
+      - { say: my friend is vegetarian }
+      - { say: my burger is raw, expect: [change it], reject: [a burger] }
+  - name: adds an accepted offer to the rest of the turn
+    mission: cafe.lunch_for_three
+    turns:
+      - { say: a table for three }
+      - { say: what do you recommend for vegetarians, goals: [vegetarian] }
+      - { say: yes for her and two burgers for us, expect: [omelet, two burgers], goals: [lunch] }

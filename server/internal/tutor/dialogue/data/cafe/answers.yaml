@@ -1,10 +1,11 @@
 classes:
-  takeOffer: <want> it/one/that/this, i will try | <want> uno/una/eso/ese/esa $, lo/la quiero/pruebo, probarlo, probarla
+  takeOffer: <want> it/one/that/this, i will try, ^ one $ | ^ uno/una $, <want> uno/una/eso/ese/esa $, lo/la quiero/pruebo, probarlo, probarla
   theUsual: the/my usual, same as always/usual | lo de siempre, lo mismo de siempre
   giveWay: no problem, i do not mind, that is fine/okay, ^ okay/fine/sure $, i will take it | no pasa nada, no hay problema, no me importa, ^ (vale/de acuerdo/está bien) $
   meatless: >-
     vegetarian, vegan, veggie, meatless, meat free, plant based, without/no [any] meat, not eat/have/contain [any] meat, have/contain/has/there [any] meat
     | vegetariano, vegetariana, vegano, vegana, vegetal, sin carne, no como/come/comen/comemos/lleve/tenga carne, no puede comer carne, lleva/tiene carne
+  fresh: fresh, homemade, made here/today | fresco, fresca, casero, casera, de hoy, natural
   whatKind: what/which [kind/type/sort/flavor/other] [of], the different | qué [tipo/clase/sabor/otro/otra] [de], cuáles
 
 # The rule that names the most words of a question wins.
@@ -71,7 +72,7 @@ answers:
     say: &unavailable Sorry, we don't have {unavailable}. | Lo siento, no tenemos {unavailable}.
   - match: <whatKind> coffee [<haveYou>] | <whatKind> café [<haveYou>]
     say: We have espresso, americano, latte, cappuccino and mocha. | Tenemos café solo, americano, con leche, capuchino y moca.
-  - match: <whatKind> tea/matcha/chai [<haveYou>] | <whatKind> té/tés/infusiones [<haveYou>]
+  - match: <whatKind> tea/matcha/chai [<haveYou>] | <whatKind> tés/infusiones [<haveYou>], <whatKind> té <haveYou>
     say: We have green, black, mint and chamomile tea, and also chai and matcha. | Tenemos té verde, negro y de menta, manzanilla, chai y matcha.
   - match: <whatKind> milk [<haveYou>], (non dairy/dairy free/plant/plant based/vegan) milk, milk alternative/option | <whatKind> leche [<haveYou>], [<haveYou>] leche vegetal
     say: We have whole, non-fat, lactose-free, oat, soy and almond milk. | Tenemos leche entera, desnatada, sin lactosa, de avena, de soja y de almendras.
@@ -81,7 +82,7 @@ answers:
     say: We have chocolate cake, carrot cake, cheesecake and apple pie. | Tenemos tarta de chocolate, de zanahoria, de queso y de manzana.
   - match: something/anything with chocolate | algo con/de chocolate
     say: We have chocolate cake, brownies and chocolate croissants. | Tenemos tarta de chocolate, brownies y cruasanes de chocolate.
-  - match: something/anything light/healthy/small, low calorie, calories | algo ligero/sano/saludable/pequeño, calorías
+  - match: something/anything light/healthy/small, low calorie | algo ligero/sano/saludable/pequeño
     say: The fruit salad and the yogurt are our lightest options. | Lo más ligero que tenemos es la macedonia o el yogur.
   - match: something/anything savory/salty | algo salado
     say: We have sandwiches, toast with tomato and Spanish omelet. | Tenemos bocadillos, tostadas con tomate y tortilla.
@@ -117,10 +118,22 @@ answers:
     say: "{drink} is {drink.about}, and {drink2} is {drink2.about}. | {drink} es {drink.about}, y {drink2} es {drink2.about}."
   - match: what is [in] [<a>] <drink>, how do you make [<a>] <drink> | qué/cómo es/lleva/tiene [<a>] <drink>
     say: It's {drink.about}. | Es {drink.about}.
+    set: offer={drink}
+    then: offerDrink
   - match: what is/are/comes [in/with] [<a>] <food>, what does [<a>] <food> have/come | qué/cómo es/son/lleva/llevan/tiene/incluye [<a>] <food>, <food> qué lleva, <food> lleva/tiene
     say: It's {food.about}. | Es {food.about}.
-  - match: fresh, homemade, made here/today | fresco, fresca, casero, casera, de hoy, natural
-    say: Yes, we make everything here each morning. | Sí, lo hacemos todo aquí cada mañana.
+    set: offer={food}
+    then: offerFood
+  - match: <fresh> | <fresh>
+    say: &fresh Yes, we make everything here each morning. | Sí, lo hacemos todo aquí cada mañana.
+  - { match: <food> & <fresh> | <food> & <fresh>, say: *fresh, set: "offer={food}", then: offerFood }
+  - match: kid/child/children menu/portion, for kid/child/children, high chair | menú infantil, para niños, trona
+    say: We can make any dish in a child's portion, and we have high chairs. | Podemos hacer cualquier plato en ración infantil, y tenemos sillas para niños.
+  - match: (charged/charge me/charge/pay) for the/this coffee, keep the/this coffee, coffee [is] free | cobrar+/pagar ... el café, quedarme/quedar [con] el café, café es gratis
+    if: mission=wrong_order
+    say: The coffee is on the house, so you can keep it if you like. | Al café invita la casa, puede quedárselo si quiere.
+  - match: calorie | caloría
+    say: I don't know the exact calories, I'm afraid. | Me temo que no sé las calorías exactas.
   - match: spicy | pica, picante
     say: Nothing on our menu is spicy. | No tenemos nada picante.
   - match: is/are ... <food>/<drink> good/nice/tasty | está/es bueno/buena/rico/rica, qué tal [está] <a> <food>/<drink>
@@ -226,8 +239,8 @@ reactions:
     unless: outside, today, weather, here | fuera, hoy, día, aquí
     say: Oh, I'm sorry. I'll bring you a hot one right away. | Vaya, lo siento. Ahora mismo se lo cambio por algo recién hecho.
   - match: >-
-      too sweet/bitter/strong/weak/salty, taste+ [<very>] bad/strange/weird/awful/burnt/terrible, <drink>/<food> is/was [<very>] bad/terrible/awful/horrible/disgusting/burnt/stale, a fly/hair/bug in, is dirty
-      | demasiado dulce/amargo/fuerte/salado/salada, sabe [<very>] mal/raro/fatal, está/es [<very>] malo/mala/horrible/asqueroso/quemado/quemada/sucio/sucia, una mosca, un pelo/bicho
+      too sweet/bitter/strong/weak/salty, taste+ [<very>] bad/strange/weird/awful/burnt/terrible, <drink>/<food> is/was [<very>] bad/terrible/awful/horrible/disgusting/burnt/stale/raw/dry/undercooked, a fly/hair/bug in, is dirty
+      | demasiado dulce/amargo/fuerte/salado/salada, sabe [<very>] mal/raro/fatal, está/es [<very>] malo/mala/horrible/asqueroso/quemado/quemada/crudo/cruda/duro/sucio/sucia, una mosca, un pelo/bicho
     say: I'm so sorry. I'll change it for you right away. | Lo siento muchísimo. Se lo cambio ahora mismo.
   - match: cold/hot/warm/loud/noisy [in] here, music is [<very>] loud | hace [<very>] frío/calor aquí, música está [<very>] alta
     say: Sorry about that. I'll adjust it right away. | Disculpe. Ahora mismo lo ajusto.
@@ -240,11 +253,11 @@ reactions:
     say: I'm very sorry about the wait. | Siento mucho la espera.
   - match: in a hurry/rush, <iAm> [running] late, do not have [much] time, quickly, hurry up | tengo/tenemos [<very>] [de] prisa, llego/voy tarde, no tengo [mucho] tiempo, rápido $
     say: Don't worry, I'll be quick. | No se preocupe, no tardo nada.
-  - match: "[<very>] expensive, that is (a lot/too much), rip off | qué/muy/es/demasiado caro, carísimo, es mucho/demasiado $"
+  - match: "[<very>] expensive, that is (a lot/too much), more than i expected/thought, rip off | qué/muy/es/demasiado caro, carísimo, es mucho/demasiado $"
     say: I know, prices have gone up. Let me add a cookie on the house. | Lo sé, todo ha subido. Le pongo una galleta de regalo.
   - match: bill/check/total is wrong, charged me, mistake in/on the bill/check | cuenta está mal, cobrado de más, error en la cuenta
     say: I'm sorry, let me check. I have {drink}, and the total is {total}. | Perdone, lo reviso. Tengo apuntado {drink}, y el total es de {total}.
-  - match: forgot/lost/left my wallet/card/money/purse, (do not have/have no) [any/enough] money | olvidé/olvidado/perdí/perdido/dejé/dejado la/mi cartera/tarjeta/billetera, no tengo/llevo [suficiente] dinero
+  - match: forget+/lost/left my wallet/card/money/purse, (do not have/have no) [any/enough] money | olvidé/olvidado/perdí/perdido/dejé/dejado la/mi cartera/tarjeta/billetera, no tengo/llevo [suficiente] dinero
     say: Don't worry, you can pay next time. | No se preocupe, me lo paga otro día.
     set: payment=cash
   - match: only have a <number>, <number> [euro] note/bill | billete de <number>
@@ -260,6 +273,14 @@ reactions:
     set: payment=card
   - match: delicious, tasty, yummy, <drink>/<food>/food/everything is/was [<very>] good/great/amazing/lovely/excellent/perfect, smells [<very>] good/great/amazing | delicioso, deliciosa, riquísimo, riquísima, buenísimo, buenísima, qué rico, está/estaba [muy] rico/rica/bueno/buena, huele [muy] bien
     say: Thank you, I'm so glad you like it! | ¡Gracias, me alegro de que le guste!
+  - match: first time here, never been here | primera vez [que vengo/aquí]
+    say: Then welcome! I hope you like it here. | ¡Pues espero que le guste el sitio!
+  - match: only have dollars/pounds | solo tengo dólares/libras/pesos
+    say: We only take euros, but you can pay by card. | Solo aceptamos euros, pero puede pagar con tarjeta.
+    set: payment=card
+  - match: on a diet | a dieta
+    if: no turn=question
+    say: I understand. We have fruit, if you'd like something light. | Lo entiendo. Tenemos fruta, si le apetece algo ligero.
   - match: nice/lovely/beautiful/cozy/cute/great place/cafe, love/like this/your place/cafe, place/cafe is [<very>] nice/lovely/beautiful/cozy | sitio/lugar/cafetería/local [es] [<very>] bonito/bonita/acogedor/acogedora/agradable, me gusta/encanta este/esta/su sitio/lugar/cafetería, bonito/bonita sitio/lugar/cafetería
     say: Thank you! We've put a lot of love into this place. | ¡Gracias! Le hemos puesto mucho cariño a este sitio.
   - match: <iAm> [<very>] hungry/starving | tengo/tenemos [<very>] hambre, muero/muerto/muerta de hambre

@@ -176,7 +176,7 @@ lists:
     - id: here
       say: for here | para tomar aquí
       match: for here, have/drink/eat [it/them/that] here, eat/dine/drink in $, to stay $, (i will/i am/want to) sit/stay/staying | para [tomar/comer/beber] aquí/acá, tomo/tomaré/tomarlo/tomar/quedo aquí/acá
-      short: ^ [for/in] here $, stay, inside, sit | ^ [es/por] aquí/acá $, dentro, sentarme
+      short: ^ [for/in] here $, stay, inside, outside, terrace, sit | terraza, fuera, ^ [es/por] aquí/acá $, dentro, sentarme
   payment:
     - { id: card, say: by card | con tarjeta, match: "[credit/debit] card, visa, mastercard, credit, contactless | tarjeta, visa" }
     - { id: cash, say: in cash | en efectivo, match: "cash, coins | efectivo, metálico, monedas" }

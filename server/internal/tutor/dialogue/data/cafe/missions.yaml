@@ -5,6 +5,7 @@ classes:
   askSplit: >-
     split, divide, pay separately/separate/individually, separate bill/check, each pay+, pay+ ... own, share the bill/check, go dutch
     | dividir+, por separado, separado/separada, separar, cada uno paga/pagamos, paga/pagar/pagamos cada uno, a medias, entre los/las tres, a partes iguales, compartir la cuenta
+  forEveryone: for everyone/everybody/all, to share, the same, same as/for, for the three, each | para todos/compartir, lo mismo, para los/las tres, cada uno
   askAdvice: >-
     recommend, recommendation, suggest, suggestion, what is good/popular/best/nice, your best/specialty/speciality, most popular, what should i/we get/have/order/try
     | recomendar+, recomendación, sugerir+, aconsejar+, especialidad, más popular, qué está bueno/rico, qué pido
@@ -43,6 +44,7 @@ missions:
         when:
           - if: new=drink
           - if: step=offerDrink/usual, answer=yes
+          - if: step=offerDrink, new=size/milk/sugar
           - { if: step=offerDrink, match: <takeOffer> | <takeOffer> }
           - { if: fact_usual_order, match: <theUsual> | <theUsual> }
         replies:
@@ -65,6 +67,11 @@ missions:
         slot: place
         when:
           - if: new=place
+        replies:
+          - match: what is the difference, same price, cheaper | (cuál es la/qué) diferencia, mismo precio, cuesta lo mismo, más barato
+            if: turn=question
+            say: The price is the same either way. | El precio es el mismo.
+            stay: true
         pushback:
           if: place=here
           ask: I'm afraid the only free table is reserved for half past. Would you mind taking it with you? | Me temo que la única mesa libre está reservada para y media. ¿Le importaría llevárselo?
@@ -121,8 +128,8 @@ missions:
         accepts: [drink]
         when:
           - match: >-
-              (ordered/order/asked/ask/wanted/said) ... tea, not ... coffee, not (what i/my order/my drink/mine), did not order/ask, wrong, mistake, mix up, this/it/that is [a] coffee
-              | (pedí/pedido/pido/pedir/pidí/quería/dije/ordené) ... té, no ... café, no es (lo que/mi pedido/mío/lo mío), no [lo] (pedí/he pedido), equivocar+, equivocado, error, confusión, incorrecto, esto/este/eso es [un] café
+              (ordered/order/asked/ask/wanted/said) ... tea, not ... coffee, not (what i/my order/my drink/mine), did not order/ask, wrong, mistake, mix/mixed up, someone/somebody else, another table, not for me, where is my tea, this/it/that is [a] coffee
+              | (pedí/pedido/pido/pedir/pidí/quería/dije/ordené) ... té, no ... café, no es (lo que/mi pedido/mío/lo mío), no [lo] (pedí/he pedido), equivocar+, equivocado, error, confusión, confundido, otra persona/mesa, no es para mí, dónde está mi té, y mi té, incorrecto, esto/este/eso es [un] café
           - if: new=drink, step=complain
             match: <tea> | <tea>
         say:
@@ -154,8 +161,9 @@ missions:
           - if: new=food
           - if: step=offerFood, answer=yes
           - { if: step=offerFood, match: <takeOffer> | <takeOffer> }
-        replies: &suggestFood
-          - if: answer=unsure, no turn=question
+        replies:
+          - &suggestFood
+            if: answer=unsure, no turn=question
             say: The Spanish omelet is very good today. | Hoy la tortilla está muy buena.
             set: offer=food.omelet
             then: offerFood
@@ -235,9 +243,7 @@ missions:
           A: What would you like to eat? | ¿Qué quieren comer?
           B: What can I get for the three of you? | ¿Qué van a tomar los tres?
           C: Have you all made up your minds? | ¿Ya se han decidido todos?
-        again:
-          - What else shall I bring for the table? | ¿Qué más les traigo de comer?
-          - And what will the others eat? | ¿Y qué van a comer los demás?
+        again: And what shall I bring you to eat? | ¿Y qué les traigo de comer?
         simple: Salad, soup or chicken? | ¿Ensalada, sopa o pollo?
         hint:
           A: Two sandwiches and a salad, please. | Dos bocadillos y una ensalada, por favor.
@@ -245,7 +251,21 @@ missions:
         slot: food
         when:
           - if: new=food, food>2
+          - if: step=offerFood, answer=yes, food>1
           - if: food
-            match: for everyone/everybody/all, to share, the same, same as/for, for the three, each | para todos/compartir, lo mismo, para los/las tres, cada uno
-        replies: *suggestFood
+            match: <forEveryone> | <forEveryone>
+        replies:
+          - *suggestFood
+          - if: new=food, food<3
+            unless: <forEveryone> | <forEveryone>
+            then:
+              ask:
+                - And for the others? | ¿Y para los demás?
+                - And what else? | ¿Y qué más?
+              hint: A soup and a salad, please. | Una sopa y una ensalada, por favor.
+              accepts: [food]
+          - match: are/am ready, have decided | estamos listos/listas, ya sabemos, hemos decidido
+            if: no new=food
+            say: Great, tell me. | Estupendo, díganme.
+            wait: true
         ifYes: { say: "Great, tell me. | Estupendo, díganme.", wait: true }

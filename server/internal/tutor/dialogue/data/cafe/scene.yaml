@@ -8,25 +8,26 @@ farewell:
   - Come back soon! | ¡Vuelva pronto!
 
 classes:
-  # What follows these words is not an order.
+  # An item after the first or before the second is not an order.
   describing: >-
-    this/that is, you [have] brought/gave/given/bring/give [me], i [already] had/ate/drank, i [already] got, i love, (in my country/at home) we [usually] drink/eat/have
-    | esto/este/eso es, me [ha] trajo/traído/dio/dado/puesto, [ya] [he] tomé/comí/bebí/tomado/comido, me encanta, en mi país <word>
+    my, our, this, keep, charged for, this/that is, you [have] brought/gave/given/bring/give [me], i [already] had/ate/drank, i [already] got, i love, (in my country/at home) we [usually] drink/eat/have
+    | este, quedarme [con], esto/este/eso es, me [ha] trajo/traído/dio/dado/puesto, [ya] [he] tomé/comí/bebí/tomado/comido, me encanta, en mi país <word>
+  described: is/was/are/tastes/looks/smells [<very>] <adjective> | está/estaba/es/sabe/huele [<very>] <adjective>
 
 slots:
   - name: drink
     many: true
     echo: "{drink} | {drink}"
-    except: <describing> [<a>] <drink> | <describing> [<a>] <drink>
+    except: <describing> [<a>] <drink>, <drink> <described> | <describing> [<a>] <drink>, <drink> <described>
     fact: usual_order
   - { name: size, of: drink, echo: "{size} | {size}" }
   - { name: milk, of: drink, echo: "{milk} | {milk}" }
   - { name: sugar, of: drink, echo: "{sugar} | {sugar}" }
-  - { name: caffeine, of: drink, for: brewed, echo: "{caffeine} | {caffeine}" }
+  - { name: caffeine, of: drink, for: brewed }
   - { name: strength, of: drink, for: brewed }
   - { name: temperature, of: drink, for: brewed }
   - { name: extra, of: drink, many: true, echo: "{extra} | {extra}" }
-  - { name: food, many: true, echo: "{food} | {food}", except: "<describing> [<a>] <food> | <describing> [<a>] <food>" }
+  - { name: food, many: true, echo: "{food} | {food}", except: "<describing> [<a>] <food>, <food> <described> | <describing> [<a>] <food>, <food> <described>" }
   - { name: topping, of: food, many: true }
   - name: place
     echo: "{place} | {place}"
@@ -104,8 +105,9 @@ steps:
     hint: Yes, please. | Sí, por favor.
     accepts: [drink, size, milk]
     replies:
+      - { if: "answer=yes, no drink={offer}", say: &offered "{offer}, coming right up. | {offer}, ahora mismo.", set: "drink+={offer}" }
       - { if: new=drink }
-      - { if: answer=yes, say: &offered "{offer}, coming right up. | {offer}, ahora mismo.", set: "drink+={offer}" }
+      - { if: new=size/milk/sugar, say: *offered, set: "drink+={offer}" }
       - { match: <takeOffer> | <takeOffer>, say: *offered, set: "drink+={offer}" }
       - { match: &two "^ [yes] two $ | ^ [sí] dos $", say: &twoOffered "Two, coming right up. | Dos, ahora mismo.", set: "drink+={offer}, drink+={offer}" }
       - { if: answer=no, say: No problem. | Sin problema. }
@@ -115,8 +117,8 @@ steps:
     hint: Yes, please. | Sí, por favor.
     accepts: [food]
     replies:
+      - { if: "answer=yes, no food={offer}", say: *offered, set: "food+={offer}" }
       - { if: new=food }
-      - { if: answer=yes, say: *offered, set: "food+={offer}" }
       - { match: <takeOffer> | <takeOffer>, say: *offered, set: "food+={offer}" }
       - { match: *two, say: *twoOffered, set: "food+={offer}, food+={offer}" }
       - { if: answer=no, say: No problem. | Sin problema. }

@@ -52,7 +52,7 @@ cues:
   yes: >-
     yes, yeah, yea, yep, yup, sure, of course, certainly, definitely, absolutely, exactly, correct, indeed, why not, no problem, go ahead, go on,
     (that is/you are) right/correct/true, i do/did/am/have/would/will/can $, i think/guess/hope so, i would love/like (to/that/it/one) $,
-    i [really] love/like it/them/that, [that/it] sounds good/great/nice/fine/perfect/lovely, that would be good/great/nice/fine/perfect/lovely, that works,
+    i [really] love/like it/them/that, [that/it] sounds good/great/nice/fine/perfect/lovely, that would be good/great/nice/fine/perfect/lovely, that works, let us do that/it,
     ^ always/sometimes/often/usually $, ^ (a lot/very much/a little/a bit/all the time/every day) $
     | sí, claro, por supuesto, desde luego, cómo no $, por qué no $, exacto, correcto, eso es $, así es, efectivamente, sip, adelante, venga $, dale $,
     creo/supongo/espero que sí, no hay problema, sin problema, me encanta/encantan/encantaría $, me gusta/gustan [mucho] $,
@@ -92,7 +92,7 @@ cues:
   # In speech these can also start a statement. They are answered when a rule matches, and never deferred.
   weakQuestion: >-
     ^ i/we can pay/have/use/bring/park/sit/try, ^ you can/accept/take/sell/open/close, ^ there is/are any, ^ [the] <noun> is included/free $
-    | ^ cuándo, ^ [no] hay/tiene/es/son/está/están/lleva/llevan/viene/queda/quedan/debo/va/hace, ^ tengo que, ^ <a> <noun> [de <noun>] tiene/lleva/llevan/incluye/viene, ^ <a> <noun> está incluido/incluida
+    | ^ cuándo, ^ [no] hay/tiene/es/son/está/están/lleva/llevan/viene/queda/quedan/debo/va/hace, ^ tengo que, ^ <a> <noun> [de <noun>] tiene/lleva/llevan/incluye/viene, ^ <a> <noun> está/es incluido/incluida/gratis
   # Outside a mission, these more often tell than ask, and count as weak.
   rolePlayQuestion: ^ you know/have/got | le gusta/gustan/gustaría/gustó/parece, ^ puedo/podemos/puede/pueden/podría/tienen/hacen/conoce, me da, hay algún/alguna, es posible
   # These end where they end, so that a statement can follow without a pause.
@@ -110,7 +110,7 @@ cues:
     ^ que te/le vaya, ^ como (<a>/en/con/mucho/mucha/poco/siempre/de/a/yo/quiera/<noun> $), ^ cuando [yo/no] era/tenía/estaba/estoy/como/camino/hace/llueve/fui/termine,
     ^ es/son para/que/mi/mis/muy/verdad/solo/porque/todo/demasiado, ^ es un/una, ^ está/están (muy/en mi/un poco/demasiado/bien $),
     tan <word> como, ^ como soy/estoy, sino/desde/ojalá que, hasta que <verb>, porque/aunque [no/me/le/te] <verb>, ^ que (<a>/él/ella/yo/todo/mi), ^ estas (son/<noun>), me gustas/haces, puede ser <adjective>, en cuanto,
-    <noun> donde, el/la/lo/los/las cual/cuales, (no sé/seguro de/segura de) qué/dónde/cuál/cuánto/cómo/cuándo, tienes razón, eres muy/un/una/la/genial, unos/unas cuantos/cuantas
+    <noun> donde, el/la/lo/los/las cual/cuales, (no sé/seguro de/segura de) qué/dónde/cuál/cuánto/cómo/cuándo <infinitive>/$, tienes razón, eres muy/un/una/la/genial, unos/unas cuantos/cuantas
   tagQuestion: >-
     can you do that, is that okay/possible/alright/fine, would that be okay/possible, okay $, right $, you know $, please $, is it possible $
     | vale $, verdad $, no $, sabe $, puede ser $, es/sería posible $, está bien $, de acuerdo $

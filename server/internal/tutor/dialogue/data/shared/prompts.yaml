@@ -130,3 +130,8 @@ fallbackReactions:
   - if: turn=term
     match: i will, i am going to | voy a <infinitive>
     say: I hope it goes well. | Espero que vaya bien.
+
+answers:
+  - match: give/have [me/us] (a/one/another/a few/<number>) [more] moment/minute/second | da/das/dar/darme/darnos/deja (un/unos/<number>) momento/minuto/segundo
+    say: Of course, take your time. | Claro, no hay prisa.
+    wait: true
