@@ -23,11 +23,8 @@ func (c *conversation) getIntentContext() intent.Context {
 
 // detectHelpRequest ignores a request that the tutor has asked the learner to say, as a hint, word prompt or goal.
 func (c *conversation) detectHelpRequest(learnerUtterance utterance) (intent.Request, bool) {
-	intentContext, text := c.getIntentContext(), learnerUtterance.Text
-	request, found := intentContext.DetectRequest(text, learnerUtterance.Alternatives...)
-	if !found && !learnerUtterance.isBiased {
-		request, found = intentContext.DetectNativeRequest(learnerUtterance.nativeText, text)
-	}
+	text := learnerUtterance.Text
+	request, found := c.getIntentContext().DetectRequest(text, learnerUtterance.Alternatives...)
 	isHint := func(hint api.Hint) bool { return slices.Equal(lemma.Tokenize(hint.Text), lemma.Tokenize(text)) }
 	if !found || slices.ContainsFunc(c.lastReply.Help.Hints, isHint) {
 		return intent.Request{}, false

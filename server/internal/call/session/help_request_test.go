@@ -81,6 +81,7 @@ func TestRequestSpokenInTheNativeLanguageIsAnswered(t *testing.T) {
 		c.endTurn()
 
 		assert.Equal(t, tutor.KindLost, getLast(c.responder.listKinds()))
+		assert.Equal(t, []string{"i don't understand"}, c.recorder.learnerTexts)
 	})
 }
 

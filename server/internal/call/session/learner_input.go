@@ -26,8 +26,6 @@ type utterance struct {
 	isSpoken bool
 	// isBiased reports that Text is the turn.Update.ExpectedPhrase.
 	isBiased bool
-	// nativeText is the turn.Update.NativeTranscript.
-	nativeText string
 }
 
 // startTurn does nothing in a typed call, which must not depend on the recognizer.
@@ -153,6 +151,10 @@ func (c *conversation) publishUpdate(ctx context.Context, update turn.Update) er
 // replyToTurn answers the turn that consists of the speech of the ended update and typedText.
 func (c *conversation) replyToTurn(ctx context.Context, update turn.Update, typedText string) error {
 	c.turn.applyUpdate(update)
+	// The target language's transcripts are noise when a request was spoken in the native language.
+	if text, found := c.getIntentContext().TranscribeNativeRequest(update.NativeTranscript, update.Transcript); found && update.ExpectedPhrase == "" {
+		update = turn.Update{Transcript: text}
+	}
 	learnerUtterance := buildUtterance(c.turn.id, update, typedText)
 	request, isRequest := c.detectHelpRequest(learnerUtterance)
 	matches := slices.DeleteFunc(slices.Concat(update.Matches, c.words.matcher.FindMatches(typedText)), func(match detection.Match) bool {
@@ -191,7 +193,7 @@ func buildUtterance(turnID uuid.UUID, update turn.Update, typedText string) utte
 	result := utterance{turnID: turnID, isSpoken: spokenText != "", isBiased: update.ExpectedPhrase != ""}
 	result.Text = strings.TrimSpace(spokenText + " " + typedText)
 	if typedText == "" {
-		result.Alternatives, result.nativeText = update.Alternatives, update.NativeTranscript
+		result.Alternatives = update.Alternatives
 		if result.isBiased {
 			result.Alternatives = slices.Insert(result.Alternatives, 0, spokenText)
 		}

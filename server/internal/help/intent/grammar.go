@@ -26,10 +26,11 @@ type requestGrammar struct {
 	Questions           []questionForm
 	UnfinishedQuestions []string `yaml:"unfinishedQuestions"`
 	Requests            []struct {
-		Kind           Kind
-		Phrases, Alone phraseList
+		Kind                     Kind
+		Anywhere, Phrases, Alone phraseList
 	}
 	ScenePhrases    map[api.Scenario]phraseList `yaml:"scenePhrases"`
+	Misspellings    map[string][]string
 	Fillers         phraseList
 	SubjectPrefixes phraseList                   `yaml:"subjectPrefixes"`
 	EmptySubjects   phraseList                   `yaml:"emptySubjects"`
@@ -63,7 +64,7 @@ func mustLoadGrammar() (g requestGrammar) {
 func compilePatterns(patterns []string, fillers phraseList) (expressions []*regexp.Regexp) {
 	var fillerTexts []string
 	for _, filler := range fillers {
-		fillerTexts = append(fillerTexts, strings.Join(filler, " "))
+		fillerTexts = append(fillerTexts, strings.Join(slices.Concat(filler...), " "))
 	}
 	syntax := strings.NewReplacer(
 		"(", "(?:",
@@ -92,7 +93,7 @@ func foldText(text string) foldedText {
 	folded := foldedText{words: []string{pauseToken}, spans: []Span{{}}}
 	tokens := lemma.FindTokens(text)
 	for index, token := range tokens {
-		folded.words = append(folded.words, strings.ReplaceAll(lemma.FoldAccents(token.Text), "'", ""))
+		folded.words = append(folded.words, correctSpelling(foldWord(token.Text)))
 		folded.spans = append(folded.spans, Span{token.Start, token.End})
 		if index == len(tokens)-1 || strings.ContainsAny(text[token.End:tokens[index+1].Start], ".,;?!¿") {
 			folded.words, folded.spans = append(folded.words, pauseToken), append(folded.spans, Span{})
@@ -102,17 +103,34 @@ func foldText(text string) foldedText {
 	return folded
 }
 
+func foldWord(word string) string {
+	return strings.ReplaceAll(lemma.FoldAccents(word), "'", "")
+}
+
+func correctSpelling(word string) string {
+	for spelling, misspellings := range grammar.Misspellings {
+		if slices.Contains(misspellings, word) {
+			return spelling
+		}
+	}
+	return word
+}
+
 func listFoldedWords(text string) []string {
 	return slices.DeleteFunc(foldText(text).words, func(word string) bool { return word == pauseToken })
 }
 
-// phraseList holds phrases as folded words. In YAML it is one string with commas between the phrases.
-type phraseList [][]string
+// phraseList holds phrases as the folded choices for each word. In YAML it is one string: "too fast/quick, slower".
+type phraseList [][][]string
 
 // UnmarshalYAML implements yaml.Unmarshaler.
 func (l *phraseList) UnmarshalYAML(node *yaml.Node) error {
 	for phrase := range strings.SplitSeq(node.Value, ",") {
-		*l = append(*l, listFoldedWords(phrase))
+		var choices [][]string
+		for word := range strings.FieldsSeq(phrase) {
+			choices = append(choices, strings.Split(foldWord(lemma.Normalize(word)), "/"))
+		}
+		*l = append(*l, choices)
 	}
 	return nil
 }
@@ -120,7 +138,7 @@ func (l *phraseList) UnmarshalYAML(node *yaml.Node) error {
 // measurePrefix returns the word count of the longest phrase with which words starts, or 0.
 func (l phraseList) measurePrefix(words []string) (length int) {
 	for _, phrase := range l {
-		if len(phrase) <= len(words) && slices.Equal(phrase, words[:len(phrase)]) {
+		if len(phrase) <= len(words) && slices.EqualFunc(phrase, words[:len(phrase)], slices.Contains) {
 			length = max(length, len(phrase))
 		}
 	}

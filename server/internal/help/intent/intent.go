@@ -74,31 +74,32 @@ func (c Context) DetectRequest(text string, alternatives ...string) (Request, bo
 	return request, true
 }
 
-// DetectNativeRequest returns the request in a turn that was spoken in the learner's own language. nativeText is
-// its transcript in that language, which lacks the subject. targetText is its transcript in the target language.
-func (c Context) DetectNativeRequest(nativeText, targetText string) (Request, bool) {
-	words := listFoldedWords(nativeText)
+// TranscribeNativeRequest returns the text of a request that was spoken in the learner's own language. nativeText is
+// the turn's transcript in that language, which garbles a subject. targetText is its transcript in the target language.
+func (c Context) TranscribeNativeRequest(nativeText, targetText string) (string, bool) {
 	if request, found := c.detectQuestion(nativeText); found && request.Kind == KindMeaning {
 		subjects := slices.DeleteFunc(lemma.Tokenize(targetText), func(word string) bool { return !c.isIntroduced(word) })
-		if len(subjects) == 0 {
-			return Request{Kind: KindLost}, true
+		for lang, question := range grammar.SpokenQuestion {
+			if lang != c.Lang && len(subjects) > 0 {
+				return strings.Replace(question, "SUBJECT", slices.MaxFunc(subjects, func(a, b string) int { return len(a) - len(b) }), 1), true
+			}
 		}
-		return Request{Kind: KindMeaning, Subject: slices.MaxFunc(subjects, func(a, b string) int { return len(a) - len(b) })}, true
 	}
 	// Speech in the target language yields arbitrary native words, so the request must be the whole turn.
 	for _, form := range grammar.Requests {
-		if consistsOf(words, form.Phrases, 0) {
-			return Request{Kind: form.Kind}, true
+		if consistsOf(listFoldedWords(nativeText), form.Phrases, 0) {
+			return nativeText, true
 		}
 	}
-	return Request{}, false
+	return "", false
 }
 
 func (c Context) detectQuestion(text string) (Request, bool) {
 	folded := foldText(text)
 	for _, current := range findQuestions(folded) {
 		request := Request{Kind: current.kind, Subject: text[current.subject.Start:current.subject.End]}
-		if current.isAmbiguous && !c.isIntroduced(request.Subject) {
+		isForeign := request.Kind == KindTranslation && c.isForeignWord(request.Subject)
+		if current.isAmbiguous && !isForeign && !c.isIntroduced(request.Subject) {
 			continue
 		}
 		if request.Kind == KindTranslation && c.namesOtherLanguage(folded.words) {
@@ -124,9 +125,12 @@ func (c Context) detectEcho(text string) (Request, bool) {
 
 func (c Context) detectLineRequest(text string) (Request, bool) {
 	words := listFoldedWords(text)
+	if len(words) == 0 && strings.Contains(text, "?") {
+		return Request{Kind: KindLost}, true
+	}
 	isScenePhrase := grammar.ScenePhrases[c.Scenario].occursIn(words)
 	for _, form := range grammar.Requests {
-		if consistsOf(words, form.Phrases, maxOtherWordCount) || (consistsOf(words, form.Alone, 0) && !isScenePhrase) {
+		if form.Anywhere.occursIn(words) || consistsOf(words, form.Phrases, maxOtherWordCount) || (consistsOf(words, form.Alone, 0) && !isScenePhrase) {
 			return Request{Kind: form.Kind}, true
 		}
 	}
@@ -155,6 +159,11 @@ func (c Context) isIntroduced(subject string) bool {
 		(c.isInTutorText(subject) && isContentWord(c.Lang, first.Text) && !isOnlyParticiple(first))
 }
 
+func (c Context) isForeignWord(subject string) bool {
+	word := lemma.Normalize(subject)
+	return lemma.Analyze(c.Lang, word) == nil && (lemma.Analyze(language.English, word) != nil || lemma.Analyze(language.Spanish, word) != nil)
+}
+
 func (c Context) isTerm(subject string) bool {
 	words := listFoldedWords(term.SplitArticle(c.Lang, subject).Text)
 	return slices.ContainsFunc(c.Terms, func(text string) bool {
@@ -165,7 +174,7 @@ func (c Context) isTerm(subject string) bool {
 }
 
 func (c Context) isInTutorText(subject string) bool {
-	return phraseList{listFoldedWords(subject)}.occursIn(listFoldedWords(c.TutorText))
+	return strings.Contains(foldText(c.TutorText).joined, " "+strings.Join(listFoldedWords(subject), " ")+" ")
 }
 
 func isContentWord(lang language.Code, text string) bool {

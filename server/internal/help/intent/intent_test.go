@@ -70,6 +70,7 @@ func TestTranslationIsAskedInEitherLanguage(t *testing.T) {
 		"how do you say thank you":            "thank you",
 		"how do you say thank you in spanish": "thank you",
 		"How do I say spoon in Spanish?":      "spoon",
+		"spoon in spanish?":                   "spoon",
 		"what's the word for napkin":          "napkin",
 	})
 }
@@ -84,10 +85,10 @@ func TestExampleIsAskedInEitherLanguage(t *testing.T) {
 
 func TestRequestsAboutTheLineCountInBothLanguages(t *testing.T) {
 	for kind, texts := range map[intent.Kind][]string{
-		intent.KindRepeat: {"repeat that", "Sorry?", "can you say that again please", "¿Puede repetir, por favor?", "¿cómo?"},
-		intent.KindSlower: {"slower please", "can you repeat more slowly", "mas despacio porfa", "hablas muy rápido"},
+		intent.KindRepeat: {"repeat that", "sorry, my english is not good, can you repeat?", "Sorry?", "can you say that again please", "¿Puede repetir, por favor?", "¿cómo?"},
+		intent.KindSlower: {"slower please", "you are speaking too quickly", "can you repeat more slowly", "mas despacio porfa", "hablas muy rápido"},
 		intent.KindLost: {
-			"sorry i dont understand", "no entiendo", "What does that mean?", "what do you mean", "¿Qué significa eso?",
+			"sorry i dont understand", "i dont undestand", "??", "no entiendo", "What does that mean?", "what do you mean", "¿Qué significa eso?",
 			"I don't understand what you are saying", "I'm lost", "no sé qué decir", "in English please",
 		},
 	} {
@@ -102,7 +103,7 @@ func TestOrdinaryTurnsAreNotRequests(t *testing.T) {
 	for _, text := range []string{
 		"sugar", "what is the price?", "what is included?", "what is your name", "five?", "and you?", "the bill?", "what is the bill",
 		"I don't understand why people like football", "I had to repeat a year", "the bus is slower", "can you help me",
-		"what I mean is milk", "I don't know", "",
+		"what I mean is milk", "I read books in English", "I don't know", "",
 	} {
 		assertRequests(t, englishCall, "", map[string]string{text: ""})
 	}
@@ -124,14 +125,14 @@ func TestSubjectComesFromTheTranscriptThatHasTheTutorsWord(t *testing.T) {
 }
 
 func TestNativeQuestionTakesItsSubjectFromTheTargetTranscript(t *testing.T) {
-	request, _ := spanishCall.DetectNativeRequest("what does like went mean", "guardas la cuenta min")
+	text, _ := spanishCall.TranscribeNativeRequest("what does like went mean", "guardas la cuenta min")
 
-	assert.Equal(t, intent.Request{Kind: intent.KindMeaning, Subject: "cuenta"}, request)
+	assert.Equal(t, "what does cuenta mean", text)
 }
 
 func TestNativeRequestMustBeTheWholeTurn(t *testing.T) {
 	for nativeText, expected := range map[string]bool{"no entiendo": true, "no entiendo mesa": false, "qué": false} {
-		_, found := englishCall.DetectNativeRequest(nativeText, "no in the end")
+		_, found := englishCall.TranscribeNativeRequest(nativeText, "no in the end")
 
 		assert.Equal(t, expected, found, nativeText)
 	}

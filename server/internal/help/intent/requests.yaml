@@ -22,6 +22,8 @@ questions:
       - (whats|what is|know|forgot|forget|remember) the (english |spanish )?word for SUBJECT
       - como (se dice|se traduce|digo|puedo decir|decir|se diria) SUBJECT
       - como (dices?|se llama|es) SUBJECT en (ingles|español|espanol)
+      - (whats|what is) the (english|spanish) for SUBJECT
+      - (what|how) do you call (an? )?SUBJECT in (english|spanish)
       - cual es la palabra para SUBJECT
       - (whats|what is|how is) SUBJECT in (english|spanish)
       - que es SUBJECT en (ingles|español|espanol)
@@ -38,15 +40,26 @@ questions:
       - how (do you|do i|to) (spell|pronounce) the word SUBJECT
       - (understand|know|explain|get|heard|what is|whats) (the|this|that) (word|expression|phrase) SUBJECT
       - (START|you|please) (define|translate) SUBJECT END
-      - START SUBJECT meaning END
+      - START SUBJECT means? what END
       - START SUBJECT PAUSE que (significa|quiere decir)( eso)? END
       - que (quieres?|quisiste) decir con SUBJECT
       - a que (te refieres|se refiere) con SUBJECT
-      - (que|q) (significan?|signifca|quieren? decir) SUBJECT
+      - (que|q|k) (significan?|quieren? decir) SUBJECT
       - (significado|definicion|traduccion) de SUBJECT
       - (entiendo|comprendo|conozco|se|explica|explicar|explicame|explicarme|que es) (la|esa|esta) (palabra|expresion) SUBJECT
       - (traduce|traduzca|traduceme|puedes? traducir|puedes? definir) SUBJECT END
   # These are also ordinary questions, so their subject must be a word that the call has introduced.
+  # For a translation, it can also be a word of the other language.
+  - kind: translation
+    isAmbiguous: true
+    patterns:
+      - START SUBJECT (in english|in spanish|en ingles|en español|en espanol) END
+      - (what|how) do you call (an? )?SUBJECT END
+  - kind: example
+    isAmbiguous: true
+    patterns:
+      - how (do i|do you|can i|should i|to) use SUBJECT END
+      - como (se usa|se utiliza) SUBJECT END
   - kind: meaning
     isAmbiguous: true
     patterns:
@@ -55,6 +68,9 @@ questions:
       - (whats|what is|what are) (an? )?SUBJECT END
       - (dont|not|didnt|no) (understand|know) SUBJECT END
       - (START|you|please) explain( me)? SUBJECT END
+      - START SUBJECT (meaning|means|is what) END
+      - START does SUBJECT mean
+      - never heard (of )?SUBJECT END
       - what do you mean PAUSE SUBJECT END
       - how (do you|do i|to) (spell|pronounce) SUBJECT END
       - START SUBJECT PAUSE que es( eso| esto)? END
@@ -66,50 +82,57 @@ questions:
 unfinishedQuestions:
   - (what does|(know|understand|sure|me) what|you use) SUBJECT $
 
-# Requests about the tutor's last line. With `phrases` the turn can have two other words beside fillers, and with
-# `alone` none. The first request that matches gives the kind.
+# Requests about the tutor's last line, as phrases in which "/" separates the choices for one word. With `anywhere` the
+# turn can have any other words, with `phrases` two beside fillers, and with `alone` none. The first match gives the kind.
 requests:
   - kind: slower
+    anywhere: >-
+      can/could/would you/u speak/talk/go slower/slowly/slow, can/could/would you/u speak/talk more slowly/slow,
+      please speak/talk slower/slowly/slow, please speak/talk more slowly/slow, you speak/talk too/so/very fast/quickly,
+      you're/are speaking/talking too/so/very fast/quickly, can/could you slow down,
+      puedes/puede/podrías/podría hablar más despacio/lento, más despacio por favor, hablas muy/demasiado rápido
     phrases: >-
-      more slowly, speak slower, talk slower, it slower, that slower, go slower, speak slowly, talk slowly, speak slow,
-      speak more slow, that slowly, it slowly, repeat slowly, repeat slower, not so fast, you speak too fast,
-      speaking too fast, you talk too fast, talking too fast, you speak very fast, you speak so fast, you talk so fast,
-      speak so fast, talk so fast, you're going too fast,
-      más despacio, más lentamente, habla más lento, hablar más lento, hable más lento, habla despacio, hable despacio,
-      hablar despacio, repetir más lento, no tan rápido, no hables tan rápido, no hable tan rápido, hablas muy rápido,
-      habla muy rápido, hablas demasiado rápido, habla demasiado rápido, hablas rápido, vas muy rápido
+      more slowly, speak/talk/it/that/repeat slower/slowly/slow, go slower, speak more slow, not so fast/quickly/quick,
+      speak/talk so fast/quickly, speak/talk a bit/little slower, you're going too fast,
+      más despacio/lentamente, habla/hable/hablar/repetir más lento, habla/hable/hablar despacio, no tan rápido/deprisa,
+      no hables/hable tan rápido/deprisa, habla/vas muy/demasiado rápido, hablas rápido
     alone: >-
-      slowly, slow, slower, more slow, slow down, too fast, too fast for me, you're too fast, was too fast,
-      that's too fast, despacio, lento, más lento, lentamente, demasiado rápido, muy rápido para mí
+      slowly/slow/slower, more slow, slow down, too fast/quick/quickly, too fast/quick for me,
+      you're/was/that's too fast/quick, despacio/lento/lentamente, más lento, demasiado rápido, muy rápido para mí
   - kind: lost
+    anywhere: >-
+      don't/not/didn't understand/get/know what you said/mean, don't/not/didn't understand the/your question,
+      no idea what you said/just/mean, no entiendo/entendí la/tu/su pregunta, no entiendo lo que dices
     phrases: >-
-      don't understand, do not understand, didn't understand, not understand, no understand, can't understand,
-      cannot understand, don't get it, what do you mean, what does that mean, what does it mean, what does this mean,
-      what that means, what it means, what should I say, what can I say, what do I say, don't know what to say,
-      don't know how to answer, more simply, simpler words, easier words, rephrase, say it differently,
-      no entiendo, no te entiendo, no lo entiendo, no le entiendo, no la entiendo, no entendí, no te entendí,
-      no le entendí, no he entendido, no te he entendido, no le he entendido, no lo he entendido, no comprendo,
-      no entendo, no intiendo, qué quieres decir, qué significa, qué quiere decir, qué puedo decir, qué tengo que decir,
-      no sé qué decir, no sé cómo responder, con otras palabras
+      don't/not/didn't/no/can't/cannot understand, do not understand, don't/didn't get it/you, what do you mean,
+      what does that/it/this mean, what that/it means, what should/can/do I say, don't know what to say,
+      don't know how to answer/reply/respond, more simply, simpler/easier words, in a simpler way, in an easier way,
+      rephrase, say it/that differently/simpler, what's that word,
+      no entiendo/entendí/comprendo, no te/lo/le/la entiendo/entendí/comprendo, no he entendido,
+      no te/le/lo he entendido, qué quieres/quiere decir, qué significa, qué puedo decir, qué tengo que decir,
+      no sé qué decir, no sé cómo responder/contestar, con otras palabras
     alone: >-
-      help, I'm lost, I am lost, you lost me, I'm confused, I am confused, don't follow, not following, translate,
-      translate it, translation, in English, in Spanish, say that in English, say it in English, say that in Spanish,
-      say it in Spanish, explain, simpler, hint, give me a hint, give me an example, an example,
-      ayuda, me he perdido, me perdí, estoy perdido, estoy perdida, estoy confundido, estoy confundida, qué digo,
-      traduce, traducir, en inglés, en español, más fácil, una pista, dame una pista, un ejemplo, dame un ejemplo
+      help, I'm/am lost/confused, you lost me, don't follow, not following, translate/translation/explain/simpler/hint,
+      translate/explain it, in English/Spanish, say that/it in English/Spanish, give me a hint, give me an example,
+      example, an example,
+      ayuda, me he perdido, me perdí, estoy perdido/perdida/confundido/confundida, qué digo, traduce/traducir,
+      explicarlo/explícalo/explícamelo, en inglés/español, más fácil, una pista, dame una pista, un ejemplo,
+      dame un ejemplo
   - kind: repeat
+    anywhere: >-
+      can/could/would you/u repeat, can/could/would you/u please repeat, can/could you say that/it again,
+      puedes/podrías repetir/repetirlo/repetírmelo, repite/repita por favor
     phrases: >-
-      you repeat, repeat that, repeat it, repeat please, please repeat, say that again, say it again, say again,
-      what did you say, what did you just say, what you said, what did you ask, didn't hear you, didn't hear that,
-      didn't catch that, didn't get that, can't hear you, couldn't hear you, what was the question, what's the question,
-      puedes repetir, puede repetir, podrías repetir, podría repetir, repítelo, repítalo, repetirlo, repetírmelo,
-      repíteme, me repites, me lo repites, me lo repite, dilo otra vez, decirlo otra vez, decirlo de nuevo,
-      qué has dicho, qué ha dicho, qué dijiste, no te he oído, no le he oído, no te oigo, no le oigo, no te escuché,
-      cuál era la pregunta, cuál es la pregunta
+      you repeat, repeat that/it/please, please repeat, say that/it again, say again, what did you say/ask,
+      what did you just say, what you said, didn't/can't/couldn't hear you/that, didn't catch/get that/it,
+      what was the question, what was the last word/part, what's the question,
+      puede/podría repetir, repítelo/repítalo/repetirlo/repetírmelo/repíteme, me repites, me lo repites/repite,
+      dilo/decirlo otra vez, decirlo de nuevo, qué has/ha dicho, qué dijiste, no te/le he oído, no te/le oigo/escuché,
+      cuál era/es la pregunta
     alone: >-
-      repeat, again, come again, once more, once again, one more time, pardon, pardon me, beg your pardon, sorry, what,
-      huh, what was that, didn't hear, missed that, repite, repita, repetir, otra vez, de nuevo, una vez más, perdón,
-      cómo, qué, mande, qué dijo, cómo dices, cómo dice, no escuché, no oí
+      repeat, again, come again, once more/again, one more time, pardon, pardon me, beg your pardon, sorry, what,
+      huh, eh, what was that, didn't hear, missed that, repite/repita/repetir, otra vez/ves, de nuevo, una vez más,
+      perdón, cómo, qué, mande, qué dijo, cómo dices/dice, no escuché/oí
 
 # Phrases of `requests` that are part of a scene's own conversation.
 scenePhrases:
@@ -120,10 +143,18 @@ fillers: >-
   please, pls, plz, Luna, sorry, excuse me, okay, ok, wait, well, oh, um, uh, hmm, so, and, but, I, I'm, I am, can you,
   could you, would you, can u, you, that, really, still, exactly, just, here, again, a bit, a little, a little bit,
   at all, the question, your question, the last part, what you said, what you are saying, what you're saying, thanks,
-  thank you, in English, in Spanish, in this context,
+  thank you, for me, in English, in Spanish, in this context,
   por favor, porfa, perdón, perdona, perdone, disculpa, disculpe, lo siento, vale, bueno, pues, espera, eh, y, pero, yo,
   puedes, puede, podrías, podría, usted, eso, aquí, exactamente, todavía, un poco, un poquito, la pregunta, tu pregunta,
   la última parte, lo que dices, lo que dice, lo que has dicho, lo que dijiste, gracias, en inglés, en español
+
+misspellings:
+  understand: [undestand, understan, undertand, undrstand, underestand]
+  repeat: [repit, repet, repeate, repeet]
+  slowly: [slowy, slowley, slowli]
+  entiendo: [entendo, intiendo, entindo, intendo]
+  significa: [signifca, sinifica, signfica, siginifica]
+  despacio: [despasio, despacito]
 
 subjectPrefixes: the word, the expression, the phrase, the verb, word, la palabra, la expresión, la frase, el verbo
 
