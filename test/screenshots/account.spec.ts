@@ -59,6 +59,21 @@ test("settings and paywall of a non-subscriber", async ({ app, page, captureScre
   await captureScreen("paywall-unavailable");
 });
 
+test("settings with a change that the free limit rejects", async ({ app, page, captureScreen }) => {
+  const { t } = app;
+  const user = await createTestUser({ themes: ["airport"] });
+  await app.signIn(user);
+  await app.openTab("collections");
+  await app.pressRow("Caf");
+  await user.api.POST("/entitlement/purchases", { body: { store: "dev", receipt: "expired" } });
+  await app.pressButton(t("collections.enroll"));
+  await app.pressButton(t("common.back"));
+
+  await app.openTab("settings");
+  await page.getByText(t("settings.sync.rejected.collectionLimit", { count: 1 })).scrollIntoViewIfNeeded();
+  await captureScreen("settings-sync-rejected");
+});
+
 test("settings of a subscriber", async ({ app, page, captureScreen }) => {
   const { t } = app;
   await app.signIn(await createTestUser({ themes: ["cafe"], dueTerms: ["la leche"] }));
