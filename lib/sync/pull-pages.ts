@@ -13,16 +13,21 @@ export async function pullPages<Page extends PageInfo>(
   database: Database,
   { cursorKey, fetchPage, savePage }: PageSource<Page>,
 ): Promise<void> {
-  let cursor = await database.read((executor) => getMetadata(executor, cursorKey));
-  let hasMore = true;
-  while (hasMore) {
-    const page = await fetchPage(cursor);
-    if (page.cursor !== cursor) {
-      await database.write(async (executor) => {
-        await savePage(executor, page);
-        await setMetadata(executor, cursorKey, page.cursor);
-      }, "sync");
-    }
-    ({ cursor, hasMore } = page);
+  async function commitPage(page: Page, previousCursor: string | undefined) {
+    if (page.cursor === previousCursor) return;
+    await database.write(async (executor) => {
+      await savePage(executor, page);
+      await setMetadata(executor, cursorKey, page.cursor);
+    }, "sync");
   }
+
+  let cursor = await database.read((executor) => getMetadata(executor, cursorKey));
+  let page = await fetchPage(cursor);
+  while (page.hasMore) {
+    // The next page downloads while this one is stored.
+    const [nextPage] = await Promise.all([fetchPage(page.cursor), commitPage(page, cursor)]);
+    cursor = page.cursor;
+    page = nextPage;
+  }
+  await commitPage(page, cursor);
 }

@@ -18,7 +18,7 @@ export function SyncRow() {
   const navigation = useNavigation();
   const toast = useToast();
   const isOnline = useIsOnline();
-  const { sync } = useAccount();
+  const { sync, entitlement } = useAccount();
   const { isSyncing, lastError } = useStore(sync.status);
   const count = useUnsyncedCount();
   const rejection = useDatabaseQuery(["syncRejection"], findRejection).data;
@@ -34,8 +34,13 @@ export function SyncRow() {
   }
 
   function handlePress() {
-    if (isOverFreeLimit) navigation.navigate("Paywall");
-    else sync.syncNow().catch(toast.showError);
+    if (isOverFreeLimit) {
+      // The rejection can be the first sign that the subscription has ended.
+      entitlement.refresh().catch(toast.showError);
+      navigation.navigate("Paywall");
+    } else {
+      sync.syncNow().catch(toast.showError);
+    }
   }
 
   return (
