@@ -31,6 +31,7 @@ type requestGrammar struct {
 	}
 	ScenePhrases    map[api.Scenario]phraseList `yaml:"scenePhrases"`
 	Misspellings    map[string][]string
+	Predicates      phraseList
 	Fillers         phraseList
 	SubjectPrefixes phraseList                   `yaml:"subjectPrefixes"`
 	EmptySubjects   phraseList                   `yaml:"emptySubjects"`

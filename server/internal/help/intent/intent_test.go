@@ -14,7 +14,7 @@ import (
 var (
 	englishCall = intent.Context{
 		Lang:      language.English,
-		TutorText: "Sorry! Breakfast is included. Would you like sugar or a pastry? The price is five euros. And you?",
+		TutorText: "Good morning! Breakfast is included. Would you like sugar or a pastry? The price is five euros. And you?",
 		Terms:     []string{"tip", "disingenuous", "boarding pass", "bill"},
 	}
 	spanishCall = intent.Context{
@@ -101,7 +101,8 @@ func TestRequestsAboutTheLineCountInBothLanguages(t *testing.T) {
 
 func TestOrdinaryTurnsAreNotRequests(t *testing.T) {
 	for _, text := range []string{
-		"sugar", "what is the price?", "what is included?", "what is your name", "five?", "and you?", "the bill?", "what is the bill",
+		"sugar", "what is the price?", "what is included?", "It is my first time here, what's good?",
+		"what is your name", "five?", "and you?", "the bill?", "what is the bill",
 		"I don't understand why people like football", "I had to repeat a year", "the bus is slower", "can you help me",
 		"what I mean is milk", "I read books in English", "I don't know", "",
 	} {

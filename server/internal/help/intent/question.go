@@ -45,6 +45,9 @@ func IsAskedAbout(lang language.Code, text string, occurrence Span, isComplete b
 func findQuestions(text foldedText) (questions []question) {
 	for _, form := range grammar.Questions {
 		for _, subject := range matchSubjects(form.expressions, text) {
+			if index := slices.Index(text.spans, subject); form.IsAmbiguous && index >= 0 && grammar.Predicates.occursIn(text.words[index:index+1]) {
+				continue
+			}
 			questions = append(questions, question{kind: form.Kind, isAmbiguous: form.IsAmbiguous, subject: subject})
 		}
 	}

@@ -163,6 +163,12 @@ emptySubjects: >-
   that, this, it, you, u, I, we, do you, do I, does that, does it, does this, that word, this word, all that, it all,
   does, do, is, the, eso, esto, esa palabra, esta palabra, todo eso, English, Spanish, inglés, español
 
+# Subjects with which an ambiguous question is about the scene: "what's good?"
+predicates: >-
+  good/better/best/new/popular/included/wrong/next/available/cheap/cheaper/cheapest/free/fresh/open/left/special/up,
+  faster/fastest/quicker/closer/closest/nearby/happening/possible/vegan/vegetarian/important,
+  bueno/mejor/nuevo/popular/barato/gratis/típico/especial/posible/vegano/vegetariano/importante
+
 # The names of the target languages, as in "How do you say it in English?"
 languageNames:
   en: in English, en inglés
