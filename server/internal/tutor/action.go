@@ -191,7 +191,7 @@ func (s *selector) selectHint() selectedLine {
 	step := s.getPendingStep(s.state)
 	hint := selectedLine{wording: step.Hint, variantIndex: s.Variation, variables: s.collectVariables(s.state)}
 	if step.Hint.HasPlaceholder(s.band, dialogue.VariableTerm) {
-		hint.variables[dialogue.VariableTerm] = newQuotedItems(getSpokenText(s.Language, s.state.pending.term))
+		hint.variables[dialogue.VariableTerm] = newQuotedItems(getFirstForm(s.Language, s.state.pending.term))
 		if example := s.findExample(s.state.pending.term); !example.IsEmpty() {
 			hint.wording, hint.variables = verbatimWording, dialogue.Variables{dialogue.VariableHint: dialogue.NewTextItems(example)}
 		}

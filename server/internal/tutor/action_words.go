@@ -131,8 +131,8 @@ func (s *selector) teachNextWord() bool {
 func (s *selector) setWordVariables(word Word) {
 	example, definition := s.words.getTexts(s.Language, word)
 	variables := s.state.variables
-	variables[dialogue.VariableTerm] = newQuotedItems(getSpokenText(s.Language, word.Term))
-	variables[dialogue.VariableMeaning] = newQuotedItems(getSpokenText(s.NativeLanguage, word.Translation))
+	variables[dialogue.VariableTerm] = newQuotedItems(getFirstForm(s.Language, word.Term))
+	variables[dialogue.VariableMeaning] = newQuotedItems(getFirstForm(s.NativeLanguage, word.Translation))
 	variables[dialogue.VariableExample], variables[dialogue.VariableDefinition] = quoteLine(example), quoteLine(definition)
 	if definition.IsEmpty() {
 		variables[dialogue.VariableDefinition] = variables[dialogue.VariableMeaning]

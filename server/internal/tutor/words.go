@@ -58,8 +58,9 @@ func (w wordIndex) getTexts(lang language.Code, word Word) (example, definition 
 		dialogue.NewLine(func(lang language.Code) string { return definitions[lang] })
 }
 
-func getSpokenText(lang language.Code, text string) string {
-	return term.ParseTerm(lang, text).SpokenText
+// getFirstForm returns the part of a card's text that fits into a sentence: "el zumo" of "el zumo / el jugo".
+func getFirstForm(lang language.Code, text string) string {
+	return term.ParseTerm(lang, term.ParseTerm(lang, text).Alternatives[0].String()).SpokenText
 }
 
 // newQuotedItems returns the variable value that quotes text in both languages, or nil when text has no words.

@@ -10,6 +10,7 @@ import (
 	"strings"
 
 	"dilo.app/server/internal/language"
+	"dilo.app/server/internal/lemma"
 )
 
 var (
@@ -156,13 +157,18 @@ func (p *parser) parseReference(name string) node {
 	return reference
 }
 
-// parseWord tokenizes symbol like a turn, so that "don't" matches "do not" and "dont".
+// parseWord expands symbol like a word of a turn, so that "don't" matches "do not" and "dont".
 func (p *parser) parseWord(symbol string) node {
 	text, isLemma := strings.CutSuffix(symbol, "+")
 	var sequence sequenceNode
-	for _, token := range tokenizeText(p.lang, text) {
-		sequence = append(sequence, wordNode{key: token.Key, isLemma: isLemma})
-		p.pattern.words = append(p.pattern.words, token.Key)
+	if strings.ContainsAny(text, "0123456789") {
+		text = rewriteSymbols(text)
+	}
+	for part := range strings.FieldsSeq(strings.ReplaceAll(lemma.Normalize(text), "-", " ")) {
+		for _, word := range expandWord(p.lang, part) {
+			key := foldWord(word)
+			sequence, p.pattern.words = append(sequence, wordNode{key: key, isLemma: isLemma}), append(p.pattern.words, key)
+		}
 	}
 	if len(sequence) == 1 {
 		return sequence[0]

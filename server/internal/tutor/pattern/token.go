@@ -83,10 +83,15 @@ var (
 	cliticWords = map[string]string{"m": "am", "re": "are", "ve": "have", "ll": "will", "d": "would", "s": ""}
 )
 
-func tokenizeText(lang language.Code, text string) []Token {
+func rewriteSymbols(text string) string {
 	for _, rewrite := range symbolRewrites {
 		text = rewrite.pattern.ReplaceAllString(text, rewrite.replacement)
 	}
+	return text
+}
+
+func tokenizeText(lang language.Code, text string) []Token {
+	text = rewriteSymbols(text)
 	var tokens []Token
 	previousEnd := 0
 	for _, source := range lemma.FindTokens(text) {
