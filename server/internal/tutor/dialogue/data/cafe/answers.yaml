@@ -47,7 +47,7 @@ answers:
     say: Of course, I'll print your receipt. | Claro, ahora le imprimo el recibo.
   - match: tip, service included/charge | propina, servicio incluido
     say: Service is included, so a tip is up to you. | El servicio está incluido, la propina es voluntaria.
-  - match: discount, loyalty, coupon, cheaper, for free, on the house | descuento, fidelidad, cupón, más barato, invita la casa
+  - match: discount, loyalty, coupon, for free, on the house | descuento, fidelidad, cupón, invita la casa
     say: I can give you our card. Every tenth drink is free. | Le puedo dar nuestra tarjeta. La décima bebida es gratis.
   - match: <haveYou> change, change for, break a | <haveYou> cambio, cambio de <number>
     say: Yes, I have change. | Sí, tengo cambio.
@@ -76,6 +76,18 @@ answers:
     say: We have green, black, mint and chamomile tea, and also chai and matcha. | Tenemos té verde, negro y de menta, manzanilla, chai y matcha.
   - match: <whatKind> milk [<haveYou>], (non dairy/dairy free/plant/plant based/vegan) milk, milk alternative/option | <whatKind> leche [<haveYou>], [<haveYou>] leche vegetal
     say: We have whole, non-fat, lactose-free, oat, soy and almond milk. | Tenemos leche entera, desnatada, sin lactosa, de avena, de soja y de almendras.
+  - match: <whatKind> syrup/flavor/flavoring/sauce/topping [<haveYou>], syrup, flavor | <whatKind> sirope/sabor [<haveYou>], sirope, sabores
+    say: We have vanilla, caramel, hazelnut and chocolate syrup. | Tenemos sirope de vainilla, de caramelo, de avellana y de chocolate.
+  - match: <whatKind> sweetener/sugar [<haveYou>], sweetener, sugar free, <haveYou> [<a>] <sugar>, where is the sugar | <whatKind> edulcorante/azúcar [<haveYou>], <haveYou> <sugar>, algo sin azúcar, dónde está el azúcar
+    say: Nothing comes sweetened. There's white sugar, brown sugar, honey and stevia on the counter. | Todo se sirve sin endulzar. En la barra hay azúcar blanco y moreno, miel y sacarina.
+  - match: <haveYou> ... iced/cold <drink>/drinks, <drink> ... iced/cold $ | <haveYou> <drink>/bebidas (frío/frías/con hielo/helado)
+    say: Yes, I can make any coffee or tea with ice. | Sí, puedo preparar cualquier café o té con hielo.
+  - match: how much caffeine, how many shots, strongest, most caffeine, how strong | cuánta cafeína, más fuerte/cargado/cafeína
+    say: Every coffee has one shot of espresso, and I can make it a double. | Todos los cafés llevan una carga, y se lo puedo hacer doble.
+  - match: cheapest | más barato/barata/económico
+    say: An espresso is the cheapest, at one euro 50. | Lo más barato es el café solo, a un euro con 50.
+  - match: seasonal, anything new, what is new | de temporada, algo nuevo, novedad
+    say: The matcha latte is new this month. | Este mes la novedad es el matcha latte.
   - match: <whatKind> juice [<haveYou>] | <whatKind> zumo/jugo [<haveYou>]
     say: We have fresh orange juice and apple juice. | Tenemos zumo natural de naranja y de manzana.
   - match: <whatKind> cake/pastry/pie [<haveYou>], dessert, something/anything sweet | <whatKind> tarta/pastel/dulce [<haveYou>], postre, algo dulce
@@ -116,7 +128,7 @@ answers:
     then: offerFood
   - match: difference between [<a>] <drink> and [<a>] <drink> | diferencia ... entre [<a>] <drink> y [<a>] <drink>
     say: "{drink} is {drink.about}, and {drink2} is {drink2.about}. | {drink} es {drink.about}, y {drink2} es {drink2.about}."
-  - match: what is [in] [<a>] <drink>, how do you make [<a>] <drink> | qué/cómo es/lleva/tiene [<a>] <drink>
+  - match: what [exactly] is/comes/goes [in] [<a>/your] <drink>, tell me [more] about [<a>/your] <drink>, what [<a>] <drink> is, does [<a>/your] <drink> have/come/contain, how do you make [<a>] <drink> | qué/cómo es/lleva/tiene [<a>] <drink>
     say: It's {drink.about}. | Es {drink.about}.
     set: offer={drink}
     then: offerDrink

@@ -31,7 +31,7 @@ lists:
     - { say: a matcha | un matcha, also: "matcha tea | [un] té matcha", tags: [tea, brewed, sized], price: 3, texts: { about: powdered green tea from Japan | té verde japonés en polvo } }
     - { say: a matcha latte | un matcha latte, plural: matcha lattes | matcha lattes, tags: [tea, matcha, brewed, sized], price: 3.5 }
     - { say: a hot chocolate | un chocolate caliente, also: "[hot] cocoa, a chocolate $ | un chocolate, chocolates, cacao, colacao, taza de chocolate", tags: [sized], price: 3 }
-    - { say: a steamer | una leche caliente, tags: [brewed], price: 2 }
+    - { say: a steamer | una leche caliente, tags: [brewed], price: 2, texts: { about: "hot milk, with no coffee | leche caliente, sin café" } }
     - { say: a glass of milk | un vaso de leche, price: 1.5 }
     - { say: a juice | un zumo, also: "- | jugo", tags: [sized], price: 3 }
     - { say: an orange juice | un zumo de naranja, also: "juice of orange | jugo de naranja, zumo/jugo naranja", tags: [juice, sized], price: 3 }
