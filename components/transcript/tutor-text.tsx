@@ -31,7 +31,7 @@ export function TutorText({ turn, lang, highlightedTerms, isUnderlined, onSelect
     default: {
       textDecorationLine: "underline",
       textDecorationStyle: "dotted",
-      textDecorationColor: colors["input-border"],
+      textDecorationColor: colors["secondary-outline"],
     },
   });
   return (

@@ -12,7 +12,7 @@ import {
 } from "@/test/builders/words";
 import { createTestDatabase } from "@/test/fakes/sqljs-database";
 
-import { listCallWordCandidates, suggestCallWords, swapCallWord } from "./suggest-call-words";
+import { suggestCallWords, swapCallWord } from "./suggest-call-words";
 
 const NOW = Date.UTC(2026, 5, 1);
 const milk = buildBuiltinWord({ term: "la leche" });
@@ -29,7 +29,7 @@ async function listSuggestedTerms(scenario: Scenario, scope = SUBSCRIBER_SCOPE) 
   return (await suggestCallWords(database, scope, scenario)).map((word) => word.term);
 }
 
-test("orders due words before new and reviewed ones, with the scenario's words first in each group", async () => {
+test("orders the scenario's words first, then other due, new and reviewed words", async () => {
   await setEnrollment(database, SUBSCRIBER_SCOPE, cafe.id, true);
   await seedReviewState(database, milk.id, { dueAt: NOW });
   await seedCollection(database, {
@@ -40,13 +40,13 @@ test("orders due words before new and reviewed ones, with the scenario's words f
     ],
   });
 
-  expect(await listSuggestedTerms("cafe")).toEqual(["la leche", "overdue", "la cuenta", "new", "reviewed"]);
+  expect(await listSuggestedTerms("cafe")).toEqual(["la leche", "la cuenta", "overdue", "new", "reviewed"]);
 });
 
-test("suggests at most five words", async () => {
+test("suggests five due words outside a scene", async () => {
   await seedCollection(database, { words: [..."abcdef"].map((term, index) => ({ term, state: { dueAt: index } })) });
 
-  expect(await listSuggestedTerms("cafe")).toEqual([..."abcde"]);
+  expect(await listSuggestedTerms("free_talk")).toEqual([..."abcde"]);
 });
 
 test.each(["cafe", "free_talk", "custom"] as const)(
@@ -56,18 +56,18 @@ test.each(["cafe", "free_talk", "custom"] as const)(
   },
 );
 
-test("the scenario's new words are the first spare words", async () => {
+test("a scene gets three unrelated due words, and the others are spare", async () => {
   await seedCollection(database, { words: [..."abcdef"].map((term, index) => ({ term, state: { dueAt: index } })) });
 
-  const candidates = await listCallWordCandidates(database, SUBSCRIBER_SCOPE, "cafe");
+  const candidates = await suggestCallWords(database, SUBSCRIBER_SCOPE, "cafe", { spareWordCount: 2 });
 
-  expect(candidates.map((word) => word.term)).toEqual([..."abcde", "la leche", "la cuenta", "f"]);
+  expect(candidates.map((word) => word.term)).toEqual(["la leche", "la cuenta", ..."abcde"]);
 });
 
 test("preferred words precede the suggested ones", async () => {
   await seedCollection(database, { words: [{ term: "due", state: { dueAt: 0 } }] });
 
-  const candidates = await listCallWordCandidates(database, SUBSCRIBER_SCOPE, "cafe", [milk.id]);
+  const candidates = await suggestCallWords(database, SUBSCRIBER_SCOPE, "free_talk", { preferredWordIds: [milk.id] });
 
   expect(candidates.map((word) => word.term)).toEqual(["la leche", "due", "la cuenta"]);
 });

@@ -1,4 +1,4 @@
-import { and, desc, eq, isNotNull, type SQL } from "drizzle-orm";
+import { and, desc, eq, isNotNull, not, type SQL } from "drizzle-orm";
 import { union, uniq } from "es-toolkit";
 
 import type { Scenario, TargetLanguage } from "@/lib/api/schema.gen";
@@ -12,37 +12,54 @@ import { selectNewWordIds } from "./new-words";
 
 export const MAX_SUGGESTED_WORD_COUNT = 5;
 
-const SPARE_WORD_COUNT = 15;
+/** A scene offers few openings for other words, so some of the suggested words always belong to it. */
+const MAX_UNRELATED_WORD_COUNT = 3;
 
-/**
- * Suggests due words, those of the scenario's collection first. Then come the new words of that collection, which
- * needs no enrollment, the learner's other new words, and recently reviewed words. Any built-in word fills the rest,
- * because free talk and custom scenarios have no collection.
- */
-export function suggestCallWords(database: Database, scope: StudyScope, scenario: Scenario): Promise<Word[]> {
-  return database.read(async (executor) => {
-    const query = { scope, scenario, now: database.getTime(), limit: MAX_SUGGESTED_WORD_COUNT };
-    return loadWords(executor, await selectSuggestedIds(executor, query));
-  });
+interface SuggestionOptions {
+  /** These words precede all others. */
+  preferredWordIds?: string[];
+  /** The number of words for `swapCallWord` that follow the suggested ones. */
+  spareWordCount?: number;
 }
 
 /**
- * Lists `preferredWordIds` and the suggested words, followed by the spare words for `swapCallWord`. The first spare
- * words are the scenario's new ones, so that a swap replaces a due word that does not fit the scene with one that does.
+ * Suggests the due and new words of the scenario's collection, which needs no enrollment, and a few other due words.
+ * Then come the remaining due words, the learner's other new words, and recently reviewed words. Any built-in word
+ * fills the rest, because free talk and custom scenarios have no collection.
  */
-export function listCallWordCandidates(
+export function suggestCallWords(
   database: Database,
   scope: StudyScope,
   scenario: Scenario,
-  preferredWordIds: string[] = [],
+  { preferredWordIds = [], spareWordCount = 0 }: SuggestionOptions = {},
 ): Promise<Word[]> {
   return database.read(async (executor) => {
-    const limit = SPARE_WORD_COUNT;
-    const rankedIds = await selectSuggestedIds(executor, { scope, scenario, now: database.getTime(), limit });
-    const isInScenario = await getScenarioFilter(executor, scope.targetLang, scenario);
-    const sceneIds = await selectNewWordIds(executor, { where: isInScenario, level: scope.level, limit });
-    const suggestedIds = rankedIds.slice(0, MAX_SUGGESTED_WORD_COUNT);
-    return loadWords(executor, uniq([...preferredWordIds, ...suggestedIds, ...sceneIds, ...rankedIds]));
+    const { level, targetLang } = scope;
+    const limit = MAX_SUGGESTED_WORD_COUNT + spareWordCount;
+    const isInScenario = await getScenarioFilter(executor, targetLang, scenario);
+    const isDue = and(isStudyable(scope), isCardDue(database.getTime()));
+    const isBuiltin = and(eq(cards.lang, targetLang), eq(cards.source, "builtin"));
+    const selectDueIds = (where: SQL) =>
+      selectWordIds(executor, { where: and(isDue, where), orderBy: cards.dueAt, limit });
+
+    const dueSceneIds = await selectDueIds(isInScenario);
+    const sceneIds = [...dueSceneIds, ...(await selectNewWordIds(executor, { where: isInScenario, level, limit }))];
+    const otherDueIds = await selectDueIds(not(isInScenario));
+    const unrelatedIds = otherDueIds.slice(0, MAX_UNRELATED_WORD_COUNT);
+    const sceneWordCount = Math.max(dueSceneIds.length, MAX_SUGGESTED_WORD_COUNT - unrelatedIds.length);
+    let wordIds = uniq(
+      [preferredWordIds, sceneIds.slice(0, sceneWordCount), unrelatedIds, sceneIds, otherDueIds].flat(),
+    );
+
+    const fallbackQueries = [
+      () => selectNewWordIds(executor, { where: isStudyable(scope), level, limit }),
+      () => selectRecentWordIds(executor, and(isStudyable(scope), isNotNull(cards.dueAt)), limit),
+      () => selectNewWordIds(executor, { where: isBuiltin, level, limit }),
+    ];
+    for (const runQuery of fallbackQueries) {
+      if (wordIds.length < limit) wordIds = union(wordIds, await runQuery());
+    }
+    return loadWords(executor, wordIds.slice(0, limit));
   });
 }
 
@@ -53,34 +70,6 @@ export function swapCallWord<Candidate>(candidates: Candidate[], index: number):
   if (replacement === undefined) return candidates;
   const replacedWords = suggestedWords.splice(index, 1, replacement);
   return [...suggestedWords, ...spareWords, ...replacedWords];
-}
-
-interface SuggestionQuery {
-  scope: StudyScope;
-  scenario: Scenario;
-  now: number;
-  limit: number;
-}
-
-async function selectSuggestedIds(executor: Executor, { scope, scenario, now, limit }: SuggestionQuery) {
-  const { level, targetLang } = scope;
-  const isInScenario = await getScenarioFilter(executor, targetLang, scenario);
-  const isDue = and(isStudyable(scope), isCardDue(now));
-  const isBuiltin = and(eq(cards.lang, targetLang), eq(cards.source, "builtin"));
-  const queries = [
-    () => selectWordIds(executor, { where: and(isDue, isInScenario), orderBy: cards.dueAt, limit }),
-    () => selectWordIds(executor, { where: isDue, orderBy: cards.dueAt, limit }),
-    () => selectNewWordIds(executor, { where: isInScenario, level, limit }),
-    () => selectNewWordIds(executor, { where: isStudyable(scope), level, limit }),
-    () => selectRecentWordIds(executor, and(isStudyable(scope), isNotNull(cards.dueAt)), limit),
-    () => selectNewWordIds(executor, { where: isBuiltin, level, limit }),
-  ];
-
-  let wordIds: string[] = [];
-  for (const runQuery of queries) {
-    if (wordIds.length < limit) wordIds = union(wordIds, await runQuery());
-  }
-  return wordIds.slice(0, limit);
 }
 
 /** Matches the cards of the built-in collection whose theme is `scenario`. */

@@ -9,7 +9,7 @@ export const call = {
       scene: "Luna gives you a mission with three goals.",
       free_talk: "Tell Luna about your day, your plans or what you love, and ask her things too.",
       my_words: "A one-on-one lesson. Luna helps you use each word in a sentence.",
-      custom: "Name a place or a topic, and see what Luna can play.",
+      custom: "Name a place or a topic.",
     },
     customLabel: "Describe the situation",
     customPlaceholder: "I’m returning shoes that don’t fit",

@@ -216,6 +216,17 @@ describe("suggested words", () => {
     expect(screen.getByRole("button", { name: /^el zumo/ })).toBeOnTheScreen();
   });
 
+  test("the route's words are suggested", async () => {
+    const { account, openScreen } = await renderCallSetup();
+    await pressButton("Close");
+    const seeds = ["el té", "la tarta", "el zumo"].map((term) => ({ term }));
+    const { words } = await act(() => seedCollection(account.database, { words: seeds }));
+
+    await openScreen("CallSetup", { wordIds: words.map((word) => word.id) });
+
+    expect(await screen.findByRole("button", { name: /^el zumo/ })).toBeOnTheScreen();
+  });
+
   test("from memory, a chip shows the translation until the word is used", async () => {
     const { services, words } = await renderCallSetup();
     await selectCallOptions("From memory");

@@ -14,8 +14,9 @@ import { Touchable } from "@/components/ui/touchable";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { useServices } from "@/hooks/use-services";
 import type { Scenario } from "@/lib/api/schema.gen";
-import { listCallWordCandidates, MAX_SUGGESTED_WORD_COUNT, swapCallWord } from "@/lib/review/suggest-call-words";
+import { MAX_SUGGESTED_WORD_COUNT, suggestCallWords, swapCallWord } from "@/lib/review/suggest-call-words";
 
+const SPARE_WORD_COUNT = 25;
 const CHIP_CLASS_NAME = "min-h-[34px] justify-center rounded-card border border-border bg-background px-3 py-1";
 
 /** Returns the words for a call in `scenario`, starting with `preferredWordIds`, after the learner's swaps. */
@@ -23,7 +24,7 @@ export function useSuggestedWords(scenario: Scenario, preferredWordIds: string[]
   const { haptics } = useServices();
   const [swappedIndexes, setSwappedIndexes] = useState<Partial<Record<Scenario, number[]>>>({});
   const query = useDatabaseQuery(["callWords", scenario, preferredWordIds], (database, scope) =>
-    listCallWordCandidates(database, scope, scenario, preferredWordIds),
+    suggestCallWords(database, scope, scenario, { preferredWordIds, spareWordCount: SPARE_WORD_COUNT }),
   );
   const candidates = query.data ?? [];
   const earlierIndexes = swappedIndexes[scenario] ?? [];

@@ -91,7 +91,7 @@ function ActiveCall({ navigation, route, session }: ScreenProps<"Call"> & { sess
         />
       }
     >
-      {avatarSize !== null && <TutorStage session={session} avatarSize={avatarSize} />}
+      {avatarSize !== null && <TutorStage session={session} avatarSize={avatarSize} isExpanded={!hasCaptions} />}
       {wordLayout !== "hidden" && (
         <>
           {call.mission && <GoalBar session={session} mission={call.mission} />}

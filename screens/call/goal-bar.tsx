@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
@@ -15,14 +15,14 @@ import type { Mission } from "@/lib/api/schema.gen";
 import type { CallSession } from "@/lib/call/call-session";
 import { mergeClasses } from "@/lib/theme/merge-classes";
 
-const COMPLETED_GOAL_DISPLAY_MS = 1800;
+import { useRecentEntries } from "./use-recent-entries";
 
 /** The current goal. A completed goal stays briefly before the next replaces it. Pressing the bar lists all goals. */
 export function GoalBar({ session, mission: { goals, situation } }: { session: CallSession; mission: Mission }) {
   const { t } = useTranslation();
   const interfaceLang = useInterfaceLang();
   const completedGoalIds = useStore(session.state, (state) => state.completedGoalIds);
-  const newlyCompletedId = useNewlyCompletedId(completedGoalIds);
+  const [newlyCompletedId] = useRecentEntries(completedGoalIds);
   const [isExpanded, setIsExpanded] = useState(false);
 
   const goal = goals.find(({ id }) => (newlyCompletedId ? id === newlyCompletedId : !completedGoalIds.includes(id)));
@@ -49,24 +49,17 @@ export function GoalBar({ session, mission: { goals, situation } }: { session: C
         </PopView>
         <FadeInView key={title} riseDistance={8} style={{ flex: 1 }}>
           <AppText variant="bodyStrong" color={isCompleted ? "success" : "foreground"} maxFontSizeMultiplier={1.3}>
-            {isExpanded ? situation[interfaceLang] : title}
+            {title}
           </AppText>
         </FadeInView>
-        <StepBar steps={goals.map((_, index) => index < completedGoalIds.length)} hue="success" className="w-14" />
+        <StepBar steps={goals.map((_, index) => index < completedGoalIds.length)} hue="success" className="w-12" />
       </View>
-      {isExpanded && <GoalList goals={goals} completedGoalIds={completedGoalIds} />}
+      {isExpanded && (
+        <View className="gap-2 border-t border-white/10 pb-1 pt-2">
+          <AppText variant="caption">{situation[interfaceLang]}</AppText>
+          <GoalList goals={goals} completedGoalIds={completedGoalIds} />
+        </View>
+      )}
     </Touchable>
   );
-}
-
-/** Returns each new entry of `completedGoalIds` in turn, since one utterance can complete several goals. */
-function useNewlyCompletedId(completedGoalIds: string[]): string | undefined {
-  const [displayedCount, setDisplayedCount] = useState(0);
-  const goalId = completedGoalIds[displayedCount];
-  useEffect(() => {
-    if (goalId === undefined) return;
-    const timer = setTimeout(() => setDisplayedCount((count) => count + 1), COMPLETED_GOAL_DISPLAY_MS);
-    return () => clearTimeout(timer);
-  }, [goalId]);
-  return goalId;
 }

@@ -6,6 +6,7 @@ import { Picture } from "@/components/ui/picture";
 import { useColors } from "@/hooks/use-colors";
 import type { Scenario } from "@/lib/api/schema.gen";
 import type { CallSession } from "@/lib/call/call-session";
+import { mergeClasses } from "@/lib/theme/merge-classes";
 
 import { sceneSettings, SETTING_WIDTH } from "./scene-settings";
 import { CallStatusLabel, TutorAvatar } from "./tutor-status";
@@ -16,12 +17,19 @@ const COUNTER_TOP_FRACTION = 0.9;
 /** A drawing has this much empty space below it. */
 const PICTURE_MARGIN_FRACTION = 1 / 16;
 
+interface TutorStageProps {
+  session: CallSession;
+  avatarSize: number;
+  /** Takes a share of the height that the transcript leaves free. */
+  isExpanded: boolean;
+}
+
 /** Luna in the setting of the call's scenario, with the status on the counter in front of her. */
-export function TutorStage({ session, avatarSize }: { session: CallSession; avatarSize: number }) {
+export function TutorStage({ session, avatarSize, isExpanded }: TutorStageProps) {
   const { mission, scenario } = session.call;
   const counterTop = avatarSize * COUNTER_TOP_FRACTION;
   return (
-    <View className="-mt-2 items-center pb-1.5">
+    <View className={mergeClasses("-mt-2 items-center justify-end pb-1.5", isExpanded && "grow-[2]")}>
       <View className="w-full items-center" style={{ height: counterTop - 7 }}>
         <SceneSetting scenario={mission?.scenario ?? scenario} counterTop={counterTop} />
         <TutorAvatar session={session} size={avatarSize} />

@@ -1,5 +1,5 @@
 import { sortBy } from "es-toolkit";
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useStore } from "zustand";
@@ -14,6 +14,8 @@ import { WordChip } from "@/components/word-chip";
 import type { SuggestedWord } from "@/lib/api/schema.gen";
 import type { CallSession } from "@/lib/call/call-session";
 import { mergeClasses } from "@/lib/theme/merge-classes";
+
+import { useRecentEntries } from "./use-recent-entries";
 
 interface WordChecklistProps {
   session: CallSession;
@@ -30,8 +32,15 @@ export function WordChecklist({ session, isFromMemory, isSingleRow, onTypeWord }
   const promptedWordId = useStore(session.state, (state) => state.tutorLine?.promptedWordId);
   const [selectedWord, setSelectedWord] = useState<SuggestedWord | null>(null);
   const isUsed = (word: SuggestedWord) => usedWords.some(({ wordId }) => wordId === word.id);
-  // One row shows only two or three words, so it starts with the prompted one and ends with the used ones.
-  const orderedWords = isSingleRow ? sortBy(words, [isUsed, (word) => word.id !== promptedWordId]) : words;
+
+  // One row shows only two or three words: first those that were just used, then the prompted and the unused ones.
+  const recentWordIds = useRecentEntries(usedWords).map(({ wordId }) => wordId);
+  const orderedWords = isSingleRow
+    ? sortBy(words, [({ id }) => !recentWordIds.includes(id), isUsed, ({ id }) => id !== promptedWordId])
+    : words;
+  const [firstWord] = orderedWords;
+  const scrollView = useRef<ScrollView>(null);
+  useEffect(() => scrollView.current?.scrollTo({ x: 0 }), [firstWord]);
 
   function typeWord(word: SuggestedWord) {
     setSelectedWord(null);
@@ -58,6 +67,7 @@ export function WordChecklist({ session, isFromMemory, isSingleRow, onTypeWord }
   return (
     <View>
       <ScrollView
+        ref={scrollView}
         horizontal={isSingleRow}
         showsHorizontalScrollIndicator={false}
         alwaysBounceVertical={false}

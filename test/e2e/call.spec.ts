@@ -31,6 +31,13 @@ async function listServerCalls(api: ApiClient) {
   return (await getBody(api.GET("/calls"))).calls;
 }
 
+async function requireVosk({ page }: AppPage) {
+  const { isSpeechScripted } = await (await page.request.get(`${apiUrl}/dev/status`)).json();
+  test.skip(isSpeechScripted && !process.env.CI, "VOSK_LIBRARY_PATH and VOSK_MODEL_DIRECTORY are not set");
+  expect(isSpeechScripted, "CI requires Vosk").toBe(false);
+  test.slow();
+}
+
 /** Waits for transcript lines, which stay on the screen, and not for a status, which a slow poll can miss. */
 async function waitForSpokenExchange({ page }: AppPage) {
   await expect(page.getByLabel(/^You: /).first()).toBeAttached({ timeout: SPEECH_TIMEOUT_MS });
@@ -50,10 +57,7 @@ test("acceptance check 7: offline, the message appears and the start button is d
 
 for (const { targetLang, spokenTerm: term, otherTerms } of voiceCases) {
   test(`acceptance check 8: a spoken word is marked used and reviewed once (${targetLang})`, async ({ app, page }) => {
-    const { isSpeechScripted } = await (await page.request.get(`${apiUrl}/dev/status`)).json();
-    test.skip(isSpeechScripted && !process.env.CI, "VOSK_LIBRARY_PATH and VOSK_MODEL_DIRECTORY are not set");
-    expect(isSpeechScripted, "CI requires Vosk").toBe(false);
-    test.slow();
+    await requireVosk(app);
     const user = await createTestUser({ targetLang, themes: ["cafe"], dueTerms: [term, ...otherTerms] });
     await setMicrophoneClip(app, `${targetLang}-cafe-order.wav`);
     await app.signIn(user);
@@ -72,6 +76,50 @@ for (const { targetLang, spokenTerm: term, otherTerms } of voiceCases) {
       .toMatchObject([{ grade: GRADES.good, mechanic: "call" }]);
   });
 }
+
+test("a mission is completed by voice, and Setup then opens on the next one", async ({ app, page }) => {
+  await requireVosk(app);
+  await setMicrophoneClip(app, "en-cafe-order.wav");
+  await app.signIn(await createTestUser({ targetLang: "en", themes: ["cafe"] }));
+  const waitForGoals = (count: number) =>
+    expect(app.getButton(new RegExp(`${count} of 3 goals done$`))).toBeVisible({ timeout: SPEECH_TIMEOUT_MS });
+
+  await startCall(app, "hands_free");
+  await waitForGoals(1);
+  await setMicrophoneClip(app, "en-cafe-to-go.wav");
+  await waitForGoals(2);
+  await setMicrophoneClip(app, "en-cafe-price.wav");
+  await waitForGoals(3);
+  await app.pressButton("End");
+  await expect(page.getByRole("heading", { name: "You did it!" })).toBeVisible();
+
+  await app.pressButton("Done");
+  await openCallSetup(app);
+  await expect(page.getByRole("radio", { name: "Café, 1 of 3 missions completed" })).toBeChecked();
+  await expect(app.getButton(/^Café · 2 of 3/)).toBeVisible();
+});
+
+test("a word of Luna's shows its meaning and can be added", async ({ app, page }) => {
+  await app.signIn(await createTestUser({ themes: ["cafe"] }));
+  await startCall(app, "text");
+
+  await page
+    .getByLabel(/^Luna: /)
+    .getByText("quiere", { exact: true })
+    .click();
+  await app.pressButton("Add querer");
+
+  await expect(app.getButton("Added querer")).toBeVisible();
+});
+
+test("I’m lost brings a simpler line", async ({ app, page }) => {
+  await app.signIn(await createTestUser({ themes: ["cafe"] }));
+  await startCall(app, "text");
+
+  await app.pressButton("I’m lost");
+
+  await expect(page.getByLabel(/^Luna: .*¿Café, té o zumo\?/)).toBeVisible();
+});
 
 test("acceptance check 9: a denied microphone shows the explanation and creates no session", async ({ app, page }) => {
   const requestedUrls: string[] = [];
