@@ -133,7 +133,7 @@ entries:
       term: la puerta de embarque
       example: ¿Dónde está la puerta de embarque doce?
       definition: salida por donde los pasajeros suben al avión
-    translations: { fr: la porte d'embarquement, de: der Flugsteig, it: l'uscita d'imbarco, pt: o portão de embarque }
+    translations: { fr: la porte d'embarquement, de: das Gate, it: l'uscita d'imbarco, pt: o portão de embarque }
   - key: delay
     level: A2
     en:
@@ -173,7 +173,7 @@ entries:
     level: A2
     en:
       term: passenger
-      example: Each passenger can take one bag.
+      example: Each passenger can take one suitcase.
       definition: a person who travels in a vehicle without driving it
     es:
       term: el pasajero
@@ -184,7 +184,7 @@ entries:
     level: B1
     en:
       term: aisle
-      example: I'd prefer a seat on the aisle.
+      example: I prefer an aisle seat.
       definition: the space for walking between rows of seats
     es:
       term: el pasillo
@@ -196,12 +196,12 @@ entries:
     en:
       term: to check in
       example: I need to check in two bags.
-      definition: to show your ticket and hand over your bags before a flight
+      definition: to hand over your bags at the counter before a flight
     es:
       term: facturar / documentar
       example: Necesito facturar dos maletas.
       definition: entregar las maletas en el mostrador antes de un vuelo
-    translations: { fr: enregistrer, de: einchecken, it: fare il check-in, pt: despachar }
+    translations: { fr: enregistrer, de: einchecken, it: imbarcare (i bagagli), pt: despachar }
   - key: take_off
     level: B1
     picture: airplane-departure

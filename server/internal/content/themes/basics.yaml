@@ -156,7 +156,6 @@ entries:
     translations: { fr: la semaine, de: die Woche, it: la settimana, pt: a semana }
   - key: here
     level: A1
-    picture: round-pushpin
     en:
       term: here
       example: I live here.

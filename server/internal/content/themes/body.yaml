@@ -9,7 +9,6 @@ scene: doctor
 entries:
   - key: body
     level: A1
-    picture: person-standing
     en:
       term: body
       example: Water is good for the body.

@@ -160,7 +160,6 @@ entries:
     translations: { fr: traverser, de: überqueren, it: attraversare, pt: atravessar }
   - key: library
     level: A2
-    picture: books
     en:
       term: library
       example: I study at the library.
@@ -184,6 +183,7 @@ entries:
     translations: { fr: le métro, de: die U-Bahn, it: la metropolitana, pt: o metrô }
   - key: traffic_light
     level: B1
+    picture: vertical-traffic-light
     en:
       term: traffic light
       example: Turn at the next traffic light.
@@ -308,7 +308,7 @@ entries:
     level: C1
     en:
       term: detour
-      example: Roadworks forced us to take a detour.
+      example: Road construction forced us to take a detour.
       definition: a longer route taken to avoid something
     es:
       term: el desvío

@@ -212,7 +212,7 @@ entries:
       example: This T-shirt is new.
       definition: a light top with short sleeves
     es:
-      term: la camiseta
+      term: la camiseta / la playera / la remera
       example: Esta camiseta es nueva.
       definition: prenda ligera de manga corta
     translations: { fr: le tee-shirt, de: das T-Shirt, it: la maglietta, pt: a camiseta }
@@ -246,7 +246,7 @@ entries:
       example: Where is my jacket?
       definition: a short coat
     es:
-      term: la chaqueta
+      term: la chaqueta / la chamarra / la campera
       example: ¿Dónde está mi chaqueta?
       definition: abrigo corto
     translations: { fr: la veste, de: die Jacke, it: la giacca, pt: a jaqueta }

@@ -270,7 +270,6 @@ entries:
     translations: { fr: excellent, de: ausgezeichnet, it: eccellente, pt: excelente }
   - key: perfect
     level: A2
-    picture: hundred-points
     en:
       term: perfect
       example: It is the perfect gift for her.
@@ -317,16 +316,15 @@ entries:
     level: A2
     en:
       term: special
-      example: Today is a special day.
+      example: It is a very special day.
       definition: different from the usual, in a good way
     es:
       term: especial
-      example: Hoy es un día especial.
+      example: Es un día muy especial.
       definition: distinto y mejor de lo habitual
-    translations: { fr: spécial, de: besonders, it: speciale, pt: especial }
+    translations: { fr: spécial, de: besonderer, it: speciale, pt: especial }
   - key: fair
     level: A2
-    picture: balance-scale
     en:
       term: fair
       example: It is a fair price.

@@ -21,7 +21,7 @@ entries:
     level: A2
     en:
       term: must / should
-      example: You should rest more.
+      example: You must rest more.
       definition: used to say what is right or necessary
     es:
       term: deber
@@ -198,7 +198,6 @@ entries:
     translations: { fr: cacher, de: verstecken, it: nascondere, pt: esconder }
   - key: receive
     level: A2
-    picture: incoming-envelope
     en:
       term: to receive
       example: I received your message this morning.
@@ -385,7 +384,7 @@ entries:
       term: echar de menos / extrañar
       example: Echo de menos a mi familia.
       definition: sentir tristeza porque alguien no está
-    translations: { fr: ressentir l'absence de, de: vermissen, it: sentire la mancanza di, pt: sentir falta de }
+    translations: { fr: manquer (tu me manques), de: vermissen, it: sentire la mancanza di, pt: sentir falta de }
   - key: worry
     level: A2
     picture: worried-face

@@ -176,7 +176,7 @@ entries:
       term: el bebé
       example: El bebé está durmiendo.
       definition: niño que ha nacido hace poco
-    translations: { fr: le bébé, de: das Baby, it: il neonato, pt: o bebê }
+    translations: { fr: le bébé, de: das Baby, it: il bebè, pt: o bebê }
   - key: boy
     level: A1
     picture: boy
@@ -338,7 +338,7 @@ entries:
       term: jugar
       example: Los niños juegan en el parque.
       definition: divertirse con juguetes o con un deporte
-    translations: { fr: jouer, de: spielen, it: giocare, pt: brincar }
+    translations: { fr: jouer, de: spielen, it: giocare, pt: brincar / jogar }
   - key: together
     level: A1
     en:

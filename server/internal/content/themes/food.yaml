@@ -148,7 +148,7 @@ entries:
       term: el aceite
       example: Añade un poco de aceite de oliva.
       definition: grasa líquida que se usa para cocinar
-    translations: { fr: l'huile, de: das Öl, it: l'olio, pt: o óleo }
+    translations: { fr: l'huile, de: das Öl, it: l'olio, pt: o óleo / o azeite }
   - key: knife
     level: A2
     picture: kitchen-knife
@@ -229,7 +229,7 @@ entries:
       term: hervir
       example: Espera a que hierva el agua.
       definition: calentarse un líquido hasta hacer burbujas
-    translations: { fr: bouillir, de: sieden, it: bollire, pt: ferver }
+    translations: { fr: bouillir, de: kochen (Wasser), it: bollire, pt: ferver }
   - key: spicy
     level: B1
     picture: hot-pepper
@@ -291,7 +291,7 @@ entries:
     level: B2
     en:
       term: to peel
-      example: Could you peel the potatoes?
+      example: Can you peel the potatoes?
       definition: to remove the skin of a fruit or vegetable
     es:
       term: pelar

@@ -39,7 +39,7 @@ entries:
     es:
       term: el baño
       example: El baño está a la izquierda.
-      definition: cuarto donde están el váter y la ducha
+      definition: cuarto donde están el inodoro y la ducha
     translations: { fr: la salle de bains, de: das Badezimmer, it: il bagno, pt: o banheiro }
   - key: bed
     level: A1
@@ -209,14 +209,14 @@ entries:
       example: The rent is paid on the first.
       definition: money paid regularly to live in someone else's property
     es:
-      term: el alquiler
+      term: el alquiler / la renta
       example: El alquiler se paga el día uno.
       definition: dinero que se paga por vivir en una casa ajena
     translations: { fr: le loyer, de: die Miete, it: l'affitto, pt: o aluguel }
   - key: move
     level: B1
     en:
-      term: to move
+      term: to move (to a new home)
       example: They want to move to a bigger apartment.
       definition: to go to live in a different home
     es:

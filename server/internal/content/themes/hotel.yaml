@@ -38,7 +38,7 @@ entries:
       example: The shower has no hot water.
       definition: a device that sprays water for washing your body
     es:
-      term: la ducha
+      term: la ducha / la regadera
       example: La ducha no tiene agua caliente.
       definition: aparato que echa agua desde arriba para lavarse
     translations: { fr: la douche, de: die Dusche, it: la doccia, pt: o chuveiro }
@@ -226,7 +226,7 @@ entries:
   - key: stay
     level: B1
     en:
-      term: to stay
+      term: to stay (at a hotel)
       example: They prefer to stay near the beach.
       definition: to live in a place for a short time as a visitor
     es:

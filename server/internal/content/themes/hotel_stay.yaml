@@ -192,7 +192,7 @@ entries:
   - key: safe
     level: A2
     en:
-      term: safe
+      term: safe (for valuables)
       example: I left my passport in the safe.
       definition: a locked metal box for valuable things
     es:
@@ -271,7 +271,6 @@ entries:
     translations: { fr: allumer, de: einschalten, it: accendere, pt: ligar }
   - key: service
     level: A2
-    picture: bellhop-bell
     en:
       term: service
       example: The service at this hotel is excellent.

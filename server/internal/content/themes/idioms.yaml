@@ -24,8 +24,8 @@ entries:
       example: Can you lend a hand with these boxes?
       definition: to help with a task
     es:
-      term: echar una mano
-      example: ¿Me puedes echar una mano con estas cajas?
+      term: echar una mano / dar una mano
+      example: ¿Puedes echar una mano con estas cajas?
       definition: ayudar en una tarea
     translations: { fr: donner un coup de main, de: mit anpacken, it: dare una mano, pt: dar uma mão }
   - key: a_piece_of_cake
@@ -90,7 +90,7 @@ entries:
       example: We only see each other once in a blue moon.
       definition: very rarely
     es:
-      term: de uvas a peras
+      term: de uvas a peras / cada muerte de obispo
       example: Solo nos vemos de uvas a peras.
       definition: muy pocas veces
     translations: { fr: tous les trente-six du mois, de: alle Jubeljahre, it: a ogni morte di papa, pt: "uma vez na vida, outra na morte" }
@@ -142,11 +142,11 @@ entries:
     level: C1
     en:
       term: to beat around the bush
-      example: She isn't one to beat around the bush.
+      example: She doesn't usually beat around the bush.
       definition: to avoid getting to the point
     es:
       term: andarse por las ramas
-      example: No es de las que suelen andarse por las ramas.
+      example: Ella no suele andarse por las ramas.
       definition: dar rodeos sin ir a lo importante
     translations: { fr: tourner autour du pot, de: um den heißen Brei herumreden, it: menare il can per l'aia, pt: fazer rodeios }
   - key: the_last_straw
@@ -170,7 +170,7 @@ entries:
       term: irse de la lengua
       example: Prometió no irse de la lengua.
       definition: contar algo que debía ser secreto
-    translations: { fr: vendre la mèche, de: aus dem Nähkästchen plaudern, it: vuotare il sacco, pt: dar com a língua nos dentes }
+    translations: { fr: vendre la mèche, de: sich verplappern, it: vuotare il sacco, pt: dar com a língua nos dentes }
   - key: kill_two_birds_with_one_stone
     level: C1
     en:

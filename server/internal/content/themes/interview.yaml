@@ -187,7 +187,6 @@ entries:
     translations: { fr: la compétence, de: die Fähigkeit, it: l'abilità, pt: a habilidade }
   - key: goal
     level: B1
-    picture: bullseye
     en:
       term: goal
       example: My goal is to lead a team.
@@ -239,7 +238,7 @@ entries:
       definition: a quality or ability in which you stand out
     es:
       term: el punto fuerte
-      example: Mi punto fuerte es la paciencia.
+      example: Mi principal punto fuerte es la paciencia.
       definition: cualidad en la que alguien destaca
     translations: { fr: le point fort, de: die Stärke, it: il punto di forza, pt: o ponto forte }
   - key: challenge
@@ -291,7 +290,7 @@ entries:
     level: C1
     en:
       term: to delegate
-      example: A good manager knows when to delegate.
+      example: A good boss knows when to delegate.
       definition: to hand part of your work or authority to someone else
     es:
       term: delegar

@@ -19,7 +19,6 @@ entries:
     translations: { fr: la vie, de: das Leben, it: la vita, pt: a vida }
   - key: be_born
     level: A2
-    picture: hatching-chick
     en:
       term: to be born
       example: I was born in Bogotá.

@@ -283,7 +283,6 @@ entries:
     translations: { fr: juste, de: gerade, it: proprio, pt: bem (exatamente) }
   - key: exactly
     level: A2
-    picture: bullseye
     en:
       term: exactly
       example: That is exactly what I want.

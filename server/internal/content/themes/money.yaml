@@ -91,7 +91,7 @@ entries:
   - key: save
     level: B1
     en:
-      term: to save
+      term: to save (money)
       example: We are trying to save for a trip.
       definition: to keep money for the future
     es:

@@ -15,7 +15,7 @@ entries:
       definition: the star that gives us light and heat
     es:
       term: el sol
-      example: Hoy el sol es muy fuerte.
+      example: Hoy el sol está muy fuerte.
       definition: estrella que nos da luz y calor
     translations: { fr: le soleil, de: die Sonne, it: il sole, pt: o sol }
   - key: rain

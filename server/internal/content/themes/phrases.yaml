@@ -112,11 +112,11 @@ entries:
     level: A1
     en:
       term: maybe
-      example: Maybe tomorrow, today I can't.
+      example: I can't today, maybe tomorrow.
       definition: it is possible, but not sure
     es:
       term: quizá / tal vez
-      example: Quizá mañana, hoy no puedo.
+      example: Hoy no puedo, quizá mañana.
       definition: es posible, pero no seguro
     translations: { fr: peut-être, de: vielleicht, it: forse, pt: talvez }
   - key: i_dont_know
@@ -203,7 +203,7 @@ entries:
     level: A1
     en:
       term: me too
-      example: Are you hungry? Me too.
+      example: You're hungry? Me too.
       definition: says that the same is true for you
     es:
       term: yo también

@@ -32,7 +32,7 @@ entries:
     level: A1
     en:
       term: how
-      example: How do you go to work?
+      example: How do you get to work?
       definition: in what way
     es:
       term: cómo

@@ -288,7 +288,6 @@ entries:
     translations: { fr: commencer, de: anfangen, it: cominciare, pt: começar }
   - key: finish
     level: A1
-    picture: chequered-flag
     en:
       term: to finish
       example: I finish work at five.

@@ -262,7 +262,7 @@ entries:
     level: B2
     en:
       term: refund
-      example: I'd like a refund, please.
+      example: I'd like to ask for a refund.
       definition: money given back when you return something
     es:
       term: el reembolso

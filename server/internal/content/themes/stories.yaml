@@ -8,7 +8,7 @@ position: 210
 entries:
   - key: king
     level: A2
-    picture: crown
+    picture: person-with-crown
     en:
       term: king
       example: The king lives in a palace.
@@ -382,7 +382,6 @@ entries:
     translations: { fr: arrêter, de: verhaften, it: arrestare, pt: prender }
   - key: save
     level: A2
-    picture: ring-buoy
     en:
       term: to save (from danger)
       example: The doctors saved his life.
@@ -394,7 +393,7 @@ entries:
     translations: { fr: sauver, de: retten, it: salvare, pt: salvar }
   - key: judge
     level: A2
-    picture: balance-scale
+    picture: judge
     en:
       term: to judge
       example: It is easy to judge other people.

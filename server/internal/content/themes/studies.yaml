@@ -21,11 +21,11 @@ entries:
     level: A2
     en:
       term: level
-      example: This book is for my level.
+      example: This course has three levels.
       definition: how good or advanced someone is
     es:
       term: el nivel
-      example: Este libro es para mi nivel.
+      example: Este curso tiene tres niveles.
       definition: grado de conocimiento de alguien
     translations: { fr: le niveau, de: das Niveau, it: il livello, pt: o nível }
   - key: basic
@@ -367,7 +367,6 @@ entries:
     translations: { fr: réviser, de: wiederholen, it: ripassare, pt: revisar }
   - key: solve
     level: A2
-    picture: puzzle-piece
     en:
       term: to solve
       example: I can't solve this problem.

@@ -40,7 +40,7 @@ entries:
       term: la televisión
       example: Veo la televisión por la noche.
       definition: pantalla para ver programas y noticias
-    translations: { fr: la télévision, de: der Fernseher, it: la televisione, pt: a televisão }
+    translations: { fr: la télévision, de: das Fernsehen / der Fernseher, it: la televisione, pt: a televisão }
   - key: radio
     level: A1
     picture: radio
@@ -105,7 +105,7 @@ entries:
       example: Your coat is in the closet.
       definition: a space with doors where you keep clothes
     es:
-      term: el armario
+      term: el armario / el clóset
       example: Tu abrigo está en el armario.
       definition: mueble con puertas para guardar la ropa
     translations: { fr: l'armoire, de: der Schrank, it: l'armadio, pt: o armário }

@@ -203,7 +203,7 @@ entries:
       term: el grado
       example: Hoy estamos a treinta grados.
       definition: unidad para medir la temperatura
-    translations: { fr: le degré, de: das Grad, it: il grado, pt: o grau }
+    translations: { fr: le degré, de: der Grad, it: il grado, pt: o grau }
   - key: rain
     level: A2
     picture: cloud-with-rain
