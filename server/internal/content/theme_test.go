@@ -109,7 +109,8 @@ func TestTwoThemesAreWhollyA1(t *testing.T) {
 	assert.Subset(t, beginnerThemes, []string{"basics", "family"})
 }
 
-func TestEveryLevelHasAtLeastFiftyEntries(t *testing.T) {
+func TestEveryLevelHasItsMinimumEntryCount(t *testing.T) {
+	minEntryCounts := map[language.Level]int{"A1": 550, "A2": 500, "B1": 450, "B2": 400, "C1": 300, "C2": 200}
 	entryCounts := map[language.Level]int{}
 	for _, word := range listWords(t) {
 		if word.Lang == language.English {
@@ -119,7 +120,7 @@ func TestEveryLevelHasAtLeastFiftyEntries(t *testing.T) {
 
 	require.Equal(t, levels, slices.Sorted(maps.Keys(entryCounts)))
 	for level, entryCount := range entryCounts {
-		assert.GreaterOrEqual(t, entryCount, 50, "level %s", level)
+		assert.GreaterOrEqual(t, entryCount, minEntryCounts[level], "level %s", level)
 	}
 }
 
