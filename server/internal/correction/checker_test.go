@@ -80,6 +80,12 @@ func TestLongClauseIsCutAtWholePhrases(t *testing.T) {
 	assert.Equal(t, []string{"en un hotel bonita → en un hotel bonito"}, listClauses(createChecker(t), turn))
 }
 
+func TestClauseDoesNotStartInsideItsSubject(t *testing.T) {
+	turn := createSpokenTurn(language.Spanish, "Mi hermana mayor y yo siempre vamos a la parque.")
+
+	assert.Equal(t, "vamos al parque", createChecker(t).FindCorrections(turn)[0].CorrectedText)
+}
+
 func TestMostImportantCorrectionComesFirst(t *testing.T) {
 	turn := createSpokenTurn(language.Spanish, "Hablo español y inglés pero hoy soy cansado.")
 

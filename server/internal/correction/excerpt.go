@@ -34,21 +34,24 @@ func splitClauses(words []*syntax.Word) []clause {
 // beginsNextClause reports whether an optional conjunction, an optional subject and a finite verb begin at w.
 func beginsNextClause(w *syntax.Word) bool {
 	isObject := w.SkipBack(syntax.IsAdverb).Has(tag.Verb) && !w.StartsClause && !w.Has(tag.Conjunction, tag.Finite) && !w.In("clitic")
-	if isObject || w.In("subordinator") || w.Previous.Has(tag.Preposition, tag.Determiner) {
+	if isObject || w.In("subordinator") || w.Previous.Has(tag.Preposition, tag.Determiner) || w.Previous.In("article") {
 		return false
 	}
+	var subject tag.Set
+	isCoordinated := w.In("connector")
 	for w.Has(tag.Conjunction) || w.In("opening_adverb") {
 		w = w.Next
 	}
 	if w.Has(tag.Determiner) || w.StartsClause && isNominal(w) {
 		w = w.SkipForward(isNominal)
 	} else if w.Has(tag.Pronoun) {
-		w = w.Next
+		// A pronoun that disagrees with the verb is the end of a longer subject: "mi hermana y yo vamos".
+		subject, w = w.Get(tag.Number), w.Next
 	}
 	for w.In("clitic", "mid_adverb") {
 		w = w.Next
 	}
-	return w.Has(tag.Finite)
+	return w.Has(tag.Finite) && (!isCoordinated || w.AgreesWith(subject))
 }
 
 func isNominal(w *syntax.Word) bool {
@@ -64,6 +67,9 @@ func (r *revision) findExcerpt(m mistake) (first, last *syntax.Word) {
 			words = append(words, c...)
 		}
 	}
+	if words[0].In("connector") && !isEdited(words[0]) {
+		words = words[1:]
+	}
 	editStart := slices.IndexFunc(words, isEdited)
 	editEnd := editStart
 	for editEnd+1 < len(words) && isEdited(words[editEnd+1]) {
@@ -74,7 +80,7 @@ func (r *revision) findExcerpt(m mistake) (first, last *syntax.Word) {
 	if len(words)-1-editEnd < maxContextWordCount {
 		end = len(words) - 1
 	}
-	for start < editStart && (words[start].In("connector") || start > 0 && !startsPhrase(words[start])) {
+	for start > 0 && start < editStart && !startsPhrase(words[start]) {
 		start++
 	}
 	// The edit itself can stand inside a phrase.
@@ -88,7 +94,10 @@ func (r *revision) findExcerpt(m mistake) (first, last *syntax.Word) {
 }
 
 func startsPhrase(w *syntax.Word) bool {
-	if w.Previous.Has(tag.Determiner, tag.Preposition) || w.Previous.In("clitic", "subject", "negation") {
+	if w.Previous.Has(tag.Determiner, tag.Preposition) || w.Previous.In("clitic", "subject", "negation", "connector") {
+		return false
+	}
+	if w.Has(tag.Finite) && isNominal(w.Previous) {
 		return false
 	}
 	return w.StartsClause && !w.Has(tag.Adjective) || w.In("clitic") || w.Has(tag.Determiner, tag.Preposition, tag.Verb) && !w.In("noun_link")

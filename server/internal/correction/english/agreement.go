@@ -23,7 +23,10 @@ func checkOtherSubject(verb *syntax.Word) *syntax.Fix {
 
 // findAgreeingSubject returns the subject that the verb certainly has to agree with, or nil.
 func findAgreeingSubject(verb *syntax.Word) *subject {
-	isPresent := verb.Has(tag.Verb|tag.Present) && !verb.Can(tag.Past) && !verb.In("same_in_past") && !verb.Is("ain't")
+	if s := findGerundSubject(verb); s != nil {
+		return s
+	}
+	isPresent := verb.Has(tag.Verb|tag.Present) && !verb.Can(tag.Past) && !verb.In("same_in_past") && !verb.Is("ain't") && !(verb.Is("need") && verb.Next.Is("not"))
 	if !isPresent && !(verb.In("conjugation") && verb.Has(tag.Finite)) {
 		return nil
 	}
@@ -50,16 +53,25 @@ func findAgreeingSubject(verb *syntax.Word) *subject {
 	return s
 }
 
+// findGerundSubject covers "cooking help me".
+func findGerundSubject(verb *syntax.Word) *subject {
+	gerund := verb.SkipBack(func(w *syntax.Word) bool { return w.Is("online") || isMidAdverb(w) })
+	if !gerund.Can(tag.Gerund) || !gerund.Previous.Is("", ".", "think", "because") || !verb.In("thing_verb") || !verb.Next.In("object") {
+		return nil
+	}
+	return &subject{first: gerund, head: gerund, tags: tag.Third | tag.Singular}
+}
+
 // findAntecedent covers "people who likes". After a preposition, an earlier noun can be the antecedent.
 func findAntecedent(relative *syntax.Word) *subject {
 	noun, verb := relative.Previous, relative.SkipForward(isMidAdverb)
 	first := findPhraseStart(noun)
 	// "That" can open a new sentence: "I like dogs that is why".
-	if first.Previous.Has(tag.Preposition, tag.Conjunction) || getNumber(noun) != tag.Plural || !noun.In("countable") || noun.In("time_noun") ||
-		!relative.Is("who") && !verb.Is("has", "talks", "shows", "contains", "lives", "likes") || first.Previous.IsFormOf("ask", "tell", "show") {
+	if first.Previous.Has(tag.Preposition, tag.Conjunction) || getNumber(noun) == 0 || !noun.In("countable") || noun.In("time_noun") ||
+		!relative.Is("who") && verb.In("be", "linking_verb", "do") || verb.Is("makes", "means", "helps", "works") || first.Previous.IsFormOf("ask", "tell", "show") {
 		return nil
 	}
-	return &subject{first: first, head: noun, tags: tag.Third | tag.Plural}
+	return &subject{first: first, head: noun, tags: tag.Third | getNumber(noun)}
 }
 
 // findSharedSubject covers "she lives in Lima and work in a bank".
@@ -87,7 +99,7 @@ func findInvertedSubject(auxiliary *syntax.Word) *subject {
 	verb := last.SkipForward(isMidAdverb)
 	isAsked := !auxiliary.StartsClause || auxiliary.Previous.In("question_word")
 	switch {
-	case s.head.In("nominative"):
+	case s.head.In("nominative") && !auxiliary.Is("were"):
 		return s
 	case auxiliary.In("do") && verb.Has(tag.Verb) && (s.isPerson() || isAsked) && !auxiliary.Previous.Is("who"):
 		return s
@@ -111,12 +123,12 @@ func isCertainSubject(s *subject, verb *syntax.Word) bool {
 		return false
 	}
 	if !s.isThirdSingular() {
-		isPredicateNoun := verb.In("be") && (verb.Next.In("article", "possessive") || verb.Next.Is("what", "one")) && !s.isPerson()
-		return !isPredicateNoun && !verb.Next.In("nominative") && s.first.AgreesWith(getNumber(s.head)) && (!verb.Can(tag.Noun) || s.isPerson() || !verb.Next.Has(tag.Boundary))
+		isPredicateNoun := verb.In("be") && (verb.Next.In("article", "possessive") || verb.Next.Is("what", "one")) && !s.isPerson() && !s.head.In("usually_plural")
+		return !isPredicateNoun && (s.first.In("first_name") || !s.first.Has(tag.Name)) && !s.first.Is("every") && !verb.Next.In("nominative") && s.first.AgreesWith(getNumber(s.head)) && (!verb.Can(tag.Noun) || s.isPerson() || !verb.Next.Has(tag.Boundary))
 	}
 	switch {
 	case s.head.In("first_name", "everyone"):
-		return verb.In("be", "stative") && !verb.Next.Is("a", "some", "fun", "you") && !(verb.In("be") && s.head.In("first_name")) || skipComplements(verb).Is("every") && verb.Next.Is("to") || verb.Is("don't") && verb.Next.In("stative") && s.head.In("first_name")
+		return verb.In("be", "stative") && !verb.Next.Is("a", "some", "fun", "you", "not") && !(verb.In("be") && s.head.In("first_name")) || skipComplements(verb).Is("every") && verb.Next.Is("to") || verb.Is("don't") && verb.Next.In("stative") && s.head.In("first_name")
 	case s.head.Has(tag.Pronoun):
 		return verb.In("linking_verb", "stative", "do") && !verb.In("be") || verb.Is("make", "help", "give", "keep") && verb.Next.In("object")
 	case s.first == s.head && !s.head.In("person") && !s.head.Can(tag.Verb) && s.first.Previous.Has(tag.Boundary, tag.Conjunction, tag.Interjection) && !s.first.Previous.In("relative"):
@@ -146,7 +158,7 @@ func checkExistential(verb *syntax.Word) *syntax.Fix {
 	if head != nil && head.Is("lot", "lots") && head.Next.Is("of") {
 		head = findPhraseHead(head.Next.Next)
 	}
-	if head == nil || head.In("time_noun", "partitive") || !head.In("countable", "uncountable") || getNumber(head) == 0 {
+	if head == nil || head.In("time_noun", "partitive") || !head.In("countable", "uncountable") && (head.Has(tag.Singular) || findPhraseStart(head).Next != head) || getNumber(head) == 0 {
 		return nil
 	}
 	isSingular := getNumber(head) == tag.Singular

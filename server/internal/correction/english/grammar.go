@@ -41,7 +41,7 @@ var checks = map[string]syntax.Check{
 	"generic-plural":           checkGenericPlural,
 	"determiner-number":        checkDeterminerNumber,
 	"much-or-many":             checkMuchOrMany,
-	"singular-needs-article":   checkMissingArticle,
+	"singular-needs-article":   checkIndefiniteArticle,
 	"no-indefinite-article":    checkExtraArticle,
 	"a-or-an":                  checkArticleSound,
 	"adjective-before-noun":    checkAdjectivePosition,
@@ -49,6 +49,12 @@ var checks = map[string]syntax.Check{
 	"comparative-before-than":  checkMissingComparative,
 	"be-before-past":           checkBeBeforePast,
 	"subject-needs-ing":        checkVerbAsSubject,
+	"verb-preposition":         syntax.CheckPrepositionAfter,
+	"fixed-preposition":        checkPrepositionBefore,
+	"needs-the":                checkDefiniteArticle,
+	"missing-have":             checkMissingHave,
+	"split-word":               checkSplitWord,
+	"same-verb-form":           checkCoordinatedForm,
 }
 
 // NewGrammar loads the embedded word tables.

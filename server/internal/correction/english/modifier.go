@@ -32,7 +32,7 @@ func checkAdverbPosition(verb *syntax.Word) *syntax.Fix {
 	if adverb.Next.In("language", "sport") {
 		head = adverb.Next
 	}
-	if !adverb.Is("much", "lot", "well", "fluently") || head == nil || !head.EndsPhrase() || head.Next.Has(tag.Finite) {
+	if !adverb.Is("much", "lot", "well", "fluently") || head == nil || !head.EndsPhrase() || head.Next.Has(tag.Finite) || head.In("time_noun") || adverb.Is("much") && adverb.Previous.Is("a") {
 		return nil
 	}
 	return syntax.ReplaceRange(verb.Next, head, syntax.JoinRange(adverb.Next, head), syntax.JoinRange(verb.Next, adverb))

@@ -3,6 +3,7 @@ package english
 import (
 	"cmp"
 	"regexp"
+	"slices"
 
 	"dilo.app/server/internal/correction/syntax"
 	"dilo.app/server/internal/correction/tag"
@@ -28,10 +29,12 @@ func checkMissingPlural(noun *syntax.Word) *syntax.Fix {
 	var isPlural bool
 	switch {
 	case first.Previous.Is("of") && partitive.Is("one"):
-		isPlural = first != noun && (noun.In("countable") || noun.Is("favorite", "favourite"))
+		isPlural = first != noun && (noun.In("countable") && !noun.In("two_numbers") || noun.Is("favorite", "favourite"))
 	case !noun.In("countable") && !noun.Is("coffee", "beer", "tea", "pizza"):
 	case first.Previous.Is("of") && partitive.Is("lot", "lots", "couple", "plenty"):
 		isPlural = !first.Has(tag.Determiner) && noun.In("countable") && (!noun.In("also_mass") || noun.Is("country", "place"))
+	case first.StartsClause && noun.Next.Is("are", "were") && (!first.Has(tag.Determiner, tag.Numeral, tag.Name) || noun.Previous.Is("favorite", "favourite")):
+		isPlural = !first.Previous.Is("and", ",") && !first.Previous.In("question_word") && getNumber(noun) != 0 && !noun.Next.Next.In("subject") && !noun.Next.Next.Is("there", "these", "those")
 	case first == noun:
 		isPlural = noun.In("job", "relation") && noun.Previous.Is("are", "were") && noun.Previous.Previous.Is("we", "they") && !noun.Next.Is("and")
 	default:
@@ -48,6 +51,9 @@ func hasPluralQuantifier(first, noun *syntax.Word) bool {
 	if first.Is("a") && first.Next.Is("few") {
 		first = first.Next
 	}
+	if first.Is("some", "more") && first.Previous.Has(tag.Verb, tag.Preposition) && !first.Previous.In("be") {
+		return noun.In("usually_plural")
+	}
 	if first.Is("all") && first.Next.In("possessive") {
 		return noun.In("relation")
 	}
@@ -55,7 +61,7 @@ func hasPluralQuantifier(first, noun *syntax.Word) bool {
 		return noun.In("countable") && !noun.In("also_mass", "time_noun") && !noun.Is("question") || noun.Is("country", "place")
 	}
 	if first.Is("many", "several", "few", "these", "those", "both") {
-		return noun.In("countable") && !first.Next.Is("a") && (!noun.CanBeIn("usual_verb") || noun.Is("book")) && !noun.Next.Is("is", "was")
+		return noun.In("countable") && !first.Next.Is("a") && (!noun.CanBeIn("usual_verb") || noun.Is("book")) && !noun.Next.Is("is", "was") && !noun.Next.In("object") && !(first.Is("both") && !noun.Next.Has(tag.Boundary, tag.Finite))
 	}
 	number := noun.SkipBack(func(w *syntax.Word) bool { return w.Has(tag.Adjective) })
 	isCount := number.In("cardinal") || countPattern.MatchString(number.Form)
@@ -66,12 +72,13 @@ var countPattern = regexp.MustCompile(`^([2-9]|[1-9][0-9]{1,2})$`)
 
 // checkGenericPlural corrects "I like dog" and "I love action movie".
 func checkGenericPlural(noun *syntax.Word) *syntax.Fix {
-	if !isCountableSingular(noun) || noun.In("also_mass", "relation") || !noun.EndsPhrase() || noun.Next.Is("and", "or") && noun.Next.Next.Has(tag.Noun) {
+	if !isCountableSingular(noun) || noun.In("also_mass", "relation", "definite_noun") || !noun.EndsPhrase() || noun.Next.Is("and", "or") && noun.Next.Next.Has(tag.Noun) {
 		return nil
 	}
 	first := findPhraseStart(noun)
 	verb := first.Previous
-	isHabit := verb.Is("watching", "reading", "playing") || verb.Is("watch", "read", "play") && verb.FindBefore(2, func(w *syntax.Word) bool { return w.In("liking", "frequency") }) != nil
+	isHabit := verb.Is("watching", "reading", "playing") || verb.Is("watch", "play") && verb.Previous.In("nominative") ||
+		verb.Is("watch", "read", "play") && verb.FindBefore(2, func(w *syntax.Word) bool { return w.In("liking", "frequency") }) != nil
 	isLiked := verb.Has(tag.Verb) && verb.In("liking") && !findAuxiliary(verb).Is("would")
 	if first.Has(tag.Determiner, tag.Numeral, tag.Name) || !isLiked && !(isHabit && !verb.Previous.In("be")) {
 		return nil
@@ -123,93 +130,12 @@ func checkMuchOrMany(quantifier *syntax.Word) *syntax.Fix {
 	return quantifier.Replace(expected)
 }
 
-// checkMissingArticle corrects "I have question" and "it was great movie".
-func checkMissingArticle(noun *syntax.Word) *syntax.Fix {
-	if !isCountableSingular(noun) || noun.Next.Is("and", "or", ",") && noun.Next.Next.Has(tag.Noun, tag.Name, tag.Adjective) || noun.Next.Next.Is(noun.Form) {
+// checkPrepositionBefore corrects "in the internet", from the table preposition_before.
+func checkPrepositionBefore(noun *syntax.Word) *syntax.Fix {
+	expected, mistaken := noun.LookupPreposition("preposition_before")
+	preposition := noun.SkipBack(func(w *syntax.Word) bool { return w.In("article", "possessive") })
+	if !slices.Contains(mistaken, preposition.Form) || !noun.EndsPhrase() || preposition.Previous.In("governs_preposition") {
 		return nil
 	}
-	first := findPhraseStart(noun)
-	if first.StartsClause {
-		return checkSubjectArticle(first, noun)
-	}
-	if first.Has(tag.Determiner, tag.Numeral, tag.Name, tag.Comparative) || first.In("without_article") || noun.In("also_mass") && !(noun.Previous.In("opinion") && noun.In("described_countable")) || noun.Previous.Has(tag.Name) || noun.Previous.In("time_determiner") || !needsArticleAfter(first.SkipBack(isMidAdverb), first, noun) {
-		return nil
-	}
-	if first.Has(tag.Superlative) || first.Is("same", "main", "most") || first.Previous.Is("to") || first.Previous.Previous.Is("where") {
-		return first.InsertBefore("the")
-	}
-	return first.InsertBefore(chooseArticle(first))
-}
-
-// checkSubjectArticle corrects "movie was great".
-func checkSubjectArticle(first, noun *syntax.Word) *syntax.Fix {
-	isBare := first == noun || first.Next == noun && (first.Has(tag.Superlative) || first.Is("main"))
-	if !isBare || noun.In("also_mass", "partitive") || !noun.Next.Is("is", "was") || first.Previous.In("question_word") || first.Previous.Is("that", "and", ",") {
-		return nil
-	}
-	if !findComplement(noun.Next).Has(tag.Adjective) && first == noun {
-		return nil
-	}
-	return first.InsertBefore("the")
-}
-
-// needsArticleAfter excludes the many phrases with a bare noun, such as "by car" and "what kind of book".
-func needsArticleAfter(governor, first, noun *syntax.Word) bool {
-	switch {
-	case governor.In("be"):
-		return !governor.Is("are", "were") && (first != noun || noun.In("job") || governor.Previous.Is("there", "where", "it", "this"))
-	case governor.Is("like"):
-		return findAuxiliary(governor).Is("would")
-	case governor.Has(tag.Verb):
-		return governor.In("takes_article") && !governor.Has(tag.Participle)
-	case governor.Is("in", "at", "with", "for", "on", "such") && (noun.Previous.In("opinion") && !noun.In("also_mass") || first.Is("same")):
-		return true
-	case governor.Is("as"):
-		return governor.Previous.IsFormOf("work") && noun.In("job")
-	case governor.Is("in"):
-		return governor.Previous.IsFormOf("live", "work", "stay") && noun.In("place")
-	}
-	return governor.Is("to") && governor.Previous.IsFormOf("go") && noun.In("place") && !noun.Can(tag.Verb)
-}
-
-// checkExtraArticle corrects "an advice" and "a new shoes".
-func checkExtraArticle(article *syntax.Word) *syntax.Fix {
-	if !article.Is("a", "an") {
-		return nil
-	}
-	noun := article.SkipForward(func(w *syntax.Word) bool { return w.Has(tag.Adjective) || w.In("degree") })
-	if !isHead(noun) || noun.Next.Is("and", "or", ",") && !noun.Next.Next.In("subject") || noun.Next.Has(tag.Verb) && noun.Next.Can(tag.Noun) {
-		return nil
-	}
-	if noun.In("strictly_uncountable") && article.Next == noun {
-		return article.Replace("some")
-	}
-	if noun.In("strictly_uncountable") || getNumber(noun) == tag.Plural && noun.In("countable", "plural_only") && !noun.Is("people") {
-		return syntax.ReplaceRange(article, noun, syntax.JoinRange(article.Next, noun))
-	}
-	return nil
-}
-
-var (
-	vowelSoundPattern     = regexp.MustCompile(`^([aio][a-z]|e[a-tv-z]|u[mpgl]|un[^ia]|urg|hour|honest|honou?r)`)
-	consonantSoundPattern = regexp.MustCompile(`^([b-df-gj-np-tv-wyz][a-z]*[aeiouy][a-z]*$|h(a|i|u|ot|ous|os|or|ol|om|ea)|uni[vfqto]|us[eu]|eu|onc?e)`)
-)
-
-func chooseArticle(next *syntax.Word) string {
-	if vowelSoundPattern.MatchString(next.Form) && !consonantSoundPattern.MatchString(next.Form) {
-		return "an"
-	}
-	return "a"
-}
-
-// checkArticleSound corrects "a apple" and "an university".
-func checkArticleSound(article *syntax.Word) *syntax.Fix {
-	next := article.Next
-	if !article.Is("a", "an") || !article.Has(tag.Determiner) || !next.Has(tag.Noun, tag.Adjective) || article.Previous.Is("vitamin", "plan") {
-		return nil
-	}
-	if article.Is("an") && (!consonantSoundPattern.MatchString(next.Form) || next.Is("historic", "historical")) {
-		return nil
-	}
-	return article.Replace(chooseArticle(next))
+	return preposition.Replace(expected)
 }

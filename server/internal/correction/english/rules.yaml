@@ -8,6 +8,11 @@
     - "^ [its] @degree? <adjective> / => it's"
     - '^ [their] is|are => there'
 
+- id: split-word
+  importance: -1
+  en: This is written as one word.
+  es: Esto se escribe en una sola palabra.
+
 - id: irregular-past
   en: This verb has a special form in the past.
   es: Este verbo tiene una forma especial en pasado.
@@ -21,7 +26,7 @@
   es: Este sustantivo tiene un plural irregular.
   patterns:
     - '[@irregular_plural] !the => $1:irregular_plural'
-    - 'many|of|some|<numeral> [peoples] / => people'
+    - 'many|of|some|<numeral> [peoples] / !'' => people'
 
 - id: modal-without-s
   en: Modal verbs never end in “-s”.
@@ -127,10 +132,18 @@
     - "^ @subject [no|not|don't|doesn't can] !@subject => can't"
     - "^ @subject [no|not|don't|doesn't am|is|are|was|were|will|should|must] !@subject|there|that => $2 not"
 
+- id: missing-have
+  en: 'A participle such as “seen” needs “have”: “I have seen it”.'
+  es: 'Un participio como «seen» necesita «have»: «I have seen it».'
+  patterns:
+    - "^ @nominative [don't] seen|been|eaten|done|gone => haven't"
+
 - id: negation-needs-do
   importance: 1
   en: Make a verb negative with “don't”, “doesn't” or “didn't”.
   es: Para negar un verbo se usa «don't», «doesn't» o «didn't».
+  patterns:
+    - "^ @nominative [don't|doesn't] watched|went|saw|liked|knew|had|understood => didn't"
 
 - id: not-or-no
   en: Before an adjective or “much”, use “not”, not “no”.
@@ -138,6 +151,7 @@
   patterns:
     - '@subject|that @be [no] @degree|sure|my|a|the => not'
     - '@subject|that @be [no] easy|possible|bad|true|important|difficult / => not'
+    - '@have [not] idea|time|money|problem|friends / => no'
 
 - id: double-negative
   en: "One negative is enough: “I don't know anything”."
@@ -145,6 +159,7 @@
   patterns:
     - '@negative|never <verb> [@any_word] $ => $1:any_word'
     - "don't|doesn't|didn't have|want|need [no] <noun> => any"
+    - '@negative|never know|have|do|see|want|understand [nothing] to|about|with|for => anything'
 
 - id: no-do-with-modal
   en: A question with “can” or “be” has no “do”.
@@ -196,8 +211,7 @@
   en: Every English sentence needs a subject. Add “it” or “I”.
   es: 'En inglés el sujeto no se omite: hace falta «it» o «I».'
   patterns:
-    - '!and|but|so|,|@question_word ^ [am] @degree|not? <adjective>|<gerund>|a|from => I am'
-    - '^ [depends] of => it depends'
+    - "!and|but|so|,|@question_word ^ [am] @degree|not? <adjective>|<gerund>|a|from => I'm"
 
 - id: be-before-main-verb
   importance: 1
@@ -237,8 +251,6 @@
   importance: 1
   en: 'This verb takes “to” before another verb: “I want to go”.'
   es: 'Este verbo lleva «to» delante de otro verbo: «I want to go».'
-  patterns:
-    - 'it is|was @degree|not? [important|difficult|easy|hard|possible|necessary] @plain_verb => $1 to'
 
 - id: perfect-needs-participle
   en: 'After “have” or “has”, use the participle: “I have gone”.'
@@ -257,10 +269,16 @@
   es: Después de «like», «enjoy», «finish» o «avoid», la actividad lleva «-ing».
   patterns:
     - 'should|must|to stop [to smoke] => smoking'
+    - '~spend more|my? time [to watch|read|cook|play] => $2:<verb.gerund>'
+    - '~miss [to <infinitive>] => $2:<gerund>'
 
 - id: subject-needs-ing
   en: 'A verb that is the subject ends in “-ing”: “swimming is fun”.'
   es: 'Un verbo que hace de sujeto lleva «-ing»: «swimming is fun».'
+
+- id: same-verb-form
+  en: Verbs joined by “and” take the same form.
+  es: Los verbos unidos por «and» van en la misma forma.
 
 - id: purpose-with-to
   en: For a purpose, use “to” and a verb, not “for”.
@@ -296,6 +314,8 @@
   es: Con «yesterday», «last…» o «ago», el verbo va en pasado simple.
   patterns:
     - '@nominative [have|has graduated|started|moved|arrived|finished] in <numeral> $ => $2'
+    - 'i was a? child|kid|young ,? i [like|love|play|watch|go|live|want] => $1:<verb.past>'
+    - 'last <noun> that? i [watch|see|seen|visit] was => $1:<verb.past>'
 
 - id: duration-needs-perfect
   en: For something that started before and continues, say “I have lived here since…”.
@@ -307,6 +327,7 @@
   patterns:
     - '^ @nominative [use to] <infinitive> <noun>? when @subject was|were => used to'
     - '!<noun> @nominative [use to] <infinitive> <noun>? every => usually'
+    - '@nominative [use to] <infinitive> <adverb>|<noun>? a? lot? before => used to'
 
 - id: uncountable-noun
   en: This noun is uncountable, so it has no plural.
@@ -344,6 +365,8 @@
     - '[a lots] of => a lot'
     - '~have|@be|~watch [lot] of => a lot'
     - '@liking|changed|thanks it? [lot] $ => a lot'
+    - '^ a? [lot|lots] people|things => $1 of'
+    - '<finite> a [lot of] .|because|but => lot'
 
 - id: plural-noun
   en: After a number, “many” or “one of”, the noun is plural.
@@ -370,12 +393,16 @@
 - id: subject-agreement
   en: 'The verb must match its subject: “I am”, “they are”, “people like”.'
   es: 'El verbo concuerda con su sujeto: «I am», «they are», «people like».'
+  patterns:
+    - '^ both [is|was] <adjective>|@degree => $1:<plural>'
 
 - id: missing-object
   en: This verb needs an object, such as “it”.
   es: Este verbo necesita un objeto, como «it».
   patterns:
     - '^ @subject? have? never heard [of|about] $ => $1 it'
+    - 'i|we [~find] difficult|hard|easy|@opinion to => $1 it'
+    - 'tell me|more [about] .|please => about it'
 
 - id: work-as
   en: For a job, say “work as”.
@@ -407,6 +434,9 @@
 - id: no-indefinite-article
   en: Plurals and uncountable nouns take no “a” or “an”.
   es: Los plurales y los incontables no llevan «a» ni «an».
+  patterns:
+    - '~have|@be [a @small_number] <noun.plural> $ => $2'
+    - '@be [a hard] work $ => hard'
 
 - id: a-or-an
   importance: -1
@@ -439,16 +469,11 @@
   patterns:
     - 'in|to|from [usa|uk] / => the $1'
     - 'in|to|from [united] states|kingdom => the $1'
-    - 'in [morning|afternoon|evening|past|world|beginning] $ => the $1'
-    - '@be|@have|at|in [same] as|<noun> => the same'
     - 'most|all|rest [of time] $ => of the time'
-    - '~go to [park|store|bank|station|beach] $ => the $1'
-    - 'on|~use [internet] / => the internet'
-    - 'during|since|before|after [pandemic|weekend] / => the $1'
-    - 'at [moment|beginning|end] $ => the $1'
     - 'for|is|was [first] time / => the first'
+    - 'in [morning|afternoon|evening] $ => the $1'
+    - '@be [same] / => the same'
     - 'one of [<superlative>|most] <noun>|<adjective> => the $1'
-    - 'around|over [world] / => the world'
 
 - id: determiner-order
   en: Say “all my…” or “my…”, with no other word in front.
@@ -505,6 +530,8 @@
     - 'the same <noun>? [that] me|mine|yours|him|you $ => as'
     - 'as @short_adjective [than|like] => as'
     - '~prefer <noun>|<gerund> [than] <noun>|<gerund> $ => to'
+    - '<comparative>|more|less [that] before|usual|ever $ => than'
+    - 'not so|as @usual_adjective [like] => as'
 
 - id: comparative-before-than
   en: 'Before “than”, use a comparative: “taller”, “more expensive”.'
@@ -540,7 +567,7 @@
   en: In a negative sentence, use “either”, not “too”.
   es: «Tampoco» es «either» en una frase negativa.
   patterns:
-    - "i don't|can't|didn't <verb> it|<noun>? [too] $ => either"
+    - "i don't|can't|didn't <verb> it|<noun>? [too] $ !well => either"
 
 - id: superlative-in
   importance: -1
@@ -561,6 +588,8 @@
     - 'i|we ~get @degree? [boring|confusing|tiring] / => $1:feeling'
     - 'i am|was @degree? [exciting|surprising] $ => $1:feeling'
     - 'it|that is|was @degree? [bored|excited|interested] $ => $1:cause'
+    - 'i am|was @degree? [boring] at|now|today|here => bored'
+    - 'i am|was|~feel|~get @degree? [scary] of|about|when|because => scared'
 
 - id: manner-adverb
   en: 'To say how you do something, use an adverb: “well”, “carefully”.'
@@ -573,6 +602,8 @@
   es: Después de «be» va el adjetivo, no el adverbio en «-ly».
   patterns:
     - '@be @degree [@adverb_stem] $ => $1:adverb_stem'
+    - '@be not? very|so|too|quite [@adjective_form] / => $1:adjective_form'
+    - 'it is|was not? [safety|danger|truth|interest|health|difficulty] $ => $1:adjective_form'
 
 - id: adverb-after-object
   en: “Very much”, “a lot” and “well” go after the object.
@@ -591,6 +622,7 @@
     - '@nominative [go|eat|drink|play|watch|take|get|work always|usually|never] => $2 $1'
     - '^ [always|never @nominative] <present> => $2 $1'
     - '@nominative [always|never|usually am|is|are] late|tired|happy|busy|hungry => $2 $1'
+    - '^ i|we [like|love|want|enjoy|watch|play also] !<conjunction>|. => also $1'
 
 - id: enough-position
   en: “Enough” goes after the adjective.
@@ -616,9 +648,6 @@
   en: 'This verb needs a preposition: “listen to”, “wait for”, “look at”.'
   es: 'Este verbo necesita una preposición: «listen to», «wait for», «look at».'
   patterns:
-    - '[~listen] music|me|him|them|us|podcasts|songs|rock|pop|jazz => $1 to'
-    - '[listening|listened|listens] the|my|some|it => $1 to'
-    - '@nominative|to [listen] the|my|some|it => $1 to'
     - '[~wait to?] me|him|them|us => $1 for'
     - '@be|will [~wait] you|her / => $1 for'
     - '@subject|@be|to [~wait] the|my|a bus|train|taxi|flight|friend|doctor $ => $1 for'
@@ -627,12 +656,8 @@
     - '[~agree|~disagree] you|him|her|them|me $ => $1 with'
     - '@be [looking] a|an new? job|house|flat|apartment|movie $ => $1 for'
     - '[~talk|~speak] you|him|them|me $ => $1 to'
-
-- id: depend-on
-  en: Say “depend on”.
-  es: Se dice «depend on».
-  patterns:
-    - '~depend [of|from] !course => on'
+    - '@nominative|you|never|ever [heard] this|that? ~movie|~film => heard of'
+    - "@nominative|to|let's [~talk] this|that? ~movie|~film|music|it $ => $1 about"
 
 - id: arrive-at-or-in
   en: Say “arrive at” a place, and “arrive in” a city or a country.
@@ -661,7 +686,8 @@
   es: 'El destino va con «to»: «go to school».'
   patterns:
     - 'go|goes|went [at|in] school|work|@region / => to'
-    - '~go|~come back? [at] the @place => to'
+    - 'go|goes|went|~come back? [at] the @place => to'
+    - 'go|goes|went [in] the gym|cinema|beach|office|supermarket => to'
     - '[~go] school|bed|church|@region / => $1 to'
     - '@subject|to [go|goes|went] the @place / => $1 to'
 
@@ -671,7 +697,6 @@
   patterns:
     - '!~come|~move|~check|~get|it|them|@be [in|at] @weekday !<noun> => on'
     - 'is|born [in|at] @month @small_number => on'
-    - '[in] the? weekend|weekends $ => on'
 
 - id: period-with-in
   en: Months, years, seasons and parts of the day take “in”.
@@ -679,7 +704,6 @@
   patterns:
     - '[on|at] @month|@season $ => in'
     - 'born|graduated [on] <numeral> $ => in'
-    - '[on|at] the morning|afternoon|evening $ => in'
 
 - id: time-with-at
   en: Clock times and “night” take “at”.
@@ -694,6 +718,8 @@
   es: Con «next» o «last» no se usa preposición.
   patterns:
     - 'you|<name> [in|on|at next|last] week|month|year $ => $2'
+    - '^ [in|on next|last] week|month|year|weekend @nominative => $2'
+    - 'once|twice|times [in] day|week|month|year $ => a'
 
 - id: married-to
   en: Say “married to” and “marry someone”, without “with”.
@@ -707,37 +733,23 @@
   en: This adjective takes a different preposition.
   es: Este adjetivo lleva otra preposición en inglés.
   patterns:
-    - 'interested [on|for|about|of|at] <noun>|<gerund>|the|this => in'
     - 'am|is|are not? @degree? good|bad [in] @language|@sport|math|maths|sports|<gerund> => at'
-    - 'afraid|scared|proud [from|about|to] @object|dogs|spiders|heights|snakes|the => of'
-    - 'is|are @degree? different [of] !course => from'
-    - 'responsible [of] !course => for'
-    - 'allergic|similar [at|of|with] !course|all|first => to'
     - 'in love [of] !course => with'
-    - 'is|are famous [by|of] its|their|his|her => for'
     - '^ same [to] me => for'
-    - 'addicted [in|on|of|with] => to'
-    - '@be|~live @degree? far [of] !course => from'
     - '@be|~live @degree? close [of|from] <determiner>|@object => to'
     - 'based [in] a|the true|real? story|book|novel $ => on'
 
 - id: verb-preposition
-  en: This verb takes a different preposition.
-  es: Este verbo lleva otra preposición en inglés.
+  en: 'This word needs its own preposition: “depend on”, “listen to”, “interested in”.'
+  es: 'Esta palabra lleva su propia preposición: «depend on», «listen to», «interested in».'
   patterns:
     - '~think [in] you|him|me|them|buying|going|moving => about'
     - '@subject|@mid_adverb ~dream [with] @object|a|<gerund> => about'
     - '~spend a? lot|much? of? money [in] clothes|food|books|games|shoes => on'
-    - '~laugh [of] @object => at'
-    - 'congratulations [for] your => on'
     - '~consist [in|on] <numeral> => of'
     - 'am|is|are thinking [to <infinitive>] => of $2:<gerund>'
     - '~look forward [on|for|of] => to'
-    - '~listen [at] music|the => to'
-    - '~focus|~concentrate [in] @possessive|work|<gerund> => on'
-    - 'according [with] => to'
     - '~travel|~move [for|at] @region / => to'
-    - '~participate [to|on|of] the|a => in'
     - '~live [to] @region / => in'
 
 - id: verb-without-preposition
@@ -756,15 +768,19 @@
   en: This expression takes a different preposition.
   es: Esta expresión lleva otra preposición en inglés.
   patterns:
-    - '^ [on|at|for] my opinion => in'
     - '[on|at] @possessive free|spare time => in'
     - '^ [in|on] my point of view => from'
     - '^ [in|by|at] the other hand => on'
     - '[in] the same time $ => at'
     - '[in] the end of the|this|that => at'
-    - '@be|~go [in|of|at] vacation|holiday $ => on'
-    - '~talk|~speak [in|at] the phone $ => on'
     - '~live|stuck|here [at|on] my|this|a city|country|town / => in'
+    - '^ [in] first|least @subject => at'
+    - '^ [in] this moment @nominative => at'
+    - 'am|was [in] work $ => at'
+    - '~stay|@be [in @possessive home] $ => at home'
+    - 'thank you [to] the|your|this <noun> => for'
+    - 'good|bad [to] <determiner>? health|environment $ => for'
+    - 'it|that is|was not|@degree? difficult|hard|easy [to] me|us|him|them => for'
 
 - id: missing-preposition
   en: 'This expression needs its preposition: “because of”, “in front of”.'
@@ -777,6 +793,11 @@
     - '^ [most|some] my|our <noun.plural> => $1 of'
     - '~go|~come [back] the|my @place|country $ => back to'
     - '~look [forward] <gerund> => forward to'
+    - '^ [thanks] the|your <noun> $ => thanks for'
+    - 'it|that|i @be [kind] @opinion|tired|weird $ => kind of'
+    - '!the [most] the time|people => most of'
+    - '~remind [me] @possessive|a <noun> $ => me of'
+    - '~go [out] a walk => out for'
 
 - id: say-or-tell
   en: Say “tell someone”, but “say something”.
@@ -799,8 +820,8 @@
   en: Say “by car” or “by bus”, but “on foot”.
   es: Se dice «by car» o «by bus», pero «on foot».
   patterns:
-    - '[in|with|on] car|bus|train|plane|taxi|bike $ => by'
-    - '[by foot|feet] => on foot'
+    - '[in|with] car|bus|train|plane|taxi|bike $ => by'
+    - '[by] foot $ => on'
 
 - id: location-preposition
   en: This place takes a different preposition.
@@ -808,8 +829,6 @@
   patterns:
     - '~live|born [at|on] @region / => in'
     - '@be|~stay [in] home !<noun> => at'
-    - '!interested|~invest [in the? internet] / => on the $3'
-    - '!interested|~invest|~work [in] netflix|youtube|facebook|instagram => on'
     - '~watch|~see it|@article? <noun>? [in the? tv|television] / => on $3'
     - '~live|is [in] the first|second|third|fourth|fifth|ground floor / => on'
 
@@ -825,7 +844,7 @@
   en: This expression uses “do”, not “make”.
   es: Aquí «hacer» es «do».
   patterns:
-    - '[~make] <determiner>? homework|housework|exercise|sport|shopping|laundry / => ~do'
+    - '[~make] <determiner>? homework|housework|~exercise|~sport|yoga|shopping|laundry / => ~do'
     - '[~make] @object a favor|favour => ~do'
 
 - id: fixed-verb
@@ -840,6 +859,9 @@
     - '@subject|to [~pass] my|our|the holidays|vacation|weekend in|at|with => ~spend'
     - '@nominative [practice|practise] sport / => do'
     - '[put|make] attention / => pay'
+    - '@nominative|to [~see|~assist] tv|television|netflix / => ~watch'
+    - '@nominative|to [~pass] more|much|my? time at|with|in => ~spend'
+    - '[~win|~earn] some? weight => ~gain'
 
 - id: lend-or-borrow
   importance: 1
@@ -893,6 +915,16 @@
     - '^ [thank] for => thanks'
     - 'thanks|you for [you] help|time|advice|answer|~suggestion|~recommendation $ => your'
     - '~want|~need|~have|like [other] coffee|question|drink|beer|one|chance $ => another'
+    - '~know [any] about => anything'
+    - "@nominative [real] like|love|enjoy|want|don't => really"
+    - '^ [other] movie|film|thing|problem|option is|that|i => another'
+    - '@liking|~miss it|them|you [to] much => so'
+    - 'i wish i [can] => could'
+    - "i|don't|didn't|can't @frequency|really? [@verb_form] !<verb> => $1:verb_form"
+    - 'my|your|our|the|good|real|daily [@noun_form] / => $1:noun_form'
+    - '@be|way|not [to] much|many|hard|expensive|late|long|bad|difficult / => too'
+    - '^ me|you [to] $ => too'
+    - '[off] course => of'
 
 - id: every-day
   importance: -1

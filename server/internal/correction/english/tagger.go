@@ -47,9 +47,9 @@ func selectReadings(w *syntax.Word) {
 	switch {
 	case strings.HasSuffix(w.Form, "'s") && !w.Is("let's"):
 		w.SetTags(tag.Determiner)
-	case w.In("modal") && !w.Previous.Has(tag.Determiner, tag.Preposition) && !w.Previous.Is("free", "good"):
+	case w.In("modal") && !w.Previous.Has(tag.Determiner, tag.Preposition) && !w.Previous.Is("free", "good") && !w.Has(tag.Name):
 		w.SetTags(tag.Modal | tag.Finite)
-	case w.In("interjection"), w.Is("no", "well") && (w.Next.Can(tag.Pronoun, tag.Boundary) || w.Next.In("possessive", "be")) && !w.Next.Is("one"):
+	case w.In("interjection"), (w.Is("no") || w.Is("well") && w.Previous.Has(tag.Boundary, tag.Interjection)) && (w.Next.Can(tag.Pronoun, tag.Boundary) || w.Next.In("possessive", "be")) && !w.Next.Is("one"):
 		w.SetTags(tag.Interjection)
 	case w.Is("mine", "yours", "hers", "ours", "theirs") && !followsDeterminer:
 		w.Select(tag.Pronoun)
@@ -61,6 +61,8 @@ func selectReadings(w *syntax.Word) {
 		w.Select(tag.Pronoun, tag.Conjunction, tag.Preposition)
 	case w.In("adverb") && !followsDeterminer, w.Is("pretty") && w.Next.Can(tag.Adjective, tag.Adverb):
 		w.SetTags(tag.Adverb)
+	case w.Can(tag.Preposition) && !w.Can(tag.Verb, tag.Noun, tag.Conjunction) && w.Next.Can(tag.Noun, tag.Determiner, tag.Name):
+		w.Select(tag.Preposition)
 	case w.Can(tag.Determiner) && precedesNominal(w):
 		w.Select(tag.Determiner)
 	case w.Can(tag.Determiner), w.Is("one"):
@@ -100,7 +102,7 @@ func selectContentWord(w *syntax.Word) {
 	case auxiliary.IsFormOf("have") && w.Can(tag.Participle):
 		w.Select(tag.Participle)
 	case previous.Has(tag.Pronoun) && (previous.StartsClause || previous.Is("who", "which")):
-		w.Select(tag.Finite, tag.Adverb, tag.Adjective, tag.Gerund)
+		w.Select(tag.Finite, tag.Adverb, tag.Gerund, tag.Adjective)
 	case isAttributive(w):
 		w.Select(tag.Adjective)
 	case w.Previous.Has(tag.Determiner, tag.Numeral) || w.Previous.Has(tag.Adjective) && isAttributive(w.Previous):
@@ -130,13 +132,13 @@ func followsSubject(w *syntax.Word) bool {
 		return true
 	}
 	isVerbNext := w.Next.In("be", "modal", "do") || w.Next.Can(tag.Finite) && !w.Next.Can(tag.Noun, tag.Adjective, tag.Preposition)
-	return w.CanBeIn("usual_verb") && !isVerbNext && !w.Next.Is("of")
+	return (w.CanBeIn("usual_verb") || w.Next.In("degree") && w.Can(tag.Plural)) && !isVerbNext && !w.Next.Is("of")
 }
 
 // isAttributive reports whether w is an adjective in front of its noun.
 func isAttributive(w *syntax.Word) bool {
 	next := w.Next
-	if !w.Can(tag.Adjective) || w.CanBeIn("countable") && !w.CanBeIn("usual_adjective") {
+	if !w.Can(tag.Adjective) || w.CanBeIn("countable", "uncountable") && !w.CanBeIn("usual_adjective") {
 		return false
 	}
 	return next.Can(tag.Noun, tag.Adjective) && !next.In("adverb", "function_word", "modal") && !next.Can(tag.Determiner)
@@ -144,7 +146,7 @@ func isAttributive(w *syntax.Word) bool {
 
 // isCertainVerb reports whether w is a base form that cannot be a noun here: "play" but not "work", unless an object follows.
 func isCertainVerb(w *syntax.Word) bool {
-	if !w.Can(tag.Verb|tag.Infinitive) || w.Has(tag.Preposition) {
+	if !w.Can(tag.Verb|tag.Infinitive) || w.Has(tag.Preposition) || w.Can(tag.Determiner) || w.Is("faint") {
 		return false
 	}
 	hasObject := w.Next.In("possessive", "article", "object") && !w.Next.Is("you") && !w.Can(tag.Adjective)

@@ -105,7 +105,7 @@ func checkConditionModal(modal *syntax.Word) *syntax.Fix {
 		return nil
 	}
 	verb, s := modal.Next, findSubject(modal)
-	if s == nil || !s.first.Previous.Is("if", "when") {
+	if s == nil || !s.isPronoun() || !s.first.Previous.Is("if", "when") {
 		return nil
 	}
 	// "If" means "whether" in "I wonder if it will rain".
@@ -113,7 +113,7 @@ func checkConditionModal(modal *syntax.Word) *syntax.Fix {
 	if conjunction.FindBefore(3, func(w *syntax.Word) bool { return w.CanBeIn("takes_whether") }) != nil {
 		return nil
 	}
-	followsFuture := conjunction.FindBefore(4, func(w *syntax.Word) bool { return w.Is("will") }) != nil
+	followsFuture := conjunction.FindBefore(4, func(w *syntax.Word) bool { return w.Is("will") && w.Previous.In("subject") }) != nil
 	switch {
 	case modal.Is("would") && verb.Is("have") && verb.Next.Has(tag.Participle):
 		return syntax.ReplaceRange(modal, verb, "had")

@@ -20,14 +20,14 @@ func checkBaseForm(verb *syntax.Word) *syntax.Fix {
 	if verb.Is("to") && auxiliary.Has(tag.Modal) && verb.Next.Has(tag.Infinitive) && hasSubject(auxiliary) && !isInRelativeClause(auxiliary) {
 		return verb.Delete()
 	}
-	if !verb.Has(tag.Verb) || verb.Can(tag.Infinitive) && !verb.In("base_form") || verb.Is("used", "thanks") || verb.In("negative") {
+	if !verb.Has(tag.Verb) || verb.Can(tag.Infinitive) && !(verb.In("base_form") && auxiliary.In("do")) || verb.Is("used", "thanks") || verb.In("negative") {
 		return nil
 	}
 	isDoSupport := auxiliary.In("do") && (auxiliary.In("negative") || auxiliary.Next.Is("not") || auxiliary.Next.In("subject") && !auxiliary.Next.Is("it"))
 	// A short answer can come before a question: "yes I can is it far".
 	startsQuestion := verb.In("be", "do", "have") && (verb.Next.In("subject") || verb.Next.Is("there", "that", "this"))
 	followsAuxiliary := (auxiliary.Has(tag.Modal) || isDoSupport && !verb.In("be")) && hasSubject(auxiliary) && !startsQuestion
-	followsTo := auxiliary.Is("to") && auxiliary.Previous.Has(tag.Verb) && (auxiliary.Previous.In("takes_to", "have") || auxiliary.Previous.IsFormOf("like", "love")) &&
+	followsTo := auxiliary.Is("to") && (takesInfinitive(auxiliary.Previous) || auxiliary.Previous.In("liking")) && !auxiliary.Previous.Is("going", "important", "necessary") &&
 		!verb.In("be") && !isInRelativeClause(auxiliary.Previous)
 	if !followsAuxiliary && !followsTo {
 		return nil
@@ -43,7 +43,7 @@ func checkPerfect(verb *syntax.Word) *syntax.Fix {
 	}
 	isPast := verb.Can(tag.Verb|tag.Past) && (!verb.Can(tag.Noun, tag.Adjective) || verb.Is("saw"))
 	isBase := isCertainVerb(verb) && !verb.Can(tag.Noun) || verb.Can(tag.Infinitive) && verb.Previous.Is("never", "ever", "already") ||
-		verb.Is("finish", "visit", "watch", "try") || verb.Is("change") && !auxiliary.Previous.In("nominative") && !auxiliary.Next.Is("you") && !auxiliary.Previous.Is("you")
+		verb.Is("finish", "visit", "watch", "try", "gain", "start", "stop") && !verb.Next.Has(tag.Boundary) || verb.Is("finish") || verb.Is("change") && !auxiliary.Previous.In("nominative") && !auxiliary.Next.Is("you") && !auxiliary.Previous.Is("you")
 	if !isPast && !isBase || !hasSubject(auxiliary) && !auxiliary.Previous.Has(tag.Modal) || verb.In("do", "have") && verb.Next.In("subject") && !verb.Next.Is("it") {
 		return nil
 	}
@@ -125,84 +125,4 @@ func checkPassive(verb *syntax.Word) *syntax.Fix {
 		return nil
 	}
 	return verb.Replace(verb.Inflect(tag.Verb | tag.Participle))
-}
-
-// isComplementVerb reports whether a base form depends on the verb before it, rather than starting a command or a question.
-func isComplementVerb(verb *syntax.Word) bool {
-	startsQuestion := verb.In("do", "have") && verb.Next.In("subject") && !verb.Next.Is("it")
-	return verb.Previous.Has(tag.Verb) && (isCertainVerb(verb) || verb.Is("work", "travel", "live", "study") && verb.Previous.IsFormOf("want", "decide") && (verb.EndsPhrase() || verb.Is("study"))) &&
-		!startsQuestion && !verb.Is("thank", "let", "please") && !(verb.Is("watch") && verb.Previous.IsFormOf("keep")) && !(verb.Is("see") && verb.Next.Is("you") && !verb.Previous.In("takes_to")) &&
-		verb.Previous.FindBefore(3, func(w *syntax.Word) bool { return w.Is("if", "whatever", "all", "as") }) == nil
-}
-
-// checkMissingTo corrects "I want go" and "I would like order a coffee".
-func checkMissingTo(verb *syntax.Word) *syntax.Fix {
-	governor := verb.Previous
-	takesTo := governor.In("takes_to") || governor.IsFormOf("like", "love") && findAuxiliary(governor).Is("would") ||
-		governor.Is("going") && findAuxiliary(governor).In("be") || governor.Is("have", "has") && verb.Is("go", "get", "leave", "make") && hasSubject(governor)
-	if !takesTo || !isComplementVerb(verb) {
-		return nil
-	}
-	return verb.InsertBefore("to")
-}
-
-// checkGerundComplement corrects "I like play" and "I enjoy to read".
-func checkGerundComplement(verb *syntax.Word) *syntax.Fix {
-	governor := verb.Previous
-	if governor.In("takes_gerund", "liking") && isComplementVerb(verb) {
-		return verb.Replace(verb.Inflect(tag.Verb | tag.Gerund))
-	}
-	if spend := governor.FindBefore(5, func(w *syntax.Word) bool { return w.IsFormOf("spend") }); spend != nil && governor.Is("time") && verb.In("plain_verb") && verb.CanBeIn("activity") && !verb.Is("do") {
-		return verb.Replace(verb.Inflect(tag.Verb | tag.Gerund))
-	}
-	if governor.Is("to") && verb.Has(tag.Infinitive) && !verb.Is("be") && governor.Previous.Has(tag.Verb) && governor.Previous.IsFormOf("enjoy", "avoid", "mind") {
-		return syntax.ReplaceRange(governor, verb, verb.Inflect(tag.Gerund))
-	}
-	return nil
-}
-
-// checkGerundAfterPreposition corrects "good at cook" and "look forward to see you".
-func checkGerundAfterPreposition(verb *syntax.Word) *syntax.Fix {
-	link, governor := verb.Previous, verb.Previous.Previous
-	needsGerund := link.Is("without", "by") && !verb.Can(tag.Noun) && !verb.Is("fail", "leave", "express") ||
-		link.Is("before", "after") && verb.CanBeIn("activity") && !verb.Is("do") ||
-		governor.In("gerund_preposition") && link.Is(governor.Lookup("gerund_preposition")) ||
-		link.Is("for") && governor.Is("you") && governor.Previous.Is("thank") ||
-		link.Is("to") && governor.Is("used") && (findAuxiliary(governor).IsFormOf("get") || findBeSubject(governor) != nil && findBeSubject(governor).isPerson())
-	if !needsGerund || !isCertainVerb(verb) && !(verb.Can(tag.Infinitive) && verb.Next.Is("me", "us")) {
-		return nil
-	}
-	return verb.Replace(verb.Inflect(tag.Verb | tag.Gerund))
-}
-
-// checkWantThat corrects "I want that you help me".
-func checkWantThat(that *syntax.Word) *syntax.Fix {
-	governor := that.Previous
-	if !that.Is("that") || !governor.IsFormOf("want") && !(governor.Is("like") && governor.Previous.Is("would")) {
-		return nil
-	}
-	last := that.Next
-	if head := findPhraseHead(last); head != nil && last.In("possessive") {
-		last = head
-	} else if !last.In("subject") || last.Is("i", "it") {
-		return nil
-	}
-	verb := last.SkipForward(func(w *syntax.Word) bool { return w.Has(tag.Modal) })
-	if verb.In("negative") || verb.Previous.In("negative") {
-		return nil
-	}
-	object := cmp.Or(last.Lookup("object_form"), syntax.JoinRange(that.Next, last))
-	return syntax.ReplaceRange(that, verb, object, "to", verb.Inflect(tag.Verb|tag.Infinitive))
-}
-
-// checkVerbAsSubject corrects "watch movies is fun".
-func checkVerbAsSubject(verb *syntax.Word) *syntax.Fix {
-	if !verb.StartsClause || verb.Previous.Is("and", "that", ",") || verb.Previous.In("question_word") || !verb.In("plain_verb") || !verb.CanBeIn("activity") || verb.Is("do", "look", "wait", "listen") {
-		return nil
-	}
-	copula := skipComplements(verb)
-	if !copula.Is("is", "was") || copula.Previous.In("subject") || !findComplement(copula).Has(tag.Adjective) && !copula.Next.Is("fun", "my") {
-		return nil
-	}
-	return verb.Replace(verb.Inflect(tag.Verb | tag.Gerund))
 }

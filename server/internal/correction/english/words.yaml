@@ -23,7 +23,7 @@ forms:
   clitic: ''
   possessive: my your his her our their
   article: a an the
-  everyone: everyone everybody nobody someone somebody everything
+  everyone: everyone everybody nobody someone somebody everything nothing something
   small_number: two three four five six seven eight nine ten 2 3 4 5 6 7 8 9 10
   cardinal: '@small_number eleven twelve fifteen eighteen twenty thirty forty fifty sixty'
 
@@ -36,8 +36,9 @@ forms:
 
   # Verbs that are not nouns without an article.
   plain_verb: >-
-    go buy eat drink visit play see speak talk pay take make cook swim read drive walk stay watch try find meet know have do be
-    learn ask leave get run come listen sing look wait call use start ride fly win tell say give move feel spend
+    go buy eat drink visit play see speak talk pay take make cook swim read drive walk stay watch try find meet know
+    have do be learn ask leave get run come listen sing look wait call use start ride fly win tell say give move feel
+    spend wear write bring keep
   same_in_past: wound ground bore quit knit lay fit bet wet spit shed split burst cast thrust rid bid wed sweat upset beat hurt cost shut
   # Stative verbs that can follow "be" as another part of speech.
   also_predicate: like love hate live lives mean means cost costs hope own
@@ -54,21 +55,32 @@ forms:
   mid_adverb: '@frequency not ever really also only just still already even totally completely actually definitely probably recently'
   degree: very so really too quite pretty extremely
   adverb: home back just still only well even today tonight tomorrow yesterday enough online abroad together anymore
-  state: tired bored married excited scared worried interested fine ready late sorry sure good cold young
+  later_time: later tonight tomorrow yesterday soon last twice already
+  state: >-
+    tired bored married excited scared worried interested fine ready late sorry sure good cold young ok okay right
+    welcome
   opinion: >-
     good great nice beautiful bad interesting funny amazing wonderful big small best excellent boring difficult
-    fantastic terrible cool hard perfect strange huge horrible lovely awesome special important sad
+    fantastic terrible cool hard perfect strange huge horrible lovely awesome special important sad healthy balanced
+    vegetarian vegan strict safe simple tough normal
   colour: red blue green yellow black white brown
   short_adjective: >-
     big small cheap old young tall short fast slow easy happy hot cold long nice strong rich high large warm busy clean hard
     heavy pretty funny safe near close early smart dark quick healthy good bad
+  adjective_with_to: able nice hard easy difficult important necessary possible impossible glad ready
 
   # Nouns
   strictly_uncountable: >-
     information advice furniture luggage baggage homework equipment housework money music traffic weather news research
     progress stuff evidence feedback
+  # Nouns that take "the" when they have no other determiner.
+  definite_noun: pandemic weather ending beginning internet world moment trailer director weekend
+  definite_modifier: same main first last most
   uncountable: '@strictly_uncountable time water work sugar milk food coffee bread rice fun help love sleep'
   plural_only: jeans trousers pants clothes sunglasses scissors
+  # Nouns whose singular is rare after "some" or "more".
+  usually_plural: >-
+    friend movie film book suggestion recommendation vegetable game song episode month year week hour minute
   # Countable nouns that also stand without an article.
   also_mass: >-
     room school class night day town college church bed work hospital university man woman prison film fruit salad cake
@@ -76,21 +88,34 @@ forms:
     father baby office place part time practice exercise chocolate egg apple banana lemon potato tomato glass color
     colour sport company activity comedy character skill opportunity price advantage birthday chance choice conversation
     disease fact family feeling friendship holiday adventure opinion product routine voice view pool plot secret subject
-    genre rule concert
+    genre rule concert theatre theater guitar argument career difference disaster exception explanation possibility
+    rabbit cloud collection invitation image mission hamburger
+  # Countable nouns of set phrases without an article: "by car", "in person".
+  bare_after_preposition: >-
+    car bus train plane taxi bike bicycle boat phone foot hand person example hospital question sale board line tv
+    camera video name guard list office door letter mistake accident surprise tree street match piece word show trip
+    hour minute week month year thing way job field project plan course sentence picture lesson message key kid guy
+    child boy girl party game group team meeting building scene bank store shop house farm lake mountain river island
+    area moment dress seat computer bill exam flight table bottle glass result walk worker
   # Those of them that need an article once an opinion describes them: "a nice day".
-  described_countable: day night place man woman country town room school
+  described_countable: >-
+    day night place man woman country town room school time experience diet distance life opportunity choice
+    conversation feeling routine view plot character price company family
   two_numbers: >-
-    family team staff government crew couple group band audience public committee majority rest number lot pair crowd jury army
-    class fish sheep deer cattle youth series species data media aircraft personnel population council salmon mathematics maths
-    physics economics politics gymnastics athletics measles diabetes means statistics ethics linguistics electronics
-    headquarters sports states wars
+    family team staff government crew couple group band audience public committee majority rest number lot pair crowd
+    jury army class fish sheep deer cattle youth series species data media aircraft personnel population council salmon
+    mathematics maths physics economics politics gymnastics athletics measles diabetes means statistics ethics
+    linguistics electronics headquarters sports states wars delegation
   without_article: favorite favourite own other such so too quite only half free
+  # Nouns of set phrases, which no earlier word governs: "of course".
+  adverbial_noun: course all first least last general fact part way
   weekday: monday tuesday wednesday thursday friday saturday sunday mondays tuesdays wednesdays thursdays fridays saturdays sundays
   month: january february march april may june july august september october november december
   season: summer winter spring autumn
   duration: years months weeks days hours minutes
   language: english spanish french german italian chinese japanese portuguese
   sport: football soccer tennis basketball volleyball golf baseball chess
+  genre: action comedy horror adventure drama romance war
   region: >-
     london madrid paris spain england mexico france italy germany barcelona america europe japan china canada colombia argentina
     peru chile brazil rome berlin ireland australia portugal india chicago boston tokyo lima korea russia poland asia africa
@@ -121,15 +146,18 @@ lemmas:
     imperative vital crucial lest rather suggestion condition
   counterfactual: if wish though suppose rather only imagine as
   takes_whether: know wonder ask see sure tell check doubt care say decide matter idea me
-  takes_to: want need decide hope forget plan prefer try learn refuse start begin manage tend choose intend
+  takes_to: want need decide hope plan prefer try refuse start begin manage tend intend forgot learned learn
   takes_gerund: enjoy avoid finish keep miss practice stop
   liking: like love hate enjoy prefer
   needs_object: like love enjoy hate recommend appreciate adore
   takes_article: >-
     have need want buy get find take make become rent book order wear see watch read write recommend suggest know create
-    start build open
+    start build open use follow keep
   continuing: live work study know have learn play hurt
   motion: go come return walk drive travel get arrive
+  # Words that decide the next preposition themselves: "interested in the internet".
+  governs_preposition: >-
+    interested interest invest work believe look depend base focus rely comment stare glance laugh put advance
 
   # Adjectives
   usual_adjective: >-
@@ -165,7 +193,10 @@ lemmas:
     name neighborhood newspaper opinion pandemic piece plane plant plot podcast pool product program reader
     recommendation relationship result river road role routine rule script secret solution stranger subject surprise
     task team teenager thriller topic toy trailer vaccine view villain virus visitor voice walk way website window
-    worker world
+    worker world argument bakery blanket bridge card career cloud coat collection conference cow desk dictionary
+    difference disaster exception explanation foreigner hamburger hill image invitation lecture lion menu miracle
+    mission nightmare notebook package possibility prize professor puppy puzzle rabbit refund scarf skirt snack sofa
+    storm sweater towel truck visa wallet
 
 tables:
   # The forms for "I", for "he", and for "you", "we" and "they".
@@ -174,6 +205,9 @@ tables:
   # Past forms that are also the base form of another verb.
   base_form: { saw: see, fell: fall, felt: feel, found: find }
   participle: { saw: seen, fell: fallen }
+  adjective_form: { safety: safe, danger: dangerous, truth: true, interest: interesting, health: healthy, difficulty: difficult, beauty: beautiful, importance: important, luck: lucky }
+  verb_form: { thing: think, life: live, advice: advise, choice: choose, belief: believe, breath: breathe, weight: weigh }
+  noun_form: { live: life, advise: advice, choose: choice, think: thing, thinks: things, believe: belief, breathe: breath }
   plural: { person: people }
   object_form: { i: me, he: him, she: her, we: us, they: them }
   subject_form: { him: he, her: she, us: we, them: they }
@@ -196,3 +230,49 @@ tables:
   invented_word: { serie: series, nowdays: nowadays, sympatic: friendly, responsability: responsibility, responsable: responsible, confortable: comfortable, estudent: student, eschool: school, recomend: recommend, profesor: teacher }
   round_number: { hundreds: hundred, thousands: thousand, millions: million }
   owner_form: { brother: brother's, sister: sister's, mother: mother's, father: father's, friend: friend's, wife: wife's, husband: husband's, son: son's, daughter: daughter's, uncle: uncle's, aunt: aunt's }
+  # The preposition that follows a word, and the mistaken ones. "_" is the mistake of using none.
+  preposition_after:
+    depend: on, not of from in _
+    listen: to, not at _
+    interested: in, not on for about of at
+    sorry: for, not by of
+    fan: of, not for
+    opinion: about, not for
+    addicted: to, not in on of with at
+    allergic: to, not in on of with at
+    according: to, not with _
+    similar: to, not of with than
+    different: from, not of
+    far: from, not of
+    responsible: for, not of
+    famous: for, not by of
+    afraid: of, not from
+    scared: of, not from
+    proud: of, not from
+    worried: about, not with of
+    care: about, not with
+    participate: in, not to of
+    laugh: at, not of
+    congratulations: on, not for
+    focus: on, not at in
+    concentrate: on, not at
+    belong: to, not at _
+    obsessed: with, not of for in
+  # The preposition in front of a noun, and the mistaken ones.
+  preposition_before:
+    internet: on, not in at
+    netflix: on, not in at
+    youtube: on, not in at
+    facebook: on, not in at
+    instagram: on, not in at
+    weekend: on, not in
+    vacation: on, not in
+    phone: on, not in
+    beach: on, not in
+    morning: in, not at on
+    afternoon: in, not at on
+    evening: in, not at on
+    quarantine: in, not at on
+    past: in, not at
+    future: in, not at
+    opinion: in, not on at

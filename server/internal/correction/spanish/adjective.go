@@ -1,17 +1,19 @@
 package spanish
 
 import (
+	"cmp"
+
 	"dilo.app/server/internal/correction/syntax"
 	"dilo.app/server/internal/correction/tag"
 )
 
 // isInflectedAdjective excludes adjectives that also serve as adverbs or as nouns in apposition.
 func isInflectedAdjective(w *syntax.Word) bool {
-	if !w.Has(tag.Adjective) || w.In("invariable") || w.Next.Has(tag.Noun) && isPrenominal(w) {
+	if !w.Has(tag.Adjective) || w.In("invariable") || w.Can(tag.Gerund) || w.Next.Has(tag.Noun) && isPrenominal(w) {
 		return false
 	}
 	// A compound colour is invariable: "ojos azul claro".
-	if w.In("colour") && w.Next.Is("claro", "oscuro", "marino") {
+	if w.In("colour") && w.Next.Is("claro", "oscuro", "marino") || w.Previous.In("colour") && w.Is("oscuro") {
 		return false
 	}
 	return !w.Can(tag.Noun) || w.In("usual_adjective", "state") || w.Previous.In("degree")
@@ -21,7 +23,7 @@ func isInflectedAdjective(w *syntax.Word) bool {
 func skipAdjectivePhrase(adjective *syntax.Word) *syntax.Word {
 	return adjective.SkipBack(func(w *syntax.Word) bool {
 		return w.In("degree") || w.Is("un") && w.Next.Is("poco") || w.Has(tag.Adjective) && !w.In("invariable") ||
-			isCoordinator(w) && w.Previous.Has(tag.Adjective)
+			(isCoordinator(w) || w.Is("ni", "pero")) && w.Previous.Has(tag.Adjective)
 	})
 }
 
@@ -31,7 +33,10 @@ func checkAdjectiveAgreement(adjective *syntax.Word) *syntax.Fix {
 		return nil
 	}
 	noun := skipAdjectivePhrase(adjective)
-	if !noun.Has(tag.Noun) || noun.In("adverbial_noun") || noun.Can(tag.Adjective) && !noun.In("person", "usual_noun") {
+	if !noun.Has(tag.Noun) || noun.In("adverbial_noun") || noun.Is("color", "palabra") && !adjective.IsFormOf("favorito") || adjective.Next.Is("mañana") && adjective.Is("pasado") {
+		return nil
+	}
+	if noun.Can(tag.Adjective) && !noun.In("person", "usual_noun") && !noun.Previous.In("possessive", "indefinite") {
 		return nil
 	}
 	target := getGender(noun) | getNumber(noun)
@@ -47,7 +52,7 @@ func checkAdjectiveAgreement(adjective *syntax.Word) *syntax.Fix {
 // canDescribeAnotherWord covers "tarta de queso casera", "pan y queso frescos" and "llegué a casa cansado".
 func canDescribeAnotherWord(adjective, noun *syntax.Word) bool {
 	before := noun.SkipBack(func(w *syntax.Word) bool { return isModifier(w) && !w.Has(tag.Preposition) })
-	if before.Has(tag.Preposition) && before.Next == noun && noun.Has(tag.Singular) && !isDeterminer(before) {
+	if before.Has(tag.Preposition) && before.Next == noun && noun.Has(tag.Singular) && !isDeterminer(before) && !adjective.In("postnominal") {
 		return true
 	}
 	if before.Is("y", "e", "o", "ni", ",") && adjective.Has(tag.Plural) || noun.Has(tag.Plural) && adjective.In("nationality") && adjective.Has(tag.Singular) {
@@ -86,11 +91,13 @@ func checkPredicateAgreement(adjective *syntax.Word) *syntax.Fix {
 		verb = verb.Previous
 	}
 	// In "es bueno comer", the subject follows.
-	if !isCopula(verb) || !verb.Has(tag.Finite) || adjective.Next.Has(tag.Infinitive, tag.Noun) || adjective.Next.Is("que", "lo") && !adjective.Previous.Is("más") {
+	isLinked := isCopula(verb) || verb.IsFormOf("sentir", "poner", "quedar") && verb.Previous.Is("se", "nos") && (adjective.In("state", "mood") || adjective.Is("feliz"))
+	verb = findFiniteVerb(verb)
+	if !isLinked || !verb.Has(tag.Finite) || adjective.Next.Has(tag.Infinitive, tag.Noun, tag.Name) || adjective.Next.Is("que", "lo") && !adjective.Previous.Is("más") {
 		return nil
 	}
 	target := verb.Get(tag.Number)
-	if s := findSubject(verb); s != nil && verb.AgreesWith(s.tags) {
+	if s := cmp.Or(findSubject(verb), findAntecedent(verb), findSharedSubject(verb, adjective)); s != nil && verb.AgreesWith(s.tags) {
 		if s.tags&tag.Gender != tag.Gender && (s.isPerson() || !adjective.In("language") && (!adjective.In("colour") || !s.last.IsFormOf("favorito"))) {
 			target |= s.tags & tag.Gender
 		}
@@ -99,13 +106,38 @@ func checkPredicateAgreement(adjective *syntax.Word) *syntax.Fix {
 	} else if target == tag.Singular && verb.Has(tag.Third) {
 		return nil
 	}
-	if adjective.In("job") && !adjective.Previous.In("degree") {
+	if adjective.In("two_genders") || adjective.Is("ingeniero", "arquitecto", "abogado") {
 		target &= tag.Number
 	}
 	if adjective.AgreesWith(target) || target.Has(tag.Plural) && adjective.In("colour", "language") && adjective.Next.Is("y", "e", ",", "o") {
 		return nil
 	}
 	return adjective.Replace(adjective.Inflect(target))
+}
+
+// findFiniteVerb returns the conjugated verb of a group such as "van a ser" or "ha sido".
+func findFiniteVerb(verb *syntax.Word) *syntax.Word {
+	switch previous := verb.Previous; {
+	case verb.Has(tag.Finite):
+	case previous.Is("a") && previous.Previous.IsFormOf("ir"):
+		return previous.Previous
+	case previous.In("modal") || previous.IsFormOf("haber"):
+		return previous
+	}
+	return verb
+}
+
+// findSharedSubject covers "mi madre es alta y es simpático", for an adjective that describes only people.
+func findSharedSubject(verb, adjective *syntax.Word) *subject {
+	conjunction := findGroupStart(verb).Previous
+	if !conjunction.Is("y", "pero") || !adjective.In("state", "character") {
+		return nil
+	}
+	earlier := conjunction.SkipBack(func(w *syntax.Word) bool { return !w.Has(tag.Finite, tag.Name, tag.Pronoun) && !w.In("person", "pet") })
+	if s := findSubject(earlier); earlier.Has(tag.Finite) && s != nil && s.isPerson() {
+		return s
+	}
+	return nil
 }
 
 // isCoordinatedWithFeminine covers "soy alta y delgado". Learners default to the masculine, so the feminine is the intended one.

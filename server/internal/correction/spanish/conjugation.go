@@ -15,6 +15,9 @@ func checkSubjectAgreement(verb *syntax.Word) *syntax.Fix {
 		return nil
 	}
 	s := findSubject(verb)
+	if antecedent := findAntecedent(verb); antecedent != nil && verb.Has(tag.Third) && !verb.AgreesWith(antecedent.tags) && !findComplement(verb).In("judgement") {
+		return verb.Replace(verb.Inflect(antecedent.tags & tag.Number))
+	}
 	if s == nil {
 		return checkPluralPredicate(verb)
 	}
@@ -57,7 +60,7 @@ func canAgree(verb *syntax.Word, s *subject) bool {
 
 // isCertainSubject excludes a fronted object ("las manzanas las compro") and "el problema son los precios".
 func isCertainSubject(s *subject, verb *syntax.Word) bool {
-	if verb.Previous.In("object_pronoun") && (verb.Previous.AgreesWith(s.tags) || !s.isPerson()) || s.first.In("cardinal") {
+	if verb.Previous.In("object_pronoun") && (verb.Previous.AgreesWith(s.tags) || !s.isPerson()) || s.first.In("cardinal") || s.first.IsFormOf("cuánto") {
 		return false
 	}
 	complement := verb.SkipForward(func(w *syntax.Word) bool { return w.In("degree", "mid_adverb") })

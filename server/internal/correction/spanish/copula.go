@@ -24,10 +24,14 @@ func findComplement(copula *syntax.Word) *syntax.Word {
 
 // checkStateWithSer corrects "soy cansado" and "soy bien".
 func checkStateWithSer(verb *syntax.Word) *syntax.Fix {
-	if !verb.Has(tag.Verb) || !verb.IsFormOf("ser") || verb.Has(tag.Past, tag.Participle) || verb.Is("sé") {
+	if !verb.Has(tag.Verb) || !verb.IsFormOf("ser") || verb.Has(tag.Participle) || verb.Is("sé") {
 		return nil
 	}
 	complement := findComplement(verb)
+	// "Fue" can be a passive or a form of "ir": "fue ocupado", "fue bien".
+	if verb.IsFormOf("ir") && !(complement.In("state") && complement.Previous.In("degree")) {
+		return nil
+	}
 	s := findSubject(verb)
 	var isState bool
 	switch {
@@ -87,7 +91,8 @@ func checkIdentityWithEstar(verb *syntax.Word) *syntax.Fix {
 	case complement.Is("de"):
 		isIdentity = noun.In("region") || noun.Is("estados")
 	case complement.In("indefinite", "possessive"):
-		isIdentity = noun.In("person") && hasPersonalSubject(verb) && !isInRelativeClause(verb)
+		isEvaluation := findGroupStart(verb).Previous.Is("", ".") && complement.In("indefinite") && complement.Next.In("prenominal") && noun.EndsClause()
+		isIdentity = isEvaluation || noun.In("person") && hasPersonalSubject(verb) && !isInRelativeClause(verb)
 	default:
 		isIdentity = complement.In("job", "nationality", "trait") && !complement.Next.Has(tag.Noun, tag.Participle)
 	}

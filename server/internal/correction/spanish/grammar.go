@@ -51,6 +51,7 @@ var checks = map[string]syntax.Check{
 	"personal-a":             checkPersonalA,
 	"negative-needs-no":      checkDoubleNegative,
 	"conjunction-sound":      checkConjunctionSound,
+	"verb-preposition":       syntax.CheckPrepositionAfter,
 }
 
 // NewGrammar loads the embedded word tables.

@@ -58,7 +58,8 @@ func canStandAlone(w, noun *syntax.Word) bool {
 	case w.Is("mucho", "poco", "demasiado", "tanto", "cuánto", "bastante"):
 		return !previous.In("verb_with_object") && !previous.Has(tag.Preposition, tag.Boundary) || w.Is("tanto") || previous.Is("como")
 	case w.IsFormOf("todo"):
-		return previous.Is("sobre", "con", "a", "para", "de", "del") && !noun.In("time_noun") && !w.AgreesWith(noun.Get(tag.Number)) ||
+		return w.Is("todo") && noun.Has(tag.Singular) && !noun.In("time_noun", "collective", "place") && previous.Has(tag.Verb) ||
+			previous.Is("sobre", "con", "a", "para", "de", "del") && !noun.In("time_noun") && !w.AgreesWith(noun.Get(tag.Number)) ||
 			previous.Is("sobre", "ante", "del") || w.Is("todos") && noun.Has(tag.Singular) || w.Next.In("indefinite") || w.Next == noun
 	case w.Is("un", "una") && previous.Is("y") && previous.Previous.Has(tag.Numeral):
 		return true

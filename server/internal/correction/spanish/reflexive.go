@@ -22,10 +22,12 @@ func getReflexivePronoun(verb *syntax.Word) string {
 // findControllingPronoun returns the pronoun for whoever performs an infinitive: "me" in "voy a ducharme".
 func findControllingPronoun(infinitive *syntax.Word) string {
 	governor := infinitive.Previous
-	if governor.Is("a") && governor.Previous.IsFormOf("ir") || governor.Is("que") && governor.Previous.IsFormOf("tener") {
+	if governor.Is("a") && governor.Previous.IsFormOf("ir", "empezar", "comenzar") || governor.Is("que") && governor.Previous.IsFormOf("tener") {
 		governor = governor.Previous
 	} else if governor.IsFormOf("gustar", "encantar") && governor.Previous.Is("me", "te", "nos") {
 		return governor.Previous.Form
+	} else if governor.Is("para", "sin", "y") || governor.Previous.Is("antes", "después") {
+		return findEarlierFirstPerson(governor)
 	} else if !governor.In("modal") {
 		return ""
 	}
@@ -33,6 +35,18 @@ func findControllingPronoun(infinitive *syntax.Word) string {
 		return ""
 	}
 	return getReflexivePronoun(governor)
+}
+
+// findEarlierFirstPerson returns "me" for "leo para …", when no other person is named in between.
+func findEarlierFirstPerson(link *syntax.Word) string {
+	verb := link.SkipBack(func(w *syntax.Word) bool { return !w.Has(tag.Finite) && !w.In("indefinite", "relative") })
+	if isLikingVerb(verb) && verb.Previous.Is("me", "nos") {
+		return verb.Previous.Form
+	}
+	if !verb.Has(tag.Finite) || verb.Get(tag.Person) != tag.First {
+		return ""
+	}
+	return getReflexivePronoun(verb)
 }
 
 // checkMissingReflexive corrects "levanto a las seis" and "quiero relajar".

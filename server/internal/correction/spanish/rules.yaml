@@ -73,6 +73,9 @@
   importance: 1
   en: '“Gustar” needs the right pronoun: “me gusta”, “le gusta”, “les gusta”.'
   es: '«Gustar» necesita su pronombre: «me gusta», «le gusta», «les gusta».'
+  patterns:
+    - '[@object_pronoun me|nos] ~gustar|~encantar => $2'
+    - '[me|nos @object_pronoun] ~gustar|~encantar => $1'
 
 - id: gustar-agreement
   en: “Gustar”, “encantar” and “doler” agree with the thing, not the person.
@@ -83,6 +86,7 @@
   es: 'Se dice «me gusta» o «a ella le gusta»: la persona no es el sujeto.'
   patterns:
     - 'a @possessive @person|@collective y [yo] nos @like_gustar => a mí'
+    - '^ [<name>] no? le gusta|encanta <infinitive> => a $1'
 
 - id: body-part-article
   en: With “doler” and reflexive verbs, body parts take the article, not “mi”.
@@ -132,6 +136,10 @@
 - id: progressive
   en: An action in progress is “estar” plus the -ando or -iendo form.
   es: Una acción en curso lleva «estar» y la forma en -ando o -iendo.
+  patterns:
+    - '~pasar el|mucho? tiempo [<infinitive>] => $1:<gerund>'
+    - '~seguir|~continuar [<infinitive>] => $1:<gerund>'
+    - '~estar [aprendido|estudiado|tomado|hablado] @language|clases => $1:<gerund>'
 
 - id: second-verb-infinitive
   importance: 1
@@ -167,6 +175,7 @@
     - '^ la|el fiesta|concierto|boda [está] en <determiner> @place => es'
     - '[estoy] @degree? alto|alta $ => soy'
     - '^ mi cumpleaños [está] => es'
+    - '[estoy] @degree? ~gracioso|~simpático|amable|~cómico|~cariñoso $ => soy'
 
 - id: time-with-ser
   en: 'Days and clock times take “ser”: “es lunes”, “es la una”, “son las dos”.'
@@ -184,6 +193,7 @@
     - '^ [está|están] un|una|muchos|muchas @place / => hay'
     - '^ en <determiner> <noun> [son|están|es] muchos|muchas|mucha <noun> => hay'
     - 'dónde [hay] el|la|mi @place|@thing $ => está'
+    - '^ en @region [son] muchos|muchas? <noun.plural> $ => hay'
 
 - id: impersonal-haber
   en: “Hay”, “había” and “hubo” stay singular, even before a plural.
@@ -211,6 +221,7 @@
     - '^ [@neuter] <noun.singular> es|está => $1:neuter'
     - 'quiero|gusta|en [@neuter] @thing|@place|@time_noun / => $1:neuter'
     - '^ [este] es|fue porque|lo => esto'
+    - '^ [este] significa|ocurre|pasa que|porque|cuando|con => esto'
 
 - id: no-article-before-otro
   en: “Otro”, “cien” and “mil” take no “un” or “una”.
@@ -242,14 +253,14 @@
   es: 'Las palabras que acompañan al nombre llevan su género: «un libro», «una casa», pero «el agua».'
   patterns:
     - '[uno] de las => una'
-    - '[una] de los => uno'
+    - '[una] de los <noun>|<adjective> => uno'
     - 'por [la] tanto => lo'
 
 - id: noun-number
   en: A noun and the words before it are all singular or all plural.
   es: El nombre y las palabras que lo acompañan van todos en singular o en plural.
   patterns:
-    - '[un|unos] de los|mis => uno'
+    - '!los [un|unos] de los|mis => uno'
     - 'de [todo] modos => todos'
     - 'fines de [semanas] => semana'
     - '[les] <noun.plural> / => los'
@@ -276,6 +287,8 @@
 - id: childhood-imperfect
   en: 'Describe how things used to be with the imperfect: “cuando era niño”.'
   es: 'Para describir cómo era la vida antes, usa el imperfecto: «cuando era niño».'
+  patterns:
+    - 'cuando yo? [tuve] <numeral> años => tenía'
 
 - id: missing-que
   en: 'Spanish does not drop “que”: “creo que…”.'
@@ -292,8 +305,8 @@
     - 'cuando yo? [soy] mayor|grande|viejo|vieja => sea'
 
 - id: imaginary-condition
-  en: In an imaginary condition, “si” takes the past subjunctive.
-  es: En una condición imaginaria, «si» lleva imperfecto de subjuntivo.
+  en: 'An imaginary condition takes the past subjunctive and the conditional: “si tuviera…, viajaría”.'
+  es: 'Una condición imaginaria lleva subjuntivo y condicional: «si tuviera…, viajaría».'
 
 - id: reflexive-verb
   en: 'This verb is reflexive when you do it yourself: “me levanto”.'
@@ -310,6 +323,7 @@
     - '[muy mucho] => muchísimo'
     - 'gusta|gustan|trabajo|duele|estudio [muy] @article => mucho'
     - '[muy] mejor|peor|más|menos => mucho'
+    - '~viajar|~trabajar|~dormir|~estudiar|~hablar|gusta [mucha|muchos|muchas] $ => mucho'
 
 - id: adjective-agreement
   en: An adjective agrees with its noun in gender and number.
@@ -326,6 +340,8 @@
   importance: -1
   en: 'Things in general take the article: “me gusta el café”.'
   es: 'Para hablar de algo en general se usa el artículo: «me gusta el café».'
+  patterns:
+    - 'color favorito es [@colour] $ => el $1'
 
 - id: contraction
   importance: -1
@@ -334,6 +350,7 @@
   patterns:
     - '[a el] !salvador|cairo|paso|<name>|<verb>|<preposition>|que|no => al'
     - '[de el] !salvador|cairo|paso|<name>|<verb>|<preposition>|que|no => del'
+    - '[al|del] la|los|las|mi|mis|un|una <noun> => $1:uncontracted'
 
 - id: ir-a
   en: “Ir” and “viajar” need “a” before a destination.
@@ -349,11 +366,13 @@
   es: 'Este verbo necesita otra palabra antes del infinitivo: «ir a», «tener que», «tratar de».'
   patterns:
     - '^ ~tener [a|de] trabajar|estudiar|ir|salir|hacer|comprar => que'
-    - 'mucho|cosas|nada|algo [a] hacer|ver|visitar $ => que'
+    - 'mucho|cosas|nada|algo [a] hacer|ver|visitar / => que'
 
 - id: verb-without-link
   en: Here the infinitive follows directly, without a preposition.
   es: Aquí el infinitivo va sin preposición.
+  patterns:
+    - 'sueño|meta|objetivo|plan [es a|de] <infinitive> => es'
 
 - id: verb-without-preposition
   en: “Buscar”, “esperar”, “escuchar” and “mirar” take a thing without a preposition.
@@ -383,25 +402,17 @@
   en: This word takes a different preposition in Spanish.
   es: Esta palabra lleva otra preposición.
   patterns:
-    - '~depender [en|sobre] @article|@possessive|ti|mí !mayor|mayoría|medida|parte => de'
-    - '~soñar [de|sobre] <infinitive>|ti|un|una => con'
     - '^ yo? sueño [de|sobre] <infinitive>|ti => con'
     - '^ yo? pienso mucho? [de|sobre] ti $ => en'
-    - '~enamorar|~enamorado [con] <name>|@subject|@article|@possessive => de'
     - 'casarme|casarse|casó|casé [a] <name>|él|ella => con'
     - '~llegar [en] @region|casa / => a'
     - '~llegar [en] el|la aeropuerto|hotel|estación|oficina|escuela / => a'
     - '~tener ganas [a|para] <infinitive> => de'
     - '~importante|~especial|importancia|~difícil|~fácil [a] mí|ti|nosotros / => para'
     - '~salir [el] baño|restaurante|hotel|cuarto|parque|trabajo $ => del'
-    - '~jugar [el] @sport $ => al'
-    - '~emocionado|~agradecido|~preocupado|respeto [para] <determiner>|@subject|todo|mí => por'
-    - '~preocupar|~preocupado [sobre] !todo => por'
-    - '~consistir [de] => en'
-    - 'en contacto [de] => con'
+    - '~jugar [el] @sport / => al'
     - '~ir [a] bicicleta|coche|carro|autobús|tren => en'
     - '[millón|millones] <noun.plural> => $1 de'
-    - '[~asistir] @article|@possessive @place|clase|clases|reunión|fiesta|concierto => $1 a'
     - '~llegar [tarde] @possessive|la clase|clases|escuela $ => tarde a'
     - '~bueno|~malo [a] <infinitive>|@sport|matemáticas => para'
 
@@ -485,7 +496,6 @@
   es: «Cerca», «lejos», «antes» y «después» llevan «de» ante un nombre o un verbo.
   patterns:
     - '~vivir|estoy|estamos muy? [cerca|lejos a|con?] <determiner> @place|@person|familia => $1 de'
-    - '[debajo|detrás|dentro|encima] la|el|mi @place|@thing $ => $1 de'
     - '^ [antes|después] comer|cenar|dormir|trabajar|estudiar|salir , => $1 de'
 
 - id: needs-article
@@ -503,7 +513,7 @@
     - 'toco|toca|tocar [guitarra] muy bien => la guitarra'
     - '~hacer|por|de|es [todo] que <finite> => todo lo'
     - '^ [mayoría] de => la mayoría'
-    - '[por] mañana|tarde|noche $ => por la'
+    - '<verb> [por] tarde|noche $ => por la'
     - 'desde|después|antes de? [escuela|universidad] => la $1'
 
 - id: profession-without-article
@@ -511,7 +521,7 @@
   en: 'A profession takes no “un” or “una”: “quiero ser doctora”.'
   es: 'La profesión va sin «un» ni «una»: «quiero ser doctora».'
   patterns:
-    - '~querer|gustaría|para [ser un|una] @job / => ser'
+    - '~querer|gustaría|para|a [ser un|una] @job / => ser'
 
 - id: bien-or-bueno
   en: “Bien” describes an action; “bueno” describes a noun.
@@ -538,7 +548,7 @@
     - '~ser más|menos <adjective> [como|de] @possessive @person $ => que'
     - '!@negation tengo|hay|cuesta|tiene|tenemos más|menos [que] @cardinal <noun> => de'
     - '~ser|~estar [tanto] <adjective> como @subject => tan'
-    - '~ser más|menos <adjective> [de mí] $ => que yo'
+    - 'más|menos ~alto|~bajo|joven|grande|inteligente [de mí] $ => que yo'
     - 'más|menos <adjective> que [@subject_pronoun] $ => $1:subject_pronoun'
     - '~ser mayor|menor [de] yo|tú|mi|él|ella => que'
     - 'como [me|mí] $ => yo'
@@ -694,6 +704,10 @@
     - 'por [la primera] vez / => primera'
     - '@cardinal [gente|gentes] => personas'
     - 'yo [amor] => amo'
+    - '~ir [a|en|para] compras => de'
+    - '^ [en la otra mano] ,|@subject => por otro lado'
+    - '@clitic [~mover] a @region => ~mudar'
+    - '~tener una familia [larga] => grande'
 
 - id: ordering
   en: To order, ask “¿me trae…?”; “¿puedo tener…?” is word-for-word English.

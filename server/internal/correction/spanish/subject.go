@@ -32,6 +32,20 @@ func findSubject(verb *syntax.Word) *subject {
 	return s
 }
 
+// findAntecedent returns the noun in front of "que" when it must be the subject of an intransitive verb.
+func findAntecedent(verb *syntax.Word) *subject {
+	relative := findGroupStart(verb).Previous
+	if !relative.Is("que") || isComparisonWord(relative) || !verb.IsFormOf("ser", "estar", "vivir", "trabajar") || verb.Next.Has(tag.Determiner, tag.Pronoun, tag.Name, tag.Noun, tag.Infinitive, tag.Gerund) {
+		return nil
+	}
+	head := relative.SkipBack(func(w *syntax.Word) bool { return w.Has(tag.Adjective) })
+	// After a preposition, an earlier noun can be the antecedent.
+	if before := head.SkipBack(isModifier); !head.Has(tag.Noun) || head.In("adverbial_noun", "time_noun", "partitive") || !before.IsFormOf("ser", "tener", "hay") || before.Next == head && head.Has(tag.Singular) {
+		return nil
+	}
+	return &subject{first: head, head: head, last: head, tags: tag.Third | getNumber(head) | getGender(head)}
+}
+
 // findNominal returns the pronoun or noun phrase that ends at last, with its complements: "la casa de mi padre".
 func findNominal(last *syntax.Word) *subject {
 	if last.In("subject") {

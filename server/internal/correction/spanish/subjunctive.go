@@ -52,7 +52,7 @@ func requiresSubjunctive(trigger *syntax.Word) bool {
 	case trigger.IsFormOf("gustar", "encantar", "molestar"):
 		return before.In("dative") && !isInRelativeClause(trigger)
 	}
-	return trigger.In("wish") && !before.In("object_pronoun") && !isComparisonWord(trigger.Next)
+	return trigger.In("wish") && !before.In("object_pronoun", "relative") && !isComparisonWord(trigger.Next)
 }
 
 // inflectPastSubjunctive chooses "tuviera" over the rarer "tuviese".
@@ -83,14 +83,20 @@ func checkFutureCuando(verb *syntax.Word) *syntax.Fix {
 	return verb.Replace(verb.Inflect(tag.PresentSubjunctive))
 }
 
-// checkImaginaryCondition corrects "si tendría dinero, viajaría".
+// checkImaginaryCondition corrects "si tendría dinero, viajaría" and "si tuviera dinero, viajo".
 func checkImaginaryCondition(verb *syntax.Word) *syntax.Fix {
-	if !verb.Has(tag.Conditional, tag.Imperfect) {
+	if !verb.Has(tag.Conditional, tag.Imperfect, tag.PastSubjunctive) {
 		return nil
 	}
-	opener := findClauseOpener(verb)
-	if !opener.Is("si") || !opener.StartsClause || opener.Previous.Is("que") || !findMainVerb(verb).Has(tag.Conditional) {
+	if opener := findClauseOpener(verb); !opener.Is("si") || !opener.StartsClause || opener.Previous.Is("que", "incluso") {
 		return nil
 	}
-	return verb.Replace(inflectPastSubjunctive(verb))
+	mainVerb := findMainVerb(verb)
+	switch {
+	case !verb.Has(tag.PastSubjunctive) && mainVerb.Has(tag.Conditional) && !(verb.Has(tag.Imperfect) && verb.IsFormOf("querer")):
+		return verb.Replace(inflectPastSubjunctive(verb))
+	case verb.Has(tag.PastSubjunctive) && mainVerb.Has(tag.Present|tag.First, tag.Future|tag.First) && !mainVerb.In("reporting_verb", "stative", "wish"):
+		return mainVerb.Replace(mainVerb.Inflect(tag.Conditional))
+	}
+	return nil
 }

@@ -23,7 +23,7 @@ func lacksAccent(w *syntax.Word) bool {
 	case "el":
 		isVerbNext := isLikelyVerb(next) && next.Can(tag.Verb|tag.Third) && !next.Can(tag.Noun|tag.Masculine) && !next.In("stressed_a") &&
 			!previous.Has(tag.Verb, tag.Preposition) && !next.Next.Can(tag.Boundary) && !next.Next.Is("es", "está", "de")
-		return isVerbNext || next.Is("habla", "ama") || !canFollowDeterminer(next) && !next.Is("que", "de", "del", "más", "mas", "menos", "no")
+		return isVerbNext || next.Is("habla", "ama") || !canFollowDeterminer(next) && !next.Is("que", "de", "del", "más", "mas", "menos", "no", "te")
 	case "tu":
 		return !canFollowDeterminer(next) || next.Can(tag.Finite|tag.Second) && isLikelyVerb(next)
 	case "mi":
@@ -114,7 +114,7 @@ func selectContentWord(w *syntax.Word) {
 func startsClause(w *syntax.Word) bool {
 	previous := w.Previous
 	if w.In("subject") {
-		return !previous.Has(tag.Preposition, tag.Finite, tag.Participle) && !isComparisonWord(previous)
+		return !previous.Has(tag.Preposition, tag.Verb) && !previous.Is("según", "todos", "todas") && !isComparisonWord(previous)
 	}
 	return previous.Has(tag.Boundary) || previous.In("clause_opener") && !isComparisonWord(previous) ||
 		previous.StartsClause && previous.Has(tag.Adverb, tag.Interjection) && !previous.In("degree")
@@ -133,7 +133,7 @@ func isPrenominal(w *syntax.Word) bool {
 		return isNounNext
 	}
 	return isNounNext && w.Previous.Has(tag.Determiner) && w.Can(tag.Adjective) && !next.Can(tag.Adjective) &&
-		(!w.Can(tag.Noun) || w.CanBeIn("postnominal") && !isLikelyVerb(next))
+		(!w.Can(tag.Noun) || w.CanBeIn("postnominal")) && !(isLikelyVerb(next) && next.Can(tag.Finite|tag.Third))
 }
 
 func isLikelyVerb(w *syntax.Word) bool {
@@ -149,7 +149,7 @@ func isClitic(w *syntax.Word) bool {
 }
 
 func isMidAdverb(w *syntax.Word) bool {
-	return w.In("mid_adverb")
+	return w.In("mid_adverb") || w.Is("veces", "menudo") && w.Previous.Is("a") || w.Is("a") && w.Next.Is("veces", "menudo")
 }
 
 func isCopula(w *syntax.Word) bool {

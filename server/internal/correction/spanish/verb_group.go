@@ -30,14 +30,24 @@ func checkProgressive(verb *syntax.Word) *syntax.Fix {
 // checkInfinitive corrects "puedo pago", "me gusta nadando" and "para aprendiendo".
 func checkInfinitive(verb *syntax.Word) *syntax.Fix {
 	isGerund := verb.Has(tag.Gerund) && !verb.Has(tag.Enclitic)
-	isConjugated := verb.Can(tag.Present) && isLikelyVerb(verb) && verb.Has(tag.Verb, tag.Noun, tag.Adjective)
-	if isGerund && rejectsGerund(verb.SkipBack(func(w *syntax.Word) bool { return w.Is("mucho") })) || isConjugated && rejectsConjugatedVerb(verb) {
+	isConjugated := (verb.Can(tag.Present) || verb.Is("vaya", "haga")) && isLikelyVerb(verb) && verb.Has(tag.Verb, tag.Noun, tag.Adjective)
+	if isGerund && rejectsGerund(verb) || isConjugated && rejectsConjugatedVerb(verb) {
 		return verb.Replace(verb.Inflect(tag.Verb | tag.Infinitive))
 	}
 	return nil
 }
 
-func rejectsGerund(governor *syntax.Word) bool {
+func rejectsGerund(gerund *syntax.Word) bool {
+	governor := gerund.SkipBack(func(w *syntax.Word) bool { return w.Is("mucho") })
+	isSkipped := func(w *syntax.Word) bool { return !w.Has(tag.Verb, tag.Conjunction) }
+	if governor.Is("y", "o") {
+		earlier := governor.SkipBack(isSkipped)
+		return earlier.Has(tag.Infinitive) && isLikingVerb(earlier.Previous)
+	}
+	// A gerund cannot be a subject.
+	if copula := gerund.SkipForward(isSkipped); gerund.StartsClause && copula.Is("es") {
+		return findComplement(copula).Has(tag.Adjective) && findComplement(copula).EndsPhrase() || copula.Next.In("possessive", "indefinite")
+	}
 	if governor.Has(tag.Preposition) {
 		return governor.Is("para", "sin", "por", "de", "a", "al", "sobre", "en")
 	}
@@ -51,9 +61,10 @@ func rejectsConjugatedVerb(verb *syntax.Word) bool {
 	case link.Is("que"):
 		return (governor.IsFormOf("tener") || governor.Is("hay")) && !isInRelativeClause(governor)
 	case link.Has(tag.Preposition) && canBeNominal:
-		return governor.Has(tag.Verb) && governor.Lookup("infinitive_link") == link.Form && !verb.In("usual_noun")
+		return governor.Has(tag.Verb) && governor.Lookup("infinitive_link") == link.Form && !verb.In("usual_noun") && !verb.Has(tag.Plural)
 	case link.Has(tag.Preposition):
-		return link.Is("para", "sin", "de") || link.Is("a") && governor.Has(tag.Verb)
+		// The form table lacks many nouns, such as "soborno", and reads them only as verbs.
+		return verb.In("usual_verb", "stative") && (link.Is("para", "sin", "de") || link.Is("a") && governor.Has(tag.Verb))
 	case !link.Has(tag.Finite, tag.Participle) || isInRelativeClause(link) || link.Previous.In("object_pronoun") || verb.In("like_gustar") || link.Form == verb.Form:
 		return false
 	case link.IsFormOf("gustar", "encantar"):
@@ -93,7 +104,7 @@ func checkExtraLink(link *syntax.Word) *syntax.Fix {
 		isExtra = copula.IsFormOf("ser") && copula.StartsClause && link.Is("a", "de") && !governor.Is("imposible", "bueno")
 	case !governor.Has(tag.Verb) || governor.Has(tag.Participle) || isInRelativeClause(governor) || governor.Previous.In("object_pronoun") || governor.Previous.Is("se"):
 	case link.Is("para"):
-		isExtra = governor.IsFormOf("necesitar") && hasSubjectPosition(governor) && !isClitic(governor.Previous)
+		isExtra = governor.IsFormOf("necesitar") && !governor.Has(tag.Second) && hasSubjectPosition(governor) && !isClitic(governor.Previous)
 	case link.Is("de") && governor.IsFormOf("deber", "querer", "necesitar"):
 	default:
 		isExtra = governor.In("modal") || governor.IsFormOf("gustar", "encantar", "intentar") ||
@@ -132,7 +143,7 @@ func checkMissingQue(verb *syntax.Word) *syntax.Fix {
 	next := verb.SkipForward(func(w *syntax.Word) bool {
 		return isClitic(w) || w.In("negation", "possessive", "article") || w.In("subject") && !w.Is("yo") || w.Has(tag.Noun) && isDeterminer(w.Previous)
 	})
-	if !next.Has(tag.Finite) || next.Can(tag.PresentSubjunctive, tag.PastSubjunctive) {
+	if !next.Has(tag.Finite) || next.Is("acerca") || next.Previous.In("clitic") && next.Previous != verb.Next || next.Can(tag.PresentSubjunctive, tag.PastSubjunctive) {
 		return nil
 	}
 	return verb.InsertAfter("que")
@@ -140,7 +151,7 @@ func checkMissingQue(verb *syntax.Word) *syntax.Fix {
 
 // checkPersonalA corrects "visito mi abuela".
 func checkPersonalA(verb *syntax.Word) *syntax.Fix {
-	if !verb.Has(tag.Verb) || !verb.In("personal_object") || verb.Has(tag.Enclitic) {
+	if !verb.Has(tag.Verb) || !verb.In("personal_object") || verb.Has(tag.Enclitic) || verb.Has(tag.Participle) && !verb.Previous.IsFormOf("haber") {
 		return nil
 	}
 	auxiliary := verb.SkipBack(func(w *syntax.Word) bool { return w.Has(tag.Verb) && !w.Next.Has(tag.Finite) || w.Is("a") }).Next

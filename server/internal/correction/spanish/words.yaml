@@ -42,25 +42,30 @@ forms:
     justo ultravioleta rosa naranja violeta lila gratis extra estándar modelo clave tipo junto juntos juntas solo sola
     solos solas mismo medio debido dado hecho puesto incluido incluso rumbo camino vía marino macho hembra súper rápido
     primero claro seguro igual derecho todo mucho poco muchísimo demasiado tanto antes bastante nuestro café mejor peor
-    dura normal
+    dura normal cierto escalar caduca menudo incluida harto
 
   # Nouns
   stressed_a: >-
     álgebra anca ánima ánfora agua águila aula alma arma hambre área hacha ala ave hada ancla asma alba habla ama arpa aura
     alga acta ansia asa alta alza haba arca aria asta
-  two_numbers: gracias paraguas cumpleaños microondas lavavajillas lavaplatos rascacielos sacacorchos parabrisas rompecabezas
-  # Nouns that an adjective follows without describing them: "de color azul", "otra vez enfermo".
-  adverbial_noun: color vez veces verdad poco poquito rato favor embargo ejemplo general realidad fin parte cuenta falta caso
+  two_numbers: >-
+    gracias paraguas cumpleaños microondas lavavajillas lavaplatos rascacielos sacacorchos parabrisas rompecabezas
+    amazonas paparazzi botones
+  # Nouns of set phrases, which no adjective describes and no verb governs: "otra vez", "en parte".
+  adverbial_noun: >-
+    vez veces verdad poco poquito rato favor embargo ejemplo general realidad fin parte cuenta falta caso todo medida
+    locura luces
   vocative: señor señora señorita mamá papá
-  # Words that are not verbs after a preposition: "a bordo", "de hace un año".
-  fixed_noun: bordo ganas tientas queda hace solas oscuras
+  # Words that are not verbs after a preposition: "a nado", "de hace un año".
+  fixed_noun: hace solas oscuras leo nado escucha miras mira
   bare_after_todos: modos lados partes maneras formas horas direcciones luces sitios
   without_article: '@vocative @month @weekday navidad dios internet'
   weekday: lunes martes miércoles jueves viernes sábado domingo sábados domingos
   month: enero febrero marzo abril mayo junio julio agosto septiembre octubre noviembre diciembre
   duration: años meses semanas días horas minutos
   language: español inglés francés alemán italiano chino japonés portugués coreano ruso árabe
-  sport: fútbol tenis baloncesto béisbol golf voleibol ajedrez básquetbol hockey rugby
+  sport: >-
+    fútbol tenis baloncesto béisbol golf voleibol ajedrez básquetbol hockey rugby waterpolo bádminton sóftbol vóleibol
   instrument: piano guitarra violín batería flauta trompeta saxofón clarinete instrumento instrumentos
   region: >-
     españa espana méxico mexico madrid barcelona inglaterra francia italia alemania argentina colombia perú londres
@@ -68,7 +73,7 @@ forms:
   female_name: maría maria ana marta laura carmen elena sofía isabel julia sara paula
   first_name: '@female_name juan pedro carlos luis josé pablo miguel david javier antonio diego jorge'
   # Words that are names even in lower case, and capitalized words that are not names.
-  name: '@first_name san santa york ángeles angeles vegas @region quito pisa'
+  name: '@first_name san santa york ángeles angeles vegas @region quito pisa mercedes'
   capitalized: ''
   # Words that the form table lacks without this accent.
   unaccented: cuál cuáles vídeo vídeos chófer río doña doñas daños teñí
@@ -80,16 +85,17 @@ lemmas:
     ser trabajar ayudar hablar jugar cocinar preguntar llamar amar pasar comprar vivir estudiar recordar costar esperar
     tomar odiar encontrar visitar buscar cenar tratar intentar cantar pagar lavar usar desear venir extrañar caminar
     contar soler gustar encantar faltar valer descansar comenzar regresar almorzar dibujar mirar comer leer bailar nadar
-    escuchar viajar sentir creer ver salir ir despertar duchar pintar escribir dormir correr beber
+    escuchar viajar sentir creer ver salir ir despertar duchar pintar escribir dormir correr beber pesar lucir mejorar
+    hacer aprender conocer decir llevar volver
   modal: poder querer necesitar deber preferir soler
   stative: ser estar tener haber hay parecer poder querer necesitar deber preferir saber sentir vivir
   reporting_verb: creer pensar saber decir recordar suponer entender preguntar imaginar explicar
-  wish: querer esperar necesitar preferir recomendar desear dudar sugerir aconsejar pedir
+  wish: querer esperar necesitar preferir recomendar desear dudar aconsejar pedir
   like_gustar: gustar encantar doler interesar fascinar importar apetecer
   verb_with_object: tener hay haber beber comer tomar necesitar ser comprar querer
   personal_object: >-
     visitar ver llamar conocer ayudar amar invitar extrañar abrazar besar admirar respetar esperar buscar cuidar apoyar
-    saludar enseñar
+    saludar enseñar escuchar describir recoger acompañar
   reflexive: levantar acostar duchar divertir relajar graduar mudar quejar enamorar arrepentir afeitar
 
   # Adjectives
@@ -104,9 +110,13 @@ lemmas:
   postnominal: '@colour @nationality favorito'
   # Adjectives that the form table also lists as nouns or participles.
   usual_adjective: >-
-    @postnominal alto bajo bueno malo barato caro largo corto limpio frío nuevo lleno pequeño grande viejo rico joven mayor
-    menor rubio moreno castaño divertido preferido activo dulce fuerte especial gordo delgado pasado rizado cómico famoso
-    extranjero loco feo serio listo positivo negativo tímido casero salado guapo amable fresco ideal
+    @postnominal alto bajo bueno malo barato caro largo corto limpio frío nuevo lleno pequeño grande viejo rico joven
+    mayor menor rubio moreno castaño divertido preferido activo dulce fuerte especial gordo delgado pasado rizado cómico
+    famoso extranjero loco feo serio listo positivo negativo tímido casero salado guapo amable fresco ideal físico
+    militar político público típico amigable antiguo blanco básico científico clásico criminal cultural dramático
+    económico eléctrico enamorado europeo final general humano infantil local mágico moderno musical nacional nativo
+    natural oscuro pelirrojo personal pobre práctico profesional romántico sabio sencillo soltero técnico universitario
+    vegano vegetariano latino hispano asiático africano indio ruso griego seco cuadrado plano liso
   state: >-
     cansado enfermo contento ocupado preocupado enfadado enojado emocionado resfriado embarazada sentado perdido muerto
     estresado asustado acostumbrado enamorado dispuesto mareado agotado harto deprimido confundido agradecido divorciado
@@ -114,26 +124,32 @@ lemmas:
   mood: triste nervioso aburrido listo
   thing_state: cerrado abierto roto lleno vacío sucio mojado hinchado
   # Adjectives that can describe the subject from the end of a clause: "volvió a su casa feliz".
-  manner: '@mood feliz tranquilo vivo desnudo borracho descalzo despierto sano lento fuerte duro alto bajo barato caro libre atento'
+  manner: >-
+    @mood feliz tranquilo vivo desnudo borracho descalzo despierto sano lento fuerte duro alto bajo barato caro libre
+    atento exhausto
   trait: >-
     inteligente importante necesario posible imposible honesto responsable tímido creativo famoso extrovertido
-    introvertido afortunado curioso trabajador paciente atlético generoso talentoso
+    introvertido afortunado trabajador paciente atlético generoso talentoso
+  character: simpático cariñoso trabajador tímido generoso honesto extrovertido
   judgement: importante necesario posible mejor probable imposible esencial normal bueno
 
   # Nouns
   job: >-
-    profesor estudiante médico doctor ingeniero abogado enfermero maestro camarero arquitecto dentista periodista cocinero
-    programador escritor actor actriz científico veterinario psicólogo mesero
+    profesor estudiante médico doctor ingeniero abogado enfermero maestro camarero arquitecto dentista periodista
+    cocinero programador escritor actor actriz científico veterinario psicólogo mesero diseñador bombero cantante
+    artista terapeuta pediatra farmacéutico traductor contador consejero entrenador
   person: >-
     @job hermano hermanito hermanita amigo madre padre hijo esposo marido novio abuelo tío primo chico niño mujer hombre
     jefe mamá papá vecino persona compañero sobrino nieto muchacho alumno cliente @nationality adulto joven bebé policía
-    gemelo familiar pariente
+    gemelo familiar pariente bisabuelo cuñado suegro padrastro madrastra amiguito dueño empleado invitado jugador
+    trabajador turista autor señor
   collective: gente familia
   young: niño pequeño joven chico adolescente
   pet: perro gato mascota
   place: >-
     baño banco hotel restaurante estación aeropuerto museo farmacia hospital supermercado tienda playa parque biblioteca
-    oficina escuela cine mercado universidad casa puerta ciudad centro cocina habitación gimnasio apartamento iglesia pueblo
+    oficina escuela cine mercado universidad casa puerta ciudad centro cocina habitación gimnasio apartamento iglesia
+    pueblo isla montaña lago país océano piscina cafetería
   thing: '@pet libro llave maleta coche carro pasaporte teléfono mesa bolso ventana computadora mochila'
   body_part: cabeza estómago espalda garganta pierna brazo pie mano diente ojo cara pelo rodilla cuello
   time_noun: >-
@@ -154,7 +170,8 @@ lemmas:
     modelo piloto testigo miembro soldado bebé defensa coma cólera editorial terminal sartén rosa naranja violeta lente
     juez jefe presidente cliente médico dj web tele pijama sauna maratón caza disco génesis escolta recluta vocal
     interlingua amazonas pilar microondas hematoma acompañante anagrama avestruz bocata champaña comandante concejal
-    delta gobernante vodka zombi par manga enzima ex margarita rioja sirviente líder cría cercanías
+    delta gobernante vodka zombi par manga enzima ex margarita rioja sirviente líder cría cercanías calor gallina pc
+    genio caparazón
 
 tables:
   accented: { el: él, tu: tú, mi: mí, esta: está, estas: estás, mama: mamá, papa: papá, papas: papás, seria: sería, sabia: sabía,
@@ -171,6 +188,7 @@ tables:
   prepositional: { yo: mí, tú: ti, me: mí, te: ti }
   with_pronoun: { mí: conmigo, mi: conmigo, yo: conmigo, me: conmigo, ti: contigo, tú: contigo, te: contigo, migo: conmigo, tigo: contigo }
   subject_pronoun: { mí: yo, ti: tú, me: yo }
+  uncontracted: { al: a, del: de }
   neuter: { esto: este, eso: ese }
   irregular_first: { sabo: sé, teno: tengo, tieno: tengo, haco: hago, pono: pongo, salo: salgo, conoco: conozco, veno: vengo, vieno: vengo, deco: digo, dico: digo, trao: traigo, conduco: conduzco, traduco: traduzco, pareco: parezco }
   stem_change: { quero: quiero, quere: quiere, queren: quieren, pode: puede, poden: pueden, dormo: duermo, dormes: duermes, dorme: duerme, dormen: duermen, prefero: prefiero, preferio: prefiero, preferes: prefieres, prefere: prefiere, entendo: entiendo, entende: entiende, pensa: piensa, pensan: piensan, empeza: empieza, empezan: empiezan, volvo: vuelvo, volve: vuelve, juga: juega, jugan: juegan, tene: tiene, tenen: tienen, cerra: cierra, cerran: cierran, dole: duele, dolen: duelen, costan: cuestan, recorda: recuerda, encontra: encuentra, pede: pide, repeto: repito, vene: viene, llove: llueve, quieremos: queremos, puedemos: podemos, tienemos: tenemos, duermimos: dormimos, juegamos: jugamos, piensamos: pensamos, prefierimos: preferimos, entiendemos: entendemos, vuelvemos: volvemos, empiezamos: empezamos, vienimos: venimos }
@@ -181,5 +199,22 @@ tables:
   sensation_amount: { hambre: mucha, sed: mucha, prisa: mucha, suerte: mucha, frío: mucho, calor: mucho, sueño: mucho, miedo: mucho, sol: mucho, viento: mucho }
   greeting: { días: buenos, tardes: buenas, noches: buenas }
   negative_word: { algo: nada, alguien: nadie }
-  invented_word: { problemo: problema, problemos: problemas, populación: población, attención: atención, ticketo: billete, realístico: realista, optimístico: optimista, turisto: turista, dentisto: dentista, estudianta: estudiante, estudianto: estudiante, inteligenta: inteligente, interesanta: interesante, importanta: importante, granda: grande, grando: grande, verda: verde, feliza: feliz, tranquil: tranquilo }
+  invented_word: { significante: significativo, problemo: problema, problemos: problemas, populación: población, attención: atención, ticketo: billete, realístico: realista, optimístico: optimista, turisto: turista, dentisto: dentista, estudianta: estudiante, estudianto: estudiante, inteligenta: inteligente, interesanta: interesante, importanta: importante, granda: grande, grando: grande, verda: verde, feliza: feliz, tranquil: tranquilo }
   excited: { excitado: emocionado, excitada: emocionada, excitados: emocionados, excitadas: emocionadas }
+  # The preposition that follows a word, and the mistaken ones. "_" is the mistake of using none.
+  preposition_after:
+    depender: de, not en sobre
+    soñar: con, not de sobre
+    enamorar: de, not con
+    enamorado: de, not con
+    emocionado: por, not para sobre
+    agradecido: por, not para sobre
+    preocupar: por, not sobre para
+    preocupado: por, not sobre para
+    interesado: en, not de sobre
+    orgulloso: de, not sobre
+    asistir: a, not _
+    debajo: de, not _
+    detrás: de, not _
+    cerca: de, not con
+    similar: a, not que con

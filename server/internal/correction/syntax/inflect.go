@@ -27,7 +27,8 @@ func (w *Word) InflectLemma(otherLemma string) string {
 // findForm prefers the spelling closest to the word's, because the form table groups variants
 // under one lemma ("favorite" and "favourite", "brothers" and "brethren").
 func (w *Word) findForm(lemmaText string, target tag.Set) string {
-	const exactCategories = tag.PartOfSpeech | tag.Tense | tag.Degree
+	// The form table has no enclitic forms, so a word with one is never inflected.
+	const exactCategories = tag.PartOfSpeech | tag.Tense | tag.Degree | tag.Enclitic
 	var form string
 	var bestScore []int
 	for _, candidate := range lemma.ListForms(w.grammar.Lang, lemmaText) {

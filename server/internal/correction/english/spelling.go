@@ -1,0 +1,26 @@
+package english
+
+import (
+	"slices"
+	"strings"
+
+	"dilo.app/server/internal/correction/syntax"
+	"dilo.app/server/internal/correction/tag"
+)
+
+var compounds = strings.Fields(`something everything anything everybody myself yourself homework online weekend
+	superhero superheroes chatbot boyfriend girlfriend lifestyle workplace supermarket soundtrack airport football
+	i'm i've don't didn't doesn't can't isn't`)
+
+// checkSplitWord corrects "super hero" and "don t".
+func checkSplitWord(w *syntax.Word) *syntax.Fix {
+	joined := w.Text + w.Next.Text
+	if w.Next.Is("m", "t", "s", "ve") {
+		joined = w.Text + "'" + w.Next.Text
+	}
+	isAdverb := joined == "maybe" && w.Previous.Has(tag.Boundary, tag.Interjection) && !w.Previous.Is(",")
+	if w.Next.Has(tag.Boundary) || !isAdverb && !slices.Contains(compounds, joined) || joined == "online" && w.Next.Next.Has(tag.Numeral) {
+		return nil
+	}
+	return syntax.ReplaceRange(w, w.Next, joined)
+}

@@ -1,0 +1,41 @@
+package syntax
+
+import (
+	"slices"
+	"strings"
+
+	"dilo.app/server/internal/correction/tag"
+)
+
+// noPreposition stands in a table for the mistake of leaving the preposition out.
+const noPreposition = "_"
+
+// LookupPreposition reads a table value such as "on, not of from _".
+func (w *Word) LookupPreposition(table string) (expected string, mistaken []string) {
+	expected, others, _ := strings.Cut(w.Lookup(table), ", not ")
+	return expected, strings.Fields(others)
+}
+
+// CheckPrepositionAfter corrects "it depends of the day" and "listen music", from the table preposition_after.
+func CheckPrepositionAfter(governor *Word) *Fix {
+	expected, mistaken := governor.LookupPreposition("preposition_after")
+	if expected == "" || governor.Previous.Has(tag.Determiner, tag.Adjective) && !governor.Previous.In("degree") {
+		return nil
+	}
+	next := governor.Next
+	if slices.Contains(mistaken, next.Form) && startsComplement(next.Next) {
+		return next.Replace(expected)
+	}
+	startsObject := !next.Has(tag.Verb, tag.Name) && !next.In("subject") && startsComplement(next)
+	if slices.Contains(mistaken, noPreposition) && startsObject && (!governor.StartsClause || next.Has(tag.Pronoun)) {
+		return governor.InsertAfter(expected)
+	}
+	return nil
+}
+
+// startsComplement excludes a time, a set phrase such as "of course", and the subject of the next clause.
+func startsComplement(first *Word) bool {
+	head := first.Previous.SkipForward(func(w *Word) bool { return w.Has(tag.Determiner, tag.Adjective, tag.Numeral) })
+	return head.Has(tag.Noun, tag.Name, tag.Pronoun, tag.Gerund, tag.Infinitive) && !head.In("adverbial_noun", "relative") && !first.In("time_determiner") &&
+		(!head.In("time_noun") || first.Previous.In("noun_link")) && !head.Next.Has(tag.Finite) && (!head.In("partitive") || head.Next.In("noun_link"))
+}
