@@ -41,7 +41,7 @@ func (g *grammar) matchPattern(elements pattern, words []lemma.Word, start int) 
 	}
 	for index := start; index <= start+maxGapLengths[elements[0].gap] && index < len(words); index++ {
 		wordCount := g.matchElement(elements[0], words, index)
-		if wordCount > 0 && g.isValidGap(words[start:index], elements[0], lemma.GetWord(words, index+1)) {
+		if wordCount > 0 && g.isValidGap(words[start:index], elements, lemma.GetWord(words, index+1)) {
 			if end, found := g.matchPattern(elements[1:], words, index+wordCount); found {
 				return end, true
 			}
@@ -73,15 +73,17 @@ func (g *grammar) matchElement(e element, words []lemma.Word, index int) int {
 
 // isValidGap accepts modifiers before a verb's complement, and an object for a placeholder or before a
 // particle ("pick my bag up").
-func (g *grammar) isValidGap(gap []lemma.Word, e element, following lemma.Word) bool {
+func (g *grammar) isValidGap(gap []lemma.Word, remainingElements pattern, following lemma.Word) bool {
+	e := remainingElements[0]
 	if len(gap) == 0 || e.gap == openGap {
 		return true
 	}
 	if !g.particles.contains(e.Text) {
 		return (e.gap == objectGap && isObject(gap)) || !slices.ContainsFunc(gap, func(w lemma.Word) bool { return !isModifier(w) })
 	}
-	startsPhrase := g.prepositionalParticles.contains(e.Text) && following.CanBe(lemma.Article, lemma.Determiner)
-	return isObject(gap) && !startsPhrase
+	startsOtherPhrase := len(remainingElements) == 1 && g.prepositionalParticles.contains(e.Text) &&
+		following.CanBe(lemma.Article, lemma.Determiner)
+	return isObject(gap) && !startsOtherPhrase
 }
 
 func isModifier(w lemma.Word) bool {

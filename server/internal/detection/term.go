@@ -63,6 +63,10 @@ func (g *grammar) compilePhrase(form term.Form) pattern {
 		return g.compileVerbPhrase(form.Text)
 	case form.Article != "" && len(words) == 1:
 		return pattern{g.newElement(words[0], lemma.Noun)}
+	case g.lang == language.Spanish && words[0].Is("no") && g.isInfinitive(lemma.GetWord(words, 1)):
+		verbPhrase := g.compileVerbPhrase(form.Text[words[1].Start:])
+		verbPhrase[0].gap = modifierGap
+		return append(g.compileNominalPhrase(words[:1]), verbPhrase...)
 	case form.Article != "" || !g.isInfinitive(words[0]):
 		return g.compileNominalPhrase(words)
 	case g.canBeNominal(words):
