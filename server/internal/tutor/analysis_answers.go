@@ -4,6 +4,7 @@ import (
 	"slices"
 
 	"dilo.app/server/internal/language"
+	"dilo.app/server/internal/lemma"
 	"dilo.app/server/internal/tutor/dialogue"
 	"dilo.app/server/internal/tutor/pattern"
 )
@@ -110,8 +111,15 @@ func (a *analyzer) findFallbackAnswer(q question) *ruleMatch {
 	if a.usesTerm && a.step.Hint.HasPlaceholder(a.band, dialogue.VariableTerm) {
 		return newSayMatch(a.script.Responses.PracticeQuestion)
 	}
+	// The "do you have" of "what wines do you have" must not get a yes or no.
+	isOpen := len(a.cues.Interrogative.FindWithin(a.input, q.Span)) > 0
+	fitsQuestionType := func(_ *dialogue.Trigger, span pattern.Span) bool {
+		first := &a.input.Tokens[span.Start]
+		startsVerbGroup := first.Is("do", "have", "can", "te", "le") || (first.CanBe(lemma.Verb, lemma.Modal) && !first.CanBe(lemma.Noun))
+		return !isOpen || span.Start <= q.Start || !startsVerbGroup
+	}
 	for _, rules := range [][]*dialogue.Rule{a.scene.FallbackAnswers, a.script.FallbackAnswers} {
-		if answer := a.findLongestRule(rules, q.Span, nil); answer != nil {
+		if answer := a.findLongestRule(rules, q.Span, fitsQuestionType); answer != nil {
 			return answer
 		}
 	}

@@ -67,7 +67,8 @@ func (a *analyzer) findQuestions() []question {
 func (a *analyzer) resolveQuestionKind(q question) questionKind {
 	last := a.input.Tokens[q.End-1]
 	switch {
-	case last.PrecedesQuestionMark && q.kind == questionPossible:
+	case last.PrecedesQuestionMark && q.kind == questionPossible,
+		q.kind == questionRequest && len(a.cues.IndirectQuestion.FindWithin(a.input, q.Span)) > 0:
 		return questionInquiry
 	case last.PrecedesQuestionMark:
 		return q.kind
@@ -87,7 +88,8 @@ func (a *analyzer) listOpeners() []question {
 		matches := phrases.FindAll(a.input)
 		slices.SortStableFunc(matches, func(a, b pattern.Match) int { return b.End - a.End })
 		for _, match := range matches {
-			if !overlapsAny(pattern.Span{Start: match.Start, End: match.Start + 1}, exclusions) {
+			isMarked := a.input.Tokens[match.Start].StartsClause && a.input.Tokens[a.expandToClause(match.Span).End-1].PrecedesQuestionMark
+			if isMarked || !overlapsAny(pattern.Span{Start: match.Start, End: match.Start + 1}, exclusions) {
 				openers = append(openers, question{Span: match.Span, opener: match.Span, kind: kind, isComplete: isComplete})
 			}
 		}
@@ -118,9 +120,9 @@ func (a *analyzer) isInInquiry(span pattern.Span) bool {
 	return slices.ContainsFunc(a.questions, func(q question) bool { return q.kind == questionInquiry && q.Overlaps(span) })
 }
 
-// isProposal reports a yes-or-no question that no rule answers, which offers its value: "is Friday okay".
+// isProposal reports a question that no rule answers and that offers its value: "is Friday okay".
 func (a *analyzer) isProposal(span pattern.Span) bool {
 	return a.step.Kind != dialogue.StepSmallTalk && slices.ContainsFunc(a.questions, func(q question) bool {
-		return q.Overlaps(span) && len(a.cues.OpenQuestion.FindWithin(a.input, q.Span)) == 0 && a.findSpecificAnswer(q) == nil
+		return q.Overlaps(span) && len(a.cues.Proposal.FindWithin(a.input, q.Span)) > 0 && a.findSpecificAnswer(q) == nil
 	})
 }

@@ -33,6 +33,8 @@ type Cues struct {
 	OpenQuestion     Phrases `yaml:"openQuestion"`
 	CompleteQuestion Phrases `yaml:"completeQuestion"`
 	NotQuestion      Phrases `yaml:"notQuestion"`
+	Proposal         Phrases `yaml:"proposal"`
+	IndirectQuestion Phrases `yaml:"indirectQuestion"`
 	TagQuestion      Phrases `yaml:"tagQuestion"`
 	ReturnQuestion   Phrases `yaml:"returnQuestion"`
 	OpinionQuestion  Phrases `yaml:"opinionQuestion"`

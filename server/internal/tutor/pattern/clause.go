@@ -34,7 +34,7 @@ var clauseGrammars = map[language.Code]clauseGrammar{
 		subjects:        newWordSet("i we"),
 		auxiliaries:     newWordSet("am are was were do did can could may shall should will would must have"),
 		verbNegators:    newWordSet("not never hate dislike"),
-		nounNegators:    newWordSet("no without neither nor except cancel forget instead_of rather_than allergic_to"),
+		nounNegators:    newWordSet("no non without neither nor except cancel forget instead_of rather_than allergic_to"),
 		scopeLimits:     newWordSet("just only with so please"),
 		scopeExtenders:  newWordSet("or"),
 	},

@@ -138,3 +138,13 @@ conversations:
       - { say: a table for three }
       - { say: what do you recommend for vegetarians, goals: [vegetarian] }
       - { say: yes for her and two burgers for us, expect: [omelet, two burgers], goals: [lunch] }
+  - name: orders nothing from a question about drinks
+    mission: cafe.first_order
+    turns:
+      - { say: "Is a cortado stronger than a latte?", expect: [strongest], goals: [] }
+      - { say: can i ask what is in the mocha, expect: [chocolate], goals: [] }
+      - { say: is the latte from yesterday, expect: [not sure], goals: [] }
+  - name: gives no yes or no to an open question
+    mission: cafe.first_order
+    turns:
+      - { say: what newspapers do you have, reject: [don't have that] }

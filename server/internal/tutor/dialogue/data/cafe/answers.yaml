@@ -84,6 +84,36 @@ answers:
     say: Yes, I can make any coffee or tea with ice. | Sí, puedo preparar cualquier café o té con hielo.
   - match: how much caffeine, how many shots, strongest, most caffeine, how strong | cuánta cafeína, más fuerte/cargado/cafeína
     say: Every coffee has one shot of espresso, and I can make it a double. | Todos los cafés llevan una carga, y se lo puedo hacer doble.
+  - match: <whatKind> <drink> [drinks] <haveYou> | <whatKind> <drink> <haveYou>
+    if: drink=latte/cappuccino/mocha/macchiato
+    say: You can have it plain, or with vanilla, caramel or hazelnut. | Puede tomarlo normal, o con vainilla, caramelo o avellana.
+  - match: <whatKind> wine/beer, alcohol | <whatKind> vino/cerveza, alcohol
+    say: We have a local beer, and a red and a white house wine. | Tenemos una cerveza de la zona, y vino de la casa tinto y blanco.
+  - match: (non/without/no/other than/besides/not) coffee [drinks] | sin café, no sea café, aparte de el café
+    say: Apart from coffee, we have tea, hot chocolate, juice and lemonade. | Aparte de café, tenemos té, chocolate caliente, zumo y limonada.
+  - match: (be/be made/come/make it/make that/do it) <caffeine>/<temperature>/<size> | (puede ser/viene/hacen) <caffeine>/<temperature>/<size>
+    say: Yes, I can make it that way. | Sí, se lo puedo preparar así.
+  - match: what/which size does/do/are/can ... [come in] | qué tamaños
+    say: Small, medium and large. | Pequeño, mediano y grande.
+  - match: go+/pair+ well with, good with | va/combina bien con, para acompañar
+    say: A warm croissant goes with everything. | Un cruasán caliente va bien con todo.
+  - match: what can i add/put, add on, extras | qué puedo añadir/ponerle, extras
+    say: You can add syrup, cream, cinnamon or an extra shot. | Puede añadir sirope, nata, canela o extra de café.
+  - match: "[<very>] sweet $ | es [<very>] dulce"
+    say: Only a little, and I can make it without sugar. | Solo un poco, y se lo puedo preparar sin azúcar.
+  - match: stronger, is ... strong | es [más/muy] fuerte
+    say: The less milk it has, the stronger it tastes. The espresso is the strongest. | Cuanta menos leche lleva, más fuerte sabe. El más fuerte es el café solo.
+  - match: organic, fair trade, roast is, dark/light roast | ecológico, orgánico, comercio justo
+    say: Our coffee is an organic medium roast from Colombia. | Nuestro café es ecológico, de Colombia.
+  - match: refill, own cup/mug, reusable | rellenar, propia taza, propio vaso
+    say: Yes, just bring me your cup. | Sí, tráigame su taza.
+  - match: deliver, delivery | a domicilio
+    say: We don't deliver, but everything can be packed to go. | No servimos a domicilio, pero todo se puede pedir para llevar.
+  - match: (have/has/contain/come with) milk/dairy/egg | lleva/contiene leche/huevo/lactosa
+    unless: <haveYou> milk/egg | -
+    say: The cakes have egg and butter. Any drink can be made without dairy. | Las tartas llevan huevo y mantequilla. Cualquier bebida se puede hacer sin lácteos.
+  - match: good/best drink, what to get/order/choose, help me choose/decide | no sé qué pedir/tomar/elegir, ayuda a elegir
+    say: You can't go wrong with our hot chocolate or a cappuccino. | Con el chocolate caliente o el capuchino seguro que acierta.
   - match: cheapest | más barato/barata/económico
     say: An espresso is the cheapest, at one euro 50. | Lo más barato es el café solo, a un euro con 50.
   - match: seasonal, anything new, what is new | de temporada, algo nuevo, novedad
@@ -155,9 +185,9 @@ answers:
   - match: "[what <haveYou>] to eat, food, breakfast, snack, for lunch | [qué <haveYou>] de/para comer/desayunar/picar, comida, desayuno"
     if: no smallTalk
     say: We have croissants, toast, sandwiches, salad, soup, omelet and cake. | Tenemos cruasanes, tostadas, bocadillos, ensalada, sopa, tortilla y tartas.
-  - match: "[what <haveYou>] to drink, <whatKind> drinks [<haveYou>], something/anything cold/hot/warm/refreshing | [qué <haveYou>] de/para beber/tomar, <whatKind> bebidas [<haveYou>], algo frío/caliente/fresco"
+  - match: "[what <haveYou>] to drink, your/the drinks, beverage, <whatKind> drinks [<haveYou>], something/anything cold/hot/warm/refreshing | [qué <haveYou>] de/para beber/tomar, <whatKind> bebidas [<haveYou>], algo frío/caliente/fresco"
     say: We have coffee, tea and hot chocolate, and cold juice, lemonade and soft drinks. | Tenemos café, té y chocolate caliente, y también zumos, limonada y refrescos.
-  - match: menu, what [else] <haveYou>, options, what can i/we/she/he have/get/eat/order | carta, menú, qué [más] <haveYou>, opciones, qué puedo/puede/podemos pedir/tomar/comer
+  - match: menu, what [else] <haveYou>, what is available, what you have, choices, selection, options, what can i/we/she/he have/get/eat/order | carta, menú, qué [más] <haveYou>, opciones, qué puedo/puede/podemos pedir/tomar/comer
     unless: <meatless> | <meatless>
     say: Here is the menu. We have coffee, tea and juice, and sandwiches, salads, soup and cakes. | Aquí tiene la carta. Hay café, té y zumos, y también bocadillos, ensaladas, sopa y tartas.
   - match: what can i/we/she/he have/get/eat/order, what <haveYou>, options, <haveYou> anything/something | qué puedo/puede/podemos pedir/tomar/comer, qué <haveYou>, opciones, <haveYou> algo
@@ -311,6 +341,11 @@ reactions:
     say: No problem, you can wait here as long as you like. | Sin problema, puede esperar aquí todo lo que quiera.
 
 fallbackAnswers:
+  - match: ^ what/which ... <haveYou> | ^ qué ... <haveYou>
+    if: no smallTalk
+    say: Everything we have is on this menu. Have a look. | Todo lo que tenemos está en esta carta. Échele un vistazo.
+  - match: <drink>, <food> | <drink>, <food>
+    say: I'm not sure. I'd have to ask in the kitchen. | No estoy segura. Tendría que preguntarlo en la cocina.
   - match: <haveYou> something/anything | <haveYou> algo
     if: no smallTalk
     say: I'm sure we can find something. Have a look at the menu. | Seguro que encontramos algo. Eche un vistazo a la carta.

@@ -18,7 +18,7 @@ classes:
     can/could/will you, would you mind/please/bring/give/make/add/put
     | ^ [usted/tú] [me/nos] [lo/la/los/las] puede/podría/pueden/podrían, me/nos [lo/la] puede/podría, le/te importa/importaría
   haveYou: >-
-    do you [guys/also/still] have/sell/serve/offer/do/carry, have you [got], ^ you have/got, is/are there, got any
+    do you [guys/also/still] have/sell/serve/offer/do/carry/make, have you [got], ^ you have/got, if you have, if there is/are, is/are there, got any
     | tiene/tienen/tenéis/tendría/tendrían/hay/queda/quedan/venden/sirven/ofrecen
   howMuch: >-
     how much, what is the price/cost/total/damage, what/the price, what do/does ... cost, what do i/we owe
@@ -76,6 +76,8 @@ cues:
     <canI>, can/could/will/would you [please/also] get/give/bring/make/add/put/change/do/book/send/swap/take/leave/hold/heat/warm, how about <a>
     | <canI>, ^ [me/nos] [lo/la] puede/podría poner/dar/traer/hacer/cambiar/añadir/ponerme/darme/traerme/hacerme/cambiarme/preparar/calentar,
     me/nos [lo/la/los/las] pone/trae/cobra/cambia/pondría/daría/traería/regala/prepara/calienta, me/nos da/das (<a>/<number>/otro/otra)
+  # These turn a request into a question.
+  indirectQuestion: ask/know/see/check [you] what/which/if/whether/how/about/where/when | saber/preguntar/preguntarle/ver qué/cuál/si/cómo/cuánto/dónde/cuándo
   openQuestion: >-
     ^ [at/in/from/for/to/with/on/until] what/where/when/why/who/which/how/whose, what/where/when/why/how is/are/was/were/do/does/did/can/could/should/would/will,
     how much/many/long/far/often [<word>] is/are/do/does/did/will/would/can, what (time/kind of/type of/sort of) [<word>] is/are/do/does/did/will/can,
@@ -85,7 +87,7 @@ cues:
     (quiero/quería/quisiera/necesito/me gustaría) saber/preguntar, ^ tú/usted qué/cómo/cuándo
   question: >-
     do/did/are/were/have/can/could/would/will/should [not] you/they, do/did/should/shall/must/will/am i/we, ^ are we, does/is/was/will [not] it/there/he/she, are there, does this/that/the/your,
-    ^ is/are/was/were/does/has [not] <word>, is/are your, ^ you like/have/know/got, ^ any <noun>, ^ will/do/did/can the/this/that/these/my/your
+    ^ is/are/was/were/does/has [not] <word>, is/are your, ^ you like/have/know/got, ^ any <noun>, ^ will/do/did/can/could/would the/a/an/it/this/that/these/my/your
     | ^ [a ti/a usted/tú/usted] [no] te/le gusta/gustan/gustaría/gustó/interesa/parece/apetece, ^ [tú] [no] [me/te/lo/la] <secondPersonVerb>, ^ [tú] [no] tienes/eres/estás/puedes/sabes/conoces/has/vas/ves/lees/crees/hablas/trabajas/cocinas/juegas,
     ^ [usted/ustedes] tienen/tenéis/tendría/aceptan/acepta/admiten/venden/sirven/abren/cierran/hacen/ofrecen/conoce/incluye, ^ usted <verb>, ^ <verb> usted, <canYou>,
     te gusta/gustan, me recomienda, hay algún/alguna, ^ sabe si
@@ -111,6 +113,10 @@ cues:
     ^ es/son para/que/mi/mis/muy/verdad/solo/porque/todo/demasiado, ^ es un/una, ^ está/están (muy/en mi/un poco/demasiado/bien $),
     tan <word> como, ^ como soy/estoy, sino/desde/ojalá que, hasta que <verb>, porque/aunque [no/me/le/te] <verb>, ^ que (<a>/él/ella/yo/todo/mi), ^ estas (son/<noun>), me gustas/haces, puede ser <adjective>, en cuanto,
     <noun> donde, el/la/lo/los/las cual/cuales, (no sé/seguro de/segura de) qué/dónde/cuál/cuánto/cómo/cuándo <infinitive>/$, tienes razón, eres muy/un/una/la/genial, unos/unas cuantos/cuantas
+  # A question with one of these offers the expected value, unless a rule answers it.
+  proposal: >-
+    ^ <haveYou>, how/what about, okay/fine/alright/possible/available/free/work/works/suit/enough/acceptable, good for you, would/do/will you take/accept/do/consider, can it be, <canYou>
+    | ^ <haveYou>, qué tal, bien $, posible, disponible, libre, le/te parece/va/viene/vale, puede/podría ser, acepta/aceptaría, <canYou>
   tagQuestion: >-
     can you do that, is that okay/possible/alright/fine, would that be okay/possible, okay $, right $, you know $, please $, is it possible $
     | vale $, verdad $, no $, sabe $, puede ser $, es/sería posible $, está bien $, de acuerdo $
