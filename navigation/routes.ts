@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 import type { Call, Scenario } from "@/lib/api/schema.gen";
+import type { QueueOptions } from "@/lib/review/study-queue";
 
 export type TabParams = {
   Home: undefined;
@@ -25,8 +26,8 @@ export type StackParams = {
   Call: { call: Call; isManual: boolean; isFromMemory: boolean };
   CallSummary: { callId: string; unsentText?: string | null };
   CallTranscript: { callId: string };
-  /** The screen itself sets `hasCard`, which is true until the session ends. */
-  Study: { collectionId?: string; hasCard?: boolean } | undefined;
+  /** `isPlanStep` makes the summary continue the daily plan. The screen sets `hasCard`, until the session ends. */
+  Study: (QueueOptions & { isPlanStep?: boolean; hasCard?: boolean }) | undefined;
   Listen: { collectionId: string };
   CollectionDetail: { collectionId: string };
   WordEditor: { collectionId: string; wordId?: string };

@@ -69,6 +69,7 @@ export const reviewStates = sqliteTable("review_states", {
   dueAt: integer("due_at").notNull(),
   reps: integer("reps").notNull(),
   lapses: integer("lapses").notNull(),
+  isPaused: integer("is_paused", { mode: "boolean" }).notNull().default(false),
   updatedAt: integer("updated_at").notNull(),
 });
 
@@ -115,7 +116,10 @@ export const cards = sqliteTable(
     wordId: text("word_id").primaryKey(),
     collectionId: text("collection_id").notNull(),
     lang: text("lang").$type<TargetLanguage>().notNull(),
-    /** True for an own word, a word of an enrolled collection and one used in a call since its collection was dropped. */
+    /**
+     * True for an own word, a word of an enrolled collection and one used in a call since its collection was dropped,
+     * unless the word is paused.
+     */
     isActive: integer("is_active", { mode: "boolean" }).notNull(),
     source: text("source").$type<WordSource>().notNull(),
     stage: text("stage").$type<Stage>().notNull(),
@@ -131,7 +135,7 @@ export const cards = sqliteTable(
   ],
 );
 
-/** The number of review logs for each local date. Written only by triggers. */
+/** The number of reviews for each local date. Written only by triggers. */
 export const dailyTotals = sqliteTable("daily_totals", {
   localDate: text("local_date").primaryKey(),
   reviewCount: integer("review_count").notNull(),

@@ -12,7 +12,11 @@ import { GRADES, type Grade } from "./schedule-review";
 
 const START_TIME = new Date(2026, 5, 1, 21).getTime();
 
-const buildLog = (grade: Grade, dayOffset: number) => ({ grade, at: START_TIME + dayOffset * millisecondsInDay });
+const buildLog = (grade: Grade, dayOffset: number) => ({
+  grade,
+  mechanic: "flip" as const,
+  at: START_TIME + dayOffset * millisecondsInDay,
+});
 
 describe("a replay", () => {
   const history = [buildLog(GRADES.good, 0), buildLog(GRADES.good, 1), buildLog(GRADES.good, 4)];
@@ -46,7 +50,6 @@ test.each([
     ...log,
     id: database.generateId(),
     wordId: word.id,
-    mechanic: "flip" as const,
     localDate: formatLocalDate(log.at),
   }));
   await database.write(async (executor) => {

@@ -1,4 +1,5 @@
-import { and, count, eq, isNull, sql } from "drizzle-orm";
+import { millisecondsInDay } from "date-fns/constants";
+import { and, count, eq, isNull, notInArray, sql } from "drizzle-orm";
 import { groupBy, isEqual, keyBy } from "es-toolkit";
 
 import { isOneOf, upsertRows } from "@/lib/database/bulk-queries";
@@ -7,18 +8,44 @@ import { saveLocalRows } from "@/lib/database/pending-changes";
 import { reviewLogs, reviewStates, unverifiedStates } from "@/lib/database/schema";
 import { getNextUpdatedAt } from "@/lib/database/server-clock";
 
-import { GRADES, isDue, NEW_REVIEW_STATE, scheduleReview, type Grade, type ReviewState } from "./schedule-review";
+import { getDueStart, GRADES, NEW_REVIEW_STATE, scheduleReview, type Grade, type ReviewState } from "./schedule-review";
 
 /** Keeps each transaction short, because a grade waits for it. */
 const WORD_BATCH_SIZE = 1000;
 
-type LogEntry = Pick<typeof reviewLogs.$inferSelect, "grade" | "at">;
+/** The minimum interval of a word that is marked as known. */
+const KNOWN_INTERVAL_DAYS = 60;
 
-/** Returns the state after one more log. A passing review of a word that is not due leaves its schedule unchanged. */
-export function applyLog(state: ReviewState, { grade, at }: LogEntry): ReviewState {
-  const isEarly = state.stage !== "new" && !isDue(state, at);
-  if (isEarly && grade !== GRADES.again) return { ...state, reps: state.reps + 1 };
-  return scheduleReview(state, grade as Grade, at);
+/** The logs that change a word's state and are no reviews. */
+const WORD_ACTIONS = ["known", "pause", "resume", "reset"] as const;
+
+export type WordAction = (typeof WORD_ACTIONS)[number];
+
+export const isReviewLog = notInArray(reviewLogs.mechanic, [...WORD_ACTIONS]);
+
+type LogEntry = Pick<typeof reviewLogs.$inferSelect, "grade" | "mechanic" | "at">;
+
+/** Returns the state after one more log. */
+export function applyLog(state: ReviewState, { grade, mechanic, at }: LogEntry): ReviewState {
+  const reps = state.reps + 1;
+  switch (mechanic) {
+    case "known": {
+      const intervalDays = Math.max(state.intervalDays, KNOWN_INTERVAL_DAYS);
+      const dueAt = at + Math.round(intervalDays * millisecondsInDay);
+      return { ...state, reps, stage: "mastered", intervalDays, dueAt, isPaused: false };
+    }
+    case "pause":
+      return { ...state, reps, isPaused: true };
+    case "resume":
+      return { ...state, reps, isPaused: false };
+    case "reset":
+      return { ...NEW_REVIEW_STATE, reps };
+    default: {
+      // A passing review of a word that is not due yet leaves its schedule unchanged.
+      const isEarly = state.stage !== "new" && at < getDueStart(state);
+      return isEarly && grade !== GRADES.again ? { ...state, reps } : scheduleReview(state, grade as Grade, at);
+    }
+  }
 }
 
 /** Returns the state that follows from a word's standing logs, which are ordered by `at` and then by ID. */

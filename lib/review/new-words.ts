@@ -1,4 +1,17 @@
-import { and, countDistinct, eq, gt, inArray, isNull, lt, notExists, sql, type SQL } from "drizzle-orm";
+import {
+  and,
+  countDistinct,
+  desc,
+  eq,
+  gt,
+  inArray,
+  isNull,
+  lt,
+  notExists,
+  notInArray,
+  sql,
+  type SQL,
+} from "drizzle-orm";
 import { alias } from "drizzle-orm/sqlite-core";
 
 import type { Level } from "@/lib/api/schema.gen";
@@ -6,11 +19,14 @@ import type { Executor } from "@/lib/database/database";
 import { cards, reviewLogs, reviewStates, words } from "@/lib/database/schema";
 import { selectWordIds } from "@/lib/words/word";
 
+import { isReviewLog } from "./derive-state";
 import { formatLocalDate } from "./local-date";
 
 export const DAILY_NEW_WORD_LIMIT = 20;
 
 const LEVELS: Level[] = ["A1", "A2", "B1", "B2", "C1", "C2"];
+
+const isNotPaused = sql`not exists (select 1 from review_states where word_id = ${cards}.word_id and is_paused)`;
 
 interface NewWordQuery {
   where: SQL | undefined;
@@ -20,7 +36,7 @@ interface NewWordQuery {
 
 /** Selects new words in study order: manual and call words, imported words, then built-in words nearest `level`. */
 export async function selectNewWordIds(executor: Executor, { where, level, limit }: NewWordQuery): Promise<string[]> {
-  const isNew = and(where, eq(cards.stage, "new"));
+  const isNew = and(where, eq(cards.stage, "new"), isNotPaused);
   const selectOwnWordIds = (isSource: SQL) =>
     selectWordIds(executor, { where: and(isNew, isSource), orderBy: cards.createdAt, limit });
 
@@ -35,19 +51,27 @@ export async function selectNewWordIds(executor: Executor, { where, level, limit
 export async function getRemainingNewWordCount(executor: Executor, now: number): Promise<number> {
   const today = formatLocalDate(now);
   const earlierLogs = alias(reviewLogs, "earlier_logs");
-  const earlierLogsOfWord = executor
-    .select({ wordId: earlierLogs.wordId })
+  const previousMechanic = executor
+    .select({ mechanic: earlierLogs.mechanic })
     .from(earlierLogs)
     .where(
-      and(eq(earlierLogs.wordId, reviewLogs.wordId), isNull(earlierLogs.deletedAt), lt(earlierLogs.localDate, today)),
-    );
+      and(
+        eq(earlierLogs.wordId, reviewLogs.wordId),
+        isNull(earlierLogs.deletedAt),
+        lt(earlierLogs.at, reviewLogs.at),
+        notInArray(earlierLogs.mechanic, ["pause", "resume"]),
+      ),
+    )
+    .orderBy(desc(earlierLogs.localDate), desc(earlierLogs.at))
+    .limit(1);
+  const wasNew = sql`coalesce(${previousMechanic}, 'reset') = 'reset'`;
   // A new installation has today's logs before the earlier ones, which the state has already counted.
   const logCount = sql`(select count(*) from review_logs where word_id = review_states.word_id and deleted_at is null)`;
   const stateWithMissingLogs = executor
     .select({ wordId: reviewStates.wordId })
     .from(reviewStates)
     .where(and(eq(reviewStates.wordId, reviewLogs.wordId), gt(reviewStates.reps, logCount)));
-  const isStartedToday = and(notExists(earlierLogsOfWord), notExists(stateWithMissingLogs));
+  const isStartedToday = and(isReviewLog, wasNew, notExists(stateWithMissingLogs));
   const row = await executor
     .select({ startedCount: countDistinct(reviewLogs.wordId) })
     .from(reviewLogs)

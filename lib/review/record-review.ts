@@ -1,20 +1,20 @@
 import { and, eq, isNull, max } from "drizzle-orm";
 import { isEqual } from "es-toolkit";
 
-import type { Mechanic, UsedWord } from "@/lib/api/schema.gen";
+import type { Mechanic, ReviewLog, UsedWord } from "@/lib/api/schema.gen";
 import type { Database, Executor } from "@/lib/database/database";
 import { saveLocalRows } from "@/lib/database/pending-changes";
 import { reviewLogs, reviewStates } from "@/lib/database/schema";
 import { getNextUpdatedAt } from "@/lib/database/server-clock";
 
-import { applyLog, markStatesUnverified } from "./derive-state";
+import { applyLog, markStatesUnverified, type WordAction } from "./derive-state";
 import { formatLocalDate } from "./local-date";
 import { GRADES, NEW_REVIEW_STATE, type Grade, type ReviewState } from "./schedule-review";
 
 interface Review {
   wordId: string;
   grade: Grade;
-  mechanic: Exclude<Mechanic, "call">;
+  mechanic: Exclude<Mechanic, "call" | WordAction>;
 }
 
 export interface RecordedReview {
@@ -27,11 +27,20 @@ type CallReview = Pick<UsedWord, "wordId" | "reviewLogId" | "usedAt">;
 
 /** Stores the log and the next state of a review that happens now. */
 export function recordReview(database: Database, review: Review): Promise<RecordedReview> {
+  return recordLog(database, review);
+}
+
+/** Stores `action` as a log, so that it syncs and is undone as a review is. */
+export function recordWordAction(database: Database, wordId: string, action: WordAction): Promise<RecordedReview> {
+  return recordLog(database, { wordId, grade: GRADES.good, mechanic: action });
+}
+
+function recordLog(database: Database, log: Pick<ReviewLog, "wordId" | "grade" | "mechanic">) {
   return database.write(async (executor) => {
     const now = database.getTime();
     // The log must be the last one in a replay, even if the clock was set back.
-    const at = Math.max(now, (await getLatestLogTime(executor, review.wordId)) + 1);
-    return appendLog(executor, { ...review, id: database.generateId(), at, localDate: formatLocalDate(now) });
+    const at = Math.max(now, (await getLatestLogTime(executor, log.wordId)) + 1);
+    return appendLog(executor, { ...log, id: database.generateId(), at, localDate: formatLocalDate(now) });
   });
 }
 

@@ -16,9 +16,19 @@ export interface ReviewState {
   dueAt: number;
   reps: number;
   lapses: number;
+  /** A paused word keeps its schedule, but is never due. */
+  isPaused: boolean;
 }
 
-export const NEW_REVIEW_STATE: ReviewState = { stage: "new", ease: 2.5, intervalDays: 0, dueAt: 0, reps: 0, lapses: 0 };
+export const NEW_REVIEW_STATE: ReviewState = {
+  stage: "new",
+  ease: 2.5,
+  intervalDays: 0,
+  dueAt: 0,
+  reps: 0,
+  lapses: 0,
+  isPaused: false,
+};
 
 const AGAIN_INTERVAL_DAYS = 10 / minutesInDay;
 const FIRST_INTERVAL_DAYS = 1;
@@ -51,7 +61,7 @@ export function getProgressPercent({ stage, intervalDays }: ReviewState): number
 }
 
 export function isDue(state: ReviewState, now: number): boolean {
-  return state.stage !== "new" && getDueStart(state) <= now;
+  return state.stage !== "new" && !state.isPaused && getDueStart(state) <= now;
 }
 
 /**

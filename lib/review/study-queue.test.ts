@@ -30,7 +30,7 @@ beforeEach(async () => {
 });
 
 async function listQueuedTerms(scope = SUBSCRIBER_SCOPE, collectionId?: string) {
-  return (await buildStudyQueue(database, scope, collectionId)).map((word) => word.term);
+  return (await buildStudyQueue(database, scope, { collectionId })).map((word) => word.term);
 }
 
 const buildSeeds = (count: number) => range(count).map((index) => ({ term: `word ${index}` }));

@@ -19,19 +19,31 @@ export interface StudyCounts {
   newCount: number;
 }
 
+export interface QueueOptions {
+  collectionId?: string;
+  dueLimit?: number;
+  /** Today's limit applies too. */
+  newLimit?: number;
+  /** Replaces the due and new words. */
+  wordIds?: string[];
+}
+
 // Without `collectionId`, each query in this file covers every collection.
 
 /** Returns the words of one session: due words, oldest first, then new words up to today's limit. */
-export function buildStudyQueue(database: Database, scope: StudyScope, collectionId?: string | null): Promise<Word[]> {
+export function buildStudyQueue(database: Database, scope: StudyScope, options: QueueOptions = {}): Promise<Word[]> {
+  const { collectionId, dueLimit = Infinity, newLimit = Infinity, wordIds } = options;
   return database.read(async (executor) => {
+    if (wordIds) return loadWords(executor, wordIds.slice(0, MAX_SESSION_WORD_COUNT));
     const now = database.getTime();
     const where = isStudyable(scope, collectionId);
     const dueIds = await selectWordIds(executor, {
       where: and(where, isCardDue(now)),
       orderBy: cards.dueAt,
-      limit: MAX_SESSION_WORD_COUNT,
+      limit: Math.min(dueLimit, MAX_SESSION_WORD_COUNT),
     });
-    const limit = Math.min(await getRemainingNewWordCount(executor, now), MAX_SESSION_WORD_COUNT - dueIds.length);
+    const remainingCount = await getRemainingNewWordCount(executor, now);
+    const limit = Math.min(newLimit, remainingCount, MAX_SESSION_WORD_COUNT - dueIds.length);
     const newIds = await selectNewWordIds(executor, { where, level: scope.level, limit });
     return loadWords(executor, [...dueIds, ...newIds]);
   });

@@ -24,7 +24,7 @@ beforeEach(async () => {
 async function startSession(collectionId?: string) {
   const audioCache = createAudioCache(services.server.api, services.files, "user");
   const loadFileUri = jest.spyOn(audioCache, "loadFileUri");
-  const session = await startStudySession({ database, audioCache }, SUBSCRIBER_SCOPE, collectionId);
+  const session = await startStudySession({ database, audioCache }, SUBSCRIBER_SCOPE, { collectionId });
   await Promise.allSettled(loadFileUri.mock.results.map((result) => result.value));
   return session;
 }

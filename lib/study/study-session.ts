@@ -5,7 +5,7 @@ import type { Database } from "@/lib/database/database";
 import { getMetadata, setMetadata } from "@/lib/database/metadata";
 import { setLastPlayedCollection } from "@/lib/progress/last-played";
 import { recordReview, undoReview } from "@/lib/review/record-review";
-import { buildStudyQueue } from "@/lib/review/study-queue";
+import { buildStudyQueue, type QueueOptions } from "@/lib/review/study-queue";
 import type { ReadableStore } from "@/lib/store/readable-store";
 import type { StudyScope } from "@/lib/words/study-scope";
 
@@ -48,13 +48,12 @@ export interface StudySession {
   muteSession(): Promise<void>;
 }
 
-/** Starts a session for one collection or, without `collectionId`, for all of them. */
 export async function startStudySession(
   { database, audioCache }: Pick<Account, "database" | "audioCache">,
   scope: StudyScope,
-  collectionId?: string,
+  options: QueueOptions = {},
 ): Promise<StudySession> {
-  const queue = await buildStudyQueue(database, scope, collectionId);
+  const queue = await buildStudyQueue(database, scope, options);
   const optionCandidates = await listOptionCandidates(database, scope.targetLang, queue);
   if (queue[0]) await setLastPlayedCollection(database, queue[0].collection.id);
 

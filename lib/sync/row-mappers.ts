@@ -64,7 +64,7 @@ export function serializeState(row: StateRow): ReviewState {
 }
 
 export function parseState(state: ReviewState): StateRow {
-  return { ...state, dueAt: Date.parse(state.dueAt), updatedAt: Date.parse(state.updatedAt) };
+  return { isPaused: false, ...state, dueAt: Date.parse(state.dueAt), updatedAt: Date.parse(state.updatedAt) };
 }
 
 export function serializeLog(row: LogRow): ReviewLog {

@@ -41,6 +41,7 @@ const wordColumns = {
     dueAt: reviewStates.dueAt,
     reps: reviewStates.reps,
     lapses: reviewStates.lapses,
+    isPaused: reviewStates.isPaused,
   },
 };
 

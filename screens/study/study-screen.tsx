@@ -18,7 +18,7 @@ export function StudyScreen({ route }: ScreenProps<"Study">) {
   // The key omits `scope` and the result is never stale, so that only `refetch` replaces a running session.
   const sessionQuery = useQuery({
     queryKey: ["studySession", route.key, collectionId],
-    queryFn: () => startStudySession(account, scope, collectionId),
+    queryFn: () => startStudySession(account, scope, route.params),
     staleTime: "static",
     structuralSharing: false,
   });

@@ -733,7 +733,10 @@ components:
             words: { type: array, items: { $ref: "#/components/schemas/Word" } }
 
     Stage: { type: string, enum: [new, learning, review, mastered] }
-    Mechanic: { type: string, enum: [flip, choice, type, listen, call] }
+    Mechanic:
+      type: string
+      enum: [flip, choice, type, listen, cloze, speak, call, known, pause, resume, reset]
+      description: How a word was reviewed. The last four are actions on a word, which are no reviews and whose grade has no meaning.
     ReviewState:
       type: object
       required: [wordId, stage, ease, intervalDays, dueAt, reps, lapses, updatedAt]
@@ -745,6 +748,7 @@ components:
         dueAt: { type: string, format: date-time }
         reps: { type: integer }
         lapses: { type: integer }
+        isPaused: { type: boolean, description: Absent means false., x-go-type-skip-optional-pointer: true }
         updatedAt: { type: string, format: date-time }
     ReviewLog:
       type: object

@@ -91,3 +91,19 @@ func TestDailyStatsDropUndoneReview(t *testing.T) {
 
 	assert.Empty(t, listDailyStats(t, server, user.ID))
 }
+
+func TestDailyStatsIgnoreWordActions(t *testing.T) {
+	server := apitest.StartServer(t)
+	user := server.CreateUser()
+	wordID := user.CreateWord().ID
+	for _, action := range []api.Mechanic{api.MechanicKnown, api.MechanicPause, api.MechanicResume, api.MechanicReset} {
+		log := apitest.BuildLog(wordID)
+		log.Mechanic = action
+		user.PushLogs(log)
+	}
+	user.PushLogs(apitest.BuildLog(wordID))
+
+	runPeriodicTask(t, server, review.UpdateDailyStatsTask)
+
+	assert.Equal(t, []dailyStat{{Reviews: 1, NewLearned: 1}}, listDailyStats(t, server, user.ID))
+}

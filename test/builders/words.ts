@@ -36,7 +36,7 @@ interface CollectionSeed<Seeds> {
 
 /** Builds the state of a word in review that became due a minute before `now`. */
 export function buildDueState(overrides: Partial<ReviewState> = {}, now = Date.now()): ReviewState {
-  return { stage: "review", ease: 2.5, intervalDays: 2.5, dueAt: now - 60_000, reps: 2, lapses: 0, ...overrides };
+  return { ...NEW_REVIEW_STATE, stage: "review", intervalDays: 2.5, dueAt: now - 60_000, reps: 2, ...overrides };
 }
 
 /** Builds a word that is not stored, for tests of pure functions and components. */

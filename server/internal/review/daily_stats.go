@@ -22,6 +22,7 @@ const (
 const replaceDailyStatsQuery = `
 	WITH logs AS (
 		SELECT word_id, local_date FROM review_logs WHERE user_id = @user AND deleted_at IS NULL
+			AND mechanic NOT IN ('known', 'pause', 'resume', 'reset')
 	), totals AS (
 		SELECT date, sum(reviews) AS reviews, sum(new_learned) AS new_learned, round(sum(call_seconds) / 60.0) AS call_minutes
 		FROM (
