@@ -72,6 +72,7 @@ export function SuggestedWords({ suggestion, isFromMemory }: SuggestedWordsProps
       {canSwap && (
         <Touchable
           accessibilityLabel={t("call.setup.swapWords")}
+          isRepeatable
           onPress={() => swapWords(words.map((_, index) => index))}
           className="justify-center"
         >
@@ -107,6 +108,7 @@ function WordSheet({ suggestion, onClose }: Pick<SuggestedWordsProps, "suggestio
               <IconButton
                 accessibilityLabel={t("call.setup.swapWord", { term })}
                 icon="shuffle"
+                isRepeatable
                 color="primary"
                 className="-mr-2"
                 onPress={() => suggestion.swapWords([index])}

@@ -32,7 +32,7 @@ test("call setup", async ({ app, page, captureScreen }) => {
   await captureScreen("call-setup-missions");
   await page.keyboard.press("Escape");
 
-  await app.getButton(app.t("call.setup.swapWords")).locator("xpath=preceding-sibling::*[1]").click();
+  await app.pressRow("la leche");
   await captureScreen("call-setup-words");
   await page.keyboard.press("Escape");
 

@@ -52,8 +52,8 @@ async function waitForStatus({ page, t }: AppPage, status: CallStatus) {
   await expect(page.getByText(t(`call.statuses.${status}`), { exact: true })).toBeVisible();
 }
 
-async function toggleControl({ page, t }: AppPage, control: "mute" | "captions" | "hint" | "type") {
-  await page.getByRole("switch", { name: t(`call.controls.${control}`) }).click();
+async function toggleControl(app: AppPage, control: "mute" | "captions" | "hint" | "type") {
+  await app.pressControl(app.page.getByRole("switch", { name: app.t(`call.controls.${control}`) }));
 }
 
 test("hands-free call", async ({ app, captureScreen }) => {
