@@ -30,7 +30,7 @@ var (
 	}
 	// verbCues precede a verb far more often than a noun or an adjective.
 	verbCues = map[language.Code][]string{
-		language.English: strings.Fields("i you we they he she will would can could should let's i'll we'll you'll don't didn't please to never"),
+		language.English: strings.Fields("i you we they he she it will would can could should let's i'll we'll you'll don't didn't please to never"),
 		language.Spanish: strings.Fields("yo tú él ella usted me te se nos os le les lo no he has ha hemos han"),
 	}
 )
@@ -61,8 +61,8 @@ func (l analyzedLine) scoreCandidate(c candidate) float64 {
 	return score + phraseWordWeight*float64(len(c.tokens)-1)
 }
 
-// measureSupport returns 0 unless the translated line has the candidate's translation, and otherwise from 0.5 to 1,
-// by how closely their relative positions agree.
+// measureSupport returns 0 unless the translated line has the candidate's translation, and otherwise about 1:
+// less when their relative positions differ, and more when its part of speech fits there.
 func (l analyzedLine) measureSupport(c candidate) (support float64) {
 	for alternative := range strings.SplitSeq(c.translation, " / ") {
 		text, _, _ := strings.Cut(alternative, " (")
@@ -73,38 +73,52 @@ func (l analyzedLine) measureSupport(c candidate) (support float64) {
 		for start := 0; len(tokens) > 0 && start+len(tokens) <= len(l.translatedWords); start++ {
 			if slices.EqualFunc(tokens, l.translatedWords[start:start+len(tokens)], isFormOf) {
 				distance := float64(l.words[c.start].Start)/float64(len(l.Text)) - float64(l.translatedWords[start].Start)/float64(len(l.Translation))
-				support = max(support, 1-math.Abs(distance)/2)
+				fit := measurePositionFit(l.pairedLang, l.translatedWords, start, l.getPartOfSpeech(c.sense))
+				support = max(support, 1-math.Abs(distance)/2+fit/4)
 			}
 		}
 	}
 	return support
 }
 
-// measureSyntacticFit is positive when the preceding word favors the candidate, and negative when it speaks against it.
-func (l analyzedLine) measureSyntacticFit(c candidate) (fit float64) {
-	var previous lemma.Word
-	if clauseStart, _ := l.findClause(c.start); clauseStart < c.start {
-		previous = l.words[c.start-1]
-	}
-	word, partOfSpeech := l.words[c.start], l.getPartOfSpeech(c.sense)
-	if partOfSpeech == lemma.Verb && isPronominal(strings.Fields(c.term)[0]) {
-		fit = -0.5
-		person, isPronoun := reflexivePersons[previous.Form]
-		if isPronoun && word.HasReading(func(r lemma.Analysis) bool { return r.Person == person && r.Tense != lemma.Imperative }) {
-			fit = 0.1
-		}
-	}
-	followsVerbCue := previous.Is(verbCues[l.Lang]...)
-	followsDeterminer := previous.CanBe(lemma.Article, lemma.Determiner) && !followsVerbCue
-	switch {
-	case followsVerbCue && partOfSpeech == lemma.Noun, followsDeterminer && partOfSpeech == lemma.Verb:
-		return fit - 1
-	case followsVerbCue && partOfSpeech == lemma.Verb, followsDeterminer && partOfSpeech == lemma.Noun && !word.CanBe(lemma.Adjective):
-		return fit + 1
-	case !followsDeterminer && partOfSpeech == lemma.Noun && !previous.CanBe(lemma.Preposition):
-		return fit - 0.1
-	default:
+// measureSyntacticFit is positive when the adjacent words favor the candidate, and negative when they speak against it.
+func (l analyzedLine) measureSyntacticFit(c candidate) float64 {
+	clauseStart, clauseEnd := l.findClause(c.start)
+	clause, index, partOfSpeech := l.words[clauseStart:clauseEnd], c.start-clauseStart, l.getPartOfSpeech(c.sense)
+	fit := measurePositionFit(l.Lang, clause, index, partOfSpeech)
+	if partOfSpeech != lemma.Verb || !isPronominal(strings.Fields(c.term)[0]) {
 		return fit
+	}
+	person, hasPronoun := reflexivePersons[lemma.GetWord(clause, index-1).Form]
+	switch word := clause[index]; {
+	case !hasPronoun && !word.HasReading(func(r lemma.Analysis) bool { return r.HasEnclitic }):
+		return fit - 4
+	// "Se" is as often impersonal: "se puede".
+	case person != lemma.ThirdPerson && word.HasReading(func(r lemma.Analysis) bool { return hasPronoun && r.Person == person && r.Tense != lemma.Imperative }):
+		return fit + 0.1
+	default:
+		return fit - 0.5
+	}
+}
+
+// measurePositionFit returns from -1 to 1 for how well the word at index can have partOfSpeech.
+func measurePositionFit(lang language.Code, words []lemma.Word, index int, partOfSpeech lemma.PartOfSpeech) float64 {
+	previous, word, next := lemma.GetWord(words, index-1), words[index], lemma.GetWord(words, index+1)
+	isVerbPosition := previous.Is(verbCues[lang]...) || previous.HasLemma("haber") || (word.CanBe(lemma.Modal) && next.CanBe(lemma.Pronoun))
+	isNounPosition := previous.CanBe(lemma.Article, lemma.Determiner) && !previous.Is("qué", "what", "that") && !isVerbPosition
+	isObjectPosition := previous.CanBe(lemma.Preposition) ||
+		(previous.CanBe(lemma.Verb) && !word.CanBe(lemma.Adjective) && !word.HasTense(lemma.Gerund, lemma.Participle))
+	switch {
+	case isVerbPosition && partOfSpeech == lemma.Noun, isNounPosition && partOfSpeech == lemma.Verb:
+		return -1
+	case isVerbPosition && partOfSpeech == lemma.Verb, isNounPosition && partOfSpeech == lemma.Noun && !word.CanBe(lemma.Adjective):
+		return 1
+	case partOfSpeech == lemma.Noun && isObjectPosition:
+		return 0.3
+	case partOfSpeech == lemma.Noun && !isNounPosition:
+		return -0.1
+	default:
+		return 0
 	}
 }
 

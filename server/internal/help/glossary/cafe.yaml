@@ -16,6 +16,11 @@ en:
   gluten-free: sin gluten
   freshly ground: recién molido
   olive oil: el aceite de oliva
+  to sweeten: endulzar
+  sweetened: endulzado
+  stevia: la estevia
+  smooth: suave; cremoso
+  high chair: la trona
 es:
   mediano: medium
   frito: fried
@@ -31,3 +36,6 @@ es:
   para llevar: to go / to take away
   el bombón: chocolate
   qué le pongo: what can I get you
+  endulzar: to sweeten
+  tinto: red (wine)
+  invita la casa: it's on the house

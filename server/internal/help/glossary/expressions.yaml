@@ -58,6 +58,9 @@ en:
   something else: otra cosa
   tap water: el agua del grifo
   would you mind: le importaría; te importaría
+  kind of: tipo de
+  in the mood for: con ganas de
+  around the corner: a la vuelta de la esquina
 es:
   aquí tiene: here you are
   aquí tienes: here you are

@@ -10,6 +10,7 @@ en:
   to watch: ver
   positive: seguro; positivo
   refreshing: refrescante
+  just: solo; justo
 es:
   Luna: Luna
   perdona: sorry; excuse me
