@@ -3,6 +3,7 @@ package tutor
 import (
 	"slices"
 
+	"dilo.app/server/internal/lemma"
 	"dilo.app/server/internal/tutor/dialogue"
 	"dilo.app/server/internal/tutor/pattern"
 )
@@ -127,7 +128,7 @@ func (a *analyzer) addItem(list *itemList, slot *dialogue.Slot, group itemGroup)
 	isAddition := len(a.cues.Addition.FindWithin(a.input, a.expandToClause(group.head.Span))) > 0 ||
 		(a.input.Tokens[0].Is("and", "y") && len(a.questions) == 0)
 	isReplacement := a.cues.Replacement.Matches(a.input) || (a.polarity == polarityNo && a.step.IfNo == nil && a.step.Slot != slot.Name)
-	item := dialogue.Item{Value: value, Quantity: group.quantity}
+	item := dialogue.Item{Value: value, Quantity: group.quantity, IsPlural: group.quantity == 0 && a.isPluralMention(*group.head)}
 	index := list.findUnchanged(func(other dialogue.Item) bool { return other.HasLabel(value.ID) || value.HasLabel(other.ID) })
 	lastIndex := len(list.items) - 1
 	switch {
@@ -153,6 +154,16 @@ func (a *analyzer) addItem(list *itemList, slot *dialogue.Slot, group itemGroup)
 	list.items[index] = item
 	list.describeItem(index, group.details)
 	a.recordMention(*group.head)
+}
+
+// isPluralMention reports that the learner used the plural of a word that the value has in the singular.
+func (a *analyzer) isPluralMention(mention slotMention) bool {
+	words := lemma.Tokenize(mention.value.Say.Text(a.Language))
+	return slices.ContainsFunc(a.input.Tokens[mention.Start:mention.End], func(token pattern.Token) bool {
+		return token.HasReading(func(reading lemma.Analysis) bool {
+			return reading.PartOfSpeech == lemma.Noun && reading.Number == lemma.Plural && reading.Lemma != reading.Form && slices.Contains(words, reading.Lemma)
+		})
+	})
 }
 
 // hasReplacementBefore reports a change of mind between the last accepted value and the end of span: "a tea, no, a coffee".

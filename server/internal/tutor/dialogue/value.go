@@ -18,6 +18,7 @@ var (
 	// prepositionPattern finds the start of a noun's complement, which follows it and is not inflected.
 	prepositionPattern  = regexp.MustCompile(`(^| )(with|without|of|for|to|in|on|con|sin|de|del|para|en|a|al) `)
 	definiteArticles    = map[string]string{"a": "the", "an": "the", "some": "the", "un": "el", "una": "la", "unos": "los", "unas": "las"}
+	pluralArticles      = map[string]string{"a": "some", "an": "some", "un": "unos", "una": "unas"}
 	conjunction         = Line{English: " and ", Spanish: " y "}
 	negativeConjunction = Line{English: " or ", Spanish: " ni "}
 )
@@ -60,6 +61,8 @@ type Item struct {
 	*Value
 	// Quantity is 0 when none was given.
 	Quantity int
+	// IsPlural reports a plural without a quantity: "some cookies".
+	IsPlural bool
 	Details  []Detail
 }
 
@@ -140,16 +143,19 @@ func (i Item) formatProperty(lang language.Code, property string) string {
 
 func (i Item) formatNounPhrase(lang language.Code) string {
 	text := i.Say.Text(lang)
-	if i.Quantity <= 1 && len(i.Details) == 0 {
+	if i.Quantity <= 1 && !i.IsPlural && len(i.Details) == 0 {
 		return text
 	}
 	noun := TrimArticle(text)
 	determiner := strings.TrimSpace(strings.TrimSuffix(text, noun))
 	isFeminine := determiner == "una" || determiner == "unas" || determiner == "la" || i.HasLabel("feminine")
-	isPlural := i.Quantity > 1 || determiner == "unos" || determiner == "unas"
+	pluralNoun := cmp.Or(i.Plural.Text(lang), pluralizePhrase(lang, noun))
 	if i.Quantity > 1 {
-		determiner, noun = pattern.SpellNumber(lang, i.Quantity), cmp.Or(i.Plural.Text(lang), pluralizePhrase(lang, noun))
+		determiner, noun = pattern.SpellNumber(lang, i.Quantity), pluralNoun
+	} else if article, found := pluralArticles[determiner]; found && i.IsPlural {
+		determiner, noun = article, pluralNoun
 	}
+	isPlural := i.Quantity > 1 || determiner == "unos" || determiner == "unas"
 
 	adjectives, complements := i.splitDetails(lang)
 	words := slices.Concat(adjectives, []string{noun}, complements)

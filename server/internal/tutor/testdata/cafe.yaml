@@ -148,3 +148,8 @@ conversations:
     mission: cafe.first_order
     turns:
       - { say: what newspapers do you have, reject: [don't have that] }
+  - name: confirms a plural without a quantity
+    mission: cafe.first_order
+    language: es
+    turns:
+      - { say: puede traerme un te y galletas, expect: [un té y unas galletas] }

@@ -79,7 +79,7 @@ answers:
   - match: <whatKind> syrup/flavor/flavoring/sauce/topping [<haveYou>], syrup, flavor | <whatKind> sirope/sabor [<haveYou>], sirope, sabores
     say: We have vanilla, caramel, hazelnut and chocolate syrup. | Tenemos sirope de vainilla, de caramelo, de avellana y de chocolate.
   - match: <whatKind> sweetener/sugar [<haveYou>], sweetener, sugar free, <haveYou> [<a>] <sugar>, where is the sugar | <whatKind> edulcorante/azúcar [<haveYou>], <haveYou> <sugar>, algo sin azúcar, dónde está el azúcar
-    say: Nothing comes sweetened. There's white sugar, brown sugar, honey and stevia on the counter. | Todo se sirve sin endulzar. En la barra hay azúcar blanco y moreno, miel y sacarina.
+    say: Everything comes without sugar. There's white sugar, brown sugar, honey and sweetener on the counter. | Todo se sirve sin azúcar. En la barra hay azúcar blanco y moreno, miel y sacarina.
   - match: <haveYou> ... iced/cold <drink>/drinks, <drink> ... iced/cold $ | <haveYou> <drink>/bebidas (frío/frías/con hielo/helado)
     say: Yes, I can make any coffee or tea with ice. | Sí, puedo preparar cualquier café o té con hielo.
   - match: how much caffeine, how many shots, strongest, most caffeine, how strong | cuánta cafeína, más fuerte/cargado/cafeína
@@ -88,7 +88,7 @@ answers:
     if: drink=latte/cappuccino/mocha/macchiato
     say: You can have it plain, or with vanilla, caramel or hazelnut. | Puede tomarlo normal, o con vainilla, caramelo o avellana.
   - match: <whatKind> wine/beer, alcohol | <whatKind> vino/cerveza, alcohol
-    say: We have a local beer, and a red and a white house wine. | Tenemos una cerveza de la zona, y vino de la casa tinto y blanco.
+    say: We have a local beer, and our own house wine. | Tenemos una cerveza de la zona, y el vino de la casa.
   - match: (non/without/no/other than/besides/not) coffee [drinks] | sin café, no sea café, aparte de el café
     say: Apart from coffee, we have tea, hot chocolate, juice and lemonade. | Aparte de café, tenemos té, chocolate caliente, zumo y limonada.
   - match: (be/be made/come/make it/make that/do it) <caffeine>/<temperature>/<size> | (puede ser/viene/hacen) <caffeine>/<temperature>/<size>

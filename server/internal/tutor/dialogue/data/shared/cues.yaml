@@ -73,11 +73,11 @@ cues:
 
   # A question starts at one of these. A request asks for an action, so its values fill slots.
   request: >-
-    <canI>, can/could/will/would you [please/also] get/give/bring/make/add/put/change/do/book/send/swap/take/leave/hold/heat/warm, how about <a>
-    | <canI>, ^ [me/nos] [lo/la] puede/podría poner/dar/traer/hacer/cambiar/añadir/ponerme/darme/traerme/hacerme/cambiarme/preparar/calentar,
+    <canI>, can/could/will/would you [please/also] get/give/bring/make/add/put/change/do/book/send/swap/take/leave/hold/heat/warm/call/order/arrange/move/show/wrap/rebook/find/deliver, how about <a>
+    | <canI>, ^ [me/nos] [lo/la] puede/podría poner+/dar+/traer+/hacer+/cambiar+/añadir+/preparar+/calentar+/llamar+/pedir+/reservar+/subir+/mandar+/enviar+/vender+/mostrar+/enseñar+/envolver+,
     me/nos [lo/la/los/las] pone/trae/cobra/cambia/pondría/daría/traería/regala/prepara/calienta, me/nos da/das (<a>/<number>/otro/otra)
   # These turn a request into a question.
-  indirectQuestion: ask/know/see/check [you] what/which/if/whether/how/about/where/when | saber/preguntar/preguntarle/ver qué/cuál/si/cómo/cuánto/dónde/cuándo
+  indirectQuestion: ask/know/see/check/show [you/me] what/which/if/whether/how/about/where/when | saber/preguntar+/ver/mostrar+/enseñar+ qué/cuál/si/cómo/cuánto/dónde/cuándo
   openQuestion: >-
     ^ [at/in/from/for/to/with/on/until] what/where/when/why/who/which/how/whose, what/where/when/why/how is/are/was/were/do/does/did/can/could/should/would/will,
     how much/many/long/far/often [<word>] is/are/do/does/did/will/would/can, what (time/kind of/type of/sort of) [<word>] is/are/do/does/did/will/can,
