@@ -1,10 +1,159 @@
 formal: true
-greeting: Good morning, welcome to check-in. | Buenos días, este es el mostrador de facturación.
-farewell: Have a good flight! | ¡Buen viaje!
-plan:
-  - ask: Where are you flying today? | ¿Adónde vuela hoy?
-    hint: I'm flying to Madrid. | Vuelo a Madrid.
-  - ask: Do you have any bags to check? | ¿Tiene maletas para facturar?
-    hint: Yes, one suitcase. | Sí, una maleta.
-    ifYes: Please put your luggage on the scale. | Ponga el equipaje en la báscula, por favor.
+about: >-
+  airport, airline, boarding pass, baggage claim, lost [my] luggage/suitcase/baggage, miss+ [my/a/the] flight/connection/plane, flight [is/was/got] canceled/cancelled/delayed, canceled/cancelled/delayed flight, book+ a flight
+  | aeropuerto, aerolínea, tarjeta de embarque, maleta/equipaje perdida/perdido, perder+ [el/la/mi] vuelo/conexión/maleta/equipaje/avión, vuelo cancelado/retrasado, reservar un vuelo
+related: flight, plane, fly+, luggage, suitcase, passport, gate, check+ in, customs, seat | vuelo, avión, volar+, equipaje, maleta, pasaporte, embarque, facturar+, aduana, asiento
+farewell:
+  - Thank you for flying with us. Have a good trip! | Gracias por volar con nosotros. ¡Buen viaje!
+  - I hope the rest of your day goes smoothly! | ¡Que le vaya muy bien el resto del día!
+
+slots:
+  - name: destination
+    list: city
+    cue: to/for [the] <city>, destination is <city>, <city> flight | a/para/hacia/hasta <city>, destino [es] <city>
+  - name: origin
+    list: city
+    cue: from [the] <city> | de/desde <city>
+    except: am from <city> | soy de <city>
+  - name: seat
+    cue: <seat> | <seat>
+  - name: luggage
+    cue: <luggage> | <luggage>
+  - name: color
+    cue: <color> | <color>
+  - name: bagSize
+    cue: <bagSize> | <bagSize>
+  - name: newFlight
+    cue: <newFlight> flight/one, (<want>/book/put me on) [the] [flight/one] <newFlight> | (el [vuelo] de/<want>) [salir/volar] <newFlight>
+
+lists:
+  seat:
+    - { id: window, say: a window seat | un asiento de ventanilla, match: "window [seat] | ventanilla, ventana" }
+    - { id: aisle, say: an aisle seat | un asiento de pasillo, match: "aisle/isle/corridor [seat] | pasillo" }
+    - { id: middle, say: a middle seat | un asiento central, match: "middle seat, in the middle | asiento central, en [el] medio" }
+    - { id: legroom, say: a seat with extra legroom | un asiento con más espacio, match: "legroom, leg room, more space, exit row, emergency exit | más espacio, espacio para las piernas, salida de emergencia" }
+    - { id: front, say: a seat near the front | un asiento en la parte delantera, match: "the front | delante, adelante, parte delantera" }
+    - { id: back, say: a seat at the back | un asiento al fondo, match: "at/in the back | atrás, a el fondo" }
+    - { id: together, say: seats together | asientos juntos, match: "sit/seat together, next to my <relative> | sentarnos/asientos/ir juntos, (a el lado de/junto a) mi <relative>" }
+  luggage:
+    - { id: cabin, say: hand luggage | equipaje de mano, match: "only/just [have] [a/my/one/this] [small] (backpack/carry on/hand luggage/hand baggage/cabin bag/handbag) | solo/solamente [tengo/llevo] [un/una/mi/esta/el] (mochila/equipaje de mano/maleta de mano/bolso)", short: "carry on, hand luggage, backpack | de mano, mochila" }
+    - { id: one, say: one bag | una maleta, match: "a/one/this [<adjective>] bag/suitcase/luggage/baggage | una/un/esta/1 maleta/valija/equipaje", short: "one $ | una/uno $", tags: [checked] }
+    - { id: several, say: "{number} bags | {number} maletas", match: "<number:2-9> [<adjective>] bag/suitcase/luggage/baggage | <number:2-9> maleta/valija/equipaje", short: <number:2-9> $ | <number:2-9> $, tags: [checked] }
+  # Colors and sizes agree with "la maleta".
+  color:
+    - { say: black | negra, also: "- | negro" }
+    - { say: blue | azul, also: navy | - }
+    - { say: red | roja, also: "- | rojo" }
+    - green | verde
+    - { say: gray | gris, also: grey | - }
+    - { say: white | blanca, also: "- | blanco" }
+    - { say: brown | marrón, also: "- | color café" }
+    - { say: yellow | amarilla, also: "- | amarillo" }
+    - { say: pink | rosa, also: "- | rosada" }
+    - { say: orange | naranja, also: "- | anaranjada" }
+    - { say: silver | plateada, also: "- | plateado" }
+    - { say: purple | morada, match: "purple $, purple one/bag/suitcase/with | morada, morado, violeta, lila" }
+  bagSize:
+    - { say: large | grande, also: "big, huge | enorme" }
+    - { say: medium | mediana, also: "- | mediano" }
+    - { say: small | pequeña, also: "- | pequeño, chica" }
+  newFlight:
+    - { id: tonight, say: tonight at ten | esta noche a las diez, match: "tonight, today, evening, ten [o'clock], first/earlier/earliest | esta noche, hoy, la noche, las diez", short: "night, soon, sooner | primero, noche, antes" }
+    - { id: tomorrow, say: tomorrow at eight | mañana a las ocho, match: "tomorrow [morning], eight [o'clock], direct | mañana, las ocho, directo", short: "morning, second, later | segundo" }
+
+steps:
+  passport:
+    ask:
+      A: Your passport, please? | ¿Su pasaporte, por favor?
+      B: May I see your passport, please? | ¿Me permite su pasaporte, por favor?
+      C: Could I have a quick look at your passport? | ¿Me deja echar un vistazo a su pasaporte?
+    again: And do you have your passport there? | ¿Y tiene ahí su pasaporte?
+    hint: Here is my passport. | Aquí tiene mi pasaporte.
+    answeredBy: here/this is my passport | aquí tiene/está mi/el pasaporte
+    replies:
+      - match: lost, stolen, forgot, left it, expired, not have | perdí, perdido, robado, robaron, olvidé, dejé, caducado, vencido, no lo tengo
+        say: &otherDocument Don't worry. We can try with another official document with a photo. | No se preocupe. Podemos intentarlo con otro documento oficial con foto.
+      - match: not find, looking for, in my bag/backpack | no [lo] encuentro, buscando, en mi/la mochila/bolso
+        say: Take your time and look for it. | Búsquelo con calma.
+        stay: true
+        wait: true
+      - match: id, identity, license | dni, cédula, identidad, carné
+        say: Let me see. Yes, that document is fine. | A ver. Sí, ese documento sirve.
+      - match: here, there you | aquí, tome, tenga, acá
+        say: &passportOkay Thank you, I've found your booking. | Gracias, ya tengo su reserva.
+    ifYes: *passportOkay
+    ifNo: *otherDocument
+  bags:
+    ask:
+      A: Do you have a suitcase to check? | ¿Tiene alguna maleta para facturar?
+      B: Are you checking any bags today? | ¿Va a facturar equipaje?
+      C: Is any of that luggage going in the hold? | ¿Va algo de ese equipaje en la bodega?
+    again: And are you checking any luggage? | ¿Y va a facturar alguna maleta?
+    hint: Yes, I have one suitcase. | Sí, tengo una maleta.
+    slot: luggage
+    answeredBy: no/not [have] [any] <bag> | (no tengo/no llevo/sin) <bag>
+    ifYes: { say: "Please put your luggage on the scale. | Ponga el equipaje en la báscula, por favor.", set: luggage=one }
     ifNo: Only hand luggage, then. | Solo equipaje de mano, entonces.
+  batteries:
+    if: luggage=checked
+    ask:
+      A: Are there any batteries in your luggage? | ¿Hay alguna batería en su equipaje?
+      BC: Have you packed any batteries, lighters or anything fragile? | ¿Ha metido baterías, mecheros o algo frágil?
+    again: And are there any batteries inside? | ¿Y lleva alguna batería dentro?
+    hint: No, only clothes. | No, solo ropa.
+    answeredBy: only/just clothes, battery, fragile | solo ropa, batería, frágil
+    replies:
+      - match: laptop, computer, battery, power bank, lighter, camera, tablet, phone | portátil, ordenador, computadora, batería, pila, mechero, encendedor, cámara, tableta, móvil, celular
+        say: That needs to travel in your hand luggage. | Eso tiene que ir en el equipaje de mano.
+      - match: fragile, glass, bottle, wine | frágil, cristal, vidrio, botella, vino
+        say: I'll put a fragile label on it. | Le pongo una etiqueta de frágil.
+      - match: clothes, shoes, book, gift | ropa, zapatos, libro, regalo
+        say: &bagChecked Perfect, your luggage is checked in. | Perfecto, su equipaje queda facturado.
+    ifYes: Please move that to your hand luggage. | Páselo al equipaje de mano, por favor.
+    ifNo: *bagChecked
+  flightChoice:
+    if: offered
+    ask:
+      A: Do you want to fly tonight or tomorrow? | ¿Quiere volar esta noche o mañana?
+      BC: Which suits you better, tonight or tomorrow? | ¿Qué le viene mejor, esta noche o mañana?
+    again: So, shall I book tonight's flight or tomorrow's? | Entonces, ¿le reservo el de esta noche o el de mañana?
+    hint: I prefer the flight tomorrow. | Prefiero el vuelo de mañana.
+    slot: newFlight
+  origin:
+    ask:
+      A: Where did you fly from? | ¿De dónde viene su vuelo?
+      BC: Which city did your flight come from? | ¿De qué ciudad procedía su vuelo?
+    again: And where did your trip start? | ¿Y dónde empezó su viaje?
+    hint: I came from London. | Vengo de Londres.
+    slot: origin
+    replies:
+      - { if: new=origin, say: "The flight from {origin}, I have it here. | El vuelo de {origin}, aquí lo tengo." }
+    otherwise: Thank you, I'll look up the flight. | Gracias, busco el vuelo.
+  contents:
+    ask:
+      A: What is in the suitcase? | ¿Qué hay en la maleta?
+      BC: What's inside, in case we need to identify it? | ¿Qué lleva dentro, por si hay que identificarla?
+    hint: My clothes and some gifts. | Mi ropa y unos regalos.
+    answeredBy: inside, in it/there, my clothes/medicine/medication | dentro, adentro, mi ropa/medicina/medicamento
+    replies:
+      - match: <medicine> | <medicine>
+        say: Because of the medicine, I'm marking it as urgent. The airport pharmacy can help you today. | Por la medicación, la marco como urgente. La farmacia del aeropuerto puede ayudarle hoy.
+      - match: laptop, computer, camera, jewelry, money, document, expensive, valuable | portátil, ordenador, computadora, cámara, joya, dinero, documento, valor
+        say: I'll note that there are valuables inside. | Anoto que contiene objetos de valor.
+      - match: gift, present, souvenir | regalo, recuerdo
+        say: We'll do our best to get those gifts back to you. | Haremos lo posible por devolverle esos regalos.
+      - match: clothes, shoes, dress, suit, shirt | ropa, zapatos, vestido, traje, camisa
+        say: If you have to buy clothes today, keep the receipts. | Si tiene que comprar ropa hoy, guarde los recibos.
+    otherwise: I'll add that to the report. | Lo añado al informe.
+  address:
+    ask:
+      A: Where are you staying? | ¿Dónde se aloja?
+      BC: Where will you be staying over the next few days? | ¿Dónde se va a alojar estos días?
+    again: And what is your address here? | ¿Y cuál es su dirección aquí?
+    hint: At the Hotel Mirador. | En el Hotel Mirador.
+    answeredBy: hotel, staying, my address | hotel, me alojo/quedo/hospedo, mi dirección
+    replies:
+      - { match: "hotel, hostel | hotel, hostal", say: Good. The front desk can receive it for you. | Bien. En recepción pueden recogerla por usted. }
+      - { match: "<relative>, home, house, apartment, airbnb, street | <relative>, casa, apartamento, piso, calle", say: "Good, I'll put that address in the report. | Bien, pongo esa dirección en el informe." }
+      - { if: answer=unsure, say: You can give us the address later by phone. | Puede darnos la dirección más tarde por teléfono. }
+    otherwise: I'll add that to the report. | Lo añado al informe.

@@ -1,0 +1,86 @@
+lists:
+  city:
+    - London | Londres
+    - Paris | París
+    - Madrid | Madrid
+    - Barcelona | Barcelona
+    - Seville | Sevilla
+    - Valencia | Valencia
+    - Malaga | Málaga
+    - Bilbao | Bilbao
+    - Granada | Granada
+    - Mallorca | Mallorca
+    - Ibiza | Ibiza
+    - Tenerife | Tenerife
+    - Rome | Roma
+    - Milan | Milán
+    - Venice | Venecia
+    - Berlin | Berlín
+    - Munich | Múnich
+    - Frankfurt | Fráncfort
+    - Amsterdam | Ámsterdam
+    - Brussels | Bruselas
+    - Lisbon | Lisboa
+    - Porto | Oporto
+    - Dublin | Dublín
+    - Edinburgh | Edimburgo
+    - Manchester | Mánchester
+    - Vienna | Viena
+    - Prague | Praga
+    - Warsaw | Varsovia
+    - Budapest | Budapest
+    - Zurich | Zúrich
+    - Athens | Atenas
+    - Istanbul | Estambul
+    - Moscow | Moscú
+    - Stockholm | Estocolmo
+    - Oslo | Oslo
+    - Copenhagen | Copenhague
+    - New York | Nueva York
+    - Los Angeles | Los Ángeles
+    - San Francisco | San Francisco
+    - Chicago | Chicago
+    - Miami | Miami
+    - Boston | Boston
+    - Washington | Washington
+    - Houston | Houston
+    - Dallas | Dallas
+    - Atlanta | Atlanta
+    - Seattle | Seattle
+    - Denver | Denver
+    - Orlando | Orlando
+    - Las Vegas | Las Vegas
+    - Toronto | Toronto
+    - Vancouver | Vancouver
+    - Montreal | Montreal
+    - Mexico City | Ciudad de México
+    - Cancun | Cancún
+    - Guadalajara | Guadalajara
+    - Monterrey | Monterrey
+    - Havana | La Habana
+    - Bogota | Bogotá
+    - Medellin | Medellín
+    - Cartagena | Cartagena
+    - Caracas | Caracas
+    - Quito | Quito
+    - Lima | Lima
+    - Cusco | Cusco
+    - Santiago | Santiago
+    - Buenos Aires | Buenos Aires
+    - Montevideo | Montevideo
+    - Sao Paulo | São Paulo
+    - Rio de Janeiro | Río de Janeiro
+    - Tokyo | Tokio
+    - Beijing | Pekín
+    - Shanghai | Shanghái
+    - Seoul | Seúl
+    - Bangkok | Bangkok
+    - Singapore | Singapur
+    - Delhi | Delhi
+    - Dubai | Dubái
+    - Cairo | El Cairo
+    - Sydney | Sídney
+    - Panama | Panamá
+    - Costa Rica | Costa Rica
+    - Puerto Rico | Puerto Rico
+    - { id: country, say: "{country} | {country}" }

@@ -1,0 +1,120 @@
+classes:
+  medicine: medicine, medication, pills, insulin, inhaler | medicina, medicamento, medicación, pastillas, insulina, inhalador
+
+reactions:
+  # Checking in
+  - if: new=destination, mission=check_in, no smallTalk
+    say:
+      A: The flight to {destination} is on time. | El vuelo a {destination} sale a su hora.
+      BC: "{destination}, lovely. That flight is on schedule. | {destination}, qué bien. Ese vuelo sale puntual."
+  - match: check in, checkin | facturar $, check in, checkin, registrarme, documentar $
+    if: mission=check_in, no new=destination/luggage, no goal=destination
+    unless: online, <bag> | internet, línea, <bag>
+    say: Of course, I'll check you in. | Claro, le hago la facturación.
+  - match: checked in online, online check in | check in (en línea/online/por internet)
+    say: Don't worry, I can finish it here. | No se preocupe, lo termino yo aquí.
+  - if: new=luggage, luggage=cabin, mission=check_in
+    say: That can go in the cabin with you. | Eso puede llevarlo en la cabina.
+  - if: new=luggage, luggage=one, mission=check_in
+    say: One suitcase. It weighs nineteen kilos, so that's fine. | Una maleta. Pesa diecinueve kilos, así que está bien.
+  - if: new=luggage, luggage=several, mission=check_in
+    say: "{luggage}. The first is free, and each extra one is forty euros. | {luggage}. La primera es gratis, y cada una de más cuesta cuarenta euros."
+  - if: new=seat, no smallTalk
+    say: I have {seat} for you. | Tengo {seat} para usted.
+  - match: heavy, overweight, <number:24-60> kilo/kg | pesada, pesa mucho, sobrepeso, <number:24-60> kilo
+    if: mission=check_in
+    say: Above twenty-three kilos there's a fee, but you can move things to your hand luggage. | Por encima de veintitrés kilos hay recargo, pero puede pasar cosas al equipaje de mano.
+  - match: <very> expensive, that is expensive, too much $ | <very> caro/cara, qué caro, es mucho/demasiado $
+    if: no smallTalk
+    say: I know, and I'm sorry. The airline sets the prices. | Lo sé, y lo siento. Los precios los fija la aerolínea.
+  - match: i will pay, pay by/with/in card/cash | pago con/en, voy a pagar, lo pago
+    say: Thank you, I'll take the payment here. | Gracias, se lo cobro aquí mismo.
+  - match: afraid/scared/fear of/to fly+, <iAm> [<very>] nervous/scared, hate flying | miedo [a/de] volar, tengo [<very>] miedo, <iAm> [<very>] nervioso/nerviosa
+    if: mission=check_in
+    say: That's very common. Tell the crew, and they'll look after you. | Es muy normal. Dígaselo a la tripulación y estarán pendientes de usted.
+  - match: first time flying/i fly, first flight $, never flown, first time on a plane | primera vez que vuelo/viajo, mi primer vuelo $, nunca he volado
+    if: mission=check_in
+    say: How exciting! Just follow the signs, it's easy. | ¡Qué emoción! Solo tiene que seguir los carteles, es fácil.
+  - match: travel+/fly+ with my/a <relative> | viajo/viajando/vuelo/voy con mi/un <relative>
+    if: no smallTalk
+    say: I'll make sure that you sit together. | Me aseguro de que se sienten juntos.
+  - match: pregnant, broken leg, not walk, crutches | embarazada, pierna rota, no puedo/puede caminar/andar, muletas
+    say: I'll arrange assistance, and you can board first. | Le pido asistencia, y podrá embarcar primero.
+  - match: allergic, allergy, <iAm> vegetarian/vegan/celiac | alérgico, alérgica, alergia, soy vegetariano/vegetariana/vegano/vegana/celíaco/celíaca
+    say: Thank you, I'll add that to your booking for the crew. | Gracias, lo anoto en su reserva para la tripulación.
+  - match: in a hurry/rush, running late, i am late | tengo [mucha] prisa, llego tarde, voy tarde
+    if: no mission=missed_connection
+    say: Don't worry, this takes only two minutes. | No se preocupe, son solo dos minutos.
+  - match: lost/forgot ... (boarding pass/ticket), not have/find/print ... (boarding pass/ticket) | perdí/perdido/olvidé ... (tarjeta de embarque/billete/boleto), no tengo/encuentro ... (tarjeta de embarque/billete/boleto)
+    say: No problem, I can find your booking by name. | No pasa nada, puedo buscar su reserva por el nombre.
+  - match: lost/forgot/left ... phone/wallet/jacket/laptop/glasses/passport | perdí/perdido/olvidé/dejé/dejado ... móvil/celular/teléfono/cartera/chaqueta/portátil/gafas/pasaporte
+    say: Oh no! I'll call the lost property office for you. | ¡Vaya! Llamo ahora a objetos perdidos.
+  - match: here/this is my/the passport/ticket/boarding/tag/receipt/baggage | aquí tiene/está mi/el/la pasaporte/billete/boleto/tarjeta/etiqueta/resguardo
+    say: Thank you, I've found your booking. | Gracias, ya tengo su reserva.
+
+  # Delays
+  - if: new=newFlight, mission=missed_connection
+    say: Done. You fly to {destination} {newFlight}. | Hecho. Vuela a {destination} {newFlight}.
+  - match: <askFlight> | <askFlight>
+    if: mission=missed_connection, no newFlight, turn=statement/question/request
+    unless: earlier, airline, miss+/lost my/the next flight | antes, aerolínea, compañía
+    say:
+      A: There is a flight to {destination} tonight at ten, and one tomorrow at eight. | Hay un vuelo a {destination} esta noche a las diez, y otro mañana a las ocho.
+      BC: There's a flight to {destination} tonight at ten with a layover, or a direct one tomorrow at eight. | Hay un vuelo a {destination} esta noche a las diez con escala, o uno directo mañana a las ocho.
+  - match: have/is/for ... meeting/wedding/interview/exam/conference/appointment, have to work | tengo/es/para ... reunión/boda/entrevista/examen/congreso/cita, tengo que trabajar
+    if: no mission=check_in, no smallTalk
+    say: I see why it's urgent. I'll give your case priority. | Entiendo la urgencia. Doy prioridad a su caso.
+  - match: <relative> is/are waiting | <relative> [me] (espera/esperan/está esperando/están esperando), me espera/esperan
+    say: You can use our phone to let them know. | Puede usar nuestro teléfono para avisar.
+  - match: not my fault, your fault | no es/fue mi culpa, no es/fue culpa mía, su culpa, culpa suya/de
+    say: You're right, it isn't your fault, and you won't pay anything. | Tiene razón, no es culpa suya y no va a pagar nada.
+  - match: unacceptable, ridiculous, disaster, not acceptable/fair/happy, <iAm> [<very>] angry/upset/annoyed/furious/frustrated, terrible/worst/bad service/airline, second/third time | inaceptable, vergüenza, desastre, ridículo, no es justo, no puede ser, <iAm> [<very>] enfadado/enfadada/enojado/enojada/molesto/molesta/harto/harta, segunda/tercera vez
+    if: no smallTalk
+    say: I understand your frustration, and I apologize on behalf of the airline. | Entiendo su enfado y le pido disculpas en nombre de la aerolínea.
+  - match: too/very/so late/long, wait+ ... <duration>, long time | muy/demasiado tarde, esperar+ ... <duration>, llevo <duration>, mucho tiempo
+    if: no mission=check_in, no smallTalk
+    say: I know it's a long wait, and I'm sorry. | Sé que es mucha espera, y lo siento.
+  - match: hungry, starving | hambre
+    if: mission=missed_connection
+    say: Here is a voucher for twenty euros, for any restaurant in the terminal. | Tome un vale de veinte euros para cualquier restaurante de la terminal.
+
+  # Lost luggage
+  - match: <color> ... <color> | <color> ... <color>
+    if: mission=lost_luggage
+    say: Those colors will make it easy to spot. | Con esos colores será fácil reconocerla.
+  - if: new=color, new=bagSize, mission=lost_luggage
+    say: A {bagSize} {color} suitcase. I'm writing that down. | Una maleta {bagSize} y {color}. Lo apunto.
+  - if: new=color, mission=lost_luggage
+    say: So the suitcase is {color}. I'm writing that down. | Así que la maleta es {color}. Lo apunto.
+  - if: new=bagSize, mission=lost_luggage, no smallTalk
+    say: A {bagSize} suitcase. I'm writing that down. | Una maleta {bagSize}. Lo apunto.
+  - match: <feature> | <feature>
+    if: mission=lost_luggage, no new=color/bagSize, no smallTalk
+    say: That detail will help us recognize it. | Ese detalle nos ayudará a reconocerla.
+  - match: <medicine> | <medicine>
+    if: mission=lost_luggage
+    say: Because of the medicine, I'm marking it as urgent. The airport pharmacy can help you today. | Por la medicación, la marco como urgente. La farmacia del aeropuerto puede ayudarle hoy.
+  - match: no/not [have] [any] clothes/toothbrush, nothing to wear, all my clothes/things, need my clothes | no tengo [nada de] ropa/cepillo, nada que ponerme, toda mi ropa, todas mis cosas, necesito mi ropa
+    if: no mission=check_in
+    say: Buy what you need and keep the receipts. We refund up to a hundred euros a day. | Compre lo necesario y guarde los recibos. Le devolvemos hasta cien euros al día.
+  - match: <bag> ... broken/damaged, broke/damaged my <bag> | <bag> ... rota/dañada/roto, roto/rompieron mi/la <bag>
+    say: I'm sorry. I'll take a photo, and we'll repair or replace it. | Lo siento. Le hago una foto y se la reparamos o sustituimos.
+  - match: my [phone] number/email is | mi número/teléfono/correo es
+    say: Thank you, I've saved your contact details. | Gracias, ya tengo sus datos de contacto.
+  - match: what a relief, thank god/goodness, great/good news, that is great/wonderful | qué alivio/bien, menos mal, gracias a dios, buena noticia
+    if: no mission=check_in, no smallTalk
+    say: I'm glad that I can help. | Me alegra poder ayudarle.
+
+fallbackReactions:
+  - match: <askGate> | <askGate>
+    if: mission=check_in, no smallTalk
+    say: Your gate is number twenty-two. | Su puerta es la veintidós.
+  - match: <askCare> | <askCare>
+    if: mission=missed_connection, no smallTalk
+    say: Here are your vouchers for dinner and the airport hotel. | Aquí tiene los vales para la cena y el hotel del aeropuerto.
+  - match: vacation, holiday, honeymoon, visit+ | vacaciones, luna de miel, visitar
+    if: mission=check_in
+    say: What a nice reason to travel! | ¡Qué buen motivo para viajar!
+  - match: <want> | <want>
+    if: no smallTalk
+    say: I'll see what I can do. | Veré qué puedo hacer.

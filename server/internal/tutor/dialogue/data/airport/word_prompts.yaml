@@ -1,0 +1,78 @@
+# Questions that elicit the words of the scene's themes. Any of them can come between two steps of a mission.
+wordPrompts:
+  airport.passport:
+    ask: Where do you keep your passport when you travel? | ¿Dónde guarda el pasaporte cuando viaja?
+    hint: I keep my passport in my pocket. | Guardo el pasaporte en el bolsillo.
+    otherwise: Always keep it within reach. | Téngalo siempre a mano.
+  airport.suitcase:
+    ask: Do you prefer to travel with a suitcase or a backpack? | ¿Prefiere viajar con maleta o con mochila?
+    hint: I prefer a suitcase. | Prefiero una maleta.
+    otherwise: I always pack too much. | Yo siempre llevo demasiadas cosas.
+  airport.plane:
+    ask: Do you prefer the plane or the train? | ¿Prefiere el avión o el tren?
+    hint: I prefer the plane. | Prefiero el avión.
+    otherwise: For me it depends on the distance. | Para mí depende de la distancia.
+  airport.ticket:
+    ask: Where did you buy your ticket? | ¿Dónde compró su billete?
+    hint: I bought the ticket online. | Compré el billete por internet.
+    otherwise: Yes, I see it in the system. | Sí, lo veo en el sistema.
+  airport.airport:
+    ask: What do you think of our airport? | ¿Qué le parece nuestro aeropuerto?
+    hint: The airport is very big. | El aeropuerto es muy grande.
+    otherwise: I still get lost in it sometimes. | Yo todavía me pierdo a veces.
+  airport.travel:
+    ask: Who do you like to travel with? | ¿Con quién le gusta viajar?
+    hint: I like to travel with my family. | Me gusta viajar con mi familia.
+    otherwise: I usually go with a friend. | Yo suelo ir con una amiga.
+  airport.boarding_pass:
+    ask: Do you prefer your boarding pass on paper or on your phone? | ¿Prefiere la tarjeta de embarque en papel o en el móvil?
+    hint: I prefer the boarding pass on paper. | Prefiero la tarjeta de embarque en papel.
+    otherwise: Both work at the gate. | Las dos sirven en la puerta.
+  airport.luggage:
+    ask: How much luggage do you usually take? | ¿Cuánto equipaje suele llevar?
+    hint: I take very little luggage. | Llevo muy poco equipaje.
+    otherwise: I always pack too much. | Yo siempre llevo demasiadas cosas.
+  airport.flight:
+    ask: What was your longest flight? | ¿Cuál ha sido su vuelo más largo?
+    hint: My longest flight was twelve hours. | Mi vuelo más largo fue de doce horas.
+    otherwise: Mine was fourteen hours. | El mío fue de catorce horas.
+  airport.gate:
+    ask: How early do you like to be at the gate? | ¿Con cuánto tiempo le gusta estar en la puerta de embarque?
+    hint: I get to the gate an hour before. | Llego a la puerta de embarque una hora antes.
+    otherwise: It closes twenty minutes before the flight. | Cierra veinte minutos antes del vuelo.
+  airport.delay:
+    ask: What do you do when there's a delay? | ¿Qué hace cuando hay un retraso?
+    hint: When there is a delay, I read. | Cuando hay un retraso, leo.
+    otherwise: Patience is a traveler's best friend. | La paciencia es la mejor amiga del viajero.
+  airport.take_off:
+    ask: How do you feel when the plane is about to take off? | ¿Qué siente cuando el avión va a despegar?
+    hint: I love it when we take off. | Me encanta despegar.
+    otherwise: My heart still races every time. | A mí todavía se me acelera el corazón.
+  airport.land:
+    ask: What's the first thing you do when you land? | ¿Qué es lo primero que hace al aterrizar?
+    hint: When I land, I call my family. | Al aterrizar, llamo a mi familia.
+    otherwise: I always look for a coffee. | Yo siempre busco un café.
+  airport.layover:
+    ask: Do you prefer a cheap flight with a layover, or a direct one? | ¿Prefiere un vuelo barato con escala o uno directo?
+    hint: I don't mind a layover. | No me importa hacer escala.
+    otherwise: It's always time against money. | Siempre es tiempo contra dinero.
+  airport.destination:
+    ask: What's your favorite destination? | ¿Cuál es su destino favorito?
+    hint: My favorite destination is the coast. | Mi destino favorito es la costa.
+    otherwise: Mine is Lisbon. | El mío es Lisboa.
+  airport.seat_belt:
+    ask: When do you take off your seat belt on a flight? | ¿Cuándo se quita el cinturón de seguridad en un vuelo?
+    hint: I keep my seat belt on. | Llevo siempre el cinturón de seguridad.
+    otherwise: We recommend keeping it fastened. | Recomendamos llevarlo abrochado.
+  airport.crew:
+    ask: What do you value most in a crew? | ¿Qué valora más en una tripulación?
+    hint: I like a friendly crew. | Me gusta una tripulación amable.
+    otherwise: I'll pass that on to my colleagues. | Se lo diré a mis compañeros.
+  airport.customs:
+    ask: How long does customs take in your country? | ¿Cuánto se tarda en la aduana de su país?
+    hint: Customs is quite fast. | La aduana es bastante rápida.
+    otherwise: Here it's usually ten minutes. | Aquí suelen ser diez minutos.
+  airport.setback:
+    ask: How do you cope with a setback on a trip? | ¿Cómo se toma un contratiempo en un viaje?
+    hint: I take any setback with humor. | Me tomo cualquier contratiempo con humor.
+    otherwise: They make the best stories afterwards. | Luego son las mejores anécdotas.

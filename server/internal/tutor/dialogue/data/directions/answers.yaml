@@ -1,0 +1,223 @@
+classes:
+  bus: bus | autobús, bus, camión, colectivo, guagua
+  hours: open, close, closed, closing, opening hours | abre, abren, abierto, abierta, cierra, cierran, cerrado, horario
+
+# The rule that names the most words of a question wins.
+answers:
+  # The way
+  - match: "[<askWay>/<askDistance>] [is/to] [the] airport | [<askWay>] [está/a] [el] aeropuerto"
+    say: Take subway line one. It goes to the airport in thirty minutes. | Tome la línea uno del metro. Llega al aeropuerto en treinta minutos.
+    set: place=airport
+  - match: (<whereIs>/which side) & (stop/<bus>/catch/take it/wait) | (<whereIs>/qué lado) & (parada/<bus>/tomo/cojo/espero)
+    if: mission=wrong_bus
+    unless: get off, <ticket> | bajo, bajar, bajarme, <ticket>
+    say: The stop is just across the street, next to the kiosk. | La parada está justo enfrente, al lado del quiosco.
+  - match: (<askWay>/<askDistance>/go/near/is this) & <place> | (<askWay>/<askDistance>/va/pasa/es) & <place>
+    if: mission=wrong_bus, no place=bus_stop
+    say: "{place} is on the other side of town, twenty minutes away by bus. | {place} está al otro lado de la ciudad, a veinte minutos en autobús."
+    set: place={place}
+  - match: <askDistance> | <askDistance>
+    if: mission=wrong_bus, no smallTalk
+    unless: wait | esperar
+    say: It's twenty minutes by bus, and over an hour on foot. | Son veinte minutos en autobús, y más de una hora a pie.
+  - match: <askDistance> & <place> | <askDistance> & <place>
+    say: "{place} is about {place.walk} away on foot. | {place} está a unos {place.walk} a pie."
+  - match: <hours> & <place>, <hours> | <hours> & <place>, <hours>
+    if: no mission=train_ticket
+    unless: is it close, close to/by | -
+    say: It's open today, from ten in the morning until eight. | Hoy abre de diez de la mañana a ocho de la tarde.
+  - match: (<howMuch>/free/<ticket>) & (museum/cathedral/castle/entrance/entry/get in), entrance fee | (<howMuch>/gratis) & (museo/catedral/castillo/entrar), entrada
+    say: &admission Admission is eight euros, and you can pay at the door. | La entrada cuesta ocho euros y se compra en la puerta.
+  - { match: "<howMuch>, is it free, <ticket> | <howMuch>, es gratis", if: "mission=find_the_way, place=museum/cathedral/castle/zoo, no step=map", unless: "<bus>, taxi, subway, map | <bus>, taxi, metro, mapa", say: *admission }
+  - match: <askWay> & <place>, ^ [the] <place> $ | <askWay> & <place>, ^ [el/la] <place> $
+    if: no step=confirm
+    say: &route
+      A: For {place}, go straight and turn {place.turn}. | Para ir a {place}, siga recto y gire {place.turn}.
+      BC: Go straight down this street and turn {place.turn}. You'll see {place} in front of you. | Siga recto por esta calle y gire {place.turn}. Verá {place} enfrente.
+    set: place={place}
+  - match: (where/which/what/see) & bank/corner/fountain/bridge/roundabout/light/square | (dónde/qué/cuál) & banco/esquina/fuente/puente/rotonda/semáforo/plaza
+    if: step=confirm
+    say: It's a little further along this street. You can't miss it. | Está un poco más adelante, en esta calle. No tiene pérdida.
+  - { match: <askWay> & <place> | <askWay> & <place>, say: *route, set: "place={place}" }
+  - match: <askDistance> | <askDistance>
+    if: mission=find_the_way, no smallTalk
+    say: It's about {place.walk} on foot. | Está a unos {place.walk} a pie.
+  - match: <askTurn>, which way, and then, then what, after that, where is it $ | <askTurn>, por dónde, y luego/después, dónde está $
+    if: mission=find_the_way
+    say: Go straight, turn {place.turn}, and you're there. | Siga recto, gire {place.turn} y ya ha llegado.
+  - match: what/which street, name of ... street, this street, where am i, where are we, address | qué calle, llama ... calle, esta calle, dónde estoy/estamos, dirección
+    if: no mission=wrong_bus
+    say: This is Calle Mayor, the main street of the old town. | Esta es la calle Mayor, la principal del casco antiguo.
+  - match: look like, recognize, how will/do i know, any sign, a sign | cómo es, reconozco, cómo sé/sabré, señal, cartel, letrero
+    if: mission=find_the_way, no smallTalk
+    say: There's a big sign at the entrance. You can't miss it. | Hay un cartel grande en la entrada. No tiene pérdida.
+  - match: shortcut, faster/quicker/shorter/another way | atajo, camino más corto/rápido, otro camino
+    say: That's already the quickest way. | Ese ya es el camino más rápido.
+  - match: come/walk/go with me, take/drive me, accompany | acompañar+, acompañarme, venir conmigo, llevarme, me lleva, me puede llevar
+    say: I'm sorry, I can't leave my post. But it's very easy. | Lo siento, no puedo dejar mi puesto. Pero es muy fácil.
+  - match: map, show me | mapa, plano, mostrarme, enseñarme
+    say: Here is a free map. I'll mark the way for you. | Aquí tiene un mapa gratis. Le marco el camino.
+  - match: write | escribir+, escribirlo, apuntar+, anotar
+    say: Of course, I'll write it down for you. | Claro, se lo apunto.
+  - match: safe, dangerous, pickpocket | es seguro/segura, peligroso, peligrosa, carterista
+    say: It's safe, but keep an eye on your bag in crowds. | Es seguro, pero vigile el bolso donde haya mucha gente.
+  - match: worth, is it good/nice/interesting/beautiful | vale/merece la pena, es bonito/bonita/interesante
+    say: It's well worth it. Visitors always love it. | Merece mucho la pena. A todo el mundo le encanta.
+
+  # Around town
+  - match: restaurant, where ... eat/lunch/dinner, place to eat, tapas | restaurante, dónde ... comer/cenar/almorzar, sitio/lugar para comer, tapas
+    say: Try Casa Carmen, next to the market. It's good and cheap. | Pruebe Casa Carmen, al lado del mercado. Es bueno y barato.
+  - match: cafe, coffee, buy water, bar | cafetería, un café, comprar agua, bar
+    unless: train, on board, like | tren, bordo, gusta
+    say: There's a nice café on the corner. | Hay una cafetería muy agradable en la esquina.
+  - match: toilet, restroom, bathroom | baño, aseo, servicios
+    unless: on the train | en el tren
+    say: There are public restrooms just over there, on the right. | Hay aseos públicos ahí mismo, a la derecha.
+  - match: what ... see/visit, places to, things to do, sights, recommend, anything interesting | qué ... ver/visitar, lugares, sitios, recomendar+, algo interesante
+    unless: restaurant, movie, book | restaurante, película, libro
+    say: Don't miss the cathedral and the market. The old town is beautiful at sunset. | No se pierda la catedral ni el mercado. El casco antiguo es precioso al atardecer.
+  - match: souvenir, shops, shopping | recuerdos, tiendas, compras
+    say: The best shops are around the main square. | Las mejores tiendas están alrededor de la plaza Mayor.
+  - match: tour, guided, audio guide | tour, visita guiada, excursión, audioguía
+    say: There's a guided tour every day at noon, in English and Spanish. | Hay una visita guiada todos los días a las doce, en inglés y en español.
+  - match: photo, picture | foto
+    say: Photos are no problem at all. | Con las fotos no hay ningún problema.
+  - match: "[<howMuch>] [is] [a] taxi/cab/uber | [<howMuch>] [un] taxi/uber"
+    say: There's a taxi stand on the corner. A ride in town is about ten euros. | Hay una parada de taxis en la esquina. Una carrera por la ciudad cuesta unos diez euros.
+  - match: rent/hire ... bike/bicycle/car/scooter | alquilar/rentar ... bici/bicicleta/coche/carro
+    say: You can rent bikes and cars next to the station. | Junto a la estación alquilan bicicletas y coches.
+  - match: parking, park my/the car | aparcar, estacionar, aparcamiento, estacionamiento
+    say: There's a parking lot under the main square. | Hay un aparcamiento debajo de la plaza Mayor.
+  - match: charge my, charger, use/borrow your phone | cargar, cargador, usar su/tu teléfono/móvil/celular
+    if: no mission=train_ticket
+    say: You can use my charger for a few minutes. | Puede usar mi cargador unos minutos.
+  - match: weather, rain | qué tiempo, clima, llover
+    say: It's going to be sunny all day. | Va a hacer sol todo el día.
+  - match: what time is it, have the time | qué hora es $, tiene hora
+    say: It's half past nine. | Son las nueve y media.
+
+  # Buses
+  - match: get off, which stop, how many stops, name of the stop | bajo, bajar, bajarme, qué/cuál parada, cuántas paradas, llama la parada
+    if: no mission=train_ticket
+    say: Get off at the sixth stop, Plaza Mayor. The screen shows each stop. | Bájese en la sexta parada, Plaza Mayor. La pantalla anuncia cada parada.
+  - match: last <bus>, night <bus>, at night | último <bus>, nocturno, por la noche
+    if: no mission=train_ticket
+    say: The last bus leaves at half past eleven at night. | El último autobús sale a las once y media de la noche.
+  - match: how often, next <bus>/one, (when/what time) & (come/leave/arrive/<bus>), how long ... wait | cada cuánto, próximo/siguiente, (cuándo/qué hora) & (pasa/sale/llega/viene), cuánto ... esperar
+    if: no mission=train_ticket
+    say: The bus comes every ten minutes. The next one is in five. | El autobús pasa cada diez minutos. El próximo llega en cinco.
+  - match: change, transfer, direct | transbordo, cambiar, directo
+    if: mission=wrong_bus
+    say: It's direct, so you don't need to change. | Es directo, así que no tiene que hacer transbordo.
+  - match: stay on, you go/going back, this <bus> go back | quedarme, usted vuelve/regresa, este <bus> vuelve/regresa
+    if: mission=wrong_bus
+    say: I'm sorry, this bus is going to the garage now. | Lo siento, este autobús se va ya a la cochera.
+  - match: day/weekly/tourist/travel pass/card/ticket | abono, bono, pase, tarjeta turística, tarjeta de transporte
+    say: A day pass is six euros, for the bus and the subway. | El abono de un día cuesta seis euros y sirve para el autobús y el metro.
+  - match: where ... buy/get [a/the] <ticket>/it/one | dónde ... comprar+ [un/el] [<ticket>]
+    if: no mission=train_ticket
+    say: You can buy a ticket from the driver, in cash or by card. | Puede comprarle el billete al conductor, en efectivo o con tarjeta.
+  - match: take/accept/pay/use ... <payment> | aceptar+/pagar/usar ... <payment>
+    say: Yes, you can pay {payment}. | Sí, puede pagar {payment}.
+    set: payment={payment}
+  - match: <askFare> | <askFare>
+    if: mission=wrong_bus
+    say: A ticket is two euros, but yours is valid for an hour, so you don't pay again. | El billete cuesta dos euros, pero el suyo vale durante una hora, así que no paga otra vez.
+  - match: <howMuch> [is] [the] [<bus>/<ticket>], fare | <howMuch> [el] [<bus>/<ticket>]
+    if: mission=find_the_way, no step=map
+    say: A bus or subway ticket is two euros. | El billete de autobús o de metro cuesta dos euros.
+  - { match: "<howMuch>, free | <howMuch>, gratis", if: step=map, say: The map is free. | El mapa es gratis. }
+  - match: <bus>, which/what line/number, public transport, by/take [the] subway/metro, tram | <bus>, qué línea/número, transporte público, en metro, tomar/coger el metro, tranvía
+    if: no mission=train_ticket, no smallTalk
+    say: Bus number four is the best way. It stops across the street. | Lo mejor es el autobús número cuatro. Para al otro lado de la calle.
+
+  # Trains
+  - match: <howMuch> & <city> | <howMuch> & <city>
+    say: &fare To {city}, it's {city.price} each way. | A {city} son {city.price} por trayecto.
+    set: city={city}
+  - { match: "<howMuch>, total, difference | <howMuch>, total, diferencia", if: mission=train_ticket, unless: first class | primera, say: *fare }
+  - { match: <howMuch> | <howMuch>, if: mission=train_ticket, unless: first class | primera, say: Most tickets are about forty euros each way. | Casi todos los billetes cuestan unos cuarenta euros por trayecto. }
+  - match: &duration how long, how many hours, how much time, (when/what time) & (arrive/get there/get in) | cuánto [tiempo] [se] tarda/dura/demora, cuánto tiempo, cuántas horas, (cuándo/qué hora) & llega/llego/llegamos
+    if: mission=train_ticket, no smallTalk
+    say: You reach {city} {city.ride} after you leave. | Llega a {city} {city.ride} después de salir.
+  - { match: *duration, if: "mission=train_ticket, no smallTalk", say: The trip takes about three hours. | El viaje dura unas tres horas. }
+  - match: last train/one, train back, return train | último [tren], tren de vuelta/regreso
+    if: mission=train_ticket
+    say: The last train leaves at nine at night, in both directions. | El último tren sale a las nueve de la noche, en los dos sentidos.
+  - match: (what time/when) & platform/track | (qué hora/cuándo) & andén/vía
+    say: The next one leaves at ten, from platform three. | El próximo sale a las diez, del andén tres.
+  - match: platform, track, where ... train/leave/board/wait | andén, vía, plataforma, dónde ... tren/sale/subo/espero
+    if: mission=train_ticket
+    say: It's platform three, down the stairs on your left. | Es el andén tres, bajando la escalera de su izquierda.
+  - match: (<askDeparture>/<haveYou>/<ticket>) & <city> | (<askDeparture>/<haveYou>/<ticket>) & <city>
+    if: mission=train_ticket, no smallTalk
+    unless: arrive, last | llega, último
+    say: Trains to {city} leave at ten, two, six and nine. | Los trenes a {city} salen a las diez, a las dos, a las seis y a las nueve.
+    set: city={city}
+  - match: <askDeparture>, how often, earlier, later, train ... morning/afternoon/evening | <askDeparture>, cada cuánto, más temprano/tarde/pronto, tren ... mañana/tarde/noche
+    if: mission=train_ticket, no smallTalk
+    unless: last, back, be here/there | último, vuelta, estar
+    say: There's a train at ten in the morning, and then at two, six and nine. | Hay un tren a las diez de la mañana, y luego a las dos, a las seis y a las nueve.
+  - match: how early, be here/there, before departure | antelación, estar aquí/allí, tiempo antes
+    if: mission=train_ticket
+    say: Be on the platform ten minutes before it leaves. | Esté en el andén diez minutos antes de la salida.
+  - match: direct, change train, have/need to change, transfer, stop | directo, transbordo, cambiar de tren, parada
+    if: mission=train_ticket
+    say: It's a direct train, so you don't need to change. | Es un tren directo, así que no tiene que hacer transbordo.
+  - match: discount, student, senior, children, child, kid | descuento, estudiante, jubilado, niño
+    if: no smallTalk
+    say: Students, children and seniors get twenty percent off. | Estudiantes, niños y jubilados tienen un veinte por ciento de descuento.
+  - match: cheaper, cheapest, slow train, <bus> | más barato/económico, tren lento, <bus>
+    if: mission=train_ticket
+    say: The slow train and the bus cost half, but they take twice as long. | El tren lento y el autobús cuestan la mitad, pero tardan el doble.
+  - match: fast, faster, fastest, express, high speed | rápido, alta velocidad, ave
+    if: mission=train_ticket
+    say: Yours is the high-speed train, the fastest we have. | El suyo es el de alta velocidad, el más rápido que hay.
+  - match: first/business class | primera [clase], preferente
+    if: mission=train_ticket
+    say: First class is thirty euros more, with lunch included. | La primera clase cuesta treinta euros más, con la comida incluida.
+  - match: second/standard/economy class | segunda clase, clase turista
+    say: Standard class, very good. | Clase turista, muy bien.
+  - match: change/cancel ... <ticket>/date/it/time, refund, refundable, if i miss | cambiar/cancelar/anular/devolver ... <ticket>/fecha/hora, cambiarlo, reembolso, si pierdo
+    say: You can change or cancel for free until the train leaves. After that, it's ten euros. | Puede cambiarlo o anularlo gratis hasta la salida del tren. Después cuesta diez euros.
+  - match: seat, which car/coach/carriage | asiento, qué vagón/coche
+    if: mission=train_ticket
+    say: Your seat is reserved, in car five. | Su asiento va reservado, en el vagón cinco.
+  - match: food, eat, dining car, snack, (cafe/coffee/restaurant/bar) & (train/board) | comida, comer, (cafetería/café/restaurante/bar) & (tren/bordo)
+    if: mission=train_ticket, no smallTalk
+    say: There's a café in car four, and you can bring your own food. | Hay cafetería en el vagón cuatro, y puede llevar su propia comida.
+  - match: wifi, wi fi, internet, outlet, socket, charge my, air conditioning, toilet/bathroom on | wifi, internet, enchufe, cargar, aire acondicionado, baño/aseo en
+    if: mission=train_ticket
+    say: The train has wifi, outlets, air conditioning and restrooms. | El tren tiene wifi, enchufes, aire acondicionado y aseos.
+  - match: wifi, wi fi, internet | wifi, internet
+    say: There's free wifi on the buses and in the main square. | Hay wifi gratis en los autobuses y en la plaza Mayor.
+  - match: locker, leave/store my luggage/bag/suitcase | consigna, dejar/guardar mi/la/el maleta/equipaje
+    say: The station has lockers, for five euros a day. | La estación tiene consigna, por cinco euros al día.
+  - match: luggage, suitcase, bag, baggage | equipaje, maleta
+    say: You can take two suitcases for free. | Puede llevar dos maletas gratis.
+  - match: take/bring ... bike/bicycle/dog/cat/pet, pet/dog/bike allowed | llevar/subir/viajar/admiten ... bici/bicicleta/perro/gato/mascota
+    say: Bikes and small pets travel for free. | Las bicicletas y las mascotas pequeñas viajan gratis.
+  - match: on time, delay, delayed, strike | puntual, a tiempo, retraso, huelga
+    say: Everything is running on time today. | Hoy todo va puntual.
+  - match: passport, id, print, validate, on my phone | pasaporte, dni, identificación, imprimir, validar, en el móvil/celular
+    if: mission=train_ticket
+    say: Just show the ticket, on paper or on your phone. | Basta con enseñar el billete, en papel o en el móvil.
+  - match: wheelchair, accessible, elevator | silla de ruedas, accesible, ascensor
+    say: Everything is accessible, with ramps and elevators. | Todo es accesible, con rampas y ascensores.
+  - match: receipt, invoice | recibo, factura
+    say: Of course, here is your receipt. | Claro, aquí tiene su recibo.
+  - match: <ticket> | <ticket>
+    if: mission=train_ticket, no city
+    say: Of course, you can buy your ticket here. | Claro, puede comprar aquí su billete.
+  - match: work+ here, your job | trabaja/trabajando/trabajar aquí, su/tu trabajo
+    say: I've done this job for five years, and I meet people from everywhere. | Llevo cinco años en este trabajo y conozco a gente de todas partes.
+  - match: <canYou> help me $, <want> help $ | ayudarme $, me puede ayudar $, <want> ayuda $
+    say: Of course, with pleasure. | Claro, con mucho gusto.
+
+fallbackAnswers:
+  - match: <askWay> | <askWay>
+    if: no smallTalk
+    say: I'm not sure about that one. They'll know at the tourist office. | Eso no lo sé con seguridad. En la oficina de turismo lo sabrán.
+  - match: <canI> | <canI>
+    if: no smallTalk
+    say: I think so, but I'm not completely sure. | Creo que sí, pero no estoy del todo segura.

@@ -1,0 +1,88 @@
+reactions:
+  # On the street
+  - if: new=place, mission=wrong_bus, no smallTalk
+    unless: <askLine> | <askLine>
+    say: "{place} is in the opposite direction. | {place} está en dirección contraria."
+  - if: new=place, no smallTalk
+    unless: <turnLeft>, <turnRight> | <turnLeft>, <turnRight>
+    say: For {place}, go straight and turn {place.turn}. | Para ir a {place}, siga recto y gire {place.turn}.
+  - if: new=place, place=airport
+    say: Take subway line one. It goes to the airport in thirty minutes. | Tome la línea uno del metro. Llega al aeropuerto en treinta minutos.
+  - match: <turnLeft> | <turnLeft>
+    if: mission=find_the_way, place=left, turn=statement/question
+    unless: <askTurn> | <askTurn>
+    say: &correctTurn Exactly, {place.turn}. | Exacto, {place.turn}.
+  - { match: <turnRight> | <turnRight>, unless: <askTurn> | <askTurn>, if: "mission=find_the_way, place=right, turn=statement/question", say: *correctTurn }
+  - match: <turnLeft> | <turnLeft>
+    unless: <turnRight>, <askTurn> | <turnRight>
+    if: step=confirm, place=right, turn=statement/question
+    say: &otherTurn Almost. You have to turn {place.turn}. | Casi. Tiene que girar {place.turn}.
+  - { match: <turnRight> | <turnRight>, unless: <turnLeft> | <turnLeft>, if: "step=confirm, place=left, turn=statement/question", say: *otherTurn }
+  - match: straight | recto, derecho
+    unless: <turnLeft>, <turnRight>, <askTurn> | <turnLeft>, <turnRight>, <askTurn>
+    if: step=confirm
+    say: Yes, straight ahead, and then {place.turn}. | Sí, todo recto, y luego {place.turn}.
+  - match: <iAm> [<very>/completely] lost, got lost | <iAm> [<very>] perdido/perdida, me perdí, me he perdido
+    say: Don't worry, everyone gets lost here at first. | No se preocupe, aquí todo el mundo se pierde al principio.
+  - match: phone ... dead/died/battery, no battery/internet/signal, phone ... not work+ | móvil/celular/teléfono ... batería/murió/apagó, (sin/no tengo/no tiene) batería/internet/datos
+    say: Phones always die at the worst moment. Luckily, you have me. | Los móviles siempre fallan en el peor momento. Por suerte, me tiene a mí.
+  - match: in a hurry/rush, <iAm> [<very>/running/going to be] late, will be late, not have much time | tengo [mucha] prisa, llego/voy/llegar tarde, no tengo mucho tiempo
+    say: Then I'll be quick. | Entonces no le entretengo.
+  - match: <relative> is/are waiting, meet+ my/a <relative> | <relative> [me] (espera/esperan/está esperando), me espera/esperan, he quedado
+    say: Don't worry, you'll be together soon. | No se preocupe, pronto estarán juntos.
+  - match: first time here/in, <iAm> [a] tourist, not from here, new here/in, not know the/this city | primera vez, soy turista, no soy de aquí, soy nuevo/nueva, no conozco la ciudad
+    if: no smallTalk
+    say: You'll soon find your way around. It isn't a big city. | Enseguida se orientará. No es una ciudad grande.
+  - match: feet hurt, not want to walk, can not walk, too far, <iAm> [<very>] tired | me duelen los pies, no quiero/puedo caminar/andar, demasiado lejos, <iAm> [<very>] cansado/cansada
+    if: mission=find_the_way, no smallTalk
+    say: Then take bus four. It stops right here. | Entonces tome el autobús cuatro. Para aquí mismo.
+  - match: (prefer/like/want) to walk, i will walk, like walking | prefiero/gusta/quiero [ir] caminar/andar, voy a caminar
+    if: mission=find_the_way, no smallTalk
+    say: Good idea, it's a lovely walk. | Buena idea, es un paseo muy bonito.
+
+  # Tickets
+  - match: <number:2-9> [<trip>] (<ticket>/adult/people) | <number:2-9> (<ticket>/adulto/persona), somos <number:2-9>
+    if: mission=train_ticket, new=city
+    say: "{number} tickets to {city}, at {city.price} each way. | {number} billetes a {city}, a {city.price} por trayecto."
+  - match: <number:2-9> [<trip>] (<ticket>/adult/people) | <number:2-9> (<ticket>/adulto/persona), somos <number:2-9>
+    if: no smallTalk
+    say: "{number} tickets, very good. | {number} billetes, muy bien."
+  - if: new=city, mission=train_ticket, no smallTalk
+    say: To {city}, it's {city.price} each way. | A {city} son {city.price} por trayecto.
+  - { match: "window | ventanilla, ventana", if: "mission=train_ticket, turn=statement/question/request", say: A window seat. The views are lovely. | Ventanilla. Las vistas son preciosas. }
+  - { match: aisle | pasillo, if: "mission=train_ticket, turn=statement/question/request", say: "An aisle seat, in car five. | Pasillo, en el vagón cinco." }
+  - match: (<want>/leave/take/train/one) ... <time> | (<want>/salir/tren) ... <time>
+    if: mission=train_ticket, no smallTalk
+    say: I'll look for a train {time}. | Le busco un tren {time}.
+  - match: the <clock> (one/train), the first/early/later/last/morning/afternoon one | el [tren] de <clock>, el primero/último
+    if: mission=train_ticket, no smallTalk
+    say: Very good, I'll put you on that train. | Muy bien, le pongo en ese tren.
+  - match: <iAm> [a] student/retired/senior/pensioner, student card | soy estudiante/jubilado/jubilada, carné/carnet de estudiante
+    if: no smallTalk
+    say: Then you get twenty percent off. | Entonces tiene un veinte por ciento de descuento.
+  - match: <very> expensive, that/it is expensive, too much $ | <very> caro, qué/es caro, es mucho/demasiado $
+    if: mission=train_ticket
+    say: The slow train costs half, but it takes twice as long. | El tren lento cuesta la mitad, pero tarda el doble.
+  - match: missed/lost my/the train | perdí/perdido el/mi tren
+    say: What bad luck! I can move your ticket to the next one. | ¡Qué mala suerte! Puedo cambiarle el billete al siguiente.
+  - match: (lost/not have/not find/threw away) [my/the/a] <ticket> | (perdí/perdido/no tengo/no encuentro/tiré) [mi/el] <ticket>
+    say: Don't worry, I'll print you another one. | No se preocupe, le imprimo otro.
+  - match: (no/not have) [any/enough] money/cash/change/coins | no tengo/llevo dinero/efectivo/cambio/monedas/suelto
+    say: Don't worry, you can also pay by card or with your phone. | No se preocupe, también se puede pagar con tarjeta o con el móvil.
+  - match: lost/left/forgot my bag/wallet/phone/backpack/suitcase | perdí/perdido/dejé/olvidé mi/la/el bolso/cartera/móvil/celular/mochila/maleta
+    say: Oh no! Ask at the lost property office, in the station. | ¡Vaya! Pregunte en objetos perdidos, en la estación.
+  - if: new=payment, mission=train_ticket
+    say: Thank you, that's paid {payment}. | Gracias, queda pagado {payment}.
+  - if: new=payment
+    say: Yes, you can pay {payment}. | Sí, puede pagar {payment}.
+
+fallbackReactions:
+  - match: <askFare> | <askFare>
+    if: mission=wrong_bus, no smallTalk
+    say: Your ticket is valid for an hour, so you don't pay again. | Su billete vale durante una hora, así que no paga otra vez.
+  - match: <askDistance> | <askDistance>
+    if: mission=find_the_way, no smallTalk
+    say: It's about {place.walk} on foot. | Está a unos {place.walk} a pie.
+  - match: <want> (go/get) to, looking for | <want> ir/llegar a, busco, buscando
+    if: no smallTalk
+    say: I'm afraid I don't know that place. | Me temo que no conozco ese sitio.

@@ -1,0 +1,80 @@
+formal: true
+about: >-
+  directions, ask+ the way, train/bus/subway/metro ticket/station/stop, ticket office, public transport, tourist information/office, (am/get/getting/being/^) lost, (take+/catch+) a/the [wrong] bus/train/subway/metro, buy+ a ticket, find+ my/the way, how to get to
+  | direcciones, indicaciones, cómo llegar, billete/boleto/estación/parada de tren/autobús/metro, taquilla, transporte público, oficina de turismo, (estoy/^) perdido/perdida, (tomar/coger) el/un autobús/tren/metro, comprar un billete/boleto
+related: train, bus, subway, metro, station, ticket, map, street, platform, lost | tren, autobús, metro, estación, billete, boleto, mapa, calle, andén
+farewell:
+  - Have a good trip! | ¡Buen viaje!
+  - Enjoy the rest of your day! | ¡Que disfrute del resto del día!
+
+slots:
+  - name: place
+    cue: (<want>/to/find) [the/a/my] [nearest] <place> | (<want>/a/hasta/encontrar) [el/la/un/una/mi] <place>
+    except: (straight/left/right/turn) ... <place>, at/after the <place> | (recto/derecho/izquierda/derecha/giro) ... <place>, (en/después de) el/la <place>
+  - name: city
+    cue: to/for/visit <city> | a/para/hasta/visitar <city>
+  - name: trip
+    cue: <trip> | <trip>
+    echo: "{trip} | {trip}"
+  - name: day
+    list: date
+    cue: (for/leave/leaving/go/travel/<city>) [on] <date>, ^ [on] <date> | (para/salir/ir/viajar/<city>) <date>, ^ <date>
+    except: back/return/returning [on] <date> | vuelvo/volver/vuelta/regreso/regresar [para] <date>
+    echo: "{day} | {day}"
+  - name: payment
+    cue: pay+ ... <payment>, by/with/in [a/my] <payment>, ^ <payment> $ | pagar+ ... <payment>, con/en <payment>, ^ <payment> $
+
+steps:
+  map:
+    ask:
+      A: Do you want a map? | ¿Quiere un mapa?
+      BC: Would you like a map, just in case? | ¿Quiere un mapa, por si acaso?
+    again: And shall I give you a map? | ¿Y le doy un mapa?
+    hint: Yes, please. | Sí, por favor.
+    answeredBy: map | mapa, plano
+    ifYes: Here you are. I've marked the way for you. | Aquí tiene. Le he marcado el camino.
+    ifNo: Very well. It's easy to find. | Muy bien. Es fácil de encontrar.
+  day:
+    ask:
+      A: What day do you want to travel? | ¿Qué día quiere viajar?
+      BC: When would you like to travel? | ¿Cuándo le gustaría viajar?
+    again: And for which day is the ticket? | ¿Y para qué día es el billete?
+    hint: Tomorrow, please. | Mañana, por favor.
+    slot: day
+    answeredBy: next train, today, tomorrow | próximo/siguiente tren, hoy, mañana
+    replies:
+      - { match: <time> | <time>, if: no new=day, say: "I'll look for a train {time}. | Le busco un tren {time}." }
+  returnDay:
+    if: trip=round
+    ask: When are you coming back? | ¿Cuándo vuelve?
+    again: And which day do you return? | ¿Y qué día es la vuelta?
+    hint: I come back on Sunday. | Vuelvo el domingo.
+    answeredBy: back/return/returning [on] <date>, same day | vuelvo/volver/regreso/regresar <date>, mismo día
+    replies:
+      - { match: same day | mismo día, say: The last train back leaves at nine at night. | El último tren de vuelta sale a las nueve de la noche. }
+      - { match: <date> | <date>, say: "I'll book your return {date}. | Le pongo la vuelta {date}." }
+      - { if: answer=unsure, say: Then I'll leave the return open. | Entonces le dejo la vuelta abierta. }
+  seat:
+    ask:
+      A: Window or aisle? | ¿Ventanilla o pasillo?
+      BC: Would you like a window or an aisle seat? | ¿Prefiere asiento de ventanilla o de pasillo?
+    again: And your seat, window or aisle? | Y el asiento, ¿ventanilla o pasillo?
+    hint: Window, please. | Ventanilla, por favor.
+    answeredBy: window, aisle | ventanilla, ventana, pasillo
+    replies:
+      - { match: "not care/mind/matter, any, either, whatever | da igual, no [me] importa, cualquiera", say: Then I'll give you the window. | Entonces le pongo ventanilla. }
+  pay:
+    ask:
+      A: Cash or card? | ¿En efectivo o con tarjeta?
+      BC: How would you like to pay? | ¿Cómo prefiere pagar?
+    again: And will that be cash or card? | ¿Y paga en efectivo o con tarjeta?
+    hint: By card, please. | Con tarjeta, por favor.
+    slot: payment
+  whereTo:
+    ask:
+      A: Where do you want to go? | ¿Adónde quiere ir?
+      BC: Where were you trying to get to? | ¿Adónde quería llegar?
+    again: And where are you going? | ¿Y adónde va?
+    hint: I want to go to the cathedral. | Quiero ir a la catedral.
+    slot: place
+    otherwise: { say: "That's near the center, on the other side of town. | Eso queda por el centro, al otro lado de la ciudad.", set: place=city_center }

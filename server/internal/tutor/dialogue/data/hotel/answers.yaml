@@ -1,0 +1,267 @@
+classes:
+  breakfast: breakfast, eat in the morning | desayuno, desayunar+
+  wifi: wifi, wi fi, internet | wifi, wi fi, internet
+  bags: bag, luggage, suitcase, baggage, backpack | maleta, equipaje, valija, mochila
+  whatTime: what time, when, hours, time, open, close, start, end, finish | qué hora, cuándo, horario, abre, cierra, empieza, termina
+  howLong: how long/far, how much time, far, near, close | cuánto [tiempo] [se] tarda/toma/demora, cuánto tiempo, lejos, cerca, distancia
+  advice: recommend, recommendation, suggest, good, best, nice | recomendar+, recomendarme, recomendación, sugerir+, buen, bueno, mejor
+  askTaxi: >-
+    (<want>/call/book/order/get/arrange/have) ... taxi/cab/uber, ^ [a/one] taxi/cab, <want> a ride/car to
+    | (<want>/llamar+/pedir+/reservar+/conseguir+/llamarme/pedirme/pídame) ... taxi/uber, ^ [un] taxi
+  roomOrder: >-
+    (<want>/bring/send/order/have/get) [me/up] [<a>] (coffee/tea/sandwich/wine/beer/water/ice/food/something to eat)
+    | (<want>/traer+/traerme/subir+/subirme/pedir) [<a>] (café/bocadillo/sándwich/vino/cerveza/agua/hielo/comida/algo de comer)
+
+# The rule that names the most words of a question wins.
+answers:
+  # Meals
+  - match: <breakfast> & (vegan/vegetarian/gluten/lactose/halal) [free] [option] | <breakfast> & (vegano/vegetariano/vegetariana/sin gluten/sin lactosa)
+    say: &diets Yes, we have vegan, vegetarian and gluten-free options. | Sí, tenemos opciones veganas, vegetarianas y sin gluten.
+  - match: <breakfast> & (in/to) [my/the] room/bed | <breakfast> & en/a la/mi habitación/cama
+    say: Yes, we can bring breakfast to your room. Just dial nine. | Sí, podemos subirle el desayuno. Solo tiene que marcar el nueve.
+  - match: <breakfast> & <whatTime> | <breakfast> & <whatTime>
+    say:
+      A: Breakfast is from seven to half past ten. | El desayuno es de siete a diez y media.
+      BC: We serve breakfast from seven to half past ten, on the ground floor. | Servimos el desayuno de siete a diez y media, en la planta baja.
+  - match: <breakfast> & (<howMuch>/include+/free/extra/pay/come with) | <breakfast> & (<howMuch>/incluir+/incluido/gratis/aparte/pagar)
+    say: Breakfast is included in the price. | El desayuno está incluido en el precio.
+    set: subject=breakfast
+  - match: <breakfast> & <whereIs> | <breakfast> & <whereIs>
+    say: &diningRoom It's in the dining room, on the ground floor. | Es en el comedor, en la planta baja.
+    set: subject=breakfast
+  - match: what ... for/in [the] breakfast, what kind/type of breakfast, buffet | qué hay/tienen/sirven de/para/en [el] <breakfast>, qué incluye/lleva/tiene el desayuno, qué tipo de desayuno, bufé, buffet
+    say: It's a buffet with fruit, eggs, bread, ham and coffee. | Es un bufé con fruta, huevos, pan, jamón y café.
+  - match: <breakfast> | <breakfast>
+    say: We serve breakfast from seven to half past ten, and it's included. | Servimos el desayuno de siete a diez y media, y está incluido.
+    set: subject=breakfast
+  - { match: "vegan, vegetarian, gluten, lactose | vegano, vegana, vegetariano, vegetariana, gluten, lactosa", say: *diets }
+  - match: room service | servicio de/a [la/el] habitación/cuarto
+    say: Room service runs until midnight. Just dial nine. | Hay servicio de habitaciones hasta medianoche. Marque el nueve.
+  - match: <roomOrder> | <roomOrder>
+    unless: where, hot water | dónde, agua caliente
+    say: Of course, room service will bring it up. | Claro, se lo sube el servicio de habitaciones.
+  - match: <advice> & restaurant/eat/dinner/food, restaurant near/nearby/around, where ... eat/dinner/lunch | <advice> & restaurante/comer/cenar, restaurante cerca, dónde ... comer/cenar/almorzar
+    say: Try Casa Carmen, just around the corner. The fish is excellent. | Pruebe Casa Carmen, a la vuelta de la esquina. El pescado es excelente.
+  - match: book/reserve a table | reservar/reservarme [una] mesa
+    say: Of course, I'll call and book a table for you. | Claro, llamo y le reservo una mesa.
+  - match: restaurant, dinner, lunch | restaurante, cena, cenar, almuerzo, comedor
+    say: Our restaurant is on the ground floor. It's open until eleven at night. | Nuestro restaurante está en la planta baja. Abre hasta las once de la noche.
+  - match: bar, have/get a drink, terrace, rooftop | bar, tomar (algo/una copa), terraza, azotea
+    say: The bar is on the roof terrace, and it's open until one. | El bar está en la azotea y abre hasta la una.
+  - match: drink ... water, tap water, water safe | agua de el grifo, agua [es] potable, beber el agua
+    say: The tap water is safe to drink. | El agua del grifo es potable.
+
+  # Facilities
+  - match: <wifi>, password | <wifi>, contraseña, clave
+    say: The wifi is free, and the password is mirador, in small letters. | El wifi es gratis y la contraseña es mirador, en minúsculas.
+  - match: pool, swim | piscina, alberca, pileta, nadar
+    say: The pool is on the roof. It's free, and open from nine to nine. | La piscina está en la azotea. Es gratis y abre de nueve a nueve.
+    set: subject=pool
+  - match: gym, fitness, work out | gimnasio, gym, hacer ejercicio
+    say: The gym is in the basement. It's free, and it never closes. | El gimnasio está en el sótano. Es gratis y no cierra nunca.
+    set: subject=gym
+  - match: spa, sauna, massage, jacuzzi | spa, sauna, masaje, jacuzzi
+    say: We have a small spa with a sauna. A massage is forty euros. | Tenemos un pequeño spa con sauna. El masaje cuesta cuarenta euros.
+  - match: parking, garage, park my/the/our, i/we park, car park, leave my/the car | aparcamiento, estacionamiento, parking, garaje, aparcar, estacionar, parquear, dejar el/mi coche/carro/auto
+    say: Our garage is under the hotel. It costs ten euros a day. | Nuestro garaje está debajo del hotel. Cuesta diez euros al día.
+  - match: elevator, lift, stairs | ascensor, elevador, escalera
+    say: The elevator is on your right, next to the stairs. | El ascensor está a su derecha, junto a la escalera.
+  - match: <whereIs> & toilet/restroom/bathroom, use the toilet/restroom/bathroom | <whereIs> & baño/aseo/servicios, usar el baño
+    say: The restrooms are behind the elevator. | Los aseos están detrás del ascensor.
+  - match: laundry, wash+ ... clothes, dry cleaning, washing machine | lavandería, lavar ... ropa, lavadora, tintorería
+    say: Leave your laundry with us before ten, and it's back the same day. | Déjenos la ropa antes de las diez y la tendrá limpia el mismo día.
+  - match: wheelchair, accessible, disabled | silla de ruedas, accesible, adaptada
+    say: The whole hotel is accessible by wheelchair. | Todo el hotel es accesible en silla de ruedas.
+  - match: print, printer, computer, meeting room, business center | imprimir, impresora, ordenador, computadora, sala de reuniones
+    say: The lounge has desks, a computer and a printer. | En la sala hay mesas, un ordenador y una impresora.
+  - match: allow/accept/take/bring ... pet/dog/cat, pet/dog/cat allowed/friendly/okay/stay | admitir+/aceptar+/permitir+/traer ... mascota/perro/gato/animal
+    say: Yes, pets are welcome at no extra cost. | Sí, admitimos mascotas sin coste.
+  - match: smoke, smoking | fumar, fumador
+    unless: do you smoke | -
+    say: All rooms are non-smoking, but you can smoke on the terrace. | En las habitaciones no se puede fumar, pero en la terraza sí.
+  - match: emergency/fire exit | salida de emergencia
+    say: There's an emergency exit at the end of each corridor. | Hay una salida de emergencia al final de cada pasillo.
+  - match: reception/desk & open/close/hours/night/call/number, come back late, curfew, call/contact you | recepción & abierta/abre/cierra/horario/noche/llamar/llamo/número, volver/llegar tarde
+    say: The front desk is open day and night. Dial nine from your room. | La recepción abre día y noche. Marque el nueve desde su habitación.
+  - match: for kids/children, babysitter, kids/children free/pay | para niños, niñera, niños pagan/gratis
+    say: Children under six stay free, and there's a playroom. | Los menores de seis años no pagan, y hay una sala de juegos.
+  - match: umbrella | paraguas
+    say: You can borrow an umbrella. They're by the door. | Le prestamos un paraguas. Están junto a la puerta.
+
+  # A question about the last answer
+  - { match: &whereIsIt "where is it/that [served] $, ^ where $ | dónde (está/es/se sirve) $, ^ dónde $", if: "goal=breakfast, no subject=pool/gym", say: *diningRoom }
+  - { match: *whereIsIt, if: subject=pool, say: Take the elevator to the top floor. | Suba en el ascensor a la última planta. }
+  - { match: *whereIsIt, if: subject=gym, say: Take the elevator down one floor. | Baje una planta en el ascensor. }
+  - match: &whenIsIt (what time/when) [is it/does it open/does it close/does it start/does it end/does it finish] $ | (qué hora/cuándo) [es/abre/cierra/empieza/termina/se sirve] $
+    if: subject=breakfast
+    say: From seven to half past ten. | De siete a diez y media.
+  - { match: *whenIsIt, if: subject=pool, say: From nine in the morning to nine at night. | De nueve de la mañana a nueve de la noche. }
+  - match: is it/that free/included, pay/cost/charge extra/more, extra cost/charge, same price | es gratis, está incluido/incluida, pagar/cuesta más/extra/algo, coste/costo extra/adicional, mismo precio
+    unless: parking, spa, minibar, <breakfast>, <wifi>, taxi | aparcamiento, parking, garaje, estacionamiento, spa, minibar, <breakfast>, <wifi>, taxi
+    say: There's no extra charge for that. | No tiene ningún coste adicional.
+
+  # The room
+  - match: <howMuch> & <room> | <howMuch> & <room>
+    say: "{room} is {room.price} a night, with breakfast. | {room} cuesta {room.price} la noche, con desayuno."
+  - match: <haveYou> ... <room> | <haveYou> ... <room>
+    if: mission=check_in
+    say: Yes, we have {room} for {room.price} a night. | Sí, tenemos {room} por {room.price} la noche.
+    set: room={room}
+  - match: "[room with/room have] [a] [sea/nice/ocean/good] view/balcony | [habitación/cuarto] [con/tiene] vista/balcón"
+    say: I'll give you a room with a balcony. You can see the sea from it. | Le doy una habitación con balcón. Desde allí se ve el mar.
+  - match: "[<want>/<haveYou>] [a] quiet room, room quiet/noisy, is it quiet/noisy | [<want>/<haveYou>] [una] habitación [es] tranquila/silenciosa/ruidosa, es tranquila/ruidosa"
+    say: Your room faces the garden, so it's very quiet. | Su habitación da al jardín, así que es muy tranquila.
+  - match: high/higher/top/low/lower floor | piso/planta [más] alto/alta/bajo, último piso
+    say: I'll note that, and move you if a room comes free there. | Lo anoto y le cambio si queda libre una habitación allí.
+  - match: <askRoom> | <askRoom>
+    if: mission=check_in, no goal=arrive
+    unless: view, balcony, quiet, <howMuch>, <booking> | vista, balcón, tranquila, <howMuch>, <booking>
+    say: Of course, we have rooms available. | Claro, tenemos habitaciones libres.
+  - match: &whereRoom (<whereIs>/what/which) ... room $, what/which floor, room number | <whereIs> ... habitación/cuarto, qué piso/planta, número de [mi] habitación, cuál es mi habitación
+    if: mission=check_in
+    say: It's room twelve, on the first floor, to the left of the elevator. | Es la doce, en la primera planta, a la izquierda del ascensor.
+  - { match: *whereRoom, if: goal=move, say: "It's on the third floor, at the end of the corridor. | Está en la tercera planta, al final del pasillo." }
+  - match: room ready, when can i/we move/go, go up now, move now | habitación [ya] [está] lista, está lista, cuándo puedo cambiarme/subir/entrar/mudarme, subir ya/ahora
+    say: The room is ready, so you can go up now. | La habitación está lista, así que puede subir ya.
+  - match: air conditioning/conditioner, ac, heating | aire [acondicionado], calefacción
+    say: Every room has heating and air conditioning. The control is by the door. | Todas las habitaciones tienen calefacción y aire acondicionado. El mando está junto a la puerta.
+  - match: a/the safe, safe/deposit box, valuables | caja fuerte, objetos de valor
+    say: There's a safe inside the closet. | Hay una caja fuerte dentro del armario.
+  - match: tv, television, channel, netflix | tele, televisión, canal, netflix
+    unless: like, favorite, do you watch | gusta, favorito
+    say: There's a television with channels in several languages. | Hay una televisión con canales en varios idiomas.
+  - match: bathtub, bath, private/own bathroom, have a shower | bañera, tina, baño privado, tiene baño/ducha
+    say: Every room has its own bathroom, with a bathtub and a shower. | Todas las habitaciones tienen baño propio, con bañera y ducha.
+  - match: kitchen, microwave, coffee machine/maker | cocina, microondas, cafetera
+    say: There's no kitchen, but the room has a coffee maker. | No hay cocina, pero la habitación tiene cafetera.
+  - match: minibar, mini bar, what is this/that [charge], charge, twenty, why | minibar, mini bar, qué es esto/eso/este, cargo, veinte, por qué
+    if: step=charge
+    say: The bill shows two beers and some chocolate from the minibar. | En la factura aparecen dos cervezas y una chocolatina del minibar.
+  - match: minibar, mini bar, fridge | minibar, nevera, refrigerador
+    say: There's a minibar in the room. Only the water is free. | Hay un minibar en la habitación. Solo el agua es gratis.
+  - match: extra bed | cama supletoria/extra/adicional
+    say: We can add a bed for twenty euros a night. | Podemos poner una cama supletoria por veinte euros la noche.
+  - match: <supply> | <supply>
+    say: We can bring {supply} to your room. | Podemos subirle {supply} a la habitación.
+  - match: key | llave
+    say: Here is a key for you. Just hold it against the door. | Aquí tiene una llave. Solo hay que acercarla a la puerta.
+  - match: clean+ [the/my] room, housekeeping, cleaning | limpiar+ [la/mi/el] habitación/cuarto, limpieza
+    say: We clean the rooms every day between ten and two. | Limpiamos las habitaciones todos los días entre las diez y las dos.
+  - match: fix, repair, send someone/somebody, someone/somebody come/look/check, technician, plumber | arreglar+, arreglarlo, arreglarla, reparar+, mandar/enviar [a] alguien, técnico, fontanero, plomero
+    say: The technician will go up as soon as he arrives, at around ten. | El técnico subirá en cuanto llegue, sobre las diez.
+  - match: how long [will/does] [it/that] [take] $ | cuánto [tiempo] [va a] tardar/tarda/tardará $
+    if: mission=room_problem
+    say: It could take a few hours, I'm afraid. | Me temo que puede tardar unas horas.
+  - match: upgrade, bigger/better room | habitación (mejor/más grande/superior)
+    say: I have a suite free, at a hundred and eighty euros a night. | Tengo una suite libre, a ciento ochenta euros la noche.
+  - match: difference | diferencia
+    if: step=roomType
+    say: The single has one small bed. The double is bigger, and the suite has a living room. | La individual tiene una cama pequeña. La doble es más grande, y la suite tiene salón.
+
+  # Dates and payment
+  - match: late (check out/checkout), (check out/leave/stay) late/later, keep the room | salir/irme/quedarme [un poco] más tarde, salida tardía, dejar la habitación más tarde, (check out/checkout) [más] tarde
+    say: Yes, you can keep the room until two at no charge. | Sí, puede quedarse en la habitación hasta las dos sin coste.
+  - match: check out, checkout, <whatTime> & leave | check out, checkout, <whatTime> & salida/salir/dejar/irme
+    say: Checkout is at noon. | Hay que dejar la habitación a las doce.
+  - match: (<whatTime>/early) & <checkIn> | <whatTime> & (<checkIn>/entrada)
+    say: Rooms are ready from two, or earlier if we can manage it. | Las habitaciones están listas desde las dos, o antes si podemos.
+  - match: (another/extra/more/one more) night/day, night/day more, stay longer, extend | otra noche, noche/día más/extra, más noches/días/tiempo, alargar, extender, ampliar
+    say: Yes, you can stay longer at the same rate. | Sí, puede quedarse más tiempo con la misma tarifa.
+  - match: cancel, cancellation, change my/the reservation/booking/dates, leave early/earlier | cancelar, cancelación, anular, cambiar/modificar la/mi/las reserva/fechas, irme antes
+    say: You can change or cancel a reservation for free until the day before. | Puede cambiar o cancelar una reserva gratis hasta el día anterior.
+  - match: &compensation discount, refund, compensation, money back, free night, cheaper, better/lower price | descuento, reembolso, compensación, devolver+ ... dinero, noche gratis, más barato/barata, rebaja
+    if: no mission=check_in
+    say: For the trouble, I can take twenty percent off one night. | Por las molestias, puedo descontarle el veinte por ciento de una noche.
+  - { match: *compensation, say: "Our cheapest room is seventy euros, and from five nights you get ten percent off. | La más barata cuesta setenta euros, y a partir de cinco noches hay un diez por ciento de descuento." }
+  - { match: &total "<howMuch>, total, rate | <howMuch>, total, tarifa", if: taxi, say: "A taxi is about thirty euros to the airport, and ten in town. | El taxi cuesta unos treinta euros al aeropuerto, y diez por la ciudad." }
+  - { match: *total, unless: &priced "parking, garage, spa, massage, laundry, pool, gym, <wifi> | aparcamiento, estacionamiento, parking, garaje, spa, masaje, lavandería, piscina, gimnasio, <wifi>", if: corrected, say: It's two hundred euros in total. | Son doscientos euros en total. }
+  - { match: *total, unless: *priced, if: mission=check_out, say: "With the minibar, it's two hundred and twenty euros. | Con el minibar, son doscientos veinte euros." }
+  - { match: *total, unless: *priced, if: mission=room_problem, say: There's no extra charge for that. | No tiene ningún coste adicional. }
+  - { match: *total, unless: *priced, say: "It's {room.price} a night, with breakfast. | Son {room.price} la noche, con desayuno." }
+  - { match: *total, unless: *priced, say: "A single is seventy euros a night, and a double is ninety-five. | La individual cuesta setenta euros la noche, y la doble, noventa y cinco." }
+  - match: take/accept/pay/use ... <payment> | aceptar+/admitir+/pagar/usar ... <payment>
+    say: Yes, you can pay {payment}. | Sí, puede pagar {payment}.
+    set: payment={payment}
+  - match: pay now/later/when/at, when ... pay, deposit | pago/pagar ahora/después/luego, cuándo ... pago/pagar/paga, depósito, fianza
+    say: You pay when you leave, and there's no deposit. | Se paga a la salida, y no hay que dejar fianza.
+  - match: tax, vat | impuesto, iva, tasa
+    say: All taxes are included. | Todos los impuestos están incluidos.
+  - match: receipt, invoice, copy, see the bill, email it/me | recibo, factura, copia, comprobante, ver la cuenta
+    say: Of course. I'll print the bill and email you a copy. | Claro. Le imprimo la factura y le envío una copia por correo.
+  - match: dollars, pounds, exchange, change money, atm, cash machine, bank | dólares, libras, cambiar dinero, casa de cambio, cajero, banco
+    say: We only handle euros, but there's a bank with a cash machine across the street. | Solo trabajamos con euros, pero enfrente hay un banco con cajero.
+
+  # Services
+  - match: leave/store/keep/hold ... <bags>, <bags> storage/room | dejar/guardar/guardarme/guardan ... <bags>, consigna
+    say: Of course, we can keep your luggage here for free. | Claro, le guardamos el equipaje aquí sin coste.
+  - match: help/carry/move/bring/take ... <bags> | ayuda/ayudar/ayudarme/subir/llevar/bajar ... <bags>
+    say: Of course, my colleague Pablo will carry your luggage. | Claro, mi compañero Pablo le lleva el equipaje.
+  - match: wake & <time> | (despertar+/despertarme/despertador) & <time>
+    say: Of course, we'll wake you {time}. | Claro, le despertamos {time}.
+  - match: wake, alarm | despertar+, despertarme, despertador
+    say: Of course, we can wake you. | Claro, podemos despertarle.
+    then: wakeTime
+  - match: manager, supervisor, your boss, complaint form | gerente, director, directora, encargado, responsable, su jefe, hoja de reclamaciones
+    say: The manager comes in at ten. I'll ask her to contact you. | La directora llega a las diez. Le pido que hable con usted.
+  - match: message, package, parcel, letter, mail | mensaje, paquete, recado
+    say: Nothing has arrived for you yet. I'll let you know. | Todavía no ha llegado nada para usted. Yo le aviso.
+  - match: doctor, hospital | médico, doctor, hospital
+    say: I can call a doctor to the hotel. She usually comes within half an hour. | Puedo llamar a una médica. Suele venir al hotel en media hora.
+  - match: review, feedback | reseña, dejar una opinión
+    say: You can leave a review on our website. Thank you! | Puede dejar una reseña en nuestra web. ¡Gracias!
+  - match: <canYou> help me $, <want> help $ | ayudarme $, me puede ayudar $, <want> ayuda $
+    say: Of course. What do you need? | Claro. ¿Qué necesita?
+    wait: true
+
+  # Around town
+  - match: <howMuch> & <destination> | <howMuch> & <destination>
+    say: A taxi to {destination} is about {destination.price}. | Un taxi hasta {destination} cuesta unos {destination.price}.
+  - match: <howMuch> & taxi/cab | <howMuch> & taxi
+    say: A taxi is about thirty euros to the airport, and ten in town. | El taxi cuesta unos treinta euros al aeropuerto, y diez por la ciudad.
+  - match: <howLong> & <destination> | <howLong> & <destination>
+    say: &ride It's about {destination.ride} to {destination} by taxi. | Hasta {destination} son unos {destination.ride} en taxi.
+  - { match: "how long, how much time | cuánto [tiempo] [se] tarda", if: taxi, say: *ride }
+  - match: (when/how long/where) & taxi/cab | (cuándo/cuánto tarda/dónde) & taxi
+    say: Taxis come to our door in about five minutes. | Los taxis llegan a nuestra puerta en unos cinco minutos.
+  - match: shuttle, transfer | traslado, lanzadera
+    say: We have no shuttle, but a taxi to the airport is thirty euros. | No tenemos traslados, pero un taxi al aeropuerto cuesta treinta euros.
+    then: offerTaxi
+  - match: <destination> | <destination>
+    unless: <askTaxi>, like the | <askTaxi>, gusta
+    say: Bus number five goes to {destination}. By taxi it's about {destination.ride}. | El autobús cinco va a {destination}. En taxi son unos {destination.ride}.
+  - match: subway, metro, bus, public transport | metro, autobús, bus, transporte público, parada
+    say: The bus stops at the door, and the subway is two minutes away on foot. | El autobús para en la puerta, y el metro está a dos minutos a pie.
+  - match: rent/hire ... car/bike/bicycle, car/bike rental | alquilar/rentar/alquiler ... coche/carro/auto/bici/bicicleta
+    say: There's a place next door that rents cars and bikes. | Aquí al lado alquilan coches y bicicletas.
+  - match: map | mapa, plano
+    say: Here is a map. The hotel is right here. | Aquí tiene un mapa. El hotel está justo aquí.
+  - match: what ... see/visit, (what to/things to/what can i/what can we) do, places to, sights, sightseeing, attraction, recommend, museum | qué ... ver/visitar, qué [se] puedo/puede/podemos hacer, lugares, sitios, recomendar+, museo
+    unless: movie, book, music, series | película, libro, música, serie
+    say: Don't miss the cathedral and the art museum. Both are a ten-minute walk away. | No se pierda la catedral y el museo de arte. Están a diez minutos a pie.
+  - match: tour, excursion, guide, tickets | excursión, tour, visita guiada, guía, entradas
+    say: A guided tour leaves from here every day at ten. I can book it for you. | Todos los días sale de aquí una visita guiada a las diez. Se la puedo reservar.
+  - match: pharmacy, drugstore, aspirin, medicine | farmacia, aspirina, medicina
+    say: There's a pharmacy on the corner, open all night. | Hay una farmacia en la esquina, abierta toda la noche.
+  - match: supermarket, shop, store, shopping, where ... buy | supermercado, tienda, compras, dónde ... comprar
+    say: There's a supermarket and several shops on this street. | En esta calle hay un supermercado y varias tiendas.
+  - match: safe to/at/here/around, area/neighborhood safe, dangerous | zona/barrio [es] segura/seguro, es seguro/segura, peligroso
+    say: It's a very safe area, even at night. | Es una zona muy segura, incluso de noche.
+  - match: weather, rain, forecast | qué tiempo, clima, llover, lloverá
+    say: The forecast says it will be sunny all week. | Dicen que hará sol toda la semana.
+  - match: address | dirección
+    say: We're at number eight, Calle Mayor. Here is our card. | Estamos en la calle Mayor, número ocho. Tome nuestra tarjeta.
+  - match: how many rooms/stars, how old is the/this hotel/building, hotel full/busy | cuántas habitaciones/estrellas, hotel [está/es] lleno/antiguo
+    say: We're a three-star hotel with forty rooms, in a century-old building. | Somos un hotel de tres estrellas con cuarenta habitaciones, en un edificio centenario.
+  - match: work+ here, your job | trabaja/trabajando/trabajar aquí, su/tu trabajo
+    say: I've worked here for four years, and I love meeting the guests. | Trabajo aquí desde hace cuatro años, y me encanta conocer a los huéspedes.
+
+fallbackAnswers:
+  - match: <haveYou> | <haveYou>
+    if: no smallTalk
+    say: I'm not sure we have that, but I'll find out for you. | No sé si tenemos, pero se lo averiguo.
+  - match: <canI>, <canYou> | <canI>, <canYou>
+    if: no smallTalk
+    say: I think so, but let me check with the manager. | Creo que sí, pero déjeme consultarlo con la directora.
+  - match: <whereIs> | <whereIs>
+    if: no smallTalk
+    say: I'm not sure where that is. I'll look it up for you. | No sé bien dónde está. Ahora se lo busco.

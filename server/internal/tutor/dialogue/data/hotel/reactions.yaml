@@ -1,0 +1,193 @@
+classes:
+  broken: >-
+    not/no [<word>] (work+/function+/turn on/open/close/flush/lock/drain), broken, broke, stopped working, out of order, leak+, blocked, clogged, stuck, dripping
+    | no [se/me] (funcionar+/va/sirve/enciende/prende/abre/cierra/trabaja/anda/enfría), tampoco funciona, roto, rota, estropeado, estropeada, averiado, averiada, descompuesto, dañado, dañada, gotea, atascado, atascada
+  noise: >-
+    noise, noisy, loud, party, shouting, not/no sleep, barely/hardly slept, kept me up/awake
+    | ruido, ruidoso, ruidosa, fiesta, gritos, música [muy] alta, no [he] [puedo/pude/podido/podía] dormir/dormí/dormido, pegar/pegado ojo
+  coldWater: >-
+    no/not [have/get/any] [any] hot/warm water, water/shower ... cold/freezing, cold water/shower, water/shower is/was not hot/warm
+    | no ... agua caliente, sin agua caliente, agua/ducha/regadera ... fría/frío/helada, agua no está/sale caliente
+  dirty: dirty, filthy, not [very/been] clean/cleaned, stain+, smell+ [<very>] bad/of/like/terrible, bad/strange smell, stink+, mold, hair in | sucio, sucia, no está limpia/limpio, no han limpiado, mancha, huele [muy] mal/a/fatal, olor, moho, pelos
+  pests: cockroach, bug, bedbug, insect, mouse, mice, rat, spider, mosquito, ants | cucaracha, bicho, chinche, insecto, ratón, rata, araña, mosquito, hormiga
+  coldRoom: room/it is/was [<very>] cold/freezing, <iAm> [<very>] cold/freezing | habitación/cuarto está/es/estaba [<very>] fría/frío/helada, hace/tengo/hacía [<very>] frío
+  hotRoom: room/it is/was [<very>] hot/stuffy | hace/tengo/hacía [<very>] calor, habitación/cuarto está/es [<very>] caliente
+  badBed: bed/mattress/pillow ... hard/soft/uncomfortable/bad/terrible, bed is/was not [very] comfortable | cama/colchón/almohada ... dura/duro/blanda/incómoda/incómodo/mala, cama no es cómoda
+  wrongRoom: room is/was [<very>] small/tiny/dark, not what i booked, no view/window/balcony | habitación/cuarto es [<very>] pequeña/pequeño/oscura, no es lo que reservé, no tiene vista/ventana/balcón
+  lacking: no, not [have/any/enough] [any/a], out of, missing | no hay/tengo/tenemos/queda/quedan/tiene, falta, faltan, sin
+  roomProblem: >-
+    <broken>, <noise>, <coldWater>, <dirty>, <pests>, <coldRoom>, <hotRoom>, <badBed>, <wrongRoom>, <lacking> (<supply>/water/wifi/internet/<fixture>), problem/issue/wrong with [the/my] <fixture>
+    | <broken>, <noise>, <coldWater>, <dirty>, <pests>, <coldRoom>, <hotRoom>, <badBed>, <wrongRoom>, <lacking> (<supply>/agua/wifi/internet/<fixture>), problema con/en [el/la/mi] <fixture>
+  praise: >-
+    hotel/room/stay/everything/view/staff/lobby is/was/looks/were [<very>] beautiful/nice/lovely/great/perfect/wonderful/excellent/amazing, beautiful/nice/lovely/great/wonderful hotel/stay/place/lobby, love/loved/enjoyed the/this/my/our hotel/stay
+    | hotel/habitación/estancia/todo/vista (es/fue/estuvo/ha sido/ha estado) [<very>] bonito/bonita/precioso/preciosa/genial/perfecto/excelente, bonito/lindo hotel, hotel tan/más bonito, me encanta/encantó/gusta el/este hotel
+  prepaid: already paid, paid (online/already/in advance), prepaid | ya [lo/la] (pagué/he pagado/está pagado/está pagada), pagué por internet/adelantado
+
+news:
+  - match: fire, smoke in, smell gas, ambulance, emergency, can not breathe | fuego, incendio, hay humo, huele a gas, ambulancia, emergencia, no puedo respirar
+    unless: exit, escape, in case | salida, en caso
+    say: I'm calling the emergency services right now. Please stay here with me. | Llamo ahora mismo a emergencias. Quédese aquí conmigo, por favor.
+    alone: true
+    wait: true
+
+reactions:
+  # Arriving
+  - match: (not have/have no/no/without/not make/not made) [a/any] reservation/booking, not book/booked/reserve/reserved | (no tengo/no tenemos/no hice/sin) [una/ninguna] reserva/reservación, no [he/hemos] reservado/reservé
+    say: No problem, we have rooms available. | No pasa nada, tenemos habitaciones libres.
+    set: no booked
+    then: roomType
+  - match: <booking> | <booking>
+    if: mission=check_in, new=room, new=nights
+    say: Yes, I have {room} for {nights}. | Sí, tengo {room} para {nights}.
+    set: booked
+  - match: <booking> | <booking>
+    if: mission=check_in, new=room
+    say: A reservation for {room}, very good. | Una reserva de {room}, muy bien.
+    set: booked
+  - match: <booking> | <booking>
+    if: mission=check_in, new=nights
+    say: A reservation for {nights}, very good. | Una reserva para {nights}, muy bien.
+    set: booked
+  - match: <booking>, <checkIn> | <booking>, <checkIn>
+    if: mission=check_in, no booked
+    unless: cancel, early | cancelar, antes
+    say: Wonderful, I'll look up your reservation. | Estupendo, busco su reserva.
+    set: booked
+  - match: long/tiring/terrible trip/flight/journey/day/drive, <iAm> [<very>] tired/exhausted, jet lag | viaje/vuelo/día [muy/fue muy] largo, largo viaje, <iAm> [<very>] cansado/cansada/agotado/agotada
+    if: mission=check_in
+    say: You must need a rest. You'll be in your room in a minute. | Necesitará descansar. En un minuto estará en su habitación.
+  - match: flight/train/plane/bus was delayed/late, sorry ... late | vuelo/tren/avión ... retraso/retrasó/retrasado/tarde, llegar/llego tarde
+    if: mission=check_in
+    say: Don't worry, the front desk is open all night. | No se preocupe, la recepción abre toda la noche.
+  - match: airline lost, lost my/our <bags>, <bags> (is lost/was lost/did not arrive) | perdido/perdió/perdieron/perdí mi/mis/la/el <bags>, <bags> no [ha] llegó/llegado
+    say: What bad luck! Give the airline our address, and we'll take in your luggage. | ¡Qué mala suerte! Dé nuestra dirección a la aerolínea y recogeremos su equipaje.
+  - match: honeymoon, anniversary, just married | luna de miel, aniversario, recién casados
+    say: Congratulations! We have a bottle of cava for you. | ¡Enhorabuena! Tenemos una botella de cava para ustedes.
+  - match: here for/on business/work, business trip, conference | por trabajo/negocios, viaje de trabajo/negocios, congreso, conferencia
+    if: no smallTalk
+    say: If you need to work, there's a quiet lounge on this floor. | Si necesita trabajar, hay una sala tranquila en esta planta.
+  - match: first time, here on/for vacation/holiday | primera vez, de vacaciones
+    if: no smallTalk
+    say: You'll love the city. Here is a map. | Le va a encantar la ciudad. Aquí tiene un mapa.
+  - match: i/we have a [rental] car, came by car, my car is | tengo/tenemos [un] coche/carro/auto, venido/vine en coche/carro, mi coche/carro está
+    if: no smallTalk
+    say: You can use our garage for ten euros a day. | Puede usar nuestro garaje por diez euros al día.
+  - match: with/have/brought my/a/our [small/little] dog/cat | con/tengo/traigo [a] mi/un perro/perrito/gato
+    if: no smallTalk
+    say: Pets are welcome here. | Aquí las mascotas son bienvenidas.
+  - match: allergic, allergy, <iAm> vegetarian/vegan/celiac | alérgico, alérgica, alergia, soy vegetariano/vegetariana/vegano/vegana/celíaco/celíaca
+    say: Thank you for telling me. I'll let the staff know. | Gracias por avisar. Se lo comunico al personal.
+  - match: confirmation/booking/reservation number/code/email | número/código/correo de reserva/confirmación
+    say: Thank you, that helps me find it. | Gracias, así la encuentro enseguida.
+    set: booked
+  - match: my <relative> (is coming/will come/arrives/will arrive/is arriving/comes) | mi <relative> llega/viene/llegará/vendrá
+    if: no smallTalk
+    say: I'll keep a second key at the desk. | Dejo una segunda llave en recepción.
+
+  # Problems
+  - match: <coldWater> | <coldWater>
+    say:
+      A: No hot water? I'm very sorry. I will call the technician. | ¿Sin agua caliente? Lo siento mucho. Llamo al técnico.
+      BC: A cold shower is no way to start the day. I'm sorry, I'll call the technician. | Una ducha fría no es forma de empezar el día. Lo siento, aviso al técnico.
+  - match: key/keycard & <broken>, not open/enter the/my door/room, locked out | llave & <broken>, <broken> la/mi llave, no puedo abrir/entrar
+    say: I'm sorry. Here is a new key. | Lo siento. Aquí tiene una llave nueva.
+  - match: lost/forgot/left/lose ... key, not find ... key | perdí/perdido/olvidé/olvidado/dejé/dejado ... llave, no encuentro ... llave
+    say: Don't worry, it happens every day. I have a spare key. | No se preocupe, pasa todos los días. Tengo una llave de repuesto.
+  - match: <wifi> & (<broken>/slow/bad/weak), no <wifi>, not connect | <wifi> & (<broken>/lento/lenta/mal), <broken> [el/la] <wifi>, no hay/tengo <wifi>, no [me] puedo conectar/conectarme
+    say: I'm sorry about the wifi. I'll restart it now. | Siento lo del wifi. Ahora mismo lo reinicio.
+  - match: <fixture> & <broken>, problem/issue/wrong with [the/my] <fixture>, <lacking> <fixture> | <fixture> & <broken>, <broken> [bien] [el/la/mi] <fixture>, problema con/en [el/la/mi] <fixture>, <lacking> <fixture>
+    unless: <coldWater> | <coldWater>
+    say: I'm sorry about {fixture}. I'll tell the technician. | Siento lo de {fixture}. Aviso al técnico.
+  - match: <broken>, <lacking> water | <broken>, <lacking> agua
+    if: no smallTalk
+    unless: <coldWater>, my phone/leg/arm/car/card | <coldWater>, mi móvil/celular/coche/tarjeta
+    say: I'm sorry about that. I'll tell the technician. | Lo siento mucho. Aviso al técnico.
+  - match: <noise> | <noise>
+    if: no smallTalk, no mission=check_in
+    say: I'm sorry that you couldn't rest. That side of the hotel can be noisy. | Siento que no haya podido descansar. Ese lado del hotel puede ser ruidoso.
+  - match: <dirty> | <dirty>
+    if: no smallTalk
+    say: That shouldn't happen. I'll send someone to clean right away. | Eso no debería pasar. Mando a alguien a limpiar ahora mismo.
+  - match: <pests> | <pests>
+    if: no smallTalk
+    say: How unpleasant! I'm very sorry, I'll send someone up at once. | ¡Qué desagradable! Lo siento mucho, mando a alguien de inmediato.
+  - match: <coldRoom> | <coldRoom>
+    if: no smallTalk
+    unless: <coldWater>, outside, shower | <coldWater>, fuera, ducha
+    say: I'm sorry. I'll have the heating checked. | Lo siento. Pido que revisen la calefacción.
+  - match: <hotRoom> | <hotRoom>
+    if: no smallTalk
+    unless: outside, <broken> | fuera, <broken>
+    say: I'm sorry. I'll have the air conditioning checked. | Lo siento. Pido que revisen el aire acondicionado.
+  - match: <badBed> | <badBed>
+    say: I'm sorry that the bed was uncomfortable. | Siento que la cama sea incómoda.
+  - match: <wrongRoom> | <wrongRoom>
+    say: I'm sorry that the room isn't what you expected. | Siento que la habitación no sea lo que esperaba.
+  - match: <lacking> <supply> | <lacking> <supply>
+    say: I'm sorry. We'll bring you {supply} right away. | Perdone. Ahora mismo le subimos {supply}.
+  - match: more/extra/clean/fresh/some/new/need towels, ^ towels | más/unas/necesito/quiero toallas, toallas limpias, ^ toallas
+    if: supply<2
+    unless: a/one/an/another [<word>] towel | una/otra toalla
+    say: Of course, we'll bring up some clean towels. | Claro, le subimos toallas limpias.
+    set: no supply
+  - if: new=supply
+    say:
+      - Of course, we'll bring you {supply} right away. | Claro, ahora mismo le subimos {supply}.
+      - I'll send up {supply}. | Le mando {supply}.
+    set: no supply
+  - match: have/is/are [a/some/two/several] [big/small/little] problem/issue/complaint, <want> (complain/make a complaint) | tengo/hay/tenemos [un/una/dos/varios] [pequeño/gran] problema/queja, <want> (quejarme/poner una queja)
+    unless: <roomProblem>, <dispute> | <roomProblem>, <dispute>
+    say: I'm sorry to hear that. What exactly is the problem? | Vaya, lo siento. ¿Cuál es el problema exactamente?
+    wait: true
+  - match: unacceptable, ridiculous, not acceptable/fair/happy, <iAm> [<very>] angry/upset/disappointed/annoyed, terrible/worst/bad/horrible service/hotel/night, too long | inaceptable, vergüenza, ridículo, no es justo/aceptable, <iAm> [<very>] enfadado/enfadada/enojado/enojada/molesto/molesta, mal/peor/pésimo/mala servicio/hotel/noche, demasiado/mucho tiempo $
+    if: no smallTalk
+    say: You have every reason to complain, and I apologize. | Tiene toda la razón en quejarse, y le pido disculpas.
+  - match: nobody/one came/answered/come, already called/told/asked, called ... times/twice | nadie vino/contestó/contesta, no vino/contesta nadie, ya llamé/avisé
+    say: I apologize, someone should have helped you. I'll handle it myself. | Le pido disculpas, alguien debería haberle atendido. Me encargo yo.
+  - match: left/forgot ... in the/my room | dejé/dejado/olvidé/olvidado ... en la/mi/el habitación/cuarto
+    unless: key | llave
+    say: Don't worry, my colleague will go up and get it. | No se preocupe, mi compañero sube a buscarlo.
+  - match: stolen, stole, robbed, is missing | robado, robaron, robó, desaparecido
+    say: I'm so sorry. I'll call security, and we'll help you report it. | Cuánto lo siento. Llamo a seguridad y le ayudamos a denunciarlo.
+
+  # Paying and leaving
+  - match: <askTaxi> & <destination> & <time> | <askTaxi> & <destination> & <time>
+    if: turn=statement/question/request
+    unless: flight, my train | vuelo, mi tren
+    say: Of course, a taxi to {destination} {time}. | Claro, un taxi a {destination} {time}.
+    set: taxi, destination={destination}, pickup={time}
+  - match: <askTaxi> & <destination> | <askTaxi> & <destination>
+    if: turn=statement/question/request
+    say: Of course, I'll call you a taxi to {destination}. | Claro, le pido un taxi a {destination}.
+    set: taxi, destination={destination}
+  - match: <askTaxi> | <askTaxi>
+    if: new=pickup, turn=statement/question/request
+    say: Of course, a taxi will be at the door {pickup}. | Claro, tendrá un taxi en la puerta {pickup}.
+    set: taxi
+  - match: <askTaxi> | <askTaxi>
+    if: turn=statement/question/request
+    say: Of course, I'll call you a taxi. | Claro, le pido un taxi.
+    set: taxi
+  - match: <prepaid> | <prepaid>
+    say: You're right, I see your payment here. | Tiene razón, aquí veo su pago.
+  - if: new=payment, mission=check_out
+    say: Thank you, that's paid {payment}. Here is your receipt. | Gracias, queda pagado {payment}. Aquí tiene su recibo.
+  - if: new=payment
+    say: That's fine. You can pay {payment} when you leave. | Muy bien. Puede pagar {payment} a la salida.
+  - match: <very> expensive, that is expensive, too much $ | <very> caro/cara, qué caro, es mucho/demasiado $
+    if: no smallTalk
+    say: I understand. The price does include breakfast and the pool. | Lo entiendo. Eso sí, el precio incluye el desayuno y la piscina.
+  - match: in a hurry/rush, running late, my flight/train leaves/is | tengo [mucha] prisa, mi vuelo/tren sale/es
+    if: no smallTalk, no step=taxiTime
+    say: Don't worry, this won't take long. | No se preocupe, no tardamos nada.
+  - match: will come/be back, will recommend, good review | volveré, volveremos, voy a volver/recomendar, buena reseña
+    if: mission=check_out
+    say: That's very kind. We'd love to see you again. | Es muy amable. Nos encantará verle de nuevo.
+
+fallbackReactions:
+  - match: <breakfast> | <breakfast>
+    if: no smallTalk
+    say: Breakfast is included, from seven to half past ten. | El desayuno está incluido, de siete a diez y media.
+  - match: <want> | <want>
+    if: no smallTalk
+    say: I'll see what I can do. | Veré qué puedo hacer.

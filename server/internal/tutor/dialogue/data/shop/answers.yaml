@@ -1,0 +1,198 @@
+classes:
+  receipt: receipt, proof of purchase, ticket | recibo, ticket, tique, factura, comprobante, boleta
+  askAdvice: recommend, recommendation, suggest, suggestion, idea, most popular, best seller, what should i buy/get/wear | recomendar+, recomendarme, recomendación, sugerir+, aconsejar+, alguna idea, más vendido/popular
+
+# The rule that names the most words of a question wins.
+answers:
+  # Prices and paying
+  - match: <howMuch> & <item> | <howMuch> & <item>
+    say: It's {item.price} for {item.the}. | Son {item.price} por {item.the}.
+    set: priced, item={item}
+  - match: <howMuch> | <howMuch>, cuánto me
+    if: mission=returns, refunded
+    say: You get {item.price} back. | Le devuelvo {item.price}.
+  - match: <howMuch>, pay ... difference/more/extra, same price, cost more/extra | <howMuch>, pagar ... diferencia/más/algo, mismo precio, cuesta/cuestan más
+    if: mission=returns
+    say: An exchange costs you nothing. | El cambio no le cuesta nada.
+  - match: <howMuch>, is it expensive | <howMuch>, es caro/cara
+    say:
+      A: It is {item.price}. | Son {item.price}.
+      BC: That's {item.price}, and it's very good quality. | Son {item.price}, y la calidad es muy buena.
+    set: priced
+  - { match: <howMuch> | <howMuch>, if: "mission=gift, goal=budget", say: It's twenty euros. | Son veinte euros. }
+  - match: <howMuch>, prices | <howMuch>, precios
+    say: Gifts start at ten euros, shirts at thirty, and jackets at sixty. | Hay regalos desde diez euros, camisas desde treinta y chaquetas desde sesenta.
+  - match: discount, on sale, sales, offer, promotion, coupon, better/lower/best price, lower the price | descuento, rebaja, rebajado, oferta, promoción, cupón, mejor precio, bajar el precio
+    say: With our free customer card, you get ten percent off today. | Con nuestra tarjeta de cliente, que es gratis, hoy tiene un diez por ciento de descuento.
+  - match: "[something/anything] (cheaper/less expensive), something/anything cheap | [algo] más barato/barata/económico/económica, menos caro/cara, algo barato"
+    say: There's a similar one from last season, at half price. | Hay un modelo parecido de la temporada pasada, a mitad de precio.
+  - match: loyalty/customer/member/that card, get the card, membership, sign up | tarjeta de cliente/fidelidad, esa tarjeta, hacerme la tarjeta, socio
+    say: The card is free. I only need your email address. | La tarjeta es gratis. Solo necesito su correo electrónico.
+  - match: gift card/voucher/certificate | tarjeta [de] regalo, cheque regalo
+    say: We have gift cards from ten euros, valid for a year. | Tenemos tarjetas regalo desde diez euros, válidas durante un año.
+  - match: take/accept/pay/use ... <payment> | aceptar+/admitir+/pagar/usar ... <payment>
+    say: Yes, you can pay {payment}. | Sí, puede pagar {payment}.
+    set: payment={payment}
+  - match: where ... pay, <canI>/<want> pay, checkout, register, cashier, till | dónde ... pago/pagar/paga, <canI>/<want> pagar, dónde ... caja, me cobra
+    say: You can pay right here, with me. | Puede pagar aquí mismo, conmigo.
+    set: sold
+  - match: dollars, pounds | dólares, libras, pesos
+    if: no step=budget
+    say: We only take euros, but any card works. | Solo aceptamos euros, pero sirve cualquier tarjeta.
+  - match: installments, pay later/monthly | a plazos, cuotas, meses sin intereses
+    say: Above a hundred euros, you can pay in three installments. | A partir de cien euros puede pagar en tres plazos.
+  - match: tax, vat | impuesto, iva
+    say: Tax is included in all our prices. | Todos los precios incluyen impuestos.
+  - match: gift receipt, remove/hide/take off the price, take the price off | ticket/recibo/tique [de] regalo, quitar/quitarle el precio
+    say: I'll remove the price and add a gift receipt. | Le quito el precio y pongo un recibo de regalo.
+  - { match: <receipt> | <receipt>, if: "mission=returns, no goal=remedy", say: "The receipt helps, but I can also find the purchase in our system. | El recibo ayuda, pero también puedo buscar la compra en el sistema." }
+  - match: <receipt> | <receipt>
+    say: Of course, I'll print your receipt. | Claro, le imprimo el recibo.
+  - match: bag, box | bolsa, una caja
+    say: Of course. Bags and boxes are free. | Claro. Las bolsas y las cajas son gratis.
+  - match: birthday/greeting card, add/write/have a card/note/message | tarjeta de cumpleaños/felicitación, poner/escribir/tiene/tienen una tarjeta/nota, dedicatoria
+    say: Here is a little card for your message. It's free. | Aquí tiene una tarjeta para su mensaje. Es gratis.
+  - match: is it/that free, cost/charge extra, (<howMuch>/free) & <askWrap> | es gratis, cuesta extra/algo, (<howMuch>/gratis) & <askWrap>
+    if: mission=gift
+    say: Gift wrapping is free. | Envolver para regalo es gratis.
+  - match: paper, ribbon, bow | papel, lazo, moño, cinta
+    if: mission=gift
+    say: We have paper and ribbon in every color, so take your pick. | Tenemos papel y lazos de todos los colores, así que elija.
+
+  # Stock
+  - match: <haveYou> & <item> & <color> | <haveYou> & <item> & <color>
+    say: Yes, I have {item} {color}. | Sí, tengo {item} {color}.
+    set: item={item}, color={color}
+  - match: <haveYou> & <item> & <size> | <haveYou> & <item> & <size>
+    say: Yes, I have {item} {size}. | Sí, tengo {item} {size}.
+    set: item={item}, size={size}
+  - match: (<haveYou>/<whereIs>/show) ... <item> | (<haveYou>/<whereIs>/mostrar+/enseñar+/mostrarme/enseñarme) ... <item>
+    if: no mission=returns
+    say: Right over here. I can show you {item} for {item.price}. | Aquí mismo. Puedo enseñarle {item} por {item.price}.
+    set: item={item}
+  - match: (<haveYou>/<whereIs>/show) ... <item> | (<haveYou>/<whereIs>) ... <item>
+    say: I can show you {item} for {item.price}. | Puedo enseñarle {item} por {item.price}.
+  - match: bigger, larger, size up | más grande, talla más, número más
+    say: Yes, I'll bring you the next size up. | Sí, le traigo una talla más.
+  - match: smaller, size down | [talla] más pequeño/pequeña/chico/chica, talla menos, número menos
+    say: Yes, I'll bring you the next size down. | Sí, le traigo una talla menos.
+  - match: <color> & <size> | <color> & <size>
+    say: Yes, we have that {color}, {size}. | Sí, lo tenemos {color}, {size}.
+    set: color={color}, size={size}
+  - match: <size> | <size>
+    if: no smallTalk
+    unless: run/too <size> | -
+    say: Yes, we have that {size}. | Sí, lo tenemos {size}.
+    set: size={size}
+  - match: <color> or [the] <color> | <color> o [el/la/en] <color>
+    say: I'd take it {color}. | Yo lo elegiría {color}.
+  - match: <color> | <color>
+    if: no smallTalk
+    say: Yes, we have that {color}. | Sí, lo tenemos {color}.
+    set: color={color}
+  - match: (<askAdvice>/better/best/suit) & color | (<askAdvice>/mejor) & color
+    say: I'd go for navy blue. It goes with everything. | Yo elegiría el azul marino. Combina con todo.
+  - match: color, colour, darker, lighter | color, más oscuro/claro
+    unless: favorite | favorito
+    say: It comes in black, white, blue, red and green. | Lo hay en negro, blanco, azul, rojo y verde.
+  - match: my size, size am i, size do i, measure, european/american/us/uk size | mi talla, medir, medirme, talla europea/americana
+    say: Sizes change from country to country. I can measure you in a moment. | Las tallas cambian según el país. Le tomo las medidas en un momento.
+  - match: size, run small/large/big | talla, qué números
+    say: We have every size, but this brand runs a little small. | Tenemos todas las tallas, pero esta marca viene algo pequeña.
+  - match: something/anything else/different/similar, other/another/different style/model/option/one, more options, what else | algo más/diferente/distinto/parecido, otro modelo/estilo, otra cosa/opción, más opciones, qué más
+    if: mission=gift
+    then: otherGift
+  - match: something/anything else/different/similar/more, other/another/different style/model/option/one, more options | algo más/diferente/distinto/parecido, otro modelo/estilo, otra cosa/opción, más opciones
+    say: Yes, I have two more styles, one classic and one more modern. | Sí, tengo dos modelos más, uno clásico y otro más moderno.
+  - { match: <askAdvice> | <askAdvice>, if: "mission=gift, no smallTalk", say: "A scarf, a perfume or a good book never fails. | Una bufanda, un perfume o un buen libro nunca fallan." }
+  - { match: <askAdvice> | <askAdvice>, if: "mission=returns, no smallTalk", say: I'd try another size before giving up on this model. | Yo probaría otra talla antes de descartar este modelo. }
+  - { match: <askAdvice> | <askAdvice>, if: no smallTalk, say: "I'd go for {item} in navy blue. It goes with everything. | Yo elegiría {item} en azul marino. Combina con todo." }
+  - { match: "<askAdvice>, in fashion, trendy | <askAdvice>, de moda", if: no smallTalk, say: "This season, everyone wants a dark jacket with a white shirt. | Esta temporada se lleva mucho la chaqueta oscura con camisa blanca." }
+  - match: what do you have/sell $ | qué tiene/tienen/venden $
+    say: We have clothes, shoes, accessories and small gifts. | Tenemos ropa, calzado, complementos y pequeños regalos.
+  - match: in stock, order it/them/one, get more, another/other store/branch | en stock, existencias, encargar, pedirlo, otra tienda/sucursal
+    say: If something is out of stock, I can order it. It takes three days. | Si algo está agotado, se lo encargo. Tarda tres días.
+  - match: <haveYou> ... phone/laptop/computer/food/milk/bread/medicine/furniture | <haveYou> ... móvil/celular/ordenador/computadora/comida/leche/pan/medicina/mueble
+    say: Sorry, we only sell clothes, shoes and gifts. | Lo siento, solo vendemos ropa, calzado y regalos.
+
+  # The product
+  - match: made of, material, fabric, cotton, wool, leather, silk, synthetic | de qué está/están/es/son, material, tela, algodón, lana, cuero, piel, seda, sintético
+    say: We only use natural materials, such as cotton, wool and leather. | Solo usamos materiales naturales, como algodón, lana y piel.
+  - match: wash, washable, washing machine, shrink, dry clean, iron | lavar+, lavarlo, lavarla, lavadora, encoge, tintorería, planchar
+    say: Wash it in cold water, and don't use the dryer. | Se lava con agua fría, y es mejor no usar secadora.
+  - match: waterproof, for [the] rain | impermeable, para la lluvia, resistente a el agua
+    say: It's fine in light rain, but not in a storm. | Aguanta una lluvia ligera, pero no una tormenta.
+  - match: warm, for [the] winter/summer | abriga, para [el] invierno/verano/frío
+    say: It's a medium weight, good for most of the year. | Es de entretiempo, sirve para casi todo el año.
+  - match: quality, last long, durable, comfortable | calidad, duradero, resistente, cómodo, cómoda
+    say: Our customers are very happy with this model. It lasts for years. | Los clientes están muy contentos con este modelo. Dura años.
+  - match: brand, where ... made, made in, handmade, designer | marca, dónde ... hecho/hecha/fabrica, hecho en/a
+    say: It's our own brand, made in Spain. | Es de nuestra propia marca, y se fabrica en España.
+  - match: how do/does i/it/they/this look, suit me, look good/okay/nice, on me, what do you think $, do you like it $ | cómo me queda/quedan/veo, me queda/quedan/sienta bien, qué le/te parece $, qué opina $, qué tal me
+    if: no smallTalk
+    say: Honestly, I think it's a very good choice. | Sinceramente, me parece muy buena elección.
+  - match: go/goes [well] with, match | combina, combinar, pega con, va [bien] con
+    say: It goes with almost anything, especially dark colors. | Combina con casi todo, sobre todo con colores oscuros.
+  - match: will she/he/they like, she/he/they will like | le gustará, le va a gustar
+    say: I'm sure of it. It's one of our most popular gifts. | Seguro que sí. Es uno de los regalos que más vendemos.
+  - match: warranty, guarantee | garantía
+    say: Everything has a two-year warranty against defects. | Todo tiene dos años de garantía por defectos.
+  - match: alter, alteration, shorten, tailor, hem, repair, fix, stretch | arreglo, arreglar+, acortar, el bajo, reparar, ensanchar
+    say: Our workshop can do that in three days. | Nuestro taller puede hacerlo en tres días.
+  - match: <askTry> | <askTry>
+    if: no smallTalk
+    say: Of course. The fitting rooms are at the back, on the left. | Claro. Los probadores están al fondo, a la izquierda.
+  - match: mirror | espejo
+    say: There's a big mirror right behind you. | Tiene un espejo grande justo detrás.
+
+  # Returns
+  - match: (when/how long/how many days) & (money/refund/take/card/get it) | (cuándo/cuánto tiempo/cuántos días) & (dinero/reembolso/tarjeta/llega), cuánto [tiempo] tarda/tardará/demora
+    if: mission=returns
+    say: Cash is immediate. On a card, it takes three to five days. | En efectivo es inmediato. A la tarjeta tarda de tres a cinco días.
+  - match: in cash, cash, on/to my card | en efectivo, a/en mi/la tarjeta
+    if: mission=returns
+    say: The money goes back the same way that you paid. | El dinero se devuelve por el mismo medio con el que pagó.
+  - match: store credit, voucher | un vale, crédito en
+    say: I can give you a voucher. It's valid for a year. | Puedo hacerle un vale. Es válido durante un año.
+  - match: <giveBack>, <askRefund>, exchange, change it/them, policy, if ... not like/fit | <giveBack>, reembolso, cambiar, cambiarlo, cambiarla, cambiarlos, política, si no le/me gusta/queda/quedan
+    say: You have thirty days for a refund or an exchange, with the receipt. | Tiene treinta días para cambios y devoluciones, con el recibo.
+  - match: form, sign, my id/card/passport | formulario, firmar, firmo, mi dni/tarjeta/pasaporte
+    say: I only need your signature here. | Solo necesito su firma aquí.
+  - match: manager, supervisor, complaint | encargado, encargada, gerente, responsable, reclamación, queja
+    say: I'll call the manager, but I'm sure we can solve it. | Aviso a la encargada, pero seguro que podemos solucionarlo.
+
+  # The store
+  - match: hold/keep/reserve/save it/them/this | guardar+, guardármelo, reservar, apartar
+    say: I can hold it for you until tomorrow evening. | Se lo puedo guardar hasta mañana por la tarde.
+  - match: deliver, delivery, ship, shipping, send it, online, website | envío, enviar+, a domicilio, por internet, en línea, página web
+    say: We have an online store, and home delivery costs five euros. | Tenemos tienda en internet, y el envío a domicilio cuesta cinco euros.
+  - match: open, close, closing, hours | abren, abre, abierto, cierran, cierra, horario
+    say: We're open from ten to nine, every day except Sunday. | Abrimos de diez a nueve, todos los días menos el domingo.
+  - match: men, women, kids, children, section, department | hombre, caballero, señora, de/para mujer, niños, sección
+    if: no smallTalk
+    unless: you have kids/children $ | tiene hijos
+    say: Women's clothes are on this floor. Men's and children's are upstairs. | La ropa de mujer está en esta planta. La de hombre y la de niño, arriba.
+  - match: toilet, restroom, bathroom | baño, aseo, servicios
+    say: The restrooms are upstairs, next to the elevator. | Los aseos están arriba, junto al ascensor.
+  - match: elevator, lift, escalator, stairs, exit | ascensor, elevador, escalera, salida
+    say: It's straight ahead, past the registers. | Está todo recto, pasadas las cajas.
+  - match: parking, atm, cash machine, cafe, coffee, pharmacy | aparcamiento, estacionamiento, cajero, cafetería, un café, farmacia
+    if: no smallTalk
+    say: You'll find that just across the street. | Lo tiene justo al otro lado de la calle.
+  - match: wifi, wi fi | wifi, wi fi
+    say: Our wifi is free, with no password. | Nuestro wifi es gratis y no tiene contraseña.
+  - match: work+ here, your job/store/shop | trabaja/trabajando/trabajar aquí, su/tu trabajo/tienda
+    say: I've worked here for three years, and I still enjoy it. | Trabajo aquí desde hace tres años, y me sigue gustando.
+  - match: <canYou> help me $, <want> help $ | ayudarme $, me puede ayudar $, <want> ayuda $
+    say: Of course, with pleasure. | Claro, con mucho gusto.
+
+fallbackAnswers:
+  - match: <haveYou> something/anything | <haveYou> algo
+    if: no smallTalk
+    say: I'm sure we have something like that. | Seguro que tenemos algo así.
+  - match: <haveYou> | <haveYou>
+    if: no smallTalk
+    say: I don't think so, but I'll check the stockroom. | Creo que no, pero lo miro en el almacén.
+  - match: <canI>, <canYou> | <canI>, <canYou>
+    if: no smallTalk
+    say: I think so, but let me check with the manager. | Creo que sí, pero déjeme consultarlo con la encargada.

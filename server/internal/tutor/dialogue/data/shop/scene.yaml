@@ -1,0 +1,147 @@
+formal: true
+about: >-
+  shopping, store, mall, boutique, refund, fitting room, clothes/shoe/gift shop, (in/at) a/the shop, (buy+/return+/exchange+/try+ on) ... (<item>/clothes/gift/present/something/purchase)
+  | tienda, de compras, centro comercial, devolución, reembolso, probador, (comprar+/devolver+/cambiar+/probarme) ... (<item>/ropa/regalo/algo/compra)
+related: <item>, shop, size, receipt, fit, buy+, return+, gift, discount | <item>, talla, recibo, comprar+, devolver+, regalo, descuento
+farewell:
+  - Thank you for shopping with us! | ¡Gracias por su visita!
+  - Come back whenever you like! | ¡Vuelva cuando quiera!
+
+slots:
+  - name: item
+    cue: (<want>/<canI>/buy+/return+/exchange/change/see/show me/for/this/these/that/those) ... <item>, ^ [<a>] [<color>] <item> $ | (<want>/<canI>/comprar+/devolver/cambiar/ver/este/esta/estos/estas/ese/esa) ... <item>, ^ [<a>] <item> [<color>] $
+  - name: size
+    cue: size/wear/take/in/am/need/want [is] [a] <size>, <size> size/one/<item>, ^ <size> $ | talla/uso/llevo/soy/en/necesito/quiero/calzo [es] [la/el/una/un] <size>, ^ <size> $
+    except: <very>/are/is <size> | <very>/queda/quedan/son/está/están <size>
+    echo: "{size} | {size}"
+  - name: color
+    cue: (<want>/in) ... <color>, <color> <item>/one | (<want>/en/color) ... <color>, <item> <color>
+    echo: "{color} | {color}"
+  - name: budget
+    list: price
+    cue: (spend/budget/have/under/than/around/about/maximum/up to) ... <price> | (gastar/presupuesto/tengo/menos de/unos/máximo/hasta) ... <price>
+  - name: payment
+    cue: pay+ ... <payment>, by/with/in/on/to [a/my/the] <payment>, ^ <payment> $ | pagar+ ... <payment>, con/en/a [mi/la] <payment>, ^ <payment> $
+
+steps:
+  size:
+    if: item=worn
+    ask:
+      A: What size are you? | ¿Qué talla usa?
+      B: What size do you usually wear? | ¿Qué talla suele llevar?
+      C: What size do you take? This brand runs a little small. | ¿Qué talla gasta? Esta marca viene algo justa.
+    again: And what size do you need? | ¿Y qué talla necesita?
+    hint: Size forty, please. | La talla cuarenta, por favor.
+    slot: size
+    replies:
+      - { if: "answer=unsure, no new=size", say: "No problem, I'll bring you two sizes. | No pasa nada, le traigo dos tallas." }
+  color:
+    if: item=worn
+    ask:
+      A: What color do you like? | ¿Qué color le gusta?
+      BC: Do you have a color in mind? | ¿Tiene algún color en mente?
+    again: And which color would you like? | ¿Y en qué color lo quiere?
+    hint: Blue, please. | Azul, por favor.
+    slot: color
+    replies:
+      - match: any, whatever, not care/mind/matter, dark | cualquiera, da igual, no [me] importa, oscuro
+        if: no new=color
+        say: &suggestNavy Navy blue goes with everything. | El azul marino combina con todo.
+      - { if: "answer=unsure, no new=color", say: *suggestNavy }
+    ifNo: *suggestNavy
+  fit:
+    if: tried
+    ask:
+      A: Is the size okay? | ¿Le va bien la talla?
+      BC: So, is it a good fit? | ¿Qué tal, le va bien la talla?
+    again: And is the size right? | ¿Y la talla es la correcta?
+    hint: Yes, the size is perfect. | Sí, la talla es perfecta.
+    replies:
+      - { match: <tooSmall> | <tooSmall>, say: "Here is the next size up. That looks much better! | Aquí tiene una talla más. ¡Así está mucho mejor!" }
+      - { match: <tooBig> | <tooBig>, say: "Here is the next size down. That looks much better! | Aquí tiene una talla menos. ¡Así está mucho mejor!" }
+      - match: perfect, perfectly, well, good, great, fine, comfortable, love, fit | perfecto, perfecta, bien, genial, cómodo, cómoda, encanta
+        if: turn=statement
+        say: &suitsYou You look great, if I may say so. | Le favorece mucho, si me lo permite.
+    ifYes: *suitsYou
+    ifNo: Then I'll bring you another size. | Entonces le traigo otra talla.
+  decide:
+    if: item, priced, no sold, no payment
+    ask:
+      A: Do you want to buy {item.the}? | ¿Quiere comprar {item.the}?
+      BC: So, will you take {item.the}? | Entonces, ¿se lleva {item.the}?
+    again: Have you decided on {item.the}? | ¿Se decide por {item.the}?
+    hint: Yes, I'll take it. | Sí, me lo llevo.
+    answeredBy: <hesitate> | <hesitate>
+    ifYes: { say: "Great choice! | ¡Muy buena elección!", set: sold }
+    ifNo: No problem. Feel free to keep looking. | No pasa nada. Siga mirando con toda libertad.
+  pay:
+    if: sold
+    ask:
+      A: Cash or card? | ¿En efectivo o con tarjeta?
+      B: How would you like to pay? | ¿Cómo prefiere pagar?
+      C: How would you like to settle up? | ¿Cómo desea abonarlo?
+    again: And will that be cash or card? | ¿Y paga en efectivo o con tarjeta?
+    hint: By card, please. | Con tarjeta, por favor.
+    slot: payment
+  receipt:
+    ask:
+      A: Do you have the receipt? | ¿Tiene el recibo?
+      B: Did you bring the receipt? | ¿Ha traído el recibo?
+      C: Would you happen to have the receipt on you? | ¿Tendría por casualidad el recibo a mano?
+    again: And do you have the receipt with you? | ¿Y tiene aquí el recibo?
+    hint: Yes, here is the receipt. | Sí, aquí está el recibo.
+    answeredBy: <receipt> | <receipt>
+    replies:
+      - match: lost, threw, forgot, at home, not have/find, gift, present | perdí, perdido, tiré, olvidé, en casa, no [lo] tengo/encuentro, regalo
+        say: &noReceipt Don't worry, I can find the purchase in our system. | No se preocupe, puedo buscar la compra en el sistema.
+      - match: here, phone, email | aquí, tome, tenga, acá, móvil, celular, correo
+        say: &receiptOkay Thank you. You're well within the thirty days. | Gracias. Está dentro del plazo de treinta días.
+    ifYes: *receiptOkay
+    ifNo: *noReceipt
+  newSize:
+    if: exchanged, item=worn
+    ask: What size do you need? | ¿Qué talla necesita?
+    again: And which size shall I bring? | ¿Y qué talla le traigo?
+    hint: Size forty-two, please. | La talla cuarenta y dos, por favor.
+    slot: size
+    answeredBy: bigger/larger/smaller size/one, size up/down/bigger/larger/smaller | talla/número más/menos, más grande/pequeño/pequeña
+  interests:
+    if: no item
+    ask:
+      A: What does this person like? | ¿Qué le gusta a esa persona?
+      B: What kind of things do they like? | ¿Qué tipo de cosas le gustan?
+      C: Give me a clue. What are they into? | Deme una pista. ¿Qué aficiones tiene?
+    again: And what does this person enjoy? | ¿Y qué cosas le gustan a esa persona?
+    hint: Books and music. | Los libros y la música.
+    replies:
+      - { match: <interest> | <interest>, if: turn=statement/question, say: "Then {interest.gift} would be perfect. | Entonces {interest.gift} sería ideal.", set: "idea={interest}" }
+      - { match: "<item> | <item>, le gusta/gustan ... <item>", say: "Then let's look at {item}. | Entonces vamos a ver {item}.", set: "item={item}" }
+    answeredBy: like/love/into/enjoy ... <interest> | gusta/encanta/gustan/encantan ... <interest>
+    otherwise: I'm sure we'll find something. | Seguro que encontramos algo.
+  offerIdea:
+    if: idea, no sold, no item
+    ask: How about {idea.gift}, for twenty euros? | ¿Qué le parece {idea.gift}, por veinte euros?
+    again: So, will you take {idea.gift}? | Entonces, ¿se lleva {idea.gift}?
+    hint: Perfect, I'll take it. | Perfecto, me lo llevo.
+    ifYes: &giftSold { say: "I'm sure they'll love it. | Seguro que le encanta.", set: sold }
+    ifNo: &giftDeclined { then: otherGift }
+  offerScarf:
+    if: no idea, no sold, no item
+    ask: How about this scarf, for twenty euros? | ¿Qué le parece esta bufanda, por veinte euros?
+    again: So, will you take the scarf? | Entonces, ¿se lleva la bufanda?
+    hint: Perfect, I'll take it. | Perfecto, me la llevo.
+    ifYes: *giftSold
+    ifNo: *giftDeclined
+  offerItem:
+    if: item, no sold, no priced
+    ask: I have {item} for {item.price}. Will that do? | Tengo {item} por {item.price}. ¿Le parece bien?
+    again: So, will you take {item.the}? | Entonces, ¿se lleva {item.the}?
+    hint: Perfect, I'll take it. | Perfecto, me lo llevo.
+    ifYes: *giftSold
+    ifNo: *giftDeclined
+  otherGift:
+    ask: We also have candles, mugs and chocolates. Which do you prefer? | También tenemos velas, tazas y bombones. ¿Qué prefiere?
+    hint: A candle, please. | Una vela, por favor.
+    accepts: [item]
+    replies:
+      - { if: new=item, say: "{item}, for {item.price}. Good choice! | {item}, por {item.price}. ¡Buena elección!", set: sold }

@@ -1,0 +1,74 @@
+# Questions that elicit the words of the scene's themes. Any of them can come between two steps of a mission.
+wordPrompts:
+  shopping.store:
+    ask: What's your favorite store in town? | ¿Cuál es su tienda favorita de la ciudad?
+    hint: This is my favorite store. | Esta es mi tienda favorita.
+    otherwise: I love the old bookstore on the square. | A mí me encanta la librería antigua de la plaza.
+  shopping.buy:
+    ask: What do you like to buy for yourself? | ¿Qué le gusta comprar para usted?
+    hint: I like to buy plants. | Me gusta comprar plantas.
+    otherwise: We all need a treat sometimes. | Todos necesitamos un capricho a veces.
+  shopping.clothes:
+    ask: Where do you usually buy your clothes? | ¿Dónde suele comprar la ropa?
+    hint: I buy my clothes downtown. | Compro la ropa en el centro.
+    otherwise: I get all of mine here, of course. | Yo la compro toda aquí, claro.
+  shopping.expensive:
+    ask: What is expensive in your country? | ¿Qué es caro en su país?
+    hint: Housing is expensive. | La vivienda es cara.
+    otherwise: Here, prices go up every year. | Aquí los precios suben cada año.
+  shopping.cheap:
+    ask: What is cheap in your country? | ¿Qué es barato en su país?
+    hint: Fruit is cheap. | La fruta es barata.
+    otherwise: Here, at least the coffee is still cheap. | Aquí al menos el café sigue siendo barato.
+  shopping.price:
+    ask: What matters more to you, the price or the quality? | ¿Qué le importa más, el precio o la calidad?
+    hint: Quality matters more than price. | La calidad importa más que un buen precio.
+    otherwise: Ideally, you get both. | Lo ideal es tener las dos cosas.
+  shopping.market:
+    ask: What do you buy at the market? | ¿Qué compra en el mercado?
+    hint: I buy fruit at the market. | Compro fruta en el mercado.
+    otherwise: I go every Saturday. | Yo voy todos los sábados.
+  shopping.brand:
+    ask: Which brand do you like best? | ¿Qué marca le gusta más?
+    hint: I have no favorite brand. | No tengo una marca favorita.
+    otherwise: I look at the fabric more than the name. | Yo miro más la tela que el nombre.
+  shopping.bargain:
+    ask: What's the best bargain you've ever found? | ¿Cuál es la mejor ganga que ha encontrado?
+    hint: My sofa was a real bargain. | Mi sofá fue una auténtica ganga.
+    otherwise: Mine was a coat for ten euros. | La mía fue un abrigo por diez euros.
+  shopping.fabric:
+    ask: Which fabric do you find most comfortable? | ¿Qué tela le resulta más cómoda?
+    hint: Cotton is my favorite fabric. | El algodón es mi tela favorita.
+    otherwise: In summer I only wear linen. | Yo en verano solo llevo lino.
+  shopping.haggle:
+    ask: Where is it normal to haggle in your country? | ¿Dónde es normal regatear en su país?
+    hint: People haggle at street markets. | Se suele regatear en los mercados.
+    otherwise: Here the prices are fixed, I'm afraid. | Aquí los precios son fijos, me temo.
+  shopping.whim:
+    ask: What was the last thing you bought on a whim? | ¿Cuál ha sido su último capricho?
+    hint: I bought a guitar on a whim. | Mi último capricho fue una guitarra.
+    otherwise: We all need a treat sometimes. | Todos necesitamos un capricho a veces.
+  shop.go_shopping:
+    ask: Who do you like to go shopping with? | ¿Con quién le gusta ir de compras?
+    hint: I like to go shopping alone. | Me gusta ir de compras sin nadie.
+    otherwise: I always take my sister. | Yo siempre voy con mi hermana.
+  shop.bag:
+    ask: Do you prefer a paper bag or a cloth one? | ¿Prefiere una bolsa de papel o de tela?
+    hint: A paper bag, please. | Una bolsa de papel, por favor.
+    otherwise: We stopped using plastic last year. | Dejamos de usar plástico el año pasado.
+  shop.list:
+    ask: Do you shop with a list or without one? | ¿Compra con lista o sin ella?
+    hint: I always make a list. | Siempre hago una lista.
+    otherwise: I always leave mine at home. | Yo siempre me dejo la mía en casa.
+  shop.sale:
+    ask: What do you usually buy in the sale? | ¿Qué suele comprar en las rebajas?
+    hint: I buy winter clothes in the sale. | En las rebajas compro ropa de invierno.
+    otherwise: Our biggest one is in January. | Las más grandes son las de enero.
+  shop.label:
+    ask: What do you look at first on a label? | ¿Qué mira primero en una etiqueta?
+    hint: I look for the material on the label. | Miro el material en la etiqueta.
+    otherwise: I always check how to wash it. | Yo siempre miro cómo se lava.
+  shop.prefer:
+    ask: Do you prefer big stores or small ones? | ¿Prefiere las tiendas grandes o las pequeñas?
+    hint: I prefer quiet stores. | Prefiero las tiendas tranquilas.
+    otherwise: We're somewhere in between. | La nuestra es un término medio.

@@ -1,0 +1,26 @@
+solutions:
+  - { mission: airport.check_in, language: en, turns: [i go to new york, here you are, only a backpack, do you have window seat, what time is boarding] }
+  - { mission: airport.check_in, language: es, turns: [voy para bogota, aqui esta, "no", ventana por favor, cual es la puerta] }
+  - { mission: airport.missed_connection, language: en, turns: [i lost my plane, here it is, i need to get to london, tonight, i am hungry] }
+  - { mission: airport.missed_connection, language: es, turns: [se me fue el avion, tome, hay otro vuelo, el de manana, donde voy a dormir] }
+  - { mission: airport.lost_luggage, language: en, turns: [i cant find my bag, from paris, its a red one, clothes, at a hotel, can you send it to me] }
+  - { mission: airport.lost_luggage, language: es, turns: [no encuentro mi valija, de lima, es negra, ropa, en un hotel, cuanto va a tardar] }
+
+conversations:
+  - name: skips the luggage and seat that were given in advance
+    mission: airport.check_in
+    turns:
+      - { say: "I'm flying to Rome with only a backpack, and I'd like a window seat", goals: [destination, seat] }
+      - { say: here you go, expect: [boarding pass], reject: [suitcase, sit] }
+  - name: answers a question between the offer and the choice of a flight
+    mission: airport.missed_connection
+    turns:
+      - { say: i missed my connection here is my passport, goals: [explain] }
+      - { say: when is the next flight, expect: [tonight at ten], goals: [rebook] }
+      - { say: what about my luggage, expect: [new flight] }
+      - { say: tomorrow please, expect: [London tomorrow at eight] }
+  - name: makes the description agree with the suitcase
+    mission: airport.lost_luggage
+    language: es
+    turns:
+      - { say: mi equipaje no llego es grande y rojo, expect: [maleta grande y roja], goals: [report, describe] }

@@ -1,0 +1,20 @@
+solutions:
+  - { mission: directions.find_the_way, language: en, turns: [how i can go to the train station, straight and then right, can i walk] }
+  - { mission: directions.find_the_way, language: es, turns: [busco una farmacia, derecho y a la izquierda, cuantas cuadras son] }
+  - { mission: directions.train_ticket, language: en, turns: [one way to madrid for tomorrow, window, when is the next train] }
+  - { mission: directions.train_ticket, language: es, turns: [un boleto para valencia, el viernes, solo ida, pasillo, cual es el anden] }
+  - { mission: directions.wrong_bus, language: en, turns: [where am i, the cathedral, what bus goes there, i have to pay again] }
+  - { mission: directions.wrong_bus, language: es, turns: [no se donde estoy, al centro, como puedo llegar, me sirve este boleto] }
+
+conversations:
+  - name: corrects a wrong turn before it completes the goal
+    mission: directions.find_the_way
+    turns:
+      - { say: where is the museum, expect: [left at the bank], goals: [way] }
+      - { say: go straight and turn right, expect: [Almost] }
+      - { say: ok left at the bank, expect: ["Exactly, left at the bank"], goals: [confirm] }
+  - name: keeps the outward day when the return day follows
+    mission: directions.train_ticket
+    turns:
+      - { say: a round trip to seville for tomorrow, expect: [coming back], goals: [ticket, trip] }
+      - { say: on sunday, expect: [your return on Sunday] }

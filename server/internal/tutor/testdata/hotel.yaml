@@ -1,0 +1,32 @@
+solutions:
+  - { mission: hotel.check_in, language: en, turns: [i booked room for two nights, my name is Ana, here you go, where i can have breakfast] }
+  - { mission: hotel.check_in, language: es, turns: [necesito un cuarto, me llamo Ana, doble, hasta el domingo, aqui esta, el desayuno esta incluido] }
+  - { mission: hotel.room_problem, language: en, turns: [the air conditioner no work, "214", give me other room, some soap and a pillow] }
+  - { mission: hotel.room_problem, language: es, turns: [no sirve la regadera, la 305, quiero cambiar de cuarto, una cobija por favor] }
+  - { mission: hotel.check_out, language: en, turns: [we are leaving, room 12, it was lovely, i never drank anything, cash, please order a cab] }
+  - { mission: hotel.check_out, language: es, turns: [quiero hacer el check out, la 12, muy bien, yo no tome nada, con tarjeta, me puede llamar un taxi] }
+
+conversations:
+  - name: skips the details that came with the reservation
+    mission: hotel.check_in
+    turns:
+      - { say: i booked a double room for two nights under garcia, expect: [a double room for 2 nights, passport], goals: [arrive, nights] }
+  - name: answers a question about the last answer
+    mission: hotel.check_in
+    turns:
+      - { say: is there a pool, expect: [roof] }
+      - { say: what time does it open, expect: [nine in the morning] }
+  - name: names the broken fixture
+    mission: hotel.room_problem
+    language: es
+    turns:
+      - { say: no funciona el aire, expect: [del aire acondicionado], goals: [problem] }
+  - name: takes the destination and time from a taxi request
+    mission: hotel.check_out
+    language: es
+    turns:
+      - { say: me puede llamar un taxi al aeropuerto a las once, expect: [al aeropuerto a las 11], goals: [taxi] }
+  - name: plays the hotel for a check-in after a flight
+    custom: checking in at a hotel after a long flight
+    turns:
+      - { say: i have a reservation, goals: [arrive] }

@@ -1,0 +1,26 @@
+solutions:
+  - { mission: shop.new_clothes, language: en, turns: [do you have dresses, medium, red, where is the changing room, its perfect, what is the price] }
+  - { mission: shop.new_clothes, language: es, turns: [busco una chamarra negra, la 42, me la puedo probar, me queda grande, cuanto vale] }
+  - { mission: shop.returns, language: en, turns: [i bought this shoes and they dont fit, i lost it, give me a refund] }
+  - { mission: shop.returns, language: es, turns: [vengo a hacer una devolucion, estan rotos, aqui tiene, quiero otro par] }
+  - { mission: shop.gift, language: en, turns: [for my mom, she likes flowers, 30 dollars, "yes", do you have gift paper] }
+  - { mission: shop.gift, language: es, turns: [para mi novio, le gusta cocinar, cincuenta, si, me lo envuelve] }
+
+conversations:
+  - name: plays the return for the suggested custom scenario
+    custom: I'm returning shoes that don't fit
+    turns:
+      - { say: i want to return these shoes because they are too small, expect: [receipt], goals: [return, reason] }
+  - name: skips the size and color that came with the item
+    mission: shop.new_clothes
+    turns:
+      - { say: i need a blue shirt in size 40, expect: ["a shirt in blue, in size 40"], reject: [What size, What color], goals: [item] }
+  - name: does not ask for a receipt that was lost
+    mission: shop.returns
+    turns:
+      - { say: these shoes are too big but i lost the receipt, expect: [our system], reject: [have the receipt], goals: [return, reason] }
+  - name: suggests a gift for the recipient's interest
+    mission: shop.gift
+    turns:
+      - { say: it is for my dad, goals: [recipient] }
+      - { say: he loves cooking, expect: [a cookbook] }
