@@ -33,7 +33,8 @@ func splitClauses(words []*syntax.Word) []clause {
 
 // beginsNextClause reports whether an optional conjunction, an optional subject and a finite verb begin at w.
 func beginsNextClause(w *syntax.Word) bool {
-	isObject := w.SkipBack(syntax.IsAdverb).Has(tag.Verb) && !w.StartsClause && !w.Has(tag.Conjunction, tag.Finite) && !w.In("clitic")
+	opensClause := w.StartsClause || w.Has(tag.Conjunction, tag.Finite) || w.In("clitic")
+	isObject := !opensClause && w.SkipBack(syntax.IsAdverb).Has(tag.Verb)
 	if isObject || w.In("subordinator") || w.Previous.Has(tag.Preposition, tag.Determiner) || w.Previous.In("article") {
 		return false
 	}
@@ -100,7 +101,8 @@ func startsPhrase(w *syntax.Word) bool {
 	if w.Has(tag.Finite) && isNominal(w.Previous) {
 		return false
 	}
-	return w.StartsClause && !w.Has(tag.Adjective) || w.In("clitic") || w.Has(tag.Determiner, tag.Preposition, tag.Verb) && !w.In("noun_link")
+	isPhraseOpener := w.Has(tag.Determiner, tag.Preposition, tag.Verb) && !w.In("noun_link")
+	return isPhraseOpener || w.In("clitic") || w.StartsClause && !w.Has(tag.Adjective)
 }
 
 func completesPhrase(w *syntax.Word) bool {

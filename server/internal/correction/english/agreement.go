@@ -1,6 +1,8 @@
 package english
 
 import (
+	"cmp"
+
 	"dilo.app/server/internal/correction/syntax"
 	"dilo.app/server/internal/correction/tag"
 )
@@ -26,7 +28,9 @@ func findAgreeingSubject(verb *syntax.Word) *subject {
 	if s := findGerundSubject(verb); s != nil {
 		return s
 	}
-	isPresent := verb.Has(tag.Verb|tag.Present) && !verb.Can(tag.Past) && !verb.In("same_in_past") && !verb.Is("ain't") && !(verb.Is("need") && verb.Next.Is("not"))
+	canBePast := verb.Can(tag.Past) || verb.In("same_in_past")
+	isInvariable := verb.Is("ain't") || verb.Is("need") && verb.Next.Is("not")
+	isPresent := verb.Has(tag.Verb|tag.Present) && !canBePast && !isInvariable
 	if !isPresent && !(verb.In("conjugation") && verb.Has(tag.Finite)) {
 		return nil
 	}
@@ -56,19 +60,26 @@ func findAgreeingSubject(verb *syntax.Word) *subject {
 // findGerundSubject covers "cooking help me".
 func findGerundSubject(verb *syntax.Word) *subject {
 	gerund := verb.SkipBack(func(w *syntax.Word) bool { return w.Is("online") || isMidAdverb(w) })
-	if !gerund.Can(tag.Gerund) || !gerund.Previous.Is("", ".", "think", "because") || !verb.In("thing_verb") || !verb.Next.In("object") {
+	isSubject := gerund.Can(tag.Gerund) && (gerund.StartsSentence() || gerund.Previous.Is("think", "because"))
+	if !isSubject || !verb.In("thing_verb") || !verb.Next.In("object") {
 		return nil
 	}
 	return &subject{first: gerund, head: gerund, tags: tag.Third | tag.Singular}
 }
 
-// findAntecedent covers "people who likes". After a preposition, an earlier noun can be the antecedent.
+// findAntecedent covers "people who likes".
 func findAntecedent(relative *syntax.Word) *subject {
 	noun, verb := relative.Previous, relative.SkipForward(isMidAdverb)
 	first := findPhraseStart(noun)
-	// "That" can open a new sentence: "I like dogs that is why".
-	if first.Previous.Has(tag.Preposition, tag.Conjunction) || getNumber(noun) == 0 || !noun.In("countable") || noun.In("time_noun") ||
-		!relative.Is("who") && verb.In("be", "linking_verb", "do") || verb.Is("makes", "means", "helps", "works") || first.Previous.IsFormOf("ask", "tell", "show") {
+	switch {
+	case getNumber(noun) == 0 || !noun.In("countable") || noun.In("time_noun"):
+		return nil
+	case first.Previous.Has(tag.Preposition, tag.Conjunction): // "a friend of my parents who lives here"
+		return nil
+	case first.Previous.IsFormOf("ask", "tell", "show"): // "ask the boys who wants it"
+		return nil
+	case !relative.Is("who") && verb.In("be", "linking_verb", "do"), verb.Is("makes", "means", "helps", "works"):
+		// "That" can open a new sentence: "I like dogs that is why".
 		return nil
 	}
 	return &subject{first: first, head: noun, tags: tag.Third | getNumber(noun)}
@@ -78,7 +89,8 @@ func findAntecedent(relative *syntax.Word) *subject {
 func findSharedSubject(verb *syntax.Word) *subject {
 	earlier := verb.Previous.SkipBack(func(w *syntax.Word) bool { return !w.Has(tag.Verb, tag.Modal) && !w.CanBeIn("usual_verb") })
 	hasComplement := verb.Next.In("article", "language", "sport") || verb.Next.Is("in", "to")
-	if !verb.In("activity") || !hasComplement || earlier.Get(tag.Tense|tag.Person|tag.Number) != tag.Present|tag.Third|tag.Singular || earlier.In("be") {
+	isThirdSingular := earlier.Get(tag.Tense|tag.Person|tag.Number) == tag.Present|tag.Third|tag.Singular
+	if !verb.In("activity") || !hasComplement || !isThirdSingular || earlier.In("be") {
 		return nil
 	}
 	if s := findSubject(earlier); s != nil && s.isPerson() {
@@ -87,26 +99,31 @@ func findSharedSubject(verb *syntax.Word) *subject {
 	return nil
 }
 
+// findInvertedSubject covers "do she like tea" and "where is my keys".
 func findInvertedSubject(auxiliary *syntax.Word) *subject {
-	last := auxiliary.Next
-	if head := findPhraseHead(last); head != nil {
-		last = head
-	}
+	last := cmp.Or(findPhraseHead(auxiliary.Next), auxiliary.Next)
 	s := findNominal(last)
-	if s == nil || s.first != auxiliary.Next || s.tags&tag.Number == 0 || last.Next.Is("and", "or", "of", ",") || auxiliary.Clitic != "" {
+	if s == nil || s.first != auxiliary.Next || s.tags&tag.Number == 0 || last.Next.Is("and", "or", "of", ",") {
 		return nil
 	}
-	verb := last.SkipForward(isMidAdverb)
-	isAsked := !auxiliary.StartsClause || auxiliary.Previous.In("question_word")
+	followsQuestionWord := !auxiliary.StartsClause || auxiliary.Previous.In("question_word")
+	var isCertain bool
 	switch {
-	case s.head.In("nominative") && !auxiliary.Is("were"):
-		return s
-	case auxiliary.In("do") && verb.Has(tag.Verb) && (s.isPerson() || isAsked) && !auxiliary.Previous.Is("who"):
-		return s
-	case auxiliary.In("be") && (s.head.Is("you") && isAsked || auxiliary.Previous.Is("where", "how", "much") && last.Next.Has(tag.Boundary) && s.tags.Has(tag.Plural)):
-		return s
+	case auxiliary.Clitic != "": // "where's my keys" is common in speech.
+	case s.head.In("nominative"):
+		isCertain = !auxiliary.Is("were")
+	case auxiliary.In("do"):
+		hasMainVerb := last.SkipForward(isMidAdverb).Has(tag.Verb)
+		isCertain = hasMainVerb && (s.isPerson() || followsQuestionWord) && !auxiliary.Previous.Is("who")
+	case auxiliary.In("be") && s.head.Is("you"):
+		isCertain = followsQuestionWord
+	case auxiliary.In("be"):
+		isCertain = auxiliary.Previous.Is("where", "how", "much") && last.Next.Has(tag.Boundary) && s.tags.Has(tag.Plural)
 	}
-	return nil
+	if !isCertain {
+		return nil
+	}
+	return s
 }
 
 // isSubjunctive covers "if it were" and "I suggest that he go".
@@ -117,27 +134,74 @@ func isSubjunctive(verb *syntax.Word, s *subject) bool {
 	return verb.Can(tag.Infinitive) && s.first.FindBefore(4, func(w *syntax.Word) bool { return w.CanBeIn("demand") }) != nil
 }
 
-// isCertainSubject excludes a command ("Tom come here"), an amount ("ten years is long") and a compound noun.
+// isCertainSubject reports whether a noun phrase in front of the verb can be nothing but its subject.
 func isCertainSubject(s *subject, verb *syntax.Word) bool {
-	if s.head.In("time_noun", "partitive") || s.first.Has(tag.Numeral) && !s.first.Is("one") || s.first.Previous.Has(tag.Verb) && !s.first.Previous.IsFormOf("think") {
-		return false
-	}
-	if !s.isThirdSingular() {
-		isPredicateNoun := verb.In("be") && (verb.Next.In("article", "possessive") || verb.Next.Is("what", "one")) && !s.isPerson() && !s.head.In("usually_plural")
-		return !isPredicateNoun && (s.first.In("first_name") || !s.first.Has(tag.Name)) && !s.first.Is("every") && !verb.Next.In("nominative") && s.first.AgreesWith(getNumber(s.head)) && (!verb.Can(tag.Noun) || s.isPerson() || !verb.Next.Has(tag.Boundary))
-	}
+	before := s.first.Previous
 	switch {
+	case s.head.In("time_noun", "partitive"), s.first.Has(tag.Numeral) && !s.first.Is("one"): // "ten years is long"
+		return false
+	case before.Has(tag.Verb) && !before.IsFormOf("think"): // "I heard the baby cry"
+		return false
+	case !s.isThirdSingular():
+		return isCertainPluralSubject(s, verb)
 	case s.head.In("first_name", "everyone"):
-		return verb.In("be", "stative") && !verb.Next.Is("a", "some", "fun", "you", "not") && !(verb.In("be") && s.head.In("first_name")) || skipComplements(verb).Is("every") && verb.Next.Is("to") || verb.Is("don't") && verb.Next.In("stative") && s.head.In("first_name")
+		return !canBeCommand(s, verb)
 	case s.head.Has(tag.Pronoun):
-		return verb.In("linking_verb", "stative", "do") && !verb.In("be") || verb.Is("make", "help", "give", "keep") && verb.Next.In("object")
-	case s.first == s.head && !s.head.In("person") && !s.head.Can(tag.Verb) && s.first.Previous.Has(tag.Boundary, tag.Conjunction, tag.Interjection) && !s.first.Previous.In("relative"):
-		return verb.In("conjugation", "thing_verb") && !verb.In("do") && !verb.Next.In("subject") && verb.Next.Has(tag.Pronoun, tag.Participle, tag.Determiner, tag.Adjective, tag.Adverb)
-	case !s.first.In("possessive") && !s.first.Is("the", "this", "one", "every") || verb.Can(tag.Participle):
+		hasObject := verb.Is("make", "help", "give", "keep") && verb.Next.In("object")
+		return hasObject || verb.In("linking_verb", "stative", "do") && !verb.In("be")
+	case s.first == s.head:
+		return isCertainBareSubject(s.head, verb)
+	case !s.first.In("possessive") && !s.first.Is("the", "this", "one", "every"), verb.Can(tag.Participle):
 		return false
 	}
-	canBeCompound := verb.Next.Has(tag.Boundary) || verb.In("uncountable") && verb.Next.Has(tag.Noun) || verb.Next.Is("not")
-	return verb.In("conjugation") || !canBeCompound && !precedesFiniteVerb(verb) && (s.isPerson() || !verb.Can(tag.Noun, tag.Adjective) || verb.In("thing_verb"))
+	return verb.In("conjugation") || !canBeCompound(s, verb)
+}
+
+func isCertainPluralSubject(s *subject, verb *syntax.Word) bool {
+	isTitle := s.first.Has(tag.Name) && !s.first.In("first_name")
+	hasSingularPredicate := verb.In("be") && (verb.Next.In("article", "possessive") || verb.Next.Is("what", "one"))
+	switch {
+	case isTitle, s.first.Is("every"), verb.Next.In("nominative"), !s.first.AgreesWith(getNumber(s.head)):
+		return false
+	case s.isPerson():
+		return true
+	case hasSingularPredicate: // "chips is my favourite"
+		return s.head.In("usually_plural")
+	}
+	return !verb.Can(tag.Noun) || !verb.Next.Has(tag.Boundary)
+}
+
+// isCertainBareSubject covers "music help me".
+func isCertainBareSubject(noun, verb *syntax.Word) bool {
+	opensClause := noun.Previous.Has(tag.Boundary, tag.Conjunction, tag.Interjection) && !noun.Previous.In("relative")
+	if !opensClause || noun.In("person") || noun.Can(tag.Verb) || verb.In("do") || verb.Next.In("subject") {
+		return false
+	}
+	hasComplement := verb.Next.Has(tag.Pronoun, tag.Participle, tag.Determiner, tag.Adjective, tag.Adverb)
+	return hasComplement && verb.In("conjugation", "thing_verb")
+}
+
+// canBeCommand covers "Tom come here" and "everyone have a seat".
+func canBeCommand(s *subject, verb *syntax.Word) bool {
+	isName := s.head.In("first_name")
+	switch {
+	case verb.Next.Is("to") && skipComplements(verb).Is("every"):
+		return false
+	case verb.Is("don't"):
+		return !isName || !verb.Next.In("stative")
+	case verb.In("be") && isName:
+		return true
+	}
+	return !verb.In("be", "stative") || verb.Next.Is("a", "some", "fun", "you", "not")
+}
+
+// canBeCompound covers "the bus stop" and "the student work area".
+func canBeCompound(s *subject, verb *syntax.Word) bool {
+	next := verb.Next
+	if next.Has(tag.Boundary) || next.Is("not") || verb.In("uncountable") && next.Has(tag.Noun) || precedesFiniteVerb(verb) {
+		return true
+	}
+	return !s.isPerson() && verb.Can(tag.Noun, tag.Adjective) && !verb.In("thing_verb")
 }
 
 // precedesFiniteVerb reports whether the clause has a later verb: "the train stop near here is closed".
@@ -149,20 +213,28 @@ func precedesFiniteVerb(w *syntax.Word) bool {
 
 // checkExistential corrects "there is many people" and "there are a bank".
 func checkExistential(verb *syntax.Word) *syntax.Fix {
-	first := verb.SkipForward(func(w *syntax.Word) bool { return w.In("mid_adverb", "degree") || w.Is("there") })
-	isExistential := verb.Previous.Is("there") && !verb.Previous.Previous.Has(tag.Gerund, tag.Preposition) || verb.Next.Is("there") && verb.StartsClause
-	if !verb.In("be") || !verb.Has(tag.Finite) || verb.Clitic != "" || !isExistential {
+	isStatement := verb.Previous.Is("there") && !verb.Previous.Previous.Has(tag.Gerund, tag.Preposition)
+	isAsked := verb.Next.Is("there") && verb.StartsClause
+	if !verb.In("be") || !verb.Has(tag.Finite) || verb.Clitic != "" || !isStatement && !isAsked {
 		return nil
 	}
+	first := verb.SkipForward(func(w *syntax.Word) bool { return w.In("mid_adverb", "degree") || w.Is("there") })
 	head := findPhraseHead(first)
 	if head != nil && head.Is("lot", "lots") && head.Next.Is("of") {
 		head = findPhraseHead(head.Next.Next)
 	}
-	if head == nil || head.In("time_noun", "partitive") || !head.In("countable", "uncountable") && (head.Has(tag.Singular) || findPhraseStart(head).Next != head) || getNumber(head) == 0 {
+	if head == nil || head.In("time_noun", "partitive") {
 		return nil
 	}
-	isSingular := getNumber(head) == tag.Singular
-	if isSingular && (head.Next.Is("and", "or", ",") || !head.In("uncountable") && findPhraseStart(head) != first || !first.Is("a", "an", "much")) {
+	var isCertain bool
+	switch getNumber(head) {
+	case tag.Plural:
+		isCertain = head.In("countable", "uncountable") || findPhraseStart(head).Next == head
+	case tag.Singular:
+		isOneThing := head.In("uncountable") || head.In("countable") && findPhraseStart(head) == first
+		isCertain = isOneThing && first.Is("a", "an", "much") && !head.Next.Is("and", "or", ",")
+	}
+	if !isCertain {
 		return nil
 	}
 	return verb.Replace(conjugate(verb, &subject{tags: tag.Third | getNumber(head)}))

@@ -9,16 +9,17 @@ import (
 
 // findBarePhrase returns the first word of a singular noun's phrase when it has no article or possessive, or nil.
 func findBarePhrase(noun *syntax.Word) *syntax.Word {
-	isCoordinated := noun.Next.Is("and", "or", ",") && noun.Next.Next.Has(tag.Noun, tag.Name, tag.Adjective)
-	isSingularHead := isHead(noun) && noun.Get(tag.Number) == tag.Singular || noun.Is("internet", "beginning") && !noun.Previous.Has(tag.Verb) && (noun.EndsClause() || noun.Next.Is("of"))
-	if !isSingularHead || noun.Can(tag.Gerund) && noun.Next.In("object") || isCoordinated || noun.Next.Next.Is(noun.Form) || noun.Previous.Has(tag.Name) {
+	isGerund := noun.Can(tag.Gerund) && noun.Next.In("object")
+	if !isSingularHead(noun) || isGerund || isCoordinated(noun) || noun.Previous.Has(tag.Name) {
 		return nil
 	}
 	first := findPhraseStart(noun)
 	if first.Is("what") && first.Next.In("opinion") {
 		first = first.Next
 	}
-	if first.Has(tag.Determiner, tag.Numeral, tag.Name, tag.Comparative) && !first.In("definite_modifier") || first.In("without_article") || first.Previous.Previous.Is(noun.Form) {
+	hasDeterminer := first.Has(tag.Determiner, tag.Numeral, tag.Name, tag.Comparative) && !first.In("definite_modifier")
+	isRepeated := noun.Next.Next.Is(noun.Form) || first.Previous.Previous.Is(noun.Form) // "door to door"
+	if hasDeterminer || isRepeated || first.In("without_article") {
 		return nil
 	}
 	return first
@@ -27,65 +28,108 @@ func findBarePhrase(noun *syntax.Word) *syntax.Word {
 // checkDefiniteArticle corrects "I like main character", "movie was great" and "thanks for suggestion".
 func checkDefiniteArticle(noun *syntax.Word) *syntax.Fix {
 	first := findBarePhrase(noun)
-	if noun.Is("one") && noun.Previous.In("definite_modifier") && !noun.Previous.Is("most") {
+	switch {
+	case noun.Is("one") && noun.Previous.Is("same", "main", "first", "last"):
 		first = noun.Previous
-	} else if first == nil || !noun.In("countable", "definite_noun") || noun.In("time_noun") && !first.Is("same") && !first.Previous.Is("during") {
+	case first == nil || !noun.In("countable", "definite_noun"):
+		return nil
+	case noun.In("time_noun") && !first.Is("same") && !first.Previous.Is("during"): // "last week"
 		return nil
 	}
-	governor := first.Previous
-	isSubject := (governor.Has(tag.Boundary, tag.Interjection) || governor.Is("because", "but", "think")) && !governor.Is(",")
-	isObject := governor.Has(tag.Preposition) || governor.Is("around") || governor.Has(tag.Verb) && !governor.Has(tag.Participle, tag.Gerund)
-	isStrictlyCountable := first == noun && !noun.In("also_mass", "partitive")
-	var isDefinite bool
-	switch {
-	case first.Is("most"):
-		isDefinite = first.Next.Has(tag.Adjective) && (governor.In("be") || governor.Is("of"))
-	case first.In("definite_modifier") || first.Has(tag.Superlative):
-		isDefinite = (isSubject || isObject) && (!noun.In("also_mass") || first.Is("same", "main") || governor.In("be") && first.Has(tag.Superlative)) && !noun.Is("door", "thing", "name", "hand", "person", "trip") && !first.Next.Has(tag.Determiner)
-	case isSubject:
-		isDefinite = isStrictlyCountable && !noun.Is("bill") && !noun.Can(tag.Gerund) && (noun.Next.Is("is", "was") && findComplement(noun.Next).Has(tag.Adjective) || noun.In("definite_noun") && noun.Next.Has(tag.Finite))
-	case noun.In("definite_noun") && first == noun:
-		isDefinite = isObject && !governor.Is("as", "of") && !governor.In("be") || governor.Previous.Is("because", "beginning", "who")
-	case governor.In("be"):
-		isDefinite = isStrictlyCountable && governor.Previous.Is("where", "what", "how") && (noun.Next.Is("of", "about") || governor.Previous.Is("where"))
-	case governor.Is("to"):
-		isDefinite = isStrictlyCountable && governor.SkipBack(syntax.IsAdverb).IsFormOf("go") && noun.In("place") && (!noun.Can(tag.Verb) || noun.EndsClause())
-	case governor.Is("in", "at", "on", "for"):
-		isDefinite = isStrictlyCountable && !noun.In("bare_after_preposition", "person") && (noun.In("place") || governor.Previous.Is("thanks", "you")) || governor.Is("at") && noun.Is("office")
-	}
-	if !isDefinite {
+	if !hasDefiniteModifier(first, noun) && (first != noun || !isDefiniteInContext(noun)) {
 		return nil
 	}
 	return first.InsertBefore("the")
 }
 
+func isSubjectPosition(first *syntax.Word) bool {
+	before := first.Previous
+	return before.Is("because", "but", "think") || before.Has(tag.Boundary, tag.Interjection) && !before.Is(",")
+}
+
+func isObjectPosition(first *syntax.Word) bool {
+	before := first.Previous
+	return before.Has(tag.Preposition) || before.Has(tag.Verb) && !before.Has(tag.Participle, tag.Gerund)
+}
+
+// hasDefiniteModifier covers "same", "main", "first", "last" and superlatives.
+func hasDefiniteModifier(first, noun *syntax.Word) bool {
+	switch {
+	case first.Is("most"):
+		return first.Next.Has(tag.Adjective) && (first.Previous.In("be") || first.Previous.Is("of"))
+	case !first.In("definite_modifier") && !first.Has(tag.Superlative), first.Next.Has(tag.Determiner):
+		return false
+	case noun.Is("thing", "name", "person", "trip"): // "first thing tomorrow"
+		return false
+	case noun.In("also_mass") && !first.Is("same", "main"): // "first class"
+		return first.Previous.In("be") && first.Has(tag.Superlative)
+	}
+	return isSubjectPosition(first) || isObjectPosition(first)
+}
+
+// isDefiniteInContext takes a noun without modifiers.
+func isDefiniteInContext(noun *syntax.Word) bool {
+	governor, next := noun.Previous, noun.Next
+	switch {
+	case noun.In("definite_noun") && isSubjectPosition(noun):
+		return next.Has(tag.Finite)
+	case noun.In("definite_noun"):
+		isObject := isObjectPosition(noun) && !governor.Is("as", "of") && !governor.In("be")
+		return isObject || governor.Previous.Is("because", "beginning", "who")
+	case noun.In("also_mass", "partitive"):
+		return governor.Is("at") && noun.Is("office")
+	case isSubjectPosition(noun):
+		canBeNameOrVerb := noun.Is("bill") || noun.Can(tag.Gerund)
+		return !canBeNameOrVerb && next.Is("is", "was") && findComplement(next).Has(tag.Adjective)
+	case governor.In("be"):
+		return governor.Previous.Is("where") || governor.Previous.Is("what", "how") && next.Is("of", "about")
+	case governor.Is("to"):
+		isDestination := governor.SkipBack(syntax.IsAdverb).IsFormOf("go") && noun.In("place")
+		return isDestination && (!noun.Can(tag.Verb) || noun.EndsClause())
+	case governor.Is("in", "at", "on", "for") && !noun.In("bare_after_preposition", "person"):
+		return noun.In("place") || governor.Previous.Is("thanks", "you")
+	}
+	return false
+}
+
 // checkIndefiniteArticle corrects "I have question" and "it was great movie".
 func checkIndefiniteArticle(noun *syntax.Word) *syntax.Fix {
 	first := findBarePhrase(noun)
-	isDescribed := noun.Previous.In("opinion") && !noun.Previous.Has(tag.Superlative)
-	isCountable := noun.In("countable") && !noun.In("also_mass") || isDescribed && noun.In("described_countable")
-	if first == nil || !isCountable || first.In("definite_modifier") || first.Has(tag.Superlative) || noun.Previous.In("time_determiner") {
+	if first == nil || first.In("definite_modifier") || first.Has(tag.Superlative) || noun.Previous.In("time_determiner") {
 		return nil
 	}
-	var isIndefinite bool
-	switch governor := first.SkipBack(isMidAdverb); {
-	case governor.In("be"):
-		isIndefinite = !governor.Is("are", "were") && !isInverted(governor) && (first != noun || noun.In("job") || governor.Previous.Is("there", "it", "this"))
-	case governor.Is("like"):
-		isIndefinite = findAuxiliary(governor).Is("would") || governor.Previous.In("linking_verb")
-	case governor.Has(tag.Verb):
-		isIndefinite = governor.In("takes_article") && (!governor.Has(tag.Participle) || findAuxiliary(governor).In("have")) && !noun.Is("way") && !governor.Previous.Has(tag.Determiner)
-	case governor.Is("as"):
-		isIndefinite = governor.Previous.IsFormOf("work") && noun.In("job")
-	case governor.Is("in") && governor.Previous.IsFormOf("live", "work", "stay"):
-		isIndefinite = noun.In("place")
-	default:
-		isIndefinite = isDescribed && !noun.Is("time", "company") && (governor.Is("in", "at", "with", "for", "on", "such") || governor.Is("what") && noun.Next.Has(tag.Boundary))
-	}
-	if !isIndefinite {
+	isCountable := noun.In("countable") && !noun.In("also_mass") || hasOpinion(noun) && noun.In("described_countable")
+	if !isCountable || !isIndefiniteInContext(first, noun) {
 		return nil
 	}
 	return first.InsertBefore(chooseArticle(first))
+}
+
+func hasOpinion(noun *syntax.Word) bool {
+	return noun.Previous.In("opinion") && !noun.Previous.Has(tag.Superlative)
+}
+
+// isIndefiniteInContext excludes the many phrases with a bare noun, such as "by car" and "what kind of book".
+func isIndefiniteInContext(first, noun *syntax.Word) bool {
+	governor := first.SkipBack(isMidAdverb)
+	switch {
+	case governor.Is("are", "were") || governor.In("be") && isInverted(governor):
+		return false
+	case governor.In("be"):
+		return first != noun || noun.In("job") || governor.Previous.Is("there", "it", "this")
+	case governor.Is("like"):
+		return findAuxiliary(governor).Is("would") || governor.Previous.In("linking_verb")
+	case governor.Has(tag.Verb):
+		isModifier := governor.Previous.Has(tag.Determiner) || governor.Has(tag.Participle) && !findAuxiliary(governor).In("have")
+		return governor.In("takes_article") && !isModifier && !noun.Is("way")
+	case governor.Is("as"):
+		return governor.Previous.IsFormOf("work") && noun.In("job")
+	case governor.Is("in") && governor.Previous.IsFormOf("live", "work", "stay"):
+		return noun.In("place")
+	case !hasOpinion(noun) || noun.Is("time", "company"): // "in good time"
+		return false
+	}
+	return governor.Is("in", "at", "with", "for", "on", "such") || governor.Is("what") && noun.Next.Has(tag.Boundary)
 }
 
 // checkExtraArticle corrects "an advice", "a new shoes" and "it is a very good".
@@ -93,19 +137,20 @@ func checkExtraArticle(article *syntax.Word) *syntax.Fix {
 	if !article.Is("a", "an") {
 		return nil
 	}
-	if adjective := article.SkipForward(syntax.IsDegree); article.Previous.In("be") && adjective.In("opinion", "state") && adjective.Next.Is("", ".", "!", "because") && (!adjective.Can(tag.Noun) || article.Next != adjective) {
+	adjective := article.SkipForward(syntax.IsDegree)
+	isAdjective := adjective.In("opinion", "state") && (!adjective.Can(tag.Noun) || article.Next != adjective)
+	if article.Previous.In("be") && isAdjective && (adjective.EndsSentence() || adjective.Next.Is("because")) {
 		return syntax.ReplaceRange(article, article.Next, article.Next.Form)
 	}
-	noun := findPhraseHead(article)
-	if noun == nil || !isHead(noun) || noun.Next.Is("and", "or", ",") && !noun.Next.Next.In("subject") || noun.Next.Has(tag.Verb) && noun.Next.Can(tag.Noun) {
+	noun := article.SkipForward(func(w *syntax.Word) bool { return w.Has(tag.Adjective) || w.In("degree", "genre") })
+	if !isHead(noun) || isCoordinated(noun) || noun.Next.Has(tag.Verb) && noun.Next.Can(tag.Noun) {
 		return nil
 	}
-	// A second noun can be a verb or another object: "give a child books".
-	isSimple := noun.SkipBack(func(w *syntax.Word) bool { return w.Has(tag.Adjective) || w.In("degree", "genre") }) == article
+	isPlural := getNumber(noun) == tag.Plural && noun.In("countable", "plural_only") && !noun.Is("people", "ways")
 	switch {
 	case noun.In("strictly_uncountable") && article.Next == noun && article.Previous.Has(tag.Verb, tag.Pronoun):
 		return article.Replace("some")
-	case isSimple && (noun.In("strictly_uncountable") || getNumber(noun) == tag.Plural && noun.In("countable", "plural_only") && !noun.Is("people", "ways")):
+	case noun.In("strictly_uncountable") || isPlural:
 		return syntax.ReplaceRange(article, noun, syntax.JoinRange(article.Next, noun))
 	}
 	return nil
@@ -113,7 +158,8 @@ func checkExtraArticle(article *syntax.Word) *syntax.Fix {
 
 var (
 	vowelSoundPattern     = regexp.MustCompile(`^([aio][a-z]|e[a-tv-z]|u[mpgl]|un[^ia]|urg|hour|honest|honou?r)`)
-	consonantSoundPattern = regexp.MustCompile(`^([b-df-gj-np-tv-wyz][a-z]*[aeiouy][a-z]*$|h(a|i|u|ot|ous|os|or|ol|om|ea)|uni[vfqto]|us[eu]|eu|onc?e)`)
+	consonantSoundPattern = regexp.MustCompile(
+		`^([b-df-gj-np-tv-wyz][a-z]*[aeiouy][a-z]*$|h(a|i|u|ot|ous|os|or|ol|om|ea)|uni[vfqto]|us[eu]|eu|onc?e)`)
 )
 
 func chooseArticle(next *syntax.Word) string {
@@ -126,7 +172,8 @@ func chooseArticle(next *syntax.Word) string {
 // checkArticleSound corrects "a apple" and "an university".
 func checkArticleSound(article *syntax.Word) *syntax.Fix {
 	next := article.Next
-	if !article.Is("a", "an") || !article.Has(tag.Determiner) || !next.Has(tag.Noun, tag.Adjective) || article.Previous.Is("vitamin", "plan") {
+	isLetter := !article.Has(tag.Determiner) || article.Previous.Is("vitamin", "plan")
+	if !article.Is("a", "an") || isLetter || !next.Has(tag.Noun, tag.Adjective) {
 		return nil
 	}
 	if article.Is("an") && (!consonantSoundPattern.MatchString(next.Form) || next.Is("historic", "historical")) {

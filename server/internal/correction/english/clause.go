@@ -1,11 +1,15 @@
 package english
 
 import (
+	"cmp"
 	"strings"
 
 	"dilo.app/server/internal/correction/syntax"
 	"dilo.app/server/internal/correction/tag"
 )
+
+// maxClauseLength limits a search for an earlier word, in text without punctuation.
+const maxClauseLength = 12
 
 func findComplement(verb *syntax.Word) *syntax.Word {
 	return verb.SkipForward(func(w *syntax.Word) bool { return w.In("degree", "mid_adverb") })
@@ -13,77 +17,112 @@ func findComplement(verb *syntax.Word) *syntax.Word {
 
 // checkMissingIt corrects "is a very good movie" and "I think was fun".
 func checkMissingIt(verb *syntax.Word) *syntax.Fix {
-	isCopula := verb.Is("is", "was", "isn't", "wasn't")
-	isImpersonal := verb.Is("depends") && !verb.Next.Is("on") && verb.Next.Has(tag.Preposition) || verb.Is("depends") && verb.Previous.Is("think") ||
-		verb.Is("has") && findComplement(verb).Is("been", "changed") || verb.Is("will", "would", "can") && verb.Next.Is("be") && findComplement(verb.Next).In("opinion")
-	if !isCopula && !isImpersonal || !lacksSubject(verb) || isQuestion(verb) || isCopula && !hasPredicate(verb) {
+	if !isImpersonal(verb) || !lacksSubject(verb) || isQuestion(verb) {
 		return nil
 	}
 	return verb.InsertBefore("it")
 }
 
+func isImpersonal(verb *syntax.Word) bool {
+	switch verb.Form {
+	case "is", "was", "isn't", "wasn't":
+		return hasPredicate(verb)
+	case "has":
+		return findComplement(verb).Is("been", "changed")
+	case "will", "would", "can":
+		return verb.Next.Is("be") && findComplement(verb.Next).In("opinion")
+	case "depends": // "Depends on the day" is common in speech.
+		return verb.Previous.Is("think") || verb.Next.Is("of", "from")
+	}
+	return false
+}
+
 // hasPredicate excludes a question, in which the subject follows: "is cold water okay".
 func hasPredicate(copula *syntax.Word) bool {
 	complement := findComplement(copula)
-	switch head := findPhraseHead(complement); {
+	next := complement.Next
+	switch {
 	case complement.In("subject", "language") || complement.Is("there", "that", "this"):
 		return false
-	case copula.Previous.Is("because", "think") || complement.Is("because", "about", "like") || copula.Next.Is("not"):
+	case copula.Previous.Is("because", "think"), copula.Next.Is("not"), complement.Is("because", "about", "like"):
 		return true
-	case complement.In("article", "possessive"):
-		return head != nil && head.EndsClause() && (head.Previous.In("opinion") || head.Is("favorite") || head.Previous.Is("favorite") && complement.Is("my")) ||
-			complement.Next.Is("bit", "little") && complement.Next.Next.In("opinion") || complement.Next.Is("best", "same") && complement.Next.EndsClause()
-	case complement.Can(tag.Gerund) && !complement.In("opinion"):
-		return complement.Is("raining", "snowing") || complement.Has(tag.Adjective) && complement.EndsClause()
+	case next.Is("o'clock"), next.Is("bit", "little") && next.Next.In("opinion"), next.Is("best", "same") && next.EndsClause():
+		return true
+	case complement.Is("my"):
+		return next.Is("favorite") && cmp.Or(findPhraseHead(complement), next).EndsClause()
+	case complement.In("article"):
+		head := findPhraseHead(complement)
+		return head != nil && head.Previous.In("opinion") && head.EndsClause()
 	}
-	return (complement.Has(tag.Adjective) || complement.Is("fun", "ok", "okay")) && complement.EndsPhrase() && !complement.Next.Is("or") || complement.Next.Is("o'clock") || complement.Is("one") && complement.Next.Is("of") && !copula.Previous.Is("")
+	isAdjective := complement.Has(tag.Adjective) || complement.Is("fun", "ok", "okay", "raining", "snowing")
+	canBeSubject := complement.Can(tag.Gerund) && complement.Next.Has(tag.Preposition) && !complement.In("opinion")
+	return isAdjective && !canBeSubject && complement.EndsPhrase() && !next.Is("or")
 }
 
 func lacksSubject(verb *syntax.Word) bool {
 	opener := verb.Previous
+	before := opener.Previous
 	switch {
 	case opener.Is(","):
-		return opener.Previous.Has(tag.Interjection) && opener.Previous.StartsClause
-	case opener.Is("so", "and", "here", "also", "no") && opener.Previous.Has(tag.Boundary, tag.Interjection) && !opener.Previous.Is(","):
-		return !opener.Is("here") || findComplement(verb).Has(tag.Adjective)
-	case opener.Is("me") && opener.Previous.Is("for"), opener.In("region") && opener.Previous.Is("in"):
-		return opener.Previous.StartsClause
+		return before.Has(tag.Interjection) && before.StartsClause
+	case opener.Has(tag.Boundary):
+		return verb.StartsSentence()
+	case opener.Is("here", "now"): // "Here is a good idea" has its subject.
+		return opener.StartsClause && findComplement(verb).Has(tag.Adjective)
+	case opener.Is("so", "and", "also", "no"):
+		return opener.StartsSentence() || before.Has(tag.Interjection)
+	case opener.Is("me") && before.Is("for"), opener.In("region") && before.Is("in"):
+		return before.StartsClause
 	case opener.Is("but"):
 		// The subject can be shared: "he is tall but is thin".
-		earlier := opener.FindBefore(12, func(w *syntax.Word) bool { return w.StartsClause })
-		return opener.Previous.Is("", ".") || earlier != nil && verb.Has(tag.Present) && (earlier.Is("i", "we") || earlier.Has(tag.Interjection))
+		earlier := opener.FindBefore(maxClauseLength, func(w *syntax.Word) bool { return w.StartsClause })
+		hasOtherSubject := earlier != nil && (earlier.Is("i", "we") || earlier.Has(tag.Interjection))
+		return opener.StartsSentence() || hasOtherSubject && verb.Has(tag.Present)
 	}
-	return verb.StartsClause && !opener.In("question_word") && !opener.Is("and", "that", "so", "also", "then", "today", "tomorrow", "yesterday", "thinking") && !opener.IsFormOf("say", "mean") && !(opener.Is("now") && !findComplement(verb).Has(tag.Adjective)) && !strings.ContainsAny(opener.Form, `"”')’`)
+	canEndSubject := opener.Is("that", "then", "today", "tomorrow", "yesterday", "thinking") || opener.IsFormOf("say", "mean")
+	return verb.StartsClause && !canEndSubject && !opener.In("question_word")
 }
 
 // checkMissingBe corrects "she very tired", "they working", "it will difficult" and "what your name".
 func checkMissingBe(complement *syntax.Word) *syntax.Fix {
-	isAdjective := complement.EndsPhrase() && !complement.Next.In("possessive") && !complement.Next.Is("like") && (complement.In("state", "opinion") || complement.Can(tag.Adjective) && !complement.Can(tag.Verb, tag.Adverb, tag.Noun, tag.Determiner, tag.Pronoun))
 	first := complement.SkipBack(func(w *syntax.Word) bool { return w.In("degree") || w.Is("not") }).Next
 	before := first.SkipBack(isMidAdverb)
-	switch {
-	case strings.HasSuffix(complement.Form, "ed") && first == complement && !complement.Is("tired", "interested") || complement.Is("being"):
-		return nil
-	case isAdjective && before.Has(tag.Modal) && hasSubject(before) && !complement.Can(tag.Infinitive) && !complement.Has(tag.Interjection) && !complement.Is("sure", "right", "best", "better", "sorry"):
-		return first.InsertBefore("be")
-	case complement.In("possessive") && before.Is("what") && before.Previous.Has(tag.Boundary):
+	if before.Is("what") && before.StartsSentence() && complement.In("possessive") {
 		if head := findPhraseHead(complement); head != nil && head.Next.Is("", "?") && head.Has(tag.Singular) {
 			return before.InsertAfter("is")
 		}
 	}
-	if !isAdjective && !complement.Has(tag.Gerund) && !complement.Is("from", "a", "an") {
+	if before.Has(tag.Modal) && hasSubject(before) && isPredicateAdjective(complement) {
+		if complement.Can(tag.Infinitive, tag.Interjection) || complement.Is("sure", "right", "best", "better", "sorry") {
+			return nil
+		}
+		return first.InsertBefore("be")
+	}
+	isGerund := complement.Has(tag.Gerund) && !complement.Is("being")
+	if !isPredicateAdjective(complement) && !isGerund && !complement.Is("from", "a", "an") {
 		return nil
 	}
-	if s := findSubjectWithoutVerb(first, complement); s != nil && !isQuestion(complement) && !precedesFiniteVerb(complement) {
-		if before.Is("that") {
-			return before.InsertAfter("'s")
-		}
-		return before.InsertAfter(s.selectForm("am", "is", "are"))
+	s := findSubjectWithoutVerb(first, complement)
+	switch {
+	case s == nil || isQuestion(complement) || precedesFiniteVerb(complement):
+		return nil
+	case before.Is("that"):
+		return before.InsertAfter("'s")
 	}
-	return nil
+	return before.InsertAfter(s.selectForm("am", "is", "are"))
 }
 
-// findSubjectWithoutVerb excludes the words that can form one phrase with the complement: "that big", "my friend from Peru".
+// isPredicateAdjective excludes a word that can be the verb itself: "he married", "I tidy my room".
+func isPredicateAdjective(w *syntax.Word) bool {
+	canBePast := strings.HasSuffix(w.Form, "ed") && !w.Previous.In("degree", "negation") && !w.Is("tired", "interested")
+	if canBePast || !w.EndsPhrase() || w.Next.In("possessive") || w.Next.Is("like") {
+		return false
+	}
+	isOnlyAdjective := w.Can(tag.Adjective) && !w.Can(tag.Verb, tag.Adverb, tag.Noun, tag.Determiner, tag.Pronoun)
+	return isOnlyAdjective || w.In("state", "opinion")
+}
+
+// findSubjectWithoutVerb excludes words that form one phrase with the complement: "that big", "my friend from Peru".
 func findSubjectWithoutVerb(first, complement *syntax.Word) *subject {
 	last := first.SkipBack(isMidAdverb)
 	s := findSubject(first)
@@ -93,17 +132,27 @@ func findSubjectWithoutVerb(first, complement *syntax.Word) *subject {
 	if s == nil || s.tags&tag.Number == 0 || s.first.Previous.Is("and", "than", "as") || s.first.Previous.Has(tag.Determiner) {
 		return nil
 	}
-	if s.head.In("nominative") && !s.first.Previous.Is(",") {
-		return s
-	}
-	isEvaluation := complement.Is("a", "an") && complement.SkipForward(syntax.IsDegree).In("opinion") || first.Is("very", "really") && complement.Has(tag.Adjective)
-	isShortRemark := s.head.Is("it") && !complement.Is("from") || s.head.Is("you") && complement.Is("right", "welcome") && complement.Next.Has(tag.Boundary) ||
-		s.head.Is("that") && complement.Is("great", "awesome", "cool", "nice", "amazing", "interesting", "true") && complement.EndsClause()
-	if s.first.SkipBack(func(w *syntax.Word) bool { return w.Has(tag.Interjection) || w.Is("but", "because") }).Is("", ".", "!") && (isEvaluation || isShortRemark) &&
-		(s.first.In("possessive") || s.first.Is("the", "this") || !s.head.Has(tag.Noun)) {
+	isDefinite := !s.head.Has(tag.Noun) || s.first.In("possessive") || s.first.Is("the", "this")
+	isRemark := isDefinite && s.first.SkipBack(isFiller).Next.StartsSentence() && isEvaluation(s, first, complement)
+	if isRemark || s.head.In("nominative") && !s.first.Previous.Is(",") {
 		return s
 	}
 	return nil
+}
+
+func isEvaluation(s *subject, first, complement *syntax.Word) bool {
+	switch {
+	case s.head.Is("it"):
+		return !complement.Is("from")
+	case complement.Is("a", "an"):
+		return complement.SkipForward(syntax.IsDegree).In("opinion")
+	case first.Is("very", "really"):
+		return complement.Has(tag.Adjective)
+	case s.head.Is("you"):
+		return complement.Is("right", "welcome") && complement.Next.Has(tag.Boundary)
+	}
+	isPraise := complement.Is("great", "awesome", "cool", "nice", "amazing", "interesting", "true")
+	return s.head.Is("that") && isPraise && complement.EndsClause()
 }
 
 // checkMissingHave corrects "I never seen it".
@@ -120,34 +169,48 @@ func checkMissingHave(verb *syntax.Word) *syntax.Fix {
 
 // checkMissingObject corrects "yes, I like" and "I watched yesterday".
 func checkMissingObject(verb *syntax.Word) *syntax.Fix {
-	if !verb.Has(tag.Verb) || verb.Has(tag.Gerund) || isInRelativeClause(verb) {
+	if !verb.Has(tag.Verb) || verb.Has(tag.Gerund) || !lacksObject(verb) || isInRelativeClause(verb) {
 		return nil
 	}
-	end := verb.SkipForward(func(w *syntax.Word) bool {
-		return w.Is("too", "yet", "very", "so", "much", "lot") || w.Is("a") && w.Next.Is("lot")
+	pronoun := verb.SkipBack(func(w *syntax.Word) bool {
+		return w.In("mid_adverb", "do", "have") || w.Is("will", "should", "might")
 	})
-	endsClause := end.Is("", ".", "!", "?", "because", "but")
-	lacksObject := verb.In("needs_object") && endsClause || verb.IsFormOf("miss") && endsClause && end.Previous.Is("much") ||
-		verb.Is("seen", "watched") && endsClause && !end.Previous.Is("much", "lot") && verb.Previous.In("mid_adverb", "have") && !verb.Previous.Is("just", "only") ||
-		(verb.IsFormOf("watch") || verb.Is("saw")) && verb.Next.In("later_time") && (verb.Next.EndsClause() || verb.Next.Next.In("time_noun"))
-	pronoun := verb.SkipBack(func(w *syntax.Word) bool { return w.In("mid_adverb", "do", "have") || w.Is("will", "should", "might") })
-	if !lacksObject || !pronoun.In("subject") || !pronoun.StartsClause && !(pronoun.Previous.In("do") && pronoun.Previous.Previous.Has(tag.Boundary)) {
-		return nil
-	}
+	isAsked := pronoun.Previous.In("do") && pronoun.Previous.StartsSentence()
 	// The object can stand far ahead: "which film do you think I like".
-	holdsObject := func(w *syntax.Word) bool {
-		return w.In("relative") && !w.Previous.In("reporting_verb") || w.Is("most") || w.Has(tag.Noun) && w.Next.In("subject")
-	}
-	if pronoun.FindBefore(6, holdsObject) != nil {
+	earlierObject := pronoun.FindBefore(6, func(w *syntax.Word) bool {
+		isRelative := w.In("relative") && !w.Previous.In("reporting_verb")
+		return isRelative || w.Is("most") || w.Has(tag.Noun) && w.Next.In("subject")
+	})
+	if !pronoun.In("subject") || !pronoun.StartsClause && !isAsked || earlierObject != nil {
 		return nil
 	}
 	return verb.InsertAfter("it")
 }
 
+func lacksObject(verb *syntax.Word) bool {
+	if (verb.IsFormOf("watch") || verb.Is("saw")) && verb.Next.In("later_time") {
+		return verb.Next.EndsClause() || verb.Next.Next.In("time_noun")
+	}
+	last := verb.SkipForward(func(w *syntax.Word) bool {
+		return w.Is("too", "yet", "very", "so", "much", "lot") || w.Is("a") && w.Next.Is("lot")
+	}).Previous
+	switch {
+	case !last.EndsSentence() && !last.Next.Is("because", "but"):
+		return false
+	case verb.IsFormOf("miss"):
+		return last.Is("much")
+	case verb.Is("seen", "watched"): // "I have seen a lot" and "I just watched" are complete.
+		return !last.Is("much", "lot") && verb.Previous.In("mid_adverb", "have") && !verb.Previous.Is("just", "only")
+	}
+	return verb.In("needs_object")
+}
+
 // checkNegation corrects "she no like" and "I not went".
 func checkNegation(negation *syntax.Word) *syntax.Fix {
 	verb := negation.Next
-	if !negation.Is("no", "not") || !verb.Can(tag.Verb|tag.Finite) || verb.In("be") || !verb.CanBeIn("usual_verb") && verb.Can(tag.Noun, tag.Adjective) {
+	isMainVerb := verb.Can(tag.Verb|tag.Finite) && !verb.In("be")
+	canBeNominal := verb.Can(tag.Noun, tag.Adjective) && !verb.CanBeIn("usual_verb")
+	if !negation.Is("no", "not") || !isMainVerb || canBeNominal {
 		return nil
 	}
 	s := findSubject(negation)

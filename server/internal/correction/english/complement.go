@@ -7,12 +7,27 @@ import (
 	"dilo.app/server/internal/correction/tag"
 )
 
-// isComplementVerb reports whether a base form depends on the verb before it, rather than starting a command or a question.
+// isComplementVerb reports whether a base form depends on the word before it, and starts no command or question.
 func isComplementVerb(verb *syntax.Word) bool {
-	startsQuestion := verb.In("do", "have") && (verb.Next.In("subject") && !verb.Next.Is("it") || !verb.Previous.Has(tag.Verb) && !verb.Next.Has(tag.Boundary))
-	return (isCertainVerb(verb) || verb.Is("work", "travel", "live", "study") && verb.Previous.IsFormOf("want", "decide", "able", "prefer") && (verb.EndsPhrase() || verb.Is("study"))) &&
-		!startsQuestion && !verb.Is("thank", "let", "please", verb.Previous.Form) && !(verb.Is("watch") && verb.Previous.IsFormOf("keep")) && !(verb.Is("see") && verb.Next.Is("you") && !verb.Previous.In("takes_to")) &&
-		verb.Previous.FindBefore(3, func(w *syntax.Word) bool { return w.Is("if", "whatever", "anything", "all", "as") }) == nil
+	governor, next := verb.Previous, verb.Next
+	switch {
+	case verb.Is("thank", "let", "please", governor.Form), verb.Is("watch") && governor.IsFormOf("keep"):
+		return false
+	case verb.Is("see") && next.Is("you") && !governor.In("takes_to"):
+		return false
+	case startsQuestion(verb), verb.In("do", "have") && !governor.Has(tag.Verb) && !next.Has(tag.Boundary):
+		return false
+	case governor.FindBefore(3, func(w *syntax.Word) bool { return w.Is("if", "whatever", "anything", "all", "as") }) != nil:
+		// The first verb is complete in "if you want take mine".
+		return false
+	case verb.Is("work", "travel", "live", "study") && governor.IsFormOf("want", "decide", "able", "prefer"):
+		return isCertainVerb(verb) || verb.EndsPhrase() || verb.Is("study")
+	}
+	return isCertainVerb(verb)
+}
+
+func isActivityVerb(w *syntax.Word) bool {
+	return w.In("plain_verb") && w.CanBeIn("activity") && !w.Is("do")
 }
 
 // takesInfinitive reports whether a verb after governor needs "to" and its base form.
@@ -29,32 +44,46 @@ func takesInfinitive(governor *syntax.Word) bool {
 	case governor.Is("have", "has"):
 		return hasSubject(governor) && !isInverted(governor)
 	}
-	return governor.Has(tag.Verb) && (governor.In("takes_to") || governor.IsFormOf("like", "love") && findAuxiliary(governor).Is("would"))
+	isWish := governor.IsFormOf("like", "love") && findAuxiliary(governor).Is("would")
+	return governor.Has(tag.Verb) && (isWish || governor.In("takes_to"))
 }
 
 // checkMissingTo corrects "I want go" and "it is hard stay at home".
 func checkMissingTo(verb *syntax.Word) *syntax.Fix {
 	governor := verb.Previous
 	// After "have", other verbs are likelier to lack their participle ending.
-	if !isComplementVerb(verb) || !takesInfinitive(governor) || governor.In("have") && !verb.Is("go", "get", "leave", "make", "stay", "wear", "wait", "pay") {
+	canBePerfect := governor.In("have") && !verb.Is("go", "get", "leave", "make", "stay", "wear", "wait", "pay")
+	if !isComplementVerb(verb) || !takesInfinitive(governor) || canBePerfect {
 		return nil
 	}
 	return verb.InsertBefore("to")
 }
 
-// checkGerundComplement corrects "I like play" and "I enjoy to read".
+// checkGerundComplement corrects "I like play", "I enjoy to read" and "I spend time watch TV".
 func checkGerundComplement(verb *syntax.Word) *syntax.Fix {
-	governor := verb.Previous
-	if governor.Has(tag.Verb) && governor.In("takes_gerund", "liking") && !governor.StartsClause && verb.CanBeIn("usual_verb") && !verb.Is("rain") && isComplementVerb(verb) {
-		return verb.Replace(verb.Inflect(tag.Verb | tag.Gerund))
+	first, governor := verb, verb.Previous
+	var needsGerund bool
+	switch {
+	case governor.Is("to"):
+		first, governor = governor, governor.Previous
+		rejectsTo := governor.Has(tag.Verb) && governor.IsFormOf("enjoy", "avoid", "mind")
+		needsGerund = rejectsTo && verb.Has(tag.Infinitive) && !verb.Is("be")
+	case governor.Is("time"):
+		isSpent := governor.FindBefore(5, func(w *syntax.Word) bool { return w.IsFormOf("spend") }) != nil
+		needsGerund = isSpent && isActivityVerb(verb)
+	case governor.Has(tag.Verb) && governor.In("takes_gerund", "liking") && !governor.StartsClause:
+		needsGerund = verb.CanBeIn("usual_verb") && !verb.Is("rain") && isComplementVerb(verb)
 	}
-	if spend := governor.FindBefore(5, func(w *syntax.Word) bool { return w.IsFormOf("spend") }); spend != nil && governor.Is("time") && verb.In("plain_verb") && verb.CanBeIn("activity") && !verb.Is("do") {
-		return verb.Replace(verb.Inflect(tag.Verb | tag.Gerund))
+	if !needsGerund {
+		return nil
 	}
-	if governor.Is("to") && verb.Has(tag.Infinitive) && !verb.Is("be") && governor.Previous.Has(tag.Verb) && governor.Previous.IsFormOf("enjoy", "avoid", "mind") {
-		return syntax.ReplaceRange(governor, verb, verb.Inflect(tag.Gerund))
-	}
-	return nil
+	return syntax.ReplaceRange(first, verb, verb.Inflect(tag.Verb|tag.Gerund))
+}
+
+// isAccustomed tells "I am used to" from "I used to" and "it is used to".
+func isAccustomed(w *syntax.Word) bool {
+	s := findBeSubject(w)
+	return w.Is("used") && (findAuxiliary(w).IsFormOf("get") || s != nil && s.isPerson())
 }
 
 // checkGerundAfterPreposition corrects "good at cook" and "look forward to see you".
@@ -64,7 +93,7 @@ func checkGerundAfterPreposition(verb *syntax.Word) *syntax.Fix {
 		link.Is("before", "after") && verb.CanBeIn("activity") && !verb.Is("do") ||
 		governor.In("gerund_preposition") && link.Is(governor.Lookup("gerund_preposition")) ||
 		link.Is("for") && governor.Is("you") && governor.Previous.Is("thank") ||
-		link.Is("to") && governor.Is("used") && (findAuxiliary(governor).IsFormOf("get") || findBeSubject(governor) != nil && findBeSubject(governor).isPerson())
+		link.Is("to") && isAccustomed(governor)
 	if !needsGerund || !isCertainVerb(verb) && !(verb.Can(tag.Infinitive) && verb.Next.Is("me", "us")) {
 		return nil
 	}
@@ -93,11 +122,13 @@ func checkWantThat(that *syntax.Word) *syntax.Fix {
 
 // checkVerbAsSubject corrects "watch movies is fun".
 func checkVerbAsSubject(verb *syntax.Word) *syntax.Fix {
-	if !verb.StartsClause || verb.Previous.Is("and", "that", ",") || verb.Previous.In("question_word") || !verb.In("plain_verb") || !verb.CanBeIn("activity") || verb.Is("do", "look", "wait", "listen") {
+	opensClause := verb.StartsClause && !verb.Previous.Is("and", "that", ",") && !verb.Previous.In("question_word")
+	if !opensClause || !isActivityVerb(verb) || verb.Is("look", "wait", "listen") {
 		return nil
 	}
 	copula := skipComplements(verb)
-	if !copula.Is("is", "was") || copula.Previous.In("subject") || !findComplement(copula).Has(tag.Adjective) && !copula.Next.Is("fun", "my") {
+	hasPredicate := findComplement(copula).Has(tag.Adjective) || copula.Next.Is("fun", "my")
+	if !copula.Is("is", "was") || copula.Previous.In("subject") || !hasPredicate {
 		return nil
 	}
 	return verb.Replace(verb.Inflect(tag.Verb | tag.Gerund))
@@ -110,9 +141,10 @@ func checkCoordinatedForm(verb *syntax.Word) *syntax.Fix {
 	}
 	earlier := verb.Previous.SkipBack(func(w *syntax.Word) bool { return !w.Has(tag.Verb, tag.Conjunction) && !w.Can(tag.Gerund) })
 	governor := earlier.SkipBack(isMidAdverb)
-	isBaseForm := governor.Is("i", "we") || governor.Is("to") && (takesInfinitive(governor.Previous) || governor.Previous.In("liking"))
+	isInfinitive := governor.Is("to") && (takesInfinitive(governor.Previous) || governor.Previous.In("liking"))
+	isBaseForm := earlier.Can(tag.Infinitive) && (isInfinitive || governor.Is("i", "we"))
 	// The gerund can be an object: "I study music and cooking".
-	if !isBaseForm || !earlier.In("activity") || !earlier.Can(tag.Infinitive) || earlier.Is("study", "learn", "go", "do", "try", "start", "finish") {
+	if !isBaseForm || !earlier.In("activity") || earlier.Is("study", "learn", "go", "do", "try", "start", "finish") {
 		return nil
 	}
 	return verb.Replace(verb.Inflect(tag.Infinitive))

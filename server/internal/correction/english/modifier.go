@@ -15,11 +15,13 @@ func checkAdjectivePosition(noun *syntax.Word) *syntax.Fix {
 	adjective := noun.SkipForward(func(w *syntax.Word) bool { return w.Is("very") })
 	governor := noun.Previous.Previous
 	// Other verbs take a result: "I painted a house red".
-	if !adjective.CanBeIn("usual_adjective") || !adjective.EndsClause() || adjective.Next.Is("and") && adjective.Next.Next.Can(tag.Adjective) ||
+	isCoordinated := adjective.Next.Is("and") && adjective.Next.Next.Can(tag.Adjective)
+	if !adjective.CanBeIn("usual_adjective") || !adjective.EndsClause() || isCoordinated ||
 		!governor.IsFormOf("have", "be", "buy", "want", "need", "wear", "in") {
 		return nil
 	}
-	return syntax.ReplaceRange(noun.Previous, adjective, chooseArticle(noun.Next), syntax.JoinRange(noun.Next, adjective), noun.Form)
+	modifiers := syntax.JoinRange(noun.Next, adjective)
+	return syntax.ReplaceRange(noun.Previous, adjective, chooseArticle(noun.Next), modifiers, noun.Form)
 }
 
 // checkAdverbPosition corrects "I like very much football" and "he speaks very well English".
@@ -32,7 +34,9 @@ func checkAdverbPosition(verb *syntax.Word) *syntax.Fix {
 	if adverb.Next.In("language", "sport") {
 		head = adverb.Next
 	}
-	if !adverb.Is("much", "lot", "well", "fluently") || head == nil || !head.EndsPhrase() || head.Next.Has(tag.Finite) || head.In("time_noun") || adverb.Is("much") && adverb.Previous.Is("a") {
+	isAdverb := adverb.Is("lot", "well", "fluently") || adverb.Is("much") && !adverb.Previous.Is("a")
+	isObject := head != nil && head.EndsPhrase() && !head.Next.Has(tag.Finite) && !head.In("time_noun")
+	if !isAdverb || !isObject {
 		return nil
 	}
 	return syntax.ReplaceRange(verb.Next, head, syntax.JoinRange(adverb.Next, head), syntax.JoinRange(verb.Next, adverb))
@@ -40,10 +44,12 @@ func checkAdverbPosition(verb *syntax.Word) *syntax.Fix {
 
 // checkMissingComparative corrects "he is tall than me".
 func checkMissingComparative(adjective *syntax.Word) *syntax.Fix {
-	if !adjective.Next.Is("than") || !adjective.Previous.In("be") || !adjective.In("usual_adjective") || adjective.Has(tag.Comparative) || adjective.Is("different") {
+	isPositive := adjective.In("usual_adjective") && !adjective.Has(tag.Comparative) && !adjective.Is("different")
+	if !adjective.Next.Is("than") || !adjective.Previous.In("be") || !isPositive {
 		return nil
 	}
-	if adjective.FindBefore(12, func(w *syntax.Word) bool { return w.Is("more", "less", "rather") || w.Can(tag.Comparative) }) != nil {
+	isComparative := func(w *syntax.Word) bool { return w.Is("more", "less", "rather") || w.Can(tag.Comparative) }
+	if adjective.FindBefore(maxClauseLength, isComparative) != nil {
 		return nil
 	}
 	return adjective.Replace(cmp.Or(adjective.Inflect(tag.Comparative), "more "+adjective.Form))

@@ -11,79 +11,118 @@ import (
 
 // isHead reports whether w is the last noun of its phrase.
 func isHead(w *syntax.Word) bool {
-	return w.Has(tag.Noun) && !w.Next.Has(tag.Noun, tag.Name, tag.Gerund, tag.Numeral, tag.Adjective, tag.Participle) && !w.Next.Is("'", "’")
+	isPossessive := w.Next.Is("'", "’")
+	continuesPhrase := w.Next.Has(tag.Noun, tag.Name, tag.Gerund, tag.Numeral, tag.Adjective, tag.Participle)
+	return w.Has(tag.Noun) && !continuesPhrase && !isPossessive
 }
 
-func isCountableSingular(w *syntax.Word) bool {
-	return isHead(w) && w.In("countable") && w.Get(tag.Number) == tag.Singular
+func isSingularHead(w *syntax.Word) bool {
+	return isHead(w) && w.Get(tag.Number) == tag.Singular
+}
+
+// isCoordinated covers nouns that share their article or a later head: "husband and wife", "bus and train tickets".
+func isCoordinated(noun *syntax.Word) bool {
+	return noun.Next.Is("and", "or", ",") && noun.Next.Next.Has(tag.Noun, tag.Name, tag.Adjective)
 }
 
 // checkMissingPlural corrects "two brother", "a lot of friend" and "one of my favorite".
 func checkMissingPlural(noun *syntax.Word) *syntax.Fix {
 	isAge := noun.Is("year") && noun.Next.Is("old") && noun.Next.EndsClause()
-	if !isAge && (!isHead(noun) || noun.Get(tag.Number) != tag.Singular) || noun.Next.Is("and", "or", ",") && noun.Next.Next.Has(tag.Noun, tag.Name, tag.Adjective) && !noun.In("person") {
+	if !isAge && !isSingularHead(noun) || isCoordinated(noun) && !noun.In("person") || !needsPlural(noun) {
 		return nil
 	}
-	first := findPhraseStart(noun)
-	partitive := first.Previous.Previous
-	var isPlural bool
-	switch {
-	case first.Previous.Is("of") && partitive.Is("one"):
-		isPlural = first != noun && (noun.In("countable") && !noun.In("two_numbers") || noun.Is("favorite", "favourite"))
-	case !noun.In("countable") && !noun.Is("coffee", "beer", "tea", "pizza"):
-	case first.Previous.Is("of") && partitive.Is("lot", "lots", "couple", "plenty"):
-		isPlural = !first.Has(tag.Determiner) && noun.In("countable") && (!noun.In("also_mass") || noun.Is("country", "place"))
-	case first.StartsClause && noun.Next.Is("are", "were") && (!first.Has(tag.Determiner, tag.Numeral, tag.Name) || noun.Previous.Is("favorite", "favourite")):
-		isPlural = !first.Previous.Is("and", ",") && !first.Previous.In("question_word") && getNumber(noun) != 0 && !noun.Next.Next.In("subject") && !noun.Next.Next.Is("there", "these", "those")
-	case first == noun:
-		isPlural = noun.In("job", "relation") && noun.Previous.Is("are", "were") && noun.Previous.Previous.Is("we", "they") && !noun.Next.Is("and")
-	default:
-		isPlural = hasPluralQuantifier(first, noun)
-	}
-	if !isPlural {
-		return nil
-	}
+	return pluralizeNoun(noun)
+}
+
+func pluralizeNoun(noun *syntax.Word) *syntax.Fix {
 	return noun.Replace(cmp.Or(noun.Lookup("plural"), noun.Inflect(tag.Plural)))
 }
 
-// hasPluralQuantifier tells "have two brother" from a label or a time, as in "a two hour flight" and "the 10 train".
-func hasPluralQuantifier(first, noun *syntax.Word) bool {
-	if first.Is("a") && first.Next.Is("few") {
-		first = first.Next
+func isAlwaysCountable(noun *syntax.Word) bool {
+	return noun.In("countable") && !noun.In("also_mass") || noun.Is("country", "place")
+}
+
+func needsPlural(noun *syntax.Word) bool {
+	first := findPhraseStart(noun)
+	before := first.Previous
+	switch {
+	case before.Is("of") && before.Previous.Is("one"):
+		return first != noun && (noun.In("countable") && !noun.In("two_numbers") || noun.Is("favorite", "favourite"))
+	case before.Is("of") && before.Previous.Is("lot", "lots", "couple", "plenty"):
+		return !first.Has(tag.Determiner) && isAlwaysCountable(noun)
+	case first.Has(tag.Numeral):
+		return isCounted(first, noun)
+	case !noun.In("countable"):
+		return false
+	case isPluralSubject(first, noun):
+		return true
+	case first == noun:
+		return noun.In("job", "relation") && before.Is("are", "were") && before.Previous.Is("we", "they") && !noun.Next.Is("and")
 	}
-	if first.Is("some", "more") && first.Previous.Has(tag.Verb, tag.Preposition) && !first.Previous.In("be") {
-		return noun.In("usually_plural")
-	}
-	if first.Is("all") && first.Next.In("possessive") {
-		return noun.In("relation")
-	}
-	if first.Is("other", "different", "various") && first.Next == noun && first.Previous.Has(tag.Preposition, tag.Verb) && !first.Previous.In("be") {
-		return noun.In("countable") && !noun.In("also_mass", "time_noun") && !noun.Is("question") || noun.Is("country", "place")
-	}
-	if first.Is("many", "several", "few", "these", "those", "both") {
-		return noun.In("countable") && !first.Next.Is("a") && (!noun.CanBeIn("usual_verb") || noun.Is("book")) && !noun.Next.Is("is", "was") && !noun.Next.In("object") && !(first.Is("both") && !noun.Next.Has(tag.Boundary, tag.Finite))
-	}
+	return hasPluralQuantifier(first, noun)
+}
+
+// isPluralSubject covers "action movie are good".
+func isPluralSubject(first, noun *syntax.Word) bool {
+	verb := noun.Next
+	opensClause := first.StartsClause && !first.Previous.Is("and", ",") && !first.Previous.In("question_word")
+	isGeneric := !first.Has(tag.Determiner, tag.Name) || noun.Previous.Is("favorite", "favourite")
+	isAsked := verb.Next.In("subject") || verb.Next.Is("there", "these", "those")
+	return verb.Is("are", "were") && opensClause && isGeneric && !isAsked && getNumber(noun) != 0
+}
+
+// isCounted tells "have two brother" from a label or a time, as in "gate two sir" and "at ten train".
+func isCounted(first, noun *syntax.Word) bool {
 	number := noun.SkipBack(func(w *syntax.Word) bool { return w.Has(tag.Adjective) })
-	isCount := number.In("cardinal") || countPattern.MatchString(number.Form)
-	return isCount && !noun.Previous.In("time_determiner") && first.Has(tag.Numeral) && !first.Previous.Is("at") && !first.Previous.Has(tag.Noun, tag.Name)
+	isLabel := first.Previous.Is("at") || first.Previous.Has(tag.Noun, tag.Name)
+	if isLabel || noun.Previous.In("time_determiner") || !number.In("cardinal") && !countPattern.MatchString(number.Form) {
+		return false
+	}
+	return noun.In("countable") || noun.Is("coffee", "beer", "tea", "pizza")
+}
+
+func hasPluralQuantifier(first, noun *syntax.Word) bool {
+	isObject := first.Previous.Has(tag.Verb, tag.Preposition) && !first.Previous.In("be")
+	switch {
+	case first.Is("some", "more"):
+		return isObject && noun.In("usually_plural")
+	case first.Is("any"):
+		return first.Previous.In("have") && noun.Is("suggestion", "recommendation", "question", "hobby", "plan")
+	case first.Is("all"):
+		return first.Next.In("possessive") && noun.In("relation")
+	case first.Is("other", "different", "various"):
+		return isObject && first.Next == noun && isAlwaysCountable(noun) && !noun.In("time_noun") && !noun.Is("question")
+	case first.Is("both") && !noun.Next.Has(tag.Boundary, tag.Finite), first.Next.Is("a"): // "both the boy and", "many a day"
+		return false
+	}
+	canBeVerb := noun.CanBeIn("usual_verb") && !noun.Is("book") || noun.Next.In("object")
+	isQuantified := first.Is("many", "several", "few", "these", "those", "both") || first.Is("a") && first.Next.Is("few")
+	return isQuantified && !canBeVerb && !noun.Next.Is("is", "was")
 }
 
 var countPattern = regexp.MustCompile(`^([2-9]|[1-9][0-9]{1,2})$`)
 
-// checkGenericPlural corrects "I like dog" and "I love action movie".
+// checkGenericPlural corrects "I like dog" and "I often watch action movie".
 func checkGenericPlural(noun *syntax.Word) *syntax.Fix {
-	if !isCountableSingular(noun) || noun.In("also_mass", "relation", "definite_noun") || !noun.EndsPhrase() || noun.Next.Is("and", "or") && noun.Next.Next.Has(tag.Noun) {
+	isCountable := noun.In("countable") && !noun.In("also_mass", "relation", "definite_noun")
+	if !isCountable || !isSingularHead(noun) || !noun.EndsPhrase() || isCoordinated(noun) {
 		return nil
 	}
 	first := findPhraseStart(noun)
 	verb := first.Previous
-	isHabit := verb.Is("watching", "reading", "playing") || verb.Is("watch", "play") && verb.Previous.In("nominative") ||
-		verb.Is("watch", "read", "play") && verb.FindBefore(2, func(w *syntax.Word) bool { return w.In("liking", "frequency") }) != nil
 	isLiked := verb.Has(tag.Verb) && verb.In("liking") && !findAuxiliary(verb).Is("would")
-	if first.Has(tag.Determiner, tag.Numeral, tag.Name) || !isLiked && !(isHabit && !verb.Previous.In("be")) {
+	if first.Has(tag.Determiner, tag.Numeral, tag.Name) || !isLiked && !isHabit(verb) {
 		return nil
 	}
-	return noun.Replace(cmp.Or(noun.Lookup("plural"), noun.Inflect(tag.Plural)))
+	return pluralizeNoun(noun)
+}
+
+func isHabit(verb *syntax.Word) bool {
+	if verb.Is("watching", "reading", "playing") {
+		return !verb.Previous.In("be")
+	}
+	isRepeated := verb.FindBefore(2, func(w *syntax.Word) bool { return w.In("liking", "frequency") }) != nil
+	return verb.Is("watch", "read", "play") && isRepeated || verb.Is("watch", "play") && verb.Previous.In("nominative")
 }
 
 // checkDeterminerNumber corrects "this apples", "these book is", "another countries" and "every days".
@@ -104,7 +143,8 @@ func checkDeterminerNumber(determiner *syntax.Word) *syntax.Fix {
 		if getNumber(noun) == tag.Singular && (noun.Next.Is("is", "was") || noun.In("strictly_uncountable")) {
 			return determiner.Replace(determiner.Lookup("other_number"))
 		}
-	case getNumber(noun) == tag.Plural && noun.In("countable") && (!determiner.Is("that") || noun.Next.Has(tag.Boundary)) && !noun.Is("guys") && !noun.Next.Is("that", "ago"):
+	case noun.Is("guys") || noun.Next.Is("that", "ago"): // "I did this months ago"
+	case getNumber(noun) == tag.Plural && noun.In("countable") && (!determiner.Is("that") || noun.Next.Has(tag.Boundary)):
 		return determiner.Replace(determiner.Lookup("other_number"))
 	}
 	return nil
@@ -121,7 +161,7 @@ func checkMuchOrMany(quantifier *syntax.Word) *syntax.Fix {
 	var expected string
 	if quantifier.Is("much") && getNumber(noun) == tag.Plural && !isAdverb {
 		expected = "many"
-	} else if quantifier.Is("many") && noun.In("uncountable") && noun.Has(tag.Singular) && (!noun.Is("time", "work") || previous.In("have", "degree")) {
+	} else if quantifier.Is("many") && noun.In("uncountable") && (!noun.Is("time", "work") || previous.In("have", "degree")) {
 		expected = "much"
 	}
 	if expected != "" && (previous.Has(tag.Finite) || previous.In("object")) {

@@ -17,7 +17,7 @@ func isQuestion(w *syntax.Word) bool {
 
 // checkQuestionOrder corrects "where you live?" and "where you are from?".
 func checkQuestionOrder(questionWord *syntax.Word) *syntax.Fix {
-	if !questionWord.In("question_word") && !questionWord.Is("which") || !questionWord.SkipBack(isFiller).Is("", ".", "?", "!") {
+	if !questionWord.In("question_word") && !questionWord.Is("which") || !questionWord.SkipBack(isFiller).Next.StartsSentence() {
 		return nil
 	}
 	first := questionWord.SkipForward(func(w *syntax.Word) bool {
@@ -25,7 +25,8 @@ func checkQuestionOrder(questionWord *syntax.Word) *syntax.Fix {
 	})
 	last := cmp.Or(findPhraseHead(first), first)
 	s, verb := findNominal(last), last.Next
-	if s == nil || s.first != first || first.Previous.Is("of") || first.Previous.In("modal") || !s.isPronoun() && !first.In("possessive", "article") || !isSimpleQuestion(verb) {
+	isSubject := s != nil && s.first == first && (s.isPronoun() || first.In("possessive", "article"))
+	if !isSubject || first.Previous.In("noun_link", "modal") || !isSimpleQuestion(verb) {
 		return nil
 	}
 	subjectText := syntax.JoinRange(first, last)
@@ -35,7 +36,8 @@ func checkQuestionOrder(questionWord *syntax.Word) *syntax.Fix {
 	case s.isPronoun() && (verb.Is("from") || verb.Has(tag.Gerund)):
 		return first.InsertBefore(s.selectForm("am", "is", "are"))
 	case verb.Can(tag.Verb | tag.Present):
-		return syntax.ReplaceRange(first, verb, s.selectForm("do", "does", "do"), subjectText, verb.Inflect(tag.Verb|tag.Infinitive))
+		auxiliary := s.selectForm("do", "does", "do")
+		return syntax.ReplaceRange(first, verb, auxiliary, subjectText, verb.Inflect(tag.Verb|tag.Infinitive))
 	case verb.Can(tag.Verb | tag.Past):
 		return syntax.ReplaceRange(first, verb, "did", subjectText, verb.Inflect(tag.Verb|tag.Infinitive))
 	}
@@ -46,21 +48,33 @@ func isFiller(w *syntax.Word) bool {
 	return w.In("connector") || w.Has(tag.Interjection)
 }
 
+// embedsQuestion excludes two sentences in a row: "I don't know what do you think".
+func embedsQuestion(governor, auxiliary *syntax.Word) bool {
+	switch {
+	case governor.Previous.Is("don't") && (isQuestion(auxiliary) || auxiliary.Next.Is("you", "your")):
+		return false
+	case governor.IsFormOf("know"):
+		return !governor.Has(tag.Finite)
+	}
+	return governor.Is("asked") || governor.IsFormOf("tell") && governor.Previous.Is("you")
+}
+
 // isSimpleQuestion excludes "when you come, can you call?" and "what you need is rest". Without a
 // question mark, only a whole turn about "you" counts.
 func isSimpleQuestion(verb *syntax.Word) bool {
 	end := verb.SkipForward(func(w *syntax.Word) bool {
 		return !w.In("nominative") && !w.Has(tag.Finite) && !(w.Can(tag.Finite|tag.Singular) && !w.Can(tag.Infinitive, tag.Noun))
 	})
-	return end.Is("?") || end.Is("") && verb.Previous.Is("you") && !verb.Previous.Previous.Is("when") && verb.Has(tag.Present) && !(verb.In("be") && verb.Next == end)
+	addressesListener := verb.Previous.Is("you") && verb.Has(tag.Present) && !verb.Previous.Previous.Is("when")
+	isFragment := verb.In("be") && verb.Next == end
+	return end.Is("?") || end.Is("") && addressesListener && !isFragment
 }
 
 // checkIndirectQuestion corrects "do you know where is the station" and "tell me where do you live".
 func checkIndirectQuestion(auxiliary *syntax.Word) *syntax.Fix {
 	questionWord := auxiliary.SkipBack(func(w *syntax.Word) bool { return w.In("question_modifier") })
 	governor := questionWord.SkipBack(func(w *syntax.Word) bool { return w.Is("me") })
-	isEmbedded := governor.IsFormOf("know") && !governor.Has(tag.Finite) || governor.IsFormOf("tell") && governor.Previous.Is("you") || governor.Is("asked")
-	if !auxiliary.In("be", "do") || !questionWord.In("question_word") || !isEmbedded || governor.Previous.Is("don't") && (isQuestion(auxiliary) || auxiliary.Next.Is("you", "your")) {
+	if !auxiliary.In("be", "do") || !questionWord.In("question_word") || !embedsQuestion(governor, auxiliary) {
 		return nil
 	}
 	first := auxiliary.Next

@@ -218,7 +218,7 @@
   en: This verb goes alone, without “am”, “is” or “are”.
   es: Este verbo va solo, sin «am», «is» ni «are».
   patterns:
-    - '^ i [am like] @sport|pizza|coffee|music $ => like'
+    - '^ i [am like] @sport|pizza|coffee|music|movies $ => like'
     - '@nominative [am|is|are having] a|<numeral> ~brother|~sister|~car $ => have'
 
 - id: be-before-past
@@ -474,6 +474,7 @@
     - 'in [morning|afternoon|evening] $ => the $1'
     - '@be [same] / => the same'
     - 'one of [<superlative>|most] <noun>|<adjective> => the $1'
+    - 'at|in|since|from [beginning|end|middle|start|rest] of => the $1'
 
 - id: determiner-order
   en: Say “all my…” or “my…”, with no other word in front.

@@ -19,7 +19,8 @@ func checkSplitWord(w *syntax.Word) *syntax.Fix {
 		joined = w.Text + "'" + w.Next.Text
 	}
 	isAdverb := joined == "maybe" && w.Previous.Has(tag.Boundary, tag.Interjection) && !w.Previous.Is(",")
-	if w.Next.Has(tag.Boundary) || !isAdverb && !slices.Contains(compounds, joined) || joined == "online" && w.Next.Next.Has(tag.Numeral) {
+	isCompound := slices.Contains(compounds, joined) && !w.Next.Next.Has(tag.Numeral) // "on line two"
+	if w.Next.Has(tag.Boundary) || !isAdverb && !isCompound {
 		return nil
 	}
 	return syntax.ReplaceRange(w, w.Next, joined)

@@ -37,7 +37,9 @@ func findPhraseStart(noun *syntax.Word) *syntax.Word {
 
 // findPhraseHead returns the last noun of the phrase that starts at first, or nil.
 func findPhraseHead(first *syntax.Word) *syntax.Word {
-	head := first.Previous.SkipForward(func(w *syntax.Word) bool { return w.Has(tag.Determiner, tag.Adjective, tag.Numeral) || w.In("degree") })
+	head := first.Previous.SkipForward(func(w *syntax.Word) bool {
+		return w.Has(tag.Determiner, tag.Adjective, tag.Numeral) || w.In("degree")
+	})
 	if !head.Has(tag.Noun, tag.Name) {
 		return nil
 	}
@@ -51,7 +53,9 @@ func getNumber(noun *syntax.Word) tag.Set {
 		return tag.Singular
 	case noun.Is("police"):
 		return tag.Plural
-	case noun.In("two_numbers") || noun.Get(tag.Number) == tag.Number || noun.Can(tag.Adjective) && !noun.In("countable", "uncountable"):
+	case noun.In("two_numbers") || noun.Get(tag.Number) == tag.Number:
+		return 0
+	case noun.Can(tag.Adjective) && !noun.In("countable", "uncountable"): // "the rich"
 		return 0
 	}
 	return noun.Get(tag.Number)
@@ -67,7 +71,8 @@ func findNominal(last *syntax.Word) *subject {
 		return &subject{first: last, head: last, tags: tag.Second | tag.Plural}
 	case last.In("subject"):
 		return &subject{first: last, head: last, tags: last.Get(tag.Person | tag.Number)}
-	case last.In("everyone"), last.In("first_name") && !last.Previous.Has(tag.Noun), last.Is("this", "that") && last.Has(tag.Pronoun):
+	case last.In("everyone") || last.Is("this", "that") && last.Has(tag.Pronoun),
+		last.In("first_name") && !last.Previous.Has(tag.Noun):
 		return &subject{first: last, head: last, tags: tag.Third | tag.Singular}
 	case !last.Has(tag.Noun, tag.Name):
 		return nil
@@ -101,7 +106,8 @@ func findSubject(verb *syntax.Word) *subject {
 		return &subject{first: left.first, head: s.head, tags: tag.Third | tag.Plural}
 	case left != nil && left.first.StartsClause, previous.Previous.Is(",") && !s.isPronoun():
 		return nil
-	case left == nil && !previous.Previous.Has(tag.Pronoun, tag.Gerund, tag.Adjective), s.head.In("nominative") && followsVerb(previous):
+	case left == nil && !previous.Previous.Has(tag.Pronoun, tag.Gerund, tag.Adjective),
+		s.head.In("nominative") && followsVerb(previous):
 		return s
 	}
 	return nil
@@ -115,7 +121,11 @@ func followsVerb(w *syntax.Word) bool {
 // findAuxiliary returns the word that governs the verb's form: the one before it, or before its subject in a question.
 func findAuxiliary(verb *syntax.Word) *syntax.Word {
 	previous := verb.SkipBack(isMidAdverb)
-	if s := findNominal(previous); s != nil && isInverted(s.first.Previous) && (s.isPronoun() || !s.first.Previous.In("be") && verb.CanBeIn("usual_verb")) {
+	s := findNominal(previous)
+	if s == nil || !isInverted(s.first.Previous) {
+		return previous
+	}
+	if s.isPronoun() || !s.first.Previous.In("be") && verb.CanBeIn("usual_verb") {
 		return s.first.Previous
 	}
 	return previous
@@ -126,7 +136,8 @@ func isInverted(w *syntax.Word) bool {
 	if !w.In("be", "do", "modal", "have") || !w.Has(tag.Finite) {
 		return false
 	}
-	return w.StartsClause || w.Previous.In("question_word") || w.Previous.Previous.Is("how", "what", "which") && !w.Previous.In("subject")
+	followsQuestionPhrase := w.Previous.Previous.Is("how", "what", "which") && !w.Previous.In("subject")
+	return w.StartsClause || w.Previous.In("question_word") || followsQuestionPhrase
 }
 
 // isInRelativeClause reports whether the verb's object can lie before it, as in "what I want" or "the book I like".

@@ -19,7 +19,9 @@ var (
 // splitContraction reads "I'm" as "I" and "am".
 func splitContraction(word lemma.Word) []lemma.Word {
 	hostForm := strings.TrimSuffix(word.Form, word.Clitic)
-	isSplittable := fullForms[word.Clitic] != "" && strings.EqualFold(word.Written[:min(len(hostForm), len(word.Written))], hostForm)
+	// Normalization can change the length of the written word.
+	hasSameOffsets := strings.EqualFold(word.Written[:min(len(hostForm), len(word.Written))], hostForm)
+	isSplittable := fullForms[word.Clitic] != "" && hasSameOffsets
 	if !isSplittable || word.Clitic == "'s" && !slices.Contains(hostsOfIs, hostForm) {
 		return []lemma.Word{word}
 	}
@@ -49,7 +51,7 @@ func selectReadings(w *syntax.Word) {
 		w.SetTags(tag.Determiner)
 	case w.In("modal") && !w.Previous.Has(tag.Determiner, tag.Preposition) && !w.Previous.Is("free", "good") && !w.Has(tag.Name):
 		w.SetTags(tag.Modal | tag.Finite)
-	case w.In("interjection"), (w.Is("no") || w.Is("well") && w.Previous.Has(tag.Boundary, tag.Interjection)) && (w.Next.Can(tag.Pronoun, tag.Boundary) || w.Next.In("possessive", "be")) && !w.Next.Is("one"):
+	case isInterjection(w):
 		w.SetTags(tag.Interjection)
 	case w.Is("mine", "yours", "hers", "ours", "theirs") && !followsDeterminer:
 		w.Select(tag.Pronoun)
@@ -75,7 +77,8 @@ func selectReadings(w *syntax.Word) {
 // precedesNominal tells "this book" from "this sounds good".
 func precedesNominal(determiner *syntax.Word) bool {
 	next := determiner.SkipForward(syntax.IsDegree)
-	isVerbNext := next.In("modal") || next.Can(tag.Finite) && (next.CanBeIn("usual_verb") || next.Next.In("relative", "article")) && !next.Can(tag.Noun|tag.Singular) && !next.Next.In("be")
+	isLikelyVerb := next.Can(tag.Finite) && (next.CanBeIn("usual_verb") || next.Next.In("relative", "article"))
+	isVerbNext := next.In("modal") || isLikelyVerb && !next.Can(tag.Noun|tag.Singular) && !next.Next.In("be")
 	isLinkingVerbNext := next.CanBeIn("linking_verb") && next.Next.Can(tag.Adjective) && determiner.Is("this", "that")
 	return next.Can(tag.Noun, tag.Adjective, tag.Numeral, tag.Name, tag.Determiner, tag.Gerund) &&
 		!(determiner.Can(tag.Pronoun) && isVerbNext) && !isLinkingVerbNext
@@ -84,7 +87,9 @@ func precedesNominal(determiner *syntax.Word) bool {
 func isVerbPosition(w *syntax.Word) bool {
 	previous := w.SkipBack(func(word *syntax.Word) bool { return isMidAdverb(word) || word.Is("very", "no") })
 	if s := findNominal(previous); s != nil {
-		return (s.first.StartsClause || s.first.Previous.In("do", "modal")) && (s.isPronoun() && !s.head.Is("it") || s.isPerson() && !w.Next.Can(tag.Pronoun, tag.Name) && !w.Next.In("possessive"))
+		isComparison := w.Next.Can(tag.Pronoun, tag.Name) || w.Next.In("possessive") // "people like you"
+		isSubject := s.first.StartsClause || s.first.Previous.In("do", "modal")
+		return isSubject && s.isPerson() && (s.isPronoun() || !isComparison)
 	}
 	return previous.In("do", "modal") || previous.Is("to", "who")
 }
@@ -150,7 +155,8 @@ func isCertainVerb(w *syntax.Word) bool {
 		return false
 	}
 	hasObject := w.Next.In("possessive", "article", "object") && !w.Next.Is("you") && !w.Can(tag.Adjective)
-	return !w.Can(tag.Noun, tag.Adjective, tag.Adverb) || w.In("plain_verb") || w.CanBeIn("usual_verb") && hasObject && !w.In("uncountable")
+	isTransitive := hasObject && w.CanBeIn("usual_verb") && !w.In("uncountable")
+	return isTransitive || w.In("plain_verb") || !w.Can(tag.Noun, tag.Adjective, tag.Adverb)
 }
 
 func startsClause(w *syntax.Word) bool {
@@ -163,9 +169,16 @@ func startsClause(w *syntax.Word) bool {
 		return false
 	}
 	// Without punctuation, a clause can follow a complete one: "I live in Lima my sister lives in Quito".
-	followsClause := (w.In("possessive") && !w.Is("her") || w.Is("it")) && previous.Has(tag.Noun, tag.Name, tag.Adjective) && !previous.Can(tag.Verb) && !previous.Is("worth")
+	endsClause := previous.Has(tag.Noun, tag.Name, tag.Adjective) && !previous.Can(tag.Verb) && !previous.Is("worth")
+	followsClause := endsClause && w.Is("my", "your", "his", "our", "their", "it")
 	return followsClause || previous.Has(tag.Boundary, tag.Interjection) || previous.In("clause_opener") || isReported ||
 		previous.StartsClause && previous.In("opening_adverb")
+}
+
+func isInterjection(w *syntax.Word) bool {
+	canOpenReply := w.Is("no") || w.Is("well") && w.Previous.Has(tag.Boundary, tag.Interjection)
+	precedesClause := w.Next.Can(tag.Pronoun, tag.Boundary) && !w.Next.Is("one") || w.Next.In("possessive", "be")
+	return w.In("interjection") || canOpenReply && precedesClause
 }
 
 func isMidAdverb(w *syntax.Word) bool {

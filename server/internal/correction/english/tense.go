@@ -15,12 +15,14 @@ func skipComplements(verb *syntax.Word) *syntax.Word {
 	})
 }
 
+func isPointInTime(first *syntax.Word) bool {
+	isDate := first.Has(tag.Numeral) || first.In("weekday", "month") || first.Is("last", "yesterday")
+	return isDate || first.Next.Is("beginning") || first.Is("i") && first.Next.Is("was")
+}
+
 // opensWithPastTime reports whether "yesterday", "last week" or "two days ago" stands before the clause at first.
 func opensWithPastTime(first *syntax.Word) bool {
-	marker := first.Previous
-	if marker.Is(",") {
-		marker = marker.Previous
-	}
+	marker := first.SkipCommaBack()
 	switch {
 	case marker.Is("ago"):
 		marker = findPhraseStart(marker.Previous)
@@ -30,8 +32,11 @@ func opensWithPastTime(first *syntax.Word) bool {
 		return false
 	}
 	// Without punctuation, the time can instead end a past clause: "I saw her yesterday she is fine".
-	earlierVerb := marker.FindBefore(12, func(w *syntax.Word) bool { return w.Has(tag.Finite, tag.Participle) || w.In("relative_time") })
-	return marker.StartsClause || earlierVerb != nil && earlierVerb.Has(tag.Present) && !earlierVerb.Can(tag.Past) && !marker.Previous.Has(tag.Determiner, tag.Preposition, tag.Verb)
+	earlier := marker.FindBefore(maxClauseLength, func(w *syntax.Word) bool {
+		return w.Has(tag.Finite, tag.Participle) || w.In("relative_time")
+	})
+	followsPresent := earlier != nil && earlier.Has(tag.Present) && !earlier.Can(tag.Past)
+	return marker.StartsClause || followsPresent && !marker.Previous.Has(tag.Determiner, tag.Preposition, tag.Verb)
 }
 
 func endsWithPastTime(verb *syntax.Word) bool {
@@ -42,7 +47,8 @@ func endsWithPastTime(verb *syntax.Word) bool {
 		return false
 	}
 	// A clause that follows can be the one that the time belongs to.
-	return marker.Next.Is("", ".", "!", "and", "but", "with", "at", "morning", "afternoon", "evening") && !precedesFiniteVerb(marker)
+	endsPhrase := marker.EndsSentence() || marker.Next.Is("and", "but", "with", "at", "morning", "afternoon", "evening")
+	return endsPhrase && !precedesFiniteVerb(marker)
 }
 
 // continuesPastSeries covers "yesterday I went out and buy a hat".
@@ -66,7 +72,8 @@ func checkPastTime(verb *syntax.Word) *syntax.Fix {
 	if next := findComplement(verb); verb.In("have", "do") && next.Has(tag.Participle, tag.Infinitive) {
 		main = next
 	}
-	isPast := s != nil && (opensWithPastTime(s.first) || endsWithPastTime(main) && !verb.In("be") && !s.first.Previous.Has(tag.Noun) && !s.first.Previous.In("relative"))
+	isAction := s != nil && !verb.In("be") && !s.first.Previous.Has(tag.Noun) && !s.first.Previous.In("relative")
+	isPast := s != nil && opensWithPastTime(s.first) || isAction && endsWithPastTime(main)
 	switch {
 	case !isPast && !continuesPastSeries(verb) || main.Is("got"):
 		return nil
@@ -90,10 +97,11 @@ func checkSince(verb *syntax.Word) *syntax.Fix {
 		main = verb.Next
 	}
 	link, s := skipComplements(main), findSubject(verb)
-	startsAtTime := link.Is("since") && (link.Next.Has(tag.Numeral) || link.Next.In("weekday", "month") || link.Next.Is("last", "yesterday") ||
-		link.Next.Next.Is("beginning") || link.Next.Is("i") && link.Next.Next.Is("was"))
+	startsAtTime := link.Is("since") && isPointInTime(link.Next)
 	lastsYears := link.Is("for") && link.Next.Next.Is("years") && main.IsFormOf("know", "learn", "live")
-	if s == nil || s.head.Is("it", "this") || !s.isPerson() && verb.In("be") || !startsAtTime && !lastsYears || verb.Next.Has(tag.Comparative) {
+	// "It is a year since" and "it is better since" are correct.
+	isImpersonal := s == nil || s.head.Is("it", "this") || !s.isPerson() && verb.In("be")
+	if isImpersonal || verb.Next.Has(tag.Comparative) || !startsAtTime && !lastsYears {
 		return nil
 	}
 	return verb.Replace(s.selectForm("have", "has", "have"), verb.Inflect(tag.Participle))

@@ -10,44 +10,75 @@ import (
 // hasSubject reports whether an auxiliary belongs to a main clause, so that the next verb belongs with it.
 // It does not in "all I did was ask".
 func hasSubject(auxiliary *syntax.Word) bool {
-	return isInverted(auxiliary) && auxiliary.Next.In("subject") || findSubject(auxiliary) != nil && !isInRelativeClause(auxiliary) ||
-		auxiliary.Previous.In("nominative") && !auxiliary.Previous.Previous.In("relative") && !findComplement(auxiliary).In("be", "have")
+	if isInverted(auxiliary) && auxiliary.Next.In("subject") || findSubject(auxiliary) != nil && !isInRelativeClause(auxiliary) {
+		return true
+	}
+	pronoun := auxiliary.Previous
+	return pronoun.In("nominative") && !pronoun.Previous.In("relative") && !findComplement(auxiliary).In("be", "have")
+}
+
+// startsQuestion covers a question that follows without punctuation: "yes I have do you like it".
+func startsQuestion(verb *syntax.Word) bool {
+	return verb.In("do", "have") && verb.Next.In("subject") && !verb.Next.Is("it")
 }
 
 // checkBaseForm corrects "didn't went", "can speaks", "can to swim" and "want to going".
 func checkBaseForm(verb *syntax.Word) *syntax.Fix {
 	auxiliary := findAuxiliary(verb)
-	if verb.Is("to") && auxiliary.Has(tag.Modal) && verb.Next.Has(tag.Infinitive) && hasSubject(auxiliary) && !isInRelativeClause(auxiliary) {
+	isExtraTo := verb.Is("to") && auxiliary.Has(tag.Modal) && verb.Next.Has(tag.Infinitive)
+	if isExtraTo && hasSubject(auxiliary) && !isInRelativeClause(auxiliary) {
 		return verb.Delete()
 	}
-	if !verb.Has(tag.Verb) || verb.Can(tag.Infinitive) && !(verb.In("base_form") && auxiliary.In("do")) || verb.Is("used", "thanks") || verb.In("negative") {
-		return nil
-	}
-	isDoSupport := auxiliary.In("do") && (auxiliary.In("negative") || auxiliary.Next.Is("not") || auxiliary.Next.In("subject") && !auxiliary.Next.Is("it"))
-	// A short answer can come before a question: "yes I can is it far".
-	startsQuestion := verb.In("be", "do", "have") && (verb.Next.In("subject") || verb.Next.Is("there", "that", "this"))
-	followsAuxiliary := (auxiliary.Has(tag.Modal) || isDoSupport && !verb.In("be")) && hasSubject(auxiliary) && !startsQuestion
-	followsTo := auxiliary.Is("to") && (takesInfinitive(auxiliary.Previous) || auxiliary.Previous.In("liking")) && !auxiliary.Previous.Is("going", "important", "necessary") &&
-		!verb.In("be") && !isInRelativeClause(auxiliary.Previous)
-	if !followsAuxiliary && !followsTo {
+	isInflected := verb.Has(tag.Verb) && (!verb.Can(tag.Infinitive) || verb.In("base_form") && auxiliary.In("do"))
+	if !isInflected || verb.Is("used", "thanks") || verb.In("negative") || !requiresBaseForm(auxiliary, verb) {
 		return nil
 	}
 	return verb.Replace(cmp.Or(verb.Lookup("base_form"), verb.Inflect(tag.Infinitive)))
 }
 
+func requiresBaseForm(auxiliary, verb *syntax.Word) bool {
+	switch {
+	case auxiliary.Is("to"):
+		governor := auxiliary.Previous
+		canBePreposition := governor.Is("going", "important", "necessary") || isInRelativeClause(governor)
+		return (takesInfinitive(governor) || governor.In("liking")) && !canBePreposition && !verb.In("be")
+	case verb.In("be", "do", "have") && (verb.Next.In("subject") || verb.Next.Is("there", "that", "this")):
+		// A short answer can come before a question: "yes I can is it far".
+		return false
+	case auxiliary.In("do") && !verb.In("be"):
+		isSupport := auxiliary.In("negative") || auxiliary.Next.Is("not") || startsQuestion(auxiliary)
+		return isSupport && hasSubject(auxiliary)
+	}
+	return auxiliary.Has(tag.Modal) && hasSubject(auxiliary)
+}
+
 // checkPerfect corrects "has came" and "have never be".
 func checkPerfect(verb *syntax.Word) *syntax.Fix {
 	auxiliary := findAuxiliary(verb)
-	if !auxiliary.IsFormOf("have") || verb.Can(tag.Participle) || verb.In("be") && !verb.Is("be") || verb.In("negative") {
+	if !auxiliary.IsFormOf("have") || verb.Can(tag.Participle) || !isPerfectVerb(auxiliary, verb) {
 		return nil
 	}
-	isPast := verb.Can(tag.Verb|tag.Past) && (!verb.Can(tag.Noun, tag.Adjective) || verb.Is("saw"))
-	isBase := isCertainVerb(verb) && !verb.Can(tag.Noun) || verb.Can(tag.Infinitive) && verb.Previous.Is("never", "ever", "already") ||
-		verb.Is("finish", "visit", "watch", "try", "gain", "start", "stop") && !verb.Next.Has(tag.Boundary) || verb.Is("finish") || verb.Is("change") && !auxiliary.Previous.In("nominative") && !auxiliary.Next.Is("you") && !auxiliary.Previous.Is("you")
-	if !isPast && !isBase || !hasSubject(auxiliary) && !auxiliary.Previous.Has(tag.Modal) || verb.In("do", "have") && verb.Next.In("subject") && !verb.Next.Is("it") {
+	if !hasSubject(auxiliary) && !auxiliary.Previous.Has(tag.Modal) {
 		return nil
 	}
 	return verb.Replace(cmp.Or(verb.Lookup("participle"), verb.Inflect(tag.Verb|tag.Participle)))
+}
+
+// isPerfectVerb excludes the object of "have", as in "I have change".
+func isPerfectVerb(auxiliary, verb *syntax.Word) bool {
+	switch {
+	case verb.In("be") && !verb.Is("be"), verb.In("negative"), startsQuestion(verb):
+		return false
+	case verb.Is("saw", "finish"), verb.Can(tag.Infinitive) && verb.Previous.Is("never", "ever", "already"):
+		return true
+	case verb.Is("visit", "watch", "try", "gain", "start", "stop"):
+		return !verb.Next.Has(tag.Boundary)
+	case verb.Is("change"):
+		return !auxiliary.Previous.In("nominative") && !auxiliary.Previous.Is("you") && !auxiliary.Next.Is("you")
+	case verb.Can(tag.Verb | tag.Past):
+		return !verb.Can(tag.Noun, tag.Adjective)
+	}
+	return isCertainVerb(verb) && !verb.Can(tag.Noun)
 }
 
 // findBeSubject returns the subject of the "be" that governs verb, or nil.
@@ -71,14 +102,18 @@ func checkExtraBe(verb *syntax.Word) *syntax.Fix {
 		return nil
 	}
 	auxiliary, s := findAuxiliary(verb), findBeSubject(verb)
-	if s == nil || !auxiliary.Has(tag.Present) || !auxiliary.In("be") || !s.isPerson() && !verb.HasLemma("depend") || verb.Next.In("nominative") || verb.Is("have") && verb.Next.Is("you") {
+	if s == nil || !s.isPerson() && !verb.HasLemma("depend") {
+		return nil
+	}
+	if !auxiliary.In("be") || !auxiliary.Has(tag.Present) || verb.Next.In("nominative") || startsQuestion(verb) {
 		return nil
 	}
 	switch between := auxiliary.Next; {
 	case between == s.first:
 		return auxiliary.Replace(s.selectForm("do", "does", "do"))
 	case between.Is("not") || auxiliary.In("negative"):
-		return syntax.ReplaceRange(auxiliary, verb, s.selectForm("don't", "doesn't", "don't"), verb.Inflect(tag.Verb|tag.Infinitive))
+		negative := s.selectForm("don't", "doesn't", "don't")
+		return syntax.ReplaceRange(auxiliary, verb, negative, verb.Inflect(tag.Verb|tag.Infinitive))
 	case between != verb:
 		return syntax.ReplaceRange(auxiliary, verb, syntax.JoinRange(between, verb.Previous), conjugate(verb, s))
 	}
@@ -92,8 +127,9 @@ func checkBeBeforePast(verb *syntax.Word) *syntax.Fix {
 	if !auxiliary.Is("am", "was", "were", "is", "are") || auxiliary.Clitic == "'s" || s == nil || isInRelativeClause(auxiliary) {
 		return nil
 	}
+	hasObject := verb.Next.In("article", "possessive") || verb.Next.Is("it") || verb.Next.Has(tag.Gerund)
 	isActive := verb.Is("went", "came", "happened", "died", "arrived", "became", "appeared") ||
-		verb.Is("enjoyed", "liked", "watched", "visited") && s.isPerson() && (verb.Next.In("article", "possessive") || verb.Next.Is("it") || verb.Next.Has(tag.Gerund))
+		verb.Is("enjoyed", "liked", "watched", "visited") && s.isPerson() && hasObject
 	if !isActive {
 		return nil
 	}
@@ -102,7 +138,7 @@ func checkBeBeforePast(verb *syntax.Word) *syntax.Fix {
 
 // checkContinuous corrects "she is cook now".
 func checkContinuous(verb *syntax.Word) *syntax.Fix {
-	if !verb.Can(tag.Infinitive) || verb.Can(tag.Participle) || !verb.CanBeIn("activity") || verb.In("do") && verb.Next.In("subject") {
+	if !verb.Can(tag.Infinitive) || verb.Can(tag.Participle) || !verb.CanBeIn("activity") || startsQuestion(verb) {
 		return nil
 	}
 	if s := findBeSubject(verb); s == nil || !s.isPerson() {
@@ -118,10 +154,17 @@ func checkPassive(verb *syntax.Word) *syntax.Fix {
 		return nil
 	}
 	s := findSubject(governor)
-	isFeeling := verb.In("feeling_verb") && (s != nil && s.isPerson() || !verb.Can(tag.Noun)) && verb.EndsPhrase() && (governor.In("be") || !verb.Can(tag.Noun))
-	isPassive := governor.In("be") && s != nil && (verb.Next.Is(verb.Lookup("passive_preposition")) && verb.In("passive_preposition") ||
-		verb.Can(tag.Verb|tag.Past) && !verb.Can(tag.Noun, tag.Adjective) && verb.Next.Is("by"))
-	if !isFeeling && !isPassive {
+	followsBe := s != nil && governor.In("be")
+	var isPassive bool
+	switch {
+	case verb.In("feeling_verb"):
+		isPassive = verb.EndsPhrase() && (!verb.Can(tag.Noun) || followsBe && s.isPerson())
+	case verb.In("passive_preposition"):
+		isPassive = followsBe && verb.Next.Is(verb.Lookup("passive_preposition"))
+	default:
+		isPassive = followsBe && verb.Next.Is("by") && verb.Can(tag.Verb|tag.Past) && !verb.Can(tag.Noun, tag.Adjective)
+	}
+	if !isPassive {
 		return nil
 	}
 	return verb.Replace(verb.Inflect(tag.Verb | tag.Participle))

@@ -33,7 +33,9 @@ func checkAdjectiveAgreement(adjective *syntax.Word) *syntax.Fix {
 		return nil
 	}
 	noun := skipAdjectivePhrase(adjective)
-	if !noun.Has(tag.Noun) || noun.In("adverbial_noun") || noun.Is("color", "palabra") && !adjective.IsFormOf("favorito") || adjective.Next.Is("mañana") && adjective.Is("pasado") {
+	isQuoted := noun.Is("color", "palabra") && !adjective.IsFormOf("favorito") // "de color roja", "la palabra bonito"
+	isDayAfterTomorrow := adjective.Is("pasado") && adjective.Next.Is("mañana")
+	if !noun.Has(tag.Noun) || noun.In("adverbial_noun") || isQuoted || isDayAfterTomorrow {
 		return nil
 	}
 	if noun.Can(tag.Adjective) && !noun.In("person", "usual_noun") && !noun.Previous.In("possessive", "indefinite") {
@@ -49,36 +51,41 @@ func checkAdjectiveAgreement(adjective *syntax.Word) *syntax.Fix {
 	return adjective.Replace(adjective.Inflect(target))
 }
 
-// canDescribeAnotherWord covers "tarta de queso casera", "pan y queso frescos" and "llegué a casa cansado".
+// canDescribeAnotherWord reports whether the adjective can belong to something other than the noun before it.
 func canDescribeAnotherWord(adjective, noun *syntax.Word) bool {
-	before := noun.SkipBack(func(w *syntax.Word) bool { return isModifier(w) && !w.Has(tag.Preposition) })
-	if before.Has(tag.Preposition) && before.Next == noun && noun.Has(tag.Singular) && !isDeterminer(before) && !adjective.In("postnominal") {
+	first := findPhraseStart(noun)
+	before := first.Previous
+	isBareComplement := before.Has(tag.Preposition) && !isDeterminer(before) && first == noun && noun.Has(tag.Singular)
+	isCompared := adjective.In("comparative") || adjective.Previous.In("comparative")
+	canBeVerb := adjective.Previous == noun && adjective.Can(tag.Finite|tag.Third|noun.Get(tag.Number))
+	switch {
+	case isBareComplement && !adjective.In("postnominal"), // "llegué a casa cansado"
+		before.Is("y", "e", "o", "ni", ",") && adjective.Has(tag.Plural),                   // "pan y queso frescos"
+		noun.Has(tag.Plural) && adjective.In("nationality") && adjective.Has(tag.Singular), // "los gobiernos español y…"
+		first.StartsClause && canBeVerb && !adjective.Next.Has(tag.Finite),                 // "este cuchillo corta bien"
+		noun.Previous.Has(tag.Numeral) && isCompared && !noun.In("person"),                 // "dos años mayor"
+		adjective.In("language") && before.Has(tag.Preposition),                            // "hablo con mi madre inglés"
+		noun.In("time_noun") && before.IsFormOf("estar"):                                   // "está todo el día sola"
 		return true
 	}
-	if before.Is("y", "e", "o", "ni", ",") && adjective.Has(tag.Plural) || noun.Has(tag.Plural) && adjective.In("nationality") && adjective.Has(tag.Singular) {
-		return true
-	}
-	// "Corta" is a verb in "este cuchillo corta bien".
-	if before.Next.StartsClause && adjective.Previous == noun && adjective.Can(tag.Finite|tag.Third|noun.Get(tag.Number)) && !adjective.Next.Has(tag.Finite) {
-		return true
-	}
-	// A measure comes before a comparison: "dos años mayor".
-	if noun.Previous.Has(tag.Numeral) && (adjective.In("comparative") || adjective.Previous.In("comparative")) && !noun.In("person") {
-		return true
-	}
-	if adjective.In("language") && before.Has(tag.Preposition) {
-		return true
-	}
-	isObjectOrSubject := before.Next.StartsClause || before.IsFormOf("ser", "tener", "hay", "gustar", "encantar")
-	if (adjective.Can(tag.Participle) && !adjective.In("usual_adjective") || adjective.In("state", "manner")) && (!isObjectOrSubject || adjective.Next.Has(tag.Preposition, tag.Verb)) {
-		return true
-	}
-	for w := before; !w.Has(tag.Boundary, tag.Finite) && !w.In("clause_opener") || isCoordinator(w); w = w.Previous {
+	return canDescribeSubject(adjective, first) || agreesWithEarlierNoun(adjective, before)
+}
+
+// canDescribeSubject covers "estoy en la oficina ocupado". first starts the phrase of the noun before the adjective.
+func canDescribeSubject(adjective, first *syntax.Word) bool {
+	isPredicative := adjective.In("state", "manner") || adjective.Can(tag.Participle) && !adjective.In("usual_adjective")
+	isAttached := first.StartsClause || first.Previous.IsFormOf("ser", "tener", "hay", "gustar", "encantar")
+	return isPredicative && (!isAttached || adjective.Next.Has(tag.Preposition, tag.Verb))
+}
+
+// agreesWithEarlierNoun covers "una tarta de queso casera".
+func agreesWithEarlierNoun(adjective, start *syntax.Word) bool {
+	for w := start; !w.Has(tag.Boundary, tag.Finite) && !w.In("clause_opener") || isCoordinator(w); w = w.Previous {
 		if w.Has(tag.Noun, tag.Name, tag.Pronoun) && adjective.AgreesWith(w.Get(tag.Gender|tag.Number)) {
 			return true
 		}
 	}
-	return noun.In("time_noun") && isCopula(before) && !before.IsFormOf("ser")
+	return false
 }
 
 // checkPredicateAgreement corrects "mi hermana es alto" and "son muy trabajador".
@@ -86,33 +93,57 @@ func checkPredicateAgreement(adjective *syntax.Word) *syntax.Fix {
 	if !isInflectedAdjective(adjective) && !isPersonPredicate(adjective) {
 		return nil
 	}
+	verb, next := findLinkingVerb(adjective), adjective.Next
+	// In "es bueno comer", the subject follows.
+	precedesSubject := next.Has(tag.Infinitive, tag.Noun, tag.Name) || next.Is("que", "lo") && !adjective.Previous.Is("más")
+	if verb == nil || precedesSubject {
+		return nil
+	}
+	target := getPredicateTags(verb, adjective)
+	// In "los colores son rojo y azul", each one is singular.
+	isListed := target.Has(tag.Plural) && adjective.In("colour", "language") && next.Is("y", "e", ",", "o")
+	if adjective.AgreesWith(target) || isListed {
+		return nil
+	}
+	return adjective.Replace(adjective.Inflect(target))
+}
+
+// findLinkingVerb returns the conjugated verb that links the adjective to a subject, or nil.
+func findLinkingVerb(adjective *syntax.Word) *syntax.Word {
 	verb := skipAdjectivePhrase(adjective)
 	if isMidAdverb(verb) {
 		verb = verb.Previous
 	}
-	// In "es bueno comer", the subject follows.
-	isLinked := isCopula(verb) || verb.IsFormOf("sentir", "poner", "quedar") && verb.Previous.Is("se", "nos") && (adjective.In("state", "mood") || adjective.Is("feliz"))
-	verb = findFiniteVerb(verb)
-	if !isLinked || !verb.Has(tag.Finite) || adjective.Next.Has(tag.Infinitive, tag.Noun, tag.Name) || adjective.Next.Is("que", "lo") && !adjective.Previous.Is("más") {
-		return nil
+	isFeeling := adjective.In("state", "mood") || adjective.Is("feliz")
+	isFelt := isFeeling && verb.IsFormOf("sentir", "poner", "quedar") && verb.Previous.Is("se", "nos")
+	if finite := findFiniteVerb(verb); finite.Has(tag.Finite) && (isCopula(verb) || isFelt) {
+		return finite
 	}
-	target := verb.Get(tag.Number)
-	if s := cmp.Or(findSubject(verb), findAntecedent(verb), findSharedSubject(verb, adjective)); s != nil && verb.AgreesWith(s.tags) {
-		if s.tags&tag.Gender != tag.Gender && (s.isPerson() || !adjective.In("language") && (!adjective.In("colour") || !s.last.IsFormOf("favorito"))) {
-			target |= s.tags & tag.Gender
+	return nil
+}
+
+// getPredicateTags returns the gender and number that the adjective certainly needs, if any.
+func getPredicateTags(verb, adjective *syntax.Word) tag.Set {
+	number := verb.Get(tag.Number)
+	s := cmp.Or(findSubject(verb), findAntecedent(verb), findSharedSubject(verb, adjective))
+	switch {
+	case s == nil && isCoordinatedWithFeminine(adjective):
+		return number | tag.Feminine
+	case s == nil || !verb.AgreesWith(s.tags):
+		// With a plural adjective, "es" is likelier to be the mistake.
+		if number == tag.Singular && verb.Has(tag.Third) {
+			return 0
 		}
-	} else if s == nil && isCoordinatedWithFeminine(adjective) {
-		target |= tag.Feminine
-	} else if target == tag.Singular && verb.Has(tag.Third) {
-		return nil
+		return number
+	case adjective.In("two_genders") || adjective.Is("ingeniero", "arquitecto", "abogado"): // "ella es médico"
+		return number
+	case !s.isPerson() && (adjective.In("language") || adjective.In("colour") && s.last.IsFormOf("favorito")):
+		// The word is a noun in "mi especialización es inglés".
+		return number
+	case s.tags.Has(tag.Gender):
+		return number
 	}
-	if adjective.In("two_genders") || adjective.Is("ingeniero", "arquitecto", "abogado") {
-		target &= tag.Number
-	}
-	if adjective.AgreesWith(target) || target.Has(tag.Plural) && adjective.In("colour", "language") && adjective.Next.Is("y", "e", ",", "o") {
-		return nil
-	}
-	return adjective.Replace(adjective.Inflect(target))
+	return number | s.tags&tag.Gender
 }
 
 // findFiniteVerb returns the conjugated verb of a group such as "van a ser" or "ha sido".
@@ -133,7 +164,9 @@ func findSharedSubject(verb, adjective *syntax.Word) *subject {
 	if !conjunction.Is("y", "pero") || !adjective.In("state", "character") {
 		return nil
 	}
-	earlier := conjunction.SkipBack(func(w *syntax.Word) bool { return !w.Has(tag.Finite, tag.Name, tag.Pronoun) && !w.In("person", "pet") })
+	earlier := conjunction.SkipBack(func(w *syntax.Word) bool {
+		return !w.Has(tag.Finite, tag.Name, tag.Pronoun) && !w.In("person", "pet")
+	})
 	if s := findSubject(earlier); earlier.Has(tag.Finite) && s != nil && s.isPerson() {
 		return s
 	}
@@ -146,7 +179,8 @@ func isCoordinatedWithFeminine(adjective *syntax.Word) bool {
 		return isInflectedAdjective(w) && w.Get(tag.Gender) == tag.Feminine && w.EndsPhrase()
 	}
 	before := adjective.SkipBack(syntax.IsDegree)
-	return isCoordinator(before) && isFeminine(before.Previous) || isCoordinator(adjective.Next) && isFeminine(adjective.Next.SkipForward(syntax.IsDegree))
+	after := adjective.Next.SkipForward(syntax.IsDegree)
+	return isCoordinator(before) && isFeminine(before.Previous) || isCoordinator(adjective.Next) && isFeminine(after)
 }
 
 func isPersonPredicate(w *syntax.Word) bool {
@@ -156,7 +190,8 @@ func isPersonPredicate(w *syntax.Word) bool {
 // checkMuyOrMucho corrects "estoy mucho cansado" and "tengo muy hambre".
 func checkMuyOrMucho(w *syntax.Word) *syntax.Fix {
 	next := w.Next
-	if w.Is("mucho") && isCopula(w.Previous) && precedesAdjective(w) && !next.In("comparative") && !next.Is("superior", "inferior", "peores") {
+	isComparative := next.In("comparative") || next.Is("superior", "inferior", "peores")
+	if w.Is("mucho") && isCopula(w.Previous) && precedesAdjective(w) && !isComparative {
 		return w.Replace("muy")
 	}
 	isNoun := next.Can(tag.Noun) && (!next.Can(tag.Adjective, tag.Adverb, tag.Participle) || next.Is("frío") && next.EndsPhrase())

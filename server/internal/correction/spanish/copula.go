@@ -24,34 +24,35 @@ func findComplement(copula *syntax.Word) *syntax.Word {
 
 // checkStateWithSer corrects "soy cansado" and "soy bien".
 func checkStateWithSer(verb *syntax.Word) *syntax.Fix {
-	if !verb.Has(tag.Verb) || !verb.IsFormOf("ser") || verb.Has(tag.Participle) || verb.Is("sé") {
-		return nil
-	}
-	complement := findComplement(verb)
-	// "Fue" can be a passive or a form of "ir": "fue ocupado", "fue bien".
-	if verb.IsFormOf("ir") && !(complement.In("state") && complement.Previous.In("degree")) {
-		return nil
-	}
-	s := findSubject(verb)
-	var isState bool
-	switch {
-	case complement.Is("de"):
-		isState = complement.Next.Is("acuerdo", "vacaciones", "viaje", "pie") && hasPersonalSubject(verb)
-	case complement.Is("bien", "mal"):
-		isState = (verb.Has(tag.Finite) || verb.Previous.Is("a")) && (s == nil || s.isPerson()) && complement.EndsPhrase() && !complement.Next.Can(tag.Adjective) && !complement.Previous.Is("más") && !complement.Next.Is("tarde", "temprano")
-	case !complement.EndsPhrase() && !complement.Next.Is("de") || complement.Next.Is("por") && verb.Has(tag.Third):
-	case complement.In("state"):
-		isState = hasPersonalSubject(verb) || complement.IsFormOf("contento", "enfermo", "emocionado", "enojado", "estresado", "preocupado")
-	case complement.In("thing_state"):
-		isState = s != nil && verb.Has(tag.Present) && s.head.In("place", "thing")
-	case complement.In("mood"):
-		isTemporary := complement.Next.Is("hoy", "ahora", "porque") || findGroupStart(verb).SkipBack(isSubjectPronoun).Is("hoy", "ahora")
-		isState = hasPersonalSubject(verb) && (isTemporary || complement.IsFormOf("listo") && complement.Next.Is("para") && complement.Previous == verb)
-	}
-	if !isState {
+	if !verb.Has(tag.Verb) || !verb.IsFormOf("ser") || verb.Has(tag.Participle) || verb.Is("sé") || !describesState(verb) {
 		return nil
 	}
 	return verb.Replace(verb.InflectLemma("estar"))
+}
+
+func describesState(verb *syntax.Word) bool {
+	s, complement := findSubject(verb), findComplement(verb)
+	next := complement.Next
+	switch {
+	case verb.IsFormOf("ir") && (!complement.In("state") || !complement.Previous.In("degree")):
+		// "Fue" can be a passive or a form of "ir": "fue ocupado", "fue bien".
+		return false
+	case complement.Is("de"):
+		return next.Is("acuerdo", "vacaciones", "viaje", "pie") && hasPersonalSubject(verb)
+	case complement.Is("bien", "mal"):
+		isDegree := !complement.EndsPhrase() || next.Can(tag.Adjective) || next.Is("tarde") || complement.Previous.Is("más")
+		return !isDegree && findFiniteVerb(verb).Has(tag.Finite) && (s == nil || s.isPerson())
+	case !complement.EndsPhrase() && !next.Is("de"), next.Is("por") && verb.Has(tag.Third):
+		return false
+	case complement.In("state"):
+		return hasPersonalSubject(verb) || complement.In("personal_state")
+	case complement.In("thing_state"):
+		return s != nil && verb.Has(tag.Present) && s.head.In("place", "thing")
+	case complement.In("mood") && hasPersonalSubject(verb):
+		isReady := complement.IsFormOf("listo") && next.Is("para") && complement.Previous == verb
+		return isReady || next.Is("hoy", "ahora", "porque") || findClauseOpener(verb).Is("hoy", "ahora")
+	}
+	return false
 }
 
 func isSubjectPronoun(w *syntax.Word) bool {
@@ -65,14 +66,17 @@ func checkLocationWithSer(verb *syntax.Word) *syntax.Fix {
 	}
 	complement := findComplement(verb)
 	noun := complement.SkipForward(isModifier)
-	if verb.Previous.Is("dónde", "donde") && verb.Previous.StartsClause && isDeterminer(complement) && noun.In("place", "thing", "person") {
+	asksWhere := verb.Previous.Is("dónde", "donde") && verb.Previous.StartsClause
+	if asksWhere && isDeterminer(complement) && noun.In("place", "thing", "person") {
 		return verb.Replace(verb.InflectLemma("estar"))
 	}
 	s := findSubject(verb)
-	isLocatable := hasPersonalSubject(verb) || s != nil && s.head.In("place", "thing") || verb.Previous.In("region") && verb.Previous.StartsClause
-	isLocation := complement.In("location") || complement.Is("en") && noun.In("place", "region") ||
-		complement.Is("a", "al") && noun.Is("derecha", "izquierda", "lado", "aire") || complement.Is("con") && noun.In("person", "collective") && !verb.Has(tag.Finite|tag.Third)
-	isDistance := s == nil && complement.Is("cerca", "lejos") && complement.Next.Is("de", "del") && complement.Next.Next.In("possessive")
+	isRegion := verb.Previous.In("region") && verb.Previous.StartsClause
+	isLocatable := isRegion || hasPersonalSubject(verb) || s != nil && s.head.In("place", "thing")
+	isCompany := complement.Is("con") && noun.In("person", "collective") && !verb.Has(tag.Finite|tag.Third)
+	isLocation := isCompany || complement.In("location") || complement.Is("en") && noun.In("place", "region") ||
+		complement.Is("a", "al") && noun.Is("derecha", "izquierda", "lado", "aire")
+	isDistance := s == nil && complement.Is("cerca", "lejos") && noun.Is("de") && noun.Next.In("possessive")
 	if isLocatable && isLocation && !isInRelativeClause(verb) || isDistance {
 		return verb.Replace(verb.InflectLemma("estar"))
 	}
@@ -91,7 +95,8 @@ func checkIdentityWithEstar(verb *syntax.Word) *syntax.Fix {
 	case complement.Is("de"):
 		isIdentity = noun.In("region") || noun.Is("estados")
 	case complement.In("indefinite", "possessive"):
-		isEvaluation := findGroupStart(verb).Previous.Is("", ".") && complement.In("indefinite") && complement.Next.In("prenominal") && noun.EndsClause()
+		isDescribed := complement.In("indefinite") && complement.Next.In("prenominal")
+		isEvaluation := isDescribed && findGroupStart(verb).StartsSentence() && noun.EndsClause()
 		isIdentity = isEvaluation || noun.In("person") && hasPersonalSubject(verb) && !isInRelativeClause(verb)
 	default:
 		isIdentity = complement.In("job", "nationality", "trait") && !complement.Next.Has(tag.Noun, tag.Participle)

@@ -105,10 +105,12 @@ func checkGustarAgreement(verb *syntax.Word) *syntax.Fix {
 	theme := findTheme(verb)
 	number := getThemeNumber(theme)
 	// "Me gusto la película" can be "gustó" without its accent.
-	canLackAccent := verb.Is("gusto", "encanto") && !theme.Has(tag.Infinitive) && number == tag.Singular && !findGroupStart(verb).Previous.Is("yo")
+	hasSingularNoun := number == tag.Singular && !theme.Has(tag.Infinitive)
+	canLackAccent := verb.Is("gusto", "encanto") && hasSingularNoun && !findGroupStart(verb).Previous.Is("yo")
 	// Native speakers commonly say "me gusta el café y el té".
 	isEstablished := verb.IsFormOf("gustar") && verb.Has(tag.Third|tag.Singular) && theme.Get(tag.Number) == tag.Singular
-	if number == 0 || canLackAccent || isEstablished || verb.AgreesWith(tag.Third|number) || !verb.Has(tag.Third) && !isLikingVerb(verb) {
+	canBeReflexive := !verb.Has(tag.Third) && !isLikingVerb(verb) // "me intereso"
+	if number == 0 || canLackAccent || isEstablished || canBeReflexive || verb.AgreesWith(tag.Third|number) {
 		return nil
 	}
 	return verb.Replace(verb.Inflect(tag.Third | number))
@@ -124,7 +126,9 @@ func getThemeNumber(first *syntax.Word) tag.Set {
 	}
 	head, next := findPhraseEnd(first)
 	switch {
-	case head == nil || head.In("time_noun") && !next.Has(tag.Boundary) || next.Has(tag.Finite|tag.Third) && next.AgreesWith(head.Get(tag.Number)):
+	case head == nil || head.In("time_noun") && !next.Has(tag.Boundary):
+		return 0
+	case next.Has(tag.Finite|tag.Third) && next.AgreesWith(head.Get(tag.Number)):
 		return 0
 	case !first.AgreesWith(head.Get(tag.Number)):
 		return 0
@@ -134,7 +138,8 @@ func getThemeNumber(first *syntax.Word) tag.Set {
 		if second, end := findPhraseEnd(next.Next); second != nil && (end.Has(tag.Boundary) || end.Is("porque", "pero", "y")) {
 			return tag.Plural
 		}
-	case first.Get(tag.Number) == tag.Singular && !head.In("partitive") && (next.Has(tag.Boundary) && !next.Is(",") || next.Is("porque", "pero")):
+	case head.In("partitive"):
+	case first.Get(tag.Number) == tag.Singular && (next.Previous.EndsSentence() || next.Is("porque", "pero")):
 		return tag.Singular
 	}
 	return 0

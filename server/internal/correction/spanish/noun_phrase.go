@@ -14,6 +14,11 @@ func isModifier(w *syntax.Word) bool {
 		w.Is("muy") && isDeterminer(w.Previous)
 }
 
+// findPhraseStart returns the first word of the noun's phrase, after any "al" or "del".
+func findPhraseStart(noun *syntax.Word) *syntax.Word {
+	return noun.SkipBack(func(w *syntax.Word) bool { return isModifier(w) && !w.Has(tag.Preposition) }).Next
+}
+
 // getGender returns no tag for a noun that can have either gender.
 func getGender(noun *syntax.Word) tag.Set {
 	gender := noun.Get(tag.Gender)
@@ -51,24 +56,43 @@ func listModifiers(noun *syntax.Word) []*syntax.Word {
 	return modifiers
 }
 
-// canStandAlone reports whether a modifier can be an adverb or a pronoun instead: "como mucho fruta", "para mi patatas".
+// canStandAlone reports whether a modifier in front of noun can be an adverb or a pronoun instead.
 func canStandAlone(w, noun *syntax.Word) bool {
 	previous := w.Previous
 	switch {
-	case w.Is("mucho", "poco", "demasiado", "tanto", "cuánto", "bastante"):
-		return !previous.In("verb_with_object") && !previous.Has(tag.Preposition, tag.Boundary) || w.Is("tanto") || previous.Is("como")
-	case w.IsFormOf("todo"):
-		return w.Is("todo") && noun.Has(tag.Singular) && !noun.In("time_noun", "collective", "place") && previous.Has(tag.Verb) ||
-			previous.Is("sobre", "con", "a", "para", "de", "del") && !noun.In("time_noun") && !w.AgreesWith(noun.Get(tag.Number)) ||
-			previous.Is("sobre", "ante", "del") || w.Is("todos") && noun.Has(tag.Singular) || w.Next.In("indefinite") || w.Next == noun
-	case w.Is("un", "una") && previous.Is("y") && previous.Previous.Has(tag.Numeral):
+	case w.Is("lo", "qué", "tanto", "medio"):
 		return true
-	case w.Is("mi"):
-		return previous.Is("para") && !noun.In("person") || previous.Is("a") && previous.StartsClause && !noun.In("person")
+	case w.Is("mucho", "poco", "demasiado", "cuánto", "bastante"): // "me gusta mucho música"
+		isObject := previous.In("verb_with_object") || previous.Has(tag.Preposition, tag.Boundary)
+		return !isObject || previous.Is("como")
+	case w.IsFormOf("todo"):
+		return canTodoStandAlone(w, noun)
+	case w.Is("un", "una") && previous.Is("y") && previous.Previous.Has(tag.Numeral): // "treinta y un años"
+		return true
+	case w.Is("mi"): // "para mi patatas"
+		return !noun.In("person") && (previous.Is("para") || previous.Is("a") && previous.StartsClause)
 	case w.Has(tag.Adjective):
-		return w.Is("medio") || !isModifier(previous) && (w.Is("primero", "bueno") || !previous.Has(tag.Verb) && !previous.Is("muy") || w.Has(tag.Gender))
+		isAttached := (previous.Has(tag.Verb) || previous.Is("muy")) && !w.Is("primero", "bueno") && !w.Has(tag.Gender)
+		return !isAttached && !isModifier(previous)
 	}
-	return w.Is("lo", "qué") || w.Can(tag.Pronoun) && isLikelyVerb(noun) && !noun.In("usual_noun") && !previous.Has(tag.Verb, tag.Preposition)
+	canBeVerb := isLikelyVerb(noun) && !noun.In("usual_noun") // "este habla bien"
+	return w.Can(tag.Pronoun) && canBeVerb && !previous.Has(tag.Verb, tag.Preposition)
+}
+
+func canTodoStandAlone(todo, noun *syntax.Word) bool {
+	previous := todo.Previous
+	switch {
+	case previous.Is("sobre", "ante", "del"), todo.Next.In("indefinite"), todo.Next == noun:
+		return true
+	case todo.Is("todos") && noun.Has(tag.Singular): // "dije a todos la verdad"
+		return true
+	case noun.In("time_noun"):
+		return false
+	case previous.Has(tag.Preposition):
+		return !todo.AgreesWith(noun.Get(tag.Number))
+	}
+	// Without punctuation, "todo" can end a sentence: "eso es todo la cuenta por favor".
+	return todo.Is("todo") && previous.Has(tag.Verb) && noun.Has(tag.Singular) && !noun.In("collective", "place")
 }
 
 // inflectModifier uses the table of paradigms, since the form table mixes "un" with "uno" and "mi" with "mío".
@@ -123,10 +147,11 @@ func checkModifierNumber(noun *syntax.Word) *syntax.Fix {
 	}
 	for _, modifier := range listModifiers(noun) {
 		number := getNumber(noun)
-		if getModifierTags(modifier).AgreesWith(number) || modifier.Is("cada") || noun.Next.Is("y") && number == tag.Singular && !noun.In("person") {
+		canShareModifier := noun.Next.Is("y") && number == tag.Singular && !noun.In("person")
+		if getModifierTags(modifier).AgreesWith(number) || modifier.Is("cada") || canShareModifier {
 			continue
 		}
-		isSingularIntended := noun.In("mass_noun") || noun.Is("familia") || noun.Next.Has(tag.Finite|tag.Singular) || modifier.Next != noun
+		isSingularIntended := noun.In("mass_noun", "collective") || noun.Next.Has(tag.Finite|tag.Singular) || modifier.Next != noun
 		if number == tag.Singular && !isSingularIntended {
 			return noun.Replace(noun.Inflect(tag.Plural))
 		}
@@ -140,17 +165,20 @@ func isCounted(noun *syntax.Word) bool {
 	if !noun.Previous.In("cardinal") || !noun.Has(tag.Noun) || getNumber(noun) != tag.Singular {
 		return false
 	}
-	return noun.Previous.Previous.Has(tag.Verb, tag.Preposition) && !noun.In("adverb", "vocative", "mass_noun") && !isLikelyVerb(noun) &&
-		(!noun.Can(tag.Adjective) || noun.In("person", "usual_noun"))
+	isObject := noun.Previous.Previous.Has(tag.Verb, tag.Preposition)
+	canBeAdjective := noun.Can(tag.Adjective) && !noun.In("person", "usual_noun")
+	return isObject && !canBeAdjective && !isLikelyVerb(noun) && !noun.In("adverb", "vocative", "mass_noun")
 }
 
 // checkShortForm corrects "un bueno libro" and "uno hermano".
 func checkShortForm(w *syntax.Word) *syntax.Fix {
 	noun := w.Next
-	if !w.In("short_form") || !noun.Has(tag.Noun|tag.Singular) || noun.Can(tag.Adjective) && !noun.In("person") || noun.In("adverb") {
+	canBeModifier := noun.In("adverb") || noun.Can(tag.Adjective) && !noun.In("person")
+	if !w.In("short_form") || !noun.Has(tag.Noun|tag.Singular) || canBeModifier {
 		return nil
 	}
-	isDeterminerUse := w.Has(tag.Pronoun) && (w.Previous.In("verb_with_object") && !isCopula(w.Previous) || w.Previous.Is("y", "con", "en")) && !noun.In("mass_noun")
+	isObject := w.Previous.In("verb_with_object") && !isCopula(w.Previous) || w.Previous.Is("y", "con", "en")
+	isDeterminerUse := w.Has(tag.Pronoun) && isObject && !noun.In("mass_noun")
 	if isDeterminerUse || w.Has(tag.Adjective) && (isModifier(w.Previous) && !w.Previous.Is("lo") || w.Previous.Is("hace")) {
 		return w.Replace(w.Lookup("short_form"))
 	}
@@ -163,43 +191,6 @@ func checkAdjectivePosition(w *syntax.Word) *syntax.Fix {
 		return nil
 	}
 	return syntax.ReplaceRange(w, w.Next, w.Next.Form, w.Form)
-}
-
-// checkGenericArticle corrects "me gusta música" and "mi comida favorita es pizza".
-func checkGenericArticle(noun *syntax.Word) *syntax.Fix {
-	if !noun.Has(tag.Noun) || noun.In("without_article", "adverb") || isLikelyVerb(noun) || noun.Can(tag.Infinitive) || noun.Next.Is("como") || noun.Can(tag.Adjective) && !noun.In("usual_noun", "language") {
-		return nil
-	}
-	verb := noun.SkipBack(func(w *syntax.Word) bool { return w.Is("mucho", "muchísimo") })
-	isLiked := verb.Has(tag.Finite|tag.Third) && verb.IsFormOf("gustar", "encantar", "fascinar", "interesar") && verb.Previous.In("dative") &&
-		!verb.Has(tag.Conditional) && !isInRelativeClause(verb)
-	following := noun.SkipForward(func(w *syntax.Word) bool { return w.Has(tag.Adjective) })
-	isSubject := (noun.Previous.Is("", ".", "porque") || noun.Previous.Is("que") && noun.Previous.Previous.In("reporting_verb")) &&
-		following.Is("es", "son") && noun.In("generic_subject")
-	if !isLiked && !isSubject || getGender(noun) == 0 {
-		return nil
-	}
-	return noun.InsertBefore(chooseArticle(noun))
-}
-
-func chooseArticle(noun *syntax.Word) string {
-	if noun.In("stressed_a") {
-		return "el"
-	}
-	return selectForm([]string{"el", "la", "los", "las"}, noun.Get(tag.Gender|tag.Number))
-}
-
-// checkTodoArticle corrects "todos días".
-func checkTodoArticle(noun *syntax.Word) *syntax.Fix {
-	quantifier := noun.Previous
-	if !quantifier.Is("todos", "todas") || !noun.Has(tag.Noun|tag.Plural) || noun.Can(tag.Adjective) || noun.In("bare_after_todos") || isLikelyVerb(noun) {
-		return nil
-	}
-	// "Todos" is a pronoun in "son todos amigos" and "a todos gracias".
-	if isCopula(quantifier.Previous) || quantifier.Previous.Is("a", "para") && !noun.In("person") {
-		return nil
-	}
-	return quantifier.InsertAfter(chooseArticle(noun))
 }
 
 var (

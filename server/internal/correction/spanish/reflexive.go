@@ -22,7 +22,8 @@ func getReflexivePronoun(verb *syntax.Word) string {
 // findControllingPronoun returns the pronoun for whoever performs an infinitive: "me" in "voy a ducharme".
 func findControllingPronoun(infinitive *syntax.Word) string {
 	governor := infinitive.Previous
-	if governor.Is("a") && governor.Previous.IsFormOf("ir", "empezar", "comenzar") || governor.Is("que") && governor.Previous.IsFormOf("tener") {
+	isLink := governor.Is("a", "que") && governor.Previous.IsFormOf("ir", "empezar", "comenzar", "tener")
+	if isLink {
 		governor = governor.Previous
 	} else if governor.IsFormOf("gustar", "encantar") && governor.Previous.Is("me", "te", "nos") {
 		return governor.Previous.Form
@@ -84,7 +85,8 @@ func checkReflexiveAgreement(verb *syntax.Word) *syntax.Fix {
 	}
 	// "Se" can also be "sé" without its accent: "no se tengo que pensar".
 	isPronominal := verb.In("reflexive") || verb.IsFormOf("llamar", "sentir", "despertar", "quedar")
-	if verb.Previous.Is("se") && isPronominal && verb.Has(tag.Finite) && !verb.Has(tag.Third) && (verb.Has(tag.Plural) || findGroupStart(verb).Previous.Is("yo")) {
+	isCertainClitic := verb.Previous.Is("se") && (verb.Has(tag.Plural) || findGroupStart(verb).Previous.Is("yo"))
+	if isCertainClitic && isPronominal && verb.Has(tag.Finite) && !verb.Has(tag.Third) {
 		return verb.Previous.Replace(getReflexivePronoun(verb))
 	}
 	return nil

@@ -35,12 +35,16 @@ func findSubject(verb *syntax.Word) *subject {
 // findAntecedent returns the noun in front of "que" when it must be the subject of an intransitive verb.
 func findAntecedent(verb *syntax.Word) *subject {
 	relative := findGroupStart(verb).Previous
-	if !relative.Is("que") || isComparisonWord(relative) || !verb.IsFormOf("ser", "estar", "vivir", "trabajar") || verb.Next.Has(tag.Determiner, tag.Pronoun, tag.Name, tag.Noun, tag.Infinitive, tag.Gerund) {
+	hasOwnSubject := verb.Next.Has(tag.Determiner, tag.Pronoun, tag.Name, tag.Noun, tag.Infinitive, tag.Gerund)
+	isIntransitive := verb.IsFormOf("ser", "estar", "vivir", "trabajar")
+	if !relative.Is("que") || isComparisonWord(relative) || !isIntransitive || hasOwnSubject {
 		return nil
 	}
 	head := relative.SkipBack(func(w *syntax.Word) bool { return w.Has(tag.Adjective) })
 	// After a preposition, an earlier noun can be the antecedent.
-	if before := head.SkipBack(isModifier); !head.Has(tag.Noun) || head.In("adverbial_noun", "time_noun", "partitive") || !before.IsFormOf("ser", "tener", "hay") || before.Next == head && head.Has(tag.Singular) {
+	before := head.SkipBack(isModifier)
+	isSetPhrase := head.In("adverbial_noun", "time_noun", "partitive") || before.Next == head && head.Has(tag.Singular)
+	if !head.Has(tag.Noun) || !before.IsFormOf("ser", "tener", "hay") || isSetPhrase {
 		return nil
 	}
 	return &subject{first: head, head: head, last: head, tags: tag.Third | getNumber(head) | getGender(head)}
@@ -58,7 +62,7 @@ func findNominal(last *syntax.Word) *subject {
 	if !head.Has(tag.Noun, tag.Name) {
 		return nil
 	}
-	first := head.SkipBack(func(w *syntax.Word) bool { return isModifier(w) && !w.Has(tag.Preposition) }).Next
+	first := findPhraseStart(head)
 	if link := first.Previous; link.Is("de", "del", "en") {
 		if owner := findNominal(link.Previous); owner != nil && !owner.head.In("subject") {
 			owner.last = last
@@ -83,7 +87,8 @@ func getNameGender(name *syntax.Word) tag.Set {
 
 func (s *subject) startsClause() bool {
 	previous := s.first.Previous
-	if previous.Is("o", "u", "ni", "sino") || previous.Is(",") && previous.Previous.Has(tag.Noun, tag.Name, tag.Pronoun) && !previous.Previous.In("clause_opener") {
+	followsNominal := previous.Previous.Has(tag.Noun, tag.Name, tag.Pronoun) && !previous.Previous.In("clause_opener")
+	if isListed := previous.Is("o", "u", "ni", "sino") || previous.Is(",") && followsNominal; isListed {
 		return false
 	}
 	// Without punctuation, "mi hermana" starts a clause in "tengo un perro mi hermana tiene un gato".
@@ -95,10 +100,14 @@ func (s *subject) startsClause() bool {
 func joinCoordinatedSubject(right *subject) *subject {
 	beforeCoordinator := right.first.Previous.Previous
 	left := findNominal(beforeCoordinator)
+	canBeName := beforeCoordinator.Has(tag.Noun, tag.Name, tag.Pronoun, tag.Numeral, tag.Determiner) ||
+		beforeCoordinator.Previous.Has(tag.Boundary)
 	switch {
-	case left == nil && !beforeCoordinator.Has(tag.Noun, tag.Name, tag.Pronoun, tag.Numeral, tag.Determiner) && !beforeCoordinator.Previous.Has(tag.Boundary):
+	case left == nil && !canBeName:
 		return right
-	case left == nil || !left.startsClause() || !left.isPerson() || !right.isPerson() || left.head != left.last && !left.last.Has(tag.Adjective):
+	case left == nil || !left.startsClause() || !left.isPerson() || !right.isPerson():
+		return nil
+	case left.head != left.last && !left.last.Has(tag.Adjective): // "el hijo de Ana y Luis"
 		return nil
 	}
 	person := tag.Third
@@ -138,4 +147,12 @@ func isInRelativeClause(verb *syntax.Word) bool {
 	}
 	opener := start.SkipBack(func(w *syntax.Word) bool { return w.Is("a", "más", "menos") })
 	return opener.In("relative") && !(opener.Is("que") && opener.Previous.In("reporting_verb"))
+}
+
+// findClauseOpener returns the word before the verb's subject, or before its group when it has none.
+func findClauseOpener(verb *syntax.Word) *syntax.Word {
+	if s := findSubject(verb); s != nil {
+		return s.first.Previous
+	}
+	return findGroupStart(verb).Previous
 }

@@ -7,14 +7,6 @@ import (
 	"dilo.app/server/internal/correction/tag"
 )
 
-// findClauseOpener returns the word before the verb's subject, or before its group when it has none.
-func findClauseOpener(verb *syntax.Word) *syntax.Word {
-	if s := findSubject(verb); s != nil {
-		return s.first.Previous
-	}
-	return findGroupStart(verb).Previous
-}
-
 // checkSubjunctive corrects "quiero que vienes" and "para que puedo".
 func checkSubjunctive(verb *syntax.Word) *syntax.Fix {
 	if !verb.Has(tag.Present, tag.Imperfect) || verb.Can(tag.PresentSubjunctive) {
@@ -41,7 +33,11 @@ func requiresSubjunctive(trigger *syntax.Word) bool {
 	case trigger.Is("para"):
 		// "Para que" can be "para qué" without its accent.
 		return !trigger.StartsClause && !before.CanBeIn("reporting_verb") && !before.Is("se")
-	case trigger.Is("ojalá", "ojala", "sin"), trigger.Is("de") && before.Is("antes", "miedo"), trigger.Is("a") && before.IsFormOf("esperar"):
+	case trigger.Is("de"):
+		return before.Is("antes", "miedo")
+	case trigger.Is("a"):
+		return before.IsFormOf("esperar")
+	case trigger.Is("ojalá", "ojala", "sin"):
 		return true
 	case trigger.In("judgement"):
 		return before.IsFormOf("ser") && findGroupStart(before).StartsClause && !trigger.Previous.Is("tan", "más")
@@ -95,7 +91,8 @@ func checkImaginaryCondition(verb *syntax.Word) *syntax.Fix {
 	switch {
 	case !verb.Has(tag.PastSubjunctive) && mainVerb.Has(tag.Conditional) && !(verb.Has(tag.Imperfect) && verb.IsFormOf("querer")):
 		return verb.Replace(inflectPastSubjunctive(verb))
-	case verb.Has(tag.PastSubjunctive) && mainVerb.Has(tag.Present|tag.First, tag.Future|tag.First) && !mainVerb.In("reporting_verb", "stative", "wish"):
+	case mainVerb.In("reporting_verb", "stative", "wish"): // "si pudiera, creo que iría"
+	case verb.Has(tag.PastSubjunctive) && mainVerb.Has(tag.Present|tag.First, tag.Future|tag.First):
 		return mainVerb.Replace(mainVerb.Inflect(tag.Conditional))
 	}
 	return nil

@@ -21,17 +21,13 @@ func lacksAccent(w *syntax.Word) bool {
 	previous, next := w.Previous, w.Next
 	switch w.Form {
 	case "el":
-		isVerbNext := isLikelyVerb(next) && next.Can(tag.Verb|tag.Third) && !next.Can(tag.Noun|tag.Masculine) && !next.In("stressed_a") &&
-			!previous.Has(tag.Verb, tag.Preposition) && !next.Next.Can(tag.Boundary) && !next.Next.Is("es", "está", "de")
-		return isVerbNext || next.Is("habla", "ama") || !canFollowDeterminer(next) && !next.Is("que", "de", "del", "más", "mas", "menos", "no", "te")
+		return isPronounEl(w)
 	case "tu":
 		return !canFollowDeterminer(next) || next.Can(tag.Finite|tag.Second) && isLikelyVerb(next)
 	case "mi":
 		return previous.Has(tag.Preposition) && !canFollowDeterminer(next)
 	case "esta", "estas":
-		precedesNoun := next.Can(tag.Noun) && !next.Can(tag.Adjective, tag.Participle|tag.Masculine) && !next.In("adverb") || isPrenominal(next)
-		return !previous.Has(tag.Preposition) && !precedesNoun && next.Can(tag.Adjective, tag.Gerund, tag.Participle) ||
-			next.Is("en", "muy", "bien", "mal", "aquí", "cerca", "lejos") || previous.Is("no", "dónde", "donde", "cómo") || previous.In("subject")
+		return isFormOfEstar(w)
 	case "mama", "papa", "papas":
 		return previous.In("possessive")
 	case "seria", "sabia", "tenia":
@@ -40,8 +36,36 @@ func lacksAccent(w *syntax.Word) bool {
 	return w.In("accented")
 }
 
+// isPronounEl tells "el cocina bien" from "el cocina es grande".
+func isPronounEl(w *syntax.Word) bool {
+	next := w.Next
+	switch {
+	case next.Is("habla", "ama"):
+		return true
+	case !canFollowDeterminer(next):
+		return !next.Is("que", "de", "del", "más", "mas", "menos", "no", "te")
+	case next.Can(tag.Noun|tag.Masculine) || next.In("stressed_a"):
+		return false
+	}
+	isNounPosition := w.Previous.Has(tag.Verb, tag.Preposition) || next.Next.Has(tag.Boundary) || next.Next.Is("es", "está", "de")
+	return isLikelyVerb(next) && next.Can(tag.Verb|tag.Third) && !isNounPosition
+}
+
+// isFormOfEstar tells "esta cansada" from "esta casa".
+func isFormOfEstar(w *syntax.Word) bool {
+	previous, next := w.Previous, w.Next
+	followsSubject := previous.In("subject") || previous.Is("no", "dónde", "donde", "cómo")
+	if followsSubject || next.Is("en", "muy", "bien", "mal", "aquí", "cerca", "lejos") {
+		return true
+	}
+	isNoun := next.Can(tag.Noun) && !next.Can(tag.Adjective, tag.Participle|tag.Masculine) && !next.In("adverb")
+	isPredicate := next.Can(tag.Adjective, tag.Gerund, tag.Participle) && !isNoun && !isPrenominal(next)
+	return isPredicate && !previous.Has(tag.Preposition)
+}
+
 func canFollowDeterminer(w *syntax.Word) bool {
-	return w.Can(tag.Noun, tag.Adjective, tag.Numeral, tag.Name, tag.Infinitive, tag.Participle) && !w.Is("son", "era") || w.In("prenominal") || w.Is("muy")
+	isNominal := w.Can(tag.Noun, tag.Adjective, tag.Numeral, tag.Name, tag.Infinitive, tag.Participle)
+	return isNominal && !w.Is("son", "era") || w.In("prenominal") || w.Is("muy")
 }
 
 func selectReadings(w *syntax.Word) {
@@ -61,7 +85,8 @@ func selectReadings(w *syntax.Word) {
 		w.Select(tag.Pronoun)
 	case w.Is("cuánto") && isLikelyVerb(w.Next), w.Is("demasiado", "mucho", "poco") && isCopula(previous) && precedesAdjective(w):
 		w.Select(tag.Adverb, tag.Pronoun)
-	case w.Can(tag.Determiner) && (canFollowDeterminer(w.Next) || w.HasLemma("todo") && w.Next.Can(tag.Determiner)) && !w.Is("más", "menos", "cuarto"):
+	case w.Can(tag.Determiner) && canFollowDeterminer(w.Next) && !w.Is("más", "menos", "cuarto"),
+		w.HasLemma("todo") && w.Next.Can(tag.Determiner):
 		w.Select(tag.Determiner)
 	case w.Can(tag.Determiner) && !isDeterminer(previous):
 		w.Select(tag.Adverb, tag.Pronoun, tag.Adjective)
@@ -74,14 +99,25 @@ func precedesAdjective(w *syntax.Word) bool {
 	return w.Next.Can(tag.Adjective) && !w.Next.CanBeIn("usual_noun", "mass_noun") || w.Next.In("adverb")
 }
 
+// isPerfectParticiple excludes the noun in "había comida".
+func isPerfectParticiple(w *syntax.Word) bool {
+	if !w.Previous.IsFormOf("haber") || !w.Can(tag.Participle) {
+		return false
+	}
+	return !w.Can(tag.Noun) || w.Can(tag.Participle|tag.Masculine|tag.Singular) || w.Previous.Has(tag.Present)
+}
+
 // isObjectPronoun tells "la visito" from "la casa".
 func isObjectPronoun(w *syntax.Word) bool {
 	next := w.Next
 	if !next.Can(tag.Finite) || w.Previous.Has(tag.Preposition) {
 		return false
 	}
-	return !next.Can(tag.Noun, tag.Adjective) || w.Previous.In("clitic", "subject", "negation") || next.In("verb_after_pronoun") ||
-		isLikelyVerb(next) && !next.Can(tag.Noun|w.Get(tag.Gender)) && !next.Can(tag.Noun|w.Get(tag.Number)) || w.Is("lo") && !next.Can(tag.Adjective)
+	if !next.Can(tag.Noun, tag.Adjective) || w.Previous.In("clitic", "subject", "negation") || next.In("verb_after_pronoun") {
+		return true
+	}
+	canBeItsNoun := next.Can(tag.Noun|w.Get(tag.Gender), tag.Noun|w.Get(tag.Number))
+	return isLikelyVerb(next) && !canBeItsNoun || w.Is("lo") && !next.Can(tag.Adjective)
 }
 
 func selectContentWord(w *syntax.Word) {
@@ -90,15 +126,16 @@ func selectContentWord(w *syntax.Word) {
 	switch {
 	case w.Is("son") || w.Is("era", "eras") && !previous.Is("la", "una", "nueva", "nuestra"):
 		w.Select(tag.Finite)
-	case previous.IsFormOf("haber") && w.Can(tag.Participle) && (!w.Can(tag.Noun) || w.Can(tag.Participle|tag.Masculine|tag.Singular) || previous.Has(tag.Present)):
+	case isPerfectParticiple(w):
 		w.Select(tag.Participle)
 	case isClitic(previous) || opener.In("subject") && !opener.Previous.Has(tag.Preposition, tag.Finite) || previous.In("negation"):
 		w.Select(tag.Finite, tag.Infinitive, tag.Adverb)
 	case isPrenominal(w) && !previous.Has(tag.Noun):
 		w.Select(tag.Adjective)
-	case isDeterminer(previous) && !previous.In("degree") || previous.Has(tag.Numeral) || isModifier(previous) && previous.Has(tag.Adjective):
+	case isModifier(previous) && !previous.In("degree"):
 		w.Select(tag.Numeral, tag.Noun, tag.Adjective)
-	case previous.In("degree") && !isLikelyVerb(w) || previous.Is("bien") && isCopula(previous.Previous) || isCopula(w.SkipBack(syntax.IsDegree)) || isCopula(opener):
+	case previous.In("degree") && !isLikelyVerb(w), previous.Is("bien") && isCopula(previous.Previous),
+		isCopula(w.SkipBack(syntax.IsDegree)), isCopula(opener):
 		w.Select(tag.Adjective, tag.Infinitive, tag.Noun)
 	case previous.Has(tag.Preposition, tag.Verb):
 		w.Select(tag.Infinitive, tag.Noun, tag.Adverb, tag.Adjective)
@@ -122,7 +159,8 @@ func startsClause(w *syntax.Word) bool {
 
 // isComparisonWord reports whether w is "como", or "que" in "más alto que".
 func isComparisonWord(w *syntax.Word) bool {
-	return w.Is("como", "menos", "excepto", "ni") || w.Is("que") && w.FindBefore(5, func(word *syntax.Word) bool { return word.In("comparative") }) != nil
+	isComparative := func(word *syntax.Word) bool { return word.In("comparative") }
+	return w.Is("como", "menos", "excepto", "ni") || w.Is("que") && w.FindBefore(5, isComparative) != nil
 }
 
 // isPrenominal reports whether w is an adjective in front of its noun.

@@ -28,14 +28,16 @@ forms:
   # Adverbs
   negation: no nunca
   degree: muy tan bastante demasiado más menos poco súper realmente
-  mid_adverb: '@negation siempre también tampoco ya todavía normalmente generalmente usualmente realmente solo sólo casi'
+  mid_adverb: >-
+    @negation siempre también tampoco ya todavía normalmente generalmente usualmente realmente solo sólo casi
   adverb: bien mal cerca fuera así mañana tarde adelante arriba temprano pronto gracias
   location: aquí allí allá ahí cerca lejos debajo encima detrás delante afuera
 
   # Verbs
   impersonal: hay hace hacía hubo
   # Verbs, not nouns, after "la" or "los".
-  verb_after_pronoun: extraño amo aprecio respeto odio recuerdo uso tomo encuentro cuento estudio paso cambio limpio corto apoyo
+  verb_after_pronoun: >-
+    extraño amo aprecio respeto odio recuerdo uso tomo encuentro cuento estudio paso cambio limpio corto apoyo
 
   # Adjectives that are also adverbs, prepositions or nouns in apposition.
   invariable: >-
@@ -46,8 +48,8 @@ forms:
 
   # Nouns
   stressed_a: >-
-    álgebra anca ánima ánfora agua águila aula alma arma hambre área hacha ala ave hada ancla asma alba habla ama arpa aura
-    alga acta ansia asa alta alza haba arca aria asta
+    álgebra anca ánima ánfora agua águila aula alma arma hambre área hacha ala ave hada ancla asma alba habla ama arpa
+    aura alga acta ansia asa alta alza haba arca aria asta
   two_numbers: >-
     gracias paraguas cumpleaños microondas lavavajillas lavaplatos rascacielos sacacorchos parabrisas rompecabezas
     amazonas paparazzi botones
@@ -92,6 +94,7 @@ lemmas:
   reporting_verb: creer pensar saber decir recordar suponer entender preguntar imaginar explicar
   wish: querer esperar necesitar preferir recomendar desear dudar aconsejar pedir
   like_gustar: gustar encantar doler interesar fascinar importar apetecer
+  takes_infinitive: '@modal @like_gustar @wish @reporting_verb @impersonal ser odiar amar significar incluir requerir'
   verb_with_object: tener hay haber beber comer tomar necesitar ser comprar querer
   personal_object: >-
     visitar ver llamar conocer ayudar amar invitar extrañar abrazar besar admirar respetar esperar buscar cuidar apoyar
@@ -105,8 +108,8 @@ lemmas:
     raro menudo
   colour: rojo azul verde negro blanco amarillo marrón gris morado rosado
   nationality: >-
-    español inglés americano mexicano francés alemán italiano chino canadiense estadounidense británico argentino colombiano
-    japonés coreano
+    español inglés americano mexicano francés alemán italiano chino canadiense estadounidense británico argentino
+    colombiano japonés coreano
   postnominal: '@colour @nationality favorito'
   # Adjectives that the form table also lists as nouns or participles.
   usual_adjective: >-
@@ -121,6 +124,8 @@ lemmas:
     cansado enfermo contento ocupado preocupado enfadado enojado emocionado resfriado embarazada sentado perdido muerto
     estresado asustado acostumbrado enamorado dispuesto mareado agotado harto deprimido confundido agradecido divorciado
     frustrado aterrorizado decepcionado
+  # States that only people can be in.
+  personal_state: contento enfermo emocionado enojado estresado preocupado
   mood: triste nervioso aburrido listo
   thing_state: cerrado abierto roto lleno vacío sucio mojado hinchado
   # Adjectives that can describe the subject from the end of a clause: "volvió a su casa feliz".
@@ -153,17 +158,19 @@ lemmas:
   thing: '@pet libro llave maleta coche carro pasaporte teléfono mesa bolso ventana computadora mochila'
   body_part: cabeza estómago espalda garganta pierna brazo pie mano diente ojo cara pelo rodilla cuello
   time_noun: >-
-    @weekday día noche tarde mañana semana mes año vez hora minuto momento rato fin verano invierno primavera otoño trimestre
-    semestre siglo época
+    @weekday día noche tarde mañana semana mes año vez hora minuto momento rato fin verano invierno primavera otoño
+    trimestre semestre siglo época
   partitive: mayoría mitad resto grupo montón tipo tercio parte par número cantidad verdad docena serie
   mass_noun: >-
     gente tarea dinero tiempo comida ropa agua música hambre sed miedo sueño calor frío suerte leche derecho experiencia
     paciencia energía información
-  generic_subject: '@sport @language comida música vida educación familia gente perro gato pizza naturaleza salud tecnología pollo'
+  generic_subject: >-
+    @sport @language comida música vida educación familia gente perro gato pizza naturaleza salud tecnología pollo
   # Nouns that the form table also lists as adjectives or frequent verbs.
   usual_noun: >-
-    animal música trabajo ayuda cena juego vino camino viaje almuerzo estudio cuenta pregunta cocina baile futuro deporte
-    comida bebida helado pescado vestido ensalada tostada químico físico matemáticas gato perro mundo hombre tarde noche
+    animal música trabajo ayuda cena juego vino camino viaje almuerzo estudio cuenta pregunta cocina baile futuro
+    deporte comida bebida helado pescado vestido ensalada tostada químico físico matemáticas gato perro mundo hombre
+    tarde noche
   # Nouns with either gender, or whose gender is wrong in the form table.
   two_genders: >-
     mar radio capital cura policía guía orden frente corte cometa pendiente papa final margen azúcar arte internet
@@ -174,32 +181,64 @@ lemmas:
     genio caparazón
 
 tables:
-  accented: { el: él, tu: tú, mi: mí, esta: está, estas: estás, mama: mamá, papa: papá, papas: papás, seria: sería, sabia: sabía,
-    tenia: tenía, anos: años, mas: más, ingles: inglés }
+  accented: {
+    el: él, tu: tú, mi: mí, esta: está, estas: estás, mama: mamá, papa: papá, papas: papás, seria: sería,
+    sabia: sabía, tenia: tenía, anos: años, mas: más, ingles: inglés }
   # Masculine and feminine singular, then masculine and feminine plural.
-  paradigm: { el: el la los las, uno: un una unos unas, al: al a_la a_los a_las, del: del de_la de_los de_las,
+  paradigm: {
+    el: el la los las, uno: un una unos unas, al: al a_la a_los a_las, del: del de_la de_los de_las,
     mío: mi mi mis mis, tuyo: tu tu tus tus, suyo: su su sus sus, alguno: algún alguna algunos algunas,
     ninguno: ningún ninguna ningunos ningunas, buen: buen buena buenos buenas, bueno: buen buena buenos buenas,
-    mal: mal mala malos malas, malo: mal mala malos malas, gran: gran gran grandes grandes, todo: todo toda todos todas,
-    primer: primer primera primeros primeras, tercer: tercer tercera terceros terceras }
-  short_form: { bueno: buen, malo: mal, primero: primer, tercero: tercer, alguno: algún, ninguno: ningún, uno: un, grande: gran }
-  infinitive_link: { ir: a, aprender: a, empezar: a, comenzar: a, ayudar: a, enseñar: a, invitar: a, tener: que, acabar: de, tratar: de, terminar: de }
+    mal: mal mala malos malas, malo: mal mala malos malas, gran: gran gran grandes grandes,
+    todo: todo toda todos todas, primer: primer primera primeros primeras, tercer: tercer tercera terceros terceras }
+  short_form: {
+    bueno: buen, malo: mal, primero: primer, tercero: tercer, alguno: algún, ninguno: ningún, uno: un, grande: gran }
+  infinitive_link: {
+    ir: a, aprender: a, empezar: a, comenzar: a, ayudar: a, enseñar: a, invitar: a, tener: que, acabar: de,
+    tratar: de, terminar: de }
   imperfect_of_ser: { fui: era, fue: era, fuiste: eras, fuimos: éramos, fueron: eran }
   prepositional: { yo: mí, tú: ti, me: mí, te: ti }
-  with_pronoun: { mí: conmigo, mi: conmigo, yo: conmigo, me: conmigo, ti: contigo, tú: contigo, te: contigo, migo: conmigo, tigo: contigo }
+  with_pronoun: {
+    mí: conmigo, mi: conmigo, yo: conmigo, me: conmigo, ti: contigo, tú: contigo, te: contigo, migo: conmigo,
+    tigo: contigo }
   subject_pronoun: { mí: yo, ti: tú, me: yo }
   uncontracted: { al: a, del: de }
   neuter: { esto: este, eso: ese }
-  irregular_first: { sabo: sé, teno: tengo, tieno: tengo, haco: hago, pono: pongo, salo: salgo, conoco: conozco, veno: vengo, vieno: vengo, deco: digo, dico: digo, trao: traigo, conduco: conduzco, traduco: traduzco, pareco: parezco }
-  stem_change: { quero: quiero, quere: quiere, queren: quieren, pode: puede, poden: pueden, dormo: duermo, dormes: duermes, dorme: duerme, dormen: duermen, prefero: prefiero, preferio: prefiero, preferes: prefieres, prefere: prefiere, entendo: entiendo, entende: entiende, pensa: piensa, pensan: piensan, empeza: empieza, empezan: empiezan, volvo: vuelvo, volve: vuelve, juga: juega, jugan: juegan, tene: tiene, tenen: tienen, cerra: cierra, cerran: cierran, dole: duele, dolen: duelen, costan: cuestan, recorda: recuerda, encontra: encuentra, pede: pide, repeto: repito, vene: viene, llove: llueve, quieremos: queremos, puedemos: podemos, tienemos: tenemos, duermimos: dormimos, juegamos: jugamos, piensamos: pensamos, prefierimos: preferimos, entiendemos: entendemos, vuelvemos: volvemos, empiezamos: empezamos, vienimos: venimos }
-  irregular_preterite: { tení: tuve, teniste: tuviste, tenió: tuvo, tenieron: tuvieron, hací: hice, haciste: hiciste, hació: hizo, hacieron: hicieron, hacimos: hicimos, andé: anduve, estaste: estuviste, estó: estuvo, estaron: estuvieron, podí: pude, podió: pudo, podieron: pudieron, poní: puse, ponió: puso, sabí: supe, sabió: supo, deció: dijo, decieron: dijeron, dijieron: dijeron, venió: vino, venieron: vinieron, traí: traje, querí: quise, conducí: conduje, dormió: durmió, pedió: pidió, morió: murió, leió: leyó }
-  irregular_participle: { hacido: hecho, escribido: escrito, abrido: abierto, ponido: puesto, rompido: roto, volvido: vuelto, decido: dicho, morido: muerto, veído: visto, vido: visto, descubrido: descubierto, resolvido: resuelto, devolvido: devuelto, cubrido: cubierto }
-  irregular_future: { teneré: tendré, tenerá: tendrá, teneremos: tendremos, tenería: tendría, haceré: haré, hacerá: hará, haceremos: haremos, hacería: haría, poderé: podré, poderá: podrá, podería: podría, saliré: saldré, salirá: saldrá, saliremos: saldremos, veniré: vendré, venirá: vendrá, deciré: diré, poneré: pondré, saberé: sabré, quereré: querré }
-  irregular_comparative: { bueno: mejor, buena: mejor, buenos: mejores, buenas: mejores, malo: peor, mala: peor, malos: peores, malas: peores }
-  sensation_amount: { hambre: mucha, sed: mucha, prisa: mucha, suerte: mucha, frío: mucho, calor: mucho, sueño: mucho, miedo: mucho, sol: mucho, viento: mucho }
+  irregular_first: {
+    sabo: sé, teno: tengo, tieno: tengo, haco: hago, pono: pongo, salo: salgo, conoco: conozco, veno: vengo,
+    vieno: vengo, deco: digo, dico: digo, trao: traigo, conduco: conduzco, traduco: traduzco, pareco: parezco }
+  stem_change: {
+    quero: quiero, quere: quiere, queren: quieren, pode: puede, poden: pueden, dormo: duermo, dormes: duermes,
+    dorme: duerme, dormen: duermen, prefero: prefiero, preferio: prefiero, preferes: prefieres, prefere: prefiere,
+    entendo: entiendo, entende: entiende, pensa: piensa, pensan: piensan, empeza: empieza, empezan: empiezan,
+    volvo: vuelvo, volve: vuelve, juga: juega, jugan: juegan, tene: tiene, tenen: tienen, cerra: cierra,
+    cerran: cierran, dole: duele, dolen: duelen, costan: cuestan, recorda: recuerda, encontra: encuentra, pede: pide,
+    repeto: repito, vene: viene, llove: llueve, quieremos: queremos, puedemos: podemos, tienemos: tenemos,
+    duermimos: dormimos, juegamos: jugamos, piensamos: pensamos, prefierimos: preferimos, entiendemos: entendemos,
+    vuelvemos: volvemos, empiezamos: empezamos, vienimos: venimos }
+  irregular_preterite: {
+    tení: tuve, teniste: tuviste, tenió: tuvo, tenieron: tuvieron, hací: hice, haciste: hiciste, hació: hizo,
+    hacieron: hicieron, hacimos: hicimos, andé: anduve, estaste: estuviste, estó: estuvo, estaron: estuvieron,
+    podí: pude, podió: pudo, podieron: pudieron, poní: puse, ponió: puso, sabí: supe, sabió: supo, deció: dijo,
+    decieron: dijeron, dijieron: dijeron, venió: vino, venieron: vinieron, traí: traje, querí: quise,
+    conducí: conduje, dormió: durmió, pedió: pidió, morió: murió, leió: leyó }
+  irregular_participle: {
+    hacido: hecho, escribido: escrito, abrido: abierto, ponido: puesto, rompido: roto, volvido: vuelto, decido: dicho,
+    morido: muerto, veído: visto, vido: visto, descubrido: descubierto, resolvido: resuelto, devolvido: devuelto,
+    cubrido: cubierto }
+  irregular_future: {
+    teneré: tendré, tenerá: tendrá, teneremos: tendremos, tenería: tendría, haceré: haré, hacerá: hará,
+    haceremos: haremos, hacería: haría, poderé: podré, poderá: podrá, podería: podría, saliré: saldré, salirá: saldrá,
+    saliremos: saldremos, veniré: vendré, venirá: vendrá, deciré: diré, poneré: pondré, saberé: sabré, quereré: querré }
+  irregular_comparative: {
+    bueno: mejor, buena: mejor, buenos: mejores, buenas: mejores, malo: peor, mala: peor, malos: peores, malas: peores }
   greeting: { días: buenos, tardes: buenas, noches: buenas }
   negative_word: { algo: nada, alguien: nadie }
-  invented_word: { significante: significativo, problemo: problema, problemos: problemas, populación: población, attención: atención, ticketo: billete, realístico: realista, optimístico: optimista, turisto: turista, dentisto: dentista, estudianta: estudiante, estudianto: estudiante, inteligenta: inteligente, interesanta: interesante, importanta: importante, granda: grande, grando: grande, verda: verde, feliza: feliz, tranquil: tranquilo }
+  invented_word: {
+    significante: significativo, problemo: problema, problemos: problemas, populación: población, attención: atención,
+    ticketo: billete, realístico: realista, optimístico: optimista, turisto: turista, dentisto: dentista,
+    estudianta: estudiante, estudianto: estudiante, inteligenta: inteligente, interesanta: interesante,
+    importanta: importante, granda: grande, grando: grande, verda: verde, feliza: feliz, tranquil: tranquilo }
   excited: { excitado: emocionado, excitada: emocionada, excitados: emocionados, excitadas: emocionadas }
   # The preposition that follows a word, and the mistaken ones. "_" is the mistake of using none.
   preposition_after:

@@ -30,7 +30,8 @@ func NewLexicon(source []byte) (*Lexicon, error) {
 		return nil, fmt.Errorf("parse lexicon: %w", err)
 	}
 	lexicon := &Lexicon{
-		classNames: map[string]bool{}, classesByForm: map[string][]string{}, classesByLemma: map[string][]string{}, tables: file.Tables,
+		classNames: map[string]bool{}, tables: file.Tables,
+		classesByForm: map[string][]string{}, classesByLemma: map[string][]string{},
 	}
 	for _, section := range []map[string]string{file.Forms, file.Lemmas} {
 		for name := range section {

@@ -36,6 +36,10 @@ func CheckPrepositionAfter(governor *Word) *Fix {
 // startsComplement excludes a time, a set phrase such as "of course", and the subject of the next clause.
 func startsComplement(first *Word) bool {
 	head := first.Previous.SkipForward(func(w *Word) bool { return w.Has(tag.Determiner, tag.Adjective, tag.Numeral) })
-	return head.Has(tag.Noun, tag.Name, tag.Pronoun, tag.Gerund, tag.Infinitive) && !head.In("adverbial_noun", "relative") && !first.In("time_determiner") &&
-		(!head.In("time_noun") || first.Previous.In("noun_link")) && !head.Next.Has(tag.Finite) && (!head.In("partitive") || head.Next.In("noun_link"))
+	isTime := first.In("time_determiner") || head.In("time_noun") && !first.Previous.In("noun_link")
+	isSetPhrase := head.In("adverbial_noun", "relative") || head.In("partitive") && !head.Next.In("noun_link")
+	if isTime || isSetPhrase || head.Next.Has(tag.Finite) {
+		return false
+	}
+	return head.Has(tag.Noun, tag.Name, tag.Pronoun, tag.Gerund, tag.Infinitive)
 }

@@ -142,6 +142,24 @@ func (w *Word) FindBefore(maxDistance int, matches func(*Word) bool) *Word {
 	return nil
 }
 
+// SkipCommaBack returns the previous word, or the one before it when that is a comma.
+func (w *Word) SkipCommaBack() *Word {
+	if w.Previous.Is(",") {
+		return w.Previous.Previous
+	}
+	return w.Previous
+}
+
+// StartsSentence reports whether the word opens the text or follows final punctuation.
+func (w *Word) StartsSentence() bool {
+	return w.Previous.Is("", ".", "!", "?")
+}
+
+// EndsSentence reports whether the word closes the text or precedes final punctuation.
+func (w *Word) EndsSentence() bool {
+	return w.Next.Is("", ".", "!", "?")
+}
+
 // EndsClause reports whether punctuation, a conjunction or another clause follows.
 func (w *Word) EndsClause() bool {
 	return w.Next.Has(tag.Boundary, tag.Interjection) || w.Next.In("connector") || w.Next.StartsClause

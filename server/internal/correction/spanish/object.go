@@ -1,0 +1,86 @@
+package spanish
+
+import (
+	"dilo.app/server/internal/correction/syntax"
+	"dilo.app/server/internal/correction/tag"
+)
+
+// checkPersonalA corrects "visito mi abuela".
+func checkPersonalA(verb *syntax.Word) *syntax.Fix {
+	isAdjective := verb.Has(tag.Participle) && !verb.Previous.IsFormOf("haber")
+	if !verb.Has(tag.Verb) || !verb.In("personal_object") || verb.Has(tag.Enclitic) || isAdjective {
+		return nil
+	}
+	auxiliary := verb.SkipBack(func(w *syntax.Word) bool { return w.Has(tag.Verb) && !w.Next.Has(tag.Finite) || w.Is("a") }).Next
+	if isClitic(auxiliary.Previous) && !auxiliary.In("like_gustar") || verb.Previous.Is("al") {
+		return nil
+	}
+	first := verb.SkipForward(func(w *syntax.Word) bool { return w.Is("mucho") })
+	head := first
+	if first.In("possessive") || first.In("article") && !first.In("indefinite") {
+		head = first.SkipForward(isModifier)
+	}
+	isPersonalNoun := head.In("person") && !head.In("nationality") || head.Is("familia") && first.In("possessive")
+	isPerson := head != first && head.Has(tag.Noun) && isPersonalNoun || head.In("personal_pronoun", "first_name")
+	if verb.IsFormOf("ayudar") {
+		isPerson = isPerson || head.Is("gente", "personas", "otros", "niños")
+	}
+	lacksSubject := auxiliary.Has(tag.Finite) && findSubject(auxiliary) == nil
+	canBeSubject := lacksSubject && auxiliary.AgreesWith(tag.Third|head.Get(tag.Number))
+	following := head.SkipForward(func(w *syntax.Word) bool { return isMidAdverb(w) || isClitic(w) || w.Has(tag.Adjective) })
+	if !isPerson || canBeSubject || following.Has(tag.Finite) || following.Is("y") && following.Next.Is("yo") {
+		return nil
+	}
+	return first.InsertBefore("a")
+}
+
+// checkInfinitivePronoun corrects "quiero te decir" and "para ayudar me".
+func checkInfinitivePronoun(verb *syntax.Word) *syntax.Fix {
+	if !verb.Has(tag.Infinitive) || verb.Has(tag.Enclitic) {
+		return nil
+	}
+	before, after := verb.Previous, verb.Next
+	isGoverned := before.Previous.In("modal") || before.Previous.Is("para", "a", "de", "gusta", "encanta")
+	if (before.In("dative") || before.In("object_pronoun") && !verb.Can(tag.Noun)) && isGoverned {
+		return syntax.ReplaceRange(before, verb, verb.Form+before.Form)
+	}
+	if after.Is("me", "nos", "le", "les") && after.Next.Has(tag.Boundary, tag.Preposition, tag.Conjunction) {
+		return syntax.ReplaceRange(verb, after, verb.Form+after.Form)
+	}
+	return nil
+}
+
+// checkMissingQue corrects "creo es bueno".
+func checkMissingQue(verb *syntax.Word) *syntax.Fix {
+	if !verb.Has(tag.Finite) || !verb.IsFormOf("creer", "pensar") && !verb.Is("espero", "sabía") || !verb.Has(tag.First) {
+		return nil
+	}
+	if isInRelativeClause(verb) || isClitic(verb.Previous) || verb.Previous.Is("no", "eso") || !hasSubjectPosition(verb) {
+		return nil
+	}
+	next := verb.SkipForward(func(w *syntax.Word) bool {
+		isSubject := w.In("subject") && !w.Is("yo") || w.Has(tag.Noun) && isDeterminer(w.Previous)
+		return isSubject || isClitic(w) || w.In("negation", "possessive", "article")
+	})
+	canFollowObject := next.Previous.In("clitic") && next.Previous != verb.Next // "aunque sabía la verdad no nos dijo"
+	if !next.Has(tag.Finite) || next.Is("acerca") || canFollowObject || next.Can(tag.PresentSubjunctive, tag.PastSubjunctive) {
+		return nil
+	}
+	return verb.InsertAfter("que")
+}
+
+// checkDoubleNegative corrects "entiendo nada" and "no tengo algo".
+func checkDoubleNegative(verb *syntax.Word) *syntax.Fix {
+	if !verb.Has(tag.Finite) || verb.Has(tag.Third) && !verb.Is("hay") {
+		return nil
+	}
+	object := verb.SkipForward(func(w *syntax.Word) bool { return w.Is("a") })
+	if verb.Previous.Is("no") && object.In("negative_word") && object.Next.Is(".") {
+		return object.Replace(object.Lookup("negative_word"))
+	}
+	opener := verb.SkipBack(isSubjectPronoun)
+	if object.Is("nada", "nadie", "ningún", "ninguna") && !object.Next.Is("más", "menos") && opener.Is("", ".", "pero", "porque") {
+		return verb.InsertBefore("no")
+	}
+	return nil
+}
