@@ -31,7 +31,8 @@ func findAgreeingSubject(verb *syntax.Word) *subject {
 	canBePast := verb.Can(tag.Past) || verb.In("same_in_past")
 	isInvariable := verb.Is("ain't") || verb.Is("need") && verb.Next.Is("not")
 	isPresent := verb.Has(tag.Verb|tag.Present) && !canBePast && !isInvariable
-	if !isPresent && !(verb.In("conjugation") && verb.Has(tag.Finite)) {
+	isAuxiliary := verb.In("conjugation") && verb.Has(tag.Finite)
+	if !isPresent && !isAuxiliary {
 		return nil
 	}
 	s := findSubject(verb)
@@ -75,6 +76,8 @@ func findAntecedent(relative *syntax.Word) *subject {
 	case getNumber(noun) == 0 || !noun.In("countable") || noun.In("time_noun"):
 		return nil
 	case first.Previous.Has(tag.Preposition, tag.Conjunction): // "a friend of my parents who lives here"
+		return nil
+	case verb.In("be", "do") && verb.Next.In("subject"): // "she is my friend who do you like"
 		return nil
 	case first.Previous.IsFormOf("ask", "tell", "show"): // "ask the boys who wants it"
 		return nil
@@ -163,6 +166,8 @@ func isCertainPluralSubject(s *subject, verb *syntax.Word) bool {
 	switch {
 	case isTitle, s.first.Is("every"), verb.Next.In("nominative"), !s.first.AgreesWith(getNumber(s.head)):
 		return false
+	case s.first.Previous.Is("what") || s.head.Previous.Has(tag.Name) && s.head.Can(tag.Verb): // "what matters is"
+		return false
 	case s.isPerson():
 		return true
 	case hasSingularPredicate: // "chips is my favourite"
@@ -213,7 +218,7 @@ func precedesFiniteVerb(w *syntax.Word) bool {
 
 // checkExistential corrects "there is many people" and "there are a bank".
 func checkExistential(verb *syntax.Word) *syntax.Fix {
-	isStatement := verb.Previous.Is("there") && !verb.Previous.Previous.Has(tag.Gerund, tag.Preposition)
+	isStatement := verb.Previous.Is("there") && !verb.Previous.Previous.Can(tag.Gerund, tag.Preposition)
 	isAsked := verb.Next.Is("there") && verb.StartsClause
 	if !verb.In("be") || !verb.Has(tag.Finite) || verb.Clitic != "" || !isStatement && !isAsked {
 		return nil

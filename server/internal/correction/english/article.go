@@ -99,7 +99,8 @@ func checkIndefiniteArticle(noun *syntax.Word) *syntax.Fix {
 		return nil
 	}
 	isCountable := noun.In("countable") && !noun.In("also_mass") || hasOpinion(noun) && noun.In("described_countable")
-	if !isCountable || !isIndefiniteInContext(first, noun) {
+	isDegree := first.Is("way") // "way too early"
+	if !isCountable || isDegree || !isIndefiniteInContext(first, noun) {
 		return nil
 	}
 	return first.InsertBefore(chooseArticle(first))
@@ -120,8 +121,9 @@ func isIndefiniteInContext(first, noun *syntax.Word) bool {
 	case governor.Is("like"):
 		return findAuxiliary(governor).Is("would") || governor.Previous.In("linking_verb")
 	case governor.Has(tag.Verb):
-		isModifier := governor.Previous.Has(tag.Determiner) || governor.Has(tag.Participle) && !findAuxiliary(governor).In("have")
-		return governor.In("takes_article") && !isModifier && !noun.Is("way")
+		isModifier := governor.Previous.Can(tag.Determiner) && governor.Is("used") ||
+			governor.Has(tag.Participle) && !findAuxiliary(governor).In("have")
+		return governor.In("takes_article") && !isModifier
 	case governor.Is("as"):
 		return governor.Previous.IsFormOf("work") && noun.In("job")
 	case governor.Is("in") && governor.Previous.IsFormOf("live", "work", "stay"):

@@ -126,7 +126,7 @@ func isPredicateAdjective(w *syntax.Word) bool {
 func findSubjectWithoutVerb(first, complement *syntax.Word) *subject {
 	last := first.SkipBack(isMidAdverb)
 	s := findSubject(first)
-	if last.Is("that", "this") && last.StartsClause || s != nil && s.head.Has(tag.Name) {
+	if last.Is("that", "this") && last.StartsClause || s != nil && s.head.Has(tag.Name) && !s.first.Has(tag.Determiner) {
 		s = &subject{first: findPhraseStart(last), head: last, tags: tag.Third | tag.Singular}
 	}
 	if s == nil || s.tags&tag.Number == 0 || s.first.Previous.Is("and", "than", "as") || s.first.Previous.Has(tag.Determiner) {

@@ -94,7 +94,8 @@ func checkGerundAfterPreposition(verb *syntax.Word) *syntax.Fix {
 		governor.In("gerund_preposition") && link.Is(governor.Lookup("gerund_preposition")) ||
 		link.Is("for") && governor.Is("you") && governor.Previous.Is("thank") ||
 		link.Is("to") && isAccustomed(governor)
-	if !needsGerund || !isCertainVerb(verb) && !(verb.Can(tag.Infinitive) && verb.Next.Is("me", "us")) {
+	hasObject := verb.Can(tag.Infinitive) && verb.Next.Is("me", "us")
+	if !needsGerund || !isCertainVerb(verb) && !hasObject {
 		return nil
 	}
 	return verb.Replace(verb.Inflect(tag.Verb | tag.Gerund))
@@ -103,7 +104,8 @@ func checkGerundAfterPreposition(verb *syntax.Word) *syntax.Fix {
 // checkWantThat corrects "I want that you help me".
 func checkWantThat(that *syntax.Word) *syntax.Fix {
 	governor := that.Previous
-	if !that.Is("that") || !governor.IsFormOf("want") && !(governor.Is("like") && governor.Previous.Is("would")) {
+	isWish := governor.IsFormOf("want") || governor.Is("like") && governor.Previous.Is("would")
+	if !that.Is("that") || !isWish {
 		return nil
 	}
 	last := that.Next
@@ -123,7 +125,7 @@ func checkWantThat(that *syntax.Word) *syntax.Fix {
 // checkVerbAsSubject corrects "watch movies is fun".
 func checkVerbAsSubject(verb *syntax.Word) *syntax.Fix {
 	opensClause := verb.StartsClause && !verb.Previous.Is("and", "that", ",") && !verb.Previous.In("question_word")
-	if !opensClause || !isActivityVerb(verb) || verb.Is("look", "wait", "listen") {
+	if !opensClause || !isActivityVerb(verb) || verb.Is("look", "wait", "listen") || verb.Next.In("object") {
 		return nil
 	}
 	copula := skipComplements(verb)

@@ -63,7 +63,8 @@ func embedsQuestion(governor, auxiliary *syntax.Word) bool {
 // question mark, only a whole turn about "you" counts.
 func isSimpleQuestion(verb *syntax.Word) bool {
 	end := verb.SkipForward(func(w *syntax.Word) bool {
-		return !w.In("nominative") && !w.Has(tag.Finite) && !(w.Can(tag.Finite|tag.Singular) && !w.Can(tag.Infinitive, tag.Noun))
+		isVerb := w.Has(tag.Finite) || w.Can(tag.Finite|tag.Singular) && !w.Can(tag.Infinitive, tag.Noun)
+		return !isVerb && !w.In("nominative")
 	})
 	addressesListener := verb.Previous.Is("you") && verb.Has(tag.Present) && !verb.Previous.Previous.Is("when")
 	isFragment := verb.In("be") && verb.Next == end

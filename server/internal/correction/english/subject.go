@@ -102,6 +102,8 @@ func findSubject(verb *syntax.Word) *subject {
 	// "And" joins two subjects, two objects or two clauses.
 	left := findNominal(previous.Previous)
 	switch {
+	case s.head.Is("you"): // "fine thanks and you"
+		return nil
 	case left != nil && left.first.StartsClause && left.isPerson() && s.isPerson() && !left.first.Previous.Has(tag.Verb):
 		return &subject{first: left.first, head: s.head, tags: tag.Third | tag.Plural}
 	case left != nil && left.first.StartsClause, previous.Previous.Is(",") && !s.isPronoun():

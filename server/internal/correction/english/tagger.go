@@ -81,7 +81,7 @@ func precedesNominal(determiner *syntax.Word) bool {
 	isVerbNext := next.In("modal") || isLikelyVerb && !next.Can(tag.Noun|tag.Singular) && !next.Next.In("be")
 	isLinkingVerbNext := next.CanBeIn("linking_verb") && next.Next.Can(tag.Adjective) && determiner.Is("this", "that")
 	return next.Can(tag.Noun, tag.Adjective, tag.Numeral, tag.Name, tag.Determiner, tag.Gerund) &&
-		!(determiner.Can(tag.Pronoun) && isVerbNext) && !isLinkingVerbNext
+		(!determiner.Can(tag.Pronoun) || !isVerbNext) && !isLinkingVerbNext
 }
 
 func isVerbPosition(w *syntax.Word) bool {

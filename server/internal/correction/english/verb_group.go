@@ -98,7 +98,8 @@ func findBeSubject(verb *syntax.Word) *subject {
 // checkExtraBe corrects "I am agree", "it's depends", "I am knowing" and "are you like".
 func checkExtraBe(verb *syntax.Word) *syntax.Fix {
 	isSimple := verb.Can(tag.Verb|tag.Present) && verb.CanBeIn("stative") && !verb.In("be", "also_predicate")
-	if !isSimple && !verb.In("stative_gerund") && !(verb.Is("live") && verb.Next.Is("in", "with", "?")) {
+	isLiveVerb := verb.Is("live") && verb.Next.Is("in", "with", "?")
+	if !isSimple && !isLiveVerb && !verb.In("stative_gerund") {
 		return nil
 	}
 	auxiliary, s := findAuxiliary(verb), findBeSubject(verb)

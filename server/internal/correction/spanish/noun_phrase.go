@@ -60,7 +60,7 @@ func listModifiers(noun *syntax.Word) []*syntax.Word {
 func canStandAlone(w, noun *syntax.Word) bool {
 	previous := w.Previous
 	switch {
-	case w.Is("lo", "qué", "tanto", "medio"):
+	case w.Is("lo", "qué", "tanto", "medio", "cuarto"):
 		return true
 	case w.Is("mucho", "poco", "demasiado", "cuánto", "bastante"): // "me gusta mucho música"
 		isObject := previous.In("verb_with_object") || previous.Has(tag.Preposition, tag.Boundary)

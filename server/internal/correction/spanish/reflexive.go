@@ -44,7 +44,7 @@ func findEarlierFirstPerson(link *syntax.Word) string {
 	if isLikingVerb(verb) && verb.Previous.Is("me", "nos") {
 		return verb.Previous.Form
 	}
-	if !verb.Has(tag.Finite) || verb.Get(tag.Person) != tag.First {
+	if !verb.Has(tag.Finite) || verb.Get(tag.Person) != tag.First || isInRelativeClause(verb) {
 		return ""
 	}
 	return getReflexivePronoun(verb)

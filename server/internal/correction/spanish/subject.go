@@ -103,6 +103,8 @@ func joinCoordinatedSubject(right *subject) *subject {
 	canBeName := beforeCoordinator.Has(tag.Noun, tag.Name, tag.Pronoun, tag.Numeral, tag.Determiner) ||
 		beforeCoordinator.Previous.Has(tag.Boundary)
 	switch {
+	case right.head.Is("tú", "usted"): // "bien gracias y tú"
+		return nil
 	case left == nil && !canBeName:
 		return right
 	case left == nil || !left.startsClause() || !left.isPerson() || !right.isPerson():
@@ -146,7 +148,8 @@ func isInRelativeClause(verb *syntax.Word) bool {
 		start = start.Previous
 	}
 	opener := start.SkipBack(func(w *syntax.Word) bool { return w.Is("a", "más", "menos") })
-	return opener.In("relative") && !(opener.Is("que") && opener.Previous.In("reporting_verb"))
+	isReported := opener.Is("que") && opener.Previous.In("reporting_verb")
+	return opener.In("relative") && !isReported
 }
 
 // findClauseOpener returns the word before the verb's subject, or before its group when it has none.

@@ -14,7 +14,8 @@ func checkSubjunctive(verb *syntax.Word) *syntax.Fix {
 	}
 	opener := findClauseOpener(verb)
 	trigger := opener.Previous
-	if !opener.Is("ojalá", "ojala") && !(opener.Is("que") && requiresSubjunctive(trigger)) {
+	isRequired := opener.Is("ojalá", "ojala") || opener.Is("que") && requiresSubjunctive(trigger)
+	if !isRequired {
 		return nil
 	}
 	switch {
@@ -89,7 +90,8 @@ func checkImaginaryCondition(verb *syntax.Word) *syntax.Fix {
 	}
 	mainVerb := findMainVerb(verb)
 	switch {
-	case !verb.Has(tag.PastSubjunctive) && mainVerb.Has(tag.Conditional) && !(verb.Has(tag.Imperfect) && verb.IsFormOf("querer")):
+	case verb.Has(tag.Imperfect) && verb.IsFormOf("querer"): // "si querías venir, deberías haberlo dicho"
+	case !verb.Has(tag.PastSubjunctive) && mainVerb.Has(tag.Conditional):
 		return verb.Replace(inflectPastSubjunctive(verb))
 	case mainVerb.In("reporting_verb", "stative", "wish"): // "si pudiera, creo que iría"
 	case verb.Has(tag.PastSubjunctive) && mainVerb.Has(tag.Present|tag.First, tag.Future|tag.First):

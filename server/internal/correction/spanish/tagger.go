@@ -170,8 +170,9 @@ func isPrenominal(w *syntax.Word) bool {
 	if w.CanBeIn("prenominal") {
 		return isNounNext
 	}
+	isVerbNext := isLikelyVerb(next) && next.Can(tag.Finite|tag.Third) // "tu español mejora"
 	return isNounNext && w.Previous.Has(tag.Determiner) && w.Can(tag.Adjective) && !next.Can(tag.Adjective) &&
-		(!w.Can(tag.Noun) || w.CanBeIn("postnominal")) && !(isLikelyVerb(next) && next.Can(tag.Finite|tag.Third))
+		(!w.Can(tag.Noun) || w.CanBeIn("postnominal")) && !isVerbNext
 }
 
 func isLikelyVerb(w *syntax.Word) bool {

@@ -44,7 +44,8 @@ forms:
     justo ultravioleta rosa naranja violeta lila gratis extra estándar modelo clave tipo junto juntos juntas solo sola
     solos solas mismo medio debido dado hecho puesto incluido incluso rumbo camino vía marino macho hembra súper rápido
     primero claro seguro igual derecho todo mucho poco muchísimo demasiado tanto antes bastante nuestro café mejor peor
-    dura normal cierto escalar caduca menudo incluida harto
+    dura normal cierto escalar caduca menudo incluida harto sinónimo conforme bienvenido bienvenida bienvenidos
+    bienvenidas
 
   # Nouns
   stressed_a: >-
