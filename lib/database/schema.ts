@@ -9,6 +9,7 @@ import type {
   RejectionCode,
   Stage,
   TargetLanguage,
+  ThemeHue,
   WordSource,
 } from "@/lib/api/schema.gen";
 
@@ -26,7 +27,12 @@ export const collections = sqliteTable("collections", {
   titles: text("titles", { mode: "json" }).$type<LocalizedText>(),
   minLevel: text("min_level").$type<Level>(),
   maxLevel: text("max_level").$type<Level>(),
+  /** The teaching order: by `level`, then by position within it. */
   sortIndex: integer("sort_index"),
+  level: text("level").$type<Level>(),
+  picture: text("picture"),
+  hue: text("hue").$type<ThemeHue>(),
+  scene: text("scene"),
 });
 
 export const enrollments = sqliteTable("enrollments", {
@@ -54,12 +60,20 @@ export const words = sqliteTable(
     // Only built-in words have the remaining columns.
     level: text("level").$type<Level>(),
     translationLang: text("translation_lang"),
+    exampleTranslation: text("example_translation"),
+    picture: text("picture"),
   },
   (table) => [
     index("words_by_collection").on(table.collectionId, table.deletedAt, table.createdAt, table.id),
     index("words_by_term").on(table.normalizedTerm, table.collectionId, table.deletedAt),
   ],
 );
+
+/** The pictures of the built-in words by language, term and meaning, which own words look up. */
+export const sensePictures = sqliteTable("sense_pictures", {
+  key: text("key").primaryKey(),
+  picture: text("picture").notNull(),
+});
 
 export const reviewStates = sqliteTable("review_states", {
   wordId: text("word_id").primaryKey(),

@@ -43,6 +43,18 @@ test("orders the scenario's words first, then other due, new and reviewed words"
   expect(await listSuggestedTerms("cafe")).toEqual(["la leche", "la cuenta", "overdue", "new", "reviewed"]);
 });
 
+test("prefers the words of every theme that names the scene", async () => {
+  await seedBuiltinContent(database, [
+    cafe,
+    buildBuiltinCollection({ theme: "clothes", scene: "shop", words: [buildBuiltinWord({ term: "la falda" })] }),
+    buildBuiltinCollection({ theme: "shopping", scene: "shop", words: [buildBuiltinWord({ term: "la talla" })] }),
+  ]);
+
+  const terms = await listSuggestedTerms("shop");
+
+  expect(terms.slice(0, 2).sort()).toEqual(["la falda", "la talla"]);
+});
+
 test("suggests five due words outside a scene", async () => {
   await seedCollection(database, { words: [..."abcdef"].map((term, index) => ({ term, state: { dueAt: index } })) });
 

@@ -1,4 +1,4 @@
-import { and, desc, eq, isNotNull, not, type SQL } from "drizzle-orm";
+import { and, desc, eq, inArray, isNotNull, not, type SQL } from "drizzle-orm";
 import { union, uniq } from "es-toolkit";
 
 import type { Scenario, TargetLanguage } from "@/lib/api/schema.gen";
@@ -23,7 +23,7 @@ interface SuggestionOptions {
 }
 
 /**
- * Suggests the due and new words of the scenario's collection, which needs no enrollment, and a few other due words.
+ * Suggests the due and new words of the scene's collections, which need no enrollment, and a few other due words.
  * Then come the remaining due words, the learner's other new words, and recently reviewed words. Any built-in word
  * fills the rest, because free talk and custom scenarios have no collection.
  */
@@ -72,14 +72,14 @@ export function swapCallWord<Candidate>(candidates: Candidate[], index: number):
   return [...suggestedWords, ...spareWords, ...replacedWords];
 }
 
-/** Matches the cards of the built-in collection whose theme is `scenario`. */
+/** Matches the cards of the built-in collections whose scene is `scenario`. */
 async function getScenarioFilter(executor: Executor, lang: TargetLanguage, scenario: Scenario): Promise<SQL> {
-  const collection = await executor
+  const rows = await executor
     .select({ id: collections.id })
     .from(collections)
-    .where(and(eq(collections.isBuiltin, true), eq(collections.lang, lang), eq(collections.theme, scenario)))
-    .get();
-  return eq(cards.collectionId, collection?.id ?? "");
+    .where(and(eq(collections.lang, lang), eq(collections.scene, scenario)));
+  const collectionIds = rows.map((row) => row.id);
+  return inArray(cards.collectionId, collectionIds);
 }
 
 async function selectRecentWordIds(executor: Executor, where: SQL | undefined, limit: number): Promise<string[]> {

@@ -11,6 +11,7 @@ import { createTestDatabase } from "@/test/fakes/sqljs-database";
 
 import { replaceBuiltinContent } from "./builtin-content";
 import { setEnrollment } from "./collection-mutations";
+import { getWords } from "./word-queries";
 
 const milk = buildBuiltinWord();
 const cafe = buildBuiltinCollection({ words: [milk] });
@@ -31,6 +32,20 @@ test("keeps enrollments and progress when the translations change", async () => 
 
   expect(await buildStudyQueue(database, SUBSCRIBER_SCOPE)).toMatchObject([
     { translation: "le lait", translationLang: "fr", state: { intervalDays: 6 } },
+  ]);
+});
+
+test("stores the pictures, the hue, the level and the translated example", async () => {
+  const words = [{ ...milk, picture: "glass-of-milk", exampleTranslation: "A coffee with milk, please." }];
+
+  await replaceBuiltinContent(database, { version: "2", collections: [{ ...cafe, words }] });
+
+  expect(await getWords(database, [milk.id])).toMatchObject([
+    {
+      picture: "glass-of-milk",
+      exampleTranslation: "A coffee with milk, please.",
+      collection: { picture: "hot-beverage", hue: "warning", level: "A1" },
+    },
   ]);
 });
 

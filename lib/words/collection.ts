@@ -1,4 +1,4 @@
-import type { LocalizedText, TargetLanguage } from "@/lib/api/schema.gen";
+import type { Level, LocalizedText, TargetLanguage, ThemeHue } from "@/lib/api/schema.gen";
 import { collections } from "@/lib/database/schema";
 
 /** The theme of a collection that the learner created. */
@@ -14,6 +14,12 @@ export interface Collection {
   titles: LocalizedText | null;
   theme: string;
   isBuiltin: boolean;
+  // The remaining fields are null for an own collection. Screens show `getCollectionStyle`.
+  level: Level | null;
+  picture: string | null;
+  hue: ThemeHue | null;
+  /** The call scene in which the words fit, if any. */
+  scene: string | null;
 }
 
 export const collectionColumns = {
@@ -23,6 +29,10 @@ export const collectionColumns = {
   titles: collections.titles,
   theme: collections.theme,
   isBuiltin: collections.isBuiltin,
+  level: collections.level,
+  picture: collections.picture,
+  hue: collections.hue,
+  scene: collections.scene,
 };
 
 export function getCollectionTitle(collection: Collection, interfaceLang: keyof LocalizedText): string {

@@ -8,6 +8,7 @@ import { cards, collections, reviewStates, words } from "@/lib/database/schema";
 import { NEW_REVIEW_STATE, type ReviewState } from "@/lib/review/schedule-review";
 
 import { collectionColumns, type Collection } from "./collection";
+import { selectSensePictures } from "./word-pictures";
 
 export interface Word {
   id: string;
@@ -17,7 +18,10 @@ export interface Word {
   /** Null for an own word, whose translation is in the learner's native language. */
   translationLang: string | null;
   example: string | null;
+  exampleTranslation: string | null;
   definition: string | null;
+  /** An own word has the picture of a built-in word with the same term and meaning. It may not be bundled. */
+  picture: string | null;
   source: WordSource;
   level: Level | null;
   collection: Collection;
@@ -30,7 +34,9 @@ const wordColumns = {
   translation: words.translation,
   translationLang: words.translationLang,
   example: words.example,
+  exampleTranslation: words.exampleTranslation,
   definition: words.definition,
+  picture: words.picture,
   source: words.source,
   level: words.level,
   collection: collectionColumns,
@@ -66,6 +72,13 @@ export async function loadWords(executor: Executor, wordIds: string[]): Promise<
     .innerJoin(collections, eq(collections.id, cards.collectionId))
     .leftJoin(reviewStates, eq(reviewStates.wordId, cards.wordId))
     .where(isOneOf(cards.wordId, wordIds));
-  const wordsById = new Map(rows.map((row) => [row.id, { ...row, state: row.state ?? NEW_REVIEW_STATE }]));
+  const ownRows = rows.filter((row) => row.source !== "builtin");
+  const ownPictures = await selectSensePictures(executor, ownRows);
+  const wordsById = new Map(
+    rows.map((row) => [
+      row.id,
+      { ...row, picture: ownPictures.get(row) ?? row.picture, state: row.state ?? NEW_REVIEW_STATE },
+    ]),
+  );
   return wordIds.flatMap((id) => wordsById.get(id) ?? []);
 }

@@ -112,6 +112,12 @@ describe("the sync of a phone and a server of release 1.0", () => {
     expect(await findWord(otherDevice, "el borrador")).toBeUndefined();
   });
 
+  test("downloads the pictures, which own words then have too", async () => {
+    await syncInOrder(device);
+
+    expect(await findWord(device, "la maleta")).toMatchObject({ picture: "luggage" });
+  });
+
   test("uploads the pending setting", async () => {
     const profile = await loadProfile(account.api, loadReleasedStorage(), await getBody(account.api.GET("/me")));
 

@@ -6,6 +6,7 @@ import m0001 from './0001_create_triggers.sql';
 import m0002 from './0002_deactivate_dropped_words.sql';
 import m0003 from './0003_track_unverified_states.sql';
 import m0004 from './0004_add_word_actions.sql';
+import m0005 from './0005_add_pictures.sql';
 
   export default {
     journal,
@@ -14,7 +15,8 @@ import m0004 from './0004_add_word_actions.sql';
 m0001,
 m0002,
 m0003,
-m0004
+m0004,
+m0005
     }
   }
   
