@@ -52,7 +52,7 @@ export function SuggestedWords({ suggestion, isFromMemory }: SuggestedWordsProps
   const { words, error, isPending, canSwap, swapWords } = suggestion;
 
   if (error) return <ErrorNotice error={error} />;
-  if (words.length === 0 && isPending) return <Skeleton blockHeights={[44]} />;
+  if (words.length === 0 && isPending) return <Skeleton blockHeights={[38, 38]} />;
   if (words.length === 0) return <AppText color="muted">{t("call.setup.noWords")}</AppText>;
   return (
     <View className="flex-row flex-wrap gap-x-1.5">

@@ -39,8 +39,8 @@ export const sceneSettings: Record<Scenario, SceneProp[]> = {
     { picture: "clipboard", x: 154, size: 40 },
   ],
   doctor: [
-    { picture: "x-ray", x: -122, size: 38, elevation: 70 },
-    { picture: "anatomical-heart", x: 118, size: 30, elevation: 76 },
+    { picture: "window", x: -122, size: 38, elevation: 70 },
+    { picture: "lab-coat", x: 118, size: 40, elevation: 68 },
     { picture: "microscope", x: -148, size: 54 },
     { picture: "stethoscope", x: -96, size: 42 },
     { picture: "thermometer", x: 92, size: 36 },
@@ -84,7 +84,7 @@ export const sceneSettings: Record<Scenario, SceneProp[]> = {
   meeting: [
     { picture: "balloon", x: -150, size: 40, elevation: 68 },
     { picture: "confetti-ball", x: -102, size: 34, elevation: 78 },
-    { picture: "musical-notes", x: 120, size: 32, elevation: 74 },
+    { picture: "mirror-ball", x: 120, size: 32, elevation: 74 },
     { picture: "birthday-cake", x: -142, size: 52 },
     { picture: "tropical-drink", x: -92, size: 38 },
     { picture: "clinking-glasses", x: 96, size: 42 },

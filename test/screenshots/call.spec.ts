@@ -177,7 +177,9 @@ test("the setting of each scene", async ({ app, viewport, captureScreen }) => {
 
   for (const scenario of scenarioValues.filter((value) => value !== "custom")) {
     await openCallSetup(app);
+    await expect(app.getButton(app.t("call.setup.start"))).toBeEnabled();
     await selectOption(app, app.t(`scenarios.${scenario}`));
+    await expect(app.page.getByRole("radio", { checked: true })).toContainText(app.t(`scenarios.${scenario}`));
     await app.pressButton(app.t("call.setup.start"));
     await expect(app.getButton(app.t("call.replay"))).toBeVisible();
     await captureScreen(`call-scene-${scenario}`);
