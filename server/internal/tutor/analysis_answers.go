@@ -150,6 +150,29 @@ func (a *analyzer) matchImplicitQuestion() {
 	}
 }
 
+// matchKeywordAnswer applies the scene's answers to a statement without a reaction, because an unpunctuated
+// question can have the word order of a statement: "el vuelo sale a tiempo".
+func (a *analyzer) matchKeywordAnswer() {
+	isSmallTalk := a.step.Kind == dialogue.StepSmallTalk && a.step != a.script.Prompts.AnythingElse
+	if !a.scene.AnswersKeywords || isSmallTalk || a.expectsStatement() || a.hasSpecificReaction() {
+		return
+	}
+	span := a.input.GetSpan()
+	if answer := a.findLongestRule(a.scene.Answers, span, nil); answer != nil {
+		a.questions = append(a.questions, question{Span: span, kind: questionRequest})
+		a.addAnswer(answer, span)
+	}
+}
+
+// hasSpecificReaction ignores courtesies, and a reaction to yes or no that only waits for more.
+func (a *analyzer) hasSpecificReaction() bool {
+	outcome := getPolarityOutcome(a.step, a.polarity)
+	return a.news != nil || a.stepReply != nil || a.frame != nil || len(a.answers) > 0 || len(a.slots.newNames) > 0 ||
+		a.requests.saysGoodbye || (outcome != nil && !outcome.OmitsPrompt) ||
+		slices.ContainsFunc(a.goals, func(match goalMatch) bool { return match.isSpoken() }) ||
+		slices.ContainsFunc(a.reactions, func(match *ruleMatch) bool { return !match.isShared || !match.KeepsStep })
+}
+
 // findOwnAnswer returns the tutor's own answer to a question that one of her steps also asks, or nil.
 // She then returns the question.
 func (a *analyzer) findOwnAnswer(q question) *ruleMatch {

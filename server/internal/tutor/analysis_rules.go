@@ -58,6 +58,7 @@ func (a *analyzer) matchRules() {
 			a.reactions = append(a.reactions, reaction)
 		}
 	}
+	a.matchKeywordAnswer()
 	if a.fallback = a.findStatementRule(a.scene.FallbackReactions); a.fallback == nil {
 		a.fallback = a.findStatementRule(a.script.FallbackReactions)
 	}

@@ -33,6 +33,8 @@ type Scene struct {
 	// Key is the directory name, which is the API's scenario value.
 	Key      string `yaml:"-"`
 	IsFormal bool   `yaml:"formal"`
+	// AnswersKeywords applies Answers to a statement that no other rule matches.
+	AnswersKeywords bool `yaml:"answersKeywords"`
 	// About, Related and NotAbout match the text of a custom scenario.
 	About    Phrases `yaml:"about"`
 	Related  Phrases `yaml:"related"`

@@ -24,3 +24,12 @@ conversations:
     language: es
     turns:
       - { say: mi equipaje no llego es grande y rojo, expect: [maleta grande y roja], goals: [report, describe] }
+  - name: answers a question that has the word order of a statement
+    mission: airport.check_in
+    language: es
+    turns:
+      - { say: el vuelo sale a tiempo, expect: [sale a su hora] }
+  - name: takes no keyword from a courtesy
+    mission: airport.check_in
+    turns:
+      - { say: thank you very much for the wifi, reject: [password] }

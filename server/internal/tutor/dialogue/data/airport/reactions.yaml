@@ -104,6 +104,9 @@ reactions:
   - match: what a relief, thank god/goodness, great/good news, that is great/wonderful | qué alivio/bien, menos mal, gracias a dios, buena noticia
     if: no mission=check_in, no smallTalk
     say: I'm glad that I can help. | Me alegra poder ayudarle.
+  - match: (thanks/thank you) [very much/so much/a lot] for <word> | gracias por <word>
+    say: You're welcome. That's what I'm here for. | De nada. Para eso estoy.
+    stay: true
 
 fallbackReactions:
   - match: <askGate> | <askGate>

@@ -1,4 +1,5 @@
 formal: true
+answersKeywords: true
 about: >-
   airport, airline, boarding pass, baggage claim, lost [my] luggage/suitcase/baggage, miss+ [my/a/the] flight/connection/plane, flight [is/was/got] canceled/cancelled/delayed, canceled/cancelled/delayed flight, book+ a flight
   | aeropuerto, aerolínea, tarjeta de embarque, maleta/equipaje perdida/perdido, perder+ [el/la/mi] vuelo/conexión/maleta/equipaje/avión, vuelo cancelado/retrasado, reservar un vuelo

@@ -75,6 +75,9 @@ reactions:
     say: Thank you, that's paid {payment}. | Gracias, queda pagado {payment}.
   - if: new=payment
     say: Yes, you can pay {payment}. | Sí, puede pagar {payment}.
+  - match: (thanks/thank you) [very much/so much/a lot] for <word> | gracias por <word>
+    say: You're very welcome. | No hay de qué.
+    stay: true
 
 fallbackReactions:
   - match: <askFare> | <askFare>

@@ -183,6 +183,9 @@ reactions:
   - match: will come/be back, will recommend, good review | volveré, volveremos, voy a volver/recomendar, buena reseña
     if: mission=check_out
     say: That's very kind. We'd love to see you again. | Es muy amable. Nos encantará verle de nuevo.
+  - match: (thanks/thank you) [very much/so much/a lot] for <word> | gracias por <word>
+    say: It's our pleasure. | Es un placer.
+    stay: true
 
 fallbackReactions:
   - match: <breakfast> | <breakfast>

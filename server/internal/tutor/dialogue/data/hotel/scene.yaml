@@ -1,4 +1,5 @@
 formal: true
+answersKeywords: true
 about: >-
   hotel, hostel, motel, resort, guesthouse, bed and breakfast, front desk, room service, book+ a room
   | hotel, hostal, albergue, pensión, servicio de habitaciones, reservar+ una habitación

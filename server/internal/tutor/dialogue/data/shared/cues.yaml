@@ -82,19 +82,19 @@ cues:
     ^ [at/in/from/for/to/with/on/until] what/where/when/why/who/which/how/whose, what/where/when/why/how is/are/was/were/do/does/did/can/could/should/would/will,
     how much/many/long/far/often [<word>] is/are/do/does/did/will/would/can, what (time/kind of/type of/sort of) [<word>] is/are/do/does/did/will/can,
     ^ tell me, [can/could] you tell me, i (want/would like/need/wanted) to know/ask, i (wonder/was wondering)
-    | ^ [a/de/en/con/por/para/desde/hasta] qué/cómo/quién/quiénes, ^ [desde/hasta/para] cuándo <word> [<word>] [<word>] [<word>] $, [a/de/en/por] dónde/adónde/cuál/cuáles/cuánto/cuánta, [a] qué hora, qué tipo/clase de,
+    | ^ [a/de/en/con/por/para/desde/hasta] qué/cómo/quién/quiénes, ^ [desde/hasta/para] cuándo <word> [<word>] [<word>] [<word>] $, [a/de/en/por] dónde/adónde/cuál/cuáles/cuánto/cuánta, cada cuánto, [a] qué hora, qué tipo/clase de,
     qué me/nos recomienda/aconseja/sugiere, cómo (se llama/te llamas/puedo/llego), ^ dime/dígame/cuéntame/cuénteme/háblame/hábleme, me puede/podría decir, puede/podría decirme,
     (quiero/quería/quisiera/necesito/me gustaría) saber/preguntar, ^ tú/usted qué/cómo/cuándo
   question: >-
     do/did/are/were/have/can/could/would/will/should [not] you/they, do/did/should/shall/must/will/am i/we, ^ are we, does/is/was/will [not] it/there/he/she, are there, does this/that/the/your,
-    ^ is/are/was/were/does/has [not] <word>, is/are your, ^ you like/have/know/got, ^ any <noun>, ^ will/do/did/can/could/would the/a/an/it/this/that/these/my/your
+    ^ is/are/was/were/does/has [not] <word>, is/are your, ^ you like/have/know/got, ^ any <noun>, will my/the <noun> <verb>, ^ will/do/did/can/could/would the/a/an/it/this/that/these/my/your
     | ^ [a ti/a usted/tú/usted] [no] te/le gusta/gustan/gustaría/gustó/interesa/parece/apetece, ^ [tú] [no] [me/te/lo/la] <secondPersonVerb>, ^ [tú] [no] tienes/eres/estás/puedes/sabes/conoces/has/vas/ves/lees/crees/hablas/trabajas/cocinas/juegas,
     ^ [usted/ustedes] tienen/tenéis/tendría/aceptan/acepta/admiten/venden/sirven/abren/cierran/hacen/ofrecen/conoce/incluye, ^ usted <verb>, ^ <verb> usted, <canYou>,
-    te gusta/gustan, me recomienda, hay algún/alguna, ^ sabe si
+    te gusta/gustan, me recomienda, hay algún/alguna, ^ sabe si, ^ [no] lo/la/los/las tiene/tienen en
   # In speech these can also start a statement. They are answered when a rule matches, and never deferred.
   weakQuestion: >-
     ^ i/we can pay/have/use/bring/park/sit/try, ^ you can/accept/take/sell/open/close, ^ there is/are any, ^ [the] <noun> is included/free $
-    | ^ cuándo, ^ [no] hay/tiene/es/son/está/están/lleva/llevan/viene/queda/quedan/debo/va/hace, ^ tengo que, ^ <a> <noun> [de <noun>] tiene/lleva/llevan/incluye/viene, ^ <a> <noun> está/es incluido/incluida/gratis
+    | ^ cuándo, ^ [no] hay/tiene/es/son/está/están/lleva/llevan/viene/queda/quedan/debo/va/hace, ^ tengo que, ^ me van a, ^ <a> <noun> [de <noun>] tiene/lleva/llevan/incluye/viene, ^ <a> <noun> está/es incluido/incluida/gratis
   # Outside a mission, these more often tell than ask, and count as weak.
   rolePlayQuestion: ^ you know/have/got | le gusta/gustan/gustaría/gustó/parece, ^ puedo/podemos/puede/pueden/podría/tienen/hacen/conoce, me da, hay algún/alguna, es posible
   # These end where they end, so that a statement can follow without a pause.

@@ -105,6 +105,9 @@ reactions:
     say: I understand, and I apologize. We'll put it right. | Lo entiendo y le pido disculpas. Lo vamos a solucionar.
   - match: in a hurry/rush, not have much time | tengo [mucha] prisa, no tengo mucho tiempo
     say: Then I'll be quick. | Entonces me doy prisa.
+  - match: (thanks/thank you) [very much/so much/a lot] for <word> | gracias por <word>
+    say: Thank you for coming to us. | Gracias a usted por venir.
+    stay: true
 
 fallbackReactions:
   - match: <want> something/clothes | <want> algo/ropa

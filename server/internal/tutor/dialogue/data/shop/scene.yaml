@@ -1,4 +1,5 @@
 formal: true
+answersKeywords: true
 about: >-
   shopping, store, mall, boutique, refund, fitting room, clothes/shoe/gift shop, (in/at) a/the shop, (buy+/return+/exchange+/try+ on) ... (<item>/clothes/gift/present/something/purchase)
   | tienda, de compras, centro comercial, devolución, reembolso, probador, (comprar+/devolver+/cambiar+/probarme) ... (<item>/ropa/regalo/algo/compra)
