@@ -35,7 +35,7 @@ func checkAdjectiveAgreement(adjective *syntax.Word) *syntax.Fix {
 	noun := skipAdjectivePhrase(adjective)
 	isQuoted := noun.Is("color", "palabra") && !adjective.IsFormOf("favorito") // "de color roja", "la palabra bonito"
 	isDayAfterTomorrow := adjective.Is("pasado") && adjective.Next.Is("mañana")
-	if !noun.Has(tag.Noun) || noun.In("adverbial_noun") || isQuoted || isDayAfterTomorrow {
+	if !noun.Has(tag.Noun) || noun.Can(tag.Infinitive) || noun.In("adverbial_noun") || isQuoted || isDayAfterTomorrow {
 		return nil
 	}
 	if noun.Can(tag.Adjective) && !noun.In("person", "usual_noun") && !noun.Previous.In("possessive", "indefinite") {
@@ -74,13 +74,13 @@ func canDescribeAnotherWord(adjective, noun *syntax.Word) bool {
 // canDescribeSubject covers "estoy en la oficina ocupado". first starts the phrase of the noun before the adjective.
 func canDescribeSubject(adjective, first *syntax.Word) bool {
 	isPredicative := adjective.In("state", "manner") || adjective.Can(tag.Participle) && !adjective.In("usual_adjective")
-	isAttached := first.StartsClause || first.Previous.IsFormOf("ser", "tener", "hay", "gustar", "encantar")
+	isAttached := first.StartsClause && !first.Previous.Is("que") || first.Previous.IsFormOf("ser", "tener", "hay", "gustar", "encantar")
 	return isPredicative && (!isAttached || adjective.Next.Has(tag.Preposition, tag.Verb))
 }
 
 // agreesWithEarlierNoun covers "una tarta de queso casera".
 func agreesWithEarlierNoun(adjective, start *syntax.Word) bool {
-	for w := start; !w.Has(tag.Boundary, tag.Finite) && !w.In("clause_opener") || isCoordinator(w); w = w.Previous {
+	for w := start; !w.Has(tag.Boundary, tag.Finite) && !w.In("clause_opener"); w = w.Previous {
 		if w.Has(tag.Noun, tag.Name, tag.Pronoun) && adjective.AgreesWith(w.Get(tag.Gender|tag.Number)) {
 			return true
 		}

@@ -31,16 +31,85 @@ func chooseArticle(noun *syntax.Word) string {
 	return selectForm([]string{"el", "la", "los", "las"}, noun.Get(tag.Gender|tag.Number))
 }
 
-// checkTodoArticle corrects "todos días".
-func checkTodoArticle(noun *syntax.Word) *syntax.Fix {
-	quantifier := noun.Previous
-	isPluralNoun := noun.Has(tag.Noun|tag.Plural) && !noun.Can(tag.Adjective) && !isLikelyVerb(noun)
-	if !quantifier.Is("todos", "todas") || !isPluralNoun || noun.In("bare_after_todos") {
+// checkDefiniteArticle corrects "todos días", "voy a cine" and "próxima semana".
+func checkDefiniteArticle(noun *syntax.Word) *syntax.Fix {
+	if !noun.Has(tag.Noun) || noun.In("without_article") {
 		return nil
+	}
+	first := findPhraseStart(noun)
+	switch {
+	case first.IsFormOf("todo") && first.Next == noun && needsArticleAfterTodo(noun):
+		return first.InsertAfter(chooseArticle(noun))
+	case first == noun && isDefiniteInContext(noun), first.Next == noun && hasDefiniteModifier(noun):
+		return first.InsertBefore(chooseArticle(noun))
+	}
+	return nil
+}
+
+func needsArticleAfterTodo(noun *syntax.Word) bool {
+	before := noun.Previous.Previous
+	switch {
+	case noun.Has(tag.Singular): // "en todo momento" is correct.
+		return noun.Is("mundo", "tiempo", "día", "noche", "semana", "año") && !before.Has(tag.Preposition)
+	case noun.Can(tag.Adjective) || isLikelyVerb(noun) || noun.In("bare_after_todos"):
+		return false
 	}
 	// "Todos" is a pronoun in "son todos amigos" and "a todos gracias".
-	if isCopula(quantifier.Previous) || quantifier.Previous.Is("a", "para") && !noun.In("person") {
+	isPronoun := isCopula(before) || before.Is("a", "para") && !noun.In("person")
+	return noun.Previous.Is("todos", "todas") && !isPronoun
+}
+
+// hasDefiniteModifier covers "próxima semana" and "es mejor madre del mundo".
+func hasDefiniteModifier(noun *syntax.Word) bool {
+	modifier := noun.Previous
+	if modifier.Is("mejor") {
+		return modifier.Previous.IsFormOf("ser") && noun.Next.Is("del")
+	}
+	isOrdinal := modifier.IsFormOf("próximo", "primer", "último", "siguiente")
+	isAdverbial := modifier.StartsSentence() && !noun.Next.Is("de", "del") && !noun.EndsSentence()
+	return isOrdinal && noun.In("time_noun") && (isAdverbial || modifier.Previous.Is("durante"))
+}
+
+// isDefiniteInContext takes a noun without modifiers in front of it.
+func isDefiniteInContext(noun *syntax.Word) bool {
+	before, next := noun.Previous, noun.Next
+	switch {
+	case noun.StartsClause:
+		return noun.In("time_noun") && next.IsFormOf("pasado") && !next.Next.Is("mañana") || noun.Is("mayoría")
+	case before.Is("durante"):
+		return noun.In("time_noun") && noun.Has(tag.Singular) && !next.Is("y", "santa") || noun.Is("vacaciones")
+	case before.Is("por"):
+		return noun.Is("noche") && before.Previous.Has(tag.Verb) && !before.Previous.IsFormOf("costar", "pagar", "cobrar", "ser")
+	case before.IsFormOf("ser"):
+		return noun.Is("persona", "cosa", "lugar", "parte") && next.Is("más")
+	case !noun.Has(tag.Singular) || next.Has(tag.Adjective, tag.Name, tag.Noun):
+		return false
+	case before.Is("a"):
+		isDestination := noun.In("place", "definite_noun") && !noun.Is("casa", "ciudad") || noun.Is("trabajo", "médico", "cama")
+		return before.Previous.IsFormOf("ir") && isDestination
+	}
+	return before.Is("en", "desde") && noun.In("definite_noun") && noun.EndsPhrase()
+}
+
+// checkPredicateNounGender corrects "ella es un estudiante" and "mi madre es un buen cocinero".
+func checkPredicateNounGender(noun *syntax.Word) *syntax.Fix {
+	if !noun.Has(tag.Noun|tag.Singular|tag.Masculine) || !noun.In("job") && !noun.IsFormOf("amigo") || noun.In("two_genders") {
 		return nil
 	}
-	return quantifier.InsertAfter(chooseArticle(noun))
+	first := findPhraseStart(noun)
+	verb := findFiniteVerb(first.Previous)
+	if first == noun || !first.Previous.IsFormOf("ser") || !verb.Has(tag.Finite) {
+		return nil
+	}
+	s := findSubject(verb)
+	isWoman := s != nil && s.isPerson() && s.tags&tag.Gender == tag.Feminine && !s.head.IsFormOf("persona", "familia")
+	switch {
+	case !isWoman:
+		return nil
+	case !noun.Has(tag.Feminine):
+		return noun.Replace(noun.Inflect(tag.Feminine))
+	case first.In("article"):
+		return first.Replace(inflectModifier(first, tag.Feminine))
+	}
+	return nil
 }

@@ -79,6 +79,8 @@ func isCertainSubject(s *subject, verb *syntax.Word) bool {
 		return false
 	case s.isPerson():
 		return verb.Has(tag.Third) || s.first.In("possessive") && s.first.StartsClause
+	case s.first.StartsSentence() && s.head.In("place", "pet") && verb.IsFormOf("tener") && !isClitic(clitic):
+		return true
 	case isCopula(verb):
 		return verb.Has(tag.Third) || verb.Is("fui", "estuve") && isPredicate
 	}
@@ -116,8 +118,8 @@ func checkUnconjugatedVerb(verb *syntax.Word) *syntax.Fix {
 func conjugateLikePreviousVerb(verb *syntax.Word) *syntax.Fix {
 	conjunction := verb.SkipBack(func(w *syntax.Word) bool { return w.Is("siempre", "luego", "después", "finalmente", "también") })
 	model := conjunction.SkipBack(func(w *syntax.Word) bool { return !w.Has(tag.Verb) && !w.Can(tag.Infinitive) })
-	isMainClause := model.Has(tag.Finite) && hasSubjectPosition(model) && !isInRelativeClause(model)
-	if !conjunction.Is("y", "cuando", "mientras") || !isMainClause {
+	isProgressive := model.Has(tag.Gerund) && isCopula(model.Previous)
+	if !conjunction.Is("y", "o", "pero", "cuando", "mientras") || !model.Has(tag.Finite) && !isProgressive {
 		return nil
 	}
 	// The infinitive can be an object of the first verb, or the subject of a later one.

@@ -27,7 +27,7 @@ var checks = map[string]syntax.Check{
 	"perfect-participle":     checkPerfectParticiple,
 	"progressive":            checkProgressive,
 	"second-verb-infinitive": checkInfinitive,
-	"verb-needs-link":        checkMissingLink,
+	"verb-needs-link":        checkInfinitiveLink,
 	"subjunctive":            checkSubjunctive,
 	"future-subjunctive":     checkFutureCuando,
 	"imaginary-condition":    checkImaginaryCondition,
@@ -46,12 +46,14 @@ var checks = map[string]syntax.Check{
 	"muy-or-mucho":           checkMuyOrMucho,
 	"bien-or-bueno":          checkBien,
 	"verb-without-link":      checkExtraLink,
-	"pronoun-position":       checkInfinitivePronoun,
-	"needs-article":          checkTodoArticle,
+	"pronoun-position":       checkPronounPosition,
+	"needs-article":          checkDefiniteArticle,
 	"personal-a":             checkPersonalA,
 	"negative-needs-no":      checkDoubleNegative,
 	"conjunction-sound":      checkConjunctionSound,
 	"verb-preposition":       syntax.CheckPrepositionAfter,
+	"object-pronoun":         checkStressedObject,
+	"feminine-predicate":     checkPredicateNounGender,
 }
 
 // NewGrammar loads the embedded word tables.

@@ -54,12 +54,16 @@ func getDativePronoun(person tag.Set) string {
 
 // checkGustarPronoun corrects "yo gusto el café", "mi madre gusta cocinar" and "a ellos le gusta".
 func checkGustarPronoun(verb *syntax.Word) *syntax.Fix {
-	if !isLikingVerb(verb) || !hasTheme(verb) {
+	if !isLikingVerb(verb) {
 		return nil
 	}
 	clitic := verb.Previous
 	s := findExperiencer(verb)
 	switch {
+	case s != nil && s.first.Previous.Is("a") && clitic.Is("le", "les"):
+		return clitic.Replace(getDativePronoun(s.tags))
+	case !hasTheme(verb):
+		return nil
 	case s == nil && clitic.Is("se", "lo", "la"):
 		return clitic.Replace("le")
 	case s == nil:
@@ -71,7 +75,7 @@ func checkGustarPronoun(verb *syntax.Word) *syntax.Fix {
 		}
 		number := cmp.Or(getThemeNumber(findTheme(verb)), tag.Singular)
 		return syntax.ReplaceRange(first, verb, getDativePronoun(s.tags), verb.Inflect(tag.Third|number))
-	case clitic.Is("se", "lo", "la") || clitic.Is("le", "les") && s.first.Previous.Is("a"):
+	case clitic.Is("se", "lo", "la"):
 		return clitic.Replace(getDativePronoun(s.tags))
 	}
 	return nil

@@ -72,8 +72,8 @@ func canStandAlone(w, noun *syntax.Word) bool {
 	case w.Is("mi"): // "para mi patatas"
 		return !noun.In("person") && (previous.Is("para") || previous.Is("a") && previous.StartsClause)
 	case w.Has(tag.Adjective):
-		isAttached := (previous.Has(tag.Verb) || previous.Is("muy")) && !w.Is("primero", "bueno") && !w.Has(tag.Gender)
-		return !isAttached && !isModifier(previous)
+		isAttached := previous.Is("muy") || previous.Has(tag.Verb, tag.Preposition) && !w.Is("primero", "bueno") && !previous.Is("de")
+		return !isModifier(previous) && (!isAttached || w.Has(tag.Gender))
 	}
 	canBeVerb := isLikelyVerb(noun) && !noun.In("usual_noun") // "este habla bien"
 	return w.Can(tag.Pronoun) && canBeVerb && !previous.Has(tag.Verb, tag.Preposition)
@@ -187,7 +187,8 @@ func checkShortForm(w *syntax.Word) *syntax.Fix {
 
 // checkAdjectivePosition corrects "mi favorito color".
 func checkAdjectivePosition(w *syntax.Word) *syntax.Fix {
-	if !w.Has(tag.Adjective) || !w.In("postnominal") || !w.Previous.In("indefinite", "possessive") || !w.Next.Has(tag.Noun) {
+	isMisplaced := w.In("postnominal") || w.Is("mayor", "menor") && w.Next.IsFormOf("hermano", "hijo")
+	if !w.Has(tag.Adjective) || !isMisplaced || !w.Previous.In("indefinite", "possessive") || !w.Next.Has(tag.Noun) {
 		return nil
 	}
 	return syntax.ReplaceRange(w, w.Next, w.Next.Form, w.Form)

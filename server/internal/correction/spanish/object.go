@@ -34,8 +34,15 @@ func checkPersonalA(verb *syntax.Word) *syntax.Fix {
 	return first.InsertBefore("a")
 }
 
-// checkInfinitivePronoun corrects "quiero te decir" and "para ayudar me".
-func checkInfinitivePronoun(verb *syntax.Word) *syntax.Fix {
+// checkPronounPosition corrects "ella ayuda me", "quiero te decir" and "para ayudar me".
+func checkPronounPosition(verb *syntax.Word) *syntax.Fix {
+	if clitic := verb.Next; verb.Has(tag.Finite) && hasSubjectPosition(verb) && !isClitic(verb.Previous) {
+		lacksVerb := clitic.Is("me", "nos") && !clitic.Next.Can(tag.Verb, tag.Pronoun, tag.Name, tag.Noun)
+		endsSentence := clitic.In("clitic", "object_pronoun") && clitic.Next.Is(".") && verb.Has(tag.First)
+		if lacksVerb || endsSentence {
+			return syntax.ReplaceRange(verb, clitic, clitic.Form, verb.Form)
+		}
+	}
 	if !verb.Has(tag.Infinitive) || verb.Has(tag.Enclitic) {
 		return nil
 	}
@@ -81,6 +88,26 @@ func checkDoubleNegative(verb *syntax.Word) *syntax.Fix {
 	opener := verb.SkipBack(isSubjectPronoun)
 	if object.Is("nada", "nadie", "ningún", "ninguna") && !object.Next.Is("más", "menos") && opener.Is("", ".", "pero", "porque") {
 		return verb.InsertBefore("no")
+	}
+	return nil
+}
+
+// checkStressedObject corrects "ella ayuda a mí": a stressed pronoun cannot be the only object.
+func checkStressedObject(verb *syntax.Word) *syntax.Fix {
+	pronoun := verb.SkipForward(func(w *syntax.Word) bool { return w.Is("a") })
+	isStressed := pronoun.Is("mí", "ti") || pronoun.Is("mi") && !canFollowDeterminer(pronoun.Next)
+	if !verb.In("personal_object") || !isStressed || verb.Has(tag.Enclitic) || pronoun.Next.Is("y", "o", "mismo", "misma") {
+		return nil
+	}
+	clitic := pronoun.Lookup("clitic_form")
+	hasClitic := verb.FindBefore(4, func(w *syntax.Word) bool { return isClitic(w) || w.Has(tag.Enclitic) }) != nil
+	switch {
+	case hasClitic:
+		return nil
+	case verb.Has(tag.Finite):
+		return syntax.ReplaceRange(verb, pronoun, clitic, verb.Form)
+	case verb.Has(tag.Infinitive):
+		return syntax.ReplaceRange(verb, pronoun, verb.Form+clitic)
 	}
 	return nil
 }

@@ -69,8 +69,17 @@ func checkMissingReflexive(verb *syntax.Word) *syntax.Fix {
 // isUsedReflexively reports whether the verb lacks the object that it would need without a pronoun.
 func isUsedReflexively(verb *syntax.Word) bool {
 	next := verb.SkipForward(func(w *syntax.Word) bool { return w.In("degree") || w.Is("mucho", "temprano", "tarde") })
-	if verb.IsFormOf("sentir") {
+	switch {
+	case verb.IsFormOf("sentir"):
 		return (next.In("state", "mood") || next.Is("bien", "mal", "mejor", "feliz")) && next.EndsPhrase()
+	case verb.IsFormOf("llamar"):
+		return verb.Has(tag.Present) && next.Has(tag.Name) && next.EndsClause()
+	case verb.IsFormOf("casar"):
+		return next.Is("con")
+	case verb.IsFormOf("dar"):
+		return next.Is("cuenta") && (next.Next.Is("que") || next.Next.Next.Is("que"))
+	case verb.IsFormOf("quedar"): // "Quedamos en el hotel" arranges a meeting.
+		return next.Is("en") && (next.Next.Is("casa") && next.Next.EndsPhrase() || next.Next.Is("un") && next.Next.Next.Is("hotel"))
 	}
 	hasPersonalObject := next.Is("a", "al") && !next.Next.Is("las") && !verb.IsFormOf("mudar")
 	return verb.In("reflexive") && next.Previous.EndsPhrase() && !next.Has(tag.Adverb) && !hasPersonalObject

@@ -18,6 +18,7 @@
   es: Este verbo es irregular en pasado.
   patterns:
     - '[@irregular_preterite] => $1:irregular_preterite'
+    - '[fui|soy nacido|nacida] en => nací'
 
 - id: irregular-participle
   en: This verb has an irregular past participle.
@@ -50,7 +51,6 @@
   patterns:
     - '[me|mi llamo es] => me llamo'
     - 'se [llama es] <name> => llama'
-    - '^ [yo llamo] <name> $ => yo me llamo'
     - '^ [qué|que] te llamas $ => cómo'
 
 - id: me-or-mi
@@ -103,7 +103,7 @@
   es: 'La edad se dice con «tener»: «tengo 20 años».'
   patterns:
     - '[soy|eres|estoy|estás|somos] <numeral> y? <numeral>|un? años viejo|vieja? $ => ~tener'
-    - '@subject|@person|@first_name [~ser|~estar] <numeral> y? <numeral>? años $ => ~tener'
+    - '@subject|@person|@first_name [~ser|~estar] <numeral> y? <numeral>? años de? edad? $ => ~tener'
     - 'cuántos|cuantos años [eres|es|estás] tú|usted? $ => ~tener'
     - 'cuando [era|estaba] <numeral> años => tenía'
     - '~tener <numeral> [años viejo|vieja] $ => años'
@@ -116,6 +116,7 @@
     - '^ [es] muy|mucho? frío hoy|afuera|aquí => hace'
     - '^ hoy [es] muy|mucho? frío $ => hace'
     - '^ [es|está] buen|mal tiempo hoy? $ => hace'
+    - 'cuando|hoy|afuera|verano [es muy? caliente] $ => hace calor'
 
 - id: sensation-with-tener
   importance: 1
@@ -147,6 +148,7 @@
   es: Después de otro verbo o de una preposición, el verbo va en infinitivo.
   patterns:
     - 'favorito|favorita|favoritos|favoritas es|son [<gerund>] => $1:<infinitive>'
+    - 'actividades|cosas|pasatiempos como [<gerund>] => $1:<infinitive>'
 
 - id: state-with-estar
   importance: 1
@@ -175,7 +177,7 @@
     - '^ la|el fiesta|concierto|boda [está] en <determiner> @place => es'
     - '[estoy] @degree? alto|alta $ => soy'
     - '^ mi cumpleaños [está] => es'
-    - '[estoy] @degree? ~gracioso|~simpático|amable|~cómico|~cariñoso $ => soy'
+    - '[estoy] @degree? ~gracioso|~simpático|amable|~cómico|~cariñoso !hoy|con|ahora => soy'
 
 - id: time-with-ser
   en: 'Days and clock times take “ser”: “es lunes”, “es la una”, “son las dos”.'
@@ -191,7 +193,7 @@
   es: «Hay» dice que algo existe; «estar» dice dónde se encuentra.
   patterns:
     - '^ [está|están] un|una|muchos|muchas @place / => hay'
-    - '^ en <determiner> <noun> [son|están|es] muchos|muchas|mucha <noun> => hay'
+    - '^ en <determiner> <noun> [son|están|es] muchos|muchas|mucha|@cardinal <noun> => hay'
     - 'dónde [hay] el|la|mi @place|@thing $ => está'
     - '^ en @region [son] muchos|muchas? <noun.plural> $ => hay'
 
@@ -222,6 +224,7 @@
     - 'quiero|gusta|en [@neuter] @thing|@place|@time_noun / => $1:neuter'
     - '^ [este] es|fue porque|lo => esto'
     - '^ [este] significa|ocurre|pasa que|porque|cuando|con => esto'
+    - '^ [este] es muy? importante porque|para => esto'
 
 - id: no-article-before-otro
   en: “Otro”, “cien” and “mil” take no “un” or “una”.
@@ -247,6 +250,12 @@
   patterns:
     - '@possessive [~amigo mejor|mejores] !que => $2 $1'
     - 'en|es|fue @possessive [<noun> primero|primera] / => $2 $1'
+
+- id: noun-not-verb
+  en: Use the noun here, not the verb.
+  es: Aquí va el nombre, no el verbo.
+  patterns:
+    - 'mi|mis|su|sus|un|nuestro [@noun_form] / => $1:noun_form'
 
 - id: noun-gender
   en: 'The words before a noun match its gender: “un libro”, “una casa”, but “el agua”.'
@@ -277,7 +286,7 @@
   patterns:
     - '^ todo el mundo [<finite.third.plural>] => $1:<singular>'
     - '^ cuánto|cuanto|dónde|donde [cuesta|está] <determiner.plural> !@time_noun $ => $1:<plural>'
-    - 'favorito|favorita|problema [es] los|las|mis <noun.plural> / => son'
+    - 'favorito|favorita|problema [es] los|las|mis <noun.plural>|<name> / => son'
 
 - id: past-time-needs-past
   importance: 1
@@ -293,6 +302,8 @@
 - id: missing-que
   en: 'Spanish does not drop “que”: “creo que…”.'
   es: 'Aquí hace falta «que»: «creo que…».'
+  patterns:
+    - 'después [de] yo|tú|nosotros <past> => de que'
 
 - id: subjunctive
   en: After a wish, a doubt, a judgement or a purpose with “que”, use the subjunctive.
@@ -311,6 +322,14 @@
 - id: reflexive-verb
   en: 'This verb is reflexive when you do it yourself: “me levanto”.'
   es: 'Aquí el verbo necesita su pronombre: «me levanto».'
+
+- id: not-reflexive
+  en: This verb takes no “me” here.
+  es: Aquí este verbo no lleva «me».
+  patterns:
+    - '^ [me estudio|disfruto|prefiero|necesito|vivo|trabajo|amo] !a|mucho|que|<infinitive> => $2'
+    - '[me pienso|pensé|pensaba] que => $2'
+    - '^ [me tengo|tenía|tuve] @indefinite|@cardinal => $2'
 
 - id: reflexive-agreement
   en: 'The reflexive pronoun matches the subject: “me”, “te”, “se”, “nos”.'
@@ -335,6 +354,10 @@
   patterns:
     - '^ [este] es mi|tu hermana|madre|amiga|hija|esposa|novia|abuela|mamá => esta'
     - '^ [esta] es mi|tu hermano|padre|amigo|hijo|esposo|novio|abuelo|papá => este'
+
+- id: feminine-predicate
+  en: 'For a woman, use the feminine: “ella es una estudiante”.'
+  es: 'Para una mujer se usa el femenino: «ella es una estudiante».'
 
 - id: generic-article
   importance: -1
@@ -365,7 +388,6 @@
   en: 'This verb needs a linking word before an infinitive: “ir a”, “tener que”, “tratar de”.'
   es: 'Este verbo necesita otra palabra antes del infinitivo: «ir a», «tener que», «tratar de».'
   patterns:
-    - '^ ~tener [a|de] trabajar|estudiar|ir|salir|hacer|comprar => que'
     - 'mucho|cosas|nada|algo [a] hacer|ver|visitar / => que'
 
 - id: verb-without-link
@@ -373,6 +395,7 @@
   es: Aquí el infinitivo va sin preposición.
   patterns:
     - 'sueño|meta|objetivo|plan [es a|de] <infinitive> => es'
+    - '@dative [gusta|encanta al] <infinitive> => $1'
 
 - id: verb-without-preposition
   en: “Buscar”, “esperar”, “escuchar” and “mirar” take a thing without a preposition.
@@ -384,11 +407,15 @@
     - '[~escuchar|~mirar|~ver a|de] la? música|radio|televisión|películas / => $1'
     - '[~pedir por|para] la|un|una? cuenta|café|cerveza|taxi|ayuda $ => $1'
 
+- id: object-pronoun
+  en: 'As an object, use “me” or “te” with the verb: “me ayuda”.'
+  es: 'Como objeto se usa «me» o «te» junto al verbo: «me ayuda».'
+
 - id: personal-a
   en: A specific person as the object takes the personal “a”.
   es: Si el objeto es una persona concreta, lleva «a».
   patterns:
-    - 'esperando|buscando [para] mi|mis @person $ => a'
+    - 'esperando|buscando [para|por] mi|mis @person $ => a'
     - 'conozco|conoces|veo|vi [alguien] => a alguien'
 
 - id: no-personal-a
@@ -402,19 +429,20 @@
   en: This word takes a different preposition in Spanish.
   es: Esta palabra lleva otra preposición.
   patterns:
-    - '^ yo? sueño [de|sobre] <infinitive>|ti => con'
-    - '^ yo? pienso mucho? [de|sobre] ti $ => en'
+    - '^ yo? pienso mucho? [de] ti|@possessive @person|familia? $ => en'
     - 'casarme|casarse|casó|casé [a] <name>|él|ella => con'
     - '~llegar [en] @region|casa / => a'
     - '~llegar [en] el|la aeropuerto|hotel|estación|oficina|escuela / => a'
-    - '~tener ganas [a|para] <infinitive> => de'
-    - '~importante|~especial|importancia|~difícil|~fácil [a] mí|ti|nosotros / => para'
+    - '~importante|~especial|importancia|~difícil|~fácil [a|por] mí|ti|nosotros / => para'
     - '~salir [el] baño|restaurante|hotel|cuarto|parque|trabajo $ => del'
     - '~jugar [el] @sport / => al'
     - '~ir [a] bicicleta|coche|carro|autobús|tren => en'
     - '[millón|millones] <noun.plural> => $1 de'
     - '~llegar [tarde] @possessive|la clase|clases|escuela $ => tarde a'
-    - '~bueno|~malo [a] <infinitive>|@sport|matemáticas => para'
+    - '[entrar|entré|entramos] @article @place / => $1 a'
+    - '[llegar|llegué|llego|llegamos|volver|regresar] la|el @place / => $1 a'
+    - 'un [montón|par] <noun.plural> / => $1 de'
+    - '^ yo? sueño [de|sobre] <infinitive>|ti => con'
 
 - id: extra-preposition
   en: This preposition is not needed here.
@@ -422,8 +450,9 @@
   patterns:
     - '!<determiner> [sobre|entre|desde de] <determiner>|<pronoun> => $1'
     - '@dative [gusta|encanta a] la|el @place => $1'
-    - '[~visitar a] la|los|las @place => $1'
-    - '[todos|todas de] los|las|mis <noun> => $1'
+    - '[~visitar a] la|los|las|muchos|otros @place => $1'
+    - '!~ser [todos|todas de] @possessive|los|las|nosotros => $1'
+    - '~tener|hay [mucho|mucha|muchos|muchas de] <noun> => $1'
 
 - id: por-not-para
   en: Use “por” for thanks, causes, means and parts of the day.
@@ -496,7 +525,6 @@
   es: «Cerca», «lejos», «antes» y «después» llevan «de» ante un nombre o un verbo.
   patterns:
     - '~vivir|estoy|estamos muy? [cerca|lejos a|con?] <determiner> @place|@person|familia => $1 de'
-    - '^ [antes|después] comer|cenar|dormir|trabajar|estudiar|salir , => $1 de'
 
 - id: needs-article
   importance: -1
@@ -504,17 +532,9 @@
   es: Aquí hace falta el artículo.
   patterns:
     - '!<numeral>|una [a] @cardinal de la mañana|tarde|noche => a las'
-    - '~ir [a] escuela|playa|universidad|oficina|biblioteca|tienda|iglesia|piscina|cama / => a la'
-    - '~ir [a] cine|parque|supermercado|gimnasio|aeropuerto|trabajo|banco|médico|baño / => al'
-    - '[en] escuela|universidad|playa|biblioteca / => en la'
-    - '[en] futuro|parque|gimnasio|mundo / => en el'
-    - '^ [semana] pasada => la semana'
-    - '^ [año|mes|verano] pasado => el $1'
     - 'toco|toca|tocar [guitarra] muy bien => la guitarra'
     - '~hacer|por|de|es [todo] que <finite> => todo lo'
-    - '^ [mayoría] de => la mayoría'
-    - '<verb> [por] tarde|noche $ => por la'
-    - 'desde|después|antes de? [escuela|universidad] => la $1'
+    - '~ser [persona|lugar|experiencia] muy <adjective> => un $1'
 
 - id: profession-without-article
   importance: -1
@@ -530,12 +550,13 @@
     - '~hablar|~cocinar|~cantar|~bailar|~dormir @language? muy? [bueno] $ => bien'
     - '^ estoy muy? [bueno] , gracias => bien'
     - 'me siento muy? [bueno|buena] hoy? $ => bien'
+    - '@indefinite muy? [bien] @person|día|idea|trabajo|lugar => buen'
 
 - id: irregular-comparative
   en: “Better” is “mejor” and “worse” is “peor”, without “más”.
   es: Se dice «mejor» y «peor», sin «más».
   patterns:
-    - '~ser|~estar|mucho [más mejor|peor|mejores|peores] => $2'
+    - '~ser|~estar|mucho [más mejor|peor|menor|mejores|peores] => $2'
     - '~ser [más @irregular_comparative] que !malo|mala => $2:irregular_comparative'
 
 - id: comparison-word
@@ -580,17 +601,24 @@
     - '^ [yo] muy? @trait|@nationality|estudiante $ => yo soy'
     - '@indefinite @person [que] muy <adjective> / => que es'
 
+- id: adverb-position
+  en: This word goes in a different place.
+  es: Esta palabra va en otro lugar.
+  patterns:
+    - '[no ya] <finite> => ya no'
+    - '[@dative también|siempre|nunca] <finite> => $2 $1'
+    - '^ <determiner>? @subject|@person [mucho <finite>] => $2 $1'
+
 - id: sino
   en: After “no solo”, use “sino”, not “pero”.
   es: Después de «no solo» se usa «sino», no «pero».
   patterns:
-    - 'no solo|sólo es? <adjective>|<noun> ,? [pero] también => sino'
+    - 'no solo|sólo es? <adjective>|<noun> ,? [pero] también|@article => sino'
+    - 'no ~ser <adjective> ,? [pero] ~pequeño|grande|~alto|~bajo $ => sino'
 
 - id: pronoun-position
   en: A pronoun goes before a conjugated verb, or joined to the end of an infinitive.
   es: El pronombre va delante del verbo conjugado, o unido al final del infinitivo.
-  patterns:
-    - '^ yo? no? [quiero|amo|veo|tengo|llamo|necesito|entiendo|conozco te|lo|la|los|las] $ => $2 $1'
 
 - id: saber-or-conocer
   en: “Conocer” is for people and places; “saber” is for facts and skills.

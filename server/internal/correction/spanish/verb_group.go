@@ -86,18 +86,38 @@ func rejectsConjugatedVerb(verb *syntax.Word) bool {
 	return false
 }
 
-// checkMissingLink corrects "voy estudiar" and "tengo trabajar".
-func checkMissingLink(verb *syntax.Word) *syntax.Fix {
-	hasNounObject := verb.IsFormOf("tener") && verb.Next.Is("poder", "deber")
-	if !verb.Has(tag.Verb) || !verb.Next.Has(tag.Infinitive) || hasNounObject || verb.IsFormOf("ser") {
+// checkInfinitiveLink corrects "voy estudiar" and "trato a estudiar".
+func checkInfinitiveLink(governor *syntax.Word) *syntax.Fix {
+	expected, next := governor.Lookup("infinitive_link"), governor.Next
+	switch {
+	case expected == "" || governor.IsFormOf("ser") || !takesLink(governor):
 		return nil
-	}
-	// The infinitive can be the subject: "me ayuda hablar".
-	isSubjectNext := verb.IsFormOf("ayudar", "enseñar") && verb.Has(tag.Finite|tag.Third|tag.Singular) && findSubject(verb) == nil
-	if isSubjectNext || verb.IsFormOf("tener") && (isInRelativeClause(verb) || !hasSubjectPosition(verb)) {
+	case next.Has(tag.Infinitive) && !next.Is("poder", "deber"):
+		return governor.InsertAfter(expected)
+	case !next.Next.Has(tag.Infinitive) || next.Next.Is("pesar", "partir", "ver"):
 		return nil
+	case next.Is("a", "de") || next.Is("para") && governor.Is("ganas"):
+		return next.Replace(expected)
 	}
-	return verb.InsertAfter(verb.Lookup("infinitive_link"))
+	return nil
+}
+
+// takesLink reports whether the infinitive after governor certainly depends on it.
+func takesLink(governor *syntax.Word) bool {
+	switch {
+	case governor.Is("antes", "después"): // "quiero comer y después dormir"
+		return governor.FindBefore(12, func(w *syntax.Word) bool { return w.Has(tag.Infinitive) || w.In("takes_infinitive") }) == nil &&
+			!governor.Previous.Is(",", "y")
+	case governor.IsFormOf("ayudar", "enseñar"): // The infinitive is the subject in "me ayuda hablar".
+		return !governor.Has(tag.Finite|tag.Third|tag.Singular) || findSubject(governor) != nil
+	case governor.IsFormOf("tener"):
+		return hasSubjectPosition(governor) && !isInRelativeClause(governor) && !governor.Next.Next.Is("comer", "beber", "cenar")
+	case governor.Is("va") && governor.Next.Is("de"): // "la cosa va de memorizar"
+		return false
+	case governor.Is("ganas", "oportunidad"):
+		return governor.SkipBack(isModifier).IsFormOf("tener")
+	}
+	return governor.Has(tag.Verb) || governor.SkipBack(syntax.IsDegree).IsFormOf("estar")
 }
 
 // checkExtraLink corrects "quiero a comer" and "es importante de estudiar".

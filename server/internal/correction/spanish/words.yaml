@@ -57,12 +57,13 @@ forms:
   # Nouns of set phrases, which no adjective describes and no verb governs: "otra vez", "en parte".
   adverbial_noun: >-
     vez veces verdad poco poquito rato favor embargo ejemplo general realidad fin parte cuenta falta caso todo medida
-    locura luces
+    locura luces solo lástima pena
   vocative: señor señora señorita mamá papá
   # Words that are not verbs after a preposition: "a nado", "de hace un año".
   fixed_noun: hace solas oscuras leo nado escucha miras mira
   bare_after_todos: modos lados partes maneras formas horas direcciones luces sitios
   without_article: '@vocative @month @weekday navidad dios internet'
+  definite_noun: escuela universidad playa biblioteca futuro parque gimnasio mundo naturaleza piscina
   weekday: lunes martes miércoles jueves viernes sábado domingo sábados domingos
   month: enero febrero marzo abril mayo junio julio agosto septiembre octubre noviembre diciembre
   duration: años meses semanas días horas minutos
@@ -99,14 +100,14 @@ lemmas:
   verb_with_object: tener hay haber beber comer tomar necesitar ser comprar querer
   personal_object: >-
     visitar ver llamar conocer ayudar amar invitar extrañar abrazar besar admirar respetar esperar buscar cuidar apoyar
-    saludar enseñar escuchar describir recoger acompañar
+    saludar enseñar escuchar describir recoger acompañar llevar dar preguntar agradecer abandonar felicitar perdonar
   reflexive: levantar acostar duchar divertir relajar graduar mudar quejar enamorar arrepentir afeitar
 
   # Adjectives
   prenominal: >-
     bueno buen malo mal gran grande nuevo viejo pequeño mejor peor mismo último primero primer segundo tercero tercer
     próximo único propio otro bonito largo hermoso diferente mayor verdadero medio poco mucho demás varios suficiente
-    raro menudo
+    raro menudo menor
   colour: rojo azul verde negro blanco amarillo marrón gris morado rosado
   nationality: >-
     español inglés americano mexicano francés alemán italiano chino canadiense estadounidense británico argentino
@@ -126,7 +127,7 @@ lemmas:
     estresado asustado acostumbrado enamorado dispuesto mareado agotado harto deprimido confundido agradecido divorciado
     frustrado aterrorizado decepcionado
   # States that only people can be in.
-  personal_state: contento enfermo emocionado enojado estresado preocupado
+  personal_state: contento enfermo emocionado enojado estresado preocupado dispuesto muerto embarazada enamorado
   mood: triste nervioso aburrido listo
   thing_state: cerrado abierto roto lleno vacío sucio mojado hinchado
   # Adjectives that can describe the subject from the end of a clause: "volvió a su casa feliz".
@@ -155,7 +156,7 @@ lemmas:
   place: >-
     baño banco hotel restaurante estación aeropuerto museo farmacia hospital supermercado tienda playa parque biblioteca
     oficina escuela cine mercado universidad casa puerta ciudad centro cocina habitación gimnasio apartamento iglesia
-    pueblo isla montaña lago país océano piscina cafetería
+    pueblo isla montaña lago país océano piscina cafetería lugar
   thing: '@pet libro llave maleta coche carro pasaporte teléfono mesa bolso ventana computadora mochila'
   body_part: cabeza estómago espalda garganta pierna brazo pie mano diente ojo cara pelo rodilla cuello
   time_noun: >-
@@ -196,7 +197,8 @@ tables:
     bueno: buen, malo: mal, primero: primer, tercero: tercer, alguno: algún, ninguno: ningún, uno: un, grande: gran }
   infinitive_link: {
     ir: a, aprender: a, empezar: a, comenzar: a, ayudar: a, enseñar: a, invitar: a, tener: que, acabar: de,
-    tratar: de, terminar: de }
+    tratar: de, terminar: de,
+    antes: de, después: de, ganas: de, oportunidad: de, listo: para, acostumbrado: a }
   imperfect_of_ser: { fui: era, fue: era, fuiste: eras, fuimos: éramos, fueron: eran }
   prepositional: { yo: mí, tú: ti, me: mí, te: ti }
   with_pronoun: {
@@ -204,6 +206,8 @@ tables:
     tigo: contigo }
   subject_pronoun: { mí: yo, ti: tú, me: yo }
   uncontracted: { al: a, del: de }
+  clitic_form: { mi: me, mí: me, ti: te }
+  noun_form: { trabaja: trabajo, trabajar: trabajo, trabajas: trabajos, estudias: estudios, sonríe: sonrisa, viaja: viaje }
   neuter: { esto: este, eso: ese }
   irregular_first: {
     sabo: sé, teno: tengo, tieno: tengo, haco: hago, pono: pongo, salo: salgo, conoco: conozco, veno: vengo,
