@@ -74,7 +74,8 @@ func canDescribeAnotherWord(adjective, noun *syntax.Word) bool {
 // canDescribeSubject covers "estoy en la oficina ocupado". first starts the phrase of the noun before the adjective.
 func canDescribeSubject(adjective, first *syntax.Word) bool {
 	isPredicative := adjective.In("state", "manner") || adjective.Can(tag.Participle) && !adjective.In("usual_adjective")
-	isAttached := first.StartsClause && !first.Previous.Is("que") || first.Previous.IsFormOf("ser", "tener", "hay", "gustar", "encantar")
+	isSubject := first.StartsClause && !first.Previous.Is("que")
+	isAttached := isSubject || first.Previous.IsFormOf("ser", "tener", "hay", "gustar", "encantar")
 	return isPredicative && (!isAttached || adjective.Next.Has(tag.Preposition, tag.Verb))
 }
 

@@ -72,7 +72,8 @@ func canStandAlone(w, noun *syntax.Word) bool {
 	case w.Is("mi"): // "para mi patatas"
 		return !noun.In("person") && (previous.Is("para") || previous.Is("a") && previous.StartsClause)
 	case w.Has(tag.Adjective):
-		isAttached := previous.Is("muy") || previous.Has(tag.Verb, tag.Preposition) && !w.Is("primero", "bueno") && !previous.Is("de")
+		isComplement := previous.Has(tag.Verb, tag.Preposition) && !previous.Is("de")
+		isAttached := previous.Is("muy") || isComplement && !w.Is("primero", "bueno")
 		return !isModifier(previous) && (!isAttached || w.Has(tag.Gender))
 	}
 	canBeVerb := isLikelyVerb(noun) && !noun.In("usual_noun") // "este habla bien"

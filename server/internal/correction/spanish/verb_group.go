@@ -106,8 +106,8 @@ func checkInfinitiveLink(governor *syntax.Word) *syntax.Fix {
 func takesLink(governor *syntax.Word) bool {
 	switch {
 	case governor.Is("antes", "después"): // "quiero comer y después dormir"
-		return governor.FindBefore(12, func(w *syntax.Word) bool { return w.Has(tag.Infinitive) || w.In("takes_infinitive") }) == nil &&
-			!governor.Previous.Is(",", "y")
+		opensList := func(w *syntax.Word) bool { return w.Has(tag.Infinitive) || w.In("takes_infinitive") }
+		return governor.FindBefore(12, opensList) == nil && !governor.Previous.Is(",", "y")
 	case governor.IsFormOf("ayudar", "enseñar"): // The infinitive is the subject in "me ayuda hablar".
 		return !governor.Has(tag.Finite|tag.Third|tag.Singular) || findSubject(governor) != nil
 	case governor.IsFormOf("tener"):
