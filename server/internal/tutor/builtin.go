@@ -83,7 +83,7 @@ func (c *conversation) getStartState() State {
 	if c.State.variables != nil {
 		return c.State
 	}
-	state := State{variables: dialogue.Variables{}, steps: map[string]stepProgress{}, useCounts: map[string]int{}}
+	state := State{variables: c.findScenarioValues(), steps: map[string]stepProgress{}, useCounts: map[string]int{}}
 	for _, fact := range c.Facts {
 		state.variables[dialogue.FactVariablePrefix+string(fact.Kind)] = dialogue.NewTextItems(fact.Value)
 	}

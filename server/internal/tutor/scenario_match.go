@@ -45,11 +45,28 @@ func (b *Builtin) MatchScenario(text string) ScenarioMatch {
 	}
 }
 
-func (b *Builtin) matchScenario(text string) scenarioCandidate {
-	input := b.script.NewInput(language.English, text)
-	if spanish := b.script.NewInput(language.Spanish, text); countUnknownTokens(spanish) < countUnknownTokens(input) {
-		input = spanish
+// parseScenario reads text in the language that knows more of its words.
+func (b *Builtin) parseScenario(text string) *pattern.Input {
+	english, spanish := b.script.NewInput(language.English, text), b.script.NewInput(language.Spanish, text)
+	if countUnknownTokens(spanish) < countUnknownTokens(english) {
+		return spanish
 	}
+	return english
+}
+
+// findScenarioValues returns the first value that the custom scenario names for each slot with IsFromScenario.
+func (c *conversation) findScenarioValues() dialogue.Variables {
+	variables, input := dialogue.Variables{}, c.parseScenario(c.CustomScenario)
+	for _, slot := range c.scene.Slots {
+		if matches := slot.FindValues(input, false); slot.IsFromScenario && len(matches) > 0 {
+			variables[slot.Name] = []dialogue.Item{{Value: c.script.ResolveCapture(matches[0].Captures[0])}}
+		}
+	}
+	return variables
+}
+
+func (b *Builtin) matchScenario(text string) scenarioCandidate {
+	input := b.parseScenario(text)
 	best := scenarioCandidate{score: minScenarioScore - 1}
 	for _, scenario := range sceneOrder {
 		scene, found := b.script.Scenes[string(scenario)]

@@ -10,15 +10,19 @@ import (
 func TestMatchScenario(t *testing.T) {
 	builtin := createBuiltin(t)
 	for text, expected := range map[string]string{
-		"ordering a latte at starbucks":              "cafe",
-		"cenar en un restaurante con amigos":         "cafe",
-		"I'm returning shoes that don't fit":         "shop",
-		"checking in at a hotel after a long flight": "hotel",
-		"perdí mi maleta en el aeropuerto":           "airport",
-		"buying a train ticket":                      "directions",
-		"my favourite TV show, Doctor Who":           "television",
-		"negotiating a treaty with the elves":        "",
-		"":                                           "",
+		"ordering a latte at starbucks":                    "cafe",
+		"cenar en un restaurante con amigos":               "cafe",
+		"I'm returning shoes that don't fit":               "shop",
+		"checking in at a hotel after a long flight":       "hotel",
+		"perdí mi maleta en el aeropuerto":                 "airport",
+		"buying a train ticket":                            "directions",
+		"job interview for a nurse position at a hospital": "interview",
+		"I have a sore throat and see a doctor":            "doctor",
+		"llamar al casero porque no hay agua":              "renting",
+		"making new friends at a party":                    "meeting",
+		"my favourite TV show, Doctor Who":                 "television",
+		"negotiating a treaty with the elves":              "",
+		"":                                                 "",
 	} {
 		match := builtin.MatchScenario(text)
 

@@ -218,6 +218,8 @@ type Slot struct {
 	// Echo is the fragment with which a new value is confirmed.
 	Echo Line   `yaml:"echo"`
 	Fact string `yaml:"fact"`
+	// IsFromScenario lets the text of a custom scenario give the initial value.
+	IsFromScenario bool `yaml:"fromScenario"`
 
 	list *list
 }

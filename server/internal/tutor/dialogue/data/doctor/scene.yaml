@@ -1,8 +1,208 @@
 formal: true
-greeting: Good morning, please sit down. | Buenos días, siéntese, por favor.
-farewell: Get well soon! | ¡Que se mejore!
-plan:
-  - ask: What brings you here today? | ¿Qué le pasa?
-    hint: I have a headache. | Me duele la cabeza.
-  - ask: When did it start? | ¿Cuándo empezó?
-    hint: It started two days ago. | Empezó hace dos días.
+about: >-
+  doctor, physician, gp, clinic, dentist, pharmacy, pharmacist, emergency room, medical appointment, checkup, prescription, symptom, feel+ sick/ill, at/to the hospital
+  | médico, médica, doctor, doctora, clínica, dentista, farmacia, urgencias, centro de salud, consultorio, receta médica, síntoma, ir al hospital
+related: <symptom>, <injury>, <bodyPart>, <medicine>, <hurts>, hospital, nurse, sick, medicine, appointment | <symptom>, <injury>, <bodyPart>, <medicine>, <hurts>, hospital, enfermo, enferma, medicina, cita
+notAbout: doctor who/strange/house, interview, tv, series | doctor who/strange/house, entrevista, serie
+farewell:
+  - Take good care of yourself. Goodbye! | Cuídese mucho. ¡Adiós!
+  - Look after yourself, and call if you need anything. | Cuídese, y llame si necesita algo.
+
+slots:
+  - { name: symptom, cue: <symptom> | <symptom> }
+  - { name: injury, cue: <injury> | <injury>, except: cut down/back | - }
+  - { name: bodyPart, cue: <bodyPart> | <bodyPart>, except: "on foot, other hand | a/de pie, es/muy cara" }
+  - { name: condition, cue: <condition> | <condition> }
+  - { name: onset, cue: <onset> | <onset> }
+  - name: medicine
+    cue: took/taken/taking/take/tried ... <medicine> | tomé/tomado/tomando/tomo/probé ... <medicine>
+  - name: allergen
+    cue: allergic/allergy/intolerant ... <allergen>, <allergen> allergy | alérgico/alérgica/alergia/intolerante ... <allergen>
+
+news:
+  - match: >-
+      kill/harm myself, want to die, end my life, suicide, suicidal, do not want to live $
+      | suicidarme, matarme, quiero morir/morirme, quitarme la vida, no quiero vivir [más] $
+    say: >-
+      I'm so sorry you feel this way. I'm only a language tutor, so please talk to someone you trust, or call a crisis line or the emergency services now.
+      | Siento mucho que se sienta así. Solo soy una tutora de idiomas. Por favor, hable con alguien de confianza o llame ahora a una línea de ayuda o a emergencias.
+    set: urgent
+    alone: true
+    wait: true
+  - match: <alarming> | <alarming>
+    if: no urgent, turn=statement/question/request
+    say: That can be serious, and it needs a hospital right now. If it is really happening, call the emergency services. | Eso puede ser grave y hay que ir al hospital ahora mismo. Si está pasando de verdad, llame a emergencias.
+    set: urgent
+    alone: true
+    then: emergency
+  - match: <alarming> | <alarming>
+    say: That worries me too. Please don't wait, you need emergency care. | Eso también me preocupa. No espere, por favor, necesita ir a urgencias.
+    alone: true
+  - match: is real, really happening, not (practice/practicing/a joke/joking), for real, in real life | es real, es de verdad, pasa de verdad, no es [una] broma/práctica, en la vida real
+    say: &notADoctor I'm only a language tutor. Please hang up and call a real doctor or the emergency services now. | Solo soy una tutora de idiomas. Por favor, cuelgue y llame ahora a un médico de verdad o a emergencias.
+    alone: true
+    wait: true
+
+steps:
+  emergency:
+    ask: Is this real, or are we only practicing? | ¿Es real o solo estamos practicando?
+    hint: We're only practicing. | Solo estamos practicando.
+    replies:
+      - match: practice+, practise+, pretend+, role play, game, joke, joking, not real | practicar+, práctica, juego, broma, no es real
+        say: That's a relief. In our story, I'm calling an ambulance, and I have some questions while we wait. | Qué alivio. En nuestra historia llamo a una ambulancia, y le hago unas preguntas mientras llega.
+      - { match: "real | real, de verdad", say: *notADoctor, wait: true }
+    ifYes: { say: *notADoctor, wait: true }
+    otherwise: Either way, this can't wait. If it's real, hang up and call for help. | En cualquier caso, esto no puede esperar. Si es real, cuelgue y pida ayuda.
+  whereHurts:
+    if: no symptom, no bodyPart, no urgent
+    ask:
+      A: Where does it hurt? | ¿Dónde le duele?
+      BC: Where exactly does it hurt? | ¿Dónde le duele exactamente?
+    hint: My knee hurts. | Me duele la rodilla.
+    slot: bodyPart
+    replies:
+      - { match: "here | aquí, acá", say: "Tell me the part of the body, for my notes. | Dígame la parte del cuerpo, para mis notas.", wait: true, stay: true }
+  otherSymptoms:
+    if: symptom, no urgent, no symptom=mood, no severalSymptoms
+    ask:
+      A: Do you have any other symptoms? | ¿Tiene otros síntomas?
+      B: Have you noticed any other symptoms? | ¿Ha notado algún otro síntoma?
+      C: Has anything else been bothering you, however minor? | ¿Ha notado alguna otra molestia, por pequeña que sea?
+    hint: Yes, I'm very tired. | Sí, tengo mucho cansancio.
+    answeredBy: that is all, nothing else, no other symptom | eso es todo, nada más
+    replies:
+      - { match: "only, just | solo, solamente", say: &onlyThat "Only that, then. That helps me narrow it down. | Solo eso, entonces. Me ayuda a descartar cosas." }
+    ifYes: { say: "Tell me. What else do you feel? | Cuénteme. ¿Qué más nota?", wait: true }
+    ifNo: *onlyThat
+  fever:
+    if: symptom=infection, no urgent
+    ask:
+      A: Do you have a fever? | ¿Tiene fiebre?
+      B: Have you had a fever? | ¿Ha tenido fiebre?
+      C: Have you been running a temperature at all? | ¿Ha llegado a tener fiebre, aunque sean unas décimas?
+    hint: Yes, I have a fever. | Sí, tengo fiebre.
+    answeredBy: fever, feverish, temperature, degrees | fiebre, temperatura, calentura, grados
+    replies:
+      - { match: "<number:37-39>, <number:99-103> | <number:37-39>", say: "{number} degrees. We need to watch that. | {number} grados. Hay que vigilarlo." }
+      - { if: answer=unsure, say: Then I'll take your temperature in a moment. | Entonces ahora le tomo la temperatura. }
+    ifYes: Then we need to watch that fever. | Entonces hay que vigilar esa fiebre.
+    ifNo: No fever. That's useful to know. | Sin fiebre. Es útil saberlo.
+  lastMeal:
+    if: symptom=digestive, no urgent
+    ask: What did you eat before it started? | ¿Qué comió antes de que empezara?
+    hint: I ate fish in a restaurant. | Comí pescado en un restaurante.
+    answeredBy: i ate/eat, after eating | comí, cené, he comido
+    replies:
+      - match: fish, seafood, sushi, shrimp, oyster, chicken, egg, meat, burger, mayonnaise | pescado, marisco, sushi, gambas, camarones, pollo, huevo, carne, hamburguesa, mayonesa
+        say: That can upset the stomach if it isn't fresh. | Eso puede sentar mal si no está fresco.
+      - match: pizza, spicy, fried, taco, fast/street food, kebab | pizza, picante, frito, taco, comida rápida
+        say: Heavy food could be the cause. | La comida pesada podría ser la causa.
+      - match: nothing, normal, usual | nada, normal, lo de siempre
+        say: Then it may not be the food. | Entonces quizá no sea la comida.
+    otherwise: I'll note that, in case it was the food. | Lo anoto, por si ha sido la comida.
+  coughKind:
+    if: symptom=cough, no urgent
+    ask: Is it a dry cough? | ¿Es una tos seca?
+    hint: Yes, it's dry, and worse at night. | Sí, es seca y empeora por la noche.
+    answeredBy: dry, phlegm, mucus | seca, flema
+    replies:
+      - { match: "phlegm, mucus, wet | flema, moco", say: &listen "Then I'll listen to your lungs carefully. | Entonces le escucharé bien los pulmones." }
+      - { match: dry | seca, say: &dryCough A dry cough is very tiring. | La tos seca cansa mucho. }
+    ifYes: *dryCough
+    ifNo: *listen
+  worries:
+    if: symptom=mood/insomnia/fatigue, no urgent
+    ask:
+      A: Are you worried about something? | ¿Le preocupa algo?
+      BC: Has anything been weighing on your mind lately? | ¿Hay algo que le preocupe últimamente?
+    hint: Yes, I have too much work. | Sí, tengo demasiado trabajo.
+    answeredBy: because of, my job/boss/exam, at/from work | por el trabajo, mi trabajo/jefe
+    replies:
+      - match: work+, job, boss, exam, study+, money | trabajo, jefe, examen, exámenes, estudios, dinero
+        say: That kind of pressure affects the body too. | Esa presión también afecta al cuerpo.
+    ifYes: Worry affects the body too, so thank you for telling me. | Las preocupaciones también afectan al cuerpo, así que gracias por decírmelo.
+    ifNo: Then we'll look for a physical cause. | Entonces buscaremos una causa física.
+  newProduct:
+    if: symptom=skin, no urgent
+    ask: Have you tried a new soap or a new food? | ¿Ha probado algún jabón o alimento nuevo?
+    hint: Yes, I changed my soap. | Sí, he cambiado de jabón.
+    ifYes: &possibleReaction It could be a reaction to that. Avoid it for now. | Podría ser una reacción a eso. Evítelo por ahora.
+    ifNo: Then we may need an allergy test. | Entonces quizá haga falta una prueba de alergia.
+    replies:
+      - { match: "new, changed, soap, cream, shampoo | nuevo, nueva, cambiado, jabón, crema, champú", say: *possibleReaction }
+  painLevel:
+    if: symptom=pain, no urgent
+    ask:
+      A: How bad is the pain, from one to ten? | ¿Cuánto le duele, del uno al diez?
+      B: On a scale of one to ten, how strong is the pain? | En una escala del uno al diez, ¿cómo de fuerte es el dolor?
+      C: If ten is unbearable, where would you put the pain? | Si diez es insoportable, ¿qué nota le pondría al dolor?
+    hint: About a six. | Un seis, más o menos.
+    answeredBy: out of ten, <strongPain> | de/sobre diez, <strongPain>
+  canWalk:
+    if: bodyPart=lowerLimb, no urgent
+    ask:
+      A: Can you walk? | ¿Puede caminar?
+      BC: Can you put any weight on that leg? | ¿Puede apoyar esa pierna?
+    hint: Yes, but very slowly. | Sí, pero muy despacio.
+    answeredBy: walk+, stand | caminar+, andar, apoyar
+    replies:
+      - { match: &barely "a little, a bit, slowly, barely, hardly, difficult, but | un poco, despacio, apenas, cuesta, difícil, pero", say: "Then don't force it. I can lend you some crutches. | Entonces no fuerce. Puedo prestarle unas muletas." }
+    ifYes: Good, but walk as little as you can today. | Bien, pero hoy camine lo menos posible.
+    ifNo: &needsXRay Then we need an X-ray today. | Entonces hay que hacer una radiografía hoy.
+  canMove:
+    if: bodyPart=upperLimb, no urgent
+    ask: Can you move your {bodyPart.noun}? | ¿Puede mover {bodyPart}?
+    hint: Only a little. | Solo un poco.
+    answeredBy: move+, bend | mover+, moverlo, moverla, doblar
+    replies:
+      - { match: *barely, say: Then don't force it. I'll put a bandage on. | Entonces no fuerce. Le pondré una venda. }
+    ifYes: Good, but move it gently. | Bien, pero hágalo con cuidado.
+    ifNo: *needsXRay
+  taken:
+    ask:
+      A: Did you take any medicine? | ¿Ha tomado alguna medicina?
+      B: Have you taken anything for it? | ¿Ha tomado algo para aliviarlo?
+      C: Have you tried anything over the counter? | ¿Ha tomado algo por su cuenta?
+    hint: Yes, I took ibuprofen. | Sí, he tomado ibuprofeno.
+    slot: medicine
+    answeredBy: i took, taken, not take anything | tomé, he tomado
+    replies:
+      - match: tea, honey, lemon, water, ice, soup, herbal | té $, un té, té con, miel, limón, agua, hielo, sopa, infusión, manzanilla
+        say: Only home remedies, then. | Solo remedios caseros, entonces.
+      - match: not remember/know, forgot, pill, tablet | no recuerdo/sé, no me acuerdo, pastilla
+        if: no new=medicine, no answer=no
+        say: Bring me the box next time, so I can see the name. | Tráigame la caja la próxima vez, para ver el nombre.
+    ifYes: { say: "What did you take? | ¿Qué ha tomado?", wait: true, stay: true }
+    ifNo: Nothing so far. You were right to ask first. | Nada por ahora. Ha hecho bien en consultar primero.
+  allergies:
+    ask:
+      A: Do you have any allergies? | ¿Tiene alguna alergia?
+      B: Are you allergic to any medication? | ¿Tiene alergia a algún medicamento?
+      C: Have you ever had a bad reaction to any medication? | ¿Alguna vez le ha dado reacción algún medicamento?
+    hint: I'm allergic to penicillin. | Tengo alergia a la penicilina.
+    slot: allergen
+    answeredBy: allergic, no/any allergy, have [an] allergy | alérgico, alérgica, tengo [ninguna] alergia
+    replies:
+      - { match: "not that i know, not think so | que yo sepa, creo que no", say: &noAllergies "No known allergies. I'll write that down. | Sin alergias conocidas. Lo anoto." }
+      - { if: answer=unsure, say: Then we'll be careful with anything new. | Entonces iremos con cuidado con cualquier medicamento nuevo. }
+    ifYes: { say: "What are you allergic to? | ¿A qué tiene alergia?", wait: true, stay: true }
+    ifNo: *noAllergies
+  howLongTaken:
+    if: condition, no onset, no urgent
+    ask:
+      A: When did you start this medicine? | ¿Cuándo empezó con esta medicina?
+      BC: How long have you been on this medication? | ¿Cuánto tiempo lleva con esta medicación?
+    hint: I started two years ago. | Empecé hace dos años.
+    slot: onset
+    replies:
+      - { if: new=onset, say: "So you started {onset}. We'll keep the same treatment. | Así que empezó {onset}. Mantendremos el mismo tratamiento." }
+  followUp:
+    if: no urgent
+    ask:
+      A: I want to see you again. What day is good for you? | Quiero hacerle una revisión. ¿Qué día le va bien?
+      BC: I'd like to see you again soon. Which day would suit you? | Me gustaría hacerle una revisión pronto. ¿Qué día le vendría bien?
+    hint: Monday is good for me. | El lunes me va bien.
+    replies:
+      - { match: <date> & <time> | <date> & <time>, say: "Then I'll see you {date} {time}. | Entonces nos vemos {date} {time}." }
+      - { match: <date> | <date>, say: "Then I'll see you {date}. | Entonces nos vemos {date}." }
+      - { match: "any, whenever, anytime | cualquier, cualquiera, cuando quiera, da igual", say: Then let's say Monday at ten. | Entonces el lunes a las diez. }

@@ -1,0 +1,199 @@
+missions:
+  - id: feeling_sick
+    title: Not feeling well | No te encuentras bien
+    situation: You have felt sick for days. Luna is your doctor. | Llevas días con malestar. Luna es tu médica.
+    picture: face-with-thermometer
+    greeting:
+      A: Good morning. I'm Doctor Luna. | Buenos días. Soy la doctora Luna.
+      B: Good morning, I'm Doctor Luna. Please have a seat. | Buenos días, soy la doctora Luna. Siéntese, por favor.
+      C: Come on in. Sorry about the wait, we're running behind today. | Adelante, pase. Disculpe la espera, hoy vamos con retraso.
+    plan: [symptoms, since, lastMeal, coughKind, worries, newProduct, canWalk, canMove, painLevel, fever, otherSymptoms, taken, allergies, advice, followUp]
+    closing: That's everything for my notes. | Ya lo tengo todo anotado.
+    goals:
+      - id: symptoms
+        title: Describe your symptoms | Describe tus síntomas
+        ask:
+          A: What is the problem today? | ¿Qué le pasa hoy?
+          B: What brings you in today? | ¿Qué le trae hoy por aquí?
+          C: You look a bit under the weather. What seems to be the trouble? | No tiene muy buena cara. ¿Qué le ocurre?
+        again: So, what symptoms do you have? | Dígame, ¿qué síntomas tiene?
+        simple: What hurts? | ¿Qué le duele?
+        hint:
+          A: I have a headache and a fever. | Tengo dolor de cabeza y fiebre.
+          B: I have a sore throat and a bit of a fever. | Me duele la garganta y tengo algo de fiebre.
+          C: I can't shake off this cold, and now I have a fever. | Arrastro un resfriado y ahora, además, tengo fiebre.
+        when:
+          - match: &complaint <symptom>, <injury>, <bodyPain>, <alarming> | <symptom>, <injury>, <bodyPain>, <alarming>
+          - if: new=bodyPart/condition
+      - id: since
+        title: Say when it started | Di cuándo empezó
+        if: goal=symptoms
+        ask:
+          A: When did it start? | ¿Cuándo empezó?
+          B: How long have you felt like this? | ¿Desde cuándo está así?
+          C: How long has this been going on? | ¿Cuánto tiempo lleva arrastrando esto?
+        again: And when did the problem start? | ¿Y cuándo empezó el problema?
+        simple: Did it start today or yesterday? | ¿Empezó hoy o ayer?
+        hint:
+          A: Two days ago. | Hace dos días.
+          BC: It came on about three days ago. | Empezó hace unos tres días.
+        slot: onset
+        when:
+          - if: new=onset
+      - id: advice
+        title: Ask what you should do | Pregunta qué debes hacer
+        if: goal=symptoms
+        ask:
+          A: Do you have a question for me? | ¿Tiene alguna pregunta?
+          B: I've finished examining you. Is there anything you'd like to ask? | Ya he terminado de examinarle. ¿Quiere preguntarme algo?
+          C: I have a clearer picture now. Is there anything you'd like to go over? | Ya me hago una idea. ¿Hay algo que quiera consultarme?
+        again: Any questions about the treatment? | ¿Alguna pregunta sobre el tratamiento?
+        simple: Do you want to know what to do? | ¿Quiere saber qué hacer?
+        hint:
+          A: What should I do? | ¿Qué debo hacer?
+          BC: What can I do to get better? | ¿Qué puedo hacer para mejorar?
+        when:
+          - match: <askAdvice>, <askMedicine> | <askAdvice>, <askMedicine>
+        ifYes: &goAhead { say: "Of course, ask me. | Claro, pregúnteme.", wait: true }
+        ifNo: { say: "Before you go, ask me what you should do. | Antes de irse, pregúnteme qué debe hacer.", wait: true }
+        pushback:
+          if: no urgent
+          ask: Frankly, what you need is a full week off, with no work at all. Could you manage that? | Francamente, lo que necesita es una semana entera de reposo, sin trabajar. ¿Podría organizarse?
+          simple: Can you stay at home for a week? | ¿Puede quedarse en casa una semana?
+          hint: A week is too long. Could I work from home instead? | Una semana es demasiado. ¿Y si trabajo desde casa?
+          replies:
+            - { if: answer=yes, unless: but | pero, say: "Good. I'll write you a note and a prescription. | Bien. Le hago un justificante y una receta." }
+          otherwise: Let's meet halfway, then. Rest for three days, and come straight back if it gets worse. | Busquemos un término medio. Descanse tres días y vuelva enseguida si empeora.
+
+  - id: injury
+    title: A small accident | Un pequeño accidente
+    situation: You got hurt, and you have a game next week. | Te has hecho daño y tienes un partido la semana que viene.
+    picture: adhesive-bandage
+    about: <injury>, <fall>, injury, injured, accident, emergency | <injury>, <fall>, lesión, accidente, urgencias
+    greeting:
+      A: Hello. Sit down here, slowly. | Hola. Siéntese aquí, despacio.
+      B: Come in, carefully. The nurse says you've had an accident. | Pase con cuidado. La enfermera dice que ha tenido un accidente.
+      C: Easy does it, take a seat. I hear you've had a mishap. | Con calma, tome asiento. Me dicen que ha tenido un percance.
+    plan: [accident, whereHurts, pain, canWalk, canMove, taken, allergies, recovery, followUp]
+    closing: The nurse will look after you now. | Ahora le atenderá la enfermera.
+    goals:
+      - id: accident
+        title: Say what happened | Cuenta qué ha pasado
+        ask:
+          A: What happened? | ¿Qué le ha pasado?
+          B: How did you hurt yourself? | ¿Cómo se ha hecho daño?
+          C: Can you walk me through what happened? | ¿Me cuenta paso a paso cómo ha sido?
+        again: And how did it happen? | ¿Y cómo ha ocurrido?
+        simple: Did you fall, or did you cut yourself? | ¿Se ha caído o se ha cortado?
+        hint:
+          A: I fell, and my ankle hurts. | Me he caído y me duele el tobillo.
+          B: I twisted my ankle playing soccer. | Me torcí el tobillo jugando al fútbol.
+          C: I slipped on the stairs and landed on my wrist. | Resbalé en la escalera y caí sobre la muñeca.
+        when:
+          - match: <injury>, <fall>, accident, crash+, lifting, lifted | <injury>, <fall>, accidente, choqué, atropelló, levantando
+          - { match: <sport> | <sport>, if: turn=statement }
+      - id: pain
+        title: Describe the pain | Describe el dolor
+        ask:
+          A: How bad is the pain, from one to ten? | ¿Cuánto le duele, del uno al diez?
+          B: How much does it hurt, on a scale of one to ten? | ¿Cuánto le duele, en una escala del uno al diez?
+          C: How would you describe the pain, dull or sharp? | ¿Cómo describiría el dolor, leve o agudo?
+        again: And how strong is the pain now? | ¿Y cuánto le duele ahora?
+        simple: Does it hurt a lot or a little? | ¿Le duele mucho o poco?
+        hint:
+          A: It hurts a lot. | Me duele mucho.
+          BC: It's a sharp pain, about seven out of ten. | Es un dolor agudo, un siete sobre diez.
+        when:
+          - match: <strongPain>, out of ten, <hurts> ... (when/a little/a bit) | <strongPain>, de/sobre diez, <hurts> ... (cuando/poco), duele al <infinitive>
+          - { if: step=pain, match: "<number:2-10>, <mildPain>, <strongWord> | <number:2-10>, <mildPain>, <strongWord>", unless: <duration> | <duration> }
+      - id: recovery
+        title: Ask when you can play again | Pregunta cuándo puedes volver a jugar
+        ask:
+          A: No sports for now. Do you have a question? | Nada de deporte por ahora. ¿Tiene alguna pregunta?
+          BC: You'll have to take a break from sports. Is there anything you'd like to ask? | Tendrá que dejar el deporte un tiempo. ¿Quiere preguntarme algo?
+        again: Any questions about your recovery? | ¿Alguna pregunta sobre la recuperación?
+        simple: Do you want to know when you can play? | ¿Quiere saber cuándo puede jugar?
+        hint:
+          A: When can I play again? | ¿Cuándo puedo volver a jugar?
+          BC: Will I be able to play next week? | ¿Podré jugar la semana que viene?
+        when:
+          - match: <askRecovery> | <askRecovery>
+        ifYes: *goAhead
+        ifNo: { say: "And your game? Ask me when you can play. | ¿Y su partido? Pregúnteme cuándo puede jugar.", wait: true }
+        pushback:
+          if: no urgent
+          ask: I'd rule out sports for six weeks, to be on the safe side. Can you live with that? | Yo descartaría el deporte durante seis semanas, por si acaso. ¿Podrá aguantar?
+          simple: Can you wait six weeks? | ¿Puede esperar seis semanas?
+          hint: That's half the season. What if I took it very gently? | Eso es media temporada. ¿Y si voy con mucho cuidado?
+          replies:
+            - { if: answer=yes, unless: but | pero, say: I wish all my patients were so sensible. | Ojalá todos mis pacientes fueran tan sensatos. }
+          otherwise: All right, I'll check it in two weeks, and we'll decide then. | De acuerdo, lo revisamos en dos semanas y decidimos entonces.
+
+  - id: prescription
+    title: Out of pills | Sin pastillas
+    situation: You are traveling, and you left your medicine at home. | Estás de viaje y te has dejado la medicina en casa.
+    picture: pill
+    about: prescription, pharmacy, pharmacist, medicine, medication, pill | receta, farmacia, medicina, medicamento, pastilla
+    greeting:
+      A: Good afternoon. I'm Doctor Luna. | Buenas tardes. Soy la doctora Luna.
+      B: Good afternoon. I see it's your first visit here. | Buenas tardes. Veo que es su primera visita.
+      C: Good afternoon. I've squeezed you in between two appointments. | Buenas tardes. Le he hecho un hueco entre dos citas.
+    plan: [request, purpose, howLongTaken, allergies, dose]
+    closing: Here is your prescription. The pharmacy is next door. | Aquí tiene su receta. La farmacia está al lado.
+    goals:
+      - id: request
+        title: Ask for a prescription | Pide una receta
+        ask:
+          A: How can I help you? | ¿En qué puedo ayudarle?
+          BC: What can I do for you today? | ¿Qué puedo hacer hoy por usted?
+        again: And what do you need from me today? | ¿Y qué necesita de mí hoy?
+        simple: Do you need a prescription or a checkup? | ¿Necesita una receta o una revisión?
+        hint:
+          A: I need a prescription, please. | Necesito una receta, por favor.
+          B: I left my pills at home. Could you give me a prescription? | Me he dejado las pastillas en casa. ¿Me puede hacer una receta?
+          C: I've run out of my medication, and I was hoping you could prescribe some more. | Me he quedado sin medicación y venía a ver si me la podía recetar.
+        when:
+          - match: >-
+              prescription, prescribe, refill, recipe, (<want>/<canI>/<canYou>) ... <remedy>
+              | receta, recetar+, recetarme, prescripción, (<want>/<canI>/<canYou>/da/dar) ... <remedy>
+        say: Of course, I can write you a prescription. | Claro, puedo hacerle una receta.
+        pushback:
+          ask: I'm reluctant to prescribe without seeing your records. Do you have any proof that you take it? | No me gusta recetar sin ver el historial. ¿Tiene algo que demuestre que lo toma?
+          simple: Do you have the old prescription? | ¿Tiene la receta anterior?
+          hint: I have a photo of the box on my phone. | Tengo una foto de la caja en el móvil.
+          replies:
+            - { match: "photo, picture, box, email, letter, app, here | foto, caja, correo, informe, aquí", say: "That will do nicely, thank you. | Con eso me basta, gracias." }
+          otherwise: All right, I'll give you enough for one week. | De acuerdo, le daré lo justo para una semana.
+      - id: purpose
+        title: Say what the medicine is for | Di para qué es la medicina
+        if: goal=request
+        ask:
+          A: What is the medicine for? | ¿Para qué es la medicina?
+          B: What do you take it for? | ¿Para qué toma esa medicación?
+          C: What was it originally prescribed for? | ¿Para qué le hicieron esa receta en su día?
+        again: And what health problem is it for? | ¿Y para qué problema de salud es?
+        simple: Is it for asthma, allergies or pain? | ¿Es para el asma, la alergia o el dolor?
+        hint:
+          A: It's for my asthma. | Es para el asma.
+          BC: I take it for high blood pressure. | La tomo para la tensión alta.
+        when:
+          - match: <condition>, <symptom>, <bodyPain>, for [the/my] pain/<bodyPart> | <condition>, <symptom>, <bodyPain>, para [el/la/mi] dolor/<bodyPart>
+          - { if: step=purpose, match: "allergy, pain, sleep+, for my <noun> | alergia, dolor, dormir, para el/la/mi <noun>" }
+        replies:
+          - { match: <condition> | <condition>, say: "For {condition}. Then you shouldn't miss a dose. | Para {condition}. Entonces no debe saltarse ninguna dosis." }
+          - { match: "allergy, pain, sleep+ | alergia, dolor, dormir", say: "I understand why you need it, then. | Entonces entiendo que la necesite." }
+      - id: dose
+        title: Ask how to take it | Pregunta cómo tomarla
+        if: goal=request
+        ask:
+          A: The brand here is different. Do you have a question? | Aquí la marca es diferente. ¿Tiene alguna pregunta?
+          BC: The brand we use here has a different dose. Is there anything you'd like to ask? | La marca que usamos aquí tiene otra dosis. ¿Quiere preguntarme algo?
+        again: Any questions about the dose? | ¿Alguna pregunta sobre la dosis?
+        simple: Do you want to know how to take it? | ¿Quiere saber cómo tomarla?
+        hint:
+          A: How do I take it? | ¿Cómo la tomo?
+          BC: How many times a day should I take it? | ¿Cuántas veces al día tengo que tomarla?
+        when:
+          - match: <askDose>, <askWithFood> | <askDose>, <askWithFood>
+        ifYes: *goAhead
+        ifNo: { say: "The dose is important. Ask me how to take it. | La dosis es importante. Pregúnteme cómo tomarla.", wait: true }

@@ -1,0 +1,152 @@
+classes:
+  strongPain: >-
+    <hurts> (a lot/so much/very much/too much/badly/like hell), (a lot of/much/strong/bad/terrible/sharp/severe) pain, very/really painful, unbearable, throbbing, stabbing, is [<very>] strong/sharp/intense
+    | duele/duelen mucho/muchísimo/bastante/demasiado, mucho dolor, dolor [muy] fuerte/agudo/intenso/horrible, insoportable, punzante, es [muy] fuerte/intenso
+  strongWord: a lot, very much, bad, sharp, strong, terrible, horrible | mucho, muchísimo, bastante, agudo, fuerte, horrible
+  mildPain: a little, a bit, mild, dull, not [so/too/very/that] bad/much/strong | poco, poquito, leve, no [me] [duele] mucho/tanto, no es [muy] fuerte
+
+reactions:
+  - match: <injury> & <bodyPart> | <injury> & <bodyPart>
+    if: injury=sprain/fracture
+    say: Ouch, that could be {injury}. I'll examine your {bodyPart.noun} carefully. | Vaya, podría ser {injury}. Le examino {bodyPart} con cuidado.
+  - match: <injury> & <bodyPart> | <injury> & <bodyPart>
+    if: injury=cut
+    say: A cut on your {bodyPart.noun}. Press this gauze on it to stop any bleeding. | Un corte en {bodyPart}. Apriete con esta gasa para que no sangre.
+  - match: <injury> & <bodyPart> | <injury> & <bodyPart>
+    say: Ouch, {injury} on your {bodyPart.noun}. Let me see it. | Vaya, {injury} en {bodyPart}. Déjeme ver.
+  - match: <fall> & <bodyPart> | <fall> & <bodyPart>
+    say: What a nasty fall. Let me see your {bodyPart.noun}. | Qué mala caída. Déjeme ver {bodyPart}.
+  - match: <symptom> [<word>] [<word>] and ... <symptom> | <symptom> [<word>] [<word>] y ... <symptom>
+    if: no symptom={symptom2}
+    say: So you have {symptom} and {symptom2}. I'm sorry, that's unpleasant. | Así que tiene {symptom} y {symptom2}. Lo siento, es muy molesto.
+    set: severalSymptoms
+  - match: <symptom> & <onset> | <symptom> & <onset>
+    say: So you have {symptom}, and it started {onset}. | Así que tiene {symptom} y todo empezó {onset}.
+  - match: <symptom> | <symptom>
+    say:
+      - So you have {symptom}. I'm sorry to hear that. | Así que tiene {symptom}. Lo siento.
+      - I'll note that you have {symptom}. | Anoto que tiene {symptom}.
+      - I'll keep in mind that you have {symptom}. | Tendré en cuenta que tiene {symptom}.
+  - match: <bodyPain> | <bodyPain>
+    say:
+      - I'm sorry your {bodyPart.noun} hurts. Let me take a look. | Siento que le duela {bodyPart}. Déjeme echar un vistazo.
+      - I'll be gentle with your {bodyPart.noun}. | Tendré cuidado con {bodyPart}.
+  - if: new=injury
+    say: That sounds like {injury}. Let me see it. | Parece {injury}. Déjeme ver.
+  - if: new=bodyPart
+    say: Let me take a look at your {bodyPart.noun}. | Déjeme ver {bodyPart}.
+  - match: <fall> & bike/bicycle/scooter/motorcycle/horse/ladder/stairs | <fall> & bici/bicicleta/patinete/moto/caballo/escalera
+    say: A fall like that can do real damage. You were right to come. | Una caída así puede hacer mucho daño. Ha hecho bien en venir.
+  - match: <fall> | <fall>
+    unless: asleep | -
+    say: Oh, a fall. That must have given you a fright. | Vaya, una caída. Menudo susto.
+  - match: accident, crash+, hit by | accidente, choqué, atropelló
+    say: How frightening. After an accident, I want to check everything. | Qué susto. Después de un accidente quiero revisarlo todo.
+  - match: <sport> | <sport>
+    if: step=accident
+    say: I see a lot of sports injuries here. | Aquí veo muchas lesiones deportivas.
+  - match: lifting, lifted, carrying, heavy box | levantando, levanté peso, cargando, caja pesada
+    say: Heavy things are hard on the body. | Cargar peso castiga mucho el cuerpo.
+  - match: i/we have [<a>] [<adjective>] game/match/race/final/tournament | tengo/tenemos [<a>] partido/carrera/final/torneo
+    say: I know the game matters, but your health comes first. | Sé que competir es importante, pero su salud es lo primero.
+  - if: new=allergen, allergen=drug
+    say: That's important. I won't give you {allergen}. | Es importante saberlo. Evitaremos {allergen}.
+  - if: new=allergen
+    say: An allergy to {allergen}. I'll put that in your file. | Alergia a {allergen}. Lo apunto en su historial.
+  - match: no allergy, not allergic, not have [any] allergy | no tengo [ninguna] alergia, no soy alérgico/alérgica, ninguna alergia
+    say: No allergies. That makes things easier. | Sin alergias. Eso facilita las cosas.
+  - match: <medicine> & not help/work/helping/working | <medicine> & no [me] [ha] ayuda/ayudó/funciona/funcionó/hace/hizo/hecho/sirve
+    say: If {medicine} didn't help, we'll try something else. | Si con {medicine} no mejora, probaremos otra cosa.
+  - if: new=medicine
+    say: I'll note that you've taken {medicine}. Never take more than the label says. | Anoto que ha tomado {medicine}. Nunca tome más de lo que indica el prospecto.
+  - if: new=condition
+    say: Thank you. We have to be careful with {condition}. | Gracias. Hay que tener cuidado con {condition}.
+  - if: new=onset, no smallTalk, no mission=prescription
+    say:
+      - So it began {onset}. You were right to come. | Así que empezó {onset}. Ha hecho bien en venir.
+      - I'll write down that it began {onset}. | Anoto que empezó {onset}.
+  - match: >-
+      <iAm> [<very>] sick/ill/unwell/bad/terrible/awful/horrible, not feel+ [<very>] well/good, i am not [<very>] well/good/okay/fine, ^ not [<very>] well/good
+      | <iAm> [<very>] enfermo/enferma/mal/malo/mala/fatal, no [me] siento/encuentro/estoy [muy] bien, malestar, ^ [muy] mal/fatal $
+    if: no smallTalk, no new=symptom
+    say: I'm sorry you feel unwell. Let's find out why. | Siento que se encuentre mal. Vamos a ver por qué.
+    stay: true
+  - match: <number:7-10>, <number:7-10> out of ten | <number:7-10>, <number:7-10> de/sobre diez
+    if: &ratesPain step=pain/painLevel
+    unless: <duration> | <duration>
+    say: "{number} out of ten is a lot. We need to bring that down. | {number} sobre diez es mucho. Hay que bajar ese dolor."
+  - match: <number:2-6>, <number:1-6> out of ten | <number:2-6>, <number:1-6> de/sobre diez
+    if: *ratesPain
+    unless: <duration> | <duration>
+    say: "{number} out of ten. Tell me at once if it goes up. | {number} sobre diez. Avíseme enseguida si sube."
+  - match: <mildPain> | <mildPain>
+    if: *ratesPain
+    say: I'm glad the pain isn't stronger. | Me alegro de que el dolor no sea más fuerte.
+  - match: <strongPain>, <strongWord> | <strongPain>, <strongWord>
+    if: *ratesPain
+    say: I'm sorry it hurts so much. We need to bring that down. | Siento que le duela tanto. Hay que bajar ese dolor.
+  - match: <strongPain> | <strongPain>
+    if: no new=symptom, no new=bodyPart
+    say: I'm sorry it hurts so much. | Siento que le duela tanto.
+    stay: true
+  - match: bleed+, blood $ | sangrar+, sangra, sale sangre
+    if: no new=injury
+    say: Press this gauze on it firmly. If the bleeding doesn't stop, it's an emergency. | Apriete fuerte con esta gasa. Si no deja de sangrar, es una urgencia.
+  - match: swollen, swelling, purple | hinchado, hinchada, inflamado, inflamada, hinchazón, morado
+    if: bodyPart
+    say: Yes, I can see the swelling. | Sí, ya veo la hinchazón.
+  - match: can not walk/move/stand/bend | no [lo/la] puedo caminar/andar/mover/moverlo/moverla/apoyar/doblar
+    say: Then don't try. We need an X-ray today. | Entonces no lo intente. Hay que hacer una radiografía hoy.
+  - match: worse/<hurts> (at night/in the morning/when/after) | peor/empeora/duele (por la noche/por la mañana/cuando/después), duele al <infinitive>
+    say: It helps to know when it's worse. Thank you. | Me ayuda saber cuándo empeora. Gracias.
+  - match: getting/got/is/feel worse | peor, empeorando, empeorado
+    say: If it's getting worse, we shouldn't wait. | Si va a peor, no debemos esperar.
+  - match: feel/feeling/am [<very>/much] better | estoy/siento/encuentro [<very>] mejor
+    say: I'm glad you feel better, but I still want it checked. | Me alegro de que esté mejor, pero aun así hay que revisarlo.
+  - match: <iAm> [<very>] scared/afraid/worried/nervous/frightened | tengo [mucho] miedo, <iAm> [<very>] asustado/asustada/preocupado/preocupada/nervioso/nerviosa
+    say: It's natural to worry. I'll explain every step. | Es normal preocuparse. Le explicaré cada paso.
+    stay: true
+  - match: (hate/afraid of/scared of/not like/not want) [<a>] needle/injection/hospital/pill/doctor | (odio/miedo a/miedo de/no me gustan/no quiero) [<a>] aguja/inyección/inyecciones/hospitales/pastilla/médico
+    say: Many patients feel the same. We'll only do what is necessary. | A muchos pacientes les pasa. Haremos solo lo necesario.
+    stay: true
+  - match: not want ... hospital/ambulance, it is nothing, not serious, i am fine/okay | no quiero ... hospital/ambulancia, no es nada/grave, estoy bien
+    if: urgent
+    say: I understand, but I must insist. This has to be checked at the hospital today. | Lo entiendo, pero debo insistir. Esto hay que verlo hoy en el hospital.
+    stay: true
+  - match: i am [<duration>] pregnant/breastfeeding | estoy embarazada, dando el pecho
+    say: Congratulations! That's important, because not every medicine is safe for the baby. | ¡Enhorabuena! Es importante, porque no todos los medicamentos son seguros para el bebé.
+    stay: true
+  - match: my <relative>/colleague/roommate ... (sick/ill/the same/<symptom>) | mi <relative>/compañero ... (enfermo/enferma/lo mismo/igual/<symptom>)
+    say: I'm sorry to hear that. They should see a doctor too. | Vaya, lo siento. También debería ir al médico.
+    stay: true
+  - match: forgot/forget/left/lost/finished ... <remedy>, run+ out, not have ... <remedy> | olvidé/olvidado/olvidó/olvidaron/dejé/dejado/perdí/perdido/acabaron/acabado/acabó ... <remedy>, no tengo ... <remedy>, quedé/quedado sin
+    say: That happens to a lot of travelers. Let's sort it out. | Les pasa a muchos viajeros. Vamos a solucionarlo.
+    stay: true
+  - match: not remember/know the name, forgot the name | no recuerdo/sé (el nombre/cómo se llama), no me acuerdo del nombre
+    say: Don't worry about the name. I can look it up. | No se preocupe por el nombre. Puedo buscarlo.
+    stay: true
+  - match: on vacation/holiday, tourist, traveling, travelling | de vacaciones/viaje, turista, viajando
+    if: no smallTalk
+    say: What bad luck, in the middle of a trip. | Qué mala suerte, en pleno viaje.
+    stay: true
+  - match: i have an appointment | tengo [una] cita
+    say: Yes, I have you on my list. | Sí, aquí tengo su cita.
+    stay: true
+  - match: no insurance, not have [any/health] insurance | no tengo seguro
+    say: You can pay at the front desk. A visit is forty euros. | Puede pagar en recepción. La consulta cuesta cuarenta euros.
+    stay: true
+  - match: i smoke, smoker | fumo, fumador, fumadora
+    say: Smoking slows down any recovery. I can help you quit. | Fumar retrasa cualquier recuperación. Puedo ayudarle a dejarlo.
+  - match: i will (do that/do it/rest/try) | lo haré, lo intentaré, voy a descansar
+    say: Good. That will help. | Muy bien. Eso le ayudará.
+    stay: true
+
+fallbackReactions:
+  - match: <hurts> | <hurts>
+    say: I'm sorry it hurts. | Siento que le duela.
+    then: whereHurts
+  - match: i have/feel/noticed, my <noun> is/are | tengo, siento, noto
+    if: no smallTalk
+    say:
+      - Thank you for telling me. I'll add that to my notes. | Gracias por decírmelo. Lo añado a mis notas.
+      - I'll keep that in mind. | Lo tendré en cuenta.

@@ -1,0 +1,133 @@
+classes:
+  hurts: hurt+, hurted, ache, aching, pain, painful, sore, killing me, bothering me, stiff | doler+, duele, dolor, dolorido, dolorida, adolorido, adolorida, molestia, molesta
+  bodyPain: >-
+    <bodyPart> ... <hurts>, <hurts> ... <bodyPart>, problem/trouble/wrong ... <bodyPart>, <bodyPart> is/are [<very>] bad
+    | <bodyPart> ... <hurts>, <hurts> ... <bodyPart>, problema/mal/daño/lastimé/lastimado/lesioné ... <bodyPart>
+  fall: fell, fall, fallen, falled, slip+, trip+ over/on, tripped, felt down | caí, caído, caída, cayó, caigo, caer, resbalar+, resbalé, tropezar+, tropecé
+  sport: >-
+    football, soccer, basketball, tennis, volleyball, rugby, padel, running, jogging, ski+, skating, swimming, hiking, climbing, dancing, gym, training, sport, yoga
+    | fútbol, baloncesto, básquet, tenis, voleibol, rugby, pádel, correr, corriendo, esquiar, esquiando, patinando, nadar, nadando, bailar, bailando, gimnasio, entrenar, entrenando, deporte, yoga
+  # A symptom that can be an emergency. No line of this scene calls any symptom harmless, since this class cannot be complete.
+  alarming: >-
+    chest ... <hurts>/tight/pressure, <hurts>/pressure/tightness ... chest/heart, heart ... <hurts>, tight chest, (having/had/have) a (heart attack/stroke/seizure), seizure, convulsion,
+    not [can] breathe/breath/breathing, (hard/difficult/trouble/difficulty/problem/struggling) [to/for/with] breathe/breath/breathing, short/shortness of breath, choking,
+    vomit+/cough+/spit+/threw/throwing/pee/peeing/urine/stool/poop ... blood, blood ... vomit+/cough+/urine/pee/stool/poop/toilet, there is/was blood, (lot of/much) blood, bleeding (a lot/heavily/badly), not stop bleeding, bleeding ... not stop,
+    faint+, passed/blacked out, lost consciousness, unconscious, hit/banged/bumped/knocked my/the head, can not (see $/see anything/see well/swallow/feel my/speak properly), face/arm/side ... numb, paralyzed, slurred,
+    worst headache, overdose, too many pills, swallowed/drank ... bleach/poison/battery, throat/tongue/lip ... (closing/swelling up), tongue/lip ... swollen, pregnant & bleed+, fever/temperature ... <number:40-43>/<number:104-108>
+    | <hurts>/presión/opresión ... pecho/corazón, pecho/corazón ... <hurts>, infarto, ataque al/de corazón, ictus, convulsión, convulsiones,
+    no puedo/puede respirar/tragar, no respiro, cuesta/dificultad/difícil/problema [para/al] respirar, falta [el/de] aire, me ahogo,
+    vomitar+/toser+/tos/escupir+/orina/orinar+/heces/caca ... sangre, sangre ... vomitar+/vómito/toser+/orina/heces/caca, había/hay/mucha sangre, sangra/sangrando mucho, no para/deja de sangrar,
+    desmayar+, desmayé, desmayo, perdí/perdido el conocimiento, inconsciente, golpeé/golpeado/golpe/pegué [en] la/mi cabeza, no veo nada, no puedo ver $, no siento el/la/las/los, cara/brazo ... dormido/dormida, paralizado,
+    sobredosis, demasiadas pastillas, tragué/bebí ... lejía/veneno/cloro, cierra la garganta, lengua/labio ... hinchado/hinchada, embarazada & sangrar+, fiebre/temperatura ... <number:40-43>, <number:40-43> [grados] de fiebre
+
+lists:
+  # Each value follows "You have".
+  symptom:
+    - { say: a headache | dolor de cabeza, also: "head ... <hurts>, <hurts> ... head, migraine | <hurts> ... cabeza, cabeza ... <hurts>, migraña, jaqueca", tags: [pain, infection], texts: { advice: "Rest in a dark room and drink water | Descanse en una habitación oscura y beba agua" } }
+    - { say: a sore throat | dolor de garganta, also: "throat, tonsils, lost my voice | garganta, anginas, afónico, afónica", tags: [infection], texts: { advice: Have warm drinks and rest your voice | Tome bebidas calientes y descanse la voz } }
+    - { say: a stomachache | dolor de estómago, also: "stomach, belly, tummy, indigestion, heartburn, bloated | estómago, barriga, tripa, panza, vientre, acidez, indigestión", tags: [pain, digestive], texts: &lightDiet { advice: Eat light meals and drink small sips of water | Coma ligero y beba agua poco a poco } }
+    - { say: back pain | dolor de espalda, also: "backache, my/lower back, <hurts> in [the] back | espalda, lumbago, lumbares, ciática", tags: [pain], texts: { advice: Walk a little and don't lift anything heavy | Camine un poco y no levante peso } }
+    - { say: an earache | dolor de oído, also: "ear ... <hurts>/blocked/infection, <hurts> ... ear | <hurts> ... oído/oreja, oído/oreja ... <hurts>/tapado, otitis", tags: [pain, infection], texts: { advice: Keep the ear dry | Mantenga el oído seco } }
+    - { say: a toothache | dolor de dientes, also: "tooth, teeth | muela, diente", tags: [pain], texts: { advice: See a dentist as soon as you can | Vaya al dentista cuanto antes } }
+    - { say: a fever | fiebre, also: "feverish, a/high temperature, have temperature | calentura, tengo temperatura, temperatura alta", tags: [infection], texts: &restAtHome { advice: "Stay at home, rest and drink plenty of water | Quédese en casa, descanse y beba mucha agua" } }
+    - { say: a cough | tos, also: "cough+, not stop coughing, phlegm | toser+, no paro/dejo de toser, flema", tags: [infection], texts: { advice: Have warm drinks and stay away from smoke | Tome bebidas calientes y evite el humo } }
+    - { say: a cold | un resfriado, match: "a [bad/terrible] cold, have/got/caught/catch cold | resfriado, resfriada, resfrío, catarro, constipado, constipada", tags: [infection], texts: *restAtHome }
+    - { id: flu, say: flu symptoms | síntomas de gripe, also: "flu, influenza, covid, virus | gripe, gripa, covid, virus", tags: [infection], texts: *restAtHome }
+    - { say: congestion | congestión, also: "runny/stuffy/blocked/running nose, nose is ... running/blocked/runny, congested, sneeze+ | mocos, nariz ... tapada/congestionada, congestionado, congestionada, estornudar+, estornudo", tags: [infection], texts: *restAtHome }
+    - { say: chills | escalofríos, also: "shivering, sweating, i am/feel [<very>] cold | tiritando, sudores, tengo [mucho] frío", tags: [infection], texts: *restAtHome }
+    - { say: body aches | dolor en todo el cuerpo, also: "body/muscle/everything ... <hurts>, <hurts> ... body/muscle/everywhere | <hurts> ... cuerpo/músculo/muscular, duele todo $", tags: [infection], texts: *restAtHome }
+    - { say: nausea | náuseas, also: "nauseous, nauseated, queasy | ganas de vomitar, náusea", tags: [digestive], texts: *lightDiet }
+    - { id: vomiting, say: an upset stomach | vómitos, also: "vomit+, throw+ up | vomitar+, vomité", tags: [digestive, infection], texts: *lightDiet }
+    - { say: diarrhea | diarrea, also: "diarrhoea, food poisoning | intoxicación", tags: [digestive, infection], texts: *lightDiet }
+    - { say: constipation | estreñimiento, also: "constipated | estreñido, estreñida", texts: { advice: Eat more fruit and drink plenty of water | Coma más fruta y beba mucha agua } }
+    - { id: dizziness, say: dizzy spells | mareos, also: "dizzy, dizziness, lightheaded, vertigo, spinning | mareado, mareada, mareo, vértigo, da vueltas", texts: { advice: Stand up slowly and don't drive | Levántese despacio y no conduzca } }
+    - { id: fatigue, say: very little energy | muy poca energía, also: "tired, exhausted, weak, fatigue, no energy | cansado, cansada, cansancio, agotado, agotada, débil, fatiga, no tengo energía/fuerzas", texts: { advice: "Get plenty of sleep, and we'll do a blood test | Duerma bastante, y le haremos un análisis de sangre" } }
+    - { id: insomnia, say: trouble sleeping | problemas para dormir, also: "insomnia, not sleep/sleeping/slept, sleep+ [<very>] bad/badly | insomnio, no [puedo/he] dormir/duermo/dormido/dormí, duermo [<very>] mal/poco", texts: { advice: Avoid coffee and screens in the evening | Evite el café y las pantallas por la noche } }
+    - { say: anxiety | ansiedad, also: "anxious, panic | ansioso, ansiosa, pánico", tags: [mood], texts: &counseling { advice: "Talk to someone you trust, and I'll refer you to a psychologist | Hable con alguien de confianza, y le pediré cita con un psicólogo" } }
+    - { say: a lot of stress | mucho estrés, also: "stress, stressed | estrés, estresado, estresada", tags: [mood], texts: *counseling }
+    - { say: a low mood | el ánimo bajo, also: "depressed, depression, sad | deprimido, deprimida, depresión, triste", tags: [mood], texts: *counseling }
+    - { say: a rash | un sarpullido, also: "spots, hives, eczema | erupción, manchas, granos, ronchas, urticaria", tags: [skin], texts: &skinCare { advice: "Don't scratch, and use a mild soap | Evite rascarse y use un jabón suave" } }
+    - { say: an itch | picor, also: "itch+, itchy | me pica/pican, picazón, comezón", tags: [skin], texts: *skinCare }
+    - { say: cramps | calambres, also: "cramp, period pain | calambre, cólicos", tags: [pain] }
+    - { say: a lump | un bulto, texts: &testsToday { advice: I want to run some tests today | Quiero hacerle unas pruebas hoy mismo } }
+    - { say: palpitations | palpitaciones, also: "heart ... fast/racing | taquicardia, corazón ... rápido", texts: *testsToday }
+    - { say: blurred vision | la vista borrosa, also: "blurry, blurred | borroso, borrosa", texts: *testsToday }
+    - { say: numbness | hormigueo, also: "numb, tingling | entumecido, entumecida", texts: *testsToday }
+    - { say: a nosebleed | sangrado de nariz, also: "nose ... bleed+ | sangra/sangre ... nariz", texts: *testsToday }
+  injury:
+    - { say: a cut | un corte, also: "cutted, wound, scraped | corté, cortado, me corto, herida", texts: { advice: Keep the wound clean and dry | Mantenga la herida limpia y seca } }
+    - { say: a burn | una quemadura, also: "burned, burnt, sunburn | quemé, quemado, quemada", texts: { advice: Cool the burn with water and keep it covered | Enfríe la quemadura con agua y llévela tapada } }
+    - { say: a sprain | un esguince, also: "sprained, twist+, rolled | torcí, torcido, torcida, torcedura, doblé", texts: &ice { advice: Put ice on it and rest | Póngase hielo y haga reposo } }
+    - { say: a fracture | una fractura, also: "broke, broken, break my, breaked, dislocated | roto, rota, rompí, rompido, quebré, fracturé", texts: { advice: Don't move it until we have the X-ray | No mueva la zona hasta que tengamos la radiografía } }
+    - { say: a bruise | un golpe, also: "bruised, hit, kicked, bumped, banged | moratón, moretón, golpeé, golpeado, patada, pegué", texts: *ice }
+    - { say: a bite | una mordedura, also: "bit me/my, bitten | mordió, mordido, mordida", texts: { advice: "Keep the wound clean, and we'll check your vaccines | Mantenga la herida limpia, y revisaremos sus vacunas" } }
+    - { say: a sting | una picadura, also: "stung, bee, wasp | picó, picado, abeja, avispa", texts: *ice }
+  bodyPart:
+    - { say: the ankle | el tobillo, tags: [lowerLimb] }
+    - { say: the knee | la rodilla, tags: [lowerLimb] }
+    - { say: the leg | la pierna, also: "thigh, calf | muslo, pantorrilla", tags: [lowerLimb] }
+    - { say: the foot | el pie, also: "feet, heel | talón", tags: [lowerLimb] }
+    - { say: the toe | el dedo del pie, tags: [lowerLimb] }
+    - { say: the hip | la cadera, tags: [lowerLimb] }
+    - { say: the arm | el brazo, tags: [upperLimb] }
+    - { say: the wrist | la muñeca, tags: [upperLimb] }
+    - { say: the hand | la mano, tags: [upperLimb] }
+    - { say: the finger | el dedo, tags: [upperLimb] }
+    - { say: the thumb | el pulgar, tags: [upperLimb] }
+    - { say: the elbow | el codo, tags: [upperLimb] }
+    - { say: the shoulder | el hombro, tags: [upperLimb] }
+    - { say: the neck | el cuello, also: "- | cervicales, nuca" }
+    - { say: the side | el costado, match: "rib, my [left/right] side | costado, costilla" }
+    - the eye | el ojo
+    - the nose | la nariz
+    - { say: the face | la cara, also: "jaw, mouth | mandíbula, boca" }
+  # Each value follows "for".
+  condition:
+    - { say: blood pressure | la tensión, also: "hypertension, pressure | presión, hipertensión" }
+    - { say: diabetes | la diabetes, also: "diabetic, insulin, blood sugar, metformin | diabético, diabética, insulina, metformina, para el azúcar" }
+    - { say: asthma | el asma, also: "asthmatic, inhaler | asmático, asmática, inhalador" }
+    - { say: cholesterol | el colesterol, also: statin | estatina }
+    - { say: the thyroid | la tiroides }
+    - { say: the heart | el corazón }
+    - { say: arthritis | la artritis, also: "- | artrosis, reuma" }
+    - epilepsy | la epilepsia
+    - { say: birth control | la anticoncepción, also: "contraceptive | anticonceptivo, anticonceptiva" }
+    - { say: an infection | una infección }
+    - { say: allergies | la alergia, match: "for [my] allergy, allergy pill/medicine/medication, hay fever, antihistamine | para [la/las/mi/mis] alergia, antihistamínico" }
+  medicine:
+    - { say: ibuprofen | ibuprofeno, also: advil | advil }
+    - { say: paracetamol | paracetamol, also: "tylenol, acetaminophen | acetaminofén, tylenol" }
+    - aspirin | aspirina
+    - { say: antibiotics | antibióticos, also: "antibiotic, amoxicillin | antibiótico, amoxicilina" }
+    - { say: painkillers | analgésicos, also: "painkiller, pain killer | analgésico, calmante" }
+    - { say: cough syrup | jarabe, also: syrup | - }
+    - { say: vitamins | vitaminas, also: vitamin | vitamina }
+    - sleeping pills | pastillas para dormir
+  allergen:
+    - { say: penicillin | la penicilina, tags: [drug] }
+    - { say: aspirin | la aspirina, tags: [drug] }
+    - { say: ibuprofen | el ibuprofeno, tags: [drug] }
+    - { say: paracetamol | el paracetamol, tags: [drug] }
+    - { say: antibiotics | los antibióticos, also: "antibiotic, amoxicillin, sulfa | antibiótico, amoxicilina", tags: [drug] }
+    - latex | el látex
+    - pollen | el polen
+    - { say: dust | el polvo, also: mites | ácaros }
+    - { say: nuts | los frutos secos, also: "nut, peanut | nueces, cacahuete, cacahuate, maní" }
+    - { say: seafood | el marisco, also: "shellfish, shrimp, fish | gambas, camarones, pescado" }
+    - { say: dairy | los lácteos, also: "milk, lactose | leche, lactosa" }
+    - gluten | el gluten
+    - eggs | el huevo
+    - { say: animals | los animales, also: "cat, dog | gato, perro" }
+  # Each value follows "It started".
+  onset:
+    - { say: yesterday | ayer }
+    - { say: the day before yesterday | anteayer, also: "- | antier, antes de ayer" }
+    - { say: last night | anoche, also: yesterday night/evening | ayer por/en la noche }
+    - { say: this morning | esta mañana, also: "woke up | hoy por/en la mañana, me desperté/levanté" }
+    - { say: today | hoy, match: since/started/happened today | desde/empezó hoy, short: "today, just now | hoy, hace un rato" }
+    - { say: last week | la semana pasada }
+    - { say: last month | el mes pasado }
+    - { say: over the weekend | el fin de semana, match: "last/since [the] weekend | desde el fin de semana", short: weekend | fin de semana }
+    - { id: weekday, say: "on {weekday} | {weekday}", match: "since/last <weekday>, started on <weekday> | desde/empezó [el] <weekday>, <weekday> pasado", short: <weekday> | <weekday> }
+    - { id: ago, say: "{duration} ago | hace {duration}", match: "<duration> ago/now/already, for/since [about/almost/like/the last/the past/over] <duration> | hace/desde/llevo/por [unos/como/casi/así/más de] <duration>", short: <duration> | <duration> }
+    - { say: a while ago | hace tiempo, also: "long time, for a while/ages/weeks/months/days/years | hace mucho/días/semanas/meses/años, mucho tiempo" }

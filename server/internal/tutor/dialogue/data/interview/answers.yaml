@@ -1,0 +1,180 @@
+classes:
+  pay: salary, wage, the pay, you/it pay, earn, paid, money | sueldo, salario, pagan, paga, ganar, ganaría, ganaré, gana, cobrar, cobraría, dinero
+  workingHours: hours, schedule, timetable, what time | horario, horas, jornada, qué hora
+  vacation: vacation, holiday, day off, days off, time off, free days | vacaciones, día libre, días libres, festivo
+  remoteWork: from/at home, remote, remotely, hybrid, home office | desde/en casa, remoto, teletrabajo, teletrabajar, híbrido, a distancia
+  training: training, course, trained, mentor | formación, curso, capacitación, mentor
+  benefit: >-
+    <vacation>, <remoteWork>, <training>, benefit, perk, insurance, bonus, commission, pension, car, parking, laptop, phone, lunch, gym, flexible, parental/maternity/paternity leave
+    | <vacation>, <remoteWork>, <training>, beneficio, ventaja, prestaciones, seguro médico, un seguro, bono, bonus, comisión, pensiones, coche, carro, aparcamiento, estacionamiento, portátil, comedor, gimnasio, flexible
+  duties: >-
+    typical/normal day, responsibility, duty, task, what will/would i do, what i will do, day to day, job involve/like, about the job/position/role
+    | día normal/típico, día a día, responsabilidades, funciones, tarea, qué (haría/haré/voy a hacer/tengo que hacer), en qué consiste, cómo es el trabajo/puesto
+  askNextSteps: >-
+    when ... (hear/call/know/decide/decision/answer/result/contact/tell me/response/news/get back), next step, what happens next/now, what is next, how long ... decide/decision/answer/wait/hear, will you call/contact/email
+    | cuándo ... (llamar+/llamarme/saber+/sabré/decidir+/decisión/respuesta/resultado/contactar+/noticias/dirán/dicen/avisan), siguiente/próximo paso, qué pasa/sigue ahora/después, cuánto ... decidir/responder/respuesta/esperar, me llamarán, me van a llamar
+  jobDetail: >-
+    <pay>, <workingHours>, <benefit>, <duties>, <askNextSteps>, team, colleague, boss, contract, promotion, weekend, shift, uniform, culture, employee, office
+    | <pay>, <workingHours>, <benefit>, <duties>, <askNextSteps>, equipo, compañero, jefe, contrato, ascenso, fines de semana, turno, uniforme, ambiente, empleado, oficina
+
+answers:
+  # Pay
+  - match: <pay>, <howMuch> $, what do/can you offer, your offer/budget, range | <pay>, cuánto $, qué/cuánto [me] ofrecen/ofrece, su oferta/presupuesto
+    if: goal=salary
+    say: The salary will be the figure that you gave me. | El sueldo será la cifra que me ha dicho.
+  - match: <pay>, <howMuch> $, <howMuch> ... <pay>, what/much do/can you offer, your offer/budget, range | <pay>, cuánto $, qué/cuánto [me] ofrecen/ofrece, su oferta/presupuesto
+    say:
+      A: It starts at 2000 euros a month. | Empieza en 2000 euros al mes.
+      BC: The range is 2000 to 2800 euros a month, depending on experience. | Va de 2000 a 2800 euros al mes, según la experiencia.
+  - match: negotiable, negotiate, salary negotiable, negotiate the salary, higher salary, pay more | negociable, negociar, negociar el sueldo/salario, sueldo/salario ... negociable, pagar más
+    say: There's some room to negotiate, yes. | Sí, hay algo de margen para negociar.
+  - match: raise, salary review/increase, pay rise | aumento, subida, revisión salarial
+    say: We review salaries after six months, and then every year. | Revisamos el sueldo a los seis meses, y luego cada año.
+  - match: (when/how often) ... paid/pay, payday | cuándo ... pagan/cobra/cobro
+    say: We pay on the last day of each month. | Pagamos el último día de cada mes.
+  - match: gross, net, tax | bruto, neto, impuesto
+    say: All our figures are before tax. | Todas nuestras cifras son en bruto.
+  - match: bonus, commission, tip, stock | bono, bonus, comisión, comisiones, propina, paga extra, aguinaldo
+    say: There's a bonus every December if the year goes well. | Hay una paga extra en diciembre si el año va bien.
+  - match: overtime, extra hours, pay overtime, overtime paid | horas extra/extras, pagan [las] horas extra/extras
+    say: Overtime is rare, and we always pay it. | Las horas extra son pocas, y siempre se pagan.
+
+  # Time
+  - match: <workingHours> | <workingHours>
+    say: The usual hours are nine to five, Monday to Friday. | El horario normal es de nueve a cinco, de lunes a viernes.
+  - match: flexible, flexible <workingHours>, <workingHours> flexible, start later, leave early/earlier | flexible, <workingHours> [es] flexible, entrar más tarde, salir antes
+    say: The hours are flexible. You can start between eight and ten. | El horario es flexible. Puede entrar entre las ocho y las diez.
+  - match: weekend, saturday, sunday | fin/fines de semana, sábado, domingo
+    say: Only one weekend a month, and it's paid extra. | Solo un fin de semana al mes, y se paga aparte.
+  - match: shift, night | turno, noche
+    say: Night shifts are voluntary, and they pay more. | Los turnos de noche son voluntarios y se pagan mejor.
+  - match: <fullTime>, <partTime> | <fullTime>, <partTime>
+    say: It can be full time or part time, as you prefer. | Puede ser jornada completa o media jornada, como prefiera.
+  - match: <vacation>, paid <vacation> | <vacation>
+    say: You get twenty-five days of paid vacation a year. | Son veinticinco días de vacaciones pagadas al año.
+  - match: more/extra/<number:26-60> [days] [of] <vacation>, <number> weeks [of] <vacation> | más/<number:26-60> [días de] <vacation>, <number> semanas de <vacation>
+    say: We give twenty-five days, and I could add three more. | Damos veinticinco días, y podría añadir tres más.
+  - match: <vacation> in <month>/summer, <month>/christmas off | <vacation> en <month>/verano/navidad
+    say: Those dates should be fine if you tell us a month ahead. | Con esas fechas no habrá problema si avisa un mes antes.
+  - match: <remoteWork> | <remoteWork>
+    say: If the tasks allow it, you can work from home two days a week. | Si las tareas lo permiten, puede trabajar desde casa dos días a la semana.
+  - match: break, lunch, canteen, cafeteria, food, meal | descanso, pausa, comer, comida, comedor, almuerzo
+    say: You get an hour for lunch, and the cafeteria is free. | Tiene una hora para comer, y el comedor es gratis.
+  - match: sick leave/day/pay, if i am/get sick | baja por enfermedad, si me enfermo, si estoy enfermo/enferma
+    say: Sick days are fully paid. | Los días de baja se pagan completos.
+  - match: maternity, paternity, parental, childcare, daycare | maternidad, paternidad, guardería
+    say: Parents get four months of leave, and help with childcare. | Hay cuatro meses de permiso por nacimiento y ayuda para la guardería.
+  - match: when ... start/begin, start/starting date, first day | cuándo ... empezar/empiezo/empezaría/empieza/comenzar/comienzo, fecha de inicio/incorporación, primer día
+    say: Ideally next month, but we're flexible. | Lo ideal sería el mes que viene, pero somos flexibles.
+
+  # Contract and benefits
+  - match: contract, permanent, temporary | contrato, indefinido, fijo, temporal
+    say: It's a permanent contract, with a three-month trial period. | Es un contrato indefinido, con tres meses de prueba.
+  - match: trial, probation | periodo/período de prueba
+    say: The trial period is three months. | El periodo de prueba es de tres meses.
+  - match: sign, in writing, send ... contract/offer, sign/see/read the contract | firmar, firmo, por escrito, enviar/mandar ... contrato/oferta, firmar/firmo/ver/leer el contrato
+    say: You get the contract by email, so you can read it before you sign. | El contrato se envía por correo, para que pueda leerlo antes de firmar.
+  - match: benefit, perk | beneficio, ventaja, prestaciones
+    say: We offer health insurance, free lunch and a training budget. | Ofrecemos seguro médico, comida gratis y dinero para formación.
+  - match: insurance, dental | seguro médico/dental, un/hay seguro, seguro de salud
+    say: Health insurance is included, also for your family. | El seguro médico está incluido, también para su familia.
+  - match: pension, retirement | pensión, pensiones, jubilación
+    say: We have a pension plan from the first year. | Tenemos plan de pensiones desde el primer año.
+  - match: <training> | <training>
+    say: You get two weeks of training, and one course a year. | Hay dos semanas de formación al empezar, y un curso al año.
+  - match: promotion, promoted, grow, growth, career, advance, advancement, opportunity | ascenso, ascender, crecer, crecimiento, promoción, carrera, oportunidad, oportunidades
+    say: There's room to grow. Most of our managers were promoted from inside. | Se puede crecer. Casi todos nuestros jefes ascendieron desde dentro.
+  - match: company car, a car | coche/carro/auto de [la] empresa, un coche/carro/auto
+    say: There's no company car, but we pay for public transport. | No hay coche de empresa, pero pagamos el transporte público.
+  - match: parking, park, bus, metro, subway, bike | aparcamiento, aparcar, estacionamiento, autobús, metro, bici
+    say: Parking is free, and the subway is five minutes away. | El aparcamiento es gratis, y el metro está a cinco minutos.
+  - match: laptop, computer, phone, equipment, tool, technology | portátil, ordenador, computadora, móvil, herramienta, tecnología
+    say: We give you all the equipment that you need. | Le damos todo el material que necesite.
+  - match: gym | gimnasio
+    say: We pay half of your gym membership. | Pagamos la mitad del gimnasio.
+  - match: visa, work permit, sponsor, relocation | visado, visa, permiso de trabajo, traslado
+    say: We help with work permits and with the move. | Ayudamos con el permiso de trabajo y con la mudanza.
+  - match: uniform, dress code, wear, clothes | uniforme, vestimenta, ropa, vestir, vestirme
+    say: Everyday clothes are fine. If you need a uniform, we provide it. | Vale la ropa de diario. Si hace falta uniforme, lo ponemos nosotros.
+  - match: bring my dog/pet/cat | traer [a] mi perro/mascota/gato
+    say: Pets are welcome on Fridays. | Las mascotas pueden venir los viernes.
+
+  # The job and the company
+  - match: <duties> | <duties>
+    say: The day starts with a short team meeting. Then you work on your own tasks, with a colleague to guide you. | El día empieza con una reunión corta. Luego se ocupa de sus tareas, con un compañero que le guía.
+  - match: team, colleague, coworker, who ... work with, how many people ... team | equipo, compañero, colega, con quién, cuántas personas ... equipo
+    say: It's a friendly team of eight people, from five countries. | Es un equipo muy agradable de ocho personas, de cinco países.
+  - match: boss, manager, supervisor, report to | jefe, jefa, supervisor, responsable
+    say: Your manager would be Marta. She's demanding, but very fair. | Su jefa sería Marta. Es exigente, pero muy justa.
+  - match: how many people/employee/worker, how big | cuántos empleados/trabajadores, cuántas personas, cuánta gente, tamaño
+    say: About two hundred people work here. | Aquí trabajan unas doscientas personas.
+  - match: about the/your company, what ... company do, company name, name of ... company, history, founded, how old is the company | de/sobre la empresa, qué hace la empresa, se dedica la empresa, se llama la empresa, historia
+    say: We're the Sol Group. We started twenty years ago, and now work in many fields. | Somos el Grupo Sol. Empezamos hace veinte años y hoy trabajamos en muchos sectores.
+  - match: culture, atmosphere, environment, values, like to work here | cultura, ambiente, valores, cómo es trabajar
+    say: The atmosphere is relaxed. People help each other and go home on time. | El ambiente es tranquilo. La gente se ayuda y sale a su hora.
+  - match: office, located, location, where ... work/company/job | oficina, ubicación, dónde ... trabajar/trabajaría/trabajo/empresa
+    say: We're downtown, five minutes from the station. | Estamos en el centro, a cinco minutos de la estación.
+  - match: have/need to travel, travel+ ... job/work, business trip, any/much travel | tengo/hay/tendré/tendría que viajar, viajes de trabajo
+    say: There are only one or two trips a year. | Solo hay uno o dos viajes al año.
+  - match: challenge, hardest, difficult, stressful, hard | reto, desafío, difícil, estresante, duro
+    say: The first month is the hardest, because there's a lot to learn. | Lo más difícil es el primer mes, porque hay mucho que aprender.
+  - match: you looking for, ideal candidate, requirement, skill, expect from/of, quality | qué buscan/busca/esperan, candidato ideal, requisito, habilidades, perfil
+    say: We want someone reliable who likes to learn. | Buscamos a alguien de confianza y con ganas de aprender.
+  - match: need ... experience/degree/diploma/license, experience/degree ... necessary/required | necesito/necesario/necesaria/falta/piden ... experiencia/título/carnet
+    say: It helps, but attitude matters more to us. | Ayuda, pero nos importa más la actitud.
+  - match: what/which language, need ... <spokenLanguage>, my <spokenLanguage> ... enough/okay/problem | qué idioma, necesito ... <spokenLanguage>, mi <spokenLanguage> ... suficiente/problema
+    say: We work in English and Spanish, and nobody expects perfection. | Trabajamos en inglés y en español, y nadie espera perfección.
+  - match: success, performance, evaluate+, feedback | éxito, rendimiento, desempeño, evalúan, evaluación
+    say: You set goals with your manager, and review them every three months. | Fija los objetivos con su jefa, y los revisan cada tres meses.
+  - match: why ... open/available/vacant/hiring, new position, last/previous person | por qué ... vacante/libre/contratan, puesto nuevo, persona anterior
+    say: The last person was promoted, so the position is free. | La persona anterior ascendió, y el puesto quedó libre.
+  - match: plans, future, project | planes, futuro, proyecto
+    say: We're opening a second site next year. | El año que viene abrimos una segunda sede.
+  - match: client, customer, competitor | cliente, competencia
+    say: Most of our clients are local, and they've been with us for years. | Casi todos nuestros clientes son de la zona y llevan años con nosotros.
+  - match: what/which job/position/opening/vacancy, other position/job | qué puesto/trabajos/vacante, otro puesto
+    say: We have openings in sales, software, health care and several other areas. | Tenemos vacantes en ventas, informática, sanidad y otras áreas.
+
+  # The hiring process
+  - match: <askNextSteps> | <askNextSteps>
+    if: mission=offer
+    say: I'll send you the contract today, and you can answer by Friday. | Hoy le envío el contrato, y puede contestar hasta el viernes.
+  - match: <askNextSteps> | <askNextSteps>
+    say:
+      A: We will call you on Friday. | Le llamaremos el viernes.
+      BC: We finish the interviews this week, and I'll call you on Friday either way. | Terminamos las entrevistas esta semana, y le llamaré el viernes en cualquier caso.
+  - match: &hired get/got/have the job, am i hired, hire me, my chances | tengo/conseguí el trabajo/puesto, contratado, contratada, contratar, contratan, posibilidades tengo
+    if: mission=offer
+    say: Yes, the job is yours if you want it. | Sí, el puesto es suyo si lo quiere.
+  - match: *hired
+    say: I can't promise anything yet, but you're making a good impression. | Aún no puedo prometer nada, pero está causando buena impresión.
+  - match: how did/am i do/doing, how was i, how was the/my interview | cómo lo he hecho, cómo lo hice, qué tal lo, cómo voy
+    say: You're doing well. Concrete examples would make it even better. | Lo está haciendo bien. Con ejemplos concretos sería aún mejor.
+  - match: candidate, applicant, how many people applied | candidato, aspirante
+    say: Only a few candidates have come this far. | Han llegado hasta aquí muy pocos candidatos.
+  - match: another/second/more interview, test, how long ... interview | otra/segunda entrevista, prueba, examen, cuánto dura la entrevista
+    say: There are two short interviews in all, and no test. | En total son dos entrevistas cortas, y no hay examen.
+  - match: reference, document, resume, cv, portfolio, certificate | referencia, documento, currículum, cv, certificado
+    say: I have your application. Just email me two references. | Ya tengo su solicitud. Envíeme solo dos referencias por correo.
+  - match: contact/call/email you, your email/number | contactar, llamarla, escribirle, su correo/número
+    say: Here is my card. Write to me any time. | Aquí tiene mi tarjeta. Escríbame cuando quiera.
+
+  # The interviewer
+  - match: you like/enjoy ... (working/work here/your job/company), best thing/part | le/te gusta ... (trabajar/su trabajo/tu trabajo/empresa), lo mejor de
+    say: I love it here, mostly because of the people. | Me encanta trabajar aquí, sobre todo por la gente.
+  - match: how long ... you ... here/work+/company | cuánto [tiempo] [hace que] lleva/llevas/trabaja, cuántos años lleva
+    say: I've been here for six years. I started as an intern. | Llevo aquí seis años. Empecé de becaria.
+  - match: your job/role/position, what do you do $ | su/tu puesto/cargo, a qué se dedica $
+    say: I'm in charge of hiring. | Me encargo de las contrataciones.
+  - match: water, coffee | agua, café
+    if: turn=request
+    say: Of course, here you are. | Claro, aquí tiene.
+  - match: sit, come in, take notes | sentarme, me siento aquí, pasar $, tomar notas
+    say: Of course, please do. | Por supuesto, adelante.
+  - match: bathroom, toilet, restroom | baño, aseo
+    say: It's next to the elevator. | Está al lado del ascensor.
+
+fallbackAnswers:
+  - match: <canI>, <haveYou>, will/would/do i, does the company | <canI>, tienen, ofrecen, hay, tengo que, tendré, la empresa
+    if: no smallTalk
+    say: I'd have to check that with the manager. I'll let you know by email. | Eso tendría que consultarlo con la responsable. Se lo diré por correo.

@@ -1,0 +1,134 @@
+classes:
+  fullTime: full time, fulltime, ^ full $, forty hours | tiempo completo, jornada completa, ^ completo/completa $, cuarenta horas
+  partTime: part/half time, only mornings, twenty hours | tiempo parcial, media jornada, medio tiempo, ^ parcial $, solo por las mañanas
+  anyTime: whenever, anytime, any time/day, when you want/need, asap | cuando quiera/quieran/usted/ustedes/sea, cualquier día/momento
+  tool: >-
+    excel, computer, spreadsheet, python, java, javascript, sql, photoshop, autocad, powerpoint, sap, technology, numbers, math
+    | excel, ordenador, ordenadores, computadora, python, java, javascript, sql, photoshop, autocad, tecnología, números, matemáticas
+
+reactions:
+  # Background
+  - match: <noExperience> | <noExperience>
+    say: Everyone starts somewhere. We train our new people well. | Todos empezamos alguna vez. Aquí formamos bien a la gente nueva.
+    set: isBeginner
+  - match: <role> & <duration>, <workHistory> & <role> & <duration> | <role> & <duration>, <workHistory> & <role> & <duration>
+    if: new=tenure
+    say:
+      - "{tenure} in {role}. That's useful experience for us. | {tenure} en {role}. Esa experiencia nos interesa."
+      - I'll note that too, {tenure} in {role}. | Anoto eso también, {tenure} en {role}.
+    set: hasWorked
+  - match: <duration>, <workHistory> & <duration> | <duration>, <workHistory> & <duration>
+    if: new=tenure
+    say: You can learn a lot in {tenure}. | En {tenure} se aprende mucho.
+    set: hasWorked
+  - match: <education> & <role> | <education> & <role>
+    say: Training in {role} is a good foundation. | La formación en {role} es una buena base.
+  - match: <workHistory> | <workHistory>
+    if: new=role
+    say:
+      - A background in {role} interests us. | Nos interesa la experiencia en {role}.
+      - So you know what it's like to work in {role}. | Así que ya sabe lo que es trabajar en {role}.
+    set: hasWorked
+  - match: <role> | <role>
+    if: new=role, step=position
+    say: A job in {role}, very good. {role.need}. | Un puesto en {role}, muy bien. {role.need}.
+  - match: <role> | <role>
+    if: new=role, step=experience
+    say: We do need people in {role}. | Necesitamos gente en {role}.
+  - match: <workHistory> | <workHistory>
+    if: step=experience/position
+    say: That experience could be useful here. | Esa experiencia puede ser útil aquí.
+    set: hasWorked
+  - match: <education> | <education>
+    say: Your studies will be a good foundation. | Sus estudios serán una buena base.
+  - match: internship, intern, volunteer+ | prácticas, becario, becaria, pasantía, voluntario, voluntaria
+    say: That counts as experience for us. | Para nosotros eso cuenta como experiencia.
+  - match: i led/managed/manage/lead/supervised, in charge of, responsible for | dirigí, dirigía, dirijo, lideré, coordiné, a cargo de, responsable de, me encargaba/encargo
+    say: So you're used to responsibility. | Así que ya sabe lo que es tener responsabilidad.
+  - match: i increased/improved/won/launched/saved/reduced/built/created | aumenté, mejoré, gané, lancé, reduje, creé, logré
+    say: That's a result to be proud of. | Es un resultado del que sentir orgullo.
+  - match: <jobLoss> | <jobLoss>
+    unless: closed | cerrado
+    say: I'm sorry. That can happen to anyone, and it won't count against you. | Lo siento. Le puede pasar a cualquiera, y no contará en su contra.
+  - match: career break, gap, stay+ [at] home with, maternity, took care of my | excedencia, baja de maternidad, cuidé a, cuidando a/de mi/mis
+    say: A break in a career is no problem for us. | Una pausa en la carrera no es ningún problema para nosotros.
+
+  # Qualities and skills
+  - match: <strength> ... <strength> | <strength> ... <strength>
+    if: no strength={strength2}
+    say: "{strength} and {strength2} are just what we're looking for. | {strength} y {strength2} son justo lo que buscamos."
+  - match: <strength>, good at/with/in & <strength> | <strength>
+    say:
+      - We really value {strength} here. | Aquí valoramos mucho {strength}.
+      - "{strength} matters a lot in this job. | {strength} cuenta mucho en este puesto."
+  - match: <weakness> | <weakness>
+    say: "{weakness.comment}. | {weakness.comment}."
+  - match: speak ... <spokenLanguage> ... <spokenLanguage> | hablo ... <spokenLanguage> ... <spokenLanguage>
+    say: Several languages are a real advantage with our clients. | Varios idiomas son una gran ventaja con nuestros clientes.
+  - match: speak ... <spokenLanguage> | hablo ... <spokenLanguage>
+    say: Your {spokenLanguage} will be useful with our clients. | Su {spokenLanguage} será útil con nuestros clientes.
+  - match: <tool>, good at/with/in <tool> | <tool>
+    say: Those technical skills would be useful here. | Esos conocimientos técnicos nos vendrían bien.
+  - match: good at/with/in | se me da/dan bien, soy bueno/buena en/con/para
+    say: We could use that skill. | Esa habilidad nos vendría bien.
+  - match: i like/love/enjoy ... (people/customer/client/kid/children/helping) | me gusta/encanta ... gente/personas/cliente/niño/ayudar
+    if: no smallTalk
+    say: Then you'd be happy here. You'd be with people all day. | Entonces aquí estaría a gusto. Trataría con gente todo el día.
+
+  # Conditions
+  - match: <fullTime> | <fullTime>
+    say: Full time, then. That's forty hours a week. | Jornada completa, entonces. Son cuarenta horas a la semana.
+  - match: <partTime> | <partTime>
+    say: Part time is possible. That's twenty hours a week. | La media jornada es posible. Son veinte horas a la semana.
+  - if: new=startDate
+    say: Starting {startDate} would suit us. | Nos viene bien que empiece {startDate}.
+  - match: too low/little, not enough, very low, bit low, expect+/want+/hoping [for] more $, more money | muy/es poco $, muy/demasiado/poco bajo, no es suficiente, esperaba/quiero más $, más dinero
+    say: There's some room to negotiate, and we review salaries after six months. | Hay algo de margen para negociar, y revisamos el sueldo a los seis meses.
+    stay: true
+  - match: another/other offer | otra oferta, otras ofertas
+    say: Then we'll have to move quickly. | Entonces tendremos que darnos prisa.
+    stay: true
+  - match: think about it, time to think | pensarlo, pensármelo, tiempo para pensar
+    say: Of course. You have until Friday to think it over. | Por supuesto. Tiene hasta el viernes para pensarlo.
+    stay: true
+  - match: give ... notice, notice period | preaviso, avisar a/en mi
+    say: Of course, you need to give notice first. | Claro, primero tiene que avisar a su empresa.
+  - match: can not work ... weekend/night/<weekday>/morning/afternoon/evening | no puedo trabajar ... (fin de semana/fines de semana/noche/<weekday>/mañana/tarde)
+    say: We can plan your schedule around that. | Podemos adaptar su horario a eso.
+    stay: true
+  - match: i have [<a>/<number>] [small/young/little] kid/children/child/baby/son/daughter | tengo [<a>/<number>] hijo/hija/niño/bebé
+    say: Many of us have children, so our hours are flexible. | Muchos tenemos hijos, así que el horario es flexible.
+    stay: true
+
+  # Manners
+  - match: sorry ... late, i am late, sorry for the delay | (perdón/perdone/disculpe/siento) ... tarde/retraso, llego tarde
+    unless: always, often, sometimes | siempre, a veces
+    say: Don't worry, the traffic is terrible today. | No se preocupe, hoy el tráfico está fatal.
+    stay: true
+  - match: <iAm> [<very>] nervous/anxious, my first interview | <iAm> [<very>] nervioso/nerviosa, mi primera entrevista
+    say: Nerves are normal in an interview. Think of it as a chat. | Los nervios son normales en una entrevista. Tómeselo como una charla.
+    stay: true
+  - match: here is my resume/cv, brought my resume/cv, this is my resume/cv | aquí tiene/está mi currículum/cv, traído/traigo mi currículum/cv
+    say: Thank you, I'll read it carefully. | Gracias, lo leeré con atención.
+    stay: true
+  - match: forgot my resume/cv, not have my/a resume/cv | olvidé/olvidado ... currículum/cv, no tengo/traigo ... currículum/cv
+    say: No problem, you can email it to me. | No pasa nada, puede enviármelo por correo.
+    stay: true
+  - match: thank+ ... (having me/opportunity/inviting/invitation/your time/seeing me) | gracias por ... oportunidad/recibirme/invitarme/invitación/tiempo
+    say: The pleasure is ours. | El placer es nuestro.
+    stay: true
+  - match: great/good/wonderful/amazing news, <iAm> [<very>] happy/excited/glad, that is great/amazing/wonderful | buena/gran noticia, qué bien/alegría, <iAm> [<very>] feliz/contento/contenta/emocionado/emocionada
+    if: mission=offer, no smallTalk
+    say: We're very pleased too. | Nosotros también estamos muy contentos.
+    stay: true
+  - match: ^ [that/it] sounds good/great/perfect/fair/fine/interesting, ^ that is good/great/perfect/fair/fine | ^ me parece [muy] bien/perfecto/justo, ^ suena [muy] bien
+    say: I'm glad it suits you. | Me alegro de que le parezca bien.
+    stay: true
+  - match: i really want/need this job, please hire me | quiero/necesito este trabajo, contráteme
+    say: I can see that you're motivated. | Se nota que tiene ganas.
+  - match: i do not want this/the job, not interested | no quiero este/el trabajo/puesto, no me interesa el puesto/trabajo
+    say: I appreciate your honesty. Perhaps another position would suit you better. | Agradezco su sinceridad. Quizá le encaje mejor otro puesto.
+    stay: true
+  - match: here/come/came for the/an interview | vengo a/para/por la/una entrevista
+    say: You're in the right place. | Está en el sitio correcto.
+    stay: true

@@ -1,0 +1,79 @@
+lists:
+  # The comment follows the learner's mention of a pastime, and the question can be answered with yes or no.
+  pastime:
+    - { say: soccer | el fútbol, also: football | -, texts: { comment: "Soccer! My whole family supports Valencia | ¡El fútbol! Toda mi familia es del Valencia", question: "Do you ever go to the stadium? | ¿Vas alguna vez al estadio?" } }
+    - { say: basketball | el baloncesto, also: "volleyball, baseball, rugby, hockey, cricket | básquet, básquetbol, voleibol, béisbol, rugby, hockey", texts: { comment: Team sports are a great way to make friends | Los deportes de equipo son ideales para hacer amigos, question: "Are you on a team? | ¿Estás en algún equipo?" } }
+    - { say: tennis | el tenis, also: "padel, badminton, ping pong | pádel, bádminton, ping pong", texts: { comment: "I'm terrible with a racket, but it's fun | Con la raqueta soy malísima, pero es divertido", question: "Do you play every week? | ¿Juegas todas las semanas?" } }
+    - { say: running | correr, also: "run, jog+, marathon | corro, maratón, trotar", texts: { comment: There's a lovely running path by the river | Junto al río hay un camino precioso para correr, question: "Have you ever run a race? | ¿Has corrido alguna carrera?" } }
+    - { say: swimming | nadar, also: "swim, surf+, diving | nado, natación, surf, bucear", texts: { comment: I love being in the water too | A mí también me encanta el agua, question: "Do you go to the sea much? | ¿Vas mucho al mar?" } }
+    - { say: cycling | el ciclismo, also: "bike, bicycle, biking | bici, bicicleta", texts: { comment: I go everywhere by bike | Yo voy en bici a todas partes, question: "Do you go on long rides? | ¿Haces rutas largas?" } }
+    - { say: hiking | el senderismo, also: "hike, mountain, climb+, camping, trekking | montaña, escalar, escalada, acampar, caminata", texts: { comment: I love the mountains too | A mí también me encanta la montaña, question: "Have you ever slept in a tent? | ¿Has dormido alguna vez en una tienda de campaña?" } }
+    - { say: walking | pasear, also: "walk | caminar, paseo", texts: { comment: Walking is the best way to get to know a city | Pasear es la mejor forma de conocer una ciudad, question: "Do you walk every day? | ¿Paseas todos los días?" } }
+    - { say: the gym | el gimnasio, also: "work+ out, exercise, sport, fitness, boxing, karate | ejercicio, deporte, entrenar, boxeo, kárate", texts: { comment: You have more energy than I do | Tienes más energía que yo, question: "Do you train every week? | ¿Entrenas todas las semanas?" } }
+    - { say: yoga | el yoga, also: "pilates, meditate+, meditation | pilates, meditar", texts: { comment: I tried a class once and fell asleep | Yo probé una clase y me quedé dormida, question: "Do you practice at home? | ¿Practicas en casa?" } }
+    - { say: dancing | bailar, also: "dance, salsa, tango | bailo, baile, salsa, tango", texts: { comment: I love dancing too | A mí también me encanta bailar, question: "Have you ever taken classes? | ¿Has ido alguna vez a clases?" } }
+    - { say: reading | leer, also: "read, book, novel | leo, libro, lectura, novela", texts: { comment: I love reading too. I always have a mystery in my bag | A mí también me encanta leer. Siempre llevo una novela de misterio, question: "Are you reading anything at the moment? | ¿Estás leyendo algo ahora?" } }
+    - { say: movies | el cine, also: "movie, film, cinema | película, peli", texts: { comment: "I love movies, especially comedies | Me encanta el cine, sobre todo las comedias", question: "Have you seen a good one lately? | ¿Has visto alguna película buena últimamente?" } }
+    - { say: series | las series, also: "netflix, tv, television, anime, youtube | netflix, tele, televisión, anime, youtube", texts: { comment: I can never stop after one episode | Yo nunca puedo ver solo un capítulo, question: "Are you watching anything good now? | ¿Estás viendo algo bueno ahora?" } }
+    - { say: music | la música, also: "concert, rock, jazz, pop | concierto, rock, jazz, pop", texts: { comment: I can't live without music either | Yo tampoco puedo vivir sin música, question: "Do you go to concerts? | ¿Vas a conciertos?" } }
+    - { say: the guitar | la guitarra, also: "piano, violin, drums, sing+, choir | piano, violín, batería, cantar, canto, coro", texts: { comment: I wish I could make music | Ojalá yo supiera hacer música, question: "Have you ever performed in public? | ¿Has actuado alguna vez en público?" } }
+    - { say: cooking | cocinar, also: "cook, bake+ | cocino, repostería, hornear", texts: { comment: A friend who cooks is a treasure | Quien cocina bien tiene muchos amigos, question: "Do you like trying new recipes? | ¿Te gusta probar recetas nuevas?" } }
+    - { say: traveling | viajar, also: "travel+, travelling | viajo, viajes", texts: { comment: I love traveling too. My last trip was to Lisbon | A mí también me encanta viajar. Mi último viaje fue a Lisboa, question: "Do you have a trip planned? | ¿Tienes algún viaje planeado?" } }
+    - { say: video games | los videojuegos, also: "videogame, gaming, playstation, computer game, play+ game | video juegos, la play, consola", texts: { comment: My brother beats me at every video game | Mi hermano me gana en todos los videojuegos, question: "Do you play with friends? | ¿Juegas con amigos?" } }
+    - { say: chess | el ajedrez, also: "board game, cards, puzzle | juegos de mesa, cartas", texts: { comment: "I love games, but I'm a terrible loser | Me encantan los juegos, pero no sé perder", question: "Do you usually win? | ¿Sueles ganar?" } }
+    - { say: painting | pintar, also: "paint, draw+, art, pottery, knit+, sew+, craft | pinto, dibujar, dibujo, pintura, arte, cerámica, tejer, coser", texts: { comment: I admire people who make things with their hands | Admiro a la gente que crea cosas con las manos, question: "Do you show people your work? | ¿Enseñas lo que haces?" } }
+    - { say: photography | la fotografía, also: "photo, take+ picture | foto", texts: { comment: The old town is perfect for photos | El casco antiguo es perfecto para hacer fotos, question: "Do you have a real camera? | ¿Tienes una buena cámara?" } }
+    - { say: writing | escribir, also: "write, poetry | escribo, poesía", texts: { comment: I only write shopping lists | Yo solo escribo listas de la compra, question: "Do you let anyone read it? | ¿Dejas que alguien lo lea?" } }
+    - { say: gardening | la jardinería, also: "garden, plants | jardín, plantas, huerto", texts: { comment: My balcony is full of plants | Yo tengo el balcón lleno de plantas, question: "Do you grow anything to eat? | ¿Cultivas algo para comer?" } }
+    - { say: skiing | esquiar, also: "ski, snowboard+, skate+ | esquí, patinar", texts: { comment: I tried that once and spent the day on the ground | Yo lo probé una vez y me pasé el día en el suelo, question: "Did you learn as a child? | ¿Aprendiste en la infancia?" } }
+    - { say: fishing | pescar, also: "- | pesca", texts: { comment: You must have a lot of patience | Debes de tener mucha paciencia, question: "Do you usually catch anything? | ¿Sueles pescar algo?" } }
+    - { say: shopping | ir de compras, also: "fashion | de compras, moda", texts: { comment: Then you'll love the Sunday market | Entonces te encantará el mercadillo del domingo } }
+    - { id: friends, say: going out | salir con amigos, also: "go/hang/hanging out, see+/meet+/with [my] friends | salgo/salir/quedar/estar con [mis] amigos, salir de fiesta", texts: { comment: Time with friends is the best plan | Estar con amigos es el mejor plan } }
+    - { say: sleeping | dormir, also: "sleep, relax+, nap | duermo, descansar, siesta", texts: { comment: Resting is a very serious hobby | Descansar es una afición muy seria } }
+  # Each value can be the subject of "sounds great".
+  outing:
+    - { say: a coffee | un café, also: "tea, cafe | un té, cafetería, cafecito" }
+    - { say: a drink | tomar algo, also: "beer, wine, bar, pub | cerveza, copa, vino, bar, caña, trago" }
+    - { say: dinner | una cena, also: "- | cenar, cenamos" }
+    - { say: a meal together | comer juntos, also: "lunch, brunch, breakfast, eat, restaurant, pizza, tapas, sushi, barbecue | comer, comemos, almorzar, desayunar, restaurante, pizza, tapas, sushi, tacos" }
+    - { say: a movie | una película, also: "cinema, film | cine, peli" }
+    - { say: a concert | un concierto, also: live music | música en directo/vivo }
+    - { say: a walk | un paseo, also: "park | pasear, caminar, parque, una vuelta" }
+    - { say: a hike | una excursión, also: "hiking, mountain | senderismo, montaña" }
+    - { say: a day at the beach | un día de playa, also: "beach, swim+ | playa, nadar" }
+    - { say: a museum | un museo, also: "exhibition, gallery | exposición" }
+    - { say: the theater | el teatro, also: theatre | - }
+    - { say: dancing | ir a bailar, also: "dance, club | bailar, discoteca" }
+    - { say: a game | un partido, also: "match, football, soccer, tennis, basketball, padel | fútbol, tenis, baloncesto, pádel" }
+    - { say: a run | salir a correr, also: "running | correr" }
+    - { say: a bike ride | un paseo en bici, also: "bike, cycling | bici, bicicleta" }
+    - { say: a picnic | un pícnic }
+    - { say: a party | una fiesta }
+    - { say: shopping | ir de compras, also: "market | de compras, mercado" }
+  # Each text completes "I'd love to see".
+  birthplace:
+    - { say: London | Londres, texts: { sight: its markets | sus mercados } }
+    - { say: New York | Nueva York, texts: { sight: Central Park | Central Park } }
+    - { say: California | California, also: "los angeles, san francisco | los ángeles, san francisco", texts: { sight: that coast | esa costa } }
+    - { say: Texas | Texas, texts: { sight: a rodeo | un rodeo } }
+    - { say: Florida | Florida, also: miami | miami, texts: { sight: those beaches | esas playas } }
+    - { say: Chicago | Chicago, texts: { sight: the lake | el lago } }
+    - { say: Toronto | Toronto, texts: { sight: the lake | el lago } }
+    - { say: Paris | París, texts: { sight: the Louvre | el Louvre } }
+    - { say: Berlin | Berlín, texts: { sight: its museums | sus museos } }
+    - { say: Rome | Roma, texts: { sight: its ruins | sus ruinas } }
+    - { say: Madrid | Madrid, texts: { sight: the Prado again | el Prado otra vez } }
+    - { say: Barcelona | Barcelona, texts: { sight: its beach again | su playa otra vez } }
+    - { say: Seville | Sevilla, also: sevilla | -, texts: { sight: the April fair | la Feria de Abril } }
+    - { say: Mexico City | Ciudad de México, also: "- | cdmx", texts: { sight: the pyramids | las pirámides } }
+    - { say: Bogotá | Bogotá, texts: { sight: the gold museum | el Museo del Oro } }
+    - { say: Medellín | Medellín, texts: { sight: the flower festival | la Feria de las Flores } }
+    - { say: Lima | Lima, texts: { sight: its coast | su costa } }
+    - { say: Buenos Aires | Buenos Aires, texts: { sight: a real tango | un tango de verdad } }
+    - { say: Santiago | Santiago, texts: { sight: its old streets | sus calles antiguas } }
+    - { say: São Paulo | São Paulo, texts: { sight: such a big city | una ciudad tan grande } }
+    - { say: Tokyo | Tokio, texts: { sight: the cherry trees | los cerezos } }
+    - { say: Seoul | Seúl, texts: { sight: its palaces | sus palacios } }
+    - { say: Beijing | Pekín, texts: { sight: the Great Wall | la Gran Muralla } }
+    - { say: Istanbul | Estambul, texts: { sight: its markets | sus mercados } }
+    - { say: Sydney | Sídney, texts: { sight: the harbor | la bahía } }

@@ -1,0 +1,137 @@
+classes:
+  enjoy: >-
+    i [really/also/usually/often/just/mostly] like/love/enjoy/play/practice/go/watch/do/listen, i am into, my hobby is/are, my hobbies are
+    | me gusta/gustan/encanta/encantan/gusto, juego, practico, suelo, hago, toco, veo, escucho, voy, amo, mi afición/pasatiempo/hobby es
+
+reactions:
+  # Plans
+  - match: <suggest> & <outing> & <date> & <time> | <suggest> & <outing> & <date> & <time>
+    if: &anyTurn turn=statement/question/request
+    say: "{outing} {date} {time}? I'd love that! | ¿{outing} {date} {time}? ¡Me encantaría!"
+  - match: <suggest> & <outing> & <date> | <suggest> & <outing> & <date>
+    if: *anyTurn
+    say: "{outing} {date}? I'd love that! | ¿{outing} {date}? ¡Me encantaría!"
+  - match: <suggest> ... drink/beer/wine, get you a | <suggest> ... (beber/tomar algo/cerveza/vino/copa), te traigo
+    if: mission=party, turn=statement/question/request
+    say: Yes, please. I'd love a lemonade. | Sí, gracias. Me apetece una limonada.
+    stay: true
+  - match: <suggest> ... <outing> | <suggest> ... <outing>
+    if: *anyTurn
+    say: &acceptOuting
+      - "{outing}? I'd love that! | ¿{outing}? ¡Me encantaría!"
+      - "{outing} sounds great to me. | {outing} me parece genial."
+  - { match: <outing> | <outing>, if: step=suggest/invite, say: *acceptOuting }
+  - match: <suggest> [to] come/go/meet/hang/visit/play/watch | <suggest> venir/ir/quedar/salir/pasar/jugar
+    unless: <date>, <time>, where | <date>, <time>, dónde
+    if: no smallTalk, turn=statement/question/request
+    say: Yes, I'd love to! | ¡Sí, me encantaría!
+  - match: <date> & <time> | <date> & <time>
+    if: &planning goal=suggest/invite, no smallTalk, turn=statement/question/request
+    say: Perfect, see you {date} {time}. | Perfecto, nos vemos {date} {time}.
+  - { match: <date> | <date>, if: *planning, say: "Great, I'm free {date}. | Genial, {date} estoy libre." }
+  - { match: <time> | <time>, if: *planning, say: "Perfect, see you {time}. | Perfecto, nos vemos {time}." }
+  - match: i am busy, i can not ... weekend/<weekday>, i work ... weekend/<weekday>, i have to work | estoy ocupado/ocupada, no puedo ... semana/<weekday>, <weekday> no puedo, tengo que trabajar
+    if: no smallTalk
+    say: No problem, another day works for me too. | No pasa nada, a mí también me vale otro día.
+    stay: true
+  - match: my treat, i will pay, on me $ | yo invito/pago, invito/pago yo
+    say: That's sweet. The next one is on me. | Qué detalle. La próxima vez invito yo.
+    stay: true
+  - match: no money, not have [much/any] money, i am broke | no tengo [mucho] dinero
+    say: Don't worry, the best plans are free. | No te preocupes, los mejores planes son gratis.
+    stay: true
+
+  # The learner
+  - match: <enjoy> ... <pastime> | <enjoy> ... <pastime>
+    if: no smallTalk, no step=suggest/invite/pastimeQuestion
+    say: &pastimeComment "{pastime.comment}. | {pastime.comment}."
+    then: pastimeQuestion
+  - { match: <pastime> | <pastime>, if: step=hobby, say: *pastimeComment, then: pastimeQuestion }
+  - match: <enjoy> <word> | <enjoy> <word>
+    if: step=hobby
+    unless: <pastime>, class | <pastime>, clase
+    say: I don't know much about that. You'll have to show me. | De eso no sé mucho. Me tendrás que enseñar.
+  - match: <learnerName> & <country> | <learnerName> & <country>
+    if: new=learnerName
+    say: Nice to meet you, {learnerName}! I'd love to hear about {country}. | ¡Mucho gusto, {learnerName}! Me tienes que hablar de {country}.
+  - if: new=learnerName
+    say: Nice to meet you, {learnerName}! | ¡Mucho gusto, {learnerName}!
+  - match: my name is, call me | me llamo, mi nombre es
+    if: no new=learnerName, step=introduce/name
+    say: Nice to meet you! | ¡Mucho gusto!
+  - match: from valencia, ^ valencia $ | de valencia, ^ valencia $
+    if: step=origin
+    say: No way, I'm from Valencia too! | ¡No me digas, yo también soy de Valencia!
+  - match: <origin> spain, ^ [from] spain | <origin> & españa, ^ [de] españa
+    say: I'm from Spain too, from Valencia! | ¡Yo también soy de España, de Valencia!
+  - match: <origin> & <birthplace>, ^ [from] <birthplace> | <origin> & <birthplace>, ^ [de] <birthplace>
+    if: no smallTalk
+    say: "{birthplace}! I'd love to see {birthplace.sight}. | ¡{birthplace}! Me encantaría ver {birthplace.sight}."
+  - match: <origin> & <country>, ^ [from] [the] <country> | <origin> & <country>, ^ [de] [los] <country>
+    if: no smallTalk
+    say: "{country}! I'd love to go there one day. | ¡{country}! Me encantaría ir algún día."
+  - match: <iAm> <nationality> | soy <nationality>
+    say: Oh, I'd love to get to know your country better. | Ah, me encantaría conocer mejor tu país.
+  - match: <origin>, ^ from <word> | <origin>, ^ de <name>
+    if: step=origin/introduce
+    unless: <country>, <birthplace>, valencia | <country>, <birthplace>, valencia
+    say: I've never been there. You'll have to tell me about it. | No he estado nunca allí. Me tendrás que contar cómo es.
+  - match: i am new here/in, just moved/arrived, moved here | soy nuevo/nueva, acabo de llegar/mudarme, me mudé, recién llegué
+    if: no step=reasonForMove/household
+    say: Welcome! You'll feel at home in no time. | ¡Qué bien que estés aquí! Enseguida te sentirás en casa.
+    stay: true
+  - match: on vacation/holiday, just visiting, i am a tourist | de vacaciones/visita, soy turista
+    if: no smallTalk
+    say: Then don't leave without seeing the old town. | Pues no te vayas sin ver el casco antiguo.
+  - match: not know anyone/anybody/nobody, not know many people, no friends | no conozco a nadie, no conozco [a] mucha gente, no tengo amigos
+    say: Well, now you know me! | ¡Pues ya me conoces a mí!
+  - match: i am [<very>] shy/introverted, not like party | soy [<very>] tímido/tímida, no me gustan las fiestas
+    say: I prefer a quiet chat too. | Yo también prefiero charlar con calma.
+    stay: true
+  - match: i miss my/home, homesick | echo de menos, extraño a/mi/mis
+    say: I know the feeling. I miss Valencia sometimes. | Te entiendo. Yo a veces echo de menos Valencia.
+  - match: i am <number:10-99> (years/$) | tengo <number:10-99> años
+    if: no smallTalk
+    say: "{number} is a good age. I'm thirty. | {number} es una buena edad. Yo tengo treinta."
+    stay: true
+
+  # Luna and the occasion
+  - match: nice/beautiful/pretty/lovely/cool name, like/love your name | nombre [tan/muy/más] bonito/lindo, bonito/lindo nombre, me gusta tu nombre
+    say: Thank you! It means moon. | ¡Gracias! Lo eligió mi abuela.
+    stay: true
+  - match: like/love your dress/shoes/hair/jacket/shirt/style/earrings, nice dress/shoes/jacket | me gusta/gustan/encanta/encantan tu/tus vestido/zapatos/pelo/chaqueta/camisa/estilo
+    say: Thank you! You've made my day. | ¡Gracias! Me has alegrado el día.
+    stay: true
+  - match: you are/look/seem [<very>] nice/kind/beautiful/pretty/friendly/funny/great/sweet | eres/pareces/estás [<very>] simpática/amable/guapa/bonita/linda/divertida/maja
+    if: *anyTurn
+    say: That's sweet of you, thank you. | Qué amable, gracias.
+    stay: true
+  - match: great/nice/good/fun/cool party, party is [<very>] great/nice/good/fun, like/love this/the party/music/song | buena fiesta, fiesta es/está [<very>] genial/buena/divertida/bien, me gusta/encanta esta (fiesta/música/canción)
+    if: mission=party
+    say: Pablo always throws the best parties. | Pablo siempre hace las mejores fiestas.
+    stay: true
+  - match: loud, noisy, crowded, so many people | muy alta, mucho ruido, mucha gente
+    if: mission=party, no smallTalk
+    say: It's quieter here by the window. | Aquí, junto a la ventana, se está más tranquilo.
+    stay: true
+  - match: <iAm> [<very>] hungry/thirsty, food is/looks | tengo [mucha] hambre/sed, la comida está
+    if: mission=party, no smallTalk
+    say: Help yourself. The omelet and the lemonade are delicious. | Sírvete. La tortilla y la limonada están buenísimas.
+    stay: true
+  - match: class/lesson was/is ... hard/difficult/boring/long | clase fue/es/sido/estuvo ... difícil/aburrida/larga
+    say: I know, my head is still spinning. | Ya, todavía me da vueltas la cabeza.
+    stay: true
+  - match: class/lesson was/is ... good/great/fun/interesting, like+/love+/enjoy+ the/this class, good/great class | clase fue/es/sido/estuvo ... buena/genial/divertida/interesante, me gusta/gustó/encanta la/esta clase
+    say: Yes, I always learn something new. | Sí, yo siempre aprendo algo nuevo.
+    stay: true
+  - match: sorry ... noise/mess/box | (perdón/perdona/disculpa/siento) ... ruido/desorden/caja
+    say: Don't worry, moving is always like that. | No te preocupes, las mudanzas son así.
+    stay: true
+  - match: ^ me too/neither $, ^ same here $, ^ so do/am i $ | ^ (yo/a mí) también/tampoco $
+    if: no smallTalk
+    say: Then we have something in common! | ¡Entonces tenemos algo en común!
+    stay: true
+  - match: ^ [that is/how] cool/interesting/awesome $, ^ that is nice/great $, ^ [that] sounds fun/interesting/nice $ | ^ qué interesante/guay/chévere/bien $, ^ [muy] interesante $
+    if: no smallTalk
+    say: I think so too! | ¡A mí también me lo parece!
+    stay: true

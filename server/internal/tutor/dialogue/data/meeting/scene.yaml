@@ -1,0 +1,124 @@
+about: >-
+  meet+ [a/some/my] [new] people/someone/somebody/neighbor/friend/stranger/classmate, make+ [new] friends, introduce+ myself, introductions, small talk, at a party, first date, new neighbor, make+ plans, language exchange, networking
+  | conocer+ [a] gente/alguien/personas, hacer [nuevos] amigos, presentarme, presentarse, en una fiesta, primera cita, nuevo/nueva vecino/vecina, hacer planes, quedar con, intercambio de idiomas
+related: party, friend, invite+, neighbor, plans, weekend, meet+ | fiesta, amigo, amiga, invitar, vecino, vecina, planes, conocer
+farewell:
+  - It was lovely talking to you. See you soon! | Me ha encantado hablar contigo. ¡Hasta pronto!
+  - I'm so glad we met. Take care! | Me alegro mucho de conocerte. ¡Cuídate!
+
+classes:
+  origin: i am/come [originally] from, i was born in, i grew up in, i from, <iAm> <nationality> | soy/vengo/somos/estoy de <country>/<birthplace>/<name>, soy de, nací en, crecí en, soy <nationality>
+  nationality: >-
+    american, british, english, irish, canadian, australian, spanish, mexican, colombian, argentinian, peruvian, chilean, venezuelan, brazilian, french, italian, german, polish, russian, ukrainian, turkish, indian, chinese, japanese, korean
+    | estadounidense, americano, americana, inglés, inglesa, británico, británica, irlandés, irlandesa, canadiense, australiano, australiana, brasileño, brasileña, francés, francesa, italiano, italiana, alemán, alemana, polaco, polaca, ruso, rusa, chino, japonés, japonesa, coreano, coreana
+  suggest: >-
+    let us, shall we, why do not we, how/what about, we can/could/should, can/could we, (would you like/do you want/you want/do you fancy/are you up for/wanna), i invite you, invite you, come to/for/over
+    | vamos a/al/de, podemos, podríamos, por qué no, qué tal si/un/una, qué te parece, y si, te apetece/gustaría/animas/vienes, quieres, te invito, invitarte, ven a, ^ tomamos/cenamos/comemos/quedamos/salimos
+
+steps:
+  host:
+    ask:
+      A: Are you a friend of Pablo? | ¿Conoces a Pablo?
+      BC: Pablo is our host tonight. Do you know him well? | Pablo es el anfitrión. ¿Lo conoces mucho?
+    hint: Yes, we work together. | Sí, trabajamos juntos.
+    self: Pablo and I went to school together. | Pablo y yo fuimos juntos al colegio.
+    answeredBy: pablo, not know anyone/anybody | pablo, no conozco a nadie
+    replies:
+      - { match: "work+, colleague, coworker, office, boss | trabajo, trabajamos, compañero, oficina, jefe", say: So you know his serious side! | ¡Así que conoces su lado serio! }
+      - { match: "school, university, college, class, study+ | colegio, escuela, universidad, clase, estudiamos", say: Then you must have some good stories about him. | Entonces tendrás buenas historias sobre él. }
+      - { match: "neighbor, roommate, cousin, brother | vecino, primo, hermano, compañero de piso", say: Then you know how much he loves a party. | Entonces ya sabes cuánto le gustan las fiestas. }
+      - { match: "came/come/here with, friend of a/my, brought me, invited me | vine/venido/vengo con, amigo de un/una/mi, me invitó/trajo", say: I'm glad you came along. | Me alegro de que hayas venido. }
+    ifYes: Isn't he great? We went to school together. | Es un encanto. Fuimos juntos al colegio.
+    ifNo: He's the tall one by the window. I'll introduce you later. | Es el alto que está junto a la ventana. Luego te lo presento.
+  occupation:
+    if: no job
+    ask:
+      A: What is your job? | ¿En qué trabajas?
+      B: What do you do for a living? | ¿A qué te dedicas?
+      C: What keeps you busy from Monday to Friday? | ¿En qué andas de lunes a viernes?
+    again: And what do you do, work or study? | ¿Y tú qué haces, trabajas o estudias?
+    hint: I'm a teacher. | Trabajo en una escuela.
+    self: I'm a language teacher. | Yo soy profesora de idiomas.
+    slot: job
+    answeredBy: i work, i study, i am [a] student/retired/unemployed | trabajo en/de/como, estudio, soy estudiante, jubilado, jubilada
+    replies:
+      - { match: "teacher, teach, school | profesor, profesora, maestro, maestra, escuela, colegio", unless: student | estudiante, say: "You work in education? Me too! | ¿Trabajas en la enseñanza? ¡Yo también!" }
+      - { match: "nurse, doctor, hospital | enfermero, enfermera, médico, médica, hospital", say: Looking after patients is hard work. I admire that. | Cuidar a los pacientes es un trabajo duro. Lo admiro. }
+      - { match: "programmer, developer, software, computer, in it | programador, programadora, desarrollador, informático, informática, software", unless: study+ | estudio, say: Now I know who to call when my computer breaks! | ¡Ya sé a quién llamar cuando falle mi ordenador! }
+      - { match: "student, study+, university | estudiante, estudio, estudiando, universidad", say: "I miss my student days, but not the exams. | Echo de menos la vida de estudiante, pero no los exámenes." }
+      - { match: "retired | jubilado, jubilada, retirado, retirada", say: Then every day is Saturday for you! | ¡Entonces para ti todos los días son sábado! }
+      - { match: "unemployed, no job, not work/working, not have a job, looking for, between jobs | en paro, desempleado, desempleada, no trabajo, no tengo trabajo, busco, buscando", say: I'll tell you if I hear of anything good. | Te aviso si me entero de algo bueno. }
+      - { match: "housewife, stay at home, my kid/children | ama/amo de casa, mis hijos", say: Running a home is a full-time job. | Llevar una casa es un trabajo a tiempo completo. }
+      - { match: <job> | <job>, say: "So you work in {job}. | Así que te dedicas a {job}.", then: likesJob }
+      - { match: "i work, company, office, business, manager | trabajo en/de/como/para, empresa, oficina, negocio", say: That's very different from my days in a classroom. | Eso es muy distinto de mis días en clase., then: likesJob }
+  likesJob:
+    ask: Do you like your job? | ¿Te gusta tu trabajo?
+    hint: Yes, most days. | Sí, casi siempre.
+    self: I love mine, except for grading exams. | A mí me encanta el mío, menos corregir exámenes.
+    answeredBy: like/love/hate my job, like/love/hate it | gusta/encanta/odio mi trabajo
+    replies:
+      - { match: "stress, stressful, tiring, boring, hard, hours | estrés, estresante, cansado, aburrido, duro, horas", say: Then you really deserve a night off. | Entonces te mereces una noche libre. }
+      - { match: "sometimes, so so, okay, depends | a veces, más o menos, depende", say: Every job has its good and bad days. | Todos los trabajos tienen días buenos y malos. }
+    ifYes: You're lucky. Not everyone can say that. | Qué suerte. No todo el mundo puede decirlo.
+    ifNo: Then let's not talk about work tonight. | Entonces esta noche no hablamos de trabajo.
+  name:
+    if: no learnerName
+    ask: What's your name? | ¿Cómo te llamas?
+    again: And what should I call you? | ¿Y cuál es tu nombre?
+    hint: My name is Alex. | Me llamo Alex.
+    self: I'm Luna. | Yo soy Luna.
+    slot: learnerName
+  reasonForMove:
+    ask:
+      A: Why did you move here? | ¿Por qué te has mudado aquí?
+      BC: What brought you to the neighborhood? | ¿Qué te ha traído al barrio?
+    hint: I have a new job here. | Tengo un trabajo nuevo aquí.
+    self: I came for a job, five years ago. | Yo vine por trabajo hace cinco años.
+    answeredBy: moved/came/here ... for/because | mudé/mudado/vine ... por/porque/para
+    replies:
+      - { match: "job, work+, office, company | trabajo, trabajar, oficina, empresa", say: I came here for work too. I hope it goes well! | Yo también vine por trabajo. ¡Que te vaya muy bien! }
+      - { match: "study+, university, school, learn+, master | estudiar, estudios, universidad, aprender, máster", say: It's a great city for students. | Es una ciudad estupenda para estudiar. }
+      - { match: "<relative>, for love | <relative>, amor", say: It's good to be near the people you love. | Es bueno estar cerca de la gente que quieres. }
+      - { match: "cheap, cheaper, price, rent, expensive | barato, precio, alquiler, caro", say: "Yes, rents are still reasonable here. | Sí, aquí los alquileres todavía son razonables." }
+      - { match: "quiet, nice, beautiful, like, love, park, weather, safe | tranquilo, bonito, gusta, encanta, parque, clima, seguro", say: You chose well. It's a lovely place to live. | Has elegido bien. Aquí se vive de maravilla. }
+      - { match: "bigger, space, small, change | grande, espacio, pequeño, cambio", say: A new home feels like a fresh start. | Una casa nueva es como empezar de cero. }
+    otherwise: Well, I hope you feel at home here soon. | Pues espero que pronto te sientas en casa.
+  unpacking:
+    ask:
+      A: Do you need help with the boxes? | ¿Necesitas ayuda con las cajas?
+      BC: Could you use a hand with those boxes? | ¿Te echo una mano con esas cajas?
+    hint: Yes, please. They're very heavy. | Sí, por favor. Pesan mucho.
+    ifYes: Give me that big one, then. | Pues dame esa grande.
+    ifNo: All right. Knock on my door if you change your mind. | Vale. Llama a mi puerta si cambias de idea.
+  pastimeQuestion:
+    ask: "{pastime.question} | {pastime.question}"
+    hint: Yes, sometimes. | Sí, a veces.
+    ifYes: Oh, nice! You'll have to tell me all about it. | ¡Qué bien! Me lo tienes que contar con calma.
+    ifNo: Well, the main thing is that you enjoy it. | Bueno, lo importante es que lo disfrutes.
+  meetingPoint:
+    if: goal=when
+    ask:
+      A: Where do we meet? | ¿Dónde quedamos?
+      BC: Where shall we meet? | ¿Dónde te viene bien quedar?
+    hint: At the station. | En la estación.
+    answeredBy: meet at/in the, pick you up | quedamos/vemos en el/la, te recojo
+    replies:
+      - { match: "station, metro, subway, stop | estación, metro, parada", say: "At the station, perfect. I'll wait by the entrance. | En la estación, perfecto. Te espero en la entrada." }
+      - { match: "here, school, class | aquí, acá, escuela, clase", say: "Right here, then. That's easy. | Aquí mismo, entonces. Así es fácil." }
+      - { match: "my house/place/home/apartment | mi casa/piso/apartamento", say: "At your place, great. Send me the address. | En tu casa, genial. Mándame la dirección." }
+      - { match: "your house/place/home, pick you up | tu casa, te recojo/busco, paso por", say: Great. I'll send you my address. | Genial. Te mando mi dirección. }
+      - { match: "you choose/decide, anywhere, wherever | elige, decide, donde quieras, da igual", say: &fountain Then let's meet by the fountain in the square. | Entonces quedamos en la fuente de la plaza. }
+      - { match: "square, park, center, downtown, cafe, bar, restaurant, cinema, entrance, front, there, outside | plaza, parque, centro, café, cafetería, bar, restaurante, cine, entrada, puerta, enfrente, allí", say: I know the place. I'll see you there. | Conozco el sitio. Allí nos vemos. }
+      - { if: answer=unsure, say: *fountain }
+  phoneNumber:
+    ask:
+      A: Can I have your phone number? | ¿Me das tu número de teléfono?
+      BC: Shall we swap numbers, just in case? | ¿Nos damos los teléfonos, por si acaso?
+    hint: Yes, I'll send you a message. | Sí, te mando un mensaje.
+    if: no numbersShared
+    answeredBy: my [phone] number | mi número/teléfono
+    replies:
+      - { match: "instagram, whatsapp, email, facebook, telegram | instagram, whatsapp, correo, facebook, telegram", say: "Great, I'll write to you there. | Genial, te escribo por ahí." }
+      - { match: "<number>, here | <number>, aquí, toma", if: no answer=no, say: &willText "Great, I'll text you later. | Genial, luego te escribo." }
+    ifYes: *willText
+    ifNo: No problem. You know where to find me. | No pasa nada. Ya sabes dónde encontrarme.

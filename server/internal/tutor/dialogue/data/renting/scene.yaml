@@ -1,0 +1,128 @@
+formal: true
+about: >-
+  landlord, landlady, tenant, lease, estate agent, realtor, rent+ ... <dwelling>, (view+/viewing/find+/looking for/visit+ a/visit+ an) ... <dwelling>, <dwelling> viewing/hunting/rental, plumber, rental contract
+  | casero, casera, inquilino, inmobiliaria, arrendador, alquilar+/rentar+/arrendar+ ... <dwelling>, ver/buscar+ [un/una] <dwelling>, contrato de alquiler, fontanero, plomero
+related: <dwelling>, <fixture>, rent, deposit, contract, neighbor, broken, repair, leak+ | <dwelling>, <fixture>, alquiler, fianza, contrato, vecino, roto, rota, avería
+notAbout: hotel, rent+ a car/bike | hotel, alquilar+ un/una coche/carro/bici
+farewell:
+  - Call me whenever you need anything. Goodbye! | Llámeme cuando necesite algo. ¡Adiós!
+  - Thank you. We'll talk soon! | Gracias. ¡Hablamos pronto!
+
+classes:
+  dwelling: apartment, flat, studio, house, room | piso, apartamento, departamento, estudio, casa, habitación, vivienda
+  bedroom: bedroom, room, bed | dormitorio, habitación, habitaciones, cuarto, recámara
+  housemates: <relative>, roommate, flatmate | <relative>, compañero, compañera
+
+slots:
+  - name: moveDate
+    list: date
+    cue: move+ ... <date> | mudarme/mudarnos/mudar/mudo/entrar ... <date>
+  - name: stay
+    list: duration
+    cue: stay+/rent/contract/lease/it ... <duration> | quedarme/quedarnos/quedo/alquilar/alquilarlo/contrato ... <duration>
+    except: in <duration>, <number> [euro/dollar] a month | (en/dentro de) <duration>
+  - name: budget
+    list: price
+    cue: budget/afford/maximum/max/spend ... <price>, can pay ... <price> | presupuesto/máximo/gastar ... <price>, puedo pagar ... <price>
+  - name: fixture
+    cue: <fixture> ... <faulty>, <faulty> ... <fixture>, <without> <fixture> | <fixture> ... <faulty>, <faulty> ... <fixture>, <without> <fixture>
+
+steps:
+  household:
+    ask:
+      A: Who will live here with you? | ¿Quién va a vivir aquí con usted?
+      BC: Would it be just you, or is someone moving in with you? | ¿Sería solo para usted o vendría con alguien?
+    again: And how many people would live here? | ¿Y cuántas personas vivirían aquí?
+    hint: My partner and I. | Mi pareja y yo.
+    answeredBy: (with/for/and) my <housemates>, my <housemates> and i/me, live alone, just/only [for] me, for myself, <people> | (con/para/y) mi/mis <housemates>, mi <housemates> y yo, vivo/vivir solo/sola, solo para mí, <people>
+    replies:
+      - { match: "<number:5-20> (people/of us/person), we are <number:5-20> | <number:5-20> personas, somos <number:5-20>", say: "{number} people would be a tight fit in two bedrooms. | {number} personas estarían muy justas en dos dormitorios." }
+      - { match: "kid, children, child, son, daughter, baby, family | hijo, hija, niño, niña, bebé, familia", say: "It's a good building for families, with a school nearby. | Es un buen edificio para familias, con un colegio cerca." }
+      - { match: "wife, husband, partner, girlfriend, boyfriend | mujer, esposa, esposo, marido, pareja, novio, novia", say: It's just the right size for a couple. | Tiene el tamaño justo para una pareja. }
+      - { match: <housemates> | <housemates>, say: Then the two bedrooms will be useful. | Entonces les vendrán bien los dos dormitorios. }
+      - { match: "alone, myself, just/only [for] me, only i, nobody, no one | solo, sola, nadie, para mí", unless: <pet> | <pet>, say: Then you'd have a spare room for guests. | Entonces le sobraría una habitación para las visitas. }
+      - { match: "<number:2-4> | <number:2-4>", unless: <pet> | <pet>, say: "There's enough room for {number}. | Hay sitio de sobra para {number}." }
+  pets:
+    ask:
+      A: Do you have any pets? | ¿Tiene mascotas?
+      BC: Would you be bringing any pets? | ¿Traería alguna mascota?
+    hint: Yes, I have a cat. | Sí, tengo un gato.
+    self: I have an old cat. | Yo tengo un gato muy mayor.
+    answeredBy: <pet>, pet | <pet>, mascota
+    if: no petsDiscussed
+    replies:
+      - { match: <pet> | <pet>, say: "{pet} is no problem. Pets are welcome here. | {pet} no es problema. Aquí se admiten mascotas." }
+      - { match: "fish, snake, spider, lizard, iguana | pez, peces, serpiente, araña, lagarto, iguana", say: "That's fine, as long as it stays in its tank! | ¡Sin problema, mientras no se escape!" }
+    ifYes: That's fine. Pets are welcome here. | No hay problema. Aquí se admiten mascotas.
+    ifNo: No pets, then. That keeps things simple. | Sin mascotas, entonces. Así es más sencillo.
+  impression:
+    ask:
+      A: Do you like the apartment? | ¿Le gusta el piso?
+      BC: So, can you see yourself living here? | Bueno, ¿se ve viviendo aquí?
+    hint: Yes, I like it a lot. | Sí, me gusta mucho.
+    answeredBy: i will take it, i love/like (it/the apartment/the flat/this place), not like it | me lo quedo, me gusta/encanta el/este piso/apartamento/departamento
+    replies:
+      - { if: answer=unsure, say: Take a day or two to think about it. | Tómese un par de días para pensarlo. }
+    ifYes: I'm so glad. I can hold it for you until Friday. | Me alegro mucho. Puedo reservárselo hasta el viernes.
+    ifNo: That's all right. I'll have another one free next month. | No pasa nada. El mes que viene tendré otro libre.
+  stay:
+    ask:
+      A: How long do you want to stay? | ¿Cuánto tiempo quiere quedarse?
+      BC: How long would you like the lease to run? | ¿Por cuánto tiempo quiere el contrato?
+    hint: For one year. | Un año.
+    slot: stay
+    replies:
+      - { match: "long time/term, forever, as long as, indefinitely | mucho tiempo, largo plazo, para siempre, indefinido", say: &renewable "Then we'll sign for a year, and you can renew it. | Entonces firmamos por un año, y luego puede renovar." }
+      - { if: "answer=unsure, no new=stay", say: *renewable }
+  income:
+    ask:
+      A: Do you have a job? | ¿Tiene trabajo?
+      BC: I have to ask this. Do you have a regular income? | Tengo que preguntárselo. ¿Tiene ingresos fijos?
+    hint: Yes, I work in an office. | Sí, trabajo en una oficina.
+    answeredBy: i work, my job, i am a student | trabajo en/de/como, soy estudiante
+    replies:
+      - { match: "student, study+, scholarship | estudiante, estudio, beca", say: "For students, a relative can sign as a guarantor. | Si estudia, un familiar puede firmar como avalista." }
+      - { match: "freelance, freelancer, self employed, own business | autónomo, autónoma, freelance, mi negocio", say: Then your last tax return will do. | Entonces me vale su última declaración de impuestos. }
+      - { match: "retired, pension, savings | jubilado, jubilada, pensión, ahorros", say: Then a bank statement will do. | Entonces me vale un extracto del banco. }
+      - { match: "<job>, i work | <job>, trabajo en/de/como/para", say: &paySlip Perfect. I'll just need your last pay slip. | Perfecto. Solo necesitaré su última nómina. }
+    ifYes: *paySlip
+    ifNo: Then someone can sign as your guarantor. | Entonces alguien puede firmar como avalista.
+  sign:
+    ask:
+      A: Do you want to sign now? | ¿Quiere firmar ahora?
+      BC: Shall we go ahead and sign? | ¿Firmamos, entonces?
+    hint: Yes, I have a pen. | Sí, tengo un bolígrafo.
+    answeredBy: ready to sign, i will sign | listo/lista para firmar
+    ifYes: Sign here, please. And here are your keys! | Firme aquí, por favor. ¡Y aquí tiene sus llaves!
+    ifNo: No rush. Take it home and read it first. | Sin prisa. Lléveselo y léalo con calma.
+  since:
+    if: goal=problem
+    ask:
+      A: When did the problem start? | ¿Cuándo empezó el problema?
+      BC: How long has it been like that? | ¿Desde cuándo está así?
+    hint: It started yesterday. | Empezó ayer.
+    answeredBy: since, ago, yesterday, last night/week, this morning, for <duration> | desde, hace <duration>, ayer, anoche, esta mañana, lleva/llevo <duration>
+    replies:
+      - { match: "week, month, long time | semana, mes, mucho tiempo", say: "That long? I'm sorry. Next time, call me right away. | ¿Tanto tiempo? Lo siento. La próxima vez, llámeme enseguida." }
+      - { match: "today, morning, hour, minute, just now | hoy, mañana, hora, minuto, un rato", say: &calledQuickly Thank you for calling so quickly. | Gracias por avisar tan pronto. }
+      - { match: "yesterday, last night | ayer, anoche", say: *calledQuickly }
+      - { match: <duration> | <duration>, say: "{duration} is too long to live like that. | {duration} así es demasiado." }
+      - { match: <weekday> | <weekday>, say: "Since {weekday}? Then it's time to fix it. | ¿Desde {weekday}? Entonces ya toca arreglarlo." }
+  waterDamage:
+    if: fixture=plumbing, no fixture=hot_water
+    ask: Is there water on the floor? | ¿Hay agua en el suelo?
+    hint: Yes, a little. | Sí, un poco.
+    answeredBy: floor, flood+, everywhere | suelo, inundado, inundada, por todas partes
+    ifYes: Then close the main valve, under the sink. | Entonces cierre la llave de paso, debajo del fregadero.
+    ifNo: Good, then the neighbors downstairs are safe. | Bien, entonces los vecinos de abajo están a salvo.
+  restarted:
+    if: fixture=heating/boiler/hot_water/washing_machine/dishwasher/fridge/oven/air_conditioning/internet
+    ask:
+      A: Did you turn it off and on again? | ¿Ha probado a apagar y volver a encender?
+      BC: Have you tried switching it off and on again? | ¿Ha probado a apagar y volver a encender?
+    hint: Yes, but nothing changed. | Sí, pero sigue igual.
+    answeredBy: tried, restarted, reset | probado, probé, intenté, intentado, reinicié
+    replies:
+      - { match: "tried, many times, nothing, not work | probado, probé, intenté, muchas veces, nada, no funciona", unless: not tried | no lo/he probado, say: &needsProfessional Then it needs a professional. | Entonces hace falta un profesional. }
+    ifYes: *needsProfessional
+    ifNo: Try that after this call, just in case. | Pruébelo después de esta llamada, por si acaso.

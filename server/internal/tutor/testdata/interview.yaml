@@ -1,0 +1,34 @@
+solutions:
+  - { mission: interview.first_interview, language: en, turns: [waiter, i work in a restaurant for two years, "yes", i need money, i am very friendly, how much is the salary] }
+  - { mission: interview.first_interview, language: es, turns: [de mesero, no tengo experiencia, quiero aprender, soy muy puntual, cuanto pagan] }
+  - { mission: interview.final_round, language: en, turns: [my boss is terrible, in a team, i am perfectionist, i make lists, i want to be manager, what are the next steps] }
+  - { mission: interview.final_round, language: es, turns: [porque pagan poco, en equipo, soy timida, hago una lista, quiero ser jefa, cuando van a decidir] }
+  - { mission: interview.offer, language: en, turns: [about forty thousand a year, full time, is there health insurance, next month] }
+  - { mission: interview.offer, language: es, turns: [dos mil quinientos euros, media jornada, puedo trabajar desde casa, en marzo] }
+conversations:
+  - name: takes the job from a custom scenario
+    custom: job interview for a nurse position at a hospital
+    language: en
+    turns:
+      - { say: i like to help people, expect: [patients, experience], reject: [What job] }
+      - { say: i worked in a clinic for four years, expect: [night shifts], goals: [experience] }
+  - name: takes the job from a custom scenario in the other language
+    custom: entrevista de trabajo para cocinero
+    language: en
+    turns:
+      - { say: i like to help people, expect: [kitchen] }
+  - name: prompts no word of another scene during the mission
+    mission: interview.first_interview
+    language: en
+    words: [washing machine]
+    turns:
+      - { say: teacher, reject: [washing] }
+      - { say: i was a teacher for six years, reject: [washing], goals: [experience] }
+      - { say: "yes", reject: [washing] }
+      - { say: i want to learn, reject: [washing] }
+  - name: asks a beginner nothing more about experience
+    mission: interview.first_interview
+    language: en
+    turns:
+      - { say: cashier }
+      - { say: this is my first job, expect: [starts somewhere, Why], goals: [experience] }
