@@ -14,6 +14,7 @@ import { PaywallScreen } from "@/screens/paywall/paywall-screen";
 import { CreditsScreen } from "@/screens/settings/credits-screen";
 import { DeleteAccountScreen } from "@/screens/settings/delete-account-screen";
 import { StudyScreen } from "@/screens/study/study-screen";
+import { TrickyWordsScreen } from "@/screens/study/tricky-words-screen";
 import { WordEditorScreen } from "@/screens/word-editor/word-editor-screen";
 
 import { MainTabs } from "./main-tabs";
@@ -36,6 +37,7 @@ export function AccountStack() {
           <Stack.Screen name="CallSummary" component={CallSummaryScreen} />
           <Stack.Screen name="CallTranscript" component={CallTranscriptScreen} />
           <Stack.Screen name="Study" component={StudyScreen} options={slideUpOptions} />
+          <Stack.Screen name="TrickyWords" component={TrickyWordsScreen} />
           <Stack.Screen name="Listen" component={ListenScreen} options={slideUpOptions} />
           <Stack.Screen name="CollectionDetail" component={CollectionDetailScreen} />
           <Stack.Screen name="WordEditor" component={WordEditorScreen} />

@@ -28,6 +28,7 @@ export type StackParams = {
   CallTranscript: { callId: string };
   /** `isPlanStep` makes the summary continue the daily plan. The screen sets `hasCard`, until the session ends. */
   Study: (QueueOptions & { isPlanStep?: boolean; hasCard?: boolean }) | undefined;
+  TrickyWords: undefined;
   Listen: { collectionId: string };
   CollectionDetail: { collectionId: string };
   WordEditor: { collectionId: string; wordId?: string };

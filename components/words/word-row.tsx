@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { compact } from "es-toolkit";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -17,26 +16,21 @@ import { WordSheet } from "./word-sheet";
 
 const STAGE_HUES: Record<Stage, Hue> = { new: "warning", learning: "warning", review: "primary", mastered: "success" };
 
-/** A word with its progress. An own word opens in the editor, and a built-in word in a read-only sheet. */
+/** A word with its progress. A press opens its sheet. */
 export function WordRow({ word, collectionTitle }: { word: Word; collectionTitle?: string }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { term, collection, state } = word;
   const percent = Math.round(getProgressPercent(state));
   const details = compact([word.translation, collectionTitle]);
-
-  function openWord() {
-    if (collection.isBuiltin) setIsSheetOpen(true);
-    else navigation.navigate("WordEditor", { collectionId: collection.id, wordId: word.id });
-  }
+  const pausedLabel = state.isPaused ? t("study.status.paused") : null;
 
   return (
     <View className="-ml-3 flex-row items-center">
       <SpeakButton text={term} lang={collection.lang} isTinted={false} />
       <Touchable
-        accessibilityLabel={[term, ...details, t("collections.wordProgress", { percent })].join(", ")}
-        onPress={openWord}
+        accessibilityLabel={[term, ...details, pausedLabel ?? t("collections.wordProgress", { percent })].join(", ")}
+        onPress={() => setIsSheetOpen(true)}
         className="flex-1 flex-row items-center gap-3 py-3"
       >
         <View className="flex-1">
@@ -49,7 +43,7 @@ export function WordRow({ word, collectionTitle }: { word: Word; collectionTitle
         </View>
         <View aria-hidden className="min-w-[60px] gap-0.5">
           <AppText variant="captionStrong" color="muted" className="text-right">
-            {t("collections.percent", { percent })}
+            {pausedLabel ?? t("collections.percent", { percent })}
           </AppText>
           {/* The key stops a recycled row from animating from the percent of another word. */}
           <ProgressBar key={word.id} accessibilityLabel={term} percent={percent} hue={STAGE_HUES[state.stage]} />

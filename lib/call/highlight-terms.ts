@@ -6,7 +6,7 @@ export interface TextSegment {
   isHighlighted: boolean;
 }
 
-interface Token {
+export interface Token {
   normalizedText: string;
   start: number;
   end: number;
@@ -49,7 +49,7 @@ function findRanges(tokens: Token[], variant: string) {
   });
 }
 
-function tokenizeText(text: string): Token[] {
+export function tokenizeText(text: string): Token[] {
   return [...text.matchAll(WORD_PATTERN)].map(({ 0: word, index }) => ({
     normalizedText: normalizeTerm(word),
     start: index,

@@ -17,7 +17,7 @@ const WORD_BATCH_SIZE = 1000;
 const KNOWN_INTERVAL_DAYS = 60;
 
 /** The logs that change a word's state and are no reviews. */
-const WORD_ACTIONS = ["known", "pause", "resume", "reset"] as const;
+export const WORD_ACTIONS = ["known", "pause", "resume", "reset"] as const;
 
 export type WordAction = (typeof WORD_ACTIONS)[number];
 

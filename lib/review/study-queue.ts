@@ -24,7 +24,7 @@ export interface QueueOptions {
   dueLimit?: number;
   /** Today's limit applies too. */
   newLimit?: number;
-  /** Replaces the due and new words. */
+  /** The words to practice, instead of the due and new ones. */
   wordIds?: string[];
 }
 

@@ -26,7 +26,7 @@ function listMeanings(word: Word): string[] {
   );
 }
 
-function listBaseMeanings(word: Word): string[] {
+export function listBaseMeanings(word: Word): string[] {
   return parseTerm(word.translation, getTranslationLang(word)).variants.map(({ text }) => normalizeAnswer(text));
 }
 

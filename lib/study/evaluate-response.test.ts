@@ -1,5 +1,5 @@
 import { GRADES } from "@/lib/review/schedule-review";
-import { seedCollection } from "@/test/builders/words";
+import { buildWord, seedCollection } from "@/test/builders/words";
 import { createTestDatabase } from "@/test/fakes/sqljs-database";
 
 import { evaluateResponse } from "./evaluate-response";
@@ -9,7 +9,11 @@ async function evaluateText(text: string, otherWord = { term: "el vuelo", transl
   const database = await createTestDatabase();
   const { words } = await seedCollection(database, { words: [{ term: "la puerta", translation: "door" }] });
   await seedCollection(database, { title: "Other", words: [otherWord] });
-  return evaluateResponse(database, words[0], { kind: "text", text });
+  return evaluateResponse(
+    database,
+    { word: words[0], mechanic: "type", options: [], isPractice: false },
+    { kind: "text", text },
+  );
 }
 
 test.each([
@@ -42,4 +46,25 @@ test.each(["door", "Door", "the door", "gate, door"])("accepts another term tran
     grade: GRADES.good,
     feedback: { verdict: "synonym" },
   });
+});
+
+test.each([
+  ["duerme", "correct"],
+  ["duermr", "typo"],
+  ["dormir", "form"],
+  ["duermo", "form"],
+  ["come", "wrong"],
+])("the answer %s for the blank “duerme” has the verdict %s", async (text, verdict) => {
+  const blank = { before: "Mi gato ", answer: "duerme", after: "." };
+  const card = {
+    word: buildWord({ term: "dormir" }),
+    mechanic: "cloze" as const,
+    blank,
+    options: [],
+    isPractice: false,
+  };
+
+  const { feedback } = await evaluateResponse(await createTestDatabase(), card, { kind: "text", text });
+
+  expect(feedback?.verdict).toBe(verdict);
 });

@@ -79,3 +79,22 @@ test.each([
   expect(buildQuizOptions(word, candidates, "choice")).toHaveLength(4);
   expect(buildQuizOptions(word, candidates, "listen")).toBeNull();
 });
+
+describe("the options of a cloze card", () => {
+  test("leave out words that its sentence or its translation contains", () => {
+    const word = { ...suitcase, example: "Mi maleta está en el taxi.", exampleTranslation: "My bags are in the cab." };
+    const fittingWords = buildWords({ "la bolsa": "bag", "el taxi": "taxi", "la valija": "suitcase" });
+
+    const options = buildQuizOptions(word, [...fittingWords, ...nouns], "cloze");
+
+    expect(listTranslations(options)).toEqual(["delay", "flight", "gate", "suitcase"]);
+  });
+
+  test("prefer the gender of the answer", () => {
+    const feminineNouns = buildWords({ "la cama": "bed", "la llave": "key" });
+
+    const options = buildQuizOptions(suitcase, [...nouns, ...feminineNouns], "cloze");
+
+    expect(listTranslations(options)).toEqual(["bed", "gate", "key", "suitcase"]);
+  });
+});

@@ -5,22 +5,25 @@ import { splitArticle } from "@/lib/words/parse-term";
 import type { Word } from "@/lib/words/word";
 
 import { getBaseTerm, normalizeAnswer } from "./answer-text";
-import { hasOverlappingMeaning } from "./compare-meanings";
+import { hasOverlappingMeaning, listBaseMeanings } from "./compare-meanings";
 
 const OPTION_COUNT = 4;
 
+type OptionMechanic = "choice" | "listen" | "cloze";
+
 /**
  * Returns `word` and three plausible distractors in random order, or null if `candidates` has too few.
- * The translations of the returned words are the options.
+ * The options are the terms of the returned words for "cloze", and otherwise their translations.
  */
-export function buildQuizOptions(word: Word, candidates: Word[], mechanic: "choice" | "listen"): Word[] | null {
+export function buildQuizOptions(word: Word, candidates: Word[], mechanic: OptionMechanic): Word[] | null {
   // Every meaning of a word with the same prompt is a right answer: "el banco" is both "bank" and "bench".
   const getPromptKey = mechanic === "listen" ? getPhoneticKey : getSpellingKey;
   const promptKey = getPromptKey(word);
   const homonyms = candidates.filter((candidate) => getPromptKey(candidate) === promptKey);
 
   const options = [word];
-  for (const candidate of rankCandidates(word, candidates)) {
+  for (const candidate of rankCandidates(word, candidates, mechanic)) {
+    if (mechanic === "cloze" && isInExample(candidate, word)) continue;
     const isAmbiguous = [...options, ...homonyms].some((option) => hasOverlappingMeaning(option, candidate));
     if (!isAmbiguous && !homonyms.includes(candidate)) options.push(candidate);
     if (options.length === OPTION_COUNT) return shuffle(options);
@@ -28,15 +31,31 @@ export function buildQuizOptions(word: Word, candidates: Word[], mechanic: "choi
   return null;
 }
 
-/** Sorts by the same word class first, then by the same collection, and otherwise at random. */
-function rankCandidates(word: Word, candidates: Word[]): Word[] {
+/** Whether the example of `word` has the term of `candidate`, or its translation has a meaning of `candidate`. */
+function isInExample(candidate: Word, { example, exampleTranslation }: Word): boolean {
+  // Only the start of a word must match, which also covers its plural.
+  const containsPhrase = (text: string | null, phrase: string) =>
+    ` ${normalizeAnswer(text ?? "")}`.includes(` ${phrase}`);
+  return (
+    containsPhrase(example, getSpellingKey(candidate)) ||
+    listBaseMeanings(candidate).some((meaning) => containsPhrase(exampleTranslation, meaning))
+  );
+}
+
+/**
+ * Sorts by the same word class first, then by the same collection, and otherwise at random. For "cloze" the same
+ * article precedes the collection, because the sentence shows the gender of its answer.
+ */
+function rankCandidates(word: Word, candidates: Word[], mechanic: OptionMechanic): Word[] {
   const wordClass = getWordClass(word);
+  const getArticle = ({ term, collection }: Word) => splitArticle(term, collection.lang).article;
   const entries = shuffle(candidates).map((candidate) => ({
     candidate,
     isOtherClass: getWordClass(candidate) !== wordClass,
+    isOtherArticle: mechanic === "cloze" && getArticle(candidate) !== getArticle(word),
     isOtherCollection: candidate.collection.id !== word.collection.id,
   }));
-  return sortBy(entries, ["isOtherClass", "isOtherCollection"]).map(({ candidate }) => candidate);
+  return sortBy(entries, ["isOtherClass", "isOtherArticle", "isOtherCollection"]).map(({ candidate }) => candidate);
 }
 
 /** Estimates the class from the form of the term, because words store no part of speech. */

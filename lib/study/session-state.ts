@@ -1,8 +1,11 @@
+import { compact, minBy, uniq, uniqBy } from "es-toolkit";
+
 import type { RecordedReview } from "@/lib/review/record-review";
-import { GRADES } from "@/lib/review/schedule-review";
+import { getDueStart, GRADES } from "@/lib/review/schedule-review";
 import type { Word } from "@/lib/words/word";
 
 import type { Evaluation } from "./evaluate-response";
+import { addRetryStep, type SessionStep } from "./session-steps";
 import { createStudyCard, type StudyCard } from "./study-card";
 
 export interface Answer extends Evaluation {
@@ -12,74 +15,122 @@ export interface Answer extends Evaluation {
 }
 
 interface SessionContent {
-  /** Fixed at the start, so that a sync cannot change it during the session. */
+  /** The words at the start. A sync does not change a running session. */
   queue: Word[];
+  steps: SessionStep[];
   optionCandidates: Word[];
   hasAudioFile: (word: Word) => boolean;
 }
 
 export interface SessionState extends SessionContent {
-  answers: Answer[];
-  /** The index of `card` in `listSessionWords`. `answers` has this index while a quiz shows its feedback. */
-  cardIndex: number;
-  /** Null after the last card. */
+  /** A break separates two rounds. */
+  phase: "card" | "break" | "summary";
+  /** The step of `card` or, without one, the first step that has not been shown. */
+  stepIndex: number;
+  /** Null unless `phase` is "card". */
   card: StudyCard | null;
+  answers: Answer[];
+  /** The number of words that the learner has marked as known. */
+  knownCount: number;
   isFlipped: boolean;
   isAudioEnabled: boolean;
+  /** The state that an undo restores, and the log that it deletes. */
+  checkpoint: { state: SessionState; review: RecordedReview | null } | null;
 }
 
 export function createSessionState(content: SessionContent, isAudioEnabled: boolean): SessionState {
-  return showNextCard({ ...content, answers: [], cardIndex: 0, card: null, isFlipped: false, isAudioEnabled });
+  return showStep({
+    ...content,
+    phase: "card",
+    stepIndex: 0,
+    card: null,
+    answers: [],
+    knownCount: 0,
+    isFlipped: false,
+    isAudioEnabled,
+    checkpoint: null,
+  });
 }
 
-/** Creates the card of the first word that has no answer. */
-export function showNextCard(state: SessionState): SessionState {
-  const { queue, answers, optionCandidates } = state;
-  const cardIndex = answers.length;
-  const word = listSessionWords(state)[cardIndex];
-  if (!word) return { ...state, cardIndex, card: null };
+/** Creates a card for the step at `stepIndex`, or ends the session if there is none. */
+export function showStep(state: SessionState): SessionState {
+  const step = state.steps[state.stepIndex];
+  if (!step) return endSession(state);
+  const card = createStudyCard({
+    step,
+    previousCards: state.answers.map((answer) => answer.card),
+    optionCandidates: state.optionCandidates,
+    canListen: state.isAudioEnabled && state.hasAudioFile(step.word),
+  });
+  return { ...state, phase: "card", card, isFlipped: false };
+}
 
-  const isPractice = cardIndex >= queue.length;
-  const previousMechanic = answers.at(-1)?.card.mechanic;
-  const canListen = state.isAudioEnabled && state.hasAudioFile(word);
-  const card = createStudyCard({ word, isPractice, previousMechanic, optionCandidates, canListen });
-  return { ...state, cardIndex, card, isFlipped: false };
+/** Shows the next step, or a break if that step starts a round. */
+export function advanceStep(state: SessionState): SessionState {
+  const [step, nextStep] = state.steps.slice(state.stepIndex);
+  const nextState = { ...state, stepIndex: state.stepIndex + 1 };
+  const isRoundOver = nextStep && nextStep.roundIndex !== step?.roundIndex;
+  return isRoundOver ? { ...nextState, phase: "break", card: null } : showStep(nextState);
+}
+
+export function endSession(state: SessionState): SessionState {
+  return { ...state, phase: "summary", card: null };
+}
+
+export function addCheckpoint(state: SessionState, review: RecordedReview | null): SessionState {
+  return { ...state, checkpoint: { state, review } };
+}
+
+export function restoreCheckpoint(state: SessionState): SessionState {
+  if (!state.checkpoint) return state;
+  return { ...state.checkpoint.state, isFlipped: false, isAudioEnabled: state.isAudioEnabled };
 }
 
 /** A quiz stays on its card to show feedback. A flip card has none. */
 export function addAnswer(state: SessionState, answer: Answer): SessionState {
-  const nextState = { ...state, answers: [...state.answers, answer] };
-  return answer.feedback ? nextState : showNextCard(nextState);
-}
-
-export function removeLastAnswer(state: SessionState): SessionState {
-  const answers = state.answers.slice(0, -1);
-  const card = state.answers.at(-1)?.card ?? state.card;
-  return { ...state, answers, cardIndex: answers.length, card, isFlipped: false };
+  const step = state.steps[state.stepIndex];
+  const needsRetry = step && !step.isPractice && answer.grade === GRADES.again;
+  const nextState = {
+    ...addCheckpoint(state, answer.review),
+    steps: needsRetry ? addRetryStep(state.steps, step) : state.steps,
+    answers: [...state.answers, answer],
+  };
+  return answer.feedback ? nextState : advanceStep(nextState);
 }
 
 /** Disabling audio also replaces an unanswered listen card with another mechanic. */
 export function setAudioEnabled(state: SessionState, isAudioEnabled: boolean): SessionState {
   const nextState = { ...state, isAudioEnabled };
   const needsAudio = state.card?.mechanic === "listen" && !getCurrentAnswer(state);
-  return needsAudio && !isAudioEnabled ? showNextCard(nextState) : nextState;
+  return needsAudio && !isAudioEnabled ? showStep(nextState) : nextState;
 }
 
-export function getCurrentAnswer({ answers, cardIndex }: SessionState): Answer | undefined {
-  return answers[cardIndex];
+export function getCurrentAnswer({ answers, card }: SessionState): Answer | undefined {
+  return answers.find((answer) => answer.card === card);
 }
 
-/** Lists the queue, followed by the words that come back as practice. */
-export function listSessionWords(state: SessionState): Word[] {
-  return [...state.queue, ...listMissedWords(state)];
+/** Returns the 1-based position of the card in its round. Without a card it describes the last one that was shown. */
+export function getCardPosition({ steps, stepIndex, card }: SessionState) {
+  const shownSteps = steps.slice(0, card ? stepIndex + 1 : stepIndex);
+  const isInRound = (step: SessionStep) => step.roundIndex === shownSteps.at(-1)?.roundIndex;
+  return { position: shownSteps.filter(isInRound).length, total: steps.filter(isInRound).length };
 }
 
-export function listMissedWords({ answers }: SessionState): Word[] {
-  return answers.filter(({ card, grade }) => grade === GRADES.again && !card.isPractice).map(({ card }) => card.word);
+/** Describes the progress at a break. */
+export function getRoundProgress({ steps, stepIndex }: SessionState) {
+  const countRounds = (roundSteps: SessionStep[]) => uniq(roundSteps.map((step) => step.roundIndex)).length;
+  return {
+    finishedCount: countRounds(steps.slice(0, stepIndex)),
+    roundCount: countRounds(steps),
+    remainingWordCount: uniq(steps.slice(stepIndex).map((step) => step.word)).length,
+  };
 }
 
-/** `position` starts at 1, and equals `total` after the last card. */
-export function getCardPosition(state: SessionState) {
-  const total = listSessionWords(state).length;
-  return { position: Math.min(state.cardIndex + 1, total), total };
+/** Only the first answer for a word counts. */
+export function getSessionResult({ answers }: SessionState) {
+  const firstAnswers = uniqBy(answers, ({ card }) => card.word);
+  const words = firstAnswers.map(({ card }) => card.word);
+  const missedWords = firstAnswers.filter(({ grade }) => grade === GRADES.again).map(({ card }) => card.word);
+  const nextDueState = minBy(compact(answers.map(({ review }) => review?.state)), getDueStart);
+  return { words, missedWords, correctCount: words.length - missedWords.length, nextDueState };
 }

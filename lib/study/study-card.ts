@@ -1,53 +1,86 @@
+import { sortBy } from "es-toolkit";
+
 import type { Word } from "@/lib/words/word";
 
+import { findBlank, type Blank } from "./cloze";
 import { buildQuizOptions } from "./quiz-options";
+import type { SessionStep } from "./session-steps";
 
-const ROTATION = ["flip", "choice", "type", "listen"] as const;
+/** A word is young until its interval reaches this, which takes three Good reviews. */
+const MATURE_INTERVAL_DAYS = 6;
 
-type StudyMechanic = (typeof ROTATION)[number];
-
-/** A word, and how the session asks for it. */
-export interface StudyCard {
-  word: Word;
-  mechanic: StudyMechanic;
-  /** Empty unless `mechanic` is "choice" or "listen". */
+type Exercise = {
+  /** Empty unless the learner picks the answer. */
   options: Word[];
-  /** A practice card repeats a missed word and records no review. */
-  isPractice: boolean;
-}
+} & ({ mechanic: "teach" | "flip" | "choice" | "type" | "listen" } | { mechanic: "cloze"; blank: Blank });
 
-interface CardRequest extends Pick<StudyCard, "word" | "isPractice"> {
-  previousMechanic: StudyMechanic | undefined;
+/** A word, and how the session presents it. */
+export type StudyCard = Pick<SessionStep, "word" | "isPractice"> & Exercise;
+
+export type ClozeCard = Extract<StudyCard, { mechanic: "cloze" }>;
+
+const MECHANICS_BY_PURPOSE: Record<SessionStep["purpose"], Exercise["mechanic"][]> = {
+  teach: ["teach"],
+  recognize: ["choice", "cloze", "listen"],
+  produce: ["type", "cloze"],
+  review: ["flip", "choice", "type", "listen", "cloze"],
+};
+
+interface CardRequest {
+  step: SessionStep;
+  /** The answered cards of the session, in order. */
+  previousCards: StudyCard[];
   optionCandidates: Word[];
   canListen: boolean;
 }
 
-/** Uses the first mechanic after `previousMechanic` that works for the word. A new word starts as a flip card. */
+/** Uses the least recently used mechanic that works, preferring one that the word has not had. Flip always works. */
 export function createStudyCard(request: CardRequest): StudyCard {
-  const { word, isPractice, previousMechanic } = request;
-  const isFirstExposure = word.state.stage === "new" && !isPractice;
-  const mechanic = isFirstExposure || !previousMechanic ? "flip" : getNextMechanic(previousMechanic);
-  const options = buildOptions(mechanic, request);
-  // The recursion ends at "flip", which always works.
-  return options
-    ? { word, mechanic, options, isPractice }
-    : createStudyCard({ ...request, previousMechanic: mechanic });
+  const { step, previousCards } = request;
+  const { word, isPractice } = step;
+  const previousMechanics = previousCards.map((card) => card.mechanic);
+  const candidates = MECHANICS_BY_PURPOSE[step.purpose].map((mechanic) => ({
+    mechanic,
+    isRepeated: previousCards.some((card) => card.word === word && card.mechanic === mechanic),
+    lastIndex: previousMechanics.lastIndexOf(mechanic),
+  }));
+
+  for (const { mechanic } of sortBy(candidates, ["isRepeated", "lastIndex"])) {
+    const exercise = buildExercise(mechanic, request);
+    if (exercise) return { ...exercise, word, isPractice };
+  }
+  return { mechanic: "flip", options: [], word, isPractice };
 }
 
-function getNextMechanic(mechanic: StudyMechanic): StudyMechanic {
-  return ROTATION[ROTATION.indexOf(mechanic) + 1] ?? ROTATION[0];
+/** Returns the word that a typed answer is compared with. For a cloze card, its term is the form in the sentence. */
+export function getExpectedWord(card: StudyCard): Word {
+  return card.mechanic === "cloze" ? { ...card.word, term: card.blank.answer } : card.word;
+}
+
+function isYoung({ state }: Word): boolean {
+  return state.intervalDays < MATURE_INTERVAL_DAYS;
 }
 
 /** Returns null when `mechanic` cannot work for the request. */
-function buildOptions(mechanic: StudyMechanic, { word, optionCandidates, canListen }: CardRequest): Word[] | null {
+function buildExercise(mechanic: Exercise["mechanic"], request: CardRequest): Exercise | null {
+  const { optionCandidates, canListen } = request;
+  const { word } = request.step;
   switch (mechanic) {
+    case "teach":
     case "flip":
-      return [];
-    case "choice":
-      return buildQuizOptions(word, optionCandidates, mechanic);
+      return { mechanic, options: [] };
     case "type":
-      return /[\p{L}\p{N}]/u.test(word.term) ? [] : null;
-    case "listen":
-      return canListen ? buildQuizOptions(word, optionCandidates, mechanic) : null;
+      return /[\p{L}\p{N}]/u.test(word.term) ? { mechanic, options: [] } : null;
+    case "choice":
+    case "listen": {
+      const options = mechanic === "choice" || canListen ? buildQuizOptions(word, optionCandidates, mechanic) : null;
+      return options && { mechanic, options };
+    }
+    case "cloze": {
+      const blank = findBlank(word);
+      if (!blank) return null;
+      const options = isYoung(word) ? buildQuizOptions(word, optionCandidates, mechanic) : [];
+      return options && { mechanic, options, blank };
+    }
   }
 }

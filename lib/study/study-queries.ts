@@ -1,9 +1,10 @@
-import { and, isNull, sql } from "drizzle-orm";
+import { and, count, inArray, isNull, sql } from "drizzle-orm";
 import { maxBy, uniqBy } from "es-toolkit";
 
 import type { TargetLanguage } from "@/lib/api/schema.gen";
+import { isOneOf } from "@/lib/database/bulk-queries";
 import type { Database } from "@/lib/database/database";
-import { words } from "@/lib/database/schema";
+import { reviewLogs, words } from "@/lib/database/schema";
 import { normalizeTerm } from "@/lib/words/normalize-text";
 import { splitArticle } from "@/lib/words/parse-term";
 import { getNotation } from "@/lib/words/term-notation";
@@ -13,6 +14,25 @@ import { findWordsByTerms, listDistractorWords } from "@/lib/words/word-queries"
 import { getBaseTerm } from "./answer-text";
 
 const MAX_SIMILAR_WORD_COUNT = 30;
+
+/** Lists the words of `queue` that only calls have reviewed, so that no session has introduced them. */
+export async function listUntaughtWordIds(database: Database, queue: Word[]): Promise<string[]> {
+  const repsByWordId = new Map(queue.map((word) => [word.id, word.state.reps]));
+  const rows = await database.read((executor) =>
+    executor
+      .select({ wordId: reviewLogs.wordId, logCount: count() })
+      .from(reviewLogs)
+      .where(
+        and(
+          isOneOf(reviewLogs.wordId, [...repsByWordId.keys()]),
+          isNull(reviewLogs.deletedAt),
+          inArray(reviewLogs.mechanic, ["call", "pause", "resume"]),
+        ),
+      )
+      .groupBy(reviewLogs.wordId),
+  );
+  return rows.filter(({ wordId, logCount }) => logCount === repsByWordId.get(wordId)).map((row) => row.wordId);
+}
 
 /** Lists the distractors for the words of `queue`, and their homonyms, whose meanings must not be wrong options. */
 export async function listOptionCandidates(database: Database, lang: TargetLanguage, queue: Word[]): Promise<Word[]> {

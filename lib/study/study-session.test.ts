@@ -1,15 +1,20 @@
-import { invariant } from "es-toolkit";
+import { millisecondsInDay } from "date-fns/constants";
+import { invariant, range } from "es-toolkit";
 
 import { createAudioCache } from "@/lib/audio/audio-cache";
 import type { Database } from "@/lib/database/database";
 import { getLastPlayedCollection } from "@/lib/progress/last-played";
+import { recordCallReview } from "@/lib/review/record-review";
 import { GRADES, type Grade } from "@/lib/review/schedule-review";
+import type { QueueOptions } from "@/lib/review/study-queue";
 import { getWord } from "@/lib/words/word-queries";
 import { DUE_WORD_SEEDS, listReviews } from "@/test/study-fixture";
+import { buildUsedWord } from "@/test/builders/history";
 import { seedCollection, SUBSCRIBER_SCOPE } from "@/test/builders/words";
 import { createTestDatabase } from "@/test/fakes/sqljs-database";
 import { createTestServices, type TestServices } from "@/test/test-services";
 
+import type { StudyCard } from "./study-card";
 import { startStudySession, type StudySession } from "./study-session";
 
 let database: Database;
@@ -21,10 +26,10 @@ beforeEach(async () => {
 });
 
 /** Also waits for the audio that the session preloads. */
-async function startSession(collectionId?: string) {
+async function startSession(options?: QueueOptions) {
   const audioCache = createAudioCache(services.server.api, services.files, "user");
   const loadFileUri = jest.spyOn(audioCache, "loadFileUri");
-  const session = await startStudySession({ database, audioCache }, SUBSCRIBER_SCOPE, { collectionId });
+  const session = await startStudySession({ database, audioCache }, SUBSCRIBER_SCOPE, options);
   await Promise.allSettled(loadFileUri.mock.results.map((result) => result.value));
   return session;
 }
@@ -39,14 +44,16 @@ function submitGrade(session: StudySession, grade: Grade) {
   return session.submitResponse(getCard(session), { kind: "grade", grade });
 }
 
-/** Gives every remaining card `grade`, and returns those cards. */
+/** Dismisses every remaining introduction and break, gives every exercise `grade`, and returns those cards. */
 async function finishSession(session: StudySession, grade: Grade = GRADES.good) {
-  const { cardIndex } = session.state.getState();
-  while (session.state.getState().card) await submitGrade(session, grade);
-  return session.state
-    .getState()
-    .answers.slice(cardIndex)
-    .map((answer) => answer.card);
+  const cards: StudyCard[] = [];
+  while (session.state.getState().phase !== "summary") {
+    await session.startNextRound();
+    const card = getCard(session);
+    cards.push(card);
+    await (card.mechanic === "teach" ? session.dismissIntroduction(card) : submitGrade(session, grade));
+  }
+  return cards;
 }
 
 async function listMechanics(session: StudySession) {
@@ -60,10 +67,16 @@ describe("mechanics", () => {
     expect(await listMechanics(await startSession())).toEqual(["flip", "choice", "type", "listen", "flip"]);
   });
 
-  test("start with a flip card for each new word", async () => {
-    await seedCollection(database, { words: DUE_WORD_SEEDS.map(({ term }) => ({ term })) });
+  test("include cloze for a word whose example contains it, also offline", async () => {
+    const words = [...DUE_WORD_SEEDS, { term: "el vuelo", example: "No hay vuelos hoy.", state: {} }];
+    await seedCollection(database, { source: "import", words });
+    services.network.isOnline.setState(false);
 
-    expect(await listMechanics(await startSession())).toEqual(["flip", "flip", "flip", "flip"]);
+    expect((await finishSession(await startSession())).at(-1)).toMatchObject({
+      mechanic: "cloze",
+      blank: { answer: "vuelos" },
+      options: { length: 4 },
+    });
   });
 
   test("skip choice and listen with too few options", async () => {
@@ -153,11 +166,107 @@ describe("with four due words", () => {
   });
 });
 
+describe("with four new words", () => {
+  beforeEach(async () => {
+    const words = DUE_WORD_SEEDS.map(({ term, translation }) => ({ term, translation, example: `Aquí está ${term}.` }));
+    await seedCollection(database, { words });
+  });
+
+  test("all are taught, then asked twice in mixed exercises", async () => {
+    services.network.isOnline.setState(false);
+
+    const mechanics = await listMechanics(await startSession());
+
+    expect(mechanics.join(" ")).toBe("teach teach teach teach choice cloze choice cloze type type cloze type");
+  });
+
+  test("only the first answer for each word is recorded", async () => {
+    await finishSession(await startSession());
+
+    expect(await listReviews(database)).toMatchObject(DUE_WORD_SEEDS.map(({ term }) => ({ term })));
+  });
+
+  test("an introduction alone records nothing", async () => {
+    const session = await startSession();
+
+    await session.dismissIntroduction(getCard(session));
+
+    expect(await listReviews(database)).toEqual([]);
+  });
+
+  test("the next new word replaces a known one", async () => {
+    const session = await startSession({ newLimit: 2 });
+
+    await session.skipWord(getCard(session), "known");
+
+    await finishSession(session);
+    expect(await listReviews(database)).toMatchObject([
+      { term: "la maleta", mechanic: "known" },
+      { term: "el año" },
+      { term: "el equipaje" },
+    ]);
+  });
+
+  test("the session ends when all are known", async () => {
+    const session = await startSession();
+
+    for (const _ of DUE_WORD_SEEDS) await session.skipWord(getCard(session), "known");
+
+    expect(session.state.getState()).toMatchObject({ phase: "summary", knownCount: 4 });
+  });
+
+  test("undo makes a known word new again", async () => {
+    const session = await startSession();
+    const card = getCard(session);
+    await session.skipWord(card, "known");
+
+    await session.undoAnswer();
+
+    expect(getCard(session)).toBe(card);
+    expect(await getWord(database, card.word.id)).toMatchObject({ state: { stage: "new" } });
+  });
+});
+
+test("a due word that only a call has reviewed is taught first", async () => {
+  const { words } = await seedCollection(database, { words: [{ term: "el pan" }] });
+  await recordCallReview(database, buildUsedWord(words[0].id, Date.now() - 2 * millisecondsInDay));
+
+  expect(getCard(await startSession())).toMatchObject({ mechanic: "teach", word: { state: { stage: "learning" } } });
+});
+
+test("a break follows each round but the last", async () => {
+  await seedCollection(database, { words: range(30).map((index) => ({ term: `palabra ${index}`, state: {} })) });
+  const session = await startSession();
+  const breakIndexes: number[] = [];
+  session.state.subscribe(({ phase, stepIndex }) => phase === "break" && breakIndexes.push(stepIndex));
+
+  await finishSession(session);
+
+  expect(breakIndexes).toEqual([15]);
+});
+
+test("a session takes the given numbers of due and new words", async () => {
+  await seedCollection(database, { words: [...DUE_WORD_SEEDS, { term: "el pan" }, { term: "la sal" }] });
+
+  const { queue } = (await startSession({ dueLimit: 2, newLimit: 1 })).state.getState();
+
+  expect(queue.map((word) => word.term)).toEqual(["la maleta", "el equipaje", "el pan"]);
+});
+
+test("a session of given words records no review", async () => {
+  const { words } = await seedCollection(database, { words: DUE_WORD_SEEDS });
+
+  const cards = await finishSession(await startSession({ wordIds: [words[0].id] }), GRADES.again);
+
+  expect(cards).toHaveLength(3);
+  expect(await listReviews(database)).toEqual([]);
+});
+
 test("a session for one collection has only its words and makes it the last played one", async () => {
   await seedCollection(database, { words: DUE_WORD_SEEDS });
   const { collectionId } = await seedCollection(database, { title: "Food", words: [{ term: "el pan" }] });
 
-  const session = await startSession(collectionId);
+  const session = await startSession({ collectionId });
 
   expect(session.state.getState().queue).toMatchObject([{ term: "el pan" }]);
   expect(await getLastPlayedCollection(database, SUBSCRIBER_SCOPE)).toMatchObject({ title: "Food" });

@@ -1,30 +1,43 @@
+import { invariant } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
 import type { Account } from "@/lib/account/account";
 import type { Database } from "@/lib/database/database";
 import { getMetadata, setMetadata } from "@/lib/database/metadata";
 import { setLastPlayedCollection } from "@/lib/progress/last-played";
-import { recordReview, undoReview } from "@/lib/review/record-review";
+import { recordReview, recordWordAction, undoReview } from "@/lib/review/record-review";
 import { buildStudyQueue, type QueueOptions } from "@/lib/review/study-queue";
 import type { ReadableStore } from "@/lib/store/readable-store";
 import type { StudyScope } from "@/lib/words/study-scope";
+import type { Word } from "@/lib/words/word";
 
 import { createAudioPreloader } from "./audio-preloader";
-import { evaluateResponse, type CardResponse } from "./evaluate-response";
+import { canAcceptAnswer, evaluateResponse, gradeQuiz, type CardResponse, type Evaluation } from "./evaluate-response";
 import {
   addAnswer,
+  addCheckpoint,
+  advanceStep,
   createSessionState,
+  endSession,
   getCurrentAnswer,
-  listSessionWords,
-  removeLastAnswer,
+  restoreCheckpoint,
   setAudioEnabled,
-  showNextCard,
+  showStep,
   type SessionState,
 } from "./session-state";
+import { planPracticeSteps, planSteps, replaceWord } from "./session-steps";
 import type { StudyCard } from "./study-card";
-import { listOptionCandidates } from "./study-queries";
+import { listOptionCandidates, listUntaughtWordIds } from "./study-queries";
 
-const PRELOADED_WORD_COUNT = 4;
+const PRELOADED_STEP_COUNT = 4;
+
+interface SessionContext {
+  database: Database;
+  scope: StudyScope;
+  options: QueueOptions;
+}
+
+type SkipAction = "known" | "pause";
 
 type Transition = (state: SessionState) => SessionState | Promise<SessionState>;
 
@@ -37,11 +50,18 @@ interface SaveFailure {
 export interface StudySession {
   state: ReadableStore<SessionState>;
   saveFailure: ReadableStore<SaveFailure | null>;
-  /** Does nothing unless `card` is the current card and has no answer. */
+  // An action with a `card` does nothing unless that is the current card and has no answer.
+  dismissIntroduction(card: StudyCard): Promise<void>;
+  /** Records `action` for an introduced word and removes it from the session. Another new word replaces a new one. */
+  skipWord(card: StudyCard, action: SkipAction): Promise<void>;
   submitResponse(card: StudyCard, response: CardResponse): Promise<void>;
+  /** Replaces the review of a typed answer that was marked wrong with a Good one. */
+  acceptAnswer(): Promise<void>;
   flipCard(): Promise<void>;
   dismissFeedback(): Promise<void>;
   undoAnswer(): Promise<void>;
+  startNextRound(): Promise<void>;
+  endSession(): Promise<void>;
   /** Also applies to later sessions on this device. */
   setAudioEnabled(isEnabled: boolean): Promise<void>;
   /** Disables audio for this session only. */
@@ -54,24 +74,28 @@ export async function startStudySession(
   options: QueueOptions = {},
 ): Promise<StudySession> {
   const queue = await buildStudyQueue(database, scope, options);
+  const steps = options.wordIds
+    ? planPracticeSteps(queue)
+    : planSteps(queue, await listUntaughtWordIds(database, queue));
   const optionCandidates = await listOptionCandidates(database, scope.targetLang, queue);
   if (queue[0]) await setLastPlayedCollection(database, queue[0].collection.id);
 
   const audioSetting = await database.read((executor) => getMetadata(executor, "isStudyAudioEnabled"));
   const { preloadWords, hasAudioFile } = createAudioPreloader(audioCache);
-  const initialState = createSessionState({ queue, optionCandidates, hasAudioFile }, audioSetting !== "false");
-  const session = createStudySession(database, initialState);
+  const initialState = createSessionState({ queue, steps, optionCandidates, hasAudioFile }, audioSetting !== "false");
+  const session = createStudySession({ database, scope, options }, initialState);
 
   function preloadNextWords(state: SessionState) {
-    const nextIndex = state.cardIndex + 1;
-    preloadWords(listSessionWords(state).slice(nextIndex, nextIndex + PRELOADED_WORD_COUNT));
+    const nextIndex = state.stepIndex + 1;
+    preloadWords(state.steps.slice(nextIndex, nextIndex + PRELOADED_STEP_COUNT).map((step) => step.word));
   }
   preloadNextWords(session.state.getState());
   session.state.subscribe(preloadNextWords);
   return session;
 }
 
-function createStudySession(database: Database, initialState: SessionState): StudySession {
+function createStudySession(context: SessionContext, initialState: SessionState): StudySession {
+  const { database } = context;
   const store = createStore(() => initialState);
   const saveFailure = createStore<SaveFailure | null>(() => null);
   let isTransitionPending = false;
@@ -90,33 +114,65 @@ function createStudySession(database: Database, initialState: SessionState): Stu
     }
   }
 
+  function runCardTransition(card: StudyCard, transition: Transition): Promise<void> {
+    return runTransition((state) => (card === state.card && !getCurrentAnswer(state) ? transition(state) : state));
+  }
+
   return {
     state: store,
     saveFailure,
-    submitResponse: (card, response) => runTransition((state) => saveAnswer(database, state, card, response)),
+    dismissIntroduction: (card) => runCardTransition(card, (state) => advanceStep(addCheckpoint(state, null))),
+    skipWord: (card, action) => runCardTransition(card, (state) => skipWord(context, state, card.word, action)),
+    submitResponse: (card, response) =>
+      runCardTransition(card, async (state) =>
+        saveAnswer(database, state, card, await evaluateResponse(database, card, response)),
+      ),
+    acceptAnswer: () => runTransition((state) => acceptAnswer(database, state)),
     flipCard: () => runTransition((state) => ({ ...state, isFlipped: true })),
-    dismissFeedback: () => runTransition((state) => (getCurrentAnswer(state) ? showNextCard(state) : state)),
-    undoAnswer: () => runTransition((state) => revertLastAnswer(database, state)),
+    dismissFeedback: () => runTransition((state) => (getCurrentAnswer(state) ? advanceStep(state) : state)),
+    undoAnswer: () => runTransition((state) => undoAnswer(database, state)),
+    startNextRound: () => runTransition((state) => (state.phase === "break" ? showStep(state) : state)),
+    endSession: () => runTransition(endSession),
     setAudioEnabled: (isEnabled) => runTransition((state) => saveAudioSetting(database, state, isEnabled)),
     muteSession: () => runTransition((state) => setAudioEnabled(state, false)),
   };
 }
 
-async function saveAnswer(database: Database, state: SessionState, card: StudyCard, response: CardResponse) {
-  if (card !== state.card || getCurrentAnswer(state)) return state;
+async function saveAnswer(database: Database, state: SessionState, card: StudyCard, { grade, feedback }: Evaluation) {
   const { word, mechanic, isPractice } = card;
-  const { grade, feedback } = await evaluateResponse(database, word, response);
+  invariant(mechanic !== "teach", "an introduction takes no answer");
   const review = isPractice ? null : await recordReview(database, { wordId: word.id, grade, mechanic });
   return addAnswer(state, { card, grade, feedback, review });
+}
+
+async function acceptAnswer(database: Database, state: SessionState) {
+  const answer = getCurrentAnswer(state);
+  if (!answer?.feedback || !canAcceptAnswer(answer.feedback)) return state;
+  const evaluation = gradeQuiz({ verdict: "accepted", typedText: answer.feedback.typedText });
+  return saveAnswer(database, await undoAnswer(database, state), answer.card, evaluation);
+}
+
+async function undoAnswer(database: Database, state: SessionState) {
+  if (state.checkpoint?.review) await undoReview(database, state.checkpoint.review);
+  return restoreCheckpoint(state);
+}
+
+async function skipWord(context: SessionContext, state: SessionState, word: Word, action: SkipAction) {
+  const review = await recordWordAction(context.database, word.id, action);
+  const replacement = word.state.stage === "new" ? await findNextNewWord(context, state) : undefined;
+  return showStep({
+    ...addCheckpoint(state, review),
+    steps: replaceWord(state.steps, word, replacement),
+    knownCount: state.knownCount + (action === "known" ? 1 : 0),
+  });
+}
+
+async function findNextNewWord({ database, scope, options }: SessionContext, { steps }: SessionState) {
+  const newWords = await buildStudyQueue(database, scope, { collectionId: options.collectionId, dueLimit: 0 });
+  return newWords.find(({ id }) => steps.every((step) => step.word.id !== id));
 }
 
 async function saveAudioSetting(database: Database, state: SessionState, isEnabled: boolean) {
   await database.write((executor) => setMetadata(executor, "isStudyAudioEnabled", String(isEnabled)));
   return setAudioEnabled(state, isEnabled);
-}
-
-async function revertLastAnswer(database: Database, state: SessionState) {
-  const review = state.answers.at(-1)?.review;
-  if (review) await undoReview(database, review);
-  return removeLastAnswer(state);
 }

@@ -13,15 +13,15 @@ import type { Feedback } from "@/lib/study/evaluate-response";
 import type { Word } from "@/lib/words/word";
 import type { Hue } from "@/theme.config";
 
-import { VerdictAnimation } from "./verdict-animation";
-import { VERDICT_STYLES } from "./verdict-styles";
+import { VERDICT_STYLES, VerdictAnimation } from "./verdict";
 
 /** The typed answer above the right one, with the letters that differ marked in both. */
 export function AnswerComparison({ word, feedback: { verdict, typedText = "" } }: { word: Word; feedback: Feedback }) {
   const { t } = useTranslation();
   const { hue, icon } = VERDICT_STYLES[verdict];
   const { actual, expected } = diffAnswer(typedText, word);
-  const rowProps = { lang: word.collection.lang, isDiffShown: verdict !== "correct" && verdict !== "synonym" };
+  const isAlternative = verdict === "synonym" || verdict === "accepted";
+  const rowProps = { lang: word.collection.lang, isDiffShown: verdict !== "correct" && !isAlternative };
   return (
     <View className="gap-2.5">
       {verdict !== "skipped" && (
@@ -34,7 +34,7 @@ export function AnswerComparison({ word, feedback: { verdict, typedText = "" } }
       {verdict !== "correct" && (
         <AnswerRow
           {...rowProps}
-          label={t(verdict === "synonym" ? "study.type.cardTerm" : "study.type.rightAnswer")}
+          label={t(isAlternative ? "study.type.cardTerm" : "study.type.rightAnswer")}
           segments={expected}
           hue="success"
         >

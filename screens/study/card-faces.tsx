@@ -3,11 +3,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { SpeakButton } from "@/components/speak-button";
-import { HighlightedText } from "@/components/transcript/highlighted-text";
 import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
+import { Picture } from "@/components/ui/picture";
 import { Touchable } from "@/components/ui/touchable";
+import { ExampleText } from "@/components/words/example";
 import { getProgressPercent } from "@/lib/review/schedule-review";
 import { getTermUtterance } from "@/lib/study/audio-preloader";
 import type { StudyCard } from "@/lib/study/study-card";
@@ -56,12 +57,11 @@ export function CardBack({ card }: { card: StudyCard }) {
       <View className="max-h-7 w-full grow justify-center">
         <View className="h-px bg-border" />
       </View>
-      <PromptText text={word.translation} lang={word.translationLang} maxVariant="heading" color="primary" />
-      {word.example ? (
-        <AppText color="muted" accessibilityLanguage={word.collection.lang} className="text-center">
-          <HighlightedText text={word.example} terms={[word.term]} variant="bodyStrong" />
-        </AppText>
-      ) : null}
+      <View className="max-w-full flex-row items-center gap-2.5">
+        {word.picture ? <Picture name={word.picture} size={40} /> : null}
+        <PromptText text={word.translation} lang={word.translationLang} maxVariant="heading" color="primary" />
+      </View>
+      <ExampleText word={word} className="text-center" />
       <View aria-hidden className="mt-auto w-full flex-row items-center gap-1.5">
         <Icon name="arrow-back" size={15} color="muted" />
         <AppText variant="caption" color="muted" className="grow">
@@ -95,7 +95,7 @@ function CardStatus({ card: { word, isPractice } }: { card: StudyCard }) {
     <AppText variant="captionStrong" color={isScheduled ? "muted" : "primary"} maxFontSizeMultiplier={1.3}>
       {isScheduled
         ? t("study.flip.learnedPercent", { percent: Math.round(getProgressPercent(word.state)) })
-        : t(isPractice ? "study.practice" : "study.flip.newWord")}
+        : t(isPractice ? "study.practice" : "study.teach.new")}
     </AppText>
   );
 }

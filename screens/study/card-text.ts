@@ -1,22 +1,37 @@
 import { compact, uniq } from "es-toolkit";
 import type { TFunction } from "i18next";
 
+import { isTricky } from "@/lib/review/tricky-words";
 import { getBaseTerm } from "@/lib/study/answer-text";
 import { diffAnswer } from "@/lib/study/diff-answer";
 import type { Feedback } from "@/lib/study/evaluate-response";
 import { getCardPosition, getCurrentAnswer, type SessionState } from "@/lib/study/session-state";
-import type { StudyCard } from "@/lib/study/study-card";
+import { getExpectedWord, type ClozeCard, type StudyCard } from "@/lib/study/study-card";
 import type { Word } from "@/lib/words/word";
 
 export function formatInstruction(t: TFunction, { mechanic, word }: StudyCard): string {
+  if (mechanic === "teach") return t(isTricky(word.state) ? "study.teach.tricky" : "study.teach.new");
   return mechanic === "type" ? t(`study.type.instruction.${word.collection.lang}`) : t(`study.${mechanic}.instruction`);
 }
 
+/** Returns the text that decides which word fills the blank. */
+export function formatClozeHint(t: TFunction, { exampleTranslation, translation }: Word): string {
+  return exampleTranslation ?? t("study.cloze.hint", { translation });
+}
+
+/** Names the blank in the language of the sentence, so that one voice reads both. */
+export function formatClozeSentence(t: TFunction, { blank, word }: ClozeCard): string {
+  return `${blank.before}(${t("study.cloze.blank", { lng: word.collection.lang })})${blank.after}`;
+}
+
 /** Explains the mistake in a typed answer. Returns an empty string if there is nothing to add to the verdict. */
-export function formatMistake(t: TFunction, word: Word, { verdict, typedText = "", confusedWord }: Feedback): string {
+export function formatMistake(t: TFunction, card: StudyCard, feedback: Feedback): string {
+  const { verdict, typedText = "", confusedWord } = feedback;
+  const word = getExpectedWord(card);
   return joinSentences([
     verdict === "accent" && t("study.feedback.accent", { letters: listMissedLetters(typedText, word).join(", ") }),
     verdict === "typo" && t("study.feedback.typo"),
+    verdict === "form" && t("study.feedback.form", { form: word.term }),
     confusedWord &&
       t("study.feedback.confusedWord", { term: confusedWord.term, translation: confusedWord.translation }),
   ]);
@@ -24,30 +39,49 @@ export function formatMistake(t: TFunction, word: Word, { verdict, typedText = "
 
 /** Returns the screen reader's text for the current step of `card`: its prompt, its back or its feedback. */
 export function formatAnnouncement(t: TFunction, card: StudyCard, state: SessionState): string {
-  const { word, mechanic } = card;
-  const meaning = `${word.term} ${t("study.means", { translation: word.translation })}`;
+  const { word } = card;
   const feedback = getCurrentAnswer(state)?.feedback;
-
   if (feedback) {
-    const letters = [...getBaseTerm(word.term, word.collection.lang)].join(", ");
+    const letters = [...getBaseTerm(getExpectedWord(card).term, word.collection.lang)].join(", ");
     return joinSentences([
       `${t(`study.verdicts.${feedback.verdict}`)}.`,
-      meaning,
-      formatMistake(t, word, feedback),
+      card.mechanic === "cloze" && word.example,
+      formatMeaning(t, word),
+      formatMistake(t, card, feedback),
       feedback.verdict === "typo" && t("study.feedback.spelling", { letters }),
     ]);
   }
-  if (state.isFlipped) return joinSentences([meaning, word.example]);
+  if (state.isFlipped) return formatExplanation(t, word);
 
-  const instruction = formatInstruction(t, card);
-  const prompts = {
-    flip: [word.term, instruction],
-    choice: [instruction, word.term],
-    type: [instruction, word.translation],
-    listen: [instruction, t("study.listen.play")],
-  };
   const position = t("study.position", getCardPosition(state));
-  return compact([position, card.isPractice && t("study.practice"), ...prompts[mechanic]]).join(". ");
+  const [instruction, prompt] = [formatInstruction(t, card), formatPrompt(t, card)];
+  // The instruction of a flip card is a question about its term.
+  const question = card.mechanic === "flip" ? [prompt, instruction] : [instruction, prompt];
+  return compact([position, card.isPractice && t("study.practice"), ...question]).join(". ");
+}
+
+function formatPrompt(t: TFunction, card: StudyCard): string {
+  switch (card.mechanic) {
+    case "teach":
+      return formatExplanation(t, card.word);
+    case "flip":
+    case "choice":
+      return card.word.term;
+    case "type":
+      return card.word.translation;
+    case "listen":
+      return t("study.listen.play");
+    case "cloze":
+      return joinSentences([formatClozeSentence(t, card), formatClozeHint(t, card.word)]);
+  }
+}
+
+function formatMeaning(t: TFunction, { term, translation }: Word): string {
+  return `${term} ${t("study.means", { translation })}`;
+}
+
+function formatExplanation(t: TFunction, word: Word): string {
+  return joinSentences([formatMeaning(t, word), word.example, word.exampleTranslation]);
 }
 
 function listMissedLetters(typedText: string, word: Word): string[] {

@@ -13,12 +13,12 @@ import { useCurrentTime } from "@/hooks/use-current-time";
 import { useServices } from "@/hooks/use-services";
 import { formatTimeUntilDue } from "@/lib/i18n/format-duration";
 import { GRADES } from "@/lib/review/schedule-review";
-import type { Feedback } from "@/lib/study/evaluate-response";
+import { canAcceptAnswer, type Feedback } from "@/lib/study/evaluate-response";
 import type { Answer } from "@/lib/study/session-state";
 
 import { formatMistake } from "./card-text";
 import { useStudySession } from "./use-study-session";
-import { VERDICT_STYLES } from "./verdict-styles";
+import { VERDICT_STYLES } from "./verdict";
 
 export function FeedbackPanel({ answer: { card, grade, review }, feedback }: { answer: Answer; feedback: Feedback }) {
   const { t } = useTranslation();
@@ -27,7 +27,7 @@ export function FeedbackPanel({ answer: { card, grade, review }, feedback }: { a
   const now = useCurrentTime();
   const { word } = card;
   const { hue } = VERDICT_STYLES[feedback.verdict];
-  const mistake = formatMistake(t, word, feedback);
+  const mistake = formatMistake(t, card, feedback);
   // The background continues under the bottom padding of ScreenContainer.
   const backgroundStyle = { bottom: -Math.max(useSafeAreaInsets().bottom, 8) };
 
@@ -66,13 +66,28 @@ export function FeedbackPanel({ answer: { card, grade, review }, feedback }: { a
             </AppText>{" "}
             {t("study.means", { translation: word.translation })}
           </AppText>
-          <AppText color="muted">
-            {review
-              ? t("study.feedback.nextDue", { duration: formatTimeUntilDue(t, review.state, now) })
-              : t("study.feedback.practice")}
-          </AppText>
+          {review && (
+            <AppText color="muted">
+              {t("study.feedback.nextDue", { duration: formatTimeUntilDue(t, review.state, now) })}
+            </AppText>
+          )}
         </ScrollView>
-        <Button label={t("common.continue")} onPress={session.dismissFeedback} />
+        <View className="flex-row gap-2.5">
+          {canAcceptAnswer(feedback) && (
+            <Button
+              label={t("study.feedback.accept")}
+              variant="neutral"
+              className="shrink"
+              onPress={session.acceptAnswer}
+            />
+          )}
+          <Button
+            label={t("common.continue")}
+            variant={grade === GRADES.good ? "success" : "primary"}
+            className="shrink grow"
+            onPress={session.dismissFeedback}
+          />
+        </View>
       </View>
     </FadeInView>
   );

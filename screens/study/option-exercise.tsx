@@ -6,28 +6,20 @@ import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { useAccount } from "@/hooks/use-account";
 import { getTermUtterance } from "@/lib/study/audio-preloader";
-import { getCurrentAnswer } from "@/lib/study/session-state";
 import type { StudyCard } from "@/lib/study/study-card";
 import type { Word } from "@/lib/words/word";
 
 import { PromptText } from "./prompt-text";
 import { QuizInstruction } from "./quiz-instruction";
-import { QuizOption, type OptionStatus } from "./quiz-option";
+import { QuizOptions } from "./quiz-options";
 import { SessionLayout } from "./session-layout";
 import { useStudySession } from "./use-study-session";
 
 /** The "choice" and "listen" mechanics, which differ only in their prompt. */
 export function OptionExercise({ card }: { card: StudyCard }) {
   const { t } = useTranslation();
-  const { session, state } = useStudySession();
-  const feedback = getCurrentAnswer(state)?.feedback;
+  const { session } = useStudySession();
   const isListenCard = card.mechanic === "listen";
-
-  function getOptionStatus({ id }: Word): OptionStatus {
-    if (!feedback) return "selectable";
-    if (id === card.word.id) return "correct";
-    return id === feedback.selectedWordId ? "wrong" : "unselected";
-  }
 
   const footer = isListenCard && (
     <Button label={t("study.listen.skip")} variant="plain" onPress={session.muteSession} />
@@ -39,17 +31,7 @@ export function OptionExercise({ card }: { card: StudyCard }) {
       <View className="max-h-11 min-h-2 grow" />
       {isListenCard ? <AudioPrompt word={card.word} /> : <TermPrompt word={card.word} />}
       <View className="max-h-12 min-h-4 grow" />
-      <View className="gap-2.5">
-        {card.options.map((option, index) => (
-          <QuizOption
-            key={option.id}
-            word={option}
-            index={index}
-            status={getOptionStatus(option)}
-            onSelect={() => session.submitResponse(card, { kind: "option", wordId: option.id })}
-          />
-        ))}
-      </View>
+      <QuizOptions card={card} />
     </SessionLayout>
   );
 }

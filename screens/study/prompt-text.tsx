@@ -3,8 +3,6 @@ import { useWindowDimensions } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import type { ColorName } from "@/theme.config";
 
-/** The screen width that gutters, card padding or an audio button take from a prompt. */
-const RESERVED_WIDTH = 96;
 const MAX_LINE_COUNT = 2;
 
 /** From largest to smallest, each with its average character width in points. */
@@ -19,11 +17,13 @@ interface PromptTextProps {
   lang: string | null;
   maxVariant?: (typeof SIZES)[number]["variant"];
   color?: ColorName;
+  /** The screen width that gutters, card padding or an audio button take from the text. */
+  reservedWidth?: number;
 }
 
 /** A term or translation in the largest size that fits on two lines without breaking a word. */
-export function PromptText({ text, lang, maxVariant = "display", color }: PromptTextProps) {
-  const lineWidth = useWindowDimensions().width - RESERVED_WIDTH;
+export function PromptText({ text, lang, maxVariant = "display", color, reservedWidth = 96 }: PromptTextProps) {
+  const lineWidth = useWindowDimensions().width - reservedWidth;
   const lineLength = Math.max(text.length / MAX_LINE_COUNT, ...text.split(" ").map((token) => token.length));
   const allowedSizes = SIZES.slice(SIZES.findIndex(({ variant }) => variant === maxVariant));
   const size = allowedSizes.find(({ characterWidth }) => lineLength * characterWidth <= lineWidth);

@@ -105,6 +105,29 @@ describe("type the word", () => {
     expect(await getLastReview()).toEqual({ term: "el año", grade: GRADES.again, mechanic: "type" });
   });
 
+  test("“I was right” turns a wrong answer into one Good review without practice", async () => {
+    await submitTypedAnswer("la anualidad");
+
+    await pressButton("I was right");
+
+    await screen.findByRole("heading", { name: "Counted as right" });
+    expect(screen.getByRole("progressbar", { name: "Card 3 of 4" })).toBeOnTheScreen();
+    expect((await listReviews(study.database)).slice(2)).toEqual([
+      { term: "el año", grade: GRADES.good, mechanic: "type" },
+    ]);
+  });
+
+  test("Undo after “I was right” leaves no review", async () => {
+    await submitTypedAnswer("la anualidad");
+    await pressButton("I was right");
+    await screen.findByRole("heading", { name: "Counted as right" });
+
+    await pressButton("Undo");
+
+    await screen.findByRole("button", { name: "Check" });
+    expect(await getLastReview()).toMatchObject({ mechanic: "choice" });
+  });
+
   test("Undo restores the typed text", async () => {
     await submitTypedAnswer("el añ");
 

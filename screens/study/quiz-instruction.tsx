@@ -12,12 +12,7 @@ export function QuizInstruction({ card, children }: PropsWithChildren<{ card: St
   const { t } = useTranslation();
   return (
     <View className="min-h-7 flex-row items-center justify-between gap-2">
-      <AppText role="heading" variant="label" color="muted" className="shrink">
-        {card.isPractice && (
-          <AppText variant="label" color="primary">
-            {t("study.practice")} ·{" "}
-          </AppText>
-        )}
+      <AppText role="heading" variant="subheading" className="shrink">
         {formatInstruction(t, card)}
       </AppText>
       {children}

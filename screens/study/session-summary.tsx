@@ -1,79 +1,180 @@
-import { useNavigation } from "@react-navigation/native";
-import { compact } from "es-toolkit";
+import { StackActions, useNavigation } from "@react-navigation/native";
+import { compact, difference, union } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Luna } from "@/components/luna/luna";
 import { QueryContent } from "@/components/query-content";
+import { SpeakButton } from "@/components/speak-button";
 import { StatTiles } from "@/components/stat-tiles";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { Gradient } from "@/components/ui/gradient";
+import { IconTile } from "@/components/ui/icon-tile";
+import { ListCard } from "@/components/ui/list-card";
+import { Section } from "@/components/ui/section";
 import { useUser } from "@/hooks/use-account";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { useHasFullHistory } from "@/hooks/use-initial-sync-state";
+import { formatTimeUntilDue } from "@/lib/i18n/format-duration";
 import { getActivity } from "@/lib/progress/activity";
-import { listMissedWords } from "@/lib/study/session-state";
+import { MAX_SUGGESTED_WORD_COUNT } from "@/lib/review/suggest-call-words";
+import { getTermUtterance } from "@/lib/study/audio-preloader";
+import { getSessionResult } from "@/lib/study/session-state";
+import type { Word } from "@/lib/words/word";
 
-import { CallOfferCard } from "./call-offer-card";
-import { MissedWordsSection } from "./missed-words-section";
-import { NextReviewCard } from "./next-review-card";
 import { SessionLayout } from "./session-layout";
+import { useStudyAvailability } from "./use-study-availability";
 import { useStudySession } from "./use-study-session";
 
 export interface SessionSummaryProps {
   collectionId: string | undefined;
+  /** The daily plan decides what follows, so the summary offers neither another session nor a call. */
+  isPlanStep: boolean;
   onRestart: () => void;
 }
 
-export function SessionSummary({ collectionId, onRestart }: SessionSummaryProps) {
+export function SessionSummary({ collectionId, isPlanStep, onRestart }: SessionSummaryProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { targetLang } = useUser();
   const { state } = useStudySession();
-  const activityQuery = useDatabaseQuery(["activity"], getActivity);
-  const hasFullHistory = useHasFullHistory();
 
-  const missedWords = listMissedWords(state);
-  const wordCount = state.queue.length;
-  const correctCount = wordCount - missedWords.length;
-  useAnnouncement(t("study.summary.announcement", { correctCount, wordCount }));
+  const { words, missedWords, correctCount } = getSessionResult(state);
+  const wordCount = words.length;
+  const newWords = difference(words, missedWords).filter((word) => word.state.stage === "new");
+  const knownMessage = state.knownCount > 0 && t("study.summary.knownCount", { count: state.knownCount });
+  const message = compact([wordCount > 0 && t("study.summary.reviewedCount", { count: wordCount }), knownMessage]).join(
+    " ",
+  );
+  useAnnouncement(wordCount > 0 ? t("study.summary.announcement", { correctCount, wordCount }) : message);
+
+  const footer = <Button label={t(isPlanStep ? "common.continue" : "common.done")} onPress={navigation.goBack} />;
 
   return (
-    <SessionLayout footer={<Button label={t("common.done")} onPress={navigation.goBack} />}>
+    <SessionLayout footer={footer}>
       <View className="gap-3">
         <View className="flex-row items-center gap-3">
           <Luna size={92} expression="happy" />
           <View className="flex-1">
             <AppText role="heading" variant="title" accessibilityLanguage={targetLang}>
-              {t(`study.summary.${selectHeadline(correctCount / wordCount)}`, { lng: targetLang })}
+              {t(`study.summary.${selectHeadline(correctCount, wordCount)}`, { lng: targetLang })}
             </AppText>
-            <AppText color="muted">{t("study.summary.reviewedCount", { count: wordCount })}</AppText>
+            <AppText color="muted">{message}</AppText>
           </View>
         </View>
-        <QueryContent query={activityQuery} skeletonHeights={[74]}>
-          {({ streak: { currentDays } }) => (
-            <StatTiles
-              stats={compact([
-                { hue: "success", value: `${correctCount} / ${wordCount}`, label: t("study.summary.correct") },
-                hasFullHistory && {
-                  hue: "warning",
-                  value: currentDays,
-                  label: t("study.summary.streak", { count: currentDays }),
-                },
-              ])}
-            />
-          )}
-        </QueryContent>
-        <NextReviewCard collectionId={collectionId} onRestart={onRestart} />
-        <CallOfferCard />
-        {missedWords.length > 0 && <MissedWordsSection words={missedWords} />}
+        {wordCount > 0 && <ResultTiles correctCount={correctCount} wordCount={wordCount} />}
+        <NextReviewCard collectionId={collectionId} isPlanStep={isPlanStep} onRestart={onRestart} />
+        {!isPlanStep && <CallOfferCard words={union(missedWords, newWords)} />}
+        <WordsSection title={t("study.summary.missedWords")} words={missedWords} />
+        <WordsSection title={t("study.summary.newWords")} words={newWords} />
       </View>
     </SessionLayout>
   );
 }
 
-function selectHeadline(correctFraction: number) {
-  if (correctFraction === 1) return "perfect";
-  return correctFraction >= 0.5 ? "finished" : "difficult";
+function selectHeadline(correctCount: number, wordCount: number) {
+  if (correctCount === wordCount) return "perfect";
+  return correctCount >= wordCount / 2 ? "finished" : "difficult";
+}
+
+function ResultTiles({ correctCount, wordCount }: { correctCount: number; wordCount: number }) {
+  const { t } = useTranslation();
+  const activityQuery = useDatabaseQuery(["activity"], getActivity);
+  const hasFullHistory = useHasFullHistory();
+  return (
+    <QueryContent query={activityQuery} skeletonHeights={[74]}>
+      {({ streak: { currentDays } }) => (
+        <StatTiles
+          stats={compact([
+            { hue: "success", value: `${correctCount} / ${wordCount}`, label: t("study.summary.correct") },
+            hasFullHistory && {
+              hue: "warning",
+              value: currentDays,
+              label: t("study.summary.streak", { count: currentDays }),
+            },
+          ])}
+        />
+      )}
+    </QueryContent>
+  );
+}
+
+/** Shows the next due time, or offers another session if there are already words for one. */
+function NextReviewCard({ collectionId, isPlanStep, onRestart }: SessionSummaryProps) {
+  const { t } = useTranslation();
+  const { query, now } = useStudyAvailability(collectionId);
+  const sessionDueState = getSessionResult(useStudySession().state).nextDueState;
+  return (
+    <QueryContent query={query} skeletonHeights={[70]}>
+      {({ availableCount, nextDueState }) => {
+        const canRestart = availableCount > 0 && !isPlanStep;
+        // The plan leaves part of a backlog for later days, so its steps report only their own words.
+        const dueState = isPlanStep ? sessionDueState : nextDueState;
+        if (isPlanStep && !dueState) return null;
+        const nextDueText = dueState
+          ? t("study.nextReview", { duration: formatTimeUntilDue(t, dueState, now) })
+          : t("study.empty.nothingDueTitle");
+        return (
+          <Card className="flex-row flex-wrap items-center gap-3 p-3">
+            <IconTile icon={canRestart ? "layers" : "time"} />
+            <AppText variant="strong" className="min-w-28 flex-1">
+              {canRestart ? t("study.summary.availableCount", { count: availableCount }) : nextDueText}
+            </AppText>
+            {canRestart && (
+              <Button label={t("study.summary.studyMore")} variant="tinted" size="compact" onPress={onRestart} />
+            )}
+          </Card>
+        );
+      }}
+    </QueryContent>
+  );
+}
+
+/** The call suggests `words` before any other word. */
+function CallOfferCard({ words }: { words: Word[] }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const wordIds = words.slice(0, MAX_SUGGESTED_WORD_COUNT).map((word) => word.id);
+  return (
+    <View className="gap-1 overflow-hidden rounded-card p-4">
+      <Gradient name="hero" />
+      <AppText role="heading" variant="subheading" color="on-fill">
+        {t("study.summary.callTitle")}
+      </AppText>
+      <AppText color="on-fill">{t("study.summary.callMessage")}</AppText>
+      <Button
+        label={t("home.startCall")}
+        icon="call"
+        variant="white"
+        className="mt-2 min-h-11"
+        onPress={() => navigation.dispatch(StackActions.replace("CallSetup", { wordIds }))}
+      />
+    </View>
+  );
+}
+
+function WordsSection({ title, words }: { title: string; words: Word[] }) {
+  if (words.length === 0) return null;
+  return (
+    <Section title={title}>
+      <ListCard>
+        {words.map((word) => (
+          <View key={word.id} className="flex-row items-center gap-3 py-2.5">
+            <View className="flex-1">
+              <AppText variant="strong" accessibilityLanguage={word.collection.lang}>
+                {word.term}
+              </AppText>
+              <AppText variant="caption" color="muted" accessibilityLanguage={word.translationLang ?? undefined}>
+                {word.translation}
+              </AppText>
+            </View>
+            <SpeakButton {...getTermUtterance(word)} />
+          </View>
+        ))}
+      </ListCard>
+    </Section>
+  );
 }

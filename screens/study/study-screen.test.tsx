@@ -66,7 +66,8 @@ describe("the summary", () => {
     await gradeFlipCard(/^Again/);
     await submitTypedAnswer("equipaje");
     await pressButton("Continue");
-    await gradeFlipCard("Got it");
+    await submitTypedAnswer("maleta");
+    await pressButton("Continue");
 
     expect(await screen.findByLabelText("1 / 2 correct")).toBeOnTheScreen();
     expect(await screen.findByText("Next review in 10 min")).toBeOnTheScreen();
@@ -180,10 +181,10 @@ test("a session that fails to load can be retried", async () => {
 
 describe("a tap on a reminder", () => {
   test("starts a new session from a summary", async () => {
-    const { services, database } = await renderStudy({ words: [{ term: "el pan" }] });
+    const { services, database } = await renderStudy({ words: oneDueWord });
     await gradeFlipCard(/^Good/);
     await screen.findByRole("button", { name: "Done" });
-    await act(() => seedCollection(database, { words: [{ term: "la sal" }] }));
+    await act(() => seedCollection(database, { words: [{ term: "la sal", state: {} }] }));
 
     await act(async () => services.notifications.emitTap());
 

@@ -12,13 +12,17 @@ import { SessionView } from "./session-view";
 import { StudySessionContext } from "./use-study-session";
 
 export function StudyScreen({ route }: ScreenProps<"Study">) {
-  const collectionId = route.params?.collectionId;
+  const { collectionId, isPlanStep = false } = route.params ?? {};
   const account = useAccount();
   const scope = useStudyScope();
   // The key omits `scope` and the result is never stale, so that only `refetch` replaces a running session.
   const sessionQuery = useQuery({
     queryKey: ["studySession", route.key, collectionId],
-    queryFn: () => startStudySession(account, scope, route.params),
+    queryFn: ({ client, queryKey }) => {
+      // The limits and words of the route apply to its first session only.
+      const isRestart = client.getQueryData(queryKey) !== undefined;
+      return startStudySession(account, scope, isRestart ? { collectionId } : route.params);
+    },
     staleTime: "static",
     structuralSharing: false,
   });
@@ -27,7 +31,7 @@ export function StudyScreen({ route }: ScreenProps<"Study">) {
   if (session && session.state.getState().queue.length > 0) {
     return (
       <StudySessionContext value={session}>
-        <SessionView collectionId={collectionId} onRestart={restartSession} />
+        <SessionView collectionId={collectionId} isPlanStep={isPlanStep} onRestart={restartSession} />
       </StudySessionContext>
     );
   }

@@ -1,10 +1,10 @@
-import { useState } from "react";
+import { useState, type PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { getCurrentAnswer } from "@/lib/study/session-state";
-import type { StudyCard } from "@/lib/study/study-card";
+import { getExpectedWord, type StudyCard } from "@/lib/study/study-card";
 
 import { AnswerComparison } from "./answer-comparison";
 import { AnswerInput } from "./answer-input";
@@ -15,12 +15,25 @@ import { SessionLayout } from "./session-layout";
 import { useStudySession } from "./use-study-session";
 
 export function TypeExercise({ card }: { card: StudyCard }) {
+  const { word } = card;
+  return (
+    <TypedAnswerLayout card={card}>
+      <View className="grow items-center justify-center gap-3 py-2">
+        <PromptText text={word.translation} lang={word.translationLang} />
+        <CollectionBadge collection={word.collection} />
+      </View>
+    </TypedAnswerLayout>
+  );
+}
+
+/** Takes and checks a typed answer. Children are the prompt. */
+export function TypedAnswerLayout({ card, children }: PropsWithChildren<{ card: StudyCard }>) {
   const { t } = useTranslation();
   const { session, state } = useStudySession();
   // The text outlives the input, so that Undo restores it.
   const [text, setText] = useState("");
   const feedback = getCurrentAnswer(state)?.feedback;
-  const { word } = card;
+  const word = getExpectedWord(card);
 
   const input = (
     <AnswerInput
@@ -44,10 +57,7 @@ export function TypeExercise({ card }: { card: StudyCard }) {
           />
         )}
       </QuizInstruction>
-      <View className="grow items-center justify-center gap-3 py-2">
-        <PromptText text={word.translation} lang={word.translationLang} />
-        <CollectionBadge collection={word.collection} />
-      </View>
+      {children}
       {feedback && <AnswerComparison word={word} feedback={feedback} />}
     </SessionLayout>
   );

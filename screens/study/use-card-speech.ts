@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 
 import { useAccount } from "@/hooks/use-account";
 import { useIsScreenReaderEnabled, useServices } from "@/hooks/use-services";
-import { getTermUtterance } from "@/lib/study/audio-preloader";
 import { getCurrentAnswer } from "@/lib/study/session-state";
 import type { StudyCard } from "@/lib/study/study-card";
 
@@ -11,8 +10,9 @@ import { formatAnnouncement } from "./card-text";
 import { useStudySession } from "./use-study-session";
 
 /**
- * Plays the term of a listen card at once, and any other term when its answer is revealed. With a screen reader it
- * announces each step instead, and audio plays only on request, so that the two never overlap.
+ * Plays the term of an introduction or a listen card at once. Any other card plays its term or its completed sentence
+ * when the answer is revealed. With a screen reader it announces each step instead, and audio plays only on request,
+ * so that the two never overlap.
  */
 export function useCardSpeech(card: StudyCard) {
   const { t } = useTranslation();
@@ -22,9 +22,12 @@ export function useCardSpeech(card: StudyCard) {
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
 
   const isRevealed = state.isFlipped || getCurrentAnswer(state) !== undefined;
-  const shouldPlay = state.isAudioEnabled && !isScreenReaderEnabled && (card.mechanic === "listen" || isRevealed);
+  const isAudioPrompt = card.mechanic === "teach" || card.mechanic === "listen";
+  const shouldPlay = state.isAudioEnabled && !isScreenReaderEnabled && (isAudioPrompt || isRevealed);
   useEffect(() => {
-    if (shouldPlay) void wordPlayer.play(getTermUtterance(card.word));
+    const { term, example, collection } = card.word;
+    const text = card.mechanic === "cloze" && example ? example : term;
+    if (shouldPlay) void wordPlayer.play({ text, lang: collection.lang });
     return () => wordPlayer.stop();
   }, [shouldPlay, card, wordPlayer]);
 

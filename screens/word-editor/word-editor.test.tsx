@@ -63,6 +63,7 @@ describe("a stored word", () => {
   async function renderEditor() {
     const app = await renderOwnCollection([flight]);
     await pressButton(/^el vuelo, flight/);
+    await pressButton("Edit word");
     await screen.findByLabelText("Translation");
     return app;
   }

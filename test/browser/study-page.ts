@@ -9,7 +9,7 @@ import { serializeState } from "@/lib/sync/row-mappers";
 
 import type { AppPage } from "./app-page";
 
-interface WordSeed {
+export interface WordSeed {
   term: string;
   translation: string;
   example?: string;

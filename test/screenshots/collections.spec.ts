@@ -84,6 +84,7 @@ test("the longest title and word", async ({ app, captureScreen }) => {
   await captureScreen("collection-longest");
 
   await app.pressRow(LONGEST_WORD.term);
+  await app.pressButton(app.t("study.actions.edit"));
   await expect(app.getButton(app.t("common.save"))).toBeVisible();
   await captureScreen("editor-longest");
 });

@@ -1,9 +1,17 @@
 import { expect } from "@playwright/test";
 import { addHours } from "date-fns";
+import { range } from "es-toolkit";
 
 import { openDeveloperMenu } from "@/test/browser/account-page";
 import type { AppPage } from "@/test/browser/app-page";
-import { dragCard, gradeFlipCard, seedServerWords, stubWordAudio, submitTypedAnswer } from "@/test/browser/study-page";
+import {
+  dragCard,
+  gradeFlipCard,
+  seedServerWords,
+  stubWordAudio,
+  submitTypedAnswer,
+  type WordSeed,
+} from "@/test/browser/study-page";
 import { createTestUser } from "@/test/browser/test-user";
 
 import { test } from "./screenshot-test";
@@ -25,9 +33,9 @@ const airportWords = [
   { term: "la puerta", translation: "gate" },
 ];
 
-async function startSession(app: AppPage, words: typeof airportWords, title?: string) {
+async function startSession(app: AppPage, words: WordSeed[], title?: string) {
   const user = await createTestUser();
-  const dueWords = words.map((word) => ({ ...word, state: {} }));
+  const dueWords = words.map((word) => ({ state: {}, ...word }));
   await seedServerWords(user.api, dueWords, title);
   await stubWordAudio(app);
   await app.signIn(user);
@@ -113,11 +121,61 @@ test("the longest content", async ({ app, captureScreen }) => {
   await captureScreen("study-longest-skipped");
 });
 
-test("a new built-in word", async ({ app, captureScreen }) => {
-  await app.signIn(await createTestUser({ targetLang: "en", themes: ["cafe"] }));
-  await app.pressButton(app.t("home.learn"));
-  await app.pressButton(app.t("study.flip.showAnswer"));
-  await captureScreen("study-new-word");
+test("a lesson of built-in words", async ({ app, page, captureScreen }) => {
+  const { t } = app;
+  await app.signIn(await createTestUser({ themes: ["hotel"] }));
+  await openStudyFromWidget(app);
+  await app.pressButton(t("study.turnSoundOff"));
+  await captureScreen("study-teach-no-picture");
+  await app.pressButton(t("study.teach.dismiss"));
+  await expect(page.getByText("la llave", { exact: true })).toBeVisible();
+  await captureScreen("study-teach");
+  for (const _ of range(4)) await app.pressButton(t("study.teach.dismiss"));
+
+  await app.pressButton("room");
+  await app.pressButton(t("common.continue"));
+  await expect(app.getButton("llave")).toBeVisible();
+  await captureScreen("study-cloze");
+  await app.pressButton("llave");
+  await expect(app.getButton(t("common.continue"))).toBeVisible();
+  await captureScreen("study-cloze-correct");
+
+  for (const label of ["shower", "dormir", "swimming pool"]) {
+    await app.pressButton(t("common.continue"));
+    await app.pressButton(label);
+  }
+  for (const label of [t("study.type.skip"), t("study.type.skip"), "ducha", t("study.type.skip"), /^piscina/]) {
+    await app.pressButton(t("common.continue"));
+    await app.pressButton(label);
+  }
+  await app.pressButton(t("common.continue"));
+  await expect(app.getButton(t("study.round.next"))).toBeVisible();
+  await captureScreen("study-round-break");
+  await app.pressButton(t("study.round.stop"));
+  await expect(app.getButton(t("study.summary.studyMore"))).toBeVisible();
+  await captureScreen("study-lesson-summary");
+});
+
+test("a typed sentence", async ({ app, page, viewport, captureScreen }) => {
+  const word = { term: "aterrizar", translation: "to land", example: "¿A qué hora aterrizamos en Buenos Aires?" };
+  await startSession(app, [...airportWords.slice(0, 4), { ...word, state: { intervalDays: 7 } }]);
+  await gradeFlipCard(app, "good");
+  for (const label of ["luggage", app.t("study.type.skip"), "delay"]) {
+    await app.pressButton(label);
+    await app.pressButton(app.t("common.continue"));
+  }
+
+  const { width, height } = viewport!;
+  await page.setViewportSize({ width, height: Math.round(height * (1 - KEYBOARD_HEIGHT_FRACTION)) });
+  await app.enterText(app.t("study.type.answer"), "aterri");
+  await captureScreen("study-cloze-above-keyboard");
+  await page.setViewportSize({ width, height });
+  await submitTypedAnswer(app, "aterrizar");
+  await expect(app.getButton(app.t("study.feedback.accept"))).toBeVisible();
+  await captureScreen("study-cloze-other-form");
+  await app.pressButton(app.t("study.feedback.accept"));
+  await expect(app.getButton(app.t("study.feedback.accept"))).toBeHidden();
+  await captureScreen("study-cloze-accepted");
 });
 
 test("no words, then nothing due", async ({ app, page, captureScreen }) => {

@@ -3,7 +3,14 @@ import { and, eq, isNull, ne } from "drizzle-orm";
 
 import { hasErrorCode } from "@/lib/api/api-error";
 import { cards, collections } from "@/lib/database/schema";
-import { recordCallReview, recordReview, undoReview, type RecordedReview } from "@/lib/review/record-review";
+import { WORD_ACTIONS } from "@/lib/review/derive-state";
+import {
+  recordCallReview,
+  recordReview,
+  recordWordAction,
+  undoReview,
+  type RecordedReview,
+} from "@/lib/review/record-review";
 import { GRADES } from "@/lib/review/schedule-review";
 import { addWord } from "@/lib/words/add-words";
 import { deleteCollection, renameCollection, setEnrollment } from "@/lib/words/collection-mutations";
@@ -104,6 +111,14 @@ export const actions = {
     const review = await recordReview(device.database, { wordId: card.wordId, grade, mechanic: "flip" });
     device.undoableReviews.push(review);
     device.simulation.standingLogIds.add(review.logId);
+  },
+  async applyWordAction(device, choice) {
+    const card = await chooseCard(device, choice);
+    if (!card) return;
+    const action = chooseItem([...WORD_ACTIONS], choice) ?? "pause";
+    const log = await recordWordAction(device.database, card.wordId, action);
+    device.undoableReviews.push(log);
+    device.simulation.standingLogIds.add(log.logId);
   },
   async useWordInCall(device, choice) {
     const card = await chooseCard(device, choice);

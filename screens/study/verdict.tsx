@@ -7,7 +7,20 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 
+import type { IconName } from "@/components/ui/icon";
 import type { Verdict } from "@/lib/study/evaluate-response";
+import type { Hue } from "@/theme.config";
+
+export const VERDICT_STYLES: Record<Verdict, { hue: Hue; icon: IconName }> = {
+  correct: { hue: "success", icon: "checkmark-circle" },
+  synonym: { hue: "success", icon: "checkmark-circle" },
+  accepted: { hue: "success", icon: "checkmark-circle" },
+  accent: { hue: "warning", icon: "alert-circle" },
+  typo: { hue: "warning", icon: "alert-circle" },
+  form: { hue: "warning", icon: "alert-circle" },
+  wrong: { hue: "error", icon: "close-circle" },
+  skipped: { hue: "primary", icon: "bulb" },
+};
 
 const SHAKE_OFFSETS = [-9, 8, -6, 4, 0];
 const SHAKE_STEP_MS = 55;

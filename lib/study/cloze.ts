@@ -1,0 +1,65 @@
+import { sortBy } from "es-toolkit";
+
+import type { TargetLanguage } from "@/lib/api/schema.gen";
+import { tokenizeText, type Token } from "@/lib/call/highlight-terms";
+import { parseTerm, splitArticle } from "@/lib/words/parse-term";
+import type { Word } from "@/lib/words/word";
+
+import { isInflectedForm } from "./inflection";
+
+/** An example, split around the occurrence of its term. */
+export interface Blank {
+  before: string;
+  /** The term as the example writes it, without its article. */
+  answer: string;
+  after: string;
+}
+
+/**
+ * Finds the term of `word` in its example, as written or else inflected. Returns null unless it occurs exactly once,
+ * as adjacent words and beside other words.
+ */
+export function findBlank(word: Word): Blank | null {
+  const { example } = word;
+  if (!example) return null;
+  const tokens = tokenizeText(example);
+
+  for (const isMatch of [Object.is, isSameOrInflected]) {
+    const [longest, ...others] = sortBy(findOccurrences(tokens, word, isMatch), [({ tokenCount }) => -tokenCount]);
+    if (!longest) continue;
+    const { start, end, tokenCount } = longest;
+    // A second occurrence would reveal the answer, or shows that an inflected match is unreliable.
+    if (tokenCount === tokens.length || others.some((other) => other.end <= start || other.start >= end)) return null;
+    return { before: example.slice(0, start), answer: example.slice(start, end), after: example.slice(end) };
+  }
+  return null;
+}
+
+/** Returns the text of a cloze option: the dictionary form, because an ending could single out the right option. */
+export function formatClozeOption({ term, collection }: Word): string {
+  return parseTerm(term, collection.lang).alternatives[0].text;
+}
+
+/** Whether all of `text`, after an optional article, is a variant or an inflected form of the term of `word`. */
+export function isFormOfTerm(text: string, word: Word): boolean {
+  const tokens = tokenizeText(splitArticle(text.trim(), word.collection.lang).text);
+  return findOccurrences(tokens, word, isSameOrInflected).some(({ tokenCount }) => tokenCount === tokens.length);
+}
+
+function isSameOrInflected(form: string, base: string, lang: TargetLanguage): boolean {
+  return form === base || isInflectedForm(form, base, lang);
+}
+
+function findOccurrences(tokens: Token[], { term, collection: { lang } }: Word, isMatch: typeof isSameOrInflected) {
+  const variants = parseTerm(term, lang).variants.map(({ text }) => tokenizeText(text));
+  return variants.flatMap((termTokens) =>
+    tokens.flatMap(({ start }, index) => {
+      const candidates = tokens.slice(index, index + termTokens.length);
+      const lastToken = candidates.at(-1);
+      const isOccurrence = termTokens.every(({ normalizedText }, offset) =>
+        isMatch(candidates[offset]?.normalizedText ?? "", normalizedText, lang),
+      );
+      return lastToken && isOccurrence ? [{ start, end: lastToken.end, tokenCount: termTokens.length }] : [];
+    }),
+  );
+}
