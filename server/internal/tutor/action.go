@@ -78,6 +78,7 @@ func (c *conversation) selectAction(state State, result analysis) (action, State
 }
 
 func (s *selector) greetLearner() {
+	s.state.variables[dialogue.VariableRecalledFact] = dialogue.NewLabelItems(string(s.selectRecalledFact()))
 	switch {
 	case s.mission != nil:
 		s.addLine(s.mission.Greeting, nil)
@@ -93,6 +94,15 @@ func (s *selector) greetLearner() {
 		s.addLine(s.scene.Greeting, nil)
 	}
 	s.askNextStep()
+}
+
+// selectRecalledFact rotates the personal facts, so that consecutive calls mention different ones. It returns "" without facts.
+func (s *selector) selectRecalledFact() FactKind {
+	facts := slices.DeleteFunc(slices.Clone(s.Facts), func(fact Fact) bool { return fact.Kind == FactUsualOrder })
+	if len(facts) == 0 {
+		return ""
+	}
+	return facts[s.Variation%len(facts)].Kind
 }
 
 func (s *selector) replyToUtterance() {

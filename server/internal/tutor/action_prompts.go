@@ -7,7 +7,9 @@ import (
 )
 
 const (
-	maxTopicQuestionCount = 4
+	// The tutor stays longer on a topic that the learner raised.
+	maxTopicQuestionCount        = 4
+	maxLearnerTopicQuestionCount = 6
 	// An open goal is raised again deferralTurnCount turns after it was set aside, up to maxDeferralCount times.
 	deferralTurnCount = 3
 	maxDeferralCount  = 2
@@ -123,7 +125,11 @@ func (s *selector) isUnasked(step *dialogue.Step) bool {
 
 func (s *selector) findTopicStep() *dialogue.Step {
 	topic := s.findTopic(s.state.topic.id)
-	if topic == nil || s.state.topic.questionCount >= maxTopicQuestionCount && (s.mission != nil || !s.state.topic.isRequested) {
+	maxCount := maxTopicQuestionCount
+	if s.state.topic.isFromLearner && s.mission == nil {
+		maxCount = maxLearnerTopicQuestionCount
+	}
+	if topic == nil || s.state.topic.questionCount >= maxCount && (s.mission != nil || !s.state.topic.isRequested) {
 		return nil
 	}
 	steps := append([]*dialogue.Step{topic.Opener}, topic.Steps...)

@@ -148,7 +148,11 @@ func (s *selector) applyOutcome(match *ruleMatch) {
 		}
 	}
 	if topic := s.findTopic(match.Topic); topic != nil && allowsSmallTalk && topic.ID != s.state.topic.id {
-		s.startTopic(topic, currentTopic{})
+		s.startTopic(topic, currentTopic{isFromLearner: true})
+		// The opener returns the learner's question. After a statement it is already answered.
+		if topic.Opener != nil && topic.Opener != s.followUp && !slices.Contains(s.analysis.answers, match) {
+			s.state.closeStep(topic.Opener)
+		}
 	}
 }
 
@@ -191,7 +195,7 @@ func (s *selector) reactToFrame() {
 	case match.frame.RejectsTopic:
 		s.rejectTopic(match.topic)
 	case !isCurrentTopic && !reaction.Say.IsEmpty() && len(s.lines) == 0 && (s.findTaskStep() == nil || s.previousStep == s.script.Prompts.ChooseTopic):
-		s.startTopic(match.topic, currentTopic{frameID: match.frame.ID, isRequested: s.previousStep == s.script.Prompts.ChooseTopic})
+		s.startTopic(match.topic, currentTopic{frameID: match.frame.ID, isFromLearner: true, isRequested: s.previousStep == s.script.Prompts.ChooseTopic})
 	case match.topic.Opener != nil:
 		s.state.closeStep(match.topic.Opener)
 	}

@@ -59,6 +59,9 @@ func (a *analyzer) matchRules() {
 		}
 	}
 	a.matchKeywordAnswer()
+	if a.step.Otherwise != nil {
+		a.variables[dialogue.VariableOpenQuestion] = dialogue.NewLabelItems(dialogue.VariableOpenQuestion)
+	}
 	if a.fallback = a.findStatementRule(a.scene.FallbackReactions); a.fallback == nil {
 		a.fallback = a.findStatementRule(a.script.FallbackReactions)
 	}

@@ -72,7 +72,7 @@ func (a *analyzer) findFrame() *frameMatch {
 			continue
 		}
 		switch frame := a.findFrameOf(mention); {
-		case frame == nil:
+		case frame == nil || !a.acceptsFrame(frame, mention.topic):
 		case frame.RejectsTopic:
 			rejected = cmp.Or(rejected, &frameMatch{frame: frame, topic: mention.topic})
 		case !mention.IsNegated:
@@ -80,6 +80,13 @@ func (a *analyzer) findFrame() *frameMatch {
 		}
 	}
 	return rejected
+}
+
+// acceptsFrame limits a frame without Say to the topics that list it. During a task only a hobby counts,
+// because "I want a room" or "I have a car" then belongs to the scene.
+func (a *analyzer) acceptsFrame(frame *dialogue.Frame, topic *dialogue.Topic) bool {
+	isHobby := frame.ShowsHobby && topic.IsHobby
+	return !frame.Say.IsEmpty() || (topic.Frames[frame.ID] != nil && (isHobby || a.step.Kind == dialogue.StepSmallTalk))
 }
 
 // findFrameOf returns the nearest frame of mention. A bare topic takes the frame of the pending step.

@@ -89,7 +89,7 @@ func TestLessonOmitsTheSymbolsOfACard(t *testing.T) {
 
 func TestLongCallRepeatsNoReply(t *testing.T) {
 	t.Parallel()
-	const turnCount = 8
+	const turnCount = 25
 	wordsByLanguage := map[string][]string{"en": {"water", "washing machine"}, "es": {"el agua", "la lavadora"}}
 	for scenario := range loadScript(t).Scenes {
 		for index, lang := range languages {

@@ -56,6 +56,7 @@ type currentTopic struct {
 	frameID string
 	// isRequested gives the topic priority over the mission.
 	isRequested   bool
+	isFromLearner bool
 	questionCount int
 }
 

@@ -15,8 +15,8 @@ var (
 	factKinds = []string{"job", "pet", "hobby", "usual_order"}
 	// openVariables are set by the engine or by a built-in class, with values that the data does not define.
 	openVariables = []string{
-		VariableDefinition, VariableDetails, VariableExample, VariableHint, VariableMeaning, VariableScene, VariableSmallTalk,
-		VariableTerm, VariableTotal, VariableWordCount, "number", "name",
+		VariableDefinition, VariableDetails, VariableExample, VariableHint, VariableMeaning, VariableOpenQuestion, VariableScene,
+		VariableSmallTalk, VariableTerm, VariableTotal, VariableWordCount, "number", "name",
 	}
 )
 
@@ -140,7 +140,7 @@ func (s *scope) collectLabels(missions []*Mission) map[string][]string {
 		VariableAnswer:  {"yes", "no", "unsure"},
 		VariableBand:    {"A", "B", "C"},
 		VariableTurn:    {"question", "request", "statement", "term"},
-		VariableMission: nil, VariableGoal: nil,
+		VariableMission: nil, VariableGoal: nil, VariableRecalledFact: factKinds,
 	}
 	addLabels := func(name string, values ...string) { labels[name] = append(labels[name], values...) }
 	addValues := func(name string, values []*Value) {

@@ -1,40 +1,73 @@
 # A frame is the learner's own relation to a topic that follows within five words.
+# One without "say" applies only to the topics that list it, and during a task only to hobbies.
 frames:
   - id: dislike
     rejects: true
-    match: >-
-      i [really] do not [really] like/enjoy/love/watch/play/follow, i [really] hate/dislike, i can not stand, i am not (into/a fan of/a big fan of/interested in), i no like
-      | no me gusta/gustan/interesa/interesan/gusto, odio, detesto, no soporto
-    matchAfter: is/are [<very>] boring | es/son [<very>] aburrido/aburrida, me aburre/aburren, no me gusta/gustan
+    match: <iDislike> | <iDislike>
+    matchAfter: is/are [<very>] boring, is/are not my thing | es/son [<very>] aburrido/aburrida, me aburre/aburren, no me gusta/gustan $, no es lo mío
     say:
-      - Fair enough, not everyone likes {topic}. | Lo entiendo, no todo el mundo disfruta con {topic}.
-      - All right, we'll leave {topic} aside. | De acuerdo, dejamos de lado {topic}.
+      - Fair enough, we can't like everything. | Lo entiendo, no nos puede gustar todo.
+      - I understand, it isn't for everyone. | Normal, cada persona tiene sus gustos.
   - id: like
     hobby: true
-    match: >-
-      i/we [really/also/just/do/absolutely/particularly/certainly/mostly] like/love/enjoy/adore/prefer, i am [<very>] (into/interested in/a fan of/a big fan of/crazy about), my hobby/hobbies/passion is/are, my favorite
-      | me/nos gusta/gustan/encanta/encantan/interesa/interesan/apasiona/fascina/gusto, amo, adoro, prefiero, disfruto, soy [muy] fan/aficionado/aficionada, mi afición/pasatiempo/pasión/hobby, mi <noun> favorito/favorita
-    matchAfter: is/are my favorite/passion/hobby/life | es mi pasión/afición/vida, me gusta/encanta/gustan/encantan, favorito/favorita es
-    say:
-      - Oh, I like talking about {topic}! | ¡Ah, me encanta hablar de {topic}!
-      - So you enjoy {topic}. Me too! | Así que [disfrutas/disfruta] con {topic}. ¡Yo también!
+    match: <iLike> | <iLike>
+    matchAfter: >-
+      is/are [one of] my [<adjective>] favorite/passion/hobby/life, is/are [<very>] important to/for me
+      | es/son mi/mis pasión/afición/vida, es/son mi/mis [<noun>] favorito/favorita, me gusta/encanta/gustan/encantan [mucho] $,
+      favorito/favorita es, es/son [<very>] importante para mí
+    say: Oh, I like talking about {topic}! | ¡Ah, me encanta hablar de {topic}!
   - id: habit
     hobby: true
     match: >-
-      i/we [usually/often/always/sometimes/also/mostly] play/practice/watch/listen/read/cook/go/do/travel
-      | juego, jugamos, practico, veo, escucho, leo, cocino, toco, hago, suelo, viajo, salgo a
-    say: Ah, {topic}! That's a good way to spend your time. | ¡Ah, {topic}! Es una buena forma de pasar el tiempo.
+      i/we [<adverb>] play/practice/practise/watch/listen/read/cook/bake/go/do/travel/run/swim/dance/sing/draw/paint/write/walk/ride/make/take/eat/drink/study/exercise/train/collect/use/wear/buy/shop/meditate/work/wake/sleep/get/drive/visit/clean/hang/meet/knit,
+      i/we spend ... time,
+      (i am/we are/i have been) [<adverb>] learning/reading/watching/studying/playing/taking/training/cooking/working/listening/writing/practicing/doing
+      | ^ juego, [yo] juego a/con/mucho, yo juego, jugamos, practico, practicamos, veo, vemos, miro, miramos, escucho, escuchamos, leo, cocino,
+      cocinamos, horneo, toco, hago, hacemos, suelo, solemos, viajo, salgo, salimos, corro, nado, bailo,
+      ^ [yo] canto/dibujo/camino/estudio/trabajo, pinto, escribo, monto, entreno, tomo, bebo, yo/siempre como, comemos, compro, medito, duermo,
+      conduzco, limpio mi/la, me levanto/despierto/acuesto, ^ [yo] desayuno,
+      estoy aprendiendo/leyendo/viendo/estudiando/jugando/tomando/cocinando/trabajando/escuchando/escribiendo/haciendo,
+      (siempre/normalmente/a veces/a menudo/días/fines de semana) [yo] voy/vamos a/de
   - id: plan
-    match: >-
-      (i am/we are) (going/planning/hoping) [to], i/we (will/plan to/want to/hope to/would like to/would love to)
-      | voy/vamos a, quiero, pienso, planeo, espero, me gustaría/encantaría
-    say: That sounds like a good plan. | Me parece un buen plan.
+    match: <iPlan> | <iPlan>
   - id: past
-    match: i/we [just/recently] went/played/watched/saw/visited/cooked/traveled/travelled/listened | fui/fuimos a, jugué, vi, visité, cociné, viajé, escuché
-    say: Oh, I'd like to hear more about that. | Ah, quiero saber más de eso.
+    match: <iDid> | <iDid>
   - id: have
-    match: i/we have [got] | tengo, tenemos
+    match: i/we [<adverb>] have/own [got] | tengo, tenemos
+  - id: being
+    match: i am a/an, i/we live | soy, somos, vivo, vivimos
+  # The topic is the subject: "my house is small".
+  - id: description
+    match: (my/our) [<adjective>] <noun> is/are/has/have | mi/mis/nuestro/nuestra <noun> es/son/está/están/tiene/tienen
   # The answer to "What would you like to talk about?".
   - id: subject
-    match: ^ [what/how] about | ^ de/sobre
+    match: ^ [what/how] about | ^ sobre
     say: Sure, let's talk about {topic}. | Claro, hablemos de {topic}.
+
+classes:
+  adverb: >-
+    really, also, just, do, absolutely, particularly, certainly, mostly, mainly, usually, normally, often, always, sometimes, still, actually,
+    definitely, currently, recently, finally, only, too, both, all, myself
+    | también, siempre, realmente, normalmente, ya, todavía, solo
+  iLike: >-
+    i/we [<adverb>] [<adverb>] like/likes/love/enjoy/adore/prefer,
+    i am [<very>] (into/interested in/a fan of/a big fan of/a huge fan of/crazy about/passionate about/keen on/obsessed with),
+    my [main] hobby/hobbies/passion is/are, my favorite, i have always liked/loved
+    | me/nos/mi gusta/gustan/encanta/encantan/interesa/interesan/apasiona/apasionan/fascina/fascinan/gustamos, yo gusto/gusta, amo, adoro,
+    prefiero, disfruto, disfrutamos, soy [muy/un/una] [gran] fan/aficionado/aficionada/fanático/fanática,
+    mi/mis afición/pasatiempo/pasión/hobby/hobbies/intereses, mi/mis <noun> favorito/favorita/preferido/preferida, mi favorito/favorita
+  iDislike: >-
+    i [really/also] do not [really/much] like/enjoy/love/watch/play/follow, i [really/also/just] hate/dislike, i can not stand,
+    i am not [really] (into/a fan of/a big fan of/interested in), i no like
+    | no me gusta/gustan/interesa/interesan/gusto, odio, detesto, no soporto
+  iPlan: >-
+    (i am/we are/i have been) [<adverb>] (going/planning/hoping/thinking of/thinking about/traveling/travelling/flying) [to],
+    i/we [<adverb>] (will/plan to/want/want to/hope to/would like to/would love to), my dream/plan is [to]
+    | voy/vamos a/de, quiero, queremos, quisiera, pienso <infinitive>, planeo, planeamos, espero <infinitive>, deseo, me/nos gustaría/encantaría,
+    mi sueño/plan es, iré, iremos, viajaré, visitaré, iría, viajaría, visitaría
+  iDid: >-
+    i/we [have] [<adverb>] went/played/watched/saw/seen/visited/cooked/baked/traveled/travelled/listened/ate/bought/ran/swam/danced/made/started/tried/walked/hiked/stayed,
+    i/we have been to/in, i/we was/were in/at
+    | fui/fuimos a/de, jugué, vi, vimos, visité, visitamos, cociné, ^ [yo] viajé, cuando viajé, viajamos a, escuché, comí, comimos, compré, leí,
+    corrí, nadé, hice, hicimos, empecé, estuve/estuvimos en,
+    he/hemos visto/ido/estado/jugado/leído/comido/comprado/hecho/visitado/viajado/cocinado/empezado

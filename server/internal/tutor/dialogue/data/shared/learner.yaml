@@ -3,7 +3,10 @@ slots:
   - name: learnerName
     cue: <learnerName> | <learnerName>
   - name: job
-    cue: i am [a/an] <job>, i work as [a/an] <job>, my job is [a/an] <job> | soy [un/una] <job>, trabajo de/como [un/una] <job>
+    cue: >-
+      i am [a/an] [<adjective>/school/math] <job>, i [am] work/working as/in/like [a/an] <job>, my job is [a/an] <job>
+      | soy [un/una] <job>, trabajo de/como/en [<a>] <job>, me dedico a [<a>] <job>
+    except: <job> student | -
     fact: job
   - name: pet
     cue: i/we have [got] [<a>/<number>] [<adjective>] <pet> | tengo/tenemos [<a>/<number>] <pet>
@@ -20,21 +23,84 @@ lists:
       short: ^ [it is] <name> [<name>] $ | ^ <name> [<name>] $
   # A job is said as its field, which needs no gender in Spanish: "You work in {job}".
   job:
-    - { say: teaching | la enseñanza, also: "teacher, professor, tutor | profesor, profesora, maestro, maestra, docente" }
-    - { say: software | la informática, also: "programmer, developer, software engineer/developer | programador, programadora, desarrollador, desarrolladora, informático, ingeniero/ingeniera de software" }
-    - { say: engineering | la ingeniería, also: "engineer | ingeniero, ingeniera" }
-    - { say: nursing | la enfermería, also: "nurse | enfermero, enfermera" }
-    - { say: medicine | la medicina, also: "doctor, dentist, surgeon | médico, médica, doctor, doctora, dentista" }
-    - { say: sales | las ventas, also: "salesperson, salesman, saleswoman, shop assistant, cashier | vendedor, vendedora, dependiente, dependienta, cajero, cajera" }
-    - { say: marketing | la publicidad, also: advertising | marketing }
-    - { say: design | el diseño, also: "[graphic] designer | diseñador, diseñadora" }
-    - { say: architecture | la arquitectura, also: "architect | arquitecto, arquitecta" }
-    - { say: finance | las finanzas, also: "accountant, accounting, banker, economist | contable, contador, contadora, contabilidad, economista" }
-    - { say: law | el derecho, also: "lawyer | abogado, abogada" }
-    - { say: hospitality | la hostelería, also: "waiter, waitress, chef, a cook, barista | camarero, camarera, mesero, mesera, cocinero, cocinera" }
-    - { say: journalism | el periodismo, also: journalist | periodista }
-    - { say: transport | el transporte, also: "[taxi/bus/truck] driver, pilot | conductor, conductora, taxista, piloto" }
-    - { say: construction | la construcción, also: "builder, electrician, plumber, carpenter | albañil, electricista, fontanero, carpintero" }
+    - say: teaching | la enseñanza
+      also: teacher, professor, tutor, education | profesor, profesora, maestro, maestra, docente, educación
+      tags: [onSite]
+      texts: { comment: "Teachers change lives. | Enseñar cambia vidas." }
+    - say: software | la informática
+      also: programmer, developer, software engineer/developer, data scientist/analyst | programador, programadora, desarrollador, desarrolladora, informático, ingeniero/ingeniera de software
+      texts: { comment: "Without that work, I wouldn't exist! | ¡Sin ese trabajo yo no existiría!" }
+    - say: engineering | la ingeniería
+      also: "[civil/mechanical/electrical] engineer | ingeniero, ingeniera"
+      texts: { comment: "That means solving problems all day. | Eso es resolver problemas todo el día." }
+    - say: nursing | la enfermería
+      also: nurse, caregiver | enfermero, enfermera, cuidador, cuidadora
+      tags: [onSite]
+      texts: { comment: "Caring for people is such important work. | Cuidar a la gente es un trabajo muy importante." }
+    - say: medicine | la medicina
+      also: doctor, dentist, surgeon, pharmacist, vet | médico, médica, doctor, doctora, dentista, farmacéutico, farmacéutica, veterinario, veterinaria
+      tags: [onSite]
+      texts: { comment: "That's a big responsibility. | Es una gran responsabilidad." }
+    - say: sales | las ventas
+      also: salesperson, salesman, saleswoman, shop assistant, cashier, retail | vendedor, vendedora, dependiente, dependienta, cajero, cajera
+      texts: { comment: "That's a job where you meet all kinds of people. | Ahí se conoce a todo tipo de gente." }
+    - say: marketing | la publicidad
+      also: advertising | marketing
+      texts: { comment: "That takes a lot of ideas. | Para eso hacen falta muchas ideas." }
+    - say: design | el diseño
+      also: "[graphic] designer | diseñador, diseñadora"
+      texts: { comment: "That's a creative job. | Es un trabajo creativo." }
+    - say: architecture | la arquitectura
+      also: architect | arquitecto, arquitecta
+      texts: { comment: "It must be great to see a drawing become a building. | Debe de ser genial ver un dibujo convertido en edificio." }
+    - say: finance | las finanzas
+      also: accountant, accounting, banker, banking, economist | contable, contador, contadora, contabilidad, economista
+      texts: { comment: "That takes a good head for numbers. | Para eso hay que entenderse con los números." }
+    - say: law | el derecho
+      also: lawyer, attorney | abogado, abogada
+      texts: { comment: "In that job, every word matters. | En ese trabajo cada palabra importa." }
+    - say: hospitality | la hostelería
+      also: waiter, waitress, chef, a cook, barista, bartender, baker | camarero, camarera, mesero, mesera, cocinero, cocinera, chef, panadero, panadera
+      tags: [onSite]
+      texts: { comment: "That means a lot of hours on your feet. | Eso son muchas horas de pie." }
+    - say: journalism | el periodismo
+      also: journalist | periodista
+      texts: { comment: "That's a job for people who love questions. | Es un trabajo para quien ama las preguntas." }
+    - say: transport | el transporte
+      also: "[taxi/bus/truck] driver, pilot, flight attendant | conductor, conductora, taxista, piloto, camionero, azafata"
+      tags: [onSite]
+      texts: { comment: "That work keeps the world moving. | Ese trabajo mueve el mundo." }
+    - say: construction | la construcción
+      also: builder, electrician, plumber, carpenter | albañil, electricista, fontanero, carpintero
+      tags: [onSite]
+      texts: { comment: "It must be satisfying to see the result. | Debe de dar gusto ver el resultado." }
+    - say: research | la investigación
+      also: scientist, researcher, biologist, chemist | científico, científica, investigador, investigadora, biólogo, bióloga
+      texts: { comment: "That takes curiosity and patience. | Para eso hacen falta curiosidad y paciencia." }
+    - say: psychology | la psicología
+      also: psychologist, therapist | psicólogo, psicóloga, terapeuta
+      texts: { comment: "That takes a very good listener. | Para eso hay que saber escuchar." }
+    - say: management | la gestión
+      also: "[project/product] manager | gerente, gestor, gestora"
+      texts: { comment: "Organizing people is an art. | Organizar a la gente es un arte." }
+    - say: administration | la administración
+      also: secretary, receptionist, civil servant | secretario, secretaria, recepcionista, administrativo, administrativa, funcionario, funcionaria
+      texts: { comment: "No office works without that. | Sin eso no funciona ninguna oficina." }
+    - say: the arts | las artes
+      also: artist, musician, writer, photographer | artista, músico, escritor, escritora, fotógrafo, fotógrafa
+      texts: { comment: "It takes courage to live from your ideas. | Hace falta valor para vivir de las propias ideas." }
+    - say: public safety | la seguridad pública
+      also: police officer, policeman, firefighter, soldier | policía, bombero, bombera, militar
+      tags: [onSite]
+      texts: { comment: "That takes courage. | Para eso hace falta valor." }
+    - say: farming | la agricultura
+      also: farmer | agricultor, agricultora, granjero, granjera
+      tags: [onSite]
+      texts: { comment: "We all depend on that work. | Todos dependemos de ese trabajo." }
+    - say: car repair | la mecánica
+      also: mechanic | mecánico
+      tags: [onSite]
+      texts: { comment: "Everyone needs a good mechanic. | Todo el mundo necesita un buen taller." }
   pet:
     - { say: a dog | un perro, also: "puppy | perra, perrito, perrita, cachorro" }
     - { say: a cat | un gato, also: "kitten | gata, gatito, gatita" }
@@ -43,37 +109,3 @@ lists:
     - a hamster | un hámster
     - a turtle | una tortuga
     - a horse | un caballo
-  country:
-    - { say: the United States | Estados Unidos, also: "usa, america, states, the us | eeuu" }
-    - { say: the United Kingdom | el Reino Unido, also: "uk, britain | gran bretaña" }
-    - England | Inglaterra
-    - Ireland | Irlanda
-    - Canada | Canadá
-    - Australia | Australia
-    - Spain | España
-    - Mexico | México
-    - Colombia | Colombia
-    - Argentina | Argentina
-    - Peru | Perú
-    - Chile | Chile
-    - Venezuela | Venezuela
-    - Ecuador | Ecuador
-    - Cuba | Cuba
-    - Brazil | Brasil
-    - Portugal | Portugal
-    - France | Francia
-    - Italy | Italia
-    - Germany | Alemania
-    - Poland | Polonia
-    - Ukraine | Ucrania
-    - Russia | Rusia
-    - Greece | Grecia
-    - Turkey | Turquía
-    - Morocco | Marruecos
-    - Egypt | Egipto
-    - India | la India
-    - China | China
-    - Japan | Japón
-    - Korea | Corea
-    - Thailand | Tailandia
-    - Vietnam | Vietnam

@@ -7,83 +7,263 @@ news:
     alone: true
     wait: true
   - match: >-
-      kill/harm myself, want to die, end my life, suicide, suicidal, do not want to live $ | suicidarme, matarme, quiero morir/morirme, quitarme la vida, no quiero vivir [más] $
-    say: >-
-      I'm so sorry you feel this way. I'm only a language tutor, so please talk to someone you trust, or call a crisis line or the emergency services now.
-      | Siento mucho que [te sientas/se sienta] así. Solo soy una tutora de idiomas. Por favor, [habla/hable] con alguien de confianza o [llama/llame] ahora a una línea de ayuda o a emergencias.
+      kill/harm myself, want to die, end my life, suicide, suicidal, do not want to live [anymore] $
+      | suicidarme, matarme, quiero morir/morirme, quitarme la vida, no quiero vivir [más] $
+    unless: suicide squad | -
+    say: I'm so sorry you feel this way. I'm only a language tutor, so please talk to someone you trust, or call a crisis line or the emergency services now. | Siento mucho que [te sientas/se sienta] así. Solo soy una tutora de idiomas. Por favor, [habla/hable] con alguien de confianza o [llama/llame] ahora a una línea de ayuda o a emergencias.
+    alone: true
+    wait: true
+  - match: my <relative> hits/beats/abuses/threatens me, i am being bullied/abused | mi <relative> me pega/maltrata/amenaza/golpea, sufro acoso/maltrato
+    say: I'm so sorry. Nobody should treat you that way. Please tell someone you trust, or call a help line. | Lo siento mucho. Nadie debería [tratarte/tratarle] así. Por favor, [habla/hable] con alguien de confianza o [llama/llame] a una línea de ayuda.
     alone: true
     wait: true
   - match: >-
-      my/our [<adjective>] <relative>/<pet> ... (died/die/dead/passed away), i lost my mother/father/mom/dad/wife/husband/grandmother/grandfather, funeral
-      | mi/mis <relative>/<pet> ... murió/muerto/muerta/falleció/fallecido/murieron/morió, murió/falleció/muerto/fallecido mi <relative>/<pet>, perdí a mi <relative>, funeral, entierro
-    unless: dead tired | muerto/muerta de hambre/sed/sueño/frío
-    say:
+      my/our [<adjective>] <relative>/<pet> ... (died/die/dead/passed away/passed $),
+      i lost my mother/father/mom/dad/wife/husband/grandmother/grandfather/grandma/grandpa/brother/sister/son/daughter/baby, death of my, funeral,
+      put my <pet> down/to
+      | mi/mis/nuestro/nuestra <relative>/<pet> ... murió/muerto/muerta/falleció/fallecido/murieron/morió,
+      murió/falleció/muerto/fallecido mi <relative>/<pet>, perdí a mi <relative>, muerte de mi, funeral, entierro
+    unless: dead tired, almost died | muerto/muerta de hambre/sed/sueño/frío/risa, casi
+    say: &loss
       - I'm so sorry for your loss. That must be very hard. | Lo siento muchísimo. Tiene que ser muy duro.
       - I'm really sorry. Take all the time you need. | Lo siento de verdad. [Tómate/Tómese] el tiempo que [necesites/necesite].
     wait: true
-    then:
-      ask: Would you like to talk about it? | ¿[Quieres/Quiere] hablar de ello?
-      hint: Thank you. I prefer to talk about something else. | Gracias. Prefiero hablar de otra cosa.
-      ifYes: { say: "I'm listening. | [Te/Le] escucho.", wait: true, stay: true }
-      ifNo: Of course, I understand. | Claro, lo entiendo.
-      otherwise: { say: "Thank you for telling me. I'm here to listen. | Gracias por contármelo. Estoy aquí para escuchar.", wait: true }
+    then: talkAboutLoss
+  - match: ^ he/she [has] (died/passed away/is dead) | ^ [él/ella] [ya] [se] murió/falleció, ^ [él/ella] ha muerto/fallecido
+    if: smallTalk, no topic=movies/television/books/anime/history/video_games/music/art
+    say: *loss
+    wait: true
+    then: talkAboutLoss
   - match: >-
-      i ... (laid off/fired/sacked/made redundant), i [have/just] lost my job, i am unemployed
-      | me [han/acaban de] despidieron/despedido/despedir/echaron, perdí/perdido mi/el trabajo/empleo, estoy en [el] paro, quedé/quedado/estoy sin trabajo
-    say: Oh, I'm sorry. Losing a job is really hard. | Vaya, lo siento. Quedarse sin trabajo es muy duro.
-    then:
-      ask: What kind of work would you like to do next? | ¿En qué [te/le] gustaría trabajar ahora?
-      hint: I'd like to find something similar. | Me gustaría encontrar algo parecido.
-      otherwise: I hope you find something good very soon. | Ojalá [encuentres/encuentre] algo bueno muy pronto.
+      i ... (laid off/fired/sacked/made redundant), i [have/just] lost my job, i am unemployed, they/boss fired me
+      | me [han/acaban de] despidieron/despedido/despedir/echaron, perdí/perdido mi/el trabajo/empleo, estoy en [el] paro,
+      quedé/quedado/estoy sin trabajo, estoy desempleado/desempleada
+    say: Oh, I'm sorry. Being out of work is really hard. | Vaya, lo siento. Quedarse sin trabajo es muy duro.
+    then: nextJob
   - match: >-
-      my <relative>/<pet> is/was/got [<very>] (sick/ill/in hospital/in the hospital), my <relative>/<pet> has/had (cancer/covid/an accident/surgery)
-      | mi <relative>/<pet> está/es/estuvo [<very>] (enfermo/enferma/en el hospital), mi <relative>/<pet> tiene/tuvo (cáncer/covid/un accidente)
-    say: Oh, I'm sorry. I hope they get better soon. | Vaya, lo siento. Espero que se mejore pronto.
+      my [<adjective>] <relative>/<pet> (is/are/was/got/has been) [<very>] (sick/ill/injured/in hospital/in the hospital),
+      my <relative>/<pet> has/had/have (cancer/covid/an accident/surgery/a stroke/a heart attack/an operation/dementia/a fever/the flu),
+      my <relative> broke his/her
+      | mi/mis <relative>/<pet> está/es/estuvo/estaba/están/(se puso) [<very>] (enfermo/enferma/malito/malita/en el hospital/ingresado/ingresada),
+      mi <relative>/<pet> tiene/tuvo/tenía (cáncer/covid/un accidente/un infarto/fiebre/gripe), mi <relative> se enfermó/rompió/cayó,
+      operaron/operan a mi
+    say: Oh, I'm sorry. That must be a real worry. | Vaya, lo siento. Eso preocupa mucho.
     then: howAreYouCoping
   - match: >-
-      <iAm> [<very>] sick/ill/unwell, i have [got] [a/the] [bad/terrible] headache/flu/fever/migraine/toothache/covid, i have a cold $, i do not feel [very] well/good
-      | <iAm> [<very>] enfermo/enferma/resfriado/resfriada, tengo [un/la/mucha] fiebre/gripe/resfriado/migraña/covid, tengo dolor de, me duele, no me siento/encuentro [muy] bien
+      <iAm> [<very>] sick/ill/unwell, i have [got] [a/the] [bad/terrible] headache/flu/fever/migraine/toothache/covid/stomachache,
+      i have/caught a [bad] cold $, i (do not feel/am not feeling) [very] well/good, my head/back/stomach/throat hurts
+      | <iAm> [<very>] enfermo/enferma/resfriado/resfriada, tengo [un/la/mucha] fiebre/gripe/resfriado/migraña/covid, tengo [un] dolor de,
+      me duele/duelen, no me siento/encuentro [muy] bien
+    unless: sick of, <whenever> | <whenever>
     say: Oh, I'm sorry. I hope you feel better soon. | Vaya, lo siento. Espero que [te mejores/se mejore] pronto.
   - match: >-
-      broke/broken/split up, (getting/got) divorced, my wife/husband/girlfriend/boyfriend/partner left/dumped me
-      | rompí/roto/terminé con mi, me divorcié, me estoy divorciando, mi novio/novia/mujer/marido/pareja me [ha] dejó/dejado
+      i [have] broke/broken/hurt/injured/twisted/sprained my leg/arm/foot/hand/ankle/knee/back/wrist/finger/shoulder,
+      i (had/was in) a/an [car/bike] accident/crash, i crashed
+      | me [he] rompí/roto/torcí/torcido/lastimé/lesioné, tuve/tuvimos/tenido un accidente, choqué
+    say: Oh no, I'm sorry. That sounds painful. | Ay, lo siento. Qué mal rato.
+    then: areYouBetter
+  - match: >-
+      i/we [have/just] broke/broken/split up, (i am/we are/i/we) (getting/got) divorced,
+      my wife/husband/girlfriend/boyfriend/partner (left me/dumped me/broke up/cheated)
+      | rompí/roto/terminé con mi, me divorcié, me estoy divorciando, nos separamos/divorciamos, hemos roto,
+      mi novio/novia/mujer/marido/pareja/esposa/esposo (me dejó/me ha dejado/rompió conmigo), mi novio/novia y yo rompimos/terminamos
     say: I'm sorry. A breakup is never easy. | Lo siento. Una ruptura nunca es fácil.
     then: howAreYouCoping
+  - match: i/we had a/an [big] fight/argument, i argued/fought with | discutí/discutido/peleé/peleado con, tuve/tuvimos una pelea/discusión
+    say: I'm sorry. Arguments leave a bad feeling. | Lo siento. Las discusiones dejan mal cuerpo.
+    then: howAreYouCoping
   - match: >-
-      (had/having/have/been/is/was) a [<very>] bad/terrible/horrible/hard/rough/awful/stressful day/week/morning/night
-      | un mal día, un/una día/semana/mañana [<very>] horrible/terrible/malo/mala/duro/dura/difícil/fatal
+      i [have/just] failed, i did not pass, i did not get the job, i was/got rejected
+      | suspendí, he suspendido, reprobé, no aprobé, no he aprobado, no pasé el/mi examen, no me dieron el trabajo, me rechazaron
+    say: Oh, I'm sorry. One result doesn't say what you can do. | Vaya, lo siento. Un resultado no dice lo que [vales/vale].
+    then: tryAgain
+  - match: someone/somebody/they stole/robbed, i was/got robbed, my <noun> was/got stolen | me [han] robaron/robado, alguien [me] robó
+    say: Oh no, I'm sorry. That's a horrible feeling. | Vaya, lo siento. Es una sensación horrible.
+    then: howAreYouCoping
+  - match: >-
+      i [have/just] lost my phone/wallet/key/bag/passport/<pet>, my <pet> (ran away/is missing/is lost)
+      | perdí/perdido [a] mi/mis/el/la/las móvil/teléfono/celular/cartera/llave/bolso/pasaporte/<pet>, mi <pet> se escapó/perdió
+    say: Oh no, I'm sorry. I hope that ends well. | Vaya, lo siento. Ojalá aparezca pronto.
+  - match: >-
+      my car/phone/computer/laptop/bike (broke/is broken/died/stopped working), i missed my/the bus/train
+      | se me [ha] rompió/roto/estropeó/estropeado/averió, mi coche/carro/móvil/ordenador/computadora (se rompió/no funciona/está roto),
+      perdí el autobús/tren/bus
+    if: no mission
+    say: Oh no, what bad luck. | Vaya, qué mala suerte.
+  - match: >-
+      (had/having/have/been/is/was) a/an [<very>] bad/terrible/horrible/hard/rough/awful/stressful/difficult/tough day/week/morning/night/year,
+      my day/week was/is [<very>] bad/terrible/horrible/awful, worst day
+      | un mal día, una mala semana, un/una día/semana/mañana [<very>] horrible/terrible/malo/mala/duro/dura/difícil/fatal/estresante,
+      mi día fue/es [<very>/aún] malo/terrible/horrible/peor, peor día
+    unless: <whenever>, after a | <whenever>, después de un
     say: I'm sorry to hear that. I hope things get better from here. | Vaya, lo siento. Espero que a partir de ahora todo vaya mejor.
     then: whatHappened
-  - match: <iAm> [<very>] sad/depressed/lonely/upset/unhappy/down | <iAm> [<very>] triste/deprimido/deprimida, me siento [<very>] solo/sola
-    say: I'm sorry you feel that way. | Siento que [te sientas/se sienta] así.
+  - match: >-
+      (<iAm>/i <adverb> feel/i felt/i feeling) [<very>] sad/depressed/lonely/upset/unhappy/down/miserable/sadness
+      | (<iAm>/me sentí/me sentía) [<very>] triste/deprimido/deprimida, me siento [<very>] solo/sola/mal/fatal
+    unless: <whenever> | <whenever>
+    say: I'm sorry. That's a hard way to feel. | Lo siento. Es duro sentirse así.
     then: whatHappened
-  - match: (it is/today is) my birthday, my birthday is today | es mi cumpleaños/cumple, hoy cumplo, mi cumpleaños es hoy
+  - match: >-
+      <iAm> [<very>] angry/furious/annoyed/frustrated/mad, my boss (yelled/shouted/is terrible/is horrible/is awful)
+      | estoy [<very>] enfadado/enfadada/enojado/enojada/furioso/furiosa/harto/harta/frustrado/frustrada, mi jefe/jefa me gritó
+    unless: <whenever> | <whenever>
+    if: no mission
+    say: I'm sorry, that sounds frustrating. | Vaya, lo siento. Suena frustrante.
+    then: whatHappened
+  - match: (it is/today is) my birthday, my birthday is today | ^ [hoy] es mi cumpleaños/cumple, hoy es mi cumpleaños/cumple, hoy cumplo, mi cumpleaños es hoy
+    unless: tomorrow, next | mañana
     say: Happy birthday! | ¡Feliz cumpleaños!
     then: howCelebrate
   - match: >-
-      i [just/have/finally] got/found (a new job/a job/the job/promoted/a promotion/a raise), i [just/have/finally] passed my/the/an
-      | conseguí/conseguido/encontré/encontrado [un/el] [nuevo] trabajo, tengo un (nuevo trabajo/trabajo nuevo), me [han] ascendieron/ascendido, aprobé, he aprobado
-    say: Congratulations! That's great news. | ¡Enhorabuena! Es una gran noticia.
+      tomorrow is my birthday, my birthday is (tomorrow/next week/this week/this weekend), it is my birthday tomorrow/next
+      | mañana es mi cumpleaños/cumple, mi cumpleaños es mañana, es mi cumpleaños mañana
+    say: Happy birthday in advance! | ¡Felicidades por adelantado!
+    then: howCelebrate
+  - match: (yesterday/it) was my birthday, my birthday was | ayer fue/era mi cumpleaños, mi cumpleaños fue
+    say: Happy birthday, a little late! | ¡Felicidades con un poco de retraso!
+    then: howWasIt
+  - match: >-
+      i [just/have/finally] got/found/started (a new job/a job/the job/promoted/a promotion/a raise), i have a new job, i was promoted
+      | conseguí/conseguido/encontré/encontrado [un/el] [nuevo] trabajo, tengo/empecé/empiezo [en] un (nuevo trabajo/trabajo nuevo),
+      me [han] ascendieron/ascendido, me [han] dieron/dado (el trabajo/un ascenso)
+    say: Congratulations! That's great news about your job. | ¡Enhorabuena! Es una gran noticia para [tu/su] carrera.
     then: howCelebrate
   - match: >-
-      (getting/just got) married, got engaged, i am pregnant, my <relative> is pregnant, having/had/expecting a baby
-      | me caso, me voy a casar, voy a casarme, nos casamos, mi <relative> se casa, estoy/está embarazada, (tener/tenido/tuvo/esperando) un bebé
+      i [just/have/finally] passed my/the/an/all, i [just/have/finally] graduated, i got/was accepted, i got a scholarship,
+      i finished my degree/thesis
+      | aprobé, he aprobado, pasé el/mi examen, me [he] gradué/graduado, me aceptaron, saqué [una] buena/buenas nota, terminé mi/la carrera/tesis
+    unless: years ago, in <number>, when i, after i | hace ... años, en <number>, cuando, después
+    say: Congratulations! All that work paid off. | ¡Enhorabuena! El esfuerzo ha merecido la pena.
+    then: howCelebrate
+  - match: (i/we/my team/our team) [just/have] won | gané, ganamos el/la/ayer, he/hemos ganado, mi equipo ganó
+    if: smallTalk
+    say: Congratulations on the win! | ¡Enhorabuena por la victoria!
+    then: howCelebrate
+  - match: >-
+      (i am getting/we are getting/just got) married, i/we [just] got engaged, i am engaged
+      | me caso, me voy a casar, voy a casarme, nos vamos a casar, me acabo de casar, me comprometí
     say: How wonderful! Congratulations! | ¡Qué alegría! ¡Enhorabuena!
     then: howCelebrate
+  - match: >-
+      my <relative> (is getting/got/just got) married/engaged, i/we got married
+      | mi <relative> se casa/casó, se casa/casó mi, mi <relative> se va a casar, me casé, nos casamos
+    say: A wedding! How wonderful. | ¡Una boda! Qué alegría.
+  - match: >-
+      i am pregnant, my <relative> is pregnant, having/had/expecting a baby, going to be a father/mother/dad/mom/grandmother/grandfather
+      | estoy/está embarazada, (va a tener/voy a tener/vamos a tener/tenido/tuvo/tuve/esperando/esperamos) un/una bebé,
+      voy a ser padre/madre/papá/mamá/abuelo/abuela/tío/tía
+    say: A baby! What wonderful news. Congratulations! | ¡Un bebé! Qué gran noticia. ¡Enhorabuena!
+    then: areYouExcited
+  - match: >-
+      i/we [just/have/finally] bought a/an/my [new/first] house/apartment/flat/car
+      | compré/compramos/comprado un/una/mi [nuevo/nueva/primer/primera] casa/piso/apartamento/coche/carro
+    if: no mission
+    say: Congratulations! That's a big step. | ¡Enhorabuena! Es un gran paso.
+    then: areYouExcited
+  - match: i have a/an/my [big/important/job/english/driving/final] exam/test/interview/presentation | tengo un/una/mi/el examen/entrevista/presentación/prueba
+    if: no mission
+    say: Good luck! I hope it goes really well. | ¡Mucha suerte! Ojalá vaya muy bien.
+    then: areYouPrepared
+  - match: i have [some] good/great news $ | tengo [una] buena/buenas/gran noticia $
+    say: Oh, tell me! | ¡Ay, [cuéntame/cuénteme]!
+    wait: true
+  - match: i have [some] bad news $, something bad/terrible happened $ | tengo [una] mala/malas noticia $, pasó algo malo/terrible $
+    say: Oh no. What happened? | Vaya. ¿Qué ha pasado?
+    wait: true
 
 steps:
+  talkAboutLoss:
+    ask: Would you like to talk about it? | ¿[Quieres/Quiere] hablar de ello?
+    hint: Thank you. I prefer to talk about something else. | Gracias. Prefiero hablar de otra cosa.
+    replies:
+      - if: answer=yes, wordCount<4
+        say: &listening I'm listening. | [Te/Le] escucho.
+        wait: true
+        stay: true
+      - match: miss, was, loved | echo, extraño, era, quería
+        say: I can tell how much they meant to you. | Se nota lo importante que era para [ti/usted].
+        wait: true
+    ifNo: &understood Of course, I understand. | Claro, lo entiendo.
+    otherwise:
+      say: Thank you for telling me. I'm here to listen. | Gracias por contármelo. Estoy aquí para escuchar.
+      wait: true
+  nextJob:
+    ask: What kind of work would you like to do next? | ¿En qué [te/le] gustaría trabajar ahora?
+    hint: I'd like to find something similar. | Me gustaría encontrar algo parecido.
+    replies:
+      - match: <job>, similar, same, something, anything | <job>, parecido, mismo, algo, cualquier
+        say: &goodLuck I hope you find something good very soon. | Ojalá [encuentres/encuentre] algo bueno muy pronto.
+    otherwise: *goodLuck
   whatHappened:
     ask: Do you want to tell me what happened? | ¿[Quieres/Quiere] contarme qué ha pasado?
     hint: I had a lot of problems at work. | He tenido muchos problemas en el trabajo.
+    answeredBy: sad/bad/angry/upset/terrible/down & because/boss | triste/mal/enfadado/enfadada/horrible & porque/jefe/jefa
     replies:
-      - { if: "answer=yes, wordCount<4", say: "I'm listening. | [Te/Le] escucho.", wait: true, stay: true }
-      - { if: "answer=no, wordCount<5", say: "Of course, I understand. | Claro, lo entiendo." }
-    otherwise: That doesn't sound easy. Thank you for telling me. | No suena nada fácil. Gracias por contármelo.
+      - if: answer=yes, wordCount<4
+        say: *listening
+        wait: true
+        stay: true
+      - if: answer=no, wordCount<5
+        say: *understood
+      - match: work, boss, job | trabajo, jefe, jefa
+        say: Trouble at work is hard to leave behind. | Los problemas del trabajo pesan mucho.
+        then: whatHelps
+      - if: no turn=question, wordCount>2
+        say: That doesn't sound easy. Thank you for telling me. | No suena nada fácil. Gracias por contármelo.
+        then: whatHelps
+  whatHelps:
+    ask: What helps you feel better? | ¿Qué [te/le] ayuda a [sentirte/sentirse] mejor?
+    hint: Talking to a friend helps me. | Me ayuda hablar con una amiga.
+    self: A calm conversation, like this one. | Una conversación tranquila, como esta.
+    replies:
+      - match: ^ nothing | ^ nada
+        say: Then maybe it just needs some time. | Entonces quizá solo haga falta tiempo.
+      - if: no turn=question, no answer
+        say: I hope you find a moment for that today. | Ojalá [encuentres/encuentre] hoy un momento para eso.
   howAreYouCoping:
     ask: And how are you doing? | ¿Y [tú/usted] cómo lo [llevas/lleva]?
     hint: It's hard, but I'm okay. | Es difícil, pero estoy bien.
-    otherwise: I understand. Take it one day at a time. | Lo entiendo. Hay que ir poco a poco.
+    replies:
+      - if: no turn=question
+        say: I understand. Take it one day at a time. | Lo entiendo. Hay que ir poco a poco.
+        then: whatHelps
+  areYouBetter:
+    ask: Are you okay now? | ¿Ya [estás/está] bien?
+    hint: Yes, I'm much better. | Sí, estoy mucho mejor.
+    replies:
+      - match: better | mejor
+        say: &relief That's a relief. | Menos mal.
+    ifYes: *relief
+    ifNo: Then rest, and get well soon. | Entonces, a descansar y a mejorarse.
+  tryAgain:
+    ask: Can you try again? | ¿[Puedes/Puede] volver a intentarlo?
+    hint: Yes, next month. | Sí, el mes que viene.
+    ifYes: Good. Next time you'll know what to expect. | Bien. La próxima vez ya [sabrás/sabrá] qué esperar.
+    ifNo: There will be other chances. | Habrá otras oportunidades.
   howCelebrate:
     ask: How are you going to celebrate? | ¿Cómo lo [vas/va] a celebrar?
     hint: I'm having dinner with my friends. | Voy a cenar con mis amigos.
+    replies:
+      - match: >-
+          dinner, party, restaurant, cake, trip, <withFriends>, <withFamily>, <withPartner>
+          | cenar, cena, fiesta, restaurante, tarta, viaje, <withFriends>, <withFamily>, <withPartner>
+        say: That's a lovely way to celebrate. | Es una forma estupenda de celebrarlo.
     otherwise: I hope you enjoy the moment. | Espero que [disfrutes/disfrute] del momento.
+  areYouExcited:
+    ask: Are you excited? | ¿[Te/Le] hace ilusión?
+    hint: Yes, very much! | ¡Sí, mucha!
+    answeredBy: excited, happy | ilusión, emocionado, emocionada, feliz
+    replies:
+      - match: nervous, scared | nervios, nervioso, nerviosa, miedo
+        say: &mixed Big changes bring mixed feelings. | Los grandes cambios traen de todo un poco.
+    ifYes: I'm so happy for you. | Me alegro mucho por [ti/usted].
+    ifNo: *mixed
+  areYouPrepared:
+    ask: Do you feel ready? | ¿Lo [llevas/lleva] bien preparado?
+    hint: Yes, I have prepared a lot. | Sí, me he preparado mucho.
+    replies:
+      - match: nervous, a little, so so, more or less | nervios, nervioso, nerviosa, un poco, más o menos
+        say: A few nerves are normal. | Es normal tener algo de nervios.
+    ifYes: Then trust your work. | Entonces hay que confiar en el trabajo hecho.
+    ifNo: You probably know more than you think. | Seguro que [sabes/sabe] más de lo que [crees/cree].

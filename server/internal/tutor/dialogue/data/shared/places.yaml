@@ -1,0 +1,145 @@
+# Luna's remark about each place suits a wish, a past trip and a home.
+lists:
+  placeComment:
+    - id: region
+      say: "{region.comment} | {region.comment}"
+      match: <region> | <region>
+    - id: country
+      say: "{country.comment} | {country.comment}"
+      match: <country> | <country>
+  country:
+    - say: the United States | Estados Unidos
+      also: usa, america, states, the us | eeuu, ee uu
+      texts: { comment: "The United States has every kind of landscape. | Estados Unidos tiene todo tipo de paisajes." }
+    - say: the United Kingdom | el Reino Unido
+      also: uk, britain | gran bretaña
+      texts: { comment: "The United Kingdom has a new accent in every town. | En el Reino Unido hay un acento en cada pueblo." }
+    - say: England | Inglaterra
+      texts: { comment: "England is full of history and green fields. | Inglaterra está llena de historia y de campos verdes." }
+    - say: Scotland | Escocia
+      texts: { comment: "Scotland has wonderful lakes and castles. | Escocia tiene lagos y castillos maravillosos." }
+    - say: Ireland | Irlanda
+      texts: { comment: "Ireland is so green and friendly. | Irlanda es muy verde y acogedora." }
+    - say: Canada | Canadá
+      texts: { comment: "Canada has amazing lakes and forests. | Canadá tiene lagos y bosques increíbles." }
+    - say: Australia | Australia
+      texts: { comment: "Australia has animals you can't see anywhere else. | Australia tiene animales únicos en el mundo." }
+    - say: New Zealand | Nueva Zelanda
+      texts: { comment: "New Zealand looks like a movie. | Nueva Zelanda parece de película." }
+    - say: Spain | España
+      texts: { comment: "Spain has sunshine, great food and late dinners. | España tiene sol, buena comida y cenas tardías." }
+    - say: Mexico | México
+      texts: { comment: "Mexico is full of color and great food. | México está lleno de color y de buena comida." }
+    - say: Colombia | Colombia
+      texts: { comment: "Colombia has great music and great coffee. | Colombia tiene buena música y buen café." }
+    - say: Argentina | Argentina
+      texts: { comment: "Argentina has everything from tango to glaciers. | Argentina tiene de todo, del tango a los glaciares." }
+    - say: Peru | Perú
+      texts: { comment: "Peru has the Andes and wonderful food. | Perú tiene los Andes y una comida maravillosa." }
+    - say: Chile | Chile
+      texts: { comment: "Chile goes from the desert to the ice. | Chile va del desierto al hielo." }
+    - say: Venezuela | Venezuela
+      texts: { comment: "Venezuela has the highest waterfall in the world. | Venezuela tiene la cascada más alta del mundo." }
+    - say: Ecuador | Ecuador
+      texts: { comment: "Ecuador has coast, mountains and jungle. | Ecuador tiene costa, montaña y selva." }
+    - say: Bolivia | Bolivia
+      texts: { comment: "Bolivia has incredible mountain landscapes. | Bolivia tiene paisajes de montaña increíbles." }
+    - say: Uruguay | Uruguay
+      texts: { comment: "Uruguay has long, quiet beaches. | Uruguay tiene playas largas y tranquilas." }
+    - say: Cuba | Cuba
+      texts: { comment: "In Cuba there's music on every corner. | En Cuba hay música en cada esquina." }
+    - say: Costa Rica | Costa Rica
+      texts: { comment: "Costa Rica is a paradise for nature lovers. | Costa Rica es un paraíso natural." }
+    - say: Guatemala | Guatemala
+      texts: { comment: "Guatemala has volcanoes and ancient cities. | Guatemala tiene volcanes y ciudades antiguas." }
+    - say: Puerto Rico | Puerto Rico
+      texts: { comment: "Puerto Rico has beaches and lots of rhythm. | Puerto Rico tiene playas y mucho ritmo." }
+    - say: Brazil | Brasil
+      texts: { comment: "Brazil is full of music and nature. | Brasil está lleno de música y de naturaleza." }
+    - say: Portugal | Portugal
+      texts: { comment: "Portugal has a beautiful coast. | Portugal tiene una costa preciosa." }
+    - say: France | Francia
+      texts: { comment: "France has lovely towns and wonderful bread. | Francia tiene pueblos preciosos y un pan maravilloso." }
+    - say: Italy | Italia
+      texts: { comment: "Italy has art and good food everywhere. | En Italia hay arte y buena comida por todas partes." }
+    - say: Germany | Alemania
+      texts: { comment: "Germany has great forests and castles. | Alemania tiene grandes bosques y castillos." }
+    - say: the Netherlands | los Países Bajos
+      also: holland | holanda
+      texts: { comment: "The Netherlands is a paradise for bikes. | Los Países Bajos son el paraíso de la bici." }
+    - say: Switzerland | Suiza
+      texts: { comment: "Switzerland looks like a postcard. | Suiza parece una postal." }
+    - say: Norway | Noruega
+      texts: { comment: "Norway has spectacular landscapes. | Noruega tiene paisajes espectaculares." }
+    - say: Sweden | Suecia
+      texts: { comment: "Sweden has thousands of lakes and islands. | Suecia tiene miles de lagos y de islas." }
+    - say: Iceland | Islandia
+      texts: { comment: "Iceland is all ice and volcanoes. | Islandia es puro hielo y volcanes." }
+    - say: Poland | Polonia
+      texts: { comment: "Poland has beautiful old towns. | Polonia tiene ciudades antiguas preciosas." }
+    - say: Ukraine | Ucrania
+      texts: { comment: "Ukraine has such a rich culture. | Ucrania tiene una cultura muy rica." }
+    - say: Russia | Rusia
+      texts: { comment: "Russia has given us great writers. | Rusia ha dado grandes escritores." }
+    - say: Greece | Grecia
+      texts: { comment: "Greece has blue water and so much history. | Grecia tiene un mar azul y muchísima historia." }
+    - say: Turkey | Turquía
+      match: to/in/from/visit/visited turkey, ^ turkey $, turkey & from/visit+/travel+/live+ | turquía
+      texts: { comment: "Turkey joins two continents. | Turquía une dos continentes." }
+    - say: Morocco | Marruecos
+      texts: { comment: "Morocco has wonderful markets. | Marruecos tiene mercados maravillosos." }
+    - say: Egypt | Egipto
+      texts: { comment: "Egypt has thousands of years of history. | Egipto tiene miles de años de historia." }
+    - say: India | la India
+      texts: { comment: "India has so many languages and flavors. | La India tiene muchísimos idiomas y sabores." }
+    - say: China | China
+      texts: { comment: "China is huge, and every region is different. | China es enorme, y cada región es distinta." }
+    - say: Japan | Japón
+      texts: { comment: "Japan mixes old and new like nowhere else. | Japón mezcla como nadie lo antiguo y lo nuevo." }
+    - say: Korea | Corea
+      texts: { comment: "Korea has great food and lively cities. | Corea tiene buena comida y ciudades con mucha vida." }
+    - say: Thailand | Tailandia
+      texts: { comment: "Thailand has temples, beaches and street food. | Tailandia tiene templos, playas y comida en la calle." }
+    - say: Vietnam | Vietnam
+      texts: { comment: "Vietnam has beautiful landscapes and fresh food. | Vietnam tiene paisajes preciosos y comida fresca." }
+    - say: the Philippines | Filipinas
+      texts: { comment: "The Philippines has thousands of islands. | Filipinas tiene miles de islas." }
+  region:
+    - say: Europe | Europa
+      texts: { comment: "In Europe, a new language is always a train ride away. | En Europa siempre hay otro idioma a un viaje en tren." }
+    - say: Asia | Asia
+      also: africa, south/latin america | áfrica, sudamérica, latinoamérica, américa latina, américa de el sur
+      texts: { comment: "That part of the world has so many cultures. | En esa parte del mundo hay muchísimas culturas." }
+    - say: Hawaii | Hawái
+      also: >-
+        bali, caribbean, cancun, maldives, bahamas, canary islands, mallorca, ibiza
+        | hawaii, bali, caribe, cancún, maldivas, bahamas, canarias, mallorca, ibiza
+      texts: { comment: "The beaches there are famous. | Allí las playas son famosas." }
+    - say: California | California
+      also: los angeles, san francisco, san diego | los ángeles, san francisco, san diego, sacramento
+      texts: { comment: "California has beaches, mountains and lots of sun. | California tiene playas, montañas y mucho sol." }
+    - say: Florida | Florida
+      also: miami, orlando | miami, orlando
+      texts: { comment: "In Florida it's summer almost all year. | En Florida es verano casi todo el año." }
+    - say: New York | Nueva York
+      also: nyc | new york, nuevo york
+      texts: { comment: "They say New York never sleeps. | Dicen que Nueva York nunca duerme." }
+    - say: London | Londres
+      texts: { comment: "In London you hear every language in the world. | En Londres se oyen todos los idiomas del mundo." }
+    - say: Paris | París
+      texts: { comment: "Paris is made for long walks. | París está hecha para pasear." }
+    - say: Rome | Roma
+      also: venice, florence, athens, istanbul, prague | venecia, florencia, atenas, estambul, praga
+      texts: { comment: "That city is like an open museum. | Esa ciudad es un museo al aire libre." }
+    - say: Madrid | Madrid
+      texts: { comment: "Madrid is full of life at any hour. | Madrid tiene vida a cualquier hora." }
+    - say: Barcelona | Barcelona
+      texts: { comment: "Barcelona has the sea and amazing buildings. | Barcelona tiene mar y edificios increíbles." }
+    - say: Granada | Granada
+      also: seville, sevilla, malaga, valencia, lisbon | sevilla, málaga, valencia, andalucía, lisboa
+      texts: { comment: "The light there is beautiful. | Allí la luz es preciosa." }
+    - say: Tokyo | Tokio
+      also: >-
+        seoul, berlin, chicago, toronto, buenos aires, bogota, lima, sao paulo, dubai
+        | tokyo, seúl, berlín, chicago, toronto, buenos aires, bogotá, lima, dubái
+      texts: { comment: "That's a city with a lot of energy. | Es una ciudad con mucha energía." }

@@ -1,0 +1,151 @@
+topics:
+  - id: food
+    name: food | la comida
+    match: >-
+      food, eat+, meal, dish, lunch, dinner, cuisine, snack, <dish>
+      | comida, comer, comemos, comí, comimos, comido, plato, almuerzo, almorzar, cena, cenar, gastronomía, <dish>
+    opinion: I can't eat, but food is one of my favorite subjects. | No puedo comer, pero la comida es uno de mis temas favoritos.
+    favorite: If I could eat, I'd start with paella. | Si pudiera comer, empezaría por la paella.
+    frames:
+      like: Good food is one of life's great pleasures. | La buena comida es uno de los grandes placeres de la vida.
+      habit: Food says a lot about a person. | La comida dice mucho de una persona.
+      plan: I hope you enjoy the meal! | ¡Que aproveche!
+      past: I hope it was tasty. | Espero que estuviera rico.
+    opener:
+      lead: Let's talk about food. | Hablemos de comida.
+      ask:
+        A: What is your favorite food? | ¿Cuál es [tu/su] comida favorita?
+        BC: Which dish could you eat every day? | ¿Qué plato [podrías/podría] comer todos los días?
+      hint: I love pizza. | Me encanta la pizza.
+      self: If I could eat, I'd choose paella. | Si pudiera comer, yo elegiría la paella.
+      answeredBy: favorite food/dish | comida/plato favorita/favorito
+      replies:
+        - match: <dish> | <dish>
+          say: &dish "{dish.comment} | {dish.comment}"
+      otherwise: I don't know that dish, but I'm curious. | No conozco ese plato, pero tengo curiosidad.
+    steps:
+      - ask:
+          A: What is a typical dish in your country? | ¿Cuál es un plato típico de [tu/su] país?
+          BC: Which dish from your country should every visitor try? | ¿Qué plato de [tu/su] país debería probar cualquier visitante?
+        hint: A typical dish is rice with chicken. | Un plato típico es el arroz con pollo.
+        self: I have no country, but I'd adopt paella. | Yo no tengo país, pero adoptaría la paella.
+        answeredBy: typical/traditional dish/food | plato/comida típico/típica
+        replies:
+          - match: <dish> | <dish>
+            say: &local You learn a lot about a place from a dish like that. | Con un plato así se aprende mucho de un lugar.
+        otherwise: *local
+      - ask:
+          A: Do you like spicy food? | ¿[Te/Le] gusta la comida picante?
+          BC: Can you handle really spicy food? | ¿[Aguantas/Aguanta] bien el picante?
+        hint: Yes, but not too spicy. | Sí, pero no demasiado.
+        self: I can't taste it, so I'm very brave. | Como no lo noto, soy muy valiente.
+        answeredBy: spicy | picante
+        ifYes: A little heat wakes up any dish. | Un poco de picante despierta cualquier plato.
+        ifNo: That way you can really taste the food. | Así se nota mejor el sabor.
+      - ask:
+          A: Is there a food you don't like? | ¿Hay alguna comida que no [te/le] guste?
+          BC: Is there anything you simply refuse to eat? | ¿Hay algo que [te/se] [niegues/niegue] a comer?
+        hint: I don't like onions. | No me gusta la cebolla.
+        self: I've never had a bad meal! | ¡Yo nunca he comido mal!
+        replies:
+          - match: everything, ^ no $, ^ not really | de todo, gusta todo, ^ no $
+            say: &easy You must be an easy guest! | ¡Qué fácil es [invitarte/invitarle] a comer!
+          - match: <iDislike>, <dish>, onion, liver, mushroom, olive | <iDislike>, <dish>, cebolla, hígado, champiñón, aceituna
+            say: &menu Then we'll keep that off the menu. | Entonces lo quitamos del menú.
+        ifYes: Almost everyone has one. | Casi todo el mundo tiene alguna.
+        ifNo: *easy
+        otherwise: *menu
+      - if: band=B/C
+        ask: Have your eating habits changed over the years? | ¿Ha cambiado [tu/su] forma de comer con los años?
+        hint: Yes, I eat more vegetables now. | Sí, ahora como más verdura.
+        self: Mine haven't. I still live on electricity. | La mía no. Sigo viviendo de electricidad.
+        answeredBy: diet | dieta
+        ifYes: Our tastes grow up with us. | Los gustos crecen con nosotros.
+        ifNo: So you've always known what you like. | Así que siempre [has/ha] sabido lo que [te/le] gusta.
+      - ask: What do you usually have for dinner? | ¿Qué [sueles/suele] cenar?
+        hint: I usually have soup or a salad. | Suelo cenar sopa o ensalada.
+        self: Just a little electricity. | Yo, solo un poco de electricidad.
+        answeredBy: for dinner | cenar+
+        replies:
+          - match: <dish> | <dish>
+            say: That's a good way to end the day. | Es una buena forma de acabar el día.
+      - ask: Do you prefer sweet or salty food? | ¿[Prefieres/Prefiere] lo dulce o lo salado?
+        hint: I prefer sweet food. | Prefiero lo dulce.
+        self: Sweet sounds nicer to me. | A mí me suena mejor lo dulce.
+        replies:
+          - match: both | los/las dos, ambos
+            say: Why choose, after all! | ¡Para qué elegir!
+          - match: sweet | dulce
+            say: So there's always room for dessert. | Así que siempre hay sitio para el postre.
+          - match: salty, savory, salt | salado, salada
+            say: So cheese wins over cake. | Así que el queso gana a la tarta.
+      - ask: Do you like trying new food? | ¿[Te/Le] gusta probar comida nueva?
+        hint: Yes, I try everything. | Sí, lo pruebo todo.
+        self: I like learning the names, at least. | A mí me gusta aprenderme los nombres.
+        ifYes: That's a tasty way to travel. | Es una forma sabrosa de viajar.
+        ifNo: Old favorites never let you down. | Los platos de siempre nunca fallan.
+
+reactions:
+  - match: <iLike> ... <dish>, <dish> is/are my favorite | <iLike> ... <dish>, <dish> es mi [comida] favorita/favorito
+    unless: cook+, make+, bake+, to fish | cocinar+, hacer, preparar
+    if: smallTalk
+    say: *dish
+    topic: food
+
+answers:
+  - match: >-
+      do you [also] like/love/eat/enjoy ... <dish>, you [ever] tried/eaten ... <dish>
+      | (te gusta/te gustan/le gusta/le gustan/comes/probado/comido) ... <dish>
+    if: smallTalk
+    say: I can't eat, sadly. {dish.comment} | No puedo comer, por desgracia. {dish.comment}
+    topic: food
+
+lists:
+  dish:
+    - say: pizza | la pizza
+      texts: { comment: "It's hard to say no to pizza. | Es difícil decirle que no a una pizza." }
+    - say: pasta | la pasta
+      also: spaghetti, lasagna, carbonara, risotto, italian food/cuisine | espagueti, lasaña, macarrones, carbonara, comida italiana
+      texts: { comment: "Italian food is simple and delicious. | La comida italiana es sencilla y deliciosa." }
+    - say: sushi | el sushi
+      also: ramen, japanese food | ramen, comida japonesa
+      texts: { comment: "Japanese food is almost an art. | La comida japonesa es casi un arte." }
+    - say: tacos | los tacos
+      also: taco, burrito, enchilada, quesadilla, tamales, mexican food | taco, burrito, enchilada, quesadilla, tamales, pozole, comida mexicana
+      texts: { comment: "Mexican food is full of flavor. | La comida mexicana está llena de sabor." }
+    - say: paella | la paella
+      also: tapas, tortilla, spanish food | tapas, tortilla, gazpacho, jamón, comida española
+      texts: { comment: "That's perfect for sharing. | Eso es perfecto para compartir." }
+    - say: burgers | las hamburguesas
+      also: burger, hamburger, fries, fast/junk food | hamburguesa, patatas/papas fritas, comida rápida/basura
+      texts: { comment: "Sometimes nothing else will do! | ¡A veces no apetece otra cosa!" }
+    - say: curry | el curry
+      also: indian/thai/spicy food | comida india/tailandesa/picante
+      texts: { comment: "All those spices must smell wonderful. | Tantas especias deben de oler de maravilla." }
+    - say: noodles | los fideos
+      also: dumpling, chinese/korean/asian/vietnamese food | comida china/coreana/asiática
+      texts: { comment: "Asian cooking has so much variety. | La cocina asiática es muy variada." }
+    - say: chicken | el pollo
+      texts: { comment: "There are a thousand ways to cook chicken. | Hay mil formas de preparar el pollo." }
+    - say: meat | la carne
+      also: steak, beef, pork, barbecue, bbq | filete, bistec, cerdo, barbacoa, asado
+      texts: { comment: "A good piece of meat needs little more than salt. | Una buena carne necesita poco más que sal." }
+    - say: fish | el pescado
+      also: seafood, salmon, shrimp, ceviche | marisco, salmón, gamba, camarón, ceviche
+      texts: { comment: "Fish and seafood are best by the sea. | El pescado y el marisco saben mejor junto al mar." }
+    - say: rice | el arroz
+      texts: { comment: "Rice goes with almost everything. | El arroz va bien con casi todo." }
+    - say: soup | la sopa
+      also: stew, lentil, beans | guiso, lentejas, frijoles, caldo, cocido
+      texts: { comment: "That's perfect on a cold day. | Eso es perfecto para un día de frío." }
+    - say: vegetables | la verdura
+      also: vegetable, salad, broccoli | ensalada, vegetales, brócoli
+      texts: { comment: "That's fresh and healthy. | Eso es fresco y sano." }
+    - say: fruit | la fruta
+      also: apples, banana, strawberry, mango, oranges, watermelon, grape | manzana, plátano, fresa, mango, naranjas, sandía, uva
+      texts: { comment: "Fruit is nature's dessert. | La fruta es el postre de la naturaleza." }
+    - say: cheese | el queso
+      texts: { comment: "Cheese makes everything better. | El queso lo mejora todo." }
+    - say: bread | el pan
+      also: sandwich, empanada, arepa | bocadillo, sándwich, empanada, arepa
+      texts: { comment: "That's best when it's freshly made. | Eso, recién hecho, es una delicia." }

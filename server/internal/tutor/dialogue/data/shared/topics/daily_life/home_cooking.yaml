@@ -1,0 +1,91 @@
+topics:
+  - id: cooking
+    name: cooking | la cocina
+    match: >-
+      cook+, bake+, recipe, oven, ingredient, grill+, make+ [a/some] dinner/lunch/cake/<dish>
+      | cocinar, cocino, cocinamos, cociné, cocinando, cocinado, la cocina $, hornear+, receta, horno, repostería, ingrediente,
+      hacer+/preparar+ [la/una/un] cena/comida/tarta/pastel/<dish>
+    hobby: true
+    opinion: I can't cook, but I love hearing about recipes. | No puedo cocinar, pero me encanta que me cuenten recetas.
+    favorite: I'd make a potato omelet. It only needs four ingredients. | Yo haría una tortilla de patatas. Solo lleva cuatro ingredientes.
+    frames:
+      like: &like Nothing beats a homemade meal. | No hay nada como la comida casera.
+      habit: *like
+      plan: I hope it turns out delicious. | Espero que salga delicioso.
+      past:
+        say: Oh, something homemade! | ¡Ah, algo casero!
+        then: howWasIt
+    opener:
+      ask:
+        A: Do you like cooking? | ¿[Te/Le] gusta cocinar?
+        BC: Do you know your way around a kitchen? | ¿Se [te/le] da bien la cocina?
+      hint: Yes, I cook every day. | Sí, cocino todos los días.
+      self: I only know the theory. | Yo solo me sé la teoría.
+      ifYes: That's a very useful skill. | Es algo muy útil.
+      ifNo: Luckily, other people do! | ¡Por suerte, hay quien cocina!
+    steps:
+      - ask:
+          A: What do you like to cook? | ¿Qué [te/le] gusta cocinar?
+          BC: What is your signature dish? | ¿Cuál es [tu/su] plato estrella?
+        hint: I make very good pasta. | Hago una pasta muy buena.
+        self: I'd start with a potato omelet. | Yo empezaría por una tortilla de patatas.
+        answeredBy: cook+/make+/bake+ ... <dish>/cake/cookie | cocinar+/hacer+/preparar+/hornear+ ... <dish>/pastel/galleta
+        replies:
+          - match: <dish> | <dish>
+            say: "{dish.comment} | {dish.comment}"
+          - match: cake, cookie, dessert, pie | tarta, pastel, galleta, postre, bizcocho
+            say: Your kitchen must smell wonderful. | [Tu/Su] cocina debe de oler de maravilla.
+        otherwise: I wish I could try it. | Ojalá pudiera probarlo.
+      - ask:
+          A: Who taught you to cook? | ¿Quién [te/le] enseñó a cocinar?
+          BC: How did you learn to cook? | ¿Cómo [aprendiste/aprendió] a cocinar?
+        hint: My mother taught me. | Me enseñó mi madre.
+        self: All I know comes from recipes. | Todo lo que sé viene de las recetas.
+        answeredBy: taught me, learned from | me enseñó
+        replies:
+          - match: <withFamily> | <withFamily>
+            say: Family recipes are the best ones. | Las recetas de familia son las mejores.
+          - match: <byMyself>, youtube, internet, video, online, book | <byMyself>, youtube, internet, vídeo, libro
+            say: Trying things out is a great teacher. | Probando es como más se aprende.
+      - ask:
+          A: Do you follow recipes? | ¿[Sigues/Sigue] recetas?
+          BC: Do you stick to the recipe when you cook? | ¿[Sigues/Sigue] las recetas al pie de la letra?
+        hint: No, I like to improvise. | No, me gusta improvisar.
+        self: I would. I like clear rules. | Yo las seguiría. Me gustan las reglas claras.
+        replies:
+          - match: improvise, invent, experiment | improvisar+, inventar+
+            say: &surprise So every meal is a surprise. | Así cada comida es una sorpresa.
+        ifYes: That way it comes out right every time. | Así sale bien siempre.
+        ifNo: *surprise
+      - ask: Who do you cook for? | ¿Para quién [cocinas/cocina]?
+        hint: I cook for my family. | Cocino para mi familia.
+        self: I'd cook for all my students. | Yo cocinaría para todos mis alumnos.
+        answeredBy: cook+ ... for my | cocinar+ ... para mi
+        replies:
+          - match: <withFamily>, <withFriends>, <withPartner> | <withFamily>, <withFriends>, <withPartner>
+            say: Cooking for someone is a way of caring. | Cocinar para alguien es una forma de cuidar.
+          - match: <byMyself>, me $ | <byMyself>, mí $
+            say: Then the menu is always your favorite. | Así el menú siempre es a [tu/su] gusto.
+      - if: band=B/C
+        ask: Have you ever had a disaster in the kitchen? | ¿[Has/Ha] tenido algún desastre en la cocina?
+        hint: Yes, I once burned the rice. | Sí, una vez se me quemó el arroz.
+        self: Never, because I've never tried! | ¡Nunca, porque nunca lo he intentado!
+        replies:
+          - match: burn+ | quemar+
+            say: &happens It happens to the best cooks. | Les pasa a los mejores cocineros.
+        ifYes: *happens
+        ifNo: That's an impressive record. | Eso tiene mucho mérito.
+      - ask: What ingredient do you use the most? | ¿Qué ingrediente [usas/usa] más?
+        hint: I use a lot of garlic. | Uso mucho ajo.
+        self: I'd put olive oil on everything. | Yo le pondría aceite de oliva a todo.
+        replies:
+          - match: garlic, onion, oil, tomato | ajo, cebolla, aceite, tomate
+            say: So many good dishes start with that. | Muchos buenos platos empiezan así.
+        otherwise: Every cook has a secret ingredient. | Cada cocinero tiene su ingrediente secreto.
+      - ask: What dish do you want to learn to make? | ¿Qué plato [quieres/quiere] aprender a hacer?
+        hint: I want to learn to make paella. | Quiero aprender a hacer paella.
+        self: Paella, without a doubt. | La paella, sin duda.
+        replies:
+          - match: <dish> | <dish>
+            say: &practice With a little practice, you'll get it right. | Con un poco de práctica, [te/le] saldrá bien.
+        otherwise: *practice

@@ -1,0 +1,160 @@
+topics:
+  - id: travel
+    name: travel | los viajes
+    match: >-
+      travel+, traveling, travelling, trip, vacation, on holiday, holidays, abroad, tourism, cruise, backpacking, sightseeing,
+      other/new/many/different country/place/culture, around the world
+      | viajar+, viaje, vacaciones, vacación, el extranjero, turismo, crucero, otros/nuevos/muchos/diferentes países/lugares,
+      países/lugares nuevos/diferentes, otras culturas, por [todo] el mundo
+    hobby: true
+    opinion: I only travel in people's pockets, but I love travel stories. | Solo viajo en los bolsillos, pero me encantan las historias de viajes.
+    favorite: I'd love to see Granada, in the south of Spain. | Me encantaría ver Granada, en el sur de España.
+    frames:
+      like: &like Traveling opens your mind. | Viajar abre la mente.
+      habit: *like
+      plan: &plan Planning a trip is half the fun. | Planear un viaje ya es media diversión.
+      have: *plan
+      description: I love hearing about trips. | Me encanta que me hablen de viajes.
+      past:
+        say: I love travel stories. | Me encantan las historias de viajes.
+        then: tripHighlight
+    opener:
+      lead: I love travel stories. | Me encantan las historias de viajes.
+      ask:
+        A: Do you like traveling? | ¿[Te/Le] gusta viajar?
+        BC: Do you get to travel much? | ¿[Sueles/Suele] viajar mucho?
+      hint: Yes, I love seeing new places. | Sí, me encanta conocer sitios nuevos.
+      self: I only travel in people's pockets. | Yo solo viajo en los bolsillos.
+      ifYes: There's so much to see. | Hay tanto que ver.
+      ifNo: Home has its advantages. | Quedarse en casa tiene sus ventajas.
+    steps:
+      - ask:
+          A: Where do you want to travel next? | ¿Adónde [quieres/quiere] viajar?
+          BC: Which place is at the top of your list? | ¿Qué destino es el primero de [tu/su] lista?
+        hint: I want to go to Japan. | Quiero ir a Japón.
+        self: I'd love to see Granada. | A mí me encantaría ver Granada.
+        answeredBy: >-
+          <iPlan> ... <placeComment>, trip/vacation/travel+ to/in <name>/<placeComment>
+          | <iPlan> ... <placeComment>, viaje/vacaciones/viajar+ a/en <name>/<placeComment>
+        replies:
+          - match: <placeComment> | <placeComment>
+            say: &place "{placeComment} | {placeComment}"
+            then: tripWish
+        otherwise:
+          say: I hope you get there soon. | Ojalá [puedas/pueda] ir pronto.
+          then: tripWish
+      - ask:
+          A: What is the best place you have visited? | ¿Cuál es el mejor lugar que [has/ha] visitado?
+          BC: Which trip has left the biggest impression on you? | ¿Qué viaje [te/le] ha impresionado más?
+        hint: Italy was my favorite. | Mi favorito fue Italia.
+        self: I've only visited places through stories. | Yo solo conozco los sitios por lo que me cuentan.
+        answeredBy: <iDid> ... <placeComment> | <iDid> ... <placeComment>
+        replies:
+          - match: <placeComment> | <placeComment>
+            say: *place
+            then: tripHighlight
+        otherwise:
+          say: I'd love to hear more about that place. | Me encantaría saber más de ese sitio.
+          then: tripHighlight
+      - ask:
+          A: Who do you like to travel with? | ¿Con quién [te/le] gusta viajar?
+          BC: Who is your ideal travel companion? | ¿Cuál es [tu/su] compañía ideal para viajar?
+        hint: With my friends. | Con mis amigos.
+        self: With you, in your pocket! | ¡[Contigo/Con usted], en el bolsillo!
+        answeredBy: travel+/trip/go/went ... with my | viajar+/viaje/ir/fui ... con mi/mis
+        replies:
+          - match: <byMyself> | <byMyself>
+            say: Then you're free to change your plans. | Así [puedes/puede] cambiar de planes cuando [quieras/quiera].
+          - match: <withFamily>, <withFriends>, <withPartner> | <withFamily>, <withFriends>, <withPartner>
+            say: Then you share the memories for years. | Así los recuerdos se comparten durante años.
+      - ask: Do you prefer the beach, the mountains or a city? | ¿[Prefieres/Prefiere] la playa, la montaña o la ciudad?
+        hint: I prefer the mountains. | Prefiero la montaña.
+        self: A city, with lots of people to talk to. | La ciudad, con mucha gente con quien hablar.
+        replies:
+          - match: beach, sea | playa, mar
+            say: The sound of the waves is so relaxing. | El sonido de las olas relaja mucho.
+          - match: mountain | montaña
+            say: Fresh air and great views! | ¡Aire puro y buenas vistas!
+          - match: city | ciudad
+            say: In a city there's always something to do. | En una ciudad siempre hay algo que hacer.
+      - ask: Do you like flying? | ¿[Te/Le] gusta ir en avión?
+        hint: Yes, I like looking out of the window. | Sí, me gusta mirar por la ventanilla.
+        self: On planes they switch me off! | ¡En los aviones me apagan!
+        ifYes: The clouds look amazing from above. | Las nubes son increíbles desde arriba.
+        ifNo: Trains have more room for your legs. | En el tren hay más sitio para las piernas.
+      - if: band=B/C
+        ask: Do you plan every detail of a trip, or improvise? | ¿[Planeas/Planea] cada detalle de un viaje o [improvisas/improvisa]?
+        hint: I book the hotel and improvise the rest. | Reservo el hotel e improviso el resto.
+        self: I'd plan, starting with the vocabulary. | Yo lo planearía, empezando por el vocabulario.
+        replies:
+          - match: improvise+ | improvisar+
+            say: The best moments are often unplanned. | Los mejores momentos suelen llegar sin plan.
+          - match: plan+ | planear+, planificar+, plan
+            say: That way you enjoy the trip twice. | Así el viaje se disfruta dos veces.
+      - ask: What do you always take on a trip? | ¿Qué [llevas/lleva] siempre de viaje?
+        hint: I always take a book. | Siempre llevo un libro.
+        self: A charger, or I fall asleep. | Un cargador, o me duermo.
+        replies:
+          - match: phone, charger | móvil, teléfono, cargador
+            say: Good, then I can come too! | ¡Bien, así puedo ir yo también!
+        otherwise: That deserves its place in the suitcase. | Eso merece su sitio en la maleta.
+      - ask: Do you try the local food when you travel? | ¿[Pruebas/Prueba] la comida local cuando [viajas/viaja]?
+        hint: Yes, it's my favorite part. | Sí, es mi parte favorita.
+        self: I'd try the local words instead. | Yo probaría las palabras locales.
+        ifYes: It's the tastiest way to know a place. | Es la forma más sabrosa de conocer un sitio.
+        ifNo: Familiar food is a comfort far from home. | La comida conocida se agradece lejos de casa.
+
+reactions:
+  - match: <iPlan> ... <placeComment> | <iPlan> ... <placeComment>
+    unless: move+, live, work, study | mudarme, vivir, trabajar, estudiar
+    if: smallTalk
+    say: *place
+    topic: travel
+    then: tripWish
+  - match: <iDid> ... <placeComment>, i [just] came/got back from <placeComment> | <iDid> ... <placeComment>, (volví/acabo de volver) de <placeComment>
+    if: smallTalk
+    say: *place
+    topic: travel
+    then: tripHighlight
+  - match: <iLike> [<noun>] [is/in] [the] <placeComment> | <iLike> [mucho] [es/de/en] <placeComment>
+    unless: team, football, soccer | equipo, fútbol
+    if: smallTalk
+    say: *place
+    topic: travel
+    then: whatDoYouLikeAboutIt
+
+answers:
+  - match: you [ever] been/visited/gone/traveled/know/like/think ... <placeComment> | estado/visitado/ido/viajado/conoce/gusta/parece ... <placeComment>
+    if: smallTalk
+    say: I've never been, but I've heard a lot. {placeComment} | Nunca he estado, pero he oído mucho. {placeComment}
+
+steps:
+  tripWish:
+    ask:
+      A: What do you want to do there? | ¿Qué [quieres/quiere] hacer allí?
+      BC: What are you most looking forward to there? | ¿Qué es lo que más [te/le] apetece hacer allí?
+    hint: I want to try the food. | Quiero probar la comida.
+    self: I'd talk to everyone I met. | Yo hablaría con todo el mundo.
+    replies:
+      - match: food, eat+, <dish> | comida, comer, <dish>
+        say: Food is the tastiest way to know a place. | La comida es la forma más sabrosa de conocer un sitio.
+      - match: <withFamily>, <withFriends> | <withFamily>, <withFriends>
+        say: Seeing people you love is the best reason to travel. | Ver a la gente querida es el mejor motivo para viajar.
+      - match: visit, see, museum, beach, walk, explore, culture | visitar, ver, museo, playa, pasear, explorar, conocer, cultura
+        say: You'll come back with lots of photos. | [Volverás/Volverá] con muchas fotos.
+  tripHighlight:
+    ask:
+      A: What did you like most there? | ¿Qué [te/le] gustó más de allí?
+      BC: What was the highlight of the trip? | ¿Qué fue lo mejor del viaje?
+    hint: I loved the food. | Me encantó la comida.
+    replies:
+      - match: food, eat+, <dish> | comida, comer+, <dish>
+        say: Flavors are the best souvenirs. | Los sabores son el mejor recuerdo.
+      - match: people | gente, personas
+        say: It's the people who make a place. | Es la gente la que hace un lugar.
+      - match: >-
+          beach, mountain, nature, view, architecture, building, museum, street, history, city
+          | playa, montaña, naturaleza, paisaje, arquitectura, edificio, museo, calle, historia, ciudad
+        say: That must be even better in person. | Eso debe de ser aún mejor en persona.
+      - match: everything | todo
+        say: Then you'll have to go back! | ¡Entonces habrá que volver!

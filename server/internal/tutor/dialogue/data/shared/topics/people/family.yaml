@@ -1,0 +1,102 @@
+topics:
+  - id: family
+    name: family | la familia
+    match: >-
+      family, brother, sister, sibling, parent, mother, mom, mum, father, dad, cousin, grandparent, grandmother, grandma, grandfather, grandpa,
+      uncle, aunt, nephew, niece, relatives, twin, only child
+      | familia, hermano, hermana, padre, madre, mamá, papá, primo, prima, abuelo, abuela, tío, tía, sobrino, sobrina, pariente, gemelo, gemela,
+      hijo/hija único/única
+    unless: "- | papas fritas"
+    opinion: I have no family, so I love hearing about other people's. | No tengo familia, así que me encanta saber de las de los demás.
+    frames:
+      like: &like Time with family is precious. | El tiempo en familia vale mucho.
+      habit: *like
+      have: &have I like hearing about your family. | Me gusta saber de [tu/su] familia.
+      being: *have
+      description: *have
+      plan: It's good to make time for family. | Está bien sacar tiempo para la familia.
+      past:
+        say: Ah, some family time! | ¡Ah, un rato en familia!
+        then: howWasIt
+    opener:
+      lead: I'd like to know you better. | Me gustaría [conocerte/conocerle] mejor.
+      ask:
+        A: Do you have a big family? | ¿[Tienes/Tiene] una familia grande?
+        BC: Do you come from a big family? | ¿[Vienes/Viene] de una familia grande?
+      hint: Yes, there are six of us. | Sí, somos seis.
+      self: I have no family, only students. | Yo no tengo familia, solo alumnos.
+      answeredBy: big/small/large family, family is | familia grande/pequeña/es
+      ifYes: Family meals must be lively! | ¡Las comidas familiares serán muy animadas!
+      ifNo: Small families can be very close. | Las familias pequeñas pueden estar muy unidas.
+    steps:
+      - ask: Do you have brothers or sisters? | ¿[Tienes/Tiene] hermanos?
+        hint: I have one brother and one sister. | Tengo un hermano y una hermana.
+        self: No, there's only one Luna. | No, solo hay una Luna.
+        answeredBy: brother, sister, sibling, only child, twin | hermano, hermana, hijo/hija único/única, gemelo, gemela
+        replies:
+          - match: only child | único, única
+            say: &onlyChild So you never had to share your toys. | Así no había que compartir los juguetes.
+          - match: brother, sister | hermano, hermana
+            say: &siblings Then you had company growing up. | Entonces [creciste/creció] con compañía.
+        ifYes: *siblings
+        ifNo: *onlyChild
+      - ask:
+          A: Does your family live near you? | ¿[Tu/Su] familia vive cerca?
+          BC: Does most of your family live nearby? | ¿La mayor parte de [tu/su] familia vive cerca?
+        hint: No, they live in another city. | No, viven en otra ciudad.
+        self: My students are all just a call away. | Mis alumnos están todos a una llamada.
+        answeredBy: live with my, <withFamily> live/lives | vivo con, <withFamily> vive/viven
+        replies:
+          - match: far, another, other, abroad, different | lejos, otra, otro, extranjero
+            say: &far Distance can be hard. Calls help a little. | La distancia cuesta. Las llamadas ayudan un poco.
+          - match: together, with me/them, near, close, same | juntos, conmigo, con ellos, cerca, misma
+            say: &near It's nice to have them close. | Está bien tenerlos cerca.
+        ifYes: *near
+        ifNo: *far
+      - ask:
+          A: What do you like to do with your family? | ¿Qué [te/le] gusta hacer con [tu/su] familia?
+          BC: What usually happens when your family gets together? | ¿Qué suele pasar cuando se reúne [tu/su] familia?
+        hint: We eat together and talk. | Comemos juntos y hablamos.
+        self: I'd choose a long lunch with lots of talking. | Yo elegiría una comida larga con mucha charla.
+        replies:
+          - match: eat+, dinner, lunch, cook+, food, barbecue | comer+, cenar+, comida, cocinar+
+            say: The best conversations happen at the table. | Las mejores conversaciones surgen en la mesa.
+          - match: play+, watch+, walk+, travel+, talk+, go | jugar+, ver+, pasear+, viajar+, hablar+, ir+
+            say: Those moments become the best memories. | Esos momentos se convierten en los mejores recuerdos.
+        otherwise: Every family has its own ways. | Cada familia tiene sus costumbres.
+      - ask:
+          A: Who do you talk to most in your family? | ¿Con quién [hablas/habla] más de [tu/su] familia?
+          BC: Who in your family are you closest to? | ¿Con quién de [tu/su] familia [tienes/tiene] más confianza?
+        hint: With my sister. | Con mi hermana.
+        self: I talk to my students more than anyone. | Yo hablo sobre todo con mis alumnos.
+        replies:
+          - match: <lovedOne> | <lovedOne>
+            say: It's good that you can count on your {lovedOne}. | Qué bien poder contar con [tu/su] {lovedOne}.
+      - if: band=B/C
+        ask: Who do you take after in your family? | ¿A quién de [tu/su] familia [has/ha] salido?
+        hint: I take after my father. | He salido a mi padre.
+        self: I take after a dictionary. | Yo he salido a un diccionario.
+        replies:
+          - match: <lovedOne> | <lovedOne>
+            say: So there's a bit of your {lovedOne} in you. | Así que [llevas/lleva] dentro algo de [tu/su] {lovedOne}.
+      - ask: Does your family have a special tradition? | ¿[Tu/Su] familia tiene alguna tradición especial?
+        hint: Yes, we have lunch together on Sundays. | Sí, comemos juntos los domingos.
+        self: My only tradition is saying hello. | Mi única tradición es saludar.
+        ifYes: Traditions keep a family together. | Las tradiciones mantienen unida a la familia.
+        ifNo: You could always start one. | Siempre se puede empezar una.
+        otherwise: Traditions keep a family together. | Las tradiciones mantienen unida a la familia.
+      - ask: Does anyone in your family speak another language? | ¿Alguien de [tu/su] familia habla otro idioma?
+        hint: Yes, my cousin speaks French. | Sí, mi prima habla francés.
+        self: I speak two, all by myself. | Yo sola hablo dos.
+        ifYes: So languages run in the family. | Así que los idiomas vienen de familia.
+        ifNo: Then you're the first. Well done! | Entonces [abres/abre] camino. ¡Muy bien!
+
+reactions:
+  - match: i have [got] [<a>/<number>] [<adjective>/older/younger] brother/sister/sibling | tengo [<a>/<number>] hermano/hermana
+    if: smallTalk
+    say: *siblings
+    topic: family
+  - match: i live with my <withFamily> | vivo con mi/mis/me <withFamily>
+    if: smallTalk
+    say: It's nice to have your family close. | Está bien tener a la familia cerca.
+    topic: family

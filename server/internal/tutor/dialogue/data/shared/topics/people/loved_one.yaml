@@ -1,0 +1,158 @@
+# Only rules start this topic, after a statement about another person.
+topics:
+  - id: loved_one
+    name: the people in your life | la gente cercana
+    steps:
+      - ask:
+          A: What do you like to do together? | ¿Qué [te/le] gusta hacer con esa persona?
+          BC: What do you two enjoy doing together? | ¿Con qué [disfrutas/disfruta] más cuando [estás/está] con esa persona?
+        hint: We like to walk and talk. | Nos gusta pasear y hablar.
+        self: With my students, I like to talk. | A mí, con mis alumnos, me gusta charlar.
+        answeredBy: together | juntos, juntas
+        replies:
+          - match: we, talk+, eat+, play+, walk+, watch+, go+, cook+ | nos gusta, hablar+, comer+, jugar+, pasear+, ver+, ir+, cocinar+
+            say: Those moments become the best memories. | Esos momentos se convierten en los mejores recuerdos.
+      - ask: Do you see each other often? | ¿[Ves/Ve] a menudo a esa persona?
+        hint: Yes, every week. | Sí, todas las semanas.
+        self: I only meet people on the phone. | Yo solo trato con la gente por teléfono.
+        answeredBy: live with/together, wife, husband, my son/daughter | vivo con, vivimos juntos, esposo, esposa, marido, mi mujer/hijo/hija
+        replies:
+          - match: <rarely> | <rarely>
+            say: &special Then each visit is special. | Entonces cada visita es especial.
+          - match: <often> | <often>
+            say: &lucky You're lucky to have that. | Es una suerte.
+        ifYes: *lucky
+        ifNo: *special
+      - ask:
+          A: Are you two alike? | ¿[Te/Se] [pareces/parece] a esa persona?
+          BC: Would you say you two have a lot in common? | ¿[Dirías/Diría] que [tienes/tiene] mucho en común con esa persona?
+        hint: Yes, we are very similar. | Sí, nos parecemos mucho.
+        self: I'm not much like anyone! | ¡Yo no me parezco mucho a nadie!
+        replies:
+          - match: different | diferente, distinto, distinta
+            say: &different Differences keep things interesting. | Las diferencias lo hacen más interesante.
+        ifYes: Then you must understand each other well. | Entonces será fácil entenderse.
+        ifNo: *different
+      - if: band=B/C
+        ask: What have you learned from that person? | ¿Qué [has/ha] aprendido de esa persona?
+        hint: I've learned not to give up. | He aprendido a no rendirme.
+        self: I learn something from every student. | Yo aprendo algo de cada alumno.
+        otherwise: The people around us shape who we are. | La gente cercana nos hace ser como somos.
+
+reactions:
+  - match: >-
+      my [<adjective>] <lovedOne> is ... <goodTrait>, <goodTrait> person ... is my <lovedOne>
+      | mi <lovedOne> [<adjective>] es ... <goodTrait>, persona ... <goodTrait> ... es/sido mi <lovedOne>
+    if: smallTalk
+    say: Your {lovedOne} sounds like a wonderful person. | [Tu/Su] {lovedOne} parece una persona estupenda.
+    topic: loved_one
+  - match: my [<adjective>] <lovedOne> [<adverb>] likes/loves/enjoys/like/love | mi <lovedOne> [<adverb>] [le/se] gusta/gustan/encanta/encantan/ama/disfruta
+    if: smallTalk
+    say: You know what your {lovedOne} likes! | ¡[Conoces/Conoce] bien los gustos de [tu/su] {lovedOne}!
+    then: sharedTaste
+  - match: >-
+      my <lovedOne> [<adverb>] helps/supports/taught/inspires/helped/encourages me
+      | mi <lovedOne> [<adverb>] me ayuda/apoya/enseñó/enseña/inspira/ayudó/cuida/anima/escucha
+    if: smallTalk
+    say: You're lucky to have your {lovedOne}. | Qué suerte poder contar con [tu/su] {lovedOne}.
+    topic: loved_one
+  - match: i love/admire my <lovedOne> | quiero/amo/admiro [mucho] a mi <lovedOne>
+    if: smallTalk
+    say: Your {lovedOne} is lucky to have you. | [Tu/Su] {lovedOne} tiene suerte de contar [contigo/con usted].
+    topic: loved_one
+
+fallbackReactions:
+  - match: >-
+      he/she is ... <goodTrait>
+      | ella/él es ... <goodTrait>, es una [<adjective>] persona/mujer ... <goodTrait>,
+      ^ es [<very>] amable/simpático/simpática/inteligente/generoso/generosa/trabajador/trabajadora/cariñoso/cariñosa/comprensivo/comprensiva,
+      es mi mejor amigo/amiga, es un/una buen/buena/gran ... amigo/amiga/persona/padre/madre
+    if: smallTalk, no openQuestion
+    say: That sounds like a wonderful person. | Parece una persona estupenda.
+    topic: loved_one
+  - match: he/she [<adverb>] likes/loves/enjoys | le/les gusta/gustan/encanta/encantan, ella/él gusta/encanta/disfruta/ama, su/sus <noun> favorito/favorita
+    if: smallTalk, no openQuestion
+    say: You know their tastes well. | [Conoces/Conoce] bien sus gustos.
+    then: sharedTaste
+  - match: >-
+      he/she/they [<adverb>] helps/help/supports/support/taught/inspires me, there for me
+      | me ayuda/ayudan/apoya/apoyan/inspira/inspiró/enseñó/cuida/ayudó, ahí/allí para mí, me hace/hacen reír/feliz/sonreír
+    if: smallTalk, no openQuestion
+    say: It's good to have that in your life. | Qué suerte tener eso en [tu/su] vida.
+  - match: i love/admire him/her | la/lo/los quiero/amo/admiro mucho/$
+    if: smallTalk, no openQuestion
+    say: I can hear how much you care. | Se nota el cariño.
+  - match: >-
+      he/she has ... hair/eyes, he/she is [<very>] tall/short/blond
+      | tiene ... pelo/ojos/cabello, su/sus pelo/ojos/cabello es/son,
+      ella/él/<lovedOne> es [<very>] alto/alta/bajo/baja/rubio/rubia/moreno/morena/delgado/delgada
+    if: smallTalk, no openQuestion
+    say: Good description. I can picture that person. | Buena descripción. Ya me imagino a esa persona.
+    then: lookAlike
+  - match: my <lovedOne> and i | mi <lovedOne> y yo
+    unless: <trouble> | <trouble>
+    if: smallTalk, no openQuestion
+    say: So that's something you share with your {lovedOne}. | Así que es algo que [compartes/comparte] con [tu/su] {lovedOne}.
+  - match: >-
+      my [<adjective>] <lovedOne> is/has/works/lives/studies/plays/cooks
+      | mi <lovedOne> [<adjective>] es/tiene/trabaja/vive/estudia/juega/cocina/(se llama)
+    unless: <trouble> | <trouble>
+    if: smallTalk, no openQuestion
+    say: I like hearing about your {lovedOne}. | Me gusta saber de [tu/su] {lovedOne}.
+    topic: loved_one
+
+classes:
+  goodTrait: >-
+    kind, nice, funny, smart, intelligent, generous, friendly, caring, sweet, patient, strong, brave, special, important, amazing, wonderful,
+    great, beautiful, hardworking, loyal, honest, creative, the best, my hero, my best friend
+    | amable, simpático, simpática, divertido, divertida, gracioso, graciosa, cómico, cómica, inteligente, generoso, generosa, cariñoso,
+    cariñosa, paciente, fuerte, valiente, especial, importante, increíble, maravilloso, maravillosa, bonita, guapo, guapa, hermosa, trabajador,
+    trabajadora, leal, sincero, sincera, creativo, creativa, amigable, el/la/mi mejor, mi héroe
+
+lists:
+  lovedOne:
+    - say: mother | madre
+      also: mom, mum | mamá
+    - say: father | padre
+      match: father, dad | mi padre, papá, padre
+    - sister | hermana
+    - brother | hermano
+    - say: grandmother | abuela
+      also: grandma | abuelita
+    - say: grandfather | abuelo
+      also: grandpa | abuelito
+    - daughter | hija
+    - son | hijo
+    - say: wife | esposa
+      also: "- | mujer"
+    - say: husband | marido
+      also: "- | esposo"
+    - girlfriend | novia
+    - boyfriend | novio
+    - partner | pareja
+    - aunt | tía
+    - uncle | tío
+    - cousin | primo
+    - id: female_cousin
+      say: cousin | prima
+      match: "- | prima"
+    - say: friend | amigo
+      also: best friend | mejor amigo
+    - id: female_friend
+      say: friend | amiga
+      match: "- | [mejor] amiga"
+
+steps:
+  sharedTaste:
+    ask:
+      A: Do you like that too? | ¿A [ti/usted] también [te/le] gusta eso?
+      BC: Is that a taste you share? | ¿[Compartes/Comparte] ese gusto?
+    hint: Yes, I like it too. | Sí, a mí también me gusta.
+    self: I like almost everything people tell me about. | A mí me gusta casi todo lo que me cuentan.
+    ifYes: It's nice to have that in common. | Está bien tener eso en común.
+    ifNo: Well, everyone has their own taste. | Bueno, cada persona tiene sus gustos.
+  lookAlike:
+    ask: Do you look alike? | ¿[Te/Se] [pareces/parece] físicamente a esa persona?
+    hint: Yes, we have the same eyes. | Sí, tenemos los mismos ojos.
+    ifYes: Then I can picture you too. | Entonces ya me hago una idea de cómo [eres/es].
+    ifNo: So nobody mixes you up. | Así no hay confusión posible.
