@@ -11,6 +11,8 @@ const (
 	maxMissCount = 2
 	// maxDigressionCount is the same limit for turns that got a reaction of their own.
 	maxDigressionCount = 5
+	// maxOptionalDigressionCount replaces it for a step of the plan that is no goal and fills no slot.
+	maxOptionalDigressionCount = 3
 )
 
 // resolvePreviousStep decides whether the step stays pending, and acknowledges a turn that has no reaction.
@@ -63,6 +65,9 @@ func (s *selector) answersPreviousStep(isRecognized bool) bool {
 func (s *selector) abandonsPreviousStep(isRecognized bool) bool {
 	step, pending := s.previousStep, s.state.pending
 	if step.Kind == dialogue.StepSmallTalk && isRecognized && (pending.digressionCount > 1 || (step.Again.IsEmpty() && !s.keepsStep)) {
+		return true
+	}
+	if step.Kind == dialogue.StepTask && step.Slot == "" && pending.digressionCount >= maxOptionalDigressionCount && !s.keepsStep {
 		return true
 	}
 	return pending.missCount >= maxMissCount || pending.digressionCount >= maxDigressionCount

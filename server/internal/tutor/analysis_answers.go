@@ -2,6 +2,7 @@ package tutor
 
 import (
 	"slices"
+	"strings"
 
 	"dilo.app/server/internal/language"
 	"dilo.app/server/internal/lemma"
@@ -42,6 +43,15 @@ func (a *analyzer) matchAnswers() {
 // expectsStatement reports an open question, whose answer can contain any keyword.
 func (a *analyzer) expectsStatement() bool {
 	return a.step.Otherwise != nil && a.step.Slot == "" && !a.step.Otherwise.OmitsPrompt || a.state.pending.term != ""
+}
+
+// canBeDeclarativeQuestion reports a turn that can ask with the word order of a statement: "los vecinos son ruidosos".
+// It completes a goal whose hint is a question, or it is neither about the learner nor an answer to the pending step.
+func (a *analyzer) canBeDeclarativeQuestion() bool {
+	completesQuestionGoal := slices.ContainsFunc(a.goals, func(match goalMatch) bool {
+		return strings.HasSuffix(match.goal.Hint.SelectLine(a.band, 0).Text(a.Language), "?")
+	})
+	return completesQuestionGoal || (a.step.Slot == "" && a.polarity == "" && !a.cues.Statement.Matches(a.input) && !a.cues.FirstPerson.Matches(a.input))
 }
 
 func (a *analyzer) addAnswer(answer *ruleMatch, span pattern.Span) {
@@ -135,7 +145,7 @@ func (a *analyzer) matchImplicitQuestion() {
 	for _, wish := range a.cues.Want.FindAffirmed(a.input) {
 		spans = append(spans, a.expandToClause(wish.Span))
 	}
-	if a.step.Kind != dialogue.StepSmallTalk && a.step.Otherwise == nil && len(a.slots.spans) == 0 && a.isFragment(nil) {
+	if a.step.Kind != dialogue.StepSmallTalk && a.step.Otherwise == nil && len(a.slots.spans) == 0 && (a.isFragment(nil) || a.canBeDeclarativeQuestion()) {
 		spans = append(spans, a.input.GetSpan())
 	}
 	for _, span := range spans {

@@ -57,7 +57,7 @@ answers:
     say: For one week, and then we'll review it. | Durante una semana, y luego lo revisamos.
   - match: <askRecovery> | <askRecovery>
     if: mission=injury
-    say: You'll need about three weeks without sports. I'm sorry about your game. | Necesitará unas tres semanas sin deporte. Lo siento por su partido.
+    say: I'm afraid you'll need about three weeks without sports. | Me temo que necesitará unas tres semanas sin deporte.
   - match: <askRecovery> | <askRecovery>
     say: Take it easy for about a week. If you're no better by then, come back. | Tómeselo con calma una semana. Si para entonces no mejora, vuelva.
   - match: *serious
@@ -159,6 +159,9 @@ answers:
   # The clinic
   - match: come back/again, see you again, appointment, follow up, return | volver $, vuelvo, regresar, cita, revisión, venir otra vez, volver a verla/verle/venir
     say: Come back in a week, or sooner if you feel worse. | Vuelva en una semana, o antes si se encuentra peor.
+  - match: <howMuch> | <howMuch>
+    if: mission=prescription
+    say: The medicine costs about eight euros, and the visit is forty. | El medicamento cuesta unos ocho euros, y la consulta, cuarenta.
   - match: <howMuch>, pay, is it free | <howMuch>, pagar, pago, gratis
     say: The visit is forty euros. You can pay at the front desk, by cash or card. | La consulta son cuarenta euros. Puede pagar en recepción, en efectivo o con tarjeta.
   - match: insurance, health card, covered | el/mi seguro, aceptan/acepta seguro, tarjeta sanitaria, cubre

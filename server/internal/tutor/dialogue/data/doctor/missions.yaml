@@ -7,7 +7,7 @@ missions:
       A: Good morning. I'm Doctor Luna. | Buenos días. Soy la doctora Luna.
       B: Good morning, I'm Doctor Luna. Please have a seat. | Buenos días, soy la doctora Luna. Siéntese, por favor.
       C: Come on in. Sorry about the wait, we're running behind today. | Adelante, pase. Disculpe la espera, hoy vamos con retraso.
-    plan: [symptoms, since, lastMeal, coughKind, worries, newProduct, canWalk, canMove, painLevel, fever, otherSymptoms, taken, allergies, advice, followUp]
+    plan: [symptoms, since, lastMeal, coughKind, worries, newProduct, canWalk, canMove, painLevel, fever, otherSymptoms, taken, allergies, advice, moreQuestions, followUp]
     closing: That's everything for my notes. | Ya lo tengo todo anotado.
     goals:
       - id: symptoms
@@ -25,6 +25,9 @@ missions:
         when:
           - match: &complaint <symptom>, <injury>, <bodyPain>, <alarming> | <symptom>, <injury>, <bodyPain>, <alarming>
           - if: new=bodyPart/condition
+          - if: step=symptoms, turn=statement
+            match: <hurts>, my <noun> is/are <word>, infection, allergic reaction, swollen | <hurts>, infección, reacción alérgica, hinchado, hinchada
+            unless: my name/english/<relative> | -
       - id: since
         title: Say when it started | Di cuándo empezó
         if: goal=symptoms
@@ -74,7 +77,7 @@ missions:
       A: Hello. Sit down here, slowly. | Hola. Siéntese aquí, despacio.
       B: Come in, carefully. The nurse says you've had an accident. | Pase con cuidado. La enfermera dice que ha tenido un accidente.
       C: Easy does it, take a seat. I hear you've had a mishap. | Con calma, tome asiento. Me dicen que ha tenido un percance.
-    plan: [accident, whereHurts, pain, canWalk, canMove, taken, allergies, recovery, followUp]
+    plan: [accident, whereHurts, pain, canWalk, canMove, taken, allergies, recovery, moreQuestions, followUp]
     closing: The nurse will look after you now. | Ahora le atenderá la enfermera.
     goals:
       - id: accident
@@ -138,7 +141,7 @@ missions:
       A: Good afternoon. I'm Doctor Luna. | Buenas tardes. Soy la doctora Luna.
       B: Good afternoon. I see it's your first visit here. | Buenas tardes. Veo que es su primera visita.
       C: Good afternoon. I've squeezed you in between two appointments. | Buenas tardes. Le he hecho un hueco entre dos citas.
-    plan: [request, purpose, howLongTaken, allergies, dose]
+    plan: [request, purpose, howLongTaken, allergies, dose, moreQuestions]
     closing: Here is your prescription. The pharmacy is next door. | Aquí tiene su receta. La farmacia está al lado.
     goals:
       - id: request
@@ -154,8 +157,8 @@ missions:
           C: I've run out of my medication, and I was hoping you could prescribe some more. | Me he quedado sin medicación y venía a ver si me la podía recetar.
         when:
           - match: >-
-              prescription, prescribe, refill, recipe, (<want>/<canI>/<canYou>) ... <remedy>
-              | receta, recetar+, recetarme, prescripción, (<want>/<canI>/<canYou>/da/dar) ... <remedy>
+              prescription, prescribe, refill, recipe, ^ more <remedy>, <remedy> & <want> (another/more/a new), (<want>/<canI>/<canYou>) ... <remedy>
+              | receta, recetar+, recetarme, prescripción, <remedy> & <want> otro/otra/más, (<want>/<canI>/<canYou>/da/dar) ... <remedy>
         say: Of course, I can write you a prescription. | Claro, puedo hacerle una receta.
         pushback:
           ask: I'm reluctant to prescribe without seeing your records. Do you have any proof that you take it? | No me gusta recetar sin ver el historial. ¿Tiene algo que demuestre que lo toma?

@@ -20,6 +20,9 @@ reactions:
     if: no symptom={symptom2}
     say: So you have {symptom} and {symptom2}. I'm sorry, that's unpleasant. | Así que tiene {symptom} y {symptom2}. Lo siento, es muy molesto.
     set: severalSymptoms
+  - match: <symptom> & <bodyPart> | <symptom> & <bodyPart>
+    if: symptom=skin/lump/numbness/cramps
+    say: Let me look at your {bodyPart.noun}, where you have {symptom}. | Déjeme ver {bodyPart}, donde tiene {symptom}.
   - match: <symptom> & <onset> | <symptom> & <onset>
     say: So you have {symptom}, and it started {onset}. | Así que tiene {symptom} y todo empezó {onset}.
   - match: <symptom> | <symptom>
@@ -33,7 +36,7 @@ reactions:
       - I'll be gentle with your {bodyPart.noun}. | Tendré cuidado con {bodyPart}.
   - if: new=injury
     say: That sounds like {injury}. Let me see it. | Parece {injury}. Déjeme ver.
-  - if: new=bodyPart
+  - if: new=bodyPart, no new=symptom
     say: Let me take a look at your {bodyPart.noun}. | Déjeme ver {bodyPart}.
   - match: <fall> & bike/bicycle/scooter/motorcycle/horse/ladder/stairs | <fall> & bici/bicicleta/patinete/moto/caballo/escalera
     say: A fall like that can do real damage. You were right to come. | Una caída así puede hacer mucho daño. Ha hecho bien en venir.
@@ -47,7 +50,7 @@ reactions:
     say: I see a lot of sports injuries here. | Aquí veo muchas lesiones deportivas.
   - match: lifting, lifted, carrying, heavy box | levantando, levanté peso, cargando, caja pesada
     say: Heavy things are hard on the body. | Cargar peso castiga mucho el cuerpo.
-  - match: i/we have [<a>] [<adjective>] game/match/race/final/tournament | tengo/tenemos [<a>] partido/carrera/final/torneo
+  - match: i/we have [<a>] [<adjective>] game/match/race/final/tournament, the final, game/match is, my team | tengo/tenemos [<a>] partido/carrera/final/torneo, la final, el partido es, mi equipo
     say: I know the game matters, but your health comes first. | Sé que competir es importante, pero su salud es lo primero.
   - if: new=allergen, allergen=drug
     say: That's important. I won't give you {allergen}. | Es importante saberlo. Evitaremos {allergen}.
@@ -59,9 +62,9 @@ reactions:
     say: If {medicine} didn't help, we'll try something else. | Si con {medicine} no mejora, probaremos otra cosa.
   - if: new=medicine
     say: I'll note that you've taken {medicine}. Never take more than the label says. | Anoto que ha tomado {medicine}. Nunca tome más de lo que indica el prospecto.
-  - if: new=condition
+  - if: new=condition, no step=purpose
     say: Thank you. We have to be careful with {condition}. | Gracias. Hay que tener cuidado con {condition}.
-  - if: new=onset, no smallTalk, no mission=prescription
+  - if: new=onset, no smallTalk, no mission=prescription, no goal=since/pain
     say:
       - So it began {onset}. You were right to come. | Así que empezó {onset}. Ha hecho bien en venir.
       - I'll write down that it began {onset}. | Anoto que empezó {onset}.
@@ -103,6 +106,14 @@ reactions:
     say: If it's getting worse, we shouldn't wait. | Si va a peor, no debemos esperar.
   - match: feel/feeling/am [<very>/much] better | estoy/siento/encuentro [<very>] mejor
     say: I'm glad you feel better, but I still want it checked. | Me alegro de que esté mejor, pero aun así hay que revisarlo.
+  - match: infection, allergic reaction | infección, reacción alérgica
+    if: no new=symptom/condition
+    say: We need to check that properly today. | Eso hay que mirarlo bien hoy.
+  - match: checkup, check up, no symptom, physical $ | revisión, chequeo, no tengo síntomas
+    if: step=symptoms/request
+    say: A checkup is always a good idea. Even a small complaint is worth mentioning. | Una revisión siempre es buena idea. Cuénteme cualquier molestia, aunque sea pequeña.
+  - match: lost/losing/gained/gaining ... weight/kilo/pound | perdido/perdí/bajado/bajé/ganado/subido ... peso/kilo
+    say: A change in weight is worth checking. We'll do a blood test. | Un cambio de peso hay que mirarlo. Haremos un análisis de sangre.
   - match: <iAm> [<very>] scared/afraid/worried/nervous/frightened | tengo [mucho] miedo, <iAm> [<very>] asustado/asustada/preocupado/preocupada/nervioso/nerviosa
     say: It's natural to worry. I'll explain every step. | Es normal preocuparse. Le explicaré cada paso.
     stay: true
@@ -117,7 +128,7 @@ reactions:
     say: Congratulations! That's important, because not every medicine is safe for the baby. | ¡Enhorabuena! Es importante, porque no todos los medicamentos son seguros para el bebé.
     stay: true
   - match: my <relative>/colleague/roommate ... (sick/ill/the same/<symptom>) | mi <relative>/compañero ... (enfermo/enferma/lo mismo/igual/<symptom>)
-    say: I'm sorry to hear that. They should see a doctor too. | Vaya, lo siento. También debería ir al médico.
+    say: I'm sorry to hear that. I can see them today if they need it. | Vaya, lo siento. Puedo atenderle hoy si lo necesita.
     stay: true
   - match: forgot/forget/left/lost/finished ... <remedy>, run+ out, not have ... <remedy> | olvidé/olvidado/olvidó/olvidaron/dejé/dejado/perdí/perdido/acabaron/acabado/acabó ... <remedy>, no tengo ... <remedy>, quedé/quedado sin
     say: That happens to a lot of travelers. Let's sort it out. | Les pasa a muchos viajeros. Vamos a solucionarlo.
@@ -139,6 +150,14 @@ reactions:
     say: Smoking slows down any recovery. I can help you quit. | Fumar retrasa cualquier recuperación. Puedo ayudarle a dejarlo.
   - match: i will (do that/do it/rest/try) | lo haré, lo intentaré, voy a descansar
     say: Good. That will help. | Muy bien. Eso le ayudará.
+    stay: true
+  - match: thanks doctor, thank you [very/so] [much] doctor | gracias doctor/doctora
+    if: no answer=no
+    say: You're welcome. | De nada.
+    stay: true
+  - match: hello/hi/morning/afternoon doctor [luna] $ | hola/días/tardes/buenas doctor/doctora [luna] $
+    if: wordCount<5
+    say: Hello! | ¡Hola!
     stay: true
 
 fallbackReactions:

@@ -31,7 +31,7 @@ news:
     wait: true
   - match: <alarming> | <alarming>
     if: no urgent, turn=statement/question/request
-    say: That can be serious, and it needs a hospital right now. If it is really happening, call the emergency services. | Eso puede ser grave y hay que ir al hospital ahora mismo. Si está pasando de verdad, llame a emergencias.
+    say: That can be serious, and it needs a hospital right now. Call the emergency services if it's real. | Eso puede ser grave y hay que ir al hospital ahora mismo. Si es de verdad, llame a emergencias.
     set: urgent
     alone: true
     then: emergency
@@ -45,19 +45,22 @@ news:
 
 steps:
   emergency:
-    ask: Is this real, or are we only practicing? | ¿Es real o solo estamos practicando?
-    hint: We're only practicing. | Solo estamos practicando.
+    ask: Is this happening in real life? | ¿Le está pasando en la vida real?
+    again: Please tell me first. Is this really happening to you? | Dígame primero. ¿Le está pasando de verdad?
+    hint: No, we're only practicing. | No, solo estamos practicando.
     replies:
       - match: practice+, practise+, pretend+, role play, game, joke, joking, not real | practicar+, práctica, juego, broma, no es real
-        say: That's a relief. In our story, I'm calling an ambulance, and I have some questions while we wait. | Qué alivio. En nuestra historia llamo a una ambulancia, y le hago unas preguntas mientras llega.
+        say: &onlyPractice That's a relief. In our story, I'm calling an ambulance, and I have some questions while we wait. | Qué alivio. En nuestra historia llamo a una ambulancia, y le hago unas preguntas mientras llega.
       - { match: "real | real, de verdad", say: *notADoctor, wait: true }
     ifYes: { say: *notADoctor, wait: true }
+    ifNo: *onlyPractice
     otherwise: Either way, this can't wait. If it's real, hang up and call for help. | En cualquier caso, esto no puede esperar. Si es real, cuelgue y pida ayuda.
   whereHurts:
     if: no symptom, no bodyPart, no urgent
     ask:
       A: Where does it hurt? | ¿Dónde le duele?
       BC: Where exactly does it hurt? | ¿Dónde le duele exactamente?
+    again: And which part of your body hurts? | ¿Y qué parte del cuerpo le duele?
     hint: My knee hurts. | Me duele la rodilla.
     slot: bodyPart
     replies:
@@ -68,9 +71,11 @@ steps:
       A: Do you have any other symptoms? | ¿Tiene otros síntomas?
       B: Have you noticed any other symptoms? | ¿Ha notado algún otro síntoma?
       C: Has anything else been bothering you, however minor? | ¿Ha notado alguna otra molestia, por pequeña que sea?
+    again: Apart from that, do you feel anything else? | Aparte de eso, ¿nota algo más?
     hint: Yes, I'm very tired. | Sí, tengo mucho cansancio.
     answeredBy: that is all, nothing else, no other symptom | eso es todo, nada más
     replies:
+      - { if: new=symptom/bodyPart/injury }
       - { match: "only, just | solo, solamente", say: &onlyThat "Only that, then. That helps me narrow it down. | Solo eso, entonces. Me ayuda a descartar cosas." }
     ifYes: { say: "Tell me. What else do you feel? | Cuénteme. ¿Qué más nota?", wait: true }
     ifNo: *onlyThat
@@ -80,6 +85,7 @@ steps:
       A: Do you have a fever? | ¿Tiene fiebre?
       B: Have you had a fever? | ¿Ha tenido fiebre?
       C: Have you been running a temperature at all? | ¿Ha llegado a tener fiebre, aunque sean unas décimas?
+    again: And is your temperature high? | ¿Y tiene la temperatura alta?
     hint: Yes, I have a fever. | Sí, tengo fiebre.
     answeredBy: fever, feverish, temperature, degrees | fiebre, temperatura, calentura, grados
     replies:
@@ -90,6 +96,7 @@ steps:
   lastMeal:
     if: symptom=digestive, no urgent
     ask: What did you eat before it started? | ¿Qué comió antes de que empezara?
+    again: And what was your last meal? | ¿Y qué fue lo último que comió?
     hint: I ate fish in a restaurant. | Comí pescado en un restaurante.
     answeredBy: i ate/eat, after eating | comí, cené, he comido
     replies:
@@ -103,6 +110,7 @@ steps:
   coughKind:
     if: symptom=cough, no urgent
     ask: Is it a dry cough? | ¿Es una tos seca?
+    again: And the cough, is it dry? | Y la tos, ¿es seca?
     hint: Yes, it's dry, and worse at night. | Sí, es seca y empeora por la noche.
     answeredBy: dry, phlegm, mucus | seca, flema
     replies:
@@ -116,7 +124,7 @@ steps:
       A: Are you worried about something? | ¿Le preocupa algo?
       BC: Has anything been weighing on your mind lately? | ¿Hay algo que le preocupe últimamente?
     hint: Yes, I have too much work. | Sí, tengo demasiado trabajo.
-    answeredBy: because of, my job/boss/exam, at/from work | por el trabajo, mi trabajo/jefe
+    answeredBy: because of, my job/boss/exam, at/from work, died, divorce | por el trabajo, mi trabajo/jefe, murió, divorcio
     replies:
       - match: work+, job, boss, exam, study+, money | trabajo, jefe, examen, exámenes, estudios, dinero
         say: That kind of pressure affects the body too. | Esa presión también afecta al cuerpo.
@@ -125,6 +133,7 @@ steps:
   newProduct:
     if: symptom=skin, no urgent
     ask: Have you tried a new soap or a new food? | ¿Ha probado algún jabón o alimento nuevo?
+    again: And have you used any new product lately? | ¿Y ha usado algún producto nuevo últimamente?
     hint: Yes, I changed my soap. | Sí, he cambiado de jabón.
     ifYes: &possibleReaction It could be a reaction to that. Avoid it for now. | Podría ser una reacción a eso. Evítelo por ahora.
     ifNo: Then we may need an allergy test. | Entonces quizá haga falta una prueba de alergia.
@@ -136,6 +145,7 @@ steps:
       A: How bad is the pain, from one to ten? | ¿Cuánto le duele, del uno al diez?
       B: On a scale of one to ten, how strong is the pain? | En una escala del uno al diez, ¿cómo de fuerte es el dolor?
       C: If ten is unbearable, where would you put the pain? | Si diez es insoportable, ¿qué nota le pondría al dolor?
+    again: And how strong is the pain, from one to ten? | Y del uno al diez, ¿cómo es el dolor?
     hint: About a six. | Un seis, más o menos.
     answeredBy: out of ten, <strongPain> | de/sobre diez, <strongPain>
   canWalk:
@@ -143,15 +153,17 @@ steps:
     ask:
       A: Can you walk? | ¿Puede caminar?
       BC: Can you put any weight on that leg? | ¿Puede apoyar esa pierna?
+    again: And can you stand on that leg? | ¿Y puede ponerse de pie sobre esa pierna?
     hint: Yes, but very slowly. | Sí, pero muy despacio.
     answeredBy: walk+, stand | caminar+, andar, apoyar
     replies:
-      - { match: &barely "a little, a bit, slowly, barely, hardly, difficult, but | un poco, despacio, apenas, cuesta, difícil, pero", say: "Then don't force it. I can lend you some crutches. | Entonces no fuerce. Puedo prestarle unas muletas." }
+      - { match: &barely "a little, a bit, slowly, barely, hardly, difficult, but it <hurts>, with pain | un poco, despacio, apenas, cuesta, difícil, pero [me] duele, con dolor", say: "Then don't force it. I can lend you some crutches. | Entonces no fuerce. Puedo prestarle unas muletas." }
     ifYes: Good, but walk as little as you can today. | Bien, pero hoy camine lo menos posible.
     ifNo: &needsXRay Then we need an X-ray today. | Entonces hay que hacer una radiografía hoy.
   canMove:
     if: bodyPart=upperLimb, no urgent
     ask: Can you move your {bodyPart.noun}? | ¿Puede mover {bodyPart}?
+    again: Now try to move your {bodyPart.noun}. Can you? | Ahora intente mover {bodyPart}. ¿Puede?
     hint: Only a little. | Solo un poco.
     answeredBy: move+, bend | mover+, moverlo, moverla, doblar
     replies:
@@ -163,6 +175,7 @@ steps:
       A: Did you take any medicine? | ¿Ha tomado alguna medicina?
       B: Have you taken anything for it? | ¿Ha tomado algo para aliviarlo?
       C: Have you tried anything over the counter? | ¿Ha tomado algo por su cuenta?
+    again: And have you already taken any medicine? | ¿Y ya ha tomado algún medicamento?
     hint: Yes, I took ibuprofen. | Sí, he tomado ibuprofeno.
     slot: medicine
     answeredBy: i took, taken, not take anything | tomé, he tomado
@@ -179,6 +192,7 @@ steps:
       A: Do you have any allergies? | ¿Tiene alguna alergia?
       B: Are you allergic to any medication? | ¿Tiene alergia a algún medicamento?
       C: Have you ever had a bad reaction to any medication? | ¿Alguna vez le ha dado reacción algún medicamento?
+    again: One thing I still need to know. Are you allergic to anything? | Me falta saber una cosa. ¿Tiene alergia a algo?
     hint: I'm allergic to penicillin. | Tengo alergia a la penicilina.
     slot: allergen
     answeredBy: allergic, no/any allergy, have [an] allergy | alérgico, alérgica, tengo [ninguna] alergia
@@ -192,17 +206,31 @@ steps:
     ask:
       A: When did you start this medicine? | ¿Cuándo empezó con esta medicina?
       BC: How long have you been on this medication? | ¿Cuánto tiempo lleva con esta medicación?
+    again: And since when have you taken it? | ¿Y desde cuándo la toma?
     hint: I started two years ago. | Empecé hace dos años.
     slot: onset
     replies:
       - { if: new=onset, say: "So you started {onset}. We'll keep the same treatment. | Así que empezó {onset}. Mantendremos el mismo tratamiento." }
+  moreQuestions:
+    ask:
+      A: Any other questions? | ¿Alguna otra pregunta?
+      BC: Is there anything else that worries you? | ¿Hay algo más que le preocupe?
+    again: Anything else? | ¿Algo más?
+    hint: No, that's all. Thank you. | No, eso es todo. Gracias.
+    ifYes: { say: "Of course, tell me. | Claro, dígame.", wait: true, stay: true }
+    ifNo: Then we're nearly done. | Entonces ya casi hemos terminado.
+    replies:
+      - { match: "^ okay/alright/perfect/understood $, thanks, thank you, i understand | ^ vale/perfecto/entendido $, gracias, de acuerdo, entiendo", if: wordCount<6, say: I'm glad to help. | Me alegra poder ayudar. }
   followUp:
     if: no urgent
     ask:
       A: I want to see you again. What day is good for you? | Quiero hacerle una revisión. ¿Qué día le va bien?
       BC: I'd like to see you again soon. Which day would suit you? | Me gustaría hacerle una revisión pronto. ¿Qué día le vendría bien?
+    again: And which day can you come back? | ¿Y qué día puede volver?
     hint: Monday is good for me. | El lunes me va bien.
     replies:
       - { match: <date> & <time> | <date> & <time>, say: "Then I'll see you {date} {time}. | Entonces nos vemos {date} {time}." }
-      - { match: <date> | <date>, say: "Then I'll see you {date}. | Entonces nos vemos {date}." }
+      - { match: <date> | <date>, unless: "work, school, play, travel, fly, game, match | trabajar, trabajo, clase, jugar, viajar, partido", say: "Then I'll see you {date}. | Entonces nos vemos {date}." }
+      - { match: <time> | <time>, say: "Then let's say Monday {time}. | Entonces el lunes {time}." }
       - { match: "any, whenever, anytime | cualquier, cualquiera, cuando quiera, da igual", say: Then let's say Monday at ten. | Entonces el lunes a las diez. }
+    ifNo: Then call us when you know which day is good. | Entonces llámenos cuando sepa qué día le va bien.

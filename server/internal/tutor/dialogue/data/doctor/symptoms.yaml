@@ -49,6 +49,9 @@ lists:
     - { say: a rash | un sarpullido, also: "spots, hives, eczema | erupción, manchas, granos, ronchas, urticaria", tags: [skin], texts: &skinCare { advice: "Don't scratch, and use a mild soap | Evite rascarse y use un jabón suave" } }
     - { say: an itch | picor, also: "itch+, itchy | me pica/pican, picazón, comezón", tags: [skin], texts: *skinCare }
     - { say: cramps | calambres, also: "cramp, period pain | calambre, cólicos", tags: [pain] }
+    - { id: urinary, say: trouble urinating | molestias al orinar, also: "burn+/<hurts> ... pee/urinate+, urine/urinary/bladder [tract] infection, uti, cystitis | arde/ardor/escuece/<hurts> ... orinar/orino, infección de orina, infección urinaria, cistitis", tags: [infection], texts: { advice: "Drink plenty of water, and we'll do a urine test | Beba mucha agua, y le haremos un análisis de orina" } }
+    - { id: red_eyes, say: irritated eyes | los ojos irritados, also: "eye ... red/itchy/watery/dry, red/itchy/watery/pink eye | ojo ... rojo/lloroso, pican/arden/lloran los ojos, conjuntivitis", texts: { advice: Don't rub your eyes. I'll give you some drops | Evite frotarse los ojos. Le daré unas gotas } }
+    - { id: appetite, say: little appetite | poco apetito, also: "no appetite, lost my appetite, not hungry, can not eat | no tengo hambre/apetito, no puedo comer, sin apetito", texts: *lightDiet }
     - { say: a lump | un bulto, texts: &testsToday { advice: I want to run some tests today | Quiero hacerle unas pruebas hoy mismo } }
     - { say: palpitations | palpitaciones, also: "heart ... fast/racing | taquicardia, corazón ... rápido", texts: *testsToday }
     - { say: blurred vision | la vista borrosa, also: "blurry, blurred | borroso, borrosa", texts: *testsToday }
@@ -92,7 +95,7 @@ lists:
     - { say: arthritis | la artritis, also: "- | artrosis, reuma" }
     - epilepsy | la epilepsia
     - { say: birth control | la anticoncepción, also: "contraceptive | anticonceptivo, anticonceptiva" }
-    - { say: an infection | una infección }
+    - { say: an infection | una infección, match: "for an/my/the [<word>] infection | para una/la infección" }
     - { say: allergies | la alergia, match: "for [my] allergy, allergy pill/medicine/medication, hay fever, antihistamine | para [la/las/mi/mis] alergia, antihistamínico" }
   medicine:
     - { say: ibuprofen | ibuprofeno, also: advil | advil }
@@ -130,4 +133,4 @@ lists:
     - { say: over the weekend | el fin de semana, match: "last/since [the] weekend | desde el fin de semana", short: weekend | fin de semana }
     - { id: weekday, say: "on {weekday} | {weekday}", match: "since/last <weekday>, started on <weekday> | desde/empezó [el] <weekday>, <weekday> pasado", short: <weekday> | <weekday> }
     - { id: ago, say: "{duration} ago | hace {duration}", match: "<duration> ago/now/already, for/since [about/almost/like/the last/the past/over] <duration> | hace/desde/llevo/por [unos/como/casi/así/más de] <duration>", short: <duration> | <duration> }
-    - { say: a while ago | hace tiempo, also: "long time, for a while/ages/weeks/months/days/years | hace mucho/días/semanas/meses/años, mucho tiempo" }
+    - { say: a while ago | hace tiempo, also: "long time, i was a child/kid, all my life, for a while/ages/weeks/months/days/years | hace mucho/días/semanas/meses/años, mucho tiempo, desde niño/niña/pequeño/pequeña/siempre" }

@@ -102,7 +102,7 @@ answers:
   # The job and the company
   - match: <duties> | <duties>
     say: The day starts with a short team meeting. Then you work on your own tasks, with a colleague to guide you. | El día empieza con una reunión corta. Luego se ocupa de sus tareas, con un compañero que le guía.
-  - match: team, colleague, coworker, who ... work with, how many people ... team | equipo, compañero, colega, con quién, cuántas personas ... equipo
+  - match: team, colleague, coworker, who ... work with, (how many people/how big/how large) ... team | equipo, compañero, colega, con quién, cuántas personas ... equipo
     say: It's a friendly team of eight people, from five countries. | Es un equipo muy agradable de ocho personas, de cinco países.
   - match: boss, manager, supervisor, report to | jefe, jefa, supervisor, responsable
     say: Your manager would be Marta. She's demanding, but very fair. | Su jefa sería Marta. Es exigente, pero muy justa.

@@ -102,7 +102,7 @@ lists:
       texts: { need: We're preparing a new show | Estamos preparando un espectáculo nuevo, question: "Have you performed for a big audience? | ¿Ha actuado ante mucho público?" }
   # Each value follows "We value".
   strength:
-    - { say: hard work | el esfuerzo, also: "hardworking, hard working/worker, work [very] hard, dedicated, committed, persistent | soy ... trabajador/trabajadora, muy trabajador/trabajadora, ^ trabajador/trabajadora, trabajo [muy] duro, constante, dedicado, dedicada" }
+    - { say: hard work | el esfuerzo, also: "hardworking, hard working/worker, work [very] hard, dedicated, committed, persistent, never give up, disciplined, ambitious | soy ... trabajador/trabajadora, muy trabajador/trabajadora, ^ trabajador/trabajadora, trabajo [muy] duro, constante, nunca me rindo, disciplinado, disciplinada, dedicado, dedicada" }
     - { say: organization | la organización, also: "organized, organised, planning, tidy | organizado, organizada, ordenado, ordenada" }
     - { say: reliability | la responsabilidad, also: "responsible, reliable, responsibility | responsable, fiable, confiable" }
     - { say: patience | la paciencia, also: "am/very/and patient, ^ patient | soy/muy/y paciente, ^ paciente" }
@@ -121,7 +121,7 @@ lists:
     - { say: a positive attitude | una actitud positiva, also: "positive, motivated, enthusiastic, energetic, optimistic, passionate, proactive | positivo, positiva, motivado, motivada, entusiasta, optimista, proactivo, proactiva, alegre" }
     - { say: efficiency | la eficacia, also: "efficient, am [very] fast/smart/intelligent | eficiente, eficaz, inteligente, soy [muy] rápido/rápida" }
   weakness:
-    - { say: perfectionism | el perfeccionismo, also: "perfectionist, everything ... perfect, too much ... detail | perfeccionista, todo ... perfecto", texts: { comment: "Perfectionism can slow you down, but it's good that you know it | El perfeccionismo puede frenar, pero está bien saberlo" } }
+    - { say: perfectionism | el perfeccionismo, also: "perfectionist, everything ... perfect, too much ... detail | perfeccionista, exigente, todo ... perfecto", texts: { comment: "Perfectionism can slow you down, but it's good that you know it | El perfeccionismo puede frenar, pero está bien saberlo" } }
     - { say: impatience | la impaciencia, also: "impatient, not [very] patient, no patience | impaciente, no tengo [mucha] paciencia, poca paciencia", texts: { comment: Patience comes with practice | La paciencia llega con la práctica } }
     - { say: shyness | la timidez, also: "shy, introvert, introverted | tímido, tímida, introvertido, introvertida", texts: { comment: Shy people often listen best | La gente tímida suele escuchar mejor } }
     - { say: public speaking | hablar en público, also: "speak+/talk+ in public, presentations | presentaciones", texts: { comment: We offer a course in public speaking | Tenemos un curso para hablar en público } }

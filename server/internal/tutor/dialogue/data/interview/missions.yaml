@@ -2,10 +2,14 @@ classes:
   workHistory: >-
     i [have/had/am/was] [been/also/currently] worked/working, i [currently] work as/in/at/for/like/<number>, i used to work, i (am/was/have been) [a/an] [<word>] <role>, my last/current/previous job, have ... experience, years [of] experience
     | trabajé, trabajaba, he trabajado, estoy/estuve/llevo ... trabajando, ^ [yo] trabajo/trabajar en/de/como/para, (soy/era/fui/he sido) [un/una] <role>, mi último/anterior trabajo, mi trabajo actual/anterior, tengo ... experiencia, años de experiencia
+  workActivity: >-
+    i [am/was/have] [been] drive+/sell+/cook+/clean+/build+/manage+/design+/fix+/repair+/serve+/develop+/run+/lead+/write+, i <pastVerb> ... in/at/for/as, i was a/an <noun>, my own business/company
+    | conducir+/manejar+/vender+/cocinar+/limpiar+/dirigir+/diseñar+/reparar+/atender+/cuidar+ <word>, fui/era <noun>, estuve en, mi propio/propia negocio/empresa
   noExperience: >-
     no [work] experience, not have [any/much/work/a lot of] experience, never worked, first job, not worked
     | no tengo [mucha/ninguna] experiencia, sin/ninguna/poca experiencia, nunca [he] trabajado/trabajé, no he trabajado, primer trabajo/empleo
   education: i studied/study/graduated, i am [still] [a] student/studying, just graduated/finished, degree, master | estudié, estudio, he estudiado, soy estudiante, estoy estudiando, me gradué, licenciado, licenciada, licenciatura, título, máster
+  selfPraise: i can <verb>, i know how, i am [a] [very] good/great, ^ <gerund>, i always <verb> | sé/puedo <infinitive>, soy [un/una] [muy] buen/bueno/buena, soy una persona, ^ siempre <verb>
   lowPay: money, salary, pay, paid, underpaid | dinero, sueldo, salario, pagan, pagaban, pagado, ganar más
   badBoss: boss, manager, toxic, atmosphere, environment, colleague, coworker | jefe, jefa, tóxico, ambiente, compañero
   noGrowth: grow+, growth, challenge, learn+, boring, bored, opportunity, something new/different, a change, promotion, stuck, career | crecer, crecimiento, reto, desafío, aprender, aburrido, aburrida, aburro, aburría, oportunidad, algo nuevo/diferente, un cambio, ascender
@@ -23,7 +27,7 @@ missions:
       A: Good morning! I'm Luna. Please sit down. | ¡Buenos días! Soy Luna. Siéntese, por favor.
       B: Good morning, I'm Luna from human resources. Thank you for coming. | Buenos días, soy Luna, de recursos humanos. Gracias por venir.
       C: Good morning, I'm Luna. Thanks for coming in at such short notice. | Buenos días, soy Luna. Gracias por venir con tan poca antelación.
-    plan: [namedRole, position, experience, tenure, roleQuestion, motivation, strengths, question]
+    plan: [namedRole, position, experience, tenure, roleQuestion, motivation, strengths, question, moreQuestions]
     closing: That's the main part of the interview done. | Con esto termina la parte principal de la entrevista.
     goals:
       - id: experience
@@ -41,7 +45,9 @@ missions:
         accepts: [tenure]
         when:
           - match: <workHistory>, <noExperience>, <education> | <workHistory>, <noExperience>, <education>
-          - if: step=experience, new=role/tenure
+          - if: step=experience, new=tenure
+          - if: step=experience, turn=statement
+            match: <role>, <workActivity>, internship, volunteer+ | <role>, <workActivity>, prácticas, voluntario, voluntaria
             unless: <want>, apply+ | <want>
         replies:
           - if: answer=no, wordCount<4
@@ -65,7 +71,7 @@ missions:
         when:
           - match: <strength>, i am [<very>] good at/with/in, my strength | <strength>, se me da/dan [muy] bien, soy [muy] bueno/buena en/con/para, mi punto fuerte, mi fortaleza
             unless: responsible for/of, an/the/your organization | responsable de
-          - { if: step=strengths, match: "i can/know <verb>/how, <tool>, <gerund> $ | sé/puedo <infinitive>, <tool>" }
+          - { if: step=strengths, match: "<selfPraise>, <tool>, <role>, <spokenLanguage>, languages | <selfPraise>, <tool>, <role>, <spokenLanguage>, idiomas" }
         otherwise: *noted
         pushback:
           ask: With respect, every candidate tells me that. Can you back it up with an example? | Con todo respeto, eso me lo dicen todos los candidatos. ¿Puede demostrarlo con un ejemplo?
@@ -73,7 +79,7 @@ missions:
           hint: Last year I took over a late project, and we finished it on time. | El año pasado asumí un proyecto atrasado y lo entregamos a tiempo.
           replies:
             - { if: "answer=no/unsure, wordCount<9", say: "Never mind. An example may come to you later. | No importa. Quizá se le ocurra un ejemplo más tarde." }
-          otherwise: All right, I'll take your word for it. | De acuerdo, le tomo la palabra.
+          otherwise: Thank you. That gives me a clearer picture of how you work. | Gracias. Así me hago mejor idea de cómo trabaja.
       - id: question
         title: Ask a question about the job | Haz una pregunta sobre el puesto
         ask:
@@ -103,7 +109,7 @@ missions:
       A: Hello again! This is the last interview. | ¡Hola de nuevo! Esta es la última entrevista.
       B: Good to see you again. Today's questions are a little harder. | Me alegro de verle otra vez. Las preguntas de hoy son algo más difíciles.
       C: Welcome back. It's down to two candidates, so I won't beat around the bush. | Hola de nuevo. Solo quedan dos candidatos, así que iré al grano.
-    plan: [leaving, teamwork, weakness, pressure, future, nextSteps]
+    plan: [leaving, teamwork, weakness, pressure, future, nextSteps, moreQuestions]
     closing: The hard questions are over. | Se acabaron las preguntas difíciles.
     goals:
       - id: leaving
@@ -202,7 +208,7 @@ missions:
           BC: With my experience, I was hoping for 3000 euros a month. | Con mi experiencia, esperaba unos 3000 euros al mes.
         when:
           - match: <amount> | <amount>
-            unless: in/since <number:1980-2040> | en/desde <number:1980-2040>
+            unless: in/since <number:1980-2040>, million | en/desde <number:1980-2040>, millón, millones
           - { if: step=salary, match: "<number:15-99> $ | <number:15-99> $" }
         say:
           A: Okay, we can pay that. | De acuerdo, podemos pagar eso.

@@ -23,8 +23,7 @@ reactions:
     set: hasWorked
   - match: <education> & <role> | <education> & <role>
     say: Training in {role} is a good foundation. | La formación en {role} es una buena base.
-  - match: <workHistory> | <workHistory>
-    if: new=role
+  - match: <workHistory> & <role> | <workHistory> & <role>
     say:
       - A background in {role} interests us. | Nos interesa la experiencia en {role}.
       - So you know what it's like to work in {role}. | Así que ya sabe lo que es trabajar en {role}.
@@ -33,10 +32,13 @@ reactions:
     if: new=role, step=position
     say: A job in {role}, very good. {role.need}. | Un puesto en {role}, muy bien. {role.need}.
   - match: <role> | <role>
-    if: new=role, step=experience
+    if: step=experience
+    unless: <workHistory>, <education> | <workHistory>, <education>
     say: We do need people in {role}. | Necesitamos gente en {role}.
-  - match: <workHistory> | <workHistory>
+    set: hasWorked
+  - match: <workHistory>, <workActivity> | <workHistory>, <workActivity>
     if: step=experience/position
+    unless: <role>, <duration> | <role>, <duration>
     say: That experience could be useful here. | Esa experiencia puede ser útil aquí.
     set: hasWorked
   - match: <education> | <education>
@@ -69,6 +71,14 @@ reactions:
     say: Your {spokenLanguage} will be useful with our clients. | Su {spokenLanguage} será útil con nuestros clientes.
   - match: <tool>, good at/with/in <tool> | <tool>
     say: Those technical skills would be useful here. | Esos conocimientos técnicos nos vendrían bien.
+  - match: <role> | <role>
+    if: step=strengths
+    unless: <strength> | <strength>
+    say: We need people who are good at {role}. | Necesitamos gente que destaque en {role}.
+  - match: <selfPraise>, languages | <selfPraise>, idiomas
+    if: step=strengths
+    unless: <strength>, <tool>, <spokenLanguage>, <role> | <strength>, <tool>, <spokenLanguage>, <role>
+    say: That would be an asset to our team. | Eso le vendría muy bien a nuestro equipo.
   - match: good at/with/in | se me da/dan bien, soy bueno/buena en/con/para
     say: We could use that skill. | Esa habilidad nos vendría bien.
   - match: i like/love/enjoy ... (people/customer/client/kid/children/helping) | me gusta/encanta ... gente/personas/cliente/niño/ayudar
@@ -80,11 +90,18 @@ reactions:
     say: Full time, then. That's forty hours a week. | Jornada completa, entonces. Son cuarenta horas a la semana.
   - match: <partTime> | <partTime>
     say: Part time is possible. That's twenty hours a week. | La media jornada es posible. Son veinte horas a la semana.
-  - if: new=startDate
+  - if: new=startDate, no step=start
     say: Starting {startDate} would suit us. | Nos viene bien que empiece {startDate}.
   - match: too low/little, not enough, very low, bit low, expect+/want+/hoping [for] more $, more money | muy/es poco $, muy/demasiado/poco bajo, no es suficiente, esperaba/quiero más $, más dinero
     say: There's some room to negotiate, and we review salaries after six months. | Hay algo de margen para negociar, y revisamos el sueldo a los seis meses.
     stay: true
+  - match: million, billion, ^ a lot $, as much as possible | millón, millones, ^ mucho $, lo máximo
+    if: step=salary
+    say: I like your ambition, but my budget has limits! | Me gusta su ambición, ¡pero mi presupuesto tiene límites!
+  - match: fair, market, average, normal, same as, negotiable, flexible, not important, whatever | justo, mercado, normal, lo mismo, negociable, no es importante, no me importa
+    if: step=salary
+    unless: <amount> | <amount>
+    say: Most people in this job earn between 2000 and 2800 euros a month. | En este puesto se suele ganar entre 2000 y 2800 euros al mes.
   - match: another/other offer | otra oferta, otras ofertas
     say: Then we'll have to move quickly. | Entonces tendremos que darnos prisa.
     stay: true
@@ -101,6 +118,9 @@ reactions:
     stay: true
 
   # Manners
+  - match: i am <number:16-80> years old | tengo <number:16-80> años $
+    say: Age doesn't matter to us. Attitude does. | La edad no nos importa. La actitud, sí.
+    stay: true
   - match: sorry ... late, i am late, sorry for the delay | (perdón/perdone/disculpe/siento) ... tarde/retraso, llego tarde
     unless: always, often, sometimes | siempre, a veces
     say: Don't worry, the traffic is terrible today. | No se preocupe, hoy el tráfico está fatal.

@@ -9,7 +9,9 @@ farewell:
   - It was a pleasure talking to you. Goodbye! | Ha sido un placer hablar con usted. ¡Adiós!
 
 slots:
-  - { name: role, fromScenario: true, cue: <role> | <role>, except: "my <relative> is/was [a/an] <role> | mi <relative> es/era <role>" }
+  - name: role
+    fromScenario: true
+    cue: (<want>/apply+/here for) ... <role>, the/your <role> position/job/vacancy | (<want>/presento/vengo) ... <role>, el puesto de <role>
   - name: tenure
     list: duration
     cue: >-
@@ -25,6 +27,7 @@ steps:
   namedRole:
     if: no done=position, no goal
     ask: You applied for our job in {role}. Why did you choose that field? | Se presenta a nuestro puesto en {role}. ¿Por qué eligió ese campo?
+    again: And what do you like about working in {role}? | ¿Y qué le gusta de trabajar en {role}?
     hint: Because I like helping people. | Porque me gusta ayudar a la gente.
     replies:
       - { match: "help+, care, people | ayudar, cuidar, gente, personas", say: "Caring about people is a good reason. {role.need}. | Pensar en la gente es un buen motivo. {role.need}." }
@@ -49,6 +52,7 @@ steps:
     ask:
       A: How many years of experience do you have? | ¿Cuántos años de experiencia tiene?
       BC: How long have you been doing that kind of work? | ¿Cuánto tiempo lleva en ese tipo de trabajo?
+    again: And how many years have you worked in all? | ¿Y cuántos años ha trabajado en total?
     hint: About three years. | Unos tres años.
     slot: tenure
     answeredBy: since <number> | desde <number>
@@ -58,6 +62,7 @@ steps:
   roleQuestion:
     if: no isBeginner
     ask: "{role.question} | {role.question}"
+    again: "Back to the job. {role.question} | Volvamos al puesto. {role.question}"
     hint: Yes, of course. | Sí, por supuesto.
     replies:
       - match: a little, a bit, once, sometimes, not much/many, few | un poco, una vez, a veces, no mucho, pocas
@@ -81,7 +86,7 @@ steps:
       - { match: "challenge, change, something new | reto, desafío, cambio, cambiar, algo nuevo", say: You won't lack new challenges here. | Aquí no le faltarán retos nuevos. }
       - { match: "near, close to | cerca", say: Working close to home is a real advantage. | Trabajar cerca de casa es una gran ventaja. }
       - { match: "help+, care | ayudar, cuidar", say: Wanting to help people is the best reason I know. | Querer ayudar a la gente es el mejor motivo que conozco. }
-      - { match: "friend, recommend+, told me | amigo, amiga, recomendó, recomendaron", say: I'm glad people speak well of us. | Me alegra que hablen bien de nosotros. }
+      - { match: "friend, recommend+, told me | amigo, amiga, recomendó, recomendaron, hablado/hablan [muy] bien", say: I'm glad people speak well of us. | Me alegra que hablen bien de nosotros. }
       - { match: "reputation, famous, best, big, leader, international, product, values, culture, innovative, good/great/important company/hospital/school/place, your company | reputación, famosa, prestigio, grande, líder, internacional, producto, valores, cultura, buena/gran/su empresa, empresa ... buena/importante", say: "Thank you. We've worked hard for that reputation. | Gracias. Nos ha costado mucho ganarnos esa fama." }
       - { match: "team, people, atmosphere, environment | equipo, gente, personas, ambiente", say: The people are the best thing about this place. | La gente es lo mejor de este sitio. }
       - { match: "i like/love/enjoy, passion, dream, interesting | me gusta/gustan/encanta/apasiona/interesa, pasión, sueño, interesante", say: Enthusiasm like that counts for a lot here. | Ese entusiasmo cuenta mucho aquí. }
@@ -90,6 +95,7 @@ steps:
     ask:
       A: Do you prefer to work alone or in a team? | ¿Prefiere trabajar por su cuenta o en equipo?
       BC: Do you do your best work alone or as part of a team? | ¿Rinde más por su cuenta o dentro de un equipo?
+    again: And which suits you better, working alone or with others? | ¿Y qué le va mejor, trabajar por su cuenta o con otros?
     hint: I prefer to work in a team. | Prefiero trabajar en equipo.
     self: I need people around me. | Yo necesito tener gente alrededor.
     answeredBy: team player, teamwork, in [a] team, work+ alone | en equipo, trabajar/trabajo solo/sola
@@ -103,6 +109,7 @@ steps:
       A: What do you do when you have too much work? | ¿Qué hace cuando tiene demasiado trabajo?
       B: How do you handle pressure? | ¿Cómo lleva la presión?
       C: How do you cope when everything lands on your desk at once? | ¿Cómo se las arregla cuando se le junta todo?
+    again: And what do you do on a very busy day? | ¿Y qué hace en un día de mucho trabajo?
     hint: I make a list and start with the most important task. | Hago una lista y empiezo por lo más importante.
     self: I make a list and turn off my phone. | Yo hago una lista y apago el móvil.
     replies:
@@ -117,6 +124,7 @@ steps:
     ask:
       A: What do you want to do in five years? | ¿Qué quiere hacer dentro de cinco años?
       BC: Where do you see yourself in five years? | ¿Dónde se ve dentro de cinco años?
+    again: And what are your plans for the future? | ¿Y qué planes tiene para el futuro?
     hint: I want to lead a small team. | Quiero dirigir un equipo pequeño.
     self: Still here, I hope, with a bigger team. | Yo, espero que aquí, con un equipo más grande.
     replies:
@@ -129,10 +137,21 @@ steps:
       - { match: "learn+, expert, study+, master, better | aprender, aprendiendo, experto, experta, estudiar, máster", say: We support people who keep learning. | Apoyamos a quien sigue aprendiendo. }
       - { match: "beach, retire+, rich | playa, jubilado, jubilada, rico, rica", say: Wouldn't we all like that! | ¡A quién no le gustaría! }
     otherwise: A lot can happen in five years. | En cinco años pueden pasar muchas cosas.
+  moreQuestions:
+    ask:
+      A: Any other questions? | ¿Alguna otra pregunta?
+      BC: Is there anything else you'd like to know? | ¿Hay algo más que quiera saber?
+    again: Anything else? | ¿Algo más?
+    hint: No, that's all. Thank you. | No, eso es todo. Gracias.
+    ifYes: { say: "Of course, go ahead. | Claro, adelante.", wait: true, stay: true }
+    ifNo: &emailLater If you think of anything later, email me. | Si se le ocurre algo más tarde, escríbame.
+    replies:
+      - { match: "^ okay/alright/perfect/great $, thanks, thank you, sounds good/great | ^ vale/perfecto/genial $, gracias, de acuerdo, muy/parece bien", if: wordCount<6, say: *emailLater }
   hours:
     ask:
       A: Do you want to work full time or part time? | ¿Quiere trabajar a tiempo completo o a tiempo parcial?
       BC: Were you thinking of full time or part time? | ¿Pensaba en jornada completa o en media jornada?
+    again: And shall I put full time or part time? | ¿Y pongo jornada completa o media jornada?
     hint: Full time, please. | A tiempo completo, por favor.
     answeredBy: <fullTime>, <partTime> | <fullTime>, <partTime>
     replies:
@@ -142,6 +161,7 @@ steps:
     ask:
       A: So, do you accept the job? | Entonces, ¿acepta el trabajo?
       BC: So, do we have a deal? | Entonces, ¿cerramos el trato?
+    again: With that clear, will you join us? | Aclarado eso, ¿se une al equipo?
     hint: Yes, I accept. Thank you! | Sí, acepto. ¡Gracias!
     answeredBy: i accept, i will take the job | acepto
     replies:

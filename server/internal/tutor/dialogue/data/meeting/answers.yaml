@@ -21,6 +21,13 @@ answers:
     say: I love it. I meet people from everywhere. | Me encanta. Conozco a gente de todas partes.
   - match: you teach, what/which/many language, do you speak | enseñas, qué/cuántos idiomas, hablas
     say: I speak English and Spanish, and I teach both. | Hablo inglés y español, y enseño los dos.
+  - match: is it/that/teaching difficult/hard, your job difficult/hard | es difícil/duro [tu trabajo/enseñar] $
+    say: Sometimes, but I enjoy it. | A veces, pero lo disfruto.
+  - match: what are you doing here, why are you here, what brings you | qué haces aquí, por qué estás aquí, qué te trae
+    if: mission=party
+    say: Pablo invited me. We're old friends. | Me ha invitado Pablo. Somos viejos amigos.
+  - match: you been to/in madrid/barcelona/seville/spain/lisbon/portugal, you know madrid/barcelona | has estado en madrid/barcelona/sevilla/lisboa/portugal, conoces madrid/barcelona/sevilla
+    say: Yes, several times. I love it. | Sí, he estado varias veces. Me encanta.
   - match: you study, you a student | estudias, estudiaste, eres estudiante
     say: I studied languages, and now I take a photography class. | Estudié idiomas, y ahora voy a clase de fotografía.
   - match: where do you live, you live near/here/around/close, which apartment/floor | dónde vives, vives cerca/aquí/por, qué piso/planta
@@ -75,9 +82,10 @@ answers:
   # The party and the class
   - match: pablo, host, whose party | pablo, anfitrión, de quién es la fiesta
     say: Pablo is the host. We went to school together. | Pablo es el anfitrión. Fuimos juntos al colegio.
+    set: hostDiscussed
   - match: you know anyone/anybody/many/everyone/people, you here alone/with, you come alone/with, introduce me | conoces a alguien/mucha/todos, has venido sola/con, viniste sola/con, con quién has/viniste, me presentas
     say: I know a few people. I'll introduce you. | Conozco a unos cuantos. Luego te los presento.
-  - match: you like/enjoying the party, having fun, having a good time, come here often | te gusta la fiesta, te diviertes, lo estás pasando, vienes mucho
+  - match: you like/enjoying the party, think of/about the/this party, having fun, having a good time, come here often | te gusta/parece la fiesta, te diviertes, lo estás pasando, vienes mucho
     say: I come whenever Pablo has a party, and this one is great. | Vengo siempre que Pablo hace una fiesta, y esta está genial.
   - match: bathroom, toilet, restroom | baño, aseo
     say: It's down the hall, on the right. | Está al fondo del pasillo, a la derecha.
@@ -91,6 +99,8 @@ answers:
   # The neighborhood
   - match: supermarket, grocery, store, shop, market, buy food | supermercado, tienda, mercado, comprar comida, hacer la compra
     say: The supermarket is on the corner, and there's a market on Saturdays. | El supermercado está en la esquina, y los sábados hay mercado.
+  - match: (what time/when) ... open/close, (what time/when) ... supermarket/store/shop open/close, open on sunday | (qué hora/cuándo) abre/cierra/abren/cierran [el/la/las] [supermercado/tienda], abre/abren los domingos
+    say: The stores are open from nine to nine, except on Sundays. | Las tiendas abren de nueve a nueve, menos los domingos.
   - match: bakery, bread | panadería, pan
     say: The bakery across the street is wonderful. Go early. | La panadería de enfrente es buenísima. Ve temprano.
   - match: restaurant, place to eat, where ... eat | restaurante, sitio/lugar para comer/cenar, dónde ... comer/cenar
@@ -114,7 +124,7 @@ answers:
     say: There's free parking behind the building. | Detrás del edificio se aparca gratis.
   - match: trash, garbage, rubbish, recycling, bins | basura, reciclar, contenedor
     say: The bins are on the corner. Take the trash out after eight. | Los contenedores están en la esquina. La basura se saca a partir de las ocho.
-  - match: neighborhood, neighbourhood, area, safe, quiet, noisy | barrio, zona, seguro, tranquilo, ruido
+  - match: neighborhood, neighbourhood, area, safe, quiet, noisy, wall ... thin | barrio, zona, seguro, tranquilo, ruido
     say: It's a safe, quiet area, and everyone says hello. | Es un barrio seguro y tranquilo, y todo el mundo se saluda.
   - match: neighbors, neighbours, who lives, landlord | vecinos, quién vive, casero
     say: Everyone is friendly. Carmen, downstairs, even brings us cake. | Son todos muy amables. Carmen, la de abajo, hasta nos trae bizcocho.

@@ -17,7 +17,7 @@ missions:
           B: I don't think we've met. What's your name? | Creo que no nos conocemos. ¿Cómo te llamas?
           C: I don't believe we've been introduced. What's your name? | Me parece que no nos han presentado. ¿Cómo te llamas?
         again: And what should I call you? | ¿Y cuál es tu nombre?
-        simple: My name is Luna. And your name? | Me llamo Luna. ¿Y tú?
+        simple: Your name, please? | ¿Tu nombre, por favor?
         hint:
           A: My name is Alex. | Me llamo Alex.
           BC: Nice to meet you. My name is Alex. | Mucho gusto. Me llamo Alex.
@@ -26,6 +26,7 @@ missions:
         when:
           - if: new=learnerName
           - match: my name is <word>, call me <word> | me llamo <word>, mi nombre es <word>
+          - { if: "step=introduce, no answer, no new=job", match: <bareName> | <bareName>, unless: "<nationality>, <country> | <nationality>, <country>" }
       - id: origin
         title: Say where you are from | Di de dónde eres
         ask:
@@ -33,7 +34,7 @@ missions:
           B: So, where are you from? | Y cuéntame, ¿de dónde eres?
           C: I can't quite place your accent. Where's home? | No acabo de ubicar tu acento. ¿De dónde eres?
         again: And which country or city are you from? | ¿Y de qué país o ciudad eres?
-        simple: I'm from Spain. And you? | Yo soy de España. ¿Y tú?
+        simple: What is your country? | ¿Cuál es tu país?
         hint:
           A: I'm from Canada. | Soy de Canadá.
           BC: I'm from Canada, but I live here now. | Soy de Canadá, pero ahora vivo aquí.
@@ -41,7 +42,7 @@ missions:
         slot: homeland
         when:
           - match: <origin> | <origin>
-          - { if: "step=origin, turn=statement", match: "<country>, <birthplace>, <nationality>, valencia, ^ from <word> | <country>, <birthplace>, <nationality>, valencia, ^ de <name>", unless: "speak, my english | hablo, mi español" }
+          - { if: "step=origin, turn=statement", match: "<country>, <birthplace>, <nationality>, <unknownPlace> | <country>, <birthplace>, <nationality>, <unknownPlace>", unless: "speak, my english | hablo, mi español" }
       - id: curiosity
         title: Ask Luna about herself | Pregunta a Luna por su vida
         ask:
@@ -77,7 +78,7 @@ missions:
       A: Hello! I'm Luna, your neighbor. | ¡Hola! Soy Luna, tu vecina.
       B: Hi! You must be the new neighbor. I'm Luna, from next door. | ¡Hola! Acabas de mudarte, ¿no? Soy Luna, la de al lado.
       C: So you're the one behind all those boxes! I'm Luna, from across the hall. | ¡Así que todas esas cajas son tuyas! Soy Luna, la de enfrente.
-    plan: [name, household, reasonForMove, unpacking, tip, invite]
+    plan: [name, household, reasonForMove, unpacking, tip, invite, invitationTime]
     closing: I think we'll be good neighbors. | Creo que nos vamos a llevar muy bien.
     goals:
       - id: household
@@ -97,11 +98,12 @@ missions:
             unless: do you live | -
           - { if: "step=household, turn=statement", match: "<relative>, <pet>, roommate, alone, just/only me, myself, nobody | <relative>, <pet>, compañero, compañera, solo, sola, nadie, mi cuenta" }
         replies:
+          - { match: "just/only me, live alone | solo yo, vivo solo/sola", unless: <pet> | <pet>, say: &livesAlone "I live alone too, with my cat. Knock if you ever need anything. | Yo también vivo sola, con mi gato. Llama si necesitas algo." }
           - { match: "kid, children, child, son, daughter, baby, family | hijo, hija, niño, bebé, familia", say: How nice! There are lots of families in the building. | ¡Qué bien! En el edificio hay muchas familias. }
           - { match: <pet> | <pet>, say: "{pet}! My cat will be very curious. | ¡{pet}! Mi gato va a tener mucha curiosidad." }
           - { match: "wife, husband, partner, girlfriend, boyfriend | mujer, esposa, esposo, marido, pareja, novio, novia", say: I'd love to meet you both properly. | Me encantará conocer a tu pareja. }
           - { match: "<relative>, roommate | <relative>, compañero, compañera", say: It's nice to have company at home. | Es bonito tener compañía en casa. }
-          - { match: "alone, just/only me, myself, nobody, my own | solo, sola, nadie, mi cuenta", say: "Me too, apart from my cat. Knock if you ever need anything. | Yo también, aparte de mi gato. Llama si necesitas algo." }
+          - { match: "alone, just/only me, myself, nobody, my own | solo, sola, nadie, mi cuenta", say: *livesAlone }
       - id: tip
         title: Ask about the neighborhood | Pregunta por el barrio
         ask:
@@ -180,7 +182,7 @@ missions:
           BC: Why don't we go for a hike? | ¿Por qué no hacemos una excursión?
         when:
           - match: *proposal
-          - { if: step=suggest, match: "<outing>, (let us/we can/we could) <verb> | <outing>, (vamos a/podemos/podríamos) <word>" }
+          - { if: step=suggest, match: "<outing>, (let us/we can/we could) <verb> | <outing>, (vamos a/podemos/podríamos) <word>", unless: do you like | te gusta/gustan }
         ifYes: *tellMe
         ifNo: *coffeeHint
       - id: when

@@ -51,30 +51,40 @@ reactions:
     if: step=hobby
     unless: <pastime>, class | <pastime>, clase
     say: I don't know much about that. You'll have to show me. | De eso no sé mucho. Me tendrás que enseñar.
+  - match: nothing [special/much], stay [at] home, no hobby | nada [especial], me quedo en casa, no tengo aficiones
+    if: step=hobby
+    say: A quiet weekend is nice too. | Un fin de semana tranquilo también está bien.
   - match: <learnerName> & <country> | <learnerName> & <country>
     if: new=learnerName
     say: Nice to meet you, {learnerName}! I'd love to hear about {country}. | ¡Mucho gusto, {learnerName}! Me tienes que hablar de {country}.
   - if: new=learnerName
     say: Nice to meet you, {learnerName}! | ¡Mucho gusto, {learnerName}!
-  - match: my name is, call me | me llamo, mi nombre es
-    if: no new=learnerName, step=introduce/name
+  - match: my name is, call me, <bareName> | me llamo, mi nombre es, <bareName>
+    if: no new=learnerName/job, no answer, step=introduce/name
+    unless: <nationality>, <country> | <nationality>, <country>
     say: Nice to meet you! | ¡Mucho gusto!
   - match: from valencia, ^ valencia $ | de valencia, ^ valencia $
     if: step=origin
     say: No way, I'm from Valencia too! | ¡No me digas, yo también soy de Valencia!
   - match: <origin> spain, ^ [from] spain | <origin> & españa, ^ [de] españa
     say: I'm from Spain too, from Valencia! | ¡Yo también soy de España, de Valencia!
-  - match: <origin> & <birthplace>, ^ [from] <birthplace> | <origin> & <birthplace>, ^ [de] <birthplace>
+  - match: (i am/i come/<learnerName>/^) [originally] from <birthplace>, born in <birthplace>, ^ <birthplace> | (soy/vengo/<learnerName>/^) de <birthplace>, nací en <birthplace>, ^ <birthplace>
     if: no smallTalk
     say: "{birthplace}! I'd love to see {birthplace.sight}. | ¡{birthplace}! Me encantaría ver {birthplace.sight}."
   - match: <origin> & <country>, ^ [from] [the] <country> | <origin> & <country>, ^ [de] [los] <country>
     if: no smallTalk
-    say: "{country}! I'd love to go there one day. | ¡{country}! Me encantaría ir algún día."
+    say: &countryReaction "{country}! I'd love to go there one day. | ¡{country}! Me encantaría ir algún día."
   - match: <iAm> <nationality> | soy <nationality>
     say: Oh, I'd love to get to know your country better. | Ah, me encantaría conocer mejor tu país.
-  - match: <origin>, ^ from <word> | <origin>, ^ de <name>
-    if: step=origin/introduce
-    unless: <country>, <birthplace>, valencia | <country>, <birthplace>, valencia
+  - match: <country> | <country>
+    if: step=origin
+    say: *countryReaction
+  - match: from here, from this city/town | de aquí, de esta ciudad
+    if: step=origin
+    say: A local! Then you can show me the best places. | ¡De aquí! Entonces puedes enseñarme los mejores sitios.
+  - match: <origin>, <unknownPlace> | <origin>, <unknownPlace>
+    if: step=origin
+    unless: <country>, <birthplace>, valencia, from here | <country>, <birthplace>, valencia, de aquí
     say: I've never been there. You'll have to tell me about it. | No he estado nunca allí. Me tendrás que contar cómo es.
   - match: i am new here/in, just moved/arrived, moved here | soy nuevo/nueva, acabo de llegar/mudarme, me mudé, recién llegué
     if: no step=reasonForMove/household
@@ -121,8 +131,12 @@ reactions:
   - match: class/lesson was/is ... hard/difficult/boring/long | clase fue/es/sido/estuvo ... difícil/aburrida/larga
     say: I know, my head is still spinning. | Ya, todavía me da vueltas la cabeza.
     stay: true
-  - match: class/lesson was/is ... good/great/fun/interesting, like+/love+/enjoy+ the/this class, good/great class | clase fue/es/sido/estuvo ... buena/genial/divertida/interesante, me gusta/gustó/encanta la/esta clase
+  - match: class/lesson was/is ... good/great/fun/interesting, like+/love+/enjoy+ the/this class, ^ it was [good/great] $, good/great class | clase fue/es/sido/estuvo ... buena/genial/divertida/interesante, me gusta/gustó/encanta la/esta clase
+    if: step=hobby
     say: Yes, I always learn something new. | Sí, yo siempre aprendo algo nuevo.
+    stay: true
+  - match: spilled, spilt, stepped on | derramé, manché, te pisé
+    say: Don't worry, it's nothing. | No te preocupes, no es nada.
     stay: true
   - match: sorry ... noise/mess/box | (perdón/perdona/disculpa/siento) ... ruido/desorden/caja
     say: Don't worry, moving is always like that. | No te preocupes, las mudanzas son así.

@@ -7,7 +7,10 @@ farewell:
   - I'm so glad we met. Take care! | Me alegro mucho de conocerte. ¡Cuídate!
 
 classes:
-  origin: i am/come [originally] from, i was born in, i grew up in, i from, <iAm> <nationality> | soy/vengo/somos/estoy de <country>/<birthplace>/<name>, soy de, nací en, crecí en, soy <nationality>
+  origin: i am/come [originally] from, <learnerName> from, i was born in, i grew up in, i from, <iAm> <nationality> | soy/vengo/somos/estoy de <country>/<birthplace>/<name>, soy de, <learnerName> de <country>/<birthplace>, nací en, crecí en, soy <nationality>
+  # A name that is also a word: "Mark", "Rosa".
+  bareName: ^ [i am] <noun> $, ^ i am <noun> (and/from/nice) | ^ [soy] <noun> $, ^ soy <noun> (y/de/mucho/encantado/encantada)
+  unknownPlace: ^ from <word>, ^ <name> [<word>] $, town, village, city, valencia, here $ | ^ de <word>, ^ <name> [<word>] $, pueblo, ciudad, valencia, aquí $
   nationality: >-
     american, british, english, irish, canadian, australian, spanish, mexican, colombian, argentinian, peruvian, chilean, venezuelan, brazilian, french, italian, german, polish, russian, ukrainian, turkish, indian, chinese, japanese, korean
     | estadounidense, americano, americana, inglés, inglesa, británico, británica, irlandés, irlandesa, canadiense, australiano, australiana, brasileño, brasileña, francés, francesa, italiano, italiana, alemán, alemana, polaco, polaca, ruso, rusa, chino, japonés, japonesa, coreano, coreana
@@ -15,11 +18,24 @@ classes:
     let us, shall we, why do not we, how/what about, we can/could/should, can/could we, (would you like/do you want/you want/do you fancy/are you up for/wanna), i invite you, invite you, come to/for/over
     | vamos a/al/de, podemos, podríamos, por qué no, qué tal si/un/una, qué te parece, y si, te apetece/gustaría/animas/vienes, quieres, te invito, invitarte, ven a, ^ tomamos/cenamos/comemos/quedamos/salimos
 
+slots:
+  - { name: learnerName, cue: <learnerName> | <learnerName> }
+
+lists:
+  # Here an introduction is expected, so it can continue in the same clause: "soy emily encantada".
+  learnerName:
+    - id: name
+      say: "{name} | {name}"
+      match: (my name is/my name/call me/i am called/i am) <name> | (me llamo/mi nombre es/me llamo es/mi llamo/soy) <name>
+      short: ^ [it is] <name> [<name>] $, ^ <name> (nice/and) | ^ <name> [<name>] $, ^ <name> (mucho/encantado/encantada/y)
+
 steps:
   host:
+    if: no hostDiscussed
     ask:
       A: Are you a friend of Pablo? | ¿Conoces a Pablo?
       BC: Pablo is our host tonight. Do you know him well? | Pablo es el anfitrión. ¿Lo conoces mucho?
+    again: And have you met Pablo, our host? | ¿Y conoces a Pablo, el anfitrión?
     hint: Yes, we work together. | Sí, trabajamos juntos.
     self: Pablo and I went to school together. | Pablo y yo fuimos juntos al colegio.
     answeredBy: pablo, not know anyone/anybody | pablo, no conozco a nadie
@@ -27,7 +43,7 @@ steps:
       - { match: "work+, colleague, coworker, office, boss | trabajo, trabajamos, compañero, oficina, jefe", say: So you know his serious side! | ¡Así que conoces su lado serio! }
       - { match: "school, university, college, class, study+ | colegio, escuela, universidad, clase, estudiamos", say: Then you must have some good stories about him. | Entonces tendrás buenas historias sobre él. }
       - { match: "neighbor, roommate, cousin, brother | vecino, primo, hermano, compañero de piso", say: Then you know how much he loves a party. | Entonces ya sabes cuánto le gustan las fiestas. }
-      - { match: "came/come/here with, friend of a/my, brought me, invited me | vine/venido/vengo con, amigo de un/una/mi, me invitó/trajo", say: I'm glad you came along. | Me alegro de que hayas venido. }
+      - { match: "came/come/here with, friend of a/my, brought me, invited me | [no] vine/venido/vengo con, amigo de un/una/mi, me invitó/trajo", say: I'm glad you came along. | Me alegro de que hayas venido. }
     ifYes: Isn't he great? We went to school together. | Es un encanto. Fuimos juntos al colegio.
     ifNo: He's the tall one by the window. I'll introduce you later. | Es el alto que está junto a la ventana. Luego te lo presento.
   occupation:
@@ -40,7 +56,7 @@ steps:
     hint: I'm a teacher. | Trabajo en una escuela.
     self: I'm a language teacher. | Yo soy profesora de idiomas.
     slot: job
-    answeredBy: i work, i study, i am [a] student/retired/unemployed | trabajo en/de/como, estudio, soy estudiante, jubilado, jubilada
+    answeredBy: i work, i study, i am studying/working, i am [a] student/retired/unemployed, between jobs | trabajo en/de/como, estudio, soy estudiante, jubilado, jubilada
     replies:
       - { match: "teacher, teach, school | profesor, profesora, maestro, maestra, escuela, colegio", unless: student | estudiante, say: "You work in education? Me too! | ¿Trabajas en la enseñanza? ¡Yo también!" }
       - { match: "nurse, doctor, hospital | enfermero, enfermera, médico, médica, hospital", say: Looking after patients is hard work. I admire that. | Cuidar a los pacientes es un trabajo duro. Lo admiro. }
@@ -50,9 +66,10 @@ steps:
       - { match: "unemployed, no job, not work/working, not have a job, looking for, between jobs | en paro, desempleado, desempleada, no trabajo, no tengo trabajo, busco, buscando", say: I'll tell you if I hear of anything good. | Te aviso si me entero de algo bueno. }
       - { match: "housewife, stay at home, my kid/children | ama/amo de casa, mis hijos", say: Running a home is a full-time job. | Llevar una casa es un trabajo a tiempo completo. }
       - { match: <job> | <job>, say: "So you work in {job}. | Así que te dedicas a {job}.", then: likesJob }
-      - { match: "i work, company, office, business, manager | trabajo en/de/como/para, empresa, oficina, negocio", say: That's very different from my days in a classroom. | Eso es muy distinto de mis días en clase., then: likesJob }
+      - { match: "i work/sell/make/drive/run/build/manage, i am a/an <noun>, company, office, business, manager | trabajo en/de/como/para, vendo, soy <noun>, empresa, oficina, negocio", say: That's very different from my days in a classroom. | Eso es muy distinto de mis días en clase., then: likesJob }
   likesJob:
     ask: Do you like your job? | ¿Te gusta tu trabajo?
+    again: And do you enjoy what you do? | ¿Y disfrutas con lo que haces?
     hint: Yes, most days. | Sí, casi siempre.
     self: I love mine, except for grading exams. | A mí me encanta el mío, menos corregir exámenes.
     answeredBy: like/love/hate my job, like/love/hate it | gusta/encanta/odio mi trabajo
@@ -68,10 +85,12 @@ steps:
     hint: My name is Alex. | Me llamo Alex.
     self: I'm Luna. | Yo soy Luna.
     slot: learnerName
+    answeredBy: my name is, <bareName> | me llamo, <bareName>
   reasonForMove:
     ask:
       A: Why did you move here? | ¿Por qué te has mudado aquí?
       BC: What brought you to the neighborhood? | ¿Qué te ha traído al barrio?
+    again: And why did you choose this area? | ¿Y por qué has elegido esta zona?
     hint: I have a new job here. | Tengo un trabajo nuevo aquí.
     self: I came for a job, five years ago. | Yo vine por trabajo hace cinco años.
     answeredBy: moved/came/here ... for/because | mudé/mudado/vine ... por/porque/para
@@ -80,18 +99,20 @@ steps:
       - { match: "study+, university, school, learn+, master | estudiar, estudios, universidad, aprender, máster", say: It's a great city for students. | Es una ciudad estupenda para estudiar. }
       - { match: "<relative>, for love | <relative>, amor", say: It's good to be near the people you love. | Es bueno estar cerca de la gente que quieres. }
       - { match: "cheap, cheaper, price, rent, expensive | barato, precio, alquiler, caro", say: "Yes, rents are still reasonable here. | Sí, aquí los alquileres todavía son razonables." }
-      - { match: "quiet, nice, beautiful, like, love, park, weather, safe | tranquilo, bonito, gusta, encanta, parque, clima, seguro", say: You chose well. It's a lovely place to live. | Has elegido bien. Aquí se vive de maravilla. }
+      - { match: "quiet, quieter, nice, beautiful, like, love, park, weather, safe | tranquilo, bonito, gusta, encanta, parque, clima, seguro", say: You chose well. It's a lovely place to live. | Has elegido bien. Aquí se vive de maravilla. }
       - { match: "bigger, space, small, change | grande, espacio, pequeño, cambio", say: A new home feels like a fresh start. | Una casa nueva es como empezar de cero. }
     otherwise: Well, I hope you feel at home here soon. | Pues espero que pronto te sientas en casa.
   unpacking:
     ask:
       A: Do you need help with the boxes? | ¿Necesitas ayuda con las cajas?
       BC: Could you use a hand with those boxes? | ¿Te echo una mano con esas cajas?
+    again: And those boxes, shall I help you? | Y con esas cajas, ¿te ayudo?
     hint: Yes, please. They're very heavy. | Sí, por favor. Pesan mucho.
     ifYes: Give me that big one, then. | Pues dame esa grande.
     ifNo: All right. Knock on my door if you change your mind. | Vale. Llama a mi puerta si cambias de idea.
   pastimeQuestion:
     ask: "{pastime.question} | {pastime.question}"
+    again: "But tell me. {pastime.question} | Pero cuéntame. {pastime.question}"
     hint: Yes, sometimes. | Sí, a veces.
     ifYes: Oh, nice! You'll have to tell me all about it. | ¡Qué bien! Me lo tienes que contar con calma.
     ifNo: Well, the main thing is that you enjoy it. | Bueno, lo importante es que lo disfrutes.
@@ -100,6 +121,7 @@ steps:
     ask:
       A: Where do we meet? | ¿Dónde quedamos?
       BC: Where shall we meet? | ¿Dónde te viene bien quedar?
+    again: And what's a good place to meet? | ¿Y en qué sitio nos vemos?
     hint: At the station. | En la estación.
     answeredBy: meet at/in the, pick you up | quedamos/vemos en el/la, te recojo
     replies:
@@ -108,12 +130,13 @@ steps:
       - { match: "my house/place/home/apartment | mi casa/piso/apartamento", say: "At your place, great. Send me the address. | En tu casa, genial. Mándame la dirección." }
       - { match: "your house/place/home, pick you up | tu casa, te recojo/busco, paso por", say: Great. I'll send you my address. | Genial. Te mando mi dirección. }
       - { match: "you choose/decide, anywhere, wherever | elige, decide, donde quieras, da igual", say: &fountain Then let's meet by the fountain in the square. | Entonces quedamos en la fuente de la plaza. }
-      - { match: "square, park, center, downtown, cafe, bar, restaurant, cinema, entrance, front, there, outside | plaza, parque, centro, café, cafetería, bar, restaurante, cine, entrada, puerta, enfrente, allí", say: I know the place. I'll see you there. | Conozco el sitio. Allí nos vemos. }
+      - { match: "square, park, center, downtown, cafe, bar, restaurant, cinema, theater, entrance, front, ^ at/in/by the <noun>, there, outside | plaza, parque, centro, café, cafetería, bar, restaurante, cine, entrada, puerta, enfrente, delante, allí, ^ en el/la <noun>", say: I know the place. I'll see you there. | Conozco el sitio. Allí nos vemos. }
       - { if: answer=unsure, say: *fountain }
   phoneNumber:
     ask:
       A: Can I have your phone number? | ¿Me das tu número de teléfono?
       BC: Shall we swap numbers, just in case? | ¿Nos damos los teléfonos, por si acaso?
+    again: And can I text you, if I'm late? | ¿Y puedo escribirte si llego tarde?
     hint: Yes, I'll send you a message. | Sí, te mando un mensaje.
     if: no numbersShared
     answeredBy: my [phone] number | mi número/teléfono
@@ -122,3 +145,14 @@ steps:
       - { match: "<number>, here | <number>, aquí, toma", if: no answer=no, say: &willText "Great, I'll text you later. | Genial, luego te escribo." }
     ifYes: *willText
     ifNo: No problem. You know where to find me. | No pasa nada. Ya sabes dónde encontrarme.
+  invitationTime:
+    if: goal=invite
+    ask:
+      A: What time is good for you? | ¿A qué hora te va bien?
+      BC: What time were you thinking? | ¿A qué hora habías pensado?
+    again: And at what time shall we meet? | ¿Y a qué hora quedamos?
+    hint: At seven. | A las siete.
+    answeredBy: <time> | <time>
+    replies:
+      - { match: "^ [say/maybe/about] <clock> $ | ^ <clock> $", if: turn=statement/question, say: "Perfect, see you at {clock}. | Perfecto, nos vemos a {clock}." }
+      - { match: "any, anytime, whenever, you choose | cualquier, cuando quieras, da igual", say: Then let's say seven. | Pues a las siete. }

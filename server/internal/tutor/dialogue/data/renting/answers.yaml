@@ -49,7 +49,7 @@ answers:
   # The contract
   - match: contract, lease, minimum, how long ... stay/rent | contrato, mínimo, cuánto tiempo ... quedarme/alquilar
     say: The usual contract is for one year, and the minimum is six months. | El contrato normal es de un año, y el mínimo son seis meses.
-  - match: leave early/earlier/before, notice, cancel, move out, break/end/cancel the contract/lease, if i ... leave | irme antes, preaviso, cancelar, romper/cancelar/terminar el contrato, si me voy, si ... irme, dejar el piso
+  - match: leave early/earlier/before, notice, cancel, break clause, penalty, move out, break/end/cancel the contract/lease, if i ... leave | irme antes, penalización, multa, preaviso, cancelar, romper/cancelar/terminar el contrato, si me voy, si ... irme, dejar el piso
     say: You can leave with one month's notice. | Puede irse avisando con un mes de antelación.
   - match: renew, extend, stay longer, renew/extend the contract/lease | renovar, prorrogar, quedarme más, renovar el contrato
     say: Yes, you can renew it every year. | Sí, puede renovarlo cada año.
@@ -60,6 +60,7 @@ answers:
   - match: where ... sign, <canI> sign, sign the contract, pen | dónde firmo, puedo firmar, firmar el contrato, bolígrafo
     if: mission=contract
     say: Here, on the last page. Take my pen. | Aquí, en la última página. Tome mi bolígrafo.
+    set: signed
   - match: copy, in english, copy of the contract | copia, en inglés, copia del contrato
     say: I'll email you a copy, in English and Spanish. | Le envío una copia por correo, en inglés y en español.
   - match: key | llave
@@ -131,7 +132,7 @@ answers:
     say: There are two beds, a sofa, a table, a TV and dishes. Just bring sheets and towels. | Hay dos camas, sofá, mesa, tele y vajilla. Solo traiga sábanas y toallas.
   - match: window, light | ventana, tiene luz
     say: The windows are new, and they face south. | Las ventanas son nuevas y dan al sur.
-  - match: how old is the/this/it, renovated, built | antiguo, reformado, renovado, construyó, cuántos años tiene el
+  - match: how old is the/this/it, building/<dwelling> ... old/new, renovated, built | antiguo, edificio ... viejo/nuevo, reformado, renovado, construyó, cuántos años tiene el
     say: The building is forty years old, and I renovated the apartment last year. | El edificio tiene cuarenta años, y reformé el piso el año pasado.
   - match: <damp>, <pest>, any problem | <damp>, <pest>, algún problema
     if: no mission=repair
@@ -144,7 +145,7 @@ answers:
     say: It's a quiet area, with a park, a market and good cafés. | Es un barrio tranquilo, con un parque, un mercado y buenas cafeterías.
   - match: safe, dangerous, crime, security, <area> ... safe, safe <area> | es seguro/segura, peligroso, peligrosa, seguridad, <area> ... seguro/segura
     say: It's very safe. I walk home alone at night. | Es muy seguro. Yo vuelvo sola de noche.
-  - match: noisy, noise, loud, <area> ... noisy | ruido, ruidoso, ruidosa
+  - match: noisy, noise, loud, wall ... thin, <area> ... noisy | ruido, ruidoso, ruidosa
     if: no mission=repair
     say: It's very quiet. The bedrooms face the courtyard. | Es muy tranquilo. Los dormitorios dan al patio.
   - match: neighbor, neighbour, who lives | vecino, quién vive

@@ -8,7 +8,7 @@ missions:
       B: Hello, I'm Luna, the owner. Come in and have a look around. | Hola, soy Luna, la propietaria. Pase y eche un vistazo.
       C: Come on in, I'm Luna. Mind the boxes, the last tenant has only just moved out. | Pase, soy Luna. Cuidado con las cajas, el último inquilino acaba de irse.
     plan: [needs, household, details, pets, rent, impression]
-    closing: That's the whole apartment. | Pues ya ha visto todo el piso.
+    closing: Let's sit down for a moment. | Sentémonos un momento.
     goals:
       - id: needs
         title: Say what you are looking for | Di qué estás buscando
@@ -41,7 +41,8 @@ missions:
           BC: What is the neighborhood like? | ¿Cómo es el barrio?
         when:
           - if: turn=question/request
-            match: <feature>, <fixture>, <room>, <bedroom>, <area>, neighbor, how big/old, square, floor, pet, <pet>, safe, noisy | <feature>, <fixture>, <room>, <bedroom>, <area>, vecino, metros, planta, qué piso, mascota, <pet>, seguro, ruido
+            match: &detail <feature>, <fixture>, <room>, <bedroom>, <area>, neighbor, how big/old, square, floor, pet, <pet>, safe, noisy | <feature>, <fixture>, <room>, <bedroom>, <area>, vecino, metros, planta, qué piso, mascota, <pet>, seguro, ruido
+          - { if: step=details, match: *detail, unless: "i, we, nice, beautiful | me gusta/encanta, tengo, tenemos, bonito, bonita" }
         ifYes: &goAhead { say: "Of course, ask me. | Claro, pregúnteme.", wait: true }
         ifNo: { say: "Have a good look. You can ask about the kitchen or the area. | Mírelo bien. Puede preguntar por la cocina o por el barrio.", wait: true }
       - id: rent
@@ -144,7 +145,7 @@ missions:
       A: Hello, this is Luna. | Hola, soy Luna.
       B: Hello, Luna speaking. I saw your missed call. | Hola, soy Luna. He visto su llamada perdida.
       C: Luna speaking. Sorry I missed you earlier, it's been one of those days. | Soy Luna. Perdone que no contestara antes, llevo un día de locos.
-    plan: [problem, since, waterDamage, restarted, fix, visit]
+    plan: [problem, since, waterDamage, restarted, fix, visit, otherProblems]
     closing: I'm sorry for the trouble. | Siento las molestias.
     goals:
       - id: problem
@@ -201,7 +202,7 @@ missions:
           BC: I'll be home tomorrow at five. | Estaré en casa mañana a las cinco.
         when:
           - match: <appointment> | <appointment>
-          - { if: step=visit, match: "<date>, <time>, <allDay>, morning, afternoon, evening, after <number>, now | <date>, <time>, <allDay>, después de las, ahora" }
+          - { if: step=visit, match: "<date>, <time>, <allDay>, morning, afternoon, evening, weekend, after <number>/work, now | <date>, <time>, <allDay>, después de las, ahora" }
         replies:
           - { match: <date> & <time> | <date> & <time>, say: "Perfect. Someone will be there {date} {time}. | Perfecto. Irá alguien {date} {time}." }
           - { match: after/from <clock> | (después de/a partir de/desde) <clock>, say: "Perfect. Someone will be there after {clock}. | Perfecto. Irá alguien después de {clock}." }
@@ -210,4 +211,4 @@ missions:
           - { match: <time> | <time>, unless: "until, till | hasta", say: "Perfect. Someone will be there {time}. | Perfecto. Irá alguien {time}." }
           - { match: <date> | <date>, say: "Perfect. Someone will be there {date}. | Perfecto. Irá alguien {date}." }
           - { match: <allDay> | <allDay>, say: Then someone will be there tomorrow at ten. | Entonces irá alguien mañana a las diez. }
-          - { match: "<time>, morning, afternoon, evening, now | <time>, ahora", say: I'll arrange the visit around that. | Organizo la visita teniendo eso en cuenta. }
+          - { match: "<time>, morning, afternoon, evening, weekend, after, now | <time>, ahora", say: I'll arrange the visit around that. | Organizo la visita teniendo eso en cuenta. }

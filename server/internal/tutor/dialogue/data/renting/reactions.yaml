@@ -12,7 +12,7 @@ classes:
   lostKey: lost/forgot/left my/the key, locked out | perdí/perdido/olvidé/dejé/dejado la/las/mi/mis llave
   flood: flood+, water (everywhere/on the floor/all over), water ... (coming/falling) | inundado, inundada, inundación, agua (por todas partes/en el suelo/en el piso), cae agua
   hazard: smell+ [of/like] gas, gas leak/smell, a fire, on fire, sparks, smoke ... coming | huele/olor a gas/quemado, fuga/escape de gas, incendio, hay fuego, chispas, sale humo
-  nuisance: <pest>, <damp>, <noisyNeighbor>, <lostKey>, <flood>, <hazard>, freezing, is <very> cold, smells bad, bad smell | <pest>, <damp>, <noisyNeighbor>, <lostKey>, <flood>, <hazard>, mucho frío, huele mal, mal olor
+  nuisance: <pest>, <damp>, <noisyNeighbor>, <lostKey>, <flood>, <hazard>, freezing, is [<very>] cold, cold water, smells bad, bad smell | <pest>, <damp>, <noisyNeighbor>, <lostKey>, <flood>, <hazard>, mucho/hace frío, agua/sale/está fría, huele mal, mal olor
   askRepair: >-
     send/call ... someone/somebody/plumber/technician/electrician/repairman/person/man, (<canYou>/<want>/please/someone/somebody/you have to/you must/you should/you need to/^) ... fix/fixed/repair/repaired/replace/replaced/solve,
     <want> ... plumber/technician/electrician/someone/somebody/exterminator, <want> a new, (<canYou>/someone/somebody/please/you to) come/check/look/talk/speak
@@ -50,6 +50,10 @@ reactions:
   - match: big, large, spacious, small, cozy | grande, amplio, espacioso, pequeño, acogedor
     if: step=needs
     say: This one has sixty-five square meters and two bedrooms. | Este tiene sesenta y cinco metros cuadrados y dos dormitorios.
+  - match: for me and my <housemates>, for my family | para mí y mi/mis <housemates>, para mi familia
+    if: step=needs
+    unless: <bedroom> | <bedroom>
+    say: With two bedrooms, there's room for you all. | Con dos dormitorios, tendrían sitio suficiente.
   - match: cheap, affordable, not [too/very] expensive | barato, económico, no [sea] [muy] caro
     if: step=needs
     say: It's one of the cheapest on this street. | Es de los más baratos de esta calle.
@@ -70,9 +74,12 @@ reactions:
   - match: is/looks/seems [<very>] small/tiny, too small | es/parece [<very>] pequeño/pequeña/chico/chica, demasiado pequeño
     if: no smallTalk
     say: It isn't huge, but I can take out some furniture. | No es enorme, pero puedo quitar algunos muebles.
-  - match: is/are/looks/seems [<very>] old/dirty/ugly/dark, not like the color/wall/sofa/furniture | es/está/están/parece [<very>] viejo/vieja/sucio/sucia/feo/fea/oscuro/oscura, no me gusta el color/sofá
+  - match: is/are/looks/seems [<very>] old/dirty/ugly, not like the color/wall/sofa/furniture | es/está/están/parece [<very>] viejo/vieja/sucio/sucia/feo/fea, no me gusta el color/sofá
     if: no smallTalk, no mission=repair
     say: I'll have everything cleaned and painted before you move in. | Haré que lo limpien y lo pinten todo antes de que entre.
+  - match: is/looks/seems [<very>] dark | es/está/parece [<very>] oscuro/oscura
+    if: mission=viewing
+    say: The blinds are down. Let me open them for you. | Las persianas están bajadas. Ahora las subo.
   - match: expensive, too much/high, a lot of money, that is a lot, not afford, over my budget, pricey | caro, carísimo, es demasiado/mucho $, mucho dinero, no puedo pagar, no me lo puedo permitir
     if: no smallTalk, no step=needs
     say: &discount If you stay two years, I can lower the rent to 850. | Si se queda dos años, puedo bajar el alquiler a 850.
@@ -102,7 +109,7 @@ reactions:
   - match: i work from/at home | trabajo desde/en casa, teletrabajo
     if: no mission=repair
     say: The small bedroom makes a good office. | El dormitorio pequeño sirve muy bien de despacho.
-  - match: i smoke, i am a smoker | fumo, soy fumador/fumadora
+  - match: ^ i smoke, i am a smoker | fumo, soy fumador/fumadora
     say: Then please smoke only on the balcony. | Entonces fume solo en el balcón, por favor.
   - match: i do not smoke, i am [<very>] quiet/clean/tidy | no fumo, soy [<very>] tranquilo/tranquila/limpio/limpia/ordenado/ordenada
     say: You sound like the ideal tenant. | Así da gusto alquilar.
@@ -129,6 +136,9 @@ reactions:
   - match: <askRepair> & <appointment> & <date> | <askRepair> & <appointment> & <date>
     if: mission=repair, turn=statement/question/request
     say: Yes, I'll send someone {date}. | Sí, le mando a alguien {date}.
+  - match: (<canYou>/please/you to/^) talk/speak to/with [the/my] them/him/her/neighbor | (<canYou> hablar/hable) con [el/los/la] ellos/él/ella/vecino/vecina
+    if: mission=repair, turn=statement/question/request
+    say: Of course, I'll talk to them today. | Claro, hoy mismo hablo con ellos.
   - match: <askRepair> | <askRepair>
     if: fixture=plumbing
     say: &sendPlumber Of course, I'll call the plumber right now. | Claro, llamo al fontanero ahora mismo.
@@ -140,7 +150,7 @@ reactions:
   - match: <askRepair> | <askRepair>
     if: mission=repair
     say: &takeCare Of course, I'll take care of it. Someone will come by. | Claro, yo me encargo. Pasará alguien por el piso.
-  - if: new=fixture, fixture=essential
+  - if: new=fixture, fixture=essential, no goal=problem
     say: Oh no, {fixture}! You can't live like that. | ¡Vaya, {fixture}! Así no se puede estar.
   - if: new=fixture
     say:
@@ -160,6 +170,9 @@ reactions:
     say: I'm sorry about the noise. The neighbors must be quiet after eleven. | Siento lo del ruido. Los vecinos deben guardar silencio a partir de las once.
   - match: <lostKey> | <lostKey>
     say: Don't worry, I have a spare key. | No se preocupe, tengo una copia de la llave.
+  - match: shower/water is [<very>/always] cold/freezing, only cold water | ducha/agua está/sale/es [<very>] fría/helada, solo [sale/hay] agua fría
+    say: Cold showers are no fun. It's probably the boiler. | Ducharse con agua fría es horrible. Será la caldera.
+    set: fixture=boiler
   - match: freezing, <very> cold, is cold | mucho frío, hace frío, helado, helada, congelando, está/sale fría
     if: mission=repair
     say: Being cold at home is miserable. I'm sorry. | Pasar frío en casa es horrible. Lo siento.
@@ -185,7 +198,19 @@ reactions:
   - match: my fault, by accident | mi culpa, culpa mía, sin querer
     say: Accidents happen. The insurance should cover it. | Son cosas que pasan. El seguro debería cubrirlo.
     stay: true
-  - match: (i/we have/there is) a [big/small/little] problem $ | (tengo/tenemos/hay) un [gran/pequeño] problema $
+  - match: your tenant, from/in apartment/flat <number>, third floor | su inquilino/inquilina, el/la inquilino/inquilina, del tercero
+    if: step=problem, no new=fixture
+    say: Of course, from the third floor. | Claro, del tercero.
+    stay: true
+  - match: help me, <want> [your] help, do something | ayúdeme, ayúdame, <want> [su] ayuda, haga algo
+    if: step=fix
+    say: Of course I'll help. Just ask me to send someone. | Claro que le ayudo. Solo pídame que mande a alguien.
+    wait: true
+  - match: <time> | <time>
+    if: step=otherProblems
+    say: Good, someone will be there {time}. | Bien, irá alguien {time}.
+    stay: true
+  - match: (i have/we have/there is) a [big/small/little] problem $ | (tengo/tenemos/hay) un [gran/pequeño] problema $
     say: Oh no. Tell me what happened. | Vaya. Cuénteme qué ha pasado.
     if: no new=fixture, wordCount<9
     wait: true

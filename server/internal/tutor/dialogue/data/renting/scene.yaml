@@ -46,6 +46,7 @@ steps:
     ask:
       A: Do you have any pets? | ¿Tiene mascotas?
       BC: Would you be bringing any pets? | ¿Traería alguna mascota?
+    again: By the way, do you have a dog or a cat? | Por cierto, ¿tiene perro o gato?
     hint: Yes, I have a cat. | Sí, tengo un gato.
     self: I have an old cat. | Yo tengo un gato muy mayor.
     answeredBy: <pet>, pet | <pet>, mascota
@@ -59,9 +60,12 @@ steps:
     ask:
       A: Do you like the apartment? | ¿Le gusta el piso?
       BC: So, can you see yourself living here? | Bueno, ¿se ve viviendo aquí?
+    again: All in all, are you interested? | En general, ¿le interesa?
     hint: Yes, I like it a lot. | Sí, me gusta mucho.
     answeredBy: i will take it, i love/like (it/the apartment/the flat/this place), not like it | me lo quedo, me gusta/encanta el/este piso/apartamento/departamento
     replies:
+      # A reaction of the scene answers these.
+      - { match: "expensive, small, dark, old, think about | caro, pequeño, oscuro, viejo, pensar, pensarlo" }
       - { if: answer=unsure, say: Take a day or two to think about it. | Tómese un par de días para pensarlo. }
     ifYes: I'm so glad. I can hold it for you until Friday. | Me alegro mucho. Puedo reservárselo hasta el viernes.
     ifNo: That's all right. I'll have another one free next month. | No pasa nada. El mes que viene tendré otro libre.
@@ -69,6 +73,7 @@ steps:
     ask:
       A: How long do you want to stay? | ¿Cuánto tiempo quiere quedarse?
       BC: How long would you like the lease to run? | ¿Por cuánto tiempo quiere el contrato?
+    again: And how many months or years shall I put? | ¿Y cuántos meses o años pongo?
     hint: For one year. | Un año.
     slot: stay
     replies:
@@ -78,6 +83,7 @@ steps:
     ask:
       A: Do you have a job? | ¿Tiene trabajo?
       BC: I have to ask this. Do you have a regular income? | Tengo que preguntárselo. ¿Tiene ingresos fijos?
+    again: And are you working at the moment? | ¿Y está trabajando ahora?
     hint: Yes, I work in an office. | Sí, trabajo en una oficina.
     answeredBy: i work, my job, i am a student | trabajo en/de/como, soy estudiante
     replies:
@@ -88,18 +94,23 @@ steps:
     ifYes: *paySlip
     ifNo: Then someone can sign as your guarantor. | Entonces alguien puede firmar como avalista.
   sign:
+    if: no signed
     ask:
       A: Do you want to sign now? | ¿Quiere firmar ahora?
       BC: Shall we go ahead and sign? | ¿Firmamos, entonces?
+    again: Are you ready to sign, then? | ¿Lo firmamos ya?
     hint: Yes, I have a pen. | Sí, tengo un bolígrafo.
-    answeredBy: ready to sign, i will sign | listo/lista para firmar
-    ifYes: Sign here, please. And here are your keys! | Firme aquí, por favor. ¡Y aquí tiene sus llaves!
+    answeredBy: read it/the, my lawyer, think about it | leerlo, leer el, mi abogado, pensarlo
+    replies:
+      - { match: "ready, let us sign, i will sign | listo, lista, firmamos, firmemos, quiero firmar", say: &signHere "Sign here, please. And here are your keys! | Firme aquí, por favor. ¡Y aquí tiene sus llaves!" }
+    ifYes: *signHere
     ifNo: No rush. Take it home and read it first. | Sin prisa. Lléveselo y léalo con calma.
   since:
     if: goal=problem
     ask:
       A: When did the problem start? | ¿Cuándo empezó el problema?
       BC: How long has it been like that? | ¿Desde cuándo está así?
+    again: And when did you first notice it? | ¿Y cuándo lo notó por primera vez?
     hint: It started yesterday. | Empezó ayer.
     answeredBy: since, ago, yesterday, last night/week, this morning, for <duration> | desde, hace <duration>, ayer, anoche, esta mañana, lleva/llevo <duration>
     replies:
@@ -111,8 +122,9 @@ steps:
   waterDamage:
     if: fixture=plumbing, no fixture=hot_water
     ask: Is there water on the floor? | ¿Hay agua en el suelo?
+    again: And is the floor wet? | ¿Y está mojado el suelo?
     hint: Yes, a little. | Sí, un poco.
-    answeredBy: floor, flood+, everywhere | suelo, inundado, inundada, por todas partes
+    answeredBy: floor, flood+, everywhere, no water | no hay/tiene/sale agua, suelo, inundado, inundada, por todas partes
     ifYes: Then close the main valve, under the sink. | Entonces cierre la llave de paso, debajo del fregadero.
     ifNo: Good, then the neighbors downstairs are safe. | Bien, entonces los vecinos de abajo están a salvo.
   restarted:
@@ -120,9 +132,21 @@ steps:
     ask:
       A: Did you turn it off and on again? | ¿Ha probado a apagar y volver a encender?
       BC: Have you tried switching it off and on again? | ¿Ha probado a apagar y volver a encender?
+    again: And have you tried restarting it? | ¿Y ha probado a reiniciar el aparato?
     hint: Yes, but nothing changed. | Sí, pero sigue igual.
     answeredBy: tried, restarted, reset | probado, probé, intenté, intentado, reinicié
     replies:
       - { match: "tried, many times, nothing, not work | probado, probé, intenté, muchas veces, nada, no funciona", unless: not tried | no lo/he probado, say: &needsProfessional Then it needs a professional. | Entonces hace falta un profesional. }
     ifYes: *needsProfessional
     ifNo: Try that after this call, just in case. | Pruébelo después de esta llamada, por si acaso.
+  otherProblems:
+    if: goal=visit
+    ask:
+      A: Is there another problem in the apartment? | ¿Hay otro problema en el piso?
+      BC: Does anything else need fixing while they're there? | ¿Hay algo más que arreglar, ya que van?
+    again: Anything else? | ¿Algo más?
+    hint: No, that's all. Thank you. | No, eso es todo. Gracias.
+    ifYes: { say: "Tell me. What else is wrong? | Dígame. ¿Qué más falla?", wait: true, stay: true }
+    ifNo: &soonFixed Good. It will be fixed soon. | Bien. Pronto estará arreglado.
+    replies:
+      - { match: "^ okay/alright/perfect/great $, thanks, thank you | ^ vale/perfecto/genial $, gracias, de acuerdo", if: wordCount<6, say: *soonFixed }
