@@ -116,6 +116,7 @@ answers:
   - match: with [my] other <remedy>, together, mix, combine | con [mis] otros/otras/otro/otra <remedy>, juntos, mezclar, combinar
     say: Show the pharmacist everything you take before you mix anything. | Antes de mezclar nada, enseñe en la farmacia todo lo que toma.
   - match: the same, generic, different, difference, brand | lo mismo, la misma, el mismo, igual, genérico, diferente, diferencia, marca
+    if: mission=prescription
     say: It has the same active ingredient. Only the name and the dose change. | Lleva el mismo principio activo. Solo cambian el nombre y la dosis.
   - match: stop taking | dejar de tomar/tomarla/tomarlo
     say: Please don't stop without talking to a doctor. | No lo deje sin hablar con un médico.
@@ -129,8 +130,32 @@ answers:
     say: For this one you need a prescription. | Para este medicamento hace falta receta.
   - match: <howMuch> & <remedy>, expensive | <howMuch> & <remedy>, caro, cara $
     say: The medicine costs about eight euros. | El medicamento cuesta unos ocho euros.
+  - match: (how long/how soon/when) ... (start+ working/to work/take effect/kick in) | cuánto/cuándo ... (hacer/hace/hará) efecto
+    say: You should notice the effect within a day or two. | Debería notar el efecto en uno o dos días.
+  - match: stronger, higher dose, take two/more/another | más fuerte, dosis más alta, tomar dos/más/otra
+    say: Don't raise the dose yourself. If it isn't enough, call me. | No suba la dosis por su cuenta. Si no es suficiente, llámeme.
+  - match: morning or [at/in the] night/evening, take ... (at night/before bed) | mañana o [por la] noche, tomar/tomarla/tomarlo ... (por la noche/antes de dormir)
+    say: The morning is best, always at the same time. | Mejor por la mañana, siempre a la misma hora.
+  - match: liquid, crush, chew, cut ... pill, swallow | líquido, triturar, masticar, partir ... pastilla, tragar
+    say: Swallow it whole. If that's hard, ask the pharmacy for the liquid form. | Tómelo entero. Si le cuesta, pida en la farmacia la versión líquida.
+  - match: how many box, enough for, for a/one/two/three month, valid | cuántas cajas, suficiente para, para un/dos/tres mes, caduca, válida
+    say: The prescription is for one box, and it's valid for ten days. | La receta es para una caja y vale durante diez días.
+  - match: vitamin, supplement, <mayI> take vitamin | vitamina, suplemento, <mayI> tomar vitamina
+    say: With a varied diet, you rarely need vitamins. | Con una dieta variada, casi nunca hacen falta vitaminas.
+  - match: name of ... <remedy>, <remedy> called | cómo se llama ... <remedy>, nombre de ... <remedy>
+    say: I've written the name on the prescription. Just show it at the pharmacy. | El nombre va en la receta. Solo tiene que enseñarla en la farmacia.
 
   # Daily life
+  - match: <mayI> ... lift/carry/stairs | <mayI> ... levantar/cargar/escalera
+    say: Avoid any effort for now, and ask for help. | Evite los esfuerzos por ahora y pida ayuda.
+  - match: <mayI> ... computer/tv/phone/read/study | <mayI> ... ordenador/computadora/tele/móvil/leer/estudiar
+    say: Yes, for short periods, with plenty of breaks. | Sí, a ratos y con muchos descansos.
+  - match: <mayI> ... party/wedding/concert/friends | <mayI> ... fiesta/boda/concierto/amigos
+    say: I'd stay at home this time. Your body needs the rest. | Yo esta vez me quedaría en casa. Su cuerpo necesita descanso.
+  - match: how much water, how much water <mustI> drink | cuánta agua, cuánta agua <mustI> beber/tomar
+    say: About two liters a day. | Unos dos litros al día.
+  - match: to fast, fasting, eat before | ayunar, comer antes de
+    say: For a blood test, eat nothing for eight hours before. | Para un análisis de sangre, no coma nada en las ocho horas anteriores.
   - match: <mayI> ... work/school/class/office | <mayI> ... trabajar/trabajo/clase/escuela/oficina
     say: Take three days off. I'll write you a note. | Descanse tres días. Le hago un justificante.
   - match: note, certificate, sick leave, day off, (note/certificate/letter/paper) for [my] work/boss/school | justificante, certificado, la baja, incapacidad, nota, (justificante/certificado/nota/papel) para el/mi trabajo/jefe
@@ -184,3 +209,17 @@ answers:
     say: Only in this role play. For real health advice, please see a real doctor. | Solo en este juego. Para un problema real, consulte a un médico de verdad.
   - match: you like your job, you like being, how long ... been a doctor, why ... become a doctor | le/te gusta su/tu trabajo, le/te gusta ser, cuánto ... lleva ... médica/doctora
     say: I've done this for ten years, and I love seeing people get better. | Llevo diez años en esto, y me encanta ver mejorar a la gente.
+  - match: how long ... wait, the nurse | cuánto ... esperar, la enfermera
+    say: The nurse will be with you in five minutes. | La enfermera le atenderá en cinco minutos.
+  - match: my passport/id, what document, form | mi pasaporte/dni, qué documento, formulario
+    say: The front desk only needs your ID. | En recepción solo necesitan su documento de identidad.
+  - match: taxi, get home | taxi, volver a casa
+    if: no urgent
+    say: The front desk can call you a taxi. | En recepción pueden pedirle un taxi.
+
+fallbackAnswers:
+  - match: <mayI>, will i/it, am i going, is it/this/that | <mayI>, voy a, va a, es esto/eso
+    if: no smallTalk
+    say:
+      - That depends on how things go. I'll know more after the tests. | Depende de cómo evolucione. Sabré más después de las pruebas.
+      - I'd rather not guess. Let's decide that at your next visit. | Prefiero no adivinar. Lo decidimos en la próxima consulta.

@@ -26,8 +26,8 @@ missions:
           - match: &complaint <symptom>, <injury>, <bodyPain>, <alarming> | <symptom>, <injury>, <bodyPain>, <alarming>
           - if: new=bodyPart/condition
           - if: step=symptoms, turn=statement
-            match: <hurts>, my <noun> is/are <word>, infection, allergic reaction, swollen | <hurts>, infección, reacción alérgica, hinchado, hinchada
-            unless: my name/english/<relative> | -
+            match: <otherComplaint> | <otherComplaint>
+            unless: <notComplaint> | <notComplaint>
       - id: since
         title: Say when it started | Di cuándo empezó
         if: goal=symptoms
@@ -179,11 +179,13 @@ missions:
         hint:
           A: It's for my asthma. | Es para el asma.
           BC: I take it for high blood pressure. | La tomo para la tensión alta.
+        slot: condition
         when:
+          - if: new=condition
           - match: <condition>, <symptom>, <bodyPain>, for [the/my] pain/<bodyPart> | <condition>, <symptom>, <bodyPain>, para [el/la/mi] dolor/<bodyPart>
           - { if: step=purpose, match: "allergy, pain, sleep+, for my <noun> | alergia, dolor, dormir, para el/la/mi <noun>" }
         replies:
-          - { match: <condition> | <condition>, say: "For {condition}. Then you shouldn't miss a dose. | Para {condition}. Entonces no debe saltarse ninguna dosis." }
+          - { if: new=condition, say: "For {condition}. Then you shouldn't miss a dose. | Para {condition}. Entonces no debe saltarse ninguna dosis." }
           - { match: "allergy, pain, sleep+ | alergia, dolor, dormir", say: "I understand why you need it, then. | Entonces entiendo que la necesite." }
       - id: dose
         title: Ask how to take it | Pregunta cómo tomarla

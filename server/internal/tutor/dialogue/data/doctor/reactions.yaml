@@ -63,7 +63,7 @@ reactions:
   - if: new=medicine
     say: I'll note that you've taken {medicine}. Never take more than the label says. | Anoto que ha tomado {medicine}. Nunca tome más de lo que indica el prospecto.
   - if: new=condition, no step=purpose
-    say: Thank you. We have to be careful with {condition}. | Gracias. Hay que tener cuidado con {condition}.
+    say: I'll make a note about {condition}. It matters for your treatment. | Anoto lo de {condition}. Es importante para su tratamiento.
   - if: new=onset, no smallTalk, no mission=prescription, no goal=since/pain
     say:
       - So it began {onset}. You were right to come. | Así que empezó {onset}. Ha hecho bien en venir.
@@ -164,6 +164,10 @@ fallbackReactions:
   - match: <hurts> | <hurts>
     say: I'm sorry it hurts. | Siento que le duela.
     then: whereHurts
+  - match: <otherComplaint> | <otherComplaint>
+    if: step=symptoms/otherSymptoms
+    unless: <notComplaint>, <hurts> | <notComplaint>, <hurts>
+    say: That sounds uncomfortable. Let's look into it. | Parece molesto. Vamos a ver a qué se debe.
   - match: i have/feel/noticed, my <noun> is/are | tengo, siento, noto
     if: no smallTalk
     say:

@@ -3,6 +3,13 @@ classes:
   bodyPain: >-
     <bodyPart> ... <hurts>, <hurts> ... <bodyPart>, problem/trouble/wrong ... <bodyPart>, <bodyPart> is/are [<very>] bad
     | <bodyPart> ... <hurts>, <hurts> ... <bodyPart>, problema/mal/daño/lastimé/lastimado/lesioné ... <bodyPart>
+  # A complaint that the lists do not know, and the phrases of the same form that are none.
+  otherComplaint: >-
+    i (have/have got/have had/am having/have been having/keep getting/noticed/developed) [<a>/this] <noun>/<adjective>, suffer+ from, my <noun> is/are <word>, <hurts>, discomfort, swollen, swelling, i can not <verb>
+    | (tengo/he tenido/noto/siento/me salió/me ha salido) [<a>/mucho/mucha] <noun>, sufro de, padezco, <hurts>, hinchado, hinchada, no puedo <infinitive>
+  notComplaint: >-
+    appointment, question, a problem $, insurance, my name/english/<relative>, have [<a>/<number>] <relative>/<pet>/job/car/time/money, not speak/understand/pay/explain
+    | cita, pregunta, un problema $, seguro, prisa, miedo, tengo [<a>/<number>] <relative>/<pet>/trabajo/coche/tiempo/dinero, no puedo hablar/entender/pagar/explicar
   fall: fell, fall, fallen, falled, slip+, trip+ over/on, tripped, felt down | caí, caído, caída, cayó, caigo, caer, resbalar+, resbalé, tropezar+, tropecé
   sport: >-
     football, soccer, basketball, tennis, volleyball, rugby, padel, running, jogging, ski+, skating, swimming, hiking, climbing, dancing, gym, training, sport, yoga
@@ -25,8 +32,8 @@ lists:
   symptom:
     - { say: a headache | dolor de cabeza, also: "head ... <hurts>, <hurts> ... head, migraine | <hurts> ... cabeza, cabeza ... <hurts>, migraña, jaqueca", tags: [pain, infection], texts: { advice: "Rest in a dark room and drink water | Descanse en una habitación oscura y beba agua" } }
     - { say: a sore throat | dolor de garganta, also: "throat, tonsils, lost my voice | garganta, anginas, afónico, afónica", tags: [infection], texts: { advice: Have warm drinks and rest your voice | Tome bebidas calientes y descanse la voz } }
-    - { say: a stomachache | dolor de estómago, also: "stomach, belly, tummy, indigestion, heartburn, bloated | estómago, barriga, tripa, panza, vientre, acidez, indigestión", tags: [pain, digestive], texts: &lightDiet { advice: Eat light meals and drink small sips of water | Coma ligero y beba agua poco a poco } }
-    - { say: back pain | dolor de espalda, also: "backache, my/lower back, <hurts> in [the] back | espalda, lumbago, lumbares, ciática", tags: [pain], texts: { advice: Walk a little and don't lift anything heavy | Camine un poco y no levante peso } }
+    - { say: a stomachache | dolor de estómago, also: "stomach, belly, bellyache, abdomen, tummy, indigestion, heartburn, bloated | estómago, barriga, tripa, panza, vientre, acidez, indigestión", tags: [pain, digestive], texts: &lightDiet { advice: Eat light meals and drink small sips of water | Coma ligero y beba agua poco a poco } }
+    - { say: back pain | dolor de espalda, also: "backache, my/lower/upper back, <hurts> in [the] back | espalda, lumbago, lumbares, ciática", tags: [pain], texts: { advice: Walk a little and don't lift anything heavy | Camine un poco y no levante peso } }
     - { say: an earache | dolor de oído, also: "ear ... <hurts>/blocked/infection, <hurts> ... ear | <hurts> ... oído/oreja, oído/oreja ... <hurts>/tapado, otitis", tags: [pain, infection], texts: { advice: Keep the ear dry | Mantenga el oído seco } }
     - { say: a toothache | dolor de dientes, also: "tooth, teeth | muela, diente", tags: [pain], texts: { advice: See a dentist as soon as you can | Vaya al dentista cuanto antes } }
     - { say: a fever | fiebre, also: "feverish, a/high temperature, have temperature | calentura, tengo temperatura, temperatura alta", tags: [infection], texts: &restAtHome { advice: "Stay at home, rest and drink plenty of water | Quédese en casa, descanse y beba mucha agua" } }
@@ -38,7 +45,7 @@ lists:
     - { say: body aches | dolor en todo el cuerpo, also: "body/muscle/everything ... <hurts>, <hurts> ... body/muscle/everywhere | <hurts> ... cuerpo/músculo/muscular, duele todo $", tags: [infection], texts: *restAtHome }
     - { say: nausea | náuseas, also: "nauseous, nauseated, queasy | ganas de vomitar, náusea", tags: [digestive], texts: *lightDiet }
     - { id: vomiting, say: an upset stomach | vómitos, also: "vomit+, throw+ up | vomitar+, vomité", tags: [digestive, infection], texts: *lightDiet }
-    - { say: diarrhea | diarrea, also: "diarrhoea, food poisoning | intoxicación", tags: [digestive, infection], texts: *lightDiet }
+    - { say: diarrhea | diarrea, also: "diarrhoea, loose/watery stool, food poisoning | intoxicación", tags: [digestive, infection], texts: *lightDiet }
     - { say: constipation | estreñimiento, also: "constipated | estreñido, estreñida", texts: { advice: Eat more fruit and drink plenty of water | Coma más fruta y beba mucha agua } }
     - { id: dizziness, say: dizzy spells | mareos, also: "dizzy, dizziness, lightheaded, vertigo, spinning | mareado, mareada, mareo, vértigo, da vueltas", texts: { advice: Stand up slowly and don't drive | Levántese despacio y no conduzca } }
     - { id: fatigue, say: very little energy | muy poca energía, also: "tired, exhausted, weak, fatigue, no energy | cansado, cansada, cansancio, agotado, agotada, débil, fatiga, no tengo energía/fuerzas", texts: { advice: "Get plenty of sleep, and we'll do a blood test | Duerma bastante, y le haremos un análisis de sangre" } }
@@ -52,7 +59,7 @@ lists:
     - { id: urinary, say: trouble urinating | molestias al orinar, also: "burn+/<hurts> ... pee/urinate+, urine/urinary/bladder [tract] infection, uti, cystitis | arde/ardor/escuece/<hurts> ... orinar/orino, infección de orina, infección urinaria, cistitis", tags: [infection], texts: { advice: "Drink plenty of water, and we'll do a urine test | Beba mucha agua, y le haremos un análisis de orina" } }
     - { id: red_eyes, say: irritated eyes | los ojos irritados, also: "eye ... red/itchy/watery/dry, red/itchy/watery/pink eye | ojo ... rojo/lloroso, pican/arden/lloran los ojos, conjuntivitis", texts: { advice: Don't rub your eyes. I'll give you some drops | Evite frotarse los ojos. Le daré unas gotas } }
     - { id: appetite, say: little appetite | poco apetito, also: "no appetite, lost my appetite, not hungry, can not eat | no tengo hambre/apetito, no puedo comer, sin apetito", texts: *lightDiet }
-    - { say: a lump | un bulto, texts: &testsToday { advice: I want to run some tests today | Quiero hacerle unas pruebas hoy mismo } }
+    - { say: a lump | un bulto, also: "a bump, mass | -", texts: &testsToday { advice: I want to run some tests today | Quiero hacerle unas pruebas hoy mismo } }
     - { say: palpitations | palpitaciones, also: "heart ... fast/racing | taquicardia, corazón ... rápido", texts: *testsToday }
     - { say: blurred vision | la vista borrosa, also: "blurry, blurred | borroso, borrosa", texts: *testsToday }
     - { say: numbness | hormigueo, also: "numb, tingling | entumecido, entumecida", texts: *testsToday }
@@ -62,7 +69,7 @@ lists:
     - { say: a burn | una quemadura, also: "burned, burnt, sunburn | quemé, quemado, quemada", texts: { advice: Cool the burn with water and keep it covered | Enfríe la quemadura con agua y llévela tapada } }
     - { say: a sprain | un esguince, also: "sprained, twist+, rolled | torcí, torcido, torcida, torcedura, doblé", texts: &ice { advice: Put ice on it and rest | Póngase hielo y haga reposo } }
     - { say: a fracture | una fractura, also: "broke, broken, break my, breaked, dislocated | roto, rota, rompí, rompido, quebré, fracturé", texts: { advice: Don't move it until we have the X-ray | No mueva la zona hasta que tengamos la radiografía } }
-    - { say: a bruise | un golpe, also: "bruised, hit, kicked, bumped, banged | moratón, moretón, golpeé, golpeado, patada, pegué", texts: *ice }
+    - { say: a bruise | un golpe, also: "bruised, bruising, hit, kicked, bumped, banged | moratón, moretón, golpeé, golpeado, patada, pegué", texts: *ice }
     - { say: a bite | una mordedura, also: "bit me/my, bitten | mordió, mordido, mordida", texts: { advice: "Keep the wound clean, and we'll check your vaccines | Mantenga la herida limpia, y revisaremos sus vacunas" } }
     - { say: a sting | una picadura, also: "stung, bee, wasp | picó, picado, abeja, avispa", texts: *ice }
   bodyPart:
@@ -91,7 +98,7 @@ lists:
     - { say: asthma | el asma, also: "asthmatic, inhaler | asmático, asmática, inhalador" }
     - { say: cholesterol | el colesterol, also: statin | estatina }
     - { say: the thyroid | la tiroides }
-    - { say: the heart | el corazón }
+    - { say: the heart | el corazón, match: "for my/the heart, heart problem/condition/disease/<remedy> | para el/mi corazón, problema/enfermedad de [el] corazón", short: heart | corazón }
     - { say: arthritis | la artritis, also: "- | artrosis, reuma" }
     - epilepsy | la epilepsia
     - { say: birth control | la anticoncepción, also: "contraceptive | anticonceptivo, anticonceptiva" }

@@ -134,6 +134,34 @@ answers:
     say: Most of our clients are local, and they've been with us for years. | Casi todos nuestros clientes son de la zona y llevan años con nosotros.
   - match: what/which job/position/opening/vacancy, other position/job | qué puesto/trabajos/vacante, otro puesto
     say: We have openings in sales, software, health care and several other areas. | Tenemos vacantes en ventas, informática, sanidad y otras áreas.
+  - match: meetings, many meeting | reuniones
+    say: There's one short meeting a day, and none on Fridays. | Hay una reunión corta al día, y ninguna los viernes.
+  - match: study ... same time, continue ... studying/studies, second/another job, side project | estudiar ... (a la vez/al mismo tiempo), seguir estudiando, segundo/otro trabajo
+    say: Yes, several colleagues do that. We can adapt your hours. | Sí, varios compañeros lo hacen. Podemos adaptar su horario.
+  - match: abroad, other country/city, international, transfer | extranjero, otro país, otros países, otra ciudad, internacional
+    say: We also have an office in Lisbon, and you can ask for a transfer after a year. | También tenemos oficina en Lisboa, y al año se puede pedir el traslado.
+  - match: accommodation, housing, apartment, place to live | alojamiento, vivienda, piso, apartamento
+    say: We pay for a room during your first month. | Le pagamos una habitación durante el primer mes.
+  - match: discount | descuento
+    say: Employees get twenty percent off all our services. | Los empleados tienen un veinte por ciento de descuento en nuestros servicios.
+  - match: union | sindicato
+    say: Yes, there's a union, and joining is voluntary. | Sí, hay un sindicato, y apuntarse es voluntario.
+  - match: diversity, foreigner, women, inclusive, disability | diversidad, extranjeros, mujeres, igualdad, discapacidad
+    say: Our people come from twenty countries, and half of our managers are women. | Nuestra gente viene de veinte países, y la mitad de los jefes son mujeres.
+  - match: event, party, team building, social | evento, fiesta, actividades
+    say: We have a summer trip and a dinner in December. | Hacemos una excursión en verano y una cena en diciembre.
+  - match: work life, balance | conciliación, conciliar, equilibrio
+    say: Nobody here answers emails after six. | Aquí nadie contesta correos después de las seis.
+  - match: people stay/leave, turnover, stable, job security | rotación, estable, estabilidad
+    say: People stay for seven years on average. | La gente se queda siete años de media.
+  - match: how many patient/student/table/client/customer | cuántos/cuántas paciente/alumno/estudiante/mesa/cliente
+    say: About twenty a day, and you'd never be on your own. | Unos veinte al día, y siempre tendría ayuda.
+  - match: why me, why did you choose/pick/call, why ... you ... hire me | por qué yo, por qué me [han] eligieron/elegido/llamaron
+    say: Your application was clear, and we liked your attitude. | Su solicitud era clara y nos gustó su actitud.
+  - match: meet the team, see/visit the office, tour | conocer al equipo, ver/visitar la oficina
+    say: Of course, I'll show you around when we finish. | Claro, se lo enseño todo cuando terminemos.
+  - match: worst, downside, not like about | lo peor, desventaja, no le gusta de
+    say: December is very busy, and the coffee is terrible. | En diciembre hay muchísimo trabajo, y el café es horrible.
 
   # The hiring process
   - match: <askNextSteps> | <askNextSteps>

@@ -78,8 +78,53 @@ answers:
     say: No, I go everywhere by bike. | No, voy en bici a todas partes.
   - match: about yourself, tell me about you | háblame de ti, cuéntame [algo] de/sobre ti
     say: I'm a language teacher from Valencia. I live with my cat, and I love jazz. | Soy profesora de idiomas, de Valencia. Vivo con mi gato y me encanta el jazz.
+  - match: your last name/surname, your surname, spell your name, name mean | tu apellido, cómo se escribe tu nombre
+    say: I'm Luna García. Luna is Spanish for moon. | Soy Luna García. Luna, como la del cielo.
+  - match: why ... teacher/teach/teaching, how long ... teacher/teaching | por qué ... profesora/enseñas, cuánto ... profesora/enseñando
+    say: I've taught for eight years. I love the moment when someone starts to speak. | Llevo ocho años enseñando. Me encanta el momento en que alguien se lanza a hablar.
+  - match: your student, teach kid/children/adult, which/what school | tus alumnos/estudiantes, enseñas a niños/adultos, qué escuela/colegio
+    say: I teach adults, at a small school downtown. | Doy clase a adultos, en una escuela pequeña del centro.
+  - match: you miss, go back, you visit your | echas de menos, extrañas, vuelves a, visitas a tu/tus
+    say: I miss the sea, so I go home every summer. | Echo de menos el mar, así que vuelvo a casa cada verano.
+  - match: why did you move/come/leave | por qué viniste, por qué te mudaste/fuiste
+    say: A school here offered me a job, and I never left. | Una escuela de aquí me ofreció trabajo, y ya no me fui.
+  - match: how old is your cat, how old is mango, photo/picture of ... cat/mango, meet/see your cat, mango | cuántos años tiene tu gato, foto de ... gato/mango, conocer/ver a tu gato, mango
+    say: Mango is four, and he sleeps all day. You have to meet him. | Mango tiene cuatro años y duerme todo el día. Tienes que conocerlo.
+  - match: your brother do/live/older/younger, how old is your brother | hace/vive tu hermano, tu hermano es mayor/menor, cuántos años tiene tu hermano
+    say: Dani is two years older. He's a cook, and he lives nearby. | Dani tiene dos años más que yo. Es cocinero y vive cerca.
+  - match: where ... you ... hike/hiking | dónde ... senderismo/montaña/excursión
+    say: There are some lovely hills, an hour away by train. | Hay unas montañas preciosas a una hora en tren.
+  - match: you smoke, cigarette, lighter | fumas, cigarro, tienes fuego
+    say: No, I don't smoke. | No, no fumo.
+  - match: have we met, do i know you, seen you before | nos conocemos, te conozco, te he visto
+    say: I don't think so. I'd remember you! | Creo que no. ¡Me acordaría de ti!
+  - match: be friends, be my friend | ser amigos/amigas, ser mi amiga
+    say: I think we already are! | ¡Creo que ya lo somos!
+  - match: sit here/down, seat free/taken, join you | sentarme, está libre/ocupado
+    say: Of course, there's room here. | Claro, aquí hay sitio.
+  - match: teach me, practice ... with me, help me ... english/spanish | me enseñas, enseñarme, practicar ... conmigo, ayudarme/ayudas ... español/inglés
+    say: Gladly. In fact, we're practicing right now! | Con mucho gusto. De hecho, ¡ya estamos practicando!
+  - match: what/which movie/film ... see/watch | qué película/peli ... ver/vemos
+    if: goal=suggest/invite
+    say: There's a new comedy that I'd love to see. | Hay una comedia nueva que me encantaría ver.
+  - match: <howMuch>, ticket, expensive, book a table, reservation | <howMuch>, entrada, es caro, reservar
+    if: goal=suggest/invite, no smallTalk
+    say: It shouldn't cost much. I'll check tonight and book for us. | No será muy caro. Esta noche lo miro y reservo.
+  - match: if it rains, weather | si llueve, qué tiempo
+    if: no smallTalk
+    say: They say it will be sunny all weekend. | Dicen que hará sol todo el fin de semana.
+  - match: how ... we get/go, pick you up | cómo vamos/llegamos, te recojo
+    say: We can go together by bus. It's quick. | Podemos ir juntos en autobús. Es rápido.
 
   # The party and the class
+  - match: when ... party end/finish, what time ... leave/leaving/end/finish | cuándo/hora ... termina/acaba, hora te vas
+    if: mission=party
+    say: It ends around two, but I'm leaving at midnight. | Termina sobre las dos, pero yo me voy a medianoche.
+  - match: celebrating, occasion, his birthday | celebramos, celebra, su cumpleaños
+    if: mission=party
+    say: Pablo has a new apartment, and any excuse will do. | Pablo tiene piso nuevo, y cualquier excusa vale.
+  - match: this song, this music | esta canción/música
+    say: I love this song, but I never remember its name. | Me encanta esta canción, pero nunca recuerdo el título.
   - match: pablo, host, whose party | pablo, anfitrión, de quién es la fiesta
     say: Pablo is the host. We went to school together. | Pablo es el anfitrión. Fuimos juntos al colegio.
     set: hostDiscussed
@@ -131,6 +176,12 @@ answers:
   - match: what ... see/visit, things to do, places to visit | qué ... ver/visitar, cosas que hacer
     unless: you | -
     say: Start with the old town, and watch the sunset from the bridge. | Empieza por el casco antiguo y mira la puesta de sol desde el puente.
+  - match: mailbox, package, mail, parcel | buzón, paquete
+    say: The mailboxes are by the door, and I can take your packages. | Los buzones están en la entrada, y yo puedo recoger tus paquetes.
+  - match: pet/dog ... allowed, rule | permiten/admiten perro/mascota, norma, regla
+    say: Pets are fine. The only rule is no noise after eleven. | Se admiten mascotas. La única norma es no hacer ruido después de las once.
+  - match: plumber, electrician, heating, hot water | fontanero, plomero, electricista, calefacción, agua caliente
+    say: Call Paco, on the first floor. He can fix anything. | Llama a Paco, el del primero. Lo arregla todo.
   - match: wifi, internet | wifi, internet
     if: mission=neighbor
     say: You can use my wifi until you get your own. | Puedes usar mi wifi hasta que tengas el tuyo.
