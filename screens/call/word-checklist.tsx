@@ -14,8 +14,11 @@ import { WordChip } from "@/components/word-chip";
 import type { SuggestedWord } from "@/lib/api/schema.gen";
 import type { CallSession } from "@/lib/call/call-session";
 import { mergeClasses } from "@/lib/theme/merge-classes";
+import { formatForm, parseTerm } from "@/lib/words/parse-term";
 
 import { useRecentEntries } from "./use-recent-entries";
+
+const MAX_FULL_TERM_LENGTH = 20;
 
 interface WordChecklistProps {
   session: CallSession;
@@ -49,7 +52,7 @@ export function WordChecklist({ session, isFromMemory, isSingleRow, onTypeWord }
 
   function renderChip(word: SuggestedWord) {
     const isTermHidden = isFromMemory && !isUsed(word);
-    const term = isTermHidden ? word.translation : word.term;
+    const term = isTermHidden ? word.translation : shortenTerm(word.term, lang);
     return (
       <Touchable
         key={word.id}
@@ -100,4 +103,9 @@ export function WordChecklist({ session, isFromMemory, isSingleRow, onTypeWord }
       )}
     </View>
   );
+}
+
+/** Reduces a long term to its first alternative, so that five chips fit in three rows. */
+function shortenTerm(term: string, lang: string): string {
+  return term.length > MAX_FULL_TERM_LENGTH ? formatForm(parseTerm(term, lang).alternatives[0]) : term;
 }

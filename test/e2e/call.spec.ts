@@ -100,6 +100,8 @@ test("a mission is completed by voice, and Setup then opens on the next one", as
 });
 
 test("a word of Luna's shows its meaning and can be added", async ({ app, page }) => {
+  // Under load, the sheet can move between the measurement of Add and the click on it.
+  await page.emulateMedia({ reducedMotion: "reduce" });
   await app.signIn(await createTestUser({ themes: ["cafe"] }));
   await startCall(app, "text");
 
@@ -110,6 +112,16 @@ test("a word of Luna's shows its meaning and can be added", async ({ app, page }
   await app.pressButton("Add querer");
 
   await expect(app.getButton("Added querer")).toBeVisible();
+});
+
+test("a long term's chip shows its first alternative, and all of them when pressed", async ({ app, page }) => {
+  const term = "la tarjeta de embarque / el pase de abordar";
+  await app.signIn(await createTestUser({ themes: ["airport"], dueTerms: [term] }));
+  await startCall(app, "text");
+
+  await app.pressButton("la tarjeta de embarque, not used yet");
+
+  await expect(page.getByText(term, { exact: true }).last()).toBeVisible();
 });
 
 test("I’m lost brings a simpler line", async ({ app, page }) => {
