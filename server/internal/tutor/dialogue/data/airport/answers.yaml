@@ -1,7 +1,7 @@
 classes:
   bag: bag, luggage, suitcase, baggage | maleta, equipaje, valija
   whatTime: what time, when, time | qué hora, cuándo, la hora
-  carry: take, bring, carry, pack, allowed, have | llevar+, subir, pasar, meter, permitido, traer
+  carry: take, bring, carry, pack, allowed | llevar+, subir, pasar, meter, permitido, traer
 
 # The rule that names the most words of a question wins.
 answers:
@@ -38,7 +38,7 @@ answers:
   - { match: *direct, if: mission=check_in, say: It's a direct flight. | Es un vuelo directo. }
   - match: flight/plane full, many people/passengers | vuelo/avión [va/está] lleno, muchos pasajeros
     say: There are still a few free seats. | Todavía quedan algunos asientos libres.
-  - match: upgrade, business [class], first class | clase ejecutiva/preferente, primera clase, business, mejorar/subir de clase
+  - match: upgrade, business class, to business, first class | clase ejecutiva/preferente, primera clase, business, mejorar/subir de clase
     say: Business class is two hundred euros more. You can pay for it at the gate. | La clase preferente cuesta doscientos euros más. Puede pagarla en la puerta.
   - match: change/choose/switch [my/the/a] seat, another/different/better seat | cambiar/elegir [de/mi/el] asiento, otro asiento
     unless: <seat> | <seat>
@@ -58,7 +58,7 @@ answers:
     say: Yes, I'll request that meal for you. | Sí, le solicito ese menú.
   - match: (wifi/wi fi/internet/movie/screen) & (flight/plane/board), entertainment | (wifi/internet/película/pantalla) & (vuelo/avión/bordo)
     say: The plane has free movies, and wifi for five euros. | El avión tiene películas gratis, y wifi por cinco euros.
-  - match: earlier, sooner, other/another/different airline/company, nothing before | antes $, más temprano/pronto, otra aerolínea/compañía
+  - match: earlier, sooner, other/another/different airline/company, nothing before | antes $, no hay ... antes, no hay nada antes/más, más temprano/pronto, otra aerolínea/compañía
     if: mission=missed_connection
     say: I've checked every airline, and there's nothing before ten. | He mirado todas las compañías y no hay nada antes de las diez.
   - match: change my/the [return] flight/ticket/date, earlier/later flight, cancel | cambiar mi/el/la vuelo/billete/boleto/fecha/vuelta, cancelar
@@ -136,7 +136,7 @@ answers:
   - match: breakfast | desayuno
     if: mission=missed_connection
     say: Breakfast at the hotel is included, from five o'clock. | El desayuno del hotel está incluido, desde las cinco.
-  - match: &claim compensation, compensate, refund, money back, reimburse, my rights | compensación, indemnización, reembolso, devolver+ ... dinero, devolverme, mis derechos
+  - match: &claim compensation, compensate, refund, money back, reimburse, my rights, pay me | compensación, indemnización, reembolso, devolver+ ... dinero, devolverme, mis derechos, me van a pagar, me pagan
     if: mission=missed_connection
     say: You can claim compensation or a refund with this form. We reply within two weeks. | Puede pedir una indemnización o un reembolso con este formulario. Respondemos en dos semanas.
   - { match: *claim, if: mission=lost_luggage, say: &expenses "Buy what you need and keep the receipts. We refund up to a hundred euros a day. | Compre lo necesario y guarde los recibos. Le devolvemos hasta cien euros al día." }
@@ -189,7 +189,7 @@ answers:
     say: Security takes about fifteen minutes right now. | Ahora mismo se tarda unos quince minutos en el control.
   - match: security, passport control, where ... go now/next, what do i do now/next | seguridad, control, qué hago ahora
     say: Security is straight ahead, at the end of this hall. | El control de seguridad está todo recto, al final de esta sala.
-  - match: have [enough] time, how much time | tengo/da tiempo, cuánto tiempo tengo
+  - match: have [enough] time [for/to] [a], how much time | tengo/da tiempo, cuánto tiempo tengo
     if: no mission=lost_luggage
     say: You have plenty of time, more than an hour. | Tiene tiempo de sobra, más de una hora.
   - match: terminal | terminal
@@ -236,6 +236,15 @@ answers:
     say: I've worked here for six years, and no two days are the same. | Trabajo aquí desde hace seis años, y no hay dos días iguales.
   - match: <canYou> help me $, <want> help $ | ayudarme $, me puede ayudar $, <want> ayuda $
     say: Of course, that's what I'm here for. | Claro, para eso estoy.
+  - match: which ... faster/quicker/better/best, what ... recommend, difference | cuál ... rápido/mejor, qué/cuál ... recomienda, diferencia
+    if: mission=missed_connection, offered, no smallTalk
+    say: Tonight's flight arrives first, but tomorrow's is direct and more comfortable. | El de esta noche llega antes, pero el de mañana es directo y más cómodo.
+  - match: <haveYou> a train, by train | <haveYou> [un] tren, en tren
+    if: step=rebook/flightChoice
+    say: The train would take two days. Flying is much faster. | En tren tardaría dos días. En avión es mucho más rápido.
+  - match: where ... use/spend, how ... use | dónde/cómo ... usar/usarlo/uso
+    if: mission=missed_connection
+    say: Just show the voucher in any restaurant upstairs. | Solo tiene que enseñar el vale en cualquier restaurante de arriba.
 
 fallbackAnswers:
   - match: <canI> take/bring/carry | <canI> llevar/subir/pasar

@@ -5,17 +5,18 @@ classes:
     | perder+ [mi/el/la/nuestro/nuestra] [segundo] vuelo/conexión/avión/enlace, no [he] llegué/llegado/alcancé, vuelo/avión [ya] [se] [ha] fue/salió/ido/salido $, se me fue
   delayed: >-
     flight/plane ... late/delayed/delay, a delay | vuelo/avión ... tarde/retraso/retrasado/retrasó/atrasó/demoró/atrasado, un retraso, se retrasó/atrasó
-  canceled: flight ... canceled/cancelled, canceled/cancelled my/the flight | vuelo ... cancelado/canceló, cancelado/cancelaron mi/el vuelo
+  canceled: canceled, cancelled | cancelado, canceló, cancelaron
   askFlight: >-
-    next/another/other/new/later/different [available] flight/plane/ticket, rebook, reschedule, change my/the flight/ticket, (<want>/<haveYou>) [<a>] flight, <want> (get/go/fly/be/arrive/travel) to/in, my/the options, what can i/we/you do, next one
-    | próximo/siguiente/otro/nuevo vuelo/avión/billete/boleto, cambiar/cambiarme [el/mi/de] vuelo/billete/boleto, (<want>/<haveYou>) [<a>/más] vuelo, <want> llegar/ir/volar/estar/viajar, opciones, qué puedo/podemos/puede hacer, el próximo/siguiente $, reubicarme
+    next/another/other/new/later/different [available] flight/plane/ticket, rebook, reschedule, change my/the flight/ticket, (<want>/<haveYou>) [<a>] flight, (<want>/have to/must) (get/go/fly/be/arrive/travel) to/in, my/the/other option, what (can i/can we/can you/should i/do i/am i supposed to) do, next one
+    | próximo/siguiente/otro/nuevo vuelo/avión/billete/boleto, cambiar/cambiarme [el/mi/de] vuelo/billete/boleto, (<want>/<haveYou>) [<a>/más] vuelo, (<want>/tengo que/debo) llegar/ir/volar/estar/viajar, opciones, qué puedo/podemos/puede hacer, qué hago, el próximo/siguiente $, reubicarme
   askCare: >-
     hotel, voucher, accommodation, meal, food, dinner, something to eat, where ... sleep/stay, place to sleep/stay
     | hotel, un vale, vale de/para, cupón, bono, alojamiento, comida, cena, algo de/para comer, dónde ... dormir/duermo/quedo, lugar/sitio para dormir
+  hungry: hungry, starving, not eaten | hambre, no he comido
   bagMissing: >-
     <bag> ... (lost/missing/disappeared/gone), <bag> [<word>] [<word>] not/never/no [<word>] (arrive+/come+/here/there/appear+/show+/on/turn+/in), lost/lose/missing [my/the/our/a/one] <bag>, not/no find/see/get/receive [my/the/our] <bag>, where is/are my/our <bag>, looking/waiting for my <bag>, no sign of
     | <bag> ... (perdida/perdido/perdió/desaparecido/extraviada/extraviado), <bag> [todavía/aún] no/nunca [ha/han] (llegar+/salir+/estar+/aparecer+/venir+), (perder+/extraviar+) [mi/la/el/una/nuestra] <bag>, no [puedo/ha/he] (encontrar+/llegar+/aparecer+/salir+/veo/está) mi/la/el <bag>, dónde está/están mi <bag>, falta mi/una/la <bag>, busco mi <bag>, [no hay] ni rastro
-  feature: sticker, ribbon, wheel, tag, strap, lock, hard, leather, plastic, samsonite, stripe, my name | pegatina, calcomanía, cinta <color>, lazo, rueda, etiqueta, candado, rígida, dura, cuero, plástico, samsonite, raya, mi nombre
+  feature: sticker, ribbon, wheel, name tag, strap, lock, hard, leather, plastic, samsonite, stripe, my name | pegatina, calcomanía, cinta <color>, lazo, rueda, etiqueta, candado, rígida, dura, cuero, plástico, samsonite, raya, mi nombre
   askDelivery: >-
     when, how long, how much time, how many days, deliver, send/bring it/the/my, will i/it get/arrive/come
     | cuándo, cuánto [tiempo] [va a] tardar/tarda/tardará/tardan, cuánto tiempo, cuántos días, enviar+, enviarla, enviármela, mandar+, mandarla, entregar+, llevarla/llevármela/traerla
@@ -30,9 +31,9 @@ missions:
       A: Good morning! This is the check-in desk. | ¡Buenos días! Este es el mostrador de facturación.
       B: Next, please! Good morning. | ¡El siguiente, por favor! Buenos días.
       C: Good morning, and thanks for bearing with us. The line has been endless. | Buenos días, y gracias por la paciencia. La cola no se acaba nunca.
-    plan: [destination, passport, bags, batteries, seat, gate]
+    plan: [destination, passport, bags, batteries, seat, gate, lastRequest]
     closing:
-      A: That is all. You have plenty of time. | Eso es todo. Tiene mucho tiempo.
+      A: You have plenty of time before the flight. | Tiene mucho tiempo antes del vuelo.
       BC: You're all checked in, with time to spare. | Ya está todo, y le sobra tiempo.
     goals:
       - id: destination
@@ -110,7 +111,7 @@ missions:
       B: Good afternoon! You look like you've been running. | ¡Buenas tardes! Parece que viene corriendo.
       C: Good afternoon! Catch your breath, the storm has played havoc with everything today. | ¡Buenas tardes! Recupere el aliento, la tormenta lo ha puesto todo patas arriba.
     set: destination=london
-    plan: [explain, passport, rebook, flightChoice, voucher]
+    plan: [explain, passport, rebook, flightChoice, voucher, lastRequest]
     closing: Everything is arranged. I'm sorry for the long day. | Ya está todo arreglado. Siento que el día se haya hecho tan largo.
     goals:
       - id: explain
@@ -160,7 +161,7 @@ missions:
           B: Could I get a hotel and a meal voucher? | ¿Podrían darme un hotel y un vale de comida?
           C: I assume the airline will cover a hotel and my meals. | Supongo que la aerolínea se hará cargo del hotel y las comidas.
         when:
-          - match: <askCare>, hungry | <askCare>, hambre
+          - match: <askCare>, <hungry> | <askCare>, <hungry>
         ifYes: { say: "Of course. What do you need? | Claro. ¿Qué necesita?", wait: true }
         ifNo: { say: "You have the right to a meal. You only need to ask. | Tiene derecho a una comida. Solo tiene que pedirla.", wait: true }
         pushback:
@@ -178,7 +179,7 @@ missions:
       A: Hello! This is the luggage office. | ¡Hola! Esta es la oficina de equipajes.
       B: Good evening! This is the baggage service desk. | ¡Buenas tardes! Este es el servicio de equipajes.
       C: Good evening! Nobody comes to this desk with good news. | ¡Buenas tardes! A este mostrador nadie viene con buenas noticias.
-    plan: [report, origin, describe, contents, address, delivery]
+    plan: [report, origin, describe, contents, address, delivery, lastRequest]
     closing: Your report is ready. We'll send you a message with any news. | Su informe está listo. Le avisaremos con un mensaje.
     goals:
       - id: report

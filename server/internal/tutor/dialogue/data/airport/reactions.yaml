@@ -16,12 +16,13 @@ reactions:
   - if: new=luggage, luggage=cabin, mission=check_in
     say: That can go in the cabin with you. | Eso puede llevarlo en la cabina.
   - if: new=luggage, luggage=one, mission=check_in
+    unless: &heavy heavy, overweight, <number:24-60> kilo/kg | pesada, pesa mucho, sobrepeso, <number:24-60> kilo
     say: One suitcase. It weighs nineteen kilos, so that's fine. | Una maleta. Pesa diecinueve kilos, así que está bien.
   - if: new=luggage, luggage=several, mission=check_in
     say: "{luggage}. The first is free, and each extra one is forty euros. | {luggage}. La primera es gratis, y cada una de más cuesta cuarenta euros."
   - if: new=seat, no smallTalk
     say: I have {seat} for you. | Tengo {seat} para usted.
-  - match: heavy, overweight, <number:24-60> kilo/kg | pesada, pesa mucho, sobrepeso, <number:24-60> kilo
+  - match: *heavy
     if: mission=check_in
     say: Above twenty-three kilos there's a fee, but you can move things to your hand luggage. | Por encima de veintitrés kilos hay recargo, pero puede pasar cosas al equipaje de mano.
   - match: <very> expensive, that is expensive, too much $ | <very> caro/cara, qué caro, es mucho/demasiado $
@@ -68,13 +69,14 @@ reactions:
     say: You can use our phone to let them know. | Puede usar nuestro teléfono para avisar.
   - match: not my fault, your fault | no es/fue mi culpa, no es/fue culpa mía, su culpa, culpa suya/de
     say: You're right, it isn't your fault, and you won't pay anything. | Tiene razón, no es culpa suya y no va a pagar nada.
-  - match: unacceptable, ridiculous, disaster, not acceptable/fair/happy, <iAm> [<very>] angry/upset/annoyed/furious/frustrated, terrible/worst/bad service/airline, second/third time | inaceptable, vergüenza, desastre, ridículo, no es justo, no puede ser, <iAm> [<very>] enfadado/enfadada/enojado/enojada/molesto/molesta/harto/harta, segunda/tercera vez
+  - match: unacceptable, ridiculous, disaster, not acceptable/fair/happy, <iAm> [<very>] angry/upset/annoyed/furious/frustrated, terrible/worst/bad service/airline/trip/day, second/third time | inaceptable, vergüenza, desastre, ridículo, no es justo, no puede ser, <iAm> [<very>] enfadado/enfadada/enojado/enojada/molesto/molesta/harto/harta, segunda/tercera vez
     if: no smallTalk
     say: I understand your frustration, and I apologize on behalf of the airline. | Entiendo su enfado y le pido disculpas en nombre de la aerolínea.
   - match: too/very/so late/long, wait+ ... <duration>, long time | muy/demasiado tarde, esperar+ ... <duration>, llevo <duration>, mucho tiempo
     if: no mission=check_in, no smallTalk
+    unless: <bagMissing>, <missed>, <delayed> | <bagMissing>, <missed>, <delayed>
     say: I know it's a long wait, and I'm sorry. | Sé que es mucha espera, y lo siento.
-  - match: hungry, starving | hambre
+  - match: <hungry> | <hungry>
     if: mission=missed_connection
     say: Here is a voucher for twenty euros, for any restaurant in the terminal. | Tome un vale de veinte euros para cualquier restaurante de la terminal.
 
@@ -106,6 +108,17 @@ reactions:
     say: I'm glad that I can help. | Me alegra poder ayudarle.
   - match: (thanks/thank you) [very much/so much/a lot] for <word> | gracias por <word>
     say: You're welcome. That's what I'm here for. | De nada. Para eso estoy.
+    stay: true
+  - match: have/is a [big] problem $ | tengo/tenemos/hay un [gran] problema $
+    if: wordCount<8
+    say: Tell me what happened. | Cuénteme qué ha pasado.
+    wait: true
+  - match: <number:1-12> years old, with a baby | tiene <number:1-12> años, con un bebé
+    if: no smallTalk
+    say: Families with children can board first. | Las familias con niños pueden embarcar primero.
+  - match: ^ here you are/go | ^ aquí tiene $
+    if: no step=passport
+    say: Thank you. | Gracias.
     stay: true
 
 fallbackReactions:

@@ -15,7 +15,7 @@ slots:
   - name: origin
     list: city
     cue: from [the] <city> | de/desde <city>
-    except: am from <city> | soy de <city>
+    except: (am from/via/through/in) <city> | (soy de/escala en/vía/por) <city>
   - name: seat
     cue: <seat> | <seat>
   - name: luggage
@@ -35,7 +35,7 @@ lists:
     - { id: legroom, say: a seat with extra legroom | un asiento con más espacio, match: "legroom, leg room, more space, exit row, emergency exit | más espacio, espacio para las piernas, salida de emergencia" }
     - { id: front, say: a seat near the front | un asiento en la parte delantera, match: "the front | delante, adelante, parte delantera" }
     - { id: back, say: a seat at the back | un asiento al fondo, match: "at/in the back | atrás, a el fondo" }
-    - { id: together, say: seats together | asientos juntos, match: "sit/seat together, next to my <relative> | sentarnos/asientos/ir juntos, (a el lado de/junto a) mi <relative>" }
+    - { id: together, say: seats together | asientos juntos, match: "sit/seat together, (next to/sit with/beside) my <relative> | sentarnos/asientos/ir juntos, (a el lado de/junto a/sentarme con) mi <relative>" }
   luggage:
     - { id: cabin, say: hand luggage | equipaje de mano, match: "only/just [have] [a/my/one/this] [small] (backpack/carry on/hand luggage/hand baggage/cabin bag/handbag) | solo/solamente [tengo/llevo] [un/una/mi/esta/el] (mochila/equipaje de mano/maleta de mano/bolso)", short: "carry on, hand luggage, backpack | de mano, mochila" }
     - { id: one, say: one bag | una maleta, match: "a/one/this [<adjective>] bag/suitcase/luggage/baggage | una/un/esta/1 maleta/valija/equipaje", short: "one $ | una/uno $", tags: [checked] }
@@ -134,6 +134,7 @@ steps:
     ask:
       A: What is in the suitcase? | ¿Qué hay en la maleta?
       BC: What's inside, in case we need to identify it? | ¿Qué lleva dentro, por si hay que identificarla?
+    again: And what did you pack in it? | ¿Y qué metió en ella?
     hint: My clothes and some gifts. | Mi ropa y unos regalos.
     answeredBy: inside, in it/there, my clothes/medicine/medication | dentro, adentro, mi ropa/medicina/medicamento
     replies:
@@ -158,3 +159,16 @@ steps:
       - { match: "<relative>, home, house, apartment, airbnb, street | <relative>, casa, apartamento, piso, calle", say: "Good, I'll put that address in the report. | Bien, pongo esa dirección en el informe." }
       - { if: answer=unsure, say: You can give us the address later by phone. | Puede darnos la dirección más tarde por teléfono. }
     otherwise: I'll add that to the report. | Lo añado al informe.
+  lastRequest:
+    ask:
+      AB: Can I help you with anything else? | ¿Puedo ayudarle en algo más?
+      C: Is there anything else I can sort out for you? | ¿Hay algo más que pueda resolverle?
+    again:
+      - Anything else? | ¿Algo más?
+      - Do you need anything else? | ¿Necesita alguna otra cosa?
+    hint: No, that's all, thank you. | No, eso es todo, gracias.
+    answeredBy: that is all/everything, nothing else | es todo, nada más
+    replies:
+      - { match: "^ yes $ | ^ sí $", if: wordCount<3, say: "Of course, tell me. | Claro, dígame.", stay: true, wait: true }
+    ifYes: Very good. | Muy bien.
+    ifNo: Very good. | Muy bien.

@@ -25,10 +25,10 @@ answers:
   - match: <hours> & <place>, <hours> | <hours> & <place>, <hours>
     if: no mission=train_ticket
     unless: is it close, close to/by | -
-    say: It's open today, from ten in the morning until eight. | Hoy abre de diez de la mañana a ocho de la tarde.
+    say: It's open every day, from ten in the morning until eight. | Abre todos los días, de diez de la mañana a ocho de la tarde.
   - match: (<howMuch>/free/<ticket>) & (museum/cathedral/castle/entrance/entry/get in), entrance fee | (<howMuch>/gratis) & (museo/catedral/castillo/entrar), entrada
     say: &admission Admission is eight euros, and you can pay at the door. | La entrada cuesta ocho euros y se compra en la puerta.
-  - { match: "<howMuch>, is it free, <ticket> | <howMuch>, es gratis", if: "mission=find_the_way, place=museum/cathedral/castle/zoo, no step=map", unless: "<bus>, taxi, subway, map | <bus>, taxi, metro, mapa", say: *admission }
+  - { match: "<howMuch>, is it free, <ticket> | <howMuch>, es gratis", if: "mission=find_the_way, place=museum/cathedral/castle/zoo, no step=map, no askedBus", unless: "<bus>, taxi, subway, map | <bus>, taxi, metro, mapa", say: *admission }
   - match: <askWay> & <place>, ^ [the] <place> $ | <askWay> & <place>, ^ [el/la] <place> $
     if: no step=confirm
     say: &route
@@ -53,7 +53,7 @@ answers:
     say: There's a big sign at the entrance. You can't miss it. | Hay un cartel grande en la entrada. No tiene pérdida.
   - match: shortcut, faster/quicker/shorter/another way | atajo, camino más corto/rápido, otro camino
     say: That's already the quickest way. | Ese ya es el camino más rápido.
-  - match: come/walk/go with me, take/drive me, accompany | acompañar+, acompañarme, venir conmigo, llevarme, me lleva, me puede llevar
+  - match: come/walk/go with me, you take/drive me, accompany | acompañar+, acompañarme, venir conmigo, llevarme, me lleva, me puede llevar
     say: I'm sorry, I can't leave my post. But it's very easy. | Lo siento, no puedo dejar mi puesto. Pero es muy fácil.
   - match: map, show me | mapa, plano, mostrarme, enseñarme
     say: Here is a free map. I'll mark the way for you. | Aquí tiene un mapa gratis. Le marco el camino.
@@ -71,7 +71,7 @@ answers:
     unless: train, on board, like | tren, bordo, gusta
     say: There's a nice café on the corner. | Hay una cafetería muy agradable en la esquina.
   - match: toilet, restroom, bathroom | baño, aseo, servicios
-    unless: on the train | en el tren
+    unless: train | tren
     say: There are public restrooms just over there, on the right. | Hay aseos públicos ahí mismo, a la derecha.
   - match: what ... see/visit, places to, things to do, sights, recommend, anything interesting | qué ... ver/visitar, lugares, sitios, recomendar+, algo interesante
     unless: restaurant, movie, book | restaurante, película, libro
@@ -130,6 +130,7 @@ answers:
   - match: <bus>, which/what line/number, public transport, by/take [the] subway/metro, tram | <bus>, qué línea/número, transporte público, en metro, tomar/coger el metro, tranvía
     if: no mission=train_ticket, no smallTalk
     say: Bus number four is the best way. It stops across the street. | Lo mejor es el autobús número cuatro. Para al otro lado de la calle.
+    set: askedBus
 
   # Trains
   - match: <howMuch> & <city> | <howMuch> & <city>
@@ -178,7 +179,7 @@ answers:
     say: First class is thirty euros more, with lunch included. | La primera clase cuesta treinta euros más, con la comida incluida.
   - match: second/standard/economy class | segunda clase, clase turista
     say: Standard class, very good. | Clase turista, muy bien.
-  - match: change/cancel ... <ticket>/date/it/time, refund, refundable, if i miss | cambiar/cancelar/anular/devolver ... <ticket>/fecha/hora, cambiarlo, reembolso, si pierdo
+  - match: change/cancel ... <ticket>/date/it/time, [<howMuch> is the] cancellation, refund, refundable, if i miss | cambiar/cancelar/anular/devolver ... <ticket>/fecha/hora, cambiarlo, reembolso, si pierdo
     say: You can change or cancel for free until the train leaves. After that, it's ten euros. | Puede cambiarlo o anularlo gratis hasta la salida del tren. Después cuesta diez euros.
   - match: seat, which car/coach/carriage | asiento, qué vagón/coche
     if: mission=train_ticket
@@ -186,7 +187,7 @@ answers:
   - match: food, eat, dining car, snack, (cafe/coffee/restaurant/bar) & (train/board) | comida, comer, (cafetería/café/restaurante/bar) & (tren/bordo)
     if: mission=train_ticket, no smallTalk
     say: There's a café in car four, and you can bring your own food. | Hay cafetería en el vagón cuatro, y puede llevar su propia comida.
-  - match: wifi, wi fi, internet, outlet, socket, charge my, air conditioning, toilet/bathroom on | wifi, internet, enchufe, cargar, aire acondicionado, baño/aseo en
+  - match: wifi, wi fi, internet, outlet, socket, charge my, air conditioning, toilet, bathroom, restroom | wifi, internet, enchufe, cargar, aire acondicionado, baño, aseo
     if: mission=train_ticket
     say: The train has wifi, outlets, air conditioning and restrooms. | El tren tiene wifi, enchufes, aire acondicionado y aseos.
   - match: wifi, wi fi, internet | wifi, internet
@@ -213,8 +214,53 @@ answers:
     say: I've done this job for five years, and I meet people from everywhere. | Llevo cinco años en este trabajo y conozco a gente de todas partes.
   - match: <canYou> help me $, <want> help $ | ayudarme $, me puede ayudar $, <want> ayuda $
     say: Of course, with pleasure. | Claro, con mucho gusto.
+  - match: which side, left or right side, on the left or | qué lado, está a la izquierda o
+    if: mission=find_the_way
+    say: After the turn, you'll have it right in front of you. | Después de girar, lo tendrá justo enfrente.
+  - match: what ... (in/at/inside) [the] (museum/there/it), what kind of museum, exhibition | qué hay/ver ... museo, qué tipo de museo, exposición
+    say: The museum has paintings by Goya and Picasso, and a lovely garden. | El museo tiene cuadros de Goya y de Picasso, y un jardín precioso.
+  - match: <haveYou> ... <place> on the/my way | <haveYou> ... <place> (de/en el/por el) camino
+    say: "{place} is close by. Just turn {place.turn}. | {place} está cerca. Solo tiene que girar {place.turn}."
+  - match: (tell me/let me know) when | avisar+, avisarme
+    if: mission=wrong_bus
+    say: Ask the driver, and he'll tell you when to get off. | Pídaselo al conductor, y él le dirá cuándo bajarse.
+  - match: right way/direction, this way, correct way/direction, wrong way/direction | voy bien, es por aquí, camino/dirección correcto/correcta
+    if: mission=find_the_way
+    say: You're on the right street. Keep going, and turn {place.turn}. | Va por la calle correcta. Siga y gire {place.turn}.
+  - match: uphill, hill, steep, stairs, difficult, easy | cuesta arriba, empinado, escaleras, difícil, fácil
+    if: no smallTalk
+    say: It's an easy route, and flat all the way. | Es un camino fácil, y todo llano.
+  - match: cross, first or second, which corner | cruzar, cruzo, primera o [la] segunda, qué esquina
+    if: mission=find_the_way
+    say: Stay on this side, and turn {place.turn}. | Siga por esta acera y gire {place.turn}.
+  - match: if i get lost, if i do not find | si me pierdo, si no lo/la encuentro
+    say: Just ask anyone. People here are very helpful. | Pregunte a cualquiera. Aquí la gente es muy amable.
+  - match: crowded, busy, many people, queue, in advance, need to book/reserve | lleno, mucha gente, cola, fila, hay que reservar, por adelantado
+    if: no smallTalk
+    say: It's quiet today, but weekends get busy. | Hoy está tranquilo, pero los fines de semana se llena.
+  - match: best view, viewpoint, sunset | mejor vista, mirador, atardecer
+    say: The best view is from the castle, at sunset. | La mejor vista es la del castillo, al atardecer.
+  - match: local/typical food/dish, what ... eat | comida/plato típica/típico, qué ... comer
+    unless: train | tren
+    say: You have to try our rice with seafood. | Tiene que probar nuestro arroz con marisco.
+  - match: an app, application, website, online | aplicación, app, página web, por internet
+    say: Our free app has all the routes and times, and it sells tickets. | Nuestra aplicación gratuita tiene todas las rutas y los horarios, y vende billetes.
+  - match: other/another <bus>/way/option, subway, metro, faster | otro <bus>/camino, otra opción/forma/manera, metro, más rápido
+    if: mission=wrong_bus, goal=line
+    say: There's no subway out here. Only a taxi is faster than the four. | Aquí no llega el metro. Solo un taxi es más rápido que el cuatro.
+  - match: night train, sleeper, overnight | tren nocturno, litera, coche cama
+    say: There's no night train on this route. The last one leaves at nine. | En esta ruta no hay tren nocturno. El último sale a las nueve.
+  - match: what ... (see/visit/do) in <city>, recommend ... <city>, been to <city>, <city> nice/beautiful | qué ... (ver/visitar/hacer) en <city>, recomienda ... <city>, conoce <city>
+    say: I love {city}. Start with the old town, on foot. | Me encanta {city}. Empiece por el casco antiguo, a pie.
 
 fallbackAnswers:
+  - match: <askRoute> | <askRoute>
+    if: mission=find_the_way
+    say: I know it well. Go straight and turn left at the traffic light. | Lo conozco bien. Siga recto y gire a la izquierda en el semáforo.
+    set: place=unlisted
+  - match: <askDistance> | <askDistance>
+    if: no smallTalk
+    say: Almost everything here is within a twenty-minute walk. | Aquí casi todo está a menos de veinte minutos a pie.
   - match: <askWay> | <askWay>
     if: no smallTalk
     say: I'm not sure about that one. They'll know at the tourist office. | Eso no lo sé con seguridad. En la oficina de turismo lo sabrán.

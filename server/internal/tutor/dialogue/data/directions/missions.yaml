@@ -2,6 +2,11 @@ classes:
   askWay: >-
     <whereIs>, how [do/can] [i/we] [can/to] get/go/arrive/reach, way to, directions, find, <want> (go/get/visit/see), is/are there, nearest, closest
     | <whereIs>, cómo [puedo/podemos] llegar/ir/llegamos, camino a, para ir/llegar, encontrar+, <want> ir/llegar/visitar/ver, hay, más cercano/cercana
+  askRoute: >-
+    where is/are <word>, how [do/can] [i/we] [can/to] get/go to, way to, directions to, looking for <word>, <want> go/get to
+    | dónde está/queda/están <word>, cómo [puedo/se] llegar/llego/llega/ir/voy/va a, para ir/llegar a, busco/buscando <word>, <want> ir/llegar a
+  # These have answers without a route.
+  amenity: toilet, restroom, bathroom, restaurant, cafe, bar, taxi, parking, eat, is it/that, you, your | baño, aseo, restaurante, cafetería, bar, taxi, aparcamiento, comer, usted, eso
   askDistance: >-
     how far/long, how many minutes/blocks/meters/kilometers, how much time, far, is it/that near/close, <canI> [go] walk/walking, walking distance, on/by foot
     | lejos, está/queda/es [muy] cerca, cuánto [tiempo] [se] [va a] tarda/tardo/tardaré/tardar/toma/demora, cuánto tiempo, cuántos minutos/metros/kilómetros, cuántas cuadras, distancia, a pie, andando, caminando, <canI> caminar
@@ -12,14 +17,14 @@ classes:
     <iAm> [<very>/completely] lost, got/get lost, i lost $, wrong bus/way/direction/line/stop, missed my/the stop, not know where i/we, where am i, where are we, not my/the stop, not the right bus, fell asleep, mistake
     | perdido, perdida, me perdí, nos perdimos, equivocar+, equivocado, equivocada, incorrecto, [me] pasé/pasado [de/la/mi] parada, no sé dónde, dónde estoy/estamos, no es mi parada, me dormí, quedé/quedado dormido/dormida, error
   askLine: >-
-    which/what bus/line/number/train/metro, how [do/can] [i/we] [can/to] get/go/return, (is there/<want>) a/another bus, what do/should/can i do/take, bus go/goes to
+    which/what bus/line/number/train/metro [do i/should i/can i], how [do/can] [i/we] [can/to] get/go/return, (is there/<want>) a/another bus, what do/should/can i do/take, bus go/goes to
     | qué/cuál [es el] autobús/bus/línea/número/camión/colectivo/guagua/metro, cómo [puedo/podemos/se] llego/llegar/llega/ir/voy/vuelvo/volver/regreso, hay un/otro/algún autobús/bus, qué [puedo/debo/tengo que] hago/hacer/tomar/coger, autobús va
   askFare: >-
     <howMuch>, fare, (buy/need/get/use/another/new/same) ... ticket, ticket ... valid/work/good, pay
     | <howMuch>, tarifa, (comprar+/necesito/usar/otro/nuevo/mismo/sirve/vale) ... <ticket>, <ticket> ... válido/sirve/vale, pagar+
   ticket: ticket | billete, boleto, pasaje, ticket, tiquete
   askDeparture: >-
-    what time, when, timetable, schedule, next/first/last train, platform, track | qué hora, cuándo, horario, próximo/siguiente/primer/último tren, andén, vía, plataforma
+    what time, when, timetable, schedule, next/first/last/earlier/later train, platform, track | qué hora, cuándo, horario, próximo/siguiente/primer/último tren, andén, vía, plataforma
 
 missions:
   - id: find_the_way
@@ -31,8 +36,8 @@ missions:
       A: Hello! I am a city guide. | ¡Hola! Soy guía de la ciudad.
       B: Hello! I'm a city guide, and I see you're reading the street signs. | ¡Hola! Soy guía de la ciudad, y veo que está mirando los letreros.
       C: Hello there! These old streets are a maze, even for us guides. | ¡Hola! Estas callejuelas son un laberinto, hasta para los guías.
-    plan: [way, confirm, distance, map]
-    closing: You'll find it easily. | Lo encontrará fácilmente.
+    plan: [way, confirm, distance, map, lastRequest]
+    closing: Enjoy the walk! | ¡Disfrute del paseo!
     goals:
       - id: way
         title: Ask the way | Pregunta cómo llegar
@@ -50,6 +55,7 @@ missions:
         when:
           - if: new=place
           - match: <askWay> & <place> | <askWay> & <place>
+          - { match: <askRoute> | <askRoute>, unless: <amenity> | <amenity> }
       - id: confirm
         title: Check the directions | Confirma las indicaciones
         if: place=left/right
@@ -102,7 +108,7 @@ missions:
       A: Good morning! This is the ticket office. | ¡Buenos días! Esta es la taquilla.
       B: Next, please! Good morning. | ¡El siguiente, por favor! Buenos días.
       C: Good morning! The machines are on the blink, so you're stuck with me. | ¡Buenos días! Las máquinas están averiadas, así que le toca conmigo.
-    plan: [ticket, day, trip, returnDay, seat, departure, pay]
+    plan: [ticket, day, trip, returnDay, seat, departure, pay, lastRequest]
     closing: Here is your ticket. Keep it until the end of the trip. | Aquí tiene su billete. Guárdelo hasta el final del viaje.
     goals:
       - id: ticket
@@ -119,7 +125,7 @@ missions:
         slot: city
         when:
           - if: new=city
-          - match: to <city>, (<ticket>/go/train/travel) to <name> | a/para <city>, (<ticket>/ir/tren/viajar) a/para <name>
+          - match: to <city>, (<ticket>/go/train/travel/^) to <name> | a/para <city>, (<ticket>/ir/tren/viajar/^) a/para <name>
         replies:
           - { match: to <name> | a/para <name>, if: no new=city, say: "Yes, there are still seats on that route. | Sí, quedan plazas en ese trayecto." }
       - id: trip
@@ -167,11 +173,11 @@ missions:
       A: This is the last stop! | ¡Esta es la última parada!
       B: Last stop! Everyone gets off here. | ¡Última parada! Aquí se baja todo el mundo.
       C: End of the line! Judging by your face, this isn't where you meant to end up. | ¡Final de trayecto! Por su cara, no era aquí donde pensaba acabar.
-    plan: [lost, whereTo, line, fare]
+    plan: [lost, whereTo, line, fare, lastRequest]
     closing: Your bus will be here soon. | Su autobús llegará enseguida.
     goals:
       - id: lost
-        title: Explain that you are lost | Explica que te has perdido
+        title: Explain your problem | Explica tu problema
         ask:
           A: Is there a problem? | ¿Hay algún problema?
           BC: Is something wrong? | ¿Le pasa algo?
@@ -181,7 +187,7 @@ missions:
           A: Yes, I am lost. | Sí, me he perdido.
           BC: I think I took the wrong bus. | Creo que me he equivocado de autobús.
         when:
-          - match: <lost>, wanted/thought ... <place>, is not the <place> | <lost>, quería/pensaba/pensé/creía ... <place>, no es el/la <place>
+          - match: <lost>, (wanted/thought/<askWay>/<want>) ... <place>, is not the <place>, not go/going to ... <place> | <lost>, (pensaba/pensé/creía/<askWay>/<want>/tengo que) ... <place>, no es el/la <place>, no va/pasa ... <place>
         say:
           A: Don't worry. This is bus nine, and we are in the north of the city. | No se preocupe. Este es el autobús nueve y estamos en el norte de la ciudad.
           BC: Don't worry, it happens a lot. This is the number nine, and we're on the north edge of town. | No se preocupe, pasa mucho. Este es el nueve y estamos en las afueras, al norte.

@@ -113,6 +113,10 @@ lists:
       tags: [right]
       texts: { turn: right at the roundabout | a la derecha en la rotonda, walk: fifteen minutes | quince minutos }
     - the airport | el aeropuerto
+    - id: unlisted
+      say: that place | ese sitio
+      tags: [left]
+      texts: { turn: left at the traffic light | a la izquierda en el semáforo, walk: ten minutes | diez minutos }
   city:
     - { say: Seville | Sevilla, also: sevilla | -, price: 40, texts: { ride: two hours | dos horas } }
     - { say: Madrid | Madrid, price: 30, texts: { ride: one hour | una hora } }

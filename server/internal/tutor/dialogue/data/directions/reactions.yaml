@@ -3,7 +3,7 @@ reactions:
   - if: new=place, mission=wrong_bus, no smallTalk
     unless: <askLine> | <askLine>
     say: "{place} is in the opposite direction. | {place} está en dirección contraria."
-  - if: new=place, no smallTalk
+  - if: new=place, no mission=wrong_bus, no smallTalk
     unless: <turnLeft>, <turnRight> | <turnLeft>, <turnRight>
     say: For {place}, go straight and turn {place.turn}. | Para ir a {place}, siga recto y gire {place.turn}.
   - if: new=place, place=airport
@@ -64,10 +64,11 @@ reactions:
     if: mission=train_ticket
     say: The slow train costs half, but it takes twice as long. | El tren lento cuesta la mitad, pero tarda el doble.
   - match: missed/lost my/the train | perdí/perdido el/mi tren
+    unless: train ticket | -
     say: What bad luck! I can move your ticket to the next one. | ¡Qué mala suerte! Puedo cambiarle el billete al siguiente.
-  - match: (lost/not have/not find/threw away) [my/the/a] <ticket> | (perdí/perdido/no tengo/no encuentro/tiré) [mi/el] <ticket>
+  - match: (lost/not have/not find/threw away) [my/the/a] [train/bus] <ticket> | (perdí/perdido/no tengo/no encuentro/tiré) [mi/el] <ticket>
     say: Don't worry, I'll print you another one. | No se preocupe, le imprimo otro.
-  - match: (no/not have) [any/enough] money/cash/change/coins | no tengo/llevo dinero/efectivo/cambio/monedas/suelto
+  - match: (no/not have) [any/enough] money/cash/change/coins | no tengo/llevo [más/nada de/mucho] dinero/efectivo/cambio/monedas/suelto
     say: Don't worry, you can also pay by card or with your phone. | No se preocupe, también se puede pagar con tarjeta o con el móvil.
   - match: lost/left/forgot my bag/wallet/phone/backpack/suitcase | perdí/perdido/dejé/olvidé mi/la/el bolso/cartera/móvil/celular/mochila/maleta
     say: Oh no! Ask at the lost property office, in the station. | ¡Vaya! Pregunte en objetos perdidos, en la estación.
@@ -78,6 +79,10 @@ reactions:
   - match: (thanks/thank you) [very much/so much/a lot] for <word> | gracias por <word>
     say: You're very welcome. | No hay de qué.
     stay: true
+  - match: "[number/bus] four $, sixth stop | [número/el] cuatro $, sexta parada"
+    if: goal=line, turn=statement/question
+    unless: <whereIs>, when, how | <whereIs>, cuándo, cuánto
+    say: That's right, number four, sixth stop. | Eso es, el cuatro, sexta parada.
 
 fallbackReactions:
   - match: <askFare> | <askFare>
@@ -86,6 +91,7 @@ fallbackReactions:
   - match: <askDistance> | <askDistance>
     if: mission=find_the_way, no smallTalk
     say: It's about {place.walk} on foot. | Está a unos {place.walk} a pie.
-  - match: <want> (go/get) to, looking for | <want> ir/llegar a, busco, buscando
-    if: no smallTalk
-    say: I'm afraid I don't know that place. | Me temo que no conozco ese sitio.
+  - match: <askRoute> | <askRoute>
+    if: mission=find_the_way, no smallTalk
+    say: I know it well. Go straight and turn left at the traffic light. | Lo conozco bien. Siga recto y gire a la izquierda en el semáforo.
+    set: place=unlisted

@@ -19,7 +19,7 @@ slots:
     echo: "{trip} | {trip}"
   - name: day
     list: date
-    cue: (for/leave/leaving/go/travel/<city>) [on] <date>, ^ [on] <date> | (para/salir/ir/viajar/<city>) <date>, ^ <date>
+    cue: (for/leave/leaving/go/travel/<city>) [on] <date> | (para/salir/ir/viajar/<city>) <date>
     except: back/return/returning [on] <date> | vuelvo/volver/vuelta/regreso/regresar [para] <date>
     echo: "{day} | {day}"
   - name: payment
@@ -27,6 +27,7 @@ slots:
 
 steps:
   map:
+    if: place
     ask:
       A: Do you want a map? | ¿Quiere un mapa?
       BC: Would you like a map, just in case? | ¿Quiere un mapa, por si acaso?
@@ -79,3 +80,16 @@ steps:
     hint: I want to go to the cathedral. | Quiero ir a la catedral.
     slot: place
     otherwise: { say: "That's near the center, on the other side of town. | Eso queda por el centro, al otro lado de la ciudad.", set: place=city_center }
+  lastRequest:
+    ask:
+      AB: Can I help you with anything else? | ¿Puedo ayudarle en algo más?
+      C: Anything else, while you have me here? | ¿Alguna otra cosa, ya que me tiene aquí?
+    again:
+      - Anything else? | ¿Algo más?
+      - Do you need anything else? | ¿Necesita alguna otra cosa?
+    hint: No, that's all, thank you. | No, eso es todo, gracias.
+    answeredBy: that is all/everything, nothing else | es todo, nada más
+    replies:
+      - { match: "^ yes $ | ^ sí $", if: wordCount<3, say: "Of course, tell me. | Claro, dígame.", stay: true, wait: true }
+    ifYes: Very good. | Muy bien.
+    ifNo: Very good. | Muy bien.

@@ -1,5 +1,5 @@
 classes:
-  breakfast: breakfast, eat in the morning | desayuno, desayunar+
+  breakfast: breakfast, eat ... morning, morning ... eat | desayuno, desayunar+
   wifi: wifi, wi fi, internet | wifi, wi fi, internet
   bags: bag, luggage, suitcase, baggage, backpack | maleta, equipaje, valija, mochila
   whatTime: what time, when, hours, time, open, close, start, end, finish | qué hora, cuándo, horario, abre, cierra, empieza, termina
@@ -169,7 +169,7 @@ answers:
     say: Yes, you can stay longer at the same rate. | Sí, puede quedarse más tiempo con la misma tarifa.
   - match: cancel, cancellation, change my/the reservation/booking/dates, leave early/earlier | cancelar, cancelación, anular, cambiar/modificar la/mi/las reserva/fechas, irme antes
     say: You can change or cancel a reservation for free until the day before. | Puede cambiar o cancelar una reserva gratis hasta el día anterior.
-  - match: &compensation discount, refund, compensation, money back, free night, cheaper, better/lower price | descuento, reembolso, compensación, devolver+ ... dinero, noche gratis, más barato/barata, rebaja
+  - match: &compensation discount, refund, compensation, compensate+, money back, free night, cheaper, better/lower price | descuento, reembolso, compensación, devolver+ ... dinero, noche gratis, más barato/barata, rebaja
     if: no mission=check_in
     say: For the trouble, I can take twenty percent off one night. | Por las molestias, puedo descontarle el veinte por ciento de una noche.
   - { match: *compensation, say: "Our cheapest room is seventy euros, and from five nights you get ten percent off. | La más barata cuesta setenta euros, y a partir de cinco noches hay un diez por ciento de descuento." }
@@ -229,6 +229,7 @@ answers:
   - match: <destination> | <destination>
     unless: <askTaxi>, like the | <askTaxi>, gusta
     say: Bus number five goes to {destination}. By taxi it's about {destination.ride}. | El autobús cinco va a {destination}. En taxi son unos {destination.ride}.
+    set: destination={destination}
   - match: subway, metro, bus, public transport | metro, autobús, bus, transporte público, parada
     say: The bus stops at the door, and the subway is two minutes away on foot. | El autobús para en la puerta, y el metro está a dos minutos a pie.
   - match: rent/hire ... car/bike/bicycle, car/bike rental | alquilar/rentar/alquiler ... coche/carro/auto/bici/bicicleta
@@ -254,6 +255,23 @@ answers:
     say: We're a three-star hotel with forty rooms, in a century-old building. | Somos un hotel de tres estrellas con cuarenta habitaciones, en un edificio centenario.
   - match: work+ here, your job | trabaja/trabajando/trabajar aquí, su/tu trabajo
     say: I've worked here for four years, and I love meeting the guests. | Trabajo aquí desde hace cuatro años, y me encanta conocer a los huéspedes.
+  - match: is this the (front desk/reception/hotel), are you the receptionist | es [esta/este/aquí] la/el recepción/hotel, es usted la recepcionista
+    say: Yes, this is the front desk of the Hotel Mirador. | Sí, esta es la recepción del Hotel Mirador.
+  - match: see/show ... room first, <canI> see the room | <canI> ver la/el habitación/cuarto, enseñarme/mostrarme la/el habitación/cuarto
+    say: Of course. Pablo will show you the room. | Claro. Pablo le enseña la habitación.
+  - match: how big/large, room big/small/large, size of, what kind of bed/room | habitación/cuarto es grande, es grande la habitación, cuántos metros, cómo es la/el habitación/cuarto, qué tipo de cama/habitación
+    say: It's about twenty-five square meters, with a big bed and a desk. | Tiene unos veinticinco metros cuadrados, con cama grande y escritorio.
+  - match: visitor, have/bring/invite a friend/guest | visitas, invitar, traer [a] un amigo
+    say: Visitors are welcome until eleven at night. | Puede recibir visitas hasta las once de la noche.
+  - match: form, sign, fill | formulario, firmar, firmo, rellenar, llenar
+    say: I only need your signature here. | Solo necesito su firma aquí.
+  - match: passport back, why ... passport, keep my passport | devuelve/devolver ... pasaporte, por/para qué ... pasaporte
+    say: The law requires us to register it. Here is your passport back. | La ley nos obliga a registrarlo. Aquí le devuelvo su pasaporte.
+  - match: tip, tipping | propina
+    say: Tips aren't expected here, but they're always appreciated. | Aquí la propina no es obligatoria, pero siempre se agradece.
+  - match: nightlife, nightclub, go out, flamenco, dancing | vida nocturna, discoteca, salir de noche/fiesta, flamenco, bailar
+    if: no smallTalk
+    say: The streets by the river are full of bars with live music. | Las calles junto al río están llenas de bares con música en directo.
 
 fallbackAnswers:
   - match: <haveYou> | <haveYou>

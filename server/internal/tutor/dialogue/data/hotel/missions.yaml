@@ -1,20 +1,20 @@
 classes:
   booking: >-
-    have/has/made/got/did [a/one/the] [<word>] reservation/booking/reserve/book, booked, reserved, i book/reserve, ^ [a/my] reservation/booking, reservation/booking [is] under/for/in
-    | tengo/tenemos/tener/hice/hicimos/hecho/tenía [una/un/la] reserva/reservación, reservé, reservado, reservada, reservamos, ^ [una/mi/la] reserva/reservación
+    have/has/made/got/did [a/one/the] [<word>] reservation/booking/reserve/book, booked, reserved, i book/reserve, ^ [a/my] reservation/booking, reservation/booking [is] under/for/in, under the name, it is under, made it on/online, booking com, expedia
+    | tengo/tenemos/tener/hice/hicimos/hecho/tenía [una/un/la] reserva/reservación, reservé, reservado, reservada, reservamos, ^ [una/mi/la] reserva/reservación, a nombre de, por booking
   checkIn: check/checking in, checkin | check in, checkin, registrarme, registrarnos, registrar, el registro, hacer la entrada
   askRoom: >-
-    (<want>/<canI>/<haveYou>/book) ... (room/<room>), ^ [a/one] (room/<room>), vacancy, vacancies, room available/free
+    (<want>/<canI>/<haveYou>/book) ... (room/<room>), ^ [a/one] (room/<room>), vacancy, vacancies, room available/free, room for me/us
     | (<want>/<canI>/<haveYou>/reservar) ... (habitación/cuarto/<room>), ^ [una/un] (habitación/cuarto/<room>), disponibilidad, alojarme, hospedarme
   otherRoom: >-
-    another/different/other/new/quieter/quiet/better/bigger room, change/switch/swap/move/changing [the/my/of/our] room, move me/us, (<want>/<canI>) (move/change/switch/be moved) $, upgrade, another/different/quieter one
+    another/different/other/new/quieter/quiet/better/bigger room, change/switch/swap/move/changing [the/my/of/our] room, move me/us, be moved, (<want>/<canI>) (move/change/switch/be moved) $, upgrade, another/different/quieter one
     | otra/otro/nueva/nuevo habitación/cuarto, habitación/cuarto (diferente/nueva/mejor/más tranquila/más grande/más tranquilo), cambiar/cambiarme/cambiarnos/cambio/cambia/cambie/cambien [de/la/el/mi] habitación/cuarto, cambiarme $, mudarme, (<want>/<haveYou>/dar/darme) otra $
   checkOut: >-
     check/checking out, checkout, am/are leaving, i/we leave, <want> (leave/pay/settle), (<want>/<canI>/<canYou>) ... bill, ^ the/my bill, return/is/are the/my key
     | check out, checkout, dejar/dejo/dejamos la/el/mi habitación/cuarto/hotel, hacer/registrar la/mi salida, me voy/marcho, nos vamos/marchamos, irme, irnos, <want> salir/pagar, salgo hoy, la/mi cuenta/factura, devolver/tiene/está la llave
   dispute: >-
-    not/never ... (use+/take+/drink+/eat+/touch+/open+/order+/consume+/minibar/mini bar), not have anything, took/drank/had/ate nothing, mistake, error, wrong, not [be] correct/right/mine/true/possible, incorrect, remove, take ... off, overcharged, only had/took/drank
-    | no/nunca ... (usar+/tomar+/beber+/comer+/tocar+/abrir+/consumir+/utilizar+/coger+/minibar), error, equivocar+, equivocación, está mal, no es correcto/correcta/mío/verdad/posible, no puede ser, incorrecto, incorrecta, quitar+, de más, solo tomé/bebí
+    not/never ... (use+/take+/drink+/eat+/touch+/open+/order+/consume+/minibar/mini bar), not have anything, took/drank/had/ate nothing, mistake, error, wrong, not [be] correct/right/mine/true/possible, incorrect, remove, take ... off, overcharged, only had/took/drank, no minibar
+    | no/nunca ... (usar+/tomar+/beber+/comer+/tocar+/abrir+/consumir+/utilizar+/coger+/minibar), error, equivocar+, equivocación, está mal, no es correcto/correcta/mío/verdad/posible, no puede ser, incorrecto, incorrecta, quitar+, de más, solo tomé/bebí, minibar no
 
 missions:
   - id: check_in
@@ -26,7 +26,7 @@ missions:
       A: Good evening! This is the Hotel Mirador. | ¡Buenas tardes! Esto es el Hotel Mirador.
       B: Good evening! I'm Luna, from the front desk of the Hotel Mirador. | ¡Buenas tardes! Soy Luna, de la recepción del Hotel Mirador.
       C: Good evening! Sorry about the commotion, a whole tour group has just turned up. | ¡Buenas tardes! Disculpe el jaleo, acaba de presentarse un grupo entero.
-    plan: [arrive, name, roomType, nights, document, breakfast, luggage]
+    plan: [arrive, roomType, name, nights, document, breakfast, luggage, lastRequest]
     closing:
       A: Everything is ready. Enjoy your stay! | Ya está todo. ¡Feliz estancia!
       BC: You're all set. Dial nine if you need anything. | Ya está todo listo. Marque el nueve si necesita algo.
@@ -107,7 +107,7 @@ missions:
       B: Good morning! You're up early. | ¡Buenos días! Qué pronto se ha levantado.
       C: Good morning! You're up at the crack of dawn. | ¡Buenos días! Menudo madrugón se ha dado.
     set: booked
-    plan: [problem, roomNumber, move, supplies]
+    plan: [problem, roomNumber, move, supplies, lastRequest]
     closing: I'm sorry again for the trouble. | Disculpe de nuevo las molestias.
     goals:
       - id: problem
@@ -146,8 +146,12 @@ missions:
           A: You can have room thirty. It is quiet, and everything works. | Le doy la habitación treinta. Es tranquila y todo funciona.
           BC: I'll move you to room thirty at no extra cost. It faces the garden and has a new bathroom. | Le cambio a la treinta sin coste. Da al jardín y tiene el baño nuevo.
         replies:
-          - match: i will/can wait/stay, keep it/the, same room, not want to change/move | puedo esperar, espero $, me quedo, quedarme, la misma, no quiero cambiar/cambiarme
+          - match: i will/can wait/stay, keep it/the, same room, not [want] to change/move | puedo esperar, espero $, me quedo, quedarme, la misma, no quiero cambiar/cambiarme
             say: Thank you for your patience. If you change your mind, ask me for another room. | Gracias por su paciencia. Si cambia de idea, pídame otra habitación.
+          - match: can not wait, too long/late, need it (today/now) | no puedo esperar, demasiado, es mucho tiempo
+            unless: <otherRoom> | <otherRoom>
+            say: I understand. We do have other rooms free. | Lo entiendo. Tenemos otras habitaciones libres.
+            stay: true
           - match: what can/could you do, what ... options, what do you suggest/recommend, solution | qué puede/pueden hacer, opciones, qué [me] sugiere/recomienda, solución
             say: &roomFree We have other rooms free. You only need to ask. | Tenemos otras habitaciones libres. Solo tiene que pedirlo.
             wait: true
@@ -174,6 +178,8 @@ missions:
           - if: new=supply
           - match: <roomOrder> | <roomOrder>
           - { if: step=supplies, match: "water, coffee, tea, <lacking> <supply> | agua, café, <lacking> <supply>", unless: "hot, cold | caliente, fría" }
+        replies:
+          - { match: "water, coffee, tea | agua, café", unless: "hot, cold | caliente, fría", if: no new=supply, say: "Of course, room service will bring it up. | Claro, se lo sube el servicio de habitaciones." }
         ifYes: { say: "Of course. What do you need? | Claro. ¿Qué necesita?", wait: true }
         ifNo: Very well. If you need towels or a pillow, just ask. | Muy bien. Si necesita toallas o una almohada, pídamelo.
 
@@ -187,7 +193,7 @@ missions:
       B: Good morning! I see you have your suitcase with you. | ¡Buenos días! Veo que trae la maleta.
       C: Good morning! All packed and ready to hit the road, I see. | ¡Buenos días! Ya con las maletas a cuestas, por lo que veo.
     set: booked
-    plan: [leave, roomNumber, stayOpinion, charge, pay, taxi, taxiDestination, taxiTime]
+    plan: [leave, roomNumber, stayOpinion, charge, pay, taxi, taxiDestination, taxiTime, lastRequest]
     closing: That's everything. You can wait here in the lobby. | Ya está todo. Puede esperar aquí en el vestíbulo.
     goals:
       - id: leave

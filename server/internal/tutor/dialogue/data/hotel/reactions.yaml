@@ -10,7 +10,7 @@ classes:
     | no ... agua caliente, sin agua caliente, agua/ducha/regadera ... fría/frío/helada, agua no está/sale caliente
   dirty: dirty, filthy, not [very/been] clean/cleaned, stain+, smell+ [<very>] bad/of/like/terrible, bad/strange smell, stink+, mold, hair in | sucio, sucia, no está limpia/limpio, no han limpiado, mancha, huele [muy] mal/a/fatal, olor, moho, pelos
   pests: cockroach, bug, bedbug, insect, mouse, mice, rat, spider, mosquito, ants | cucaracha, bicho, chinche, insecto, ratón, rata, araña, mosquito, hormiga
-  coldRoom: room/it is/was [<very>] cold/freezing, <iAm> [<very>] cold/freezing | habitación/cuarto está/es/estaba [<very>] fría/frío/helada, hace/tengo/hacía [<very>] frío
+  coldRoom: room/it is/was [still] [<very>] cold/freezing, <iAm> [<very>] cold/freezing | habitación/cuarto está/es/estaba [<very>] fría/frío/helada, hace/tengo/hacía [<very>] frío
   hotRoom: room/it is/was [<very>] hot/stuffy | hace/tengo/hacía [<very>] calor, habitación/cuarto está/es [<very>] caliente
   badBed: bed/mattress/pillow ... hard/soft/uncomfortable/bad/terrible, bed is/was not [very] comfortable | cama/colchón/almohada ... dura/duro/blanda/incómoda/incómodo/mala, cama no es cómoda
   wrongRoom: room is/was [<very>] small/tiny/dark, not what i booked, no view/window/balcony | habitación/cuarto es [<very>] pequeña/pequeño/oscura, no es lo que reservé, no tiene vista/ventana/balcón
@@ -24,8 +24,8 @@ classes:
   prepaid: already paid, paid (online/already/in advance), prepaid | ya [lo/la] (pagué/he pagado/está pagado/está pagada), pagué por internet/adelantado
 
 news:
-  - match: fire, smoke in, smell gas, ambulance, emergency, can not breathe | fuego, incendio, hay humo, huele a gas, ambulancia, emergencia, no puedo respirar
-    unless: exit, escape, in case | salida, en caso
+  - match: fire, is smoke, full of smoke, smell gas, ambulance, emergency, can not breathe | fuego, incendio, hay humo, huele a gas, ambulancia, emergencia, no puedo respirar
+    unless: exit, escape, in case, cigarette | salida, en caso, tabaco, tiene fuego
     say: I'm calling the emergency services right now. Please stay here with me. | Llamo ahora mismo a emergencias. Quédese aquí conmigo, por favor.
     alone: true
     wait: true
@@ -49,7 +49,7 @@ reactions:
     say: A reservation for {nights}, very good. | Una reserva para {nights}, muy bien.
     set: booked
   - match: <booking>, <checkIn> | <booking>, <checkIn>
-    if: mission=check_in, no booked
+    if: mission=check_in, no booked, no new=room/nights
     unless: cancel, early | cancelar, antes
     say: Wonderful, I'll look up your reservation. | Estupendo, busco su reserva.
     set: booked
@@ -135,7 +135,7 @@ reactions:
       - Of course, we'll bring you {supply} right away. | Claro, ahora mismo le subimos {supply}.
       - I'll send up {supply}. | Le mando {supply}.
     set: no supply
-  - match: have/is/are [a/some/two/several] [big/small/little] problem/issue/complaint, <want> (complain/make a complaint) | tengo/hay/tenemos [un/una/dos/varios] [pequeño/gran] problema/queja, <want> (quejarme/poner una queja)
+  - match: have/is/are [a/some/two/several] [big/small/little] problem/issue/complaint, <want> (complain/make a complaint), nightmare, disaster, ^ terrible/awful/horrible/bad $ | tengo/hay/tenemos [un/una/dos/varios] [pequeño/gran] problema/queja, <want> (quejarme/poner una queja), pesadilla, desastre, ^ [muy] fatal/horrible/mal $
     unless: <roomProblem>, <dispute> | <roomProblem>, <dispute>
     say: I'm sorry to hear that. What exactly is the problem? | Vaya, lo siento. ¿Cuál es el problema exactamente?
     wait: true
@@ -170,6 +170,8 @@ reactions:
     set: taxi
   - match: <prepaid> | <prepaid>
     say: You're right, I see your payment here. | Tiene razón, aquí veo su pago.
+  - if: new=payment, mission=check_out, no goal=charge
+    say: Of course, you can pay {payment}. | Claro, puede pagar {payment}.
   - if: new=payment, mission=check_out
     say: Thank you, that's paid {payment}. Here is your receipt. | Gracias, queda pagado {payment}. Aquí tiene su recibo.
   - if: new=payment
@@ -186,6 +188,16 @@ reactions:
   - match: (thanks/thank you) [very much/so much/a lot] for <word> | gracias por <word>
     say: It's our pleasure. | Es un placer.
     stay: true
+  - match: <iAm> [<very>] hungry/starving | tengo/tenemos [<very>] hambre
+    say: Our restaurant is open, here on the ground floor. | Nuestro restaurante está abierto, aquí en la planta baja.
+  - match: visit+/see my/our <relative> | visitar+/ver a mi/nuestro/nuestra <relative>
+    if: no smallTalk
+    say: What a lovely reason to come! | ¡Qué buen motivo para venir!
+  - match: <praise> | <praise>
+    say: Thank you! I'll tell the whole team. | ¡Gracias! Se lo diré a todo el equipo.
+  - match: here is/are my/the [room] key | aquí tiene/está/están la/mi llave
+    if: goal=leave
+    say: Thank you for the key. | Gracias por la llave.
 
 fallbackReactions:
   - match: <breakfast> | <breakfast>

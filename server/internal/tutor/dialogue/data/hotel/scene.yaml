@@ -23,7 +23,7 @@ slots:
     many: true
     cue: (<want>/<canI>/<canYou>/bring/send) ... <supply>, more/extra/another/clean/fresh/new <supply> | (<want>/<canI>/<canYou>/traer+/subir+/mandar+/enviar+/da) ... <supply>, más/otro/otra <supply>, <supply> más/extra/limpia
   - name: payment
-    cue: pay+ ... <payment>, by/with/in [a/my] <payment>, here is my <payment>, ^ <payment> $ | pagar+ ... <payment>, con/en <payment>, ^ <payment> $
+    cue: pay+/charge ... <payment>, by/with/in [a/my] <payment>, here is my <payment>, ^ <payment> $ | pagar+ ... <payment>, con/en <payment>, ^ <payment> $
   - name: destination
     cue: to/for [the] <destination> | a/para/hasta [el/la] <destination>
   - name: pickup
@@ -38,7 +38,8 @@ lists:
     - { say: a family room | una habitación familiar, also: "triple [room] | [habitación] triple", price: 130 }
     - { say: a suite | una suite, price: 180 }
   nights:
-    - { say: one night | una noche, match: "a/one night, just/only [for] tonight, until/till tomorrow | una/1/uno/un noche, solo [por/para] esta noche, hasta mañana", short: "one $, tonight, one day | una/uno $, esta noche, un día" }
+    - { say: one night | una noche, match: "a/one night, just/only [for] tonight $, until/till tomorrow | una/1/uno/un noche, solo [por/para] esta noche, hasta mañana", short: "one $, tonight, one day | una/uno $, esta noche, un día" }
+    - { say: two nights | dos noches, match: "[just/only] tonight/today and tomorrow | [solo] (hoy/esta noche) y mañana" }
     - { id: nights, say: "{number} nights | {number} noches", match: <number:2-60> night | <number:2-60> noche, short: "<number:2-60> $ | <number:2-60> $" }
     - { id: days, say: "{number} days | {number} días", match: <number:2-60> day | <number:2-60> día }
     - { say: one week | una semana, match: "a/one [whole] week | una/1 semana, toda la semana" }
@@ -141,7 +142,7 @@ steps:
     hint: Yes, here is my passport. | Sí, aquí tiene mi pasaporte.
     answeredBy: (here/this) is my passport/id | aquí tiene/está mi/el pasaporte/dni/documento
     replies:
-      - match: lost, stolen, not find/have, forgot, left, in the/my car/taxi/suitcase/bag | perdí, perdido, robado, robaron, no [lo] encuentro/tengo, olvidé, dejé, en el/la/mi coche/carro/taxi/maleta
+      - match: lost, stolen, not find/have, forgot, left, in the/my car/taxi/suitcase/bag, my <relative> has | perdí, perdido, robado, robaron, no [lo] encuentro/tengo, olvidé, dejé, en el/la/mi coche/carro/taxi/maleta, tiene mi <relative>
         say: &showLater Don't worry. Any document with a photo will do, and you can bring it later. | No se preocupe. Sirve cualquier documento con foto, y puede traerlo más tarde.
       - match: license, licence, id, identity | carné, carnet, licencia, dni, cédula, identidad
         say: Yes, that will do. Thank you. | Sí, con eso basta. Gracias.
@@ -176,7 +177,7 @@ steps:
         say: No problem, I'll look it up. | No pasa nada, lo busco yo.
       - match: <number> <number> | <number> <number>
         say: Thank you, I have your room on the screen. | Gracias, ya tengo su habitación en pantalla.
-      - match: <number> $, room [number] <number> | <number> $, habitación/la <number>
+      - match: <number> $, (room/number/it is/in) <number> | <number> $, habitación/la <number>
         say: Room {number}, thank you. | Habitación {number}, gracias.
   stayOpinion:
     ask:
@@ -192,7 +193,7 @@ steps:
       - match: <roomProblem>, but, bad, terrible, awful, not [very/so] good/great, so so | <roomProblem>, pero, mal, mala, fatal, regular, más o menos
         unless: not bad, no problem | nada mal, ningún problema, sin problema
         say: &sorryStay I'm sorry it wasn't perfect. I'll tell the manager. | Siento que no haya sido perfecto. Se lo diré a la directora.
-      - match: good, great, nice, lovely, perfect, wonderful, excellent, fine, amazing, comfortable, loved | bien, buena, genial, perfecto, perfecta, excelente, encantado, encantó, cómoda, bonito, gustó
+      - match: good, great, nice, lovely, perfect, wonderful, excellent, fine, alright, all right, okay, amazing, comfortable, loved | bien, buena, genial, perfecto, perfecta, excelente, encantado, encantó, cómoda, bonito, gustó
         say: &gladStay I'm so glad you enjoyed it. | Me alegro mucho de que le haya gustado.
     ifYes: *gladStay
     ifNo: *sorryStay
@@ -213,6 +214,7 @@ steps:
     replies:
       - if: new=destination
         say: It's about {destination.ride} to {destination}. | Hasta {destination} son unos {destination.ride}.
+      - { match: "flight, plane | vuelo, avión", say: "To the airport, then. | Al aeropuerto, entonces.", set: destination=airport }
     otherwise: I'll tell the driver. | Se lo digo al conductor.
   taxiTime:
     if: taxi
@@ -242,3 +244,16 @@ steps:
     hint: Yes, I need a taxi. | Sí, necesito un taxi.
     ifYes: { say: "I'll book it for you. | Yo se lo reservo.", set: taxi, then: taxiTime }
     ifNo: As you prefer. | Como prefiera.
+  lastRequest:
+    ask:
+      AB: Can I do anything else for you? | ¿Puedo hacer algo más por usted?
+      C: Will there be anything else? | ¿Se le ofrece alguna otra cosa?
+    again:
+      - Anything else? | ¿Algo más?
+      - Do you need anything else? | ¿Necesita alguna otra cosa?
+    hint: No, that's all, thank you. | No, eso es todo, gracias.
+    answeredBy: that is all/everything, nothing else | es todo, nada más
+    replies:
+      - { match: "^ yes $ | ^ sí $", if: wordCount<3, say: "Of course, tell me. | Claro, dígame.", stay: true, wait: true }
+    ifYes: Very good. | Muy bien.
+    ifNo: Very good. | Muy bien.

@@ -100,7 +100,7 @@ answers:
   - match: size, run small/large/big | talla, qué números
     say: We have every size, but this brand runs a little small. | Tenemos todas las tallas, pero esta marca viene algo pequeña.
   - match: something/anything else/different/similar, other/another/different style/model/option/one, more options, what else | algo más/diferente/distinto/parecido, otro modelo/estilo, otra cosa/opción, más opciones, qué más
-    if: mission=gift
+    if: mission=gift, no sold
     then: otherGift
   - match: something/anything else/different/similar/more, other/another/different style/model/option/one, more options | algo más/diferente/distinto/parecido, otro modelo/estilo, otra cosa/opción, más opciones
     say: Yes, I have two more styles, one classic and one more modern. | Sí, tengo dos modelos más, uno clásico y otro más moderno.
@@ -131,7 +131,7 @@ answers:
   - match: how do/does i/it/they/this look, suit me, look good/okay/nice, on me, what do you think $, do you like it $ | cómo me queda/quedan/veo, me queda/quedan/sienta bien, qué le/te parece $, qué opina $, qué tal me
     if: no smallTalk
     say: Honestly, I think it's a very good choice. | Sinceramente, me parece muy buena elección.
-  - match: go/goes [well] with, match | combina, combinar, pega con, va [bien] con
+  - match: go/goes [well] with my/a/the/this/jeans, match | combina, combinar, pega con, va [bien] con
     say: It goes with almost anything, especially dark colors. | Combina con casi todo, sobre todo con colores oscuros.
   - match: will she/he/they like, she/he/they will like | le gustará, le va a gustar
     say: I'm sure of it. It's one of our most popular gifts. | Seguro que sí. Es uno de los regalos que más vendemos.
@@ -140,7 +140,7 @@ answers:
   - match: alter, alteration, shorten, tailor, hem, repair, fix, stretch | arreglo, arreglar+, acortar, el bajo, reparar, ensanchar
     say: Our workshop can do that in three days. | Nuestro taller puede hacerlo en tres días.
   - match: <askTry> | <askTry>
-    if: no smallTalk
+    unless: you [ever] tried | ha probado
     say: Of course. The fitting rooms are at the back, on the left. | Claro. Los probadores están al fondo, a la izquierda.
   - match: mirror | espejo
     say: There's a big mirror right behind you. | Tiene un espejo grande justo detrás.
@@ -185,6 +185,53 @@ answers:
     say: I've worked here for three years, and I still enjoy it. | Trabajo aquí desde hace tres años, y me sigue gustando.
   - match: <canYou> help me $, <want> help $ | ayudarme $, me puede ayudar $, <want> ayuda $
     say: Of course, with pleasure. | Claro, con mucho gusto.
+  - match: longer, shorter, wider, looser, more elegant/formal/casual/modern | más largo/larga/corto/corta/ancho/ancha/elegante/formal/informal/moderno
+    if: no smallTalk
+    say: Yes, I have another model like that. Here it is. | Sí, tengo otro modelo así. Aquí está.
+  - match: smell, scent, fragrance | olor, oler, olerlo, olerla, huele, aroma
+    say: It smells of orange blossom. Here is a sample. | Huele a flor de naranjo. Aquí tiene una muestra.
+  - match: <howMuch> [is/are] [it] [for] both/everything/all/together | <howMuch> [por] (todo/los dos/las dos)
+    if: no mission=returns
+    say: It's {item.price} for {item.the}, and any second item is half price. | Son {item.price} por {item.the}, y el segundo artículo va a mitad de precio.
+  - match: what can i/you/we do, my/the options | qué puedo/puede/podemos hacer, opciones
+    if: mission=returns
+    say: I can give you another size, a voucher or your money back. | Puedo darle otra talla, un vale o su dinero.
+  - match: what ... think about/of this/these/that, how about this/these/that | qué le/te parece/parecen este/esta/estos/estas, qué tal este/esta/estos/estas
+    if: no smallTalk
+    say: That's one of my favorites this season. | Es de lo que más me gusta esta temporada.
+  - match: which [one] ... better/best/prefer/nicer | cuál ... mejor/prefiere
+    if: no smallTalk
+    say: I'd take the first one. It's easier to combine. | Yo me quedaría con lo primero. Es más fácil de combinar.
+  - match: when ... sale, next sale, black friday | cuándo ... rebajas/ofertas, próximas rebajas
+    say: Our big sales are in January and July. | Las grandes rebajas son en enero y en julio.
+  - match: new collection/arrivals, anything new, latest | nueva colección, novedades, algo nuevo
+    say: The new collection is by the entrance. It arrived on Monday. | La nueva colección está junto a la entrada. Llegó el lunes.
+  - match: (good/okay/suitable/right/formal/casual) for a/the/an party/wedding/office/interview | (sirve/bien/bueno/adecuado/formal) para una/la fiesta/boda/oficina/entrevista
+    say: This style is just right for the occasion. | Este modelo es ideal para la ocasión.
+  - match: last one/pair, only one left, a new one | el último, la última, uno nuevo, una nueva
+    say: I have more in the stockroom, still in the box. | Tengo más en el almacén, todavía en su caja.
+  - match: how many items/things/pieces | cuántas prendas/cosas
+    say: You can take up to six items into the fitting room. | Puede entrar al probador con seis prendas como máximo.
+  - match: wear it/them now/home/out, cut/remove the tag | llevar/llevarlo/llevármelo puesto, cortar/quitar la etiqueta
+    say: Of course. I'll cut the tags off for you. | Claro. Le corto las etiquetas.
+  - match: fade, lose color, wrinkle | destiñe, pierde color, arruga
+    say: Not if you follow the care label. | No, si sigue las instrucciones de la etiqueta.
+  - match: is it/this real, genuine, original, fake | auténtico, auténtica, original, falso, de verdad $
+    say: Everything we sell is genuine, and it's guaranteed. | Todo lo que vendemos es auténtico y tiene garantía.
+  - match: sustainable, organic, recycled, vegan, ethical | sostenible, ecológico, orgánico, reciclado, vegano
+    say: Look for the green label. That line is organic, with no animal products. | Busque la etiqueta verde. Esa línea es ecológica y sin productos animales.
+  - match: souvenir, typical, something local | recuerdo, típico, algo de aquí
+    say: Our hand-painted fans are very typical. They're fifteen euros. | Nuestros abanicos pintados a mano son muy típicos. Cuestan quince euros.
+  - match: jewelry, jewellery, ring, accessories | joyas, joyería, anillo, accesorios, complementos
+    if: no smallTalk
+    say: We have necklaces, bracelets and earrings, from twenty euros. | Tenemos collares, pulseras y pendientes, desde veinte euros.
+  - match: <haveYou> flowers/cake/wine | <haveYou> flores/tarta/pastel/vino
+    say: We don't, but the market next door does. | Nosotros no, pero en el mercado de al lado sí.
+  - match: <haveYou> change, change for a | <haveYou> cambio, cambio de <number>
+    say: Yes, I have change. | Sí, tengo cambio.
+  - match: why ... small/big/broke, is it/that normal, other people/customers | por qué ... pequeños/grandes/rompieron, es normal, otros clientes
+    if: mission=returns
+    say: It has happened to a few customers with this model. | Con este modelo les ha pasado a varios clientes.
 
 fallbackAnswers:
   - match: <haveYou> something/anything | <haveYou> algo

@@ -63,6 +63,11 @@ lists:
     - { id: purple, say: in purple | en morado, match: "purple | morado, morada, violeta" }
     - { id: orange, say: in orange | en naranja, match: "orange | naranja" }
     - { id: beige, say: in beige | en beis, match: "beige | beis, beige" }
+  budget:
+    - id: euros
+      say: "{number} euros | {number} euros"
+      match: <number:5-9999> euro/dollar/pound/buck | <number:5-9999> euro/dólar/dólares/peso/libra
+      short: <number:5-9999> | <number:5-9999>
   interest:
     - { say: reading | leer, also: "read, book, novel | libro, lectura, novela, lee", texts: { gift: a good novel | una buena novela } }
     - { say: music | música, also: "sing+, dance+, guitar | cantar, bailar, guitarra", texts: { gift: a small speaker | un altavoz pequeño } }

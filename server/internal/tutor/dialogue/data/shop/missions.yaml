@@ -18,7 +18,7 @@ missions:
       A: Hello! Come in, please. | ¡Hola! Pase, por favor.
       B: Good afternoon! The new collection has just come in. | ¡Buenas tardes! Acaba de llegar la nueva colección.
       C: Good afternoon! Excuse the mess, things are flying off the shelves today. | ¡Buenas tardes! Perdone el desorden, hoy nos lo quitan todo de las manos.
-    plan: [item, size, color, try, fit, price, decide, pay]
+    plan: [item, size, color, try, fit, price, decide, pay, lastRequest]
     closing: Thank you for coming in. | Gracias por venir.
     goals:
       - id: item
@@ -61,7 +61,7 @@ missions:
         say: Of course. The fitting rooms are at the back, on the left. | Claro. Los probadores están al fondo, a la izquierda.
         replies:
           - match: like/love it/them/this/these, nice, beautiful, pretty, lovely, looks good/great | me gusta/gustan/encanta/encantan, bonito, bonita, lindo, linda, precioso, preciosa
-            unless: <askTry> | <askTry>
+            unless: <askTry>, but | <askTry>, pero
             say: I'm glad you like it. | Me alegro de que le guste.
             stay: true
         ifYes: { say: "Just ask me for the fitting room. | Solo tiene que preguntarme por el probador.", wait: true }
@@ -98,7 +98,7 @@ missions:
       B: Good afternoon! I see you have one of our bags. | ¡Buenas tardes! Veo que trae una de nuestras bolsas.
       C: Good afternoon! Back so soon, and with the box under your arm. | ¡Buenas tardes! De vuelta tan pronto, y con la caja bajo el brazo.
     set: item=shoes
-    plan: [return, reason, receipt, remedy, newSize]
+    plan: [return, reason, receipt, remedy, newSize, lastRequest]
     closing: That's all done. Sorry for the trouble. | Ya está todo. Disculpe las molestias.
     goals:
       - id: return
@@ -143,7 +143,9 @@ missions:
           C: I'd rather have a full refund, if it's all the same to you. | Preferiría el reembolso completo, si no le importa.
         when:
           - match: <askRefund>, <askExchange>, store credit, voucher | <askRefund>, <askExchange>, un vale
-          - { if: step=remedy, match: "change, <size>, bigger | cambio, <size>" }
+          - { if: step=remedy, match: "change, <size>, bigger, <giveBack> | cambio, <size>, <giveBack>" }
+        replies:
+          - { match: "^ [a] bigger $, ^ [a] change $ | ^ cambio $", say: "An exchange, then. | Un cambio, entonces.", set: exchanged }
         pushback:
           ask: Hold on, I can see signs of wear, and normally that means store credit only. Would you settle for that? | Espere, veo señales de uso, y en ese caso solemos dar solo un vale. ¿Se conformaría con eso?
           simple: Is a voucher okay? | ¿Le sirve un vale?
@@ -160,7 +162,7 @@ missions:
       A: Hello! This is the gift section. | ¡Hola! Esta es la sección de regalos.
       B: Good evening! We close soon, but there's still time. | ¡Buenas tardes! Cerramos pronto, pero aún hay tiempo.
       C: Good evening! You've made it in the nick of time. | ¡Buenas tardes! Llega usted por los pelos.
-    plan: [recipient, interests, budget, offerIdea, offerScarf, offerItem, wrap, pay]
+    plan: [recipient, interests, budget, offerIdea, offerScarf, offerItem, wrap, pay, lastRequest]
     closing: Here you are. I hope they like it! | Aquí tiene. ¡Espero que le guste!
     goals:
       - id: recipient

@@ -7,7 +7,7 @@ classes:
     broken, broke, hole, torn, ripped, stain, damaged, defect, defective, faulty, not work+, came/coming/fell/falling off/apart, scratch+, shrank
     | roto, rota, rompió, rompieron, agujero, mancha, dañado, dañada, defecto, defectuoso, no funciona/funcionan, despegó, despegado, despegada, encogió
   disliked: not like, changed my mind, wrong color, ugly, already have | no me/le gusta/gustan/gustó/gustaron/convence, cambiado/cambié de idea/opinión, color equivocado, feo, fea, ya tengo
-  takeIt: i will take/buy/have/get it/them/this/these/that/both, i take/buy it/them/this, <want> buy/take it/them, i want it/them $ | me lo/la/los/las llevo/quedo, me lo/la/los/las voy a llevar, lo/la/los/las compro/quiero/llevo $, comprarlo, comprarla, comprarlos
+  takeIt: i will take/buy/have/get it/them/this/these/that/both, i [will] take/buy it/them/this/the, <want> buy/take it/them, i want it/them $ | me lo/la/los/las llevo/quedo, me llevo/quedo [con] el/la/los/las, me lo/la/los/las voy a llevar, lo/la/los/las compro/quiero/llevo $, comprarlo, comprarla, comprarlos
   hesitate: think about it, come back later, maybe later, i will leave it | lo pienso/pensaré, pensarlo, pensármelo, lo voy a pensar, vuelvo (luego/más tarde), lo dejo $
 
 reactions:
@@ -67,8 +67,8 @@ reactions:
   - { match: <defect> | <defect>, if: mission=returns, say: "You're right, that's a defect. I'm very sorry. | Tiene razón, es un defecto. Lo siento mucho." }
   - { match: <tooSmall> | <tooSmall>, if: no smallTalk, say: I'll bring you the next size up. | Le traigo una talla más. }
   - { match: <tooBig> | <tooBig>, if: no smallTalk, say: I'll bring you the next size down. | Le traigo una talla menos. }
-  - { match: <badFit> | <badFit>, if: no smallTalk, say: I'll bring you another size. | Le traigo otra talla. }
-  - { match: <disliked> | <disliked>, if: no smallTalk, say: "No problem, I can show you something different. | No pasa nada, le enseño algo distinto." }
+  - { match: <badFit> | <badFit>, unless: if | si no, if: no smallTalk, say: I'll bring you another size. | Le traigo otra talla. }
+  - { match: <disliked> | <disliked>, unless: if | si no, if: no smallTalk, say: "No problem, I can show you something different. | No pasa nada, le enseño algo distinto." }
   - { match: <defect> | <defect>, if: no smallTalk, say: "Oh, I'm sorry. I'll get you a new one. | Vaya, perdone. Se lo cambio ahora mismo." }
   - match: <askRefund> | <askRefund>, devolver+ <askRefund>
     if: mission=returns, no refunded, turn=statement/question/request
@@ -84,7 +84,7 @@ reactions:
     if: mission=returns, no goal=return, turn=statement/question/request
     unless: <askRefund>, <askExchange> | <askRefund>, <askExchange>
     say: Of course, let me see {item.the}. | Claro, déjeme ver {item.the}.
-  - match: bought/buy/got ... <item> | compré/comprado ... <item>
+  - match: bought/buy/got/problem/about ... <item> | compré/comprado/problema ... <item>
     if: mission=returns, no goal=return
     unless: <giveBack>, <askExchange>, <askRefund> | <giveBack>, <askExchange>, <askRefund>
     say: Let me see {item.the}. | Déjeme ver {item.the}.
@@ -108,6 +108,13 @@ reactions:
   - match: (thanks/thank you) [very much/so much/a lot] for <word> | gracias por <word>
     say: Thank you for coming to us. | Gracias a usted por venir.
     stay: true
+  - match: perfect now, much better, fit perfectly/well/now, these/they are [<very>] perfect/good/great/comfortable | ahora sí, mucho mejor, me queda/quedan [muy] bien/perfecto/perfectos
+    if: goal=remedy/try
+    say: Wonderful, so that's your size. | Estupendo, entonces esa es su talla.
+  - match: (rather/prefer to/just/only/want to) return | (prefiero/solo quiero/solo) <giveBack>
+    if: goal=return, no refunded
+    say: Of course, I'll refund you {item.price}. | Claro, le devuelvo {item.price}.
+    set: refunded, no exchanged
 
 fallbackReactions:
   - match: <want> something/clothes | <want> algo/ropa

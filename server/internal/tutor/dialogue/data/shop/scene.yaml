@@ -10,7 +10,7 @@ farewell:
 
 slots:
   - name: item
-    cue: (<want>/<canI>/buy+/return+/exchange/change/see/show me/for/this/these/that/those) ... <item>, ^ [<a>] [<color>] <item> $ | (<want>/<canI>/comprar+/devolver/cambiar/ver/este/esta/estos/estas/ese/esa) ... <item>, ^ [<a>] <item> [<color>] $
+    cue: (<want>/<canI>/buy+/return+/exchange/change/see/show me/for/this/these/that/those) ... <item>, ^ [<a>] [<color>] <item> ($/sounds/is/would), take the <item> | (<want>/<canI>/comprar+/devolver/cambiar/ver/este/esta/estos/estas/ese/esa) ... <item>, ^ [<a>] <item> [<color>] ($/está/es/suena/me)
   - name: size
     cue: size/wear/take/in/am/need/want [is] [a] <size>, <size> size/one/<item>, ^ <size> $ | talla/uso/llevo/soy/en/necesito/quiero/calzo [es] [la/el/una/un] <size>, ^ <size> $
     except: <very>/are/is <size> | <very>/queda/quedan/son/está/están <size>
@@ -19,8 +19,7 @@ slots:
     cue: (<want>/in) ... <color>, <color> <item>/one | (<want>/en/color) ... <color>, <item> <color>
     echo: "{color} | {color}"
   - name: budget
-    list: price
-    cue: (spend/budget/have/under/than/around/about/maximum/up to) ... <price> | (gastar/presupuesto/tengo/menos de/unos/máximo/hasta) ... <price>
+    cue: (spend/budget/have/under/than/around/about/maximum/up to) ... <budget> | (gastar/presupuesto/tengo/menos de/unos/máximo/hasta) ... <budget>
   - name: payment
     cue: pay+ ... <payment>, by/with/in/on/to [a/my/the] <payment>, ^ <payment> $ | pagar+ ... <payment>, con/en/a [mi/la] <payment>, ^ <payment> $
 
@@ -51,14 +50,14 @@ steps:
       - { if: "answer=unsure, no new=color", say: *suggestNavy }
     ifNo: *suggestNavy
   fit:
-    if: tried
+    if: tried, item, no sold
     ask:
       A: Is the size okay? | ¿Le va bien la talla?
       BC: So, is it a good fit? | ¿Qué tal, le va bien la talla?
     again: And is the size right? | ¿Y la talla es la correcta?
     hint: Yes, the size is perfect. | Sí, la talla es perfecta.
     replies:
-      - { match: <tooSmall> | <tooSmall>, say: "Here is the next size up. That looks much better! | Aquí tiene una talla más. ¡Así está mucho mejor!" }
+      - { match: "<tooSmall> | <tooSmall>, ^ no es/está muy pequeño/pequeña", say: "Here is the next size up. That looks much better! | Aquí tiene una talla más. ¡Así está mucho mejor!" }
       - { match: <tooBig> | <tooBig>, say: "Here is the next size down. That looks much better! | Aquí tiene una talla menos. ¡Así está mucho mejor!" }
       - match: perfect, perfectly, well, good, great, fine, comfortable, love, fit | perfecto, perfecta, bien, genial, cómodo, cómoda, encanta
         if: turn=statement
@@ -84,6 +83,8 @@ steps:
     again: And will that be cash or card? | ¿Y paga en efectivo o con tarjeta?
     hint: By card, please. | Con tarjeta, por favor.
     slot: payment
+    replies:
+      - { match: "here you are/go, here it is | aquí tiene/está, tome", if: no new=payment, say: Thank you. Your receipt is in the bag. | Gracias. El recibo va en la bolsa. }
   receipt:
     ask:
       A: Do you have the receipt? | ¿Tiene el recibo?
@@ -142,7 +143,21 @@ steps:
     ifNo: *giftDeclined
   otherGift:
     ask: We also have candles, mugs and chocolates. Which do you prefer? | También tenemos velas, tazas y bombones. ¿Qué prefiere?
+    again: So, a candle, a mug or chocolates? | Entonces, ¿una vela, una taza o bombones?
     hint: A candle, please. | Una vela, por favor.
     accepts: [item]
     replies:
       - { if: new=item, say: "{item}, for {item.price}. Good choice! | {item}, por {item.price}. ¡Buena elección!", set: sold }
+  lastRequest:
+    ask:
+      AB: Do you need anything else today? | ¿Necesita algo más hoy?
+      C: Can I tempt you with anything else while you're here? | ¿Se deja tentar con algo más, ya que está aquí?
+    again:
+      - Anything else? | ¿Algo más?
+      - Do you need anything else? | ¿Necesita alguna otra cosa?
+    hint: No, that's all, thank you. | No, eso es todo, gracias.
+    answeredBy: that is all/everything, nothing else | es todo, nada más
+    replies:
+      - { match: "^ yes $ | ^ sí $", if: wordCount<3, say: "Of course, tell me. | Claro, dígame.", stay: true, wait: true }
+    ifYes: Very good. | Muy bien.
+    ifNo: Very good. | Muy bien.
