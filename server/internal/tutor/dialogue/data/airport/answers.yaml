@@ -110,7 +110,7 @@ answers:
     say: Pets under eight kilos can travel in the cabin, in a carrier. | Las mascotas de menos de ocho kilos pueden ir en cabina, en un transportín.
   - match: fragile | frágil
     say: I'll put a fragile label on it. | Le pongo una etiqueta de frágil.
-  - match: <bag> | <bag>
+  - match: <bag>, where is $ | <bag>
     if: mission=missed_connection
     say: Your luggage is safe with us. It will go on your new flight automatically. | Su equipaje lo tenemos nosotros. Irá automáticamente en su nuevo vuelo.
   - match: (pick up/collect/get/go/through) & <bag> | (recoger+/va/llega) & <bag>
@@ -170,7 +170,7 @@ answers:
     say: I'm sorry, there are no more flights today. It will come on the first one tomorrow. | Lo siento, hoy no hay más vuelos. Vendrá en el primero de mañana.
   - match: call/contact/text/notify/email me/you, phone number, let me know, track, how will/do i know, reference, copy | llamar+, llamarme, avisar+, avisarme, contactar, número de teléfono/referencia, seguimiento, cómo sé/sabré, copia
     say: We'll text you. Our phone number and your reference are on this sheet. | Le mandaremos un mensaje. Nuestro teléfono y su referencia están en esta hoja.
-  - match: pick it up, come back, collect it, not at home/the, be there | recogerla, volver, venir, no estoy
+  - match: pick it up, come back, collect it, not at home/the, be there, if i am out/not | recogerla, volver, venir, no estoy
     if: mission=lost_luggage
     say: You don't need to come back or wait in. The driver will call you first. | No hace falta que vuelva ni que espere. El repartidor le llamará antes.
   - match: form, sign, fill | formulario, firmar, firmo, rellenar, llenar
@@ -187,7 +187,7 @@ answers:
   # The terminal
   - match: (how long/line/queue/busy) & security | (cuánto/cola/fila) & (control/seguridad)
     say: Security takes about fifteen minutes right now. | Ahora mismo se tarda unos quince minutos en el control.
-  - match: security, passport control, where ... go now/next, what do i do now/next | seguridad, control, qué hago ahora
+  - match: security, passport control, immigration, where ... go now/next, what do i do now/next | seguridad, control, inmigración, migración, qué hago ahora
     say: Security is straight ahead, at the end of this hall. | El control de seguridad está todo recto, al final de esta sala.
   - match: have [enough] time [for/to] [a], how much time | tengo/da tiempo, cuánto tiempo tengo
     if: no mission=lost_luggage
@@ -235,6 +235,7 @@ answers:
   - match: work+ here, your job | trabaja/trabajando/trabajar aquí, su/tu trabajo
     say: I've worked here for six years, and no two days are the same. | Trabajo aquí desde hace seis años, y no hay dos días iguales.
   - match: <canYou> help me $, <want> help $ | ayudarme $, me puede ayudar $, <want> ayuda $
+    if: wordCount<9
     say: Of course, that's what I'm here for. | Claro, para eso estoy.
   - match: which ... faster/quicker/better/best, what ... recommend, difference | cuál ... rápido/mejor, qué/cuál ... recomienda, diferencia
     if: mission=missed_connection, offered, no smallTalk
@@ -245,6 +246,9 @@ answers:
   - match: where ... use/spend, how ... use | dónde/cómo ... usar/usarlo/uso
     if: mission=missed_connection
     say: Just show the voucher in any restaurant upstairs. | Solo tiene que enseñar el vale en cualquier restaurante de arriba.
+  - match: food, meal, lunch | comida, almuerzo, menú
+    if: mission=check_in, no smallTalk
+    say: There's a free meal on board, and a menu for children. | A bordo hay una comida gratis, y menú para niños.
 
 fallbackAnswers:
   - match: <canI> take/bring/carry | <canI> llevar/subir/pasar
@@ -256,3 +260,8 @@ fallbackAnswers:
   - match: <whereIs>, <haveYou> | <whereIs>, <haveYou>
     if: no smallTalk
     say: I'm not sure. The information point by the entrance will know. | No lo sé con seguridad. En el punto de información de la entrada lo sabrán.
+  - if: no smallTalk
+    unless: you, your | usted, tú, te, su, le gusta
+    say:
+      - I don't have that information here, but I'll ask. | No tengo esa información aquí, pero lo pregunto.
+      - I'm not sure. Let me check with my colleague. | No estoy segura. Déjeme consultarlo con mi compañero.

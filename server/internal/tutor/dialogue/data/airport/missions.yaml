@@ -4,7 +4,7 @@ classes:
     miss+/lost/lose [my/the/our] [connecting/next/second] flight/connection/plane, missed it, not catch/make/get my/the flight/connection/plane, flight/plane/connection [has/is] [already] left/gone
     | perder+ [mi/el/la/nuestro/nuestra] [segundo] vuelo/conexión/avión/enlace, no [he] llegué/llegado/alcancé, vuelo/avión [ya] [se] [ha] fue/salió/ido/salido $, se me fue
   delayed: >-
-    flight/plane ... late/delayed/delay, a delay | vuelo/avión ... tarde/retraso/retrasado/retrasó/atrasó/demoró/atrasado, un retraso, se retrasó/atrasó
+    flight/plane ... late/delayed/delay, a/the delay | vuelo/avión ... tarde/retraso/retrasado/retrasó/atrasó/demoró/atrasado, un/el retraso, se retrasó/atrasó, quedado en tierra
   canceled: canceled, cancelled | cancelado, canceló, cancelaron
   askFlight: >-
     next/another/other/new/later/different [available] flight/plane/ticket, rebook, reschedule, change my/the flight/ticket, (<want>/<haveYou>) [<a>] flight, (<want>/have to/must) (get/go/fly/be/arrive/travel) to/in, my/the/other option, what (can i/can we/can you/should i/do i/am i supposed to) do, next one
@@ -116,6 +116,7 @@ missions:
     goals:
       - id: explain
         title: Explain what happened | Explica qué ha pasado
+        if: no offered
         ask:
           A: What is the problem? | ¿Cuál es el problema?
           B: What's happened? | ¿Qué ha pasado?
@@ -128,6 +129,7 @@ missions:
           C: My first flight was badly delayed, and I've just missed my connection. | Mi primer vuelo se retrasó muchísimo y acabo de perder la conexión.
         when:
           - match: <missed>, <delayed>, <canceled> | <missed>, <delayed>, <canceled>
+          - { if: step=explain, match: "^ yes $, late | ^ sí $, tarde" }
         say:
           A: I'm sorry about your flight. I can help you. | Siento lo de su vuelo. Yo le ayudo.
           BC: I'm so sorry about your flight. Don't worry, we'll get you to {destination}. | Siento mucho lo de su vuelo. No se preocupe, le llevaremos a {destination}.
@@ -184,6 +186,7 @@ missions:
     goals:
       - id: report
         title: Report your missing suitcase | Di que falta tu maleta
+        if: no color
         ask:
           A: How can I help you? | ¿En qué puedo ayudarle?
           BC: What's happened? | ¿Qué le ha pasado?
@@ -195,7 +198,7 @@ missions:
           C: I've waited an hour, and there's no sign of my suitcase. | Llevo una hora esperando y no hay ni rastro de mi maleta.
         when:
           - match: <bagMissing> | <bagMissing>
-          - { if: step=report, match: "it is lost/missing, lost it, not arrive/arrived/here | se perdió, está perdida, no [ha] llegó/llegado/está" }
+          - { if: step=report, match: "lost, missing, not arrive/arrived/here, problem ... <bag> | problema ... <bag>, se perdió, está perdida, no [ha] llegó/llegado/está" }
         say:
           A: I'm sorry. We will look for your suitcase. | Lo siento. Vamos a buscar su maleta.
           BC: I'm sorry about your suitcase. Let's fill in a report and track it down. | Siento lo de su maleta. Vamos a hacer un informe para localizarla.

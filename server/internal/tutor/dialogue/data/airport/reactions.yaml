@@ -67,7 +67,7 @@ reactions:
     say: I see why it's urgent. I'll give your case priority. | Entiendo la urgencia. Doy prioridad a su caso.
   - match: <relative> is/are waiting | <relative> [me] (espera/esperan/está esperando/están esperando), me espera/esperan
     say: You can use our phone to let them know. | Puede usar nuestro teléfono para avisar.
-  - match: not my fault, your fault | no es/fue mi culpa, no es/fue culpa mía, su culpa, culpa suya/de
+  - match: not my fault, your fault | no es/fue mi culpa, no es/fue culpa mía, su culpa, culpa suya, culpa de ustedes/la
     say: You're right, it isn't your fault, and you won't pay anything. | Tiene razón, no es culpa suya y no va a pagar nada.
   - match: unacceptable, ridiculous, disaster, not acceptable/fair/happy, <iAm> [<very>] angry/upset/annoyed/furious/frustrated, terrible/worst/bad service/airline/trip/day, second/third time | inaceptable, vergüenza, desastre, ridículo, no es justo, no puede ser, <iAm> [<very>] enfadado/enfadada/enojado/enojada/molesto/molesta/harto/harta, segunda/tercera vez
     if: no smallTalk
@@ -106,7 +106,7 @@ reactions:
   - match: what a relief, thank god/goodness, great/good news, that is great/wonderful | qué alivio/bien, menos mal, gracias a dios, buena noticia
     if: no mission=check_in, no smallTalk
     say: I'm glad that I can help. | Me alegra poder ayudarle.
-  - match: (thanks/thank you) [very much/so much/a lot] for <word> | gracias por <word>
+  - match: (thanks/thank you) [very much/so much/a lot] for <word>, you are/were [<very>] kind/helpful, you have been [<very>] kind/helpful, many thanks, cheers, appreciate it | gracias por <word>, es/eres [usted] muy amable $, se lo agradezco
     say: You're welcome. That's what I'm here for. | De nada. Para eso estoy.
     stay: true
   - match: have/is a [big] problem $ | tengo/tenemos/hay un [gran] problema $

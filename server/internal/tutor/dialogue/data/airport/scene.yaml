@@ -19,13 +19,13 @@ slots:
   - name: seat
     cue: <seat> | <seat>
   - name: luggage
-    cue: <luggage> | <luggage>
+    cue: (i have/we have/check/checking/with) [in/got/just/only] <luggage>, ^ [i/we] <luggage> $ | tengo/tenemos/llevo/llevamos/traigo/facturar/documentar/con [solo] <luggage>, ^ <luggage> $
   - name: color
-    cue: <color> | <color>
+    cue: is ... <color>, <color> <bag>/one, and <color> | (es/<bag>) ... <color>
   - name: bagSize
-    cue: <bagSize> | <bagSize>
+    cue: is [a] <bagSize>, my <bagSize> | (es/mi <bag>/es una <bag>) <bagSize>
   - name: newFlight
-    cue: <newFlight> flight/one, (<want>/book/put me on) [the] [flight/one] <newFlight> | (el [vuelo] de/<want>) [salir/volar] <newFlight>
+    cue: <newFlight> flight/one, (<want>/book/put me on) [the] [flight/one] <newFlight> | (el [vuelo] de/<want>) [salir/volar/el] <newFlight>
 
 lists:
   seat:
@@ -35,7 +35,7 @@ lists:
     - { id: legroom, say: a seat with extra legroom | un asiento con más espacio, match: "legroom, leg room, more space, exit row, emergency exit | más espacio, espacio para las piernas, salida de emergencia" }
     - { id: front, say: a seat near the front | un asiento en la parte delantera, match: "the front | delante, adelante, parte delantera" }
     - { id: back, say: a seat at the back | un asiento al fondo, match: "at/in the back | atrás, a el fondo" }
-    - { id: together, say: seats together | asientos juntos, match: "sit/seat together, (next to/sit with/beside) my <relative> | sentarnos/asientos/ir juntos, (a el lado de/junto a/sentarme con) mi <relative>" }
+    - { id: together, say: seats together | asientos juntos, match: "sit/seat together, (next to/sit with/beside) my <relative> | sentarnos/asientos/ir juntos/juntas, (a el lado de/junto a/sentarme con) mi <relative>" }
   luggage:
     - { id: cabin, say: hand luggage | equipaje de mano, match: "only/just [have] [a/my/one/this] [small] (backpack/carry on/hand luggage/hand baggage/cabin bag/handbag) | solo/solamente [tengo/llevo] [un/una/mi/esta/el] (mochila/equipaje de mano/maleta de mano/bolso)", short: "carry on, hand luggage, backpack | de mano, mochila" }
     - { id: one, say: one bag | una maleta, match: "a/one/this [<adjective>] bag/suitcase/luggage/baggage | una/un/esta/1 maleta/valija/equipaje", short: "one $ | una/uno $", tags: [checked] }

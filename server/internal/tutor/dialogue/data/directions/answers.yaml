@@ -8,7 +8,7 @@ answers:
   - match: "[<askWay>/<askDistance>] [is/to] [the] airport | [<askWay>] [está/a] [el] aeropuerto"
     say: Take subway line one. It goes to the airport in thirty minutes. | Tome la línea uno del metro. Llega al aeropuerto en treinta minutos.
     set: place=airport
-  - match: (<whereIs>/which side) & (stop/<bus>/catch/take it/wait) | (<whereIs>/qué lado) & (parada/<bus>/tomo/cojo/espero)
+  - match: (<whereIs>/which side) & (stop/<bus>/catch/take it/wait), ^ where [is it] $ | (<whereIs>/qué lado) & (parada/<bus>/tomo/cojo/espero), ^ dónde [está] $
     if: mission=wrong_bus
     unless: get off, <ticket> | bajo, bajar, bajarme, <ticket>
     say: The stop is just across the street, next to the kiosk. | La parada está justo enfrente, al lado del quiosco.
@@ -55,6 +55,7 @@ answers:
     say: That's already the quickest way. | Ese ya es el camino más rápido.
   - match: come/walk/go with me, you take/drive me, accompany | acompañar+, acompañarme, venir conmigo, llevarme, me lleva, me puede llevar
     say: I'm sorry, I can't leave my post. But it's very easy. | Lo siento, no puedo dejar mi puesto. Pero es muy fácil.
+    if: no mission=wrong_bus
   - match: map, show me | mapa, plano, mostrarme, enseñarme
     say: Here is a free map. I'll mark the way for you. | Aquí tiene un mapa gratis. Le marco el camino.
   - match: write | escribir+, escribirlo, apuntar+, anotar
@@ -65,7 +66,7 @@ answers:
     say: It's well worth it. Visitors always love it. | Merece mucho la pena. A todo el mundo le encanta.
 
   # Around town
-  - match: restaurant, where ... eat/lunch/dinner, place to eat, tapas | restaurante, dónde ... comer/cenar/almorzar, sitio/lugar para comer, tapas
+  - match: restaurant, where ... eat/lunch/dinner, place/somewhere ... eat, tapas | restaurante, dónde ... comer/cenar/almorzar, sitio/lugar ... comer/cenar, tapas
     say: Try Casa Carmen, next to the market. It's good and cheap. | Pruebe Casa Carmen, al lado del mercado. Es bueno y barato.
   - match: cafe, coffee, buy water, bar | cafetería, un café, comprar agua, bar
     unless: train, on board, like | tren, bordo, gusta
@@ -100,7 +101,7 @@ answers:
   - match: get off, which stop, how many stops, name of the stop | bajo, bajar, bajarme, qué/cuál parada, cuántas paradas, llama la parada
     if: no mission=train_ticket
     say: Get off at the sixth stop, Plaza Mayor. The screen shows each stop. | Bájese en la sexta parada, Plaza Mayor. La pantalla anuncia cada parada.
-  - match: last <bus>, night <bus>, at night | último <bus>, nocturno, por la noche
+  - match: last <bus>, night <bus>, <bus> ... at night | último <bus>, nocturno, <bus> ... por la noche
     if: no mission=train_ticket
     say: The last bus leaves at half past eleven at night. | El último autobús sale a las once y media de la noche.
   - match: how often, next <bus>/one, (when/what time) & (come/leave/arrive/<bus>), how long ... wait | cada cuánto, próximo/siguiente, (cuándo/qué hora) & (pasa/sale/llega/viene), cuánto ... esperar
@@ -109,7 +110,7 @@ answers:
   - match: change, transfer, direct | transbordo, cambiar, directo
     if: mission=wrong_bus
     say: It's direct, so you don't need to change. | Es directo, así que no tiene que hacer transbordo.
-  - match: stay on, you go/going back, this <bus> go back | quedarme, usted vuelve/regresa, este <bus> vuelve/regresa
+  - match: stay on, you go/going back, you take/drive me [back], this <bus> go back | quedarme, usted vuelve/regresa, me puede llevar [de vuelta], este <bus> vuelve/regresa
     if: mission=wrong_bus
     say: I'm sorry, this bus is going to the garage now. | Lo siento, este autobús se va ya a la cochera.
   - match: day/weekly/tourist/travel pass/card/ticket | abono, bono, pase, tarjeta turística, tarjeta de transporte
@@ -213,6 +214,7 @@ answers:
   - match: work+ here, your job | trabaja/trabajando/trabajar aquí, su/tu trabajo
     say: I've done this job for five years, and I meet people from everywhere. | Llevo cinco años en este trabajo y conozco a gente de todas partes.
   - match: <canYou> help me $, <want> help $ | ayudarme $, me puede ayudar $, <want> ayuda $
+    if: wordCount<9
     say: Of course, with pleasure. | Claro, con mucho gusto.
   - match: which side, left or right side, on the left or | qué lado, está a la izquierda o
     if: mission=find_the_way
@@ -267,3 +269,6 @@ fallbackAnswers:
   - match: <canI> | <canI>
     if: no smallTalk
     say: I think so, but I'm not completely sure. | Creo que sí, pero no estoy del todo segura.
+  - if: no smallTalk
+    unless: you, your | usted, tú, te, su, le gusta
+    say: I'm not sure, and I wouldn't want to mislead you. | No estoy segura, y no quisiera informarle mal.

@@ -6,7 +6,7 @@ classes:
     where is/are <word>, how [do/can] [i/we] [can/to] get/go to, way to, directions to, looking for <word>, <want> go/get to
     | dónde está/queda/están <word>, cómo [puedo/se] llegar/llego/llega/ir/voy/va a, para ir/llegar a, busco/buscando <word>, <want> ir/llegar a
   # These have answers without a route.
-  amenity: toilet, restroom, bathroom, restaurant, cafe, bar, taxi, parking, eat, is it/that, you, your | baño, aseo, restaurante, cafetería, bar, taxi, aparcamiento, comer, usted, eso
+  amenity: toilet, restroom, bathroom, restaurant, cafe, bar, taxi, parking, eat, is it/that, are you, your | baño, aseo, restaurante, cafetería, bar, taxi, aparcamiento, comer, usted, eso
   askDistance: >-
     how far/long, how many minutes/blocks/meters/kilometers, how much time, far, is it/that near/close, <canI> [go] walk/walking, walking distance, on/by foot
     | lejos, está/queda/es [muy] cerca, cuánto [tiempo] [se] [va a] tarda/tardo/tardaré/tardar/toma/demora, cuánto tiempo, cuántos minutos/metros/kilómetros, cuántas cuadras, distancia, a pie, andando, caminando, <canI> caminar
@@ -17,8 +17,8 @@ classes:
     <iAm> [<very>/completely] lost, got/get lost, i lost $, wrong bus/way/direction/line/stop, missed my/the stop, not know where i/we, where am i, where are we, not my/the stop, not the right bus, fell asleep, mistake
     | perdido, perdida, me perdí, nos perdimos, equivocar+, equivocado, equivocada, incorrecto, [me] pasé/pasado [de/la/mi] parada, no sé dónde, dónde estoy/estamos, no es mi parada, me dormí, quedé/quedado dormido/dormida, error
   askLine: >-
-    which/what bus/line/number/train/metro [do i/should i/can i], how [do/can] [i/we] [can/to] get/go/return, (is there/<want>) a/another bus, what do/should/can i do/take, bus go/goes to
-    | qué/cuál [es el] autobús/bus/línea/número/camión/colectivo/guagua/metro, cómo [puedo/podemos/se] llego/llegar/llega/ir/voy/vuelvo/volver/regreso, hay un/otro/algún autobús/bus, qué [puedo/debo/tengo que] hago/hacer/tomar/coger, autobús va
+    which/what bus/line/number/train/metro/one [do i/should i/can i], how [do/can] [i/we] [can/to] get/go/return, (is there/<want>) a/another bus, what do/should/can i do/take, bus go/goes to
+    | qué/cuál [es el] autobús/bus/línea/número/camión/colectivo/guagua/metro, cómo [puedo/podemos/se] llego/llegar/llega/ir/voy/vuelvo/volver/regreso, hay un/otro/algún autobús/bus, qué [puedo/debo/tengo que] hago/hacer/tomar/coger, autobús va, cuál (tomo/cojo/es/tengo/debo)
   askFare: >-
     <howMuch>, fare, (buy/need/get/use/another/new/same) ... ticket, ticket ... valid/work/good, pay
     | <howMuch>, tarifa, (comprar+/necesito/usar/otro/nuevo/mismo/sirve/vale) ... <ticket>, <ticket> ... válido/sirve/vale, pagar+
@@ -173,11 +173,13 @@ missions:
       A: This is the last stop! | ¡Esta es la última parada!
       B: Last stop! Everyone gets off here. | ¡Última parada! Aquí se baja todo el mundo.
       C: End of the line! Judging by your face, this isn't where you meant to end up. | ¡Final de trayecto! Por su cara, no era aquí donde pensaba acabar.
-    plan: [lost, whereTo, line, fare, lastRequest]
+    set: place=cathedral
+    plan: [lost, line, fare, lastRequest]
     closing: Your bus will be here soon. | Su autobús llegará enseguida.
     goals:
       - id: lost
         title: Explain your problem | Explica tu problema
+        if: no goal=line/fare
         ask:
           A: Is there a problem? | ¿Hay algún problema?
           BC: Is something wrong? | ¿Le pasa algo?
@@ -195,7 +197,7 @@ missions:
       - id: line
         title: Ask which bus to take | Pregunta qué autobús tomar
         ask:
-          A: You need another bus. Do you have a question? | Necesita otro autobús. ¿Tiene alguna pregunta?
+          A: For {place}, you need another bus. Do you have a question? | Para ir a {place} necesita otro autobús. ¿Tiene alguna pregunta?
           B: Several buses leave from here. What do you need to know? | De aquí salen varios autobuses. ¿Qué necesita saber?
           C: I know every route like the back of my hand. What do you need to know? | Me conozco las líneas como la palma de la mano. ¿Qué necesita saber?
         again: What do you need to know about the buses? | ¿Qué necesita saber de los autobuses?
@@ -205,7 +207,7 @@ missions:
           BC: Which bus should I take to get there? | ¿Qué autobús tengo que tomar para llegar?
         when:
           - match: <askLine> | <askLine>
-        say: Take number four, across the street, and get off at the sixth stop. | Tome el cuatro, al otro lado de la calle, y bájese en la sexta parada.
+        say: For {place}, take number four, across the street, and get off at the sixth stop. | Para ir a {place}, tome el cuatro, al otro lado de la calle, y bájese en la sexta parada.
         ifYes: *goAhead
       - id: fare
         title: Ask about the ticket | Pregunta por el billete

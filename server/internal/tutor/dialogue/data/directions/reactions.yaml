@@ -76,13 +76,16 @@ reactions:
     say: Thank you, that's paid {payment}. | Gracias, queda pagado {payment}.
   - if: new=payment
     say: Yes, you can pay {payment}. | Sí, puede pagar {payment}.
-  - match: (thanks/thank you) [very much/so much/a lot] for <word> | gracias por <word>
+  - match: (thanks/thank you) [very much/so much/a lot] for <word>, you are/were [<very>] kind/helpful, you have been [<very>] kind/helpful, many thanks, cheers, appreciate it | gracias por <word>, es/eres [usted] muy amable $, se lo agradezco
     say: You're very welcome. | No hay de qué.
     stay: true
   - match: "[number/bus] four $, sixth stop | [número/el] cuatro $, sexta parada"
     if: goal=line, turn=statement/question
     unless: <whereIs>, when, how | <whereIs>, cuándo, cuánto
     say: That's right, number four, sixth stop. | Eso es, el cuatro, sexta parada.
+  - match: have a/an tour/meeting/appointment/reservation/class | tengo un/una tour/visita/reunión/cita/reserva/clase
+    if: no smallTalk
+    say: Don't worry, you should get there in time. | No se preocupe, debería llegar a tiempo.
 
 fallbackReactions:
   - match: <askFare> | <askFare>

@@ -72,14 +72,6 @@ steps:
     again: And will that be cash or card? | ¿Y paga en efectivo o con tarjeta?
     hint: By card, please. | Con tarjeta, por favor.
     slot: payment
-  whereTo:
-    ask:
-      A: Where do you want to go? | ¿Adónde quiere ir?
-      BC: Where were you trying to get to? | ¿Adónde quería llegar?
-    again: And where are you going? | ¿Y adónde va?
-    hint: I want to go to the cathedral. | Quiero ir a la catedral.
-    slot: place
-    otherwise: { say: "That's near the center, on the other side of town. | Eso queda por el centro, al otro lado de la ciudad.", set: place=city_center }
   lastRequest:
     ask:
       AB: Can I help you with anything else? | ¿Puedo ayudarle en algo más?

@@ -17,7 +17,7 @@ answers:
   # Meals
   - match: <breakfast> & (vegan/vegetarian/gluten/lactose/halal) [free] [option] | <breakfast> & (vegano/vegetariano/vegetariana/sin gluten/sin lactosa)
     say: &diets Yes, we have vegan, vegetarian and gluten-free options. | Sí, tenemos opciones veganas, vegetarianas y sin gluten.
-  - match: <breakfast> & (in/to) [my/the] room/bed | <breakfast> & en/a la/mi habitación/cama
+  - match: <breakfast> & (in/to) [my/the] room/bed, bring/send [me/us/up] <breakfast> | <breakfast> & en/a la/mi habitación/cama, traer+/traerme/subir+/subirme el <breakfast>
     say: Yes, we can bring breakfast to your room. Just dial nine. | Sí, podemos subirle el desayuno. Solo tiene que marcar el nueve.
   - match: <breakfast> & <whatTime> | <breakfast> & <whatTime>
     say:
@@ -96,7 +96,7 @@ answers:
     if: subject=breakfast
     say: From seven to half past ten. | De siete a diez y media.
   - { match: *whenIsIt, if: subject=pool, say: From nine in the morning to nine at night. | De nueve de la mañana a nueve de la noche. }
-  - match: is it/that free/included, pay/cost/charge extra/more, extra cost/charge, same price | es gratis, está incluido/incluida, pagar/cuesta más/extra/algo, coste/costo extra/adicional, mismo precio
+  - match: is it/that free/included, pay/cost/charge extra/more, extra cost/charge, same price, more expensive | es gratis, está incluido/incluida, pagar/cuesta más/extra/algo, coste/costo extra/adicional, mismo precio, más cara
     unless: parking, spa, minibar, <breakfast>, <wifi>, taxi | aparcamiento, parking, garaje, estacionamiento, spa, minibar, <breakfast>, <wifi>, taxi
     say: There's no extra charge for that. | No tiene ningún coste adicional.
 
@@ -109,7 +109,7 @@ answers:
     set: room={room}
   - match: "[room with/room have] [a] [sea/nice/ocean/good] view/balcony | [habitación/cuarto] [con/tiene] vista/balcón"
     say: I'll give you a room with a balcony. You can see the sea from it. | Le doy una habitación con balcón. Desde allí se ve el mar.
-  - match: "[<want>/<haveYou>] [a] quiet room, room quiet/noisy, is it quiet/noisy | [<want>/<haveYou>] [una] habitación [es] tranquila/silenciosa/ruidosa, es tranquila/ruidosa"
+  - match: "[<want>/<haveYou>] [a] quiet room, room quiet/noisy, is it quiet/noisy, face+ the street, light sleeper, street noise | [<want>/<haveYou>] [una] habitación [es] tranquila/silenciosa/ruidosa, es tranquila/ruidosa, da a la calle, sueño [muy] ligero, hay [mucho] ruido"
     say: Your room faces the garden, so it's very quiet. | Su habitación da al jardín, así que es muy tranquila.
   - match: high/higher/top/low/lower floor | piso/planta [más] alto/alta/bajo, último piso
     say: I'll note that, and move you if a room comes free there. | Lo anoto y le cambio si queda libre una habitación allí.
@@ -121,7 +121,7 @@ answers:
     if: mission=check_in
     say: It's room twelve, on the first floor, to the left of the elevator. | Es la doce, en la primera planta, a la izquierda del ascensor.
   - { match: *whereRoom, if: goal=move, say: "It's on the third floor, at the end of the corridor. | Está en la tercera planta, al final del pasillo." }
-  - match: room ready, when can i/we move/go, go up now, move now | habitación [ya] [está] lista, está lista, cuándo puedo cambiarme/subir/entrar/mudarme, subir ya/ahora
+  - match: room ready, when can i/we move/go, go up now, move now | habitación [ya] [está] lista, está lista, cuándo puedo cambiarme/subir/entrar/mudarme/ir, subir ya/ahora
     say: The room is ready, so you can go up now. | La habitación está lista, así que puede subir ya.
   - match: air conditioning/conditioner, ac, heating | aire [acondicionado], calefacción
     say: Every room has heating and air conditioning. The control is by the door. | Todas las habitaciones tienen calefacción y aire acondicionado. El mando está junto a la puerta.
@@ -155,7 +155,7 @@ answers:
   - match: upgrade, bigger/better room | habitación (mejor/más grande/superior)
     say: I have a suite free, at a hundred and eighty euros a night. | Tengo una suite libre, a ciento ochenta euros la noche.
   - match: difference | diferencia
-    if: step=roomType
+    if: mission=check_in, no smallTalk
     say: The single has one small bed. The double is bigger, and the suite has a living room. | La individual tiene una cama pequeña. La doble es más grande, y la suite tiene salón.
 
   # Dates and payment
@@ -210,16 +210,20 @@ answers:
   - match: review, feedback | reseña, dejar una opinión
     say: You can leave a review on our website. Thank you! | Puede dejar una reseña en nuestra web. ¡Gracias!
   - match: <canYou> help me $, <want> help $ | ayudarme $, me puede ayudar $, <want> ayuda $
+    if: wordCount<9
     say: Of course. What do you need? | Claro. ¿Qué necesita?
     wait: true
 
   # Around town
+  - match: (walk/walking/foot) & center/centre/downtown/town | (andando/caminando/caminar/pie) & centro/casco
+    say: The center is only ten minutes away on foot. | El centro está a solo diez minutos a pie.
   - match: <howMuch> & <destination> | <howMuch> & <destination>
     say: A taxi to {destination} is about {destination.price}. | Un taxi hasta {destination} cuesta unos {destination.price}.
   - match: <howMuch> & taxi/cab | <howMuch> & taxi
     say: A taxi is about thirty euros to the airport, and ten in town. | El taxi cuesta unos treinta euros al aeropuerto, y diez por la ciudad.
   - match: <howLong> & <destination> | <howLong> & <destination>
     say: &ride It's about {destination.ride} to {destination} by taxi. | Hasta {destination} son unos {destination.ride} en taxi.
+    set: destination={destination}
   - { match: "how long, how much time | cuánto [tiempo] [se] tarda", if: taxi, say: *ride }
   - match: (when/how long/where) & taxi/cab | (cuándo/cuánto tarda/dónde) & taxi
     say: Taxis come to our door in about five minutes. | Los taxis llegan a nuestra puerta en unos cinco minutos.
@@ -283,3 +287,8 @@ fallbackAnswers:
   - match: <whereIs> | <whereIs>
     if: no smallTalk
     say: I'm not sure where that is. I'll look it up for you. | No sé bien dónde está. Ahora se lo busco.
+  - if: no smallTalk
+    unless: you, your | usted, tú, te, su, le gusta
+    say:
+      - I'm not sure, but I'll find out and let you know. | No estoy segura, pero lo averiguo y le aviso.
+      - Let me ask my colleague about that. | Déjeme preguntárselo a mi compañero.

@@ -4,11 +4,11 @@ classes:
     | tengo/tenemos/tener/hice/hicimos/hecho/tenía [una/un/la] reserva/reservación, reservé, reservado, reservada, reservamos, ^ [una/mi/la] reserva/reservación, a nombre de, por booking
   checkIn: check/checking in, checkin | check in, checkin, registrarme, registrarnos, registrar, el registro, hacer la entrada
   askRoom: >-
-    (<want>/<canI>/<haveYou>/book) ... (room/<room>), ^ [a/one] (room/<room>), vacancy, vacancies, room available/free, room for me/us
-    | (<want>/<canI>/<haveYou>/reservar) ... (habitación/cuarto/<room>), ^ [una/un] (habitación/cuarto/<room>), disponibilidad, alojarme, hospedarme
+    (<want>/<canI>/<haveYou>/book) ... (room/<room>), ^ [a/one] (room/<room>), vacancy, vacancies, room available/free, room for me/us, anything/something available/free
+    | (<want>/<canI>/<haveYou>/reservar) ... (habitación/cuarto/<room>), ^ [una/un] (habitación/cuarto/<room>), disponibilidad, algo libre/disponible, alojarme, hospedarme
   otherRoom: >-
-    another/different/other/new/quieter/quiet/better/bigger room, change/switch/swap/move/changing [the/my/of/our] room, move me/us, be moved, (<want>/<canI>) (move/change/switch/be moved) $, upgrade, another/different/quieter one
-    | otra/otro/nueva/nuevo habitación/cuarto, habitación/cuarto (diferente/nueva/mejor/más tranquila/más grande/más tranquilo), cambiar/cambiarme/cambiarnos/cambio/cambia/cambie/cambien [de/la/el/mi] habitación/cuarto, cambiarme $, mudarme, (<want>/<haveYou>/dar/darme) otra $
+    another/different/other/new/quieter/quiet/better/bigger room, change/switch/swap/move/changing [the/my/of/our] room, move me/us, be moved, <want> a room, (<want>/<canI>) (move/change/switch/be moved) $, upgrade, another/different/quieter one
+    | otra/otro/nueva/nuevo habitación/cuarto, habitación/cuarto (diferente/nueva/mejor/más tranquila/más grande/más tranquilo), cambiar/cambiarme/cambiarnos/cambio/cambia/cambie/cambien [de/la/el/mi] habitación/cuarto, cambiarme $, mudarme, <want> una habitación, (<want>/<haveYou>/dar/darme) otra $
   checkOut: >-
     check/checking out, checkout, am/are leaving, i/we leave, <want> (leave/pay/settle), (<want>/<canI>/<canYou>) ... bill, ^ the/my bill, return/is/are the/my key
     | check out, checkout, dejar/dejo/dejamos la/el/mi habitación/cuarto/hotel, hacer/registrar la/mi salida, me voy/marcho, nos vamos/marchamos, irme, irnos, <want> salir/pagar, salgo hoy, la/mi cuenta/factura, devolver/tiene/está la llave
@@ -46,7 +46,7 @@ missions:
         when:
           - match: <booking>, <checkIn>, <askRoom> | <booking>, <checkIn>, <askRoom>
             unless: cancel, what time | cancelar, qué hora
-          - if: step=arrive, answer=yes, wordCount<4
+          - if: step=arrive, answer=yes
           - if: new=room
         ifYes: { say: "Let me find your reservation. | Voy a buscar su reserva.", set: booked }
         ifNo: { say: "No problem, we have rooms available. | No pasa nada, tenemos habitaciones libres.", then: roomType }
@@ -64,7 +64,7 @@ missions:
         slot: nights
         when:
           - if: new=nights
-          - match: (until/till/through/leave/leaving) [on/the/next] (<date>/<ordinalDay>), <weekday> to <weekday> | (hasta/me voy/salgo) [el] <date>, hasta el <number>, <weekday> a [el] <weekday>, quedar <nights>
+          - match: (until/till/through/leave/leaving) [on/the/next] (<date>/<ordinalDay>), to <weekday> | (hasta/me voy/salgo) [el] <date>, hasta el <number>, a <weekday>, quedar <nights>
         replies:
           - match: (until/till/through/to/leave/leaving) [on/next] <weekday> | (hasta/a/me voy/salgo) [el] <weekday>
             if: no new=nights
@@ -124,6 +124,10 @@ missions:
           C: Far from it. The noise kept me up all night. | Ni mucho menos. El ruido no me ha dejado pegar ojo.
         when:
           - match: <roomProblem> | <roomProblem>
+        replies:
+          - match: ^ [it is] [the/my] <fixture> $ | ^ [es] [el/la/mi] <fixture> $
+            say: What is wrong with {fixture}? | ¿Qué le pasa a {fixture}?
+            wait: true
         ifNo: { say: "Oh, I'm sorry. What is the problem? | Vaya, lo siento. ¿Cuál es el problema?", wait: true }
         ifYes: { say: "I'm glad. Some guests had cold water today. How was your shower? | Me alegro. Hoy algunos huéspedes han tenido agua fría. ¿Qué tal su ducha?", wait: true }
       - id: move
@@ -152,7 +156,7 @@ missions:
             unless: <otherRoom> | <otherRoom>
             say: I understand. We do have other rooms free. | Lo entiendo. Tenemos otras habitaciones libres.
             stay: true
-          - match: what can/could you do, what ... options, what do you suggest/recommend, solution | qué puede/pueden hacer, opciones, qué [me] sugiere/recomienda, solución
+          - match: what can/could/will you do, what are you going to do, what ... options, what do you suggest/recommend, solution | qué (puede/pueden/va a/van a) hacer, opciones, qué [me] sugiere/recomienda, solución
             say: &roomFree We have other rooms free. You only need to ask. | Tenemos otras habitaciones libres. Solo tiene que pedirlo.
             wait: true
           - { if: answer=unsure, say: *roomFree, wait: true }
@@ -198,6 +202,7 @@ missions:
     goals:
       - id: leave
         title: Say that you are checking out | Di que dejas la habitación
+        if: no corrected
         ask:
           A: How can I help you? | ¿En qué puedo ayudarle?
           BC: What can I do for you this morning? | ¿Qué puedo hacer por usted esta mañana?

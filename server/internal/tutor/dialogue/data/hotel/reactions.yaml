@@ -185,7 +185,7 @@ reactions:
   - match: will come/be back, will recommend, good review | volveré, volveremos, voy a volver/recomendar, buena reseña
     if: mission=check_out
     say: That's very kind. We'd love to see you again. | Es muy amable. Nos encantará verle de nuevo.
-  - match: (thanks/thank you) [very much/so much/a lot] for <word> | gracias por <word>
+  - match: (thanks/thank you) [very much/so much/a lot] for <word>, you are/were [<very>] kind/helpful, you have been [<very>] kind/helpful, many thanks, cheers, appreciate it | gracias por <word>, es/eres [usted] muy amable $, se lo agradezco
     say: It's our pleasure. | Es un placer.
     stay: true
   - match: <iAm> [<very>] hungry/starving | tengo/tenemos [<very>] hambre

@@ -17,7 +17,7 @@ slots:
     echo: for {nights} | para {nights}
   - name: guests
     list: people
-    cue: <people> | <people>
+    cue: for <people>, ^ <people> $ | para <people>, ^ <people> $
     echo: for {guests} | para {guests}
   - name: supply
     many: true
@@ -25,7 +25,7 @@ slots:
   - name: payment
     cue: pay+/charge ... <payment>, by/with/in [a/my] <payment>, here is my <payment>, ^ <payment> $ | pagar+ ... <payment>, con/en <payment>, ^ <payment> $
   - name: destination
-    cue: to/for [the] <destination> | a/para/hasta [el/la] <destination>
+    cue: taxi/cab ... <destination> | taxi ... <destination>
   - name: pickup
     list: time
     cue: taxi/cab ... <time> | taxi ... <time>
@@ -171,6 +171,7 @@ steps:
       BC: Could you remind me of your room number? | ¿Me recuerda su número de habitación?
     again: And which room is it? | ¿Y qué habitación es?
     hint: It's room twelve. | Es la habitación doce.
+    ifYes: { say: "Which number is it? | ¿Qué número es?", stay: true, wait: true }
     answeredBy: room [number] [is] <number>, am in <number> | habitación/cuarto [es] [la/el] [número] <number:2-9999>, en la <number>
     replies:
       - match: forgot, not remember/know | olvidé, olvidado, no [me/lo] acuerdo/recuerdo/sé
@@ -193,7 +194,7 @@ steps:
       - match: <roomProblem>, but, bad, terrible, awful, not [very/so] good/great, so so | <roomProblem>, pero, mal, mala, fatal, regular, más o menos
         unless: not bad, no problem | nada mal, ningún problema, sin problema
         say: &sorryStay I'm sorry it wasn't perfect. I'll tell the manager. | Siento que no haya sido perfecto. Se lo diré a la directora.
-      - match: good, great, nice, lovely, perfect, wonderful, excellent, fine, alright, all right, okay, amazing, comfortable, loved | bien, buena, genial, perfecto, perfecta, excelente, encantado, encantó, cómoda, bonito, gustó
+      - match: good, great, nice, lovely, perfect, wonderful, excellent, fine, alright, all right, okay, amazing, comfortable, loved | bien, buena, estupendo, fenomenal, maravilloso, amable, genial, perfecto, perfecta, excelente, encantado, encantó, cómoda, bonito, gustó
         say: &gladStay I'm so glad you enjoyed it. | Me alegro mucho de que le haya gustado.
     ifYes: *gladStay
     ifNo: *sorryStay
@@ -215,7 +216,7 @@ steps:
       - if: new=destination
         say: It's about {destination.ride} to {destination}. | Hasta {destination} son unos {destination.ride}.
       - { match: "flight, plane | vuelo, avión", say: "To the airport, then. | Al aeropuerto, entonces.", set: destination=airport }
-    otherwise: I'll tell the driver. | Se lo digo al conductor.
+    otherwise: You can give the driver the exact address. | Puede darle la dirección exacta al conductor.
   taxiTime:
     if: taxi
     ask: What time do you want the taxi? | ¿A qué hora quiere el taxi?

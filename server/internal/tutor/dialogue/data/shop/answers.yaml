@@ -67,9 +67,14 @@ answers:
     say: Yes, I have {item} {size}. | Sí, tengo {item} {size}.
     set: item={item}, size={size}
   - match: (<haveYou>/<whereIs>/show) ... <item> | (<haveYou>/<whereIs>/mostrar+/enseñar+/mostrarme/enseñarme) ... <item>
-    if: no mission=returns
+    if: mission=new_clothes, no tried
     say: Right over here. I can show you {item} for {item.price}. | Aquí mismo. Puedo enseñarle {item} por {item.price}.
     set: item={item}
+  - match: (<haveYou>/<whereIs>/show) ... <item> | (<haveYou>/<whereIs>) ... <item>
+    if: mission=gift, no sold
+    say: Yes, and that's a good idea for a gift. | Sí, y es una buena idea para un regalo.
+    set: item={item}
+    then: offerItem
   - match: (<haveYou>/<whereIs>/show) ... <item> | (<haveYou>/<whereIs>) ... <item>
     say: I can show you {item} for {item.price}. | Puedo enseñarle {item} por {item.price}.
   - match: bigger, larger, size up | más grande, talla más, número más
@@ -184,6 +189,7 @@ answers:
   - match: work+ here, your job/store/shop | trabaja/trabajando/trabajar aquí, su/tu trabajo/tienda
     say: I've worked here for three years, and I still enjoy it. | Trabajo aquí desde hace tres años, y me sigue gustando.
   - match: <canYou> help me $, <want> help $ | ayudarme $, me puede ayudar $, <want> ayuda $
+    if: wordCount<9
     say: Of course, with pleasure. | Claro, con mucho gusto.
   - match: longer, shorter, wider, looser, more elegant/formal/casual/modern | más largo/larga/corto/corta/ancho/ancha/elegante/formal/informal/moderno
     if: no smallTalk
@@ -243,3 +249,6 @@ fallbackAnswers:
   - match: <canI>, <canYou> | <canI>, <canYou>
     if: no smallTalk
     say: I think so, but let me check with the manager. | Creo que sí, pero déjeme consultarlo con la encargada.
+  - if: no smallTalk
+    unless: you, your | usted, tú, te, su, le gusta
+    say: I'm not sure. I'll ask my colleague. | No estoy segura. Se lo pregunto a mi compañera.

@@ -66,8 +66,8 @@ lists:
   budget:
     - id: euros
       say: "{number} euros | {number} euros"
-      match: <number:5-9999> euro/dollar/pound/buck | <number:5-9999> euro/dólar/dólares/peso/libra
-      short: <number:5-9999> | <number:5-9999>
+      match: "[no more than/not more than] <number:5-9999> euro/dollar/pound/buck | <number:5-9999> euro/dólar/dólares/peso/libra"
+      short: <number:5-9999>, no/not ... than <number:5-9999> | <number:5-9999>
   interest:
     - { say: reading | leer, also: "read, book, novel | libro, lectura, novela, lee", texts: { gift: a good novel | una buena novela } }
     - { say: music | música, also: "sing+, dance+, guitar | cantar, bailar, guitarra", texts: { gift: a small speaker | un altavoz pequeño } }
@@ -83,7 +83,7 @@ lists:
     - { say: movies | cine, also: "film, cinema, series | película, series", texts: { gift: a movie poster | un cartel de cine } }
     - { say: sweets | dulces, also: "chocolate | chocolate", texts: { gift: a box of chocolates | una caja de bombones } }
     - { say: wine | vino, also: "beer | cerveza", texts: { gift: a set of glasses | un juego de copas } }
-    - { say: animals | animales, also: "cat, dog | gato, perro", texts: { gift: a book of animal photos | un libro de fotos de animales } }
+    - { say: animals | animales, also: "cat, dog, horse, dinosaur | gato, perro, caballo, dinosaurio", texts: { gift: a book of animal photos | un libro de fotos de animales } }
   payment:
     - { id: card, say: by card | con tarjeta, match: "[credit/debit] card, visa, mastercard, contactless | tarjeta [de crédito/de débito], visa" }
     - { id: cash, say: in cash | en efectivo, match: "cash | efectivo, metálico" }

@@ -6,7 +6,7 @@ classes:
     exchange, swap, replace, replacement, change them/it/these/this/those/the/my/for, another/different/new/bigger/larger/smaller pair/size/one, size up/down/bigger/larger/smaller, <want> [a] change
     | cambiar, cambiarlo, cambiarlos, cambiarla, cambiarlas, cambiármelos, un/el cambio, otro par/número, otra talla, (talla/número/unos/unas) más grande/pequeño/pequeña, talla/número más/menos, unos nuevos
   recipient: <relative>, boss, colleague, coworker, teacher, neighbor, roommate, boy, girl | <relative>, jefe, jefa, compañero, compañera, colega, profesor, profesora, vecino, vecina, suegra, nieto, nieta
-  askWrap: wrap+, gift paper/box/bag, pack it | envolver+, envolverlo, envolverla, envolvérmelo, envolvérmela, envuelto, envuelta, papel/caja/bolsa de regalo, para regalo, empacar
+  askWrap: wrap+, gift/nice/pretty paper/box/bag, pack it, ^ [some] paper | envolver+, envolverlo, envolverla, envolvérmelo, envolvérmela, envuelto, envuelta, papel/caja/bolsa de regalo, para regalo, empacar, ^ papel
 
 missions:
   - id: new_clothes
@@ -99,7 +99,7 @@ missions:
       C: Good afternoon! Back so soon, and with the box under your arm. | ¡Buenas tardes! De vuelta tan pronto, y con la caja bajo el brazo.
     set: item=shoes
     plan: [return, reason, receipt, remedy, newSize, lastRequest]
-    closing: That's all done. Sorry for the trouble. | Ya está todo. Disculpe las molestias.
+    closing: Sorry for the trouble. | Disculpe las molestias.
     goals:
       - id: return
         title: Say what you want to return | Di qué quieres devolver

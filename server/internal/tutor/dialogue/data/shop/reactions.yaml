@@ -30,7 +30,7 @@ reactions:
   - match: party, wedding, interview | fiesta, boda, entrevista
     if: mission=new_clothes, no new=item, no smallTalk
     say: This style is just right for the occasion. | Este modelo es ideal para la ocasión.
-  - match: <want> [<a>] [birthday] gift/present | <want> [<a>] regalo
+  - match: (<want>/^) [<a>] [birthday] gift/present | (<want>/^) [<a>] regalo
     unless: <recipient> | <recipient>
     say: I'd love to help you choose a gift. | Le ayudo encantada a elegir un regalo.
   - match: her/his birthday, turning/turns <number>, <number> years old, anniversary | su cumpleaños, cumple <number>, tiene <number> años, aniversario
@@ -105,7 +105,7 @@ reactions:
     say: I understand, and I apologize. We'll put it right. | Lo entiendo y le pido disculpas. Lo vamos a solucionar.
   - match: in a hurry/rush, not have much time | tengo [mucha] prisa, no tengo mucho tiempo
     say: Then I'll be quick. | Entonces me doy prisa.
-  - match: (thanks/thank you) [very much/so much/a lot] for <word> | gracias por <word>
+  - match: (thanks/thank you) [very much/so much/a lot] for <word>, you are/were [<very>] kind/helpful, you have been [<very>] kind/helpful, many thanks, cheers, appreciate it | gracias por <word>, es/eres [usted] muy amable $, se lo agradezco
     say: Thank you for coming to us. | Gracias a usted por venir.
     stay: true
   - match: perfect now, much better, fit perfectly/well/now, these/they are [<very>] perfect/good/great/comfortable | ahora sí, mucho mejor, me queda/quedan [muy] bien/perfecto/perfectos
