@@ -109,12 +109,16 @@ func (a *analyzer) updateVariables() {
 // detectPolarity reads the longest yes, no or "I don't know" that only fillers precede.
 func (a *analyzer) detectPolarity() (result polarity, isBare bool) {
 	firstIndex := slices.IndexFunc(a.input.Tokens, func(token pattern.Token) bool { return !token.IsFiller })
+	exclusions := listSpans(a.cues.NotAnswer.FindAll(a.input))
 	var best pattern.Match
 	for _, candidate := range []struct {
 		polarity polarity
 		phrases  dialogue.Phrases
 	}{{polarityUnsure, a.cues.Unsure}, {polarityYes, a.cues.Yes}, {polarityNo, a.cues.No}} {
 		for _, match := range candidate.phrases.FindAll(a.input) {
+			if overlapsAny(match.Span, exclusions) {
+				continue
+			}
 			if (firstIndex < 0 || match.Start <= firstIndex) && (result == "" || match.Start < best.Start || (match.Start == best.Start && match.End > best.End)) {
 				result, best = candidate.polarity, match
 			}

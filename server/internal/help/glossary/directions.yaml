@@ -14,6 +14,7 @@ en:
   to get around: desplazarse
   to end up: acabar
   to stamp: sellar
+  to mislead: informar mal; engañar
 es:
   trescientos: three hundred
   la cochera: garage

@@ -17,6 +17,7 @@ en:
   up to scratch: a la altura
   on the lookout: en busca
   nick of time: el último momento
+  guaranteed: con garantía
 es:
   beis: beige
   los bombones: chocolates

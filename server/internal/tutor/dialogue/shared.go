@@ -27,6 +27,7 @@ type Cues struct {
 	WeakYes          Phrases `yaml:"weakYes"`
 	No               Phrases `yaml:"no"`
 	Unsure           Phrases `yaml:"unsure"`
+	NotAnswer        Phrases `yaml:"notAnswer"`
 	Question         Phrases `yaml:"question"`
 	WeakQuestion     Phrases `yaml:"weakQuestion"`
 	RolePlayQuestion Phrases `yaml:"rolePlayQuestion"`

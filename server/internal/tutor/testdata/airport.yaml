@@ -33,3 +33,7 @@ conversations:
     mission: airport.check_in
     turns:
       - { say: thank you very much for the wifi, reject: [password] }
+  - name: checks no suitcase for a question about hand luggage
+    mission: airport.check_in
+    turns:
+      - { say: can i take a small bag on board, expect: [one small suitcase], reject: [kilos] }

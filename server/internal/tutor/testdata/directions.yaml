@@ -3,8 +3,8 @@ solutions:
   - { mission: directions.find_the_way, language: es, turns: [busco una farmacia, derecho y a la izquierda, cuantas cuadras son] }
   - { mission: directions.train_ticket, language: en, turns: [one way to madrid for tomorrow, window, when is the next train] }
   - { mission: directions.train_ticket, language: es, turns: [un boleto para valencia, el viernes, solo ida, pasillo, cual es el anden] }
-  - { mission: directions.wrong_bus, language: en, turns: [where am i, the cathedral, what bus goes there, i have to pay again] }
-  - { mission: directions.wrong_bus, language: es, turns: [no se donde estoy, al centro, como puedo llegar, me sirve este boleto] }
+  - { mission: directions.wrong_bus, language: en, turns: [where am i, what bus goes there, i have to pay again] }
+  - { mission: directions.wrong_bus, language: es, turns: [no se donde estoy, como puedo llegar, me sirve este boleto] }
 
 conversations:
   - name: corrects a wrong turn before it completes the goal
@@ -18,3 +18,11 @@ conversations:
     turns:
       - { say: a round trip to seville for tomorrow, expect: [coming back], goals: [ticket, trip] }
       - { say: on sunday, expect: [your return on Sunday] }
+  - name: does not read "thanks a lot" as yes
+    mission: directions.wrong_bus
+    turns:
+      - { say: thanks a lot, reject: [what happened] }
+  - name: gives a route to an unlisted place
+    mission: directions.find_the_way
+    turns:
+      - { say: could you help me im looking for green street, expect: [traffic light], goals: [way] }

@@ -30,3 +30,7 @@ conversations:
     custom: checking in at a hotel after a long flight
     turns:
       - { say: i have a reservation, goals: [arrive] }
+  - name: tells the smell of smoke from a fire
+    mission: hotel.room_problem
+    turns:
+      - { say: there is a smell of smoke in my room, reject: [emergency], goals: [problem] }

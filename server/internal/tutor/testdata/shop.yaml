@@ -24,3 +24,8 @@ conversations:
     turns:
       - { say: it is for my dad, goals: [recipient] }
       - { say: he loves cooking, expect: [a cookbook] }
+  - name: answers a negative question instead of reading it as no
+    mission: shop.new_clothes
+    language: es
+    turns:
+      - { say: no tiene algo mas barato, expect: [mitad de precio] }

@@ -58,7 +58,7 @@ answers:
     say: Yes, I'll request that meal for you. | Sí, le solicito ese menú.
   - match: (wifi/wi fi/internet/movie/screen) & (flight/plane/board), entertainment | (wifi/internet/película/pantalla) & (vuelo/avión/bordo)
     say: The plane has free movies, and wifi for five euros. | El avión tiene películas gratis, y wifi por cinco euros.
-  - match: earlier, sooner, other/another/different airline/company, nothing before | antes $, no hay ... antes, no hay nada antes/más, más temprano/pronto, otra aerolínea/compañía
+  - match: earlier, sooner, other/another/different airline/company, airways, iberia, ryanair, nothing before | antes $, no hay ... antes, no hay nada antes/más, más temprano/pronto, otra aerolínea/compañía
     if: mission=missed_connection
     say: I've checked every airline, and there's nothing before ten. | He mirado todas las compañías y no hay nada antes de las diez.
   - match: change my/the [return] flight/ticket/date, earlier/later flight, cancel | cambiar mi/el/la vuelo/billete/boleto/fecha/vuelta, cancelar
@@ -81,7 +81,7 @@ answers:
     say: The forecast for the next few hours is good. | La previsión para las próximas horas es buena.
 
   # Luggage rules
-  - match: weight, weigh, kilo, limit, allowance, how heavy, too heavy | peso, pesar, pesa, kilo, límite
+  - match: weight, how much ... weigh, weigh, kilo, limit, allowance, how heavy, too heavy | peso, pesar, pesa, kilo, límite
     say: The limit is twenty-three kilos for a suitcase, and ten for hand luggage. | El límite es de veintitrés kilos por maleta, y de diez para el equipaje de mano.
   - match: (<howMuch>/pay/fee/free) & (<bag>/extra/overweight), extra/second/another <bag>, how many <bag>, excess | (<howMuch>/pagar/gratis) & (<bag>/extra/exceso), otra/segunda <bag>, cuántas <bag>, exceso
     if: mission=check_in
@@ -124,7 +124,7 @@ answers:
   - match: (hotel/accommodation) & (meal/food/dinner/voucher) | (hotel/alojamiento) & (comida/cena/cupón)
     if: mission=missed_connection
     say: Of course. Here are your vouchers for dinner and the airport hotel. | Claro. Aquí tiene los vales para la cena y el hotel del aeropuerto.
-  - match: (<whereIs>/far/which/shuttle) & hotel | (<whereIs>/lejos/cuál/qué) & hotel
+  - match: (<whereIs>/far/which/shuttle) & hotel, how do/can i get there | (<whereIs>/lejos/cuál/qué) & hotel, cómo llego [allí/ahí] $
     if: no mission=lost_luggage
     say: The airport hotel is across from the terminal, five minutes on foot. | El hotel del aeropuerto está enfrente de la terminal, a cinco minutos a pie.
   - match: hotel, accommodation, sleep, stay | hotel, alojamiento, dormir, duermo, me quedo
@@ -249,6 +249,10 @@ answers:
   - match: food, meal, lunch | comida, almuerzo, menú
     if: mission=check_in, no smallTalk
     say: There's a free meal on board, and a menu for children. | A bordo hay una comida gratis, y menú para niños.
+  - match: check in again, security again | facturar otra vez, volver a facturar/pasar, (control/check in) (otra vez/de nuevo)
+    say: There's no need. Just go to the gate with your new boarding pass. | No hace falta. Vaya directamente a la puerta con su nueva tarjeta de embarque.
+  - match: <whatTime> & gate close/closes | <whatTime> & cierra/cierran la puerta
+    say: Gate twenty-two closes twenty minutes before the flight. | La puerta veintidós cierra veinte minutos antes del vuelo.
 
 fallbackAnswers:
   - match: <canI> take/bring/carry | <canI> llevar/subir/pasar

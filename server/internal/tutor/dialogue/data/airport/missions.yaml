@@ -198,7 +198,7 @@ missions:
           C: I've waited an hour, and there's no sign of my suitcase. | Llevo una hora esperando y no hay ni rastro de mi maleta.
         when:
           - match: <bagMissing> | <bagMissing>
-          - { if: step=report, match: "lost, missing, not arrive/arrived/here, problem ... <bag> | problema ... <bag>, se perdió, está perdida, no [ha] llegó/llegado/está" }
+          - { if: step=report, match: "lost, missing, not arrive/arrived/here, problem ... <bag>, ^ my <bag> $ | problema ... <bag>, ^ mi <bag> $, se perdió, está perdida, no [ha] llegó/llegado/está" }
         say:
           A: I'm sorry. We will look for your suitcase. | Lo siento. Vamos a buscar su maleta.
           BC: I'm sorry about your suitcase. Let's fill in a report and track it down. | Siento lo de su maleta. Vamos a hacer un informe para localizarla.

@@ -120,6 +120,10 @@ reactions:
     if: no step=passport
     say: Thank you. | Gracias.
     stay: true
+  - match: i [have] found it | ya lo/la encontré/tengo, lo/la he encontrado
+    if: no mission=lost_luggage
+    say: What a relief! Thank you. | ¡Qué alivio! Gracias.
+    stay: true
 
 fallbackReactions:
   - match: <askGate> | <askGate>

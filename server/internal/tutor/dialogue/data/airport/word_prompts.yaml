@@ -76,3 +76,27 @@ wordPrompts:
     ask: How do you cope with a setback on a trip? | ¿Cómo se toma un contratiempo en un viaje?
     hint: I take any setback with humor. | Me tomo cualquier contratiempo con humor.
     otherwise: They make the best stories afterwards. | Luego son las mejores anécdotas.
+  travel_problems.abroad:
+    ask: What do you miss when you're abroad? | ¿Qué echa de menos cuando está en el extranjero?
+    hint: Abroad, I miss my bed. | En el extranjero echo de menos mi cama.
+    otherwise: I always miss our bread. | Yo siempre echo de menos nuestro pan.
+  travel_problems.pack:
+    ask: How long does it take you to pack? | ¿Cuánto tarda en hacer la maleta?
+    hint: I can pack in an hour. | Puedo hacer la maleta en una hora.
+    otherwise: I always leave it until the last night. | Yo siempre lo dejo para la última noche.
+  travel_problems.travel_insurance:
+    ask: For which trips do you take out travel insurance? | ¿Para qué viajes contrata un seguro de viaje?
+    hint: I get travel insurance for long trips. | Contrato un seguro de viaje si voy lejos.
+    otherwise: At this desk, I've seen it save many vacations. | En este mostrador lo he visto salvar muchas vacaciones.
+  travel_problems.hand_luggage:
+    ask: What do you always keep in your hand luggage? | ¿Qué lleva siempre en el equipaje de mano?
+    hint: I keep a book in my hand luggage. | Llevo un libro en el equipaje de mano.
+    otherwise: A change of clothes is always a good idea. | Algo de ropa limpia siempre viene bien.
+  travel_problems.in_advance:
+    ask: Do you book in advance, or at the last minute? | ¿Reserva con antelación o a última hora?
+    hint: I always book in advance. | Siempre reservo con antelación.
+    otherwise: The best prices are about two months ahead. | Los mejores precios salen unos dos meses antes.
+  travel_problems.pick_up:
+    ask: Who usually comes to pick you up at the airport? | ¿Quién suele ir a recogerle al aeropuerto?
+    hint: My brother comes to pick me up. | Mi hermano viene a recogerme.
+    otherwise: Arrivals is my favorite part of the airport. | La zona de llegadas es mi parte favorita del aeropuerto.

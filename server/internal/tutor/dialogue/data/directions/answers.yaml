@@ -138,6 +138,7 @@ answers:
     say: &fare To {city}, it's {city.price} each way. | A {city} son {city.price} por trayecto.
     set: city={city}
   - { match: "<howMuch>, total, difference | <howMuch>, total, diferencia", if: mission=train_ticket, unless: first class | primera, say: *fare }
+  - { match: <howMuch> | <howMuch>, if: goal=ticket, unless: first class | primera, say: It's forty euros each way. | Son cuarenta euros por trayecto. }
   - { match: <howMuch> | <howMuch>, if: mission=train_ticket, unless: first class | primera, say: Most tickets are about forty euros each way. | Casi todos los billetes cuestan unos cuarenta euros por trayecto. }
   - match: &duration how long, how many hours, how much time, (when/what time) & (arrive/get there/get in) | cuánto [tiempo] [se] tarda/dura/demora, cuánto tiempo, cuántas horas, (cuándo/qué hora) & llega/llego/llegamos
     if: mission=train_ticket, no smallTalk
@@ -211,7 +212,7 @@ answers:
   - match: <ticket> | <ticket>
     if: mission=train_ticket, no city
     say: Of course, you can buy your ticket here. | Claro, puede comprar aquí su billete.
-  - match: work+ here, your job | trabaja/trabajando/trabajar aquí, su/tu trabajo
+  - match: "[how long have you] [been] work+ here, your job | trabaja/trabajando/trabajar aquí, su/tu trabajo"
     say: I've done this job for five years, and I meet people from everywhere. | Llevo cinco años en este trabajo y conozco a gente de todas partes.
   - match: <canYou> help me $, <want> help $ | ayudarme $, me puede ayudar $, <want> ayuda $
     if: wordCount<9
@@ -254,6 +255,11 @@ answers:
     say: There's no night train on this route. The last one leaves at nine. | En esta ruta no hay tren nocturno. El último sale a las nueve.
   - match: what ... (see/visit/do) in <city>, recommend ... <city>, been to <city>, <city> nice/beautiful | qué ... (ver/visitar/hacer) en <city>, recomienda ... <city>, conoce <city>
     say: I love {city}. Start with the old town, on foot. | Me encanta {city}. Empiece por el casco antiguo, a pie.
+  - match: how long have you lived/been, do you live here, are you from here | cuánto tiempo lleva/vive, vive [usted] aquí, es [usted] de aquí
+    say: I was born here, so I know every street. | Nací aquí, así que conozco todas las calles.
+  - match: where am i, where are we, what stop/place is this | dónde estoy/estamos, qué parada es esta
+    if: mission=wrong_bus
+    say: This is the last stop, on the north edge of town. | Esta es la última parada, en las afueras, al norte de la ciudad.
 
 fallbackAnswers:
   - match: <askRoute> | <askRoute>

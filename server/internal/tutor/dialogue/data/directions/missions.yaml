@@ -21,7 +21,7 @@ classes:
     | qué/cuál [es el] autobús/bus/línea/número/camión/colectivo/guagua/metro, cómo [puedo/podemos/se] llego/llegar/llega/ir/voy/vuelvo/volver/regreso, hay un/otro/algún autobús/bus, qué [puedo/debo/tengo que] hago/hacer/tomar/coger, autobús va, cuál (tomo/cojo/es/tengo/debo)
   askFare: >-
     <howMuch>, fare, (buy/need/get/use/another/new/same) ... ticket, ticket ... valid/work/good, pay
-    | <howMuch>, tarifa, (comprar+/necesito/usar/otro/nuevo/mismo/sirve/vale) ... <ticket>, <ticket> ... válido/sirve/vale, pagar+
+    | <howMuch>, tarifa, (comprar+/necesito/usar/otro/nuevo/mismo/sirve/vale) ... <ticket>, <ticket> ... válido/sirve/vale, pagar+, cobrar+
   ticket: ticket | billete, boleto, pasaje, ticket, tiquete
   askDeparture: >-
     what time, when, timetable, schedule, next/first/last/earlier/later train, platform, track | qué hora, cuándo, horario, próximo/siguiente/primer/último tren, andén, vía, plataforma
@@ -88,7 +88,7 @@ missions:
           A: Is it far? | ¿Está lejos?
           BC: How long does it take on foot? | ¿Cuánto se tarda a pie?
         when:
-          - match: <askDistance> | <askDistance>
+          - { match: <askDistance> | <askDistance>, unless: "have you | lleva, vive" }
         ifYes: &goAhead { say: "Of course, ask me. | Claro, pregúnteme.", wait: true }
         ifNo: { say: "I haven't told you how far it is. Just ask me. | No le he dicho si está lejos. Pregúntemelo.", wait: true }
         pushback:

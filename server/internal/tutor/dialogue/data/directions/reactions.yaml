@@ -44,6 +44,11 @@ reactions:
   - match: <number:2-9> [<trip>] (<ticket>/adult/people) | <number:2-9> (<ticket>/adulto/persona), somos <number:2-9>
     if: mission=train_ticket, new=city
     say: "{number} tickets to {city}, at {city.price} each way. | {number} billetes a {city}, a {city.price} por trayecto."
+  - match: adult and ... child/children/kid | adulto y ... niño/niña
+    say: Very good. Children get twenty percent off. | Muy bien. Los niños tienen un veinte por ciento de descuento.
+  - match: sit/seat together | ir/sentarnos/asientos juntos/juntas
+    if: turn=statement/question/request
+    say: I'll give you seats together. | Les pongo asientos juntos.
   - match: <number:2-9> [<trip>] (<ticket>/adult/people) | <number:2-9> (<ticket>/adulto/persona), somos <number:2-9>
     if: no smallTalk
     say: "{number} tickets, very good. | {number} billetes, muy bien."

@@ -19,8 +19,8 @@ slots:
     echo: "{trip} | {trip}"
   - name: day
     list: date
-    cue: (for/leave/leaving/go/travel/<city>) [on] <date> | (para/salir/ir/viajar/<city>) <date>
-    except: back/return/returning [on] <date> | vuelvo/volver/vuelta/regreso/regresar [para] <date>
+    cue: (for/leave/leaving/go/travel/<city>) [on/this/next] <date> | (para/salir/ir/viajar/<city>) [el/este] <date>
+    except: back/return/returning [on] <date> | (volver+/regresar+/la vuelta) [para] [el] <date>
     echo: "{day} | {day}"
   - name: payment
     cue: pay+ ... <payment>, by/with/in [a/my] <payment>, ^ <payment> $ | pagar+ ... <payment>, con/en <payment>, ^ <payment> $
@@ -51,7 +51,7 @@ steps:
     ask: When are you coming back? | ¿Cuándo vuelve?
     again: And which day do you return? | ¿Y qué día es la vuelta?
     hint: I come back on Sunday. | Vuelvo el domingo.
-    answeredBy: back/return/returning [on] <date>, same day | vuelvo/volver/regreso/regresar <date>, mismo día
+    answeredBy: back/return/returning [on] <date>, same day | volver+/regresar+ [el] <date>, mismo día
     replies:
       - { match: same day | mismo día, say: The last train back leaves at nine at night. | El último tren de vuelta sale a las nueve de la noche. }
       - { match: <date> | <date>, say: "I'll book your return {date}. | Le pongo la vuelta {date}." }

@@ -76,3 +76,23 @@ wordPrompts:
     ask: What is there near your home? | ¿Qué hay cerca de su casa?
     hint: There is a school near my home. | Hay una escuela cerca de mi casa.
     otherwise: I have a bakery next door. | Yo tengo una panadería al lado.
+  on_the_road.rush_hour:
+    ask: When is rush hour in your city? | ¿Cuándo es la hora punta en su ciudad?
+    hint: Rush hour is at eight. | La hora punta es a las ocho.
+    otherwise: Here the worst time is two in the afternoon. | Aquí lo peor es a las dos de la tarde.
+  on_the_road.public_transportation:
+    ask: What is public transportation like where you live? | ¿Cómo es el transporte público donde vive?
+    hint: Public transportation is good, but expensive. | El transporte público es bueno, pero caro.
+    otherwise: Here it's cheap, and usually on time. | Aquí es barato y suele ser puntual.
+  on_the_road.highway:
+    ask: Do you prefer the highway or country roads? | ¿Prefiere la autopista o las carreteras pequeñas?
+    hint: I prefer the highway. | Prefiero la autopista.
+    otherwise: One is faster, and the other has better views. | Por una se llega antes, y las otras tienen mejores vistas.
+  on_the_road.park:
+    ask: How hard is it to park in your city? | ¿Cómo de difícil es aparcar en su ciudad?
+    hint: It's very hard to park downtown. | Es muy difícil aparcar en el centro.
+    otherwise: Here it's almost impossible. | Aquí es casi imposible.
+  on_the_road.route:
+    ask: How do you choose your route in a new city? | ¿Cómo elige la ruta en una ciudad nueva?
+    hint: I look up the route on my phone. | Busco la ruta en el móvil.
+    otherwise: Asking a local never fails. | Preguntar a alguien de allí nunca falla.

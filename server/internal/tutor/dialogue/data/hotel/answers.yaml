@@ -81,7 +81,7 @@ answers:
     say: All rooms are non-smoking, but you can smoke on the terrace. | En las habitaciones no se puede fumar, pero en la terraza sí.
   - match: emergency/fire exit | salida de emergencia
     say: There's an emergency exit at the end of each corridor. | Hay una salida de emergencia al final de cada pasillo.
-  - match: reception/desk & open/close/hours/night/call/number, come back late, curfew, call/contact you | recepción & abierta/abre/cierra/horario/noche/llamar/llamo/número, volver/llegar tarde
+  - match: reception/desk & open/close/hours/night/call/number, come back late, curfew, call/contact you | recepción & abierta/abre/cierra/horario/noche/llamar/llamo/número, volver/llegar tarde, hora ... entrar/volver por la noche
     say: The front desk is open day and night. Dial nine from your room. | La recepción abre día y noche. Marque el nueve desde su habitación.
   - match: for kids/children, babysitter, kids/children free/pay | para niños, niñera, niños pagan/gratis
     say: Children under six stay free, and there's a playroom. | Los menores de seis años no pagan, y hay una sala de juegos.
@@ -149,7 +149,7 @@ answers:
     say: We clean the rooms every day between ten and two. | Limpiamos las habitaciones todos los días entre las diez y las dos.
   - match: fix, repair, send someone/somebody, someone/somebody come/look/check, technician, plumber | arreglar+, arreglarlo, arreglarla, reparar+, mandar/enviar [a] alguien, técnico, fontanero, plomero
     say: The technician will go up as soon as he arrives, at around ten. | El técnico subirá en cuanto llegue, sobre las diez.
-  - match: how long [will/does] [it/that] [take] $ | cuánto [tiempo] [va a] tardar/tarda/tardará $
+  - match: how long [will/does] [it/that] [take] $ | cuánto [tiempo] [va a/van a] tardar/tarda/tardan/tardará $
     if: mission=room_problem
     say: It could take a few hours, I'm afraid. | Me temo que puede tardar unas horas.
   - match: upgrade, bigger/better room | habitación (mejor/más grande/superior)
@@ -263,7 +263,7 @@ answers:
     say: Yes, this is the front desk of the Hotel Mirador. | Sí, esta es la recepción del Hotel Mirador.
   - match: see/show ... room first, <canI> see the room | <canI> ver la/el habitación/cuarto, enseñarme/mostrarme la/el habitación/cuarto
     say: Of course. Pablo will show you the room. | Claro. Pablo le enseña la habitación.
-  - match: how big/large, room big/small/large, size of, what kind of bed/room | habitación/cuarto es grande, es grande la habitación, cuántos metros, cómo es la/el habitación/cuarto, qué tipo de cama/habitación
+  - match: how big/large, room big/small/large, size of, what kind of bed/room, room have a ... bed | habitación/cuarto es grande, es grande la habitación, cuántos metros, cómo es la/el habitación/cuarto, qué tipo de cama/habitación
     say: It's about twenty-five square meters, with a big bed and a desk. | Tiene unos veinticinco metros cuadrados, con cama grande y escritorio.
   - match: visitor, have/bring/invite a friend/guest | visitas, invitar, traer [a] un amigo
     say: Visitors are welcome until eleven at night. | Puede recibir visitas hasta las once de la noche.
@@ -276,6 +276,11 @@ answers:
   - match: nightlife, nightclub, go out, flamenco, dancing | vida nocturna, discoteca, salir de noche/fiesta, flamenco, bailar
     if: no smallTalk
     say: The streets by the river are full of bars with live music. | Las calles junto al río están llenas de bares con música en directo.
+  - match: museum/cathedral & open/close/hours | museo/catedral & abre/abierto/abierta/cierra/horario
+    say: It's open every day, from ten until eight. | Abre todos los días, de diez a ocho.
+  - match: wine, beer, snack | vino tinto/blanco, de vino, cerveza
+    if: no smallTalk, no step=charge
+    say: Our bar can serve you that, and there's a supermarket on this street. | Se lo pueden servir en nuestro bar, y en esta calle hay un supermercado.
 
 fallbackAnswers:
   - match: <haveYou> | <haveYou>

@@ -180,6 +180,7 @@ missions:
         slot: supply
         when:
           - if: new=supply
+          - match: (<canYou>/<haveYou>) ... <supply> | (<canYou>/tiene/tienen) ... <supply>
           - match: <roomOrder> | <roomOrder>
           - { if: step=supplies, match: "water, coffee, tea, <lacking> <supply> | agua, café, <lacking> <supply>", unless: "hot, cold | caliente, fría" }
         replies:

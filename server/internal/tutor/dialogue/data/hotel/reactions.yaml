@@ -1,6 +1,6 @@
 classes:
   broken: >-
-    not/no [<word>] (work+/function+/turn on/open/close/flush/lock/drain), broken, broke, stopped working, out of order, leak+, blocked, clogged, stuck, dripping
+    not/no [<word>] (work+/function+/turn on/open/close/flush/lock/drain), broken, broke, stopped working, out of order, leak+, blocked, clogged, stuck, dripping, keeps dropping/disconnecting, strange/weird sound
     | no [se/me] (funcionar+/va/sirve/enciende/prende/abre/cierra/trabaja/anda/enfría), tampoco funciona, roto, rota, estropeado, estropeada, averiado, averiada, descompuesto, dañado, dañada, gotea, atascado, atascada
   noise: >-
     noise, noisy, loud, party, shouting, not/no sleep, barely/hardly slept, kept me up/awake
@@ -102,6 +102,8 @@ reactions:
     if: no smallTalk
     unless: <coldWater>, my phone/leg/arm/car/card | <coldWater>, mi móvil/celular/coche/tarjeta
     say: I'm sorry about that. I'll tell the technician. | Lo siento mucho. Aviso al técnico.
+  - match: <fixture> (is/makes/is making) ... <noise> | <fixture> hace/es ... <noise>
+    say: I'm sorry about {fixture}. I'll tell the technician. | Siento lo de {fixture}. Aviso al técnico.
   - match: <noise> | <noise>
     if: no smallTalk, no mission=check_in
     say: I'm sorry that you couldn't rest. That side of the hotel can be noisy. | Siento que no haya podido descansar. Ese lado del hotel puede ser ruidoso.
@@ -139,10 +141,10 @@ reactions:
     unless: <roomProblem>, <dispute> | <roomProblem>, <dispute>
     say: I'm sorry to hear that. What exactly is the problem? | Vaya, lo siento. ¿Cuál es el problema exactamente?
     wait: true
-  - match: unacceptable, ridiculous, not acceptable/fair/happy, <iAm> [<very>] angry/upset/disappointed/annoyed, terrible/worst/bad/horrible service/hotel/night, too long | inaceptable, vergüenza, ridículo, no es justo/aceptable, <iAm> [<very>] enfadado/enfadada/enojado/enojada/molesto/molesta, mal/peor/pésimo/mala servicio/hotel/noche, demasiado/mucho tiempo $
+  - match: unacceptable, ridiculous, not acceptable/fair/happy, <iAm> [<very>] angry/upset/disappointed/annoyed, terrible/worst/bad/horrible service/hotel/night, too long, paid a lot | inaceptable, vergüenza, ridículo, no es justo/aceptable, <iAm> [<very>] enfadado/enfadada/enojado/enojada/molesto/molesta, mal/peor/pésimo/mala servicio/hotel/noche, demasiado/mucho tiempo $
     if: no smallTalk
     say: You have every reason to complain, and I apologize. | Tiene toda la razón en quejarse, y le pido disculpas.
-  - match: nobody/one came/answered/come, already called/told/asked, called ... times/twice | nadie vino/contestó/contesta, no vino/contesta nadie, ya llamé/avisé
+  - match: nobody/one came/answered/come, already called/told/asked, second/third time, called ... times/twice | nadie vino/contestó/contesta, no vino/contesta nadie, ya llamé/avisé, segunda/tercera vez que
     say: I apologize, someone should have helped you. I'll handle it myself. | Le pido disculpas, alguien debería haberle atendido. Me encargo yo.
   - match: left/forgot ... in the/my room | dejé/dejado/olvidé/olvidado ... en la/mi/el habitación/cuarto
     unless: key | llave

@@ -222,7 +222,7 @@ steps:
     ask: What time do you want the taxi? | ¿A qué hora quiere el taxi?
     hint: At eleven, please. | A las once, por favor.
     slot: pickup
-    answeredBy: taxi ... (now/right away/in <duration>) | taxi ... (ahora/en <duration>)
+    answeredBy: taxi/cab & (now/right away/in <duration>) | taxi & (ahora/en <duration>/dentro de)
     replies:
       - if: new=pickup
         unless: flight, train, plane | vuelo, tren, avión

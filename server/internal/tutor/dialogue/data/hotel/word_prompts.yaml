@@ -88,3 +88,23 @@ wordPrompts:
     ask: What do you usually keep in the safe? | ¿Qué suele guardar en la caja fuerte?
     hint: I keep my passport in the safe. | Guardo el pasaporte en la caja fuerte.
     otherwise: Always check it before you leave. | Revísela siempre antes de irse.
+  journeys.getaway:
+    ask: What's your ideal weekend getaway? | ¿Cuál es su escapada ideal de fin de semana?
+    hint: A getaway to the mountains. | Una escapada a la montaña.
+    otherwise: Two days away can work wonders. | Dos días fuera hacen milagros.
+  journeys.itinerary:
+    ask: Do you follow an itinerary, or improvise? | ¿Sigue un itinerario o improvisa?
+    hint: I like to have an itinerary. | Me gusta tener un itinerario.
+    otherwise: I plan the mornings and leave the evenings free. | Yo planeo las mañanas y dejo las tardes libres.
+  journeys.jet_lag:
+    ask: How do you deal with jet lag? | ¿Cómo combate el desfase horario?
+    hint: A long walk helps with jet lag. | Un buen paseo ayuda con el desfase horario.
+    otherwise: Our guests say that sunlight works best. | Nuestros huéspedes dicen que lo mejor es el sol.
+  journeys.unforgettable:
+    ask: What makes a trip unforgettable for you? | ¿Qué hace que un viaje sea inolvidable para usted?
+    hint: The people make it unforgettable. | La gente lo hace inolvidable.
+    otherwise: For me, it's always the surprises. | Para mí, siempre son las sorpresas.
+  journeys.sunset:
+    ask: Where did you see your most beautiful sunset? | ¿Dónde ha visto la puesta de sol más bonita?
+    hint: I saw a wonderful sunset in Greece. | Vi una puesta de sol preciosa en Grecia.
+    otherwise: You should see the one from our roof. | Tiene que ver la de nuestra azotea.

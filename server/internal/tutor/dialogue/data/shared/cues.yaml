@@ -32,6 +32,7 @@ classes:
     very, really, so, too, quite, pretty, super, a bit, a little [bit], kind of, extremely, just, still, also
     | muy, mucho, mucha, tan, bastante, súper, un poco, un poquito, algo, demasiado, realmente
   a: a, an, one, some, the, any | un, una, unos, unas, el, la, los, las, algún, alguna
+  negativeQuestion: "- | ^ no tiene/tienen/tendrá/tendría/hay algo/otro/otra/algún/alguna, ^ no lo/la/los/las tiene/tienen en, y si no <verb>"
   relative: >-
     mother, mom, mum, father, dad, parent, brother, sister, son, daughter, child, kid, baby, wife, husband, partner, boyfriend, girlfriend,
     grandmother, grandma, granny, grandfather, grandpa, grandparent, uncle, aunt, cousin, nephew, niece, [best] friend, family
@@ -67,6 +68,8 @@ cues:
     that will be all, i would rather not, maybe (later/next time), i will pass, hardly ever, rarely
     | [yo] no, nunca, nada [más], ninguno, ninguna, tampoco, qué va, para nada, (claro/creo/por supuesto) que no, mejor/todavía/aún/ahora/hoy no, (por ahora/de momento/la verdad es que/la verdad/a mí) no,
     [eso] es todo, así está bien, ya está $, estoy bien gracias, casi nunca, en absoluto
+  # A yes or no inside one of these answers nothing.
+  notAnswer: (thanks/thank you) (a lot/very much) | <negativeQuestion>
   unsure: >-
     i [really/still] do not [really] know/remember [yet], [i am] not [really] sure, [i have] no idea, ^ maybe/perhaps $, it depends, i can not decide/remember, i have not decided, hard to say
     | [yo/todavía/aún] no [lo] sé $, no sé qué/cuál/si, no estoy seguro/segura, [no tengo] ni idea, no tengo idea, ^ (quizás/quizá/tal vez/a lo mejor/puede ser) $, depende, no me acuerdo, no recuerdo
@@ -90,7 +93,7 @@ cues:
     ^ is/are/was/were/does/has [not] <word>, is/are your, ^ you like/have/know/got, ^ any <noun>, will my/the <noun> <verb>, ^ will/do/did/can/could/would the/a/an/it/this/that/these/my/your
     | ^ [a ti/a usted/tú/usted] [no] te/le gusta/gustan/gustaría/gustó/interesa/parece/apetece, ^ [tú] [no] [me/te/lo/la] <secondPersonVerb>, ^ [tú] [no] tienes/eres/estás/puedes/sabes/conoces/has/vas/ves/lees/crees/hablas/trabajas/cocinas/juegas,
     ^ [usted/ustedes] tienen/tenéis/tendría/aceptan/acepta/admiten/venden/sirven/abren/cierran/hacen/ofrecen/conoce/incluye, ^ usted <verb>, ^ <verb> usted, <canYou>,
-    te gusta/gustan, me recomienda, hay algún/alguna, ^ sabe si, ^ [no] lo/la/los/las tiene/tienen en
+    te gusta/gustan, me recomienda, hay algún/alguna, ^ sabe si, <negativeQuestion>, ^ [no] lo/la/los/las tiene/tienen en
   # In speech these can also start a statement. They are answered when a rule matches, and never deferred.
   weakQuestion: >-
     ^ i/we can pay/have/use/bring/park/sit/try, ^ you can/accept/take/sell/open/close, ^ there is/are any, ^ [the] <noun> is included/free $
@@ -109,7 +112,7 @@ cues:
     i/we/they do/did/have/can/could/would/will/should/am/are [not] i/we/you/they/it/there, problem/thing/truth/reason/point/that/this/here is, ^ is/was [not] <very>/good/nice/okay/fine/great/bad/cold/hot/a/my/for/because/difficult/easy/important/better,
     ^ have a/an, (that is/this is/not know/not sure/no idea) what/where/when/why/who/how/which
     | qué bien/bueno/buena/rico/rica/pena/lástima/suerte/bonito/bonita/guay/interesante/caro/cara/raro/horror/mal/asco/amable/lindo/divertido/va/sí/no/tenga/tengas/genial/alegría/susto/casualidad/calor/frío,
-    ^ que te/le vaya, ^ como (<a>/en/con/mucho/mucha/poco/siempre/de/a/yo/quiera/<noun> $), ^ cuando [yo/no] era/tenía/estaba/estoy/como/camino/hace/llueve/fui/termine,
+    ^ que te/le vaya, ^ parís, ^ como (<a>/en/con/mucho/mucha/poco/siempre/de/a/yo/quiera/<noun> $), ^ cuando [yo/no] era/tenía/estaba/estoy/como/camino/hace/llueve/fui/termine,
     ^ es/son para/que/mi/mis/muy/verdad/solo/porque/todo/demasiado, ^ es un/una, ^ está/están (muy/en mi/un poco/demasiado/bien $),
     tan <word> como, ^ como soy/estoy, sino/desde/ojalá que, hasta que <verb>, porque/aunque [no/me/le/te] <verb>, ^ que (<a>/él/ella/yo/todo/mi), ^ estas (son/<noun>), me gustas/haces, puede ser <adjective>, en cuanto,
     <noun> donde, el/la/lo/los/las cual/cuales, (no sé/seguro de/segura de) qué/dónde/cuál/cuánto/cómo/cuándo <infinitive>/$, tienes razón, eres muy/un/una/la/genial, unos/unas cuantos/cuantas

@@ -34,6 +34,7 @@ answers:
     say: Yes, you can pay {payment}. | Sí, puede pagar {payment}.
     set: payment={payment}
   - match: where ... pay, <canI>/<want> pay, checkout, register, cashier, till | dónde ... pago/pagar/paga, <canI>/<want> pagar, dónde ... caja, me cobra
+    unless: <payment> | <payment>
     say: You can pay right here, with me. | Puede pagar aquí mismo, conmigo.
     set: sold
   - match: dollars, pounds | dólares, libras, pesos
@@ -75,7 +76,7 @@ answers:
     say: Yes, and that's a good idea for a gift. | Sí, y es una buena idea para un regalo.
     set: item={item}
     then: offerItem
-  - match: (<haveYou>/<whereIs>/show) ... <item> | (<haveYou>/<whereIs>) ... <item>
+  - match: (<haveYou>/<whereIs>/show/what about/how about) ... <item> | (<haveYou>/<whereIs>/qué tal) ... <item>
     say: I can show you {item} for {item.price}. | Puedo enseñarle {item} por {item.price}.
   - match: bigger, larger, size up | más grande, talla más, número más
     say: Yes, I'll bring you the next size up. | Sí, le traigo una talla más.
@@ -99,12 +100,12 @@ answers:
     say: I'd go for navy blue. It goes with everything. | Yo elegiría el azul marino. Combina con todo.
   - match: color, colour, darker, lighter | color, más oscuro/claro
     unless: favorite | favorito
-    say: It comes in black, white, blue, red and green. | Lo hay en negro, blanco, azul, rojo y verde.
+    say: It comes in many colors, such as black, white, blue and red. | Lo hay en muchos colores, como negro, blanco, azul y rojo.
   - match: my size, size am i, size do i, measure, european/american/us/uk size | mi talla, medir, medirme, talla europea/americana
     say: Sizes change from country to country. I can measure you in a moment. | Las tallas cambian según el país. Le tomo las medidas en un momento.
   - match: size, run small/large/big | talla, qué números
     say: We have every size, but this brand runs a little small. | Tenemos todas las tallas, pero esta marca viene algo pequeña.
-  - match: something/anything else/different/similar, other/another/different style/model/option/one, more options, what else | algo más/diferente/distinto/parecido, otro modelo/estilo, otra cosa/opción, más opciones, qué más
+  - match: something/anything else/different/similar/more, other/another/different style/model/option/one, more options, what else | algo más/diferente/distinto/parecido, otro modelo/estilo, otra cosa/opción, más opciones, qué más
     if: mission=gift, no sold
     then: otherGift
   - match: something/anything else/different/similar/more, other/another/different style/model/option/one, more options | algo más/diferente/distinto/parecido, otro modelo/estilo, otra cosa/opción, más opciones
@@ -238,6 +239,8 @@ answers:
   - match: why ... small/big/broke, is it/that normal, other people/customers | por qué ... pequeños/grandes/rompieron, es normal, otros clientes
     if: mission=returns
     say: It has happened to a few customers with this model. | Con este modelo les ha pasado a varios clientes.
+  - match: valid, expire | válido, caduca, vence
+    say: Vouchers and gift cards are valid for a year, here and online. | Los vales y las tarjetas regalo duran un año, aquí y en internet.
 
 fallbackAnswers:
   - match: <haveYou> something/anything | <haveYou> algo

@@ -52,13 +52,13 @@ lists:
   color:
     - { id: black, say: in black | en negro, match: "black | negro, negra" }
     - { id: white, say: in white | en blanco, match: "white | blanco, blanca" }
-    - { id: blue, say: in blue | en azul, match: "blue | azul" }
+    - { id: blue, say: in blue | en azul, match: "blue | azul, azules" }
     - { id: navy, say: in navy | en azul marino, match: "navy [blue], dark blue | azul marino" }
     - { id: red, say: in red | en rojo, match: "red | rojo, roja" }
     - { id: green, say: in green | en verde, match: "green | verde" }
     - { id: yellow, say: in yellow | en amarillo, match: "yellow | amarillo, amarilla" }
-    - { id: gray, say: in gray | en gris, match: "gray, grey | gris" }
-    - { id: brown, say: in brown | en marrón, match: "brown | marrón, color café" }
+    - { id: gray, say: in gray | en gris, match: "gray, grey | gris, grises" }
+    - { id: brown, say: in brown | en marrón, match: "brown | marrón, marrones, color café" }
     - { id: pink, say: in pink | en rosa, match: "pink | rosa, rosado, rosada" }
     - { id: purple, say: in purple | en morado, match: "purple | morado, morada, violeta" }
     - { id: orange, say: in orange | en naranja, match: "orange | naranja" }

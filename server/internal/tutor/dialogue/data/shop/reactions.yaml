@@ -115,6 +115,10 @@ reactions:
     if: goal=return, no refunded
     say: Of course, I'll refund you {item.price}. | Claro, le devuelvo {item.price}.
     set: refunded, no exchanged
+  - match: <very> cheap/simple/boring, more special | <very> barato/simple/sencillo/aburrido, más especial
+    if: step=offerIdea/offerScarf/offerItem
+    say: For something more special, we have watches, necklaces and perfumes. | Para algo más especial tenemos relojes, collares y perfumes.
+    wait: true
 
 fallbackReactions:
   - match: <want> something/clothes | <want> algo/ropa

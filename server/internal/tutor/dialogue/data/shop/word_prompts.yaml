@@ -72,3 +72,31 @@ wordPrompts:
     ask: Do you prefer big stores or small ones? | ¿Prefiere las tiendas grandes o las pequeñas?
     hint: I prefer quiet stores. | Prefiero las tiendas tranquilas.
     otherwise: We're somewhere in between. | La nuestra es un término medio.
+  complaints.quality:
+    ask: How can you tell that something is good quality? | ¿En qué nota que algo es de buena calidad?
+    hint: I can feel the quality when I touch it. | Noto la calidad al tocarlo.
+    otherwise: I always look at the buttons. | Yo siempre miro los botones.
+  complaints.second_hand:
+    ask: What would you buy second-hand? | ¿Qué compraría de segunda mano?
+    hint: I buy second-hand furniture. | Compro muebles de segunda mano.
+    otherwise: My bicycle is second-hand. | Mi bicicleta es de segunda mano.
+  complaints.cotton:
+    ask: Do you prefer cotton or wool? | ¿Prefiere el algodón o la lana?
+    hint: I prefer cotton. | Prefiero el algodón.
+    otherwise: We have plenty of both. | Tenemos mucho de las dos cosas.
+  complaints.purchase:
+    ask: What was your best purchase this year? | ¿Cuál ha sido su mejor compra de este año?
+    hint: My best purchase was a coffee maker. | Mi mejor compra ha sido una cafetera.
+    otherwise: Mine was a good mattress. | La mía ha sido un buen colchón.
+  consumers.advertising:
+    ask: How much does advertising influence you? | ¿Cuánto le influye la publicidad?
+    hint: I try to ignore advertising. | Intento ignorar la publicidad.
+    otherwise: I think it affects us all more than we admit. | Creo que nos afecta a todos más de lo que admitimos.
+  consumers.luxury:
+    ask: Which small luxury would you never give up? | ¿A qué pequeño lujo no renunciaría nunca?
+    hint: Good coffee is my only luxury. | El buen café es mi único lujo.
+    otherwise: Mine is fresh flowers. | El mío son las flores frescas.
+  consumers.store_window:
+    ask: What caught your eye in our store window? | ¿Qué le ha llamado la atención del escaparate?
+    hint: I liked the lights in the store window. | Me han gustado las luces del escaparate.
+    otherwise: I designed it myself. | Lo he diseñado yo misma.
