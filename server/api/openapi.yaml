@@ -393,6 +393,32 @@ paths:
         "101": { description: The connection was upgraded. }
         default: { $ref: "#/components/responses/Error" }
 
+  /speaking/support:
+    get:
+      operationId: getSpeakingSupport
+      summary: Reports whether the recognizer can recognize a term, which it cannot outside its vocabulary.
+      parameters:
+        - { name: term, in: query, required: true, schema: { type: string, minLength: 1, maxLength: 60 } }
+        - { name: lang, in: query, required: true, schema: { $ref: "#/components/schemas/TargetLanguage" } }
+      responses:
+        "200":
+          description: The result of recognizing the synthesized term.
+          content: { application/json: { schema: { $ref: "#/components/schemas/SpeakingSupport" } } }
+        default: { $ref: "#/components/responses/Error" }
+
+  /speaking/stream:
+    get:
+      operationId: streamSpeaking
+      summary: Upgrades to the WebSocket of one attempt at saying a sentence or a term.
+      description: >-
+        The app sends the SpeakingCommand frames authenticate, expect and start_turn, in this order, and then audio as
+        in a call. The server sends SpeakingEvent text frames, and closes the connection after the verdict. A refused
+        connection is closed with an ErrorCode as the close reason.
+      security: []
+      responses:
+        "101": { description: The connection was upgraded. }
+        default: { $ref: "#/components/responses/Error" }
+
 components:
   securitySchemes:
     bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT }
@@ -980,6 +1006,10 @@ components:
         originalText: { type: string }
         correctedText: { type: string }
         explanation: { type: string, description: Empty when there is none in a language that the learner reads. }
+        mistakeId:
+          type: string
+          format: uuid
+          description: The wordId of the correction's reviews. It is the same in every call with the same two texts.
     NewWord:
       type: object
       required: [term, translation, example]
@@ -1157,3 +1187,63 @@ components:
       properties:
         type: { type: string, enum: [ended] }
         reason: { $ref: "#/components/schemas/EndReason" }
+
+    SpeakingSupport:
+      type: object
+      required: [isSupported]
+      properties:
+        isSupported: { type: boolean }
+    Expectation:
+      type: object
+      description: What the learner has to say. It has a sentence, a term or both.
+      required: [lang]
+      properties:
+        lang: { $ref: "#/components/schemas/TargetLanguage" }
+        sentence: { type: string, maxLength: 500, x-go-type-skip-optional-pointer: true }
+        term:
+          type: string
+          maxLength: 60
+          description: Any of its variants counts. If sentence contains it, it is required too.
+          x-go-type-skip-optional-pointer: true
+        incorrectSentence:
+          type: string
+          maxLength: 500
+          description: The sentence with a mistake. Speech that is as close to it as to sentence is a miss.
+          x-go-type-skip-optional-pointer: true
+    SpeakingCommand:
+      description: A text frame from the app.
+      oneOf:
+        - $ref: "#/components/schemas/AuthenticateCommand"
+        - $ref: "#/components/schemas/ExpectCommand"
+        - $ref: "#/components/schemas/StartTurnCommand"
+        - $ref: "#/components/schemas/PauseTurnCommand"
+        - $ref: "#/components/schemas/EndTurnCommand"
+    ExpectCommand:
+      type: object
+      required: [type, expectation]
+      properties:
+        type: { type: string, enum: [expect] }
+        expectation: { $ref: "#/components/schemas/Expectation" }
+    SpeakingEvent:
+      description: A text frame from the server.
+      oneOf:
+        - $ref: "#/components/schemas/ProgressEvent"
+        - $ref: "#/components/schemas/VerdictEvent"
+    WordIndexes:
+      type: array
+      description: The recognized words of the expected sentence, which is split at whitespace.
+      items: { type: integer }
+    ProgressEvent:
+      type: object
+      required: [type, wordIndexes]
+      properties:
+        type: { type: string, enum: [progress] }
+        wordIndexes: { $ref: "#/components/schemas/WordIndexes" }
+    SpeakingVerdict: { type: string, enum: [accepted, missed, no_speech] }
+    VerdictEvent:
+      type: object
+      required: [type, verdict, wordIndexes]
+      properties:
+        type: { type: string, enum: [verdict] }
+        verdict: { $ref: "#/components/schemas/SpeakingVerdict" }
+        wordIndexes: { $ref: "#/components/schemas/WordIndexes" }

@@ -14,6 +14,7 @@ import (
 	"dilo.app/server/dev/seed"
 	"dilo.app/server/dev/standin/devspeech"
 	"dilo.app/server/dev/standin/devstore"
+	"dilo.app/server/dev/standin/scriptedspeech"
 	"dilo.app/server/internal/app"
 	"dilo.app/server/internal/billing"
 	"dilo.app/server/internal/config"
@@ -53,13 +54,17 @@ func createServer(ctx context.Context, settings config.Config) (*app.App, error)
 		return nil, fmt.Errorf("%w\n%s", err, databaseRemedy)
 	}
 	tutorSynthesizer, wordSynthesizer := devspeech.NewSynthesizers(settings.GetTTSCommands())
-	server, err := app.New(app.Options{
+	options := app.Options{
 		Config:           settings,
 		Logger:           slog.Default(),
 		TutorSynthesizer: tutorSynthesizer,
 		WordSynthesizer:  wordSynthesizer,
 		ExtraVerifiers:   billing.Verifiers{api.StoreDev: devstore.Verifier{}},
-	})
+	}
+	if isSpeechScripted() {
+		options.Recognizer = scriptedspeech.Recognizer{}
+	}
+	server, err := app.New(options)
 	if err != nil {
 		return nil, err
 	}

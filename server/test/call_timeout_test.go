@@ -19,6 +19,7 @@ import (
 	"dilo.app/server/internal/account"
 	"dilo.app/server/internal/call"
 	"dilo.app/server/internal/database"
+	"dilo.app/server/internal/socket"
 	"dilo.app/server/test/apitest"
 )
 
@@ -54,7 +55,10 @@ func (c *testCall) runWithFakeClock(server *apitest.Server, test func(t *testing
 		test(t, &websocket.Dialer{NetDial: func(string, string) (net.Conn, error) {
 			clientEnd, serverEnd := net.Pipe()
 			// The tests observe the result of ServeStream as the close reason.
-			workers.Go(func() { _ = service.ServeStream(t.Context(), upgradePipe(t, serverEnd), c.ID) })
+			workers.Go(func() {
+				serverSocket := socket.NewSocket(upgradePipe(t, serverEnd))
+				serverSocket.Close(service.ServeStream(t.Context(), serverSocket, c.ID))
+			})
 			return clientEnd, nil
 		}})
 	})

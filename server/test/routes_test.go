@@ -18,8 +18,8 @@ import (
 )
 
 // publicOperations is written out so that a route cannot become public through openapi.yaml alone.
-// streamCall authenticates in its first frame, which the call tests cover.
-var publicOperations = []string{"getHealth", "signUp", "signIn", "requestPasswordReset", "confirmPasswordReset", "streamCall"}
+// A stream authenticates in its first frame, which its own tests cover.
+var publicOperations = []string{"getHealth", "signUp", "signIn", "requestPasswordReset", "confirmPasswordReset", "streamCall", "streamSpeaking"}
 
 type contractRoute struct {
 	operationID, method, path string

@@ -8,13 +8,15 @@ import (
 	"github.com/google/uuid"
 
 	"dilo.app/server/api"
+	"dilo.app/server/internal/call"
 	"dilo.app/server/internal/database"
+	"dilo.app/server/internal/language"
 )
 
 const callLengthMinutes = 5
 
-// GORM maps call, callTurn and callUsedWord to the tables of package call.
-type call struct {
+// GORM maps callRow, callTurn and callUsedWord to the tables of package call.
+type callRow struct {
 	ID               uuid.UUID
 	UserID           uuid.UUID
 	Scenario         api.Scenario
@@ -34,6 +36,8 @@ type call struct {
 	Turns            []callTurn     `gorm:"foreignKey:CallID"`
 	UsedWords        []callUsedWord `gorm:"foreignKey:CallID"`
 }
+
+func (callRow) TableName() string { return "calls" }
 
 type callTurn struct {
 	ID          uuid.UUID
@@ -76,10 +80,10 @@ func (user subscriber) saveCalls(ctx context.Context) error {
 	return user.syncReviews(ctx, batch)
 }
 
-func (user subscriber) buildCall(source pastCall) call {
+func (user subscriber) buildCall(source pastCall) callRow {
 	startedAt := user.getPastTime(source.DaysAgo)
 	duration := time.Duration(source.DurationSec) * time.Second
-	row := call{
+	row := callRow{
 		ID:               uuid.New(),
 		UserID:           user.userID,
 		Scenario:         source.Scenario,
@@ -99,7 +103,7 @@ func (user subscriber) buildCall(source pastCall) call {
 	turnDuration := (duration / time.Duration(len(source.Turns))).Truncate(time.Second)
 	for index, turn := range source.Turns {
 		at := startedAt.Add(time.Duration(index) * turnDuration)
-		row.Turns = append(row.Turns, buildTurn(turn, at))
+		row.Turns = append(row.Turns, buildTurn(language.Code(user.TargetLang), turn, at))
 		for key, matchedText := range turn.MatchedTexts {
 			wordID := row.SuggestedWordIDs[slices.Index(source.SuggestedKeys, key)]
 			row.UsedWords = append(row.UsedWords, callUsedWord{WordID: wordID, ReviewLogID: uuid.New(), UsedAt: at, MatchedText: matchedText})
@@ -108,12 +112,13 @@ func (user subscriber) buildCall(source pastCall) call {
 	return row
 }
 
-func buildTurn(source pastTurn, at time.Time) callTurn {
+func buildTurn(lang language.Code, source pastTurn, at time.Time) callTurn {
 	turn := callTurn{ID: uuid.New(), Speaker: source.Speaker, Text: source.Text, Translation: source.Translation, At: at}
 	if source.CorrectedText != "" {
 		turn.Corrections = []api.Correction{{
 			TurnID: turn.ID, OriginalText: source.Text, CorrectedText: source.CorrectedText, Explanation: source.Explanation,
 		}}
+		turn.Corrections[0].MistakeID = new(call.DeriveMistakeID(lang, turn.Corrections[0]))
 	}
 	return turn
 }

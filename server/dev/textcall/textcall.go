@@ -12,6 +12,7 @@ import (
 	"dilo.app/server/api"
 	"dilo.app/server/internal/call"
 	"dilo.app/server/internal/help"
+	"dilo.app/server/internal/socket"
 )
 
 // lengthMinutes is long enough that no call reaches its time limit.
@@ -33,7 +34,7 @@ type Call struct {
 	Last Exchange
 
 	words  []call.SuggestedWord
-	inputs chan call.Input
+	inputs chan socket.Input
 	events chan any
 	ctx    context.Context
 	cancel context.CancelCauseFunc
@@ -44,7 +45,7 @@ var ErrEnded = errors.New("the call has ended")
 
 func startCall(session call.TutorSession, setup call.Setup) (*Call, error) {
 	setup.CallID, setup.InputMode, setup.LengthMinutes = uuid.New(), api.InputModeText, lengthMinutes
-	c := &Call{words: setup.SuggestedWords, inputs: make(chan call.Input), events: make(chan any)}
+	c := &Call{words: setup.SuggestedWords, inputs: make(chan socket.Input), events: make(chan any)}
 	c.ctx, c.cancel = context.WithCancelCause(context.Background())
 	go func() {
 		_, err := session.Run(c.ctx, call.ActiveCall{
@@ -59,7 +60,7 @@ func startCall(session call.TutorSession, setup call.Setup) (*Call, error) {
 // Say sends a typed turn and waits for the tutor's reply.
 func (c *Call) Say(text string) (Exchange, error) {
 	select {
-	case c.inputs <- call.Input{Type: call.InputTextTurn, Text: text}:
+	case c.inputs <- socket.Input{Type: socket.InputTextTurn, Text: text}:
 		err := c.awaitExchange()
 		return c.Last, err
 	case <-c.ctx.Done():

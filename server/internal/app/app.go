@@ -30,6 +30,8 @@ type Options struct {
 	ExtraVerifiers billing.Verifiers
 	// TutorSession replaces the real session when it is not nil.
 	TutorSession call.TutorSession
+	// Recognizer replaces the vosk-server clients when it is not nil.
+	Recognizer speech.Recognizer
 }
 
 // App is a composed server.
@@ -85,14 +87,15 @@ func (app *App) closeConnections() error {
 
 func (app *App) createHandler(options Options) (err error) {
 	app.Handler, err = httpapi.NewRouter(httpapi.Handlers{
-		HealthHandler:  httpapi.HealthHandler{DB: app.DB},
-		AccountHandler: httpapi.AccountHandler{Accounts: app.Accounts, Audio: app.Audio},
-		SyncHandler:    httpapi.SyncHandler{DB: app.DB, Vocabulary: app.Vocabulary, Reviews: app.Reviews, Audio: app.Audio},
-		AudioHandler:   httpapi.AudioHandler{Audio: app.Audio},
-		BillingHandler: httpapi.BillingHandler{DB: app.DB, Billing: app.Billing, Vocabulary: app.Vocabulary},
-		CallHandler:    httpapi.CallHandler{Calls: app.Calls},
-		ContentHandler: httpapi.ContentHandler{Catalog: app.Catalog},
-		LookupHandler:  httpapi.LookupHandler{Dictionary: app.Dictionary},
+		HealthHandler:   httpapi.HealthHandler{DB: app.DB},
+		AccountHandler:  httpapi.AccountHandler{Accounts: app.Accounts, Audio: app.Audio},
+		SyncHandler:     httpapi.SyncHandler{DB: app.DB, Vocabulary: app.Vocabulary, Reviews: app.Reviews, Audio: app.Audio},
+		AudioHandler:    httpapi.AudioHandler{Audio: app.Audio},
+		BillingHandler:  httpapi.BillingHandler{DB: app.DB, Billing: app.Billing, Vocabulary: app.Vocabulary},
+		CallHandler:     httpapi.CallHandler{Calls: app.Calls},
+		ContentHandler:  httpapi.ContentHandler{Catalog: app.Catalog},
+		SpeakingHandler: httpapi.SpeakingHandler{Speaking: app.Speaking},
+		LookupHandler:   httpapi.LookupHandler{Dictionary: app.Dictionary},
 	}, httpapi.RouterOptions{
 		Accounts:       app.Accounts,
 		Limiter:        ratelimit.NewLimiter(app.redisClient, options.Config.RateLimitMultiplier, options.Logger),

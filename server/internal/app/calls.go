@@ -1,6 +1,8 @@
 package app
 
 import (
+	"cmp"
+
 	"dilo.app/server/internal/call"
 	"dilo.app/server/internal/call/session"
 	"dilo.app/server/internal/chat"
@@ -29,7 +31,7 @@ func (app *App) createCallService(options Options) (*call.Service, error) {
 		Catalog:            app.Catalog,
 		Tutor:              builtin,
 		Help:               helpProvider,
-		Recognizer:         recognizer,
+		Recognizer:         cmp.Or[speech.Recognizer](options.Recognizer, recognizer),
 		TutorSession:       options.TutorSession,
 		Logger:             options.Logger,
 		MaxConcurrentCalls: options.Config.MaxConcurrentCalls,

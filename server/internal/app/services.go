@@ -1,6 +1,7 @@
 package app
 
 import (
+	"cmp"
 	"maps"
 
 	"dilo.app/server/internal/account"
@@ -11,6 +12,8 @@ import (
 	"dilo.app/server/internal/lookup"
 	"dilo.app/server/internal/mail"
 	"dilo.app/server/internal/review"
+	"dilo.app/server/internal/speaking"
+	"dilo.app/server/internal/speech"
 	"dilo.app/server/internal/vocabulary"
 )
 
@@ -23,6 +26,7 @@ type Services struct {
 	Catalog    *content.Catalog
 	Dictionary *lookup.Dictionary
 	Reviews    *review.Store
+	Speaking   *speaking.Service
 	Vocabulary *vocabulary.Store
 }
 
@@ -48,6 +52,12 @@ func (app *App) createServices(options Options) (err error) {
 		Storage:     options.Config.Storage,
 		Queue:       app.Queue,
 		Logger:      options.Logger,
+	})
+	app.Speaking = speaking.NewService(speaking.Options{
+		Accounts:       app.Accounts,
+		Recognizer:     cmp.Or[speech.Recognizer](options.Recognizer, speech.NewVoskRecognizer(options.Config.GetSpeakingURLs())),
+		Synthesizer:    options.WordSynthesizer,
+		MaxStreamCount: options.Config.MaxSpeakingStreams,
 	})
 	app.Calls, err = app.createCallService(options)
 	return err

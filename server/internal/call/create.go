@@ -10,6 +10,7 @@ import (
 	"dilo.app/server/internal/apierror"
 	"dilo.app/server/internal/database"
 	"dilo.app/server/internal/language"
+	"dilo.app/server/internal/sentence"
 )
 
 var (
@@ -101,7 +102,7 @@ func newCallRow(user api.User, request api.CallRequest) (callRow, error) {
 	if request.Scenario != api.ScenarioCustom {
 		return row, nil
 	}
-	description := normalizeWhitespace(getValueOrZero(request.CustomScenario))
+	description := sentence.NormalizeWhitespace(getValueOrZero(request.CustomScenario))
 	if description == "" {
 		return callRow{}, errMissingCustomScenario
 	}

@@ -11,10 +11,11 @@ import (
 	"dilo.app/server/internal/apierror"
 	"dilo.app/server/internal/database"
 	"dilo.app/server/internal/help"
+	"dilo.app/server/internal/socket"
 )
 
 // runSession runs the TutorSession, then stores the outcome, and only then reports it to the app.
-func (service *Service) runSession(ctx context.Context, stream *socket, row callRow, setup Setup) error {
+func (service *Service) runSession(ctx context.Context, stream *socket.Socket, row callRow, setup Setup) error {
 	// net/http can cancel the request's context when the socket fails, which would hide the cause.
 	ctx, cancel := context.WithCancelCause(context.WithoutCancel(ctx))
 	defer cancel(nil)
@@ -22,13 +23,13 @@ func (service *Service) runSession(ctx context.Context, stream *socket, row call
 	defer unregister()
 
 	sendEvent := func(event any) {
-		if err := stream.writeEvent(event); err != nil {
+		if err := stream.WriteEvent(event); err != nil {
 			cancel(err)
 		}
 	}
 	reason, err := service.TutorSession.Run(ctx, ActiveCall{
 		Setup:     setup,
-		Inputs:    stream.startWorkers(ctx, cancel),
+		Inputs:    stream.StartWorkers(ctx, cancel),
 		SendEvent: sendEvent,
 		Recorder:  databaseRecorder{db: service.DB, callID: row.ID, userID: row.UserID},
 		FindOwnCards: func(ctx context.Context, text string) ([]help.Card, error) {
@@ -69,5 +70,5 @@ func (service *Service) saveOutcome(ctx context.Context, userID, callID uuid.UUI
 // isClientFailure reports whether err is a refused frame or a lost connection.
 func isClientFailure(err error) bool {
 	_, isRefusal := errors.AsType[*apierror.Error](err)
-	return isRefusal || errors.Is(err, ErrConnectionLost)
+	return isRefusal || errors.Is(err, socket.ErrConnectionLost)
 }

@@ -7,6 +7,7 @@ import (
 
 	"dilo.app/server/api"
 	"dilo.app/server/internal/apierror"
+	"dilo.app/server/internal/sentence"
 	"dilo.app/server/internal/tutor"
 )
 
@@ -25,7 +26,7 @@ func (service *Service) ListScenes() api.SceneCatalog {
 
 // MatchScenario returns how the tutor would play a custom scenario.
 func (service *Service) MatchScenario(customScenario string) (api.ScenarioMatch, error) {
-	if customScenario = normalizeWhitespace(customScenario); customScenario == "" {
+	if customScenario = sentence.NormalizeWhitespace(customScenario); customScenario == "" {
 		return api.ScenarioMatch{}, errMissingCustomScenario
 	}
 	match := service.Tutor.MatchScenario(customScenario)

@@ -2,28 +2,24 @@ package call
 
 import (
 	"context"
-	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
-	"github.com/gorilla/websocket"
 
 	"dilo.app/server/api"
 	"dilo.app/server/internal/apierror"
 	"dilo.app/server/internal/database"
 	"dilo.app/server/internal/language"
+	"dilo.app/server/internal/socket"
 	"dilo.app/server/internal/tutor"
 )
 
 var errAlreadyStreaming = apierror.New(api.ErrorCodeInvalidRequest, "call already has a stream")
 
-// ServeStream authenticates connection, holds the call on it and closes it.
+// ServeStream authenticates stream and holds the call on it.
 // It returns the reason why the stream was refused or failed.
-func (service *Service) ServeStream(ctx context.Context, connection *websocket.Conn, callID uuid.UUID) (err error) {
-	stream := &socket{connection: connection}
-	defer func() { stream.close(getCloseReason(err)) }()
-
-	token, err := stream.readToken()
+func (service *Service) ServeStream(ctx context.Context, stream *socket.Socket, callID uuid.UUID) error {
+	token, err := stream.ReadToken()
 	if err != nil {
 		return err
 	}
@@ -101,15 +97,4 @@ func (service *Service) activateCall(ctx context.Context, callID uuid.UUID) erro
 		return errAlreadyStreaming
 	}
 	return nil
-}
-
-// getCloseReason returns the empty code for a nil err.
-func getCloseReason(err error) api.ErrorCode {
-	if refusal, isRefusal := errors.AsType[*apierror.Error](err); isRefusal {
-		return refusal.Code
-	}
-	if err != nil {
-		return api.ErrorCodeServiceUnavailable
-	}
-	return ""
 }

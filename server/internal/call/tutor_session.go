@@ -9,6 +9,7 @@ import (
 	"dilo.app/server/api"
 	"dilo.app/server/internal/help"
 	"dilo.app/server/internal/language"
+	"dilo.app/server/internal/socket"
 	"dilo.app/server/internal/tutor"
 )
 
@@ -23,7 +24,7 @@ type TutorSession interface {
 type ActiveCall struct {
 	Setup
 	// Inputs delivers the app's validated frames in order. It is never closed.
-	Inputs <-chan Input
+	Inputs <-chan socket.Input
 	// SendEvent writes one variant of api.CallEvent and must not be called concurrently.
 	// A write failure cancels the context of Run.
 	SendEvent func(event any)
@@ -72,33 +73,4 @@ type Recorder interface {
 	SaveHintUse(ctx context.Context) error
 	// SaveNewWords adds candidates for the summary, which omits duplicates and words that the learner has.
 	SaveNewWords(ctx context.Context, candidates []api.NewWord) error
-}
-
-// InputType identifies a frame from the app.
-type InputType string
-
-// The input types. InputAudio is a binary frame; the others are the type values of api.CallCommand.
-const (
-	InputStartTurn    = InputType(api.StartTurnCommandTypeStartTurn)
-	InputPauseTurn    = InputType(api.PauseTurnCommandTypePauseTurn)
-	InputEndTurn      = InputType(api.EndTurnCommandTypeEndTurn)
-	InputTextTurn     = InputType(api.TextTurnCommandTypeTextTurn)
-	InputAwaitTurn    = InputType(api.AwaitTurnCommandTypeAwaitTurn)
-	InputSimplifyLine = InputType(api.SimplifyLineCommandTypeSimplifyLine)
-	InputUseHint      = InputType(api.UseHintCommandTypeUseHint)
-	InputAudio        = InputType("audio")
-)
-
-// Input is one frame from the app, after authentication.
-type Input struct {
-	Type InputType `json:"type"`
-	// SampleRate and IsManual belong to InputStartTurn.
-	SampleRate int  `json:"sampleRate"`
-	IsManual   bool `json:"isManual"`
-	// HasExtendedTimeout belongs to InputAwaitTurn.
-	HasExtendedTimeout bool `json:"hasExtendedTimeout"`
-	// Text belongs to InputTextTurn.
-	Text string `json:"text"`
-	// PCM belongs to InputAudio.
-	PCM []byte `json:"-"`
 }

@@ -2,6 +2,7 @@
 package config
 
 import (
+	"cmp"
 	"fmt"
 	"log/slog"
 	"time"
@@ -28,6 +29,7 @@ type Config struct {
 	JobPollInterval     time.Duration `env:"JOB_POLL_INTERVAL" envDefault:"1s"`
 	RateLimitMultiplier int           `env:"RATE_LIMIT_MULTIPLIER" envDefault:"1"`
 	MaxConcurrentCalls  int           `env:"MAX_CONCURRENT_CALLS" envDefault:"200"`
+	MaxSpeakingStreams  int           `env:"MAX_SPEAKING_STREAMS" envDefault:"50"`
 	EnglishVoskURL      string        `env:"VOSK_URL_EN,notEmpty"`
 	SpanishVoskURL      string        `env:"VOSK_URL_ES,notEmpty"`
 	EnglishKeywordURL   string        `env:"VOSK_KEYWORD_URL_EN"`
@@ -67,6 +69,15 @@ func (config Config) GetKeywordURLs() map[language.Code]string {
 // GetVoskURLs returns the recognizer address of each target language.
 func (config Config) GetVoskURLs() map[language.Code]string {
 	return map[language.Code]string{language.English: config.EnglishVoskURL, language.Spanish: config.SpanishVoskURL}
+}
+
+// GetSpeakingURLs returns the recognizer address of each target language for speaking exercises. It prefers the
+// keyword recognizer, whose model accepts a phrase list.
+func (config Config) GetSpeakingURLs() map[language.Code]string {
+	return map[language.Code]string{
+		language.English: cmp.Or(config.EnglishKeywordURL, config.EnglishVoskURL),
+		language.Spanish: cmp.Or(config.SpanishKeywordURL, config.SpanishVoskURL),
+	}
 }
 
 // GetTTSCommands returns the synthesis command of each target language, which is empty for the default.

@@ -2,25 +2,11 @@ package httpapi
 
 import (
 	"context"
-	"errors"
-	"fmt"
-	"net/http"
-
-	"github.com/gorilla/websocket"
 
 	"dilo.app/server/api"
-	"dilo.app/server/internal/apierror"
 	"dilo.app/server/internal/call"
+	"dilo.app/server/internal/socket"
 )
-
-var errInvalidUpgrade = apierror.New(api.ErrorCodeInvalidRequest, "request is not a WebSocket handshake")
-
-var callUpgrader = websocket.Upgrader{
-	// The token is in the first frame and not in a cookie, so another origin gains nothing by connecting.
-	CheckOrigin: func(*http.Request) bool { return true },
-	// writeError sends the response for a failed handshake.
-	Error: func(http.ResponseWriter, *http.Request, int, error) {},
-}
 
 // CallHandler serves /calls, /scenes and /me/facts.
 type CallHandler struct {
@@ -81,24 +67,5 @@ func (handler CallHandler) DeleteFacts(ctx context.Context, request api.DeleteFa
 
 // StreamCall serves GET /calls/{id}/stream.
 func (handler CallHandler) StreamCall(ctx context.Context, request api.StreamCallRequestObject) (api.StreamCallResponseObject, error) {
-	return streamCallResponse(func(writer http.ResponseWriter) error {
-		// Gin only records this status, for the access log; Upgrade writes the response.
-		writer.WriteHeader(http.StatusSwitchingProtocols)
-		connection, err := callUpgrader.Upgrade(writer, getHTTPRequest(ctx), nil)
-		if err != nil {
-			return fmt.Errorf("%w: %w", errInvalidUpgrade, err)
-		}
-		err = handler.Calls.ServeStream(ctx, connection, request.ID)
-		if errors.Is(err, call.ErrConnectionLost) {
-			return nil // The access log would report a phone that lost its network as a server error.
-		}
-		return err
-	}), nil
-}
-
-// streamCallResponse gives StreamCall access to the response writer, which the upgrade needs.
-type streamCallResponse func(writer http.ResponseWriter) error
-
-func (serve streamCallResponse) VisitStreamCallResponse(writer http.ResponseWriter) error {
-	return serve(writer)
+	return newSocketResponse(ctx, func(stream *socket.Socket) error { return handler.Calls.ServeStream(ctx, stream, request.ID) }), nil
 }

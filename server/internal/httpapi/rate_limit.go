@@ -32,6 +32,8 @@ func listRateLimits(ctx *gin.Context, request any) []rateLimit {
 	case api.GetAudioRequestObject:
 		// Downloading a collection of 2,000 words takes 4,000 requests.
 		return []rateLimit{{getCurrentUser(ctx).ID.String(), 10_000, time.Hour}}
+	case api.GetSpeakingSupportRequestObject:
+		return []rateLimit{{getCurrentUser(ctx).ID.String(), 1000, time.Hour}}
 	case api.CreateCallRequestObject:
 		return []rateLimit{{getCurrentUser(ctx).ID.String(), 30, time.Hour}}
 	case api.SubmitPurchaseRequestObject:

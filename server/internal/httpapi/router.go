@@ -24,6 +24,7 @@ type Handlers struct {
 	CallHandler
 	ContentHandler
 	LookupHandler
+	SpeakingHandler
 }
 
 // RouterOptions holds the dependencies of the middleware.

@@ -18,7 +18,7 @@ const (
 	dailyStatsInterval   = 10 * time.Minute
 )
 
-// A word is newly learned on the date of its first review.
+// A word is newly learned on the date of its first review. A mistake is not a word.
 const replaceDailyStatsQuery = `
 	WITH logs AS (
 		SELECT word_id, local_date FROM review_logs WHERE user_id = @user AND deleted_at IS NULL
@@ -27,7 +27,8 @@ const replaceDailyStatsQuery = `
 		SELECT date, sum(reviews) AS reviews, sum(new_learned) AS new_learned, round(sum(call_seconds) / 60.0) AS call_minutes
 		FROM (
 			SELECT local_date, count(*), 0, 0 FROM logs GROUP BY local_date
-			UNION ALL SELECT min(local_date), 0, 1, 0 FROM logs GROUP BY word_id
+			UNION ALL SELECT min(local_date), 0, 1, 0 FROM logs
+				WHERE word_id NOT IN (SELECT id FROM mistakes WHERE user_id = @user) GROUP BY word_id
 			UNION ALL SELECT local_date, 0, 0, duration_sec FROM calls WHERE user_id = @user AND duration_sec > 0
 		) AS activity (date, reviews, new_learned, call_seconds)
 		GROUP BY date

@@ -4,6 +4,7 @@ package review
 import (
 	"context"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -65,7 +66,7 @@ func (store *Store) mergeBatch(tx database.UserTx, batch api.ReviewBatch) ([]api
 	return append(rejectedStates, rejectedLogs...), err
 }
 
-// findKnownWords returns the words of batch that are built in or the user's own, deleted ones included.
+// findKnownWords returns the words of batch that are built in, the user's own, deleted ones included, or their mistakes.
 func (store *Store) findKnownWords(tx database.UserTx, batch api.ReviewBatch) (wordSet, error) {
 	var wordIDs []uuid.UUID
 	for _, state := range batch.States {
@@ -87,7 +88,24 @@ func (store *Store) findKnownWords(tx database.UserTx, batch api.ReviewBatch) (w
 	for _, wordID := range ownWordIDs {
 		knownWords[wordID] = true
 	}
-	return knownWords, nil
+	return knownWords, knownWords.addMistakes(tx, slices.DeleteFunc(wordIDs, func(id uuid.UUID) bool { return knownWords[id] }))
+}
+
+// addMistakes adds those of candidateIDs that identify a correction in a call of the user.
+func (knownWords wordSet) addMistakes(tx database.UserTx, candidateIDs []uuid.UUID) error {
+	if len(candidateIDs) == 0 {
+		return nil
+	}
+	var mistakeIDs []uuid.UUID
+	err := tx.Table("mistakes").Where("user_id = ? AND id = ANY(?)", tx.UserID, database.NewIDArray(candidateIDs)).
+		Pluck("id", &mistakeIDs).Error
+	if err != nil {
+		return fmt.Errorf("find reviewed mistakes: %w", err)
+	}
+	for _, mistakeID := range mistakeIDs {
+		knownWords[mistakeID] = true
+	}
+	return nil
 }
 
 func listChanges(db *gorm.DB, userID uuid.UUID, batch api.ReviewBatch) (api.ReviewPage, error) {

@@ -1,9 +1,10 @@
-// Package sentence splits the tutor's lines into sentences.
+// Package sentence normalizes text and splits it into sentences.
 package sentence
 
 import (
 	"regexp"
 	"strings"
+	"unicode"
 )
 
 var (
@@ -24,4 +25,11 @@ func SplitText(text string) []string {
 		}
 	}
 	return sentences
+}
+
+// NormalizeWhitespace trims text and replaces each run of whitespace and control characters with
+// one space. PostgreSQL cannot store U+0000.
+func NormalizeWhitespace(text string) string {
+	isSeparator := func(character rune) bool { return unicode.IsSpace(character) || unicode.IsControl(character) }
+	return strings.Join(strings.FieldsFunc(text, isSeparator), " ")
 }

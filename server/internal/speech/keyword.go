@@ -36,6 +36,11 @@ var (
 	}
 )
 
+// AddCompetingWords returns a phrase list in which speech other than phrases has words to match.
+func AddCompetingWords(lang language.Code, phrases []string) []string {
+	return slices.Concat(phrases, commonWords[lang], []string{unknownWord})
+}
+
 // KeywordRecognizer also decodes each stream with a vocabulary of only its keywords and common words, which finds
 // keywords that are said with a strong accent. It decodes the start of the stream in the native language too.
 type KeywordRecognizer struct {
@@ -65,7 +70,7 @@ func (r KeywordRecognizer) openSpotter(ctx context.Context, lang language.Code, 
 		return spotter
 	}
 	// Each phrase is listed once, because Vosk weights a phrase by its count.
-	phrases := slices.Compact(slices.Sorted(slices.Values(slices.Concat(commonWords[lang], keywords, []string{unknownWord}))))
+	phrases := slices.Compact(slices.Sorted(slices.Values(AddCompetingWords(lang, keywords))))
 	var err error
 	spotter.stream, err = r.Spotter.openStream(ctx, lang, voskConfig{SampleRate: sampleRate, MaxAlternatives: 1, PhraseList: phrases})
 	if err != nil {

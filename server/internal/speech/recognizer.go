@@ -22,8 +22,10 @@ type Recognizer interface {
 type StreamConfig struct {
 	Language   language.Code
 	SampleRate int
-	// Keywords are the lower-case words and phrases that the speaker is likely to say.
+	// Keywords are the lower-case words and phrases that the speaker is likely to say, the likeliest first.
 	Keywords []string
+	// PhraseList restricts the vocabulary, if the model allows that. Each phrase is weighted by its count.
+	PhraseList []string
 	// NativeKeywords are the phrases that the speaker may say in NativeLanguage instead.
 	NativeKeywords []string
 	NativeLanguage language.Code

@@ -58,7 +58,9 @@ func (recognizer *VoskRecognizer) CheckAvailability(ctx context.Context, lang la
 
 // OpenStream implements Recognizer.
 func (recognizer *VoskRecognizer) OpenStream(ctx context.Context, config StreamConfig) (Stream, error) {
-	return recognizer.openStream(ctx, config.Language, voskConfig{SampleRate: config.SampleRate, Words: true, MaxAlternatives: MaxAlternatives})
+	return recognizer.openStream(ctx, config.Language, voskConfig{
+		SampleRate: config.SampleRate, Words: true, MaxAlternatives: MaxAlternatives, PhraseList: config.PhraseList,
+	})
 }
 
 func (recognizer *VoskRecognizer) openStream(ctx context.Context, lang language.Code, config voskConfig) (Stream, error) {

@@ -21,11 +21,11 @@ func isShortKeyword(text string) bool {
 }
 
 func listKeywords(config Config) []string {
-	keywords := slices.DeleteFunc(config.Matcher.ListPhrases(), isShortKeyword)
+	var keywords []string
 	for _, phrase := range config.ExpectedPhrases {
 		keywords = append(keywords, normalizePhrase(phrase))
 	}
-	return keywords
+	return append(keywords, slices.DeleteFunc(config.Matcher.ListPhrases(), isShortKeyword)...)
 }
 
 func normalizePhrase(phrase string) string {

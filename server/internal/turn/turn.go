@@ -28,7 +28,7 @@ type Config struct {
 	Level      language.Level
 	Matcher    *detection.Matcher
 	Options    Options
-	// ExpectedPhrases are the likely whole turns: hints, answers and requests for help.
+	// ExpectedPhrases are the likely whole turns, the likeliest first: hints, answers and requests for help.
 	ExpectedPhrases []string
 	// NativePhrases are the requests for help that the learner may say in NativeLanguage.
 	NativePhrases  []string

@@ -8,6 +8,7 @@ import (
 
 	"dilo.app/server/api"
 	"dilo.app/server/internal/call"
+	"dilo.app/server/internal/socket"
 )
 
 // ScriptedSession is a call.TutorSession without engines. It plays the first turn at once and each
@@ -38,11 +39,11 @@ func (script ScriptedSession) Run(ctx context.Context, activeCall call.ActiveCal
 	return api.EndReasonTimeLimit, nil
 }
 
-func waitForLearnerTurn(ctx context.Context, inputs <-chan call.Input) error {
+func waitForLearnerTurn(ctx context.Context, inputs <-chan socket.Input) error {
 	for {
 		select {
 		case input := <-inputs:
-			if input.Type == call.InputEndTurn || input.Type == call.InputTextTurn {
+			if input.Type == socket.InputEndTurn || input.Type == socket.InputTextTurn {
 				return nil
 			}
 		case <-ctx.Done():

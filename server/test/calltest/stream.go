@@ -26,22 +26,24 @@ const (
 	maxPendingEvents = 1000
 )
 
-// Event has the fields of all api.CallEvent variants that tests inspect.
+// Event has the fields of all api.CallEvent and api.SpeakingEvent variants that tests inspect.
 type Event struct {
 	api.UsedWord
-	Type       string
-	TurnID     uuid.UUID
-	GoalID     string
-	Hints      []api.Hint
-	IsSlow     bool
-	Text       string
-	IsFinal    bool
-	IsLast     bool
-	Reason     api.EndReason
-	ReceivedAt time.Time
+	Type        string
+	TurnID      uuid.UUID
+	GoalID      string
+	Hints       []api.Hint
+	IsSlow      bool
+	Text        string
+	IsFinal     bool
+	IsLast      bool
+	Reason      api.EndReason
+	Verdict     api.SpeakingVerdict
+	WordIndexes []int
+	ReceivedAt  time.Time
 }
 
-// Stream is the app's side of a call's WebSocket. The read methods report the failure of a send.
+// Stream is the app's side of a WebSocket. The read methods report the failure of a send.
 type Stream struct {
 	connection *websocket.Conn
 	events     chan Event
@@ -51,9 +53,25 @@ type Stream struct {
 
 // Dial opens the stream of callID without authenticating.
 func Dial(dialer *websocket.Dialer, serverURL string, callID uuid.UUID) (*Stream, error) {
-	connection, _, err := dialer.Dial(fmt.Sprintf("ws%s/calls/%s/stream", strings.TrimPrefix(serverURL, "http"), callID), nil)
+	return dialURL(dialer, fmt.Sprintf("%s/calls/%s/stream", serverURL, callID))
+}
+
+// StartSpeaking opens a speaking stream and sends the commands that precede its audio.
+func StartSpeaking(serverURL, token string, expectation api.Expectation) (*Stream, error) {
+	stream, err := dialURL(websocket.DefaultDialer, serverURL+"/speaking/stream")
 	if err != nil {
-		return nil, fmt.Errorf("open stream of call %s: %w", callID, err)
+		return nil, err
+	}
+	stream.SendToken(token)
+	stream.SendCommand(api.ExpectCommand{Type: api.ExpectCommandTypeExpect, Expectation: expectation})
+	stream.StartTurn()
+	return stream, nil
+}
+
+func dialURL(dialer *websocket.Dialer, httpURL string) (*Stream, error) {
+	connection, _, err := dialer.Dial("ws"+strings.TrimPrefix(httpURL, "http"), nil)
+	if err != nil {
+		return nil, fmt.Errorf("open stream %s: %w", httpURL, err)
 	}
 	stream := &Stream{connection: connection, events: make(chan Event, maxPendingEvents)}
 	go stream.receiveEvents()

@@ -38,7 +38,7 @@ func LoadVoskModel(lang language.Code) (*localvosk.Model, error) {
 // StartRecognizer serves local Vosk on a loopback port if it is configured, and otherwise the café script.
 func StartRecognizer(lang language.Code) (url string, stop func(), err error) {
 	if !IsVoskConfigured() {
-		slog.Warn("Scripted speech: any sound is recognized as the next line of a café script. For real recognition, set "+
+		slog.Warn("Scripted speech: any sound is recognized as the hint or the expected sentence. For real recognition, set "+
 			libraryPathVariable+" and "+modelDirectoryVariable+".", "language", lang)
 		url, stop = StartServer(scriptedspeech.NewHandler(scriptedspeech.GetCafeScript(lang)))
 		return url, stop, nil

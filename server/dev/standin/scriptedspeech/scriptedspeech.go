@@ -1,9 +1,11 @@
-// Package scriptedspeech is a recognizer without a model: it answers any sound with the next line of a script.
+// Package scriptedspeech is a recognizer without a model: it answers any sound with a line that it is given.
 package scriptedspeech
 
 import (
+	"context"
 	"encoding/json"
 	"net/http"
+	"slices"
 	"strings"
 	"sync/atomic"
 	"time"
@@ -48,11 +50,26 @@ func NewHandler(lines []string) http.Handler {
 		return lines[int(takenCount.Add(1)-1)%len(lines)]
 	}
 	return voskserver.Handler(func(config voskserver.Config) (voskserver.Decoder, error) {
-		return &decoder{sampleRate: config.SampleRate, takeLine: takeLine}, nil
+		return decoder{&stream{sampleRate: config.SampleRate, takeLine: takeLine}}, nil
 	})
 }
 
-type decoder struct {
+// Recognizer answers any sound with the likeliest phrase of its stream: the hint in a call, and the expected text in a
+// speaking exercise. It runs in the server, because the vosk-server protocol does not rank phrases.
+type Recognizer struct{}
+
+// CheckAvailability implements speech.Recognizer.
+func (Recognizer) CheckAvailability(context.Context, language.Code) error {
+	return nil
+}
+
+// OpenStream implements speech.Recognizer.
+func (Recognizer) OpenStream(_ context.Context, config speech.StreamConfig) (speech.Stream, error) {
+	line := slices.Concat(config.Keywords, config.PhraseList, GetCafeScript(config.Language))[0]
+	return &stream{sampleRate: config.SampleRate, takeLine: func() string { return line }}, nil
+}
+
+type stream struct {
 	sampleRate int
 	takeLine   func() string
 	hasStarted bool
@@ -61,27 +78,50 @@ type decoder struct {
 	elapsed, silence time.Duration
 }
 
-func (d *decoder) AcceptAudio(pcm []byte) ([]byte, error) {
-	duration := speech.MeasureDuration(pcm, d.sampleRate)
-	d.elapsed += duration
-	d.silence += duration
+func (s *stream) Recognize(pcm []byte) (speech.Result, error) {
+	duration := speech.MeasureDuration(pcm, s.sampleRate)
+	s.elapsed += duration
+	s.silence += duration
 	if speech.MeasureLevel(speech.DecodePCM(pcm)) >= minSpeechLevel {
-		d.silence = 0
-		if !d.hasStarted {
-			d.hasStarted, d.words, d.elapsed = true, strings.Fields(d.takeLine()), duration
+		s.silence = 0
+		if !s.hasStarted {
+			s.hasStarted, s.words, s.elapsed = true, strings.Fields(s.takeLine()), duration
 		}
 	}
-	if len(d.words) > 0 && d.silence >= endpointSilence {
-		return d.Finish()
+	if len(s.words) > 0 && s.silence >= endpointSilence {
+		return s.Finish()
 	}
-	wordCount := min(len(d.words), int(d.elapsed/wordInterval))
-	return json.Marshal(map[string]string{"partial": strings.Join(d.words[:wordCount], " ")})
+	wordCount := min(len(s.words), int(s.elapsed/wordInterval))
+	return speech.Result{Alternatives: []string{strings.Join(s.words[:wordCount], " ")}}, nil
 }
 
-func (d *decoder) Finish() ([]byte, error) {
-	text := strings.Join(d.words, " ")
-	d.words = nil
-	return json.Marshal(map[string][]map[string]string{"alternatives": {{"text": text}}})
+func (s *stream) Finish() (speech.Result, error) {
+	text := strings.Join(s.words, " ")
+	s.words = nil
+	return speech.Result{IsFinal: true, Alternatives: []string{text}}, nil
 }
 
-func (d *decoder) Close() {}
+func (s *stream) Close() {}
+
+// decoder gives the results of a stream in Vosk's JSON format.
+type decoder struct {
+	*stream
+}
+
+func (d decoder) AcceptAudio(pcm []byte) ([]byte, error) {
+	return encodeResult(d.Recognize(pcm))
+}
+
+func (d decoder) Finish() ([]byte, error) {
+	return encodeResult(d.stream.Finish())
+}
+
+func encodeResult(result speech.Result, err error) ([]byte, error) {
+	if err != nil {
+		return nil, err
+	}
+	if result.IsFinal {
+		return json.Marshal(map[string][]map[string]string{"alternatives": {{"text": result.Alternatives[0]}}})
+	}
+	return json.Marshal(map[string]string{"partial": result.Alternatives[0]})
+}

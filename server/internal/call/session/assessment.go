@@ -7,6 +7,7 @@ import (
 	"strings"
 
 	"dilo.app/server/api"
+	"dilo.app/server/internal/call"
 	"dilo.app/server/internal/correction"
 	"dilo.app/server/internal/lemma"
 	"dilo.app/server/internal/tutor"
@@ -106,6 +107,7 @@ func normalizePhrase(text string) string {
 }
 
 func (c *conversation) publishCorrection(ctx context.Context, published api.Correction) error {
+	published.MistakeID = new(call.DeriveMistakeID(c.Language, published))
 	if err := c.Recorder.SaveCorrection(ctx, published); err != nil {
 		return err
 	}
@@ -116,6 +118,7 @@ func (c *conversation) publishCorrection(ctx context.Context, published api.Corr
 		OriginalText:  published.OriginalText,
 		CorrectedText: published.CorrectedText,
 		Explanation:   published.Explanation,
+		MistakeID:     published.MistakeID,
 	})
 	return nil
 }

@@ -18,6 +18,7 @@ import (
 	"dilo.app/server/internal/help"
 	"dilo.app/server/internal/language"
 	"dilo.app/server/internal/lookup"
+	"dilo.app/server/internal/socket"
 	"dilo.app/server/internal/tutor"
 	"dilo.app/server/test/testaudio"
 )
@@ -58,7 +59,7 @@ type testCall struct {
 
 	ctx       context.Context
 	cancel    context.CancelFunc
-	inputs    chan call.Input
+	inputs    chan socket.Input
 	events    []any
 	endReason api.EndReason
 	err       error
@@ -82,7 +83,7 @@ func runCallTest(t *testing.T, test func(t *testing.T, c *testCall)) {
 			corrector:    fakeCorrector{},
 			helpProvider: helpProvider,
 			synthesizer:  func(_ context.Context, text string) ([]byte, error) { return []byte(text), nil },
-			inputs:       make(chan call.Input),
+			inputs:       make(chan socket.Input),
 		}
 		c.ctx, c.cancel = context.WithCancel(t.Context())
 		test(t, c)
@@ -114,21 +115,21 @@ func (c *testCall) cancelSession() {
 	synctest.Wait()
 }
 
-func (c *testCall) sendInput(input call.Input) {
+func (c *testCall) sendInput(input socket.Input) {
 	c.inputs <- input
 	synctest.Wait()
 }
 
 func (c *testCall) startTurn() {
-	c.sendInput(call.Input{Type: call.InputStartTurn, SampleRate: sampleRate})
+	c.sendInput(socket.Input{Type: socket.InputStartTurn, SampleRate: sampleRate})
 }
 
-func (c *testCall) pauseTurn() { c.sendInput(call.Input{Type: call.InputPauseTurn}) }
+func (c *testCall) pauseTurn() { c.sendInput(socket.Input{Type: socket.InputPauseTurn}) }
 
-func (c *testCall) endTurn() { c.sendInput(call.Input{Type: call.InputEndTurn}) }
+func (c *testCall) endTurn() { c.sendInput(socket.Input{Type: socket.InputEndTurn}) }
 
 func (c *testCall) sendText(text string) {
-	c.sendInput(call.Input{Type: call.InputTextTurn, Text: text})
+	c.sendInput(socket.Input{Type: socket.InputTextTurn, Text: text})
 }
 
 // sendSpeech sends one second of audio that is recognized as text.
@@ -144,7 +145,7 @@ func (c *testCall) sendSilence(duration time.Duration) {
 // sendAudio advances the clock by the duration of pcm.
 func (c *testCall) sendAudio(pcm []byte) {
 	for frame := range slices.Chunk(pcm, frameSize) {
-		c.sendInput(call.Input{Type: call.InputAudio, PCM: frame})
+		c.sendInput(socket.Input{Type: socket.InputAudio, PCM: frame})
 		advanceClock(frameDuration)
 	}
 }

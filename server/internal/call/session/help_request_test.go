@@ -6,7 +6,7 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"dilo.app/server/api"
-	"dilo.app/server/internal/call"
+	"dilo.app/server/internal/socket"
 	"dilo.app/server/internal/tutor"
 )
 
@@ -101,7 +101,7 @@ func TestLostButtonSlowsOneLineAndDiscardsTheOpenTurn(t *testing.T) {
 		c.startSessionAndTurn()
 		c.sendSpeech("quiero un")
 
-		c.sendInput(call.Input{Type: call.InputSimplifyLine})
+		c.sendInput(socket.Input{Type: socket.InputSimplifyLine})
 		c.sendText("un café")
 
 		assert.Equal(t, []bool{false, true, false}, listSlowFlags(c))
@@ -113,10 +113,10 @@ func TestHintCountsOncePerLine(t *testing.T) {
 	runCallTest(t, func(t *testing.T, c *testCall) {
 		c.startSession()
 
-		c.sendInput(call.Input{Type: call.InputUseHint})
-		c.sendInput(call.Input{Type: call.InputUseHint})
+		c.sendInput(socket.Input{Type: socket.InputUseHint})
+		c.sendInput(socket.Input{Type: socket.InputUseHint})
 		c.sendText("un café")
-		c.sendInput(call.Input{Type: call.InputUseHint})
+		c.sendInput(socket.Input{Type: socket.InputUseHint})
 
 		assert.Equal(t, 2, c.recorder.hintCount)
 	})

@@ -15,6 +15,7 @@ import (
 	"dilo.app/server/internal/detection"
 	"dilo.app/server/internal/help/intent"
 	"dilo.app/server/internal/language"
+	"dilo.app/server/internal/socket"
 	"dilo.app/server/internal/turn"
 	"dilo.app/server/internal/tutor"
 )
@@ -29,7 +30,7 @@ type utterance struct {
 }
 
 // startTurn does nothing in a typed call, which must not depend on the recognizer.
-func (c *conversation) startTurn(ctx context.Context, input call.Input) error {
+func (c *conversation) startTurn(ctx context.Context, input socket.Input) error {
 	if c.InputMode != api.InputModeVoice {
 		return nil
 	}
@@ -46,16 +47,16 @@ func (c *conversation) startTurn(ctx context.Context, input call.Input) error {
 
 func (c *conversation) buildTurnConfig() turn.Config {
 	config := turn.Config{
-		Recognizer:      c.engines.Recognizer,
-		Language:        c.Language,
-		Level:           c.Level,
-		Matcher:         c.words.matcher,
-		Options:         turn.DefaultOptions(),
-		ExpectedPhrases: slices.Concat(c.lastReply.ExpectedPhrases, c.getIntentContext().ListSpokenRequests()),
+		Recognizer: c.engines.Recognizer,
+		Language:   c.Language,
+		Level:      c.Level,
+		Matcher:    c.words.matcher,
+		Options:    turn.DefaultOptions(),
 	}
 	for _, hint := range c.lastReply.Help.Hints {
 		config.ExpectedPhrases = append(config.ExpectedPhrases, hint.Text)
 	}
+	config.ExpectedPhrases = slices.Concat(config.ExpectedPhrases, c.lastReply.ExpectedPhrases, c.getIntentContext().ListSpokenRequests())
 	for _, lang := range []language.Code{c.InterfaceLanguage, c.NativeLanguage} {
 		if requests := (intent.Context{Lang: lang}).ListSpokenRequests(); lang != c.Language && len(requests) > 0 {
 			config.NativeLanguage, config.NativePhrases = lang, requests
@@ -65,7 +66,7 @@ func (c *conversation) buildTurnConfig() turn.Config {
 }
 
 // awaitTurn starts the silence timeouts of a manual turn before its microphone opens.
-func (c *conversation) awaitTurn(input call.Input) {
+func (c *conversation) awaitTurn(input socket.Input) {
 	if c.InputMode == api.InputModeVoice && !c.turn.isOpen() {
 		c.turn.markAwaited(input.HasExtendedTimeout)
 	}

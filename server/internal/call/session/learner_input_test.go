@@ -8,7 +8,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"dilo.app/server/api"
-	"dilo.app/server/internal/call"
+	"dilo.app/server/internal/socket"
 	"dilo.app/server/internal/tutor"
 )
 
@@ -69,7 +69,7 @@ func TestPausedTurnKeepsItsTranscriptAndDropsAudio(t *testing.T) {
 func TestSilenceDoesNotEndAManualTurn(t *testing.T) {
 	runCallTest(t, func(t *testing.T, c *testCall) {
 		c.startSession()
-		c.sendInput(call.Input{Type: call.InputStartTurn, SampleRate: sampleRate, IsManual: true})
+		c.sendInput(socket.Input{Type: socket.InputStartTurn, SampleRate: sampleRate, IsManual: true})
 
 		c.sendSpeech("quiero un café")
 		c.sendSilence(30 * time.Second)

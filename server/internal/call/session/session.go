@@ -15,6 +15,7 @@ import (
 	"dilo.app/server/internal/call"
 	"dilo.app/server/internal/correction"
 	"dilo.app/server/internal/help"
+	"dilo.app/server/internal/socket"
 	"dilo.app/server/internal/speech"
 	"dilo.app/server/internal/tutor"
 )
@@ -125,24 +126,24 @@ func (c *conversation) handleNextEvent(ctx context.Context) error {
 	}
 }
 
-func (c *conversation) handleInput(ctx context.Context, input call.Input) error {
+func (c *conversation) handleInput(ctx context.Context, input socket.Input) error {
 	switch input.Type {
-	case call.InputStartTurn:
+	case socket.InputStartTurn:
 		return c.startTurn(ctx, input)
-	case call.InputAudio:
+	case socket.InputAudio:
 		return c.processAudio(ctx, input.PCM)
-	case call.InputPauseTurn:
+	case socket.InputPauseTurn:
 		return c.pauseTurn(ctx)
-	case call.InputTextTurn:
+	case socket.InputTextTurn:
 		return c.completeTurn(ctx, input.Text)
-	case call.InputEndTurn:
+	case socket.InputEndTurn:
 		return c.endTurn(ctx)
-	case call.InputAwaitTurn:
+	case socket.InputAwaitTurn:
 		c.awaitTurn(input)
 		return nil
-	case call.InputSimplifyLine:
+	case socket.InputSimplifyLine:
 		return c.simplifyLine(ctx)
-	case call.InputUseHint:
+	case socket.InputUseHint:
 		return c.recordHintUse(ctx)
 	default:
 		return fmt.Errorf("unsupported input type %q", input.Type)

@@ -8,7 +8,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"dilo.app/server/api"
-	"dilo.app/server/internal/call"
+	"dilo.app/server/internal/socket"
 	"dilo.app/server/internal/tutor"
 	"dilo.app/server/test/testaudio"
 )
@@ -184,7 +184,7 @@ func TestWrapUpWaitsForTypingDuringTheGracePeriodOnly(t *testing.T) {
 func TestManualTurnThatIsNeverOpenedGetsThePromptAndEndsTheCall(t *testing.T) {
 	for hasExtendedTimeout, expectedDuration := range map[bool]time.Duration{false: time.Minute, true: 3 * time.Minute} {
 		runCallTest(t, func(t *testing.T, c *testCall) {
-			input := call.Input{Type: call.InputAwaitTurn, HasExtendedTimeout: hasExtendedTimeout}
+			input := socket.Input{Type: socket.InputAwaitTurn, HasExtendedTimeout: hasExtendedTimeout}
 			c.startSession()
 
 			c.sendInput(input)
@@ -199,7 +199,7 @@ func TestManualTurnThatIsNeverOpenedGetsThePromptAndEndsTheCall(t *testing.T) {
 func TestOpeningAManualTurnRestartsTheSilenceTimeout(t *testing.T) {
 	runCallTest(t, func(t *testing.T, c *testCall) {
 		c.startSession()
-		c.sendInput(call.Input{Type: call.InputAwaitTurn})
+		c.sendInput(socket.Input{Type: socket.InputAwaitTurn})
 		advanceClock(19 * time.Second)
 
 		c.startTurn()

@@ -1,4 +1,5 @@
-package call
+// Package socket serves the WebSockets that carry the learner's speech, and enforces their limits.
+package socket
 
 import (
 	"context"
@@ -16,7 +17,7 @@ import (
 )
 
 const (
-	authenticationTimeout = 5 * time.Second
+	openingCommandTimeout = 5 * time.Second
 	pingInterval          = 10 * time.Second
 	// readTimeout is the time without a frame or a pong after which the socket is dead.
 	readTimeout = 30 * time.Second
@@ -39,31 +40,42 @@ type frame struct {
 	data     []byte
 }
 
-// socket adds timeouts, pings and size limits to the WebSocket of a call.
-type socket struct {
+// Socket adds timeouts, pings and size limits to a WebSocket.
+type Socket struct {
 	connection *websocket.Conn
 	workers    sync.WaitGroup
 }
 
-// readToken reads the authenticate command, which must be the first frame.
-func (s *socket) readToken() (string, error) {
-	received, err := s.readFrame(authenticationTimeout)
+// NewSocket takes over connection. The caller must Close the result.
+func NewSocket(connection *websocket.Conn) *Socket {
+	return &Socket{connection: connection}
+}
+
+// ReadToken reads the authenticate command, which must be the first frame.
+func (s *Socket) ReadToken() (string, error) {
 	var command api.AuthenticateCommand
-	if err != nil || received.isBinary || json.Unmarshal(received.data, &command) != nil || !command.Type.Valid() {
-		return "", apierror.New(api.ErrorCodeUnauthorized, "no authenticate command within %s", authenticationTimeout)
+	if !s.ReadOpeningCommand(&command) || !command.Type.Valid() {
+		return "", apierror.New(api.ErrorCodeUnauthorized, "no authenticate command within %s", openingCommandTimeout)
 	}
 	return command.Token, nil
 }
 
-// startWorkers reads inputs and sends pings until ctx is done. It passes any failure to cancel.
-func (s *socket) startWorkers(ctx context.Context, cancel context.CancelCauseFunc) <-chan Input {
+// ReadOpeningCommand decodes the next frame into command, and reports whether that succeeded in time.
+// It must precede StartWorkers.
+func (s *Socket) ReadOpeningCommand(command any) bool {
+	received, err := s.readFrame(openingCommandTimeout)
+	return err == nil && !received.isBinary && json.Unmarshal(received.data, command) == nil
+}
+
+// StartWorkers reads inputs and sends pings until ctx is done. It passes any failure to cancel.
+func (s *Socket) StartWorkers(ctx context.Context, cancel context.CancelCauseFunc) <-chan Input {
 	inputs := make(chan Input, inputQueueLength)
 	s.workers.Go(func() { cancel(s.readInputs(ctx, inputs)) })
 	s.workers.Go(func() { cancel(s.sendPings(ctx)) })
 	return inputs
 }
 
-func (s *socket) readInputs(ctx context.Context, inputs chan<- Input) error {
+func (s *Socket) readInputs(ctx context.Context, inputs chan<- Input) error {
 	validator, timeout := newInputValidator(), readTimeout
 	s.connection.SetPongHandler(func(string) error { return s.connection.SetReadDeadline(time.Now().Add(timeout)) })
 	for {
@@ -86,7 +98,7 @@ func (s *socket) readInputs(ctx context.Context, inputs chan<- Input) error {
 	}
 }
 
-func (s *socket) readFrame(timeout time.Duration) (frame, error) {
+func (s *Socket) readFrame(timeout time.Duration) (frame, error) {
 	if err := s.connection.SetReadDeadline(time.Now().Add(timeout)); err != nil {
 		return frame{}, wrapConnectionError(err)
 	}
@@ -102,7 +114,7 @@ func (s *socket) readFrame(timeout time.Duration) (frame, error) {
 	return frame{isBinary: messageType == websocket.BinaryMessage, data: data}, wrapConnectionError(err)
 }
 
-func (s *socket) sendPings(ctx context.Context) error {
+func (s *Socket) sendPings(ctx context.Context) error {
 	for {
 		select {
 		case <-time.After(pingInterval):
@@ -115,30 +127,37 @@ func (s *socket) sendPings(ctx context.Context) error {
 	}
 }
 
-func (s *socket) writeEvent(event any) error {
+// WriteEvent sends event as JSON. It must not be called concurrently.
+func (s *Socket) WriteEvent(event any) error {
 	if err := s.connection.SetWriteDeadline(time.Now().Add(writeTimeout)); err != nil {
 		return wrapConnectionError(err)
 	}
 	return wrapConnectionError(s.connection.WriteJSON(event))
 }
 
-// close performs the closing handshake. An empty errorCode means a normal closure.
-// The context of startWorkers must be done.
-func (s *socket) close(errorCode api.ErrorCode) {
+// Close performs the closing handshake, with the ErrorCode of cause as the reason. A nil cause means a normal closure.
+// The context of StartWorkers must be done.
+func (s *Socket) Close(cause error) {
 	defer s.connection.Close()
 	defer time.AfterFunc(closeTimeout, func() { s.connection.Close() }).Stop()
 
-	closeCode := websocket.CloseNormalClosure
-	if errorCode != "" {
-		closeCode = websocket.ClosePolicyViolation
+	message := websocket.FormatCloseMessage(websocket.CloseNormalClosure, "")
+	if cause != nil {
+		message = websocket.FormatCloseMessage(websocket.ClosePolicyViolation, string(getErrorCode(cause)))
 	}
-	message := websocket.FormatCloseMessage(closeCode, string(errorCode))
 	err := s.connection.WriteControl(websocket.CloseMessage, message, time.Now().Add(closeTimeout))
 	s.workers.Wait()
 	// Closing with unread data resets the TCP connection, which discards the events still in transit.
 	for err == nil {
 		_, _, err = s.connection.NextReader()
 	}
+}
+
+func getErrorCode(err error) api.ErrorCode {
+	if refusal, isRefusal := errors.AsType[*apierror.Error](err); isRefusal {
+		return refusal.Code
+	}
+	return api.ErrorCodeServiceUnavailable
 }
 
 func wrapConnectionError(err error) error {

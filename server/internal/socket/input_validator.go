@@ -1,16 +1,15 @@
-package call
+package socket
 
 import (
 	"encoding/json"
-	"strings"
 	"time"
-	"unicode"
 	"unicode/utf8"
 
 	"golang.org/x/time/rate"
 
 	"dilo.app/server/api"
 	"dilo.app/server/internal/apierror"
+	"dilo.app/server/internal/sentence"
 	"dilo.app/server/internal/speech"
 )
 
@@ -100,7 +99,7 @@ func (validator *inputValidator) parseTextTurn(input Input) (Input, error) {
 	if length := utf8.RuneCountInString(input.Text); length == 0 || length > maxTextLength {
 		return Input{}, apierror.New(api.ErrorCodeInvalidRequest, "text has %d characters, range is 1 to %d", length, maxTextLength)
 	}
-	input.Text = normalizeWhitespace(input.Text)
+	input.Text = sentence.NormalizeWhitespace(input.Text)
 	return input, validator.countTextTurn()
 }
 
@@ -110,11 +109,4 @@ func (validator *inputValidator) countTextTurn() error {
 		return apierror.New(api.ErrorCodeRateLimited, "more than %g text turns per second", textTurnsPerSecond)
 	}
 	return nil
-}
-
-// normalizeWhitespace trims text and replaces each run of whitespace and control characters with
-// one space. PostgreSQL cannot store U+0000.
-func normalizeWhitespace(text string) string {
-	isSeparator := func(character rune) bool { return unicode.IsSpace(character) || unicode.IsControl(character) }
-	return strings.Join(strings.FieldsFunc(text, isSeparator), " ")
 }
