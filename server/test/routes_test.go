@@ -122,6 +122,7 @@ func (owner dataOwner) buildForeignRequests() map[string]foreignRequest {
 		"getSyncStatus":          {"", nil, http.StatusOK},
 		"lookUpTerm":             {"?term=leche&lang=es&to=en", nil, http.StatusOK},
 		"getAudio":               {"?text=leche&lang=es", nil, http.StatusOK},
+		"getSpeakingSupport":     {"?term=%3F&lang=es", nil, http.StatusOK},
 		"listCalls":              {"", nil, http.StatusOK},
 		"createCall":             {"", owner.buildCallRequest("another scenario"), http.StatusCreated},
 		"listFacts":              {"", nil, http.StatusOK},

@@ -93,7 +93,7 @@ func (a *attempt) updateTurn(ctx context.Context, input socket.Input) (turn.Upda
 	switch {
 	case input.Type == socket.InputStartTurn && a.sampleRate == 0:
 		a.sampleRate = input.SampleRate
-		return a.recognition.Resume(ctx, turn.Input{SampleRate: input.SampleRate})
+		return a.recognition.Resume(ctx, turn.Input{SampleRate: input.SampleRate, IsManual: input.IsManual})
 	case input.Type == socket.InputEndTurn || input.Type == socket.InputPauseTurn:
 		return a.recognition.Finish()
 	case input.Type == socket.InputAudio && a.sampleRate > 0:
