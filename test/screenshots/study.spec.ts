@@ -2,6 +2,7 @@ import { expect } from "@playwright/test";
 import { addHours } from "date-fns";
 import { range } from "es-toolkit";
 
+import { MAX_LENGTHS } from "@/lib/words/word-schemas";
 import { openDeveloperMenu } from "@/test/browser/account-page";
 import type { AppPage } from "@/test/browser/app-page";
 import {
@@ -121,9 +122,30 @@ test("the longest content", async ({ app, captureScreen }) => {
   await captureScreen("study-longest-skipped");
 });
 
+test("the longest content in a lesson", async ({ app, captureScreen }) => {
+  const user = await createTestUser();
+  const words = [1, 2, 3, 4].map(buildLongestWord);
+  await seedServerWords(
+    user.api,
+    words.map((word) => ({ ...word, example: `${word.term}, ${word.example}`.slice(0, MAX_LENGTHS.example) })),
+  );
+  await app.signIn(user);
+  await openStudyFromWidget(app);
+  await expect(app.getButton(app.t("study.teach.dismiss"))).toBeVisible();
+  await captureScreen("study-longest-teach");
+
+  for (const _ of words) await app.pressButton(app.t("study.teach.dismiss"));
+  await app.pressButton(/number 1/);
+  await app.pressButton(app.t("common.continue"));
+  await expect(app.getButton(app.t("common.continue"))).toBeHidden();
+  await captureScreen("study-longest-cloze");
+});
+
 test("a lesson of built-in words", async ({ app, page, captureScreen }) => {
   const { t } = app;
-  await app.signIn(await createTestUser({ themes: ["hotel"] }));
+  const user = await createTestUser({ themes: ["hotel"] });
+  await user.api.PATCH("/me", { body: { level: "A1" } });
+  await app.signIn(user);
   await openStudyFromWidget(app);
   await app.pressButton(t("study.turnSoundOff"));
   await captureScreen("study-teach-no-picture");
