@@ -13,7 +13,8 @@ import { isSameMeaning } from "./compare-meanings";
 const MIN_LETTER_COUNT_FOR_TYPO = 5;
 
 export interface TypedAnswerResult {
-  verdict: "correct" | "synonym" | "accent" | "typo" | "wrong";
+  /** Only `checkClozeAnswer` returns "form": the right word in a form that the sentence does not have. */
+  verdict: "correct" | "synonym" | "form" | "accent" | "typo" | "wrong";
   /** The known word with another meaning that the learner typed instead. */
   confusedWord?: Word;
 }

@@ -1,7 +1,7 @@
 import type { TargetLanguage } from "@/lib/api/schema.gen";
 import { buildWord } from "@/test/builders/words";
 
-import { findBlank } from "./cloze";
+import { checkClozeAnswer, findBlank } from "./cloze";
 
 function findAnswer(lang: TargetLanguage, term: string, example: string | null) {
   const word = buildWord({ term, example });
@@ -54,4 +54,29 @@ test.each([
   ["belongs to a term without letters", "?!", "¿Qué?!"],
 ])("finds no blank when the example %s", (_description, term, example) => {
   expect(findAnswer("es", term, example)).toBeUndefined();
+});
+
+test.each([
+  { term: "dormir", answer: "duerme", text: "duerme", verdict: "correct" },
+  { term: "dormir", answer: "duerme", text: "duermr", verdict: "typo" },
+  { term: "dormir", answer: "durmió", text: "durmio", verdict: "accent" },
+  { term: "dormir", answer: "duerme", text: "dormir", verdict: "form" },
+  { term: "dormir", answer: "duerme", text: "duermo", verdict: "form" },
+  { term: "dormir", answer: "duerme", text: "come", verdict: "wrong" },
+  { term: "la cama", answer: "cama", text: "la cama", verdict: "correct" },
+  { term: "cansado/a", answer: "cansada", text: "cansado", verdict: "form" },
+  { term: "el zumo / el jugo", answer: "zumo", text: "jugo", verdict: "synonym" },
+])("$text for the blank “$answer” has the verdict $verdict", ({ term, answer, text, verdict }) => {
+  const blank = { before: "", answer, after: "" };
+
+  expect(checkClozeAnswer(text, buildWord({ term }), blank, [])).toMatchObject({ verdict });
+});
+
+test("another known word is wrong, even if it looks like a form of the answer", () => {
+  const door = buildWord({ term: "la puerta", translation: "door" });
+  const port = buildWord({ term: "el puerto", translation: "port" });
+
+  const result = checkClozeAnswer("puerta", port, { before: "Veo el ", answer: "puerto", after: "." }, [door]);
+
+  expect(result).toEqual({ verdict: "wrong", confusedWord: door });
 });

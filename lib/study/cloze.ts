@@ -5,6 +5,7 @@ import { tokenizeText, type Token } from "@/lib/call/highlight-terms";
 import { parseTerm, splitArticle } from "@/lib/words/parse-term";
 import type { Word } from "@/lib/words/word";
 
+import { checkTypedAnswer, type TypedAnswerResult } from "./check-typed-answer";
 import { isInflectedForm } from "./inflection";
 
 /** An example, split around the occurrence of its term. */
@@ -40,8 +41,20 @@ export function formatClozeOption({ term, collection }: Word): string {
   return parseTerm(term, collection.lang).alternatives[0].text;
 }
 
+/** `checkTypedAnswer` for the blank in the example of `word`. */
+export function checkClozeAnswer(text: string, word: Word, { answer }: Blank, knownWords: Word[]): TypedAnswerResult {
+  const result = checkTypedAnswer(text, { ...word, term: answer }, knownWords);
+  const isSameSpelling = result.verdict === "correct" || result.verdict === "accent";
+  if (isSameSpelling || result.confusedWord || !isFormOfTerm(text, word)) return result;
+
+  // Of the alternatives that a term lists, "jugo" can replace "zumo", but "cansado" cannot replace "cansada".
+  const areListed = [text, answer].every((form) => checkTypedAnswer(form, word, []).verdict === "correct");
+  const areInflections = isFormOfTerm(text, { ...word, term: answer }) || isFormOfTerm(answer, { ...word, term: text });
+  return { verdict: areListed && !areInflections ? "synonym" : "form" };
+}
+
 /** Whether all of `text`, after an optional article, is a variant or an inflected form of the term of `word`. */
-export function isFormOfTerm(text: string, word: Word): boolean {
+function isFormOfTerm(text: string, word: Word): boolean {
   const tokens = tokenizeText(splitArticle(text.trim(), word.collection.lang).text);
   return findOccurrences(tokens, word, isSameOrInflected).some(({ tokenCount }) => tokenCount === tokens.length);
 }

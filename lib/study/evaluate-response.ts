@@ -2,8 +2,8 @@ import type { Database } from "@/lib/database/database";
 import { GRADES, type Grade } from "@/lib/review/schedule-review";
 
 import { checkTypedAnswer, type TypedAnswerResult } from "./check-typed-answer";
-import { isFormOfTerm } from "./cloze";
-import { getExpectedWord, type StudyCard } from "./study-card";
+import { checkClozeAnswer } from "./cloze";
+import type { StudyCard } from "./study-card";
 import { listTypedWordCandidates } from "./study-queries";
 
 export type CardResponse =
@@ -12,8 +12,8 @@ export type CardResponse =
   | { kind: "text"; text: string }
   | { kind: "skip" };
 
-/** "form" is the right word in a form that its sentence does not have. "accepted" is the learner's own verdict. */
-export type Verdict = TypedAnswerResult["verdict"] | "form" | "accepted" | "skipped";
+/** "accepted" is the learner's own verdict on a typed answer. */
+export type Verdict = TypedAnswerResult["verdict"] | "accepted" | "skipped";
 
 export interface Feedback extends Pick<TypedAnswerResult, "confusedWord"> {
   verdict: Verdict;
@@ -53,10 +53,11 @@ export async function evaluateResponse(
       return gradeQuiz({ verdict: response.wordId === word.id ? "correct" : "wrong", selectedWordId: response.wordId });
     case "text": {
       const knownWords = await listTypedWordCandidates(database, word.collection.lang, response.text);
-      const result = checkTypedAnswer(response.text, getExpectedWord(card), knownWords);
-      const isSameSpelling = result.verdict === "correct" || result.verdict === "accent";
-      const isOtherForm = card.mechanic === "cloze" && !isSameSpelling && isFormOfTerm(response.text, word);
-      return gradeQuiz({ ...(isOtherForm ? { verdict: "form" } : result), typedText: response.text });
+      const result =
+        card.mechanic === "cloze"
+          ? checkClozeAnswer(response.text, word, card.blank, knownWords)
+          : checkTypedAnswer(response.text, word, knownWords);
+      return gradeQuiz({ ...result, typedText: response.text });
     }
   }
 }

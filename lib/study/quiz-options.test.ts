@@ -1,7 +1,7 @@
 import { range, uniq } from "es-toolkit";
 
 import type { Word } from "@/lib/words/word";
-import { buildWord } from "@/test/builders/words";
+import { buildDueState, buildWord } from "@/test/builders/words";
 
 import { buildQuizOptions } from "./quiz-options";
 
@@ -45,6 +45,15 @@ test("prefers words of the same class", () => {
   );
 
   expect(listTranslations(options)).toEqual(["to board", "to fly", "to land", "to stay"]);
+});
+
+test("prefers words that the learner has studied or just seen", () => {
+  const shownWords = buildWords({ "la cama": "bed", "la llave": "key" });
+  const studiedWord = buildWord({ term: "el pan", translation: "bread", state: buildDueState() });
+
+  const options = buildQuizOptions(suitcase, [...nouns, ...shownWords, studiedWord], "choice", shownWords);
+
+  expect(listTranslations(options)).toEqual(["bed", "bread", "key", "suitcase"]);
 });
 
 test("prefers words of the same collection", () => {

@@ -15,14 +15,19 @@ type OptionMechanic = "choice" | "listen" | "cloze";
  * Returns `word` and three plausible distractors in random order, or null if `candidates` has too few.
  * The options are the terms of the returned words for "cloze", and otherwise their translations.
  */
-export function buildQuizOptions(word: Word, candidates: Word[], mechanic: OptionMechanic): Word[] | null {
+export function buildQuizOptions(
+  word: Word,
+  candidates: Word[],
+  mechanic: OptionMechanic,
+  shownWords: Word[] = [],
+): Word[] | null {
   // Every meaning of a word with the same prompt is a right answer: "el banco" is both "bank" and "bench".
   const getPromptKey = mechanic === "listen" ? getPhoneticKey : getSpellingKey;
   const promptKey = getPromptKey(word);
   const homonyms = candidates.filter((candidate) => getPromptKey(candidate) === promptKey);
 
   const options = [word];
-  for (const candidate of rankCandidates(word, candidates, mechanic)) {
+  for (const candidate of rankCandidates(word, candidates, mechanic, shownWords)) {
     if (mechanic === "cloze" && isInExample(candidate, word)) continue;
     const isAmbiguous = [...options, ...homonyms].some((option) => hasOverlappingMeaning(option, candidate));
     if (!isAmbiguous && !homonyms.includes(candidate)) options.push(candidate);
@@ -43,19 +48,22 @@ function isInExample(candidate: Word, { example, exampleTranslation }: Word): bo
 }
 
 /**
- * Sorts by the same word class first, then by the same collection, and otherwise at random. For "cloze" the same
- * article precedes the collection, because the sentence shows the gender of its answer.
+ * Puts first the candidates that cannot be ruled out without knowing the answer: by their word class, by the gender that
+ * a cloze sentence shows, or because the learner has never seen them. Ties are in random order.
  */
-function rankCandidates(word: Word, candidates: Word[], mechanic: OptionMechanic): Word[] {
+function rankCandidates(word: Word, candidates: Word[], mechanic: OptionMechanic, shownWords: Word[]): Word[] {
   const wordClass = getWordClass(word);
   const getArticle = ({ term, collection }: Word) => splitArticle(term, collection.lang).article;
   const entries = shuffle(candidates).map((candidate) => ({
     candidate,
     isOtherClass: getWordClass(candidate) !== wordClass,
     isOtherArticle: mechanic === "cloze" && getArticle(candidate) !== getArticle(word),
+    isUnfamiliar: candidate.state.stage === "new" && !shownWords.includes(candidate),
     isOtherCollection: candidate.collection.id !== word.collection.id,
   }));
-  return sortBy(entries, ["isOtherClass", "isOtherArticle", "isOtherCollection"]).map(({ candidate }) => candidate);
+  return sortBy(entries, ["isOtherClass", "isOtherArticle", "isUnfamiliar", "isOtherCollection"]).map(
+    ({ candidate }) => candidate,
+  );
 }
 
 /** Estimates the class from the form of the term, because words store no part of speech. */

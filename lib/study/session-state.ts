@@ -59,6 +59,7 @@ export function showStep(state: SessionState): SessionState {
   const card = createStudyCard({
     step,
     previousCards: state.answers.map((answer) => answer.card),
+    shownWords: state.steps.slice(0, state.stepIndex).map(({ word }) => word),
     optionCandidates: state.optionCandidates,
     canListen: state.isAudioEnabled && state.hasAudioFile(step.word),
   });

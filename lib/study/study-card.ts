@@ -30,6 +30,8 @@ interface CardRequest {
   step: SessionStep;
   /** The answered cards of the session, in order. */
   previousCards: StudyCard[];
+  /** The words of the earlier steps. */
+  shownWords: Word[];
   optionCandidates: Word[];
   canListen: boolean;
 }
@@ -63,7 +65,7 @@ function isYoung({ state }: Word): boolean {
 
 /** Returns null when `mechanic` cannot work for the request. */
 function buildExercise(mechanic: Exercise["mechanic"], request: CardRequest): Exercise | null {
-  const { optionCandidates, canListen } = request;
+  const { optionCandidates, shownWords, canListen } = request;
   const { word } = request.step;
   switch (mechanic) {
     case "teach":
@@ -73,13 +75,14 @@ function buildExercise(mechanic: Exercise["mechanic"], request: CardRequest): Ex
       return /[\p{L}\p{N}]/u.test(word.term) ? { mechanic, options: [] } : null;
     case "choice":
     case "listen": {
-      const options = mechanic === "choice" || canListen ? buildQuizOptions(word, optionCandidates, mechanic) : null;
+      if (mechanic === "listen" && !canListen) return null;
+      const options = buildQuizOptions(word, optionCandidates, mechanic, shownWords);
       return options && { mechanic, options };
     }
     case "cloze": {
       const blank = findBlank(word);
       if (!blank) return null;
-      const options = isYoung(word) ? buildQuizOptions(word, optionCandidates, mechanic) : [];
+      const options = isYoung(word) ? buildQuizOptions(word, optionCandidates, mechanic, shownWords) : [];
       return options && { mechanic, options, blank };
     }
   }

@@ -1,18 +1,19 @@
-import { and, count, inArray, isNull, sql } from "drizzle-orm";
-import { maxBy, uniqBy } from "es-toolkit";
+import { and, count, eq, inArray, isNull, sql } from "drizzle-orm";
+import { difference, maxBy, union, uniq } from "es-toolkit";
 
 import type { TargetLanguage } from "@/lib/api/schema.gen";
 import { isOneOf } from "@/lib/database/bulk-queries";
 import type { Database } from "@/lib/database/database";
-import { reviewLogs, words } from "@/lib/database/schema";
+import { cards, reviewLogs, words } from "@/lib/database/schema";
 import { normalizeTerm } from "@/lib/words/normalize-text";
 import { splitArticle } from "@/lib/words/parse-term";
 import { getNotation } from "@/lib/words/term-notation";
-import { loadWords, type Word } from "@/lib/words/word";
-import { findWordsByTerms, listDistractorWords } from "@/lib/words/word-queries";
+import { loadWords, selectWordIds, type Word } from "@/lib/words/word";
+import { findWordsByTerms } from "@/lib/words/word-queries";
 
 import { getBaseTerm } from "./answer-text";
 
+const MIN_OPTION_CANDIDATE_COUNT = 60;
 const MAX_SIMILAR_WORD_COUNT = 30;
 
 /** Lists the words of `queue` that only calls have reviewed, so that no session has introduced them. */
@@ -34,13 +35,34 @@ export async function listUntaughtWordIds(database: Database, queue: Word[]): Pr
   return rows.filter(({ wordId, logCount }) => logCount === repsByWordId.get(wordId)).map((row) => row.wordId);
 }
 
-/** Lists the distractors for the words of `queue`, and their homonyms, whose meanings must not be wrong options. */
-export async function listOptionCandidates(database: Database, lang: TargetLanguage, queue: Word[]): Promise<Word[]> {
-  const collectionIds = queue.map((word) => word.collection.id);
+/**
+ * Lists the words that a quiz takes its wrong options from: `queue`, filled up with random words of its collections and
+ * then of the language. It adds the homonyms of `queue`, whose meanings must not be wrong options.
+ */
+export function listOptionCandidates(database: Database, lang: TargetLanguage, queue: Word[]): Promise<Word[]> {
+  const queueIds = queue.map((word) => word.id);
+  const collectionIds = uniq(queue.map((word) => word.collection.id));
   const spellings = queue.flatMap(({ term }) => listArticleVariants(term, lang));
-  const distractors = await listDistractorWords(database, lang, collectionIds);
-  const homonyms = await findWordsByTerms(database, lang, spellings);
-  return uniqBy([...distractors, ...homonyms], (word) => word.id);
+  return database.read(async (executor) => {
+    let sampleIds = queueIds;
+    for (const where of [isOneOf(cards.collectionId, collectionIds), eq(cards.lang, lang)]) {
+      if (sampleIds.length >= MIN_OPTION_CANDIDATE_COUNT) break;
+      const query = { where, orderBy: sql`random()`, limit: MIN_OPTION_CANDIDATE_COUNT };
+      sampleIds = union(sampleIds, await selectWordIds(executor, query));
+    }
+    const homonyms = await executor
+      .select({ id: words.id })
+      .from(words)
+      .where(isOneOf(words.normalizedTerm, spellings));
+    const otherIds = difference(
+      union(
+        sampleIds,
+        homonyms.map((row) => row.id),
+      ),
+      queueIds,
+    );
+    return [...queue, ...(await loadWords(executor, otherIds))].filter((word) => word.collection.lang === lang);
+  });
 }
 
 /** Lists the words of any collection whose term could be the typed `text`. */
@@ -52,7 +74,7 @@ export async function listTypedWordCandidates(database: Database, lang: TargetLa
 
 function listArticleVariants(term: string, lang: TargetLanguage): string[] {
   const baseTerm = getBaseTerm(term, lang);
-  return [term, baseTerm, ...getNotation(lang).articles.map((article) => `${article} ${baseTerm}`)];
+  return [normalizeTerm(term), baseTerm, ...getNotation(lang).articles.map((article) => `${article} ${baseTerm}`)];
 }
 
 /** Matches on the longest token of `text`, which also finds a term with punctuation or an annotation: "¡chao!". */

@@ -3,7 +3,7 @@ import { buildBuiltinCollection, buildBuiltinWord, seedBuiltinContent, seedColle
 import { createTestDatabase } from "@/test/fakes/sqljs-database";
 
 import type { Word } from "./word";
-import { findWordsByTerms, listDistractorWords, listWords, searchWords } from "./word-queries";
+import { findWordsByTerms, listWords, searchWords } from "./word-queries";
 
 let database: Database;
 
@@ -49,12 +49,4 @@ test("finds words by their whole term", async () => {
   await seedCollection(database, { words: [{ term: "el puerto" }, { term: "el aeropuerto" }] });
 
   expect(getTerms(await findWordsByTerms(database, "es", ["puerto", "El Puerto"]))).toEqual(["el puerto"]);
-});
-
-test("lists distractors of the same collection before those of the same language", async () => {
-  await seedCollection(database, { words: [{ term: "la cuenta" }] });
-  await seedCollection(database, { lang: "en", words: [{ term: "gate" }] });
-  const { collectionId } = await seedCollection(database, { words: [{ term: "el vuelo" }] });
-
-  expect(getTerms(await listDistractorWords(database, "es", [collectionId]))).toEqual(["el vuelo", "la cuenta"]);
 });

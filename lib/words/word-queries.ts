@@ -1,5 +1,4 @@
 import { and, asc, desc, eq, isNull, ne, sql, type SQL } from "drizzle-orm";
-import { uniq } from "es-toolkit";
 
 import type { TargetLanguage } from "@/lib/api/schema.gen";
 import { isOneOf } from "@/lib/database/bulk-queries";
@@ -7,10 +6,9 @@ import type { Database, Executor } from "@/lib/database/database";
 import { cards, collections, words } from "@/lib/database/schema";
 
 import { normalizeSearchText, normalizeTerm } from "./normalize-text";
-import { loadWords, selectWordIds, type Word } from "./word";
+import { loadWords, type Word } from "./word";
 
 const MAX_SEARCH_RESULTS = 50;
-const DISTRACTOR_SAMPLE_SIZE = 40;
 
 interface Page {
   offset: number;
@@ -58,24 +56,6 @@ export async function searchWords(database: Database, lang: TargetLanguage, quer
 export function findWordsByTerms(database: Database, lang: TargetLanguage, terms: string[]): Promise<Word[]> {
   const condition = and(eq(collections.lang, lang), isOneOf(words.normalizedTerm, terms.map(normalizeTerm)));
   return database.read((executor) => selectWords(executor, condition, [asc(words.normalizedTerm)], ALL_ROWS));
-}
-
-/** Returns candidates for a quiz's wrong options: a random sample of each collection, then of the whole language. */
-export function listDistractorWords(
-  database: Database,
-  lang: TargetLanguage,
-  collectionIds: string[],
-): Promise<Word[]> {
-  const conditions = [...uniq(collectionIds).map((id) => eq(cards.collectionId, id)), eq(cards.lang, lang)];
-  return database.read(async (executor) => {
-    const wordIds: string[] = [];
-    for (const where of conditions) {
-      wordIds.push(
-        ...(await selectWordIds(executor, { where, orderBy: sql`random()`, limit: DISTRACTOR_SAMPLE_SIZE })),
-      );
-    }
-    return loadWords(executor, uniq(wordIds));
-  });
 }
 
 /** Returns `normalizeTerm` of each term in the collection. */

@@ -29,7 +29,7 @@ export function ClozeExercise({ card }: { card: ClozeCard }) {
     // A picture can spell its word, as that of "ATM" does, so a typed answer gets none.
     return (
       <TypedAnswerLayout card={card}>
-        <View className="grow justify-center gap-1 pb-2">
+        <View className="grow justify-center pb-2" style={{ gap: isLarge ? 12 : 2 }}>
           <Hint card={card} />
           <Sentence card={card} isLarge={isLarge} />
         </View>

@@ -1,3 +1,4 @@
+import { clamp } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 
@@ -22,6 +23,9 @@ import type { Hue } from "@/theme.config";
 import { PromptText } from "./prompt-text";
 import { SessionLayout } from "./session-layout";
 import { useStudySession } from "./use-study-session";
+
+const CONTROLS_HEIGHT = 250;
+const MIN_TEXT_HEIGHT = 120;
 
 const INTRODUCTION_KINDS = {
   new: { icon: "sparkles", skipAction: "known" },
@@ -79,8 +83,10 @@ export function WordIntroduction({ card }: { card: StudyCard }) {
 function Illustration({ word, hue }: { word: Word; hue: Hue }) {
   const { t } = useTranslation();
   const { wordPlayer } = useAccount();
-  // The text and the buttons take about the same height on every phone, and the disc scales with the remainder.
-  const size = Math.min(Math.max((useWindowDimensions().height - 370) * 0.42, 80), 220);
+  // The disc scales with the height that the controls and the text, at about a point per character, leave free.
+  const textLength = [word.term, word.translation, word.example, word.exampleTranslation].join("").length;
+  const freeHeight = useWindowDimensions().height - CONTROLS_HEIGHT - Math.max(textLength, MIN_TEXT_HEIGHT);
+  const size = clamp(freeHeight * 0.42, 80, 220);
   const discStyle = { width: size, height: size };
 
   if (isPictureName(word.picture)) {
