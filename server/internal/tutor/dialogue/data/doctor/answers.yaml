@@ -4,13 +4,13 @@ classes:
   mayI: <canI>, <mustI>, will i be able to, i can | puedo, podré, podría, voy a poder, se puede, <mustI>
   askAdvice: >-
     what <mayI> do/take, what do i do/take, what i (do/take/have to do/need to do), what to do/take, what ... recommend/suggest/advise, any/your/some advice, treatment, how <mayI> (get better/feel better/treat/cure)
-    | qué <mayI> hacer/tomar, qué hago/tomo/hacer, qué [me] recomienda/aconseja/sugiere, algún consejo, tratamiento, cómo <mayI> mejorar/curarme, cómo me curo
+    | qué <mayI> hacer/tomar, qué hago/tomo/hacer, qué me pongo, qué [me] recomienda/aconseja/sugiere, algún consejo, tratamiento, cómo <mayI> mejorar/curarme, cómo me curo
   askMedicine: >-
     (<want>/<mayI>/<canYou>/<haveYou>) ... (<remedy>/something for/anything for/prescription), prescribe, what/which <remedy>, <mayI> take something/anything, give me something
     | (<want>/<mayI>/<canYou>/<haveYou>/me da) ... (<remedy>/algo para/receta), recetar, recetarme, me receta, qué <remedy>, <mayI> tomar algo, darme/dar algo
   askRecovery: >-
-    <mayI> ... (play/run/train/exercise/<sport>), how long ... recover+/recovery/heal+/rest/last/wait/better/play/without, how long (will/does) it take, when will ... better/heal/okay/fine, how many days/weeks $, how long $
-    | <mayI> ... (jugar/ejercicio/<sport>), cuánto ... recuperarme/recuperación/curarse/curar/sanar/reposo/durar+/tardar+/esperar/sin, cuándo ... mejor/bien/curar+/recuperar+, cuántos/cuántas días/semanas $, cuánto tiempo $
+    <mayI> ... (play/run/train/exercise/<sport>), how long ... recover+/recovery/heal+/rest/last/wait/better/play/without, how long <mustI> rest/wait, how long (will/does) it take, when will ... better/heal/okay/fine, how many days/weeks $, how long $
+    | <mayI> ... (jugar/ejercicio/<sport>), cuánto ... recuperarme/recuperación/curarse/curar/sanar/reposo/durar+/tardar+/esperar/sin, cuánto ... <mustI> descansar/esperar, cuándo ... mejor/bien/curar+/recuperar+, cuántos/cuántas días/semanas $, cuánto tiempo $
   askDose: >-
     how often, how many times/pills/tablets/puffs, how/when ... take/use, dose, dosage, how many ... day
     | cada cuánto/cuántas, cuántas veces/pastillas, con qué frecuencia, cómo/cuándo/cuánto/cuántas ... tomar/tomo/toma/tomarla/tomarlo/tomarlas/uso/usar/usarlo, dosis
@@ -23,7 +23,7 @@ answers:
   - match: <askAdvice>, <askMedicine> | <askAdvice>, <askMedicine>
     if: urgent
     say: Go to the emergency room now, and don't drive yourself. They will decide on the treatment. | Vaya a urgencias ahora, y no conduzca usted. Allí decidirán el tratamiento.
-  - match: &serious serious, dangerous, is it bad/normal, worry, worried, going to die, will i die, be okay/fine/alright, cancer | grave, serio, peligroso, es malo/normal, preocuparme, preocupar, voy a morir, estar/poner bien, cáncer
+  - match: &serious serious, (you think it is/could it be) [something] serious/dangerous/cancer, dangerous, is it bad/normal, worry, worried, going to die, will i die, be okay/fine/alright, cancer | grave, serio, peligroso, es malo/normal, preocuparme, preocupar, voy a morir, estar/poner bien, cáncer
     if: urgent
     say: It could be serious, yes. That's why you need the hospital now. | Podría ser grave, sí. Por eso tiene que ir al hospital ahora.
   - match: <askRecovery>, <mayI> ... work/home/wait/travel/fly/drive/eat/drink/sleep/rest/school | <askRecovery>, <mayI> ... trabajar/trabajo/casa/esperar/viajar/volar/conducir/manejar/comer/beber/dormir/descansar
@@ -63,12 +63,15 @@ answers:
   - match: *serious
     say: I can't be sure without tests, so we'll watch it closely. If it gets worse, go to the emergency room. | Sin pruebas no puedo asegurarlo, así que lo vigilaremos de cerca. Si empeora, vaya a urgencias.
   - match: &diagnosis >-
-      what do i have, what i have, what is wrong, what is it $, what could it be, what ... think it is, diagnosis, what is the problem/cause, what cause+, why ... <hurts>/sick/happen+, is it ... flu/covid/virus/infection/cold/allergy, do i have ... flu/covid/infection
-      | qué tengo $, qué me pasa, qué es $, qué puede/podría ser, qué cree que, diagnóstico, causa, por qué ... <hurts>/pasa, es/será ... gripe/covid/virus/infección/alergia
+      what do i have, what i have, what is wrong, what is it $, what could it be, what ... think it is, diagnosis, what is the problem/cause, what cause+, why ... <hurts>/sick/happen+, is it ... flu/covid/virus/infection/cold/allergy/stress, (you think it is/could it be) <word>, do i have ... flu/covid/infection
+      | qué tengo $, qué me pasa, qué es $, qué puede/podría ser, qué cree que, diagnóstico, causa, por qué ... <hurts>/pasa, es/será ... gripe/covid/virus/infección/alergia/estrés
     if: symptom=infection, no urgent
     say: It could be an infection, but I need a test to be sure. | Podría ser una infección, pero necesito una prueba para confirmarlo.
   - match: *diagnosis
     say: There are several possible causes. We need tests to be sure. | Hay varias causas posibles. Hacen falta pruebas para saberlo.
+  - match: will it pass, go away, will i ... better/recover | se me va a quitar/pasar, se [me] quitará/pasará, me voy a curar/mejorar
+    if: no urgent
+    say: I hope so, with the right treatment. We'll check it in a week. | Eso espero, con el tratamiento adecuado. Lo revisamos en una semana.
   - match: broken, fracture, break, sprain, sprained | roto, rota, fractura, quebrado, esguince
     say: Only an X-ray can tell us. We'll do one today. | Solo lo sabremos con una radiografía. La haremos hoy.
   - match: x ray, xray, scan, mri, ultrasound | radiografía, rayos x, resonancia, ecografía, placa

@@ -138,6 +138,7 @@ reactions:
     stay: true
   - match: on vacation/holiday, tourist, traveling, travelling | de vacaciones/viaje, turista, viajando
     if: no smallTalk
+    unless: <remedy> | <remedy>
     say: What bad luck, in the middle of a trip. | Qué mala suerte, en pleno viaje.
     stay: true
   - match: i have an appointment | tengo [una] cita

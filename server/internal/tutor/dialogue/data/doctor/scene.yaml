@@ -16,6 +16,7 @@ slots:
   - { name: onset, cue: <onset> | <onset> }
   - name: medicine
     cue: took/taken/taking/take/tried ... <medicine> | tomé/tomado/tomando/tomo/probé ... <medicine>
+    except: (<want>/<canYou>/<canI>) ... <medicine> | (<want>/<canYou>/<canI>) ... <medicine>
   - name: allergen
     cue: allergic/allergy/intolerant ... <allergen>, <allergen> allergy | alérgico/alérgica/alergia/intolerante ... <allergen>
 
@@ -149,7 +150,7 @@ steps:
     hint: About a six. | Un seis, más o menos.
     answeredBy: out of ten, <strongPain> | de/sobre diez, <strongPain>
   canWalk:
-    if: bodyPart=lowerLimb, no urgent
+    if: bodyPart=lowerLimb, no urgent, no symptom=skin/lump
     ask:
       A: Can you walk? | ¿Puede caminar?
       BC: Can you put any weight on that leg? | ¿Puede apoyar esa pierna?
@@ -161,7 +162,7 @@ steps:
     ifYes: Good, but walk as little as you can today. | Bien, pero hoy camine lo menos posible.
     ifNo: &needsXRay Then we need an X-ray today. | Entonces hay que hacer una radiografía hoy.
   canMove:
-    if: bodyPart=upperLimb, no urgent
+    if: bodyPart=upperLimb, no urgent, no symptom=skin/lump
     ask: Can you move your {bodyPart.noun}? | ¿Puede mover {bodyPart}?
     again: Now try to move your {bodyPart.noun}. Can you? | Ahora intente mover {bodyPart}. ¿Puede?
     hint: Only a little. | Solo un poco.
@@ -182,7 +183,7 @@ steps:
     replies:
       - match: tea, honey, lemon, water, ice, soup, herbal | té $, un té, té con, miel, limón, agua, hielo, sopa, infusión, manzanilla
         say: Only home remedies, then. | Solo remedios caseros, entonces.
-      - match: not remember/know, forgot, pill, tablet | no recuerdo/sé, no me acuerdo, pastilla
+      - match: not remember, the name, forgot, pill, tablet, cream, drops | no recuerdo, el nombre, no me acuerdo, pastilla, crema, pomada, gotas
         if: no new=medicine, no answer=no
         say: Bring me the box next time, so I can see the name. | Tráigame la caja la próxima vez, para ver el nombre.
     ifYes: { say: "What did you take? | ¿Qué ha tomado?", wait: true, stay: true }

@@ -69,7 +69,7 @@ lists:
     - { say: a burn | una quemadura, also: "burned, burnt, sunburn | quemé, quemado, quemada", texts: { advice: Cool the burn with water and keep it covered | Enfríe la quemadura con agua y llévela tapada } }
     - { say: a sprain | un esguince, also: "sprained, twist+, rolled | torcí, torcido, torcida, torcedura, doblé", texts: &ice { advice: Put ice on it and rest | Póngase hielo y haga reposo } }
     - { say: a fracture | una fractura, also: "broke, broken, break my, breaked, dislocated | roto, rota, rompí, rompido, quebré, fracturé", texts: { advice: Don't move it until we have the X-ray | No mueva la zona hasta que tengamos la radiografía } }
-    - { say: a bruise | un golpe, also: "bruised, bruising, hit, kicked, bumped, banged | moratón, moretón, golpeé, golpeado, patada, pegué", texts: *ice }
+    - { say: a bruise | un golpe, also: "bruised, bruising, dropped, crushed, hit, kicked, bumped, banged | moratón, moretón, golpeé, golpeado, patada, pegué, pillé, aplasté, machuqué", texts: *ice }
     - { say: a bite | una mordedura, also: "bit me/my, bitten | mordió, mordido, mordida", texts: { advice: "Keep the wound clean, and we'll check your vaccines | Mantenga la herida limpia, y revisaremos sus vacunas" } }
     - { say: a sting | una picadura, also: "stung, bee, wasp | picó, picado, abeja, avispa", texts: *ice }
   bodyPart:
@@ -112,6 +112,8 @@ lists:
     - { say: painkillers | analgésicos, also: "painkiller, pain killer | analgésico, calmante" }
     - { say: cough syrup | jarabe, also: syrup | - }
     - { say: vitamins | vitaminas, also: vitamin | vitamina }
+    - melatonin | melatonina
+    - omeprazole | omeprazol
     - sleeping pills | pastillas para dormir
   allergen:
     - { say: penicillin | la penicilina, tags: [drug] }
@@ -140,4 +142,6 @@ lists:
     - { say: over the weekend | el fin de semana, match: "last/since [the] weekend | desde el fin de semana", short: weekend | fin de semana }
     - { id: weekday, say: "on {weekday} | {weekday}", match: "since/last <weekday>, started on <weekday> | desde/empezó [el] <weekday>, <weekday> pasado", short: <weekday> | <weekday> }
     - { id: ago, say: "{duration} ago | hace {duration}", match: "<duration> ago/now/already, for/since [about/almost/like/the last/the past/over] <duration> | hace/desde/llevo/por [unos/como/casi/así/más de] <duration>", short: <duration> | <duration> }
-    - { say: a while ago | hace tiempo, also: "long time, i was a child/kid, all my life, for a while/ages/weeks/months/days/years | hace mucho/días/semanas/meses/años, mucho tiempo, desde niño/niña/pequeño/pequeña/siempre" }
+    - { say: a while ago | hace tiempo, also: "long time, i was a child/kid, all my life, for a while/ages/weeks/months/days/years | hace/llevo mucho/días/semanas/meses/años, mucho tiempo, desde niño/niña/pequeño/pequeña/siempre", short: "a while, ages, weeks, months, years | semanas, meses, años" }
+    - { id: month, say: "in {month} | en {month}", match: since <month> | desde <month>, short: <month> | <month> }
+    - { id: year, say: "in {number} | en {number}", match: "since <number:1950-2040> | desde [el] <number:1950-2040>", short: "<number:1950-2040> | <number:1950-2040>" }

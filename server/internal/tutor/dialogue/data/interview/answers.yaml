@@ -11,11 +11,11 @@ classes:
     typical/normal day, responsibility, duty, task, what will/would i do, what i will do, day to day, job involve/like, about the job/position/role
     | día normal/típico, día a día, responsabilidades, funciones, tarea, qué (haría/haré/voy a hacer/tengo que hacer), en qué consiste, cómo es el trabajo/puesto
   askNextSteps: >-
-    when ... (hear/call/know/decide/decision/answer/result/contact/tell me/response/news/get back), next step, what happens next/now, what is next, how long ... decide/decision/answer/wait/hear, will you call/contact/email
-    | cuándo ... (llamar+/llamarme/saber+/sabré/decidir+/decisión/respuesta/resultado/contactar+/noticias/dirán/dicen/avisan), siguiente/próximo paso, qué pasa/sigue ahora/después, cuánto ... decidir/responder/respuesta/esperar, me llamarán, me van a llamar
+    when ... (hear/call/know/decide/decision/answer/result/contact/tell me/response/news/get back), next step, timeline, the process, what happens next/now, what is next, how long ... decide/decision/answer/wait/hear, will you call/contact/email
+    | cuándo ... (llamar+/llamarme/saber+/sabré/decidir+/decisión/respuesta/resultado/contactar+/noticias/dirán/dicen/avisan), siguiente/próximo paso, el proceso, qué pasa/sigue ahora/después, cuánto ... decidir/responder/respuesta/esperar, me llamarán, me van a llamar
   jobDetail: >-
-    <pay>, <workingHours>, <benefit>, <duties>, <askNextSteps>, team, colleague, boss, contract, promotion, weekend, shift, uniform, culture, employee, office
-    | <pay>, <workingHours>, <benefit>, <duties>, <askNextSteps>, equipo, compañero, jefe, contrato, ascenso, fines de semana, turno, uniforme, ambiente, empleado, oficina
+    <pay>, <workingHours>, <benefit>, <duties>, <askNextSteps>, team, colleague, boss, contract, promotion, weekend, shift, uniform, culture, employee, office, the/your company
+    | <pay>, <workingHours>, <benefit>, <duties>, <askNextSteps>, equipo, compañero, jefe, contrato, ascenso, fines de semana, turno, uniforme, ambiente, empleado, oficina, la empresa
 
 answers:
   # Pay

@@ -12,7 +12,7 @@ classes:
   selfPraise: i can <verb>, i know how, i am [a] [very] good/great, ^ <gerund>, i always <verb> | sé/puedo <infinitive>, soy [un/una] [muy] buen/bueno/buena, soy una persona, ^ siempre <verb>
   lowPay: money, salary, pay, paid, underpaid | dinero, sueldo, salario, pagan, pagaban, pagado, ganar más
   badBoss: boss, manager, toxic, atmosphere, environment, colleague, coworker | jefe, jefa, tóxico, ambiente, compañero
-  noGrowth: grow+, growth, challenge, learn+, boring, bored, opportunity, something new/different, a change, promotion, stuck, career | crecer, crecimiento, reto, desafío, aprender, aburrido, aburrida, aburro, aburría, oportunidad, algo nuevo/diferente, un cambio, ascender
+  noGrowth: grow+, growth, challenge, learn+, boring, bored, opportunity, something new/different, a change, promotion, stuck, career, ceiling, move on/forward/up, progress, advance, develop, improve, next step, more responsibility, better | crecer, crecimiento, reto, desafío, aprender, aburrido, aburrida, aburro, aburría, oportunidad, algo nuevo/diferente, un cambio, cambiar de, ascender, avanzar, progresar, mejorar, estancado, estancada, desarrollarme, algo mejor
   jobLoss: laid off, fired, redundant, lost my job, closed, bankrupt, contract ... end+/finish+, layoff, unemployed | despidieron, despedido, despedida, echaron, cerró, cerrado, quebró, terminó/acabó ... contrato, contrato ... terminó/acabó, en paro, perdí mi/el trabajo
   relocation: moved, moving, far, commute, relocate+ | mudé, mudado, mudanza, mudarme, lejos
   overwork: hours, schedule, stress, stressful, burnout, burned out, too much work, night shift, balance, family, kid, children, baby | horas, horario, estrés, estresante, demasiado/mucho trabajo, turno, conciliar, familia, hijo, bebé
@@ -118,7 +118,7 @@ missions:
           A: Why do you want a new job? | ¿Por qué quiere un trabajo nuevo?
           B: Why are you looking for a new job? | ¿Por qué está buscando otro trabajo?
           C: What's prompting you to move on at this point? | ¿Qué le empuja a cambiar de aires justo ahora?
-        again: And what is your main reason for changing jobs? | ¿Y cuál es su motivo principal para cambiar de trabajo?
+        again: And what do you hope to find in a new job? | ¿Y qué espera encontrar en un trabajo nuevo?
         simple: Do you want more money, or to learn more? | ¿Quiere ganar más o aprender más?
         hint:
           A: I want to learn new things. | Quiero aprender cosas nuevas.
@@ -126,7 +126,7 @@ missions:
         when:
           - match: (<want>/because) ... <noGrowth>, <jobLoss>, i left/quit ... because | (<want>/porque) ... <noGrowth>, <jobLoss>, dejé ... porque
           - if: step=leaving, no turn=question
-            match: <lowPay>, <badBoss>, <noGrowth>, <relocation>, <overwork>, <noExperience>, because, not like/happy | <lowPay>, <badBoss>, <noGrowth>, <relocation>, <overwork>, <noExperience>, porque, no me gusta/gustaba
+            match: <lowPay>, <badBoss>, <noGrowth>, <relocation>, <overwork>, <noExperience>, because, not like/happy, my [current/last/old] job/role/company/position | <lowPay>, <badBoss>, <noGrowth>, <relocation>, <overwork>, <noExperience>, porque, no me gusta/gustaba, mi [actual/último] trabajo/empresa/puesto
         replies:
           - { match: <jobLoss> | <jobLoss>, say: I'm sorry. Losing a job can happen to anyone. | Lo siento. Quedarse sin trabajo le puede pasar a cualquiera. }
           - { match: <noExperience> | <noExperience>, say: A first job is a big step. | El primer trabajo es un gran paso. }
@@ -136,7 +136,9 @@ missions:
           - { match: <noGrowth> | <noGrowth>, say: Wanting to move forward is a good reason. You'd have new challenges here. | Querer avanzar es un buen motivo. Aquí tendría retos nuevos. }
           - { match: <overwork> | <overwork>, say: Work should leave time for life. We respect that here. | El trabajo debe dejar tiempo para vivir. Aquí lo respetamos. }
           - { match: not like/happy | no me gusta/gustaba, say: It's hard to stay in a job that you don't enjoy. | Es difícil seguir en un trabajo que no gusta. }
-        otherwise: Thank you for explaining that. | Gracias por explicármelo.
+        otherwise:
+          - I understand. | Lo entiendo.
+          - I'll make a note of that. | Tomo nota.
       - id: weakness
         title: Admit a weakness | Reconoce un punto débil
         ask:
@@ -151,7 +153,7 @@ missions:
         when:
           - match: <weakness>, my [biggest/main] weakness is, i struggle, i am (not/not very/not so) good at/with/in, i am bad at/with/in | <weakness>, mi [mayor] (defecto/debilidad/punto débil) es, me cuesta/cuestan, se me da/dan mal, no soy [muy] bueno/buena en/con
           - if: step=weakness
-            match: <spokenLanguage>, <tool>, difficult, hard, i am too/<very> <adjective>, sometimes i, stress, early | <spokenLanguage>, <tool>, difícil, soy <very> <adjective>, a veces <word>, estrés, madrugar, temprano
+            match: <spokenLanguage>, <tool>, difficult, hard, i am too/<very> <adjective>, sometimes i, i sometimes, i tend, i can be, too much, improve, problem with, not like, stress, early | <spokenLanguage>, <tool>, difícil, soy <very> <adjective>, a veces <word>, tiendo a, demasiado, mejorar, problema con, no me gusta, estrés, madrugar, temprano
             unless: nothing, question | nada, pregunta
         replies:
           - match: &noWeakness no weakness, not have [any] weakness, not have any $, i am perfect, ^ nothing, ^ none | no tengo [ningún/ninguna] defecto/debilidad/debilidades, soy perfecto/perfecta, ^ nada, ^ ninguno/ninguna
@@ -160,7 +162,9 @@ missions:
           - { match: <weakness> | <weakness>, say: "{weakness.comment}. | {weakness.comment}." }
           - { match: <spokenLanguage> | <spokenLanguage>, say: "Your {spokenLanguage} will improve with daily use. | Su {spokenLanguage} mejorará con el uso diario." }
           - { match: <tool> | <tool>, say: Technical skills can be learned. We offer courses. | Lo técnico se aprende. Tenemos cursos. }
-        otherwise: Thank you for being open with me. | Gracias por su franqueza.
+        otherwise:
+          - We all have something to work on. | Todos tenemos algo que mejorar.
+          - I'll make a note of that. | Tomo nota.
         pushback:
           ask: That could be a real problem in this role. What are you doing about it? | Eso podría ser un verdadero problema en este puesto. ¿Qué está haciendo para corregirlo?
           simple: How will you improve? | ¿Cómo va a mejorar?

@@ -102,7 +102,7 @@ steps:
     replies:
       - { match: "both, depends, either, the two | ambos, ambas, los/las dos, depende", say: "Being able to do both is ideal. | Poder hacer las dos cosas es lo ideal." }
       - { match: "alone, myself, my own, independent, independently | solo, sola, mi cuenta, independiente", say: "You'd have plenty of independence here. | Aquí tendría bastante autonomía." }
-      - { match: "team, people, others, group, together | equipo, gente, otros, grupo", say: "Good, because we do almost everything as a team. | Bien, porque aquí lo hacemos casi todo en equipo." }
+      - { match: "team, people, others, group, together, collaborate+, collaborative, colleague | equipo, gente, otros, grupo", say: "Good, because we do almost everything as a team. | Bien, porque aquí lo hacemos casi todo en equipo." }
     otherwise: I'll make a note of that. | Tomo nota.
   pressure:
     ask:
@@ -113,7 +113,7 @@ steps:
     hint: I make a list and start with the most important task. | Hago una lista y empiezo por lo más importante.
     self: I make a list and turn off my phone. | Yo hago una lista y apago el móvil.
     replies:
-      - { match: "list, priority, prioritize+, organize+, plan+, important, one by one, step by step, one thing | lista, prioridad, priorizar+, organizar+, organizo, planificar+, importante, paso a paso, una cosa", say: Setting priorities is exactly what I hoped to hear. | Marcar prioridades es justo lo que esperaba oír. }
+      - { match: "list, priority, prioritize+, prioritise, organize+, plan+, important, one by one, step by step, one thing | lista, prioridad, priorizar+, organizar+, organizo, planificar+, importante, paso a paso, una cosa", say: Setting priorities is exactly what I hoped to hear. | Marcar prioridades es justo lo que esperaba oír. }
       - { match: "help, colleague, team, delegate, boss, manager | ayuda, compañero, equipo, delego, jefe", say: Knowing when to ask for help is a strength. | Saber pedir ayuda es una virtud. }
       - { match: "breathe+, breath, break, calm, relax, walk, music, coffee, exercise, sport, gym, yoga, meditate | respiro, respirar, descanso, pausa, calma, tranquilo, tranquila, música, café, deporte, yoga", say: A clear head saves time in the end. | Tener la cabeza despejada acaba ahorrando tiempo. }
       - { match: "stay, overtime, extra, work more/harder/faster, late | me quedo, horas extra, trabajo más", say: "I admire the effort, but we don't want anyone to burn out. | Admiro el esfuerzo, pero no queremos que nadie se queme." }
@@ -130,7 +130,7 @@ steps:
     replies:
       - { match: "own, entrepreneur, open/start a | propio, propia, emprender, abrir, montar", say: You'd learn a lot here about running a business. | Aquí aprendería mucho sobre cómo llevar un negocio. }
       - { match: "your job/chair/position/place | su puesto/silla/lugar", say: Then I'd better watch my chair! | ¡Entonces tendré que vigilar mi silla! }
-      - { match: "lead+, leader, manager, manage+, boss, director, senior, head, promotion, responsibility, ceo | dirigir, dirigiendo, liderar, liderando, jefe, jefa, gerente, director, directora, ascender, responsabilidad", say: I like that ambition. Most of our managers started like you. | Me gusta esa ambición. Casi todos nuestros jefes empezaron como usted. }
+      - { match: "lead+, leader, manager, manage+, boss, director, senior, head, heading, promotion, responsibility, ceo | dirigir, dirigiendo, liderar, liderando, jefe, jefa, gerente, director, directora, ascender, responsabilidad", say: I like that ambition. Most of our managers started like you. | Me gusta esa ambición. Casi todos nuestros jefes empezaron como usted. }
       - { match: "here, this/your company, with you | aquí, esta/su empresa, con ustedes", say: We do like people who stay. | Nos gusta la gente que se queda. }
       - { match: "abroad, another country, travel+ | extranjero, otro país, viajar, viajando", say: We have offices abroad too. | También tenemos oficinas en el extranjero. }
       - { match: "family, kid, children, house, married | familia, hijo, casa, casarme", say: Life outside work matters too. | La vida fuera del trabajo también importa. }

@@ -74,6 +74,14 @@ answers:
     say: I eat everything, but paella is my favorite. | Como de todo, pero mi plato favorito es la paella.
   - match: you like/drink coffee/tea/wine/beer, what are you drinking | te gusta el café/té/vino, te gusta la cerveza, qué bebes/tomas, qué estás bebiendo/tomando
     say: I'm a coffee person by day, and it's lemonade at night. | De día soy de café, y de noche, de limonada.
+  # The shared answers would say that a virtual tutor cannot eat or move.
+  - match: you like/love/enjoy/eat ... <dish>/food | (te gusta/te gustan/comes) ... <dish>/comida
+    say: Yes, I love it. I eat almost everything. | Sí, muchísimo. Como casi de todo.
+  - match: (do you/^ you) [also/ever] [like/love/enjoy/play/go/do/practice/watch] [to] [the] <pastime>, can you <pastime> | (te gusta/te gustan/juegas/practicas/haces/sabes/tocas/ves) [a] [<a>] <pastime>
+    unless: what, which, who, where | qué, cuál, quién, dónde
+    say:
+      - Yes, though I never have enough time for it. | Sí, aunque nunca tengo tiempo suficiente.
+      - Now and then, especially on weekends. | De vez en cuando, sobre todo los fines de semana.
   - match: you have a car, you drive | tienes coche/carro, conduces, manejas
     say: No, I go everywhere by bike. | No, voy en bici a todas partes.
   - match: about yourself, tell me about you | háblame de ti, cuéntame [algo] de/sobre ti

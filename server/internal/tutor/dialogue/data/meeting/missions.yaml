@@ -56,6 +56,7 @@ missions:
           BC: What do you do for a living? | ¿A qué te dedicas?
         when:
           - match: <askJob>, <askOrigin>, <askHobby>, (and/about) you/yourself $ | <askJob>, <askOrigin>, <askHobby>, y [a] tú/ti $
+            unless: <doingWell> | <doingWell>
           - if: turn=question
             match: you/your ... like/live/have/favorite/married/single/family/know/speak/play/been/study/age, how old | te gusta/gustan, vives, tienes, favorito, favorita, casada, soltera, tu familia, conoces, hablas, has, llevas, estudias
         ifYes: &goAhead { say: "Go on, ask me! | ¡Venga, pregunta!", wait: true }
@@ -151,7 +152,7 @@ missions:
       A: Hi! That was a good class. | ¡Hola! Qué buena clase.
       B: Hey! We always sit together, but we never get to talk. | ¡Hola! Siempre nos sentamos juntos, pero nunca hablamos.
       C: Phew, I thought that class would never end. | Uf, creía que la clase no se iba a acabar nunca.
-    plan: [hobby, suggest, when, meetingPoint, phoneNumber]
+    plan: [hobby, suggest, when, invitationTime, meetingPoint, phoneNumber]
     closing: I'm really looking forward to it. | Me apetece un montón.
     goals:
       - id: hobby
@@ -189,7 +190,7 @@ missions:
         title: Agree on a day or a time | Acuerda un día o una hora
         if: goal=suggest
         ask:
-          A: What day and what time? | ¿Qué día y a qué hora?
+          A: What day is good for you? | ¿Qué día te va bien?
           B: When would be good for you? | ¿Cuándo te viene bien?
           C: When were you thinking? | ¿Para cuándo lo tenías pensado?
         again: And when shall we meet? | ¿Y cuándo quedamos?

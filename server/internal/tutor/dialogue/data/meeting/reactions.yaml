@@ -72,7 +72,7 @@ reactions:
     if: no smallTalk
     say: "{birthplace}! I'd love to see {birthplace.sight}. | ¡{birthplace}! Me encantaría ver {birthplace.sight}."
   - match: <origin> & <country>, ^ [from] [the] <country> | <origin> & <country>, ^ [de] [los] <country>
-    if: no smallTalk
+    if: no smallTalk, no new=learnerName
     say: &countryReaction "{country}! I'd love to go there one day. | ¡{country}! Me encantaría ir algún día."
   - match: <iAm> <nationality> | soy <nationality>
     say: Oh, I'd love to get to know your country better. | Ah, me encantaría conocer mejor tu país.
@@ -106,6 +106,10 @@ reactions:
     stay: true
 
   # Luna and the occasion
+  - match: <doingWell> | <doingWell>
+    if: *anyTurn
+    say: I'm great, thanks! | ¡Muy bien, gracias!
+    stay: true
   - match: nice/beautiful/pretty/lovely/cool name, like/love your name | nombre [tan/muy/más] bonito/lindo, bonito/lindo nombre, me gusta tu nombre
     say: Thank you! It means moon. | ¡Gracias! Lo eligió mi abuela.
     stay: true

@@ -10,6 +10,7 @@ classes:
   origin: i am/come [originally] from, <learnerName> from, i was born in, i grew up in, i from, <iAm> <nationality> | soy/vengo/somos/estoy de <country>/<birthplace>/<name>, soy de, <learnerName> de <country>/<birthplace>, nací en, crecí en, soy <nationality>
   # A name that is also a word: "Mark", "Rosa".
   bareName: ^ [i am] <noun> $, ^ i am <noun> (and/from/nice) | ^ [soy] <noun> $, ^ soy <noun> (y/de/mucho/encantado/encantada)
+  doingWell: fine/good/well/great [thanks/thank you] (and/how about/what about) you | bien [gracias] y tú
   unknownPlace: ^ from <word>, ^ <name> [<word>] $, town, village, city, valencia, here $ | ^ de <word>, ^ <name> [<word>] $, pueblo, ciudad, valencia, aquí $
   nationality: >-
     american, british, english, irish, canadian, australian, spanish, mexican, colombian, argentinian, peruvian, chilean, venezuelan, brazilian, french, italian, german, polish, russian, ukrainian, turkish, indian, chinese, japanese, korean
@@ -129,7 +130,7 @@ steps:
       - { match: "here, school, class | aquí, acá, escuela, clase", say: "Right here, then. That's easy. | Aquí mismo, entonces. Así es fácil." }
       - { match: "my house/place/home/apartment | mi casa/piso/apartamento", say: "At your place, great. Send me the address. | En tu casa, genial. Mándame la dirección." }
       - { match: "your house/place/home, pick you up | tu casa, te recojo/busco, paso por", say: Great. I'll send you my address. | Genial. Te mando mi dirección. }
-      - { match: "you choose/decide, anywhere, wherever | elige, decide, donde quieras, da igual", say: &fountain Then let's meet by the fountain in the square. | Entonces quedamos en la fuente de la plaza. }
+      - { match: "you choose/decide, anywhere, wherever | elige, decide, donde [tú] quieras, da igual", if: turn=statement/question, say: &fountain Then let's meet by the fountain in the square. | Entonces quedamos en la fuente de la plaza. }
       - { match: "square, park, center, downtown, cafe, bar, restaurant, cinema, theater, entrance, front, ^ at/in/by the <noun>, there, outside | plaza, parque, centro, café, cafetería, bar, restaurante, cine, entrada, puerta, enfrente, delante, allí, ^ en el/la <noun>", say: I know the place. I'll see you there. | Conozco el sitio. Allí nos vemos. }
       - { if: answer=unsure, say: *fountain }
   phoneNumber:
@@ -146,7 +147,7 @@ steps:
     ifYes: *willText
     ifNo: No problem. You know where to find me. | No pasa nada. Ya sabes dónde encontrarme.
   invitationTime:
-    if: goal=invite
+    if: goal=invite/when
     ask:
       A: What time is good for you? | ¿A qué hora te va bien?
       BC: What time were you thinking? | ¿A qué hora habías pensado?
@@ -155,4 +156,4 @@ steps:
     answeredBy: <time> | <time>
     replies:
       - { match: "^ [say/maybe/about] <clock> $ | ^ <clock> $", if: turn=statement/question, say: "Perfect, see you at {clock}. | Perfecto, nos vemos a {clock}." }
-      - { match: "any, anytime, whenever, you choose | cualquier, cuando quieras, da igual", say: Then let's say seven. | Pues a las siete. }
+      - { match: "any, anytime, whenever, you choose | cualquier, cuando [tú] quieras, da igual", if: turn=statement/question, say: Then let's say seven. | Pues a las siete. }

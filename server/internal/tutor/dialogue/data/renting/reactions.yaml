@@ -122,6 +122,10 @@ reactions:
   - { if: "new=stay, stay=months, stay<6, no mission=repair", say: *minimumStay }
   - if: new=stay, no mission=repair
     say: Good, I'll put {stay} in the contract. | Bien, pongo {stay} en el contrato.
+  - match: my <housemates> can/will ... live/move | mi <housemates> puede/va/vendrá ... vivir
+    if: mission=contract
+    say: That's fine. I'll add their name to the contract. | Sin problema. Añado su nombre al contrato.
+    stay: true
   - match: read it/the/this ... first/before, want/like/need to read, my lawyer | leerlo, leer el contrato, mi abogado
     say: Of course, read it calmly. There's no rush. | Por supuesto, léalo con calma. No hay prisa.
   - match: ^ [that/it] sounds good/great/perfect/fair/fine/reasonable, ^ that is good/great/perfect/fair/fine/reasonable/cheap, good price | ^ me parece [muy] bien/perfecto/justo/razonable, buen precio

@@ -65,7 +65,7 @@ steps:
     answeredBy: i will take it, i love/like (it/the apartment/the flat/this place), not like it | me lo quedo, me gusta/encanta el/este piso/apartamento/departamento
     replies:
       # A reaction of the scene answers these.
-      - { match: "expensive, small, dark, old, think about | caro, pequeño, oscuro, viejo, pensar, pensarlo" }
+      - { match: "expensive, small, dark, old, think about, talk to/with | caro, pequeño, oscuro, viejo, pensar, pensarlo, hablar/hablarlo con" }
       - { if: answer=unsure, say: Take a day or two to think about it. | Tómese un par de días para pensarlo. }
     ifYes: I'm so glad. I can hold it for you until Friday. | Me alegro mucho. Puedo reservárselo hasta el viernes.
     ifNo: That's all right. I'll have another one free next month. | No pasa nada. El mes que viene tendré otro libre.
@@ -112,7 +112,7 @@ steps:
       BC: How long has it been like that? | ¿Desde cuándo está así?
     again: And when did you first notice it? | ¿Y cuándo lo notó por primera vez?
     hint: It started yesterday. | Empezó ayer.
-    answeredBy: since, ago, yesterday, last night/week, this morning, for <duration> | desde, hace <duration>, ayer, anoche, esta mañana, lleva/llevo <duration>
+    answeredBy: <lostKey>, since, ago, yesterday, last night/week, this morning, for <duration> | <lostKey>, desde, hace <duration>, ayer, anoche, esta mañana, lleva/llevo <duration>
     replies:
       - { match: "week, month, long time | semana, mes, mucho tiempo", say: "That long? I'm sorry. Next time, call me right away. | ¿Tanto tiempo? Lo siento. La próxima vez, llámeme enseguida." }
       - { match: "today, morning, hour, minute, just now | hoy, mañana, hora, minuto, un rato", say: &calledQuickly Thank you for calling so quickly. | Gracias por avisar tan pronto. }
