@@ -17,3 +17,19 @@ conversations:
     language: es
     turns:
       - { say: huele a gas en la cocina, expect: [emergencias], reject: ["?"], goals: [problem] }
+  - name: answers a question that has the word order of a statement
+    mission: renting.viewing
+    language: es
+    turns:
+      - { say: dos habitaciones para mi novia y yo, goals: [needs] }
+      - { say: los vecinos son ruidosos, expect: [tranquilo], goals: [details] }
+      - { say: el precio incluye la luz, expect: [aparte] }
+  - name: drops an optional question after three digressions
+    mission: renting.viewing
+    language: en
+    turns:
+      - { say: two bedrooms for my wife and me, goals: [needs] }
+      - { say: is it furnished, expect: [pets], goals: [details] }
+      - { say: is there an elevator, expect: [dog or a cat] }
+      - { say: is there a garage, reject: ["?"] }
+      - { say: is there a balcony, expect: [price], reject: [pets] }

@@ -9,8 +9,8 @@ classes:
     (<want>/<mayI>/<canYou>/<haveYou>) ... (<remedy>/something for/anything for/prescription), prescribe, what/which <remedy>, <mayI> take something/anything, give me something
     | (<want>/<mayI>/<canYou>/<haveYou>/me da) ... (<remedy>/algo para/receta), recetar, recetarme, me receta, qué <remedy>, <mayI> tomar algo, darme/dar algo
   askRecovery: >-
-    <mayI> ... (play/run/train/exercise/<sport>), how long ... recover+/recovery/heal+/rest/last/wait/better/play/without, how long <mustI> rest/wait, how long (will/does) it take, when will ... better/heal/okay/fine, how many days/weeks $, how long $
-    | <mayI> ... (jugar/ejercicio/<sport>), cuánto ... recuperarme/recuperación/curarse/curar/sanar/reposo/durar+/tardar+/esperar/sin, cuánto ... <mustI> descansar/esperar, cuándo ... mejor/bien/curar+/recuperar+, cuántos/cuántas días/semanas $, cuánto tiempo $
+    (<mayI>/will i/what about) ... game/match/race, <mayI> ... (play/run/train/exercise/<sport>), how long ... recover+/recovery/heal+/rest/last/wait/better/play/without, how long <mustI> rest/wait, how long (will/does) it take, when will ... better/heal/okay/fine, how many days/weeks $, how long $
+    | <mayI> ... (jugar/ejercicio/partido/<sport>), estaré ... partido, ^ y el/mi partido $, cuánto ... recuperarme/recuperación/curarse/curar/sanar/reposo/durar+/tardar+/esperar/sin, cuánto ... <mustI> descansar/esperar, cuándo ... mejor/bien/curar+/recuperar+, cuántos/cuántas días/semanas $, cuánto tiempo $
   askDose: >-
     how often, how many times/pills/tablets/puffs, how/when ... take/use, dose, dosage, how many ... day
     | cada cuánto/cuántas, cuántas veces/pastillas, con qué frecuencia, cómo/cuándo/cuánto/cuántas ... tomar/tomo/toma/tomarla/tomarlo/tomarlas/uso/usar/usarlo, dosis

@@ -199,6 +199,6 @@ missions:
           A: How do I take it? | ¿Cómo la tomo?
           BC: How many times a day should I take it? | ¿Cuántas veces al día tengo que tomarla?
         when:
-          - match: <askDose>, <askWithFood> | <askDose>, <askWithFood>
+          - match: <askDose>, <askWithFood>, morning or ... night/evening | <askDose>, <askWithFood>, mañana o ... noche
         ifYes: *goAhead
         ifNo: { say: "The dose is important. Ask me how to take it. | La dosis es importante. Pregúnteme cómo tomarla.", wait: true }

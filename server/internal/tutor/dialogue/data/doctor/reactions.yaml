@@ -6,6 +6,11 @@ classes:
   mildPain: a little, a bit, mild, dull, not [so/too/very/that] bad/much/strong | poco, poquito, leve, no [me] [duele] mucho/tanto, no es [muy] fuerte
 
 reactions:
+  - match: <symptom>, <bodyPain> | <symptom>, <bodyPain>
+    if: urgent
+    say: &tellHospital
+      - That matters too. Tell them at the hospital as soon as you arrive. | Eso también es importante. Dígalo en el hospital en cuanto llegue.
+      - I'm adding that to the report for the hospital. | Lo añado al informe para el hospital.
   - match: <injury> & <bodyPart> | <injury> & <bodyPart>
     if: injury=sprain/fracture
     say: Ouch, that could be {injury}. I'll examine your {bodyPart.noun} carefully. | Vaya, podría ser {injury}. Le examino {bodyPart} con cuidado.
@@ -50,7 +55,7 @@ reactions:
     say: I see a lot of sports injuries here. | Aquí veo muchas lesiones deportivas.
   - match: lifting, lifted, carrying, heavy box | levantando, levanté peso, cargando, caja pesada
     say: Heavy things are hard on the body. | Cargar peso castiga mucho el cuerpo.
-  - match: i/we have [<a>] [<adjective>] game/match/race/final/tournament, the final, game/match is, my team | tengo/tenemos [<a>] partido/carrera/final/torneo, la final, el partido es, mi equipo
+  - match: i/we have [<a>] [<adjective>] game/match/race/final/tournament, the final, important game/match, want to play, game/match is, my team | tengo/tenemos [<a>] partido/carrera/final/torneo, la final, partido [muy] importante, quiero jugar, el partido es, mi equipo
     say: I know the game matters, but your health comes first. | Sé que competir es importante, pero su salud es lo primero.
   - if: new=allergen, allergen=drug
     say: That's important. I won't give you {allergen}. | Es importante saberlo. Evitaremos {allergen}.
@@ -162,6 +167,7 @@ reactions:
     stay: true
 
 fallbackReactions:
+  - { match: <otherComplaint> | <otherComplaint>, unless: <notComplaint> | <notComplaint>, if: urgent, say: *tellHospital }
   - match: <hurts> | <hurts>
     say: I'm sorry it hurts. | Siento que le duela.
     then: whereHurts

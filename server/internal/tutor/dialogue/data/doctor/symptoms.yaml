@@ -20,12 +20,12 @@ classes:
     not [can] breathe/breath/breathing, (hard/difficult/trouble/difficulty/problem/struggling) [to/for/with] breathe/breath/breathing, short/shortness of breath, choking,
     vomit+/cough+/spit+/threw/throwing/pee/peeing/urine/stool/poop ... blood, blood ... vomit+/cough+/urine/pee/stool/poop/toilet, there is/was blood, (lot of/much) blood, bleeding (a lot/heavily/badly), not stop bleeding, bleeding ... not stop,
     faint+, passed/blacked out, lost consciousness, unconscious, hit/banged/bumped/knocked my/the head, can not (see $/see anything/see well/swallow/feel my/speak properly), face/arm/side ... numb, paralyzed, slurred,
-    worst headache, overdose, too many pills, swallowed/drank ... bleach/poison/battery, throat/tongue/lip ... (closing/swelling up), tongue/lip ... swollen, pregnant & bleed+, fever/temperature ... <number:40-43>/<number:104-108>
+    stiff neck & fever, stool/poop ... black, black stool/poop, face ... drooping, lip ... blue, lost my vision/sight, bone ... (sticking out), snake, electric shock, worst headache, overdose, too many pills, swallowed/drank ... bleach/poison/battery, throat/tongue/lip ... (closing/swelling up), tongue/lip ... swollen, pregnant & bleed+, fever/temperature ... <number:40-43>/<number:104-108>
     | <hurts>/presión/opresión ... pecho/corazón, pecho/corazón ... <hurts>, infarto, ataque al/de corazón, ictus, convulsión, convulsiones,
     no puedo/puede respirar/tragar, no respiro, cuesta/dificultad/difícil/problema [para/al] respirar, falta [el/de] aire, me ahogo,
     vomitar+/toser+/tos/escupir+/orina/orinar+/heces/caca ... sangre, sangre ... vomitar+/vómito/toser+/orina/heces/caca, había/hay/mucha sangre, sangra/sangrando mucho, no para/deja de sangrar,
     desmayar+, desmayé, desmayo, perdí/perdido el conocimiento, inconsciente, golpeé/golpeado/golpe/pegué [en] la/mi cabeza, no veo nada, no puedo ver $, no siento el/la/las/los, cara/brazo ... dormido/dormida, paralizado,
-    sobredosis, demasiadas pastillas, tragué/bebí ... lejía/veneno/cloro, cierra la garganta, lengua/labio ... hinchado/hinchada, embarazada & sangrar+, fiebre/temperatura ... <number:40-43>, <number:40-43> [grados] de fiebre
+    cuello rígido & fiebre, heces/caca ... negra, cuesta hablar $, cara ... torcida/paralizada, labios ... azules/morados, perdí/perdido la vista, serpiente, descarga eléctrica, peor dolor de, sobredosis, demasiadas pastillas, tragué/bebí ... lejía/veneno/cloro, cierra la garganta, lengua/labio ... hinchado/hinchada, embarazada & sangrar+, fiebre/temperatura ... <number:40-43>, <number:40-43> [grados] de fiebre
 
 lists:
   # Each value follows "You have".
@@ -53,7 +53,7 @@ lists:
     - { say: anxiety | ansiedad, also: "anxious, panic | ansioso, ansiosa, pánico", tags: [mood], texts: &counseling { advice: "Talk to someone you trust, and I'll refer you to a psychologist | Hable con alguien de confianza, y le pediré cita con un psicólogo" } }
     - { say: a lot of stress | mucho estrés, also: "stress, stressed | estrés, estresado, estresada", tags: [mood], texts: *counseling }
     - { say: a low mood | el ánimo bajo, also: "depressed, depression, sad | deprimido, deprimida, depresión, triste", tags: [mood], texts: *counseling }
-    - { say: a rash | un sarpullido, also: "spots, hives, eczema | erupción, manchas, granos, ronchas, urticaria", tags: [skin], texts: &skinCare { advice: "Don't scratch, and use a mild soap | Evite rascarse y use un jabón suave" } }
+    - { say: a rash | un sarpullido, also: "spots, hives, eczema | erupción, manchas, granos, ronchas, urticaria", tags: [skin], texts: &skinCare { advice: "Don't touch the area, and use a mild soap | No se toque la zona y use un jabón suave" } }
     - { say: an itch | picor, also: "itch+, itchy | me pica/pican, picazón, comezón", tags: [skin], texts: *skinCare }
     - { say: cramps | calambres, also: "cramp, period pain | calambre, cólicos", tags: [pain] }
     - { id: urinary, say: trouble urinating | molestias al orinar, also: "burn+/<hurts> ... pee/urinate+, urine/urinary/bladder [tract] infection, uti, cystitis | arde/ardor/escuece/<hurts> ... orinar/orino, infección de orina, infección urinaria, cistitis", tags: [infection], texts: { advice: "Drink plenty of water, and we'll do a urine test | Beba mucha agua, y le haremos un análisis de orina" } }

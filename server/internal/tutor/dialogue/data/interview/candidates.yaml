@@ -50,7 +50,7 @@ lists:
       also: waiter, waitress, barista, bartender, server, in/at a restaurant/bar/cafe | camarero, camarera, mesero, mesera, mozo, barista, en un restaurante/bar, en una cafetería
       texts: { need: Our tables are full every weekend | Tenemos las mesas llenas todos los fines de semana, question: "Can you look after ten tables at once? | ¿Puede atender diez mesas a la vez?" }
     - say: catering | cocina
-      also: chef, a/as cook, baker, kitchen | cocinero, cocinera, chef, panadero, panadera, pastelero, pastelera
+      also: chef, a/as/be cook, ^ cook/cooking $, baker, kitchen | cocinero, cocinera, chef, panadero, panadera, pastelero, pastelera
       texts: { need: Our kitchen serves two hundred meals a day | Nuestra cocina sirve doscientas comidas al día, question: "Have you cooked for large groups? | ¿Ha cocinado para grupos grandes?" }
     - say: customer service | atención al cliente
       also: receptionist, reception, call center, customer support | recepcionista, recepción, teleoperador, teleoperadora, servicio al cliente

@@ -55,6 +55,20 @@ reactions:
   - match: career break, gap, stay+ [at] home with, maternity, took care of my | excedencia, baja de maternidad, cuidé a, cuidando a/de mi/mis
     say: A break in a career is no problem for us. | Una pausa en la carrera no es ningún problema para nosotros.
 
+  - match: quit/left/resigned ... job/company | dejé/dejado ... trabajo/empresa, renuncié
+    if: no step=leaving
+    say: Leaving a job takes courage. | Dejar un trabajo requiere valor.
+  - match: just moved/arrived, new in/to this/the city/country, moved here | acabo de llegar/mudarme, nuevo/nueva en la/el/esta/este ciudad/país, me mudé
+    if: no step=leaving
+    say: Many of our people came from somewhere else too. | Mucha de nuestra gente también vino de fuera.
+    stay: true
+  - match: not have [a] (visa/work permit/papers), need a (visa/work permit) | no tengo (visado/visa/permiso de trabajo/papeles), necesito [un/una] (visado/visa/permiso de trabajo)
+    say: We can help you apply for a work permit. | Podemos ayudarle a solicitar el permiso de trabajo.
+    stay: true
+  - match: not have [a] (car/license/driving license) | no tengo coche/carro/carnet/licencia
+    say: You won't need a car to get here. The subway is close. | No necesita coche para venir. El metro está cerca.
+    stay: true
+
   # Qualities and skills
   - match: <strength> ... <strength> | <strength> ... <strength>
     if: no strength={strength2}
@@ -123,7 +137,7 @@ reactions:
     stay: true
   - match: sorry ... late, i am late, sorry for the delay | (perdón/perdone/disculpe/siento) ... tarde/retraso, llego tarde
     unless: always, often, sometimes | siempre, a veces
-    say: Don't worry, the traffic is terrible today. | No se preocupe, hoy el tráfico está fatal.
+    say: Don't worry, these things happen. We have plenty of time. | No se preocupe, son cosas que pasan. Tenemos tiempo.
     stay: true
   - match: <iAm> [<very>] nervous/anxious, my first interview | <iAm> [<very>] nervioso/nerviosa, mi primera entrevista
     say: Nerves are normal in an interview. Think of it as a chat. | Los nervios son normales en una entrevista. Tómeselo como una charla.

@@ -86,7 +86,7 @@ steps:
       - { match: "challenge, change, something new | reto, desafío, cambio, cambiar, algo nuevo", say: You won't lack new challenges here. | Aquí no le faltarán retos nuevos. }
       - { match: "near, close to | cerca", say: Working close to home is a real advantage. | Trabajar cerca de casa es una gran ventaja. }
       - { match: "help+, care | ayudar, cuidar", say: Wanting to help people is the best reason I know. | Querer ayudar a la gente es el mejor motivo que conozco. }
-      - { match: "friend, recommend+, told me | amigo, amiga, recomendó, recomendaron, hablado/hablan [muy] bien", say: I'm glad people speak well of us. | Me alegra que hablen bien de nosotros. }
+      - { match: "friend, recommend+, told me, heard | amigo, amiga, recomendó, recomendaron, hablado/hablan [muy] bien", say: I'm glad people speak well of us. | Me alegra que hablen bien de nosotros. }
       - { match: "reputation, famous, best, big, leader, international, product, values, culture, innovative, good/great/important company/hospital/school/place, your company | reputación, famosa, prestigio, grande, líder, internacional, producto, valores, cultura, buena/gran/su empresa, empresa ... buena/importante", say: "Thank you. We've worked hard for that reputation. | Gracias. Nos ha costado mucho ganarnos esa fama." }
       - { match: "team, people, atmosphere, environment | equipo, gente, personas, ambiente", say: The people are the best thing about this place. | La gente es lo mejor de este sitio. }
       - { match: "i like/love/enjoy, passion, dream, interesting | me gusta/gustan/encanta/apasiona/interesa, pasión, sueño, interesante", say: Enthusiasm like that counts for a lot here. | Ese entusiasmo cuenta mucho aquí. }

@@ -2,7 +2,7 @@
 classes:
   askJob: what do you do $, what do you do for [a] living/work, your job/work/profession/occupation, where do you work, do you work, what you do $, you work as | en qué trabajas, a qué te dedicas, tu trabajo/profesión, dónde trabajas, trabajas $, trabajas o estudias, qué haces $
   askOrigin: where are you from, where do you come from, where you from, where you are from, are you from, where were you born, your country/hometown, are you spanish | de dónde eres/vienes/es, eres de, dónde naciste, tu país/ciudad, eres española
-  askHobby: your hobby, any hobby, free/spare time, for fun, you like to do, you like doing, you do on/at [the] weekend | tus aficiones/pasatiempos/hobbies, tu pasatiempo/hobby, tiempo libre, te gusta hacer, haces los fines de semana
+  askHobby: your hobby, any hobby, free/spare time, for fun, what do you like $, you like to do, you like doing, you do on/at [the] weekend | tus aficiones/pasatiempos/hobbies, tu pasatiempo/hobby, tiempo libre, qué te gusta $, te gusta hacer, haces los fines de semana
   localPlace: >-
     supermarket, grocery, store, shop, market, bakery, restaurant, cafe, bar, park, gym, pharmacy, doctor, hospital, bank, atm, bus, metro, subway, station, school, parking, trash, garbage, neighborhood, area, neighbors, post office, laundry
     | supermercado, tienda, mercado, panadería, restaurante, cafetería, bar, parque, gimnasio, farmacia, médico, hospital, banco, cajero, autobús, metro, estación, parada, colegio, escuela, aparcar, basura, barrio, zona, vecinos, correos, lavandería

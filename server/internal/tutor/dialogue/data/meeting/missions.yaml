@@ -26,7 +26,7 @@ missions:
         when:
           - if: new=learnerName
           - match: my name is <word>, call me <word> | me llamo <word>, mi nombre es <word>
-          - { if: "step=introduce, no answer, no new=job", match: <bareName> | <bareName>, unless: "<nationality>, <country> | <nationality>, <country>" }
+          - { if: "step=introduce, no answer, no new=job", match: <bareName> | <bareName>, unless: <notName> | <notName> }
       - id: origin
         title: Say where you are from | Di de dónde eres
         ask:
@@ -42,7 +42,7 @@ missions:
         slot: homeland
         when:
           - match: <origin> | <origin>
-          - { if: "step=origin, turn=statement", match: "<country>, <birthplace>, <nationality>, <unknownPlace> | <country>, <birthplace>, <nationality>, <unknownPlace>", unless: "speak, my english | hablo, mi español" }
+          - { if: "step=origin, turn=statement", match: "<country>, <birthplace>, <nationality>, <unknownPlace> | <country>, <birthplace>, <nationality>, <unknownPlace>", unless: "speak, my english, want | hablo, mi español, quiero" }
       - id: curiosity
         title: Ask Luna about herself | Pregunta a Luna por su vida
         ask:

@@ -61,7 +61,7 @@ reactions:
     say: Nice to meet you, {learnerName}! | ¡Mucho gusto, {learnerName}!
   - match: my name is, call me, <bareName> | me llamo, mi nombre es, <bareName>
     if: no new=learnerName/job, no answer, step=introduce/name
-    unless: <nationality>, <country> | <nationality>, <country>
+    unless: <notName> | <notName>
     say: Nice to meet you! | ¡Mucho gusto!
   - match: from valencia, ^ valencia $ | de valencia, ^ valencia $
     if: step=origin
@@ -132,7 +132,8 @@ reactions:
     if: mission=party, no smallTalk
     say: Help yourself. The omelet and the lemonade are delicious. | Sírvete. La tortilla y la limonada están buenísimas.
     stay: true
-  - match: class/lesson was/is ... hard/difficult/boring/long | clase fue/es/sido/estuvo ... difícil/aburrida/larga
+  - match: class/lesson was/is ... hard/difficult/boring/long, ^ tell me about it $, fell asleep | clase fue/es/sido/estuvo ... difícil/aburrida/larga, casi me duermo, ya te digo
+    if: mission=plans, no smallTalk
     say: I know, my head is still spinning. | Ya, todavía me da vueltas la cabeza.
     stay: true
   - match: class/lesson was/is ... good/great/fun/interesting, like+/love+/enjoy+ the/this class, ^ it was [good/great] $, good/great class | clase fue/es/sido/estuvo ... buena/genial/divertida/interesante, me gusta/gustó/encanta la/esta clase

@@ -10,11 +10,14 @@ classes:
   origin: i am/come [originally] from, <learnerName> from, i was born in, i grew up in, i from, <iAm> <nationality> | soy/vengo/somos/estoy de <country>/<birthplace>/<name>, soy de, <learnerName> de <country>/<birthplace>, nací en, crecí en, soy <nationality>
   # A name that is also a word: "Mark", "Rosa".
   bareName: ^ [i am] <noun> $, ^ i am <noun> (and/from/nice) | ^ [soy] <noun> $, ^ soy <noun> (y/de/mucho/encantado/encantada)
+  notName: <nationality>, <country>, <doingWell>, fine, good $, great, cool, party, sorry | <nationality>, <country>, bien, genial, fiesta, perdón
   doingWell: fine/good/well/great [thanks/thank you] (and/how about/what about) you | bien [gracias] y tú
   unknownPlace: ^ from <word>, ^ <name> [<word>] $, town, village, city, valencia, here $ | ^ de <word>, ^ <name> [<word>] $, pueblo, ciudad, valencia, aquí $
   nationality: >-
-    american, british, english, irish, canadian, australian, spanish, mexican, colombian, argentinian, peruvian, chilean, venezuelan, brazilian, french, italian, german, polish, russian, ukrainian, turkish, indian, chinese, japanese, korean
-    | estadounidense, americano, americana, inglés, inglesa, británico, británica, irlandés, irlandesa, canadiense, australiano, australiana, brasileño, brasileña, francés, francesa, italiano, italiana, alemán, alemana, polaco, polaca, ruso, rusa, chino, japonés, japonesa, coreano, coreana
+    american, british, english, irish, canadian, australian, spanish, mexican, colombian, argentinian, peruvian, chilean, venezuelan, brazilian, french, italian, german, polish, russian, ukrainian, turkish, indian, chinese, japanese, korean,
+    scottish, dutch, belgian, swiss, austrian, swedish, norwegian, danish, finnish, greek, portuguese, romanian, czech, hungarian, egyptian, moroccan, nigerian, iranian, pakistani, thai, vietnamese, filipino, indonesian, cuban, ecuadorian, bolivian, dominican
+    | estadounidense, americano, americana, inglés, inglesa, británico, británica, irlandés, irlandesa, canadiense, australiano, australiana, brasileño, brasileña, francés, francesa, italiano, italiana, alemán, alemana, polaco, polaca, ruso, rusa, chino, japonés, japonesa, coreano, coreana,
+    escocés, escocesa, holandés, holandesa, belga, suizo, sueco, sueca, noruego, danés, griego, griega, portugués, portuguesa, rumano, rumana, ucraniano, ucraniana, turco, turca, marroquí, egipcio, egipcia, indio
   suggest: >-
     let us, shall we, why do not we, how/what about, we can/could/should, can/could we, (would you like/do you want/you want/do you fancy/are you up for/wanna), i invite you, invite you, come to/for/over
     | vamos a/al/de, podemos, podríamos, por qué no, qué tal si/un/una, qué te parece, y si, te apetece/gustaría/animas/vienes, quieres, te invito, invitarte, ven a, ^ tomamos/cenamos/comemos/quedamos/salimos
@@ -86,7 +89,9 @@ steps:
     hint: My name is Alex. | Me llamo Alex.
     self: I'm Luna. | Yo soy Luna.
     slot: learnerName
-    answeredBy: my name is, <bareName> | me llamo, <bareName>
+    answeredBy: my name is | me llamo
+    replies:
+      - { if: "no new=learnerName/job, no answer", match: <bareName> | <bareName>, unless: <notName> | <notName>, say: Nice to meet you! | ¡Mucho gusto! }
   reasonForMove:
     ask:
       A: Why did you move here? | ¿Por qué te has mudado aquí?
@@ -116,7 +121,8 @@ steps:
     again: "But tell me. {pastime.question} | Pero cuéntame. {pastime.question}"
     hint: Yes, sometimes. | Sí, a veces.
     ifYes: Oh, nice! You'll have to tell me all about it. | ¡Qué bien! Me lo tienes que contar con calma.
-    ifNo: Well, the main thing is that you enjoy it. | Bueno, lo importante es que lo disfrutes.
+    ifNo: &enjoyIt Well, the main thing is that you enjoy it. | Bueno, lo importante es que lo disfrutes.
+    otherwise: *enjoyIt
   meetingPoint:
     if: goal=when
     ask:

@@ -1,7 +1,7 @@
 classes:
   askRent: >-
-    <howMuch> [is/does/would/will] [it/this/that] [cost/be] $, <howMuch> ... rent/month/monthly/<dwelling>, what ... rent/price, ^ [and] the rent/price $, about the rent/price
-    | <howMuch> $, cuánto/cuál ... alquiler/renta/arriendo/mes/mensual/precio/<dwelling>, ^ [y] el/la alquiler/renta/precio $, qué precio
+    <howMuch> [is/does/would/will] [it/this/that] [cost/be] $, <howMuch> ... rent/month/monthly/<dwelling>, what ... rent/price, ^ [and] [the] rent/price $, about the rent/price
+    | <howMuch> $, cuánto/cuál ... alquiler/renta/arriendo/mes/mensual/precio/<dwelling>, ^ [y] [el/la] alquiler/renta/precio $, qué precio
   offering: budget, afford, maximum, pay, offer, spend, about, do, accept, take, make it | presupuesto, máximo, pagar, pago, ofrezco, ofrecer, gastar, qué tal, parece, acepta, dejar, deja
   deposit: deposit, in advance, upfront, up front | fianza, depósito, garantía, por adelantado
   utility: bill, utility, electricity, water, gas, expenses | factura, gastos, servicios, recibo, luz, electricidad, agua, gas, comunidad
@@ -13,6 +13,9 @@ classes:
 
 answers:
   # Money
+  - match: <howMuch> ... usually/normally/average/roughly | cuánto suele, cuánto ... normalmente/aproximadamente
+    if: no mission=repair
+    say: &billAmount The bills come to about a hundred euros a month. | Los gastos son unos cien euros al mes.
   - match: <askRent> | <askRent>
     if: no mission=repair
     say:
@@ -31,7 +34,7 @@ answers:
   - match: <otherCosts>, <utility>, <utility> & include+, rent/price include+ | <otherCosts>, <utility> & incluir+/incluido/incluida, el precio/alquiler incluye, y la luz, y el agua/gas
     say: Water is included. Electricity, gas and internet are separate. | El agua está incluida. La luz, el gas e internet van aparte.
   - match: <howMuch> ... <utility>/heating | cuánto ... <utility>/calefacción, <howMuch> ... <utility>/calefacción
-    say: The bills come to about a hundred euros a month. | Los gastos son unos cien euros al mes.
+    say: *billAmount
   - match: how ... pay, cash, transfer, card, bank account | cómo ... pago/pagar/paga, efectivo, transferencia, tarjeta, cuenta bancaria
     unless: how much | cuánto
     say: You pay by bank transfer, in the first five days of the month. | Se paga por transferencia, en los cinco primeros días del mes.

@@ -4,7 +4,7 @@ lists:
   feature:
     - { say: a balcony | un balcón, also: "terrace, outdoor space | terraza", texts: { about: The living room has a small balcony | El salón tiene un balcón pequeño } }
     - { say: a garden | un jardín, also: "yard, backyard, patio | patio", texts: { about: "There's no garden, but the park is across the street | No hay jardín, pero el parque está enfrente" } }
-    - { id: daylight, say: daylight | luz natural, also: "bright, sunny, sun, sunlight, natural/of/much/good light, big window | luminoso, luminosa, soleado, sol, mucha/buena/con luz, ventanas grandes", texts: { about: "It faces south, so it gets sun all day | Da al sur, así que tiene sol todo el día" } }
+    - { id: daylight, say: daylight | luz natural, also: "bright, sunny, sun, sunlight, natural/of/much/good light, big window | orientación, luminoso, luminosa, soleado, sol, mucha/buena/con luz, ventanas grandes", texts: { about: "It faces south, so it gets sun all day | Da al sur, así que tiene sol todo el día" } }
     - { id: quiet, say: quiet | tranquilidad, also: "calm, peaceful | tranquilo, tranquila, silencioso", texts: { about: "It's very quiet here, with almost no traffic | Esto es muy tranquilo, casi no hay tráfico" } }
     - { say: furniture | muebles, also: "furnished, unfurnished | amueblado, amueblada, amoblado", texts: { about: "It comes furnished, with beds, a sofa and a table | Se alquila amueblado, con camas, sofá y mesa" } }
     - { say: an elevator | un ascensor, also: a/the lift | elevador, texts: { about: The building has a new elevator | El edificio tiene un ascensor nuevo } }

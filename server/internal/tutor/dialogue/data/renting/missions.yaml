@@ -132,6 +132,7 @@ missions:
         when:
           - { match: <regulated> | <regulated>, if: turn=question/request }
           - match: <want> ... <regulated> | <want> ... <regulated>
+          - { if: step=permission, match: <regulated> | <regulated> }
           - { if: step=permission, match: <canI> <verb> | <canI> <infinitive>, unless: "ask, pay, sign, think, read, see | preguntar, pagar, firmar, leer, ver" }
         ifYes: *goAhead
         ifNo: { say: "Now is the moment. Ask me if you can paint, for example. | Ahora es el momento. Pregúnteme si puede pintar, por ejemplo.", wait: true }
@@ -173,7 +174,7 @@ missions:
           A: What do you need from me? | ¿Qué necesita de mí?
           B: What would you like me to do? | ¿Qué quiere que haga?
           C: How would you like me to handle it? | ¿Cómo quiere que lo resolvamos?
-        again: So, how can I help with it? | Entonces, ¿cómo puedo ayudarle?
+        again: I know a good technician. What shall I do? | Conozco a un buen técnico. ¿Qué quiere que haga?
         simple: Do you need someone to fix it? Ask me. | ¿Necesita que alguien lo arregle? Pídamelo.
         hint:
           A: Can you send someone? | ¿Puede mandar a alguien?

@@ -14,10 +14,10 @@ classes:
   hazard: smell+ [of/like] gas, gas leak/smell, a fire, on fire, sparks, smoke ... coming | huele/olor a gas/quemado, fuga/escape de gas, incendio, hay fuego, chispas, sale humo
   nuisance: <pest>, <damp>, <noisyNeighbor>, <lostKey>, <flood>, <hazard>, freezing, is [<very>] cold, cold water, smells bad, bad smell | <pest>, <damp>, <noisyNeighbor>, <lostKey>, <flood>, <hazard>, mucho/hace frío, agua/sale/está fría, huele mal, mal olor
   askRepair: >-
-    send/call ... someone/somebody/plumber/technician/electrician/repairman/person/man, (<canYou>/<want>/please/someone/somebody/you have to/you must/you should/you need to/^) ... fix/fixed/repair/repaired/replace/replaced/solve,
-    <want> ... plumber/technician/electrician/someone/somebody/exterminator, <want> a new, (<canYou>/someone/somebody/please/you to) come/check/look/talk/speak
-    | mandar+/enviar+/llamar+/mande/envíe/llame ... alguien/fontanero/plomero/técnico/electricista/persona, arreglar, arreglarlo, arreglarla, arregle, arreglen, arréglelo, reparar, repararlo, repararla, repare, reparen, solucionarlo, cambiarlo, cambiarla,
-    <want> ... fontanero/plomero/técnico/electricista/alguien/nuevo/nueva, (<canYou>/alguien) [puede] venir/revisar/hablar, que venga/hable
+    plumber, technician, electrician, repairman, exterminator, (have/take) a look, look at it, sort it out, call/send him/her/them, send/call/get ... someone/somebody/person/man, (<canYou>/<want>/please/someone/somebody/you have to/you must/you should/you need to/^) ... fix/fixed/repair/repaired/replace/replaced/solve,
+    <want> ... someone/somebody, <want> a new, (<canYou>/someone/somebody/please/you to) come/check/look/talk/speak
+    | fontanero, plomero, técnico, electricista, echar/echarle un vistazo, llámelo, llámele, mándelo, llamarlo, mandar+/enviar+/llamar+/mande/envíe/llame ... alguien/persona, arreglar, arreglarlo, arreglarla, arregle, arreglen, arréglelo, reparar, repararlo, repararla, repare, reparen, solucionarlo, cambiarlo, cambiarla,
+    <want> ... alguien/nuevo/nueva, (<canYou>/alguien) [puede] venir/revisar/hablar, que venga/hable
   allDay: all day, any time/day, anytime, whenever, always | todo el día, cualquier hora/día/momento, cuando quiera/sea/pueda, siempre
   appointment: >-
     (am/be/are) [at] home/free/available ... <date>/<time>, come/send ... <date>/<time>
@@ -74,9 +74,9 @@ reactions:
   - match: is/looks/seems [<very>] small/tiny, too small | es/parece [<very>] pequeño/pequeña/chico/chica, demasiado pequeño
     if: no smallTalk
     say: It isn't huge, but I can take out some furniture. | No es enorme, pero puedo quitar algunos muebles.
-  - match: is/are/looks/seems [<very>] old/dirty/ugly, not like the color/wall/sofa/furniture | es/está/están/parece [<very>] viejo/vieja/sucio/sucia/feo/fea, no me gusta el color/sofá
+  - match: is/are/looks/seems [<very>] old/dirty/ugly, (not like/hate) the/this color/wall/sofa/furniture/carpet/curtain | es/está/están/parece [<very>] viejo/vieja/sucio/sucia/feo/fea, no me gusta/gustan el/este/los/las color/sofá/muebles/cortinas
     if: no smallTalk, no mission=repair
-    say: I'll have everything cleaned and painted before you move in. | Haré que lo limpien y lo pinten todo antes de que entre.
+    say: I can have that cleaned or changed before you move in. | Puedo hacer que lo limpien o lo cambien antes de que entre.
   - match: is/looks/seems [<very>] dark | es/está/parece [<very>] oscuro/oscura
     if: mission=viewing
     say: The blinds are down. Let me open them for you. | Las persianas están bajadas. Ahora las subo.
@@ -92,6 +92,17 @@ reactions:
   - match: i/we will take it, i/we want (it/to rent it/this apartment/to take it) $, i am [<very>] interested | me lo quedo, nos lo quedamos, lo quiero $, quiero alquilarlo/rentarlo, lo alquilo, me interesa [mucho] $
     if: mission=viewing
     say: Wonderful! I'll prepare the contract. | ¡Estupendo! Voy preparando el contrato.
+  - match: changed my mind, not want (it/the apartment/the flat/to sign/to rent), not interested, not for me, not like (it/the apartment/this place) | cambiado/cambié de opinión/idea, no lo quiero, no quiero (firmar/el piso/alquilar), no me interesa, no me gusta $, no me gusta el piso
+    if: no mission=repair, no smallTalk
+    say: I'm sorry to hear that. Nothing is signed, so take your time. | Lo lamento. No hay nada firmado, así que tómese su tiempo.
+    wait: true
+  - match: just looking, not sure what | solo estoy mirando
+    say: Of course, look around as much as you like. | Claro, mire todo lo que quiera.
+    wait: true
+  - match: just moved/arrived, new in/to this/the city/town/country, new job | acabo de llegar, nuevo/nueva en la/esta ciudad, trabajo nuevo, nuevo trabajo
+    if: no smallTalk
+    say: This is a friendly neighborhood for a fresh start. | Este barrio es muy acogedor para empezar de nuevo.
+    stay: true
   - match: think about it, time to think, talk to/with my <relative>, see+ other/more <dwelling> | pensarlo, pensármelo, lo voy a pensar, lo pensaré, tengo que pensar, hablar/hablarlo con mi <relative>, ver otros
     say: Of course. I can wait until Friday. | Por supuesto. Puedo esperar hasta el viernes.
   - match: here to see, came/come to see, about the/your ad/apartment/flat, saw the/your ad | vengo/venía a ver, por el anuncio/piso, vi el/su anuncio
@@ -180,11 +191,12 @@ reactions:
   - match: freezing, <very> cold, is cold | mucho frío, hace frío, helado, helada, congelando, está/sale fría
     if: mission=repair
     say: Being cold at home is miserable. I'm sorry. | Pasar frío en casa es horrible. Lo siento.
-  - match: smells bad, bad smell | huele mal, mal olor
-    say: That smell could be the drains. | Ese olor puede venir de los desagües.
+  - match: smells [<very>] bad/strange/funny/weird, bad/strange smell | huele [<very>] mal/raro, mal olor
+    say: That smell could be the drains. I'll have them checked. | Ese olor puede venir de los desagües. Haré que los revisen.
   - match: <breakdown> | <breakdown>
-    if: step=problem, no new=fixture
+    if: mission=repair, no new=fixture
     say: Oh, I'm sorry. That has to be fixed. | Vaya, lo siento. Eso hay que arreglarlo.
+    stay: true
   - match: urgent, emergency, can not wait, i have a baby | urgente, urgencia, emergencia, no puedo esperar, tengo un bebé
     if: mission=repair
     say: I understand that it's urgent. It's my priority today. | Entiendo que es urgente. Hoy es mi prioridad.

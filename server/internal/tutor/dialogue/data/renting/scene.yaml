@@ -114,7 +114,7 @@ steps:
     hint: It started yesterday. | Empezó ayer.
     answeredBy: <lostKey>, since, ago, yesterday, last night/week, this morning, for <duration> | <lostKey>, desde, hace <duration>, ayer, anoche, esta mañana, lleva/llevo <duration>
     replies:
-      - { match: "week, month, long time | semana, mes, mucho tiempo", say: "That long? I'm sorry. Next time, call me right away. | ¿Tanto tiempo? Lo siento. La próxima vez, llámeme enseguida." }
+      - { match: "week, fortnight, month, long time | semana, mes, mucho tiempo", say: "That long? I'm sorry. Next time, call me right away. | ¿Tanto tiempo? Lo siento. La próxima vez, llámeme enseguida." }
       - { match: "today, morning, hour, minute, just now | hoy, mañana, hora, minuto, un rato", say: &calledQuickly Thank you for calling so quickly. | Gracias por avisar tan pronto. }
       - { match: "yesterday, last night | ayer, anoche", say: *calledQuickly }
       - { match: <duration> | <duration>, say: "{duration} is too long to live like that. | {duration} así es demasiado." }
