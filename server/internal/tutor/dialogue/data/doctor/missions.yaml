@@ -58,7 +58,11 @@ missions:
         when:
           - match: <askAdvice>, <askMedicine> | <askAdvice>, <askMedicine>
         ifYes: &goAhead { say: "Of course, ask me. | Claro, pregúnteme.", wait: true }
-        ifNo: { say: "Before you go, ask me what you should do. | Antes de irse, pregúnteme qué debe hacer.", wait: true }
+        ifNo:
+          say:
+            - Before you go, ask me what you should do. | Antes de irse, pregúnteme qué debe hacer.
+            - &useHint Take your time. The hint has a question that you can use. | Tómese su tiempo. En la pista tiene una pregunta que puede usar.
+          wait: true
         pushback:
           if: no urgent
           ask: Frankly, what you need is a full week off, with no work at all. Could you manage that? | Francamente, lo que necesita es una semana entera de reposo, sin trabajar. ¿Podría organizarse?
@@ -122,7 +126,11 @@ missions:
         when:
           - match: <askRecovery> | <askRecovery>
         ifYes: *goAhead
-        ifNo: { say: "And your game? Ask me when you can play. | ¿Y su partido? Pregúnteme cuándo puede jugar.", wait: true }
+        ifNo:
+          say:
+            - And your game? Ask me when you can play. | ¿Y su partido? Pregúnteme cuándo puede jugar.
+            - *useHint
+          wait: true
         pushback:
           if: no urgent
           ask: I'd rule out sports for six weeks, to be on the safe side. Can you live with that? | Yo descartaría el deporte durante seis semanas, por si acaso. ¿Podrá aguantar?
@@ -201,4 +209,8 @@ missions:
         when:
           - match: <askDose>, <askWithFood>, morning or ... night/evening | <askDose>, <askWithFood>, mañana o ... noche
         ifYes: *goAhead
-        ifNo: { say: "The dose is important. Ask me how to take it. | La dosis es importante. Pregúnteme cómo tomarla.", wait: true }
+        ifNo:
+          say:
+            - The dose is important. Ask me how to take it. | La dosis es importante. Pregúnteme cómo tomarla.
+            - *useHint
+          wait: true

@@ -154,6 +154,23 @@ reactions:
     stay: true
   - match: i smoke, smoker | fumo, fumador, fumadora
     say: Smoking slows down any recovery. I can help you quit. | Fumar retrasa cualquier recuperación. Puedo ayudarle a dejarlo.
+  - match: waited, been waiting, long wait, waiting room | esperando, esperado, esperé, sala de espera
+    if: no smallTalk
+    say: I'm sorry about the wait. It's a very busy day. | Siento la espera. Hoy tenemos mucho trabajo.
+    stay: true
+  - match: everyone/everybody/all/other ... (sick/ill/have it/has it/the same) | (todos/todo el mundo) ... (enfermos/enfermo/igual/lo mismo)
+    say: There's a lot of it going around at the moment. | Ahora mismo hay muchos casos.
+    stay: true
+  - match: work ... crazy/busy/stressful, i work (a lot/too much), (a lot of/too much) work | mucho/demasiado trabajo, trabajo mucho/demasiado
+    if: no smallTalk
+    say: Too much work wears the body down. | El exceso de trabajo desgasta el cuerpo.
+    stay: true
+  - match: i (have to/need to/must) work, can not miss/stop work/working | tengo que trabajar, necesito trabajar, no puedo faltar
+    say: I understand, but your health comes first. I can write you a note. | Lo entiendo, pero su salud es lo primero. Puedo hacerle un justificante.
+    stay: true
+  - match: no money, can not pay/afford, too/very/sounds expensive | no tengo dinero, no puedo pagar, muy caro
+    say: Don't let money stop you. You can pay later, in parts. | Que el dinero no sea un problema. Puede pagar más adelante, a plazos.
+    stay: true
   - match: i will (do that/do it/rest/try) | lo haré, lo intentaré, voy a descansar
     say: Good. That will help. | Muy bien. Eso le ayudará.
     stay: true

@@ -42,6 +42,9 @@ topics:
           - { match: "quit, stopped, gave up, used to, anymore | dejé, dejado, antes, ya no", say: Well done. Quitting isn't easy. | Enhorabuena. Dejarlo no es fácil. }
         ifYes: When you want to quit, I can help. | Cuando quiera dejarlo, puedo ayudarle.
         ifNo: Your lungs thank you for that. | Sus pulmones se lo agradecen.
+  - id: doctor_history
+    name: your medical history | su historial médico
+    steps:
       - ask:
           A: What do you do to relax? | ¿Qué hace para relajarse?
           BC: How do you unwind after a hard day? | ¿Cómo desconecta después de un día duro?
@@ -52,9 +55,6 @@ topics:
           - { match: "read+, book, music, yoga, meditate+, bath | leer, leo, libro, música, yoga, meditar+, baño", say: That calms the mind and helps you sleep. | Eso calma la mente y ayuda a dormir. }
           - { match: "<sport>, walk+ | <sport>, paseo, camino, caminar", say: Moving is excellent against stress. | Moverse es excelente contra el estrés. }
         otherwise: It's important to have some time for yourself. | Es importante tener un rato para uno mismo.
-  - id: doctor_history
-    name: your medical history | su historial médico
-    steps:
       - ask: Have you ever had an operation? | ¿Le han operado alguna vez?
         hint: No, never. | No, nunca.
         answeredBy: had surgery, had an operation | me operaron

@@ -98,7 +98,11 @@ missions:
           - { match: "<jobDetail> | <jobDetail>", if: "step=question, wordCount<6" }
           - { match: "what/how/when/where/who/is/are/do/will/can ... job/position/role/company/work/i | qué/cuál/cómo/cuándo/dónde/quién/hay/tengo/puedo ... trabajo/puesto/empresa/trabajar/empiezo/empezar", if: "turn=question/request, step=question" }
         ifYes: &goAhead { say: "Of course, go ahead. | Claro, adelante.", wait: true }
-        ifNo: { say: "A question makes a good impression. Try asking about the hours. | Preguntar causa buena impresión. Pruebe a preguntar por el horario.", wait: true }
+        ifNo:
+          say:
+            - A question makes a good impression. Try asking about the hours. | Preguntar causa buena impresión. Pruebe a preguntar por el horario.
+            - &useHint Take your time. The hint has a question that you can use. | Tómese su tiempo. En la pista tiene una pregunta que puede usar.
+          wait: true
 
   - id: final_round
     title: The hard questions | Las preguntas difíciles
@@ -185,7 +189,11 @@ missions:
         when:
           - match: <askNextSteps> | <askNextSteps>
         ifYes: *goAhead
-        ifNo: { say: "Don't leave without a date. Ask me when you'll get an answer. | No se vaya sin una fecha. Pregúnteme cuándo tendrá respuesta.", wait: true }
+        ifNo:
+          say:
+            - Don't leave without a date. Ask me when you'll get an answer. | No se vaya sin una fecha. Pregúnteme cuándo tendrá respuesta.
+            - *useHint
+          wait: true
 
   - id: offer
     title: The job offer | La oferta de trabajo
@@ -241,7 +249,11 @@ missions:
           - { match: <benefit> | <benefit>, if: step=benefit }
           - match: <want> ... <benefit> | <want> ... <benefit>
         ifYes: *goAhead
-        ifNo: { say: "Now is the moment. Ask me about vacation, for example. | Ahora es el momento. Pregúnteme por las vacaciones, por ejemplo.", wait: true }
+        ifNo:
+          say:
+            - Now is the moment. Ask me about vacation, for example. | Ahora es el momento. Pregúnteme por las vacaciones, por ejemplo.
+            - *useHint
+          wait: true
       - id: start
         title: Say when you can start | Di cuándo puedes empezar
         ask:

@@ -131,7 +131,14 @@ reactions:
     say: Many of us have children, so our hours are flexible. | Muchos tenemos hijos, así que el horario es flexible.
     stay: true
 
+  - match: money/salary is not ... important/everything | dinero/sueldo no es ... importante/todo
+    say: I like that attitude, but we still want to pay you fairly. | Me gusta esa actitud, pero aun así queremos pagarle bien.
+    stay: true
+
   # Manners
+  - match: office/building/view is/looks [<very>] great/nice/beautiful/lovely/amazing, nice/beautiful/lovely office/building | oficina es [<very>] bonita/preciosa, bonita oficina, qué oficina
+    say: Thank you, we moved here last year. | Gracias, nos mudamos aquí el año pasado.
+    stay: true
   - match: i am <number:16-80> years old | tengo <number:16-80> años $
     say: Age doesn't matter to us. Attitude does. | La edad no nos importa. La actitud, sí.
     stay: true

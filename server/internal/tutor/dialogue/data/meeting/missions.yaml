@@ -60,7 +60,11 @@ missions:
           - if: turn=question
             match: you/your ... like/live/have/favorite/married/single/family/know/speak/play/been/study/age, how old | te gusta/gustan, vives, tienes, favorito, favorita, casada, soltera, tu familia, conoces, hablas, has, llevas, estudias
         ifYes: &goAhead { say: "Go on, ask me! | ¡Venga, pregunta!", wait: true }
-        ifNo: { say: "Not even one? Ask me about my job. | ¿Ni una? Pregúntame por mi trabajo.", wait: true }
+        ifNo:
+          say:
+            - Not even one? Ask me about my job. | ¿Ni una? Pregúntame por mi trabajo.
+            - &useHint Take your time. The hint has a question that you can use. | Tómate tu tiempo. En la pista tienes una pregunta que puedes usar.
+          wait: true
         pushback:
           if: step=curiosity
           ask: Oh, that would be too easy. Go on, what would you guess about me? | Ah, eso sería demasiado fácil. Venga, ¿tú qué dirías de mí?
@@ -121,7 +125,11 @@ missions:
           - { match: <localPlace> | <localPlace>, if: step=tip, unless: <suggest> | <suggest> }
           - { match: "<whereIs>, is there | <whereIs>, hay algún/alguna/un/una", if: step=tip, unless: "you from, you live/work | eres, vives, trabajas" }
         ifYes: *goAhead
-        ifNo: { say: "You'll need food soon! Ask me about the supermarket. | ¡Pronto necesitarás comida! Pregúntame por el supermercado.", wait: true }
+        ifNo:
+          say:
+            - You'll need food soon! Ask me about the supermarket. | ¡Pronto necesitarás comida! Pregúntame por el supermercado.
+            - *useHint
+          wait: true
       - id: invite
         title: Invite Luna for a coffee or a meal | Invita a Luna a un café o a comer
         ask:

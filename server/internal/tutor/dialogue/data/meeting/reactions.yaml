@@ -140,6 +140,29 @@ reactions:
     if: step=hobby
     say: Yes, I always learn something new. | Sí, yo siempre aprendo algo nuevo.
     stay: true
+  - match: your cat is/looks/sounds, cute cat, i love/like cats | tu gato es, qué gato, me gustan/encantan los gatos
+    say: Mango will love you. He likes attention. | A Mango le vas a encantar. Le gusta que le hagan caso.
+    stay: true
+  - match: allergic to cat, not like cats | alergia/alérgico/alérgica a los gatos, no me gustan los gatos
+    say: Then I'll keep my cat away from you. | Entonces mantendré a mi gato lejos de ti.
+    stay: true
+  - match: building/neighborhood/area/city/apartment is/looks/seems [<very>] nice/great/beautiful/lovely, i love/like the/this building/neighborhood/area/city | me gusta/encanta [mucho] el/este/la/esta edificio/barrio/zona/ciudad, edificio/barrio/ciudad es muy bonito/bonita
+    if: no smallTalk
+    say: I liked it from the first day too. | A mí también me gustó desde el primer día.
+    stay: true
+  - match: elevator/lift/heating/water/light ... broken, elevator/lift/heating/water/light [is/does] not work+ | ascensor/calefacción/agua/luz (no funciona/está roto/está rota)
+    if: mission=neighbor
+    say: Oh no. Tell Paco, on the first floor. He can fix anything. | Vaya. Díselo a Paco, el del primero. Lo arregla todo.
+    stay: true
+  - match: not like/drink/eat/want [<a>] <outing>, i hate <outing> | no (me gusta/me gustan/bebo/tomo/quiero) [<a>] <outing>, odio [<a>] <outing>
+    if: no smallTalk
+    say: No problem, there are plenty of other things to do. | No pasa nada, hay muchos otros planes.
+    stay: true
+  - match: another day/time, not today, no time | otro día, hoy no, no tengo tiempo
+    if: step=invite/suggest
+    unless: <suggest>, <outing> | <suggest>, <outing>
+    say: Of course, there's no hurry. | Claro, no hay prisa.
+    stay: true
   - match: spilled, spilt, stepped on | derramé, manché, te pisé
     say: Don't worry, it's nothing. | No te preocupes, no es nada.
     stay: true

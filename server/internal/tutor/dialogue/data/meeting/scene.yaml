@@ -101,6 +101,7 @@ steps:
     self: I came for a job, five years ago. | Yo vine por trabajo hace cinco años.
     answeredBy: moved/came/here ... for/because | mudé/mudado/vine ... por/porque/para
     replies:
+      - { match: "divorce+, separated, broke up, war | divorcio, divorcié, separé, guerra", say: I'm sorry. I hope this is a good fresh start for you. | Lo siento. Espero que aquí tengas un buen comienzo. }
       - { match: "job, work+, office, company | trabajo, trabajar, oficina, empresa", say: I came here for work too. I hope it goes well! | Yo también vine por trabajo. ¡Que te vaya muy bien! }
       - { match: "study+, university, school, learn+, master | estudiar, estudios, universidad, aprender, máster", say: It's a great city for students. | Es una ciudad estupenda para estudiar. }
       - { match: "<relative>, for love | <relative>, amor", say: It's good to be near the people you love. | Es bueno estar cerca de la gente que quieres. }

@@ -67,8 +67,8 @@ wordPrompts:
     ifYes: I promise to use it with care. | Prometo usarlo con cuidado.
     ifNo: Give me a week, and I'll find you one. | Dame una semana y te encuentro uno.
   socializing.keep_in_touch:
-    ask: How do you keep in touch with old friends? | ¿Cómo haces para mantener el contacto con tus amigos de siempre?
-    hint: We keep in touch by phone. | Uso el móvil para mantener el contacto.
+    ask: How do you keep in touch with old friends? | ¿Cómo haces para seguir en contacto con tus amigos de siempre?
+    hint: We keep in touch by phone. | Uso el móvil para seguir en contacto.
     otherwise: I send very long voice messages. | Yo mando mensajes de voz muy largos.
   socializing.friendship:
     ask: What matters most in a friendship? | ¿Qué es lo más importante en una amistad?

@@ -42,9 +42,13 @@ missions:
         when:
           - if: turn=question/request
             match: &detail <feature>, <fixture>, <room>, <bedroom>, <area>, neighbor, how big/old, square, floor, pet, <pet>, safe, noisy | <feature>, <fixture>, <room>, <bedroom>, <area>, vecino, metros, planta, qué piso, mascota, <pet>, seguro, ruido
-          - { if: step=details, match: *detail, unless: "i, we, nice, beautiful | me gusta/encanta, tengo, tenemos, bonito, bonita" }
+          - { if: step=details, match: *detail, unless: "i, we, nice, beautiful, amazing, lovely, great | me gusta/encanta, tengo, tenemos, bonito, bonita" }
         ifYes: &goAhead { say: "Of course, ask me. | Claro, pregúnteme.", wait: true }
-        ifNo: { say: "Have a good look. You can ask about the kitchen or the area. | Mírelo bien. Puede preguntar por la cocina o por el barrio.", wait: true }
+        ifNo:
+          say:
+            - Have a good look. You can ask about the kitchen or the area. | Mírelo bien. Puede preguntar por la cocina o por el barrio.
+            - &useHint Take your time. The hint has a question that you can use. | Tómese su tiempo. En la pista tiene una pregunta que puede usar.
+          wait: true
       - id: rent
         title: Ask how much the rent is | Pregunta cuánto es el alquiler
         ask:
@@ -59,7 +63,11 @@ missions:
           - match: <askRent> | <askRent>
             unless: much is the deposit/parking/garage/internet/electricity, much are the <utility> | cuánto es/cuesta/son la/el/los fianza/depósito/garaje/<utility>
         ifYes: *goAhead
-        ifNo: { say: "Don't forget the price. Ask me how much the rent is. | No olvide el precio. Pregúnteme cuánto es el alquiler.", wait: true }
+        ifNo:
+          say:
+            - Don't forget the price. Ask me how much the rent is. | No olvide el precio. Pregúnteme cuánto es el alquiler.
+            - *useHint
+          wait: true
         pushback:
           ask: I was asking 900, but with so much interest I'm thinking of 1000 euros. Would that work for you? | Pedía 900, pero con tanta demanda estoy pensando en 1000 euros. ¿Le encajaría?
           simple: Can you pay 1000 euros? | ¿Puede pagar 1000 euros?
@@ -111,7 +119,11 @@ missions:
           - { match: "<deposit>, <otherCosts> | <deposit>, <otherCosts>", if: turn=question/request }
           - { match: "<deposit>, <otherCosts>, <utility> | <deposit>, <otherCosts>, <utility>", if: step=deposit }
         ifYes: *goAhead
-        ifNo: { say: "It's better to know before you sign. Ask me about the deposit. | Es mejor saberlo antes de firmar. Pregúnteme por la fianza.", wait: true }
+        ifNo:
+          say:
+            - It's better to know before you sign. Ask me about the deposit. | Es mejor saberlo antes de firmar. Pregúnteme por la fianza.
+            - *useHint
+          wait: true
         pushback:
           ask: The bills are separate, and after my last tenant I'm asking for a three-month deposit. Is that a problem? | Los gastos van aparte y, después del último inquilino, pido tres meses de fianza. ¿Le supone un problema?
           simple: Is a three-month deposit too much? | ¿Tres meses de fianza es demasiado?
@@ -135,7 +147,11 @@ missions:
           - { if: step=permission, match: <regulated> | <regulated> }
           - { if: step=permission, match: <canI> <verb> | <canI> <infinitive>, unless: "ask, pay, sign, think, read, see | preguntar, pagar, firmar, leer, ver" }
         ifYes: *goAhead
-        ifNo: { say: "Now is the moment. Ask me if you can paint, for example. | Ahora es el momento. Pregúnteme si puede pintar, por ejemplo.", wait: true }
+        ifNo:
+          say:
+            - Now is the moment. Ask me if you can paint, for example. | Ahora es el momento. Pregúnteme si puede pintar, por ejemplo.
+            - *useHint
+          wait: true
 
   - id: repair
     title: Something is broken | Algo se ha roto

@@ -84,6 +84,7 @@ reactions:
     if: no smallTalk, no step=needs
     say: &discount If you stay two years, I can lower the rent to 850. | Si se queda dos años, puedo bajar el alquiler a 850.
   - match: <offering> ... <number:100-849>, <number:100-849> ... maximum/max | <offering> ... <number:100-849>, <number:100-849> ... máximo
+    unless: my <relative> pay+ | mi <relative> paga
     if: no smallTalk, turn=statement/question/request
     say: "{number} is too low for me. The best I can do is 850. | {number} es demasiado poco. Lo mínimo que puedo aceptar es 850."
   - match: <offering> ... <number:850-9000> | <offering> ... <number:850-9000>
@@ -109,7 +110,7 @@ reactions:
     if: mission=viewing
     say: You're in the right place, and it's still available. | Está en el sitio correcto, y sigue disponible.
     stay: true
-  - match: sorry ... late, i am late | (perdón/perdone/disculpe/siento) ... tarde/retraso, llego tarde
+  - match: sorry ... late, i am late, bus/train was late | (perdón/perdone/disculpe/siento) ... tarde/retraso, llego tarde
     say: Don't worry, I've only just arrived myself. | No se preocupe, yo también acabo de llegar.
     stay: true
   - match: i/we have [got] [<a>/<number>] [<adjective>] <pet>, and/with my <pet> | tengo/tenemos [<a>/<number>] <pet>, y/con mi/mis <pet>

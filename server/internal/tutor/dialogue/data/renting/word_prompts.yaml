@@ -80,8 +80,8 @@ wordPrompts:
     hint: I use the washing machine twice a week. | Pongo la lavadora dos veces por semana.
     otherwise: Electricity is cheaper on weekends. | La luz es más barata los fines de semana.
   home.furniture:
-    ask: Do you have any furniture of your own? | ¿Tiene algún mueble propio?
-    hint: Yes, I have some furniture. | Sí, tengo algún mueble.
+    ask: Do you have any furniture of your own? | ¿Tiene muebles propios?
+    hint: Yes, I have some furniture. | Sí, tengo algunos muebles.
     ifYes: I can make room for it. | Puedo hacerle sitio.
     ifNo: That makes moving much easier. | Así las mudanzas son más fáciles.
   housing.location:
