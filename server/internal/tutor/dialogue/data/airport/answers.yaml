@@ -136,7 +136,7 @@ answers:
   - match: breakfast | desayuno
     if: mission=missed_connection
     say: Breakfast at the hotel is included, from five o'clock. | El desayuno del hotel está incluido, desde las cinco.
-  - match: &claim compensation, compensate, refund, money back, reimburse, my rights, pay me | compensación, indemnización, reembolso, devolver+ ... dinero, devolverme, mis derechos, me van a pagar, me pagan
+  - match: &claim compensation, compensate, refund, money back, reimburse, my rights, pay me | compensación, indemnización, reembolso, devolver+ ... dinero, devolverme, mis derechos, me (van a pagar/pagan) algo
     if: mission=missed_connection
     say: You can claim compensation or a refund with this form. We reply within two weeks. | Puede pedir una indemnización o un reembolso con este formulario. Respondemos en dos semanas.
   - { match: *claim, if: mission=lost_luggage, say: &expenses "Buy what you need and keep the receipts. We refund up to a hundred euros a day. | Compre lo necesario y guarde los recibos. Le devolvemos hasta cien euros al día." }

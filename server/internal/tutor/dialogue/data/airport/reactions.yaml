@@ -69,7 +69,7 @@ reactions:
     say: You can use our phone to let them know. | Puede usar nuestro teléfono para avisar.
   - match: not my fault, your fault | no es/fue mi culpa, no es/fue culpa mía, su culpa, culpa suya, culpa de ustedes/la
     say: You're right, it isn't your fault, and you won't pay anything. | Tiene razón, no es culpa suya y no va a pagar nada.
-  - match: unacceptable, ridiculous, disaster, not acceptable/fair/happy, <iAm> [<very>] angry/upset/annoyed/furious/frustrated, terrible/worst/bad service/airline/trip/day, second/third time | inaceptable, vergüenza, desastre, ridículo, no es justo, no puede ser, <iAm> [<very>] enfadado/enfadada/enojado/enojada/molesto/molesta/harto/harta, segunda/tercera vez
+  - match: unacceptable, annoying, frustrating, ridiculous, disaster, not acceptable/fair/happy, <iAm> [<very>] angry/upset/annoyed/furious/frustrated, terrible/worst/bad service/airline/trip/day, second/third time | inaceptable, qué rabia/fastidio, vergüenza, desastre, ridículo, no es justo, no puede ser, <iAm> [<very>] enfadado/enfadada/enojado/enojada/molesto/molesta/harto/harta, segunda/tercera vez
     if: no smallTalk
     say: I understand your frustration, and I apologize on behalf of the airline. | Entiendo su enfado y le pido disculpas en nombre de la aerolínea.
   - match: too/very/so late/long, wait+ ... <duration>, long time | muy/demasiado tarde, esperar+ ... <duration>, llevo <duration>, mucho tiempo

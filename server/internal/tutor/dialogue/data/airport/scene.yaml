@@ -25,7 +25,8 @@ slots:
   - name: bagSize
     cue: is [a] <bagSize>, my <bagSize> | (es/mi <bag>/es una <bag>) <bagSize>
   - name: newFlight
-    cue: <newFlight> flight/one, (<want>/book/put me on) [the] [flight/one] <newFlight> | (el [vuelo] de/<want>) [salir/volar/el] <newFlight>
+    cue: <newFlight> flight/one, (<want>/book/put me on) [the] [flight/one] <newFlight>, ^ <newFlight> $ | (el [vuelo] de/<want>) [salir/volar/el] <newFlight>, ^ [mejor] <newFlight> $
+    except: <newFlight> [flight/one] (has/is/stops/arrives) | <newFlight> tiene/hace/es/llega/sale
 
 lists:
   seat:
@@ -39,6 +40,7 @@ lists:
   luggage:
     - { id: cabin, say: hand luggage | equipaje de mano, match: "only/just [have] [a/my/one/this] [small] (backpack/carry on/hand luggage/hand baggage/cabin bag/handbag) | solo/solamente [tengo/llevo] [un/una/mi/esta/el] (mochila/equipaje de mano/maleta de mano/bolso)", short: "carry on, hand luggage, backpack | de mano, mochila" }
     - { id: one, say: one bag | una maleta, match: "a/one/this [<adjective>] bag/suitcase/luggage/baggage | una/un/esta/1 maleta/valija/equipaje", short: "one $ | una/uno $", tags: [checked] }
+    - { id: two, say: two bags | dos maletas, match: "one big/large [one] and one small | una grande y una/otra pequeña", tags: [checked, several] }
     - { id: several, say: "{number} bags | {number} maletas", match: "<number:2-9> [<adjective>] bag/suitcase/luggage/baggage | <number:2-9> maleta/valija/equipaje", short: <number:2-9> $ | <number:2-9> $, tags: [checked] }
   # Colors and sizes agree with "la maleta".
   color:

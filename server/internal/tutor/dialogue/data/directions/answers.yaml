@@ -12,6 +12,9 @@ answers:
     if: mission=wrong_bus
     unless: get off, <ticket> | bajo, bajar, bajarme, <ticket>
     say: The stop is just across the street, next to the kiosk. | La parada está justo enfrente, al lado del quiosco.
+  - match: (does it/will it/does that <bus>/does the four) (go/stop/take/pass) ... <place> | (me deja/para cerca/pasa por/va a/llega a) ... <place>
+    if: goal=line
+    say: Yes, the four stops two minutes from {place}. | Sí, el cuatro para a dos minutos de {place}.
   - match: (<askWay>/<askDistance>/go/near/is this) & <place> | (<askWay>/<askDistance>/va/pasa/es) & <place>
     if: mission=wrong_bus, no place=bus_stop
     say: "{place} is on the other side of town, twenty minutes away by bus. | {place} está al otro lado de la ciudad, a veinte minutos en autobús."

@@ -1,5 +1,5 @@
 classes:
-  breakfast: breakfast, eat ... morning, morning ... eat | desayuno, desayunar+
+  breakfast: breakfast, eat/serve ... morning, morning ... eat | desayuno, desayunar+
   wifi: wifi, wi fi, internet | wifi, wi fi, internet
   bags: bag, luggage, suitcase, baggage, backpack | maleta, equipaje, valija, mochila
   whatTime: what time, when, hours, time, open, close, start, end, finish | qué hora, cuándo, horario, abre, cierra, empieza, termina
@@ -52,6 +52,9 @@ answers:
     say: The tap water is safe to drink. | El agua del grifo es potable.
 
   # Facilities
+  - match: password, spell it | contraseña, clave
+    unless: <wifi> | <wifi>
+    say: It's mirador, like the hotel. It's also written on your key. | Es mirador, como el hotel. También viene escrita en su llave.
   - match: <wifi>, password | <wifi>, contraseña, clave
     say: The wifi is free, and the password is mirador, in small letters. | El wifi es gratis y la contraseña es mirador, en minúsculas.
   - match: pool, swim | piscina, alberca, pileta, nadar
@@ -281,6 +284,11 @@ answers:
   - match: wine, beer, snack | vino tinto/blanco, de vino, cerveza
     if: no smallTalk, no step=charge
     say: Our bar can serve you that, and there's a supermarket on this street. | Se lo pueden servir en nuestro bar, y en esta calle hay un supermercado.
+  - match: (leave/return/give back/do with) ... key | (dejo/dejar/devuelvo/devolver/hago con) ... llave
+    say: You can leave the key here with me. | Puede dejarme la llave aquí.
+  - match: is it/that clean/better/okay, does ... work, have hot water | está limpia/limpio, es mejor, funciona [bien] todo/la/el, tiene agua caliente
+    if: goal=move, no smallTalk
+    say: Yes, I checked room thirty myself this morning. | Sí, yo misma he revisado la treinta esta mañana.
 
 fallbackAnswers:
   - match: <haveYou> | <haveYou>

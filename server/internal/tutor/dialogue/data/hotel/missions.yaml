@@ -157,6 +157,7 @@ missions:
             say: I understand. We do have other rooms free. | Lo entiendo. Tenemos otras habitaciones libres.
             stay: true
           - match: what can/could/will you do, what are you going to do, what ... options, what do you suggest/recommend, solution | qué (puede/pueden/va a/van a) hacer, opciones, qué [me] sugiere/recomienda, solución
+            if: turn=statement/question
             say: &roomFree We have other rooms free. You only need to ask. | Tenemos otras habitaciones libres. Solo tiene que pedirlo.
             wait: true
           - { if: answer=unsure, say: *roomFree, wait: true }

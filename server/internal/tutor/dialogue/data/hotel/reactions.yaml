@@ -141,7 +141,7 @@ reactions:
     unless: <roomProblem>, <dispute> | <roomProblem>, <dispute>
     say: I'm sorry to hear that. What exactly is the problem? | Vaya, lo siento. ¿Cuál es el problema exactamente?
     wait: true
-  - match: unacceptable, ridiculous, not acceptable/fair/happy, <iAm> [<very>] angry/upset/disappointed/annoyed, terrible/worst/bad/horrible service/hotel/night, too long, paid a lot | inaceptable, vergüenza, ridículo, no es justo/aceptable, <iAm> [<very>] enfadado/enfadada/enojado/enojada/molesto/molesta, mal/peor/pésimo/mala servicio/hotel/noche, demasiado/mucho tiempo $
+  - match: unacceptable, ridiculous, not acceptable/fair/happy, <iAm> [<very>] angry/upset/disappointed/annoyed, terrible/worst/bad/horrible service/hotel/night, too long, paid a lot, not like this/the/my hotel/room | no me gusta este/el/la/mi hotel/habitación, inaceptable, vergüenza, ridículo, no es justo/aceptable, <iAm> [<very>] enfadado/enfadada/enojado/enojada/molesto/molesta, mal/peor/pésimo/mala servicio/hotel/noche, demasiado/mucho tiempo $
     if: no smallTalk
     say: You have every reason to complain, and I apologize. | Tiene toda la razón en quejarse, y le pido disculpas.
   - match: nobody/one came/answered/come, already called/told/asked, second/third time, called ... times/twice | nadie vino/contestó/contesta, no vino/contesta nadie, ya llamé/avisé, segunda/tercera vez que

@@ -152,7 +152,7 @@ answers:
     say: There's a big mirror right behind you. | Tiene un espejo grande justo detrás.
 
   # Returns
-  - match: (when/how long/how many days) & (money/refund/take/card/get it) | (cuándo/cuánto tiempo/cuántos días) & (dinero/reembolso/tarjeta/llega), cuánto [tiempo] tarda/tardará/demora
+  - match: (when/how long/how many days) & (money/refund/take/card/get it), ^ (when/how long/how many days) $ | ^ (cuándo/cuántos días) $, (cuándo/cuánto tiempo/cuántos días) & (dinero/reembolso/tarjeta/llega), cuánto [tiempo] tarda/tardará/demora
     if: mission=returns
     say: Cash is immediate. On a card, it takes three to five days. | En efectivo es inmediato. A la tarjeta tarda de tres a cinco días.
   - match: in cash, cash, on/to my card | en efectivo, a/en mi/la tarjeta
@@ -241,6 +241,8 @@ answers:
     say: It has happened to a few customers with this model. | Con este modelo les ha pasado a varios clientes.
   - match: valid, expire | válido, caduca, vence
     say: Vouchers and gift cards are valid for a year, here and online. | Los vales y las tarjetas regalo duran un año, aquí y en internet.
+  - match: nuts, gluten, lactose, ingredients | frutos secos, nueces, gluten, lactosa, ingredientes
+    say: The ingredients are on the box. Let's check them together. | Los ingredientes vienen en la caja. Vamos a mirarlos.
 
 fallbackAnswers:
   - match: <haveYou> something/anything | <haveYou> algo

@@ -125,6 +125,10 @@ steps:
     ask: How about {idea.gift}, for twenty euros? | ¿Qué le parece {idea.gift}, por veinte euros?
     again: So, will you take {idea.gift}? | Entonces, ¿se lleva {idea.gift}?
     hint: Perfect, I'll take it. | Perfecto, me lo llevo.
+    replies: &giftObjections
+      - match: already has/have, not like/wear/use, not her/his style | ya tiene, no le gusta/gustan, no usa, no es su estilo
+        say: Then let's think again. | Entonces pensemos en otra cosa.
+        then: otherGift
     ifYes: &giftSold { say: "I'm sure they'll love it. | Seguro que le encanta.", set: sold }
     ifNo: &giftDeclined { then: otherGift }
   offerScarf:
@@ -132,6 +136,7 @@ steps:
     ask: How about this scarf, for twenty euros? | ¿Qué le parece esta bufanda, por veinte euros?
     again: So, will you take the scarf? | Entonces, ¿se lleva la bufanda?
     hint: Perfect, I'll take it. | Perfecto, me la llevo.
+    replies: *giftObjections
     ifYes: *giftSold
     ifNo: *giftDeclined
   offerItem:
