@@ -37,3 +37,7 @@ conversations:
     mission: airport.check_in
     turns:
       - { say: can i take a small bag on board, expect: [one small suitcase], reject: [kilos] }
+  - name: plays the lost suitcase for a custom scenario about luggage
+    custom: lost luggage
+    turns:
+      - { say: my suitcase is missing, goals: [report] }

@@ -1,8 +1,8 @@
 formal: true
 answersKeywords: true
 about: >-
-  directions, ask+ the way, train/bus/subway/metro ticket/station/stop, ticket office, public transport, tourist information/office, (am/get/getting/being/^) lost, (take+/catch+) a/the [wrong] bus/train/subway/metro, buy+ a ticket, find+ my/the way, how to get to
-  | direcciones, indicaciones, cómo llegar, billete/boleto/estación/parada de tren/autobús/metro, taquilla, transporte público, oficina de turismo, (estoy/^) perdido/perdida, (tomar/coger) el/un autobús/tren/metro, comprar un billete/boleto
+  directions, ask+ the way, train/bus/subway/metro ticket/station/stop, ticket office, public transport, tourist information/office, am/get/getting/being lost, ^ lost in, (take+/catch+) a/the [wrong] bus/train/subway/metro, buy+ a ticket, find+ my/the way, how to get to
+  | direcciones, indicaciones, cómo llegar, billete/boleto/estación/parada de tren/autobús/metro, taquilla, transporte público, oficina de turismo, estoy perdido/perdida, ^ perdido/perdida en, (tomar/coger) el/un autobús/tren/metro, comprar un billete/boleto
 related: train, bus, subway, metro, station, ticket, map, street, platform, lost | tren, autobús, metro, estación, billete, boleto, mapa, calle, andén
 farewell:
   - Have a good trip! | ¡Buen viaje!
