@@ -53,12 +53,13 @@ function isInExample(candidate: Word, { example, exampleTranslation }: Word): bo
  */
 function rankCandidates(word: Word, candidates: Word[], mechanic: OptionMechanic, shownWords: Word[]): Word[] {
   const wordClass = getWordClass(word);
+  const shownIds = new Set(shownWords.map(({ id }) => id));
   const getArticle = ({ term, collection }: Word) => splitArticle(term, collection.lang).article;
   const entries = shuffle(candidates).map((candidate) => ({
     candidate,
     isOtherClass: getWordClass(candidate) !== wordClass,
     isOtherArticle: mechanic === "cloze" && getArticle(candidate) !== getArticle(word),
-    isUnfamiliar: candidate.state.stage === "new" && !shownWords.includes(candidate),
+    isUnfamiliar: candidate.state.stage === "new" && !shownIds.has(candidate.id),
     isOtherCollection: candidate.collection.id !== word.collection.id,
   }));
   return sortBy(entries, ["isOtherClass", "isOtherArticle", "isUnfamiliar", "isOtherCollection"]).map(

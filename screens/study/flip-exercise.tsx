@@ -1,18 +1,29 @@
+import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
+import { SpeakButton } from "@/components/speak-button";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
+import { Picture } from "@/components/ui/picture";
+import { Touchable } from "@/components/ui/touchable";
+import { ExampleText } from "@/components/words/example";
 import { useServices } from "@/hooks/use-services";
-import type { Grade } from "@/lib/review/schedule-review";
+import { getProgressPercent, type Grade } from "@/lib/review/schedule-review";
+import { getTermUtterance } from "@/lib/study/audio-preloader";
 import type { StudyCard } from "@/lib/study/study-card";
 
-import { CardBack, CardFront } from "./card-faces";
+import { CollectionBadge } from "./collection-badge";
 import { FlipView } from "./flip-view";
-import { GradeButtons } from "./grade-buttons";
-import { getGradeOptions } from "./grade-options";
+import { getGradeOptions, GradeButtons } from "./grade-buttons";
+import { PromptText } from "./prompt-text";
 import { SessionLayout } from "./session-layout";
 import { SwipeView } from "./swipe-view";
 import { useStudySession } from "./use-study-session";
+
+const SPEAK_BUTTON_SIZE = 56;
 
 export function FlipExercise({ card }: { card: StudyCard }) {
   const { t } = useTranslation();
@@ -56,5 +67,86 @@ export function FlipExercise({ card }: { card: StudyCard }) {
         />
       </SwipeView>
     </SessionLayout>
+  );
+}
+
+function CardFront({ card, onFlip }: { card: StudyCard; onFlip: () => void }) {
+  const { t } = useTranslation();
+  const { word } = card;
+  return (
+    <CardFace card={card}>
+      <PromptText text={word.term} lang={word.collection.lang} />
+      <View className="z-10">
+        <SpeakButton {...getTermUtterance(word)} size={SPEAK_BUTTON_SIZE} />
+      </View>
+      <View aria-hidden className="mt-auto flex-row items-center gap-1.5">
+        <Icon name="sync" size={15} color="muted" />
+        <AppText variant="caption" color="muted">
+          {t("study.flip.tapHint")}
+        </AppText>
+      </View>
+      {/* Covers the card, below the audio button. Assistive technology uses the footer's button instead. */}
+      <Touchable
+        aria-hidden
+        tabIndex={-1}
+        accessibilityLabel={t("study.flip.tapHint")}
+        onPress={onFlip}
+        className="absolute inset-0"
+      />
+    </CardFace>
+  );
+}
+
+function CardBack({ card }: { card: StudyCard }) {
+  const { t } = useTranslation();
+  const { word } = card;
+  const { again, good } = getGradeOptions(card);
+  return (
+    <CardFace card={card}>
+      <PromptText text={word.term} lang={word.collection.lang} maxVariant="title" />
+      <SpeakButton {...getTermUtterance(word)} size={SPEAK_BUTTON_SIZE} />
+      <View className="max-h-7 w-full grow justify-center">
+        <View className="h-px bg-border" />
+      </View>
+      <View className="max-w-full flex-row items-center gap-2.5">
+        {word.picture ? <Picture name={word.picture} size={40} /> : null}
+        <PromptText text={word.translation} lang={word.translationLang} maxVariant="heading" color="primary" />
+      </View>
+      <ExampleText word={word} className="text-center" />
+      <View aria-hidden className="mt-auto w-full flex-row items-center gap-1.5">
+        <Icon name="arrow-back" size={15} color="muted" />
+        <AppText variant="caption" color="muted" className="grow">
+          {t(again.labelKey)}
+        </AppText>
+        <AppText variant="caption" color="muted">
+          {t(good.labelKey)}
+        </AppText>
+        <Icon name="arrow-forward" size={15} color="muted" />
+      </View>
+    </CardFace>
+  );
+}
+
+function CardFace({ card, children }: PropsWithChildren<{ card: StudyCard }>) {
+  return (
+    <Card className="grow items-center gap-3 rounded-sheet border-primary-outline px-5">
+      <View className="mb-auto w-full flex-row items-center justify-between gap-3">
+        <CollectionBadge collection={card.word.collection} />
+        <CardStatus card={card} />
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+function CardStatus({ card: { word, isPractice } }: { card: StudyCard }) {
+  const { t } = useTranslation();
+  const isScheduled = word.state.stage !== "new" && !isPractice;
+  return (
+    <AppText variant="captionStrong" color={isScheduled ? "muted" : "primary"} maxFontSizeMultiplier={1.3}>
+      {isScheduled
+        ? t("study.flip.learnedPercent", { percent: Math.round(getProgressPercent(word.state)) })
+        : t(isPractice ? "study.practice" : "study.teach.new")}
+    </AppText>
   );
 }

@@ -16,7 +16,7 @@ import { TintedView } from "@/components/ui/tinted-view";
 import type { Grade } from "@/lib/review/schedule-review";
 import { mergeClasses } from "@/lib/theme/merge-classes";
 
-import type { GradeOption } from "./grade-options";
+import type { GradeOption } from "./grade-buttons";
 
 // An offset is a fraction of the card's width, negative to the left.
 const SWIPE_THRESHOLD_OFFSET = 0.35;
