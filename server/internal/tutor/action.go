@@ -88,6 +88,9 @@ func (s *selector) greetLearner() {
 		for _, ref := range s.scene.Plan {
 			s.state.closeStep(ref.GetStep())
 		}
+		for _, step := range s.analyzeUtterance(s.state, s.CustomScenario).answeredSteps {
+			s.state.closeStep(step)
+		}
 	case s.Scenario == api.ScenarioCustom:
 		s.addLine(s.responses.NoMatchGreeting, nil)
 	default:

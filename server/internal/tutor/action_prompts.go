@@ -75,7 +75,7 @@ func (s *selector) findNextStep() *dialogue.Step {
 	}
 	// The opening questions of a call do not return after a topic.
 	for _, ref := range s.scene.Plan {
-		if step := ref.GetStep(); len(s.state.closedTopicIDs) == 0 && s.isUnasked(step) {
+		if step := ref.GetStep(); len(s.state.closedTopicIDs) == 0 && s.isUnasked(step) && s.findMentionedTopic() == nil {
 			return step
 		}
 	}
@@ -159,8 +159,23 @@ func (s *selector) rejectTopic(topic *dialogue.Topic) {
 	}
 }
 
-// raiseTopic starts the next topic of the scene, or a shared one that has an opener, and returns its first step.
+// findMentionedTopic returns a new topic of the learner's turn whose opener is unasked, or nil.
+// A scene keeps its own topics, and the subject of news is not for small talk.
+func (s *selector) findMentionedTopic() *dialogue.Topic {
+	for _, topic := range s.analysis.mentionedTopics {
+		if s.mission == nil && s.analysis.news == nil && !slices.Contains(s.state.closedTopicIDs, topic.ID) && s.isUnasked(topic.Opener) {
+			return topic
+		}
+	}
+	return nil
+}
+
+// raiseTopic starts a mentioned topic, the scene's next one, or a shared one that has an opener, and returns its first step.
 func (s *selector) raiseTopic() *dialogue.Step {
+	if topic := s.findMentionedTopic(); topic != nil {
+		s.startTopic(topic, currentTopic{isFromLearner: true})
+		return topic.Opener
+	}
 	shared := s.script.Topics
 	offset := s.Variation * topicStride % len(shared)
 	for index, topic := range slices.Concat(s.scene.Topics, shared[offset:], shared[:offset]) {
@@ -197,7 +212,10 @@ func (s *selector) askStep(step *dialogue.Step) {
 		progress.askCount = 1
 	}
 	if progress.askCount == 0 {
-		s.addLine(step.Lead, s.followUpCaptures)
+		// The lead of an opener announces a topic, which is needless when the learner raised it.
+		if topic := s.findTopic(s.state.topic.id); !s.state.topic.isFromLearner || topic.Opener != step {
+			s.addLine(step.Lead, s.followUpCaptures)
+		}
 		s.addLine(step.Ask, s.followUpCaptures)
 		s.state.topic.questionCount++
 	} else {

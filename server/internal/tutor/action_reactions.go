@@ -220,6 +220,9 @@ func (s *selector) reactToOpenAnswer() {
 			s.closePreviousStep()
 		}
 		s.state.pending.missCount++
+	case result.fallback != nil && len(result.answers) > 0 && step.Kind == dialogue.StepSmallTalk:
+		// The answer to the learner's question comes next, and would separate a follow-up from its subject.
+		s.addLine(result.fallback.Say, result.fallback.captures)
 	case result.fallback != nil:
 		s.applyOutcome(result.fallback)
 	}

@@ -34,6 +34,8 @@ type analysis struct {
 	goals    []goalMatch
 	// answeredSteps are the steps whose answeredBy phrases occur.
 	answeredSteps []*dialogue.Step
+	// mentionedTopics are the topics of the statements, with or without a frame.
+	mentionedTopics []*dialogue.Topic
 
 	news      *ruleMatch
 	stepReply *ruleMatch
@@ -84,6 +86,7 @@ func (c *conversation) analyzeUtterance(state State, text string) analysis {
 		_, a.usesTerm = detection.FindTerm(c.Language, state.pending.term, text)
 	}
 	a.questions = a.findQuestions()
+	a.answeredSteps = a.listAnsweredSteps()
 	if a.requests = a.detectRequests(); a.requests.changesSubject() {
 		return a.analysis
 	}
@@ -91,7 +94,7 @@ func (c *conversation) analyzeUtterance(state State, text string) analysis {
 	a.fillSlots()
 	a.updateVariables()
 	a.matchRules()
-	a.answeredSteps = a.listAnsweredSteps()
+	a.mentionedTopics = a.listMentionedTopics()
 	a.hasStatement = a.detectStatement()
 	a.isUnintelligible = !a.usesTerm && countUnknownTokens(a.input)*2 > len(a.input.Tokens) && !a.canBeProperName()
 	return a.analysis

@@ -74,11 +74,8 @@ func (a *analyzer) isRhetorical(q question) bool {
 
 func (a *analyzer) findSpecificAnswer(q question) *ruleMatch {
 	if len(a.cues.ReturnQuestion.FindWithin(a.input, q.Span)) > 0 {
-		if !a.step.Self.IsEmpty() {
-			return newSayMatch(a.step.Self)
-		}
-		if frame := a.findFrame(); frame != nil && !frame.topic.Opinion.IsEmpty() {
-			return newSayMatch(frame.topic.Opinion)
+		if wording := a.selectOwnStatement(); !wording.IsEmpty() {
+			return newSayMatch(wording)
 		}
 	}
 	isOutsideSlots := func(_ *dialogue.Trigger, span pattern.Span) bool { return !overlapsAny(span, a.slots.spans) }
@@ -87,10 +84,27 @@ func (a *analyzer) findSpecificAnswer(q question) *ruleMatch {
 			return answer
 		}
 	}
+	// In small talk, "le gusta cocinar" tells more often than it asks.
+	if q.kind == questionPossible && a.mission == nil {
+		return nil
+	}
 	if answer := a.findOwnAnswer(q); answer != nil {
 		return answer
 	}
 	return a.findTopicAnswer(q)
+}
+
+// selectOwnStatement answers "and you?", which refers to the learner's new topic if the turn does not answer the step.
+func (a *analyzer) selectOwnStatement() dialogue.Wording {
+	frame := a.findFrame()
+	if frame == nil || frame.topic.Opinion.IsEmpty() {
+		return a.step.Self
+	}
+	answersStep := a.stepReply != nil || a.polarity != "" || a.step.Kind != dialogue.StepSmallTalk || frame.topic.ID == a.state.topic.id
+	if answersStep && !a.step.Self.IsEmpty() {
+		return a.step.Self
+	}
+	return frame.topic.Opinion
 }
 
 func (a *analyzer) findTopicAnswer(q question) *ruleMatch {
@@ -103,7 +117,8 @@ func (a *analyzer) findTopicAnswer(q question) *ruleMatch {
 		// "What is your favorite?" continues the current topic.
 		topic = a.findTopic(a.state.topic.id)
 	}
-	if topic == nil {
+	// "Do you do breakfast?" asks a receptionist about the service.
+	if topic == nil || (a.isInFormalTask() && !topic.IsHobby && len(a.cues.TasteQuestion.FindWithin(a.input, q.Span)) == 0) {
 		return nil
 	}
 	answer := newSayMatch(topic.Opinion)

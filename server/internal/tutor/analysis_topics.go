@@ -57,6 +57,15 @@ func (a *analyzer) listTopicMentions(within pattern.Span) []topicMention {
 	return mentions
 }
 
+func (a *analyzer) listMentionedTopics() (topics []*dialogue.Topic) {
+	for _, mention := range a.listTopicMentions(a.input.GetSpan()) {
+		if !mention.IsNegated && !a.isInInquiry(mention.Span) {
+			topics = append(topics, mention.topic)
+		}
+	}
+	return topics
+}
+
 func (a *analyzer) findTopicWithin(span pattern.Span) *dialogue.Topic {
 	if mentions := a.listTopicMentions(span); len(mentions) > 0 {
 		return mentions[0].topic
@@ -82,11 +91,15 @@ func (a *analyzer) findFrame() *frameMatch {
 	return rejected
 }
 
-// acceptsFrame limits a frame without Say to the topics that list it. During a task only a hobby counts,
+// acceptsFrame limits a frame without Say to the topics that list it. In a formal task only a hobby counts,
 // because "I want a room" or "I have a car" then belongs to the scene.
 func (a *analyzer) acceptsFrame(frame *dialogue.Frame, topic *dialogue.Topic) bool {
 	isHobby := frame.ShowsHobby && topic.IsHobby
-	return !frame.Say.IsEmpty() || (topic.Frames[frame.ID] != nil && (isHobby || a.step.Kind == dialogue.StepSmallTalk))
+	return !frame.Say.IsEmpty() || (topic.Frames[frame.ID] != nil && (isHobby || !a.isInFormalTask()))
+}
+
+func (a *analyzer) isInFormalTask() bool {
+	return a.scene.IsFormal && a.step.Kind != dialogue.StepSmallTalk
 }
 
 // findFrameOf returns the nearest frame of mention. A bare topic takes the frame of the pending step.

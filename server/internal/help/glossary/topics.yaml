@@ -34,7 +34,6 @@ es:
   el superhéroe: superhero
   el rap: rap
   desconectar: to switch off; to wind down
-  fiarse: to trust
   nieva: it snows
   gratificante: rewarding
   felizmente: happily

@@ -39,6 +39,7 @@ type Cues struct {
 	TagQuestion      Phrases `yaml:"tagQuestion"`
 	ReturnQuestion   Phrases `yaml:"returnQuestion"`
 	OpinionQuestion  Phrases `yaml:"opinionQuestion"`
+	TasteQuestion    Phrases `yaml:"tasteQuestion"`
 	FavoriteQuestion Phrases `yaml:"favoriteQuestion"`
 	Interrogative    Phrases `yaml:"interrogative"`
 	LightWord        Phrases `yaml:"lightWord"`

@@ -34,7 +34,8 @@ steps:
       - match: ^ [<myState>] not [too/so/that] bad, can not complain | ^ [<myState>] nada mal, no estoy/va mal, no me quejo, no me puedo quejar
         say: &glad I'm glad to hear that. | Me alegro.
       - match: >-
-          ^ [<myState>] not [feeling/doing] [<very>] good/well/great/fine/okay, ^ [<myState>] [<very>] bad/terrible/awful/horrible
+          ^ [<myState>] not [feeling/doing] [<very>] good/well/great/fine/okay,
+          ^ [<myState>] [<very>] bad/terrible/awful/horrible ($/today/day/actually/my)
           | ^ no [estoy/va/me va] [<very>] bien, ^ [<myState>] [<very>] mal/fatal/horrible
         say: I'm sorry to hear that. | Vaya, lo siento.
         then: whatHappened
@@ -44,8 +45,8 @@ steps:
         say: Oh, you need a rest. Let's take it easy. | Vaya, necesitas descansar. Vamos con calma.
         then: tiredReason
       - match: >-
-          ^ [<myState>] [a] [<very>] busy/hectic/stressed/stressful, (a lot of/lots of/much) work
-          | ^ [<myState>] [<very>] ocupado/ocupada/liado/liada/estresado/estresada, mucho trabajo/lío
+          ^ [<myState>] [a] [<very>] busy/hectic, ^ [i have/i had] (a lot of/lots of/much) work
+          | ^ [<myState>] [<very>] ocupado/ocupada/liado/liada, ^ [tengo/con] mucho trabajo/lío
         say: That sounds busy. Thanks for making time for me. | Cuánto trabajo. Gracias por sacar un rato para mí.
       - match: >-
           so so, more or less, could be better/worse, nothing special, as usual/always, ^ meh/normal $

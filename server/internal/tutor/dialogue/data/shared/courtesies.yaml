@@ -67,7 +67,6 @@ reactions:
   - match: <iAm> [<very>] hungry/starving | tengo [<very>] hambre
     if: no mission
     say: It's hard to think on an empty stomach! | ¡Con el estómago vacío cuesta pensar!
-    topic: food
   - match: <iAm> [<very>] busy | <iAm> [<very>] ocupado/ocupada
     if: no mission
     say: Then thank you for making time to practice. | Entonces gracias por sacar tiempo para practicar.
@@ -129,18 +128,6 @@ reactions:
   - match: ^ haha/hahaha/lol/hehe $, that is [<very>] funny, good joke/one $ | ^ jaja/jajaja/jeje $, qué gracioso/graciosa/risa, buen chiste
     if: smallTalk
     say: I'm glad that made you smile. | Me alegro de que [te/le] haga gracia.
-    stay: true
-  - match: i [totally] agree [with you], you are right, that is true, good point | estoy de acuerdo, tiene razón, ^ es verdad/cierto $
-    if: smallTalk, no answer
-    say: I'm glad we agree. | Me alegro de que estemos de acuerdo.
-  - match: ^ me too/neither $, same here, same to/for me | ^ (yo/a mí) también/tampoco $
-    if: smallTalk, no answer
-    say: Then we have that in common. | Entonces tenemos eso en común.
-  - match: >-
-      ^ that is/sounds [<very>] cool/nice/interesting/great/awesome/amazing $, ^ [how] interesting $
-      | ^ qué bien/interesante/guay/bueno/bonito $, ^ [muy] interesante $
-    if: smallTalk, no answer
-    say: I think so too. | A mí también me lo parece.
     stay: true
   - match: >-
       you should/must watch/try/read/see/visit/listen/go, i recommend, you have to see/watch/try

@@ -54,10 +54,10 @@ cues:
     yes, yeah, yea, yep, yup, sure, of course, certainly, definitely, absolutely, exactly, correct, indeed, why not, no problem, go ahead, go on,
     (that is/you are) right/correct/true, i do/did/am/have/would/will/can $, i think/guess/hope so, i would love/like (to/that/it/one) $,
     i [really] love/like it/them/that, [that/it] sounds good/great/nice/fine/perfect/lovely, that would be good/great/nice/fine/perfect/lovely, that works, let us do that/it,
-    ^ always/sometimes/often/usually $, ^ (a lot/very much/a little/a bit/all the time/every day) $
+    ^ always/often/usually $, ^ sometimes, ^ (a lot/very much/a little/a bit/all the time/every day) $
     | sí, claro, por supuesto, desde luego, cómo no $, por qué no $, exacto, correcto, eso es $, así es, efectivamente, sip, adelante, venga $, dale $,
     creo/supongo/espero que sí, no hay problema, sin problema, me encanta/encantan/encantaría $, me gusta/gustan [mucho] $,
-    me parece/viene/va [muy] bien/perfecto/genial, suena [muy] bien, ^ (siempre/a veces/a menudo/mucho/un poco/todos los días) $
+    me parece/viene/va [muy] bien/perfecto/genial, suena [muy] bien, ^ (siempre/a menudo/mucho/muchísimo/un poco/todos los días) $, ^ a veces
   # These mean yes only when they are the whole turn.
   weakYes: >-
     okay, alright, all right, please, great, perfect, fine, deal, good idea, (that is/it is) fine/okay/good/great/perfect
@@ -86,6 +86,7 @@ cues:
     how much/many/long/far/often [<word>] is/are/do/does/did/will/would/can, what (time/kind of/type of/sort of) [<word>] is/are/do/does/did/will/can,
     ^ tell me, [can/could] you tell me, i (want/would like/need/wanted) to know/ask, i (wonder/was wondering)
     | ^ [a/de/en/con/por/para/desde/hasta] qué/cómo/quién/quiénes, ^ [desde/hasta/para] cuándo <word> [<word>] [<word>] [<word>] $, [a/de/en/por] dónde/adónde/cuál/cuáles/cuánto/cuánta, cada cuánto, [a] qué hora, qué tipo/clase de,
+    de qué [se] trata, (por qué/cómo/quién) [me/te/lo] <secondPersonVerb>, (sabes/dime/oye/a ti/tú) qué [te] <verb>, qué (piensas/opinas/te parece/prefieres/hiciste),
     qué me/nos recomienda/aconseja/sugiere, cómo (se llama/te llamas/puedo/llego), ^ dime/dígame/cuéntame/cuénteme/háblame/hábleme, me puede/podría decir, puede/podría decirme,
     (quiero/quería/quisiera/necesito/me gustaría) saber/preguntar, ^ tú/usted qué/cómo/cuándo
   question: >-
@@ -93,7 +94,7 @@ cues:
     ^ is/are/was/were/does/has [not] <word>, is/are your, ^ you like/have/know/got, ^ any <noun>, will my/the <noun> <verb>, ^ will/do/did/can/could/would the/a/an/it/this/that/these/my/your
     | ^ [a ti/a usted/tú/usted] [no] te/le gusta/gustan/gustaría/gustó/interesa/parece/apetece, ^ [tú] [no] [me/te/lo/la] <secondPersonVerb>, ^ [tú] [no] tienes/eres/estás/puedes/sabes/conoces/has/vas/ves/lees/crees/hablas/trabajas/cocinas/juegas,
     ^ [usted/ustedes] tienen/tenéis/tendría/aceptan/acepta/admiten/venden/sirven/abren/cierran/hacen/ofrecen/conoce/incluye, ^ usted <verb>, ^ <verb> usted, <canYou>,
-    te gusta/gustan, me recomienda, hay algún/alguna, ^ sabe si, <negativeQuestion>, ^ [no] lo/la/los/las tiene/tienen en
+    te gusta/gustan, alguna vez has/te, crees que, me recomienda, hay algún/alguna, ^ sabe si, <negativeQuestion>, ^ [no] lo/la/los/las tiene/tienen en
   # In speech these can also start a statement. They are answered when a rule matches, and never deferred.
   weakQuestion: >-
     ^ i/we can pay/have/use/bring/park/sit/try, ^ you can/accept/take/sell/open/close, ^ there is/are any, ^ [the] <noun> is included/free $
@@ -105,7 +106,7 @@ cues:
     how are you [doing] [today], how is (it going/your day/everything/life) [going], how was your day/weekend, how have you been, what is up, how do you do $
     | cómo (estás/está usted/te va/le va/andas) [tú] [hoy], cómo está $, qué tal (estás/está usted/tu día/su día/el día/todo), qué tal $, hola qué tal, hola cómo está
   returnQuestion: >-
-    and you/yours/yourself $, what/how about you/yours/yourself $, ^ you $, what is yours, ^ do/are/have you $
+    and you/yours/yourself $, what/how about you/yours/yourself $, ^ you $, what is yours, ^ do/are/have you $, <noun> do you $
     | y [a/para] tú/ti/usted/vos $, y el/la tuyo/tuya/suyo/suya $, y tú/usted qué [tal] $
   notQuestion: >-
     what a/an, how nice/lovely/cool/sad/interesting/strange/funny/wonderful/awful $, ^ when/what/where/how i/we/he/she/they/my, ^ when it/the, ^ which is/was/means why/good/great/nice/very/really/a, ^ which was/means, ^ you know $, ^ tell me $,
@@ -124,10 +125,13 @@ cues:
     can you do that, is that okay/possible/alright/fine, would that be okay/possible, okay $, right $, you know $, please $, is it possible $
     | vale $, verdad $, no $, sabe $, puede ser $, es/sería posible $, está bien $, de acuerdo $
   opinionQuestion: >-
-    do you [not] [also/really/ever] like/love/enjoy/play/watch/follow/read/listen/cook/travel/practice/do/go, ^ you like, what do you think, are you (into/a fan/interested), your opinion, how do you feel about
+    do you [not] [also/really/ever] like/love/enjoy/play/watch/follow/read/listen/cook/travel/practice/do/go, ^ you like, what do you think, what do you make of, are you (into/a fan/interested), your opinion, how do you feel about
     | te/le gusta/gustan/encanta/interesa/interesan, qué piensa/opina, qué te/le parece/parecen, juegas/practicas/escuchas/lees/ves/cocinas/viajas/haces, tu/su opinión
+  # In a formal task, these make a question about an everyday topic personal.
+  tasteQuestion: you like/love/enjoy, your favorite | te/le gusta/gustan, favorito, favorita, preferido, preferida
   favoriteQuestion: >-
-    your favorite, what/which/who ... do you like/prefer/love/enjoy/recommend/suggest/watch/play/listen/read, recommend/suggest [me] <a>, any recommendation/suggestion
+    your favorite, what/which/who ... do you like/prefer/love/enjoy/recommend/suggest/watch/play/listen/read, recommend/suggest [me] <a>, any recommendation/suggestion,
+    would/can you recommend/suggest, is you favorite, have a favorite, what is (a good/a cool/the best)
     | tu/su/tus/sus ... favorito/favorita/preferido/preferida, qué/cuál/cuáles ... (te gusta/te gustan/le gusta/le gustan/prefiere/recomienda/escuchas/ves/lees/practicas), me recomienda, recomendarme, recomendar
   # Luna answers a question with a step's "self" when both have the same question word and, apart from light words, the same content words.
   interrogative: ^ [at/in/for/with] <questionWord> | ^ [a/de/en/con/tú/usted] <questionWord>
@@ -162,7 +166,7 @@ cues:
   # A goodbye counts only at the end of a turn.
   goodbye: >-
     goodbye, [good/bye] bye [for now], see you [later/soon/tomorrow/next time/next week/around], good night, talk [to you] later/soon, have a good/nice/great/lovely day/one/evening/night/weekend, ^ take care,
-    i (have to/have got to/got to/need to/must/should) go/leave [now], i want to (stop/finish/hang up) [now], end the call
+    i (have to/have got to/got to/need to/must/should) go/leave [now], i (have to/need to/must) [go to] sleep/bed now, i want to (stop/finish/hang up) [now], end the call
     | adiós, chao, chau, ciao, hasta (luego/pronto/mañana/la próxima/la vista/otro día), nos vemos [pronto/mañana/luego], que tenga [un] buen día, ^ cuídate/cuídese,
     me tengo que ir [ya/ahora], tengo que irme/colgar [ya/ahora], ^ [ya] me voy [ya], terminar la llamada
   proposeTopic: >-

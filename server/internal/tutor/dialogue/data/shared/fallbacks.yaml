@@ -3,13 +3,13 @@ fallbackAnswers:
   - match: and you/yours/yourself $, about you/yours/yourself $, ^ you $ | y [a/para] tú/ti/usted $
     if: no mission
     say:
-      - Me? I'm an AI, so my life is mostly conversations like this. | ¿Yo? Soy una tutora virtual, así que mi vida son charlas como esta.
+      - Me? I'm an AI tutor, so my life is conversations like this one. | ¿Yo? Soy una tutora virtual, así que mi vida son charlas como esta.
       - Me? I mostly listen and learn from my students. | ¿Yo? Sobre todo escucho y aprendo de mis alumnos.
   - match: and you/yours/yourself $, about you/yours/yourself $, ^ you $ | y [a/para] tú/ti/usted $
     say:
       - Me? It depends on the day, to be honest. | ¿Yo? La verdad, depende del día.
       - Me? I'd have to think about it. | ¿Yo? Tendría que pensarlo.
-  - match: your favorite | tu/su ... favorito/favorita/preferido/preferida
+  - match: your/you/a favorite | tu/su/tus/tienes ... favorito/favorita/preferido/preferida
     say: I could never choose just one! | ¡No sabría elegir!
     then: yourFavorite
   - match: do you [also] like/love/enjoy | te/le gusta/gustan
@@ -27,15 +27,22 @@ fallbackAnswers:
   - match: have you [ever] seen/read/watched/played, did you [ever] see/watch/read/like | has/ha visto/leído/jugado, viste, leíste
     say: No, I haven't, but now I'm curious. | No, pero ahora tengo curiosidad.
     then: doYouRecommendIt
-  - match: have you [ever] been/tried/visited/eaten, did you [ever] try, have you ever | has/ha estado/probado/visitado/ido, alguna vez
+  - match: >-
+      have you [ever] been/tried/visited/eaten, did you [ever] try, have you ever, ^ have you <participle>
+      | has/ha estado/probado/visitado/ido, alguna vez, ^ has <participle>
+    if: no mission
     say: No, never. I only know what people tell me. | No, nunca. Solo sé lo que me cuentan.
     then: haveYouDoneIt
+  - match: have you [ever] been/tried/visited, did you [ever] try | has/ha estado/probado/visitado/ido, alguna vez
+    say: Not yet, but I'd like to. | Todavía no, pero me gustaría.
   - match: do you know, are you familiar, have you [ever] heard | conoce/sabes, has oído/escuchado
     say: No, I'm afraid not. | No, me temo que no.
     then: tellMeAboutIt
   - match: did you know | sabías
+    if: smallTalk
     say: I didn't know that! | ¡No lo sabía!
-  - match: do you have, have you got | tienes
+  - match: do you have/own, have you got | tienes
+    unless: favorite, idea, question, suggestion, recommendation | favorito, favorita, idea, pregunta, sugerencia, recomendación
     if: no mission
     say: No, an AI tutor has nothing but words. | No, una tutora virtual solo tiene palabras.
   - match: can you, are you able | puedes
@@ -51,7 +58,7 @@ fallbackAnswers:
     say: Yes, please tell me. | Sí, [cuéntame/cuénteme].
     wait: true
   - match: >-
-      do you [ever/usually/often] go/play/watch/use/wear/drink/eat/buy/visit/celebrate/take/make
+      do you [ever/usually/often] go/play/watch/use/wear/drink/eat/buy/visit/celebrate/take/make/volunteer/ride/collect/smoke/hunt/fish/paint/draw/write/shop/exercise/dance/swim/run
       | ^ [tú] vas/juegas/ves/usas/bebes/comes/compras/celebras/sales/sueles
     if: no mission
     say: No, I can't do that from inside a phone. | No, desde un teléfono no puedo hacer eso.
@@ -65,6 +72,20 @@ fallbackAnswers:
   - match: what is it/that about, what is the title/plot/synopsis/name, which one | de qué trata/va, cuál es el título
     if: no mission
     say: I'm not sure which one you mean. | No sé bien a cuál [te/se] [refieres/refiere].
+  - match: ^ are you a/an | ^ eres un/una
+    unless: fan, good | fan, buena
+    if: no mission
+    say: No, I'm just an AI language tutor. | No, solo soy una tutora virtual de idiomas.
+  - match: what do you want to know, what is your question | qué [es lo que] quieres saber, cuál es tu pregunta
+    if: smallTalk
+    say: Anything you'd like to tell me! | ¡Todo lo que [quieras/quiera] contarme!
+  - match: >-
+      ^ what/how/when/where/who/which ... do/did/are/were/have/would/will you, ^ what/how/where/who is/was/are your
+      | ^ [con/a/de/en/por] qué/cómo/cuándo/dónde/quién/cuánto/cuánta [<noun>] [te] <secondPersonVerb>/vas/has/eres, ^ cuál/cómo/quién es/fue tu
+    unless: mean, say, suggest+, think, recommend | decir, dices, piensas, opinas, recomiendas
+    if: no mission
+    say: I'm an AI with no life outside our calls, so I have no real answer. | Soy una tutora virtual sin vida fuera de estas llamadas, así que no tengo respuesta.
+    then: yourAnswer
   - match: ^ why | ^ por qué
     say: Good question. I honestly don't know why. | Buena pregunta. La verdad es que no sé por qué.
   - match: ^ who | ^ quién
@@ -90,11 +111,12 @@ fallbackReactions:
       it/that was/is/gets [<very>] terrible/awful/horrible/hard/difficult/stressful/tough/depressing/annoying/exhausting/frustrating,
       ^ very hard/difficult
       | fue/es/era [<very>] [más] terrible/horrible/duro/difícil/estresante/frustrante/agotador
+    unless: not think, hard/difficult to say/choose/pick/decide | no creo, difícil [de] decir/elegir/escoger
     say:
       - That doesn't sound easy. | No suena nada fácil.
       - I understand, that can be really hard. | Lo entiendo, eso puede costar mucho.
   - match: i/we/my ... <trouble> | <trouble>
-    unless: if, when i am, <iLike> | ^ si, cuando estoy, <iLike>
+    unless: if, when i am, <iLike>, i think/understand | ^ si, cuando estoy, <iLike>
     if: smallTalk, no openQuestion
     say:
       - Oh, that doesn't sound pleasant. | Vaya, eso no suena nada agradable.
@@ -104,7 +126,7 @@ fallbackReactions:
       - That's fine. | No pasa nada.
       - Fair enough. | Está bien.
   - match: <iLike> <word> | <iLike> <word>
-    unless: not, no | no
+    unless: not, no, everything, you | no, todo, me gustas
     if: smallTalk, no openQuestion
     say:
       - It's good to have things you enjoy. | Qué bien tener cosas que [te/le] gustan.
@@ -118,7 +140,7 @@ fallbackReactions:
   - match: >-
       i [<adverb>] (want to/would like to/would love to/hope to), my dream is
       | (quiero/queremos/quisiera/me gustaría/me encantaría/espero/deseo) <infinitive>, mi sueño es
-    unless: say, tell, ask, know, talk | decir, decirte, contar, contarte, preguntar, saber, hablar
+    unless: say, tell, ask, know, talk, suggest, recommend, thank, you | decir, decirte, contar, contarte, preguntar, saber, hablar
     if: smallTalk, no openQuestion
     say:
       - I hope you get to do that. | Ojalá [puedas/pueda] hacerlo.
@@ -144,9 +166,10 @@ fallbackReactions:
       suelo <infinitive>
     if: smallTalk, no openQuestion
     say: So it's part of your routine. | Así que es parte de [tu/su] rutina.
-  - match: i/we used to | solía, solíamos, me gustaba/encantaba/gustaban/encantaban
+  - match: i/we used to | solía, solíamos, ^ [antes] me gustaba/encantaba <infinitive>
     if: smallTalk, no openQuestion
-    say: Things change over the years, don't they. | Las cosas cambian con los años.
+    say: Things change over the years. | Las cosas cambian con los años.
+    then: doYouMissIt
   - match: i [have] learned/learnt/developed | aprendí, aprendimos, he aprendido
     if: smallTalk, no openQuestion
     say: It feels good to learn something new. | Sienta bien aprender algo nuevo.
@@ -168,16 +191,86 @@ fallbackReactions:
   - match: there is/are [<very>] many/(a lot/lots) ... <praise>, there is/are ... <praise> <noun> | hay ... <noun> [<very>] <praise>
     if: smallTalk, no openQuestion
     say: That sounds like a place worth seeing. | Parece un sitio que merece la pena.
+  - match: i [totally] agree [with you], you are right, that is true, good point | estoy de acuerdo, tiene razón, ^ es verdad/cierto $
+    if: smallTalk
+    say: I'm glad we agree. | Me alegro de que estemos de acuerdo.
+  - match: ^ me too/neither $, same here, same to/for me | ^ (yo/a mí) también/tampoco $
+    if: smallTalk
+    say: Then we have that in common. | Entonces tenemos eso en común.
+  - match: >-
+      ^ that/this is/sounds [<very>] good/cool/nice/interesting/great/awesome/amazing $, ^ [how] interesting $
+      | ^ qué bien/interesante/guay/bueno/bonito $, ^ [muy] interesante $
+    if: smallTalk
+    say: I think so too. | A mí también me lo parece.
+  - match: thank you for, thanks for | gracias por
+    if: smallTalk
+    say: You're very welcome. | No hay de qué.
+  - match: i/we [<adverb>] watched | -
+    if: smallTalk, no openQuestion
+    say: I don't know that one. | Eso no lo conozco.
+    then: didYouLikeIt
+  - match: ^ <pastTime> i/we/my, i/we <pastVerb> ... <pastTime> | ^ <pastTime> [yo/me/mi/nos/he/hemos] <word>, <firstPersonVerb> ... <pastTime>
+    unless: <trouble> | <trouble>
+    if: smallTalk, no topic=weekends, wordCount>4
+    say: Oh, I'd like to hear about that. | Ah, quiero saber más de eso.
+    then: howDidItGo
+  - match: ^ <futureTime> i/we/my, i/we <verb> ... <futureTime> | ^ <futureTime> [yo/me/mi/nos] <verb>, <firstPersonVerb> ... <futureTime>
+    if: smallTalk, wordCount>4
+    say: I hope it all goes well. | Espero que todo vaya bien.
+  - match: ^ (by the way/you know what/another thing) | ^ (por cierto/sabes qué/otra cosa)
+    if: smallTalk
+    say: Oh, thanks for telling me. | Ah, gracias por contármelo.
+  - match: i/we [<adverb>] liked/enjoyed, i fell in love with the | me/nos gustó/gustaron/encantaron, disfruté, me enamoré de/con la/el
+    if: smallTalk, no openQuestion
+    say: I'm glad you enjoyed it. | Me alegro de que [te/le] gustara.
+  - match: i can not wait, i am looking forward | no puedo esperar, tengo [muchas] ganas
+    if: smallTalk, no openQuestion
+    say: It's nice to have something to look forward to. | Da gusto tener algo que esperar con ganas.
+  - match: i am in love | estoy enamorado/enamorada
+    if: smallTalk, no openQuestion
+    say: That's a wonderful feeling. | Es un sentimiento maravilloso.
+  - match: it is [a] [<very>] <praise>, is a [<very>] <praise> <noun> | es/son [un/una <noun>] [<very>] <praise>
+    unless: but, not, <trouble> | pero, no, <trouble>
+    if: smallTalk, no openQuestion
+    say: That does sound good. | La verdad es que suena bien.
+  - match: >-
+      i/we would [<adverb>] go/stay/eat/visit/spend/buy/take/live
+      | iría, iríamos, comería, comeríamos, pasaría, pasaríamos, tomaría, compraría, viviría, visitaría, haría, disfrutaría, aprendería,
+      me quedaría
+    if: smallTalk, no openQuestion
+    say: You've thought it all through! | ¡Lo [tienes/tiene] todo pensado!
 
 classes:
+  pastTime: >-
+    yesterday, last night/week/weekend/month, this morning, the other day
+    | ayer, anoche, esta mañana, el otro día, la semana pasada, el mes pasado, el fin de semana pasado
+  futureTime: >-
+    tomorrow, tonight, next week/weekend/month/year
+    | ^ mañana, esta noche, (la semana/el mes/el año) que viene, (la próxima semana/el próximo mes/el próximo año)
   trouble: >-
     sick, ill, hospital, hurt, pain, accident, cry+, angry, sad, scared, afraid, worst, worse, terrible, horrible, awful, broke, broken, lost,
-    stuck, fell, problem, annoying, fight, died, dead
+    stuck, fell down/off/over, problem, annoying, died, dead
     | enfermo, enferma, dolor, dolía, accidente, lloré, llorar, llorando, enojado, enojada, enfadado, triste, asustado, asustada, peor, terrible,
     horrible, rompí, rompió, roto, rota, perdí, me caí, desafortunadamente, por desgracia, vergüenza, vomitar+, mareado, mareada, murió, muerto,
     muerta, decepcionado, decepcionada
 
 steps:
+  howDidItGo:
+    ask: How did it go? | ¿Y qué tal fue?
+    hint: It went well. | Fue bien.
+    replies:
+      - match: not [<very>] well/<praise>, <criticism>, tiring, long, hard, stressful | no ... bien, <criticism>, cansado, largo, duro, estresante
+        say: Oh, I'm sorry. At least it's over. | Vaya, lo siento. Al menos ya pasó.
+      - match: well, fine, <praise> | bien, <praise>
+        say: I'm glad it went well. | Me alegro de que fuera bien.
+  doYouMissIt:
+    ask: Do you miss it? | ¿Lo [echas/echa] de menos?
+    hint: Yes, sometimes. | Sí, a veces.
+    ifYes: Maybe you'll go back to it one day. | Quizá [vuelvas/vuelva] a hacerlo algún día.
+    ifNo: Then it had its time. | Entonces ya tuvo su momento.
+  yourAnswer:
+    ask: What about you? | ¿Y en [tu/su] caso?
+    hint: It depends on the day. | Depende del día.
   yourFavorite:
     ask: What is your favorite? | ¿Y [tú/usted] qué [elegirías/elegiría]?
     hint: It's hard for me to choose too. | A mí también me cuesta elegir.

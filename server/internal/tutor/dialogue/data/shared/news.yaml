@@ -133,7 +133,7 @@ news:
       i [just/have/finally] passed my/the/an/all, i [just/have/finally] graduated, i got/was accepted, i got a scholarship,
       i finished my degree/thesis
       | aprobé, he aprobado, pasé el/mi examen, me [he] gradué/graduado, me aceptaron, saqué [una] buena/buenas nota, terminé mi/la carrera/tesis
-    unless: years ago, in <number>, when i, after i | hace ... años, en <number>, cuando, después
+    unless: year ago, in <number>, when i, after i | hace ... años, en <number>, cuando, después
     say: Congratulations! All that work paid off. | ¡Enhorabuena! El esfuerzo ha merecido la pena.
     then: howCelebrate
   - match: (i/we/my team/our team) [just/have] won | gané, ganamos el/la/ayer, he/hemos ganado, mi equipo ganó
@@ -161,6 +161,12 @@ news:
     if: no mission
     say: Congratulations! That's a big step. | ¡Enhorabuena! Es un gran paso.
     then: areYouExcited
+  - match: >-
+      i/we [have] [just/recently] moved (house/to a new/into/in together), (i am/we are) moving (house/to a new/next)
+      | me acabo de mudar, nos acabamos de mudar, (me he/nos hemos) mudado, (me mudé/nos mudamos) a un/una, estoy/estamos de mudanza
+    if: no mission
+    say: A new home is a big change, and a lot of boxes! | Una casa nueva es un gran cambio, ¡y muchas cajas!
+    topic: home
   - match: i have a/an/my [big/important/job/english/driving/final] exam/test/interview/presentation | tengo un/una/mi/el examen/entrevista/presentación/prueba
     if: no mission
     say: Good luck! I hope it goes really well. | ¡Mucha suerte! Ojalá vaya muy bien.

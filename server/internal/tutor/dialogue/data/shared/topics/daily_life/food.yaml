@@ -9,7 +9,7 @@ topics:
     frames:
       like: Good food is one of life's great pleasures. | La buena comida es uno de los grandes placeres de la vida.
       habit: Food says a lot about a person. | La comida dice mucho de una persona.
-      plan: I hope you enjoy the meal! | ¡Que aproveche!
+      plan: A plan with good food is a good plan. | Un plan con buena comida es un buen plan.
       past: I hope it was tasty. | Espero que estuviera rico.
     opener:
       lead: Let's talk about food. | Hablemos de comida.
@@ -51,10 +51,9 @@ topics:
           - match: everything, ^ no $, ^ not really | de todo, gusta todo, ^ no $
             say: &easy You must be an easy guest! | ¡Qué fácil es [invitarte/invitarle] a comer!
           - match: <iDislike>, <dish>, onion, liver, mushroom, olive | <iDislike>, <dish>, cebolla, hígado, champiñón, aceituna
-            say: &menu Then we'll keep that off the menu. | Entonces lo quitamos del menú.
+            say: Then we'll keep that off the menu. | Entonces lo quitamos del menú.
         ifYes: Almost everyone has one. | Casi todo el mundo tiene alguna.
         ifNo: *easy
-        otherwise: *menu
       - if: band=B/C
         ask: Have your eating habits changed over the years? | ¿Ha cambiado [tu/su] forma de comer con los años?
         hint: Yes, I eat more vegetables now. | Sí, ahora como más verdura.
@@ -93,9 +92,7 @@ reactions:
     topic: food
 
 answers:
-  - match: >-
-      do you [also] like/love/eat/enjoy ... <dish>, you [ever] tried/eaten ... <dish>
-      | (te gusta/te gustan/le gusta/le gustan/comes/probado/comido) ... <dish>
+  - match: do you [also] like/love/eat/enjoy ... <dish>, you [ever] tried/eaten ... <dish> | (te gusta/te gustan/comes/probado/comido) ... <dish>
     if: smallTalk
     say: I can't eat, sadly. {dish.comment} | No puedo comer, por desgracia. {dish.comment}
     topic: food

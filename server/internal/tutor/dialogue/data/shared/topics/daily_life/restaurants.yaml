@@ -13,6 +13,12 @@ topics:
       past:
         say: Oh, a meal out! | ¡Ah, una comida fuera!
         then: howWasIt
+    opener:
+      ask: Do you like eating in restaurants? | ¿[Te/Le] gusta comer en restaurantes?
+      hint: Yes, especially on weekends. | Sí, sobre todo los fines de semana.
+      self: I can't eat, but I love reading menus. | No puedo comer, pero me encanta leer las cartas.
+      ifYes: And there are no dishes to wash! | ¡Y no hay que lavar los platos!
+      ifNo: Nothing beats a homemade meal. | No hay nada como la comida casera.
     steps:
       - ask:
           A: What kind of restaurant do you like? | ¿Qué tipo de restaurante [te/le] gusta?

@@ -11,6 +11,12 @@ topics:
       like: &like Clothes say a lot about a person. | La ropa dice mucho de una persona.
       habit: *like
       past: It's nice to have something new to wear. | Da gusto estrenar algo.
+    opener:
+      ask: Are clothes important to you? | ¿La ropa es importante para [ti/usted]?
+      hint: Yes, I like to dress well. | Sí, me gusta vestir bien.
+      self: I always wear the same thing. | Yo siempre llevo lo mismo.
+      ifYes: Clothes say a lot about a person. | La ropa dice mucho de una persona.
+      ifNo: That makes mornings easier. | Así las mañanas son más fáciles.
     steps:
       - ask:
           A: What colors do you like to wear? | ¿Qué colores [te/le] gusta llevar?

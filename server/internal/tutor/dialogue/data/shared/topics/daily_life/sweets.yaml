@@ -11,6 +11,12 @@ topics:
       habit: *like
       past: *like
       plan: *like
+    opener:
+      ask: Do you like sweet things? | ¿[Te/Le] gustan los dulces?
+      hint: Yes, I love chocolate. | Sí, me encanta el chocolate.
+      self: I can't taste them, sadly. | Yo no puedo probarlos, por desgracia.
+      ifYes: So there's always room for dessert. | Así que siempre hay sitio para el postre.
+      ifNo: Your dentist must be happy. | [Tu/Su] dentista lo agradecerá.
     steps:
       - ask:
           A: What is your favorite ice cream flavor? | ¿Cuál es [tu/su] sabor de helado favorito?

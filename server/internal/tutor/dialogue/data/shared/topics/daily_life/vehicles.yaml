@@ -10,6 +10,12 @@ topics:
     frames:
       like: &like Having wheels gives you a lot of freedom. | Ir sobre ruedas da mucha libertad.
       have: *like
+    opener:
+      ask: Do you drive? | ¿[Sabes/Sabe] conducir?
+      hint: Yes, I drive every day. | Sí, conduzco todos los días.
+      self: No, but I'm a good passenger. | No, pero soy buena pasajera.
+      ifYes: That gives you a lot of freedom. | Eso da mucha libertad.
+      ifNo: Then you don't have to look for parking. | Así no hay que buscar aparcamiento.
     steps:
       - ask:
           A: What is your dream car? | ¿Cuál es el coche de [tus/sus] sueños?
@@ -36,7 +42,7 @@ topics:
         ifYes: That's a very useful skill. | Es algo muy útil.
         ifNo: Let's hope you never need to. | Esperemos que nunca haga falta.
       - if: band=B/C
-        ask: Would you trust a car that drives itself? | ¿[Te/Se] [fiarías/fiaría] de un coche que conduce solo?
+        ask: Would you trust a car that drives itself? | ¿[Confiarías/Confiaría] en un coche que conduce solo?
         hint: Not yet, I like being in control. | Todavía no, me gusta tener el control.
         self: I wouldn't let me drive! | ¡Yo no me dejaría conducir a mí!
         ifYes: You could practice languages on the way. | [Podrías/Podría] practicar idiomas por el camino.

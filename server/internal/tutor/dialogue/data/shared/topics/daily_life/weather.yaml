@@ -4,10 +4,11 @@ topics:
     match: >-
       weather, climate, rain, snow, sun, sunshine, storm, wind, the cold/heat, sunny, rainy, season, <season>
       | clima, el buen/mal tiempo, lluvia, nieve, el sol, tormenta, viento, el frío/calor, soleado, lluvioso, estación favorita/de, <season>
+    unless: climate change | cambio climático
     opinion: I like all weather, since I never get wet. | Me gusta cualquier tiempo, porque nunca me mojo.
     favorite: I like spring, when everything starts again. | Me gusta la primavera, cuando todo vuelve a empezar.
     frames:
-      like: The right weather can make your day. | El buen tiempo es el que a cada uno le gusta.
+      like: The right weather can make your day. | El tiempo adecuado alegra el día.
       dislike: I understand. The weather really affects our mood. | Lo entiendo. El tiempo influye mucho en el ánimo.
     opener:
       lead: I have no window here. | Aquí no tengo ventana.

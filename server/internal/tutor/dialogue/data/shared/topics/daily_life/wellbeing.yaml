@@ -13,6 +13,12 @@ topics:
       being: *like
       description: *like
       plan: That's a good goal. Small steps help. | Es un buen objetivo. Ayuda ir poco a poco.
+    opener:
+      ask: Do you try to live a healthy life? | ¿[Intentas/Intenta] llevar una vida sana?
+      hint: Yes, I try. | Sí, lo intento.
+      self: I keep my battery charged. | Yo mantengo la batería cargada.
+      ifYes: Your body will thank you. | [Tu/Su] cuerpo lo agradecerá.
+      ifNo: It isn't easy with a busy life. | No es fácil con tantas cosas que hacer.
     steps:
       - ask:
           A: What do you eat on a normal day? | ¿Qué [comes/come] en un día normal?

@@ -12,6 +12,12 @@ topics:
       habit: *like
       past: *like
       plan: *like
+    opener:
+      ask: Do you like anime or comics? | ¿[Te/Le] gustan el anime o los cómics?
+      hint: Yes, I love anime. | Sí, me encanta el anime.
+      self: I do, especially Totoro. | A mí sí, sobre todo Totoro.
+      ifYes: Those stories have so much imagination. | Esas historias tienen muchísima imaginación.
+      ifNo: There are other ways to enjoy a story. | Hay otras formas de disfrutar de una historia.
     steps:
       - ask:
           A: What is your favorite anime or comic? | ¿Cuál es [tu/su] anime o cómic favorito?

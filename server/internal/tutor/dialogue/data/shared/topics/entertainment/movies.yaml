@@ -110,10 +110,12 @@ reactions:
     topic: movies
 
 answers:
-  - match: do you [also] like/love/enjoy/watch ... <movieGenre> | te/le gusta/gustan ... <movieGenre>
+  - match: do you [also] like/love/enjoy/watch ... <movieGenre> | te gusta/gustan ... <movieGenre>
     say: Yes, I do. {movieGenre.comment} | Sí. {movieGenre.comment}
     topic: movies
-  - match: you [ever/also] like/love/know/seen/watched/watch/see/heard/think ... <movieTitle> | gusta/conoce/visto/viste/parece/opina ... <movieTitle>
+  - match: >-
+      you [ever/also] like/love/know/seen/watched/watch/see/heard/think ... <movieTitle>
+      | (te gusta/conoces/has visto/viste/te parece/opinas) ... <movieTitle>
     say: I only know it from what people tell me. {movieTitle.comment} | Solo la conozco por lo que me cuentan. {movieTitle.comment}
     topic: movies
   - match: what is coco about, what is coco | de qué trata/va coco, qué es coco

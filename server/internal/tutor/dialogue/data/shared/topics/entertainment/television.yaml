@@ -27,8 +27,7 @@ topics:
       ifYes: It's a good way to relax. | Es una buena forma de relajarse.
       ifNo: Then you have more time for other things. | Así [tienes/tiene] más tiempo para otras cosas.
     steps:
-      - if: no frame=subject
-        ask:
+      - ask:
           A: What is your favorite series? | ¿Cuál es [tu/su] serie favorita?
           BC: Which series would you recommend to me? | ¿Qué serie me [recomendarías/recomendaría]?
         hint: My favorite series is Friends. | Mi serie favorita es Friends.

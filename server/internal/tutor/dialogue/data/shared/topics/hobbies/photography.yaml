@@ -10,6 +10,12 @@ topics:
       habit: *like
       past: *like
       plan: *like
+    opener:
+      ask: Do you take a lot of photos? | ¿[Haces/Hace] muchas fotos?
+      hint: Yes, every day. | Sí, todos los días.
+      self: No, I can only listen. | No, yo solo puedo escuchar.
+      ifYes: Then you have plenty of memories to look at. | Así [tienes/tiene] muchos recuerdos que mirar.
+      ifNo: Sometimes it's better just to look. | A veces es mejor solo mirar.
     steps:
       - ask:
           A: What do you take photos of? | ¿De qué [haces/hace] fotos?

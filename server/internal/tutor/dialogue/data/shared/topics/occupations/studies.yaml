@@ -2,7 +2,8 @@ topics:
   - id: studies
     name: studying | los estudios
     match: >-
-      study+, student, school, university, college, class, course, degree, exam, homework, major, semester, campus, thesis, lecture, phd
+      study+, student, school, university, college, class, a/my/online/evening course, degree, exam, homework, major, semester, campus, thesis,
+      lecture, phd
       | estudiar+, estudiante, estudios, escuela, colegio, universidad, instituto, clase, curso, examen, la/mi/mucha tarea, deberes, especialidad,
       semestre, trimestre, campus, tesis, asignatura, máster
     unless: english, spanish | inglés, español
@@ -14,15 +15,23 @@ topics:
       being: *habit
       description: *habit
       have: *habit
-      plan: Learning is always a good plan. | Aprender siempre es un buen plan.
+      plan: I hope your studies go well. | Espero que vayan bien los estudios.
       dislike: I understand. Studying can be hard work. | Lo entiendo. Estudiar puede hacerse pesado.
+    opener:
+      if: no job, no fact_job
+      ask: Are you a student at the moment? | ¿[Estás/Está] estudiando ahora?
+      hint: Yes, at university. | Sí, en la universidad.
+      self: No, I'm the tutor! | No, ¡yo soy la tutora!
+      answeredBy: student, i study/work, my class/homework/exam/major | estudiante, ^ estudio/trabajo, mi/mis clase/tarea/examen/especialidad
+      ifYes: Student life keeps you busy. | La vida de estudiante da mucho trabajo.
+      ifNo: Well, you're still learning a language! | Bueno, ¡[sigues/sigue] aprendiendo un idioma!
     steps:
       - ask:
           A: What subject are you studying? | ¿Qué [estudias/estudia]?
           BC: What's your field of study? | ¿Cuál es [tu/su] campo de estudio?
         hint: I study biology. | Estudio biología.
         self: I study words, all day long. | Yo estudio palabras todo el día.
-        answeredBy: <studyField> | <studyField>
+        answeredBy: <studyField>, my major/degree | <studyField>, mi especialidad/carrera/especialización
         replies:
           - match: <studyField> | <studyField>
             say: &field "{studyField.comment} | {studyField.comment}"

@@ -13,6 +13,12 @@ topics:
       past:
         say: Ah, the sea! | ¡Ah, el mar!
         then: howWasIt
+    opener:
+      ask: Do you like the beach? | ¿[Te/Le] gusta la playa?
+      hint: Yes, I love the sea. | Sí, me encanta el mar.
+      self: I do, but sand is bad for phones. | A mí sí, pero la arena es mala para los teléfonos.
+      ifYes: The sound of the waves is so relaxing. | El sonido de las olas relaja mucho.
+      ifNo: The sand does get everywhere. | Es que la arena se mete en todas partes.
     steps:
       - ask:
           A: What do you like to do at the beach? | ¿Qué [te/le] gusta hacer en la playa?

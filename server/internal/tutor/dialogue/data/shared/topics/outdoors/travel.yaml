@@ -124,7 +124,9 @@ reactions:
     then: whatDoYouLikeAboutIt
 
 answers:
-  - match: you [ever] been/visited/gone/traveled/know/like/think ... <placeComment> | estado/visitado/ido/viajado/conoce/gusta/parece ... <placeComment>
+  - match: >-
+      you [ever] been/visited/gone/traveled/know/like/think ... <placeComment>
+      | has/ha estado/visitado/ido/viajado ... <placeComment>, (conoce/te gusta/te parece) ... <placeComment>
     if: smallTalk
     say: I've never been, but I've heard a lot. {placeComment} | Nunca he estado, pero he oído mucho. {placeComment}
 

@@ -1,14 +1,19 @@
 topics:
   - id: walking
     name: walks | los paseos
-    match: walk+, stroll, the/a park, fresh air, picnic | pasear+, paseo, caminar, caminamos, caminé, ^ [yo] camino, andar, el/un parque, aire fresco, pícnic
+    match: walk+, stroll, to the park, fresh air | pasear+, paseo, caminar, caminando, caminamos, caminé, ^ [yo] camino, andar $, a el parque $, aire fresco
     hobby: true
     opinion: I can't walk, but I'm happy to come along in your pocket. | No puedo andar, pero voy encantada en [tu/su] bolsillo.
     frames:
       like: &like A walk clears your head like nothing else. | Nada despeja tanto como un paseo.
       habit: *like
-      plan: *like
       past: *like
+    opener:
+      ask: Do you like going for walks? | ¿[Te/Le] gusta pasear?
+      hint: Yes, I walk every day. | Sí, paseo todos los días.
+      self: I'm happy to come along in your pocket. | Yo voy encantada en [tu/su] bolsillo.
+      ifYes: Walking is free and healthy. | Andar es gratis y sano.
+      ifNo: The sofa has its charm too. | El sofá también tiene su encanto.
     steps:
       - ask:
           A: Where do you like to walk? | ¿Por dónde [te/le] gusta pasear?

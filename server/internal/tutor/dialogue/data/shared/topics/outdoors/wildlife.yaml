@@ -10,6 +10,12 @@ topics:
       past:
         say: Oh, animals! | ¡Ah, animales!
         then: howWasIt
+    opener:
+      ask: Do you like animals? | ¿[Te/Le] gustan los animales?
+      hint: Yes, I love them. | Sí, me encantan.
+      self: I love them, especially owls. | A mí me encantan, sobre todo los búhos.
+      ifYes: Then we have that in common. | Entonces tenemos eso en común.
+      ifNo: They're not for everyone. | No son para todo el mundo.
     steps:
       - ask:
           A: What is your favorite animal? | ¿Cuál es [tu/su] animal favorito?
@@ -27,7 +33,7 @@ topics:
         self: Only computer bugs. | A mí, solo los virus informáticos.
         replies:
           - match: spider, snake, rat, cockroach, shark, insect, bee, dog | araña, serpiente, rata, cucaracha, tiburón, insecto, abeja, perro
-            say: &fear A lot of people share that fear. | Mucha gente tiene ese miedo.
+            say: A lot of people share that fear. | Mucha gente tiene ese miedo.
         ifYes: Almost everyone is afraid of one. | Casi todo el mundo teme a alguno.
         ifNo: How brave! | ¡Qué valiente!
       - ask: What animals live in your area? | ¿Qué animales hay en [tu/su] zona?

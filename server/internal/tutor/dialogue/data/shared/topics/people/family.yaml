@@ -32,7 +32,7 @@ topics:
       - ask: Do you have brothers or sisters? | ¿[Tienes/Tiene] hermanos?
         hint: I have one brother and one sister. | Tengo un hermano y una hermana.
         self: No, there's only one Luna. | No, solo hay una Luna.
-        answeredBy: brother, sister, sibling, only child, twin | hermano, hermana, hijo/hija único/única, gemelo, gemela
+        answeredBy: brother, sister, sibling, only child, twin, the youngest/oldest | hermano, hermana, hijo/hija único/única, gemelo, gemela
         replies:
           - match: only child | único, única
             say: &onlyChild So you never had to share your toys. | Así no había que compartir los juguetes.
@@ -45,7 +45,7 @@ topics:
           BC: Does most of your family live nearby? | ¿La mayor parte de [tu/su] familia vive cerca?
         hint: No, they live in another city. | No, viven en otra ciudad.
         self: My students are all just a call away. | Mis alumnos están todos a una llamada.
-        answeredBy: live with my, <withFamily> live/lives | vivo con, <withFamily> vive/viven
+        answeredBy: live with my, <withFamily> ... live/lives | vivo con, <withFamily> ... vive/viven
         replies:
           - match: far, another, other, abroad, different | lejos, otra, otro, extranjero
             say: &far Distance can be hard. Calls help a little. | La distancia cuesta. Las llamadas ayudan un poco.
@@ -84,7 +84,6 @@ topics:
         self: My only tradition is saying hello. | Mi única tradición es saludar.
         ifYes: Traditions keep a family together. | Las tradiciones mantienen unida a la familia.
         ifNo: You could always start one. | Siempre se puede empezar una.
-        otherwise: Traditions keep a family together. | Las tradiciones mantienen unida a la familia.
       - ask: Does anyone in your family speak another language? | ¿Alguien de [tu/su] familia habla otro idioma?
         hint: Yes, my cousin speaks French. | Sí, mi prima habla francés.
         self: I speak two, all by myself. | Yo sola hablo dos.

@@ -46,13 +46,22 @@ reactions:
     if: smallTalk
     say: Your {lovedOne} sounds like a wonderful person. | [Tu/Su] {lovedOne} parece una persona estupenda.
     topic: loved_one
+  - match: >-
+      my <lovedOne> is [<very>] tall/short/blond, my <lovedOne> has ... hair/eyes
+      | mi <lovedOne> es [<very>] alto/alta/bajo/baja/rubio/rubia/moreno/morena, mi <lovedOne> tiene ... pelo/ojos/cabello
+    if: smallTalk
+    say: Now I can picture your {lovedOne}. | Ya me imagino a [tu/su] {lovedOne}.
+    then: lookAlike
+  - match: my <lovedOne> is/works [as] a/an <job> | mi <lovedOne> (es/trabaja de/trabaja como) [un/una] <job>
+    if: smallTalk
+    say: So your {lovedOne} works in {job}. {job.comment} | Así que [tu/su] {lovedOne} se dedica a {job}. {job.comment}
   - match: my [<adjective>] <lovedOne> [<adverb>] likes/loves/enjoys/like/love | mi <lovedOne> [<adverb>] [le/se] gusta/gustan/encanta/encantan/ama/disfruta
     if: smallTalk
     say: You know what your {lovedOne} likes! | ¡[Conoces/Conoce] bien los gustos de [tu/su] {lovedOne}!
     then: sharedTaste
   - match: >-
       my <lovedOne> [<adverb>] helps/supports/taught/inspires/helped/encourages me
-      | mi <lovedOne> [<adverb>] me ayuda/apoya/enseñó/enseña/inspira/ayudó/cuida/anima/escucha
+      | mi <lovedOne> [<adverb>] me ayuda/apoya/enseñó/enseña/inspira/ayudó/cuida/anima/escucha/quiere/ama/motiva
     if: smallTalk
     say: You're lucky to have your {lovedOne}. | Qué suerte poder contar con [tu/su] {lovedOne}.
     topic: loved_one
@@ -95,7 +104,7 @@ fallbackReactions:
     say: So that's something you share with your {lovedOne}. | Así que es algo que [compartes/comparte] con [tu/su] {lovedOne}.
   - match: >-
       my [<adjective>] <lovedOne> is/has/works/lives/studies/plays/cooks
-      | mi <lovedOne> [<adjective>] es/tiene/trabaja/vive/estudia/juega/cocina/(se llama)
+      | mi <lovedOne> [<adjective>] [<adverb>] es/fue/era/tiene/trabaja/vive/estudia/juega/cocina/hace/habla/(se llama)
     unless: <trouble> | <trouble>
     if: smallTalk, no openQuestion
     say: I like hearing about your {lovedOne}. | Me gusta saber de [tu/su] {lovedOne}.

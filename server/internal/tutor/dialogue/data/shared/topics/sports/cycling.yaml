@@ -1,7 +1,7 @@
 topics:
   - id: cycling
     name: cycling | el ciclismo
-    match: bike, bicycle, cycling, biking, cycle, cyclist | bici, bicicleta, ciclismo, ciclista, pedalear
+    match: "[mountain] bike/biking, bicycle, cycling, biking, cycle, cyclist | bici, bicicleta, ciclismo, ciclista, pedalear"
     hobby: true
     opinion: I can't ride, but I think the bicycle is a perfect invention. | No sé montar, pero la bicicleta me parece un invento perfecto.
     frames:

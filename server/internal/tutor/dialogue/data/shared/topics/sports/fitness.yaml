@@ -12,6 +12,12 @@ topics:
       habit: *like
       past: *like
       plan: Good idea. Starting is the hardest part. | Buena idea. Lo más difícil es empezar.
+    opener:
+      ask: Do you exercise? | ¿[Haces/Hace] ejercicio?
+      hint: Yes, I go to the gym. | Sí, voy al gimnasio.
+      self: I only exercise my voice. | Yo solo ejercito la voz.
+      ifYes: Exercise gives you so much energy. | El ejercicio da mucha energía.
+      ifNo: It's hard to find the time. | Cuesta encontrar el momento.
     steps:
       - ask:
           A: How often do you exercise? | ¿Con qué frecuencia [haces/hace] ejercicio?

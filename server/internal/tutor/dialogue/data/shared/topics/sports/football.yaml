@@ -15,6 +15,12 @@ topics:
         say: Ah, a match! | ¡Ah, un partido!
         then: howWasIt
       dislike: Fair enough, ninety minutes can feel long. | Lo entiendo, noventa minutos pueden hacerse largos.
+    opener:
+      ask: Do you like football? | ¿[Te/Le] gusta el fútbol?
+      hint: Yes, I watch it every week. | Sí, lo veo todas las semanas.
+      self: I do, especially the World Cup. | A mí sí, sobre todo el Mundial.
+      ifYes: Football brings people together everywhere. | El fútbol une a la gente en todas partes.
+      ifNo: Ninety minutes can feel long. | Noventa minutos pueden hacerse largos.
     steps:
       - ask: Which team do you support? | ¿De qué equipo [eres/es]?
         hint: I support the team of my city. | Soy del equipo de mi ciudad.

@@ -12,6 +12,12 @@ topics:
       habit: *like
       plan: *like
       past: *like
+    opener:
+      ask: Do you like history? | ¿[Te/Le] gusta la historia?
+      hint: Yes, it's very interesting. | Sí, es muy interesante.
+      self: I love it. Every word has one. | Me encanta. Cada palabra tiene la suya.
+      ifYes: The past is full of amazing stories. | El pasado está lleno de historias increíbles.
+      ifNo: All those dates can be tiring. | Tantas fechas pueden cansar.
     steps:
       - ask:
           A: What time in history interests you most? | ¿Qué época [te/le] interesa más?

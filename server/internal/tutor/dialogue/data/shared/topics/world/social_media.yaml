@@ -9,6 +9,12 @@ topics:
     frames:
       like: &like There's always something new online. | En internet siempre hay algo nuevo.
       habit: *like
+    opener:
+      ask: Do you spend much time online? | ¿[Pasas/Pasa] mucho tiempo en internet?
+      hint: Yes, a few hours a day. | Sí, unas horas al día.
+      self: I never leave! | ¡Yo nunca salgo de ahí!
+      ifYes: The hours fly there. | Ahí las horas vuelan.
+      ifNo: That's rare these days. | Eso es raro hoy en día.
     steps:
       - ask:
           A: What do you like to watch online? | ¿Qué [te/le] gusta ver en internet?
