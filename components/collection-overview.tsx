@@ -8,12 +8,10 @@ import { joinDetails } from "@/lib/i18n/join-details";
 import { mergeClasses } from "@/lib/theme/merge-classes";
 import { getCollectionTitle } from "@/lib/words/collection";
 import type { CollectionSummary } from "@/lib/words/collection-queries";
-import { formatLevelRange } from "@/lib/words/format-level-range";
 
-import { getCollectionIcon } from "./collection-icon";
+import { CollectionTile, getCollectionStyle } from "./collection-tile";
 import { AppText } from "./ui/app-text";
 import { Icon } from "./ui/icon";
-import { IconTile } from "./ui/icon-tile";
 import { ProgressBar } from "./ui/progress-bar";
 import { Touchable } from "./ui/touchable";
 
@@ -23,9 +21,8 @@ export function CollectionOverview({ collection, className }: { collection: Coll
   const navigation = useNavigation();
   const title = getCollectionTitle(collection, useInterfaceLang());
   const { id: collectionId, wordCount, masteredPercent, isLocked } = collection;
-  const { icon, hue } = getCollectionIcon(collection.theme);
+  const { hue } = getCollectionStyle(collection);
   const details = compact([
-    formatLevelRange(collection),
     t("common.wordCount", { count: wordCount }),
     t("home.masteredPercent", { percent: masteredPercent }),
   ]);
@@ -36,7 +33,7 @@ export function CollectionOverview({ collection, className }: { collection: Coll
       onPress={() => navigation.navigate("CollectionDetail", { collectionId })}
       className={mergeClasses("flex-1 flex-row items-center gap-3", className)}
     >
-      <IconTile icon={icon} hue={hue} />
+      <CollectionTile collection={collection} />
       <View aria-hidden className="flex-1">
         <AppText variant="strong" numberOfLines={2}>
           {title}

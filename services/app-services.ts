@@ -12,6 +12,7 @@ import type { MicrophoneService } from "./microphone/microphone-service";
 import type { NetworkService } from "./network/network-service";
 import type { NotificationService } from "./notifications/notification-service";
 import type { ScreenReaderService } from "./screen-reader/screen-reader-service";
+import type { SharingService } from "./sharing/sharing-service";
 import type { SocketService } from "./socket/socket-service";
 import type { SpeechService } from "./speech/speech-service";
 import type { StorageService } from "./storage/storage-service";
@@ -40,6 +41,7 @@ export interface AppServices {
   screenReader: ScreenReaderService;
   secureStorage: StorageService;
   settingsStorage: StorageService;
+  sharing: SharingService;
   socket: SocketService;
   speech: SpeechService;
   timePicker: TimePickerService;

@@ -17,6 +17,7 @@ import { createDeviceMicrophone } from "./microphone/device-microphone";
 import { createDeviceNetwork } from "./network/device-network";
 import { createDeviceNotifications } from "./notifications/device-notifications";
 import { createDeviceScreenReader } from "./screen-reader/device-screen-reader";
+import { deviceSharing } from "./sharing/device-sharing";
 import { deviceSocket } from "./socket/device-socket";
 import { deviceSpeech } from "./speech/device-speech";
 import { deviceSecureStorage } from "./storage/device-secure-storage";
@@ -45,6 +46,7 @@ export function createDeviceServices(apiUrl: string): AppServices {
     screenReader: createDeviceScreenReader(),
     secureStorage: deviceSecureStorage,
     settingsStorage: AsyncStorage,
+    sharing: deviceSharing,
     socket: deviceSocket,
     speech: deviceSpeech,
     timePicker: deviceTimePicker,

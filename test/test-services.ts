@@ -6,6 +6,7 @@ import { createFakeBilling } from "@/dev/billing/fake-billing";
 import { createFakeNotifications } from "@/dev/notifications/fake-notifications";
 import { createFakeWidget } from "@/dev/widget/fake-widget";
 import type { AppServices } from "@/services/app-services";
+import type { CsvFile } from "@/services/sharing/sharing-service";
 import type { Utterance } from "@/services/speech/speech-service";
 
 import { createFakeDocumentPicker } from "./fakes/fake-document-picker";
@@ -48,6 +49,7 @@ export function createTestServices(serverOptions: FakeServerOptions = {}) {
     },
     secureStorage: createMemoryStorage(),
     settingsStorage: createMemoryStorage(),
+    sharing: { shareCsvFile: jest.fn(async (_file: CsvFile) => {}) },
     socket: createFakeSocket(),
     speech: { speak: jest.fn(async (_utterance: Utterance, _signal: AbortSignal) => {}) },
     timePicker: fakeTimePicker,

@@ -18,6 +18,7 @@ import { browserKeepAwake } from "./browser-keep-awake";
 import { createBrowserListenPlayback } from "./browser-listen-playback";
 import { createBrowserMicrophone } from "./browser-microphone";
 import { createBrowserScreenReader } from "./browser-screen-reader";
+import { browserSharing } from "./browser-sharing";
 import { browserTimePicker } from "./browser-time-picker";
 import { browserTutorPlayback } from "./browser-tutor-playback";
 
@@ -41,6 +42,7 @@ export function createBrowserServices(apiUrl: string): Omit<AppServices, "billin
     screenReader: createBrowserScreenReader(),
     secureStorage: AsyncStorage,
     settingsStorage: AsyncStorage,
+    sharing: browserSharing,
     socket: deviceSocket,
     speech: deviceSpeech,
     timePicker: browserTimePicker,

@@ -1,6 +1,7 @@
 import type { TargetLanguage } from "@/lib/api/schema.gen";
 
 import { createRow, detectColumns, listColumns, type Column, type ColumnMapping } from "./columns";
+import { EXPORT_COLUMNS, parseExportFile } from "./export-format";
 import { splitFields } from "./fields";
 import { readRecords } from "./records";
 import type { Separator } from "./separators";
@@ -33,9 +34,12 @@ export interface ParsedImport {
  */
 export function parseImport(text: string, options: ImportOptions): ParsedImport {
   const source = readRecords(text, options.separator);
-  const table = splitFields(source, options.targetLang);
+  const exportedTable = source.separator === "comma" ? parseExportFile(text) : null;
+  const table = exportedTable ?? splitFields(source, options.targetLang);
   const availableColumns = listColumns(table, source.metadataColumns);
-  const columns = options.columns ?? detectColumns(availableColumns, options.targetLang, options.nativeLang);
+  const columns =
+    options.columns ??
+    (exportedTable ? EXPORT_COLUMNS : detectColumns(availableColumns, options.targetLang, options.nativeLang));
   const rows = table.records.map((record) => createRow(record, columns));
   return {
     rows: validateRows(rows, options.confirmedLineNumbers ?? []),

@@ -3,6 +3,8 @@ import { Parser } from "htmlparser2";
 
 import { cleanText } from "@/lib/words/word-schemas";
 
+import { unescapeFormulas } from "./export-format";
+
 // Only known tags count as HTML, so that a placeholder such as "<algo>" stays.
 const HTML =
   /<\/?(a|b|i|u|p|br|hr|em|li|ol|ul|div|img|sub|sup|font|span|small|style|table|strong|h\d)(\s[^<>]*)?\/?>|&#?\w+;/i;
@@ -11,18 +13,15 @@ const HIDDEN_TAG = /^(style|script)$/;
 const ANKI_MEDIA = /\[(sound|anki):[^[\]]*\]/g;
 const ANKI_CLOZE = /\{\{c\d+::([^{}]*)\}\}/g;
 const MARKDOWN_BOLD = /\*\*([^*]+)\*\*/g;
-// An exported cell starts with an apostrophe if a spreadsheet would otherwise read it as a formula.
-const FORMULA_ESCAPE = /^'(?=[-+=@])/;
 /** htmlparser2 takes quadratic time in the nesting depth. A longer field stays unparsed, so it is flagged as too long. */
 const MAX_HTML_LENGTH = 10_000;
 
 /** Returns the text of a field on one line, without HTML, Anki and Markdown markup or a trailing delimiter. */
 export function stripMarkup(field: string): string {
-  const text = field
+  const text = unescapeFormulas(field)
     .replace(ANKI_MEDIA, "")
     .replace(ANKI_CLOZE, (_, answerAndHint: string) => answerAndHint.replace(/::.*/, ""))
-    .replace(MARKDOWN_BOLD, "$1")
-    .replace(FORMULA_ESCAPE, "");
+    .replace(MARKDOWN_BOLD, "$1");
   const plainText = text.length <= MAX_HTML_LENGTH && HTML.test(text) ? extractHtmlText(text) : text;
   return trimEnd(cleanText(plainText), [",", ";", " "]);
 }

@@ -45,6 +45,8 @@ export const collections = {
   unenrollHint: "Its words leave your reviews. Your progress is kept.",
   rename: "Rename",
   renameTitle: "Rename collection",
+  export: "Export",
+  exportHint: "A CSV file for Anki or a spreadsheet",
   delete: "Delete collection",
   deleteTitle: "Delete “{{title}}”?",
   deleteMessage_zero: "It has no words, so you won’t lose any progress.",

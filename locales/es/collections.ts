@@ -46,6 +46,8 @@ export const collections: typeof en.collections = {
   unenrollHint: "Sus palabras salen de tus repasos. Tu progreso se conserva.",
   rename: "Cambiar el nombre",
   renameTitle: "Cambiar el nombre",
+  export: "Exportar",
+  exportHint: "Un archivo CSV para Anki o una hoja de cálculo",
   delete: "Eliminar colección",
   deleteTitle: "¿Eliminar «{{title}}»?",
   deleteMessage_zero: "No tiene palabras, así que no perderás ningún progreso.",

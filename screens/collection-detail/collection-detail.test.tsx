@@ -43,6 +43,32 @@ describe("an own collection", () => {
     expect(await screen.findByRole("heading", { name: "Holidays" })).toBeOnTheScreen();
   });
 
+  test("is shared as a CSV file with its oldest word first, also without a subscription", async () => {
+    const services = createTestServices({ entitlement: { status: "none" } });
+    await renderOwnCollection([...words, { term: "el tren", translation: "train" }], services);
+
+    await pressButton("Collection options");
+    await pressButton(/^Export/);
+
+    await waitFor(() =>
+      expect(services.sharing.shareCsvFile).toHaveBeenCalledWith({
+        name: "Travel.csv",
+        text: expect.stringMatching(/"el vuelo","flight".*\r\n"el tren","train"/),
+      }),
+    );
+  });
+
+  test("shows the error of a failed export", async () => {
+    const services = createTestServices();
+    services.sharing.shareCsvFile.mockRejectedValue(new Error("no space left on device"));
+    await renderOwnCollection(words, services);
+
+    await pressButton("Collection options");
+    await pressButton(/^Export/);
+
+    expect(await screen.findByRole("alert")).toBeOnTheScreen();
+  });
+
   test.each(["Rename", "Delete collection"])("shows %s in the modal of its menu", async (label) => {
     await renderOwnCollection(words);
     await pressButton("Collection options");

@@ -1,32 +1,30 @@
-import { compact } from "es-toolkit";
+import { compact, uniq } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { getCollectionIcon } from "@/components/collection-icon";
+import { CollectionTile } from "@/components/collection-tile";
 import { AppText } from "@/components/ui/app-text";
-import { IconTile } from "@/components/ui/icon-tile";
 import { ProgressRing } from "@/components/ui/progress-ring";
 import { useInterfaceLang } from "@/hooks/use-interface-lang";
 import { joinDetails } from "@/lib/i18n/join-details";
 import { getCollectionTitle } from "@/lib/words/collection";
 import type { CollectionSummary } from "@/lib/words/collection-queries";
-import { formatLevelRange } from "@/lib/words/format-level-range";
 
 const MAX_LARGE_TITLE_LENGTH = 8;
 
 export function CollectionHeading({ collection }: { collection: CollectionSummary }) {
   const { t } = useTranslation();
   const title = getCollectionTitle(collection, useInterfaceLang());
-  const { wordCount, dueCount, masteredPercent: percent } = collection;
+  const { minLevel, maxLevel, wordCount, dueCount, masteredPercent: percent } = collection;
   const details = compact([
-    formatLevelRange(collection),
+    uniq(compact([minLevel, maxLevel])).join("–"),
     t("common.wordCount", { count: wordCount }),
     dueCount > 0 && t("collections.dueCount", { count: dueCount }),
   ]);
 
   return (
     <View className="mb-1.5 flex-row items-center gap-3">
-      <IconTile {...getCollectionIcon(collection.theme)} size={64} />
+      <CollectionTile collection={collection} size={64} />
       <View className="flex-1">
         <AppText role="heading" variant={title.length > MAX_LARGE_TITLE_LENGTH ? "subheading" : "title"}>
           {title}

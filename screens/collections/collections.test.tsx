@@ -56,7 +56,7 @@ describe("with own and built-in collections", () => {
 
   test("shows word counts, percent mastered and the level range of a theme", async () => {
     expect(await screen.findByRole("button", { name: "Travel, 2 words, 50% mastered" })).toBeOnTheScreen();
-    expect(screen.getByRole("button", { name: "Café and restaurant, A1–B1, 1 word, 0% mastered" })).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Café and restaurant, 1 word, 0% mastered" })).toBeOnTheScreen();
   });
 
   test("search finds a word without its accent", async () => {
