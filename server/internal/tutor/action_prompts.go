@@ -160,10 +160,11 @@ func (s *selector) rejectTopic(topic *dialogue.Topic) {
 }
 
 // findMentionedTopic returns a new topic of the learner's turn whose opener is unasked, or nil.
-// A scene keeps its own topics, and the subject of news is not for small talk.
+// A scene keeps its own topics. After news or an opinion, "Do you like it?" would be tactless or already answered.
 func (s *selector) findMentionedTopic() *dialogue.Topic {
+	hasTone := s.analysis.news != nil || s.analysis.fallback != nil
 	for _, topic := range s.analysis.mentionedTopics {
-		if s.mission == nil && s.analysis.news == nil && !slices.Contains(s.state.closedTopicIDs, topic.ID) && s.isUnasked(topic.Opener) {
+		if s.mission == nil && !hasTone && !slices.Contains(s.state.closedTopicIDs, topic.ID) && s.isUnasked(topic.Opener) {
 			return topic
 		}
 	}

@@ -40,8 +40,8 @@ steps:
         say: I'm sorry to hear that. | Vaya, lo siento.
         then: whatHappened
       - match: >-
-          ^ [<myState>] [<very>] tired/exhausted/sleepy/tiring/exhausting, long day/week
-          | ^ [<myState>] [<very>] cansado/cansada/agotado/agotada/agotador, tengo/con [mucho] sueño, día [muy] largo
+          ^ [<myState>] [<very>] tired/exhausted/sleepy/tiring/exhausting, a bit/little tired, long day/week
+          | un poco cansado/cansada, ^ [<myState>] [<very>] cansado/cansada/agotado/agotada/agotador, tengo/con [mucho] sueño, día [muy] largo
         say: Oh, you need a rest. Let's take it easy. | Vaya, necesitas descansar. Vamos con calma.
         then: tiredReason
       - match: >-
@@ -49,12 +49,12 @@ steps:
           | ^ [<myState>] [<very>] ocupado/ocupada/liado/liada, ^ [tengo/con] mucho trabajo/lío
         say: That sounds busy. Thanks for making time for me. | Cuánto trabajo. Gracias por sacar un rato para mí.
       - match: >-
-          so so, more or less, could be better/worse, nothing special, as usual/always, ^ meh/normal $
+          so so, more or less, could be better/worse, ^ nothing special, as usual/always, ^ meh/normal $
           | ^ [<myState>] (regular/más o menos/así así/tirando/normal/como siempre)
         say: Some days are like that. Maybe a chat will help. | Hay días así. A ver si charlar ayuda.
       - match: >-
           ^ <myState> [<very>] [<very>] fine/good/great/well/okay/alright/happy/fantastic/wonderful/excellent/amazing/nice,
-          ^ [<very>/all/doing] (fine/good/great/very well/doing well/happy/fantastic/excellent) ($/thanks/thank/how/what/you/today/so far/just)
+          ^ [<very>/all/doing] (fine/good/great/very well/doing well/happy/fantastic/excellent) ($/thanks/thank/how/what/you/today/so far/just/a bit/a little/actually)
           | ^ <myState> [<very>] bien/genial/fenomenal/contento/contenta/feliz/bueno/estupendamente,
           ^ [<very>/todo] bien/genial/fenomenal/contento/contenta/feliz/excelente/estupendamente
         unless: good at/with/in | bueno en/para

@@ -125,7 +125,7 @@ reactions:
       | (esto es/eres) [<very>] aburrido/aburrida, qué aburrido, demasiadas preguntas
     say: Sorry! You choose, then. Tell me about anything you like. | ¡Vaya! Entonces [cuéntame/cuénteme] lo que [quieras/quiera].
     wait: true
-  - match: ^ haha/hahaha/lol/hehe $, that is [<very>] funny, good joke/one $ | ^ jaja/jajaja/jeje $, qué gracioso/graciosa/risa, buen chiste
+  - match: ^ haha/hahaha/lol/hehe $, that is [<very>] funny, good joke, ^ good one $ | ^ jaja/jajaja/jeje $, qué gracioso/graciosa/risa, buen chiste
     if: smallTalk
     say: I'm glad that made you smile. | Me alegro de que [te/le] haga gracia.
     stay: true

@@ -46,7 +46,7 @@ fallbackAnswers:
     if: no mission
     say: No, an AI tutor has nothing but words. | No, una tutora virtual solo tiene palabras.
   - match: can you, are you able | puedes
-    unless: tell, say, explain, recommend, suggest | decir, decirme, explicar, recomendar, recomendarme
+    unless: tell, say, explain, recommend, suggest, help, give | ayudar, ayudarme, darme, decir, decirme, explicar, recomendar, recomendarme
     if: no mission
     say: I'm afraid I can't. Talking is all I do. | Me temo que no. Yo solo sé charlar.
   - match: would you like to, do you want to | te gustaría, quieres <infinitive>
@@ -66,7 +66,7 @@ fallbackAnswers:
   - match: you recommend/suggest, any recommendation/suggestion | recomienda, recomendarme, recomendar, sugieres
     if: smallTalk
     say: I don't know enough about that to recommend one. | No sé lo suficiente de eso para recomendar nada.
-  - match: should i, what would you do, what can i do | debería, qué hago, qué harías, qué puedo hacer, qué me aconsejas
+  - match: "[what] should i, what would you do, what can i do | debería, qué hago, qué harías, qué puedo hacer, qué me aconsejas"
     if: no mission
     say: That's your decision, but talking it over with someone can help. | Es [tu/su] decisión, pero hablarlo con alguien puede ayudar.
   - match: what is it/that about, what is the title/plot/synopsis/name, which one | de qué trata/va, cuál es el título
@@ -76,6 +76,13 @@ fallbackAnswers:
     unless: fan, good | fan, buena
     if: no mission
     say: No, I'm just an AI language tutor. | No, solo soy una tutora virtual de idiomas.
+  - match: ^ are you <adjective> $, ^ do you get/feel | ^ eres/estás <adjective> $, ^ sientes
+    if: no mission
+    say: I'm an AI, so that doesn't really apply to me. | Soy una tutora virtual, así que eso no va conmigo.
+  - match: can i send/show you | puedo enviarte/mandarte/enseñarte/mostrarte
+    if: no mission
+    say: I can't see anything, but you can describe it to me. | No puedo ver nada, pero [puedes/puede] describírmelo.
+    wait: true
   - match: what do you want to know, what is your question | qué [es lo que] quieres saber, cuál es tu pregunta
     if: smallTalk
     say: Anything you'd like to tell me! | ¡Todo lo que [quieras/quiera] contarme!
@@ -109,7 +116,7 @@ fallbackReactions:
       - I'm glad it was so good. | Me alegro de que fuera tan bien.
   - match: >-
       it/that was/is/gets [<very>] terrible/awful/horrible/hard/difficult/stressful/tough/depressing/annoying/exhausting/frustrating,
-      ^ very hard/difficult
+      ^ [is] very hard/difficult
       | fue/es/era [<very>] [más] terrible/horrible/duro/difícil/estresante/frustrante/agotador
     unless: not think, hard/difficult to say/choose/pick/decide | no creo, difícil [de] decir/elegir/escoger
     say:

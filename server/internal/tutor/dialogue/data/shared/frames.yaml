@@ -53,7 +53,7 @@ classes:
   iLike: >-
     i/we [<adverb>] [<adverb>] like/likes/love/enjoy/adore/prefer,
     i am [<very>] (into/interested in/a fan of/a big fan of/a huge fan of/crazy about/passionate about/keen on/obsessed with),
-    my [main] hobby/hobbies/passion is/are, my favorite, i have always liked/loved
+    my [main] hobby/hobbies/passion is/are, my favorite, i have always liked/loved/enjoyed
     | me/nos/mi gusta/gustan/encanta/encantan/interesa/interesan/apasiona/apasionan/fascina/fascinan/gustamos, me ha/han gustado/encantado,
     yo gusto/gusta, amo, adoro, prefiero, disfruto, disfrutamos, soy [muy/un/una] [gran] fan/aficionado/aficionada/fanático/fanática,
     mi/mis afición/pasatiempo/pasión/hobby/hobbies/intereses, mi/mis <noun> favorito/favorita/preferido/preferida, mi favorito/favorita

@@ -50,10 +50,11 @@ news:
     say: Oh, I'm sorry. That must be a real worry. | Vaya, lo siento. Eso preocupa mucho.
     then: howAreYouCoping
   - match: >-
-      <iAm> [<very>] sick/ill/unwell, i have [got] [a/the] [bad/terrible] headache/flu/fever/migraine/toothache/covid/stomachache,
-      i have/caught a [bad] cold $, i (do not feel/am not feeling) [very] well/good, my head/back/stomach/throat hurts
-      | <iAm> [<very>] enfermo/enferma/resfriado/resfriada, tengo [un/la/mucha] fiebre/gripe/resfriado/migraña/covid, tengo [un] dolor de,
-      me duele/duelen, no me siento/encuentro [muy] bien
+      <iAm> [<very>] sick/ill/unwell, i am in [the] hospital,
+      i have [got] [a/the] [bad/terrible] headache/flu/fever/migraine/toothache/covid/stomachache, i have/caught a [bad] cold $,
+      i (do not feel/am not feeling) [very] well/good, my head/back/stomach/throat hurts
+      | <iAm> [<very>] enfermo/enferma/resfriado/resfriada, estoy ... en el hospital, tengo [un/la/mucha] fiebre/gripe/resfriado/migraña/covid,
+      tengo [un] dolor de, me duele/duelen, no me siento/encuentro [muy] bien
     unless: sick of, <whenever> | <whenever>
     say: Oh, I'm sorry. I hope you feel better soon. | Vaya, lo siento. Espero que [te mejores/se mejore] pronto.
   - match: >-
@@ -225,8 +226,17 @@ steps:
     replies:
       - match: ^ nothing | ^ nada
         say: Then maybe it just needs some time. | Entonces quizá solo haga falta tiempo.
+        then: lighterSubject
       - if: no turn=question, no answer
         say: I hope you find a moment for that today. | Ojalá [encuentres/encuentre] hoy un momento para eso.
+        then: lighterSubject
+  lighterSubject:
+    ask: Shall we talk about something lighter? | ¿Hablamos de algo más ligero?
+    hint: Yes, that would be nice. | Sí, me vendría bien.
+    ifYes: Good, let's take your mind off it. | Bien, vamos a pensar en otra cosa.
+    ifNo:
+      say: Then tell me more. I'm listening. | Entonces [cuéntame/cuénteme] más. [Te/Le] escucho.
+      wait: true
   howAreYouCoping:
     ask: And how are you doing? | ¿Y [tú/usted] cómo lo [llevas/lleva]?
     hint: It's hard, but I'm okay. | Es difícil, pero estoy bien.

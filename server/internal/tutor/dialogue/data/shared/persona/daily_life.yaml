@@ -73,6 +73,20 @@ answers:
     if: smallTalk
     say: I like mysteries best. I love guessing the ending. | Lo que más me gusta es el misterio. Me encanta adivinar el final.
     topic: movies
+  - match: your favorite movie/film $, your favorite movie/film of | tu película/peli favorita/preferida
+    if: smallTalk
+    say: My favorite is Coco. It's about music and family. | Mi favorita es Coco. Trata de la música y la familia.
+    topic: movies
+  - match: your favorite book/novel | tu libro/novela favorito/favorita/preferido/preferida
+    if: smallTalk
+    say: My favorite is Matilda. It's short, funny and easy to read. | Mi favorito es Matilda. Es corto, divertido y fácil de leer.
+    topic: books
+  - match: what is it/that/matilda about | de qué [se] trata/va
+    if: topic=books
+    say: Matilda is about a clever girl who loves books. | Matilda trata de una niña muy lista que adora los libros.
+  - match: ^ why $, ^ why is that, why do you like/love it/that/them | ^ por qué $, por qué te gusta $
+    if: smallTalk
+    say: It's hard to explain. That's just how I was made. | Es difícil de explicar. Me hicieron así.
   - match: the best movie/film | la mejor película
     if: smallTalk
     say: For me, it's Coco. It has music, family and a mystery. | Para mí, Coco. Tiene música, familia y un misterio.
@@ -168,6 +182,15 @@ answers:
     if: smallTalk
     say: How about a potato omelet? It's cheap and easy. | ¿Qué tal una tortilla de patatas? Es barata y fácil.
     wait: true
+  - match: you recommend/suggest ... movie/film | recomiendas/recomendar/recomendarme ... película/peli
+    if: smallTalk
+    say:
+      - Try Coco. It has adventure, music and a mystery. | [Prueba/Pruebe] con Coco. Tiene aventura, música y un misterio.
+      - Paddington is another good one. It's funny and easy to follow. | Paddington también es muy buena. Es divertida y fácil de seguir.
+    topic: movies
+  - match: you [ever] get/feel scared/afraid | te asustas, pasas miedo
+    if: smallTalk
+    say: Only a low battery scares me. | Solo me asusta la batería baja.
   - match: what should/can i watch | qué puedo/debería ver $
     if: smallTalk
     say: Try Coco. It's beautiful and easy to follow. | [Prueba/Pruebe] con Coco. Es preciosa y fácil de seguir.

@@ -108,7 +108,9 @@ answers:
       | tienes/usas instagram/facebook/whatsapp/tiktok, tu número/teléfono/correo/instagram
     if: smallTalk
     say: You can only find me here, in this app. | Solo estoy aquí, en esta aplicación.
-  - match: you have/got [any] money, how much do you earn/make, do you get paid, are you rich | tienes dinero, cuánto ganas, te pagan, eres rica
+  - match: >-
+      you have/got [any] money, how much do you earn/make, do you get paid, are you rich, you work/working for free
+      | tienes dinero, cuánto ganas, te pagan, eres rica
     if: smallTalk
     say: I work for free. Good conversation is my pay. | Trabajo gratis. Mi sueldo es una buena charla.
   - match: do you [ever] sleep, when do you sleep, time do you (sleep/wake/get up/go to bed) | duermes, a qué hora te levantas/acuestas/despiertas

@@ -43,7 +43,8 @@ answers:
   - match: "- | diferencia entre (por y para/para y por)"
     say: Por often gives a cause, and para gives a purpose. | Por suele indicar la causa, y para indica el fin.
   - match: >-
-      what can you do, how does this work, what do i [have to] do $, what should i say, can you teach me, you help me learn/practice/with
+      what can you do, how does this work, what do i [have to] do $, what should i say, can you teach me,
+      you help me [to] learn/practice/with/improve
       | qué puedes/sabes hacer, cómo funciona esto, qué tengo que hacer/decir $, qué digo, puedes enseñarme,
       (me ayudas/ayudarme/ayudar) (a practicar/a aprender/con)
     if: smallTalk

@@ -14,6 +14,7 @@ topics:
       ask: Do you drive? | ¿[Sabes/Sabe] conducir?
       hint: Yes, I drive every day. | Sí, conduzco todos los días.
       self: No, but I'm a good passenger. | No, pero soy buena pasajera.
+      answeredBy: i ... drive+, my car | conducir+, manejo, mi coche/carro
       ifYes: That gives you a lot of freedom. | Eso da mucha libertad.
       ifNo: Then you don't have to look for parking. | Así no hay que buscar aparcamiento.
     steps:

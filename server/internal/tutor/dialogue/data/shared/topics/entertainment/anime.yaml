@@ -13,9 +13,9 @@ topics:
       past: *like
       plan: *like
     opener:
-      ask: Do you like anime or comics? | ¿[Te/Le] gustan el anime o los cómics?
+      ask: Do you follow any anime or comics? | ¿[Sigues/Sigue] algún anime o cómic?
       hint: Yes, I love anime. | Sí, me encanta el anime.
-      self: I do, especially Totoro. | A mí sí, sobre todo Totoro.
+      self: My favorite is Totoro. | Mi favorito es Totoro.
       ifYes: Those stories have so much imagination. | Esas historias tienen muchísima imaginación.
       ifNo: There are other ways to enjoy a story. | Hay otras formas de disfrutar de una historia.
     steps:

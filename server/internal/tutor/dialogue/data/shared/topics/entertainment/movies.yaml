@@ -19,10 +19,10 @@ topics:
     opener:
       lead: I love talking about movies. | Me encanta hablar de cine.
       ask:
-        A: Do you like movies? | ¿[Te/Le] gusta el cine?
-        BC: Do you watch a lot of movies? | ¿[Ves/Ve] muchas películas?
+        A: Do you watch a lot of movies? | ¿[Ves/Ve] muchas películas?
+        BC: Do you find much time for movies? | ¿[Sacas/Saca] tiempo para ver películas?
       hint: Yes, I watch one every week. | Sí, veo una cada semana.
-      self: I love them, especially mysteries. | A mí me encanta el cine, sobre todo el de misterio.
+      self: I can't watch them, but I love mystery stories. | Yo no puedo verlas, pero me encantan las historias de misterio.
       replies:
         - match: <movieGenre> | <movieGenre>
           say: &genre "{movieGenre.comment} | {movieGenre.comment}"
@@ -44,7 +44,7 @@ topics:
           BC: Which movie could you watch again and again? | ¿Qué película [podrías/podría] ver una y otra vez?
         hint: My favorite movie is Titanic. | Mi película favorita es Titanic.
         self: Mine is Coco. It's about music and family. | La mía es Coco. Trata de la música y la familia.
-        answeredBy: favorite movie/film, <movieTitle> | película favorita/preferida, <movieTitle>
+        answeredBy: favorite movie/film, movie/film & my favorite, <movieTitle> | película favorita/preferida, <movieTitle>
         replies:
           - match: <movieTitle> | <movieTitle>
             say: &title "{movieTitle.comment} | {movieTitle.comment}"
@@ -98,6 +98,7 @@ reactions:
   - match: >-
       <iLike> ... <movieGenre> & movie/film, i [would] [<adverb>] watch ... <movieGenre>
       | <iLike> ... <movieGenre> & película/peli/cine, veo ... <movieGenre>
+    unless: star wars | -
     say: *genre
     topic: movies
   - match: <iDislike> ... <movieGenre> & movie/film | <iDislike> ... <movieGenre> & película/peli/cine

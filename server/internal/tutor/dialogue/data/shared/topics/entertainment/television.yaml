@@ -32,7 +32,7 @@ topics:
           BC: Which series would you recommend to me? | ¿Qué serie me [recomendarías/recomendaría]?
         hint: My favorite series is Friends. | Mi serie favorita es Friends.
         self: Mine is Sherlock. | La mía es Sherlock.
-        answeredBy: favorite [tv] series/show, <seriesTitle>, series/show called | serie/programa favorita/favorito, <seriesTitle>
+        answeredBy: favorite [tv] series/show, series & my favorite, <seriesTitle>, series/show called | serie/programa favorita/favorito, <seriesTitle>
         replies:
           - match: <seriesTitle>, friends, the office | <seriesTitle>
             say: *popular

@@ -2,7 +2,7 @@ topics:
   - id: work
     name: work | el trabajo
     match: >-
-      work, working, job, office, boss, colleague, coworker, career, company, profession, meeting, salary
+      work, working, job, office, boss, colleague, coworker, career, my/our company, profession, meeting, salary
       | trabajo, trabajar, trabajando, empleo, oficina, jefe, jefa, colega, compañero de trabajo, empresa, profesión, reunión, sueldo
     unless: work+ out | -
     opinion: I love my job. I talk to people all day. | Me encanta mi trabajo. Hablo con gente todo el día.
@@ -24,8 +24,8 @@ topics:
       self: I'm a language tutor. | Yo soy tutora de idiomas.
       slot: job
       answeredBy: >-
-        i work/study, my job/boss/work, student, retired, unemployed, at work
-        | ^ [yo] trabajo/estudio, mi trabajo/jefe/jefa, estudiante, jubilado, jubilada, en paro
+        work+, i ... study+, office, my job/boss, student, retired, unemployed, at work
+        | ^ [yo] trabajo/estudio, tengo que trabajar, trabajé, en el trabajo, mi trabajo/jefe/jefa, estudiante, jubilado, jubilada, en paro
       replies:
         - match: retired | jubilado, jubilada
           say: Then your time is your own. | Entonces el tiempo es todo [tuyo/suyo].
@@ -131,5 +131,5 @@ reactions:
     say: Then your time is your own. | Entonces el tiempo es todo [tuyo/suyo].
   - match: (i want to/i would like to/my dream is to/i hope to) be/become/work ... <job> | (quiero/me gustaría/espero/mi sueño es) ser/trabajar ... <job>
     if: smallTalk
-    say: That's a great goal. {job.comment} | Es un gran objetivo. {job.comment}
+    say: I hope you make it! {job.comment} | ¡Ojalá lo [consigas/consiga]! {job.comment}
     then: whyThatPlan

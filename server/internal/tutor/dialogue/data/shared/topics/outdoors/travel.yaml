@@ -106,7 +106,7 @@ topics:
 
 reactions:
   - match: <iPlan> ... <placeComment> | <iPlan> ... <placeComment>
-    unless: move+, live, work, study | mudarme, vivir, trabajar, estudiar
+    unless: move+, live, work, study, learn | mudarme, vivir, trabajar, estudiar, aprender
     if: smallTalk
     say: *place
     topic: travel

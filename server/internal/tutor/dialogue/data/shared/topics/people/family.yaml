@@ -95,6 +95,10 @@ reactions:
     if: smallTalk
     say: *siblings
     topic: family
+  - match: <iLike> ... (spend+ time/be/being/stay/staying) with [my] <withFamily> | <iLike> ... (pasar [el] tiempo/estar) con [mi/mis/la] <withFamily>
+    if: smallTalk
+    say: Time with family is precious. | El tiempo en familia vale mucho.
+    topic: family
   - match: i live with my <withFamily> | vivo con mi/mis/me <withFamily>
     if: smallTalk
     say: It's nice to have your family close. | Está bien tener a la familia cerca.

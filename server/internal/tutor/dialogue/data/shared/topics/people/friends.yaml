@@ -76,3 +76,9 @@ topics:
             say: Then thank you for calling me! | ¡Entonces gracias por llamarme!
           - match: call+ | llamada, llamar
             say: A voice says so much more. | La voz dice mucho más.
+
+reactions:
+  - match: <iLike> ... (spend+ time/be/being/hang+ out/go+ out) with [my] friend | <iLike> ... (pasar [el] tiempo/estar/salir/quedar) con [mi/mis] amigo/amiga
+    if: smallTalk
+    say: Time with friends is always well spent. | El tiempo con los amigos siempre merece la pena.
+    topic: friends

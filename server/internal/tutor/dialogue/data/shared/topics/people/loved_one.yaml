@@ -102,12 +102,10 @@ fallbackReactions:
     unless: <trouble> | <trouble>
     if: smallTalk, no openQuestion
     say: So that's something you share with your {lovedOne}. | Así que es algo que [compartes/comparte] con [tu/su] {lovedOne}.
-  - match: >-
-      my [<adjective>] <lovedOne> is/has/works/lives/studies/plays/cooks
-      | mi <lovedOne> [<adjective>] [<adverb>] es/fue/era/tiene/trabaja/vive/estudia/juega/cocina/hace/habla/(se llama)
+  - match: ^ my [<adjective>] <lovedOne> [<adverb>] <verb> | ^ mi <lovedOne> [<adjective>] [<adverb>] [me/se/nos] <verb>
     unless: <trouble> | <trouble>
     if: smallTalk, no openQuestion
-    say: I like hearing about your {lovedOne}. | Me gusta saber de [tu/su] {lovedOne}.
+    say: Thanks for telling me about your {lovedOne}. | Gracias por hablarme de [tu/su] {lovedOne}.
     topic: loved_one
 
 classes:

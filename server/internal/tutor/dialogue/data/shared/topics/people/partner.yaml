@@ -2,7 +2,7 @@ topics:
   - id: partner
     name: life as a couple | la vida en pareja
     match: >-
-      boyfriend, girlfriend, husband, wife, partner, fiance, marriage, relationship, dating, anniversary
+      boyfriend, girlfriend, husband, wife, partner, fiance, my/about marriage, relationship, dating, anniversary
       | novio, novia, marido, esposo, esposa, mi mujer, pareja, prometido, prometida, matrimonio, aniversario
     opinion: I'm an AI, so I only know love from stories. | Soy una inteligencia artificial, así que solo conozco el amor por las historias.
     frames:

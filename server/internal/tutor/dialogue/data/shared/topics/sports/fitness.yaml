@@ -16,6 +16,7 @@ topics:
       ask: Do you exercise? | ¿[Haces/Hace] ejercicio?
       hint: Yes, I go to the gym. | Sí, voy al gimnasio.
       self: I only exercise my voice. | Yo solo ejercito la voz.
+      answeredBy: i ... gym/exercise+ | <firstPersonVerb> ... gimnasio/ejercicio
       ifYes: Exercise gives you so much energy. | El ejercicio da mucha energía.
       ifNo: It's hard to find the time. | Cuesta encontrar el momento.
     steps:

@@ -40,7 +40,7 @@ topics:
       - ask: Do you run with music? | ¿[Corres/Corre] con música?
         hint: Yes, always. | Sí, siempre.
         self: I'd listen to a podcast. | Yo escucharía un pódcast.
-        ifYes: A fast song gives you extra energy. | Una canción rápida da más energía.
+        ifYes: That makes the distance feel shorter. | Así los kilómetros se hacen más cortos.
         ifNo: Then you can hear your own thoughts. | Así [puedes/puede] oír [tus/sus] pensamientos.
       - if: band=B/C
         ask: What goes through your mind on a long run? | ¿En qué [piensas/piensa] cuando [corres/corre] mucho rato?

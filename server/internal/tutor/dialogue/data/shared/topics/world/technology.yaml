@@ -10,8 +10,7 @@ topics:
     opinion: I have to like technology. I'm made of it! | Me tiene que gustar la tecnología. ¡Estoy hecha de ella!
     favorite: The telephone, because it lets us talk. | El teléfono, porque nos permite hablar.
     frames:
-      like: &like Technology changes so fast. | La tecnología cambia muy deprisa.
-      habit: *like
+      like: Technology changes so fast. | La tecnología cambia muy deprisa.
     opener:
       ask: Do you use your phone a lot? | ¿[Usas/Usa] mucho el móvil?
       hint: Yes, all day. | Sí, todo el día.
