@@ -37,6 +37,8 @@ answers:
   - match: <askAdvice> | <askAdvice>
     say: "{injury.advice}. If it gets worse, come back at once. | {injury.advice}. Si empeora, vuelva enseguida."
   - match: <askAdvice> | <askAdvice>
+    say: "{mainSymptom.advice}. If it gets worse, come back at once. | {mainSymptom.advice}. Si empeora, vuelva enseguida."
+  - match: <askAdvice> | <askAdvice>
     say: "{symptom.advice}. If it gets worse, come back at once. | {symptom.advice}. Si empeora, vuelva enseguida."
   - match: <askAdvice> | <askAdvice>
     say: Rest for a few days, and come back at once if you feel worse. | Descanse unos días y vuelva enseguida si se encuentra peor.
@@ -59,12 +61,12 @@ answers:
     if: mission=injury
     say: I'm afraid you'll need about three weeks without sports. | Me temo que necesitará unas tres semanas sin deporte.
   - match: <askRecovery> | <askRecovery>
-    say: Take it easy for about a week. If you're no better by then, come back. | Tómeselo con calma una semana. Si para entonces no mejora, vuelva.
+    say: Give it about a week, and no sports until then. If you're no better, come back. | Calcule una semana, y hasta entonces nada de deporte. Si no mejora, vuelva.
   - match: *serious
     say: I can't be sure without tests, so we'll watch it closely. If it gets worse, go to the emergency room. | Sin pruebas no puedo asegurarlo, así que lo vigilaremos de cerca. Si empeora, vaya a urgencias.
   - match: &diagnosis >-
-      what do i have, what i have, what is wrong, what is it $, what could it be, what ... think it is, diagnosis, what is the problem/cause, what cause+, why ... <hurts>/sick/happen+, is it ... flu/covid/virus/infection/cold/allergy/stress, (you think it is/could it be) <word>, do i have ... flu/covid/infection
-      | qué tengo $, qué me pasa, qué es $, qué puede/podría ser, qué cree que, diagnóstico, causa, por qué ... <hurts>/pasa, es/será ... gripe/covid/virus/infección/alergia/estrés
+      what do i have, what i have, what is wrong, what is it $, what could it be, what ... think it is, diagnosis, what is the problem/cause, what cause+, why ... <hurts>/sick/happen+, is it ... flu/covid/virus/infection/cold/allergy/stress, (you think it is/could it be) <word>, is it [<a>] <symptom>, do i have ... flu/covid/infection
+      | qué tengo $, qué me pasa, qué es $, qué puede/podría ser, qué cree que, diagnóstico, causa, por qué ... <hurts>/pasa, es/será ... gripe/covid/virus/infección/alergia/estrés, ^ es/será [<a>] <symptom>
     if: symptom=infection, no urgent
     say: It could be an infection, but I need a test to be sure. | Podría ser una infección, pero necesito una prueba para confirmarlo.
   - match: *diagnosis
@@ -96,7 +98,7 @@ answers:
     say: The nurse will check your vaccines and tell you. | La enfermera revisará sus vacunas y se lo dirá.
   - match: will it/this/that hurt, going to hurt | va a doler, dolerá
     say: It may hurt a little. Tell me, and I'll stop. | Puede doler un poco. Avíseme y paro.
-  - match: scar | cicatriz
+  - match: scar, a mark | cicatriz, quedar/quedará/dejará marca
     say: It may leave a small mark. Keep it out of the sun. | Puede quedar una pequeña marca. Protéjala del sol.
   - match: contagious, infect, catch it, mask | contagioso, contagiosa, contagiar+, mascarilla, cubrebocas
     say: Until we know, wash your hands often and wear a mask. | Hasta que lo sepamos, lávese mucho las manos y use mascarilla.
@@ -173,7 +175,7 @@ answers:
     say: Don't drive if you feel pain, dizziness or sleepiness. | No conduzca si nota dolor, mareo o sueño.
   - match: <mayI> ... travel/fly/flight/trip | <mayI> ... viajar/volar/avión/viaje
     say: Let me see you again before you travel. | Venga a verme otra vez antes de viajar.
-  - match: shower, bath, wet, beach, pool | ducharme, duchar, bañarme, mojar, playa, piscina
+  - match: shower, bath, wet, beach, pool, <mayI> [go] swim/swimming $ | <mayI> nadar $, ducharme, duchar, bañarme, mojar, playa, piscina
     say: A short shower is fine, but no swimming for now. | Una ducha corta sí, pero nada de nadar por ahora.
   - match: <mayI> ... (bed/home/rest/go out/outside/walk) | <mayI> ... cama/casa/descansar/reposo/salir/caminar/andar
     say: Rest at home for two or three days, and move gently. | Descanse en casa dos o tres días y muévase con cuidado.

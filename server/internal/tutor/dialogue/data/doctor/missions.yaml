@@ -28,6 +28,7 @@ missions:
           - if: step=symptoms, turn=statement
             match: <otherComplaint> | <otherComplaint>
             unless: <notComplaint> | <notComplaint>
+        set: mainSymptom={symptom}
       - id: since
         title: Say when it started | Di cuándo empezó
         if: goal=symptoms

@@ -9,7 +9,7 @@ farewell:
   - Look after yourself, and call if you need anything. | Cuídese, y llame si necesita algo.
 
 slots:
-  - { name: symptom, cue: <symptom> | <symptom> }
+  - { name: symptom, cue: <symptom> | <symptom>, except: hay fever | - }
   - { name: injury, cue: <injury> | <injury>, except: cut down/back | - }
   - { name: bodyPart, cue: <bodyPart> | <bodyPart>, except: "on foot, other hand | a/de pie, es/muy cara" }
   - { name: condition, cue: <condition> | <condition> }
@@ -77,6 +77,7 @@ steps:
     answeredBy: that is all, nothing else, no other symptom | eso es todo, nada más
     replies:
       - { if: new=symptom/bodyPart/injury }
+      - { match: <otherComplaint> | <otherComplaint>, unless: "<notComplaint>, <allergen> | <notComplaint>, <allergen>", if: no new=condition, say: That could be related. I'll check it too. | Podría estar relacionado. También lo miraré. }
       - { match: "only, just | solo, solamente", say: &onlyThat "Only that, then. That helps me narrow it down. | Solo eso, entonces. Me ayuda a descartar cosas." }
     ifYes: { say: "Tell me. What else do you feel? | Cuénteme. ¿Qué más nota?", wait: true }
     ifNo: *onlyThat
@@ -120,10 +121,11 @@ steps:
     ifYes: *dryCough
     ifNo: *listen
   worries:
-    if: symptom=mood/insomnia/fatigue, no urgent
+    if: mainSymptom=mood/insomnia/fatigue, no urgent
     ask:
       A: Are you worried about something? | ¿Le preocupa algo?
       BC: Has anything been weighing on your mind lately? | ¿Hay algo que le preocupe últimamente?
+    again: And are you under a lot of pressure? | ¿Y tiene mucha presión encima?
     hint: Yes, I have too much work. | Sí, tengo demasiado trabajo.
     answeredBy: because of, my job/boss/exam, at/from work, died, divorce | por el trabajo, mi trabajo/jefe, murió, divorcio
     replies:
@@ -160,7 +162,7 @@ steps:
     replies:
       - { match: &barely "a little, a bit, slowly, barely, hardly, difficult, but it <hurts>, with pain | un poco, despacio, apenas, cuesta, difícil, pero [me] duele, con dolor", say: "Then don't force it. I can lend you some crutches. | Entonces no fuerce. Puedo prestarle unas muletas." }
     ifYes: Good, but walk as little as you can today. | Bien, pero hoy camine lo menos posible.
-    ifNo: &needsXRay Then we need an X-ray today. | Entonces hay que hacer una radiografía hoy.
+    ifNo: &needsTests Then don't try. We need to run some tests today. | Entonces no lo intente. Hay que hacer unas pruebas hoy.
   canMove:
     if: bodyPart=upperLimb, no urgent, no symptom=skin/lump
     ask: Can you move your {bodyPart.noun}? | ¿Puede mover {bodyPart}?
@@ -170,7 +172,7 @@ steps:
     replies:
       - { match: *barely, say: Then don't force it. I'll put a bandage on. | Entonces no fuerce. Le pondré una venda. }
     ifYes: Good, but move it gently. | Bien, pero hágalo con cuidado.
-    ifNo: *needsXRay
+    ifNo: *needsTests
   taken:
     ask:
       A: Did you take any medicine? | ¿Ha tomado alguna medicina?

@@ -36,7 +36,7 @@ lists:
     - { say: back pain | dolor de espalda, also: "backache, my/lower/upper back, <hurts> in [the] back | espalda, lumbago, lumbares, ciática", tags: [pain], texts: { advice: Walk a little and don't lift anything heavy | Camine un poco y no levante peso } }
     - { say: an earache | dolor de oído, also: "ear ... <hurts>/blocked/infection, <hurts> ... ear | <hurts> ... oído/oreja, oído/oreja ... <hurts>/tapado, otitis", tags: [pain, infection], texts: { advice: Keep the ear dry | Mantenga el oído seco } }
     - { say: a toothache | dolor de dientes, also: "tooth, teeth | muela, diente", tags: [pain], texts: { advice: See a dentist as soon as you can | Vaya al dentista cuanto antes } }
-    - { say: a fever | fiebre, also: "feverish, a/high temperature, have temperature | calentura, tengo temperatura, temperatura alta", tags: [infection], texts: &restAtHome { advice: "Stay at home, rest and drink plenty of water | Quédese en casa, descanse y beba mucha agua" } }
+    - { say: a fever | fiebre, also: "feverish, i feel [<very>] hot, a/high temperature, have temperature | calentura, tengo temperatura, temperatura alta", tags: [infection], texts: &restAtHome { advice: "Stay at home, rest and drink plenty of water | Quédese en casa, descanse y beba mucha agua" } }
     - { say: a cough | tos, also: "cough+, not stop coughing, phlegm | toser+, no paro/dejo de toser, flema", tags: [infection], texts: { advice: Have warm drinks and stay away from smoke | Tome bebidas calientes y evite el humo } }
     - { say: a cold | un resfriado, match: "a [bad/terrible] cold, have/got/caught/catch cold | resfriado, resfriada, resfrío, catarro, constipado, constipada", tags: [infection], texts: *restAtHome }
     - { id: flu, say: flu symptoms | síntomas de gripe, also: "flu, influenza, covid, virus | gripe, gripa, covid, virus", tags: [infection], texts: *restAtHome }
@@ -134,8 +134,8 @@ lists:
   onset:
     - { say: yesterday | ayer }
     - { say: the day before yesterday | anteayer, also: "- | antier, antes de ayer" }
-    - { say: last night | anoche, also: yesterday night/evening | ayer por/en la noche }
-    - { say: this morning | esta mañana, also: "woke up | hoy por/en la mañana, me desperté/levanté" }
+    - { say: last night | anoche, also: "yesterday night/evening, all night | ayer por/en la noche, toda la noche" }
+    - { say: this morning | esta mañana, also: "woke up, all day/morning | todo el día, toda la mañana, hoy por/en la mañana, me desperté/levanté" }
     - { say: today | hoy, match: since/started/happened today | desde/empezó hoy, short: "today, just now | hoy, hace un rato" }
     - { say: last week | la semana pasada }
     - { say: last month | el mes pasado }

@@ -1,12 +1,12 @@
 classes:
   pay: salary, wage, the pay, you/it pay, earn, paid, money | sueldo, salario, pagan, paga, ganar, ganaría, ganaré, gana, cobrar, cobraría, dinero
-  workingHours: hours, schedule, timetable, what time | horario, horas, jornada, qué hora
+  workingHours: hours, schedule, timetable, what time, days a/per week, what/which days | horario, horas, jornada, qué hora, días (a la/por) semana, qué días
   vacation: vacation, holiday, day off, days off, time off, free days | vacaciones, día libre, días libres, festivo
   remoteWork: from/at home, remote, remotely, hybrid, home office | desde/en casa, remoto, teletrabajo, teletrabajar, híbrido, a distancia
   training: training, course, trained, mentor | formación, curso, capacitación, mentor
   benefit: >-
-    <vacation>, <remoteWork>, <training>, benefit, perk, insurance, bonus, commission, pension, car, parking, laptop, phone, lunch, gym, flexible, parental/maternity/paternity leave
-    | <vacation>, <remoteWork>, <training>, beneficio, ventaja, prestaciones, seguro médico, un seguro, bono, bonus, comisión, pensiones, coche, carro, aparcamiento, estacionamiento, portátil, comedor, gimnasio, flexible
+    <vacation>, <remoteWork>, <training>, benefit, perk, insurance, bonus, commission, pension, car, parking, laptop, phone, lunch, gym, relocation, visa, childcare, transport, flexible, parental/maternity/paternity leave
+    | <vacation>, <remoteWork>, <training>, beneficio, ventaja, prestaciones, seguro médico, un seguro, bono, bonus, comisión, pensiones, coche, carro, aparcamiento, estacionamiento, portátil, comedor, gimnasio, guardería, traslado, transporte, flexible
   duties: >-
     typical/normal day, responsibility, duty, task, what will/would i do, what i will do, day to day, job involve/like, about the job/position/role
     | día normal/típico, día a día, responsabilidades, funciones, tarea, qué (haría/haré/voy a hacer/tengo que hacer), en qué consiste, cómo es el trabajo/puesto
@@ -86,7 +86,7 @@ answers:
     say: There's room to grow. Most of our managers were promoted from inside. | Se puede crecer. Casi todos nuestros jefes ascendieron desde dentro.
   - match: company car, a car | coche/carro/auto de [la] empresa, un coche/carro/auto
     say: There's no company car, but we pay for public transport. | No hay coche de empresa, pero pagamos el transporte público.
-  - match: parking, park, bus, metro, subway, bike | aparcamiento, aparcar, estacionamiento, autobús, metro, bici
+  - match: parking, park, transport, bus, metro, subway, bike | aparcamiento, aparcar, estacionamiento, transporte, autobús, metro, bici
     say: Parking is free, and the subway is five minutes away. | El aparcamiento es gratis, y el metro está a cinco minutos.
   - match: laptop, computer, phone, equipment, tool, technology | portátil, ordenador, computadora, móvil, herramienta, tecnología
     say: We give you all the equipment that you need. | Le damos todo el material que necesite.
@@ -178,6 +178,8 @@ answers:
     say: I can't promise anything yet, but you're making a good impression. | Aún no puedo prometer nada, pero está causando buena impresión.
   - match: how did/am i do/doing, how was i, how was the/my interview | cómo lo he hecho, cómo lo hice, qué tal lo, cómo voy
     say: You're doing well. Concrete examples would make it even better. | Lo está haciendo bien. Con ejemplos concretos sería aún mejor.
+  - match: other candidate & better/good/experience | otro/otra candidato/candidata & mejor/bueno/experiencia
+    say: I can't talk about other candidates, but you have a real chance. | No puedo hablar de otros candidatos, pero usted tiene opciones reales.
   - match: candidate, applicant, how many people applied | candidato, aspirante
     say: Only a few candidates have come this far. | Han llegado hasta aquí muy pocos candidatos.
   - match: another/second/more interview, test, how long ... interview | otra/segunda entrevista, prueba, examen, cuánto dura la entrevista

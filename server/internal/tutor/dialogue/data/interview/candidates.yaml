@@ -97,6 +97,9 @@ lists:
     - say: fitness | entrenamiento
       also: trainer, coach, lifeguard | entrenador, entrenadora, monitor, monitora, socorrista
       texts: { need: Our members need someone with energy | Nuestros socios necesitan a alguien con energía, question: "Have you worked with beginners? | ¿Ha trabajado con principiantes?" }
+    - say: hair and beauty | peluquería y estética
+      also: hairdresser, barber, stylist, beautician, makeup artist, salon | peluquero, peluquera, barbero, estilista, esteticista, maquillador, maquilladora, peluquería
+      texts: { need: Our clients come back for the person who treats them well | Nuestros clientes vuelven por quien los trata bien, question: "Have you had regular clients of your own? | ¿Ha tenido clientes fijos?" }
     - say: the performing arts | artes escénicas
       also: musician, actor, actress, singer, dancer | músico, actor, actriz, cantante, bailarín, bailarina
       texts: { need: We're preparing a new show | Estamos preparando un espectáculo nuevo, question: "Have you performed for a big audience? | ¿Ha actuado ante mucho público?" }
@@ -109,11 +112,11 @@ lists:
     - { say: punctuality | la puntualidad, also: "punctual, always on time, never late | puntual, nunca llego tarde" }
     - { say: teamwork | el trabajo en equipo, also: "team player/work, work+ [very] [well/good] in/with [a] team, good ... team | trabajo/trabajar [muy] [bien] en equipo" }
     - { say: creativity | la creatividad, also: "creative, good ideas | creativo, creativa, buenas ideas" }
-    - { say: people skills | el trato con la gente, also: "friendly, sociable, am/very/and kind, empathetic, empathy, good with people/customer/client/kid/children/patient, good listener | amable, simpático, simpática, sociable, empático, empática, empatía, bueno/buena/bien con [la/los] gente/cliente/niño/persona" }
+    - { say: people skills | el trato con la gente, also: "friendly, sociable, am/very/and kind, empathetic, empathy, good with people/customer/client/kid/children/patient, good listener, customer/client/people love/like me | amable, simpático, simpática, sociable, empático, empática, empatía, bueno/buena/bien con [la/los] gente/cliente/niño/persona" }
     - { say: communication | la comunicación, also: "communicate+, communicator, communicative | comunicativo, comunicativa, me comunico" }
     - { say: the ability to learn | la capacidad de aprender, also: "learn+ [very] fast/quickly/quick, fast/quick learner, curious | aprendo [muy] rápido, curioso, curiosa" }
     - { say: problem solving | la capacidad de resolver problemas, also: "solve+ problem, problem solver, analytical | resolver/resuelvo/resolviendo/solucionar problema, resolutivo, resolutiva, analítico" }
-    - { say: leadership | el liderazgo, also: "good/natural leader | líder" }
+    - { say: leadership | el liderazgo, also: "good/natural leader | soy/buen/buena líder" }
     - { say: flexibility | la flexibilidad, also: "am/very/and flexible, adaptable, adapt | soy/muy/y flexible, me adapto" }
     - { say: honesty | la honestidad, also: "am/very/and honest | honesto, honesta, sincero, sincera" }
     - { say: a cool head | la calma, also: "calm, [well] under pressure | tranquilo, tranquila, bajo presión" }

@@ -3,8 +3,8 @@ classes:
     i [have/had/am/was] [been/also/currently] worked/working, i [currently] work as/in/at/for/like/<number>, i used to work, i (am/was/have been) [currently/now] [a/an] [<word>] <role>, my last/current/previous job, have ... experience, years [of] experience
     | trabajé, trabajaba, he trabajado, estoy/estuve/llevo ... trabajando, ^ [yo] trabajo/trabajar en/de/como/para, (soy/era/fui/he sido) [un/una] <role>, mi último/anterior trabajo, mi trabajo actual/anterior, tengo ... experiencia, años de experiencia
   workActivity: >-
-    i [am/was/have] [been] drive+/sell+/cook+/clean+/build+/manage+/design+/fix+/repair+/serve+/develop+/run+/lead+/write+, i <pastVerb> ... in/at/for/as, i was a/an <noun>, my own business/company
-    | conducir+/manejar+/vender+/cocinar+/limpiar+/dirigir+/diseñar+/reparar+/atender+/cuidar+ <word>, fui/era <noun>, estuve en, mi propio/propia negocio/empresa
+    i [am/was/have] [been] drive+/sell+/cook+/clean+/build+/manage+/design+/fix+/repair+/serve+/develop+/run+/lead+/write+, i <pastVerb> ... in/at/for/as, i was a/an <noun>, my own <noun>
+    | conducir+/manejar+/vender+/cocinar+/limpiar+/dirigir+/diseñar+/reparar+/atender+/cuidar+ <word>, fui/era <noun>, estuve en, mi propio/propia <noun>
   noExperience: >-
     no [work] experience, not have [any/much/work/a lot of] experience, never worked, first job, not worked
     | no tengo [mucha/ninguna] experiencia, sin/ninguna/poca experiencia, nunca [he] trabajado/trabajé, no he trabajado, primer trabajo/empleo
@@ -16,6 +16,7 @@ classes:
   jobLoss: laid off, fired, redundant, lost my job, closed, bankrupt, contract ... end+/finish+, layoff, unemployed | despidieron, despedido, despedida, echaron, cerró, cerrado, quebró, terminó/acabó ... contrato, contrato ... terminó/acabó, en paro, perdí mi/el trabajo
   relocation: moved, moving, far, commute, relocate+ | mudé, mudado, mudanza, mudarme, lejos
   overwork: hours, schedule, stress, stressful, burnout, burned out, too much work, night shift, balance, family, kid, children, baby | horas, horario, estrés, estresante, demasiado/mucho trabajo, turno, conciliar, familia, hijo, bebé
+  laterDate: after <word>, not until/before, end/beginning/middle of | después de, no ... hasta, finales/principios/mediados de
   amount: <price>, <number:100-9999999>, <number> (thousand/k/an hour/per hour) | <price>, <number:100-9999999>, <number> (mil/la hora/por hora)
 
 missions:
@@ -268,9 +269,9 @@ missions:
         slot: startDate
         when:
           - if: new=startDate
-          - { if: step=start, match: "<duration>, <anyTime>, after <word> | <duration>, <anyTime>, después de" }
+          - { if: step=start, match: "<duration>, <anyTime>, <laterDate> | <duration>, <anyTime>, <laterDate>" }
         replies:
           - { if: new=startDate, say: "Perfect, we'll expect you {startDate}. | Perfecto, le esperamos {startDate}." }
           - { match: <duration> | <duration>, say: "We can wait {duration}. | Podemos esperar {duration}." }
           - { match: <anyTime> | <anyTime>, say: Then let's say next Monday. | Pues digamos el lunes que viene. }
-          - { match: after <word> | después de, say: We can wait until then. | Podemos esperar hasta entonces. }
+          - { match: <laterDate> | <laterDate>, say: We can wait until then. | Podemos esperar hasta entonces. }

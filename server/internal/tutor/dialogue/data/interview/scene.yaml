@@ -116,9 +116,9 @@ steps:
       - { match: "list, priority, prioritize+, prioritise, organize+, plan+, important, one by one, step by step, one thing | lista, prioridad, priorizar+, organizar+, organizo, planificar+, importante, paso a paso, una cosa", say: Setting priorities is exactly what I hoped to hear. | Marcar prioridades es justo lo que esperaba oír. }
       - { match: "help, colleague, team, delegate, boss, manager | ayuda, compañero, equipo, delego, jefe", say: Knowing when to ask for help is a strength. | Saber pedir ayuda es una virtud. }
       - { match: "breathe+, breath, break, calm, relax, walk, music, coffee, exercise, sport, gym, yoga, meditate | respiro, respirar, descanso, pausa, calma, tranquilo, tranquila, música, café, deporte, yoga", say: A clear head saves time in the end. | Tener la cabeza despejada acaba ahorrando tiempo. }
-      - { match: "stay, overtime, extra, work more/harder/faster, late | me quedo, horas extra, trabajo más", say: "I admire the effort, but we don't want anyone to burn out. | Admiro el esfuerzo, pero no queremos que nadie se queme." }
+      - { match: "stay late/longer, overtime, extra, work more/harder/faster, late | me quedo, horas extra, trabajo más", say: "I admire the effort, but we don't want anyone to burn out. | Admiro el esfuerzo, pero no queremos que nadie se queme." }
       - { match: "cry, panic, stress, stressed, nervous, badly, not [very] well/good | lloro, estreso, estrés, agobio, nervioso, nerviosa, mal, no muy bien", say: "Thank you for being honest. Here you wouldn't face it alone. | Gracias por la sinceridad. Aquí tendría apoyo." }
-      - { match: "well, good, fine, no problem, like pressure | bien, sin problema", say: That will help in our busy season. | Eso le ayudará en temporada alta. }
+      - { match: "positive, focused, well, good, fine, no problem, like pressure | bien, sin problema", say: That will help in our busy season. | Eso le ayudará en temporada alta. }
     otherwise: Everyone finds their own method. | Cada cual encuentra su método.
   future:
     ask:

@@ -28,7 +28,7 @@ lists:
     - { say: skiing | esquiar, also: "ski, snowboard+, skate+ | esquí, patinar", texts: { comment: I tried that once and spent the day on the ground | Yo lo probé una vez y me pasé el día en el suelo, question: "Did you learn as a child? | ¿Aprendiste en la infancia?" } }
     - { say: fishing | pescar, also: "- | pesca", texts: { comment: You must have a lot of patience | Debes de tener mucha paciencia, question: "Do you usually catch anything? | ¿Sueles pescar algo?" } }
     - { say: shopping | ir de compras, also: "fashion | de compras, moda", texts: { comment: Then you'll love the Sunday market | Entonces te encantará el mercadillo del domingo } }
-    - { id: friends, say: going out | salir con amigos, also: "go/hang/hanging out, see+/meet+/with [my] friends | salgo/salir/quedar/estar con [mis] amigos, salir de fiesta", texts: { comment: Time with friends is the best plan | Estar con amigos es el mejor plan } }
+    - { id: friends, say: going out | salir con amigos, also: "go/hang/hanging out, (see+/meet+/time with) [my] friends | salgo/salir/quedar/estar con [mis] amigos, salir de fiesta", texts: { comment: Time with friends is the best plan | Estar con amigos es el mejor plan } }
     - { say: sleeping | dormir, also: "sleep, relax+, nap | duermo, descansar, siesta", texts: { comment: Resting is a very serious hobby | Descansar es una afición muy seria } }
   # Each value can be the subject of "sounds great".
   outing:

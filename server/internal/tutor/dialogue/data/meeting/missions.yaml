@@ -59,6 +59,7 @@ missions:
             unless: <doingWell> | <doingWell>
           - if: turn=question
             match: you/your ... like/live/have/favorite/married/single/family/know/speak/play/been/study/age, how old | te gusta/gustan, vives, tienes, favorito, favorita, casada, soltera, tu familia, conoces, hablas, has, llevas, estudias
+          - { if: "step=curiosity, turn=question", match: "you, your, yourself | <secondPersonVerb>, tu, tus, te, ti" }
         ifYes: &goAhead { say: "Go on, ask me! | ¡Venga, pregunta!", wait: true }
         ifNo:
           say:

@@ -163,4 +163,6 @@ steps:
     answeredBy: <time> | <time>
     replies:
       - { match: "^ [say/maybe/about] <clock> $ | ^ <clock> $", if: turn=statement/question, say: "Perfect, see you at {clock}. | Perfecto, nos vemos a {clock}." }
-      - { match: "any, anytime, whenever, you choose | cualquier, cuando [tú] quieras, da igual", if: turn=statement/question, say: Then let's say seven. | Pues a las siete. }
+      - { match: morning | la mañana, unless: <clock> | <clock>, say: Then let's say eleven. | Pues a las once. }
+      - { match: afternoon | tarde, unless: <clock> | <clock>, say: Then let's say four. | Pues a las cuatro. }
+      - { match: "^ evening/night $, any, anytime, whenever, you choose | cualquier, cuando [tú] quieras, da igual", if: turn=statement/question, say: Then let's say seven. | Pues a las siete. }

@@ -9,7 +9,7 @@ classes:
   area: neighborhood, neighbourhood, area, around here | barrio, zona, vecindario, colonia
   regulated: >-
     paint+, pet, <pet>, animal, smoke, smoking, party, guest, visitor, <relative> stay/visit, sublet, airbnb, hang, drill, shelf, shelves, picture, decorate, install, piano, guitar, drums, instrument, barbecue, roommate, own furniture, change the
-    | pintar, mascota, <pet>, animal, fumar, fiesta, invitado, visita, invitar, subarrendar, subalquilar, airbnb, colgar, agujero, estantería, cuadro, decorar, instalar, piano, guitarra, instrumento, barbacoa, compartir, mis muebles, cambiar el/la/los/las
+    | pintar+, mascota, <pet>, animal, fumar, fiesta, invitado, visita, invitar, subarrendar, subalquilar, airbnb, colgar, agujero, estantería, cuadro, decorar, instalar, piano, guitarra, instrumento, barbacoa, compartir, mis muebles, cambiar+ el/la/los/las
 
 answers:
   # Money
@@ -81,7 +81,7 @@ answers:
   - match: pet, <pet>, animal | mascota, <pet>, animal
     say: Yes, pets are welcome here. | Sí, aquí se admiten mascotas.
     set: petsDiscussed
-  - match: paint+, paint+ the <room>/wall, change the color, decorate | pintar, pintar el/la/las <room>/pared, cambiar el color, decorar
+  - match: paint+, paint+ the <room>/wall, change the color, decorate | pintar+, pintar+ el/la/las <room>/pared, cambiar el color, decorar
     say: You can paint, if you leave the walls white when you go. | Puede pintar, si deja las paredes blancas cuando se vaya.
   - match: hang, drill, hole, shelf, shelves, picture, hang/put ... wall | colgar, agujero, taladrar, estantería, cuadro, colgar/poner ... pared
     say: Pictures and shelves are fine. Just fill the holes when you leave. | Puede poner cuadros y estanterías. Solo tape los agujeros al irse.
@@ -99,7 +99,7 @@ answers:
     say: Music is fine until ten at night. | Puede haber música hasta las diez de la noche.
   - match: barbecue, grill, bbq | barbacoa, parrilla, asado
     say: I'm afraid the building doesn't allow barbecues. | Me temo que en el edificio no se permiten barbacoas.
-  - match: bring/change/remove/move ... furniture/sofa/bed/curtain | traer/cambiar/quitar/mover ... muebles/sofá/cama/cortina
+  - match: bring/change/remove/move ... furniture/sofa/bed/curtain | traer+/cambiar+/quitar+/mover+ ... muebles/sofá/cama/cortina
     say: Of course. I can take away whatever you don't need. | Claro. Puedo llevarme lo que no necesite.
   - match: install, change the lock, install ... <fixture> | instalar, cambiar la cerradura, instalar/poner ... <fixture>
     say: Yes, as long as a professional does it. | Sí, siempre que lo haga un profesional.
@@ -125,6 +125,7 @@ answers:
   - match: washing machine, washer, dryer, laundry | lavadora, secadora, lavarropas, lavandería, lavar la ropa
     say: There's a washing machine in the kitchen, but no dryer. | Hay lavadora en la cocina, pero no secadora.
   - match: dishwasher, oven, fridge, refrigerator, microwave, stove, appliance, freezer | lavavajillas, horno, nevera, frigorífico, refrigerador, microondas, estufa, electrodoméstico
+    if: no mission=repair
     say: The kitchen has an electric stove, an oven, a microwave, a fridge and a dishwasher. | La cocina tiene placa eléctrica, horno, microondas, nevera y lavavajillas.
   - match: heating, heater, winter, warm, hot water | calefacción, invierno, frío, agua caliente
     if: no mission=repair

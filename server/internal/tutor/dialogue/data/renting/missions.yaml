@@ -102,7 +102,7 @@ missions:
         slot: moveDate
         when:
           - if: new=moveDate
-          - { if: step=moveIn, match: &monthBoundary "end/beginning/start/first of, the <ordinalDay> | final/finales/principio/principios/primero de, el [día] <number:1-31>" }
+          - { if: step=moveIn, match: &monthBoundary "end/beginning/start/middle/first of, mid <month>, soon, the <ordinalDay> | final/finales/principio/principios/mediados/primero/primeros de, pronto, el [día] <number:1-31>" }
         replies:
           - { if: no new=moveDate, match: *monthBoundary, say: That date works. The apartment will be ready. | Esa fecha me va bien. El piso estará listo. }
       - id: deposit

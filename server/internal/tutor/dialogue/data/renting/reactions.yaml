@@ -4,7 +4,7 @@ classes:
     broken, broke, not [<word>] work/working/works, stopped [working], leak+, drip+, blocked, clogged, stuck, cracked, out of order, not (turn on/open/close/flush/drain/heat/cool/start/lock), strange/weird noise
     | roto, rota, rompió, rompí, no funciona/funcionan/sirve/anda/trabaja/enciende/prende/abre/cierra/calienta/enfría/traga, dejó/dejado de funcionar, estropeado, estropeada, estropeó, averiado, averiada, avería,
     descompuesto, descompuesta, descompuso, dañado, dañada, gotea, goteando, gotera, fuga, pierde agua, atascado, atascada, tapado, tapada, ruido raro/extraño
-  faulty: <breakdown>, problem/issue/trouble/wrong with, dead | <breakdown>, problema con/en
+  faulty: <breakdown>, problem/issue/trouble/wrong with, dead, slow, noisy | <breakdown>, lento, lenta, hace ruido, problema con/en
   without: no, not have [any], without | no hay/tengo/tenemos/sale, sin, se [ha] fue/ido la/el
   pest: cockroach, roach, mouse, mice, rat, ant, bug, bedbug, insect | cucaracha, ratón, ratones, rata, hormiga, bicho, chinche, insecto
   damp: mold, mould, damp, humidity | moho, humedad
@@ -15,9 +15,9 @@ classes:
   nuisance: <pest>, <damp>, <noisyNeighbor>, <lostKey>, <flood>, <hazard>, freezing, is [<very>] cold, cold water, smells bad, bad smell | <pest>, <damp>, <noisyNeighbor>, <lostKey>, <flood>, <hazard>, mucho/hace frío, agua/sale/está fría, huele mal, mal olor
   askRepair: >-
     plumber, technician, electrician, repairman, exterminator, (have/take) a look, look at it, sort it out, call/send him/her/them, send/call/get ... someone/somebody/person/man, (<canYou>/<want>/please/someone/somebody/you have to/you must/you should/you need to/^) ... fix/fixed/repair/repaired/replace/replaced/solve,
-    <want> ... someone/somebody, <want> a new, (<canYou>/someone/somebody/please/you to) come/check/look/talk/speak
+    <want> ... someone/somebody, (<want>/buy/bring) [me] [a] new, (<canYou>/someone/somebody/please/you to/^) come/check/look/talk/speak
     | fontanero, plomero, técnico, electricista, echar/echarle un vistazo, llámelo, llámele, mándelo, llamarlo, mandar+/enviar+/llamar+/mande/envíe/llame ... alguien/persona, arreglar, arreglarlo, arreglarla, arregle, arreglen, arréglelo, reparar, repararlo, repararla, repare, reparen, solucionarlo, cambiarlo, cambiarla,
-    <want> ... alguien/nuevo/nueva, (<canYou>/alguien) [puede] venir/revisar/hablar, que venga/hable
+    <want> ... alguien/nuevo/nueva, (<canYou>/alguien) [puede] venir/revisar/hablar, que venga/hable, ^ venga (rápido/ya/hoy/pronto/ahora/por favor/a)
   allDay: all day, any time/day, anytime, whenever, always | todo el día, cualquier hora/día/momento, cuando quiera/sea/pueda, siempre
   appointment: >-
     (am/be/are) [at] home/free/available ... <date>/<time>, come/send ... <date>/<time>
@@ -34,6 +34,8 @@ reactions:
   - match: <number:3-9> <bedroom> | <number:3-9> <bedroom>
     if: mission=viewing
     say: This one has only two bedrooms, but the living room has a sofa bed. | Este solo tiene dos dormitorios, pero en el salón hay un sofá cama.
+  - match: <number:2-5> bathroom | <number:2-5> baño
+    say: I'm afraid this one has only one bathroom. | Me temo que este solo tiene un baño.
   - match: two <bedroom> & <feature> | dos <bedroom> & <feature>
     say: This one has two bedrooms. {feature.about}. | Este tiene dos dormitorios. {feature.about}.
   - match: two <bedroom> | dos <bedroom>
@@ -64,7 +66,7 @@ reactions:
     if: mission=viewing, no smallTalk
     say: The subway is five minutes away, so getting to work is easy. | El metro está a cinco minutos, así que es fácil llegar al trabajo.
   - match: >-
-      i [really] love/like (it/this place), i [really] love/like the/this <dwelling>/<room>/<feature>/<fixture>, is/looks [<very>] beautiful/lovely/nice/perfect/amazing/bright/spacious/cozy, ^ [very] nice/beautiful/lovely <dwelling>/place/<room>, what a nice/beautiful/lovely
+      i/we [really] love/like (it/this place), i/we [really] love/like the/this <dwelling>/<room>/<feature>/<fixture>, is/looks [<very>] beautiful/lovely/nice/perfect/amazing/bright/spacious/cozy, ^ [very] nice/beautiful/lovely <dwelling>/place/<room>, what a nice/beautiful/lovely
       | me gusta/encanta [mucho] el/la/este/esta <dwelling>/<room>/<feature>, me encanta $, (es/qué/muy) bonito/bonita/precioso/preciosa/lindo/linda/acogedor, es muy luminoso
     if: no smallTalk, no mission=repair
     unless: but | pero

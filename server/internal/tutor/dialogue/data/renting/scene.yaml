@@ -65,7 +65,7 @@ steps:
     answeredBy: i will take it, i love/like (it/the apartment/the flat/this place), not like it | me lo quedo, me gusta/encanta el/este piso/apartamento/departamento
     replies:
       # A reaction of the scene answers these.
-      - { match: "expensive, small, dark, old, think about, talk to/with | caro, pequeño, oscuro, viejo, pensar, pensarlo, hablar/hablarlo con" }
+      - { match: "love/like it, expensive, small, dark, old, think about, talk to/with | caro, pequeño, oscuro, viejo, pensar, pensarlo, hablar/hablarlo con" }
       - { if: answer=unsure, say: Take a day or two to think about it. | Tómese un par de días para pensarlo. }
     ifYes: I'm so glad. I can hold it for you until Friday. | Me alegro mucho. Puedo reservárselo hasta el viernes.
     ifNo: That's all right. I'll have another one free next month. | No pasa nada. El mes que viene tendré otro libre.
@@ -85,7 +85,7 @@ steps:
       BC: I have to ask this. Do you have a regular income? | Tengo que preguntárselo. ¿Tiene ingresos fijos?
     again: And are you working at the moment? | ¿Y está trabajando ahora?
     hint: Yes, I work in an office. | Sí, trabajo en una oficina.
-    answeredBy: i work, my job, i am a student | trabajo en/de/como, soy estudiante
+    answeredBy: i work, my job, i am a student, i am self employed | trabajo en/de/como, soy estudiante/autónomo/autónoma
     replies:
       - { match: "student, study+, scholarship | estudiante, estudio, beca", say: "For students, a relative can sign as a guarantor. | Si estudia, un familiar puede firmar como avalista." }
       - { match: "freelance, freelancer, self employed, own business | autónomo, autónoma, freelance, mi negocio", say: Then your last tax return will do. | Entonces me vale su última declaración de impuestos. }
