@@ -2,7 +2,6 @@ package tutor
 
 import (
 	"slices"
-	"strings"
 
 	"dilo.app/server/internal/language"
 	"dilo.app/server/internal/lemma"
@@ -43,15 +42,6 @@ func (a *analyzer) matchAnswers() {
 // expectsStatement reports an open question, whose answer can contain any keyword.
 func (a *analyzer) expectsStatement() bool {
 	return a.step.Otherwise != nil && a.step.Slot == "" && !a.step.Otherwise.OmitsPrompt || a.state.pending.term != ""
-}
-
-// canBeDeclarativeQuestion reports a turn that can ask with the word order of a statement: "los vecinos son ruidosos".
-// It completes a goal whose hint is a question, or it is neither about the learner nor an answer to the pending step.
-func (a *analyzer) canBeDeclarativeQuestion() bool {
-	completesQuestionGoal := slices.ContainsFunc(a.goals, func(match goalMatch) bool {
-		return strings.HasSuffix(match.goal.Hint.SelectLine(a.band, 0).Text(a.Language), "?")
-	})
-	return completesQuestionGoal || (a.step.Slot == "" && a.polarity == "" && !a.cues.Statement.Matches(a.input) && !a.cues.FirstPerson.Matches(a.input))
 }
 
 func (a *analyzer) addAnswer(answer *ruleMatch, span pattern.Span) {
@@ -160,7 +150,7 @@ func (a *analyzer) matchImplicitQuestion() {
 	for _, wish := range a.cues.Want.FindAffirmed(a.input) {
 		spans = append(spans, a.expandToClause(wish.Span))
 	}
-	if a.step.Kind != dialogue.StepSmallTalk && a.step.Otherwise == nil && len(a.slots.spans) == 0 && (a.isFragment(nil) || a.canBeDeclarativeQuestion()) {
+	if a.step.Kind != dialogue.StepSmallTalk && a.step.Otherwise == nil && len(a.slots.spans) == 0 && a.isFragment(nil) && !a.hasKeywordException() {
 		spans = append(spans, a.input.GetSpan())
 	}
 	for _, span := range spans {
@@ -179,7 +169,7 @@ func (a *analyzer) matchImplicitQuestion() {
 // question can have the word order of a statement: "el vuelo sale a tiempo".
 func (a *analyzer) matchKeywordAnswer() {
 	isSmallTalk := a.step.Kind == dialogue.StepSmallTalk && a.step != a.script.Prompts.AnythingElse
-	if !a.scene.AnswersKeywords || isSmallTalk || a.expectsStatement() || a.hasSpecificReaction() {
+	if !a.scene.AnswersKeywords || isSmallTalk || a.hasKeywordException() || a.expectsStatement() || a.hasSpecificReaction() {
 		return
 	}
 	span := a.input.GetSpan()
@@ -187,6 +177,10 @@ func (a *analyzer) matchKeywordAnswer() {
 		a.questions = append(a.questions, question{Span: span, kind: questionRequest})
 		a.addAnswer(answer, span)
 	}
+}
+
+func (a *analyzer) hasKeywordException() bool {
+	return len(a.goals) == 0 && a.scene.KeywordExceptions.Matches(a.input)
 }
 
 // hasSpecificReaction ignores courtesies, and a reaction to yes or no that only waits for more.

@@ -35,6 +35,8 @@ type Scene struct {
 	IsFormal bool   `yaml:"formal"`
 	// AnswersKeywords applies Answers to a statement that no other rule matches.
 	AnswersKeywords bool `yaml:"answersKeywords"`
+	// KeywordExceptions marks a statement that AnswersKeywords skips, unless it completes a goal.
+	KeywordExceptions Phrases `yaml:"keywordExceptions"`
 	// About, Related and NotAbout match the text of a custom scenario.
 	About    Phrases `yaml:"about"`
 	Related  Phrases `yaml:"related"`

@@ -33,3 +33,15 @@ conversations:
       - { say: i am allergic to penicillin, expect: [penicillin] }
       - { say: i need a prescription for my asthma, goals: [request, purpose] }
       - { say: two years ago, expect: [brand], reject: [allerg] }
+  - name: gives a remark no keyword answer
+    mission: doctor.feeling_sick
+    language: en
+    turns:
+      - { say: i have a fever, goals: [symptoms] }
+      - { say: my sister works in a pharmacy, reject: [next door] }
+  - name: answers a goal's question in the word order of a statement
+    mission: doctor.injury
+    language: en
+    turns:
+      - { say: i twisted my ankle, goals: [accident] }
+      - { say: i can play next week, expect: [three weeks], goals: [recovery] }

@@ -1,4 +1,6 @@
 formal: true
+answersKeywords: true
+keywordExceptions: <remark> | <remark>
 about: >-
   doctor, physician, gp, clinic, dentist, pharmacy, pharmacist, emergency room, medical appointment, checkup, prescription, symptom, feel+ sick/ill, at/to the hospital
   | médico, médica, doctor, doctora, clínica, dentista, farmacia, urgencias, centro de salud, consultorio, receta médica, síntoma, ir al hospital

@@ -1,4 +1,6 @@
 formal: true
+answersKeywords: true
+keywordExceptions: <remark> | <remark>
 about: >-
   interview, interviewer, recruiter, job offer/application, apply+ for/to, hiring, negotiate+ ... salary/raise, salary negotiation, ask+ for a raise
   | entrevista, entrevistador, oferta de trabajo/empleo, solicitar ... trabajo/puesto/empleo, buscar trabajo/empleo, negociar ... sueldo/salario, pedir un aumento

@@ -1,3 +1,5 @@
+answersKeywords: true
+keywordExceptions: <remark> | <remark>
 about: >-
   meet+ [a/some/my] [new] people/someone/somebody/neighbor/friend/stranger/classmate, make+ [new] friends, introduce+ myself, introductions, small talk, at a party, first date, new neighbor, make+ plans, language exchange, networking
   | conocer+ [a] gente/alguien/personas, hacer [nuevos] amigos, presentarme, presentarse, en una fiesta, primera cita, nuevo/nueva vecino/vecina, hacer planes, quedar con, intercambio de idiomas

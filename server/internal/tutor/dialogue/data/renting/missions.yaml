@@ -219,7 +219,7 @@ missions:
           BC: I'll be home tomorrow at five. | Estaré en casa mañana a las cinco.
         when:
           - match: <appointment> | <appointment>
-          - { if: step=visit, match: "<date>, <time>, <allDay>, morning, afternoon, evening, weekend, after <number>/work, now | <date>, <time>, <allDay>, después de las, ahora" }
+          - { if: step=visit, match: "<date>, <time>, <allDay>, morning, afternoon, evening, weekend, after <number>/work, now | <date>, <time>, <allDay>, después de las, ahora, ^ ya $" }
         replies:
           - { match: <date> & <time> | <date> & <time>, say: "Perfect. Someone will be there {date} {time}. | Perfecto. Irá alguien {date} {time}." }
           - { match: after/from <clock> | (después de/a partir de/desde) <clock>, say: "Perfect. Someone will be there after {clock}. | Perfecto. Irá alguien después de {clock}." }
@@ -228,4 +228,4 @@ missions:
           - { match: <time> | <time>, unless: "until, till | hasta", say: "Perfect. Someone will be there {time}. | Perfecto. Irá alguien {time}." }
           - { match: <date> | <date>, say: "Perfect. Someone will be there {date}. | Perfecto. Irá alguien {date}." }
           - { match: <allDay> | <allDay>, say: Then someone will be there tomorrow at ten. | Entonces irá alguien mañana a las diez. }
-          - { match: "<time>, morning, afternoon, evening, weekend, after, now | <time>, ahora", say: I'll arrange the visit around that. | Organizo la visita teniendo eso en cuenta. }
+          - { match: "<time>, morning, afternoon, evening, weekend, after, now | <time>, ahora, ^ ya $", say: I'll arrange the visit around that. | Organizo la visita teniendo eso en cuenta. }

@@ -1,4 +1,6 @@
 formal: true
+answersKeywords: true
+keywordExceptions: <remark> | <remark>
 about: >-
   landlord, landlady, tenant, lease, estate agent, realtor, rent+ ... <dwelling>, (view+/viewing/find+/looking for/visit+ a/visit+ an) ... <dwelling>, <dwelling> viewing/hunting/rental, plumber, rental contract
   | casero, casera, inquilino, inmobiliaria, arrendador, alquilar+/rentar+/arrendar+ ... <dwelling>, ver/buscar+ [un/una] <dwelling>, contrato de alquiler, fontanero, plomero

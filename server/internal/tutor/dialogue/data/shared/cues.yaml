@@ -33,6 +33,8 @@ classes:
     | muy, mucho, mucha, tan, bastante, súper, un poco, un poquito, algo, demasiado, realmente
   a: a, an, one, some, the, any | un, una, unos, unas, el, la, los, las, algún, alguna
   negativeQuestion: "- | ^ no tiene/tienen/tendrá/tendría/hay algo/otro/otra/algún/alguna, ^ no lo/la/los/las tiene/tienen en, y si no <verb>"
+  # Words that show a statement to be a remark and not a spoken question.
+  remark: i, we, my, was, were, looks, sounds, seems | yo, mi, mis, tengo, soy, estoy, tenemos, tuve, estuve, fui, fue, era, estaba, he, me gusta/gustan/encanta, parece
   relative: >-
     mother, mom, mum, father, dad, parent, brother, sister, son, daughter, child, kid, baby, wife, husband, partner, boyfriend, girlfriend,
     grandmother, grandma, granny, grandfather, grandpa, grandparent, uncle, aunt, cousin, nephew, niece, [best] friend, family
