@@ -474,6 +474,10 @@ components:
     LanguageCode: { type: string, pattern: "^[a-z]{2,3}$", description: An ISO 639 code. }
     Level: { type: string, enum: [A1, A2, B1, B2, C1, C2] }
     Appearance: { type: string, enum: [system, light, dark] }
+    DailyNewWordCount:
+      type: integer
+      enum: [5, 10, 20]
+      description: The new words in the daily plan. Absent until the user sets it, which means 5.
     LocalDate: { type: string, format: date, description: The calendar date on the learner's device. }
 
     Credentials:
@@ -526,6 +530,7 @@ components:
         reminderTime: { type: string, nullable: true, example: "19:00" }
         widgetCollectionId: { type: string, format: uuid, nullable: true }
         appearance: { $ref: "#/components/schemas/Appearance" }
+        dailyNewWordCount: { $ref: "#/components/schemas/DailyNewWordCount" }
         isOnboarded: { type: boolean }
         createdAt: { type: string, format: date-time }
         settingTimes: { $ref: "#/components/schemas/SettingTimes" }
@@ -560,6 +565,7 @@ components:
           x-go-type-skip-optional-pointer: true
           x-omitempty: true
         appearance: { $ref: "#/components/schemas/Appearance" }
+        dailyNewWordCount: { $ref: "#/components/schemas/DailyNewWordCount" }
         isOnboarded: { type: boolean }
 
     EntitlementStatus: { type: string, enum: [none, trial, active, expired] }

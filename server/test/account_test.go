@@ -86,6 +86,15 @@ func TestUpdateUserKeepsAbsentFields(t *testing.T) {
 	assert.Equal(t, expected, updatedUser)
 }
 
+func TestUpdateUserStoresDailyNewWordCount(t *testing.T) {
+	user := apitest.StartServer(t).CreateUser()
+
+	user.Patch("/me", map[string]any{"dailyNewWordCount": 10}).RequireStatus(http.StatusOK)
+
+	updatedUser := apitest.Decode[api.User](user.Get("/me"), http.StatusOK)
+	assert.Equal(t, new(api.DailyNewWordCount(10)), updatedUser.DailyNewWordCount)
+}
+
 func TestUpdateUserClearsNullField(t *testing.T) {
 	user := apitest.StartServer(t).CreateUser()
 	user.Patch("/me", map[string]any{"reminderTime": "19:00"}).RequireStatus(http.StatusOK)

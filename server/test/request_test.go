@@ -22,6 +22,7 @@ func TestRequestThatViolatesContractIsRefused(t *testing.T) {
 		"missing field":     user.Put("/words", map[string]any{}),
 		"too many rows":     user.Put("/words", api.WordBatch{Words: apitest.BuildWords(uuid.New(), 2001)}),
 		"unknown enum":      user.Patch("/me", map[string]any{"level": "D1"}),
+		"unlisted number":   user.Patch("/me", map[string]any{"dailyNewWordCount": 7}),
 		"pattern mismatch":  user.Patch("/me", map[string]any{"reminderTime": "25:00"}),
 		"malformed body ID": user.Patch("/me", map[string]any{"widgetCollectionId": "1"}),
 		"malformed path ID": user.Get("/calls/1"),

@@ -30,6 +30,9 @@ func (service *Service) UpdateUser(ctx context.Context, userID uuid.UUID, patch 
 		patchField(times, "isOnboarded", &user.IsOnboarded, patch.IsOnboarded)
 		patchNullableField(times, "reminderTime", &user.ReminderTime, patch.ReminderTime)
 		patchNullableField(times, "widgetCollectionId", &user.WidgetCollectionID, patch.WidgetCollectionID)
+		if patch.DailyNewWordCount != nil && times.acceptChange("dailyNewWordCount") {
+			user.DailyNewWordCount = patch.DailyNewWordCount
+		}
 		return tx.Save(&user).Error
 	})
 	if err != nil {

@@ -1,0 +1,1 @@
+ALTER TABLE users DROP COLUMN daily_new_word_count;

@@ -1,0 +1,1 @@
+ALTER TABLE users ADD COLUMN daily_new_word_count smallint;
