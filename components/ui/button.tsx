@@ -13,6 +13,7 @@ const variants = {
   neutral: { className: "bg-neutral-fill", color: "foreground" },
   outlined: { className: "border border-border bg-surface", color: "foreground" },
   white: { className: "bg-white", color: "on-white" },
+  translucent: { className: "bg-white/10", color: "on-fill" },
   success: { className: "bg-success", color: "background" },
   destructive: { className: "bg-error-fill", color: "on-fill" },
   plain: { className: "px-2", color: "primary" },

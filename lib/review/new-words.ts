@@ -1,18 +1,6 @@
-import {
-  and,
-  countDistinct,
-  desc,
-  eq,
-  gt,
-  inArray,
-  isNull,
-  lt,
-  notExists,
-  notInArray,
-  sql,
-  type SQL,
-} from "drizzle-orm";
+import { and, desc, eq, gt, inArray, isNull, lt, notExists, notInArray, sql, type SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/sqlite-core";
+import { uniqBy } from "es-toolkit";
 
 import type { Level } from "@/lib/api/schema.gen";
 import type { Executor } from "@/lib/database/database";
@@ -49,6 +37,11 @@ export async function selectNewWordIds(executor: Executor, { where, level, limit
 
 /** Returns how many more new words the learner can start on the local date of `now`. */
 export async function getRemainingNewWordCount(executor: Executor, now: number): Promise<number> {
+  return Math.max(0, DAILY_NEW_WORD_LIMIT - (await selectFirstReviews(executor, now)).length);
+}
+
+/** Selects, in order, the review that started each new word on the local date of `now`. */
+export async function selectFirstReviews(executor: Executor, now: number) {
   const today = formatLocalDate(now);
   const earlierLogs = alias(reviewLogs, "earlier_logs");
   const previousMechanic = executor
@@ -72,12 +65,12 @@ export async function getRemainingNewWordCount(executor: Executor, now: number):
     .from(reviewStates)
     .where(and(eq(reviewStates.wordId, reviewLogs.wordId), gt(reviewStates.reps, logCount)));
   const isStartedToday = and(isReviewLog, wasNew, notExists(stateWithMissingLogs));
-  const row = await executor
-    .select({ startedCount: countDistinct(reviewLogs.wordId) })
+  const reviews = await executor
+    .select({ wordId: reviewLogs.wordId, mechanic: reviewLogs.mechanic })
     .from(reviewLogs)
     .where(and(eq(reviewLogs.localDate, today), isNull(reviewLogs.deletedAt), isStartedToday))
-    .get();
-  return Math.max(0, DAILY_NEW_WORD_LIMIT - (row?.startedCount ?? 0));
+    .orderBy(reviewLogs.at);
+  return uniqBy(reviews, (review) => review.wordId);
 }
 
 async function selectBuiltinWordIds(executor: Executor, { where, level, limit }: NewWordQuery): Promise<string[]> {
