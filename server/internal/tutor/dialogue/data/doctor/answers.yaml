@@ -6,10 +6,10 @@ classes:
     what <mayI> do/take, what do i do/take, what i (do/take/have to do/need to do), what to do/take, what ... recommend/suggest/advise, any/your/some advice, treatment, how <mayI> (get better/feel better/treat/cure)
     | qué <mayI> hacer/tomar, qué hago/tomo/hacer, qué me pongo, qué [me] recomienda/aconseja/sugiere, algún consejo, tratamiento, cómo <mayI> mejorar/curarme, cómo me curo
   askMedicine: >-
-    (<want>/<mayI>/<canYou>/<haveYou>) ... (<remedy>/something for/anything for/prescription), prescribe, what/which <remedy>, <mayI> take something/anything, give me something
+    (<want>/<mayI>/<canYou>/<haveYou>) ... (<remedy>/something for/anything for/prescription), prescribe, what/which <remedy>, <mayI> take something/anything, ^ something/anything for, give me something
     | (<want>/<mayI>/<canYou>/<haveYou>/me da) ... (<remedy>/algo para/receta), recetar, recetarme, me receta, qué <remedy>, <mayI> tomar algo, darme/dar algo
   askRecovery: >-
-    (<mayI>/will i/what about) ... game/match/race, <mayI> ... (play/run/train/exercise/<sport>), how long ... recover+/recovery/heal+/rest/last/wait/better/play/without, how long <mustI> rest/wait, how long (will/does) it take, when will ... better/heal/okay/fine, how many days/weeks $, how long $
+    (<mayI>/will i/what about) ... game/match/race, <mayI> ... (play/run/train/exercise/<sport>), how long ... recover+/recovery/heal+/rest/last/wait/better/play/without, how long <mustI> rest/wait, how long (will/does) it take, when ... better/heal/okay/fine, when ... feel better, how many days/weeks $, how long $
     | <mayI> ... (jugar/ejercicio/partido/<sport>), estaré ... partido, ^ y el/mi partido $, cuánto ... recuperarme/recuperación/curarse/curar/sanar/reposo/durar+/tardar+/esperar/sin, cuánto ... <mustI> descansar/esperar, cuándo ... mejor/bien/curar+/recuperar+, cuántos/cuántas días/semanas $, cuánto tiempo $
   askDose: >-
     how often, how many times/pills/tablets/puffs, how/when ... take/use, dose, dosage, how many ... day

@@ -74,7 +74,7 @@ reactions:
       - So it began {onset}. You were right to come. | Así que empezó {onset}. Ha hecho bien en venir.
       - I'll write down that it began {onset}. | Anoto que empezó {onset}.
   - match: >-
-      <iAm> [<very>] sick/ill/unwell/bad/terrible/awful/horrible, not feel+ [<very>] well/good, i am not [<very>] well/good/okay/fine, ^ not [<very>] well/good
+      <iAm> [<very>] sick/ill/unwell/bad/terrible/awful/horrible, not [been] feel+ [<very>] well/good, i am not [<very>] well/good/okay/fine, ^ not [<very>] well/good
       | <iAm> [<very>] enfermo/enferma/mal/malo/mala/fatal, no [me] siento/encuentro/estoy [muy] bien, malestar, ^ [muy] mal/fatal $
     if: no smallTalk, no new=symptom
     say: I'm sorry you feel unwell. Let's find out why. | Siento que se encuentre mal. Vamos a ver por qué.
@@ -97,9 +97,17 @@ reactions:
     if: no new=symptom, no new=bodyPart
     say: I'm sorry it hurts so much. | Siento que le duela tanto.
     stay: true
-  - match: bleed+, blood $ | sangrar+, sangra, sale sangre
+  - match: bleed+ | sangrar+, sangra, sale sangre
     if: no new=injury
     say: Press this gauze on it firmly. If the bleeding doesn't stop, it's an emergency. | Apriete fuerte con esta gasa. Si no deja de sangrar, es una urgencia.
+  - match: blood | sangre
+    unless: blood test/pressure/sugar/work/type, bleed+ | análisis, prueba, examen, azúcar, sale sangre
+    if: no injury
+    say: Blood is never something to ignore. That has to be checked today. | La sangre nunca se debe ignorar. Hay que mirarlo hoy mismo.
+  - match: refill, <want> ... prescription | <want> ... receta
+    if: no mission=prescription, no goal=symptoms/accident
+    say: I can write you a prescription once I know the problem. | Puedo hacerle una receta en cuanto sepa cuál es el problema.
+    stay: true
   - match: swollen, swelling, purple | hinchado, hinchada, inflamado, inflamada, hinchazón, morado
     if: bodyPart
     say: Yes, I can see the swelling. | Sí, ya veo la hinchazón.

@@ -87,10 +87,12 @@ lists:
     - { say: the elbow | el codo, tags: [upperLimb] }
     - { say: the shoulder | el hombro, tags: [upperLimb] }
     - { say: the neck | el cuello, also: "- | cervicales, nuca" }
-    - { say: the side | el costado, match: "rib, my [left/right] side | costado, costilla" }
+    - { say: the side | el costado, match: "rib, in my [left/right] side, ^ my [left/right] side | costado, costilla" }
     - the eye | el ojo
     - the nose | la nariz
-    - { say: the face | la cara, also: "jaw, mouth | mandíbula, boca" }
+    - the face | la cara
+    - the mouth | la boca
+    - the jaw | la mandíbula
   # Each value follows "for".
   condition:
     - { say: blood pressure | la tensión, also: "hypertension, pressure | presión, hipertensión" }
