@@ -45,3 +45,10 @@ conversations:
     turns:
       - { say: i twisted my ankle, goals: [accident] }
       - { say: i can play next week, expect: [three weeks], goals: [recovery] }
+  - name: does not reassure after unexplained blood
+    mission: doctor.feeling_sick
+    language: en
+    turns:
+      - { say: i have a cough, goals: [symptoms] }
+      - { say: i saw some blood, expect: [hospital] }
+      - { say: when will i feel better, expect: [hospital], reject: [a week] }

@@ -103,7 +103,8 @@ reactions:
   - match: blood | sangre
     unless: blood test/pressure/sugar/work/type, bleed+ | análisis, prueba, examen, azúcar, sale sangre
     if: no injury
-    say: Blood is never something to ignore. That has to be checked today. | La sangre nunca se debe ignorar. Hay que mirarlo hoy mismo.
+    say: Blood is never something to ignore. That has to be checked at the hospital today. | La sangre nunca se debe ignorar. Hay que mirarlo hoy mismo en el hospital.
+    set: urgent
   - match: refill, <want> ... prescription | <want> ... receta
     if: no mission=prescription, no goal=symptoms/accident
     say: I can write you a prescription once I know the problem. | Puedo hacerle una receta en cuanto sepa cuál es el problema.
