@@ -210,7 +210,7 @@ describe("with four new words", () => {
   test("the session ends when all are known", async () => {
     const session = await startSession();
 
-    for (const _ of DUE_WORD_SEEDS) await session.skipWord(getCard(session), "known");
+    while (session.state.getState().card) await session.skipWord(getCard(session), "known");
 
     expect(session.state.getState()).toMatchObject({ phase: "summary", knownCount: 4 });
   });

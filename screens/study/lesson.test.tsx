@@ -149,7 +149,7 @@ test("a long queue can be stopped after a round", async () => {
   // Terms without letters and with one meaning allow only flip cards.
   const words = range(23).map((index) => ({ term: "+".repeat(index + 1), translation: "plus", state: {} }));
   await renderStudy({ words });
-  for (const _ of range(10)) await gradeFlipCard(/^Good/);
+  for (let index = 0; index < 10; index++) await gradeFlipCard(/^Good/);
   await screen.findByRole("heading", { name: "Round 1 of 2 done" });
 
   await pressButton("Stop here");

@@ -54,6 +54,10 @@ export async function stubWordAudio({ page }: AppPage) {
   await page.route("**/audio?*", (route) => route.fulfill({ path: "test/fixtures/speech/es-continuation.wav" }));
 }
 
+export async function dismissIntroductions(app: AppPage, wordCount: number) {
+  for (let index = 0; index < wordCount; index++) await app.pressButton(app.t("study.teach.dismiss"));
+}
+
 export async function gradeFlipCard(app: AppPage, grade: "again" | "hard" | "good" | "easy" | "gotIt") {
   await app.pressButton(app.t("study.flip.showAnswer"));
   await app.pressButton(new RegExp(`^${app.t(`study.grades.${grade}`)}`));

@@ -1,11 +1,11 @@
 import { expect } from "@playwright/test";
 import { addHours } from "date-fns";
-import { range } from "es-toolkit";
 
 import { MAX_LENGTHS } from "@/lib/words/word-schemas";
 import { openDeveloperMenu } from "@/test/browser/account-page";
 import type { AppPage } from "@/test/browser/app-page";
 import {
+  dismissIntroductions,
   dragCard,
   gradeFlipCard,
   seedServerWords,
@@ -134,7 +134,7 @@ test("the longest content in a lesson", async ({ app, captureScreen }) => {
   await expect(app.getButton(app.t("study.teach.dismiss"))).toBeVisible();
   await captureScreen("study-longest-teach");
 
-  for (const _ of words) await app.pressButton(app.t("study.teach.dismiss"));
+  await dismissIntroductions(app, words.length);
   await app.pressButton(/number 1/);
   await app.pressButton(app.t("common.continue"));
   await expect(app.getButton(app.t("common.continue"))).toBeHidden();
@@ -152,7 +152,7 @@ test("a lesson of built-in words", async ({ app, page, captureScreen }) => {
   await app.pressButton(t("study.teach.dismiss"));
   await expect(page.getByText("la llave", { exact: true })).toBeVisible();
   await captureScreen("study-teach");
-  for (const _ of range(4)) await app.pressButton(t("study.teach.dismiss"));
+  await dismissIntroductions(app, 4);
 
   await app.pressButton("room");
   await app.pressButton(t("common.continue"));
@@ -198,6 +198,18 @@ test("a typed sentence", async ({ app, page, viewport, captureScreen }) => {
   await app.pressButton(app.t("study.feedback.accept"));
   await expect(app.getButton(app.t("study.feedback.accept"))).toBeHidden();
   await captureScreen("study-cloze-accepted");
+});
+
+test("the sheet of a word", async ({ app, captureScreen }) => {
+  await app.signIn(await createTestUser({ themes: ["hotel"], dueTerms: ["la llave"] }));
+  await app.openTab("collections");
+  await app.enterText(app.t("collections.search"), "la llave");
+  await app.pressRow("la llave, key");
+  await captureScreen("word-sheet");
+
+  await app.pressRow(app.t("study.actions.pause.label"));
+  await expect(app.getButton(app.t("study.undo"))).toBeVisible();
+  await captureScreen("word-sheet-paused");
 });
 
 test("no words, then nothing due", async ({ app, page, captureScreen }) => {
