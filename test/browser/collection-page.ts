@@ -8,7 +8,7 @@ export async function openOwnCollection(app: AppPage, seeds: Parameters<typeof s
   await seedServerWords(user.api, seeds, title);
   await app.signIn(user);
   await app.openTab("collections");
-  await app.pressRow(title);
+  await app.pressRow(`${title},`);
   return user.api;
 }
 
