@@ -36,6 +36,7 @@ export function ToastProvider({ children }: PropsWithChildren) {
       setToast({ notice, dismiss: () => setToast((current) => (current?.notice === notice ? null : current)) });
     return {
       showSuccess: (message) => showToast({ message, hue: "success", icon: "checkmark-circle" }),
+      showInfo: (message) => showToast({ message, hue: "primary", icon: "information-circle" }),
       showError: (error) => showToast({ message: t(getErrorKey(error)) }),
     };
   }, [t]);

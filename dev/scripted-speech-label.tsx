@@ -8,21 +8,21 @@ import { AppText } from "@/components/ui/app-text";
 import { useServices } from "@/hooks/use-services";
 import { palettes } from "@/theme.config";
 
-/** Shown during a call when the dev server answers speech from a script instead of recognizing it. */
+/** Shown on the screens that take speech, when the dev server answers speech from a script instead of recognizing it. */
 export function ScriptedSpeechLabel() {
   const insets = useSafeAreaInsets();
   const { apiUrl, sendRequest } = useServices().network;
-  const isInCall = useCurrentRouteName() === "Call";
+  const isSpeechScreen = ["Call", "CallSummary", "Study"].includes(useCurrentRouteName() ?? "");
   const status = useQuery({
     queryKey: ["devStatus"],
-    enabled: isInCall,
+    enabled: isSpeechScreen,
     async queryFn({ signal }) {
       const response = await sendRequest(new Request(`${apiUrl}/dev/status`), { signal });
       return (await response.json()) as { isSpeechScripted: boolean };
     },
   });
 
-  if (!isInCall || !status.data?.isSpeechScripted) return null;
+  if (!isSpeechScreen || !status.data?.isSpeechScripted) return null;
   return (
     <View className="absolute right-4" style={{ top: Math.max(insets.top, 8) - 7, pointerEvents: "none" }}>
       <AppText variant="captionStrong" className="text-[11px]" style={{ color: palettes.dark.warning }}>

@@ -3,6 +3,7 @@ import { createContext, useContext } from "react";
 
 export interface ToastActions {
   showSuccess(message: string): void;
+  showInfo(message: string): void;
   /** Shows the translated message of `error`. */
   showError(error: unknown): void;
 }

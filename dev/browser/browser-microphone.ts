@@ -43,6 +43,7 @@ export function createBrowserMicrophone(): MicrophoneService {
 
   return {
     requestPermission,
+    isPermissionDenied: async () => (await navigator.permissions.query({ name: "microphone" })).state === "denied",
     openSystemSettings: async () => alert("Allow the microphone in this site's settings, beside the address bar."),
     startCapture: (listener) => mutex.runExclusive(() => startCapture(listener)),
     stopCapture: () => mutex.runExclusive(stopCapture),

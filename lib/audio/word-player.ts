@@ -12,7 +12,7 @@ export const DOWNLOAD_WAIT_MS = 1000;
 /** Plays one utterance at a time. */
 export interface WordPlayer {
   /** Resolves when the utterance ends or is stopped. The phone's voice covers for a file that cannot be played. */
-  play(utterance: Utterance): Promise<void>;
+  play(utterance: Utterance, rate?: number): Promise<void>;
   stop(): void;
 }
 
@@ -22,15 +22,15 @@ export function createWordPlayer(
 ): WordPlayer {
   let controller = new AbortController();
   return {
-    async play(utterance) {
+    async play(utterance, rate) {
       controller.abort();
       controller = new AbortController();
       const { signal } = controller;
       try {
         const uri = await withTimeout(() => cache.loadFileUri(utterance), DOWNLOAD_WAIT_MS);
-        await clipPlayer.playFile(uri, signal);
+        await clipPlayer.playFile(uri, signal, rate);
       } catch {
-        await speech.speak({ ...utterance, text: parseTerm(utterance.text, utterance.lang).spokenText }, signal);
+        await speech.speak({ ...utterance, text: parseTerm(utterance.text, utterance.lang).spokenText, rate }, signal);
       }
     },
     stop: () => controller.abort(),

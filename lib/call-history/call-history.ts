@@ -4,9 +4,10 @@ import type { Call } from "@/lib/api/schema.gen";
 import { upsertRows } from "@/lib/database/bulk-queries";
 import type { Database, Executor } from "@/lib/database/database";
 import { calls } from "@/lib/database/schema";
+import { applyCallMistakes } from "@/lib/mistakes/mistakes";
 import { applyCallReview } from "@/lib/review/record-review";
 
-/** Stores a finished call and records a review for each used word that has none yet. Safe to repeat. */
+/** Stores a finished call with its mistakes, and records a review for each used word that has none yet. Safe to repeat. */
 export function saveCall(database: Database, call: Call): Promise<void> {
   return database.write((executor) => applyCalls(executor, [call]));
 }
@@ -27,6 +28,7 @@ export async function listCalls(database: Database, limit: number): Promise<Call
 export async function applyCalls(executor: Executor, finishedCalls: Call[]): Promise<void> {
   await upsertRows(executor, calls, finishedCalls.map(toCallRow));
   for (const usedWord of finishedCalls.flatMap((call) => call.usedWords)) await applyCallReview(executor, usedWord);
+  for (const call of finishedCalls) await applyCallMistakes(executor, call);
 }
 
 function toCallRow(call: Call): typeof calls.$inferInsert {

@@ -1,11 +1,11 @@
 import { createStore } from "zustand/vanilla";
 
 import type { Call, CallCommand, CallEvent, UsedWord } from "@/lib/api/schema.gen";
+import { openStreamConnection } from "@/lib/api/stream-connection";
 import type { WordPlayer } from "@/lib/audio/word-player";
 import type { ReadableStore } from "@/lib/store/readable-store";
 import type { AppServices } from "@/services/app-services";
 
-import { openCallConnection } from "./call-connection";
 import {
   canRespond,
   createCallState,
@@ -67,7 +67,8 @@ export function startCallController(services: AppServices, options: CallControll
   const finishPlayback = () => dispatchAction({ type: "finishPlayback" });
   const onDisconnect = () => dispatchAction({ type: "loseConnection" });
 
-  const connection = openCallConnection(services, { callId: call.id, token, onEvent: handleEvent, onDisconnect });
+  const path = `/calls/${call.id}/stream`;
+  const connection = openStreamConnection(services, { path, token, onEvent: handleEvent, onDisconnect });
   const player = createTutorPlayer({ ...services, wordPlayer }, call.lang);
   const capture = createLearnerCapture({
     microphone,

@@ -1,9 +1,8 @@
 import { clamp } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
+import type { StreamConnection } from "@/lib/api/stream-connection";
 import type { MicrophoneService } from "@/services/microphone/microphone-service";
-
-import type { CallConnection } from "./call-connection";
 
 /** The microphone has no echo cancellation, so it opens only after the tutor's audio has decayed. */
 export const ECHO_DELAY_MS = 250;
@@ -14,12 +13,13 @@ const LOUD_SPEECH_DBFS = -20;
 
 interface LearnerCaptureOptions {
   microphone: MicrophoneService;
-  connection: CallConnection;
+  connection: StreamConnection;
+  onStart?(): void;
   onFailure(): void;
 }
 
 /** Streams the microphone to the server, between a `start_turn` and a `pause_turn`. */
-export function createLearnerCapture({ microphone, connection, onFailure }: LearnerCaptureOptions) {
+export function createLearnerCapture({ microphone, connection, onStart, onFailure }: LearnerCaptureOptions) {
   const level = createStore(() => 0);
   let isStreaming = false;
 
@@ -35,6 +35,7 @@ export function createLearnerCapture({ microphone, connection, onFailure }: Lear
       if (signal.aborted) return;
       connection.sendCommand({ type: "start_turn", sampleRate, isManual });
       isStreaming = true;
+      onStart?.();
     } catch {
       if (!signal.aborted) onFailure();
     }

@@ -123,6 +123,17 @@ export const calls = sqliteTable(
   (table) => [index("calls_by_start").on(table.startedAt)],
 );
 
+/** The corrections of all calls. Each device derives the same rows, and only their reviews sync, by `id` as `wordId`. */
+export const mistakes = sqliteTable("mistakes", {
+  id: text("id").primaryKey(),
+  lang: text("lang").$type<TargetLanguage>().notNull(),
+  originalText: text("original_text").notNull(),
+  correctedText: text("corrected_text").notNull(),
+  explanation: text("explanation").notNull(),
+  /** The start of the latest call with this mistake. */
+  madeAt: integer("made_at").notNull(),
+});
+
 /** One row for each visible word, with the columns that study queries filter on. Written only by triggers. */
 export const cards = sqliteTable(
   "cards",

@@ -9,12 +9,14 @@ import { importWords } from "./import-words";
 import { languages } from "./languages";
 import { legal } from "./legal";
 import { listen } from "./listen";
+import { mistakes } from "./mistakes";
 import { onboarding } from "./onboarding";
 import { paywall } from "./paywall";
 import { progress } from "./progress";
 import { reminders } from "./reminders";
 import { scenarios } from "./scenarios";
 import { settings } from "./settings";
+import { speaking } from "./speaking";
 import { study } from "./study";
 import { time } from "./time";
 import { widget } from "./widget";
@@ -32,12 +34,14 @@ export const es = {
   languages,
   legal,
   listen,
+  mistakes,
   onboarding,
   paywall,
   progress,
   reminders,
   scenarios,
   settings,
+  speaking,
   study,
   time,
   widget,

@@ -5,9 +5,7 @@ import { formatMissionPosition } from "@/components/missions/format-mission-posi
 import { GoalList } from "@/components/missions/goal-list";
 import { MissionTile } from "@/components/missions/mission-tile";
 import { ScreenContainer } from "@/components/screen-container";
-import { SpeakButton } from "@/components/speak-button";
 import { StatTiles } from "@/components/stat-tiles";
-import { CorrectionText } from "@/components/transcript/correction-text";
 import { TrialCallCard } from "@/components/trial-call-card";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
@@ -24,6 +22,7 @@ import { findNextMission, isMissionCompleted } from "@/lib/missions/missions";
 import type { ScreenProps } from "@/navigation/routes";
 
 import { CallHeadline, CallNote } from "./call-outcome";
+import { CorrectionsSection } from "./corrections-section";
 import { NewWordsSection } from "./new-words-section";
 import { StoredCall } from "./stored-call";
 import { SuggestedWordSections } from "./suggested-word-sections";
@@ -90,24 +89,6 @@ function CallStats({ call }: { call: Call }) {
     { hue: "warning", value: hintCount, label: t("call.summary.hints", { count: hintCount }) },
   ] as const;
   return <StatTiles stats={stats} />;
-}
-
-function CorrectionsSection({ call: { corrections, lang } }: { call: Call }) {
-  const { t } = useTranslation();
-  return (
-    <Section title={t("call.summary.sayItBetter")}>
-      <ListCard>
-        {corrections.map((correction, index) => (
-          <View key={index} className="flex-row items-center gap-3 py-3">
-            <View className="flex-1">
-              <CorrectionText correction={correction} lang={lang} />
-            </View>
-            <SpeakButton text={correction.correctedText} lang={lang} />
-          </View>
-        ))}
-      </ListCard>
-    </Section>
-  );
 }
 
 /** Offers the call's own mission while it is open, and otherwise the next one. */

@@ -1,18 +1,15 @@
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import Animated, { useAnimatedStyle, useReducedMotion, useSharedValue, withTiming } from "react-native-reanimated";
 import { useStore } from "zustand";
 
 import { Luna } from "@/components/luna/luna";
 import type { LunaExpression } from "@/components/luna/luna-face";
+import { LevelMeter, useMicrophoneLevel } from "@/components/speaking/level-meter";
 import { AppText } from "@/components/ui/app-text";
 import { Icon, type IconName } from "@/components/ui/icon";
 import type { CallSession } from "@/lib/call/call-session";
 import { getCallStatus, type CallStatus } from "@/lib/call/call-state";
 import type { ColorName } from "@/theme.config";
-
-const METER_BAR_HEIGHTS = [7, 12, 16, 10, 14, 7];
 
 const stylesByStatus: Record<CallStatus, { icon?: IconName; color: ColorName; expression?: LunaExpression }> = {
   connecting: { icon: "call", color: "secondary", expression: "thinking" },
@@ -29,7 +26,7 @@ const stylesByStatus: Record<CallStatus, { icon?: IconName; color: ColorName; ex
 
 export function TutorAvatar({ session, size }: { session: CallSession; size: number }) {
   const status = useStore(session.state, getCallStatus);
-  const level = useMicrophoneLevel(session);
+  const level = useMicrophoneLevel(session.microphoneLevel);
   return <Luna size={size} expression={stylesByStatus[status].expression} microphoneLevel={level} />;
 }
 
@@ -40,34 +37,10 @@ export function CallStatusLabel({ session }: { session: CallSession }) {
   const { icon, color } = stylesByStatus[status];
   return (
     <View className="max-w-full flex-row items-center gap-1.5">
-      {icon ? <Icon name={icon} size={16} color={color} /> : <LevelMeter session={session} />}
+      {icon ? <Icon name={icon} size={16} color={color} /> : <LevelMeter microphoneLevel={session.microphoneLevel} />}
       <AppText variant="captionStrong" color={color} maxFontSizeMultiplier={1.3} className="shrink">
         {t(`call.statuses.${isRetry ? "retry" : status}`)}
       </AppText>
     </View>
   );
-}
-
-function LevelMeter({ session }: { session: CallSession }) {
-  const level = useMicrophoneLevel(session);
-  const isMotionReduced = useReducedMotion();
-  const scaleStyle = useAnimatedStyle(() => ({
-    transform: [{ scaleY: isMotionReduced ? 1 : withTiming(0.5 + level.get() * 0.7, { duration: 100 }) }],
-  }));
-  return (
-    <Animated.View style={scaleStyle}>
-      <View className="flex-row items-center gap-0.5">
-        {METER_BAR_HEIGHTS.map((height, index) => (
-          <View key={index} className="w-[2.5px] rounded-full bg-cyan" style={{ height }} />
-        ))}
-      </View>
-    </Animated.View>
-  );
-}
-
-/** Returns the level as a shared value, because it changes ten times a second and must cause no render. */
-function useMicrophoneLevel({ microphoneLevel }: CallSession) {
-  const level = useSharedValue(0);
-  useEffect(() => microphoneLevel.subscribe((value) => level.set(value)), [microphoneLevel, level]);
-  return level;
 }

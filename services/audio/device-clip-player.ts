@@ -7,7 +7,7 @@ import { setAudioMode } from "./device-audio-mode";
 export const CLIP_TIMEOUT_MS = 15_000;
 
 export const deviceClipPlayer: ClipPlayerService = {
-  async playFile(uri, signal) {
+  async playFile(uri, signal, rate) {
     await setAudioMode();
     if (signal.aborted) return;
 
@@ -21,6 +21,7 @@ export const deviceClipPlayer: ClipPlayerService = {
           if (status.error) reject(new Error(`playback of ${uri} failed: ${status.error}`));
           if (status.didJustFinish) resolve();
         });
+        if (rate) player.setPlaybackRate(rate);
         player.play();
       });
     } finally {

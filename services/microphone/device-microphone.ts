@@ -1,6 +1,6 @@
 import { Mutex } from "async-mutex";
 import { debounce } from "es-toolkit";
-import { AudioModule, requestRecordingPermissionsAsync } from "expo-audio";
+import { AudioModule, getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from "expo-audio";
 import { Linking } from "react-native";
 
 import { setAudioMode } from "../audio/device-audio-mode";
@@ -49,6 +49,7 @@ export function createDeviceMicrophone(): MicrophoneService {
 
   return {
     requestPermission: async () => (await requestRecordingPermissionsAsync()).granted,
+    isPermissionDenied: async () => (await getRecordingPermissionsAsync()).status === "denied",
     openSystemSettings: () => Linking.openSettings(),
     startCapture: (listener) => mutex.runExclusive(() => startCapture(listener)),
     stopCapture: () => mutex.runExclusive(stopCapture),

@@ -9,6 +9,8 @@ export interface MicrophoneListener {
 export interface MicrophoneService {
   /** Resolves to whether access is granted. The system shows its prompt only while it may still ask. */
   requestPermission(): Promise<boolean>;
+  /** Shows no prompt. It is false until the learner has been asked. */
+  isPermissionDenied(): Promise<boolean>;
   openSystemSettings(): Promise<void>;
   /** Resolves to the sample rate in Hz. */
   startCapture(listener: MicrophoneListener): Promise<number>;

@@ -6,6 +6,7 @@ export function createFakeMicrophone() {
 
   const service = {
     requestPermission: jest.fn(async (): Promise<boolean> => true),
+    isPermissionDenied: jest.fn(async (): Promise<boolean> => false),
     openSystemSettings: jest.fn(async () => undefined),
     startCapture: jest.fn(async (newListener: MicrophoneListener) => {
       listener = newListener;

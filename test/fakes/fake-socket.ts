@@ -1,7 +1,7 @@
-import type { CallCommand, CallEvent } from "@/lib/api/schema.gen";
+import type { CallCommand, CallEvent, SpeakingCommand, SpeakingEvent } from "@/lib/api/schema.gen";
 import type { SocketListener, SocketService } from "@/services/socket/socket-service";
 
-/** The WebSocket of a call. The test acts as the server. */
+/** The WebSocket of a call or a speaking attempt. The test acts as the server. */
 export function createFakeSocket() {
   const frames: (string | ArrayBuffer)[] = [];
   let listener: SocketListener | undefined;
@@ -31,9 +31,12 @@ export function createFakeSocket() {
     },
     closeConnection,
     isOpen: () => isOpen,
-    emitEvents: (...events: CallEvent[]) => events.forEach((event) => listener?.onMessage(JSON.stringify(event))),
+    emitEvents: (...events: (CallEvent | SpeakingEvent)[]) =>
+      events.forEach((event) => listener?.onMessage(JSON.stringify(event))),
     listCommands: () =>
-      frames.filter((data) => typeof data === "string").map((text) => JSON.parse(text) as CallCommand),
+      frames
+        .filter((data) => typeof data === "string")
+        .map((text) => JSON.parse(text) as CallCommand | SpeakingCommand),
     listAudioFrames: () => frames.filter((data) => typeof data !== "string"),
   };
 }

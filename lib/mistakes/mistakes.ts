@@ -1,0 +1,66 @@
+import { millisecondsInDay } from "date-fns/constants";
+import { and, eq, gt, isNull, lt, lte, or } from "drizzle-orm";
+import { compact, omit } from "es-toolkit";
+
+import type { Call, TargetLanguage } from "@/lib/api/schema.gen";
+import { isOneOf } from "@/lib/database/bulk-queries";
+import type { Database, Executor } from "@/lib/database/database";
+import { mistakes, reviewStates } from "@/lib/database/schema";
+import { getDayIntervalCutoff, isDue, NEW_REVIEW_STATE } from "@/lib/review/schedule-review";
+import { normalizeAnswer } from "@/lib/study/answer-text";
+
+import { buildMistake, type Mistake } from "./mistake";
+
+export const MAX_SESSION_MISTAKE_COUNT = 5;
+
+/** Stores the corrections of `call`, except those of case or punctuation, which no answer can show. Safe to repeat. */
+export async function applyCallMistakes(executor: Executor, { corrections, lang, startedAt }: Call): Promise<void> {
+  const madeAt = Date.parse(startedAt);
+  for (const { mistakeId, originalText, correctedText, explanation } of corrections) {
+    if (!mistakeId || normalizeAnswer(originalText) === normalizeAnswer(correctedText)) continue;
+    const row = { id: mistakeId, lang, originalText, correctedText, explanation, madeAt };
+    await executor
+      .insert(mistakes)
+      .values(row)
+      .onConflictDoUpdate({ target: mistakes.id, set: row, setWhere: lt(mistakes.madeAt, madeAt) });
+  }
+}
+
+/** Lists the mistakes of one session, oldest first. A mistake is due on the day after it was made, and then as a word is. */
+export async function listDueMistakes(database: Database, lang: TargetLanguage): Promise<Mistake[]> {
+  const now = database.getTime();
+  const cutoff = getDayIntervalCutoff(now);
+  const isUnreviewed = or(isNull(reviewStates.wordId), gt(mistakes.madeAt, reviewStates.updatedAt));
+  const rows = await database.read((executor) =>
+    selectMistakes(executor)
+      .where(and(eq(mistakes.lang, lang), or(isUnreviewed, lte(reviewStates.dueAt, cutoff))))
+      .orderBy(mistakes.madeAt),
+  );
+  const dueRows = rows.filter(({ mistake, state }) => {
+    const isScheduled = state && state.stage !== "new" && state.updatedAt >= mistake.madeAt;
+    return isScheduled ? isDue(state, now) : !state?.isPaused && mistake.madeAt + millisecondsInDay <= cutoff;
+  });
+  return dueRows
+    .slice(0, MAX_SESSION_MISTAKE_COUNT)
+    .map(({ mistake, state }) =>
+      buildMistake(mistake, state ? omit(state, ["wordId", "updatedAt"]) : NEW_REVIEW_STATE),
+    );
+}
+
+export async function countDueMistakes(database: Database, lang: TargetLanguage): Promise<number> {
+  return (await listDueMistakes(database, lang)).length;
+}
+
+/** Lists the stored mistakes of `call`. A removed mistake is a paused one. */
+export async function listCallMistakes(database: Database, { corrections }: Call) {
+  const mistakeIds = compact(corrections.map((correction) => correction.mistakeId));
+  const rows = await database.read((executor) => selectMistakes(executor).where(isOneOf(mistakes.id, mistakeIds)));
+  return rows.map(({ mistake, state }) => ({ id: mistake.id, isRemoved: state?.isPaused ?? false }));
+}
+
+function selectMistakes(executor: Executor) {
+  return executor
+    .select({ mistake: mistakes, state: reviewStates })
+    .from(mistakes)
+    .leftJoin(reviewStates, eq(reviewStates.wordId, mistakes.id));
+}

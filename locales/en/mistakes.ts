@@ -1,0 +1,15 @@
+export const mistakes = {
+  instructions: { choice: "Which is right?", type: "Type it the right way", speak: "Say it the right way" },
+  origin: "From a call with Luna",
+  say: "Say it: {{text}}",
+  sayAgain: "Done. Say it again: {{text}}",
+  remove: "Remove from my reviews",
+  restore: "Put it back in my reviews",
+  removed: "Removed from your reviews",
+  dueTomorrow_one: "{{count}} correction comes back in tomorrow’s review.",
+  dueTomorrow_other: "{{count}} corrections come back in tomorrow’s review.",
+  inReview_one: "{{count}} correction is in your reviews.",
+  inReview_other: "{{count}} corrections are in your reviews.",
+  reviewedCount_one: "You went over {{count}} correction.",
+  reviewedCount_other: "You went over {{count}} corrections.",
+};

@@ -1,0 +1,26 @@
+export const speaking = {
+  start: "Tap to speak",
+  finish: "Stop",
+  listen: "Listen",
+  slowly: "Slowly",
+  skip: "Can’t speak now",
+  selfGrade: "Grade it myself",
+  practiceQuestion: "Did you say it right?",
+  missedWords: "Not heard: {{words}}",
+  openSettings: "Open settings",
+  statuses: {
+    idle: "Tap to speak",
+    connecting: "One moment…",
+    listening: "Listening",
+    checking: "Checking…",
+    accepted: "That’s it!",
+    missed: "Didn’t catch it all. Try again",
+    no_speech: "Didn’t hear you. Try again",
+    denied: "Dilo can’t use the microphone",
+    unavailable: "Can’t listen right now",
+  },
+  skipReasons: {
+    denied: "Speaking is skipped until you allow the microphone in your phone’s settings.",
+    unavailable: "Dilo can’t listen right now, so this session goes on without speaking.",
+  },
+};
