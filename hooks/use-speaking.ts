@@ -14,6 +14,6 @@ export function useSpeaking(expectation: Expectation) {
   const account = useAccount();
   const services = useServices();
   const [controller] = useState(() => createSpeakingController(account, services));
-  useEffect(() => controller.cancelAttempt, [controller]);
+  useEffect(() => controller.resetAttempt, [controller]);
   return { ...useStore(controller.state), controller, expectation };
 }

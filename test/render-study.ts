@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { seedCollection } from "./builders/words";
 import { enterText, openTestDatabase, pressButton, renderApp } from "./render-app";
@@ -50,4 +50,11 @@ export async function gradeFlipCard(gradeLabel: string | RegExp) {
 export async function submitTypedAnswer(text: string) {
   await enterText("Your answer", text);
   await pressButton("Check");
+}
+
+/** Starts a speaking attempt, and returns once the microphone is open. */
+export async function startSpeaking({ socket }: TestServices) {
+  await pressButton("Tap to speak");
+  await act(async () => socket.acceptConnection());
+  await screen.findByText("Listening");
 }

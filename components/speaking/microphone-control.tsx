@@ -9,7 +9,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useServices } from "@/hooks/use-services";
 import type { Speaking } from "@/hooks/use-speaking";
-import type { SpeakingStatus } from "@/lib/speaking/speaking-controller";
+import { isAttemptRunning, type SpeakingStatus } from "@/lib/speaking/speaking-controller";
 import { splitWords } from "@/lib/words/term-notation";
 import type { ColorName } from "@/theme.config";
 
@@ -32,7 +32,7 @@ export function MicrophoneControl({ speaking }: { speaking: Speaking }) {
   const { t } = useTranslation();
   const { status, controller, expectation } = speaking;
   const { color, icon } = stylesByStatus[status];
-  const isRunning = status === "connecting" || status === "listening" || status === "checking";
+  const isRunning = isAttemptRunning(status);
   const level = useMicrophoneLevel(controller.microphoneLevel);
   const isMotionReduced = useReducedMotion();
   const haloStyle = useAnimatedStyle(() => ({

@@ -7,6 +7,7 @@ import { Button } from "@/components/ui/button";
 import { useAccount } from "@/hooks/use-account";
 import type { Speaking } from "@/hooks/use-speaking";
 import { SLOW_PLAYBACK_RATE } from "@/lib/call/tutor-player";
+import { isAttemptRunning } from "@/lib/speaking/speaking-controller";
 import { splitWords } from "@/lib/words/term-notation";
 
 /** The window width, in points, that each character needs for a sentence to fit on three lines of the larger size. */
@@ -33,7 +34,7 @@ export function SpokenSentence({ speaking, text, caption }: SpokenSentenceProps)
   }
 
   function playText(rate?: number) {
-    controller.cancelAttempt();
+    if (isAttemptRunning(status)) controller.resetAttempt();
     void wordPlayer.play({ text, lang: expectation.lang }, rate);
   }
 

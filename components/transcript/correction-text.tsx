@@ -12,8 +12,13 @@ const propsByChange = {
   added: { color: "success", variant: "strong" },
 } as const;
 
+interface CorrectionTextProps {
+  correction: Omit<Correction, "turnId">;
+  lang: TargetLanguage;
+}
+
 /** The learner's clause with the change marked in place, and its explanation. */
-export function CorrectionText({ correction, lang }: { correction: Correction; lang: TargetLanguage }) {
+export function CorrectionText({ correction, lang }: CorrectionTextProps) {
   const { t } = useTranslation();
   const { originalText, correctedText, explanation } = correction;
   return (

@@ -28,8 +28,12 @@ export interface SpeakingController {
   startAttempt(expectation: Expectation): Promise<void>;
   /** Closes the microphone and waits for the verdict. */
   finishAttempt(): void;
-  /** Does nothing unless an attempt is running. */
-  cancelAttempt(): void;
+  /** Discards a running attempt, or the result of the last one. */
+  resetAttempt(): void;
+}
+
+export function isAttemptRunning(status: SpeakingStatus): boolean {
+  return status === "connecting" || status === "listening" || status === "checking";
 }
 
 type SpeakingServices = Pick<AppServices, "lifecycle" | "microphone" | "network" | "screenReader" | "socket">;
@@ -112,5 +116,10 @@ export function createSpeakingController(
     state.setState({ status: "checking" });
   }
 
-  return { state, microphoneLevel, startAttempt, finishAttempt, cancelAttempt: () => endAttempt("idle") };
+  function resetAttempt() {
+    endAttempt("idle");
+    state.setState(state.getInitialState());
+  }
+
+  return { state, microphoneLevel, startAttempt, finishAttempt, resetAttempt };
 }

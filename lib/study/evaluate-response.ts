@@ -1,4 +1,5 @@
 import type { Database } from "@/lib/database/database";
+import { checkTypedCorrection, isMistake } from "@/lib/mistakes/mistake";
 import { GRADES, type Grade } from "@/lib/review/schedule-review";
 
 import { checkTypedAnswer, type TypedAnswerResult } from "./check-typed-answer";
@@ -10,6 +11,8 @@ export type CardResponse =
   | { kind: "grade"; grade: Grade }
   | { kind: "option"; wordId: string }
   | { kind: "text"; text: string }
+  // Only an accepted attempt is a response, because a miss can be the recognizer's error.
+  | { kind: "speech" }
   | { kind: "skip" };
 
 /** "accepted" is the learner's own verdict on a typed answer. */
@@ -47,11 +50,16 @@ export async function evaluateResponse(
   switch (response.kind) {
     case "grade":
       return { grade: response.grade, feedback: null };
+    case "speech":
+      return gradeQuiz({ verdict: "correct" });
     case "skip":
       return gradeQuiz({ verdict: "skipped" });
     case "option":
       return gradeQuiz({ verdict: response.wordId === word.id ? "correct" : "wrong", selectedWordId: response.wordId });
     case "text": {
+      if (isMistake(word)) {
+        return gradeQuiz({ verdict: checkTypedCorrection(response.text, word), typedText: response.text });
+      }
       const knownWords = await listTypedWordCandidates(database, word.collection.lang, response.text);
       const result =
         card.mechanic === "cloze"

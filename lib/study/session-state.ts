@@ -20,6 +20,7 @@ interface SessionContent {
   steps: SessionStep[];
   optionCandidates: Word[];
   hasAudioFile: (word: Word) => boolean;
+  canSpeakWord?: (word: Word) => boolean;
 }
 
 export interface SessionState extends SessionContent {
@@ -34,6 +35,7 @@ export interface SessionState extends SessionContent {
   knownCount: number;
   isFlipped: boolean;
   isAudioEnabled: boolean;
+  isSpeakingEnabled: boolean;
   /** The state that an undo restores, and the log that it deletes. */
   checkpoint: { state: SessionState; review: RecordedReview | null } | null;
 }
@@ -48,6 +50,7 @@ export function createSessionState(content: SessionContent, isAudioEnabled: bool
     knownCount: 0,
     isFlipped: false,
     isAudioEnabled,
+    isSpeakingEnabled: true,
     checkpoint: null,
   });
 }
@@ -62,6 +65,7 @@ export function showStep(state: SessionState): SessionState {
     shownWords: state.steps.slice(0, state.stepIndex).map(({ word }) => word),
     optionCandidates: state.optionCandidates,
     canListen: state.isAudioEnabled && state.hasAudioFile(step.word),
+    canSpeak: state.isSpeakingEnabled && Boolean(state.canSpeakWord?.(step.word)),
   });
   return { ...state, phase: "card", card, isFlipped: false };
 }
@@ -84,7 +88,8 @@ export function addCheckpoint(state: SessionState, review: RecordedReview | null
 
 export function restoreCheckpoint(state: SessionState): SessionState {
   if (!state.checkpoint) return state;
-  return { ...state.checkpoint.state, isFlipped: false, isAudioEnabled: state.isAudioEnabled };
+  const { isAudioEnabled, isSpeakingEnabled } = state;
+  return { ...state.checkpoint.state, isFlipped: false, isAudioEnabled, isSpeakingEnabled };
 }
 
 /** A quiz stays on its card to show feedback. A flip card has none. */
@@ -104,6 +109,12 @@ export function setAudioEnabled(state: SessionState, isAudioEnabled: boolean): S
   const nextState = { ...state, isAudioEnabled };
   const needsAudio = state.card?.mechanic === "listen" && !getCurrentAnswer(state);
   return needsAudio && !isAudioEnabled ? showStep(nextState) : nextState;
+}
+
+/** Also replaces an unanswered speak card with another mechanic. */
+export function disableSpeaking(state: SessionState): SessionState {
+  const nextState = { ...state, isSpeakingEnabled: false };
+  return state.card?.mechanic === "speak" && !getCurrentAnswer(state) ? showStep(nextState) : nextState;
 }
 
 export function getCurrentAnswer({ answers, card }: SessionState): Answer | undefined {

@@ -1,5 +1,6 @@
 import { chunk, partition, sumBy } from "es-toolkit";
 
+import { isMistake } from "@/lib/mistakes/mistake";
 import { isTricky } from "@/lib/review/tricky-words";
 import type { Word } from "@/lib/words/word";
 
@@ -18,13 +19,16 @@ export interface SessionStep {
 
 type GroupStep = Omit<SessionStep, "roundIndex">;
 
-/** Plans the due words of `queue`, then its new ones. `untaughtIds` are the due words that only calls have reviewed. */
+/** Plans the due words of `queue`, its mistakes, then its new words. Only calls have reviewed `untaughtIds`. */
 export function planSteps(queue: Word[], untaughtIds: string[]): SessionStep[] {
   const needsIntroduction = ({ id, state }: Word) =>
     state.stage === "new" || untaughtIds.includes(id) || (isTricky(state) && state.intervalDays < 1);
-  const [newWords, dueWords] = partition(queue, (word) => word.state.stage === "new");
-  const groups = [...splitIntoGroups(dueWords), ...splitIntoGroups(newWords)];
-  return assignRounds(groups.map((group) => planGroup(...partition(group, needsIntroduction))));
+  const [mistakes, words] = partition(queue, isMistake);
+  const [newWords, dueWords] = partition(words, (word) => word.state.stage === "new");
+  const planGroups = (groupedWords: Word[]) =>
+    splitIntoGroups(groupedWords).map((group) => planGroup(...partition(group, needsIntroduction)));
+  const mistakeGroup = [...createSteps(mistakes, "recognize"), ...createSteps(mistakes, "produce")];
+  return assignRounds([...planGroups(dueWords), mistakeGroup, ...planGroups(newWords)]);
 }
 
 /** Plans a session that introduces each of `words` again and records no review. */
@@ -55,9 +59,11 @@ function splitIntoGroups(words: Word[]): Word[][] {
   return groupCount === 0 ? [] : chunk(words, Math.ceil(words.length / groupCount));
 }
 
+function createSteps(words: Word[], purpose: SessionStep["purpose"]): GroupStep[] {
+  return words.map((word) => ({ word, purpose, isPractice: purpose === "produce" }));
+}
+
 function planGroup(introducedWords: Word[], otherWords: Word[]): GroupStep[] {
-  const createSteps = (words: Word[], purpose: SessionStep["purpose"]) =>
-    words.map((word) => ({ word, purpose, isPractice: purpose === "produce" }));
   // Picking the only word that was just shown would test nothing.
   const isSingleWord = introducedWords.length + otherWords.length === 1;
   return [

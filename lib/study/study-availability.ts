@@ -2,12 +2,13 @@ import { and, isNull, type SQL } from "drizzle-orm";
 
 import type { Database } from "@/lib/database/database";
 import { cards } from "@/lib/database/schema";
+import { countDueMistakes } from "@/lib/mistakes/mistakes";
 import type { ReviewState } from "@/lib/review/schedule-review";
 import { getNextDueState, getStudyCounts } from "@/lib/review/study-queue";
 import { isStudyable, type StudyScope } from "@/lib/words/study-scope";
 
 export interface StudyAvailability {
-  /** The due and new words that can be studied now. */
+  /** The due words, mistakes and new words that can be studied now. */
   availableCount: number;
   nextDueState: ReviewState | null;
   /** Whether there are new words that today's limit excludes. */
@@ -25,8 +26,9 @@ export async function getStudyAvailability(
   const isInScope = isStudyable(scope, collectionId);
   const isInSubscriberScope = isStudyable({ ...scope, limits: null }, collectionId);
   const { dueCount, newCount } = await getStudyCounts(database, scope, collectionId);
+  const mistakeCount = collectionId ? 0 : await countDueMistakes(database, scope.targetLang);
   return {
-    availableCount: dueCount + newCount,
+    availableCount: dueCount + newCount + mistakeCount,
     nextDueState: await getNextDueState(database, scope, collectionId),
     isNewWordLimitReached: newCount === 0 && (await countCards(and(isInScope, isNull(cards.dueAt)))) > 0,
     hasLockedWords: scope.limits !== null && (await countCards(isInSubscriberScope)) > (await countCards(isInScope)),

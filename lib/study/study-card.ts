@@ -1,5 +1,7 @@
 import { sortBy } from "es-toolkit";
 
+import type { Expectation } from "@/lib/api/schema.gen";
+import { buildMistakeOptions, isMistake } from "@/lib/mistakes/mistake";
 import type { Word } from "@/lib/words/word";
 
 import { findBlank, type Blank } from "./cloze";
@@ -9,21 +11,34 @@ import type { SessionStep } from "./session-steps";
 /** A word is young until its interval reaches this, which takes three Good reviews. */
 const MATURE_INTERVAL_DAYS = 6;
 
+interface SpeakExercise {
+  mechanic: "speak";
+  /** The example, the term or the corrected sentence. */
+  text: string;
+  /** Whether the learner gets only the translation, instead of repeating `text`. */
+  isRecall: boolean;
+  expectation: Expectation;
+}
+
 type Exercise = {
   /** Empty unless the learner picks the answer. */
   options: Word[];
-} & ({ mechanic: "teach" | "flip" | "choice" | "type" | "listen" } | { mechanic: "cloze"; blank: Blank });
+} & (
+  { mechanic: "teach" | "flip" | "choice" | "type" | "listen" } | { mechanic: "cloze"; blank: Blank } | SpeakExercise
+);
 
 /** A word, and how the session presents it. */
 export type StudyCard = Pick<SessionStep, "word" | "isPractice"> & Exercise;
 
 export type ClozeCard = Extract<StudyCard, { mechanic: "cloze" }>;
 
+export type SpeakCard = Extract<StudyCard, { mechanic: "speak" }>;
+
 const MECHANICS_BY_PURPOSE: Record<SessionStep["purpose"], Exercise["mechanic"][]> = {
   teach: ["teach"],
   recognize: ["choice", "cloze", "listen"],
-  produce: ["type", "cloze"],
-  review: ["flip", "choice", "type", "listen", "cloze"],
+  produce: ["speak", "type", "cloze"],
+  review: ["flip", "choice", "type", "listen", "cloze", "speak"],
 };
 
 interface CardRequest {
@@ -34,6 +49,7 @@ interface CardRequest {
   shownWords: Word[];
   optionCandidates: Word[];
   canListen: boolean;
+  canSpeak: boolean;
 }
 
 /** Uses the least recently used mechanic that works, preferring one that the word has not had. Flip always works. */
@@ -65,7 +81,7 @@ function isYoung({ state }: Word): boolean {
 
 /** Returns null when `mechanic` cannot work for the request. */
 function buildExercise(mechanic: Exercise["mechanic"], request: CardRequest): Exercise | null {
-  const { optionCandidates, shownWords, canListen } = request;
+  const { optionCandidates, shownWords, canListen, canSpeak } = request;
   const { word } = request.step;
   switch (mechanic) {
     case "teach":
@@ -75,6 +91,7 @@ function buildExercise(mechanic: Exercise["mechanic"], request: CardRequest): Ex
       return /[\p{L}\p{N}]/u.test(word.term) ? { mechanic, options: [] } : null;
     case "choice":
     case "listen": {
+      if (isMistake(word)) return mechanic === "choice" ? { mechanic, options: buildMistakeOptions(word) } : null;
       if (mechanic === "listen" && !canListen) return null;
       const options = buildQuizOptions(word, optionCandidates, mechanic, shownWords);
       return options && { mechanic, options };
@@ -85,5 +102,20 @@ function buildExercise(mechanic: Exercise["mechanic"], request: CardRequest): Ex
       const options = isYoung(word) ? buildQuizOptions(word, optionCandidates, mechanic, shownWords) : [];
       return options && { mechanic, options, blank };
     }
+    case "speak":
+      return canSpeak ? { ...buildSpeakExercise(word), options: [] } : null;
   }
+}
+
+function buildSpeakExercise(word: Word): SpeakExercise {
+  const { term, example } = word;
+  const { lang } = word.collection;
+  const repetition = { mechanic: "speak", text: term, isRecall: false } as const;
+  if (isMistake(word)) {
+    return { ...repetition, expectation: { lang, sentence: term, incorrectSentence: word.incorrectText } };
+  }
+  if (isYoung(word) && example && findBlank(word)) {
+    return { ...repetition, text: example, expectation: { lang, sentence: example, term } };
+  }
+  return { ...repetition, isRecall: !isYoung(word), expectation: { lang, term } };
 }

@@ -4,9 +4,11 @@ import { createStore } from "zustand/vanilla";
 import type { Account } from "@/lib/account/account";
 import type { Database } from "@/lib/database/database";
 import { getMetadata, setMetadata } from "@/lib/database/metadata";
+import { listDueMistakes } from "@/lib/mistakes/mistakes";
 import { setLastPlayedCollection } from "@/lib/progress/last-played";
 import { recordReview, recordWordAction, undoReview } from "@/lib/review/record-review";
 import { buildStudyQueue, type QueueOptions } from "@/lib/review/study-queue";
+import type { SupportPreloader } from "@/lib/speaking/support-preloader";
 import type { ReadableStore } from "@/lib/store/readable-store";
 import type { StudyScope } from "@/lib/words/study-scope";
 import type { Word } from "@/lib/words/word";
@@ -18,6 +20,7 @@ import {
   addCheckpoint,
   advanceStep,
   createSessionState,
+  disableSpeaking,
   endSession,
   getCurrentAnswer,
   restoreCheckpoint,
@@ -66,32 +69,46 @@ export interface StudySession {
   setAudioEnabled(isEnabled: boolean): Promise<void>;
   /** Disables audio for this session only. */
   muteSession(): Promise<void>;
+  /** Applies to this session only. */
+  disableSpeaking(): Promise<void>;
 }
 
+/** Without `speakingSupport` the session has no speak cards. */
 export async function startStudySession(
   { database, audioCache }: Pick<Account, "database" | "audioCache">,
   scope: StudyScope,
   options: QueueOptions = {},
+  speakingSupport?: SupportPreloader,
 ): Promise<StudySession> {
-  const queue = await buildStudyQueue(database, scope, options);
+  const words = await buildStudyQueue(database, scope, options);
+  const queue = includesMistakes(options) ? [...words, ...(await listDueMistakes(database, scope.targetLang))] : words;
   const steps = options.wordIds
     ? planPracticeSteps(queue)
-    : planSteps(queue, await listUntaughtWordIds(database, queue));
-  const optionCandidates = await listOptionCandidates(database, scope.targetLang, queue);
-  if (queue[0]) await setLastPlayedCollection(database, queue[0].collection.id);
+    : planSteps(queue, await listUntaughtWordIds(database, words));
+  const optionCandidates = await listOptionCandidates(database, scope.targetLang, words);
+  if (words[0]) await setLastPlayedCollection(database, words[0].collection.id);
 
   const audioSetting = await database.read((executor) => getMetadata(executor, "isStudyAudioEnabled"));
   const { preloadWords, hasAudioFile } = createAudioPreloader(audioCache);
-  const initialState = createSessionState({ queue, steps, optionCandidates, hasAudioFile }, audioSetting !== "false");
+  const content = { queue, steps, optionCandidates, hasAudioFile, canSpeakWord: speakingSupport?.canSpeakWord };
+  const initialState = createSessionState(content, audioSetting !== "false");
   const session = createStudySession({ database, scope, options }, initialState);
 
   function preloadNextWords(state: SessionState) {
     const nextIndex = state.stepIndex + 1;
-    preloadWords(state.steps.slice(nextIndex, nextIndex + PRELOADED_STEP_COUNT).map((step) => step.word));
+    const nextWords = state.steps.slice(nextIndex, nextIndex + PRELOADED_STEP_COUNT).map((step) => step.word);
+    preloadWords(nextWords);
+    if (state.isSpeakingEnabled) speakingSupport?.preloadWords(nextWords);
   }
   preloadNextWords(session.state.getState());
   session.state.subscribe(preloadNextWords);
   return session;
+}
+
+/** Mistakes belong to the review of all collections. */
+function includesMistakes({ collectionId, wordIds, dueLimit, newLimit }: QueueOptions): boolean {
+  const hasOnlyNewWords = dueLimit === 0 && newLimit !== 0;
+  return !collectionId && !wordIds && !hasOnlyNewWords;
 }
 
 function createStudySession(context: SessionContext, initialState: SessionState): StudySession {
@@ -134,6 +151,7 @@ function createStudySession(context: SessionContext, initialState: SessionState)
     startNextRound: () => runTransition((state) => (state.phase === "break" ? showStep(state) : state)),
     endSession: () => runTransition(endSession),
     setAudioEnabled: (isEnabled) => runTransition((state) => saveAudioSetting(database, state, isEnabled)),
+    disableSpeaking: () => runTransition(disableSpeaking),
     muteSession: () => runTransition((state) => setAudioEnabled(state, false)),
   };
 }

@@ -36,6 +36,7 @@ export const study = {
     play: "Play the word",
     skip: "Can’t listen now",
   },
+  speak: { instruction: "Say it", recallInstruction: { en: "Say it in English", es: "Say it in Spanish" } },
   cloze: {
     instruction: "Complete the sentence",
     blank: "blank",

@@ -38,6 +38,7 @@ export const study: typeof en.study = {
     play: "Reproducir la palabra",
     skip: "Ahora no puedo escuchar",
   },
+  speak: { instruction: "Dilo", recallInstruction: { en: "Dilo en inglés", es: "Dilo en español" } },
   cloze: {
     instruction: "Completa la frase",
     blank: "espacio en blanco",

@@ -1,15 +1,21 @@
 import { compact, uniq } from "es-toolkit";
 import type { TFunction } from "i18next";
 
+import { isMistake } from "@/lib/mistakes/mistake";
 import { isTricky } from "@/lib/review/tricky-words";
 import { getBaseTerm } from "@/lib/study/answer-text";
 import { diffAnswer } from "@/lib/study/diff-answer";
 import type { Feedback } from "@/lib/study/evaluate-response";
 import { getCardPosition, getCurrentAnswer, type SessionState } from "@/lib/study/session-state";
-import { getExpectedWord, type ClozeCard, type StudyCard } from "@/lib/study/study-card";
+import { getExpectedWord, type ClozeCard, type SpeakCard, type StudyCard } from "@/lib/study/study-card";
 import type { Word } from "@/lib/words/word";
 
-export function formatInstruction(t: TFunction, { mechanic, word }: StudyCard): string {
+export function formatInstruction(t: TFunction, card: StudyCard): string {
+  const { mechanic, word } = card;
+  if (isMistake(word) && (mechanic === "choice" || mechanic === "type" || mechanic === "speak")) {
+    return t(`mistakes.instructions.${mechanic}`);
+  }
+  if (mechanic === "speak" && card.isRecall) return t(`study.speak.recallInstruction.${word.collection.lang}`);
   if (mechanic === "teach") return t(isTricky(word.state) ? "study.teach.tricky" : "study.teach.new");
   return mechanic === "type" ? t(`study.type.instruction.${word.collection.lang}`) : t(`study.${mechanic}.instruction`);
 }
@@ -22,6 +28,11 @@ export function formatClozeHint(t: TFunction, { exampleTranslation, translation 
 /** Names the blank in the language of the sentence, so that one voice reads both. */
 export function formatClozeSentence(t: TFunction, { blank, word }: ClozeCard): string {
   return `${blank.before}(${t("study.cloze.blank", { lng: word.collection.lang })})${blank.after}`;
+}
+
+/** Returns the meaning of the card's text, or at least that of its term. */
+export function formatSpeakCaption(t: TFunction, { text, word }: SpeakCard): string {
+  return text === word.term ? word.translation : (word.exampleTranslation ?? formatMeaning(t, word));
 }
 
 /** Explains the mistake in a typed answer. Returns an empty string if there is nothing to add to the verdict. */
@@ -66,9 +77,11 @@ function formatPrompt(t: TFunction, card: StudyCard): string {
       return formatExplanation(t, card.word);
     case "flip":
     case "choice":
-      return card.word.term;
+      return isMistake(card.word) ? t("mistakes.origin") : card.word.term;
     case "type":
-      return card.word.translation;
+      return isMistake(card.word) ? card.word.incorrectText : card.word.translation;
+    case "speak":
+      return card.isRecall ? card.word.translation : card.text;
     case "listen":
       return t("study.listen.play");
     case "cloze":
@@ -76,7 +89,9 @@ function formatPrompt(t: TFunction, card: StudyCard): string {
   }
 }
 
-function formatMeaning(t: TFunction, { term, translation }: Word): string {
+function formatMeaning(t: TFunction, word: Word): string {
+  const { term, translation } = word;
+  if (isMistake(word)) return `${term}. ${translation}`;
   return `${term} ${t("study.means", { translation })}`;
 }
 

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { CorrectionText } from "@/components/transcript/correction-text";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { FadeInView } from "@/components/ui/fade-in-view";
@@ -12,6 +13,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { useCurrentTime } from "@/hooks/use-current-time";
 import { useServices } from "@/hooks/use-services";
 import { formatTimeUntilDue } from "@/lib/i18n/format-duration";
+import { isMistake } from "@/lib/mistakes/mistake";
 import { GRADES } from "@/lib/review/schedule-review";
 import { canAcceptAnswer, type Feedback } from "@/lib/study/evaluate-response";
 import type { Answer } from "@/lib/study/session-state";
@@ -60,12 +62,19 @@ export function FeedbackPanel({ answer: { card, grade, review }, feedback }: { a
               {mistake}
             </AppText>
           ) : null}
-          <AppText>
-            <AppText variant="bodyStrong" accessibilityLanguage={word.collection.lang}>
-              {word.term}
-            </AppText>{" "}
-            {t("study.means", { translation: word.translation })}
-          </AppText>
+          {isMistake(word) ? (
+            <CorrectionText
+              correction={{ originalText: word.incorrectText, correctedText: word.term, explanation: word.translation }}
+              lang={word.collection.lang}
+            />
+          ) : (
+            <AppText>
+              <AppText variant="bodyStrong" accessibilityLanguage={word.collection.lang}>
+                {word.term}
+              </AppText>{" "}
+              {t("study.means", { translation: word.translation })}
+            </AppText>
+          )}
           {review && (
             <AppText color="muted">
               {t("study.feedback.nextDue", { duration: formatTimeUntilDue(t, review.state, now) })}

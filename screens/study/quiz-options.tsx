@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { Touchable } from "@/components/ui/touchable";
+import { isMistake } from "@/lib/mistakes/mistake";
 import { formatClozeOption } from "@/lib/study/cloze";
 import { getCurrentAnswer } from "@/lib/study/session-state";
 import type { StudyCard } from "@/lib/study/study-card";
@@ -28,6 +29,11 @@ export function QuizOptions({ card }: { card: StudyCard }) {
   const fitsColumn = (word: Word) => formatClozeOption(word).length * fontScale * GRID_WIDTH_PER_CHARACTER <= width;
   const isGrid = isCloze && card.options.every(fitsColumn);
 
+  function getText(word: Word) {
+    if (isMistake(word)) return word.term;
+    return isCloze ? formatClozeOption(word) : word.translation;
+  }
+
   function getVerdict({ id }: Word) {
     if (!feedback) return null;
     if (id === card.word.id) return "correct";
@@ -39,8 +45,8 @@ export function QuizOptions({ card }: { card: StudyCard }) {
       {card.options.map((word, index) => (
         <View key={word.id} className={isGrid ? "grow basis-2/5" : "w-full"}>
           <QuizOption
-            text={isCloze ? formatClozeOption(word) : word.translation}
-            lang={isCloze ? word.collection.lang : word.translationLang}
+            text={getText(word)}
+            lang={isCloze || isMistake(word) ? word.collection.lang : word.translationLang}
             letter={isGrid ? undefined : OPTION_LETTERS[index]}
             verdict={getVerdict(word)}
             isDisabled={Boolean(feedback)}

@@ -15,15 +15,18 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Notice } from "@/components/ui/notice";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { useAnnouncement } from "@/hooks/use-announcement";
+import { isMistake } from "@/lib/mistakes/mistake";
 import { getCardPosition, getCurrentAnswer, getRoundProgress } from "@/lib/study/session-state";
 import type { StudyCard } from "@/lib/study/study-card";
 import type { ScreenProps } from "@/navigation/routes";
 
 import { ClozeExercise } from "./cloze-exercise";
 import { FlipExercise } from "./flip-exercise";
+import { MistakeChoiceExercise, MistakeTypeExercise } from "./mistake-exercise";
 import { OptionExercise } from "./option-exercise";
 import { SessionLayout } from "./session-layout";
 import { SessionSummary, type SessionSummaryProps } from "./session-summary";
+import { SpeakExercise } from "./speak-exercise";
 import { TypeExercise } from "./type-exercise";
 import { useCardSpeech } from "./use-card-speech";
 import { useStudySession } from "./use-study-session";
@@ -47,18 +50,22 @@ export function SessionView(summaryProps: SessionSummaryProps) {
 
 function Exercise({ card }: { card: StudyCard }) {
   useCardSpeech(card);
+  const { word } = card;
   switch (card.mechanic) {
     case "teach":
       return <WordIntroduction card={card} />;
     case "flip":
       return <FlipExercise card={card} />;
     case "choice":
+      return isMistake(word) ? <MistakeChoiceExercise card={card} /> : <OptionExercise card={card} />;
     case "listen":
       return <OptionExercise card={card} />;
     case "type":
-      return <TypeExercise card={card} />;
+      return isMistake(word) ? <MistakeTypeExercise card={card} mistake={word} /> : <TypeExercise card={card} />;
     case "cloze":
       return <ClozeExercise card={card} />;
+    case "speak":
+      return <SpeakExercise card={card} />;
   }
 }
 

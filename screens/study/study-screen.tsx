@@ -4,6 +4,8 @@ import { QueryContent } from "@/components/query-content";
 import { ScreenContainer } from "@/components/screen-container";
 import { ScreenHeader } from "@/components/screen-header";
 import { useAccount, useStudyScope } from "@/hooks/use-account";
+import { useServices } from "@/hooks/use-services";
+import { createSupportPreloader } from "@/lib/speaking/support-preloader";
 import { startStudySession } from "@/lib/study/study-session";
 import type { ScreenProps } from "@/navigation/routes";
 
@@ -14,6 +16,7 @@ import { StudySessionContext } from "./use-study-session";
 export function StudyScreen({ route }: ScreenProps<"Study">) {
   const { collectionId, isPlanStep = false } = route.params ?? {};
   const account = useAccount();
+  const services = useServices();
   const scope = useStudyScope();
   // The key omits `scope` and the result is never stale, so that only `refetch` replaces a running session.
   const sessionQuery = useQuery({
@@ -21,7 +24,8 @@ export function StudyScreen({ route }: ScreenProps<"Study">) {
     queryFn: ({ client, queryKey }) => {
       // The limits and words of the route apply to its first session only.
       const isRestart = client.getQueryData(queryKey) !== undefined;
-      return startStudySession(account, scope, isRestart ? { collectionId } : route.params);
+      const options = isRestart ? { collectionId } : route.params;
+      return startStudySession(account, scope, options, createSupportPreloader(account.api, services));
     },
     staleTime: "static",
     structuralSharing: false,

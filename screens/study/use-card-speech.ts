@@ -10,9 +10,9 @@ import { formatAnnouncement } from "./card-text";
 import { useStudySession } from "./use-study-session";
 
 /**
- * Plays the term of an introduction or a listen card at once. Any other card plays its term or its completed sentence
- * when the answer is revealed. With a screen reader it announces each step instead, and audio plays only on request,
- * so that the two never overlap.
+ * Plays an introduction, a listen card or a text to repeat at once. Any other card plays its term or its completed
+ * sentence when the answer is revealed. With a screen reader it announces each step instead, and audio plays only on
+ * request, so that the two never overlap.
  */
 export function useCardSpeech(card: StudyCard) {
   const { t } = useTranslation();
@@ -22,12 +22,11 @@ export function useCardSpeech(card: StudyCard) {
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
 
   const isRevealed = state.isFlipped || getCurrentAnswer(state) !== undefined;
-  const isAudioPrompt = card.mechanic === "teach" || card.mechanic === "listen";
+  const isRepetition = card.mechanic === "speak" && !card.isRecall;
+  const isAudioPrompt = card.mechanic === "teach" || card.mechanic === "listen" || isRepetition;
   const shouldPlay = state.isAudioEnabled && !isScreenReaderEnabled && (isAudioPrompt || isRevealed);
   useEffect(() => {
-    const { term, example, collection } = card.word;
-    const text = card.mechanic === "cloze" && example ? example : term;
-    if (shouldPlay) void wordPlayer.play({ text, lang: collection.lang });
+    if (shouldPlay) void wordPlayer.play({ text: getAudioText(card), lang: card.word.collection.lang });
     return () => wordPlayer.stop();
   }, [shouldPlay, card, wordPlayer]);
 
@@ -37,4 +36,10 @@ export function useCardSpeech(card: StudyCard) {
     wordPlayer.stop();
     screenReader.announce(announcement);
   }, [announcement, screenReader, wordPlayer]);
+}
+
+function getAudioText(card: StudyCard): string {
+  const { term, example } = card.word;
+  if (card.mechanic === "speak") return card.text;
+  return card.mechanic === "cloze" && example ? example : term;
 }

@@ -1,0 +1,121 @@
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions, View } from "react-native";
+
+import { getCollectionStyle } from "@/components/collection-tile";
+import { MicrophoneControl } from "@/components/speaking/microphone-control";
+import { SpokenSentence } from "@/components/speaking/spoken-sentence";
+import { AppText } from "@/components/ui/app-text";
+import { Button } from "@/components/ui/button";
+import { isPictureName, PictureTile } from "@/components/ui/picture";
+import { useSpeaking, type Speaking } from "@/hooks/use-speaking";
+import { useToast } from "@/hooks/use-toast";
+import { getCurrentAnswer } from "@/lib/study/session-state";
+import type { SpeakCard } from "@/lib/study/study-card";
+
+import { formatSpeakCaption } from "./card-text";
+import { CollectionBadge } from "./collection-badge";
+import { GradeButtons } from "./grade-buttons";
+import { PromptText } from "./prompt-text";
+import { QuizInstruction } from "./quiz-instruction";
+import { SessionLayout } from "./session-layout";
+import { useStudySession } from "./use-study-session";
+
+const MIN_PICTURE_WINDOW_HEIGHT = 700;
+
+/** The learner says the card's text. Only an accepted attempt or their own grade answers it. */
+export function SpeakExercise({ card }: { card: SpeakCard }) {
+  const { t } = useTranslation();
+  const { state } = useStudySession();
+  const speaking = useSpeakCard(card);
+  const { word, text, isRecall } = card;
+  const isTextShown = !isRecall || state.isFlipped || getCurrentAnswer(state) !== undefined;
+  const hasPictureSpace = useWindowDimensions().height >= MIN_PICTURE_WINDOW_HEIGHT;
+
+  return (
+    <SessionLayout
+      footer={state.isFlipped ? <SelfGrading card={card} /> : <AttemptControls card={card} speaking={speaking} />}
+    >
+      <QuizInstruction card={card} />
+      {isTextShown ? (
+        <View className="grow items-center justify-center gap-5 pt-2">
+          {hasPictureSpace && isPictureName(word.picture) && (
+            <PictureTile name={word.picture} hue={getCollectionStyle(word.collection).hue} size={128} />
+          )}
+          <SpokenSentence speaking={speaking} text={text} caption={formatSpeakCaption(t, card)} />
+        </View>
+      ) : (
+        <View className="grow items-center justify-center gap-3 py-2">
+          <PromptText text={word.translation} lang={word.translationLang} />
+          <CollectionBadge collection={word.collection} />
+        </View>
+      )}
+    </SessionLayout>
+  );
+}
+
+/** Answers `card` when an attempt is accepted, and replaces it when speaking turns out to be impossible. */
+function useSpeakCard(card: SpeakCard): Speaking {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const { session, state } = useStudySession();
+  const speaking = useSpeaking(card.expectation);
+  const { controller } = speaking;
+  const isAnswered = getCurrentAnswer(state) !== undefined;
+  // Undo removes the answer without replacing the card.
+  useEffect(() => {
+    if (!isAnswered) controller.resetAttempt();
+  }, [isAnswered, controller]);
+  useEffect(
+    () =>
+      controller.state.subscribe(({ status }) => {
+        if (status === "accepted") void session.submitResponse(card, { kind: "speech" });
+        if (status !== "denied" && status !== "unavailable") return;
+        toast.showInfo(t(`speaking.skipReasons.${status}`));
+        void session.disableSpeaking();
+      }),
+    [card, controller, session, t, toast],
+  );
+  return speaking;
+}
+
+function AttemptControls({ card: { isRecall }, speaking }: { card: SpeakCard; speaking: Speaking }) {
+  const { t } = useTranslation();
+  const { session } = useStudySession();
+  const hasMissed = speaking.status === "missed" || speaking.status === "no_speech";
+
+  function startSelfGrading() {
+    speaking.controller.resetAttempt();
+    void session.flipCard();
+  }
+
+  return (
+    <>
+      <MicrophoneControl speaking={speaking} />
+      <View className="-mx-3 flex-row flex-wrap justify-center gap-x-2">
+        {(isRecall || hasMissed) && (
+          <Button
+            label={t(isRecall ? "study.flip.showAnswer" : "speaking.selfGrade")}
+            variant={hasMissed ? "tinted" : "plain"}
+            size="compact"
+            onPress={startSelfGrading}
+          />
+        )}
+        <Button label={t("speaking.skip")} variant="plain" size="compact" onPress={session.disableSpeaking} />
+      </View>
+    </>
+  );
+}
+
+function SelfGrading({ card }: { card: SpeakCard }) {
+  const { t } = useTranslation();
+  const { session } = useStudySession();
+  return (
+    <>
+      <AppText color="muted" className="text-center">
+        {t(card.isPractice ? "speaking.practiceQuestion" : "study.flip.gradeQuestion")}
+      </AppText>
+      <GradeButtons card={card} onGrade={(grade) => void session.submitResponse(card, { kind: "grade", grade })} />
+    </>
+  );
+}
