@@ -4,7 +4,7 @@ import { uniqBy } from "es-toolkit";
 
 import type { Level } from "@/lib/api/schema.gen";
 import type { Executor } from "@/lib/database/database";
-import { cards, reviewLogs, reviewStates, words } from "@/lib/database/schema";
+import { cards, mistakes, reviewLogs, reviewStates, words } from "@/lib/database/schema";
 import { selectWordIds } from "@/lib/words/word";
 
 import { isReviewLog } from "./derive-state";
@@ -64,7 +64,8 @@ export async function selectFirstReviews(executor: Executor, now: number) {
     .select({ wordId: reviewStates.wordId })
     .from(reviewStates)
     .where(and(eq(reviewStates.wordId, reviewLogs.wordId), gt(reviewStates.reps, logCount)));
-  const isStartedToday = and(isReviewLog, wasNew, notExists(stateWithMissingLogs));
+  const mistake = executor.select({ id: mistakes.id }).from(mistakes).where(eq(mistakes.id, reviewLogs.wordId));
+  const isStartedToday = and(isReviewLog, notExists(mistake), wasNew, notExists(stateWithMissingLogs));
   const reviews = await executor
     .select({ wordId: reviewLogs.wordId, mechanic: reviewLogs.mechanic })
     .from(reviewLogs)
