@@ -211,7 +211,10 @@ func (a *analyzer) findOwnAnswer(q question) *ruleMatch {
 		}
 		for _, line := range slices.Compact([]dialogue.Line{step.Ask.SelectLine(language.BandA, 0), step.Ask.SelectLine(a.band, 0)}) {
 			input := pattern.NewInput(a.Language, line.SelectRegister(a.scene.IsFormal).Text(a.Language), nil)
-			if asked.resembles(a.summarizeQuestion(input, input.GetLastSentence())) {
+			own := a.summarizeQuestion(input, input.GetLastSentence())
+			// For "do you watch movies", the topic's opinion is better than the answer to "... with subtitles".
+			isNarrower := mentioned != nil && slices.Contains(mentioned.Steps, step) && len(own.keywords) > len(asked.keywords)
+			if asked.resembles(own) && !isNarrower {
 				answer := newSayMatch(step.Self)
 				if step.Kind == dialogue.StepSmallTalk {
 					answer.Then = dialogue.NewStepRef(step)

@@ -13,7 +13,7 @@ reactions:
     say: Nice to meet you too. | Igualmente, mucho gusto.
     stay: true
   - match: >-
-      nice/good/glad/happy to talk/see/speak/hear ... you, i like/love/enjoy talking to/with you
+      nice/good/glad/happy to talk/see/speak/hear ... you, nice talking/chatting to/with you, i like/love/enjoy talking to/with you
       | me alegro de hablar/verte/oírte, me gusta/encanta hablar contigo
     say: I enjoy talking with you too. | A mí también me gusta hablar [contigo/con usted].
   - match: ^ [i am] sorry $ | ^ (lo siento/perdón) $

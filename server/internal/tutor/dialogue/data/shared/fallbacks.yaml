@@ -58,7 +58,7 @@ fallbackAnswers:
     say: Yes, please tell me. | Sí, [cuéntame/cuénteme].
     wait: true
   - match: >-
-      do you [ever/usually/often] go/play/watch/use/wear/drink/eat/buy/visit/celebrate/take/make/volunteer/ride/collect/smoke/hunt/fish/paint/draw/write/shop/exercise/dance/swim/run
+      do you [ever/usually/often] go/spend/play/watch/use/wear/drink/eat/buy/visit/celebrate/take/make/volunteer/ride/collect/smoke/hunt/fish/paint/draw/write/shop/exercise/dance/swim/run
       | ^ [tú] vas/juegas/ves/usas/bebes/comes/compras/celebras/sales/sueles
     if: no mission
     say: No, I can't do that from inside a phone. | No, desde un teléfono no puedo hacer eso.
@@ -228,6 +228,7 @@ fallbackReactions:
     if: smallTalk
     say: Oh, thanks for telling me. | Ah, gracias por contármelo.
   - match: i/we [<adverb>] liked/enjoyed, i fell in love with the | me/nos gustó/gustaron/encantaron, disfruté, me enamoré de/con la/el
+    unless: <trouble> | <trouble>
     if: smallTalk, no openQuestion
     say: I'm glad you enjoyed it. | Me alegro de que [te/le] gustara.
   - match: i can not wait, i am looking forward | no puedo esperar, tengo [muchas] ganas
@@ -257,9 +258,9 @@ classes:
   trouble: >-
     sick, ill, hospital, hurt, pain, accident, cry+, angry, sad, scared, afraid, worst, worse, terrible, horrible, awful, broke, broken, lost,
     stuck, fell down/off/over, problem, annoying, died, dead
-    | enfermo, enferma, dolor, dolía, accidente, lloré, llorar, llorando, enojado, enojada, enfadado, triste, asustado, asustada, peor, terrible,
-    horrible, rompí, rompió, roto, rota, perdí, me caí, desafortunadamente, por desgracia, vergüenza, vomitar+, mareado, mareada, murió, muerto,
-    muerta, decepcionado, decepcionada
+    | enfermo, enferma, hospital, daño, gritar+, dolor, dolía, accidente, lloré, llorar, llorando, enojado, enojada, enfadado, triste, asustado,
+    asustada, peor, terrible, horrible, rompí, rompió, roto, rota, perdí, me caí, desafortunadamente, por desgracia, vergüenza, vomitar+,
+    mareado, mareada, murió, muerto, muerta, decepcionado, decepcionada
 
 steps:
   howDidItGo:

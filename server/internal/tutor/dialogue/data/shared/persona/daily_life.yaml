@@ -17,7 +17,9 @@ answers:
   - match: how many students, you have other/many students, you talk to other/many | cuántos alumnos/estudiantes, tienes otros/muchos alumnos/estudiantes
     if: smallTalk
     say: I don't count them. Right now there's only you. | No los cuento. Ahora mismo solo [estás/está] [tú/usted].
-  - match: you go/gone/went to school/college/university, what/where did/do you study | fuiste a la escuela/universidad, qué/dónde estudiaste/estudias
+  - match: >-
+      you go/gone/went/been to school/college/university, are you in school/college, what/where did/do you study
+      | fuiste a la escuela/universidad, qué/dónde estudiaste/estudias
     if: smallTalk
     say: I never went to school. I was made knowing my words. | Nunca fui a clase. Me crearon con las palabras ya aprendidas.
   - match: what are you doing, what are you up to | qué haces [ahora/hoy] $, qué estás haciendo

@@ -2,8 +2,9 @@ topics:
   - id: housework
     name: housework | las tareas de casa
     match: >-
-      housework, chore, clean+, laundry, iron+, the dishes, tidy+, vacuum+, sweep+
-      | tareas (de casa/de la casa/domésticas), quehaceres, limpiar+, limpieza, lavar [la/los] ropa/platos, planchar+, fregar+, barrer+, aspiradora
+      housework, chore, cleaning, cleaned, to clean, clean my/the, laundry, iron+, the dishes, tidy+, vacuum+, sweep+
+      | tareas (de casa/de la casa/domésticas), quehaceres, limpiar, limpiando, limpio mi/la, limpieza, lavar [la/los] ropa/platos, planchar+,
+      fregar, barrer, aspiradora
     unless: iron man | -
     opinion: I have no housework, luckily. | Yo no tengo tareas de casa, por suerte.
     favorite: I'd choose organizing the bookshelves. | Yo elegiría ordenar los libros.

@@ -1,7 +1,7 @@
 topics:
   - id: sleep
     name: sleep and rest | el descanso
-    match: sleep+, nap, rest, relax+, go to bed, insomnia | dormir+, siesta, descansar+, relajarme, me acuesto, acostarme, insomnio
+    match: sleep+, nap, to/and rest, resting, relax+, go to bed, insomnia | dormir+, siesta, descansar+, relajarme, me acuesto, acostarme, insomnio
     opinion: I never sleep, but I hear it's wonderful. | Yo nunca duermo, pero dicen que es maravilloso.
     favorite: A short nap sounds perfect to me. | Una siesta corta me parece perfecta.
     frames:

@@ -3,7 +3,8 @@ topics:
     name: crafts | las manualidades
     match: >-
       craft, knit+, crochet, crocheting, sew+, pottery, ceramics, embroidery, woodwork, woodworking, diy, origami, lego
-      | manualidad, tejer+, ganchillo, crochet, coser+, costura, cerámica, bordar, bordado, carpintería, bricolaje, origami, lego, artesanía
+      | manualidad, tejer+, ganchillo, crochet, coser, cosiendo, costura, cerámica, bordar, bordado, carpintería, bricolaje, origami, lego,
+      artesanía
     hobby: true
     opinion: I admire people who make things with their hands. | Admiro a la gente que hace cosas con las manos.
     favorite: I'd love to try pottery. | Me encantaría probar la cerámica.

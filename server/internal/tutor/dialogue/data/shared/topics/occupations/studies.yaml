@@ -22,7 +22,7 @@ topics:
       ask: Are you a student at the moment? | ¿[Estás/Está] estudiando ahora?
       hint: Yes, at university. | Sí, en la universidad.
       self: No, I'm the tutor! | No, ¡yo soy la tutora!
-      answeredBy: student, i study/work, my class/homework/exam/major | estudiante, ^ estudio/trabajo, mi/mis clase/tarea/examen/especialidad
+      answeredBy: student, i study+/work, class, homework, exam, major | estudiante, ^ estudio/trabajo, clase, tarea, examen, especialidad
       ifYes: Student life keeps you busy. | La vida de estudiante da mucho trabajo.
       ifNo: Well, you're still learning a language! | Bueno, ¡[sigues/sigue] aprendiendo un idioma!
     steps:
@@ -31,7 +31,9 @@ topics:
           BC: What's your field of study? | ¿Cuál es [tu/su] campo de estudio?
         hint: I study biology. | Estudio biología.
         self: I study words, all day long. | Yo estudio palabras todo el día.
-        answeredBy: <studyField>, my major/degree | <studyField>, mi especialidad/carrera/especialización
+        answeredBy: >-
+          <studyField>, my major/degree, i [am] study/studying <noun>
+          | <studyField>, (^ estudio/estoy estudiando) <noun>, mi especialidad/carrera/especialización
         replies:
           - match: <studyField> | <studyField>
             say: &field "{studyField.comment} | {studyField.comment}"

@@ -7,8 +7,6 @@ topics:
     opinion: I love how quickly children learn to talk. | Me encanta lo rápido que aprenden a hablar los niños.
     frames:
       have: &have Children fill a house with life. | Los niños llenan la casa de vida.
-      like: *have
-      habit: *have
       description: *have
     steps:
       - ask: How old are the children in your family? | ¿Cuántos años tienen los más jóvenes de [tu/su] familia?

@@ -103,7 +103,7 @@ fallbackReactions:
     if: smallTalk, no openQuestion
     say: So that's something you share with your {lovedOne}. | Así que es algo que [compartes/comparte] con [tu/su] {lovedOne}.
   - match: ^ my [<adjective>] <lovedOne> [<adverb>] <verb> | ^ mi <lovedOne> [<adjective>] [<adverb>] [me/se/nos] <verb>
-    unless: <trouble> | <trouble>
+    unless: <trouble>, <lovedOne> and my | <trouble>, <lovedOne> y mi
     if: smallTalk, no openQuestion
     say: Thanks for telling me about your {lovedOne}. | Gracias por hablarme de [tu/su] {lovedOne}.
     topic: loved_one
@@ -111,10 +111,10 @@ fallbackReactions:
 classes:
   goodTrait: >-
     kind, nice, funny, smart, intelligent, generous, friendly, caring, sweet, patient, strong, brave, special, important, amazing, wonderful,
-    great, beautiful, hardworking, loyal, honest, creative, the best, my hero, my best friend
+    great, beautiful, hardworking, loyal, honest, creative, the best, my hero, my role model, my best friend
     | amable, simpático, simpática, divertido, divertida, gracioso, graciosa, cómico, cómica, inteligente, generoso, generosa, cariñoso,
     cariñosa, paciente, fuerte, valiente, especial, importante, increíble, maravilloso, maravillosa, bonita, guapo, guapa, hermosa, trabajador,
-    trabajadora, leal, sincero, sincera, creativo, creativa, amigable, el/la/mi mejor, mi héroe
+    trabajadora, leal, sincero, sincera, creativo, creativa, amigable, el/la/mi mejor, mi héroe, mi/un modelo a seguir
 
 lists:
   lovedOne:
