@@ -144,7 +144,6 @@ es:
   conocido: familiar
   llamar la atención: to catch the eye
   en blanco: blank
-  darse cuenta: to realize; to notice
   el anime: anime
   marcar: to set; to leave a mark
   soltar: to put down

@@ -258,9 +258,9 @@ classes:
   trouble: >-
     sick, ill, hospital, hurt, pain, accident, cry+, angry, sad, scared, afraid, worst, worse, terrible, horrible, awful, broke, broken, lost,
     stuck, fell down/off/over, problem, annoying, died, dead
-    | enfermo, enferma, hospital, daño, gritar+, dolor, dolía, accidente, lloré, llorar, llorando, enojado, enojada, enfadado, triste, asustado,
+    | enfermo, enferma, hospital, daño, gritar+, dolor, dolía, accidente, llorar+, tenía miedo, enojado, enojada, enfadado, triste, asustado,
     asustada, peor, terrible, horrible, rompí, rompió, roto, rota, perdí, me caí, desafortunadamente, por desgracia, vergüenza, vomitar+,
-    mareado, mareada, murió, muerto, muerta, decepcionado, decepcionada
+    mareado, mareada, morir+, muerto, muerta, decepcionado, decepcionada
 
 steps:
   howDidItGo:

@@ -134,7 +134,7 @@ news:
       i [just/have/finally] passed my/the/an/all, i [just/have/finally] graduated, i got/was accepted, i got a scholarship,
       i finished my degree/thesis
       | aprobé, he aprobado, pasé el/mi examen, me [he] gradué/graduado, me aceptaron, saqué [una] buena/buenas nota, terminé mi/la carrera/tesis
-    unless: year ago, in <number>, when i, after i | hace ... años, en <number>, cuando, después
+    unless: year ago, in <number>, when i, after i | hace ... años, en <number>, cuando, después, una vez que
     say: Congratulations! All that work paid off. | ¡Enhorabuena! El esfuerzo ha merecido la pena.
     then: howCelebrate
   - match: (i/we/my team/our team) [just/have] won | gané, ganamos el/la/ayer, he/hemos ganado, mi equipo ganó

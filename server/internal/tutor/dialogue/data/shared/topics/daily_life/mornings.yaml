@@ -8,7 +8,6 @@ topics:
     favorite: My favorite moment is when someone calls. | Mi momento favorito es cuando alguien llama.
     frames:
       like: &like The start of the day matters a lot. | El principio del día importa mucho.
-      habit: *like
       description: *like
     opener:
       lead: I'm curious about your day. | Tengo curiosidad por [tu/su] día a día.
@@ -17,6 +16,7 @@ topics:
         BC: Are you a morning person? | ¿Se [te/le] da bien madrugar?
       hint: Yes, I get up at seven. | Sí, me levanto a las siete.
       self: I wake up whenever you call. | Yo me despierto cuando me [llamas/llama].
+      answeredBy: i ... get/wake up | me levanto/despierto
       ifYes: Then you make the most of the day. | Así [aprovechas/aprovecha] bien el día.
       ifNo: The bed is hard to leave, I hear. | Dicen que cuesta dejar la cama.
     steps:
@@ -78,3 +78,9 @@ topics:
         self: No, every conversation is different. | No, cada conversación es distinta.
         ifYes: A routine can be comforting. | La rutina da tranquilidad.
         ifNo: Then you don't have time to get bored. | Así no hay tiempo para aburrirse.
+
+reactions:
+  - match: i [<adverb>] get/wake up (at/early/late/very) | me levanto/despierto (a las/temprano/tarde/muy)
+    if: smallTalk
+    say: The start of the day matters a lot. | El principio del día importa mucho.
+    topic: mornings
