@@ -1,11 +1,12 @@
 import { copyFileSync, mkdirSync } from "node:fs";
 import path from "node:path";
 
-import { expect } from "@playwright/test";
+import { expect, test } from "@playwright/test";
 
 import type { CallChoices } from "@/lib/call/call-preferences";
 
 import type { AppPage } from "./app-page";
+import { apiUrl } from "./environment";
 import { createLaunchOptions } from "./launch-options";
 
 const microphoneFilePath = path.resolve("test-results/microphone.wav");
@@ -53,4 +54,11 @@ export async function sendTypedTurn(app: AppPage, text: string) {
   await app.enterText(app.t("call.composer.label"), text);
   await app.pressButton(app.t("call.composer.send"));
   await expect(app.page.getByLabel(app.t("call.learnerLine", { text }))).toBeAttached();
+}
+
+export async function requireVosk({ page }: AppPage) {
+  const { isSpeechScripted } = await (await page.request.get(`${apiUrl}/dev/status`)).json();
+  test.skip(isSpeechScripted && !process.env.CI, "VOSK_LIBRARY_PATH and VOSK_MODEL_DIRECTORY are not set");
+  expect(isSpeechScripted, "CI requires Vosk").toBe(false);
+  test.slow();
 }

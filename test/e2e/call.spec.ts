@@ -6,6 +6,7 @@ import { test, type AppPage } from "@/test/browser/app-page";
 import {
   microphoneLaunchOptions,
   openCallSetup,
+  requireVosk,
   sendTypedTurn,
   setMicrophoneClip,
   startCall,
@@ -29,13 +30,6 @@ async function listServerReviewLogs(api: ApiClient) {
 
 async function listServerCalls(api: ApiClient) {
   return (await getBody(api.GET("/calls"))).calls;
-}
-
-async function requireVosk({ page }: AppPage) {
-  const { isSpeechScripted } = await (await page.request.get(`${apiUrl}/dev/status`)).json();
-  test.skip(isSpeechScripted && !process.env.CI, "VOSK_LIBRARY_PATH and VOSK_MODEL_DIRECTORY are not set");
-  expect(isSpeechScripted, "CI requires Vosk").toBe(false);
-  test.slow();
 }
 
 /** Waits for transcript lines, which stay on the screen, and not for a status, which a slow poll can miss. */
