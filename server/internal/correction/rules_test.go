@@ -1,6 +1,7 @@
 package correction
 
 import (
+	"cmp"
 	"fmt"
 	"os"
 	"path/filepath"
@@ -70,12 +71,9 @@ func TestEachPatternAndCheckHasAnExample(t *testing.T) {
 		for text := range readExamples(t, lang) {
 			words = append(words, set.grammar.Parse(text)...)
 		}
-		for _, r := range set.rules {
-			names := append(slices.Clone(r.Patterns), "the Go check")
-			for index, check := range r.checks {
-				hasExample := slices.ContainsFunc(words, func(w *syntax.Word) bool { return check(w) != nil })
-				assert.True(t, hasExample, "%s/%s has no example for %s", lang, r.ID, names[index])
-			}
+		for _, check := range set.checks {
+			hasExample := slices.ContainsFunc(words, func(w *syntax.Word) bool { return check.run(w) != nil })
+			assert.True(t, hasExample, "%s/%s has no example for %s", lang, check.rule.ID, cmp.Or(check.source, "the Go check"))
 		}
 	}
 }

@@ -2,7 +2,6 @@ package lemma
 
 import (
 	"slices"
-	"strings"
 )
 
 // Analysis is one grammatical reading of a form. An empty feature is unmarked or has either value.
@@ -114,11 +113,8 @@ var (
 // articleLemmas separates the articles from the other determiners, which share their tags.
 var articleLemmas = []string{"a", "the", "el", "lo", "uno"}
 
-func parseAnalysis(source row) Analysis {
-	tags := strings.Fields(source.tags)
-	analysis := Analysis{
-		Form:         source.form,
-		Lemma:        source.lemma,
+func parseFeatures(tags []string) *Analysis {
+	return &Analysis{
 		PartOfSpeech: findFeature(tags, partOfSpeechByTag),
 		Gender:       findFeature(tags, genderByTag),
 		Number:       findFeature(tags, numberByTag),
@@ -126,6 +122,11 @@ func parseAnalysis(source row) Analysis {
 		Tense:        findFeature(tags, tenseByTag),
 		Degree:       findFeature(tags, degreeByTag),
 	}
+}
+
+func newAnalysis(source row) Analysis {
+	analysis := *source.features
+	analysis.Form, analysis.Lemma = source.form, source.lemma
 	if analysis.PartOfSpeech == Determiner && slices.Contains(articleLemmas, source.lemma) {
 		analysis.PartOfSpeech = Article
 	}

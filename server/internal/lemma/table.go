@@ -16,7 +16,9 @@ import (
 var dataFiles embed.FS
 
 type row struct {
-	form, lemma, tags string
+	form, lemma string
+	// features is shared by all rows with the same tags, and has no Form or Lemma.
+	features *Analysis
 }
 
 // rowIndex searches rows that are sorted by getKey. The rows load on first use.
@@ -64,7 +66,7 @@ func (index rowIndex) findAnalyses(key string) []Analysis {
 		if index.getKey(candidate) != key {
 			break
 		}
-		if analysis := parseAnalysis(candidate); !slices.Contains(analyses, analysis) {
+		if analysis := newAnalysis(candidate); !slices.Contains(analyses, analysis) {
 			analyses = append(analyses, analysis)
 		}
 	}
@@ -87,10 +89,14 @@ func decompressFile(path string) (string, error) {
 
 func parseRows(text string) []row {
 	rows := make([]row, 0, strings.Count(text, "\n")+1)
+	featuresByTags := map[string]*Analysis{}
 	for line := range strings.SplitSeq(text, "\n") {
 		form, remainder, _ := strings.Cut(line, "\t")
 		lemma, tags, _ := strings.Cut(remainder, "\t")
-		rows = append(rows, row{form: form, lemma: lemma, tags: tags})
+		if featuresByTags[tags] == nil {
+			featuresByTags[tags] = parseFeatures(strings.Fields(tags))
+		}
+		rows = append(rows, row{form: form, lemma: lemma, features: featuresByTags[tags]})
 	}
 	return rows
 }

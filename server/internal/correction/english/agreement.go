@@ -41,6 +41,8 @@ func findAgreeingSubject(verb *syntax.Word) *subject {
 	}
 	if opener := verb.SkipBack(isMidAdverb); opener.Is("who", "that", "which") && opener.Previous.Has(tag.Noun) {
 		return findAntecedent(opener)
+	} else if opener.Is("who") && opener.Previous.In("everyone") && !verb.Next.In("subject") {
+		return findNominal(opener.Previous)
 	}
 	if verb.Previous.Is("and") {
 		return findSharedSubject(verb)
@@ -58,11 +60,18 @@ func findAgreeingSubject(verb *syntax.Word) *subject {
 	return s
 }
 
-// findGerundSubject covers "cooking help me".
+// findGerundSubject covers "cooking help me" and "watching movies make me happy".
 func findGerundSubject(verb *syntax.Word) *subject {
-	gerund := verb.SkipBack(func(w *syntax.Word) bool { return w.Is("online") || isMidAdverb(w) })
-	isSubject := gerund.Can(tag.Gerund) && (gerund.StartsSentence() || gerund.Previous.Is("think", "because"))
-	if !isSubject || !verb.In("thing_verb") || !verb.Next.In("object") {
+	if !verb.In("thing_verb") || !verb.Next.In("object") {
+		return nil
+	}
+	gerund := verb.SkipBack(func(w *syntax.Word) bool {
+		return !w.Can(tag.Gerund) && (w.Has(tag.Noun, tag.Adjective, tag.Adverb, tag.Determiner) || w.Is("to", "with") && w.Next != verb)
+	})
+	// Other gerunds can modify a plural noun: "running shoes help me".
+	hasObject := gerund.IsFormOf("watch", "read", "play", "listen", "learn", "eat", "do", "go", "make", "take", "use", "talk")
+	isSubject := gerund.Can(tag.Gerund) && isSubjectPosition(gerund)
+	if !isSubject || verb.Previous.Has(tag.Noun) && verb.Previous != gerund && !hasObject {
 		return nil
 	}
 	return &subject{first: gerund, head: gerund, tags: tag.Third | tag.Singular}
@@ -77,7 +86,7 @@ func findAntecedent(relative *syntax.Word) *subject {
 		return nil
 	case first.Previous.Has(tag.Preposition, tag.Conjunction): // "a friend of my parents who lives here"
 		return nil
-	case verb.In("be", "do") && verb.Next.In("subject"): // "she is my friend who do you like"
+	case verb.In("be", "do") && verb.Next.In("subject") || verb.Clitic != "" && verb.Next.Is("your"): // "she is my friend who do you like"
 		return nil
 	case first.Previous.IsFormOf("ask", "tell", "show"): // "ask the boys who wants it"
 		return nil
@@ -147,14 +156,16 @@ func isCertainSubject(s *subject, verb *syntax.Word) bool {
 		return false
 	case !s.isThirdSingular():
 		return isCertainPluralSubject(s, verb)
-	case s.head.In("first_name", "everyone"):
+	case s.head.In("first_name", "everyone"), s.first.Is("no") && s.head.Is("one"):
 		return !canBeCommand(s, verb)
 	case s.head.Has(tag.Pronoun):
 		hasObject := verb.Is("make", "help", "give", "keep") && verb.Next.In("object")
 		return hasObject || verb.In("linking_verb", "stative", "do") && !verb.In("be")
 	case s.first == s.head:
-		return isCertainBareSubject(s.head, verb)
-	case !s.first.In("possessive") && !s.first.Is("the", "this", "one", "every"), verb.Can(tag.Participle):
+		return isCertainBareSubject(s, verb)
+	case !s.first.In("possessive") && !s.first.Is("the", "this", "that", "one", "every", "each"):
+		return s.first.Has(tag.Adjective) && s.head.In("uncountable") && isCertainBareSubject(s, verb)
+	case verb.Can(tag.Participle):
 		return false
 	}
 	return verb.In("conjugation") || !canBeCompound(s, verb)
@@ -177,9 +188,11 @@ func isCertainPluralSubject(s *subject, verb *syntax.Word) bool {
 }
 
 // isCertainBareSubject covers "music help me".
-func isCertainBareSubject(noun, verb *syntax.Word) bool {
-	opensClause := noun.Previous.Has(tag.Boundary, tag.Conjunction, tag.Interjection) && !noun.Previous.In("relative")
-	if !opensClause || noun.In("person") || noun.Can(tag.Verb) || verb.In("do") || verb.Next.In("subject") {
+func isCertainBareSubject(s *subject, verb *syntax.Word) bool {
+	noun, opener := s.head, s.first.Previous
+	opensClause := opener.Has(tag.Boundary, tag.Conjunction, tag.Interjection) && !opener.In("relative") ||
+		opener.Is("think") || opener.Previous.Is("think")
+	if !opensClause || noun.In("person") || noun.Is("sir", "honey", "god") || noun.Can(tag.Verb) || verb.In("do") || verb.Next.In("subject") {
 		return false
 	}
 	hasComplement := verb.Next.Has(tag.Pronoun, tag.Participle, tag.Determiner, tag.Adjective, tag.Adverb)
@@ -194,8 +207,10 @@ func canBeCommand(s *subject, verb *syntax.Word) bool {
 		return false
 	case verb.Is("don't"):
 		return !isName || !verb.Next.In("stative")
-	case verb.In("be") && isName:
+	case verb.In("be") && isName, s.head.Is("anyone", "anybody") && s.head.StartsSentence(): // "anyone know it"
 		return true
+	case s.first.Previous.Is("if", "when", "because", "think", "hope", "that", "what"):
+		return false
 	}
 	return !verb.In("be", "stative") || verb.Next.Is("a", "some", "fun", "you", "not")
 }
@@ -203,6 +218,9 @@ func canBeCommand(s *subject, verb *syntax.Word) bool {
 // canBeCompound covers "the bus stop" and "the student work area".
 func canBeCompound(s *subject, verb *syntax.Word) bool {
 	next := verb.Next
+	if next.Is("me", "us", "him", "them") {
+		return false
+	}
 	if next.Has(tag.Boundary) || next.Is("not") || verb.In("uncountable") && next.Has(tag.Noun) || precedesFiniteVerb(verb) {
 		return true
 	}
@@ -237,7 +255,7 @@ func checkExistential(verb *syntax.Word) *syntax.Fix {
 		isCertain = head.In("countable", "uncountable") || findPhraseStart(head).Next == head
 	case tag.Singular:
 		isOneThing := head.In("uncountable") || head.In("countable") && findPhraseStart(head) == first
-		isCertain = isOneThing && first.Is("a", "an", "much") && !head.Next.Is("and", "or", ",")
+		isCertain = isOneThing && first.Is("a", "an", "much", "one") && !head.Next.Is("and", "or", ",")
 	}
 	if !isCertain {
 		return nil

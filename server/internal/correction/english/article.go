@@ -14,8 +14,11 @@ func findBarePhrase(noun *syntax.Word) *syntax.Word {
 		return nil
 	}
 	first := findPhraseStart(noun)
-	if first.Is("what") && first.Next.In("opinion") {
+	if first.Is("what") && first.Next.In("opinion") || first.Is("such") && first.Next.In("usual_adjective") {
 		first = first.Next
+	}
+	if first.SkipBack(isMidAdverb).In("article") {
+		return nil
 	}
 	hasDeterminer := first.Has(tag.Determiner, tag.Numeral, tag.Name, tag.Comparative) && !first.In("definite_modifier")
 	isRepeated := noun.Next.Next.Is(noun.Form) || first.Previous.Previous.Is(noun.Form) // "door to door"
@@ -36,7 +39,7 @@ func checkDefiniteArticle(noun *syntax.Word) *syntax.Fix {
 	case noun.In("time_noun") && !first.Is("same") && !first.Previous.Is("during"): // "last week"
 		return nil
 	}
-	if !hasDefiniteModifier(first, noun) && (first != noun || !isDefiniteInContext(noun)) {
+	if !hasDefiniteModifier(first, noun) && !isDefiniteInContext(first, noun) {
 		return nil
 	}
 	return first.InsertBefore("the")
@@ -59,7 +62,7 @@ func hasDefiniteModifier(first, noun *syntax.Word) bool {
 		return first.Next.Has(tag.Adjective) && (first.Previous.In("be") || first.Previous.Is("of"))
 	case !first.In("definite_modifier") && !first.Has(tag.Superlative), first.Next.Has(tag.Determiner):
 		return false
-	case noun.Is("thing", "name", "person", "trip"): // "first thing tomorrow"
+	case noun.Is("thing", "name", "person", "trip"), first.Is("first", "second", "third") && first.Next != noun: // "first thing tomorrow"
 		return false
 	case noun.In("also_mass") && !first.Is("same", "main"): // "first class"
 		return first.Previous.In("be") && first.Has(tag.Superlative)
@@ -67,29 +70,47 @@ func hasDefiniteModifier(first, noun *syntax.Word) bool {
 	return isSubjectPosition(first) || isObjectPosition(first)
 }
 
-// isDefiniteInContext takes a noun without modifiers.
-func isDefiniteInContext(noun *syntax.Word) bool {
-	governor, next := noun.Previous, noun.Next
+func isDefiniteInContext(first, noun *syntax.Word) bool {
+	governor, next := first.Previous, noun.Next
 	switch {
-	case noun.In("definite_noun") && isSubjectPosition(noun):
-		return next.Has(tag.Finite)
-	case noun.In("definite_noun"):
-		isObject := isObjectPosition(noun) && !governor.Is("as", "of") && !governor.In("be")
-		return isObject || governor.Previous.Is("because", "beginning", "who")
-	case noun.In("also_mass", "partitive"):
-		return governor.Is("at") && noun.Is("office")
-	case isSubjectPosition(noun):
-		canBeNameOrVerb := noun.Is("bill") || noun.Can(tag.Gerund)
-		return !canBeNameOrVerb && next.Is("is", "was") && findComplement(next).Has(tag.Adjective)
+	case noun.In("definite_noun") && first == noun:
+		isObject := isObjectPosition(noun) && !governor.Is("as", "of", "by") && !governor.In("be") && !isSetPhrase(noun)
+		return isObject || isSubjectPosition(noun) && next.Has(tag.Finite) || governor.Previous.Is("because", "beginning", "who")
+	case isSubjectPosition(first):
+		isEvaluated := findComplement(next).Has(tag.Adjective) || next.Next.Is("that", "about")
+		isSpecific := !noun.In("also_mass", "person") || noun.Is("plot", "reason", "price", "room", "view")
+		return isSpecific && first == noun && next.Is("is", "was") && isEvaluated
+	case noun.In("also_mass", "partitive") && !noun.In("local_place"), noun.Is("hospital", "market"), noun.Previous.Has(tag.Adjective):
+		return false
 	case governor.In("be"):
 		return governor.Previous.Is("where") || governor.Previous.Is("what", "how") && next.Is("of", "about")
+	case governor.Has(tag.Verb):
+		return isPredicateVerb(governor) && (governor.In("takes_definite_article") || governor.In("liking") && governor.Has(tag.Past))
+	case governor.Is("of"):
+		return governor.Previous.In("part")
 	case governor.Is("to"):
-		isDestination := governor.SkipBack(syntax.IsAdverb).IsFormOf("go") && noun.In("place")
-		return isDestination && (!noun.Can(tag.Verb) || noun.EndsClause())
-	case governor.Is("in", "at", "on", "for") && !noun.In("bare_after_preposition", "person"):
-		return noun.In("place") || governor.Previous.Is("thanks", "you")
+		return governor.SkipBack(syntax.IsAdverb).In("motion") && noun.In("local_place") && (!noun.Can(tag.Verb) || noun.EndsClause())
+	case governor.Is("in", "at", "on", "for", "near", "from") && !isSetPhrase(noun):
+		return noun.In("local_place") && !governor.Previous.IsFormOf("work") || governor.Previous.Is("thanks", "you") && governor.Is("for")
 	}
 	return false
+}
+
+// isSetPhrase covers "by car" and "in person".
+func isSetPhrase(noun *syntax.Word) bool {
+	return noun.In("bare_after_preposition") && noun.Previous.Has(tag.Preposition) && !noun.Previous.Is("with", "about")
+}
+
+// isPredicateVerb excludes a form that modifies the next noun: "a used car", "my swimming lesson".
+func isPredicateVerb(verb *syntax.Word) bool {
+	auxiliary := findAuxiliary(verb)
+	switch {
+	case verb.Has(tag.Participle), verb.Can(tag.Participle) && verb.Previous.Can(tag.Determiner):
+		return auxiliary.In("have")
+	case verb.Has(tag.Gerund):
+		return auxiliary.In("be") && !auxiliary.Previous.Is("it", "this", "that")
+	}
+	return auxiliary.In("modal", "do") || auxiliary.Is("to", "let's", "and") || findNominal(auxiliary) != nil
 }
 
 // checkIndefiniteArticle corrects "I have question" and "it was great movie".
@@ -100,7 +121,8 @@ func checkIndefiniteArticle(noun *syntax.Word) *syntax.Fix {
 	}
 	isCountable := noun.In("countable") && !noun.In("also_mass") || hasOpinion(noun) && noun.In("described_countable")
 	isDegree := first.Is("way") // "way too early"
-	if !isCountable || isDegree || !isIndefiniteInContext(first, noun) {
+	canBeName := noun.In("name_head") && first != noun && !noun.Previous.In("usual_adjective")
+	if !isCountable || isDegree || canBeName || !isIndefiniteInContext(first, noun) {
 		return nil
 	}
 	return first.InsertBefore(chooseArticle(first))
@@ -114,24 +136,57 @@ func hasOpinion(noun *syntax.Word) bool {
 func isIndefiniteInContext(first, noun *syntax.Word) bool {
 	governor := first.SkipBack(isMidAdverb)
 	switch {
-	case governor.Is("are", "were") || governor.In("be") && isInverted(governor):
-		return false
+	case governor.Is("are", "were"):
+		return governor.Previous.Is("you") && (hasOpinion(noun) && noun.In("person") || noun.Is("robot"))
+	case governor.Is("you") && governor.Previous.Is("are"):
+		return governor.Previous.StartsClause && !governor.Previous.Previous.In("question_word") && (noun.In("job") || noun.Is("robot"))
 	case governor.In("be"):
-		return first != noun || noun.In("job") || governor.Previous.Is("there", "it", "this")
+		return !isInverted(governor) && !governor.Previous.Is("who") && (first != noun || noun.In("job") || governor.Previous.Is("there", "it", "this", "i"))
+	case governor.Is("it", "there", "he", "she") && governor.Previous.Is("is", "was"):
+		return isInverted(governor.Previous) && governor.Is("he", "she") == noun.In("person")
+	case governor.In("object"):
+		return governor.Previous.In("takes_two_objects") && !governor.Is("her", "it") && !noun.In("person")
 	case governor.Is("like"):
-		return findAuxiliary(governor).Is("would") || governor.Previous.In("linking_verb")
+		return findAuxiliary(governor).Is("would") || governor.Previous.In("linking_verb", "be")
 	case governor.Has(tag.Verb):
-		isModifier := governor.Previous.Can(tag.Determiner) && governor.Is("used") ||
-			governor.Has(tag.Participle) && !findAuxiliary(governor).In("have")
-		return governor.In("takes_article") && !isModifier
+		return governor.In("takes_article") && isPredicateVerb(governor) && !canBeTitle(governor, noun)
 	case governor.Is("as"):
 		return governor.Previous.IsFormOf("work") && noun.In("job")
-	case governor.Is("in") && governor.Previous.IsFormOf("live", "work", "stay"):
-		return noun.In("place")
-	case !hasOpinion(noun) || noun.Is("time", "company"): // "in good time"
+	case governor.Is("what"):
+		return hasOpinion(noun) && noun.Next.Has(tag.Boundary)
+	case isSetPhrase(noun) || noun.Is("time", "company") || noun.Next.Is("to") && governor.Is("from"): // "in good time"
 		return false
+	case governor.Is("to"):
+		return governor.Previous.In("motion") && (noun.In("place") || noun.Is("place", "country", "school")) && (first != noun || !noun.Can(tag.Verb))
 	}
-	return governor.Is("in", "at", "with", "for", "on", "such") || governor.Is("what") && noun.Next.Has(tag.Boundary)
+	// After other prepositions, the noun is as likely to lack its plural.
+	isOneThing := noun.In("place") || hasOpinion(noun) || governor.Previous.IsFormOf("look", "wait", "ask", "apply")
+	return governor.Is("such") || governor.Is("in", "at", "with", "for", "on", "from", "into") && isOneThing
+}
+
+// canBeTitle covers "I watched Toy Story", which a transcript has in lower case.
+func canBeTitle(verb, noun *syntax.Word) bool {
+	takesTitle := verb.In("liking") || verb.IsFormOf("watch", "see", "read", "play", "know", "recommend", "visit")
+	isDescribed := noun.Previous.In("opinion", "genre", "language") || noun.Is("movie", "film", "song", "novel")
+	return takesTitle && noun.Previous.Has(tag.Noun, tag.Name, tag.Adjective) && !isDescribed && !noun.Previous.Is("video", "computer", "tv", "new")
+}
+
+// checkPluralAfterArticle corrects "it is a good movies" and "one things".
+func checkPluralAfterArticle(noun *syntax.Word) *syntax.Fix {
+	if !noun.In("countable") || !isHead(noun) || getNumber(noun) != tag.Plural || noun.Is("ways") || isCoordinated(noun) {
+		return nil
+	}
+	article := noun.SkipBack(func(w *syntax.Word) bool { return w.In("usual_adjective", "degree", "language", "genre") })
+	isPredicate := article.SkipBack(isMidAdverb).Is("is", "was", "am") && !article.Previous.Previous.Is("there")
+	isCounted := article.Is("one") && article.Previous.Has(tag.Verb, tag.Preposition) && !noun.Can(tag.Verb)
+	isAdjacent := article.Next == noun && !article.Previous.Is("are", "were")
+	if !isCounted && (!article.Is("a", "an") || !isPredicate && !isAdjacent) || !noun.EndsPhrase() {
+		return nil
+	}
+	if noun.Is("people") {
+		return noun.Replace("person")
+	}
+	return noun.Replace(noun.Inflect(tag.Singular))
 }
 
 // checkExtraArticle corrects "an advice", "a new shoes" and "it is a very good".
@@ -148,7 +203,7 @@ func checkExtraArticle(article *syntax.Word) *syntax.Fix {
 	if !isHead(noun) || isCoordinated(noun) || noun.Next.Has(tag.Verb) && noun.Next.Can(tag.Noun) {
 		return nil
 	}
-	isPlural := getNumber(noun) == tag.Plural && noun.In("countable", "plural_only") && !noun.Is("people", "ways")
+	isPlural := getNumber(noun) == tag.Plural && noun.In("countable", "plural_only") && !noun.Is("people", "ways") && !noun.Next.Has(tag.Finite)
 	switch {
 	case noun.In("strictly_uncountable") && article.Next == noun && article.Previous.Has(tag.Verb, tag.Pronoun):
 		return article.Replace("some")
@@ -178,7 +233,7 @@ func checkArticleSound(article *syntax.Word) *syntax.Fix {
 	if !article.Is("a", "an") || isLetter || !next.Has(tag.Noun, tag.Adjective) {
 		return nil
 	}
-	if article.Is("an") && (!consonantSoundPattern.MatchString(next.Form) || next.Is("historic", "historical")) {
+	if article.Is("an") && (!consonantSoundPattern.MatchString(next.Form) || next.Is("historic", "historical", "fbi", "mba")) {
 		return nil
 	}
 	return article.Replace(chooseArticle(next))

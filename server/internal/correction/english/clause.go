@@ -96,10 +96,11 @@ func checkMissingBe(complement *syntax.Word) *syntax.Fix {
 		if complement.Can(tag.Infinitive, tag.Interjection) || complement.Is("sure", "right", "best", "better", "sorry") {
 			return nil
 		}
-		return first.InsertBefore("be")
+		return complement.SkipBack(syntax.IsDegree).Next.InsertBefore("be")
 	}
 	isGerund := complement.Has(tag.Gerund) && !complement.Is("being")
-	if !isPredicateAdjective(complement) && !isGerund && !complement.Is("from", "a", "an") {
+	isLocation := complement.Is("at", "in") && before.In("nominative") && before.StartsSentence() && skipComplements(complement).Has(tag.Boundary)
+	if !isPredicateAdjective(complement) && !isGerund && !isLocation && !complement.Is("from", "a", "an") {
 		return nil
 	}
 	s := findSubjectWithoutVerb(first, complement)
@@ -114,12 +115,13 @@ func checkMissingBe(complement *syntax.Word) *syntax.Fix {
 
 // isPredicateAdjective excludes a word that can be the verb itself: "he married", "I tidy my room".
 func isPredicateAdjective(w *syntax.Word) bool {
-	canBePast := strings.HasSuffix(w.Form, "ed") && !w.Previous.In("degree", "negation") && !w.Is("tired", "interested")
-	if canBePast || !w.EndsPhrase() || w.Next.In("possessive") || w.Next.Is("like") {
+	canBePast := strings.HasSuffix(w.Form, "ed") && !w.Previous.In("degree", "negation") && !w.CanBeIn("emotion")
+	if canBePast || w.Is("relaxed") || !w.EndsPhrase() && !w.Next.Is("of") || w.Next.In("possessive") || w.Next.Is("like") {
 		return false
 	}
 	isOnlyAdjective := w.Can(tag.Adjective) && !w.Can(tag.Verb, tag.Adverb, tag.Noun, tag.Determiner, tag.Pronoun)
-	return isOnlyAdjective || w.In("state", "opinion")
+	isPassive := w.Can(tag.Participle) && w.CanBeIn("emotion")
+	return isOnlyAdjective || isPassive || w.In("state", "opinion")
 }
 
 // findSubjectWithoutVerb excludes words that form one phrase with the complement: "that big", "my friend from Peru".
@@ -133,7 +135,8 @@ func findSubjectWithoutVerb(first, complement *syntax.Word) *subject {
 		return nil
 	}
 	isDefinite := !s.head.Has(tag.Noun) || s.first.In("possessive") || s.first.Is("the", "this")
-	isRemark := isDefinite && s.first.SkipBack(isFiller).Next.StartsSentence() && isEvaluation(s, first, complement)
+	isOpinion := s.first.Previous.Is("think") && complement.EndsClause()
+	isRemark := isDefinite && (isOpinion || s.first.SkipBack(isFiller).Next.StartsSentence()) && isEvaluation(s, first, complement)
 	if isRemark || s.head.In("nominative") && !s.first.Previous.Is(",") {
 		return s
 	}
@@ -142,11 +145,13 @@ func findSubjectWithoutVerb(first, complement *syntax.Word) *subject {
 
 func isEvaluation(s *subject, first, complement *syntax.Word) bool {
 	switch {
+	case s.head.Can(tag.Finite) && s.head.Previous.Has(tag.Noun, tag.Numeral) && s.head.Has(tag.Plural): // "this one looks good"
+		return false
 	case s.head.Is("it"):
 		return !complement.Is("from")
 	case complement.Is("a", "an"):
 		return complement.SkipForward(syntax.IsDegree).In("opinion")
-	case first.Is("very", "really"):
+	case first.Is("very", "really", "so", "too", "not") && !s.head.Is("you"), first.Is("very", "really"):
 		return complement.Has(tag.Adjective)
 	case s.head.Is("you"):
 		return complement.Is("right", "welcome") && complement.Next.Has(tag.Boundary)
@@ -167,44 +172,6 @@ func checkMissingHave(verb *syntax.Word) *syntax.Fix {
 	return s.head.InsertAfter(s.selectForm("have", "has", "have"))
 }
 
-// checkMissingObject corrects "yes, I like" and "I watched yesterday".
-func checkMissingObject(verb *syntax.Word) *syntax.Fix {
-	if !verb.Has(tag.Verb) || verb.Has(tag.Gerund) || !lacksObject(verb) || isInRelativeClause(verb) {
-		return nil
-	}
-	pronoun := verb.SkipBack(func(w *syntax.Word) bool {
-		return w.In("mid_adverb", "do", "have") || w.Is("will", "should", "might")
-	})
-	isAsked := pronoun.Previous.In("do") && pronoun.Previous.StartsSentence()
-	// The object can stand far ahead: "which film do you think I like".
-	earlierObject := pronoun.FindBefore(6, func(w *syntax.Word) bool {
-		isRelative := w.In("relative") && !w.Previous.In("reporting_verb")
-		return isRelative || w.Is("most") || w.Has(tag.Noun) && w.Next.In("subject")
-	})
-	if !pronoun.In("subject") || !pronoun.StartsClause && !isAsked || earlierObject != nil {
-		return nil
-	}
-	return verb.InsertAfter("it")
-}
-
-func lacksObject(verb *syntax.Word) bool {
-	if (verb.IsFormOf("watch") || verb.Is("saw")) && verb.Next.In("later_time") {
-		return verb.Next.EndsClause() || verb.Next.Next.In("time_noun")
-	}
-	last := verb.SkipForward(func(w *syntax.Word) bool {
-		return w.Is("too", "yet", "very", "so", "much", "lot") || w.Is("a") && w.Next.Is("lot")
-	}).Previous
-	switch {
-	case !last.EndsSentence() && !last.Next.Is("because", "but"):
-		return false
-	case verb.IsFormOf("miss"):
-		return last.Is("much")
-	case verb.Is("seen", "watched"): // "I have seen a lot" and "I just watched" are complete.
-		return !last.Is("much", "lot") && verb.Previous.In("mid_adverb", "have") && !verb.Previous.Is("just", "only")
-	}
-	return verb.In("needs_object")
-}
-
 // checkNegation corrects "she no like" and "I not went".
 func checkNegation(negation *syntax.Word) *syntax.Fix {
 	verb := negation.Next
@@ -222,4 +189,16 @@ func checkNegation(negation *syntax.Word) *syntax.Fix {
 		auxiliary = "didn't"
 	}
 	return syntax.ReplaceRange(negation, verb, auxiliary, verb.Inflect(tag.Verb|tag.Infinitive))
+}
+
+// checkDoubleConnector corrects "although it is old but I like it".
+func checkDoubleConnector(connector *syntax.Word) *syntax.Fix {
+	if !connector.Is("but") || !connector.Next.In("subject", "possessive") {
+		return nil
+	}
+	verb := connector.SkipCommaBack().Next.SkipBack(func(w *syntax.Word) bool { return !w.Has(tag.Finite) })
+	if s := findSubject(verb); s == nil || !s.first.Previous.Is("although", "though") || !s.first.Previous.StartsSentence() {
+		return nil
+	}
+	return connector.Delete()
 }

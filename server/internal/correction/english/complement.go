@@ -11,32 +11,44 @@ import (
 func isComplementVerb(verb *syntax.Word) bool {
 	governor, next := verb.Previous, verb.Next
 	switch {
-	case verb.Is("thank", "let", "please", governor.Form), verb.Is("watch") && governor.IsFormOf("keep"):
+	case verb.Is("thank", "let", "let's", "please", governor.Form), verb.Is("watch") && governor.IsFormOf("keep"):
 		return false
-	case verb.Is("see") && next.Is("you") && !governor.In("takes_to"):
+	case verb.Is("see") && next.Is("you") && !governor.In("takes_to"), verb.Is("tell", "excuse") && next.Is("me") && !governor.Is("you"):
 		return false
 	case startsQuestion(verb), verb.In("do", "have") && !governor.Has(tag.Verb) && !next.Has(tag.Boundary):
 		return false
 	case governor.FindBefore(3, func(w *syntax.Word) bool { return w.Is("if", "whatever", "anything", "all", "as") }) != nil:
 		// The first verb is complete in "if you want take mine".
 		return false
-	case verb.Is("work", "travel", "live", "study") && governor.IsFormOf("want", "decide", "able", "prefer"):
+	case verb.Is("work", "travel", "live", "study", "dance") && governor.IsFormOf("want", "decide", "able", "prefer"):
 		return isCertainVerb(verb) || verb.EndsPhrase() || verb.Is("study")
+	case verb.Can(tag.Infinitive) && verb.CanBeIn("activity") && next.In("language", "sport"):
+		return true
 	}
 	return isCertainVerb(verb)
 }
 
 func isActivityVerb(w *syntax.Word) bool {
-	return w.In("plain_verb") && w.CanBeIn("activity") && !w.Is("do")
+	isVerb := w.In("plain_verb") || w.Can(tag.Infinitive) && (w.Next.In("language") || w.Next.Is("abroad", "alone"))
+	return isVerb && w.CanBeIn("activity", "pastime") && !w.Is("do", "think", "feel")
 }
 
 // takesInfinitive reports whether a verb after governor needs "to" and its base form.
 func takesInfinitive(governor *syntax.Word) bool {
-	switch before := governor.SkipBack(func(w *syntax.Word) bool { return w.In("degree", "mid_adverb") }); {
+	switch before := findGovernor(governor); {
 	case governor.In("adjective_with_to"):
-		return before.In("be") && before.Previous.In("subject") || governor.Is("nice") && governor.StartsClause
+		return before.In("be") && before.Previous.In("subject") || governor.Is("nice", "glad") && governor.StartsClause
 	case governor.Is("how", "what", "where"):
-		return before.IsFormOf("know", "learn")
+		return before.IsFormOf("know", "learn") || before.Previous.IsFormOf("teach", "show")
+	case governor.Is("me", "him", "us", "them", "you"):
+		isRequest := before.In("takes_object_and_to") && (!before.IsFormOf("tell", "ask") || before.Has(tag.Past))
+		return isRequest || before.Is("like") && before.Previous.Is("would")
+	case governor.Is("is"):
+		return before.Is("dream", "goal", "plan", "job", "aim", "purpose") && findPhraseStart(before).In("possessive")
+	case governor.Is("order"):
+		return before.Is("in")
+	case governor.Is("time", "chance", "opportunity"):
+		return findPhraseStart(governor).Previous.In("have") && !hasOpinion(governor)
 	case governor.Is("used"):
 		return before.In("nominative")
 	case governor.Is("going"):
@@ -64,13 +76,14 @@ func checkGerundComplement(verb *syntax.Word) *syntax.Fix {
 	first, governor := verb, verb.Previous
 	var needsGerund bool
 	switch {
+	case !verb.Can(tag.Infinitive):
 	case governor.Is("to"):
-		first, governor = governor, governor.Previous
-		rejectsTo := governor.Has(tag.Verb) && governor.IsFormOf("enjoy", "avoid", "mind")
-		needsGerund = rejectsTo && verb.Has(tag.Infinitive) && !verb.Is("be")
-	case governor.Is("time"):
-		isSpent := governor.FindBefore(5, func(w *syntax.Word) bool { return w.IsFormOf("spend") }) != nil
-		needsGerund = isSpent && isActivityVerb(verb)
+		first = governor
+		needsGerund = verb.Has(tag.Infinitive) && !verb.Is("be") && rejectsInfinitive(governor.Previous)
+	case governor.Is("worth"), isSpentTime(governor):
+		needsGerund = isActivityVerb(verb) || verb.Is("see", "read")
+	case governor.Is("is", "are") && (governor.Previous.IsFormOf("hobby") || governor.Previous.Previous.Is("favorite", "favourite")):
+		needsGerund = verb.In("plain_verb") && governor.Previous.IsFormOf("hobby", "thing", "activity", "sport")
 	case governor.Has(tag.Verb) && governor.In("takes_gerund", "liking") && !governor.StartsClause:
 		needsGerund = verb.CanBeIn("usual_verb") && !verb.Is("rain") && isComplementVerb(verb)
 	}
@@ -78,6 +91,21 @@ func checkGerundComplement(verb *syntax.Word) *syntax.Fix {
 		return nil
 	}
 	return syntax.ReplaceRange(first, verb, verb.Inflect(tag.Verb|tag.Gerund))
+}
+
+func rejectsInfinitive(governor *syntax.Word) bool {
+	switch {
+	case governor.Is("fun", "difficulty", "trouble"):
+		return findPhraseStart(governor).Previous.In("have")
+	case governor.Is("stop"):
+		return governor.Previous.Is("can't", "cannot", "couldn't")
+	}
+	return governor.Is("worth") && findGovernor(governor).In("be") ||
+		governor.Has(tag.Verb) && governor.IsFormOf("enjoy", "avoid", "mind", "miss", "finish", "keep") && !isInRelativeClause(governor)
+}
+
+func isSpentTime(noun *syntax.Word) bool {
+	return noun.Is("time", "hours") && noun.FindBefore(5, func(w *syntax.Word) bool { return w.IsFormOf("spend") }) != nil
 }
 
 // isAccustomed tells "I am used to" from "I used to" and "it is used to".
@@ -88,17 +116,33 @@ func isAccustomed(w *syntax.Word) bool {
 
 // checkGerundAfterPreposition corrects "good at cook" and "look forward to see you".
 func checkGerundAfterPreposition(verb *syntax.Word) *syntax.Fix {
-	link, governor := verb.Previous, verb.Previous.Previous
-	needsGerund := link.Is("without", "by") && !verb.Can(tag.Noun) && !verb.Is("fail", "leave", "express") ||
-		link.Is("before", "after") && verb.CanBeIn("activity") && !verb.Is("do") ||
-		governor.In("gerund_preposition") && link.Is(governor.Lookup("gerund_preposition")) ||
-		link.Is("for") && governor.Is("you") && governor.Previous.Is("thank") ||
-		link.Is("to") && isAccustomed(governor)
-	hasObject := verb.Can(tag.Infinitive) && verb.Next.Is("me", "us")
-	if !needsGerund || !isCertainVerb(verb) && !hasObject {
+	if !verb.Can(tag.Infinitive) || startsQuestion(verb) || !takesGerund(verb.Previous, verb) {
+		return nil
+	}
+	hasObject := verb.Next.Is("me", "us") || verb.CanBeIn("activity") && verb.Next.In("language", "sport")
+	if !isCertainVerb(verb) && !hasObject {
 		return nil
 	}
 	return verb.Replace(verb.Inflect(tag.Verb | tag.Gerund))
+}
+
+// takesGerund excludes a preposition that ends its own clause: "the people I work with speak English".
+func takesGerund(link, verb *syntax.Word) bool {
+	governor := link.Previous
+	switch {
+	case link.Is("without", "by"):
+		return (!verb.Can(tag.Noun) || verb.CanBeIn("activity") && !verb.EndsPhrase()) && !verb.Is("fail", "leave", "express") &&
+			!governor.IsFormOf("come", "stop", "drop", "go")
+	case link.Is("before", "after"):
+		return verb.CanBeIn("activity") && !verb.Is("do", "work", "practice", "use") && !verb.Next.Is("your", "me")
+	case link.Is("to"):
+		return governor.Is("forward", "addicted") || isAccustomed(governor)
+	case link.Is("for") && governor.Is("you"):
+		return governor.Previous.Is("thank")
+	}
+	expected, _ := governor.LookupPreposition("preposition_after")
+	return link.Can(tag.Preposition) && !governor.Is("full") && link.Is(expected, governor.Lookup("gerund_preposition")) &&
+		(!governor.Has(tag.Verb) || !isInRelativeClause(governor))
 }
 
 // checkWantThat corrects "I want that you help me".

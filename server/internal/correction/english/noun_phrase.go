@@ -3,7 +3,6 @@ package english
 import (
 	"cmp"
 	"regexp"
-	"slices"
 
 	"dilo.app/server/internal/correction/syntax"
 	"dilo.app/server/internal/correction/tag"
@@ -47,17 +46,21 @@ func needsPlural(noun *syntax.Word) bool {
 	before := first.Previous
 	switch {
 	case before.Is("of") && before.Previous.Is("one"):
-		return first != noun && (noun.In("countable") && !noun.In("two_numbers") || noun.Is("favorite", "favourite"))
-	case before.Is("of") && before.Previous.Is("lot", "lots", "couple", "plenty"):
+		return first != noun && !noun.Previous.Is("any", "every") && (noun.In("countable") && !noun.In("two_numbers") || noun.Is("favorite", "favourite"))
+	case before.Is("of") && before.Previous.In("plural_quantity"):
 		return !first.Has(tag.Determiner) && isAlwaysCountable(noun)
+	case before.Is("of") && (before.Previous.Is("many", "both", "several", "few") || before.Previous.In("small_number")):
+		return first.In("possessive") && noun.In("countable") && !noun.In("two_numbers")
+	case before.Is("of") && before.Previous.Is("some", "most", "all"):
+		return first.In("possessive") && noun.In("relation", "job")
 	case first.Has(tag.Numeral):
 		return isCounted(first, noun)
 	case !noun.In("countable"):
 		return false
-	case isPluralSubject(first, noun):
+	case isPluralSubject(first, noun), isPluralPredicate(first, noun):
 		return true
 	case first == noun:
-		return noun.In("job", "relation") && before.Is("are", "were") && before.Previous.Is("we", "they") && !noun.Next.Is("and")
+		return false
 	}
 	return hasPluralQuantifier(first, noun)
 }
@@ -65,16 +68,29 @@ func needsPlural(noun *syntax.Word) bool {
 // isPluralSubject covers "action movie are good".
 func isPluralSubject(first, noun *syntax.Word) bool {
 	verb := noun.Next
-	opensClause := first.StartsClause && !first.Previous.Is("and", ",") && !first.Previous.In("question_word")
-	isGeneric := !first.Has(tag.Determiner, tag.Name) || noun.Previous.Is("favorite", "favourite")
+	opensClause := first.StartsClause && !first.Previous.Is("and", ",", "if") && !first.Previous.In("question_word")
+	isGeneric := !first.Has(tag.Determiner, tag.Name) || first.Is("some", "most", "all") || noun.Previous.Is("favorite", "favourite")
 	isAsked := verb.Next.In("subject") || verb.Next.Is("there", "these", "those")
 	return verb.Is("are", "were") && opensClause && isGeneric && !isAsked && getNumber(noun) != 0
+}
+
+// isPluralPredicate covers "they are good actor" and "what are your favorite movie".
+func isPluralPredicate(first, noun *syntax.Word) bool {
+	verb := first.SkipBack(isMidAdverb)
+	if !verb.Is("are", "were", "become", "became") || noun.Next.Is("and") || !isAlwaysCountable(noun) || getNumber(noun) == 0 {
+		return false
+	}
+	if verb.Previous.Is("what", "who") {
+		return first.In("possessive") && noun.EndsSentence()
+	}
+	isBare := !first.Has(tag.Determiner) || first.In("possessive")
+	return isBare && noun.EndsPhrase() && (verb.Previous.Is("they", "these", "those") || verb.Previous.Is("we") && noun.In("person"))
 }
 
 // isCounted tells "have two brother" from a label or a time, as in "gate two sir" and "at ten train".
 func isCounted(first, noun *syntax.Word) bool {
 	number := noun.SkipBack(func(w *syntax.Word) bool { return w.Has(tag.Adjective) })
-	isLabel := first.Previous.Is("at") || first.Previous.Has(tag.Noun, tag.Name)
+	isLabel := first.Previous.Is("at") || first.Previous.In("do") || first.Previous.Is(".") || first.Previous.Has(tag.Noun, tag.Name)
 	if isLabel || noun.Previous.In("time_determiner") || !number.In("cardinal") && !countPattern.MatchString(number.Form) {
 		return false
 	}
@@ -85,9 +101,11 @@ func hasPluralQuantifier(first, noun *syntax.Word) bool {
 	isObject := first.Previous.Has(tag.Verb, tag.Preposition) && !first.Previous.In("be")
 	switch {
 	case first.Is("some", "more"):
-		return isObject && noun.In("usually_plural")
+		// After most prepositions, "some" can mean "one or another": "in some book".
+		return isObject && noun.In("usually_plural") && (!first.Previous.Is("in", "of", "at", "on") || noun.In("time_noun"))
 	case first.Is("any"):
-		return first.Previous.In("have") && noun.Is("suggestion", "recommendation", "question", "hobby", "plan")
+		isListed := first.Previous.IsFormOf("have", "know") && noun.In("usually_plural") || first.Previous.Previous.Is("are")
+		return isListed && !noun.Is("problem", "place", "difference", "option", "thing", "comment") && !noun.In("time_noun")
 	case first.Is("all"):
 		return first.Next.In("possessive") && noun.In("relation")
 	case first.Is("other", "different", "various"):
@@ -102,27 +120,44 @@ func hasPluralQuantifier(first, noun *syntax.Word) bool {
 
 var countPattern = regexp.MustCompile(`^([2-9]|[1-9][0-9]{1,2})$`)
 
-// checkGenericPlural corrects "I like dog" and "I often watch action movie".
+// checkGenericPlural corrects "I like dog", "I like cats and dog" and "I often watch action movie".
 func checkGenericPlural(noun *syntax.Word) *syntax.Fix {
 	isCountable := noun.In("countable") && !noun.In("also_mass", "relation", "definite_noun")
-	if !isCountable || !isSingularHead(noun) || !noun.EndsPhrase() || isCoordinated(noun) {
+	if !isCountable || !isSingularHead(noun) || !noun.EndsPhrase() || noun.Next.Has(tag.Finite) {
+		return nil
+	}
+	if isCoordinated(noun) && !isHead(noun.Next.Next) {
 		return nil
 	}
 	first := findPhraseStart(noun)
-	verb := first.Previous
-	isLiked := verb.Has(tag.Verb) && verb.In("liking") && !findAuxiliary(verb).Is("would")
-	if first.Has(tag.Determiner, tag.Numeral, tag.Name) || !isLiked && !isHabit(verb) {
+	governor := first.Previous
+	if other := governor.Previous; governor.Is("and", "or") && other.Has(tag.Noun) && noun.EndsSentence() && !noun.CanBeIn("usual_verb") {
+		first = findPhraseStart(other)
+		governor = first.Previous
+	}
+	isLiked := governor.Has(tag.Verb) && governor.In("liking") && !findAuxiliary(governor).Is("would")
+	isGeneric := isLiked || isHabit(governor) || isGenericTopic(governor)
+	if !isGeneric || first.Has(tag.Determiner, tag.Numeral, tag.Name) || first.Next.In("article") || canBeTitle(governor, noun) {
 		return nil
 	}
 	return pluralizeNoun(noun)
 }
 
+// isGenericTopic covers "interested in car" and "a fan of horror movie".
+func isGenericTopic(preposition *syntax.Word) bool {
+	return preposition.Is("in", "of", "about") && preposition.Previous.Is("interested", "fan", "afraid", "scared", "fond", "full", "crazy")
+}
+
 func isHabit(verb *syntax.Word) bool {
-	if verb.Is("watching", "reading", "playing") {
-		return !verb.Previous.In("be")
+	if !verb.CanBeIn("pastime") || verb.Has(tag.Past, tag.Participle) {
+		return false
 	}
-	isRepeated := verb.FindBefore(2, func(w *syntax.Word) bool { return w.In("liking", "frequency") }) != nil
-	return verb.Is("watch", "read", "play") && isRepeated || verb.Is("watch", "play") && verb.Previous.In("nominative")
+	if verb.Can(tag.Gerund) {
+		return !verb.Previous.In("be", "article", "possessive") || verb.Previous.Previous.IsFormOf("hobby")
+	}
+	marker := verb.FindBefore(2, func(w *syntax.Word) bool { return w.In("liking", "frequency") })
+	isRepeated := marker != nil && !findAuxiliary(marker).Is("would")
+	return verb.Has(tag.Verb) && isRepeated || verb.Is("watch", "play") && verb.Previous.In("nominative")
 }
 
 // checkDeterminerNumber corrects "this apples", "these book is", "another countries" and "every days".
@@ -168,14 +203,4 @@ func checkMuchOrMany(quantifier *syntax.Word) *syntax.Fix {
 		expected = "a lot of"
 	}
 	return quantifier.Replace(expected)
-}
-
-// checkPrepositionBefore corrects "in the internet", from the table preposition_before.
-func checkPrepositionBefore(noun *syntax.Word) *syntax.Fix {
-	expected, mistaken := noun.LookupPreposition("preposition_before")
-	preposition := noun.SkipBack(func(w *syntax.Word) bool { return w.In("article", "possessive") })
-	if !slices.Contains(mistaken, preposition.Form) || !noun.EndsPhrase() || preposition.Previous.In("governs_preposition") {
-		return nil
-	}
-	return preposition.Replace(expected)
 }

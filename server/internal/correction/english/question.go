@@ -66,7 +66,7 @@ func isSimpleQuestion(verb *syntax.Word) bool {
 		isVerb := w.Has(tag.Finite) || w.Can(tag.Finite|tag.Singular) && !w.Can(tag.Infinitive, tag.Noun)
 		return !isVerb && !w.In("nominative")
 	})
-	addressesListener := verb.Previous.Is("you") && verb.Has(tag.Present) && !verb.Previous.Previous.Is("when")
+	addressesListener := verb.Previous.Is("you") && (verb.Has(tag.Present) || verb.Is("from")) && !verb.Previous.Previous.Is("when")
 	isFragment := verb.In("be") && verb.Next == end
 	return end.Is("?") || end.Is("") && addressesListener && !isFragment
 }
@@ -75,7 +75,7 @@ func isSimpleQuestion(verb *syntax.Word) bool {
 func checkIndirectQuestion(auxiliary *syntax.Word) *syntax.Fix {
 	questionWord := auxiliary.SkipBack(func(w *syntax.Word) bool { return w.In("question_modifier") })
 	governor := questionWord.SkipBack(func(w *syntax.Word) bool { return w.Is("me") })
-	if !auxiliary.In("be", "do") || !questionWord.In("question_word") || !embedsQuestion(governor, auxiliary) {
+	if !auxiliary.In("be", "do", "modal") || !questionWord.In("question_word") && !questionWord.Is("who") || !embedsQuestion(governor, auxiliary) {
 		return nil
 	}
 	first := auxiliary.Next
@@ -84,7 +84,8 @@ func checkIndirectQuestion(auxiliary *syntax.Word) *syntax.Fix {
 	switch {
 	case s == nil || last.Is("matter", "problem") || !s.isPronoun() && !first.Has(tag.Determiner):
 		return nil
-	case auxiliary.In("be") && last.EndsClause():
+	case auxiliary.In("be") && (last.EndsClause() || last.Next.Is("about", "from") && last.Next.EndsClause()),
+		auxiliary.Is("should", "can") && last.Is("i", "we") && !isQuestion(auxiliary):
 		return syntax.ReplaceRange(auxiliary, last, syntax.JoinRange(first, last), auxiliary.Form)
 	case auxiliary.Is("do", "does") && last.Next.Can(tag.Infinitive):
 		return syntax.ReplaceRange(auxiliary, last.Next, syntax.JoinRange(first, last), conjugate(last.Next, s))

@@ -13,6 +13,17 @@
   en: This is written as one word.
   es: Esto se escribe en una sola palabra.
 
+- id: possessive-determiner
+  importance: 1
+  en: Before a noun, use “my”, “your”, “his”, “her” or “its”.
+  es: Antes de un sustantivo, usa «my», «your», «his», «her» o «its».
+  patterns:
+    - 'is|was|about|of [@possessive_form] favorite|favourite <noun>? $ => $1:possessive_form'
+    - 'what is [@possessive_form] name|hobby|job|opinion|major / => $1:possessive_form'
+    - '^ [@possessive_form] favorite|favourite <noun> is => $1:possessive_form'
+    - '^ [@possessive_form is?] name|hobby|major|job is => $1:possessive_form'
+    - 'thanks|you for [you] help|time|advice|answer|~suggestion|~recommendation $ => your'
+
 - id: irregular-past
   en: This verb has a special form in the past.
   es: Este verbo tiene una forma especial en pasado.
@@ -103,6 +114,10 @@
     - '^ [him|them] is|are|was|were|has => $1:subject_form'
     - '^ [me] like|want|need|have|am <determiner>|to|<noun> => I'
 
+- id: double-connector
+  en: Use “although” or “but”, not both.
+  es: Usa «although» o «but», pero no los dos.
+
 - id: repeated-subject
   en: Say the subject only once.
   es: El sujeto se dice una sola vez.
@@ -115,7 +130,8 @@
   en: After a verb or a preposition, use “me”, “him”, “her”, “us” and “them”.
   es: Después de un verbo o una preposición se usan «me», «him», «her», «us» y «them».
   patterns:
-    - 'with|for|to|at|about|love|help|call|saw|told [he|she|we|they] $ => $1:object_form'
+    - 'with|for|to|at|about|of|@liking|help|call|saw|told [he|she|we|they] $ => $1:object_form'
+    - '@liking [he|she|they] very|so much => $1:object_form'
 
 - id: relative-pronoun
   en: Use “who” for people, and “that” after “everything” or “something”.
@@ -136,7 +152,8 @@
   en: 'A participle such as “seen” needs “have”: “I have seen it”.'
   es: 'Un participio como «seen» necesita «have»: «I have seen it».'
   patterns:
-    - "^ @nominative [don't] seen|been|eaten|done|gone => haven't"
+    - "^ @nominative [don't] seen|been|eaten|done|gone|heard => haven't"
+    - '^ [do you have] ever? seen|been|heard|watched|tried => have you'
 
 - id: negation-needs-do
   importance: 1
@@ -151,7 +168,7 @@
   patterns:
     - '@subject|that @be [no] @degree|sure|my|a|the => not'
     - '@subject|that @be [no] easy|possible|bad|true|important|difficult / => not'
-    - '@have [not] idea|time|money|problem|friends / => no'
+    - '@have [not|no any?] idea|time|money|problem|friends / => no'
 
 - id: double-negative
   en: "One negative is enough: “I don't know anything”."
@@ -187,6 +204,7 @@
     - '^ [how] is your|his|her name $ => what'
     - '^ [how] do you call this|that|it / => what'
     - '[how] does|do? @subject look|looks like $ => what'
+    - '^ [how] do you think about|of <determiner>|it|<name> => what'
 
 - id: want-someone-to
   importance: 1
@@ -218,8 +236,12 @@
   en: This verb goes alone, without “am”, “is” or “are”.
   es: Este verbo va solo, sin «am», «is» ni «are».
   patterns:
-    - '^ i [am like] @sport|pizza|coffee|music|movies $ => like'
     - '@nominative [am|is|are having] a|<numeral> ~brother|~sister|~car $ => have'
+
+- id: be-not-do
+  importance: 1
+  en: 'An adjective goes with “be”, not “do”: “I am not sure”.'
+  es: 'Un adjetivo va con «be», no con «do»: «I am not sure».'
 
 - id: be-before-past
   importance: 1
@@ -232,11 +254,16 @@
   es: 'Aquí este verbo va en presente simple: «I live», «I feel».'
   patterns:
     - '^ i|we|they [living|feeling|liking|loving|wanting|knowing|having] => $1:<verb.infinitive>'
+    - '^ @nominative usually|often|sometimes|always [<gerund>] => $1:<verb.infinitive>'
 
 - id: missing-be
   importance: 1
   en: The verb “be” (am, is, are) is missing.
   es: Falta el verbo «be» (am, is, are).
+  patterns:
+    - '^ it [directed|written|released|published|built|held] by|in => was $1'
+    - '^ it [based|located|supposed] on|in|to => is $1'
+    - '^ [there] many|several|lots <adjective>|of? <noun.plural> in|at|here => there are'
 
 - id: passive-needs-participle
   en: 'Here the verb needs its participle: “it was written”, “I am worried”.'
@@ -260,9 +287,9 @@
   en: After “do”, “to” or a modal verb such as “can”, use only the base form.
   es: Después de «do», «to» o un modal como «can», va solo la forma base.
   patterns:
-    - '[~let|~make me|him|her|us|you to] <infinitive> => $1 $2'
+    - '[~let|~make|~suggest me|him|her|us|you to] <infinitive> => $1 $2'
     - "[let's to] <infinitive> => let's"
-    - '~make me|you|us [feeling|feels|laughing|laughed|thinking] => $1:<verb.infinitive>'
+    - 'had|would [better to] <infinitive> => better'
 
 - id: verb-needs-ing
   en: After “like”, “enjoy”, “finish” or “avoid”, the activity ends in “-ing”.
@@ -270,7 +297,6 @@
   patterns:
     - 'should|must|to stop [to smoke] => smoking'
     - '~spend more|my? time [to watch|read|cook|play] => $2:<verb.gerund>'
-    - '~miss [to <infinitive>] => $2:<gerund>'
 
 - id: subject-needs-ing
   en: 'A verb that is the subject ends in “-ing”: “swimming is fun”.'
@@ -316,6 +342,18 @@
     - '@nominative [have|has graduated|started|moved|arrived|finished] in <numeral> $ => $2'
     - 'i was a? child|kid|young ,? i [like|love|play|watch|go|live|want] => $1:<verb.past>'
     - 'last <noun> that? i [watch|see|seen|visit] was => $1:<verb.past>'
+    - '^ what [happen] to|next|then|yesterday => happened'
+    - 'so|finally|then i [decide] to => decided'
+
+- id: same-tense
+  en: You are talking about the past, so this verb is in the past too.
+  es: Hablas del pasado, así que este verbo también va en pasado.
+
+- id: experience-needs-perfect
+  en: For your experience up to now, say “I have never seen it”.
+  es: Para tu experiencia hasta ahora, di «I have never seen it».
+  patterns:
+    - 'i [never hear] of|about it|this|that $ => have never heard'
 
 - id: duration-needs-perfect
   en: For something that started before and continues, say “I have lived here since…”.
@@ -355,6 +393,8 @@
 - id: much-or-many
   en: “Many” goes with plurals, “much” with uncountable nouns, and “a lot of” with both.
   es: «Many» va con plurales, «much» con incontables y «a lot of» con ambos.
+  patterns:
+    - '~have very? [few] money|time|@strictly_uncountable $ => little'
 
 - id: a-lot-of
   en: Write “a lot”, and “a lot of” before a noun.
@@ -389,12 +429,14 @@
 - id: singular-subject
   en: 'With “he”, “she”, “it” or one thing, the verb ends in “-s”: “works”, “is”, “has”.'
   es: 'Con «he», «she», «it» o un singular, el verbo termina en «-s»: «works», «is», «has».'
+  patterns:
+    - '^ [sound] great|interesting|nice|cool|amazing $ => sounds'
 
 - id: subject-agreement
   en: 'The verb must match its subject: “I am”, “they are”, “people like”.'
   es: 'El verbo concuerda con su sujeto: «I am», «they are», «people like».'
   patterns:
-    - '^ both [is|was] <adjective>|@degree => $1:<plural>'
+    - '^ both|these|those [is|was] <adjective>|@degree|@possessive => $1:<plural>'
 
 - id: missing-object
   en: This verb needs an object, such as “it”.
@@ -408,7 +450,7 @@
   en: For a job, say “work as”.
   es: «Trabajar de» o «como» es «work as».
   patterns:
-    - '@nominative ~work [like] a|an? @job in|at|for => as'
+    - '@nominative ~work [like] a|an? @job / => as'
 
 - id: adjective-before-noun
   en: In English the adjective goes before the noun.
@@ -421,6 +463,23 @@
   en: 'For things in general, use the plural: “I like dogs”.'
   es: 'Para hablar en general se usa el plural: «I like dogs».'
 
+- id: needs-the
+  importance: -1
+  en: English needs “the” here.
+  es: Aquí hace falta «the».
+  patterns:
+    - 'in|to|from [usa|uk] / => the $1'
+    - 'in|to|from [united] states|kingdom => the $1'
+    - 'most|all|rest [of time] $ => of the time'
+    - 'for|is|was [first] time / => the first'
+    - 'in [morning|afternoon|evening] $ => the $1'
+    - '@be [same] / => the same'
+    - 'one of [<superlative>|most] <noun>|<adjective> => the $1'
+    - 'at|in|since|from [beginning|end|middle|start|rest] of => the $1'
+    - '@subject <verb> <noun>|@object|there? [day] before|after yesterday|tomorrow => the day'
+    - 'on [other] hand => the other'
+    - 'in [past] @nominative => the $1'
+
 - id: singular-needs-article
   en: A singular countable noun needs an article, such as “a” or “the”.
   es: Un sustantivo contable en singular necesita un artículo, como «a» o «the».
@@ -430,6 +489,15 @@
     - '@be|just|~feel [little? bit] <adjective> => a $1 bit'
     - 'for|in|after|just [few] @duration => a few'
     - '~go for|on [walk|run|trip|ride] / => a $1'
+    - '^ [few] @duration ago|later => a few'
+    - '@subject @be|~feel|~get [little] @state|@opinion / => a little'
+    - '@time_noun|@cardinal and [half] / => a half'
+    - 'caught [cold] yesterday|last|and => a cold'
+    - '!a|@degree|@opinion|long [long] time ago => a long'
+
+- id: singular-after-a
+  en: After “a”, “an” or “one”, the noun is singular.
+  es: Después de «a», «an» o «one», el sustantivo va en singular.
 
 - id: no-indefinite-article
   en: Plurals and uncountable nouns take no “a” or “an”.
@@ -457,24 +525,17 @@
     - '~go to [the work] / => work'
     - '^ [the last] week|weekend i|we went => last'
     - '~have|~eat [the breakfast|lunch|dinner] at <numeral> => $2'
-    - 'all [the day|night] long? $ => $2'
+    - '@nominative <present> all [the day] long? $ => day'
     - '@liking|in|with [the nature] $ => $2'
     - 'sport is [the @sport] $ => $2'
     - '~stay|@be at [the home] $ => $2'
-
-- id: needs-the
-  importance: -1
-  en: English needs “the” here.
-  es: Aquí hace falta «the».
-  patterns:
-    - 'in|to|from [usa|uk] / => the $1'
-    - 'in|to|from [united] states|kingdom => the $1'
-    - 'most|all|rest [of time] $ => of the time'
-    - 'for|is|was [first] time / => the first'
-    - 'in [morning|afternoon|evening] $ => the $1'
-    - '@be [same] / => the same'
-    - 'one of [<superlative>|most] <noun>|<adjective> => the $1'
-    - 'at|in|since|from [beginning|end|middle|start|rest] of => the $1'
+    - '@be|also [the one] of @possessive|the => one'
+    - '[the each|another] <noun> => $2'
+    - 'at [the night|midnight|noon] $ => $2'
+    - '~listen to [the classical|pop|rock|jazz music] $ => $2 music'
+    - 'in|of|since|until [the @month] $ => $2'
+    - 'by [the bus|train|car|plane|subway] every => $2'
+    - '@nominative <verb> <noun>|@object|there? [the last] night|weekend $ => last'
 
 - id: determiner-order
   en: Say “all my…” or “my…”, with no other word in front.
@@ -487,8 +548,11 @@
   en: Say “most people”, without “the” or “of”.
   es: «La mayoría de» es «most», sin «the» ni «of».
   patterns:
-    - '^ [the? most of] people|students|children|women|men => most'
+    - '[the? most of] people|students|children|women|men|movies|things|countries => most'
     - '^ [the most] people|of => most'
+    - '[some|many of] people|students|children|friends|things|movies => $1'
+    - '^ [almost] people|students|children|movies => most'
+    - '[almost] of @possessive|the|them|us => most'
 
 - id: possessive-s
   en: "Show who owns something with “'s”: “my brother's car”."
@@ -504,6 +568,7 @@
   patterns:
     - '@be|much|~feel|the|lot|even [more <comparative>] / => $2'
     - 'the [most <superlative>] => $2'
+    - '@possessive [most favorite|favourite] => $2'
 
 - id: short-comparative
   en: Short adjectives compare with “-er” and “-est”.
@@ -550,6 +615,7 @@
   es: Delante de «a» y un sustantivo se usa «such», no «so».
   patterns:
     - '[a so] @usual_adjective <noun> => such a'
+    - '@be [so] @usual_adjective @countable $ => such'
 
 - id: yet-in-negatives
   en: In a negative sentence, use “yet”.
@@ -582,15 +648,15 @@
   en: Your feeling ends in “-ed”; its cause ends in “-ing”.
   es: Lo que sientes termina en «-ed»; lo que lo causa, en «-ing».
   patterns:
-    - 'am @degree? [boring|interesting|exciting|confusing] in|about|with|because|to => $1:feeling'
-    - 'he|she|we|they is|are @degree? [interesting|exciting] in|about !that|a|the => $1:feeling'
-    - 'i feel|felt @degree? [@feeling] / => $1:feeling'
-    - '^ the|this|that movie|film|book|job|lesson|game|trip is|was @degree? [@cause] $ => $1:cause'
-    - 'i|we ~get @degree? [boring|confusing|tiring] / => $1:feeling'
-    - 'i am|was @degree? [exciting|surprising] $ => $1:feeling'
-    - 'it|that is|was @degree? [bored|excited|interested] $ => $1:cause'
-    - 'i am|was @degree? [boring] at|now|today|here => bored'
     - 'i am|was|~feel|~get @degree? [scary] of|about|when|because => scared'
+
+- id: country-or-nationality
+  en: “Spain” is the country; “Spanish” is its language and describes its people and things.
+  es: «Spain» es el país; «Spanish» es el idioma y el adjetivo.
+  patterns:
+    - '~speak [@nationality] $ => $1:nationality'
+    - '@liking|~eat|~watch [@nationality] food|music|movies|culture $ => $1:nationality'
+    - 'am|~live|born from|in [@country] $ => $1:country'
 
 - id: manner-adverb
   en: 'To say how you do something, use an adverb: “well”, “carefully”.'
@@ -602,9 +668,12 @@
   en: After “be”, use the adjective, not the “-ly” adverb.
   es: Después de «be» va el adjetivo, no el adverbio en «-ly».
   patterns:
-    - '@be @degree [@adverb_stem] $ => $1:adverb_stem'
+    - '@be|~feel|~become @degree [@adverb_stem] $ => $1:adverb_stem'
     - '@be not? very|so|too|quite [@adjective_form] / => $1:adjective_form'
     - 'it is|was not? [safety|danger|truth|interest|health|difficulty] $ => $1:adjective_form'
+    - 'a|an [@adverb_stem] @countable / => $1:adverb_stem'
+    - '@be much? more [convenience|safety|health|difficulty] than|to => $1:adjective_form'
+    - '~sound|~seem @degree|more? [@adverb_stem] $ => $1:adverb_stem'
 
 - id: adverb-after-object
   en: “Very much”, “a lot” and “well” go after the object.
@@ -614,7 +683,7 @@
   en: Before a verb, use “really”, not “very”.
   es: Delante de un verbo se usa «really», no «very».
   patterns:
-    - '^ @subject [very] like|likes|love|loves|want|enjoy => really'
+    - "@nominative|don't|am [very] like|likes|love|loves|want|enjoy|miss|need|hope|agree => really"
 
 - id: frequency-position
   en: “Always”, “never” and “usually” go before the verb, but after “be”.
@@ -624,6 +693,8 @@
     - '^ [always|never @nominative] <present> => $2 $1'
     - '@nominative [always|never|usually am|is|are] late|tired|happy|busy|hungry => $2 $1'
     - '^ i|we [like|love|want|enjoy|watch|play also] !<conjunction>|. => also $1'
+    - '^ [just|especially i] <finite> => I $1'
+    - 'i [also am] <verb>|<adjective>|a => $2 $1'
 
 - id: enough-position
   en: “Enough” goes after the adjective.
@@ -651,22 +722,27 @@
   patterns:
     - '[~wait to?] me|him|them|us => $1 for'
     - '@be|will [~wait] you|her / => $1 for'
-    - '@subject|@be|to [~wait] the|my|a bus|train|taxi|flight|friend|doctor $ => $1 for'
-    - '^ [look] this|that|the picture|photo|sky|menu|map $ => $1 at'
+    - '[~look] this|that|the|@possessive ~picture|~photo|sky|menu|map|screen|face|~star $ => $1 at'
     - '@subject|to|will|can [~pay] the|my|your coffee|dinner|lunch|drinks|meal|food / => $1 for'
     - '[~agree|~disagree] you|him|her|them|me $ => $1 with'
-    - '@be [looking] a|an new? job|house|flat|apartment|movie $ => $1 for'
-    - '[~talk|~speak] you|him|them|me $ => $1 to'
+    - '@be [looking|searching] a|an|some <adjective>? job|@place|@experience / => $1 for'
+    - '[~talk|~speak] you|him|me $ => $1 to'
     - '@nominative|you|never|ever [heard] this|that? ~movie|~film => heard of'
-    - "@nominative|to|let's [~talk] this|that? ~movie|~film|music|it $ => $1 about"
+    - "@nominative|to|let's|can [~talk] <determiner>? @experience|it|something $ => $1 about"
+    - '@subject|@be|to [~wait] the|a|@possessive bus|train|taxi|flight|@person|reply|answer $ => $1 for'
+    - '[graduated] university|the|my => graduated from'
+    - '@subject|@mid_adverb|to|@modal [~listen] it !<finite> => $1 to'
+    - '[~communicate] people|others|~foreigner|each => $1 with'
 
 - id: arrive-at-or-in
   en: Say “arrive at” a place, and “arrive in” a city or a country.
   es: Se dice «arrive at» un lugar y «arrive in» una ciudad o un país.
   patterns:
-    - '~arrive [to] @region => in'
-    - '~arrive late|early? [to] the|@possessive @place|school|university|gate|meeting => at'
-    - '~arrive late|early? [to] work|school late|early? $ => at'
+    - '~arrive late|early? [to] @region => in'
+    - '~arrive late|early? [to] this|that|the|my city|town|country => in'
+    - '~arrive late|early? [to] the|@possessive? @place|school|university|gate|work|class / => at'
+    - '[~arrive] @region / => $1 in'
+    - '[~arrive] the|@possessive @place|school / => $1 at'
 
 - id: home-without-to
   en: “Home”, “there” and “abroad” take no “to”.
@@ -674,7 +750,9 @@
   patterns:
     - '@motion back? [to home|abroad|outside] !<noun> => $2'
     - '~go|~come back? [at home] => home'
-    - '~go|~come|been [to there|here] => $2'
+    - '~go|~come|been|~move|~travel|@object [to there|here|anywhere|somewhere] / => $2'
+    - '~live|~work|~study|~stay|~travel [in|at abroad|overseas] / => $2'
+    - '~live|born [in|at here|there] $ => $2'
 
 - id: go-plus-activity
   en: Say “go shopping” or “go swimming”, without a preposition.
@@ -689,8 +767,6 @@
     - 'go|goes|went [at|in] school|work|@region / => to'
     - 'go|goes|went|~come back? [at] the @place => to'
     - 'go|goes|went [in] the gym|cinema|beach|office|supermarket => to'
-    - '[~go] school|bed|church|@region / => $1 to'
-    - '@subject|to [go|goes|went] the @place / => $1 to'
 
 - id: day-with-on
   en: Days take “on”.
@@ -718,8 +794,6 @@
   en: “Next” and “last” take no preposition.
   es: Con «next» o «last» no se usa preposición.
   patterns:
-    - 'you|<name> [in|on|at next|last] week|month|year $ => $2'
-    - '^ [in|on next|last] week|month|year|weekend @nominative => $2'
     - 'once|twice|times [in] day|week|month|year $ => a'
 
 - id: married-to
@@ -757,13 +831,9 @@
   en: This word takes no preposition in English.
   es: Esta palabra va sin preposición en inglés.
   patterns:
-    - '[~discuss about] => $1'
     - '@subject|to|will [~call|~phone|~visit|~ask|~help to] @possessive @person|family => $1'
     - '@subject|to|will [~ask|~phone|~help to] me|him|us|them => $1'
-    - '@subject|to [~enter to|in] the room|building|classroom|@place => $1'
-    - '[near|despite of] => $1'
-    - '@subject|to [~watch to] <determiner>? ~movie|~film|tv|series => $1'
-    - 'i|we [like|love|need of] !course|it|them => $1'
+    - '[because of] @nominative|it <finite> => because'
 
 - id: fixed-preposition
   en: This expression takes a different preposition.
@@ -781,7 +851,16 @@
     - '~stay|@be [in @possessive home] $ => at home'
     - 'thank you [to] the|your|this <noun> => for'
     - 'good|bad [to] <determiner>? health|environment $ => for'
-    - 'it|that is|was not|@degree? difficult|hard|easy [to] me|us|him|them => for'
+    - '@be not|@degree? difficult|hard|easy|impossible|necessary [to] me|us|him|them => for'
+    - '[in] @weekday morning|afternoon|evening|night => on'
+    - '[in] a? rainy|sunny|cold|hot ~day => on'
+    - '~teach @language|math|music [for] @object|@person => to'
+    - 'first time [for|of] my life => in'
+    - 'the|a|main|no reason [of] this|that|it|my|<gerund> => for'
+    - 'effect|influence|impact [to|for] @possessive|@object|people => on'
+    - 'my|a|our trip [for|at] @region last|was => to'
+    - '~take part [at|on|to] <determiner> => in'
+    - '~pay attention [on|with] <determiner>|@object => to'
 
 - id: missing-preposition
   en: 'This expression needs its preposition: “because of”, “in front of”.'
@@ -794,11 +873,16 @@
     - '^ [most|some] my|our <noun.plural> => $1 of'
     - '~go|~come [back] the|my @place|country $ => back to'
     - '~look [forward] <gerund> => forward to'
-    - '^ [thanks] the|your <noun> $ => thanks for'
+    - '^ [thank|thanks you?] the|your <noun> $ => $1 $2 for'
     - 'it|that|i @be [kind] @opinion|tired|weird $ => kind of'
     - '!the [most] the time|people => most of'
     - '~remind [me] @possessive|a <noun> $ => me of'
     - '~go [out] a walk => out for'
+    - '~take [care] @possessive|yourself|myself|him|them|me => care of'
+    - '@nominative|to [~live] @region / => $1 in'
+    - '[thousands|hundreds|millions|plenty] <noun.plural> => $1 of'
+    - '~look [forward] <determiner>|it => forward to'
+    - '@have never|ever? [been] @region / => been to'
 
 - id: say-or-tell
   en: Say “tell someone”, but “say something”.
@@ -863,6 +947,7 @@
     - '@nominative|to [~see|~assist] tv|television|netflix / => ~watch'
     - '@nominative|to [~pass] more|much|my? time at|with|in => ~spend'
     - '[~win|~earn] some? weight => ~gain'
+    - '@nominative|to [~look] a? tv|television|~movie|~film $ => ~watch'
 
 - id: lend-or-borrow
   importance: 1
@@ -914,7 +999,6 @@
     - "@modal|to|don't [loose] <determiner>|weight|time|money => lose"
     - '^ [thanks you] for|very|so => thank you'
     - '^ [thank] for => thanks'
-    - 'thanks|you for [you] help|time|advice|answer|~suggestion|~recommendation $ => your'
     - '~want|~need|~have|like [other] coffee|question|drink|beer|one|chance $ => another'
     - '~know [any] about => anything'
     - "@nominative [real] like|love|enjoy|want|don't => really"
@@ -926,6 +1010,8 @@
     - '@be|way|not [to] much|many|hard|expensive|late|long|bad|difficult / => too'
     - '^ me|you [to] $ => too'
     - '[off] course => of'
+    - 'i [wish] you|it|they|he|she will|can|like|enjoy => hope'
+    - '^ @nominative [though] @subject|that => thought'
 
 - id: every-day
   importance: -1

@@ -69,6 +69,10 @@ func findNominal(last *syntax.Word) *subject {
 	switch {
 	case last.Is("you"):
 		return &subject{first: last, head: last, tags: tag.Second | tag.Plural}
+	case last.Is("them", "us") && last.Previous.Is("of") && last.Previous.Previous.Is("most", "some", "many", "both", "all"):
+		return &subject{first: last.Previous.Previous, head: last, tags: tag.Third | tag.Plural}
+	case last.Is("one") && last.Previous.Is("no"):
+		return &subject{first: last.Previous, head: last, tags: tag.Third | tag.Singular}
 	case last.In("subject"):
 		return &subject{first: last, head: last, tags: last.Get(tag.Person | tag.Number)}
 	case last.In("everyone") || last.Is("this", "that") && last.Has(tag.Pronoun),

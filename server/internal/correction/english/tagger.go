@@ -88,7 +88,7 @@ func isVerbPosition(w *syntax.Word) bool {
 	previous := w.SkipBack(func(word *syntax.Word) bool { return isMidAdverb(word) || word.Is("very", "no") })
 	if s := findNominal(previous); s != nil {
 		isComparison := w.Next.Can(tag.Pronoun, tag.Name) || w.Next.In("possessive") // "people like you"
-		isSubject := s.first.StartsClause || s.first.Previous.In("do", "modal")
+		isSubject := s.first.StartsClause || s.first.Previous.In("do", "modal") || s.head.Is("you") && s.head.Previous.Has(tag.Noun)
 		return isSubject && s.isPerson() && (s.isPronoun() || !isComparison)
 	}
 	return previous.In("do", "modal") || previous.Is("to", "who")
@@ -108,6 +108,8 @@ func selectContentWord(w *syntax.Word) {
 		w.Select(tag.Participle)
 	case previous.Has(tag.Pronoun) && (previous.StartsClause || previous.Is("who", "which")):
 		w.Select(tag.Finite, tag.Adverb, tag.Gerund, tag.Adjective)
+	case w.Is("kind") && w.Next.Is("of") && w.Previous.Can(tag.Determiner):
+		w.Select(tag.Noun)
 	case isAttributive(w):
 		w.Select(tag.Adjective)
 	case w.Previous.Has(tag.Determiner, tag.Numeral) || w.Previous.Has(tag.Adjective) && isAttributive(w.Previous):

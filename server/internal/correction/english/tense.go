@@ -11,7 +11,7 @@ import (
 func skipComplements(verb *syntax.Word) *syntax.Word {
 	return verb.SkipForward(func(w *syntax.Word) bool {
 		return w.Has(tag.Noun, tag.Name, tag.Adjective, tag.Numeral) || w.In("article", "possessive", "object") ||
-			w.Is("to", "in", "at", "with", "here", "there", "home", "out", "work", "shopping", "some", "few", "many")
+			w.In("inside_complement")
 	})
 }
 
@@ -43,6 +43,8 @@ func endsWithPastTime(verb *syntax.Word) bool {
 	marker := skipComplements(verb)
 	if marker.Is("last") && marker.Next.In("time_noun") && !marker.Previous.Has(tag.Determiner, tag.Preposition) {
 		marker = marker.Next
+	} else if marker.Is("when") && marker.Next.In("nominative") && marker.Next.Next.Is("was", "were") {
+		return !verb.In("stative") && !precedesFiniteVerb(marker.Next.Next) && skipComplements(marker.Next.Next).Is("", ".")
 	} else if !marker.Is("yesterday", "ago") {
 		return false
 	}
@@ -85,6 +87,62 @@ func checkPastTime(verb *syntax.Word) *syntax.Fix {
 		return syntax.ReplaceRange(verb, main, main.Inflect(tag.Past))
 	}
 	return verb.Replace(cmp.Or(verb.Lookup("negative_past"), verb.Inflect(tag.Past)))
+}
+
+// checkTenseSequence corrects "we drank coffee and talk" and "when I was a child I play tennis".
+func checkTenseSequence(verb *syntax.Word) *syntax.Fix {
+	if !verb.Can(tag.Verb|tag.Present) || verb.Can(tag.Past) || verb.CanBeIn("reporting_verb", "same_in_past", "be") {
+		return nil
+	}
+	if !sharesPastSubject(verb) && !followsPastClause(verb) {
+		return nil
+	}
+	return verb.Replace(cmp.Or(verb.Lookup("negative_past"), verb.Inflect(tag.Verb|tag.Past)))
+}
+
+func sharesPastSubject(verb *syntax.Word) bool {
+	conjunction := verb.SkipBack(func(w *syntax.Word) bool { return w.Is("then") })
+	if !conjunction.Is("and") || !isCertainVerb(verb) || verb.CanBeIn("stative", "do") && !verb.Is("enjoy") || verb.Is("feel", "thank", "look", "seek") {
+		return false
+	}
+	earlier := conjunction.SkipBack(func(w *syntax.Word) bool {
+		return !w.Has(tag.Verb, tag.Modal, tag.Conjunction) && !w.In("plain_verb") && !w.StartsClause &&
+			(!w.Previous.Is("to") || !w.Can(tag.Infinitive))
+	})
+	s := findSubject(earlier)
+	isPastAction := earlier.Has(tag.Past) && !earlier.Can(tag.Present) && !earlier.In("be", "do") && !earlier.Is("made", "helped", "said")
+	return isPastAction && s != nil && s.isPerson() && !isInRelativeClause(earlier)
+}
+
+func followsPastClause(verb *syntax.Word) bool {
+	s := findSubject(verb)
+	if s == nil || !s.head.In("nominative") || s.first.Previous.Has(tag.Conjunction) || findComplement(verb).Has(tag.Participle) {
+		return false
+	}
+	earlier := s.first.SkipCommaBack().Next.SkipBack(func(w *syntax.Word) bool { return !w.Has(tag.Verb, tag.Modal) && !w.Is("now") })
+	earlierSubject := findSubject(earlier)
+	if !earlier.Has(tag.Past) || earlier.Can(tag.Present) || earlier.In("reporting_verb", "takes_two_objects") || earlierSubject == nil {
+		return false
+	}
+	opener := earlierSubject.first.Previous
+	return opener.Is("when") && opener.SkipBack(isFiller).Next.StartsSentence()
+}
+
+// checkExperience corrects "I never see it before" and "do you ever been there".
+func checkExperience(adverb *syntax.Word) *syntax.Fix {
+	pronoun, verb := adverb.Previous, adverb.Next
+	if adverb.Is("ever") && pronoun.Is("you") && pronoun.Previous.Is("do", "are") && verb.Can(tag.Participle) && !verb.Can(tag.Infinitive) {
+		if pronoun.Previous.Is("do") || verb.Is("been", "seen") {
+			return pronoun.Previous.Replace("have")
+		}
+	}
+	if !adverb.Is("never") || !pronoun.Is("i", "we") || !pronoun.StartsClause || !verb.Has(tag.Present) || verb.Can(tag.Past) {
+		return nil
+	}
+	if end := skipComplements(verb); !end.Is("before") || !end.EndsSentence() && !end.Next.Is("but") {
+		return nil
+	}
+	return syntax.ReplaceRange(adverb, verb, "have never", verb.Inflect(tag.Participle))
 }
 
 // checkSince corrects "I live here since 2015" and "I am working here since March".

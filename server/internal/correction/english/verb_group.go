@@ -40,13 +40,16 @@ func requiresBaseForm(auxiliary, verb *syntax.Word) bool {
 	switch {
 	case auxiliary.Is("to"):
 		governor := auxiliary.Previous
-		canBePreposition := governor.Is("going", "important", "necessary") || isInRelativeClause(governor)
+		canBePreposition := governor.Is("going", "important", "necessary") && !verb.Next.In("object", "article") || isInRelativeClause(governor)
 		return (takesInfinitive(governor) || governor.In("liking")) && !canBePreposition && !verb.In("be")
 	case verb.In("be", "do", "have") && (verb.Next.In("subject") || verb.Next.Is("there", "that", "this")):
 		// A short answer can come before a question: "yes I can is it far".
 		return false
+	case auxiliary.Is("let's"), auxiliary.Is("me", "us") && auxiliary.Previous.IsFormOf("let", "make"):
+		return verb.CanBeIn("activity") && !verb.Can(tag.Adjective) && !verb.Has(tag.Present) || verb.Is("feels")
 	case auxiliary.In("do") && !verb.In("be"):
-		isSupport := auxiliary.In("negative") || auxiliary.Next.Is("not") || startsQuestion(auxiliary)
+		isSupport := auxiliary.In("negative") || auxiliary.Next.Is("not") || startsQuestion(auxiliary) ||
+			auxiliary.Next.Is("it") && auxiliary.Is("does", "did") && isInverted(auxiliary)
 		return isSupport && hasSubject(auxiliary)
 	}
 	return auxiliary.Has(tag.Modal) && hasSubject(auxiliary)
@@ -71,7 +74,7 @@ func isPerfectVerb(auxiliary, verb *syntax.Word) bool {
 		return false
 	case verb.Is("saw", "finish"), verb.Can(tag.Infinitive) && verb.Previous.Is("never", "ever", "already"):
 		return true
-	case verb.Is("visit", "watch", "try", "gain", "start", "stop"):
+	case verb.Is("visit", "watch", "try", "gain", "start", "stop", "meet", "play", "use", "talk", "find", "buy", "win"):
 		return !verb.Next.Has(tag.Boundary)
 	case verb.Is("change"):
 		return !auxiliary.Previous.In("nominative") && !auxiliary.Previous.Is("you") && !auxiliary.Next.Is("you")
@@ -95,15 +98,13 @@ func findBeSubject(verb *syntax.Word) *subject {
 	return findSubject(auxiliary)
 }
 
-// checkExtraBe corrects "I am agree", "it's depends", "I am knowing" and "are you like".
+// checkExtraBe corrects "I am agree", "it's sounds good", "I am knowing" and "are you like it".
 func checkExtraBe(verb *syntax.Word) *syntax.Fix {
-	isSimple := verb.Can(tag.Verb|tag.Present) && verb.CanBeIn("stative") && !verb.In("be", "also_predicate")
-	isLiveVerb := verb.Is("live") && verb.Next.Is("in", "with", "?")
-	if !isSimple && !isLiveVerb && !verb.In("stative_gerund") {
+	if !verb.Can(tag.Verb) || verb.In("be") {
 		return nil
 	}
 	auxiliary, s := findAuxiliary(verb), findBeSubject(verb)
-	if s == nil || !s.isPerson() && !verb.HasLemma("depend") {
+	if s == nil || !rejectsBe(verb, s) {
 		return nil
 	}
 	if !auxiliary.In("be") || !auxiliary.Has(tag.Present) || verb.Next.In("nominative") || startsQuestion(verb) {
@@ -121,6 +122,41 @@ func checkExtraBe(verb *syntax.Word) *syntax.Fix {
 	return syntax.ReplaceRange(auxiliary, verb, conjugate(verb, s))
 }
 
+// rejectsBe reports whether the verb is certainly in the simple present, and not a predicate as in "I am like you".
+func rejectsBe(verb *syntax.Word, s *subject) bool {
+	next := verb.Next
+	switch {
+	case !verb.Can(tag.Present):
+		return verb.In("stative_gerund") && s.isPerson()
+	case verb.CanBeIn("linking_verb") && !verb.Is("become"):
+		return !s.isPerson() && (findComplement(verb).Can(tag.Adjective) || next.Is("like"))
+	case !s.isPerson():
+		hasObject := verb.CanBeIn("usual_verb") && !verb.Can(tag.Participle) && !verb.Is("like") && next.Is("me", "us")
+		return hasObject || verb.HasLemma("depend") || verb.HasLemma("talk") && next.Is("about")
+	case verb.Is("live", "come"):
+		return next.Is("from") || verb.Is("live") && next.Is("in", "with", "?")
+	case verb.Is("like", "love"):
+		return next.In("sport") || next.Is("to", "pizza", "coffee", "music", "movies") || next.Is("it") && next.EndsPhrase() && !next.Next.Has(tag.Finite)
+	}
+	return verb.CanBeIn("stative") && !verb.In("also_predicate")
+}
+
+// checkDoForBe corrects "I don't sure" and "do you interested in art".
+func checkDoForBe(predicate *syntax.Word) *syntax.Fix {
+	if !predicate.In("state") && !predicate.Is("happy", "busy", "able") || predicate.Can(tag.Infinitive) || !predicate.EndsPhrase() {
+		return nil
+	}
+	auxiliary := findGovernor(predicate)
+	if auxiliary.Is("you") && auxiliary.Previous.Is("do") && isInverted(auxiliary.Previous) && !predicate.Is("good") {
+		return auxiliary.Previous.Replace("are")
+	}
+	if s := findSubject(auxiliary); s != nil && s.isPerson() && auxiliary.Is("don't", "doesn't") && !predicate.Can(tag.Interjection) &&
+		!predicate.Is("sorry", "good", "fine") {
+		return auxiliary.Replace(s.selectForm("am not", "isn't", "aren't"))
+	}
+	return nil
+}
+
 // checkBeBeforePast corrects "I was went" and "it was happened".
 func checkBeBeforePast(verb *syntax.Word) *syntax.Fix {
 	auxiliary := verb.SkipBack(func(w *syntax.Word) bool { return w.Is("really") })
@@ -129,8 +165,10 @@ func checkBeBeforePast(verb *syntax.Word) *syntax.Fix {
 		return nil
 	}
 	hasObject := verb.Next.In("article", "possessive") || verb.Next.Is("it") || verb.Next.Has(tag.Gerund)
+	isOnlyPast := verb.Can(tag.Verb|tag.Past) && !verb.Can(tag.Participle, tag.Noun, tag.Adjective, tag.Present) &&
+		!verb.In("be", "do", "have") && !verb.Is("broke", "woke")
 	isActive := verb.Is("went", "came", "happened", "died", "arrived", "became", "appeared") ||
-		verb.Is("enjoyed", "liked", "watched", "visited") && s.isPerson() && hasObject
+		verb.In("active_past") && s.isPerson() && hasObject || isOnlyPast && s.head.In("nominative") && !verb.Next.Is("by")
 	if !isActive {
 		return nil
 	}
@@ -139,10 +177,11 @@ func checkBeBeforePast(verb *syntax.Word) *syntax.Fix {
 
 // checkContinuous corrects "she is cook now".
 func checkContinuous(verb *syntax.Word) *syntax.Fix {
-	if !verb.Can(tag.Infinitive) || verb.Can(tag.Participle) || !verb.CanBeIn("activity") || startsQuestion(verb) {
+	isWeather := verb.Is("rain", "snow") && verb.Next.Is("today", "now", "outside", "here", "a", "heavily")
+	if !verb.Can(tag.Infinitive) || verb.Can(tag.Participle) || !verb.CanBeIn("activity") && !isWeather || startsQuestion(verb) {
 		return nil
 	}
-	if s := findBeSubject(verb); s == nil || !s.isPerson() {
+	if s := findBeSubject(verb); s == nil || s.isPerson() == isWeather || isWeather && !s.head.Is("it") {
 		return nil
 	}
 	return verb.Replace(verb.Inflect(tag.Verb | tag.Gerund))
@@ -150,7 +189,7 @@ func checkContinuous(verb *syntax.Word) *syntax.Fix {
 
 // checkPassive corrects "was wrote", "it is base on" and "I feel relax".
 func checkPassive(verb *syntax.Word) *syntax.Fix {
-	governor := verb.SkipBack(func(w *syntax.Word) bool { return w.In("degree", "mid_adverb") })
+	governor := findGovernor(verb)
 	if verb.Can(tag.Participle) || !governor.Has(tag.Verb) || !governor.IsFormOf("be", "feel", "get") {
 		return nil
 	}

@@ -6,7 +6,8 @@ forms:
   clause_opener: '@connector @question_word if although though while whenever unless that'
   opening_adverb: >-
     sometimes usually normally now today yesterday tomorrow maybe perhaps then also actually unfortunately personally
-    anyway lately recently nowadays honestly generally finally anyways
+    anyway lately recently nowadays honestly generally finally anyways however therefore besides moreover basically
+    luckily sadly hopefully obviously currently suddenly
   relative: >-
     @question_word that who whom which whatever whichever whoever wherever whenever however all if as than everything
     anything
@@ -17,6 +18,9 @@ forms:
   function_word: who while till except near
   interjection: yes yeah yep hello hi hey oh ok okay wow thanks please
   relative_time: since until than from about like as after before
+  # Other words that can stand between a verb and its time expression.
+  inside_complement: >-
+    to in at with on here there home out up back work shopping some few many this that these those again
 
   # Pronouns and determiners
   nominative: i he she we they
@@ -25,9 +29,10 @@ forms:
   clitic: ''
   possessive: my your his her our their
   article: a an the
-  everyone: everyone everybody nobody someone somebody everything nothing something
+  everyone: everyone everybody nobody someone somebody everything nothing something anyone anybody
   small_number: two three four five six seven eight nine ten 2 3 4 5 6 7 8 9 10
   cardinal: '@small_number eleven twelve fifteen eighteen twenty thirty forty fifty sixty'
+  plural_quantity: lot lots couple plenty kinds types sorts variety tons dozens hundreds thousands millions bunch
 
   # Auxiliaries
   modal: can could will would should must might may shall can't cannot couldn't won't wouldn't shouldn't mustn't
@@ -42,75 +47,88 @@ forms:
   plain_verb: >-
     go buy eat drink visit play see speak talk pay take make cook swim read drive walk stay watch try find meet know
     have do be learn ask leave get run come listen sing look wait call use start ride fly win tell say give move feel
-    spend wear write bring keep
+    spend wear write bring keep teach understand enjoy improve choose sit stand put send hear think pick join climb draw
+    catch throw sell hang lose cry wake
   same_in_past: >-
     wound ground bore quit knit lay fit bet wet spit shed split burst cast thrust rid bid wed sweat upset beat hurt cost
     shut
   # Stative verbs that can follow "be" as another part of speech.
   also_predicate: like love hate live lives mean means cost costs hope own
   stative_gerund: knowing needing believing preferring owning belonging
+  # Past forms that are not passive when an object follows.
+  active_past: >-
+    enjoyed liked loved watched visited bought played studied started used wanted tried won received learned
   feeling_verb: >-
     relax depress bore tire worry confuse excite interest surprise scare disappoint frustrate embarrass stress marry
-    annoy
+    annoy shock relieve satisfy exhaust amaze frighten impress delight concern addict crowd complicate
   # Verbs that are not nouns after a thing: "the shop open at nine".
   thing_verb: >-
     leave open close start finish end cost taste smell look sound need ache take make go help change keep give affect
-    allow show cause offer work use feel talk tell bring remind
+    allow show cause offer work use feel talk tell bring remind come get become seem mean happen depend contain include
+    provide teach attract require grow begin improve
 
   # Adjectives and adverbs
   negation: not never
   frequency: always usually often sometimes never rarely normally
   mid_adverb: >-
     @frequency not ever really also only just still already even totally completely actually definitely probably
-    recently
+    recently almost suddenly finally truly simply absolutely mostly mainly especially currently hardly seldom certainly
   degree: very so really too quite pretty extremely
   adverb: home back just still only well even today tonight tomorrow yesterday enough online abroad together anymore
   later_time: later tonight tomorrow yesterday soon last twice already
   state: >-
     tired bored married excited scared worried interested fine ready late sorry sure good cold young ok okay right
-    welcome
+    welcome proud afraid hungry thirsty sick sleepy angry nervous glad lucky confused disappointed exhausted
   opinion: >-
     good great nice beautiful bad interesting funny amazing wonderful big small best excellent boring difficult
     fantastic terrible cool hard perfect strange huge horrible lovely awesome special important sad healthy balanced
-    vegetarian vegan strict safe simple tough normal
+    vegetarian vegan strict safe simple tough normal exciting fascinating famous popular useful delicious easy happy
+    busy cheap expensive cute quiet serious strong brilliant incredible awful weird scary comfortable dangerous large
+    peaceful pleasant unique unforgettable sunny rainy cloudy stressful successful common typical
   colour: red blue green yellow black white brown
   short_adjective: >-
     big small cheap old young tall short fast slow easy happy hot cold long nice strong rich high large warm busy clean
-    hard heavy pretty funny safe near close early smart dark quick healthy good bad
-  adjective_with_to: able nice hard easy difficult important necessary possible impossible glad ready
+    hard heavy pretty funny safe near close early smart dark quick healthy good bad low weak thin fat wide deep cool
+    bright lucky lazy noisy tasty sweet soft poor
+  adjective_with_to: >-
+    able nice hard easy difficult important necessary possible impossible glad ready happy fun great willing lucky
+    unable safe interesting eager pleased supposed allowed
 
   # Nouns
   strictly_uncountable: >-
     information advice furniture luggage baggage homework equipment housework money music traffic weather news research
-    progress stuff evidence feedback
+    progress stuff evidence feedback scenery software slang pollution luck rubbish jewelry jewellery
   # Nouns that take "the" when they have no other determiner.
-  definite_noun: pandemic weather ending beginning internet world moment trailer director weekend
-  definite_modifier: same main first last most
-  uncountable: '@strictly_uncountable time water work sugar milk food coffee bread rice fun help love sleep'
+  definite_noun: >-
+    pandemic weather ending beginning internet world moment trailer director weekend sun sea ocean sky environment
+    countryside universe
+  definite_modifier: same main first last most whole second third following latest
+  uncountable: >-
+    @strictly_uncountable time water work sugar milk food coffee bread rice fun help love sleep knowledge technology
+    health energy meat grammar patience pressure snow rain stress alcohol salt shopping nature electricity
   plural_only: jeans trousers pants clothes sunglasses scissors
   # Nouns whose singular is rare after "some" or "more".
   usually_plural: >-
-    friend movie film book suggestion recommendation vegetable game song episode month year week hour minute
-  # Countable nouns that also stand without an article.
-  also_mass: >-
-    room school class night day town college church bed work hospital university man woman prison film fruit salad cake
-    paper language art life business experience reason country television breakfast lunch dinner mom mum dad mother
-    father baby office place part time practice exercise chocolate egg apple banana lemon potato tomato glass color
-    colour sport company activity comedy character skill opportunity price advantage birthday chance choice conversation
-    disease fact family feeling friendship holiday adventure opinion product routine voice view pool plot secret subject
-    genre rule concert theatre theater guitar argument career difference disaster exception explanation possibility
-    rabbit cloud collection invitation image mission hamburger
+    activity actor animal app article book character child city classmate colleague comment cookie country customer
+    difference dish document episode event example film flower foreigner friend game gift hobby hour item kid lesson
+    member minute mistake month movie novel option photo phrase picture place plan problem product program question
+    recommendation restaurant rule scene sentence shop show snack song souvenir store story student suggestion task
+    thing tip topic tourist toy vegetable video website week word year
   # Countable nouns of set phrases without an article: "by car", "in person".
   bare_after_preposition: >-
-    car bus train plane taxi bike bicycle boat phone foot hand person example hospital question sale board line tv
-    camera video name guard list office door letter mistake accident surprise tree street match piece word show trip
-    hour minute week month year thing way job field project plan course sentence picture lesson message key kid guy
-    child boy girl party game group team meeting building scene bank store shop house farm lake mountain river island
-    area moment dress seat computer bill exam flight table bottle glass result walk worker
+    accident account air award bicycle bike bill board boat bottle budget bus camera camp car computer course degree
+    discount door dress ear example eye festival field flight flower foot game glass guard hand hospital hour interview
+    key leg letter line list loan market match message minute mistake month name pen person phone piece plan plane
+    question report result sale scene sea seat ship show store street surprise table taxi television test thing tour
+    train tree trend trip tv uniform video walk wall way week word year
   # Those of them that need an article once an opinion describes them: "a nice day".
   described_countable: >-
-    day night place man woman country town room school time experience diet distance life opportunity choice
-    conversation feeling routine view plot character price company family
+    ability activity advantage adventure atmosphere career challenge chance character choice class comedy community
+    company competition conversation country culture day diet difference discussion disease distance drama effect effort
+    environment evening experience expression family feeling fever grade heart holiday image language level life man
+    memory night opinion opportunity performance period personality place plot point position price race room routine
+    salary schedule school season secret speech sport subject time town tradition university version view voice weekend
+    woman
   two_numbers: >-
     family team staff government crew couple group band audience public committee majority rest number lot pair crowd
     jury army class fish sheep deer cattle youth series species data media aircraft personnel population council salmon
@@ -125,13 +143,14 @@ forms:
   month: january february march april may june july august september october november december
   season: summer winter spring autumn
   duration: years months weeks days hours minutes
-  language: english spanish french german italian chinese japanese portuguese
-  sport: football soccer tennis basketball volleyball golf baseball chess
-  genre: action comedy horror adventure drama romance war
+  language: english spanish french german italian chinese japanese portuguese korean russian arabic
+  sport: football soccer tennis basketball volleyball golf baseball chess badminton rugby hockey cricket
+  genre: action comedy horror adventure drama romance war fantasy fiction crime animation mystery
   region: >-
     london madrid paris spain england mexico france italy germany barcelona america europe japan china canada colombia
     argentina peru chile brazil rome berlin ireland australia portugal india chicago boston tokyo lima korea russia
-    poland asia africa
+    poland asia africa taiwan thailand vietnam singapore beijing shanghai seoul egypt greece sweden norway switzerland
+    venezuela ecuador cuba bolivia uruguay scotland indonesia malaysia california
   first_name: >-
     john tom peter paul david michael james sam ben alex carlos juan pedro luis pablo miguel jose mary maria anna ana
     sarah sara emma laura lucy lisa kate marta sofia elena julia
@@ -144,16 +163,23 @@ lemmas:
   # Verbs
   stative: >-
     be have know want need like love hate agree disagree depend understand prefer believe think seem belong live mean
-    cost enjoy
+    cost enjoy appreciate remember hope recommend exist
   activity: >-
     work play study drink watch cook drive walk sleep look sing dance swim run travel talk wait listen eat go learn try
-    stay do write buy speak visit leave finish start take make
+    stay do write buy speak visit leave finish start take make wear think plan feel sit stand teach wonder wash chat cry
+    laugh prepare practice use search shop spend come get move enjoy meet ride climb draw paint exercise improve hang
+    choose pay
+  # Verbs whose object is plural in a habit: "I like taking photos".
+  pastime: watch read play take eat write draw paint sing collect visit
   # Verbs whose forms are usually verbs, even when they can be nouns.
   usual_verb: >-
     @stative @activity come arrive begin teach say get give explain sell open close wear help call feel taste smell
     sound rise see meet read use change order book check pay ask move hope find ache hurt end rain miss practice spend
     win lose tell laugh cry smile relax dream shop exercise chat affect allow happen keep show bring become provide
-    cause play improve follow offer contain include create remind stop turn recommend suggest
+    cause play improve follow offer contain include create remind stop turn recommend suggest add agree appear attract
+    bother build carry catch choose climb compare continue decide describe develop die draw encourage enter fail fly
+    forget grow hang hear hold introduce invite join jump kill lead let listen look love mention pass pick prepare pull
+    push put reach receive remember save send serve share sit stand surf throw wake wash wonder worry
   linking_verb: look sound seem feel taste smell become
   reporting_verb: think know hope guess believe remember suppose mean say hear understand regret miss bet
   demand: >-
@@ -161,15 +187,34 @@ lemmas:
     imperative vital crucial lest rather suggestion condition
   counterfactual: if wish though suppose rather only imagine as
   takes_whether: know wonder ask see sure tell check doubt care say decide matter idea me
-  takes_to: want need decide hope plan prefer try refuse start begin manage tend intend forgot learned learn
-  takes_gerund: enjoy avoid finish keep miss practice stop
+  takes_to: >-
+    want need decide hope plan prefer try refuse start begin manage tend intend forgot learned learn expect afford
+    continue fail pretend
+  # "I want you to come".
+  takes_object_and_to: want ask tell allow encourage advise invite teach force expect need remind persuade
+  takes_gerund: enjoy avoid finish keep miss practice stop quit consider
   liking: like love hate enjoy prefer
-  needs_object: like love enjoy hate recommend appreciate adore
+  # Verbs whose "-ed" form describes a person, and whose "-ing" form describes the cause.
+  emotion: >-
+    amaze annoy bore confuse depress disappoint embarrass excite exhaust fascinate frighten frustrate interest relax
+    satisfy shock surprise terrify tire
+  needs_object: like love enjoy hate recommend appreciate adore dislike
+  # Verbs that need an object after "want to", "will" or "can't".
+  usually_transitive: watch buy afford recommend use find make bring take get wear fix
   takes_article: >-
-    have need want buy get find take make become rent book order wear see watch read write recommend suggest know create
-    start build open use follow keep
+    accept add ask attend become book borrow bring build buy carry catch cause celebrate choose cook create design
+    develop discover draw drink drive earn eat find follow get give have hear hire hold imagine include invent join keep
+    know make meet need offer open order organize own paint pick plan prepare produce provide publish read receive
+    recommend rent request require reserve ride see sell send share sing spend start suggest take tell throw try use
+    visit want watch wear win write
+  takes_two_objects: give tell send buy show bring recommend ask offer lend teach
+  # Verbs whose object is usually a known thing: "close the door".
+  takes_definite_article: >-
+    answer check clean close cross enter explain finish fix forget lock miss pass reach remember solve understand
   continuing: live work study know have learn play hurt
   motion: go come return walk drive travel get arrive
+  # Verbs whose "in" or "on" can follow the object: "hand the essay in".
+  takes_particle: hand turn put send bring let try switch check
   # Words that decide the next preposition themselves: "interested in the internet".
   governs_preposition: >-
     interested interest invest work believe look depend base focus rely comment stare glance laugh put advance
@@ -177,41 +222,89 @@ lemmas:
   # Adjectives
   usual_adjective: >-
     @colour @short_adjective @opinion new expensive important intelligent modern comfortable friendly famous quiet
-    dangerous popular different
+    dangerous popular different romantic
 
   # Nouns
   job: >-
-    teacher doctor nurse student engineer lawyer waiter waitress architect accountant artist actor actress dentist
-    driver designer programmer developer journalist mechanic musician pilot chef farmer electrician writer singer
-    scientist photographer receptionist tourist player fan
+    accountant actor actress analyst architect artist assistant astronaut athlete author babysitter banker barber
+    beginner blogger cashier chef clerk comedian composer consultant dancer dentist designer detective developer doctor
+    driver economist editor electrician employee engineer entrepreneur expert fan farmer firefighter guitarist
+    hairdresser housewife instructor intern interpreter journalist lawyer librarian manager mechanic musician nurse
+    officer painter pharmacist photographer pianist pilot player plumber poet policeman politician producer professor
+    programmer psychologist receptionist reporter researcher sailor salesman scientist secretary singer soldier student
+    surgeon teacher therapist tourist trainer translator tutor vet waiter waitress writer
   relation: >-
-    mother father brother sister friend wife husband son daughter boss mom mum dad boyfriend girlfriend grandmother
-    grandfather uncle aunt cousin neighbour neighbor colleague parent grandparent
-  person: '@job @relation man woman boy girl child baby kid person guy dog cat'
+    aunt boss boyfriend brother classmate colleague cousin coworker dad daughter father friend girlfriend grandchild
+    grandfather grandmother grandparent husband mom mother mum neighbor neighbour nephew niece parent partner roommate
+    sibling sister son teammate uncle wife
+  person: >-
+    @job @relation adult baby boy cat child citizen client customer dog foreigner gentleman girl guest guy hero kid lady
+    leader learner lover man member owner passenger person reader resident runner speaker stranger superhero swimmer
+    teenager traveler traveller user villain visitor winner woman worker
   place: >-
-    airport beach cinema park supermarket station gym office bank library museum restaurant hotel pharmacy store mall
-    bathroom kitchen house apartment flat village city hospital company factory shop theater theatre town
+    @local_place apartment aquarium bakery bar bookshop bookstore cafe cafeteria canteen castle city clinic club company
+    concert conference dormitory exhibition factory farm festival flat forest gallery garage hostel hotel house island
+    lake meeting mountain museum palace party playground pub resort restaurant river shop spa stadium studio temple town
+    village wedding
+  # Places that usually take "the": "I go to the gym".
+  local_place: >-
+    airport bank bathroom beach cinema classroom garden gym hospital kitchen library mall market office park pharmacy
+    pool station store supermarket theater theatre toilet zoo
+  # Nouns that often end a name: "Pine Street".
+  name_head: >-
+    avenue bridge city festival gallery garden hotel island lake mall mountain museum palace park river road station
+    street tower week year
   time_noun: '@weekday @season year month week weekend day night morning afternoon evening hour minute time'
+  # Things that cause feelings and have none.
+  experience: >-
+    movie film book story novel show series game match job work lesson class trip day life experience news situation
+    ending plot scene music song place question topic thing party weather idea
   partitive: lot kind type sort half rest part percent dollar euro dozen variety bunch handful
+  # Nouns that name a part of a known thing: "the end of the film".
+  part: end beginning middle front top bottom center centre rest name title
+  # Countable nouns that also stand without an article.
+  also_mass: >-
+    ability activity advantage adventure apple argument atmosphere baby banana battle bed birthday body brain breakfast
+    budget business cake career carrot case century ceremony challenge chance chapter character cherry chocolate choice
+    church class cloud collection college color colour comedy community company competition conversation cost country
+    crime culture dad day design dessert detail diet difference difficulty dinner direction disaster discussion disease
+    drama effect effort egg email emotion error exception exercise experience explanation expression face fact family
+    father feeling fever film flat flavor flavour friendship fruit generation genre glass grade guitar heart holiday
+    hospital image industry language lemon level licence license life lunch man material meaning memory mission mom
+    mother mum mushroom mystery night office olive onion opinion opportunity orange organization page pancake paper part
+    peach pear pencil pepper performance period pie pizza place plot point position possibility potato price prison
+    prize purpose rabbit race radio reaction reason response review room routine salad sausage schedule scholarship
+    school script season secret shrimp size skill society soul sound speech spirit sport strawberry style subject
+    success suit telephone television temperature theater theatre theory time tomato town tradition tragedy translation
+    university vacation version view voice woman word
   countable: >-
-    @person @place car book ticket bag suitcase room bedroom year month week day hour minute night dollar euro apple egg
-    language question problem chair table bottle cup glass country shirt computer movie film photo picture pill sandwich
-    key pen seat job bike bicycle shoe idea thing place bus train taxi croissant banana cookie phone passport flight
-    reservation headache stomachache appointment umbrella receipt song game story character scene episode album novel
-    show pet animal hobby mistake meeting party trip plan project course lesson exam dress jacket hat mask map gift
-    letter message video flower tree building garden street island mountain bird horse guitar camera laptop habit goal
-    option example suggestion decision situation opportunity activity word sentence skill vegetable recipe shower nap
-    price comedy accident adventure advantage answer app area article band bar beginner bill birthday blog boat box
-    brand cafe cartoon chance channel choice classmate club concert conversation customer director disease documentary
-    door dream ending essay event experiment fact family farm feeling festival field friendship genre group guest hero
-    holiday interview issue joke journey lake leader list machine magazine masterpiece match meal member moment monster
-    name neighborhood newspaper opinion pandemic piece plane plant plot podcast pool product program reader
-    recommendation relationship result river road role routine rule script secret solution stranger subject surprise
-    task team teenager thriller topic toy trailer vaccine view villain virus visitor voice walk way website window
-    worker world argument bakery blanket bridge card career cloud coat collection conference cow desk dictionary
-    difference disaster exception explanation foreigner hamburger hill image invitation lecture lion menu miracle
-    mission nightmare notebook package possibility prize professor puppy puzzle rabbit refund scarf skirt snack sofa
-    storm sweater towel truck visa wallet
+    @also_mass @person @place accent accessory accident account achievement advertisement agency airline airplane album
+    alien ambulance angel animal announcement answer ant apology app application appointment area article assignment
+    attitude attraction award backpack bag balcony ball balloon band basket battery bean beard bedroom bee bell belt
+    bench benefit bicycle bike biography bird biscuit blanket blog boat bomb bone book bookshelf boot bottle bowl box
+    bracelet branch brand bridge brochure bucket bug building burger bus butterfly button cabin cage calculator calendar
+    camera campaign candle cap car card cartoon cave celebrity cellphone certificate chair championship channel chart
+    cigarette clock coat cocktail coin coincidence comment complaint computer concept contest continent cookie corner
+    costume cottage course cow creature croissant cup curtain deadline decade decision degree desk destination device
+    diary dictionary dinosaur diploma director disadvantage discount dish document documentary doll dollar dolphin door
+    dragon drawer dream dress drug dumpling ear earring earthquake election elephant elevator ending enemy engine
+    envelope episode essay euro event exam example experiment eye factor feature fee field finger flag flight flower
+    fridge game ghost gift giraffe glove goal grape group gun habit haircut hamburger hat headache helicopter helmet
+    highway hill hobby hole horse hour idea idiom idol ingredient insect instrument interview invention invitation issue
+    item jacket job joke journal journey key keyboard kilo kilogram kilometer kilometre kite kitten knife lamp laptop
+    lecture leg lesson letter lifestyle lion list loan machine magazine map marathon mask masterpiece match meal medal
+    menu message meter method metre mile minute miracle mirror mistake moment monkey monster month monument mood
+    motorbike motorcycle movie name nap necklace neighborhood newspaper nightmare noodle notebook novel nut option oven
+    package panda pandemic paragraph parcel passport password pen pet phone photo photograph phrase picture piece pig
+    pill pillow plan plane planet plant pocket podcast poem postcard poster presentation problem product program project
+    proverb puppy puzzle question quiz rainbow receipt recipe recommendation refrigerator refund region relationship
+    report reservation result road robot rocket role roof rule sandwich scarf scene scooter seat seminar sentence sequel
+    shelf ship shirt shoe show shower sitcom situation skirt smartphone snack snake sock sofa solution song soundtrack
+    souvenir spider spoiler spoon stamp statue stomachache storm story street subtitle suggestion suitcase surprise
+    survey sweater symbol symptom system table tablet tale task tattoo taxi team tent test textbook theme thing thriller
+    ticket tiger tip tool toothache topic tour tournament towel tower toy trailer train tree trend trick trip truck
+    tunnel turtle typhoon umbrella uniform vaccine van vase vegetable vehicle video virus visa walk wall wallet way
+    weapon website week whale wheel window workshop world year
 
 tables:
   # The forms for "I", for "he", and for "you", "we" and "they".
@@ -226,20 +319,43 @@ tables:
   participle: { saw: seen, fell: fallen }
   adjective_form: {
     safety: safe, danger: dangerous, truth: true, interest: interesting, health: healthy, difficulty: difficult,
-    beauty: beautiful, importance: important, luck: lucky }
+    beauty: beautiful, importance: important, luck: lucky, convenience: convenient, success: successful,
+    happiness: happy, sadness: sad, fame: famous, stress: stressful, fashion: fashionable, confidence: confident,
+    patience: patient, intelligence: intelligent, difference: different, silence: silent, peace: peaceful,
+    pain: painful, noise: noisy, anger: angry, hunger: hungry, comfort: comfortable, romance: romantic, humor: humorous,
+    humour: humorous, violence: violent, tradition: traditional, nature: natural, power: powerful, mystery: mysterious,
+    emotion: emotional, creativity: creative, popularity: popular, talent: talented, spice: spicy, taste: tasty,
+    sun: sunny, wind: windy, cloud: cloudy, rain: rainy, pride: proud, excitement: exciting, fluency: fluent,
+    realist: realistic, help: helpful, use: useful, enjoy: enjoyable }
   verb_form: {
-    thing: think, life: live, advice: advise, choice: choose, belief: believe, breath: breathe, weight: weigh }
+    thing: think, life: live, advice: advise, choice: choose, belief: believe, breath: breathe, weight: weigh,
+    complaint: complain, success: succeed, loss: lose, proof: prove, effect: affect }
   noun_form: {
-    live: life, advise: advice, choose: choice, think: thing, thinks: things, believe: belief, breathe: breath }
+    live: life, advise: advice, choose: choice, think: thing, thinks: things, believe: belief, breathe: breath,
+    decide: decision, arrive: arrival, suggest: suggestion, recommend: recommendation, explain: explanation,
+    improve: improvement, pronounce: pronunciation, complain: complaint, succeed: success, healthy: health }
   plural: { person: people }
   object_form: { i: me, he: him, she: her, we: us, they: them }
   subject_form: { him: he, her: she, us: we, them: they }
+  possessive_form: {
+    i: my, you: your, he: his, she: her, it: its, we: our, they: their }
   other_number: { this: these, that: those, these: this, those: that, another: other }
   passive_preposition: {
-    base: on, locate: in, build: in, write: by, make: of, suppose: to, allow: to, direct: by, invent: by, relate: to }
+    base: on, locate: in, build: in, write: by, make: of, suppose: to, allow: to, direct: by, invent: by, relate: to,
+    use: for, cover: with, fill: with, surround: by, cause: by, inspire: by, create: by, produce: by, design: by,
+    publish: in, release: in, hold: in, force: to, invite: to, know: as, connect: to, compose: of, divide: into,
+    involve: in }
+  # Words whose preposition takes a gerund, besides those of preposition_after.
   gerund_preposition: {
-    interested: in, good: at, bad: at, tired: of, afraid: of, instead: of, thinking: about, think: about, thanks: for,
-    forward: to, fan: of, way: of, idea: of, capable: of, bored: of, worried: about }
+    good: at, bad: at, better: at, instead: of, think: about, talk: about, how: about, what: about, worry: about,
+    thanks: for, way: of, idea: of, bored: of, dream: of, habit: of, chance: of, purpose: of, importance: of,
+    experience: of, fear: of, because: of, plan: on, reason: for, useful: for, place: for }
+  # Verbs that take their object directly, and the prepositions that learners add.
+  direct_object: {
+    discuss: about, mention: about, describe: about, consider: about, regret: about, contact: with to, enter: in to,
+    visit: to, reach: at, approach: to, enjoy: of, lack: of, resemble: to with, influence: on to, affect: on to,
+    thank: to, appreciate: for, phone: to, watch: to, like: of, love: of, need: of, despite: of, near: of from,
+    recommend: about }
   sensation: {
     hunger: hungry, hungry: hungry, thirst: thirsty, thirsty: thirsty, cold: cold, hot: hot, sleepy: sleepy,
     afraid: afraid, reason: right }
@@ -261,31 +377,40 @@ tables:
   uncountable_plural: {
     informations: information, advices: advice, furnitures: furniture, luggages: luggage, baggages: baggage,
     homeworks: homework, equipments: equipment, knowledges: knowledge, softwares: software, houseworks: housework,
-    musics: music, traffics: traffic, feedbacks: feedback, moneys: money }
+    musics: music, traffics: traffic, feedbacks: feedback, moneys: money, stuffs: stuff, sceneries: scenery,
+    slangs: slang, evidences: evidence, pollutions: pollution, garbages: garbage, jewelries: jewelry, rices: rice,
+    funs: fun, laughters: laughter }
   bad_comparison: {
     gooder: better, badder: worse, worser: worse, goodest: best, baddest: worst, bestest: best,
     expensiver: more expensive, beautifuler: more beautiful, beautifuller: more beautiful,
     interestinger: more interesting, importanter: more important, difficulter: more difficult,
     expensivest: most expensive, beautifulest: most beautiful, biger: bigger }
   any_word: { nothing: anything, nobody: anybody, nowhere: anywhere }
-  feeling: {
-    boring: bored, interesting: interested, exciting: excited, confusing: confused, worrying: worried,
-    surprising: surprised, tiring: tired }
-  cause: { bored: boring, interested: interesting, excited: exciting }
   plural_adjective: {
     differents: different, importants: important, beautifuls: beautiful, bigs: big, smalls: small,
     expensives: expensive, interestings: interesting, nices: nice, youngs: young, cheaps: cheap }
   noun_like_plural: {
     favorites: favorite, favourites: favourite, goods: good, news: new, others: other, reds: red, blues: blue,
     olds: old }
-  manner: { good: well, bad: badly, fluent: fluently, careful: carefully, perfect: perfectly, beautiful: beautifully }
+  manner: {
+    good: well, bad: badly, fluent: fluently, careful: carefully, perfect: perfectly, beautiful: beautifully,
+    clear: clearly, correct: correctly, quiet: quietly, smooth: smoothly, terrible: terribly, proper: properly,
+    natural: naturally, different: differently, regular: regularly, frequent: frequently }
   adverb_stem: {
-    easily: easy, slowly: slow, quickly: quick, carefully: careful, happily: happy, beautifully: beautiful }
+    easily: easy, slowly: slow, quickly: quick, carefully: careful, happily: happy, beautifully: beautiful,
+    naturally: natural, normally: normal, terribly: terrible, seriously: serious, perfectly: perfect,
+    comfortably: comfortable, differently: different, fluently: fluent, quietly: quiet, clearly: clear, safely: safe,
+    successfully: successful, warmly: warm, deliciously: delicious, sadly: sad }
   reflexive: { hisself: himself, theirselves: themselves, theirself: themselves, ourselfs: ourselves, meself: myself }
   invented_word: {
     serie: series, nowdays: nowadays, sympatic: friendly, responsability: responsibility, responsable: responsible,
     confortable: comfortable, estudent: student, eschool: school, recomend: recommend, profesor: teacher }
   round_number: { hundreds: hundred, thousands: thousand, millions: million }
+  nationality: {
+    china: Chinese, spain: Spanish, japan: Japanese, korea: Korean, france: French, italy: Italian, germany: German,
+    england: English, mexico: Mexican, america: American }
+  country: {
+    chinese: China, spanish: Spain, japanese: Japan, korean: Korea, french: France, italian: Italy, german: Germany }
   owner_form: {
     brother: brother's, sister: sister's, mother: mother's, father: father's, friend: friend's, wife: wife's,
     husband: husband's, son: son's, daughter: daughter's, uncle: uncle's, aunt: aunt's }
@@ -293,7 +418,7 @@ tables:
   preposition_after:
     depend: on, not of from in _
     listen: to, not at _
-    interested: in, not on for about of at
+    interested: in, not on for about of at with
     sorry: for, not by of
     fan: of, not for
     opinion: about, not for
@@ -301,22 +426,57 @@ tables:
     allergic: to, not in on of with at
     according: to, not with _
     similar: to, not of with than
-    different: from, not of
+    different: from, not of with
     far: from, not of
     responsible: for, not of
     famous: for, not by of
     afraid: of, not from
     scared: of, not from
-    proud: of, not from
+    proud: of, not from about for with
     worried: about, not with of
     care: about, not with
-    participate: in, not to of
-    laugh: at, not of
+    participate: in, not to of _
+    laugh: at, not of from
     congratulations: on, not for
-    focus: on, not at in
-    concentrate: on, not at
+    focus: on, not at in to
+    concentrate: on, not at to
     belong: to, not at _
-    obsessed: with, not of for in
+    obsessed: with, not of for in to
+    graduate: from, not of
+    reply: to, not _
+    respond: to, not _
+    complain: about, not for
+    apologize: for, not of
+    rely: on, not in of _
+    insist: on, not in
+    consist: of, not on _
+    suffer: from, not of
+    stare: at, not to
+    deal: with, not about
+    satisfied: with, not of about at
+    familiar: with, not of about
+    pleased: with, not of
+    disappointed: with, not of
+    excited: about, not of
+    curious: about, not of on for
+    passionate: about, not of for on
+    keen: on, not in of at
+    fond: of, not in on with
+    full: of, not with
+    aware: of, not about
+    capable: of, not in
+    ashamed: of, not for
+    jealous: of, not with
+    tired: of, not about
+    based: on, not of
+    related: to, not with
+    suitable: for, not with
+    absent: from, not of
+    crowded: with, not of
+    filled: with, not of
+    surprised: by, not of
+    impressed: by, not of
+    accustomed: to, not with
   # The preposition in front of a noun, and the mistaken ones.
   preposition_before:
     internet: on, not in at
@@ -337,3 +497,15 @@ tables:
     past: in, not at
     future: in, not at
     opinion: in, not on at
+    website: on, not in
+    site: on, not in
+    tiktok: on, not in
+    holiday: on, not in
+    birthday: on, not in
+    island: on, not in
+    farm: on, not in
+    planet: on, not in
+    childhood: in, not at on
+    countryside: in, not at on
+    kitchen: in, not at
+    sky: in, not on

@@ -25,13 +25,22 @@ var anchors = map[string]condition{
 	"/": func(w *syntax.Word) bool { return w.Previous.EndsPhrase() },
 }
 
+// Pattern is a compiled pattern.
+type Pattern struct {
+	Check syntax.Check
+	// Keys are forms, lemmas and class names. Unless it is empty, every match has a word with one of them.
+	Keys []string
+}
+
 type element struct {
-	matches                        condition
+	matches condition
+	// keys is empty unless the element requires one of its forms, lemmas or classes.
+	keys                           []string
 	isAnchor, isOptional, isInSpan bool
 }
 
-// Compile returns the check that applies source at a word.
-func Compile(source string, lexicon *syntax.Lexicon) (syntax.Check, error) {
+// Compile parses source. The pattern's Check applies it at a word.
+func Compile(source string, lexicon *syntax.Lexicon) (*Pattern, error) {
 	sections := patternSyntax.FindStringSubmatch(source)
 	if sections == nil {
 		return nil, errors.New(`expected "context [span] context => replacement"`)
@@ -53,7 +62,7 @@ func Compile(source string, lexicon *syntax.Lexicon) (syntax.Check, error) {
 	}
 	// A check runs only at words, but a leading negation also matches the boundary before one.
 	startsWithNegation := strings.HasPrefix(source, "!")
-	return func(w *syntax.Word) *syntax.Fix {
+	check := func(w *syntax.Word) *syntax.Fix {
 		if startsWithNegation {
 			w = w.Previous
 		}
@@ -61,7 +70,21 @@ func Compile(source string, lexicon *syntax.Lexicon) (syntax.Check, error) {
 			return replaceSpan(span, fragments)
 		}
 		return nil
-	}, nil
+	}
+	return &Pattern{Check: check, Keys: selectKeys(elements)}, nil
+}
+
+// selectKeys prefers an element of the span, whose words are usually rarer than those of the context.
+func selectKeys(elements []element) []string {
+	var keys []string
+	for _, e := range elements {
+		if e.isInSpan && e.keys != nil {
+			return e.keys
+		} else if keys == nil {
+			keys = e.keys
+		}
+	}
+	return keys
 }
 
 func compileElement(source string, lexicon *syntax.Lexicon) (element, error) {
@@ -71,17 +94,21 @@ func compileElement(source string, lexicon *syntax.Lexicon) (element, error) {
 	source, isOptional := strings.CutSuffix(source, "?")
 	source, isNegated := strings.CutPrefix(source, "!")
 	var alternatives []condition
+	var keys []string
 	for alternative := range strings.SplitSeq(source, "|") {
 		compiled, err := compileCondition(alternative, lexicon)
 		if err != nil {
 			return element{}, err
 		}
-		alternatives = append(alternatives, compiled)
+		alternatives, keys = append(alternatives, compiled), append(keys, strings.TrimLeft(alternative, "~@"))
+	}
+	if isOptional || isNegated || strings.Contains(source, "<") {
+		keys = nil
 	}
 	matches := func(w *syntax.Word) bool {
 		return slices.ContainsFunc(alternatives, func(alternative condition) bool { return alternative(w) }) != isNegated
 	}
-	return element{matches: matches, isOptional: isOptional}, nil
+	return element{matches: matches, keys: keys, isOptional: isOptional}, nil
 }
 
 func compileCondition(source string, lexicon *syntax.Lexicon) (condition, error) {

@@ -24,12 +24,12 @@ func TestPatternReplacesItsSpan(t *testing.T) {
 		{"no phrase end before a noun", "[music] / => songs", "a music teacher", ""},
 	} {
 		t.Run(testCase.name, func(t *testing.T) {
-			check, err := pattern.Compile(testCase.source, grammar.Lexicon)
+			compiled, err := pattern.Compile(testCase.source, grammar.Lexicon)
 			require.NoError(t, err)
 
 			var replacement string
 			for _, word := range grammar.Parse(testCase.text) {
-				if fix := check(word); fix != nil {
+				if fix := compiled.Check(word); fix != nil {
 					replacement = fix.Text
 				}
 			}

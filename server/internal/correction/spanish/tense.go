@@ -13,17 +13,15 @@ func checkPastTime(verb *syntax.Word) *syntax.Fix {
 		return nil
 	}
 	start := findClauseOpener(verb).Next
-	// "Ayer hablo conmigo" can be "habló" without its accent.
-	if lemma.FoldAccents(verb.Inflect(tag.Past|tag.Third)) == verb.Form && !start.Is("yo") {
-		return nil
-	}
 	end := verb.SkipForward(func(w *syntax.Word) bool {
 		return w.Has(tag.Noun, tag.Determiner, tag.Name) || w.Is("a", "al", "en", "con")
 	})
-	if opensWithPastTime(start) || start.StartsClause && end.Is("ayer", "anoche") && end.Next.Has(tag.Boundary) {
-		return verb.Replace(verb.Inflect(tag.Past))
+	isPast := opensWithPastTime(start) || start.StartsClause && end.Is("ayer", "anoche") && end.Next.Has(tag.Boundary)
+	// "Ayer hablo conmigo" can be "habló" without its accent.
+	if !isPast || lemma.FoldAccents(verb.Inflect(tag.Past|tag.Third)) == verb.Form && !start.Is("yo") {
+		return nil
 	}
-	return nil
+	return verb.Replace(verb.Inflect(tag.Past))
 }
 
 // opensWithPastTime reports whether "ayer" or "el año pasado" stands before the clause at start.

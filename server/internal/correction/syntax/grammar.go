@@ -67,7 +67,7 @@ func (g *Grammar) findWords(text string) []lemma.Word {
 		tokens[last].End = token.End
 		tokens[last].Text = lemma.Normalize(text[tokens[last].Start:token.End])
 	}
-	var words []lemma.Word
+	words := make([]lemma.Word, 0, len(tokens))
 	for _, token := range tokens {
 		word := lemma.NewWord(g.Lang, token)
 		word.Written = text[token.Start:token.End]

@@ -89,6 +89,15 @@ func (w *Word) hasClass(readings []reading, classes []string) bool {
 	return false
 }
 
+// AppendKeys appends the word's form, and the lemmas and classes for which IsFormOf and In are true.
+func (w *Word) AppendKeys(keys []string) []string {
+	keys = append(append(keys, w.Form), w.formClasses...)
+	for _, r := range w.selected {
+		keys = append(append(keys, r.lemma), r.lemmaClasses...)
+	}
+	return keys
+}
+
 // Lookup returns the table's value for the word's form or lemma, or "".
 func (w *Word) Lookup(table string) string {
 	values := w.grammar.Lexicon.tables[table]

@@ -1,0 +1,49 @@
+package english
+
+import (
+	"dilo.app/server/internal/correction/syntax"
+	"dilo.app/server/internal/correction/tag"
+)
+
+// checkMissingObject corrects "yes, I like" and "I watched yesterday".
+func checkMissingObject(verb *syntax.Word) *syntax.Fix {
+	if !verb.Has(tag.Verb) || verb.Has(tag.Gerund) || !lacksObject(verb) || isInRelativeClause(verb) {
+		return nil
+	}
+	pronoun := verb.SkipBack(func(w *syntax.Word) bool {
+		return w.In("mid_adverb", "do", "have") || w.In("modal") && !w.Is("would") ||
+			w.Is("to") && w.Previous.In("takes_to") || w.In("takes_to") && w.Next.Is("to")
+	})
+	isAsked := pronoun.Previous.In("do") && pronoun.Previous.StartsSentence()
+	// The object can stand far ahead: "which film do you think I like".
+	earlierObject := pronoun.FindBefore(6, func(w *syntax.Word) bool {
+		isRelative := w.In("relative") && !w.Previous.In("reporting_verb")
+		return isRelative || w.Is("most") || w.Has(tag.Noun) && w.Next.In("subject")
+	})
+	if !pronoun.In("subject") || !pronoun.StartsClause && !isAsked || earlierObject != nil {
+		return nil
+	}
+	return verb.InsertAfter("it")
+}
+
+func lacksObject(verb *syntax.Word) bool {
+	if (verb.IsFormOf("watch") || verb.Is("saw")) && verb.Next.In("later_time") {
+		return verb.Next.EndsClause() || verb.Next.Next.In("time_noun")
+	}
+	if verb.In("usually_transitive") || verb.Is("see", "read") && verb.Next.Is("again") {
+		last := verb.SkipForward(func(w *syntax.Word) bool { return w.In("later_time") || w.Is("again", "yet", "someday") }).Previous
+		return verb.Has(tag.Infinitive) && last.EndsSentence() && (last != verb || !verb.Is("watch", "buy"))
+	}
+	last := verb.SkipForward(func(w *syntax.Word) bool {
+		return w.Is("too", "yet", "very", "so", "much", "lot") || w.Is("a") && w.Next.Is("lot")
+	}).Previous
+	switch {
+	case !last.EndsSentence() && !last.Next.Is("because", "but"):
+		return false
+	case verb.IsFormOf("miss"):
+		return last.Is("much")
+	case verb.Is("seen", "watched"): // "I have seen a lot" and "I just watched" are complete.
+		return !last.Is("much", "lot") && verb.Previous.In("mid_adverb", "have") && !verb.Previous.Is("just", "only")
+	}
+	return verb.In("needs_object")
+}
