@@ -53,6 +53,7 @@ test("plays a correction", async () => {
   const { services } = await renderSummary();
 
   await pressButton(/Quiero otro café/);
+  await pressButton("Listen");
 
   await waitFor(() =>
     expect(services.speech.speak.mock.lastCall?.[0]).toEqual({ text: "Quiero otro café", lang: "es" }),
