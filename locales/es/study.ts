@@ -47,7 +47,7 @@ export const study: typeof en.study = {
   verdicts: {
     correct: "Correcto",
     synonym: "También vale",
-    accepted: "Cuenta como acierto",
+    accepted: "Aceptada",
     form: "Casi",
     accent: "Casi",
     typo: "Casi",
