@@ -42,8 +42,10 @@ export function buildStudyQueue(database: Database, scope: StudyScope, options: 
       orderBy: cards.dueAt,
       limit: Math.min(dueLimit, MAX_SESSION_WORD_COUNT),
     });
-    const remainingCount = await getRemainingNewWordCount(executor, now);
-    const limit = Math.min(newLimit, remainingCount, MAX_SESSION_WORD_COUNT - dueIds.length);
+    const maxNewCount = Math.min(newLimit, MAX_SESSION_WORD_COUNT - dueIds.length);
+    if (maxNewCount <= 0) return loadWords(executor, dueIds);
+
+    const limit = Math.min(maxNewCount, await getRemainingNewWordCount(executor, now));
     const newIds = await selectNewWordIds(executor, { where, level: scope.level, limit });
     return loadWords(executor, [...dueIds, ...newIds]);
   });

@@ -4,7 +4,7 @@ import { sortBy } from "es-toolkit";
 import { getBody } from "@/lib/api/api-client";
 import { test } from "@/test/browser/app-page";
 import { openOwnCollection } from "@/test/browser/collection-page";
-import { submitTypedAnswer } from "@/test/browser/study-page";
+import { dismissIntroductions, submitTypedAnswer } from "@/test/browser/study-page";
 
 const NEW_WORDS = [
   { term: "hola", translation: "hello" },
@@ -21,7 +21,10 @@ test("an offline lesson teaches its words, and only their first answers sync", a
   await expect(app.getButton("Study")).toBeVisible();
   await context.setOffline(true);
 
-  for (const label of ["Study", "I already know this", "Got it", "Got it"]) await app.pressButton(label);
+  await app.pressButton("Study");
+  await app.pressButton("I already know this");
+  await expect(page.getByRole("progressbar", { name: "Card 1 of 6" })).toBeVisible();
+  await dismissIntroductions(app, 2);
   for (const option of ["key", "cama"]) {
     await app.pressButton(option);
     await app.pressButton("Continue");
