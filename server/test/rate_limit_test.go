@@ -56,6 +56,15 @@ func TestSignInLimitOfEmailIsSharedByInstancesAndSpellings(t *testing.T) {
 	}))
 }
 
+func TestSignInIsLimitedWhileRedisIsDown(t *testing.T) {
+	server := startRateLimitedServer(t)
+	server.Redis.Close()
+
+	assert.Equal(t, 10, countAllowedRequests(func(int) apitest.Response {
+		return server.Post("/auth/sign-in", api.Credentials{Email: "ana@dilo.test", Password: uuid.NewString()})
+	}))
+}
+
 func TestSignUpIsLimitedByAddress(t *testing.T) {
 	server := startRateLimitedServer(t)
 

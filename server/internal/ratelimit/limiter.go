@@ -1,4 +1,4 @@
-// Package ratelimit counts requests in Redis, so that all instances share each limit.
+// Package ratelimit limits the rate and the concurrency of requests.
 package ratelimit
 
 import (
@@ -6,39 +6,74 @@ import (
 	"crypto/sha256"
 	"fmt"
 	"log/slog"
+	"maps"
+	"sync"
 	"time"
 
 	"github.com/go-redis/redis_rate/v10"
 	"github.com/redis/go-redis/v9"
+	"golang.org/x/time/rate"
 )
 
-// redisTimeout bounds the delay that a Redis outage adds to a request.
-const redisTimeout = 500 * time.Millisecond
+const (
+	// redisTimeout bounds the delay that a Redis outage adds to a request.
+	redisTimeout    = 500 * time.Millisecond
+	cleanupInterval = time.Minute
+)
 
-// Limiter applies limits to keys.
+// Limiter counts requests in Redis, so that all instances share each limit. While Redis is down, it counts them in
+// memory, so that each limit holds on each instance.
 type Limiter struct {
-	counters   *redis_rate.Limiter
-	multiplier int
-	logger     *slog.Logger
+	sharedCounters *redis_rate.Limiter
+	multiplier     int
+	logger         *slog.Logger
+
+	mutex         sync.Mutex
+	localCounters map[string]*rate.Limiter
+	cleanup       rate.Sometimes
 }
 
 // NewLimiter returns a Limiter that multiplies the count of every limit by multiplier.
 func NewLimiter(redisClient *redis.Client, multiplier int, logger *slog.Logger) *Limiter {
-	return &Limiter{counters: redis_rate.NewLimiter(redisClient), multiplier: multiplier, logger: logger}
+	return &Limiter{
+		sharedCounters: redis_rate.NewLimiter(redisClient),
+		multiplier:     multiplier,
+		logger:         logger,
+		localCounters:  map[string]*rate.Limiter{},
+		cleanup:        rate.Sometimes{Interval: cleanupInterval},
+	}
 }
 
 // CountRequest allows key a burst of count requests, then count requests per period.
-// It allows every request while Redis is down, so that the outage does not stop users from signing in.
-func (limiter *Limiter) CountRequest(ctx context.Context, key string, count int, period time.Duration) (isAllowed bool, retryDelay time.Duration) {
-	ctx, cancel := context.WithTimeout(ctx, redisTimeout)
+func (l *Limiter) CountRequest(ctx context.Context, key string, count int, period time.Duration) (isAllowed bool, retryDelay time.Duration) {
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), redisTimeout)
 	defer cancel()
 	// The hash keeps email and IP addresses out of Redis.
 	hashedKey := fmt.Sprintf("%x", sha256.Sum256([]byte(key)))
-	count *= limiter.multiplier
-	result, err := limiter.counters.Allow(ctx, hashedKey, redis_rate.Limit{Rate: count, Burst: count, Period: period})
+	count *= l.multiplier
+	result, err := l.sharedCounters.Allow(ctx, hashedKey, redis_rate.Limit{Rate: count, Burst: count, Period: period})
 	if err != nil {
-		limiter.logger.WarnContext(ctx, "rate limit was not applied", "error", err)
-		return true, 0
+		l.logger.WarnContext(ctx, "rate limit was applied on this instance only", "error", err)
+		return l.countLocally(hashedKey, count, period)
 	}
 	return result.Allowed > 0, result.RetryAfter
+}
+
+func (l *Limiter) countLocally(key string, count int, period time.Duration) (isAllowed bool, retryDelay time.Duration) {
+	l.mutex.Lock()
+	defer l.mutex.Unlock()
+	// A counter that has refilled equals a new one.
+	l.cleanup.Do(func() {
+		maps.DeleteFunc(l.localCounters, func(_ string, counter *rate.Limiter) bool { return counter.Tokens() >= float64(counter.Burst()) })
+	})
+	refillInterval := period / time.Duration(count)
+	counter, hasCounter := l.localCounters[key]
+	if !hasCounter {
+		counter = rate.NewLimiter(rate.Every(refillInterval), count)
+		l.localCounters[key] = counter
+	}
+	if counter.Allow() {
+		return true, 0
+	}
+	return false, time.Duration((1 - counter.Tokens()) * float64(refillInterval))
 }
