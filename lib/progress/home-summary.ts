@@ -1,8 +1,9 @@
 import { sum } from "es-toolkit";
 
 import type { Database } from "@/lib/database/database";
+import { getDailyPlan, type DailyPlan, type PlanSettings } from "@/lib/plan/daily-plan";
 import type { ReviewState } from "@/lib/review/schedule-review";
-import { getStudyCounts, listScheduledWords, type StudyCounts } from "@/lib/review/study-queue";
+import { getNextDueState } from "@/lib/review/study-queue";
 import type { CollectionSummary } from "@/lib/words/collection-queries";
 import type { StudyScope } from "@/lib/words/study-scope";
 
@@ -10,11 +11,8 @@ import { getActivity, type Activity } from "./activity";
 import { getLastPlayedCollection } from "./last-played";
 import { countWordsByStage } from "./progress-summary";
 
-const DUE_TERM_PREVIEW_COUNT = 3;
-
-export interface HomeSummary extends Activity, StudyCounts {
-  /** The terms of the most overdue words. */
-  dueTerms: string[];
+export interface HomeSummary extends Activity {
+  plan: DailyPlan;
   nextDueState: ReviewState | null;
   wordCount: number;
   startedCount: number;
@@ -22,20 +20,23 @@ export interface HomeSummary extends Activity, StudyCounts {
   lastPlayedCollection: CollectionSummary | null;
 }
 
-export async function getHomeSummary(database: Database, scope: StudyScope): Promise<HomeSummary> {
-  const [activity, studyCounts, scheduledWords, stageCounts, lastPlayedCollection] = await Promise.all([
+export async function getHomeSummary(
+  database: Database,
+  scope: StudyScope,
+  settings: PlanSettings,
+): Promise<HomeSummary> {
+  const [activity, plan, nextDueState, stageCounts, lastPlayedCollection] = await Promise.all([
     getActivity(database),
-    getStudyCounts(database, scope),
-    listScheduledWords(database, scope, { limit: DUE_TERM_PREVIEW_COUNT }),
+    getDailyPlan(database, scope, settings),
+    getNextDueState(database, scope),
     countWordsByStage(database, scope.targetLang),
     getLastPlayedCollection(database, scope),
   ]);
   const wordCount = sum(Object.values(stageCounts));
   return {
     ...activity,
-    ...studyCounts,
-    dueTerms: scheduledWords.slice(0, studyCounts.dueCount).map((word) => word.term),
-    nextDueState: scheduledWords[0]?.state ?? null,
+    plan,
+    nextDueState,
     wordCount,
     startedCount: wordCount - stageCounts.new,
     learnedCount: stageCounts.review + stageCounts.mastered,

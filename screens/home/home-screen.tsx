@@ -1,27 +1,44 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { CollectionOverview } from "@/components/collection-overview";
 import { InitialSyncGate } from "@/components/initial-sync-gate";
 import { QueryContent } from "@/components/query-content";
 import { ScreenContainer } from "@/components/screen-container";
+import { AppText } from "@/components/ui/app-text";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
 import { FadeInView } from "@/components/ui/fade-in-view";
+import { IconButton } from "@/components/ui/icon-button";
+import { Section } from "@/components/ui/section";
 import { useCurrentTime } from "@/hooks/use-current-time";
+import { usePlanSettings } from "@/hooks/use-daily-plan";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { useHasFullHistory } from "@/hooks/use-initial-sync-state";
+import { useInterfaceLang } from "@/hooks/use-interface-lang";
+import { useSubscriptionGate } from "@/hooks/use-subscription-gate";
 import { useSyncRefreshControl } from "@/hooks/use-sync-refresh-control";
-import { getHomeSummary, type HomeSummary } from "@/lib/progress/home-summary";
+import type { DailyPlan } from "@/lib/plan/daily-plan";
+import { getHomeSummary } from "@/lib/progress/home-summary";
+import { getCollectionTitle } from "@/lib/words/collection";
+import type { CollectionSummary } from "@/lib/words/collection-queries";
 
-import { CallCard } from "./call-card";
+import { CompletedPlanCard } from "./completed-plan-card";
+import { ExtraStudyCard } from "./extra-study-card";
 import { HomeHeader } from "./home-header";
-import { LastPlayedSection } from "./last-played-section";
 import { LearnedCard } from "./learned-card";
-import { NoWordsCard } from "./no-words-card";
-import { ReviewCard } from "./review-card";
+import { PlanCard } from "./plan-card";
 
-const SKELETON_HEIGHTS = [260, 78, 170];
+const SKELETON_HEIGHTS = [310, 170, 78];
 
 export function HomeScreen() {
   const now = useCurrentTime();
-  const summaryQuery = useDatabaseQuery(["homeSummary", now], getHomeSummary);
+  const settings = usePlanSettings();
+  const summaryQuery = useDatabaseQuery(["homeSummary", now, settings], (database, scope) =>
+    getHomeSummary(database, scope, settings),
+  );
   const refreshControl = useSyncRefreshControl();
   const hasFullHistory = useHasFullHistory();
   const streakDays = hasFullHistory ? summaryQuery.data?.streak.currentDays : undefined;
@@ -30,28 +47,76 @@ export function HomeScreen() {
     <ScreenContainer header={<HomeHeader now={now} streakDays={streakDays} />} refreshControl={refreshControl}>
       <InitialSyncGate skeletonHeights={SKELETON_HEIGHTS}>
         <QueryContent query={summaryQuery} skeletonHeights={SKELETON_HEIGHTS}>
-          {(summary) => <HomeContent summary={summary} now={now} />}
+          {(summary) => (
+            <FadeInView>
+              <View className="gap-3">
+                <TodaysPlan plan={summary.plan} streakDays={streakDays} />
+                {summary.wordCount === 0 ? (
+                  <NoWordsCard />
+                ) : (
+                  <>
+                    <ExtraStudyCard summary={summary} now={now} />
+                    <LearnedCard summary={summary} />
+                    {summary.lastPlayedCollection && <LastPlayedSection collection={summary.lastPlayedCollection} />}
+                  </>
+                )}
+              </View>
+            </FadeInView>
+          )}
         </QueryContent>
       </InitialSyncGate>
     </ScreenContainer>
   );
 }
 
-function HomeContent({ summary, now }: { summary: HomeSummary; now: number }) {
+function TodaysPlan({ plan, streakDays }: { plan: DailyPlan; streakDays: number | undefined }) {
+  const isCompleted = plan.steps.length > 0 && !plan.nextStep;
+  const [wasOpen, setWasOpen] = useState(!isCompleted);
+  if (!isCompleted && !wasOpen) setWasOpen(true);
+  if (!isCompleted) return <PlanCard plan={plan} />;
+  return <CompletedPlanCard steps={plan.steps} streakDays={streakDays} isJustCompleted={wasOpen} />;
+}
+
+function NoWordsCard() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   return (
-    <FadeInView>
-      <View className="gap-3">
-        <CallCard dueCount={summary.dueCount} dueTerms={summary.dueTerms} />
-        {summary.wordCount === 0 ? (
-          <NoWordsCard />
-        ) : (
-          <>
-            <ReviewCard summary={summary} now={now} />
-            <LearnedCard summary={summary} />
-            {summary.lastPlayedCollection && <LastPlayedSection collection={summary.lastPlayedCollection} />}
-          </>
-        )}
-      </View>
-    </FadeInView>
+    <Card className="gap-1">
+      <AppText role="heading" variant="strong">
+        {t("home.emptyTitle")}
+      </AppText>
+      <AppText color="muted" className="mb-2">
+        {t("home.emptyMessage")}
+      </AppText>
+      <Button
+        label={t("home.browseCollections")}
+        icon="albums"
+        variant="tinted"
+        onPress={() => navigation.navigate("Tabs", { screen: "Collections" })}
+      />
+    </Card>
+  );
+}
+
+function LastPlayedSection({ collection }: { collection: CollectionSummary }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const requireSubscription = useSubscriptionGate();
+  const title = getCollectionTitle(collection, useInterfaceLang());
+  const collectionId = collection.id;
+
+  return (
+    <Section title={t("home.lastPlayed")}>
+      <Card className="flex-row items-center gap-3">
+        <CollectionOverview collection={collection} />
+        <IconButton
+          accessibilityLabel={t("home.listenTo", { title })}
+          icon="headset"
+          iconSize={22}
+          isTinted
+          onPress={() => requireSubscription(() => navigation.navigate("Listen", { collectionId }))}
+        />
+      </Card>
+    </Section>
   );
 }

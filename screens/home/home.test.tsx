@@ -58,8 +58,7 @@ test("shows the due, new and learned words although sync fails", async () => {
   await renderApp(services);
 
   expect(await screen.findByText("2 words due")).toBeOnTheScreen();
-  expect(screen.getByText("plus 1 new · about 1 min")).toBeOnTheScreen();
-  expect(screen.getByLabelText("la cuenta, quisiera")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Learn 1 new word, el té" })).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Words learned, 1 of 2 you have started" })).toBeOnTheScreen();
 });
 
@@ -68,7 +67,7 @@ test("says that the call must wait while the phone is offline", async () => {
 
   await act(async () => services.network.isOnline.setState(false));
 
-  expect(await screen.findByText(/Call her when you’re back online/)).toBeOnTheScreen();
+  expect(await screen.findByText("When you’re back online")).toBeOnTheScreen();
 });
 
 test("offers new words when none is due", async () => {
@@ -76,7 +75,7 @@ test("offers new words when none is due", async () => {
 
   await renderApp(services);
 
-  expect(await screen.findByText("1 new word")).toBeOnTheScreen();
+  expect(await screen.findByText("Learn 1 new word")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Learn" })).toBeEnabled();
 });
 

@@ -5,6 +5,9 @@ import { AppText } from "@/components/ui/app-text";
 import { ListCard } from "@/components/ui/list-card";
 import { Section } from "@/components/ui/section";
 import { useAccount, useUser } from "@/hooks/use-account";
+import { usePlanSettings } from "@/hooks/use-daily-plan";
+import { dailyNewWordCountValues } from "@/lib/api/schema.gen";
+import { DAILY_NEW_WORD_LIMIT } from "@/lib/review/new-words";
 
 import { MemoryRow } from "./memory-row";
 import { OptionRow } from "./settings-row";
@@ -13,6 +16,7 @@ export function LearningSection() {
   const { t } = useTranslation();
   const { profile } = useAccount();
   const user = useUser();
+  const planSettings = usePlanSettings();
   return (
     <Section title={t("settings.learning")}>
       <ListCard>
@@ -43,6 +47,22 @@ export function LearningSection() {
           selectedValue={user.level}
           onSelect={(level) => profile.update({ level })}
         />
+        <OptionRow
+          icon="sparkles"
+          hue="warning"
+          title={t("home.dailyNewWords.title")}
+          options={dailyNewWordCountValues.map((value) => ({
+            value,
+            title: String(value),
+            subtitle: t(`home.dailyNewWords.pace${value}`),
+          }))}
+          selectedValue={planSettings.dailyNewWordCount}
+          onSelect={(dailyNewWordCount) => profile.update({ dailyNewWordCount })}
+        >
+          <AppText variant="caption" color="muted">
+            {t("home.dailyNewWords.note", { limit: DAILY_NEW_WORD_LIMIT })}
+          </AppText>
+        </OptionRow>
         <MemoryRow />
       </ListCard>
     </Section>

@@ -30,6 +30,7 @@ test.each([
   ["I’m learning", "English", { targetLang: "en" }],
   ["Native language", "German", { nativeLang: "de" }],
   ["Level", "Confident", { level: "B2" }],
+  ["New words a day", "10", { dailyNewWordCount: 10 }],
   ["Appearance", "Dark", { appearance: "dark" }],
 ])("the row %s saves the option %s", async (rowTitle, optionTitle, expectedFields) => {
   const { account, services } = await renderSettings();

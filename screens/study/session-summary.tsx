@@ -25,6 +25,7 @@ import { getTermUtterance } from "@/lib/study/audio-preloader";
 import { getSessionResult } from "@/lib/study/session-state";
 import type { Word } from "@/lib/words/word";
 
+import { PlanFooter } from "./plan-footer";
 import { SessionLayout } from "./session-layout";
 import { useStudyAvailability } from "./use-study-availability";
 import { useStudySession } from "./use-study-session";
@@ -51,7 +52,7 @@ export function SessionSummary({ collectionId, isPlanStep, onRestart }: SessionS
   );
   useAnnouncement(wordCount > 0 ? t("study.summary.announcement", { correctCount, wordCount }) : message);
 
-  const footer = <Button label={t(isPlanStep ? "common.continue" : "common.done")} onPress={navigation.goBack} />;
+  const footer = isPlanStep ? <PlanFooter /> : <Button label={t("common.done")} onPress={navigation.goBack} />;
 
   return (
     <SessionLayout footer={footer}>

@@ -4,6 +4,7 @@ import type { BuiltinCollection, BuiltinWord, TargetLanguage, WordSource } from 
 import type { Database } from "@/lib/database/database";
 import { saveLocalRows } from "@/lib/database/pending-changes";
 import { reviewStates } from "@/lib/database/schema";
+import type { PlanSettings } from "@/lib/plan/daily-plan";
 import { GRADES, NEW_REVIEW_STATE, scheduleReview, type ReviewState } from "@/lib/review/schedule-review";
 import { addWords } from "@/lib/words/add-words";
 import { replaceBuiltinContent } from "@/lib/words/builtin-content";
@@ -17,6 +18,8 @@ export const NON_SUBSCRIBER_SCOPE: StudyScope = {
   ...SUBSCRIBER_SCOPE,
   limits: { freeCollectionId: null, ownWordCount: 3 },
 };
+
+export const PLAN_SETTINGS: PlanSettings = { dailyNewWordCount: 5, canCall: true };
 
 /** Its interval is shorter than a day, so a word with this state is not due before `dueAt`. */
 export const AGAIN_STATE = scheduleReview(NEW_REVIEW_STATE, GRADES.again, 0);
