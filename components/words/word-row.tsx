@@ -3,10 +3,14 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { SpeakButton } from "@/components/speak-button";
+import { getCollectionStyle } from "@/components/collection-tile";
 import { AppText } from "@/components/ui/app-text";
+import { Icon } from "@/components/ui/icon";
+import { IconTile } from "@/components/ui/icon-tile";
+import { isPictureName, PictureTile } from "@/components/ui/picture";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Touchable } from "@/components/ui/touchable";
+import { useAccount } from "@/hooks/use-account";
 import type { Stage } from "@/lib/api/schema.gen";
 import { getProgressPercent } from "@/lib/review/schedule-review";
 import type { Word } from "@/lib/words/word";
@@ -26,8 +30,8 @@ export function WordRow({ word, collectionTitle }: { word: Word; collectionTitle
   const pausedLabel = state.isPaused ? t("study.status.paused") : null;
 
   return (
-    <View className="-ml-3 flex-row items-center">
-      <SpeakButton text={term} lang={collection.lang} isTinted={false} />
+    <View className="-ml-1 flex-row items-center gap-3">
+      <AudioTile word={word} />
       <Touchable
         accessibilityLabel={[term, ...details, pausedLabel ?? t("collections.wordProgress", { percent })].join(", ")}
         onPress={() => setIsSheetOpen(true)}
@@ -41,7 +45,7 @@ export function WordRow({ word, collectionTitle }: { word: Word; collectionTitle
             {details.join(" · ")}
           </AppText>
         </View>
-        <View aria-hidden className="min-w-[60px] gap-0.5">
+        <View aria-hidden className="min-w-12 gap-0.5">
           <AppText variant="captionStrong" color="muted" className="text-right">
             {pausedLabel ?? t("collections.percent", { percent })}
           </AppText>
@@ -51,5 +55,29 @@ export function WordRow({ word, collectionTitle }: { word: Word; collectionTitle
       </Touchable>
       {isSheetOpen && <WordSheet word={word} onClose={() => setIsSheetOpen(false)} />}
     </View>
+  );
+}
+
+/** Plays the word. It shows the word's picture with a small speaker icon, or the icon alone. */
+function AudioTile({ word: { term, picture, collection } }: { word: Word }) {
+  const { t } = useTranslation();
+  const { wordPlayer } = useAccount();
+  const { hue } = getCollectionStyle(collection);
+  return (
+    <Touchable
+      accessibilityLabel={t("common.playAudio", { text: term })}
+      onPress={() => void wordPlayer.play({ text: term, lang: collection.lang })}
+    >
+      {isPictureName(picture) ? (
+        <>
+          <PictureTile name={picture} hue={hue} size={44} />
+          <View className="absolute -bottom-1 -right-1 h-5 w-5 items-center justify-center rounded-full bg-surface">
+            <Icon name="volume-medium" size={13} color={hue} />
+          </View>
+        </>
+      ) : (
+        <IconTile icon="volume-medium" hue={hue} size={44} />
+      )}
+    </Touchable>
   );
 }

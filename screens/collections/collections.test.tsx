@@ -1,6 +1,7 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
-import { buildBuiltinCollection, seedBuiltinContent, seedCollection } from "@/test/builders/words";
+import { setEnrollment } from "@/lib/words/collection-mutations";
+import { buildBuiltinCollection, seedBuiltinContent, seedCollection, SUBSCRIBER_SCOPE } from "@/test/builders/words";
 import { enterText, openTestDatabase, pressButton, renderApp } from "@/test/render-app";
 import { createTestServices } from "@/test/test-services";
 
@@ -42,7 +43,7 @@ test.each([
 
 describe("with own and built-in collections", () => {
   beforeEach(async () => {
-    const services = createTestServices();
+    const services = createTestServices({ user: { level: "A1" } });
     const database = await openTestDatabase(services);
     await seedBuiltinContent(database, [buildBuiltinCollection()]);
     await seedCollection(database, {
@@ -54,9 +55,15 @@ describe("with own and built-in collections", () => {
     await renderCollections(services);
   });
 
-  test("shows word counts, percent mastered and the level range of a theme", async () => {
+  test("shows word counts and percent mastered", async () => {
     expect(await screen.findByRole("button", { name: "Travel, 2 words, 50% mastered" })).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Café and restaurant, 1 word, 0% mastered" })).toBeOnTheScreen();
+  });
+
+  test("opens Import", async () => {
+    await pressButton("Import words");
+
+    expect(await screen.findByRole("heading", { name: "Import words" })).toBeOnTheScreen();
   });
 
   test("search finds a word without its accent", async () => {
@@ -77,4 +84,79 @@ describe("with own and built-in collections", () => {
 
     expect(await screen.findByRole("heading", { name: "No matches" })).toBeOnTheScreen();
   });
+});
+
+describe("themes", () => {
+  const buildTheme = (title: string, level: "A1" | "B1") =>
+    buildBuiltinCollection({ titles: { en: title, es: title }, level });
+  const greetings = buildTheme("Greetings", "A1");
+
+  async function renderThemes(status: "active" | "none" = "active") {
+    const services = createTestServices({ user: { level: "B1" }, entitlement: { status } });
+    const database = await openTestDatabase(services);
+    await seedBuiltinContent(database, [
+      greetings,
+      buildTheme("Numbers", "A1"),
+      buildTheme("Work", "B1"),
+      buildTheme("Money", "B1"),
+    ]);
+    await setEnrollment(database, SUBSCRIBER_SCOPE, greetings.id, true);
+    await renderCollections(services);
+  }
+
+  async function listTitles() {
+    const buttons = await screen.findAllByRole("button", { name: /% mastered/ });
+    return buttons.map((button) => String(button.props.accessibilityLabel).split(",")[0]);
+  }
+
+  test("of the learner's level follow the enrolled ones, in teaching order", async () => {
+    await renderThemes();
+
+    expect(await listTitles()).toEqual(["Greetings", "Work", "Money"]);
+  });
+
+  test("of another level replace them when that level is selected", async () => {
+    await renderThemes();
+
+    fireEvent.press(await screen.findByRole("radio", { name: "A1" }));
+
+    expect(await listTitles()).toEqual(["Greetings", "Numbers"]);
+  });
+
+  test("have a download control in the grid", async () => {
+    await renderThemes();
+
+    expect(await screen.findByRole("button", { name: /^Download.*Work/ })).toBeOnTheScreen();
+  });
+
+  test("other than the free one are locked for a non-subscriber", async () => {
+    await renderThemes("none");
+
+    expect(
+      await screen.findByRole("button", { name: "Work, 1 word, 0% mastered, Needs a subscription" }),
+    ).toBeOnTheScreen();
+  });
+});
+
+test("lists a fifth own collection only after Show all", async () => {
+  const services = createTestServices();
+  const database = await openTestDatabase(services);
+  for (const title of "ABCDE") await seedCollection(database, { title, words: [] });
+  await renderCollections(services);
+  await screen.findByRole("button", { name: /^D, / });
+  expect(screen.queryByRole("button", { name: /^E, / })).not.toBeOnTheScreen();
+
+  await pressButton("Show all 5");
+
+  expect(await screen.findByRole("button", { name: /^E, / })).toBeOnTheScreen();
+});
+
+test("links to the tricky words", async () => {
+  const services = createTestServices();
+  await seedCollection(await openTestDatabase(services), { words: [{ term: "el andén", state: { lapses: 4 } }] });
+  await renderCollections(services);
+
+  await pressButton("Tricky words, 1 word that you keep missing");
+
+  expect(await screen.findByRole("button", { name: /^el andén/ })).toBeOnTheScreen();
 });

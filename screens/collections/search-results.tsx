@@ -1,8 +1,9 @@
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { EmptyState } from "@/components/empty-state";
 import { QueryContent } from "@/components/query-content";
-import { ListCard } from "@/components/ui/list-card";
+import { ListCardSegment } from "@/components/ui/list-card";
 import { Section } from "@/components/ui/section";
 import { WordRow } from "@/components/words/word-row";
 import { useAnnouncement } from "@/hooks/use-announcement";
@@ -13,7 +14,8 @@ import type { CollectionSummary } from "@/lib/words/collection-queries";
 import { normalizeSearchText } from "@/lib/words/normalize-text";
 import { searchWords } from "@/lib/words/word-queries";
 
-import { CollectionList } from "./collection-list";
+import { CollectionRow } from "./collection-row";
+import { VirtualizedColumn } from "./virtualized-column";
 
 export function SearchResults({ searchText, collections }: { searchText: string; collections: CollectionSummary[] }) {
   const { t } = useTranslation();
@@ -24,32 +26,33 @@ export function SearchResults({ searchText, collections }: { searchText: string;
   const matchingCollections = collections.filter((collection) =>
     normalizeSearchText(getCollectionTitle(collection, interfaceLang)).includes(normalizeSearchText(searchText)),
   );
-  const resultCount = matchingCollections.length + (wordsQuery.data?.length ?? 0);
+  const words = wordsQuery.data ?? [];
+  const resultCount = matchingCollections.length + words.length;
   useAnnouncement(wordsQuery.data && t("collections.resultCount", { count: resultCount }));
 
-  if (wordsQuery.data && resultCount === 0) {
-    return <EmptyState title={t("collections.noResultsTitle")} message={t("collections.noResultsMessage")} />;
-  }
   return (
-    <>
-      <CollectionList title={t("common.collectionsTab")} collections={matchingCollections} />
+    <VirtualizedColumn>
+      {matchingCollections.length > 0 && <Section title={t("common.collectionsTab")} />}
+      {matchingCollections.map((collection, index) => (
+        <CollectionRow
+          key={collection.id}
+          collection={collection}
+          index={index}
+          rowCount={matchingCollections.length}
+        />
+      ))}
+      {matchingCollections.length > 0 && <View className="h-3" />}
       <QueryContent query={wordsQuery} skeletonHeights={[195]}>
-        {(words) =>
-          words.length > 0 && (
-            <Section title={t("collections.wordsSection")}>
-              <ListCard>
-                {words.map((word) => (
-                  <WordRow
-                    key={word.id}
-                    word={word}
-                    collectionTitle={getCollectionTitle(word.collection, interfaceLang)}
-                  />
-                ))}
-              </ListCard>
-            </Section>
-          )
-        }
+        {() => words.length > 0 && <Section title={t("collections.wordsSection")} />}
       </QueryContent>
-    </>
+      {words.map((word, index) => (
+        <ListCardSegment key={word.id} index={index} rowCount={words.length}>
+          <WordRow word={word} collectionTitle={getCollectionTitle(word.collection, interfaceLang)} />
+        </ListCardSegment>
+      ))}
+      {wordsQuery.data && resultCount === 0 && (
+        <EmptyState title={t("collections.noResultsTitle")} message={t("collections.noResultsMessage")} />
+      )}
+    </VirtualizedColumn>
   );
 }

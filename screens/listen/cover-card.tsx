@@ -1,9 +1,10 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
 import { AppText } from "@/components/ui/app-text";
 import { FadeInView } from "@/components/ui/fade-in-view";
 import { Gradient } from "@/components/ui/gradient";
+import { isPictureName, Picture } from "@/components/ui/picture";
 import { useColors } from "@/hooks/use-colors";
 
 const wavePaths = [
@@ -11,15 +12,19 @@ const wavePaths = [
   "M0 66C55 78 100 76 150 54C215 26 280 32 350 46V90H0Z",
 ];
 
+const MIN_TALL_WINDOW_HEIGHT = 800;
+
 interface CoverCardProps {
   title: string;
   titleLang?: string;
   subtitle: string;
+  picture?: string | null;
 }
 
 /** Takes the height that the controls leave, so they stay in place when the text changes. */
-export function CoverCard({ title, titleLang, subtitle }: CoverCardProps) {
+export function CoverCard({ title, titleLang, subtitle, picture }: CoverCardProps) {
   const colors = useColors();
+  const pictureSize = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT ? 44 : 72;
   return (
     <View className="min-h-[200px] grow justify-center overflow-hidden rounded-sheet p-5">
       <Gradient name="cover" />
@@ -31,6 +36,11 @@ export function CoverCard({ title, titleLang, subtitle }: CoverCardProps) {
         </Svg>
       </View>
       <FadeInView key={title}>
+        {isPictureName(picture) && (
+          <View className="mb-2 self-center rounded-card bg-on-fill p-3">
+            <Picture name={picture} size={pictureSize} />
+          </View>
+        )}
         <AppText
           variant={getTitleVariant(title)}
           color="on-fill"

@@ -39,7 +39,12 @@ export function ListenSessionView({ session, collectionId }: { session: ListenSe
       {finishedMessage ? (
         <CoverCard title={t("listen.finishedTitle")} subtitle={finishedMessage} />
       ) : (
-        <CoverCard title={word.term} titleLang={word.collection.lang} subtitle={word.translation} />
+        <CoverCard
+          title={word.term}
+          titleLang={word.collection.lang}
+          subtitle={word.translation}
+          picture={word.picture}
+        />
       )}
       <SessionProgress session={session} collectionId={collectionId} />
       {error ? (

@@ -3,7 +3,7 @@ import { compact } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { getCollectionIcon } from "@/components/collection-icon";
+import { CollectionTile } from "@/components/collection-tile";
 import { formatDownloadProgress } from "@/components/download/download-appearance";
 import { useDownload, useDownloadRemoval } from "@/components/download/use-download";
 import { EmptyState } from "@/components/empty-state";
@@ -11,7 +11,6 @@ import { QueryContent } from "@/components/query-content";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
-import { IconTile } from "@/components/ui/icon-tile";
 import { ListCard } from "@/components/ui/list-card";
 import { Sheet } from "@/components/ui/sheet";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
@@ -71,7 +70,7 @@ function DownloadListRow({ collection }: { collection: Collection }) {
   const removal = useDownloadRemoval();
   return (
     <View className="flex-row items-center gap-3 py-3">
-      <IconTile {...getCollectionIcon(collection.theme)} />
+      <CollectionTile collection={collection} />
       <View accessible className="flex-1">
         <AppText variant="bodyStrong">{title}</AppText>
         <AppText variant="caption" color="muted">

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { getCollectionIcon } from "@/components/collection-icon";
+import { CollectionTile } from "@/components/collection-tile";
 import { QueryContent } from "@/components/query-content";
 import { IconTile } from "@/components/ui/icon-tile";
 import { OptionCard } from "@/components/ui/option-card";
@@ -33,7 +33,7 @@ export function WidgetCollectionOptions({ selectedId, onSelect }: WidgetCollecti
           collections.map((collection) => (
             <OptionCard
               key={collection.id}
-              leading={<IconTile {...getCollectionIcon(collection.theme)} size={36} />}
+              leading={<CollectionTile collection={collection} size={36} />}
               title={getCollectionTitle(collection, interfaceLang)}
               subtitle={t("common.wordCount", { count: collection.wordCount })}
               isSelected={collection.id === selectedId}

@@ -1,3 +1,5 @@
+import type { Level } from "@/lib/api/schema.gen";
+
 import type { AppPage } from "./app-page";
 import { seedServerWords } from "./study-page";
 import { createTestUser } from "./test-user";
@@ -10,6 +12,11 @@ export async function openOwnCollection(app: AppPage, seeds: Parameters<typeof s
   await app.openTab("collections");
   await app.pressRow(`${title},`);
   return user.api;
+}
+
+/** Lists the themes of `level` on the open Collections tab. */
+export async function selectLevel(app: AppPage, level: Level) {
+  await app.pressControl(app.page.getByRole("radio", { name: level }));
 }
 
 export async function chooseImportFile(app: AppPage, name: string, buffer: Buffer) {

@@ -1,3 +1,5 @@
+import { readFile } from "node:fs/promises";
+
 import { expect } from "@playwright/test";
 
 import { getBody, type ApiClient } from "@/lib/api/api-client";
@@ -45,4 +47,20 @@ test("the valid rows of a spreadsheet's CSV file reach the server", async ({ app
       ["el andén", "platform"],
       ["el billete", "ticket; fare"],
     ]);
+});
+
+test("an exported collection is imported with the same words", async ({ app, page }) => {
+  const api = await openOwnCollection(app, [{ term: "-mente", translation: "-ly, in a … way" }]);
+  await app.pressButton("Collection options");
+  const download = page.waitForEvent("download");
+  await app.pressRow("Export");
+  const fileContent = await readFile(await (await download).path());
+
+  await app.pressButton("Back");
+  await app.pressButton("Import words");
+  await chooseImportFile(app, "Copy.csv", fileContent);
+  await app.pressButton("Import 1 word");
+
+  const card = ["-mente", "-ly, in a … way"];
+  await expect.poll(() => listServerCards(api)).toEqual([card, card]);
 });

@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 
 import { enterDeletionConfirmation, openDeveloperMenu, setDeveloperOption, signUp } from "@/test/browser/account-page";
+import { selectLevel } from "@/test/browser/collection-page";
 import { createTestUser } from "@/test/browser/test-user";
 
 import { test } from "./screenshot-test";
@@ -64,6 +65,7 @@ test("settings with a change that the free limit rejects", async ({ app, page, c
   const user = await createTestUser({ themes: ["airport"] });
   await app.signIn(user);
   await app.openTab("collections");
+  await selectLevel(app, "A1");
   await app.pressRow("Caf");
   await user.api.POST("/entitlement/purchases", { body: { store: "dev", receipt: "expired" } });
   await app.pressButton(t("collections.enroll"));
