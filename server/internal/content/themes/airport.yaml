@@ -9,7 +9,6 @@ scene: airport
 entries:
   - key: passport
     level: A1
-    picture: passport-control
     en:
       term: passport
       example: Here is my passport.

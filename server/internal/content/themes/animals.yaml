@@ -8,7 +8,6 @@ position: 170
 entries:
   - key: animal
     level: A1
-    picture: paw-prints
     en:
       term: animal
       example: What is your favorite animal?

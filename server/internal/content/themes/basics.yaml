@@ -88,7 +88,6 @@ entries:
     translations: { fr: bonjour, de: guten Morgen, it: buongiorno, pt: bom dia }
   - key: name
     level: A1
-    picture: name-badge
     en:
       term: name
       example: My name is Pablo.

@@ -367,7 +367,6 @@ entries:
     translations: { fr: l'hôpital, de: das Krankenhaus, it: l'ospedale, pt: o hospital }
   - key: nurse
     level: A1
-    picture: health-worker
     en:
       term: nurse
       example: The nurse is very kind.

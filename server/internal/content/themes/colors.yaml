@@ -381,7 +381,6 @@ entries:
     translations: { fr: la bague, de: der Ring, it: l'anello, pt: o anel }
   - key: jewelry
     level: A1
-    picture: gem-stone
     en:
       term: jewelry
       example: I don't wear jewelry.

@@ -41,7 +41,6 @@ entries:
     translations: { fr: la croyance, de: die Überzeugung, it: la credenza, pt: a crença }
   - key: trend
     level: B2
-    picture: chart-increasing
     en:
       term: trend
       example: Working from home is a growing trend.

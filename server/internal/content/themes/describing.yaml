@@ -133,7 +133,6 @@ entries:
     translations: { fr: célèbre, de: berühmt, it: famoso, pt: famoso }
   - key: lucky
     level: A2
-    picture: four-leaf-clover
     en:
       term: lucky
       example: I feel very lucky.

@@ -157,7 +157,6 @@ entries:
     translations: { fr: le panneau, de: das Schild, it: il cartello, pt: a placa }
   - key: downtown
     level: A2
-    picture: cityscape
     en:
       term: downtown / city center
       example: Does this bus go downtown?

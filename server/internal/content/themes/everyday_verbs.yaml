@@ -275,7 +275,6 @@ entries:
     translations: { fr: goûter, de: probieren, it: assaggiare, pt: provar }
   - key: smell
     level: A2
-    picture: nose
     en:
       term: to smell
       example: This bread smells very good.
@@ -364,7 +363,6 @@ entries:
     translations: { fr: éviter, de: vermeiden, it: evitare, pt: evitar }
   - key: ring
     level: A2
-    picture: bell
     en:
       term: to ring
       example: Your phone is ringing.

@@ -8,7 +8,6 @@ position: 110
 entries:
   - key: food
     level: A1
-    picture: fork-and-knife-with-plate
     en:
       term: food / meal
       example: I like Mexican food.

@@ -109,7 +109,6 @@ entries:
     translations: { fr: abordable, de: bezahlbar, it: a buon prezzo, pt: acessível }
   - key: location
     level: B2
-    picture: round-pushpin
     en:
       term: location
       example: The best thing about the house is its location.

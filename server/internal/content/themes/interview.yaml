@@ -220,7 +220,6 @@ entries:
     translations: { fr: responsable, de: verantwortungsbewusst, it: responsabile, pt: responsável }
   - key: improve
     level: B1
-    picture: chart-increasing
     en:
       term: to improve
       example: I want to improve my pronunciation.
@@ -265,7 +264,6 @@ entries:
     translations: { fr: le délai, de: die Frist, it: la scadenza, pt: o prazo }
   - key: achievement
     level: B2
-    picture: trophy
     en:
       term: achievement
       example: That launch was my biggest achievement.

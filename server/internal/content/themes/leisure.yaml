@@ -184,7 +184,6 @@ entries:
     translations: { fr: le passe-temps, de: das Hobby, it: il passatempo, pt: o passatempo }
   - key: hiking
     level: B1
-    picture: hiking-boot
     en:
       term: hiking
       example: We go hiking in the mountains.

@@ -64,7 +64,6 @@ entries:
     translations: { fr: la relation, de: die Beziehung, it: il rapporto, pt: o relacionamento }
   - key: get_married
     level: A2
-    picture: ring
     en:
       term: to get married
       example: We are getting married in June.

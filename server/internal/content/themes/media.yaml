@@ -64,7 +64,6 @@ entries:
     translations: { fr: la comédie, de: die Komödie, it: la commedia, pt: a comédia }
   - key: science_fiction
     level: B1
-    picture: flying-saucer
     en:
       term: science fiction
       example: I love science fiction.

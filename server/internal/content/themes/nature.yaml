@@ -297,7 +297,6 @@ entries:
     translations: { fr: épuiser, de: erschöpfen, it: esaurire, pt: esgotar }
   - key: barren
     level: C1
-    picture: desert
     en:
       term: barren
       example: Nothing grows on this barren land.
@@ -309,7 +308,6 @@ entries:
     translations: { fr: aride, de: karg, it: arido, pt: árido }
   - key: twilight
     level: C1
-    picture: cityscape-at-dusk
     en:
       term: twilight
       example: Bats come out at twilight.

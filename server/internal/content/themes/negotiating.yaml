@@ -42,7 +42,6 @@ entries:
     translations: { fr: s'attaquer à, de: angehen, it: affrontare, pt: abordar }
   - key: weigh_up
     level: C1
-    picture: balance-scale
     en:
       term: to weigh up
       example: We have to weigh up the pros and cons.

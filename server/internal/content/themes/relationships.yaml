@@ -298,7 +298,6 @@ entries:
     translations: { fr: rejeter la faute sur, de: die Schuld geben, it: incolpare, pt: culpar }
   - key: deceive
     level: B2
-    picture: lying-face
     en:
       term: to deceive
       example: He deceived his whole family.

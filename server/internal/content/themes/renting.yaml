@@ -165,7 +165,6 @@ entries:
     translations: { fr: le gaz, de: das Gas, it: il gas, pt: o gás }
   - key: furnished
     level: A2
-    picture: couch-and-lamp
     en:
       term: furnished
       example: Is the apartment furnished?

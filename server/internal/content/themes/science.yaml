@@ -64,7 +64,6 @@ entries:
     translations: { fr: la procédure, de: das Verfahren, it: la procedura, pt: o procedimento }
   - key: sample
     level: B2
-    picture: petri-dish
     en:
       term: sample
       example: They took a sample of the water.

@@ -100,7 +100,6 @@ entries:
     translations: { fr: la carte, de: die Karte, it: la carta, pt: o cartão }
   - key: change
     level: A2
-    picture: coin
     en:
       term: change
       example: Here is your change.

@@ -19,7 +19,6 @@ entries:
     translations: { fr: le gouvernement, de: die Regierung, it: il governo, pt: o governo }
   - key: law
     level: B1
-    picture: balance-scale
     en:
       term: law
       example: The new law protects workers.

@@ -155,7 +155,6 @@ entries:
     translations: { fr: le lecteur / la lectrice, de: der Leser / die Leserin, it: il lettore / la lettrice, pt: o leitor / a leitora }
   - key: text
     level: A2
-    picture: page-facing-up
     en:
       term: text
       example: Read the text twice.

@@ -248,7 +248,6 @@ entries:
     translations: { fr: le stockage, de: der Speicher, it: l'archiviazione, pt: o armazenamento }
   - key: encryption
     level: C1
-    picture: locked-with-key
     en:
       term: encryption
       example: Encryption protects your conversations.

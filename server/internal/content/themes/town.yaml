@@ -9,7 +9,6 @@ scene: directions
 entries:
   - key: place
     level: A1
-    picture: round-pushpin
     en:
       term: place
       example: I like this place.

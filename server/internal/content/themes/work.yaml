@@ -211,7 +211,6 @@ entries:
     translations: { fr: le code, de: der Code, it: il codice, pt: o código }
   - key: safety
     level: A2
-    picture: safety-vest
     en:
       term: safety / security
       example: Safety is very important in the factory.
