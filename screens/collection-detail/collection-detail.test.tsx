@@ -11,7 +11,7 @@ import { enterText, openTestDatabase, pressButton, renderApp } from "@/test/rend
 import { purchaseSubscription, renderOwnCollection } from "@/test/render-collection";
 import { createTestServices } from "@/test/test-services";
 
-afterEach(() => jest.useRealTimers());
+jest.useFakeTimers();
 
 describe("an own collection", () => {
   const words = [{ term: "el vuelo", translation: "flight", state: { intervalDays: 10.5 } }];
@@ -141,7 +141,6 @@ describe("a built-in collection", () => {
   });
 
   test("leaves its toast behind when Study opens", async () => {
-    jest.useFakeTimers();
     await renderCafe("active");
     await pressButton("Learn this theme");
     await screen.findByText(/is now one of your themes/);
