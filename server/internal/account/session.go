@@ -51,12 +51,26 @@ func (service *Service) createSession(record userRecord) (api.Session, error) {
 	return api.Session{Token: token, User: record.User}, nil
 }
 
-func (service *Service) findByToken(ctx context.Context, token string) (userRecord, error) {
+// ParseUserID returns the user of a signed token without a query, and therefore also that of a revoked token.
+func (service *Service) ParseUserID(token string) (string, error) {
+	claims, err := service.parseToken(token)
+	return claims.Subject, err
+}
+
+func (service *Service) parseToken(token string) (tokenClaims, error) {
 	var claims tokenClaims
 	_, err := jwt.ParseWithClaims(token, &claims, func(*jwt.Token) (any, error) { return service.secret, nil },
 		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}), jwt.WithExpirationRequired())
 	if err != nil {
-		return userRecord{}, errInvalidToken
+		return tokenClaims{}, errInvalidToken
+	}
+	return claims, nil
+}
+
+func (service *Service) findByToken(ctx context.Context, token string) (userRecord, error) {
+	claims, err := service.parseToken(token)
+	if err != nil {
+		return userRecord{}, err
 	}
 	var record userRecord
 	err = service.db.WithContext(ctx).Take(&record, "id = ? AND token_version = ?", claims.Subject, claims.TokenVersion).Error
