@@ -32,7 +32,9 @@ async function stubSpeakingStream(app: AppPage) {
 
 test("Say it with an example", async ({ app, captureScreen }) => {
   const { startAttempt, sendEvent } = await stubSpeakingStream(app);
-  await openOwnCollection(app, [{ term: "la cama", translation: "bed", example: "Quisiera una habitación con dos camas." }]);
+  await openOwnCollection(app, [
+    { term: "la cama", translation: "bed", example: "Quisiera una habitación con dos camas." },
+  ]);
   await app.pressButton(app.t("collections.study"));
   await app.pressButton(app.t("study.teach.dismiss"));
   await gradeFlipCard(app, "good");

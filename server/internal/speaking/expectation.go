@@ -17,10 +17,11 @@ const (
 	maxTermLength     = 60
 
 	// minCoverage is the fraction of a sentence's words that must be recognized, in order.
-	minCoverage = 0.7
-	// sentenceWeight and termWeight are the counts of an expected phrase in the phrase list. A common word has 1.
+	minCoverage = 2.0 / 3
+	// sentenceWeight is the count of a sentence in the phrase list. A term or a common word is listed once.
 	sentenceWeight = 5
-	termWeight     = 1
+	// minCompetingWordLength is in letters. Shorter words replace parts of a sentence that is said with an accent.
+	minCompetingWordLength = 5
 )
 
 // expectation decides whether a transcript is what the learner had to say.
@@ -85,14 +86,17 @@ func (e expectation) listPhrases() []string {
 
 // buildPhraseList gives the incorrect sentence the same weight, so that the recognizer does not correct the learner.
 func (e expectation) buildPhraseList() []string {
-	phrases, weight := e.listPhrases(), sentenceWeight
+	phrases := e.listPhrases()
 	if e.sentence == nil {
-		weight = termWeight
+		return speech.AddCompetingWords(e.lang, phrases)
 	}
 	if e.incorrectSentence != nil {
 		phrases = append(phrases, e.incorrectSentence.ListPhrases()...)
 	}
-	return speech.AddCompetingWords(e.lang, slices.Repeat(phrases, weight))
+	competingWords := slices.DeleteFunc(speech.AddCompetingWords(e.lang, nil), func(word string) bool {
+		return utf8.RuneCountInString(word) < minCompetingWordLength
+	})
+	return append(slices.Repeat(phrases, sentenceWeight), competingWords...)
 }
 
 func (e expectation) assessTranscript(transcript string) assessment {
