@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { compact, difference, union } from "es-toolkit";
+import { compact, difference, intersection, partition, union } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -19,6 +19,7 @@ import { useAnnouncement } from "@/hooks/use-announcement";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { useHasFullHistory } from "@/hooks/use-initial-sync-state";
 import { formatTimeUntilDue } from "@/lib/i18n/format-duration";
+import { isMistake } from "@/lib/mistakes/mistake";
 import { getActivity } from "@/lib/progress/activity";
 import { MAX_SUGGESTED_WORD_COUNT } from "@/lib/review/suggest-call-words";
 import { getTermUtterance } from "@/lib/study/audio-preloader";
@@ -43,13 +44,18 @@ export function SessionSummary({ collectionId, isPlanStep, onRestart }: SessionS
   const { targetLang } = useUser();
   const { state } = useStudySession();
 
-  const { words, missedWords, correctCount } = getSessionResult(state);
-  const wordCount = words.length;
+  const result = getSessionResult(state);
+  const { correctCount } = result;
+  const wordCount = result.words.length;
+  const [mistakes, words] = partition(result.words, (word): boolean => isMistake(word));
+  const missedWords = intersection(result.missedWords, words);
   const newWords = difference(words, missedWords).filter((word) => word.state.stage === "new");
   const knownMessage = state.knownCount > 0 && t("study.summary.knownCount", { count: state.knownCount });
-  const message = compact([wordCount > 0 && t("study.summary.reviewedCount", { count: wordCount }), knownMessage]).join(
-    " ",
-  );
+  const message = compact([
+    words.length > 0 && t("study.summary.reviewedCount", { count: words.length }),
+    mistakes.length > 0 && t("mistakes.reviewedCount", { count: mistakes.length }),
+    knownMessage,
+  ]).join(" ");
   useAnnouncement(wordCount > 0 ? t("study.summary.announcement", { correctCount, wordCount }) : message);
 
   const footer = isPlanStep ? <PlanFooter /> : <Button label={t("common.done")} onPress={navigation.goBack} />;
