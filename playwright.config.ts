@@ -17,6 +17,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: "en-GB",
     hasTouch: true,
+    // Every permission is denied until a test grants it, so a session has no speak cards by default.
+    permissions: [],
     screenshot: "only-on-failure",
     launchOptions: createLaunchOptions(),
   },
