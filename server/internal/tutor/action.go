@@ -43,6 +43,8 @@ type selector struct {
 	omitsRepetition  bool
 	// keepsStep reports that the previous step's own reply left it open.
 	keepsStep bool
+	// isMiss reports that no rule, goal or slot recognized the turn.
+	isMiss bool
 	// hasNewTopic reports that the learner chose the current topic in this turn.
 	hasNewTopic bool
 }

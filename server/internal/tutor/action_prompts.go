@@ -45,17 +45,21 @@ func (s *selector) askNextStep() {
 	if step != s.previousStep && s.state.steps[step.ID].deferralCount > 0 && s.previousStep.Kind == dialogue.StepSmallTalk {
 		s.addLine(s.responses.ResumeMission, nil)
 	}
+	// The same question alone would get the same unrecognized answer.
+	needsHint := step == s.previousStep && step.Kind == dialogue.StepGoal && s.isMiss
 	s.askStep(step)
+	if needsHint {
+		s.suggestHint()
+	}
 }
 
 // returnsToTask reports that the learner of a service scene is busy with its business, so that small talk would interrupt.
 func (s *selector) returnsToTask() bool {
 	result := s.analysis
-	asksScene := !result.hasStatement && slices.ContainsFunc(result.answers, func(answer *ruleMatch) bool {
-		return slices.ContainsFunc(s.scene.Answers, func(rule *dialogue.Rule) bool { return &rule.Trigger == answer.trigger })
-	})
+	asksScene := !result.hasStatement && slices.ContainsFunc(result.answers, s.isSceneAnswer)
+	missesGoal := s.previousStep.Kind == dialogue.StepGoal && s.state.pending.missCount >= maxMissCount && result.polarity != polarityNo
 	return s.scene.IsFormal && !s.hasNewTopic && (s.previousStep.Kind == dialogue.StepSmallTalk || len(s.listOpenGoals(s.state)) > 0) &&
-		(asksScene || result.slots.isEchoed)
+		(asksScene || missesGoal || result.slots.isEchoed)
 }
 
 // findNextStep returns nil when only a new topic is left.
@@ -182,6 +186,9 @@ func (s *selector) raiseTopic() *dialogue.Step {
 	for index, topic := range slices.Concat(s.scene.Topics, shared[offset:], shared[:offset]) {
 		isSceneTopic := index < len(s.scene.Topics)
 		if slices.Contains(s.state.closedTopicIDs, topic.ID) || (!s.isUnasked(topic.Opener) && (!isSceneTopic || topic.Opener != nil)) {
+			continue
+		}
+		if allowedIDs := s.scene.SharedTopicIDs; !isSceneTopic && len(allowedIDs) > 0 && !slices.Contains(allowedIDs, topic.ID) {
 			continue
 		}
 		s.startTopic(topic, currentTopic{})

@@ -29,6 +29,7 @@ func (s *selector) resolvePreviousStep() {
 		s.omitsRepetition = pending.digressionCount%2 == 0 && len(s.lines) > 0 && len(result.goals) == 0 && len(result.slots.newNames) == 0
 	default:
 		pending.missCount++
+		s.isMiss = true
 	}
 	isClosed := s.answersPreviousStep(isRecognized) || s.abandonsPreviousStep(isRecognized)
 	if isClosed {
@@ -68,6 +69,10 @@ func (s *selector) abandonsPreviousStep(isRecognized bool) bool {
 		return true
 	}
 	if step.Kind == dialogue.StepTask && step.Slot == "" && pending.digressionCount >= maxOptionalDigressionCount && !s.keepsStep {
+		return true
+	}
+	// A goal that was set aside before is raised once each time.
+	if step.Kind == dialogue.StepGoal && s.state.steps[step.ID].deferralCount > 0 && isRecognized && !s.keepsStep && !s.omitsPrompt {
 		return true
 	}
 	return pending.missCount >= maxMissCount || pending.digressionCount >= maxDigressionCount

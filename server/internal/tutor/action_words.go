@@ -7,7 +7,10 @@ import (
 	"dilo.app/server/api"
 	"dilo.app/server/internal/content"
 	"dilo.app/server/internal/detection"
+	"dilo.app/server/internal/help/intent"
 	"dilo.app/server/internal/language"
+	"dilo.app/server/internal/lemma"
+	"dilo.app/server/internal/term"
 	"dilo.app/server/internal/tutor/dialogue"
 )
 
@@ -26,7 +29,9 @@ func (s *selector) askWordPrompt(nextStep *dialogue.Step) bool {
 			return true
 		}
 	}
-	words := slices.DeleteFunc(slices.Clone(s.WordsToPrompt), s.isUnspeakable)
+	words := slices.DeleteFunc(slices.Clone(s.WordsToPrompt), func(word Word) bool {
+		return s.isUnspeakable(word) || (s.Scenario != api.ScenarioMyWords && s.lacksSubject(word) && s.findScenePrompt(word) == nil)
+	})
 	followsWordPrompt := s.state.pending.term != "" && s.Scenario != api.ScenarioMyWords
 	if len(words) == 0 || followsWordPrompt || (nextStep != nil && nextStep.Kind == dialogue.StepPushback) {
 		return false
@@ -59,6 +64,16 @@ func (s *selector) askWordPrompt(nextStep *dialogue.Step) bool {
 
 func (s *selector) isUnspeakable(word Word) bool {
 	return newQuotedItems(word.Term) == nil
+}
+
+// lacksSubject reports a term that gives an invitation nothing to talk about: a function word, a goodbye or a request for help.
+func (s *selector) lacksSubject(word Word) bool {
+	text := getFirstForm(s.Language, word.Term)
+	input := s.script.NewInput(s.Language, text)
+	_, isHelpRequest := intent.Context{Lang: s.Language}.DetectRequest(text)
+	isFunctionWord := len(input.Tokens) == 1 && input.Tokens[0].CanBe(lemma.Article, lemma.Pronoun, lemma.Preposition) &&
+		!input.Tokens[0].CanBe(lemma.Adjective) && term.SplitArticle(s.Language, word.Term).Article == ""
+	return isFunctionWord || isHelpRequest || s.script.Cues.Goodbye.Matches(input)
 }
 
 func (s *selector) saysTerm(wording dialogue.Wording, word Word) bool {

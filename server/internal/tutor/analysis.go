@@ -5,6 +5,7 @@ import (
 
 	"dilo.app/server/internal/detection"
 	"dilo.app/server/internal/language"
+	"dilo.app/server/internal/lemma"
 	"dilo.app/server/internal/tutor/dialogue"
 	"dilo.app/server/internal/tutor/pattern"
 )
@@ -85,6 +86,7 @@ func (c *conversation) analyzeUtterance(state State, text string) analysis {
 	if state.pending.term != "" {
 		_, a.usesTerm = detection.FindTerm(c.Language, state.pending.term, text)
 	}
+	a.negateRuledOutValues()
 	a.questions = a.findQuestions()
 	a.answeredSteps = a.listAnsweredSteps()
 	if a.requests = a.detectRequests(); a.requests.changesSubject() {
@@ -98,6 +100,17 @@ func (c *conversation) analyzeUtterance(state State, text string) analysis {
 	a.hasStatement = a.detectStatement()
 	a.isUnintelligible = !a.usesTerm && countUnknownTokens(a.input)*2 > len(a.input.Tokens) && !a.canBeProperName()
 	return a.analysis
+}
+
+// negateRuledOutValues applies a negation that follows its value: "el sábado no puedo".
+func (a *analyzer) negateRuledOutValues() {
+	for _, match := range a.cues.RuledOut.FindAll(a.input) {
+		for _, capture := range match.Captures {
+			for index := match.Start; index < capture.End; index++ {
+				a.input.Tokens[index].IsNegated = true
+			}
+		}
+	}
 }
 
 func (a *analyzer) updateVariables() {
@@ -130,7 +143,38 @@ func (a *analyzer) detectPolarity() (result polarity, isBare bool) {
 	if result == "" && len(a.questions) == 0 && !a.state.pending.isStale && a.coversTurn(a.cues.WeakYes.FindAffirmed(a.input)) {
 		return polarityYes, true
 	}
+	if result == polarityNo && a.negatesOtherSubject(best.End) {
+		return "", false
+	}
 	return result, result != "" && a.coversTurn([]pattern.Match{best})
+}
+
+// negatesOtherSubject reports that the negated tokens from start have a noun, and no word of the scene,
+// topic or pending step: "I don't have a car" after "Do you want breakfast?".
+func (a *analyzer) negatesOtherSubject(start int) bool {
+	scope := pattern.Span{Start: start, End: start}
+	for scope.End < len(a.input.Tokens) && a.input.Tokens[scope.End].IsNegated {
+		scope.End++
+	}
+	keywords := a.summarizeQuestion(a.input, scope).keywords
+	isNoun := func(token *pattern.Token) bool {
+		return isUnambiguousNoun(*token) && !token.CanBe(lemma.Verb, lemma.Adverb)
+	}
+	namesScene := len(a.scene.About.FindWithin(a.input, scope))+len(a.scene.Related.FindWithin(a.input, scope)) > 0
+	if a.step.IfNo == nil || namesScene || !slices.ContainsFunc(keywords, isNoun) {
+		return false
+	}
+	if topic := a.findTopicWithin(scope); topic != nil && topic.ID == a.state.topic.id {
+		return false
+	}
+	for _, line := range slices.Concat(a.step.Ask.ListLines(a.band), a.step.Again.ListLines(a.band), a.step.Simple.ListLines(a.band), a.step.Hint.ListLines(a.band)) {
+		for _, token := range pattern.NewInput(a.Language, line.Text(a.Language), nil).Tokens {
+			if slices.ContainsFunc(keywords, token.SharesLemma) {
+				return false
+			}
+		}
+	}
+	return true
 }
 
 // coversTurn reports whether there are matches, and only fillers outside them.

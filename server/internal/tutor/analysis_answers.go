@@ -24,7 +24,7 @@ func (a *analyzer) matchAnswers() {
 			continue
 		}
 		if answer := a.findSpecificAnswer(q); answer != nil {
-			a.addAnswer(answer, q.Span)
+			a.addAnswer(a.keepRole(answer, q), q.Span)
 		} else if q.kind != questionPossible && !overlapsAny(q.Span, a.slots.spans) && !a.isRhetorical(q) {
 			unanswered = append(unanswered, q)
 		}
@@ -37,6 +37,21 @@ func (a *analyzer) matchAnswers() {
 			return
 		}
 	}
+}
+
+// keepRole replaces an answer that describes the tutor as an AI during a mission, unless q asks whether she is one.
+func (a *analyzer) keepRole(answer *ruleMatch, q question) *ruleMatch {
+	if a.mission == nil || len(a.cues.IdentityQuestion.FindWithin(a.input, q.Span)) > 0 || a.isSceneAnswer(answer) {
+		return answer
+	}
+	if a.cues.OutOfRole.Matches(pattern.NewInput(language.English, answer.Say.SelectLine(a.band, 0).English, nil)) {
+		return newSayMatch(a.script.Responses.InRoleAnswer)
+	}
+	return answer
+}
+
+func (c *conversation) isSceneAnswer(answer *ruleMatch) bool {
+	return slices.ContainsFunc(c.scene.Answers, func(rule *dialogue.Rule) bool { return &rule.Trigger == answer.trigger })
 }
 
 // expectsStatement reports an open question, whose answer can contain any keyword.

@@ -66,6 +66,7 @@ func (a *analyzer) findQuestions() []question {
 // resolveQuestionKind weighs the opener of q against the punctuation and the setting.
 func (a *analyzer) resolveQuestionKind(q question) questionKind {
 	last := a.input.Tokens[q.End-1]
+	followsContrast := q.Start > 0 && a.input.Tokens[q.Start-1].Is("but", "pero", "aunque")
 	switch {
 	case last.PrecedesQuestionMark && q.kind == questionPossible,
 		q.kind == questionRequest && len(a.cues.IndirectQuestion.FindWithin(a.input, q.Span)) > 0:
@@ -73,7 +74,7 @@ func (a *analyzer) resolveQuestionKind(q question) questionKind {
 	case last.PrecedesQuestionMark:
 		return q.kind
 	case last.PrecedesPeriod && q.kind == questionInquiry && a.Language == language.Spanish,
-		a.mission == nil && overlapsAny(q.opener, listSpans(a.cues.RolePlayQuestion.FindAll(a.input))):
+		(a.mission == nil || followsContrast) && overlapsAny(q.opener, listSpans(a.cues.RolePlayQuestion.FindAll(a.input))):
 		return questionPossible
 	default:
 		return q.kind

@@ -34,6 +34,12 @@ func (a *analyzer) detectRequests() conversationRequests {
 		isSceneSubject := a.mission != nil && (requests.topic == nil || a.findLongestRule(a.scene.Answers, subject, nil) != nil)
 		requests.proposesTopic = !isSceneSubject && (requests.topic != nil || !requests.rejectsTopic)
 	}
+	for _, match := range a.cues.Leaving.FindAffirmed(a.input) {
+		if !a.usesTerm && !a.isInInquiry(match.Span) {
+			requests.saysGoodbye = true
+			a.claimedSpans = append(a.claimedSpans, pattern.Span{Start: match.Start, End: len(a.input.Tokens)})
+		}
+	}
 	for _, match := range a.cues.Goodbye.FindAffirmed(a.input) {
 		if !a.usesTerm && len(a.listTokensOutside([]pattern.Span{{End: match.End}})) == 0 && !a.isInInquiry(match.Span) {
 			requests.saysGoodbye, requests.isGoodbyeCertain = true, a.isGoodbyeCertain()

@@ -139,9 +139,12 @@ func (a *analyzer) matchGoals() {
 // findStepReply returns the first of the pending step's replies that applies. Any intelligible
 // turn but an inquiry answers a pushback.
 func (a *analyzer) findStepReply() *ruleMatch {
-	for _, rule := range a.step.Replies {
-		if match := a.matchTrigger(&rule.Trigger, rule.Outcome, a.input.GetSpan(), a.isFreeStatement); match != nil {
-			return match
+	for _, span := range a.listReplySpans() {
+		for _, rule := range a.step.Replies {
+			match := a.matchTrigger(&rule.Trigger, rule.Outcome, span, a.isFreeStatement)
+			if match != nil && (match.span.Length() > 0 || span == a.input.GetSpan()) {
+				return match
+			}
 		}
 	}
 	if a.step.Kind != dialogue.StepPushback || countUnknownTokens(a.input)*2 > len(a.input.Tokens) {
@@ -160,6 +163,15 @@ func (a *analyzer) findStepReply() *ruleMatch {
 		return nil
 	}
 	return match
+}
+
+// listReplySpans puts a small-talk answer before its reason, which can name the rejected choice:
+// "the city because the countryside is boring".
+func (a *analyzer) listReplySpans() []pattern.Span {
+	if reasons := a.cues.Reason.FindAll(a.input); len(reasons) > 0 && a.step.Kind == dialogue.StepSmallTalk && a.polarity == "" {
+		return []pattern.Span{{End: reasons[0].Start}, a.input.GetSpan()}
+	}
+	return []pattern.Span{a.input.GetSpan()}
 }
 
 func getPolarityOutcome(step *dialogue.Step, answer polarity) *dialogue.ShortOutcome {

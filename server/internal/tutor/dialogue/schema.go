@@ -41,6 +41,8 @@ type Scene struct {
 	About    Phrases `yaml:"about"`
 	Related  Phrases `yaml:"related"`
 	NotAbout Phrases `yaml:"notAbout"`
+	// SharedTopicIDs limits the shared topics that the tutor raises herself. When empty, she can raise any.
+	SharedTopicIDs []string `yaml:"sharedTopics"`
 	// Greeting and Plan are for a scene without missions.
 	Greeting Wording    `yaml:"greeting"`
 	Plan     []*StepRef `yaml:"plan"`

@@ -54,6 +54,11 @@ type Cues struct {
 	ItemPronoun      Phrases `yaml:"itemPronoun"`
 	Container        Phrases `yaml:"container"`
 	OtherPerson      Phrases `yaml:"otherPerson"`
+	RuledOut         Phrases `yaml:"ruledOut"`
+	Reason           Phrases `yaml:"reason"`
+	OutOfRole        Phrases `yaml:"outOfRole"`
+	IdentityQuestion Phrases `yaml:"identityQuestion"`
+	Leaving          Phrases `yaml:"leaving"`
 	Goodbye          Phrases `yaml:"goodbye"`
 	ProposeTopic     Phrases `yaml:"proposeTopic"`
 	ChangeTopic      Phrases `yaml:"changeTopic"`
@@ -68,6 +73,7 @@ type Responses struct {
 	Removal          Wording `yaml:"removal"`
 	Unsure           Wording `yaml:"unsure"`
 	UnknownQuestion  Wording `yaml:"unknownQuestion"`
+	InRoleAnswer     Wording `yaml:"inRoleAnswer"`
 	NotUnderstood    Wording `yaml:"notUnderstood"`
 	OtherLanguage    Wording `yaml:"otherLanguage"`
 	NotHeard         Wording `yaml:"notHeard"`

@@ -35,6 +35,11 @@ func (s *scope) validateScene(scene *Scene) {
 	if scene.Farewell.IsEmpty() || (len(scene.Missions) == 0 && scene.Greeting.IsEmpty()) {
 		s.reportError(`a scene needs "farewell", and "missions" or "greeting"`)
 	}
+	for _, id := range scene.SharedTopicIDs {
+		if !slices.ContainsFunc(s.script.Topics, func(topic *Topic) bool { return topic.ID == id }) {
+			s.reportError(`"sharedTopics" has unknown topic %q`, id)
+		}
+	}
 	for _, mission := range scene.Missions {
 		if mission.ID == "" || mission.Title.IsEmpty() || mission.Situation.IsEmpty() || mission.Greeting.IsEmpty() {
 			s.reportError(`mission %q needs "id", "title", "situation" and "greeting"`, mission.ID)

@@ -114,9 +114,10 @@ func canFollowDeterminer(token *Token) bool {
 	return token.Key == "more" || (token.IsContentWord() && (len(token.Readings) == 0 || token.CanBe(lemma.Noun, lemma.Adjective)))
 }
 
-// negatesVerb reports whether the "no" at index is that of "no quiero", or of the learner's "I no want".
+// negatesVerb reports whether the "no" at index is that of "no quiero" or "no me cobre", or of the learner's "I no want".
 func (g clauseGrammar) negatesVerb(tokens []Token, index int) bool {
-	return (index > 0 && g.subjects[tokens[index-1].Key]) || g.startsVerbGroup(tokens[index+1:], true)
+	isCommand := g.clitics != nil && index+2 < len(tokens) && tokens[index+1].Is("me", "nos", "le") && tokens[index+2].CanBe(lemma.Verb)
+	return isCommand || (index > 0 && g.subjects[tokens[index-1].Key]) || g.startsVerbGroup(tokens[index+1:], true)
 }
 
 // startsVerbGroup reports whether tokens begin with a finite verb after any clitics. It is false in a language without clitics.

@@ -27,6 +27,10 @@ var tokenPredicates = map[string]func(*Token) bool{
 	"gerund":     func(t *Token) bool { return t.HasTense(lemma.Gerund) },
 	"participle": func(t *Token) bool { return t.HasTense(lemma.Participle) },
 	"pastVerb":   func(t *Token) bool { return t.HasTense(lemma.Past, lemma.Imperfect) },
+	"subjunctive": func(t *Token) bool {
+		return t.HasTense(lemma.PresentSubjunctive) && !t.CanBe(lemma.Noun, lemma.Adjective) && t.IsContentWord() &&
+			!t.hasIndicativeReading(lemma.SecondPerson, lemma.ThirdPerson)
+	},
 	"firstPersonVerb": func(t *Token) bool {
 		return t.IsContentWord() && t.hasIndicativeReading(lemma.FirstPerson)
 	},

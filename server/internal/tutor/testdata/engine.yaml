@@ -62,3 +62,72 @@ conversations:
     custom: negotiating a treaty with the elves
     turns:
       - { expect: [can't play that] }
+  - name: skips a date that precedes its negator
+    mission: meeting.plans
+    language: es
+    turns:
+      - { say: podemos ir al cine }
+      - { say: "el sabado no puedo, mejor el domingo", expect: [domingo], reject: [sábado] }
+  - name: skips an English date that precedes its negator
+    mission: meeting.plans
+    turns:
+      - { say: we can go to the cinema }
+      - { say: friday is not good but sunday is fine, expect: [Sunday], reject: [Friday] }
+  - name: orders nothing from a negative command
+    mission: cafe.first_order
+    language: es
+    turns:
+      - { say: no me ponga cafe, goals: [] }
+  - name: does not read a relative clause as a question
+    turns:
+      - { say: "i live with my cousins, who are very noisy", reject: [don't know who] }
+  - name: does not read a concession as a question
+    mission: shop.gift
+    language: es
+    turns:
+      - { say: para mi madre }
+      - { say: le gusta leer }
+      - { say: veinte euros pero puedo gastar mas, reject: [encargada] }
+  - name: answers a price question without inversion
+    mission: directions.train_ticket
+    turns:
+      - { say: i need go to manchester how much it cost, expect: [euros] }
+  - name: stays with a loss
+    turns:
+      - { say: i lost my keys, expect: [asked anyone for help] }
+      - { say: i dont know what to do, expect: [stressful] }
+  - name: checks a leave-taking that a reason follows
+    mission: renting.repair
+    language: es
+    turns:
+      - { say: "tengo que colgar, estoy en el trabajo", expect: [terminar], reject: [cuadros] }
+  - name: keeps the role until asked whether she is an AI
+    mission: airport.check_in
+    turns:
+      - { say: do you like wine, expect: [all day], reject: [can't drink] }
+      - { say: are you a robot, expect: [not a person] }
+  - name: gives the hint after a missed goal, and no small talk after the second miss
+    mission: renting.repair
+    turns:
+      - { say: the thing went purple, expect: [You can say] }
+      - { say: it went purple twice, expect: [anything else] }
+  - name: does not read an unrelated negation as a no
+    mission: airport.check_in
+    turns:
+      - { say: to paris }
+      - { say: here you are, expect: [suitcase] }
+      - { say: i dont have a cousin, expect: [I see.] }
+  - name: reads a negated word of the scene as a no
+    mission: airport.check_in
+    language: es
+    turns:
+      - { say: a paris }
+      - { say: aqui tiene, expect: [maleta] }
+      - { say: no tengo equipaje, reject: [Ya veo] }
+  - name: prompts no function word or request for help in free talk
+    language: es
+    words: [no entiendo, de, chao, viajar]
+    turns:
+      - { say: bien }
+      - { say: leer }
+      - { say: novelas, expect: [viajar], reject: [no entiendo] }

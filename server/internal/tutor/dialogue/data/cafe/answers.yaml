@@ -19,6 +19,8 @@ answers:
     say: It's {food.price} for {food}. | Son {food.price} por {food}.
     set: offer={food}
     then: offerFood
+  - match: <howMuch> & <size> | <howMuch> & <size>
+    say: It's {drink.price}, in any size. | Son {drink.price}, en cualquier tamaño.
   - match: <howMuch> & <size>/<milk>/<extra>, cost/charge/pay extra/more, is ... extra $ | <howMuch> & <size>/<milk>/<extra>, cuesta/cobran más/extra, suplemento
     say: It's the same price. We don't charge extra. | Es el mismo precio. No cobramos suplemento.
   - match: <howMuch> | <howMuch>
@@ -243,6 +245,9 @@ answers:
     say: Go right when you leave. It's about five minutes on foot. | Al salir, vaya a la derecha. Está a unos cinco minutos a pie.
 
 reactions:
+  - match: not [want to/going to] pay/paying/charge ... coffee | no [me/nos] [quiero/voy a/pienso] pagar/pago/cobre/cobres ... café
+    if: mission=wrong_order
+    say: Of course not. The coffee is on the house. | Claro que no. Al café invita la casa.
   - match: (<want>/<canI>/^) ... <unavailable> | (<want>/<canI>/pone/trae/^) ... <unavailable>
     if: no smallTalk
     say: *unavailable

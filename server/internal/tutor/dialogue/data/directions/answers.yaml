@@ -69,7 +69,7 @@ answers:
     say: It's well worth it. Visitors always love it. | Merece mucho la pena. A todo el mundo le encanta.
 
   # Around town
-  - match: restaurant, where ... eat/lunch/dinner, place/somewhere ... eat, tapas | restaurante, dónde ... comer/cenar/almorzar, sitio/lugar ... comer/cenar, tapas
+  - match: restaurant, where ... eat/lunch/dinner, place/somewhere ... eat, <want> ... eat/lunch/dinner, tapas | restaurante, quiero/queremos/gustaría comer/cenar/almorzar, dónde ... comer/cenar/almorzar, sitio/lugar ... comer/cenar, tapas
     say: Try Casa Carmen, next to the market. It's good and cheap. | Pruebe Casa Carmen, al lado del mercado. Es bueno y barato.
   - match: cafe, coffee, buy water, bar | cafetería, un café, comprar agua, bar
     unless: train, on board, like | tren, bordo, gusta

@@ -223,6 +223,9 @@ answers:
     say: The front desk can call you a taxi. | En recepción pueden pedirle un taxi.
 
 fallbackAnswers:
+  - match: ^ (when/how soon) can/will i, ^ when i can | ^ cuándo puedo/podré
+    if: no urgent
+    say: That depends on how you recover. We'll decide at your next checkup. | Depende de cómo evolucione. Lo decidiremos en la próxima revisión.
   - match: <mayI>, will i/it, am i going, is it/this/that | <mayI>, voy a, va a, es esto/eso
     if: no smallTalk
     say:

@@ -1,4 +1,5 @@
 formal: true
+sharedTopics: [sleep, wellbeing, fitness, work, family]
 answersKeywords: true
 keywordExceptions: <remark> | <remark>
 about: >-

@@ -56,7 +56,7 @@ answers:
     say: We give twenty-five days, and I could add three more. | Damos veinticinco días, y podría añadir tres más.
   - match: <vacation> in <month>/summer, <month>/christmas off | <vacation> en <month>/verano/navidad
     say: Those dates should be fine if you tell us a month ahead. | Con esas fechas no habrá problema si avisa un mes antes.
-  - match: <remoteWork> | <remoteWork>
+  - match: <remoteWork>, <remoteWork> & <workingHours> | <remoteWork>, <remoteWork> & <workingHours>
     say: If the tasks allow it, you can work from home two days a week. | Si las tareas lo permiten, puede trabajar desde casa dos días a la semana.
   - match: break, lunch, canteen, cafeteria, food, meal | descanso, pausa, comer, comida, comedor, almuerzo
     say: You get an hour for lunch, and the cafeteria is free. | Tiene una hora para comer, y el comedor es gratis.

@@ -1,4 +1,5 @@
 formal: true
+sharedTopics: [work, studies, languages, goals, personality, technology]
 answersKeywords: true
 keywordExceptions: <remark> | <remark>
 about: >-
@@ -19,7 +20,7 @@ slots:
     cue: >-
       work+/been/was/experience/taught ... <duration>, <duration> [of] experience, <duration> as/in/at, <role> ... <duration>
       | trabajar+/llevo/estuve/fui/experiencia ... <duration>, <duration> (de experiencia/trabajando/como/en), <role> ... <duration>
-    except: <duration> old, in <duration> | tengo <duration> $, tengo <duration> y, en <duration>
+    except: <duration> old, in <duration>, <duration> a/per week, <duration> [of] <remoteWork>/<vacation>/notice | <duration> (a la/por) semana, <duration> [de/en] <remoteWork>/<vacation>/preaviso, tengo <duration> $, tengo <duration> y, en <duration>
   - name: startDate
     list: date
     cue: can/could ... start/begin/join ... <date>, available ... <date> | puedo/podría empezar/comenzar/incorporarme ... <date>, disponible ... <date>

@@ -30,7 +30,7 @@ reactions:
     say: Perfect, see you {date} {time}. | Perfecto, nos vemos {date} {time}.
   - { match: <date> | <date>, if: *planning, say: "Great, I'm free {date}. | Genial, {date} estoy libre." }
   - { match: <time> | <time>, if: *planning, say: "Perfect, see you {time}. | Perfecto, nos vemos {time}." }
-  - match: i am busy, i can not ... weekend/<weekday>, i work ... weekend/<weekday>, i have to work | estoy ocupado/ocupada, no puedo ... semana/<weekday>, <weekday> no puedo, tengo que trabajar
+  - match: i am busy, i can not ... weekend/<weekday>, i work ... weekend/<weekday>, i have to work, i can not $ | estoy ocupado/ocupada, no puedo ... semana, no puedo [ir/quedar] [el/este] <weekday>, no puedo $, tengo que trabajar
     if: no smallTalk
     say: No problem, another day works for me too. | No pasa nada, a mí también me vale otro día.
     stay: true

@@ -20,7 +20,7 @@ topics:
           BC: Do you get much use out of a kitchen? | ¿Le saca mucho partido a la cocina?
         hint: Yes, I cook every day. | Sí, cocino todos los días.
         self: I make paella on Sundays. | Yo hago paella los domingos.
-        answeredBy: cook+ | cocinar, cocino
+        answeredBy: cook+, bake+ | cocinar, cocino, hornear+
         ifYes: Then try the market on Saturdays. Everything is fresh. | Pues vaya al mercado los sábados. Todo es fresco.
         ifNo: Luckily, the bar downstairs has a good lunch menu. | Por suerte, el bar de abajo tiene un buen menú del día.
       - ask: Do you like having plants at home? | ¿Le gusta tener plantas en casa?

@@ -67,11 +67,11 @@ cues:
   no: >-
     no, nope, nah, never, nothing [else], none, not (really/at all/yet/now/today/much/often/very/for me/anymore/right now), (of course/absolutely/definitely/certainly/maybe/probably/better) not,
     i/we [really] do/did/have/would/will/can not [think so], i am not $, i [have] never, i hate it/them/that, i am good/fine/okay thanks/thank, that is all/it/everything,
-    that will be all, i would rather not, maybe (later/next time), i will pass, hardly ever, rarely
+    that will be all, i would rather not, maybe (later/next time), i will pass, hardly ever, rarely, (no/i do not have) [any] [more/other] question/doubt
     | [yo] no, nunca, nada [más], ninguno, ninguna, tampoco, qué va, para nada, (claro/creo/por supuesto) que no, mejor/todavía/aún/ahora/hoy no, (por ahora/de momento/la verdad es que/la verdad/a mí) no,
-    [eso] es todo, así está bien, ya está $, estoy bien gracias, casi nunca, en absoluto
+    [eso] es todo, así está bien, ya está $, estoy bien gracias, casi nunca, en absoluto, no tengo [más/ninguna/otra] pregunta/duda
   # A yes or no inside one of these answers nothing.
-  notAnswer: (thanks/thank you) (a lot/very much) | <negativeQuestion>
+  notAnswer: (thanks/thank you) (a lot/very much), i do not know what to do | <negativeQuestion>, no sé qué hacer
   unsure: >-
     i [really/still] do not [really] know/remember [yet], [i am] not [really] sure, [i have] no idea, ^ maybe/perhaps $, it depends, i can not decide/remember, i have not decided, hard to say
     | [yo/todavía/aún] no [lo] sé $, no sé qué/cuál/si, no estoy seguro/segura, [no tengo] ni idea, no tengo idea, ^ (quizás/quizá/tal vez/a lo mejor/puede ser) $, depende, no me acuerdo, no recuerdo
@@ -86,6 +86,7 @@ cues:
   openQuestion: >-
     ^ [at/in/from/for/to/with/on/until] what/where/when/why/who/which/how/whose, what/where/when/why/how is/are/was/were/do/does/did/can/could/should/would/will,
     how much/many/long/far/often [<word>] is/are/do/does/did/will/would/can, what (time/kind of/type of/sort of) [<word>] is/are/do/does/did/will/can,
+    how much/long/many [<noun>] [it/this/that] cost/take $, how much [it is] $,
     ^ tell me, [can/could] you tell me, i (want/would like/need/wanted) to know/ask, i (wonder/was wondering)
     | ^ [a/de/en/con/por/para/desde/hasta] qué/cómo/quién/quiénes, ^ [desde/hasta/para] cuándo <word> [<word>] [<word>] [<word>] $, [a/de/en/por] dónde/adónde/cuál/cuáles/cuánto/cuánta, cada cuánto, [a] qué hora, qué tipo/clase de,
     de qué [se] trata, (por qué/cómo/quién) [me/te/lo] <secondPersonVerb>, (sabes/dime/oye/a ti/tú) qué [te] <verb>, qué (piensas/opinas/te parece/prefieres/hiciste),
@@ -100,7 +101,7 @@ cues:
   # In speech these can also start a statement. They are answered when a rule matches, and never deferred.
   weakQuestion: >-
     ^ i/we can pay/have/use/bring/park/sit/try, ^ you can/accept/take/sell/open/close, ^ you are married/single, ^ there is/are any, ^ [the] <noun> is included/free $
-    | ^ cuándo, ^ [no] hay/tiene/es/son/está/están/lleva/llevan/viene/queda/quedan/debo/va/hace, ^ tengo que, ^ me van a, ^ <a> <noun> [de <noun>] tiene/lleva/llevan/incluye/viene, ^ <a> <noun> está/es incluido/incluida/gratis
+    | ^ cuándo, ^ [no] hay/tiene/es/son/está/están/lleva/llevan/viene/queda/quedan/debo/va/hace, ^ tengo que, ^ me van a, ^ <a> <noun> [de <noun>] tiene/lleva/llevan/incluye/viene/cuesta/tarda/dura/abre/cierra/sale/llega, ^ <a> <noun> está/es incluido/incluida/gratis
   # Outside a mission, these more often tell than ask, and count as weak.
   rolePlayQuestion: ^ you know/have/got | le gusta/gustan/gustaría/gustó/parece, ^ puedo/podemos/puede/pueden/podría/tienen/hacen/conoce, me da, hay algún/alguna, es posible
   # These end where they end, so that a statement can follow without a pause.
@@ -108,14 +109,15 @@ cues:
     how are you [doing] [today], how is (it going/your day/everything/life) [going], how was your day/weekend, how have you been, what is up, how do you do $
     | cómo (estás/está usted/te va/le va/andas) [tú] [hoy], cómo está $, qué tal (estás/está usted/tu día/su día/el día/todo), qué tal $, hola qué tal, hola cómo está
   returnQuestion: >-
-    and you/yours/yourself $, what/how about you/yours/yourself $, ^ you $, what is yours, ^ do/are/have you $, <noun> do you $
+    and you/yours/yourself $, what/how about you/yours/yourself $, ^ you $, what is yours, ^ do/are/have [not] you $, <noun> do you $
     | y [a/para] tú/ti/usted/vos $, y el/la tuyo/tuya/suyo/suya $, y tú/usted qué [tal] $
   notQuestion: >-
     what a/an, how nice/lovely/cool/sad/interesting/strange/funny/wonderful/awful $, ^ when/what/where/how i/we/he/she/they/my, ^ when it/the, ^ which is/was/means why/good/great/nice/very/really/a, ^ which was/means, ^ you know $, ^ tell me $,
     i/we/they do/did/have/can/could/would/will/should/am/are [not] i/we/you/they/it/there, problem/thing/truth/reason/point/that/this/here is, ^ is/was [not] <very>/good/nice/okay/fine/great/bad/cold/hot/a/my/for/because/difficult/easy/important/better,
+    <noun> who is/are/was/were not/<very>/<number>, my/our/a/an [<word>] <noun> who lives/works/has/loves/likes/studies, (know/matter/sure/idea) how much,
     ^ is/was [not] <adjective> $, ^ have a/an, (that is/this is/not know/not sure/no idea) what/where/when/why/who/how/which
     | qué bien/bueno/buena/rico/rica/pena/lástima/suerte/bonito/bonita/guay/interesante/caro/cara/raro/horror/mal/asco/amable/lindo/divertido/va/sí/no/tenga/tengas/genial/alegría/susto/casualidad/calor/frío,
-    ^ que te/le vaya, ^ parís, ^ como (resultado/solo/no/ya/mi/mis/<a>/en/con/mucho/mucha/poco/siempre/de/a/yo/quiera/<noun> $), ^ cuando [yo/no] intentaba/iba/vivía/era/tenía/estaba/estoy/como/camino/hace/llueve/fui/termine,
+    ^ que te/le vaya, ^ que [no] [me/nos/se] <subjunctive>, ^ parís, ^ como (resultado/solo/no/ya/mi/mis/<a>/en/con/mucho/mucha/poco/siempre/de/a/yo/quiera/<noun> $), ^ cuando [yo/no] intentaba/iba/vivía/era/tenía/estaba/estoy/como/camino/hace/llueve/fui/termine,
     ^ es/son para/que/mi/mis/muy/verdad/solo/porque/todo/demasiado, ^ es un/una, ^ está/están (muy/en mi/un poco/demasiado/bien $),
     tan <word> como, ^ como soy/estoy, sino/desde/ojalá que, hasta que <verb>, porque/aunque [no/me/le/te] <verb>, ^ que (<a>/él/ella/yo/todo/mi), ^ estas (son/<noun>), me gustas/haces/importas, puede ser <adjective>, en cuanto,
     <noun> donde, el/la/lo/los/las cual/cuales, (no sé/seguro de/segura de) qué/dónde/cuál/cuánto/cómo/cuándo <infinitive>/$, tienes razón, eres muy/un/una/la/genial, unos/unas cuantos/cuantas
@@ -165,6 +167,26 @@ cues:
   otherPerson: >-
     he, she, they, his, her, their, you, your, people, my <relative> | él $, ella, ellos, ellas, su, sus, tu, tus, gente, mi/mis <relative>
 
+  # The value in one of these is negated by the words after it.
+  ruledOut: >-
+    [on] <date>/<time> (i/we) (can not/can not make it/can not come/am busy/are busy/am not free/have to work) $, <date>/<time> (is not/does not) good/possible/okay/work, <date>/<time> is impossible/bad
+    | [el] <date>/<time> no [puedo/podemos/podré/puede ser] $, [el] <date>/<time> no puedo/podemos mejor/el, [el] <date>/<time> no me/nos va/viene, [el] <date>/<time> [es] imposible
+  # In small talk, the words before one of these select the step's reply.
+  reason: because, ^ i would get/be/feel/miss | porque, ya que
+
+  # During a mission, a shared answer whose English line has one of these is replaced, unless the question asks what Luna is.
+  outOfRole: >-
+    ai/virtual/language tutor, an ai, be a tutor, a program, my students, with students, no body, in/inside/like/leave a/this/your phone, home is your phone, wherever your phone,
+    i can not eat/drink/taste/cook/travel/swim/dance/drive/sleep, i do not eat/drink/sleep, i was made
+    | -
+  identityQuestion: >-
+    robot, real, human, person, ai, bot, machine, computer, chatbot, alive, program, artificial, virtual, what are you $, talking to
+    | robot, real, humana, humano, persona, ia, bot, máquina, inteligencia, programa, chatbot, viva, virtual, qué eres $
+
+  # A reason can follow one of these. Luna then asks whether to end the call.
+  leaving: >-
+    i (have to/have got to/got to/need to/must) (hang up/go) [now] $
+    | tengo que colgar/irme/dejarte/dejarle [ya/ahora] $, me tengo que ir [ya/ahora] $
   # A goodbye counts only at the end of a turn.
   goodbye: >-
     goodbye, [good/bye] bye [for now], see you [later/soon/tomorrow/next time/next week/around], good night, talk [to you] later/soon, have a good/nice/great/lovely day/one/evening/night/weekend, ^ take care,

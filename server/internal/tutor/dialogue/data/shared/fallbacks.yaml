@@ -123,7 +123,7 @@ fallbackReactions:
       - That doesn't sound easy. | No suena nada fácil.
       - I understand, that can be really hard. | Lo entiendo, eso puede costar mucho.
   - match: i/we/my ... <trouble> | <trouble>
-    unless: if, when i am, <iLike>, i think/understand | ^ si, cuando estoy, <iLike>
+    unless: if, when i am, <iLike>, i think/understand, sweet tooth, i am afraid not/so/i | ^ si, cuando estoy, <iLike>
     if: smallTalk, no openQuestion
     say:
       - Oh, that doesn't sound pleasant. | Vaya, eso no suena nada agradable.
@@ -221,6 +221,11 @@ fallbackReactions:
     if: smallTalk, no topic=weekends, wordCount>4
     say: Oh, I'd like to hear about that. | Ah, quiero saber más de eso.
     then: howDidItGo
+  - match: ^ my <relative>/neighbor/boss/colleague <pastVerb> | ^ mi/mis <relative>/vecino/vecina/jefe/jefa [se/me/nos] <pastVerb>
+    unless: <trouble>, taught, was, were | <trouble>, enseñó, era, eran
+    if: smallTalk, wordCount>6
+    say: Oh, really? | ¿Ah, sí?
+    then: whatHappenedNext
   - match: ^ <futureTime> i/we/my, i/we <verb> ... <futureTime> | ^ <futureTime> [yo/me/mi/nos] <verb>, <firstPersonVerb> ... <futureTime>
     if: smallTalk, wordCount>4
     say: I hope it all goes well. | Espero que todo vaya bien.
@@ -259,7 +264,7 @@ classes:
     sick, ill, hospital, hurt, pain, accident, cry+, angry, sad, scared, afraid, worst, worse, terrible, horrible, awful, broke, broken, lost,
     stuck, fell down/off/over, problem, annoying, died, dead
     | enfermo, enferma, hospital, daño, gritar+, dolor, dolía, accidente, llorar+, tenía miedo, enojado, enojada, enfadado, triste, asustado,
-    asustada, peor, terrible, horrible, rompí, rompió, roto, rota, perdí, me caí, desafortunadamente, por desgracia, vergüenza, vomitar+,
+    asustada, peor, terrible, horrible, rompí, rompió, roto, rota, perdí, perdimos, me caí, desafortunadamente, por desgracia, vergüenza, vomitar+,
     mareado, mareada, morir+, muerto, muerta, decepcionado, decepcionada
 
 steps:

@@ -48,6 +48,12 @@ steps:
       - match: always, dream | siempre, sueño
         say: Then it's time to make it happen. | Entonces ya es hora de hacerlo realidad.
     otherwise: I hope it works out for you. | Ojalá [te/le] salga bien.
+  haveYouAskedForHelp:
+    ask: Have you asked anyone for help? | ¿[Has/Ha] pedido ayuda a alguien?
+    hint: Yes, I called a friend. | Sí, he llamado a un amigo.
+    ifYes: Good. I hope you get good news soon. | Bien hecho. Ojalá haya buenas noticias pronto.
+    ifNo: It's worth asking. People are often glad to help. | Vale la pena pedirla. La gente suele echar una mano.
+    otherwise: I hope it's all sorted out soon. | Ojalá se arregle todo pronto.
   whatHappenedNext:
     ask:
       A: What happened next? | ¿Y qué pasó después?

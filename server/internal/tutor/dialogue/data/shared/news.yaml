@@ -85,6 +85,16 @@ news:
       i [have/just] lost my phone/wallet/key/bag/passport/<pet>, my <pet> (ran away/is missing/is lost)
       | perdí/perdido [a] mi/mis/el/la/las móvil/teléfono/celular/cartera/llave/bolso/pasaporte/<pet>, mi <pet> se escapó/perdió
     say: Oh no, I'm sorry. I hope that ends well. | Vaya, lo siento. Ojalá aparezca pronto.
+    then: haveYouAskedForHelp
+  - match: >-
+      (we/my team) lost (the game/the match/the final/yesterday/again/<number:1-9>)
+      | (perdimos/mi equipo perdió) (el partido/la final/ayer/otra vez/<number:1-9> a)
+    if: no mission
+    say: Oh, a defeat always hurts. | Vaya, una derrota siempre duele.
+  - match: i do not know what to do $ | no sé qué hacer $
+    if: no mission
+    say: That sounds stressful. Take it one step at a time. | Qué agobio. Mejor ir paso a paso.
+    then: haveYouAskedForHelp
   - match: >-
       my car/phone/computer/laptop/bike (broke/is broken/died/stopped working), i missed my/the bus/train
       | se me [ha] rompió/roto/estropeó/estropeado/averió, mi coche/carro/móvil/ordenador/computadora (se rompió/no funciona/está roto),

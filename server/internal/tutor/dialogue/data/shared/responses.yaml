@@ -20,6 +20,10 @@ responses:
   unknownQuestion:
     - Good question. I'm afraid I don't know. | Buena pregunta. Me temo que no lo sé.
     - Sorry, I can't answer that one. | Lo siento, a eso no sé responder.
+  # Replaces an answer that would leave the role of a mission.
+  inRoleAnswer:
+    - Oh, I could talk about that all day! | ¡Ay, de eso podría hablar todo el día!
+    - That's a long story, for another day. | Es una larga historia, para otro día.
   notUnderstood:
     - Sorry, I didn't understand that. | [Perdona/Perdone], no lo he entendido.
     - Sorry, I didn't get that. | Lo siento, no [te/le] he entendido bien.

@@ -41,6 +41,7 @@ reactions:
     say: Then {interest.gift} would be perfect. | Entonces {interest.gift} sería ideal.
     set: idea={interest}
   - match: <takeIt> | <takeIt>
+    unless: <pastTime>, ago | <pastTime>
     say: Great choice! | ¡Muy buena elección!
     set: sold
   - match: <hesitate> | <hesitate>

@@ -15,6 +15,7 @@ topics:
           A: Do you buy more online or in stores? | ¿Compra más por internet o en tiendas?
           BC: Do you tend to shop online, or do you prefer to see things first? | ¿Suele comprar por internet o prefiere ver las cosas antes?
         hint: In stores, because I can touch things. | En tiendas, porque puedo tocar las cosas.
+        answeredBy: online, internet | internet, online, en línea
         self: I only buy books online. | Yo por internet solo compro libros.
         replies:
           - { match: "both, depends | los/las dos, ambos, depende", say: Each has its advantages. | Cada cosa tiene sus ventajas. }
