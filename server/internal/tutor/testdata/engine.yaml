@@ -131,3 +131,16 @@ conversations:
       - { say: bien }
       - { say: leer }
       - { say: novelas, expect: [viajar], reject: [no entiendo] }
+  - name: answers a subject that the learner says was left open
+    mission: renting.contract
+    language: es
+    turns:
+      - { say: si pero no entiendo lo de la fianza, expect: [fianza] }
+  - name: does not take a story about a relative for the answer
+    language: es
+    custom: hablar de comida
+    turns:
+      - { say: mi hermana se mudo a canada el año pasado con su novio, expect: [qué pasó después] }
+  - name: stays on the subject after a request for advice
+    turns:
+      - { say: what should i do, expect: [What would you like to do] }

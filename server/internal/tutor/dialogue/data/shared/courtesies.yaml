@@ -105,7 +105,7 @@ reactions:
     say: Sorry, you're right. Thanks for your patience. | [Perdona/Perdone], [tienes/tiene] razón. Gracias por la paciencia.
   - match: >-
       you (do not/did not/are not) understand/listen/listening/understanding, that is not what i said/meant/asked, i did not say that,
-      (makes no/does not make) sense, you did not answer, you are wrong
+      (makes no/does not make) sense, you did not answer [me/my question/the question] $, you are wrong
       | no me entiende/entendiste/escucha/respondiste/contestaste, no me has entendido/respondido/contestado, no [he] dije/dicho eso,
       no tiene sentido, no entiendes, te equivocas
     say: Sorry, I got that wrong. Could you say it in another way? | [Perdona/Perdone], lo he entendido mal. ¿[Puedes/Puede] decirlo de otra forma?

@@ -87,11 +87,13 @@ cues:
     ^ [at/in/from/for/to/with/on/until] what/where/when/why/who/which/how/whose, what/where/when/why/how is/are/was/were/do/does/did/can/could/should/would/will,
     how much/many/long/far/often [<word>] is/are/do/does/did/will/would/can, what (time/kind of/type of/sort of) [<word>] is/are/do/does/did/will/can,
     how much/long/many [<noun>] [it/this/that] cost/take $, how much [it is] $,
-    ^ tell me, [can/could] you tell me, i (want/would like/need/wanted) to know/ask, i (wonder/was wondering)
+    ^ tell me, [can/could] you tell me, i (want/would like/need/wanted) to know/ask, i (wonder/was wondering),
+    (you did not answer/you did not tell/i asked) [me/you] about, i do not understand [the part/the thing] about
     | ^ [a/de/en/con/por/para/desde/hasta] qué/cómo/quién/quiénes, ^ [desde/hasta/para] cuándo <word> [<word>] [<word>] [<word>] $, [a/de/en/por] dónde/adónde/cuál/cuáles/cuánto/cuánta, cada cuánto, [a] qué hora, qué tipo/clase de,
     de qué [se] trata, (por qué/cómo/quién) [me/te/lo] <secondPersonVerb>, (sabes/dime/oye/a ti/tú) qué [te] <verb>, qué (piensas/opinas/te parece/prefieres/hiciste),
     qué me/nos recomienda/aconseja/sugiere, cómo (se llama/te llamas/puedo/llego), ^ dime/dígame/cuéntame/cuénteme/háblame/hábleme, me puede/podría decir, puede/podría decirme,
-    (quiero/quería/quisiera/necesito/me gustaría) saber/preguntar, ^ tú/usted qué/cómo/cuándo
+    (quiero/quería/quisiera/necesito/me gustaría) saber/preguntar, ^ tú/usted qué/cómo/cuándo,
+    no [me] ha/has contestado/respondido/dicho [a] lo de, no entiendo [bien] lo de
   question: >-
     do/did/are/were/have/can/could/would/will/should [not] you/they, do/did/should/shall/must/will/am i/we, ^ are we, does/is/was/will [not] it/there/he/she, are there, does this/that/the/your,
     ^ is/are/was/were/does/has [not] <word>, is/are your, ^ you like/have/know/got, ^ any [<adjective>] <noun>, will my/the <noun> <verb>, ^ will/do/did/can/could/would the/a/an/it/this/that/these/my/your

@@ -69,6 +69,7 @@ fallbackAnswers:
   - match: "[what] should i, what would you do, what can i do | debería, qué hago, qué harías, qué puedo hacer, qué me aconsejas"
     if: no mission
     say: That's your decision, but talking it over with someone can help. | Es [tu/su] decisión, pero hablarlo con alguien puede ayudar.
+    then: yourOptions
   - match: what is it/that about, what is the title/plot/synopsis/name, which one | de qué trata/va, cuál es el título
     if: no mission
     say: I'm not sure which one you mean. | No sé bien a cuál [te/se] [refieres/refiere].
@@ -221,7 +222,11 @@ fallbackReactions:
     if: smallTalk, no topic=weekends, wordCount>4
     say: Oh, I'd like to hear about that. | Ah, quiero saber más de eso.
     then: howDidItGo
-  - match: ^ my <relative>/neighbor/boss/colleague <pastVerb> | ^ mi/mis <relative>/vecino/vecina/jefe/jefa [se/me/nos] <pastVerb>
+  - match: <otherPersonStory> & <trouble> | <otherPersonStory> & <trouble>
+    if: smallTalk, wordCount>6
+    say: Oh dear, what a situation. | Vaya, qué situación.
+    then: whatHappenedNext
+  - match: <otherPersonStory> | <otherPersonStory>
     unless: <trouble>, taught, was, were | <trouble>, enseñó, era, eran
     if: smallTalk, wordCount>6
     say: Oh, really? | ¿Ah, sí?
@@ -254,6 +259,9 @@ fallbackReactions:
     say: You've thought it all through! | ¡Lo [tienes/tiene] todo pensado!
 
 classes:
+  otherPersonStory: >-
+    ^ my <relative>/neighbor/boss/colleague <pastVerb>
+    | ^ mi/mis <relative>/vecino/vecina/jefe/jefa [se/me/nos] <pastVerb>, ^ mi/mis <relative> [se/me/nos] <verb> ... (<pastTime>/el año pasado)
   pastTime: >-
     yesterday, last night/week/weekend/month, this morning, the other day
     | ayer, anoche, esta mañana, el otro día, la semana pasada, el mes pasado, el fin de semana pasado
@@ -281,6 +289,10 @@ steps:
     hint: Yes, sometimes. | Sí, a veces.
     ifYes: Maybe you'll go back to it one day. | Quizá [vuelvas/vuelva] a hacerlo algún día.
     ifNo: Then it had its time. | Entonces ya tuvo su momento.
+  yourOptions:
+    ask: What would you like to do? | ¿Qué [te/le] gustaría hacer?
+    hint: I'd like to try again. | Me gustaría volver a intentarlo.
+    otherwise: I hope it turns out well for you. | Espero que [te/le] salga bien.
   yourAnswer:
     ask: What about you? | ¿Y en [tu/su] caso?
     hint: It depends on the day. | Depende del día.
