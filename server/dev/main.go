@@ -2,6 +2,7 @@
 package main
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"log/slog"
@@ -19,6 +20,8 @@ import (
 	"dilo.app/server/internal/billing"
 	"dilo.app/server/internal/config"
 )
+
+const defaultPreviewPort = "8081"
 
 func main() {
 	if err := runServer(); err != nil {
@@ -68,7 +71,7 @@ func createServer(ctx context.Context, settings config.Config) (*app.App, error)
 	if err != nil {
 		return nil, err
 	}
-	server.Handler = addDevRoutes(server.Handler, isSpeechScripted())
+	server.Handler = addDevRoutes(server.Handler, cmp.Or(os.Getenv("PREVIEW_PORT"), defaultPreviewPort), isSpeechScripted())
 	return server, seed.CreateLogins(ctx, server)
 }
 

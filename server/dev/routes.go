@@ -2,16 +2,23 @@ package main
 
 import (
 	"fmt"
+	"net"
 	"net/http"
 
 	"github.com/gin-contrib/cors"
 	"github.com/gin-gonic/gin"
 )
 
-// addDevRoutes adds GET /dev/status, and CORS for the browser preview, which has another origin.
-func addDevRoutes(apiHandler http.Handler, isSpeechScripted bool) http.Handler {
+// addDevRoutes adds GET /dev/status, and CORS for the browser preview on previewPort. Requests from other web pages
+// are refused, because they could use the test logins.
+func addDevRoutes(apiHandler http.Handler, previewPort string, isSpeechScripted bool) http.Handler {
 	corsConfig := cors.DefaultConfig()
-	corsConfig.AllowAllOrigins = true
+	corsConfig.AllowOrigins = []string{"http://localhost:" + previewPort}
+	// On another device, the preview has the same host name as this server.
+	corsConfig.AllowOriginWithContextFunc = func(ctx *gin.Context, origin string) bool {
+		hostName, _, err := net.SplitHostPort(ctx.Request.Host)
+		return err == nil && origin == "http://"+net.JoinHostPort(hostName, previewPort)
+	}
 	corsConfig.AddAllowHeaders("Authorization")
 
 	routes := http.NewServeMux()

@@ -1,11 +1,15 @@
 package test
 
 import (
+	"bytes"
 	"context"
+	"encoding/binary"
 	"errors"
 	"net/http"
 	"net/http/httptest"
 	"net/url"
+	"slices"
+	"strings"
 	"sync/atomic"
 	"testing"
 
@@ -42,6 +46,15 @@ func listAudioKeys(t *testing.T, server *apitest.Server) []string {
 	keys, err := server.Storage.ListKeys()
 	require.NoError(t, err)
 	return keys
+}
+
+// encodeSilentWAV returns a WAV file whose format chunk is left blank.
+func encodeSilentWAV(sampleByteCount int) []byte {
+	encodeChunk := func(id string, content []byte) []byte {
+		return append(binary.LittleEndian.AppendUint32([]byte(id), uint32(len(content))), content...)
+	}
+	format, samples := encodeChunk("fmt ", make([]byte, 16)), encodeChunk("data", make([]byte, sampleByteCount))
+	return encodeChunk("RIFF", slices.Concat([]byte("WAVE"), format, samples))
 }
 
 func TestAudioIsSynthesizedOnceForConcurrentAndLaterRequests(t *testing.T) {
@@ -97,7 +110,36 @@ func TestSynthesisFailureAnswersAudioUnavailable(t *testing.T) {
 func TestAudioOfBlankTextIsRefused(t *testing.T) {
 	user := apitest.StartServer(t).CreateUser()
 
-	requestAudio(user, "  ").RequireError(http.StatusBadRequest, api.ErrorCodeInvalidRequest)
+	requestAudio(user, " \x01 ").RequireError(http.StatusBadRequest, api.ErrorCodeInvalidRequest)
+}
+
+func TestControlCharactersDoNotReachTheSynthesizer(t *testing.T) {
+	user := apitest.StartServer(t).CreateUser()
+
+	assert.Equal(t, "es:10S hola", string(requestAudio(user, "\x0110S\x00hola").Body))
+}
+
+func TestLongAudioIsTruncatedToAValidFile(t *testing.T) {
+	server := startServerWithWordSynthesizer(t, wordSynthesizerFunc(func(context.Context, language.Code, string) ([]byte, error) {
+		return encodeSilentWAV(3 << 20), nil
+	}))
+
+	response := requestAudio(server.CreateUser(), strings.Repeat("7", 200))
+
+	assert.True(t, bytes.Equal(encodeSilentWAV(1<<20), response.Body), "file has %d bytes", len(response.Body))
+}
+
+func TestAudioPastTheQuotaIsServedButNotStored(t *testing.T) {
+	server := apitest.StartServer(t)
+	users := map[int]apitest.User{25 << 20: server.CreateUser(), 1 << 30: server.CreateSubscriber()}
+	for maxByteCount, user := range users {
+		setQuotaUsage(t, server, user, "audio_bytes", maxByteCount-1)
+		requestAudio(user, privateAudioText)
+
+		assert.Equal(t, "es:otra frase mía", string(requestAudio(user, "otra frase mía").Body))
+	}
+
+	assert.Len(t, listAudioKeys(t, server), len(users))
 }
 
 func TestAudioIsUploadedToABucketThatTheFirstWriteCreates(t *testing.T) {

@@ -12,6 +12,7 @@ import (
 	"dilo.app/server/api"
 	"dilo.app/server/internal/app"
 	"dilo.app/server/test/apitest"
+	"dilo.app/server/test/faultproxy"
 	"dilo.app/server/test/testdb"
 )
 
@@ -24,6 +25,25 @@ func TestDatabaseOutageAnswersServiceUnavailable(t *testing.T) {
 	for _, path := range []string{"/me", "/words", "/healthz"} {
 		user.Get(path).RequireError(http.StatusServiceUnavailable, api.ErrorCodeServiceUnavailable)
 	}
+}
+
+func TestHungDatabaseAnswersServiceUnavailable(t *testing.T) {
+	t.Parallel()
+	var proxy *faultproxy.Proxy
+	server := apitest.StartServer(t, func(options *app.Options) {
+		var err error
+		proxy, err = faultproxy.StartForDatabase(options.Config.DatabaseURL)
+		require.NoError(t, err)
+		options.Config.DatabaseURL = proxy.URL
+	})
+	defer proxy.Close()
+	user, paths := server.CreateUser(), []string{"/words", "/healthz"}
+
+	proxy.SetState(faultproxy.Hung)
+
+	runInParallel(len(paths), func(index int) {
+		user.Get(paths[index]).RequireError(http.StatusServiceUnavailable, api.ErrorCodeServiceUnavailable)
+	})
 }
 
 func TestServiceResumesAfterDatabaseOutage(t *testing.T) {

@@ -4,13 +4,16 @@ import (
 	"context"
 	"io"
 	"net/http"
+	"runtime"
 	"strings"
 	"testing"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"dilo.app/server/api"
+	"dilo.app/server/internal/database"
 	"dilo.app/server/internal/language"
 	"dilo.app/server/test/apitest"
 )
@@ -39,6 +42,52 @@ func TestOversizedBodyIsRefused(t *testing.T) {
 
 	for _, reader := range []io.Reader{withContentLength, chunked} {
 		server.Post("/auth/sign-in", reader).RequireError(http.StatusRequestEntityTooLarge, api.ErrorCodeRequestTooLarge)
+	}
+}
+
+func TestBodyWithTooManyValuesIsRefusedInLittleMemory(t *testing.T) {
+	user := apitest.StartServer(t).CreateUser()
+	body := strings.NewReader(`{"words":[` + strings.Repeat(`{"":0},`, 1_190_000) + `{}]}`)
+	var before, after runtime.MemStats
+	runtime.ReadMemStats(&before)
+
+	response := user.Put("/words", body)
+
+	runtime.ReadMemStats(&after)
+	response.RequireError(http.StatusRequestEntityTooLarge, api.ErrorCodeRequestTooLarge)
+	assert.Less(t, after.TotalAlloc-before.TotalAlloc, uint64(50e6))
+}
+
+func TestJSONPunctuationInTextIsNotCountedAsValues(t *testing.T) {
+	user := apitest.StartServer(t).CreateSubscriber()
+	words := apitest.BuildWords(user.CreateCollection().ID, 300)
+	for index := range words {
+		words[index].Definition = new(`"` + strings.Repeat("{[,", 160) + `\`)
+	}
+
+	assert.Empty(t, user.PushWords(words...))
+}
+
+func TestConcurrentRequestsOfOneUserDoNotBlockOthers(t *testing.T) {
+	const acceptedCount, refusedCount = 100, 20
+	server := apitest.StartServer(t)
+	user, otherUser := server.CreateUser(), server.CreateUser()
+	statuses := make(chan int, acceptedCount+refusedCount)
+
+	// The lock keeps the accepted requests from finishing.
+	require.NoError(t, database.WithUserLock(t.Context(), server.App.DB, user.ID, func(database.UserTx) error {
+		for range acceptedCount + refusedCount {
+			go func() { statuses <- user.Put("/words", api.WordBatch{Words: []api.Word{}}).Status }()
+		}
+		for range refusedCount {
+			assert.Equal(t, http.StatusTooManyRequests, <-statuses)
+		}
+		assert.Empty(t, otherUser.PushCollections(apitest.BuildCollection()))
+		return nil
+	}))
+
+	for range acceptedCount {
+		assert.Equal(t, http.StatusOK, <-statuses)
 	}
 }
 

@@ -45,12 +45,11 @@ func runServer() error {
 		return err
 	}
 	logLevel.Set(settings.LogLevel)
-	synthesizer := speech.NewCommandSynthesizer(settings.GetTTSCommands())
 	server, err := app.New(app.Options{
 		Config:           settings,
 		Logger:           slog.Default(),
-		TutorSynthesizer: synthesizer,
-		WordSynthesizer:  synthesizer,
+		TutorSynthesizer: speech.NewCommandSynthesizer(settings.GetTTSCommands()),
+		WordSynthesizer:  speech.NewWordSynthesizer(settings.GetTTSCommands()),
 	})
 	if err != nil {
 		return err

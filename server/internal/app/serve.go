@@ -11,23 +11,22 @@ import (
 )
 
 const (
-	readHeaderTimeout = 10 * time.Second
-	readTimeout       = time.Minute
-	writeTimeout      = time.Minute
-	idleTimeout       = 2 * time.Minute
-	shutdownTimeout   = 20 * time.Second
-	maxHeaderBytes    = 16 << 10
+	// readTimeout is the app's request timeout. A stalled upload holds one of its user's request slots until then.
+	readTimeout     = 10 * time.Second
+	writeTimeout    = time.Minute
+	idleTimeout     = 2 * time.Minute
+	shutdownTimeout = 20 * time.Second
+	maxHeaderBytes  = 16 << 10
 )
 
 // Serve handles requests and tasks until ctx is canceled. It then ends calls, requests and tasks, in that order.
 func (app *App) Serve(ctx context.Context, listener net.Listener) error {
 	server := &http.Server{
-		Handler:           app.Handler,
-		ReadHeaderTimeout: readHeaderTimeout,
-		ReadTimeout:       readTimeout,
-		WriteTimeout:      writeTimeout,
-		IdleTimeout:       idleTimeout,
-		MaxHeaderBytes:    maxHeaderBytes,
+		Handler:        app.Handler,
+		ReadTimeout:    readTimeout,
+		WriteTimeout:   writeTimeout,
+		IdleTimeout:    idleTimeout,
+		MaxHeaderBytes: maxHeaderBytes,
 	}
 	if err := app.worker.Start(); err != nil {
 		return errors.Join(err, app.closeConnections())

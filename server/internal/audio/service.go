@@ -2,12 +2,14 @@
 package audio
 
 import (
+	"bytes"
 	"context"
 	"crypto/sha256"
+	"encoding/binary"
 	"errors"
 	"fmt"
 	"log/slog"
-	"strings"
+	"time"
 
 	"github.com/google/uuid"
 	"golang.org/x/sync/singleflight"
@@ -16,16 +18,33 @@ import (
 
 	"dilo.app/server/api"
 	"dilo.app/server/internal/apierror"
+	"dilo.app/server/internal/billing"
 	"dilo.app/server/internal/content"
 	"dilo.app/server/internal/jobs"
 	"dilo.app/server/internal/language"
+	"dilo.app/server/internal/quota"
+	"dilo.app/server/internal/sentence"
 	"dilo.app/server/internal/speech"
 	"dilo.app/server/internal/term"
 )
 
-const builtinKeyPrefix = "builtin/"
+const (
+	builtinKeyPrefix = "builtin/"
+	// loadTimeout covers the storage requests and the synthesis of one text.
+	loadTimeout = 8 * time.Second
+	// maxSampleBytes holds 23 s at 22,050 Hz. The longest example takes about 14 s, but 200 digits take minutes.
+	maxSampleBytes = 1 << 20
+	// chunkHeaderBytes is the size of a RIFF chunk's four-letter ID and its length field.
+	chunkHeaderBytes = 8
+)
 
-var errAudioUnavailable = apierror.New(api.ErrorCodeAudioUnavailable, "speech synthesis failed")
+var (
+	freeQuota       = quota.Quota{Resource: "audio_bytes", MaxAmount: 25 << 20}
+	subscriberQuota = quota.Quota{Resource: freeQuota.Resource, MaxAmount: 1 << 30}
+
+	errAudioUnavailable = apierror.New(api.ErrorCodeAudioUnavailable, "speech synthesis failed")
+	errQuotaReached     = errors.New("audio quota of the user is reached")
+)
 
 // Options holds the dependencies of a Service.
 type Options struct {
@@ -57,29 +76,31 @@ func NewService(options Options) *Service {
 }
 
 // GetAudio returns the spoken form of a term or translation as a WAV file.
-// While S3 is down, it synthesizes on every request.
+// While S3 is down, and for text past the user's quota, it synthesizes on every request.
 func (service *Service) GetAudio(ctx context.Context, userID uuid.UUID, lang language.Code, text string) ([]byte, error) {
-	if strings.TrimSpace(text) == "" {
-		return nil, apierror.New(api.ErrorCodeInvalidRequest, "text has only white space")
+	if sentence.NormalizeWhitespace(text) == "" {
+		return nil, apierror.New(api.ErrorCodeInvalidRequest, "text has only white space and control characters")
 	}
 	result, err := service.loadRecording(ctx, userID, lang, text)
-	if result.storageError != nil {
+	if result.storageError != nil && !errors.Is(result.storageError, errQuotaReached) {
 		service.options.Logger.WarnContext(ctx, "audio was not stored", "error", result.storageError)
 	}
 	return result.wav, err
 }
 
 func (service *Service) loadRecording(ctx context.Context, userID uuid.UUID, lang language.Code, text string) (recording, error) {
-	text = norm.NFC.String(strings.TrimSpace(text))
+	text = norm.NFC.String(sentence.NormalizeWhitespace(text))
 	keyPrefix := getUserKeyPrefix(userID)
-	if service.options.Catalog.ContainsText(lang, text) {
+	isBuiltin := service.options.Catalog.ContainsText(lang, text)
+	if isBuiltin {
 		keyPrefix = builtinKeyPrefix
 	}
 	spokenText := term.ParseTerm(lang, text).SpokenText
 	key := fmt.Sprintf("%s%s/%x.wav", keyPrefix, lang, sha256.Sum256([]byte(spokenText)))
 
 	// Concurrent callers share one load, which therefore must outlive the caller that started it.
-	ctx = context.WithoutCancel(ctx)
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), loadTimeout)
+	defer cancel()
 	result, err, _ := service.loads.Do(key, func() (any, error) {
 		wav, storageError := service.storage.readObject(ctx, key)
 		if storageError == nil {
@@ -89,24 +110,61 @@ func (service *Service) loadRecording(ctx context.Context, userID uuid.UUID, lan
 		if err != nil {
 			return recording{}, fmt.Errorf("%w: %w", errAudioUnavailable, err)
 		}
-		if errors.Is(storageError, errObjectNotFound) {
-			storageError = service.storeAudio(ctx, userID, key, wav)
+		wav = truncateWAV(wav)
+		if isMissing := errors.Is(storageError, errObjectNotFound); isMissing && isBuiltin {
+			storageError = service.storage.writeObject(ctx, key, wav)
+		} else if isMissing {
+			storageError = service.storeUserAudio(ctx, userID, key, wav)
 		}
 		return recording{wav: wav, storageError: storageError}, nil
 	})
 	return result.(recording), err
 }
 
-// storeAudio repeats the deletion of the user's audio if the account was deleted during synthesis.
-func (service *Service) storeAudio(ctx context.Context, userID uuid.UUID, key string, wav []byte) error {
+// truncateWAV cuts the samples of wav to maxSampleBytes, and corrects the lengths of the RIFF and data chunks.
+func truncateWAV(wav []byte) []byte {
+	dataOffset := bytes.Index(wav, []byte("data"))
+	maxFileBytes := dataOffset + chunkHeaderBytes + maxSampleBytes
+	if len(wav) <= maxFileBytes {
+		return wav
+	}
+	wav = bytes.Clone(wav[:maxFileBytes])
+	binary.LittleEndian.PutUint32(wav[len("RIFF"):], uint32(maxFileBytes-chunkHeaderBytes))
+	binary.LittleEndian.PutUint32(wav[dataOffset+len("data"):], maxSampleBytes)
+	return wav
+}
+
+// storeUserAudio repeats the deletion of the user's audio if the account was deleted during synthesis.
+func (service *Service) storeUserAudio(ctx context.Context, userID uuid.UUID, key string, wav []byte) error {
+	db := service.options.DB.WithContext(ctx)
+	userQuota, err := service.selectQuota(ctx, userID)
+	if err != nil {
+		return err
+	}
+	usage, err := quota.LoadUsage(db, userID)
+	if err != nil {
+		return err
+	}
+	if usage.HasReached(userQuota) {
+		return errQuotaReached
+	}
 	if err := service.storage.writeObject(ctx, key, wav); err != nil {
 		return err
 	}
-	err := service.options.DB.WithContext(ctx).Take(&api.User{}, "id = ?", userID).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
+	usage.AddAmount(userQuota, len(wav))
+	err = usage.Save(db)
+	if errors.Is(err, gorm.ErrForeignKeyViolated) {
 		return errors.Join(fmt.Errorf("user %s was deleted", userID), service.deleteObjects(ctx, userID))
 	}
 	return err
+}
+
+func (service *Service) selectQuota(ctx context.Context, userID uuid.UUID) (quota.Quota, error) {
+	hasSubscription, err := billing.HasSubscription(ctx, service.options.DB, userID)
+	if hasSubscription {
+		return subscriberQuota, err
+	}
+	return freeQuota, err
 }
 
 func getUserKeyPrefix(userID uuid.UUID) string {

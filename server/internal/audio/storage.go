@@ -16,7 +16,11 @@ import (
 	"github.com/aws/aws-sdk-go-v2/service/s3/types"
 )
 
-const storageTimeout = 5 * time.Second
+const (
+	storageTimeout = 5 * time.Second
+	// readTimeout bounds the delay that a storage outage adds to each file of a download.
+	readTimeout = 2 * time.Second
+)
 
 var errObjectNotFound = errors.New("object does not exist")
 
@@ -53,6 +57,8 @@ func newStorage(config StorageConfig) storage {
 }
 
 func (storage storage) readObject(ctx context.Context, key string) ([]byte, error) {
+	ctx, cancel := context.WithTimeout(ctx, readTimeout)
+	defer cancel()
 	object, err := storage.client.GetObject(ctx, &s3.GetObjectInput{Bucket: &storage.bucket, Key: &key})
 	if isNotFound(err) {
 		return nil, errObjectNotFound

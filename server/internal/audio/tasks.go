@@ -70,8 +70,8 @@ func (service *Service) deleteObjects(ctx context.Context, userID uuid.UUID) err
 	return service.storage.deleteObjects(ctx, getUserKeyPrefix(userID))
 }
 
-// prepareWords stops at a storage error. It continues after a synthesis error, since the synthesizer may lack only
-// the user's native language.
+// prepareWords stops at a storage error or the quota. It continues after a synthesis error, since the synthesizer may
+// lack only the user's native language.
 func (service *Service) prepareWords(ctx context.Context, payload preparationPayload) error {
 	texts, err := service.listWordTexts(ctx, payload)
 	if err != nil {
@@ -82,6 +82,9 @@ func (service *Service) prepareWords(ctx context.Context, payload preparationPay
 		result, err := service.loadRecording(ctx, payload.UserID, text.Lang, text.Text)
 		if err != nil {
 			synthesisError = errors.Join(err, asynq.SkipRetry)
+		}
+		if errors.Is(result.storageError, errQuotaReached) {
+			break
 		}
 		if err := errors.Join(result.storageError, ctx.Err()); err != nil {
 			return err

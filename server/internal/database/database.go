@@ -3,6 +3,7 @@ package database
 
 import (
 	"context"
+	"database/sql"
 	"database/sql/driver"
 	"errors"
 	"fmt"
@@ -74,9 +75,10 @@ func IsUnavailable(err error) bool {
 	if serverError, isServerError := errors.AsType[*pgconn.PgError](err); isServerError {
 		return pgerrcode.IsConnectionException(serverError.Code) || pgerrcode.IsOperatorIntervention(serverError.Code)
 	}
+	// context.DeadlineExceeded is a net.Error. A transaction reports it as sql.ErrTxDone after its automatic rollback.
 	_, isNetworkError := errors.AsType[net.Error](err)
 	return isNetworkError || errors.Is(err, driver.ErrBadConn) || errors.Is(err, pgconn.ErrConnClosed) ||
-		errors.Is(err, io.ErrUnexpectedEOF)
+		errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, sql.ErrTxDone)
 }
 
 func registerUTCTimestamps(_ context.Context, connection *pgx.Conn) error {

@@ -17,12 +17,6 @@ import (
 	"dilo.app/server/internal/apierror"
 )
 
-const (
-	maxPublicBodyBytes = 16 << 10
-	// A batch of 2,000 words fits with every field at its maximum length.
-	maxPrivateBodyBytes = 8 << 20
-)
-
 // contract enforces the security requirements and the schemas of openapi.yaml.
 type contract struct {
 	routes   routers.Router
@@ -58,11 +52,10 @@ func (contract contract) checkRequest(ctx *gin.Context) {
 		ctx.Set(userKey, user)
 		maxBodyBytes = maxPrivateBodyBytes
 	}
-	if ctx.Request.ContentLength > maxBodyBytes {
-		writeBindingError(ctx, &http.MaxBytesError{Limit: maxBodyBytes})
+	if err := checkBodySize(ctx, maxBodyBytes); err != nil {
+		writeError(ctx, err)
 		return
 	}
-	ctx.Request.Body = http.MaxBytesReader(ctx.Writer, ctx.Request.Body, maxBodyBytes)
 	if err := validateRequest(ctx.Request, route, pathParameters); err != nil {
 		writeBindingError(ctx, err)
 	}
@@ -88,9 +81,12 @@ func validateRequest(request *http.Request, route *routers.Route, pathParameters
 
 // writeBindingError answers a request whose parameters or body could not be read or validated.
 func writeBindingError(ctx *gin.Context, err error) {
+	writeError(ctx, convertBindingError(err))
+}
+
+func convertBindingError(err error) error {
 	if sizeError, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
-		writeError(ctx, apierror.New(api.ErrorCodeRequestTooLarge, "request body exceeds %d bytes", sizeError.Limit))
-		return
+		return apierror.New(api.ErrorCodeRequestTooLarge, "request body exceeds %d bytes", sizeError.Limit)
 	}
-	writeError(ctx, apierror.New(api.ErrorCodeInvalidRequest, "%.300s", err))
+	return apierror.New(api.ErrorCodeInvalidRequest, "%.300s", err)
 }

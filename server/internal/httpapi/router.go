@@ -52,7 +52,8 @@ func NewRouter(handlers Handlers, options RouterOptions) (http.Handler, error) {
 	if err := router.SetTrustedProxies(options.TrustedProxies); err != nil {
 		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
 	}
-	router.Use(logRequests(options.Logger), gin.CustomRecoveryWithWriter(nil, writePanic), contract.checkRequest)
+	router.Use(logRequests(options.Logger), gin.CustomRecoveryWithWriter(nil, writePanic))
+	router.Use(limitRequestDuration, limitUserConcurrency(options.Accounts), contract.checkRequest)
 
 	// The last strict middleware runs first.
 	middlewares := []api.StrictMiddlewareFunc{copyContext, limitRequestRate(options.Limiter)}

@@ -16,6 +16,7 @@ import (
 	"golang.org/x/sync/semaphore"
 
 	"dilo.app/server/internal/language"
+	"dilo.app/server/internal/sentence"
 )
 
 const (
@@ -33,7 +34,7 @@ type Synthesizer interface {
 	Synthesize(ctx context.Context, lang language.Code, text string) (wav []byte, err error)
 }
 
-// CommandSynthesizer runs one process per text, with at most one process per CPU at a time.
+// CommandSynthesizer runs one process per text, and limits the number of its running processes.
 type CommandSynthesizer struct {
 	commands     map[language.Code]string
 	processSlots *semaphore.Weighted
@@ -41,9 +42,14 @@ type CommandSynthesizer struct {
 
 // NewCommandSynthesizer takes a command line for each language; other languages use espeak-ng.
 // A command line is split at spaces and run without a shell. The program reads the text from
-// standard input and writes a WAV file to the path that replaces {output}.
+// standard input and writes a WAV file to the path that replaces {output}. One process per CPU can run at a time.
 func NewCommandSynthesizer(commands map[language.Code]string) *CommandSynthesizer {
 	return &CommandSynthesizer{commands: commands, processSlots: semaphore.NewWeighted(int64(runtime.GOMAXPROCS(0)))}
+}
+
+// NewWordSynthesizer is NewCommandSynthesizer for half of the CPUs, so that downloads cannot delay the speech of calls.
+func NewWordSynthesizer(commands map[language.Code]string) *CommandSynthesizer {
+	return &CommandSynthesizer{commands: commands, processSlots: semaphore.NewWeighted(int64(max(1, runtime.GOMAXPROCS(0)/2)))}
 }
 
 // Synthesize implements Synthesizer.
@@ -51,7 +57,8 @@ func (synthesizer *CommandSynthesizer) Synthesize(ctx context.Context, lang lang
 	if !languageCodePattern.MatchString(string(lang)) {
 		return nil, fmt.Errorf("language %q is not an ISO 639 code", lang)
 	}
-	if strings.TrimSpace(text) == "" {
+	// espeak-ng reads U+0001 as the start of a command, which can slow its speech down.
+	if text = sentence.NormalizeWhitespace(text); text == "" {
 		return nil, errors.New("text to synthesize is empty")
 	}
 	ctx, cancel := context.WithTimeout(ctx, synthesisTimeout)

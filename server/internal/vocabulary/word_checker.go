@@ -23,21 +23,21 @@ const (
 // wordChecker checks the words of one batch. A word is active unless it or its collection is deleted.
 type wordChecker struct {
 	catalog *content.Catalog
-	// isCollectionActive has an entry for each of the user's collections.
+	// isCollectionActive has an entry for each of the user's collections that the batch's words are in or move to.
 	isCollectionActive map[uuid.UUID]bool
 	hasSubscription    bool
 	// activeWordCount is loaded only for a non-subscriber.
 	activeWordCount int64
 }
 
-func (store *Store) loadWordChecker(ctx context.Context, tx database.UserTx) (*wordChecker, error) {
+func (store *Store) loadWordChecker(ctx context.Context, tx database.UserTx, words []api.Word) (*wordChecker, error) {
 	hasSubscription, err := billing.HasSubscription(ctx, tx.DB, tx.UserID)
 	if err != nil {
 		return nil, err
 	}
-	var collections []api.Collection
-	if err := tx.Select("id", "deleted_at").Find(&collections, "user_id = ?", tx.UserID).Error; err != nil {
-		return nil, fmt.Errorf("list collections: %w", err)
+	collections, err := findCollectionsOfWords(tx, words)
+	if err != nil {
+		return nil, fmt.Errorf("find collections of %d words: %w", len(words), err)
 	}
 	checker := &wordChecker{catalog: store.catalog, isCollectionActive: map[uuid.UUID]bool{}, hasSubscription: hasSubscription}
 	for _, collection := range collections {
@@ -53,6 +53,18 @@ func (store *Store) loadWordChecker(ctx context.Context, tx database.UserTx) (*w
 		return nil, fmt.Errorf("count active words: %w", err)
 	}
 	return checker, nil
+}
+
+// findCollectionsOfWords returns the user's collections of both the submitted and the stored versions of words.
+func findCollectionsOfWords(tx database.UserTx, words []api.Word) (collections []api.Collection, err error) {
+	wordIDs, collectionIDs := make([]uuid.UUID, len(words)), make([]uuid.UUID, len(words))
+	for index, word := range words {
+		wordIDs[index], collectionIDs[index] = word.ID, word.CollectionID
+	}
+	err = tx.Raw(`SELECT id, deleted_at FROM collections
+		WHERE user_id = ? AND id IN (SELECT unnest(?::uuid[]) UNION SELECT collection_id FROM words WHERE id = ANY(?))`,
+		tx.UserID, database.NewIDArray(collectionIDs), database.NewIDArray(wordIDs)).Scan(&collections).Error
+	return collections, err
 }
 
 func (checker *wordChecker) checkWord(word api.Word, stored *api.Word) api.RejectionCode {

@@ -30,7 +30,7 @@ func (store *Store) ListWords(ctx context.Context, userID uuid.UUID, cursor *api
 // SaveWords merges words into those of the user.
 func (store *Store) SaveWords(ctx context.Context, userID uuid.UUID, words []api.Word) (result api.SaveResult, err error) {
 	err = database.WithUserLock(ctx, store.db, userID, func(tx database.UserTx) error {
-		checker, err := store.loadWordChecker(ctx, tx)
+		checker, err := store.loadWordChecker(ctx, tx, words)
 		if err != nil {
 			return err
 		}

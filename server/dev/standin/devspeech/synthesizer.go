@@ -44,8 +44,7 @@ func NewSynthesizers(commands map[language.Code]string) (tutorSynthesizer, wordS
 		}
 		selectedCommands[lang] = command
 	}
-	synthesizer := speech.NewCommandSynthesizer(selectedCommands)
-	return synthesizer, toneFallback{synthesizer: synthesizer}
+	return speech.NewCommandSynthesizer(selectedCommands), toneFallback{synthesizer: speech.NewWordSynthesizer(selectedCommands)}
 }
 
 func findInstalledCommand(candidates []string) string {
