@@ -1,6 +1,8 @@
+import { compact } from "es-toolkit";
 import type { TFunction } from "i18next";
 
 import type { TargetLanguage } from "@/lib/api/schema.gen";
+import { joinDetails } from "@/lib/i18n/join-details";
 import type { PlanStep } from "@/lib/plan/daily-plan";
 import { formatForm, parseTerm } from "@/lib/words/parse-term";
 
@@ -23,9 +25,15 @@ export function formatStepDetails(t: TFunction, step: PlanStep, interfaceLang: T
   switch (step.kind) {
     case "review":
       if (step.isDone) return t("home.plan.reviewedCount", { count: step.reviewedCount });
-      return step.deferredCount > 0
-        ? t("home.plan.backlogShare", { count: step.remainingCount, deferredCount: step.deferredCount })
-        : t("home.dueCount", { count: step.remainingCount });
+      if (step.remainingCount > 0 && step.deferredCount > 0) {
+        return t("home.plan.backlogShare", { count: step.remainingCount, deferredCount: step.deferredCount });
+      }
+      return joinDetails(
+        compact([
+          step.remainingCount > 0 && t("home.dueCount", { count: step.remainingCount }),
+          step.dueMistakeCount > 0 && t("home.plan.mistakeCount", { count: step.dueMistakeCount }),
+        ]),
+      );
     case "learn":
       if (!step.isDone && step.remainingCount < step.words.length) {
         return t("home.plan.remainingCount", { count: step.remainingCount });

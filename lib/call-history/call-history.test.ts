@@ -1,6 +1,7 @@
 import { getProgressSummary } from "@/lib/progress/progress-summary";
 import { recordCallReview } from "@/lib/review/record-review";
 import { buildCall, buildUsedWord } from "@/test/builders/history";
+import { SUBSCRIBER_SCOPE } from "@/test/builders/words";
 import { createTestDatabase } from "@/test/fakes/sqljs-database";
 
 import { getCall, listCalls, saveCall } from "./call-history";
@@ -33,7 +34,7 @@ test("records each used word once, whether or not its event arrived", async () =
   await saveCall(database, call);
   await saveCall(database, call);
 
-  const summary = await getProgressSummary(database, "es");
+  const summary = await getProgressSummary(database, SUBSCRIBER_SCOPE);
   expect(summary.recentDays.at(-1)?.reviewCount).toBe(2);
   expect(summary).toMatchObject({ usedWordCount: 2, callMinutes: 5 });
 });

@@ -1,10 +1,11 @@
-import { and, countDistinct, eq, isNull, ne, notInArray, sql } from "drizzle-orm";
+import { and, countDistinct, eq, inArray, isNull, ne, notInArray, sql } from "drizzle-orm";
 import { clamp, compact } from "es-toolkit";
 
 import type { DailyNewWordCount, Mission, Scenario } from "@/lib/api/schema.gen";
 import type { Database, Executor } from "@/lib/database/database";
-import { calls, cards, reviewLogs } from "@/lib/database/schema";
+import { calls, cards, mistakes, reviewLogs } from "@/lib/database/schema";
 import { listMissions, type MissionProgress } from "@/lib/missions/missions";
+import { countDueMistakes } from "@/lib/mistakes/mistakes";
 import { isReviewLog } from "@/lib/review/derive-state";
 import { isCardDue } from "@/lib/review/due-cards";
 import { formatLocalDate } from "@/lib/review/local-date";
@@ -35,8 +36,10 @@ export interface PlanSettings {
 interface ReviewStep {
   kind: "review";
   isDone: boolean;
+  /** Words and mistakes. */
   reviewedCount: number;
   remainingCount: number;
+  dueMistakeCount: number;
   /** The due words that are left for later days. */
   deferredCount: number;
   pausesNewWords: boolean;
@@ -78,13 +81,15 @@ interface PlanContext extends PlanSettings {
   executor: Executor;
   scope: StudyScope;
   now: number;
+  dueMistakeCount: number;
 }
 
 /** Derives the plan of the local date from its review logs and calls, so every synced device has the same one. */
 export async function getDailyPlan(database: Database, scope: StudyScope, settings: PlanSettings): Promise<DailyPlan> {
   const missions = await listMissions(database, scope.targetLang);
+  const dueMistakeCount = await countDueMistakes(database, scope.targetLang);
   return database.read(async (executor) => {
-    const context = { ...settings, executor, scope, now: database.getTime() };
+    const context = { ...settings, executor, scope, now: database.getTime(), dueMistakeCount };
     const firstReviews = await selectFirstReviews(executor, context.now);
     const startedIds = firstReviews.map((review) => review.wordId);
     // A word that a call started has not been taught.
@@ -119,7 +124,7 @@ export async function prepareStudyStep(
 }
 
 async function getReviewStep(context: PlanContext, dueCount: number, startedIds: string[]): Promise<ReviewStep | null> {
-  const { executor, scope, now } = context;
+  const { executor, scope, now, dueMistakeCount } = context;
   const isToday = and(eq(reviewLogs.localDate, formatLocalDate(now)), isNull(reviewLogs.deletedAt), isReviewLog);
   const isDue = and(isStudyable(scope), isCardDue(now));
   const isStepReview = and(ne(reviewLogs.mechanic, "call"), notInArray(reviewLogs.wordId, startedIds));
@@ -134,17 +139,23 @@ async function getReviewStep(context: PlanContext, dueCount: number, startedIds:
     .where(and(isToday, eq(cards.wordId, reviewLogs.wordId), eq(cards.lang, scope.targetLang)))
     .get();
   const { reviewedCount = 0, repeatCount = 0 } = counts ?? {};
+  const reviewedIds = executor.select({ id: reviewLogs.wordId }).from(reviewLogs).where(isToday);
+  const reviewedMistakeCount = await executor.$count(
+    mistakes,
+    and(eq(mistakes.lang, scope.targetLang), inArray(mistakes.id, reviewedIds)),
+  );
 
   // A word that was missed today is due again after 10 minutes, which must not reopen the step.
   const unreviewedCount = dueCount - repeatCount;
-  if (reviewedCount + unreviewedCount === 0) return null;
+  if (reviewedCount + unreviewedCount + reviewedMistakeCount + dueMistakeCount === 0) return null;
   const limit = DAILY_REVIEW_LIMITS[context.dailyNewWordCount];
   const plannedCount = clamp(limit - reviewedCount, 0, unreviewedCount);
   const deferredCount = unreviewedCount - plannedCount;
   return {
     kind: "review",
-    isDone: plannedCount === 0,
-    reviewedCount,
+    isDone: plannedCount + dueMistakeCount === 0,
+    reviewedCount: reviewedCount + reviewedMistakeCount,
+    dueMistakeCount,
     // A session takes the oldest due words, so it has to include the repeated ones to reach all others.
     remainingCount: plannedCount > 0 && deferredCount === 0 ? dueCount : plannedCount,
     deferredCount,

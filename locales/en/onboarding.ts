@@ -2,7 +2,7 @@ export const onboarding = {
   progress: "Step {{stepNumber}} of {{stepCount}}",
   targetLang: {
     title: "What do you want to speak?",
-    message: "I’m Luna, your tutor. Each word you say in our calls counts as a review.",
+    message: "I’m Luna, your tutor. Each day I teach you a few words, then you say them to me in a real situation.",
   },
   nativeLang: {
     title: "What’s your native language?",
@@ -25,6 +25,8 @@ export const onboarding = {
     skip: "Not now",
   },
   sample: {
+    newWord: "New word",
+    goal: "Order a drink",
     tutorLine: "Hi! What can I get you?",
     learnerLine: "A coffee with milk, please.",
     term: "milk",

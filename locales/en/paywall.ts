@@ -3,7 +3,7 @@ export const paywall = {
   trialTitle: "Try everything\nfree for {{trialDays}} days",
   benefits: {
     calls: "Calls with Luna: 27 missions and free talk",
-    words: "All collections, and your own words",
+    words: "Daily lessons: 80+ themes or your words",
     extras: "Listen mode, offline study and widget",
   },
   timeline: { day: "Day {{day}}", access: "Full access", reminder: "We remind you", charge: "Plan starts" },

@@ -4,7 +4,7 @@ export const onboarding: typeof en.onboarding = {
   progress: "Paso {{stepNumber}} de {{stepCount}}",
   targetLang: {
     title: "¿Qué idioma quieres hablar?",
-    message: "Soy Luna, tu tutora. Cada palabra que digas en nuestras llamadas cuenta como un repaso.",
+    message: "Soy Luna, tu tutora. Cada día te enseño unas palabras y luego me las dices en una situación real.",
   },
   nativeLang: {
     title: "¿Cuál es tu lengua materna?",
@@ -27,6 +27,8 @@ export const onboarding: typeof en.onboarding = {
     skip: "Ahora no",
   },
   sample: {
+    newWord: "Palabra nueva",
+    goal: "Pide una bebida",
     tutorLine: "¡Hola! ¿Qué te pongo?",
     learnerLine: "Un café con leche, por favor.",
     term: "la leche",

@@ -5,7 +5,7 @@ export const paywall: typeof en.paywall = {
   trialTitle: "Pruébalo todo\ngratis {{trialDays}} días",
   benefits: {
     calls: "27 misiones y charla libre con Luna",
-    words: "Todas las colecciones y tus palabras",
+    words: "Lecciones de más de 80 temas y tus propias palabras",
     extras: "Modo Escuchar, descargas y widget",
   },
   timeline: { day: "Día {{day}}", access: "Acceso total", reminder: "Te avisamos", charge: "Primer cobro" },

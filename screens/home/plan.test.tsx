@@ -83,7 +83,7 @@ test("offline, the last study step returns to Home", async () => {
 
   await pressButton("Done");
 
-  expect(await screen.findByLabelText("Review your words, done, 1 word reviewed")).toBeOnTheScreen();
+  expect(await screen.findByLabelText("Review your words, done, 1 reviewed")).toBeOnTheScreen();
 });
 
 test("completing the last step is celebrated", async () => {

@@ -7,28 +7,32 @@ import { InitialSyncGate } from "@/components/initial-sync-gate";
 import { QueryContent } from "@/components/query-content";
 import { ScreenContainer } from "@/components/screen-container";
 import { TabHeader } from "@/components/tab-header";
+import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
 import { FadeInView } from "@/components/ui/fade-in-view";
+import { Icon, type IconName } from "@/components/ui/icon";
+import { IconTile } from "@/components/ui/icon-tile";
+import { TintedView } from "@/components/ui/tinted-view";
 import { useCurrentTime } from "@/hooks/use-current-time";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { useSyncRefreshControl } from "@/hooks/use-sync-refresh-control";
 import { getProgressSummary, type ProgressSummary } from "@/lib/progress/progress-summary";
+import type { Streak } from "@/lib/progress/streak";
 import { formatLocalDate } from "@/lib/review/local-date";
+import type { Hue } from "@/theme.config";
 
+import { ForecastCard, ReviewChartCard, SpokenWordsCard } from "./chart-cards";
+import { MissionsCard } from "./missions-card";
 import { PastCallsSection } from "./past-calls-section";
-import { ReviewChartCard } from "./review-chart-card";
 import { StagesCard } from "./stages-card";
-import { StreakCard } from "./streak-card";
-import { TotalCard } from "./total-card";
 
 const SKELETON_HEIGHTS = [96, 210, 140, 140];
 
 export function ProgressScreen() {
   const { t } = useTranslation();
   const today = formatLocalDate(useCurrentTime());
-  const summaryQuery = useDatabaseQuery(["progressSummary", today], (database, { targetLang }) =>
-    getProgressSummary(database, targetLang),
-  );
+  const summaryQuery = useDatabaseQuery(["progressSummary", today], getProgressSummary);
   const refreshControl = useSyncRefreshControl();
 
   return (
@@ -52,7 +56,10 @@ function ProgressContent({ summary }: { summary: ProgressSummary }) {
       <View className="gap-3">
         <StreakCard streak={summary.streak} />
         <ReviewChartCard days={summary.recentDays} />
+        <ForecastCard days={summary.dueForecast} />
         <StagesCard stageCounts={summary.stageCounts} />
+        <MissionsCard />
+        {summary.spokenCalls.length > 0 && <SpokenWordsCard calls={summary.spokenCalls} />}
         <View className="flex-row gap-3">
           <TotalCard icon="call" hue="secondary" label={t("progress.callMinutes")} total={summary.callMinutes} />
           <TotalCard icon="mic" hue="success" label={t("progress.usedWords")} total={summary.usedWordCount} />
@@ -78,5 +85,43 @@ function NoActivityState({ hasNewWords }: { hasNewWords: boolean }) {
         />
       )}
     </EmptyState>
+  );
+}
+
+function StreakCard({ streak: { currentDays, bestDays } }: { streak: Streak }) {
+  const { t } = useTranslation();
+  const hasStreak = currentDays > 0;
+  return (
+    <TintedView accessible hue="warning" className="flex-row items-center gap-4 rounded-card border px-5 py-[18px]">
+      <Icon name={hasStreak ? "flame" : "flame-outline"} size={48} color="warning-vivid" />
+      <View className="flex-1">
+        <AppText variant="title" color="warning">
+          {hasStreak ? t("progress.streak", { count: currentDays }) : t("progress.noStreak")}
+        </AppText>
+        <AppText color="muted">{t("progress.bestStreak", { count: bestDays })}</AppText>
+      </View>
+    </TintedView>
+  );
+}
+
+interface TotalCardProps {
+  icon: IconName;
+  hue: Hue;
+  label: string;
+  total: number;
+}
+
+function TotalCard({ icon, hue, label, total }: TotalCardProps) {
+  const { i18n } = useTranslation();
+  return (
+    <Card accessible accessibilityLabel={`${label}, ${total}`} className="flex-1">
+      <IconTile icon={icon} hue={hue} />
+      <AppText variant="title" className="mt-2">
+        {total.toLocaleString(i18n.language)}
+      </AppText>
+      <AppText variant="caption" color="muted">
+        {label}
+      </AppText>
+    </Card>
   );
 }

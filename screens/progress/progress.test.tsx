@@ -1,11 +1,12 @@
 import { screen } from "@testing-library/react-native";
-import { subDays } from "date-fns";
+import { addDays, subDays } from "date-fns";
 import { range } from "es-toolkit";
 
 import { saveCall } from "@/lib/call-history/call-history";
 import type { Database } from "@/lib/database/database";
 import { CallSummaryScreen } from "@/screens/call-summary/call-summary-screen";
 import { buildCall, buildUsedWord, seedReviewLogs } from "@/test/builders/history";
+import { buildCompletedCall, LUNCH } from "@/test/builders/missions";
 import { seedCollection } from "@/test/builders/words";
 import { createErrorResponse } from "@/test/fakes/fake-server";
 import { openTestDatabase, pressButton, renderApp } from "@/test/render-app";
@@ -132,4 +133,36 @@ test("shows no streak while a new installation lacks part of its history", async
 
   expect(await screen.findByRole("button", { name: "Try again" })).toBeOnTheScreen();
   expect(screen.queryByText(/in a row/)).not.toBeOnTheScreen();
+});
+
+test("forecasts the due words of each day, with the overdue ones today", async () => {
+  const words = [-3, 0, 2, 7].map((dayCount) => ({
+    term: `palabra ${dayCount}`,
+    state: { dueAt: addDays(NOW, dayCount).getTime() },
+  }));
+  await seedCollection(database, { words });
+  await seedReviews([1]);
+
+  await openProgress();
+
+  const days = await screen.findAllByRole("img", { name: /: [1-9] words? due/ });
+  expect(days.map((day) => day.props.accessibilityLabel)).toEqual(["3 June: 2 words due", "5 June: 1 word due"]);
+});
+
+test("counts the completed missions of each scene", async () => {
+  await saveCall(database, buildCompletedCall(LUNCH));
+
+  await openProgress();
+
+  expect(await screen.findByRole("button", { name: "Café, 1 of 2 missions completed" })).toBeOnTheScreen();
+  expect(screen.getByText("1 of 3")).toBeOnTheScreen();
+});
+
+test("charts the words spoken in voice calls only", async () => {
+  await saveCall(database, buildCall({ spokenWordCount: 42 }));
+  await saveCall(database, buildCall({ spokenWordCount: 90, inputMode: "text" }));
+
+  await openProgress();
+
+  expect(await screen.findByRole("img", { name: /words spoken/ })).toHaveAccessibleName("3 June: 42 words spoken");
 });

@@ -17,6 +17,12 @@ test("a month of history", async ({ app, page, captureScreen }) => {
   await expect(page.getByRole("button", { name: app.t("scenarios.cafe") }).first()).toBeVisible();
   await captureScreen("progress-overview");
 
+  await page.getByRole("heading", { name: app.t("progress.forecast") }).evaluate((heading) => heading.scrollIntoView());
+  await captureScreen("progress-forecast");
+
+  await page.getByRole("heading", { name: app.t("progress.missions") }).evaluate((heading) => heading.scrollIntoView());
+  await captureScreen("progress-missions");
+
   await scrollToPastCalls(app);
   await captureScreen("progress-calls");
 });
