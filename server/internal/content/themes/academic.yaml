@@ -258,7 +258,7 @@ entries:
       term: inherente
       example: La duda es inherente a la ciencia.
       definition: que forma parte de algo por naturaleza
-    translations: { fr: inhérent, de: innewohnend, it: insito, pt: inerente }
+    translations: { fr: inhérent, de: inhärent, it: insito, pt: inerente }
   - key: underlying
     level: C1
     en:
@@ -302,7 +302,7 @@ entries:
       term: pertinente
       example: Esa es una pregunta muy pertinente.
       definition: que viene al caso
-    translations: { fr: pertinent, de: sachdienlich, it: pertinente, pt: pertinente }
+    translations: { fr: pertinent, de: relevant, it: pertinente, pt: pertinente }
   - key: in_light_of
     level: C1
     en:

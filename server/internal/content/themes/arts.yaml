@@ -288,8 +288,8 @@ entries:
       example: The book describes a gruesome crime.
       definition: horrible because of its violence and blood
     es:
-      term: truculento
-      example: El libro describe un crimen truculento.
+      term: macabro / truculento
+      example: El libro describe un crimen macabro.
       definition: que horroriza por su crueldad
     translations: { fr: macabre, de: grausig, it: raccapricciante, pt: macabro }
   - key: tedious

@@ -22,11 +22,11 @@ entries:
     level: B1
     en:
       term: employee
-      example: Every employee has a computer.
+      example: Every employee has a desk.
       definition: a person who is paid to work for a company
     es:
       term: el empleado / la empleada
-      example: Cada empleado tiene un ordenador.
+      example: Cada empleado tiene un escritorio.
       definition: persona que trabaja para una empresa por un sueldo
     translations: { fr: l'employé, de: der Angestellte, it: il dipendente, pt: o funcionário }
   - key: department
@@ -235,10 +235,10 @@ entries:
       example: I can't attend the meeting.
       definition: to be present at an event
     es:
-      term: asistir
+      term: asistir (a)
       example: No puedo asistir a la reunión.
       definition: estar presente en un acto
-    translations: { fr: assister à, de: anwesend sein, it: essere presente, pt: comparecer }
+    translations: { fr: assister à, de: teilnehmen an, it: essere presente, pt: comparecer }
   - key: take_part
     level: B1
     en:

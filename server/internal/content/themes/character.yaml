@@ -204,7 +204,7 @@ entries:
     es:
       term: cínico
       example: Hizo un comentario cínico sobre el amor.
-      definition: que no cree en la sinceridad ni en la bondad, o miente con descaro
+      definition: que no cree en la sinceridad ni en la bondad de nadie
     translations: { fr: cynique, de: zynisch, it: cinico, pt: cínico }
   - key: hypocritical
     level: C1
@@ -265,7 +265,7 @@ entries:
     level: C1
     en:
       term: self-esteem
-      example: Sport improved her self-esteem.
+      example: Playing sports improved her self-esteem.
       definition: the good opinion that you have of yourself
     es:
       term: la autoestima

@@ -65,11 +65,11 @@ entries:
     level: B2
     en:
       term: to take into account
-      example: We must take into account the cost.
+      example: We must take into account the cost of the trip.
       definition: to consider a fact when you decide
     es:
       term: tener en cuenta
-      example: Debemos tener en cuenta el coste.
+      example: Debemos tener en cuenta el coste del viaje.
       definition: considerar un dato al decidir
     translations: { fr: prendre en compte, de: berücksichtigen, it: tenere conto di, pt: levar em conta }
   - key: take_for_granted

@@ -118,7 +118,7 @@ entries:
       term: cobrar
       example: Me cobraron dos veces.
       definition: pedir o recibir dinero como precio de algo
-    translations: { fr: faire payer, de: berechnen, it: addebitare, pt: cobrar }
+    translations: { fr: faire payer, de: in Rechnung stellen, it: addebitare, pt: cobrar }
   - key: sold_out
     level: B1
     en:
@@ -292,7 +292,7 @@ entries:
       example: The zipper of the jacket is broken.
       definition: two rows of small teeth that close clothes or bags
     es:
-      term: la cremallera / el cierre
+      term: la cremallera / el cierre / el zíper
       example: La cremallera de la chaqueta está rota.
       definition: dos filas de dientes pequeños que unen los lados de una prenda
     translations: { fr: la fermeture éclair, de: der Reißverschluss, it: la cerniera, pt: o zíper }

@@ -126,7 +126,7 @@ entries:
       term: oponerse a
       example: Los vecinos se oponen a la nueva carretera.
       definition: estar en contra de algo
-    translations: { fr: s'opposer à, de: sich widersetzen, it: opporsi a, pt: opor-se a }
+    translations: { fr: s'opposer à, de: sich aussprechen gegen, it: opporsi a, pt: opor-se a }
   - key: emphasize
     level: B2
     en:

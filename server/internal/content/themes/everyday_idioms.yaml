@@ -76,11 +76,11 @@ entries:
     level: C1
     en:
       term: to play with fire
-      example: To lie to the boss is to play with fire.
+      example: If you lie to the boss, you are playing with fire.
       definition: to take a foolish risk
     es:
       term: jugar con fuego
-      example: Mentirle al jefe es jugar con fuego.
+      example: Si le mientes al jefe, estás jugando con fuego.
       definition: arriesgarse de forma imprudente
     translations: { fr: jouer avec le feu, de: mit dem Feuer spielen, it: scherzare col fuoco, pt: brincar com fogo }
   - key: tighten_your_belt

@@ -308,11 +308,11 @@ entries:
     level: C2
     en:
       term: abject / despicable
-      example: It was an abject act of cowardice.
+      example: It was an act of abject cowardice.
       definition: extremely low and without honor
     es:
       term: abyecto
-      example: Fue un acto abyecto de cobardía.
+      example: Fue un acto de cobardía abyecta.
       definition: vil y despreciable en extremo
     translations: { fr: abject, de: niederträchtig, it: abietto, pt: abjeto }
   - key: ill_fated

@@ -192,7 +192,7 @@ entries:
       term: desentrañar
       example: Nadie ha logrado desentrañar el misterio.
       definition: llegar a entender algo muy oculto o complejo
-    translations: { fr: démêler, de: enträtseln, it: sviscerare, pt: desvendar }
+    translations: { fr: démêler, de: enträtseln, it: sbrogliare, pt: desvendar }
   - key: discern
     level: C2
     en:
@@ -234,7 +234,7 @@ entries:
       definition: to wave a weapon in a threatening way
     es:
       term: blandir
-      example: El caballero blandía su espada.
+      example: El caballero blandió su espada.
       definition: mover un arma de forma amenazante
     translations: { fr: brandir, de: schwingen, it: brandire, pt: brandir }
   - key: besiege

@@ -143,7 +143,7 @@ entries:
       term: grave
       example: No es un caso grave.
       definition: muy serio o peligroso
-    translations: { fr: grave, de: schwer, it: grave, pt: grave }
+    translations: { fr: grave, de: schwer / ernst, it: grave, pt: grave }
   - key: weak
     level: B1
     en:

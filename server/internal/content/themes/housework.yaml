@@ -226,7 +226,7 @@ entries:
       example: We need to change the light bulb in the bathroom.
       definition: the glass part of a lamp that shines
     es:
-      term: la bombilla / el foco
+      term: la bombilla / el foco / el bombillo
       example: Hay que cambiar la bombilla del baño.
       definition: pieza de cristal que da luz en una lámpara
     translations: { fr: l'ampoule, de: die Glühbirne, it: la lampadina, pt: a lâmpada }
@@ -293,7 +293,7 @@ entries:
       example: There is snow on the roof.
       definition: the outside top of a building
     es:
-      term: el tejado
+      term: el tejado / el techo
       example: Hay nieve en el tejado.
       definition: parte exterior que cubre un edificio
     translations: { fr: le toit, de: das Dach, it: il tetto, pt: o telhado }

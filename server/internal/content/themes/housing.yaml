@@ -81,7 +81,7 @@ entries:
       example: We are saving for the down payment.
       definition: the first part of a price, given when you buy something big
     es:
-      term: el pago inicial / el enganche
+      term: el pago inicial / la entrada / el enganche
       example: Estamos ahorrando para el pago inicial.
       definition: primera parte del precio que se da al comprar algo caro
     translations: { fr: l'acompte, de: die Anzahlung, it: l'anticipo, pt: a entrada }
@@ -191,7 +191,7 @@ entries:
       example: We keep the old furniture in the attic.
       definition: the space just under the roof of a house
     es:
-      term: el desván
+      term: el desván / el ático
       example: Guardamos los muebles viejos en el desván.
       definition: espacio justo debajo del tejado de una casa
     translations: { fr: le grenier, de: der Dachboden, it: la soffitta, pt: o sótão }

@@ -149,7 +149,7 @@ entries:
       term: agotador
       example: Fue un viaje agotador.
       definition: que cansa muchísimo
-    translations: { fr: épuisant, de: anstrengend, it: estenuante, pt: exaustivo }
+    translations: { fr: épuisant, de: anstrengend, it: estenuante, pt: cansativo }
   - key: crowded
     level: B2
     en:

@@ -137,7 +137,7 @@ entries:
       term: el demandante / la demandante
       example: El juez falló a favor del demandante.
       definition: persona que inicia un pleito
-    translations: { fr: le demandeur, de: der Kläger, it: il querelante, pt: o autor da ação }
+    translations: { fr: le demandeur, de: der Kläger, it: la parte attrice, pt: o autor da ação }
   - key: grievance
     level: C2
     en:

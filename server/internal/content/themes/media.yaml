@@ -111,11 +111,11 @@ entries:
     level: B1
     en:
       term: adventure
-      example: The book tells of an adventure at sea.
+      example: The book is about an adventure at sea.
       definition: an exciting and sometimes dangerous experience
     es:
       term: la aventura
-      example: El libro cuenta una aventura en el mar.
+      example: El libro trata de una aventura en el mar.
       definition: experiencia emocionante y a veces peligrosa
     translations: { fr: l'aventure, de: das Abenteuer, it: l'avventura, pt: a aventura }
   - key: mystery

@@ -223,7 +223,7 @@ entries:
     level: B2
     en:
       term: kidney
-      example: He has a stone in his kidney.
+      example: He has a kidney stone.
       definition: one of the two organs that make urine
     es:
       term: el riñón
@@ -279,7 +279,7 @@ entries:
     picture: anxious-face-with-sweat
     en:
       term: anxiety
-      example: Exams cause me anxiety.
+      example: Exams give me anxiety.
       definition: a strong feeling of worry or fear
     es:
       term: la ansiedad

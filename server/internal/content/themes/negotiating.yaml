@@ -286,7 +286,7 @@ entries:
   - key: consultancy
     level: C1
     en:
-      term: consultancy
+      term: consultancy / consulting
       example: I have ten years of experience in consultancy.
       definition: the business of giving expert advice to companies
     es:

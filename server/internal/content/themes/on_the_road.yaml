@@ -249,7 +249,7 @@ entries:
       example: Where can I park the car?
       definition: to leave a vehicle in a place for a time
     es:
-      term: aparcar / estacionar
+      term: aparcar / estacionar / parquear
       example: ¿Dónde puedo aparcar el coche?
       definition: dejar un vehículo en un lugar por un tiempo
     translations: { fr: se garer, de: parken, it: parcheggiare, pt: estacionar }
@@ -268,11 +268,11 @@ entries:
     level: B1
     en:
       term: to overtake
-      example: You can't overtake on this road.
+      example: You can't overtake other cars on this road.
       definition: to go past a slower vehicle
     es:
       term: adelantar / rebasar
-      example: No se puede adelantar en esta carretera.
+      example: No se puede adelantar a otros coches en esta carretera.
       definition: pasar a un vehículo más lento
     translations: { fr: doubler, de: überholen, it: sorpassare, pt: ultrapassar }
   - key: breakdown

@@ -227,7 +227,7 @@ entries:
       term: a favor de
       example: Estoy a favor de esta idea.
       definition: apoyando un plan o una idea
-    translations: { fr: en faveur de, de: für (etwas sein), it: a favore di, pt: a favor de }
+    translations: { fr: en faveur de, de: für / zugunsten, it: a favore di, pt: a favor de }
   - key: against
     level: B1
     picture: thumbs-down

@@ -181,7 +181,7 @@ entries:
       definition: believing that good things will happen
     es:
       term: optimista
-      example: Soy optimista sobre el futuro.
+      example: Soy optimista respecto al futuro.
       definition: que cree que todo saldrá bien
     translations: { fr: optimiste, de: optimistisch, it: ottimista, pt: otimista }
   - key: clumsy
@@ -244,7 +244,7 @@ entries:
     en:
       term: confidence
       example: Now I speak with more confidence.
-      definition: the feeling that you can do things well
+      definition: the feeling that you can trust yourself or someone else
     es:
       term: la confianza
       example: Ahora hablo con más confianza.

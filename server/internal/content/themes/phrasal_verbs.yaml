@@ -71,7 +71,7 @@ entries:
       term: quedarse sin
       example: Nos quedamos sin gasolina en la autopista.
       definition: dejar de tener algo porque se ha acabado
-    translations: { fr: être à court de, de: nichts mehr haben von, it: rimanere senza, pt: ficar sem }
+    translations: { fr: être à court de, de: (etwas) nicht mehr haben, it: rimanere senza, pt: ficar sem }
   - key: run_into
     level: B2
     en:

@@ -273,7 +273,7 @@ entries:
       term: la envidia
       example: Miró a su hermana con envidia.
       definition: deseo de tener lo que tiene otro
-    translations: { fr: l'envie, de: der Neid, it: l'invidia, pt: a inveja }
+    translations: { fr: l'envie / la jalousie, de: der Neid, it: l'invidia, pt: a inveja }
   - key: offend
     level: B2
     en:

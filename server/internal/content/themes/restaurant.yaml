@@ -129,7 +129,7 @@ entries:
     es:
       term: el filete / el bistec
       example: Quisiera el filete bien hecho.
-      definition: trozo plano de carne sin hueso
+      definition: trozo plano de carne de vaca
     translations: { fr: le steak, de: das Steak, it: la bistecca, pt: o bife }
   - key: lamb
     level: B1
@@ -150,7 +150,7 @@ entries:
       example: I want a pizza with mushrooms.
       definition: a fungus with a stem and a round top, often used in cooking
     es:
-      term: el champiñón
+      term: el champiñón / el hongo
       example: Quiero una pizza con champiñones.
       definition: hongo redondo y comestible, muy usado en la cocina
     translations: { fr: le champignon, de: der Champignon, it: il fungo, pt: o cogumelo }

@@ -115,7 +115,7 @@ entries:
       term: la hipérbole
       example: Llamarlo genio no es una hipérbole.
       definition: exageración que busca un efecto
-    translations: { fr: l'hyperbole, de: die Übertreibung, it: l'iperbole, pt: a hipérbole }
+    translations: { fr: l'hyperbole, de: die Hyperbel, it: l'iperbole, pt: a hipérbole }
   - key: truism
     level: C2
     en:

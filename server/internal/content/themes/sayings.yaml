@@ -314,7 +314,7 @@ entries:
       term: a capa y espada / con uñas y dientes
       example: Defendió su idea a capa y espada.
       definition: con toda la fuerza y el empeño
-    translations: { fr: bec et ongles, de: mit Zähnen und Klauen, it: a spada tratta, pt: com unhas e dentes }
+    translations: { fr: bec et ongles, de: mit Zähnen und Klauen, it: con le unghie e con i denti, pt: com unhas e dentes }
   - key: without_rhyme_or_reason
     level: C2
     en:
@@ -325,7 +325,7 @@ entries:
       term: sin ton ni son
       example: Cambian las reglas sin ton ni son.
       definition: de forma arbitraria e ilógica
-    translations: { fr: sans rime ni raison, de: ohne Sinn und Verstand, it: senza alcun criterio, pt: sem mais nem menos }
+    translations: { fr: sans rime ni raison, de: ohne Sinn und Verstand, it: senza alcun criterio, pt: sem pé nem cabeça }
   - key: by_leaps_and_bounds
     level: C2
     en:

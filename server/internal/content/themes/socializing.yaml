@@ -25,7 +25,7 @@ entries:
       example: He is an acquaintance from work.
       definition: a person you know, but not well
     es:
-      term: el conocido
+      term: el conocido / la conocida
       example: Es un conocido del trabajo.
       definition: persona con la que tienes trato, pero no amistad
     translations: { fr: la connaissance, de: der Bekannte, it: il conoscente, pt: o conhecido }
@@ -36,7 +36,7 @@ entries:
       example: A stranger helped me with the suitcase.
       definition: a person you have never met
     es:
-      term: el desconocido
+      term: el desconocido / la desconocida
       example: Un desconocido me ayudó con la maleta.
       definition: persona a la que nunca has visto
     translations: { fr: l'inconnu, de: der Fremde, it: lo sconosciuto, pt: o desconhecido }
@@ -191,7 +191,7 @@ entries:
     en:
       term: nickname
       example: My nickname at school was Flash.
-      definition: an informal thing that friends call you
+      definition: what friends call you instead of your real name
     es:
       term: el apodo
       example: Mi apodo en la escuela era Flash.

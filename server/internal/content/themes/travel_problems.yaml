@@ -58,7 +58,7 @@ entries:
       example: We slept in a hostel near the station.
       definition: a cheap place to stay, with shared rooms
     es:
-      term: el albergue
+      term: el albergue / el hostal
       example: Dormimos en un albergue cerca de la estación.
       definition: lugar barato para dormir, con habitaciones compartidas
     translations: { fr: l'auberge de jeunesse, de: das Hostel, it: l'ostello, pt: o albergue }

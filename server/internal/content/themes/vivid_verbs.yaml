@@ -112,7 +112,7 @@ entries:
     level: C1
     en:
       term: to snore
-      example: My husband doesn't stop snoring.
+      example: My husband won't stop snoring.
       definition: to breathe noisily while asleep
     es:
       term: roncar

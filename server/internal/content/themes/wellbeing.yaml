@@ -56,11 +56,11 @@ entries:
     picture: sleepy-face
     en:
       term: drowsy
-      example: The syrup leaves me drowsy.
+      example: The cough syrup makes me drowsy.
       definition: almost falling asleep
     es:
       term: somnoliento
-      example: El jarabe me deja somnoliento.
+      example: El jarabe para la tos me deja somnoliento.
       definition: con mucho sueño
     translations: { fr: somnolent, de: schläfrig, it: assonnato, pt: sonolento }
   - key: hoarse
@@ -279,7 +279,7 @@ entries:
       example: The midwife was with me during the birth.
       definition: a person trained to help women give birth
     es:
-      term: la matrona / la partera
+      term: la matrona / la partera / la comadrona
       example: La matrona estuvo conmigo durante el parto.
       definition: profesional que ayuda a las mujeres a dar a luz
     translations: { fr: la sage-femme, de: die Hebamme, it: l'ostetrica, pt: a parteira }

@@ -72,7 +72,7 @@ entries:
       term: autónomo
       example: Soy autónomo desde hace dos años.
       definition: que trabaja por cuenta propia
-    translations: { fr: indépendant, de: selbstständig, it: autonomo, pt: autônomo }
+    translations: { fr: à son compte, de: selbstständig, it: autonomo, pt: autônomo }
   - key: entrepreneur
     level: B2
     en:
@@ -165,7 +165,7 @@ entries:
     level: B2
     en:
       term: to supervise
-      example: My job is to supervise the production.
+      example: My job is to supervise production.
       definition: to check that others do their work properly
     es:
       term: supervisar

@@ -247,7 +247,7 @@ entries:
       term: encubrir
       example: Intentaron encubrir el fraude.
       definition: ocultar un delito o una falta
-    translations: { fr: étouffer, de: vertuschen, it: insabbiare, pt: acobertar }
+    translations: { fr: étouffer (une affaire), de: vertuschen, it: insabbiare, pt: acobertar }
   - key: come_to_light
     level: C1
     en:
