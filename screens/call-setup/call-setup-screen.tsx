@@ -87,7 +87,11 @@ function CallSetupForm({ header, preferences, missions, params }: CallSetupFormP
   const isCustom = scenario === "custom";
   const custom = useCustomScenario(preferences.customScenario, isCustom);
   const hasNoMatch = custom.match?.kind === "none";
-  const suggestion = useSuggestedWords(custom.match?.mission?.scenario ?? scenario, params?.wordIds);
+  const suggestion = useSuggestedWords(
+    custom.match?.mission?.scenario ?? scenario,
+    turnMode !== "text",
+    params?.wordIds,
+  );
 
   function selectScenario(value: Scenario) {
     setScenario(value);

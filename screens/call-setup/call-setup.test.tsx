@@ -1,6 +1,6 @@
 import { act, screen, userEvent } from "@testing-library/react-native";
 
-import type { ScenarioMatch } from "@/lib/api/schema.gen";
+import type { CallRequest, ScenarioMatch } from "@/lib/api/schema.gen";
 import { saveCall } from "@/lib/call-history/call-history";
 import { buildNewCall, buildWordUsed } from "@/test/builders/call-events";
 import { buildCompletedCall, LUNCH, SORE_THROAT, WRONG_ORDER } from "@/test/builders/missions";
@@ -54,6 +54,21 @@ test("creates the call with the chosen scenario and length, and the due words", 
   expect(services.server.listRequestBodies("POST /calls")).toMatchObject([
     { scenario: "doctor", missionId: SORE_THROAT.id, lengthMinutes: 10, inputMode: "voice", suggestedWordIds },
   ]);
+});
+
+test("an own word that the recognizer cannot hear is not suggested for a voice call", async () => {
+  const services = createTestServices();
+  services.server.setHandler("GET /speaking/support", (_, url) => ({
+    isSupported: url.searchParams.get("term") !== "la cuenta",
+  }));
+  const { words } = await renderCallSetup(services);
+
+  await pressButton("Call Luna");
+  await waitForCallScreen();
+
+  const [request] = services.server.listRequestBodies("POST /calls") as CallRequest[];
+  const suggestedWords = words.filter(({ id }) => request?.suggestedWordIds.includes(id));
+  expect(suggestedWords.map(({ term }) => term)).toEqual(["la leche", "el azúcar"]);
 });
 
 test("sends the pending profile and words before it creates the call", async () => {

@@ -1,3 +1,4 @@
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -11,16 +12,23 @@ import { ListCard } from "@/components/ui/list-card";
 import { Sheet } from "@/components/ui/sheet";
 import { Skeleton } from "@/components/ui/skeleton";
 import { Touchable } from "@/components/ui/touchable";
+import { useAccount } from "@/hooks/use-account";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { useServices } from "@/hooks/use-services";
+import { getBody } from "@/lib/api/api-client";
 import type { Scenario } from "@/lib/api/schema.gen";
 import { MAX_SUGGESTED_WORD_COUNT, suggestCallWords, swapCallWord } from "@/lib/review/suggest-call-words";
+import type { Word } from "@/lib/words/word";
 
 const SPARE_WORD_COUNT = 25;
 const CHIP_CLASS_NAME = "min-h-[34px] justify-center rounded-card border border-border bg-background px-3 py-1";
 
-/** Returns the words for a call in `scenario`, starting with `preferredWordIds`, after the learner's swaps. */
-export function useSuggestedWords(scenario: Scenario, preferredWordIds: string[] = []) {
+/**
+ * Returns the words for a call in `scenario`, starting with `preferredWordIds`, after the learner's swaps.
+ * A voice call omits own words that the recognizer cannot hear. It can hear every built-in word.
+ */
+export function useSuggestedWords(scenario: Scenario, isVoiceCall: boolean, preferredWordIds: string[] = []) {
+  const { api } = useAccount();
   const { haptics } = useServices();
   const [swappedIndexes, setSwappedIndexes] = useState<Partial<Record<Scenario, number[]>>>({});
   const query = useDatabaseQuery(["callWords", scenario, preferredWordIds], (database, scope) =>
@@ -28,16 +36,57 @@ export function useSuggestedWords(scenario: Scenario, preferredWordIds: string[]
   );
   const candidates = query.data ?? [];
   const earlierIndexes = swappedIndexes[scenario] ?? [];
+
+  function selectWords(excludedIds: string[]) {
+    const includedWords = candidates.filter((word) => !excludedIds.includes(word.id));
+    return earlierIndexes.reduce(swapCallWord, includedWords).slice(0, MAX_SUGGESTED_WORD_COUNT);
+  }
+
+  const needsSupportCheck = isVoiceCall && candidates.some((word) => word.source !== "builtin");
+  const unsupportedIds = useQuery({
+    queryKey: ["unsupportedCallWords", candidates.map(({ id, term }) => [id, term]), earlierIndexes],
+    queryFn: ({ client }) =>
+      listUnsupportedIds(selectWords, async ({ term, collection: { lang } }) => {
+        const queryFn = () => getBody(api.GET("/speaking/support", { params: { query: { term, lang } } }));
+        return (
+          await client.fetchQuery({
+            queryKey: ["speakingSupport", lang, term],
+            queryFn,
+            staleTime: "static",
+            gcTime: Infinity,
+          })
+        ).isSupported;
+      }),
+    enabled: needsSupportCheck,
+    placeholderData: keepPreviousData,
+  });
+
   return {
-    words: earlierIndexes.reduce(swapCallWord, candidates).slice(0, MAX_SUGGESTED_WORD_COUNT),
+    words: selectWords(needsSupportCheck ? (unsupportedIds.data ?? []) : []),
     error: query.error,
-    isPending: query.isPending || query.isPlaceholderData,
+    isPending: query.isPending || query.isPlaceholderData || unsupportedIds.isFetching,
     canSwap: candidates.length > MAX_SUGGESTED_WORD_COUNT,
     swapWords(indexes: number[]) {
       haptics.play("light");
       setSwappedIndexes({ ...swappedIndexes, [scenario]: [...earlierIndexes, ...indexes] });
     },
   };
+}
+
+/** Checks the selected own words, then their replacements. If a check fails, the unchecked words count as supported. */
+async function listUnsupportedIds(
+  selectWords: (excludedIds: string[]) => Word[],
+  checkSupport: (word: Word) => Promise<boolean>,
+) {
+  const checkedIds = new Set<string>();
+  const unsupportedIds: string[] = [];
+  for (;;) {
+    const word = selectWords(unsupportedIds).find(({ id, source }) => source !== "builtin" && !checkedIds.has(id));
+    const isSupported = word && (await checkSupport(word).catch(() => undefined));
+    if (!word || isSupported === undefined) return unsupportedIds;
+    checkedIds.add(word.id);
+    if (!isSupported) unsupportedIds.push(word.id);
+  }
 }
 
 interface SuggestedWordsProps {
