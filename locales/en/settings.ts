@@ -82,7 +82,7 @@ export const settings = {
     groups: { dictionaries: "Dictionaries", audio: "Speech and music", design: "Design" },
     descriptions: {
       apertium: "Translations and word forms",
-      freedict: "English and Spanish translations",
+      freedict: "Translations into native languages",
       wordnet: "English definitions and examples",
       vosk: "Speech recognition in calls",
       espeak: "Speech synthesis",

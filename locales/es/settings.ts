@@ -86,7 +86,7 @@ export const settings: typeof en.settings = {
     groups: { dictionaries: "Diccionarios", audio: "Voz y música", design: "Diseño" },
     descriptions: {
       apertium: "Traducciones y formas de las palabras",
-      freedict: "Traducciones de inglés y español",
+      freedict: "Traducciones a las lenguas maternas",
       wordnet: "Definiciones y ejemplos en inglés",
       vosk: "Reconocimiento de voz en las llamadas",
       espeak: "Síntesis de voz",

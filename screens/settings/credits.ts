@@ -5,17 +5,18 @@ export const creditGroups = [
     credits: [
       {
         key: "apertium",
-        name: "Apertium eng-spa",
+        name: "Apertium",
         authors:
-          "Universitat d’Alacant (Transducens group), Generalitat de Catalunya, Universitat Pompeu Fabra (IULA), Universitat Politècnica de Catalunya, Jimmy O’Regan, Paul “greenbreen” Breen",
+          "Universitat d’Alacant (Transducens group), Generalitat de Catalunya, Universitat Pompeu Fabra (IULA), Universitat Politècnica de Catalunya, Jimmy O’Regan, Paul “greenbreen” Breen, Prompsit Language Engineering, Eleka Ingeniaritza Linguistikoa et al.",
         license: "GNU GPL 2",
-        url: "https://github.com/apertium/apertium-eng-spa",
+        url: "https://github.com/apertium",
       },
       {
         key: "freedict",
         name: "FreeDict",
-        authors: "FreeDict contributors",
-        license: "GNU GPL 2+",
+        authors:
+          "FreeDict contributors, WikDict (Karl Bartel, from Wiktionary), Ding (Frank Richter), Arabeyes, Tadeusz Piotrowski, Zygmunt Saloni et al.",
+        license: "GNU GPL 2+, GPL 3, AGPL 3, FDL 1.2+, CC BY-SA 3.0",
         url: "https://freedict.org",
       },
       {

@@ -1,20 +1,30 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
-import type { LookupResult } from "@/lib/api/schema.gen";
+import type { LookupResult, LookupSense } from "@/lib/api/schema.gen";
 import { createErrorResponse } from "@/test/fakes/fake-server";
 import { enterText, pressButton } from "@/test/render-app";
 import { renderOwnCollection } from "@/test/render-collection";
 import { createTestServices, type TestServices } from "@/test/test-services";
 
+const SUITCASE = {
+  translation: "suitcase",
+  definition: "Caja para llevar ropa de viaje.",
+  example: "Mi maleta pesa mucho.",
+};
+const BAG = { translation: "bag", definition: "Bolsa de viaje.", example: null };
+
+function buildResult(sense: LookupSense, ...otherSenses: LookupSense[]): LookupResult {
+  const otherTranslations = otherSenses.map(({ translation }) => translation);
+  return { ...sense, otherTranslations, senses: [sense, ...otherSenses], hasDictionary: true, audioUrl: "/audio" };
+}
+
+const untranslatedResult = { ...buildResult(BAG), translation: null, senses: [] };
 const resultsByTerm: Record<string, LookupResult> = {
-  maleta: {
-    translation: "suitcase",
-    otherTranslations: ["bag"],
-    definition: "Caja para llevar ropa de viaje.",
-    example: "Mi maleta pesa mucho.",
-    audioUrl: "/audio",
-  },
-  vuelo: { translation: "flight", otherTranslations: [], definition: null, example: null, audioUrl: "/audio" },
+  maleta: buildResult(SUITCASE, BAG),
+  "la maleta": buildResult(SUITCASE, BAG),
+  vuelo: buildResult({ translation: "flight", definition: null, example: null }),
+  bolso: { ...untranslatedResult, hasDictionary: false },
+  petate: untranslatedResult,
 };
 
 let services: TestServices;
@@ -25,7 +35,7 @@ beforeEach(async () => {
     "GET /lookup",
     (_, url) => resultsByTerm[String(url.searchParams.get("term"))] ?? createErrorResponse(404, "term_not_found"),
   );
-  await renderOwnCollection([], services);
+  await renderOwnCollection([{ term: "la maleta", ...SUITCASE, example: "Perdí la maleta." }], services);
   await pressButton("Add word");
 });
 
@@ -111,4 +121,84 @@ test("a filled translation loses its error", async () => {
 
   await screen.findByDisplayValue("suitcase");
   expect(screen.queryByText("This can’t be empty.")).not.toBeOnTheScreen();
+});
+
+test("a chip brings its own definition and example", async () => {
+  await lookUpTerm("maleta");
+
+  await pressButton("bag, use this translation");
+
+  expect(screen.getByLabelText("Definition (optional)")).toHaveDisplayValue(BAG.definition);
+  expect(screen.getByLabelText("Example (optional)")).toHaveDisplayValue("");
+});
+
+test("a chip leaves a typed example", async () => {
+  await lookUpTerm("maleta");
+  await screen.findByDisplayValue("suitcase");
+  await enterText("Example (optional)", "Compré una maleta.");
+
+  await pressButton("bag, use this translation");
+
+  expect(screen.getByLabelText("Example (optional)")).toHaveDisplayValue("Compré una maleta.");
+});
+
+test.each(["maleta", "la maleta"])("a chosen chip stays after a look-up of %s", async (term) => {
+  await lookUpTerm("maleta");
+  await pressButton("bag, use this translation");
+
+  await lookUpTerm(term);
+
+  await screen.findByRole("button", { name: "suitcase, use this translation" });
+  expect(screen.getByLabelText("Translation")).toHaveDisplayValue("bag");
+});
+
+test("a chosen chip is replaced when it does not translate the new term", async () => {
+  await lookUpTerm("maleta");
+  await pressButton("bag, use this translation");
+
+  await lookUpTerm("vuelo");
+
+  expect(await screen.findByDisplayValue("flight")).toHaveAccessibleName("Translation");
+});
+
+test.each([
+  ["Bag", BAG.definition],
+  ["trunk", ""],
+])("the typed translation %s gets only its own definition", async (translation, expectedDefinition) => {
+  await enterText("Translation", translation);
+
+  await lookUpTerm("maleta");
+
+  await screen.findByText("Other translations");
+  expect(screen.getByLabelText("Definition (optional)")).toHaveDisplayValue(expectedDefinition);
+});
+
+test("a stored word's changed term replaces the dictionary's fields, and keeps the learner's", async () => {
+  await pressButton("Back");
+  await pressButton(/^la maleta, suitcase/);
+  await pressButton("Edit word");
+  await screen.findByLabelText("Translation");
+
+  await lookUpTerm("vuelo");
+
+  expect(await screen.findByDisplayValue("flight")).toHaveAccessibleName("Translation");
+  expect(screen.getByLabelText("Definition (optional)")).toHaveDisplayValue("");
+  expect(screen.getByLabelText("Example (optional)")).toHaveDisplayValue("Perdí la maleta.");
+});
+
+test.each([
+  ["bolso", /no dictionary for your native language/],
+  ["petate", /no translation of this word/],
+])("says why %s has no translation", async (term, expectedMessage) => {
+  await lookUpTerm(term);
+
+  expect(await screen.findByRole("alert", { name: expectedMessage })).toBeOnTheScreen();
+});
+
+test("the definition can replace a missing translation", async () => {
+  await lookUpTerm("bolso");
+
+  await pressButton("Use the definition");
+
+  expect(screen.getByLabelText("Translation")).toHaveDisplayValue(BAG.definition);
 });

@@ -1,5 +1,4 @@
 import { useMutation } from "@tanstack/react-query";
-import { compact, uniq, without } from "es-toolkit";
 import { useRef } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -8,9 +7,10 @@ import { Keyboard } from "react-native";
 import { useAccount, useUser } from "@/hooks/use-account";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useIsScreenReaderEnabled } from "@/hooks/use-services";
+import { hasErrorCode } from "@/lib/api/api-error";
 import type { LookupResult, TargetLanguage } from "@/lib/api/schema.gen";
-import { listLookupChanges, lookUpTerm, type LookupFieldName, type LookupFields } from "@/lib/words/lookup";
-import { wordSchema } from "@/lib/words/word-schemas";
+import { findSense, getTypedTranslation, listLookupChanges, lookUpTerm, type LookupFields } from "@/lib/words/lookup";
+import { MAX_LENGTHS, wordSchema } from "@/lib/words/word-schemas";
 
 import type { WordFormApi } from "./use-word-form";
 
@@ -25,41 +25,74 @@ export function useLookup(form: WordFormApi, lang: TargetLanguage) {
   const { api, wordPlayer } = useAccount();
   const { nativeLang } = useUser();
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
-  const autofilledValues = useRef<LookupFields>({});
+  const resultsByTerm = useRef(new Map<string, LookupResult>());
+  const chosenTranslation = useRef<string>(undefined);
   const [termInput, translation] = useWatch({ control: form.control, name: ["term", "translation"] });
   const term = parseTerm(termInput);
 
-  const request = useMutation({ mutationFn: (text: string) => lookUpTerm(api, { term: text, lang, to: nativeLang }) });
+  const request = useMutation({
+    async mutationFn(text: string) {
+      const [newResult] = await Promise.all([fetchResult(text), fetchStoredResult(text)]);
+      return newResult;
+    },
+  });
   const currentRequest = request.variables === term ? request : undefined;
   const result = currentRequest?.data;
   useAnnouncement(result && t("wordEditor.lookupFound", { text: result.translation ?? result.definition ?? term }));
 
-  function autofillField(name: LookupFieldName, value: string) {
-    autofilledValues.current[name] = value;
-    form.setValue(name, value, { shouldDirty: true });
-    form.clearErrors(name);
+  async function fetchResult(text: string) {
+    const newResult = await lookUpTerm(api, { term: text, lang, to: nativeLang });
+    resultsByTerm.current.set(text, newResult);
+    return newResult;
   }
 
-  function autofillFields(fields: LookupFields) {
-    for (const { name, value } of listLookupChanges(fields, form.getValues(), autofilledValues.current)) {
-      autofillField(name, value);
+  /** The result for a stored word's term shows which of its fields an earlier look-up filled. */
+  async function fetchStoredResult(requestedTerm: string) {
+    const storedTerm = form.formState.defaultValues?.term;
+    if (!storedTerm || storedTerm === requestedTerm || resultsByTerm.current.has(storedTerm)) return;
+    await fetchResult(storedTerm).catch((error: unknown) => {
+      if (!hasErrorCode(error, "term_not_found")) throw error;
+    });
+  }
+
+  function autofillFields(sense: LookupFields) {
+    for (const { name, value } of listLookupChanges(sense, form.getValues(), [...resultsByTerm.current.values()])) {
+      form.setValue(name, value, { shouldDirty: true });
+      form.clearErrors(name);
     }
+  }
+
+  function selectSense(newResult: LookupResult): LookupFields {
+    const typedTranslation = getTypedTranslation(form.getValues(), [...resultsByTerm.current.values()]);
+    const sense = findSense(newResult, form.getValues("translation").trim() || chosenTranslation.current);
+    // A translation that the dictionary lacks can belong to any of several senses.
+    return sense ?? (typedTranslation && newResult.senses.length > 1 ? {} : newResult);
   }
 
   function applyResult(newResult: LookupResult, requestedTerm: string) {
     if (parseTerm(form.getValues("term")) !== requestedTerm) return;
-    autofillFields(newResult);
+    autofillFields(selectSense(newResult));
     if (!isScreenReaderEnabled) void wordPlayer.play({ text: requestedTerm, lang });
   }
 
+  const definition = result?.definition ?? "";
+  const canUseDefinition =
+    definition !== "" && definition !== translation && definition.length <= MAX_LENGTHS.translation;
   return {
     term,
+    result,
     isPending: currentRequest?.isPending,
     error: currentRequest?.error,
-    otherTranslations: result
-      ? without(uniq(compact([result.translation, ...result.otherTranslations])), translation)
-      : [],
-    selectTranslation: (value: string) => autofillField("translation", value),
+    otherTranslations: result?.senses.map((sense) => sense.translation).filter((text) => text !== translation) ?? [],
+    /** The definition, if it can replace a missing translation. */
+    offeredDefinition: canUseDefinition ? definition : undefined,
+    selectTranslation(value: string) {
+      chosenTranslation.current = value;
+      form.setValue("translation", value, { shouldDirty: true });
+      form.clearErrors("translation");
+      const sense = result && findSense(result, value);
+      if (sense) autofillFields(sense);
+    },
     startLookup() {
       Keyboard.dismiss();
       // The values of the previous term must not remain if this request fails.

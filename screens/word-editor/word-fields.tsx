@@ -6,7 +6,7 @@ import { Button } from "@/components/ui/button";
 import { VocabularyField } from "@/components/words/vocabulary-field";
 import type { TargetLanguage } from "@/lib/api/schema.gen";
 
-import { LookupErrorNotice } from "./lookup-error-notice";
+import { LookupErrorNotice, NoTranslationNotice } from "./lookup-notices";
 import { TranslationChips } from "./translation-chips";
 import { useLookup } from "./use-lookup";
 import type { WordFormApi } from "./use-word-form";
@@ -46,6 +46,13 @@ export function WordFields({ form, lang, isNewWord }: WordFieldsProps) {
           onPress={lookup.startLookup}
         />
         {lookup.error && <LookupErrorNotice error={lookup.error} />}
+        {lookup.result?.translation === null && (
+          <NoTranslationNotice
+            hasDictionary={lookup.result.hasDictionary}
+            definition={lookup.offeredDefinition}
+            onUseDefinition={lookup.selectTranslation}
+          />
+        )}
       </View>
       <View className="gap-1">
         <VocabularyField

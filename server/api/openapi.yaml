@@ -820,13 +820,25 @@ components:
 
     LookupResult:
       type: object
-      required: [translation, otherTranslations, definition, example, audioUrl]
+      required: [translation, otherTranslations, definition, example, senses, hasDictionary, audioUrl]
       properties:
         translation: { type: string, nullable: true }
         otherTranslations: { type: array, items: { type: string } }
         definition: { type: string, nullable: true }
         example: { type: string, nullable: true }
+        senses:
+          type: array
+          description: Each translation, best first, with the definition and the example that fit it.
+          items: { $ref: "#/components/schemas/LookupSense" }
+        hasDictionary: { type: boolean, description: A dictionary translates from `lang` into `to`. }
         audioUrl: { type: string, description: A path on this server. }
+    LookupSense:
+      type: object
+      required: [translation, definition, example]
+      properties:
+        translation: { type: string }
+        definition: { type: string, nullable: true }
+        example: { type: string, nullable: true }
 
     Scenario:
       type: string

@@ -28,6 +28,11 @@ func TestLookupReturnsEveryFieldOfABuiltinWord(t *testing.T) {
 		"otherTranslations": ["pase de abordar"],
 		"definition": "the card that you show to get on a plane",
 		"example": "I have my boarding pass on my phone.",
+		"senses": [
+			{"translation": "tarjeta de embarque", "definition": "the card that you show to get on a plane", "example": "I have my boarding pass on my phone."},
+			{"translation": "pase de abordar", "definition": "the card that you show to get on a plane", "example": "I have my boarding pass on my phone."}
+		],
+		"hasDictionary": true,
 		"audioUrl": "/audio?lang=en&text=boarding+pass"
 	}`, string(response.Body))
 }
@@ -42,8 +47,19 @@ func TestLookupLeavesUnknownFieldsNull(t *testing.T) {
 		"otherTranslations": [],
 		"definition": "good luck in making unexpected and fortunate discoveries",
 		"example": null,
+		"senses": [],
+		"hasDictionary": true,
 		"audioUrl": "/audio?lang=en&text=serendipity"
 	}`, string(response.Body))
+}
+
+func TestLookupReportsALanguageWithoutADictionary(t *testing.T) {
+	user := apitest.StartServer(t).CreateUser()
+
+	result := apitest.Decode[api.LookupResult](user.Get(formatLookupPath("mosque", "en", "ko")), http.StatusOK)
+
+	assert.False(t, result.HasDictionary)
+	assert.NotNil(t, result.Definition)
 }
 
 func TestLookupAudioURLServesAudio(t *testing.T) {
@@ -75,10 +91,10 @@ func BenchmarkLookup(b *testing.B) {
 	user := apitest.StartServer(b).CreateUser()
 	var paths []string
 	for _, term := range []string{"boarding pass", "Woke up", "light", "zebras", "serendipity"} {
-		paths = append(paths, formatLookupPath(term, "en", "es"))
+		paths = append(paths, formatLookupPath(term, "en", "es"), formatLookupPath(term, "en", "de"))
 	}
 	for _, term := range []string{"azucar", "me di cuenta", "dámelo", "los martillos", "fui"} {
-		paths = append(paths, formatLookupPath(term, "es", "en"))
+		paths = append(paths, formatLookupPath(term, "es", "en"), formatLookupPath(term, "es", "fr"))
 	}
 
 	var durations []time.Duration

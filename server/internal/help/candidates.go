@@ -139,10 +139,7 @@ func (l analyzedLine) lookUpTerm(text string) (senses []sense) {
 
 func (p *Provider) listTranslations(text string, lang, to language.Code) []string {
 	entry, _ := p.dictionary.LookUp(text, lang, to)
-	if entry.Translation == "" {
-		return nil
-	}
-	return append([]string{entry.Translation}, entry.OtherTranslations...)
+	return entry.ListTranslations()
 }
 
 // formatHeadword returns a reading as a card shows it: an English verb with "to", and a Spanish noun with its article.

@@ -156,7 +156,7 @@ func (p *Provider) FindExample(learner Learner, line Line, subject string) strin
 	// The dictionary's example belongs to its first sense.
 	entry, _ := p.dictionary.LookUp(meaning.Term, learner.Lang, meaning.TranslationLang)
 	isSameSense := entry.Translation == "" || hasVariant(meaning.Translation, newTermKey(meaning.TranslationLang, entry.Translation))
-	if entry.Example != "" && (isSameSense || meaning.Example == "" && len(entry.OtherTranslations) == 0) {
+	if entry.Example != "" && (isSameSense || meaning.Example == "" && len(entry.OtherSenses) == 0) {
 		return entry.Example
 	}
 	return meaning.Example

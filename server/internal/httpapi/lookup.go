@@ -23,11 +23,21 @@ func (handler LookupHandler) LookUpTerm(_ context.Context, request api.LookUpTer
 	if !found {
 		return nil, apierror.New(api.ErrorCodeTermNotFound, "no dictionary has the term for lang %q and to %q", lang, to)
 	}
-	result = result.RemoveSpanishArticles(language.Code(to))
+	// A nil slice would be encoded as null.
+	senses, translations := []api.LookupSense{}, []string{}
+	for _, sense := range append([]lookup.Sense{result.Sense}, result.OtherSenses...) {
+		if translation := sense.FormatTranslation(language.Code(to)); translation != "" {
+			translations = append(translations, translation)
+			senses = append(senses, api.LookupSense{
+				Translation: translation, Definition: convertEmptyToNil(sense.Definition), Example: convertEmptyToNil(sense.Example),
+			})
+		}
+	}
 	return api.LookUpTerm200JSONResponse{
-		Translation: convertEmptyToNil(result.Translation),
-		// A nil slice would be encoded as null.
-		OtherTranslations: append([]string{}, result.OtherTranslations...),
+		Translation:       convertEmptyToNil(result.FormatTranslation(language.Code(to))),
+		OtherTranslations: translations[min(1, len(translations)):],
+		Senses:            senses,
+		HasDictionary:     lookup.HasDictionary(language.Code(lang), language.Code(to)),
 		Definition:        convertEmptyToNil(result.Definition),
 		Example:           convertEmptyToNil(result.Example),
 		AudioURL:          "/audio?" + url.Values{"text": {term}, "lang": {string(lang)}}.Encode(),

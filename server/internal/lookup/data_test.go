@@ -1,6 +1,9 @@
 package lookup
 
 import (
+	"io/fs"
+	"path"
+	"slices"
 	"strings"
 	"testing"
 	"unicode/utf8"
@@ -39,7 +42,22 @@ func TestDictionaryRowsFitTheWordLimits(t *testing.T) {
 
 	requireFieldLengths(t, data.apertium, maxTranslationLength, maxTranslationLength)
 	requireFieldLengths(t, data.freeDict, maxTranslationLength, maxTranslationLength)
-	requireFieldLengths(t, data.wordNet, len("noun"), maxDefinitionLength, maxExampleLength)
+	requireFieldLengths(t, data.wordNet, len("noun"), maxDefinitionLength, maxExampleLength, len("unknown"))
+}
+
+func TestEveryNativeTableIsValidAndHasALicense(t *testing.T) {
+	paths, err := fs.Glob(dataFiles, "data/*/*-*.tsv.gz")
+	require.NoError(t, err)
+	require.NotEmpty(t, paths)
+
+	for _, filePath := range paths {
+		rows, err := readTable(filePath)
+
+		require.NoError(t, err)
+		require.Greater(t, len(rows), 500, filePath)
+		require.False(t, slices.ContainsFunc(rows, func(line string) bool { return strings.Count(line, "\t") != 4 }), filePath)
+		require.FileExists(t, path.Join(path.Dir(filePath), "LICENSE"))
+	}
 }
 
 func TestLexiconTranslationsAreTrimmedAndFitTheWordLimits(t *testing.T) {

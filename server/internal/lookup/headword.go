@@ -20,7 +20,7 @@ type headword struct {
 
 // parseHeadword parses one form of a term, which has no notation.
 func parseHeadword(text string, lang language.Code) headword {
-	form := term.SplitArticle(lang, strings.Join(lemma.Tokenize(text), " "))
+	form := term.SplitArticle(lang, normalizeText(text))
 	word := headword{prefix: form.Article, text: form.Text}
 	if form.IsInfinitive() {
 		word.partOfSpeech = lemma.Verb
@@ -28,6 +28,10 @@ func parseHeadword(text string, lang language.Code) headword {
 		word.partOfSpeech = lemma.Noun
 	}
 	return word
+}
+
+func normalizeText(text string) string {
+	return strings.Join(lemma.Tokenize(text), " ")
 }
 
 // listBaseForms returns the headwords of which text can be an inflection. Each differs from

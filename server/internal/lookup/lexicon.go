@@ -4,6 +4,7 @@ import (
 	"embed"
 	"fmt"
 	"maps"
+	"slices"
 	"strings"
 
 	"dilo.app/server/internal/content"
@@ -15,18 +16,24 @@ import (
 //go:embed lexicon/*.tsv
 var lexiconFiles embed.FS
 
-// lexicon indexes the project's own senses by language and search key, best first.
+// lexicon indexes the project's own senses by language and search key.
 type lexicon map[language.Code]map[string][]sense
+
+// translationLists holds the translations in the lexicon files by language and term, in the order of the files.
+type translationLists map[language.Code]map[string][]string
 
 func loadLexicon(catalog *content.Catalog) (lexicon, error) {
 	index := lexicon{language.English: {}, language.Spanish: {}}
-	if err := index.addFile("overrides", language.English); err != nil {
-		return nil, err
-	}
 	index.addCatalog(catalog)
+	pairs := translationLists{language.English: {}, language.Spanish: {}}
 	for _, name := range []string{"function_words", "phrases", "adjectives", "nouns", "verbs"} {
-		if err := index.addFile(name, language.English, language.Spanish); err != nil {
+		if err := pairs.addFile(name); err != nil {
 			return nil, err
+		}
+	}
+	for lang, translationsByTerm := range pairs {
+		for _, text := range slices.Sorted(maps.Keys(translationsByTerm)) {
+			index.addTranslations(text, translationsByTerm[text], lang)
 		}
 	}
 	return index, nil
@@ -36,37 +43,44 @@ func (index lexicon) findSenses(text string, lang language.Code) []sense {
 	return index[lang][table.FormatKey(text)]
 }
 
+// addSense merges a repeated pair into the earlier sense, so a built-in word keeps its definition.
 func (index lexicon) addSense(meaning sense, lang language.Code) {
 	meaning.isFromLexicon = true
 	key := table.FormatKey(meaning.text)
-	index[lang][key] = append(index[lang][key], meaning)
+	senses := index[lang][key]
+	if senseIndex := slices.IndexFunc(senses, meaning.isSamePair); senseIndex >= 0 && senses[senseIndex].partOfSpeech == meaning.partOfSpeech {
+		senses[senseIndex].weight = max(senses[senseIndex].weight, meaning.weight)
+		return
+	}
+	index[lang][key] = append(senses, meaning)
 }
 
 func (index lexicon) addCatalog(catalog *content.Catalog) {
 	for _, collection := range catalog.ListCollections() {
 		for _, word := range collection.Words {
-			index.addWord(word)
+			index.addWord(word, weighBuiltinWord(word, collection))
 		}
 	}
 }
 
 // addWord adds one sense for each pair of alternatives, so "juice" gives "el zumo" and "el jugo" as two translations.
-func (index lexicon) addWord(word content.Word) {
+func (index lexicon) addWord(word content.Word, weight int) {
 	pairedLang := pairedLanguages[word.Lang]
 	pairedAlternatives := term.ParseTerm(pairedLang, word.Translations[pairedLang]).Alternatives
-	for _, alternative := range term.ParseTerm(word.Lang, word.Term).Alternatives {
+	for alternativeIndex, alternative := range term.ParseTerm(word.Lang, word.Term).Alternatives {
 		for _, translation := range pairedAlternatives {
 			meaning := newSense(alternative.String(), translation.String(), word.Lang)
 			meaning.translations = maps.Clone(word.Translations)
 			meaning.translations[pairedLang] = translation.String()
 			meaning.definition, meaning.example = word.Definition, word.Example
+			meaning.weight = weight - min(alternativeIndex, 1)*laterSynonymPenalty
 			index.addSense(meaning, word.Lang)
 		}
 	}
 }
 
-// addFile reads lines that hold English synonyms, a tab, and Spanish synonyms, and indexes their terms in langs.
-func (index lexicon) addFile(name string, langs ...language.Code) error {
+// addFile reads lines that hold English synonyms, a tab, and Spanish synonyms.
+func (t translationLists) addFile(name string) error {
 	data, err := lexiconFiles.ReadFile("lexicon/" + name + ".tsv")
 	if err != nil {
 		return fmt.Errorf("read lexicon %q: %w", name, err)
@@ -84,17 +98,22 @@ func (index lexicon) addFile(name string, langs ...language.Code) error {
 			language.English: strings.Split(columns[0], "; "),
 			language.Spanish: strings.Split(columns[1], "; "),
 		}
-		for _, lang := range langs {
-			index.addSynonyms(synonyms[lang], synonyms[pairedLanguages[lang]], lang)
+		for lang, pairedLang := range pairedLanguages {
+			for _, text := range synonyms[lang] {
+				t[lang][text] = append(t[lang][text], synonyms[pairedLang]...)
+			}
 		}
 	}
 	return nil
 }
 
-func (index lexicon) addSynonyms(texts, translations []string, lang language.Code) {
-	for _, text := range texts {
-		for _, translation := range translations {
-			index.addSense(newSense(text, translation, lang), lang)
+func (index lexicon) addTranslations(text string, translations []string, lang language.Code) {
+	for translationIndex, translation := range translations {
+		meaning := newSense(text, translation, lang)
+		meaning.weight = lexiconWeight - translationIndex*laterSynonymPenalty
+		if translationIndex == 0 && len(translations) > 1 {
+			meaning.weight += preferenceWeight
 		}
+		index.addSense(meaning, lang)
 	}
 }

@@ -2,51 +2,67 @@
 package lookup
 
 import (
+	"regexp"
 	"slices"
 	"strings"
 
 	"dilo.app/server/internal/content"
 	"dilo.app/server/internal/language"
+	"dilo.app/server/internal/lemma"
 	"dilo.app/server/internal/lookup/table"
 	"dilo.app/server/internal/term"
 )
 
 const maxTranslationCount = 5
 
-// Result holds what is known about a term. An unknown field is empty.
+// leadingArticlePattern matches "to" and the definite articles of the languages in which the themes translate words.
+var leadingArticlePattern = regexp.MustCompile(`^(?:(?:to|el|l[aeo]s?|der|die|das|il?|gli|[ao]s?) |l')`)
+
+// Sense is one translation of a term, with the definition and the example that fit it. An unknown field is empty.
+type Sense struct {
+	Translation string
+	Definition  string
+	Example     string
+	// isPhrase marks a translation whose article is part of it, as in "la semana pasada".
+	isPhrase bool
+}
+
+// Result holds the likeliest sense of a term, and the senses of its other translations.
 type Result struct {
-	Translation       string
-	OtherTranslations []string
-	Definition        string
-	Example           string
+	Sense
+	OtherSenses []Sense
 }
 
-// RemoveSpanishArticles adapts translations into lang for a native speaker, who knows the gender of a noun.
-func (result Result) RemoveSpanishArticles(lang language.Code) Result {
-	if lang != language.Spanish {
-		return result
+// ListTranslations returns the translations, best first.
+func (r Result) ListTranslations() []string {
+	if r.Translation == "" {
+		return nil
 	}
-	result.Translation = removeDefiniteArticles(result.Translation)
-	result.OtherTranslations = slices.Clone(result.OtherTranslations)
-	for index, translation := range result.OtherTranslations {
-		result.OtherTranslations[index] = removeDefiniteArticles(translation)
+	translations := []string{r.Translation}
+	for _, other := range r.OtherSenses {
+		translations = append(translations, other.Translation)
 	}
-	return result
+	return translations
 }
 
-// removeDefiniteArticles keeps an indefinite article, which is part of a phrase ("un poco"), and a capitalized one,
+// FormatTranslation returns the translation into lang for a native speaker, who needs no article to know a Spanish noun's gender.
+func (s Sense) FormatTranslation(lang language.Code) string {
+	if lang != language.Spanish || s.isPhrase {
+		return s.Translation
+	}
+	return removeDefiniteArticle(s.Translation)
+}
+
+// removeDefiniteArticle keeps an indefinite article, which is part of a phrase ("un poco"), and a capitalized one,
 // which is part of a name ("El Salvador").
-func removeDefiniteArticles(translation string) string {
-	alternatives := strings.Split(translation, " / ")
-	for index, alternative := range alternatives {
-		if form := term.SplitArticle(language.Spanish, alternative); !strings.HasPrefix(form.Article, "un") && form.String() == alternative {
-			alternatives[index] = form.Text
-		}
+func removeDefiniteArticle(translation string) string {
+	if form := term.SplitArticle(language.Spanish, translation); !strings.HasPrefix(form.Article, "un") && form.String() == translation {
+		return form.Text
 	}
-	return strings.Join(alternatives, " / ")
+	return translation
 }
 
-// Dictionary searches the built-in content, then the project's lexicon, then third-party dictionaries.
+// Dictionary searches the built-in content, the project's lexicon and third-party dictionaries.
 // It is safe for concurrent use.
 type Dictionary struct {
 	lexicon lexicon
@@ -67,33 +83,36 @@ func Load(catalog *content.Catalog) (*Dictionary, error) {
 }
 
 // LookUp returns the translations of text from lang into to, with a definition and an example in lang.
-// It reports false when it knows neither a translation nor a definition.
-func (dictionary *Dictionary) LookUp(text string, lang, to language.Code) (Result, bool) {
+// It reports false when no source has the term.
+func (d *Dictionary) LookUp(text string, lang, to language.Code) (Result, bool) {
 	for _, variant := range term.ParseTerm(lang, text).Variants {
-		if result, found := dictionary.lookUpHeadword(parseHeadword(variant.String(), lang), lang, to); found {
+		if result, found := d.lookUpHeadword(parseHeadword(variant.String(), lang), lang, to); found {
 			return result, true
 		}
 	}
 	return Result{}, false
 }
 
-func (dictionary *Dictionary) lookUpHeadword(query headword, lang, to language.Code) (Result, bool) {
-	senses := searchAllForms(query, lang, dictionary.findTranslatedSenses)
+func (d *Dictionary) lookUpHeadword(query headword, lang, to language.Code) (Result, bool) {
+	senses := searchAllForms(query, lang, d.findTranslatedSenses)
 	if len(senses) == 0 {
-		senses = searchAllForms(query, lang, dictionary.findDefinedSenses)
+		senses = searchAllForms(query, lang, d.findDefinedSenses)
 	}
 	if len(senses) == 0 {
-		return Result{}, false
+		return newResult(translateSenses(listUnpairedSenses(query), lang, to))
 	}
 
-	var result Result
-	result.Definition, result.Example = dictionary.describeSense(senses[0], lang)
-	// A translation of a later sense alone would contradict the definition.
-	if senses[0].translations[to] != "" {
-		translations := listTranslations(senses, to)
-		result.Translation, result.OtherTranslations = translations[0], translations[1:]
+	senses = removeDuplicates(senses, func(meaning sense) string { return meaning.text + "\t" + meaning.pairedText })
+	d.addDefinitions(senses, lang)
+	if result, found := newResult(translateSenses(senses[:min(len(senses), maxTranslationCount)], lang, to)); found {
+		return result, true
 	}
-	return result, result.Translation != "" || result.Definition != ""
+	// Without a translation to contradict, the likeliest definition is better than none.
+	meaning := senses[0]
+	if meaning.definition == "" && !isFunctionWord(meaning.text) {
+		meaning = d.sources.findDefinition(meaning.headword, lang)
+	}
+	return Result{Sense: Sense{Definition: meaning.definition, Example: meaning.example}}, true
 }
 
 // searchAllForms returns the senses of query and of the base forms that it can inflect, best first.
@@ -113,37 +132,36 @@ func searchAllForms(query headword, lang language.Code, findSenses func(headword
 	if len(exactSenses) == 0 && (isUnaccented || len(baseFormSenses) == 0) {
 		senses = slices.Concat(respelledSenses, baseFormSenses)
 	}
+	if query.partOfSpeech == lemma.Verb {
+		verbs, _ := partitionItems(senses, query.matchesPartOfSpeech)
+		return verbs
+	}
 	return narrowSenses(senses, query.matchesPartOfSpeech)
 }
 
-func (dictionary *Dictionary) findTranslatedSenses(word headword, lang language.Code) []sense {
-	// The prefix distinguishes "season" from "to season", and "el orden" from "la orden".
-	lexiconSenses := slices.Concat(partitionItems(dictionary.lexicon.findSenses(word.text, lang), word.matchesPrefix))
-	return append(lexiconSenses, dictionary.sources.findSenses(word.text, lang)...)
+func (d *Dictionary) findDefinedSenses(word headword, lang language.Code) []sense {
+	return d.sources.findDefinitions(word.text, lang)
 }
 
-func (dictionary *Dictionary) findDefinedSenses(word headword, lang language.Code) []sense {
-	return dictionary.sources.findDefinitions(word.text, lang)
-}
-
-// describeSense returns the sense's own texts, or else WordNet's for the same part of speech.
-func (dictionary *Dictionary) describeSense(meaning sense, lang language.Code) (definition, example string) {
-	if meaning.definition == "" {
-		meaning = dictionary.sources.findDefinition(meaning.headword, lang)
+// newResult omits a translation that differs from an earlier one only by its article or "to".
+func newResult(translated []Sense) (Result, bool) {
+	if len(translated) == 0 {
+		return Result{}, false
 	}
-	return meaning.definition, meaning.example
+	translated = removeDuplicates(translated, func(s Sense) string {
+		return normalizeText(leadingArticlePattern.ReplaceAllString(s.Translation, ""))
+	})
+	return Result{Sense: translated[0], OtherSenses: translated[1:min(len(translated), maxTranslationCount)]}, true
 }
 
-// listTranslations omits a translation that differs from an earlier one only by its article or "to".
-func listTranslations(senses []sense, to language.Code) []string {
-	var translations []string
+// removeDuplicates keeps the first item of each key.
+func removeDuplicates[T any](items []T, getKey func(T) string) []T {
 	isListed := map[string]bool{}
-	for _, meaning := range senses {
-		translation := meaning.translations[to]
-		if text := parseHeadword(translation, to).text; text != "" && !isListed[text] {
-			isListed[text] = true
-			translations = append(translations, translation)
-		}
-	}
-	return translations[:min(len(translations), maxTranslationCount)]
+	distinctItems, _ := partitionItems(items, func(item T) bool {
+		key := getKey(item)
+		isFirst := !isListed[key]
+		isListed[key] = true
+		return isFirst
+	})
+	return distinctItems
 }

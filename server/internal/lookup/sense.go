@@ -2,6 +2,7 @@ package lookup
 
 import (
 	"cmp"
+	"strings"
 
 	"dilo.app/server/internal/language"
 	"dilo.app/server/internal/lemma"
@@ -17,27 +18,45 @@ var pairedLanguages = map[language.Code]language.Code{
 type sense struct {
 	headword
 	translations map[language.Code]string
-	definition   string
-	example      string
-	// weight ranks the senses from one third-party source, highest first.
+	// pairedText is the normalized translation into the other target language, without its article or "to".
+	pairedText string
+	definition string
+	example    string
+	certainty  certainty
+	// weight ranks the senses of one headword, highest first.
 	weight        int
 	isFromLexicon bool
 }
 
 // newSense infers the part of speech from the form of the pair: a Spanish noun has an article, and an English verb has "to".
 func newSense(term, translation string, lang language.Code) sense {
-	translationLang := pairedLanguages[lang]
-	word := parseHeadword(term, lang)
-	word.partOfSpeech = cmp.Or(word.partOfSpeech, parseHeadword(translation, translationLang).partOfSpeech)
-	return sense{headword: word, translations: map[language.Code]string{translationLang: translation}}
+	pairedLang := pairedLanguages[lang]
+	word, pairedWord := parseHeadword(term, lang), parseHeadword(translation, pairedLang)
+	word.partOfSpeech = cmp.Or(word.partOfSpeech, pairedWord.partOfSpeech)
+	return sense{headword: word, translations: map[language.Code]string{pairedLang: translation}, pairedText: pairedWord.text}
+}
+
+// isSamePair ignores a missing article, and distinguishes two different ones.
+func (s sense) isSamePair(other sense) bool {
+	return s.text == other.text && s.pairedText == other.pairedText && (s.prefix == other.prefix || s.prefix == "" || other.prefix == "")
+}
+
+func (s sense) describe(translation string) Sense {
+	return Sense{Translation: translation, Definition: s.definition, Example: s.example, isPhrase: s.isEnglishPhrase()}
+}
+
+// isEnglishPhrase distinguishes "last week", "on Monday" and "the die is cast" from a compound noun such as "boarding pass".
+func (s sense) isEnglishPhrase() bool {
+	firstWord, _, hasSeveralWords := strings.Cut(strings.TrimSpace(s.prefix+" "+s.text), " ")
+	if firstWord == "last" || firstWord == "next" {
+		// "last name" is one noun in Spanish.
+		return strings.Contains(s.pairedText, " ")
+	}
+	return hasSeveralWords && isFunctionWord(firstWord)
 }
 
 func (word headword) matchesText(meaning sense) bool {
 	return word.text == meaning.text
-}
-
-func (word headword) matchesPrefix(meaning sense) bool {
-	return word.prefix == meaning.prefix
 }
 
 func (word headword) matchesPartOfSpeech(meaning sense) bool {

@@ -6,7 +6,6 @@ import (
 	"errors"
 	"fmt"
 	"slices"
-	"strings"
 	"sync"
 
 	"dilo.app/server/internal/language"
@@ -17,18 +16,11 @@ import (
 //go:embed data/*/*.tsv.gz
 var dataFiles embed.FS
 
-const (
-	// cognateWeight favours "presidente" = "president" over "chairman". It does not apply
-	// from English, where it would favour anglicisms such as "remark" = "remarcar".
-	cognateWeight       = 2
-	cognatePrefixLength = 4
-)
-
 // sources holds the third-party data that scripts/dictionary builds.
 type sources struct {
 	// The fields of apertium and freeDict are: term, translation.
 	apertium, freeDict map[language.Code]table.Table
-	// The fields of wordNet are: part of speech, definition, example.
+	// The fields of wordNet are: part of speech, definition, example, certainty.
 	wordNet map[language.Code]table.Table
 }
 
@@ -63,38 +55,42 @@ func readTable(path string) (table.Table, error) {
 	return rows, nil
 }
 
-// findSenses returns Apertium's senses, ranked by agreement across both directions of both dictionaries.
-// FreeDict is less accurate, so its own senses are returned only when Apertium has none.
+// findSenses returns Apertium's senses, weighted by agreement across both directions of both dictionaries.
+// FreeDict is less accurate, so its own senses are returned only for a part of speech that Apertium lacks.
 func (data sources) findSenses(text string, lang language.Code) []sense {
-	rows, freeDictRows := data.apertium[lang].FindRows(text), data.freeDict[lang].FindRows(text)
-	if len(rows) == 0 {
-		rows = freeDictRows
-	}
-	freeDictWeights := map[string]int{}
-	for _, row := range freeDictRows {
-		freeDictWeights[lemma.Normalize(row.Fields[1])] = row.Weight
-	}
-
-	senses := make([]sense, len(rows))
-	for index, row := range rows {
+	var senses, freeDictSenses []sense
+	for _, row := range data.apertium[lang].FindRows(text) {
 		meaning := newSense(row.Fields[0], row.Fields[1], lang)
-		translation := parseHeadword(row.Fields[1], pairedLanguages[lang]).text
-		meaning.weight = row.Weight + freeDictWeights[translation] + data.estimateUsage(meaning.headword, translation, lang)
-		senses[index] = meaning
+		meaning.weight = row.Weight
+		senses = append(senses, meaning)
 	}
-	return sortByWeight(senses)
+	for _, row := range data.freeDict[lang].FindRows(text) {
+		meaning := newFreeDictSense(row, lang)
+		for index := range senses {
+			if senses[index].isSamePair(meaning) {
+				senses[index].weight += row.Weight
+			}
+		}
+		if len(senses) == 0 || !slices.ContainsFunc(senses, meaning.matchesPartOfSpeech) {
+			freeDictSenses = append(freeDictSenses, meaning)
+		}
+	}
+	return append(senses, freeDictSenses...)
 }
 
-// estimateUsage weighs a pair by the frequency of its English word in that part of speech.
-func (data sources) estimateUsage(word headword, translation string, lang language.Code) int {
-	if lang == language.English {
-		return data.findDefinition(word, lang).weight
+// newFreeDictSense takes the part of speech, which FreeDict lacks, from the Spanish word.
+func newFreeDictSense(row table.Row, lang language.Code) sense {
+	texts := map[language.Code]string{lang: row.Fields[0], pairedLanguages[lang]: row.Fields[1]}
+	spanishWord := lemma.GetWord(lemma.AnalyzeText(language.Spanish, texts[language.Spanish]), 0)
+	if spanishWord.HasTense(lemma.Infinitive) && !spanishWord.CanBe(lemma.Noun) {
+		texts[language.English] = "to " + texts[language.English]
 	}
-	weight := data.findDefinition(headword{text: translation, partOfSpeech: word.partOfSpeech}, language.English).weight
-	if areCognates(word.text, translation) {
-		weight += cognateWeight
+	meaning := newSense(texts[lang], texts[pairedLanguages[lang]], lang)
+	if spanishWord.CanBe(lemma.Noun) && !spanishWord.CanBe(lemma.Adjective) {
+		meaning.partOfSpeech = lemma.Noun
 	}
-	return weight
+	meaning.weight = row.Weight
+	return meaning
 }
 
 // findDefinitions returns one untranslated sense per part of speech, the most used first.
@@ -102,7 +98,9 @@ func (data sources) findDefinitions(text string, lang language.Code) []sense {
 	var senses []sense
 	for _, row := range data.wordNet[lang].FindRows(text) {
 		word := headword{text: text, partOfSpeech: lemma.PartOfSpeech(row.Fields[0])}
-		senses = append(senses, sense{headword: word, definition: row.Fields[1], example: row.Fields[2], weight: row.Weight})
+		senses = append(senses, sense{
+			headword: word, definition: row.Fields[1], example: row.Fields[2], certainty: certainty(row.Fields[3]), weight: row.Weight,
+		})
 	}
 	return sortByWeight(senses)
 }
@@ -115,11 +113,6 @@ func (data sources) findDefinition(word headword, lang language.Code) sense {
 		}
 	}
 	return sense{}
-}
-
-func areCognates(text, translation string) bool {
-	key := table.FormatKey(text)
-	return len(key) >= cognatePrefixLength && strings.HasPrefix(table.FormatKey(translation), key[:cognatePrefixLength])
 }
 
 func sortByWeight(senses []sense) []sense {

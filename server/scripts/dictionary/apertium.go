@@ -28,18 +28,27 @@ type lexicalUnit struct {
 func readApertium(directory string) (pairSet, error) {
 	pairs := pairSet{}
 	for from, name := range directionNames {
-		path := filepath.Join(directory, name+".autobil.bin")
-		text, err := exec.Command("lt-print", "--hfst", path).Output()
-		if err != nil {
-			return nil, fmt.Errorf("run lt-print on %s: %w", path, err)
-		}
-		parseTransducer(string(text)).walkPaths(func(input, output string) {
+		err := walkApertium(directory, name, func(input, output string) {
 			if wordPair, isValid := parseApertiumPair(swapIfSpanish(from, input, output)); isValid {
 				pairs.addPair(wordPair, from)
 			}
 		})
+		if err != nil {
+			return nil, err
+		}
 	}
 	return pairs, nil
+}
+
+// walkApertium calls visit with both sides of each entry in one direction of a bilingual dictionary.
+func walkApertium(directory, direction string, visit func(input, output string)) error {
+	path := filepath.Join(directory, direction+".autobil.bin")
+	text, err := exec.Command("lt-print", "--hfst", path).Output()
+	if err != nil {
+		return fmt.Errorf("run lt-print on %s: %w", path, err)
+	}
+	parseTransducer(string(text)).walkPaths(visit)
+	return nil
 }
 
 func parseApertiumPair(englishText, spanishText string) (pair, bool) {

@@ -1,5 +1,5 @@
-// Command dictionary builds the files in internal/lookup/data. It needs the Debian packages
-// apertium-eng-spa, lttoolbox-dev, dict-freedict-eng-spa, dict-freedict-spa-eng and wordnet-base. Run it in server/:
+// Command dictionary builds the files in internal/lookup/data. docs/lookup.md lists the Debian packages
+// that it needs. Run it in server/:
 //
 //	go run ./scripts/dictionary
 package main
@@ -10,13 +10,15 @@ import (
 	"log"
 	"os"
 	"path/filepath"
+	"slices"
+	"strings"
 
 	"dilo.app/server/internal/language"
 	"dilo.app/server/internal/lookup/table"
 )
 
 func main() {
-	sourceDirectory := flag.String("source", "/usr/share", "parent directory of apertium/, dictd/ and wordnet/")
+	sourceDirectory := flag.String("source", "/usr/share", "parent directory of apertium/, dictd/, doc/ and wordnet/")
 	outputDirectory := flag.String("output", "internal/lookup/data", "directory of the dictionary files")
 	flag.Parse()
 
@@ -30,11 +32,24 @@ func main() {
 		}
 		log.Printf("%s: %d rows", name, len(rows))
 	}
+
+	builder := nativeBuilder{sourceDirectory: *sourceDirectory, outputDirectory: *outputDirectory, isEnglishTerm: map[string]bool{}}
+	for _, row := range slices.Concat(files["wordnet/en.tsv.gz"], files["apertium/en.tsv.gz"]) {
+		builder.isEnglishTerm[strings.ToLower(row.Term)] = true
+	}
+	if err := builder.writeSources(); err != nil {
+		log.Fatal(err)
+	}
 }
 
 // buildFiles returns the rows of each output file, by its relative path.
 func buildFiles(sourceDirectory string) (map[string][]table.Row, error) {
-	definitions, err := readWordNet(filepath.Join(sourceDirectory, "wordnet"))
+	// The glosses of eng-jpn are those of the English Wiktionary.
+	_, referenceEntries, err := readDictd(filepath.Join(sourceDirectory, "dictd", "freedict-eng-jpn"))
+	if err != nil {
+		return nil, err
+	}
+	definitions, err := readWordNet(filepath.Join(sourceDirectory, "wordnet"), referenceEntries)
 	if err != nil {
 		return nil, err
 	}

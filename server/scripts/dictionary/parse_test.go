@@ -14,7 +14,7 @@ func createPair(english, spanish string) pair {
 	return pair{term{text: english}, term{text: spanish}}
 }
 
-func TestWalkPathsSkipsCyclesAndLaterSections(t *testing.T) {
+func TestWalkPathsSkipsCyclesAndShorterSections(t *testing.T) {
 	text := "0\t1\ta\t@0@\t0.0\t\n1\t1\tx\tx\t0.0\t\n1\t2\t@_SPACE_@\tb\t0.0\t\n2\t0.0\n--\n0\t2\tz\tz\t0.0\t\n"
 	var paths []string
 
@@ -76,7 +76,33 @@ func TestWordNetRowDescribesTheFirstSenseThatIsNotAProperName(t *testing.T) {
 	data := "00000001 15 n 01 China 0 000 | a country in Asia\n" +
 		"00000002 06 n 01 china 0 000 | fine porcelain; \"a white cup\"; \"a china cup\"\n"
 
-	rows := parseWordClass(wordClasses[0], index, data, map[string]uint64{"china%1": 4})
+	rows := parseWordClass(wordClasses[0], index, data, map[string]uint64{"china%1 2": 4}, nil)
 
-	assert.Equal(t, []table.Row{{Term: "china", Weight: 3, Fields: []string{"noun", "fine porcelain", "a china cup"}}}, rows)
+	assert.Equal(t, []table.Row{{Term: "china", Weight: 3, Fields: []string{"noun", "fine porcelain", "a china cup", "only"}}}, rows)
+}
+
+func TestDictdEntryGivesItsTranslationsWithoutAnnotations(t *testing.T) {
+	entry := parseDictdEntry("play /plei/ <v>\n1. spielen <v> [sport], etw. aufführen\n   \"an example\"\n2. (Musik) abspielen\n", false)
+
+	assert.Equal(t, dictdEntry{headword: "play", wordClass: "verb", translations: []string{"spielen", "aufführen", "abspielen"}, lineCount: 4}, entry)
+}
+
+func TestNumberedGlossIsNotATranslation(t *testing.T) {
+	entry := parseDictdEntry("bank /bank/ <n>\n1. sofá\n1. een meubel\n2. banco 2.\n3. een instelling\n 3.\n4. een ondiepte\n", true)
+
+	assert.Equal(t, []string{"sofá", "banco"}, entry.translations)
+}
+
+func TestReferenceGlossOverridesTheOrderOfWordNet(t *testing.T) {
+	senses := []synset{{gloss: "an insect that lays eggs", tagCount: 16}, {gloss: "a female ruler", tagCount: 4}}
+
+	sense, certainty := selectMainSense("queen", senses, "female monarch")
+
+	assert.Equal(t, []string{"a female ruler", "likely"}, []string{sense.gloss, certainty})
+}
+
+func TestMainSenseIsUnknownWithoutEvidence(t *testing.T) {
+	_, certainty := selectMainSense("seal", []synset{{gloss: "a stamp"}, {gloss: "a sea mammal"}}, "")
+
+	assert.Equal(t, "unknown", certainty)
 }

@@ -1,6 +1,9 @@
 package main
 
-import "strings"
+import (
+	"slices"
+	"strings"
+)
 
 const initialState = "0"
 
@@ -16,10 +19,10 @@ type transducer struct {
 	finalStates map[string]bool
 }
 
-// parseTransducer reads the first section of text, which is in AT&T format.
-// Apertium's later sections hold only patterns for numbers and punctuation.
+// parseTransducer reads the longest section of text, which is in AT&T format.
+// Apertium's other sections hold only patterns for numbers, URLs and punctuation.
 func parseTransducer(text string) transducer {
-	section, _, _ := strings.Cut(text, "\n--\n")
+	section := slices.MaxFunc(strings.Split(text, "\n--\n"), func(a, b string) int { return len(a) - len(b) })
 	parsed := transducer{transitions: map[string][]transition{}, finalStates: map[string]bool{}}
 	for line := range strings.Lines(section) {
 		fields := strings.Split(symbolReplacer.Replace(line), "\t")

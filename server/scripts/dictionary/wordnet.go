@@ -1,6 +1,7 @@
 package main
 
 import (
+	"cmp"
 	"fmt"
 	"math/bits"
 	"os"
@@ -23,11 +24,11 @@ const (
 var (
 	// indexLinePattern captures the word and the synset offsets of an index line.
 	indexLinePattern = regexp.MustCompile(`(?m)^([a-z][a-z_'-]+) .*?((?: \d{8})+) *$`)
-	// countLinePattern captures "run%1" and the tag count of a line such as "run%1:04:01:: 1 18".
-	countLinePattern     = regexp.MustCompile(`(?m)^(\S+%\d)\S* \d+ (\d+)$`)
+	// countLinePattern captures "run%1", the sense number and the tag count of a line such as "run%1:04:01:: 1 18".
+	countLinePattern     = regexp.MustCompile(`(?m)^(\S+%\d)\S*( \d+) (\d+)$`)
 	quotedExamplePattern = regexp.MustCompile(`"([^"]+)"`)
-	// adjectiveMarkerPattern matches the syntactic marker in "afraid(p)".
-	adjectiveMarkerPattern = regexp.MustCompile(`\(\w+\)`)
+	// synonymPattern captures a word of a synset, which has an optional marker and a hexadecimal ID: "afraid(p) 0".
+	synonymPattern = regexp.MustCompile(`([A-Za-z][\w'.-]+)(?:\(\w+\))? [\da-f]\b`)
 )
 
 // wordClass describes one pair of WordNet index and data files.
@@ -41,9 +42,9 @@ type wordClass struct {
 
 var wordClasses = []wordClass{{"noun", "1", lemma.Noun}, {"verb", "2", lemma.Verb}, {"adj", "35", ""}, {"adv", "4", ""}}
 
-// readWordNet returns one "part of speech, definition, example" row per word and class. Its weight is
+// readWordNet returns one "part of speech, definition, example, certainty" row per word and class. Its weight is
 // the binary logarithm of its count in WordNet's tagged corpus. See wndb(5WN) for the file formats.
-func readWordNet(directory string) ([]table.Row, error) {
+func readWordNet(directory string, referenceEntries []dictdEntry) ([]table.Row, error) {
 	tagCounts, err := readTagCounts(filepath.Join(directory, "cntlist.rev"))
 	if err != nil {
 		return nil, err
@@ -58,12 +59,18 @@ func readWordNet(directory string) ([]table.Row, error) {
 		if err != nil {
 			return nil, err
 		}
-		rows = append(rows, parseWordClass(class, string(index), string(data), tagCounts)...)
+		referenceGlosses := map[string]string{}
+		for _, entry := range slices.Backward(referenceEntries) {
+			if entry.wordClass == cmp.Or(string(class.partOfSpeech), "other") {
+				referenceGlosses[entry.headword] = entry.gloss
+			}
+		}
+		rows = append(rows, parseWordClass(class, string(index), string(data), tagCounts, referenceGlosses)...)
 	}
 	return rows, nil
 }
 
-// readTagCounts sums the counts of all senses by word and sense type.
+// readTagCounts returns the counts by word, sense type and sense number, such as "run%1 2".
 func readTagCounts(path string) (map[string]uint64, error) {
 	text, err := os.ReadFile(path)
 	if err != nil {
@@ -71,34 +78,46 @@ func readTagCounts(path string) (map[string]uint64, error) {
 	}
 	tagCounts := map[string]uint64{}
 	for _, groups := range countLinePattern.FindAllStringSubmatch(string(text), -1) {
-		count, err := strconv.ParseUint(groups[2], 10, 64)
+		count, err := strconv.ParseUint(groups[3], 10, 64)
 		if err != nil {
 			return nil, fmt.Errorf("parse the tag count of %q: %w", groups[1], err)
 		}
-		tagCounts[groups[1]] += count
+		tagCounts[groups[1]+groups[2]] += count
 	}
 	return tagCounts, nil
 }
 
-func parseWordClass(class wordClass, index, data string, tagCounts map[string]uint64) []table.Row {
+func parseWordClass(class wordClass, index, data string, tagCounts map[string]uint64, referenceGlosses map[string]string) []table.Row {
 	synsetsByOffset := map[string]string{}
 	for line := range strings.Lines(data) {
-		offset, synset, _ := strings.Cut(line, " ")
-		synsetsByOffset[offset] = synset
+		offset, record, _ := strings.Cut(line, " ")
+		synsetsByOffset[offset] = record
 	}
 	var rows []table.Row
 	for _, groups := range indexLinePattern.FindAllStringSubmatch(index, -1) {
 		word, offsets := groups[1], strings.Fields(groups[2])
 		var tagCount uint64
-		for _, senseType := range class.senseTypes {
-			tagCount += tagCounts[word+"%"+string(senseType)]
+		var senses []synset
+		for senseIndex, offset := range offsets {
+			sense, isCommonWord := parseSynset(synsetsByOffset[offset], word)
+			for _, senseType := range class.senseTypes {
+				sense.tagCount += tagCounts[fmt.Sprintf("%s%%%c %d", word, senseType, senseIndex+1)]
+			}
+			tagCount += sense.tagCount
+			if isCommonWord {
+				senses = append(senses, sense)
+			}
+		}
+		if len(senses) == 0 {
+			continue
 		}
 		text := strings.ReplaceAll(word, "_", " ")
-		definition, example := parseGloss(findGloss(word, offsets, synsetsByOffset), text)
+		sense, certainty := selectMainSense(text, senses, referenceGlosses[text])
+		definition, example := parseGloss(sense.gloss, text)
 		if definition == "" || len(definition) > maxDefinitionLength || isExcludedWord(word, class.partOfSpeech, tagCount) {
 			continue
 		}
-		fields := []string{string(class.partOfSpeech), definition, example}
+		fields := []string{string(class.partOfSpeech), definition, example, certainty}
 		rows = append(rows, table.Row{Term: text, Weight: bits.Len64(tagCount), Fields: fields})
 	}
 	return rows
@@ -113,15 +132,14 @@ func isExcludedWord(word string, partOfSpeech lemma.PartOfSpeech, tagCount uint6
 	return len(word) == 2 && partOfSpeech != lemma.Verb
 }
 
-// findGloss returns the gloss of the most frequent sense that spells word in lower case, which excludes proper names.
-func findGloss(word string, offsets []string, synsetsByOffset map[string]string) string {
-	for _, offset := range offsets {
-		header, gloss, _ := strings.Cut(synsetsByOffset[offset], " | ")
-		if slices.Contains(strings.Fields(adjectiveMarkerPattern.ReplaceAllString(header, "")), word) {
-			return gloss
-		}
+// parseSynset also reports whether record spells word in lower case, which excludes proper names.
+func parseSynset(record, word string) (synset, bool) {
+	header, gloss, _ := strings.Cut(record, " | ")
+	var synonyms []string
+	for _, groups := range synonymPattern.FindAllStringSubmatch(header, -1) {
+		synonyms = append(synonyms, groups[1])
 	}
-	return ""
+	return synset{synonyms: strings.ReplaceAll(strings.Join(synonyms, " "), "_", " "), gloss: gloss}, slices.Contains(synonyms, word)
 }
 
 // parseGloss returns the definition in gloss, and its first example that contains text.

@@ -150,7 +150,7 @@ entries:
       example: I want a pizza with mushrooms.
       definition: a fungus with a stem and a round top, often used in cooking
     es:
-      term: el champiñón / el hongo
+      term: el champiñón
       example: Quiero una pizza con champiñones.
       definition: hongo redondo y comestible, muy usado en la cocina
     translations: { fr: le champignon, de: der Champignon, it: il fungo, pt: o cogumelo }

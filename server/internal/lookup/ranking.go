@@ -1,0 +1,100 @@
+package lookup
+
+import (
+	"slices"
+	"strings"
+
+	"dilo.app/server/internal/content"
+	"dilo.app/server/internal/language"
+	"dilo.app/server/internal/lemma"
+	"dilo.app/server/internal/lookup/table"
+)
+
+// These weights are added to those of the dictionaries, where a pair has up to 10, and its frequency up to 9.
+const (
+	// lexiconWeight is that of the first translation in the lexicon files. Each later one has laterSynonymPenalty less.
+	lexiconWeight       = 21
+	laterSynonymPenalty = 3
+	// preferenceWeight is added to a translation that the lexicon lists before other ones.
+	preferenceWeight = 4
+	// narrowSensePenalty applies to a built-in term with a note, such as "trunk (of a car)".
+	narrowSensePenalty = 15
+	// scenePenalty applies to a theme for a call scene, which teaches the sense that the scene needs.
+	scenePenalty = 2
+	// cognateWeight favours "presidente" = "president" over "chairman". It does not apply
+	// from English, where it would favour anglicisms such as "remark" = "remarcar".
+	cognateWeight       = 2
+	cognatePrefixLength = 4
+	// commonUsageWeight stands for the frequency of a sense that WordNet does not measure.
+	commonUsageWeight = 8
+	// prefixWeight distinguishes "el orden" from "la orden".
+	prefixWeight = 30
+	// bareTermWeight distinguishes "season" from "to season", and "mañana" from "la mañana".
+	bareTermWeight = 5
+)
+
+// levelWeights fall with the level, because an advanced theme often teaches a narrow sense of a common word.
+var levelWeights = map[language.Level]int{"A1": 25, "A2": 21, "B1": 15, "B2": 12, "C1": 10, "C2": 10}
+
+// weighBuiltinWord estimates how likely word is to be the everyday sense of its term.
+func weighBuiltinWord(word content.Word, collection content.Collection) int {
+	weight := levelWeights[word.Level]
+	if strings.HasSuffix(word.Term, ")") && word.Level.Band() != language.BandA {
+		weight -= narrowSensePenalty
+	}
+	if collection.Scene != "" {
+		weight -= scenePenalty
+	}
+	return weight
+}
+
+// findTranslatedSenses merges the project's senses with those of the dictionaries, and sorts them by their summed weight.
+func (d *Dictionary) findTranslatedSenses(word headword, lang language.Code) []sense {
+	senses := slices.Clone(d.lexicon.findSenses(word.text, lang))
+	isMerged := make([]bool, len(senses))
+	for _, meaning := range sortByWeight(d.sources.findSenses(word.text, lang)) {
+		index := slices.IndexFunc(senses[:len(isMerged)], meaning.isSamePair)
+		if index < 0 {
+			senses = append(senses, meaning)
+		} else if !isMerged[index] {
+			// The dictionaries favour formal words, so they count less between the project's own senses.
+			senses[index].weight += meaning.weight / 2
+			isMerged[index] = true
+		}
+	}
+	for index, meaning := range senses {
+		senses[index].weight += d.estimateUsage(meaning, lang)
+		if word.prefix != "" && word.prefix == meaning.prefix {
+			senses[index].weight += prefixWeight
+		} else if word.prefix == meaning.prefix && meaning.isFromLexicon {
+			senses[index].weight += bareTermWeight
+		}
+	}
+	// The regional variants of a built-in word stay in their order.
+	for index := len(senses) - 1; index > 0; index-- {
+		if previous := &senses[index-1]; previous.definition != "" && previous.definition == senses[index].definition {
+			previous.weight = max(previous.weight, senses[index].weight)
+		}
+	}
+	return sortByWeight(senses)
+}
+
+// estimateUsage weighs a sense by the frequency of its English word in that part of speech.
+func (d *Dictionary) estimateUsage(meaning sense, lang language.Code) int {
+	if meaning.isFromLexicon && (lang == language.Spanish || (meaning.partOfSpeech != lemma.Noun && isFunctionWord(meaning.text))) {
+		return commonUsageWeight
+	}
+	if lang == language.English {
+		return d.sources.findDefinition(meaning.headword, lang).weight
+	}
+	weight := d.sources.findDefinition(headword{text: meaning.pairedText, partOfSpeech: meaning.partOfSpeech}, language.English).weight
+	if areCognates(meaning.text, meaning.pairedText) {
+		weight += cognateWeight
+	}
+	return weight
+}
+
+func areCognates(text, translation string) bool {
+	key := table.FormatKey(text)
+	return len(key) >= cognatePrefixLength && strings.HasPrefix(table.FormatKey(translation), key[:cognatePrefixLength])
+}
