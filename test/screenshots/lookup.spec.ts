@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 
-import { createTestUser, seedServerWords } from "@/test/browser/test-user";
+import { seedServerWords } from "@/test/browser/study-page";
+import { createTestUser } from "@/test/browser/test-user";
 
 import { test } from "./screenshot-test";
 import { TRAVEL_WORD_SEEDS } from "./word-seeds";
