@@ -36,7 +36,7 @@ func findAgreeingSubject(verb *syntax.Word) *subject {
 		return nil
 	}
 	s := findSubject(verb)
-	if s == nil && isInverted(verb) {
+	if (s == nil || verb.Next.In("nominative")) && isInverted(verb) {
 		return findInvertedSubject(verb)
 	}
 	if opener := verb.SkipBack(isMidAdverb); opener.Is("who", "that", "which") && opener.Previous.Has(tag.Noun) {
@@ -82,7 +82,7 @@ func findAntecedent(relative *syntax.Word) *subject {
 	noun, verb := relative.Previous, relative.SkipForward(isMidAdverb)
 	first := findPhraseStart(noun)
 	switch {
-	case getNumber(noun) == 0 || !noun.In("countable") || noun.In("time_noun"):
+	case getNumber(noun) == 0 || !noun.In("countable", "strictly_uncountable") || noun.In("time_noun"):
 		return nil
 	case first.Previous.Has(tag.Preposition, tag.Conjunction): // "a friend of my parents who lives here"
 		return nil
@@ -124,13 +124,15 @@ func findInvertedSubject(auxiliary *syntax.Word) *subject {
 	case auxiliary.Clitic != "": // "where's my keys" is common in speech.
 	case s.head.In("nominative"):
 		isCertain = !auxiliary.Is("were")
+	case auxiliary.In("do") && s.head.Is("it"):
+		isCertain = last.Next.Is("have", "mean", "cost", "matter") && !last.Next.Next.In("subject", "article")
 	case auxiliary.In("do"):
 		hasMainVerb := last.SkipForward(isMidAdverb).Has(tag.Verb)
 		isCertain = hasMainVerb && (s.isPerson() || followsQuestionWord) && !auxiliary.Previous.Is("who")
 	case auxiliary.In("be") && s.head.Is("you"):
-		isCertain = followsQuestionWord
+		isCertain = followsQuestionWord || auxiliary.StartsSentence() && last.Next.Can(tag.Adjective, tag.Gerund)
 	case auxiliary.In("be"):
-		isCertain = auxiliary.Previous.Is("where", "how", "much") && last.Next.Has(tag.Boundary) && s.tags.Has(tag.Plural)
+		isCertain = auxiliary.Previous.Is("where", "how", "much", "what", "who") && last.Next.Has(tag.Boundary) && s.tags.Has(tag.Plural)
 	}
 	if !isCertain {
 		return nil
@@ -160,12 +162,12 @@ func isCertainSubject(s *subject, verb *syntax.Word) bool {
 		return !canBeCommand(s, verb)
 	case s.head.Has(tag.Pronoun):
 		hasObject := verb.Is("make", "help", "give", "keep") && verb.Next.In("object")
-		return hasObject || verb.In("linking_verb", "stative", "do") && !verb.In("be")
+		return hasObject || verb.In("linking_verb", "stative", "do") && (!verb.In("be") || s.head.StartsSentence() && !verb.Next.In("subject"))
 	case s.first == s.head:
 		return isCertainBareSubject(s, verb)
-	case !s.first.In("possessive") && !s.first.Is("the", "this", "that", "one", "every", "each"):
-		return s.first.Has(tag.Adjective) && s.head.In("uncountable") && isCertainBareSubject(s, verb)
-	case verb.Can(tag.Participle):
+	case !s.first.In("possessive") && s.first.Clitic == "" && !s.first.Is("the", "this", "that", "one", "every", "each"):
+		return s.first.Has(tag.Adjective, tag.Noun) && s.head.In("uncountable") && isCertainBareSubject(s, verb)
+	case verb.Can(tag.Participle) && !verb.Is("become", "come"):
 		return false
 	}
 	return verb.In("conjugation") || !canBeCompound(s, verb)
@@ -212,7 +214,7 @@ func canBeCommand(s *subject, verb *syntax.Word) bool {
 	case s.first.Previous.Is("if", "when", "because", "think", "hope", "that", "what"):
 		return false
 	}
-	return !verb.In("be", "stative") || verb.Next.Is("a", "some", "fun", "you", "not")
+	return !verb.In("be", "stative") && !verb.Is("say") || verb.Next.Is("a", "some", "fun", "you", "not")
 }
 
 // canBeCompound covers "the bus stop" and "the student work area".

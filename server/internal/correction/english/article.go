@@ -28,89 +28,9 @@ func findBarePhrase(noun *syntax.Word) *syntax.Word {
 	return first
 }
 
-// checkDefiniteArticle corrects "I like main character", "movie was great" and "thanks for suggestion".
-func checkDefiniteArticle(noun *syntax.Word) *syntax.Fix {
-	first := findBarePhrase(noun)
-	switch {
-	case noun.Is("one") && noun.Previous.Is("same", "main", "first", "last"):
-		first = noun.Previous
-	case first == nil || !noun.In("countable", "definite_noun"):
-		return nil
-	case noun.In("time_noun") && !first.Is("same") && !first.Previous.Is("during"): // "last week"
-		return nil
-	}
-	if !hasDefiniteModifier(first, noun) && !isDefiniteInContext(first, noun) {
-		return nil
-	}
-	return first.InsertBefore("the")
-}
-
-func isSubjectPosition(first *syntax.Word) bool {
-	before := first.Previous
-	return before.Is("because", "but", "think") || before.Has(tag.Boundary, tag.Interjection) && !before.Is(",")
-}
-
-func isObjectPosition(first *syntax.Word) bool {
-	before := first.Previous
-	return before.Has(tag.Preposition) || before.Has(tag.Verb) && !before.Has(tag.Participle, tag.Gerund)
-}
-
-// hasDefiniteModifier covers "same", "main", "first", "last" and superlatives.
-func hasDefiniteModifier(first, noun *syntax.Word) bool {
-	switch {
-	case first.Is("most"):
-		return first.Next.Has(tag.Adjective) && (first.Previous.In("be") || first.Previous.Is("of"))
-	case !first.In("definite_modifier") && !first.Has(tag.Superlative), first.Next.Has(tag.Determiner):
-		return false
-	case noun.Is("thing", "name", "person", "trip"), first.Is("first", "second", "third") && first.Next != noun: // "first thing tomorrow"
-		return false
-	case noun.In("also_mass") && !first.Is("same", "main"): // "first class"
-		return first.Previous.In("be") && first.Has(tag.Superlative)
-	}
-	return isSubjectPosition(first) || isObjectPosition(first)
-}
-
-func isDefiniteInContext(first, noun *syntax.Word) bool {
-	governor, next := first.Previous, noun.Next
-	switch {
-	case noun.In("definite_noun") && first == noun:
-		isObject := isObjectPosition(noun) && !governor.Is("as", "of", "by") && !governor.In("be") && !isSetPhrase(noun)
-		return isObject || isSubjectPosition(noun) && next.Has(tag.Finite) || governor.Previous.Is("because", "beginning", "who")
-	case isSubjectPosition(first):
-		isEvaluated := findComplement(next).Has(tag.Adjective) || next.Next.Is("that", "about")
-		isSpecific := !noun.In("also_mass", "person") || noun.Is("plot", "reason", "price", "room", "view")
-		return isSpecific && first == noun && next.Is("is", "was") && isEvaluated
-	case noun.In("also_mass", "partitive") && !noun.In("local_place"), noun.Is("hospital", "market"), noun.Previous.Has(tag.Adjective):
-		return false
-	case governor.In("be"):
-		return governor.Previous.Is("where") || governor.Previous.Is("what", "how") && next.Is("of", "about")
-	case governor.Has(tag.Verb):
-		return isPredicateVerb(governor) && (governor.In("takes_definite_article") || governor.In("liking") && governor.Has(tag.Past))
-	case governor.Is("of"):
-		return governor.Previous.In("part")
-	case governor.Is("to"):
-		return governor.SkipBack(syntax.IsAdverb).In("motion") && noun.In("local_place") && (!noun.Can(tag.Verb) || noun.EndsClause())
-	case governor.Is("in", "at", "on", "for", "near", "from") && !isSetPhrase(noun):
-		return noun.In("local_place") && !governor.Previous.IsFormOf("work") || governor.Previous.Is("thanks", "you") && governor.Is("for")
-	}
-	return false
-}
-
 // isSetPhrase covers "by car" and "in person".
 func isSetPhrase(noun *syntax.Word) bool {
 	return noun.In("bare_after_preposition") && noun.Previous.Has(tag.Preposition) && !noun.Previous.Is("with", "about")
-}
-
-// isPredicateVerb excludes a form that modifies the next noun: "a used car", "my swimming lesson".
-func isPredicateVerb(verb *syntax.Word) bool {
-	auxiliary := findAuxiliary(verb)
-	switch {
-	case verb.Has(tag.Participle), verb.Can(tag.Participle) && verb.Previous.Can(tag.Determiner):
-		return auxiliary.In("have")
-	case verb.Has(tag.Gerund):
-		return auxiliary.In("be") && !auxiliary.Previous.Is("it", "this", "that")
-	}
-	return auxiliary.In("modal", "do") || auxiliary.Is("to", "let's", "and") || findNominal(auxiliary) != nil
 }
 
 // checkIndefiniteArticle corrects "I have question" and "it was great movie".
@@ -129,19 +49,23 @@ func checkIndefiniteArticle(noun *syntax.Word) *syntax.Fix {
 }
 
 func hasOpinion(noun *syntax.Word) bool {
-	return noun.Previous.In("opinion") && !noun.Previous.Has(tag.Superlative)
+	adjective := noun.Previous
+	isGraded := adjective.Has(tag.Adjective) && adjective.Previous.Is("very", "really") || adjective.In("usual_adjective") && noun.Is("day")
+	return (adjective.In("opinion") || isGraded) && !adjective.Has(tag.Superlative) && !adjective.Is("little", "much")
 }
 
 // isIndefiniteInContext excludes the many phrases with a bare noun, such as "by car" and "what kind of book".
 func isIndefiniteInContext(first, noun *syntax.Word) bool {
 	governor := first.SkipBack(isMidAdverb)
 	switch {
+	case governor.In("be") && noun.Next.Has(tag.Finite) && !noun.Next.Next.In("subject"): // "I am glad school is over"
+		return false
 	case governor.Is("are", "were"):
 		return governor.Previous.Is("you") && (hasOpinion(noun) && noun.In("person") || noun.Is("robot"))
 	case governor.Is("you") && governor.Previous.Is("are"):
 		return governor.Previous.StartsClause && !governor.Previous.Previous.In("question_word") && (noun.In("job") || noun.Is("robot"))
 	case governor.In("be"):
-		return !isInverted(governor) && !governor.Previous.Is("who") && (first != noun || noun.In("job") || governor.Previous.Is("there", "it", "this", "i"))
+		return !isInverted(governor) && !governor.Previous.Is("who") && (first != noun || noun.In("job") || isClassified(governor))
 	case governor.Is("it", "there", "he", "she") && governor.Previous.Is("is", "was"):
 		return isInverted(governor.Previous) && governor.Is("he", "she") == noun.In("person")
 	case governor.In("object"):
@@ -162,6 +86,14 @@ func isIndefiniteInContext(first, noun *syntax.Word) bool {
 	// After other prepositions, the noun is as likely to lack its plural.
 	isOneThing := noun.In("place") || hasOpinion(noun) || governor.Previous.IsFormOf("look", "wait", "ask", "apply")
 	return governor.Is("such") || governor.Is("in", "at", "with", "for", "on", "from", "into") && isOneThing
+}
+
+// isClassified tells "this film is thriller" from "my favorite animal is dog", which can lack "the" or the plural.
+func isClassified(copula *syntax.Word) bool {
+	if s := findSubject(copula); s != nil && s.head.Has(tag.Noun) {
+		return s.first.Is("this", "that") && s.head.In("experience")
+	}
+	return copula.Previous.Is("there", "it", "this", "i", "here")
 }
 
 // canBeTitle covers "I watched Toy Story", which a transcript has in lower case.

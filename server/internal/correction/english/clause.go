@@ -44,15 +44,18 @@ func hasPredicate(copula *syntax.Word) bool {
 	switch {
 	case complement.In("subject", "language") || complement.Is("there", "that", "this"):
 		return false
-	case copula.Previous.Is("because", "think"), copula.Next.Is("not"), complement.Is("because", "about", "like"):
+	case copula.Previous.Is("because", "think"), copula.Next.Is("not"), complement.Is("because", "about", "like"),
+		complement.Is("one") && next.Is("of") && (next.Next.Is("my") || next.Next.Next.Is("best", "most")):
 		return true
-	case next.Is("o'clock"), next.Is("bit", "little") && next.Next.In("opinion"), next.Is("best", "same") && next.EndsClause():
+	case next.Is("o'clock") && next.EndsPhrase() && !next.Next.Is("ok", "okay"),
+		next.Is("bit", "little") && next.Next.In("opinion"), next.Is("best", "same") && next.EndsClause():
 		return true
 	case complement.Is("my"):
 		return next.Is("favorite") && cmp.Or(findPhraseHead(complement), next).EndsClause()
 	case complement.In("article"):
 		head := findPhraseHead(complement)
-		return head != nil && head.Previous.In("opinion") && head.EndsClause()
+		return head != nil && head.Previous.In("usual_adjective", "genre") && head.EndsClause() && !complement.Is("the") ||
+			head != nil && head.Previous.Is("best")
 	}
 	isAdjective := complement.Has(tag.Adjective) || complement.Is("fun", "ok", "okay", "raining", "snowing")
 	canBeSubject := complement.Can(tag.Gerund) && complement.Next.Has(tag.Preposition) && !complement.In("opinion")
@@ -87,10 +90,8 @@ func lacksSubject(verb *syntax.Word) bool {
 func checkMissingBe(complement *syntax.Word) *syntax.Fix {
 	first := complement.SkipBack(func(w *syntax.Word) bool { return w.In("degree") || w.Is("not") }).Next
 	before := first.SkipBack(isMidAdverb)
-	if before.Is("what") && before.StartsSentence() && complement.In("possessive") {
-		if head := findPhraseHead(complement); head != nil && head.Next.Is("", "?") && head.Has(tag.Singular) {
-			return before.InsertAfter("is")
-		}
+	if isVerblessEquation(before, complement) {
+		return before.InsertAfter("is")
 	}
 	if before.Has(tag.Modal) && hasSubject(before) && isPredicateAdjective(complement) {
 		if complement.Can(tag.Infinitive, tag.Interjection) || complement.Is("sure", "right", "best", "better", "sorry") {
@@ -111,6 +112,17 @@ func checkMissingBe(complement *syntax.Word) *syntax.Fix {
 		return before.InsertAfter("'s")
 	}
 	return before.InsertAfter(s.selectForm("am", "is", "are"))
+}
+
+// isVerblessEquation covers "what your name" and "this my book".
+func isVerblessEquation(pronoun, determiner *syntax.Word) bool {
+	isAsked := pronoun.Is("what", "who", "where", "which") && determiner.In("possessive")
+	isStated := pronoun.Is("this", "it", "he", "she") && (determiner.In("possessive") || determiner.Is("the"))
+	if !isAsked && !isStated || !pronoun.SkipBack(isFiller).Next.StartsSentence() {
+		return false
+	}
+	head := findPhraseHead(determiner)
+	return head != nil && head.Has(tag.Singular) && head.EndsSentence() && (isAsked || !head.Next.Is("?"))
 }
 
 // isPredicateAdjective excludes a word that can be the verb itself: "he married", "I tidy my room".
@@ -155,6 +167,9 @@ func isEvaluation(s *subject, first, complement *syntax.Word) bool {
 		return complement.Has(tag.Adjective)
 	case s.head.Is("you"):
 		return complement.Is("right", "welcome") && complement.Next.Has(tag.Boundary)
+	}
+	if s.head.Has(tag.Noun) {
+		return s.head.In("countable", "uncountable") && complement.In("opinion") && complement.EndsClause() && !complement.Can(tag.Adverb, tag.Noun)
 	}
 	isPraise := complement.Is("great", "awesome", "cool", "nice", "amazing", "interesting", "true")
 	return s.head.Is("that") && isPraise && complement.EndsClause()

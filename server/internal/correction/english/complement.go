@@ -20,7 +20,7 @@ func isComplementVerb(verb *syntax.Word) bool {
 	case governor.FindBefore(3, func(w *syntax.Word) bool { return w.Is("if", "whatever", "anything", "all", "as") }) != nil:
 		// The first verb is complete in "if you want take mine".
 		return false
-	case verb.Is("work", "travel", "live", "study", "dance") && governor.IsFormOf("want", "decide", "able", "prefer"):
+	case verb.Is("work", "travel", "live", "study", "dance") && governor.IsFormOf("want", "decide", "able", "prefer", "plan", "hope"):
 		return isCertainVerb(verb) || verb.EndsPhrase() || verb.Is("study")
 	case verb.Can(tag.Infinitive) && verb.CanBeIn("activity") && next.In("language", "sport"):
 		return true
@@ -42,9 +42,11 @@ func takesInfinitive(governor *syntax.Word) bool {
 		return before.IsFormOf("know", "learn") || before.Previous.IsFormOf("teach", "show")
 	case governor.Is("me", "him", "us", "them", "you"):
 		isRequest := before.In("takes_object_and_to") && (!before.IsFormOf("tell", "ask") || before.Has(tag.Past))
-		return isRequest || before.Is("like") && before.Previous.Is("would")
+		return isRequest || before.Is("like") && before.Previous.Is("would") || before.Is("for") && before.Previous.In("adjective_with_to")
 	case governor.Is("is"):
 		return before.Is("dream", "goal", "plan", "job", "aim", "purpose") && findPhraseStart(before).In("possessive")
+	case governor.Is("enough"):
+		return before.In("usual_adjective")
 	case governor.Is("order"):
 		return before.Is("in")
 	case governor.Is("time", "chance", "opportunity"):
@@ -54,7 +56,7 @@ func takesInfinitive(governor *syntax.Word) bool {
 	case governor.Is("going"):
 		return findAuxiliary(governor).In("be")
 	case governor.Is("have", "has"):
-		return hasSubject(governor) && !isInverted(governor)
+		return (hasSubject(governor) || governor.Previous.Is("don't", "doesn't", "didn't")) && !isInverted(governor)
 	}
 	isWish := governor.IsFormOf("like", "love") && findAuxiliary(governor).Is("would")
 	return governor.Has(tag.Verb) && (isWish || governor.In("takes_to"))
@@ -64,7 +66,8 @@ func takesInfinitive(governor *syntax.Word) bool {
 func checkMissingTo(verb *syntax.Word) *syntax.Fix {
 	governor := verb.Previous
 	// After "have", other verbs are likelier to lack their participle ending.
-	canBePerfect := governor.In("have") && !verb.Is("go", "get", "leave", "make", "stay", "wear", "wait", "pay")
+	canBePerfect := governor.Clitic != "" ||
+		governor.In("have") && !governor.Previous.In("do") && !verb.Is("go", "get", "leave", "make", "stay", "wear", "wait", "pay")
 	if !isComplementVerb(verb) || !takesInfinitive(governor) || canBePerfect {
 		return nil
 	}
@@ -83,7 +86,7 @@ func checkGerundComplement(verb *syntax.Word) *syntax.Fix {
 	case governor.Is("worth"), isSpentTime(governor):
 		needsGerund = isActivityVerb(verb) || verb.Is("see", "read")
 	case governor.Is("is", "are") && (governor.Previous.IsFormOf("hobby") || governor.Previous.Previous.Is("favorite", "favourite")):
-		needsGerund = verb.In("plain_verb") && governor.Previous.IsFormOf("hobby", "thing", "activity", "sport")
+		needsGerund = (verb.In("plain_verb") || verb.CanBeIn("pastime")) && governor.Previous.IsFormOf("hobby", "thing", "activity", "sport")
 	case governor.Has(tag.Verb) && governor.In("takes_gerund", "liking") && !governor.StartsClause:
 		needsGerund = verb.CanBeIn("usual_verb") && !verb.Is("rain") && isComplementVerb(verb)
 	}
@@ -133,8 +136,8 @@ func takesGerund(link, verb *syntax.Word) bool {
 	case link.Is("without", "by"):
 		return (!verb.Can(tag.Noun) || verb.CanBeIn("activity") && !verb.EndsPhrase()) && !verb.Is("fail", "leave", "express") &&
 			!governor.IsFormOf("come", "stop", "drop", "go")
-	case link.Is("before", "after"):
-		return verb.CanBeIn("activity") && !verb.Is("do", "work", "practice", "use") && !verb.Next.Is("your", "me")
+	case link.Is("before", "after", "while", "besides"):
+		return verb.CanBeIn("activity") && !verb.Is("do", "work", "practice", "use") && !verb.Next.Is("your", "me") && !governor.Is("a")
 	case link.Is("to"):
 		return governor.Is("forward", "addicted") || isAccustomed(governor)
 	case link.Is("for") && governor.Is("you"):
@@ -168,7 +171,7 @@ func checkWantThat(that *syntax.Word) *syntax.Fix {
 
 // checkVerbAsSubject corrects "watch movies is fun".
 func checkVerbAsSubject(verb *syntax.Word) *syntax.Fix {
-	opensClause := verb.StartsClause && !verb.Previous.Is("and", "that", ",") && !verb.Previous.In("question_word")
+	opensClause := verb.StartsClause && !verb.Previous.Is("and", "that", ",", "please", "then") && !verb.Previous.In("question_word")
 	if !opensClause || !isActivityVerb(verb) || verb.Is("look", "wait", "listen") || verb.Next.In("object") {
 		return nil
 	}

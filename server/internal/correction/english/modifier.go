@@ -62,7 +62,9 @@ func checkEmotionAdjective(adjective *syntax.Word) *syntax.Fix {
 		return nil
 	case adjective.Can(tag.Gerund) && describesPerson(adjective):
 		return adjective.Replace(adjective.Inflect(tag.Verb | tag.Participle))
-	case adjective.Can(tag.Participle) && describesCause(adjective):
+	case adjective.Is("interest", "excite", "amaze", "bore") && adjective.Next.In("experience") && isHead(adjective.Next),
+		adjective.Is("interest") && adjective.Previous.Is("more", "most") && adjective.Previous.Previous.In("be", "article"),
+		adjective.Can(tag.Participle) && describesCause(adjective):
 		return adjective.Replace(adjective.Inflect(tag.Verb | tag.Gerund))
 	}
 	return nil

@@ -56,7 +56,8 @@ func needsPlural(noun *syntax.Word) bool {
 	case first.Has(tag.Numeral):
 		return isCounted(first, noun)
 	case !noun.In("countable"):
-		return false
+		isOnlyNoun := !noun.Can(tag.Verb, tag.Adjective, tag.Adverb) && !noun.In("uncountable", "two_numbers")
+		return isOnlyNoun && first.Is("many", "several") && first.Previous.Is("are", "were")
 	case isPluralSubject(first, noun), isPluralPredicate(first, noun):
 		return true
 	case first == noun:
@@ -100,6 +101,8 @@ func isCounted(first, noun *syntax.Word) bool {
 func hasPluralQuantifier(first, noun *syntax.Word) bool {
 	isObject := first.Previous.Has(tag.Verb, tag.Preposition) && !first.Previous.In("be")
 	switch {
+	case first.Is("some", "any") && first.Previous.Is("are", "were") && first.Previous.Previous.Is("there"):
+		return isAlwaysCountable(noun)
 	case first.Is("some", "more"):
 		// After most prepositions, "some" can mean "one or another": "in some book".
 		return isObject && noun.In("usually_plural") && (!first.Previous.Is("in", "of", "at", "on") || noun.In("time_noun"))
@@ -153,7 +156,8 @@ func isHabit(verb *syntax.Word) bool {
 		return false
 	}
 	if verb.Can(tag.Gerund) {
-		return !verb.Previous.In("be", "article", "possessive") || verb.Previous.Previous.IsFormOf("hobby")
+		return !verb.Previous.In("be") && !verb.Previous.Can(tag.Determiner) && !verb.Previous.Has(tag.Noun) ||
+			verb.Previous.Previous.IsFormOf("hobby")
 	}
 	marker := verb.FindBefore(2, func(w *syntax.Word) bool { return w.In("liking", "frequency") })
 	isRepeated := marker != nil && !findAuxiliary(marker).Is("would")

@@ -24,7 +24,8 @@ func checkExtraPreposition(governor *syntax.Word) *syntax.Fix {
 	if !preposition.Has(tag.Preposition) || !preposition.Is(strings.Fields(governor.Lookup("direct_object"))...) {
 		return nil
 	}
-	isVerb := governor.Has(tag.Verb) && isPredicateVerb(governor) && !governor.Previous.Is("and") && !isInRelativeClause(governor)
+	isVerb := (governor.Has(tag.Verb) && isPredicateVerb(governor) || governor.Previous.Is("please")) &&
+		!governor.Previous.Is("and") && !isInRelativeClause(governor)
 	object := preposition.Next
 	hasObject := object.Has(tag.Determiner, tag.Noun, tag.Name, tag.Pronoun, tag.Adjective, tag.Gerund) && !object.Is("course")
 	if !isVerb && !governor.Is("near", "despite") || !hasObject {
@@ -39,13 +40,15 @@ func checkPrepositionBeforeTime(preposition *syntax.Word) *syntax.Fix {
 		return nil
 	}
 	determiner, noun := preposition.Next, preposition.Next.Next
-	isRelative := determiner.In("time_determiner") || determiner.Is("this") && !noun.Is("day", "night", "hour", "minute")
+	isRelative := determiner.In("time_determiner") || determiner.Is("these") && noun.Is("days") ||
+		determiner.Is("this") && !noun.Is("day", "night", "hour", "minute")
 	if !isRelative || !noun.In("time_noun", "month") || noun.Is("time", "minute") || !noun.EndsPhrase() || noun.Next.Has(tag.Finite) {
 		return nil
 	}
 	// After a verb or its pronoun, the word can be a particle: "check in next week", "what's on this weekend".
 	governor := preposition.Previous
-	if !preposition.StartsClause && (!governor.Has(tag.Noun, tag.Name) && !governor.Previous.Is("see") || hasParticleVerb(preposition)) {
+	endsPhrase := governor.Has(tag.Noun, tag.Name) || governor.In("object", "usual_adjective") || governor.Is("here", "there", "home")
+	if !preposition.StartsClause && (!endsPhrase || hasParticleVerb(preposition)) {
 		return nil
 	}
 	return preposition.Delete()
@@ -66,7 +69,7 @@ func checkDestination(verb *syntax.Word) *syntax.Fix {
 		return nil
 	}
 	isBare := first == head && (head.In("region", "local_place") || head.Is("school", "bed", "church", "university", "college"))
-	if !isBare && (!first.Has(tag.Determiner) || !head.In("place") && !head.Is("school", "university", "place", "country")) {
+	if !isBare && (!first.Has(tag.Determiner) || !head.In("place") && !head.Is("school", "university", "movie", "movies", "country")) {
 		return nil
 	}
 	return first.Previous.InsertAfter("to")

@@ -24,12 +24,12 @@ func checkQuestionOrder(questionWord *syntax.Word) *syntax.Fix {
 		return w.In("question_modifier") || w.Has(tag.Noun) && w.Previous.Is("many", "much", "which", "what", "of")
 	})
 	last := cmp.Or(findPhraseHead(first), first)
-	s, verb := findNominal(last), last.Next
+	s, verb := findNominal(last), last.SkipForward(func(w *syntax.Word) bool { return w.In("frequency") })
 	isSubject := s != nil && s.first == first && (s.isPronoun() || first.In("possessive", "article"))
 	if !isSubject || first.Previous.In("noun_link", "modal") || !isSimpleQuestion(verb) {
 		return nil
 	}
-	subjectText := syntax.JoinRange(first, last)
+	subjectText := syntax.JoinRange(first, verb.Previous)
 	switch {
 	case verb.In("be", "modal", "negative") || verb.In("have") && findComplement(verb).Has(tag.Participle):
 		return syntax.ReplaceRange(first, verb, verb.Form, subjectText)
@@ -66,7 +66,8 @@ func isSimpleQuestion(verb *syntax.Word) bool {
 		isVerb := w.Has(tag.Finite) || w.Can(tag.Finite|tag.Singular) && !w.Can(tag.Infinitive, tag.Noun)
 		return !isVerb && !w.In("nominative")
 	})
-	addressesListener := verb.Previous.Is("you") && (verb.Has(tag.Present) || verb.Is("from")) && !verb.Previous.Previous.Is("when")
+	pronoun := verb.SkipBack(isMidAdverb)
+	addressesListener := pronoun.Is("you") && (verb.Has(tag.Present) || verb.Is("from")) && !verb.Previous.Previous.Is("when")
 	isFragment := verb.In("be") && verb.Next == end
 	return end.Is("?") || end.Is("") && addressesListener && !isFragment
 }

@@ -31,6 +31,7 @@
     - '[@irregular_past] => $1:irregular_past'
     - 'it [costed] => cost'
     - '@nominative [seed] a|him|her|you|them => saw'
+    - '^ @nominative [drunk|sung|swum|begun] <determiner>|<noun> => $1:<verb.past>'
 
 - id: irregular-plural
   en: This noun has a special plural.
@@ -110,7 +111,7 @@
   en: The subject is “I”, “he”, “she”, “we” or “they”.
   es: Como sujeto se usan «I», «he», «she», «we» y «they».
   patterns:
-    - '^ [me and my @person|family] <verb> => my $4 and I'
+    - '^ [me|i and my @person|family] <verb> => my $4 and I'
     - '^ [him|them] is|are|was|were|has => $1:subject_form'
     - '^ [me] like|want|need|have|am <determiner>|to|<noun> => I'
 
@@ -388,7 +389,8 @@
   es: «This», «that», «another» y «every» van con singular; «these», «those» y «other», con plural.
   patterns:
     - '^ [this] are @possessive|the => these'
-    - '[a|an other] => another'
+    - '[a|an other|another] => another'
+    - '^ [this] @small_number <noun.plural> are|were|have => these'
 
 - id: much-or-many
   en: “Many” goes with plurals, “much” with uncountable nouns, and “a lot of” with both.
@@ -400,10 +402,10 @@
   en: Write “a lot”, and “a lot of” before a noun.
   es: Se escribe «a lot», y «a lot of» delante de un sustantivo.
   patterns:
-    - '~have|@be|~watch a [lot] <noun.plural>|@uncountable / => lot of'
+    - '<verb>|with a [lot] <noun.plural>|@uncountable / => lot of'
     - '[alot] => a lot'
     - '[a lots] of => a lot'
-    - '~have|@be|~watch [lot] of => a lot'
+    - '<verb>|<preposition>|me [lot] of => a lot'
     - '@liking|changed|thanks it? [lot] $ => a lot'
     - '^ a? [lot|lots] people|things => $1 of'
     - '<finite> a [lot of] .|because|but => lot'
@@ -468,7 +470,7 @@
   en: English needs “the” here.
   es: Aquí hace falta «the».
   patterns:
-    - 'in|to|from [usa|uk] / => the $1'
+    - 'in|to|from [usa|uk|philippines|netherlands] / => the $1'
     - 'in|to|from [united] states|kingdom => the $1'
     - 'most|all|rest [of time] $ => of the time'
     - 'for|is|was [first] time / => the first'
@@ -478,7 +480,8 @@
     - 'at|in|since|from [beginning|end|middle|start|rest] of => the $1'
     - '@subject <verb> <noun>|@object|there? [day] before|after yesterday|tomorrow => the day'
     - 'on [other] hand => the other'
-    - 'in [past] @nominative => the $1'
+    - 'in [past|near] future|@nominative => the $1'
+    - '^ by [way] !of => the way'
 
 - id: singular-needs-article
   en: A singular countable noun needs an article, such as “a” or “the”.
@@ -505,6 +508,9 @@
   patterns:
     - '~have|@be [a @small_number] <noun.plural> $ => $2'
     - '@be [a hard] work $ => hard'
+    - '~have|~eat [a breakfast|lunch|dinner] with|at|together|yesterday|and => $2'
+    - '~have [a fun] $ => fun'
+    - '~have [a free] time / => free'
 
 - id: a-or-an
   importance: -1
@@ -525,7 +531,7 @@
     - '~go to [the work] / => work'
     - '^ [the last] week|weekend i|we went => last'
     - '~have|~eat [the breakfast|lunch|dinner] at <numeral> => $2'
-    - '@nominative <present> all [the day] long? $ => day'
+    - '!nearly|almost|<gerund> all [the day] long? $ => day'
     - '@liking|in|with [the nature] $ => $2'
     - 'sport is [the @sport] $ => $2'
     - '~stay|@be at [the home] $ => $2'
@@ -566,7 +572,7 @@
   en: Use “-er” or “more”, and “-est” or “most”, but not both.
   es: El comparativo y el superlativo se marcan una sola vez.
   patterns:
-    - '@be|much|~feel|the|lot|even [more <comparative>] / => $2'
+    - '@be|much|~feel|the|lot|even|~study|~work|~get|~become [more <comparative>] / => $2'
     - 'the [most <superlative>] => $2'
     - '@possessive [most favorite|favourite] => $2'
 
@@ -696,6 +702,12 @@
     - '^ [just|especially i] <finite> => I $1'
     - 'i [also am] <verb>|<adjective>|a => $2 $1'
 
+- id: pronoun-before-particle
+  en: 'The pronoun goes in the middle: “pick it up”.'
+  es: 'El pronombre va en medio: «pick it up».'
+  patterns:
+    - '~pick|~wake|~give|~cheer|~clean [up it|me|him|them] $ => $2 up'
+
 - id: enough-position
   en: “Enough” goes after the adjective.
   es: «Enough» va detrás del adjetivo.
@@ -733,6 +745,7 @@
     - '[graduated] university|the|my => graduated from'
     - '@subject|@mid_adverb|to|@modal [~listen] it !<finite> => $1 to'
     - '[~communicate] people|others|~foreigner|each => $1 with'
+    - 'music|songs do you @frequency|like? to? [listen] $ => listen to'
 
 - id: arrive-at-or-in
   en: Say “arrive at” a place, and “arrive in” a city or a country.
@@ -750,9 +763,10 @@
   patterns:
     - '@motion back? [to home|abroad|outside] !<noun> => $2'
     - '~go|~come back? [at home] => home'
-    - '~go|~come|been|~move|~travel|@object [to there|here|anywhere|somewhere] / => $2'
+    - '~go|~come|been|~move|~travel|@object [to there|here|anywhere|somewhere] / !<finite> => $2'
     - '~live|~work|~study|~stay|~travel [in|at abroad|overseas] / => $2'
     - '~live|born [in|at here|there] $ => $2'
+    - '!~look|~stare|~start|~get|~stop [at here|there] / => $2'
 
 - id: go-plus-activity
   en: Say “go shopping” or “go swimming”, without a preposition.
@@ -1012,6 +1026,8 @@
     - '[off] course => of'
     - 'i [wish] you|it|they|he|she will|can|like|enjoy => hope'
     - '^ @nominative [though] @subject|that => thought'
+    - '[today] morning|afternoon|evening / => this'
+    - '^ of [cause] => course'
 
 - id: every-day
   importance: -1

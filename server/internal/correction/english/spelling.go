@@ -10,6 +10,7 @@ import (
 
 var compounds = strings.Fields(`something everything anything everybody myself yourself homework online weekend
 	superhero superheroes chatbot boyfriend girlfriend lifestyle workplace supermarket soundtrack airport football
+	basketball bookstore grandfather grandmother grandparents seafood classmate classmates furthermore
 	i'm i've don't didn't doesn't can't isn't`)
 
 // checkSplitWord corrects "super hero" and "don t".

@@ -142,8 +142,19 @@ func isInverted(w *syntax.Word) bool {
 	if !w.In("be", "do", "modal", "have") || !w.Has(tag.Finite) {
 		return false
 	}
-	followsQuestionPhrase := w.Previous.Previous.Is("how", "what", "which") && !w.Previous.In("subject")
-	return w.StartsClause || w.Previous.In("question_word") || followsQuestionPhrase
+	followsQuestionPhrase := (w.Previous.Previous.Is("how", "what", "which") || skipQuestionPhrase(w).Is("how", "what", "which")) &&
+		!w.Previous.In("subject")
+	isAfterDay := w.Previous.Is("today", "yesterday", "tomorrow") && !w.Next.In("subject") // "today is a holiday"
+	return w.StartsClause && !isAfterDay || w.Previous.In("question_word") || followsQuestionPhrase
+}
+
+// skipQuestionPhrase returns the word before "kind of music" or "many books", when w follows one.
+func skipQuestionPhrase(w *syntax.Word) *syntax.Word {
+	opener := w.SkipBack(func(word *syntax.Word) bool { return word.Has(tag.Noun) || word.Is("of", "many", "much") })
+	if !opener.Next.In("partitive", "question_modifier") {
+		return w
+	}
+	return opener
 }
 
 // isInRelativeClause reports whether the verb's object can lie before it, as in "what I want" or "the book I like".

@@ -118,6 +118,8 @@ func selectContentWord(w *syntax.Word) {
 		w.Select(tag.Noun)
 	case auxiliary.IsFormOf("be") || w.Previous.In("degree") || previous.In("linking_verb"):
 		w.Select(tag.Adjective, tag.Gerund, tag.Participle, tag.Noun)
+	case w.CanBeIn("countable") && previous.In("object") && previous.Previous.In("takes_two_objects"):
+		w.Select(tag.Noun)
 	case previous.Has(tag.Noun, tag.Name) && followsSubject(w):
 		w.Select(tag.Finite)
 	case previous.Has(tag.Noun, tag.Name, tag.Preposition, tag.Verb):
@@ -153,7 +155,7 @@ func isAttributive(w *syntax.Word) bool {
 
 // isCertainVerb reports whether w is a base form that cannot be a noun here: "play" but not "work", unless an object follows.
 func isCertainVerb(w *syntax.Word) bool {
-	if !w.Can(tag.Verb|tag.Infinitive) || w.Has(tag.Preposition) || w.Can(tag.Determiner) || w.Is("faint") {
+	if !w.Can(tag.Verb|tag.Infinitive) || w.Has(tag.Preposition) || w.Can(tag.Determiner) || w.Is("faint", "roast") {
 		return false
 	}
 	hasObject := w.Next.In("possessive", "article", "object") && !w.Next.Is("you") && !w.Can(tag.Adjective)
@@ -179,7 +181,7 @@ func startsClause(w *syntax.Word) bool {
 
 func isInterjection(w *syntax.Word) bool {
 	canOpenReply := w.Is("no") || w.Is("well") && w.Previous.Has(tag.Boundary, tag.Interjection)
-	precedesClause := w.Next.Can(tag.Pronoun, tag.Boundary) && !w.Next.Is("one") || w.Next.In("possessive", "be")
+	precedesClause := w.Next.Can(tag.Pronoun, tag.Boundary) && !w.Next.Is("one") || w.Next.In("possessive", "be", "article")
 	return w.In("interjection") || canOpenReply && precedesClause
 }
 

@@ -16,7 +16,7 @@ forms:
   noun_link: of
   time_determiner: every last next
   function_word: who while till except near
-  interjection: yes yeah yep hello hi hey oh ok okay wow thanks please
+  interjection: yes yeah yep hello hi hey oh ok okay wow thanks please ah um uh hmm haha lol yea nope oops
   relative_time: since until than from about like as after before
   # Other words that can stand between a verb and its time expression.
   inside_complement: >-
@@ -32,7 +32,8 @@ forms:
   everyone: everyone everybody nobody someone somebody everything nothing something anyone anybody
   small_number: two three four five six seven eight nine ten 2 3 4 5 6 7 8 9 10
   cardinal: '@small_number eleven twelve fifteen eighteen twenty thirty forty fifty sixty'
-  plural_quantity: lot lots couple plenty kinds types sorts variety tons dozens hundreds thousands millions bunch
+  plural_quantity: >-
+    lot lots couple plenty kinds types sorts variety tons dozens hundreds thousands millions bunch pair
 
   # Auxiliaries
   modal: can could will would should must might may shall can't cannot couldn't won't wouldn't shouldn't mustn't
@@ -61,6 +62,10 @@ forms:
   feeling_verb: >-
     relax depress bore tire worry confuse excite interest surprise scare disappoint frustrate embarrass stress marry
     annoy shock relieve satisfy exhaust amaze frighten impress delight concern addict crowd complicate
+  # Transitive verbs that are neither nouns nor adjectives after "be".
+  often_passive: >-
+    accept adapt allow build cancel choose consider create decide deliver destroy develop discover find forget give hold
+    invent invite kill make organize postpone publish recommend sell send serve solve steal teach tell translate write
   # Verbs that are not nouns after a thing: "the shop open at nine".
   thing_verb: >-
     leave open close start finish end cost taste smell look sound need ache take make go help change keep give affect
@@ -109,11 +114,12 @@ forms:
   plural_only: jeans trousers pants clothes sunglasses scissors
   # Nouns whose singular is rare after "some" or "more".
   usually_plural: >-
-    activity actor animal app article book character child city classmate colleague comment cookie country customer
-    difference dish document episode event example film flower foreigner friend game gift hobby hour item kid lesson
-    member minute mistake month movie novel option photo phrase picture place plan problem product program question
-    recommendation restaurant rule scene sentence shop show snack song souvenir store story student suggestion task
-    thing tip topic tourist toy vegetable video website week word year
+    activity actor animal app article book cartoon character child city classmate colleague comment cookie country
+    customer difference dish document episode essay event exam example film flower foreigner friend game gift hobby hour
+    item kid lecture lesson letter magazine member message minute mistake month movie novel option pancake photo phrase
+    picture place plan poem problem product program question recipe recommendation restaurant rule sandwich scene
+    sentence shop show snack song souvenir store story student subject suggestion task thing ticket tip topic tourist
+    toy vegetable video website week word year
   # Countable nouns of set phrases without an article: "by car", "in person".
   bare_after_preposition: >-
     accident account air award bicycle bike bill board boat bottle budget bus camera camp car computer course degree
@@ -126,9 +132,9 @@ forms:
     ability activity advantage adventure atmosphere career challenge chance character choice class comedy community
     company competition conversation country culture day diet difference discussion disease distance drama effect effort
     environment evening experience expression family feeling fever grade heart holiday image language level life man
-    memory night opinion opportunity performance period personality place plot point position price race room routine
-    salary schedule school season secret speech sport subject time town tradition university version view voice weekend
-    woman
+    memory morning night opinion opportunity performance period personality place plot point position price race room
+    routine salary schedule school season secret smell speech sport subject time town tradition university version view
+    voice weekend woman
   two_numbers: >-
     family team staff government crew couple group band audience public committee majority rest number lot pair crowd
     jury army class fish sheep deer cattle youth series species data media aircraft personnel population council salmon
@@ -153,7 +159,8 @@ forms:
     venezuela ecuador cuba bolivia uruguay scotland indonesia malaysia california
   first_name: >-
     john tom peter paul david michael james sam ben alex carlos juan pedro luis pablo miguel jose mary maria anna ana
-    sarah sara emma laura lucy lisa kate marta sofia elena julia
+    sarah sara emma laura lucy lisa kate marta sofia elena julia jim jack jane mike bob tim tony andy kevin daniel susan
+    alice amy linda jenny nancy helen diego carmen
   # Words that are names even in lower case, and capitalized words that are not names.
   name: '@first_name @region'
   capitalized: 'i @language @weekday'
@@ -193,7 +200,7 @@ lemmas:
   # "I want you to come".
   takes_object_and_to: want ask tell allow encourage advise invite teach force expect need remind persuade
   takes_gerund: enjoy avoid finish keep miss practice stop quit consider
-  liking: like love hate enjoy prefer
+  liking: like love hate enjoy prefer dislike
   # Verbs whose "-ed" form describes a person, and whose "-ing" form describes the cause.
   emotion: >-
     amaze annoy bore confuse depress disappoint embarrass excite exhaust fascinate frighten frustrate interest relax
@@ -214,7 +221,7 @@ lemmas:
   continuing: live work study know have learn play hurt
   motion: go come return walk drive travel get arrive
   # Verbs whose "in" or "on" can follow the object: "hand the essay in".
-  takes_particle: hand turn put send bring let try switch check
+  takes_particle: hand turn put send bring let try switch check have keep leave fit call invite
   # Words that decide the next preposition themselves: "interested in the internet".
   governs_preposition: >-
     interested interest invest work believe look depend base focus rely comment stare glance laugh put advance
@@ -239,8 +246,8 @@ lemmas:
     sibling sister son teammate uncle wife
   person: >-
     @job @relation adult baby boy cat child citizen client customer dog foreigner gentleman girl guest guy hero kid lady
-    leader learner lover man member owner passenger person reader resident runner speaker stranger superhero swimmer
-    teenager traveler traveller user villain visitor winner woman worker
+    leader learner lover man member owner passenger person president reader resident runner speaker stranger superhero
+    swimmer teenager traveler traveller user villain visitor winner woman worker
   place: >-
     @local_place apartment aquarium bakery bar bookshop bookstore cafe cafeteria canteen castle city clinic club company
     concert conference dormitory exhibition factory farm festival flat forest gallery garage hostel hotel house island
@@ -265,46 +272,47 @@ lemmas:
   # Countable nouns that also stand without an article.
   also_mass: >-
     ability activity advantage adventure apple argument atmosphere baby banana battle bed birthday body brain breakfast
-    budget business cake career carrot case century ceremony challenge chance chapter character cherry chocolate choice
+    bridge budget business cake career carrot case century ceremony challenge chapter character cherry chocolate choice
     church class cloud collection college color colour comedy community company competition conversation cost country
     crime culture dad day design dessert detail diet difference difficulty dinner direction disaster discussion disease
     drama effect effort egg email emotion error exception exercise experience explanation expression face fact family
     father feeling fever film flat flavor flavour friendship fruit generation genre glass grade guitar heart holiday
     hospital image industry language lemon level licence license life lunch man material meaning memory mission mom
-    mother mum mushroom mystery night office olive onion opinion opportunity orange organization page pancake paper part
-    peach pear pencil pepper performance period pie pizza place plot point position possibility potato price prison
-    prize purpose rabbit race radio reaction reason response review room routine salad sausage schedule scholarship
-    school script season secret shrimp size skill society soul sound speech spirit sport strawberry style subject
-    success suit telephone television temperature theater theatre theory time tomato town tradition tragedy translation
-    university vacation version view voice woman word
+    mother mum mushroom mystery night office olive onion opinion orange organization page pancake paper part peach pear
+    pencil pepper performance period pie pizza place plot point position possibility potato president price prison prize
+    purpose rabbit race radio reaction reason response review room routine salad sausage schedule scholarship school
+    script season secret shrimp size skill society soul sound speech spirit sport strawberry style subject success suit
+    telephone television temperature theater theatre theory time tomato town tradition tragedy translation university
+    vacation version view voice woman word
   countable: >-
     @also_mass @person @place accent accessory accident account achievement advertisement agency airline airplane album
     alien ambulance angel animal announcement answer ant apology app application appointment area article assignment
     attitude attraction award backpack bag balcony ball balloon band basket battery bean beard bedroom bee bell belt
     bench benefit bicycle bike biography bird biscuit blanket blog boat bomb bone book bookshelf boot bottle bowl box
-    bracelet branch brand bridge brochure bucket bug building burger bus butterfly button cabin cage calculator calendar
-    camera campaign candle cap car card cartoon cave celebrity cellphone certificate chair championship channel chart
-    cigarette clock coat cocktail coin coincidence comment complaint computer concept contest continent cookie corner
-    costume cottage course cow creature croissant cup curtain deadline decade decision degree desk destination device
-    diary dictionary dinosaur diploma director disadvantage discount dish document documentary doll dollar dolphin door
-    dragon drawer dream dress drug dumpling ear earring earthquake election elephant elevator ending enemy engine
-    envelope episode essay euro event exam example experiment eye factor feature fee field finger flag flight flower
-    fridge game ghost gift giraffe glove goal grape group gun habit haircut hamburger hat headache helicopter helmet
-    highway hill hobby hole horse hour idea idiom idol ingredient insect instrument interview invention invitation issue
-    item jacket job joke journal journey key keyboard kilo kilogram kilometer kilometre kite kitten knife lamp laptop
-    lecture leg lesson letter lifestyle lion list loan machine magazine map marathon mask masterpiece match meal medal
-    menu message meter method metre mile minute miracle mirror mistake moment monkey monster month monument mood
-    motorbike motorcycle movie name nap necklace neighborhood newspaper nightmare noodle notebook novel nut option oven
-    package panda pandemic paragraph parcel passport password pen pet phone photo photograph phrase picture piece pig
-    pill pillow plan plane planet plant pocket podcast poem postcard poster presentation problem product program project
-    proverb puppy puzzle question quiz rainbow receipt recipe recommendation refrigerator refund region relationship
-    report reservation result road robot rocket role roof rule sandwich scarf scene scooter seat seminar sentence sequel
-    shelf ship shirt shoe show shower sitcom situation skirt smartphone snack snake sock sofa solution song soundtrack
+    bracelet branch brand brochure bucket bug building burger bus butterfly button cabin cage calculator calendar camera
+    campaign candle cap car card cartoon cave celebrity cellphone certificate chair championship chance channel chart
+    cigarette clock coat cocktail coin coincidence comic comment complaint computer concept contest continent cookie
+    corner costume cottage course cow creature croissant cup curtain deadline decade decision degree desk destination
+    device diary dictionary dinosaur diploma director disadvantage discount dish document documentary doll dollar
+    dolphin door dragon drawer dream dress drug dumpling ear earring earthquake election elephant elevator ending enemy
+    engine envelope episode essay euro event exam example experiment eye factor feature fee field finger flag flight
+    flower fridge gadget game ghost gift giraffe glove goal grape group gun habit haircut hamburger hat headache
+    helicopter helmet highway hill hobby hole horse hour idea idiom idol incident ingredient injection insect instrument
+    interview invention invitation issue item jacket job joke journal journey key keyboard kilo kilogram kilometer
+    kilometre kite kitten knife lamp laptop lecture leg lesson letter lifestyle lion list lizard loan machine magazine
+    map marathon mask masterpiece match meal medal menu message meter method metre mile minute miracle mirror mistake
+    moment monkey monster month monument mood motorbike motorcycle movie name nap neck necklace neighborhood newspaper
+    nightmare noodle nose notebook novel nut opportunity option oven package pair panda pandemic paragraph parcel
+    passport password pen penguin pet phone photo photograph phrase picnic picture piece pig pill pillow plan plane
+    planet plant pocket podcast poem postcard poster presentation problem product program project proposal proverb puppy
+    puzzle question quiz rainbow receipt recipe recommendation refrigerator refund region relationship report
+    reservation result road robot rocket role roof rule sandwich scarf scene scooter seat seminar sentence sequel shelf
+    ship shirt shoe show shower sitcom site situation skirt smartphone snack snake sock sofa solution song soundtrack
     souvenir spider spoiler spoon stamp statue stomachache storm story street subtitle suggestion suitcase surprise
     survey sweater symbol symptom system table tablet tale task tattoo taxi team tent test textbook theme thing thriller
-    ticket tiger tip tool toothache topic tour tournament towel tower toy trailer train tree trend trick trip truck
-    tunnel turtle typhoon umbrella uniform vaccine van vase vegetable vehicle video virus visa walk wall wallet way
-    weapon website week whale wheel window workshop world year
+    throat ticket tiger tip tool toothache topic tour tournament towel tower toy trailer train tree trend trick trip
+    truck tunnel turtle typhoon umbrella uniform vaccine van vase vegetable vehicle video virus visa volcano walk wall
+    wallet way weapon website week whale wheel window workshop world year
 
 tables:
   # The forms for "I", for "he", and for "you", "we" and "they".
@@ -326,7 +334,7 @@ tables:
     humour: humorous, violence: violent, tradition: traditional, nature: natural, power: powerful, mystery: mysterious,
     emotion: emotional, creativity: creative, popularity: popular, talent: talented, spice: spicy, taste: tasty,
     sun: sunny, wind: windy, cloud: cloudy, rain: rainy, pride: proud, excitement: exciting, fluency: fluent,
-    realist: realistic, help: helpful, use: useful, enjoy: enjoyable }
+    realist: realistic, help: helpful, use: useful, enjoy: enjoyable, inconvenience: inconvenient, anxiety: anxious }
   verb_form: {
     thing: think, life: live, advice: advise, choice: choose, belief: believe, breath: breathe, weight: weigh,
     complaint: complain, success: succeed, loss: lose, proof: prove, effect: affect }
@@ -361,19 +369,19 @@ tables:
     afraid: afraid, reason: right }
   irregular_past: {
     goed: went, buyed: bought, eated: ate, drinked: drank, taked: took, maked: made, comed: came, runned: ran,
-    swimmed: swam, teached: taught, thinked: thought, catched: caught, bringed: brought, speaked: spoke,
-    writed: wrote, sleeped: slept, feeled: felt, leaved: left, meeted: met, payed: paid, sayed: said, selled: sold,
-    sended: sent, spended: spent, telled: told, knowed: knew, gived: gave, getted: got, finded: found, drived: drove,
-    breaked: broke, choosed: chose, falled: fell, flyed: flew, forgetted: forgot, losed: lost, readed: read,
-    cutted: cut, hurted: hurt, winned: won, weared: wore, understanded: understood, beginned: began, builded: built,
-    growed: grew, keeped: kept, sitted: sat, standed: stood, stealed: stole, throwed: threw, heared: heard,
-    becomed: became, haved: had, doed: did, rided: rode, drawed: drew, holded: held, hitted: hit, fighted: fought,
-    studyed: studied, tryed: tried, stoped: stopped }
+    swimmed: swam, teached: taught, thinked: thought, catched: caught, bringed: brought, speaked: spoke, writed: wrote,
+    sleeped: slept, feeled: felt, leaved: left, meeted: met, payed: paid, sayed: said, selled: sold, sended: sent,
+    spended: spent, telled: told, knowed: knew, gived: gave, getted: got, finded: found, drived: drove, breaked: broke,
+    choosed: chose, falled: fell, flyed: flew, forgetted: forgot, losed: lost, readed: read, cutted: cut, hurted: hurt,
+    winned: won, weared: wore, understanded: understood, beginned: began, builded: built, growed: grew, keeped: kept,
+    sitted: sat, standed: stood, stealed: stole, throwed: threw, heared: heard, becomed: became, haved: had, doed: did,
+    rided: rode, drawed: drew, holded: held, hitted: hit, fighted: fought, studyed: studied, tryed: tried,
+    stoped: stopped, borned: born }
   irregular_plural: {
-    childs: children, childrens: children, mans: men, mens: men, womans: women, womens: women, foots: feet,
-    feets: feet, tooths: teeth, teeths: teeth, mouses: mice, sheeps: sheep, knifes: knives, wifes: wives,
-    lifes: lives, leafs: leaves, shelfs: shelves, citys: cities, countrys: countries, babys: babies,
-    familys: families, partys: parties, hobbys: hobbies }
+    childs: children, childrens: children, mans: men, mens: men, womans: women, womens: women, foots: feet, feets: feet,
+    tooths: teeth, teeths: teeth, mouses: mice, sheeps: sheep, knifes: knives, wifes: wives, lifes: lives,
+    leafs: leaves, shelfs: shelves, citys: cities, countrys: countries, babys: babies, familys: families,
+    partys: parties, hobbys: hobbies, deers: deer }
   uncountable_plural: {
     informations: information, advices: advice, furnitures: furniture, luggages: luggage, baggages: baggage,
     homeworks: homework, equipments: equipment, knowledges: knowledge, softwares: software, houseworks: housework,

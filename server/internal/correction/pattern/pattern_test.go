@@ -57,3 +57,20 @@ func TestInvalidPatternIsRejected(t *testing.T) {
 		})
 	}
 }
+
+func TestKeysComeFromARequiredElement(t *testing.T) {
+	grammar, err := english.NewGrammar()
+	require.NoError(t, err)
+	for source, expected := range map[string][]string{
+		"~depend [of|from] => on":          {"of", "from"},
+		"~enjoy|@liking [<verb>] => $1":    {"enjoy", "liking"},
+		"!the [very? cold|<noun>] $ => $2": nil,
+	} {
+		t.Run(source, func(t *testing.T) {
+			compiled, err := pattern.Compile(source, grammar.Lexicon)
+
+			require.NoError(t, err)
+			assert.Equal(t, expected, compiled.Keys)
+		})
+	}
+}

@@ -5,23 +5,37 @@ import (
 	"dilo.app/server/internal/correction/tag"
 )
 
-// checkGenericArticle corrects "me gusta música" and "mi comida favorita es pizza".
+// checkGenericArticle corrects "me gusta música", "perros son leales" and "mi comida favorita es pizza".
 func checkGenericArticle(noun *syntax.Word) *syntax.Fix {
+	isColour := noun.In("colour") && noun.Previous.Previous.Previous.Is("color") && noun.EndsClause()
+	if isColour && isFavorite(noun) {
+		return noun.InsertBefore("el")
+	}
 	canBeVerb := isLikelyVerb(noun) || noun.Can(tag.Infinitive)
 	canBeAdjective := noun.Can(tag.Adjective) && !noun.In("usual_noun", "language")
 	if !noun.Has(tag.Noun) || canBeVerb || canBeAdjective || noun.In("without_article", "adverb") || noun.Next.Is("como") {
 		return nil
 	}
-	verb := noun.SkipBack(func(w *syntax.Word) bool { return w.Is("mucho", "muchísimo") })
-	isLiking := verb.IsFormOf("gustar", "encantar", "fascinar", "interesar") && verb.Previous.In("dative")
-	isLiked := isLiking && verb.Has(tag.Finite|tag.Third) && !verb.Has(tag.Conditional) && !isInRelativeClause(verb)
-	following := noun.SkipForward(func(w *syntax.Word) bool { return w.Has(tag.Adjective) })
-	isSubject := (noun.Previous.Is("", ".", "porque") || noun.Previous.Is("que") && noun.Previous.Previous.In("reporting_verb")) &&
-		following.Is("es", "son") && noun.In("generic_subject")
-	if !isLiked && !isSubject || getGender(noun) == 0 {
+	if !isLiked(noun) && !isGenericSubject(noun) && (!isFavorite(noun) || !noun.In("generic_subject")) || getGender(noun) == 0 {
 		return nil
 	}
 	return noun.InsertBefore(chooseArticle(noun))
+}
+
+func isLiked(noun *syntax.Word) bool {
+	verb := noun.SkipBack(func(w *syntax.Word) bool { return w.Is("mucho", "muchísimo") })
+	isLiking := verb.IsFormOf("gustar", "encantar", "fascinar", "interesar", "molestar") && verb.Previous.In("dative")
+	return isLiking && verb.Has(tag.Finite|tag.Third) && !verb.Has(tag.Conditional) && !isInRelativeClause(verb)
+}
+
+func isGenericSubject(noun *syntax.Word) bool {
+	opensClause := noun.Previous.Is("", ".", "porque") || noun.Previous.Is("que") && noun.Previous.Previous.In("reporting_verb")
+	verb := noun.SkipForward(func(w *syntax.Word) bool { return w.Has(tag.Adjective) || isMidAdverb(w) })
+	return opensClause && isCopula(verb) && verb.Has(tag.Finite|tag.Third|noun.Get(tag.Number)) && noun.In("generic_subject", "place")
+}
+
+func isFavorite(noun *syntax.Word) bool {
+	return noun.Previous.IsFormOf("ser") && noun.Previous.Previous.IsFormOf("favorito", "preferido")
 }
 
 func chooseArticle(noun *syntax.Word) string {

@@ -74,6 +74,8 @@ func isCertainSubject(s *subject, verb *syntax.Word) bool {
 		return false
 	case verb.Next.Is("que") || complement.Next.Has(tag.Infinitive) || complement.Is("mejor"): // "esas cosas es mejor…"
 		return s.isPerson() && !verb.Is("parece", "es")
+	case isEquation && s.tags.Has(tag.Plural) && s.last.IsFormOf("favorito", "preferido"):
+		return true
 	case isEquation && (s.tags.Has(tag.Singular) || !s.isPerson() && complement.Has(tag.Determiner, tag.Pronoun)):
 		// The verb agrees with the predicate in "el problema son los precios".
 		return false

@@ -41,16 +41,18 @@ func describesState(verb *syntax.Word) bool {
 		return next.Is("acuerdo", "vacaciones", "viaje", "pie") && hasPersonalSubject(verb)
 	case complement.Is("bien", "mal"):
 		isDegree := !complement.EndsPhrase() || next.Can(tag.Adjective) || next.Is("tarde") || complement.Previous.Is("más")
-		return !isDegree && findFiniteVerb(verb).Has(tag.Finite) && (s == nil || s.isPerson())
+		return !isDegree && findFiniteVerb(verb).Has(tag.Finite) && (s == nil && !verb.Has(tag.Third) || s != nil && s.isPerson() || findGroupStart(verb).StartsClause)
+	case complement.HasLemma("seguro", "orgulloso", "rodear", "cubrir", "lleno") && next.Is("de") && !next.Next.Is("sí", "mí", "si"):
+		return !next.Next.Has(tag.Infinitive) || hasPersonalSubject(verb)
 	case !complement.EndsPhrase() && !next.Is("de"), next.Is("por") && verb.Has(tag.Third):
 		return false
 	case complement.In("state"):
 		return hasPersonalSubject(verb) || complement.In("personal_state")
 	case complement.In("thing_state"):
-		return s != nil && verb.Has(tag.Present) && s.head.In("place", "thing")
+		return s != nil && verb.Has(tag.Present, tag.Imperfect) && s.head.In("place", "thing")
 	case complement.In("mood") && hasPersonalSubject(verb):
 		isReady := complement.IsFormOf("listo") && next.Is("para") && complement.Previous == verb
-		return isReady || next.Is("hoy", "ahora", "porque") || findClauseOpener(verb).Is("hoy", "ahora")
+		return isReady || next.Is("hoy", "ahora", "porque") || findClauseOpener(verb).Is("hoy", "ahora", "cuando")
 	}
 	return false
 }
@@ -74,7 +76,7 @@ func checkLocationWithSer(verb *syntax.Word) *syntax.Fix {
 	isRegion := verb.Previous.In("region") && verb.Previous.StartsClause
 	isLocatable := isRegion || hasPersonalSubject(verb) || s != nil && s.head.In("place", "thing")
 	isCompany := complement.Is("con") && noun.In("person", "collective") && !verb.Has(tag.Finite|tag.Third)
-	isLocation := isCompany || complement.In("location") || complement.Is("en") && noun.In("place", "region") ||
+	isLocation := isCompany || complement.In("location") && !complement.Next.In("article") || complement.Is("en") && (noun.In("place", "region") || noun.Is("trabajo", "clase", "año")) ||
 		complement.Is("a", "al") && noun.Is("derecha", "izquierda", "lado", "aire")
 	isDistance := s == nil && complement.Is("cerca", "lejos") && noun.Is("de") && noun.Next.In("possessive")
 	if isLocatable && isLocation && !isInRelativeClause(verb) || isDistance {
@@ -94,6 +96,8 @@ func checkIdentityWithEstar(verb *syntax.Word) *syntax.Fix {
 	switch {
 	case complement.Is("de"):
 		isIdentity = noun.In("region") || noun.Is("estados")
+	case verb.Previous.IsFormOf("favorito", "preferido"):
+		isIdentity = complement.Has(tag.Determiner, tag.Noun, tag.Infinitive) && !noun.In("time_noun", "adverbial_noun")
 	case complement.In("indefinite", "possessive"):
 		isDescribed := complement.In("indefinite") && complement.Next.In("prenominal")
 		isEvaluation := isDescribed && findGroupStart(verb).StartsSentence() && noun.EndsClause()

@@ -54,6 +54,9 @@ var checks = map[string]syntax.Check{
 	"verb-preposition":       syntax.CheckPrepositionAfter,
 	"object-pronoun":         checkStressedObject,
 	"feminine-predicate":     checkPredicateNounGender,
+	"ir-a":                   checkDestination,
+	"partitive-gender":       checkPartitiveGender,
+	"mucho-after-verb":       checkMuchoPosition,
 }
 
 // NewGrammar loads the embedded word tables.

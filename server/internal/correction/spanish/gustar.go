@@ -66,6 +66,8 @@ func checkGustarPronoun(verb *syntax.Word) *syntax.Fix {
 		return nil
 	case s == nil && clitic.Is("se", "lo", "la"):
 		return clitic.Replace("le")
+	case s == nil && !isClitic(clitic) && isSpeakersLiking(verb):
+		return verb.InsertBefore("me")
 	case s == nil:
 		return nil
 	case !isClitic(clitic):
@@ -79,6 +81,29 @@ func checkGustarPronoun(verb *syntax.Word) *syntax.Fix {
 		return clitic.Replace(getDativePronoun(s.tags))
 	}
 	return nil
+}
+
+// isSpeakersLiking covers "también gusta leer", but not the offer "¿gusta un café?".
+func isSpeakersLiking(verb *syntax.Word) bool {
+	start, theme := findGroupStart(verb), findTheme(verb)
+	earlier := start.SkipBack(func(w *syntax.Word) bool { return !w.Has(tag.Finite) && !w.In("person") })
+	followsSpeaker := start.Previous.In("connector") && earlier.Has(tag.Finite|tag.First|tag.Singular)
+	return (start.StartsSentence() || followsSpeaker) && (theme.In("pastime") || theme.Is("el", "la", "los", "las", "estar", "ir"))
+}
+
+// checkMuchoPosition corrects "me gusta el cine mucho".
+func checkMuchoPosition(adverb *syntax.Word) *syntax.Fix {
+	if !adverb.Is("mucho") || !adverb.Previous.Has(tag.Noun) || !adverb.EndsClause() {
+		return nil
+	}
+	first := findPhraseStart(adverb.Previous)
+	if first.Previous.Has(tag.Infinitive) {
+		first = first.Previous
+	}
+	if !first.Previous.IsFormOf("gustar") {
+		return nil
+	}
+	return syntax.ReplaceRange(first, adverb, "mucho", syntax.JoinRange(first, adverb.Previous))
 }
 
 // checkGustarPreposition corrects "ella le gusta el cine" and "yo me gusta bailar".

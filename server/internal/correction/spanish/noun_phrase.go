@@ -1,6 +1,7 @@
 package spanish
 
 import (
+	"cmp"
 	"regexp"
 	"strings"
 
@@ -139,6 +140,22 @@ func checkModifierGender(noun *syntax.Word) *syntax.Fix {
 		}
 	}
 	return nil
+}
+
+// checkPartitiveGender corrects "uno de mis amigas" and "muchos de las casas".
+func checkPartitiveGender(quantifier *syntax.Word) *syntax.Fix {
+	if !quantifier.In("other_gender") || !quantifier.Next.Is("de") || quantifier.Previous.Has(tag.Noun, tag.Determiner) {
+		return nil
+	}
+	first := quantifier.Next.Next
+	noun := first.SkipForward(isModifier)
+	gender := cmp.Or(getGender(noun), first.Get(tag.Gender)) & first.Get(tag.Gender)
+	isPartitive := first.Is("los", "las") || first.Is("mis", "tus", "sus") && noun.Has(tag.Noun|tag.Plural)
+	// A woman can be one of a mixed group: "ella es una de mis profesores".
+	if !isPartitive || quantifier.AgreesWith(gender) || gender == tag.Masculine && noun.In("person") && !first.Is("los") {
+		return nil
+	}
+	return quantifier.Replace(quantifier.Lookup("other_gender"))
 }
 
 // checkModifierNumber corrects "mi padres", "mis amigo" and "dos hermano".

@@ -8,7 +8,7 @@ import (
 // checkPersonalA corrects "visito mi abuela".
 func checkPersonalA(verb *syntax.Word) *syntax.Fix {
 	isAdjective := verb.Has(tag.Participle) && !verb.Previous.IsFormOf("haber")
-	if !verb.Has(tag.Verb) || !verb.In("personal_object") || verb.Has(tag.Enclitic) || isAdjective {
+	if !verb.Has(tag.Verb) || verb.Is("quieras", "quieres") || !verb.In("personal_object") || verb.Has(tag.Enclitic) || isAdjective {
 		return nil
 	}
 	auxiliary := verb.SkipBack(func(w *syntax.Word) bool { return w.Has(tag.Verb) && !w.Next.Has(tag.Finite) || w.Is("a") }).Next
@@ -17,7 +17,8 @@ func checkPersonalA(verb *syntax.Word) *syntax.Fix {
 	}
 	first := verb.SkipForward(func(w *syntax.Word) bool { return w.Is("mucho") })
 	head := first
-	if first.In("possessive") || first.In("article") && !first.In("indefinite") {
+	takesAnyPerson := verb.IsFormOf("ayudar", "invitar", "abrazar", "saludar", "apoyar") && first.Has(tag.Determiner, tag.Adjective)
+	if takesAnyPerson || first.In("possessive", "demonstrative") || first.IsFormOf("todo") || first.In("article") && !first.In("indefinite") {
 		head = first.SkipForward(isModifier)
 	}
 	isPersonalNoun := head.In("person") && !head.In("nationality") || head.Is("familia") && first.In("possessive")
@@ -57,9 +58,9 @@ func checkPronounPosition(verb *syntax.Word) *syntax.Fix {
 	return nil
 }
 
-// checkMissingQue corrects "creo es bueno".
+// checkMissingQue corrects "creo es bueno" and "piensan soy alto".
 func checkMissingQue(verb *syntax.Word) *syntax.Fix {
-	if !verb.Has(tag.Finite) || !verb.IsFormOf("creer", "pensar") && !verb.Is("espero", "sabía") || !verb.Has(tag.First) {
+	if !verb.Has(tag.Finite) || !verb.In("takes_clause") || verb.Has(tag.Second) || verb.Is("sé", "espera", "espere") {
 		return nil
 	}
 	if isInRelativeClause(verb) || isClitic(verb.Previous) || verb.Previous.Is("no", "eso") || !hasSubjectPosition(verb) {
@@ -67,10 +68,12 @@ func checkMissingQue(verb *syntax.Word) *syntax.Fix {
 	}
 	next := verb.SkipForward(func(w *syntax.Word) bool {
 		isSubject := w.In("subject") && !w.Is("yo") || w.Has(tag.Noun) && isDeterminer(w.Previous)
-		return isSubject || isClitic(w) || w.In("negation", "possessive", "article")
+		return isSubject || isClitic(w) || w.In("negation", "possessive", "article", "demonstrative")
 	})
-	canFollowObject := next.Previous.In("clitic") && next.Previous != verb.Next // "aunque sabía la verdad no nos dijo"
-	if !next.Has(tag.Finite) || next.Is("acerca") || canFollowObject || next.Can(tag.PresentSubjunctive, tag.PastSubjunctive) {
+	// The noun can be the object: "sabía la verdad no nos dijo".
+	canFollowObject := verb.Next.Has(tag.Determiner) && (!verb.IsFormOf("creer", "pensar") || next.Previous.In("clitic"))
+	// Formal Spanish omits "que" before a subjunctive: "espero le guste".
+	if !next.Has(tag.Finite) || next.Is("acerca", "hace") || canFollowObject || next.Can(tag.PresentSubjunctive, tag.PastSubjunctive) {
 		return nil
 	}
 	return verb.InsertAfter("que")
@@ -108,6 +111,28 @@ func checkStressedObject(verb *syntax.Word) *syntax.Fix {
 		return syntax.ReplaceRange(verb, pronoun, clitic, verb.Form)
 	case verb.Has(tag.Infinitive):
 		return syntax.ReplaceRange(verb, pronoun, verb.Form+clitic)
+	}
+	return nil
+}
+
+// checkDestination corrects "viajé España" and "voy en la playa".
+func checkDestination(verb *syntax.Word) *syntax.Fix {
+	if !verb.Has(tag.Verb) || !verb.In("motion") || verb.IsFormOf("ser") && (!verb.Is("fui", "fuimos") || verb.Next.In("indefinite")) {
+		return nil
+	}
+	first := verb.SkipForward(func(w *syntax.Word) bool { return w.Is("en") })
+	head := first.Previous.SkipForward(isModifier)
+	isPlace := head.In("region") || head.In("place", "event") && first != head && !first.Has(tag.Preposition) && !first.IsFormOf("todo")
+	// The place is the subject in "¿cómo va la escuela?".
+	canBeSubject := verb.Has(tag.Finite|tag.Third) && findSubject(verb) == nil && !verb.Has(tag.Conditional) ||
+		!verb.Has(tag.Finite) && findFiniteVerb(verb).Has(tag.Finite|tag.Third) && !hasPersonalSubject(findFiniteVerb(verb))
+	switch {
+	case !isPlace || canBeSubject || head.Next.Has(tag.Finite) || verb.Previous.Is("al"):
+		return nil
+	case first == verb.Next:
+		return verb.InsertAfter("a")
+	case verb.IsFormOf("ir", "llegar") && !verb.Previous.In("dative") && !head.Is("lugar", "sitio"): // "ir en tu lugar"
+		return verb.Next.Replace("a")
 	}
 	return nil
 }

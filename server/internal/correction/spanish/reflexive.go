@@ -74,8 +74,14 @@ func isUsedReflexively(verb *syntax.Word) bool {
 		return (next.In("state", "mood") || next.Is("bien", "mal", "mejor", "feliz")) && next.EndsPhrase()
 	case verb.IsFormOf("llamar"):
 		return verb.Has(tag.Present) && next.Has(tag.Name) && next.EndsClause()
-	case verb.IsFormOf("casar"):
-		return next.Is("con")
+	case verb.Lookup("reflexive_preposition") != "":
+		return next.Is(verb.Lookup("reflexive_preposition"))
+	case verb.IsFormOf("poner"):
+		return (next.In("mood") || next.Is("feliz", "contento", "contenta")) && next.EndsClause()
+	case verb.IsFormOf("llevar"):
+		return next.Is("bien", "mal") && (next.Next.Is("con") || next.EndsClause())
+	case verb.Is("conocimos"):
+		return next.Is("en", "cuando", "hace") && verb.SkipForward(func(w *syntax.Word) bool { return !w.Is("a", "al") }).Has(tag.Boundary)
 	case verb.IsFormOf("dar"):
 		return next.Is("cuenta") && (next.Next.Is("que") || next.Next.Next.Is("que"))
 	case verb.IsFormOf("quedar"): // "Quedamos en el hotel" arranges a meeting.

@@ -80,6 +80,8 @@
 - id: gustar-agreement
   en: “Gustar”, “encantar” and “doler” agree with the thing, not the person.
   es: «Gustar», «encantar» y «doler» concuerdan con la cosa, no con la persona.
+  patterns:
+    - '~tener|hay <determiner>|<numeral>? <noun.plural> que me [gusta|encanta] $ => $1:<plural>'
 
 - id: gustar-needs-a
   en: 'With “gustar”, say “me gusta” or “a ella le gusta”: the person is not the subject.'
@@ -164,7 +166,6 @@
   es: Usa «estar» para decir dónde se encuentra una persona o una cosa.
   patterns:
     - '^ dónde|donde [eres] $ => estás'
-    - '[soy|eres|somos] en el|mi? clase|trabajo $ => ~estar'
 
 - id: identity-with-ser
   importance: 1
@@ -172,12 +173,11 @@
   es: Usa «ser» para la profesión, el origen, los eventos y el carácter.
   patterns:
     - '^ de dónde|donde [~estar] tú|usted? $ => ~ser'
-    - '^ mi nombre [está] <name> => es'
     - '^ la|el fiesta|reunión|concierto|clase|examen [está] a las => es'
     - '^ la|el fiesta|concierto|boda [está] en <determiner> @place => es'
     - '[estoy] @degree? alto|alta $ => soy'
-    - '^ mi cumpleaños [está] => es'
     - '[estoy] @degree? ~gracioso|~simpático|amable|~cómico|~cariñoso !hoy|con|ahora => soy'
+    - '^ mi nombre|cumpleaños [está] <name>|el|<numeral>|en !la|el|mi|tu => es'
 
 - id: time-with-ser
   en: 'Days and clock times take “ser”: “es lunes”, “es la una”, “son las dos”.'
@@ -261,9 +261,11 @@
   en: 'The words before a noun match its gender: “un libro”, “una casa”, but “el agua”.'
   es: 'Las palabras que acompañan al nombre llevan su género: «un libro», «una casa», pero «el agua».'
   patterns:
-    - '[uno] de las => una'
-    - '[una] de los <noun>|<adjective> => uno'
     - 'por [la] tanto => lo'
+
+- id: partitive-gender
+  en: '“Uno” and “una” match the noun they count: “una de mis amigas”.'
+  es: '«Uno» y «una» concuerdan con el sustantivo: «una de mis amigas».'
 
 - id: noun-number
   en: A noun and the words before it are all singular or all plural.
@@ -304,6 +306,8 @@
   es: 'Aquí hace falta «que»: «creo que…».'
   patterns:
     - 'después [de] yo|tú|nosotros <past> => de que'
+    - 'hay|~tener muchas? [cosas] hacer|ver|visitar => cosas que'
+    - '~tener|hay|~ser @indefinite [@person|@place|@pet] se llama <name> $ => $1 que'
 
 - id: subjunctive
   en: After a wish, a doubt, a judgement or a purpose with “que”, use the subjunctive.
@@ -363,8 +367,6 @@
   importance: -1
   en: 'Things in general take the article: “me gusta el café”.'
   es: 'Para hablar de algo en general se usa el artículo: «me gusta el café».'
-  patterns:
-    - 'color favorito es [@colour] $ => el $1'
 
 - id: contraction
   importance: -1
@@ -378,11 +380,6 @@
 - id: ir-a
   en: “Ir” and “viajar” need “a” before a destination.
   es: «Ir» y «viajar» llevan «a» delante del destino.
-  patterns:
-    - '[voy|vas|vamos|ir] la|el @place / => $1 a'
-    - 'voy|vamos|vas|ir|fui [en] la|el playa|cine|escuela|supermercado|tienda|biblioteca|museo / => a'
-    - 'voy|vamos|ir|fui|fuimos [en] @region => a'
-    - '[voy|vamos|ir|viajar|viajé] @region => $1 a'
 
 - id: verb-needs-link
   en: 'This verb needs a linking word before an infinitive: “ir a”, “tener que”, “tratar de”.'
@@ -431,8 +428,6 @@
   patterns:
     - '^ yo? pienso mucho? [de] ti|@possessive @person|familia? $ => en'
     - 'casarme|casarse|casó|casé [a] <name>|él|ella => con'
-    - '~llegar [en] @region|casa / => a'
-    - '~llegar [en] el|la aeropuerto|hotel|estación|oficina|escuela / => a'
     - '~importante|~especial|importancia|~difícil|~fácil [a|por] mí|ti|nosotros / => para'
     - '~salir [el] baño|restaurante|hotel|cuarto|parque|trabajo $ => del'
     - '~jugar [el] @sport / => al'
@@ -440,9 +435,9 @@
     - '[millón|millones] <noun.plural> => $1 de'
     - '~llegar [tarde] @possessive|la clase|clases|escuela $ => tarde a'
     - '[entrar|entré|entramos] @article @place / => $1 a'
-    - '[llegar|llegué|llego|llegamos|volver|regresar] la|el @place / => $1 a'
     - 'un [montón|par] <noun.plural> / => $1 de'
     - '^ yo? sueño [de|sobre] <infinitive>|ti => con'
+    - 'es|era|soy [uno|una] mis|sus|los|las <noun>|<adjective> => $1 de'
 
 - id: extra-preposition
   en: This preposition is not needed here.
@@ -608,6 +603,11 @@
     - '[no ya] <finite> => ya no'
     - '[@dative también|siempre|nunca] <finite> => $2 $1'
     - '^ <determiner>? @subject|@person [mucho <finite>] => $2 $1'
+
+- id: mucho-after-verb
+  importance: -1
+  en: '“Mucho” goes right after the verb: “me gusta mucho el cine”.'
+  es: '«Mucho» va justo después del verbo: «me gusta mucho el cine».'
 
 - id: sino
   en: After “no solo”, use “sino”, not “pero”.

@@ -21,7 +21,7 @@ func checkProgressive(verb *syntax.Word) *syntax.Fix {
 	if verb.IsFormOf("estar") && verb.Next.Has(tag.Infinitive) && (hasPersonalSubject(verb) || verb.Has(tag.Participle)) {
 		return verb.Next.Replace(verb.Next.Inflect(tag.Gerund))
 	}
-	if !verb.IsFormOf("ir") && verb.Next.Has(tag.Gerund) && (hasPersonalSubject(verb) || verb.Next.IsFormOf("llover")) {
+	if !verb.IsFormOf("ir") && verb.Next.Has(tag.Gerund) && (hasPersonalSubject(verb) || findGroupStart(verb).StartsClause) {
 		return verb.Replace(verb.InflectLemma("estar"))
 	}
 	return nil
@@ -57,11 +57,19 @@ func rejectsGerund(gerund *syntax.Word) bool {
 }
 
 func rejectsConjugatedVerb(verb *syntax.Word) bool {
-	link, governor := verb.Previous, verb.Previous.Previous
+	link := verb.SkipBack(func(w *syntax.Word) bool {
+		return w.Is("mucho") && isLikingVerb(w.Previous) && !verb.Has(tag.Finite|tag.First)
+	})
+	governor := link.Previous
 	canBeNominal := verb.Can(tag.Noun, tag.Adjective)
 	switch {
 	case link.Is("que"):
 		return (governor.IsFormOf("tener") || governor.Is("hay")) && !isInRelativeClause(governor)
+	case link.Is("y", "o"):
+		return continuesInfinitives(verb)
+	case link.In("judgement") || link.Is("difícil", "fácil", "divertido"):
+		copula := link.SkipBack(syntax.IsDegree)
+		return copula.Is("es") && copula.StartsClause && !canBeNominal && verb.Has(tag.Third|tag.Singular) && verb.In("pastime")
 	case link.Has(tag.Preposition) && canBeNominal:
 		isLinked := governor.Has(tag.Verb) && governor.Lookup("infinitive_link") == link.Form
 		return isLinked && !verb.In("usual_noun") && !verb.Has(tag.Plural)
@@ -72,11 +80,15 @@ func rejectsConjugatedVerb(verb *syntax.Word) bool {
 		return false
 	case isInRelativeClause(link) || link.Previous.In("object_pronoun"): // "si puedo voy"
 		return false
+	case link.IsFormOf("hacer"):
+		return governor.In("dative") && verb.HasLemma("sentir", "reír", "sonreír", "llorar", "pensar")
+	case link.IsFormOf("gustar", "encantar") && link.Has(tag.Conditional):
+		return governor.Is("me", "nos") && !verb.In("reporting_verb", "impersonal") && !verb.Is("es", "son") && !verb.Has(tag.Noun|tag.Plural)
 	case link.IsFormOf("gustar", "encantar"):
 		// Without punctuation, a new sentence often follows: "me gusta es divertido".
 		return link.Has(tag.Singular) && link.Previous.In("dative") && !verb.In("stative", "reporting_verb", "impersonal") &&
 			!verb.IsFormOf("ir") && (!canBeNominal || !verb.Has(tag.Plural))
-	case link.In("modal"):
+	case link.In("modal") || link.Has(tag.Finite) && link.IsFormOf("decidir", "planear", "intentar"):
 		isTransitive := !link.IsFormOf("poder", "soler", "deber")
 		canBeObject := isTransitive && verb.Can(tag.Noun) && !verb.Is("pago")
 		canBeAdverb := verb.In("adverb") || verb.In("manner") && (!verb.Is("vivo") || !verb.Next.Is("en", "con"))
@@ -84,6 +96,14 @@ func rejectsConjugatedVerb(verb *syntax.Word) bool {
 		return !canBeObject && !canBeAdverb && !followsShortAnswer && !verb.In("stative", "reporting_verb", "impersonal")
 	}
 	return false
+}
+
+// continuesInfinitives covers "me gusta correr y escribe", where a third person has no subject to refer to.
+func continuesInfinitives(verb *syntax.Word) bool {
+	earlier := verb.Previous.SkipBack(func(w *syntax.Word) bool { return !w.Has(tag.Verb, tag.Name, tag.Pronoun) && !w.In("person", "pet") })
+	governor := earlier.SkipBack(func(w *syntax.Word) bool { return w.Has(tag.Infinitive) || w.Is("mucho") })
+	isFirstPerson := isLikingVerb(governor) && governor.Previous.Is("me", "nos") || governor.In("modal") && !governor.Has(tag.Third)
+	return earlier.Has(tag.Infinitive) && isFirstPerson && verb.In("pastime") && verb.Has(tag.Present|tag.Third|tag.Singular)
 }
 
 // checkInfinitiveLink corrects "voy estudiar" and "trato a estudiar".

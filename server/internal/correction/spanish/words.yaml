@@ -44,8 +44,7 @@ forms:
     justo ultravioleta rosa naranja violeta lila gratis extra estándar modelo clave tipo junto juntos juntas solo sola
     solos solas mismo medio debido dado hecho puesto incluido incluso rumbo camino vía marino macho hembra súper rápido
     primero claro seguro igual derecho todo mucho poco muchísimo demasiado tanto antes bastante nuestro café mejor peor
-    dura normal cierto escalar caduca menudo incluida harto sinónimo conforme bienvenido bienvenida bienvenidos
-    bienvenidas
+    dura normal cierto escalar menudo incluida harto sinónimo conforme bienvenido bienvenida bienvenidos bienvenidas
 
   # Nouns
   stressed_a: >-
@@ -60,10 +59,12 @@ forms:
     locura luces solo lástima pena
   vocative: señor señora señorita mamá papá
   # Words that are not verbs after a preposition: "a nado", "de hace un año".
-  fixed_noun: hace solas oscuras leo nado escucha miras mira
+  fixed_noun: hace solas oscuras leo nado escucha miras mira menudo
   bare_after_todos: modos lados partes maneras formas horas direcciones luces sitios
   without_article: '@vocative @month @weekday navidad dios internet'
-  definite_noun: escuela universidad playa biblioteca futuro parque gimnasio mundo naturaleza piscina
+  definite_noun: >-
+    escuela universidad playa biblioteca futuro parque gimnasio mundo naturaleza piscina océano bosque aeropuerto
+    hospital supermercado iglesia jardín actualidad
   weekday: lunes martes miércoles jueves viernes sábado domingo sábados domingos
   month: enero febrero marzo abril mayo junio julio agosto septiembre octubre noviembre diciembre
   duration: años meses semanas días horas minutos
@@ -73,7 +74,9 @@ forms:
   instrument: piano guitarra violín batería flauta trompeta saxofón clarinete instrumento instrumentos
   region: >-
     españa espana méxico mexico madrid barcelona inglaterra francia italia alemania argentina colombia perú londres
-    canadá europa parís japón australia irlanda california brasil asia áfrica portugal grecia roma
+    canadá europa parís japón australia irlanda california brasil asia áfrica portugal grecia roma cuba ecuador
+    venezuela uruguay paraguay bolivia guatemala honduras nicaragua panamá egipto tailandia corea vietnam rusia suiza
+    holanda islandia marruecos hawái sevilla guadalajara bogotá tokio chicago sudamérica latinoamérica
   female_name: maría maria ana marta laura carmen elena sofía isabel julia sara paula
   first_name: '@female_name juan pedro carlos luis josé pablo miguel david javier antonio diego jorge'
   # Words that are names even in lower case, and capitalized words that are not names.
@@ -90,7 +93,9 @@ lemmas:
     tomar odiar encontrar visitar buscar cenar tratar intentar cantar pagar lavar usar desear venir extrañar caminar
     contar soler gustar encantar faltar valer descansar comenzar regresar almorzar dibujar mirar comer leer bailar nadar
     escuchar viajar sentir creer ver salir ir despertar duchar pintar escribir dormir correr beber pesar lucir mejorar
-    hacer aprender conocer decir llevar volver
+    hacer aprender conocer decir llevar volver caducar explorar recibir sacar empezar ofrecer reír sonreír esquiar
+    disfrutar practicar necesitar terminar llegar tocar enseñar entender perder pedir compartir conseguir descubrir
+    probar manejar hornear acampar bucear relajar crecer abrir poner traer
   modal: poder querer necesitar deber preferir soler
   stative: ser estar tener haber hay parecer poder querer necesitar deber preferir saber sentir vivir
   reporting_verb: creer pensar saber decir recordar suponer entender preguntar imaginar explicar
@@ -101,7 +106,18 @@ lemmas:
   personal_object: >-
     visitar ver llamar conocer ayudar amar invitar extrañar abrazar besar admirar respetar esperar buscar cuidar apoyar
     saludar enseñar escuchar describir recoger acompañar llevar dar preguntar agradecer abandonar felicitar perdonar
-  reflexive: levantar acostar duchar divertir relajar graduar mudar quejar enamorar arrepentir afeitar
+    encontrar mirar querer odiar impresionar inspirar motivar animar proteger salvar matar asustar molestar convencer
+    despertar criar educar entrevistar contratar adorar apreciar oír recordar sorprender obedecer
+  reflexive: >-
+    levantar acostar duchar divertir relajar graduar mudar quejar enamorar arrepentir afeitar maquillar bañar concentrar
+    sentar jubilar
+  motion: ir viajar llegar volver regresar mudar venir
+  # Verbs whose subject is a person.
+  pastime: >-
+    aprender bailar beber caminar cantar cocinar comer comprar correr dibujar dormir escribir escuchar estudiar explorar
+    hablar jugar leer mirar nadar pintar practicar tocar trabajar ver viajar visitar vivir
+  # Verbs whose object can be a clause with "que".
+  takes_clause: creer pensar esperar saber opinar suponer significar descubrir
 
   # Adjectives
   prenominal: >-
@@ -121,13 +137,17 @@ lemmas:
     militar político público típico amigable antiguo blanco básico científico clásico criminal cultural dramático
     económico eléctrico enamorado europeo final general humano infantil local mágico moderno musical nacional nativo
     natural oscuro pelirrojo personal pobre práctico profesional romántico sabio sencillo soltero técnico universitario
-    vegano vegetariano latino hispano asiático africano indio ruso griego seco cuadrado plano liso
+    vegano vegetariano latino hispano asiático africano indio ruso griego seco cuadrado plano liso trabajador perezoso
+    chistoso estudioso aventurero curioso extraño frito nocturno religioso creativo deportivo picante tropical elegante
+    optimista realista independiente profundo secreto privado precioso perfecto
   state: >-
     cansado enfermo contento ocupado preocupado enfadado enojado emocionado resfriado embarazada sentado perdido muerto
     estresado asustado acostumbrado enamorado dispuesto mareado agotado harto deprimido confundido agradecido divorciado
-    frustrado aterrorizado decepcionado
+    frustrado aterrorizado decepcionado aliviado avergonzado equivocado motivado sorprendido satisfecho
   # States that only people can be in.
-  personal_state: contento enfermo emocionado enojado estresado preocupado dispuesto muerto embarazada enamorado
+  personal_state: >-
+    contento enfermo emocionado enojado estresado preocupado dispuesto muerto embarazada enamorado aliviado avergonzado
+    asustado enfadado deprimido decepcionado
   mood: triste nervioso aburrido listo
   thing_state: cerrado abierto roto lleno vacío sucio mojado hinchado
   # Adjectives that can describe the subject from the end of a clause: "volvió a su casa feliz".
@@ -136,28 +156,37 @@ lemmas:
     atento exhausto
   trait: >-
     inteligente importante necesario posible imposible honesto responsable tímido creativo famoso extrovertido
-    introvertido afortunado trabajador paciente atlético generoso talentoso
+    introvertido afortunado trabajador paciente atlético generoso talentoso ambicioso humilde leal estudioso competitivo
+    religioso independiente
   character: simpático cariñoso trabajador tímido generoso honesto extrovertido
-  judgement: importante necesario posible mejor probable imposible esencial normal bueno
+  judgement: importante necesario posible mejor probable imposible esencial normal bueno raro fundamental
 
   # Nouns
   job: >-
     profesor estudiante médico doctor ingeniero abogado enfermero maestro camarero arquitecto dentista periodista
     cocinero programador escritor actor actriz científico veterinario psicólogo mesero diseñador bombero cantante
-    artista terapeuta pediatra farmacéutico traductor contador consejero entrenador
+    artista terapeuta pediatra farmacéutico traductor contador consejero entrenador atleta bailarín cajero chef
+    conductor director economista empresario fotógrafo gerente investigador pintor secretario vendedor voluntario
+    biólogo cirujano
   person: >-
-    @job hermano hermanito hermanita amigo madre padre hijo esposo marido novio abuelo tío primo chico niño mujer hombre
-    jefe mamá papá vecino persona compañero sobrino nieto muchacho alumno cliente @nationality adulto joven bebé policía
+    @job @nationality hermano hermanito hermanita amigo madre padre hijo esposo marido novio abuelo tío primo chico niño
+    mujer hombre jefe mamá papá vecino persona compañero sobrino nieto muchacho alumno cliente adulto joven bebé policía
     gemelo familiar pariente bisabuelo cuñado suegro padrastro madrastra amiguito dueño empleado invitado jugador
-    trabajador turista autor señor
+    trabajador turista autor señor anciano adolescente abuelito colega paciente pasajero viajero visitante ciudadano
+    inmigrante
   collective: gente familia
   young: niño pequeño joven chico adolescente
   pet: perro gato mascota
   place: >-
     baño banco hotel restaurante estación aeropuerto museo farmacia hospital supermercado tienda playa parque biblioteca
     oficina escuela cine mercado universidad casa puerta ciudad centro cocina habitación gimnasio apartamento iglesia
-    pueblo isla montaña lago país océano piscina cafetería lugar
-  thing: '@pet libro llave maleta coche carro pasaporte teléfono mesa bolso ventana computadora mochila'
+    pueblo isla montaña lago país océano piscina cafetería lugar bar teatro estadio zoológico bosque río campo sala
+    dormitorio edificio laboratorio colegio clínica discoteca templo castillo catedral plaza desierto jardín panadería
+    librería sitio
+  event: boda clase concierto fiesta partido reunión
+  thing: >-
+    @pet libro llave maleta coche carro pasaporte teléfono mesa bolso ventana computadora mochila silla cama lámpara
+    botella vaso plato bicicleta reloj cartera celular móvil refrigerador
   body_part: cabeza estómago espalda garganta pierna brazo pie mano diente ojo cara pelo rodilla cuello
   time_noun: >-
     @weekday día noche tarde mañana semana mes año vez hora minuto momento rato fin verano invierno primavera otoño
@@ -168,6 +197,9 @@ lemmas:
     paciencia energía información
   generic_subject: >-
     @sport @language comida música vida educación familia gente perro gato pizza naturaleza salud tecnología pollo
+    universidad escuela clima cultura historia ciencia amor amistad dinero deporte ejercicio playa persona animal niño
+    estudiante hombre mujer chocolate helado café arte lectura política felicidad comunicación química biología
+    psicología pasta fruta
   # Nouns that the form table also lists as adjectives or frequent verbs.
   usual_noun: >-
     animal música trabajo ayuda cena juego vino camino viaje almuerzo estudio cuenta pregunta cocina baile futuro
@@ -195,10 +227,17 @@ tables:
     todo: todo toda todos todas, primer: primer primera primeros primeras, tercer: tercer tercera terceros terceras }
   short_form: {
     bueno: buen, malo: mal, primero: primer, tercero: tercer, alguno: algún, ninguno: ningún, uno: un, grande: gran }
+  other_gender: {
+    uno: una, una: uno, algunos: algunas, algunas: algunos, muchos: muchas, muchas: muchos, varios: varias,
+    varias: varios }
   infinitive_link: {
-    ir: a, aprender: a, empezar: a, comenzar: a, ayudar: a, enseñar: a, invitar: a, tener: que, acabar: de,
-    tratar: de, terminar: de,
-    antes: de, después: de, ganas: de, oportunidad: de, listo: para, acostumbrado: a }
+    ir: a, aprender: a, empezar: a, comenzar: a, ayudar: a, enseñar: a, invitar: a, tener: que, acabar: de, tratar: de,
+    terminar: de, antes: de, después: de, ganas: de, oportunidad: de, listo: para, acostumbrado: a, volver: a,
+    inspirar: a, motivar: a, animar: a, obligar: a, tender: a, atrever: a, dedicar: a, acostumbrar: a, dispuesto: a }
+  # Verbs that are reflexive when this preposition follows them directly.
+  reflexive_preposition: {
+    casar: con, convertir: en, especializar: en, preocupar: por, preparar: para, enfocar: en, reunir: con,
+    comunicar: con, acordar: de, despedir: de, alojar: en, hospedar: en }
   imperfect_of_ser: { fui: era, fue: era, fuiste: eras, fuimos: éramos, fueron: eran }
   prepositional: { yo: mí, tú: ti, me: mí, te: ti }
   with_pronoun: {
@@ -262,3 +301,10 @@ tables:
     detrás: de, not _
     cerca: de, not con
     similar: a, not que con
+    confiar: en, not de
+    participar: en, not a
+    insistir: en, not de
+    especializar: en, not de
+    lleno: de, not con
+    miedo: de, not sobre
+    alrededor: de, not _
