@@ -66,7 +66,8 @@ func findGerundSubject(verb *syntax.Word) *subject {
 		return nil
 	}
 	gerund := verb.SkipBack(func(w *syntax.Word) bool {
-		return !w.Can(tag.Gerund) && (w.Has(tag.Noun, tag.Adjective, tag.Adverb, tag.Determiner) || w.Is("to", "with") && w.Next != verb)
+		return !w.Can(tag.Gerund) &&
+			(w.Has(tag.Noun, tag.Adjective, tag.Adverb, tag.Determiner) || w.Is("to", "with") && w.Next != verb)
 	})
 	// Other gerunds can modify a plural noun: "running shoes help me".
 	hasObject := gerund.IsFormOf("watch", "read", "play", "listen", "learn", "eat", "do", "go", "make", "take", "use", "talk")
@@ -130,9 +131,10 @@ func findInvertedSubject(auxiliary *syntax.Word) *subject {
 		hasMainVerb := last.SkipForward(isMidAdverb).Has(tag.Verb)
 		isCertain = hasMainVerb && (s.isPerson() || followsQuestionWord) && !auxiliary.Previous.Is("who")
 	case auxiliary.In("be") && s.head.Is("you"):
-		isCertain = followsQuestionWord || auxiliary.StartsSentence() && last.Next.Can(tag.Adjective, tag.Gerund)
+		isCertain = followsQuestionWord
 	case auxiliary.In("be"):
-		isCertain = auxiliary.Previous.Is("where", "how", "much", "what", "who") && last.Next.Has(tag.Boundary) && s.tags.Has(tag.Plural)
+		isCertain = auxiliary.Previous.Is("where", "how", "much", "what", "who") && last.Next.Has(tag.Boundary) &&
+			s.tags.Has(tag.Plural)
 	}
 	if !isCertain {
 		return nil
@@ -162,7 +164,8 @@ func isCertainSubject(s *subject, verb *syntax.Word) bool {
 		return !canBeCommand(s, verb)
 	case s.head.Has(tag.Pronoun):
 		hasObject := verb.Is("make", "help", "give", "keep") && verb.Next.In("object")
-		return hasObject || verb.In("linking_verb", "stative", "do") && (!verb.In("be") || s.head.StartsSentence() && !verb.Next.In("subject"))
+		return hasObject ||
+			verb.In("linking_verb", "stative", "do") && (!verb.In("be") || s.head.StartsSentence() && !verb.Next.In("subject"))
 	case s.first == s.head:
 		return isCertainBareSubject(s, verb)
 	case !s.first.In("possessive") && s.first.Clitic == "" && !s.first.Is("the", "this", "that", "one", "every", "each"):
@@ -194,7 +197,8 @@ func isCertainBareSubject(s *subject, verb *syntax.Word) bool {
 	noun, opener := s.head, s.first.Previous
 	opensClause := opener.Has(tag.Boundary, tag.Conjunction, tag.Interjection) && !opener.In("relative") ||
 		opener.Is("think") || opener.Previous.Is("think")
-	if !opensClause || noun.In("person") || noun.Is("sir", "honey", "god") || noun.Can(tag.Verb) || verb.In("do") || verb.Next.In("subject") {
+	if !opensClause || noun.In("person") || noun.Is("sir", "honey", "god") || noun.Can(tag.Verb) || verb.In("do") ||
+		verb.Next.In("subject") {
 		return false
 	}
 	hasComplement := verb.Next.Has(tag.Pronoun, tag.Participle, tag.Determiner, tag.Adjective, tag.Adverb)

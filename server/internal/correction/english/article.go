@@ -50,7 +50,8 @@ func checkIndefiniteArticle(noun *syntax.Word) *syntax.Fix {
 
 func hasOpinion(noun *syntax.Word) bool {
 	adjective := noun.Previous
-	isGraded := adjective.Has(tag.Adjective) && adjective.Previous.Is("very", "really") || adjective.In("usual_adjective") && noun.Is("day")
+	isGraded := adjective.Has(tag.Adjective) && adjective.Previous.Is("very", "really") ||
+		adjective.In("usual_adjective") && noun.Is("day")
 	return (adjective.In("opinion") || isGraded) && !adjective.Has(tag.Superlative) && !adjective.Is("little", "much")
 }
 
@@ -60,10 +61,13 @@ func isIndefiniteInContext(first, noun *syntax.Word) bool {
 	switch {
 	case governor.In("be") && noun.Next.Has(tag.Finite) && !noun.Next.Next.In("subject"): // "I am glad school is over"
 		return false
+	case governor.Is("is") && canBeTitle(governor, noun):
+		return false
 	case governor.Is("are", "were"):
 		return governor.Previous.Is("you") && (hasOpinion(noun) && noun.In("person") || noun.Is("robot"))
 	case governor.Is("you") && governor.Previous.Is("are"):
-		return governor.Previous.StartsClause && !governor.Previous.Previous.In("question_word") && (noun.In("job") || noun.Is("robot"))
+		return governor.Previous.StartsClause && !governor.Previous.Previous.In("question_word") &&
+			(noun.In("job") || noun.Is("robot"))
 	case governor.In("be"):
 		return !isInverted(governor) && !governor.Previous.Is("who") && (first != noun || noun.In("job") || isClassified(governor))
 	case governor.Is("it", "there", "he", "she") && governor.Previous.Is("is", "was"):
@@ -81,7 +85,8 @@ func isIndefiniteInContext(first, noun *syntax.Word) bool {
 	case isSetPhrase(noun) || noun.Is("time", "company") || noun.Next.Is("to") && governor.Is("from"): // "in good time"
 		return false
 	case governor.Is("to"):
-		return governor.Previous.In("motion") && (noun.In("place") || noun.Is("place", "country", "school")) && (first != noun || !noun.Can(tag.Verb))
+		return governor.Previous.In("motion") && (noun.In("place") || noun.Is("place", "country", "school")) &&
+			(first != noun || !noun.Can(tag.Verb))
 	}
 	// After other prepositions, the noun is as likely to lack its plural.
 	isOneThing := noun.In("place") || hasOpinion(noun) || governor.Previous.IsFormOf("look", "wait", "ask", "apply")
@@ -98,9 +103,11 @@ func isClassified(copula *syntax.Word) bool {
 
 // canBeTitle covers "I watched Toy Story", which a transcript has in lower case.
 func canBeTitle(verb, noun *syntax.Word) bool {
-	takesTitle := verb.In("liking") || verb.IsFormOf("watch", "see", "read", "play", "know", "recommend", "visit")
+	isFavorite := verb.FindBefore(2, func(w *syntax.Word) bool { return w.Is("favorite", "favourite", "name", "title") }) != nil
+	takesTitle := isFavorite || verb.In("liking") || verb.IsFormOf("watch", "see", "read", "play", "know", "recommend", "visit")
 	isDescribed := noun.Previous.In("opinion", "genre", "language") || noun.Is("movie", "film", "song", "novel")
-	return takesTitle && noun.Previous.Has(tag.Noun, tag.Name, tag.Adjective) && !isDescribed && !noun.Previous.Is("video", "computer", "tv", "new")
+	return takesTitle && noun.Previous.Has(tag.Noun, tag.Name, tag.Adjective) && !isDescribed &&
+		!noun.Previous.Is("video", "computer", "tv", "new")
 }
 
 // checkPluralAfterArticle corrects "it is a good movies" and "one things".
@@ -123,7 +130,7 @@ func checkPluralAfterArticle(noun *syntax.Word) *syntax.Fix {
 
 // checkExtraArticle corrects "an advice", "a new shoes" and "it is a very good".
 func checkExtraArticle(article *syntax.Word) *syntax.Fix {
-	if !article.Is("a", "an") {
+	if !article.Is("a", "an") || article.Next.Is("half") {
 		return nil
 	}
 	adjective := article.SkipForward(syntax.IsDegree)
@@ -135,7 +142,8 @@ func checkExtraArticle(article *syntax.Word) *syntax.Fix {
 	if !isHead(noun) || isCoordinated(noun) || noun.Next.Has(tag.Verb) && noun.Next.Can(tag.Noun) {
 		return nil
 	}
-	isPlural := getNumber(noun) == tag.Plural && noun.In("countable", "plural_only") && !noun.Is("people", "ways") && !noun.Next.Has(tag.Finite)
+	isPlural := getNumber(noun) == tag.Plural && noun.In("countable", "plural_only") && !noun.Is("people", "ways") &&
+		!noun.Next.Has(tag.Finite)
 	switch {
 	case noun.In("strictly_uncountable") && article.Next == noun && article.Previous.Has(tag.Verb, tag.Pronoun):
 		return article.Replace("some")

@@ -57,21 +57,24 @@ func rejectsBe(verb *syntax.Word, s *subject) bool {
 	case verb.Is("live", "come"):
 		return next.Is("from") || verb.Is("live") && next.Is("in", "with", "?")
 	case verb.Is("like", "love"):
-		return next.In("sport") || next.Is("to", "pizza", "coffee", "music", "movies") || next.Is("it") && next.EndsPhrase() && !next.Next.Has(tag.Finite)
+		return next.In("sport") || next.Is("to", "pizza", "coffee", "music", "movies") ||
+			next.Is("it") && next.EndsPhrase() && !next.Next.Has(tag.Finite)
 	}
 	return verb.CanBeIn("stative") && !verb.In("also_predicate")
 }
 
 // checkDoForBe corrects "I don't sure" and "do you interested in art".
 func checkDoForBe(predicate *syntax.Word) *syntax.Fix {
-	if !predicate.In("state") && !predicate.Is("happy", "busy", "able") || predicate.Can(tag.Infinitive) || !predicate.EndsPhrase() {
+	if !predicate.In("state") && !predicate.Is("happy", "busy", "able") || predicate.Can(tag.Infinitive) ||
+		!predicate.EndsPhrase() {
 		return nil
 	}
 	auxiliary := findGovernor(predicate)
 	if auxiliary.Is("you") && auxiliary.Previous.Is("do") && isInverted(auxiliary.Previous) && !predicate.Is("good") {
 		return auxiliary.Previous.Replace("are")
 	}
-	if s := findSubject(auxiliary); s != nil && s.isPerson() && auxiliary.Is("don't", "doesn't") && !predicate.Can(tag.Interjection) &&
+	if s := findSubject(auxiliary); s != nil && s.isPerson() && auxiliary.Is("don't", "doesn't") &&
+		!predicate.Can(tag.Interjection) &&
 		!predicate.Is("sorry", "good", "fine") {
 		return auxiliary.Replace(s.selectForm("am not", "isn't", "aren't"))
 	}
@@ -98,7 +101,8 @@ func checkBeBeforePast(verb *syntax.Word) *syntax.Fix {
 
 // checkContinuous corrects "she is cook now".
 func checkContinuous(verb *syntax.Word) *syntax.Fix {
-	canBePassive := verb.Can(tag.Participle) && (!verb.Is("read") || verb.Previous.Clitic == "'s" || !verb.Next.Has(tag.Determiner, tag.Noun))
+	canBePassive := verb.Can(tag.Participle) &&
+		(!verb.Is("read") || verb.Previous.Clitic == "'s" || !verb.Next.Has(tag.Determiner, tag.Noun))
 	isWeather := verb.Is("rain", "snow") && verb.Next.Is("today", "now", "outside", "here", "a", "heavily")
 	if !verb.Can(tag.Infinitive) || canBePassive || !verb.CanBeIn("activity", "pastime") && !isWeather || startsQuestion(verb) {
 		return nil

@@ -69,7 +69,7 @@ func lacksSubject(verb *syntax.Word) bool {
 	case opener.Is(","):
 		return before.Has(tag.Interjection) && before.StartsClause
 	case opener.Has(tag.Boundary):
-		return verb.StartsSentence()
+		return verb.StartsSentence() && !before.In("abbreviation")
 	case opener.Is("here", "now"): // "Here is a good idea" has its subject.
 		return opener.StartsClause && findComplement(verb).Has(tag.Adjective)
 	case opener.Is("so", "and", "also", "no"):
@@ -100,7 +100,8 @@ func checkMissingBe(complement *syntax.Word) *syntax.Fix {
 		return complement.SkipBack(syntax.IsDegree).Next.InsertBefore("be")
 	}
 	isGerund := complement.Has(tag.Gerund) && !complement.Is("being")
-	isLocation := complement.Is("at", "in") && before.In("nominative") && before.StartsSentence() && skipComplements(complement).Has(tag.Boundary)
+	isLocation := complement.Is("at", "in") && before.In("nominative") && before.StartsSentence() &&
+		skipComplements(complement).Has(tag.Boundary)
 	if !isPredicateAdjective(complement) && !isGerund && !isLocation && !complement.Is("from", "a", "an") {
 		return nil
 	}
@@ -169,7 +170,8 @@ func isEvaluation(s *subject, first, complement *syntax.Word) bool {
 		return complement.Is("right", "welcome") && complement.Next.Has(tag.Boundary)
 	}
 	if s.head.Has(tag.Noun) {
-		return s.head.In("countable", "uncountable") && complement.In("opinion") && complement.EndsClause() && !complement.Can(tag.Adverb, tag.Noun)
+		return s.head.In("countable", "uncountable") && complement.In("opinion") && complement.EndsClause() &&
+			!complement.Can(tag.Adverb, tag.Noun)
 	}
 	isPraise := complement.Is("great", "awesome", "cool", "nice", "amazing", "interesting", "true")
 	return s.head.Is("that") && isPraise && complement.EndsClause()

@@ -13,14 +13,16 @@ func isComplementVerb(verb *syntax.Word) bool {
 	switch {
 	case verb.Is("thank", "let", "let's", "please", governor.Form), verb.Is("watch") && governor.IsFormOf("keep"):
 		return false
-	case verb.Is("see") && next.Is("you") && !governor.In("takes_to"), verb.Is("tell", "excuse") && next.Is("me") && !governor.Is("you"):
+	case verb.Is("see") && next.Is("you") && !governor.In("takes_to"), verb.Is("tell", "excuse") && next.Is("me") &&
+		!governor.Is("you"):
 		return false
 	case startsQuestion(verb), verb.In("do", "have") && !governor.Has(tag.Verb) && !next.Has(tag.Boundary):
 		return false
 	case governor.FindBefore(3, func(w *syntax.Word) bool { return w.Is("if", "whatever", "anything", "all", "as") }) != nil:
 		// The first verb is complete in "if you want take mine".
 		return false
-	case verb.Is("work", "travel", "live", "study", "dance") && governor.IsFormOf("want", "decide", "able", "prefer", "plan", "hope"):
+	case verb.Is("work", "travel", "live", "study", "dance") &&
+		governor.IsFormOf("want", "decide", "able", "prefer", "plan", "hope"):
 		return isCertainVerb(verb) || verb.EndsPhrase() || verb.Is("study")
 	case verb.Can(tag.Infinitive) && verb.CanBeIn("activity") && next.In("language", "sport"):
 		return true
@@ -42,7 +44,8 @@ func takesInfinitive(governor *syntax.Word) bool {
 		return before.IsFormOf("know", "learn") || before.Previous.IsFormOf("teach", "show")
 	case governor.Is("me", "him", "us", "them", "you"):
 		isRequest := before.In("takes_object_and_to") && (!before.IsFormOf("tell", "ask") || before.Has(tag.Past))
-		return isRequest || before.Is("like") && before.Previous.Is("would") || before.Is("for") && before.Previous.In("adjective_with_to")
+		return isRequest || before.Is("like") && before.Previous.Is("would") ||
+			before.Is("for") && before.Previous.In("adjective_with_to")
 	case governor.Is("is"):
 		return before.Is("dream", "goal", "plan", "job", "aim", "purpose") && findPhraseStart(before).In("possessive")
 	case governor.Is("enough"):
@@ -85,8 +88,10 @@ func checkGerundComplement(verb *syntax.Word) *syntax.Fix {
 		needsGerund = verb.Has(tag.Infinitive) && !verb.Is("be") && rejectsInfinitive(governor.Previous)
 	case governor.Is("worth"), isSpentTime(governor):
 		needsGerund = isActivityVerb(verb) || verb.Is("see", "read")
-	case governor.Is("is", "are") && (governor.Previous.IsFormOf("hobby") || governor.Previous.Previous.Is("favorite", "favourite")):
-		needsGerund = (verb.In("plain_verb") || verb.CanBeIn("pastime")) && governor.Previous.IsFormOf("hobby", "thing", "activity", "sport")
+	case governor.Is("is", "are") &&
+		(governor.Previous.IsFormOf("hobby") || governor.Previous.Previous.Is("favorite", "favourite")):
+		needsGerund = (verb.In("plain_verb") || verb.CanBeIn("pastime")) &&
+			governor.Previous.IsFormOf("hobby", "thing", "activity", "sport")
 	case governor.Has(tag.Verb) && governor.In("takes_gerund", "liking") && !governor.StartsClause:
 		needsGerund = verb.CanBeIn("usual_verb") && !verb.Is("rain") && isComplementVerb(verb)
 	}
@@ -104,7 +109,8 @@ func rejectsInfinitive(governor *syntax.Word) bool {
 		return governor.Previous.Is("can't", "cannot", "couldn't")
 	}
 	return governor.Is("worth") && findGovernor(governor).In("be") ||
-		governor.Has(tag.Verb) && governor.IsFormOf("enjoy", "avoid", "mind", "miss", "finish", "keep") && !isInRelativeClause(governor)
+		governor.Has(tag.Verb) && governor.IsFormOf("enjoy", "avoid", "mind", "miss", "finish", "keep") &&
+			!isInRelativeClause(governor)
 }
 
 func isSpentTime(noun *syntax.Word) bool {
@@ -137,7 +143,8 @@ func takesGerund(link, verb *syntax.Word) bool {
 		return (!verb.Can(tag.Noun) || verb.CanBeIn("activity") && !verb.EndsPhrase()) && !verb.Is("fail", "leave", "express") &&
 			!governor.IsFormOf("come", "stop", "drop", "go")
 	case link.Is("before", "after", "while", "besides"):
-		return verb.CanBeIn("activity") && !verb.Is("do", "work", "practice", "use") && !verb.Next.Is("your", "me") && !governor.Is("a")
+		return verb.CanBeIn("activity") && !verb.Is("do", "work", "practice", "use") && !verb.Next.Is("your", "me") &&
+			!governor.Is("a")
 	case link.Is("to"):
 		return governor.Is("forward", "addicted") || isAccustomed(governor)
 	case link.Is("for") && governor.Is("you"):
@@ -171,7 +178,8 @@ func checkWantThat(that *syntax.Word) *syntax.Fix {
 
 // checkVerbAsSubject corrects "watch movies is fun".
 func checkVerbAsSubject(verb *syntax.Word) *syntax.Fix {
-	opensClause := verb.StartsClause && !verb.Previous.Is("and", "that", ",", "please", "then") && !verb.Previous.In("question_word")
+	opensClause := verb.StartsClause && !verb.Previous.Is("and", "that", ",", "please", "then") &&
+		!verb.Previous.In("question_word")
 	if !opensClause || !isActivityVerb(verb) || verb.Is("look", "wait", "listen") || verb.Next.In("object") {
 		return nil
 	}

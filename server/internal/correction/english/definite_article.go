@@ -24,7 +24,8 @@ func checkDefiniteArticle(noun *syntax.Word) *syntax.Fix {
 
 func isSubjectPosition(first *syntax.Word) bool {
 	before := first.Previous
-	return before.Is("because", "but", "think") || before.Has(tag.Boundary, tag.Interjection) && !before.Is(",")
+	return before.Is("because", "but", "think") ||
+		before.Has(tag.Boundary, tag.Interjection) && !before.Is(",") && !before.Previous.In("abbreviation")
 }
 
 func isObjectPosition(first *syntax.Word) bool {
@@ -57,16 +58,19 @@ func isDefiniteInContext(first, noun *syntax.Word) bool {
 		isEvaluated := findComplement(next).Has(tag.Adjective) || next.Next.Is("that", "about")
 		isSpecific := !noun.In("also_mass", "person") || noun.Is("plot", "reason", "price", "room", "view")
 		return isSpecific && first == noun && next.Is("is", "was") && isEvaluated
-	case noun.In("also_mass", "partitive") && !noun.In("local_place"), noun.Is("hospital", "market"), noun.Previous.Has(tag.Adjective):
+	case noun.In("also_mass", "partitive") &&
+		!noun.In("local_place"), noun.Is("hospital", "market"), noun.Previous.Has(tag.Adjective):
 		return false
 	case governor.In("be"):
 		return governor.Previous.Is("where") || governor.Previous.Is("what", "how") && next.Is("of", "about")
 	case governor.Has(tag.Verb):
-		return isPredicateVerb(governor) && (governor.In("takes_definite_article") || governor.In("liking") && governor.Has(tag.Past))
+		return isPredicateVerb(governor) &&
+			(governor.In("takes_definite_article") || governor.In("liking") && governor.Has(tag.Past))
 	case governor.Is("of"):
 		return governor.Previous.In("part")
 	case governor.Is("to"):
-		return governor.SkipBack(syntax.IsAdverb).In("motion") && noun.In("local_place") && (!noun.Can(tag.Verb) || noun.EndsClause())
+		return governor.SkipBack(syntax.IsAdverb).In("motion") && noun.In("local_place") &&
+			(!noun.Can(tag.Verb) || noun.EndsClause())
 	case governor.Is("in", "at", "on", "for", "near", "from") && !isSetPhrase(noun):
 		if governor.Is("for") {
 			return governor.Previous.Is("thanks", "you")

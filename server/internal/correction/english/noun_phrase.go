@@ -46,7 +46,8 @@ func needsPlural(noun *syntax.Word) bool {
 	before := first.Previous
 	switch {
 	case before.Is("of") && before.Previous.Is("one"):
-		return first != noun && !noun.Previous.Is("any", "every") && (noun.In("countable") && !noun.In("two_numbers") || noun.Is("favorite", "favourite"))
+		return first != noun && !noun.Previous.Is("any", "every") &&
+			(noun.In("countable") && !noun.In("two_numbers") || noun.Is("favorite", "favourite"))
 	case before.Is("of") && before.Previous.In("plural_quantity"):
 		return !first.Has(tag.Determiner) && isAlwaysCountable(noun)
 	case before.Is("of") && (before.Previous.Is("many", "both", "several", "few") || before.Previous.In("small_number")):
@@ -70,7 +71,8 @@ func needsPlural(noun *syntax.Word) bool {
 func isPluralSubject(first, noun *syntax.Word) bool {
 	verb := noun.Next
 	opensClause := first.StartsClause && !first.Previous.Is("and", ",", "if") && !first.Previous.In("question_word")
-	isGeneric := !first.Has(tag.Determiner, tag.Name) || first.Is("some", "most", "all") || noun.Previous.Is("favorite", "favourite")
+	isGeneric := !first.Has(tag.Determiner, tag.Name) || first.Is("some", "most", "all") ||
+		noun.Previous.Is("favorite", "favourite")
 	isAsked := verb.Next.In("subject") || verb.Next.Is("there", "these", "those")
 	return verb.Is("are", "were") && opensClause && isGeneric && !isAsked && getNumber(noun) != 0
 }
@@ -85,13 +87,15 @@ func isPluralPredicate(first, noun *syntax.Word) bool {
 		return first.In("possessive") && noun.EndsSentence()
 	}
 	isBare := !first.Has(tag.Determiner) || first.In("possessive")
-	return isBare && noun.EndsPhrase() && (verb.Previous.Is("they", "these", "those") || verb.Previous.Is("we") && noun.In("person"))
+	return isBare && noun.EndsPhrase() &&
+		(verb.Previous.Is("they", "these", "those") || verb.Previous.Is("we") && noun.In("person"))
 }
 
 // isCounted tells "have two brother" from a label or a time, as in "gate two sir" and "at ten train".
 func isCounted(first, noun *syntax.Word) bool {
 	number := noun.SkipBack(func(w *syntax.Word) bool { return w.Has(tag.Adjective) })
-	isLabel := first.Previous.Is("at") || first.Previous.In("do") || first.Previous.Is(".") || first.Previous.Has(tag.Noun, tag.Name)
+	isLabel := first.Previous.Is("at") || first.Previous.In("do") || first.Previous.Is(".") ||
+		first.Previous.Has(tag.Noun, tag.Name)
 	if isLabel || noun.Previous.In("time_determiner") || !number.In("cardinal") && !countPattern.MatchString(number.Form) {
 		return false
 	}
@@ -134,7 +138,8 @@ func checkGenericPlural(noun *syntax.Word) *syntax.Fix {
 	}
 	first := findPhraseStart(noun)
 	governor := first.Previous
-	if other := governor.Previous; governor.Is("and", "or") && other.Has(tag.Noun) && noun.EndsSentence() && !noun.CanBeIn("usual_verb") {
+	if other := governor.Previous; governor.Is("and", "or") && other.Has(tag.Noun) && noun.EndsSentence() &&
+		!noun.CanBeIn("usual_verb") {
 		first = findPhraseStart(other)
 		governor = first.Previous
 	}
@@ -148,7 +153,8 @@ func checkGenericPlural(noun *syntax.Word) *syntax.Fix {
 
 // isGenericTopic covers "interested in car" and "a fan of horror movie".
 func isGenericTopic(preposition *syntax.Word) bool {
-	return preposition.Is("in", "of", "about") && preposition.Previous.Is("interested", "fan", "afraid", "scared", "fond", "full", "crazy")
+	return preposition.Is("in", "of", "about") &&
+		preposition.Previous.Is("interested", "fan", "afraid", "scared", "fond", "full", "crazy")
 }
 
 func isHabit(verb *syntax.Word) bool {

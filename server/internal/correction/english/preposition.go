@@ -42,12 +42,14 @@ func checkPrepositionBeforeTime(preposition *syntax.Word) *syntax.Fix {
 	determiner, noun := preposition.Next, preposition.Next.Next
 	isRelative := determiner.In("time_determiner") || determiner.Is("these") && noun.Is("days") ||
 		determiner.Is("this") && !noun.Is("day", "night", "hour", "minute")
-	if !isRelative || !noun.In("time_noun", "month") || noun.Is("time", "minute") || !noun.EndsPhrase() || noun.Next.Has(tag.Finite) {
+	if !isRelative || !noun.In("time_noun", "month") || noun.Is("time", "minute") || !noun.EndsPhrase() ||
+		noun.Next.Has(tag.Finite) {
 		return nil
 	}
 	// After a verb or its pronoun, the word can be a particle: "check in next week", "what's on this weekend".
 	governor := preposition.Previous
-	endsPhrase := governor.Has(tag.Noun, tag.Name) || governor.In("object", "usual_adjective") || governor.Is("here", "there", "home")
+	endsPhrase := governor.Has(tag.Noun, tag.Name) || governor.In("object", "usual_adjective") ||
+		governor.Is("here", "there", "home")
 	if !preposition.StartsClause && (!endsPhrase || hasParticleVerb(preposition)) {
 		return nil
 	}
@@ -69,7 +71,8 @@ func checkDestination(verb *syntax.Word) *syntax.Fix {
 		return nil
 	}
 	isBare := first == head && (head.In("region", "local_place") || head.Is("school", "bed", "church", "university", "college"))
-	if !isBare && (!first.Has(tag.Determiner) || !head.In("place") && !head.Is("school", "university", "movie", "movies", "country")) {
+	if !isBare &&
+		(!first.Has(tag.Determiner) || !head.In("place") && !head.Is("school", "university", "movie", "movies", "country")) {
 		return nil
 	}
 	return first.Previous.InsertAfter("to")

@@ -26,7 +26,7 @@ func checkQuestionOrder(questionWord *syntax.Word) *syntax.Fix {
 	last := cmp.Or(findPhraseHead(first), first)
 	s, verb := findNominal(last), last.SkipForward(func(w *syntax.Word) bool { return w.In("frequency") })
 	isSubject := s != nil && s.first == first && (s.isPronoun() || first.In("possessive", "article"))
-	if !isSubject || first.Previous.In("noun_link", "modal") || !isSimpleQuestion(verb) {
+	if !isSubject || first.Previous.In("noun_link", "modal") || first.Is("a") || !isSimpleQuestion(verb) {
 		return nil
 	}
 	subjectText := syntax.JoinRange(first, verb.Previous)
@@ -76,7 +76,8 @@ func isSimpleQuestion(verb *syntax.Word) bool {
 func checkIndirectQuestion(auxiliary *syntax.Word) *syntax.Fix {
 	questionWord := auxiliary.SkipBack(func(w *syntax.Word) bool { return w.In("question_modifier") })
 	governor := questionWord.SkipBack(func(w *syntax.Word) bool { return w.Is("me") })
-	if !auxiliary.In("be", "do", "modal") || !questionWord.In("question_word") && !questionWord.Is("who") || !embedsQuestion(governor, auxiliary) {
+	if !auxiliary.In("be", "do", "modal") || !questionWord.In("question_word") && !questionWord.Is("who") ||
+		!embedsQuestion(governor, auxiliary) {
 		return nil
 	}
 	first := auxiliary.Next

@@ -416,7 +416,6 @@
   patterns:
     - 'all|many|several|various|these|those [kind|type|sort] of <noun> => $1:<noun.plural>'
     - '<verb>|<preposition> different [kind|type] of => $1:<noun.plural>'
-    - '!@have|so|too|how|@be many|several|few|three|two [time] $ => times'
 
 - id: number-without-s
   en: “Hundred”, “thousand” and “million” have no “-s” after a number.
@@ -885,7 +884,6 @@
     - '!@be [due] the|this|my !@time_noun|<determiner> => due to'
     - 'what|this|that|every|any [kind|type] <noun.plural>|music|food|movie => $1 of'
     - '^ [most|some] my|our <noun.plural> => $1 of'
-    - '~go|~come [back] the|my @place|country $ => back to'
     - '~look [forward] <gerund> => forward to'
     - '^ [thank|thanks you?] the|your <noun> $ => $1 $2 for'
     - 'it|that|i @be [kind] @opinion|tired|weird $ => kind of'

@@ -102,7 +102,8 @@ func checkTenseSequence(verb *syntax.Word) *syntax.Fix {
 
 func sharesPastSubject(verb *syntax.Word) bool {
 	conjunction := verb.SkipBack(func(w *syntax.Word) bool { return w.Is("then") })
-	if !conjunction.Is("and") || !isCertainVerb(verb) || verb.CanBeIn("stative", "do") && !verb.Is("enjoy") || verb.Is("feel", "thank", "look", "seek") {
+	if !conjunction.Is("and") || !isCertainVerb(verb) || verb.CanBeIn("stative", "do") && !verb.Is("enjoy") ||
+		verb.Is("feel", "thank", "look", "seek") {
 		return false
 	}
 	earlier := conjunction.SkipBack(func(w *syntax.Word) bool {
@@ -110,7 +111,8 @@ func sharesPastSubject(verb *syntax.Word) bool {
 			(!w.Previous.Is("to") || !w.Can(tag.Infinitive))
 	})
 	s := findSubject(earlier)
-	isPastAction := earlier.Has(tag.Past) && !earlier.Can(tag.Present) && !earlier.In("be", "do") && !earlier.Is("made", "helped", "said")
+	isPastAction := earlier.Has(tag.Past) && !earlier.Can(tag.Present) && !earlier.In("be", "do") &&
+		!earlier.Is("made", "helped", "said")
 	return isPastAction && s != nil && s.isPerson() && !isInRelativeClause(earlier)
 }
 
@@ -121,7 +123,8 @@ func followsPastClause(verb *syntax.Word) bool {
 	}
 	earlier := s.first.SkipCommaBack().Next.SkipBack(func(w *syntax.Word) bool { return !w.Has(tag.Verb, tag.Modal) && !w.Is("now") })
 	earlierSubject := findSubject(earlier)
-	if !earlier.Has(tag.Past) || earlier.Can(tag.Present) || earlier.In("reporting_verb", "takes_two_objects") || earlierSubject == nil {
+	if !earlier.Has(tag.Past) || earlier.Can(tag.Present) || earlier.In("reporting_verb", "takes_two_objects") ||
+		earlierSubject == nil {
 		return false
 	}
 	opener := earlierSubject.first.Previous
@@ -131,7 +134,8 @@ func followsPastClause(verb *syntax.Word) bool {
 // checkExperience corrects "I never see it before" and "do you ever been there".
 func checkExperience(adverb *syntax.Word) *syntax.Fix {
 	pronoun, verb := adverb.Previous, adverb.Next
-	if adverb.Is("ever") && pronoun.Is("you") && pronoun.Previous.Is("do", "are") && verb.Can(tag.Participle) && !verb.Can(tag.Infinitive) {
+	if adverb.Is("ever") && pronoun.Is("you") && pronoun.Previous.Is("do", "are") && verb.Can(tag.Participle) &&
+		!verb.Can(tag.Infinitive) {
 		if pronoun.Previous.Is("do") || verb.Is("been", "seen") {
 			return pronoun.Previous.Replace("have")
 		}

@@ -40,7 +40,8 @@ func requiresBaseForm(auxiliary, verb *syntax.Word) bool {
 	switch {
 	case auxiliary.Is("to"):
 		governor := auxiliary.Previous
-		canBePreposition := governor.Is("going", "important", "necessary") && !verb.Next.In("object", "article") || isInRelativeClause(governor)
+		canBePreposition := governor.Is("going", "important", "necessary") && !verb.Next.In("object", "article") ||
+			isInRelativeClause(governor)
 		return (takesInfinitive(governor) || governor.In("liking")) && !canBePreposition && !verb.In("be")
 	case verb.In("be", "do", "have") && (verb.Next.In("subject") || verb.Next.Is("there", "that", "this")):
 		// A short answer can come before a question: "yes I can is it far".
@@ -61,7 +62,8 @@ func checkPerfect(verb *syntax.Word) *syntax.Fix {
 	if !auxiliary.IsFormOf("have") || verb.Can(tag.Participle) || !isPerfectVerb(auxiliary, verb) {
 		return nil
 	}
-	if !hasSubject(auxiliary) && !auxiliary.Previous.Has(tag.Modal) && !auxiliary.Previous.In("nominative") && !verb.Previous.Is("ever") {
+	if !hasSubject(auxiliary) && !auxiliary.Previous.Has(tag.Modal) && !auxiliary.Previous.In("nominative") &&
+		!verb.Previous.Is("ever") {
 		return nil
 	}
 	return verb.Replace(cmp.Or(verb.Lookup("participle"), verb.Inflect(tag.Verb|tag.Participle)))

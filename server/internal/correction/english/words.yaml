@@ -17,6 +17,8 @@ forms:
   time_determiner: every last next
   function_word: who while till except near
   interjection: yes yeah yep hello hi hey oh ok okay wow thanks please ah um uh hmm haha lol yea nope oops
+  # Words whose full stop need not end a sentence.
+  abbreviation: mr mrs ms dr a.m p.m u.s u.s.a u.k l.a d.c
   relative_time: since until than from about like as after before
   # Other words that can stand between a verb and its time expression.
   inside_complement: >-
@@ -284,6 +286,7 @@ lemmas:
     script season secret shrimp size skill society soul sound speech spirit sport strawberry style subject success suit
     telephone television temperature theater theatre theory time tomato town tradition tragedy translation university
     vacation version view voice woman word
+  # Model-labelled. Most candidates came from the CEFR-J Wordlist 1.5 (Yukio Tono, Tokyo University of Foreign Studies).
   countable: >-
     @also_mass @person @place accent accessory accident account achievement advertisement agency airline airplane album
     alien ambulance angel animal announcement answer ant apology app application appointment area article assignment

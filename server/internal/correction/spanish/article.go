@@ -31,7 +31,8 @@ func isLiked(noun *syntax.Word) bool {
 func isGenericSubject(noun *syntax.Word) bool {
 	opensClause := noun.Previous.Is("", ".", "porque") || noun.Previous.Is("que") && noun.Previous.Previous.In("reporting_verb")
 	verb := noun.SkipForward(func(w *syntax.Word) bool { return w.Has(tag.Adjective) || isMidAdverb(w) })
-	return opensClause && isCopula(verb) && verb.Has(tag.Finite|tag.Third|noun.Get(tag.Number)) && noun.In("generic_subject", "place")
+	return opensClause && isCopula(verb) && verb.Has(tag.Finite|tag.Third|noun.Get(tag.Number)) &&
+		noun.In("generic_subject", "place")
 }
 
 func isFavorite(noun *syntax.Word) bool {

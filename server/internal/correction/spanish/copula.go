@@ -41,8 +41,10 @@ func describesState(verb *syntax.Word) bool {
 		return next.Is("acuerdo", "vacaciones", "viaje", "pie") && hasPersonalSubject(verb)
 	case complement.Is("bien", "mal"):
 		isDegree := !complement.EndsPhrase() || next.Can(tag.Adjective) || next.Is("tarde") || complement.Previous.Is("más")
-		return !isDegree && findFiniteVerb(verb).Has(tag.Finite) && (s == nil && !verb.Has(tag.Third) || s != nil && s.isPerson() || findGroupStart(verb).StartsClause)
-	case complement.HasLemma("seguro", "orgulloso", "rodear", "cubrir", "lleno") && next.Is("de") && !next.Next.Is("sí", "mí", "si"):
+		finite := findFiniteVerb(verb)
+		return !isDegree && finite.Has(tag.Finite) && (hasPersonalSubject(finite) || findGroupStart(finite).StartsClause)
+	case complement.HasLemma("seguro", "orgulloso", "rodear", "cubrir", "lleno") && next.Is("de") &&
+		!next.Next.Is("sí", "mí", "si"):
 		return !next.Next.Has(tag.Infinitive) || hasPersonalSubject(verb)
 	case !complement.EndsPhrase() && !next.Is("de"), next.Is("por") && verb.Has(tag.Third):
 		return false
@@ -76,7 +78,8 @@ func checkLocationWithSer(verb *syntax.Word) *syntax.Fix {
 	isRegion := verb.Previous.In("region") && verb.Previous.StartsClause
 	isLocatable := isRegion || hasPersonalSubject(verb) || s != nil && s.head.In("place", "thing")
 	isCompany := complement.Is("con") && noun.In("person", "collective") && !verb.Has(tag.Finite|tag.Third)
-	isLocation := isCompany || complement.In("location") && !complement.Next.In("article") || complement.Is("en") && (noun.In("place", "region") || noun.Is("trabajo", "clase", "año")) ||
+	isLocation := isCompany || complement.In("location") && !complement.Next.In("article") ||
+		complement.Is("en") && (noun.In("place", "region") || noun.Is("trabajo", "clase", "año")) ||
 		complement.Is("a", "al") && noun.Is("derecha", "izquierda", "lado", "aire")
 	isDistance := s == nil && complement.Is("cerca", "lejos") && noun.Is("de") && noun.Next.In("possessive")
 	if isLocatable && isLocation && !isInRelativeClause(verb) || isDistance {

@@ -8,7 +8,8 @@ import (
 // checkPersonalA corrects "visito mi abuela".
 func checkPersonalA(verb *syntax.Word) *syntax.Fix {
 	isAdjective := verb.Has(tag.Participle) && !verb.Previous.IsFormOf("haber")
-	if !verb.Has(tag.Verb) || verb.Is("quieras", "quieres") || !verb.In("personal_object") || verb.Has(tag.Enclitic) || isAdjective {
+	if !verb.Has(tag.Verb) || verb.Is("quieras", "quieres") || !verb.In("personal_object") || verb.Has(tag.Enclitic) ||
+		isAdjective {
 		return nil
 	}
 	auxiliary := verb.SkipBack(func(w *syntax.Word) bool { return w.Has(tag.Verb) && !w.Next.Has(tag.Finite) || w.Is("a") }).Next
@@ -18,7 +19,8 @@ func checkPersonalA(verb *syntax.Word) *syntax.Fix {
 	first := verb.SkipForward(func(w *syntax.Word) bool { return w.Is("mucho") })
 	head := first
 	takesAnyPerson := verb.IsFormOf("ayudar", "invitar", "abrazar", "saludar", "apoyar") && first.Has(tag.Determiner, tag.Adjective)
-	if takesAnyPerson || first.In("possessive", "demonstrative") || first.IsFormOf("todo") || first.In("article") && !first.In("indefinite") {
+	if takesAnyPerson || first.In("possessive", "demonstrative") || first.IsFormOf("todo") ||
+		first.In("article") && !first.In("indefinite") {
 		head = first.SkipForward(isModifier)
 	}
 	isPersonalNoun := head.In("person") && !head.In("nationality") || head.Is("familia") && first.In("possessive")
@@ -73,7 +75,8 @@ func checkMissingQue(verb *syntax.Word) *syntax.Fix {
 	// The noun can be the object: "sabía la verdad no nos dijo".
 	canFollowObject := verb.Next.Has(tag.Determiner) && (!verb.IsFormOf("creer", "pensar") || next.Previous.In("clitic"))
 	// Formal Spanish omits "que" before a subjunctive: "espero le guste".
-	if !next.Has(tag.Finite) || next.Is("acerca", "hace") || canFollowObject || next.Can(tag.PresentSubjunctive, tag.PastSubjunctive) {
+	if !next.Has(tag.Finite) || next.Is("acerca", "hace") || canFollowObject ||
+		next.Can(tag.PresentSubjunctive, tag.PastSubjunctive) {
 		return nil
 	}
 	return verb.InsertAfter("que")
@@ -117,12 +120,14 @@ func checkStressedObject(verb *syntax.Word) *syntax.Fix {
 
 // checkDestination corrects "viajé España" and "voy en la playa".
 func checkDestination(verb *syntax.Word) *syntax.Fix {
-	if !verb.Has(tag.Verb) || !verb.In("motion") || verb.IsFormOf("ser") && (!verb.Is("fui", "fuimos") || verb.Next.In("indefinite")) {
+	if !verb.Has(tag.Verb) || !verb.In("motion") ||
+		verb.IsFormOf("ser") && (!verb.Is("fui", "fuimos") || verb.Next.In("indefinite")) {
 		return nil
 	}
 	first := verb.SkipForward(func(w *syntax.Word) bool { return w.Is("en") })
 	head := first.Previous.SkipForward(isModifier)
-	isPlace := head.In("region") || head.In("place", "event") && first != head && !first.Has(tag.Preposition) && !first.IsFormOf("todo")
+	isPlace := head.In("region") ||
+		head.In("place", "event") && first != head && !first.Has(tag.Preposition) && !first.IsFormOf("todo")
 	// The place is the subject in "¿cómo va la escuela?".
 	canBeSubject := verb.Has(tag.Finite|tag.Third) && findSubject(verb) == nil && !verb.Has(tag.Conditional) ||
 		!verb.Has(tag.Finite) && findFiniteVerb(verb).Has(tag.Finite|tag.Third) && !hasPersonalSubject(findFiniteVerb(verb))

@@ -81,7 +81,8 @@ func isUsedReflexively(verb *syntax.Word) bool {
 	case verb.IsFormOf("llevar"):
 		return next.Is("bien", "mal") && (next.Next.Is("con") || next.EndsClause())
 	case verb.Is("conocimos"):
-		return next.Is("en", "cuando", "hace") && verb.SkipForward(func(w *syntax.Word) bool { return !w.Is("a", "al") }).Has(tag.Boundary)
+		return next.Is("en", "cuando", "hace") &&
+			verb.SkipForward(func(w *syntax.Word) bool { return !w.Is("a", "al") }).Has(tag.Boundary)
 	case verb.IsFormOf("dar"):
 		return next.Is("cuenta") && (next.Next.Is("que") || next.Next.Next.Is("que"))
 	case verb.IsFormOf("quedar"): // "Quedamos en el hotel" arranges a meeting.

@@ -83,7 +83,8 @@ func rejectsConjugatedVerb(verb *syntax.Word) bool {
 	case link.IsFormOf("hacer"):
 		return governor.In("dative") && verb.HasLemma("sentir", "reír", "sonreír", "llorar", "pensar")
 	case link.IsFormOf("gustar", "encantar") && link.Has(tag.Conditional):
-		return governor.Is("me", "nos") && !verb.In("reporting_verb", "impersonal") && !verb.Is("es", "son") && !verb.Has(tag.Noun|tag.Plural)
+		return governor.Is("me", "nos") && !verb.In("reporting_verb", "impersonal") && !verb.Is("es", "son") &&
+			!verb.Has(tag.Noun|tag.Plural)
 	case link.IsFormOf("gustar", "encantar"):
 		// Without punctuation, a new sentence often follows: "me gusta es divertido".
 		return link.Has(tag.Singular) && link.Previous.In("dative") && !verb.In("stative", "reporting_verb", "impersonal") &&
@@ -100,7 +101,9 @@ func rejectsConjugatedVerb(verb *syntax.Word) bool {
 
 // continuesInfinitives covers "me gusta correr y escribe", where a third person has no subject to refer to.
 func continuesInfinitives(verb *syntax.Word) bool {
-	earlier := verb.Previous.SkipBack(func(w *syntax.Word) bool { return !w.Has(tag.Verb, tag.Name, tag.Pronoun) && !w.In("person", "pet") })
+	earlier := verb.Previous.SkipBack(func(w *syntax.Word) bool {
+		return !w.Has(tag.Verb, tag.Name, tag.Pronoun) && !w.In("person", "pet")
+	})
 	governor := earlier.SkipBack(func(w *syntax.Word) bool { return w.Has(tag.Infinitive) || w.Is("mucho") })
 	isFirstPerson := isLikingVerb(governor) && governor.Previous.Is("me", "nos") || governor.In("modal") && !governor.Has(tag.Third)
 	return earlier.Has(tag.Infinitive) && isFirstPerson && verb.In("pastime") && verb.Has(tag.Present|tag.Third|tag.Singular)
