@@ -19,7 +19,7 @@ import { createDeviceNotifications } from "./notifications/device-notifications"
 import { createDeviceScreenReader } from "./screen-reader/device-screen-reader";
 import { deviceSharing } from "./sharing/device-sharing";
 import { deviceSocket } from "./socket/device-socket";
-import { deviceSpeech } from "./speech/device-speech";
+import { createDeviceSpeech } from "./speech/device-speech";
 import { deviceSecureStorage } from "./storage/device-secure-storage";
 import { deviceTimePicker } from "./time-picker/device-time-picker";
 import { deviceTutorPlayback } from "./tutor-playback/device-tutor-playback";
@@ -48,7 +48,7 @@ export function createDeviceServices(apiUrl: string): AppServices {
     settingsStorage: AsyncStorage,
     sharing: deviceSharing,
     socket: deviceSocket,
-    speech: deviceSpeech,
+    speech: createDeviceSpeech(),
     timePicker: deviceTimePicker,
     tutorPlayback: deviceTutorPlayback,
     widget: createDeviceWidget(),

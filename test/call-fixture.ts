@@ -23,7 +23,7 @@ export type TestCall = ReturnType<typeof startTestCall>;
 export function startTestCall(options: TestCallOptions = {}) {
   const { services = createTestServices(), call = buildNewCall(), isManual = false } = options;
   const callbacks = { onWordUsed: jest.fn(), onEnd: jest.fn(async (_state: CallState) => {}) };
-  const wordPlayer = { play: jest.fn(() => delay(PRONUNCIATION_DURATION_MS)), stop: jest.fn() };
+  const wordPlayer = { play: jest.fn(() => delay(PRONUNCIATION_DURATION_MS)), stop: jest.fn(), getVoiceId: jest.fn() };
   const controller = startCallController(services, { call, token: TEST_TOKEN, isManual, wordPlayer, ...callbacks });
   services.socket.acceptConnection();
 

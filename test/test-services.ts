@@ -7,7 +7,7 @@ import { createFakeNotifications } from "@/dev/notifications/fake-notifications"
 import { createFakeWidget } from "@/dev/widget/fake-widget";
 import type { AppServices } from "@/services/app-services";
 import type { CsvFile } from "@/services/sharing/sharing-service";
-import type { Utterance } from "@/services/speech/speech-service";
+import type { Utterance, Voice } from "@/services/speech/speech-service";
 
 import { createFakeDocumentPicker } from "./fakes/fake-document-picker";
 import { createFakeFiles } from "./fakes/fake-files";
@@ -51,7 +51,10 @@ export function createTestServices(serverOptions: FakeServerOptions = {}) {
     settingsStorage: createMemoryStorage(),
     sharing: { shareCsvFile: jest.fn(async (_file: CsvFile) => {}) },
     socket: createFakeSocket(),
-    speech: { speak: jest.fn(async (_utterance: Utterance, _signal: AbortSignal) => {}) },
+    speech: {
+      voices: createStore<Voice[]>(() => []),
+      speak: jest.fn(async (_utterance: Utterance, _signal: AbortSignal): Promise<boolean> => true),
+    },
     timePicker: fakeTimePicker,
     tutorPlayback: createFakeTutorPlayback(),
     widget: createFakeWidget(),

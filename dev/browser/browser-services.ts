@@ -9,7 +9,7 @@ import { createDeviceDatabaseService } from "@/services/database/device-database
 import { createDeviceLifecycle } from "@/services/lifecycle/device-lifecycle";
 import { createDeviceNetwork } from "@/services/network/device-network";
 import { deviceSocket } from "@/services/socket/device-socket";
-import { deviceSpeech } from "@/services/speech/device-speech";
+import { createDeviceSpeech } from "@/services/speech/device-speech";
 
 import { browserClipPlayer } from "./browser-clip-player";
 import { browserDocumentPicker } from "./browser-document-picker";
@@ -44,7 +44,7 @@ export function createBrowserServices(apiUrl: string): Omit<AppServices, "billin
     settingsStorage: AsyncStorage,
     sharing: browserSharing,
     socket: deviceSocket,
-    speech: deviceSpeech,
+    speech: createDeviceSpeech(),
     timePicker: browserTimePicker,
     tutorPlayback: browserTutorPlayback,
     widget: createFakeWidget(),

@@ -1,6 +1,7 @@
 import { createApiClient, type ApiClient } from "@/lib/api/api-client";
 import type { User } from "@/lib/api/schema.gen";
 import { createAudioCache, type AudioCache } from "@/lib/audio/audio-cache";
+import { loadVoiceChoices, type VoiceChoices } from "@/lib/audio/voice-choices";
 import { createWordPlayer, type WordPlayer } from "@/lib/audio/word-player";
 import { openDatabase, type Database } from "@/lib/database/database";
 import { loadDownloadManager, type DownloadManager } from "@/lib/downloads/download-manager";
@@ -24,6 +25,7 @@ export interface Account {
   entitlement: EntitlementCache;
   profile: Profile;
   sync: SyncEngine;
+  voiceChoices: VoiceChoices;
   wordPlayer: WordPlayer;
 }
 
@@ -48,7 +50,8 @@ export async function openAccount(services: AppServices, sessionStore: SessionSt
   const database = await openDatabase({ connection, generateId, getTime: () => Date.now() });
   const profile = await loadProfile(api, storage, user, database.getTime);
   const audioCache = createAudioCache(api, services.files, userId);
-  const wordPlayer = createWordPlayer(audioCache, services);
+  const voiceChoices = await loadVoiceChoices(storage);
+  const wordPlayer = createWordPlayer(audioCache, services, voiceChoices);
   const downloads = await loadDownloadManager({
     audioCache,
     database,
@@ -69,5 +72,17 @@ export async function openAccount(services: AppServices, sessionStore: SessionSt
     void database.close();
   });
 
-  return { userId, getToken, api, audioCache, database, downloads, entitlement, profile, sync, wordPlayer };
+  return {
+    userId,
+    getToken,
+    api,
+    audioCache,
+    database,
+    downloads,
+    entitlement,
+    profile,
+    sync,
+    voiceChoices,
+    wordPlayer,
+  };
 }

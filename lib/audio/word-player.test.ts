@@ -1,20 +1,32 @@
+import type { Voice } from "@/services/speech/speech-service";
 import { createTestServices } from "@/test/test-services";
 
 import { createAudioCache } from "./audio-cache";
+import { loadVoiceChoices, SERVER_VOICE_ID } from "./voice-choices";
 import { createWordPlayer, DOWNLOAD_WAIT_MS } from "./word-player";
 
 const utterance = { text: "el azúcar", lang: "es" };
+const installedVoices = [
+  { id: "samantha", name: "Samantha", languageTag: "en-US" },
+  { id: "monica", name: "Mónica", languageTag: "es-ES" },
+];
 
 beforeEach(() => jest.useFakeTimers());
 
-function createTestPlayer() {
+async function createTestPlayer(voices: Voice[] = []) {
   const services = createTestServices();
-  const player = createWordPlayer(createAudioCache(services.server.api, services.files, "user"), services);
-  return { ...services, player };
+  services.speech.voices.setState(voices, true);
+  const voiceChoices = await loadVoiceChoices(services.settingsStorage);
+  const player = createWordPlayer(
+    createAudioCache(services.server.api, services.files, "user"),
+    services,
+    voiceChoices,
+  );
+  return { ...services, player, voiceChoices };
 }
 
-test("plays the server's audio", async () => {
-  const { player, clipPlayer, files } = createTestPlayer();
+test("plays the server's audio when the phone has no voice for the language", async () => {
+  const { player, clipPlayer, files } = await createTestPlayer();
 
   await player.play(utterance);
 
@@ -22,7 +34,7 @@ test("plays the server's audio", async () => {
 });
 
 test("downloads an utterance only once", async () => {
-  const { player, server } = createTestPlayer();
+  const { player, server } = await createTestPlayer();
 
   await player.play(utterance);
   await player.play(utterance);
@@ -31,7 +43,7 @@ test("downloads an utterance only once", async () => {
 });
 
 test("uses the phone's voice for a missing file while offline", async () => {
-  const { player, network, speech } = createTestPlayer();
+  const { player, network, speech } = await createTestPlayer();
   network.isOnline.setState(false);
 
   await player.play(utterance);
@@ -40,7 +52,7 @@ test("uses the phone's voice for a missing file while offline", async () => {
 });
 
 test("spells out a term's notation for the phone's voice", async () => {
-  const { player, network, speech } = createTestPlayer();
+  const { player, network, speech } = await createTestPlayer();
   network.isOnline.setState(false);
 
   await player.play({ text: "cansado/a (adj.)", lang: "es" });
@@ -49,7 +61,7 @@ test("spells out a term's notation for the phone's voice", async () => {
 });
 
 test("uses the phone's voice when the download is slow", async () => {
-  const { player, server, speech } = createTestPlayer();
+  const { player, server, speech } = await createTestPlayer();
   server.setHandler("GET /audio", () => new Promise(() => undefined));
 
   void player.play(utterance);
@@ -59,10 +71,40 @@ test("uses the phone's voice when the download is slow", async () => {
 });
 
 test("a new utterance aborts the previous one", async () => {
-  const { player, clipPlayer } = createTestPlayer();
+  const { player, clipPlayer } = await createTestPlayer();
 
   await player.play(utterance);
   await player.play({ text: "la leche", lang: "es" });
 
   expect(clipPlayer.playFile.mock.calls.map(([, signal]) => signal.aborted)).toEqual([true, false]);
+});
+
+test.each([
+  ["no voice is chosen", undefined],
+  ["the chosen voice was uninstalled", "jorge"],
+])("speaks with the phone's best voice for the language when %s", async (_, chosenVoiceId) => {
+  const { player, speech, voiceChoices } = await createTestPlayer(installedVoices);
+  voiceChoices.setState({ es: chosenVoiceId });
+
+  await player.play(utterance);
+
+  expect(speech.speak).toHaveBeenCalledWith({ ...utterance, voiceId: "monica" }, expect.anything());
+});
+
+test("plays the server's audio when it is chosen", async () => {
+  const { player, clipPlayer, voiceChoices } = await createTestPlayer(installedVoices);
+  voiceChoices.setState({ es: SERVER_VOICE_ID });
+
+  await player.play(utterance);
+
+  expect(clipPlayer.playFile).toHaveBeenCalled();
+});
+
+test("plays the server's audio when the phone's voice fails", async () => {
+  const { player, clipPlayer, speech } = await createTestPlayer(installedVoices);
+  speech.speak.mockResolvedValue(false);
+
+  await player.play(utterance);
+
+  expect(clipPlayer.playFile).toHaveBeenCalled();
 });

@@ -69,6 +69,16 @@ test("pauses the learner's turn for a replay", async () => {
   expect(call.listCommandTypes()).toEqual(["start_turn", "pause_turn", "start_turn"]);
 });
 
+test("speaks a line with the selected voice instead of its audio", async () => {
+  const call = startTestCall();
+  call.wordPlayer.getVoiceId.mockReturnValue("monica");
+
+  await call.receiveEvents(...buildTutorTurn());
+
+  expect(call.speech.speak.mock.lastCall?.[0]).toMatchObject({ voiceId: "monica" });
+  expect(call.tutorPlayback.listOpenQueues()).toEqual([]);
+});
+
 test("uses the phone's voice for a line without audio", async () => {
   const call = startTestCall();
 

@@ -18,7 +18,7 @@ interface TutorPlayerServices extends Pick<AppServices, "microphone" | "speech" 
   wordPlayer: WordPlayer;
 }
 
-/** Plays the latest tutor line from the server's audio, or with the phone's voice when that is unavailable. */
+/** Plays the latest tutor line with the selected voice of the phone, or from the server's audio. */
 export function createTutorPlayer(
   { microphone, speech, tutorPlayback, wordPlayer }: TutorPlayerServices,
   lang: TargetLanguage,
@@ -54,10 +54,12 @@ export function createTutorPlayer(
 
   async function playAudio(request: PlaybackRequest) {
     const { line, rate, signal } = request;
-    const synthesizeLine = () => speech.speak({ text: line.text, lang, rate }, signal);
+    const synthesizeLine = (voiceId?: string) => speech.speak({ text: line.text, lang, rate, voiceId }, signal);
     await microphone.stopCapture();
     if (signal.aborted) return;
-    await (line.hasAudio ? playSentences(request).catch(synthesizeLine) : synthesizeLine());
+    const voiceId = wordPlayer.getVoiceId(lang);
+    if (voiceId && (await synthesizeLine(voiceId))) return;
+    await (line.hasAudio ? playSentences(request).catch(() => synthesizeLine()) : synthesizeLine());
   }
 
   /** Calls `onFinish` when the line has been played or cannot be, unless `request.signal` aborts first. */

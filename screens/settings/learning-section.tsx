@@ -11,6 +11,7 @@ import { DAILY_NEW_WORD_LIMIT } from "@/lib/review/new-words";
 
 import { MemoryRow } from "./memory-row";
 import { OptionRow } from "./settings-row";
+import { VoiceRow } from "./voice-row";
 
 export function LearningSection() {
   const { t } = useTranslation();
@@ -63,6 +64,7 @@ export function LearningSection() {
             {t("home.dailyNewWords.note", { limit: DAILY_NEW_WORD_LIMIT })}
           </AppText>
         </OptionRow>
+        <VoiceRow />
         <MemoryRow />
       </ListCard>
     </Section>

@@ -43,6 +43,20 @@ test.each([
   expect(services.server.user).toMatchObject(expectedFields);
 });
 
+test("selecting a voice plays a sample with it", async () => {
+  const { services } = await renderSettings();
+  const voices = [
+    { id: "monica", name: "Mónica", languageTag: "es-ES" },
+    { id: "paulina", name: "Paulina", languageTag: "es-MX" },
+  ];
+  act(() => services.speech.voices.setState(voices, true));
+
+  await pressButton("Luna’s voice, Mónica");
+  await userEvent.press(screen.getByRole("radio", { name: "Paulina, Mexico" }));
+
+  expect(services.speech.speak.mock.lastCall?.[0]).toMatchObject({ lang: "es", voiceId: "paulina" });
+});
+
 describe("the subscription", () => {
   test.each([
     ["none", "Free plan"],

@@ -3,6 +3,7 @@ import { setAudioModeAsync } from "expo-audio";
 import { createTutorPlayer } from "@/lib/call/tutor-player";
 import { buildTutorText } from "@/test/builders/call-events";
 import { createFakeTutorPlayback } from "@/test/fakes/fake-tutor-playback";
+import { createTestServices } from "@/test/test-services";
 
 import { createDeviceMicrophone } from "./device-microphone";
 
@@ -48,7 +49,7 @@ test("the stream stops, then the audio mode is reset, and only then the tutor's 
   const services = {
     microphone: createDeviceMicrophone(),
     tutorPlayback: createFakeTutorPlayback(),
-    speech: { speak: jest.fn() },
+    speech: createTestServices().speech,
   };
   await services.microphone.startCapture(listener);
   const getAudioState = () => ({
@@ -63,7 +64,7 @@ test("the stream stops, then the audio mode is reset, and only then the tutor's 
   });
 
   const request = { line: buildTutorText(), rate: 1, signal: new AbortController().signal };
-  const wordPlayer = { play: jest.fn(), stop: jest.fn() };
+  const wordPlayer = { play: jest.fn(), stop: jest.fn(), getVoiceId: jest.fn() };
   createTutorPlayer({ ...services, wordPlayer }, "es").playLine(request, jest.fn());
   await jest.advanceTimersByTimeAsync(50);
 
