@@ -1,6 +1,7 @@
 version: "2"
 run:
   allow-parallel-runners: true
+  build-tags: [drill]
 linters:
   default: standard
   enable: [errorlint, nilerr, revive, unconvert, usestdlibvars]

@@ -20,6 +20,8 @@ services:
       S3_ACCESS_KEY_ID: dilo
       VOSK_URL_EN: ws://vosk-en:2700
       VOSK_URL_ES: ws://vosk-es:2700
+      VOSK_KEYWORD_URL_EN: ws://vosk-en:2700
+      VOSK_KEYWORD_URL_ES: ws://vosk-es:2700
       TRUSTED_PROXIES: &subnet 172.28.0.0/24
     volumes: ["./secrets:/secrets:ro"]
     depends_on:
@@ -31,6 +33,8 @@ services:
 
   postgres:
     image: postgres:15
+    # The timeout releases the locks of a transaction whose connection was lost.
+    command: postgres -c idle_in_transaction_session_timeout=30s
     environment:
       POSTGRES_USER: dilo
       POSTGRES_PASSWORD: ${POSTGRES_PASSWORD:?}
@@ -57,13 +61,19 @@ services:
     volumes: ["storage:/data"]
     restart: unless-stopped
 
-  vosk-en:
-    image: alphacep/kaldi-en
+  # This image has no model. The large ones of kaldi-en and kaldi-es take no phrase list and need up to 16 GB.
+  vosk-en: &vosk
+    image: alphacep/kaldi-vosk-server
+    command: python3 /opt/vosk-server/websocket/asr_server.py /model
+    volumes: ["./models/en:/model:ro"]
+    # vosk-server logs each phrase list, which holds the learner's words.
+    logging:
+      driver: none
     restart: unless-stopped
 
   vosk-es:
-    image: alphacep/kaldi-es
-    restart: unless-stopped
+    <<: *vosk
+    volumes: ["./models/es:/model:ro"]
 
   # Optional: see docs/language-model.md.
   chat:

@@ -39,8 +39,8 @@ func runServer() error {
 		return err
 	}
 	slog.SetLogLoggerLevel(settings.LogLevel)
-	// The server listens on all interfaces, so that a phone on the same network reaches it.
-	listener, err := net.Listen("tcp", fmt.Sprintf(":%d", settings.Port))
+	// By default the server listens on all interfaces, so that a phone on the same network reaches it.
+	listener, err := net.Listen("tcp", settings.GetListenAddress())
 	if err != nil {
 		return fmt.Errorf("%w\nStop the other process, or set PORT in .env", err)
 	}

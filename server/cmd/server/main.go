@@ -54,7 +54,7 @@ func runServer() error {
 	if err != nil {
 		return err
 	}
-	listener, err := net.Listen("tcp", fmt.Sprintf(":%d", settings.Port))
+	listener, err := net.Listen("tcp", settings.GetListenAddress())
 	if err != nil {
 		return err
 	}

@@ -5,6 +5,8 @@ import (
 	"cmp"
 	"fmt"
 	"log/slog"
+	"net"
+	"strconv"
 	"time"
 
 	"github.com/caarlos0/env/v11"
@@ -19,6 +21,7 @@ const minJWTSecretBytes = 32
 
 // Config holds every setting. docs/configuration.md describes each variable.
 type Config struct {
+	ListenHost          string        `env:"LISTEN_HOST"`
 	Port                int           `env:"PORT" envDefault:"8080"`
 	LogLevel            slog.Level    `env:"LOG_LEVEL" envDefault:"info"`
 	TrustedProxies      []string      `env:"TRUSTED_PROXIES"`
@@ -59,6 +62,11 @@ func Load(environment map[string]string) (Config, error) {
 		return Config{}, fmt.Errorf("RATE_LIMIT_MULTIPLIER is %d, minimum is 1", config.RateLimitMultiplier)
 	}
 	return config, nil
+}
+
+// GetListenAddress returns the host and port of the HTTP listener. An empty host means all interfaces.
+func (config Config) GetListenAddress() string {
+	return net.JoinHostPort(config.ListenHost, strconv.Itoa(config.Port))
 }
 
 // GetKeywordURLs returns the keyword recognizer address of each target language, which can be empty.

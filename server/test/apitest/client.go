@@ -28,6 +28,11 @@ type Response struct {
 	t      testing.TB
 }
 
+// NewClient returns a client of the server at url, without a token.
+func NewClient(t testing.TB, url string, httpClient *http.Client) *Client {
+	return &Client{URL: url, t: t, httpClient: httpClient}
+}
+
 // WithToken returns a client of the same server that sends token.
 func (client *Client) WithToken(token string) *Client {
 	clone := *client
