@@ -72,6 +72,7 @@ test("Say it from the translation", async ({ app, page, captureScreen }) => {
   ]);
   await app.pressButton(app.t("collections.study"));
   await app.pressButton(app.t("study.turnSoundOff"));
+  await expect(app.getButton(app.t("study.turnSoundOn"))).toBeVisible();
   await gradeFlipCard(app, "again");
   await app.pressButton("boarding pass");
   await app.pressButton(app.t("common.continue"));
