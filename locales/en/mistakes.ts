@@ -6,6 +6,7 @@ export const mistakes = {
   remove: "Remove from my reviews",
   restore: "Put it back in my reviews",
   removed: "Removed from your reviews",
+  returnsTomorrow: "It comes back tomorrow.",
   dueTomorrow_one: "{{count}} correction comes back in tomorrow’s review.",
   dueTomorrow_other: "{{count}} corrections come back in tomorrow’s review.",
   inReview_one: "{{count}} correction is in your reviews.",

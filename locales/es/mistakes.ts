@@ -8,6 +8,7 @@ export const mistakes: typeof en.mistakes = {
   remove: "Quitar de mis repasos",
   restore: "Volver a incluir en mis repasos",
   removed: "Quitada de tus repasos",
+  returnsTomorrow: "Vuelve mañana.",
   dueTomorrow_one: "{{count}} corrección vuelve en el repaso de mañana.",
   dueTomorrow_other: "{{count}} correcciones vuelven en el repaso de mañana.",
   inReview_one: "{{count}} corrección está en tus repasos.",

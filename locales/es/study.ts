@@ -38,7 +38,7 @@ export const study: typeof en.study = {
     play: "Reproducir la palabra",
     skip: "Ahora no puedo escuchar",
   },
-  speak: { instruction: "Dilo", recallInstruction: { en: "Dilo en inglés", es: "Dilo en español" } },
+  speak: { instruction: "Dilo en voz alta", recallInstruction: { en: "Dilo en inglés", es: "Dilo en español" } },
   cloze: {
     instruction: "Completa la frase",
     blank: "espacio en blanco",

@@ -77,7 +77,9 @@ export function FeedbackPanel({ answer: { card, grade, review }, feedback }: { a
           )}
           {review && (
             <AppText color="muted">
-              {t("study.feedback.nextDue", { duration: formatTimeUntilDue(t, review.state, now) })}
+              {isMistake(word) && grade === GRADES.again
+                ? t("mistakes.returnsTomorrow")
+                : t("study.feedback.nextDue", { duration: formatTimeUntilDue(t, review.state, now) })}
             </AppText>
           )}
         </ScrollView>
