@@ -1,4 +1,4 @@
-import { and, countDistinct, eq, inArray, isNull, ne, notInArray, sql } from "drizzle-orm";
+import { and, countDistinct, eq, isNull, ne, notInArray, sql } from "drizzle-orm";
 import { clamp, compact } from "es-toolkit";
 
 import type { DailyNewWordCount, Mission, Scenario } from "@/lib/api/schema.gen";
@@ -132,18 +132,14 @@ async function getReviewStep(context: PlanContext, dueCount: number, startedIds:
     .select({
       reviewedCount: sql<number>`${countDistinct(cards.wordId)} filter (where ${isStepReview})`,
       repeatCount: sql<number>`${countDistinct(cards.wordId)} filter (where ${isDue})`,
+      reviewedMistakeCount: countDistinct(mistakes.id),
     })
     .from(reviewLogs)
-    // SQLite keeps the table order of a cross join, so it reads only the cards of today's logs.
-    .crossJoin(cards)
-    .where(and(isToday, eq(cards.wordId, reviewLogs.wordId), eq(cards.lang, scope.targetLang)))
+    .leftJoin(cards, and(eq(cards.wordId, reviewLogs.wordId), eq(cards.lang, scope.targetLang)))
+    .leftJoin(mistakes, and(eq(mistakes.id, reviewLogs.wordId), eq(mistakes.lang, scope.targetLang)))
+    .where(isToday)
     .get();
-  const { reviewedCount = 0, repeatCount = 0 } = counts ?? {};
-  const reviewedIds = executor.select({ id: reviewLogs.wordId }).from(reviewLogs).where(isToday);
-  const reviewedMistakeCount = await executor.$count(
-    mistakes,
-    and(eq(mistakes.lang, scope.targetLang), inArray(mistakes.id, reviewedIds)),
-  );
+  const { reviewedCount = 0, repeatCount = 0, reviewedMistakeCount = 0 } = counts ?? {};
 
   // A word that was missed today is due again after 10 minutes, which must not reopen the step.
   const unreviewedCount = dueCount - repeatCount;

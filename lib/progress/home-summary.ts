@@ -13,6 +13,7 @@ import { countWordsByStage } from "./progress-summary";
 
 export interface HomeSummary extends Activity {
   plan: DailyPlan;
+  /** Null while a word is due, and if none is scheduled. */
   nextDueState: ReviewState | null;
   wordCount: number;
   startedCount: number;
@@ -25,10 +26,9 @@ export async function getHomeSummary(
   scope: StudyScope,
   settings: PlanSettings,
 ): Promise<HomeSummary> {
-  const [activity, plan, nextDueState, stageCounts, lastPlayedCollection] = await Promise.all([
+  const [activity, plan, stageCounts, lastPlayedCollection] = await Promise.all([
     getActivity(database),
     getDailyPlan(database, scope, settings),
-    getNextDueState(database, scope),
     countWordsByStage(database, scope.targetLang),
     getLastPlayedCollection(database, scope),
   ]);
@@ -36,7 +36,7 @@ export async function getHomeSummary(
   return {
     ...activity,
     plan,
-    nextDueState,
+    nextDueState: plan.dueCount > 0 ? null : await getNextDueState(database, scope),
     wordCount,
     startedCount: wordCount - stageCounts.new,
     learnedCount: stageCounts.review + stageCounts.mastered,

@@ -14,20 +14,19 @@ import { DAILY_NEW_WORD_LIMIT } from "@/lib/review/new-words";
 import { getCollectionTitle } from "@/lib/words/collection";
 import type { CollectionSummary } from "@/lib/words/collection-queries";
 
-/** Offers the reviews and new words that no open step of the plan covers. */
+/** After the review step, offers the due and new words that the plan does not cover. */
 export function ExtraStudyCard({ summary: { plan, nextDueState }, now }: { summary: HomeSummary; now: number }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { steps, dueCount, extraNewCount, nextTheme } = plan;
   const isOpen = (kind: PlanStep["kind"]) => steps.some((step) => step.kind === kind && !step.isDone);
-  const hasReviewRow = !isOpen("review") && nextDueState !== null;
   const hasLearnRow = !isOpen("learn") && (extraNewCount > 0 || nextTheme !== undefined);
   const hasBacklog = steps.some((step) => step.kind === "review" && step.deferredCount > 0);
-  if (!hasReviewRow && !hasLearnRow) return null;
+  if (isOpen("review") || !(dueCount > 0 || nextDueState || hasLearnRow)) return null;
 
   return (
     <ListCard>
-      {hasReviewRow && dueCount > 0 && (
+      {dueCount > 0 && (
         <ListRow
           title={hasBacklog ? t("home.extra.reviewMore") : t("home.dueCount", { count: dueCount })}
           subtitle={hasBacklog ? t("home.extra.deferredCount", { count: dueCount }) : t("home.extra.reviewAgain")}
@@ -35,7 +34,7 @@ export function ExtraStudyCard({ summary: { plan, nextDueState }, now }: { summa
           onPress={() => navigation.navigate("Study", { newLimit: 0 })}
         />
       )}
-      {hasReviewRow && dueCount === 0 && (
+      {nextDueState && (
         <ListRow
           title={t("home.nothingDue")}
           subtitle={t("home.nextDue", { duration: formatTimeUntilDue(t, nextDueState, now) })}

@@ -50,7 +50,7 @@ export function PlanCard({ plan }: { plan: DailyPlan }) {
       <Gradient name="hero" />
       <PlanHeading steps={steps} />
       {steps.map((step) => (
-        <StepRow key={step.kind} step={step} isNext={step === nextStep} onPress={() => openStep(step)} />
+        <StepRow key={step.kind} step={step} isNext={step.kind === nextStep?.kind} onPress={() => openStep(step)} />
       ))}
       {picksFreeTheme && (
         <AppText variant="caption" color="on-fill" className="mt-1">
@@ -60,7 +60,11 @@ export function PlanCard({ plan }: { plan: DailyPlan }) {
       <View className="mt-2.5 flex-row flex-wrap gap-2">
         {nextStep && (
           <Button
-            label={t(nextStep === steps[0] && nextStep.kind !== "call" ? `home.${nextStep.kind}` : "common.continue")}
+            label={t(
+              nextStep.kind === steps[0]?.kind && nextStep.kind !== "call"
+                ? `home.${nextStep.kind}`
+                : "common.continue",
+            )}
             variant="white"
             className="grow-[3]"
             onPress={() => openStep(nextStep)}

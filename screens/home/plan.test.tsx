@@ -119,6 +119,15 @@ test("offers more words after those of the plan", async () => {
   expect(await screen.findByText("palabra 5")).toBeOnTheScreen();
 });
 
+test("names the first step on the button after the plan changes", async () => {
+  const { account } = await renderApp(services);
+  await screen.findByText("Learn");
+
+  await act(() => seedCollection(account.database, { words: [{ term: "el té", state: {} }] }));
+
+  expect(await screen.findByText("Review")).toBeOnTheScreen();
+});
+
 test("shows a day's share of a backlog", async () => {
   await seedCollection(database, { words: range(90).map((index) => ({ term: `palabra ${index}`, state: {} })) });
 
