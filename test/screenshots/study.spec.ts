@@ -212,6 +212,22 @@ test("the sheet of a word", async ({ app, captureScreen }) => {
   await captureScreen("word-sheet-paused");
 });
 
+test("tricky words", async ({ app, captureScreen }) => {
+  const user = await createTestUser();
+  const words = airportWords.slice(0, 4).map((word) => ({ ...word, state: { lapses: 5 } }));
+  await seedServerWords(user.api, words);
+  await app.signIn(user);
+  await app.openTab("collections");
+  await app.pressRow(app.t("study.tricky.title"));
+  const practiceLabel = app.t("study.tricky.practice", { count: words.length });
+  await expect(app.getButton(practiceLabel)).toBeVisible();
+  await captureScreen("tricky-words");
+
+  await app.pressButton(practiceLabel);
+  await expect(app.getButton(app.t("study.teach.dismiss"))).toBeVisible();
+  await captureScreen("study-teach-tricky");
+});
+
 test("no words, then nothing due", async ({ app, page, captureScreen }) => {
   const user = await createTestUser();
   await app.signIn(user);
