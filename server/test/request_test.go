@@ -37,7 +37,7 @@ func TestRequestThatViolatesContractIsRefused(t *testing.T) {
 
 func TestOversizedBodyIsRefused(t *testing.T) {
 	server := apitest.StartServer(t)
-	body := `{"email": "ana@dilo.test", "password": "` + strings.Repeat("a", 20_000) + `"}`
+	body := `{"email": "ana@dilo.test", "password": "` + strings.Repeat("a", 70_000) + `"}`
 	withContentLength, chunked := strings.NewReader(body), io.MultiReader(strings.NewReader(body))
 
 	for _, reader := range []io.Reader{withContentLength, chunked} {

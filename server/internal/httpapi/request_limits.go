@@ -24,7 +24,8 @@ const (
 	maxRunningRequestCount    = 4
 	maxConcurrentRequestCount = 100
 
-	maxPublicBodyBytes = 16 << 10
+	// An App Store notification, which nests three certificate chains, can exceed 16 KB.
+	maxPublicBodyBytes = 64 << 10
 	// A batch of 2,000 words fits with every field at its maximum length.
 	maxPrivateBodyBytes = 8 << 20
 	// The largest batch, of 2,000 review states and 2,000 logs, has 36,000 values.
