@@ -111,7 +111,7 @@ entries:
     level: A2
     en:
       term: alive / living
-      example: My four grandparents are alive.
+      example: All four of my grandparents are alive.
       definition: not dead
     es:
       term: vivo

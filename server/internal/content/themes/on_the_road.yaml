@@ -79,7 +79,7 @@ entries:
     level: B1
     en:
       term: curve / bend
-      example: The hotel is after the curve.
+      example: The hotel is past the curve.
       definition: a part of a road that is not straight
     es:
       term: la curva
