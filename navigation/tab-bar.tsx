@@ -2,11 +2,11 @@ import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { OfflineBanner } from "@/components/offline-banner";
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { Touchable } from "@/components/ui/touchable";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { useIsOnline, useServices } from "@/hooks/use-services";
 
 import type { TabParams } from "./routes";
@@ -69,6 +69,19 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         {renderTab("Progress")}
         {renderTab("Settings")}
       </View>
+    </View>
+  );
+}
+
+function OfflineBanner() {
+  const { t } = useTranslation();
+  useAnnouncement(t("common.offline"));
+  return (
+    <View accessible role="alert" className="flex-row items-center justify-center gap-2 bg-warning-tint px-4 py-2">
+      <Icon name="cloud-offline" size={16} color="warning" />
+      <AppText variant="captionStrong" color="warning" className="shrink">
+        {t("common.offline")}
+      </AppText>
     </View>
   );
 }

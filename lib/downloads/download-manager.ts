@@ -1,15 +1,17 @@
+import { and, eq, isNull } from "drizzle-orm";
 import { compact, isEqual, omit } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
 import type { AudioCache } from "@/lib/audio/audio-cache";
+import { getWordUtterances } from "@/lib/audio/word-utterances";
 import type { Database } from "@/lib/database/database";
+import { collections, words } from "@/lib/database/schema";
 import { loadPersistentStore } from "@/lib/store/persistent-store";
 import type { ReadableStore } from "@/lib/store/readable-store";
 import type { Utterance } from "@/services/speech/speech-service";
 import type { StorageService } from "@/services/storage/storage-service";
 
 import { deleteUnusedFiles, inspectAudioFiles } from "./audio-files";
-import { listCollectionUtterances } from "./collection-utterances";
 import type { Download } from "./download";
 
 /** Keeps the audio of chosen collections on the phone. Only the choice is stored; progress is read from the files. */
@@ -140,4 +142,27 @@ export async function loadDownloadManager(options: DownloadManagerOptions): Prom
       await Promise.all([audioCache.deleteAllFiles(), storage.removeItem(storageKey)]);
     },
   };
+}
+
+/** Lists the term and translation of each word. Returns null for a collection that is unknown or deleted. */
+function listCollectionUtterances(
+  database: Database,
+  collectionId: string,
+  nativeLang: string,
+): Promise<Utterance[] | null> {
+  return database.read(async (executor) => {
+    const collection = await executor
+      .select({ lang: collections.lang })
+      .from(collections)
+      .where(and(eq(collections.id, collectionId), isNull(collections.deletedAt)))
+      .get();
+    if (!collection) return null;
+
+    const rows = await executor
+      .select({ term: words.term, translation: words.translation, translationLang: words.translationLang })
+      .from(words)
+      .where(and(eq(words.collectionId, collectionId), isNull(words.deletedAt)))
+      .orderBy(words.createdAt, words.id);
+    return rows.flatMap((row) => getWordUtterances({ ...row, collection }, nativeLang));
+  });
 }

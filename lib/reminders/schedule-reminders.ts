@@ -1,13 +1,14 @@
 import { Mutex } from "async-mutex";
-import { isEqual } from "es-toolkit";
+import { subDays } from "date-fns";
+import { isEqual, uniq } from "es-toolkit";
 import type { TFunction } from "i18next";
 
+import { formatLocalDate } from "@/lib/review/local-date";
 import { loadPersistentStore } from "@/lib/store/persistent-store";
 import type { Word } from "@/lib/words/word";
 import type { AppServices } from "@/services/app-services";
 import type { NotificationService } from "@/services/notifications/notification-service";
 
-import { listDeliveredDates, type DeliveryLog } from "./delivery-log";
 import { planReminders } from "./plan-reminders";
 import { parseLocalDateTime } from "./reminder-time";
 
@@ -57,4 +58,30 @@ export function cancelReminders(services: ReminderServices): Promise<void> {
 
 function loadDeliveryLog({ settingsStorage }: ReminderServices) {
   return loadPersistentStore<DeliveryLog>(settingsStorage, "reminders", { deliveredDates: [], pendingDeliveries: [] });
+}
+
+interface PendingDelivery {
+  localDate: string;
+  time: string;
+  /** Epoch milliseconds, computed in the time zone in which the notification was scheduled. */
+  deliveryAt: number;
+}
+
+/** The system does not report a delivery to a closed app, so deliveries are inferred from what was scheduled. */
+interface DeliveryLog {
+  deliveredDates: string[];
+  pendingDeliveries: PendingDelivery[];
+}
+
+/**
+ * Lists the local dates, from yesterday on, that can have had a notification. After a time zone change iOS delivers at
+ * the local time and Android at `deliveryAt`, so either one counts.
+ */
+function listDeliveredDates({ deliveredDates, pendingDeliveries }: DeliveryLog, now: number): string[] {
+  const newDates = pendingDeliveries
+    .flatMap(({ localDate, time, deliveryAt }) => [parseLocalDateTime(localDate, time).getTime(), deliveryAt])
+    .filter((deliveryAt) => deliveryAt <= now)
+    .map(formatLocalDate);
+  const yesterday = formatLocalDate(subDays(now, 1));
+  return uniq([...deliveredDates, ...newDates]).filter((localDate) => localDate >= yesterday);
 }

@@ -4,16 +4,19 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { ConfirmSheet } from "@/components/confirm-sheet";
-import { DownloadButton } from "@/components/download/download-button";
-import { DownloadNotice } from "@/components/download/download-notice";
+import { iconsByStatus } from "@/components/download/download-appearance";
+import { DownloadCard } from "@/components/download/download-card";
+import { useDownload } from "@/components/download/use-download";
+import { useDownloadControl } from "@/components/download/use-download-control";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
+import { FadeInView } from "@/components/ui/fade-in-view";
 import { useAccount, useEntitlement, useStudyScope } from "@/hooks/use-account";
 import { useFreeThemeHint } from "@/hooks/use-free-theme-hint";
 import { useInterfaceLang } from "@/hooks/use-interface-lang";
 import { useSubscriptionGate } from "@/hooks/use-subscription-gate";
 import { useToast } from "@/hooks/use-toast";
-import { getCollectionTitle } from "@/lib/words/collection";
+import { getCollectionTitle, type Collection } from "@/lib/words/collection";
 import { setEnrollment } from "@/lib/words/collection-mutations";
 import type { CollectionSummary } from "@/lib/words/collection-queries";
 
@@ -106,5 +109,34 @@ function EnrollButton({ collection }: { collection: CollectionSummary }) {
         />
       )}
     </>
+  );
+}
+
+function DownloadButton({ collection, className }: { collection: Collection; className?: string }) {
+  const { t } = useTranslation();
+  const { download, sheet, handlePress } = useDownloadControl(collection);
+  return (
+    <>
+      <Button
+        label={download ? t(`downloads.status.${download.status}`) : t("downloads.download")}
+        icon={download ? iconsByStatus[download.status].icon : "arrow-down"}
+        variant="outlined"
+        size="compact"
+        className={className}
+        onPress={handlePress}
+      />
+      {sheet}
+    </>
+  );
+}
+
+/** Shows the collection's download until it is complete. */
+function DownloadNotice({ collection }: { collection: Collection }) {
+  const { download, startDownload } = useDownload(collection.id);
+  if (!download || download.status === "complete") return null;
+  return (
+    <FadeInView>
+      <DownloadCard collectionId={collection.id} download={download} onResume={startDownload} />
+    </FadeInView>
   );
 }
