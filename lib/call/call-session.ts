@@ -58,7 +58,7 @@ function buildLocalResult(call: Call, state: CallState, startedAt: number): Call
   const { outcome, turns, corrections, usedWords, completedGoalIds, hintTurnIds } = state;
   return {
     ...call,
-    status: outcome === "dropped" || outcome === "server_error" ? "failed" : "ended",
+    status: outcome === "dropped" || outcome === "server_error" || outcome === "capacity_reached" ? "failed" : "ended",
     endReason: outcome === "dropped" || outcome === null ? undefined : outcome,
     endedAt: new Date().toISOString(),
     // A suspended app can learn of the end hours later.

@@ -146,6 +146,7 @@ export const call = {
       silent: "Luna didn’t hear from you this time. If you get stuck, Hint gives you something to say.",
       dropped: "The connection was lost. Your transcript and the words you used are saved.",
       unconnected: "We couldn’t reach Luna. Check your connection and call again.",
+      capacity_reached: "Luna is very busy right now. Please call again in a few minutes.",
       server_error: "Something went wrong on our side. Your transcript and the words you used are saved.",
       silence_timeout: "Luna hung up after a long silence.",
     },

@@ -151,6 +151,7 @@ export const call: typeof en.call = {
       silent: "Esta vez Luna no te oyó. Si no sabes qué decir, toca Pista.",
       dropped: "Se perdió la conexión. La transcripción y las palabras que usaste están guardadas.",
       unconnected: "No pudimos conectar con Luna. Revisa tu conexión y vuelve a llamar.",
+      capacity_reached: "Luna está muy ocupada. Vuelve a llamar en unos minutos.",
       server_error: "Algo falló por nuestra parte. La transcripción y las palabras que usaste están guardadas.",
       silence_timeout: "Luna colgó tras un largo silencio.",
     },

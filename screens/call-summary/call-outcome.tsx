@@ -27,6 +27,7 @@ const noteIcons = {
   dropped: "cloud-offline",
   unconnected: "cloud-offline",
   server_error: "alert-circle",
+  capacity_reached: "time",
   silent: "bulb",
   silence_timeout: "time",
 } as const;
@@ -85,7 +86,7 @@ export function CallNote({ call, unsentText, onCallAgain }: CallNoteProps) {
 
 function selectNote(call: Call) {
   const rating = rateCall(call);
-  if (call.endReason === "server_error") return call.endReason;
+  if (call.endReason === "server_error" || call.endReason === "capacity_reached") return call.endReason;
   if (rating === "dropped" || rating === "unconnected" || rating === "silent") return rating;
   return call.endReason === "silence_timeout" ? call.endReason : null;
 }

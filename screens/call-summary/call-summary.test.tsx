@@ -131,6 +131,12 @@ test("does not blame the connection for a server error", async () => {
   expect(screen.getByText(/went wrong on our side/)).toBeOnTheScreen();
 });
 
+test("says that the tutor was busy when the server had no capacity for the call", async () => {
+  await renderSummary({ status: "failed", endReason: "capacity_reached", turns: [] });
+
+  expect(screen.getByText(/Luna is very busy/)).toBeOnTheScreen();
+});
+
 test("a completed mission leads to the next one", async () => {
   await renderSummary({ mission: WRONG_ORDER, completedGoalIds: ["complain", "eat", "pay"] });
 

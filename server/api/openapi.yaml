@@ -674,7 +674,7 @@ components:
         serverTime: { type: string, format: date-time }
     RejectionCode:
       type: string
-      enum: [invalid_row, not_found, missing_parent, subscription_required]
+      enum: [invalid_row, not_found, missing_parent, subscription_required, quota_exceeded]
     RejectedRow:
       type: object
       required: [id, code]
@@ -902,7 +902,7 @@ components:
 
     InputMode: { type: string, enum: [voice, text] }
     CallStatus: { type: string, enum: [connecting, active, ended, failed] }
-    EndReason: { type: string, enum: [user_ended, time_limit, silence_timeout, server_error] }
+    EndReason: { type: string, enum: [user_ended, time_limit, silence_timeout, server_error, capacity_reached] }
     Speaker: { type: string, enum: [user, tutor] }
     CallRequest:
       type: object

@@ -25,6 +25,7 @@ var defaultVariables = variables{
 	"BCRYPT_COST":           "10",
 	"JOB_POLL_INTERVAL":     "250ms",
 	"RATE_LIMIT_MULTIPLIER": "1000",
+	"MAX_CONCURRENT_CALLS":  "200",
 }
 
 // standIns lists what starts when a variable is unset. Each stand-in runs until the process exits.

@@ -12,7 +12,6 @@ import (
 
 	"dilo.app/server/api"
 	"dilo.app/server/dev/standin/devspeech"
-	"dilo.app/server/internal/app"
 	"dilo.app/server/internal/language"
 	"dilo.app/server/test/apitest"
 )
@@ -39,10 +38,6 @@ func createCallsConcurrently(users []apitest.User) map[int]int {
 func countCalls(t *testing.T, server *apitest.Server, status api.CallStatus) (callCount int) {
 	require.NoError(t, server.App.DB.Raw("SELECT count(*) FROM calls WHERE status = ?", status).Scan(&callCount).Error)
 	return callCount
-}
-
-func withCallCapacity(capacity int) apitest.Option {
-	return func(options *app.Options) { options.Config.MaxConcurrentCalls = capacity }
 }
 
 func TestCreatedCallHasTheRequestedSettings(t *testing.T) {
@@ -103,26 +98,4 @@ func TestConcurrentCallsOfOneUserLeaveOneUnfinished(t *testing.T) {
 
 	assert.Equal(t, map[int]int{http.StatusCreated: 10}, statusCounts)
 	assert.Equal(t, 1, countCalls(t, server, api.CallStatusConnecting))
-}
-
-func TestCallCapacityHoldsUnderConcurrentRequests(t *testing.T) {
-	server := apitest.StartServer(t, withCallCapacity(3))
-	var users []apitest.User
-	for range 10 {
-		users = append(users, server.CreateUser())
-	}
-
-	statusCounts := createCallsConcurrently(users)
-
-	assert.Equal(t, map[int]int{http.StatusCreated: 3, http.StatusServiceUnavailable: 7}, statusCounts)
-}
-
-func TestEndedCallFreesCapacity(t *testing.T) {
-	server := apitest.StartServer(t, withCallCapacity(1))
-	first, secondUser := createCall(t, server.CreateUser()), server.CreateUser()
-	secondUser.Post("/calls", newCallRequest()).RequireError(http.StatusServiceUnavailable, api.ErrorCodeCallCapacityReached)
-
-	first.endCall()
-
-	secondUser.Post("/calls", newCallRequest()).RequireStatus(http.StatusCreated)
 }

@@ -104,7 +104,7 @@ func TestSpeakingStream(t *testing.T) {
 
 func TestSpeakingCapacityIsHeldUntilTheVerdict(t *testing.T) {
 	t.Parallel()
-	server := apitest.StartServer(t, withScriptedRecognizer, func(options *app.Options) { options.Config.MaxSpeakingStreams = 1 })
+	server := startServerWithCapacity(t, 1)
 	stream, otherUser := startUnfinishedAttempt(t, server.CreateUser()), server.CreateUser()
 	requireCallCloseReason(t, startSpeaking(t, otherUser, coffeeExpectation), api.ErrorCodeSpeechUnavailable)
 

@@ -26,16 +26,16 @@ func (app *App) createCallService(options Options) (*call.Service, error) {
 		return nil, err
 	}
 	service := &call.Service{
-		DB:                 app.DB,
-		Accounts:           app.Accounts,
-		Catalog:            app.Catalog,
-		Tutor:              builtin,
-		Help:               helpProvider,
-		Recognizer:         cmp.Or[speech.Recognizer](options.Recognizer, recognizer),
-		TutorSession:       options.TutorSession,
-		Logger:             options.Logger,
-		MaxConcurrentCalls: options.Config.MaxConcurrentCalls,
-		HasLanguageModel:   options.Config.ChatAPIURL != "",
+		DB:               app.DB,
+		Accounts:         app.Accounts,
+		Catalog:          app.Catalog,
+		Tutor:            builtin,
+		Help:             helpProvider,
+		Recognizer:       cmp.Or[speech.Recognizer](options.Recognizer, recognizer),
+		TutorSession:     options.TutorSession,
+		Logger:           options.Logger,
+		Capacity:         app.Capacity,
+		HasLanguageModel: options.Config.ChatAPIURL != "",
 	}
 	if service.TutorSession == nil {
 		service.TutorSession, err = createTutorSession(service, options)

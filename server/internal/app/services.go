@@ -8,6 +8,7 @@ import (
 	"dilo.app/server/internal/audio"
 	"dilo.app/server/internal/billing"
 	"dilo.app/server/internal/call"
+	"dilo.app/server/internal/capacity"
 	"dilo.app/server/internal/content"
 	"dilo.app/server/internal/lookup"
 	"dilo.app/server/internal/mail"
@@ -23,6 +24,7 @@ type Services struct {
 	Audio      *audio.Service
 	Billing    *billing.Service
 	Calls      *call.Service
+	Capacity   *capacity.Limiter
 	Catalog    *content.Catalog
 	Dictionary *lookup.Dictionary
 	Reviews    *review.Store
@@ -53,11 +55,12 @@ func (app *App) createServices(options Options) (err error) {
 		Queue:       app.Queue,
 		Logger:      options.Logger,
 	})
+	app.Capacity = capacity.NewLimiter(app.DB, options.Config.MaxConcurrentCalls, options.Logger)
 	app.Speaking = speaking.NewService(speaking.Options{
-		Accounts:       app.Accounts,
-		Recognizer:     cmp.Or[speech.Recognizer](options.Recognizer, speech.NewVoskRecognizer(options.Config.GetSpeakingURLs())),
-		Synthesizer:    options.WordSynthesizer,
-		MaxStreamCount: options.Config.MaxSpeakingStreams,
+		Accounts:    app.Accounts,
+		Recognizer:  cmp.Or[speech.Recognizer](options.Recognizer, speech.NewVoskRecognizer(options.Config.GetSpeakingURLs())),
+		Synthesizer: options.WordSynthesizer,
+		Capacity:    app.Capacity,
 	})
 	app.Calls, err = app.createCallService(options)
 	return err

@@ -16,7 +16,6 @@ import (
 var (
 	errMissingCustomScenario = apierror.New(api.ErrorCodeInvalidRequest, "customScenario is required when scenario is custom")
 	errSpeechUnavailable     = apierror.New(api.ErrorCodeSpeechUnavailable, "speech recognizer is unavailable")
-	errCapacityReached       = apierror.New(api.ErrorCodeCallCapacityReached, "maximum number of concurrent calls is reached")
 )
 
 // CreateCall creates a call with the status connecting, which replaces the user's unfinished call.
@@ -56,25 +55,12 @@ func (service *Service) insertCall(ctx context.Context, tx database.UserTx, row 
 	if err := applyEntitlement(ctx, tx, row); err != nil {
 		return err
 	}
-	if err := service.checkCapacity(tx); err != nil {
-		return err
+	if row.InputMode == api.InputModeVoice {
+		if err := service.Capacity.CheckAvailability(tx.DB); err != nil {
+			return err
+		}
 	}
 	return tx.Create(row).Error
-}
-
-// checkCapacity holds an advisory lock until tx ends, so the limit holds under concurrent requests.
-func (service *Service) checkCapacity(tx database.UserTx) error {
-	if err := tx.Exec("SELECT pg_advisory_xact_lock(hashtext('call_capacity'))").Error; err != nil {
-		return fmt.Errorf("lock call capacity: %w", err)
-	}
-	var callCount int64
-	if err := tx.Model(&callRow{}).Where("ended_at IS NULL").Count(&callCount).Error; err != nil {
-		return fmt.Errorf("count unfinished calls: %w", err)
-	}
-	if int(callCount) >= service.MaxConcurrentCalls {
-		return errCapacityReached
-	}
-	return nil
 }
 
 func newCallRow(user api.User, request api.CallRequest) (callRow, error) {

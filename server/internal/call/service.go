@@ -12,6 +12,7 @@ import (
 	"dilo.app/server/api"
 	"dilo.app/server/internal/account"
 	"dilo.app/server/internal/apierror"
+	"dilo.app/server/internal/capacity"
 	"dilo.app/server/internal/content"
 	"dilo.app/server/internal/database"
 	"dilo.app/server/internal/help"
@@ -30,17 +31,16 @@ var errNotFound = apierror.New(api.ErrorCodeNotFound, "call does not exist")
 // Service creates, streams, ends and lists calls. All state that instances share is in DB.
 // Run must be running while streams are served.
 type Service struct {
-	DB           *gorm.DB
-	Accounts     *account.Service
-	Catalog      *content.Catalog
-	Tutor        *tutor.Builtin
-	Help         *help.Provider
-	Recognizer   speech.Recognizer
-	TutorSession TutorSession
-	Logger       *slog.Logger
-	// MaxConcurrentCalls limits the unfinished calls of all instances together.
-	MaxConcurrentCalls int
-	HasLanguageModel   bool
+	DB               *gorm.DB
+	Accounts         *account.Service
+	Catalog          *content.Catalog
+	Tutor            *tutor.Builtin
+	Help             *help.Provider
+	Recognizer       speech.Recognizer
+	Capacity         *capacity.Limiter
+	TutorSession     TutorSession
+	Logger           *slog.Logger
+	HasLanguageModel bool
 
 	streams streamRegistry
 }

@@ -2,12 +2,15 @@ package call
 
 import (
 	"context"
+	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"dilo.app/server/api"
 	"dilo.app/server/internal/apierror"
+	"dilo.app/server/internal/capacity"
 	"dilo.app/server/internal/database"
 	"dilo.app/server/internal/language"
 	"dilo.app/server/internal/socket"
@@ -35,7 +38,12 @@ func (service *Service) ServeStream(ctx context.Context, stream *socket.Socket, 
 	if err != nil {
 		return err
 	}
-	if err := service.activateCall(ctx, callID); err != nil {
+	err = service.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error { return service.activateCall(tx, row) })
+	if errors.Is(err, capacity.ErrReached) {
+		service.saveOutcome(ctx, row.UserID, callID, outcome{status: api.CallStatusFailed, reason: new(api.EndReasonCapacityReached)})
+		return errors.Join(err, stream.WriteEvent(api.EndedEvent{Type: api.EndedEventTypeEnded, Reason: api.EndReasonCapacityReached}))
+	}
+	if err != nil {
 		return err
 	}
 	return service.runSession(ctx, stream, row, setup)
@@ -87,14 +95,17 @@ func (service *Service) loadSetup(ctx context.Context, user api.User, row callRo
 }
 
 // activateCall succeeds for one stream per call, on all instances together.
-func (service *Service) activateCall(ctx context.Context, callID uuid.UUID) error {
-	result := service.DB.WithContext(ctx).Where("status = ?", api.CallStatusConnecting).
-		Updates(&callRow{ID: callID, Status: api.CallStatusActive, HeartbeatAt: database.Now()})
+func (service *Service) activateCall(tx *gorm.DB, row callRow) error {
+	result := tx.Where("status = ?", api.CallStatusConnecting).
+		Updates(&callRow{ID: row.ID, Status: api.CallStatusActive, HeartbeatAt: database.Now()})
 	if result.Error != nil {
-		return fmt.Errorf("activate call %s: %w", callID, result.Error)
+		return fmt.Errorf("activate call %s: %w", row.ID, result.Error)
 	}
 	if result.RowsAffected == 0 {
 		return errAlreadyStreaming
+	}
+	if row.InputMode == api.InputModeVoice {
+		return service.Capacity.AdmitStream(tx)
 	}
 	return nil
 }

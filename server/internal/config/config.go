@@ -31,8 +31,7 @@ type Config struct {
 	RedisURL            string        `env:"REDIS_URL,notEmpty"`
 	JobPollInterval     time.Duration `env:"JOB_POLL_INTERVAL" envDefault:"1s"`
 	RateLimitMultiplier int           `env:"RATE_LIMIT_MULTIPLIER" envDefault:"1"`
-	MaxConcurrentCalls  int           `env:"MAX_CONCURRENT_CALLS" envDefault:"200"`
-	MaxSpeakingStreams  int           `env:"MAX_SPEAKING_STREAMS" envDefault:"50"`
+	MaxConcurrentCalls  int           `env:"MAX_CONCURRENT_CALLS" envDefault:"16"`
 	EnglishVoskURL      string        `env:"VOSK_URL_EN,notEmpty"`
 	SpanishVoskURL      string        `env:"VOSK_URL_ES,notEmpty"`
 	EnglishKeywordURL   string        `env:"VOSK_KEYWORD_URL_EN"`

@@ -10,16 +10,18 @@ import (
 )
 
 var stateTable = rowsync.Table[api.ReviewState]{
-	Name:       "review_states",
-	PrimaryKey: []string{"user_id", "word_id"},
+	Name:        "review_states",
+	PrimaryKey:  []string{"user_id", "word_id"},
+	MaxRowCount: 300_000,
 	GetVersion: func(state *api.ReviewState) rowsync.Version {
 		return rowsync.Version{ID: state.WordID, UpdatedAt: &state.UpdatedAt}
 	},
 }
 
 var logTable = rowsync.Table[logRow]{
-	Name:       "review_logs",
-	PrimaryKey: []string{"id"},
+	Name:        "review_logs",
+	PrimaryKey:  []string{"id"},
+	MaxRowCount: 2_000_000,
 	GetVersion: func(log *logRow) rowsync.Version {
 		// With a constant UpdatedAt, only a deletion replaces a stored log.
 		return rowsync.Version{ID: log.ID, UpdatedAt: new(time.Unix(0, 0)), IsDeleted: log.DeletedAt != nil}

@@ -8,7 +8,10 @@ import (
 	"gorm.io/gorm/clause"
 
 	"dilo.app/server/internal/database"
+	"dilo.app/server/internal/quota"
 )
+
+var clampedWriteQuota = quota.Quota{Resource: "clamped_writes", MaxAmount: 1_000_000}
 
 type clampedWrite struct {
 	UserID             uuid.UUID
@@ -44,12 +47,14 @@ func (clamper *clamper) isReplay(version Version) bool {
 	return clamper.isClamped[clamper.describeWrite(version)]
 }
 
-// clampUpdatedAt leaves a tombstone unchanged, because its updatedAt tells whether it was deleted with its parent.
+// mustClamp leaves a tombstone out, because its updatedAt tells whether it was deleted with its parent.
+func (clamper *clamper) mustClamp(version Version) bool {
+	return !version.IsDeleted && version.UpdatedAt.After(clamper.now)
+}
+
 func (clamper *clamper) clampUpdatedAt(version Version) {
-	if !version.IsDeleted && version.UpdatedAt.After(clamper.now) {
-		clamper.newWrites = append(clamper.newWrites, clamper.describeWrite(version))
-		*version.UpdatedAt = clamper.now
-	}
+	clamper.newWrites = append(clamper.newWrites, clamper.describeWrite(version))
+	*version.UpdatedAt = clamper.now
 }
 
 func (clamper *clamper) saveWrites(tx database.UserTx) error {

@@ -2,12 +2,14 @@ package rowsync
 
 import (
 	"reflect"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
 
 	"dilo.app/server/api"
 	"dilo.app/server/internal/database"
+	"dilo.app/server/internal/quota"
 )
 
 // Accepted is the result of a CheckFunc for a row that may be stored.
@@ -39,9 +41,14 @@ func (table Table[Row]) Merge(tx database.UserTx, rows []Row, checkRow CheckFunc
 	if err != nil {
 		return nil, err
 	}
+	usage, err := quota.LoadUsage(tx.DB, tx.UserID)
+	if err != nil {
+		return nil, err
+	}
 
 	merger := merger[Row]{
-		table: table, userID: tx.UserID, checkRow: checkRow, clamper: clamper, records: records, isChanged: map[uuid.UUID]bool{},
+		table: table, userID: tx.UserID, checkRow: checkRow, clamper: clamper, usage: usage,
+		records: records, isChanged: map[uuid.UUID]bool{},
 	}
 	for index, row := range rows {
 		if code := merger.mergeRow(row); code != Accepted {
@@ -52,7 +59,10 @@ func (table Table[Row]) Merge(tx database.UserTx, rows []Row, checkRow CheckFunc
 	if err != nil {
 		return nil, err
 	}
-	return append(rejectedRows, foreignRows...), clamper.saveWrites(tx)
+	if err := clamper.saveWrites(tx); err != nil {
+		return nil, err
+	}
+	return append(rejectedRows, foreignRows...), usage.Save(tx.DB)
 }
 
 // merger holds the state of one batch in memory.
@@ -61,6 +71,7 @@ type merger[Row any] struct {
 	userID    uuid.UUID
 	checkRow  CheckFunc[Row]
 	clamper   *clamper
+	usage     quota.Usage
 	records   map[uuid.UUID]record[Row]
 	isChanged map[uuid.UUID]bool
 }
@@ -86,13 +97,33 @@ func (merger merger[Row]) mergeRow(row Row) api.RejectionCode {
 		}
 		return Accepted
 	}
+	quotas := merger.listAffectedQuotas(version, storedRow == nil)
+	if slices.ContainsFunc(quotas, merger.usage.HasReached) {
+		return api.RejectionCodeQuotaExceeded
+	}
 	if code := merger.checkRow(row, storedRow); code != Accepted {
 		return code
 	}
-	merger.clamper.clampUpdatedAt(version)
+	for _, affectedQuota := range quotas {
+		merger.usage.AddAmount(affectedQuota, 1)
+	}
+	if merger.clamper.mustClamp(version) {
+		merger.clamper.clampUpdatedAt(version)
+	}
 	merger.records[version.ID] = record[Row]{Row: row, UserID: merger.userID}
 	merger.isChanged[version.ID] = true
 	return Accepted
+}
+
+// listAffectedQuotas returns the quota of each table to which storing version adds a row.
+func (merger merger[Row]) listAffectedQuotas(version Version, isNew bool) (quotas []quota.Quota) {
+	if isNew {
+		quotas = append(quotas, quota.Quota{Resource: merger.table.Name, MaxAmount: merger.table.MaxRowCount})
+	}
+	if merger.clamper.mustClamp(version) {
+		quotas = append(quotas, clampedWriteQuota)
+	}
+	return quotas
 }
 
 func (merger merger[Row]) isWinner(submitted, stored Version) bool {

@@ -21,7 +21,9 @@ type Table[Row any] struct {
 	Name string
 	// PrimaryKey ends with the column of Version.ID. Without user_id before it, an ID belongs to one user.
 	PrimaryKey []string
-	GetVersion func(row *Row) Version
+	// MaxRowCount is the quota of each user, which includes tombstones.
+	MaxRowCount int
+	GetVersion  func(row *Row) Version
 }
 
 // Version holds the fields of a row that decide a conflict.

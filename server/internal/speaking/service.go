@@ -3,8 +3,8 @@ package speaking
 
 import (
 	"context"
+	"errors"
 	"fmt"
-	"sync"
 	"time"
 
 	"github.com/google/uuid"
@@ -12,16 +12,13 @@ import (
 	"dilo.app/server/api"
 	"dilo.app/server/internal/account"
 	"dilo.app/server/internal/apierror"
+	"dilo.app/server/internal/capacity"
 	"dilo.app/server/internal/socket"
 	"dilo.app/server/internal/speech"
 )
 
-const (
-	// maxUserStreamCount allows for a support check and an abandoned attempt beside the current one.
-	maxUserStreamCount = 3
-	// streamTimeout ends a stream whose audio stops arriving. It exceeds maxDuration.
-	streamTimeout = 45 * time.Second
-)
+// streamTimeout ends a stream whose audio stops arriving. It exceeds maxDuration.
+const streamTimeout = 45 * time.Second
 
 var (
 	errRecognizerFailed = apierror.New(api.ErrorCodeSpeechUnavailable, "speech recognition is unavailable")
@@ -33,22 +30,17 @@ type Options struct {
 	Accounts    *account.Service
 	Recognizer  speech.Recognizer
 	Synthesizer speech.Synthesizer
-	// MaxStreamCount limits the recognizer streams of this instance.
-	MaxStreamCount int
+	Capacity    *capacity.Limiter
 }
 
 // Service serves the speaking exercises. It is safe for concurrent use.
 type Service struct {
 	options Options
-
-	mutex            sync.Mutex
-	streamCount      int
-	userStreamCounts map[uuid.UUID]int
 }
 
 // NewService returns a Service.
 func NewService(options Options) *Service {
-	return &Service{options: options, userStreamCounts: map[uuid.UUID]int{}}
+	return &Service{options: options}
 }
 
 // ServeStream authenticates stream and assesses one attempt on it.
@@ -66,7 +58,7 @@ func (s *Service) ServeStream(ctx context.Context, stream *socket.Socket) error 
 	if !stream.ReadOpeningCommand(&command) || !command.Type.Valid() {
 		return apierror.New(api.ErrorCodeInvalidRequest, "second frame is not an expect command")
 	}
-	release, err := s.reserveStream(user.ID)
+	release, err := s.reserveStream(ctx, user.ID)
 	if err != nil {
 		return err
 	}
@@ -110,23 +102,10 @@ func (s *Service) runAttempt(ctx context.Context, stream *socket.Socket, expecte
 	}
 }
 
-func (s *Service) reserveStream(userID uuid.UUID) (release func(), err error) {
-	s.mutex.Lock()
-	defer s.mutex.Unlock()
-	if s.userStreamCounts[userID] >= maxUserStreamCount {
-		return nil, apierror.New(api.ErrorCodeRateLimited, "user has %d speaking streams already", maxUserStreamCount)
+func (s *Service) reserveStream(ctx context.Context, userID uuid.UUID) (release func(), err error) {
+	release, err = s.options.Capacity.ReserveSpeakingStream(ctx, userID)
+	if errors.Is(err, capacity.ErrReached) {
+		return nil, fmt.Errorf("%w: %w", errRecognizerFailed, err)
 	}
-	if s.streamCount >= s.options.MaxStreamCount {
-		return nil, apierror.New(api.ErrorCodeSpeechUnavailable, "all %d speaking streams are in use", s.options.MaxStreamCount)
-	}
-	s.streamCount++
-	s.userStreamCounts[userID]++
-	return func() {
-		s.mutex.Lock()
-		defer s.mutex.Unlock()
-		s.streamCount--
-		if s.userStreamCounts[userID]--; s.userStreamCounts[userID] == 0 {
-			delete(s.userStreamCounts, userID)
-		}
-	}, nil
+	return release, err
 }

@@ -17,7 +17,7 @@ import (
 // CheckSupport reports whether the recognizer can recognize term. vosk-server has no query for its vocabulary, so the
 // term is synthesized and decoded with no competing word, which fails only for a word that the model lacks.
 func (s *Service) CheckSupport(ctx context.Context, userID uuid.UUID, lang language.Code, term string) (bool, error) {
-	release, err := s.reserveStream(userID)
+	release, err := s.reserveStream(ctx, userID)
 	if err != nil {
 		return false, err
 	}

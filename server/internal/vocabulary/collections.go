@@ -16,8 +16,9 @@ const (
 )
 
 var collectionTable = rowsync.Table[api.Collection]{
-	Name:       "collections",
-	PrimaryKey: []string{"id"},
+	Name:        "collections",
+	PrimaryKey:  []string{"id"},
+	MaxRowCount: 10_000,
 	GetVersion: func(collection *api.Collection) rowsync.Version {
 		return rowsync.Version{ID: collection.ID, UpdatedAt: &collection.UpdatedAt, IsDeleted: collection.DeletedAt != nil}
 	},

@@ -17,8 +17,9 @@ import (
 )
 
 var enrollmentTable = rowsync.Table[api.Enrollment]{
-	Name:       "enrollments",
-	PrimaryKey: []string{"user_id", "collection_id"},
+	Name:        "enrollments",
+	PrimaryKey:  []string{"user_id", "collection_id"},
+	MaxRowCount: 10_000,
 	GetVersion: func(enrollment *api.Enrollment) rowsync.Version {
 		return rowsync.Version{ID: enrollment.CollectionID, UpdatedAt: &enrollment.UpdatedAt}
 	},

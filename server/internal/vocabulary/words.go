@@ -11,8 +11,9 @@ import (
 )
 
 var wordTable = rowsync.Table[api.Word]{
-	Name:       "words",
-	PrimaryKey: []string{"id"},
+	Name:        "words",
+	PrimaryKey:  []string{"id"},
+	MaxRowCount: 200_000,
 	GetVersion: func(word *api.Word) rowsync.Version {
 		return rowsync.Version{
 			ID: word.ID, UpdatedAt: &word.UpdatedAt, IsDeleted: word.DeletedAt != nil,

@@ -45,6 +45,7 @@ func StartServer(t testing.TB, options ...Option) *Server {
 		"BCRYPT_COST":           "4",
 		"JOB_POLL_INTERVAL":     "20ms",
 		"RATE_LIMIT_MULTIPLIER": "1000",
+		"MAX_CONCURRENT_CALLS":  "200",
 	})
 	settings, err := config.Load(environment)
 	require.NoError(t, err)
@@ -75,7 +76,7 @@ func StartInstance(t testing.TB, settings config.Config, options ...Option) *Ser
 	ctx, cancel := context.WithCancel(context.Background())
 	serveErrors := make(chan error, 1)
 	go func() { serveErrors <- application.Serve(ctx, listener) }()
-	client := &Client{t: t, URL: "http://" + listener.Addr().String(), httpClient: &http.Client{Transport: &http.Transport{}}}
+	client := NewClient(t, "http://"+listener.Addr().String(), &http.Client{Transport: &http.Transport{}})
 	stop := sync.OnceFunc(func() {
 		client.httpClient.CloseIdleConnections()
 		cancel()
