@@ -1,18 +1,21 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 
+import type { DatabaseService } from "./database-service";
 import { createDeviceDatabaseService } from "./device-database";
 
 const mockStatement = { executeForRawResultAsync: jest.fn(), finalizeAsync: jest.fn() };
+const mockHandle = { execAsync: jest.fn(), closeAsync: jest.fn(), prepareAsync: async () => mockStatement };
 
 jest.mock("expo-sqlite", () => ({
-  openDatabaseAsync: jest.fn(async () => ({ execAsync: jest.fn(), prepareAsync: async () => mockStatement })),
+  openDatabaseAsync: jest.fn(async () => mockHandle),
   deleteDatabaseAsync: jest.fn(),
 }));
 
-const service = createDeviceDatabaseService();
+let service: DatabaseService;
 
 beforeEach(() => {
   jest.clearAllMocks();
+  service = createDeviceDatabaseService();
 });
 
 test("opens and deletes a separate file for each account", async () => {
@@ -22,6 +25,37 @@ test("opens and deletes a separate file for each account", async () => {
 
   expect(jest.mocked(openDatabaseAsync).mock.calls).toEqual([["dilo-first.db"], ["dilo-second.db"]]);
   expect(jest.mocked(deleteDatabaseAsync).mock.calls).toEqual([["dilo-first.db"]]);
+});
+
+test("reuses the handle when a remounted app opens the account again", async () => {
+  await service.openConnection("user");
+  await service.openConnection("user");
+
+  expect(openDatabaseAsync).toHaveBeenCalledTimes(1);
+});
+
+test("opens one handle for concurrent calls", async () => {
+  await Promise.all([service.openConnection("user"), service.openConnection("user")]);
+
+  expect(openDatabaseAsync).toHaveBeenCalledTimes(1);
+});
+
+test("opens a new handle after the connection is closed", async () => {
+  const connection = await service.openConnection("user");
+  await connection.close();
+  await service.openConnection("user");
+
+  expect(mockHandle.closeAsync).toHaveBeenCalledTimes(1);
+  expect(openDatabaseAsync).toHaveBeenCalledTimes(2);
+});
+
+test("retries a failed setup on the same handle", async () => {
+  mockHandle.execAsync.mockRejectedValueOnce(new Error("disk is full"));
+  await expect(service.openConnection("user")).rejects.toThrow("disk is full");
+  await service.openConnection("user");
+
+  expect(openDatabaseAsync).toHaveBeenCalledTimes(1);
+  expect(mockHandle.execAsync).toHaveBeenCalledTimes(2);
 });
 
 test("reads the rows before it finalizes the statement", async () => {
