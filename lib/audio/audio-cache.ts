@@ -3,6 +3,7 @@ import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
 import { AbortError } from "es-toolkit";
 
 import { getBody, type ApiClient } from "@/lib/api/api-client";
+import { ApiError } from "@/lib/api/api-error";
 import type { FileService } from "@/services/files/file-service";
 import type { Utterance } from "@/services/speech/speech-service";
 
@@ -37,10 +38,10 @@ export function createAudioCache(api: ApiClient, files: FileService, userId: str
   const getPath = (utterance: Utterance) => `${directory}/${getAudioFileName(utterance)}`;
   const findFileUri = (utterance: Utterance) => files.getFileUri(getPath(utterance));
 
-  async function downloadFile({ text, lang }: Utterance, signal?: AbortSignal) {
-    const content = await getBody(api.GET("/audio", { params: { query: { text, lang } }, parseAs: "arrayBuffer" }));
+  async function downloadFile(utterance: Utterance, signal?: AbortSignal) {
+    const content = await fetchAudio(api, utterance);
     if (signal?.aborted) throw new AbortError();
-    const path = getPath({ text, lang });
+    const path = getPath(utterance);
     try {
       return { uri: await files.writeFile(path, new Uint8Array(content)), byteCount: content.byteLength };
     } catch (error) {
@@ -57,4 +58,16 @@ export function createAudioCache(api: ApiClient, files: FileService, userId: str
     deleteFile: (fileName) => files.deleteFile(`${directory}/${fileName}`),
     deleteAllFiles: () => files.deleteDirectory(directory),
   };
+}
+
+async function fetchAudio(api: ApiClient, { text, lang }: Utterance): Promise<ArrayBuffer> {
+  const result = api.GET("/audio", { params: { query: { text, lang } }, parseAs: "arrayBuffer" });
+  const { response } = await result;
+  const content = await getBody(result);
+  // On Android, fetch resolves with a partial body when the connection drops.
+  const expectedByteCount = Number(response.headers.get("Content-Length"));
+  if (content.byteLength < expectedByteCount) {
+    throw new ApiError("network_error", `audio body has ${content.byteLength} of ${expectedByteCount} bytes`);
+  }
+  return content;
 }
