@@ -18,6 +18,13 @@ assert_contains() {
   exit 1
 }
 
+assert_not_contains() {
+  local file_path=$1 unexpected_text=$2
+  [[ -s $file_path ]] && ! grep -qF -- "$unexpected_text" "$file_path" && return
+  echo "$file_path is empty or contains: $unexpected_text" >&2
+  exit 1
+}
+
 # Asserts that the matches of a pattern in a file are exactly the remaining arguments, in any order.
 assert_matches_equal() {
   local file_path=$1 pattern=$2
@@ -26,12 +33,56 @@ assert_matches_equal() {
   exit 1
 }
 
+# Prints the files in the group of an iOS target that the target's Resources build phase copies.
+list_target_resources() {
+  node - "$1" <<'SCRIPT'
+const targetName = process.argv[2];
+const project = require("expo/config-plugins").IOSConfig.XcodeUtils.getPbxproj(".");
+const { PBXBuildFile, PBXResourcesBuildPhase } = project.hash.project.objects;
+const fileIds = project
+  .pbxTargetByName(targetName)
+  .buildPhases.flatMap(({ value }) => PBXResourcesBuildPhase[value]?.files ?? [])
+  .map(({ value }) => PBXBuildFile[value].fileRef);
+for (const { value, comment } of project.pbxGroupByName(targetName).children) {
+  if (fileIds.includes(value)) console.log(comment);
+}
+SCRIPT
+}
+
+# An app that is built with the iOS 27 SDK crashes at launch without the scene life cycle.
+assert_contains ios/Dilo/Info.plist '<string>EXExpoAppSceneDelegate</string>'
+assert_contains ios/Dilo/AppDelegate.swift ExpoReactNativeFactoryProvider
+
 # Widgets
 assert_contains ios/Dilo.xcodeproj/project.pbxproj 'productType = "com.apple.product-type.app-extension"'
 assert_contains ios/Dilo.xcodeproj/project.pbxproj 'PRODUCT_BUNDLE_IDENTIFIER = "app.dilo.widget"'
 assert_contains ios/ExpoWidgetsTarget/DueWord.swift '[.accessoryRectangular, .accessoryInline, .systemSmall]'
 assert_contains android/app/src/main/AndroidManifest.xml '<receiver android:name=".widget.DueWord"'
 assert_contains android/app/src/main/res/xml/widgetprovider_dueword.xml 'android:updatePeriodMillis="1800000"'
+
+# Each target has its own privacy manifest, with the reason for reading the app group's UserDefaults.
+for target in Dilo ExpoWidgetsTarget; do
+  list_target_resources "$target" >"$target-resources.txt"
+  assert_contains "$target-resources.txt" PrivacyInfo.xcprivacy
+  assert_contains "ios/$target/PrivacyInfo.xcprivacy" '<string>1C8F.1</string>'
+done
+
+# On Android, the two widget libraries depend on androidx.work artifacts that have duplicate classes.
+for platform in android apple; do
+  npx expo-modules-autolinking resolve --platform "$platform" --json >"$platform-modules.json"
+done
+assert_not_contains android-modules.json '"packageName":"expo-widgets"'
+assert_contains apple-modules.json '"packageName":"expo-widgets"'
+
+# The patches are applied, and the patched source is compiled in place of the prebuilt libraries.
+for class_name in AudioPlayer AudioPlaylist; do
+  assert_contains "node_modules/expo-audio/android/src/main/java/expo/modules/audio/$class_name.kt" \
+    'setHandleAudioBecomingNoisy(true)'
+done
+assert_contains node_modules/expo-audio/ios/MediaController.swift 'command.removeTarget(target)'
+assert_contains node_modules/expo-speech/android/src/main/java/expo/modules/speech/SpeechModule.kt 'OnDestroy {'
+assert_contains android-modules.json '"buildFromSource":["expo-audio","expo-speech"]'
+assert_contains apple-modules.json '"buildFromSource":["expo-audio"]'
 
 # The URL scheme that a widget opens
 assert_contains ios/Dilo/Info.plist '<string>dilo</string>'
@@ -61,4 +112,4 @@ assert_matches_equal manifest-without-blocked-permissions.xml 'android\.permissi
   android.permission.{INTERNET,VIBRATE,RECORD_AUDIO,MODIFY_AUDIO_SETTINGS,BIND_REMOTEVIEWS} \
   android.permission.{FOREGROUND_SERVICE,FOREGROUND_SERVICE_MEDIA_PLAYBACK}
 
-echo "The native projects have the widgets, the app group, background audio and only the expected permissions."
+echo "The native projects have the expected targets, modules, patches, capabilities and permissions."
