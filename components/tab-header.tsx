@@ -1,7 +1,10 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { AppText } from "./ui/app-text";
+
+/** In a narrower window, a title below an overline is smaller, so that the header keeps its height. */
+const MIN_LARGE_TITLE_WIDTH = 360;
 
 interface TabHeaderProps {
   title: string;
@@ -12,6 +15,7 @@ interface TabHeaderProps {
 
 /** The large title of a tab screen. */
 export function TabHeader({ title, titleLang, overline, trailing }: TabHeaderProps) {
+  const isNarrow = useWindowDimensions().width < MIN_LARGE_TITLE_WIDTH;
   return (
     <View className="min-h-[68px] flex-row items-center gap-3 px-4 py-2">
       <View className="flex-1">
@@ -20,7 +24,7 @@ export function TabHeader({ title, titleLang, overline, trailing }: TabHeaderPro
             {overline}
           </AppText>
         ) : null}
-        <AppText role="heading" variant="title" accessibilityLanguage={titleLang}>
+        <AppText role="heading" variant={isNarrow && overline ? "heading" : "title"} accessibilityLanguage={titleLang}>
           {title}
         </AppText>
       </View>

@@ -7,7 +7,6 @@ import {
   type PlanSettings,
   type PlanStep,
 } from "@/lib/plan/daily-plan";
-import type { StackParams } from "@/navigation/routes";
 
 import { useAccount, useEntitlement, useStudyScope, useUser } from "./use-account";
 import { useToast } from "./use-toast";
@@ -18,14 +17,17 @@ export function usePlanSettings(): PlanSettings {
   return { dailyNewWordCount, canCall: isSubscribed || isTrialCallAvailable };
 }
 
-/** Returns a function that opens the screen of a step, above the current screen or instead of it. */
-export function useOpenPlanStep(stackAction: "push" | "replace"): (step: PlanStep) => void {
+/** `openStep` opens the screen of a step, above the current screen or instead of it. */
+export function useOpenPlanStep(stackAction: "push" | "replace") {
   const navigation = useNavigation();
-  const { database } = useAccount();
+  const { database, profile, sync } = useAccount();
   const scope = useStudyScope();
   const toast = useToast();
 
-  function openScreen<Name extends keyof StackParams>(name: Name, params: StackParams[Name]) {
+  function openScreen<Name extends keyof ReactNavigation.RootParamList>(
+    name: Name,
+    params: ReactNavigation.RootParamList[Name],
+  ) {
     navigation.dispatch(StackActions[stackAction](name, params));
   }
 
@@ -33,9 +35,13 @@ export function useOpenPlanStep(stackAction: "push" | "replace"): (step: PlanSte
     if (step.kind === "call") {
       openScreen("CallSetup", { scenario: step.scenario, missionId: step.mission?.id, wordIds: step.wordIds });
     } else {
+      // Right after Onboarding, the translations into the native language can still be downloading.
+      const isSyncPending = profile.state.getState().pendingPatch !== null || sync.status.getState().isSyncing;
+      if (step.kind === "learn" && step.newTheme && isSyncPending) await Promise.allSettled([sync.syncNow()]);
       openScreen("Study", { ...(await prepareStudyStep(database, scope, step)), isPlanStep: true });
     }
   }
 
-  return useMutation({ mutationFn: openStep, onError: toast.showError }).mutate;
+  const { mutate, isPending } = useMutation({ mutationFn: openStep, onError: toast.showError });
+  return { openStep: mutate, isOpening: isPending };
 }

@@ -14,6 +14,7 @@ import { buildCall, buildUsedWord } from "@/test/builders/history";
 import { buildCompletedCall, LUNCH, SCENES, WRONG_ORDER } from "@/test/builders/missions";
 import {
   buildBuiltinCollection,
+  buildBuiltinWord,
   PLAN_SETTINGS,
   seedBuiltinContent,
   seedCollection,
@@ -102,6 +103,15 @@ describe("the learn step", () => {
 
     const expectedWords = words.slice(0, 5).map(({ id }) => ({ id }));
     expect(await getStep("learn")).toMatchObject({ words: expectedWords, remainingCount: 3 });
+  });
+
+  test("takes its words from one theme when several are picked", async () => {
+    const themes = range(2).map(() => buildBuiltinCollection({ words: range(5).map(() => buildBuiltinWord()) }));
+    await seedBuiltinContent(database, themes);
+
+    for (const { id } of themes) await setEnrollment(database, SUBSCRIBER_SCOPE, id, true);
+
+    expect(await getStep("learn")).toMatchObject({ words: themes[0]?.words.map(({ id }) => ({ id })) });
   });
 
   test("does not count a word that a call started", async () => {

@@ -4,7 +4,7 @@ import { uniqBy } from "es-toolkit";
 
 import type { Level } from "@/lib/api/schema.gen";
 import type { Executor } from "@/lib/database/database";
-import { cards, mistakes, reviewLogs, reviewStates, words } from "@/lib/database/schema";
+import { cards, collections, mistakes, reviewLogs, reviewStates, words } from "@/lib/database/schema";
 import { selectWordIds } from "@/lib/words/word";
 
 import { isReviewLog } from "./derive-state";
@@ -82,8 +82,14 @@ async function selectBuiltinWordIds(executor: Executor, { where, level, limit }:
     .select({ id: cards.wordId })
     .from(cards)
     .innerJoin(words, eq(words.id, cards.wordId))
+    .innerJoin(collections, eq(collections.id, cards.collectionId))
     .where(and(where, eq(cards.source, "builtin")))
-    .orderBy(sql`case ${words.level} ${sql.join(distanceCases, sql` `)} end`, words.level, cards.createdAt)
+    .orderBy(
+      sql`case ${words.level} ${sql.join(distanceCases, sql` `)} end`,
+      words.level,
+      collections.sortIndex,
+      cards.createdAt,
+    )
     .limit(limit);
   return rows.map((row) => row.id);
 }

@@ -65,7 +65,7 @@ export const home = {
     pace5: "Steady",
     pace10: "Keen",
     pace20: "Intense",
-    note: "This sets your daily plan. On any day you can go on to {{limit}}.",
+    note: "After your daily plan, you can always go on to {{limit}}.",
   },
   learnedTitle: "Words learned",
   learnedOfStarted: "{{learnedCount, number}} of {{startedCount, number}} you have started",

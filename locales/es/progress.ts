@@ -18,7 +18,7 @@ export const progress: typeof en.progress = {
   forecastDay_other: "{{date, datetime(day: numeric; month: long)}}: {{count}} palabras por repasar",
   missions: "Misiones completadas",
   missionCount: "{{completedCount}} de {{missionCount}}",
-  sceneMissions: "{{scene}}, {{completedCount}} de {{missionCount}} misiones completadas",
+  sceneMissions: "Misiones: {{scene}}, {{completedCount}} de {{missionCount}} completadas",
   spokenWords: "Palabras dichas por llamada",
   lastCalls_one: "Tu última llamada de voz",
   lastCalls_other: "Tus últimas {{count}} llamadas de voz",

@@ -40,7 +40,7 @@ export function PlanCard({ plan }: { plan: DailyPlan }) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { isSubscribed } = useEntitlement();
-  const openStep = useOpenPlanStep("push");
+  const { openStep, isOpening } = useOpenPlanStep("push");
   const { steps } = plan;
   const nextStep = plan.nextStep?.kind === "call" && !isOnline ? undefined : plan.nextStep;
   const picksFreeTheme = !isSubscribed && steps.some((step) => step.kind === "learn" && step.newTheme);
@@ -50,7 +50,12 @@ export function PlanCard({ plan }: { plan: DailyPlan }) {
       <Gradient name="hero" />
       <PlanHeading steps={steps} />
       {steps.map((step) => (
-        <StepRow key={step.kind} step={step} isNext={step.kind === nextStep?.kind} onPress={() => openStep(step)} />
+        <StepRow
+          key={step.kind}
+          step={step}
+          isNext={step.kind === nextStep?.kind}
+          onPress={() => !isOpening && openStep(step)}
+        />
       ))}
       {picksFreeTheme && (
         <AppText variant="caption" color="on-fill" className="mt-1">
@@ -67,6 +72,7 @@ export function PlanCard({ plan }: { plan: DailyPlan }) {
             )}
             variant="white"
             className="grow-[3]"
+            isLoading={isOpening}
             onPress={() => openStep(nextStep)}
           />
         )}

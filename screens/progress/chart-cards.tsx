@@ -127,7 +127,7 @@ function Columns({ columns, barClassName }: ColumnsProps) {
           accessible
           role="img"
           accessibilityLabel={accessibilityLabel}
-          className="max-w-16 flex-1 items-center gap-1"
+          className="flex-1 items-center gap-1"
         >
           <AppText variant="captionStrong" color={count > 0 ? "foreground" : "muted"} maxFontSizeMultiplier={1.2}>
             {count}

@@ -20,7 +20,7 @@ export function PlanFooter() {
   const interfaceLang = useInterfaceLang();
   const isOnline = useIsOnline();
   const { isSubscribed } = useEntitlement();
-  const openStep = useOpenPlanStep("replace");
+  const { openStep, isOpening } = useOpenPlanStep("replace");
   const settings = usePlanSettings();
   const planQuery = useDatabaseQuery(["dailyPlan", settings], (database, scope) =>
     getDailyPlan(database, scope, settings),
@@ -45,7 +45,7 @@ export function PlanFooter() {
           </AppText>
         </View>
       </View>
-      <Button label={t("common.continue")} onPress={() => openStep(step)} />
+      <Button label={t("common.continue")} isLoading={isOpening} onPress={() => openStep(step)} />
     </>
   );
 }

@@ -8,6 +8,8 @@ import { submitTypedAnswer } from "@/test/browser/study-page";
 test.use({ launchOptions: microphoneLaunchOptions });
 
 const SPEECH_TIMEOUT_MS = 120_000;
+/** The first lesson waits until the themes are stored again, with the translations that Onboarding selected. */
+const CONTENT_TIMEOUT_MS = 120_000;
 
 /** The first lesson of the first English theme. en-greeting.wav is the example of its first word. */
 const FIRST_WORDS = [
@@ -47,6 +49,7 @@ test("a new non-subscriber completes the first day's plan by real recognition", 
 
   await test.step("the new words are taught, then recognized", async () => {
     await app.pressButton("Learn");
+    await expect(app.getButton("Got it")).toBeVisible({ timeout: CONTENT_TIMEOUT_MS });
     for (const { translation } of FIRST_WORDS) {
       await expect(page.getByText(translation, { exact: true })).toBeVisible();
       await app.pressButton("Got it");
