@@ -13,6 +13,9 @@ import { prepareListenAudio } from "./listen-audio";
 import { createListenSession, type ListenSession } from "./listen-session";
 import { loadListenSettings } from "./listen-settings";
 
+/** iOS creates a player item for every queued track in advance. */
+const MAX_WORD_COUNT = 200;
+
 export type ListenPreparation = { status: "ready"; session: ListenSession } | { status: "empty" | "offline" };
 
 interface ListenRequest {
@@ -39,9 +42,6 @@ export async function prepareListen(
   const session = createListenSession({ audio, collectionTitle, playback: services.listenPlayback, settings });
   return { status: "ready", session };
 }
-
-/** iOS creates a player item for every queued track in advance. */
-const MAX_WORD_COUNT = 200;
 
 async function selectListenWords(database: Database, collectionId: string): Promise<Word[]> {
   return (await selectCollectionWords(database, collectionId)).filter((word) => !word.state.isPaused);
