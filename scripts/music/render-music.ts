@@ -9,7 +9,7 @@ import { invariant, mapValues, range, round } from "es-toolkit";
 
 import { MAX_SILENCE_SECONDS } from "@/services/listen-playback/listen-playback-service";
 
-import { encodeMidi, parseBars } from "./encode-midi";
+import { encodeMidi, parseBars } from "./sequence-score";
 import { scores, type Score } from "./scores";
 
 const SAMPLE_RATE = 44_100;
