@@ -6,7 +6,7 @@ import { countRejectedChanges } from "@/lib/database/pending-changes";
 import { words } from "@/lib/database/schema";
 
 interface Rejection {
-  cause: "wordLimit" | "collectionLimit" | "unexpected";
+  cause: "wordLimit" | "collectionLimit" | "quota" | "unexpected";
   count: number;
 }
 
@@ -20,5 +20,6 @@ export async function findRejection(database: Database): Promise<Rejection | nul
   }
   // A row with a missing parent is accepted as soon as its parent is.
   const count = sumBy(groups, (group) => (group.code === "missing_parent" ? 0 : group.changeCount));
-  return count > 0 ? { cause: "unexpected", count } : null;
+  const cause = groups.some((group) => group.code === "quota_exceeded") ? "quota" : "unexpected";
+  return count > 0 ? { cause, count } : null;
 }

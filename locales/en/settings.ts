@@ -63,6 +63,8 @@ export const settings = {
       collectionLimit_one: "{{count}} collection is over the free limit and only on this phone. Subscribe to sync it.",
       collectionLimit_other:
         "{{count, number}} collections are over the free limit and only on this phone. Subscribe to sync them.",
+      quota_one: "Your account’s storage is full. {{count}} change stays on this phone.",
+      quota_other: "Your account’s storage is full. {{count, number}} changes stay on this phone.",
       unexpected_one: "{{count}} change couldn’t be saved to your account. It stays on this phone.",
       unexpected_other: "{{count, number}} changes couldn’t be saved to your account. They stay on this phone.",
     },

@@ -67,6 +67,8 @@ export const settings: typeof en.settings = {
         "{{count}} colección supera el límite gratuito y solo está en este teléfono. Suscríbete para sincronizarla.",
       collectionLimit_other:
         "{{count, number}} colecciones superan el límite gratuito y solo están en este teléfono. Suscríbete para sincronizarlas.",
+      quota_one: "Tu cuenta no tiene más espacio. {{count}} cambio se queda en este teléfono.",
+      quota_other: "Tu cuenta no tiene más espacio. {{count, number}} cambios se quedan en este teléfono.",
       unexpected_one: "{{count}} cambio no se ha podido guardar en tu cuenta. Sigue en este teléfono.",
       unexpected_other: "{{count, number}} cambios no se han podido guardar en tu cuenta. Siguen en este teléfono.",
     },

@@ -125,6 +125,18 @@ describe("the sync row", () => {
     expect(await screen.findByRole("button", { name: "Start free trial" })).toBeOnTheScreen();
   });
 
+  test("says that a word past the account's quota stays on the phone", async () => {
+    const { account, services } = await renderSettings();
+    services.server.setHandler("PUT /words", ({ words }: WordBatch) => ({
+      rejectedRows: words.map(({ id }) => ({ id, code: "quota_exceeded" })),
+    }));
+    await act(() => seedCollection(account.database, { words: [{ term: "el té" }] }));
+
+    await waitForSync(account);
+
+    expect(await screen.findByRole("button", { name: /storage is full. 1 change stays/ })).toBeOnTheScreen();
+  });
+
   test("retries a failed sync", async () => {
     const { account, services } = await renderSettings();
     services.server.setHandler("GET /me", () => createErrorResponse(500, "internal_error"));

@@ -22,7 +22,7 @@ export function SyncRow() {
   const { isSyncing, lastError } = useStore(sync.status);
   const count = useUnsyncedCount();
   const rejection = useDatabaseQuery(["syncRejection"], findRejection).data;
-  const isOverFreeLimit = rejection != null && rejection.cause !== "unexpected";
+  const isOverFreeLimit = rejection?.cause === "wordLimit" || rejection?.cause === "collectionLimit";
   const isUpToDate = isOnline && count === 0 && !lastError;
 
   function describeStatus() {
