@@ -26,7 +26,7 @@ func (s *selector) askNextStep() {
 	if s.omitsPrompt {
 		return
 	}
-	step := s.findNextStep()
+	step, reactionCount := s.findNextStep(), len(s.lines)
 	if s.askWordPrompt(step) {
 		return
 	}
@@ -35,6 +35,10 @@ func (s *selector) askNextStep() {
 	}
 	if s.returnsToTask() && (step == nil || step.Kind == dialogue.StepSmallTalk) {
 		step = s.script.Prompts.AnythingElse
+	}
+	// A closing line would separate the follow-up from its subject.
+	if len(s.lines) == reactionCount && s.needsElaboration(step) {
+		step = s.script.Prompts.TellMore
 	}
 	if step == nil {
 		step = s.raiseTopic()
@@ -53,6 +57,17 @@ func (s *selector) askNextStep() {
 	}
 }
 
+// needsElaboration reports that asking next, which can be nil, would ignore news or a long unrecognized statement in small talk.
+func (s *selector) needsElaboration(next *dialogue.Step) bool {
+	result := s.analysis
+	if s.previousStep.Kind != dialogue.StepSmallTalk || s.previousStep == s.script.Prompts.TellMore || s.hasNewTopic || len(result.answers) > 0 ||
+		s.findTaskStep() != nil || s.state.pending.term != "" || s.findMentionedTopic() != nil {
+		return false
+	}
+	return (result.news != nil && result.news.Then == nil) ||
+		(s.isMiss && result.isLong && !result.isUnintelligible && (next == nil || (result.isOffTopic && result.polarity == "")))
+}
+
 // returnsToTask reports that the learner of a service scene is busy with its business, so that small talk would interrupt.
 func (s *selector) returnsToTask() bool {
 	result := s.analysis
@@ -65,16 +80,17 @@ func (s *selector) returnsToTask() bool {
 // findNextStep returns nil when only a new topic is left.
 func (s *selector) findNextStep() *dialogue.Step {
 	topicStep := s.findTopicStep()
-	if topicStep != nil && (s.hasNewTopic || s.state.topic.isRequested) {
+	isPreviousOpen := s.previousStep.ID != "" && s.canAskStep(s.previousStep)
+	if topicStep != nil && (s.hasNewTopic || (s.state.topic.isRequested && (s.mission != nil || !isPreviousOpen))) {
 		return topicStep
 	}
 	if step := s.findTaskStep(); step != nil {
 		return step
 	}
-	if s.previousStep.ID != "" && s.canAskStep(s.previousStep) {
+	if isPreviousOpen {
 		return s.previousStep
 	}
-	if topicStep != nil {
+	if leavesTopic := s.isMiss && s.analysis.isOffTopic && s.findMentionedTopic() != nil; topicStep != nil && !leavesTopic {
 		return topicStep
 	}
 	// The opening questions of a call do not return after a topic.

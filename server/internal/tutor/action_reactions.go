@@ -214,7 +214,9 @@ func (s *selector) reactToOpenAnswer() {
 			s.state.pending.missCount++
 			s.addLine(s.responses.Unsure, nil)
 		}
-	case step.Otherwise != nil && (result.fallback == nil || step.Kind != dialogue.StepSmallTalk) && !result.isBarePolarity:
+	case result.hasUnknownQuestion && step.Kind == dialogue.StepSmallTalk:
+		// The statement probably introduces the question, which no rule recognized either.
+	case step.Otherwise != nil && !result.isOffTopic && (result.fallback == nil || step.Kind != dialogue.StepSmallTalk) && !result.isBarePolarity:
 		s.applyOutcome(&ruleMatch{Outcome: step.Otherwise.Outcome})
 		if s.keepsStep = step.Otherwise.KeepsStep; !s.keepsStep && step.Kind != dialogue.StepGoal {
 			s.closePreviousStep()

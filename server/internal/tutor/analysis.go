@@ -27,6 +27,9 @@ const (
 	turnTerm      = "term"
 )
 
+// minLongTurnLength is the token count from which an unrecognized turn gets a follow-up instead of a new topic.
+const minLongTurnLength = 7
+
 // analysis lists the dialogue acts of one utterance.
 type analysis struct {
 	requests conversationRequests
@@ -49,8 +52,13 @@ type analysis struct {
 	hasStatement bool
 	// hasAnsweredWish reports that one of the answers is to a wish: "I want something salty".
 	hasAnsweredWish bool
+	// hasUnknownQuestion reports that one of the answers is Responses.UnknownQuestion.
+	hasUnknownQuestion bool
 	// usesTerm reports the suggested word that the pending step elicits.
 	usesTerm bool
+	// isOffTopic reports a turn that the "otherwise" of a topic's step would not fit.
+	isOffTopic bool
+	isLong     bool
 	// isBarePolarity reports a yes or no without content words.
 	isBarePolarity   bool
 	isUnintelligible bool
@@ -87,6 +95,7 @@ func (c *conversation) analyzeUtterance(state State, text string) analysis {
 		_, a.usesTerm = detection.FindTerm(c.Language, state.pending.term, text)
 	}
 	a.negateRuledOutValues()
+	a.affirmRepairs()
 	a.questions = a.findQuestions()
 	a.answeredSteps = a.listAnsweredSteps()
 	if a.requests = a.detectRequests(); a.requests.changesSubject() {
@@ -95,8 +104,9 @@ func (c *conversation) analyzeUtterance(state State, text string) analysis {
 	a.polarity, a.isBarePolarity = a.detectPolarity()
 	a.fillSlots()
 	a.updateVariables()
-	a.matchRules()
 	a.mentionedTopics = a.listMentionedTopics()
+	a.isOffTopic, a.isLong = a.detectOffTopic(), len(a.input.Tokens) >= minLongTurnLength
+	a.matchRules()
 	a.hasStatement = a.detectStatement()
 	a.isUnintelligible = !a.usesTerm && countUnknownTokens(a.input)*2 > len(a.input.Tokens) && !a.canBeProperName()
 	return a.analysis
@@ -113,6 +123,15 @@ func (a *analyzer) negateRuledOutValues() {
 	}
 }
 
+// affirmRepairs removes the negation from the words that correct a misunderstanding: "no digo que está rota".
+func (a *analyzer) affirmRepairs() {
+	for _, match := range a.cues.Repair.FindAll(a.input) {
+		for index := match.End; index < len(a.input.Tokens) && a.input.Tokens[index].IsNegated && !a.input.Tokens[index].Is("no", "nunca", "sin"); index++ {
+			a.input.Tokens[index].IsNegated = false
+		}
+	}
+}
+
 func (a *analyzer) updateVariables() {
 	state := a.state
 	state.variables = a.slots.variables
@@ -125,7 +144,7 @@ func (a *analyzer) updateVariables() {
 // detectPolarity reads the longest yes, no or "I don't know" that only fillers precede.
 func (a *analyzer) detectPolarity() (result polarity, isBare bool) {
 	firstIndex := slices.IndexFunc(a.input.Tokens, func(token pattern.Token) bool { return !token.IsFiller })
-	exclusions := listSpans(a.cues.NotAnswer.FindAll(a.input))
+	exclusions := listSpans(slices.Concat(a.cues.NotAnswer.FindAll(a.input), a.cues.Repair.FindAll(a.input)))
 	var best pattern.Match
 	for _, candidate := range []struct {
 		polarity polarity
@@ -167,14 +186,8 @@ func (a *analyzer) negatesOtherSubject(start int) bool {
 	if topic := a.findTopicWithin(scope); topic != nil && topic.ID == a.state.topic.id {
 		return false
 	}
-	for _, line := range slices.Concat(a.step.Ask.ListLines(a.band), a.step.Again.ListLines(a.band), a.step.Simple.ListLines(a.band), a.step.Hint.ListLines(a.band)) {
-		for _, token := range pattern.NewInput(a.Language, line.Text(a.Language), nil).Tokens {
-			if slices.ContainsFunc(keywords, token.SharesLemma) {
-				return false
-			}
-		}
-	}
-	return true
+	lines := slices.Concat(a.step.Ask.ListLines(a.band), a.step.Again.ListLines(a.band), a.step.Simple.ListLines(a.band), a.step.Hint.ListLines(a.band))
+	return !a.containsKeyword(lines, keywords)
 }
 
 // coversTurn reports whether there are matches, and only fillers outside them.

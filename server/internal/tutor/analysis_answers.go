@@ -1,6 +1,7 @@
 package tutor
 
 import (
+	"cmp"
 	"slices"
 
 	"dilo.app/server/internal/language"
@@ -23,7 +24,7 @@ func (a *analyzer) matchAnswers() {
 		if overlapsAny(q.Span, a.claimedSpans) || (q.kind == questionPossible && a.expectsStatement() && len(a.goals) == 0 && q.Length() > maxPossibleQuestionLength) {
 			continue
 		}
-		if answer := a.findSpecificAnswer(q); answer != nil {
+		if answer := cmp.Or(a.findFrontedAnswer(q), a.findSpecificAnswer(q)); answer != nil {
 			a.addAnswer(a.keepRole(answer, q), q.Span)
 		} else if q.kind != questionPossible && !overlapsAny(q.Span, a.slots.spans) && !a.isRhetorical(q) {
 			unanswered = append(unanswered, q)
@@ -153,6 +154,7 @@ func (a *analyzer) findFallbackAnswer(q question) *ruleMatch {
 			return answer
 		}
 	}
+	a.hasUnknownQuestion = true
 	return newSayMatch(a.script.Responses.UnknownQuestion)
 }
 

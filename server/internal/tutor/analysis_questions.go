@@ -60,7 +60,28 @@ func (a *analyzer) findQuestions() []question {
 		}
 	}
 	slices.SortFunc(questions, func(a, b question) int { return a.Start - b.Start })
+	// "^" in an answer's pattern must also match a question that follows other words without punctuation.
+	for _, q := range questions {
+		if q.kind == questionInquiry && q.Start > 0 && len(a.cues.OpenQuestion.FindWithin(a.input, q.opener)) > 0 {
+			a.input.Tokens[q.Start].StartsClause = true
+		}
+	}
 	return questions
+}
+
+// findFrontedAnswer returns the scene's answer about an unclaimed noun phrase before q, or nil: "la fianza cuánto es".
+func (a *analyzer) findFrontedAnswer(q question) *ruleMatch {
+	// A longer question has a subject of its own.
+	const maxQuestionLength = 3
+	if q.Start == 0 || q.isComplete || q.Length() > maxQuestionLength || a.input.Tokens[q.Start-1].IsFiller {
+		return nil
+	}
+	phrase := pattern.Span{Start: a.expandToClause(pattern.Span{Start: q.Start - 1, End: q.Start}).Start, End: q.Start}
+	if !a.isEllipticalClause(phrase) || overlapsAny(phrase, slices.Concat(a.claimedSpans, a.slots.spans)) {
+		return nil
+	}
+	namesPhrase := func(_ *dialogue.Trigger, span pattern.Span) bool { return span.Overlaps(phrase) }
+	return a.findLongestRule(a.scene.Answers, pattern.Span{Start: phrase.Start, End: q.End}, namesPhrase)
 }
 
 // resolveQuestionKind weighs the opener of q against the punctuation and the setting.
@@ -98,6 +119,10 @@ func (a *analyzer) listOpeners() []question {
 	addOpeners(a.cues.CompleteQuestion, questionInquiry, true)
 	addOpeners(a.cues.ReturnQuestion, questionInquiry, true)
 	addOpeners(a.cues.Request, questionRequest, false)
+	// These have the word order of a statement, so the exclusions would reject them.
+	for _, match := range a.cues.UninvertedQuestion.FindAffirmed(a.input) {
+		openers = append(openers, question{Span: match.Span, opener: match.Span, kind: questionInquiry})
+	}
 	addOpeners(a.cues.OpenQuestion, questionInquiry, false)
 	addOpeners(a.cues.Question, questionInquiry, false)
 	addOpeners(a.cues.WeakQuestion, questionPossible, false)

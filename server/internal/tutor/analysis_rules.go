@@ -59,7 +59,7 @@ func (a *analyzer) matchRules() {
 		}
 	}
 	a.matchKeywordAnswer()
-	if a.step.Otherwise != nil {
+	if a.step.Otherwise != nil && !a.isOffTopic {
 		a.variables[dialogue.VariableOpenQuestion] = dialogue.NewLabelItems(dialogue.VariableOpenQuestion)
 	}
 	if a.fallback = a.findStatementRule(a.scene.FallbackReactions); a.fallback == nil {

@@ -9,6 +9,7 @@ import (
 	"dilo.app/server/internal/lemma"
 	"dilo.app/server/internal/sentence"
 	"dilo.app/server/internal/tutor/dialogue"
+	"dilo.app/server/internal/tutor/pattern"
 )
 
 // verbatimWording says a text that is not a template.
@@ -18,7 +19,7 @@ var verbatimWording = dialogue.NewWording(dialogue.Line{English: "{hint}", Spani
 func (c *conversation) renderReply(selected action) Reply {
 	var lines []dialogue.Line
 	for _, line := range selected.lines {
-		lines = append(lines, c.renderLine(line))
+		lines = append(lines, c.removeRepeatedFormula(c.renderLine(line), lines))
 	}
 	joined := dialogue.JoinLines(lines...)
 	text := dialogue.NewLine(func(lang language.Code) string { return removeRepeatedSentences(joined.Text(lang)) })
@@ -43,7 +44,23 @@ func (c *conversation) renderReply(selected action) Reply {
 	return reply
 }
 
-// removeRepeatedSentences keeps one "Of course." when two reactions of a turn start alike.
+// removeRepeatedFormula drops the first sentence of line if it only apologizes or consents, and previous has done the same.
+func (c *conversation) removeRepeatedFormula(line dialogue.Line, previous []dialogue.Line) dialogue.Line {
+	sentences := sentence.SplitText(line.English)
+	if len(previous) == 0 || len(sentences) == 0 || len(sentences) != len(sentence.SplitText(line.Spanish)) {
+		return line
+	}
+	first := pattern.NewInput(language.English, sentences[0], nil)
+	for _, formula := range []dialogue.Phrases{c.script.Cues.Apology, c.script.Cues.Consent} {
+		if slices.Contains(listSpans(formula.FindAll(first)), first.GetSpan()) &&
+			formula.Matches(pattern.NewInput(language.English, dialogue.JoinLines(previous...).English, nil)) {
+			return dialogue.NewLine(func(lang language.Code) string { return strings.Join(sentence.SplitText(line.Text(lang))[1:], " ") })
+		}
+	}
+	return line
+}
+
+// removeRepeatedSentences keeps one copy of a sentence that two reactions of a turn share.
 func removeRepeatedSentences(text string) string {
 	var sentences []string
 	for _, next := range sentence.SplitText(text) {

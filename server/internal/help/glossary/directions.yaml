@@ -12,6 +12,8 @@ en:
   to get off: bajarse
   to set off: ponerse en marcha
   to get around: desplazarse
+  round trip: ida y vuelta
+  one way: solo ida
   to end up: acabar
   to stamp: sellar
   to mislead: informar mal; engañar

@@ -155,8 +155,10 @@ func (c Context) namesOtherLanguage(words []string) bool {
 // "what is the price".
 func (c Context) isIntroduced(subject string) bool {
 	first := lemma.GetWord(lemma.AnalyzeText(c.Lang, subject), 0)
+	// The first word of "round trip" can also be a preposition.
+	isCompound := c.Lang == language.English && strings.Contains(subject, " ") && first.CanBe(lemma.Noun) && first.CanBe(lemma.Verb)
 	return (c.isTerm(subject) && !first.Is("the")) ||
-		(c.isInTutorText(subject) && isContentWord(c.Lang, first.Text) && !isOnlyParticiple(first))
+		(c.isInTutorText(subject) && (isCompound || isContentWord(c.Lang, first.Text)) && !isOnlyParticiple(first))
 }
 
 func (c Context) isForeignWord(subject string) bool {

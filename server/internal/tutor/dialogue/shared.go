@@ -23,46 +23,52 @@ type Frame struct {
 
 // Cues are the phrases that the engine itself looks for. shared/cues.yaml describes each.
 type Cues struct {
-	Yes              Phrases `yaml:"yes"`
-	WeakYes          Phrases `yaml:"weakYes"`
-	No               Phrases `yaml:"no"`
-	Unsure           Phrases `yaml:"unsure"`
-	NotAnswer        Phrases `yaml:"notAnswer"`
-	Question         Phrases `yaml:"question"`
-	WeakQuestion     Phrases `yaml:"weakQuestion"`
-	RolePlayQuestion Phrases `yaml:"rolePlayQuestion"`
-	OpenQuestion     Phrases `yaml:"openQuestion"`
-	CompleteQuestion Phrases `yaml:"completeQuestion"`
-	NotQuestion      Phrases `yaml:"notQuestion"`
-	Proposal         Phrases `yaml:"proposal"`
-	IndirectQuestion Phrases `yaml:"indirectQuestion"`
-	TagQuestion      Phrases `yaml:"tagQuestion"`
-	ReturnQuestion   Phrases `yaml:"returnQuestion"`
-	OpinionQuestion  Phrases `yaml:"opinionQuestion"`
-	TasteQuestion    Phrases `yaml:"tasteQuestion"`
-	FavoriteQuestion Phrases `yaml:"favoriteQuestion"`
-	Interrogative    Phrases `yaml:"interrogative"`
-	LightWord        Phrases `yaml:"lightWord"`
-	FirstPerson      Phrases `yaml:"firstPerson"`
-	Statement        Phrases `yaml:"statement"`
-	Subordinator     Phrases `yaml:"subordinator"`
-	Request          Phrases `yaml:"request"`
-	Want             Phrases `yaml:"want"`
-	Replacement      Phrases `yaml:"replacement"`
-	Addition         Phrases `yaml:"addition"`
-	Removal          Phrases `yaml:"removal"`
-	ItemPronoun      Phrases `yaml:"itemPronoun"`
-	Container        Phrases `yaml:"container"`
-	OtherPerson      Phrases `yaml:"otherPerson"`
-	RuledOut         Phrases `yaml:"ruledOut"`
-	Reason           Phrases `yaml:"reason"`
-	OutOfRole        Phrases `yaml:"outOfRole"`
-	IdentityQuestion Phrases `yaml:"identityQuestion"`
-	Leaving          Phrases `yaml:"leaving"`
-	Goodbye          Phrases `yaml:"goodbye"`
-	ProposeTopic     Phrases `yaml:"proposeTopic"`
-	ChangeTopic      Phrases `yaml:"changeTopic"`
-	DeclineWords     Phrases `yaml:"declineWords"`
+	Yes                Phrases `yaml:"yes"`
+	WeakYes            Phrases `yaml:"weakYes"`
+	No                 Phrases `yaml:"no"`
+	Unsure             Phrases `yaml:"unsure"`
+	NotAnswer          Phrases `yaml:"notAnswer"`
+	Question           Phrases `yaml:"question"`
+	WeakQuestion       Phrases `yaml:"weakQuestion"`
+	RolePlayQuestion   Phrases `yaml:"rolePlayQuestion"`
+	OpenQuestion       Phrases `yaml:"openQuestion"`
+	UninvertedQuestion Phrases `yaml:"uninvertedQuestion"`
+	CompleteQuestion   Phrases `yaml:"completeQuestion"`
+	NotQuestion        Phrases `yaml:"notQuestion"`
+	Proposal           Phrases `yaml:"proposal"`
+	IndirectQuestion   Phrases `yaml:"indirectQuestion"`
+	TagQuestion        Phrases `yaml:"tagQuestion"`
+	ReturnQuestion     Phrases `yaml:"returnQuestion"`
+	OpinionQuestion    Phrases `yaml:"opinionQuestion"`
+	TasteQuestion      Phrases `yaml:"tasteQuestion"`
+	FavoriteQuestion   Phrases `yaml:"favoriteQuestion"`
+	Interrogative      Phrases `yaml:"interrogative"`
+	LightWord          Phrases `yaml:"lightWord"`
+	FirstPerson        Phrases `yaml:"firstPerson"`
+	Statement          Phrases `yaml:"statement"`
+	Subordinator       Phrases `yaml:"subordinator"`
+	Request            Phrases `yaml:"request"`
+	Want               Phrases `yaml:"want"`
+	Replacement        Phrases `yaml:"replacement"`
+	Addition           Phrases `yaml:"addition"`
+	Removal            Phrases `yaml:"removal"`
+	ItemPronoun        Phrases `yaml:"itemPronoun"`
+	Container          Phrases `yaml:"container"`
+	OtherPerson        Phrases `yaml:"otherPerson"`
+	RuledOut           Phrases `yaml:"ruledOut"`
+	Reason             Phrases `yaml:"reason"`
+	Repair             Phrases `yaml:"repair"`
+	AnswerPrefix       Phrases `yaml:"answerPrefix"`
+	FullClause         Phrases `yaml:"fullClause"`
+	Apology            Phrases `yaml:"apology"`
+	Consent            Phrases `yaml:"consent"`
+	OutOfRole          Phrases `yaml:"outOfRole"`
+	IdentityQuestion   Phrases `yaml:"identityQuestion"`
+	Leaving            Phrases `yaml:"leaving"`
+	Goodbye            Phrases `yaml:"goodbye"`
+	ProposeTopic       Phrases `yaml:"proposeTopic"`
+	ChangeTopic        Phrases `yaml:"changeTopic"`
+	DeclineWords       Phrases `yaml:"declineWords"`
 }
 
 // Responses are the lines that the engine itself says. shared/responses.yaml describes each.
@@ -108,6 +114,7 @@ type Responses struct {
 type Prompts struct {
 	GoodbyeCheck *Step   `yaml:"goodbyeCheck"`
 	AnythingElse *Step   `yaml:"anythingElse"`
+	TellMore     *Step   `yaml:"tellMore"`
 	ChooseTopic  *Step   `yaml:"chooseTopic"`
 	UnknownTopic *Step   `yaml:"unknownTopic"`
 	TopicSteps   []*Step `yaml:"topicSteps"`

@@ -35,7 +35,7 @@ var clauseGrammars = map[language.Code]clauseGrammar{
 		auxiliaries:     newWordSet("am are was were do did can could may shall should will would must have"),
 		verbNegators:    newWordSet("not never hate dislike"),
 		nounNegators:    newWordSet("no non without neither nor except cancel forget instead_of rather_than allergic_to"),
-		scopeLimits:     newWordSet("just only with so please"),
+		scopeLimits:     newWordSet("just only with so please until"),
 		scopeExtenders:  newWordSet("or"),
 	},
 	language.Spanish: {
@@ -46,7 +46,7 @@ var clauseGrammars = map[language.Code]clauseGrammar{
 		trailingFillers: newWordSet("gracias luna entonces tambien senora senorita por_favor muchas_gracias"),
 		verbNegators:    newWordSet("nunca tampoco jamas odio detesto"),
 		nounNegators:    newWordSet("no sin ni excepto cancele cancela cancelar quite quita olvide vez_de lugar_de nada_de alergico_a alergica_a alergia_a"),
-		scopeLimits:     newWordSet("solo solamente mejor con gracias"),
+		scopeLimits:     newWordSet("solo solamente mejor con gracias hasta"),
 		scopeExtenders:  newWordSet("o"),
 		clitics:         newWordSet("me te se le les lo la los las nos"),
 	},

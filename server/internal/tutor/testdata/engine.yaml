@@ -144,3 +144,60 @@ conversations:
   - name: stays on the subject after a request for advice
     turns:
       - { say: what should i do, expect: [What would you like to do] }
+  - name: answers a question whose subject comes first
+    mission: renting.viewing
+    turns:
+      - { say: the garbage where i put, expect: [bins] }
+  - name: answers about the noun phrase before a short question
+    mission: renting.contract
+    language: es
+    turns:
+      - { say: la fianza cuanto es, expect: [fianza] }
+  - name: does not take a relative clause for a question
+    turns:
+      - { say: the city where i live is big, reject: [don't know] }
+  - name: answers a question that follows an answer without a pause
+    mission: hotel.check_out
+    language: es
+    turns:
+      - { say: doscientos cinco puedo dejar la maleta aqui, expect: [guardamos] }
+  - name: does not take a statement without a subject for a question
+    turns:
+      - { say: is near to my house, reject: [don't know] }
+  - name: gives the step's default reply to a short unknown answer
+    custom: talk about cooking
+    turns:
+      - { say: plov, expect: [I wish I could try it] }
+  - name: asks for more instead of giving the default reply to an off-topic turn
+    custom: talk about cooking
+    turns:
+      - { say: everyone should be quiet for an hour a day, expect: [tell me more], reject: [try it] }
+  - name: asks for more after news that has no follow-up
+    custom: hablar de cocinar
+    language: es
+    turns:
+      - { say: nos casamos en junio, expect: [boda, un poco más] }
+  - name: reads the words after a repair as affirmed
+    mission: renting.repair
+    language: es
+    turns:
+      - { say: no digo que la ventana esta rota, expect: [problema con la ventana] }
+  - name: ends a negation at "until"
+    mission: renting.contract
+    turns:
+      - { say: i cant move until friday, expect: [Friday] }
+  - name: explains a compound of her question
+    mission: directions.train_ticket
+    turns:
+      - { say: to manchester }
+      - { say: tomorrow }
+      - { say: what is round trip, expect: [ida y vuelta] }
+  - name: apologizes once in a turn
+    mission: hotel.room_problem
+    turns:
+      - { say: the street is noisy and something is broken, expect: [technician, couldn't rest], reject: [noisy. I'm sorry about that] }
+  - name: plays a market stall and resumes after a question
+    custom: buying fruit at the market
+    turns:
+      - { say: how much the oranges, expect: [two euros, what can I get you] }
+      - { say: two kilo, expect: [Here you are] }

@@ -34,3 +34,10 @@ conversations:
     mission: hotel.room_problem
     turns:
       - { say: there is a smell of smoke in my room, reject: [emergency], goals: [problem] }
+  - name: offers no other room before it knows the problem
+    mission: hotel.room_problem
+    turns:
+      - { say: the thing in the wall is funny }
+      - { say: its the thing }
+      - { say: room 305, reject: [take all day, change it] }
+      - { say: the shower is cold, expect: [take all day] }

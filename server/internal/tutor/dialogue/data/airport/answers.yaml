@@ -101,7 +101,7 @@ answers:
     say: Solid food is fine on board. | Puede subir comida sólida sin problema.
   - match: knife, scissors, razor | cuchillo, navaja, tijeras
     say: Sharp objects must go in a checked bag. | Los objetos cortantes tienen que ir facturados.
-  - match: guitar, instrument, bike, bicycle, skis, surfboard, golf | guitarra, instrumento, bici, bicicleta, esquís, tabla de surf
+  - match: guitar, violin, instrument, bike, bicycle, skis, surfboard, golf | guitarra, violín, instrumento, bici, bicicleta, esquís, tabla de surf
     if: no smallTalk
     say: That goes as special luggage, at desk number one. | Eso va como equipaje especial, en el mostrador uno.
   - match: stroller, pushchair, car seat | carrito de bebé, cochecito, carriola

@@ -173,6 +173,10 @@ answers:
   - { match: <food> & <fresh> | <food> & <fresh>, say: *fresh, set: "offer={food}", then: offerFood }
   - match: kid/child/children menu/portion, for kid/child/children, high chair | menú infantil, para niños, trona
     say: We can make any dish in a child's portion, and we have high chairs. | Podemos hacer cualquier plato en ración infantil, y tenemos sillas para niños.
+  - match: pay/charge ... again/twice/both/extra, if [it] is free, is it free | pagar/cobrar+ ... (otra vez/dos veces/de nuevo/los dos), es gratis
+    if: mission=wrong_order
+    unless: wifi, water | wifi, agua
+    say: You only pay for what you ordered. The mistake costs you nothing. | Solo paga lo que pidió. El error no le cuesta nada.
   - match: (charged/charge me/charge/pay) for the/this coffee, keep the/this coffee, coffee [is] free | cobrar+/pagar ... el café, quedarme/quedar [con] el café, café es gratis
     if: mission=wrong_order
     say: The coffee is on the house, so you can keep it if you like. | Al café invita la casa, puede quedárselo si quiere.

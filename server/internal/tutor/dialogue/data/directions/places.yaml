@@ -134,7 +134,7 @@ lists:
     - { say: Paris | París, price: 110, texts: { ride: nine hours | nueve horas } }
     - { say: London | Londres, price: 160, texts: { ride: thirteen hours | trece horas } }
   trip:
-    - { id: round, say: round trip | de ida y vuelta, match: "round trip, roundtrip, return ticket, a return, two way, both ways, and [come] back | ida y [de] vuelta/regreso, redondo", short: "return, round | vuelta, volver" }
+    - { id: round, say: round trip | de ida y vuelta, match: "round trip, roundtrip, return ticket, a return, two way, both ways, and [come] back, i/we [will] come/coming back, go and return | ida y [de] vuelta/regreso, redondo, y vuelvo/volver/regreso", short: "return, round | vuelta, volver" }
     - { id: one_way, say: one way | solo de ida, match: "one way, a single, single ticket | [solo] ida, sencillo", short: "single, only/just go/going | solo ir" }
   payment:
     - { id: card, say: by card | con tarjeta, match: "[credit/debit/bank] card, visa, contactless | tarjeta [de crédito/de débito]" }

@@ -12,7 +12,7 @@ farewell:
   - Look after yourself, and call if you need anything. | Cuídese, y llame si necesita algo.
 
 slots:
-  - { name: symptom, cue: <symptom> | <symptom>, except: hay fever | - }
+  - { name: symptom, cue: <symptom> | <symptom>, except: "hay fever, (it/<medicine>) gave/gives me [a/an] <symptom>, upsets my stomach | <medicine> me dio/da <symptom>" }
   - { name: injury, cue: <injury> | <injury>, except: cut down/back | - }
   - { name: bodyPart, cue: <bodyPart> | <bodyPart>, except: "on foot, other hand | a/de pie, es/muy cara" }
   - { name: condition, cue: <condition> | <condition> }

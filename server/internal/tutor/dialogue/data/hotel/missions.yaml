@@ -132,6 +132,7 @@ missions:
         ifYes: { say: "I'm glad. Some guests had cold water today. How was your shower? | Me alegro. Hoy algunos huéspedes han tenido agua fría. ¿Qué tal su ducha?", wait: true }
       - id: move
         title: Ask for another room | Pide otra habitación
+        if: goal=problem
         ask:
           A: It may take all day. What do you want to do? | Puede llevar todo el día. ¿Qué quiere hacer?
           B: We may not solve it before tomorrow. What would you like to do? | Quizá no lo solucionemos hasta mañana. ¿Qué prefiere hacer?

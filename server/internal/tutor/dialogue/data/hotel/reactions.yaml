@@ -3,7 +3,7 @@ classes:
     not/no [<word>] (work+/function+/turn on/open/close/flush/lock/drain), broken, broke, stopped working, out of order, leak+, blocked, clogged, stuck, dripping, keeps dropping/disconnecting, strange/weird sound
     | no [se/me] (funcionar+/va/sirve/enciende/prende/abre/cierra/trabaja/anda/enfría), tampoco funciona, roto, rota, estropeado, estropeada, averiado, averiada, descompuesto, dañado, dañada, gotea, atascado, atascada
   noise: >-
-    noise, noisy, loud, party, shouting, not/no sleep, barely/hardly slept, kept me up/awake
+    noise, noisy, loud, party, shouting, not/no sleep, not close my/an eye, barely/hardly slept, kept me up/awake
     | ruido, ruidoso, ruidosa, fiesta, gritos, música [muy] alta, no [he] [puedo/pude/podido/podía] dormir/dormí/dormido, pegar/pegado ojo
   coldWater: >-
     no/not [have/get/any] [any] hot/warm water, water/shower ... cold/freezing, cold water/shower, water/shower is/was not hot/warm

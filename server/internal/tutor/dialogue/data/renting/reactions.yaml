@@ -2,7 +2,7 @@ classes:
   requirement: big, large, spacious, small, cheap, affordable, modern, clean, safe, cozy, studio, near, close to | grande, amplio, espacioso, pequeño, barato, económico, moderno, limpio, seguro, acogedor, un estudio, cerca
   breakdown: >-
     broken, broke, not [<word>] work/working/works, stopped [working], leak+, drip+, blocked, clogged, stuck, cracked, out of order, not (turn on/open/close/flush/drain/heat/cool/start/lock), strange/weird noise
-    | roto, rota, rompió, rompí, no funciona/funcionan/sirve/anda/trabaja/enciende/prende/abre/cierra/calienta/enfría/traga, dejó/dejado de funcionar, estropeado, estropeada, estropeó, averiado, averiada, avería,
+    | roto, rota, rompió, rompí, no funciona/funcionan/sirve/anda/trabaja/enciende/prende/abre/cierra/sube/baja/gira/calienta/enfría/traga, dejó/dejado de funcionar, estropeado, estropeada, estropeó, averiado, averiada, avería,
     descompuesto, descompuesta, descompuso, dañado, dañada, gotea, goteando, gotera, fuga, pierde agua, atascado, atascada, tapado, tapada, ruido raro/extraño
   faulty: <breakdown>, problem/issue/trouble/wrong with, dead, slow, noisy | <breakdown>, lento, lenta, hace ruido, problema con/en
   without: no, not have [any], without | no hay/tengo/tenemos/sale, sin, se [ha] fue/ido la/el

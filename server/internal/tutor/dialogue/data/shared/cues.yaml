@@ -29,12 +29,15 @@ classes:
   iAm: >-
     i am [feeling/getting], i feel, i have been [feeling], we are | estoy, estamos, me siento/encuentro, ando, soy
   very: >-
-    very, really, so, too, quite, pretty, super, a bit, a little [bit], kind of, extremely, just, still, also
+    very, really, so, too, quite, pretty, super, a bit, [a] little [bit], kind of, extremely, just, still, also
     | muy, mucho, mucha, tan, bastante, súper, un poco, un poquito, algo, demasiado, realmente
   a: a, an, one, some, the, any | un, una, unos, unas, el, la, los, las, algún, alguna
   negativeQuestion: "- | ^ no tiene/tienen/tendrá/tendría/hay algo/otro/otra/algún/alguna, ^ no lo/la/los/las tiene/tienen en, y si no <verb>"
+  # The subject of a question, moved before its question word.
+  frontedPhrase: ^ [<a>/my/your/this] [<adjective>/<noun>] <noun> | ^ <a>/mi <noun> [de [<a>] <noun>]
+  serviceVerb: put, throw, leave, find, buy, pay, get, park, take, sign, change, return, collect, pick, wait, open, use, call, order, book | -
   # Words that show a statement to be a remark and not a spoken question.
-  remark: i, we, my, was, were, looks, sounds, seems | yo, mi, mis, tengo, soy, estoy, tenemos, tuve, estuve, fui, fue, era, estaba, he, me gusta/gustan/encanta, parece
+  remark: i, we, my, was, were, looks, sounds, seems, not | no <verb>, yo, mi, mis, tengo, soy, estoy, tenemos, tuve, estuve, fui, fue, era, estaba, he, me gusta/gustan/encanta, parece
   relative: >-
     mother, mom, mum, father, dad, parent, brother, sister, son, daughter, child, kid, baby, wife, husband, partner, boyfriend, girlfriend,
     grandmother, grandma, granny, grandfather, grandpa, grandparent, uncle, aunt, cousin, nephew, niece, [best] friend, family
@@ -71,7 +74,7 @@ cues:
     | [yo] no, nunca, nada [más], ninguno, ninguna, tampoco, qué va, para nada, (claro/creo/por supuesto) que no, mejor/todavía/aún/ahora/hoy no, (por ahora/de momento/la verdad es que/la verdad/a mí) no,
     [eso] es todo, así está bien, ya está $, estoy bien gracias, casi nunca, en absoluto, no tengo [más/ninguna/otra] pregunta/duda
   # A yes or no inside one of these answers nothing.
-  notAnswer: (thanks/thank you) (a lot/very much), i do not know what to do | <negativeQuestion>, no sé qué hacer
+  notAnswer: (thanks/thank you) (a lot/very much), i do not know what to do | <negativeQuestion>, no sé qué hacer, y si <firstPersonVerb>
   unsure: >-
     i [really/still] do not [really] know/remember [yet], [i am] not [really] sure, [i have] no idea, ^ maybe/perhaps $, it depends, i can not decide/remember, i have not decided, hard to say
     | [yo/todavía/aún] no [lo] sé $, no sé qué/cuál/si, no estoy seguro/segura, [no tengo] ni idea, no tengo idea, ^ (quizás/quizá/tal vez/a lo mejor/puede ser) $, depende, no me acuerdo, no recuerdo
@@ -96,16 +99,23 @@ cues:
     no [me] ha/has contestado/respondido/dicho [a] lo de, no entiendo [bien] lo de
   question: >-
     do/did/are/were/have/can/could/would/will/should [not] you/they, do/did/should/shall/must/will/am i/we, ^ are we, does/is/was/will [not] it/there/he/she, are there, does this/that/the/your,
-    ^ is/are/was/were/does/has [not] <word>, is/are your, ^ you like/have/know/got, ^ any [<adjective>] <noun>, will my/the <noun> <verb>, ^ will/do/did/can/could/would the/a/an/it/this/that/these/my/your
+    ^ is/are/was/were/does/has [not] <word>, is/are your, ^ you like/have/know/got, you like <noun> $, ^ any [<adjective>] <noun>, will my/the <noun> <verb>, ^ will/do/did/can/could/would the/a/an/it/this/that/these/my/your
     | ^ [a ti/a usted/tú/usted] [no] te/le gusta/gustan/gustaría/gustó/interesa/parece/apetece, ^ [tú] [no] [me/te/lo/la] <secondPersonVerb>, ^ [tú] [no] tienes/eres/estás/puedes/sabes/conoces/has/vas/ves/lees/crees/hablas/trabajas/cocinas/juegas,
     ^ [usted/ustedes] tienen/tenéis/tendría/aceptan/acepta/admiten/venden/sirven/abren/cierran/hacen/ofrecen/conoce/incluye, ^ usted <verb>, ^ <verb> usted, <canYou>,
-    te gusta/gustan, alguna vez has/te, crees que, me recomienda, hay algún/alguna, ^ sabe si, <negativeQuestion>, ^ [no] lo/la/los/las tiene/tienen en
+    te gusta/gustan, tú sabes/tienes/conoces/has/eres/prefieres <word>, alguna vez has/te, crees que, me recomienda, hay algún/alguna, ^ sabe si, <negativeQuestion>, ^ [no] lo/la/los/las tiene/tienen en
+  # Questions in a learner's word order. notQuestion does not apply to them.
+  uninvertedQuestion: >-
+    (^/<frontedPhrase>) where/how i/we [can/must/should/have to] <serviceVerb> [<word>] [<word>] [<word>] $, ^ where/when/how/what i/we (can/must/should/have to) <verb> [<word>] [<word>] [<word>] $,
+    <frontedPhrase> what/where/when/which/who [it] is/are [it] $, [<frontedPhrase>] [at/until/from] what time [i/we/it/you/the] [<word>] [<word>] $, ^ why you <word>, ^ what/where you <verb> [<word>] [<word>] $,
+    how much/long/many [<noun>] i/we [must/have to/need to] pay/wait/take, ^ [no] i (ask/asked/am asking) [you] if/whether
+    | <frontedPhrase> (qué tal/cómo/cuándo) es/son/está/están/funciona/sale/llega/empieza/abre/cierra $, ^ [no] pregunto/preguntaba si, ^ tú/usted de/en/a/con/por qué/quién
   # In speech these can also start a statement. They are answered when a rule matches, and never deferred.
   weakQuestion: >-
-    ^ i/we can pay/have/use/bring/park/sit/try, ^ you can/accept/take/sell/open/close, ^ you are married/single, ^ there is/are any, ^ [the] <noun> is included/free $
-    | ^ cuándo, ^ [no] hay/tiene/es/son/está/están/lleva/llevan/viene/queda/quedan/debo/va/hace, ^ tengo que, ^ me van a, ^ <a> <noun> [de <noun>] tiene/lleva/llevan/incluye/viene/cuesta/tarda/dura/abre/cierra/sale/llega, ^ <a> <noun> está/es incluido/incluida/gratis
+    ^ i/we can pay/have/use/bring/park/sit/try, ^ you can/accept/take/sell/open/close, ^ you are married/single, ^ there is/are any, ^ [the] <noun> is included/free $,
+    ^ [the] <noun> ... is/are far/near/included/free/open/allowed $, ^ i/we (have to/must) pay/wear/bring/sign/change/wait, ^ i (have to/must) work [the/on/at/in] weekend/night/saturday/sunday
+    | ^ cuándo, ^ [no] hay/tiene/es/son/está/están/lleva/llevan/viene/queda/quedan/debo/va/hace, ^ tengo que, ^ me van a, puedo/podemos <infinitive>, y si <verb>, ^ <a> <noun> [de <noun>] tiene/lleva/llevan/incluye/viene/cuesta/tarda/dura/abre/cierra/sale/llega, ^ <a> <noun> está/es incluido/incluida/gratis
   # Outside a mission, these more often tell than ask, and count as weak.
-  rolePlayQuestion: ^ you know/have/got | le gusta/gustan/gustaría/gustó/parece, ^ puedo/podemos/puede/pueden/podría/tienen/hacen/conoce, me da, hay algún/alguna, es posible
+  rolePlayQuestion: ^ you know/have/got | le gusta/gustan/gustaría/gustó/parece, ^ puedo/podemos/podríamos/puede/pueden/podría/tienen/hacen/conoce, me da, hay algún/alguna, es posible
   # These end where they end, so that a statement can follow without a pause.
   completeQuestion: >-
     how are you [doing] [today], how is (it going/your day/everything/life) [going], how was your day/weekend, how have you been, what is up, how do you do $
@@ -117,11 +127,12 @@ cues:
     what a/an, how nice/lovely/cool/sad/interesting/strange/funny/wonderful/awful $, ^ when/what/where/how i/we/he/she/they/my, ^ when it/the, ^ which is/was/means why/good/great/nice/very/really/a, ^ which was/means, ^ you know $, ^ tell me $,
     i/we/they do/did/have/can/could/would/will/should/am/are [not] i/we/you/they/it/there, problem/thing/truth/reason/point/that/this/here is, ^ is/was [not] <very>/good/nice/okay/fine/great/bad/cold/hot/a/my/for/because/difficult/easy/important/better,
     <noun> who is/are/was/were not/<very>/<number>, my/our/a/an [<word>] <noun> who lives/works/has/loves/likes/studies, (know/matter/sure/idea) how much,
+    ^ is/was [not] (near to/close to/far from/little/more/only/like/about/an/in/at/from/always), ^ is/was <adjective> and/but/because, ^ are/were/has <very>/been, <noun> who <pastVerb>, (i see/i know/i understand) what/where/why/how,
     ^ is/was [not] <adjective> $, ^ have a/an, (that is/this is/not know/not sure/no idea) what/where/when/why/who/how/which
     | qué bien/bueno/buena/rico/rica/pena/lástima/suerte/bonito/bonita/guay/interesante/caro/cara/raro/horror/mal/asco/amable/lindo/divertido/va/sí/no/tenga/tengas/genial/alegría/susto/casualidad/calor/frío,
     ^ que te/le vaya, ^ que [no] [me/nos/se] <subjunctive>, ^ parís, ^ como (resultado/solo/no/ya/mi/mis/<a>/en/con/mucho/mucha/poco/siempre/de/a/yo/quiera/<noun> $), ^ cuando [yo/no] intentaba/iba/vivía/era/tenía/estaba/estoy/como/camino/hace/llueve/fui/termine,
     ^ es/son para/que/mi/mis/muy/verdad/solo/porque/todo/demasiado, ^ es un/una, ^ está/están (muy/en mi/un poco/demasiado/bien $),
-    tan <word> como, ^ como soy/estoy, sino/desde/ojalá que, hasta que <verb>, porque/aunque [no/me/le/te] <verb>, ^ que (<a>/él/ella/yo/todo/mi), ^ estas (son/<noun>), me gustas/haces/importas, puede ser <adjective>, en cuanto,
+    no/que/donde/cuando/así puedo/podemos, tan <word> como, ^ como soy/estoy, sino/desde/ojalá que, hasta que <verb>, porque/aunque [no/me/le/te] <verb>, ^ que (<a>/él/ella/yo/todo/mi), ^ estas (son/<noun>), me gustas/haces/importas, puede ser <adjective>, en cuanto,
     <noun> donde, el/la/lo/los/las cual/cuales, (no sé/seguro de/segura de) qué/dónde/cuál/cuánto/cómo/cuándo <infinitive>/$, tienes razón, eres muy/un/una/la/genial, unos/unas cuantos/cuantas
   # A question with one of these offers the expected value, unless a rule answers it.
   proposal: >-
@@ -131,7 +142,7 @@ cues:
     can you do that, is that okay/possible/alright/fine, would that be okay/possible, okay $, right $, you know $, please $, is it possible $
     | vale $, verdad $, no $, sabe $, puede ser $, es/sería posible $, está bien $, de acuerdo $
   opinionQuestion: >-
-    do you [not] [also/really/ever] like/love/enjoy/play/watch/follow/read/listen/cook/travel/practice/do/go, ^ you like, what do you think, what do you make of, are you (into/a fan/interested), your opinion, how do you feel about
+    do you [not] [also/really/ever] like/love/enjoy/play/watch/follow/read/listen/cook/travel/practice/do/go, ^ you like, you like <noun> $, what do you think, what do you make of, are you (into/a fan/interested), your opinion, how do you feel about
     | te/le gusta/gustan/encanta/interesa/interesan, qué piensa/opina, qué te/le parece/parecen, juegas/practicas/escuchas/lees/ves/cocinas/viajas/haces, tu/su opinión
   # In a formal task, these make a question about an everyday topic personal.
   tasteQuestion: you like/love/enjoy, your favorite | te/le gusta/gustan, favorito, favorita, preferido, preferida
@@ -176,6 +187,21 @@ cues:
   # In small talk, the words before one of these select the step's reply.
   reason: because, ^ i would get/be/feel/miss | porque, ya que
 
+  # These correct a misunderstanding. Their "no" is neither an answer nor a negation.
+  repair: >-
+    ^ no [no] i (mean/meant/am saying/want to say), ^ no [no] i (ask/asked/am asking) [you] if/whether/about
+    | ^ no [no] (digo/decía/quiero decir/quería decir/te digo/le digo) que, ^ no pregunto/preguntaba si
+  # A short clause answers any open question of a topic, unless it has a phrase of fullClause after its answerPrefix.
+  answerPrefix: >-
+    <iLike>, my favorite [<noun>] is/are, it (is/would be), i (think/guess/would say), probably, maybe, usually, mostly, definitely, for me, i/we [<adverb>] [would] go/use/choose/pick/do/make/take
+    | <iLike>, mi/mis [<noun>] favorito/favorita/preferido/preferida es/son, ^ sería, creo/diría que, quizás, normalmente, sobre todo, para mí, a mí, suelo, voy, uso, hago
+  fullClause: >-
+    i, we, he, she, they, you, if, its, recommend, is, are, was, were, has, have, had, should, will, can, must
+    | yo, él <verb> que, ella, ellos, soy, es, son, era, fue, estoy, está <word>, están, estaba, tengo, tiene, tenía, hay, había, habrá, he, ha, han, quiero, necesito, me/se/le/nos <verb>, mi <relative> <verb> <word>, cuánto, dónde
+  # Luna says each of these formulas once in a turn. They match her English line.
+  apology: "[oh/oh no/oh dear] [i am] [so/very/really/terribly] sorry [about that/to hear that/to hear it/for that], my apologies | -"
+  consent: of course, ^ sure, certainly, no problem, ^ all right, ^ very good/well, ^ perfect, got it | -
+
   # During a mission, a shared answer whose English line has one of these is replaced, unless the question asks what Luna is.
   outOfRole: >-
     ai/virtual/language tutor, an ai, be a tutor, a program, my students, with students, no body, in/inside/like/leave a/this/your phone, home is your phone, wherever your phone,
@@ -193,7 +219,7 @@ cues:
   goodbye: >-
     goodbye, [good/bye] bye [for now], see you [later/soon/tomorrow/next time/next week/around], good night, talk [to you] later/soon, have a good/nice/great/lovely day/one/evening/night/weekend, ^ take care,
     i (have to/have got to/got to/need to/must/should) go/leave [now], i (have to/need to/must) [go to] sleep/bed now, i want to (stop/finish/hang up) [now], end the call
-    | adiós, chao, chau, ciao, hasta (luego/pronto/mañana/la próxima/la vista/otro día), nos vemos [pronto/mañana/luego], que tenga [un] buen día, ^ cuídate/cuídese,
+    | adiós [por ahora], chao, chau, ciao, hasta (luego/pronto/mañana/la próxima/la vista/otro día), nos vemos [pronto/mañana/luego], que tenga [un] buen día, ^ cuídate/cuídese,
     me tengo que ir [ya/ahora], tengo que irme/colgar [ya/ahora], ^ [ya] me voy [ya], terminar la llamada
   proposeTopic: >-
     (can we/could we/shall we/let us/want to/like to/love to/prefer to/rather/why do not we/why do we not/we can/we could/^) [just/please] (talk/speak/chat/talking/chatting) [a bit/a little/more] about,

@@ -12,7 +12,7 @@ fallbackAnswers:
   - match: your/you/a favorite | tu/su/tus/tienes ... favorito/favorita/preferido/preferida
     say: I could never choose just one! | ¡No sabría elegir!
     then: yourFavorite
-  - match: do you [also] like/love/enjoy | te/le gusta/gustan
+  - match: do you [also] like/love/enjoy, you like <noun> $ | te/le gusta/gustan
     say: I don't know enough about that to have an opinion yet. | Todavía no sé lo suficiente de eso para opinar.
     then: doYouLikeIt
   - match: you prefer/rather, which is better | prefieres, cuál/qué es mejor
@@ -49,6 +49,10 @@ fallbackAnswers:
     unless: tell, say, explain, recommend, suggest, help, give | ayudar, ayudarme, darme, decir, decirme, explicar, recomendar, recomendarme
     if: no mission
     say: I'm afraid I can't. Talking is all I do. | Me temo que no. Yo solo sé charlar.
+  - match: can/could you help me | puedes ayudarme, me puedes ayudar
+    if: no mission
+    say: I'll try. Tell me about it. | Lo intentaré. [Cuéntame/Cuénteme].
+    wait: true
   - match: would you like to, do you want to | te gustaría, quieres <infinitive>
     unless: know, hear | saber, oír
     if: no mission
@@ -88,7 +92,7 @@ fallbackAnswers:
     if: smallTalk
     say: Anything you'd like to tell me! | ¡Todo lo que [quieras/quiera] contarme!
   - match: >-
-      ^ what/how/when/where/who/which ... do/did/are/were/have/would/will you, ^ what/how/where/who is/was/are your
+      ^ what/where/who/which ... you <pastVerb>, ^ [in/at/with/for] what/how/when/where/who/which ... do/did/are/were/have/would/will you, ^ what/how/where/who is/was/are your
       | ^ [con/a/de/en/por] qué/cómo/cuándo/dónde/quién/cuánto/cuánta [<noun>] [te] <secondPersonVerb>/vas/has/eres, ^ cuál/cómo/quién es/fue tu
     unless: mean, say, suggest+, think, recommend | decir, dices, piensas, opinas, recomiendas
     if: no mission
@@ -123,12 +127,14 @@ fallbackReactions:
     say:
       - That doesn't sound easy. | No suena nada fácil.
       - I understand, that can be really hard. | Lo entiendo, eso puede costar mucho.
+    then: hardestPart
   - match: i/we/my ... <trouble> | <trouble>
     unless: if, when i am, <iLike>, i think/understand, sweet tooth, i am afraid not/so/i | ^ si, cuando estoy, <iLike>
     if: smallTalk, no openQuestion
     say:
       - Oh, that doesn't sound pleasant. | Vaya, eso no suena nada agradable.
       - Oh dear, what a shame. | Vaya, qué mal.
+    then: howAreThingsNow
   - if: smallTalk, openQuestion, answer=no, wordCount<8
     say:
       - That's fine. | No pasa nada.
@@ -162,7 +168,7 @@ fallbackReactions:
     say: Good! Tell me how it goes. | ¡Bien! Ya me [contarás/contará] qué tal.
   - match: >-
       i [<adverb>] (have to/need to/must) work/study/finish/clean/do, i have a lot of/to
-      | (tengo que/necesito/debo) trabajar/estudiar/terminar/limpiar/hacer, tengo mucho/muchas trabajo/cosas/que
+      | (tengo que/necesito/debo) trabajar/estudiar/terminar/limpiar/hacer, tengo mucho trabajo, tengo (mucho/muchas cosas) que <infinitive>
     if: smallTalk, no openQuestion
     say: You have a lot to do. I hope it goes quickly. | [Tienes/Tiene] trabajo por delante. Ojalá se haga corto.
   - match: i [also] can not travel/go/visit/meet/afford, unable to, not able to | no puedo/podemos/pude viajar/ir/salir/visitar
@@ -284,6 +290,18 @@ steps:
         say: Oh, I'm sorry. At least it's over. | Vaya, lo siento. Al menos ya pasó.
       - match: well, fine, <praise> | bien, <praise>
         say: I'm glad it went well. | Me alegro de que fuera bien.
+  hardestPart:
+    ask: What is the hardest part for you? | ¿Qué es lo más difícil para [ti/usted]?
+    hint: Finding enough time. | Encontrar tiempo.
+    otherwise: I can understand that. | Lo entiendo muy bien.
+  howAreThingsNow:
+    ask: How are things now? | ¿Y cómo van las cosas ahora?
+    hint: Much better, thank you. | Mucho mejor, gracias.
+    replies:
+      - match: not [<very>] good/well/better/okay, bad, worse, the same | no ... bien/mejor, mal, peor, igual
+        say: I'm sorry. I hope it gets better soon. | Lo siento. Ojalá mejore pronto.
+      - match: better, good, well, fine, okay | mejor, bien
+        say: I'm glad to hear that. | Me alegro de oírlo.
   doYouMissIt:
     ask: Do you miss it? | ¿Lo [echas/echa] de menos?
     hint: Yes, sometimes. | Sí, a veces.

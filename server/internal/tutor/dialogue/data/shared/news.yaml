@@ -82,8 +82,10 @@ news:
     say: Oh no, I'm sorry. That's a horrible feeling. | Vaya, lo siento. Es una sensación horrible.
     then: howAreYouCoping
   - match: >-
-      i [have/just] lost my phone/wallet/key/bag/passport/<pet>, my <pet> (ran away/is missing/is lost)
-      | perdí/perdido [a] mi/mis/el/la/las móvil/teléfono/celular/cartera/llave/bolso/pasaporte/<pet>, mi <pet> se escapó/perdió
+      i [have/just] lost/lose my phone/wallet/key/bag/passport/<pet>, i [have] left my phone/wallet on/in/at the bus/train/seat/taxi/plane, my phone/wallet/passport is lost/missing, my <pet> (ran away/is missing/is lost)
+      | perdí/perdido [a] mi/mis/el/la/las móvil/teléfono/celular/cartera/llave/bolso/pasaporte/<pet>, mi <pet> se escapó/perdió,
+      mi/el/la móvil/teléfono/celular/cartera/bolso/pasaporte lo/la (he perdido/perdí), se me (perdió/ha perdido) el/la/mi móvil/teléfono/celular/cartera/bolso/pasaporte,
+      me (he dejado/dejé) el/la/mi móvil/teléfono/celular/cartera/bolso en el asiento/autobús/tren/taxi/avión
     say: Oh no, I'm sorry. I hope that ends well. | Vaya, lo siento. Ojalá aparezca pronto.
     then: haveYouAskedForHelp
   - match: >-
@@ -131,6 +133,8 @@ news:
       | mañana es mi cumpleaños/cumple, mi cumpleaños es mañana, es mi cumpleaños mañana
     say: Happy birthday in advance! | ¡Felicidades por adelantado!
     then: howCelebrate
+  - match: (today/it) is [the] birthday of my <relative>, (today/it) is my <relative> [is] birthday | es el cumpleaños/cumple de mi <relative>, mi <relative> cumple años
+    say: How nice! Say happy birthday from me. | ¡Qué bien! Muchas felicidades de mi parte.
   - match: (yesterday/it) was my birthday, my birthday was | ayer fue/era mi cumpleaños, mi cumpleaños fue
     say: Happy birthday, a little late! | ¡Felicidades con un poco de retraso!
     then: howWasIt
@@ -178,7 +182,7 @@ news:
     if: no mission
     say: A new home is a big change, and a lot of boxes! | Una casa nueva es un gran cambio, ¡y muchas cajas!
     topic: home
-  - match: i have a/an/my [big/important/job/english/driving/final] exam/test/interview/presentation | tengo un/una/mi/el examen/entrevista/presentación/prueba
+  - match: i have [a/an/my] [big/important/job/english/driving/final] exam/test/interview/presentation | tengo [un/una/mi/el] examen/entrevista/presentación/prueba
     if: no mission
     say: Good luck! I hope it goes really well. | ¡Mucha suerte! Ojalá vaya muy bien.
     then: areYouPrepared

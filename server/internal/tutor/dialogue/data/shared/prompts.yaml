@@ -18,6 +18,19 @@ prompts:
       - { match: "^ yes $ | ^ sí $", if: wordCount<4, say: "Of course, tell me. | Claro, [dime/dígame].", stay: true, wait: true }
     ifNo: Very good. | Muy bien.
 
+  # Asked in small talk after news without a follow-up, or after a long statement that no rule recognized.
+  tellMore:
+    ask:
+      - Can you tell me more about that? | ¿Me [cuentas/cuenta] un poco más?
+      - What else can you tell me about it? | ¿Qué más me [puedes/puede] contar de eso?
+      - How do you feel about that? | ¿Y qué [te/le] parece eso?
+    hint: It's a long story. | Es una larga historia.
+    replies:
+      - { match: "^ yes $ | ^ sí $", if: wordCount<3, say: "I'm listening. | [Te/Le] escucho.", stay: true, wait: true }
+    otherwise:
+      - Thanks for telling me. | Gracias por contármelo.
+      - Now I understand it better. | Ahora lo entiendo mejor.
+
   # Asked when the learner proposes a subject that no topic covers.
   unknownTopic: &unknownTopic
     lead: Sure. I don't know much about that, so you'll have to teach me. | Claro. No sé mucho de eso, así que [tendrás/tendrá] que enseñarme.
