@@ -13,7 +13,7 @@ import { getDueStart, type ReviewState } from "./schedule-review";
 /** A longer backlog is studied in several sessions. */
 export const MAX_SESSION_WORD_COUNT = 100;
 
-export interface StudyCounts {
+interface StudyCounts {
   dueCount: number;
   /** The new words that today's limit still allows. */
   newCount: number;
