@@ -151,6 +151,60 @@ paths:
           content: { application/json: { schema: { $ref: "#/components/schemas/Entitlement" } } }
         default: { $ref: "#/components/responses/Error" }
 
+  /app-store/notifications:
+    post:
+      operationId: receiveAppStoreNotification
+      summary: Records an App Store Server Notification (version 2). Apple's signature authenticates it.
+      security: []
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: "#/components/schemas/AppStoreNotification" } } }
+      responses:
+        "200": { description: The notification is recorded. }
+        default: { $ref: "#/components/responses/Error" }
+
+  /privacy:
+    get:
+      operationId: getPrivacyPage
+      summary: Returns the privacy policy.
+      security: []
+      parameters:
+        - $ref: "#/components/parameters/PageLangQuery"
+        - $ref: "#/components/parameters/AcceptLanguageHeader"
+      responses:
+        "200":
+          description: The page, in English or Spanish.
+          content: { text/html: { schema: { type: string } } }
+        default: { $ref: "#/components/responses/Error" }
+
+  /terms:
+    get:
+      operationId: getTermsPage
+      summary: Returns the terms of use.
+      security: []
+      parameters:
+        - $ref: "#/components/parameters/PageLangQuery"
+        - $ref: "#/components/parameters/AcceptLanguageHeader"
+      responses:
+        "200":
+          description: The page, in English or Spanish.
+          content: { text/html: { schema: { type: string } } }
+        default: { $ref: "#/components/responses/Error" }
+
+  /delete-account:
+    get:
+      operationId: getDeletionPage
+      summary: Returns the instructions for deleting an account.
+      security: []
+      parameters:
+        - $ref: "#/components/parameters/PageLangQuery"
+        - $ref: "#/components/parameters/AcceptLanguageHeader"
+      responses:
+        "200":
+          description: The page, in English or Spanish.
+          content: { text/html: { schema: { type: string } } }
+        default: { $ref: "#/components/responses/Error" }
+
   /builtin-collections:
     get:
       operationId: listBuiltinCollections
@@ -426,6 +480,16 @@ components:
   parameters:
     CallId: { name: id, in: path, required: true, schema: { type: string, format: uuid } }
     CursorQuery: { name: cursor, in: query, allowEmptyValue: true, schema: { $ref: "#/components/schemas/Cursor" } }
+    PageLangQuery:
+      name: lang
+      in: query
+      description: Takes precedence over Accept-Language.
+      allowEmptyValue: true
+      schema: { type: string, maxLength: 100, x-go-type-skip-optional-pointer: true }
+    AcceptLanguageHeader:
+      name: Accept-Language
+      in: header
+      schema: { type: string, maxLength: 1000, x-go-type-skip-optional-pointer: true }
 
   responses:
     Error:
@@ -603,6 +667,11 @@ components:
           minLength: 1
           maxLength: 20000
           description: Apple's signed transaction, Google's purchase token, or an EntitlementStatus for dev.
+    AppStoreNotification:
+      type: object
+      required: [signedPayload]
+      properties:
+        signedPayload: { type: string, description: A compact JWS of Apple's ResponseBodyV2DecodedPayload. }
 
     BuiltinContent:
       type: object

@@ -166,6 +166,49 @@ func TestPurchaseOfAnotherAccountIsRejected(t *testing.T) {
 	requireEntitlementStatus(t, other.user.Get("/entitlement"), "none")
 }
 
+func TestAppleUntaggedPurchaseAfterLapseUnlocksSubmitter(t *testing.T) {
+	first := createAppleFixture(t)
+	first.recordTransactions(createPaidTransaction(-40, -10))
+
+	response := first.withNewUser().submitTransaction(createPaidTransaction(0, 30))
+
+	requireEntitlement(t, response, "active", getTimeAtDay(30))
+	requireEntitlementStatus(t, first.user.Get("/entitlement"), "none")
+}
+
+func TestAppleUpgradeBySecondAccountUnlocksIt(t *testing.T) {
+	first := createAppleFixture(t)
+	first.recordTransactions(first.createTaggedTransaction(-10, 20))
+	second := first.withNewUser()
+
+	response := second.submitTransaction(second.createTaggedTransaction(0, 365))
+
+	requireEntitlement(t, response, "active", getTimeAtDay(365))
+}
+
+func TestAppleFormerOwnerCannotReclaimPurchase(t *testing.T) {
+	first := createAppleFixture(t)
+	second := first.withNewUser()
+	lapsed, current := first.createTaggedTransaction(-40, -10), second.createTaggedTransaction(0, 30)
+	first.recordTransactions(lapsed)
+
+	for _, transaction := range []appstore.Transaction{current, lapsed} {
+		first.submitTransaction(transaction).RequireError(http.StatusConflict, api.ErrorCodePurchaseAlreadyLinked)
+	}
+
+	requireEntitlement(t, second.user.Get("/entitlement"), "active", getTimeAtDay(30))
+}
+
+func TestAppleRefundSubmittedByAnotherAccountEndsAccess(t *testing.T) {
+	owner := createAppleFixture(t)
+	transaction := createPaidTransaction(-10, 355)
+	owner.recordTransactions(transaction)
+
+	owner.withNewUser().submitTransaction(refundTransaction(transaction, -1)).RequireStatus(http.StatusConflict)
+
+	requireEntitlement(t, owner.user.Get("/entitlement"), "expired", getTimeAtDay(-1))
+}
+
 func TestConcurrentSubmissionsLinkPurchaseToOneAccount(t *testing.T) {
 	const accountCount = 8
 	fixture := createAppleFixture(t)

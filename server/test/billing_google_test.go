@@ -143,3 +143,27 @@ func TestGoogleInterruptedPurchaseCompletesOnResubmission(t *testing.T) {
 
 	requireEntitlement(t, response, "active", getTimeAtDay(30))
 }
+
+func TestGooglePurchaseAfterLapseUnlocksTaggedAccount(t *testing.T) {
+	fixture := createGoogleFixture(t)
+	fixture.recordSubscription("old-token", createPlaySubscription("EXPIRED", -10))
+	buyer := fixture.server.CreateUser()
+	subscription := createPlaySubscription("ACTIVE", 30)
+	subscription.ExternalAccountIdentifiers = map[string]string{"obfuscatedExternalAccountId": buyer.ID.String()}
+	fixture.play.SetSubscription("new-token", subscription)
+
+	response := submitPurchase(fixture.user, api.StoreGoogle, "new-token")
+
+	response.RequireError(http.StatusConflict, api.ErrorCodePurchaseAlreadyLinked)
+	requireEntitlement(t, buyer.Get("/entitlement"), "active", getTimeAtDay(30))
+}
+
+func TestGoogleRefundSubmittedByAnotherAccountEndsAccess(t *testing.T) {
+	fixture := createGoogleFixture(t)
+	fixture.recordSubscription("token", createPlaySubscription("ACTIVE", 355))
+	fixture.play.SetSubscription("token", createPlaySubscription("EXPIRED", -1))
+
+	submitPurchase(fixture.server.CreateUser(), api.StoreGoogle, "token").RequireStatus(http.StatusConflict)
+
+	requireEntitlement(t, fixture.user.Get("/entitlement"), "expired", getTimeAtDay(-1))
+}

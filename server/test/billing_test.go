@@ -81,6 +81,13 @@ func TestDevReceiptSetsEntitlementStatus(t *testing.T) {
 	}
 }
 
+func TestDevStoreCanRefuseSecondAccount(t *testing.T) {
+	t.Parallel()
+	user := apitest.StartServer(t).CreateUser()
+
+	submitPurchase(user, api.StoreDev, "otherAccount").RequireError(http.StatusConflict, api.ErrorCodePurchaseAlreadyLinked)
+}
+
 func TestOnlyTrialAndActiveCountAsSubscription(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)

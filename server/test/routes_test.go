@@ -19,7 +19,10 @@ import (
 
 // publicOperations is written out so that a route cannot become public through openapi.yaml alone.
 // A stream authenticates in its first frame, which its own tests cover.
-var publicOperations = []string{"getHealth", "signUp", "signIn", "requestPasswordReset", "confirmPasswordReset", "streamCall", "streamSpeaking"}
+var publicOperations = []string{
+	"getHealth", "signUp", "signIn", "requestPasswordReset", "confirmPasswordReset", "streamCall", "streamSpeaking",
+	"receiveAppStoreNotification", "getPrivacyPage", "getTermsPage", "getDeletionPage",
+}
 
 type contractRoute struct {
 	operationID, method, path string

@@ -95,6 +95,7 @@ func (app *App) createHandler(options Options) (err error) {
 		CallHandler:     httpapi.CallHandler{Calls: app.Calls},
 		ContentHandler:  httpapi.ContentHandler{Catalog: app.Catalog},
 		SpeakingHandler: httpapi.SpeakingHandler{Speaking: app.Speaking},
+		LegalHandler:    httpapi.LegalHandler{ContactEmail: options.Config.ContactEmail},
 		LookupHandler:   httpapi.LookupHandler{Dictionary: app.Dictionary},
 	}, httpapi.RouterOptions{
 		Accounts:       app.Accounts,
@@ -111,5 +112,5 @@ func (app *App) createWorker(options Options) (err error) {
 		return err
 	}
 	app.Audio.RegisterTasks(app.worker)
-	return errors.Join(app.Accounts.RegisterTasks(app.worker), app.Reviews.RegisterTasks(app.worker))
+	return errors.Join(app.Accounts.RegisterTasks(app.worker), app.Billing.RegisterTasks(app.worker), app.Reviews.RegisterTasks(app.worker))
 }

@@ -12,10 +12,26 @@ import (
 	"github.com/google/uuid"
 )
 
-// appleTransaction holds the fields of Apple's JWSTransactionDecodedPayload. Dates are Unix milliseconds.
-type appleTransaction struct {
+// applePayload is a transaction, a notification or renewal info. Its dates are Unix milliseconds.
+type applePayload interface {
+	jwt.Claims
+	getSigningTime() time.Time
+}
+
+type appleClaims struct {
 	jwt.RegisteredClaims
+	SignedDate int64 `json:"signedDate"`
+}
+
+func (c appleClaims) getSigningTime() time.Time {
+	return time.UnixMilli(c.SignedDate)
+}
+
+// appleTransaction holds the fields of Apple's JWSTransactionDecodedPayload.
+type appleTransaction struct {
+	appleClaims
 	OriginalTransactionID string `json:"originalTransactionId"`
+	AppAccountToken       string `json:"appAccountToken"`
 	BundleID              string `json:"bundleId"`
 	ProductID             string `json:"productId"`
 	Environment           string `json:"environment"`
@@ -23,7 +39,6 @@ type appleTransaction struct {
 	PurchaseDate          int64  `json:"purchaseDate"`
 	ExpiresDate           int64  `json:"expiresDate"`
 	RevocationDate        int64  `json:"revocationDate"`
-	SignedDate            int64  `json:"signedDate"`
 }
 
 // appleVerifier checks StoreKit 2 signed transactions without contacting Apple.
@@ -52,35 +67,43 @@ func newAppleVerifier(config Config) (Verifier, error) {
 }
 
 func (v appleVerifier) VerifyReceipt(_ context.Context, _ uuid.UUID, receipt string) (Purchase, error) {
-	transaction, err := v.decodeTransaction(receipt)
-	if err != nil {
-		return Purchase{}, fmt.Errorf("%w: %w", ErrInvalidReceipt, err)
+	return v.verifyTransaction(receipt)
+}
+
+func (v appleVerifier) verifyTransaction(signedTransaction string) (Purchase, error) {
+	var transaction appleTransaction
+	if err := v.decodePayload(signedTransaction, &transaction); err != nil {
+		return Purchase{}, err
 	}
 	if err := v.validateTransaction(transaction); err != nil {
 		return Purchase{}, fmt.Errorf("%w: %w", ErrInvalidReceipt, err)
 	}
-	expiresDate := transaction.ExpiresDate
-	if transaction.RevocationDate != 0 {
+	expiresDate, isRevoked := transaction.ExpiresDate, transaction.RevocationDate != 0
+	if isRevoked {
 		expiresDate = min(expiresDate, transaction.RevocationDate)
 	}
 	return Purchase{
 		ID:              transaction.Environment + ":" + transaction.OriginalTransactionID,
+		BuyerID:         parseBuyerID(transaction.AppAccountToken),
 		ProductID:       transaction.ProductID,
 		IsTrial:         transaction.OfferDiscountType == "FREE_TRIAL",
+		IsRevoked:       isRevoked,
 		ExpiresAt:       new(time.UnixMilli(expiresDate)),
 		PeriodStartedAt: time.UnixMilli(transaction.PurchaseDate),
-		ReportedAt:      time.UnixMilli(transaction.SignedDate),
+		ReportedAt:      transaction.getSigningTime(),
 	}, nil
 }
 
-func (v appleVerifier) decodeTransaction(receipt string) (appleTransaction, error) {
-	var transaction appleTransaction
+// decodePayload verifies the signature of a compact JWS, and decodes it into payload.
+func (v appleVerifier) decodePayload(signedPayload string, payload applePayload) error {
 	getSigningKey := func(token *jwt.Token) (any, error) {
 		// The chain is checked at signedDate, because a subscription can outlast the signing certificate.
-		return verifyAppleChain(token.Header["x5c"], v.roots, time.UnixMilli(transaction.SignedDate))
+		return verifyAppleChain(token.Header["x5c"], v.roots, payload.getSigningTime())
 	}
-	_, err := jwt.ParseWithClaims(receipt, &transaction, getSigningKey, jwt.WithValidMethods([]string{"ES256"}))
-	return transaction, err
+	if _, err := jwt.ParseWithClaims(signedPayload, payload, getSigningKey, jwt.WithValidMethods([]string{"ES256"})); err != nil {
+		return fmt.Errorf("%w: %w", ErrInvalidReceipt, err)
+	}
+	return nil
 }
 
 func (v appleVerifier) validateTransaction(transaction appleTransaction) error {

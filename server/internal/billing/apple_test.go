@@ -6,6 +6,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/caarlos0/env/v11"
 	"github.com/golang-jwt/jwt/v5"
 	"github.com/stretchr/testify/require"
 
@@ -41,9 +42,9 @@ func TestAppleRejectsInvalidPayload(t *testing.T) {
 	}
 }
 
-func TestAppleAcceptsSandboxWhenTestPurchasesAreAllowed(t *testing.T) {
+func TestAppleAcceptsSandboxByDefault(t *testing.T) {
 	signer := appstore.NewSigner(t)
-	signer.Config.AllowTestPurchases = true
+	require.NoError(t, env.ParseWithOptions(&signer.Config, env.Options{Environment: map[string]string{}}))
 	transaction := createTransaction()
 	transaction.Environment = "Sandbox"
 

@@ -17,8 +17,8 @@ type Config struct {
 	GooglePlayKeyFile        string `env:"GOOGLE_PLAY_KEY_FILE"`
 	GooglePlayPackageName    string `env:"GOOGLE_PLAY_PACKAGE_NAME"`
 	GooglePlayAPIURL         string `env:"GOOGLE_PLAY_API_URL" envDefault:"https://androidpublisher.googleapis.com"`
-	// AllowTestPurchases also accepts purchases from Apple's sandbox and Google's license testers.
-	AllowTestPurchases bool `env:"ALLOW_TEST_PURCHASES"`
+	// AllowTestPurchases also accepts purchases from Apple's sandbox, which App Review uses, and Google's license testers.
+	AllowTestPurchases bool `env:"ALLOW_TEST_PURCHASES" envDefault:"true"`
 }
 
 // NewVerifiers returns the verifiers of the App Store and Google Play. It makes no network request.

@@ -66,7 +66,13 @@ func convertSubscription(subscription playSubscription, purchaseToken string, no
 	lineItem := slices.MaxFunc(subscription.LineItems, func(a, b playLineItem) int {
 		return a.ExpiryTime.Compare(b.ExpiryTime)
 	})
-	purchase := Purchase{ID: hashPurchaseToken(purchaseToken), ProductID: lineItem.ProductID, ReportedAt: now}
+	purchase := Purchase{
+		ID:         hashPurchaseToken(purchaseToken),
+		BuyerID:    parseBuyerID(subscription.ExternalAccountIdentifiers.ObfuscatedExternalAccountID),
+		Token:      purchaseToken,
+		ProductID:  lineItem.ProductID,
+		ReportedAt: now,
+	}
 	if subscription.isUnpaid() {
 		return purchase
 	}
@@ -81,7 +87,7 @@ func convertSubscription(subscription playSubscription, purchaseToken string, no
 	return purchase
 }
 
-// hashPurchaseToken keeps purchase tokens out of the database.
+// hashPurchaseToken returns a key of fixed length for a token of any length.
 func hashPurchaseToken(purchaseToken string) string {
 	return fmt.Sprintf("%x", sha256.Sum256([]byte(purchaseToken)))
 }

@@ -29,6 +29,10 @@ type playSubscription struct {
 	LinkedPurchaseToken  string         `json:"linkedPurchaseToken"`
 	TestPurchase         *struct{}      `json:"testPurchase"`
 	LineItems            []playLineItem `json:"lineItems"`
+
+	ExternalAccountIdentifiers struct {
+		ObfuscatedExternalAccountID string `json:"obfuscatedExternalAccountId"`
+	} `json:"externalAccountIdentifiers"`
 }
 
 type playLineItem struct {

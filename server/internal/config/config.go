@@ -25,6 +25,7 @@ type Config struct {
 	Port                int           `env:"PORT" envDefault:"8080"`
 	LogLevel            slog.Level    `env:"LOG_LEVEL" envDefault:"info"`
 	TrustedProxies      []string      `env:"TRUSTED_PROXIES"`
+	ContactEmail        string        `env:"CONTACT_EMAIL" envDefault:"support@dilo.app"`
 	DatabaseURL         string        `env:"DATABASE_URL,notEmpty"`
 	JWTSecret           string        `env:"JWT_SECRET,notEmpty"`
 	BcryptCost          int           `env:"BCRYPT_COST" envDefault:"11"`

@@ -12,7 +12,7 @@ import (
 	"dilo.app/server/internal/vocabulary"
 )
 
-// BillingHandler serves /entitlement.
+// BillingHandler serves /entitlement and the notifications of the App Store.
 type BillingHandler struct {
 	DB         *gorm.DB
 	Billing    *billing.Service
@@ -33,6 +33,11 @@ func (handler BillingHandler) SubmitPurchase(ctx context.Context, request api.Su
 	}
 	entitlement, err := handler.loadEntitlement(ctx, userID)
 	return api.SubmitPurchase200JSONResponse(entitlement), err
+}
+
+// ReceiveAppStoreNotification serves POST /app-store/notifications. Apple's signature authenticates the request.
+func (handler BillingHandler) ReceiveAppStoreNotification(ctx context.Context, request api.ReceiveAppStoreNotificationRequestObject) (api.ReceiveAppStoreNotificationResponseObject, error) {
+	return api.ReceiveAppStoreNotification200Response{}, handler.Billing.RecordAppleNotification(ctx, request.Body.SignedPayload)
 }
 
 func (handler BillingHandler) loadEntitlement(ctx context.Context, userID uuid.UUID) (api.Entitlement, error) {

@@ -23,6 +23,7 @@ type Handlers struct {
 	BillingHandler
 	CallHandler
 	ContentHandler
+	LegalHandler
 	LookupHandler
 	SpeakingHandler
 }

@@ -1,4 +1,4 @@
-// Package appstore signs transactions as the App Store does, with a generated certificate chain.
+// Package appstore signs transactions and notifications as the App Store does, with a generated certificate chain.
 package appstore
 
 import (
@@ -25,6 +25,7 @@ const bundleID = "app.dilo.test"
 type Transaction struct {
 	jwt.RegisteredClaims
 	OriginalTransactionID string `json:"originalTransactionId,omitempty"`
+	AppAccountToken       string `json:"appAccountToken,omitempty"`
 	BundleID              string `json:"bundleId"`
 	ProductID             string `json:"productId"`
 	Environment           string `json:"environment"`
@@ -90,11 +91,15 @@ func NewSigner(t testing.TB, options ...Option) *Signer {
 
 // SignTransaction returns transaction as a compact JWS.
 func (s *Signer) SignTransaction(transaction Transaction) string {
-	token := jwt.NewWithClaims(jwt.SigningMethodES256, transaction)
+	return s.signPayload(transaction)
+}
+
+func (s *Signer) signPayload(payload jwt.Claims) string {
+	token := jwt.NewWithClaims(jwt.SigningMethodES256, payload)
 	token.Header["x5c"] = s.Chain
-	receipt, err := token.SignedString(s.leafKey)
+	signedPayload, err := token.SignedString(s.leafKey)
 	require.NoError(s.t, err)
-	return receipt
+	return signedPayload
 }
 
 func newTemplate(commonName string, isCA bool) *x509.Certificate {

@@ -12,7 +12,11 @@ import (
 	"dilo.app/server/internal/billing"
 )
 
-const trialDays = 7
+const (
+	trialDays = 7
+	// otherAccountReceipt stands for a purchase that belongs to another user.
+	otherAccountReceipt = "otherAccount"
+)
 
 // Verifier is a billing.Verifier that gives each user one purchase, which every receipt overwrites.
 type Verifier struct{}
@@ -31,8 +35,10 @@ func (Verifier) VerifyReceipt(_ context.Context, userID uuid.UUID, receipt strin
 		purchase.ExpiresAt = new(now.AddDate(1, 0, 0))
 	case api.EntitlementStatusExpired:
 		purchase.ExpiresAt = new(now.AddDate(0, 0, -1))
+	case otherAccountReceipt:
+		return billing.Purchase{}, billing.ErrPurchaseAlreadyLinked
 	default:
-		return billing.Purchase{}, fmt.Errorf("%w: expected none, trial, active or expired", billing.ErrInvalidReceipt)
+		return billing.Purchase{}, fmt.Errorf("%w: expected none, trial, active, expired or otherAccount", billing.ErrInvalidReceipt)
 	}
 	return purchase, nil
 }

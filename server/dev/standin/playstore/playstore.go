@@ -27,6 +27,8 @@ type Subscription struct {
 	LinkedPurchaseToken  string     `json:"linkedPurchaseToken,omitempty"`
 	TestPurchase         *struct{}  `json:"testPurchase,omitempty"`
 	LineItems            []LineItem `json:"lineItems"`
+
+	ExternalAccountIdentifiers map[string]string `json:"externalAccountIdentifiers,omitempty"`
 }
 
 // LineItem is the API's SubscriptionPurchaseLineItem.
