@@ -8,6 +8,7 @@ import (
 	"net"
 	"os"
 	"os/signal"
+	"runtime/debug"
 	"syscall"
 
 	"github.com/caarlos0/env/v11"
@@ -17,6 +18,10 @@ import (
 	"dilo.app/server/internal/config"
 	"dilo.app/server/internal/speech"
 )
+
+// defaultMemoryLimitBytes is a soft limit. Without it, the heap doubles between collections, although its 100 MB of
+// language data never change.
+const defaultMemoryLimitBytes = 280 << 20
 
 // redisLogger keeps the messages of go-redis in the structured log.
 type redisLogger struct{}
@@ -30,6 +35,9 @@ var logLevel slog.LevelVar
 func main() {
 	slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: &logLevel})))
 	redis.SetLogger(redisLogger{})
+	if os.Getenv("GOMEMLIMIT") == "" {
+		debug.SetMemoryLimit(defaultMemoryLimitBytes)
+	}
 	if err := runServer(); err != nil {
 		slog.Error("server failed", "error", err)
 		os.Exit(1)

@@ -32,6 +32,8 @@ const (
 	maxBodyValueCount = 50_000
 )
 
+var errTooManyValues = apierror.New(api.ErrorCodeRequestTooLarge, "request body exceeds %d JSON values", maxBodyValueCount)
+
 // limitRequestDuration makes a request fail when a service stops answering. A WebSocket's session detaches its
 // context, so only its setup is limited.
 func limitRequestDuration(ctx *gin.Context) {
@@ -65,31 +67,41 @@ func checkBodySize(ctx *gin.Context, maxBytes int64) error {
 	if ctx.Request.ContentLength > maxBytes {
 		return convertBindingError(&http.MaxBytesError{Limit: maxBytes})
 	}
-	body, err := io.ReadAll(http.MaxBytesReader(ctx.Writer, ctx.Request.Body, maxBytes))
+	reader := http.MaxBytesReader(ctx.Writer, ctx.Request.Body, maxBytes)
+	body, err := io.ReadAll(io.TeeReader(reader, &jsonValueCounter{}))
+	if errors.Is(err, errTooManyValues) {
+		// A client that is still sending would get a connection reset instead of the response.
+		_, _ = io.Copy(io.Discard, reader)
+		return err
+	}
 	if err != nil {
 		return convertBindingError(err)
-	}
-	if valueCount := countJSONValues(body); valueCount > maxBodyValueCount {
-		return apierror.New(api.ErrorCodeRequestTooLarge, "request body has %d JSON values, maximum is %d", valueCount, maxBodyValueCount)
 	}
 	ctx.Request.Body = io.NopCloser(bytes.NewReader(body))
 	return nil
 }
 
-// countJSONValues counts the members of all objects and arrays, and one for each that is empty, without decoding them.
-func countJSONValues(body []byte) (valueCount int) {
-	isInString := false
-	for index := 0; index < len(body); index++ {
-		switch body[index] {
-		case '\\':
-			index++
-		case '"':
-			isInString = !isInString
-		case '{', '[', ',':
-			if !isInString {
-				valueCount++
-			}
+// jsonValueCounter counts the members of all objects and arrays, and one for each that is empty, without decoding them.
+type jsonValueCounter struct {
+	valueCount int
+	isInString bool
+	isEscaped  bool
+}
+
+// Write returns errTooManyValues once the count exceeds maxBodyValueCount.
+func (c *jsonValueCounter) Write(data []byte) (int, error) {
+	for _, character := range data {
+		switch {
+		case c.isEscaped || character == '\\':
+			c.isEscaped = !c.isEscaped
+		case character == '"':
+			c.isInString = !c.isInString
+		case !c.isInString && (character == '{' || character == '[' || character == ','):
+			c.valueCount++
 		}
 	}
-	return valueCount
+	if c.valueCount > maxBodyValueCount {
+		return 0, errTooManyValues
+	}
+	return len(data), nil
 }
