@@ -25,12 +25,7 @@ const OFFLINE_MESSAGE = "You’re offline. Your progress will sync later.";
 let services: TestServices;
 
 beforeEach(() => {
-  jest.useFakeTimers();
   services = createTestServices();
-});
-
-afterEach(() => {
-  jest.useRealTimers();
 });
 
 const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));

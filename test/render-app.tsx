@@ -17,6 +17,9 @@ import { createTestServices, type TestServices } from "./test-services";
 // Compiling SQLite takes real time, which waitFor does not wait for under fake timers.
 beforeAll(() => initSqlJs());
 
+// With real timers, the navigators, lists and queries would update their state outside act().
+beforeEach(() => jest.useFakeTimers());
+
 interface AppHandle {
   account: Account;
   openScreen<Name extends keyof StackParams>(name: Name, params?: StackParams[Name]): Promise<void>;

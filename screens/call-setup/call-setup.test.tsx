@@ -10,8 +10,6 @@ import { enterText, pressButton } from "@/test/render-app";
 import { renderCallSetup } from "@/test/render-call";
 import { createTestServices } from "@/test/test-services";
 
-jest.useFakeTimers();
-
 const selectOption = (name: string | RegExp) => userEvent.press(screen.getByRole("radio", { name }));
 const waitForCallScreen = () => screen.findByText("Calling Luna…");
 

@@ -14,8 +14,6 @@ import { enterText, pressButton } from "@/test/render-app";
 import { renderCall } from "@/test/render-call";
 import { createTestServices } from "@/test/test-services";
 
-jest.useFakeTimers();
-
 const GREETING = "¡Hola, buenos días! ¿Qué le pongo?";
 const toggleControl = (name: string) => userEvent.press(screen.getByRole("switch", { name }));
 

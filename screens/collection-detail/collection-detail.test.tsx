@@ -11,8 +11,6 @@ import { enterText, openTestDatabase, pressButton, renderApp } from "@/test/rend
 import { purchaseSubscription, renderOwnCollection } from "@/test/render-collection";
 import { createTestServices } from "@/test/test-services";
 
-jest.useFakeTimers();
-
 describe("an own collection", () => {
   const words = [{ term: "el vuelo", translation: "flight", state: { intervalDays: 10.5 } }];
 

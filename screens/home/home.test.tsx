@@ -21,10 +21,6 @@ beforeEach(() => {
   services = createTestServices();
 });
 
-afterEach(() => {
-  jest.useRealTimers();
-});
-
 function failEverySync() {
   services.server.setHandler("GET /builtin-collections", () => createErrorResponse(503, "service_unavailable"));
 }

@@ -32,10 +32,6 @@ beforeEach(async () => {
   await seedBuiltinContent(database, [CAFE, DOCTOR]);
 });
 
-afterEach(() => {
-  jest.useRealTimers();
-});
-
 async function learnCafeTheme() {
   await setEnrollment(database, SUBSCRIBER_SCOPE, CAFE.id, true);
   await recordReview(database, { wordId: MILK.id, grade: GRADES.good, mechanic: "choice" });

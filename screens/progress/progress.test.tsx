@@ -23,10 +23,6 @@ beforeEach(async () => {
   database = await openTestDatabase(services);
 });
 
-afterEach(() => {
-  jest.useRealTimers();
-});
-
 async function openProgress() {
   const { openScreen } = await renderApp(services);
   await openScreen("Tabs", { screen: "Progress" });

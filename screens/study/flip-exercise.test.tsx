@@ -10,14 +10,6 @@ import { pressButton } from "@/test/render-app";
 import { gradeFlipCard, renderStudy } from "@/test/render-study";
 import { listReviews } from "@/test/study-fixture";
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
-
-afterEach(() => {
-  jest.useRealTimers();
-});
-
 async function swipeCard(widthFraction: number, endState: State = State.END) {
   const event = { translationX: widthFraction * Dimensions.get("window").width, velocityX: 0 };
   await act(async () =>

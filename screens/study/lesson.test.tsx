@@ -23,14 +23,6 @@ const HOTEL_WORDS = [
   ["la toalla", "towel", "Necesito una toalla.", "I need a towel."],
 ] as const;
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
-
-afterEach(() => {
-  jest.useRealTimers();
-});
-
 /** Opens a session with the first two of HOTEL_WORDS. */
 async function renderLesson(services = createTestServices()) {
   const database = await openTestDatabase(services);

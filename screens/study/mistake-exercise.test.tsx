@@ -10,14 +10,6 @@ import { startSpeaking, submitTypedAnswer } from "@/test/render-study";
 import { createTestServices } from "@/test/test-services";
 import { palettes } from "@/theme.config";
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
-
-afterEach(() => {
-  jest.useRealTimers();
-});
-
 /** Renders the app of a non-subscriber with no words, whose trial call had one correction. */
 async function renderWithMistake({ isSupported = false } = {}) {
   const services = createTestServices({ entitlement: { status: "none" } });

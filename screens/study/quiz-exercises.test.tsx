@@ -8,14 +8,6 @@ import { createTestServices } from "@/test/test-services";
 
 let study: Awaited<ReturnType<typeof renderStudy>>;
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
-
-afterEach(() => {
-  jest.useRealTimers();
-});
-
 async function getLastReview() {
   return (await listReviews(study.database)).at(-1);
 }

@@ -10,14 +10,6 @@ import { createTestServices, type TestServices } from "@/test/test-services";
 
 const MATURE_SEED = { term: "el zumo / el jugo", translation: "juice", state: { dueAt: 5, intervalDays: 15 } };
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
-
-afterEach(() => {
-  jest.useRealTimers();
-});
-
 /** Answers one card of each other mechanic, so that the last card is a speak card if it can be. */
 async function renderLastCard({ services = createTestServices(), isSupported = true } = {}) {
   services.server.setHandler("GET /speaking/support", () => ({ isSupported }));

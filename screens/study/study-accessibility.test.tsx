@@ -9,15 +9,10 @@ const HEADER_LABELS = ["Close", "Undo last answer", "Turn sound off"];
 let services: TestServices;
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   services = createTestServices();
   services.screenReader.isEnabled.setState(true);
   await renderStudy({ services });
   await screen.findByRole("button", { name: "Show answer" });
-});
-
-afterEach(() => {
-  jest.useRealTimers();
 });
 
 function listAnnouncements(): string[] {

@@ -17,10 +17,6 @@ beforeEach(() => {
   jest.useFakeTimers({ now: new Date(2026, 5, 3, 9) });
 });
 
-afterEach(() => {
-  jest.useRealTimers();
-});
-
 describe("a running session", () => {
   test("continues with the remaining words after leaving halfway", async () => {
     await renderStudy();

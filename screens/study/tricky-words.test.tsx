@@ -5,14 +5,6 @@ import { seedCollection } from "@/test/builders/words";
 import { openTestDatabase, pressButton, renderApp } from "@/test/render-app";
 import { createTestServices } from "@/test/test-services";
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
-
-afterEach(() => {
-  jest.useRealTimers();
-});
-
 async function renderTrickyWords() {
   const services = createTestServices();
   const { words } = await seedCollection(await openTestDatabase(services), {
