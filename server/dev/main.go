@@ -9,6 +9,7 @@ import (
 	"net"
 	"os"
 	"os/signal"
+	"strings"
 	"syscall"
 
 	"dilo.app/server/api"
@@ -19,6 +20,7 @@ import (
 	"dilo.app/server/internal/app"
 	"dilo.app/server/internal/billing"
 	"dilo.app/server/internal/config"
+	"dilo.app/server/internal/language"
 )
 
 const defaultPreviewPort = "8081"
@@ -48,6 +50,7 @@ func runServer() error {
 	if err != nil {
 		return err
 	}
+	printEngines(settings)
 	printLogins(listener.Addr().(*net.TCPAddr).Port)
 	return server.Serve(ctx, listener)
 }
@@ -73,6 +76,20 @@ func createServer(ctx context.Context, settings config.Config) (*app.App, error)
 	}
 	server.Handler = addDevRoutes(server.Handler, cmp.Or(os.Getenv("PREVIEW_PORT"), defaultPreviewPort), isSpeechScripted())
 	return server, seed.CreateLogins(ctx, server)
+}
+
+func printEngines(settings config.Config) {
+	recognizer := "Vosk"
+	if isSpeechScripted() {
+		recognizer = "SCRIPTED: any sound is taken as the hint. The README shows how to install Vosk"
+	}
+	fmt.Printf("\nRecognition:    %s\n", recognizer)
+	commands := devspeech.SelectCommands(settings.GetTTSCommands())
+	for _, lang := range []language.Code{language.English, language.Spanish} {
+		program, _, _ := strings.Cut(commands[lang], " ")
+		fmt.Printf("Synthesis (%s): %s\n", lang, cmp.Or(program, "only the device's voice. Listen and downloads need espeak-ng"))
+	}
+	fmt.Printf("Tutor:          %s\n", cmp.Or(os.Getenv("CHAT_MODEL"), "built-in"))
 }
 
 func printLogins(port int) {

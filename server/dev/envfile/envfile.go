@@ -10,10 +10,15 @@ import (
 	"github.com/joho/godotenv"
 )
 
+// GetProjectPath resolves relativePath against the project's root, from any working directory.
+func GetProjectPath(relativePath string) string {
+	_, sourcePath, _, _ := runtime.Caller(0)
+	return filepath.Join(filepath.Dir(sourcePath), "../../..", relativePath)
+}
+
 // Load sets each variable of the file that is not already set. The file is optional.
 func Load() error {
-	_, sourcePath, _, _ := runtime.Caller(0)
-	err := godotenv.Load(filepath.Join(filepath.Dir(sourcePath), "../../../.env"))
+	err := godotenv.Load(GetProjectPath(".env"))
 	if errors.Is(err, fs.ErrNotExist) {
 		return nil
 	}

@@ -3,13 +3,12 @@ package testspeech
 
 import (
 	"os"
-	"path/filepath"
-	"runtime"
 	"sync"
 	"testing"
 
 	"github.com/stretchr/testify/require"
 
+	"dilo.app/server/dev/envfile"
 	"dilo.app/server/dev/standin/devspeech"
 	"dilo.app/server/dev/standin/localvosk"
 	"dilo.app/server/dev/standin/voskserver"
@@ -30,7 +29,7 @@ func newModelLoader(lang language.Code) func() (*localvosk.Model, error) {
 func LoadModel(t testing.TB, lang language.Code) *localvosk.Model {
 	t.Helper()
 	if !devspeech.IsVoskConfigured() {
-		SkipOutsideCI(t, "VOSK_LIBRARY_PATH and VOSK_MODEL_DIRECTORY are not set")
+		SkipOutsideCI(t, "the Vosk models are not installed")
 	}
 	model, err := modelLoaders[lang]()
 	require.NoError(t, err)
@@ -57,8 +56,7 @@ func SkipOutsideCI(t testing.TB, reason string) {
 // ReadFixture returns the 16 kHz PCM of a clip in the repository's test/fixtures/speech.
 func ReadFixture(t testing.TB, fileName string) []byte {
 	t.Helper()
-	_, sourcePath, _, _ := runtime.Caller(0)
-	pcm, err := testaudio.ReadClip(filepath.Join(filepath.Dir(sourcePath), "../../../test/fixtures/speech", fileName))
+	pcm, err := testaudio.ReadClip(envfile.GetProjectPath("test/fixtures/speech/" + fileName))
 	require.NoError(t, err)
 	return pcm
 }

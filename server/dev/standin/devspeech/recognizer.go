@@ -2,13 +2,15 @@
 package devspeech
 
 import (
+	"cmp"
 	"fmt"
-	"log/slog"
 	"net/http"
 	"net/http/httptest"
 	"os"
 	"path/filepath"
+	"runtime"
 
+	"dilo.app/server/dev/envfile"
 	"dilo.app/server/dev/standin/localvosk"
 	"dilo.app/server/dev/standin/scriptedspeech"
 	"dilo.app/server/dev/standin/voskserver"
@@ -20,17 +22,31 @@ const (
 	modelDirectoryVariable = "VOSK_MODEL_DIRECTORY"
 )
 
-// IsVoskConfigured reports whether VOSK_LIBRARY_PATH and VOSK_MODEL_DIRECTORY are set.
-func IsVoskConfigured() bool {
-	return os.Getenv(libraryPathVariable) != "" && os.Getenv(modelDirectoryVariable) != ""
+// packagedLibraryPaths gives the library's path inside the npm package vosk, by operating system.
+var packagedLibraryPaths = map[string]string{
+	"linux":  "package/lib/linux-x86_64/libvosk.so",
+	"darwin": "package/lib/osx-universal/libvosk.dylib",
 }
 
-// LoadVoskModel loads the subdirectory of VOSK_MODEL_DIRECTORY that is named lang.
+func getVoskPaths() (libraryPath, modelDirectory string) {
+	defaultDirectory := envfile.GetProjectPath(".cache/vosk")
+	libraryPath = cmp.Or(os.Getenv(libraryPathVariable), filepath.Join(defaultDirectory, packagedLibraryPaths[runtime.GOOS]))
+	return libraryPath, cmp.Or(os.Getenv(modelDirectoryVariable), filepath.Join(defaultDirectory, "models"))
+}
+
+// IsVoskConfigured reports whether the model directory exists: VOSK_MODEL_DIRECTORY, or .cache/vosk/models.
+func IsVoskConfigured() bool {
+	_, modelDirectory := getVoskPaths()
+	_, err := os.Stat(modelDirectory)
+	return err == nil
+}
+
+// LoadVoskModel loads the subdirectory of the model directory that is named lang.
 func LoadVoskModel(lang language.Code) (*localvosk.Model, error) {
-	modelDirectory := filepath.Join(os.Getenv(modelDirectoryVariable), string(lang))
-	model, err := localvosk.LoadModel(os.Getenv(libraryPathVariable), modelDirectory)
+	libraryPath, modelDirectory := getVoskPaths()
+	model, err := localvosk.LoadModel(libraryPath, filepath.Join(modelDirectory, string(lang)))
 	if err != nil {
-		return nil, fmt.Errorf("check %s and %s: %w", libraryPathVariable, modelDirectoryVariable, err)
+		return nil, fmt.Errorf("check .cache/vosk, or %s and %s: %w", libraryPathVariable, modelDirectoryVariable, err)
 	}
 	return model, nil
 }
@@ -38,8 +54,6 @@ func LoadVoskModel(lang language.Code) (*localvosk.Model, error) {
 // StartRecognizer serves local Vosk on a loopback port if it is configured, and otherwise the café script.
 func StartRecognizer(lang language.Code) (url string, stop func(), err error) {
 	if !IsVoskConfigured() {
-		slog.Warn("Scripted speech: any sound is recognized as the hint or the expected sentence. For real recognition, set "+
-			libraryPathVariable+" and "+modelDirectoryVariable+".", "language", lang)
 		url, stop = StartServer(scriptedspeech.NewHandler(scriptedspeech.GetCafeScript(lang)))
 		return url, stop, nil
 	}
@@ -47,7 +61,6 @@ func StartRecognizer(lang language.Code) (url string, stop func(), err error) {
 	if err != nil {
 		return "", nil, err
 	}
-	slog.Info("Speech recognition uses local Vosk.", "language", lang)
 	url, stop = StartServer(voskserver.Handler(model.NewDecoder))
 	return url, stop, nil
 }

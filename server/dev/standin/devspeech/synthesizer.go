@@ -2,21 +2,12 @@ package devspeech
 
 import (
 	"cmp"
-	"context"
-	_ "embed"
-	"errors"
-	"log/slog"
 	"os/exec"
 	"strings"
 
 	"dilo.app/server/internal/language"
 	"dilo.app/server/internal/speech"
 )
-
-// placeholderTone is 400 ms at 440 Hz.
-//
-//go:embed placeholder-tone.wav
-var placeholderTone []byte
 
 // candidateCommands lists the synthesis programs from the most natural voice to the least.
 var candidateCommands = map[language.Code][]string{
@@ -33,18 +24,19 @@ var candidateCommands = map[language.Code][]string{
 	},
 }
 
-// NewSynthesizers completes commands with the best installed programs. Where none is installed, word audio is
-// a placeholder tone, and tutorSynthesizer fails so that the phone speaks the line.
-func NewSynthesizers(commands map[language.Code]string) (tutorSynthesizer, wordSynthesizer speech.Synthesizer) {
+// SelectCommands completes commands with the best installed programs. A language without one has an empty command.
+func SelectCommands(commands map[language.Code]string) map[language.Code]string {
 	selectedCommands := map[language.Code]string{}
 	for lang, candidates := range candidateCommands {
-		command := cmp.Or(commands[lang], findInstalledCommand(candidates))
-		if command == "" {
-			slog.Warn("No speech synthesis program: word audio is a placeholder tone. Install espeak-ng.", "language", lang)
-		}
-		selectedCommands[lang] = command
+		selectedCommands[lang] = cmp.Or(commands[lang], findInstalledCommand(candidates))
 	}
-	return speech.NewCommandSynthesizer(selectedCommands), toneFallback{synthesizer: speech.NewWordSynthesizer(selectedCommands)}
+	return selectedCommands
+}
+
+// NewSynthesizers runs the commands of SelectCommands. Without a program they fail, so that the phone speaks the text.
+func NewSynthesizers(commands map[language.Code]string) (tutorSynthesizer, wordSynthesizer speech.Synthesizer) {
+	selectedCommands := SelectCommands(commands)
+	return speech.NewCommandSynthesizer(selectedCommands), speech.NewWordSynthesizer(selectedCommands)
 }
 
 func findInstalledCommand(candidates []string) string {
@@ -54,16 +46,4 @@ func findInstalledCommand(candidates []string) string {
 		}
 	}
 	return ""
-}
-
-type toneFallback struct {
-	synthesizer speech.Synthesizer
-}
-
-func (fallback toneFallback) Synthesize(ctx context.Context, lang language.Code, text string) ([]byte, error) {
-	wav, err := fallback.synthesizer.Synthesize(ctx, lang, text)
-	if errors.Is(err, exec.ErrNotFound) {
-		return placeholderTone, nil
-	}
-	return wav, err
 }
