@@ -199,7 +199,7 @@ func (s *selector) reactToFrame() {
 	case match.topic.Opener != nil:
 		s.state.closeStep(match.topic.Opener)
 	}
-	if len(s.lines) == 0 && s.followUp == nil && !prefersStep {
+	if len(s.lines) == 0 && s.followUp == nil && !prefersStep && !s.analysis.hasTopicOpinion {
 		s.applyOutcome(reaction)
 	}
 }
@@ -208,7 +208,7 @@ func (s *selector) reactToFrame() {
 func (s *selector) reactToOpenAnswer() {
 	result, step := s.analysis, s.previousStep
 	switch {
-	case result.isUnintelligible:
+	case result.isUnintelligible, result.hasTopicOpinion:
 	case result.polarity == polarityUnsure:
 		if len(result.answers) == 0 {
 			s.state.pending.missCount++

@@ -110,6 +110,7 @@ func (a *analyzer) selectOwnStatement() dialogue.Wording {
 	if answersStep && !a.step.Self.IsEmpty() {
 		return a.step.Self
 	}
+	a.hasTopicOpinion = true
 	return frame.topic.Opinion
 }
 

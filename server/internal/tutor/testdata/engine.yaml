@@ -185,7 +185,11 @@ conversations:
   - name: ends a negation at "until"
     mission: renting.contract
     turns:
-      - { say: i cant move until friday, expect: [Friday] }
+      - { say: i cant move until march, expect: [March] }
+  - name: reacts once to a new topic with "and you"
+    custom: talk about cooking
+    turns:
+      - { say: i like watching series and you, expect: [I love a good series], reject: [great way to relax] }
   - name: explains a compound of her question
     mission: directions.train_ticket
     turns:
@@ -201,3 +205,8 @@ conversations:
     turns:
       - { say: how much the oranges, expect: [two euros, what can I get you] }
       - { say: two kilo, expect: [Here you are] }
+  - name: does not ask a university student whether they study
+    language: es
+    turns:
+      - { say: bien }
+      - { say: estoy en segundo de la universidad, reject: [Estás estudiando] }

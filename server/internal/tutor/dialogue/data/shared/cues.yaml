@@ -142,7 +142,7 @@ cues:
     can you do that, is that okay/possible/alright/fine, would that be okay/possible, okay $, right $, you know $, please $, is it possible $
     | vale $, verdad $, no $, sabe $, puede ser $, es/sería posible $, está bien $, de acuerdo $
   opinionQuestion: >-
-    do you [not] [also/really/ever] like/love/enjoy/play/watch/follow/read/listen/cook/travel/practice/do/go, ^ you like, you like <noun> $, what do you think, what do you make of, are you (into/a fan/interested), your opinion, how do you feel about
+    do you [not] [also/really/ever] like/love/enjoy/play/watch/follow/read/listen/cook/travel/practice/do/go, ^ you like, you like <noun> $, what do you think, ^ what/how about, what do you make of, are you (into/a fan/interested), your opinion, how do you feel about
     | te/le gusta/gustan/encanta/interesa/interesan, qué piensa/opina, qué te/le parece/parecen, juegas/practicas/escuchas/lees/ves/cocinas/viajas/haces, tu/su opinión
   # In a formal task, these make a question about an everyday topic personal.
   tasteQuestion: you like/love/enjoy, your favorite | te/le gusta/gustan, favorito, favorita, preferido, preferida
@@ -193,11 +193,11 @@ cues:
     | ^ no [no] (digo/decía/quiero decir/quería decir/te digo/le digo) que, ^ no pregunto/preguntaba si
   # A short clause answers any open question of a topic, unless it has a phrase of fullClause after its answerPrefix.
   answerPrefix: >-
-    <iLike>, my favorite [<noun>] is/are, it (is/would be), i (think/guess/would say), probably, maybe, usually, mostly, definitely, for me, i/we [<adverb>] [would] go/use/choose/pick/do/make/take
+    <iLike>, my favorite [<noun>] is/are, it (is/would be) [called] <name>, it is called, i (think/guess/would say), probably, maybe, usually, mostly, definitely, for me, i/we [<adverb>] [would] go/use/choose/pick/do/make/take
     | <iLike>, mi/mis [<noun>] favorito/favorita/preferido/preferida es/son, ^ sería, creo/diría que, quizás, normalmente, sobre todo, para mí, a mí, suelo, voy, uso, hago
   fullClause: >-
-    i, we, he, she, they, you, if, its, recommend, is, are, was, were, has, have, had, should, will, can, must
-    | yo, él <verb> que, ella, ellos, soy, es, son, era, fue, estoy, está <word>, están, estaba, tengo, tiene, tenía, hay, había, habrá, he, ha, han, quiero, necesito, me/se/le/nos <verb>, mi <relative> <verb> <word>, cuánto, dónde
+    i, we, he, she, they, you, if, its, recommend, tell me, of course, thanks to, is, are, was, were, has, have, had, should, will, can, must
+    | yo, él <verb> que, ella, ellos, soy, es, son, era, fue, estoy, está <word>, están, estaba, tengo, tiene, tenía, hay, había, habrá, he, ha, han, quiero, necesito, me/se/le/nos <verb>, mi <relative> <verb> <word>, ^ (<firstPersonVerb>/<pastVerb>) <word> <word> <word>, cuánto, dónde
   # Luna says each of these formulas once in a turn. They match her English line.
   apology: "[oh/oh no/oh dear] [i am] [so/very/really/terribly] sorry [about that/to hear that/to hear it/for that], my apologies | -"
   consent: of course, ^ sure, certainly, no problem, ^ all right, ^ very good/well, ^ perfect, got it | -

@@ -80,6 +80,7 @@ lists:
       also: "- | próximo mes, mes próximo"
     - id: in_month
       say: in {month} | en {month}
+      also: until <month> | hasta <month>
     - id: after_duration
       say: in {duration} | dentro de {duration}
       also: "- | en <duration>"

@@ -22,7 +22,7 @@ topics:
       ask: Are you a student at the moment? | ¿[Estás/Está] estudiando ahora?
       hint: Yes, at university. | Sí, en la universidad.
       self: No, I'm the tutor! | No, ¡yo soy la tutora!
-      answeredBy: student, i study+/work, class, homework, exam, major | estudiante, ^ estudio/trabajo, clase, tarea, examen, especialidad
+      answeredBy: student, i study+/work, class, homework, exam, major, i am ... university/college | estudiante, ^ estudio/trabajo, solo/yo estudio, estoy ... universidad, clase, tarea, examen, especialidad
       ifYes: Student life keeps you busy. | La vida de estudiante da mucho trabajo.
       ifNo: Well, you're still learning a language! | Bueno, ¡[sigues/sigue] aprendiendo un idioma!
     steps:
