@@ -1,5 +1,7 @@
 import { once } from "node:events";
 
+import WebSocket from "ws";
+
 import { getBody } from "@/lib/api/api-client";
 import type { Call, CallCommand, CallEvent } from "@/lib/api/schema.gen";
 import { countPendingChanges } from "@/lib/database/pending-changes";
@@ -19,7 +21,7 @@ async function createCorrectedCall({ api, baseUrl, token }: TestAccount, text: s
   sendCommand({ type: "authenticate", token });
   sendCommand({ type: "text_turn", text });
   await new Promise<void>((resolve) => {
-    socket.onmessage = ({ data }) => (JSON.parse(data) as CallEvent).type === "correction" && resolve();
+    socket.on("message", (data) => (JSON.parse(String(data)) as CallEvent).type === "correction" && resolve());
   });
   return getBody(api.POST("/calls/{id}/end", { params: { path: { id } } }));
 }
