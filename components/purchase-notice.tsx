@@ -12,6 +12,7 @@ const noticeStyles: Record<PurchaseOutcome, { hue: Hue; icon: IconName }> = {
   pending: { hue: "warning", icon: "hourglass" },
   cancelled: { hue: "primary", icon: "information-circle" },
   failed: { hue: "error", icon: "alert-circle" },
+  delayed: { hue: "primary", icon: "hourglass" },
   unconfirmed: { hue: "warning", icon: "cloud-offline" },
   nothingToRestore: { hue: "primary", icon: "information-circle" },
 };

@@ -37,7 +37,7 @@ export function createTestServices(serverOptions: FakeServerOptions = {}) {
     files: createFakeFiles(),
     haptics: { play: jest.fn() },
     keepAwake: createFakeKeepAwake(),
-    lifecycle: { isForeground: createStore<boolean>(() => true) },
+    lifecycle: { isForeground: createStore<boolean>(() => true), isActive: createStore<boolean>(() => true) },
     listenPlayback: createFakeListenPlayback(),
     microphone: createFakeMicrophone(),
     network: server.network,

@@ -24,21 +24,28 @@ it.each([
   const billing = createFakeBilling({ status });
   const receipt = { store: "dev", receipt: expectedStatus };
 
-  expect(await billing.purchase("dilo_annual")).toEqual({ status: "purchased", receipt });
+  expect(await billing.purchase("dilo_annual", "user")).toEqual({ status: "purchased", receipt });
   expect(await billing.restore()).toEqual(receipt);
 });
 
 it.each(["pending", "cancelled"] as const)("has no receipt after a %s purchase", async (outcome) => {
   const billing = createFakeBilling({ outcome });
 
-  expect(await billing.purchase("dilo_annual")).toEqual({ status: outcome });
+  expect(await billing.purchase("dilo_annual", "user")).toEqual({ status: outcome });
   expect(await billing.currentEntitlement()).toBeNull();
 });
 
 it("rejects a purchase when the outcome is failed", async () => {
-  await expect(createFakeBilling({ outcome: "failed" }).purchase("dilo_annual")).rejects.toThrow("failed");
+  await expect(createFakeBilling({ outcome: "failed" }).purchase("dilo_annual", "user")).rejects.toThrow("failed");
 });
 
 it("rejects getProducts when the store is unavailable", async () => {
   await expect(createFakeBilling({ outcome: "unavailable" }).getProducts()).rejects.toThrow("unavailable");
+});
+
+it("restores another account's receipt when the outcome is otherAccount", async () => {
+  expect(await createFakeBilling({ outcome: "otherAccount" }).restore()).toEqual({
+    store: "dev",
+    receipt: "otherAccount",
+  });
 });

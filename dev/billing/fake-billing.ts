@@ -16,9 +16,14 @@ const PRODUCTS: Product[] = [
   { id: PRODUCT_IDS.year, period: "year", displayPrice: "$59.99", price: 59.99, currencyCode: "USD" },
 ];
 
+const OTHER_ACCOUNT_RECEIPT: StoreReceipt = { store: "dev", receipt: "otherAccount" };
+
 export interface FakeBillingState {
-  /** The result of `purchase`. "unavailable" makes every method reject. */
-  outcome: PurchaseResult["status"] | "failed" | "unavailable";
+  /**
+   * The result of `purchase`. "unavailable" makes every method reject. "hanging" blocks `purchase` and `restore` until
+   * the outcome changes. "otherAccount" gives a receipt that the server refuses as another account's.
+   */
+  outcome: PurchaseResult["status"] | "failed" | "unavailable" | "hanging" | "otherAccount";
   /** The status that the receipt sets on the server. With null there is no receipt, so the account keeps its status. */
   status: components["schemas"]["EntitlementStatus"] | null;
   managementOpenCount: number;
@@ -42,6 +47,17 @@ export function createFakeBilling(initialState: Partial<FakeBillingState> = {}):
     }
   }
 
+  async function waitWhileHanging() {
+    if (state.getState().outcome !== "hanging") return;
+    await new Promise<void>((resolve) => {
+      const unsubscribe = state.subscribe(({ outcome }) => {
+        if (outcome === "hanging") return;
+        unsubscribe();
+        resolve();
+      });
+    });
+  }
+
   function isTrialAvailable() {
     const { status } = state.getState();
     return status === null || status === "none";
@@ -49,7 +65,8 @@ export function createFakeBilling(initialState: Partial<FakeBillingState> = {}):
 
   async function getReceipt(): Promise<StoreReceipt | null> {
     assertStoreAvailable();
-    const { status } = state.getState();
+    const { outcome, status } = state.getState();
+    if (outcome === "otherAccount") return OTHER_ACCOUNT_RECEIPT;
     return status === null ? null : { store: "dev", receipt: status };
   }
 
@@ -64,16 +81,18 @@ export function createFakeBilling(initialState: Partial<FakeBillingState> = {}):
       if (!PRODUCTS.some((product) => product.id === productId)) {
         throw new Error(`Unknown productId "${productId}"`);
       }
+      await waitWhileHanging();
       const { outcome } = state.getState();
       if (outcome === "failed" || outcome === "unavailable") {
         throw new Error(`Fake billing outcome is "${outcome}"`);
       }
-      if (outcome !== "purchased") return { status: outcome };
+      if (outcome === "otherAccount") return { status: "purchased", receipt: OTHER_ACCOUNT_RECEIPT };
+      if (outcome === "pending" || outcome === "cancelled") return { status: outcome };
       const status = isTrialAvailable() ? "trial" : "active";
       state.setState({ status });
       return { status: "purchased", receipt: { store: "dev", receipt: status } };
     },
-    restore: getReceipt,
+    restore: () => waitWhileHanging().then(getReceipt),
     currentEntitlement: getReceipt,
     async openSubscriptionManagement() {
       assertStoreAvailable();

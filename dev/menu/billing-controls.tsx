@@ -10,7 +10,15 @@ import { entitlementStatusValues } from "@/lib/api/schema.gen";
 import type { FakeBilling, FakeBillingState } from "../billing/fake-billing";
 import { ChoiceGroup } from "./choice-group";
 
-const outcomes: FakeBillingState["outcome"][] = ["purchased", "pending", "cancelled", "failed", "unavailable"];
+const outcomes: FakeBillingState["outcome"][] = [
+  "purchased",
+  "pending",
+  "cancelled",
+  "failed",
+  "unavailable",
+  "hanging",
+  "otherAccount",
+];
 
 export function BillingControls({ billing }: { billing: FakeBilling }) {
   const account = useContext(AccountContext);

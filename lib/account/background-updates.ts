@@ -1,5 +1,6 @@
 import { getBody } from "@/lib/api/api-client";
 import { startDownloadUpdates } from "@/lib/downloads/download-updates";
+import { startEntitlementUpdates } from "@/lib/entitlement/entitlement-updates";
 import { refreshScenes } from "@/lib/missions/missions";
 import type { AppServices } from "@/services/app-services";
 
@@ -32,6 +33,7 @@ export function startBackgroundUpdates(account: Account, services: AppServices, 
 
   const unsubscribeFunctions = [
     startDownloadUpdates(account, services),
+    startEntitlementUpdates(entitlement),
     services.lifecycle.isForeground.subscribe(handleAvailabilityChange),
     services.network.isOnline.subscribe(handleAvailabilityChange),
     profile.state.subscribe(({ pendingPatch }, previous) => {

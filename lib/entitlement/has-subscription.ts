@@ -15,6 +15,11 @@ export function isSubscribedStatus(status: EntitlementStatus): boolean {
  * A subscription counts for 7 days after the server confirmed it. `expiresAt` is not compared, because
  * the store can renew the subscription while the phone is offline.
  */
-export function hasSubscription({ entitlement, checkedAt }: CachedEntitlement, now: number): boolean {
-  return isSubscribedStatus(entitlement.status) && now - checkedAt <= millisecondsInWeek;
+export function hasSubscription(cached: CachedEntitlement, now: number): boolean {
+  return isSubscribedStatus(cached.entitlement.status) && now < getCacheExpiryTime(cached);
+}
+
+/** Returns the first millisecond at which the cache is more than 7 days old. */
+export function getCacheExpiryTime({ checkedAt }: CachedEntitlement): number {
+  return checkedAt + millisecondsInWeek + 1;
 }

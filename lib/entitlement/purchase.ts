@@ -5,8 +5,12 @@ import type { BillingService } from "@/services/billing/billing-service";
 
 import type { EntitlementCache } from "./entitlement-cache";
 
-/** "unconfirmed" is a purchase that the store completed and the server has not accepted yet. */
-export type PurchaseOutcome = "subscribed" | "pending" | "cancelled" | "failed" | "unconfirmed" | "nothingToRestore";
+/**
+ * "delayed" is a request that the store has not answered yet. "unconfirmed" is a purchase that the store completed and
+ * the server has not accepted yet.
+ */
+export type PurchaseOutcome =
+  "subscribed" | "pending" | "cancelled" | "failed" | "delayed" | "unconfirmed" | "nothingToRestore";
 
 /** Runs `request`, and reports its failure as `store_unavailable`. */
 export async function callStore<Result>(request: () => Promise<Result>): Promise<Result> {
@@ -22,8 +26,9 @@ export async function purchaseSubscription(
   billing: BillingService,
   entitlement: EntitlementCache,
   productId: string,
+  userId: string,
 ): Promise<PurchaseOutcome> {
-  const [, result] = await attemptAsync(() => billing.purchase(productId));
+  const [, result] = await attemptAsync(() => billing.purchase(productId, userId));
   if (!result) return "failed";
   if (result.status !== "purchased") return result.status;
   try {

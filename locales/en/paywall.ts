@@ -18,8 +18,9 @@ export const paywall = {
     "Without a plan, you get one collection, {{ownWordCount}} words of your own and one {{trialCallMinutes}}-minute call.",
   startTrial: "Start free trial",
   subscribe: "Subscribe",
-  chargeAfterTrial: "Then {{price}} {{frequency}} from {{date, datetime(day: numeric; month: long)}}. Cancel any time.",
-  chargeToday: "{{price}} {{frequency}}, starting today. Cancel any time.",
+  chargeAfterTrial:
+    "Then {{price}} {{frequency}} from {{date, datetime(day: numeric; month: long)}}. Renews automatically until you cancel.",
+  chargeToday: "{{price}} {{frequency}}, starting today. Renews automatically until you cancel.",
   restore: "Restore purchases",
   offline: "Connect to the internet to subscribe.",
   unavailableTitle: "The store isn’t answering",
@@ -29,6 +30,7 @@ export const paywall = {
     pending: "Your purchase is waiting for approval. Everything unlocks once the store confirms it.",
     cancelled: "Purchase cancelled. You haven’t been charged.",
     failed: "The purchase didn’t go through. Check your payment method and try again.",
+    delayed: "Still waiting for the store. Everything unlocks as soon as it confirms your plan.",
     unconfirmed:
       "Your purchase is safe, but we couldn’t confirm it yet. Restore purchases, or we’ll finish next time you open Dilo.",
     nothingToRestore: "Nothing to restore. This store account has no active subscription.",

@@ -21,8 +21,8 @@ export const paywall: typeof en.paywall = {
   startTrial: "Empezar prueba gratis",
   subscribe: "Suscribirme",
   chargeAfterTrial:
-    "Después, {{price}} {{frequency}} desde el {{date, datetime(day: numeric; month: long)}}. Cancela cuando quieras.",
-  chargeToday: "{{price}} {{frequency}} a partir de hoy. Cancela cuando quieras.",
+    "Después, {{price}} {{frequency}} desde el {{date, datetime(day: numeric; month: long)}}. Se renueva solo hasta que canceles.",
+  chargeToday: "{{price}} {{frequency}} a partir de hoy. Se renueva solo hasta que canceles.",
   restore: "Restaurar",
   offline: "Conéctate a internet para suscribirte.",
   unavailableTitle: "La tienda no responde",
@@ -32,6 +32,7 @@ export const paywall: typeof en.paywall = {
     pending: "Tu compra está pendiente de aprobación. Tendrás acceso cuando la tienda la confirme.",
     cancelled: "Compra cancelada. No se te ha cobrado nada.",
     failed: "La compra no se ha completado. Revisa tu método de pago y vuelve a intentarlo.",
+    delayed: "Seguimos esperando a la tienda. Tendrás acceso en cuanto confirme tu plan.",
     unconfirmed:
       "Tu compra está a salvo, pero falta confirmarla. Pulsa Restaurar, o lo haremos cuando vuelvas a abrir Dilo.",
     nothingToRestore: "Nada que restaurar. Esta cuenta de la tienda no tiene una suscripción activa.",

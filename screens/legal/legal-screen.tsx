@@ -1,15 +1,24 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Linking, View } from "react-native";
 
 import { ScreenContainer } from "@/components/screen-container";
 import { ScreenHeader } from "@/components/screen-header";
 import { AppText } from "@/components/ui/app-text";
+import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { TintedView } from "@/components/ui/tinted-view";
+import { useInterfaceLang } from "@/hooks/use-interface-lang";
+import { useServices } from "@/hooks/use-services";
+import { useToast } from "@/hooks/use-toast";
 import type { ScreenProps } from "@/navigation/routes";
 
 export function LegalScreen({ route }: ScreenProps<"Legal">) {
   const { t } = useTranslation();
+  const { apiUrl } = useServices().network;
+  const lang = useInterfaceLang();
+  const toast = useToast();
+  // The contact address is a setting of the server, so only the public page has it.
+  const contactUrl = `${apiUrl}/${route.params.document}?lang=${lang}#contact`;
   const { title, summary, sections } = t(`legal.${route.params.document}`, { returnObjects: true });
   return (
     <ScreenContainer header={<ScreenHeader title={title} />} contentClassName="gap-5">
@@ -34,6 +43,12 @@ export function LegalScreen({ route }: ScreenProps<"Legal">) {
           <AppText selectable>{body}</AppText>
         </View>
       ))}
+      <Button
+        label={t("legal.contact.title")}
+        icon="open-outline"
+        variant="plain"
+        onPress={() => void Linking.openURL(contactUrl).catch(toast.showError)}
+      />
     </ScreenContainer>
   );
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { useWindowDimensions } from "react-native";
 
 import { Luna } from "@/components/luna/luna";
 import { AppText } from "@/components/ui/app-text";
@@ -47,15 +47,16 @@ export function OfferSkeleton() {
   );
 }
 
+export function OfferAvatar() {
+  return <Luna size={useIsShortScreen() ? 52 : 96} expression="happy" />;
+}
+
 function OfferTitle({ title }: { title: string }) {
   const isShortScreen = useIsShortScreen();
   return (
-    <View className="items-center">
-      <Luna size={isShortScreen ? 76 : 108} expression="happy" />
-      <AppText role="heading" variant={isShortScreen ? "heading" : "title"} className="text-center">
-        {title}
-      </AppText>
-    </View>
+    <AppText role="heading" variant={isShortScreen ? "heading" : "title"} className="text-center">
+      {title}
+    </AppText>
   );
 }
 

@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { useState, type ReactNode } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { EmptyState } from "@/components/empty-state";
@@ -7,7 +7,6 @@ import { LegalLinks } from "@/components/legal-links";
 import { PurchaseNotice } from "@/components/purchase-notice";
 import { ScreenContainer } from "@/components/screen-container";
 import { Button } from "@/components/ui/button";
-import { IconButton } from "@/components/ui/icon-button";
 import { useAccount, useEntitlement, useUser } from "@/hooks/use-account";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { usePurchase } from "@/hooks/use-purchase";
@@ -16,12 +15,12 @@ import { loadProducts } from "@/lib/entitlement/products";
 import type { ScreenProps } from "@/navigation/routes";
 import type { Product } from "@/services/billing/billing-service";
 
-import { Offer, OfferSkeleton } from "./offer";
+import { Offer, OfferAvatar, OfferSkeleton } from "./offer";
+import { PaywallHeader } from "./paywall-header";
 import { PurchaseButton } from "./purchase-button";
 import { PurchaseSuccess } from "./purchase-success";
 
 export function PaywallScreen({ navigation }: ScreenProps<"Paywall">) {
-  const { t } = useTranslation();
   const { profile } = useAccount();
   const { isOnboarded } = useUser();
   const { isSubscribed } = useEntitlement();
@@ -29,30 +28,17 @@ export function PaywallScreen({ navigation }: ScreenProps<"Paywall">) {
   // As the last step of Onboarding, the Paywall is replaced by Home when isOnboarded changes.
   const closePaywall = () => (isOnboarded ? navigation.goBack() : profile.update({ isOnboarded: true }));
 
-  // The negative margin lets the content start beside the button.
-  const header = (
-    <IconButton
-      accessibilityLabel={t("common.close")}
-      icon="close"
-      iconSize={26}
-      onPress={closePaywall}
-      className="z-10 -mb-12 ml-2 mt-1 self-start bg-background"
-    />
-  );
-  return isSubscribed ? (
-    <PurchaseSuccess header={header} onContinue={closePaywall} />
-  ) : (
-    <PurchaseForm header={header} />
-  );
+  return isSubscribed ? <PurchaseSuccess onClose={closePaywall} /> : <PurchaseForm onClose={closePaywall} />;
 }
 
-function PurchaseForm({ header }: { header: ReactNode }) {
+function PurchaseForm({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const { billing } = useServices();
   const products = useQuery({ queryKey: ["products"], queryFn: () => loadProducts(billing) });
   const [period, setPeriod] = useState<Product["period"]>("year");
   const purchase = usePurchase();
 
+  const header = <PaywallHeader onClose={onClose}>{!products.isLoadingError && <OfferAvatar />}</PaywallHeader>;
   const footer = (
     <>
       <PurchaseNotice outcome={purchase.outcome} error={purchase.error} />

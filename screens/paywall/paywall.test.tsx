@@ -46,13 +46,15 @@ describe("the offer", () => {
     expect(screen.getByRole("radio", { name: "Annual, €45.00 a year, Save 25%" })).toBeChecked();
   });
 
-  test("states the date and amount of the selected plan's first charge", async () => {
+  test("states the date and amount of the selected plan's first charge, and that it renews", async () => {
     await renderPaywall();
 
     await userEvent.press(await screen.findByRole("radio", { name: /^Monthly/ }));
 
     const chargeDate = format(addDays(Date.now(), 7), "d MMMM");
-    expect(screen.getByText(`Then $9.99 a month from ${chargeDate}. Cancel any time.`)).toBeOnTheScreen();
+    expect(
+      screen.getByText(`Then $9.99 a month from ${chargeDate}. Renews automatically until you cancel.`),
+    ).toBeOnTheScreen();
   });
 
   test("charges today when the trial is already used", async () => {
@@ -93,7 +95,7 @@ describe("a purchase", () => {
     await pressButton("Start free trial");
 
     expect(await screen.findByRole("button", { name: "Start free trial", busy: true })).toBeDisabled();
-    expect(purchase).toHaveBeenCalledWith("dilo_monthly");
+    expect(purchase).toHaveBeenCalledWith("dilo_monthly", services.server.user.id);
     // A mutation that never settles keeps Jest from exiting.
     await act(async () => failPurchase());
   });
@@ -141,6 +143,35 @@ describe("a purchase", () => {
 
     expect(await screen.findByRole("alert")).toHaveTextContent(/Your purchase is safe/);
     expect(screen.getByRole("button", { name: "Start free trial" })).toBeDisabled();
+  });
+});
+
+describe.each(["Start free trial", "Restore purchases"])("a store that hangs after %s", (buttonName) => {
+  async function startHangingRequest() {
+    const { services } = await renderPaywall(createServices({ outcome: "hanging" }));
+    await pressButton(buttonName);
+    await screen.findByRole("button", { name: buttonName, busy: true });
+    return services;
+  }
+
+  test("replaces the spinner with a message, and unlocks on a late success", async () => {
+    const { billing } = await startHangingRequest();
+
+    act(() => jest.advanceTimersByTime(15_000));
+    expect(screen.getByRole("alert")).toHaveTextContent(/^Still waiting for the store/);
+    expect(screen.getByRole("button", { name: buttonName, busy: false })).toBeEnabled();
+
+    billing.state.setState({ outcome: "purchased", status: "active" });
+    expect(await screen.findByRole("heading", { name: "You’re all set!" })).toBeOnTheScreen();
+  });
+
+  test("shows no message while its own sheet is open", async () => {
+    const { lifecycle } = await startHangingRequest();
+
+    act(() => lifecycle.isActive.setState(false));
+    act(() => jest.advanceTimersByTime(20_000));
+
+    expect(screen.queryByRole("alert")).not.toBeOnTheScreen();
   });
 });
 

@@ -1,4 +1,3 @@
-import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 
@@ -12,10 +11,11 @@ import { useEntitlement } from "@/hooks/use-account";
 import { useAnnouncement } from "@/hooks/use-announcement";
 
 import { BenefitList } from "./benefit-list";
+import { PaywallHeader } from "./paywall-header";
 
 const AVATAR_HEIGHT_FRACTION = 0.24;
 
-export function PurchaseSuccess({ header, onContinue }: { header: ReactNode; onContinue: () => void }) {
+export function PurchaseSuccess({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const { status, expiresAt } = useEntitlement();
@@ -27,9 +27,9 @@ export function PurchaseSuccess({ header, onContinue }: { header: ReactNode; onC
 
   return (
     <ScreenContainer
-      header={header}
+      header={<PaywallHeader onClose={onClose} />}
       contentClassName="justify-center"
-      footer={<Button label={t("common.continue")} onPress={onContinue} />}
+      footer={<Button label={t("common.continue")} onPress={onClose} />}
     >
       <FadeInView>
         <View className="items-center gap-2">

@@ -25,7 +25,8 @@ export type PurchaseResult =
 export interface BillingService {
   /** Returns the monthly product, then the annual one. */
   getProducts(): Promise<Product[]>;
-  purchase(productId: string): Promise<PurchaseResult>;
+  /** Tags the purchase with `userId`, which the store reports to the server. */
+  purchase(productId: string, userId: string): Promise<PurchaseResult>;
   /** Refreshes purchases from the store, which may prompt for sign-in, and returns the latest receipt. */
   restore(): Promise<StoreReceipt | null>;
   /**

@@ -68,25 +68,25 @@ describe("purchase", () => {
     const { nativeModule, billing } = createTestBilling(store);
     nativeModule.purchase.mockResolvedValue({ status: "purchased", receipt: "receipt-1" });
 
-    expect(await billing.purchase("dilo_annual")).toEqual({
+    expect(await billing.purchase("dilo_annual", "user")).toEqual({
       status: "purchased",
       receipt: { store, receipt: "receipt-1" },
     });
-    expect(nativeModule.purchase).toHaveBeenCalledWith("dilo_annual");
+    expect(nativeModule.purchase).toHaveBeenCalledWith("dilo_annual", "user");
   });
 
   it.each(["pending", "cancelled"] as const)("returns no receipt when %s", async (status) => {
     const { nativeModule, billing } = createTestBilling();
     nativeModule.purchase.mockResolvedValue({ status });
 
-    expect(await billing.purchase("dilo_annual")).toEqual({ status });
+    expect(await billing.purchase("dilo_annual", "user")).toEqual({ status });
   });
 
   it("rejects when the store fails", async () => {
     const { nativeModule, billing } = createTestBilling();
     nativeModule.purchase.mockRejectedValue(new Error("responseCode 3"));
 
-    await expect(billing.purchase("dilo_annual")).rejects.toThrow("responseCode 3");
+    await expect(billing.purchase("dilo_annual", "user")).rejects.toThrow("responseCode 3");
   });
 });
 

@@ -17,8 +17,8 @@ export function createDeviceBilling(nativeModule = loadStoreBillingModule()): Bi
       const nativeProducts = await nativeModule.getProducts(Object.values(PRODUCT_IDS));
       return [selectProduct(nativeProducts, "month"), selectProduct(nativeProducts, "year")];
     },
-    async purchase(productId) {
-      const result = await nativeModule.purchase(productId);
+    async purchase(productId, userId) {
+      const result = await nativeModule.purchase(productId, userId);
       if (result.status !== "purchased") return { status: result.status };
       return { status: "purchased", receipt: { store, receipt: result.receipt } };
     },

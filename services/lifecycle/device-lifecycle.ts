@@ -5,6 +5,10 @@ import type { LifecycleService } from "./lifecycle-service";
 
 export function createDeviceLifecycle(): LifecycleService {
   const isForeground = createStore(() => AppState.currentState !== "background");
-  AppState.addEventListener("change", (state) => isForeground.setState(state !== "background"));
-  return { isForeground };
+  const isActive = createStore(() => AppState.currentState === "active");
+  AppState.addEventListener("change", (state) => {
+    isForeground.setState(state !== "background");
+    isActive.setState(state === "active");
+  });
+  return { isForeground, isActive };
 }

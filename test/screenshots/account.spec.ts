@@ -55,6 +55,16 @@ test("settings and paywall of a non-subscriber", async ({ app, page, captureScre
   await expect(app.getButton(t("paywall.subscribe"))).toBeVisible();
   await captureScreen("paywall-trial-used");
 
+  await setDeveloperOption(app, "otherAccount");
+  await app.pressButton(t("paywall.subscribe"));
+  await expect(page.getByText(t("errors.purchase_already_linked"))).toBeVisible();
+  await captureScreen("paywall-other-account");
+
+  await setDeveloperOption(app, "hanging");
+  await app.pressButton(t("paywall.subscribe"));
+  await page.getByText(t("paywall.outcomes.delayed")).waitFor();
+  await captureScreen("paywall-delayed");
+
   await setDeveloperOption(app, "unavailable");
   await expect(app.getButton(t("common.retry"))).toBeVisible();
   await captureScreen("paywall-unavailable");
