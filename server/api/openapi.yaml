@@ -58,6 +58,14 @@ paths:
           content: { application/json: { schema: { $ref: "#/components/schemas/Session" } } }
         default: { $ref: "#/components/responses/Error" }
 
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      summary: Revokes every token of this session. The user's other sessions continue.
+      responses:
+        "204": { description: The session has ended. }
+        default: { $ref: "#/components/responses/Error" }
+
   /auth/password-reset:
     post:
       operationId: requestPasswordReset
@@ -528,6 +536,10 @@ components:
       properties:
         code: { $ref: "#/components/schemas/ErrorCode" }
         message: { type: string, description: Technical English. The app shows its own translation of code. }
+        isAccountDeleted:
+          type: boolean
+          description: Sent with the code unauthorized when the token's account was deleted, and absent otherwise.
+          x-go-type-skip-optional-pointer: true
     Health:
       type: object
       required: [status]
@@ -550,16 +562,25 @@ components:
       properties:
         email: { type: string, maxLength: 320, description: Case and surrounding spaces are ignored. }
         password: { type: string, description: A new password has at least 8 characters and at most 72 bytes. }
+    ResetID:
+      type: string
+      format: uuid
+      description: >-
+        A random ID that the client sends with each request of one password reset. A code and its attempts belong to
+        it. Requests without one share the nil UUID.
+      x-go-type-skip-optional-pointer: true
     PasswordResetRequest:
       type: object
       required: [email]
       properties:
         email: { type: string, maxLength: 320 }
+        resetId: { $ref: "#/components/schemas/ResetID" }
     PasswordResetConfirmation:
       type: object
       required: [email, code, password]
       properties:
         email: { type: string, maxLength: 320 }
+        resetId: { $ref: "#/components/schemas/ResetID" }
         code: { type: string, maxLength: 20, description: The 6 digits from the email. }
         password: { type: string }
     Session:

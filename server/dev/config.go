@@ -85,8 +85,9 @@ func startStorage() (variables, error) {
 }
 
 func startMailSink() (variables, error) {
-	url, _, err := mailsink.Start(func(message mailsink.Message) {
+	url, _, err := mailsink.Start(func(message mailsink.Message) error {
 		fmt.Printf("\nMail to %s: %s\n\n%s\n", message.Recipient, message.Subject, message.Body)
+		return nil
 	})
 	return variables{"SMTP_URL": url}, err
 }

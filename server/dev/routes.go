@@ -20,6 +20,7 @@ func addDevRoutes(apiHandler http.Handler, previewPort string, isSpeechScripted 
 		return err == nil && origin == "http://"+net.JoinHostPort(hostName, previewPort)
 	}
 	corsConfig.AddAllowHeaders("Authorization")
+	corsConfig.AddExposeHeaders("Retry-After")
 
 	routes := http.NewServeMux()
 	routes.Handle("/", apiHandler)

@@ -4,7 +4,9 @@ import (
 	"context"
 	"net/http"
 	"testing"
+	"time"
 
+	"github.com/golang-jwt/jwt/v5"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -21,6 +23,31 @@ func TestAccountDeletionRevokesToken(t *testing.T) {
 	user.Get("/me").RequireError(http.StatusUnauthorized, api.ErrorCodeUnauthorized)
 }
 
+func TestAccountDeletionIsReportedToEverySession(t *testing.T) {
+	server := apitest.StartServer(t)
+	user := server.CreateUser()
+	tokens := map[string]string{
+		"same session":  user.Token,
+		"other session": server.SignIn(user.Email, apitest.Password).Token,
+		"expired":       signSessionToken(t, user, jwt.SigningMethodHS256, []byte(server.Config.JWTSecret), -time.Minute),
+	}
+
+	user.Delete("/me").RequireStatus(http.StatusNoContent)
+
+	for name, token := range tokens {
+		assert.True(t, apitest.Decode[api.ErrorBody](server.WithToken(token).Get("/me"), http.StatusUnauthorized).IsAccountDeleted, name)
+	}
+}
+
+func TestUserMissingFromRestoredBackupIsNotReportedAsDeleted(t *testing.T) {
+	server := apitest.StartServer(t)
+	user := server.CreateUser()
+
+	require.NoError(t, server.App.DB.Exec("DELETE FROM users").Error)
+
+	assert.False(t, apitest.Decode[api.ErrorBody](user.Get("/me"), http.StatusUnauthorized).IsAccountDeleted)
+}
+
 func TestAccountDeletionRemovesAllRows(t *testing.T) {
 	server := apitest.StartServer(t)
 	owner := createDataOwner(server)
@@ -29,10 +56,10 @@ func TestAccountDeletionRemovesAllRows(t *testing.T) {
 
 	owner.Delete("/me").RequireStatus(http.StatusNoContent)
 
-	// A purchase remains without its user, so that a refund stays known.
+	// A purchase remains without its user, so that a refund stays known. deleted_users holds only the ID.
 	var tables []string
 	require.NoError(t, server.App.DB.Table("pg_tables").
-		Where("schemaname = 'public' AND tablename NOT IN ('schema_migrations', 'purchases')").Pluck("tablename", &tables).Error)
+		Where("schemaname = 'public' AND tablename NOT IN ('schema_migrations', 'purchases', 'deleted_users')").Pluck("tablename", &tables).Error)
 	require.Contains(t, tables, "words")
 	for _, table := range tables {
 		var rowCount int64

@@ -3,12 +3,18 @@ package test
 import (
 	"net/http"
 	"regexp"
+	"sync/atomic"
 	"testing"
 
+	"github.com/emersion/go-smtp"
+	"github.com/google/uuid"
+	"github.com/hibiken/asynq"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"dilo.app/server/api"
+	"dilo.app/server/dev/standin/mailsink"
+	"dilo.app/server/internal/app"
 	"dilo.app/server/test/apitest"
 )
 
@@ -20,11 +26,22 @@ func requestPasswordReset(server *apitest.Server, email string) apitest.Response
 
 func receiveResetCode(server *apitest.Server, email string) string {
 	requestPasswordReset(server, email).RequireStatus(http.StatusNoContent)
+	return waitForResetCode(server)
+}
+
+func waitForResetCode(server *apitest.Server) string {
 	return regexp.MustCompile(`\b\d{6}\b`).FindString(server.WaitForMail().Body)
 }
 
 func confirmPasswordReset(server *apitest.Server, email, code string) apitest.Response {
 	return server.Post("/auth/password-reset/confirm", api.PasswordResetConfirmation{Email: email, Code: code, Password: replacementPassword})
+}
+
+// startPasswordReset requests a code under a new reset ID, and returns its valid confirmation.
+func startPasswordReset(server *apitest.Server, email string) api.PasswordResetConfirmation {
+	resetID := uuid.New()
+	server.Post("/auth/password-reset", api.PasswordResetRequest{Email: email, ResetID: resetID}).RequireStatus(http.StatusNoContent)
+	return api.PasswordResetConfirmation{Email: email, ResetID: resetID, Code: waitForResetCode(server), Password: replacementPassword}
 }
 
 func TestResetCodeReplacesPassword(t *testing.T) {
@@ -113,4 +130,53 @@ func TestExpiredResetCodeIsRefused(t *testing.T) {
 	require.NoError(t, server.App.DB.Exec("UPDATE password_resets SET expires_at = expires_at - interval '15 minutes'").Error)
 
 	confirmPasswordReset(server, email, code).RequireError(http.StatusBadRequest, api.ErrorCodeInvalidResetCode)
+}
+
+func TestAnotherClientCannotInvalidateResetCode(t *testing.T) {
+	server := apitest.StartServer(t)
+	email := server.CreateUser().Email
+	confirmation := startPasswordReset(server, email)
+
+	receiveResetCode(server, email)
+	runInParallel(5, func(int) { confirmPasswordReset(server, email, "incorrect") })
+
+	server.Post("/auth/password-reset/confirm", confirmation).RequireStatus(http.StatusOK)
+}
+
+func TestPasswordResetRevokesOtherResetCodes(t *testing.T) {
+	server := apitest.StartServer(t)
+	email := server.CreateUser().Email
+	earlierConfirmation := startPasswordReset(server, email)
+
+	server.Post("/auth/password-reset/confirm", startPasswordReset(server, email)).RequireStatus(http.StatusOK)
+
+	server.Post("/auth/password-reset/confirm", earlierConfirmation).RequireError(http.StatusBadRequest, api.ErrorCodeInvalidResetCode)
+}
+
+func TestResetCodeIsDeliveredAfterRelayRecovers(t *testing.T) {
+	var hasRefused atomic.Bool
+	mails := make(chan mailsink.Message, 1)
+	relayURL, stopRelay, err := mailsink.Start(func(message mailsink.Message) error {
+		if !hasRefused.Swap(true) {
+			return &smtp.SMTPError{Code: 451, Message: "try again later"}
+		}
+		mails <- message
+		return nil
+	})
+	require.NoError(t, err)
+	t.Cleanup(stopRelay)
+	server := apitest.StartServer(t, func(options *app.Options) { options.Config.Mail.URL = relayURL })
+	server.Mails = mails
+	inspector := asynq.NewInspector(asynq.RedisClientOpt{Addr: server.Redis.Addr()})
+	defer inspector.Close()
+	email := server.CreateUser().Email
+
+	requestPasswordReset(server, email).RequireStatus(http.StatusNoContent)
+	// Skips the delay of at least 15 s before the retry.
+	server.WaitUntil(func() bool {
+		taskCount, err := inspector.RunAllRetryTasks("default")
+		return err == nil && taskCount == 1
+	})
+
+	confirmPasswordReset(server, email, waitForResetCode(server)).RequireStatus(http.StatusOK)
 }

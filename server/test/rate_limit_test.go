@@ -5,9 +5,11 @@ import (
 	"net/http"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"dilo.app/server/api"
 	"dilo.app/server/internal/app"
@@ -39,11 +41,15 @@ func buildUnknownCredentials() api.Credentials {
 	return api.Credentials{Email: uuid.NewString() + "@dilo.test", Password: apitest.Password}
 }
 
+func postFromAddress(server *apitest.Server, address, path string, body any) apitest.Response {
+	request := server.NewRequest(http.MethodPost, path, body)
+	request.Header.Set("X-Forwarded-For", address)
+	return server.Do(request)
+}
+
 func countForwardedSignIns(server *apitest.Server, addressFormat string) int {
 	return countAllowedRequests(func(index int) apitest.Response {
-		request := server.NewRequest(http.MethodPost, "/auth/sign-in", buildUnknownCredentials())
-		request.Header.Set("X-Forwarded-For", fmt.Sprintf(addressFormat, index))
-		return server.Do(request)
+		return postFromAddress(server, fmt.Sprintf(addressFormat, index), "/auth/sign-in", buildUnknownCredentials())
 	})
 }
 
@@ -90,6 +96,48 @@ func TestLimitedResetRequestSaysWhenToRetry(t *testing.T) {
 
 	response.RequireError(http.StatusTooManyRequests, api.ErrorCodeRateLimited)
 	assert.Equal(t, "7200", response.Header.Get("Retry-After"))
+}
+
+func TestRetryAfterCoversEveryExhaustedLimit(t *testing.T) {
+	server := startRateLimitedServer(t)
+	for range 20 {
+		requestPasswordReset(server, "ana@dilo.test")
+	}
+
+	retryDelay, err := time.ParseDuration(requestPasswordReset(server, "ana@dilo.test").Header.Get("Retry-After") + "s")
+	require.NoError(t, err)
+	server.Redis.SetTime(apitest.BaseTime.Add(retryDelay))
+
+	requestPasswordReset(server, "ana@dilo.test").RequireStatus(http.StatusNoContent)
+}
+
+func TestOwnerSignsInWhileAnotherAddressIsLimited(t *testing.T) {
+	server := startRateLimitedServer(t, "127.0.0.1")
+	email := server.CreateUser().Email
+
+	for range 60 {
+		postFromAddress(server, "192.0.2.1", "/auth/sign-in", api.Credentials{Email: email, Password: "incorrect"})
+	}
+
+	server.Post("/auth/sign-in", api.Credentials{Email: email, Password: apitest.Password}).RequireStatus(http.StatusOK)
+}
+
+func TestOwnerRequestsResetWhileAnotherAddressIsLimited(t *testing.T) {
+	server := startRateLimitedServer(t, "127.0.0.1")
+
+	for range maxRateLimitAttempts {
+		postFromAddress(server, "192.0.2.1", "/auth/password-reset", api.PasswordResetRequest{Email: "ana@dilo.test"})
+	}
+
+	requestPasswordReset(server, "ana@dilo.test").RequireStatus(http.StatusNoContent)
+}
+
+func TestResetRequestsOfEmailAreLimitedAcrossAddresses(t *testing.T) {
+	server := startRateLimitedServer(t, "127.0.0.1")
+
+	assert.Equal(t, 20, countAllowedRequests(func(index int) apitest.Response {
+		return postFromAddress(server, fmt.Sprintf("192.0.2.%d", index), "/auth/password-reset", api.PasswordResetRequest{Email: "ana@dilo.test"})
+	}))
 }
 
 func TestForwardedAddressIsIgnoredByDefault(t *testing.T) {

@@ -108,6 +108,7 @@ func (owner dataOwner) buildForeignRequests() map[string]foreignRequest {
 	reviews := api.ReviewBatch{States: []api.ReviewState{owner.state}, Logs: []api.ReviewLog{owner.log}}
 	return map[string]foreignRequest{
 		"refreshSession":         {"", nil, http.StatusOK},
+		"signOut":                {"", nil, http.StatusNoContent},
 		"getUser":                {"", nil, http.StatusOK},
 		"updateUser":             {"", map[string]any{"id": owner.ID, "level": "C2"}, http.StatusOK},
 		"deleteUser":             {"", nil, http.StatusNoContent},

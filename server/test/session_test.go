@@ -10,9 +10,11 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"dilo.app/server/api"
+	"dilo.app/server/internal/account"
 	"dilo.app/server/test/apitest"
 )
 
+// signSessionToken returns a token without a session ID, as release 1.0 issued.
 func signSessionToken(t *testing.T, user apitest.User, method jwt.SigningMethod, key any, lifetime time.Duration) string {
 	claims := jwt.RegisteredClaims{Subject: user.ID.String(), ExpiresAt: jwt.NewNumericDate(time.Now().Add(lifetime))}
 	token, err := jwt.NewWithClaims(method, claims).SignedString(key)
@@ -44,4 +46,67 @@ func TestRefreshReturnsTokenWithLaterExpiry(t *testing.T) {
 	require.NoError(t, err)
 	assert.WithinDuration(t, time.Now().Add(60*24*time.Hour), claims.ExpiresAt.Time, time.Hour)
 	server.WithToken(session.Token).Get("/me").RequireStatus(http.StatusOK)
+}
+
+func TestSignOutRevokesEveryTokenOfTheSession(t *testing.T) {
+	server := apitest.StartServer(t)
+	user := server.CreateUser()
+	for name, firstToken := range map[string]string{
+		"current":     user.Token,
+		"release 1.0": signSessionToken(t, user, jwt.SigningMethodHS256, []byte(server.Config.JWTSecret), time.Hour),
+	} {
+		refreshedToken := apitest.Decode[api.Session](server.WithToken(firstToken).Post("/auth/refresh", nil), http.StatusOK).Token
+
+		server.WithToken(refreshedToken).Post("/auth/sign-out", nil).RequireStatus(http.StatusNoContent)
+
+		assert.Equal(t, http.StatusUnauthorized, server.WithToken(firstToken).Get("/me").Status, name)
+		assert.Equal(t, http.StatusUnauthorized, server.WithToken(refreshedToken).Get("/me").Status, name)
+	}
+}
+
+func TestSignOutKeepsOtherSessions(t *testing.T) {
+	server := apitest.StartServer(t)
+	user := server.CreateUser()
+	otherSession := server.SignIn(user.Email, apitest.Password)
+
+	user.Post("/auth/sign-out", nil).RequireStatus(http.StatusNoContent)
+
+	otherSession.Get("/me").RequireStatus(http.StatusOK)
+}
+
+func TestRevocationIsDeletedOnlyAfterItsTokensExpire(t *testing.T) {
+	server := apitest.StartServer(t)
+	server.CreateUser().Post("/auth/sign-out", nil)
+	require.NoError(t, server.App.DB.Exec("UPDATE revoked_sessions SET revoked_at = now() - interval '61 days'").Error)
+	user := server.CreateUser()
+	user.Post("/auth/sign-out", nil)
+
+	runPeriodicTask(t, server, account.DeleteExpiredRowsTask)
+
+	var userIDs []string
+	require.NoError(t, server.App.DB.Table("revoked_sessions").Pluck("user_id", &userIDs).Error)
+	assert.Equal(t, []string{user.ID.String()}, userIDs)
+}
+
+func TestSignOutEndsRunningCall(t *testing.T) {
+	t.Parallel()
+	user := apitest.StartServer(t).CreateSubscriber()
+	call := startCall(t, user)
+	call.completeTextTurn("Hola")
+
+	user.Post("/auth/sign-out", nil).RequireStatus(http.StatusNoContent)
+
+	assert.Equal(t, api.EndReasonUserEnded, call.readEndReason())
+}
+
+func TestPasswordResetEndsRunningCall(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	user := server.CreateSubscriber()
+	call := startCall(t, user)
+	call.completeTextTurn("Hola")
+
+	confirmPasswordReset(server, user.Email, receiveResetCode(server, user.Email)).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, api.EndReasonUserEnded, call.readEndReason())
 }

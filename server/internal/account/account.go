@@ -92,7 +92,7 @@ func (service *Service) SignUp(ctx context.Context, credentials api.Credentials)
 	if err != nil {
 		return api.Session{}, fmt.Errorf("create user: %w", err)
 	}
-	return service.createSession(record)
+	return service.signSession(record, uuid.New())
 }
 
 // SignIn returns a new session. An unknown email and an incorrect password give the same error.
@@ -113,5 +113,5 @@ func (service *Service) SignIn(ctx context.Context, credentials api.Credentials)
 	if !isMatch || result.RowsAffected == 0 {
 		return api.Session{}, errInvalidCredentials
 	}
-	return service.createSession(record)
+	return service.signSession(record, uuid.New())
 }

@@ -30,8 +30,10 @@ const (
 
 var errInvalidResetCode = apierror.New(api.ErrorCodeInvalidResetCode, "code is incorrect, expired or out of attempts")
 
+// passwordReset is the code of one client. A client that lacks ResetID can neither replace it nor use its attempts.
 type passwordReset struct {
 	UserID       uuid.UUID `gorm:"primaryKey"`
+	ResetID      uuid.UUID `gorm:"primaryKey"`
 	CodeHash     []byte
 	AttemptCount int
 	ExpiresAt    time.Time
@@ -44,10 +46,11 @@ func (service *Service) RequestPasswordReset(ctx context.Context, request api.Pa
 	if err != nil {
 		return err
 	}
-	return service.queue.Enqueue(ctx, sendResetCodeTask, email, asynq.MaxRetry(maxResetMailRetryCount))
+	request.Email = email
+	return service.queue.Enqueue(ctx, sendResetCodeTask, request, asynq.MaxRetry(maxResetMailRetryCount))
 }
 
-// ConfirmPasswordReset sets a new password and revokes all earlier tokens.
+// ConfirmPasswordReset sets a new password and revokes all earlier tokens and reset codes.
 func (service *Service) ConfirmPasswordReset(ctx context.Context, confirmation api.PasswordResetConfirmation) (api.Session, error) {
 	email, err := parseEmail(confirmation.Email)
 	if err != nil {
@@ -57,32 +60,32 @@ func (service *Service) ConfirmPasswordReset(ctx context.Context, confirmation a
 	if err != nil {
 		return api.Session{}, err
 	}
-	reset, err := service.verifyResetCode(ctx, email, strings.TrimSpace(confirmation.Code))
+	reset, err := service.verifyResetCode(ctx, email, confirmation.ResetID, strings.TrimSpace(confirmation.Code))
 	if err != nil {
 		return api.Session{}, err
 	}
 	var record userRecord
 	result := service.db.WithContext(ctx).Raw(`
-		WITH used AS (DELETE FROM password_resets WHERE user_id = ? AND code_hash = ? RETURNING user_id)
+		WITH used AS (DELETE FROM password_resets WHERE user_id = ? RETURNING user_id, code_hash)
 		UPDATE users SET password_hash = ?, token_version = token_version + 1
-		FROM used WHERE users.id = used.user_id
-		RETURNING users.*`, reset.UserID, reset.CodeHash, passwordHash).Scan(&record)
+		FROM used WHERE users.id = used.user_id AND used.code_hash = ?
+		RETURNING users.*`, reset.UserID, passwordHash, reset.CodeHash).Scan(&record)
 	if result.Error != nil {
 		return api.Session{}, fmt.Errorf("replace password: %w", result.Error)
 	}
 	if result.RowsAffected == 0 {
 		return api.Session{}, errInvalidResetCode
 	}
-	return service.createSession(record)
+	return service.signSession(record, uuid.New())
 }
 
 // verifyResetCode counts the attempt before it compares, so that concurrent attempts cannot exceed the limit.
-func (service *Service) verifyResetCode(ctx context.Context, email, code string) (passwordReset, error) {
+func (service *Service) verifyResetCode(ctx context.Context, email string, resetID uuid.UUID, code string) (passwordReset, error) {
 	var reset passwordReset
 	err := service.db.WithContext(ctx).Raw(`
 		UPDATE password_resets SET attempt_count = attempt_count + 1
-		WHERE user_id = (SELECT id FROM users WHERE email = ?) AND attempt_count < ? AND expires_at > now()
-		RETURNING *`, email, maxResetAttemptCount).Scan(&reset).Error
+		WHERE user_id = (SELECT id FROM users WHERE email = ?) AND reset_id = ? AND attempt_count < ? AND expires_at > now()
+		RETURNING *`, email, resetID, maxResetAttemptCount).Scan(&reset).Error
 	if err != nil {
 		return passwordReset{}, fmt.Errorf("count reset attempt: %w", err)
 	}
@@ -92,9 +95,9 @@ func (service *Service) verifyResetCode(ctx context.Context, email, code string)
 	return reset, nil
 }
 
-func (service *Service) sendResetCode(ctx context.Context, email string) error {
+func (service *Service) sendResetCode(ctx context.Context, request api.PasswordResetRequest) error {
 	var user api.User
-	err := service.db.WithContext(ctx).Take(&user, "email = ?", email).Error
+	err := service.db.WithContext(ctx).Take(&user, "email = ?", request.Email).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return nil
 	}
@@ -106,11 +109,16 @@ func (service *Service) sendResetCode(ctx context.Context, email string) error {
 		return fmt.Errorf("generate reset code: %w", err)
 	}
 	code := fmt.Sprintf("%06d", number)
-	reset := passwordReset{UserID: user.ID, CodeHash: service.hashResetCode(email, code), ExpiresAt: time.Now().Add(resetCodeLifetime)}
+	reset := passwordReset{
+		UserID:    user.ID,
+		ResetID:   request.ResetID,
+		CodeHash:  service.hashResetCode(user.Email, code),
+		ExpiresAt: time.Now().Add(resetCodeLifetime),
+	}
 	if err := service.db.WithContext(ctx).Clauses(clause.OnConflict{UpdateAll: true}).Create(&reset).Error; err != nil {
 		return fmt.Errorf("store reset code: %w", err)
 	}
-	return service.mailSender.SendMessage(ctx, email, mail.ComposePasswordReset(user.InterfaceLang, code, resetCodeLifetime))
+	return service.mailSender.SendMessage(ctx, user.Email, mail.ComposePasswordReset(user.InterfaceLang, code, resetCodeLifetime))
 }
 
 // hashResetCode is keyed, because an unkeyed hash of six digits can be reversed by enumeration.

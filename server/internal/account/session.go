@@ -7,39 +7,77 @@ import (
 	"time"
 
 	"github.com/golang-jwt/jwt/v5"
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"dilo.app/server/api"
 	"dilo.app/server/internal/apierror"
+	"dilo.app/server/internal/database"
 )
 
-const tokenLifetime = 60 * 24 * time.Hour
+const (
+	tokenLifetime        = 60 * 24 * time.Hour
+	sessionCheckInterval = 2 * time.Second
+)
 
 var errInvalidToken = apierror.New(api.ErrorCodeUnauthorized, "token is missing, invalid, expired or revoked")
 
 type tokenClaims struct {
 	jwt.RegisteredClaims
 	TokenVersion int `json:"ver"`
+	// SessionID is shared by the token of a sign-in and all tokens that are refreshed from it.
+	SessionID uuid.UUID `json:"sid"`
 }
 
 // Authenticate returns the user of a session token.
 func (service *Service) Authenticate(ctx context.Context, token string) (api.User, error) {
-	record, err := service.findByToken(ctx, token)
+	record, _, err := service.findSession(ctx, token)
 	return record.User, err
 }
 
 // RefreshSession exchanges a valid token for one with a full lifetime.
 func (service *Service) RefreshSession(ctx context.Context, token string) (api.Session, error) {
-	record, err := service.findByToken(ctx, token)
+	record, sessionID, err := service.findSession(ctx, token)
 	if err != nil {
 		return api.Session{}, err
 	}
-	return service.createSession(record)
+	return service.signSession(record, sessionID)
 }
 
-func (service *Service) createSession(record userRecord) (api.Session, error) {
+// SignOut revokes every token of the session of token.
+func (service *Service) SignOut(ctx context.Context, token string) error {
+	claims, err := service.parseToken(token)
+	if err != nil {
+		return err
+	}
+	return service.db.WithContext(ctx).
+		Exec("INSERT INTO revoked_sessions (id, user_id) VALUES (?, ?) ON CONFLICT DO NOTHING", claims.SessionID, claims.Subject).Error
+}
+
+// WaitForSessionEnd returns when token is refused or ctx is done. A failed query is not a refusal.
+func (service *Service) WaitForSessionEnd(ctx context.Context, token string) {
+	for {
+		select {
+		case <-ctx.Done():
+			return
+		case <-time.After(sessionCheckInterval):
+		}
+		_, err := service.Authenticate(ctx, token)
+		if _, isRefused := errors.AsType[*apierror.Error](err); isRefused {
+			return
+		}
+	}
+}
+
+// ParseUserID returns the user of a signed token without a query, and therefore also that of a revoked token.
+func (service *Service) ParseUserID(token string) (string, error) {
+	claims, err := service.parseToken(token)
+	return claims.Subject, err
+}
+
+func (service *Service) signSession(record userRecord, sessionID uuid.UUID) (api.Session, error) {
 	now := time.Now()
-	claims := tokenClaims{TokenVersion: record.TokenVersion, RegisteredClaims: jwt.RegisteredClaims{
+	claims := tokenClaims{TokenVersion: record.TokenVersion, SessionID: sessionID, RegisteredClaims: jwt.RegisteredClaims{
 		Subject:   record.ID.String(),
 		IssuedAt:  jwt.NewNumericDate(now),
 		ExpiresAt: jwt.NewNumericDate(now.Add(tokenLifetime)),
@@ -51,34 +89,43 @@ func (service *Service) createSession(record userRecord) (api.Session, error) {
 	return api.Session{Token: token, User: record.User}, nil
 }
 
-// ParseUserID returns the user of a signed token without a query, and therefore also that of a revoked token.
-func (service *Service) ParseUserID(token string) (string, error) {
-	claims, err := service.parseToken(token)
-	return claims.Subject, err
-}
-
+// parseToken returns the claims of an expired token together with an error that wraps jwt.ErrTokenExpired.
 func (service *Service) parseToken(token string) (tokenClaims, error) {
-	var claims tokenClaims
+	// A token of release 1.0 has no sid claim, and is a session of its own.
+	claims := tokenClaims{SessionID: uuid.NewSHA1(uuid.Nil, []byte(token))}
 	_, err := jwt.ParseWithClaims(token, &claims, func(*jwt.Token) (any, error) { return service.secret, nil },
-		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}), jwt.WithExpirationRequired())
+		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}), jwt.WithExpirationRequired(), jwt.WithStrictDecoding())
+	if errors.Is(err, jwt.ErrTokenExpired) {
+		return claims, fmt.Errorf("%w: %w", errInvalidToken, err)
+	}
 	if err != nil {
 		return tokenClaims{}, errInvalidToken
 	}
 	return claims, nil
 }
 
-func (service *Service) findByToken(ctx context.Context, token string) (userRecord, error) {
+func (service *Service) findSession(ctx context.Context, token string) (record userRecord, sessionID uuid.UUID, err error) {
 	claims, err := service.parseToken(token)
+	if err == nil {
+		err = service.db.WithContext(ctx).Where("NOT EXISTS (SELECT FROM revoked_sessions WHERE id = ?)", claims.SessionID).
+			Take(&record, "id = ? AND token_version = ?", claims.Subject, claims.TokenVersion).Error
+	}
+	if errors.Is(err, jwt.ErrTokenExpired) || errors.Is(err, gorm.ErrRecordNotFound) {
+		err = service.findRefusalCause(ctx, claims.Subject)
+	}
+	return record, claims.SessionID, err
+}
+
+// findRefusalCause reports only a recorded deletion as one. A user can also be missing from a restored backup, and
+// that user's phone then has the only copy of the data.
+func (service *Service) findRefusalCause(ctx context.Context, userID string) error {
+	var isDeleted bool
+	err := service.db.WithContext(ctx).Raw("SELECT EXISTS (SELECT FROM deleted_users WHERE id = ?)", userID).Scan(&isDeleted).Error
 	if err != nil {
-		return userRecord{}, err
+		return fmt.Errorf("find deletion of user %s: %w", userID, err)
 	}
-	var record userRecord
-	err = service.db.WithContext(ctx).Take(&record, "id = ? AND token_version = ?", claims.Subject, claims.TokenVersion).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return userRecord{}, errInvalidToken
+	if isDeleted {
+		return database.ErrUserDeleted
 	}
-	if err != nil {
-		return userRecord{}, fmt.Errorf("find user %s: %w", claims.Subject, err)
-	}
-	return record, nil
+	return errInvalidToken
 }

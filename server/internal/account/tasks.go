@@ -1,23 +1,39 @@
 package account
 
 import (
+	"context"
+	"errors"
 	"time"
 
 	"dilo.app/server/internal/jobs"
 )
 
 const (
+	// DeleteExpiredRowsTask is the periodic task that deletes expired reset codes and revocations of expired tokens.
+	DeleteExpiredRowsTask = "account:delete-expired-rows"
 	// CheckTrialsTask is the periodic task that finds the trials which end soon.
 	CheckTrialsTask       = "account:check-trials"
 	sendTrialReminderTask = "account:send-trial-reminder"
 	sendResetCodeTask     = "account:send-reset-code"
 
 	trialCheckInterval = 10 * time.Minute
+	cleanupInterval    = time.Hour
 )
 
-// RegisterTasks makes worker send the account emails.
+// RegisterTasks makes worker send the account emails and delete expired rows.
 func (service *Service) RegisterTasks(worker *jobs.Worker) error {
 	jobs.RegisterHandler(worker, sendResetCodeTask, service.sendResetCode)
 	jobs.RegisterHandler(worker, sendTrialReminderTask, service.sendTrialReminder)
-	return worker.ScheduleTask(CheckTrialsTask, trialCheckInterval, service.queueTrialReminders)
+	return errors.Join(
+		worker.ScheduleTask(CheckTrialsTask, trialCheckInterval, service.queueTrialReminders),
+		worker.ScheduleTask(DeleteExpiredRowsTask, cleanupInterval, service.deleteExpiredRows),
+	)
+}
+
+func (service *Service) deleteExpiredRows(ctx context.Context) error {
+	db := service.db.WithContext(ctx)
+	return errors.Join(
+		db.Exec("DELETE FROM password_resets WHERE expires_at < now()").Error,
+		db.Exec("DELETE FROM revoked_sessions WHERE revoked_at < ?", time.Now().Add(-tokenLifetime)).Error,
+	)
 }

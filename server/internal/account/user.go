@@ -3,6 +3,7 @@ package account
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/oapi-codegen/nullable"
@@ -10,6 +11,9 @@ import (
 	"dilo.app/server/api"
 	"dilo.app/server/internal/database"
 )
+
+// deletionTimeout replaces the deadline of the request, which the deletion of a large account can exceed.
+const deletionTimeout = time.Minute
 
 // UpdateUser changes the fields that are present in patch, except those that another device changed later.
 func (service *Service) UpdateUser(ctx context.Context, userID uuid.UUID, patch api.UserPatch) (api.User, error) {
@@ -41,9 +45,13 @@ func (service *Service) UpdateUser(ctx context.Context, userID uuid.UUID, patch 
 	return user, nil
 }
 
-// DeleteUser deletes the user's row. Foreign keys cascade to all other rows of the user.
+// DeleteUser replaces the user's row with a tombstone. Foreign keys cascade to all other rows of the user.
 func (service *Service) DeleteUser(ctx context.Context, userID uuid.UUID) error {
-	return service.db.WithContext(ctx).Delete(&userRecord{}, "id = ?", userID).Error
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), deletionTimeout)
+	defer cancel()
+	return service.db.WithContext(ctx).Exec(`
+		WITH deleted AS (DELETE FROM users WHERE id = ? RETURNING id)
+		INSERT INTO deleted_users SELECT id FROM deleted`, userID).Error
 }
 
 type settingTimes struct {

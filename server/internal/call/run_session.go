@@ -15,12 +15,16 @@ import (
 )
 
 // runSession runs the TutorSession, then stores the outcome, and only then reports it to the app.
-func (service *Service) runSession(ctx context.Context, stream *socket.Socket, row callRow, setup Setup) error {
+func (service *Service) runSession(ctx context.Context, stream *socket.Socket, token string, row callRow, setup Setup) error {
 	// net/http can cancel the request's context when the socket fails, which would hide the cause.
 	ctx, cancel := context.WithCancelCause(context.WithoutCancel(ctx))
 	defer cancel(nil)
 	unregister := service.streams.register(row.ID, row.UserID, cancel)
 	defer unregister()
+	go func() {
+		service.Accounts.WaitForSessionEnd(ctx, token)
+		cancel(ErrFinished)
+	}()
 
 	sendEvent := func(event any) {
 		if err := stream.WriteEvent(event); err != nil {
@@ -62,7 +66,7 @@ func (service *Service) saveOutcome(ctx context.Context, userID, callID uuid.UUI
 	ctx, cancel := createStorageContext(ctx)
 	defer cancel()
 	err := service.lockAndFinishCall(ctx, userID, result, "id = ?", callID)
-	if err != nil && !errors.Is(err, database.ErrUserNotFound) {
+	if err != nil && !errors.Is(err, database.ErrUserDeleted) {
 		service.Logger.ErrorContext(ctx, "call outcome was not saved", "callId", callID, "error", err)
 	}
 }

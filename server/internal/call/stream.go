@@ -46,7 +46,7 @@ func (service *Service) ServeStream(ctx context.Context, stream *socket.Socket, 
 	if err != nil {
 		return err
 	}
-	return service.runSession(ctx, stream, row, setup)
+	return service.runSession(ctx, stream, token, row, setup)
 }
 
 func (service *Service) loadSetup(ctx context.Context, user api.User, row callRow) (Setup, error) {

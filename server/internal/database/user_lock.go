@@ -11,8 +11,8 @@ import (
 	"dilo.app/server/internal/apierror"
 )
 
-// ErrUserNotFound means that the account was deleted.
-var ErrUserNotFound = apierror.New(api.ErrorCodeUnauthorized, "user does not exist")
+// ErrUserDeleted makes the app erase its copy of the account.
+var ErrUserDeleted = apierror.New(api.ErrorCodeUnauthorized, "account was deleted")
 
 // UserTx is a transaction that holds the row lock of one user.
 type UserTx struct {
@@ -30,7 +30,7 @@ func WithUserLock(ctx context.Context, db *gorm.DB, userID uuid.UUID, write func
 			return fmt.Errorf("lock user %s: %w", userID, result.Error)
 		}
 		if result.RowsAffected == 0 {
-			return ErrUserNotFound
+			return ErrUserDeleted
 		}
 		return write(UserTx{DB: tx, UserID: userID})
 	})

@@ -32,6 +32,11 @@ func (handler AccountHandler) RefreshSession(ctx context.Context, _ api.RefreshS
 	return api.RefreshSession200JSONResponse(session), err
 }
 
+// SignOut serves POST /auth/sign-out.
+func (handler AccountHandler) SignOut(ctx context.Context, _ api.SignOutRequestObject) (api.SignOutResponseObject, error) {
+	return api.SignOut204Response{}, handler.Accounts.SignOut(ctx, getBearerToken(ctx))
+}
+
 // GetUser serves GET /me.
 func (AccountHandler) GetUser(ctx context.Context, _ api.GetUserRequestObject) (api.GetUserResponseObject, error) {
 	return api.GetUser200JSONResponse(getCurrentUser(ctx)), nil

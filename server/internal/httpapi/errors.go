@@ -45,7 +45,7 @@ var statusByErrorCode = map[api.ErrorCode]int{
 // describeError returns what a client may know about err.
 func describeError(err error) api.ErrorBody {
 	if apiError, isAPIError := errors.AsType[*apierror.Error](err); isAPIError {
-		return api.ErrorBody{Code: apiError.Code, Message: apiError.Message}
+		return api.ErrorBody{Code: apiError.Code, Message: apiError.Message, IsAccountDeleted: errors.Is(err, database.ErrUserDeleted)}
 	}
 	if database.IsUnavailable(err) {
 		return api.ErrorBody{Code: api.ErrorCodeServiceUnavailable, Message: "a required service is unavailable"}

@@ -14,21 +14,25 @@ import (
 	"dilo.app/server/internal/ratelimit"
 )
 
-// rateLimit allows count requests per period for one operation and subject, which is a network, an email or a user.
+// rateLimit allows count requests per period for one operation and subject, such as a network, an email or a user.
 type rateLimit struct {
 	subject string
 	count   int
 	period  time.Duration
 }
 
+// listRateLimits returns the limits in the order of counting. A refused request does not count toward the later
+// limits, so one network cannot exhaust the limit of an email and lock its owner out.
 func listRateLimits(ctx *gin.Context, request any) []rateLimit {
 	switch request := request.(type) {
 	case api.SignUpRequestObject, api.ConfirmPasswordResetRequestObject:
 		return []rateLimit{{getNetworkSubject(ctx), 20, time.Hour}}
 	case api.SignInRequestObject:
-		return []rateLimit{{getNetworkSubject(ctx), 20, time.Minute}, {getEmailSubject(request.Body.Email), 10, 10 * time.Minute}}
+		network, email := getNetworkSubject(ctx), getEmailSubject(request.Body.Email)
+		return []rateLimit{{network, 20, time.Minute}, {network + " " + email, 10, 10 * time.Minute}, {email, 50, 10 * time.Minute}}
 	case api.RequestPasswordResetRequestObject:
-		return []rateLimit{{getNetworkSubject(ctx), 20, time.Hour}, {getEmailSubject(request.Body.Email), 5, 10 * time.Hour}}
+		network, email := getNetworkSubject(ctx), getEmailSubject(request.Body.Email)
+		return []rateLimit{{network, 20, time.Hour}, {network + " " + email, 5, 10 * time.Hour}, {email, 20, 10 * time.Hour}}
 	case api.GetAudioRequestObject:
 		// Downloading a collection of 2,000 words takes 4,000 requests.
 		return []rateLimit{{getCurrentUser(ctx).ID.String(), 10_000, time.Hour}}
@@ -46,13 +50,19 @@ func listRateLimits(ctx *gin.Context, request any) []rateLimit {
 func limitRequestRate(limiter *ratelimit.Limiter) api.StrictMiddlewareFunc {
 	return func(next api.StrictHandlerFunc, operationID string) api.StrictHandlerFunc {
 		return func(ctx *gin.Context, request any) (any, error) {
-			for _, limit := range listRateLimits(ctx, request) {
+			limits := listRateLimits(ctx, request)
+			for index, limit := range limits {
 				isAllowed, retryDelay := limiter.CountRequest(ctx.Request.Context(), operationID+" "+limit.subject, limit.count, limit.period)
-				if !isAllowed {
-					retrySeconds := int(math.Ceil(retryDelay.Seconds()))
-					ctx.Header("Retry-After", fmt.Sprint(retrySeconds))
-					return nil, apierror.New(api.ErrorCodeRateLimited, "too many requests, retry after %d s", retrySeconds)
+				if isAllowed {
+					continue
 				}
+				// The retry has to pass the later limits too.
+				for _, later := range limits[index+1:] {
+					retryDelay = max(retryDelay, limiter.GetRetryDelay(ctx.Request.Context(), operationID+" "+later.subject, later.count, later.period))
+				}
+				retrySeconds := int(math.Ceil(retryDelay.Seconds()))
+				ctx.Header("Retry-After", fmt.Sprint(retrySeconds))
+				return nil, apierror.New(api.ErrorCodeRateLimited, "too many requests, retry after %d s", retrySeconds)
 			}
 			return next(ctx, request)
 		}

@@ -18,7 +18,10 @@ func TestInvalidRelayURLIsNotQuoted(t *testing.T) {
 }
 
 func TestCredentialsAreNotSentWithoutTLS(t *testing.T) {
-	url, stop, err := mailsink.Start(func(mailsink.Message) { t.Error("relay received a message") })
+	url, stop, err := mailsink.Start(func(mailsink.Message) error {
+		t.Error("relay received a message")
+		return nil
+	})
 	require.NoError(t, err)
 	defer stop()
 	sender, err := NewSender(Config{URL: strings.Replace(url, "//", "//dilo:secret@", 1), From: "dilo@dilo.test"})

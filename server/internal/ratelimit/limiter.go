@@ -48,15 +48,28 @@ func NewLimiter(redisClient *redis.Client, multiplier int, logger *slog.Logger) 
 func (l *Limiter) CountRequest(ctx context.Context, key string, count int, period time.Duration) (isAllowed bool, retryDelay time.Duration) {
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), redisTimeout)
 	defer cancel()
-	// The hash keeps email and IP addresses out of Redis.
-	hashedKey := fmt.Sprintf("%x", sha256.Sum256([]byte(key)))
 	count *= l.multiplier
-	result, err := l.sharedCounters.Allow(ctx, hashedKey, redis_rate.Limit{Rate: count, Burst: count, Period: period})
+	result, err := l.sharedCounters.Allow(ctx, hashKey(key), redis_rate.Limit{Rate: count, Burst: count, Period: period})
 	if err != nil {
 		l.logger.WarnContext(ctx, "rate limit was applied on this instance only", "error", err)
-		return l.countLocally(hashedKey, count, period)
+		return l.countLocally(hashKey(key), count, period)
 	}
 	return result.Allowed > 0, result.RetryAfter
+}
+
+// GetRetryDelay returns the time until CountRequest would allow a request, without counting one.
+func (l *Limiter) GetRetryDelay(ctx context.Context, key string, count int, period time.Duration) time.Duration {
+	ctx, cancel := context.WithTimeout(ctx, redisTimeout)
+	defer cancel()
+	count *= l.multiplier
+	result, err := l.sharedCounters.AllowN(ctx, hashKey(key), redis_rate.Limit{Rate: count, Burst: count, Period: period}, 0)
+	if err != nil {
+		l.mutex.Lock()
+		defer l.mutex.Unlock()
+		return getRefillDelay(l.localCounters[hashKey(key)])
+	}
+	// ResetAfter is the time until the whole burst is available again.
+	return max(0, result.ResetAfter-period+period/time.Duration(count))
 }
 
 func (l *Limiter) countLocally(key string, count int, period time.Duration) (isAllowed bool, retryDelay time.Duration) {
@@ -66,14 +79,26 @@ func (l *Limiter) countLocally(key string, count int, period time.Duration) (isA
 	l.cleanup.Do(func() {
 		maps.DeleteFunc(l.localCounters, func(_ string, counter *rate.Limiter) bool { return counter.Tokens() >= float64(counter.Burst()) })
 	})
-	refillInterval := period / time.Duration(count)
 	counter, hasCounter := l.localCounters[key]
 	if !hasCounter {
-		counter = rate.NewLimiter(rate.Every(refillInterval), count)
+		counter = rate.NewLimiter(rate.Every(period/time.Duration(count)), count)
 		l.localCounters[key] = counter
 	}
 	if counter.Allow() {
 		return true, 0
 	}
-	return false, time.Duration((1 - counter.Tokens()) * float64(refillInterval))
+	return false, getRefillDelay(counter)
+}
+
+// getRefillDelay returns the time until counter allows a request. A nil counter has counted none.
+func getRefillDelay(counter *rate.Limiter) time.Duration {
+	if counter == nil {
+		return 0
+	}
+	return time.Duration(max(0, 1-counter.Tokens()) / float64(counter.Limit()) * float64(time.Second))
+}
+
+// hashKey keeps email and IP addresses out of Redis.
+func hashKey(key string) string {
+	return fmt.Sprintf("%x", sha256.Sum256([]byte(key)))
 }

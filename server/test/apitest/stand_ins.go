@@ -34,7 +34,10 @@ func startStandIns(t testing.TB) (standIns StandIns, environment map[string]stri
 	require.NoError(t, err)
 	t.Cleanup(storage.Close)
 	mails := make(chan mailsink.Message, maxPendingMails)
-	smtpURL, stopMailSink, err := mailsink.Start(func(message mailsink.Message) { mails <- message })
+	smtpURL, stopMailSink, err := mailsink.Start(func(message mailsink.Message) error {
+		mails <- message
+		return nil
+	})
 	require.NoError(t, err)
 	t.Cleanup(stopMailSink)
 

@@ -174,7 +174,10 @@ func (d *Deployment) startStandIns() (err error) {
 		return err
 	}
 	d.addCleanup(d.Storage.Close)
-	smtpURL, stopMailSink, err := mailsink.Start(func(message mailsink.Message) { d.Mails <- message })
+	smtpURL, stopMailSink, err := mailsink.Start(func(message mailsink.Message) error {
+		d.Mails <- message
+		return nil
+	})
 	if err != nil {
 		return err
 	}

@@ -19,8 +19,8 @@ type Message struct {
 	Body      string
 }
 
-// Start returns the server's SMTP_URL and a function that stops it.
-func Start(handleMessage func(Message)) (url string, stop func(), err error) {
+// Start returns the server's SMTP_URL and a function that stops it. An error from handleMessage refuses the message.
+func Start(handleMessage func(Message) error) (url string, stop func(), err error) {
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	if err != nil {
 		return "", nil, fmt.Errorf("start mail sink: %w", err)
@@ -34,7 +34,7 @@ func Start(handleMessage func(Message)) (url string, stop func(), err error) {
 }
 
 type session struct {
-	handleMessage func(Message)
+	handleMessage func(Message) error
 	recipient     string
 }
 
@@ -60,6 +60,5 @@ func (session *session) Data(reader io.Reader) error {
 	if err != nil {
 		return err
 	}
-	session.handleMessage(Message{Recipient: session.recipient, Subject: subject, Body: string(body)})
-	return nil
+	return session.handleMessage(Message{Recipient: session.recipient, Subject: subject, Body: string(body)})
 }
