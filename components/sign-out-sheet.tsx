@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useAccount } from "@/hooks/use-account";
 import { useSessionStore } from "@/hooks/use-session";
 import { useUnsyncedCount } from "@/hooks/use-unsynced-count";
+import { signOut } from "@/lib/account/sign-out";
 
 import { ConfirmSheet } from "./confirm-sheet";
 
@@ -21,7 +22,7 @@ export function SignOutSheet({ onClose }: { onClose: () => void }) {
       message={count > 0 ? t("settings.signOut.warning", { count }) : t("settings.signOut.message")}
       confirmLabel={t(count > 0 ? "settings.signOut.actionWithWarning" : "settings.signOut.action")}
       isDestructive={count > 0}
-      onConfirm={() => sessionStore.setState({ session: null })}
+      onConfirm={() => signOut(sessionStore)}
       onClose={onClose}
     />
   );

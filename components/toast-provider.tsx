@@ -11,7 +11,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { ToastContext, type ToastActions } from "@/hooks/use-toast";
-import { getErrorKey } from "@/lib/api/api-error";
+import { formatError } from "@/lib/api/api-error";
 import { TRANSITION_DURATION_MS } from "@/theme.config";
 
 import { FadeInView } from "./ui/fade-in-view";
@@ -37,7 +37,7 @@ export function ToastProvider({ children }: PropsWithChildren) {
     return {
       showSuccess: (message) => showToast({ message, hue: "success", icon: "checkmark-circle" }),
       showInfo: (message) => showToast({ message, hue: "primary", icon: "information-circle" }),
-      showError: (error) => showToast({ message: t(getErrorKey(error)) }),
+      showError: (error) => showToast({ message: formatError(t, error) }),
     };
   }, [t]);
 

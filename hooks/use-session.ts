@@ -30,6 +30,6 @@ export function useSessionMutation<Values>(requestSession: (values: Values) => P
   const sessionStore = useSessionStore();
   return useMutation({
     mutationFn: requestSession,
-    onSuccess: (session) => sessionStore.setState({ session, endReason: null }),
+    onSuccess: (session) => sessionStore.setState({ session, endReason: null, appearance: session.user.appearance }),
   });
 }

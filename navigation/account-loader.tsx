@@ -11,6 +11,7 @@ import { AccountContext } from "@/hooks/use-account";
 import { useServices } from "@/hooks/use-services";
 import { useSessionStore } from "@/hooks/use-session";
 import { openAccount } from "@/lib/account/account";
+import { signOut } from "@/lib/account/sign-out";
 import type { User } from "@/lib/api/schema.gen";
 
 import { ThemedContainer } from "./themed-container";
@@ -37,7 +38,7 @@ export function AccountLoader({ user, children }: PropsWithChildren<{ user: User
         {account.isError ? (
           <>
             <ErrorState error={account.error} onRetry={() => void account.refetch()} />
-            <Button label={t("common.back")} variant="plain" onPress={() => sessionStore.setState({ session: null })} />
+            <Button label={t("common.back")} variant="plain" onPress={() => signOut(sessionStore)} />
           </>
         ) : (
           <Skeleton blockHeights={[52, 260, 76, 170]} />

@@ -25,13 +25,14 @@ export function AccountNavigator({ overlay }: { overlay: ReactNode }) {
     const { profile } = account;
     if (profile.state.getState().user.interfaceLang !== interfaceLang) profile.update({ interfaceLang });
   }, [account, interfaceLang]);
+  useEffect(() => void sessionStore.setState({ appearance }), [sessionStore, appearance]);
   useEffect(() => startBackgroundUpdates(account, services, sessionStore), [account, services, sessionStore]);
   useDatabaseInvalidation();
   useReminderUpdates();
   useWidgetUpdates();
 
   return (
-    <ThemedContainer appearance={appearance}>
+    <ThemedContainer>
       <AccountStack />
       {overlay}
     </ThemedContainer>

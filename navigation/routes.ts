@@ -16,7 +16,7 @@ export type StackParams = {
   SignUp: undefined;
   SignIn: { email: string } | undefined;
   PasswordReset: { email: string };
-  NewPassword: { email: string };
+  NewPassword: { email: string; resetId: string };
   Legal: { document: "terms" | "privacy" };
   Onboarding: undefined;
   Paywall: undefined;

@@ -5,15 +5,20 @@ import { colorScheme as nativeColorScheme } from "nativewind";
 import { useEffect, type PropsWithChildren } from "react";
 import { ErrorBoundary, type FallbackProps } from "react-error-boundary";
 import { useColorScheme } from "react-native";
+import { useStore } from "zustand";
 
 import { ErrorState } from "@/components/error-state";
 import { ToastProvider } from "@/components/toast-provider";
 import { ThemeScope } from "@/components/ui/theme-scope";
-import type { Appearance } from "@/lib/api/schema.gen";
+import { useSessionStore } from "@/hooks/use-session";
 import { palettes } from "@/theme.config";
 
-/** The navigation container in the colors of `appearance`. */
-export function ThemedContainer({ appearance = "system", children }: PropsWithChildren<{ appearance?: Appearance }>) {
+/** The navigation container in the colors of the stored appearance. */
+export function ThemedContainer({ children }: PropsWithChildren) {
+  const appearance = useStore(
+    useSessionStore(),
+    (state) => state.appearance ?? state.session?.user.appearance ?? "system",
+  );
   const systemColorScheme = useColorScheme() === "dark" ? "dark" : "light";
   const colorScheme = appearance === "system" ? systemColorScheme : appearance;
   const isDark = colorScheme === "dark";

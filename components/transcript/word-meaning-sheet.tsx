@@ -15,7 +15,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { useAccount } from "@/hooks/use-account";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { getBody } from "@/lib/api/api-client";
-import { getErrorKey, hasErrorCode } from "@/lib/api/api-error";
+import { formatError, hasErrorCode } from "@/lib/api/api-error";
 import type { Call, TargetLanguage, WordMeaning } from "@/lib/api/schema.gen";
 import { splitLine } from "@/lib/call/split-line";
 import { mergeClasses } from "@/lib/theme/merge-classes";
@@ -90,7 +90,7 @@ function MeaningLookup({ call: { id, lang }, turnId, offset, onPlay }: MeaningLo
     return <Notice hue="warning" icon="help-circle" message={t("call.meaning.notFound")} />;
   }
   return (
-    <Notice message={t(getErrorKey(error))}>
+    <Notice message={formatError(t, error)}>
       <Button label={t("common.retry")} size="compact" onPress={() => void refetch()} />
     </Notice>
   );

@@ -1,3 +1,5 @@
+import { once } from "es-toolkit";
+
 import { createApiClient, type ApiClient } from "@/lib/api/api-client";
 import type { User } from "@/lib/api/schema.gen";
 import { createAudioCache, type AudioCache } from "@/lib/audio/audio-cache";
@@ -10,6 +12,7 @@ import { createSyncEngine, type SyncEngine } from "@/lib/sync/sync-engine";
 import { syncDatabase } from "@/lib/sync/sync-database";
 import type { AppServices } from "@/services/app-services";
 
+import { deleteStoredData } from "./delete-account";
 import { loadProfile, type Profile } from "./profile";
 import type { SessionStore } from "./session-store";
 
@@ -18,6 +21,8 @@ export interface Account {
   userId: string;
   /** Returns undefined once this user is no longer signed in. */
   getToken: () => string | undefined;
+  /** Deletes this phone's data of an account that the server has deleted, and ends the session. */
+  completeDeletion: () => Promise<void>;
   api: ApiClient;
   audioCache: AudioCache;
   database: Database;
@@ -33,17 +38,30 @@ export interface Account {
 export async function openAccount(services: AppServices, sessionStore: SessionStore, user: User): Promise<Account> {
   const { network, billing, settingsStorage: storage, generateId } = services;
   const userId = user.id;
+  let account: Account | null = null;
 
   function getToken() {
     const { session } = sessionStore.getState();
     return session?.user.id === userId ? session.token : undefined;
   }
 
+  // The session ends last, so that an interrupted deletion gets another 401 at the next launch and runs again.
+  const completeDeletion = once(async () => {
+    try {
+      if (account) await deleteStoredData(account, services);
+    } finally {
+      sessionStore.setState({ session: null, endReason: "deleted" });
+    }
+  });
+
   const api = createApiClient({
     baseUrl: network.apiUrl,
     sendRequest: network.sendRequest,
     getToken,
-    onUnauthorized: () => sessionStore.setState({ session: null, endReason: "expired" }),
+    onUnauthorized({ details }) {
+      if (details.isAccountDeleted) void completeDeletion();
+      else sessionStore.setState({ session: null, endReason: "expired" });
+    },
   });
   const entitlement = await loadEntitlementCache({ api, billing, storage, userId });
   const connection = await services.database.openConnection(userId);
@@ -72,9 +90,10 @@ export async function openAccount(services: AppServices, sessionStore: SessionSt
     void database.close();
   });
 
-  return {
+  account = {
     userId,
     getToken,
+    completeDeletion,
     api,
     audioCache,
     database,
@@ -85,4 +104,5 @@ export async function openAccount(services: AppServices, sessionStore: SessionSt
     voiceChoices,
     wordPlayer,
   };
+  return account;
 }

@@ -14,7 +14,7 @@ interface ApiClientOptions {
   baseUrl: string;
   sendRequest: SendRequest;
   getToken: () => string | undefined;
-  onUnauthorized?: () => void;
+  onUnauthorized?: (error: ApiError) => void;
 }
 
 export function createApiClient({ baseUrl, sendRequest, getToken, onUnauthorized }: ApiClientOptions): ApiClient {
@@ -29,7 +29,7 @@ export function createApiClient({ baseUrl, sendRequest, getToken, onUnauthorized
 
       const error = await readError(response);
       // A late 401 for a replaced token says nothing about the current session.
-      if (error.code === "unauthorized" && token && token === getToken()) onUnauthorized?.();
+      if (error.code === "unauthorized" && token && token === getToken()) onUnauthorized?.(error);
       throw error;
     },
   });
@@ -62,6 +62,7 @@ async function readError(response: Response): Promise<ApiError> {
   if (!response.headers.get("Content-Type")?.startsWith("application/json")) {
     return new ApiError("service_unavailable", `response with status ${response.status} is not JSON`);
   }
-  const { code, message } = (await response.json()) as ErrorBody;
-  return new ApiError(code, message);
+  const { code, message, isAccountDeleted } = (await response.json()) as ErrorBody;
+  const retryDelaySeconds = Number(response.headers.get("Retry-After"));
+  return new ApiError(code, message, { isAccountDeleted, retryDelaySeconds });
 }

@@ -23,6 +23,7 @@ export const onboarding = {
     message: "One a day at most, and only when words are due. You can change the time in Settings.",
     enable: "Remind me",
     skip: "Not now",
+    notSet: "No reminder was set, because notifications are off. You can turn it on later in Settings.",
   },
   sample: {
     newWord: "New word",

@@ -25,6 +25,7 @@ export const onboarding: typeof en.onboarding = {
     message: "Un aviso al día como mucho, y solo si hay palabras por repasar. Puedes cambiar la hora en Ajustes.",
     enable: "Recuérdamelo",
     skip: "Ahora no",
+    notSet: "No hay recordatorio porque las notificaciones están desactivadas. Puedes activarlo luego en Ajustes.",
   },
   sample: {
     newWord: "Palabra nueva",

@@ -1,5 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 
+import type { PasswordResetRequest } from "@/lib/api/schema.gen";
 import { createErrorResponse, TEST_TOKEN } from "@/test/fakes/fake-server";
 import { enterText, pressButton, renderApp, renderSignedOutApp, waitForSync } from "@/test/render-app";
 import { createTestServices } from "@/test/test-services";
@@ -28,6 +29,21 @@ test("a wrong password shows a retry message and keeps the email", async () => {
 
   expect(await screen.findByRole("alert")).toHaveTextContent(/don’t match/);
   expect(screen.getByLabelText("Email")).toHaveDisplayValue("learner@example.com");
+});
+
+test.each([
+  ["3", "3 seconds"],
+  ["60", "1 minute"],
+  ["7141", "120 minutes"],
+])("Retry-After %s is stated as %s", async (retryAfter, expectedDelay) => {
+  const { services } = await renderSignedOutApp();
+  const response = createErrorResponse(429, "rate_limited");
+  response.headers.set("Retry-After", retryAfter);
+  services.server.setHandler("POST /auth/sign-in", () => response);
+
+  await submitCredentials("Sign in", "learner@example.com", "correct horse");
+
+  expect(await screen.findByText(`Too many tries. Try again in ${expectedDelay}.`)).toBeOnTheScreen();
 });
 
 test("signing in without a connection names the cause", async () => {
@@ -64,8 +80,9 @@ test("a password reset signs in with the emailed code", async () => {
   await pressButton("Save and sign in");
 
   await screen.findByRole("tab", { name: "Home" });
-  expect(services.server.listRequestBodies("POST /auth/password-reset/confirm")).toEqual([
-    { email: "learner@example.com", code: "123456", password: "a new password" },
+  const [{ resetId }] = services.server.listRequestBodies("POST /auth/password-reset") as [PasswordResetRequest];
+  expect(services.server.listRequestBodies("POST /auth/password-reset/confirm")).toStrictEqual([
+    { email: "learner@example.com", resetId, code: "123456", password: "a new password" },
   ]);
 });
 

@@ -18,7 +18,7 @@ import { PasswordField } from "./credential-fields";
 import { useResetCodeRequest } from "./use-reset-code-request";
 
 export function NewPasswordScreen({ route }: ScreenProps<"NewPassword">) {
-  const { email } = route.params;
+  const { email, resetId } = route.params;
   const { t } = useTranslation();
   const api = usePublicApi();
   const { resetCode, newPassword } = createCredentialSchemas(t);
@@ -30,7 +30,7 @@ export function NewPasswordScreen({ route }: ScreenProps<"NewPassword">) {
   const confirmation = useSessionMutation((body: PasswordResetConfirmation) =>
     getBody(api.POST("/auth/password-reset/confirm", { body })),
   );
-  const submitForm = form.handleSubmit((values) => confirmation.mutate({ email, ...values }));
+  const submitForm = form.handleSubmit((values) => confirmation.mutate({ email, resetId, ...values }));
 
   return (
     <AuthForm
@@ -59,7 +59,7 @@ export function NewPasswordScreen({ route }: ScreenProps<"NewPassword">) {
         variant="plain"
         size="compact"
         isLoading={codeRequest.isPending}
-        onPress={() => codeRequest.mutate(email)}
+        onPress={() => codeRequest.mutate({ email, resetId })}
       />
       {codeRequest.isSuccess && <Notice hue="success" icon="mail" message={t("auth.codeResent")} />}
       <ErrorNotice error={codeRequest.error} />

@@ -52,18 +52,28 @@ test("shows a subscriber no Paywall", async () => {
   expect(await screen.findByRole("tab", { name: "Home" })).toBeOnTheScreen();
 });
 
-test.each([
-  ["granted", "19:00"],
-  ["denied", null],
-] as const)("a %s notification permission sets reminderTime to %s", async (promptResult, expectedTime) => {
+test("a granted notification permission sets the reminder", async () => {
   const { account, services } = await renderApp(createServices());
-  services.notifications.state.setState({ promptResult });
+  services.notifications.state.setState({ promptResult: "granted" });
   await answerAllQuestions();
 
   await pressButton("Remind me");
 
   await screen.findByRole("button", { name: "Start free trial" });
-  expect(account.profile.state.getState().user.reminderTime).toBe(expectedTime);
+  expect(account.profile.state.getState().user.reminderTime).toBe("19:00");
+});
+
+test("a denied notification permission says that no reminder was set before the Paywall opens", async () => {
+  const { account, services } = await renderApp(createServices());
+  services.notifications.state.setState({ promptResult: "denied" });
+  await answerAllQuestions();
+
+  await pressButton("Remind me");
+
+  expect(await screen.findByRole("alert")).toHaveTextContent(/No reminder was set/);
+  expect(account.profile.state.getState().user.reminderTime).toBeNull();
+  await pressButton("Continue");
+  expect(await screen.findByRole("button", { name: "Start free trial" })).toBeOnTheScreen();
 });
 
 test("resumes after a restart, with the earlier answers", async () => {

@@ -2,10 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { ErrorNotice } from "@/components/error-notice";
 import { Luna } from "@/components/luna/luna";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
+import { Notice } from "@/components/ui/notice";
 import { useAccount, useEntitlement, useUser } from "@/hooks/use-account";
 import { useReminderActivation } from "@/hooks/use-reminder-activation";
 import { DEFAULT_REMINDER_TIME } from "@/lib/reminders/reminder-time";
@@ -19,17 +21,26 @@ export function ReminderStep() {
   const { profile } = useAccount();
   const { isSubscribed } = useEntitlement();
   const activation = useReminderActivation();
+  const isDenied = activation.data === false;
 
   // For a non-subscriber, closing the Paywall completes Onboarding.
   const finishStep = () => (isSubscribed ? profile.update({ isOnboarded: true }) : navigation.navigate("Paywall"));
 
-  const footer = (
+  const footer = isDenied ? (
     <>
+      <Notice hue="warning" icon="notifications-off" message={t("onboarding.reminder.notSet")} />
+      <Button label={t("common.continue")} onPress={finishStep} />
+    </>
+  ) : (
+    <>
+      <ErrorNotice error={activation.error} />
       <Button
         label={t("onboarding.reminder.enable")}
         icon="notifications"
         isLoading={activation.isPending}
-        onPress={() => activation.mutate(DEFAULT_REMINDER_TIME, { onSettled: finishStep })}
+        onPress={() =>
+          activation.mutate(DEFAULT_REMINDER_TIME, { onSuccess: (isGranted) => isGranted && finishStep() })
+        }
       />
       <Button label={t("onboarding.reminder.skip")} variant="neutral" onPress={finishStep} />
     </>

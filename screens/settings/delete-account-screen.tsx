@@ -15,8 +15,6 @@ import { Notice } from "@/components/ui/notice";
 import { Section } from "@/components/ui/section";
 import { TextField } from "@/components/ui/text-field";
 import { useAccount, useEntitlement, useUser } from "@/hooks/use-account";
-import { useServices } from "@/hooks/use-services";
-import { useSessionStore } from "@/hooks/use-session";
 import { deleteAccount } from "@/lib/account/delete-account";
 
 import { useSubscriptionManagement } from "./use-subscription-management";
@@ -64,9 +62,7 @@ export function DeleteAccountScreen() {
 function DeletionForm() {
   const { t } = useTranslation();
   const account = useAccount();
-  const services = useServices();
-  const sessionStore = useSessionStore();
-  const deletion = useMutation({ mutationFn: () => deleteAccount(account, services, sessionStore) });
+  const deletion = useMutation({ mutationFn: () => deleteAccount(account) });
   const [confirmation, setConfirmation] = useState("");
   const word = t("settings.deletion.confirmationWord");
   const isConfirmed = confirmation.trim().toUpperCase() === word;

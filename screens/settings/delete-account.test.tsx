@@ -1,8 +1,9 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, render, screen, waitFor } from "@testing-library/react-native";
 
 import { loadOnboardingProgress } from "@/lib/account/onboarding-progress";
 import { collections } from "@/lib/database/schema";
 import { createCollection } from "@/lib/words/collection-mutations";
+import { App } from "@/navigation/app";
 import { enterText, openTestDatabase, pressButton, renderApp } from "@/test/render-app";
 import type { TestServices } from "@/test/test-services";
 
@@ -24,6 +25,17 @@ async function confirmDeletion() {
 
 async function countCollections(services: TestServices) {
   return (await openTestDatabase(services)).read((executor) => executor.$count(collections));
+}
+
+/** Makes the server answer the first request of a sync with 401. */
+function refuseToken(services: TestServices, details: { isAccountDeleted?: boolean }) {
+  const body = { code: "unauthorized", message: "token is refused", ...details };
+  services.server.setHandler("GET /me", () => Response.json(body, { status: 401 }));
+}
+
+async function returnToForeground({ lifecycle }: TestServices) {
+  await act(async () => lifecycle.isForeground.setState(false));
+  await act(async () => lifecycle.isForeground.setState(true));
 }
 
 test("says that the store subscription must be cancelled separately", async () => {
@@ -68,5 +80,53 @@ test("deletes nothing when the server is unreachable", async () => {
 
   expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
   expect(services.files.contentsByPath.size).toBe(1);
+  expect(await countCollections(services)).toBe(1);
+});
+
+test("completes a deletion whose response was lost", async () => {
+  const services = await renderDeleteAccount();
+  services.server.setHandler("DELETE /me", () => {
+    refuseToken(services, { isAccountDeleted: true });
+    throw new TypeError("Network request failed");
+  });
+
+  await confirmDeletion();
+
+  expect(await screen.findByText("Your account has been deleted.")).toBeOnTheScreen();
+  expect(await countCollections(services)).toBe(0);
+});
+
+test("completes a deletion that was made on another phone", async () => {
+  const services = await renderDeleteAccount();
+  refuseToken(services, { isAccountDeleted: true });
+
+  await returnToForeground(services);
+
+  expect(await screen.findByText("Your account has been deleted.")).toBeOnTheScreen();
+  expect(services.files.contentsByPath.size).toBe(0);
+  expect(await countCollections(services)).toBe(0);
+});
+
+test("completes an interrupted deletion at the next launch", async () => {
+  const services = await renderDeleteAccount();
+  const deleteDatabase = jest.spyOn(services.database, "deleteDatabase").mockReturnValueOnce(new Promise(() => {}));
+  refuseToken(services, { isAccountDeleted: true });
+  await returnToForeground(services);
+  await waitFor(() => expect(deleteDatabase).toHaveBeenCalled());
+  screen.unmount();
+
+  render(<App services={services} />);
+
+  expect(await screen.findByText("Your account has been deleted.")).toBeOnTheScreen();
+  expect(await countCollections(services)).toBe(0);
+});
+
+test("keeps the data of a user that a restored server does not know", async () => {
+  const services = await renderDeleteAccount();
+  refuseToken(services, {});
+
+  await returnToForeground(services);
+
+  expect(await screen.findByText(/Please sign in again/)).toBeOnTheScreen();
   expect(await countCollections(services)).toBe(1);
 });

@@ -81,6 +81,7 @@ function createAccountHandlers(user: User, entitlement: Entitlement): Record<str
     "POST /auth/sign-up": getSession,
     "POST /auth/sign-in": getSession,
     "POST /auth/refresh": getSession,
+    "POST /auth/sign-out": () => undefined,
     "POST /auth/password-reset": () => undefined,
     "POST /auth/password-reset/confirm": getSession,
     "GET /me": () => user,
