@@ -5,13 +5,13 @@ import { createFakeNotifications } from "@/dev/notifications/fake-notifications"
 import { createFakeWidget } from "@/dev/widget/fake-widget";
 import type { AppServices } from "@/services/app-services";
 import { deviceClipboard } from "@/services/clipboard/device-clipboard";
-import { createDeviceDatabaseService } from "@/services/database/device-database";
 import { createDeviceLifecycle } from "@/services/lifecycle/device-lifecycle";
 import { createDeviceNetwork } from "@/services/network/device-network";
 import { deviceSocket } from "@/services/socket/device-socket";
 import { createDeviceSpeech } from "@/services/speech/device-speech";
 
 import { browserClipPlayer } from "./browser-clip-player";
+import { createBrowserDatabaseService } from "./browser-database";
 import { browserDocumentPicker } from "./browser-document-picker";
 import { browserFiles } from "./browser-files";
 import { browserKeepAwake } from "./browser-keep-awake";
@@ -29,7 +29,7 @@ export function createBrowserServices(apiUrl: string): Omit<AppServices, "billin
     generateId: () => crypto.randomUUID(),
     clipPlayer: browserClipPlayer,
     clipboard: deviceClipboard,
-    database: createDeviceDatabaseService(),
+    database: createBrowserDatabaseService(),
     documentPicker: browserDocumentPicker,
     files: browserFiles,
     haptics: { play: noop },

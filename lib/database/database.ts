@@ -8,6 +8,10 @@ import { applyMigrations } from "./apply-migrations";
 import { getMetadata, setMetadata } from "./metadata";
 import bundle from "./migrations/migrations";
 
+// A statement that fires triggers keeps a journal, which is a temporary file by default. The page cache has 16 MB
+// instead of 2, which the built-in content alone would fill.
+const CONNECTION_SETTINGS = "PRAGMA temp_store = MEMORY; PRAGMA cache_size = -16000";
+
 /** Builds and runs queries inside `Database.read` or `Database.write`. */
 export type Executor = BaseSQLiteDatabase<"async", SqliteRemoteResult>;
 
@@ -40,6 +44,7 @@ export interface Database extends Pick<DatabaseOptions, "generateId"> {
 }
 
 export async function openDatabase({ connection, getTime, generateId }: DatabaseOptions): Promise<Database> {
+  await connection.executeScript(CONNECTION_SETTINGS);
   await applyMigrations(connection, Object.values(bundle.migrations));
 
   const executor = createExecutor(connection);

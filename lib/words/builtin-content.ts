@@ -1,7 +1,7 @@
-import { eq } from "drizzle-orm";
+import { and, eq, not } from "drizzle-orm";
 
 import type { BuiltinCollection, BuiltinContent } from "@/lib/api/schema.gen";
-import { upsertRows } from "@/lib/database/bulk-queries";
+import { isOneOf, upsertRows } from "@/lib/database/bulk-queries";
 import type { Database } from "@/lib/database/database";
 import { setMetadata } from "@/lib/database/metadata";
 import { collections, sensePictures, words } from "@/lib/database/schema";
@@ -11,12 +11,18 @@ import { listSensePictureRows } from "./word-pictures";
 
 /** Replaces every built-in collection and word. Enrollments and review states refer to stable IDs, and so remain. */
 export function replaceBuiltinContent(database: Database, content: BuiltinContent): Promise<void> {
+  const wordRows = content.collections.flatMap(toWordRows);
+  const wordIds = wordRows.map((word) => word.id);
+  const collectionIds = content.collections.map((collection) => collection.id);
+  const isWithdrawnWord = and(eq(words.source, "builtin"), not(isOneOf(words.id, wordIds)));
+  const isWithdrawnCollection = and(eq(collections.isBuiltin, true), not(isOneOf(collections.id, collectionIds)));
+
   return database.write(async (executor) => {
-    await executor.delete(words).where(eq(words.source, "builtin"));
-    await executor.delete(collections).where(eq(collections.isBuiltin, true));
+    await executor.delete(words).where(isWithdrawnWord);
+    await executor.delete(collections).where(isWithdrawnCollection);
     await executor.delete(sensePictures);
     await upsertRows(executor, collections, content.collections.map(toCollectionRow));
-    await upsertRows(executor, words, content.collections.flatMap(toWordRows));
+    await upsertRows(executor, words, wordRows);
     await upsertRows(executor, sensePictures, content.collections.flatMap(listSensePictureRows));
     await setMetadata(executor, "builtinVersion", content.version);
   }, "sync");
