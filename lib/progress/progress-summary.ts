@@ -1,5 +1,5 @@
 import { addDays, startOfDay } from "date-fns";
-import { and, count, desc, eq, gte, lt, sql } from "drizzle-orm";
+import { and, desc, eq, gte, lt, sql } from "drizzle-orm";
 import { range } from "es-toolkit";
 
 import type { Stage, TargetLanguage } from "@/lib/api/schema.gen";
@@ -49,17 +49,18 @@ export async function getProgressSummary(database: Database, scope: StudyScope):
 }
 
 /** Ignores a non-subscriber's limits, because progress stays visible after a subscription expires. */
-export async function countWordsByStage(database: Database, lang: TargetLanguage): Promise<StageCounts> {
-  const rows = await database.read((executor) =>
-    executor
-      .select({ stage: cards.stage, wordCount: count() })
-      .from(cards)
-      .where(and(eq(cards.lang, lang), eq(cards.isActive, true)))
-      .groupBy(cards.stage),
-  );
-  const stageCounts = { new: 0, learning: 0, review: 0, mastered: 0 };
-  for (const { stage, wordCount } of rows) stageCounts[stage] = wordCount;
-  return stageCounts;
+export function countWordsByStage(database: Database, lang: TargetLanguage): Promise<StageCounts> {
+  return database.read(async (executor) => {
+    // Counting four index ranges is faster than GROUP BY, which compares the stage of every row.
+    const countWords = (stage: Stage) =>
+      executor.$count(cards, and(eq(cards.lang, lang), eq(cards.isActive, true), eq(cards.stage, stage)));
+    return {
+      new: await countWords("new"),
+      learning: await countWords("learning"),
+      review: await countWords("review"),
+      mastered: await countWords("mastered"),
+    };
+  });
 }
 
 async function getCallTotals(database: Database): Promise<CallTotals> {
