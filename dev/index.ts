@@ -1,4 +1,5 @@
 import "../global.css";
+import "./browser/preview.css";
 
 import { registerRootComponent } from "expo";
 

@@ -44,7 +44,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
         <ThemeScope>
           <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
             <View className="flex-1">
-              <Pressable aria-hidden tabIndex={-1} onPress={handleScrimPress} className="absolute inset-0" />
+              <Pressable aria-hidden focusable={false} onPress={handleScrimPress} className="absolute inset-0" />
               <DraggablePanel title={title} onClose={onClose}>
                 {children}
               </DraggablePanel>

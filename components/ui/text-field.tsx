@@ -74,7 +74,7 @@ export function TextField({
             onBlur?.(event);
           }}
           className={mergeClasses(
-            "min-h-[50px] min-w-0 flex-1 py-3 font-inter text-[16px] text-foreground outline-none",
+            "min-h-[50px] min-w-0 flex-1 py-3 font-inter text-[16px] text-foreground",
             className,
           )}
           {...inputProps}

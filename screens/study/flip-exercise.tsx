@@ -88,7 +88,7 @@ function CardFront({ card, onFlip }: { card: StudyCard; onFlip: () => void }) {
       {/* Covers the card, below the audio button. Assistive technology uses the footer's button instead. */}
       <Touchable
         aria-hidden
-        tabIndex={-1}
+        focusable={false}
         accessibilityLabel={t("study.flip.tapHint")}
         onPress={onFlip}
         className="absolute inset-0"
