@@ -73,10 +73,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          className={mergeClasses(
-            "min-h-[50px] min-w-0 flex-1 py-3 font-inter text-[16px] text-foreground",
-            className,
-          )}
+          className={mergeClasses("min-h-[50px] min-w-0 flex-1 py-3 font-inter text-[16px] text-foreground", className)}
           {...inputProps}
         />
         {trailing}

@@ -86,6 +86,20 @@ test("settings with a change that the free limit rejects", async ({ app, page, c
   await captureScreen("settings-sync-rejected");
 });
 
+test("the choice of a voice", async ({ app, page, captureScreen }) => {
+  // Headless Chromium has no voices.
+  await page.addInitScript(() => {
+    const voices = Object.entries({ Mónica: "es-ES", Paulina: "es-MX", Diego: "es-AR" });
+    speechSynthesis.getVoices = () =>
+      voices.map(([name, lang]) => ({ name, lang, voiceURI: name, default: false, localService: true }));
+  });
+  await app.signIn(await createTestUser());
+  await app.openTab("settings");
+  await app.pressRow(app.t("settings.voice.title"));
+  await expect(page.getByRole("radio", { name: /^Paulina/ })).toBeInViewport();
+  await captureScreen("settings-voice");
+});
+
 test("settings of a subscriber", async ({ app, page, captureScreen }) => {
   const { t } = app;
   await app.signIn(await createTestUser({ themes: ["cafe"], dueTerms: ["la leche"] }));

@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 
 import { openOwnCollection, selectLevel } from "@/test/browser/collection-page";
+import { seedServerWords } from "@/test/browser/study-page";
 import { createTestUser, seededUsers } from "@/test/browser/test-user";
 
 import { test } from "./screenshot-test";
@@ -32,6 +33,21 @@ test("the collections of a subscriber", async ({ app, page, captureScreen }) => 
 
   await app.pressRow("la leche,");
   await captureScreen("collection-builtin-word");
+});
+
+test("many collections and tricky words", async ({ app, captureScreen }) => {
+  const themes = ["cafe", "airport", "hotel", "doctor", "interview"];
+  const user = await createTestUser({ themes });
+  await seedServerWords(user.api, [{ term: "la aduana", translation: "customs", state: { lapses: 5 } }], "Travel");
+  await app.signIn(user);
+  await app.openTab("collections");
+  const showAllButton = app.getButton(app.t("collections.showAll", { total: themes.length + 1 }));
+  await showAllButton.evaluate((element) => element.scrollIntoView({ block: "center" }));
+  await captureScreen("collections-collapsed");
+
+  await app.pressControl(showAllButton);
+  await app.getButton(app.t("collections.showFewer")).scrollIntoViewIfNeeded();
+  await captureScreen("collections-expanded");
 });
 
 test("the collections of a non-subscriber", async ({ app, captureScreen }) => {

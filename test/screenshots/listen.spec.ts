@@ -39,6 +39,13 @@ test("a download, then Listen", async ({ app, page, captureScreen }) => {
   await captureScreen("settings-downloads");
 });
 
+test("Listen with a picture", async ({ app, captureScreen }) => {
+  await openOwnCollection(app, [{ term: "la llave", translation: "key" }]);
+  await app.pressButton(app.t("collections.listen"));
+  await app.pressButton(app.t("listen.pause"));
+  await captureScreen("listen-picture");
+});
+
 test("Listen with the longest word", async ({ app, context, captureScreen }) => {
   const { t } = app;
   await openOwnCollection(app, [LONGEST_WORD], LONGEST_TITLE);

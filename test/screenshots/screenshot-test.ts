@@ -15,6 +15,8 @@ export const test = appTest.extend<{ captureScreen: (name: string) => Promise<vo
       const insets = viewport?.width === 320 ? SMALL_PHONE_INSETS : NOTCHED_PHONE_INSETS;
       await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets });
       await page.emulateMedia({ reducedMotion: "reduce" });
+      // Disconnects Fast Refresh, so that editing a file does not reload a running test.
+      await page.routeWebSocket("**/hot", () => undefined);
 
       await provideFixture(async (name) => {
         for (const colorScheme of ["dark", "light"] as const) {

@@ -228,6 +228,20 @@ test("tricky words", async ({ app, captureScreen }) => {
   await captureScreen("study-teach-tricky");
 });
 
+test("no tricky word left", async ({ app, page, captureScreen }) => {
+  const user = await createTestUser();
+  await seedServerWords(user.api, [{ term: "la aduana", translation: "customs", state: { lapses: 5 } }]);
+  await app.signIn(user);
+  await app.openTab("collections");
+  await app.pressRow(app.t("study.tricky.title"));
+  await app.pressRow("la aduana");
+  await app.pressButton(app.t("study.actions.edit"));
+  await app.pressButton(app.t("wordEditor.delete"));
+  await app.pressButton(app.t("wordEditor.deleteConfirm"));
+  await expect(page.getByText(app.t("study.tricky.emptyTitle"))).toBeVisible();
+  await captureScreen("tricky-words-empty");
+});
+
 test("no words, then nothing due", async ({ app, page, captureScreen }) => {
   const user = await createTestUser();
   await app.signIn(user);
