@@ -25,8 +25,7 @@ export class AppPage {
     if (this.lastTap && isDoubleTap(this.lastTap, { ...center, timeMs: Date.now() })) {
       await delay(this.lastTap.timeMs + DOUBLE_TAP_TIMEOUT_MS - Date.now());
     }
-    // getStableCenter has made the checks that `force` skips.
-    await control.click({ force: true });
+    await control.click();
     this.lastTap = { ...center, timeMs: Date.now() };
   }
 

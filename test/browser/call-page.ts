@@ -9,7 +9,7 @@ import type { AppPage } from "./app-page";
 import { apiUrl } from "./environment";
 import { createLaunchOptions } from "./launch-options";
 
-const microphoneFilePath = path.resolve("test-results/microphone.wav");
+const microphoneFilePath = path.resolve(`test-results/microphone-${process.env.TEST_PARALLEL_INDEX}.wav`);
 
 /** Each time that the microphone opens, Chromium plays the clip of `setMicrophoneClip` once, then silence. */
 export const microphoneLaunchOptions = createLaunchOptions([

@@ -94,8 +94,6 @@ test("a mission is completed by voice, and Setup then opens on the next one", as
 });
 
 test("a word of Luna's shows its meaning and can be added", async ({ app, page }) => {
-  // Under load, the sheet can move between the measurement of Add and the click on it.
-  await page.emulateMedia({ reducedMotion: "reduce" });
   await app.signIn(await createTestUser({ themes: ["cafe"] }));
   await startCall(app, "text");
 
