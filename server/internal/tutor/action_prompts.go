@@ -27,6 +27,10 @@ func (s *selector) askNextStep() {
 		return
 	}
 	step, reactionCount := s.findNextStep(), len(s.lines)
+	if check := s.findClosingCheck(); check != nil {
+		s.askStep(check)
+		return
+	}
 	if s.askWordPrompt(step) {
 		return
 	}
@@ -57,6 +61,23 @@ func (s *selector) askNextStep() {
 	}
 }
 
+// findClosingCheck returns the question that delays small talk when the last turn of a service scene's task
+// is an unrecognized statement, which can be a request. Otherwise it returns nil.
+func (s *selector) findClosingCheck() *dialogue.Step {
+	result, prompts := s.analysis, &s.script.Prompts
+	isShortRefusal := result.polarity == polarityNo && !result.isLong
+	switch {
+	case !s.scene.IsFormal || !s.isMiss || !result.hasStatement || result.isBarePolarity || isShortRefusal || s.findTaskStep() != nil:
+		return nil
+	case s.previousStep.Kind != dialogue.StepSmallTalk:
+		return prompts.AnythingElse
+	case s.previousStep == prompts.AnythingElse && !result.isUnintelligible:
+		return prompts.TellMore
+	default:
+		return nil
+	}
+}
+
 // needsElaboration reports that asking next, which can be nil, would ignore news or a long unrecognized statement in small talk.
 func (s *selector) needsElaboration(next *dialogue.Step) bool {
 	result := s.analysis
@@ -65,7 +86,7 @@ func (s *selector) needsElaboration(next *dialogue.Step) bool {
 		return false
 	}
 	return (result.news != nil && result.news.Then == nil) ||
-		(s.isMiss && result.isLong && !result.isUnintelligible && (next == nil || (result.isOffTopic && result.polarity == "")))
+		(s.isMiss && result.isLong && !result.isUnintelligible && (next == nil || result.polarity == ""))
 }
 
 // returnsToTask reports that the learner of a service scene is busy with its business, so that small talk would interrupt.
@@ -179,16 +200,14 @@ func (s *selector) rejectTopic(topic *dialogue.Topic) {
 	}
 }
 
-// findMentionedTopic returns a new topic of the learner's turn whose opener is unasked, or nil.
+// findMentionedTopic returns the main topic of the learner's turn if it is new and its opener is unasked, or nil.
 // A scene keeps its own topics. After news or an opinion, "Do you like it?" would be tactless or already answered.
 func (s *selector) findMentionedTopic() *dialogue.Topic {
-	hasTone := s.analysis.news != nil || s.analysis.fallback != nil
-	for _, topic := range s.analysis.mentionedTopics {
-		if s.mission == nil && !hasTone && !slices.Contains(s.state.closedTopicIDs, topic.ID) && s.isUnasked(topic.Opener) {
-			return topic
-		}
+	topic, hasTone := s.analysis.mainTopic, s.analysis.news != nil || s.analysis.fallback != nil
+	if topic == nil || s.mission != nil || hasTone || slices.Contains(s.state.closedTopicIDs, topic.ID) || !s.isUnasked(topic.Opener) {
+		return nil
 	}
-	return nil
+	return topic
 }
 
 // raiseTopic starts a mentioned topic, the scene's next one, or a shared one that has an opener, and returns its first step.

@@ -180,7 +180,13 @@ func (s *selector) hasSingleValue(slotName string) bool {
 // reactToFrame follows the learner's topic. It speaks only when the turn has no other reaction.
 func (s *selector) reactToFrame() {
 	match := s.analysis.frame
-	if match == nil || s.analysis.news != nil || s.hasNewTopic {
+	if match == nil || s.hasNewTopic {
+		return
+	}
+	if s.analysis.news != nil {
+		if match.topic.Opener != nil {
+			s.state.closeStep(match.topic.Opener)
+		}
 		return
 	}
 	reaction := newSayMatch(match.frame.Say)

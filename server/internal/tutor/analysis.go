@@ -38,8 +38,8 @@ type analysis struct {
 	goals    []goalMatch
 	// answeredSteps are the steps whose answeredBy phrases occur.
 	answeredSteps []*dialogue.Step
-	// mentionedTopics are the topics of the statements, with or without a frame.
-	mentionedTopics []*dialogue.Topic
+	// mainTopic is the subject of the statements, with or without a frame, or nil.
+	mainTopic *dialogue.Topic
 
 	news      *ruleMatch
 	stepReply *ruleMatch
@@ -106,7 +106,7 @@ func (c *conversation) analyzeUtterance(state State, text string) analysis {
 	a.polarity, a.isBarePolarity = a.detectPolarity()
 	a.fillSlots()
 	a.updateVariables()
-	a.mentionedTopics = a.listMentionedTopics()
+	a.mainTopic = a.findMainTopic()
 	a.isOffTopic, a.isLong = a.detectOffTopic(), len(a.input.Tokens) >= minLongTurnLength
 	a.matchRules()
 	a.hasStatement = a.detectStatement()

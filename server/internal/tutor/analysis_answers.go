@@ -26,6 +26,7 @@ func (a *analyzer) matchAnswers() {
 		}
 		if answer := cmp.Or(a.findFrontedAnswer(q), a.findSpecificAnswer(q)); answer != nil {
 			a.addAnswer(a.keepRole(answer, q), q.Span)
+			a.matchConjunctAnswer(q, answer)
 		} else if q.kind != questionPossible && !overlapsAny(q.Span, a.slots.spans) && !a.isRhetorical(q) {
 			unanswered = append(unanswered, q)
 		}
@@ -87,6 +88,10 @@ func (a *analyzer) findSpecificAnswer(q question) *ruleMatch {
 	isOutsideSlots := func(_ *dialogue.Trigger, span pattern.Span) bool { return !overlapsAny(span, a.slots.spans) }
 	for _, rules := range [][]*dialogue.Rule{a.scene.Answers, a.script.Answers} {
 		if answer := a.findLongestRule(rules, q.Span, isOutsideSlots); answer != nil {
+			head := a.findHeadBefore(q.Span, answer.span)
+			if headAnswer := a.findLongestRule(rules, head, isOutsideSlots); headAnswer != nil || a.hasOwnSubject(head) {
+				return headAnswer
+			}
 			return answer
 		}
 	}
@@ -115,12 +120,14 @@ func (a *analyzer) selectOwnStatement() dialogue.Wording {
 }
 
 func (a *analyzer) findTopicAnswer(q question) *ruleMatch {
-	asksFavorite := len(a.cues.FavoriteQuestion.FindWithin(a.input, q.Span)) > 0
+	favoriteCues := a.cues.FavoriteQuestion.FindWithin(a.input, q.Span)
+	asksFavorite := len(favoriteCues) > 0
 	if !asksFavorite && len(a.cues.OpinionQuestion.FindWithin(a.input, q.Span)) == 0 {
 		return nil
 	}
 	topic := a.findTopicWithin(q.Span)
-	if topic == nil && asksFavorite && !slices.ContainsFunc(a.input.Tokens[q.Start:q.End], isUnambiguousNoun) {
+	namesSubject := slices.ContainsFunc(a.input.Tokens[q.Start:q.End], isUnambiguousNoun) && !slices.Contains(listSpans(favoriteCues), q.Span)
+	if topic == nil && asksFavorite && !namesSubject {
 		// "What is your favorite?" continues the current topic.
 		topic = a.findTopic(a.state.topic.id)
 	}

@@ -36,7 +36,8 @@ func (a *analyzer) findQuestions() []question {
 	var questions []question
 	for _, opener := range a.listOpeners() {
 		if last := len(questions) - 1; last >= 0 && opener.Start < questions[last].End {
-			if !a.input.Tokens[opener.Start].StartsClause || opener.Start < questions[last].opener.End {
+			isMoreCertain := questions[last].kind == questionPossible && opener.kind != questionPossible
+			if (!a.input.Tokens[opener.Start].StartsClause && !isMoreCertain) || opener.Start < questions[last].opener.End {
 				continue
 			}
 			questions[last].End = opener.Start

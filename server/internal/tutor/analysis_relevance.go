@@ -3,6 +3,7 @@ package tutor
 import (
 	"slices"
 
+	"dilo.app/server/internal/language"
 	"dilo.app/server/internal/tutor/dialogue"
 	"dilo.app/server/internal/tutor/pattern"
 )
@@ -13,11 +14,28 @@ const maxEllipticalAnswerLength = 5
 // detectOffTopic reports that the pending step belongs to a topic, and that nothing relates the turn to either.
 func (a *analyzer) detectOffTopic() bool {
 	topic := a.findTopic(a.state.topic.id)
-	if topic == nil || (topic.Opener != a.step && !slices.Contains(topic.Steps, a.step)) || slices.Contains(a.mentionedTopics, topic) {
+	if topic == nil || (topic.Opener != a.step && !slices.Contains(topic.Steps, a.step)) {
+		return false
+	}
+	mentions := a.listStatedMentions()
+	if slices.ContainsFunc(mentions, func(mention topicMention) bool { return mention.topic == topic }) {
 		return false
 	}
 	keywords := a.summarizeQuestion(a.input, a.input.GetSpan()).keywords
-	return !a.startsWithEllipticalAnswer() && !a.containsKeyword(a.step.Ask.ListLines(a.band), keywords)
+	isAnswer := a.startsWithEllipticalAnswer() && !a.mismatchesAnswerType(keywords, mentions)
+	return !isAnswer && !a.containsKeyword(a.step.Ask.ListLines(a.band), keywords)
+}
+
+// mismatchesAnswerType reports that the step asks for a member of its topic ("Which team...?"), and that
+// every keyword belongs to one of otherTopics or to the cue nonMember: "my car", "on Tuesday".
+func (a *analyzer) mismatchesAnswerType(keywords []*pattern.Token, otherTopics []topicMention) bool {
+	ask := pattern.NewInput(language.English, a.step.Ask.SelectLine(language.BandA, 0).English, nil)
+	spans := listSpans(a.cues.NonMember.FindAll(a.input))
+	for _, mention := range otherTopics {
+		spans = append(spans, mention.Span)
+	}
+	isKeyword := func(token *pattern.Token) bool { return slices.Contains(keywords, token) }
+	return len(spans) > 0 && a.cues.MemberQuestion.Matches(ask) && !slices.ContainsFunc(a.listTokensOutside(spans), isKeyword)
 }
 
 // startsWithEllipticalAnswer reports a first clause that depends on the question: "I like ramen", "because it is quiet",

@@ -59,6 +59,7 @@ func (a *analyzer) matchRules() {
 		}
 	}
 	a.matchKeywordAnswer()
+	a.matchGoalAnswers()
 	if a.step.Otherwise != nil && !a.isOffTopic {
 		a.variables[dialogue.VariableOpenQuestion] = dialogue.NewLabelItems(dialogue.VariableOpenQuestion)
 	}

@@ -116,6 +116,7 @@ func (a *analyzer) findMentions(slots []*dialogue.Slot) []slotMention {
 		}
 	}
 	slices.SortFunc(mentions, func(a, b slotMention) int { return a.Start - b.Start })
+	mentions = a.removeQuestionSubjects(mentions)
 
 	// One accepted value carries the other uncued values of a task turn, and so does a first clause of values only.
 	isTask := a.step.Kind != dialogue.StepSmallTalk
@@ -125,6 +126,19 @@ func (a *analyzer) findMentions(slots []*dialogue.Slot) []slotMention {
 	return slices.DeleteFunc(mentions, func(m slotMention) bool {
 		return m.rank == rankNone && (!acceptsAll || a.isInInquiry(m.Span))
 	})
+}
+
+// removeQuestionSubjects drops the subject of a possible question that follows another value: "un café la tarta lleva nueces".
+func (a *analyzer) removeQuestionSubjects(mentions []slotMention) (kept []slotMention) {
+	for index, mention := range mentions {
+		isSubject := slices.ContainsFunc(a.questions, func(q question) bool {
+			return q.kind == questionPossible && q.Start < mention.Start && mention.End < q.opener.End
+		})
+		if index == 0 || !isSubject {
+			kept = append(kept, mention)
+		}
+	}
+	return kept
 }
 
 func (a *analyzer) getTextAfterClause(span pattern.Span) pattern.Span {

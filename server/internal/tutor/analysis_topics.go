@@ -57,13 +57,24 @@ func (a *analyzer) listTopicMentions(within pattern.Span) []topicMention {
 	return mentions
 }
 
-func (a *analyzer) listMentionedTopics() (topics []*dialogue.Topic) {
-	for _, mention := range a.listTopicMentions(a.input.GetSpan()) {
-		if !mention.IsNegated && !a.isInInquiry(mention.Span) {
-			topics = append(topics, mention.topic)
-		}
+func (a *analyzer) listStatedMentions() []topicMention {
+	return slices.DeleteFunc(a.listTopicMentions(a.input.GetSpan()), func(mention topicMention) bool {
+		return mention.IsNegated || a.isInInquiry(mention.Span)
+	})
+}
+
+// findMainTopic returns nil when the statements name several topics, or one only in an adjunct: "a letter from my brother".
+func (a *analyzer) findMainTopic() *dialogue.Topic {
+	mentions := a.listStatedMentions()
+	if len(mentions) == 0 {
+		return nil
 	}
-	return topics
+	first := mentions[0]
+	hasOtherTopic := slices.ContainsFunc(mentions, func(other topicMention) bool { return other.topic != first.topic && !other.Overlaps(first.Span) })
+	if hasOtherTopic || a.findHeadBefore(a.input.GetSpan(), first.Span).Length() > 0 {
+		return nil
+	}
+	return first.topic
 }
 
 func (a *analyzer) findTopicWithin(span pattern.Span) *dialogue.Topic {

@@ -60,6 +60,10 @@ type Cues struct {
 	Repair             Phrases `yaml:"repair"`
 	AnswerPrefix       Phrases `yaml:"answerPrefix"`
 	FullClause         Phrases `yaml:"fullClause"`
+	MemberQuestion     Phrases `yaml:"memberQuestion"`
+	NonMember          Phrases `yaml:"nonMember"`
+	Adjunct            Phrases `yaml:"adjunct"`
+	NounSubject        Phrases `yaml:"nounSubject"`
 	Apology            Phrases `yaml:"apology"`
 	Consent            Phrases `yaml:"consent"`
 	OutOfRole          Phrases `yaml:"outOfRole"`

@@ -140,6 +140,9 @@ func (g clauseGrammar) negateClause(tokens []Token) {
 		// So does a subject with its verb: "this is not tea it is coffee".
 		isNewClause = isNewClause || (index > 0 && index+1 < len(tokens) && tokens[index+1].Is("is", "are", "hurts") && token.CanBe(lemma.Pronoun))
 		isNewClause = isNewClause || (index > 0 && index+1 < len(tokens) && g.auxiliaries[token.Key] && tokens[index+1].Is("i", "you"))
+		// Before a first-person verb, "se" is the verb "sé" and not a clitic: "no se estoy nerviosa".
+		isNewClause = isNewClause || (index > 0 && tokens[index-1].Key == "se" && !token.CanBe(lemma.Noun, lemma.Adverb) &&
+			token.hasIndicativeReading(lemma.FirstPerson) && !token.hasIndicativeReading(lemma.ThirdPerson))
 		if token.StartsClause || g.scopeLimits[token.Key] || isNewClause {
 			return
 		}

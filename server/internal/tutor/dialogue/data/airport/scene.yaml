@@ -11,7 +11,7 @@ farewell:
 slots:
   - name: destination
     list: city
-    cue: to/for [the] <city>, destination is <city>, <city> flight | a/para/hacia/hasta <city>, destino [es] <city>
+    cue: to/for [the] <city>, destination is <city>, <city> flight | a/para/hacia/hasta <city>, destino [es] <city>, perdí/perdido el/mi [vuelo] de <city>
     except: (via/through/stop in/stopover in/layover in/change in/connection in) <city> | (escala en/conexión en/transbordo en/vía/pasando por) <city>
   - name: origin
     list: city

@@ -25,7 +25,10 @@ slots:
   - { name: sugar, of: drink, echo: "{sugar} | {sugar}" }
   - { name: caffeine, of: drink, for: brewed }
   - { name: strength, of: drink, for: brewed }
-  - { name: temperature, of: drink, for: brewed }
+  - name: temperature
+    of: drink
+    for: brewed
+    except: "<temperature> outside/day/weather, (today/weather/outside/i) is/am [<very>] <temperature> | hace/tengo/qué [<very>] <temperature>"
   - { name: extra, of: drink, many: true, echo: "{extra} | {extra}" }
   - { name: food, many: true, echo: "{food} | {food}", except: "<describing> [<a>] <food>, <food> <described> | <describing> [<a>] <food>, <food> <described>" }
   - { name: topping, of: food, many: true }

@@ -33,6 +33,7 @@ answers:
     say: &admission Admission is eight euros, and you can pay at the door. | La entrada cuesta ocho euros y se compra en la puerta.
   - { match: "<howMuch>, is it free, <ticket> | <howMuch>, es gratis", if: "mission=find_the_way, place=museum/cathedral/castle/zoo, no step=map, no askedBus", unless: "<bus>, taxi, subway, map | <bus>, taxi, metro, mapa", say: *admission }
   - match: <askWay> & <place>, ^ [the] <place> $ | <askWay> & <place>, ^ [el/la] <place> $
+    unless: is/are there [<a>] <noun> in/at/inside the <place> | hay [<a>] <noun> en el/la <place>
     if: no step=confirm
     say: &route
       A: For {place}, go straight and turn {place.turn}. | Para ir a {place}, siga recto y gire {place.turn}.

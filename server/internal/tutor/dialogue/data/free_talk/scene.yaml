@@ -32,6 +32,7 @@ steps:
     self: I'm very well, thank you. | Yo estoy muy bien, gracias.
     replies:
       - match: ^ [<myState>] not [too/so/that] bad, can not complain | ^ [<myState>] nada mal, no estoy/va mal, no me quejo, no me puedo quejar
+        unless: but, although, though | pero, aunque
         say: &glad I'm glad to hear that. | Me alegro.
       - match: >-
           ^ [<myState>] not [feeling/doing] [<very>] good/well/great/fine/okay,
@@ -45,7 +46,7 @@ steps:
         say: Oh, you need a rest. Let's take it easy. | Vaya, necesitas descansar. Vamos con calma.
         then: tiredReason
       - match: >-
-          ^ [<myState>] [a] [<very>] busy/hectic, ^ [i have/i had] (a lot of/lots of/much) work
+          ^ [<myState>] [a] [<very>] busy/hectic, ^ [i have/i had] (a lot of/lots of/much) work, swamped, snowed under
           | ^ [<myState>] [<very>] ocupado/ocupada/liado/liada, ^ [tengo/con] mucho trabajo/lío
         say: That sounds busy. Thanks for making time for me. | Cuánto trabajo. Gracias por sacar un rato para mí.
       - match: >-

@@ -40,7 +40,7 @@ lists:
   nights:
     - { say: one night | una noche, match: "a/one night, just/only [for] tonight $, until/till tomorrow | una/1/uno/un noche, solo [por/para] esta noche, hasta mañana", short: "one $, tonight, one day | una/uno $, esta noche, un día" }
     - { say: two nights | dos noches, match: "[just/only] tonight/today and tomorrow | [solo] (hoy/esta noche) y mañana" }
-    - { id: nights, say: "{number} nights | {number} noches", match: <number:2-60> night | <number:2-60> noche, short: "<number:2-60> $ | <number:2-60> $" }
+    - { id: nights, say: "{number} nights | {number} noches", match: <number:2-60> night | <number:2-60> noche, short: "<number:2-60> $, ^ <number:2-60> maybe/or | <number:2-60> $, ^ <number:2-60> quizás/o" }
     - { id: days, say: "{number} days | {number} días", match: <number:2-60> day | <number:2-60> día }
     - { say: one week | una semana, match: "a/one [whole] week | una/1 semana, toda la semana" }
     - { id: weeks, say: "{number} weeks | {number} semanas" }

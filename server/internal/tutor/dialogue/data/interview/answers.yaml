@@ -12,7 +12,7 @@ classes:
     | día normal/típico, día a día, responsabilidades, funciones, tarea, qué (haría/haré/voy a hacer/tengo que hacer), en qué consiste, cómo es el trabajo/puesto
   askNextSteps: >-
     when ... (hear/call/know/decide/decision/answer/result/contact/tell me/response/news/get back), next step, timeline, the process, what happens next/now, what is next, how long ... decide/decision/answer/wait/hear, will you call/contact/email
-    | cuándo ... (llamar+/llamarme/saber+/sabré/decidir+/decisión/respuesta/resultado/contactar+/noticias/dirán/dicen/avisan), siguiente/próximo paso, el proceso, qué pasa/sigue ahora/después, cuánto ... decidir/responder/respuesta/esperar, me llamarán, me van a llamar
+    | cuándo ... (llamar+/llamarme/saber+/sabré/decidir+/decisión/respuesta/resultado/contactar+/noticias/decir+/avisar+/contestar+), siguiente/próximo paso, el proceso, qué pasa/sigue ahora/después, cuánto ... decidir/responder/respuesta/esperar, me llamarán, me van a llamar
   jobDetail: >-
     <pay>, <workingHours>, <benefit>, <duties>, <askNextSteps>, team, colleague, boss, contract, promotion, weekend, shift, uniform, culture, employee, office, the/your company
     | <pay>, <workingHours>, <benefit>, <duties>, <askNextSteps>, equipo, compañero, jefe, contrato, ascenso, fines de semana, turno, uniforme, ambiente, empleado, oficina, la empresa

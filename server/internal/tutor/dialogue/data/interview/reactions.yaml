@@ -119,7 +119,8 @@ reactions:
   - match: another/other offer | otra oferta, otras ofertas
     say: Then we'll have to move quickly. | Entonces tendremos que darnos prisa.
     stay: true
-  - match: think about it, time to think | pensarlo, pensármelo, tiempo para pensar
+  - match: think about it, think it over, sleep on it, time to think/decide | pensarlo, pensármelo, consultarlo, tiempo para pensar/decidir
+    if: turn=statement/request/question
     say: Of course. You have until Friday to think it over. | Por supuesto. Tiene hasta el viernes para pensarlo.
     stay: true
   - match: give ... notice, notice period | preaviso, avisar a/en mi

@@ -32,7 +32,8 @@ lists:
     - { say: sleeping | dormir, also: "sleep, relax+, nap | duermo, descansar, siesta", texts: { comment: Resting is a very serious hobby | Descansar es una afición muy seria } }
   # Each value can be the subject of "sounds great".
   outing:
-    - { say: a coffee | un café, also: "tea, cafe | un té, cafetería, cafecito" }
+    - { say: a coffee | un café, also: "cafe | cafetería, cafecito" }
+    - { say: tea | un té, match: "tea | un/el té" }
     - { say: a drink | tomar algo, also: "beer, wine, bar, pub | cerveza, copa, vino, bar, caña, trago" }
     - { say: dinner | una cena, also: "- | cenar, cenamos" }
     - { say: a meal together | comer juntos, also: "lunch, brunch, breakfast, eat, restaurant, pizza, tapas, sushi, barbecue | comer, comemos, almorzar, desayunar, restaurante, pizza, tapas, sushi, tacos" }

@@ -124,8 +124,8 @@ steps:
     again: "But tell me. {pastime.question} | Pero cuéntame. {pastime.question}"
     hint: Yes, sometimes. | Sí, a veces.
     ifYes: Oh, nice! You'll have to tell me all about it. | ¡Qué bien! Me lo tienes que contar con calma.
-    ifNo: &enjoyIt Well, the main thing is that you enjoy it. | Bueno, lo importante es que lo disfrutes.
-    otherwise: *enjoyIt
+    ifNo: Well, the main thing is that you enjoy it. | Bueno, lo importante es que lo disfrutes.
+    otherwise: Ah, I see. | Ah, ya veo.
   meetingPoint:
     if: goal=when
     ask:
@@ -164,7 +164,7 @@ steps:
     hint: At seven. | A las siete.
     answeredBy: <time> | <time>
     replies:
-      - { match: "^ [say/maybe/about] <clock> $ | ^ <clock> $", if: turn=statement/question, say: "Perfect, see you at {clock}. | Perfecto, nos vemos a {clock}." }
+      - { match: "^ [say/maybe/about] <clock> ($/is/works/would) | ^ <clock> ($/está bien/me va/me viene)", if: turn=statement/question, say: "Perfect, see you at {clock}. | Perfecto, nos vemos a {clock}." }
       - { match: morning | la mañana, unless: <clock> | <clock>, say: Then let's say eleven. | Pues a las once. }
       - { match: afternoon | tarde, unless: <clock> | <clock>, say: Then let's say four. | Pues a las cuatro. }
       - { match: "^ evening/night $, any, anytime, whenever, you choose | cualquier, cuando [tú] quieras, da igual", if: turn=statement/question, say: Then let's say seven. | Pues a las siete. }

@@ -1,4 +1,5 @@
 classes:
+  closedValve: (closed/shut off/turned off) [the] [main] water/valve | cerrado/cerré/cortado/corté (el agua/la llave)
   requirement: big, large, spacious, small, cheap, affordable, modern, clean, safe, cozy, studio, near, close to | grande, amplio, espacioso, pequeño, barato, económico, moderno, limpio, seguro, acogedor, un estudio, cerca
   breakdown: >-
     broken, broke, not [<word>] work/working/works, stopped [working], leak+, drip+, blocked, clogged, stuck, cracked, out of order, not (turn on/open/close/flush/drain/heat/cool/start/lock), strange/weird noise
@@ -178,7 +179,12 @@ reactions:
     unless: hot water, floor | agua caliente, suelo
     say: No water at all? That's urgent. | ¿Nada de agua? Eso es urgente.
   - match: <flood>, a leak | <flood>, gotera, una fuga
+    unless: <closedValve> | <closedValve>
+    if: no valveClosed
     say: Oh no! Close the main valve under the sink, and put down some towels. | ¡Vaya! Cierre la llave de paso, debajo del fregadero, y ponga unas toallas.
+  - match: <closedValve> | <closedValve>
+    say: You did well to turn off the water. | Ha hecho bien en cerrar el agua.
+    set: valveClosed
   - match: <pest> | <pest>
     say: How unpleasant! That's a job for pest control. | ¡Qué desagradable! Habrá que fumigar.
   - match: <damp> | <damp>
@@ -209,6 +215,7 @@ reactions:
     say: That's a real nuisance, I know. | Es una molestia enorme, lo sé.
     stay: true
   - match: second/third time, already told/called, unacceptable, <iAm> [<very>] angry/upset/annoyed | segunda/tercera vez, ya le dije/llamé, inaceptable, <iAm> [<very>] enfadado/enfadada/enojado/enojada/harto/harta
+    if: no smallTalk
     say: You have every right to complain, and I apologize. | Tiene toda la razón en quejarse, y le pido disculpas.
     stay: true
   - match: not my fault, did not break/do | no es/fue mi culpa, no es/fue culpa mía

@@ -35,7 +35,11 @@ classes:
   negativeQuestion: "- | ^ no tiene/tienen/tendrá/tendría/hay algo/otro/otra/algún/alguna, ^ no lo/la/los/las tiene/tienen en, y si no <verb>"
   # The subject of a question, moved before its question word.
   frontedPhrase: ^ [<a>/my/your/this] [<adjective>/<noun>] <noun> | ^ <a>/mi <noun> [de [<a>] <noun>]
-  serviceVerb: put, throw, leave, find, buy, pay, get, park, take, sign, change, return, collect, pick, wait, open, use, call, order, book | -
+  serviceVerb: put, throw, leave, find, buy, pay, get, park, take, sign, change, return, collect, pick, wait, open, use, call, order, book, charge, eat, sit, try, print, smoke, go | -
+  # After "is the <noun>", these mark a question even in the middle of a clause.
+  askedQuality: >-
+    included, allowed, available, (free/open/closed/far/near/safe/good/okay/spicy/fresh/ready/expensive/normal/possible/serious/quiet/noisy) $, on time
+    | incluido, incluida, gratis, libre, abierto, abierta, (seguro/segura/tranquilo/tranquila/ruidoso/amueblado/picante/grave/contagioso/directo/lejos) $
   # Words that show a statement to be a remark and not a spoken question.
   remark: i, we, my, was, were, looks, sounds, seems, not | no <verb>, yo, mi, mis, tengo, soy, estoy, tenemos, tuve, estuve, fui, fue, era, estaba, he, me gusta/gustan/encanta, parece
   relative: >-
@@ -82,40 +86,46 @@ cues:
   # A question starts at one of these. A request asks for an action, so its values fill slots.
   request: >-
     <canI>, can/could/will/would you [please/also] get/give/bring/make/add/put/change/do/book/send/swap/take/leave/hold/heat/warm/call/order/arrange/move/show/wrap/rebook/find/deliver, how about <a>
-    | <canI>, ^ [me/nos] [lo/la] puede/podría poner+/dar+/traer+/hacer+/cambiar+/añadir+/preparar+/calentar+/llamar+/pedir+/reservar+/subir+/mandar+/enviar+/vender+/mostrar+/enseñar+/envolver+,
+    | <canI>, se puede/pueden <infinitive>, ^ [me/nos] [lo/la] puede/podría poner+/dar+/traer+/hacer+/cambiar+/añadir+/preparar+/calentar+/llamar+/pedir+/reservar+/subir+/mandar+/enviar+/vender+/mostrar+/enseñar+/envolver+,
     me/nos [lo/la/los/las] pone/trae/cobra/cambia/pondría/daría/traería/regala/prepara/calienta, me/nos da/das (<a>/<number>/otro/otra)
   # These turn a request into a question.
   indirectQuestion: ask/know/see/check/show [you/me] what/which/if/whether/how/about/where/when | saber/preguntar+/ver/mostrar+/enseñar+ qué/cuál/si/cómo/cuánto/dónde/cuándo
   openQuestion: >-
     ^ [at/in/from/for/to/with/on/until] what/where/when/why/who/which/how/whose, what/where/when/why/how is/are/was/were/do/does/did/can/could/should/would/will,
     how much/many/long/far/often [<word>] is/are/do/does/did/will/would/can, what (time/kind of/type of/sort of) [<word>] is/are/do/does/did/will/can,
-    how much/long/many [<noun>] [it/this/that] cost/take $, how much [it is] $,
+    what happen if/when, what if, which one is/do/does/would, how much/long/many [<noun>] [it/this/that] cost/take $, how much [it is] $,
     ^ tell me, [can/could] you tell me, i (want/would like/need/wanted) to know/ask, i (wonder/was wondering),
     (you did not answer/you did not tell/i asked) [me/you] about, i do not understand [the part/the thing] about
     | ^ [a/de/en/con/por/para/desde/hasta] qué/cómo/quién/quiénes, ^ [desde/hasta/para] cuándo <word> [<word>] [<word>] [<word>] $, [a/de/en/por] dónde/adónde/cuál/cuáles/cuánto/cuánta, cada cuánto, [a] qué hora, qué tipo/clase de,
+    ^ cuándo [me/nos/lo/la] va/van a <infinitive>, a/de/en/desde qué puerta/andén/vía/piso/planta/parada/calle/terminal/día/parte/ciudad/país, quién [lo/la/me] paga/viene/arregla/limpia/lleva,
     de qué [se] trata, (por qué/cómo/quién) [me/te/lo] <secondPersonVerb>, (sabes/dime/oye/a ti/tú) qué [te] <verb>, qué (piensas/opinas/te parece/prefieres/hiciste),
     qué me/nos recomienda/aconseja/sugiere, cómo (se llama/te llamas/puedo/llego), ^ dime/dígame/cuéntame/cuénteme/háblame/hábleme, me puede/podría decir, puede/podría decirme,
     (quiero/quería/quisiera/necesito/me gustaría) saber/preguntar, ^ tú/usted qué/cómo/cuándo,
     no [me] ha/has contestado/respondido/dicho [a] lo de, no entiendo [bien] lo de
   question: >-
     do/did/are/were/have/can/could/would/will/should [not] you/they, do/did/should/shall/must/will/am i/we, ^ are we, does/is/was/will [not] it/there/he/she, are there, does this/that/the/your,
-    ^ is/are/was/were/does/has [not] <word>, is/are your, ^ you like/have/know/got, you like <noun> $, ^ any [<adjective>] <noun>, will my/the <noun> <verb>, ^ will/do/did/can/could/would the/a/an/it/this/that/these/my/your
+    ^ is/are/was/were/does/has [not] <word>, is/are your, ^ you like/have/know/got, you like <noun> $, ^ any [<adjective>] <noun>, will my/the <noun> <verb>, ^ will/do/did/can/could/would the/a/an/it/this/that/these/my/your,
+    can/could/will/would/should/did he/she/it/somebody/someone/anybody/anyone <verb>, can/could/does my/our <noun> <verb>,
+    is/are the/this/that/my/our [<noun>] [<noun>] <askedQuality>, is/are <noun> included/allowed/available, any recommendation/suggestion/advice $
     | ^ [a ti/a usted/tú/usted] [no] te/le gusta/gustan/gustaría/gustó/interesa/parece/apetece, ^ [tú] [no] [me/te/lo/la] <secondPersonVerb>, ^ [tú] [no] tienes/eres/estás/puedes/sabes/conoces/has/vas/ves/lees/crees/hablas/trabajas/cocinas/juegas,
     ^ [usted/ustedes] tienen/tenéis/tendría/aceptan/acepta/admiten/venden/sirven/abren/cierran/hacen/ofrecen/conoce/incluye, ^ usted <verb>, ^ <verb> usted, <canYou>,
-    te gusta/gustan, tú sabes/tienes/conoces/has/eres/prefieres <word>, alguna vez has/te, crees que, me recomienda, hay algún/alguna, ^ sabe si, <negativeQuestion>, ^ [no] lo/la/los/las tiene/tienen en
+    te gusta/gustan, tú sabes/tienes/conoces/has/eres/prefieres <word>, alguna vez has/te, crees que, me recomienda, hay algún/alguna, ^ sabe si, <negativeQuestion>, ^ [no] lo/la/los/las tiene/tienen en,
+    puede/podría <infinitive> alguien, alguna recomendación/sugerencia $, algún consejo $
   # Questions in a learner's word order. notQuestion does not apply to them.
   uninvertedQuestion: >-
     (^/<frontedPhrase>) where/how i/we [can/must/should/have to] <serviceVerb> [<word>] [<word>] [<word>] $, ^ where/when/how/what i/we (can/must/should/have to) <verb> [<word>] [<word>] [<word>] $,
     <frontedPhrase> what/where/when/which/who [it] is/are [it] $, [<frontedPhrase>] [at/until/from] what time [i/we/it/you/the] [<word>] [<word>] $, ^ why you <word>, ^ what/where you <verb> [<word>] [<word>] $,
     how much/long/many [<noun>] i/we [must/have to/need to] pay/wait/take, ^ [no] i (ask/asked/am asking) [you] if/whether
-    | <frontedPhrase> (qué tal/cómo/cuándo) es/son/está/están/funciona/sale/llega/empieza/abre/cierra $, ^ [no] pregunto/preguntaba si, ^ tú/usted de/en/a/con/por qué/quién
+    | cuándo puedo/podemos/podría <infinitive>, <frontedPhrase> qué lleva/llevan/tiene/incluye $, <frontedPhrase> (qué tal/de qué/cómo/cuándo) es/son/está/están/funciona/sale/llega/empieza/abre/cierra $, ^ [no] pregunto/preguntaba si, ^ tú/usted de/en/a/con/por qué/quién
   # In speech these can also start a statement. They are answered when a rule matches, and never deferred.
   weakQuestion: >-
     ^ i/we can pay/have/use/bring/park/sit/try, ^ you can/accept/take/sell/open/close, ^ you are married/single, ^ there is/are any, ^ [the] <noun> is included/free $,
-    ^ [the] <noun> ... is/are far/near/included/free/open/allowed $, ^ i/we (have to/must) pay/wear/bring/sign/change/wait, ^ i (have to/must) work [the/on/at/in] weekend/night/saturday/sunday
-    | ^ cuándo, ^ [no] hay/tiene/es/son/está/están/lleva/llevan/viene/queda/quedan/debo/va/hace, ^ tengo que, ^ me van a, puedo/podemos <infinitive>, y si <verb>, ^ <a> <noun> [de <noun>] tiene/lleva/llevan/incluye/viene/cuesta/tarda/dura/abre/cierra/sale/llega, ^ <a> <noun> está/es incluido/incluida/gratis
+    ^ [the] <noun> ... is/are far/near/included/free/open/allowed $, i/we (have to/must) pay/wear/bring/sign/change/wait/stay, it is included/free/far/allowed/serious/waterproof/direct $, ^ i (have to/must) work [the/on/at/in] weekend/night/saturday/sunday
+    | ^ cuándo, ^ [no] hay/tiene/es/son/está/están/lleva/llevan/viene/queda/quedan/debo/va/hace, ^ tengo que, ^ me van a, puedo/podemos <infinitive>, y si <verb>, ^ <a> <noun> [de <noun>] tiene/lleva/llevan/incluye/viene/cuesta/tarda/dura/abre/cierra/sale/llega, ^ <a> <noun> está/es incluido/incluida/gratis,
+    me/nos [lo/la] devuelve/devuelven/cambian/cobran/envían/avisan, el/la <noun> tiene/lleva/incluye/paga/admite/abre/cierra,
+    el/la/los/las <noun> es/son/está/están <askedQuality>, está libre/incluido/incluida/abierto/abierta
   # Outside a mission, these more often tell than ask, and count as weak.
-  rolePlayQuestion: ^ you know/have/got | le gusta/gustan/gustaría/gustó/parece, ^ puedo/podemos/podríamos/puede/pueden/podría/tienen/hacen/conoce, me da, hay algún/alguna, es posible
+  rolePlayQuestion: ^ you know/have/got | le gusta/gustan/gustaría/gustó/parece, ^ puedo/podemos/podríamos/puede/pueden/podría/tienen/hacen/conoce, me da, hay algún/alguna, es posible, <word> se puede/pueden
   # These end where they end, so that a statement can follow without a pause.
   completeQuestion: >-
     how are you [doing] [today], how is (it going/your day/everything/life) [going], how was your day/weekend, how have you been, what is up, how do you do $
@@ -128,11 +138,12 @@ cues:
     i/we/they do/did/have/can/could/would/will/should/am/are [not] i/we/you/they/it/there, problem/thing/truth/reason/point/that/this/here is, ^ is/was [not] <very>/good/nice/okay/fine/great/bad/cold/hot/a/my/for/because/difficult/easy/important/better,
     <noun> who is/are/was/were not/<very>/<number>, my/our/a/an [<word>] <noun> who lives/works/has/loves/likes/studies, (know/matter/sure/idea) how much,
     ^ is/was [not] (near to/close to/far from/little/more/only/like/about/an/in/at/from/always), ^ is/was <adjective> and/but/because, ^ are/were/has <very>/been, <noun> who <pastVerb>, (i see/i know/i understand) what/where/why/how,
+    ^ is/was <noun> of, ^ you have <participle> me/us, ^ you have been/reason, i/we [do] [not] have/need any, it/he/she/job/hobby is the/this/that/my/our, my favorite [<noun>] is/are,
     ^ is/was [not] <adjective> $, ^ have a/an, (that is/this is/not know/not sure/no idea) what/where/when/why/who/how/which
     | qué bien/bueno/buena/rico/rica/pena/lástima/suerte/bonito/bonita/guay/interesante/caro/cara/raro/horror/mal/asco/amable/lindo/divertido/va/sí/no/tenga/tengas/genial/alegría/susto/casualidad/calor/frío,
     ^ que te/le vaya, ^ que [no] [me/nos/se] <subjunctive>, ^ parís, ^ como (resultado/solo/no/ya/mi/mis/<a>/en/con/mucho/mucha/poco/siempre/de/a/yo/quiera/<noun> $), ^ cuando [yo/no] intentaba/iba/vivía/era/tenía/estaba/estoy/como/camino/hace/llueve/fui/termine,
     ^ es/son para/que/mi/mis/muy/verdad/solo/porque/todo/demasiado, ^ es un/una, ^ está/están (muy/en mi/un poco/demasiado/bien $),
-    no/que/donde/cuando/así puedo/podemos, tan <word> como, ^ como soy/estoy, sino/desde/ojalá que, hasta que <verb>, porque/aunque [no/me/le/te] <verb>, ^ que (<a>/él/ella/yo/todo/mi), ^ estas (son/<noun>), me gustas/haces/importas, puede ser <adjective>, en cuanto,
+    no/que/donde/cuando/así puedo/podemos, no/que/donde/cuando/así/porque/allí/siempre se puede/pueden, tan <word> como, ^ como soy/estoy, sino/desde/ojalá que, hasta que <verb>, porque/aunque [no/me/le/te] <verb>, ^ que (<a>/él/ella/yo/todo/mi), ^ estas (son/<noun>), me gustas/haces/importas, puede ser <adjective>, en cuanto,
     <noun> donde, el/la/lo/los/las cual/cuales, (no sé/seguro de/segura de) qué/dónde/cuál/cuánto/cómo/cuándo <infinitive>/$, tienes razón, eres muy/un/una/la/genial, unos/unas cuantos/cuantas
   # A question with one of these offers the expected value, unless a rule answers it.
   proposal: >-
@@ -149,7 +160,7 @@ cues:
   favoriteQuestion: >-
     your favorite, what/which/who ... do you like/prefer/love/enjoy/recommend/suggest/watch/play/listen/read, recommend/suggest [me] <a>, any recommendation/suggestion,
     would/can you recommend/suggest, is you favorite, have a favorite, what is (a good/a cool/the best)
-    | tu/su/tus/sus ... favorito/favorita/preferido/preferida, qué/cuál/cuáles ... (te gusta/te gustan/le gusta/le gustan/prefiere/recomienda/escuchas/ves/lees/practicas), me recomienda, recomendarme, recomendar
+    | tu/su/tus/sus ... favorito/favorita/preferido/preferida, qué/cuál/cuáles ... (te gusta/te gustan/le gusta/le gustan/prefiere/recomienda/escuchas/ves/lees/practicas), me recomienda, recomendarme, recomendar, alguna recomendación/sugerencia
   # Luna answers a question with a step's "self" when both have the same question word and, apart from light words, the same content words.
   interrogative: ^ [at/in/for/with] <questionWord> | ^ [a/de/en/con/tú/usted] <questionWord>
   lightWord: >-
@@ -166,8 +177,8 @@ cues:
   # A wish lets the learner give a value that no step expects.
   want: <want>, ^ just/only, (my <relative>/he/she/they) (want/would like/will have), make it/that/them | <want>, ^ solo/solamente, (mi <relative>/él/ella/ellos) (quiere/quieren/tomará/va a tomar), que sea/sean
   replacement: >-
-    instead, actually, make that/it <a>, change [it/that/my order] to/for, change+ my mind, on second thought, i mean, i meant, i said, switch, would rather, no wait, sorry no, no sorry
-    | ^ [no] mejor, <verb> mejor <a>, en vez, en lugar, en realidad, cambiar/cambio/cambie/cámbielo/cámbiamelo/cambiarlo [<a> <word>] por/a, cambiado/cambié de idea/opinión, quiero decir, digo, he dicho, dije, no espere/espera
+    instead, actually, make that/it <a>, change [it/that/my order] to/for, change+ my mind, on second thought, i mean, i meant, i said, i ordered, i asked for, switch, would rather, no wait, sorry no, no sorry
+    | ^ [no] mejor, <verb> mejor <a>, en vez, en lugar, en realidad, cambiar/cambio/cambie/cámbielo/cámbiamelo/cambiarlo [<a> <word>] por/a, cambiado/cambié de idea/opinión, quiero decir, digo, he dicho, dije, pedí, no espere/espera
   addition: another, one more, also, too $, as well, add, for my <relative>, for him/her | otro, otra, también, además, más $, añadir, añada, para mi <relative>, para él/ella $
   removal: cancel, forget, remove, do not want/need, no longer | cancele, cancela, cancelar, quite, quita, olvide, no quiero/necesito
   # Directly before a detail, these stand for one of several items: "one with oat milk".
@@ -187,10 +198,12 @@ cues:
   # In small talk, the words before one of these select the step's reply.
   reason: because, ^ i would get/be/feel/miss | porque, ya que
 
-  # These correct a misunderstanding. Their "no" is neither an answer nor a negation.
+  # These correct a misunderstanding or introduce a guess. Their "no" is neither an answer nor a negation.
   repair: >-
-    ^ no [no] i (mean/meant/am saying/want to say), ^ no [no] i (ask/asked/am asking) [you] if/whether/about
-    | ^ no [no] (digo/decía/quiero decir/quería decir/te digo/le digo) que, ^ no pregunto/preguntaba si
+    ^ no [no] i (mean/meant/am saying/want to say), ^ no [no] i (ask/asked/am asking) [you] if/whether/about,
+    (i do not know/[i am] not sure/no idea) maybe/perhaps/probably
+    | ^ no [no] (digo/decía/quiero decir/quería decir/te digo/le digo) que, ^ no pregunto/preguntaba si,
+    no ([lo] sé/estoy seguro/estoy segura) (creo que/supongo que/quizás/quizá/tal vez/a lo mejor)
   # A short clause answers any open question of a topic, unless it has a phrase of fullClause after its answerPrefix.
   answerPrefix: >-
     <iLike>, my favorite [<noun>] is/are, it (is/would be) [called] <name>, it is called, i (think/guess/would say), probably, maybe, usually, mostly, definitely, for me, i/we [<adverb>] [would] go/use/choose/pick/do/make/take
@@ -198,6 +211,15 @@ cues:
   fullClause: >-
     i, we, he, she, they, you, if, its, recommend, tell me, of course, thanks to, is, are, was, were, has, have, had, should, will, can, must
     | yo, él <verb> que, ella, ellos, soy, es, son, era, fue, estoy, está <word>, están, estaba, tengo, tiene, tenía, hay, había, habrá, he, ha, han, quiero, necesito, me/se/le/nos <verb>, mi <relative> <verb> <word>, ^ (<firstPersonVerb>/<pastVerb>) <word> <word> <word>, cuánto, dónde
+  # Luna's English question asks for a member of its topic. A nonMember, or a word of another topic, does not answer it.
+  memberQuestion: "favorite <noun> $, what/which kind/type/sort of, what/which team/book/movie/dish/music/sport/game/instrument/subject/language/series/show, what is your job | -"
+  nonMember: ^ my/our/your <noun> $, <date>, <time>, <price>, <duration> | ^ mi/mis/tu/nuestro/nuestra <noun> $, <date>, <time>, <price>, <duration>
+  # The noun after one of these is mentioned in passing.
+  adjunct: >-
+    (in/on/at/near/inside/from/of/for/with/by/after/before/next to/close to) [<a>/my/our/this/your]
+    | (en/de/del/para/con/desde/junto a) [<a>/mi/mis/este/esta/su]
+  # A question with one of these is about its noun, and not about the location that follows.
+  nounSubject: <haveYou> [<a>] <noun>, my/our <relative> | <haveYou> [<a>] <noun>, mi/mis <relative>
   # Luna says each of these formulas once in a turn. They match her English line.
   apology: "[oh/oh no/oh dear] [i am] [so/very/really/terribly] sorry [about that/to hear that/to hear it/for that], my apologies | -"
   consent: of course, ^ sure, certainly, no problem, ^ all right, ^ very good/well, ^ perfect, got it | -

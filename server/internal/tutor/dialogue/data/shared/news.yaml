@@ -242,7 +242,7 @@ steps:
         say: Then maybe it just needs some time. | Entonces quizá solo haga falta tiempo.
         then: lighterSubject
       - if: no turn=question, no answer
-        say: I hope you find a moment for that today. | Ojalá [encuentres/encuentre] hoy un momento para eso.
+        say: I hope that helps. | Ojalá eso ayude.
         then: lighterSubject
   lighterSubject:
     ask: Shall we talk about something lighter? | ¿Hablamos de algo más ligero?

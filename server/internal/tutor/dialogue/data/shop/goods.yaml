@@ -48,7 +48,7 @@ lists:
     - { id: small, say: in small | en la talla pequeña, match: "small, size s | pequeña, chica, talla s", short: "s $ | s $, pequeño" }
     - { id: medium, say: in medium | en la talla mediana, match: "medium, size m | mediana, mediano, talla m/media", short: "m $ | m $, eme" }
     - { id: large, say: in large | en la talla grande, match: "large, size l | grande, talla l", short: "l $, big | l $, ele" }
-    - { id: numbered, say: "in size {number} | en la talla {number}", match: "size [is] <number:2-54>, <number:34-48> $ | talla/número [es] [la/el] <number:2-54>, <number:34-48> $", short: <number:2-54> | <number:2-54> }
+    - { id: numbered, say: "in size {number} | en la talla {number}", match: "size [is] <number:2-54>, <number:34-48> $, in [a] <number:34-48> | talla/número [es] [la/el] <number:2-54>, <number:34-48> $, en la/el/una/un <number:34-48>", short: <number:2-54> | <number:2-54> }
   color:
     - { id: black, say: in black | en negro, match: "black | negro, negra" }
     - { id: white, say: in white | en blanco, match: "white | blanco, blanca" }

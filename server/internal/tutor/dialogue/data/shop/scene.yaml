@@ -12,7 +12,7 @@ slots:
   - name: item
     cue: (<want>/<canI>/buy+/return+/exchange/change/see/show me/for/this/these/that/those) ... <item>, ^ [<a>] [<color>] <item> ($/sounds/is/would), take the <item> | (<want>/<canI>/comprar+/devolver/cambiar/ver/este/esta/estos/estas/ese/esa) ... <item>, ^ [<a>] <item> [<color>] ($/está/es/suena/me)
   - name: size
-    cue: size/wear/take/in/am/need/want [is] [a] <size>, <size> size/one/<item>, ^ <size> $ | talla/uso/llevo/soy/en/necesito/quiero/calzo [es] [la/el/una/un] <size>, ^ <size> $
+    cue: size/wear/take/in/am/need/want/same/them/it [is] [a] <size>, <size> size/one/<item>, ^ <size> $ | talla/uso/llevo/soy/en/necesito/quiero/calzo [es] [la/el/una/un] <size>, ^ <size> $
     except: <very>/are/is <size> | <very>/queda/quedan/son/está/están <size>
     echo: "{size} | {size}"
   - name: color
@@ -126,7 +126,7 @@ steps:
     again: So, will you take {idea.gift}? | Entonces, ¿se lleva {idea.gift}?
     hint: Perfect, I'll take it. | Perfecto, me lo llevo.
     replies: &giftObjections
-      - match: already has/have, not like/wear/use, not her/his style | ya tiene, no le gusta/gustan, no usa, no es su estilo
+      - match: already has/have, has ... already, not like/wear/use, not her/his style, ^ not <a>, something else/different | ya tiene, otra cosa, algo diferente/distinto, no le gusta/gustan, no usa, no es su estilo
         say: Then let's think again. | Entonces pensemos en otra cosa.
         then: otherGift
     ifYes: &giftSold { say: "I'm sure they'll love it. | Seguro que le encanta.", set: sold }
