@@ -30,8 +30,8 @@ const (
 
 type wordSynthesizerFunc func(context.Context, language.Code, string) ([]byte, error)
 
-func (synthesize wordSynthesizerFunc) Synthesize(ctx context.Context, lang language.Code, text string) ([]byte, error) {
-	return synthesize(ctx, lang, text)
+func (f wordSynthesizerFunc) Synthesize(ctx context.Context, lang language.Code, text string) ([]byte, error) {
+	return f(ctx, lang, text)
 }
 
 func startServerWithWordSynthesizer(t *testing.T, synthesizer speech.Synthesizer) *apitest.Server {

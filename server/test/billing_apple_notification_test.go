@@ -19,15 +19,15 @@ func postNotification(server *apitest.Server, signedPayload string) apitest.Resp
 	return server.Post("/app-store/notifications", api.AppStoreNotification{SignedPayload: signedPayload})
 }
 
-func (fixture appleFixture) sendNotifications(notifications ...appstore.Notification) {
+func (f appleFixture) sendNotifications(notifications ...appstore.Notification) {
 	for _, notification := range notifications {
-		postNotification(fixture.server, fixture.signer.SignNotification(notification)).RequireStatus(http.StatusOK)
+		postNotification(f.server, f.signer.SignNotification(notification)).RequireStatus(http.StatusOK)
 	}
 }
 
-func (fixture appleFixture) createTaggedTransaction(startDay, endDay int) appstore.Transaction {
+func (f appleFixture) createTaggedTransaction(startDay, endDay int) appstore.Transaction {
 	transaction := createPaidTransaction(startDay, endDay)
-	transaction.AppAccountToken = fixture.user.ID.String()
+	transaction.AppAccountToken = f.user.ID.String()
 	return transaction
 }
 

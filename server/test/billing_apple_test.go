@@ -28,18 +28,18 @@ func createAppleFixture(t *testing.T) appleFixture {
 	return appleFixture{signer: signer, server: server, user: server.CreateUser()}
 }
 
-func (fixture appleFixture) withNewUser() appleFixture {
-	fixture.user = fixture.server.CreateUser()
-	return fixture
+func (f appleFixture) withNewUser() appleFixture {
+	f.user = f.server.CreateUser()
+	return f
 }
 
-func (fixture appleFixture) submitTransaction(transaction appstore.Transaction) apitest.Response {
-	return submitPurchase(fixture.user, api.StoreApple, fixture.signer.SignTransaction(transaction))
+func (f appleFixture) submitTransaction(transaction appstore.Transaction) apitest.Response {
+	return submitPurchase(f.user, api.StoreApple, f.signer.SignTransaction(transaction))
 }
 
-func (fixture appleFixture) recordTransactions(transactions ...appstore.Transaction) {
+func (f appleFixture) recordTransactions(transactions ...appstore.Transaction) {
 	for _, transaction := range transactions {
-		fixture.submitTransaction(transaction).RequireStatus(http.StatusOK)
+		f.submitTransaction(transaction).RequireStatus(http.StatusOK)
 	}
 }
 

@@ -13,8 +13,8 @@ import (
 	"dilo.app/server/internal/billing"
 )
 
-func (fixture googleFixture) setTimeSinceCheck(t *testing.T, elapsedTime time.Duration) {
-	require.NoError(t, fixture.server.App.DB.Exec("UPDATE purchases SET checked_at = ?", time.Now().Add(-elapsedTime)).Error)
+func (f googleFixture) setTimeSinceCheck(t *testing.T, elapsedTime time.Duration) {
+	require.NoError(t, f.server.App.DB.Exec("UPDATE purchases SET checked_at = ?", time.Now().Add(-elapsedTime)).Error)
 }
 
 func TestGoogleRecheckFollowsStore(t *testing.T) {

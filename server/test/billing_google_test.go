@@ -23,9 +23,9 @@ func createGoogleFixture(t *testing.T) googleFixture {
 }
 
 // recordSubscription sets the state of purchaseToken in the store, and submits the token.
-func (fixture googleFixture) recordSubscription(purchaseToken string, subscription playstore.Subscription) apitest.Response {
-	fixture.play.SetSubscription(purchaseToken, subscription)
-	response := submitPurchase(fixture.user, api.StoreGoogle, purchaseToken)
+func (f googleFixture) recordSubscription(purchaseToken string, subscription playstore.Subscription) apitest.Response {
+	f.play.SetSubscription(purchaseToken, subscription)
+	response := submitPurchase(f.user, api.StoreGoogle, purchaseToken)
 	response.RequireStatus(http.StatusOK)
 	return response
 }

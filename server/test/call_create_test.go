@@ -63,7 +63,7 @@ func TestCustomCallRequiresADescription(t *testing.T) {
 	user.Post("/calls", request).RequireError(http.StatusBadRequest, api.ErrorCodeInvalidRequest)
 }
 
-func TestCallSuggestsOnlyBuiltInAndOwnWordsOfItsLanguage(t *testing.T) {
+func TestCallSuggestsOnlyBuiltinAndOwnWordsOfItsLanguage(t *testing.T) {
 	server := apitest.StartServer(t)
 	user := server.CreateSubscriber()
 	ownID, builtInID := createCallWord(user, "la cucharilla"), getCafeWordID(t, server, language.Spanish, "milk")

@@ -29,8 +29,8 @@ type pipeResponseWriter struct {
 	connection net.Conn
 }
 
-func (writer pipeResponseWriter) Hijack() (net.Conn, *bufio.ReadWriter, error) {
-	return writer.connection, bufio.NewReadWriter(bufio.NewReader(writer.connection), bufio.NewWriter(writer.connection)), nil
+func (w pipeResponseWriter) Hijack() (net.Conn, *bufio.ReadWriter, error) {
+	return w.connection, bufio.NewReadWriter(bufio.NewReader(w.connection), bufio.NewWriter(w.connection)), nil
 }
 
 // runWithFakeClock replaces server with a call service in a synctest bubble that has the same database
@@ -78,11 +78,11 @@ type lossyConnection struct {
 	isOffline *atomic.Bool
 }
 
-func (connection lossyConnection) Write(data []byte) (int, error) {
-	if connection.isOffline.Load() {
+func (c lossyConnection) Write(data []byte) (int, error) {
+	if c.isOffline.Load() {
 		return len(data), nil
 	}
-	return connection.Conn.Write(data)
+	return c.Conn.Write(data)
 }
 
 func (c *testCall) connectLossyStream(dialer *websocket.Dialer) (isOffline *atomic.Bool) {

@@ -74,17 +74,17 @@ func createDataOwner(server *apitest.Server) dataOwner {
 	return owner
 }
 
-func (owner dataOwner) buildCallRequest(scenario string) api.CallRequest {
+func (o dataOwner) buildCallRequest(scenario string) api.CallRequest {
 	return api.CallRequest{
 		Scenario: api.ScenarioCustom, CustomScenario: &scenario, LengthMinutes: 5,
-		InputMode: api.InputModeText, SuggestedWordIds: []uuid.UUID{owner.word.ID},
+		InputMode: api.InputModeText, SuggestedWordIds: []uuid.UUID{o.word.ID},
 	}
 }
 
-func (owner dataOwner) readAllData() []string {
-	responses := []apitest.Response{owner.Post("/reviews/sync", strings.NewReader(`{"states":[],"logs":[]}`))}
-	for _, path := range []string{"/me", "/entitlement", "/collections", "/words", "/enrollments", "/calls", "/calls/" + owner.callID.String()} {
-		responses = append(responses, owner.Get(path))
+func (o dataOwner) readAllData() []string {
+	responses := []apitest.Response{o.Post("/reviews/sync", strings.NewReader(`{"states":[],"logs":[]}`))}
+	for _, path := range []string{"/me", "/entitlement", "/collections", "/words", "/enrollments", "/calls", "/calls/" + o.callID.String()} {
+		responses = append(responses, o.Get(path))
 	}
 	var bodies []string
 	for _, response := range responses {
@@ -101,26 +101,26 @@ type foreignRequest struct {
 }
 
 // buildForeignRequests returns, by operation, a valid request that would change the owner's rows if the owner sent it.
-func (owner dataOwner) buildForeignRequests() map[string]foreignRequest {
+func (o dataOwner) buildForeignRequests() map[string]foreignRequest {
 	laterTime := apitest.BaseTime.Add(time.Hour)
-	owner.collection.DeletedAt, owner.word.DeletedAt, owner.log.DeletedAt = &laterTime, &laterTime, &laterTime
-	owner.enrollment.UpdatedAt, owner.state.UpdatedAt = laterTime, laterTime
-	reviews := api.ReviewBatch{States: []api.ReviewState{owner.state}, Logs: []api.ReviewLog{owner.log}}
+	o.collection.DeletedAt, o.word.DeletedAt, o.log.DeletedAt = &laterTime, &laterTime, &laterTime
+	o.enrollment.UpdatedAt, o.state.UpdatedAt = laterTime, laterTime
+	reviews := api.ReviewBatch{States: []api.ReviewState{o.state}, Logs: []api.ReviewLog{o.log}}
 	return map[string]foreignRequest{
 		"refreshSession":         {"", nil, http.StatusOK},
 		"signOut":                {"", nil, http.StatusNoContent},
 		"getUser":                {"", nil, http.StatusOK},
-		"updateUser":             {"", map[string]any{"id": owner.ID, "level": "C2"}, http.StatusOK},
+		"updateUser":             {"", map[string]any{"id": o.ID, "level": "C2"}, http.StatusOK},
 		"deleteUser":             {"", nil, http.StatusNoContent},
 		"getEntitlement":         {"", nil, http.StatusOK},
 		"submitPurchase":         {"", api.Purchase{Store: api.StoreDev, Receipt: "expired"}, http.StatusOK},
 		"listBuiltinCollections": {"?nativeLang=en", nil, http.StatusOK},
 		"listEnrollments":        {"", nil, http.StatusOK},
-		"saveEnrollments":        {"", api.EnrollmentBatch{Enrollments: []api.Enrollment{owner.enrollment}}, http.StatusOK},
+		"saveEnrollments":        {"", api.EnrollmentBatch{Enrollments: []api.Enrollment{o.enrollment}}, http.StatusOK},
 		"listCollections":        {"", nil, http.StatusOK},
-		"saveCollections":        {"", api.CollectionBatch{Collections: []api.Collection{owner.collection}}, http.StatusOK},
+		"saveCollections":        {"", api.CollectionBatch{Collections: []api.Collection{o.collection}}, http.StatusOK},
 		"listWords":              {"", nil, http.StatusOK},
-		"saveWords":              {"", api.WordBatch{Words: []api.Word{owner.word}}, http.StatusOK},
+		"saveWords":              {"", api.WordBatch{Words: []api.Word{o.word}}, http.StatusOK},
 		"syncReviews":            {"", reviews, http.StatusOK},
 		"listReviewLogs":         {"", nil, http.StatusOK},
 		"getSyncStatus":          {"", nil, http.StatusOK},
@@ -128,7 +128,7 @@ func (owner dataOwner) buildForeignRequests() map[string]foreignRequest {
 		"getAudio":               {"?text=leche&lang=es", nil, http.StatusOK},
 		"getSpeakingSupport":     {"?term=%3F&lang=es", nil, http.StatusOK},
 		"listCalls":              {"", nil, http.StatusOK},
-		"createCall":             {"", owner.buildCallRequest("another scenario"), http.StatusCreated},
+		"createCall":             {"", o.buildCallRequest("another scenario"), http.StatusCreated},
 		"listFacts":              {"", nil, http.StatusOK},
 		"deleteFacts":            {"", nil, http.StatusNoContent},
 		"listScenes":             {"", nil, http.StatusOK},

@@ -57,11 +57,11 @@ type callUsedWord struct {
 	MatchedText string
 }
 
-func (user subscriber) saveCalls(ctx context.Context) error {
+func (s subscriber) saveCalls(ctx context.Context) error {
 	var batch api.ReviewBatch
-	for _, source := range user.Calls {
-		row := user.buildCall(source)
-		err := database.WithUserLock(ctx, user.server.DB, user.userID, func(tx database.UserTx) (err error) {
+	for _, source := range s.Calls {
+		row := s.buildCall(source)
+		err := database.WithUserLock(ctx, s.server.DB, s.userID, func(tx database.UserTx) (err error) {
 			if row.ChangeNumber, err = tx.ReserveChangeNumbers(1); err != nil {
 				return err
 			}
@@ -73,29 +73,29 @@ func (user subscriber) saveCalls(ctx context.Context) error {
 		for _, word := range row.UsedWords {
 			batch.Logs = append(batch.Logs, api.ReviewLog{
 				ID: word.ReviewLogID, WordID: word.WordID, Grade: gradeGood, Mechanic: api.MechanicCall,
-				At: word.UsedAt, LocalDate: user.getPastDate(source.DaysAgo),
+				At: word.UsedAt, LocalDate: s.getPastDate(source.DaysAgo),
 			})
 		}
 	}
-	return user.syncReviews(ctx, batch)
+	return s.syncReviews(ctx, batch)
 }
 
-func (user subscriber) buildCall(source pastCall) callRow {
-	startedAt := user.getPastTime(source.DaysAgo)
+func (s subscriber) buildCall(source pastCall) callRow {
+	startedAt := s.getPastTime(source.DaysAgo)
 	duration := time.Duration(source.DurationSec) * time.Second
 	row := callRow{
 		ID:               uuid.New(),
-		UserID:           user.userID,
+		UserID:           s.userID,
 		Scenario:         source.Scenario,
-		Lang:             user.TargetLang,
-		Level:            user.Level,
+		Lang:             s.TargetLang,
+		Level:            s.Level,
 		InputMode:        api.InputModeVoice,
 		LengthMinutes:    callLengthMinutes,
-		SuggestedWordIDs: user.findWordIDs(string(source.Scenario), source.SuggestedKeys),
+		SuggestedWordIDs: s.findWordIDs(string(source.Scenario), source.SuggestedKeys),
 		NewWords:         source.NewWords,
 		Status:           api.CallStatusEnded,
 		EndReason:        api.EndReasonUserEnded,
-		LocalDate:        user.getPastDate(source.DaysAgo).Time,
+		LocalDate:        s.getPastDate(source.DaysAgo).Time,
 		StartedAt:        startedAt,
 		EndedAt:          startedAt.Add(duration),
 		DurationSec:      source.DurationSec,
@@ -103,7 +103,7 @@ func (user subscriber) buildCall(source pastCall) callRow {
 	turnDuration := (duration / time.Duration(len(source.Turns))).Truncate(time.Second)
 	for index, turn := range source.Turns {
 		at := startedAt.Add(time.Duration(index) * turnDuration)
-		row.Turns = append(row.Turns, buildTurn(language.Code(user.TargetLang), turn, at))
+		row.Turns = append(row.Turns, buildTurn(language.Code(s.TargetLang), turn, at))
 		for key, matchedText := range turn.MatchedTexts {
 			wordID := row.SuggestedWordIDs[slices.Index(source.SuggestedKeys, key)]
 			row.UsedWords = append(row.UsedWords, callUsedWord{WordID: wordID, ReviewLogID: uuid.New(), UsedAt: at, MatchedText: matchedText})

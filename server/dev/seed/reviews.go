@@ -49,8 +49,8 @@ var scriptedKeys = []string{"milk", "i_would_like", "sugar", "bill", "to_go"}
 
 var mechanics = []api.Mechanic{api.MechanicFlip, api.MechanicChoice, api.MechanicType, api.MechanicListen}
 
-func (user subscriber) saveReviews(ctx context.Context) error {
-	wordIDs := user.listStudiedWordIDs()
+func (s subscriber) saveReviews(ctx context.Context) error {
+	wordIDs := s.listStudiedWordIDs()
 	var batch api.ReviewBatch
 	for wordIndex, wordID := range wordIDs {
 		history, lastDaysAgo := selectHistory(wordIndex)
@@ -59,17 +59,17 @@ func (user subscriber) saveReviews(ctx context.Context) error {
 			daysAgo := lastDaysAgo + history.daysBeforeLast[index]
 			batch.Logs = append(batch.Logs, api.ReviewLog{
 				ID: uuid.New(), WordID: wordID, Grade: grade, Mechanic: mechanics[index],
-				At: user.getPastTime(daysAgo).Add(offset), LocalDate: user.getPastDate(daysAgo),
+				At: s.getPastTime(daysAgo).Add(offset), LocalDate: s.getPastDate(daysAgo),
 			})
 		}
 		state := history.state
 		state.WordID = wordID
 		state.Reps = len(history.grades)
-		state.UpdatedAt = user.getPastTime(lastDaysAgo).Add(offset)
+		state.UpdatedAt = s.getPastTime(lastDaysAgo).Add(offset)
 		state.DueAt = state.UpdatedAt.Add(time.Duration(state.IntervalDays * float64(24*time.Hour))).Round(time.Millisecond)
 		batch.States = append(batch.States, state)
 	}
-	return user.syncReviews(ctx, batch)
+	return s.syncReviews(ctx, batch)
 }
 
 // selectHistory makes the scripted words and every eighth other word due.
@@ -91,25 +91,25 @@ func selectHistory(wordIndex int) (selected history, lastDaysAgo int) {
 }
 
 // listStudiedWordIDs starts with the scripted words, in their order.
-func (user subscriber) listStudiedWordIDs() []uuid.UUID {
-	wordIDs := user.findWordIDs("cafe", scriptedKeys)
+func (s subscriber) listStudiedWordIDs() []uuid.UUID {
+	wordIDs := s.findWordIDs("cafe", scriptedKeys)
 	for _, theme := range enrolledThemes {
-		for _, word := range user.listThemeWords(theme)[:studiedWordsPerTheme] {
+		for _, word := range s.listThemeWords(theme)[:studiedWordsPerTheme] {
 			if !slices.Contains(wordIDs, word.ID) {
 				wordIDs = append(wordIDs, word.ID)
 			}
 		}
 	}
-	for _, word := range user.OwnWords[newOwnWordCount:] {
-		wordIDs = append(wordIDs, user.getOwnWordID(word))
+	for _, word := range s.OwnWords[newOwnWordCount:] {
+		wordIDs = append(wordIDs, s.getOwnWordID(word))
 	}
 	return wordIDs
 }
 
 // findWordIDs returns the nil ID for a key that theme lacks, which a review sync then rejects.
-func (user subscriber) findWordIDs(theme string, keys []string) []uuid.UUID {
+func (s subscriber) findWordIDs(theme string, keys []string) []uuid.UUID {
 	wordIDs := make([]uuid.UUID, len(keys))
-	for _, word := range user.listThemeWords(theme) {
+	for _, word := range s.listThemeWords(theme) {
 		if index := slices.Index(keys, word.Key); index >= 0 {
 			wordIDs[index] = word.ID
 		}

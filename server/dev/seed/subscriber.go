@@ -42,69 +42,69 @@ func seedSubscriber(ctx context.Context, server *app.App, userID uuid.UUID, prof
 	return nil
 }
 
-func (user subscriber) savePurchase(ctx context.Context) error {
-	return user.server.Billing.SubmitPurchase(ctx, user.userID, api.StoreDev, string(api.EntitlementStatusActive))
+func (s subscriber) savePurchase(ctx context.Context) error {
+	return s.server.Billing.SubmitPurchase(ctx, s.userID, api.StoreDev, string(api.EntitlementStatusActive))
 }
 
-func (user subscriber) saveEnrollments(ctx context.Context) error {
+func (s subscriber) saveEnrollments(ctx context.Context) error {
 	var enrollments []api.Enrollment
 	for _, theme := range enrolledThemes {
 		enrollments = append(enrollments, api.Enrollment{
-			CollectionID: user.listThemeWords(theme)[0].CollectionID, IsEnrolled: true, UpdatedAt: user.getPastTime(historyDayCount),
+			CollectionID: s.listThemeWords(theme)[0].CollectionID, IsEnrolled: true, UpdatedAt: s.getPastTime(historyDayCount),
 		})
 	}
-	result, err := user.server.Vocabulary.SaveEnrollments(ctx, user.userID, enrollments)
+	result, err := s.server.Vocabulary.SaveEnrollments(ctx, s.userID, enrollments)
 	return checkSaveResult(result.RejectedRows, err)
 }
 
-func (user subscriber) saveOwnWords(ctx context.Context) error {
-	createdAt := user.getPastTime(historyDayCount)
-	collection := api.Collection{ID: uuid.New(), Lang: user.TargetLang, Title: user.CollectionTitle, Theme: "custom", UpdatedAt: createdAt}
-	if _, err := user.server.Vocabulary.SaveCollections(ctx, user.userID, []api.Collection{collection}); err != nil {
+func (s subscriber) saveOwnWords(ctx context.Context) error {
+	createdAt := s.getPastTime(historyDayCount)
+	collection := api.Collection{ID: uuid.New(), Lang: s.TargetLang, Title: s.CollectionTitle, Theme: "custom", UpdatedAt: createdAt}
+	if _, err := s.server.Vocabulary.SaveCollections(ctx, s.userID, []api.Collection{collection}); err != nil {
 		return err
 	}
 	var words []api.Word
-	for _, word := range user.OwnWords {
+	for _, word := range s.OwnWords {
 		words = append(words, api.Word{
-			ID: user.getOwnWordID(word), CollectionID: collection.ID, Term: word.Term, Translation: word.Translation,
+			ID: s.getOwnWordID(word), CollectionID: collection.ID, Term: word.Term, Translation: word.Translation,
 			Example: word.Example, Source: api.WordSourceManual, CreatedAt: createdAt, UpdatedAt: createdAt,
 		})
 	}
-	result, err := user.server.Vocabulary.SaveWords(ctx, user.userID, words)
+	result, err := s.server.Vocabulary.SaveWords(ctx, s.userID, words)
 	return checkSaveResult(result.RejectedRows, err)
 }
 
-func (user subscriber) completeOnboarding(ctx context.Context) error {
-	_, err := user.server.Accounts.UpdateUser(ctx, user.userID, api.UserPatch{
-		TargetLang:    &user.TargetLang,
-		NativeLang:    new(string(user.NativeLang)),
-		InterfaceLang: &user.NativeLang,
-		Level:         &user.Level,
+func (s subscriber) completeOnboarding(ctx context.Context) error {
+	_, err := s.server.Accounts.UpdateUser(ctx, s.userID, api.UserPatch{
+		TargetLang:    &s.TargetLang,
+		NativeLang:    new(string(s.NativeLang)),
+		InterfaceLang: &s.NativeLang,
+		Level:         &s.Level,
 		IsOnboarded:   new(true),
 	})
 	return err
 }
 
-func (user subscriber) syncReviews(ctx context.Context, batch api.ReviewBatch) error {
-	page, err := user.server.Reviews.SyncReviews(ctx, user.userID, batch)
+func (s subscriber) syncReviews(ctx context.Context, batch api.ReviewBatch) error {
+	page, err := s.server.Reviews.SyncReviews(ctx, s.userID, batch)
 	return checkSaveResult(page.RejectedRows, err)
 }
 
-func (user subscriber) listThemeWords(theme string) []content.Word {
-	return user.server.Catalog.ListThemeWords(language.Code(user.TargetLang), theme)
+func (s subscriber) listThemeWords(theme string) []content.Word {
+	return s.server.Catalog.ListThemeWords(language.Code(s.TargetLang), theme)
 }
 
-func (user subscriber) getOwnWordID(word api.NewWord) uuid.UUID {
-	return uuid.NewSHA1(user.userID, []byte(word.Term))
+func (s subscriber) getOwnWordID(word api.NewWord) uuid.UUID {
+	return uuid.NewSHA1(s.userID, []byte(word.Term))
 }
 
-func (user subscriber) getPastTime(daysAgo int) time.Time {
-	return user.now.AddDate(0, 0, -daysAgo)
+func (s subscriber) getPastTime(daysAgo int) time.Time {
+	return s.now.AddDate(0, 0, -daysAgo)
 }
 
 // getPastDate uses this machine's time zone, which a developer's phone and browser share.
-func (user subscriber) getPastDate(daysAgo int) api.LocalDate {
-	year, month, day := user.now.Local().Date()
+func (s subscriber) getPastDate(daysAgo int) api.LocalDate {
+	year, month, day := s.now.Local().Date()
 	return api.LocalDate{Time: time.Date(year, month, day-daysAgo, 0, 0, 0, 0, time.UTC)}
 }
 

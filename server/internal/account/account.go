@@ -67,12 +67,12 @@ func NewService(options Options) (*Service, error) {
 }
 
 // SignUp creates an account whose preferences are defaults until onboarding replaces them.
-func (service *Service) SignUp(ctx context.Context, credentials api.Credentials) (api.Session, error) {
+func (s *Service) SignUp(ctx context.Context, credentials api.Credentials) (api.Session, error) {
 	email, err := parseEmail(credentials.Email)
 	if err != nil {
 		return api.Session{}, err
 	}
-	passwordHash, err := service.hashPassword(credentials.Password)
+	passwordHash, err := s.hashPassword(credentials.Password)
 	if err != nil {
 		return api.Session{}, err
 	}
@@ -85,18 +85,18 @@ func (service *Service) SignUp(ctx context.Context, credentials api.Credentials)
 		Level:         api.LevelA1,
 		Appearance:    api.AppearanceSystem,
 	}}
-	err = service.db.WithContext(ctx).Create(&record).Error
+	err = s.db.WithContext(ctx).Create(&record).Error
 	if errors.Is(err, gorm.ErrDuplicatedKey) {
 		return api.Session{}, errEmailTaken
 	}
 	if err != nil {
 		return api.Session{}, fmt.Errorf("create user: %w", err)
 	}
-	return service.signSession(record, uuid.New())
+	return s.signSession(record, uuid.New())
 }
 
 // SignIn returns a new session. An unknown email and an incorrect password give the same error.
-func (service *Service) SignIn(ctx context.Context, credentials api.Credentials) (api.Session, error) {
+func (s *Service) SignIn(ctx context.Context, credentials api.Credentials) (api.Session, error) {
 	email, err := parseEmail(credentials.Email)
 	if err != nil {
 		return api.Session{}, err
@@ -104,8 +104,8 @@ func (service *Service) SignIn(ctx context.Context, credentials api.Credentials)
 	if err := checkMaxPasswordLength(credentials.Password); err != nil {
 		return api.Session{}, err
 	}
-	record := userRecord{PasswordHash: service.placeholderHash}
-	result := service.db.WithContext(ctx).Find(&record, "email = ?", email)
+	record := userRecord{PasswordHash: s.placeholderHash}
+	result := s.db.WithContext(ctx).Find(&record, "email = ?", email)
 	if result.Error != nil {
 		return api.Session{}, fmt.Errorf("find user by email: %w", result.Error)
 	}
@@ -113,5 +113,5 @@ func (service *Service) SignIn(ctx context.Context, credentials api.Credentials)
 	if !isMatch || result.RowsAffected == 0 {
 		return api.Session{}, errInvalidCredentials
 	}
-	return service.signSession(record, uuid.New())
+	return s.signSession(record, uuid.New())
 }

@@ -31,7 +31,7 @@ func parseEmail(input string) (string, error) {
 	return email, nil
 }
 
-func (service *Service) hashPassword(password string) ([]byte, error) {
+func (s *Service) hashPassword(password string) ([]byte, error) {
 	if length := utf8.RuneCountInString(password); length < minPasswordLength {
 		return nil, apierror.New(api.ErrorCodePasswordTooShort,
 			"password has %d characters, minimum is %d", length, minPasswordLength)
@@ -39,7 +39,7 @@ func (service *Service) hashPassword(password string) ([]byte, error) {
 	if err := checkMaxPasswordLength(password); err != nil {
 		return nil, err
 	}
-	return bcrypt.GenerateFromPassword([]byte(password), service.bcryptCost)
+	return bcrypt.GenerateFromPassword([]byte(password), s.bcryptCost)
 }
 
 func checkMaxPasswordLength(password string) error {

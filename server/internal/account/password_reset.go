@@ -41,31 +41,31 @@ type passwordReset struct {
 
 // RequestPasswordReset queues the email with a reset code. Only the task looks the account up, so neither the
 // response nor its duration depends on whether the account exists.
-func (service *Service) RequestPasswordReset(ctx context.Context, request api.PasswordResetRequest) error {
+func (s *Service) RequestPasswordReset(ctx context.Context, request api.PasswordResetRequest) error {
 	email, err := parseEmail(request.Email)
 	if err != nil {
 		return err
 	}
 	request.Email = email
-	return service.queue.Enqueue(ctx, sendResetCodeTask, request, asynq.MaxRetry(maxResetMailRetryCount))
+	return s.queue.Enqueue(ctx, sendResetCodeTask, request, asynq.MaxRetry(maxResetMailRetryCount))
 }
 
 // ConfirmPasswordReset sets a new password and revokes all earlier tokens and reset codes.
-func (service *Service) ConfirmPasswordReset(ctx context.Context, confirmation api.PasswordResetConfirmation) (api.Session, error) {
+func (s *Service) ConfirmPasswordReset(ctx context.Context, confirmation api.PasswordResetConfirmation) (api.Session, error) {
 	email, err := parseEmail(confirmation.Email)
 	if err != nil {
 		return api.Session{}, err
 	}
-	passwordHash, err := service.hashPassword(confirmation.Password)
+	passwordHash, err := s.hashPassword(confirmation.Password)
 	if err != nil {
 		return api.Session{}, err
 	}
-	reset, err := service.verifyResetCode(ctx, email, confirmation.ResetID, strings.TrimSpace(confirmation.Code))
+	reset, err := s.verifyResetCode(ctx, email, confirmation.ResetID, strings.TrimSpace(confirmation.Code))
 	if err != nil {
 		return api.Session{}, err
 	}
 	var record userRecord
-	result := service.db.WithContext(ctx).Raw(`
+	result := s.db.WithContext(ctx).Raw(`
 		WITH used AS (DELETE FROM password_resets WHERE user_id = ? RETURNING user_id, code_hash)
 		UPDATE users SET password_hash = ?, token_version = token_version + 1
 		FROM used WHERE users.id = used.user_id AND used.code_hash = ?
@@ -76,28 +76,28 @@ func (service *Service) ConfirmPasswordReset(ctx context.Context, confirmation a
 	if result.RowsAffected == 0 {
 		return api.Session{}, errInvalidResetCode
 	}
-	return service.signSession(record, uuid.New())
+	return s.signSession(record, uuid.New())
 }
 
 // verifyResetCode counts the attempt before it compares, so that concurrent attempts cannot exceed the limit.
-func (service *Service) verifyResetCode(ctx context.Context, email string, resetID uuid.UUID, code string) (passwordReset, error) {
+func (s *Service) verifyResetCode(ctx context.Context, email string, resetID uuid.UUID, code string) (passwordReset, error) {
 	var reset passwordReset
-	err := service.db.WithContext(ctx).Raw(`
+	err := s.db.WithContext(ctx).Raw(`
 		UPDATE password_resets SET attempt_count = attempt_count + 1
 		WHERE user_id = (SELECT id FROM users WHERE email = ?) AND reset_id = ? AND attempt_count < ? AND expires_at > now()
 		RETURNING *`, email, resetID, maxResetAttemptCount).Scan(&reset).Error
 	if err != nil {
 		return passwordReset{}, fmt.Errorf("count reset attempt: %w", err)
 	}
-	if !hmac.Equal(reset.CodeHash, service.hashResetCode(email, code)) {
+	if !hmac.Equal(reset.CodeHash, s.hashResetCode(email, code)) {
 		return passwordReset{}, errInvalidResetCode
 	}
 	return reset, nil
 }
 
-func (service *Service) sendResetCode(ctx context.Context, request api.PasswordResetRequest) error {
+func (s *Service) sendResetCode(ctx context.Context, request api.PasswordResetRequest) error {
 	var user api.User
-	err := service.db.WithContext(ctx).Take(&user, "email = ?", request.Email).Error
+	err := s.db.WithContext(ctx).Take(&user, "email = ?", request.Email).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return nil
 	}
@@ -112,18 +112,18 @@ func (service *Service) sendResetCode(ctx context.Context, request api.PasswordR
 	reset := passwordReset{
 		UserID:    user.ID,
 		ResetID:   request.ResetID,
-		CodeHash:  service.hashResetCode(user.Email, code),
+		CodeHash:  s.hashResetCode(user.Email, code),
 		ExpiresAt: time.Now().Add(resetCodeLifetime),
 	}
-	if err := service.db.WithContext(ctx).Clauses(clause.OnConflict{UpdateAll: true}).Create(&reset).Error; err != nil {
+	if err := s.db.WithContext(ctx).Clauses(clause.OnConflict{UpdateAll: true}).Create(&reset).Error; err != nil {
 		return fmt.Errorf("store reset code: %w", err)
 	}
-	return service.mailSender.SendMessage(ctx, user.Email, mail.ComposePasswordReset(user.InterfaceLang, code, resetCodeLifetime))
+	return s.mailSender.SendMessage(ctx, user.Email, mail.ComposePasswordReset(user.InterfaceLang, code, resetCodeLifetime))
 }
 
 // hashResetCode is keyed, because an unkeyed hash of six digits can be reversed by enumeration.
-func (service *Service) hashResetCode(email, code string) []byte {
-	hash := hmac.New(sha256.New, service.secret)
+func (s *Service) hashResetCode(email, code string) []byte {
+	hash := hmac.New(sha256.New, s.secret)
 	hash.Write([]byte("password-reset " + email + " " + code))
 	return hash.Sum(nil)
 }

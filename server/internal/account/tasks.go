@@ -21,17 +21,17 @@ const (
 )
 
 // RegisterTasks makes worker send the account emails and delete expired rows.
-func (service *Service) RegisterTasks(worker *jobs.Worker) error {
-	jobs.RegisterHandler(worker, sendResetCodeTask, service.sendResetCode)
-	jobs.RegisterHandler(worker, sendTrialReminderTask, service.sendTrialReminder)
+func (s *Service) RegisterTasks(worker *jobs.Worker) error {
+	jobs.RegisterHandler(worker, sendResetCodeTask, s.sendResetCode)
+	jobs.RegisterHandler(worker, sendTrialReminderTask, s.sendTrialReminder)
 	return errors.Join(
-		worker.ScheduleTask(CheckTrialsTask, trialCheckInterval, service.queueTrialReminders),
-		worker.ScheduleTask(DeleteExpiredRowsTask, cleanupInterval, service.deleteExpiredRows),
+		worker.ScheduleTask(CheckTrialsTask, trialCheckInterval, s.queueTrialReminders),
+		worker.ScheduleTask(DeleteExpiredRowsTask, cleanupInterval, s.deleteExpiredRows),
 	)
 }
 
-func (service *Service) deleteExpiredRows(ctx context.Context) error {
-	db := service.db.WithContext(ctx)
+func (s *Service) deleteExpiredRows(ctx context.Context) error {
+	db := s.db.WithContext(ctx)
 	return errors.Join(
 		db.Exec("DELETE FROM password_resets WHERE expires_at < now()").Error,
 		db.Exec("DELETE FROM revoked_sessions WHERE revoked_at < ?", time.Now().Add(-tokenLifetime)).Error,

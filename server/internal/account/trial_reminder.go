@@ -19,13 +19,13 @@ func filterUsersDueForTrialReminder(db *gorm.DB) *gorm.DB {
 			AND expires_at - interval '2 days' BETWEEN coalesce(users.trial_reminder_sent_at, '-infinity') AND now())`)
 }
 
-func (service *Service) queueTrialReminders(ctx context.Context) error {
+func (s *Service) queueTrialReminders(ctx context.Context) error {
 	var userIDs []uuid.UUID
-	if err := filterUsersDueForTrialReminder(service.db.WithContext(ctx)).Pluck("id", &userIDs).Error; err != nil {
+	if err := filterUsersDueForTrialReminder(s.db.WithContext(ctx)).Pluck("id", &userIDs).Error; err != nil {
 		return fmt.Errorf("list ending trials: %w", err)
 	}
 	for _, userID := range userIDs {
-		if err := service.queueTrialReminder(ctx, userID); err != nil {
+		if err := s.queueTrialReminder(ctx, userID); err != nil {
 			return fmt.Errorf("queue trial reminder of user %s: %w", userID, err)
 		}
 	}
@@ -33,20 +33,20 @@ func (service *Service) queueTrialReminders(ctx context.Context) error {
 }
 
 // queueTrialReminder commits the marker only if the task was queued. Of several instances, only one updates the row.
-func (service *Service) queueTrialReminder(ctx context.Context, userID uuid.UUID) error {
-	return service.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+func (s *Service) queueTrialReminder(ctx context.Context, userID uuid.UUID) error {
+	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		result := filterUsersDueForTrialReminder(tx).Where("id = ?", userID).Update("trial_reminder_sent_at", gorm.Expr("now()"))
 		if result.Error != nil || result.RowsAffected == 0 {
 			return result.Error
 		}
-		return service.queue.Enqueue(ctx, sendTrialReminderTask, userID)
+		return s.queue.Enqueue(ctx, sendTrialReminderTask, userID)
 	})
 }
 
 // sendTrialReminder sends nothing if the account was deleted or the trial ended while the task was being retried.
-func (service *Service) sendTrialReminder(ctx context.Context, userID uuid.UUID) error {
+func (s *Service) sendTrialReminder(ctx context.Context, userID uuid.UUID) error {
 	var user api.User
-	err := service.db.WithContext(ctx).Joins("JOIN entitlements ON entitlements.user_id = users.id").
+	err := s.db.WithContext(ctx).Joins("JOIN entitlements ON entitlements.user_id = users.id").
 		Take(&user, "users.id = ? AND status = 'trial'", userID).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return nil
@@ -54,5 +54,5 @@ func (service *Service) sendTrialReminder(ctx context.Context, userID uuid.UUID)
 	if err != nil {
 		return fmt.Errorf("find user %s: %w", userID, err)
 	}
-	return service.mailSender.SendMessage(ctx, user.Email, mail.ComposeTrialReminder(user.InterfaceLang))
+	return s.mailSender.SendMessage(ctx, user.Email, mail.ComposeTrialReminder(user.InterfaceLang))
 }

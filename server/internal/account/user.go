@@ -16,9 +16,9 @@ import (
 const deletionTimeout = time.Minute
 
 // UpdateUser changes the fields that are present in patch, except those that another device changed later.
-func (service *Service) UpdateUser(ctx context.Context, userID uuid.UUID, patch api.UserPatch) (api.User, error) {
+func (s *Service) UpdateUser(ctx context.Context, userID uuid.UUID, patch api.UserPatch) (api.User, error) {
 	var user api.User
-	err := database.WithUserLock(ctx, service.db, userID, func(tx database.UserTx) error {
+	err := database.WithUserLock(ctx, s.db, userID, func(tx database.UserTx) error {
 		if err := tx.Take(&user, "id = ?", userID).Error; err != nil {
 			return err
 		}
@@ -46,10 +46,10 @@ func (service *Service) UpdateUser(ctx context.Context, userID uuid.UUID, patch 
 }
 
 // DeleteUser replaces the user's row with a tombstone. Foreign keys cascade to all other rows of the user.
-func (service *Service) DeleteUser(ctx context.Context, userID uuid.UUID) error {
+func (s *Service) DeleteUser(ctx context.Context, userID uuid.UUID) error {
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), deletionTimeout)
 	defer cancel()
-	return service.db.WithContext(ctx).Exec(`
+	return s.db.WithContext(ctx).Exec(`
 		WITH deleted AS (DELETE FROM users WHERE id = ? RETURNING id)
 		INSERT INTO deleted_users SELECT id FROM deleted`, userID).Error
 }

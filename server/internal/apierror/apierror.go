@@ -19,6 +19,6 @@ func New(code api.ErrorCode, format string, arguments ...any) *Error {
 	return &Error{Code: code, Message: fmt.Sprintf(format, arguments...)}
 }
 
-func (err *Error) Error() string {
-	return err.Message
+func (e *Error) Error() string {
+	return e.Message
 }

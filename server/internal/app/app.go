@@ -81,36 +81,36 @@ func openConnections(settings config.Config) (*App, error) {
 	return &App{DB: db, Queue: jobs.NewQueue(redisClient), redisClient: redisClient}, nil
 }
 
-func (app *App) closeConnections() error {
-	return errors.Join(app.redisClient.Close(), database.Close(app.DB))
+func (a *App) closeConnections() error {
+	return errors.Join(a.redisClient.Close(), database.Close(a.DB))
 }
 
-func (app *App) createHandler(options Options) (err error) {
-	app.Handler, err = httpapi.NewRouter(httpapi.Handlers{
-		HealthHandler:   httpapi.HealthHandler{DB: app.DB},
-		AccountHandler:  httpapi.AccountHandler{Accounts: app.Accounts, Audio: app.Audio},
-		SyncHandler:     httpapi.SyncHandler{DB: app.DB, Vocabulary: app.Vocabulary, Reviews: app.Reviews, Audio: app.Audio},
-		AudioHandler:    httpapi.AudioHandler{Audio: app.Audio},
-		BillingHandler:  httpapi.BillingHandler{DB: app.DB, Billing: app.Billing, Vocabulary: app.Vocabulary},
-		CallHandler:     httpapi.CallHandler{Calls: app.Calls},
-		ContentHandler:  httpapi.ContentHandler{Catalog: app.Catalog},
-		SpeakingHandler: httpapi.SpeakingHandler{Speaking: app.Speaking},
+func (a *App) createHandler(options Options) (err error) {
+	a.Handler, err = httpapi.NewRouter(httpapi.Handlers{
+		HealthHandler:   httpapi.HealthHandler{DB: a.DB},
+		AccountHandler:  httpapi.AccountHandler{Accounts: a.Accounts, Audio: a.Audio},
+		SyncHandler:     httpapi.SyncHandler{DB: a.DB, Vocabulary: a.Vocabulary, Reviews: a.Reviews, Audio: a.Audio},
+		AudioHandler:    httpapi.AudioHandler{Audio: a.Audio},
+		BillingHandler:  httpapi.BillingHandler{DB: a.DB, Billing: a.Billing, Vocabulary: a.Vocabulary},
+		CallHandler:     httpapi.CallHandler{Calls: a.Calls},
+		ContentHandler:  httpapi.ContentHandler{Catalog: a.Catalog},
+		SpeakingHandler: httpapi.SpeakingHandler{Speaking: a.Speaking},
 		LegalHandler:    httpapi.LegalHandler{ContactEmail: options.Config.ContactEmail},
-		LookupHandler:   httpapi.LookupHandler{Dictionary: app.Dictionary},
+		LookupHandler:   httpapi.LookupHandler{Dictionary: a.Dictionary},
 	}, httpapi.RouterOptions{
-		Accounts:       app.Accounts,
-		Limiter:        ratelimit.NewLimiter(app.redisClient, options.Config.RateLimitMultiplier, options.Logger),
+		Accounts:       a.Accounts,
+		Limiter:        ratelimit.NewLimiter(a.redisClient, options.Config.RateLimitMultiplier, options.Logger),
 		Logger:         options.Logger,
 		TrustedProxies: options.Config.TrustedProxies,
 	})
 	return err
 }
 
-func (app *App) createWorker(options Options) (err error) {
-	app.worker, err = jobs.NewWorker(options.Config.RedisURL, options.Config.JobPollInterval, options.Logger)
+func (a *App) createWorker(options Options) (err error) {
+	a.worker, err = jobs.NewWorker(options.Config.RedisURL, options.Config.JobPollInterval, options.Logger)
 	if err != nil {
 		return err
 	}
-	app.Audio.RegisterTasks(app.worker)
-	return errors.Join(app.Accounts.RegisterTasks(app.worker), app.Billing.RegisterTasks(app.worker), app.Reviews.RegisterTasks(app.worker))
+	a.Audio.RegisterTasks(a.worker)
+	return errors.Join(a.Accounts.RegisterTasks(a.worker), a.Billing.RegisterTasks(a.worker), a.Reviews.RegisterTasks(a.worker))
 }

@@ -11,30 +11,30 @@ import (
 	"dilo.app/server/internal/tutor"
 )
 
-func (app *App) createCallService(options Options) (*call.Service, error) {
+func (a *App) createCallService(options Options) (*call.Service, error) {
 	recognizer := speech.KeywordRecognizer{
 		Recognizer: speech.NewVoskRecognizer(options.Config.GetVoskURLs()),
 		Spotter:    speech.NewVoskRecognizer(options.Config.GetKeywordURLs()),
 		Logger:     options.Logger,
 	}
-	builtin, err := tutor.NewBuiltin(app.Catalog)
+	builtin, err := tutor.NewBuiltin(a.Catalog)
 	if err != nil {
 		return nil, err
 	}
-	helpProvider, err := help.NewProvider(app.Catalog, app.Dictionary)
+	helpProvider, err := help.NewProvider(a.Catalog, a.Dictionary)
 	if err != nil {
 		return nil, err
 	}
 	service := &call.Service{
-		DB:               app.DB,
-		Accounts:         app.Accounts,
-		Catalog:          app.Catalog,
+		DB:               a.DB,
+		Accounts:         a.Accounts,
+		Catalog:          a.Catalog,
 		Tutor:            builtin,
 		Help:             helpProvider,
 		Recognizer:       cmp.Or[speech.Recognizer](options.Recognizer, recognizer),
 		TutorSession:     options.TutorSession,
 		Logger:           options.Logger,
-		Capacity:         app.Capacity,
+		Capacity:         a.Capacity,
 		HasLanguageModel: options.Config.ChatAPIURL != "",
 	}
 	if service.TutorSession == nil {

@@ -20,16 +20,16 @@ const (
 )
 
 // Serve handles requests and tasks until ctx is canceled. It then ends calls, requests and tasks, in that order.
-func (app *App) Serve(ctx context.Context, listener net.Listener) error {
+func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 	server := &http.Server{
-		Handler:        app.Handler,
+		Handler:        a.Handler,
 		ReadTimeout:    readTimeout,
 		WriteTimeout:   writeTimeout,
 		IdleTimeout:    idleTimeout,
 		MaxHeaderBytes: maxHeaderBytes,
 	}
-	if err := app.worker.Start(); err != nil {
-		return errors.Join(err, app.closeConnections())
+	if err := a.worker.Start(); err != nil {
+		return errors.Join(err, a.closeConnections())
 	}
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error {
@@ -40,11 +40,11 @@ func (app *App) Serve(ctx context.Context, listener net.Listener) error {
 	})
 
 	// Run returns once ctx is canceled and the running calls are stored. Server.Shutdown does not wait for WebSockets.
-	app.Calls.Run(ctx)
+	a.Calls.Run(ctx)
 
 	shutdownContext, cancel := context.WithTimeout(context.Background(), shutdownTimeout)
 	defer cancel()
 	shutdownError := server.Shutdown(shutdownContext)
-	app.worker.Shutdown()
-	return errors.Join(group.Wait(), shutdownError, app.closeConnections())
+	a.worker.Shutdown()
+	return errors.Join(group.Wait(), shutdownError, a.closeConnections())
 }

@@ -32,59 +32,59 @@ type Services struct {
 	Vocabulary *vocabulary.Store
 }
 
-func (app *App) createServices(options Options) (err error) {
-	if app.Catalog, err = content.Load(); err != nil {
+func (a *App) createServices(options Options) (err error) {
+	if a.Catalog, err = content.Load(); err != nil {
 		return err
 	}
-	if app.Dictionary, err = lookup.Load(app.Catalog); err != nil {
+	if a.Dictionary, err = lookup.Load(a.Catalog); err != nil {
 		return err
 	}
-	if app.Accounts, err = app.createAccountService(options); err != nil {
+	if a.Accounts, err = a.createAccountService(options); err != nil {
 		return err
 	}
-	if app.Billing, err = app.createBillingService(options); err != nil {
+	if a.Billing, err = a.createBillingService(options); err != nil {
 		return err
 	}
-	app.Vocabulary = vocabulary.NewStore(app.DB, app.Catalog)
-	app.Reviews = review.NewStore(app.DB, app.Catalog)
-	app.Audio = audio.NewService(audio.Options{
-		DB:          app.DB,
-		Catalog:     app.Catalog,
+	a.Vocabulary = vocabulary.NewStore(a.DB, a.Catalog)
+	a.Reviews = review.NewStore(a.DB, a.Catalog)
+	a.Audio = audio.NewService(audio.Options{
+		DB:          a.DB,
+		Catalog:     a.Catalog,
 		Synthesizer: options.WordSynthesizer,
 		Storage:     options.Config.Storage,
-		Queue:       app.Queue,
+		Queue:       a.Queue,
 		Logger:      options.Logger,
 	})
-	app.Capacity = capacity.NewLimiter(app.DB, options.Config.MaxConcurrentCalls, options.Logger)
-	app.Speaking = speaking.NewService(speaking.Options{
-		Accounts:    app.Accounts,
+	a.Capacity = capacity.NewLimiter(a.DB, options.Config.MaxConcurrentCalls, options.Logger)
+	a.Speaking = speaking.NewService(speaking.Options{
+		Accounts:    a.Accounts,
 		Recognizer:  cmp.Or[speech.Recognizer](options.Recognizer, speech.NewVoskRecognizer(options.Config.GetSpeakingURLs())),
 		Synthesizer: options.WordSynthesizer,
-		Capacity:    app.Capacity,
+		Capacity:    a.Capacity,
 	})
-	app.Calls, err = app.createCallService(options)
+	a.Calls, err = a.createCallService(options)
 	return err
 }
 
-func (app *App) createAccountService(options Options) (*account.Service, error) {
+func (a *App) createAccountService(options Options) (*account.Service, error) {
 	mailSender, err := mail.NewSender(options.Config.Mail)
 	if err != nil {
 		return nil, err
 	}
 	return account.NewService(account.Options{
-		DB:         app.DB,
-		Queue:      app.Queue,
+		DB:         a.DB,
+		Queue:      a.Queue,
 		MailSender: mailSender,
 		Secret:     options.Config.JWTSecret,
 		BcryptCost: options.Config.BcryptCost,
 	})
 }
 
-func (app *App) createBillingService(options Options) (*billing.Service, error) {
+func (a *App) createBillingService(options Options) (*billing.Service, error) {
 	verifiers, err := billing.NewVerifiers(options.Config.Billing)
 	if err != nil {
 		return nil, err
 	}
 	maps.Copy(verifiers, options.ExtraVerifiers)
-	return billing.NewService(app.DB, verifiers), nil
+	return billing.NewService(a.DB, verifiers), nil
 }

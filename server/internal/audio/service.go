@@ -77,21 +77,21 @@ func NewService(options Options) *Service {
 
 // GetAudio returns the spoken form of a term or translation as a WAV file.
 // While S3 is down, and for text past the user's quota, it synthesizes on every request.
-func (service *Service) GetAudio(ctx context.Context, userID uuid.UUID, lang language.Code, text string) ([]byte, error) {
+func (s *Service) GetAudio(ctx context.Context, userID uuid.UUID, lang language.Code, text string) ([]byte, error) {
 	if sentence.NormalizeWhitespace(text) == "" {
 		return nil, apierror.New(api.ErrorCodeInvalidRequest, "text has only white space and control characters")
 	}
-	result, err := service.loadRecording(ctx, userID, lang, text)
+	result, err := s.loadRecording(ctx, userID, lang, text)
 	if result.storageError != nil && !errors.Is(result.storageError, errQuotaReached) {
-		service.options.Logger.WarnContext(ctx, "audio was not stored", "error", result.storageError)
+		s.options.Logger.WarnContext(ctx, "audio was not stored", "error", result.storageError)
 	}
 	return result.wav, err
 }
 
-func (service *Service) loadRecording(ctx context.Context, userID uuid.UUID, lang language.Code, text string) (recording, error) {
+func (s *Service) loadRecording(ctx context.Context, userID uuid.UUID, lang language.Code, text string) (recording, error) {
 	text = norm.NFC.String(sentence.NormalizeWhitespace(text))
 	keyPrefix := getUserKeyPrefix(userID)
-	isBuiltin := service.options.Catalog.ContainsText(lang, text)
+	isBuiltin := s.options.Catalog.ContainsText(lang, text)
 	if isBuiltin {
 		keyPrefix = builtinKeyPrefix
 	}
@@ -101,20 +101,20 @@ func (service *Service) loadRecording(ctx context.Context, userID uuid.UUID, lan
 	// Concurrent callers share one load, which therefore must outlive the caller that started it.
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), loadTimeout)
 	defer cancel()
-	result, err, _ := service.loads.Do(key, func() (any, error) {
-		wav, storageError := service.storage.readObject(ctx, key)
+	result, err, _ := s.loads.Do(key, func() (any, error) {
+		wav, storageError := s.storage.readObject(ctx, key)
 		if storageError == nil {
 			return recording{wav: wav}, nil
 		}
-		wav, err := service.options.Synthesizer.Synthesize(ctx, lang, spokenText)
+		wav, err := s.options.Synthesizer.Synthesize(ctx, lang, spokenText)
 		if err != nil {
 			return recording{}, fmt.Errorf("%w: %w", errAudioUnavailable, err)
 		}
 		wav = truncateWAV(wav)
 		if isMissing := errors.Is(storageError, errObjectNotFound); isMissing && isBuiltin {
-			storageError = service.storage.writeObject(ctx, key, wav)
+			storageError = s.storage.writeObject(ctx, key, wav)
 		} else if isMissing {
-			storageError = service.storeUserAudio(ctx, userID, key, wav)
+			storageError = s.storeUserAudio(ctx, userID, key, wav)
 		}
 		return recording{wav: wav, storageError: storageError}, nil
 	})
@@ -135,9 +135,9 @@ func truncateWAV(wav []byte) []byte {
 }
 
 // storeUserAudio repeats the deletion of the user's audio if the account was deleted during synthesis.
-func (service *Service) storeUserAudio(ctx context.Context, userID uuid.UUID, key string, wav []byte) error {
-	db := service.options.DB.WithContext(ctx)
-	userQuota, err := service.selectQuota(ctx, userID)
+func (s *Service) storeUserAudio(ctx context.Context, userID uuid.UUID, key string, wav []byte) error {
+	db := s.options.DB.WithContext(ctx)
+	userQuota, err := s.selectQuota(ctx, userID)
 	if err != nil {
 		return err
 	}
@@ -148,19 +148,19 @@ func (service *Service) storeUserAudio(ctx context.Context, userID uuid.UUID, ke
 	if usage.HasReached(userQuota) {
 		return errQuotaReached
 	}
-	if err := service.storage.writeObject(ctx, key, wav); err != nil {
+	if err := s.storage.writeObject(ctx, key, wav); err != nil {
 		return err
 	}
 	usage.AddAmount(userQuota, len(wav))
 	err = usage.Save(db)
 	if errors.Is(err, gorm.ErrForeignKeyViolated) {
-		return errors.Join(fmt.Errorf("user %s was deleted", userID), service.deleteObjects(ctx, userID))
+		return errors.Join(fmt.Errorf("user %s was deleted", userID), s.deleteObjects(ctx, userID))
 	}
 	return err
 }
 
-func (service *Service) selectQuota(ctx context.Context, userID uuid.UUID) (quota.Quota, error) {
-	hasSubscription, err := billing.HasSubscription(ctx, service.options.DB, userID)
+func (s *Service) selectQuota(ctx context.Context, userID uuid.UUID) (quota.Quota, error) {
+	hasSubscription, err := billing.HasSubscription(ctx, s.options.DB, userID)
 	if hasSubscription {
 		return subscriberQuota, err
 	}

@@ -56,10 +56,10 @@ func newStorage(config StorageConfig) storage {
 	return storage{client: s3.New(options), bucket: config.Bucket}
 }
 
-func (storage storage) readObject(ctx context.Context, key string) ([]byte, error) {
+func (s storage) readObject(ctx context.Context, key string) ([]byte, error) {
 	ctx, cancel := context.WithTimeout(ctx, readTimeout)
 	defer cancel()
-	object, err := storage.client.GetObject(ctx, &s3.GetObjectInput{Bucket: &storage.bucket, Key: &key})
+	object, err := s.client.GetObject(ctx, &s3.GetObjectInput{Bucket: &s.bucket, Key: &key})
 	if isNotFound(err) {
 		return nil, errObjectNotFound
 	}
@@ -70,15 +70,15 @@ func (storage storage) readObject(ctx context.Context, key string) ([]byte, erro
 	return io.ReadAll(object.Body)
 }
 
-func (storage storage) writeObject(ctx context.Context, key string, wav []byte) error {
-	_, err := storage.client.PutObject(ctx, &s3.PutObjectInput{
-		Bucket: &storage.bucket, Key: &key, Body: bytes.NewReader(wav), ContentType: new("audio/wav"),
+func (s storage) writeObject(ctx context.Context, key string, wav []byte) error {
+	_, err := s.client.PutObject(ctx, &s3.PutObjectInput{
+		Bucket: &s.bucket, Key: &key, Body: bytes.NewReader(wav), ContentType: new("audio/wav"),
 	})
 	return err
 }
 
-func (storage storage) deleteObjects(ctx context.Context, keyPrefix string) error {
-	pages := s3.NewListObjectsV2Paginator(storage.client, &s3.ListObjectsV2Input{Bucket: &storage.bucket, Prefix: &keyPrefix})
+func (s storage) deleteObjects(ctx context.Context, keyPrefix string) error {
+	pages := s3.NewListObjectsV2Paginator(s.client, &s3.ListObjectsV2Input{Bucket: &s.bucket, Prefix: &keyPrefix})
 	for pages.HasMorePages() {
 		page, err := pages.NextPage(ctx)
 		if isNotFound(err) {
@@ -94,7 +94,7 @@ func (storage storage) deleteObjects(ctx context.Context, keyPrefix string) erro
 		for _, object := range page.Contents {
 			deletion.Objects = append(deletion.Objects, types.ObjectIdentifier{Key: object.Key})
 		}
-		result, err := storage.client.DeleteObjects(ctx, &s3.DeleteObjectsInput{Bucket: &storage.bucket, Delete: &deletion})
+		result, err := s.client.DeleteObjects(ctx, &s3.DeleteObjectsInput{Bucket: &s.bucket, Delete: &deletion})
 		if err != nil {
 			return err
 		}

@@ -31,14 +31,14 @@ type localizedText struct {
 }
 
 // RegisterTasks makes worker prepare and delete audio.
-func (service *Service) RegisterTasks(worker *jobs.Worker) {
-	jobs.RegisterHandler(worker, prepareWordsTask, service.prepareWords)
-	jobs.RegisterHandler(worker, deleteAudioTask, service.deleteObjects)
+func (s *Service) RegisterTasks(worker *jobs.Worker) {
+	jobs.RegisterHandler(worker, prepareWordsTask, s.prepareWords)
+	jobs.RegisterHandler(worker, deleteAudioTask, s.deleteObjects)
 }
 
 // QueuePreparation queues the synthesis of each word's term and translation. A failure is only logged, because
 // GetAudio synthesizes whatever is missing.
-func (service *Service) QueuePreparation(ctx context.Context, userID uuid.UUID, words []api.Word) {
+func (s *Service) QueuePreparation(ctx context.Context, userID uuid.UUID, words []api.Word) {
 	payload := preparationPayload{UserID: userID}
 	for _, word := range words {
 		if word.DeletedAt == nil {
@@ -48,38 +48,38 @@ func (service *Service) QueuePreparation(ctx context.Context, userID uuid.UUID, 
 	if len(payload.WordIDs) == 0 {
 		return
 	}
-	err := service.options.Queue.Enqueue(ctx, prepareWordsTask, payload, asynq.Queue(jobs.BulkQueue), asynq.MaxRetry(maxPreparationRetryCount))
+	err := s.options.Queue.Enqueue(ctx, prepareWordsTask, payload, asynq.Queue(jobs.BulkQueue), asynq.MaxRetry(maxPreparationRetryCount))
 	if err != nil {
-		service.options.Logger.WarnContext(ctx, "audio preparation was not queued", "error", err)
+		s.options.Logger.WarnContext(ctx, "audio preparation was not queued", "error", err)
 	}
 }
 
 // DeleteUserAudio removes the audio of a deleted account. While S3 is down, it leaves the removal to a task.
-func (service *Service) DeleteUserAudio(ctx context.Context, userID uuid.UUID) {
-	storageError := service.deleteObjects(ctx, userID)
+func (s *Service) DeleteUserAudio(ctx context.Context, userID uuid.UUID) {
+	storageError := s.deleteObjects(ctx, userID)
 	if storageError == nil {
 		return
 	}
-	if err := service.options.Queue.Enqueue(ctx, deleteAudioTask, userID); err != nil {
-		service.options.Logger.ErrorContext(ctx, "audio of a deleted user remains in storage",
+	if err := s.options.Queue.Enqueue(ctx, deleteAudioTask, userID); err != nil {
+		s.options.Logger.ErrorContext(ctx, "audio of a deleted user remains in storage",
 			"keyPrefix", getUserKeyPrefix(userID), "error", errors.Join(storageError, err))
 	}
 }
 
-func (service *Service) deleteObjects(ctx context.Context, userID uuid.UUID) error {
-	return service.storage.deleteObjects(ctx, getUserKeyPrefix(userID))
+func (s *Service) deleteObjects(ctx context.Context, userID uuid.UUID) error {
+	return s.storage.deleteObjects(ctx, getUserKeyPrefix(userID))
 }
 
 // prepareWords stops at a storage error or the quota. It continues after a synthesis error, since the synthesizer may
 // lack only the user's native language.
-func (service *Service) prepareWords(ctx context.Context, payload preparationPayload) error {
-	texts, err := service.listWordTexts(ctx, payload)
+func (s *Service) prepareWords(ctx context.Context, payload preparationPayload) error {
+	texts, err := s.listWordTexts(ctx, payload)
 	if err != nil {
 		return err
 	}
 	var synthesisError error
 	for _, text := range texts {
-		result, err := service.loadRecording(ctx, payload.UserID, text.Lang, text.Text)
+		result, err := s.loadRecording(ctx, payload.UserID, text.Lang, text.Text)
 		if err != nil {
 			synthesisError = errors.Join(err, asynq.SkipRetry)
 		}
@@ -94,9 +94,9 @@ func (service *Service) prepareWords(ctx context.Context, payload preparationPay
 }
 
 // listWordTexts reads the stored words, which leaves out rejected rows and edits that lost.
-func (service *Service) listWordTexts(ctx context.Context, payload preparationPayload) ([]localizedText, error) {
+func (s *Service) listWordTexts(ctx context.Context, payload preparationPayload) ([]localizedText, error) {
 	var texts []localizedText
-	err := service.options.DB.WithContext(ctx).Raw(`
+	err := s.options.DB.WithContext(ctx).Raw(`
 		SELECT DISTINCT texts.lang, texts.text
 		FROM words
 		JOIN collections ON collections.id = words.collection_id

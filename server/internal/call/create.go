@@ -20,17 +20,17 @@ var (
 
 // CreateCall creates a call with the status connecting, which replaces the user's unfinished call.
 // A refusal changes nothing.
-func (service *Service) CreateCall(ctx context.Context, user api.User, request api.CallRequest) (api.Call, error) {
+func (s *Service) CreateCall(ctx context.Context, user api.User, request api.CallRequest) (api.Call, error) {
 	row, err := newCallRow(user, request)
 	if err != nil {
 		return api.Call{}, err
 	}
 	if request.InputMode == api.InputModeVoice {
-		if err := service.Recognizer.CheckAvailability(ctx, language.Code(row.Lang)); err != nil {
+		if err := s.Recognizer.CheckAvailability(ctx, language.Code(row.Lang)); err != nil {
 			return api.Call{}, fmt.Errorf("%w: %w", errSpeechUnavailable, err)
 		}
 	}
-	words, err := service.findSuggestedWords(ctx, row, language.Code(user.NativeLang))
+	words, err := s.findSuggestedWords(ctx, row, language.Code(user.NativeLang))
 	if err != nil {
 		return api.Call{}, err
 	}
@@ -39,24 +39,24 @@ func (service *Service) CreateCall(ctx context.Context, user api.User, request a
 		row.SuggestedWordIDs[index] = word.ID
 		row.SuggestedWords[index] = api.SuggestedWord{ID: word.ID, Term: word.Term, Translation: word.Translation}
 	}
-	if row.Mission, err = service.selectMission(ctx, row, getValueOrZero(request.MissionID)); err != nil {
+	if row.Mission, err = s.selectMission(ctx, row, getValueOrZero(request.MissionID)); err != nil {
 		return api.Call{}, err
 	}
-	err = database.WithUserLock(ctx, service.DB, user.ID, func(tx database.UserTx) error {
-		return service.insertCall(ctx, tx, &row)
+	err = database.WithUserLock(ctx, s.DB, user.ID, func(tx database.UserTx) error {
+		return s.insertCall(ctx, tx, &row)
 	})
 	return row.toAPI(), err
 }
 
-func (service *Service) insertCall(ctx context.Context, tx database.UserTx, row *callRow) error {
-	if err := service.finishCall(tx, outcome{status: api.CallStatusFailed}); err != nil {
+func (s *Service) insertCall(ctx context.Context, tx database.UserTx, row *callRow) error {
+	if err := s.finishCall(tx, outcome{status: api.CallStatusFailed}); err != nil {
 		return err
 	}
 	if err := applyEntitlement(ctx, tx, row); err != nil {
 		return err
 	}
 	if row.InputMode == api.InputModeVoice {
-		if err := service.Capacity.CheckAvailability(tx.DB); err != nil {
+		if err := s.Capacity.CheckAvailability(tx.DB); err != nil {
 			return err
 		}
 	}

@@ -18,9 +18,9 @@ type factRow struct {
 func (factRow) TableName() string { return "user_facts" }
 
 // ListFacts returns what the tutor remembers about userID.
-func (service *Service) ListFacts(ctx context.Context, userID uuid.UUID) ([]api.Fact, error) {
+func (s *Service) ListFacts(ctx context.Context, userID uuid.UUID) ([]api.Fact, error) {
 	var rows []factRow
-	if err := service.DB.WithContext(ctx).Order("kind").Find(&rows, "user_id = ?", userID).Error; err != nil {
+	if err := s.DB.WithContext(ctx).Order("kind").Find(&rows, "user_id = ?", userID).Error; err != nil {
 		return nil, fmt.Errorf("list facts: %w", err)
 	}
 	facts := make([]api.Fact, len(rows))
@@ -31,8 +31,8 @@ func (service *Service) ListFacts(ctx context.Context, userID uuid.UUID) ([]api.
 }
 
 // DeleteFacts erases the fact of kind, or all facts of userID when kind is nil.
-func (service *Service) DeleteFacts(ctx context.Context, userID uuid.UUID, kind *api.FactKind) error {
-	query := service.DB.WithContext(ctx).Where("user_id = ?", userID)
+func (s *Service) DeleteFacts(ctx context.Context, userID uuid.UUID, kind *api.FactKind) error {
+	query := s.DB.WithContext(ctx).Where("user_id = ?", userID)
 	if kind != nil {
 		query = query.Where("kind = ?", *kind)
 	}

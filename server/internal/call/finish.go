@@ -26,31 +26,31 @@ type outcome struct {
 }
 
 // EndCall ends a call of userID unless it is finished already, and returns it.
-func (service *Service) EndCall(ctx context.Context, userID, callID uuid.UUID) (api.Call, error) {
+func (s *Service) EndCall(ctx context.Context, userID, callID uuid.UUID) (api.Call, error) {
 	// A stream on this instance stores the utterance in progress and finishes the call itself.
 	// A stream on another instance stops at its next heartbeat.
-	if stream, found := service.streams.getSnapshot()[callID]; found && stream.userID == userID {
+	if stream, found := s.streams.getSnapshot()[callID]; found && stream.userID == userID {
 		stream.cancel(ErrFinished)
 		stopCtx, cancel := context.WithTimeout(ctx, streamStopTimeout)
 		defer cancel()
 		stream.waitUntilDone(stopCtx)
 	}
 	result := outcome{status: api.CallStatusEnded, reason: new(api.EndReasonUserEnded)}
-	if err := service.lockAndFinishCall(ctx, userID, result, "id = ?", callID); err != nil {
+	if err := s.lockAndFinishCall(ctx, userID, result, "id = ?", callID); err != nil {
 		return api.Call{}, err
 	}
-	return service.GetCall(ctx, userID, callID)
+	return s.GetCall(ctx, userID, callID)
 }
 
-func (service *Service) lockAndFinishCall(ctx context.Context, userID uuid.UUID, result outcome, conditions ...any) error {
-	return database.WithUserLock(ctx, service.DB, userID, func(tx database.UserTx) error {
-		return service.finishCall(tx, result, conditions...)
+func (s *Service) lockAndFinishCall(ctx context.Context, userID uuid.UUID, result outcome, conditions ...any) error {
+	return database.WithUserLock(ctx, s.DB, userID, func(tx database.UserTx) error {
+		return s.finishCall(tx, result, conditions...)
 	})
 }
 
 // finishCall finishes the user's unfinished call, if there is one that meets the GORM conditions.
 // A finished call never changes, so it needs only one change number.
-func (service *Service) finishCall(tx database.UserTx, result outcome, conditions ...any) error {
+func (s *Service) finishCall(tx database.UserTx, result outcome, conditions ...any) error {
 	var row callRow
 	query := tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}).
 		Where("user_id = ? AND ended_at IS NULL", tx.UserID).Find(&row, conditions...)
@@ -64,7 +64,7 @@ func (service *Service) finishCall(tx database.UserTx, result outcome, condition
 	if err != nil {
 		return err
 	}
-	if row.NewWords, err = service.selectNewWords(tx.DB, row); err != nil {
+	if row.NewWords, err = s.selectNewWords(tx.DB, row); err != nil {
 		return err
 	}
 	row.Status, row.EndReason, row.ChangeNumber = result.status, result.reason, &changeNumber

@@ -23,40 +23,40 @@ var errShutdown = errors.New("server is shutting down")
 
 // Run keeps this instance's streams and the stored calls consistent until ctx is canceled.
 // It then fails the running calls, and returns after their transcripts and outcomes are stored.
-func (service *Service) Run(ctx context.Context) {
+func (s *Service) Run(ctx context.Context) {
 	ticks := time.Tick(heartbeatInterval)
 	for {
-		service.reconcileCalls(ctx)
+		s.reconcileCalls(ctx)
 		select {
 		case <-ticks:
 		case <-ctx.Done():
-			service.stopStreams(ctx)
+			s.stopStreams(ctx)
 			return
 		}
 	}
 }
 
-func (service *Service) reconcileCalls(ctx context.Context) {
+func (s *Service) reconcileCalls(ctx context.Context) {
 	ctx, cancel := createStorageContext(ctx)
 	defer cancel()
-	if err := service.renewRunningCalls(ctx); err != nil {
+	if err := s.renewRunningCalls(ctx); err != nil {
 		// Without the renewal, this instance's own calls would look expired.
-		service.Logger.ErrorContext(ctx, "call heartbeat failed", "error", err)
+		s.Logger.ErrorContext(ctx, "call heartbeat failed", "error", err)
 		return
 	}
 	err := errors.Join(
-		service.failExpiredCalls(ctx, api.CallStatusActive, heartbeatTimeout, new(api.EndReasonServerError)),
-		service.failExpiredCalls(ctx, api.CallStatusConnecting, connectTimeout, nil),
+		s.failExpiredCalls(ctx, api.CallStatusActive, heartbeatTimeout, new(api.EndReasonServerError)),
+		s.failExpiredCalls(ctx, api.CallStatusConnecting, connectTimeout, nil),
 	)
 	if err != nil {
-		service.Logger.ErrorContext(ctx, "call expiry failed", "error", err)
+		s.Logger.ErrorContext(ctx, "call expiry failed", "error", err)
 	}
 }
 
 // renewRunningCalls also stops each stream whose call was ended, replaced or deleted on any instance.
-func (service *Service) renewRunningCalls(ctx context.Context) error {
-	streams := service.streams.getSnapshot()
-	activeIDs, err := renewHeartbeats(service.DB.WithContext(ctx), slices.Collect(maps.Keys(streams)))
+func (s *Service) renewRunningCalls(ctx context.Context) error {
+	streams := s.streams.getSnapshot()
+	activeIDs, err := renewHeartbeats(s.DB.WithContext(ctx), slices.Collect(maps.Keys(streams)))
 	if err != nil {
 		return err
 	}
@@ -69,25 +69,25 @@ func (service *Service) renewRunningCalls(ctx context.Context) error {
 }
 
 // failExpiredCalls fails the calls with status whose heartbeat is older than timeout.
-func (service *Service) failExpiredCalls(ctx context.Context, status api.CallStatus, timeout time.Duration, reason *api.EndReason) error {
+func (s *Service) failExpiredCalls(ctx context.Context, status api.CallStatus, timeout time.Duration, reason *api.EndReason) error {
 	conditions := []any{"ended_at IS NULL AND status = ? AND heartbeat_at < ?", status, time.Now().Add(-timeout)}
 	var rows []callRow
-	if err := service.DB.WithContext(ctx).Select("user_id").Find(&rows, conditions...).Error; err != nil {
+	if err := s.DB.WithContext(ctx).Select("user_id").Find(&rows, conditions...).Error; err != nil {
 		return fmt.Errorf("list expired calls with status %s: %w", status, err)
 	}
 	result := outcome{status: api.CallStatusFailed, reason: reason}
 	var err error
 	for _, row := range rows {
-		err = errors.Join(err, service.lockAndFinishCall(ctx, row.UserID, result, conditions...))
+		err = errors.Join(err, s.lockAndFinishCall(ctx, row.UserID, result, conditions...))
 	}
 	return err
 }
 
-func (service *Service) stopStreams(ctx context.Context) {
+func (s *Service) stopStreams(ctx context.Context) {
 	ctx, cancel := createStorageContext(ctx)
 	defer cancel()
-	service.streams.close()
-	for _, stream := range service.streams.getSnapshot() {
+	s.streams.close()
+	for _, stream := range s.streams.getSnapshot() {
 		stream.waitUntilDone(ctx)
 	}
 }

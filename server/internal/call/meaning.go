@@ -25,8 +25,8 @@ var (
 )
 
 // GetWordMeaning returns the meaning of the word at a code point offset in a tutor turn.
-func (service *Service) GetWordMeaning(ctx context.Context, user api.User, callID, turnID uuid.UUID, offset int) (api.WordMeaning, error) {
-	row, err := findCall(service.DB.WithContext(ctx).Preload("Turns", "id = ? AND speaker = ?", turnID, api.SpeakerTutor), user.ID, callID)
+func (s *Service) GetWordMeaning(ctx context.Context, user api.User, callID, turnID uuid.UUID, offset int) (api.WordMeaning, error) {
+	row, err := findCall(s.DB.WithContext(ctx).Preload("Turns", "id = ? AND speaker = ?", turnID, api.SpeakerTutor), user.ID, callID)
 	if err != nil {
 		return api.WordMeaning{}, err
 	}
@@ -41,7 +41,7 @@ func (service *Service) GetWordMeaning(ctx context.Context, user api.User, callI
 	}
 	for _, token := range lemma.FindTokens(turn.Text) {
 		if token.Start <= byteOffset && byteOffset < token.End {
-			ownCards, err := service.findOwnCards(ctx, row, token.Text)
+			ownCards, err := s.findOwnCards(ctx, row, token.Text)
 			if err != nil {
 				return api.WordMeaning{}, err
 			}
@@ -49,7 +49,7 @@ func (service *Service) GetWordMeaning(ctx context.Context, user api.User, callI
 		}
 	}
 	line := help.Line{Text: turn.Text, Translation: getValueOrZero(cmp.Or(turn.HiddenTranslation, turn.Translation))}
-	meaning, found := service.Help.FindMeaningAt(learner, line, byteOffset)
+	meaning, found := s.Help.FindMeaningAt(learner, line, byteOffset)
 	if !found {
 		return api.WordMeaning{}, errMeaningNotFound
 	}
@@ -63,7 +63,7 @@ func (service *Service) GetWordMeaning(ctx context.Context, user api.User, callI
 }
 
 // findOwnCards returns the learner's own words in which a word starts with a base form of a word of text.
-func (service *Service) findOwnCards(ctx context.Context, row callRow, text string) ([]help.Card, error) {
+func (s *Service) findOwnCards(ctx context.Context, row callRow, text string) ([]help.Card, error) {
 	var forms []string
 	for _, word := range lemma.AnalyzeText(language.Code(row.Lang), text) {
 		for _, form := range help.ListBaseForms(word) {
@@ -71,7 +71,7 @@ func (service *Service) findOwnCards(ctx context.Context, row callRow, text stri
 		}
 	}
 	var cards []help.Card
-	err := queryOwnWords(service.DB.WithContext(ctx), row).
+	err := queryOwnWords(s.DB.WithContext(ctx), row).
 		Where("translate(lower(term), 'áéíóúü', 'aeiouu') ~ ?", `\m(`+strings.Join(forms, "|")+")").
 		Order("length(term)").Limit(maxCardCount).Select("term", "translation", "example").Scan(&cards).Error
 	if err != nil {

@@ -23,66 +23,66 @@ type databaseRecorder struct {
 	callID, userID uuid.UUID
 }
 
-func (recorder databaseRecorder) SaveTurn(ctx context.Context, turn Turn) error {
+func (r databaseRecorder) SaveTurn(ctx context.Context, turn Turn) error {
 	row := turnRow{
-		ID: turn.ID, CallID: recorder.callID, Speaker: turn.Speaker, Text: turn.Text, At: turn.At,
+		ID: turn.ID, CallID: r.callID, Speaker: turn.Speaker, Text: turn.Text, At: turn.At,
 		Translation: turn.Translation, HiddenTranslation: turn.HiddenTranslation,
 	}
-	return recorder.writeWhileActive(ctx, "turn", func(tx *gorm.DB) error { return tx.Create(&row).Error })
+	return r.writeWhileActive(ctx, "turn", func(tx *gorm.DB) error { return tx.Create(&row).Error })
 }
 
-func (recorder databaseRecorder) SaveText(ctx context.Context, turnID uuid.UUID, text string) error {
-	return recorder.writeWhileActive(ctx, "text", func(tx *gorm.DB) error { return tx.Updates(&turnRow{ID: turnID, Text: text}).Error })
+func (r databaseRecorder) SaveText(ctx context.Context, turnID uuid.UUID, text string) error {
+	return r.writeWhileActive(ctx, "text", func(tx *gorm.DB) error { return tx.Updates(&turnRow{ID: turnID, Text: text}).Error })
 }
 
-func (recorder databaseRecorder) SaveTranslation(ctx context.Context, turnID uuid.UUID, translation string) error {
-	return recorder.writeWhileActive(ctx, "translation", func(tx *gorm.DB) error {
+func (r databaseRecorder) SaveTranslation(ctx context.Context, turnID uuid.UUID, translation string) error {
+	return r.writeWhileActive(ctx, "translation", func(tx *gorm.DB) error {
 		return tx.Updates(&turnRow{ID: turnID, Translation: &translation}).Error
 	})
 }
 
-func (recorder databaseRecorder) SaveCorrection(ctx context.Context, correction api.Correction) error {
-	return recorder.writeWhileActive(ctx, "correction", func(tx *gorm.DB) error {
+func (r databaseRecorder) SaveCorrection(ctx context.Context, correction api.Correction) error {
+	return r.writeWhileActive(ctx, "correction", func(tx *gorm.DB) error {
 		return appendToArray(tx.Model(&turnRow{ID: correction.TurnID}), "corrections", correction)
 	})
 }
 
-func (recorder databaseRecorder) SaveUsedWord(ctx context.Context, usedWord api.UsedWord) error {
-	return recorder.writeWhileActive(ctx, "used word", func(tx *gorm.DB) error {
-		return tx.Create(&usedWordRow{CallID: recorder.callID, UsedWord: usedWord}).Error
+func (r databaseRecorder) SaveUsedWord(ctx context.Context, usedWord api.UsedWord) error {
+	return r.writeWhileActive(ctx, "used word", func(tx *gorm.DB) error {
+		return tx.Create(&usedWordRow{CallID: r.callID, UsedWord: usedWord}).Error
 	})
 }
 
-func (recorder databaseRecorder) SaveCompletedGoal(ctx context.Context, goalID string) error {
-	return recorder.writeWhileActive(ctx, "goal", func(tx *gorm.DB) error {
-		return appendToArray(tx.Model(&callRow{ID: recorder.callID}), "completed_goal_ids", goalID)
+func (r databaseRecorder) SaveCompletedGoal(ctx context.Context, goalID string) error {
+	return r.writeWhileActive(ctx, "goal", func(tx *gorm.DB) error {
+		return appendToArray(tx.Model(&callRow{ID: r.callID}), "completed_goal_ids", goalID)
 	})
 }
 
-func (recorder databaseRecorder) SaveFact(ctx context.Context, fact tutor.Fact) error {
+func (r databaseRecorder) SaveFact(ctx context.Context, fact tutor.Fact) error {
 	ctx, cancel := createStorageContext(ctx)
 	defer cancel()
 	// The foreign key locks the user's row, which finishCall locks before the call's, so this write cannot hold the call's.
-	err := recorder.db.WithContext(ctx).Clauses(clause.OnConflict{UpdateAll: true}).
-		Create(&factRow{UserID: recorder.userID, Kind: api.FactKind(fact.Kind), Value: convertText(fact.Value)}).Error
+	err := r.db.WithContext(ctx).Clauses(clause.OnConflict{UpdateAll: true}).
+		Create(&factRow{UserID: r.userID, Kind: api.FactKind(fact.Kind), Value: convertText(fact.Value)}).Error
 	if err != nil {
 		return fmt.Errorf("save fact: %w", err)
 	}
 	return nil
 }
 
-func (recorder databaseRecorder) SaveHintUse(ctx context.Context) error {
-	return recorder.writeWhileActive(ctx, "hint use", func(tx *gorm.DB) error {
-		return tx.Model(&callRow{ID: recorder.callID}).Update("hint_count", gorm.Expr("hint_count + 1")).Error
+func (r databaseRecorder) SaveHintUse(ctx context.Context) error {
+	return r.writeWhileActive(ctx, "hint use", func(tx *gorm.DB) error {
+		return tx.Model(&callRow{ID: r.callID}).Update("hint_count", gorm.Expr("hint_count + 1")).Error
 	})
 }
 
-func (recorder databaseRecorder) SaveNewWords(ctx context.Context, candidates []api.NewWord) error {
+func (r databaseRecorder) SaveNewWords(ctx context.Context, candidates []api.NewWord) error {
 	if len(candidates) == 0 {
 		return nil
 	}
-	return recorder.writeWhileActive(ctx, "new words", func(tx *gorm.DB) error {
-		return appendToArray(tx.Model(&callRow{ID: recorder.callID}), "new_words", candidates...)
+	return r.writeWhileActive(ctx, "new words", func(tx *gorm.DB) error {
+		return appendToArray(tx.Model(&callRow{ID: r.callID}), "new_words", candidates...)
 	})
 }
 
@@ -97,11 +97,11 @@ func appendToArray[Item any](query *gorm.DB, column string, items ...Item) error
 
 // writeWhileActive runs write under the call's row lock, so nothing is added after any instance
 // has finished the call.
-func (recorder databaseRecorder) writeWhileActive(ctx context.Context, subject string, write func(tx *gorm.DB) error) error {
+func (r databaseRecorder) writeWhileActive(ctx context.Context, subject string, write func(tx *gorm.DB) error) error {
 	ctx, cancel := createStorageContext(ctx)
 	defer cancel()
-	err := recorder.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		activeIDs, err := renewHeartbeats(tx, []uuid.UUID{recorder.callID})
+	err := r.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		activeIDs, err := renewHeartbeats(tx, []uuid.UUID{r.callID})
 		if err != nil {
 			return err
 		}

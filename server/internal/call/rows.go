@@ -61,42 +61,42 @@ type usedWordRow struct {
 
 func (usedWordRow) TableName() string { return "call_used_words" }
 
-func (row callRow) toAPI() api.Call {
+func (r callRow) toAPI() api.Call {
 	result := api.Call{
-		ID:               row.ID,
-		Scenario:         row.Scenario,
-		CustomScenario:   row.CustomScenario,
-		Lang:             row.Lang,
-		Level:            row.Level,
-		InputMode:        row.InputMode,
-		LengthMinutes:    row.LengthMinutes,
-		IsTrial:          row.IsTrial,
-		Status:           row.Status,
-		EndReason:        row.EndReason,
-		StartedAt:        row.StartedAt,
-		EndedAt:          row.EndedAt,
-		LocalDate:        api.LocalDate{Time: row.LocalDate},
-		DurationSec:      row.DurationSec,
-		SuggestedWordIds: row.SuggestedWordIDs,
+		ID:               r.ID,
+		Scenario:         r.Scenario,
+		CustomScenario:   r.CustomScenario,
+		Lang:             r.Lang,
+		Level:            r.Level,
+		InputMode:        r.InputMode,
+		LengthMinutes:    r.LengthMinutes,
+		IsTrial:          r.IsTrial,
+		Status:           r.Status,
+		EndReason:        r.EndReason,
+		StartedAt:        r.StartedAt,
+		EndedAt:          r.EndedAt,
+		LocalDate:        api.LocalDate{Time: r.LocalDate},
+		DurationSec:      r.DurationSec,
+		SuggestedWordIds: r.SuggestedWordIDs,
 		UsedWordIds:      []uuid.UUID{},
 		UsedWords:        []api.UsedWord{},
 		Turns:            []api.CallTurn{},
 		Corrections:      []api.Correction{},
 		NewWords:         []api.NewWord{},
-		Mission:          row.Mission,
-		CompletedGoalIds: &row.CompletedGoalIDs,
-		SuggestedWords:   &row.SuggestedWords,
-		HintCount:        &row.HintCount,
+		Mission:          r.Mission,
+		CompletedGoalIds: &r.CompletedGoalIDs,
+		SuggestedWords:   &r.SuggestedWords,
+		HintCount:        &r.HintCount,
 		SpokenWordCount:  new(0),
 	}
-	if row.EndedAt != nil {
-		result.NewWords = row.NewWords
+	if r.EndedAt != nil {
+		result.NewWords = r.NewWords
 	}
-	for _, usedWord := range row.UsedWords {
+	for _, usedWord := range r.UsedWords {
 		result.UsedWordIds = append(result.UsedWordIds, usedWord.WordID)
 		result.UsedWords = append(result.UsedWords, usedWord.UsedWord)
 	}
-	for _, turn := range row.Turns {
+	for _, turn := range r.Turns {
 		result.Turns = append(result.Turns, turn.toAPI())
 		result.Corrections = append(result.Corrections, turn.Corrections...)
 		if turn.Speaker == api.SpeakerUser {
@@ -106,10 +106,10 @@ func (row callRow) toAPI() api.Call {
 	return result
 }
 
-func (row turnRow) toAPI() api.CallTurn {
-	turn := api.CallTurn{ID: row.ID, Speaker: row.Speaker, Text: row.Text, Translation: row.Translation, At: row.At}
-	if len(row.Corrections) > 0 {
-		turn.Correction = &row.Corrections[0].CorrectedText
+func (r turnRow) toAPI() api.CallTurn {
+	turn := api.CallTurn{ID: r.ID, Speaker: r.Speaker, Text: r.Text, Translation: r.Translation, At: r.At}
+	if len(r.Corrections) > 0 {
+		turn.Correction = &r.Corrections[0].CorrectedText
 	}
 	return turn
 }

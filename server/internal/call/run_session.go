@@ -15,14 +15,14 @@ import (
 )
 
 // runSession runs the TutorSession, then stores the outcome, and only then reports it to the app.
-func (service *Service) runSession(ctx context.Context, stream *socket.Socket, token string, row callRow, setup Setup) error {
+func (s *Service) runSession(ctx context.Context, stream *socket.Socket, token string, row callRow, setup Setup) error {
 	// net/http can cancel the request's context when the socket fails, which would hide the cause.
 	ctx, cancel := context.WithCancelCause(context.WithoutCancel(ctx))
 	defer cancel(nil)
-	unregister := service.streams.register(row.ID, row.UserID, cancel)
+	unregister := s.streams.register(row.ID, row.UserID, cancel)
 	defer unregister()
 	go func() {
-		service.Accounts.WaitForSessionEnd(ctx, token)
+		s.Accounts.WaitForSessionEnd(ctx, token)
 		cancel(ErrFinished)
 	}()
 
@@ -31,13 +31,13 @@ func (service *Service) runSession(ctx context.Context, stream *socket.Socket, t
 			cancel(err)
 		}
 	}
-	reason, err := service.TutorSession.Run(ctx, ActiveCall{
+	reason, err := s.TutorSession.Run(ctx, ActiveCall{
 		Setup:     setup,
 		Inputs:    stream.StartWorkers(ctx, cancel),
 		SendEvent: sendEvent,
-		Recorder:  databaseRecorder{db: service.DB, callID: row.ID, userID: row.UserID},
+		Recorder:  databaseRecorder{db: s.DB, callID: row.ID, userID: row.UserID},
 		FindOwnCards: func(ctx context.Context, text string) ([]help.Card, error) {
-			return service.findOwnCards(ctx, row, text)
+			return s.findOwnCards(ctx, row, text)
 		},
 	})
 	if err != nil {
@@ -52,9 +52,9 @@ func (service *Service) runSession(ctx context.Context, stream *socket.Socket, t
 		result.status, result.reason = api.CallStatusEnded, &reason
 	} else if !isClientFailure(err) {
 		result.reason = new(api.EndReasonServerError)
-		service.Logger.ErrorContext(ctx, "call failed", "callId", setup.CallID, "error", err)
+		s.Logger.ErrorContext(ctx, "call failed", "callId", setup.CallID, "error", err)
 	}
-	service.saveOutcome(ctx, row.UserID, row.ID, result)
+	s.saveOutcome(ctx, row.UserID, row.ID, result)
 	if result.reason != nil {
 		sendEvent(api.EndedEvent{Type: api.EndedEventTypeEnded, Reason: *result.reason})
 	}
@@ -62,12 +62,12 @@ func (service *Service) runSession(ctx context.Context, stream *socket.Socket, t
 }
 
 // saveOutcome only logs a failure, because the call then expires after heartbeatTimeout.
-func (service *Service) saveOutcome(ctx context.Context, userID, callID uuid.UUID, result outcome) {
+func (s *Service) saveOutcome(ctx context.Context, userID, callID uuid.UUID, result outcome) {
 	ctx, cancel := createStorageContext(ctx)
 	defer cancel()
-	err := service.lockAndFinishCall(ctx, userID, result, "id = ?", callID)
+	err := s.lockAndFinishCall(ctx, userID, result, "id = ?", callID)
 	if err != nil && !errors.Is(err, database.ErrUserDeleted) {
-		service.Logger.ErrorContext(ctx, "call outcome was not saved", "callId", callID, "error", err)
+		s.Logger.ErrorContext(ctx, "call outcome was not saved", "callId", callID, "error", err)
 	}
 }
 

@@ -12,30 +12,30 @@ import (
 )
 
 // ListScenes returns the scenes with their missions.
-func (service *Service) ListScenes() api.SceneCatalog {
+func (s *Service) ListScenes() api.SceneCatalog {
 	scenes := []api.Scene{}
-	for _, mission := range service.Tutor.ListMissions() {
+	for _, mission := range s.Tutor.ListMissions() {
 		if len(scenes) == 0 || scenes[len(scenes)-1].Scenario != mission.Scenario {
 			scenes = append(scenes, api.Scene{Scenario: mission.Scenario})
 		}
 		scene := &scenes[len(scenes)-1]
 		scene.Missions = append(scene.Missions, convertMission(mission))
 	}
-	return api.SceneCatalog{Scenes: scenes, HasLanguageModel: service.HasLanguageModel}
+	return api.SceneCatalog{Scenes: scenes, HasLanguageModel: s.HasLanguageModel}
 }
 
 // MatchScenario returns how the tutor would play a custom scenario.
-func (service *Service) MatchScenario(customScenario string) (api.ScenarioMatch, error) {
+func (s *Service) MatchScenario(customScenario string) (api.ScenarioMatch, error) {
 	if customScenario = sentence.NormalizeWhitespace(customScenario); customScenario == "" {
 		return api.ScenarioMatch{}, errMissingCustomScenario
 	}
-	match := service.Tutor.MatchScenario(customScenario)
-	switch mission, hasMission := service.Tutor.FindMission(tutor.Setup{Scenario: match.Scenario, MissionID: match.MissionID}); {
+	match := s.Tutor.MatchScenario(customScenario)
+	switch mission, hasMission := s.Tutor.FindMission(tutor.Setup{Scenario: match.Scenario, MissionID: match.MissionID}); {
 	case hasMission:
 		return api.ScenarioMatch{Kind: api.ScenarioMatchKindScene, Mission: new(convertMission(mission))}, nil
 	case match.Scenario != "":
 		return api.ScenarioMatch{Kind: api.ScenarioMatchKindTopic, Topic: new(convertText(match.Topic))}, nil
-	case service.HasLanguageModel:
+	case s.HasLanguageModel:
 		return api.ScenarioMatch{Kind: api.ScenarioMatchKindLanguageModel}, nil
 	default:
 		return api.ScenarioMatch{Kind: api.ScenarioMatchKindNone}, nil
@@ -43,15 +43,15 @@ func (service *Service) MatchScenario(customScenario string) (api.ScenarioMatch,
 }
 
 // selectMission returns nil for a scenario without missions. missionID can be empty.
-func (service *Service) selectMission(ctx context.Context, row callRow, missionID string) (*api.Mission, error) {
+func (s *Service) selectMission(ctx context.Context, row callRow, missionID string) (*api.Mission, error) {
 	setup := tutor.Setup{Scenario: row.Scenario, CustomScenario: getValueOrZero(row.CustomScenario), MissionID: missionID}
 	if missionID == "" {
 		var err error
-		if setup.MissionID, err = service.findNextMissionID(ctx, row); err != nil {
+		if setup.MissionID, err = s.findNextMissionID(ctx, row); err != nil {
 			return nil, err
 		}
 	}
-	if mission, found := service.Tutor.FindMission(setup); found {
+	if mission, found := s.Tutor.FindMission(setup); found {
 		return new(convertMission(mission)), nil
 	}
 	if missionID != "" {
@@ -61,13 +61,13 @@ func (service *Service) selectMission(ctx context.Context, row callRow, missionI
 }
 
 // findNextMissionID returns the first mission of the scene among those that the user has completed least often.
-func (service *Service) findNextMissionID(ctx context.Context, row callRow) (string, error) {
-	missions := slices.DeleteFunc(service.Tutor.ListMissions(), func(mission tutor.Mission) bool { return mission.Scenario != row.Scenario })
+func (s *Service) findNextMissionID(ctx context.Context, row callRow) (string, error) {
+	missions := slices.DeleteFunc(s.Tutor.ListMissions(), func(mission tutor.Mission) bool { return mission.Scenario != row.Scenario })
 	if len(missions) == 0 {
 		return "", nil
 	}
 	var completedIDs []string
-	err := service.DB.WithContext(ctx).Raw(`
+	err := s.DB.WithContext(ctx).Raw(`
 		SELECT mission ->> 'id' FROM calls
 		WHERE user_id = ? AND lang = ? AND jsonb_array_length(completed_goal_ids) = jsonb_array_length(mission -> 'goals')`,
 		row.UserID, row.Lang).Scan(&completedIDs).Error

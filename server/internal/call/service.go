@@ -46,14 +46,14 @@ type Service struct {
 }
 
 // GetCall returns a call of userID with its summary and transcript.
-func (service *Service) GetCall(ctx context.Context, userID, callID uuid.UUID) (api.Call, error) {
-	row, err := findCall(service.DB.WithContext(ctx).Scopes(preloadContent), userID, callID)
+func (s *Service) GetCall(ctx context.Context, userID, callID uuid.UUID) (api.Call, error) {
+	row, err := findCall(s.DB.WithContext(ctx).Scopes(preloadContent), userID, callID)
 	return row.toAPI(), err
 }
 
 // ListCalls returns the calls of userID that finished after cursor.
-func (service *Service) ListCalls(ctx context.Context, userID uuid.UUID, cursor *api.Cursor) (api.CallPage, error) {
-	db := service.DB.WithContext(ctx)
+func (s *Service) ListCalls(ctx context.Context, userID uuid.UUID, cursor *api.Cursor) (api.CallPage, error) {
+	db := s.DB.WithContext(ctx)
 	page, err := database.FindChangePage(db, userID, cursor, pageSize, "calls")
 	if err != nil {
 		return api.CallPage{}, err

@@ -21,50 +21,50 @@ var errAlreadyStreaming = apierror.New(api.ErrorCodeInvalidRequest, "call alread
 
 // ServeStream authenticates stream and holds the call on it.
 // It returns the reason why the stream was refused or failed.
-func (service *Service) ServeStream(ctx context.Context, stream *socket.Socket, callID uuid.UUID) error {
+func (s *Service) ServeStream(ctx context.Context, stream *socket.Socket, callID uuid.UUID) error {
 	token, err := stream.ReadToken()
 	if err != nil {
 		return err
 	}
-	user, err := service.Accounts.Authenticate(ctx, token)
+	user, err := s.Accounts.Authenticate(ctx, token)
 	if err != nil {
 		return err
 	}
-	row, err := findCall(service.DB.WithContext(ctx), user.ID, callID)
+	row, err := findCall(s.DB.WithContext(ctx), user.ID, callID)
 	if err != nil {
 		return err
 	}
-	setup, err := service.loadSetup(ctx, user, row)
+	setup, err := s.loadSetup(ctx, user, row)
 	if err != nil {
 		return err
 	}
-	err = service.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error { return service.activateCall(tx, row) })
+	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error { return s.activateCall(tx, row) })
 	if errors.Is(err, capacity.ErrReached) {
-		service.saveOutcome(ctx, row.UserID, callID, outcome{status: api.CallStatusFailed, reason: new(api.EndReasonCapacityReached)})
+		s.saveOutcome(ctx, row.UserID, callID, outcome{status: api.CallStatusFailed, reason: new(api.EndReasonCapacityReached)})
 		return errors.Join(err, stream.WriteEvent(api.EndedEvent{Type: api.EndedEventTypeEnded, Reason: api.EndReasonCapacityReached}))
 	}
 	if err != nil {
 		return err
 	}
-	return service.runSession(ctx, stream, token, row, setup)
+	return s.runSession(ctx, stream, token, row, setup)
 }
 
-func (service *Service) loadSetup(ctx context.Context, user api.User, row callRow) (Setup, error) {
+func (s *Service) loadSetup(ctx context.Context, user api.User, row callRow) (Setup, error) {
 	if row.EndedAt != nil {
 		return Setup{}, ErrFinished
 	}
-	words, err := service.findSuggestedWords(ctx, row, language.Code(user.NativeLang))
+	words, err := s.findSuggestedWords(ctx, row, language.Code(user.NativeLang))
 	if err != nil {
 		return Setup{}, err
 	}
 	var earlierCallCount int64
-	err = service.DB.WithContext(ctx).Model(&callRow{}).
+	err = s.DB.WithContext(ctx).Model(&callRow{}).
 		Where("user_id = ? AND scenario = ? AND lang = ?", user.ID, row.Scenario, row.Lang).
 		Where("EXISTS (SELECT FROM call_turns WHERE call_id = calls.id)").Count(&earlierCallCount).Error
 	if err != nil {
 		return Setup{}, fmt.Errorf("count earlier calls: %w", err)
 	}
-	facts, err := service.ListFacts(ctx, user.ID)
+	facts, err := s.ListFacts(ctx, user.ID)
 	if err != nil {
 		return Setup{}, err
 	}
@@ -95,7 +95,7 @@ func (service *Service) loadSetup(ctx context.Context, user api.User, row callRo
 }
 
 // activateCall succeeds for one stream per call, on all instances together.
-func (service *Service) activateCall(tx *gorm.DB, row callRow) error {
+func (s *Service) activateCall(tx *gorm.DB, row callRow) error {
 	result := tx.Where("status = ?", api.CallStatusConnecting).
 		Updates(&callRow{ID: row.ID, Status: api.CallStatusActive, HeartbeatAt: database.Now()})
 	if result.Error != nil {
@@ -105,7 +105,7 @@ func (service *Service) activateCall(tx *gorm.DB, row callRow) error {
 		return errAlreadyStreaming
 	}
 	if row.InputMode == api.InputModeVoice {
-		return service.Capacity.AdmitStream(tx)
+		return s.Capacity.AdmitStream(tx)
 	}
 	return nil
 }

@@ -17,9 +17,9 @@ type runningStream struct {
 }
 
 // waitUntilDone returns when the stream is done or ctx is.
-func (stream runningStream) waitUntilDone(ctx context.Context) {
+func (s runningStream) waitUntilDone(ctx context.Context) {
 	select {
-	case <-stream.done:
+	case <-s.done:
 	case <-ctx.Done():
 	}
 }
@@ -32,37 +32,37 @@ type streamRegistry struct {
 }
 
 // register adds a stream and returns the function that removes it and marks it as done.
-func (registry *streamRegistry) register(callID, userID uuid.UUID, cancel context.CancelCauseFunc) (unregister func()) {
-	registry.mutex.Lock()
-	defer registry.mutex.Unlock()
-	if registry.isClosed {
+func (r *streamRegistry) register(callID, userID uuid.UUID, cancel context.CancelCauseFunc) (unregister func()) {
+	r.mutex.Lock()
+	defer r.mutex.Unlock()
+	if r.isClosed {
 		cancel(errShutdown)
 	}
-	if registry.streams == nil {
-		registry.streams = map[uuid.UUID]runningStream{}
+	if r.streams == nil {
+		r.streams = map[uuid.UUID]runningStream{}
 	}
 	stream := runningStream{userID: userID, cancel: cancel, done: make(chan struct{})}
-	registry.streams[callID] = stream
+	r.streams[callID] = stream
 	return func() {
-		registry.mutex.Lock()
-		defer registry.mutex.Unlock()
-		delete(registry.streams, callID)
+		r.mutex.Lock()
+		defer r.mutex.Unlock()
+		delete(r.streams, callID)
 		close(stream.done)
 	}
 }
 
-func (registry *streamRegistry) getSnapshot() map[uuid.UUID]runningStream {
-	registry.mutex.Lock()
-	defer registry.mutex.Unlock()
-	return maps.Clone(registry.streams)
+func (r *streamRegistry) getSnapshot() map[uuid.UUID]runningStream {
+	r.mutex.Lock()
+	defer r.mutex.Unlock()
+	return maps.Clone(r.streams)
 }
 
 // close cancels every current and future stream with errShutdown.
-func (registry *streamRegistry) close() {
-	registry.mutex.Lock()
-	defer registry.mutex.Unlock()
-	registry.isClosed = true
-	for _, stream := range registry.streams {
+func (r *streamRegistry) close() {
+	r.mutex.Lock()
+	defer r.mutex.Unlock()
+	r.isClosed = true
+	for _, stream := range r.streams {
 		stream.cancel(errShutdown)
 	}
 }

@@ -19,16 +19,16 @@ const maxNewWordCount = 10
 
 // findSuggestedWords returns the built-in and own words in row.SuggestedWordIDs that are in the call's language.
 // It omits any other ID, such as that of a word that the phone has not synced yet.
-func (service *Service) findSuggestedWords(ctx context.Context, row callRow, nativeLang language.Code) ([]SuggestedWord, error) {
+func (s *Service) findSuggestedWords(ctx context.Context, row callRow, nativeLang language.Code) ([]SuggestedWord, error) {
 	var ownWords []SuggestedWord
-	err := queryOwnWords(service.DB.WithContext(ctx), row).Where("words.id IN ?", row.SuggestedWordIDs).
+	err := queryOwnWords(s.DB.WithContext(ctx), row).Where("words.id IN ?", row.SuggestedWordIDs).
 		Select("words.id", "term", "translation", "example", "definition").Scan(&ownWords).Error
 	if err != nil {
 		return nil, fmt.Errorf("find suggested words: %w", err)
 	}
 	var words []SuggestedWord
 	for _, wordID := range row.SuggestedWordIDs {
-		if word, found := service.Catalog.FindWord(wordID); found && word.Lang == language.Code(row.Lang) {
+		if word, found := s.Catalog.FindWord(wordID); found && word.Lang == language.Code(row.Lang) {
 			words = append(words, convertBuiltinWord(word, nativeLang))
 		} else if index := slices.IndexFunc(ownWords, func(word SuggestedWord) bool { return word.ID == wordID }); index >= 0 {
 			words = append(words, ownWords[index])
@@ -46,12 +46,12 @@ func convertBuiltinWord(word content.Word, nativeLang language.Code) SuggestedWo
 }
 
 // selectNewWords returns the first distinct candidates in row.NewWords that the learner does not have.
-func (service *Service) selectNewWords(db *gorm.DB, row callRow) ([]api.NewWord, error) {
+func (s *Service) selectNewWords(db *gorm.DB, row callRow) ([]api.NewWord, error) {
 	newWords := []api.NewWord{}
 	if len(row.NewWords) == 0 {
 		return newWords, nil
 	}
-	terms, err := service.listLearnerTerms(db, row)
+	terms, err := s.listLearnerTerms(db, row)
 	if err != nil {
 		return nil, fmt.Errorf("list terms of user %s: %w", row.UserID, err)
 	}
@@ -71,7 +71,7 @@ func (service *Service) selectNewWords(db *gorm.DB, row callRow) ([]api.NewWord,
 
 // listLearnerTerms returns the terms of the learner's own words, and of the built-in words that are
 // in an enrolled collection, reviewed, or suggested in the call.
-func (service *Service) listLearnerTerms(db *gorm.DB, row callRow) ([]string, error) {
+func (s *Service) listLearnerTerms(db *gorm.DB, row callRow) ([]string, error) {
 	var terms []string
 	if err := queryOwnWords(db, row).Pluck("term", &terms).Error; err != nil {
 		return nil, err
@@ -87,7 +87,7 @@ func (service *Service) listLearnerTerms(db *gorm.DB, row callRow) ([]string, er
 	for _, id := range slices.Concat(studiedIDs, row.SuggestedWordIDs) {
 		isStudied[id] = true
 	}
-	for _, collection := range service.Catalog.ListCollections() {
+	for _, collection := range s.Catalog.ListCollections() {
 		for _, word := range collection.Words {
 			if word.Lang == language.Code(row.Lang) && (isStudied[collection.ID] || isStudied[word.ID]) {
 				terms = append(terms, word.Term)

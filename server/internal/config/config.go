@@ -65,30 +65,30 @@ func Load(environment map[string]string) (Config, error) {
 }
 
 // GetListenAddress returns the host and port of the HTTP listener. An empty host means all interfaces.
-func (config Config) GetListenAddress() string {
-	return net.JoinHostPort(config.ListenHost, strconv.Itoa(config.Port))
+func (c Config) GetListenAddress() string {
+	return net.JoinHostPort(c.ListenHost, strconv.Itoa(c.Port))
 }
 
 // GetKeywordURLs returns the keyword recognizer address of each target language, which can be empty.
-func (config Config) GetKeywordURLs() map[language.Code]string {
-	return map[language.Code]string{language.English: config.EnglishKeywordURL, language.Spanish: config.SpanishKeywordURL}
+func (c Config) GetKeywordURLs() map[language.Code]string {
+	return map[language.Code]string{language.English: c.EnglishKeywordURL, language.Spanish: c.SpanishKeywordURL}
 }
 
 // GetVoskURLs returns the recognizer address of each target language.
-func (config Config) GetVoskURLs() map[language.Code]string {
-	return map[language.Code]string{language.English: config.EnglishVoskURL, language.Spanish: config.SpanishVoskURL}
+func (c Config) GetVoskURLs() map[language.Code]string {
+	return map[language.Code]string{language.English: c.EnglishVoskURL, language.Spanish: c.SpanishVoskURL}
 }
 
 // GetSpeakingURLs returns the recognizer address of each target language for speaking exercises. It prefers the
 // keyword recognizer, whose model accepts a phrase list.
-func (config Config) GetSpeakingURLs() map[language.Code]string {
+func (c Config) GetSpeakingURLs() map[language.Code]string {
 	return map[language.Code]string{
-		language.English: cmp.Or(config.EnglishKeywordURL, config.EnglishVoskURL),
-		language.Spanish: cmp.Or(config.SpanishKeywordURL, config.SpanishVoskURL),
+		language.English: cmp.Or(c.EnglishKeywordURL, c.EnglishVoskURL),
+		language.Spanish: cmp.Or(c.SpanishKeywordURL, c.SpanishVoskURL),
 	}
 }
 
 // GetTTSCommands returns the synthesis command of each target language, which is empty for the default.
-func (config Config) GetTTSCommands() map[language.Code]string {
-	return map[language.Code]string{language.English: config.EnglishTTSCommand, language.Spanish: config.SpanishTTSCommand}
+func (c Config) GetTTSCommands() map[language.Code]string {
+	return map[language.Code]string{language.English: c.EnglishTTSCommand, language.Spanish: c.SpanishTTSCommand}
 }

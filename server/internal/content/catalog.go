@@ -52,26 +52,26 @@ func newCatalog(themes []theme) (*Catalog, error) {
 	return catalog, nil
 }
 
-func (catalog *Catalog) addCollection(collection Collection) {
-	catalog.collections = append(catalog.collections, collection)
+func (c *Catalog) addCollection(collection Collection) {
+	c.collections = append(c.collections, collection)
 	for _, word := range collection.Words {
-		catalog.wordsByID[word.ID] = word
-		catalog.texts[localizedText{word.Lang, word.Term}] = true
-		catalog.texts[localizedText{word.Lang, word.Definition}] = true
+		c.wordsByID[word.ID] = word
+		c.texts[localizedText{word.Lang, word.Term}] = true
+		c.texts[localizedText{word.Lang, word.Definition}] = true
 		for lang, translation := range word.Translations {
-			catalog.texts[localizedText{lang, translation}] = true
+			c.texts[localizedText{lang, translation}] = true
 		}
 	}
 }
 
 // ListCollections returns the collections of both target languages in teaching order.
-func (catalog *Catalog) ListCollections() []Collection {
-	return catalog.collections
+func (c *Catalog) ListCollections() []Collection {
+	return c.collections
 }
 
 // FindCollection returns the built-in collection with the given ID.
-func (catalog *Catalog) FindCollection(id uuid.UUID) (Collection, bool) {
-	for _, collection := range catalog.collections {
+func (c *Catalog) FindCollection(id uuid.UUID) (Collection, bool) {
+	for _, collection := range c.collections {
 		if collection.ID == id {
 			return collection, true
 		}
@@ -80,23 +80,23 @@ func (catalog *Catalog) FindCollection(id uuid.UUID) (Collection, bool) {
 }
 
 // FindWord returns the built-in word with the given ID.
-func (catalog *Catalog) FindWord(id uuid.UUID) (Word, bool) {
-	word, found := catalog.wordsByID[id]
+func (c *Catalog) FindWord(id uuid.UUID) (Word, bool) {
+	word, found := c.wordsByID[id]
 	return word, found
 }
 
 // ListThemeWords returns the words of a theme in lang, or nil for an unknown themeKey.
-func (catalog *Catalog) ListThemeWords(lang language.Code, themeKey string) []Word {
-	collection, _ := catalog.FindCollection(deriveID(string(lang), themeKey))
+func (c *Catalog) ListThemeWords(lang language.Code, themeKey string) []Word {
+	collection, _ := c.FindCollection(deriveID(string(lang), themeKey))
 	return collection.Words
 }
 
 // ContainsText reports whether text is exactly a built-in term, translation or definition in lang.
-func (catalog *Catalog) ContainsText(lang language.Code, text string) bool {
-	return catalog.texts[localizedText{lang, text}]
+func (c *Catalog) ContainsText(lang language.Code, text string) bool {
+	return c.texts[localizedText{lang, text}]
 }
 
 // Version returns a value that changes with the content and with nativeLang.
-func (catalog *Catalog) Version(nativeLang language.Code) string {
-	return fmt.Sprintf("%x-%s", catalog.checksum[:8], nativeLang)
+func (c *Catalog) Version(nativeLang language.Code) string {
+	return fmt.Sprintf("%x-%s", c.checksum[:8], nativeLang)
 }

@@ -52,17 +52,17 @@ type Word struct {
 }
 
 // LevelRange returns the lowest and the highest level of the collection's words.
-func (collection Collection) LevelRange() (minLevel, maxLevel language.Level) {
-	return collection.Words[0].Level, collection.Words[len(collection.Words)-1].Level
+func (c Collection) LevelRange() (minLevel, maxLevel language.Level) {
+	return c.Words[0].Level, c.Words[len(c.Words)-1].Level
 }
 
 // Translate returns the translation for nativeLang and the language of that text.
 // It returns the definition when nativeLang is unsupported or equals the word's language.
-func (word Word) Translate(nativeLang language.Code) (text string, textLang language.Code) {
-	if translation, found := word.Translations[nativeLang]; found {
+func (w Word) Translate(nativeLang language.Code) (text string, textLang language.Code) {
+	if translation, found := w.Translations[nativeLang]; found {
 		return translation, nativeLang
 	}
-	return word.Definition, word.Lang
+	return w.Definition, w.Lang
 }
 
 func newCollection(source theme, lang language.Code) Collection {

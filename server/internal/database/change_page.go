@@ -40,8 +40,8 @@ func FindChangePage(db *gorm.DB, userID uuid.UUID, cursor *api.Cursor, pageSize 
 }
 
 // FilterRows is a GORM scope that selects the rows of the page in change order.
-func (page ChangePage) FilterRows(db *gorm.DB) *gorm.DB {
-	return db.Where("user_id = ? AND change_number > ? AND change_number <= ?", page.userID, page.afterNumber, page.lastNumber).
+func (p ChangePage) FilterRows(db *gorm.DB) *gorm.DB {
+	return db.Where("user_id = ? AND change_number > ? AND change_number <= ?", p.userID, p.afterNumber, p.lastNumber).
 		Order("change_number")
 }
 

@@ -10,8 +10,8 @@ import (
 
 type wordList []string
 
-func (list wordList) contains(text string) bool {
-	return slices.Contains(list, text)
+func (l wordList) contains(text string) bool {
+	return slices.Contains(l, text)
 }
 
 // paradigm names a lemma that inflects like most words with the same ending.

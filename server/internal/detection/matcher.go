@@ -56,9 +56,9 @@ func NewMatcher(lang language.Code, terms []Term) *Matcher {
 }
 
 // ListPhrases returns each way to say a term, in lower case and without its optional words.
-func (matcher *Matcher) ListPhrases() []string {
+func (m *Matcher) ListPhrases() []string {
 	var phrases []string
-	for _, term := range matcher.terms {
+	for _, term := range m.terms {
 		for _, elements := range term.patterns {
 			if phrase := elements.String(); !slices.Contains(phrases, phrase) {
 				phrases = append(phrases, phrase)
@@ -78,44 +78,44 @@ func FindTerm(lang language.Code, term, utterance string) (matchedText string, i
 }
 
 // FindMatches returns the terms that a complete written utterance uses, in the order given to NewMatcher.
-func (matcher *Matcher) FindMatches(utterance string) []Match {
-	return matcher.findMatches([]parsedUtterance{matcher.parseUtterance(utterance, true)})
+func (m *Matcher) FindMatches(utterance string) []Match {
+	return m.findMatches([]parsedUtterance{m.parseUtterance(utterance, true)})
 }
 
 // FindMatchesInAlternatives returns the terms that any transcript of one spoken utterance uses, unless another
 // transcript only asks about them. A homophone of a term counts. While isComplete is false, the start of a question
 // counts as one.
-func (matcher *Matcher) FindMatchesInAlternatives(alternatives []string, isComplete bool) []Match {
+func (m *Matcher) FindMatchesInAlternatives(alternatives []string, isComplete bool) []Match {
 	var utterances []parsedUtterance
 	for _, alternative := range alternatives {
-		utterance := matcher.parseUtterance(alternative, isComplete)
+		utterance := m.parseUtterance(alternative, isComplete)
 		utterance.isSpoken = true
 		utterances = append(utterances, utterance)
 	}
-	return matcher.findMatches(utterances)
+	return m.findMatches(utterances)
 }
 
-func (matcher *Matcher) parseUtterance(text string, isComplete bool) parsedUtterance {
+func (m *Matcher) parseUtterance(text string, isComplete bool) parsedUtterance {
 	text = norm.NFC.String(text)
-	return parsedUtterance{text: text, words: matcher.grammar.parseWords(text), isComplete: isComplete}
+	return parsedUtterance{text: text, words: m.grammar.parseWords(text), isComplete: isComplete}
 }
 
-func (matcher *Matcher) findMatches(utterances []parsedUtterance) []Match {
+func (m *Matcher) findMatches(utterances []parsedUtterance) []Match {
 	var matches []Match
-	for _, term := range matcher.terms {
-		if text := matcher.findFirstUse(term, utterances); text != "" {
+	for _, term := range m.terms {
+		if text := m.findFirstUse(term, utterances); text != "" {
 			matches = append(matches, Match{TermID: term.id, Text: text})
 		}
 	}
 	return matches
 }
 
-func (matcher *Matcher) findFirstUse(term compiledTerm, utterances []parsedUtterance) string {
+func (m *Matcher) findFirstUse(term compiledTerm, utterances []parsedUtterance) string {
 	firstUse := ""
 	for _, utterance := range utterances {
-		occurrences := matcher.grammar.findOccurrences(term, utterance)
+		occurrences := m.grammar.findOccurrences(term, utterance)
 		index := slices.IndexFunc(occurrences, func(occurrence intent.Span) bool {
-			return !intent.IsAskedAbout(matcher.grammar.lang, utterance.text, occurrence, utterance.isComplete)
+			return !intent.IsAskedAbout(m.grammar.lang, utterance.text, occurrence, utterance.isComplete)
 		})
 		if index < 0 && len(occurrences) > 0 {
 			return ""

@@ -15,7 +15,7 @@ type AudioHandler struct {
 }
 
 // GetAudio serves GET /audio.
-func (handler AudioHandler) GetAudio(ctx context.Context, request api.GetAudioRequestObject) (api.GetAudioResponseObject, error) {
-	wav, err := handler.Audio.GetAudio(ctx, getCurrentUser(ctx).ID, language.Code(request.Params.Lang), request.Params.Text)
+func (h AudioHandler) GetAudio(ctx context.Context, request api.GetAudioRequestObject) (api.GetAudioResponseObject, error) {
+	wav, err := h.Audio.GetAudio(ctx, getCurrentUser(ctx).ID, language.Code(request.Params.Lang), request.Params.Text)
 	return api.GetAudio200AudioWavResponse{Body: bytes.NewReader(wav), ContentLength: int64(len(wav))}, err
 }

@@ -20,36 +20,36 @@ type BillingHandler struct {
 }
 
 // GetEntitlement serves GET /entitlement.
-func (handler BillingHandler) GetEntitlement(ctx context.Context, _ api.GetEntitlementRequestObject) (api.GetEntitlementResponseObject, error) {
-	entitlement, err := handler.loadEntitlement(ctx, getCurrentUser(ctx).ID)
+func (h BillingHandler) GetEntitlement(ctx context.Context, _ api.GetEntitlementRequestObject) (api.GetEntitlementResponseObject, error) {
+	entitlement, err := h.loadEntitlement(ctx, getCurrentUser(ctx).ID)
 	return api.GetEntitlement200JSONResponse(entitlement), err
 }
 
 // SubmitPurchase serves POST /entitlement/purchases.
-func (handler BillingHandler) SubmitPurchase(ctx context.Context, request api.SubmitPurchaseRequestObject) (api.SubmitPurchaseResponseObject, error) {
+func (h BillingHandler) SubmitPurchase(ctx context.Context, request api.SubmitPurchaseRequestObject) (api.SubmitPurchaseResponseObject, error) {
 	userID := getCurrentUser(ctx).ID
-	if err := handler.Billing.SubmitPurchase(ctx, userID, request.Body.Store, request.Body.Receipt); err != nil {
+	if err := h.Billing.SubmitPurchase(ctx, userID, request.Body.Store, request.Body.Receipt); err != nil {
 		return nil, err
 	}
-	entitlement, err := handler.loadEntitlement(ctx, userID)
+	entitlement, err := h.loadEntitlement(ctx, userID)
 	return api.SubmitPurchase200JSONResponse(entitlement), err
 }
 
 // ReceiveAppStoreNotification serves POST /app-store/notifications. Apple's signature authenticates the request.
-func (handler BillingHandler) ReceiveAppStoreNotification(ctx context.Context, request api.ReceiveAppStoreNotificationRequestObject) (api.ReceiveAppStoreNotificationResponseObject, error) {
-	return api.ReceiveAppStoreNotification200Response{}, handler.Billing.RecordAppleNotification(ctx, request.Body.SignedPayload)
+func (h BillingHandler) ReceiveAppStoreNotification(ctx context.Context, request api.ReceiveAppStoreNotificationRequestObject) (api.ReceiveAppStoreNotificationResponseObject, error) {
+	return api.ReceiveAppStoreNotification200Response{}, h.Billing.RecordAppleNotification(ctx, request.Body.SignedPayload)
 }
 
-func (handler BillingHandler) loadEntitlement(ctx context.Context, userID uuid.UUID) (api.Entitlement, error) {
-	entitlement, err := billing.GetEntitlement(ctx, handler.DB, userID)
+func (h BillingHandler) loadEntitlement(ctx context.Context, userID uuid.UUID) (api.Entitlement, error) {
+	entitlement, err := billing.GetEntitlement(ctx, h.DB, userID)
 	if err != nil {
 		return api.Entitlement{}, err
 	}
-	freeCollectionID, err := handler.Vocabulary.GetFreeCollectionID(ctx, userID)
+	freeCollectionID, err := h.Vocabulary.GetFreeCollectionID(ctx, userID)
 	if err != nil {
 		return api.Entitlement{}, err
 	}
-	isTrialCallAvailable, err := call.IsTrialCallAvailable(ctx, handler.DB, userID)
+	isTrialCallAvailable, err := call.IsTrialCallAvailable(ctx, h.DB, userID)
 	if err != nil {
 		return api.Entitlement{}, err
 	}

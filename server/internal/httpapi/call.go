@@ -14,58 +14,58 @@ type CallHandler struct {
 }
 
 // ListCalls serves GET /calls.
-func (handler CallHandler) ListCalls(ctx context.Context, request api.ListCallsRequestObject) (api.ListCallsResponseObject, error) {
-	page, err := handler.Calls.ListCalls(ctx, getCurrentUser(ctx).ID, request.Params.Cursor)
+func (h CallHandler) ListCalls(ctx context.Context, request api.ListCallsRequestObject) (api.ListCallsResponseObject, error) {
+	page, err := h.Calls.ListCalls(ctx, getCurrentUser(ctx).ID, request.Params.Cursor)
 	return api.ListCalls200JSONResponse(page), err
 }
 
 // CreateCall serves POST /calls.
-func (handler CallHandler) CreateCall(ctx context.Context, request api.CreateCallRequestObject) (api.CreateCallResponseObject, error) {
-	createdCall, err := handler.Calls.CreateCall(ctx, getCurrentUser(ctx), *request.Body)
+func (h CallHandler) CreateCall(ctx context.Context, request api.CreateCallRequestObject) (api.CreateCallResponseObject, error) {
+	createdCall, err := h.Calls.CreateCall(ctx, getCurrentUser(ctx), *request.Body)
 	return api.CreateCall201JSONResponse(createdCall), err
 }
 
 // GetCall serves GET /calls/{id}.
-func (handler CallHandler) GetCall(ctx context.Context, request api.GetCallRequestObject) (api.GetCallResponseObject, error) {
-	storedCall, err := handler.Calls.GetCall(ctx, getCurrentUser(ctx).ID, request.ID)
+func (h CallHandler) GetCall(ctx context.Context, request api.GetCallRequestObject) (api.GetCallResponseObject, error) {
+	storedCall, err := h.Calls.GetCall(ctx, getCurrentUser(ctx).ID, request.ID)
 	return api.GetCall200JSONResponse(storedCall), err
 }
 
 // EndCall serves POST /calls/{id}/end.
-func (handler CallHandler) EndCall(ctx context.Context, request api.EndCallRequestObject) (api.EndCallResponseObject, error) {
-	endedCall, err := handler.Calls.EndCall(ctx, getCurrentUser(ctx).ID, request.ID)
+func (h CallHandler) EndCall(ctx context.Context, request api.EndCallRequestObject) (api.EndCallResponseObject, error) {
+	endedCall, err := h.Calls.EndCall(ctx, getCurrentUser(ctx).ID, request.ID)
 	return api.EndCall200JSONResponse(endedCall), err
 }
 
 // GetWordMeaning serves GET /calls/{id}/meaning.
-func (handler CallHandler) GetWordMeaning(ctx context.Context, request api.GetWordMeaningRequestObject) (api.GetWordMeaningResponseObject, error) {
-	meaning, err := handler.Calls.GetWordMeaning(ctx, getCurrentUser(ctx), request.ID, request.Params.TurnID, request.Params.Offset)
+func (h CallHandler) GetWordMeaning(ctx context.Context, request api.GetWordMeaningRequestObject) (api.GetWordMeaningResponseObject, error) {
+	meaning, err := h.Calls.GetWordMeaning(ctx, getCurrentUser(ctx), request.ID, request.Params.TurnID, request.Params.Offset)
 	return api.GetWordMeaning200JSONResponse(meaning), err
 }
 
 // ListScenes serves GET /scenes.
-func (handler CallHandler) ListScenes(context.Context, api.ListScenesRequestObject) (api.ListScenesResponseObject, error) {
-	return api.ListScenes200JSONResponse(handler.Calls.ListScenes()), nil
+func (h CallHandler) ListScenes(context.Context, api.ListScenesRequestObject) (api.ListScenesResponseObject, error) {
+	return api.ListScenes200JSONResponse(h.Calls.ListScenes()), nil
 }
 
 // MatchScenario serves POST /scenes/match.
-func (handler CallHandler) MatchScenario(_ context.Context, request api.MatchScenarioRequestObject) (api.MatchScenarioResponseObject, error) {
-	match, err := handler.Calls.MatchScenario(request.Body.CustomScenario)
+func (h CallHandler) MatchScenario(_ context.Context, request api.MatchScenarioRequestObject) (api.MatchScenarioResponseObject, error) {
+	match, err := h.Calls.MatchScenario(request.Body.CustomScenario)
 	return api.MatchScenario200JSONResponse(match), err
 }
 
 // ListFacts serves GET /me/facts.
-func (handler CallHandler) ListFacts(ctx context.Context, _ api.ListFactsRequestObject) (api.ListFactsResponseObject, error) {
-	facts, err := handler.Calls.ListFacts(ctx, getCurrentUser(ctx).ID)
+func (h CallHandler) ListFacts(ctx context.Context, _ api.ListFactsRequestObject) (api.ListFactsResponseObject, error) {
+	facts, err := h.Calls.ListFacts(ctx, getCurrentUser(ctx).ID)
 	return api.ListFacts200JSONResponse{Facts: facts}, err
 }
 
 // DeleteFacts serves DELETE /me/facts.
-func (handler CallHandler) DeleteFacts(ctx context.Context, request api.DeleteFactsRequestObject) (api.DeleteFactsResponseObject, error) {
-	return api.DeleteFacts204Response{}, handler.Calls.DeleteFacts(ctx, getCurrentUser(ctx).ID, request.Params.Kind)
+func (h CallHandler) DeleteFacts(ctx context.Context, request api.DeleteFactsRequestObject) (api.DeleteFactsResponseObject, error) {
+	return api.DeleteFacts204Response{}, h.Calls.DeleteFacts(ctx, getCurrentUser(ctx).ID, request.Params.Kind)
 }
 
 // StreamCall serves GET /calls/{id}/stream.
-func (handler CallHandler) StreamCall(ctx context.Context, request api.StreamCallRequestObject) (api.StreamCallResponseObject, error) {
-	return newSocketResponse(ctx, func(stream *socket.Socket) error { return handler.Calls.ServeStream(ctx, stream, request.ID) }), nil
+func (h CallHandler) StreamCall(ctx context.Context, request api.StreamCallRequestObject) (api.StreamCallResponseObject, error) {
+	return newSocketResponse(ctx, func(stream *socket.Socket) error { return h.Calls.ServeStream(ctx, stream, request.ID) }), nil
 }

@@ -14,14 +14,14 @@ type ContentHandler struct {
 }
 
 // ListBuiltinCollections returns the built-in content, unless the client has its current version.
-func (handler ContentHandler) ListBuiltinCollections(_ context.Context, request api.ListBuiltinCollectionsRequestObject) (api.ListBuiltinCollectionsResponseObject, error) {
+func (h ContentHandler) ListBuiltinCollections(_ context.Context, request api.ListBuiltinCollectionsRequestObject) (api.ListBuiltinCollectionsResponseObject, error) {
 	nativeLang := language.Code(request.Params.NativeLang)
-	version := handler.Catalog.Version(nativeLang)
+	version := h.Catalog.Version(nativeLang)
 	if knownVersion := request.Params.KnownVersion; knownVersion != nil && *knownVersion == version {
 		return api.ListBuiltinCollections204Response{}, nil
 	}
 	response := api.ListBuiltinCollections200JSONResponse{Version: version}
-	for _, collection := range handler.Catalog.ListCollections() {
+	for _, collection := range h.Catalog.ListCollections() {
 		response.Collections = append(response.Collections, translateCollection(collection, nativeLang))
 	}
 	return response, nil

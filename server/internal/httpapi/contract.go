@@ -36,15 +36,15 @@ func loadContract(accounts *account.Service) (contract, error) {
 }
 
 // checkRequest authenticates before it validates, so only a signed-in user can make the server read a large body.
-func (contract contract) checkRequest(ctx *gin.Context) {
-	route, pathParameters, err := contract.routes.FindRoute(ctx.Request)
+func (c contract) checkRequest(ctx *gin.Context) {
+	route, pathParameters, err := c.routes.FindRoute(ctx.Request)
 	if err != nil {
 		writeError(ctx, apierror.New(api.ErrorCodeNotFound, "no route matches the method and path"))
 		return
 	}
 	maxBodyBytes := int64(maxPublicBodyBytes)
 	if requiresToken(route) {
-		user, err := contract.accounts.Authenticate(ctx.Request.Context(), getBearerToken(ctx))
+		user, err := c.accounts.Authenticate(ctx.Request.Context(), getBearerToken(ctx))
 		if err != nil {
 			writeError(ctx, err)
 			return

@@ -14,7 +14,7 @@ type HealthHandler struct {
 }
 
 // GetHealth checks only PostgreSQL, because sign-in and sync work without the other services.
-func (handler HealthHandler) GetHealth(ctx context.Context, _ api.GetHealthRequestObject) (api.GetHealthResponseObject, error) {
-	err := handler.DB.WithContext(ctx).Exec("SELECT 1").Error
+func (h HealthHandler) GetHealth(ctx context.Context, _ api.GetHealthRequestObject) (api.GetHealthResponseObject, error) {
+	err := h.DB.WithContext(ctx).Exec("SELECT 1").Error
 	return api.GetHealth200JSONResponse{Status: "ok"}, err
 }

@@ -17,9 +17,9 @@ type LookupHandler struct {
 }
 
 // LookUpTerm returns the known fields of a term.
-func (handler LookupHandler) LookUpTerm(_ context.Context, request api.LookUpTermRequestObject) (api.LookUpTermResponseObject, error) {
+func (h LookupHandler) LookUpTerm(_ context.Context, request api.LookUpTermRequestObject) (api.LookUpTermResponseObject, error) {
 	term, lang, to := strings.TrimSpace(request.Params.Term), request.Params.Lang, request.Params.To
-	result, found := handler.Dictionary.LookUp(term, language.Code(lang), language.Code(to))
+	result, found := h.Dictionary.LookUp(term, language.Code(lang), language.Code(to))
 	if !found {
 		return nil, apierror.New(api.ErrorCodeTermNotFound, "no dictionary has the term for lang %q and to %q", lang, to)
 	}

@@ -13,12 +13,12 @@ type slogAdapter struct {
 	logger *slog.Logger
 }
 
-func (adapter slogAdapter) Debug(values ...any) { adapter.logger.Debug(fmt.Sprint(values...)) }
-func (adapter slogAdapter) Info(values ...any)  { adapter.logger.Info(fmt.Sprint(values...)) }
-func (adapter slogAdapter) Warn(values ...any)  { adapter.logger.Warn(fmt.Sprint(values...)) }
-func (adapter slogAdapter) Error(values ...any) { adapter.logger.Error(fmt.Sprint(values...)) }
-func (adapter slogAdapter) Fatal(values ...any) { panic(fmt.Sprint(values...)) }
+func (a slogAdapter) Debug(values ...any) { a.logger.Debug(fmt.Sprint(values...)) }
+func (a slogAdapter) Info(values ...any)  { a.logger.Info(fmt.Sprint(values...)) }
+func (a slogAdapter) Warn(values ...any)  { a.logger.Warn(fmt.Sprint(values...)) }
+func (a slogAdapter) Error(values ...any) { a.logger.Error(fmt.Sprint(values...)) }
+func (a slogAdapter) Fatal(values ...any) { panic(fmt.Sprint(values...)) }
 
-func (adapter slogAdapter) HandleError(ctx context.Context, task *asynq.Task, err error) {
-	adapter.logger.ErrorContext(ctx, "task failed", "taskType", task.Type(), "error", err)
+func (a slogAdapter) HandleError(ctx context.Context, task *asynq.Task, err error) {
+	a.logger.ErrorContext(ctx, "task failed", "taskType", task.Type(), "error", err)
 }

@@ -36,14 +36,14 @@ func NewQueue(redisClient *redis.Client) *Queue {
 }
 
 // Enqueue submits a task with payload encoded as JSON, even if the request of ctx has been canceled.
-func (queue *Queue) Enqueue(ctx context.Context, taskType string, payload any, options ...asynq.Option) error {
+func (q *Queue) Enqueue(ctx context.Context, taskType string, payload any, options ...asynq.Option) error {
 	encoded, err := json.Marshal(payload)
 	if err != nil {
 		return fmt.Errorf("encode payload of %s: %w", taskType, err)
 	}
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), enqueueTimeout)
 	defer cancel()
-	if _, err := queue.client.EnqueueContext(ctx, asynq.NewTask(taskType, encoded), options...); err != nil {
+	if _, err := q.client.EnqueueContext(ctx, asynq.NewTask(taskType, encoded), options...); err != nil {
 		return fmt.Errorf("%w: enqueue %s: %w", errQueueUnavailable, taskType, err)
 	}
 	return nil

@@ -65,22 +65,22 @@ func RegisterHandler[Payload any](worker *Worker, taskType string, handle func(c
 }
 
 // ScheduleTask calls run every interval. Each instance has its own schedule, so run must be safe to repeat.
-func (worker *Worker) ScheduleTask(taskType string, interval time.Duration, run func(context.Context) error) error {
-	worker.handlers.HandleFunc(taskType, func(ctx context.Context, _ *asynq.Task) error { return run(ctx) })
-	_, err := worker.scheduler.Register("@every "+interval.String(), asynq.NewTask(taskType, nil), asynq.MaxRetry(0))
+func (w *Worker) ScheduleTask(taskType string, interval time.Duration, run func(context.Context) error) error {
+	w.handlers.HandleFunc(taskType, func(ctx context.Context, _ *asynq.Task) error { return run(ctx) })
+	_, err := w.scheduler.Register("@every "+interval.String(), asynq.NewTask(taskType, nil), asynq.MaxRetry(0))
 	return err
 }
 
 // Start begins processing. It succeeds while Redis is down, and processing begins when Redis is back.
-func (worker *Worker) Start() error {
-	return errors.Join(worker.defaultServer.Start(worker.handlers), worker.bulkServer.Start(worker.handlers), worker.scheduler.Start())
+func (w *Worker) Start() error {
+	return errors.Join(w.defaultServer.Start(w.handlers), w.bulkServer.Start(w.handlers), w.scheduler.Start())
 }
 
 // Shutdown stops the schedule and waits for running tasks.
-func (worker *Worker) Shutdown() {
+func (w *Worker) Shutdown() {
 	var group sync.WaitGroup
-	group.Go(worker.scheduler.Shutdown)
-	group.Go(worker.defaultServer.Shutdown)
-	group.Go(worker.bulkServer.Shutdown)
+	group.Go(w.scheduler.Shutdown)
+	group.Go(w.defaultServer.Shutdown)
+	group.Go(w.bulkServer.Shutdown)
 	group.Wait()
 }

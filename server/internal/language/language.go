@@ -24,6 +24,6 @@ const (
 )
 
 // Band returns the band that contains the level.
-func (level Level) Band() Band {
-	return Band(level[:1])
+func (l Level) Band() Band {
+	return Band(l[:1])
 }

@@ -56,14 +56,14 @@ func newFormTable(path string) formTable {
 }
 
 // findAnalyses returns the distinct analyses of the rows with the given key.
-func (index rowIndex) findAnalyses(key string) []Analysis {
-	rows := index.loadRows()
+func (i rowIndex) findAnalyses(key string) []Analysis {
+	rows := i.loadRows()
 	start, _ := slices.BinarySearchFunc(rows, key, func(candidate row, key string) int {
-		return strings.Compare(index.getKey(candidate), key)
+		return strings.Compare(i.getKey(candidate), key)
 	})
 	var analyses []Analysis
 	for _, candidate := range rows[start:] {
-		if index.getKey(candidate) != key {
+		if i.getKey(candidate) != key {
 			break
 		}
 		if analysis := newAnalysis(candidate); !slices.Contains(analyses, analysis) {

@@ -39,32 +39,32 @@ func loadLexicon(catalog *content.Catalog) (lexicon, error) {
 	return index, nil
 }
 
-func (index lexicon) findSenses(text string, lang language.Code) []sense {
-	return index[lang][table.FormatKey(text)]
+func (l lexicon) findSenses(text string, lang language.Code) []sense {
+	return l[lang][table.FormatKey(text)]
 }
 
 // addSense merges a repeated pair into the earlier sense, so a built-in word keeps its definition.
-func (index lexicon) addSense(meaning sense, lang language.Code) {
+func (l lexicon) addSense(meaning sense, lang language.Code) {
 	meaning.isFromLexicon = true
 	key := table.FormatKey(meaning.text)
-	senses := index[lang][key]
+	senses := l[lang][key]
 	if senseIndex := slices.IndexFunc(senses, meaning.isSamePair); senseIndex >= 0 && senses[senseIndex].partOfSpeech == meaning.partOfSpeech {
 		senses[senseIndex].weight = max(senses[senseIndex].weight, meaning.weight)
 		return
 	}
-	index[lang][key] = append(senses, meaning)
+	l[lang][key] = append(senses, meaning)
 }
 
-func (index lexicon) addCatalog(catalog *content.Catalog) {
+func (l lexicon) addCatalog(catalog *content.Catalog) {
 	for _, collection := range catalog.ListCollections() {
 		for _, word := range collection.Words {
-			index.addWord(word, weighBuiltinWord(word, collection))
+			l.addWord(word, weighBuiltinWord(word, collection))
 		}
 	}
 }
 
 // addWord adds one sense for each pair of alternatives, so "juice" gives "el zumo" and "el jugo" as two translations.
-func (index lexicon) addWord(word content.Word, weight int) {
+func (l lexicon) addWord(word content.Word, weight int) {
 	pairedLang := pairedLanguages[word.Lang]
 	pairedAlternatives := term.ParseTerm(pairedLang, word.Translations[pairedLang]).Alternatives
 	for alternativeIndex, alternative := range term.ParseTerm(word.Lang, word.Term).Alternatives {
@@ -74,7 +74,7 @@ func (index lexicon) addWord(word content.Word, weight int) {
 			meaning.translations[pairedLang] = translation.String()
 			meaning.definition, meaning.example = word.Definition, word.Example
 			meaning.weight = weight - min(alternativeIndex, 1)*laterSynonymPenalty
-			index.addSense(meaning, word.Lang)
+			l.addSense(meaning, word.Lang)
 		}
 	}
 }
@@ -107,13 +107,13 @@ func (t translationLists) addFile(name string) error {
 	return nil
 }
 
-func (index lexicon) addTranslations(text string, translations []string, lang language.Code) {
+func (l lexicon) addTranslations(text string, translations []string, lang language.Code) {
 	for translationIndex, translation := range translations {
 		meaning := newSense(text, translation, lang)
 		meaning.weight = lexiconWeight - translationIndex*laterSynonymPenalty
 		if translationIndex == 0 && len(translations) > 1 {
 			meaning.weight += preferenceWeight
 		}
-		index.addSense(meaning, lang)
+		l.addSense(meaning, lang)
 	}
 }

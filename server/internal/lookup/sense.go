@@ -55,16 +55,16 @@ func (s sense) isEnglishPhrase() bool {
 	return hasSeveralWords && isFunctionWord(firstWord)
 }
 
-func (word headword) matchesText(meaning sense) bool {
-	return word.text == meaning.text
+func (h headword) matchesText(meaning sense) bool {
+	return h.text == meaning.text
 }
 
-func (word headword) matchesPartOfSpeech(meaning sense) bool {
-	switch word.partOfSpeech {
+func (h headword) matchesPartOfSpeech(meaning sense) bool {
+	switch h.partOfSpeech {
 	case "":
 		return true
 	case lemma.Noun, lemma.Verb:
-		return meaning.partOfSpeech == word.partOfSpeech
+		return meaning.partOfSpeech == h.partOfSpeech
 	default:
 		return meaning.partOfSpeech == ""
 	}

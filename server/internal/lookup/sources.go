@@ -57,14 +57,14 @@ func readTable(path string) (table.Table, error) {
 
 // findSenses returns Apertium's senses, weighted by agreement across both directions of both dictionaries.
 // FreeDict is less accurate, so its own senses are returned only for a part of speech that Apertium lacks.
-func (data sources) findSenses(text string, lang language.Code) []sense {
+func (s sources) findSenses(text string, lang language.Code) []sense {
 	var senses, freeDictSenses []sense
-	for _, row := range data.apertium[lang].FindRows(text) {
+	for _, row := range s.apertium[lang].FindRows(text) {
 		meaning := newSense(row.Fields[0], row.Fields[1], lang)
 		meaning.weight = row.Weight
 		senses = append(senses, meaning)
 	}
-	for _, row := range data.freeDict[lang].FindRows(text) {
+	for _, row := range s.freeDict[lang].FindRows(text) {
 		meaning := newFreeDictSense(row, lang)
 		for index := range senses {
 			if senses[index].isSamePair(meaning) {
@@ -94,9 +94,9 @@ func newFreeDictSense(row table.Row, lang language.Code) sense {
 }
 
 // findDefinitions returns one untranslated sense per part of speech, the most used first.
-func (data sources) findDefinitions(text string, lang language.Code) []sense {
+func (s sources) findDefinitions(text string, lang language.Code) []sense {
 	var senses []sense
-	for _, row := range data.wordNet[lang].FindRows(text) {
+	for _, row := range s.wordNet[lang].FindRows(text) {
 		word := headword{text: text, partOfSpeech: lemma.PartOfSpeech(row.Fields[0])}
 		senses = append(senses, sense{
 			headword: word, definition: row.Fields[1], example: row.Fields[2], certainty: certainty(row.Fields[3]), weight: row.Weight,
@@ -106,8 +106,8 @@ func (data sources) findDefinitions(text string, lang language.Code) []sense {
 }
 
 // findDefinition returns the most used sense with the part of speech of word, or the zero sense.
-func (data sources) findDefinition(word headword, lang language.Code) sense {
-	for _, meaning := range data.findDefinitions(word.text, lang) {
+func (s sources) findDefinition(word headword, lang language.Code) sense {
+	for _, meaning := range s.findDefinitions(word.text, lang) {
 		if meaning.partOfSpeech == word.partOfSpeech {
 			return meaning
 		}

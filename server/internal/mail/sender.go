@@ -55,14 +55,14 @@ func listClientOptions(relayURL *url.URL) []gomail.Option {
 }
 
 // SendMessage delivers message to the relay as plain text.
-func (sender *Sender) SendMessage(ctx context.Context, recipient string, message Message) error {
+func (s *Sender) SendMessage(ctx context.Context, recipient string, message Message) error {
 	email := gomail.NewMsg()
-	if err := errors.Join(email.From(sender.from), email.To(recipient)); err != nil {
+	if err := errors.Join(email.From(s.from), email.To(recipient)); err != nil {
 		return fmt.Errorf("set mail addresses: %w", err)
 	}
 	email.Subject(message.Subject)
 	email.SetBodyString(gomail.TypeTextPlain, message.Body)
-	if err := sender.client.DialAndSendWithContext(ctx, email); err != nil {
+	if err := s.client.DialAndSendWithContext(ctx, email); err != nil {
 		return fmt.Errorf("send mail: %w", err)
 	}
 	return nil

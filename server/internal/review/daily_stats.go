@@ -41,8 +41,8 @@ const replaceDailyStatsQuery = `
 	SET reviews = excluded.reviews, new_learned = excluded.new_learned, call_minutes = excluded.call_minutes`
 
 // RegisterTasks makes worker keep daily_stats.
-func (store *Store) RegisterTasks(worker *jobs.Worker) error {
-	return worker.ScheduleTask(UpdateDailyStatsTask, dailyStatsInterval, store.updateDailyStats)
+func (s *Store) RegisterTasks(worker *jobs.Worker) error {
+	return worker.ScheduleTask(UpdateDailyStatsTask, dailyStatsInterval, s.updateDailyStats)
 }
 
 type changedUser struct {
@@ -51,8 +51,8 @@ type changedUser struct {
 }
 
 // updateDailyStats finds its work from the change counters, so a sync queues nothing and a missed run loses nothing.
-func (store *Store) updateDailyStats(ctx context.Context) error {
-	db := store.db.WithContext(ctx)
+func (s *Store) updateDailyStats(ctx context.Context) error {
+	db := s.db.WithContext(ctx)
 	var users []changedUser
 	if err := db.Raw("SELECT id, change_counter FROM users WHERE change_counter <> stats_change_counter").Scan(&users).Error; err != nil {
 		return fmt.Errorf("list users with outdated daily stats: %w", err)

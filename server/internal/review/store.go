@@ -27,25 +27,25 @@ func NewStore(db *gorm.DB, catalog *content.Catalog) *Store {
 }
 
 // SyncReviews merges the states and logs of batch, then returns those that changed after its cursor.
-func (store *Store) SyncReviews(ctx context.Context, userID uuid.UUID, batch api.ReviewBatch) (api.ReviewPage, error) {
+func (s *Store) SyncReviews(ctx context.Context, userID uuid.UUID, batch api.ReviewBatch) (api.ReviewPage, error) {
 	rejectedRows := []api.RejectedRow{}
 	if len(batch.States) > 0 || len(batch.Logs) > 0 {
-		err := database.WithUserLock(ctx, store.db, userID, func(tx database.UserTx) (err error) {
-			rejectedRows, err = store.mergeBatch(tx, batch)
+		err := database.WithUserLock(ctx, s.db, userID, func(tx database.UserTx) (err error) {
+			rejectedRows, err = s.mergeBatch(tx, batch)
 			return err
 		})
 		if err != nil {
 			return api.ReviewPage{}, err
 		}
 	}
-	page, err := listChanges(store.db.WithContext(ctx), userID, batch)
+	page, err := listChanges(s.db.WithContext(ctx), userID, batch)
 	page.RejectedRows = rejectedRows
 	return page, err
 }
 
 // ListLogs returns the user's logs that changed after the cursor of params.
-func (store *Store) ListLogs(ctx context.Context, userID uuid.UUID, params api.ListReviewLogsParams) (api.ReviewLogPage, error) {
-	query := store.db
+func (s *Store) ListLogs(ctx context.Context, userID uuid.UUID, params api.ListReviewLogsParams) (api.ReviewLogPage, error) {
+	query := s.db
 	if params.MinLocalDate != nil {
 		query = query.Where("local_date >= ?", params.MinLocalDate.Time)
 	}
@@ -53,8 +53,8 @@ func (store *Store) ListLogs(ctx context.Context, userID uuid.UUID, params api.L
 	return api.ReviewLogPage{Logs: convertToLogs(rows), Cursor: page.Cursor, HasMore: page.HasMore, ServerTime: page.ServerTime}, err
 }
 
-func (store *Store) mergeBatch(tx database.UserTx, batch api.ReviewBatch) ([]api.RejectedRow, error) {
-	knownWords, err := store.findKnownWords(tx, batch)
+func (s *Store) mergeBatch(tx database.UserTx, batch api.ReviewBatch) ([]api.RejectedRow, error) {
+	knownWords, err := s.findKnownWords(tx, batch)
 	if err != nil {
 		return nil, err
 	}
@@ -67,7 +67,7 @@ func (store *Store) mergeBatch(tx database.UserTx, batch api.ReviewBatch) ([]api
 }
 
 // findKnownWords returns the words of batch that are built in, the user's own, deleted ones included, or their mistakes.
-func (store *Store) findKnownWords(tx database.UserTx, batch api.ReviewBatch) (wordSet, error) {
+func (s *Store) findKnownWords(tx database.UserTx, batch api.ReviewBatch) (wordSet, error) {
 	var wordIDs []uuid.UUID
 	for _, state := range batch.States {
 		wordIDs = append(wordIDs, state.WordID)
@@ -83,7 +83,7 @@ func (store *Store) findKnownWords(tx database.UserTx, batch api.ReviewBatch) (w
 	}
 	knownWords := wordSet{}
 	for _, wordID := range wordIDs {
-		_, knownWords[wordID] = store.catalog.FindWord(wordID)
+		_, knownWords[wordID] = s.catalog.FindWord(wordID)
 	}
 	for _, wordID := range ownWordIDs {
 		knownWords[wordID] = true
@@ -92,7 +92,7 @@ func (store *Store) findKnownWords(tx database.UserTx, batch api.ReviewBatch) (w
 }
 
 // addMistakes adds those of candidateIDs that identify a correction in a call of the user.
-func (knownWords wordSet) addMistakes(tx database.UserTx, candidateIDs []uuid.UUID) error {
+func (s wordSet) addMistakes(tx database.UserTx, candidateIDs []uuid.UUID) error {
 	if len(candidateIDs) == 0 {
 		return nil
 	}
@@ -103,7 +103,7 @@ func (knownWords wordSet) addMistakes(tx database.UserTx, candidateIDs []uuid.UU
 		return fmt.Errorf("find reviewed mistakes: %w", err)
 	}
 	for _, mistakeID := range mistakeIDs {
-		knownWords[mistakeID] = true
+		s[mistakeID] = true
 	}
 	return nil
 }

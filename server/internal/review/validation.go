@@ -20,28 +20,28 @@ const (
 
 type wordSet map[uuid.UUID]bool
 
-func (knownWords wordSet) checkState(state api.ReviewState, _ *api.ReviewState) api.RejectionCode {
+func (s wordSet) checkState(state api.ReviewState, _ *api.ReviewState) api.RejectionCode {
 	isValid := isInRange(state.Ease, minEase, maxEase) &&
 		isInRange(state.IntervalDays, 0, maxIntervalDays) &&
 		isInRange(state.Reps, 0, math.MaxInt32) &&
 		isInRange(state.Lapses, 0, math.MaxInt32) &&
 		rowsync.IsValidTime(&state.DueAt)
-	return knownWords.checkRow(state.WordID, isValid)
+	return s.checkRow(state.WordID, isValid)
 }
 
-func (knownWords wordSet) checkLog(log logRow, _ *logRow) api.RejectionCode {
+func (s wordSet) checkLog(log logRow, _ *logRow) api.RejectionCode {
 	isValid := isInRange(log.Grade, 0, maxGrade) &&
 		rowsync.IsValidTime(&log.At) &&
 		rowsync.IsValidTime(&log.LocalDate) &&
 		rowsync.IsValidTime(log.DeletedAt)
-	return knownWords.checkRow(log.WordID, isValid)
+	return s.checkRow(log.WordID, isValid)
 }
 
-func (knownWords wordSet) checkRow(wordID uuid.UUID, isValid bool) api.RejectionCode {
+func (s wordSet) checkRow(wordID uuid.UUID, isValid bool) api.RejectionCode {
 	switch {
 	case !isValid:
 		return api.RejectionCodeInvalidRow
-	case !knownWords[wordID]:
+	case !s[wordID]:
 		return api.RejectionCodeMissingParent
 	default:
 		return rowsync.Accepted

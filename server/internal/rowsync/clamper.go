@@ -43,32 +43,32 @@ func loadClamper(tx database.UserTx, tableName string, ids []uuid.UUID) (*clampe
 	return &clamper{userID: tx.UserID, tableName: tableName, now: database.Now(), isClamped: isClamped}, nil
 }
 
-func (clamper *clamper) isReplay(version Version) bool {
-	return clamper.isClamped[clamper.describeWrite(version)]
+func (c *clamper) isReplay(version Version) bool {
+	return c.isClamped[c.describeWrite(version)]
 }
 
 // mustClamp leaves a tombstone out, because its updatedAt tells whether it was deleted with its parent.
-func (clamper *clamper) mustClamp(version Version) bool {
-	return !version.IsDeleted && version.UpdatedAt.After(clamper.now)
+func (c *clamper) mustClamp(version Version) bool {
+	return !version.IsDeleted && version.UpdatedAt.After(c.now)
 }
 
-func (clamper *clamper) clampUpdatedAt(version Version) {
-	clamper.newWrites = append(clamper.newWrites, clamper.describeWrite(version))
-	*version.UpdatedAt = clamper.now
+func (c *clamper) clampUpdatedAt(version Version) {
+	c.newWrites = append(c.newWrites, c.describeWrite(version))
+	*version.UpdatedAt = c.now
 }
 
-func (clamper *clamper) saveWrites(tx database.UserTx) error {
-	if len(clamper.newWrites) == 0 {
+func (c *clamper) saveWrites(tx database.UserTx) error {
+	if len(c.newWrites) == 0 {
 		return nil
 	}
-	if err := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&clamper.newWrites).Error; err != nil {
-		return fmt.Errorf("save clamped writes of %s: %w", clamper.tableName, err)
+	if err := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&c.newWrites).Error; err != nil {
+		return fmt.Errorf("save clamped writes of %s: %w", c.tableName, err)
 	}
 	return nil
 }
 
-func (clamper *clamper) describeWrite(version Version) clampedWrite {
+func (c *clamper) describeWrite(version Version) clampedWrite {
 	return clampedWrite{
-		UserID: clamper.userID, RowTable: clamper.tableName, RowID: version.ID, SubmittedUpdatedAt: version.UpdatedAt.UTC(),
+		UserID: c.userID, RowTable: c.tableName, RowID: version.ID, SubmittedUpdatedAt: version.UpdatedAt.UTC(),
 	}
 }

@@ -24,20 +24,20 @@ type CheckFunc[Row any] func(row Row, stored *Row) api.RejectionCode
 //
 // A row that loses is not rejected. Its winner gets a new change number instead, because the device may have pulled
 // past the winner while its own row was pending.
-func (table Table[Row]) Merge(tx database.UserTx, rows []Row, checkRow CheckFunc[Row]) ([]api.RejectedRow, error) {
+func (t Table[Row]) Merge(tx database.UserTx, rows []Row, checkRow CheckFunc[Row]) ([]api.RejectedRow, error) {
 	rejectedRows := []api.RejectedRow{}
 	if len(rows) == 0 {
 		return rejectedRows, nil
 	}
 	ids := make([]uuid.UUID, len(rows))
 	for index := range rows {
-		ids[index] = table.GetVersion(&rows[index]).ID
+		ids[index] = t.GetVersion(&rows[index]).ID
 	}
-	records, err := table.findRecords(tx, ids)
+	records, err := t.findRecords(tx, ids)
 	if err != nil {
 		return nil, err
 	}
-	clamper, err := loadClamper(tx, table.Name, ids)
+	clamper, err := loadClamper(tx, t.Name, ids)
 	if err != nil {
 		return nil, err
 	}
@@ -47,7 +47,7 @@ func (table Table[Row]) Merge(tx database.UserTx, rows []Row, checkRow CheckFunc
 	}
 
 	merger := merger[Row]{
-		table: table, userID: tx.UserID, checkRow: checkRow, clamper: clamper, usage: usage,
+		table: t, userID: tx.UserID, checkRow: checkRow, clamper: clamper, usage: usage,
 		records: records, isChanged: map[uuid.UUID]bool{},
 	}
 	for index, row := range rows {
@@ -55,7 +55,7 @@ func (table Table[Row]) Merge(tx database.UserTx, rows []Row, checkRow CheckFunc
 			rejectedRows = append(rejectedRows, api.RejectedRow{ID: ids[index], Code: code})
 		}
 	}
-	foreignRows, err := table.writeRecords(tx, merger.takeChangedRecords(ids))
+	foreignRows, err := t.writeRecords(tx, merger.takeChangedRecords(ids))
 	if err != nil {
 		return nil, err
 	}
@@ -76,8 +76,8 @@ type merger[Row any] struct {
 	isChanged map[uuid.UUID]bool
 }
 
-func (merger merger[Row]) mergeRow(row Row) api.RejectionCode {
-	version := merger.table.GetVersion(&row)
+func (m merger[Row]) mergeRow(row Row) api.RejectionCode {
+	version := m.table.GetVersion(&row)
 	if !IsValidTime(version.UpdatedAt) {
 		return api.RejectionCodeInvalidRow
 	}
@@ -85,50 +85,50 @@ func (merger merger[Row]) mergeRow(row Row) api.RejectionCode {
 	*version.UpdatedAt = version.UpdatedAt.UTC().Truncate(time.Microsecond)
 
 	var storedRow *Row
-	if stored, isStored := merger.records[version.ID]; isStored {
-		if stored.UserID != merger.userID {
+	if stored, isStored := m.records[version.ID]; isStored {
+		if stored.UserID != m.userID {
 			return api.RejectionCodeNotFound
 		}
 		storedRow = &stored.Row
 	}
-	if storedRow != nil && !merger.isWinner(version, merger.table.GetVersion(storedRow)) {
+	if storedRow != nil && !m.isWinner(version, m.table.GetVersion(storedRow)) {
 		if !reflect.DeepEqual(row, *storedRow) {
-			merger.isChanged[version.ID] = true
+			m.isChanged[version.ID] = true
 		}
 		return Accepted
 	}
-	quotas := merger.listAffectedQuotas(version, storedRow == nil)
-	if slices.ContainsFunc(quotas, merger.usage.HasReached) {
+	quotas := m.listAffectedQuotas(version, storedRow == nil)
+	if slices.ContainsFunc(quotas, m.usage.HasReached) {
 		return api.RejectionCodeQuotaExceeded
 	}
-	if code := merger.checkRow(row, storedRow); code != Accepted {
+	if code := m.checkRow(row, storedRow); code != Accepted {
 		return code
 	}
 	for _, affectedQuota := range quotas {
-		merger.usage.AddAmount(affectedQuota, 1)
+		m.usage.AddAmount(affectedQuota, 1)
 	}
-	if merger.clamper.mustClamp(version) {
-		merger.clamper.clampUpdatedAt(version)
+	if m.clamper.mustClamp(version) {
+		m.clamper.clampUpdatedAt(version)
 	}
-	merger.records[version.ID] = record[Row]{Row: row, UserID: merger.userID}
-	merger.isChanged[version.ID] = true
+	m.records[version.ID] = record[Row]{Row: row, UserID: m.userID}
+	m.isChanged[version.ID] = true
 	return Accepted
 }
 
 // listAffectedQuotas returns the quota of each table to which storing version adds a row.
-func (merger merger[Row]) listAffectedQuotas(version Version, isNew bool) (quotas []quota.Quota) {
+func (m merger[Row]) listAffectedQuotas(version Version, isNew bool) (quotas []quota.Quota) {
 	if isNew {
-		quotas = append(quotas, quota.Quota{Resource: merger.table.Name, MaxAmount: merger.table.MaxRowCount})
+		quotas = append(quotas, quota.Quota{Resource: m.table.Name, MaxAmount: m.table.MaxRowCount})
 	}
-	if merger.clamper.mustClamp(version) {
+	if m.clamper.mustClamp(version) {
 		quotas = append(quotas, clampedWriteQuota)
 	}
 	return quotas
 }
 
-func (merger merger[Row]) isWinner(submitted, stored Version) bool {
+func (m merger[Row]) isWinner(submitted, stored Version) bool {
 	switch {
-	case merger.clamper.isReplay(submitted):
+	case m.clamper.isReplay(submitted):
 		return false
 	case submitted.IsDeleted == stored.IsDeleted:
 		return submitted.UpdatedAt.After(*stored.UpdatedAt)
@@ -140,12 +140,12 @@ func (merger merger[Row]) isWinner(submitted, stored Version) bool {
 }
 
 // takeChangedRecords returns each changed record once, in the order of ids.
-func (merger merger[Row]) takeChangedRecords(ids []uuid.UUID) []record[Row] {
+func (m merger[Row]) takeChangedRecords(ids []uuid.UUID) []record[Row] {
 	var records []record[Row]
 	for _, id := range ids {
-		if merger.isChanged[id] {
-			records = append(records, merger.records[id])
-			delete(merger.isChanged, id)
+		if m.isChanged[id] {
+			records = append(records, m.records[id])
+			delete(m.isChanged, id)
 		}
 	}
 	return records

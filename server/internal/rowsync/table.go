@@ -49,44 +49,44 @@ type record[Row any] struct {
 }
 
 // ListChanges returns the page of the user's rows that follows cursor.
-func (table Table[Row]) ListChanges(db *gorm.DB, userID uuid.UUID, cursor *api.Cursor) ([]Row, api.PageInfo, error) {
-	page, err := database.FindChangePage(db, userID, cursor, PageSize, table.Name)
+func (t Table[Row]) ListChanges(db *gorm.DB, userID uuid.UUID, cursor *api.Cursor) ([]Row, api.PageInfo, error) {
+	page, err := database.FindChangePage(db, userID, cursor, PageSize, t.Name)
 	if err != nil {
 		return nil, api.PageInfo{}, err
 	}
-	rows, err := table.ListRows(db, page)
+	rows, err := t.ListRows(db, page)
 	return rows, page.PageInfo, err
 }
 
 // ListRows returns the table's rows in page, tombstones included.
-func (table Table[Row]) ListRows(db *gorm.DB, page database.ChangePage) ([]Row, error) {
+func (t Table[Row]) ListRows(db *gorm.DB, page database.ChangePage) ([]Row, error) {
 	rows := []Row{}
-	if err := db.Table(table.Name).Scopes(page.FilterRows).Find(&rows).Error; err != nil {
-		return nil, fmt.Errorf("list %s: %w", table.Name, err)
+	if err := db.Table(t.Name).Scopes(page.FilterRows).Find(&rows).Error; err != nil {
+		return nil, fmt.Errorf("list %s: %w", t.Name, err)
 	}
 	return rows, nil
 }
 
 // findRecords returns the stored records that conflict with ids, which can include those of other users.
-func (table Table[Row]) findRecords(tx database.UserTx, ids []uuid.UUID) (map[uuid.UUID]record[Row], error) {
-	query := tx.Table(table.Name).Where(table.PrimaryKey[len(table.PrimaryKey)-1]+" = ANY(?)", database.NewIDArray(ids))
-	if table.PrimaryKey[0] == "user_id" {
+func (t Table[Row]) findRecords(tx database.UserTx, ids []uuid.UUID) (map[uuid.UUID]record[Row], error) {
+	query := tx.Table(t.Name).Where(t.PrimaryKey[len(t.PrimaryKey)-1]+" = ANY(?)", database.NewIDArray(ids))
+	if t.PrimaryKey[0] == "user_id" {
 		query = query.Where("user_id = ?", tx.UserID)
 	}
 	var records []record[Row]
 	if err := query.Find(&records).Error; err != nil {
-		return nil, fmt.Errorf("find stored %s: %w", table.Name, err)
+		return nil, fmt.Errorf("find stored %s: %w", t.Name, err)
 	}
 	recordsByID := make(map[uuid.UUID]record[Row], len(ids))
 	for _, record := range records {
-		recordsByID[table.GetVersion(&record.Row).ID] = record
+		recordsByID[t.GetVersion(&record.Row).ID] = record
 	}
 	return recordsByID, nil
 }
 
 // writeRecords gives records new change numbers and upserts them in one statement. It rejects those whose ID another
 // user, whose lock is not held, has inserted since findRecords.
-func (table Table[Row]) writeRecords(tx database.UserTx, records []record[Row]) ([]api.RejectedRow, error) {
+func (t Table[Row]) writeRecords(tx database.UserTx, records []record[Row]) ([]api.RejectedRow, error) {
 	if len(records) == 0 {
 		return nil, nil
 	}
@@ -96,33 +96,33 @@ func (table Table[Row]) writeRecords(tx database.UserTx, records []record[Row]) 
 	}
 	ids := make([]uuid.UUID, len(records))
 	for index := range records {
-		ids[index] = table.GetVersion(&records[index].Row).ID
+		ids[index] = t.GetVersion(&records[index].Row).ID
 		records[index].ChangeNumber = firstNumber + int64(index)
 	}
-	query := tx.Table(table.Name)
+	query := tx.Table(t.Name)
 	if err := query.Statement.Parse(records); err != nil {
 		return nil, err
 	}
 	upsert := clause.OnConflict{
 		// UpdateAll would replace updated_at with the current time.
 		DoUpdates: clause.AssignmentColumns(query.Statement.Schema.DBNames),
-		Where:     clause.Where{Exprs: []clause.Expression{gorm.Expr(table.Name + ".user_id = excluded.user_id")}},
+		Where:     clause.Where{Exprs: []clause.Expression{gorm.Expr(t.Name + ".user_id = excluded.user_id")}},
 	}
-	for _, name := range table.PrimaryKey {
+	for _, name := range t.PrimaryKey {
 		upsert.Columns = append(upsert.Columns, clause.Column{Name: name})
 	}
 	result := query.Clauses(upsert).Create(&records)
 	if result.Error != nil {
-		return nil, fmt.Errorf("write %d %s: %w", len(records), table.Name, result.Error)
+		return nil, fmt.Errorf("write %d %s: %w", len(records), t.Name, result.Error)
 	}
 	if result.RowsAffected == int64(len(records)) {
 		return nil, nil
 	}
-	return table.rejectForeignRecords(tx, ids)
+	return t.rejectForeignRecords(tx, ids)
 }
 
-func (table Table[Row]) rejectForeignRecords(tx database.UserTx, ids []uuid.UUID) ([]api.RejectedRow, error) {
-	records, err := table.findRecords(tx, ids)
+func (t Table[Row]) rejectForeignRecords(tx database.UserTx, ids []uuid.UUID) ([]api.RejectedRow, error) {
+	records, err := t.findRecords(tx, ids)
 	var rejectedRows []api.RejectedRow
 	for id, record := range records {
 		if record.UserID != tx.UserID {

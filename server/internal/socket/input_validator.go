@@ -50,11 +50,11 @@ func newInputValidator() *inputValidator {
 	}
 }
 
-func (validator *inputValidator) parseFrame(received frame) (Input, error) {
+func (v *inputValidator) parseFrame(received frame) (Input, error) {
 	if received.isBinary {
-		return validator.parseAudio(received.data)
+		return v.parseAudio(received.data)
 	}
-	if !validator.commandLimiter.Allow() {
+	if !v.commandLimiter.Allow() {
 		return Input{}, apierror.New(api.ErrorCodeRateLimited, "more than %d commands per second", commandsPerSecond)
 	}
 	var input Input
@@ -63,11 +63,11 @@ func (validator *inputValidator) parseFrame(received frame) (Input, error) {
 	}
 	switch input.Type {
 	case InputStartTurn:
-		return validator.parseStartTurn(input)
+		return v.parseStartTurn(input)
 	case InputTextTurn:
-		return validator.parseTextTurn(input)
+		return v.parseTextTurn(input)
 	case InputSimplifyLine:
-		return input, validator.countTextTurn()
+		return input, v.countTextTurn()
 	case InputPauseTurn, InputEndTurn, InputAwaitTurn, InputUseHint:
 		return input, nil
 	default:
@@ -75,37 +75,37 @@ func (validator *inputValidator) parseFrame(received frame) (Input, error) {
 	}
 }
 
-func (validator *inputValidator) parseAudio(pcm []byte) (Input, error) {
+func (v *inputValidator) parseAudio(pcm []byte) (Input, error) {
 	if len(pcm)%speech.BytesPerSample != 0 {
 		return Input{}, apierror.New(api.ErrorCodeInvalidRequest, "PCM frame has odd length %d", len(pcm))
 	}
-	duration := speech.MeasureDuration(pcm, validator.sampleRate)
-	if !validator.audioLimiter.AllowN(time.Now(), int(max(duration, minAudioFrameCost).Microseconds())) {
+	duration := speech.MeasureDuration(pcm, v.sampleRate)
+	if !v.audioLimiter.AllowN(time.Now(), int(max(duration, minAudioFrameCost).Microseconds())) {
 		return Input{}, apierror.New(api.ErrorCodeRateLimited, "audio is faster than %d times real time", maxAudioSpeed)
 	}
 	return Input{Type: InputAudio, PCM: pcm}, nil
 }
 
-func (validator *inputValidator) parseStartTurn(input Input) (Input, error) {
+func (v *inputValidator) parseStartTurn(input Input) (Input, error) {
 	if input.SampleRate < minSampleRate || input.SampleRate > maxSampleRate {
 		return Input{}, apierror.New(api.ErrorCodeInvalidRequest,
 			"sampleRate is %d, range is %d to %d", input.SampleRate, minSampleRate, maxSampleRate)
 	}
-	validator.sampleRate = input.SampleRate
+	v.sampleRate = input.SampleRate
 	return input, nil
 }
 
-func (validator *inputValidator) parseTextTurn(input Input) (Input, error) {
+func (v *inputValidator) parseTextTurn(input Input) (Input, error) {
 	if length := utf8.RuneCountInString(input.Text); length == 0 || length > maxTextLength {
 		return Input{}, apierror.New(api.ErrorCodeInvalidRequest, "text has %d characters, range is 1 to %d", length, maxTextLength)
 	}
 	input.Text = sentence.NormalizeWhitespace(input.Text)
-	return input, validator.countTextTurn()
+	return input, v.countTextTurn()
 }
 
 // countTextTurn limits the commands that cause a tutor turn without any audio.
-func (validator *inputValidator) countTextTurn() error {
-	if !validator.textTurnLimiter.Allow() {
+func (v *inputValidator) countTextTurn() error {
+	if !v.textTurnLimiter.Allow() {
 		return apierror.New(api.ErrorCodeRateLimited, "more than %g text turns per second", textTurnsPerSecond)
 	}
 	return nil

@@ -53,7 +53,7 @@ func NewWordSynthesizer(commands map[language.Code]string) *CommandSynthesizer {
 }
 
 // Synthesize implements Synthesizer.
-func (synthesizer *CommandSynthesizer) Synthesize(ctx context.Context, lang language.Code, text string) ([]byte, error) {
+func (s *CommandSynthesizer) Synthesize(ctx context.Context, lang language.Code, text string) ([]byte, error) {
 	if !languageCodePattern.MatchString(string(lang)) {
 		return nil, fmt.Errorf("language %q is not an ISO 639 code", lang)
 	}
@@ -63,12 +63,12 @@ func (synthesizer *CommandSynthesizer) Synthesize(ctx context.Context, lang lang
 	}
 	ctx, cancel := context.WithTimeout(ctx, synthesisTimeout)
 	defer cancel()
-	if err := synthesizer.processSlots.Acquire(ctx, 1); err != nil {
+	if err := s.processSlots.Acquire(ctx, 1); err != nil {
 		return nil, fmt.Errorf("wait for a synthesis process slot: %w", err)
 	}
-	defer synthesizer.processSlots.Release(1)
+	defer s.processSlots.Release(1)
 
-	arguments := strings.Fields(synthesizer.commands[lang])
+	arguments := strings.Fields(s.commands[lang])
 	if len(arguments) == 0 {
 		arguments = []string{"espeak-ng", "-v", string(lang), "--stdin", "-w", outputPlaceholder}
 	}

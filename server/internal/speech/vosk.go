@@ -47,8 +47,8 @@ func NewVoskRecognizer(urls map[language.Code]string) *VoskRecognizer {
 }
 
 // CheckAvailability opens and closes a connection. vosk-server allocates no decoder until audio arrives.
-func (recognizer *VoskRecognizer) CheckAvailability(ctx context.Context, lang language.Code) error {
-	stream, err := recognizer.dialServer(ctx, lang)
+func (r *VoskRecognizer) CheckAvailability(ctx context.Context, lang language.Code) error {
+	stream, err := r.dialServer(ctx, lang)
 	if err != nil {
 		return err
 	}
@@ -57,14 +57,14 @@ func (recognizer *VoskRecognizer) CheckAvailability(ctx context.Context, lang la
 }
 
 // OpenStream implements Recognizer.
-func (recognizer *VoskRecognizer) OpenStream(ctx context.Context, config StreamConfig) (Stream, error) {
-	return recognizer.openStream(ctx, config.Language, voskConfig{
+func (r *VoskRecognizer) OpenStream(ctx context.Context, config StreamConfig) (Stream, error) {
+	return r.openStream(ctx, config.Language, voskConfig{
 		SampleRate: config.SampleRate, Words: true, MaxAlternatives: MaxAlternatives, PhraseList: config.PhraseList,
 	})
 }
 
-func (recognizer *VoskRecognizer) openStream(ctx context.Context, lang language.Code, config voskConfig) (Stream, error) {
-	stream, err := recognizer.dialServer(ctx, lang)
+func (r *VoskRecognizer) openStream(ctx context.Context, lang language.Code, config voskConfig) (Stream, error) {
+	stream, err := r.dialServer(ctx, lang)
 	if err != nil {
 		return nil, err
 	}
@@ -75,12 +75,12 @@ func (recognizer *VoskRecognizer) openStream(ctx context.Context, lang language.
 	return stream, nil
 }
 
-func (recognizer *VoskRecognizer) dialServer(ctx context.Context, lang language.Code) (*voskStream, error) {
-	url := recognizer.urls[lang]
+func (r *VoskRecognizer) dialServer(ctx context.Context, lang language.Code) (*voskStream, error) {
+	url := r.urls[lang]
 	if url == "" {
 		return nil, fmt.Errorf("no vosk-server URL for language %q", lang)
 	}
-	connection, _, err := recognizer.dialer.DialContext(ctx, url, nil)
+	connection, _, err := r.dialer.DialContext(ctx, url, nil)
 	if err != nil {
 		return nil, fmt.Errorf("connect to vosk-server for language %q: %w", lang, err)
 	}
@@ -95,33 +95,33 @@ type voskStream struct {
 	detachContext func() bool
 }
 
-func (stream *voskStream) Recognize(pcm []byte) (Result, error) {
-	return stream.exchangeMessage(websocket.BinaryMessage, pcm)
+func (s *voskStream) Recognize(pcm []byte) (Result, error) {
+	return s.exchangeMessage(websocket.BinaryMessage, pcm)
 }
 
-func (stream *voskStream) Finish() (Result, error) {
-	return stream.exchangeMessage(websocket.TextMessage, []byte(eofMessage))
+func (s *voskStream) Finish() (Result, error) {
+	return s.exchangeMessage(websocket.TextMessage, []byte(eofMessage))
 }
 
-func (stream *voskStream) Close() {
-	stream.detachContext()
+func (s *voskStream) Close() {
+	s.detachContext()
 	// The close frame is best effort: after Finish, the server may have closed the connection.
 	closeFrame := websocket.FormatCloseMessage(websocket.CloseNormalClosure, "")
-	_ = stream.connection.WriteControl(websocket.CloseMessage, closeFrame, time.Now().Add(time.Second))
-	stream.connection.Close()
+	_ = s.connection.WriteControl(websocket.CloseMessage, closeFrame, time.Now().Add(time.Second))
+	s.connection.Close()
 }
 
 // exchangeMessage sends one message and reads its single reply.
-func (stream *voskStream) exchangeMessage(messageType int, payload []byte) (Result, error) {
+func (s *voskStream) exchangeMessage(messageType int, payload []byte) (Result, error) {
 	deadline := time.Now().Add(replyTimeout)
-	if err := errors.Join(stream.connection.SetWriteDeadline(deadline), stream.connection.SetReadDeadline(deadline)); err != nil {
+	if err := errors.Join(s.connection.SetWriteDeadline(deadline), s.connection.SetReadDeadline(deadline)); err != nil {
 		return Result{}, fmt.Errorf("set vosk-server deadline: %w", err)
 	}
-	if err := stream.connection.WriteMessage(messageType, payload); err != nil {
+	if err := s.connection.WriteMessage(messageType, payload); err != nil {
 		return Result{}, fmt.Errorf("send %d bytes to vosk-server: %w", len(payload), err)
 	}
 	var reply voskReply
-	if err := stream.connection.ReadJSON(&reply); err != nil {
+	if err := s.connection.ReadJSON(&reply); err != nil {
 		return Result{}, fmt.Errorf("read vosk-server reply: %w", err)
 	}
 	return convertReply(reply), nil

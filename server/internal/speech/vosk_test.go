@@ -51,8 +51,8 @@ func startFakeVoskServer(t *testing.T, replies ...string) fakeVoskServer {
 	return fakeVoskServer{Server: server, recognizer: speech.NewVoskRecognizer(urls), messages: messages}
 }
 
-func (server fakeVoskServer) openStream(ctx context.Context, t *testing.T) speech.Stream {
-	stream, err := server.recognizer.OpenStream(ctx, speech.StreamConfig{Language: language.English, SampleRate: 44100})
+func (s fakeVoskServer) openStream(ctx context.Context, t *testing.T) speech.Stream {
+	stream, err := s.recognizer.OpenStream(ctx, speech.StreamConfig{Language: language.English, SampleRate: 44100})
 	require.NoError(t, err)
 	t.Cleanup(stream.Close)
 	return stream

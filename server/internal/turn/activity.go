@@ -43,35 +43,35 @@ func newActivityDetector(sampleRate int) *activityDetector {
 	return &activityDetector{frameSampleCount: speech.CountSamples(frameDuration, sampleRate)}
 }
 
-func (detector *activityDetector) addSamples(newSamples []float64) {
-	samples := slices.Concat(detector.pendingSamples, newSamples)
-	for ; len(samples) >= detector.frameSampleCount; samples = samples[detector.frameSampleCount:] {
-		frameSamples := samples[:detector.frameSampleCount]
+func (d *activityDetector) addSamples(newSamples []float64) {
+	samples := slices.Concat(d.pendingSamples, newSamples)
+	for ; len(samples) >= d.frameSampleCount; samples = samples[d.frameSampleCount:] {
+		frameSamples := samples[:d.frameSampleCount]
 		level := speech.MeasureLevel(frameSamples)
-		detector.frames = append(detector.frames, frame{level: level, isVoiced: level > minActiveLevel && hasPitch(frameSamples)})
+		d.frames = append(d.frames, frame{level: level, isVoiced: level > minActiveLevel && hasPitch(frameSamples)})
 	}
-	detector.pendingSamples = samples
-	detector.frames = detector.frames[max(0, len(detector.frames)-historyFrames):]
+	d.pendingSamples = samples
+	d.frames = d.frames[max(0, len(d.frames)-historyFrames):]
 }
 
 // measureSilence returns the time since the last sound.
-func (detector *activityDetector) measureSilence() time.Duration {
-	threshold := detector.computeThreshold(noiseFloorRatio)
-	elapsed, _ := detector.findLastRun(func(f frame) bool { return f.level > threshold })
+func (d *activityDetector) measureSilence() time.Duration {
+	threshold := d.computeThreshold(noiseFloorRatio)
+	elapsed, _ := d.findLastRun(func(f frame) bool { return f.level > threshold })
 	return elapsed
 }
 
 // hasRecentVoice reports whether the last period contains a pitched sound, which noise and coughs lack.
-func (detector *activityDetector) hasRecentVoice(period time.Duration) bool {
-	threshold := detector.computeThreshold(noiseFloorRatio)
-	elapsed, found := detector.findLastRun(func(f frame) bool { return f.isVoiced && f.level > threshold })
+func (d *activityDetector) hasRecentVoice(period time.Duration) bool {
+	threshold := d.computeThreshold(noiseFloorRatio)
+	elapsed, found := d.findLastRun(func(f frame) bool { return f.isVoiced && f.level > threshold })
 	return found && elapsed < period
 }
 
 // measureVoice returns the total duration of pitched sound in the history.
-func (detector *activityDetector) measureVoice() (duration time.Duration) {
-	threshold := detector.computeThreshold(noiseFloorRatio)
-	for _, f := range detector.frames {
+func (d *activityDetector) measureVoice() (duration time.Duration) {
+	threshold := d.computeThreshold(noiseFloorRatio)
+	for _, f := range d.frames {
 		if f.isVoiced && f.level > threshold {
 			duration += frameDuration
 		}
@@ -80,31 +80,31 @@ func (detector *activityDetector) measureVoice() (duration time.Duration) {
 }
 
 // hasRecentSound reports whether anything in the last period rose above the background noise.
-func (detector *activityDetector) hasRecentSound(period time.Duration) bool {
-	threshold := detector.computeThreshold(onsetRatio)
-	elapsed, found := detector.findLastRun(func(f frame) bool { return f.level > threshold })
+func (d *activityDetector) hasRecentSound(period time.Duration) bool {
+	threshold := d.computeThreshold(onsetRatio)
+	elapsed, found := d.findLastRun(func(f frame) bool { return f.level > threshold })
 	return found && elapsed < period
 }
 
 // findLastRun returns the time since the last minRunFrames consecutive matching frames, or the whole history.
-func (detector *activityDetector) findLastRun(isMatch func(frame) bool) (elapsed time.Duration, found bool) {
+func (d *activityDetector) findLastRun(isMatch func(frame) bool) (elapsed time.Duration, found bool) {
 	runLength, runEnd := 0, 0
-	for index, candidate := range detector.frames {
+	for index, candidate := range d.frames {
 		if !isMatch(candidate) {
 			runLength = 0
 		} else if runLength++; runLength >= minRunFrames {
 			runEnd = index + 1
 		}
 	}
-	return time.Duration(len(detector.frames)-runEnd) * frameDuration, runEnd > 0
+	return time.Duration(len(d.frames)-runEnd) * frameDuration, runEnd > 0
 }
 
-func (detector *activityDetector) computeThreshold(minNoiseRatio float64) float64 {
-	if len(detector.frames) == 0 {
+func (d *activityDetector) computeThreshold(minNoiseRatio float64) float64 {
+	if len(d.frames) == 0 {
 		return math.Inf(1)
 	}
-	levels := make([]float64, len(detector.frames))
-	for index, f := range detector.frames {
+	levels := make([]float64, len(d.frames))
+	for index, f := range d.frames {
 		levels[index] = f.level
 	}
 	slices.Sort(levels)

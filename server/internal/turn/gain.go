@@ -14,11 +14,11 @@ type gainControl struct {
 	peak float64
 }
 
-func (control *gainControl) amplifySamples(samples []float64) []float64 {
+func (c *gainControl) amplifySamples(samples []float64) []float64 {
 	for _, sample := range samples {
-		control.peak = max(control.peak, math.Abs(sample))
+		c.peak = max(c.peak, math.Abs(sample))
 	}
-	gain := max(1, targetPeak/max(control.peak, targetPeak/maxGain))
+	gain := max(1, targetPeak/max(c.peak, targetPeak/maxGain))
 	amplified := make([]float64, len(samples))
 	for index, sample := range samples {
 		amplified[index] = sample * gain

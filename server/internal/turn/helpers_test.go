@@ -31,35 +31,35 @@ type fakeRecognizer struct {
 	openStreamCount   int
 }
 
-func (fake *fakeRecognizer) CheckAvailability(context.Context, language.Code) error {
-	return fake.err
+func (r *fakeRecognizer) CheckAvailability(context.Context, language.Code) error {
+	return r.err
 }
 
-func (fake *fakeRecognizer) OpenStream(_ context.Context, config speech.StreamConfig) (speech.Stream, error) {
-	fake.sampleRates = append(fake.sampleRates, config.SampleRate)
-	fake.openStreamCount++
-	return fake, nil
+func (r *fakeRecognizer) OpenStream(_ context.Context, config speech.StreamConfig) (speech.Stream, error) {
+	r.sampleRates = append(r.sampleRates, config.SampleRate)
+	r.openStreamCount++
+	return r, nil
 }
 
-func (fake *fakeRecognizer) Recognize(pcm []byte) (speech.Result, error) {
-	fake.receivedByteCount += len(pcm)
-	if fake.finalAlternatives != nil {
-		return fake.Finish()
+func (r *fakeRecognizer) Recognize(pcm []byte) (speech.Result, error) {
+	r.receivedByteCount += len(pcm)
+	if r.finalAlternatives != nil {
+		return r.Finish()
 	}
-	return speech.Result{Alternatives: []string{fake.partial}}, fake.err
+	return speech.Result{Alternatives: []string{r.partial}}, r.err
 }
 
-func (fake *fakeRecognizer) Finish() (speech.Result, error) {
-	result := speech.Result{IsFinal: true, Alternatives: fake.finalAlternatives, KeywordText: fake.keywordText}
+func (r *fakeRecognizer) Finish() (speech.Result, error) {
+	result := speech.Result{IsFinal: true, Alternatives: r.finalAlternatives, KeywordText: r.keywordText}
 	if result.Alternatives == nil {
-		result.Alternatives = []string{fake.partial}
+		result.Alternatives = []string{r.partial}
 	}
-	fake.partial, fake.finalAlternatives = "", nil
-	return result, fake.err
+	r.partial, r.finalAlternatives = "", nil
+	return result, r.err
 }
 
-func (fake *fakeRecognizer) Close() {
-	fake.openStreamCount--
+func (r *fakeRecognizer) Close() {
+	r.openStreamCount--
 }
 
 // testTurn drives a Turn and accumulates its updates.
@@ -93,43 +93,43 @@ func openFakeTurn(t *testing.T, level language.Level, expectedPhrases ...string)
 	return current
 }
 
-func (current *testTurn) recordUpdate(update turn.Update, err error) {
-	require.NoError(current.t, err)
-	current.lastUpdate = update
+func (tu *testTurn) recordUpdate(update turn.Update, err error) {
+	require.NoError(tu.t, err)
+	tu.lastUpdate = update
 	for _, match := range update.Matches {
-		current.usedTerms = append(current.usedTerms, match.TermID)
+		tu.usedTerms = append(tu.usedTerms, match.TermID)
 	}
 }
 
-func (current *testTurn) resumeInput(input turn.Input) {
-	current.sampleRate = input.SampleRate
-	current.recordUpdate(current.Resume(current.t.Context(), input))
+func (tu *testTurn) resumeInput(input turn.Input) {
+	tu.sampleRate = input.SampleRate
+	tu.recordUpdate(tu.Resume(tu.t.Context(), input))
 }
 
 // sendAudio returns the duration that was sent before pcm or the turn ended.
-func (current *testTurn) sendAudio(pcm []byte) (sentDuration time.Duration) {
-	for frame := range slices.Chunk(pcm, speech.CountSamples(frameDuration, current.sampleRate)*speech.BytesPerSample) {
-		if current.lastUpdate.IsEnded {
+func (tu *testTurn) sendAudio(pcm []byte) (sentDuration time.Duration) {
+	for frame := range slices.Chunk(pcm, speech.CountSamples(frameDuration, tu.sampleRate)*speech.BytesPerSample) {
+		if tu.lastUpdate.IsEnded {
 			break
 		}
-		current.recordUpdate(current.ProcessAudio(frame))
-		sentDuration += speech.MeasureDuration(frame, current.sampleRate)
+		tu.recordUpdate(tu.ProcessAudio(frame))
+		sentDuration += speech.MeasureDuration(frame, tu.sampleRate)
 	}
 	return sentDuration
 }
 
-func (current *testTurn) sendSilence(duration time.Duration) time.Duration {
-	return current.sendAudio(testaudio.GenerateSilence(duration, current.sampleRate))
+func (tu *testTurn) sendSilence(duration time.Duration) time.Duration {
+	return tu.sendAudio(testaudio.GenerateSilence(duration, tu.sampleRate))
 }
 
-func (current *testTurn) sendSpeech(partial string, duration time.Duration) time.Duration {
-	current.recognizer.partial = partial
-	return current.sendAudio(testaudio.GenerateSpeech(duration, current.sampleRate))
+func (tu *testTurn) sendSpeech(partial string, duration time.Duration) time.Duration {
+	tu.recognizer.partial = partial
+	return tu.sendAudio(testaudio.GenerateSpeech(duration, tu.sampleRate))
 }
 
 // sendSegment sends 1 s of speech whose last frame gets a final result.
-func (current *testTurn) sendSegment(alternatives ...string) {
-	current.sendSpeech("", time.Second-frameDuration)
-	current.recognizer.finalAlternatives = alternatives
-	current.sendSpeech("", frameDuration)
+func (tu *testTurn) sendSegment(alternatives ...string) {
+	tu.sendSpeech("", time.Second-frameDuration)
+	tu.recognizer.finalAlternatives = alternatives
+	tu.sendSpeech("", frameDuration)
 }

@@ -84,120 +84,120 @@ func New(config Config) *Turn {
 }
 
 // Resume opens a recognizer stream and keeps the transcript so far. Cancelling ctx aborts the stream.
-func (turn *Turn) Resume(ctx context.Context, input Input) (Update, error) {
+func (t *Turn) Resume(ctx context.Context, input Input) (Update, error) {
 	if input.SampleRate < minSampleRate || input.SampleRate > maxSampleRate {
-		return turn.buildUpdate(), fmt.Errorf("%w: sample rate is %d, valid range is %d to %d",
+		return t.buildUpdate(), fmt.Errorf("%w: sample rate is %d, valid range is %d to %d",
 			ErrInvalidAudio, input.SampleRate, minSampleRate, maxSampleRate)
 	}
-	if err := turn.finishStream(); err != nil || turn.isEnded {
-		return turn.buildUpdate(), err
+	if err := t.finishStream(); err != nil || t.isEnded {
+		return t.buildUpdate(), err
 	}
-	stream, err := turn.config.Recognizer.OpenStream(ctx, speech.StreamConfig{
-		Language:       turn.config.Language,
+	stream, err := t.config.Recognizer.OpenStream(ctx, speech.StreamConfig{
+		Language:       t.config.Language,
 		SampleRate:     input.SampleRate,
-		Keywords:       listKeywords(turn.config),
-		NativeKeywords: turn.config.NativePhrases,
-		NativeLanguage: turn.config.NativeLanguage,
+		Keywords:       listKeywords(t.config),
+		NativeKeywords: t.config.NativePhrases,
+		NativeLanguage: t.config.NativeLanguage,
 	})
 	if err != nil {
-		return turn.buildUpdate(), err
+		return t.buildUpdate(), err
 	}
-	turn.stream, turn.input, turn.gain, turn.preRoll = stream, input, gainControl{}, nil
-	turn.utterance.restartAudio(input.SampleRate)
-	return turn.buildUpdate(), nil
+	t.stream, t.input, t.gain, t.preRoll = stream, input, gainControl{}, nil
+	t.utterance.restartAudio(input.SampleRate)
+	return t.buildUpdate(), nil
 }
 
 // ProcessAudio takes 16-bit little-endian mono PCM. It drops audio while the turn is paused or ended.
-func (turn *Turn) ProcessAudio(pcm []byte) (Update, error) {
+func (t *Turn) ProcessAudio(pcm []byte) (Update, error) {
 	if len(pcm)%speech.BytesPerSample != 0 {
-		return turn.buildUpdate(), fmt.Errorf("%w: frame length is %d bytes, must be even", ErrInvalidAudio, len(pcm))
+		return t.buildUpdate(), fmt.Errorf("%w: frame length is %d bytes, must be even", ErrInvalidAudio, len(pcm))
 	}
-	if turn.stream == nil || len(pcm) == 0 {
-		return turn.buildUpdate(), nil
+	if t.stream == nil || len(pcm) == 0 {
+		return t.buildUpdate(), nil
 	}
 	samples := speech.DecodePCM(pcm)
-	turn.utterance.addSamples(samples, speech.MeasureDuration(pcm, turn.input.SampleRate))
-	if err := turn.recognizeSamples(samples); err != nil {
-		turn.Close()
-		return turn.buildUpdate(), err
+	t.utterance.addSamples(samples, speech.MeasureDuration(pcm, t.input.SampleRate))
+	if err := t.recognizeSamples(samples); err != nil {
+		t.Close()
+		return t.buildUpdate(), err
 	}
-	if turn.utterance.isAtMaxDuration() || (!turn.input.IsManual && turn.utterance.isFollowedBySilence()) {
-		return turn.Finish()
+	if t.utterance.isAtMaxDuration() || (!t.input.IsManual && t.utterance.isFollowedBySilence()) {
+		return t.Finish()
 	}
-	return turn.buildUpdate(), nil
+	return t.buildUpdate(), nil
 }
 
 // recognizeSamples withholds the silence before speech, which costs a recognizer as much CPU time as speech does.
-func (turn *Turn) recognizeSamples(samples []float64) error {
-	options := turn.config.Options
-	turn.preRoll = append(turn.preRoll, samples...)
-	if !turn.utterance.hasSpeech() && !turn.utterance.activity.hasRecentSound(options.SoundTimeout) {
-		turn.preRoll = turn.preRoll[max(0, len(turn.preRoll)-speech.CountSamples(options.PreRoll, turn.input.SampleRate)):]
+func (t *Turn) recognizeSamples(samples []float64) error {
+	options := t.config.Options
+	t.preRoll = append(t.preRoll, samples...)
+	if !t.utterance.hasSpeech() && !t.utterance.activity.hasRecentSound(options.SoundTimeout) {
+		t.preRoll = t.preRoll[max(0, len(t.preRoll)-speech.CountSamples(options.PreRoll, t.input.SampleRate)):]
 		return nil
 	}
-	result, err := turn.stream.Recognize(speech.EncodePCM(turn.gain.amplifySamples(turn.preRoll)))
+	result, err := t.stream.Recognize(speech.EncodePCM(t.gain.amplifySamples(t.preRoll)))
 	if err != nil {
 		return err
 	}
-	turn.preRoll = nil
-	turn.utterance.addResult(result)
+	t.preRoll = nil
+	t.utterance.addResult(result)
 	return nil
 }
 
 // Pause transcribes the remaining audio and closes the recognizer stream.
-func (turn *Turn) Pause() (Update, error) {
-	err := turn.finishStream()
-	return turn.buildUpdate(), err
+func (t *Turn) Pause() (Update, error) {
+	err := t.finishStream()
+	return t.buildUpdate(), err
 }
 
 // Finish ends the turn, with or without speech.
-func (turn *Turn) Finish() (Update, error) {
-	err := turn.finishStream()
-	turn.utterance.confirmTurnMatches()
-	turn.isEnded = true
-	return turn.buildUpdate(), err
+func (t *Turn) Finish() (Update, error) {
+	err := t.finishStream()
+	t.utterance.confirmTurnMatches()
+	t.isEnded = true
+	return t.buildUpdate(), err
 }
 
 // Close releases the recognizer stream. It is idempotent.
-func (turn *Turn) Close() {
-	if turn.stream != nil {
-		turn.stream.Close()
-		turn.stream = nil
+func (t *Turn) Close() {
+	if t.stream != nil {
+		t.stream.Close()
+		t.stream = nil
 	}
 }
 
-func (turn *Turn) finishStream() error {
-	if turn.stream == nil {
+func (t *Turn) finishStream() error {
+	if t.stream == nil {
 		return nil
 	}
-	defer turn.Close()
-	result, err := turn.stream.Finish()
+	defer t.Close()
+	result, err := t.stream.Finish()
 	if err != nil {
 		return err
 	}
 	// The words that caused the end of a turn are kept, so that silence never ends an empty turn.
-	if partial := turn.utterance.transcript.partial; !isSpeech(result.Alternatives[0], true) && partial != "" {
+	if partial := t.utterance.transcript.partial; !isSpeech(result.Alternatives[0], true) && partial != "" {
 		result.Alternatives = []string{partial}
 	}
-	turn.utterance.addResult(result)
+	t.utterance.addResult(result)
 	return nil
 }
 
-func (turn *Turn) buildUpdate() Update {
-	text := turn.utterance.transcript.joinText(0)
+func (t *Turn) buildUpdate() Update {
+	text := t.utterance.transcript.joinText(0)
 	update := Update{
 		Transcript:          text,
-		IsTranscriptChanged: text != turn.reportedTranscript,
-		Matches:             turn.utterance.usage.takeUnreported(),
+		IsTranscriptChanged: text != t.reportedTranscript,
+		Matches:             t.utterance.usage.takeUnreported(),
 		HasSpeech:           text != "",
-		IsEnded:             turn.isEnded,
+		IsEnded:             t.isEnded,
 	}
-	if turn.isEnded {
-		update.Alternatives = turn.utterance.transcript.listAlternatives(leadingAlternativeCount)
-		update.ExpectedPhrase = turn.utterance.findExpectedPhrase()
-		update.NativeTranscript = strings.Join(turn.utterance.nativeWords, " ")
-		update.IsUnrecognized = turn.utterance.isUnrecognized()
+	if t.isEnded {
+		update.Alternatives = t.utterance.transcript.listAlternatives(leadingAlternativeCount)
+		update.ExpectedPhrase = t.utterance.findExpectedPhrase()
+		update.NativeTranscript = strings.Join(t.utterance.nativeWords, " ")
+		update.IsUnrecognized = t.utterance.isUnrecognized()
 	}
-	turn.reportedTranscript = text
+	t.reportedTranscript = text
 	return update
 }

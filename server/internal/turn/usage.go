@@ -20,40 +20,40 @@ type candidate struct {
 	firstPosition time.Duration
 }
 
-func (tracker *usageTracker) replaceCandidates(matches []detection.Match, position time.Duration) {
+func (t *usageTracker) replaceCandidates(matches []detection.Match, position time.Duration) {
 	var candidates []candidate
 	for _, match := range matches {
 		current := candidate{match: match, firstPosition: position}
-		for _, previous := range tracker.candidates {
+		for _, previous := range t.candidates {
 			if previous.match.TermID == match.TermID {
 				current.firstPosition = previous.firstPosition
 			}
 		}
 		candidates = append(candidates, current)
 	}
-	tracker.candidates = candidates
+	t.candidates = candidates
 }
 
 // confirmCandidates confirms the candidates that appeared at or before position.
-func (tracker *usageTracker) confirmCandidates(position time.Duration) {
-	for _, current := range tracker.candidates {
+func (t *usageTracker) confirmCandidates(position time.Duration) {
+	for _, current := range t.candidates {
 		if current.firstPosition <= position {
-			tracker.confirmMatches(current.match)
+			t.confirmMatches(current.match)
 		}
 	}
 }
 
-func (tracker *usageTracker) confirmMatches(matches ...detection.Match) {
+func (t *usageTracker) confirmMatches(matches ...detection.Match) {
 	for _, match := range matches {
-		if !tracker.usedTermIDs[match.TermID] {
-			tracker.usedTermIDs[match.TermID] = true
-			tracker.unreported = append(tracker.unreported, match)
+		if !t.usedTermIDs[match.TermID] {
+			t.usedTermIDs[match.TermID] = true
+			t.unreported = append(t.unreported, match)
 		}
 	}
 }
 
-func (tracker *usageTracker) takeUnreported() []detection.Match {
-	matches := tracker.unreported
-	tracker.unreported = nil
+func (t *usageTracker) takeUnreported() []detection.Match {
+	matches := t.unreported
+	t.unreported = nil
 	return matches
 }

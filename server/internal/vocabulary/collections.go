@@ -25,22 +25,22 @@ var collectionTable = rowsync.Table[api.Collection]{
 }
 
 // ListCollections returns the user's collections that changed after cursor.
-func (store *Store) ListCollections(ctx context.Context, userID uuid.UUID, cursor *api.Cursor) (api.CollectionPage, error) {
-	collections, page, err := collectionTable.ListChanges(store.db.WithContext(ctx), userID, cursor)
+func (s *Store) ListCollections(ctx context.Context, userID uuid.UUID, cursor *api.Cursor) (api.CollectionPage, error) {
+	collections, page, err := collectionTable.ListChanges(s.db.WithContext(ctx), userID, cursor)
 	return api.CollectionPage{Collections: collections, Cursor: page.Cursor, HasMore: page.HasMore, ServerTime: page.ServerTime}, err
 }
 
 // SaveCollections merges collections into those of the user.
-func (store *Store) SaveCollections(ctx context.Context, userID uuid.UUID, collections []api.Collection) (result api.SaveResult, err error) {
-	err = database.WithUserLock(ctx, store.db, userID, func(tx database.UserTx) error {
-		result.RejectedRows, err = collectionTable.Merge(tx, collections, store.checkCollection)
+func (s *Store) SaveCollections(ctx context.Context, userID uuid.UUID, collections []api.Collection) (result api.SaveResult, err error) {
+	err = database.WithUserLock(ctx, s.db, userID, func(tx database.UserTx) error {
+		result.RejectedRows, err = collectionTable.Merge(tx, collections, s.checkCollection)
 		return err
 	})
 	return result, err
 }
 
-func (store *Store) checkCollection(collection api.Collection, _ *api.Collection) api.RejectionCode {
-	if _, isBuiltin := store.catalog.FindCollection(collection.ID); isBuiltin {
+func (s *Store) checkCollection(collection api.Collection, _ *api.Collection) api.RejectionCode {
+	if _, isBuiltin := s.catalog.FindCollection(collection.ID); isBuiltin {
 		return api.RejectionCodeNotFound
 	}
 	isValid := isValidRequiredText(collection.Title, maxTitleLength) &&

@@ -26,19 +26,19 @@ var enrollmentTable = rowsync.Table[api.Enrollment]{
 }
 
 // ListEnrollments returns the user's enrollments that changed after cursor.
-func (store *Store) ListEnrollments(ctx context.Context, userID uuid.UUID, cursor *api.Cursor) (api.EnrollmentPage, error) {
-	enrollments, page, err := enrollmentTable.ListChanges(store.db.WithContext(ctx), userID, cursor)
+func (s *Store) ListEnrollments(ctx context.Context, userID uuid.UUID, cursor *api.Cursor) (api.EnrollmentPage, error) {
+	enrollments, page, err := enrollmentTable.ListChanges(s.db.WithContext(ctx), userID, cursor)
 	return api.EnrollmentPage{Enrollments: enrollments, Cursor: page.Cursor, HasMore: page.HasMore, ServerTime: page.ServerTime}, err
 }
 
 // SaveEnrollments merges enrollments into those of the user. It stores their free collection,
 // so that dropping it frees no other.
-func (store *Store) SaveEnrollments(ctx context.Context, userID uuid.UUID, enrollments []api.Enrollment) (result api.SaveResult, err error) {
+func (s *Store) SaveEnrollments(ctx context.Context, userID uuid.UUID, enrollments []api.Enrollment) (result api.SaveResult, err error) {
 	enrollments = slices.SortedStableFunc(slices.Values(enrollments), func(left, right api.Enrollment) int {
 		return left.UpdatedAt.Compare(right.UpdatedAt)
 	})
-	err = database.WithUserLock(ctx, store.db, userID, func(tx database.UserTx) error {
-		checker, err := store.loadEnrollmentChecker(ctx, tx)
+	err = database.WithUserLock(ctx, s.db, userID, func(tx database.UserTx) error {
+		checker, err := s.loadEnrollmentChecker(ctx, tx)
 		if err != nil {
 			return err
 		}
@@ -52,13 +52,13 @@ func (store *Store) SaveEnrollments(ctx context.Context, userID uuid.UUID, enrol
 
 // GetFreeCollectionID returns the built-in collection that userID may study without a subscription,
 // or nil before their first enrollment.
-func (store *Store) GetFreeCollectionID(ctx context.Context, userID uuid.UUID) (*uuid.UUID, error) {
-	return store.selectFreeCollectionID(store.db.WithContext(ctx), userID)
+func (s *Store) GetFreeCollectionID(ctx context.Context, userID uuid.UUID) (*uuid.UUID, error) {
+	return s.selectFreeCollectionID(s.db.WithContext(ctx), userID)
 }
 
 // selectFreeCollectionID ranks the enrolled collections: those of the target language first, then the stored free
 // collection, then the earliest enrollment. Without any it returns the stored one. The app applies the same rule offline.
-func (store *Store) selectFreeCollectionID(db *gorm.DB, userID uuid.UUID) (*uuid.UUID, error) {
+func (s *Store) selectFreeCollectionID(db *gorm.DB, userID uuid.UUID) (*uuid.UUID, error) {
 	var user struct {
 		TargetLang       language.Code
 		FreeCollectionID *uuid.UUID
@@ -76,7 +76,7 @@ func (store *Store) selectFreeCollectionID(db *gorm.DB, userID uuid.UUID) (*uuid
 		return user.FreeCollectionID, nil
 	}
 	for _, id := range enrolledIDs {
-		if collection, _ := store.catalog.FindCollection(id); collection.Lang == user.TargetLang {
+		if collection, _ := s.catalog.FindCollection(id); collection.Lang == user.TargetLang {
 			return &id, nil
 		}
 	}
@@ -89,29 +89,29 @@ type enrollmentChecker struct {
 	freeCollectionID *uuid.UUID
 }
 
-func (store *Store) loadEnrollmentChecker(ctx context.Context, tx database.UserTx) (*enrollmentChecker, error) {
+func (s *Store) loadEnrollmentChecker(ctx context.Context, tx database.UserTx) (*enrollmentChecker, error) {
 	hasSubscription, err := billing.HasSubscription(ctx, tx.DB, tx.UserID)
 	if err != nil {
 		return nil, err
 	}
-	freeCollectionID, err := store.selectFreeCollectionID(tx.DB, tx.UserID)
+	freeCollectionID, err := s.selectFreeCollectionID(tx.DB, tx.UserID)
 	if err != nil {
 		return nil, err
 	}
-	return &enrollmentChecker{catalog: store.catalog, hasSubscription: hasSubscription, freeCollectionID: freeCollectionID}, nil
+	return &enrollmentChecker{catalog: s.catalog, hasSubscription: hasSubscription, freeCollectionID: freeCollectionID}, nil
 }
 
-func (checker *enrollmentChecker) checkEnrollment(enrollment api.Enrollment, stored *api.Enrollment) api.RejectionCode {
-	if _, isBuiltin := checker.catalog.FindCollection(enrollment.CollectionID); !isBuiltin {
+func (c *enrollmentChecker) checkEnrollment(enrollment api.Enrollment, stored *api.Enrollment) api.RejectionCode {
+	if _, isBuiltin := c.catalog.FindCollection(enrollment.CollectionID); !isBuiltin {
 		return api.RejectionCodeMissingParent
 	}
 	if isAddition := enrollment.IsEnrolled && (stored == nil || !stored.IsEnrolled); !isAddition {
 		return rowsync.Accepted
 	}
-	if checker.freeCollectionID == nil {
-		checker.freeCollectionID = &enrollment.CollectionID
+	if c.freeCollectionID == nil {
+		c.freeCollectionID = &enrollment.CollectionID
 	}
-	if !checker.hasSubscription && *checker.freeCollectionID != enrollment.CollectionID {
+	if !c.hasSubscription && *c.freeCollectionID != enrollment.CollectionID {
 		return api.RejectionCodeSubscriptionRequired
 	}
 	return rowsync.Accepted

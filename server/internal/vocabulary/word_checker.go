@@ -30,7 +30,7 @@ type wordChecker struct {
 	activeWordCount int64
 }
 
-func (store *Store) loadWordChecker(ctx context.Context, tx database.UserTx, words []api.Word) (*wordChecker, error) {
+func (s *Store) loadWordChecker(ctx context.Context, tx database.UserTx, words []api.Word) (*wordChecker, error) {
 	hasSubscription, err := billing.HasSubscription(ctx, tx.DB, tx.UserID)
 	if err != nil {
 		return nil, err
@@ -39,7 +39,7 @@ func (store *Store) loadWordChecker(ctx context.Context, tx database.UserTx, wor
 	if err != nil {
 		return nil, fmt.Errorf("find collections of %d words: %w", len(words), err)
 	}
-	checker := &wordChecker{catalog: store.catalog, isCollectionActive: map[uuid.UUID]bool{}, hasSubscription: hasSubscription}
+	checker := &wordChecker{catalog: s.catalog, isCollectionActive: map[uuid.UUID]bool{}, hasSubscription: hasSubscription}
 	for _, collection := range collections {
 		checker.isCollectionActive[collection.ID] = collection.DeletedAt == nil
 	}
@@ -67,38 +67,38 @@ func findCollectionsOfWords(tx database.UserTx, words []api.Word) (collections [
 	return collections, err
 }
 
-func (checker *wordChecker) checkWord(word api.Word, stored *api.Word) api.RejectionCode {
-	if _, isBuiltin := checker.catalog.FindWord(word.ID); isBuiltin {
+func (c *wordChecker) checkWord(word api.Word, stored *api.Word) api.RejectionCode {
+	if _, isBuiltin := c.catalog.FindWord(word.ID); isBuiltin {
 		return api.RejectionCodeNotFound
 	}
 	if !isValidWord(word) {
 		return api.RejectionCodeInvalidRow
 	}
-	if _, hasCollection := checker.isCollectionActive[word.CollectionID]; !hasCollection {
+	if _, hasCollection := c.isCollectionActive[word.CollectionID]; !hasCollection {
 		return api.RejectionCodeMissingParent
 	}
-	if checker.hasSubscription {
+	if c.hasSubscription {
 		return rowsync.Accepted
 	}
-	return checker.applyWordLimit(checker.isActive(stored), checker.isActive(&word))
+	return c.applyWordLimit(c.isActive(stored), c.isActive(&word))
 }
 
 // applyWordLimit rejects only additions, so that words from an expired subscription keep syncing.
-func (checker *wordChecker) applyWordLimit(wasActive, isActive bool) api.RejectionCode {
+func (c *wordChecker) applyWordLimit(wasActive, isActive bool) api.RejectionCode {
 	switch {
 	case wasActive && !isActive:
-		checker.activeWordCount--
+		c.activeWordCount--
 	case !wasActive && isActive:
-		if checker.activeWordCount >= billing.FreeOwnWordCount {
+		if c.activeWordCount >= billing.FreeOwnWordCount {
 			return api.RejectionCodeSubscriptionRequired
 		}
-		checker.activeWordCount++
+		c.activeWordCount++
 	}
 	return rowsync.Accepted
 }
 
-func (checker *wordChecker) isActive(word *api.Word) bool {
-	return word != nil && word.DeletedAt == nil && checker.isCollectionActive[word.CollectionID]
+func (c *wordChecker) isActive(word *api.Word) bool {
+	return word != nil && word.DeletedAt == nil && c.isCollectionActive[word.CollectionID]
 }
 
 func isValidWord(word api.Word) bool {

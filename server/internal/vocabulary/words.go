@@ -23,15 +23,15 @@ var wordTable = rowsync.Table[api.Word]{
 }
 
 // ListWords returns the user's words that changed after cursor.
-func (store *Store) ListWords(ctx context.Context, userID uuid.UUID, cursor *api.Cursor) (api.WordPage, error) {
-	words, page, err := wordTable.ListChanges(store.db.WithContext(ctx), userID, cursor)
+func (s *Store) ListWords(ctx context.Context, userID uuid.UUID, cursor *api.Cursor) (api.WordPage, error) {
+	words, page, err := wordTable.ListChanges(s.db.WithContext(ctx), userID, cursor)
 	return api.WordPage{Words: words, Cursor: page.Cursor, HasMore: page.HasMore, ServerTime: page.ServerTime}, err
 }
 
 // SaveWords merges words into those of the user.
-func (store *Store) SaveWords(ctx context.Context, userID uuid.UUID, words []api.Word) (result api.SaveResult, err error) {
-	err = database.WithUserLock(ctx, store.db, userID, func(tx database.UserTx) error {
-		checker, err := store.loadWordChecker(ctx, tx, words)
+func (s *Store) SaveWords(ctx context.Context, userID uuid.UUID, words []api.Word) (result api.SaveResult, err error) {
+	err = database.WithUserLock(ctx, s.db, userID, func(tx database.UserTx) error {
+		checker, err := s.loadWordChecker(ctx, tx, words)
 		if err != nil {
 			return err
 		}

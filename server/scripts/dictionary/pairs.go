@@ -27,17 +27,17 @@ type pair struct {
 // pairSet records the languages from which a source translates each pair.
 type pairSet map[pair]map[language.Code]bool
 
-func (pairs pairSet) addPair(newPair pair, from language.Code) {
-	if pairs[newPair] == nil {
-		pairs[newPair] = map[language.Code]bool{}
+func (s pairSet) addPair(newPair pair, from language.Code) {
+	if s[newPair] == nil {
+		s[newPair] = map[language.Code]bool{}
 	}
-	pairs[newPair][from] = true
+	s[newPair][from] = true
 }
 
 // listRows returns the "term, translation" rows for look-ups of terms in lang.
-func (pairs pairSet) listRows(lang language.Code) []table.Row {
+func (s pairSet) listRows(lang language.Code) []table.Row {
 	var rows []table.Row
-	for wordPair, directions := range pairs {
+	for wordPair, directions := range s {
 		weight := 0
 		for from := range directions {
 			if from == lang {

@@ -37,18 +37,18 @@ func parseTransducer(text string) transducer {
 }
 
 // walkPaths calls visit with both sides of every accepted path that has no cycle.
-func (machine transducer) walkPaths(visit func(input, output string)) {
+func (t transducer) walkPaths(visit func(input, output string)) {
 	isOnPath := map[string]bool{}
 	var walkFrom func(state, input, output string)
 	walkFrom = func(state, input, output string) {
 		if isOnPath[state] {
 			return
 		}
-		if machine.finalStates[state] {
+		if t.finalStates[state] {
 			visit(input, output)
 		}
 		isOnPath[state] = true
-		for _, next := range machine.transitions[state] {
+		for _, next := range t.transitions[state] {
 			walkFrom(next.targetState, input+next.input, output+next.output)
 		}
 		isOnPath[state] = false

@@ -34,81 +34,81 @@ func NewClient(t testing.TB, url string, httpClient *http.Client) *Client {
 }
 
 // WithToken returns a client of the same server that sends token.
-func (client *Client) WithToken(token string) *Client {
-	clone := *client
+func (c *Client) WithToken(token string) *Client {
+	clone := *c
 	clone.Token = token
 	return &clone
 }
 
 // Get sends a GET request.
-func (client *Client) Get(path string) Response {
-	return client.Send(http.MethodGet, path, nil)
+func (c *Client) Get(path string) Response {
+	return c.Send(http.MethodGet, path, nil)
 }
 
 // Post sends a POST request.
-func (client *Client) Post(path string, body any) Response {
-	return client.Send(http.MethodPost, path, body)
+func (c *Client) Post(path string, body any) Response {
+	return c.Send(http.MethodPost, path, body)
 }
 
 // Put sends a PUT request.
-func (client *Client) Put(path string, body any) Response {
-	return client.Send(http.MethodPut, path, body)
+func (c *Client) Put(path string, body any) Response {
+	return c.Send(http.MethodPut, path, body)
 }
 
 // Patch sends a PATCH request.
-func (client *Client) Patch(path string, body any) Response {
-	return client.Send(http.MethodPatch, path, body)
+func (c *Client) Patch(path string, body any) Response {
+	return c.Send(http.MethodPatch, path, body)
 }
 
 // Delete sends a DELETE request.
-func (client *Client) Delete(path string) Response {
-	return client.Send(http.MethodDelete, path, nil)
+func (c *Client) Delete(path string) Response {
+	return c.Send(http.MethodDelete, path, nil)
 }
 
 // Send sends a request from NewRequest.
-func (client *Client) Send(method, path string, body any) Response {
-	return client.Do(client.NewRequest(method, path, body))
+func (c *Client) Send(method, path string, body any) Response {
+	return c.Do(c.NewRequest(method, path, body))
 }
 
 // NewRequest returns a request with the client's token. A body other than nil or an io.Reader is encoded as JSON.
-func (client *Client) NewRequest(method, path string, body any) *http.Request {
+func (c *Client) NewRequest(method, path string, body any) *http.Request {
 	reader, isReader := body.(io.Reader)
 	if body != nil && !isReader {
 		encoded, err := json.Marshal(body)
-		require.NoError(client.t, err)
+		require.NoError(c.t, err)
 		reader = bytes.NewReader(encoded)
 	}
-	request, err := http.NewRequest(method, client.URL+path, reader)
-	require.NoError(client.t, err)
+	request, err := http.NewRequest(method, c.URL+path, reader)
+	require.NoError(c.t, err)
 	if body != nil {
 		request.Header.Set("Content-Type", "application/json")
 	}
-	if client.Token != "" {
-		request.Header.Set("Authorization", "Bearer "+client.Token)
+	if c.Token != "" {
+		request.Header.Set("Authorization", "Bearer "+c.Token)
 	}
 	return request
 }
 
 // Do sends request and reads its response.
-func (client *Client) Do(request *http.Request) Response {
-	response, err := client.httpClient.Do(request)
-	require.NoError(client.t, err)
+func (c *Client) Do(request *http.Request) Response {
+	response, err := c.httpClient.Do(request)
+	require.NoError(c.t, err)
 	defer response.Body.Close()
 	body, err := io.ReadAll(response.Body)
-	require.NoError(client.t, err)
-	return Response{Status: response.StatusCode, Header: response.Header, Body: body, t: client.t}
+	require.NoError(c.t, err)
+	return Response{Status: response.StatusCode, Header: response.Header, Body: body, t: c.t}
 }
 
 // RequireStatus fails the test unless the response has expectedStatus.
-func (response Response) RequireStatus(expectedStatus int) {
-	response.t.Helper()
-	require.Equal(response.t, expectedStatus, response.Status, "response body: %.500s", response.Body)
+func (r Response) RequireStatus(expectedStatus int) {
+	r.t.Helper()
+	require.Equal(r.t, expectedStatus, r.Status, "response body: %.500s", r.Body)
 }
 
 // RequireError fails the test unless the response is an error with expectedStatus and expectedCode.
-func (response Response) RequireError(expectedStatus int, expectedCode api.ErrorCode) {
-	response.t.Helper()
-	require.Equal(response.t, expectedCode, Decode[api.ErrorBody](response, expectedStatus).Code)
+func (r Response) RequireError(expectedStatus int, expectedCode api.ErrorCode) {
+	r.t.Helper()
+	require.Equal(r.t, expectedCode, Decode[api.ErrorBody](r, expectedStatus).Code)
 }
 
 // Decode requires expectedStatus and returns the JSON body of response.

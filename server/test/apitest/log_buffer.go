@@ -22,14 +22,14 @@ func newLogBuffer(t testing.TB) *LogBuffer {
 	return buffer
 }
 
-func (buffer *LogBuffer) Write(entry []byte) (int, error) {
-	buffer.mutex.Lock()
-	defer buffer.mutex.Unlock()
-	return buffer.text.Write(entry)
+func (b *LogBuffer) Write(entry []byte) (int, error) {
+	b.mutex.Lock()
+	defer b.mutex.Unlock()
+	return b.text.Write(entry)
 }
 
-func (buffer *LogBuffer) String() string {
-	buffer.mutex.Lock()
-	defer buffer.mutex.Unlock()
-	return buffer.text.String()
+func (b *LogBuffer) String() string {
+	b.mutex.Lock()
+	defer b.mutex.Unlock()
+	return b.text.String()
 }

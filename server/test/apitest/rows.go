@@ -50,6 +50,6 @@ func BuildLog(wordID uuid.UUID) api.ReviewLog {
 }
 
 // BuildEnrollment returns an enrollment in the built-in collection at collectionIndex of the catalog.
-func (server *Server) BuildEnrollment(collectionIndex int) api.Enrollment {
-	return api.Enrollment{CollectionID: server.App.Catalog.ListCollections()[collectionIndex].ID, IsEnrolled: true, UpdatedAt: BaseTime}
+func (s *Server) BuildEnrollment(collectionIndex int) api.Enrollment {
+	return api.Enrollment{CollectionID: s.App.Catalog.ListCollections()[collectionIndex].ID, IsEnrolled: true, UpdatedAt: BaseTime}
 }

@@ -58,14 +58,14 @@ func startScriptedRecognizer(t testing.TB, lang language.Code) string {
 }
 
 // WaitForMail returns the next message that the server sends.
-func (server *Server) WaitForMail() mailsink.Message {
-	server.t.Helper()
-	server.WaitUntil(func() bool { return len(server.Mails) > 0 })
-	return <-server.Mails
+func (s *Server) WaitForMail() mailsink.Message {
+	s.t.Helper()
+	s.WaitUntil(func() bool { return len(s.Mails) > 0 })
+	return <-s.Mails
 }
 
 // WaitUntil waits for the effect of a background task.
-func (server *Server) WaitUntil(isDone func() bool) {
-	server.t.Helper()
-	require.Eventually(server.t, isDone, waitTimeout, pollInterval)
+func (s *Server) WaitUntil(isDone func() bool) {
+	s.t.Helper()
+	require.Eventually(s.t, isDone, waitTimeout, pollInterval)
 }

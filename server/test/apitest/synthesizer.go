@@ -14,7 +14,7 @@ type FakeSynthesizer struct {
 }
 
 // Synthesize implements speech.Synthesizer.
-func (synthesizer *FakeSynthesizer) Synthesize(_ context.Context, lang language.Code, text string) ([]byte, error) {
-	synthesizer.CallCount.Add(1)
+func (s *FakeSynthesizer) Synthesize(_ context.Context, lang language.Code, text string) ([]byte, error) {
+	s.CallCount.Add(1)
 	return fmt.Appendf(nil, "%s:%s", lang, text), nil
 }

@@ -18,30 +18,30 @@ type User struct {
 }
 
 // CreateUser signs up a non-subscriber with the default preferences: Spanish at A1, with English as native language.
-func (server *Server) CreateUser() User {
-	server.t.Helper()
+func (s *Server) CreateUser() User {
+	s.t.Helper()
 	credentials := api.Credentials{Email: uuid.NewString() + "@dilo.test", Password: Password}
-	session := Decode[api.Session](server.Post("/auth/sign-up", credentials), http.StatusCreated)
-	return User{Client: server.WithToken(session.Token), User: session.User}
+	session := Decode[api.Session](s.Post("/auth/sign-up", credentials), http.StatusCreated)
+	return User{Client: s.WithToken(session.Token), User: session.User}
 }
 
 // CreateSubscriber signs up a user with an active subscription.
-func (server *Server) CreateSubscriber() User {
-	server.t.Helper()
-	user := server.CreateUser()
+func (s *Server) CreateSubscriber() User {
+	s.t.Helper()
+	user := s.CreateUser()
 	user.SetSubscriptionStatus(api.EntitlementStatusActive)
 	return user
 }
 
 // SetSubscriptionStatus submits a receipt of the dev store.
-func (user User) SetSubscriptionStatus(status api.EntitlementStatus) {
-	user.t.Helper()
-	user.Post("/entitlement/purchases", api.Purchase{Store: api.StoreDev, Receipt: string(status)}).RequireStatus(http.StatusOK)
+func (u User) SetSubscriptionStatus(status api.EntitlementStatus) {
+	u.t.Helper()
+	u.Post("/entitlement/purchases", api.Purchase{Store: api.StoreDev, Receipt: string(status)}).RequireStatus(http.StatusOK)
 }
 
 // SignIn returns an existing user with a new token.
-func (server *Server) SignIn(email, password string) User {
-	server.t.Helper()
-	session := Decode[api.Session](server.Post("/auth/sign-in", api.Credentials{Email: email, Password: password}), http.StatusOK)
-	return User{Client: server.WithToken(session.Token), User: session.User}
+func (s *Server) SignIn(email, password string) User {
+	s.t.Helper()
+	session := Decode[api.Session](s.Post("/auth/sign-in", api.Credentials{Email: email, Password: password}), http.StatusOK)
+	return User{Client: s.WithToken(session.Token), User: session.User}
 }

@@ -22,8 +22,8 @@ type ScriptedTurn struct {
 }
 
 // Run implements call.TutorSession.
-func (script ScriptedSession) Run(ctx context.Context, activeCall call.ActiveCall) (api.EndReason, error) {
-	for _, scriptedTurn := range script {
+func (s ScriptedSession) Run(ctx context.Context, activeCall call.ActiveCall) (api.EndReason, error) {
+	for _, scriptedTurn := range s {
 		turn := api.CallTurn{ID: uuid.New(), Speaker: api.SpeakerTutor, Text: scriptedTurn.Text, At: time.Now()}
 		if err := activeCall.Recorder.SaveTurn(ctx, call.Turn{CallTurn: turn}); err != nil {
 			return "", err

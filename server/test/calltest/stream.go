@@ -78,52 +78,52 @@ func dialURL(dialer *websocket.Dialer, httpURL string) (*Stream, error) {
 	return stream, nil
 }
 
-func (stream *Stream) receiveEvents() {
-	defer close(stream.events)
+func (s *Stream) receiveEvents() {
+	defer close(s.events)
 	for {
 		var event Event
-		if stream.readErr = stream.connection.ReadJSON(&event); stream.readErr != nil {
+		if s.readErr = s.connection.ReadJSON(&event); s.readErr != nil {
 			return
 		}
 		event.ReceivedAt = time.Now()
-		stream.events <- event
+		s.events <- event
 	}
 }
 
 // Close drops the connection without a closing handshake.
-func (stream *Stream) Close() {
-	stream.connection.Close()
+func (s *Stream) Close() {
+	s.connection.Close()
 }
 
 // SendFrame sends data as one frame of websocket.TextMessage or websocket.BinaryMessage.
-func (stream *Stream) SendFrame(messageType int, data []byte) {
-	_ = stream.connection.WriteMessage(messageType, data)
+func (s *Stream) SendFrame(messageType int, data []byte) {
+	_ = s.connection.WriteMessage(messageType, data)
 }
 
 // SendCommand sends one variant of api.CallCommand.
-func (stream *Stream) SendCommand(command any) {
-	_ = stream.connection.WriteJSON(command)
+func (s *Stream) SendCommand(command any) {
+	_ = s.connection.WriteJSON(command)
 }
 
 // SendToken sends authenticate.
-func (stream *Stream) SendToken(token string) {
-	stream.SendCommand(api.AuthenticateCommand{Type: api.AuthenticateCommandTypeAuthenticate, Token: token})
+func (s *Stream) SendToken(token string) {
+	s.SendCommand(api.AuthenticateCommand{Type: api.AuthenticateCommandTypeAuthenticate, Token: token})
 }
 
 // StartTurn sends start_turn.
-func (stream *Stream) StartTurn() {
-	stream.SendCommand(api.StartTurnCommand{Type: api.StartTurnCommandTypeStartTurn, SampleRate: SampleRate})
+func (s *Stream) StartTurn() {
+	s.SendCommand(api.StartTurnCommand{Type: api.StartTurnCommandTypeStartTurn, SampleRate: SampleRate})
 }
 
 // SendText sends text_turn.
-func (stream *Stream) SendText(text string) {
-	stream.SendCommand(api.TextTurnCommand{Type: api.TextTurnCommandTypeTextTurn, Text: text})
+func (s *Stream) SendText(text string) {
+	s.SendCommand(api.TextTurnCommand{Type: api.TextTurnCommandTypeTextTurn, Text: text})
 }
 
 // SendAudio sends the concatenated clips in frames of FrameDuration, with no delay between them.
-func (stream *Stream) SendAudio(clips ...[]byte) {
+func (s *Stream) SendAudio(clips ...[]byte) {
 	for _, frame := range SplitFrames(slices.Concat(clips...)) {
-		stream.SendFrame(websocket.BinaryMessage, frame)
+		s.SendFrame(websocket.BinaryMessage, frame)
 	}
 }
 
@@ -133,13 +133,13 @@ func SplitFrames(pcm []byte) [][]byte {
 }
 
 // ReadUntil discards events up to the first one that satisfies isMatch, and returns that one.
-func (stream *Stream) ReadUntil(isMatch func(Event) bool) (Event, error) {
+func (s *Stream) ReadUntil(isMatch func(Event) bool) (Event, error) {
 	timeout := time.After(eventTimeout)
 	for {
 		select {
-		case event, isOpen := <-stream.events:
+		case event, isOpen := <-s.events:
 			if !isOpen {
-				return Event{}, stream.readErr
+				return Event{}, s.readErr
 			}
 			if isMatch(event) {
 				return event, nil
@@ -151,8 +151,8 @@ func (stream *Stream) ReadUntil(isMatch func(Event) bool) (Event, error) {
 }
 
 // ReadCloseReason discards all events and returns the reason in the server's close frame.
-func (stream *Stream) ReadCloseReason() (api.ErrorCode, error) {
-	_, err := stream.ReadUntil(func(Event) bool { return false })
+func (s *Stream) ReadCloseReason() (api.ErrorCode, error) {
+	_, err := s.ReadUntil(func(Event) bool { return false })
 	if closeError, isClosed := errors.AsType[*websocket.CloseError](err); isClosed {
 		return api.ErrorCode(closeError.Text), nil
 	}

@@ -48,26 +48,26 @@ func LoadModel(libraryPath, modelDirectory string) (*Model, error) {
 }
 
 // ContainsWord reports whether word is in the model's vocabulary. No other word can be recognized.
-func (model *Model) ContainsWord(word string) bool {
-	return model.vosk.findWord(model.handle, word) >= 0
+func (m *Model) ContainsWord(word string) bool {
+	return m.vosk.findWord(m.handle, word) >= 0
 }
 
 // NewDecoder is a voskserver.Handler.
-func (model *Model) NewDecoder(config voskserver.Config) (voskserver.Decoder, error) {
-	recognizer := model.createRecognizer(config)
+func (m *Model) NewDecoder(config voskserver.Config) (voskserver.Decoder, error) {
+	recognizer := m.createRecognizer(config)
 	if recognizer == 0 {
 		return nil, fmt.Errorf("vosk_recognizer_new failed for sample rate %d", config.SampleRate)
 	}
-	model.vosk.setWords(recognizer, config.Words)
-	model.vosk.setMaxAlternatives(recognizer, int32(config.MaxAlternatives))
-	return decoder{vosk: model.vosk, recognizer: recognizer}, nil
+	m.vosk.setWords(recognizer, config.Words)
+	m.vosk.setMaxAlternatives(recognizer, int32(config.MaxAlternatives))
+	return decoder{vosk: m.vosk, recognizer: recognizer}, nil
 }
 
-func (model *Model) createRecognizer(config voskserver.Config) uintptr {
+func (m *Model) createRecognizer(config voskserver.Config) uintptr {
 	if config.PhraseList == nil {
-		return model.vosk.newRecognizer(model.handle, float32(config.SampleRate))
+		return m.vosk.newRecognizer(m.handle, float32(config.SampleRate))
 	}
-	return model.vosk.newPhraseRecognizer(model.handle, float32(config.SampleRate), string(config.PhraseList))
+	return m.vosk.newPhraseRecognizer(m.handle, float32(config.SampleRate), string(config.PhraseList))
 }
 
 func loadLibrary(path string) (*library, error) {

@@ -42,12 +42,12 @@ func (*session) Mail(string, *smtp.MailOptions) error { return nil }
 func (*session) Logout() error                        { return nil }
 func (*session) Reset()                               {}
 
-func (session *session) Rcpt(recipient string, _ *smtp.RcptOptions) error {
-	session.recipient = recipient
+func (s *session) Rcpt(recipient string, _ *smtp.RcptOptions) error {
+	s.recipient = recipient
 	return nil
 }
 
-func (session *session) Data(reader io.Reader) error {
+func (s *session) Data(reader io.Reader) error {
 	message, err := mail.ReadMessage(reader)
 	if err != nil {
 		return err
@@ -60,5 +60,5 @@ func (session *session) Data(reader io.Reader) error {
 	if err != nil {
 		return err
 	}
-	return session.handleMessage(Message{Recipient: session.recipient, Subject: subject, Body: string(body)})
+	return s.handleMessage(Message{Recipient: s.recipient, Subject: subject, Body: string(body)})
 }

@@ -27,9 +27,9 @@ func Start() (*Server, error) {
 }
 
 // GetEnvironment returns the variables that select this server. It accepts any credentials.
-func (server *Server) GetEnvironment() map[string]string {
+func (s *Server) GetEnvironment() map[string]string {
 	return map[string]string{
-		"S3_ENDPOINT":          server.URL,
+		"S3_ENDPOINT":          s.URL,
 		"S3_BUCKET":            bucket,
 		"S3_ACCESS_KEY_ID":     "dilo",
 		"S3_SECRET_ACCESS_KEY": "dilo",
@@ -37,8 +37,8 @@ func (server *Server) GetEnvironment() map[string]string {
 }
 
 // ListKeys returns the keys of all stored objects.
-func (server *Server) ListKeys() ([]string, error) {
-	objects, err := server.backend.ListBucket(bucket, nil, gofakes3.ListBucketPage{})
+func (s *Server) ListKeys() ([]string, error) {
+	objects, err := s.backend.ListBucket(bucket, nil, gofakes3.ListBucketPage{})
 	if err != nil {
 		return nil, err
 	}

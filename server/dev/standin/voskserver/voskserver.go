@@ -38,7 +38,7 @@ type Decoder interface {
 type Handler func(Config) (Decoder, error)
 
 // ServeHTTP implements http.Handler.
-func (newDecoder Handler) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
+func (h Handler) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
 	connection, err := new(websocket.Upgrader).Upgrade(writer, request, nil)
 	if err != nil {
 		return // Upgrade has sent the HTTP error.
@@ -46,7 +46,7 @@ func (newDecoder Handler) ServeHTTP(writer http.ResponseWriter, request *http.Re
 	defer connection.Close()
 	connection.SetReadLimit(maxMessageBytes)
 
-	current := session{connection: connection, newDecoder: newDecoder, config: Config{SampleRate: defaultSampleRate}}
+	current := session{connection: connection, newDecoder: h, config: Config{SampleRate: defaultSampleRate}}
 	defer current.closeDecoder()
 	for {
 		messageType, message, err := connection.ReadMessage()

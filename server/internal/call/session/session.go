@@ -79,10 +79,10 @@ type conversation struct {
 }
 
 // Run implements call.TutorSession.
-func (session TutorSession) Run(ctx context.Context, activeCall call.ActiveCall) (api.EndReason, error) {
+func (s TutorSession) Run(ctx context.Context, activeCall call.ActiveCall) (api.EndReason, error) {
 	c := &conversation{
 		ActiveCall:       activeCall,
-		engines:          session,
+		engines:          s,
 		words:            newWordTracker(activeCall.Language, activeCall.SuggestedWords),
 		turn:             newLearnerTurn(),
 		timeLimit:        time.Now().Add(time.Duration(activeCall.LengthMinutes) * time.Minute),

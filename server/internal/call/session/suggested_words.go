@@ -43,30 +43,30 @@ func newWordTracker(lang language.Code, suggestedWords []call.SuggestedWord) *wo
 
 // startTutorTurn counts a tutor turn and returns the words of which it should prompt for one.
 // Only a reply can carry a prompt; one that falls on another turn stays due.
-func (tracker *wordTracker) startTutorTurn(kind tutor.TurnKind) []tutor.Word {
-	tracker.tutorTurnCount++
-	if tracker.tutorTurnCount%wordPromptInterval == 0 {
-		tracker.isPromptDue = true
+func (t *wordTracker) startTutorTurn(kind tutor.TurnKind) []tutor.Word {
+	t.tutorTurnCount++
+	if t.tutorTurnCount%wordPromptInterval == 0 {
+		t.isPromptDue = true
 	}
-	if !tracker.isPromptDue || kind != tutor.KindReply {
+	if !t.isPromptDue || kind != tutor.KindReply {
 		return nil
 	}
 	// Rotate, so that a word that the recognizer keeps missing does not take every prompt.
-	unusedWords := slices.DeleteFunc(slices.Clone(tracker.words), func(word *trackedWord) bool { return word.IsUsed })
+	unusedWords := slices.DeleteFunc(slices.Clone(t.words), func(word *trackedWord) bool { return word.IsUsed })
 	slices.SortStableFunc(unusedWords, func(a, b *trackedWord) int { return a.promptCount - b.promptCount })
 	return listTutorWords(unusedWords)
 }
 
 // recordPrompt leaves a due prompt due when promptedTerm is empty.
-func (tracker *wordTracker) recordPrompt(promptedTerm string) {
-	if word, found := tracker.findTerm(promptedTerm); found {
+func (t *wordTracker) recordPrompt(promptedTerm string) {
+	if word, found := t.findTerm(promptedTerm); found {
 		word.promptCount++
-		tracker.isPromptDue = false
+		t.isPromptDue = false
 	}
 }
 
-func (tracker *wordTracker) findTerm(term string) (*trackedWord, bool) {
-	for _, word := range tracker.words {
+func (t *wordTracker) findTerm(term string) (*trackedWord, bool) {
+	for _, word := range t.words {
 		if word.Term == term {
 			return word, true
 		}
@@ -74,8 +74,8 @@ func (tracker *wordTracker) findTerm(term string) (*trackedWord, bool) {
 	return nil, false
 }
 
-func (tracker *wordTracker) findUnusedWord(termID string) (*trackedWord, bool) {
-	for _, word := range tracker.words {
+func (t *wordTracker) findUnusedWord(termID string) (*trackedWord, bool) {
+	for _, word := range t.words {
 		if word.ID.String() == termID && !word.IsUsed {
 			return word, true
 		}

@@ -61,11 +61,11 @@ func Decode(data []byte) (Table, error) {
 }
 
 // FindRows returns the rows that have the search key of term.
-func (table Table) FindRows(term string) []Row {
+func (t Table) FindRows(term string) []Row {
 	prefix := FormatKey(term) + "\t"
-	start, _ := slices.BinarySearch(table, prefix)
+	start, _ := slices.BinarySearch(t, prefix)
 	var rows []Row
-	for _, line := range table[start:] {
+	for _, line := range t[start:] {
 		columns, found := strings.CutPrefix(line, prefix)
 		if !found {
 			break
