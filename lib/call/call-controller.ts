@@ -130,7 +130,7 @@ export function startCallController(services: AppServices, options: CallControll
     connection.sendCommand({ type: "pause_turn" });
   }
 
-  function respond(action: CallAction, command?: CallCommand) {
+  function submitResponse(action: CallAction, command?: CallCommand) {
     if (!canRespond(state.getState())) return;
     dispatchAction(action);
     if (command) connection.sendCommand(command);
@@ -140,11 +140,11 @@ export function startCallController(services: AppServices, options: CallControll
     state,
     microphoneLevel: capture.level,
     setControls,
-    openTurn: () => respond({ type: "openTurn" }),
-    replayLineSlowly: () => respond({ type: "replayLine" }),
-    pronounceText: (text) => respond({ type: "pronounceText", text }),
-    simplifyLine: () => respond({ type: "awaitReply" }, { type: "simplify_line" }),
-    submitTypedTurn: (text) => respond({ type: "submitTypedTurn", text }, { type: "text_turn", text }),
+    openTurn: () => submitResponse({ type: "openTurn" }),
+    replayLineSlowly: () => submitResponse({ type: "replayLine" }),
+    pronounceText: (text) => submitResponse({ type: "pronounceText", text }),
+    simplifyLine: () => submitResponse({ type: "awaitReply" }, { type: "simplify_line" }),
+    submitTypedTurn: (text) => submitResponse({ type: "submitTypedTurn", text }, { type: "text_turn", text }),
     submitSpokenTurn() {
       // The server does not answer an end_turn that precedes start_turn.
       if (!capture.isStreaming()) return;

@@ -25,7 +25,7 @@ func (a *App) createCallService(options Options) (*call.Service, error) {
 	if err != nil {
 		return nil, err
 	}
-	service := &call.Service{
+	callOptions := call.Options{
 		DB:               a.DB,
 		Accounts:         a.Accounts,
 		Catalog:          a.Catalog,
@@ -37,21 +37,21 @@ func (a *App) createCallService(options Options) (*call.Service, error) {
 		Capacity:         a.Capacity,
 		HasLanguageModel: options.Config.ChatAPIURL != "",
 	}
-	if service.TutorSession == nil {
-		service.TutorSession, err = createTutorSession(service, options)
+	if callOptions.TutorSession == nil {
+		callOptions.TutorSession, err = createTutorSession(callOptions, options)
 	}
-	return service, err
+	return call.NewService(callOptions), err
 }
 
-func createTutorSession(service *call.Service, options Options) (call.TutorSession, error) {
-	tutorSession, err := session.NewTutorSession(service.Tutor, service.Help, options.Logger)
+func createTutorSession(callOptions call.Options, options Options) (call.TutorSession, error) {
+	tutorSession, err := session.NewTutorSession(callOptions.Tutor, callOptions.Help, options.Logger)
 	if err != nil {
 		return nil, err
 	}
-	tutorSession.Recognizer, tutorSession.Synthesizer = service.Recognizer, options.TutorSynthesizer
-	if settings := options.Config; service.HasLanguageModel {
+	tutorSession.Recognizer, tutorSession.Synthesizer = callOptions.Recognizer, options.TutorSynthesizer
+	if settings := options.Config; callOptions.HasLanguageModel {
 		chatConfig := chat.Config{URL: settings.ChatAPIURL, Model: settings.ChatModel, APIKey: settings.ChatAPIKey, Timeout: settings.ChatTimeout}
-		tutorSession.Responder, err = chat.NewResponder(chatConfig, service.Tutor, options.Logger)
+		tutorSession.Responder, err = chat.NewResponder(chatConfig, callOptions.Tutor, options.Logger)
 	}
 	return tutorSession, err
 }

@@ -86,5 +86,5 @@ func (a *App) createBillingService(options Options) (*billing.Service, error) {
 		return nil, err
 	}
 	maps.Copy(verifiers, options.ExtraVerifiers)
-	return billing.NewService(a.DB, verifiers), nil
+	return billing.NewService(billing.Options{DB: a.DB, Verifiers: verifiers}), nil
 }

@@ -14,15 +14,21 @@ import (
 // ErrPurchaseAlreadyLinked reports a valid receipt whose purchase belongs to another user.
 var ErrPurchaseAlreadyLinked = apierror.New(api.ErrorCodePurchaseAlreadyLinked, "purchase is linked to another account")
 
+// Options holds the dependencies of a Service.
+type Options struct {
+	DB        *gorm.DB
+	Verifiers Verifiers
+}
+
 // Service records verified purchases.
 type Service struct {
 	db        *gorm.DB
 	verifiers Verifiers
 }
 
-// NewService returns a Service that accepts receipts only for the stores in verifiers.
-func NewService(db *gorm.DB, verifiers Verifiers) *Service {
-	return &Service{db: db, verifiers: verifiers}
+// NewService returns a Service that accepts receipts only for the stores in options.Verifiers.
+func NewService(options Options) *Service {
+	return &Service{db: options.DB, verifiers: options.Verifiers}
 }
 
 // SubmitPurchase verifies and records receipt, even if its purchase belongs to a user other than userID.

@@ -28,9 +28,8 @@ var ErrFinished = apierror.New(api.ErrorCodeCallFinished, "call is finished")
 
 var errNotFound = apierror.New(api.ErrorCodeNotFound, "call does not exist")
 
-// Service creates, streams, ends and lists calls. All state that instances share is in DB.
-// Run must be running while streams are served.
-type Service struct {
+// Options holds the dependencies of a Service.
+type Options struct {
 	DB               *gorm.DB
 	Accounts         *account.Service
 	Catalog          *content.Catalog
@@ -41,8 +40,18 @@ type Service struct {
 	TutorSession     TutorSession
 	Logger           *slog.Logger
 	HasLanguageModel bool
+}
 
+// Service creates, streams, ends and lists calls. All state that instances share is in DB.
+// Run must be running while streams are served.
+type Service struct {
+	Options
 	streams streamRegistry
+}
+
+// NewService returns a Service with no open streams.
+func NewService(options Options) *Service {
+	return &Service{Options: options}
 }
 
 // GetCall returns a call of userID with its summary and transcript.

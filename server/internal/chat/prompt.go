@@ -115,6 +115,6 @@ func newPromptData(request tutor.Request, mission tutor.Mission, tutorLine strin
 	return data
 }
 
-func getLanguageName(code language.Code) string {
-	return display.English.Languages().Name(textlanguage.Make(string(code)))
+func getLanguageName(lang language.Code) string {
+	return display.English.Languages().Name(textlanguage.Make(string(lang)))
 }
