@@ -20,7 +20,7 @@ export function usePlanSettings(): PlanSettings {
 /** `openStep` opens the screen of a step, above the current screen or instead of it. */
 export function useOpenPlanStep(stackAction: "push" | "replace") {
   const navigation = useNavigation();
-  const { database, profile, sync } = useAccount();
+  const { database } = useAccount();
   const scope = useStudyScope();
   const toast = useToast();
 
@@ -35,9 +35,6 @@ export function useOpenPlanStep(stackAction: "push" | "replace") {
     if (step.kind === "call") {
       openScreen("CallSetup", { scenario: step.scenario, missionId: step.mission?.id, wordIds: step.wordIds });
     } else {
-      // Right after Onboarding, the translations into the native language can still be downloading.
-      const isSyncPending = profile.state.getState().pendingPatch !== null || sync.status.getState().isSyncing;
-      if (step.kind === "learn" && step.newTheme && isSyncPending) await Promise.allSettled([sync.syncNow()]);
       openScreen("Study", { ...(await prepareStudyStep(database, scope, step)), isPlanStep: true });
     }
   }

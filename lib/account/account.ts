@@ -81,7 +81,9 @@ export async function openAccount(services: AppServices, sessionStore: SessionSt
 
   const sync = createSyncEngine(database, async () => {
     await profile.sync();
-    await syncDatabase({ database, api, nativeLang: profile.state.getState().user.nativeLang });
+    const { nativeLang, isOnboarded, settingTimes } = profile.state.getState().user;
+    // Until Onboarding sets nativeLang, the built-in content would be stored with the wrong translations.
+    if (isOnboarded || settingTimes?.nativeLang) await syncDatabase({ database, api, nativeLang });
   });
 
   const unsubscribe = sessionStore.subscribe(({ session }) => {

@@ -1,4 +1,4 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import type { EntitlementStatus } from "@/lib/api/schema.gen";
 import { pressButton, renderApp, waitForSync } from "@/test/render-app";
@@ -30,6 +30,24 @@ test("saves the answers and opens Home after the Paywall is skipped", async () =
   expect(await screen.findByRole("tab", { name: "Home" })).toBeOnTheScreen();
   await waitForSync(account);
   expect(services.server.user).toMatchObject({ targetLang: "en", nativeLang: "fr", level: "B1", isOnboarded: true });
+});
+
+test("requests no built-in content before the native language is set", async () => {
+  const { account, services } = await renderApp(createServices());
+
+  await answerQuestion(/^English/);
+  await waitForSync(account);
+
+  expect(services.server.listRequestBodies("GET /builtin-collections")).toHaveLength(0);
+});
+
+test("requests the built-in content as soon as the native language is set", async () => {
+  const { services } = await renderApp(createServices());
+
+  await answerQuestion(/^English/);
+  await answerQuestion(/^French/);
+
+  await waitFor(() => expect(services.server.listRequestBodies("GET /builtin-collections")).not.toHaveLength(0));
 });
 
 test("opens Home after a purchase", async () => {
