@@ -45,6 +45,12 @@ test.each([
   expect(getTerms(await searchWords(database, "es", query))).toEqual(expectedTerms);
 });
 
+test("ranks a match at the start of a word before one inside a word", async () => {
+  await seedCollection(database, { words: [{ term: "cincuenta" }, { term: "la cuenta" }] });
+
+  expect(getTerms(await searchWords(database, "es", "cuen"))).toEqual(["la cuenta", "cincuenta"]);
+});
+
 test("finds words by their whole term", async () => {
   await seedCollection(database, { words: [{ term: "el puerto" }, { term: "el aeropuerto" }] });
 
