@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { compact } from "es-toolkit";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { useInterfaceLang } from "@/hooks/use-interface-lang";
 import { joinDetails } from "@/lib/i18n/join-details";
@@ -15,6 +15,9 @@ import { Icon } from "./ui/icon";
 import { ProgressBar } from "./ui/progress-bar";
 import { Touchable } from "./ui/touchable";
 
+/** In a narrower window, the percentage has no label, so that the details fit on one line. */
+const MIN_WIDE_WINDOW_WIDTH = 375;
+
 /** A collection's title, size and progress. Pressing it opens the collection. */
 export function CollectionOverview({ collection, className }: { collection: CollectionSummary; className?: string }) {
   const { t } = useTranslation();
@@ -22,14 +25,14 @@ export function CollectionOverview({ collection, className }: { collection: Coll
   const title = getCollectionTitle(collection, useInterfaceLang());
   const { id: collectionId, wordCount, masteredPercent, isLocked } = collection;
   const { hue } = getCollectionStyle(collection);
-  const details = compact([
-    t("common.wordCount", { count: wordCount }),
-    t("home.masteredPercent", { percent: masteredPercent }),
-  ]);
+  const isWide = useWindowDimensions().width >= MIN_WIDE_WINDOW_WIDTH;
+  const wordCountText = t("common.wordCount", { count: wordCount });
+  const masteredText = t("home.masteredPercent", { percent: masteredPercent });
+  const percentText = isWide ? masteredText : t("collections.percent", { percent: masteredPercent });
 
   return (
     <Touchable
-      accessibilityLabel={compact([title, ...details, isLocked && t("collections.locked")]).join(", ")}
+      accessibilityLabel={compact([title, wordCountText, masteredText, isLocked && t("collections.locked")]).join(", ")}
       onPress={() => navigation.navigate("CollectionDetail", { collectionId })}
       className={mergeClasses("flex-1 flex-row items-center gap-3", className)}
     >
@@ -39,7 +42,7 @@ export function CollectionOverview({ collection, className }: { collection: Coll
           {title}
         </AppText>
         <AppText variant="caption" color="muted">
-          {joinDetails(details)}
+          {joinDetails([wordCountText, percentText])}
         </AppText>
         <ProgressBar accessibilityLabel={title} percent={masteredPercent} hue={hue} className="mt-1.5" />
       </View>

@@ -1,6 +1,6 @@
 import { compact, uniq } from "es-toolkit";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { CollectionTile } from "@/components/collection-tile";
 import { AppText } from "@/components/ui/app-text";
@@ -11,11 +11,13 @@ import { getCollectionTitle } from "@/lib/words/collection";
 import type { CollectionSummary } from "@/lib/words/collection-queries";
 
 const MAX_LARGE_TITLE_LENGTH = 8;
+const MIN_WIDE_WINDOW_WIDTH = 375;
 
 export function CollectionHeading({ collection }: { collection: CollectionSummary }) {
   const { t } = useTranslation();
   const title = getCollectionTitle(collection, useInterfaceLang());
   const { minLevel, maxLevel, wordCount, dueCount, masteredPercent: percent } = collection;
+  const isWide = useWindowDimensions().width >= MIN_WIDE_WINDOW_WIDTH;
   const details = compact([
     uniq(compact([minLevel, maxLevel])).join("–"),
     t("common.wordCount", { count: wordCount }),
@@ -24,12 +26,14 @@ export function CollectionHeading({ collection }: { collection: CollectionSummar
 
   return (
     <View className="mb-1.5 flex-row items-center gap-3">
-      <CollectionTile collection={collection} size={64} />
+      <CollectionTile collection={collection} size={isWide ? 64 : 48} />
       <View className="flex-1">
         <AppText role="heading" variant={title.length > MAX_LARGE_TITLE_LENGTH ? "subheading" : "title"}>
           {title}
         </AppText>
-        <AppText color="muted">{joinDetails(details)}</AppText>
+        <AppText variant={isWide ? "body" : "caption"} color="muted">
+          {joinDetails(details)}
+        </AppText>
       </View>
       {wordCount > 0 && (
         <ProgressRing
