@@ -65,6 +65,8 @@ test("settings and paywall of a non-subscriber", async ({ app, page, captureScre
   await page.getByText(t("paywall.outcomes.delayed")).waitFor();
   await captureScreen("paywall-delayed");
 
+  await app.pressButton(t("common.close"));
+  await app.pressButton(t("settings.seePlans"));
   await setDeveloperOption(app, "unavailable");
   await expect(app.getButton(t("common.retry"))).toBeVisible();
   await captureScreen("paywall-unavailable");

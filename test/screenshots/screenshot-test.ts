@@ -15,6 +15,8 @@ export const test = appTest.extend<{ captureScreen: (name: string) => Promise<vo
       const insets = viewport?.width === 320 ? SMALL_PHONE_INSETS : NOTCHED_PHONE_INSETS;
       await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets });
       await page.emulateMedia({ reducedMotion: "reduce" });
+      // Without these functions, React's development build skips its slow performance tracing.
+      await page.addInitScript(() => Object.assign(console, { timeStamp: undefined, createTask: undefined }));
       // Disconnects Fast Refresh, so that editing a file does not reload a running test.
       await page.routeWebSocket("**/hot", () => undefined);
 
@@ -22,7 +24,8 @@ export const test = appTest.extend<{ captureScreen: (name: string) => Promise<vo
         for (const colorScheme of ["dark", "light"] as const) {
           await page.emulateMedia({ colorScheme });
           await page.evaluate(
-            () => new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve))),
+            () =>
+              new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve, { timeout: 1000 }))),
           );
           expect.soft(await listAccessibilityViolations(page), `${name} in ${colorScheme}`).toEqual([]);
           await page.screenshot({ path: `screenshots/${viewport?.width}-${colorScheme}/${name}.png` });
