@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { compact } from "es-toolkit";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { useInterfaceLang } from "@/hooks/use-interface-lang";
+import { useIsNarrowWindow } from "@/hooks/use-is-narrow-window";
 import { joinDetails } from "@/lib/i18n/join-details";
 import { mergeClasses } from "@/lib/theme/merge-classes";
 import { getCollectionTitle } from "@/lib/words/collection";
@@ -15,9 +16,6 @@ import { Icon } from "./ui/icon";
 import { ProgressBar } from "./ui/progress-bar";
 import { Touchable } from "./ui/touchable";
 
-/** In a narrower window, the percentage has no label, so that the details fit on one line. */
-const MIN_WIDE_WINDOW_WIDTH = 375;
-
 /** A collection's title, size and progress. Pressing it opens the collection. */
 export function CollectionOverview({ collection, className }: { collection: CollectionSummary; className?: string }) {
   const { t } = useTranslation();
@@ -25,10 +23,10 @@ export function CollectionOverview({ collection, className }: { collection: Coll
   const title = getCollectionTitle(collection, useInterfaceLang());
   const { id: collectionId, wordCount, masteredPercent, isLocked } = collection;
   const { hue } = getCollectionStyle(collection);
-  const isWide = useWindowDimensions().width >= MIN_WIDE_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   const wordCountText = t("common.wordCount", { count: wordCount });
   const masteredText = t("home.masteredPercent", { percent: masteredPercent });
-  const percentText = isWide ? masteredText : t("collections.percent", { percent: masteredPercent });
+  const percentText = isNarrow ? t("collections.percent", { percent: masteredPercent }) : masteredText;
 
   return (
     <Touchable

@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
+
+import { useIsNarrowWindow } from "@/hooks/use-is-narrow-window";
 
 import { AppText } from "./ui/app-text";
-
-/** In a narrower window, a title below an overline is smaller, so that the header keeps its height. */
-const MIN_LARGE_TITLE_WIDTH = 360;
 
 interface TabHeaderProps {
   title: string;
@@ -15,7 +14,7 @@ interface TabHeaderProps {
 
 /** The large title of a tab screen. */
 export function TabHeader({ title, titleLang, overline, trailing }: TabHeaderProps) {
-  const isNarrow = useWindowDimensions().width < MIN_LARGE_TITLE_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   return (
     <View className="min-h-[68px] flex-row items-center gap-3 px-4 py-2">
       <View className="flex-1">

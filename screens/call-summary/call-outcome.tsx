@@ -8,6 +8,7 @@ import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { PopView } from "@/components/ui/pop-view";
+import { useIsNarrowWindow } from "@/hooks/use-is-narrow-window";
 import { useCallTitle } from "@/hooks/use-missions";
 import type { Call } from "@/lib/api/schema.gen";
 import { rateCall, type CallRating } from "@/lib/call/rate-call";
@@ -35,6 +36,7 @@ const noteIcons = {
 export function CallHeadline({ call }: { call: Call }) {
   const { t } = useTranslation();
   const title = useCallTitle(call);
+  const isNarrow = useIsNarrowWindow();
   const rating = rateCall(call);
   // Luna praises in the language of the call.
   const headlineLang = rating === "completed" || rating === "great" ? call.lang : undefined;
@@ -48,7 +50,7 @@ export function CallHeadline({ call }: { call: Call }) {
         <AppText role="heading" variant="title" accessibilityLanguage={headlineLang}>
           {t(`call.summary.headlines.${rating}`, { lng: headlineLang })}
         </AppText>
-        <AppText color="muted" numberOfLines={3}>
+        <AppText variant={isNarrow ? "caption" : "body"} color="muted" numberOfLines={3}>
           {title} · {formatMinutesAndSeconds(call.durationSec)}
         </AppText>
         {!isToday(date) && (

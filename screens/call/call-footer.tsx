@@ -1,6 +1,6 @@
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, useWindowDimensions, View } from "react-native";
+import { Keyboard, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
 
@@ -9,6 +9,7 @@ import type { IconName } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { Notice } from "@/components/ui/notice";
 import { TextField } from "@/components/ui/text-field";
+import { useIsNarrowWindow } from "@/hooks/use-is-narrow-window";
 import { useServices } from "@/hooks/use-services";
 import type { SuggestedWord } from "@/lib/api/schema.gen";
 import type { CallSession } from "@/lib/call/call-session";
@@ -18,8 +19,6 @@ import type { en } from "@/locales/en";
 
 import { CallControls, type CallControlsProps } from "./call-controls";
 import { useTurnAnnouncements } from "./use-turn-announcements";
-
-const MIN_WIDE_WINDOW_WIDTH = 375;
 
 interface CallFooterProps extends CallControlsProps {
   wordToType: SuggestedWord | undefined;
@@ -32,7 +31,7 @@ export function CallFooter({ wordToType, ...controlProps }: CallFooterProps) {
   const { session } = controlProps;
   const state = useStore(session.state);
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const isWide = useWindowDimensions().width >= MIN_WIDE_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   // The draft outlives the field, which a pause or a return to speech unmounts.
   const [draft, setDraft] = useState("");
   const mainButton = useRef<View>(null);
@@ -43,9 +42,9 @@ export function CallFooter({ wordToType, ...controlProps }: CallFooterProps) {
   const helpButton = (
     <Button
       label={t("call.lost")}
-      icon={isWide ? "help-circle" : undefined}
+      icon={isNarrow ? undefined : "help-circle"}
       variant="neutral"
-      size={isWide && !isTyping ? "regular" : "compact"}
+      size={isNarrow || isTyping ? "compact" : "regular"}
       isDisabled={!canRespond(state)}
       className={isTyping ? "flex-1 rounded-full px-1" : "max-w-[45%] px-3.5"}
       onPress={session.simplifyLine}

@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
+import { useIsNarrowWindow } from "@/hooks/use-is-narrow-window";
 import { useCallTitle } from "@/hooks/use-missions";
 import type { CallSession } from "@/lib/call/call-session";
 import { formatMinutesAndSeconds } from "@/lib/i18n/format-duration";
@@ -16,6 +17,7 @@ export function CallHeader({ session, hasAvatar }: { session: CallSession; hasAv
   const { t } = useTranslation();
   const title = useCallTitle(session.call);
   const { mission, lang, level } = session.call;
+  const isNarrow = useIsNarrowWindow();
   return (
     <View className="min-h-14 flex-row items-center gap-2 px-4 py-1">
       {hasAvatar && <TutorAvatar session={session} size={52} />}
@@ -31,7 +33,7 @@ export function CallHeader({ session, hasAvatar }: { session: CallSession; hasAv
           </AppText>
         )}
       </View>
-      <Countdown session={session} isCompact={hasAvatar} />
+      <Countdown session={session} isCompact={hasAvatar || isNarrow} />
     </View>
   );
 }

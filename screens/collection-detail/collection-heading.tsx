@@ -1,23 +1,23 @@
 import { compact, uniq } from "es-toolkit";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { CollectionTile } from "@/components/collection-tile";
 import { AppText } from "@/components/ui/app-text";
 import { ProgressRing } from "@/components/ui/progress-ring";
 import { useInterfaceLang } from "@/hooks/use-interface-lang";
+import { useIsNarrowWindow } from "@/hooks/use-is-narrow-window";
 import { joinDetails } from "@/lib/i18n/join-details";
 import { getCollectionTitle } from "@/lib/words/collection";
 import type { CollectionSummary } from "@/lib/words/collection-queries";
 
 const MAX_LARGE_TITLE_LENGTH = 8;
-const MIN_WIDE_WINDOW_WIDTH = 375;
 
 export function CollectionHeading({ collection }: { collection: CollectionSummary }) {
   const { t } = useTranslation();
   const title = getCollectionTitle(collection, useInterfaceLang());
   const { minLevel, maxLevel, wordCount, dueCount, masteredPercent: percent } = collection;
-  const isWide = useWindowDimensions().width >= MIN_WIDE_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   const details = compact([
     uniq(compact([minLevel, maxLevel])).join("–"),
     t("common.wordCount", { count: wordCount }),
@@ -26,12 +26,12 @@ export function CollectionHeading({ collection }: { collection: CollectionSummar
 
   return (
     <View className="mb-1.5 flex-row items-center gap-3">
-      <CollectionTile collection={collection} size={isWide ? 64 : 48} />
+      <CollectionTile collection={collection} size={isNarrow ? 48 : 64} />
       <View className="flex-1">
         <AppText role="heading" variant={title.length > MAX_LARGE_TITLE_LENGTH ? "subheading" : "title"}>
           {title}
         </AppText>
-        <AppText variant={isWide ? "body" : "caption"} color="muted">
+        <AppText variant={isNarrow ? "caption" : "body"} color="muted">
           {joinDetails(details)}
         </AppText>
       </View>

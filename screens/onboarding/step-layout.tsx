@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { NativeStackNavigationProp } from "@react-navigation/native-stack";
 import { useState, type PropsWithChildren, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { Luna } from "@/components/luna/luna";
 import { ScreenContainer } from "@/components/screen-container";
@@ -10,9 +10,8 @@ import { ScreenHeader } from "@/components/screen-header";
 import { SignOutSheet } from "@/components/sign-out-sheet";
 import { AppText } from "@/components/ui/app-text";
 import { ProgressBar } from "@/components/ui/progress-bar";
+import { useIsNarrowWindow } from "@/hooks/use-is-narrow-window";
 import { ONBOARDING_STEPS, type OnboardingStep } from "@/lib/account/onboarding-progress";
-
-const MIN_LARGE_TITLE_WIDTH = 360;
 
 export type StepParams = Record<OnboardingStep, undefined>;
 
@@ -27,7 +26,7 @@ interface StepLayoutProps extends PropsWithChildren {
 export function StepLayout({ step, title, footer, children }: StepLayoutProps) {
   const { t } = useTranslation();
   const navigation = useStepNavigation();
-  const isNarrow = useWindowDimensions().width < MIN_LARGE_TITLE_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   const [isSigningOut, setIsSigningOut] = useState(false);
   const stepIndex = ONBOARDING_STEPS.indexOf(step);
   const stepCount = ONBOARDING_STEPS.length;

@@ -143,7 +143,12 @@ function CardStatus({ card: { word, isPractice } }: { card: StudyCard }) {
   const { t } = useTranslation();
   const isScheduled = word.state.stage !== "new" && !isPractice;
   return (
-    <AppText variant="captionStrong" color={isScheduled ? "muted" : "primary"} maxFontSizeMultiplier={1.3}>
+    <AppText
+      variant="captionStrong"
+      color={isScheduled ? "muted" : "primary"}
+      maxFontSizeMultiplier={1.3}
+      className="shrink-0"
+    >
       {isScheduled
         ? t("study.flip.learnedPercent", { percent: Math.round(getProgressPercent(word.state)) })
         : t(isPractice ? "study.practice" : "study.teach.new")}
