@@ -18,6 +18,7 @@ import { useUser } from "@/hooks/use-account";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { useHasFullHistory } from "@/hooks/use-initial-sync-state";
+import { useIsNarrowWindow } from "@/hooks/use-is-narrow-window";
 import { formatTimeUntilDue } from "@/lib/i18n/format-duration";
 import { isMistake } from "@/lib/mistakes/mistake";
 import { getActivity } from "@/lib/progress/activity";
@@ -43,6 +44,7 @@ export function SessionSummary({ collectionId, isPlanStep, onRestart }: SessionS
   const navigation = useNavigation();
   const { targetLang } = useUser();
   const { state } = useStudySession();
+  const isNarrow = useIsNarrowWindow();
 
   const result = getSessionResult(state);
   const { correctCount } = result;
@@ -66,10 +68,12 @@ export function SessionSummary({ collectionId, isPlanStep, onRestart }: SessionS
         <View className="flex-row items-center gap-3">
           <Luna size={92} expression="happy" />
           <View className="flex-1">
-            <AppText role="heading" variant="title" accessibilityLanguage={targetLang}>
+            <AppText role="heading" variant={isNarrow ? "heading" : "title"} accessibilityLanguage={targetLang}>
               {t(`study.summary.${selectHeadline(correctCount, wordCount)}`, { lng: targetLang })}
             </AppText>
-            <AppText color="muted">{message}</AppText>
+            <AppText variant={isNarrow ? "caption" : "body"} color="muted">
+              {message}
+            </AppText>
           </View>
         </View>
         {wordCount > 0 && <ResultTiles correctCount={correctCount} wordCount={wordCount} />}
