@@ -44,7 +44,7 @@ func (c *testCall) runWithFakeClock(server *apitest.Server, test func(t *testing
 		accounts, err := account.NewService(account.Options{DB: db, Secret: server.Config.JWTSecret, BcryptCost: server.Config.BcryptCost})
 		require.NoError(t, err)
 		original := server.App.Calls
-		service := call.NewService(call.Options{DB: db, Accounts: accounts, Catalog: original.Catalog, TutorSession: original.TutorSession, Logger: original.Logger})
+		service := call.NewService(call.Options{DB: db, Accounts: accounts, Catalog: original.Catalog, Capacity: original.Capacity, TutorSession: original.TutorSession, Logger: original.Logger})
 
 		var workers sync.WaitGroup
 		workers.Go(func() { service.Run(t.Context()) })

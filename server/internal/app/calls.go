@@ -6,9 +6,7 @@ import (
 	"dilo.app/server/internal/call"
 	"dilo.app/server/internal/call/session"
 	"dilo.app/server/internal/chat"
-	"dilo.app/server/internal/help"
 	"dilo.app/server/internal/speech"
-	"dilo.app/server/internal/tutor"
 )
 
 func (a *App) createCallService(options Options) (*call.Service, error) {
@@ -17,26 +15,19 @@ func (a *App) createCallService(options Options) (*call.Service, error) {
 		Spotter:    speech.NewVoskRecognizer(options.Config.GetKeywordURLs()),
 		Logger:     options.Logger,
 	}
-	builtin, err := tutor.NewBuiltin(a.Catalog)
-	if err != nil {
-		return nil, err
-	}
-	helpProvider, err := help.NewProvider(a.Catalog, a.Dictionary)
-	if err != nil {
-		return nil, err
-	}
 	callOptions := call.Options{
 		DB:               a.DB,
 		Accounts:         a.Accounts,
 		Catalog:          a.Catalog,
-		Tutor:            builtin,
-		Help:             helpProvider,
+		Tutor:            a.Tutor,
+		Help:             a.Help,
 		Recognizer:       cmp.Or[speech.Recognizer](options.Recognizer, recognizer),
 		TutorSession:     options.TutorSession,
 		Logger:           options.Logger,
 		Capacity:         a.Capacity,
 		HasLanguageModel: options.Config.ChatAPIURL != "",
 	}
+	var err error
 	if callOptions.TutorSession == nil {
 		callOptions.TutorSession, err = createTutorSession(callOptions, options)
 	}

@@ -9,8 +9,6 @@ import (
 	"dilo.app/server/internal/billing"
 	"dilo.app/server/internal/call"
 	"dilo.app/server/internal/capacity"
-	"dilo.app/server/internal/content"
-	"dilo.app/server/internal/lookup"
 	"dilo.app/server/internal/mail"
 	"dilo.app/server/internal/review"
 	"dilo.app/server/internal/speaking"
@@ -20,23 +18,19 @@ import (
 
 // Services holds the service of each area.
 type Services struct {
+	EmbeddedData
 	Accounts   *account.Service
 	Audio      *audio.Service
 	Billing    *billing.Service
 	Calls      *call.Service
 	Capacity   *capacity.Limiter
-	Catalog    *content.Catalog
-	Dictionary *lookup.Dictionary
 	Reviews    *review.Store
 	Speaking   *speaking.Service
 	Vocabulary *vocabulary.Store
 }
 
 func (a *App) createServices(options Options) (err error) {
-	if a.Catalog, err = content.Load(); err != nil {
-		return err
-	}
-	if a.Dictionary, err = lookup.Load(a.Catalog); err != nil {
+	if a.EmbeddedData, err = loadEmbeddedData(); err != nil {
 		return err
 	}
 	if a.Accounts, err = a.createAccountService(options); err != nil {
