@@ -58,7 +58,7 @@ export async function sendTypedTurn(app: AppPage, text: string) {
 
 export async function requireVosk({ page }: AppPage) {
   const { isSpeechScripted } = await (await page.request.get(`${apiUrl}/dev/status`)).json();
-  test.skip(isSpeechScripted && !process.env.CI, "VOSK_LIBRARY_PATH and VOSK_MODEL_DIRECTORY are not set");
+  test.skip(isSpeechScripted && !process.env.CI, "the Vosk models are not installed");
   expect(isSpeechScripted, "CI requires Vosk").toBe(false);
   test.slow();
 }
