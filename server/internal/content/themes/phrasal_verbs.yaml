@@ -1,5 +1,5 @@
 titles:
-  en: Phrasal verbs and their match
+  en: Verbs that sound natural
   es: Verbos para sonar natural
 picture: puzzle-piece
 hue: primary
