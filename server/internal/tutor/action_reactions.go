@@ -78,7 +78,19 @@ func (s *selector) selectStepReply() *ruleMatch {
 	if completesGoal || hasSceneReaction || (len(result.answers) > 0 && outcome.OmitsPrompt) || (result.slots.isEchoed && outcome.Then == nil) {
 		return &ruleMatch{Outcome: dialogue.Outcome{Set: outcome.Set, KeepsStep: outcome.KeepsStep || outcome.OmitsPrompt}}
 	}
+	if step.Kind == dialogue.StepGoal && result.polarity == polarityNo && outcome.OmitsPrompt && s.state.useCounts[outcome.Say.GetID()] > 0 {
+		return s.selectRepeatedRefusalReply(outcome.Say)
+	}
 	return &ruleMatch{Outcome: outcome.Outcome}
+}
+
+// selectRepeatedRefusalReply replaces a goal's ifNo wording that was already said. After a question it returns nil,
+// so that the goal is asked with its hint. After a reminder it returns a silent reply, which defers the goal.
+func (s *selector) selectRepeatedRefusalReply(wording dialogue.Wording) *ruleMatch {
+	if strings.HasSuffix(wording.SelectLine(s.band, 0).English, "?") {
+		return nil
+	}
+	return &ruleMatch{}
 }
 
 func (s *selector) hasOtherTopic() bool {

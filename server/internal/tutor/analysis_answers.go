@@ -175,14 +175,15 @@ func (a *analyzer) matchImplicitQuestion() {
 	for _, wish := range a.cues.Want.FindAffirmed(a.input) {
 		spans = append(spans, a.expandToClause(wish.Span))
 	}
+	wishCount := len(spans)
 	if a.step.Kind != dialogue.StepSmallTalk && a.step.Otherwise == nil && len(a.slots.spans) == 0 && a.isFragment(nil) && !a.hasKeywordException() {
 		spans = append(spans, a.input.GetSpan())
 	}
-	for _, span := range spans {
+	for index, span := range spans {
 		if overlapsAny(span, a.claimedSpans) || overlapsAny(span, a.slots.spans) {
 			continue
 		}
-		if answer := a.findLongestRule(a.scene.Answers, span, nil); answer != nil {
+		if answer := a.findLongestRule(a.scene.Answers, span, nil); answer != nil && (index < wishCount || !a.isIncidentalMatch(answer, span)) {
 			a.questions = append(a.questions, question{Span: span, kind: questionRequest})
 			a.addAnswer(answer, span)
 			a.hasAnsweredWish = true
@@ -198,10 +199,18 @@ func (a *analyzer) matchKeywordAnswer() {
 		return
 	}
 	span := a.input.GetSpan()
-	if answer := a.findLongestRule(a.scene.Answers, span, nil); answer != nil {
+	if answer := a.findLongestRule(a.scene.Answers, span, nil); answer != nil && !a.isIncidentalMatch(answer, span) {
 		a.questions = append(a.questions, question{Span: span, kind: questionRequest})
 		a.addAnswer(answer, span)
 	}
+}
+
+// isIncidentalMatch reports that answer matches one word of the statement at span, which has too many keywords
+// to be about that word: "my brother sells internet cables".
+func (a *analyzer) isIncidentalMatch(answer *ruleMatch, span pattern.Span) bool {
+	const maxKeywordCount = 3
+	return len(a.goals) == 0 && answer.wordCount == 1 &&
+		(len(a.summarizeQuestion(a.input, span).keywords) > maxKeywordCount || len(a.cues.Narration.FindWithin(a.input, span)) > 0)
 }
 
 func (a *analyzer) hasKeywordException() bool {

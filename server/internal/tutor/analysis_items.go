@@ -29,9 +29,11 @@ func (a *analyzer) fillItems(slot *dialogue.Slot, mentions []slotMention) {
 	previous := a.slots.variables[slot.Name]
 	list := &itemList{items: slices.Clone(previous), isChanged: make([]bool, len(previous))}
 	groups := a.groupMentions(mentions)
+	substitutions := listSpans(a.cues.Substitution.FindAffirmed(a.input))
 	for index, group := range groups {
+		precedesItem := index+1 < len(groups) && groups[index+1].head != nil
 		switch {
-		case group.head != nil && group.head.isNegated:
+		case group.head != nil && (group.head.isNegated || (precedesItem && overlapsAny(group.head.Span, substitutions))):
 			a.removeItem(list, *group.head)
 		case group.head != nil:
 			a.addItem(list, slot, group)
@@ -145,7 +147,7 @@ func (a *analyzer) addItem(list *itemList, slot *dialogue.Slot, group itemGroup)
 		}
 	case list.isChanged[lastIndex] && a.hasReplacementBefore(precedingWords):
 		index = lastIndex
-	case isReplacement && !slices.Contains(list.isChanged, true) && !a.mentionsRemoval(slot):
+	case isReplacement && !slices.Contains(list.isChanged, true) && len(a.slots.removedItems) == 0 && !a.mentionsRemoval(slot):
 		index, a.slots.isReplacement = lastIndex, true
 	}
 	if index < 0 {

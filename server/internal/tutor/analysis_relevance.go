@@ -26,16 +26,24 @@ func (a *analyzer) detectOffTopic() bool {
 	return !isAnswer && !a.containsKeyword(a.step.Ask.ListLines(a.band), keywords)
 }
 
-// mismatchesAnswerType reports that the step asks for a member of its topic ("Which team...?"), and that
-// every keyword belongs to one of otherTopics or to the cue nonMember: "my car", "on Tuesday".
+// mismatchesAnswerType reports a fragment of another type than the step asks for. "How often...?" needs a quantity or time.
+// "Which team...?" rejects keywords that all belong to otherTopics or the cue nonMember, and a yes-or-no question the former.
 func (a *analyzer) mismatchesAnswerType(keywords []*pattern.Token, otherTopics []topicMention) bool {
 	ask := pattern.NewInput(language.English, a.step.Ask.SelectLine(language.BandA, 0).English, nil)
-	spans := listSpans(a.cues.NonMember.FindAll(a.input))
+	var spans []pattern.Span
+	switch {
+	case a.cues.QuantityQuestion.Matches(ask):
+		return len(keywords) > 0 && len(a.cues.QuantityAnswer.FindAll(a.input)) == 0
+	case a.cues.MemberQuestion.Matches(ask):
+		spans = listSpans(a.cues.NonMember.FindAll(a.input))
+	case a.polarity != "" || len(a.cues.PolarQuestion.FindWithin(ask, ask.GetLastSentence())) == 0:
+		return false
+	}
 	for _, mention := range otherTopics {
 		spans = append(spans, mention.Span)
 	}
 	isKeyword := func(token *pattern.Token) bool { return slices.Contains(keywords, token) }
-	return len(spans) > 0 && a.cues.MemberQuestion.Matches(ask) && !slices.ContainsFunc(a.listTokensOutside(spans), isKeyword)
+	return len(spans) > 0 && !slices.ContainsFunc(a.listTokensOutside(spans), isKeyword)
 }
 
 // startsWithEllipticalAnswer reports a first clause that depends on the question: "I like ramen", "because it is quiet",

@@ -49,6 +49,7 @@ func (a *analyzer) matchRules() {
 	}
 	hasReaction := a.news != nil || a.stepReply != nil || len(a.reactions) > 0 || len(a.goals) > 0
 	a.matchAnswers()
+	explicitQuestionCount := len(a.questions)
 	a.matchImplicitQuestion()
 	a.frame = a.findFrame()
 	if !hasReaction && !a.slots.isEchoed {
@@ -60,6 +61,9 @@ func (a *analyzer) matchRules() {
 	}
 	a.matchKeywordAnswer()
 	a.matchGoalAnswers()
+	for _, q := range a.questions[explicitQuestionCount:] {
+		a.matchImplicitGoals(q)
+	}
 	if a.step.Otherwise != nil && !a.isOffTopic {
 		a.variables[dialogue.VariableOpenQuestion] = dialogue.NewLabelItems(dialogue.VariableOpenQuestion)
 	}
@@ -77,7 +81,10 @@ func (a *analyzer) matchSceneReactions() {
 	a.reactions = append(a.reactions, first)
 	firstClause := a.expandToClause(a.locateTrigger(first.trigger, first.span))
 	second := a.findLongestRule(a.scene.Reactions, a.input.GetSpan(), func(trigger *dialogue.Trigger, span pattern.Span) bool {
-		return trigger != first.trigger && a.isFreeStatement(trigger, span) && !a.locateTrigger(trigger, span).Overlaps(firstClause)
+		sharesSlot := slices.ContainsFunc(a.slots.newNames, func(name string) bool {
+			return trigger.If.RequiresLabel(dialogue.VariableNew, name) && first.trigger.If.RequiresLabel(dialogue.VariableNew, name)
+		})
+		return trigger != first.trigger && !sharesSlot && a.isFreeStatement(trigger, span) && !a.locateTrigger(trigger, span).Overlaps(firstClause)
 	})
 	if second != nil && second.Say.GetID() != first.Say.GetID() {
 		a.reactions = append(a.reactions, a.claimSpan(second))
@@ -133,6 +140,19 @@ func (a *analyzer) matchGoals() {
 			}
 			a.goals = append(a.goals, goalMatch{ruleMatch: a.claimSpan(match), goal: goal})
 			break
+		}
+	}
+}
+
+// matchImplicitGoals completes the goals that require a question, once the answered statement q counts as one.
+// They add no reaction to its answer.
+func (a *analyzer) matchImplicitGoals(q question) {
+	for _, goal := range a.listOpenGoals(a.state) {
+		for _, trigger := range goal.When {
+			match := a.matchTrigger(trigger, dialogue.Outcome{Set: goal.Set}, q.Span, nil)
+			if match != nil && match.span.Length() > 0 && !slices.ContainsFunc(a.goals, func(other goalMatch) bool { return other.goal == goal }) {
+				a.goals = append(a.goals, goalMatch{ruleMatch: match, goal: goal})
+			}
 		}
 	}
 }

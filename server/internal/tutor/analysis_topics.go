@@ -71,10 +71,20 @@ func (a *analyzer) findMainTopic() *dialogue.Topic {
 	}
 	first := mentions[0]
 	hasOtherTopic := slices.ContainsFunc(mentions, func(other topicMention) bool { return other.topic != first.topic && !other.Overlaps(first.Span) })
-	if hasOtherTopic || a.findHeadBefore(a.input.GetSpan(), first.Span).Length() > 0 {
+	if hasOtherTopic || a.findHeadBefore(a.input.GetSpan(), first.Span).Length() > 0 || (len(mentions) == 1 && a.precedesNoun(first.Span)) {
 		return nil
 	}
 	return first.topic
+}
+
+// precedesNoun reports that span has an object or modifies a noun: "painting my garage", "a football sticker".
+func (a *analyzer) precedesNoun(span pattern.Span) bool {
+	for _, token := range a.input.Tokens[span.End:a.expandToClause(span).End] {
+		if !token.CanBe(lemma.Article) && !token.Is("my", "our", "mi", "mis") {
+			return isUnambiguousNoun(token)
+		}
+	}
+	return false
 }
 
 func (a *analyzer) findTopicWithin(span pattern.Span) *dialogue.Topic {

@@ -3,6 +3,7 @@ package tutor
 import (
 	"slices"
 	"strings"
+	"unicode/utf8"
 
 	"dilo.app/server/api"
 	"dilo.app/server/internal/language"
@@ -19,7 +20,7 @@ var verbatimWording = dialogue.NewWording(dialogue.Line{English: "{hint}", Spani
 func (c *conversation) renderReply(selected action) Reply {
 	var lines []dialogue.Line
 	for _, line := range selected.lines {
-		lines = append(lines, c.removeRepeatedFormula(c.renderLine(line), lines))
+		lines = append(lines, c.removeRepeatedConsent(c.removeRepeatedFormula(c.renderLine(line), lines), lines))
 	}
 	joined := dialogue.JoinLines(lines...)
 	text := dialogue.NewLine(func(lang language.Code) string { return removeRepeatedSentences(joined.Text(lang)) })
@@ -42,6 +43,26 @@ func (c *conversation) renderReply(selected action) Reply {
 		reply.Help.Hints = append(reply.Help.Hints, hint)
 	}
 	return reply
+}
+
+// removeRepeatedConsent drops the "Of course," that opens line, if previous has already consented.
+func (c *conversation) removeRepeatedConsent(line dialogue.Line, previous []dialogue.Line) dialogue.Line {
+	const maxPrefixWordCount = 3
+	englishPrefix, _, hasEnglishComma := strings.Cut(line.English, ", ")
+	spanishPrefix, _, hasSpanishComma := strings.Cut(line.Spanish, ", ")
+	if len(previous) == 0 || !hasEnglishComma || !hasSpanishComma || len(strings.Fields(spanishPrefix)) > maxPrefixWordCount || strings.ContainsAny(spanishPrefix, "¡¿.") {
+		return line
+	}
+	consent, prefix := c.script.Cues.Consent, pattern.NewInput(language.English, englishPrefix, nil)
+	if !slices.Contains(listSpans(consent.FindAll(prefix)), prefix.GetSpan()) ||
+		!consent.Matches(pattern.NewInput(language.English, dialogue.JoinLines(previous...).English, nil)) {
+		return line
+	}
+	return dialogue.NewLine(func(lang language.Code) string {
+		_, remainder, _ := strings.Cut(line.Text(lang), ", ")
+		_, size := utf8.DecodeRuneInString(remainder)
+		return strings.ToUpper(remainder[:size]) + remainder[size:]
+	})
 }
 
 // removeRepeatedFormula drops the first sentence of line if it only apologizes or consents, and previous has done the same.

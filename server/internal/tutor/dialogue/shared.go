@@ -50,6 +50,7 @@ type Cues struct {
 	Request            Phrases `yaml:"request"`
 	Want               Phrases `yaml:"want"`
 	Replacement        Phrases `yaml:"replacement"`
+	Substitution       Phrases `yaml:"substitution"`
 	Addition           Phrases `yaml:"addition"`
 	Removal            Phrases `yaml:"removal"`
 	ItemPronoun        Phrases `yaml:"itemPronoun"`
@@ -62,6 +63,10 @@ type Cues struct {
 	FullClause         Phrases `yaml:"fullClause"`
 	MemberQuestion     Phrases `yaml:"memberQuestion"`
 	NonMember          Phrases `yaml:"nonMember"`
+	QuantityQuestion   Phrases `yaml:"quantityQuestion"`
+	QuantityAnswer     Phrases `yaml:"quantityAnswer"`
+	PolarQuestion      Phrases `yaml:"polarQuestion"`
+	Narration          Phrases `yaml:"narration"`
 	Adjunct            Phrases `yaml:"adjunct"`
 	NounSubject        Phrases `yaml:"nounSubject"`
 	Apology            Phrases `yaml:"apology"`

@@ -32,7 +32,7 @@ conversations:
     turns:
       - { say: i am allergic to penicillin, expect: [penicillin] }
       - { say: i need a prescription for my asthma, goals: [request, purpose] }
-      - { say: two years ago, expect: [brand], reject: [allerg] }
+      - { say: two years ago, expect: [dose], reject: [allerg] }
   - name: gives a remark no keyword answer
     mission: doctor.feeling_sick
     language: en

@@ -202,7 +202,7 @@ missions:
         title: Ask how to take it | Pregunta cómo tomarla
         if: goal=request
         ask:
-          A: The brand here is different. Do you have a question? | Aquí la marca es diferente. ¿Tiene alguna pregunta?
+          A: The right dose is important. Do you have a question? | La dosis correcta es importante. ¿Tiene alguna pregunta?
           BC: The brand we use here has a different dose. Is there anything you'd like to ask? | La marca que usamos aquí tiene otra dosis. ¿Quiere preguntarme algo?
         again: Any questions about the dose? | ¿Alguna pregunta sobre la dosis?
         simple: Do you want to know how to take it? | ¿Quiere saber cómo tomarla?

@@ -258,4 +258,4 @@ missions:
           - match: <askTaxi> | <askTaxi>
           - if: step=offerTaxi, answer=yes
         ifYes: { say: "Of course. What do you need? | Claro. ¿Qué necesita?", wait: true }
-        ifNo: { say: "Very well. The airport is far, so ask me if you want a taxi. | Muy bien. El aeropuerto está lejos, así que pídame un taxi si lo quiere.", wait: true }
+        ifNo: { say: "Very well. If you change your mind, just ask me for a taxi. | Muy bien. Si cambia de idea, pídame un taxi.", wait: true }

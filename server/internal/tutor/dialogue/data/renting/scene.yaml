@@ -43,6 +43,7 @@ steps:
       - { match: "wife, husband, partner, girlfriend, boyfriend | mujer, esposa, esposo, marido, pareja, novio, novia", say: It's just the right size for a couple. | Tiene el tamaño justo para una pareja. }
       - { match: <housemates> | <housemates>, say: Then the two bedrooms will be useful. | Entonces les vendrán bien los dos dormitorios. }
       - { match: "alone, myself, just/only [for] me, only i, nobody, no one | solo, sola, nadie, para mí", unless: <pet> | <pet>, say: Then you'd have a spare room for guests. | Entonces le sobraría una habitación para las visitas. }
+      - { match: "(only/just/nobody/no one) & <pet> | solo/nadie & <pet>", say: Then you'll both have plenty of room. | Entonces tendrán sitio de sobra. }
       - { match: "<number:2-4> | <number:2-4>", unless: <pet> | <pet>, say: "There's enough room for {number}. | Hay sitio de sobra para {number}." }
   pets:
     ask:

@@ -99,7 +99,7 @@ reactions:
     say: That happens to everyone. Simple words are fine. | Le pasa a todo el mundo. Con palabras sencillas basta.
   # Remarks about Luna and the conversation.
   - match: >-
-      you [have] already/just asked, you asked [me] that/this, i [have] already/just told/said/answered, as i said, you are repeating,
+      you [have] already/just asked/told/said, you asked [me] that/this, i [have] already/just told/said/answered, as i said, you are repeating,
       you keep asking/repeating/saying, same question
       | ya [me] [lo] preguntaste, ya [me] [lo] has preguntado, ya [te] [lo] dije, ya [te] [lo] he dicho, acabo de decir, te repites, misma pregunta
     say: Sorry, you're right. Thanks for your patience. | [Perdona/Perdone], [tienes/tiene] razón. Gracias por la paciencia.

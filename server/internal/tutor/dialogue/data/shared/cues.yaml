@@ -140,7 +140,8 @@ cues:
     ^ is/was [not] (near to/close to/far from/little/more/only/like/about/an/in/at/from/always), ^ is/was <adjective> and/but/because, ^ are/were/has <very>/been, <noun> who <pastVerb>, (i see/i know/i understand) what/where/why/how,
     ^ is/was <noun> of, ^ you have <participle> me/us, ^ you have been/reason, i/we [do] [not] have/need any, it/he/she/job/hobby is the/this/that/my/our, my favorite [<noun>] is/are,
     ^ is/was [not] <adjective> $, ^ have a/an, (that is/this is/not know/not sure/no idea) what/where/when/why/who/how/which
-    | qué bien/bueno/buena/rico/rica/pena/lástima/suerte/bonito/bonita/guay/interesante/caro/cara/raro/horror/mal/asco/amable/lindo/divertido/va/sí/no/tenga/tengas/genial/alegría/susto/casualidad/calor/frío,
+    | cuanto antes, ^ que [me/lo/la] mande/envíe/venga/arregle/cambie/llame/traiga/devuelva,
+    qué bien/bueno/buena/rico/rica/pena/lástima/suerte/bonito/bonita/guay/interesante/caro/cara/raro/horror/mal/asco/amable/lindo/divertido/va/sí/no/tenga/tengas/genial/alegría/susto/casualidad/calor/frío,
     ^ que te/le vaya, ^ que [no] [me/nos/se] <subjunctive>, ^ parís, ^ como (resultado/solo/no/ya/mi/mis/<a>/en/con/mucho/mucha/poco/siempre/de/a/yo/quiera/<noun> $), ^ cuando [yo/no] intentaba/iba/vivía/era/tenía/estaba/estoy/como/camino/hace/llueve/fui/termine,
     ^ es/son para/que/mi/mis/muy/verdad/solo/porque/todo/demasiado, ^ es un/una, ^ está/están (muy/en mi/un poco/demasiado/bien $),
     no/que/donde/cuando/así puedo/podemos, no/que/donde/cuando/así/porque/allí/siempre se puede/pueden, tan <word> como, ^ como soy/estoy, sino/desde/ojalá que, hasta que <verb>, porque/aunque [no/me/le/te] <verb>, ^ que (<a>/él/ella/yo/todo/mi), ^ estas (son/<noun>), me gustas/haces/importas, puede ser <adjective>, en cuanto,
@@ -179,6 +180,8 @@ cues:
   replacement: >-
     instead, actually, make that/it <a>, change [it/that/my order] to/for, change+ my mind, on second thought, i mean, i meant, i said, i ordered, i asked for, switch, would rather, no wait, sorry no, no sorry
     | ^ [no] mejor, <verb> mejor <a>, en vez, en lugar, en realidad, cambiar/cambio/cambie/cámbielo/cámbiamelo/cambiarlo [<a> <word>] por/a, cambiado/cambié de idea/opinión, quiero decir, digo, he dicho, dije, pedí, no espere/espera
+  # The item inside one of these is replaced by the next one.
+  substitution: change/swap/switch/replace the/my/that ... for/with/to | cambiar+/cámbieme/cámbiame/cambiarme el/la/mi/los/las ... por
   addition: another, one more, also, too $, as well, add, for my <relative>, for him/her | otro, otra, también, además, más $, añadir, añada, para mi <relative>, para él/ella $
   removal: cancel, forget, remove, do not want/need, no longer | cancele, cancela, cancelar, quite, quita, olvide, no quiero/necesito
   # Directly before a detail, these stand for one of several items: "one with oat milk".
@@ -193,16 +196,16 @@ cues:
 
   # The value in one of these is negated by the words after it.
   ruledOut: >-
-    [on] <date>/<time> (i/we) (can not/can not make it/can not come/am busy/are busy/am not free/have to work) $, <date>/<time> (is not/does not) good/possible/okay/work, <date>/<time> is impossible/bad
-    | [el] <date>/<time> no [puedo/podemos/podré/puede ser] $, [el] <date>/<time> no puedo/podemos mejor/el, [el] <date>/<time> no me/nos va/viene, [el] <date>/<time> [es] imposible
+    [on] <date>/<time> (i/we) (can not/can not make it/can not come/am busy/are busy/am not free/have to work) $, <date>/<time> i/we can not i/we/because/sorry, <date>/<time> (is not/does not) good/possible/okay/work, <date>/<time> is impossible/bad
+    | [el] <date>/<time> no [puedo/podemos/podré/puede ser] $, [el] <date>/<time> no puedo/podemos mejor/el/porque/que/es/trabajo/tengo/estoy/voy/ir/venir/quedar/lo, ^ no [el] <date> no, [el] <date>/<time> no me/nos va/viene, [el] <date>/<time> [es] imposible
   # In small talk, the words before one of these select the step's reply.
   reason: because, ^ i would get/be/feel/miss | porque, ya que
 
   # These correct a misunderstanding or introduce a guess. Their "no" is neither an answer nor a negation.
   repair: >-
-    ^ no [no] i (mean/meant/am saying/want to say), ^ no [no] i (ask/asked/am asking) [you] if/whether/about,
+    no wait, <date>/<time> no sorry/actually, ^ no [no] i (mean/meant/am saying/want to say), ^ no [no] i (ask/asked/am asking) [you] if/whether/about,
     (i do not know/[i am] not sure/no idea) maybe/perhaps/probably
-    | ^ no [no] (digo/decía/quiero decir/quería decir/te digo/le digo) que, ^ no pregunto/preguntaba si,
+    | ^ no espera/espere, <date>/<time> no espera/espere/perdón/perdona/perdone, ^ no [el] <date> no, ^ no [no] (digo/decía/quiero decir/quería decir/te digo/le digo) que, ^ no pregunto/preguntaba si,
     no ([lo] sé/estoy seguro/estoy segura) (creo que/supongo que/quizás/quizá/tal vez/a lo mejor)
   # A short clause answers any open question of a topic, unless it has a phrase of fullClause after its answerPrefix.
   answerPrefix: >-
@@ -214,6 +217,20 @@ cues:
   # Luna's English question asks for a member of its topic. A nonMember, or a word of another topic, does not answer it.
   memberQuestion: "favorite <noun> $, what/which kind/type/sort of, what/which team/book/movie/dish/music/sport/game/instrument/subject/language/series/show, what is your job | -"
   nonMember: ^ my/our/your <noun> $, <date>, <time>, <price>, <duration> | ^ mi/mis/tu/nuestro/nuestra <noun> $, <date>, <time>, <price>, <duration>
+  # A step whose English question has one of these needs a quantityAnswer.
+  quantityQuestion: how long/often/many/old, what time, ^ when do/did/is/was/are/will | -
+  quantityAnswer: >-
+    <number>, <date>, <time>, <duration>, minute/hour/day/week/weekend/month/year/time/morning/afternoon/evening/night/spring/summer/autumn/fall/winter/holiday/vacation/christmas/birthday,
+    always/never/often/sometimes/rarely/seldom/daily/weekly/once/twice/every/since/ago/when/whenever/before/after/during/early/late/soon/now/recently/forever/ages/long/young/old,
+    many/much/lot/few/little/several/some/none/all/enough/couple/dozen/hundred/only/just/depends
+    | <number>, <date>, <time>, <duration>, minuto/hora/día/semana/finde/mes/año/vez/veces/mañana/tarde/noche/primavera/verano/otoño/invierno/vacaciones/navidad/cumpleaños,
+    siempre/nunca/menudo/diario/cada/desde/hace/cuando/antes/después/durante/temprano/pronto/ahora/joven/mayor,
+    mucho/mucha/poco/poca/varios/varias/algunos/algunas/ninguno/ninguna/todo/toda/bastante/demasiado/par/montón/solo/depende
+  polarQuestion: ^ do/does/did/are/is/was/were/have/has/can/would you/your/it/there | -
+  # A statement with one of these tells a story, so one keyword in it is not a question about the scene.
+  narration: >-
+    last year/summer/month, years ago, used to, when i was, in my country/town/city, at home, ^ my <noun> works/lives/loves/likes/sells/studies/hates/makes
+    | año/verano/mes pasado, hace años, cuando era, en mi país/pueblo/ciudad/casa, ^ mi <noun> trabaja/vive/vende/estudia/odia/hace
   # The noun after one of these is mentioned in passing.
   adjunct: >-
     (in/on/at/near/inside/from/of/for/with/by/after/before/next to/close to) [<a>/my/our/this/your]

@@ -6,7 +6,7 @@ classes:
     exchange, swap, replace, replacement, change them/it/these/this/those/the/my/for, another/different/new/bigger/larger/smaller pair/size/one, size up/down/bigger/larger/smaller, <want> [a] change
     | cambiar, cambiarlo, cambiarlos, cambiarla, cambiarlas, cambiármelos, un/el cambio, otro par/número, otra talla, (talla/número/unos/unas) más grande/pequeño/pequeña, talla/número más/menos, unos nuevos
   recipient: <relative>, boss, colleague, coworker, teacher, neighbor, roommate, boy, girl | <relative>, jefe, jefa, compañero, compañera, colega, profesor, profesora, vecino, vecina, suegra, nieto, nieta
-  askWrap: wrap+, gift/nice/pretty paper/box/bag, pack it, ^ [some] paper | envolver+, envolverlo, envolverla, envolvérmelo, envolvérmela, envuelto, envuelta, papel/caja/bolsa de regalo, para regalo, empacar, ^ papel
+  askWrap: wrap+, gift/nice/pretty paper/box/bag, pack it, put/with/in/yes [<word>] paper, ^ [some] paper | envolver+, envolverlo, envolverla, envolvérmelo, envolvérmela, envuelto, envuelta, papel/caja/bolsa de regalo, para regalo, empacar, poner+/ponerle/con [un] papel/lazo, ^ papel
 
 missions:
   - id: new_clothes

@@ -4,8 +4,8 @@ classes:
   tooBig: (too/very/bit/little/are/is/so) big/large/long/wide, loose, baggy | (muy/demasiado/poco/algo/queda/quedan/quedaron/quedó/son/están/está/es/van) grande/largo/larga/ancho/ancha, flojo, holgado
   badFit: not/no fit, wrong size, not my size, size is wrong, uncomfortable, not comfortable, hurt+, blister | no me queda/quedan/vale/valen/cabe/caben/entran/sirven/van, no es mi talla, talla equivocada/incorrecta, incómodo, incómoda, no son cómodos, me duele/duelen/lastiman, hace/hacen daño
   defect: >-
-    broken, broke, hole, torn, ripped, stain, damaged, defect, defective, faulty, not work+, came/coming/fell/falling off/apart, scratch+, shrank
-    | roto, rota, rompió, rompieron, agujero, mancha, dañado, dañada, defecto, defectuoso, no funciona/funcionan, despegó, despegado, despegada, encogió
+    broken, broke, hole, torn, ripped, stain, damaged, defect, defective, faulty, not work+/charge+, not turn+ on, stopped working, no sound, came/coming/fell/falling off/apart, scratch+, shrank
+    | roto, rota, rompió, rompieron, agujero, mancha, dañado, dañada, defecto, defectuoso, no funciona/funcionan/suena/suenan/enciende/carga/cierra, no se oye/enciende, dejó/dejado de funcionar, despegó, despegado, despegada, encogió
   disliked: not like, changed my mind, wrong color, ugly, already have | no me/le gusta/gustan/gustó/gustaron/convence, cambiado/cambié de idea/opinión, color equivocado, feo, fea, ya tengo
   takeIt: i will take/buy/have/get it/them/this/these/that/both, i [will] take/buy it/them/this/the, <want> buy/take it/them, i want it/them $ | me lo/la/los/las llevo/quedo, me llevo/quedo [con] el/la/los/las, me lo/la/los/las voy a llevar, lo/la/los/las compro/quiero/llevo $, comprarlo, comprarla, comprarlos
   hesitate: think about it, come back later, maybe later, i will leave it | lo pienso/pensaré, pensarlo, pensármelo, lo voy a pensar, vuelvo (luego/más tarde), lo dejo $
