@@ -61,3 +61,11 @@ conversations:
     turns:
       - { say: un cortado y un zumo de naranja }
       - { say: mejor cambia el cortado por un te verde, expect: [té verde], reject: [cortado] }
+  - name: gives an unrelated noun phrase no default reply
+    scenario: free_talk
+    turns:
+      - { say: i love swimming }
+      - { say: a green table }
+      - { say: pizza, expect: [favorite food] }
+      - { say: a blue door, reject: [that dish] }
+      - { say: the window, reject: [a dish like that] }

@@ -215,8 +215,8 @@ cues:
     i, we, he, she, they, you, if, its, recommend, tell me, of course, thanks to, is, are, was, were, has, have, had, should, will, can, must
     | yo, él <verb> que, ella, ellos, soy, es, son, era, fue, estoy, está <word>, están, estaba, tengo, tiene, tenía, hay, había, habrá, he, ha, han, quiero, necesito, me/se/le/nos <verb>, mi <relative> <verb> <word>, ^ (<firstPersonVerb>/<pastVerb>) <word> <word> <word>, cuánto, dónde
   # Luna's English question asks for a member of its topic. A nonMember, or a word of another topic, does not answer it.
-  memberQuestion: "favorite <noun> $, what/which kind/type/sort of, what/which team/book/movie/dish/music/sport/game/instrument/subject/language/series/show, what is your job | -"
-  nonMember: ^ my/our/your <noun> $, <date>, <time>, <price>, <duration> | ^ mi/mis/tu/nuestro/nuestra <noun> $, <date>, <time>, <price>, <duration>
+  memberQuestion: "favorite <noun> $, typical dish, what/which kind/type/sort of, what/which team/book/movie/dish/music/sport/game/instrument/subject/language/series/show, what is your job | -"
+  nonMember: ^ my/our/your/a/an/the [<adjective>] <noun> $, <date>, <time>, <price>, <duration> | ^ mi/mis/tu/nuestro/nuestra/un/una <noun> [<adjective>] $, <date>, <time>, <price>, <duration>
   # A step whose English question has one of these needs a quantityAnswer.
   quantityQuestion: how long/often/many/old, what time, ^ when do/did/is/was/are/will | -
   quantityAnswer: >-
