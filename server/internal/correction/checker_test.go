@@ -142,8 +142,8 @@ func TestClauseWithTooManyMistakesIsNotShown(t *testing.T) {
 }
 
 func TestCorrectSpeechClipTranscriptsAreNotCorrected(t *testing.T) {
-	// This transcript has a real mistake, "he want".
-	const ungrammaticalClip = "en/so_008110247.flac"
+	// These transcripts have real mistakes: "he want", "one of the horse" and "el limón más ácida".
+	ungrammaticalClips := map[string]bool{"en/so_008110247.flac": true, "en/so_096100001.flac": true, "es/cv_es_18356405.flac": true}
 	directory := os.Getenv("SPEECH_CLIP_DIRECTORY")
 	if directory == "" {
 		t.Skip("SPEECH_CLIP_DIRECTORY is not set")
@@ -157,7 +157,7 @@ func TestCorrectSpeechClipTranscriptsAreNotCorrected(t *testing.T) {
 	for _, row := range rows {
 		columns := strings.Split(row, "\t")
 		fileName, setName, transcript := columns[0], columns[1], columns[2]
-		if fileName != ungrammaticalClip {
+		if !ungrammaticalClips[fileName] {
 			assertNotCorrected(t, checker, language.Code(setName[:2]), transcript)
 		}
 	}

@@ -275,7 +275,7 @@ lemmas:
   also_mass: >-
     ability activity advantage adventure apple argument atmosphere baby banana battle bed birthday body brain breakfast
     bridge budget business cake career carrot case century ceremony challenge chapter character cherry chocolate choice
-    church class cloud collection college color colour comedy community company competition conversation cost country
+    church cinema class cloud collection college color colour comedy community company competition conversation cost country
     crime culture dad day design dessert detail diet difference difficulty dinner direction disaster discussion disease
     drama effect effort egg email emotion error exception exercise experience explanation expression face fact family
     father feeling fever film flat flavor flavour friendship fruit generation genre glass grade guitar heart holiday
