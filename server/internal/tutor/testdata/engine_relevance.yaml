@@ -69,3 +69,14 @@ conversations:
       - { say: pizza, expect: [favorite food] }
       - { say: a blue door, reject: [that dish] }
       - { say: the window, reject: [a dish like that] }
+  - name: sympathizes with an illness whose subject is a pronoun
+    scenario: free_talk
+    turns:
+      - { say: i love football }
+      - { say: with my father but he is in hospital now, expect: [sorry] }
+  - name: sympathizes with an illness whose subject is omitted
+    scenario: free_talk
+    language: es
+    turns:
+      - { say: tengo un perro }
+      - { say: se llama rocky y esta enfermo, expect: [lo siento] }
