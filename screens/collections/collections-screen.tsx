@@ -71,23 +71,26 @@ export function CollectionsScreen() {
   );
 
   return (
-    <ScreenContainer header={header} isScrollable={!hasInitialData || !collectionsQuery.data}>
-      <InitialSyncGate skeletonHeights={SKELETON_HEIGHTS}>
-        <QueryContent query={collectionsQuery} skeletonHeights={SKELETON_HEIGHTS}>
-          {(collections) =>
-            searchText ? (
-              <SearchResults searchText={searchText} collections={collections} />
-            ) : (
-              <CollectionCatalog
-                collections={collections}
-                level={selectedLevel ?? level}
-                onLevelChange={setSelectedLevel}
-                onImport={openImport}
-              />
-            )
-          }
-        </QueryContent>
-      </InitialSyncGate>
+    <>
+      <ScreenContainer header={header} isScrollable={!hasInitialData || !collectionsQuery.data}>
+        <InitialSyncGate skeletonHeights={SKELETON_HEIGHTS}>
+          <QueryContent query={collectionsQuery} skeletonHeights={SKELETON_HEIGHTS}>
+            {(collections) =>
+              searchText ? (
+                <SearchResults searchText={searchText} collections={collections} />
+              ) : (
+                <CollectionCatalog
+                  collections={collections}
+                  level={selectedLevel ?? level}
+                  onLevelChange={setSelectedLevel}
+                  onImport={openImport}
+                />
+              )
+            }
+          </QueryContent>
+        </InitialSyncGate>
+      </ScreenContainer>
+      {/* A change of isScrollable remounts the children of the container, which would clear the typed title. */}
       {isCreating && (
         <CollectionTitleSheet
           heading={t("collections.newCollection")}
@@ -96,7 +99,7 @@ export function CollectionsScreen() {
           onClose={() => setIsCreating(false)}
         />
       )}
-    </ScreenContainer>
+    </>
   );
 }
 

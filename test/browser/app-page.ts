@@ -54,7 +54,10 @@ export class AppPage {
   }
 
   async enterText(label: string, text: string) {
-    await this.page.getByRole("textbox", { name: label, exact: true }).fill(text);
+    const field = this.page.getByRole("textbox", { name: label, exact: true });
+    // fill() does not wait for an opening sheet, which moves the focus.
+    await getStableCenter(field);
+    await field.fill(text);
   }
 
   async openTab(tab: "home" | "collections" | "progress" | "settings") {

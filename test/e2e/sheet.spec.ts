@@ -14,12 +14,19 @@ async function dragToBottom(element: Locator) {
   await page.mouse.up();
 }
 
+/** A sheet starts to shrink to new content some frames after the content appears. */
+async function waitForBottomPosition(lastElement: Locator) {
+  const getBottomGap = () => lastElement.evaluate((element) => innerHeight - element.getBoundingClientRect().bottom);
+  await expect.poll(getBottomGap).toBeLessThan(20);
+}
+
 test("dragging a sheet down leaves its second step, and then closes it", async ({ app, page }) => {
   const getHeading = (name: string) => page.getByRole("dialog").getByRole("heading", { name, exact: true });
   await app.signIn(await createTestUser());
   await app.openTab("settings");
   await app.pressRow(app.t("widget.title"));
   await app.pressRow(`${app.t("widget.collection")},`);
+  await waitForBottomPosition(page.getByRole("radiogroup"));
 
   await dragToBottom(getHeading(app.t("widget.collection")));
   await expect(getHeading(app.t("widget.title"))).toBeInViewport();
