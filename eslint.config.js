@@ -15,7 +15,16 @@ function restrictImports(files, patterns) {
 }
 
 module.exports = defineConfig([
-  globalIgnores(["dist/", "ios/", "android/", "test-results/", "**/.expo/", "**/*.gen.ts", "lib/database/migrations/"]),
+  globalIgnores([
+    ".cache/",
+    "dist/",
+    "ios/",
+    "android/",
+    "test-results/",
+    "**/.expo/",
+    "**/*.gen.ts",
+    "lib/database/migrations/",
+  ]),
   expoConfig,
   {
     files: ["**/*.{ts,tsx}"],
