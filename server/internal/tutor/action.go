@@ -8,6 +8,9 @@ import (
 	"dilo.app/server/internal/tutor/dialogue"
 )
 
+// maxRecentKeywordCount covers about the last six turns.
+const maxRecentKeywordCount = 24
+
 // action is a tutor turn before it is worded.
 type action struct {
 	lines []selectedLine
@@ -45,6 +48,8 @@ type selector struct {
 	keepsStep bool
 	// isMiss reports that no rule, goal or slot recognized the turn.
 	isMiss bool
+	// hasSympathy reports that Responses.Sympathy replaced a reaction.
+	hasSympathy bool
 	// hasNewTopic reports that the learner chose the current topic in this turn.
 	hasNewTopic bool
 }
@@ -118,6 +123,10 @@ func (s *selector) replyToUtterance() {
 		s.askNextStep()
 		return
 	}
+	if s.analysis.isRepair {
+		// The tutor probably took the topic from the turn that she misunderstood.
+		s.state.topic = currentTopic{}
+	}
 	s.reactToActs()
 	switch {
 	case s.endsCall, requests.saysGoodbye && (requests.isGoodbyeCertain || s.previousStep == s.script.Prompts.GoodbyeCheck):
@@ -135,6 +144,8 @@ func (s *selector) applyAnalysis() {
 	s.state.turnCount++
 	s.state.pending.lostCount, s.state.pending.isStale = 0, true
 	s.state.variables = s.analysis.slots.variables
+	keywords := slices.Concat(s.state.recentKeywords, s.analysis.keywords)
+	s.state.recentKeywords = keywords[max(0, len(keywords)-maxRecentKeywordCount):]
 	goalIDs := slices.Concat(s.state.completedGoalIDs, s.CompletedGoalIDs)
 	for _, match := range s.analysis.goals {
 		goalIDs = append(goalIDs, match.goal.Name)

@@ -1,6 +1,8 @@
 package tutor
 
 import (
+	"slices"
+
 	"dilo.app/server/internal/language"
 	"dilo.app/server/internal/tutor/dialogue"
 )
@@ -8,7 +10,7 @@ import (
 // maxLostCount is the number of consecutive KindLost turns at which the tutor moves on.
 const maxLostCount = 2
 
-// giveHelp handles the turns that leave the pending step unanswered.
+// giveHelp handles silence, unrecognized speech and requests for help.
 func (s *selector) giveHelp() {
 	switch s.Kind {
 	case KindRepeat:
@@ -23,8 +25,7 @@ func (s *selector) giveHelp() {
 	case KindLost:
 		s.simplifyStep()
 	case KindExplanation:
-		s.explainTerm()
-		s.repeatStep()
+		s.answerTermQuestion()
 	default:
 		s.addLine(s.responses.NotHeard, nil)
 		s.repeatStep()
@@ -64,17 +65,34 @@ func (s *selector) suggestHint() {
 	s.addLine(s.responses.Suggestion, dialogue.Variables{dialogue.VariableHint: dialogue.NewTextItems(s.renderLine(s.selectHint()))})
 }
 
+// answerTermQuestion moves on when the turn also answers the step: "yes, an aspirin. How do you say blood pressure?"
+func (s *selector) answerTermQuestion() {
+	result := s.analysis
+	hasAnswer := result.polarity != "" || result.stepReply != nil || slices.Contains(result.slots.newNames, s.previousStep.Slot)
+	if !hasAnswer || !result.hasSeveralSentences || len(result.goals) > 0 || s.previousStep.Kind == dialogue.StepGoal || s.state.pending.term != "" {
+		s.explainTerm()
+		s.repeatStep()
+		return
+	}
+	s.analysis.answers = nil
+	s.applyAnalysis()
+	s.reactToActs()
+	s.explainTerm()
+	s.resolvePreviousStep()
+	s.askNextStep()
+}
+
 func (s *selector) explainTerm() {
 	wording := map[ExplanationKind]dialogue.Wording{
 		ExplanationMeaning:     s.responses.Meaning,
 		ExplanationTranslation: s.responses.Translation,
 		ExplanationExample:     s.responses.Example,
 	}[s.Explanation.Kind]
-	text := newQuotedItems(s.Explanation.Text)
+	text, lineCount := newQuotedItems(s.Explanation.Text), len(s.lines)
 	s.addLine(wording, dialogue.Variables{
 		dialogue.VariableTerm: newQuotedItems(s.Explanation.Term), dialogue.VariableMeaning: text, dialogue.VariableExample: text,
 	})
-	if len(s.lines) == 0 {
+	if len(s.lines) == lineCount {
 		s.addLine(s.responses.UnknownTerm, nil)
 	}
 }

@@ -3,7 +3,9 @@ package tutor
 import (
 	"slices"
 
+	"dilo.app/server/internal/language"
 	"dilo.app/server/internal/tutor/dialogue"
+	"dilo.app/server/internal/tutor/pattern"
 )
 
 const (
@@ -28,17 +30,20 @@ func (s *selector) askNextStep() {
 	}
 	step, reactionCount := s.findNextStep(), len(s.lines)
 	if check := s.findClosingCheck(); check != nil {
+		if check == s.script.Prompts.Clarification {
+			// "I see" would contradict it.
+			s.lines = nil
+		}
 		s.askStep(check)
 		return
 	}
 	if s.askWordPrompt(step) {
 		return
 	}
-	if s.mission != nil && len(s.listOpenGoals(s.state)) == 0 && s.findTaskStep() == nil {
-		s.addLineOnce(s.mission.Closing)
-	}
 	if s.returnsToTask() && (step == nil || step.Kind == dialogue.StepSmallTalk) {
 		step = s.script.Prompts.AnythingElse
+	} else if s.mission != nil && len(s.listOpenGoals(s.state)) == 0 && s.findTaskStep() == nil {
+		s.addLineOnce(s.mission.Closing)
 	}
 	// A closing line would separate the follow-up from its subject.
 	if len(s.lines) == reactionCount && s.needsElaboration(step) {
@@ -72,7 +77,7 @@ func (s *selector) findClosingCheck() *dialogue.Step {
 	case s.previousStep.Kind != dialogue.StepSmallTalk:
 		return prompts.AnythingElse
 	case s.previousStep == prompts.AnythingElse && !result.isUnintelligible:
-		return prompts.TellMore
+		return prompts.Clarification
 	default:
 		return nil
 	}
@@ -81,21 +86,24 @@ func (s *selector) findClosingCheck() *dialogue.Step {
 // needsElaboration reports that asking next, which can be nil, would ignore news or a long unrecognized statement in small talk.
 func (s *selector) needsElaboration(next *dialogue.Step) bool {
 	result := s.analysis
-	if s.previousStep.Kind != dialogue.StepSmallTalk || s.previousStep == s.script.Prompts.TellMore || s.hasNewTopic || len(result.answers) > 0 ||
-		s.findTaskStep() != nil || s.state.pending.term != "" || s.findMentionedTopic() != nil {
+	if !s.isSmallTalk(s.previousStep) || next == s.script.Prompts.AnythingElse || s.previousStep == s.script.Prompts.TellMore || s.hasNewTopic || len(result.answers) > 0 ||
+		s.findTaskStep() != nil || s.state.pending.term != "" {
 		return false
 	}
-	return (result.news != nil && result.news.Then == nil) ||
-		(s.isMiss && result.isLong && !result.isUnintelligible && (next == nil || result.polarity == ""))
+	isUnknownStatement := s.isMiss && !result.isUnintelligible && (result.isLong || result.isOffTopic || next != s.findTopicStep()) && len(result.keywords) > 1
+	return (result.news != nil && result.news.Then == nil) || (len(result.troubleSpans) > 0 && result.stepReply == nil) || s.hasSympathy ||
+		(isUnknownStatement && (next == nil || result.polarity == "" || next != s.findTopicStep()))
 }
 
 // returnsToTask reports that the learner of a service scene is busy with its business, so that small talk would interrupt.
 func (s *selector) returnsToTask() bool {
 	result := s.analysis
-	asksScene := !result.hasStatement && slices.ContainsFunc(result.answers, s.isSceneAnswer)
+	hasSceneReaction := slices.ContainsFunc(result.reactions, func(match *ruleMatch) bool { return !match.isShared })
+	raisesBusiness := result.hasRequest || result.slots.isEchoed || slices.ContainsFunc(result.answers, s.isSceneAnswer) ||
+		(hasSceneReaction && result.stepReply == nil && s.previousStep.Kind == dialogue.StepSmallTalk)
 	missesGoal := s.previousStep.Kind == dialogue.StepGoal && s.state.pending.missCount >= maxMissCount && result.polarity != polarityNo
-	return s.scene.IsFormal && !s.hasNewTopic && (s.previousStep.Kind == dialogue.StepSmallTalk || len(s.listOpenGoals(s.state)) > 0) &&
-		(asksScene || missesGoal || result.slots.isEchoed)
+	completesMission := len(result.goals) > 0 && len(s.listOpenGoals(s.state)) == 0
+	return s.scene.IsFormal && !s.hasNewTopic && !completesMission && (raisesBusiness || missesGoal || result.isRepair || len(result.troubleSpans) > 0)
 }
 
 // findNextStep returns nil when only a new topic is left.
@@ -111,12 +119,12 @@ func (s *selector) findNextStep() *dialogue.Step {
 	if isPreviousOpen {
 		return s.previousStep
 	}
-	if leavesTopic := s.isMiss && s.analysis.isOffTopic && s.findMentionedTopic() != nil; topicStep != nil && !leavesTopic {
+	if topicStep != nil {
 		return topicStep
 	}
 	// The opening questions of a call do not return after a topic.
 	for _, ref := range s.scene.Plan {
-		if step := ref.GetStep(); len(s.state.closedTopicIDs) == 0 && s.isUnasked(step) && s.findMentionedTopic() == nil {
+		if step := ref.GetStep(); len(s.state.closedTopicIDs) == 0 && s.isUnasked(step) {
 			return step
 		}
 	}
@@ -177,10 +185,21 @@ func (s *selector) findTopicStep() *dialogue.Step {
 	if s.state.topic.isRequested && s.mission == nil {
 		steps = append(steps, s.script.Prompts.TopicSteps...)
 	}
-	if index := slices.IndexFunc(steps, s.isUnasked); index >= 0 {
+	if index := slices.IndexFunc(steps, func(step *dialogue.Step) bool { return s.isUnasked(step) && !s.isPreempted(step, topic) }); index >= 0 {
 		return steps[index]
 	}
 	return nil
+}
+
+// isPreempted reports that the learner has said every keyword that step adds to topic, and so has probably answered it:
+// "he sleeps in my bed" before "Where does your pet sleep?".
+func (s *selector) isPreempted(step *dialogue.Step, topic *dialogue.Topic) bool {
+	ask := pattern.NewInput(s.Language, step.Ask.SelectLine(language.BandA, 0).SelectRegister(false).Text(s.Language), nil)
+	topicSpans := listSpans(topic.Match.FindAll(ask))
+	keywords := s.listKeywords(ask, ask.GetLastSentence(), topicSpans)
+	return len(keywords) > 0 && !slices.ContainsFunc(keywords, func(keyword *pattern.Token) bool {
+		return !slices.ContainsFunc(s.state.recentKeywords, keyword.SharesLemma)
+	})
 }
 
 // startTopic makes topic current. A learner who requested it or spoke about it is not asked its opener.
@@ -200,22 +219,8 @@ func (s *selector) rejectTopic(topic *dialogue.Topic) {
 	}
 }
 
-// findMentionedTopic returns the main topic of the learner's turn if it is new and its opener is unasked, or nil.
-// A scene keeps its own topics. After news or an opinion, "Do you like it?" would be tactless or already answered.
-func (s *selector) findMentionedTopic() *dialogue.Topic {
-	topic, hasTone := s.analysis.mainTopic, s.analysis.news != nil || s.analysis.fallback != nil
-	if topic == nil || s.mission != nil || hasTone || slices.Contains(s.state.closedTopicIDs, topic.ID) || !s.isUnasked(topic.Opener) {
-		return nil
-	}
-	return topic
-}
-
-// raiseTopic starts a mentioned topic, the scene's next one, or a shared one that has an opener, and returns its first step.
+// raiseTopic starts the scene's next topic, or a shared one that has an opener, and returns its first step.
 func (s *selector) raiseTopic() *dialogue.Step {
-	if topic := s.findMentionedTopic(); topic != nil {
-		s.startTopic(topic, currentTopic{isFromLearner: true})
-		return topic.Opener
-	}
 	shared := s.script.Topics
 	offset := s.Variation * topicStride % len(shared)
 	for index, topic := range slices.Concat(s.scene.Topics, shared[offset:], shared[:offset]) {

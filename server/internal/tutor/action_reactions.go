@@ -16,14 +16,12 @@ func (s *selector) reactToActs() {
 		matches = append(matches, result.news)
 	}
 	if reply := s.selectStepReply(); reply != nil {
-		matches = append(matches, reply)
+		matches = append(matches, s.allowForContrast(reply))
 		if s.keepsStep = reply.KeepsStep; !s.keepsStep && (s.previousStep.Kind != dialogue.StepGoal || (reply.Then == nil && !reply.OmitsPrompt)) {
 			s.closePreviousStep()
 		}
 	}
-	for _, goal := range result.goals {
-		matches = append(matches, goal.ruleMatch)
-	}
+	matches = append(matches, result.listGoalMatches()...)
 	matches = append(matches, s.listReactions(len(matches) > 0)...)
 	if index := slices.IndexFunc(matches, func(match *ruleMatch) bool { return match.IsExclusive }); index >= 0 {
 		s.applyOutcome(matches[index])
@@ -38,30 +36,41 @@ func (s *selector) reactToActs() {
 		matches = slices.Insert(matches, echoIndex, echo)
 	}
 	for _, match := range matches {
-		s.applyOutcome(match)
+		s.applyOutcome(s.matchTone(match))
 	}
 	s.reactToFrame()
 	if len(s.lines) == 0 && s.followUp == nil && result.hasStatement && !result.requests.saysGoodbye {
 		s.reactToOpenAnswer()
 	}
 	for _, answer := range result.answers {
-		s.applyOutcome(answer)
+		// "Of course, what do you need?" is needless when the turn goes on to say it.
+		if !answer.OmitsPrompt || len(s.lines) == 0 || len(result.goals) == 0 || overlapsGoal(answer.span, result.goals) {
+			s.applyOutcome(answer)
+		}
 	}
 }
 
-// listReactions drops a courtesy when the turn also answers the step: "yes, thank you".
+// listReactions drops a courtesy when the turn also answers the step ("yes, thank you"), and a remark on
+// words that a contrast overrides ("it fits, but it is too long").
 func (s *selector) listReactions(hasOtherReaction bool) []*ruleMatch {
+	contrast := s.analysis.contrast
+	reactsToContrast := slices.ContainsFunc(append(slices.Clip(s.analysis.reactions), s.analysis.stepReply), func(match *ruleMatch) bool {
+		return match != nil && match.span.Overlaps(contrast)
+	})
 	return slices.DeleteFunc(slices.Clone(s.analysis.reactions), func(match *ruleMatch) bool {
+		if reactsToContrast && match.isRemark() && match.span.End <= contrast.Start {
+			return true
+		}
 		return match.isShared && match.KeepsStep &&
 			(hasOtherReaction || s.analysis.hasStatement || s.analysis.requests.saysGoodbye || (match.OmitsPrompt && len(s.analysis.answers) > 0))
 	})
 }
 
 // selectStepReply returns the step's matching reply, or its reaction to yes or no.
-// In small talk, news and a new topic take their place.
+// In small talk, news, a repair and a new topic take their place.
 func (s *selector) selectStepReply() *ruleMatch {
 	result, step := s.analysis, s.previousStep
-	if step.Kind == dialogue.StepSmallTalk && result.news != nil {
+	if step.Kind == dialogue.StepSmallTalk && (result.news != nil || result.isRepair) {
 		return nil
 	}
 	if result.stepReply != nil {
@@ -192,10 +201,10 @@ func (s *selector) hasSingleValue(slotName string) bool {
 // reactToFrame follows the learner's topic. It speaks only when the turn has no other reaction.
 func (s *selector) reactToFrame() {
 	match := s.analysis.frame
-	if match == nil || s.hasNewTopic {
+	if match == nil || s.hasNewTopic || s.analysis.requests.saysGoodbye {
 		return
 	}
-	if s.analysis.news != nil {
+	if s.analysis.news != nil || (len(s.analysis.troubleSpans) > 0 && !match.frame.RejectsTopic) {
 		if match.topic.Opener != nil {
 			s.state.closeStep(match.topic.Opener)
 		}
@@ -227,7 +236,9 @@ func (s *selector) reactToOpenAnswer() {
 	result, step := s.analysis, s.previousStep
 	switch {
 	case result.isUnintelligible, result.hasTopicOpinion:
-	case result.polarity == polarityUnsure:
+	case result.isRepair && step.Kind == dialogue.StepSmallTalk:
+		s.addLine(s.responses.Misunderstanding, nil)
+	case result.polarity == polarityUnsure && !result.isLong:
 		if len(result.answers) == 0 {
 			s.state.pending.missCount++
 			s.addLine(s.responses.Unsure, nil)
@@ -235,15 +246,16 @@ func (s *selector) reactToOpenAnswer() {
 	case result.hasUnknownQuestion && step.Kind == dialogue.StepSmallTalk:
 		// The statement probably introduces the question, which no rule recognized either.
 	case step.Otherwise != nil && !result.isOffTopic && (result.fallback == nil || step.Kind != dialogue.StepSmallTalk) && !result.isBarePolarity:
-		s.applyOutcome(&ruleMatch{Outcome: step.Otherwise.Outcome})
+		s.applyOutcome(s.matchTone(s.allowForContrast(&ruleMatch{Outcome: step.Otherwise.Outcome})))
 		if s.keepsStep = step.Otherwise.KeepsStep; !s.keepsStep && step.Kind != dialogue.StepGoal {
 			s.closePreviousStep()
 		}
 		s.state.pending.missCount++
-	case result.fallback != nil && len(result.answers) > 0 && step.Kind == dialogue.StepSmallTalk:
-		// The answer to the learner's question comes next, and would separate a follow-up from its subject.
-		s.addLine(result.fallback.Say, result.fallback.captures)
-	case result.fallback != nil:
-		s.applyOutcome(result.fallback)
+	case len(result.answers) > 0 && len(result.troubleSpans)+len(result.goals) == 0:
+		// The answer to the learner's question is a better start than a general remark.
+	case result.fallback != nil && (len(result.answers) == 0 || len(result.goals) > 0):
+		s.applyOutcome(s.matchTone(result.fallback))
+	case len(result.troubleSpans) > 0:
+		s.addLine(s.responses.Sympathy, nil)
 	}
 }

@@ -58,7 +58,7 @@ func (s *selector) answersPreviousStep(isRecognized bool) bool {
 	case !result.hasStatement || (result.isUnintelligible && !isRecognized):
 		return false
 	default:
-		return isOpenQuestion || (!isRecognized && !result.isBarePolarity)
+		return isOpenQuestion || (!isRecognized && !result.isBarePolarity) || (result.startsWithOpenAnswer && step.Slot == "" && len(result.goals) > 0)
 	}
 }
 

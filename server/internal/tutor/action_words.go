@@ -36,7 +36,8 @@ func (s *selector) askWordPrompt(nextStep *dialogue.Step) bool {
 	if len(words) == 0 || followsWordPrompt || (nextStep != nil && nextStep.Kind == dialogue.StepPushback) {
 		return false
 	}
-	if s.hasNewTopic && !s.state.isWordPromptPostponed {
+	isPreoccupied := len(s.analysis.troubleSpans) > 0 || s.analysis.isRepair
+	if (s.hasNewTopic || isPreoccupied) && !s.state.isWordPromptPostponed {
 		s.state.isWordPromptPostponed = true
 		return false
 	}

@@ -38,8 +38,12 @@ type analysis struct {
 	goals    []goalMatch
 	// answeredSteps are the steps whose answeredBy phrases occur.
 	answeredSteps []*dialogue.Step
-	// mainTopic is the subject of the statements, with or without a frame, or nil.
-	mainTopic *dialogue.Topic
+	// keywords are the content words of the statements.
+	keywords []*pattern.Token
+	// troubleSpans are the words that report something unpleasant.
+	troubleSpans []pattern.Span
+	// contrast is a statement that qualifies the answer before it, or empty.
+	contrast pattern.Span
 
 	news      *ruleMatch
 	stepReply *ruleMatch
@@ -50,6 +54,11 @@ type analysis struct {
 
 	// hasStatement reports words outside questions and courtesies, which can answer an open question.
 	hasStatement bool
+	// startsWithOpenAnswer reports a first clause that is a statement and has no reaction.
+	startsWithOpenAnswer bool
+	// isRepair reports that the learner corrects the tutor: "no, I mean the driving test".
+	isRepair   bool
+	hasRequest bool
 	// hasAnsweredWish reports that one of the answers is to a wish: "I want something salty".
 	hasAnsweredWish bool
 	// hasUnknownQuestion reports that one of the answers is Responses.UnknownQuestion.
@@ -59,8 +68,9 @@ type analysis struct {
 	// usesTerm reports the suggested word that the pending step elicits.
 	usesTerm bool
 	// isOffTopic reports a turn that the "otherwise" of a topic's step would not fit.
-	isOffTopic bool
-	isLong     bool
+	isOffTopic          bool
+	isLong              bool
+	hasSeveralSentences bool
 	// isBarePolarity reports a yes or no without content words.
 	isBarePolarity   bool
 	isUnintelligible bool
@@ -84,7 +94,7 @@ type analyzer struct {
 // analyzeUtterance is the first stage of a turn. Specific rules claim their words before general ones.
 func (c *conversation) analyzeUtterance(state State, text string) analysis {
 	a := &analyzer{conversation: c, state: state, step: c.getPendingStep(state), cues: &c.script.Cues}
-	a.input, a.variables = c.script.NewInput(c.Language, text), c.collectVariables(state)
+	a.input, a.variables = c.script.NewInput(c.Language, a.punctuateTurn(text)), c.collectVariables(state)
 	a.slots = slotUpdate{variables: state.variables.Merge(nil), changes: dialogue.Variables{}}
 	if len(a.input.Tokens) == 0 {
 		a.isUnintelligible = text != ""
@@ -106,10 +116,13 @@ func (c *conversation) analyzeUtterance(state State, text string) analysis {
 	a.polarity, a.isBarePolarity = a.detectPolarity()
 	a.fillSlots()
 	a.updateVariables()
-	a.mainTopic = a.findMainTopic()
+	a.keywords, a.troubleSpans, a.contrast = a.listStatedKeywords(), a.listTroubleSpans(), a.findContrast()
+	a.isRepair = a.cues.Misunderstanding.Matches(a.input)
 	a.isOffTopic, a.isLong = a.detectOffTopic(), len(a.input.Tokens) >= minLongTurnLength
+	a.hasSeveralSentences = len(a.input.ListSentences()) > 1
 	a.matchRules()
-	a.hasStatement = a.detectStatement()
+	a.hasRequest = slices.ContainsFunc(a.questions, func(q question) bool { return q.kind == questionRequest })
+	a.hasStatement, a.startsWithOpenAnswer = a.detectStatement(), a.detectOpenAnswer()
 	a.isUnintelligible = !a.usesTerm && countUnknownTokens(a.input)*2 > len(a.input.Tokens) && !a.canBeProperName()
 	return a.analysis
 }
@@ -177,7 +190,7 @@ func (a *analyzer) negatesOtherSubject(start int) bool {
 	for scope.End < len(a.input.Tokens) && a.input.Tokens[scope.End].IsNegated {
 		scope.End++
 	}
-	keywords := a.summarizeQuestion(a.input, scope).keywords
+	keywords := a.listKeywords(a.input, scope, nil)
 	isNoun := func(token *pattern.Token) bool {
 		return isUnambiguousNoun(*token) && !token.CanBe(lemma.Verb, lemma.Adverb)
 	}
@@ -221,6 +234,25 @@ func (a *analyzer) detectStatement() bool {
 		}
 	}
 	return a.polarity != "" || len(a.listTokensOutside(spans)) > 0
+}
+
+func (a *analyzer) detectOpenAnswer() bool {
+	const minLength = 3
+	start := slices.IndexFunc(a.input.Tokens, func(token pattern.Token) bool { return !token.IsFiller })
+	if start < 0 {
+		return false
+	}
+	clause := a.expandToClause(pattern.Span{Start: start, End: start + 1})
+	return clause.Length() >= minLength && !a.isInQuestion(clause) && !overlapsAny(clause, slices.Concat(a.claimedSpans, a.slots.spans))
+}
+
+func (a *analyzer) listStatedKeywords() (keywords []*pattern.Token) {
+	for _, span := range a.input.ListSentences() {
+		if !a.isInQuestion(span) {
+			keywords = append(keywords, a.listKeywords(a.input, span, nil)...)
+		}
+	}
+	return keywords
 }
 
 // expandToClause widens span to the clauses that it touches. A span of fillers stays as it is.

@@ -21,7 +21,8 @@ const (
 func (a *analyzer) matchAnswers() {
 	var unanswered []question
 	for _, q := range a.questions {
-		if overlapsAny(q.Span, a.claimedSpans) || (q.kind == questionPossible && a.expectsStatement() && len(a.goals) == 0 && q.Length() > maxPossibleQuestionLength) {
+		isStatement := (a.expectsStatement() && len(a.goals) == 0 && q.Length() > maxPossibleQuestionLength) || (q.opener.Length() == 0 && overlapsAny(q.Span, a.slots.spans))
+		if overlapsAny(q.Span, a.claimedSpans) || (q.kind == questionPossible && isStatement) {
 			continue
 		}
 		if answer := cmp.Or(a.findFrontedAnswer(q), a.findSpecificAnswer(q)); answer != nil {
@@ -31,14 +32,33 @@ func (a *analyzer) matchAnswers() {
 			unanswered = append(unanswered, q)
 		}
 	}
-	// A question of one or two words beside an answered one is a part of it: "and you, where do you live".
-	const maxFragmentLength = 2
 	for _, q := range slices.Backward(unanswered) {
-		if len(a.answers) == 0 || q.Length() > maxFragmentLength {
+		if !a.isRestatement(q) {
 			a.addAnswer(a.findFallbackAnswer(q), q.Span)
 			return
 		}
 	}
+}
+
+func overlapsGoal(span pattern.Span, goals []goalMatch) bool {
+	return slices.ContainsFunc(goals, func(match goalMatch) bool { return match.span.Overlaps(span) })
+}
+
+// isRestatement reports a question that adds no keyword to what the turn already got: "I need a pillow, could you send one".
+func (a *analyzer) isRestatement(q question) bool {
+	matches := slices.Clone(a.answers)
+	if q.kind == questionRequest || overlapsGoal(q.Span, a.goals) {
+		matches = append(matches, a.reactions...)
+	}
+	isHesitantValue := q.kind == questionMarkOnly && (a.requests.saysGoodbye || len(a.reactions) > 0)
+	return isHesitantValue || (len(matches) > 0 && len(a.listUnexplainedKeywords(q.Span, append(matches, a.listGoalMatches()...)...)) == 0)
+}
+
+func (a analysis) listGoalMatches() (matches []*ruleMatch) {
+	for _, goal := range a.goals {
+		matches = append(matches, goal.ruleMatch)
+	}
+	return matches
 }
 
 // keepRole replaces an answer that describes the tutor as an AI during a mission, unless q asks whether she is one.
@@ -46,14 +66,14 @@ func (a *analyzer) keepRole(answer *ruleMatch, q question) *ruleMatch {
 	if a.mission == nil || len(a.cues.IdentityQuestion.FindWithin(a.input, q.Span)) > 0 || a.isSceneAnswer(answer) {
 		return answer
 	}
-	if a.cues.OutOfRole.Matches(pattern.NewInput(language.English, answer.Say.SelectLine(a.band, 0).English, nil)) {
+	if a.saysAny(answer.Say, a.cues.OutOfRole) {
 		return newSayMatch(a.script.Responses.InRoleAnswer)
 	}
 	return answer
 }
 
 func (c *conversation) isSceneAnswer(answer *ruleMatch) bool {
-	return slices.ContainsFunc(c.scene.Answers, func(rule *dialogue.Rule) bool { return &rule.Trigger == answer.trigger })
+	return slices.ContainsFunc(slices.Concat(c.scene.Answers, c.scene.FallbackAnswers), func(rule *dialogue.Rule) bool { return &rule.Trigger == answer.trigger })
 }
 
 // expectsStatement reports an open question, whose answer can contain any keyword.
@@ -87,7 +107,7 @@ func (a *analyzer) findSpecificAnswer(q question) *ruleMatch {
 	}
 	isOutsideSlots := func(_ *dialogue.Trigger, span pattern.Span) bool { return !overlapsAny(span, a.slots.spans) }
 	for _, rules := range [][]*dialogue.Rule{a.scene.Answers, a.script.Answers} {
-		if answer := a.findLongestRule(rules, q.Span, isOutsideSlots); answer != nil {
+		if answer := a.findLongestRule(rules, q.Span, isOutsideSlots); answer != nil && (overlapsGoal(q.Span, a.goals) || !a.missesSubject(answer, q.Span)) {
 			head := a.findHeadBefore(q.Span, answer.span)
 			if headAnswer := a.findLongestRule(rules, head, isOutsideSlots); headAnswer != nil || a.hasOwnSubject(head) {
 				return headAnswer
@@ -194,8 +214,7 @@ func (a *analyzer) matchImplicitQuestion() {
 // matchKeywordAnswer applies the scene's answers to a statement without a reaction, because an unpunctuated
 // question can have the word order of a statement: "el vuelo sale a tiempo".
 func (a *analyzer) matchKeywordAnswer() {
-	isSmallTalk := a.step.Kind == dialogue.StepSmallTalk && a.step != a.script.Prompts.AnythingElse
-	if !a.scene.AnswersKeywords || isSmallTalk || a.hasKeywordException() || a.expectsStatement() || a.hasSpecificReaction() {
+	if !a.scene.AnswersKeywords || a.isSmallTalk(a.step) || a.hasKeywordException() || a.expectsStatement() || a.hasSpecificReaction() {
 		return
 	}
 	span := a.input.GetSpan()
@@ -205,12 +224,13 @@ func (a *analyzer) matchKeywordAnswer() {
 	}
 }
 
-// isIncidentalMatch reports that answer matches one word of the statement at span, which has too many keywords
-// to be about that word: "my brother sells internet cables".
+// isIncidentalMatch reports that the statement at span tells a story, gives a reason, or has too many other keywords
+// to be about the words that answer matches: "my brother sells internet cables".
 func (a *analyzer) isIncidentalMatch(answer *ruleMatch, span pattern.Span) bool {
-	const maxKeywordCount = 3
-	return len(a.goals) == 0 && answer.wordCount == 1 &&
-		(len(a.summarizeQuestion(a.input, span).keywords) > maxKeywordCount || len(a.cues.Narration.FindWithin(a.input, span)) > 0)
+	const maxUnexplainedCount = 1
+	isReason := len(a.cues.Reason.FindWithin(a.input, pattern.Span{End: answer.span.Start})) > 0
+	return len(a.goals) == 0 &&
+		(isReason || len(a.listUnexplainedKeywords(a.expandToSentence(answer.span), answer)) > maxUnexplainedCount || len(a.cues.Narration.FindWithin(a.input, span)) > 0)
 }
 
 func (a *analyzer) hasKeywordException() bool {
@@ -270,16 +290,10 @@ type questionSummary struct {
 	keywords      []*pattern.Token
 }
 
-func (a *analyzer) summarizeQuestion(input *pattern.Input, span pattern.Span) (summary questionSummary) {
-	ignored := listSpans(a.cues.LightWord.FindWithin(input, span))
-	if matches := a.cues.Interrogative.FindWithin(input, span); len(matches) > 0 {
-		summary.interrogative = a.script.ResolveCapture(matches[0].Captures[0]).ID
-		ignored = append(ignored, matches[0].Span)
-	}
-	for index := span.Start; index < span.End; index++ {
-		if token := &input.Tokens[index]; token.IsContentWord() && !overlapsAny(pattern.Span{Start: index, End: index + 1}, ignored) {
-			summary.keywords = append(summary.keywords, token)
-		}
+func (c *conversation) summarizeQuestion(input *pattern.Input, span pattern.Span) questionSummary {
+	summary := questionSummary{keywords: c.listKeywords(input, span, nil)}
+	if matches := c.script.Cues.Interrogative.FindWithin(input, span); len(matches) > 0 {
+		summary.interrogative = c.script.ResolveCapture(matches[0].Captures[0]).ID
 	}
 	return summary
 }

@@ -3,7 +3,7 @@ package tutor
 import (
 	"slices"
 
-	"dilo.app/server/internal/language"
+	"dilo.app/server/internal/lemma"
 	"dilo.app/server/internal/tutor/dialogue"
 	"dilo.app/server/internal/tutor/pattern"
 )
@@ -24,7 +24,7 @@ const (
 type question struct {
 	pattern.Span
 	kind questionKind
-	// opener holds the words that make it a question. It is empty for questionMarkOnly.
+	// opener holds the words that make it a question. It is empty when only the final mark does.
 	opener pattern.Span
 	// isComplete reports that the question ends with its opener: "how are you".
 	isComplete bool
@@ -34,7 +34,7 @@ type question struct {
 // or to the next question or statement, because speech has no punctuation.
 func (a *analyzer) findQuestions() []question {
 	var questions []question
-	for _, opener := range a.listOpeners() {
+	for _, opener := range slices.DeleteFunc(a.listOpeners(), a.opensStatement) {
 		if last := len(questions) - 1; last >= 0 && opener.Start < questions[last].End {
 			isMoreCertain := questions[last].kind == questionPossible && opener.kind != questionPossible
 			if (!a.input.Tokens[opener.Start].StartsClause && !isMoreCertain) || opener.Start < questions[last].opener.End {
@@ -48,16 +48,11 @@ func (a *analyzer) findQuestions() []question {
 		opener.kind = a.resolveQuestionKind(opener)
 		questions = append(questions, opener)
 	}
-	for index, token := range a.input.Tokens {
-		span := pattern.Span{Start: index, End: index + 1}
-		if !token.PrecedesQuestionMark {
-			continue
-		}
-		for !a.input.Tokens[span.Start].StartsSentence {
-			span.Start--
-		}
-		if !slices.ContainsFunc(questions, func(other question) bool { return other.Overlaps(span) }) {
-			questions = append(questions, question{Span: span, kind: questionMarkOnly})
+	for _, span := range a.input.ListSentences() {
+		last := a.getFinalToken(span)
+		canAsk := last.PrecedesQuestionMark || (!last.PrecedesPeriod && a.hasVerb(span))
+		if canAsk && !slices.ContainsFunc(questions, func(other question) bool { return other.Overlaps(span) }) {
+			questions = append(questions, question{Span: span, kind: a.classifySentence(span)})
 		}
 	}
 	slices.SortFunc(questions, func(a, b question) int { return a.Start - b.Start })
@@ -85,18 +80,49 @@ func (a *analyzer) findFrontedAnswer(q question) *ruleMatch {
 	return a.findLongestRule(a.scene.Answers, pattern.Span{Start: phrase.Start, End: q.End}, namesPhrase)
 }
 
-// resolveQuestionKind weighs the opener of q against the punctuation and the setting.
+// classifySentence returns the kind of a sentence that has neither an opener nor a period.
+func (a *analyzer) classifySentence(span pattern.Span) questionKind {
+	hasCue := func(cue dialogue.Phrases) bool { return len(cue.FindWithin(a.input, span)) > 0 }
+	switch {
+	case !a.getFinalToken(span).PrecedesQuestionMark:
+		return questionPossible
+	case a.hasVerb(span) && !hasCue(a.cues.Want) && !hasCue(a.cues.TagQuestion):
+		return questionInquiry
+	default:
+		return questionMarkOnly
+	}
+}
+
+func (a *analyzer) hasVerb(span pattern.Span) bool {
+	return len(a.cues.FullClause.FindWithin(a.input, span)) > 0 || slices.ContainsFunc(a.input.Tokens[span.Start:span.End], func(token pattern.Token) bool {
+		return token.IsContentWord() && token.CanBe(lemma.Verb) && !token.CanBe(lemma.Noun, lemma.Adjective) && !token.HasTense(lemma.Infinitive)
+	})
+}
+
+// opensStatement reports an opener that can also start a statement, in a sentence that ends with a period: "when I was ten."
+// In a task, a possible question stays one, because it is answered only when a rule of the scene matches.
+func (a *analyzer) opensStatement(opener question) bool {
+	if opener.kind == questionPossible {
+		return a.isSmallTalk(a.step) && a.getFinalToken(opener.Span).PrecedesPeriod
+	}
+	return a.isAmbiguous(opener) && a.getFinalToken(opener.Span).PrecedesPeriod
+}
+
+func (a *analyzer) isAmbiguous(q question) bool {
+	return q.kind == questionInquiry && slices.Contains(listSpans(a.cues.AmbiguousOpener.FindAll(a.input)), q.opener)
+}
+
+// resolveQuestionKind weighs the opener of q against the final mark of its sentence and the setting.
 func (a *analyzer) resolveQuestionKind(q question) questionKind {
-	last := a.input.Tokens[q.End-1]
-	followsContrast := q.Start > 0 && a.input.Tokens[q.Start-1].Is("but", "pero", "aunque")
+	last := a.getFinalToken(q.Span)
 	switch {
 	case last.PrecedesQuestionMark && q.kind == questionPossible,
 		q.kind == questionRequest && len(a.cues.IndirectQuestion.FindWithin(a.input, q.Span)) > 0:
 		return questionInquiry
-	case last.PrecedesQuestionMark:
+	case last.PrecedesQuestionMark, q.isComplete, len(a.cues.StatedQuestion.FindWithin(a.input, q.Span)) > 0:
 		return q.kind
-	case last.PrecedesPeriod && q.kind == questionInquiry && a.Language == language.Spanish,
-		(a.mission == nil || followsContrast) && overlapsAny(q.opener, listSpans(a.cues.RolePlayQuestion.FindAll(a.input))):
+	case a.isAmbiguous(q),
+		(a.mission == nil || last.PrecedesPeriod) && overlapsAny(q.opener, listSpans(a.cues.RolePlayQuestion.FindAll(a.input))):
 		return questionPossible
 	default:
 		return q.kind
@@ -124,6 +150,7 @@ func (a *analyzer) listOpeners() []question {
 	for _, match := range a.cues.UninvertedQuestion.FindAffirmed(a.input) {
 		openers = append(openers, question{Span: match.Span, opener: match.Span, kind: questionInquiry})
 	}
+	addOpeners(a.cues.StatedQuestion, questionInquiry, false)
 	addOpeners(a.cues.OpenQuestion, questionInquiry, false)
 	addOpeners(a.cues.Question, questionInquiry, false)
 	addOpeners(a.cues.WeakQuestion, questionPossible, false)
@@ -141,6 +168,10 @@ func (a *analyzer) findQuestionEnd(openerEnd int) int {
 		}
 	}
 	return len(a.input.Tokens)
+}
+
+func (a *analyzer) isInQuestion(span pattern.Span) bool {
+	return slices.ContainsFunc(a.questions, func(q question) bool { return q.kind != questionPossible && q.Overlaps(span) })
 }
 
 func (a *analyzer) isInInquiry(span pattern.Span) bool {

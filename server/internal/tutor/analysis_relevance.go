@@ -21,7 +21,7 @@ func (a *analyzer) detectOffTopic() bool {
 	if slices.ContainsFunc(mentions, func(mention topicMention) bool { return mention.topic == topic }) {
 		return false
 	}
-	keywords := a.summarizeQuestion(a.input, a.input.GetSpan()).keywords
+	keywords := a.listKeywords(a.input, a.input.GetSpan(), nil)
 	isAnswer := a.startsWithEllipticalAnswer() && !a.mismatchesAnswerType(keywords, mentions)
 	return !isAnswer && !a.containsKeyword(a.step.Ask.ListLines(a.band), keywords)
 }
@@ -70,13 +70,58 @@ func (a *analyzer) isEllipticalClause(clause pattern.Span) bool {
 }
 
 // containsKeyword reports whether one of lines has the lemma of one of keywords.
-func (a *analyzer) containsKeyword(lines []dialogue.Line, keywords []*pattern.Token) bool {
+func (c *conversation) containsKeyword(lines []dialogue.Line, keywords []*pattern.Token) bool {
 	for _, line := range lines {
-		for _, token := range pattern.NewInput(a.Language, line.Text(a.Language), nil).Tokens {
+		for _, token := range pattern.NewInput(c.Language, line.Text(c.Language), nil).Tokens {
 			if slices.ContainsFunc(keywords, token.SharesLemma) {
 				return true
 			}
 		}
 	}
 	return false
+}
+
+// listKeywords returns the content words of span that are outside ignored, without light words and question words.
+func (c *conversation) listKeywords(input *pattern.Input, span pattern.Span, ignored []pattern.Span) (keywords []*pattern.Token) {
+	cues := &c.script.Cues
+	ignored = slices.Concat(ignored, listSpans(cues.LightWord.FindWithin(input, span)), listSpans(cues.Interrogative.FindWithin(input, span)))
+	for index := span.Start; index < span.End; index++ {
+		if token := &input.Tokens[index]; token.IsContentWord() && !overlapsAny(pattern.Span{Start: index, End: index + 1}, ignored) {
+			keywords = append(keywords, token)
+		}
+	}
+	return keywords
+}
+
+// missesSubject reports that the question at span is mostly about words that neither answer's pattern, its wording nor
+// the situation explains: "how much are the crutches" for a rule that matches "how much" and gives the fee.
+func (a *analyzer) missesSubject(answer *ruleMatch, span pattern.Span) bool {
+	const maxUnexplainedCount = 2
+	matchedCount := len(a.listKeywords(a.input, answer.span, listSpans(a.cues.GeneralWord.FindWithin(a.input, span))))
+	nouns := slices.DeleteFunc(a.listUnexplainedKeywords(span, answer), func(keyword *pattern.Token) bool { return !isUnambiguousNoun(*keyword) })
+	return len(nouns) > maxUnexplainedCount*matchedCount
+}
+
+// listUnexplainedKeywords omits general words, those of the scene and the tutor's last turn, and those that matches find or say.
+func (a *analyzer) listUnexplainedKeywords(span pattern.Span, matches ...*ruleMatch) []*pattern.Token {
+	var explained []pattern.Span
+	for _, phrases := range []dialogue.Phrases{a.cues.GeneralWord, a.scene.About, a.scene.Related} {
+		explained = append(explained, listSpans(phrases.FindWithin(a.input, span))...)
+	}
+	if topic := a.findTopic(a.state.topic.id); topic != nil {
+		explained = append(explained, listSpans(topic.Match.FindWithin(a.input, span))...)
+	}
+	for _, slot := range a.scene.Slots {
+		explained = append(explained, listSpans(slot.FindValues(a.input, false))...)
+	}
+	var lines []dialogue.Line
+	for _, match := range matches {
+		explained, lines = append(explained, match.span), append(lines, match.Say.ListLines(a.band)...)
+	}
+	for _, line := range a.state.lastLines {
+		lines = append(lines, a.renderLine(line))
+	}
+	return slices.DeleteFunc(a.listKeywords(a.input, span, explained), func(keyword *pattern.Token) bool {
+		return a.containsKeyword(lines, []*pattern.Token{keyword})
+	})
 }

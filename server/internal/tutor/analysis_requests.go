@@ -34,19 +34,29 @@ func (a *analyzer) detectRequests() conversationRequests {
 		isSceneSubject := a.mission != nil && (requests.topic == nil || a.findLongestRule(a.scene.Answers, subject, nil) != nil)
 		requests.proposesTopic = !isSceneSubject && (requests.topic != nil || !requests.rejectsTopic)
 	}
-	for _, match := range a.cues.Leaving.FindAffirmed(a.input) {
-		if !a.usesTerm && !a.isInInquiry(match.Span) {
-			requests.saysGoodbye = true
-			a.claimedSpans = append(a.claimedSpans, pattern.Span{Start: match.Start, End: len(a.input.Tokens)})
-		}
-	}
-	for _, match := range a.cues.Goodbye.FindAffirmed(a.input) {
-		if !a.usesTerm && len(a.listTokensOutside([]pattern.Span{{End: match.End}})) == 0 && !a.isInInquiry(match.Span) {
-			requests.saysGoodbye, requests.isGoodbyeCertain = true, a.isGoodbyeCertain()
-			a.claimedSpans = append(a.claimedSpans, match.Span)
-		}
+	if !a.usesTerm {
+		requests.saysGoodbye, requests.isGoodbyeCertain = a.detectGoodbye()
 	}
 	return requests
+}
+
+// detectGoodbye is certain of a goodbye that ends the turn, and of two different signs of leaving.
+func (a *analyzer) detectGoodbye() (saysGoodbye, isCertain bool) {
+	cues, signCount := []dialogue.Phrases{a.cues.Goodbye, a.cues.Leaving}, 0
+	if len(a.listOpenGoals(a.state)) == 0 {
+		cues = append(cues, a.cues.Parting)
+	}
+	for _, cue := range cues {
+		spans := slices.DeleteFunc(listSpans(cue.FindAffirmed(a.input)), func(span pattern.Span) bool { return a.isInQuestion(span) || overlapsAny(span, a.claimedSpans) })
+		for _, span := range spans {
+			a.claimedSpans = append(a.claimedSpans, pattern.Span{Start: span.Start, End: a.expandToClause(span).End})
+		}
+		signCount += min(1, len(spans))
+	}
+	endsTurn := slices.ContainsFunc(a.cues.Goodbye.FindAffirmed(a.input), func(match pattern.Match) bool {
+		return len(a.listTokensOutside([]pattern.Span{{End: match.End}})) == 0
+	})
+	return signCount > 0, signCount > 1 || (signCount == 1 && endsTurn && a.isGoodbyeCertain())
 }
 
 // isGoodbyeCertain is false for vocabulary practice. A single recognized token can be a

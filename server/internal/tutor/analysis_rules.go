@@ -86,7 +86,8 @@ func (a *analyzer) matchSceneReactions() {
 		})
 		return trigger != first.trigger && !sharesSlot && a.isFreeStatement(trigger, span) && !a.locateTrigger(trigger, span).Overlaps(firstClause)
 	})
-	if second != nil && second.Say.GetID() != first.Say.GetID() {
+	// A step reply and two remarks would be too long, and tend to contradict each other.
+	if second != nil && second.Say.GetID() != first.Say.GetID() && (a.stepReply == nil || !second.isRemark()) {
 		a.reactions = append(a.reactions, a.claimSpan(second))
 	}
 }
@@ -102,6 +103,11 @@ func (a *analyzer) locateTrigger(trigger *dialogue.Trigger, span pattern.Span) p
 		}
 	}
 	return a.input.GetSpan()
+}
+
+// isRemark reports a reaction to a phrase that changes nothing in the call.
+func (m *ruleMatch) isRemark() bool {
+	return m.span.Length() > 0 && len(m.captures) == 0 && len(m.Set) == 0 && m.Then == nil && !m.IsExclusive
 }
 
 func (m *ruleMatch) isSpoken() bool {
@@ -176,7 +182,7 @@ func (a *analyzer) findStepReply() *ruleMatch {
 		match.Outcome = outcome.Outcome
 	}
 	for _, q := range a.questions {
-		if q.kind == questionInquiry && a.findSpecificAnswer(q) != nil {
+		if q.kind == questionInquiry && (a.findSpecificAnswer(q) != nil || (q.Start > 0 && len(a.cues.Interrogative.FindWithin(a.input, q.Span)) > 0)) {
 			match.span.End = min(match.span.End, q.Start)
 		}
 	}
@@ -186,13 +192,20 @@ func (a *analyzer) findStepReply() *ruleMatch {
 	return match
 }
 
-// listReplySpans puts a small-talk answer before its reason, which can name the rejected choice:
-// "the city because the countryside is boring".
+// listReplySpans puts the first sentence of a small-talk answer before the others, and both before a reason or
+// contrast, which can name the rejected choice: "the city because the countryside is boring".
 func (a *analyzer) listReplySpans() []pattern.Span {
-	if reasons := a.cues.Reason.FindAll(a.input); len(reasons) > 0 && a.step.Kind == dialogue.StepSmallTalk && a.polarity == "" {
-		return []pattern.Span{{End: reasons[0].Start}, a.input.GetSpan()}
+	whole := a.input.GetSpan()
+	if a.step.Kind != dialogue.StepSmallTalk {
+		return []pattern.Span{whole}
 	}
-	return []pattern.Span{a.input.GetSpan()}
+	answer := whole
+	for _, match := range slices.Concat(a.cues.Reason.FindAll(a.input), a.cues.Contrast.FindAll(a.input)) {
+		if a.polarity == "" {
+			answer.End = min(answer.End, match.Start)
+		}
+	}
+	return []pattern.Span{{End: min(answer.End, a.input.ListSentences()[0].End)}, answer, whole}
 }
 
 func getPolarityOutcome(step *dialogue.Step, answer polarity) *dialogue.ShortOutcome {

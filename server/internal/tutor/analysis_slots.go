@@ -75,10 +75,13 @@ func (a *analyzer) fillSlots() {
 	}
 }
 
-// fillSingleValue takes the last affirmed value, so that a learner can correct themselves.
+// fillSingleValue takes the first affirmed value, or a later one with which the learner corrects themselves.
 func (a *analyzer) fillSingleValue(slot *dialogue.Slot, mentions []slotMention) {
-	for _, mention := range mentions {
+	for index, mention := range mentions {
 		current := a.slots.variables[slot.Name]
+		if index > 0 && a.startsAside(pattern.Span{Start: mentions[index-1].End, End: mention.Start}) {
+			return
+		}
 		if !mention.isNegated {
 			items := []dialogue.Item{{Value: mention.value}}
 			a.slots.variables[slot.Name], a.slots.changes[slot.Name] = items, items
@@ -87,6 +90,12 @@ func (a *analyzer) fillSingleValue(slot *dialogue.Slot, mentions []slotMention) 
 			a.slots.variables[slot.Name] = nil
 		}
 	}
+}
+
+// startsAside reports a reason or contrast in span that corrects nothing: "in March because my lease ends in February".
+func (a *analyzer) startsAside(span pattern.Span) bool {
+	countMatches := func(cue dialogue.Phrases) int { return len(cue.FindWithin(a.input, span)) }
+	return countMatches(a.cues.Reason)+countMatches(a.cues.Contrast) > 0 && countMatches(a.cues.Replacement)+countMatches(a.cues.Want)+countMatches(a.cues.Request) == 0
 }
 
 func (a *analyzer) recordMention(mention slotMention) {
@@ -118,13 +127,16 @@ func (a *analyzer) findMentions(slots []*dialogue.Slot) []slotMention {
 	slices.SortFunc(mentions, func(a, b slotMention) int { return a.Start - b.Start })
 	mentions = a.removeQuestionSubjects(mentions)
 
-	// One accepted value carries the other uncued values of a task turn, and so does a first clause of values only.
-	isTask := a.step.Kind != dialogue.StepSmallTalk
-	acceptsAll := (isTask && len(mentions) > 0 && a.isFragment(append(spans, a.getTextAfterClause(mentions[0].Span)))) || slices.ContainsFunc(mentions, func(m slotMention) bool {
-		return m.rank == rankVolunteered || (isTask && m.rank > rankNone)
-	})
-	return slices.DeleteFunc(mentions, func(m slotMention) bool {
-		return m.rank == rankNone && (!acceptsAll || a.isInInquiry(m.Span))
+	// An accepted value carries the other uncued values of its sentence in a task turn, and so does a first clause of values only.
+	isTask, accepted := a.step.Kind != dialogue.StepSmallTalk, slices.Clone(mentions)
+	return slices.DeleteFunc(accepted, func(m slotMention) bool {
+		sentence := a.expandToSentence(m.Span)
+		first := mentions[slices.IndexFunc(mentions, func(other slotMention) bool { return other.Overlaps(sentence) })]
+		isCarried := (isTask && a.isFragment(append(spans, pattern.Span{End: sentence.Start}, a.getTextAfterClause(first.Span)))) ||
+			slices.ContainsFunc(mentions, func(other slotMention) bool {
+				return other.Overlaps(sentence) && (other.rank == rankVolunteered || (isTask && other.rank > rankNone))
+			})
+		return m.rank == rankNone && (!isCarried || a.isInInquiry(m.Span))
 	})
 }
 
@@ -149,6 +161,10 @@ func (a *analyzer) rankMention(mention slotMention) mentionRank {
 	slot := mention.slot
 	isExpected := slot.Name == a.step.Slot || slices.Contains(a.step.Accepts, slot.Name)
 	if a.isInInquiry(mention.Span) && (!isExpected || !a.isProposal(mention.Span)) {
+		return rankNone
+	}
+	// "The small one talks a lot" orders nothing.
+	if a.isSmallTalk(a.step) && !isExpected && !slot.Echo.IsEmpty() && !a.followsWish(mention.Span) {
 		return rankNone
 	}
 	rank := rankNone

@@ -63,30 +63,6 @@ func (a *analyzer) listStatedMentions() []topicMention {
 	})
 }
 
-// findMainTopic returns nil when the statements name several topics, or one only in an adjunct: "a letter from my brother".
-func (a *analyzer) findMainTopic() *dialogue.Topic {
-	mentions := a.listStatedMentions()
-	if len(mentions) == 0 {
-		return nil
-	}
-	first := mentions[0]
-	hasOtherTopic := slices.ContainsFunc(mentions, func(other topicMention) bool { return other.topic != first.topic && !other.Overlaps(first.Span) })
-	if hasOtherTopic || a.findHeadBefore(a.input.GetSpan(), first.Span).Length() > 0 || (len(mentions) == 1 && a.precedesNoun(first.Span)) {
-		return nil
-	}
-	return first.topic
-}
-
-// precedesNoun reports that span has an object or modifies a noun: "painting my garage", "a football sticker".
-func (a *analyzer) precedesNoun(span pattern.Span) bool {
-	for _, token := range a.input.Tokens[span.End:a.expandToClause(span).End] {
-		if !token.CanBe(lemma.Article) && !token.Is("my", "our", "mi", "mis") {
-			return isUnambiguousNoun(token)
-		}
-	}
-	return false
-}
-
 func (a *analyzer) findTopicWithin(span pattern.Span) *dialogue.Topic {
 	if mentions := a.listTopicMentions(span); len(mentions) > 0 {
 		return mentions[0].topic
@@ -98,7 +74,7 @@ func (a *analyzer) findTopicWithin(span pattern.Span) *dialogue.Topic {
 func (a *analyzer) findFrame() *frameMatch {
 	var rejected *frameMatch
 	for _, mention := range a.listTopicMentions(a.input.GetSpan()) {
-		if slices.ContainsFunc(a.questions, func(q question) bool { return q.kind != questionPossible && q.Overlaps(mention.Span) }) {
+		if a.isInQuestion(mention.Span) {
 			continue
 		}
 		switch frame := a.findFrameOf(mention); {

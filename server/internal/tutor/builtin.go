@@ -8,14 +8,16 @@ import (
 	"dilo.app/server/api"
 	"dilo.app/server/internal/content"
 	"dilo.app/server/internal/language"
+	"dilo.app/server/internal/punctuation"
 	"dilo.app/server/internal/tutor/dialogue"
 )
 
 // Builtin is the Responder that follows the script of package dialogue. Its replies are a pure
 // function of the request.
 type Builtin struct {
-	script *dialogue.Script
-	words  wordIndex
+	script            *dialogue.Script
+	words             wordIndex
+	punctuationModels map[language.Code]*punctuation.Model
 }
 
 // conversation holds what is constant during a turn.
@@ -36,7 +38,13 @@ func NewBuiltin(catalog *content.Catalog) (*Builtin, error) {
 	if err != nil {
 		return nil, err
 	}
-	return &Builtin{script: script, words: newWordIndex(catalog)}, nil
+	b := &Builtin{script: script, words: newWordIndex(catalog), punctuationModels: map[language.Code]*punctuation.Model{}}
+	for _, lang := range []language.Code{language.English, language.Spanish} {
+		if b.punctuationModels[lang], err = punctuation.Load(lang); err != nil {
+			return nil, err
+		}
+	}
+	return b, nil
 }
 
 // Respond implements Responder.
@@ -119,7 +127,7 @@ func (c *conversation) collectVariables(state State) dialogue.Variables {
 	}
 	step := c.getPendingStep(state)
 	variables[dialogue.VariableStep] = dialogue.NewLabelItems(step.Name)
-	if step.Kind == dialogue.StepSmallTalk {
+	if c.isSmallTalk(step) {
 		variables[dialogue.VariableSmallTalk] = dialogue.NewLabelItems(dialogue.VariableSmallTalk)
 	}
 	return variables
@@ -128,4 +136,9 @@ func (c *conversation) collectVariables(state State) dialogue.Variables {
 // getPendingStep returns an empty step when none is pending, as with another responder.
 func (c *conversation) getPendingStep(state State) *dialogue.Step {
 	return cmp.Or(c.script.FindStep(state.pending.id), &dialogue.Step{})
+}
+
+// isSmallTalk excludes the shared prompts with which a scene continues its business.
+func (c *conversation) isSmallTalk(step *dialogue.Step) bool {
+	return step.Kind == dialogue.StepSmallTalk && step != c.script.Prompts.AnythingElse && step != c.script.Prompts.Clarification
 }

@@ -20,7 +20,9 @@ var verbatimWording = dialogue.NewWording(dialogue.Line{English: "{hint}", Spani
 func (c *conversation) renderReply(selected action) Reply {
 	var lines []dialogue.Line
 	for _, line := range selected.lines {
-		lines = append(lines, c.removeRepeatedConsent(c.removeRepeatedFormula(c.renderLine(line), lines), lines))
+		if rendered := c.renderLine(line); !c.paraphrasesEarlierLine(rendered, lines) {
+			lines = append(lines, c.removeRepeatedConsent(c.removeRepeatedFormula(rendered, lines), lines))
+		}
 	}
 	joined := dialogue.JoinLines(lines...)
 	text := dialogue.NewLine(func(lang language.Code) string { return removeRepeatedSentences(joined.Text(lang)) })
@@ -43,6 +45,18 @@ func (c *conversation) renderReply(selected action) Reply {
 		reply.Help.Hints = append(reply.Help.Hints, hint)
 	}
 	return reply
+}
+
+// paraphrasesEarlierLine reports a statement of which previous has said three keywords in four. Two rules can give the same information.
+func (c *conversation) paraphrasesEarlierLine(line dialogue.Line, previous []dialogue.Line) bool {
+	const minKeywordCount = 6
+	input := pattern.NewInput(c.Language, line.Text(c.Language), nil)
+	keywords := c.listKeywords(input, input.GetSpan(), nil)
+	if len(previous) == 0 || len(keywords) < minKeywordCount || strings.ContainsAny(line.English, `?:"`) {
+		return false
+	}
+	newKeywords := slices.DeleteFunc(slices.Clone(keywords), func(keyword *pattern.Token) bool { return c.containsKeyword(previous, []*pattern.Token{keyword}) })
+	return len(newKeywords)*4 <= len(keywords)
 }
 
 // removeRepeatedConsent drops the "Of course," that opens line, if previous has already consented.

@@ -5,6 +5,7 @@ import (
 	"slices"
 
 	"dilo.app/server/internal/tutor/dialogue"
+	"dilo.app/server/internal/tutor/pattern"
 )
 
 // State is all that the built-in tutor knows about a call. A turn returns a new State and leaves
@@ -23,6 +24,9 @@ type State struct {
 	topic currentTopic
 	// closedTopicIDs are the topics that were raised or rejected, which the tutor does not raise again.
 	closedTopicIDs []string
+
+	// recentKeywords are the last content words of the learner's statements.
+	recentKeywords []*pattern.Token
 
 	promptedTerms          []string
 	isWordPromptPostponed  bool

@@ -21,7 +21,7 @@ type Frame struct {
 	ShowsHobby   bool    `yaml:"hobby"`
 }
 
-// Cues are the phrases that the engine itself looks for. shared/cues.yaml describes each.
+// Cues are the phrases that the engine itself looks for. The files of shared/cues/ describe each.
 type Cues struct {
 	Yes                Phrases `yaml:"yes"`
 	WeakYes            Phrases `yaml:"weakYes"`
@@ -34,6 +34,9 @@ type Cues struct {
 	OpenQuestion       Phrases `yaml:"openQuestion"`
 	UninvertedQuestion Phrases `yaml:"uninvertedQuestion"`
 	CompleteQuestion   Phrases `yaml:"completeQuestion"`
+	StatedQuestion     Phrases `yaml:"statedQuestion"`
+	AmbiguousOpener    Phrases `yaml:"ambiguousOpener"`
+	Unsplit            Phrases `yaml:"unsplit"`
 	NotQuestion        Phrases `yaml:"notQuestion"`
 	Proposal           Phrases `yaml:"proposal"`
 	IndirectQuestion   Phrases `yaml:"indirectQuestion"`
@@ -69,11 +72,20 @@ type Cues struct {
 	Narration          Phrases `yaml:"narration"`
 	Adjunct            Phrases `yaml:"adjunct"`
 	NounSubject        Phrases `yaml:"nounSubject"`
+	Trouble            Phrases `yaml:"trouble"`
+	NotTrouble         Phrases `yaml:"notTrouble"`
+	TroubleQuestion    Phrases `yaml:"troubleQuestion"`
+	Sympathy           Phrases `yaml:"sympathy"`
+	Contrast           Phrases `yaml:"contrast"`
+	Misunderstanding   Phrases `yaml:"misunderstanding"`
+	GeneralWord        Phrases `yaml:"generalWord"`
+	QuestionInvitation Phrases `yaml:"questionInvitation"`
 	Apology            Phrases `yaml:"apology"`
 	Consent            Phrases `yaml:"consent"`
 	OutOfRole          Phrases `yaml:"outOfRole"`
 	IdentityQuestion   Phrases `yaml:"identityQuestion"`
 	Leaving            Phrases `yaml:"leaving"`
+	Parting            Phrases `yaml:"parting"`
 	Goodbye            Phrases `yaml:"goodbye"`
 	ProposeTopic       Phrases `yaml:"proposeTopic"`
 	ChangeTopic        Phrases `yaml:"changeTopic"`
@@ -83,6 +95,9 @@ type Cues struct {
 // Responses are the lines that the engine itself says. shared/responses.yaml describes each.
 type Responses struct {
 	Acknowledgement  Wording `yaml:"acknowledgement"`
+	Concession       Wording `yaml:"concession"`
+	Sympathy         Wording `yaml:"sympathy"`
+	Misunderstanding Wording `yaml:"misunderstanding"`
 	Confirmation     Wording `yaml:"confirmation"`
 	Replacement      Wording `yaml:"replacement"`
 	Removal          Wording `yaml:"removal"`
@@ -121,12 +136,13 @@ type Responses struct {
 
 // Prompts are the steps that the engine itself asks. shared/prompts.yaml describes each.
 type Prompts struct {
-	GoodbyeCheck *Step   `yaml:"goodbyeCheck"`
-	AnythingElse *Step   `yaml:"anythingElse"`
-	TellMore     *Step   `yaml:"tellMore"`
-	ChooseTopic  *Step   `yaml:"chooseTopic"`
-	UnknownTopic *Step   `yaml:"unknownTopic"`
-	TopicSteps   []*Step `yaml:"topicSteps"`
-	Invitations  []*Step `yaml:"invitations"`
-	Lessons      []*Step `yaml:"lessons"`
+	GoodbyeCheck  *Step   `yaml:"goodbyeCheck"`
+	AnythingElse  *Step   `yaml:"anythingElse"`
+	Clarification *Step   `yaml:"clarification"`
+	TellMore      *Step   `yaml:"tellMore"`
+	ChooseTopic   *Step   `yaml:"chooseTopic"`
+	UnknownTopic  *Step   `yaml:"unknownTopic"`
+	TopicSteps    []*Step `yaml:"topicSteps"`
+	Invitations   []*Step `yaml:"invitations"`
+	Lessons       []*Step `yaml:"lessons"`
 }

@@ -13,7 +13,7 @@ func mergeFields(target, source reflect.Value) error {
 		existing := target.FieldByIndex(field.Index)
 		switch {
 		case value.IsZero():
-		case field.Anonymous:
+		case field.Anonymous, field.Type == reflect.TypeFor[Cues]():
 			if err := mergeFields(existing, value); err != nil {
 				return err
 			}

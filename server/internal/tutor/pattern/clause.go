@@ -33,7 +33,7 @@ var clauseGrammars = map[language.Code]clauseGrammar{
 		trailingFillers: newWordSet("please thanks luna then too though anyway sir madam thank_you i_think i_guess"),
 		subjects:        newWordSet("i we"),
 		auxiliaries:     newWordSet("am are was were do did can could may shall should will would must have"),
-		verbNegators:    newWordSet("not never hate dislike"),
+		verbNegators:    newWordSet("not never hate hates dislike dislikes"),
 		nounNegators:    newWordSet("no non without neither nor except cancel forget instead_of rather_than allergic_to"),
 		scopeLimits:     newWordSet("just only with so please until"),
 		scopeExtenders:  newWordSet("or"),
@@ -44,7 +44,7 @@ var clauseGrammars = map[language.Code]clauseGrammar{
 			gracias luna entonces tambien ahora perfecto genial ok okay por_favor lo_siento buenos_dias buenas_tardes buenas_noches
 			muchas_gracias de_acuerdo por_cierto una_pregunta`),
 		trailingFillers: newWordSet("gracias luna entonces tambien senora senorita por_favor muchas_gracias"),
-		verbNegators:    newWordSet("nunca tampoco jamas odio detesto"),
+		verbNegators:    newWordSet("nunca tampoco jamas odio odia detesto detesta"),
 		nounNegators:    newWordSet("no sin ni excepto cancele cancela cancelar quite quita olvide vez_de lugar_de nada_de alergico_a alergica_a alergia_a"),
 		scopeLimits:     newWordSet("solo solamente mejor con gracias hasta"),
 		scopeExtenders:  newWordSet("o"),

@@ -74,15 +74,24 @@ func (i *Input) GetSpan() Span {
 	return Span{End: len(i.Tokens)}
 }
 
-// GetLastSentence returns the span of the last sentence.
-func (i *Input) GetLastSentence() Span {
-	span := i.GetSpan()
+// ListSentences returns the span of each sentence.
+func (i *Input) ListSentences() []Span {
+	var spans []Span
 	for index := range i.Tokens {
 		if i.Tokens[index].StartsSentence {
-			span.Start = index
+			spans = append(spans, Span{Start: index})
 		}
+		spans[len(spans)-1].End = index + 1
 	}
-	return span
+	return spans
+}
+
+// GetLastSentence returns the span of the last sentence, which is empty without tokens.
+func (i *Input) GetLastSentence() Span {
+	if spans := i.ListSentences(); len(spans) > 0 {
+		return spans[len(spans)-1]
+	}
+	return Span{}
 }
 
 // FindAll returns the non-empty matches of pattern inside span, including negated ones, ordered by start.

@@ -18,9 +18,12 @@ type node interface {
 
 // tokenPredicates are the built-in classes that match one token.
 var tokenPredicates = map[string]func(*Token) bool{
-	"word":       func(t *Token) bool { return !t.isNegator },
-	"name":       (*Token).canBeName,
-	"noun":       func(t *Token) bool { return t.IsContentWord() && (t.CanBe(lemma.Noun) || len(t.Readings) == 0) },
+	"word": func(t *Token) bool { return !t.isNegator },
+	"name": (*Token).canBeName,
+	"noun": func(t *Token) bool { return t.IsContentWord() && (t.CanBe(lemma.Noun) || len(t.Readings) == 0) },
+	"onlyNoun": func(t *Token) bool {
+		return t.IsContentWord() && t.CanBe(lemma.Noun) && !t.CanBe(lemma.Verb, lemma.Adverb, lemma.Interjection) && t.Key != "gracias"
+	},
 	"adjective":  func(t *Token) bool { return t.CanBe(lemma.Adjective) },
 	"verb":       func(t *Token) bool { return t.CanBe(lemma.Verb, lemma.Modal) },
 	"infinitive": func(t *Token) bool { return t.HasTense(lemma.Infinitive) },

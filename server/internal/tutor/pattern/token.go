@@ -23,7 +23,7 @@ type Token struct {
 	StartsClause   bool
 	// FollowsPunctuation reports a comma or a stronger mark before the token.
 	FollowsPunctuation bool
-	// PrecedesQuestionMark and PrecedesPeriod report the mark directly after the token.
+	// PrecedesQuestionMark and PrecedesPeriod report the mark directly after the token. An exclamation mark counts as a period.
 	PrecedesQuestionMark, PrecedesPeriod bool
 	// IsFiller reports a word such as "well" or "please" at the edge of a clause.
 	IsFiller  bool
@@ -60,7 +60,7 @@ var symbolRewrites = []struct {
 	{regexp.MustCompile(`(\d)(\pL)`), "$1 $2"},
 	{regexp.MustCompile(`(?i)\b([ap])\.m\b\.?`), "${1}m"},
 	{regexp.MustCompile(`(?i)\b(mrs?|ms|dra?|sra?)\.`), "$1"},
-	{regexp.MustCompile(`(?i)\bi(d|ll) (like|love|rather|prefer|say|have|take|be|go|get|pay|try|do|just)\b`), "i'$1 $2"},
+	{regexp.MustCompile(`(?i)\bi(d|ll) (like|love|rather|prefer|say|have|take|be|go|get|pay|try|do|just|give|call|need|think|see|come|wait|let|send|bring|ask|tell|check|leave|stay)\b`), "i'$1 $2"},
 }
 
 var (
@@ -110,7 +110,7 @@ func tokenizeText(lang language.Code, text string) []Token {
 		first.StartsSentence = firstIndex == 0 || strings.ContainsAny(separator, ".!?¿;\n")
 		first.FollowsPunctuation = first.StartsSentence || strings.ContainsAny(separator, ",:¡(—") || strings.Contains(separator, " - ")
 		last, rest := &tokens[len(tokens)-1], strings.TrimLeft(text[source.End:], ` !"”)`)
-		last.PrecedesQuestionMark, last.PrecedesPeriod = strings.HasPrefix(rest, "?"), strings.HasPrefix(rest, ".")
+		last.PrecedesQuestionMark, last.PrecedesPeriod = strings.HasPrefix(rest, "?"), strings.HasPrefix(rest, ".") || (strings.HasPrefix(text[source.End:], "!") && !strings.HasPrefix(rest, "?"))
 		previousEnd = source.End
 	}
 	return tokens

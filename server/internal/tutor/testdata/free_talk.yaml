@@ -22,10 +22,10 @@ conversations:
   - name: does not take a relative's job for the learner's
     turns:
       - { say: my mother is a nurse, expect: [your mother works], reject: [you work] }
-  - name: opens a mentioned topic without claiming a taste
+  - name: raises no topic for a keyword without a frame
     language: es
     turns:
-      - { say: viajar en avion es muy caro, expect: [Te gusta viajar], reject: [abre la mente] }
+      - { say: viajar en avion es muy caro, reject: [Te gusta viajar, abre la mente] }
   - name: answers a question about a topic and returns it
     turns:
       - { say: do you like music, expect: [jazz, Do you like music], reject: [Let's talk] }

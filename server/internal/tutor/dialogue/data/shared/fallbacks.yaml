@@ -274,12 +274,6 @@ classes:
   futureTime: >-
     tomorrow, tonight, next week/weekend/month/year
     | ^ mañana, esta noche, (la semana/el mes/el año) que viene, (la próxima semana/el próximo mes/el próximo año)
-  trouble: >-
-    sick, ill, hospital, hurt, pain, accident, cry+, angry, sad, scared, afraid, worst, worse, terrible, horrible, awful, broke, broken, lost,
-    stuck, fell down/off/over, problem, annoying, died, dead
-    | enfermo, enferma, hospital, daño, gritar+, dolor, dolía, accidente, llorar+, tenía miedo, enojado, enojada, enfadado, triste, asustado,
-    asustada, peor, terrible, horrible, rompí, rompió, roto, rota, perdí, perdimos, me caí, desafortunadamente, por desgracia, vergüenza, vomitar+,
-    mareado, mareada, morir+, muerto, muerta, decepcionado, decepcionada
 
 steps:
   howDidItGo:

@@ -12,18 +12,27 @@ prompts:
   anythingElse:
     ask:
       - Is there anything else? | ¿Alguna otra cosa?
-      - Anything else you'd like to know? | ¿[Quieres/Quiere] saber algo más?
+      - Can I help you with anything else? | ¿Puedo [ayudarte/ayudarle] en algo más?
     hint: No, that's all, thank you. | No, eso es todo, gracias.
     replies:
       - { match: "^ yes $ | ^ sí $", if: wordCount<4, say: "Of course, tell me. | Claro, [dime/dígame].", stay: true, wait: true }
+    ifNo: Very good. | Muy bien.
+
+  # Asked after an unrecognized answer to anythingElse.
+  clarification:
+    ask:
+      - Sorry, I'm not sure what you need. Could you say it another way? | [Perdona/Perdone], no sé bien qué [necesitas/necesita]. ¿[Puedes/Puede] decírmelo de otra forma?
+      - And how can I help you with that? | ¿Y cómo puedo [ayudarte/ayudarle] con eso?
+    hint: It doesn't matter, thank you. | No importa, gracias.
+    replies:
+      - { match: "not matter, never mind, forget it, it is okay/fine | no importa, da igual, no pasa nada, déjelo", say: Very good. | Muy bien. }
     ifNo: Very good. | Muy bien.
 
   # Asked in small talk after news without a follow-up, or after a long statement that no rule recognized.
   tellMore:
     ask:
       - Can you tell me more about that? | ¿Me [cuentas/cuenta] un poco más?
-      - What else can you tell me about it? | ¿Qué más me [puedes/puede] contar de eso?
-      - How do you feel about that? | ¿Y qué [te/le] parece eso?
+      - Would you like to tell me more? | ¿[Quieres/Quiere] contarme algo más?
     hint: It's a long story. | Es una larga historia.
     replies:
       - { match: "^ yes $ | ^ sí $", if: wordCount<3, say: "I'm listening. | [Te/Le] escucho.", stay: true, wait: true }

@@ -5,6 +5,16 @@ responses:
     - All right. | De acuerdo.
     - Ah, okay. | Ah, vale.
     - I understand. | Entiendo.
+  # These replace a small-talk comment after "yes, but…", after trouble, and after "no, I mean…".
+  concession:
+    - Ah, I see what you mean. | Ah, ya veo lo que [quieres/quiere] decir.
+    - Oh, I understand. | Ah, entiendo.
+  sympathy:
+    - Oh, I'm sorry to hear that. | Vaya, lo siento.
+    - Oh dear, I'm sorry. | Vaya, cuánto lo siento.
+  misunderstanding:
+    - Sorry, I misunderstood. | [Perdona/Perdone], lo había entendido mal.
+    - Ah, my mistake. | Ah, me he confundido.
   # {details} holds the echo of each changed slot.
   confirmation:
     - Sure, {details}. | Muy bien, {details}.

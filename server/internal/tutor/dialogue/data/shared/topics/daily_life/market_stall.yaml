@@ -47,7 +47,7 @@ topics:
         otherwise: I hope it turns out delicious. | Espero que salga delicioso.
 
 answers:
-  - match: <howMuch> | <howMuch>
+  - match: <howMuch>, <howMuch> & <produce> | <howMuch>, <howMuch> & <produce>
     if: topic=market_stall
     say: Today all the fruit and vegetables are two euros a kilo. | Hoy toda la fruta y la verdura está a dos euros el kilo.
   - match: <haveYou> ... <produce> | <haveYou> ... <produce>

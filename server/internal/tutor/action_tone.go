@@ -1,0 +1,39 @@
+package tutor
+
+import (
+	"slices"
+
+	"dilo.app/server/internal/tutor/dialogue"
+)
+
+// matchTone replaces a small-talk comment that overlooks the learner's trouble: "yes, but it was terrible".
+func (s *selector) matchTone(match *ruleMatch) *ruleMatch {
+	result := s.analysis
+	if len(result.troubleSpans) == 0 || !s.isComment(match) || overlapsAny(match.span, result.troubleSpans) || s.saysAny(match.Say, s.script.Cues.Sympathy) {
+		return match
+	}
+	replacement := &ruleMatch{Outcome: dialogue.Outcome{Set: match.Set}, captures: match.captures}
+	if len(s.lines) == 0 {
+		replacement.Say, s.hasSympathy = s.responses.Sympathy, true
+		if result.fallback != nil && overlapsAny(result.fallback.span, result.troubleSpans) {
+			replacement.Say, replacement.Then = result.fallback.Say, result.fallback.Then
+		}
+	}
+	return replacement
+}
+
+// allowForContrast replaces the comment on a yes, no or unknown answer that the learner went on to qualify: "yes, but I sold my car".
+func (s *selector) allowForContrast(reply *ruleMatch) *ruleMatch {
+	if s.analysis.contrast.Length() == 0 || !s.isComment(reply) || reply.span.Length() > 0 || s.saysAny(reply.Say, s.script.Cues.Sympathy) {
+		return reply
+	}
+	return &ruleMatch{Outcome: dialogue.Outcome{Say: s.responses.Concession, Set: reply.Set}, captures: reply.captures}
+}
+
+// isComment reports a reaction that only keeps small talk going. The scene's own reactions and news carry information.
+func (s *selector) isComment(match *ruleMatch) bool {
+	isSceneReaction := !match.isShared && slices.Contains(s.analysis.reactions, match)
+	isGoal := slices.Contains(s.analysis.listGoalMatches(), match)
+	return s.isSmallTalk(s.previousStep) && !match.Say.IsEmpty() && !match.EndsCall &&
+		match != s.analysis.news && !isSceneReaction && !isGoal && !s.analysis.slots.isEchoed
+}

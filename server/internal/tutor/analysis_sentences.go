@@ -1,0 +1,79 @@
+package tutor
+
+import (
+	"slices"
+	"strings"
+
+	"dilo.app/server/internal/punctuation"
+	"dilo.app/server/internal/sentence"
+	"dilo.app/server/internal/tutor/pattern"
+)
+
+const (
+	// A sentence whose odds of being a question lie between these gets no final mark.
+	maxStatementOdds = 0.15
+	minQuestionOdds  = 2
+	// invitedQuestionFactor multiplies the odds after "Do you have any questions?".
+	invitedQuestionFactor = 8
+)
+
+// punctuateTurn adds the marks that speech lacks. It leaves a sentence that the learner punctuated as it is.
+func (a *analyzer) punctuateTurn(text string) string {
+	var result strings.Builder
+	for _, typed := range sentence.SplitText(text) {
+		words := strings.TrimRight(typed, ".!?…\"')")
+		if words != typed && (typed != strings.ToLower(typed) || strings.ContainsAny(typed, ",¿")) {
+			result.WriteString(typed + "\n")
+			continue
+		}
+		parts := a.punctuationModels[a.Language].SplitTurn(words, a.scene.IsFormal)
+		for index, part := range parts {
+			ending := a.selectFinalMark(part) + "\n"
+			if index == len(parts)-1 && words != typed {
+				ending = typed[len(words):] + "\n"
+			} else if index+1 < len(parts) && !strings.Contains(part.Text, ",") && a.splitsPhrase(part.Text, parts[index+1].Text) {
+				ending = " "
+			}
+			result.WriteString(strings.TrimRight(part.Text, ", ") + ending)
+		}
+	}
+	return result.String()
+}
+
+func (a *analyzer) selectFinalMark(part punctuation.Sentence) string {
+	odds := part.QuestionProbability / (1 - part.QuestionProbability)
+	if a.saysAny(a.step.Ask, a.cues.QuestionInvitation) {
+		odds *= invitedQuestionFactor
+	}
+	exclusions := a.cues.NotQuestion.FindAll(pattern.NewInput(a.Language, part.Text, nil))
+	switch {
+	case odds <= maxStatementOdds:
+		return "."
+	case odds >= minQuestionOdds && (len(exclusions) == 0 || exclusions[0].Start > 0):
+		return "?"
+	default:
+		return ""
+	}
+}
+
+// splitsPhrase reports that before and after meet inside a phrase of the cue unsplit ("no", "sugar"), or between unknown words.
+func (a *analyzer) splitsPhrase(before, after string) bool {
+	index, input := len(pattern.NewInput(a.Language, before, nil).Tokens), pattern.NewInput(a.Language, before+after, nil)
+	isNonsense := index < len(input.Tokens) && input.Tokens[index-1].IsUnknown() && input.Tokens[index].IsUnknown()
+	return isNonsense || slices.ContainsFunc(a.cues.Unsplit.FindAll(input), func(match pattern.Match) bool { return match.Start < index && index < match.End })
+}
+
+// expandToSentence widens span to the sentences that it touches.
+func (a *analyzer) expandToSentence(span pattern.Span) pattern.Span {
+	for _, other := range a.input.ListSentences() {
+		if other.Overlaps(span) {
+			span = pattern.Span{Start: min(span.Start, other.Start), End: max(span.End, other.End)}
+		}
+	}
+	return span
+}
+
+// getFinalToken returns the last token of the sentence in which span ends.
+func (a *analyzer) getFinalToken(span pattern.Span) *pattern.Token {
+	return &a.input.Tokens[a.expandToSentence(span).End-1]
+}

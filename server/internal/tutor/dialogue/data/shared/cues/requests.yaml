@@ -1,0 +1,32 @@
+cues:
+  # After a phrase of one of the next three cues, Luna asks whether to end the call. She ends it after phrases of two,
+  # or after a goodbye at the end of the turn. A parting counts only when no goal is open.
+  leaving: >-
+    i/we [really] (have to/have got to/got to/need to/must/should/would better/had better/better) (hang up/go/dash/run/head off/get going/be going/be off) [now] $, i (would better/had better/better/must) run/dash, ^ (must dash/got to go/got to run) $,
+    (anyway/okay/well/sorry) i/we [really] (have to/have got to/got to/need to/must/would better/had better) (go/run/leave/dash/rush/get back), i (have to/must) leave [you] now, i will let you go/get, i am off $, my taxi/bus/ride is here
+    | tengo/tenemos que colgar/irme/irnos/dejarte/dejarle/dejarla/marcharme [ya/ahora] ($/que/gracias), me/nos tengo/tenemos que ir/marchar [ya/ahora] ($/que/gracias), ^ te/le/la dejo [ya/ahora] ($/que),
+    ^ [ya] me voy/marcho (que/corriendo/volando/pitando), (bueno/en fin) [ya] me voy/marcho, debo irme
+  parting: >-
+    see you (on/in/at/then/there/tonight/this/next), see you <date>, (thanks/thank you) [so much/very much/again] for (everything/all your help/the chat/the lesson/the conversation),
+    it (was/has been) [a] [really/very/so] nice/lovely/great/pleasure [to] talk/talking/chat/chatting/meet/meeting/speak/speaking, look+ forward to hearing, i will be on my way
+    | nos vemos (el/en/esta/allí/entonces), ^ hasta el lunes/martes/miércoles/jueves/viernes/sábado/domingo entonces, gracias por (todo $/la charla/la clase/la conversación), (ha sido/fue) un placer,
+    espero su llamada/respuesta/mensaje, quedo a la espera, ya te/le contaré
+  goodbye: >-
+    goodbye $, [good/bye] bye [for now] $, see you [later/soon/tomorrow/next time/next week/around] $, ^ good night $, talk [to you] later/soon $, ^ take care $,
+    have a good/nice/great/lovely day/one/evening/night/weekend/week/shift/afternoon $, i (have to/have got to/got to/need to/must/should) go/leave [now] $,
+    i (have to/need to/must) [go to] sleep/bed now, i want to (stop/finish/hang up) [now] $, end the call
+    | adiós, chao, chau, ciao, hasta (luego/pronto/mañana/la próxima/la vista/otro día/otra/ahora) $, nos vemos [pronto/mañana/luego] $, que tenga [un] buen día, que [te/le] vaya bien $, ^ cuídate/cuídese,
+    me tengo que ir [ya/ahora] $, tengo que irme/colgar [ya/ahora] $, ^ [ya] me voy [ya] $, terminar la llamada
+  proposeTopic: >-
+    (can we/could we/shall we/let us/want to/like to/love to/prefer to/rather/why do not we/why do we not/we can/we could/^) [just/please] (talk/speak/chat/talking/chatting) [a bit/a little/more] about,
+    (can we/let us/want to/like to) discuss, a conversation/chat about
+    | (podemos/podríamos/quiero/quisiera/quería/prefiero/preferiría/gustaría/vamos a/^) hablar/charlar/conversar/platicar [un poco/más/mejor] de/sobre, hablemos/hablamos [mejor] de/sobre, una conversación/charla sobre
+  changeTopic: >-
+    change [the] topic/subject, talk/speak about (something else/something different/other things/another thing), another/different/other/next/new topic/subject, do not want to talk/speak about,
+    rather not talk/say, ask me something else, next question, stop asking [me] about
+    | cambiar/cambiemos/cambia/cambiamos de/el tema, hablar/hablemos/hablamos de (otra cosa/algo diferente/algo más), otro tema, no quiero hablar de/sobre, prefiero no hablar, pregúntame otra cosa, siguiente pregunta
+  declineWords: >-
+    drop/skip/forget/stop/leave [about/with] the/these/my word/vocabulary/list, no more words/vocabulary, (can we/let us/want to/rather/like to) just talk/chat $, just want to talk/chat $,
+    do not want to practice/study/learn/use/do ... word/vocabulary, enough [with the] words/vocabulary, tired of [the/these] words
+    | dejar/dejemos/deja/dejamos/olvida/olvidar/saltar [de] la/las/el palabra/lista/vocabulario, no más palabras, solo [quiero] hablar/charlar/conversar $, simplemente hablar/charlar,
+    no quiero [practicar/estudiar/repasar/usar] [más/las/estas/el] palabras/vocabulario, basta de palabras/vocabulario

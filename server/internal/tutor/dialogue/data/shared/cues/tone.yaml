@@ -1,0 +1,33 @@
+# In small talk, Luna replaces a cheerful comment with sympathy when the turn reports trouble,
+# and with a neutral remark when the learner qualifies their answer.
+classes:
+  trouble: >-
+    sick, (am/is/are/was/been/feel/feeling/got/fell/<very>) ill, in/to/at [the] hospital/vet/clinic, hurt+, pain, painful, injury, injured, tore, sprained, headache, accident, surgery, cry+, died, dead,
+    angry, sad, sadly, unfortunately, scared, afraid, nervous, worried, stressed, stressful, upset, lonely, depressed, depressing, ashamed, embarrassed, embarrassing,
+    exhausted, exhausting, fed up, disappointed, disappointing, frustrated, frustrating, annoying, unfair, rude,
+    worst, worse, terrible, horrible, awful, disaster, nightmare, miserable, grim, (a shame/a pity), went wrong/badly, (is/was/feel) [<very>] bad/boring $,
+    broke, broken, lost, stolen, stole, stuck, fell down/off/over, burn+, burnt, flooded, leak+, overflow+, cancel+, (have/has/had/is) [a/some/many] [big] problem/trouble,
+    (too/so) expensive/noisy/crowded/dirty/hard/difficult, can not afford/sleep/find, (does/is/did) not work/working $, stopped working, not happy
+    | enfermo, enferma, en/a el/la hospital/clínica/veterinario, daño, dolor, doler+, lesión, lesionar+, accidente, operación, llorar+, gritar+, morir+, muerto, muerta, vomitar+, mareado, mareada,
+    enojado, enojada, enfadado, enfadada, triste, asustado, asustada, tener+/dar+ [mucho] miedo/vergüenza/pena/rabia, nervioso, nerviosa, preocupado, preocupada, estresado, estresada, estresante,
+    deprimido, deprimida, agotado, agotada, agotador, harto, harta, decepcionado, decepcionada, frustrado, frustrada, frustrante, injusto, desafortunadamente, desgraciadamente, por desgracia,
+    peor, terrible, horrible, fatal, desastre, pesadilla, una/qué pena/lástima, salir+/ir+/estar+/pasar+ [<very>] mal, es/era/fue [<very>] aburrido/aburrida/malo/mala $,
+    romper+, roto, rota, estropear+, perdí, perdió, perdimos, he/ha/hemos perdido, robar+, me/se caí/cayó, quemar+, inundar+, cancelar+, tener+/hay [un/muchos/algunos] problema,
+    (muy/demasiado) caro/cara/ruidoso/sucio, demasiado difícil, no funcionar+/arrancar+, no hay luz/agua, no puedo dormir/pagar/encontrar
+
+cues:
+  trouble: <trouble> | <trouble>
+  # In the same sentence, these show that the trouble is over, invented, enjoyed or only a manner of speaking.
+  notTrouble: >-
+    <whenever>, ^ if, luckily, fortunately, (now/today) ... better/fine/okay/good, better/fine/okay now, in the end, but ... fun/great/happy/excited/worth/love/like,
+    i am afraid ($/not/so/i/that), i [really] like/love/enjoy/prefer, movie, film, series, book, novel, song, story, character, game, history, work+ in/at, lost weight, burn+ calories
+    | <whenever>, por suerte, afortunadamente, menos mal, (ahora/hoy/ya) ... mejor/bien, a el final, pero ... divertido/genial/feliz/contento/contenta/gusta/encanta, merecer+/valer+ la pena,
+    ^ me gusta/gustan/encanta/encantan, película, serie, libro, novela, canción, historia, personaje, juego, trabajar+ en, muerto/muerta/muero de/por, día de [los] muertos
+  # A question of Luna's with one of these, in English, invites trouble.
+  troubleQuestion: >-
+    problem, hard, hardest, difficult, least, dislike, hate, miss, worry+, fear, scare+, stress, annoy+, bother+, wrong, happened, weakness, mistake, change, feel better, how are you doing, talk about it | -
+  # A line of Luna's with one of these, in English, already allows for trouble.
+  sympathy: >-
+    <trouble>, sorry, shame, pity, oh no/dear, poor, hope, luck, hard, harder, difficult, tough, not ... easy/pleasant/fun, never easy, no fun, understand, worry, nerves, normal, happens,
+    rest, listen+, careful, serious, bad, tired, mixed, thank you for telling, fair enough | -
+  contrast: ^ but/although, however, except, unfortunately | ^ pero/aunque, sin embargo, lo malo es, por desgracia
