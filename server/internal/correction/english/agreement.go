@@ -85,7 +85,8 @@ func findAntecedent(relative *syntax.Word) *subject {
 	switch {
 	case getNumber(noun) == 0 || !noun.In("countable", "strictly_uncountable") || noun.In("time_noun"):
 		return nil
-	case first.Previous.Has(tag.Preposition, tag.Conjunction): // "a friend of my parents who lives here"
+	case first.Previous.Has(tag.Conjunction), first.Previous.Has(tag.Preposition) && !first.Previous.Previous.Has(tag.Verb):
+		// An earlier noun can be the antecedent: "a friend of my parents who lives here".
 		return nil
 	case verb.In("be", "do") && verb.Next.In("subject") || verb.Clitic != "" && verb.Next.Is("your"): // "she is my friend who do you like"
 		return nil
@@ -98,18 +99,20 @@ func findAntecedent(relative *syntax.Word) *subject {
 	return &subject{first: first, head: noun, tags: tag.Third | getNumber(noun)}
 }
 
-// findSharedSubject covers "she lives in Lima and work in a bank".
+// findSharedSubject covers "she lives in Lima and work in a bank" and "it is hard and make me tired".
 func findSharedSubject(verb *syntax.Word) *subject {
 	earlier := verb.Previous.SkipBack(func(w *syntax.Word) bool { return !w.Has(tag.Verb, tag.Modal) && !w.CanBeIn("usual_verb") })
-	hasComplement := verb.Next.In("article", "language", "sport") || verb.Next.Is("in", "to")
-	isThirdSingular := earlier.Get(tag.Tense|tag.Person|tag.Number) == tag.Present|tag.Third|tag.Singular
-	if !verb.In("activity") || !hasComplement || !isThirdSingular || earlier.In("be") {
+	s := findSubject(earlier)
+	if s == nil || earlier.Get(tag.Tense|tag.Person|tag.Number) != tag.Present|tag.Third|tag.Singular {
 		return nil
 	}
-	if s := findSubject(earlier); s != nil && s.isPerson() {
-		return s
+	hasComplement := verb.Next.In("article", "language", "sport") || verb.Next.Is("in", "to", "for", "at", "with", "his", "her")
+	isAction := s.isPerson() && verb.In("activity", "liking") && hasComplement && !earlier.In("be")
+	isEffect := verb.Is("make", "give", "help") && verb.Next.Is("me", "us") && (verb.Is("make") || !earlier.In("be"))
+	if !isAction && !isEffect {
+		return nil
 	}
-	return nil
+	return s
 }
 
 // findInvertedSubject covers "do she like tea" and "where is my keys".
@@ -150,89 +153,6 @@ func isSubjunctive(verb *syntax.Word, s *subject) bool {
 	return verb.Can(tag.Infinitive) && s.first.FindBefore(4, func(w *syntax.Word) bool { return w.CanBeIn("demand") }) != nil
 }
 
-// isCertainSubject reports whether a noun phrase in front of the verb can be nothing but its subject.
-func isCertainSubject(s *subject, verb *syntax.Word) bool {
-	before := s.first.Previous
-	switch {
-	case s.head.In("time_noun", "partitive"), s.first.Has(tag.Numeral) && !s.first.Is("one"): // "ten years is long"
-		return false
-	case before.Has(tag.Verb) && !before.IsFormOf("think"): // "I heard the baby cry"
-		return false
-	case !s.isThirdSingular():
-		return isCertainPluralSubject(s, verb)
-	case s.head.In("first_name", "everyone"), s.first.Is("no") && s.head.Is("one"):
-		return !canBeCommand(s, verb)
-	case s.head.Has(tag.Pronoun):
-		hasObject := verb.Is("make", "help", "give", "keep") && verb.Next.In("object")
-		return hasObject ||
-			verb.In("linking_verb", "stative", "do") && (!verb.In("be") || s.head.StartsSentence() && !verb.Next.In("subject"))
-	case s.first == s.head:
-		return isCertainBareSubject(s, verb)
-	case !s.first.In("possessive") && s.first.Clitic == "" && !s.first.Is("the", "this", "that", "one", "every", "each"):
-		return s.first.Has(tag.Adjective, tag.Noun) && s.head.In("uncountable") && isCertainBareSubject(s, verb)
-	case verb.Can(tag.Participle) && !verb.Is("become", "come"):
-		return false
-	}
-	return verb.In("conjugation") || !canBeCompound(s, verb)
-}
-
-func isCertainPluralSubject(s *subject, verb *syntax.Word) bool {
-	isTitle := s.first.Has(tag.Name) && !s.first.In("first_name")
-	hasSingularPredicate := verb.In("be") && (verb.Next.In("article", "possessive") || verb.Next.Is("what", "one"))
-	switch {
-	case isTitle, s.first.Is("every"), verb.Next.In("nominative"), !s.first.AgreesWith(getNumber(s.head)):
-		return false
-	case s.first.Previous.Is("what") || s.head.Previous.Has(tag.Name) && s.head.Can(tag.Verb): // "what matters is"
-		return false
-	case s.isPerson():
-		return true
-	case hasSingularPredicate: // "chips is my favourite"
-		return s.head.In("usually_plural")
-	}
-	return !verb.Can(tag.Noun) || !verb.Next.Has(tag.Boundary)
-}
-
-// isCertainBareSubject covers "music help me".
-func isCertainBareSubject(s *subject, verb *syntax.Word) bool {
-	noun, opener := s.head, s.first.Previous
-	opensClause := opener.Has(tag.Boundary, tag.Conjunction, tag.Interjection) && !opener.In("relative") ||
-		opener.Is("think") || opener.Previous.Is("think")
-	if !opensClause || noun.In("person") || noun.Is("sir", "honey", "god") || noun.Can(tag.Verb) || verb.In("do") ||
-		verb.Next.In("subject") {
-		return false
-	}
-	hasComplement := verb.Next.Has(tag.Pronoun, tag.Participle, tag.Determiner, tag.Adjective, tag.Adverb)
-	return hasComplement && verb.In("conjugation", "thing_verb")
-}
-
-// canBeCommand covers "Tom come here" and "everyone have a seat".
-func canBeCommand(s *subject, verb *syntax.Word) bool {
-	isName := s.head.In("first_name")
-	switch {
-	case verb.Next.Is("to") && skipComplements(verb).Is("every"):
-		return false
-	case verb.Is("don't"):
-		return !isName || !verb.Next.In("stative")
-	case verb.In("be") && isName, s.head.Is("anyone", "anybody") && s.head.StartsSentence(): // "anyone know it"
-		return true
-	case s.first.Previous.Is("if", "when", "because", "think", "hope", "that", "what"):
-		return false
-	}
-	return !verb.In("be", "stative") && !verb.Is("say") || verb.Next.Is("a", "some", "fun", "you", "not")
-}
-
-// canBeCompound covers "the bus stop" and "the student work area".
-func canBeCompound(s *subject, verb *syntax.Word) bool {
-	next := verb.Next
-	if next.Is("me", "us", "him", "them") {
-		return false
-	}
-	if next.Has(tag.Boundary) || next.Is("not") || verb.In("uncountable") && next.Has(tag.Noun) || precedesFiniteVerb(verb) {
-		return true
-	}
-	return !s.isPerson() && verb.Can(tag.Noun, tag.Adjective) && !verb.In("thing_verb")
-}
-
 // precedesFiniteVerb reports whether the clause has a later verb: "the train stop near here is closed".
 func precedesFiniteVerb(w *syntax.Word) bool {
 	return w.SkipForward(func(word *syntax.Word) bool {
@@ -242,7 +162,7 @@ func precedesFiniteVerb(w *syntax.Word) bool {
 
 // checkExistential corrects "there is many people" and "there are a bank".
 func checkExistential(verb *syntax.Word) *syntax.Fix {
-	isStatement := verb.Previous.Is("there") && !verb.Previous.Previous.Can(tag.Gerund, tag.Preposition)
+	isStatement := (verb.Previous.Is("there") || verb.Previous.Is("here") && verb.Previous.StartsClause) && !verb.Previous.Previous.Can(tag.Gerund, tag.Preposition)
 	isAsked := verb.Next.Is("there") && verb.StartsClause
 	if !verb.In("be") || !verb.Has(tag.Finite) || verb.Clitic != "" || !isStatement && !isAsked {
 		return nil
@@ -261,7 +181,7 @@ func checkExistential(verb *syntax.Word) *syntax.Fix {
 		isCertain = head.In("countable", "uncountable") || findPhraseStart(head).Next == head
 	case tag.Singular:
 		isOneThing := head.In("uncountable") || head.In("countable") && findPhraseStart(head) == first
-		isCertain = isOneThing && first.Is("a", "an", "much", "one") && !head.Next.Is("and", "or", ",")
+		isCertain = (isOneThing && first.Is("a", "an", "much", "one") || head.In("strictly_uncountable")) && !head.Next.Is("and", "or", ",")
 	}
 	if !isCertain {
 		return nil

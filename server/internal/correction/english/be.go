@@ -57,7 +57,7 @@ func rejectsBe(verb *syntax.Word, s *subject) bool {
 	case verb.Is("live", "come"):
 		return next.Is("from") || verb.Is("live") && next.Is("in", "with", "?")
 	case verb.Is("like", "love"):
-		return next.In("sport") || next.Is("to", "pizza", "coffee", "music", "movies") ||
+		return next.In("sport", "genre") || next.Is("to", "pizza", "coffee", "music", "movies") ||
 			next.Is("it") && next.EndsPhrase() && !next.Next.Has(tag.Finite)
 	}
 	return verb.CanBeIn("stative") && !verb.In("also_predicate")
@@ -132,8 +132,8 @@ func checkPassive(verb *syntax.Word) *syntax.Fix {
 		isPassive = (followsBe && !s.isPerson() || isAfterAuxiliary) && verb.EndsPhrase()
 	case verb.Is("call", "name"):
 		isPassive = followsBe && verb.Next.Has(tag.Name) && !s.isPerson()
-	default:
-		isPassive = followsBe && verb.Next.Is("by") && verb.Can(tag.Verb|tag.Past) && !verb.Can(tag.Noun, tag.Adjective)
+	case verb.Next.Is("by"):
+		isPassive = followsBe && verb.Can(tag.Past, tag.Infinitive) && !verb.Can(tag.Noun, tag.Adjective) && !verb.CanBeIn("motion")
 	}
 	if !isPassive {
 		return nil

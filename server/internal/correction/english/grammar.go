@@ -64,6 +64,7 @@ var checks = map[string]syntax.Check{
 	"singular-after-a":           checkPluralAfterArticle,
 	"be-not-do":                  checkDoForBe,
 	"double-connector":           checkDoubleConnector,
+	"missing-preposition":        checkLocation,
 }
 
 // NewGrammar loads the embedded word tables.

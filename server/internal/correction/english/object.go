@@ -27,6 +27,9 @@ func checkMissingObject(verb *syntax.Word) *syntax.Fix {
 }
 
 func lacksObject(verb *syntax.Word) bool {
+	if verb.In("needs_object") && !verb.In("liking") && verb.Next.Is("to", "for", "in", "with", "well") {
+		return !verb.Can(tag.Participle) && !verb.Next.Next.Can(tag.Verb, tag.Adverb)
+	}
 	if (verb.IsFormOf("watch") || verb.Is("saw")) && verb.Next.In("later_time") {
 		return verb.Next.EndsClause() || verb.Next.Next.In("time_noun")
 	}

@@ -60,20 +60,42 @@ func hasParticleVerb(particle *syntax.Word) bool {
 	return particle.FindBefore(4, func(w *syntax.Word) bool { return w.In("takes_particle") }) != nil
 }
 
-// checkDestination corrects "I went the park" and "go school".
+// checkDestination corrects "I went the park", "go school" and "he took me a restaurant".
 func checkDestination(verb *syntax.Word) *syntax.Fix {
-	if !verb.Has(tag.Verb) || !verb.IsFormOf("go", "come") || !isPredicateVerb(verb) {
-		return nil
-	}
 	first := verb.SkipForward(func(w *syntax.Word) bool { return w.Is("back") })
-	head := findPhraseHead(first)
-	if head == nil || !head.EndsPhrase() || precedesFiniteVerb(head) || first.In("time_determiner") {
-		return nil
+	isMotion := verb.IsFormOf("go", "come", "commute") || verb.IsFormOf("move", "return", "travel", "fly") && first.In("region")
+	if verb.IsFormOf("take", "invite") && first.In("object") && !first.Is("her", "it") {
+		isMotion, first = true, first.Next
 	}
-	isBare := first == head && (head.In("region", "local_place") || head.Is("school", "bed", "church", "university", "college"))
-	if !isBare &&
-		(!first.Has(tag.Determiner) || !head.In("place") && !head.Is("school", "university", "movie", "movies", "country")) {
+	if !isMotion || !verb.Has(tag.Verb) || !isPredicateVerb(verb) && !verb.Is("going") || !startsPlace(first) {
 		return nil
 	}
 	return first.Previous.InsertAfter("to")
+}
+
+// checkLocation corrects "I live a small town" and "we stayed a hotel", from the table location_preposition.
+func checkLocation(verb *syntax.Word) *syntax.Fix {
+	preposition := verb.Lookup("location_preposition")
+	if preposition == "" || !verb.Has(tag.Verb) || !isPredicateVerb(verb) && !verb.Is("born") || !startsPlace(verb.Next) {
+		return nil
+	}
+	if verb.Next.Has(tag.Noun) && verb.Previous.Has(tag.Noun) { // "the work area"
+		return nil
+	}
+	if verb.Next.In("region") {
+		return verb.InsertAfter("in")
+	}
+	return verb.InsertAfter(preposition)
+}
+
+// startsPlace reports whether a noun phrase at first names a place, and is not the subject of the next clause.
+func startsPlace(first *syntax.Word) bool {
+	head := findPhraseHead(first)
+	if head == nil || !head.EndsPhrase() || precedesFiniteVerb(head) || first.In("time_determiner") || first.Is("any", "some") || first.Can(tag.Infinitive) && first != head {
+		return false
+	}
+	if first == head {
+		return head.In("region", "local_place", "institution") || head.Is("bed") || head.In("place") && !head.Can(tag.Verb, tag.Plural)
+	}
+	return isPlace(head) || first.Has(tag.Determiner) && head.Is("movie", "movies", "class")
 }

@@ -53,8 +53,10 @@ func embedsQuestion(governor, auxiliary *syntax.Word) bool {
 	switch {
 	case governor.Previous.Is("don't") && (isQuestion(auxiliary) || auxiliary.Next.Is("you", "your")):
 		return false
-	case governor.IsFormOf("know"):
+	case governor.IsFormOf("know", "understand", "remember", "decide"):
 		return !governor.Has(tag.Finite)
+	case governor.IsFormOf("wonder", "forget"), governor.Is("sure") && governor.Previous.Is("not"), governor.Is("idea") && governor.Previous.Is("no"):
+		return !isQuestion(auxiliary) && !auxiliary.Next.Is("you", "your")
 	}
 	return governor.Is("asked") || governor.IsFormOf("tell") && governor.Previous.Is("you")
 }
@@ -68,7 +70,7 @@ func isSimpleQuestion(verb *syntax.Word) bool {
 	})
 	pronoun := verb.SkipBack(isMidAdverb)
 	addressesListener := pronoun.Is("you") && (verb.Has(tag.Present) || verb.Is("from")) && !verb.Previous.Previous.Is("when")
-	isFragment := verb.In("be") && verb.Next == end
+	isFragment := verb.In("be") && verb.Next == end && !pronoun.Previous.Is("old")
 	return end.Is("?") || end.Is("") && addressesListener && !isFragment
 }
 
@@ -87,7 +89,7 @@ func checkIndirectQuestion(auxiliary *syntax.Word) *syntax.Fix {
 	case s == nil || last.Is("matter", "problem") || !s.isPronoun() && !first.Has(tag.Determiner):
 		return nil
 	case auxiliary.In("be") && (last.EndsClause() || last.Next.Is("about", "from") && last.Next.EndsClause()),
-		auxiliary.Is("should", "can") && last.Is("i", "we") && !isQuestion(auxiliary):
+		auxiliary.Is("should", "can", "will", "would", "could") && last.Is("i", "we") && !isQuestion(auxiliary):
 		return syntax.ReplaceRange(auxiliary, last, syntax.JoinRange(first, last), auxiliary.Form)
 	case auxiliary.Is("do", "does") && last.Next.Can(tag.Infinitive):
 		return syntax.ReplaceRange(auxiliary, last.Next, syntax.JoinRange(first, last), conjugate(last.Next, s))

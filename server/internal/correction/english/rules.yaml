@@ -29,7 +29,6 @@
   es: Este verbo tiene una forma especial en pasado.
   patterns:
     - '[@irregular_past] => $1:irregular_past'
-    - 'it [costed] => cost'
     - '@nominative [seed] a|him|her|you|them => saw'
     - '^ @nominative [drunk|sung|swum|begun] <determiner>|<noun> => $1:<verb.past>'
 
@@ -44,8 +43,7 @@
   en: Modal verbs never end in “-s”.
   es: Los verbos modales no llevan «-s».
   patterns:
-    - 'he|she [cans] => can'
-    - 'he|she [musts] => must'
+    - 'he|she [@modal_with_s] => $1:modal_with_s'
 
 - id: similar-spelling
   en: This word is a little different in English.
@@ -78,10 +76,10 @@
   en: Use “be” with “hungry”, “thirsty”, “cold”, “afraid” and “right”.
   es: Hambre, sed, frío, miedo y razón se expresan con «be» y un adjetivo.
   patterns:
-    - '@subject|@person [have|has very? @sensation] now|today? $ => ~be $2 $3:sensation'
     - '@subject [have|has much hunger|thirst|cold] $ => ~be very $3:sensation'
     - '@subject [have|has fear|afraid] of => ~be afraid'
     - '@subject [have|has a? hurry] $ => ~be in a hurry'
+    - '@nominative|you|@person [have|has very? @sensation] now|today? $ => ~be $2 $3:sensation'
 
 - id: born-in-the-past
   en: Say “I was born”.
@@ -123,9 +121,9 @@
   en: Say the subject only once.
   es: El sujeto se dice una sola vez.
   patterns:
-    - '^ @possessive [@relation he|she] <finite> => $1'
     - '^ @possessive favorite|favourite [<noun> it] is => $1'
     - '^ this|that|the|my [movie|film|book|city|food|job|series|song it] is|was|has => $1'
+    - '^ @possessive [@relation he|she <finite>] => $1 $3'
 
 - id: object-pronoun
   en: After a verb or a preposition, use “me”, “him”, “her”, “us” and “them”.
@@ -155,6 +153,7 @@
   patterns:
     - "^ @nominative [don't] seen|been|eaten|done|gone|heard => haven't"
     - '^ [do you have] ever? seen|been|heard|watched|tried => have you'
+    - '^ [do|are] you ever seen|been|heard|tried|watched|eaten|visited => have'
 
 - id: negation-needs-do
   importance: 1
@@ -170,14 +169,15 @@
     - '@subject|that @be [no] @degree|sure|my|a|the => not'
     - '@subject|that @be [no] easy|possible|bad|true|important|difficult / => not'
     - '@have [not|no any?] idea|time|money|problem|friends / => no'
+    - 'there @be [no] many|much|enough => not'
 
 - id: double-negative
   en: "One negative is enough: “I don't know anything”."
   es: "En inglés basta una negación: «I don't know anything»."
   patterns:
     - '@negative|never <verb> [@any_word] $ => $1:any_word'
-    - "don't|doesn't|didn't have|want|need [no] <noun> => any"
     - '@negative|never know|have|do|see|want|understand [nothing] to|about|with|for => anything'
+    - "don't|doesn't|didn't have|want|need [no] <noun> => any"
 
 - id: no-do-with-modal
   en: A question with “can” or “be” has no “do”.
@@ -238,6 +238,9 @@
   es: Este verbo va solo, sin «am», «is» ni «are».
   patterns:
     - '@nominative [am|is|are having] a|<numeral> ~brother|~sister|~car $ => have'
+    - '@nominative [@modal be] go|come|eat|get|take|enjoy|become|have|make|see|buy => $1'
+    - '[@modal be] end|happen|begin|disappear|appear|exist / => $1'
+    - '^ what [is] the|this|that|it <noun>? mean|talk about? $ => does'
 
 - id: be-not-do
   importance: 1
@@ -263,17 +266,34 @@
   es: Falta el verbo «be» (am, is, are).
   patterns:
     - '^ it [directed|written|released|published|built|held] by|in => was $1'
-    - '^ it [based|located|supposed] on|in|to => is $1'
-    - '^ [there] many|several|lots <adjective>|of? <noun.plural> in|at|here => there are'
+    - '^ it|this [based|located|supposed|made] on|in|to|of|from => is $1'
+    - '^ the|this|my <noun.singular> [based|located|supposed] on|in|to => is $1'
+    - '^ [there] many|several|lots|@cardinal|some <adjective>|of? <noun.plural> in|at|here|on => there are'
+    - "^ please? [don't] afraid|late|sad|shy|angry|nervous|worried / => don't be"
+    - '^ [what] the|this|that|it <noun>? about $ => what is'
+
+- id: missing-verb
+  importance: 1
+  en: '“Back” needs a verb: “go back”, “come back”.'
+  es: '«Back» necesita un verbo: «go back», «come back».'
+  patterns:
+    - '^ i|we will? [back] home|to => go back'
+    - '~want|~have|~need to [back] home|to => go back'
 
 - id: passive-needs-participle
   en: 'Here the verb needs its participle: “it was written”, “I am worried”.'
   es: 'Aquí hace falta el participio: «it was written», «I am worried».'
+  patterns:
+    - '~get|am [use] to => used'
+    - '^ [compare] to|with => compared'
 
 - id: continuous-needs-ing
   importance: 1
   en: After “am”, “is” or “are”, an action in progress ends in “-ing”.
   es: Después de «am», «is» o «are», la acción en curso lleva «-ing».
+  patterns:
+    - 'am|student [major] in => majoring'
+    - 'it was|is [rain|snow] / !and|that|or => $1:<verb.gerund>'
 
 - id: verb-needs-to
   importance: 1
@@ -291,13 +311,13 @@
     - '[~let|~make|~suggest me|him|her|us|you to] <infinitive> => $1 $2'
     - "[let's to] <infinitive> => let's"
     - 'had|would [better to] <infinitive> => better'
+    - '@modal @mid_adverb|@adverb_stem [to <infinitive>] => $2'
 
 - id: verb-needs-ing
   en: After “like”, “enjoy”, “finish” or “avoid”, the activity ends in “-ing”.
   es: Después de «like», «enjoy», «finish» o «avoid», la actividad lleva «-ing».
   patterns:
     - 'should|must|to stop [to smoke] => smoking'
-    - '~spend more|my? time [to watch|read|cook|play] => $2:<verb.gerund>'
 
 - id: subject-needs-ing
   en: 'A verb that is the subject ends in “-ing”: “swimming is fun”.'
@@ -314,6 +334,7 @@
     - '!~look|~ask|~wait|~pay|there [for to] <infinitive> => to'
     - '!~look|~ask|~wait|~pay|thanks|you [for] learn|buy|see|get|improve|eat|speak|go|find|make|meet => to'
     - '!thanks|you [for] visit|study|practice|watch|pay|take|do @possessive|@language|movies|tv => to'
+    - '~go|~come to <determiner>? <noun>|<name> [for <gerund>] <determiner>|@language => to $2:<infinitive>'
 
 - id: preposition-needs-ing
   en: After a preposition, a verb ends in “-ing”.
@@ -334,6 +355,7 @@
   es: «Hace dos años» es «two years ago».
   patterns:
     - '!@time_noun|long|while [ago <numeral> @duration] => $2 $3 ago'
+    - '<past> it|there|here? @cardinal @duration [before] $ => ago'
 
 - id: past-time-needs-past
   importance: 1
@@ -341,7 +363,6 @@
   es: Con «yesterday», «last…» o «ago», el verbo va en pasado simple.
   patterns:
     - '@nominative [have|has graduated|started|moved|arrived|finished] in <numeral> $ => $2'
-    - 'i was a? child|kid|young ,? i [like|love|play|watch|go|live|want] => $1:<verb.past>'
     - 'last <noun> that? i [watch|see|seen|visit] was => $1:<verb.past>'
     - '^ what [happen] to|next|then|yesterday => happened'
     - 'so|finally|then i [decide] to => decided'
@@ -349,6 +370,10 @@
 - id: same-tense
   en: You are talking about the past, so this verb is in the past too.
   es: Hablas del pasado, así que este verbo también va en pasado.
+  patterns:
+    - '@nominative thought that? @subject [is|am|are] => $1:<verb.past>'
+    - '@nominative thought that? @subject [will] => would'
+    - 'i wish i|we|it [have|has|know|live|am|is] !<participle>|never|not => $1:<verb.past>'
 
 - id: experience-needs-perfect
   en: For your experience up to now, say “I have never seen it”.
@@ -416,12 +441,22 @@
   patterns:
     - 'all|many|several|various|these|those [kind|type|sort] of <noun> => $1:<noun.plural>'
     - '<verb>|<preposition> different [kind|type] of => $1:<noun.plural>'
+    - 'my|your|our @language|speaking|listening|writing|communication [skill] $ => skills'
+    - '~live with my [parent] / => parents'
+    - '~express|~hurt|~share my|your|our|their [feeling] $ => feelings'
 
 - id: number-without-s
   en: “Hundred”, “thousand” and “million” have no “-s” after a number.
   es: «Hundred», «thousand» y «million» no llevan «-s» después de un número.
   patterns:
     - '@cardinal [@round_number of?] <noun> => $1:round_number'
+
+- id: noun-modifier-singular
+  en: 'Before another noun, the unit has no “-s”: “a ten-year-old boy”.'
+  es: 'Delante de otro sustantivo, la unidad no lleva «-s»: «a ten-year-old boy».'
+  patterns:
+    - 'a|an|my <numeral> <numeral>? [years] old @person => year'
+    - 'a|an @cardinal [@duration] trip|holiday|vacation|course|walk|break|delay|drive => $1:<singular>'
 
 - id: there-is-or-are
   en: Use “there is” with a singular and “there are” with a plural.
@@ -431,21 +466,24 @@
   en: 'With “he”, “she”, “it” or one thing, the verb ends in “-s”: “works”, “is”, “has”.'
   es: 'Con «he», «she», «it» o un singular, el verbo termina en «-s»: «works», «is», «has».'
   patterns:
+    - '^ [have|do] anyone|anybody ever|know|have|like|want => $1:<verb.present.third.singular>'
     - '^ [sound] great|interesting|nice|cool|amazing $ => sounds'
+    - '^ who|what [care|know|want|happen] about|what|if|when => $1:<verb.present.third.singular>'
 
 - id: subject-agreement
   en: 'The verb must match its subject: “I am”, “they are”, “people like”.'
   es: 'El verbo concuerda con su sujeto: «I am», «they are», «people like».'
   patterns:
     - '^ both|these|those [is|was] <adjective>|@degree|@possessive => $1:<plural>'
+    - '^ what [is] your hobbies|plans|interests $ => are'
 
 - id: missing-object
   en: This verb needs an object, such as “it”.
   es: Este verbo necesita un objeto, como «it».
   patterns:
-    - '^ @subject? have? never heard [of|about] $ => $1 it'
     - 'i|we [~find] difficult|hard|easy|@opinion to => $1 it'
     - 'tell me|more [about] .|please => about it'
+    - '^ no|@subject? have? never heard [of|about] $ => $1 it'
 
 - id: work-as
   en: For a job, say “work as”.
@@ -481,12 +519,15 @@
     - 'on [other] hand => the other'
     - 'in [past|near] future|@nominative => the $1'
     - '^ by [way] !of => the way'
+    - '<verb>|<preposition> [@language] language $ => the $1'
+    - '^ [only] thing|problem|way|reason => the only'
+    - 'about|for|of [future] $ => the future'
+    - '[a] same <noun> => the'
 
 - id: singular-needs-article
   en: A singular countable noun needs an article, such as “a” or “the”.
   es: Un sustantivo contable en singular necesita un artículo, como «a» o «the».
   patterns:
-    - '@subject @have [cold|fever|cough] since|and|today => a $1'
     - 'for|~take|been|is|was [very? long] time / => a $1 long'
     - '@be|just|~feel [little? bit] <adjective> => a $1 bit'
     - 'for|in|after|just [few] @duration => a few'
@@ -494,8 +535,13 @@
     - '^ [few] @duration ago|later => a few'
     - '@subject @be|~feel|~get [little] @state|@opinion / => a little'
     - '@time_noun|@cardinal and [half] / => a half'
-    - 'caught [cold] yesterday|last|and => a cold'
     - '!a|@degree|@opinion|long [long] time ago => a long'
+    - '!a|the|this|that|<adjective>|<determiner> [couple] of @duration|times => a couple'
+    - '@be|like [waste] of time|money => a waste'
+    - '@be|~buy|~get|~want|~need|~have [@usual_adjective] one $ => a $1'
+    - '@nominative @have|caught [cold|fever|cough] / => a $1'
+    - 'today|tomorrow|yesterday|it is|was [holiday|pity|shame] / => a $1'
+    - '~learn [language] / => a language'
 
 - id: singular-after-a
   en: After “a”, “an” or “one”, the noun is singular.
@@ -506,10 +552,12 @@
   es: Los plurales y los incontables no llevan «a» ni «an».
   patterns:
     - '~have|@be [a @small_number] <noun.plural> $ => $2'
-    - '@be [a hard] work $ => hard'
-    - '~have|~eat [a breakfast|lunch|dinner] with|at|together|yesterday|and => $2'
-    - '~have [a fun] $ => fun'
     - '~have [a free] time / => free'
+    - 'per [a|an <noun>] => $2'
+    - '<verb>|<preposition> [a|an my|this] <noun> => $2'
+    - '~have|~eat [a breakfast|lunch|dinner] / !for|that|of => $2'
+    - '~have|@be [a fun] $ => fun'
+    - '@be [a hard] work $ => hard'
 
 - id: a-or-an
   importance: -1
@@ -522,25 +570,27 @@
   es: Aquí el inglés no usa «the».
   patterns:
     - '~play [the @sport] / => $2'
-    - '~speak|~learn|~study [the @language] $ => $2'
     - '^ [the life|love] is beautiful|hard|short|important|difficult => $2'
     - 'go|goes to [the bed] at|early|late => bed'
-    - 'in|to|from|~visit [the @region] $ => $2'
-    - 'see you [the next] week|@weekday => next'
     - '~go to [the work] / => work'
     - '^ [the last] week|weekend i|we went => last'
     - '~have|~eat [the breakfast|lunch|dinner] at <numeral> => $2'
     - '!nearly|almost|<gerund> all [the day] long? $ => day'
     - '@liking|in|with [the nature] $ => $2'
     - 'sport is [the @sport] $ => $2'
-    - '~stay|@be at [the home] $ => $2'
     - '@be|also [the one] of @possessive|the => one'
     - '[the each|another] <noun> => $2'
-    - 'at [the night|midnight|noon] $ => $2'
     - '~listen to [the classical|pop|rock|jazz music] $ => $2 music'
     - 'in|of|since|until [the @month] $ => $2'
-    - 'by [the bus|train|car|plane|subway] every => $2'
     - '@nominative <verb> <noun>|@object|there? [the last] night|weekend $ => last'
+    - 'on|from [the facebook|youtube|netflix|instagram|twitter|skype] / => $2'
+    - '~go|~travel|~come|there|@place by [the|a bus|train|car|plane|taxi|bike] / => $2'
+    - '<preposition>|<verb> [the @region] / => $2'
+    - 'after|before [the breakfast|lunch] $ => $2'
+    - '^ after [the work|school|breakfast|lunch] @nominative => $2'
+    - 'see you [the|in next] week|time|@weekday => next'
+    - '~speak|~learn|~study [the @language|math|maths|physics|chemistry] $ => $2'
+    - 'at [the night|midnight|noon|home] $ => $2'
 
 - id: determiner-order
   en: Say “all my…” or “my…”, with no other word in front.
@@ -548,6 +598,8 @@
   patterns:
     - '[my|our|their all] <noun.plural> => all $1'
     - '[the @possessive] <noun>|<adjective> => $2'
+    - '^ [dear my] <noun> => dear'
+    - '[the all] <noun.plural> => all the'
 
 - id: most-people
   en: Say “most people”, without “the” or “of”.
@@ -556,8 +608,8 @@
     - '[the? most of] people|students|children|women|men|movies|things|countries => most'
     - '^ [the most] people|of => most'
     - '[some|many of] people|students|children|friends|things|movies => $1'
-    - '^ [almost] people|students|children|movies => most'
     - '[almost] of @possessive|the|them|us => most'
+    - '^ [almost] people|students|children|movies => most'
 
 - id: possessive-s
   en: "Show who owns something with “'s”: “my brother's car”."
@@ -583,6 +635,7 @@
     - '@be much? [more @short_adjective] now|today? $ => $2:<adjective.comparative>'
     - '@be much? [more @short_adjective] to|for => $2:<adjective.comparative>'
     - '@be the [most @short_adjective] !<gerund>|<participle> => $2:<adjective.superlative>'
+    - '~study|~work|~try|~practice @language? [more hard] / => harder'
 
 - id: irregular-comparative
   en: This adjective compares in a different way.
@@ -594,8 +647,6 @@
   en: Say “bigger than”, “as big as” and “the same as”.
   es: Se dice «bigger than», «as big as» y «the same as».
   patterns:
-    - '@be much? <comparative> [that|then] @object|mine|yours|<name> $ => than'
-    - '@be much? <comparative> [that|then] @possessive|the <noun> $ => than'
     - '@be more <adjective> [that|then] @object|mine|yours|<name> $ => than'
     - 'the same <noun>? [than|like] => as'
     - 'the same <noun>? [that] me|mine|yours|him|you $ => as'
@@ -603,6 +654,7 @@
     - '~prefer <noun>|<gerund> [than] <noun>|<gerund> $ => to'
     - '<comparative>|more|less [that] before|usual|ever $ => than'
     - 'not so|as @usual_adjective [like] => as'
+    - '@be much? <comparative> [that|then] @object|mine|yours|<name>|@possessive|the <noun>? $ => than'
 
 - id: comparative-before-than
   en: 'Before “than”, use a comparative: “taller”, “more expensive”.'
@@ -654,6 +706,7 @@
   es: Lo que sientes termina en «-ed»; lo que lo causa, en «-ing».
   patterns:
     - 'i am|was|~feel|~get @degree? [scary] of|about|when|because => scared'
+    - '^ sounds @degree? [interested|bored|excited|amazed] $ => $1:<verb.gerund>'
 
 - id: country-or-nationality
   en: “Spain” is the country; “Spanish” is its language and describes its people and things.
@@ -698,8 +751,8 @@
     - '^ [always|never @nominative] <present> => $2 $1'
     - '@nominative [always|never|usually am|is|are] late|tired|happy|busy|hungry => $2 $1'
     - '^ i|we [like|love|want|enjoy|watch|play also] !<conjunction>|. => also $1'
-    - '^ [just|especially i] <finite> => I $1'
     - 'i [also am] <verb>|<adjective>|a => $2 $1'
+    - '^ [just|especially i] like|love|want|need|have|think|enjoy => I $1'
 
 - id: pronoun-before-particle
   en: 'The pronoun goes in the middle: “pick it up”.'
@@ -763,9 +816,10 @@
     - '@motion back? [to home|abroad|outside] !<noun> => $2'
     - '~go|~come back? [at home] => home'
     - '~go|~come|been|~move|~travel|@object [to there|here|anywhere|somewhere] / !<finite> => $2'
-    - '~live|~work|~study|~stay|~travel [in|at abroad|overseas] / => $2'
-    - '~live|born [in|at here|there] $ => $2'
     - '!~look|~stare|~start|~get|~stop [at here|there] / => $2'
+    - '!from [in|at abroad|overseas] / => $2'
+    - '~live|born|~work|~study [in|at here|there] $ => $2'
+    - 'way [to home] / => home'
 
 - id: go-plus-activity
   en: Say “go shopping” or “go swimming”, without a preposition.
@@ -777,9 +831,8 @@
   en: 'A destination takes “to”: “go to school”.'
   es: 'El destino va con «to»: «go to school».'
   patterns:
-    - 'go|goes|went [at|in] school|work|@region / => to'
     - 'go|goes|went|~come back? [at] the @place => to'
-    - 'go|goes|went [in] the gym|cinema|beach|office|supermarket => to'
+    - 'go|goes|went [at|in] the? school|work|@region|gym|cinema|beach|supermarket / => to'
 
 - id: day-with-on
   en: Days take “on”.
@@ -787,6 +840,7 @@
   patterns:
     - '!~come|~move|~check|~get|it|them|@be [in|at] @weekday !<noun> => on'
     - 'is|born [in|at] @month @small_number => on'
+    - '[in] @weekday morning|afternoon|evening|night => on'
 
 - id: period-with-in
   en: Months, years, seasons and parts of the day take “in”.
@@ -808,6 +862,7 @@
   es: Con «next» o «last» no se usa preposición.
   patterns:
     - 'once|twice|times [in] day|week|month|year $ => a'
+    - '<noun>|@object|@state|free|busy [at today|yesterday|tomorrow|tonight] $ => $2'
 
 - id: married-to
   en: Say “married to” and “marry someone”, without “with”.
@@ -844,9 +899,11 @@
   en: This word takes no preposition in English.
   es: Esta palabra va sin preposición en inglés.
   patterns:
-    - '@subject|to|will [~call|~phone|~visit|~ask|~help to] @possessive @person|family => $1'
-    - '@subject|to|will [~ask|~phone|~help to] me|him|us|them => $1'
     - '[because of] @nominative|it <finite> => because'
+    - '@nominative [~want to] a|an|this|that|some|another <adjective>? <noun>|one $ => $1'
+    - '[~look|~sound|~seem like] @degree? @opinion $ => $1'
+    - '@subject|to|will [~ask|~help to] @possessive? @person|family|me|him|us|them => $1'
+    - '@subject|to|will [~call to] @possessive @person|family => $1'
 
 - id: fixed-preposition
   en: This expression takes a different preposition.
@@ -865,7 +922,6 @@
     - 'thank you [to] the|your|this <noun> => for'
     - 'good|bad [to] <determiner>? health|environment $ => for'
     - '@be not|@degree? difficult|hard|easy|impossible|necessary [to] me|us|him|them => for'
-    - '[in] @weekday morning|afternoon|evening|night => on'
     - '[in] a? rainy|sunny|cold|hot ~day => on'
     - '~teach @language|math|music [for] @object|@person => to'
     - 'first time [for|of] my life => in'
@@ -874,6 +930,11 @@
     - 'my|a|our trip [for|at] @region last|was => to'
     - '~take part [at|on|to] <determiner> => in'
     - '~pay attention [on|with] <determiner>|@object => to'
+    - '~help @object [about] <determiner> => with'
+    - 'is|something wrong [in|about|to] @object|@possessive => with'
+    - '~take care [about] <determiner>|@object => of'
+    - '[in] the age of <numeral> => at'
+    - '[in] this|that site|website / => on'
 
 - id: missing-preposition
   en: 'This expression needs its preposition: “because of”, “in front of”.'
@@ -883,7 +944,6 @@
     - 'in [front] me|us|them|the|@possessive => front of'
     - '!@be [due] the|this|my !@time_noun|<determiner> => due to'
     - 'what|this|that|every|any [kind|type] <noun.plural>|music|food|movie => $1 of'
-    - '^ [most|some] my|our <noun.plural> => $1 of'
     - '~look [forward] <gerund> => forward to'
     - '^ [thank|thanks you?] the|your <noun> $ => $1 $2 for'
     - 'it|that|i @be [kind] @opinion|tired|weird $ => kind of'
@@ -891,19 +951,21 @@
     - '~remind [me] @possessive|a <noun> $ => me of'
     - '~go [out] a walk => out for'
     - '~take [care] @possessive|yourself|myself|him|them|me => care of'
-    - '@nominative|to [~live] @region / => $1 in'
     - '[thousands|hundreds|millions|plenty] <noun.plural> => $1 of'
     - '~look [forward] <determiner>|it => forward to'
     - '@have never|ever? [been] @region / => been to'
+    - 'a [variety|piece|pair|cup|bottle] <noun.plural>|@uncountable / => $1 of'
+    - '[~talk|~speak|~listen] each other => $1 to'
+    - '[~chat|~agree] each other|others => $1 with'
+    - '!the|@liking [most|some|many|none] my|our|these <adjective>? <noun.plural> => $1 of'
 
 - id: say-or-tell
   en: Say “tell someone”, but “say something”.
   es: Se dice «tell someone», pero «say something».
   patterns:
-    - '[~say] me|us|him|them => ~tell'
-    - '^ @subject [~tell to] @object => $1'
     - '^ @nominative [told] that @subject => said'
     - '[~say] the|a truth|lie $ => ~tell'
+    - '[~say] me|us|him => ~tell'
 
 - id: explain-to
   en: Say “explain something to someone”.
@@ -917,8 +979,8 @@
   en: Say “by car” or “by bus”, but “on foot”.
   es: Se dice «by car» o «by bus», pero «on foot».
   patterns:
-    - '[in|with] car|bus|train|plane|taxi|bike $ => by'
     - '[by] foot $ => on'
+    - '@motion|there|work|school|@place|@region [in|with] car|bus|train|plane|taxi|bike $ => by'
 
 - id: location-preposition
   en: This place takes a different preposition.
@@ -948,7 +1010,6 @@
   en: This expression uses a different verb.
   es: Esta expresión lleva otro verbo en inglés.
   patterns:
-    - "@subject|to|can|let's [~make|~do] <determiner>? ~photo|walk / => ~take"
     - '@subject|to [~make|~do] you? a question / => ~ask'
     - "@subject|to|will|let's [~make] a party / => ~have"
     - '[~lose] the|my|our bus|train|flight|plane / => ~miss'
@@ -960,6 +1021,7 @@
     - '@nominative|to [~pass] more|much|my? time at|with|in => ~spend'
     - '[~win|~earn] some? weight => ~gain'
     - '@nominative|to [~look] a? tv|television|~movie|~film $ => ~watch'
+    - "@subject|to|can|let's [~make|do|did] <determiner> ~photo|walk / => ~take"
 
 - id: lend-or-borrow
   importance: 1
@@ -1006,7 +1068,6 @@
   patterns:
     - 'i think|hope|guess [that? yes] . => so'
     - '[terror] ~movie|~film => horror'
-    - '^ [sometime] @nominative <present> => sometimes'
     - 'many|some|other [persons] / => people'
     - "@modal|to|don't [loose] <determiner>|weight|time|money => lose"
     - '^ [thanks you] for|very|so => thank you'
@@ -1018,14 +1079,23 @@
     - '@liking|~miss it|them|you [to] much => so'
     - 'i wish i [can] => could'
     - "i|don't|didn't|can't @frequency|really? [@verb_form] !<verb> => $1:verb_form"
-    - 'my|your|our|the|good|real|daily [@noun_form] / => $1:noun_form'
     - '@be|way|not [to] much|many|hard|expensive|late|long|bad|difficult / => too'
     - '^ me|you [to] $ => too'
     - '[off] course => of'
     - 'i [wish] you|it|they|he|she will|can|like|enjoy => hope'
     - '^ @nominative [though] @subject|that => thought'
-    - '[today] morning|afternoon|evening / => this'
     - '^ of [cause] => course'
+    - 'my|your|our|his|the|good|real|daily [@noun_form] / => $1:noun_form'
+    - 'good|bad|important|only|one|another|first [think] is|i|that|about => thing'
+    - '^ [sometime] @subject|@possessive => sometimes'
+    - '@nominative [sometime] <finite> => sometimes'
+    - '[today] morning|afternoon|evening / => this'
+    - '[yesterday] night / => last'
+    - '!<preposition> [this night] $ => tonight'
+    - 'i [will] like to => would'
+    - 'it|this|that [let|lets] me|us @degree? happy|sad|relaxed|nervous|angry $ => makes'
+    - '[such] kind of => this'
+    - '~write|~speak|~say|~talk it? [by] @language $ => in'
 
 - id: every-day
   importance: -1

@@ -19,7 +19,7 @@ func (s *subject) isPronoun() bool {
 }
 
 func (s *subject) isPerson() bool {
-	return s.head.In("person", "first_name", "everyone") || s.head.In("subject") && !s.head.Is("it")
+	return s.head.In("person", "first_name", "everyone") || s.first.Is("no") && s.head.Is("one") || s.head.In("subject") && !s.head.Is("it")
 }
 
 func (s *subject) isThirdSingular() bool {
@@ -28,9 +28,10 @@ func (s *subject) isThirdSingular() bool {
 
 // findPhraseStart returns the first word of the noun's phrase.
 func findPhraseStart(noun *syntax.Word) *syntax.Word {
-	first := noun.SkipBack(func(w *syntax.Word) bool { return w.Has(tag.Noun, tag.Name) }).Next
+	first := noun.SkipBack(func(w *syntax.Word) bool { return w.Has(tag.Noun, tag.Name) && !w.Next.StartsClause }).Next
 	first = first.SkipBack(func(w *syntax.Word) bool {
-		return w.Has(tag.Adjective, tag.Numeral) || w.In("degree") && w.Next.Has(tag.Adjective, tag.Adverb)
+		joinsAdjectives := w.Is("and") && w.Previous.Has(tag.Adjective) && w.Next.Has(tag.Adjective) && !noun.Next.Can(tag.Finite)
+		return w.Has(tag.Adjective, tag.Numeral) || w.In("degree") && w.Next.Has(tag.Adjective, tag.Adverb) || joinsAdjectives
 	}).Next
 	return first.SkipBack(func(w *syntax.Word) bool { return w.Has(tag.Determiner) }).Next
 }
@@ -84,7 +85,7 @@ func findNominal(last *syntax.Word) *subject {
 	first := findPhraseStart(last)
 	if link := first.Previous; link.Is("of") && link.Previous.Is("one") {
 		return &subject{first: link.Previous, head: last, tags: tag.Third | tag.Singular}
-	} else if link.Is("of", "in") && link.Previous.Has(tag.Noun) {
+	} else if link.Is("of", "in", "near", "from") && link.Previous.Has(tag.Noun) {
 		return findNominal(link.Previous)
 	}
 	return &subject{first: first, head: last, tags: tag.Third | getNumber(last)}
@@ -165,7 +166,8 @@ func isInRelativeClause(verb *syntax.Word) bool {
 		return last.In("relative")
 	}
 	opener := s.first.SkipBack(func(w *syntax.Word) bool { return w.In("do", "modal", "be", "have") })
-	return opener.In("relative") || opener.Has(tag.Noun, tag.Name, tag.Numeral, tag.Pronoun, tag.Superlative)
+	isReported := opener.Is("that") && opener.Previous.IsFormOf("think", "believe", "hope") && !isInRelativeClause(opener.Previous)
+	return opener.In("relative") && !isReported || opener.Has(tag.Noun, tag.Name, tag.Numeral, tag.Pronoun, tag.Superlative)
 }
 
 // conjugate returns the verb's form for the subject, in the same tense.

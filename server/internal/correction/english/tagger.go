@@ -110,6 +110,11 @@ func selectContentWord(w *syntax.Word) {
 		w.Select(tag.Finite, tag.Adverb, tag.Gerund, tag.Adjective)
 	case w.Is("kind") && w.Next.Is("of") && w.Previous.Can(tag.Determiner):
 		w.Select(tag.Noun)
+	case previous.Has(tag.Noun) && w.CanBeIn("usual_verb") && followsSubject(w):
+		w.Select(tag.Finite)
+	case w.In("activity_noun") && w.Previous.Is("the", "his", "her") && w.Next.In("be"),
+		w.In("noun_gerund") && w.Next.CanBeIn("countable") && !w.Next.Can(tag.Plural|tag.Noun):
+		w.SetTags(tag.Noun | tag.Singular | tag.Third)
 	case isAttributive(w):
 		w.Select(tag.Adjective)
 	case w.Previous.Has(tag.Determiner, tag.Numeral) || w.Previous.Has(tag.Adjective) && isAttributive(w.Previous):
@@ -126,6 +131,8 @@ func selectContentWord(w *syntax.Word) {
 		w.Select(tag.Gerund, tag.Adverb, tag.Noun, tag.Adjective, tag.Participle, tag.Infinitive)
 	case w.CanBeIn("usual_verb"):
 		w.Select(tag.Finite, tag.Gerund)
+	case w.CanBeIn("person"):
+		w.Select(tag.Noun)
 	default:
 		w.Select(tag.Adverb, tag.Adjective, tag.Noun, tag.Finite)
 	}
@@ -141,7 +148,9 @@ func followsSubject(w *syntax.Word) bool {
 		return true
 	}
 	isVerbNext := w.Next.In("be", "modal", "do") || w.Next.Can(tag.Finite) && !w.Next.Can(tag.Noun, tag.Adjective, tag.Preposition)
-	return (w.CanBeIn("usual_verb") || w.Next.In("degree") && w.Can(tag.Plural)) && !isVerbNext && !w.Next.Is("of")
+	hasObject := w.Next.Is("me", "us", "him", "them") || s.isPerson() && w.Next.In("article", "possessive") && !w.Can(tag.Preposition)
+	isLikelyVerb := w.CanBeIn("usual_verb") || hasObject || w.Previous.In("frequency") || w.Next.In("degree") && w.Can(tag.Plural)
+	return isLikelyVerb && !isVerbNext && !w.Next.Is("of")
 }
 
 // isAttributive reports whether w is an adjective in front of its noun.
@@ -176,7 +185,21 @@ func startsClause(w *syntax.Word) bool {
 	endsClause := previous.Has(tag.Noun, tag.Name, tag.Adjective) && !previous.Can(tag.Verb) && !previous.Is("worth")
 	followsClause := endsClause && w.Is("my", "your", "his", "our", "their", "it")
 	return followsClause || previous.Has(tag.Boundary, tag.Interjection) || previous.In("clause_opener") || isReported ||
-		previous.StartsClause && previous.In("opening_adverb")
+		previous.StartsClause && previous.In("opening_adverb") || followsOpeningPhrase(w)
+}
+
+// followsOpeningPhrase covers "in my opinion cars are useful" and "last week the shop opened".
+func followsOpeningPhrase(w *syntax.Word) bool {
+	last := w.Previous
+	if !last.Has(tag.Noun, tag.Name) && !last.In("opening_noun") || w.Has(tag.Verb, tag.Modal, tag.Preposition, tag.Conjunction) {
+		return false
+	}
+	first := findPhraseStart(last)
+	isTime := last.In("time_noun") && (first.In("time_determiner") || first.Is("this", "these", "one")) && first.StartsClause
+	preposition := first.Previous
+	isPrepositional := preposition.Is("in", "on", "at", "of", "for", "after", "during") && preposition.StartsClause
+	opensPhrase := w.Is("the", "this", "everyone", "everybody", "everything", "many", "people") || w.In("possessive")
+	return isTime && opensPhrase || isPrepositional && (opensPhrase || last.In("opening_noun"))
 }
 
 func isInterjection(w *syntax.Word) bool {

@@ -2,16 +2,19 @@ package english
 
 import (
 	"cmp"
+	"regexp"
 
 	"dilo.app/server/internal/correction/syntax"
 	"dilo.app/server/internal/correction/tag"
 )
 
+var pastYearPattern = regexp.MustCompile(`^(19\d|20[01])\d$`)
+
 // skipComplements returns the first word after the verb's objects and place phrases.
 func skipComplements(verb *syntax.Word) *syntax.Word {
 	return verb.SkipForward(func(w *syntax.Word) bool {
 		return w.Has(tag.Noun, tag.Name, tag.Adjective, tag.Numeral) || w.In("article", "possessive", "object") ||
-			w.In("inside_complement")
+			w.In("inside_complement", "degree")
 	})
 }
 
@@ -28,6 +31,8 @@ func opensWithPastTime(first *syntax.Word) bool {
 		marker = findPhraseStart(marker.Previous)
 	case marker.In("time_noun") && marker.Previous.Is("last", "yesterday"):
 		marker = marker.Previous
+	case marker.Is("day") && marker.Previous.Is("other"), pastYearPattern.MatchString(marker.Form) && marker.Previous.Is("in"):
+		marker = marker.SkipBack(func(w *syntax.Word) bool { return w.Is("other") })
 	case !marker.Is("yesterday"):
 		return false
 	}
@@ -74,7 +79,8 @@ func checkPastTime(verb *syntax.Word) *syntax.Fix {
 	if next := findComplement(verb); verb.In("have", "do") && next.Has(tag.Participle, tag.Infinitive) {
 		main = next
 	}
-	isAction := s != nil && !verb.In("be") && !s.first.Previous.Has(tag.Noun) && !s.first.Previous.In("relative")
+	isState := s != nil && s.isPronoun() && findComplement(verb).In("usual_adjective", "state") && findComplement(verb).Next == skipComplements(verb)
+	isAction := s != nil && (!verb.In("be") || isState) && !s.first.Previous.Has(tag.Noun) && !s.first.Previous.In("relative")
 	isPast := s != nil && opensWithPastTime(s.first) || isAction && endsWithPastTime(main)
 	switch {
 	case !isPast && !continuesPastSeries(verb) || main.Is("got"):
@@ -89,57 +95,9 @@ func checkPastTime(verb *syntax.Word) *syntax.Fix {
 	return verb.Replace(cmp.Or(verb.Lookup("negative_past"), verb.Inflect(tag.Past)))
 }
 
-// checkTenseSequence corrects "we drank coffee and talk" and "when I was a child I play tennis".
-func checkTenseSequence(verb *syntax.Word) *syntax.Fix {
-	if !verb.Can(tag.Verb|tag.Present) || verb.Can(tag.Past) || verb.CanBeIn("reporting_verb", "same_in_past", "be") {
-		return nil
-	}
-	if !sharesPastSubject(verb) && !followsPastClause(verb) {
-		return nil
-	}
-	return verb.Replace(cmp.Or(verb.Lookup("negative_past"), verb.Inflect(tag.Verb|tag.Past)))
-}
-
-func sharesPastSubject(verb *syntax.Word) bool {
-	conjunction := verb.SkipBack(func(w *syntax.Word) bool { return w.Is("then") })
-	if !conjunction.Is("and") || !isCertainVerb(verb) || verb.CanBeIn("stative", "do") && !verb.Is("enjoy") ||
-		verb.Is("feel", "thank", "look", "seek") {
-		return false
-	}
-	earlier := conjunction.SkipBack(func(w *syntax.Word) bool {
-		return !w.Has(tag.Verb, tag.Modal, tag.Conjunction) && !w.In("plain_verb") && !w.StartsClause &&
-			(!w.Previous.Is("to") || !w.Can(tag.Infinitive))
-	})
-	s := findSubject(earlier)
-	isPastAction := earlier.Has(tag.Past) && !earlier.Can(tag.Present) && !earlier.In("be", "do") &&
-		!earlier.Is("made", "helped", "said")
-	return isPastAction && s != nil && s.isPerson() && !isInRelativeClause(earlier)
-}
-
-func followsPastClause(verb *syntax.Word) bool {
-	s := findSubject(verb)
-	if s == nil || !s.head.In("nominative") || s.first.Previous.Has(tag.Conjunction) || findComplement(verb).Has(tag.Participle) {
-		return false
-	}
-	earlier := s.first.SkipCommaBack().Next.SkipBack(func(w *syntax.Word) bool { return !w.Has(tag.Verb, tag.Modal) && !w.Is("now") })
-	earlierSubject := findSubject(earlier)
-	if !earlier.Has(tag.Past) || earlier.Can(tag.Present) || earlier.In("reporting_verb", "takes_two_objects") ||
-		earlierSubject == nil {
-		return false
-	}
-	opener := earlierSubject.first.Previous
-	return opener.Is("when") && opener.SkipBack(isFiller).Next.StartsSentence()
-}
-
-// checkExperience corrects "I never see it before" and "do you ever been there".
+// checkExperience corrects "I never see it before".
 func checkExperience(adverb *syntax.Word) *syntax.Fix {
 	pronoun, verb := adverb.Previous, adverb.Next
-	if adverb.Is("ever") && pronoun.Is("you") && pronoun.Previous.Is("do", "are") && verb.Can(tag.Participle) &&
-		!verb.Can(tag.Infinitive) {
-		if pronoun.Previous.Is("do") || verb.Is("been", "seen") {
-			return pronoun.Previous.Replace("have")
-		}
-	}
 	if !adverb.Is("never") || !pronoun.Is("i", "we") || !pronoun.StartsClause || !verb.Has(tag.Present) || verb.Can(tag.Past) {
 		return nil
 	}

@@ -41,8 +41,8 @@ func requiresBaseForm(auxiliary, verb *syntax.Word) bool {
 	case auxiliary.Is("to"):
 		governor := auxiliary.Previous
 		canBePreposition := governor.Is("going", "important", "necessary") && !verb.Next.In("object", "article") ||
-			isInRelativeClause(governor)
-		return (takesInfinitive(governor) || governor.In("liking")) && !canBePreposition && !verb.In("be")
+			isInRelativeClause(governor) && !governor.In("liking")
+		return (takesInfinitive(governor) || governor.In("liking") || governor.Previous.IsFormOf("help")) && !canBePreposition && !verb.In("be")
 	case verb.In("be", "do", "have") && (verb.Next.In("subject") || verb.Next.Is("there", "that", "this")):
 		// A short answer can come before a question: "yes I can is it far".
 		return false
@@ -76,7 +76,7 @@ func isPerfectVerb(auxiliary, verb *syntax.Word) bool {
 		return false
 	case verb.Is("saw", "finish"), verb.Can(tag.Infinitive) && verb.Previous.Is("never", "ever", "already"):
 		return true
-	case verb.Is("visit", "watch", "try", "gain", "start", "stop", "meet", "play", "use", "talk", "find", "buy", "win"):
+	case verb.Is("visit", "watch", "try", "gain", "start", "stop", "meet", "play", "use", "talk", "find", "buy", "win", "order"):
 		return !verb.Next.Has(tag.Boundary)
 	case verb.Is("change"):
 		return !auxiliary.Previous.In("nominative") && !auxiliary.Previous.Is("you") && !auxiliary.Next.Is("you")
@@ -96,5 +96,5 @@ func isPredicateVerb(verb *syntax.Word) bool {
 	case verb.Has(tag.Gerund):
 		return auxiliary.In("be") && !auxiliary.Previous.Is("it", "this", "that")
 	}
-	return auxiliary.In("modal", "do") || auxiliary.Is("to", "let's", "and") || findNominal(auxiliary) != nil
+	return auxiliary.In("modal", "do") || auxiliary.Is("to", "let's", "and", "who", "which", "that") || findNominal(auxiliary) != nil
 }

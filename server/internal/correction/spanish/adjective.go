@@ -60,12 +60,14 @@ func canDescribeAnotherWord(adjective, noun *syntax.Word) bool {
 	canBeVerb := adjective.Previous == noun && adjective.Can(tag.Finite|tag.Third|noun.Get(tag.Number))
 	switch {
 	case isBareComplement && !adjective.In("postnominal"), // "llegué a casa cansado"
-		before.Is("y", "e", "o", "ni", ",") && adjective.Has(tag.Plural),                   // "pan y queso frescos"
-		noun.Has(tag.Plural) && adjective.In("nationality") && adjective.Has(tag.Singular), // "los gobiernos español y…"
-		first.StartsClause && canBeVerb && !adjective.Next.Has(tag.Finite),                 // "este cuchillo corta bien"
-		noun.Previous.Has(tag.Numeral) && isCompared && !noun.In("person"),                 // "dos años mayor"
-		adjective.In("language") && before.Has(tag.Preposition),                            // "hablo con mi madre inglés"
-		noun.In("time_noun") && before.IsFormOf("estar"):                                   // "está todo el día sola"
+		before.Is("y", "e", "o", "ni", ",") && adjective.Has(tag.Plural),                                                        // "pan y queso frescos"
+		noun.Has(tag.Plural) && adjective.In("nationality") && adjective.Has(tag.Singular),                                      // "los gobiernos español y…"
+		first.StartsClause && canBeVerb && !adjective.Next.Has(tag.Finite),                                                      // "este cuchillo corta bien"
+		noun.Previous.Has(tag.Numeral) && isCompared && !noun.In("person"),                                                      // "dos años mayor"
+		noun.In("school_subject") && adjective.In("school_subject"),                                                             // "estudio psicología español y arte"
+		noun.In("body_part") && isCoordinator(adjective.SkipBack(syntax.IsDegree)) && !adjective.In("colour", "hair_adjective"), // "tiene pelo negro y delgada"
+		adjective.In("language") && before.Has(tag.Preposition),                                                                 // "hablo con mi madre inglés"
+		noun.In("time_noun") && before.IsFormOf("estar"):                                                                        // "está todo el día sola"
 		return true
 	}
 	return canDescribeSubject(adjective, first) || agreesWithEarlierNoun(adjective, before)
@@ -102,7 +104,8 @@ func checkPredicateAgreement(adjective *syntax.Word) *syntax.Fix {
 	}
 	target := getPredicateTags(verb, adjective)
 	// In "los colores son rojo y azul", each one is singular.
-	isListed := target.Has(tag.Plural) && adjective.In("colour", "language") && next.Is("y", "e", ",", "o")
+	isListed := target.Has(tag.Plural) && adjective.In("colour", "language") &&
+		(next.Is("y", "e", ",", "o") || next.In("language") || adjective.FindBefore(2, isLanguage) != nil)
 	if adjective.AgreesWith(target) || isListed {
 		return nil
 	}
@@ -182,6 +185,10 @@ func isCoordinatedWithFeminine(adjective *syntax.Word) bool {
 	before := adjective.SkipBack(syntax.IsDegree)
 	after := adjective.Next.SkipForward(syntax.IsDegree)
 	return isCoordinator(before) && isFeminine(before.Previous) || isCoordinator(adjective.Next) && isFeminine(after)
+}
+
+func isLanguage(w *syntax.Word) bool {
+	return w.In("language")
 }
 
 func isPersonPredicate(w *syntax.Word) bool {

@@ -16,7 +16,7 @@ func checkGenericArticle(noun *syntax.Word) *syntax.Fix {
 	if !noun.Has(tag.Noun) || canBeVerb || canBeAdjective || noun.In("without_article", "adverb") || noun.Next.Is("como") {
 		return nil
 	}
-	if !isLiked(noun) && !isGenericSubject(noun) && (!isFavorite(noun) || !noun.In("generic_subject")) || getGender(noun) == 0 {
+	if !isLiked(noun) && !lacksOwnArticle(noun) && !isGenericSubject(noun) && (!isFavorite(noun) || !noun.In("generic_subject")) || getGender(noun) == 0 {
 		return nil
 	}
 	return noun.InsertBefore(chooseArticle(noun))
@@ -28,11 +28,23 @@ func isLiked(noun *syntax.Word) bool {
 	return isLiking && verb.Has(tag.Finite|tag.Third) && !verb.Has(tag.Conditional) && !isInRelativeClause(verb)
 }
 
+// lacksOwnArticle covers "me gustan el chocolate y pasta", where the first article cannot serve both nouns.
+func lacksOwnArticle(noun *syntax.Word) bool {
+	other := noun.Previous.Previous
+	article := other.Previous
+	if !isCoordinator(noun.Previous) || !other.Has(tag.Noun) || !article.Is("el", "la", "los", "las") || !noun.EndsClause() {
+		return false
+	}
+	return (isLiked(article) || isFavorite(article)) && !article.AgreesWith(getGender(noun)|getNumber(noun))
+}
+
 func isGenericSubject(noun *syntax.Word) bool {
 	opensClause := noun.Previous.Is("", ".", "porque") || noun.Previous.Is("que") && noun.Previous.Previous.In("reporting_verb")
 	verb := noun.SkipForward(func(w *syntax.Word) bool { return w.Has(tag.Adjective) || isMidAdverb(w) })
-	return opensClause && isCopula(verb) && verb.Has(tag.Finite|tag.Third|noun.Get(tag.Number)) &&
-		noun.In("generic_subject", "place")
+	isAgent := noun.Is("gente", "personas") && !noun.Next.Has(tag.Adjective) &&
+		(verb.Has(tag.Finite) || verb.Is("que") && noun.StartsSentence())
+	isDescribed := isCopula(verb) && verb.Has(tag.Finite|tag.Third|noun.Get(tag.Number)) && noun.In("generic_subject", "place")
+	return opensClause && (isAgent || isDescribed)
 }
 
 func isFavorite(noun *syntax.Word) bool {
@@ -97,6 +109,8 @@ func isDefiniteInContext(noun *syntax.Word) bool {
 		return noun.Is("noche") && before.Previous.Has(tag.Verb) && !before.Previous.IsFormOf("costar", "pagar", "cobrar", "ser")
 	case before.IsFormOf("ser"):
 		return noun.Is("persona", "cosa", "lugar", "parte") && next.Is("más")
+	case noun.Is("escuela") && next.Is("primaria", "secundaria"):
+		return before.Is("en", "desde", "a", "durante")
 	case !noun.Has(tag.Singular) || next.Has(tag.Adjective, tag.Name, tag.Noun):
 		return false
 	case before.Is("a"):

@@ -1,6 +1,8 @@
 package spanish
 
 import (
+	"cmp"
+
 	"dilo.app/server/internal/correction/syntax"
 	"dilo.app/server/internal/correction/tag"
 	"dilo.app/server/internal/language"
@@ -14,10 +16,10 @@ func checkSubjectAgreement(verb *syntax.Word) *syntax.Fix {
 	}
 	s := findAntecedent(verb)
 	if s != nil && verb.Has(tag.Third) && !verb.AgreesWith(s.tags) && !findComplement(verb).In("judgement") {
-		return verb.Replace(verb.Inflect(s.tags & tag.Number))
+		return verb.Replace(verb.Inflect(tag.Third | s.tags&tag.Number))
 	}
 	if s = findSubject(verb); s == nil {
-		return checkPluralPredicate(verb)
+		return cmp.Or(checkPluralPredicate(verb), checkCoordinatedPerson(verb))
 	}
 	isIfIWereYou := s.first.Previous.Is("que") && s.first.Previous.Previous.Is("yo") // "yo que tú iría"
 	if isIfIWereYou || !isLikelyVerb(verb) || canAgree(verb, s) || !s.isPronoun() && !isCertainSubject(s, verb) {
@@ -38,6 +40,22 @@ func checkPluralPredicate(verb *syntax.Word) *syntax.Fix {
 		return nil
 	}
 	return verb.Replace(verb.Inflect(tag.Third | tag.Plural))
+}
+
+// checkCoordinatedPerson corrects "toco el piano y canta", where a third person has no subject to refer to.
+func checkCoordinatedPerson(verb *syntax.Word) *syntax.Fix {
+	conjunction := verb.SkipBack(isMidAdverb)
+	if !conjunction.Is("y", "pero") || !verb.In("pastime") || !verb.Has(tag.Present|tag.Third|tag.Singular) {
+		return nil
+	}
+	earlier := conjunction.SkipBack(func(w *syntax.Word) bool {
+		return !w.Has(tag.Finite, tag.Name, tag.Pronoun, tag.Enclitic) && !w.In("person", "pet", "collective", "indefinite", "possessive")
+	})
+	isOwnAction := earlier.In("pastime") && earlier.Has(tag.Present|tag.First|tag.Singular) && !isClitic(earlier.Previous)
+	if !isOwnAction || verb.Next.In("subject", "possessive", "first_name") {
+		return nil
+	}
+	return verb.Replace(verb.Inflect(tag.First))
 }
 
 func canAgree(verb *syntax.Word, s *subject) bool {
@@ -70,7 +88,7 @@ func isCertainSubject(s *subject, verb *syntax.Word) bool {
 	switch {
 	case clitic.In("object_pronoun") && (clitic.AgreesWith(s.tags) || !s.isPerson()): // "las manzanas las compro"
 		return false
-	case s.first.In("cardinal") || s.first.IsFormOf("cuánto"): // "dos euros es poco"
+	case s.first.In("cardinal") || s.first.Has(tag.Numeral) || s.first.IsFormOf("cuánto"): // "dos euros es poco"
 		return false
 	case verb.Next.Is("que") || complement.Next.Has(tag.Infinitive) || complement.Is("mejor"): // "esas cosas es mejor…"
 		return s.isPerson() && !verb.Is("parece", "es")
@@ -97,7 +115,7 @@ func requiresFiniteVerb(s *subject) bool {
 	case before.Is("que"):
 		return before.Previous.In("wish", "reporting_verb")
 	default:
-		return before.Has(tag.Boundary, tag.Conjunction, tag.Adverb) || s.head.Is("yo")
+		return before.Has(tag.Boundary, tag.Conjunction, tag.Adverb) || before.In("time_noun") || s.head.Is("yo")
 	}
 }
 
@@ -107,6 +125,9 @@ func checkUnconjugatedVerb(verb *syntax.Word) *syntax.Fix {
 		return nil
 	}
 	s := findSubject(verb)
+	if verb.In("like_gustar") && verb.Previous.In("dative") && findGroupStart(verb).StartsClause {
+		return verb.Replace(verb.Inflect(tag.Present | tag.Third | tag.Singular))
+	}
 	if s == nil {
 		return conjugateLikePreviousVerb(verb)
 	}

@@ -40,13 +40,13 @@ func describesState(verb *syntax.Word) bool {
 	case complement.Is("de"):
 		return next.Is("acuerdo", "vacaciones", "viaje", "pie") && hasPersonalSubject(verb)
 	case complement.Is("bien", "mal"):
-		isDegree := !complement.EndsPhrase() || next.Can(tag.Adjective) || next.Is("tarde") || complement.Previous.Is("más")
+		isDegree := !complement.EndsPhrase() || next.Can(tag.Adjective, tag.Participle) || next.Is("tarde") || complement.Previous.Is("más")
 		finite := findFiniteVerb(verb)
 		return !isDegree && finite.Has(tag.Finite) && (hasPersonalSubject(finite) || findGroupStart(finite).StartsClause)
 	case complement.HasLemma("seguro", "orgulloso", "rodear", "cubrir", "lleno") && next.Is("de") &&
 		!next.Next.Is("sí", "mí", "si"):
 		return !next.Next.Has(tag.Infinitive) || hasPersonalSubject(verb)
-	case !complement.EndsPhrase() && !next.Is("de"), next.Is("por") && verb.Has(tag.Third):
+	case !complement.EndsPhrase() && !next.Is("de"), next.Is("por") && verb.Has(tag.Third) && !next.Next.Is("que"):
 		return false
 	case complement.In("state"):
 		return hasPersonalSubject(verb) || complement.In("personal_state")
@@ -101,10 +101,15 @@ func checkIdentityWithEstar(verb *syntax.Word) *syntax.Fix {
 		isIdentity = noun.In("region") || noun.Is("estados")
 	case verb.Previous.IsFormOf("favorito", "preferido"):
 		isIdentity = complement.Has(tag.Determiner, tag.Noun, tag.Infinitive) && !noun.In("time_noun", "adverbial_noun")
-	case complement.In("indefinite", "possessive"):
+	case complement.In("indefinite", "possessive") && !complement.Next.Is("de"):
 		isDescribed := complement.In("indefinite") && complement.Next.In("prenominal")
 		isEvaluation := isDescribed && findGroupStart(verb).StartsSentence() && noun.EndsClause()
-		isIdentity = isEvaluation || noun.In("person") && hasPersonalSubject(verb) && !isInRelativeClause(verb)
+		isIdentity = isEvaluation || noun.In("person") && hasPersonalSubject(verb) && !isInRelativeClause(verb) ||
+			complement.In("indefinite") && noun.In("classifier") && findSubject(verb) != nil
+	case complement.Is("uno", "una") && complement.Next.Is("de"):
+		isIdentity = findSubject(verb) != nil
+	case complement.In("young") && complement.EndsPhrase():
+		isIdentity = findClauseOpener(verb).Is("cuando") && complement.IsFormOf("joven", "niño", "adolescente")
 	default:
 		isIdentity = complement.In("job", "nationality", "trait") && !complement.Next.Has(tag.Noun, tag.Participle)
 	}

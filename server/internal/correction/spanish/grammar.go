@@ -57,6 +57,8 @@ var checks = map[string]syntax.Check{
 	"ir-a":                   checkDestination,
 	"partitive-gender":       checkPartitiveGender,
 	"mucho-after-verb":       checkMuchoPosition,
+	"location-with-en":       checkLocation,
+	"por-not-para":           checkDuration,
 }
 
 // NewGrammar loads the embedded word tables.

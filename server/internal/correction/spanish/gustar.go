@@ -23,8 +23,14 @@ func hasTheme(verb *syntax.Word) bool {
 // findExperiencer returns the person in front of the verb group, with or without "a".
 func findExperiencer(verb *syntax.Word) *subject {
 	last := findGroupStart(verb).Previous
+	if last.Previous.Is("a") && isComparisonWord(last.Previous.Previous) { // "al igual que a mí le gusta"
+		return nil
+	}
 	if last.Is("mí", "ti") && last.Previous.Is("a") {
 		return &subject{first: last, head: last, last: last, tags: last.Get(tag.Person | tag.Number)}
+	}
+	if name := findName(last); name != nil && verb.Previous.Is("le") && hasTheme(verb) {
+		return name
 	}
 	s := findNominal(last)
 	if s == nil || !s.first.Previous.Is("a") || !s.first.Previous.StartsClause || isCoordinator(s.first.Previous.Previous) {
@@ -34,6 +40,15 @@ func findExperiencer(verb *syntax.Word) *subject {
 		return nil
 	}
 	return s
+}
+
+// findName returns the words that end at last and open a clause, when they are "nadie" or unknown and so a name.
+func findName(last *syntax.Word) *subject {
+	first := last.SkipBack(func(w *syntax.Word) bool { return w.Has(tag.Name) }).Next
+	if !last.Has(tag.Name) && !last.Is("nadie") || last.In("region") || !first.StartsClause || isCoordinator(first.Previous) {
+		return nil
+	}
+	return &subject{first: first, head: last, last: last, tags: tag.Third | tag.Singular}
 }
 
 func getDativePronoun(person tag.Set) string {
@@ -115,7 +130,7 @@ func checkGustarPreposition(verb *syntax.Word) *syntax.Fix {
 	if s == nil || s.first.Previous.Is("a") {
 		return nil
 	}
-	isSamePerson := verb.Previous.Is(getDativePronoun(s.tags)) || verb.Previous.Is("le", "les") && s.tags.Has(tag.Third)
+	isSamePerson := verb.Previous.Is(getDativePronoun(s.tags)) || verb.Previous.Is("le", "les") && (s.tags.Has(tag.Third) || s.head.Is("nosotros", "nosotras"))
 	switch {
 	case isSamePerson && s.isPronoun() && s.head.Is("yo", "tú"):
 		return syntax.ReplaceRange(s.first, s.first.Next, s.first.Next.Form)

@@ -40,7 +40,7 @@ func getNumber(noun *syntax.Word) tag.Set {
 // listModifiers returns the words in front of a noun that must agree with it, the nearest first.
 func listModifiers(noun *syntax.Word) []*syntax.Word {
 	// In "la número uno", the article belongs to an omitted noun.
-	isLabel := noun.Is("número") && (noun.Next.Has(tag.Numeral) || noun.Next.Is("uno"))
+	isLabel := noun.Is("número") && (noun.Next.Has(tag.Numeral) || noun.Next.Is("uno")) || noun.Next.Next.Is(noun.Form) && noun.Next.Is("a")
 	isQuestionTag := noun.Is("verdad") && noun.Next.Has(tag.Boundary)
 	if !noun.Has(tag.Noun) || isQuestionTag || noun.Can(tag.Infinitive) || noun.In("adverb") && !noun.Is("tarde") || isLabel {
 		return nil
@@ -64,8 +64,9 @@ func canStandAlone(w, noun *syntax.Word) bool {
 	case w.Is("lo", "qué", "tanto", "medio", "cuarto"):
 		return true
 	case w.Is("mucho", "poco", "demasiado", "cuánto", "bastante"): // "me gusta mucho música"
-		isObject := previous.In("verb_with_object") || previous.Has(tag.Preposition, tag.Boundary)
-		return !isObject || previous.Is("como")
+		isDegree := isCopula(previous) && (noun.Can(tag.Adjective) || noun.In("young")) // "es demasiado chica"
+		isObject := previous.In("verb_with_object") || previous.Has(tag.Preposition, tag.Boundary) || w.StartsClause && noun.In("collective")
+		return !isObject || isDegree || previous.Is("como")
 	case w.IsFormOf("todo"):
 		return canTodoStandAlone(w, noun)
 	case w.Is("un", "una") && previous.Is("y") && previous.Previous.Has(tag.Numeral): // "treinta y un años"
@@ -170,6 +171,9 @@ func checkModifierNumber(noun *syntax.Word) *syntax.Fix {
 			continue
 		}
 		isSingularIntended := noun.In("mass_noun", "collective") || noun.Next.Has(tag.Finite|tag.Singular) || modifier.Next != noun
+		if modifier.IsFormOf("ninguno") {
+			return noun.Replace(noun.Inflect(tag.Singular))
+		}
 		if number == tag.Singular && !isSingularIntended {
 			return noun.Replace(noun.Inflect(tag.Plural))
 		}
@@ -185,7 +189,7 @@ func isCounted(noun *syntax.Word) bool {
 	}
 	isObject := noun.Previous.Previous.Has(tag.Verb, tag.Preposition)
 	canBeAdjective := noun.Can(tag.Adjective) && !noun.In("person", "usual_noun")
-	return isObject && !canBeAdjective && !isLikelyVerb(noun) && !noun.In("adverb", "vocative", "mass_noun")
+	return isObject && !canBeAdjective && !isLikelyVerb(noun) && !noun.In("adverb", "vocative", "mass_noun") && !noun.Is("grado")
 }
 
 // checkShortForm corrects "un bueno libro" and "uno hermano".
@@ -196,7 +200,7 @@ func checkShortForm(w *syntax.Word) *syntax.Fix {
 		return nil
 	}
 	isObject := w.Previous.In("verb_with_object") && !isCopula(w.Previous) || w.Previous.Is("y", "con", "en")
-	isDeterminerUse := w.Has(tag.Pronoun) && isObject && !noun.In("mass_noun")
+	isDeterminerUse := w.Has(tag.Pronoun) && (isObject || noun.Is("día", "año", "mes")) && !noun.In("mass_noun")
 	if isDeterminerUse || w.Has(tag.Adjective) && (isModifier(w.Previous) && !w.Previous.Is("lo") || w.Previous.Is("hace")) {
 		return w.Replace(w.Lookup("short_form"))
 	}

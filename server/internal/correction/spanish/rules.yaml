@@ -38,6 +38,12 @@
   patterns:
     - '[@invented_word] => $1:invented_word'
 
+- id: english-word
+  en: This word is English. Use the Spanish one.
+  es: Esta palabra es inglesa. Usa la española.
+  patterns:
+    - '!<name> [@english_word] @article|@possessive|muy|@person => $1:english_word'
+
 - id: vacaciones
   en: “Vacaciones” is always plural.
   es: «Vacaciones» va siempre en plural.
@@ -68,6 +74,7 @@
   patterns:
     - '^ [@dative no] <finite> => no $1'
     - 'yo [soy|estoy|tengo|quiero|entiendo|hablo no] <noun>|<adjective> => no $1'
+    - '^ @subject? [es|era|está|estaba|fue no] muy|un|una|en|mi|tan => no $1'
 
 - id: gustar-needs-pronoun
   importance: 1
@@ -88,7 +95,6 @@
   es: 'Se dice «me gusta» o «a ella le gusta»: la persona no es el sujeto.'
   patterns:
     - 'a @possessive @person|@collective y [yo] nos @like_gustar => a mí'
-    - '^ [<name>] no? le gusta|encanta <infinitive> => a $1'
 
 - id: body-part-article
   en: With “doler” and reflexive verbs, body parts take the article, not “mi”.
@@ -125,16 +131,17 @@
   en: 'Hunger, thirst, cold, fear and being right take “tener”: “tengo hambre”.'
   es: 'Hambre, sed, frío, miedo y razón van con «tener»: «tengo hambre».'
   patterns:
-    - '[~estar|soy|eres|somos] muy|mucho|mucha? hambre|sed|miedo|sueño|prisa|razón|suerte => ~tener'
     - '@subject|@person [~ser] muy|mucho|mucha? hambre|sed|miedo|sueño|razón => ~tener'
     - '[soy|estoy|estamos|estás] muy|mucho? calor => ~tener'
     - '[estoy] muy|mucho? frío $ => tengo'
+    - '!<preposition> [~estar|soy|eres|somos] muy|mucho|mucha? @sensation => ~tener'
 
 - id: perfect-participle
   en: After “he”, “has” or “ha”, use the past participle.
   es: Después de «he», «has» o «ha» va el participio.
   patterns:
     - 'yo nunca? [visto|estado|ido|sido|tenido] @article|<gerund>|a|en => he $1'
+    - '@dative [a] <participle.masculine.singular> => ha'
 
 - id: progressive
   en: An action in progress is “estar” plus the -ando or -iendo form.
@@ -271,10 +278,12 @@
   en: A noun and the words before it are all singular or all plural.
   es: El nombre y las palabras que lo acompañan van todos en singular o en plural.
   patterns:
-    - '!los [un|unos] de los|mis => uno'
     - 'de [todo] modos => todos'
     - 'fines de [semanas] => semana'
     - '[les] <noun.plural> / => los'
+    - '!los [un|unos] de los|mis => uno'
+    - 'es|en|fue|era [unas] de las|mis|sus => una'
+    - 'por [ejemplos] / => ejemplo'
 
 - id: conjugate-the-verb
   importance: 1
@@ -307,7 +316,6 @@
   patterns:
     - 'después [de] yo|tú|nosotros <past> => de que'
     - 'hay|~tener muchas? [cosas] hacer|ver|visitar => cosas que'
-    - '~tener|hay|~ser @indefinite [@person|@place|@pet] se llama <name> $ => $1 que'
 
 - id: subjunctive
   en: After a wish, a doubt, a judgement or a purpose with “que”, use the subjunctive.
@@ -332,8 +340,9 @@
   es: Aquí este verbo no lleva «me».
   patterns:
     - '^ [me estudio|disfruto|prefiero|necesito|vivo|trabajo|amo] !a|mucho|que|<infinitive> => $2'
-    - '[me pienso|pensé|pensaba] que => $2'
     - '^ [me tengo|tenía|tuve] @indefinite|@cardinal => $2'
+    - '[me pienso|pensé] que => $2'
+    - '[se nació] en|el => $2'
 
 - id: reflexive-agreement
   en: 'The reflexive pronoun matches the subject: “me”, “te”, “se”, “nos”.'
@@ -347,10 +356,13 @@
     - 'gusta|gustan|trabajo|duele|estudio [muy] @article => mucho'
     - '[muy] mejor|peor|más|menos => mucho'
     - '~viajar|~trabajar|~dormir|~estudiar|~hablar|gusta [mucha|muchos|muchas] $ => mucho'
+    - '~gustar|~amar [mucha|muchos|muchas] @possessive|@article|<infinitive> => mucho'
 
 - id: adjective-agreement
   en: An adjective agrees with its noun in gender and number.
   es: El adjetivo concuerda con el nombre en género y número.
+  patterns:
+    - '~ver|~hacer|~querer|hay algo muy? [hermosa|bonita|nueva|buena|mala|divertida] $ => $1:<masculine>'
 
 - id: predicate-agreement
   en: After “ser” or “estar”, the adjective agrees with the subject.
@@ -381,6 +393,10 @@
   en: “Ir” and “viajar” need “a” before a destination.
   es: «Ir» y «viajar» llevan «a» delante del destino.
 
+- id: location-with-en
+  en: Use “en” for where something happens; “a” is for a destination.
+  es: Usa «en» para el lugar donde ocurre algo; «a» es para un destino.
+
 - id: verb-needs-link
   en: 'This verb needs a linking word before an infinitive: “ir a”, “tener que”, “tratar de”.'
   es: 'Este verbo necesita otra palabra antes del infinitivo: «ir a», «tener que», «tratar de».'
@@ -393,6 +409,8 @@
   patterns:
     - 'sueño|meta|objetivo|plan [es a|de] <infinitive> => es'
     - '@dative [gusta|encanta al] <infinitive> => $1'
+    - '^ es|fue|era muy? [difícil|fácil para|a] <infinitive> => $1'
+    - 'difícil|fácil para [mí|mi para|a] <infinitive> => mí'
 
 - id: verb-without-preposition
   en: “Buscar”, “esperar”, “escuchar” and “mirar” take a thing without a preposition.
@@ -426,7 +444,6 @@
   en: This word takes a different preposition in Spanish.
   es: Esta palabra lleva otra preposición.
   patterns:
-    - '^ yo? pienso mucho? [de] ti|@possessive @person|familia? $ => en'
     - 'casarme|casarse|casó|casé [a] <name>|él|ella => con'
     - '~importante|~especial|importancia|~difícil|~fácil [a|por] mí|ti|nosotros / => para'
     - '~salir [el] baño|restaurante|hotel|cuarto|parque|trabajo $ => del'
@@ -438,6 +455,12 @@
     - 'un [montón|par] <noun.plural> / => $1 de'
     - '^ yo? sueño [de|sobre] <infinitive>|ti => con'
     - 'es|era|soy [uno|una] mis|sus|los|las <noun>|<adjective> => $1 de'
+    - '~viajar [el] mundo / => por el'
+    - '~dar [cuenta] que => cuenta de'
+    - '~hablar|~tener un [poco] @language|agua|tiempo|dinero|comida $ => poco de'
+    - '~clase|~profesor [del] @language $ => de'
+    - '~ser muy? ~famoso|~conocido [para] su|sus|<infinitive> => por'
+    - '!qué|que pienso|pensar|pensando|pensé mucho? [de] @possessive|ella|él|eso|ti => en'
 
 - id: extra-preposition
   en: This preposition is not needed here.
@@ -449,9 +472,19 @@
     - '!~ser [todos|todas de] @possessive|los|las|nosotros => $1'
     - '~tener|hay [mucho|mucha|muchos|muchas de] <noun> => $1'
 
+- id: time-with-hace
+  en: “Ago” is “hace”, and “for” up to now is “desde hace”.
+  es: Para el tiempo pasado se usan «hace», «desde hace» o «durante».
+  patterns:
+    - '[desde] <numeral> @duration $ => desde hace'
+    - 'vivo|vivimos aquí|en <name>? [por|para] <numeral> años $ => desde hace'
+    - 'vivo|trabajo|estudio|vivimos aquí|@language [para] <numeral> @duration $ => desde hace'
+    - 'viví|trabajé|estudié|vivido|estudiado|dormí allí|aquí? [para] <numeral> @duration => durante'
+    - '<past> [<numeral> @duration pasados|hace] $ => hace $1 $2'
+
 - id: por-not-para
-  en: Use “por” for thanks, causes, means and parts of the day.
-  es: Usa «por» para dar las gracias y para la causa o el medio.
+  en: Use “por” for thanks, causes, means and lengths of time.
+  es: Usa «por» para dar las gracias y para la causa, el medio o la duración.
   patterns:
     - '^ muchas? gracias [para] todo|tu|su|la|el|<infinitive> => por'
     - '[para] favor|ejemplo|supuesto $ => por'
@@ -465,6 +498,7 @@
     - '^ yo? ~estudiar|~aprender|~ahorrar|~practicar @language|dinero|mucho? [por] <infinitive> => para'
     - 'regalo|carta|café|libro es [por] ti|mi|mí|usted|ella|él => para'
     - '~necesitar dinero|tiempo|ayuda [por] comprar|hacer|ir|pagar|estudiar|viajar => para'
+    - '~ir a|al <determiner>? @place|@region [por] <infinitive> => para'
 
 - id: pronoun-after-preposition
   en: After a preposition use “mí” and “ti”; with “con”, “conmigo” and “contigo”.
@@ -483,6 +517,7 @@
     - '!~pensar [en los] @weekday => los'
     - '^ [a @weekday] !y|a => el $2'
     - '!~pensar [en los] fines de => los'
+    - '~nacer|es|fue [en el] <numeral> de @month => el'
 
 - id: clock-time
   en: Say “a las ocho de la mañana” for the time of an event.
@@ -505,21 +540,13 @@
     - '~ir|~viajar|@place|trabajo [por] coche|carro|bicicleta|taxi $ => en'
     - 'voy|vamos|va|ir [en|por] pie $ => a'
 
-- id: time-with-hace
-  en: “Ago” is “hace”, and “for” up to now is “desde hace”.
-  es: Para el tiempo pasado se usan «hace», «desde hace» o «durante».
-  patterns:
-    - '[desde] <numeral> @duration $ => desde hace'
-    - 'vivo|vivimos aquí|en <name>? [por|para] <numeral> años $ => desde hace'
-    - 'vivo|trabajo|estudio|vivimos aquí|@language [para] <numeral> @duration $ => desde hace'
-    - 'viví|trabajé|estudié|vivido|estudiado|dormí allí|aquí? [para] <numeral> @duration => durante'
-    - '<past> [<numeral> @duration pasados|hace] $ => hace $1 $2'
-
 - id: location-needs-de
   en: “Cerca”, “lejos”, “antes” and “después” need “de” before a noun or a verb.
   es: «Cerca», «lejos», «antes» y «después» llevan «de» ante un nombre o un verbo.
   patterns:
     - '~vivir|estoy|estamos muy? [cerca|lejos a|con?] <determiner> @place|@person|familia => $1 de'
+    - '^ [después|antes] la|el|mi @event|cena|almuerzo|escuela|trabajo @subject|<finite.first> => $1 de'
+    - '^ [después] @cardinal|unos|unas @duration => después de'
 
 - id: needs-article
   importance: -1
@@ -528,8 +555,9 @@
   patterns:
     - '!<numeral>|una [a] @cardinal de la mañana|tarde|noche => a las'
     - 'toco|toca|tocar [guitarra] muy bien => la guitarra'
-    - '~hacer|por|de|es [todo] que <finite> => todo lo'
     - '~ser [persona|lugar|experiencia] muy <adjective> => un $1'
+    - 'cumpleaños|~nacer es? [<numeral>] de @month => el $1'
+    - '<verb>|por|de|con|en [todo] que @subject|@clitic? <finite> => todo lo'
 
 - id: profession-without-article
   importance: -1
@@ -736,6 +764,7 @@
     - '^ [en la otra mano] ,|@subject => por otro lado'
     - '@clitic [~mover] a @region => ~mudar'
     - '~tener una familia [larga] => grande'
+    - '[nuevo] york => Nueva'
 
 - id: ordering
   en: To order, ask “¿me trae…?”; “¿puedo tener…?” is word-for-word English.

@@ -88,7 +88,7 @@ func getNameGender(name *syntax.Word) tag.Set {
 func (s *subject) startsClause() bool {
 	previous := s.first.Previous
 	followsNominal := previous.Previous.Has(tag.Noun, tag.Name, tag.Pronoun) && !previous.Previous.In("clause_opener")
-	if isListed := previous.Is("o", "u", "ni", "sino") || previous.Is(",") && followsNominal; isListed {
+	if isListed := previous.Is("o", "u", "ni", "sino") || previous.Is(",") && followsNominal && !s.head.Is("yo"); isListed {
 		return false
 	}
 	// Without punctuation, "mi hermana" starts a clause in "tengo un perro mi hermana tiene un gato".

@@ -12,7 +12,7 @@ func checkSubjunctive(verb *syntax.Word) *syntax.Fix {
 	if !verb.Has(tag.Present, tag.Imperfect) || verb.Can(tag.PresentSubjunctive) {
 		return nil
 	}
-	opener := findClauseOpener(verb)
+	opener := findClauseOpener(verb).Next.SkipBack(isTimeAdverbial)
 	trigger := opener.Previous
 	isRequired := opener.Is("ojalá", "ojala") || opener.Is("que") && requiresSubjunctive(trigger)
 	if !isRequired {
@@ -25,6 +25,11 @@ func checkSubjunctive(verb *syntax.Word) *syntax.Fix {
 		return verb.Replace(inflectPastSubjunctive(verb))
 	}
 	return verb.Replace(verb.Inflect(tag.PresentSubjunctive))
+}
+
+// isTimeAdverbial covers the words of "algún día" and "pronto".
+func isTimeAdverbial(w *syntax.Word) bool {
+	return w.Is("pronto", "hoy", "mañana", "día") || w.Is("un", "algún") && w.Next.Is("día")
 }
 
 // requiresSubjunctive takes the word in front of "que".
@@ -42,7 +47,7 @@ func requiresSubjunctive(trigger *syntax.Word) bool {
 		return true
 	case trigger.In("judgement"):
 		return before.IsFormOf("ser") && findGroupStart(before).StartsClause && !trigger.Previous.Is("tan", "más")
-	case !trigger.Has(tag.Finite):
+	case !trigger.Has(tag.Finite), trigger.Is("espera") && trigger.StartsClause: // "espera que llamo a Ana"
 		return false
 	case trigger.Is("creo", "pienso"):
 		return before.Is("no")

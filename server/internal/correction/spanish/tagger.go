@@ -154,7 +154,19 @@ func startsClause(w *syntax.Word) bool {
 		return !previous.Has(tag.Preposition, tag.Verb) && !previous.Is("según", "todos", "todas") && !isComparisonWord(previous)
 	}
 	return previous.Has(tag.Boundary) || previous.In("clause_opener") && !isComparisonWord(previous) ||
-		previous.StartsClause && previous.Has(tag.Adverb, tag.Interjection) && !previous.In("degree")
+		previous.StartsClause && previous.Has(tag.Adverb, tag.Interjection) && !previous.In("degree") || followsOpeningPhrase(w)
+}
+
+// followsOpeningPhrase covers "por la noche mi madre cocina" and "un día la niña salió".
+func followsOpeningPhrase(w *syntax.Word) bool {
+	last := w.Previous
+	if !w.In("possessive", "article") || !last.Has(tag.Noun, tag.Name, tag.Pronoun) || isClitic(last) {
+		return false
+	}
+	first := findPhraseStart(last)
+	preposition := first.Previous
+	return last.In("time_noun") && first != last && first.StartsClause ||
+		preposition.Is("en", "por", "para", "sin", "durante") && preposition.StartsClause
 }
 
 // isComparisonWord reports whether w is "como", or "que" in "más alto que".

@@ -35,13 +35,16 @@ func opensWithPastTime(start *syntax.Word) bool {
 	return marker.StartsClause && !marker.Previous.Is("que")
 }
 
-// checkChildhoodImperfect corrects "cuando fui niño" and "cuando era niña quiero ser doctora".
+// checkChildhoodImperfect corrects "cuando fui niño", "ella fue alta" and "cuando era niña quiero ser doctora".
 func checkChildhoodImperfect(verb *syntax.Word) *syntax.Fix {
 	if !verb.Has(tag.Present, tag.Past) {
 		return nil
 	}
 	start := findClauseOpener(verb).Next
 	if start.Previous.Is("cuando") && verb.Next.In("young") {
+		return verb.Replace(verb.Lookup("imperfect_of_ser"))
+	}
+	if complement := findComplement(verb); complement.In("appearance") && complement.EndsClause() && hasPersonalSubject(verb) {
 		return verb.Replace(verb.Lookup("imperfect_of_ser"))
 	}
 	age := start.SkipCommaBack()

@@ -1,6 +1,8 @@
 package spanish
 
 import (
+	"strings"
+
 	"dilo.app/server/internal/correction/syntax"
 	"dilo.app/server/internal/correction/tag"
 )
@@ -46,7 +48,7 @@ func rejectsGerund(gerund *syntax.Word) bool {
 		return earlier.Has(tag.Infinitive) && isLikingVerb(earlier.Previous)
 	}
 	// A gerund cannot be a subject.
-	if copula := gerund.SkipForward(isSkipped); gerund.StartsClause && copula.Is("es") {
+	if copula := gerund.SkipForward(isSkipped); gerund.StartsClause && copula.Is("es") && !strings.HasSuffix(gerund.Previous.Form, "mente") {
 		complement := findComplement(copula)
 		return complement.Has(tag.Adjective) && complement.EndsPhrase() || complement.In("possessive", "indefinite")
 	}

@@ -17,7 +17,6 @@ forms:
   clitic: '@dative se'
   object_pronoun: lo la los las
   pronoun: conmigo contigo vos
-  personal_pronoun: él ella ellos ellas nadie
   possessive: mi tu su mis tus sus nuestro nuestra nuestros nuestras
   indefinite: un una unos unas
   article: '@indefinite el la los las'
@@ -45,6 +44,7 @@ forms:
     solos solas mismo medio debido dado hecho puesto incluido incluso rumbo camino vía marino macho hembra súper rápido
     primero claro seguro igual derecho todo mucho poco muchísimo demasiado tanto antes bastante nuestro café mejor peor
     dura normal cierto escalar menudo incluida harto sinónimo conforme bienvenido bienvenida bienvenidos bienvenidas
+    sexy seria suficiente
 
   # Nouns
   stressed_a: >-
@@ -64,11 +64,15 @@ forms:
   without_article: '@vocative @month @weekday navidad dios internet'
   definite_noun: >-
     escuela universidad playa biblioteca futuro parque gimnasio mundo naturaleza piscina océano bosque aeropuerto
-    hospital supermercado iglesia jardín actualidad
+    hospital supermercado iglesia jardín actualidad colegio cocina centro
   weekday: lunes martes miércoles jueves viernes sábado domingo sábados domingos
   month: enero febrero marzo abril mayo junio julio agosto septiembre octubre noviembre diciembre
   duration: años meses semanas días horas minutos
+  sensation: hambre sed miedo sueño prisa razón suerte
   language: español inglés francés alemán italiano chino japonés portugués coreano ruso árabe
+  school_subject: >-
+    @language clases arte biología economía estadística filosofía física historia matemáticas música psicología química
+    sociología
   sport: >-
     fútbol tenis baloncesto béisbol golf voleibol ajedrez básquetbol hockey rugby waterpolo bádminton sóftbol vóleibol
   instrument: piano guitarra violín batería flauta trompeta saxofón clarinete instrumento instrumentos
@@ -99,19 +103,23 @@ lemmas:
   modal: poder querer necesitar deber preferir soler
   stative: ser estar tener haber hay parecer poder querer necesitar deber preferir saber sentir vivir
   reporting_verb: creer pensar saber decir recordar suponer entender preguntar imaginar explicar
-  wish: querer esperar necesitar preferir recomendar desear dudar aconsejar pedir
+  wish: querer esperar necesitar preferir recomendar desear dudar aconsejar pedir sugerir permitir exigir
   like_gustar: gustar encantar doler interesar fascinar importar apetecer
   takes_infinitive: '@modal @like_gustar @wish @reporting_verb @impersonal ser odiar amar significar incluir requerir'
-  verb_with_object: tener hay haber beber comer tomar necesitar ser comprar querer
+  verb_with_object: tener hay haber beber comer tomar necesitar ser comprar querer dar hacer enseñar recibir ganar
   personal_object: >-
     visitar ver llamar conocer ayudar amar invitar extrañar abrazar besar admirar respetar esperar buscar cuidar apoyar
     saludar enseñar escuchar describir recoger acompañar llevar dar preguntar agradecer abandonar felicitar perdonar
     encontrar mirar querer odiar impresionar inspirar motivar animar proteger salvar matar asustar molestar convencer
-    despertar criar educar entrevistar contratar adorar apreciar oír recordar sorprender obedecer
+    despertar criar educar entrevistar contratar adorar apreciar oír recordar sorprender obedecer adoptar presentar
+    atacar consolar defender entrenar rescatar perseguir telefonear
+  indirect_object: dar preguntar agradecer enseñar
   reflexive: >-
     levantar acostar duchar divertir relajar graduar mudar quejar enamorar arrepentir afeitar maquillar bañar concentrar
     sentar jubilar
   motion: ir viajar llegar volver regresar mudar venir
+  # Verbs whose place is a location and not a destination.
+  stationary: almorzar bailar cenar cocinar comer desayunar dormir estar estudiar nacer pescar quedar trabajar vivir
   # Verbs whose subject is a person.
   pastime: >-
     aprender bailar beber caminar cantar cocinar comer comprar correr dibujar dormir escribir escuchar estudiar explorar
@@ -125,6 +133,7 @@ lemmas:
     próximo único propio otro bonito largo hermoso diferente mayor verdadero medio poco mucho demás varios suficiente
     raro menudo menor
   colour: rojo azul verde negro blanco amarillo marrón gris morado rosado
+  hair_adjective: largo corto rubio moreno castaño rizado liso lacio ondulado oscuro claro pelirrojo grande pequeño
   nationality: >-
     español inglés americano mexicano francés alemán italiano chino canadiense estadounidense británico argentino
     colombiano japonés coreano
@@ -143,7 +152,8 @@ lemmas:
   state: >-
     cansado enfermo contento ocupado preocupado enfadado enojado emocionado resfriado embarazada sentado perdido muerto
     estresado asustado acostumbrado enamorado dispuesto mareado agotado harto deprimido confundido agradecido divorciado
-    frustrado aterrorizado decepcionado aliviado avergonzado equivocado motivado sorprendido satisfecho
+    frustrado aterrorizado decepcionado aliviado avergonzado equivocado motivado sorprendido satisfecho acostado
+    aterrado
   # States that only people can be in.
   personal_state: >-
     contento enfermo emocionado enojado estresado preocupado dispuesto muerto embarazada enamorado aliviado avergonzado
@@ -157,8 +167,10 @@ lemmas:
   trait: >-
     inteligente importante necesario posible imposible honesto responsable tímido creativo famoso extrovertido
     introvertido afortunado trabajador paciente atlético generoso talentoso ambicioso humilde leal estudioso competitivo
-    religioso independiente
+    religioso independiente amigable aventurero egoísta sociable popular valiente sincero
   character: simpático cariñoso trabajador tímido generoso honesto extrovertido
+  # Adjectives that describe a person, and so take the imperfect.
+  appearance: alto bajo bonito delgado flaco gordo guapo hermoso moreno pequeño rubio
   judgement: importante necesario posible mejor probable imposible esencial normal bueno raro fundamental
 
   # Nouns
@@ -167,13 +179,13 @@ lemmas:
     cocinero programador escritor actor actriz científico veterinario psicólogo mesero diseñador bombero cantante
     artista terapeuta pediatra farmacéutico traductor contador consejero entrenador atleta bailarín cajero chef
     conductor director economista empresario fotógrafo gerente investigador pintor secretario vendedor voluntario
-    biólogo cirujano
+    biólogo cirujano carpintero bibliotecario luchador rapero comediante futbolista
   person: >-
     @job @nationality hermano hermanito hermanita amigo madre padre hijo esposo marido novio abuelo tío primo chico niño
     mujer hombre jefe mamá papá vecino persona compañero sobrino nieto muchacho alumno cliente adulto joven bebé policía
     gemelo familiar pariente bisabuelo cuñado suegro padrastro madrastra amiguito dueño empleado invitado jugador
     trabajador turista autor señor anciano adolescente abuelito colega paciente pasajero viajero visitante ciudadano
-    inmigrante
+    inmigrante héroe líder presidente princesa príncipe rey reina soldado tatarabuelo
   collective: gente familia
   young: niño pequeño joven chico adolescente
   pet: perro gato mascota
@@ -184,6 +196,8 @@ lemmas:
     dormitorio edificio laboratorio colegio clínica discoteca templo castillo catedral plaza desierto jardín panadería
     librería sitio
   event: boda clase concierto fiesta partido reunión
+  # Nouns that say what a subject is: "es una ciudad".
+  classifier: '@place actividad animal canción cosa deporte experiencia historia idea libro película problema'
   thing: >-
     @pet libro llave maleta coche carro pasaporte teléfono mesa bolso ventana computadora mochila silla cama lámpara
     botella vaso plato bicicleta reloj cartera celular móvil refrigerador
@@ -194,12 +208,12 @@ lemmas:
   partitive: mayoría mitad resto grupo montón tipo tercio parte par número cantidad verdad docena serie
   mass_noun: >-
     gente tarea dinero tiempo comida ropa agua música hambre sed miedo sueño calor frío suerte leche derecho experiencia
-    paciencia energía información
+    paciencia energía información amor
   generic_subject: >-
     @sport @language comida música vida educación familia gente perro gato pizza naturaleza salud tecnología pollo
     universidad escuela clima cultura historia ciencia amor amistad dinero deporte ejercicio playa persona animal niño
     estudiante hombre mujer chocolate helado café arte lectura política felicidad comunicación química biología
-    psicología pasta fruta
+    psicología pasta fruta vacación sushi taco hamburguesa verano invierno primavera otoño tarea matemáticas
   # Nouns that the form table also lists as adjectives or frequent verbs.
   usual_noun: >-
     animal música trabajo ayuda cena juego vino camino viaje almuerzo estudio cuenta pregunta cocina baile futuro
@@ -212,7 +226,7 @@ lemmas:
     juez jefe presidente cliente médico dj web tele pijama sauna maratón caza disco génesis escolta recluta vocal
     interlingua amazonas pilar microondas hematoma acompañante anagrama avestruz bocata champaña comandante concejal
     delta gobernante vodka zombi par manga enzima ex margarita rioja sirviente líder cría cercanías calor gallina pc
-    genio caparazón
+    genio caparazón asistente gerente
 
 tables:
   accented: {
@@ -233,7 +247,7 @@ tables:
   infinitive_link: {
     ir: a, aprender: a, empezar: a, comenzar: a, ayudar: a, enseñar: a, invitar: a, tener: que, acabar: de, tratar: de,
     terminar: de, antes: de, después: de, ganas: de, oportunidad: de, listo: para, acostumbrado: a, volver: a,
-    inspirar: a, motivar: a, animar: a, obligar: a, tender: a, atrever: a, dedicar: a, acostumbrar: a, dispuesto: a }
+    inspirar: a, motivar: a, animar: a, obligar: a, tender: a, atrever: a, dedicar: a, dispuesto: a }
   # Verbs that are reflexive when this preposition follows them directly.
   reflexive_preposition: {
     casar: con, convertir: en, especializar: en, preocupar: por, preparar: para, enfocar: en, reunir: con,
@@ -245,7 +259,8 @@ tables:
     tigo: contigo }
   subject_pronoun: { mí: yo, ti: tú, me: yo }
   uncontracted: { al: a, del: de }
-  clitic_form: { mi: me, mí: me, ti: te }
+  clitic_form: {
+    mi: me, mí: me, ti: te, él: lo, ella: la, ellos: los, ellas: las }
   noun_form: { trabaja: trabajo, trabajar: trabajo, trabajas: trabajos, estudias: estudios, sonríe: sonrisa, viaja: viaje }
   neuter: { esto: este, eso: ese }
   irregular_first: {
@@ -282,7 +297,11 @@ tables:
     significante: significativo, problemo: problema, problemos: problemas, populación: población, attención: atención,
     ticketo: billete, realístico: realista, optimístico: optimista, turisto: turista, dentisto: dentista,
     estudianta: estudiante, estudianto: estudiante, inteligenta: inteligente, interesanta: interesante,
-    importanta: importante, granda: grande, grando: grande, verda: verde, feliza: feliz, tranquil: tranquilo }
+    importanta: importante, granda: grande, grando: grande, verda: verde, feliza: feliz, tranquil: tranquilo,
+    cuatros: cuatro }
+  # English words that slip into Spanish sentences.
+  english_word: {
+    is: es, my: mi, in: en, or: o, and: y, with: con, major: mejor, person: persona }
   excited: { excitado: emocionado, excitada: emocionada, excitados: emocionados, excitadas: emocionadas }
   # The preposition that follows a word, and the mistaken ones. "_" is the mistake of using none.
   preposition_after:
@@ -308,3 +327,16 @@ tables:
     lleno: de, not con
     miedo: de, not sobre
     alrededor: de, not _
+    consistir: en, not de
+    casado: con, not a
+    cubierto: de, not en
+    pasión: por, not para
+    lejos: de, not con
+    concentrar: en, not a sobre
+    responsable: de, not para
+    interés: en, not sobre
+    acostumbrado: a, not con
+    parecido: a, not con
+    cansado: de, not sobre
+    nervioso: por, not sobre
+    estresado: por, not sobre

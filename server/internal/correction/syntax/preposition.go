@@ -26,7 +26,9 @@ func CheckPrepositionAfter(governor *Word) *Fix {
 	if slices.Contains(mistaken, next.Form) && startsComplement(next.Next) {
 		return next.Replace(expected)
 	}
-	startsObject := !next.Has(tag.Verb, tag.Name) && !next.In("subject") && startsComplement(next)
+	canBeModified := (governor.Has(tag.Adjective) || governor.Has(tag.Gerund) && governor.Previous.Has(tag.Noun, tag.Numeral)) &&
+		!next.Has(tag.Determiner, tag.Pronoun) // "proud parents", "English listening test"
+	startsObject := !next.Has(tag.Verb, tag.Name) && !next.In("subject") && !canBeModified && startsComplement(next)
 	if slices.Contains(mistaken, noPreposition) && startsObject && (!governor.StartsClause || next.Has(tag.Pronoun)) {
 		return governor.InsertAfter(expected)
 	}

@@ -1,0 +1,90 @@
+package english
+
+import (
+	"dilo.app/server/internal/correction/syntax"
+	"dilo.app/server/internal/correction/tag"
+)
+
+// isCertainSubject reports whether a noun phrase in front of the verb can be nothing but its subject.
+func isCertainSubject(s *subject, verb *syntax.Word) bool {
+	before := s.first.Previous
+	switch {
+	case s.head.In("time_noun") && (!s.first.Is("the") || !verb.In("thing_verb")), s.head.In("partitive"),
+		s.first.Has(tag.Numeral) && !s.first.Is("one"): // "ten years is long"
+		return false
+	case before.Has(tag.Verb) && !before.IsFormOf("think", "hope", "guess", "believe"): // "I heard the baby cry"
+		return false
+	case !s.isThirdSingular():
+		return isCertainPluralSubject(s, verb)
+	case s.head.In("first_name", "everyone"), s.first.Is("no") && s.head.Is("one"):
+		return !canBeCommand(s, verb)
+	case s.head.Has(tag.Pronoun):
+		hasObject := verb.In("thing_verb") && (verb.Next.In("object") || s.head.Is("this") && verb.Next.In("possessive", "article"))
+		return hasObject ||
+			verb.In("linking_verb", "stative", "do") && (!verb.In("be") || s.head.StartsSentence() && !verb.Next.In("subject"))
+	case s.first == s.head:
+		return isCertainBareSubject(s, verb)
+	case !s.first.In("possessive") && s.first.Clitic == "" && !s.first.Is("the", "this", "that", "one", "every", "each", "a", "an"):
+		return s.first.Has(tag.Adjective, tag.Noun) && s.head.In("uncountable") && isCertainBareSubject(s, verb)
+	case verb.Can(tag.Participle) && !verb.Is("become", "come"), verb.In("be") && verb.Next.Is("you"):
+		return false
+	}
+	return verb.In("conjugation") || !canBeCompound(s, verb)
+}
+
+func isCertainPluralSubject(s *subject, verb *syntax.Word) bool {
+	isTitle := s.first.Has(tag.Name) && !s.first.In("first_name")
+	hasSingularPredicate := verb.In("be") && (verb.Next.In("article", "possessive") || verb.Next.Is("what", "one"))
+	switch {
+	case isTitle, s.first.Is("every"), verb.Next.In("nominative"), !s.first.AgreesWith(getNumber(s.head)):
+		return false
+	case s.first.Is("what") || s.first.Previous.Is("what") || s.head.Previous.Has(tag.Name) && s.head.Can(tag.Verb): // "what matters is"
+		return false
+	case s.isPerson():
+		return true
+	case hasSingularPredicate: // "chips is my favourite"
+		return s.head.In("usually_plural")
+	}
+	return !verb.Can(tag.Noun) || !verb.Next.Has(tag.Boundary)
+}
+
+// isCertainBareSubject covers "music help me".
+func isCertainBareSubject(s *subject, verb *syntax.Word) bool {
+	noun, opener := s.head, s.first.Previous
+	opensClause := opener.Has(tag.Boundary, tag.Conjunction, tag.Interjection) && !opener.In("relative") ||
+		opener.Is("think") || opener.Previous.Is("think")
+	if !opensClause || noun.In("person") || noun.Is("sir", "honey", "god") || noun.Can(tag.Verb) || verb.In("do") ||
+		verb.Next.In("subject") && !verb.In("takes_two_objects") && !verb.Is("make", "help") {
+		return false
+	}
+	hasComplement := verb.Next.Has(tag.Pronoun, tag.Participle, tag.Determiner, tag.Adjective, tag.Adverb) || !verb.Can(tag.Noun)
+	return hasComplement && verb.In("conjugation", "thing_verb")
+}
+
+// canBeCommand covers "Tom come here" and "everyone have a seat".
+func canBeCommand(s *subject, verb *syntax.Word) bool {
+	isName := s.head.In("first_name")
+	switch {
+	case verb.Next.Is("to") && skipComplements(verb).Is("every"):
+		return false
+	case verb.Is("don't"):
+		return !isName || !verb.Next.In("stative")
+	case verb.In("be") && isName, s.head.Is("anyone", "anybody") && s.head.StartsSentence(): // "anyone know it"
+		return true
+	case s.first.Previous.Is("if", "when", "because", "think", "hope", "that", "what", "not"), !isName && !verb.In("command_verb"):
+		return false
+	}
+	return !verb.In("be", "stative") && !verb.Is("say") || verb.Next.Is("a", "some", "fun", "you", "not")
+}
+
+// canBeCompound covers "the bus stop" and "the student work area".
+func canBeCompound(s *subject, verb *syntax.Word) bool {
+	next := verb.Next
+	if next.Is("me", "us", "him", "them") {
+		return false
+	}
+	if next.Has(tag.Boundary) || next.Is("not") || verb.In("uncountable") && next.Has(tag.Noun) || precedesFiniteVerb(verb) {
+		return true
+	}
+	return !s.isPerson() && verb.Can(tag.Noun, tag.Adjective) && !verb.In("thing_verb")
+}

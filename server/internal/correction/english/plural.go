@@ -1,0 +1,113 @@
+package english
+
+import (
+	"cmp"
+	"regexp"
+
+	"dilo.app/server/internal/correction/syntax"
+	"dilo.app/server/internal/correction/tag"
+)
+
+// checkMissingPlural corrects "two brother", "a lot of friend" and "one of my favorite".
+func checkMissingPlural(noun *syntax.Word) *syntax.Fix {
+	isAge := noun.Is("year", "month") && noun.Next.Is("old") && noun.Next.EndsClause()
+	if !isAge && !isSingularHead(noun) || isCoordinated(noun) && !noun.In("person") || !needsPlural(noun) {
+		return nil
+	}
+	return pluralizeNoun(noun)
+}
+
+func pluralizeNoun(noun *syntax.Word) *syntax.Fix {
+	return noun.Replace(cmp.Or(noun.Lookup("plural"), noun.Inflect(tag.Plural)))
+}
+
+func needsPlural(noun *syntax.Word) bool {
+	first := findPhraseStart(noun)
+	before := first.Previous
+	switch {
+	case before.Is("of") && before.Previous.Is("one"):
+		return first != noun && !noun.Previous.Is("any", "every") &&
+			(noun.In("countable") && !noun.In("two_numbers") || noun.Is("favorite", "favourite"))
+	case before.Is("of") && before.Previous.In("plural_quantity"):
+		return !first.Has(tag.Determiner) && (isAlwaysCountable(noun) || noun.In("usually_plural") || first.Is("different"))
+	case before.Is("of") && (before.Previous.Is("many", "both", "several", "few") || before.Previous.In("small_number")):
+		return first.In("possessive") && noun.In("countable") && !noun.In("two_numbers")
+	case before.Is("of") && before.Previous.Is("some", "most", "all"):
+		return first.In("possessive") && noun.In("relation", "job") || first.Is("the") && noun.In("generic_person")
+	case first.Has(tag.Numeral):
+		return isCounted(first, noun)
+	case !noun.In("countable"):
+		isOnlyNoun := !noun.Can(tag.Verb, tag.Adjective, tag.Adverb) && !noun.In("uncountable", "two_numbers")
+		return isOnlyNoun && first.Is("many", "several") && !noun.Previous.Has(tag.Noun) && !first.Next.Is("a", "an") && noun.EndsPhrase()
+	case isPluralSubject(first, noun), isPluralPredicate(first, noun):
+		return true
+	case first == noun:
+		return false
+	}
+	return hasPluralQuantifier(first, noun)
+}
+
+// isPluralSubject covers "action movie are good".
+func isPluralSubject(first, noun *syntax.Word) bool {
+	verb := noun.Next
+	opensClause := first.StartsClause && !first.Previous.Is("and", ",", "if") && !first.Previous.In("question_word")
+	isGeneric := !first.Has(tag.Determiner, tag.Name) || first.Is("some", "most", "all") ||
+		noun.Previous.Is("favorite", "favourite")
+	isAsked := verb.Next.In("subject") || verb.Next.Is("there", "these", "those")
+	return verb.Is("are", "were") && opensClause && isGeneric && !isAsked && getNumber(noun) != 0
+}
+
+// isPluralPredicate covers "they are good actor" and "what are your favorite movie".
+func isPluralPredicate(first, noun *syntax.Word) bool {
+	verb := first.SkipBack(isMidAdverb)
+	if !verb.Is("are", "were", "become", "became") || noun.Next.Is("and") || !isAlwaysCountable(noun) || getNumber(noun) == 0 {
+		return false
+	}
+	if verb.Previous.Is("what", "who") {
+		return first.In("possessive") && noun.EndsSentence()
+	}
+	isBare := !first.Has(tag.Determiner) || first.In("possessive")
+	s := findSubject(verb)
+	arePeople := s != nil && s.isPerson() && s.tags.Has(tag.Plural) && !s.head.Is("you") && noun.In("person")
+	exist := verb.Previous.Is("there") && !first.In("possessive") && !isCoordinated(noun)
+	return isBare && noun.EndsPhrase() && (verb.Previous.Is("they", "these", "those") || arePeople || exist)
+}
+
+// isCounted tells "have two brother" from a label or a time, as in "gate two sir" and "at ten train".
+func isCounted(first, noun *syntax.Word) bool {
+	number := noun.SkipBack(func(w *syntax.Word) bool { return w.Has(tag.Adjective) })
+	isLabel := first.Previous.Is("at") || first.Previous.In("do") || first.Previous.Is(".") ||
+		first.Previous.Has(tag.Noun, tag.Name) && !noun.Next.Is("ago")
+	if isLabel || noun.Previous.In("time_determiner") || !number.In("cardinal") && !countPattern.MatchString(number.Form) {
+		return false
+	}
+	return noun.In("countable") && !noun.Is("grade", "century", "star", "discount", "bus")
+}
+
+func hasPluralQuantifier(first, noun *syntax.Word) bool {
+	isObject := first.Previous.Has(tag.Verb, tag.Preposition) && !first.Previous.In("be")
+	switch {
+	case first.Is("some", "any") && first.Previous.Is("are", "were") && first.Previous.Previous.Is("there"):
+		return isAlwaysCountable(noun)
+	case first.Is("some", "most", "all", "other") && noun.In("generic_person") && !first.Next.Has(tag.Determiner):
+		return first.StartsClause && !noun.Next.Is("is", "was") || isObject
+	case first.Is("some", "more"):
+		// After most prepositions, "some" can mean "one or another": "in some book".
+		return isObject && noun.In("usually_plural") && (!first.Previous.Is("in", "of", "at", "on") || noun.In("time_noun"))
+	case first.Is("any"):
+		isListed := first.Previous.IsFormOf("have", "know") && noun.In("usually_plural") || first.Previous.Previous.Is("are")
+		return isListed && !noun.Is("problem", "place", "difference", "option", "thing", "comment") && !noun.In("time_noun")
+	case first.Is("all"):
+		return first.Next.In("possessive") && noun.In("relation")
+	case first.Is("other", "different", "various"):
+		isCountable := isAlwaysCountable(noun) || noun.Is("language", "culture", "word", "sport", "activity", "color")
+		return isObject && first.Next == noun && isCountable && !noun.In("time_noun") && !noun.Is("question")
+	case first.Is("both") && !noun.Next.Has(tag.Boundary, tag.Finite), first.Next.Is("a"): // "both the boy and", "many a day"
+		return false
+	}
+	canBeVerb := noun.CanBeIn("usual_verb") && !noun.Is("book") || noun.Next.In("object")
+	isQuantified := first.Is("many", "several", "few", "these", "those", "both") || first.Is("a") && first.Next.Is("few")
+	return isQuantified && !canBeVerb && !noun.Next.Is("is", "was") && (!noun.Is("time") || !takesObject(first.Previous))
+}
+
+var countPattern = regexp.MustCompile(`^([2-9]|[1-9][0-9]{1,2})$`)
