@@ -102,7 +102,7 @@ export function CustomScenarioForm({ custom, fieldRef }: CustomScenarioFormProps
   );
 }
 
-function MatchDescription({ match: { kind, mission, topic } }: { match: ScenarioMatch }) {
+function MatchDescription({ match: { kind, mission, topic, situation } }: { match: ScenarioMatch }) {
   const { t } = useTranslation();
   const interfaceLang = useInterfaceLang();
   const values = {
@@ -110,8 +110,8 @@ function MatchDescription({ match: { kind, mission, topic } }: { match: Scenario
     mission: mission?.title[interfaceLang],
     topic: topic?.[interfaceLang],
   };
-  const title = t(`call.setup.matches.${kind}.title`, values);
-  const message = t(`call.setup.matches.${kind}.message`);
+  const title = situation ? values.topic : t(`call.setup.matches.${kind}.title`, values);
+  const message = situation?.[interfaceLang] ?? t(`call.setup.matches.${kind}.message`);
   useAnnouncement(`${title}. ${message}`);
   return (
     <View accessible className="min-h-11 flex-row items-center gap-2.5">

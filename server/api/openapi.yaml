@@ -974,9 +974,10 @@ components:
         kind:
           type: string
           enum: [scene, topic, language_model, none]
-          description: A scene match has mission and a topic match has topic. With none, the call is free talk.
+          description: A scene match has mission and a topic match has topic. A short role play is a topic match that also has situation. With none, the call is free talk.
         mission: { $ref: "#/components/schemas/Mission" }
         topic: { $ref: "#/components/schemas/LocalizedText" }
+        situation: { $ref: "#/components/schemas/LocalizedText" }
     FactKind: { type: string, enum: [job, pet, hobby, usual_order] }
     Fact:
       type: object

@@ -33,10 +33,12 @@ func (s *Service) MatchScenario(customScenario string) (api.ScenarioMatch, error
 	switch mission, hasMission := s.Tutor.FindMission(tutor.Setup{Scenario: match.Scenario, MissionID: match.MissionID}); {
 	case hasMission:
 		return api.ScenarioMatch{Kind: api.ScenarioMatchKindScene, Mission: new(convertMission(mission))}, nil
-	case match.Scenario != "":
+	case match.Scenario != "" && match.Situation.IsEmpty():
 		return api.ScenarioMatch{Kind: api.ScenarioMatchKindTopic, Topic: new(convertText(match.Topic))}, nil
 	case s.HasLanguageModel:
 		return api.ScenarioMatch{Kind: api.ScenarioMatchKindLanguageModel}, nil
+	case match.Scenario != "":
+		return api.ScenarioMatch{Kind: api.ScenarioMatchKindTopic, Topic: new(convertText(match.Topic)), Situation: new(convertText(match.Situation))}, nil
 	default:
 		return api.ScenarioMatch{Kind: api.ScenarioMatchKindNone}, nil
 	}

@@ -26,18 +26,27 @@ func (a *analyzer) punctuateTurn(text string) string {
 			result.WriteString(typed + "\n")
 			continue
 		}
-		parts := a.punctuationModels[a.Language].SplitTurn(words, a.scene.IsFormal)
+		parts := a.splitTurn(words)
 		for index, part := range parts {
-			ending := a.selectFinalMark(part) + "\n"
+			mark := a.selectFinalMark(part)
 			if index == len(parts)-1 && words != typed {
-				ending = typed[len(words):] + "\n"
-			} else if index+1 < len(parts) && !strings.Contains(part.Text, ",") && a.splitsPhrase(part.Text, parts[index+1].Text) {
-				ending = " "
+				mark = typed[len(words):]
 			}
-			result.WriteString(strings.TrimRight(part.Text, ", ") + ending)
+			result.WriteString(strings.TrimRight(part.Text, ", ") + mark + "\n")
 		}
 	}
 	return result.String()
+}
+
+func (a *analyzer) splitTurn(text string) (parts []punctuation.Sentence) {
+	for _, part := range a.punctuationModels[a.Language].SplitTurn(text, a.scene.IsFormal) {
+		if last := len(parts) - 1; last >= 0 && !strings.Contains(parts[last].Text, ",") && a.splitsPhrase(parts[last].Text, part.Text) {
+			parts[last].Text += part.Text
+		} else {
+			parts = append(parts, part)
+		}
+	}
+	return parts
 }
 
 func (a *analyzer) selectFinalMark(part punctuation.Sentence) string {

@@ -91,7 +91,10 @@ func TestLongCallRepeatsNoReply(t *testing.T) {
 	t.Parallel()
 	const turnCount = 25
 	wordsByLanguage := map[string][]string{"en": {"water", "washing machine"}, "es": {"el agua", "la lavadora"}}
-	for scenario := range loadScript(t).Scenes {
+	for scenario, scene := range loadScript(t).Scenes {
+		if scene.IsUnlisted {
+			continue
+		}
 		for index, lang := range languages {
 			t.Run(scenario+"_"+lang, func(t *testing.T) {
 				call := startCall(t, textcall.Options{Scenario: scenario, Language: lang, Level: levels[index*2], Words: wordsByLanguage[lang]})

@@ -74,7 +74,7 @@ func (b *Builtin) ListMissions() []Mission {
 // FindMission returns the mission that a call with setup plays.
 func (b *Builtin) FindMission(setup Setup) (Mission, bool) {
 	c, err := b.newConversation(Request{Setup: setup})
-	if err != nil || c.mission == nil {
+	if err != nil || c.mission == nil || c.scene.IsUnlisted {
 		return Mission{}, false
 	}
 	return describeMission(c.scene, c.mission, c.band), true

@@ -15,15 +15,22 @@ const (
 	topicScore         = 3
 	sceneScore         = 5
 	proposedTopicScore = 6
-	minScenarioScore   = 3
+	// A role play is more specific than a scene with one related phrase: "buying a SIM card in a shop".
+	rolePlayScore    = 10
+	minScenarioScore = 3
 )
+
+// rolePlaySceneKey names the unlisted scene.
+const rolePlaySceneKey = "role_plays"
 
 // ScenarioMatch is what the built-in tutor plays for a custom scenario.
 type ScenarioMatch struct {
-	// Scenario is a scene, free talk for a topic, or empty when nothing matches.
+	// Scenario is a scene, free talk for a topic or role play, or empty when nothing matches.
 	Scenario  api.Scenario
 	MissionID string
 	Topic     Text
+	// Situation is set for a role play, whose title is Topic.
+	Situation Text
 }
 
 type scenarioCandidate struct {
@@ -36,6 +43,8 @@ type scenarioCandidate struct {
 // MatchScenario matches the whole text of a custom scenario, in either language.
 func (b *Builtin) MatchScenario(text string) ScenarioMatch {
 	switch match := b.matchScenario(text); {
+	case match.scene != nil && match.scene.IsUnlisted:
+		return ScenarioMatch{Scenario: api.ScenarioFreeTalk, Topic: match.mission.Title, Situation: match.mission.Situation}
 	case match.scene != nil:
 		return ScenarioMatch{Scenario: api.Scenario(match.scene.Key), MissionID: formatMissionID(match.scene, match.mission)}
 	case match.topic != nil:
@@ -81,10 +90,25 @@ func (b *Builtin) matchScenario(text string) scenarioCandidate {
 			})
 		}
 	}
-	weight := float64(topicScore)
 	if b.script.Cues.ProposeTopic.Matches(input) {
-		weight = proposedTopicScore
+		return b.selectTopic(input, proposedTopicScore, best)
 	}
+	if scene := b.script.Scenes[rolePlaySceneKey]; !scene.NotAbout.Matches(input) {
+		for _, mission := range scene.Missions {
+			if score := scorePhrases(input, mission.About) * rolePlayScore; score > best.score {
+				best = scenarioCandidate{scene: scene, mission: mission, score: score}
+			}
+		}
+	}
+	// A chat about cars is no substitute for "arguing with a driver who hit my car".
+	if b.script.Cues.Situation.Matches(input) {
+		return best
+	}
+	return b.selectTopic(input, topicScore, best)
+}
+
+// selectTopic returns the topic of input that scores more than best, or else best.
+func (b *Builtin) selectTopic(input *pattern.Input, weight float64, best scenarioCandidate) scenarioCandidate {
 	for _, topic := range b.script.Topics {
 		// A topic counts once, so that a scene's vocabulary does not outweigh the scene's name.
 		if score := min(1, scorePhrases(input, topic.Match)) * weight; score > best.score && !topic.Unless.Matches(input) {

@@ -21,6 +21,10 @@ func TestMatchScenario(t *testing.T) {
 		"llamar al casero porque no hay agua":              "renting",
 		"making new friends at a party":                    "meeting",
 		"my favourite TV show, Doctor Who":                 "television",
+		"buying a SIM card in a shop":                      "At the phone shop",
+		"abrir una cuenta en el banco":                     "At the bank",
+		"job interview at a bank":                          "interview",
+		"arguing with a driver who hit my car":             "",
 		"negotiating a treaty with the elves":              "",
 		"":                                                 "",
 	} {
@@ -34,4 +38,13 @@ func TestMatchScenarioSelectsTheMission(t *testing.T) {
 	match := createBuiltin(t).MatchScenario("the waiter brought the wrong drink")
 
 	assert.Equal(t, "cafe.wrong_order", match.MissionID)
+}
+
+func TestEachRolePlayMatchesItsTitle(t *testing.T) {
+	builtin := createBuiltin(t)
+	for _, rolePlay := range loadScript(t).Scenes["role_plays"].Missions {
+		for _, title := range []string{rolePlay.Title.English, rolePlay.Title.Spanish} {
+			assert.Equal(t, rolePlay.Situation, builtin.MatchScenario(title).Situation, title)
+		}
+	}
 }

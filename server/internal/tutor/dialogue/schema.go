@@ -30,9 +30,11 @@ type Content struct {
 // Scene is the merged files of one scenario's directory.
 type Scene struct {
 	Content `yaml:",inline"`
-	// Key is the directory name, which is the API's scenario value.
+	// Key is the directory name, which is the API's scenario value unless IsUnlisted is set.
 	Key      string `yaml:"-"`
 	IsFormal bool   `yaml:"formal"`
+	// IsUnlisted marks a scene whose missions have no goals, and are played only for a custom scenario.
+	IsUnlisted bool `yaml:"unlisted"`
 	// AnswersKeywords applies Answers to a statement that no other rule matches.
 	AnswersKeywords bool `yaml:"answersKeywords"`
 	// KeywordExceptions marks a statement that AnswersKeywords skips, unless it completes a goal.

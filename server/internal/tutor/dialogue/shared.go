@@ -87,6 +87,7 @@ type Cues struct {
 	Leaving            Phrases `yaml:"leaving"`
 	Parting            Phrases `yaml:"parting"`
 	Goodbye            Phrases `yaml:"goodbye"`
+	Situation          Phrases `yaml:"situation"`
 	ProposeTopic       Phrases `yaml:"proposeTopic"`
 	ChangeTopic        Phrases `yaml:"changeTopic"`
 	DeclineWords       Phrases `yaml:"declineWords"`

@@ -44,6 +44,9 @@ func (s *scope) validateScene(scene *Scene) {
 		if mission.ID == "" || mission.Title.IsEmpty() || mission.Situation.IsEmpty() || mission.Greeting.IsEmpty() {
 			s.reportError(`mission %q needs "id", "title", "situation" and "greeting"`, mission.ID)
 		}
+		if scene.IsUnlisted {
+			continue
+		}
 		if len(mission.Goals) != goalsPerMission {
 			s.reportError("mission %q has %d goals, expected %d", mission.ID, len(mission.Goals), goalsPerMission)
 		}

@@ -65,7 +65,7 @@ cues:
     ^ is/was [not] (near to/close to/far from/little/more/only/like/about/an/in/at/from/always), ^ is/was <adjective> and/but/because, ^ are/were/has <very>/been, <noun> who <pastVerb>, (i see/i know/i understand) what/where/why/how,
     ^ is/was <noun> of, ^ you have <participle> me/us, ^ you have been/reason, i/we [do] [not] have/need any, it/he/she/job/hobby is the/this/that/my/our, my favorite [<noun>] is/are,
     ^ is/was [not] <adjective> $, ^ have a/an, (that is/this is/not know/not sure/no idea) what/where/when/why/who/how/which
-    | cuanto antes, pero puedo/podemos, ^ que [me/lo/la] mande/envíe/venga/arregle/cambie/llame/traiga/devuelva,
+    | cuanto antes, ^ a (mi <word>/él/ella), pero puedo/podemos, ^ que [me/lo/la] mande/envíe/venga/arregle/cambie/llame/traiga/devuelva,
     qué bien/bueno/buena/rico/rica/pena/lástima/suerte/bonito/bonita/guay/interesante/caro/cara/raro/horror/mal/asco/amable/lindo/divertido/va/sí/no/tenga/tengas/genial/alegría/susto/casualidad/calor/frío,
     ^ que te/le vaya, ^ que [no] [me/nos/se] <subjunctive>, ^ parís, ^ como (resultado/solo/no/ya/mi/mis/<a>/en/con/mucho/mucha/poco/siempre/de/a/yo/quiera/<noun> $), ^ cuando [yo/no] intentaba/iba/vivía/era/tenía/estaba/estoy/como/camino/hace/llueve/fui/termine,
     ^ es/son para/que/mi/mis/muy/verdad/solo/porque/todo/demasiado, ^ es un/una, ^ está/están (muy/en mi/un poco/demasiado/bien $),

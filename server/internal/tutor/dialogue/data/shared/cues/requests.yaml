@@ -30,3 +30,7 @@ cues:
     do not want to practice/study/learn/use/do ... word/vocabulary, enough [with the] words/vocabulary, tired of [the/these] words
     | dejar/dejemos/deja/dejamos/olvida/olvidar/saltar [de] la/las/el palabra/lista/vocabulario, no más palabras, solo [quiero] hablar/charlar/conversar $, simplemente hablar/charlar,
     no quiero [practicar/estudiar/repasar/usar] [más/las/estas/el] palabras/vocabulario, basta de palabras/vocabulario
+  # A custom scenario with one of these asks for a role play, so it is not matched to a topic.
+  situation: >-
+    you are/play/be, pretend, imagine, role play, roleplay, (^/to/am) (call+/phone+/ask+/argue+/complain+/negotiate+/convince+/persuade+/apologize+/cancel+/book+/order+/report+/explain+/sell+/buy+/invite+/meet+/visit+ the/give+ a)
+    | tú eres, usted es, imagina, finge, juego de rol, (^/que/quiero/necesito) (llamar/pedir/discutir/quejarme/reclamar/negociar/convencer/disculparme/cancelar/reservar/denunciar/explicar/vender/comprar/invitar/conocer)

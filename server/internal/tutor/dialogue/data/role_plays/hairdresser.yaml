@@ -1,0 +1,58 @@
+missions:
+  - id: hairdresser
+    title: At the hairdresser's | En la peluquería
+    situation: You need a haircut. Tell Luna what you want. | Necesitas un corte de pelo. Dile a Luna lo que quieres.
+    about: haircut, hairdresser, barber, barbershop, hair salon, hair cut/dyed, cut+/dye+ my hair | peluquería, peluquero, peluquera, barbería, corte de pelo, cortarme/cortar/teñirme el pelo/cabello
+    greeting: Hello! Please sit here, by the mirror. | ¡Hola! Siéntese aquí, junto al espejo.
+    closing: Come back in six weeks or so. | Vuelva dentro de unas seis semanas.
+    plan:
+      - ask: What would you like me to do? | ¿Qué quiere hacerse?
+        again: So, what shall we do with your hair? | Entonces, ¿qué hacemos con su pelo?
+        hint: I'd like a haircut, please. | Quiero cortarme el pelo, por favor.
+        replies:
+          - match: color, dye, highlights, blonde | color, teñir, teñirme, tinte, mechas
+            say: A new color will look great on you. | Un color nuevo le va a quedar muy bien.
+          - match: beard, shave | barba, afeitar+
+            say: Of course, I'll do the beard too. | Claro, también le arreglo la barba.
+          - match: cut, haircut, trim, short, shorter | cortar+, cortarme, corte, corto, puntas
+            say: Of course, I'll get my scissors. | Claro, voy a por las tijeras.
+        otherwise: We can do that. | Podemos hacerlo.
+      - ask: How much shall I cut? | ¿Cuánto le corto?
+        again: And how short do you want it? | ¿Y cómo de corto lo quiere?
+        hint: Just a little, please. | Solo un poco, por favor.
+        answeredBy: centimeter, inch, trim, a little, very/too short | centímetro, dedo, puntas, un poco, muy corto
+        otherwise: I'll go slowly, so stop me whenever you like. | Iré despacio, así que páreme cuando quiera.
+      - ask: Shall I wash it first? | ¿Se lo lavo antes?
+        again: And would you like a wash? | ¿Y quiere que se lo lave?
+        hint: Yes, please. | Sí, por favor.
+        answeredBy: wash+ | lavar+
+        ifYes: Tell me if the water is too hot. | Avíseme si el agua está muy caliente.
+        ifNo: Then I'll just wet it a little. | Entonces solo se lo mojo un poco.
+      - lead: There, all done. | Ya está, hemos terminado.
+        ask: Do you like it? | ¿Le gusta?
+        again: So, are you happy with the cut? | Entonces, ¿le gusta el corte?
+        hint: Yes, it looks great. | Sí, me encanta.
+        replies:
+          - match: shorter, too long, bit/little more/long | más corto, muy/demasiado/poco largo, poco más
+            say: I'll take off a little more. | Le corto un poco más.
+          - match: too short | demasiado corto
+            say: I'm sorry. Luckily, it grows fast. | Lo siento. Por suerte, crece rápido.
+          - match: <praise>, love | <praise>, encanta
+            say: I'm so glad. | Cuánto me alegro.
+        ifYes: It really suits you. | Le queda muy bien.
+        ifNo: I'm sorry, I'll fix it right away. | Lo siento, se lo arreglo enseguida.
+      - pay
+
+answers:
+  - match: <howMuch>, <howMuch> & haircut/cut/color/wash | <howMuch>, <howMuch> & corte/tinte/lavado
+    if: mission=hairdresser
+    say: A cut is twenty euros, and color is forty. | El corte son veinte euros, y el tinte, cuarenta.
+  - match: <howLong> | <howLong>
+    if: mission=hairdresser
+    say: It takes about half an hour. | Se tarda una media hora.
+  - match: recommend, suggest, suit, what do you think | recomendar+, queda/quedaría bien/mejor, qué le parece
+    if: mission=hairdresser
+    say: I'd leave it a little longer on top. | Yo lo dejaría un poco más largo por arriba.
+  - match: shampoo, product, gel, conditioner | champú, producto, gomina, acondicionador
+    if: mission=hairdresser
+    say: This one is very gentle, and it's eight euros. | Este es muy suave y cuesta ocho euros.

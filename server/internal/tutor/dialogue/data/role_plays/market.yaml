@@ -1,0 +1,58 @@
+missions:
+  - id: market
+    title: At the market | En el mercado
+    situation: You buy fruit and vegetables at Luna's stall. | Compras fruta y verdura en el puesto de Luna.
+    about: buy+ [some] [fresh] <produce>/food/groceries, at/in a/the [food/street/farmers] market/supermarket, grocery store/shopping, greengrocer | comprar+ <produce>/comida, en el/un mercado/supermercado, hacer la compra, frutería
+    greeting: Good morning! Everything is fresh today. | ¡Buenos días! Hoy está todo fresquísimo.
+    closing: Enjoy it! | ¡Que aproveche!
+    plan:
+      - ask: What would you like? | ¿Qué le pongo?
+        again: So, what can I get you? | Entonces, ¿qué le pongo?
+        hint: A kilo of apples, please. | Un kilo de manzanas, por favor.
+        replies:
+          - match: <produce>, kilo, pound, gram, dozen | <produce>, kilo, gramo, docena
+            say: Here you are, fresh from this morning. | Aquí tiene, todo de esta mañana.
+      - ask: The strawberries are very sweet. Would you like some? | Las fresas están muy dulces. ¿Quiere unas pocas?
+        again: And would you like some strawberries? | ¿Y quiere unas fresas?
+        hint: Yes, half a kilo, please. | Sí, medio kilo, por favor.
+        answeredBy: strawberry | fresa
+        replies:
+          - match: kilo, pound, gram, box | kilo, gramo, caja
+            say: They're in your bag. | Ya están en la bolsa.
+        ifYes: I'll pick the best ones for you. | Le pongo las mejores.
+        ifNo: Maybe next time. | Otro día será.
+      - ask: What else do you need? | ¿Qué más necesita?
+        again: Do you need anything else? | ¿Necesita algo más?
+        hint: I need three tomatoes. | Necesito tres tomates.
+        replies:
+          - match: <produce>, kilo, pound, gram, dozen | <produce>, kilo, gramo, docena
+            say: Good choice. Here you are. | Buena elección. Aquí tiene.
+        ifNo: Then that's everything. | Entonces ya está todo.
+      - pay
+
+answers:
+  - match: <howMuch> & total/all/everything/altogether/owe | <howMuch> & total/todo/debo
+    if: mission=market
+    say: It's six euros in total. | Son seis euros en total.
+  - match: <howMuch>, <howMuch> & <produce> | <howMuch>, <howMuch> & <produce>
+    if: mission=market
+    say: Today all the fruit and vegetables are two euros a kilo. | Hoy toda la fruta y la verdura está a dos euros el kilo.
+  - match: <haveYou> ... <produce> | <haveYou> ... <produce>
+    if: mission=market
+    say: Yes, and it all came in this morning. | Sí, y todo ha llegado esta mañana.
+  - match: fresh, ripe, sweet, organic, local, where ... from | fresco, fresca, maduro, madura, dulce, ecológico, ecológica, de dónde son/vienen
+    if: mission=market
+    say: It all comes straight from a farm near here. | Todo viene directo de una huerta de aquí cerca.
+  - match: try, taste | probar, probarlo, probarla
+    if: mission=market
+    say: Of course, try a piece. | Claro, pruebe un trozo.
+  - match: <a> bag | <a> bolsa
+    if: mission=market
+    say: Of course, here's a bag. | Claro, aquí tiene una bolsa.
+
+classes:
+  produce: >-
+    fruit, vegetable, apple, orange, banana, pear, peach, grape, strawberry, cherry, melon, watermelon, lemon, mango, pineapple, avocado,
+    tomato, potato, onion, carrot, pepper, lettuce, cucumber, garlic, egg, cheese, bread
+    | fruta, verdura, manzana, naranja, plátano, pera, melocotón, uva, fresa, cereza, melón, sandía, limón, mango, piña, aguacate,
+    tomate, patata, papa, cebolla, zanahoria, pimiento, lechuga, pepino, ajo, huevo, queso, pan
