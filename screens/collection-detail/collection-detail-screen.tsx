@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -8,14 +7,11 @@ import { QueryContent } from "@/components/query-content";
 import { ScreenContainer } from "@/components/screen-container";
 import { ScreenHeader } from "@/components/screen-header";
 import { Button } from "@/components/ui/button";
-import { ListCardSegment } from "@/components/ui/list-card";
 import { Section } from "@/components/ui/section";
-import { WordRow } from "@/components/words/word-row";
+import { WordList } from "@/components/words/word-list";
 import { useCurrentTime } from "@/hooks/use-current-time";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
-import { useSyncRefreshControl } from "@/hooks/use-sync-refresh-control";
 import { getCollection, type CollectionSummary } from "@/lib/words/collection-queries";
-import type { Word } from "@/lib/words/word";
 import { listWords } from "@/lib/words/word-queries";
 import type { ScreenProps } from "@/navigation/routes";
 
@@ -56,7 +52,13 @@ export function CollectionDetailScreen({ navigation, route }: ScreenProps<"Colle
             );
           }
           if (words.length === 0) return <EmptyCollection collection={collection} />;
-          return <WordList collection={collection} words={words} onLoadMore={() => setWordLimit(words.length * 2)} />;
+          return (
+            <WordList
+              words={words}
+              header={<ListHeader collection={collection} />}
+              onEndReached={words.length < collection.wordCount ? () => setWordLimit(words.length * 2) : undefined}
+            />
+          );
         }}
       </QueryContent>
     </ScreenContainer>
@@ -77,38 +79,13 @@ function EmptyCollection({ collection }: { collection: CollectionSummary }) {
   );
 }
 
-interface WordListProps {
-  collection: CollectionSummary;
-  /** The words that are loaded so far. */
-  words: Word[];
-  onLoadMore: () => void;
-}
-
-function WordList({ collection, words, onLoadMore }: WordListProps) {
+function ListHeader({ collection }: { collection: CollectionSummary }) {
   const { t } = useTranslation();
-  const refreshControl = useSyncRefreshControl();
   return (
-    <FlashList
-      data={words}
-      keyExtractor={(word) => word.id}
-      renderItem={({ item, index }) => (
-        <ListCardSegment index={index} rowCount={words.length}>
-          <WordRow word={item} />
-        </ListCardSegment>
-      )}
-      ListHeaderComponent={
-        <View className="gap-3">
-          <CollectionHeading collection={collection} />
-          <CollectionActions collection={collection} />
-          <Section title={t("collections.wordsSection")} />
-        </View>
-      }
-      // The default would scroll a new first word out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={words.length < collection.wordCount ? onLoadMore : undefined}
-      onEndReachedThreshold={0.5}
-      refreshControl={refreshControl}
-      contentContainerStyle={{ paddingHorizontal: 16, paddingTop: 4, paddingBottom: 16 }}
-    />
+    <View className="gap-3">
+      <CollectionHeading collection={collection} />
+      <CollectionActions collection={collection} />
+      <Section title={t("collections.wordsSection")} />
+    </View>
   );
 }

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { union } from "es-toolkit";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,8 +8,7 @@ import { ScreenContainer } from "@/components/screen-container";
 import { ScreenHeader } from "@/components/screen-header";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
-import { ListCardSegment } from "@/components/ui/list-card";
-import { WordRow } from "@/components/words/word-row";
+import { WordList } from "@/components/words/word-list";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { listTrickyWordIds, MIN_TRICKY_LAPSE_COUNT } from "@/lib/review/tricky-words";
 import type { Word } from "@/lib/words/word";
@@ -58,21 +56,10 @@ function TrickyWordList({ words }: { words: Word[] }) {
     const message = t("study.tricky.emptyMessage", { lapseCount });
     return <EmptyState expression="happy" title={t("study.tricky.emptyTitle")} message={message} />;
   }
-  return (
-    <FlashList
-      data={words}
-      keyExtractor={(word) => word.id}
-      renderItem={({ item, index }) => (
-        <ListCardSegment index={index} rowCount={words.length}>
-          <WordRow word={item} />
-        </ListCardSegment>
-      )}
-      ListHeaderComponent={
-        <AppText color="muted" className="px-1 pb-3">
-          {t("study.tricky.description", { lapseCount })}
-        </AppText>
-      }
-      contentContainerStyle={{ paddingHorizontal: 16, paddingTop: 4, paddingBottom: 16 }}
-    />
+  const description = (
+    <AppText color="muted" className="px-1 pb-3">
+      {t("study.tricky.description", { lapseCount })}
+    </AppText>
   );
+  return <WordList words={words} header={description} />;
 }
