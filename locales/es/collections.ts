@@ -41,7 +41,7 @@ export const collections: typeof en.collections = {
   enroll: "Aprender este tema",
   enrolled: "«{{title}}» ya es uno de tus temas.",
   unlock: "Desbloquear este tema",
-  freeThemeTitle: "¿Será este tu tema gratis?",
+  freeThemeTitle: "¿Lo eliges como tema gratis?",
   freeThemeMessage: "Sin suscripción puedes aprender un tema. Si eliges «{{title}}», no podrás cambiarlo por otro.",
   freeThemeConfirm: "Elegir este tema",
   freeThemeCancel: "Seguir mirando",

@@ -37,7 +37,7 @@ export const home: typeof en.home = {
     offlineCall: "Cuando tengas conexión",
     doneStep: "{{title}}, hecho, {{details}}",
     nextStep: "Ahora: {{title}}",
-    freeThemeNote: "Si empiezas, será tu único tema gratis.",
+    freeThemeNote: "Si lo empiezas, será tu único tema gratis.",
   },
   completed: {
     title: "¡Listo por hoy!",
@@ -74,7 +74,7 @@ export const home: typeof en.home = {
   nothingStarted: "Estudia una palabra para empezar tu racha",
   activeDayCount_one: "Has practicado {{count}} día esta semana",
   activeDayCount_other: "Has practicado {{count}} días esta semana",
-  lastPlayed: "Lo último que practicaste",
+  lastPlayed: "Tu última colección",
   masteredPercent: "{{percent}} % dominado",
   listenTo: "Escuchar {{title}}",
   emptyTitle: "Añade o elige una colección para empezar.",

@@ -8,13 +8,13 @@ export const onboarding: typeof en.onboarding = {
   },
   nativeLang: {
     title: "¿Cuál es tu lengua materna?",
-    message: "Traduciré tus palabras a ella. Si no puedo, las tarjetas mostrarán una definición breve.",
+    message: "La usaré para traducir las palabras. Cuando no pueda, verás una definición breve.",
     definitions: { en: "Con definiciones en inglés", es: "Con definiciones en español" },
   },
   levelTitle: { en: "¿Qué tal va tu inglés?", es: "¿Qué tal va tu español?" },
   levels: {
     A1: { name: "Estoy empezando", description: "Sé algunas palabras" },
-    A2: { name: "Me defiendo", description: "Sé pedir comida e indicaciones" },
+    A2: { name: "Me defiendo", description: "Sé pedir en un bar y orientarme" },
     B1: { name: "Puedo conversar", description: "Hablo de mi día y mis planes" },
     B2: { name: "Con soltura", description: "Sé defender una opinión" },
     C1: { name: "Avanzado", description: "Trabajo o estudio en este idioma" },

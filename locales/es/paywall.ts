@@ -15,14 +15,14 @@ export const paywall: typeof en.paywall = {
     month: { name: "Mensual", frequency: "al mes" },
     year: { name: "Anual", frequency: "al año" },
   },
-  saving: "Ahorra {{percent}} %",
+  saving: "Ahorra un {{percent}} %",
   freePlan:
     "Sin plan tienes una colección, {{ownWordCount}} palabras propias y una llamada de {{trialCallMinutes}} minutos.",
   startTrial: "Empezar prueba gratis",
   subscribe: "Suscribirme",
   chargeAfterTrial:
-    "Después, {{price}} {{frequency}} desde el {{date, datetime(day: numeric; month: long)}}. Se renueva solo hasta que canceles.",
-  chargeToday: "{{price}} {{frequency}} a partir de hoy. Se renueva solo hasta que canceles.",
+    "Después, {{price}} {{frequency}} desde el {{date, datetime(day: numeric; month: long)}}. Se renueva automáticamente hasta que canceles.",
+  chargeToday: "{{price}} {{frequency}} a partir de hoy. Se renueva automáticamente hasta que canceles.",
   restore: "Restaurar",
   offline: "Conéctate a internet para suscribirte.",
   unavailableTitle: "La tienda no responde",
@@ -34,7 +34,7 @@ export const paywall: typeof en.paywall = {
     failed: "La compra no se ha completado. Revisa tu método de pago y vuelve a intentarlo.",
     delayed: "Seguimos esperando a la tienda. Tendrás acceso en cuanto confirme tu plan.",
     unconfirmed:
-      "Tu compra está a salvo, pero falta confirmarla. Pulsa Restaurar, o lo haremos cuando vuelvas a abrir Dilo.",
+      "Tu compra está a salvo, pero falta confirmarla. Toca Restaurar, o lo haremos cuando vuelvas a abrir Dilo.",
     nothingToRestore: "Nada que restaurar. Esta cuenta de la tienda no tiene una suscripción activa.",
   },
   successTitle: "¡Todo listo!",

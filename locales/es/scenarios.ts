@@ -7,10 +7,10 @@ export const scenarios: typeof en.scenarios = {
   doctor: "Médico",
   hotel: "Hotel",
   shop: "Tienda",
-  directions: "Direcciones",
+  directions: "Cómo llegar",
   renting: "Alquiler",
   meeting: "Gente nueva",
   free_talk: "Charla libre",
   my_words: "Mis palabras",
-  custom: "Tu tema",
+  custom: "Tú eliges",
 };

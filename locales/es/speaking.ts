@@ -16,13 +16,13 @@ export const speaking: typeof en.speaking = {
     listening: "Escuchando",
     checking: "Comprobando…",
     accepted: "¡Eso es!",
-    missed: "No se entendió todo. Repite",
+    missed: "No se ha entendido. Repítelo",
     no_speech: "No se te oye. Prueba otra vez",
     denied: "Dilo no puede usar el micrófono",
     unavailable: "Dilo no puede escuchar ahora",
   },
   skipReasons: {
-    denied: "No habrá ejercicios de hablar hasta que permitas el micrófono en los ajustes del teléfono.",
-    unavailable: "Dilo no puede escuchar ahora, así que esta sesión sigue sin hablar.",
+    denied: "No habrá ejercicios orales hasta que permitas el micrófono en los ajustes del teléfono.",
+    unavailable: "Dilo no puede escuchar ahora, así que esta sesión continúa sin ejercicios orales.",
   },
 };
