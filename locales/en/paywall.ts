@@ -2,9 +2,9 @@ export const paywall = {
   title: "Unlock everything\nin Dilo",
   trialTitle: "Try everything\nfree for {{trialDays}} days",
   benefits: {
-    calls: "Calls with Luna: 27 missions and free talk",
-    words: "Daily lessons: 80+ themes or your words",
-    extras: "Listen mode, offline study and widget",
+    calls: { title: "Calls with Luna", details: "27 real-life missions, and free talk" },
+    words: { title: "A lesson every day", details: "80+ themes, or words of your own" },
+    extras: { title: "Learn on the go", details: "Listen mode, downloads and the widget" },
   },
   timeline: { day: "Day {{day}}", access: "Full access", reminder: "We remind you", charge: "Plan starts" },
   trialUsed: "You’ve already had your free trial, so your plan starts today.",
@@ -15,7 +15,7 @@ export const paywall = {
   },
   saving: "Save {{percent}}%",
   freePlan:
-    "Without a plan, you get one collection, {{ownWordCount}} words of your own and one {{trialCallMinutes}}-minute call.",
+    "Without a plan, you get one theme, {{ownWordCount}} words of your own and one {{trialCallMinutes}}-minute call.",
   startTrial: "Start free trial",
   subscribe: "Subscribe",
   chargeAfterTrial:

@@ -2,7 +2,7 @@ export const settings = {
   statuses: {
     none: {
       title: "Free plan",
-      message: "One collection, {{ownWordCount}} words of your own and one {{trialCallMinutes}}-minute call",
+      message: "One theme, {{ownWordCount}} words of your own and one {{trialCallMinutes}}-minute call",
     },
     trial: { title: "Free trial", message: "Full access until {{date, datetime(day: numeric; month: long)}}" },
     active: { title: "You’re subscribed", message: "Paid until {{date, datetime(dateStyle: long)}}" },

@@ -4,9 +4,9 @@ export const paywall: typeof en.paywall = {
   title: "Desbloquea\ntodo Dilo",
   trialTitle: "Pruébalo todo\ngratis {{trialDays}} días",
   benefits: {
-    calls: "27 misiones y charla libre con Luna",
-    words: "Lecciones de más de 80 temas y tus propias palabras",
-    extras: "Modo Escuchar, descargas y widget",
+    calls: { title: "Llamadas con Luna", details: "27 misiones y charla libre" },
+    words: { title: "Una lección cada día", details: "Más de 80 temas, o tus palabras" },
+    extras: { title: "Aprende donde sea", details: "Audio, descargas y widget" },
   },
   timeline: { day: "Día {{day}}", access: "Acceso total", reminder: "Te avisamos", charge: "Primer cobro" },
   trialUsed: "Ya has usado tu prueba gratis, así que tu plan empieza hoy.",
@@ -16,8 +16,7 @@ export const paywall: typeof en.paywall = {
     year: { name: "Anual", frequency: "al año" },
   },
   saving: "Ahorra un {{percent}} %",
-  freePlan:
-    "Sin plan tienes una colección, {{ownWordCount}} palabras propias y una llamada de {{trialCallMinutes}} minutos.",
+  freePlan: "Sin plan tienes un tema, {{ownWordCount}} palabras propias y una llamada de {{trialCallMinutes}} minutos.",
   startTrial: "Empezar prueba gratis",
   subscribe: "Suscribirme",
   chargeAfterTrial:

@@ -4,7 +4,7 @@ export const settings: typeof en.settings = {
   statuses: {
     none: {
       title: "Plan gratuito",
-      message: "Una colección, {{ownWordCount}} palabras propias y una llamada de {{trialCallMinutes}} minutos",
+      message: "Un tema, {{ownWordCount}} palabras propias y una llamada de {{trialCallMinutes}} minutos",
     },
     trial: { title: "Prueba gratis", message: "Acceso total hasta el {{date, datetime(day: numeric; month: long)}}" },
     active: { title: "Suscripción activa", message: "Pagada hasta el {{date, datetime(dateStyle: long)}}" },

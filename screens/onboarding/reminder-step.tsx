@@ -6,9 +6,10 @@ import { ErrorNotice } from "@/components/error-notice";
 import { Luna } from "@/components/luna/luna";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
-import { Icon } from "@/components/ui/icon";
 import { Notice } from "@/components/ui/notice";
+import { Picture } from "@/components/ui/picture";
 import { useAccount, useEntitlement, useUser } from "@/hooks/use-account";
+import { useIsNarrowWindow } from "@/hooks/use-is-narrow-window";
 import { useReminderActivation } from "@/hooks/use-reminder-activation";
 import { DEFAULT_REMINDER_TIME } from "@/lib/reminders/reminder-time";
 
@@ -56,11 +57,12 @@ export function ReminderStep() {
 
 function LockScreenPreview() {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowWindow();
   const term = t("onboarding.sample.term", { lng: useUser().targetLang });
   return (
     <IllustrationCard>
-      <View className="items-center gap-1">
-        <Icon name="lock-closed" size={16} color="muted" />
+      <View className="mb-1 items-center gap-3">
+        {!isNarrow && <Picture name="alarm-clock" size={112} />}
         <AppText variant="display">{DEFAULT_REMINDER_TIME}</AppText>
       </View>
       <View className="flex-row items-center gap-2 rounded-card bg-neutral-fill p-2.5">

@@ -2,20 +2,27 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
-import { Icon } from "@/components/ui/icon";
+import { PictureTile } from "@/components/ui/picture";
 
-const benefits = ["calls", "words", "extras"] as const;
+const benefits = [
+  { name: "calls", picture: "hot-beverage", hue: "warning" },
+  { name: "words", picture: "books", hue: "cyan" },
+  { name: "extras", picture: "headphone", hue: "pink" },
+] as const;
 
 export function BenefitList() {
   const { t } = useTranslation();
   return (
-    <View className="gap-2 px-2">
-      {benefits.map((benefit) => (
-        <View key={benefit} className="flex-row gap-2.5">
-          <Icon name="checkmark-circle" size={22} color="success-vivid" />
-          <AppText variant="bodyStrong" className="flex-1">
-            {t(`paywall.benefits.${benefit}`)}
-          </AppText>
+    <View className="gap-2">
+      {benefits.map(({ name, picture, hue }) => (
+        <View key={name} accessible className="flex-row items-center gap-3">
+          <PictureTile name={picture} hue={hue} size={42} />
+          <View className="flex-1">
+            <AppText variant="strong">{t(`paywall.benefits.${name}.title`)}</AppText>
+            <AppText variant="caption" color="muted">
+              {t(`paywall.benefits.${name}.details`)}
+            </AppText>
+          </View>
         </View>
       ))}
     </View>

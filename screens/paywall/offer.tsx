@@ -42,13 +42,13 @@ export function OfferSkeleton() {
   return (
     <>
       <OfferTitle title={t("paywall.title")} />
-      <Skeleton blockHeights={[82, 112, 108]} />
+      <Skeleton blockHeights={[142, 74, 108]} />
     </>
   );
 }
 
 export function OfferAvatar() {
-  return <Luna size={useIsShortScreen() ? 52 : 96} expression="happy" />;
+  return <Luna size={useIsShortScreen() ? 52 : 88} expression="happy" />;
 }
 
 function OfferTitle({ title }: { title: string }) {

@@ -41,7 +41,7 @@ export function PurchaseSuccess({ onClose }: { onClose: () => void }) {
             {message}
           </AppText>
         </View>
-        <Card className="mt-5 px-2">
+        <Card className="mt-5 p-3">
           <BenefitList />
         </Card>
       </FadeInView>

@@ -2,8 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
-import { Card } from "@/components/ui/card";
-import { IconTile } from "@/components/ui/icon-tile";
+import { Icon } from "@/components/ui/icon";
 
 /** The server emails its reminder this many days before a trial ends. */
 const REMINDER_LEAD_DAYS = 2;
@@ -18,11 +17,14 @@ export function TrialTimeline({ trialDays }: { trialDays: number }) {
   ] as const;
 
   return (
-    <Card className="flex-row px-1 py-3">
+    <View className="mt-1 flex-row">
+      <View className="absolute inset-x-[16%] top-[13px] h-1 bg-primary-outline" />
       {events.map(({ name, icon, title }) => (
         <View key={name} accessible className="flex-1 items-center">
-          <IconTile icon={icon} size={42} />
-          <AppText variant="strong" maxFontSizeMultiplier={MAX_FONT_SCALE} className="mt-1.5">
+          <View className="size-[30px] items-center justify-center rounded-full bg-primary-fill">
+            <Icon name={icon} size={15} color="on-fill" />
+          </View>
+          <AppText variant="bodyStrong" maxFontSizeMultiplier={MAX_FONT_SCALE} className="mt-1">
             {title}
           </AppText>
           <AppText variant="caption" color="muted" maxFontSizeMultiplier={MAX_FONT_SCALE} className="text-center">
@@ -30,6 +32,6 @@ export function TrialTimeline({ trialDays }: { trialDays: number }) {
           </AppText>
         </View>
       ))}
-    </Card>
+    </View>
   );
 }

@@ -34,7 +34,7 @@ export function MemoryRow() {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
-      <SettingsRow icon="sparkles" hue="pink" title={t("call.memory.title")} onPress={() => setIsSheetOpen(true)} />
+      <SettingsRow icon="bookmark" hue="pink" title={t("call.memory.title")} onPress={() => setIsSheetOpen(true)} />
       {isSheetOpen && <MemorySheet onClose={() => setIsSheetOpen(false)} />}
     </>
   );
