@@ -8,13 +8,16 @@ import { mergeClasses } from "@/lib/theme/merge-classes";
 import { AppText } from "./app-text";
 import { Icon, type IconName } from "./icon";
 
+/** The character count appears when the text reaches this fraction of its limit. */
+const CHARACTER_COUNT_THRESHOLD = 0.75;
+
 export interface TextFieldProps extends TextInputProps {
   label: string;
   /** Keeps the label for assistive technology only, as in a search field. */
   isLabelHidden?: boolean;
   error?: string;
   hint?: string;
-  /** Shows a character count. Unlike `maxLength`, it never truncates pasted text. */
+  /** Shows a character count near the limit. Unlike `maxLength`, it never truncates pasted text. */
   characterLimit?: number;
   icon?: IconName;
   trailing?: ReactNode;
@@ -89,6 +92,7 @@ export function TextField({
 
 function CharacterCount({ text, limit }: { text: string; limit: number }) {
   const count = [...text].length;
+  if (count < limit * CHARACTER_COUNT_THRESHOLD) return null;
   return (
     <AppText variant="caption" color={count > limit ? "error" : "muted"}>
       {count} / {limit}

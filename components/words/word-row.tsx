@@ -59,7 +59,7 @@ export function WordRow({ word, collectionTitle }: { word: Word; collectionTitle
 }
 
 /** Plays the word. It shows the word's picture with a small speaker icon, or the icon alone. */
-function AudioTile({ word: { term, picture, collection } }: { word: Word }) {
+export function AudioTile({ word: { term, picture, collection } }: { word: Word }) {
   const { t } = useTranslation();
   const { wordPlayer } = useAccount();
   const { hue } = getCollectionStyle(collection);

@@ -1,14 +1,13 @@
 import { isToday } from "date-fns";
+import { compact } from "es-toolkit";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
-import { Luna } from "@/components/luna/luna";
 import type { LunaExpression } from "@/components/luna/luna-face";
+import { SummaryHeadline } from "@/components/summary-headline";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
-import { PopView } from "@/components/ui/pop-view";
-import { useIsNarrowWindow } from "@/hooks/use-is-narrow-window";
+import { useInterfaceLang } from "@/hooks/use-interface-lang";
 import { useCallTitle } from "@/hooks/use-missions";
 import type { Call } from "@/lib/api/schema.gen";
 import { rateCall, type CallRating } from "@/lib/call/rate-call";
@@ -36,30 +35,23 @@ const noteIcons = {
 export function CallHeadline({ call }: { call: Call }) {
   const { t } = useTranslation();
   const title = useCallTitle(call);
-  const isNarrow = useIsNarrowWindow();
+  const interfaceLang = useInterfaceLang();
   const rating = rateCall(call);
   // Luna praises in the language of the call.
-  const headlineLang = rating === "completed" || rating === "great" ? call.lang : undefined;
+  const titleLang = rating === "completed" || rating === "great" ? call.lang : interfaceLang;
   const date = new Date(call.startedAt);
+  const lines = [
+    `${title} · ${formatMinutesAndSeconds(call.durationSec)}`,
+    !isToday(date) && t("call.summary.date", { date }),
+  ];
   return (
-    <View className="flex-row items-center gap-3 pt-1">
-      <PopView isActive={rating === "completed"}>
-        <Luna size={92} expression={expressionsByRating[rating]} />
-      </PopView>
-      <View className="flex-1">
-        <AppText role="heading" variant="title" accessibilityLanguage={headlineLang}>
-          {t(`call.summary.headlines.${rating}`, { lng: headlineLang })}
-        </AppText>
-        <AppText variant={isNarrow ? "caption" : "body"} color="muted" numberOfLines={3}>
-          {title} · {formatMinutesAndSeconds(call.durationSec)}
-        </AppText>
-        {!isToday(date) && (
-          <AppText variant="caption" color="muted">
-            {t("call.summary.date", { date })}
-          </AppText>
-        )}
-      </View>
-    </View>
+    <SummaryHeadline
+      title={t(`call.summary.headlines.${rating}`, { lng: titleLang })}
+      titleLang={titleLang}
+      message={compact(lines).join("\n")}
+      expression={expressionsByRating[rating]}
+      isCelebration={rating === "completed"}
+    />
   );
 }
 

@@ -37,14 +37,14 @@ export function CallSummaryScreen({ navigation, route }: ScreenProps<"CallSummar
   }
 
   const footer = (
-    <View className="flex-row flex-wrap gap-3">
+    <View className="flex-row flex-wrap gap-2.5">
       <Button
         label={t("call.transcript.title")}
         variant="tinted"
-        className="min-w-[45%] grow"
+        className="min-w-[48%] grow"
         onPress={() => navigation.navigate("CallTranscript", { callId })}
       />
-      <Button label={t("common.done")} className="min-w-[45%] grow" onPress={navigation.goBack} />
+      <Button label={t("common.done")} className="min-w-[48%] grow" onPress={navigation.goBack} />
     </View>
   );
 
@@ -61,7 +61,7 @@ export function CallSummaryScreen({ navigation, route }: ScreenProps<"CallSummar
                   <GoalList goals={call.mission.goals} completedGoalIds={call.completedGoalIds} />
                 </Card>
               )}
-              <CallStats call={call} />
+              {call.turns.some(({ speaker }) => speaker === "user") && <CallStats call={call} />}
               {call.corrections.length > 0 && <CorrectionsSection call={call} />}
               {!isSubscribed && !isTrialCallAvailable && (
                 <TrialCallCard>

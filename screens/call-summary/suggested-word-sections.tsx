@@ -21,6 +21,7 @@ import { getWords } from "@/lib/words/word-queries";
 interface CallWord {
   id: string;
   term: string;
+  translation: string;
   /** Undefined for a word that was deleted after the call. */
   state: ReviewState | undefined;
 }
@@ -81,29 +82,33 @@ export function SuggestedWordSections({ call }: { call: Call }) {
 function listCallWords({ suggestedWordIds, suggestedWords = [] }: Call, storedWords: Word[]): CallWord[] {
   return suggestedWordIds.flatMap((id) => {
     const storedWord = storedWords.find((word) => word.id === id);
-    const term = (suggestedWords.find((word) => word.id === id) ?? storedWord)?.term;
-    return term ? [{ id, term, state: storedWord?.state }] : [];
+    const word = suggestedWords.find((candidate) => candidate.id === id) ?? storedWord;
+    return word ? [{ id, term: word.term, translation: word.translation, state: storedWord?.state }] : [];
   });
 }
 
 function WordRow({ word, lang, now, isUsed }: { word: CallWord; lang: TargetLanguage; now: number; isUsed: boolean }) {
   const { t } = useTranslation();
-  const { term, state } = word;
+  const { term, translation, state } = word;
   return (
-    <View className="min-h-11 flex-row items-center gap-3 py-2">
+    <View className="flex-row items-center gap-3 py-2">
       <Icon
         name={isUsed ? "checkmark-circle" : "ellipse-outline"}
         size={22}
         color={isUsed ? "success-vivid" : "muted"}
       />
-      <AppText
-        variant="bodyStrong"
-        accessibilityLabel={t(isUsed ? "call.usedChip" : "call.unusedChip", { term })}
-        accessibilityLanguage={lang}
-        className="flex-1"
-      >
-        {term}
-      </AppText>
+      <View className="flex-1">
+        <AppText
+          variant="strong"
+          accessibilityLabel={t(isUsed ? "call.usedChip" : "call.unusedChip", { term })}
+          accessibilityLanguage={lang}
+        >
+          {term}
+        </AppText>
+        <AppText variant="caption" color="muted" numberOfLines={2}>
+          {translation}
+        </AppText>
+      </View>
       <AppText variant="caption" color="muted" className="max-w-[50%] text-right">
         {state ? formatNextReview(t, state, now) : t("call.summary.deleted")}
       </AppText>

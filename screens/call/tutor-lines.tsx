@@ -86,10 +86,14 @@ export function EarlierTutorLine(lineProps: TutorLineProps) {
   const { text, translation } = lineProps.turn;
   const [isTranslated, setIsTranslated] = useState(false);
   return (
-    <View className="flex-row items-center">
-      <View className="shrink">
-        <TutorText {...lineProps} color="muted" />
-        {isTranslated && <AppText variant="caption">{translation}</AppText>}
+    <View className="max-w-[90%] flex-row items-center self-start rounded-card rounded-bl-md bg-neutral-fill px-4">
+      <View className="shrink py-2.5">
+        <TutorText {...lineProps} />
+        {isTranslated && (
+          <AppText variant="caption" color="muted">
+            {translation}
+          </AppText>
+        )}
       </View>
       {translation !== null && (
         <IconButton
@@ -98,7 +102,7 @@ export function EarlierTutorLine(lineProps: TutorLineProps) {
           icon="language"
           iconSize={17}
           color={isTranslated ? "primary" : "muted"}
-          className="-mr-3"
+          className="-mr-4"
           onPress={() => setIsTranslated(!isTranslated)}
         />
       )}

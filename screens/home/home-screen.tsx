@@ -12,6 +12,7 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { FadeInView } from "@/components/ui/fade-in-view";
 import { IconButton } from "@/components/ui/icon-button";
+import { PictureTile } from "@/components/ui/picture";
 import { Section } from "@/components/ui/section";
 import { useCurrentTime } from "@/hooks/use-current-time";
 import { usePlanSettings } from "@/hooks/use-daily-plan";
@@ -32,6 +33,12 @@ import { LearnedCard } from "./learned-card";
 import { PlanCard } from "./plan-card";
 
 const SKELETON_HEIGHTS = [310, 170, 78];
+const SAMPLE_THEMES = [
+  { picture: "hot-beverage", hue: "warning" },
+  { picture: "airplane", hue: "cyan" },
+  { picture: "shopping-bags", hue: "pink" },
+  { picture: "house-with-garden", hue: "success" },
+] as const;
 
 export function HomeScreen() {
   const now = useCurrentTime();
@@ -82,10 +89,15 @@ function NoWordsCard() {
   const navigation = useNavigation();
   return (
     <Card className="gap-1">
-      <AppText role="heading" variant="strong">
+      <View className="mb-2.5 mt-1 flex-row justify-center gap-2">
+        {SAMPLE_THEMES.map(({ picture, hue }) => (
+          <PictureTile key={picture} name={picture} hue={hue} size={56} />
+        ))}
+      </View>
+      <AppText role="heading" variant="strong" className="text-center">
         {t("home.emptyTitle")}
       </AppText>
-      <AppText color="muted" className="mb-2">
+      <AppText color="muted" className="mb-2 text-center">
         {t("home.emptyMessage")}
       </AppText>
       <Button

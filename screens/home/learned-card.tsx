@@ -59,7 +59,7 @@ function WeekDay({ day, isToday }: { day: DayActivity; isToday: boolean }) {
       <View
         className={mergeClasses(
           "h-[34px] w-[34px] items-center justify-center rounded-full",
-          day.isActive ? "bg-warning-tint" : "border-[1.5px] border-dashed border-border",
+          day.isActive ? "bg-warning-tint" : "bg-neutral-fill",
           isToday && "border-[1.5px] border-warning-vivid",
         )}
       >

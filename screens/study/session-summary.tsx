@@ -3,27 +3,24 @@ import { compact, difference, intersection, partition, union } from "es-toolkit"
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Luna } from "@/components/luna/luna";
 import { QueryContent } from "@/components/query-content";
-import { SpeakButton } from "@/components/speak-button";
 import { StatTiles } from "@/components/stat-tiles";
+import { SummaryHeadline } from "@/components/summary-headline";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
-import { Gradient } from "@/components/ui/gradient";
 import { IconTile } from "@/components/ui/icon-tile";
 import { ListCard } from "@/components/ui/list-card";
 import { Section } from "@/components/ui/section";
+import { AudioTile } from "@/components/words/word-row";
 import { useUser } from "@/hooks/use-account";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { useHasFullHistory } from "@/hooks/use-initial-sync-state";
-import { useIsNarrowWindow } from "@/hooks/use-is-narrow-window";
 import { formatTimeUntilDue } from "@/lib/i18n/format-duration";
 import { isMistake } from "@/lib/mistakes/mistake";
 import { getActivity } from "@/lib/progress/activity";
 import { MAX_SUGGESTED_WORD_COUNT } from "@/lib/review/suggest-call-words";
-import { getTermUtterance } from "@/lib/study/audio-preloader";
 import { getSessionResult } from "@/lib/study/session-state";
 import type { Word } from "@/lib/words/word";
 
@@ -44,7 +41,6 @@ export function SessionSummary({ collectionId, isPlanStep, onRestart }: SessionS
   const navigation = useNavigation();
   const { targetLang } = useUser();
   const { state } = useStudySession();
-  const isNarrow = useIsNarrowWindow();
 
   const result = getSessionResult(state);
   const { correctCount } = result;
@@ -52,6 +48,7 @@ export function SessionSummary({ collectionId, isPlanStep, onRestart }: SessionS
   const [mistakes, words] = partition(result.words, (word): boolean => isMistake(word));
   const missedWords = intersection(result.missedWords, words);
   const newWords = difference(words, missedWords).filter((word) => word.state.stage === "new");
+  const headline = selectHeadline(correctCount, wordCount);
   const knownMessage = state.knownCount > 0 && t("study.summary.knownCount", { count: state.knownCount });
   const message = compact([
     words.length > 0 && t("study.summary.reviewedCount", { count: words.length }),
@@ -65,17 +62,13 @@ export function SessionSummary({ collectionId, isPlanStep, onRestart }: SessionS
   return (
     <SessionLayout footer={footer}>
       <View className="gap-3">
-        <View className="flex-row items-center gap-3">
-          <Luna size={92} expression="happy" />
-          <View className="flex-1">
-            <AppText role="heading" variant={isNarrow ? "heading" : "title"} accessibilityLanguage={targetLang}>
-              {t(`study.summary.${selectHeadline(correctCount, wordCount)}`, { lng: targetLang })}
-            </AppText>
-            <AppText variant={isNarrow ? "caption" : "body"} color="muted">
-              {message}
-            </AppText>
-          </View>
-        </View>
+        <SummaryHeadline
+          title={t(`study.summary.${headline}`, { lng: targetLang })}
+          titleLang={targetLang}
+          message={message}
+          expression="happy"
+          isCelebration={headline !== "difficult"}
+        />
         {wordCount > 0 && <ResultTiles correctCount={correctCount} wordCount={wordCount} />}
         <NextReviewCard collectionId={collectionId} isPlanStep={isPlanStep} onRestart={onRestart} />
         {!isPlanStep && <CallOfferCard words={union(missedWords, newWords)} />}
@@ -150,20 +143,23 @@ function CallOfferCard({ words }: { words: Word[] }) {
   const navigation = useNavigation();
   const wordIds = words.slice(0, MAX_SUGGESTED_WORD_COUNT).map((word) => word.id);
   return (
-    <View className="gap-1 overflow-hidden rounded-card p-4">
-      <Gradient name="hero" />
-      <AppText role="heading" variant="subheading" color="on-fill">
-        {t("study.summary.callTitle")}
-      </AppText>
-      <AppText color="on-fill">{t("study.summary.callMessage")}</AppText>
+    <Card className="gap-3 border-primary-outline bg-primary-tint p-3">
+      <View className="flex-row items-center gap-3">
+        <IconTile icon="chatbubbles" />
+        <View className="flex-1">
+          <AppText role="heading" variant="strong">
+            {t("study.summary.callTitle")}
+          </AppText>
+          <AppText variant="caption">{t("study.summary.callMessage")}</AppText>
+        </View>
+      </View>
       <Button
         label={t("home.startCall")}
         icon="call"
-        variant="white"
-        className="mt-2 min-h-11"
+        className="min-h-11"
         onPress={() => navigation.dispatch(StackActions.replace("CallSetup", { wordIds }))}
       />
-    </View>
+    </Card>
   );
 }
 
@@ -173,7 +169,8 @@ function WordsSection({ title, words }: { title: string; words: Word[] }) {
     <Section title={title}>
       <ListCard>
         {words.map((word) => (
-          <View key={word.id} className="flex-row items-center gap-3 py-2.5">
+          <View key={word.id} className="-ml-1 flex-row items-center gap-3 py-2.5">
+            <AudioTile word={word} />
             <View className="flex-1">
               <AppText variant="strong" accessibilityLanguage={word.collection.lang}>
                 {word.term}
@@ -182,7 +179,6 @@ function WordsSection({ title, words }: { title: string; words: Word[] }) {
                 {word.translation}
               </AppText>
             </View>
-            <SpeakButton {...getTermUtterance(word)} />
           </View>
         ))}
       </ListCard>
