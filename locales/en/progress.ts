@@ -16,7 +16,6 @@ export const progress = {
   forecastDay_other: "{{date, datetime(day: numeric; month: long)}}: {{count}} words due",
   missions: "Missions completed",
   missionCount: "{{completedCount}} of {{missionCount}}",
-  sceneMissions: "Missions: {{scene}}, {{completedCount}} of {{missionCount}} completed",
   spokenWords: "Words spoken per call",
   lastCalls_one: "Your last voice call",
   lastCalls_other: "Your last {{count}} voice calls",

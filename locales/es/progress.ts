@@ -18,7 +18,6 @@ export const progress: typeof en.progress = {
   forecastDay_other: "{{date, datetime(day: numeric; month: long)}}: {{count}} palabras por repasar",
   missions: "Misiones cumplidas",
   missionCount: "{{completedCount}} de {{missionCount}}",
-  sceneMissions: "Misiones: {{scene}}, {{completedCount}} de {{missionCount}} cumplidas",
   spokenWords: "Palabras dichas por llamada",
   lastCalls_one: "Tu última llamada de voz",
   lastCalls_other: "Tus últimas {{count}} llamadas de voz",

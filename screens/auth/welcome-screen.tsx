@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { useStore } from "zustand";
 
 import { Luna } from "@/components/luna/luna";
@@ -9,6 +9,7 @@ import { Button } from "@/components/ui/button";
 import { FadeInView } from "@/components/ui/fade-in-view";
 import { Notice } from "@/components/ui/notice";
 import { WordChip } from "@/components/word-chip";
+import { useIsShortWindow } from "@/hooks/use-is-short-window";
 import { useSessionStore } from "@/hooks/use-session";
 import type { ScreenProps } from "@/navigation/routes";
 
@@ -22,7 +23,7 @@ const illustrationChips = [
 export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
   const { t } = useTranslation();
   const endReason = useStore(useSessionStore(), (state) => state.endReason);
-  const isShortScreen = useWindowDimensions().height < 700;
+  const isShortWindow = useIsShortWindow();
 
   return (
     <ScreenContainer
@@ -40,7 +41,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
     >
       <View aria-hidden className="grow justify-center py-2">
         <View className="items-center">
-          <Luna size={isShortScreen ? 150 : 264} expression="happy" />
+          <Luna size={isShortWindow ? 150 : 264} expression="happy" />
           {illustrationChips.map(({ term, isUsed, className }) => (
             <View key={term} className={`absolute ${className}`}>
               <WordChip term={term} isUsed={isUsed} />
@@ -49,11 +50,11 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
         </View>
       </View>
       <FadeInView>
-        <View className={isShortScreen ? "items-center gap-1.5" : "items-center gap-2.5 pb-7"}>
+        <View className={isShortWindow ? "items-center gap-1.5" : "items-center gap-2.5 pb-7"}>
           <AppText variant="heading" color="primary">
             Dilo
           </AppText>
-          <AppText role="heading" variant={isShortScreen ? "title" : "display"} className="text-center">
+          <AppText role="heading" variant={isShortWindow ? "title" : "display"} className="text-center">
             {t("auth.tagline")}
           </AppText>
           <AppText color="muted" className="text-center">

@@ -24,7 +24,7 @@ interface CoverCardProps {
 /** Takes the height that the controls leave, so they stay in place when the text changes. */
 export function CoverCard({ title, titleLang, subtitle, picture }: CoverCardProps) {
   const colors = useColors();
-  const pictureSize = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT ? 44 : 72;
+  const pictureSize = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT ? 44 : 88;
   return (
     <View className="min-h-[200px] grow justify-center overflow-hidden rounded-sheet p-5">
       <Gradient name="cover" />
@@ -37,7 +37,7 @@ export function CoverCard({ title, titleLang, subtitle, picture }: CoverCardProp
       </View>
       <FadeInView key={title}>
         {isPictureName(picture) && (
-          <View className="mb-2 self-center rounded-card bg-on-fill p-3">
+          <View className="mb-2 self-center rounded-sheet bg-white/25 p-3">
             <Picture name={picture} size={pictureSize} />
           </View>
         )}

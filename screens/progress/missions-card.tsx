@@ -39,17 +39,18 @@ function SceneButton({ scenario, missions }: { scenario: Scenario; missions: Mis
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { picture, hue } = scenarioStyles[scenario];
+  const scene = t(`scenarios.${scenario}`);
   return (
     <Touchable
-      accessibilityLabel={t("progress.sceneMissions", {
-        scene: t(`scenarios.${scenario}`),
-        ...countMissions(missions),
-      })}
+      accessibilityLabel={t("call.setup.sceneProgress", { scene, ...countMissions(missions) })}
       onPress={() => navigation.navigate("CallSetup", { scenario })}
-      className="w-1/5 items-center gap-1.5"
+      className="w-1/3 items-center gap-1"
     >
-      <PictureTile name={picture} hue={hue} size={46} />
-      <StepBar steps={missions.map((mission) => mission.isCompleted)} hue={hue} className="w-10" />
+      <PictureTile name={picture} hue={hue} size={48} />
+      <AppText variant="captionStrong" className="text-center">
+        {scene}
+      </AppText>
+      <StepBar steps={missions.map((mission) => mission.isCompleted)} hue={hue} className="w-14" />
     </Touchable>
   );
 }

@@ -150,7 +150,7 @@ test("counts the completed missions of each scene", async () => {
 
   await openProgress();
 
-  expect(await screen.findByRole("button", { name: "Missions: Café, 1 of 2 completed" })).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: "Café, 1 of 2 missions completed" })).toBeOnTheScreen();
   expect(screen.getByText("1 of 3")).toBeOnTheScreen();
 });
 

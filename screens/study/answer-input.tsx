@@ -84,7 +84,7 @@ export function AnswerInput({ text, lang, onChangeText, onSubmit }: AnswerInputP
 /** The row extends into the gutters, because seven 44-point targets need 308 points. */
 function AccentKeys({ onPress }: { onPress: (letter: string) => void }) {
   return (
-    <View className="-mx-3.5 flex-row justify-center">
+    <View className="-mx-2.5 flex-row justify-center">
       {SPANISH_LETTERS.map((letter) => (
         <Touchable
           key={letter}

@@ -1,10 +1,11 @@
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { getCollectionStyle } from "@/components/collection-tile";
 import { AppText } from "@/components/ui/app-text";
 import { isPictureName, PictureTile } from "@/components/ui/picture";
 import { TintedView } from "@/components/ui/tinted-view";
+import { useIsShortWindow } from "@/hooks/use-is-short-window";
 import { getCurrentAnswer } from "@/lib/study/session-state";
 import type { ClozeCard } from "@/lib/study/study-card";
 import { splitWords } from "@/lib/words/term-notation";
@@ -16,20 +17,19 @@ import { SessionLayout } from "./session-layout";
 import { TypedAnswerLayout } from "./type-exercise";
 import { useStudySession } from "./use-study-session";
 
-const MIN_TALL_WINDOW_HEIGHT = 700;
 const MAX_LARGE_SENTENCE_LENGTH = 70;
 
 /** The example with a blank for its word, which the learner picks or, without options, types. */
 export function ClozeExercise({ card }: { card: ClozeCard }) {
-  const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   const { word } = card;
-  const isLarge = isTallWindow && (word.example ?? "").length <= MAX_LARGE_SENTENCE_LENGTH;
+  const isLarge = !isShortWindow && (word.example ?? "").length <= MAX_LARGE_SENTENCE_LENGTH;
 
   if (card.options.length === 0) {
     // A picture can spell its word, as that of "ATM" does, so a typed answer gets none.
     return (
       <TypedAnswerLayout card={card}>
-        <View className="grow justify-center pb-2" style={{ gap: isLarge ? 12 : 2 }}>
+        <View className="grow justify-center" style={{ gap: isLarge ? 12 : 2 }}>
           <Hint card={card} />
           <Sentence card={card} isLarge={isLarge} />
         </View>
@@ -45,7 +45,7 @@ export function ClozeExercise({ card }: { card: ClozeCard }) {
           <PictureTile
             name={word.picture}
             hue={getCollectionStyle(word.collection).hue}
-            size={isTallWindow ? 100 : 56}
+            size={isShortWindow ? 56 : 100}
           />
         )}
         <Hint card={card} />

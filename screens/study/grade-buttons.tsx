@@ -39,7 +39,7 @@ export function GradeButtons({ card, onGrade }: { card: StudyCard; onGrade: (gra
   const now = useCurrentTime();
   const { state } = card.word;
   return (
-    <View className="-mx-1 flex-row flex-wrap gap-1.5">
+    <View className="flex-row flex-wrap gap-1.5">
       {Object.values(getGradeOptions(card)).map(({ grade, labelKey, hue }) => {
         const interval = card.isPractice ? null : formatTimeUntilDue(t, scheduleReview(state, grade, now), now);
         return (

@@ -16,7 +16,7 @@ export function SessionLayout({ footer, children }: PropsWithChildren<{ footer: 
       <ScrollView
         ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="grow px-5 pb-3 pt-2"
+        contentContainerClassName="grow px-4 pb-3 pt-2"
         // The feedback shrinks the viewport, and the marked answer at the end of the content must stay visible.
         onLayout={() => answer && scrollViewRef.current?.scrollToEnd({ animated: false })}
       >
@@ -25,7 +25,7 @@ export function SessionLayout({ footer, children }: PropsWithChildren<{ footer: 
       {answer?.feedback ? (
         <FeedbackPanel answer={answer} feedback={answer.feedback} />
       ) : (
-        <View className="gap-2.5 px-5 py-2">{footer}</View>
+        <View className="gap-2.5 px-4 py-2">{footer}</View>
       )}
     </>
   );

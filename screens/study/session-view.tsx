@@ -142,7 +142,7 @@ function SaveFailureNotice() {
   const failure = useStore(useStudySession().session.saveFailure);
   if (!failure) return null;
   return (
-    <View className="px-5 pb-2">
+    <View className="px-4 pb-2">
       <Notice message={t("study.saveFailed")}>
         <Button label={t("common.retry")} icon="refresh" size="compact" onPress={failure.retry} />
       </Notice>

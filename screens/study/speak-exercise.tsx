@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { getCollectionStyle } from "@/components/collection-tile";
 import { MicrophoneControl } from "@/components/speaking/microphone-control";
@@ -8,20 +8,18 @@ import { SpokenSentence } from "@/components/speaking/spoken-sentence";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { isPictureName, PictureTile } from "@/components/ui/picture";
+import { useIsShortWindow } from "@/hooks/use-is-short-window";
 import { useSpeaking, type Speaking } from "@/hooks/use-speaking";
 import { useToast } from "@/hooks/use-toast";
 import { getCurrentAnswer } from "@/lib/study/session-state";
 import type { SpeakCard } from "@/lib/study/study-card";
 
 import { formatSpeakCaption } from "./card-text";
-import { CollectionBadge } from "./collection-badge";
 import { GradeButtons } from "./grade-buttons";
-import { PromptText } from "./prompt-text";
+import { TranslationPrompt } from "./prompt-panel";
 import { QuizInstruction } from "./quiz-instruction";
 import { SessionLayout } from "./session-layout";
 import { useStudySession } from "./use-study-session";
-
-const MIN_PICTURE_WINDOW_HEIGHT = 700;
 
 /** The learner says the card's text. Only an accepted attempt or their own grade answers it. */
 export function SpeakExercise({ card }: { card: SpeakCard }) {
@@ -30,7 +28,7 @@ export function SpeakExercise({ card }: { card: SpeakCard }) {
   const speaking = useSpeakCard(card);
   const { word, text, isRecall } = card;
   const isTextShown = !isRecall || state.isFlipped || getCurrentAnswer(state) !== undefined;
-  const hasPictureSpace = useWindowDimensions().height >= MIN_PICTURE_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
 
   return (
     <SessionLayout
@@ -39,16 +37,13 @@ export function SpeakExercise({ card }: { card: SpeakCard }) {
       <QuizInstruction card={card} />
       {isTextShown ? (
         <View className="grow items-center justify-center gap-5 pt-2">
-          {hasPictureSpace && isPictureName(word.picture) && (
+          {!isShortWindow && isPictureName(word.picture) && (
             <PictureTile name={word.picture} hue={getCollectionStyle(word.collection).hue} size={128} />
           )}
           <SpokenSentence speaking={speaking} text={text} caption={formatSpeakCaption(t, card)} />
         </View>
       ) : (
-        <View className="grow items-center justify-center gap-3 py-2">
-          <PromptText text={word.translation} lang={word.translationLang} />
-          <CollectionBadge collection={word.collection} />
-        </View>
+        <TranslationPrompt word={word} />
       )}
     </SessionLayout>
   );

@@ -8,20 +8,15 @@ import { getExpectedWord, type StudyCard } from "@/lib/study/study-card";
 
 import { AnswerComparison } from "./answer-comparison";
 import { AnswerInput } from "./answer-input";
-import { CollectionBadge } from "./collection-badge";
-import { PromptText } from "./prompt-text";
+import { TranslationPrompt } from "./prompt-panel";
 import { QuizInstruction } from "./quiz-instruction";
 import { SessionLayout } from "./session-layout";
 import { useStudySession } from "./use-study-session";
 
 export function TypeExercise({ card }: { card: StudyCard }) {
-  const { word } = card;
   return (
     <TypedAnswerLayout card={card}>
-      <View className="grow items-center justify-center gap-3 py-2">
-        <PromptText text={word.translation} lang={word.translationLang} />
-        <CollectionBadge collection={word.collection} />
-      </View>
+      <TranslationPrompt word={card.word} />
     </TypedAnswerLayout>
   );
 }
@@ -58,7 +53,11 @@ export function TypedAnswerLayout({ card, children }: PropsWithChildren<{ card: 
         )}
       </QuizInstruction>
       {children}
-      {feedback && <AnswerComparison word={word} feedback={feedback} />}
+      {feedback && (
+        <View className="mt-2.5">
+          <AnswerComparison word={word} feedback={feedback} />
+        </View>
+      )}
     </SessionLayout>
   );
 }
