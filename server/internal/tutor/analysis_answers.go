@@ -4,7 +4,6 @@ import (
 	"cmp"
 	"slices"
 
-	"dilo.app/server/internal/language"
 	"dilo.app/server/internal/lemma"
 	"dilo.app/server/internal/tutor/dialogue"
 	"dilo.app/server/internal/tutor/pattern"
@@ -125,46 +124,6 @@ func (a *analyzer) findSpecificAnswer(q question) *ruleMatch {
 	return a.findTopicAnswer(q)
 }
 
-// selectOwnStatement answers "and you?", which refers to the learner's new topic if the turn does not answer the step.
-func (a *analyzer) selectOwnStatement() dialogue.Wording {
-	frame := a.findFrame()
-	if frame == nil || frame.topic.Opinion.IsEmpty() {
-		return a.step.Self
-	}
-	answersStep := a.stepReply != nil || a.polarity != "" || a.step.Kind != dialogue.StepSmallTalk || frame.topic.ID == a.state.topic.id
-	if answersStep && !a.step.Self.IsEmpty() {
-		return a.step.Self
-	}
-	a.hasTopicOpinion = true
-	return frame.topic.Opinion
-}
-
-func (a *analyzer) findTopicAnswer(q question) *ruleMatch {
-	favoriteCues := a.cues.FavoriteQuestion.FindWithin(a.input, q.Span)
-	asksFavorite := len(favoriteCues) > 0
-	if !asksFavorite && len(a.cues.OpinionQuestion.FindWithin(a.input, q.Span)) == 0 {
-		return nil
-	}
-	topic := a.findTopicWithin(q.Span)
-	namesSubject := slices.ContainsFunc(a.input.Tokens[q.Start:q.End], isUnambiguousNoun) && !slices.Contains(listSpans(favoriteCues), q.Span)
-	if topic == nil && asksFavorite && !namesSubject {
-		// "What is your favorite?" continues the current topic.
-		topic = a.findTopic(a.state.topic.id)
-	}
-	// "Do you do breakfast?" asks a receptionist about the service.
-	if topic == nil || (a.isInFormalTask() && !topic.IsHobby && len(a.cues.TasteQuestion.FindWithin(a.input, q.Span)) == 0) {
-		return nil
-	}
-	answer := newSayMatch(topic.Opinion)
-	if asksFavorite {
-		answer.Say = topic.Favorite
-	}
-	if answer.Topic = topic.ID; answer.Say.IsEmpty() {
-		return nil
-	}
-	return answer
-}
-
 func (a *analyzer) findFallbackAnswer(q question) *ruleMatch {
 	// A practice sentence can be a question without being meant as one.
 	if a.usesTerm && a.step.Hint.HasPlaceholder(a.band, dialogue.VariableTerm) {
@@ -184,122 +143,4 @@ func (a *analyzer) findFallbackAnswer(q question) *ruleMatch {
 	}
 	a.hasUnknownQuestion = true
 	return newSayMatch(a.script.Responses.UnknownQuestion)
-}
-
-// matchImplicitQuestion applies the scene's answers to a wish or a bare noun phrase: "I need the wifi", "the toilet, please".
-func (a *analyzer) matchImplicitQuestion() {
-	if a.expectsStatement() && len(a.goals) == 0 {
-		return
-	}
-	var spans []pattern.Span
-	for _, wish := range a.cues.Want.FindAffirmed(a.input) {
-		spans = append(spans, a.expandToClause(wish.Span))
-	}
-	wishCount := len(spans)
-	if a.step.Kind != dialogue.StepSmallTalk && a.step.Otherwise == nil && len(a.slots.spans) == 0 && a.isFragment(nil) && !a.hasKeywordException() {
-		spans = append(spans, a.input.GetSpan())
-	}
-	for index, span := range spans {
-		if overlapsAny(span, a.claimedSpans) || overlapsAny(span, a.slots.spans) {
-			continue
-		}
-		if answer := a.findLongestRule(a.scene.Answers, span, nil); answer != nil && (index < wishCount || !a.isIncidentalMatch(answer, span)) {
-			a.questions = append(a.questions, question{Span: span, kind: questionRequest})
-			a.addAnswer(answer, span)
-			a.hasAnsweredWish = true
-		}
-	}
-}
-
-// matchKeywordAnswer applies the scene's answers to a statement without a reaction, because an unpunctuated
-// question can have the word order of a statement: "el vuelo sale a tiempo".
-func (a *analyzer) matchKeywordAnswer() {
-	if !a.scene.AnswersKeywords || a.isSmallTalk(a.step) || a.hasKeywordException() || a.expectsStatement() || a.hasSpecificReaction() {
-		return
-	}
-	span := a.input.GetSpan()
-	if answer := a.findLongestRule(a.scene.Answers, span, nil); answer != nil && !a.isIncidentalMatch(answer, span) {
-		a.questions = append(a.questions, question{Span: span, kind: questionRequest})
-		a.addAnswer(answer, span)
-	}
-}
-
-// isIncidentalMatch reports that the statement at span tells a story, gives a reason, or has too many other keywords
-// to be about the words that answer matches: "my brother sells internet cables".
-func (a *analyzer) isIncidentalMatch(answer *ruleMatch, span pattern.Span) bool {
-	const maxUnexplainedCount = 1
-	isReason := len(a.cues.Reason.FindWithin(a.input, pattern.Span{End: answer.span.Start})) > 0
-	return len(a.goals) == 0 &&
-		(isReason || len(a.listUnexplainedKeywords(a.expandToSentence(answer.span), answer)) > maxUnexplainedCount || len(a.cues.Narration.FindWithin(a.input, span)) > 0)
-}
-
-func (a *analyzer) hasKeywordException() bool {
-	return len(a.goals) == 0 && a.scene.KeywordExceptions.Matches(a.input)
-}
-
-// hasSpecificReaction ignores courtesies, and a reaction to yes or no that only waits for more.
-func (a *analyzer) hasSpecificReaction() bool {
-	outcome := getPolarityOutcome(a.step, a.polarity)
-	return a.news != nil || a.stepReply != nil || a.frame != nil || len(a.answers) > 0 || len(a.slots.newNames) > 0 ||
-		a.requests.saysGoodbye || (outcome != nil && !outcome.OmitsPrompt) ||
-		slices.ContainsFunc(a.goals, func(match goalMatch) bool { return match.isSpoken() }) ||
-		slices.ContainsFunc(a.reactions, func(match *ruleMatch) bool { return !match.isShared || !match.KeepsStep })
-}
-
-// findOwnAnswer returns the tutor's own answer to a question that one of her steps also asks, or nil.
-// She then returns the question.
-func (a *analyzer) findOwnAnswer(q question) *ruleMatch {
-	if len(a.cues.FirstPerson.FindWithin(a.input, q.Span)) > 0 {
-		return nil
-	}
-	steps, mentioned := []*dialogue.Step{a.step}, a.findTopicWithin(q.Span)
-	for _, topic := range []*dialogue.Topic{a.findTopic(a.state.topic.id), mentioned} {
-		if topic != nil {
-			steps = slices.Concat(steps, []*dialogue.Step{topic.Opener}, topic.Steps)
-		}
-	}
-	asked := a.summarizeQuestion(a.input, q.Span)
-	for _, step := range slices.Concat(steps, a.scene.ListSelfAnsweredSteps()) {
-		if step == nil || step.Self.IsEmpty() || len(asked.keywords) == 0 || !step.Self.CanRender(a.band, a.variables) {
-			continue
-		}
-		for _, line := range slices.Compact([]dialogue.Line{step.Ask.SelectLine(language.BandA, 0), step.Ask.SelectLine(a.band, 0)}) {
-			input := pattern.NewInput(a.Language, line.SelectRegister(a.scene.IsFormal).Text(a.Language), nil)
-			own := a.summarizeQuestion(input, input.GetLastSentence())
-			// For "do you watch movies", the topic's opinion is better than the answer to "... with subtitles".
-			isNarrower := mentioned != nil && slices.Contains(mentioned.Steps, step) && len(own.keywords) > len(asked.keywords)
-			if asked.resembles(own) && !isNarrower {
-				answer := newSayMatch(step.Self)
-				if step.Kind == dialogue.StepSmallTalk {
-					answer.Then = dialogue.NewStepRef(step)
-				}
-				if mentioned != nil {
-					answer.Topic = mentioned.ID
-				}
-				return answer
-			}
-		}
-	}
-	return nil
-}
-
-// questionSummary is what distinguishes a question from others.
-type questionSummary struct {
-	// interrogative is the question word. It is empty for a yes-or-no question.
-	interrogative string
-	keywords      []*pattern.Token
-}
-
-func (c *conversation) summarizeQuestion(input *pattern.Input, span pattern.Span) questionSummary {
-	summary := questionSummary{keywords: c.listKeywords(input, span, nil)}
-	if matches := c.script.Cues.Interrogative.FindWithin(input, span); len(matches) > 0 {
-		summary.interrogative = c.script.ResolveCapture(matches[0].Captures[0]).ID
-	}
-	return summary
-}
-
-// resembles requires the same question word, and that other has every keyword of q and at most one more.
-func (q questionSummary) resembles(other questionSummary) bool {
-	return q.interrogative == other.interrogative && len(other.keywords) <= len(q.keywords)+min(1, len(q.keywords)-1) &&
-		!slices.ContainsFunc(q.keywords, func(keyword *pattern.Token) bool { return !slices.ContainsFunc(other.keywords, keyword.SharesLemma) })
 }

@@ -23,7 +23,7 @@ func (a *analyzer) detectOffTopic() bool {
 	}
 	keywords := a.listKeywords(a.input, a.input.GetSpan(), nil)
 	isAnswer := a.startsWithEllipticalAnswer() && !a.mismatchesAnswerType(keywords, mentions)
-	return !isAnswer && !a.containsKeyword(a.step.Ask.ListLines(a.band), keywords)
+	return !isAnswer && !a.containsKeyword(a.step.Ask.ListLines(a.band), keywords...)
 }
 
 // mismatchesAnswerType reports a fragment of another type than the step asks for. "How often...?" needs a quantity or time.
@@ -49,7 +49,7 @@ func (a *analyzer) mismatchesAnswerType(keywords []*pattern.Token, otherTopics [
 // startsWithEllipticalAnswer reports a first clause that depends on the question: "I like ramen", "because it is quiet",
 // or one that starts with a name.
 func (a *analyzer) startsWithEllipticalAnswer() bool {
-	start := slices.IndexFunc(a.input.Tokens, func(token pattern.Token) bool { return !token.IsFiller })
+	start := a.input.FindFirstWord()
 	if start < 0 {
 		return false
 	}
@@ -70,7 +70,7 @@ func (a *analyzer) isEllipticalClause(clause pattern.Span) bool {
 }
 
 // containsKeyword reports whether one of lines has the lemma of one of keywords.
-func (c *conversation) containsKeyword(lines []dialogue.Line, keywords []*pattern.Token) bool {
+func (c *conversation) containsKeyword(lines []dialogue.Line, keywords ...*pattern.Token) bool {
 	for _, line := range lines {
 		for _, token := range pattern.NewInput(c.Language, line.Text(c.Language), nil).Tokens {
 			if slices.ContainsFunc(keywords, token.SharesLemma) {
@@ -122,6 +122,6 @@ func (a *analyzer) listUnexplainedKeywords(span pattern.Span, matches ...*ruleMa
 		lines = append(lines, a.renderLine(line))
 	}
 	return slices.DeleteFunc(a.listKeywords(a.input, span, explained), func(keyword *pattern.Token) bool {
-		return a.containsKeyword(lines, []*pattern.Token{keyword})
+		return a.containsKeyword(lines, keyword)
 	})
 }

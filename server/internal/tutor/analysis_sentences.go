@@ -54,11 +54,12 @@ func (a *analyzer) selectFinalMark(part punctuation.Sentence) string {
 	if a.saysAny(a.step.Ask, a.cues.QuestionInvitation) {
 		odds *= invitedQuestionFactor
 	}
-	exclusions := a.cues.NotQuestion.FindAll(pattern.NewInput(a.Language, part.Text, nil))
+	input := pattern.NewInput(a.Language, part.Text, nil)
+	startsAsStatement := slices.ContainsFunc(a.cues.NotQuestion.FindAll(input), func(match pattern.Match) bool { return match.Start == input.FindFirstWord() })
 	switch {
 	case odds <= maxStatementOdds:
 		return "."
-	case odds >= minQuestionOdds && (len(exclusions) == 0 || exclusions[0].Start > 0):
+	case odds >= minQuestionOdds && !startsAsStatement:
 		return "?"
 	default:
 		return ""

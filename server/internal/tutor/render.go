@@ -55,7 +55,7 @@ func (c *conversation) paraphrasesEarlierLine(line dialogue.Line, previous []dia
 	if len(previous) == 0 || len(keywords) < minKeywordCount || strings.ContainsAny(line.English, `?:"`) {
 		return false
 	}
-	newKeywords := slices.DeleteFunc(slices.Clone(keywords), func(keyword *pattern.Token) bool { return c.containsKeyword(previous, []*pattern.Token{keyword}) })
+	newKeywords := slices.DeleteFunc(slices.Clone(keywords), func(keyword *pattern.Token) bool { return c.containsKeyword(previous, keyword) })
 	return len(newKeywords)*4 <= len(keywords)
 }
 

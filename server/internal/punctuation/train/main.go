@@ -20,6 +20,12 @@ import (
 
 var plainTextPattern = regexp.MustCompile(`^[\pL ',.?!¿¡]+[.?!]$`)
 
+// connectors start many spoken sentences, of either mood, and few written ones.
+var connectors = map[language.Code][]string{
+	language.English: {"", "", "So ", "So ", "And ", "But ", "Then ", "Okay so "},
+	language.Spanish: {"", "", "Y ", "Pero ", "Entonces ", "Pues ", "Bueno "},
+}
+
 func main() {
 	for _, lang := range []language.Code{language.English, language.Spanish} {
 		if err := writeWeights(lang); err != nil {
@@ -43,7 +49,7 @@ func writeWeights(lang language.Code) error {
 			return err
 		}
 		turns := strings.Split(strings.TrimSpace(string(data)), "\n")
-		for _, text := range slices.Concat(turns, recombineSentences(turns, halves[index])) {
+		for _, text := range slices.Concat(turns, recombineSentences(turns, halves[index], connectors[lang])) {
 			examples = append(examples, punctuation.Example{Text: text, IsRolePlay: setting == "role-play"})
 		}
 	}
@@ -78,7 +84,7 @@ func listBuiltinTexts(lang language.Code) ([]string, error) {
 
 // recombineSentences puts each sentence into a new turn of one or two. The first sentence of a learner's turn is
 // often a fragment ("With my sister."), so it stays first.
-func recombineSentences(turns, builtinTexts []string) []string {
+func recombineSentences(turns, builtinTexts, connectors []string) []string {
 	var openings []string
 	others := sentence.SplitText(strings.Join(builtinTexts, " "))
 	for _, turn := range turns {
@@ -90,8 +96,8 @@ func recombineSentences(turns, builtinTexts []string) []string {
 	for index, opening := range openings {
 		recombined = append(recombined, opening+" "+others[index])
 	}
-	for chunk := range slices.Chunk(others[len(openings):], 3) {
-		recombined = append(recombined, chunk[0], strings.Join(chunk[1:], " "))
+	for index, chunk := range slices.Collect(slices.Chunk(others[len(openings):], 3)) {
+		recombined = append(recombined, connectors[index%len(connectors)]+strings.TrimLeft(chunk[0], "¿¡"), strings.Join(chunk[1:], " "))
 	}
 	return recombined
 }

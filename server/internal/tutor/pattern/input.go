@@ -74,6 +74,11 @@ func (i *Input) GetSpan() Span {
 	return Span{End: len(i.Tokens)}
 }
 
+// FindFirstWord returns the index of the first token that is no filler, or -1.
+func (i *Input) FindFirstWord() int {
+	return slices.IndexFunc(i.Tokens, func(token Token) bool { return !token.IsFiller })
+}
+
 // ListSentences returns the span of each sentence.
 func (i *Input) ListSentences() []Span {
 	var spans []Span

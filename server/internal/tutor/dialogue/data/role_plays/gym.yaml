@@ -36,7 +36,7 @@ answers:
     say: Classes, the pool and the sauna are all included. | Las clases, la piscina y la sauna están incluidas.
   - match: freeze, pause | congelar, pausar
     if: mission=gym
-    say: You can pause it for up to three months. | Puede pausarla hasta tres meses.
+    say: You can pause it for up to three months. | Puede hacer una pausa de hasta tres meses.
   - match: in writing, confirmation, confirm | por escrito, confirmación, confirmar
     if: mission=gym
     say: Of course, I'll email it to you today. | Claro, hoy se lo envío por correo.

@@ -3,7 +3,7 @@ missions:
     title: At the market | En el mercado
     situation: You buy fruit and vegetables at Luna's stall. | Compras fruta y verdura en el puesto de Luna.
     about: buy+ [some] [fresh] <produce>/food/groceries, at/in a/the [food/street/farmers] market/supermarket, grocery store/shopping, greengrocer | comprar+ <produce>/comida, en el/un mercado/supermercado, hacer la compra, frutería
-    greeting: Good morning! Everything is fresh today. | ¡Buenos días! Hoy está todo fresquísimo.
+    greeting: Good morning! Everything is fresh today. | ¡Buenos días! Hoy está todo muy fresco.
     closing: Enjoy it! | ¡Que aproveche!
     plan:
       - ask: What would you like? | ¿Qué le pongo?

@@ -1,0 +1,68 @@
+package tutor
+
+import (
+	"slices"
+
+	"dilo.app/server/internal/tutor/dialogue"
+	"dilo.app/server/internal/tutor/pattern"
+)
+
+// matchImplicitQuestion applies the scene's answers to a wish or a bare noun phrase: "I need the wifi", "the toilet, please".
+func (a *analyzer) matchImplicitQuestion() {
+	if a.expectsStatement() && len(a.goals) == 0 {
+		return
+	}
+	var spans []pattern.Span
+	for _, wish := range a.cues.Want.FindAffirmed(a.input) {
+		spans = append(spans, a.expandToClause(wish.Span))
+	}
+	wishCount := len(spans)
+	if a.step.Kind != dialogue.StepSmallTalk && a.step.Otherwise == nil && len(a.slots.spans) == 0 && a.isFragment(nil) && !a.hasKeywordException() {
+		spans = append(spans, a.input.GetSpan())
+	}
+	for index, span := range spans {
+		if overlapsAny(span, a.claimedSpans) || overlapsAny(span, a.slots.spans) {
+			continue
+		}
+		if answer := a.findLongestRule(a.scene.Answers, span, nil); answer != nil && (index < wishCount || !a.isIncidentalMatch(answer, span)) {
+			a.questions = append(a.questions, question{Span: span, kind: questionRequest})
+			a.addAnswer(answer, span)
+			a.hasAnsweredWish = true
+		}
+	}
+}
+
+// matchKeywordAnswer applies the scene's answers to a statement without a reaction, because an unpunctuated
+// question can have the word order of a statement: "el vuelo sale a tiempo".
+func (a *analyzer) matchKeywordAnswer() {
+	if !a.scene.AnswersKeywords || a.isSmallTalk(a.step) || a.hasKeywordException() || a.expectsStatement() || a.hasSpecificReaction() {
+		return
+	}
+	span := a.input.GetSpan()
+	if answer := a.findLongestRule(a.scene.Answers, span, nil); answer != nil && !a.isIncidentalMatch(answer, span) {
+		a.questions = append(a.questions, question{Span: span, kind: questionRequest})
+		a.addAnswer(answer, span)
+	}
+}
+
+// isIncidentalMatch reports that the statement at span tells a story, gives a reason, or has too many other keywords
+// to be about the words that answer matches: "my brother sells internet cables".
+func (a *analyzer) isIncidentalMatch(answer *ruleMatch, span pattern.Span) bool {
+	const maxUnexplainedCount = 1
+	isReason := len(a.cues.Reason.FindWithin(a.input, pattern.Span{End: answer.span.Start})) > 0
+	return len(a.goals) == 0 &&
+		(isReason || len(a.listUnexplainedKeywords(a.expandToSentence(answer.span), answer)) > maxUnexplainedCount || len(a.cues.Narration.FindWithin(a.input, span)) > 0)
+}
+
+func (a *analyzer) hasKeywordException() bool {
+	return len(a.goals) == 0 && a.scene.KeywordExceptions.Matches(a.input)
+}
+
+// hasSpecificReaction ignores courtesies, and a reaction to yes or no that only waits for more.
+func (a *analyzer) hasSpecificReaction() bool {
+	outcome := getPolarityOutcome(a.step, a.polarity)
+	return a.news != nil || a.stepReply != nil || a.frame != nil || len(a.answers) > 0 || len(a.slots.newNames) > 0 ||
+		a.requests.saysGoodbye || (outcome != nil && !outcome.OmitsPrompt) ||
+		slices.ContainsFunc(a.goals, func(match goalMatch) bool { return match.isSpoken() }) ||
+		slices.ContainsFunc(a.reactions, func(match *ruleMatch) bool { return !match.isShared || !match.KeepsStep })
+}
