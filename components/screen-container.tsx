@@ -18,7 +18,7 @@ interface ScreenContainerProps extends PropsWithChildren {
   footer?: ReactNode;
   /** Uses the dark gradient in both color schemes. */
   isAlwaysDark?: boolean;
-  /** Set to false when the child is a virtualized list. The child then adds the horizontal padding itself. */
+  /** Set to false when a child scrolls. The content then has the screen's height, and no padding. */
   isScrollable?: boolean;
   refreshControl?: ScrollViewProps["refreshControl"];
   contentClassName?: string;
@@ -47,17 +47,19 @@ export function ScreenContainer({
         <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={{ flex: 1 }}>
           <View className="flex-1" style={{ paddingTop: Math.max(insets.top, 8), paddingBottom: bottomInset }}>
             {header}
-            {isScrollable ? (
-              <ScrollView
-                refreshControl={refreshControl}
-                keyboardShouldPersistTaps="handled"
-                contentContainerClassName={mergeClasses("grow gap-3 px-4 pb-4 pt-1", contentClassName)}
-              >
-                {children}
-              </ScrollView>
-            ) : (
-              <View className={mergeClasses("flex-1", contentClassName)}>{children}</View>
-            )}
+            {/* One element type for both values of isScrollable, so that a change keeps the children's state. */}
+            <ScrollView
+              scrollEnabled={isScrollable}
+              scrollsToTop={isScrollable}
+              refreshControl={refreshControl}
+              keyboardShouldPersistTaps={isScrollable ? "handled" : "always"}
+              contentContainerClassName={mergeClasses(
+                isScrollable ? "grow gap-3 px-4 pb-4 pt-1" : "flex-1",
+                contentClassName,
+              )}
+            >
+              {children}
+            </ScrollView>
             {isFocused && <ToastOutlet />}
             {footer ? <View className="gap-2.5 px-4 py-2">{footer}</View> : null}
           </View>

@@ -71,26 +71,23 @@ export function CollectionsScreen() {
   );
 
   return (
-    <>
-      <ScreenContainer header={header} isScrollable={!hasInitialData || !collectionsQuery.data}>
-        <InitialSyncGate skeletonHeights={SKELETON_HEIGHTS}>
-          <QueryContent query={collectionsQuery} skeletonHeights={SKELETON_HEIGHTS}>
-            {(collections) =>
-              searchText ? (
-                <SearchResults searchText={searchText} collections={collections} />
-              ) : (
-                <CollectionCatalog
-                  collections={collections}
-                  level={selectedLevel ?? level}
-                  onLevelChange={setSelectedLevel}
-                  onImport={openImport}
-                />
-              )
-            }
-          </QueryContent>
-        </InitialSyncGate>
-      </ScreenContainer>
-      {/* A change of isScrollable remounts the children of the container, which would clear the typed title. */}
+    <ScreenContainer header={header} isScrollable={!hasInitialData || !collectionsQuery.data}>
+      <InitialSyncGate skeletonHeights={SKELETON_HEIGHTS}>
+        <QueryContent query={collectionsQuery} skeletonHeights={SKELETON_HEIGHTS}>
+          {(collections) =>
+            searchText ? (
+              <SearchResults searchText={searchText} collections={collections} />
+            ) : (
+              <CollectionCatalog
+                collections={collections}
+                level={selectedLevel ?? level}
+                onLevelChange={setSelectedLevel}
+                onImport={openImport}
+              />
+            )
+          }
+        </QueryContent>
+      </InitialSyncGate>
       {isCreating && (
         <CollectionTitleSheet
           heading={t("collections.newCollection")}
@@ -99,7 +96,7 @@ export function CollectionsScreen() {
           onClose={() => setIsCreating(false)}
         />
       )}
-    </>
+    </ScreenContainer>
   );
 }
 

@@ -1,5 +1,5 @@
+import { FlashList } from "@shopify/flash-list";
 import { Children, isValidElement, type PropsWithChildren } from "react";
-import { FlatList } from "react-native";
 
 import { useSyncRefreshControl } from "@/hooks/use-sync-refresh-control";
 
@@ -7,14 +7,16 @@ import { useSyncRefreshControl } from "@/hooks/use-sync-refresh-control";
 export function VirtualizedColumn({ children }: PropsWithChildren) {
   const refreshControl = useSyncRefreshControl();
   return (
-    <FlatList
+    <FlashList
       data={Children.toArray(children).filter(isValidElement)}
       renderItem={({ item }) => item}
-      windowSize={7}
+      keyExtractor={(item) => String(item.key)}
+      // The default would scroll a new first row out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={{ flexGrow: 1, paddingHorizontal: 16, paddingBottom: 16 }}
+      contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
     />
   );
 }
