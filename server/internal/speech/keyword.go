@@ -126,11 +126,14 @@ func (s *keywordStream) Recognize(pcm []byte) (Result, error) {
 	if err != nil {
 		return Result{}, err
 	}
-	if countSharedWords(result.Alternatives[0], s.spotter.segmentText) >= sharedWordCount {
+	if haveSameWords(result.Alternatives[0], s.spotter.segmentText) {
 		s.nativeSpotter.close()
 	} else if s.duration >= maxNativeDuration && result.NativeText == "" {
 		result.NativeText = s.nativeSpotter.readFinalText(Stream.Finish)
 		s.nativeSpotter.close()
+	}
+	if s.nativeSpotter.stream != nil && result.NativeText == "" {
+		result.NativePartial = s.nativeSpotter.segmentText
 	}
 	return result, nil
 }
@@ -157,7 +160,10 @@ func (s *keywordStream) combineResults(getResult func(Stream) (Result, error)) (
 	return result, err
 }
 
-func countSharedWords(first, second string) int {
-	secondWords := strings.Fields(second)
-	return len(slices.DeleteFunc(strings.Fields(first), func(word string) bool { return !slices.Contains(secondWords, word) }))
+// haveSameWords requires sharedWordCount words, the first one included: a question in the native language can have a
+// subject of that length.
+func haveSameWords(first, second string) bool {
+	firstWords, secondWords := strings.Fields(first), strings.Fields(second)
+	sharedWords := slices.DeleteFunc(slices.Clone(firstWords), func(word string) bool { return !slices.Contains(secondWords, word) })
+	return len(sharedWords) >= sharedWordCount && firstWords[0] == secondWords[0]
 }

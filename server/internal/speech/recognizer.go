@@ -51,4 +51,6 @@ type Result struct {
 	KeywordText string
 	// NativeText is the same in StreamConfig.NativeLanguage.
 	NativeText string
+	// NativePartial is the transcript of the segment in StreamConfig.NativeLanguage that is not complete yet.
+	NativePartial string
 }

@@ -55,6 +55,11 @@ func (u *utterance) findExpectedPhrase() string {
 	if !slices.ContainsFunc(u.config.ExpectedPhrases, func(phrase string) bool { return normalizePhrase(phrase) == text }) {
 		return ""
 	}
+	// "What does receipt me" is a question whose last word was misrecognized.
+	openText := u.transcript.joinText(0)
+	if intent.AsksAboutWord(text) && intent.HasQuestionCue(openText) && !intent.AsksAboutWord(openText) {
+		return text
+	}
 	if u.hasSpeech() && (len(u.keywordWords) < minPhraseWordCount || !u.isImprovement(text)) {
 		return ""
 	}

@@ -51,3 +51,14 @@ func TestExpectedPhrase(t *testing.T) {
 		})
 	}
 }
+
+func TestExpectedQuestionReplacesOneWithAMisrecognizedEnd(t *testing.T) {
+	const question = "what does milk mean"
+	current := openFakeTurn(t, "B1", question)
+	current.sendSegment("what does milk me")
+	current.recognizer.keywordText = question
+
+	current.recordUpdate(current.Finish())
+
+	assert.Equal(t, question, current.lastUpdate.ExpectedPhrase)
+}

@@ -47,7 +47,8 @@ type Update struct {
 	// Transcript is the whole turn so far, without what was recognized in noise.
 	Transcript          string
 	IsTranscriptChanged bool
-	// Matches holds the terms that became used in this update. A turn reports each term once.
+	// Matches holds the terms that became used in this update. A turn reports each term once. A term that the
+	// learner may only be asking about is reported when the turn has ended.
 	Matches []detection.Match
 	// HasSpeech reports that Transcript is not empty. It reverts if the recognizer retracts its only words.
 	HasSpeech bool
@@ -185,10 +186,11 @@ func (t *Turn) finishStream() error {
 
 func (t *Turn) buildUpdate() Update {
 	text := t.utterance.transcript.joinText(0)
+	isDeferred := func(match detection.Match) bool { return !t.isEnded && t.utterance.mayAskAbout(match) }
 	update := Update{
 		Transcript:          text,
 		IsTranscriptChanged: text != t.reportedTranscript,
-		Matches:             t.utterance.usage.takeUnreported(),
+		Matches:             t.utterance.usage.takeUnreported(isDeferred),
 		HasSpeech:           text != "",
 		IsEnded:             t.isEnded,
 	}

@@ -52,8 +52,16 @@ func (t *usageTracker) confirmMatches(matches ...detection.Match) {
 	}
 }
 
-func (t *usageTracker) takeUnreported() []detection.Match {
-	matches := t.unreported
-	t.unreported = nil
+// takeUnreported leaves the matches for which isDeferred is true to a later call.
+func (t *usageTracker) takeUnreported(isDeferred func(detection.Match) bool) (matches []detection.Match) {
+	var deferred []detection.Match
+	for _, match := range t.unreported {
+		if isDeferred(match) {
+			deferred = append(deferred, match)
+		} else {
+			matches = append(matches, match)
+		}
+	}
+	t.unreported = deferred
 	return matches
 }

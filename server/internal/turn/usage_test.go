@@ -32,6 +32,7 @@ func TestATermInAnyFinalAlternativeIsUsed(t *testing.T) {
 	current := openFakeTurn(t, "A1")
 
 	current.sendSegment("the bell", "the bull", "the ball", "the pill", "the bill")
+	current.recordUpdate(current.Finish())
 
 	assert.Equal(t, []string{"bill"}, current.usedTerms)
 }
@@ -49,7 +50,7 @@ func TestATermIsReportedOncePerTurn(t *testing.T) {
 func TestATermCanSpanSegments(t *testing.T) {
 	current := openFakeTurn(t, "A1")
 
-	current.sendSegment("an orange")
+	current.sendSegment("we want an orange")
 	current.sendSegment("juice")
 
 	assert.Equal(t, []string{"orange juice"}, current.usedTerms)
@@ -73,4 +74,14 @@ func TestAnotherKindOfQuestionUsesItsTermWhenTheTurnEnds(t *testing.T) {
 	current.recordUpdate(current.Finish())
 
 	assert.Equal(t, []string{"bill"}, current.usedTerms)
+}
+
+func TestATermThatStartsTheTurnIsReportedAfterTwoMoreWords(t *testing.T) {
+	for partial, expected := range map[string][]string{"the bill": nil, "okay the bill for": nil, "the bill for us": {"bill"}} {
+		current := openFakeTurn(t, "A1")
+
+		current.sendSpeech(partial, time.Second)
+
+		assert.Equal(t, expected, current.usedTerms, partial)
+	}
 }

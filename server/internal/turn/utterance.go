@@ -4,6 +4,8 @@ import (
 	"strings"
 	"time"
 
+	"dilo.app/server/internal/detection"
+	"dilo.app/server/internal/help/intent"
 	"dilo.app/server/internal/speech"
 )
 
@@ -16,6 +18,7 @@ type utterance struct {
 	segment    segment
 	// keywordWords and nativeWords are those of each KeywordText and NativeText that followed speech.
 	keywordWords, nativeWords []string
+	nativePartial             string
 	// hasVoice reports that the audio has had enough pitched sound to be speech, with or without words.
 	hasVoice bool
 	// isIncomplete reports that the last voiced segment ends in a function word or filler.
@@ -72,6 +75,7 @@ func (u *utterance) addResult(result speech.Result) {
 		u.keywordWords = append(u.keywordWords, strings.Fields(result.KeywordText)...)
 		u.nativeWords = append(u.nativeWords, strings.Fields(result.NativeText)...)
 	}
+	u.nativePartial = result.NativePartial
 }
 
 // filterNoise returns the text of the current segment, or "" when it is not speech, and records its progress.
@@ -97,6 +101,12 @@ func (u *utterance) filterNoise(text string) string {
 func (u *utterance) confirmFinalMatches(isComplete bool) {
 	alternatives := u.transcript.listAlternatives(speech.MaxAlternatives)
 	u.usage.confirmMatches(u.config.Matcher.FindMatchesInAlternatives(alternatives, isComplete)...)
+}
+
+// mayAskAbout reports whether the turn so far can still become a question about match, in either language.
+func (u *utterance) mayAskAbout(match detection.Match) bool {
+	return intent.MayAskAbout(u.config.Language, u.transcript.joinText(0), match.Text) ||
+		intent.HasQuestionCue(strings.Join(u.nativeWords, " ")+" "+u.nativePartial)
 }
 
 func (u *utterance) hasSpeech() bool {

@@ -47,6 +47,56 @@ func TestWordThatIsAskedAboutIsNotUsed(t *testing.T) {
 	}
 }
 
+func TestWordThatIsAskedAboutInSpeechIsNotUsed(t *testing.T) {
+	for name, testCase := range map[string]struct {
+		partials   []string
+		nativeText string
+	}{
+		"question before the word":        {partials: []string{"qué significa la leche"}},
+		"question after the word":         {partials: []string{"la leche", "la leche que si", "la leche qué significa"}},
+		"ambiguous question":              {partials: []string{"no entiendo la leche"}},
+		"native question around the word": {[]string{"guardas todas la leche", "guardas todas la leche min"}, "what does lot let mean"},
+		"native question without its end": {[]string{"guardas todas la leche"}, "what does lot let"},
+		"native question after the word":  {[]string{"la leche", "la leche guardas la min"}, "lot let what does that mean"},
+	} {
+		runCallTest(t, func(t *testing.T, c *testCall) {
+			c.startSessionAndTurn()
+			c.recognizer.nativeText = testCase.nativeText
+
+			for _, partial := range testCase.partials {
+				c.sendSpeech(partial)
+			}
+			c.endTurn()
+
+			assert.Empty(t, c.recorder.usedWords, name)
+			assert.Contains(t, getLast(c.responder.requests).Explanation.Term, "leche", name)
+		})
+	}
+}
+
+func TestWordThatOnlyTheKeywordRecognizerFindsInARequestIsNotUsed(t *testing.T) {
+	runCallTest(t, func(t *testing.T, c *testCall) {
+		c.startSessionAndTurn()
+		c.sendSpeech("qué significa")
+		c.recognizer.keywordText = "si la leche"
+
+		c.endTurn()
+
+		assert.Empty(t, c.recorder.usedWords)
+	})
+}
+
+func TestWordThatIsAWholeSpokenTurnIsUsed(t *testing.T) {
+	runCallTest(t, func(t *testing.T, c *testCall) {
+		c.startSessionAndTurn()
+		c.sendSpeech("la leche")
+
+		c.endTurn()
+
+		assert.Len(t, c.recorder.usedWords, 1)
+	})
+}
+
 func TestWordOfAnEarlierLineKeepsTheSenseThatItHadThere(t *testing.T) {
 	runCallTest(t, func(t *testing.T, c *testCall) {
 		c.responder.reply = tutor.Reply{Text: "¿Qué pasa?", Help: tutor.Help{Translation: "What is happening?"}}

@@ -16,6 +16,7 @@ import (
 	"dilo.app/server/internal/help/intent"
 	"dilo.app/server/internal/language"
 	"dilo.app/server/internal/socket"
+	"dilo.app/server/internal/term"
 	"dilo.app/server/internal/turn"
 	"dilo.app/server/internal/tutor"
 )
@@ -152,14 +153,13 @@ func (c *conversation) publishUpdate(ctx context.Context, update turn.Update) er
 // replyToTurn answers the turn that consists of the speech of the ended update and typedText.
 func (c *conversation) replyToTurn(ctx context.Context, update turn.Update, typedText string) error {
 	c.turn.applyUpdate(update)
-	// The target language's transcripts are noise when a request was spoken in the native language.
-	if text, found := c.getIntentContext().TranscribeNativeRequest(update.NativeTranscript, update.Transcript); found && update.ExpectedPhrase == "" {
-		update = turn.Update{Transcript: text}
-	}
+	update = c.replaceNativeRequest(update)
 	learnerUtterance := buildUtterance(c.turn.id, update, typedText)
 	request, isRequest := c.detectHelpRequest(learnerUtterance)
 	matches := slices.DeleteFunc(slices.Concat(update.Matches, c.words.matcher.FindMatches(typedText)), func(match detection.Match) bool {
-		return containsPhrase(request.Subject, match.Text) || containsPhrase(match.Text, request.Subject)
+		// A match that the text of a request lacks is its misrecognized subject.
+		isSubject := containsPhrase(request.Subject, match.Text) || containsPhrase(match.Text, request.Subject)
+		return isRequest && (isSubject || !containsPhrase(learnerUtterance.Text, match.Text))
 	})
 	if err := c.publishUsedWords(ctx, matches); err != nil {
 		return err
@@ -187,6 +187,21 @@ func (c *conversation) replyToTurn(ctx context.Context, update turn.Update, type
 		c.idleSince = time.Now()
 		return nil
 	}
+}
+
+// replaceNativeRequest discards the target language's transcripts and matches if the turn is a request in the native language.
+func (c *conversation) replaceNativeRequest(update turn.Update) turn.Update {
+	var matchedTerms []string
+	for _, match := range update.Matches {
+		if word, found := c.words.findUnusedWord(match.TermID); found {
+			matchedTerms = append(matchedTerms, term.ParseTerm(c.Language, word.Term).Alternatives[0].Text)
+		}
+	}
+	text, found := c.getIntentContext().TranscribeNativeRequest(update.NativeTranscript, update.Transcript, matchedTerms...)
+	if !found || update.ExpectedPhrase != "" {
+		return update
+	}
+	return turn.Update{Transcript: text}
 }
 
 func buildUtterance(turnID uuid.UUID, update turn.Update, typedText string) utterance {

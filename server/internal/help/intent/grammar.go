@@ -23,9 +23,12 @@ var grammarFile []byte
 var grammar = mustLoadGrammar()
 
 type requestGrammar struct {
-	Questions           []questionForm
-	UnfinishedQuestions []string `yaml:"unfinishedQuestions"`
-	Requests            []struct {
+	Questions            []questionForm
+	UnfinishedQuestions  []string   `yaml:"unfinishedQuestions"`
+	QuestionOpenings     phraseList `yaml:"questionOpenings"`
+	QuestionCues         phraseList `yaml:"questionCues"`
+	TrailingQuestionCues phraseList `yaml:"trailingQuestionCues"`
+	Requests             []struct {
 		Kind                     Kind
 		Anywhere, Phrases, Alone phraseList
 	}

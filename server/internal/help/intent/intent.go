@@ -75,10 +75,14 @@ func (c Context) DetectRequest(text string, alternatives ...string) (Request, bo
 }
 
 // TranscribeNativeRequest returns the text of a request that was spoken in the learner's own language. nativeText is
-// the turn's transcript in that language, which garbles a subject. targetText is its transcript in the target language.
-func (c Context) TranscribeNativeRequest(nativeText, targetText string) (string, bool) {
-	if request, found := c.detectQuestion(nativeText); found && request.Kind == KindMeaning {
-		subjects := slices.DeleteFunc(lemma.Tokenize(targetText), func(word string) bool { return !c.isIntroduced(word) })
+// the turn's transcript in that language, which garbles a subject. targetText is its transcript in the target language,
+// and matchedTerms are the suggested words that any recognizer found.
+func (c Context) TranscribeNativeRequest(nativeText, targetText string, matchedTerms ...string) (string, bool) {
+	if request, _ := c.detectQuestion(nativeText); request.Kind == KindMeaning || hasQuestionOpening(nativeText) {
+		subjects := matchedTerms
+		if len(subjects) == 0 {
+			subjects = slices.DeleteFunc(lemma.Tokenize(targetText), func(word string) bool { return !c.isIntroduced(word) })
+		}
 		for lang, question := range grammar.SpokenQuestion {
 			if lang != c.Lang && len(subjects) > 0 {
 				return strings.Replace(question, "SUBJECT", slices.MaxFunc(subjects, func(a, b string) int { return len(a) - len(b) }), 1), true

@@ -131,6 +131,16 @@ func TestNativeQuestionTakesItsSubjectFromTheTargetTranscript(t *testing.T) {
 	assert.Equal(t, "what does cuenta mean", text)
 }
 
+func TestNativeQuestionMustStartTheTurn(t *testing.T) {
+	for nativeText, expected := range map[string]bool{
+		"sorry what does lot when": true, "i don't understand lot when": true, "don't understand lot when": false, "key what does": false,
+	} {
+		_, found := spanishCall.TranscribeNativeRequest(nativeText, "la cuenta", "cuenta")
+
+		assert.Equal(t, expected, found, nativeText)
+	}
+}
+
 func TestNativeRequestMustBeTheWholeTurn(t *testing.T) {
 	for nativeText, expected := range map[string]bool{"no entiendo": true, "no entiendo mesa": false, "qué": false} {
 		_, found := englishCall.TranscribeNativeRequest(nativeText, "no in the end")

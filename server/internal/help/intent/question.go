@@ -9,6 +9,9 @@ import (
 	"dilo.app/server/internal/term"
 )
 
+// minFollowingWordCount is the length of the shortest cue of a question that follows its subject: "what does".
+const minFollowingWordCount = 2
+
 // Span is a range of byte offsets.
 type Span struct {
 	Start, End int
@@ -40,6 +43,43 @@ func IsAskedAbout(lang language.Code, text string, occurrence Span, isComplete b
 		isWholeSubject := form.Article != "the" && strings.HasSuffix(text[occurrence.Start:occurrence.End], form.Text)
 		return containsOccurrence(q.subject) && (isWholeSubject || !q.isAmbiguous)
 	})
+}
+
+// HasQuestionCue reports whether text has a part of a question about a word.
+func HasQuestionCue(text string) bool {
+	return slices.Concat(grammar.QuestionOpenings, grammar.QuestionCues).occursIn(listFoldedWords(text))
+}
+
+// hasQuestionOpening reports whether text starts, after any fillers, as a question about a meaning does.
+func hasQuestionOpening(text string) bool {
+	words := listFoldedWords(text)
+	for index := range words {
+		if grammar.QuestionOpenings.measurePrefix(words[index:]) > 0 {
+			return len(trimFillers(words[:index])) == 0
+		}
+	}
+	return false
+}
+
+// trimFillers removes the fillers at the start of words.
+func trimFillers(words []string) []string {
+	for grammar.Fillers.measurePrefix(words) > 0 {
+		words = words[grammar.Fillers.measurePrefix(words):]
+	}
+	return words
+}
+
+// MayAskAbout reports whether the unfinished transcript text can become a question about subject. A question can
+// follow its subject, and a recognizer can drop its other words, so a subject that starts the turn is undecided until
+// minFollowingWordCount words follow.
+func MayAskAbout(lang language.Code, text, subject string) bool {
+	joinWords := func(text string) string { return " " + strings.Join(listFoldedWords(text), " ") + " " }
+	before, after, found := strings.Cut(joinWords(text), joinWords(subject))
+	prefix := strings.Join(append(trimFillers(strings.Fields(before)), subject), " ")
+	isFirst := term.SplitArticle(lang, prefix).Text == term.SplitArticle(lang, subject).Text
+	followingWords := strings.Fields(after)
+	mayPrecedeQuestion := len(followingWords) < minFollowingWordCount || grammar.TrailingQuestionCues.measurePrefix(followingWords) > 0
+	return !found || HasQuestionCue(text) || (isFirst && mayPrecedeQuestion)
 }
 
 func findQuestions(text foldedText) (questions []question) {

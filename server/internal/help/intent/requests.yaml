@@ -82,6 +82,19 @@ questions:
 unfinishedQuestions:
   - (what does|(know|understand|sure|me) what|you use) SUBJECT $
 
+# How a spoken question about a meaning starts. They identify one whose other words were misrecognized.
+questionOpenings: >-
+  what does/is, what's, I don't understand,
+  qué significa/significan/quiere, significa, quiere decir, no entiendo
+
+# Other parts of a question about a word. After one of these or an opening, a spoken word counts only when the turn ends.
+questionCues: >-
+  what, mean/means/meaning, don't know/understand, the word, how do/to, explain/define/translate/example/sentence, never heard,
+  qué es/son, significado, no comprendo/conozco, la palabra, cómo se, explica/explícame/traduce/ejemplo/frase
+
+# The start of a question that follows its subject. Elsewhere it is too common to be a cue.
+trailingQuestionCues: qué
+
 # Requests about the tutor's last line, as phrases in which "/" separates the choices for one word. With `anywhere` the
 # turn can have any other words, with `phrases` two beside fillers, and with `alone` none. The first match gives the kind.
 requests:
@@ -191,6 +204,7 @@ spokenRequests:
     - repite por favor
     - más despacio por favor
     - qué significa
+    - qué quiere decir
     - cómo se dice
 spokenQuestion:
   en: what does SUBJECT mean
