@@ -1,3 +1,5 @@
+import { delay } from "es-toolkit";
+
 import { createErrorResponse } from "@/test/fakes/fake-server";
 
 import { createApiClient, REQUEST_TIMEOUT_MS, type SendRequest } from "./api-client";
@@ -9,6 +11,9 @@ function createTestClient(sendRequest: SendRequest, getToken = () => "token") {
     onUnauthorized,
   };
 }
+
+// Streams deliver their chunks in microtasks.
+beforeEach(() => jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] }));
 
 test("sends the token as a Bearer header", async () => {
   const sendRequest = jest.fn(async (_request: Request) => Response.json({}));
@@ -31,7 +36,6 @@ test("reports an HTML error page as service_unavailable", async () => {
 });
 
 test("rejects with timeout after 10 seconds without a response", async () => {
-  jest.useFakeTimers();
   const { api } = createTestClient(
     (_, { signal }) => new Promise((_, reject) => signal.addEventListener("abort", reject)),
   );
@@ -40,7 +44,38 @@ test("rejects with timeout after 10 seconds without a response", async () => {
   await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
 
   await assertion;
-  jest.useRealTimers();
+});
+
+/** Responds with one chunk of the body per `intervalMs`. */
+function createSlowSender(chunks: string[], intervalMs: number): SendRequest {
+  return async (_, { signal }) => {
+    const body = new ReadableStream({
+      async pull(controller) {
+        await delay(intervalMs, { signal });
+        controller.enqueue(new TextEncoder().encode(chunks.shift()));
+        if (chunks.length === 0) controller.close();
+      },
+    });
+    return new Response(body);
+  };
+}
+
+test("accepts a body that keeps arriving for longer than the timeout", async () => {
+  const { api } = createTestClient(createSlowSender(['{"level"', ":", '"A2"}'], REQUEST_TIMEOUT_MS - 1));
+
+  const assertion = expect(api.GET("/me")).resolves.toMatchObject({ data: { level: "A2" } });
+  await jest.advanceTimersByTimeAsync(3 * REQUEST_TIMEOUT_MS);
+
+  await assertion;
+});
+
+test("rejects with timeout when the body stops arriving", async () => {
+  const { api } = createTestClient(createSlowSender(["{}"], REQUEST_TIMEOUT_MS + 1));
+
+  const assertion = expect(api.GET("/me")).rejects.toMatchObject({ code: "timeout" });
+  await jest.advanceTimersByTimeAsync(3 * REQUEST_TIMEOUT_MS);
+
+  await assertion;
 });
 
 test("rejects with network_error when the connection drops during the body", async () => {

@@ -1,8 +1,10 @@
+import { debounce } from "es-toolkit";
 import createClient, { type Client } from "openapi-fetch";
 
 import { ApiError } from "./api-error";
 import type { ErrorBody, paths } from "./schema.gen";
 
+/** The longest time without any data from the server. A large response can take longer on a slow connection. */
 export const REQUEST_TIMEOUT_MS = 10_000;
 
 /** A typed client whose methods reject with `ApiError` unless the response status is 2xx. */
@@ -44,16 +46,19 @@ export async function getBody<Body>(result: Promise<{ data?: Body; response: Res
 
 async function sendWithTimeout(sendRequest: SendRequest, request: Request): Promise<Response> {
   const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  const restartTimeout = debounce(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  restartTimeout();
   try {
     const response = await sendRequest(request, { signal: controller.signal });
     // fetch resolves at the headers. Reading a clone applies the timeout and the error codes to the body too.
-    await response.clone().arrayBuffer();
+    const reader = response.clone().body?.getReader();
+    do restartTimeout();
+    while (reader && !(await reader.read()).done);
     return response;
   } catch (error) {
     throw new ApiError(controller.signal.aborted ? "timeout" : "network_error", `request failed: ${String(error)}`);
   } finally {
-    clearTimeout(timer);
+    restartTimeout.cancel();
   }
 }
 
