@@ -25,5 +25,7 @@ export async function createCall(account: Account, microphone: MicrophoneService
     account.profile.sync(),
     Promise.allSettled([withTimeout(() => account.sync.syncNow(), SYNC_TIMEOUT_MS)]),
   ]);
-  return getBody(account.api.POST("/calls", { body: { ...request, localDate: formatLocalDate(Date.now()) } }));
+  return getBody(
+    account.api.POST("/calls", { body: { ...request, localDate: formatLocalDate(account.database.getTime()) } }),
+  );
 }

@@ -1,5 +1,6 @@
 import { compact, minBy, uniq, uniqBy } from "es-toolkit";
 
+import { isMistake } from "@/lib/mistakes/mistake";
 import type { RecordedReview } from "@/lib/review/record-review";
 import { getDueStart, GRADES } from "@/lib/review/schedule-review";
 import type { Word } from "@/lib/words/word";
@@ -143,6 +144,8 @@ export function getSessionResult({ answers }: SessionState) {
   const firstAnswers = uniqBy(answers, ({ card }) => card.word);
   const words = firstAnswers.map(({ card }) => card.word);
   const missedWords = firstAnswers.filter(({ grade }) => grade === GRADES.again).map(({ card }) => card.word);
-  const nextDueState = minBy(compact(answers.map(({ review }) => review?.state)), getDueStart);
+  // A mistake is asked at most once a day, whatever its state's dueAt.
+  const wordAnswers = answers.filter(({ card }) => !isMistake(card.word));
+  const nextDueState = minBy(compact(wordAnswers.map(({ review }) => review?.state)), getDueStart);
   return { words, missedWords, correctCount: words.length - missedWords.length, nextDueState };
 }

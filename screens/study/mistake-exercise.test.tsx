@@ -45,6 +45,20 @@ test("typing the mistake again is wrong, not a typo", async () => {
   expect(await screen.findByRole("heading", { name: "Not quite" })).toBeOnTheScreen();
 });
 
+test("the summary does not announce a missed mistake for later today", async () => {
+  const { openScreen } = await renderWithMistake();
+  await openScreen("Study", { isPlanStep: true });
+  await pressButton("Quiero un otro café");
+  await pressButton("Continue");
+  await pressButton("Quiero otro café");
+
+  await pressButton("Continue");
+
+  expect(await screen.findByText(/1 correction/)).toBeOnTheScreen();
+  await screen.findByRole("button", { name: /^(Continue|Done)$/ });
+  expect(screen.queryByText(/^Next review/)).toBeNull();
+});
+
 test("the words of a spoken correction turn green as they are recognized", async () => {
   const { openScreen, services } = await renderWithMistake({ isSupported: true });
   await openScreen("Study");
