@@ -1,16 +1,16 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { getCollectionStyle } from "@/components/collection-tile";
 import { AppText } from "@/components/ui/app-text";
-import { isPictureName, PictureTile } from "@/components/ui/picture";
-import { TintedView } from "@/components/ui/tinted-view";
+import { Picture } from "@/components/ui/picture";
 import { useIsShortWindow } from "@/hooks/use-is-short-window";
 import { getCurrentAnswer } from "@/lib/study/session-state";
 import type { ClozeCard } from "@/lib/study/study-card";
+import { mergeClasses } from "@/lib/theme/merge-classes";
 import { splitWords } from "@/lib/words/term-notation";
 
 import { formatClozeHint, formatClozeSentence } from "./card-text";
+import { PromptPanel } from "./prompt-panel";
 import { QuizInstruction } from "./quiz-instruction";
 import { QuizOptions } from "./quiz-options";
 import { SessionLayout } from "./session-layout";
@@ -29,30 +29,22 @@ export function ClozeExercise({ card }: { card: ClozeCard }) {
     // A picture can spell its word, as that of "ATM" does, so a typed answer gets none.
     return (
       <TypedAnswerLayout card={card}>
-        <View className="grow justify-center" style={{ gap: isLarge ? 12 : 2 }}>
-          <Hint card={card} />
+        <PromptPanel word={word}>
           <Sentence card={card} isLarge={isLarge} />
-        </View>
+          <Hint card={card} />
+        </PromptPanel>
       </TypedAnswerLayout>
     );
   }
   return (
     <SessionLayout footer={null}>
       <QuizInstruction card={card} />
-      <View className="max-h-6 min-h-2 grow" />
-      <View className="flex-row items-center gap-4">
-        {isPictureName(word.picture) && (
-          <PictureTile
-            name={word.picture}
-            hue={getCollectionStyle(word.collection).hue}
-            size={isShortWindow ? 56 : 100}
-          />
-        )}
+      {/* The maximum height leaves space for the feedback, so that two rows of options do not move. */}
+      <PromptPanel word={word} className={mergeClasses("mb-3", isLarge && "max-h-[336px] gap-4")}>
+        {word.picture ? <Picture name={word.picture} size={isLarge ? 104 : 48} /> : null}
+        <Sentence card={card} isLarge={isLarge} />
         <Hint card={card} />
-      </View>
-      <View className="max-h-7 min-h-2 grow" />
-      <Sentence card={card} isLarge={isLarge} />
-      <View className="min-h-3 grow" />
+      </PromptPanel>
       <QuizOptions card={card} />
     </SessionLayout>
   );
@@ -61,7 +53,7 @@ export function ClozeExercise({ card }: { card: ClozeCard }) {
 function Hint({ card: { word } }: { card: ClozeCard }) {
   const { t } = useTranslation();
   return (
-    <AppText color="muted" className="shrink text-[17px] leading-[24px]">
+    <AppText color="muted" className="text-center">
       {formatClozeHint(t, word)}
     </AppText>
   );
@@ -76,7 +68,6 @@ function Sentence({ card, isLarge }: { card: ClozeCard; isLarge: boolean }) {
   const prefix = /\S*$/.exec(before)?.[0] ?? "";
   const suffix = /^\S*/.exec(after)?.[0] ?? "";
   const variant = isLarge ? "heading" : "subheading";
-  const hue = isAnswered ? "success" : "primary";
   const renderWords = (text: string) =>
     splitWords(text).map((token, index) => (
       <AppText key={index} variant={variant} className="max-w-full">
@@ -89,17 +80,22 @@ function Sentence({ card, isLarge }: { card: ClozeCard; isLarge: boolean }) {
       accessible
       accessibilityLabel={isAnswered ? before + answer + after : formatClozeSentence(t, card)}
       accessibilityLanguage={card.word.collection.lang}
-      className="flex-row flex-wrap items-center gap-x-1.5"
-      style={{ rowGap: isLarge ? 10 : 2 }}
+      className="max-w-full flex-row flex-wrap items-center justify-center gap-x-1.5"
+      style={{ rowGap: isLarge ? 6 : 2 }}
     >
       {renderWords(before.slice(0, before.length - prefix.length))}
       <View className="max-w-full flex-row items-center gap-0.5">
         {renderWords(prefix)}
-        <TintedView hue={hue} className="min-w-20 shrink items-center rounded-xl border px-3 py-1">
-          <AppText variant={variant} color={hue}>
+        <View
+          className={mergeClasses(
+            "min-w-20 shrink items-center rounded-xl border bg-background px-3 py-1",
+            isAnswered ? "border-success" : "border-primary",
+          )}
+        >
+          <AppText variant={variant} color="success">
             {isAnswered ? answer : "\u00A0"}
           </AppText>
-        </TintedView>
+        </View>
         {renderWords(suffix)}
       </View>
       {renderWords(after.slice(suffix.length))}

@@ -32,6 +32,8 @@ export function FeedbackPanel({ answer: { card, grade, review }, feedback }: { a
   const isNarrow = useIsNarrowWindow();
   const { word } = card;
   const { hue, icon } = VERDICT_STYLES[feedback.verdict];
+  // Cloze and speak exercises have their own picture.
+  const hasPicture = !isNarrow && card.mechanic !== "cloze" && card.mechanic !== "speak";
   const mistake = formatMistake(t, card, feedback);
   // The background continues under the bottom padding of ScreenContainer.
   const backgroundStyle = { bottom: -Math.max(useSafeAreaInsets().bottom, 8) };
@@ -96,7 +98,7 @@ export function FeedbackPanel({ answer: { card, grade, review }, feedback }: { a
               </AppText>
             )}
           </View>
-          {word.picture && !isNarrow ? <Picture name={word.picture} size={44} /> : null}
+          {word.picture && hasPicture ? <Picture name={word.picture} size={44} /> : null}
         </ScrollView>
         <View className="flex-row gap-2.5">
           {canAcceptAnswer(feedback) && (

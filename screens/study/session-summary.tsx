@@ -143,9 +143,9 @@ function CallOfferCard({ words }: { words: Word[] }) {
   const navigation = useNavigation();
   const wordIds = words.slice(0, MAX_SUGGESTED_WORD_COUNT).map((word) => word.id);
   return (
-    <Card className="gap-3 border-primary-outline bg-primary-tint p-3">
+    <Card className="gap-3 p-3">
       <View className="flex-row items-center gap-3">
-        <IconTile icon="chatbubbles" />
+        <IconTile icon="chatbubbles" hue="secondary" />
         <View className="flex-1">
           <AppText role="heading" variant="strong">
             {t("study.summary.callTitle")}
@@ -156,6 +156,7 @@ function CallOfferCard({ words }: { words: Word[] }) {
       <Button
         label={t("home.startCall")}
         icon="call"
+        variant="tinted"
         className="min-h-11"
         onPress={() => navigation.dispatch(StackActions.replace("CallSetup", { wordIds }))}
       />

@@ -8,6 +8,8 @@ import { ScreenContainer } from "@/components/screen-container";
 import { ScreenHeader } from "@/components/screen-header";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
+import { Picture } from "@/components/ui/picture";
+import { TintedView } from "@/components/ui/tinted-view";
 import { WordList } from "@/components/words/word-list";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { listTrickyWordIds, MIN_TRICKY_LAPSE_COUNT } from "@/lib/review/tricky-words";
@@ -57,9 +59,10 @@ function TrickyWordList({ words }: { words: Word[] }) {
     return <EmptyState expression="happy" title={t("study.tricky.emptyTitle")} message={message} />;
   }
   const description = (
-    <AppText color="muted" className="px-1 pb-3">
-      {t("study.tricky.description", { lapseCount })}
-    </AppText>
+    <TintedView hue="success" className="mb-3 flex-row items-center gap-3 rounded-card border p-4">
+      <Picture name="puzzle-piece" size={44} />
+      <AppText className="flex-1">{t("study.tricky.description", { lapseCount })}</AppText>
+    </TintedView>
   );
   return <WordList words={words} header={description} />;
 }
