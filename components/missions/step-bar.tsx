@@ -26,7 +26,7 @@ export function StepBar({ steps, hue, className }: StepBarProps) {
 
 function Segment({ color, isCompleted }: { color: string; isCompleted: boolean }) {
   const opacityStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(isCompleted ? 1 : 0.2, { duration: TRANSITION_DURATION_MS }),
+    opacity: withTiming(isCompleted ? 1 : 0.28, { duration: TRANSITION_DURATION_MS }),
   }));
   return <Animated.View style={[{ flex: 1, borderRadius: 3, backgroundColor: color }, opacityStyle]} />;
 }

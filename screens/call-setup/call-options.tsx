@@ -50,12 +50,15 @@ export function CallOptionsButton({ choices }: Pick<CallPreferences, "choices">)
       {isSheetOpen && (
         <Sheet title={t("call.setup.options")} onClose={() => setIsSheetOpen(false)}>
           {isSubscribed && (
-            <SegmentedControl
-              accessibilityLabel={t("call.setup.length")}
-              options={CALL_LENGTHS_MINUTES.map((value) => ({ value, label: t("time.minutes", { count: value }) }))}
-              value={lengthMinutes}
-              onChange={(value) => choices.setState({ lengthMinutes: value })}
-            />
+            <Section title={t("call.setup.length")}>
+              {" "}
+              <SegmentedControl
+                accessibilityLabel={t("call.setup.length")}
+                options={CALL_LENGTHS_MINUTES.map((value) => ({ value, label: t("time.minutes", { count: value }) }))}
+                value={lengthMinutes}
+                onChange={(value) => choices.setState({ lengthMinutes: value })}
+              />
+            </Section>
           )}
           <Section title={t("call.setup.turnMode")}>
             <View role="radiogroup" accessibilityLabel={t("call.setup.turnMode")} className="gap-2">

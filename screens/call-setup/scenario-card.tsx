@@ -30,7 +30,7 @@ export function ScenarioCard({ scenario, mission, children, ...pickerProps }: Sc
   const descriptionKey =
     scenario === "free_talk" || scenario === "my_words" || scenario === "custom" ? scenario : "scene";
   return (
-    <TintedView hue={hue} className="gap-2 rounded-card border px-4 pb-2.5 pt-3.5">
+    <TintedView hue={hue} className="gap-2 rounded-card border px-4 pb-2 pt-3">
       {mission ? (
         <>
           <MissionPicker mission={mission} {...pickerProps} />
@@ -59,8 +59,8 @@ export function MissionGoals({ mission }: { mission: Mission }) {
       <GoalList goals={mission.goals} />
       {mission.scenario === "doctor" && (
         <View className="flex-row gap-2">
-          <Icon name="information-circle" size={21} color="error" />
-          <AppText variant="captionStrong" color="error" className="mt-0.5 flex-1">
+          <Icon name="information-circle" size={21} color="muted" />
+          <AppText variant="caption" color="muted" className="mt-0.5 flex-1">
             {t("call.setup.doctorNote")}
           </AppText>
         </View>
@@ -93,26 +93,29 @@ function MissionPicker({ mission, missions, onSelectMission }: MissionPickerProp
         accessibilityLabel={`${position}, ${title}, ${describeMission(mission)}`}
         accessibilityHint={t("call.setup.chooseMission")}
         onPress={() => setIsSheetOpen(true)}
-        className="flex-row items-center gap-2"
       >
-        <View className="flex-1">
-          <View className="mb-0.5 flex-row items-center gap-1.5">
-            <AppText variant="label" color={hue} className="shrink">
-              {position}
-            </AppText>
-            <Icon name="chevron-down-circle" size={18} color={hue} />
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1">
+            <View className="mb-0.5 flex-row items-center gap-1.5">
+              <AppText variant="label" color={hue} className="shrink">
+                {position}
+              </AppText>
+              <Icon name="chevron-down-circle" size={18} color={hue} />
+            </View>
+            <View className="flex-row items-center gap-1.5">
+              <AppText variant="subheading" className="shrink">
+                {title}
+              </AppText>
+              {mission.isCompleted && <Icon name="checkmark-circle" color="success-vivid" />}
+            </View>
           </View>
-          <View className="flex-row items-center gap-1.5">
-            <AppText variant="subheading" className="shrink">
-              {title}
-            </AppText>
-            {mission.isCompleted && <Icon name="checkmark-circle" color="success-vivid" />}
+          <View className="-my-1">
+            <Picture name={getMissionPicture(mission)} size={54} />
           </View>
-          <AppText variant="caption" color="muted">
-            {mission.situation[interfaceLang]}
-          </AppText>
         </View>
-        <Picture name={getMissionPicture(mission)} size={60} />
+        <AppText variant="caption" color="muted" className="mt-0.5">
+          {mission.situation[interfaceLang]}
+        </AppText>
       </Touchable>
       {isSheetOpen && (
         <OptionSheet

@@ -19,7 +19,7 @@ export function CallHeader({ session, hasAvatar }: { session: CallSession; hasAv
   const { mission, lang, level } = session.call;
   const isNarrow = useIsNarrowWindow();
   return (
-    <View className="min-h-14 flex-row items-center gap-2 px-4 py-1">
+    <View className="min-h-12 flex-row items-center gap-2 px-4 py-1">
       {hasAvatar && <TutorAvatar session={session} size={52} />}
       <View className="flex-1">
         <AppText role="heading" variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.3}>

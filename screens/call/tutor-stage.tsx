@@ -29,7 +29,7 @@ export function TutorStage({ session, avatarSize, isExpanded }: TutorStageProps)
   const { mission, scenario } = session.call;
   const counterTop = avatarSize * COUNTER_TOP_FRACTION;
   return (
-    <View className={mergeClasses("-mt-2 items-center justify-end pb-1.5", isExpanded && "grow-[2]")}>
+    <View className={mergeClasses("items-center justify-end pb-1.5", isExpanded && "grow-[2]")}>
       <View className="w-full items-center" style={{ height: counterTop - 7 }}>
         <SceneSetting scenario={mission?.scenario ?? scenario} counterTop={counterTop} />
         <TutorAvatar session={session} size={avatarSize} />

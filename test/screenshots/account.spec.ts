@@ -109,6 +109,14 @@ test("settings of a subscriber", async ({ app, page, captureScreen }) => {
   await expect(page.getByText(t("settings.sync.upToDate"))).toBeVisible();
   await captureScreen("settings");
 
+  await app.pressRow(t("settings.appearance"));
+  await captureScreen("settings-appearance");
+  await app.pressButton(t("common.close"));
+
+  await app.pressRow(t("downloads.title"));
+  await captureScreen("settings-downloads-empty");
+  await app.pressButton(t("common.close"));
+
   await expect(await openDeveloperMenu(app)).toBeVisible();
   await captureScreen("developer-menu");
   await app.pressButton(t("common.close"));

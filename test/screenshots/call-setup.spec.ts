@@ -41,6 +41,29 @@ test("call setup", async ({ app, page, captureScreen }) => {
 
   await selectOption(app, app.t("scenarios.free_talk"));
   await captureScreen("call-setup-free-talk");
+
+  await selectOption(app, app.t("scenarios.my_words"));
+  await captureScreen("call-setup-my-words");
+});
+
+test("a typed call from memory", async ({ app, page, captureScreen }) => {
+  await openCallOptions(app);
+  await selectOption(app, app.t("call.setup.turnModes.text"));
+  await selectOption(app, app.t("call.setup.fromMemory"));
+  await app.pressButton(app.t("common.done"));
+  await captureScreen("call-setup-from-memory");
+
+  await app.pressButton(app.t("call.setup.start"));
+  await expect(app.getButton(app.t("call.replay"))).toBeEnabled();
+  await captureScreen("call-from-memory");
+
+  await app.pressButton(app.t("call.lost"));
+  await expect(page.getByLabel(new RegExp(`^${app.t("call.tutorLine", { text: "" })}`))).toHaveCount(2);
+  await captureScreen("call-help");
+
+  await app.pressButton(app.t("call.meaning.open"));
+  await expect(page.getByText(app.t("call.meaning.choose"))).toBeInViewport();
+  await captureScreen("call-word-choice");
 });
 
 test("custom scenario", async ({ app, page, captureScreen }) => {
