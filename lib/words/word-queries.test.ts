@@ -51,6 +51,13 @@ test("ranks a match at the start of a word before one inside a word", async () =
   expect(getTerms(await searchWords(database, "es", "cuen"))).toEqual(["la cuenta", "cincuenta"]);
 });
 
+test("ranks an own word before a built-in one", async () => {
+  await seedBuiltinContent(database, [buildBuiltinCollection({ words: [buildBuiltinWord({ term: "la leche" })] })]);
+  await seedCollection(database, { words: [{ term: "el arroz con leche" }] });
+
+  expect(getTerms(await searchWords(database, "es", "leche"))).toEqual(["el arroz con leche", "la leche"]);
+});
+
 test("finds words by their whole term", async () => {
   await seedCollection(database, { words: [{ term: "el puerto" }, { term: "el aeropuerto" }] });
 

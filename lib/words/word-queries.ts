@@ -41,14 +41,14 @@ export function listWords(database: Database, collectionId: string, page = ALL_R
   });
 }
 
-/** Finds `query` in terms and translations, ignoring case and accents. A match at a word's start ranks first. */
+/** Finds `query` in terms and translations, ignoring case and accents. Matches at a word's start rank first, then own words. */
 export async function searchWords(database: Database, lang: TargetLanguage, query: string): Promise<Word[]> {
   const searchText = normalizeSearchText(query);
   if (searchText === "") return [];
   const matchIndex = sql`instr(${words.searchText}, ${searchText})`;
   const condition = and(eq(collections.lang, lang), sql`${matchIndex} > 0`);
   const isInsideWord = sql`instr(' ' || replace(${words.searchText}, char(10), ' '), ${` ${searchText}`}) = 0`;
-  const order = [isInsideWord, matchIndex, asc(words.normalizedTerm)];
+  const order = [isInsideWord, asc(collections.isBuiltin), matchIndex, asc(words.normalizedTerm)];
   return database.read((executor) => selectWords(executor, condition, order, { offset: 0, limit: MAX_SEARCH_RESULTS }));
 }
 
