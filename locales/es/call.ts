@@ -85,6 +85,7 @@ export const call: typeof en.call = {
     muted: "Micro silenciado",
     paused: "En pausa",
     ended: "Llamada terminada",
+    delayed: "Conexión lenta…",
     retry: "No te he oído. Repítelo",
   },
   wordsTip: "Úsalas: cuentan como repaso. Toca cualquier palabra para ver qué significa.",

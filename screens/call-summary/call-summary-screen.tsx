@@ -13,7 +13,7 @@ import { FadeInView } from "@/components/ui/fade-in-view";
 import { ListCard } from "@/components/ui/list-card";
 import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
-import { useEntitlement } from "@/hooks/use-account";
+import { useEntitlement, useUser } from "@/hooks/use-account";
 import { useInterfaceLang } from "@/hooks/use-interface-lang";
 import { useMissions } from "@/hooks/use-missions";
 import type { Call } from "@/lib/api/schema.gen";
@@ -30,10 +30,12 @@ import { SuggestedWordSections } from "./suggested-word-sections";
 export function CallSummaryScreen({ navigation, route }: ScreenProps<"CallSummary">) {
   const { t } = useTranslation();
   const { callId, unsentText } = route.params;
+  const { targetLang } = useUser();
   const { isSubscribed, isTrialCallAvailable } = useEntitlement();
 
-  function repeatCall({ scenario, mission }: Call) {
-    navigation.replace("CallSetup", { scenario, missionId: scenario === "custom" ? undefined : mission?.id });
+  function repeatCall({ scenario, mission, lang, suggestedWordIds }: Call) {
+    const missionId = scenario === "custom" ? undefined : mission?.id;
+    navigation.replace("CallSetup", { scenario, missionId, wordIds: lang === targetLang ? suggestedWordIds : [] });
   }
 
   const footer = (

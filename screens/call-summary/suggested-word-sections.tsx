@@ -11,6 +11,7 @@ import { Icon } from "@/components/ui/icon";
 import { ListCard } from "@/components/ui/list-card";
 import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
+import { useCurrentTime } from "@/hooks/use-current-time";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 import type { Call, TargetLanguage } from "@/lib/api/schema.gen";
 import { isDue, type ReviewState } from "@/lib/review/schedule-review";
@@ -33,7 +34,7 @@ export function SuggestedWordSections({ call }: { call: Call }) {
   const query = useDatabaseQuery(["words", call.suggestedWordIds], (database) =>
     getWords(database, call.suggestedWordIds),
   );
-  const now = query.dataUpdatedAt;
+  const now = useCurrentTime();
 
   function renderSections(words: Word[]) {
     const [usedWords, unusedWords] = partition(listCallWords(call, words), (word) =>
@@ -61,7 +62,7 @@ export function SuggestedWordSections({ call }: { call: Call }) {
                 <ListRow
                   title={t("call.summary.reviewDue")}
                   titleColor="primary"
-                  onPress={() => navigation.navigate("Study")}
+                  onPress={() => navigation.navigate("Study", { newLimit: 0 })}
                 />
               )}
             </ListCard>

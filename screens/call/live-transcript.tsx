@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef, useState } from "react";
+import { memo, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View, type NativeScrollEvent, type NativeSyntheticEvent } from "react-native";
 import { useStore } from "zustand";
@@ -10,6 +10,7 @@ import { FadeInView } from "@/components/ui/fade-in-view";
 import { IconButton } from "@/components/ui/icon-button";
 import { TintedView } from "@/components/ui/tinted-view";
 import { useAnnouncement } from "@/hooks/use-announcement";
+import { useIsOverdue } from "@/hooks/use-is-overdue";
 import type { CallTurn, Hint, TargetLanguage } from "@/lib/api/schema.gen";
 import type { CallSession } from "@/lib/call/call-session";
 import { canRespond } from "@/lib/call/call-state";
@@ -116,14 +117,10 @@ function HintCard({ hint, lang, onPlay }: HintCardProps) {
   );
 }
 
-/** A typed turn before its acknowledgement. The warning is delayed, so that it does not flash on a good connection. */
+/** A typed turn before its acknowledgement. */
 function UnsentLine({ text, lang }: { text: string; lang: TargetLanguage }) {
   const { t } = useTranslation();
-  const [isOverdue, setIsOverdue] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsOverdue(true), UNSENT_WARNING_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isOverdue = useIsOverdue(true, UNSENT_WARNING_DELAY_MS);
   useAnnouncement(isOverdue ? t("call.unsentWarning") : undefined);
   return (
     <View className="items-end gap-1 pl-8">

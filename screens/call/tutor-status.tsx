@@ -7,11 +7,18 @@ import type { LunaExpression } from "@/components/luna/luna-face";
 import { LevelMeter, useMicrophoneLevel } from "@/components/speaking/level-meter";
 import { AppText } from "@/components/ui/app-text";
 import { Icon, type IconName } from "@/components/ui/icon";
+import { useIsOverdue } from "@/hooks/use-is-overdue";
 import type { CallSession } from "@/lib/call/call-session";
 import { getCallStatus, type CallStatus } from "@/lib/call/call-state";
 import type { ColorName } from "@/theme.config";
 
-const stylesByStatus: Record<CallStatus, { icon?: IconName; color: ColorName; expression?: LunaExpression }> = {
+/** Exceeds the server's default timeout for a language model. */
+const REPLY_WARNING_DELAY_MS = 9000;
+
+const stylesByStatus: Record<
+  CallStatus | "delayed",
+  { icon?: IconName; color: ColorName; expression?: LunaExpression }
+> = {
   connecting: { icon: "call", color: "secondary", expression: "thinking" },
   speaking: { icon: "volume-high", color: "cyan", expression: "speaking" },
   pronouncing: { icon: "volume-high", color: "cyan", expression: "speaking" },
@@ -21,6 +28,7 @@ const stylesByStatus: Record<CallStatus, { icon?: IconName; color: ColorName; ex
   typing: { icon: "keypad", color: "cyan" },
   muted: { icon: "mic-off", color: "warning" },
   paused: { icon: "pause", color: "warning" },
+  delayed: { icon: "cellular", color: "warning" },
   ended: { icon: "call", color: "muted" },
 };
 
@@ -34,12 +42,14 @@ export function CallStatusLabel({ session }: { session: CallSession }) {
   const { t } = useTranslation();
   const status = useStore(session.state, getCallStatus);
   const isRetry = useStore(session.state, (state) => state.isRetry) && (status === "listening" || status === "waiting");
-  const { icon, color } = stylesByStatus[status];
+  const isDelayed = useIsOverdue(status === "connecting" || status === "thinking", REPLY_WARNING_DELAY_MS);
+  const shownStatus = isDelayed ? "delayed" : status;
+  const { icon, color } = stylesByStatus[shownStatus];
   return (
     <View className="max-w-full flex-row items-center gap-1.5">
       {icon ? <Icon name={icon} size={16} color={color} /> : <LevelMeter microphoneLevel={session.microphoneLevel} />}
       <AppText variant="captionStrong" color={color} maxFontSizeMultiplier={1.3} className="shrink">
-        {t(`call.statuses.${isRetry ? "retry" : status}`)}
+        {t(`call.statuses.${isRetry ? "retry" : shownStatus}`)}
       </AppText>
     </View>
   );
