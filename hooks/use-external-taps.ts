@@ -21,7 +21,7 @@ export function useExternalTaps() {
   const newLimit = planSettings.dailyNewWordCount;
 
   // A tap during a call or an unfinished study session only returns to it.
-  function openScreen(name: "Study" | "Paywall", params?: StackParams["Study"]) {
+  function openScreen<Name extends "Study" | "Paywall">(name: Name, params: StackParams[Name]) {
     const routes = navigation.getState()?.routes ?? [];
     if (routes.some(isSessionInProgress)) return;
     const isStudyOpen = routes.at(-1)?.name === "Study";
@@ -37,7 +37,7 @@ export function useExternalTaps() {
   const handleWidgetTap = useEffectEvent(async () => {
     const collection = await findWidgetCollection(database, scope, widgetCollectionId);
     if (isSubscribed) openScreen("Study", { collectionId: collection?.id, newLimit });
-    else openScreen("Paywall");
+    else openScreen("Paywall", { reason: "widget" });
   });
 
   useEffect(() => notifications.subscribeToTaps(() => void handleReminderTap()), [notifications]);

@@ -1,6 +1,8 @@
 import { useFocusEffect, useNavigation } from "@react-navigation/native";
 import { useCallback, useRef } from "react";
 
+import type { PaywallReason } from "@/navigation/routes";
+
 import { useAccount } from "./use-account";
 
 /** Returns a function that runs an action for a subscriber. Otherwise it opens the Paywall and runs it after a purchase. */
@@ -17,9 +19,9 @@ export function useSubscriptionGate() {
     }, [entitlementState]),
   );
 
-  return function requireSubscription(action: () => void) {
+  return function requireSubscription(action: () => void, reason?: PaywallReason) {
     if (entitlementState.getState().isSubscribed) return action();
     interruptedAction.current = action;
-    navigation.navigate("Paywall");
+    navigation.navigate("Paywall", { reason });
   };
 }

@@ -11,6 +11,9 @@ export type TabParams = {
   Settings: undefined;
 };
 
+/** The limit that opened the Paywall, if the previous screen does not state it. */
+export type PaywallReason = "wordLimit" | "import" | "listen" | "download" | "widget";
+
 export type StackParams = {
   Welcome: undefined;
   SignUp: undefined;
@@ -19,7 +22,7 @@ export type StackParams = {
   NewPassword: { email: string; resetId: string };
   Legal: { document: "terms" | "privacy" };
   Onboarding: undefined;
-  Paywall: undefined;
+  Paywall: { reason?: PaywallReason } | undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   /** `missionId` takes precedence over `scenario`. `wordIds` are suggested before any other word. */
   CallSetup: { missionId?: string; scenario?: Scenario; wordIds?: string[] } | undefined;

@@ -11,7 +11,7 @@ export function useDownload(collectionId: string) {
   const requireSubscription = useSubscriptionGate();
   return {
     download: useStore(downloads.state, (state) => state[collectionId]),
-    startDownload: () => requireSubscription(() => void downloads.startDownload(collectionId)),
+    startDownload: () => requireSubscription(() => void downloads.startDownload(collectionId), "download"),
   };
 }
 

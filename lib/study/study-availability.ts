@@ -22,15 +22,24 @@ export async function getStudyAvailability(
   scope: StudyScope,
   collectionId?: string,
 ): Promise<StudyAvailability> {
-  const countCards = (where: SQL | undefined) => database.read((executor) => executor.$count(cards, where));
-  const isInScope = isStudyable(scope, collectionId);
-  const isInSubscriberScope = isStudyable({ ...scope, limits: null }, collectionId);
+  const isNew = and(isStudyable(scope, collectionId), isNull(cards.dueAt));
   const { dueCount, newCount } = await getStudyCounts(database, scope, collectionId);
   const mistakeCount = collectionId ? 0 : await countDueMistakes(database, scope.targetLang);
   return {
     availableCount: dueCount + newCount + mistakeCount,
     nextDueState: await getNextDueState(database, scope, collectionId),
-    isNewWordLimitReached: newCount === 0 && (await countCards(and(isInScope, isNull(cards.dueAt)))) > 0,
-    hasLockedWords: scope.limits !== null && (await countCards(isInSubscriberScope)) > (await countCards(isInScope)),
+    isNewWordLimitReached: newCount === 0 && (await countCards(database, isNew)) > 0,
+    hasLockedWords: (await countLockedWords(database, scope, collectionId)) > 0,
   };
+}
+
+/** Counts the learner's words that only a subscriber can study. */
+export async function countLockedWords(database: Database, scope: StudyScope, collectionId?: string): Promise<number> {
+  if (scope.limits === null) return 0;
+  const wordCount = await countCards(database, isStudyable({ ...scope, limits: null }, collectionId));
+  return wordCount - (await countCards(database, isStudyable(scope, collectionId)));
+}
+
+function countCards(database: Database, where: SQL | undefined): Promise<number> {
+  return database.read((executor) => executor.$count(cards, where));
 }

@@ -1,6 +1,16 @@
 export const paywall = {
   title: "Unlock everything\nin Dilo",
   trialTitle: "Try everything\nfree for {{trialDays}} days",
+  reasons: {
+    wordLimit: "You’ve added your {{ownWordCount}} free words.",
+    import: "Importing words needs a plan.",
+    listen: "Listen mode needs a plan.",
+    download: "Downloads need a plan.",
+    widget: "The widget needs a plan.",
+  },
+  lockedWords_one: "{{count}} word needs a subscription",
+  lockedWords_other: "{{count, number}} words need a subscription",
+  lockedWordsMessage: "Your words and progress are saved.",
   benefits: {
     calls: { title: "Calls with Luna", details: "27 real-life missions, and free talk" },
     words: { title: "A lesson every day", details: "80+ themes, or words of your own" },

@@ -3,6 +3,16 @@ import type { en } from "../en";
 export const paywall: typeof en.paywall = {
   title: "Desbloquea\ntodo Dilo",
   trialTitle: "Pruébalo todo\ngratis {{trialDays}} días",
+  reasons: {
+    wordLimit: "Ya tienes tus {{ownWordCount}} palabras gratis.",
+    import: "Importar palabras requiere un plan.",
+    listen: "El modo Escuchar requiere un plan.",
+    download: "Las descargas requieren un plan.",
+    widget: "El widget requiere un plan.",
+  },
+  lockedWords_one: "{{count}} palabra requiere suscripción",
+  lockedWords_other: "{{count, number}} palabras requieren suscripción",
+  lockedWordsMessage: "Tus palabras y tu progreso siguen guardados.",
   benefits: {
     calls: { title: "Llamadas con Luna", details: "27 misiones y charla libre" },
     words: { title: "Una lección cada día", details: "Más de 80 temas, o tus palabras" },

@@ -8,6 +8,7 @@ import { iconsByStatus } from "@/components/download/download-appearance";
 import { DownloadCard } from "@/components/download/download-card";
 import { useDownload } from "@/components/download/use-download";
 import { useDownloadControl } from "@/components/download/use-download-control";
+import { LockedWordsNotice } from "@/components/locked-words-notice";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { FadeInView } from "@/components/ui/fade-in-view";
@@ -57,6 +58,7 @@ export function CollectionActions({ collection }: { collection: CollectionSummar
         <DownloadButton collection={collection} className="grow" />
       </View>
       <DownloadNotice collection={collection} />
+      {!isBuiltin && <LockedWordsNotice collectionId={collection.id} />}
     </>
   );
 }

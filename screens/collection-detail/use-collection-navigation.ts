@@ -16,8 +16,8 @@ export function useCollectionNavigation(collectionId: string) {
 
   return {
     openStudy: () => navigation.navigate("Study", { collectionId }),
-    openListen: () => requireSubscription(() => navigation.navigate("Listen", { collectionId })),
-    openImport: () => requireSubscription(() => navigation.navigate("Import", { collectionId })),
-    openWordEditor: () => (isAtWordLimit ? requireSubscription(navigateToEditor) : navigateToEditor()),
+    openListen: () => requireSubscription(() => navigation.navigate("Listen", { collectionId }), "listen"),
+    openImport: () => requireSubscription(() => navigation.navigate("Import", { collectionId }), "import"),
+    openWordEditor: () => (isAtWordLimit ? requireSubscription(navigateToEditor, "wordLimit") : navigateToEditor()),
   };
 }

@@ -41,7 +41,7 @@ export function CollectionsScreen() {
     navigation.navigate("CollectionDetail", { collectionId });
   }
 
-  const openImport = () => requireSubscription(() => navigation.navigate("Import"));
+  const openImport = () => requireSubscription(() => navigation.navigate("Import"), "import");
   const headerButtons = (
     <View className="-ml-2 flex-row gap-1.5">
       <IconButton

@@ -5,6 +5,7 @@ import { View } from "react-native";
 
 import { CollectionOverview } from "@/components/collection-overview";
 import { InitialSyncGate } from "@/components/initial-sync-gate";
+import { LockedWordsNotice } from "@/components/locked-words-notice";
 import { QueryContent } from "@/components/query-content";
 import { ScreenContainer } from "@/components/screen-container";
 import { AppText } from "@/components/ui/app-text";
@@ -58,6 +59,7 @@ export function HomeScreen() {
             <FadeInView>
               <View className="gap-3">
                 <TodaysPlan plan={summary.plan} streakDays={streakDays} />
+                <LockedWordsNotice />
                 {summary.wordCount === 0 ? (
                   <NoWordsCard />
                 ) : (
@@ -126,7 +128,7 @@ function LastPlayedSection({ collection }: { collection: CollectionSummary }) {
           icon="headset"
           iconSize={22}
           isTinted
-          onPress={() => requireSubscription(() => navigation.navigate("Listen", { collectionId }))}
+          onPress={() => requireSubscription(() => navigation.navigate("Listen", { collectionId }), "listen")}
         />
       </Card>
     </Section>

@@ -6,6 +6,7 @@ import { AppText } from "@/components/ui/app-text";
 import { Notice } from "@/components/ui/notice";
 import { Skeleton } from "@/components/ui/skeleton";
 import { useEntitlement } from "@/hooks/use-account";
+import type { PaywallReason } from "@/navigation/routes";
 
 import { BenefitList } from "./benefit-list";
 import { PlanOptions, type PlanOptionsProps } from "./plan-options";
@@ -14,7 +15,7 @@ import { TrialTimeline } from "./trial-timeline";
 const MIN_FULL_LAYOUT_HEIGHT = 780;
 
 /** On a short screen the plans come first, so that the prices are visible without scrolling. */
-export function Offer(props: PlanOptionsProps) {
+export function Offer({ reason, ...props }: PlanOptionsProps & { reason: PaywallReason | undefined }) {
   const { t } = useTranslation();
   const { freeLimits } = useEntitlement();
   const isShortScreen = useIsShortScreen();
@@ -22,6 +23,11 @@ export function Offer(props: PlanOptionsProps) {
   return (
     <>
       <OfferTitle title={trialDays ? t("paywall.trialTitle", { trialDays }) : t("paywall.title")} />
+      {reason && (
+        <AppText color="muted" className="-mt-2 text-center">
+          {t(`paywall.reasons.${reason}`, freeLimits)}
+        </AppText>
+      )}
       {isShortScreen && <PlanOptions {...props} />}
       <BenefitList />
       {trialDays ? (

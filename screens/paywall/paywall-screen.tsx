@@ -12,7 +12,7 @@ import { useAnnouncement } from "@/hooks/use-announcement";
 import { usePurchase } from "@/hooks/use-purchase";
 import { useServices } from "@/hooks/use-services";
 import { loadProducts } from "@/lib/entitlement/products";
-import type { ScreenProps } from "@/navigation/routes";
+import type { PaywallReason, ScreenProps } from "@/navigation/routes";
 import type { Product } from "@/services/billing/billing-service";
 
 import { Offer, OfferAvatar, OfferSkeleton } from "./offer";
@@ -20,7 +20,7 @@ import { PaywallHeader } from "./paywall-header";
 import { PurchaseButton } from "./purchase-button";
 import { PurchaseSuccess } from "./purchase-success";
 
-export function PaywallScreen({ navigation }: ScreenProps<"Paywall">) {
+export function PaywallScreen({ navigation, route }: ScreenProps<"Paywall">) {
   const { profile } = useAccount();
   const { isOnboarded } = useUser();
   const { isSubscribed } = useEntitlement();
@@ -28,10 +28,14 @@ export function PaywallScreen({ navigation }: ScreenProps<"Paywall">) {
   // As the last step of Onboarding, the Paywall is replaced by Home when isOnboarded changes.
   const closePaywall = () => (isOnboarded ? navigation.goBack() : profile.update({ isOnboarded: true }));
 
-  return isSubscribed ? <PurchaseSuccess onClose={closePaywall} /> : <PurchaseForm onClose={closePaywall} />;
+  return isSubscribed ? (
+    <PurchaseSuccess onClose={closePaywall} />
+  ) : (
+    <PurchaseForm reason={route.params?.reason} onClose={closePaywall} />
+  );
 }
 
-function PurchaseForm({ onClose }: { onClose: () => void }) {
+function PurchaseForm({ reason, onClose }: { reason: PaywallReason | undefined; onClose: () => void }) {
   const { t } = useTranslation();
   const { billing } = useServices();
   const products = useQuery({ queryKey: ["products"], queryFn: () => loadProducts(billing) });
@@ -57,7 +61,9 @@ function PurchaseForm({ onClose }: { onClose: () => void }) {
   );
 
   function renderContent() {
-    if (products.data) return <Offer products={products.data} period={period} onSelectPeriod={setPeriod} />;
+    if (products.data) {
+      return <Offer reason={reason} products={products.data} period={period} onSelectPeriod={setPeriod} />;
+    }
     return products.isError ? <StoreUnavailable onRetry={() => void products.refetch()} /> : <OfferSkeleton />;
   }
 

@@ -33,7 +33,7 @@ export function WidgetRow() {
         subtitle={isSubscribed ? undefined : t("widget.locked.hint")}
         value={isSubscribed ? collectionTitle : undefined}
         trailing={isSubscribed ? undefined : <Icon name="lock-closed" size={18} color="muted" />}
-        onPress={() => requireSubscription(() => setIsSheetOpen(true))}
+        onPress={() => requireSubscription(() => setIsSheetOpen(true), "widget")}
       />
       {isSheetOpen && (
         <WidgetSheet

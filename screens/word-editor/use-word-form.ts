@@ -45,7 +45,7 @@ export function useWordForm(collectionId: string, word: Word | undefined) {
       if (isVocabularyError(error, "duplicate_term")) {
         form.setError("term", { message: "duplicate_term" }, { shouldFocus: true });
       } else if (isVocabularyError(error, "subscription_required")) {
-        requireSubscription(() => submission.mutate(values));
+        requireSubscription(() => submission.mutate(values), "wordLimit");
       } else {
         toast.showError(error);
       }
