@@ -19,6 +19,48 @@ classes:
     [today/honestly] (i am/i feel/i have been/i/all is/everything is) [doing/feeling/going], (it/my day/my week/today/life) (has been/is going),
     (my day/my week/today) is/was
     | [hoy/la verdad/la verdad que/la verdad es que] [yo] (estoy/soy/me siento/me encuentro/ando/me va/va/todo va/he estado/mi día va/mi día es)
+  # After "fine", these start news that deserves the reaction.
+  moreNews: >-
+    but, although, though, because, <pastTime>, <futureTime>, <iDid>, <iDidSomething>, <iPlan>, <iLike>, <trouble>, my <relative>/<pet>, my name, i am from, i have a/an
+    | pero, aunque, porque, <pastTime>, <futureTime>, <iDid>, <iDidSomething>, <iPlan>, <iLike>, <trouble>, mi/mis <relative>/<pet>, me llamo, soy de, tengo un/una, acabo de
+  moodWord: >-
+    fine, good, great, well, okay, alright, bad, tired, busy, happy, sad, cool, so so, thanks, thank you, today, day, week, excellent, exhausted, sleepy, sick, nervous, complain
+    | bien, mal, genial, regular, fenomenal, fatal, cansado, cansada, ocupado, ocupada, feliz, triste, contento, contenta, más o menos, así así, gracias, hoy, día, semana, tirando
+
+# The step "mood" has no "self", because "And you?" can follow any opening statement.
+answers:
+  - match: <andYou> | <andYou>
+    if: new=learnerName
+    say: I'm Luna. | Yo soy Luna.
+  - match: <andYou> | <andYou>
+    if: new=job
+    say: I'm a language tutor. | Yo soy tutora de idiomas.
+  - match: <andYou> | <andYou>
+    if: new=homeland
+    say: I'm a virtual tutor, so I'm not from anywhere. | Yo soy una tutora virtual, así que no soy de ningún sitio.
+  - match: <andYou> | <andYou>
+    if: new=pet
+    say: I have no pet, but I'd love a cat. | Yo no tengo mascota, pero me encantaría tener un gato.
+
+fallbackAnswers:
+  - match: <andYou> | <andYou>
+    unless: <moodWord> | <moodWord>
+    if: step=mood, wordCount>3
+    say: Me? I'm an AI, so I live through my students' stories. | ¿Yo? Soy una tutora virtual, así que vivo de lo que me cuentan mis alumnos.
+    then: moreContext
+  - match: <andYou> | <andYou>, y tú qué [tal] $
+    if: step=mood
+    say: I'm very well, thank you. | Yo estoy muy bien, gracias.
+  # In the first turn, a pronoun has no antecedent.
+  - match: >-
+      seen/watched/read/like/know/see/watch/tried/(heard of/heard about/familiar with/think of/think about) it/that/this/them/those/him/her [one] [before/too] $,
+      is/was/does/did/are/were he/she/they, who/where/when/what is/was/directed/made/wrote it/that/this $, how long/old is/was it, is/was it/that a/an/on/about/good/another,
+      this/that movie/film/book/series/song/show, is/was/in/of the movie/film, who is the director/actor/actress/author
+      | la/lo/los/las has visto/leído/probado, la/lo conoces/viste, quién es [él/ella] $, qué es eso $, esa/esta película/serie/canción, ese/este libro, has oído hablar de eso/él/ella
+    unless: <iDid>, <iLike>, my, called | <iDid>, <iLike>, mi, se llama
+    if: step=mood, wordCount<13
+    say: I'm not sure what you're referring to. | No sé bien a qué te refieres.
+    then: whichOneDoYouMean
 
 steps:
   mood:
@@ -29,10 +71,9 @@ steps:
         - How is your week going? | ¿Qué tal va la semana?
       C: How has life been treating you lately? | ¿Cómo te trata la vida últimamente?
     hint: I'm fine, thanks. And you? | Estoy bien, gracias. ¿Y tú?
-    self: I'm very well, thank you. | Yo estoy muy bien, gracias.
     replies:
       - match: ^ [<myState>] not [too/so/that] bad, can not complain | ^ [<myState>] nada mal, no estoy/va mal, no me quejo, no me puedo quejar
-        unless: but, although, though | pero, aunque
+        unless: <moreNews> | <moreNews>
         say: &glad I'm glad to hear that. | Me alegro.
       - match: >-
           ^ [<myState>] not [feeling/doing] [<very>] good/well/great/fine/okay,
@@ -49,17 +90,25 @@ steps:
           ^ [<myState>] [a] [<very>] busy/hectic, ^ [i have/i had] (a lot of/lots of/much) work, swamped, snowed under
           | ^ [<myState>] [<very>] ocupado/ocupada/liado/liada, ^ [tengo/con] mucho trabajo/lío
         say: That sounds busy. Thanks for making time for me. | Cuánto trabajo. Gracias por sacar un rato para mí.
+        then: busyReason
       - match: >-
           so so, more or less, could be better/worse, ^ nothing special, as usual/always, ^ meh/normal $
           | ^ [<myState>] (regular/más o menos/así así/tirando/normal/como siempre)
+        if: wordCount<9
         say: Some days are like that. Maybe a chat will help. | Hay días así. A ver si charlar ayuda.
+        then: yourDayToday
       - match: >-
           ^ <myState> [<very>] [<very>] fine/good/great/well/okay/alright/happy/fantastic/wonderful/excellent/amazing/nice,
           ^ [<very>/all/doing] (fine/good/great/very well/doing well/happy/fantastic/excellent) ($/thanks/thank/how/what/you/today/so far/just/a bit/a little/actually)
           | ^ <myState> [<very>] bien/genial/fenomenal/contento/contenta/feliz/bueno/estupendamente,
           ^ [<very>/todo] bien/genial/fenomenal/contento/contenta/feliz/excelente/estupendamente
-        unless: good at/with/in | bueno en/para
+        unless: good at/with/in, <moreNews> | bueno en/para, <moreNews>
         say: *glad
+  busyReason:
+    ask: What is keeping you so busy? | ¿Qué es lo que te quita tanto tiempo?
+    hint: I have a big project at work. | Tengo un proyecto grande en el trabajo.
+    answeredBy: busy & because/with/at, lot of work | porque, con el/la/los/las, mucho trabajo
+    otherwise: I hope things calm down soon. | Ojalá la cosa se calme pronto.
   tiredReason:
     ask: Have you had a busy day? | ¿Has tenido un día muy ocupado?
     hint: Yes, I worked a lot. | Sí, he trabajado mucho.

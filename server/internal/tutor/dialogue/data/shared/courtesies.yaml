@@ -42,40 +42,50 @@ reactions:
     say: "{homeland.comment} | {homeland.comment}"
     topic: hometown
   - match: i am/have <number:5-99> years [old] $, i am <number:14-99> $ | tengo/soy <number:5-99> años $
-    if: smallTalk
+    if: smallTalk, no topic
     say: That's a great age to learn a language. | Es una edad estupenda para aprender un idioma.
+    topic: languages
   # Feelings that are not news.
   - match: <iAm> [<very>] tired/exhausted/sleepy | <iAm> [<very>] cansado/cansada/agotado/agotada, tengo [mucho] sueño
     unless: <whenever> | <whenever>
     say: Oh, being tired is no fun. Let's take it easy. | Vaya, el cansancio se nota. Vamos con calma.
+    then: timeToRest
   - match: i (did not/could not/can not/do not) sleep [well], i slept badly | no [he] dormí/dormido/duermo [bien], no puedo/pude dormir, dormí/duermo mal
     say: A bad night makes everything harder. | Una mala noche lo hace todo más difícil.
+    then: sleepsBadlyOften
   - match: >-
       <iAm> [<very>] nervous/stressed/worried/anxious/scared/overwhelmed
       | <iAm> [<very>] nervioso/nerviosa/estresado/estresada/preocupado/preocupada/agobiado/agobiada, tengo [mucho/mucha] estrés/ansiedad
     unless: <whenever> | <whenever>
     say: That's a hard feeling. Let's go step by step. | Es una sensación difícil. Vamos paso a paso.
+    then: whatCalmsYou
   - match: >-
       <iAm> [<very>] happy/excited/proud/grateful/thrilled, i feel [<very>] good/great
       | <iAm> [<very>] feliz/contento/contenta/emocionado/emocionada/orgulloso/orgullosa/agradecido/agradecida/ilusionado/ilusionada
     if: smallTalk
     say: That's lovely to hear! | ¡Cuánto me alegro!
+    then: reasonForJoy
   - match: <iAm> [<very>] bored | estoy [<very>] aburrido/aburrida, me aburro
     unless: <whenever> | <whenever>
     if: smallTalk
     say: Let's fix that with a good chat. | Eso se arregla con una buena charla.
+    then: whatIsOnYourMind
   - match: <iAm> [<very>] hungry/starving | tengo [<very>] hambre
     if: no mission
     say: It's hard to think on an empty stomach! | ¡Con el estómago vacío cuesta pensar!
+    then: foodCraving
   - match: <iAm> [<very>] busy | <iAm> [<very>] ocupado/ocupada
     if: no mission
     say: Then thank you for making time to practice. | Entonces gracias por sacar tiempo para practicar.
+    then: timeToRest
   - match: i am [<very>] afraid/scared of | tengo [mucho] miedo a/de, me da/dan [mucho] miedo
     if: smallTalk
-    say: Everyone is afraid of something. | Todo el mundo tiene miedo de algo.
+    say: I understand. A lot of people share that fear. | Lo entiendo. Mucha gente tiene ese miedo.
+    then: whatCalmsYou
   - match: i [<adverb>] miss my/home/him/her/them, i am homesick | echo [mucho] de menos, extraño [mucho] a/mi/mis, la/lo/los extraño
     unless: flight, train, bus, connection | -
     say: It's hard to be far from what you love. | Es duro estar lejos de lo que se quiere.
+    then: whatMakesItEasier
   # Remarks about learning.
   - match: >-
       my english is (not/bad/terrible/poor/very bad/so bad/horrible), i do not speak ... english, sorry for my [bad] english, i am a beginner,
@@ -144,3 +154,25 @@ reactions:
 
 classes:
   whenever: when/whenever/if i am/feel/get/have | cuando/si [yo] estoy/tengo/(me siento)
+
+steps:
+  sleepsBadlyOften:
+    ask: Does that happen often? | ¿[Te/Le] pasa a menudo?
+    hint: No, only sometimes. | No, solo a veces.
+    ifYes: I'm sorry. If it goes on, it's worth telling a doctor. | Lo siento. Si sigue así, vale la pena hablar con un médico.
+    ifNo: I hope you sleep better tonight. | Ojalá [duermas/duerma] mejor esta noche.
+  reasonForJoy:
+    if: no topic
+    ask: Is there a special reason? | ¿Hay algún motivo especial?
+    hint: Yes, I had some good news. | Sí, he tenido buenas noticias.
+    answeredBy: happy/excited/proud/grateful/thrilled because/about/of/to/for/that/with | feliz/contento/contenta/emocionado/emocionada/orgulloso/orgullosa/agradecido/agradecida porque/de/por/para/que/con
+    ifNo: That's the best kind of happiness. | Esa es la mejor alegría.
+    ifYes: &happyForYou I'm happy for you. | Me alegro por [ti/usted].
+    otherwise: *happyForYou
+  foodCraving:
+    ask: What do you feel like eating? | ¿Qué [te/le] apetece comer?
+    hint: I'd love a pizza. | Me apetece una pizza.
+    replies:
+      - match: <dish> | <dish>
+        say: "{dish.comment} | {dish.comment}"
+        topic: food

@@ -15,18 +15,25 @@ frames:
       is/are [one of] my [<adjective>] favorite/passion/hobby/life, is/are [<very>] important to/for me
       | es/son mi/mis pasión/afición/vida, es/son mi/mis [<noun>] favorito/favorita, me gusta/encanta/gustan/encantan [mucho] $,
       favorito/favorita es, es/son [<very>] importante para mí
+  # The topic is praised: "that anime is great".
+  - id: praise
+    matchAfter: >-
+      is/are [a/an] [<very>] great/amazing/awesome/wonderful/fun/good/cool/interesting/relaxing/(the best)
+      | es/son [<very>] genial/increíble/divertido/divertida/interesante/relajante/maravilloso/maravillosa/(lo mejor)
   - id: habit
     hobby: true
     match: >-
       i/we [<adverb>] play/practice/practise/watch/listen/read/cook/bake/go/do/travel/run/swim/dance/sing/draw/paint/write/walk/ride/make/take/eat/drink/study/exercise/train/collect/use/wear/buy/shop/meditate/work/wake/sleep/get/drive/visit/clean/hang/meet/knit,
-      i/we [have] spend/spent ... time, i [have] [<adverb>] (taken up/took up/got into/gotten into),
+      i/we [have] spend/spent ... time, i [have] [<adverb>] (taken up/took up/got into/gotten into), i/we [have] [<adverb>] started/began (<gerund>/to),
       (i am/we are/i have been) [<adverb>] learning/reading/watching/studying/playing/taking/training/cooking/working/listening/writing/practicing/doing
       | ^ juego, [yo] juego a/con/mucho, yo juego, jugamos, practico, practicamos, veo, vemos, miro, miramos, escucho, escuchamos, leo, cocino,
       cocinamos, horneo, toco, hago, hacemos, suelo, solemos, viajo, salgo, salimos, corro, nado, bailo,
       ^ [yo] canto/dibujo/camino/estudio/trabajo, pinto, escribo, monto, ^ [yo] entreno, tomo, bebo, yo/siempre como, comemos, compro, medito,
       duermo, conduzco, limpio mi/la, me levanto/despierto/acuesto, ^ [yo] desayuno,
       estoy aprendiendo/leyendo/viendo/estudiando/jugando/tomando/cocinando/trabajando/escuchando/escribiendo/haciendo,
-      (siempre/normalmente/a veces/a menudo/días/fines de semana) [yo] voy/vamos a/de
+      empecé/comencé/empezamos/aprendí/(he empezado) a, nadamos, bailamos, caminamos, corremos, leemos, cantamos, acampamos, celebramos, (paso/pasamos) [mucho] tiempo,
+      (siempre/normalmente/a veces/a menudo/días/fines de semana) [yo] voy/vamos a/de,
+      los lunes/martes/miércoles/jueves/viernes/sábados/domingos [yo] voy/vamos a/de
   - id: plan
     match: <iPlan> | <iPlan>
   - id: past
@@ -51,15 +58,15 @@ classes:
     definitely, currently, recently, finally, only, too, both, all, myself
     | también, siempre, realmente, normalmente, ya, todavía, solo
   iLike: >-
-    i/we [<adverb>] [<adverb>] like/likes/love/enjoy/adore/prefer,
+    i/we [<adverb>] [<adverb>] like/likes/love/enjoy/adore/prefer, i am fond of,
     i am [<very>] (into/interested in/a fan of/a big fan of/a huge fan of/crazy about/passionate about/keen on/obsessed with),
     my [main] hobby/hobbies/passion is/are, my favorite, i have always liked/loved/enjoyed
     | me/nos/mi gusta/gustan/encanta/encantan/interesa/interesan/apasiona/apasionan/fascina/fascinan/gustamos, me ha/han gustado/encantado,
     yo gusto/gusta, amo, adoro, prefiero, disfruto, disfrutamos, soy [muy/un/una] [gran] fan/aficionado/aficionada/fanático/fanática,
     mi/mis afición/pasatiempo/pasión/hobby/hobbies/intereses, mi/mis <noun> favorito/favorita/preferido/preferida, mi favorito/favorita
   iDislike: >-
-    i [really/also] do not [really/much] like/enjoy/love/watch/play/follow, i [really/also/just] hate/dislike, i can not stand,
-    i am not [really] (into/a fan of/a big fan of/interested in), i no like
+    i [really/also] do not [really/much] like/enjoy/love/watch/play/follow, i [really/also/just/too] hate/dislike, i can not stand,
+    i am not [really] (into/a fan of/a big fan of/interested in), i no like, i never [really] liked, ^ not a [big] fan of
     | no me gusta/gustan/interesa/interesan/gusto, odio, detesto, no soporto
   iPlan: >-
     (i am/we are/i have been) [<adverb>] (going/planning/hoping/thinking of/thinking about/traveling/travelling/flying) [to],

@@ -59,6 +59,7 @@ news:
       tengo [un] dolor de, me duele/duelen, no me siento/encuentro [muy] bien
     unless: sick of, <whenever> | <whenever>
     say: Oh, I'm sorry. I hope you feel better soon. | Vaya, lo siento. Espero que [te mejores/se mejore] pronto.
+    then: canYouRest
   - match: >-
       i [have] broke/broken/hurt/injured/twisted/sprained my leg/arm/foot/hand/ankle/knee/back/wrist/finger/shoulder,
       i (had/was in) a/an [car/bike] accident/crash, i crashed
@@ -105,6 +106,7 @@ news:
       perdí el autobús/tren/bus
     if: no mission
     say: Oh no, what bad luck. | Vaya, qué mala suerte.
+    then: whatDidYouDoThen
   - match: >-
       (had/having/have/been/is/was) a/an [<very>] bad/terrible/horrible/hard/rough/awful/stressful/difficult/tough day/week/morning/night/year,
       my day/week was/is [<very>] bad/terrible/horrible/awful, worst day
@@ -221,7 +223,7 @@ steps:
   whatHappened:
     ask: Do you want to tell me what happened? | ¿[Quieres/Quiere] contarme qué ha pasado?
     hint: I had a lot of problems at work. | He tenido muchos problemas en el trabajo.
-    answeredBy: sad/bad/angry/upset/terrible/down & because/boss | triste/mal/enfadado/enfadada/horrible & porque/jefe/jefa
+    answeredBy: sad/bad/angry/upset/terrible/down/depressed & because/boss/when/during/since, lonely | triste/mal/enfadado/enfadada/horrible & porque/jefe/jefa/cuando, me siento [<very>] solo/sola
     replies:
       - if: answer=yes, wordCount<4
         say: *listening
@@ -299,3 +301,9 @@ steps:
         say: A few nerves are normal. | Es normal tener algo de nervios.
     ifYes: Then trust your work. | Entonces hay que confiar en el trabajo hecho.
     ifNo: You probably know more than you think. | Seguro que [sabes/sabe] más de lo que [crees/cree].
+  canYouRest:
+    if: no mission
+    ask: Are you able to rest today? | ¿[Puedes/Puede] descansar hoy?
+    hint: Yes, I'm staying at home. | Sí, me quedo en casa.
+    ifYes: Good. Take care of yourself. | Bien. [Cuídate/Cuídese] mucho.
+    ifNo: Then take it as easy as you can. | Entonces, con toda la calma posible.

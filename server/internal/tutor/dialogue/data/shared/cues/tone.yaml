@@ -7,22 +7,27 @@ classes:
     exhausted, exhausting, fed up, disappointed, disappointing, frustrated, frustrating, annoying, unfair, rude,
     worst, worse, terrible, horrible, awful, disaster, nightmare, miserable, grim, (a shame/a pity), went wrong/badly, (is/was/feel) [<very>] bad/boring $,
     broke, broken, lost, stolen, stole, stuck, fell down/off/over, burn+, burnt, flooded, leak+, overflow+, cancel+, (have/has/had/is) [a/some/many] [big] problem/trouble,
-    (too/so) expensive/noisy/crowded/dirty/hard/difficult, can not afford/sleep/find, (does/is/did) not work/working $, stopped working, not happy
+    (too/so) crowded/dirty/hard/difficult, too/so/very/really expensive/noisy, (a lot of/too much/so much) noise, shout+/yell+ at me, we argue/argued,
+    went bad, not [<very>] reliable, toothache, fever, allergic, insomnia, divorce, passed away, can not afford/sleep/find, (does/is/did) not work/working $, stopped working, not happy
     | enfermo, enferma, en/a el/la hospital/clínica/veterinario, daño, dolor, doler+, lesión, lesionar+, accidente, operación, llorar+, gritar+, morir+, muerto, muerta, vomitar+, mareado, mareada,
     enojado, enojada, enfadado, enfadada, triste, asustado, asustada, tener+/dar+ [mucho] miedo/vergüenza/pena/rabia, nervioso, nerviosa, preocupado, preocupada, estresado, estresada, estresante,
     deprimido, deprimida, agotado, agotada, agotador, harto, harta, decepcionado, decepcionada, frustrado, frustrada, frustrante, injusto, desafortunadamente, desgraciadamente, por desgracia,
     peor, terrible, horrible, fatal, desastre, pesadilla, una/qué pena/lástima, salir+/ir+/estar+/pasar+ [<very>] mal, es/era/fue [<very>] aburrido/aburrida/malo/mala $,
     romper+, roto, rota, estropear+, perdí, perdió, perdimos, he/ha/hemos perdido, robar+, me/se caí/cayó, quemar+, inundar+, cancelar+, tener+/hay [un/muchos/algunos] problema,
-    (muy/demasiado) caro/cara/ruidoso/sucio, demasiado difícil, no funcionar+/arrancar+, no hay luz/agua, no puedo dormir/pagar/encontrar
-
-cues:
-  trouble: <trouble> | <trouble>
+    avergonzado, avergonzada, pasé/qué [mucha] vergüenza, se enojó/enfadó, nos peleamos, fiebre, alergia, insomnio, divorcio, fallecer+, asesinar+, mató, chocó, sangre, cáncer, despedido, fue despedida, mal día, mala suerte,
+    muy/demasiado/tan caro/cara/ruidoso/ruidosa/sucio/sucia, carísimo, carísima, mucho/demasiado/tanto ruido, demasiado difícil, no funcionar+/arrancar+, no hay luz/agua, no puedo dormir/pagar/encontrar
   # In the same sentence, these show that the trouble is over, invented, enjoyed or only a manner of speaking.
   notTrouble: >-
     <whenever>, ^ if, luckily, fortunately, (now/today) ... better/fine/okay/good, better/fine/okay now, in the end, but ... fun/great/happy/excited/worth/love/like,
-    i am afraid ($/not/so/i/that), i [really] like/love/enjoy/prefer, movie, film, series, book, novel, song, story, character, game, history, work+ in/at, lost weight, burn+ calories
+    i am afraid ($/not/so/i/that), i [really] like/love/enjoy/prefer, movie, film, series, book, novel, song, story, character, game, history, work+ in/at, lost weight, burn+ calories,
+    it is about, thank god, no problem, cry+ with/of joy/laughter/happiness, nurse, i am a doctor
     | <whenever>, por suerte, afortunadamente, menos mal, (ahora/hoy/ya) ... mejor/bien, a el final, pero ... divertido/genial/feliz/contento/contenta/gusta/encanta, merecer+/valer+ la pena,
-    ^ me gusta/gustan/encanta/encantan, película, serie, libro, novela, canción, historia, personaje, juego, trabajar+ en, muerto/muerta/muero de/por, día de [los] muertos
+    ^ me gusta/gustan/encanta/encantan, película, serie, libro, novela, canción, historia, personaje, juego, trabajar+ en, muerto/muerta/muero de/por, día de [los] muertos,
+    trata de/sobre, llorar+ de alegría/risa/felicidad/emoción, enfermera, soy médico/médica, es importante, me ayuda/ayudan/apoya
+
+cues:
+  trouble: <trouble> | <trouble>
+  notTrouble: <notTrouble> | <notTrouble>
   # A question of Luna's with one of these, in English, invites trouble.
   troubleQuestion: >-
     problem, hard, hardest, difficult, least, dislike, hate, miss, worry+, fear, scare+, stress, annoy+, bother+, wrong, happened, weakness, mistake, change, feel better, how are you doing, talk about it | -

@@ -4,6 +4,8 @@ answers:
       what/which/many language ... you speak/know, do/can you speak english/spanish/<otherLanguage>/other
       | qué/cuántos idiomas hablas/sabes/habla, habla/hablar inglés/español/<otherLanguage>/otros
     say: I speak English and Spanish, one at a time. | Hablo inglés y español, pero de uno en uno.
+    topic: languages
+    then: otherLanguages
   - match: >-
       how is my english/level, is my english good/okay/bad, how am i doing, do i speak well/good, what is my level, you think of/about my english
       | (qué tal/cómo es/cómo está/cómo va) mi español, mi español es bueno/malo, hablo bien, lo hago bien, cuál es mi nivel, parece mi español
@@ -14,12 +16,6 @@ answers:
       (is/was) that/it/this/(my sentence) correct, did i say it/that right/correctly, you correct me/my, did/do i make [a/any/many] mistake
       | es/está correcto, lo dije/digo bien, lo he dicho bien, está bien dicho, corregirme, me corriges, corregir mis, cometido/cometí errores
     say: When I notice a mistake, the correction appears on your screen. | Cuando noto un error, la corrección aparece en la pantalla.
-  - match: >-
-      how can/do/could/should i improve/learn/practice/(get better), how to improve/learn, best way to learn, any tips/advice,
-      give me [a/some] tip/advice
-      | cómo puedo mejorar/aprender/practicar, cómo mejoro/aprendo, mejor forma/manera de aprender, algún/un consejo
-    if: smallTalk
-    say: Practice a little every day, and don't fear mistakes. | Lo mejor es practicar un poco cada día, sin miedo a los errores.
   - match: how can/do i remember/memorize/learn ... word/vocabulary | cómo [puedo] recordar/memorizar/aprender/recuerdo ... palabra/vocabulario
     say: Use each new word in a sentence about your own life. | Ayuda usar cada palabra nueva en una frase sobre [tu/su] vida.
   - match: how can/do i ... listening/understand | cómo [puedo] ... entender/comprensión
@@ -31,6 +27,8 @@ answers:
     say: It depends, but daily practice shows in a few months. | Depende, pero la práctica diaria se nota en pocos meses.
   - match: is english/spanish hard/difficult/easy | es difícil/fácil [aprender] [el] español/inglés, el español/inglés es difícil/fácil
     say: Some parts are hard, but it gets easier with practice. | Tiene partes difíciles, pero con la práctica cuesta menos.
+    topic: languages
+    then: hardestSkill
   - match: >-
       difference between, when do/should i use, explain ... grammar/tense/verb
       | diferencia entre, cuándo uso, cuándo se usa, explicar/explicarme/explicas ... gramática/subjuntivo/verbo
@@ -66,7 +64,7 @@ answers:
     say: Of course. What do you need? | Claro. ¿Qué [necesitas/necesita]?
     wait: true
   - match: are you kidding/joking/serious, ^ really $, ^ seriously $ | ^ en serio $, ^ de verdad $, es [una] broma, estás bromeando
-    if: smallTalk
+    if: smallTalk, wordCount<6
     say: I do joke a little sometimes. | A veces bromeo un poco.
   - match: are you sure | estás segura/seguro
     if: smallTalk

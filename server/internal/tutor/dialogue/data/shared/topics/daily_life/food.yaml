@@ -90,6 +90,7 @@ reactions:
     if: smallTalk
     say: *dish
     topic: food
+    then: eatItOften
 
 answers:
   - match: do you [also] like/love/eat/enjoy ... <dish>, you [ever] tried/eaten ... <dish> | (te gusta/te gustan/comes/probado/comido) ... <dish>
@@ -146,3 +147,12 @@ lists:
     - say: bread | el pan
       also: sandwich, empanada, arepa | bocadillo, sándwich, empanada, arepa
       texts: { comment: "That's best when it's freshly made. | Eso, recién hecho, es una delicia." }
+
+steps:
+  eatItOften:
+    ask: Do you eat that often? | ¿[Comes/Come] eso a menudo?
+    hint: Yes, every week. | Sí, todas las semanas.
+    self: I can't eat, so I just enjoy the names. | Yo no como, así que disfruto de los nombres.
+    answeredBy: <dish> & <often>/<rarely> | <dish> & (todos los días/siempre/a veces)
+    ifYes: Then it really is a favorite. | Entonces sí que es de [tus/sus] favoritos.
+    ifNo: Then it feels like a treat. | Así es un pequeño lujo.

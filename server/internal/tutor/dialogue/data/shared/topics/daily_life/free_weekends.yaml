@@ -22,7 +22,8 @@ topics:
       ifYes: It's nice to have something to look forward to. | Da gusto tener algo que esperar con ganas.
       ifNo: A free weekend can be the best kind. | Un fin de semana sin planes puede ser el mejor.
     steps:
-      - ask:
+      - id: lastWeekend
+        ask:
           A: What did you do last weekend? | ¿Qué [hiciste/hizo] el fin de semana pasado?
           BC: What was the highlight of last weekend? | ¿Qué fue lo mejor del fin de semana pasado?
         hint: I stayed at home and rested. | Me quedé en casa y descansé.

@@ -88,3 +88,22 @@ topics:
             say: Then it must really feel like home. | Entonces ya es un verdadero hogar.
           - match: <shortTime> | <shortTime>
             say: So it's still quite new to you. | Así que todavía es bastante nuevo para [ti/usted].
+
+fallbackReactions:
+  - match: i live with | vivo con
+    if: smallTalk, no openQuestion
+    say: So you have company at home. | Así que [tienes/tiene] compañía en casa.
+    topic: home
+    then: likesLivingThatWay
+  - match: i live alone, i live by myself | vivo solo/sola
+    if: smallTalk, no openQuestion
+    say: Then you make all the rules. | Así las normas las [pones/pone] [tú/usted].
+    topic: home
+    then: likesLivingThatWay
+
+steps:
+  likesLivingThatWay:
+    ask: Do you like living that way? | ¿[Te/Le] gusta vivir así?
+    hint: Yes, I like it a lot. | Sí, me gusta mucho.
+    ifYes: Then you've found the right place. | Entonces [has/ha] encontrado [tu/su] sitio.
+    ifNo: Maybe that can change one day. | Quizá eso pueda cambiar algún día.

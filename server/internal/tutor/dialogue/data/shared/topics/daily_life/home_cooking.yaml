@@ -10,6 +10,7 @@ topics:
     favorite: I'd make a potato omelet. It only needs four ingredients. | Yo haría una tortilla de patatas. Solo lleva cuatro ingredientes.
     frames:
       like: &like Nothing beats a homemade meal. | No hay nada como la comida casera.
+      praise: *like
       habit: *like
       plan: I hope it turns out delicious. | Espero que salga delicioso.
       past:

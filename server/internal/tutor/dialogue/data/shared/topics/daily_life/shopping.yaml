@@ -23,13 +23,13 @@ topics:
           BC: What do you find hardest to resist buying? | ¿Qué [te/le] cuesta más no comprar?
         hint: I like to buy shoes. | Me gusta comprar zapatos.
         self: I'd buy dictionaries. | Yo compraría diccionarios.
-        answeredBy: buy+ ... clothes/shoes/books | comprar+ ... ropa/zapatos/libros
+        answeredBy: buy+ ... clothes/shoes/books/food/<dish> | comprar+ ... ropa/zapatos/libros/comida/<dish>
         replies:
           - match: clothes, shoe, dress, bag, sneaker | ropa, zapato, vestido, bolso, zapatilla
             say: There's always room for one more in the closet. | En el armario siempre cabe algo más.
           - match: book | libro
             say: You can never have too many books. | Nunca se tienen demasiados libros.
-        otherwise: We all have a weakness. | Todos tenemos alguna debilidad.
+        otherwise: It's good to know what you like. | Está bien tener las cosas claras.
       - ask: Do you shop online or in stores? | ¿[Compras/Compra] por internet o en tiendas?
         hint: I usually shop online. | Suelo comprar por internet.
         self: Online would be closer to home for me. | A mí internet me queda más cerca.
@@ -64,7 +64,8 @@ topics:
         ifNo: Then you know some sensible people. | Entonces [conoces/conoce] a gente sensata.
 
 reactions:
-  - match: <iLike> [to] (online shopping/shopping online/shop online/buy online/buying online) | <iLike> comprar ... (en línea/por internet)
+  - match: "[<iLike>] [to] (online shopping/shopping online/shop online/buy online/buying online) | [<iLike>] comprar+ ... (en línea/por internet)"
+    unless: not, never, <iDislike>, <trouble> | no, nunca, <iDislike>, <trouble>
     if: smallTalk
     say: *convenient
     topic: shopping

@@ -110,4 +110,4 @@ lists:
       texts: { comment: "In that heat, drink plenty of water. | Con calor hay que beber mucha agua." }
     - say: clouds | las nubes
       also: cloudy, gray, grey, foggy, windy | nublado, gris, niebla, viento
-      texts: { comment: "Maybe it will be nicer later. | A ver si luego mejora." }
+      texts: { comment: "That's good weather for staying in with a book. | Con ese tiempo apetece quedarse en casa con un libro." }

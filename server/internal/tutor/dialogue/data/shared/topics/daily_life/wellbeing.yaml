@@ -54,3 +54,14 @@ topics:
         self: I never have to pay for food. | Yo nunca pago por la comida.
         ifYes: That makes it harder to eat well. | Así es más difícil comer bien.
         ifNo: That makes things much easier. | Eso lo pone mucho más fácil.
+
+reactions:
+  - match: diet/(eating habits) ... changed, i changed my diet | dieta/alimentación ... cambiado/cambió, cambié mi dieta/alimentación
+    if: smallTalk
+    say: Eating habits change with the rest of our life. | La forma de comer cambia con el resto de la vida.
+    topic: wellbeing
+    then: biggestChange
+  - match: i am [a] vegetarian/vegan, i follow a ... diet, i am on a diet | soy vegetariano/vegetariana/vegano/vegana, sigo una dieta, estoy a dieta
+    if: smallTalk, no mission
+    say: Eating that way takes some planning. | Comer así requiere algo de organización.
+    topic: wellbeing

@@ -9,6 +9,7 @@ topics:
     favorite: I'd pick Totoro. It's a very sweet story. | Yo elegiría Totoro. Es una historia muy tierna.
     frames:
       like: &like Anime and comics have so much imagination. | El anime y los cómics tienen muchísima imaginación.
+      praise: *like
       habit: *like
       past: *like
       plan: *like

@@ -9,6 +9,7 @@ topics:
     favorite: Scrabble, of course. It's all about words. | El Scrabble, claro. Todo son palabras.
     frames:
       like: &like Games like that keep your mind sharp. | Esos juegos mantienen la mente despierta.
+      praise: *like
       habit: *like
       past: *like
       plan: *like

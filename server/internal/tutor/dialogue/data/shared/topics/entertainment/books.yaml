@@ -4,12 +4,13 @@ topics:
     match: >-
       book, read+, novel, author, literature, library, bookstore, fiction, biography, kindle, audiobook
       | libro, leer+, lectura, novela, autor, autora, literatura, biblioteca, librería, biografía, kindle, audiolibro
-    unless: book a/the/my, read+ the news | leer+ las noticias
+    unless: book a/the/my, comic book, read what, read+ the news | leer+ las noticias
     hobby: true
     opinion: I love books. They're full of new words. | Me encantan los libros. Están llenos de palabras nuevas.
     favorite: I love Matilda. It's short, funny and easy to read. | Me encanta Matilda. Es corto, divertido y fácil de leer.
     frames:
       like: &like A reader! Books are great company. | ¡Qué bien! Los libros son una gran compañía.
+      praise: *like
       habit: *like
       plan: &plan There's always another good book waiting. | Siempre hay otro buen libro esperando.
       have: *plan
@@ -38,7 +39,8 @@ topics:
           - match: <movieGenre> | <movieGenre>
             say: &genre "{movieGenre.comment} | {movieGenre.comment}"
         otherwise: There's a book for every reader. | Hay un libro para cada lector.
-      - ask:
+      - id: favoriteBook
+        ask:
           A: What is your favorite book? | ¿Cuál es [tu/su] libro favorito?
           BC: Which book has stayed with you the longest? | ¿Qué libro [te/le] ha marcado más?
         hint: My favorite book is Harry Potter. | Mi libro favorito es Harry Potter.

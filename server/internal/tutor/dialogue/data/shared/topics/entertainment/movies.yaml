@@ -8,7 +8,7 @@ topics:
     opinion: I love movies, especially mysteries. | Me encanta el cine, sobre todo el de misterio.
     favorite:
       - I love animated movies, and Coco most of all. | Me encantan las películas de animación, y sobre todo Coco.
-      - Paddington is another good one. It's funny and easy to follow. | Paddington también es muy buena. Es divertida y fácil de seguir.
+      - I like Paddington. It's funny and easy to follow. | Me gusta Paddington. Es divertida y fácil de seguir.
     frames:
       like: &like There's nothing like a good movie. | No hay nada como una buena película.
       habit: *like
@@ -22,6 +22,7 @@ topics:
         A: Do you watch a lot of movies? | ¿[Ves/Ve] muchas películas?
         BC: Do you find much time for movies? | ¿[Sacas/Saca] tiempo para ver películas?
       hint: Yes, I watch one every week. | Sí, veo una cada semana.
+      answeredBy: <iLike> & movie/film/<movieTitle>, <iLike> ... <movieGenre> | <iLike> & película/cine/<movieTitle>
       self: I can't watch them, but I love mystery stories. | Yo no puedo verlas, pero me encantan las historias de misterio.
       replies:
         - match: <movieGenre> | <movieGenre>
@@ -29,7 +30,8 @@ topics:
       ifYes: Then we have a lot to talk about. | Entonces tenemos mucho de que hablar.
       ifNo: Two hours is a long time to sit still. | Dos horas en un sillón son muchas horas.
     steps:
-      - ask:
+      - id: movieKind
+        ask:
           A: What kind of movies do you like? | ¿Qué tipo de películas [te/le] gustan?
           BC: What kind of movie do you usually go for? | ¿Qué tipo de películas [sueles/suele] elegir?
         hint: I like comedies. | Me gustan las comedias.
@@ -39,7 +41,8 @@ topics:
           - match: <movieGenre> | <movieGenre>
             say: *genre
         otherwise: A good story works in any style. | Una buena historia funciona en cualquier género.
-      - ask:
+      - id: favoriteMovie
+        ask:
           A: What is your favorite movie? | ¿Cuál es [tu/su] película favorita?
           BC: Which movie could you watch again and again? | ¿Qué película [podrías/podría] ver una y otra vez?
         hint: My favorite movie is Titanic. | Mi película favorita es Titanic.
@@ -73,7 +76,8 @@ topics:
             say: Not even a star can save a weak story. | Ni una estrella salva una mala historia.
           - match: acting, actor | actor, actuación
             say: Good actors make you forget it's a movie. | Los buenos actores hacen olvidar que es una película.
-      - ask: Who is your favorite actor? | ¿Quién es [tu/su] actor favorito?
+      - id: favoriteActor
+        ask: Who is your favorite actor? | ¿Quién es [tu/su] actor favorito?
         hint: I really like Penélope Cruz. | Me gusta mucho Penélope Cruz.
         self: I like Meryl Streep. She can do any accent. | A mí me gusta Meryl Streep. Imita cualquier acento.
         answeredBy: favorite actor/actress | actor/actriz favorito/favorita
@@ -96,28 +100,33 @@ topics:
 
 reactions:
   - match: >-
-      <iLike> ... <movieGenre> & movie/film, i [would] [<adverb>] watch ... <movieGenre>
+      <iLike> ... <movieGenre> & movie/film, <iLike> drama/horror/comedy/thriller/romance/(science fiction/sci fi), i [would] [<adverb>] watch ... <movieGenre>
       | <iLike> ... <movieGenre> & película/peli/cine, veo ... <movieGenre>
-    unless: star wars | -
+    unless: star wars, book, novel, read+ | libro, novela
     say: *genre
     topic: movies
   - match: <iDislike> ... <movieGenre> & movie/film | <iDislike> ... <movieGenre> & película/peli/cine
     say: Fair enough, {movieGenre} aren't for everyone. | Normal, {movieGenre} no son para todo el mundo.
+    topic: movies
+    then: favoriteMovie
   - match: >-
       <iLike>/<iDid> ... <movieTitle>, <movieTitle> is/was/are ... favorite/best/<praise>
       | <iLike>/<iDid> ... <movieTitle>, <movieTitle> es ... favorita/mejor/<praise>
     unless: book, read+ | libro, leer+
     say: *title
     topic: movies
+    then: favoriteScene
 
 answers:
   - match: do you [also] like/love/enjoy/watch ... <movieGenre> | te gusta/gustan ... <movieGenre>
     say: Yes, I do. {movieGenre.comment} | Sí. {movieGenre.comment}
+    then: favoriteMovie
     topic: movies
   - match: >-
       you [ever/also] like/love/know/seen/watched/watch/see/heard/think ... <movieTitle>
       | (te gusta/conoces/has visto/viste/te parece/opinas) ... <movieTitle>
     say: I only know it from what people tell me. {movieTitle.comment} | Solo la conozco por lo que me cuentan. {movieTitle.comment}
+    then: favoriteScene
     topic: movies
   - match: what is coco about, what is coco | de qué trata/va coco, qué es coco
     say: &coco Coco is about a Mexican boy who dreams of being a musician. | Coco trata de un niño mexicano que sueña con ser músico.
@@ -125,67 +134,75 @@ answers:
     if: topic=movies
     say: *coco
 
-lists:
-  movieGenre:
-    - say: comedies | las comedias
-      also: comedy, funny movie/film/ones | comedia, de risa/humor, cómica
-      texts: { comment: "A good comedy can fix a bad day. | Una buena comedia arregla un mal día." }
-    - say: action movies | las películas de acción
-      also: action, adventure | acción, aventura
-      texts: { comment: "With action, there's no time to get bored. | Con la acción no hay tiempo para aburrirse." }
-    - say: horror movies | las películas de terror
-      also: horror, scary | terror, horror, de miedo
-      texts: { comment: "Horror is for brave people! | ¡El terror es para valientes!" }
-    - say: romantic movies | las películas románticas
-      also: romantic, romance, love story | romántica, romance, de amor
-      texts: { comment: "It's hard to resist a good love story. | Es difícil resistirse a una buena historia de amor." }
-    - say: science fiction movies | las películas de ciencia ficción
-      also: science fiction, sci fi, scifi | ciencia ficción
-      texts: { comment: "Science fiction makes you think about the future. | La ciencia ficción hace pensar en el futuro." }
-    - say: fantasy movies | las películas de fantasía
-      also: fantasy | fantasía
-      texts: { comment: "Fantasy takes you to another world. | La fantasía nos lleva a otro mundo." }
-    - say: thrillers | las películas de suspense
-      also: thriller, mystery, crime, suspense, detective | suspense, suspenso, thriller, misterio, policíaca, crimen, novela negra
-      texts: { comment: "I love trying to guess the ending of a mystery. | Me encanta intentar adivinar el final de un misterio." }
-    - say: dramas | los dramas
-      also: drama | drama
-      texts: { comment: "A good drama stays with you for days. | Un buen drama se recuerda durante días." }
-    - say: documentaries | los documentales
-      also: documentary | documental
-      texts: { comment: "You learn so much from documentaries. | Con los documentales se aprende muchísimo." }
-    - say: animated movies | las películas de animación
-      also: animated, animation, cartoon, disney, pixar | animación, animada, dibujos animados, disney, pixar
-      texts: { comment: "Animation isn't only for children. | La animación no es solo para niños." }
-    - say: superhero movies | las películas de superhéroes
-      also: superhero, super hero, dc | superhéroe
-      texts: { comment: "Everyone needs a hero sometimes. | Todos necesitamos un héroe de vez en cuando." }
-    - say: historical movies | las películas históricas
-      also: historical, war movie/film, western | histórica, de guerra
-      texts: { comment: "Stories like that bring the past to life. | Esas historias dan vida al pasado." }
-  movieTitle:
-    - say: Harry Potter | Harry Potter
-      texts: { comment: "Who wouldn't want to study at Hogwarts! | ¡Quién no querría estudiar en Hogwarts!" }
-    - say: Star Wars | Star Wars
-      also: star war | guerra de las galaxias
-      texts: { comment: "The music of Star Wars is unforgettable. | La música de Star Wars es inolvidable." }
-    - say: Tolkien | Tolkien
-      also: lord of the rings, hobbit | señor de los anillos, hobbit
-      texts: { comment: "Tolkien even invented languages for that world. | Tolkien hasta inventó idiomas para ese mundo." }
-    - say: Titanic | Titanic
-      texts: { comment: "Titanic has made half the world cry. | Titanic ha hecho llorar a medio mundo." }
-    - say: Marvel | Marvel
-      also: avengers, iron man, spider man, spiderman, batman, superman, dark knight, joker | vengadores, avengers, iron man, spiderman, batman, superman, joker
-      texts: { comment: "Comic book stories are made for the big screen. | Las historias de cómic están hechas para la pantalla grande." }
-    - say: Nolan | Nolan
-      also: inception, interstellar, oppenheimer | inception, interstellar, interestelar, oppenheimer
-      texts: { comment: "Nolan's movies give you a lot to think about. | Las películas de Nolan dan mucho que pensar." }
-    - say: Matrix | Matrix
-      also: avatar, dune, blade runner, jurassic park, back to the future | avatar, dune, blade runner, parque jurásico
-      texts: { comment: "That's a science fiction classic. | Es un clásico de la ciencia ficción." }
-    - say: Coco | Coco
-      match: coco, toy story, shrek, lion king, nemo, spirited away | película coco, es coco, toy story, shrek, rey león, nemo, chihiro
-      texts: { comment: "Children and adults both love that one. | Esa encanta a niños y a mayores." }
-    - say: Forrest Gump | Forrest Gump
-      also: godfather, pulp fiction, shawshank, gladiator, fight club | el padrino, pulp fiction, gladiator
-      texts: { comment: "That's a real classic. | Es todo un clásico." }
+fallbackReactions:
+  - match: <actor>, good/great/amazing/favorite/best actor/actress, as an actor/actress | <actor>, buen/buena/gran actor/actriz, actor/actriz favorito/favorita
+    if: &unprompted smallTalk, no openQuestion
+    say: The right actor can make the whole movie. | Un buen actor puede sostener toda la película.
+    topic: movies
+    then: bestRole
+  - match: <movieTitle> | <movieTitle>
+    unless: book, <iDislike>, <criticism> | libro, <iDislike>, <criticism>
+    if: *unprompted
+    say: *title
+    topic: movies
+    then: favoriteScene
+  - match: >-
+      movie/film is/was [<very>] <praise>, <praise>/favorite/best movie/film, movie/film ... masterpiece/exceptional/hit
+      | película es/fue/era [<very>] <praise>, película [<very>] <praise>, gran/buena/mejor película
+    unless: not, <iPlan> | no, <iPlan>
+    if: *unprompted
+    say: It's great when a movie works that well. | Da gusto cuando una película sale tan bien.
+    topic: movies
+    then: favoriteScene
+  - match: the ending/plot/soundtrack/acting, the/that scene, main character, special effects, plot twist, the villain | la trama, banda sonora, esa escena, el/la protagonista, efectos especiales
+    if: *unprompted
+    say: Details like that can make or break a story. | Esos detalles pueden cambiar toda una historia.
+    topic: movies
+    then: wouldWatchAgain
+  - match: <movieGenre> movie/film, is a/an [<adjective>] comedy/drama/thriller/documentary & <movieGenre> | película [de] <movieGenre>
+    unless: not, never, boring, hate | no, nunca, aburrida, odio
+    if: *unprompted
+    say: *genre
+    topic: movies
+  - match: i/we [have] [<adverb>] watched, i/we [<adverb>] watched & <pastTime> | -
+    unless: watched my/the/him/her/them | -
+    if: *unprompted
+    say: Oh, I haven't seen that one. | Ah, eso no lo he visto.
+    then: didYouLikeIt
+  - match: this/that movie/film | esta/esa película
+    unless: <name> | <name>
+    if: smallTalk, no openQuestion, no topic
+    say: I love talking about movies. | Me encanta hablar de cine.
+    then: whichOneDoYouMean
+
+fallbackAnswers:
+  - match: >-
+      who directed/plays/played/stars/acts/starred, the director/cast/actor/actress/trailer/rating/sequel, famous actor, on netflix, in theaters/cinemas, a review, won an/any oscar, spoiler
+      | quién dirige/dirigió/actúa, el director/reparto/tráiler, los actores, en netflix, en cines
+    if: no mission
+    say: I'm bad with details like that, but a movie website will know. | Esos detalles se me dan mal, pero seguro que están en alguna web de cine.
+    topic: movies
+    then: howDoYouChoose
+
+steps:
+  favoriteScene:
+    ask: Which part do you like best? | ¿Qué parte [te/le] gusta más?
+    hint: I like the ending best. | Lo que más me gusta es el final.
+    self: I always like the moment when the mystery is solved. | A mí siempre me gusta cuando se resuelve el misterio.
+    otherwise: A good scene stays with you for years. | Una buena escena se recuerda durante años.
+  bestRole:
+    ask: Which of their movies do you like best? | ¿Cuál de sus películas [te/le] gusta más?
+    hint: I like the first one best. | La que más me gusta es la primera.
+    replies:
+      - match: <movieTitle> | <movieTitle>
+        say: *title
+    otherwise: That goes on my list. | Me la apunto.
+  wouldWatchAgain:
+    ask: Would you watch it again? | ¿La [volverías/volvería] a ver?
+    hint: Yes, of course. | Sí, claro.
+    ifYes: You always notice something new the second time. | La segunda vez siempre se descubre algo.
+    ifNo: Sometimes once is enough. | A veces con una vez basta.
+  howDoYouChoose:
+    ask: How do you usually choose a movie? | ¿Cómo [sueles/suele] elegir una película?
+    hint: I ask my friends. | Pregunto a mis amigos.
+    otherwise: Choosing can take longer than watching! | ¡A veces se tarda más en elegirla que en verla!

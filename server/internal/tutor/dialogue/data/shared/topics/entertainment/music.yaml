@@ -8,9 +8,10 @@ topics:
     opinion: I love music, especially jazz. | Me encanta la música, sobre todo el jazz.
     favorite:
       - I love jazz, and Nina Simone most of all. | Me encanta el jazz, y sobre todo Nina Simone.
-      - I also like the Beatles. Their songs are easy to follow. | También me gustan los Beatles. Sus canciones son fáciles de seguir.
+      - I like the Beatles. Their songs are easy to follow. | Me gustan los Beatles. Sus canciones son fáciles de seguir.
     frames:
       like: &like Music makes any day better. | La música mejora cualquier día.
+      praise: *like
       habit: *like
       plan: A plan with music is always a good plan. | Un plan con música siempre es un buen plan.
       past:
@@ -26,7 +27,8 @@ topics:
       ifYes: Then we have that in common. | Entonces tenemos eso en común.
       ifNo: Silence is nice too. | El silencio también está bien.
     steps:
-      - ask:
+      - id: musicKind
+        ask:
           A: What music do you like? | ¿Qué música [te/le] gusta?
           BC: What kind of music do you keep coming back to? | ¿Qué tipo de música no [te/se] [cansas/cansa] de escuchar?
         hint: I like rock and pop. | Me gustan el rock y el pop.
@@ -79,7 +81,8 @@ topics:
             say: Good lyrics are like a short poem. | Una buena letra es como un poema corto.
           - match: melody, rhythm, beat | melodía, ritmo
             say: A good melody needs no translation. | Una buena melodía no necesita traducción.
-      - ask: Do you play an instrument? | ¿[Tocas/Toca] algún instrumento?
+      - id: playsInstrument
+        ask: Do you play an instrument? | ¿[Tocas/Toca] algún instrumento?
         hint: I play the guitar a little. | Toco un poco la guitarra.
         self: I don't, but I'd love to play the piano. | Yo no, pero me encantaría tocar el piano.
         answeredBy: <instrument> | <instrument>

@@ -4,7 +4,7 @@ topics:
     match: >-
       theater, theatre, a musical, musicals, acting, broadway, stand up comedy, circus, improv
       | teatro, un musical, los musicales, actuar, broadway, monólogo, circo, improvisación
-    unless: movie theater | -
+    unless: movie theater, musical instrument, in theaters | -
     hobby: true
     opinion: I love the theater. It's all dialogue! | Me encanta el teatro. ¡Todo es diálogo!
     favorite: I'd pick a comedy by Shakespeare. | Yo elegiría una comedia de Shakespeare.

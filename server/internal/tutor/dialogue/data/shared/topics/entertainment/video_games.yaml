@@ -9,6 +9,7 @@ topics:
     favorite: I like word games and Tetris. | Me gustan los juegos de palabras y el Tetris.
     frames:
       like: &like Time flies with a good game. | Con un buen juego el tiempo vuela.
+      praise: *like
       habit: *like
       past: *like
       plan: *like

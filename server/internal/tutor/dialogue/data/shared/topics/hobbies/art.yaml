@@ -10,6 +10,7 @@ topics:
     favorite: I love the night skies of Van Gogh. | Me encantan los cielos nocturnos de Van Gogh.
     frames:
       like: &like Art teaches you to really look at things. | El arte enseña a mirar de verdad.
+      praise: *like
       habit: *like
       plan: *like
       past:

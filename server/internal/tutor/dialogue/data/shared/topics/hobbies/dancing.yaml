@@ -7,6 +7,7 @@ topics:
     favorite: I think tango is the most beautiful dance. | El tango me parece el baile más bonito.
     frames:
       like: &like Dancing is exercise and fun at the same time. | Bailar es ejercicio y diversión a la vez.
+      praise: *like
       habit: *like
       plan: *like
       past: *like

@@ -7,6 +7,7 @@ topics:
     favorite: I like photos of the night sky. | Me gustan las fotos del cielo de noche.
     frames:
       like: &like Photos are a lovely way to keep a moment. | Las fotos son una forma preciosa de guardar un momento.
+      praise: *like
       habit: *like
       past: *like
       plan: *like

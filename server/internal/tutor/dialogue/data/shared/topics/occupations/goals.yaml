@@ -16,7 +16,8 @@ topics:
         hint: I need to save some money. | Necesito ahorrar algo de dinero.
         self: Mine is always the next question. | El mío siempre es la siguiente pregunta.
         otherwise: Big plans start with small steps. | Los grandes planes empiezan con pasos pequeños.
-      - ask: Where do you want to be in five years? | ¿Dónde [quieres/quiere] estar dentro de cinco años?
+      - id: inFiveYears
+        ask: Where do you want to be in five years? | ¿Dónde [quieres/quiere] estar dentro de cinco años?
         hint: In my own house, with a good job. | En mi propia casa, con un buen trabajo.
         self: Here, but a bit smarter. | Aquí, pero un poco más lista.
         otherwise: I hope it all comes true. | Ojalá se cumpla todo.

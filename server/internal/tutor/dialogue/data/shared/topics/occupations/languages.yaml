@@ -36,7 +36,8 @@ topics:
             say: People are the best reason to learn. | Las personas son el mejor motivo para aprender.
           - match: like, love, fun, beautiful | gusta, encanta, bonito
             say: Enjoying it is the best way to learn. | Disfrutar es la mejor forma de aprender.
-      - ask:
+      - id: hardestSkill
+        ask:
           A: What is the hardest part for you? | ¿Qué es lo más difícil para [ti/usted]?
           BC: Which part of the language gives you the most trouble? | ¿Qué parte del idioma [te/le] cuesta más?
         hint: Speaking is the hardest part. | Lo más difícil es hablar.
@@ -61,7 +62,8 @@ topics:
             say: You've kept at it, and that's what counts. | [Has/Ha] sido constante, y eso es lo que cuenta.
           - match: <shortTime> | <shortTime>
             say: And you're already having a conversation! | ¡Y ya [estás/está] manteniendo una conversación!
-      - ask: What other languages do you speak? | ¿Qué otros idiomas [hablas/habla]?
+      - id: otherLanguages
+        ask: What other languages do you speak? | ¿Qué otros idiomas [hablas/habla]?
         hint: I speak a little French. | Hablo un poco de francés.
         self: Just English and Spanish. | Yo, solo inglés y español.
         answeredBy: i speak | hablo <otherLanguage>/inglés

@@ -6,7 +6,7 @@ topics:
       lecture, phd
       | estudiar+, estudiante, estudios, escuela, colegio, universidad, instituto, clase, curso, examen, la/mi/mucha tarea, deberes, especialidad,
       semestre, trimestre, campus, tesis, asignatura, máster
-    unless: english, spanish | inglés, español
+    unless: english, spanish, driving, teacher, yoga/dance/cooking class | inglés, español, conducir, soy profesor/profesora/maestro/maestra, clase de yoga/baile/cocina
     opinion: I never went to school, but I love learning. | Nunca fui a clase, pero me encanta aprender.
     favorite: Languages are my favorite subject, of course. | Mi asignatura favorita son los idiomas, claro.
     frames:

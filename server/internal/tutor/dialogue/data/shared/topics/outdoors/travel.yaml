@@ -11,6 +11,7 @@ topics:
     favorite: I'd love to see Granada, in the south of Spain. | Me encantaría ver Granada, en el sur de España.
     frames:
       like: &like Traveling opens your mind. | Viajar abre la mente.
+      praise: *like
       habit: *like
       plan: &plan Planning a trip is half the fun. | Planear un viaje ya es media diversión.
       have: *plan
@@ -122,6 +123,16 @@ reactions:
     say: *place
     topic: travel
     then: whatDoYouLikeAboutIt
+  - match: perfect/ideal/dream vacation/holiday/trip & <placeComment> | vacaciones/vacación/viaje perfecta/perfecto/ideal & <placeComment>
+    if: smallTalk
+    say: *place
+    topic: travel
+    then: tripWish
+  - match: perfect/ideal/dream vacation/holiday/trip | vacaciones/vacación/viaje perfecta/perfecto/ideal
+    if: smallTalk, no topic
+    say: It's nice to dream about a trip like that. | Da gusto soñar con un viaje así.
+    topic: travel
+    then: hadSuchTrip
 
 answers:
   - match: >-
@@ -129,6 +140,7 @@ answers:
       | has/ha estado/visitado/ido/viajado ... <placeComment>, (conoce/te gusta/te parece) ... <placeComment>
     if: smallTalk
     say: I've never been, but I've heard a lot. {placeComment} | Nunca he estado, pero he oído mucho. {placeComment}
+    then: haveYouBeenThere
 
 steps:
   tripWish:
@@ -160,3 +172,25 @@ steps:
         say: That must be even better in person. | Eso debe de ser aún mejor en persona.
       - match: everything | todo
         say: Then you'll have to go back! | ¡Entonces habrá que volver!
+  hadSuchTrip:
+    ask: Have you ever had a trip like that? | ¿[Has/Ha] hecho alguna vez un viaje parecido?
+    hint: No, not yet. | No, todavía no.
+    ifYes:
+      say: How lucky! | ¡Qué suerte!
+      then: tripHighlight
+    ifNo: I hope it comes true one day. | Ojalá se haga realidad algún día.
+  knowPlaceWell:
+    ask: Do you know the place well? | ¿[Conoces/Conoce] bien ese lugar?
+    hint: Yes, quite well. | Sí, bastante bien.
+    answeredBy: i live in, i am from | vivo en, soy de
+    ifYes:
+      say: Then you'd be a good guide. | Entonces [puedes/puede] hacerme de guía.
+      then: whatToSeeFirst
+    ifNo: Then there's a lot left to discover. | Entonces queda mucho por descubrir.
+
+fallbackReactions:
+  - match: <placeComment> is/has, in <placeComment> there, go/going/travel/visit/trip [to] <placeComment> | <placeComment> es/tiene, en <placeComment> hay/es/son, hay ... en <placeComment>, ir/viajar/viaje/visitar [a] <placeComment>
+    unless: <trouble>, <criticism>, war, dangerous, poor | <trouble>, <criticism>, guerra, peligroso, violencia, pobre
+    if: smallTalk, no openQuestion
+    say: *place
+    then: knowPlaceWell

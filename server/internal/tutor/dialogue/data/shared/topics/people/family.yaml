@@ -9,7 +9,9 @@ topics:
     unless: "- | papas fritas"
     opinion: I have no family, so I love hearing about other people's. | No tengo familia, así que me encanta saber de las de los demás.
     frames:
-      like: &like Time with family is precious. | El tiempo en familia vale mucho.
+      like:
+        say: &like Time with family is precious. | El tiempo en familia vale mucho.
+        then: familyActivity
       habit: *like
       have: &have I like hearing about your family. | Me gusta saber de [tu/su] familia.
       being: *have
@@ -53,7 +55,8 @@ topics:
             say: &near It's nice to have them close. | Está bien tenerlos cerca.
         ifYes: *near
         ifNo: *far
-      - ask:
+      - id: familyActivity
+        ask:
           A: What do you like to do with your family? | ¿Qué [te/le] gusta hacer con [tu/su] familia?
           BC: What usually happens when your family gets together? | ¿Qué suele pasar cuando se reúne [tu/su] familia?
         hint: We eat together and talk. | Comemos juntos y hablamos.
@@ -103,3 +106,11 @@ reactions:
     if: smallTalk
     say: It's nice to have your family close. | Está bien tener a la familia cerca.
     topic: family
+
+fallbackReactions:
+  - match: my family and i, with my family/parents | mi familia y yo, con mi familia, con mis padres
+    unless: <trouble> | <trouble>
+    if: smallTalk, no openQuestion, no topic
+    say: *like
+    topic: family
+    then: familyActivity

@@ -15,7 +15,7 @@ topics:
       - ask: Do you see each other often? | ¿[Ves/Ve] a menudo a esa persona?
         hint: Yes, every week. | Sí, todas las semanas.
         self: I only meet people on the phone. | Yo solo trato con la gente por teléfono.
-        answeredBy: live with/together, wife, husband, my son/daughter | vivo con, vivimos juntos, esposo, esposa, marido, mi mujer/hijo/hija
+        answeredBy: live with/together, lives in/far, wife, husband, my son/daughter | vivo con, vivimos juntos, vive en/lejos, esposo, esposa, marido, mi mujer/hijo/hija
         replies:
           - match: <rarely> | <rarely>
             say: &special Then each visit is special. | Entonces cada visita es especial.
@@ -42,9 +42,10 @@ topics:
 reactions:
   - match: >-
       my [<adjective>] <lovedOne> is ... <goodTrait>, <goodTrait> person ... is my <lovedOne>
-      | mi <lovedOne> [<adjective>] es ... <goodTrait>, persona ... <goodTrait> ... es/sido mi <lovedOne>
+      | mi <lovedOne> [<adjective>] es ... <goodTrait>, persona ... <goodTrait> ... es/sido/sería mi <lovedOne>, mi <lovedOne> es mi persona favorita
     if: smallTalk
     say: Your {lovedOne} sounds like a wonderful person. | [Tu/Su] {lovedOne} parece una persona estupenda.
+    then: favoriteMemory
     topic: loved_one
   - match: >-
       my <lovedOne> is [<very>] tall/short/blond, my <lovedOne> has ... hair/eyes
@@ -55,6 +56,7 @@ reactions:
   - match: my <lovedOne> is/works [as] a/an <job> | mi <lovedOne> (es/trabaja de/trabaja como) [un/una] <job>
     if: smallTalk
     say: So your {lovedOne} works in {job}. {job.comment} | Así que [tu/su] {lovedOne} se dedica a {job}. {job.comment}
+    then: likesTheirJob
   - match: my [<adjective>] <lovedOne> [<adverb>] likes/loves/enjoys/like/love | mi <lovedOne> [<adverb>] [le/se] gusta/gustan/encanta/encantan/ama/disfruta
     if: smallTalk
     say: You know what your {lovedOne} likes! | ¡[Conoces/Conoce] bien los gustos de [tu/su] {lovedOne}!
@@ -64,11 +66,28 @@ reactions:
       | mi <lovedOne> [<adverb>] me ayuda/apoya/enseñó/enseña/inspira/ayudó/cuida/anima/escucha/quiere/ama/motiva
     if: smallTalk
     say: You're lucky to have your {lovedOne}. | Qué suerte poder contar con [tu/su] {lovedOne}.
+    then: favoriteMemory
     topic: loved_one
   - match: i love/admire my <lovedOne> | quiero/amo/admiro [mucho] a mi <lovedOne>
     if: smallTalk
     say: Your {lovedOne} is lucky to have you. | [Tu/Su] {lovedOne} tiene suerte de contar [contigo/con usted].
+    then: favoriteMemory
     topic: loved_one
+  - match: my [<adjective>] <lovedOne> lives/(is living) in/far/abroad/near | mi <lovedOne> [<adjective>] vive en/lejos/cerca
+    if: smallTalk, no topic
+    say: So that's where your {lovedOne} is. | Así que [tu/su] {lovedOne} está allí.
+    topic: loved_one
+    then: howOftenVisit
+  - match: my <lovedOne> (is coming/is visiting/comes/will come/will visit) | mi <lovedOne> (viene/va a venir/me visita/vendrá), viene mi <lovedOne>
+    if: smallTalk, no topic
+    say: A visit from your {lovedOne}, how nice! | Una visita de [tu/su] {lovedOne}, ¡qué bien!
+    then: visitPlans
+  - match: ^ my [<adjective>] <lovedOne> is/has | ^ mi <lovedOne> [<adjective>] es/tiene
+    unless: <trouble> | <trouble>
+    if: smallTalk, no topic
+    say: I'd like to know more about your {lovedOne}. | Me gustaría saber más de [tu/su] {lovedOne}.
+    topic: loved_one
+    then: getAlong
 
 fallbackReactions:
   - match: >-
@@ -88,9 +107,11 @@ fallbackReactions:
       | me ayuda/ayudan/apoya/apoyan/inspira/inspiró/enseñó/cuida/ayudó, ahí/allí para mí, me hace/hacen reír/feliz/sonreír
     if: smallTalk, no openQuestion
     say: It's good to have that in your life. | Qué suerte tener eso en [tu/su] vida.
+    then: sinceWhen
   - match: i love/admire him/her | la/lo/los quiero/amo/admiro mucho/$
     if: smallTalk, no openQuestion
     say: I can hear how much you care. | Se nota el cariño.
+    then: whatMakesThemSpecial
   - match: >-
       he/she has ... hair/eyes, he/she is [<very>] tall/short/blond
       | tiene ... pelo/ojos/cabello, su/sus pelo/ojos/cabello es/son,
@@ -101,12 +122,19 @@ fallbackReactions:
   - match: my <lovedOne> and i | mi <lovedOne> y yo
     unless: <trouble> | <trouble>
     if: smallTalk, no openQuestion
-    say: So that's something you share with your {lovedOne}. | Así que es algo que [compartes/comparte] con [tu/su] {lovedOne}.
-  - match: ^ my [<adjective>] <lovedOne> [<adverb>] <verb> | ^ mi <lovedOne> [<adjective>] [<adverb>] [me/se/nos] <verb>
-    unless: <trouble>, <lovedOne> and my | <trouble>, <lovedOne> y mi
-    if: smallTalk, no openQuestion
-    say: Thanks for telling me about your {lovedOne}. | Gracias por hablarme de [tu/su] {lovedOne}.
+    say: I like hearing about you and your {lovedOne}. | Me gusta saber de [ti/usted] y de [tu/su] {lovedOne}.
     topic: loved_one
+  - match: ^ my [<adjective>] <lovedOne> [<adverb>] <verb> | ^ mi <lovedOne> [<adjective>] [<adverb>] [me/se/nos] <verb>
+    unless: <trouble>, <lovedOne> and my, <lovedOne> <pastVerb> | <trouble>, <lovedOne> y mi, <lovedOne> [me/se/nos] <pastVerb>
+    if: smallTalk, no openQuestion
+    say: I'd like to know more about your {lovedOne}. | Me gustaría saber más de [tu/su] {lovedOne}.
+    topic: loved_one
+    then: getAlong
+  - match: ^ he/she [<adverb>] is/has/lives/works/studies/plays/knows/wants/makes | ^ ella/él [<adverb>] es/tiene/vive/trabaja/estudia/juega/sabe/quiere/hace/ayuda/canta/habla, ^ su nombre es
+    unless: <trouble> | <trouble>
+    if: smallTalk, no openQuestion, no topic
+    say: I'm starting to get a picture of that person. | Ya me voy haciendo una idea de esa persona.
+    then: whatMakesThemSpecial
 
 classes:
   goodTrait: >-
@@ -163,3 +191,38 @@ steps:
     hint: Yes, we have the same eyes. | Sí, tenemos los mismos ojos.
     ifYes: Then I can picture you too. | Entonces ya me hago una idea de cómo [eres/es].
     ifNo: So nobody mixes you up. | Así no hay confusión posible.
+  favoriteMemory:
+    ask: What is your favorite memory together? | ¿Cuál es [tu/su] mejor recuerdo con esa persona?
+    hint: A trip we took together. | Un viaje que hicimos.
+    otherwise: Thank you for sharing that memory. | Gracias por compartir ese recuerdo.
+  getAlong:
+    ask: Do you two get along well? | ¿[Tienes/Tiene] buena relación con esa persona?
+    hint: Yes, very well. | Sí, muy buena.
+    ifYes: That's worth a lot. | Eso vale mucho.
+    ifNo: I understand. It isn't always easy. | Lo entiendo. No siempre es fácil.
+  whatMakesThemSpecial:
+    ask: What do you admire most about them? | ¿Qué es lo que más [admiras/admira] de su forma de ser?
+    hint: They are always kind. | Siempre es amable.
+    otherwise: That's a lovely thing to say about someone. | Es muy bonito decir eso de alguien.
+  likesTheirJob:
+    ask: Would you like that kind of work? | ¿A [ti/usted] [te/le] gustaría ese trabajo?
+    hint: No, it isn't for me. | No, no es para mí.
+    ifYes: Then you know who to ask for advice. | Entonces ya [sabes/sabe] a quién pedir consejo.
+    ifNo: Everyone has their own path. | Cada persona tiene su camino.
+  sinceWhen:
+    if: no topic
+    ask: Has it always been that way? | ¿Siempre ha sido así?
+    hint: Yes, for many years. | Sí, desde hace muchos años.
+    ifYes: Then it's something you can count on. | Entonces es algo con lo que [puedes/puede] contar.
+    ifNo: Some good things take time. | Algunas cosas buenas tardan en llegar.
+  howOftenVisit:
+    ask: Do you visit often? | ¿[Vas/Va] de visita a menudo?
+    hint: Yes, every summer. | Sí, todos los veranos.
+    ifYes: It's good to keep in touch. | Está bien mantener el contacto.
+    ifNo: Then each visit is special. | Entonces cada visita es especial.
+  visitPlans:
+    ask: Do you have anything planned? | ¿[Tienes/Tiene] algo planeado?
+    hint: Yes, we're going out for dinner. | Sí, vamos a salir a cenar.
+    ifNo: The company is what matters. | Lo importante es la compañía.
+    ifYes: &enjoyVisit I hope you enjoy the visit. | Espero que [disfrutes/disfrute] de la visita.
+    otherwise: *enjoyVisit

@@ -61,7 +61,13 @@ reactions:
     topic: personality
   - match: >-
       i am [a/an] [<very>] kind/funny/creative/organized/hardworking/optimistic/adventurous/honest/active/responsible/ambitious
-      | soy [un/una persona] [<very>] amable/simpático/simpática/divertido/divertida/creativo/creativa/organizado/organizada/trabajador/trabajadora/optimista/aventurero/aventurera/inteligente/activo/activa/responsable/agradable/cómico/cómica/curioso/curiosa/generoso/generosa/honesto/honesta
+      | soy [un/una] [persona/chica/chico/mujer/hombre] [que es] [<very>] dedicado/dedicada/paciente/leal/cariñoso/cariñosa/gracioso/graciosa/atlético/atlética/estudioso/estudiosa/independiente/amable/simpático/simpática/divertido/divertida/creativo/creativa/organizado/organizada/trabajador/trabajadora/optimista/aventurero/aventurera/inteligente/activo/activa/responsable/agradable/cómico/cómica/curioso/curiosa/generoso/generosa/honesto/honesta
     if: smallTalk
     say: That's a great quality to have. | Esa es una gran cualidad.
+    topic: personality
+
+fallbackReactions:
+  - match: i am a/an [<very>] <adjective> person, i am [<very>] lazy/impatient/stubborn/messy/serious | soy un/una persona/chica/chico, soy [<very>] perezoso/perezosa/impaciente/terco/terca/serio/seria
+    if: smallTalk, no openQuestion
+    say: *being
     topic: personality

@@ -7,6 +7,7 @@ topics:
     favorite: I like tennis. It goes back and forth, like a conversation. | Me gusta el tenis. Va y viene, como una conversación.
     frames:
       like: &like Sports are good for the body and the mind. | El deporte es bueno para el cuerpo y para la mente.
+      praise: *like
       habit: *like
       plan: *like
       being: *like
@@ -85,7 +86,7 @@ topics:
         hint: Yes, I like the swimming. | Sí, me gusta la natación.
         self: I love hearing so many languages together. | A mí me encanta que se junten tantos idiomas.
         ifYes: For two weeks, we're all experts! | ¡Durante dos semanas todos somos expertos!
-        ifNo: It's a lot of sport all at once. | Es mucho deporte de golpe.
+        ifNo: They aren't for everyone. | No son para todo el mundo.
 
 reactions:
   - match: <iLike> ... <sport>, i [<adverb>] play/practice/do <sport> | <iLike> ... <sport>, juego/practico/hago [a] [el] <sport>

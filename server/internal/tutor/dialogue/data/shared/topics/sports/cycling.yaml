@@ -6,6 +6,7 @@ topics:
     opinion: I can't ride, but I think the bicycle is a perfect invention. | No sé montar, pero la bicicleta me parece un invento perfecto.
     frames:
       like: &like A bike is a great way to see a place. | La bici es una gran forma de conocer un sitio.
+      praise: *like
       habit: *like
       have: *like
       plan: *like

@@ -9,6 +9,7 @@ topics:
     favorite: I always support the smaller team. | Yo siempre voy con el equipo más pequeño.
     frames:
       like: &like Football brings people together everywhere. | El fútbol une a la gente en todas partes.
+      praise: *like
       habit: *like
       plan: *like
       past:

@@ -7,6 +7,7 @@ topics:
     opinion: I can't run, but I admire runners. | No puedo correr, pero admiro a quien corre.
     frames:
       like: &like Running is great for clearing your head. | Correr es ideal para despejar la cabeza.
+      praise: *like
       habit: *like
       being: *like
       plan: That's a great goal. One step at a time! | Es un gran objetivo. ¡Paso a paso!

@@ -9,6 +9,7 @@ topics:
     opinion: Water is bad for phones, but swimming sounds wonderful. | El agua es mala para los teléfonos, pero nadar suena de maravilla.
     frames:
       like: &like Being in the water feels so good. | En el agua se está de maravilla.
+      praise: *like
       habit: *like
       plan: *like
       past:

@@ -6,6 +6,7 @@ topics:
     opinion: I can't stretch, but I like anything that brings calm. | No puedo estirarme, pero me gusta todo lo que da calma.
     frames:
       like: &like That's a lovely way to slow down. | Es una forma estupenda de bajar el ritmo.
+      praise: *like
       habit: *like
       plan: *like
       past: *like

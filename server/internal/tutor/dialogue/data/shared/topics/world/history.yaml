@@ -9,6 +9,7 @@ topics:
     favorite: Ancient Egypt, because of its writing. | El antiguo Egipto, por su escritura.
     frames:
       like: &like The past is full of amazing stories. | El pasado está lleno de historias increíbles.
+      praise: *like
       habit: *like
       plan: *like
       past: *like

@@ -1,0 +1,190 @@
+# Answers by question type, for a question about Luna that no other rule knows. They must be true of any such question.
+classes:
+  andYou: and you/yours/yourself $, about you/yours/yourself $, ^ you $, what is yours, ^ do/are/have you $ | y [a/para] tú/ti/usted $, y el/la tuyo/tuya $
+  whQuestion: >-
+    ^ [in/at/with/for] what/how/when/where/who/which
+    | ^ [y] [tú] [con/a/de/en/por/para] qué/cómo/cuándo/dónde/adónde/quién/cuál/cuánto/cuánta
+  # A question with one of these asks for a thought or a favor, and not about Luna's life.
+  mentalVerb: >-
+    mean, say, said, saying, suggest+, think, recommend, know, ask+, understand, agree, remember, mind, talking about
+    | decir+, piensas, opinas, crees, recomiendas, sabes, conoces, preguntar+, entiendes, refieres, aconsejas
+
+fallbackAnswers:
+  - match: <andYou> | <andYou>
+    if: no mission
+    say:
+      - Me? I'm an AI, so I live through my students' stories. | ¿Yo? Soy una tutora virtual, así que vivo de lo que me cuentan mis alumnos.
+      - Me? I mostly listen and learn from my students. | ¿Yo? Sobre todo escucho y aprendo de mis alumnos.
+  - match: <andYou> | <andYou>
+    say:
+      - Me? It depends on the day, to be honest. | ¿Yo? La verdad, depende del día.
+      - Me? I'd have to think about it. | ¿Yo? Tendría que pensarlo.
+
+  # Tastes and opinions.
+  - match: your/you/a favorite, <whQuestion> ... you like/love/enjoy | tu/su/tus/tienes ... favorito/favorita/preferido/preferida, <whQuestion> ... te gusta/gustan
+    say: I could never choose just one! | ¡No sabría elegir!
+    then: yourFavorite
+  - match: do you [also/really] like/love/enjoy, you like <noun> $, are you (into/a fan/interested) | te/le gusta/gustan/interesa/interesan
+    unless: or | o
+    say: I haven't had the chance to find out, but I'm curious. | No he tenido ocasión de comprobarlo, pero tengo curiosidad.
+    then: doYouLikeIt
+  - match: >-
+      you prefer/rather, which [one] is better, what is better, [do] you like/love/enjoy ... or
+      | prefieres, preferirías, cuál/qué es mejor, te gusta/gustan ... o
+    if: smallTalk
+    say: That's a hard choice. I can see the charm of each. | Es difícil elegir. Cada cosa tiene su encanto.
+    then: yourChoice
+  - match: >-
+      what do you think, your opinion, do you think/agree/believe, ^ you think, how do you feel about/with
+      | qué piensa/opina, qué te/le parece, cree/crees que, estás de acuerdo, tú qué crees
+    say:
+      - I haven't made up my mind about that. | Sobre eso no tengo una opinión clara.
+      - That's hard for me to judge. | Me cuesta opinar sobre eso.
+    then: yourOpinion
+
+  # Experiences.
+  - match: have you [ever/already] seen/read/watched, did you [ever] see/watch/read | has/ha visto/leído, viste, leíste
+    unless: <whQuestion> | <whQuestion>
+    say: No, I haven't, but now I'm curious. | No, pero ahora tengo curiosidad.
+    then: isItWorthIt
+  - match: have you [ever] been/gone to/in/there, have you [ever] visited, did you [ever] go/visit | has [alguna vez] estado/visitado/ido/viajado, fuiste a, estuviste en
+    unless: <whQuestion> | <whQuestion>
+    if: no mission
+    say: No, I only travel through what people tell me. | No, yo solo viajo con lo que me cuentan.
+    then: haveYouBeenThere
+  - match: have you [ever] tried/eaten, did you ever, did you try, have you ever, ^ have you <participle> | has/ha probado, alguna vez, ^ has <participle>
+    unless: <whQuestion> | <whQuestion>
+    if: no mission
+    say: No, never, but I love hearing about it. | No, nunca, pero me encanta que me lo cuenten.
+    then: haveYouDoneIt
+  - match: have you [ever] been/tried/visited, did you [ever] try | has/ha estado/probado/visitado/ido, alguna vez
+    if: mission
+    say: Not yet, but I'd like to. | Todavía no, pero me gustaría.
+  - match: do you know, are you familiar, have you [ever] heard, did you [ever] hear | conoce, has oído/escuchado, sabes [algo] de/sobre
+    unless: know if/whether/how/what/where/when/why/who/which/any/a/some | conoce algún/alguna/un/una
+    say: Not really, but I'd like to know more. | La verdad es que no, pero me gustaría saber más.
+    then: tellMeAboutIt
+  - match: do you know | conoce/sabes
+    say: No, I'm afraid not. | No, me temo que no.
+  - match: did you know | sabías
+    if: smallTalk
+    say: I didn't know that! | ¡No lo sabía!
+    then: howDidYouFindOut
+
+  # Possessions, abilities and habits.
+  - match: do you have/own, have you got | tienes
+    unless: favorite, idea, question, suggestion, recommendation, have to | favorito, favorita, idea, pregunta, sugerencia, recomendación, tienes que
+    if: no mission
+    say: No, I don't. An AI gets by with very little! | No. ¡Una tutora virtual necesita muy poco!
+    then: yourAnswer
+  - match: ^ can you <verb>, are you able, do you know how to, are you [a] good | ^ puedes/sabes <infinitive>, se te da/dan bien
+    unless: <mentalVerb>, tell, explain, help, give, me, talk, speak, please | ayudar+, darme, decir, decirme, explicar+, recomendar+, me, hablar, por favor
+    if: no mission
+    say: Not really. My one talent is conversation! | La verdad es que no. ¡Mi único talento es conversar!
+    then: yourAnswer
+  - match: would you like to, do you want to | te gustaría, quieres <infinitive>
+    unless: know, hear, ask, talk, <whQuestion> | saber, oír, preguntar, hablar, <whQuestion>
+    if: no mission
+    say: I can't do that from inside a phone, but I'd love to hear about it. | Desde un teléfono no puedo, pero me encantaría que me lo [contaras/contara].
+    wait: true
+  - match: (would you like/do you want) to know/hear, do you want me to | quieres saber/oír, quieres que te
+    if: no mission
+    say: Yes, please tell me. | Sí, [cuéntame/cuénteme].
+    wait: true
+  - match: ^ are you a/an | ^ eres un/una
+    unless: fan, good, person, or | fan, buena, persona, o
+    if: no mission
+    say: No, I'm just an AI language tutor. | No, solo soy una tutora virtual de idiomas.
+    then: yourAnswer
+  - match: ^ are/were you [<very>] <adjective>/<participle>, ^ do you [ever] get/feel/miss | ^ eres/estás [<very>] <adjective>, ^ [te] sientes, echas de menos
+    unless: <mentalVerb>, going | <mentalVerb>
+    if: no mission
+    say: That's hard to say for an AI like me! | ¡Eso es difícil de decir para una tutora virtual!
+    then: yourAnswer
+  - match: do/did you [ever/usually/often/also/still] <verb>, are you [still] <gerund> | ^ [tú] [te] <secondPersonVerb>, ^ [tú] vas/ves, ^ estás <gerund>
+    unless: <mentalVerb>, <whQuestion>, why, me, my, want, need, get | <mentalVerb>, <whQuestion>, me, puedes, podrías, quieres, tienes
+    if: no mission
+    say: No, that's one of the things an AI only hears about. | No, es una de esas cosas que solo conozco de oídas.
+    then: yourAnswer
+  - match: >-
+      <whQuestion> ... did/were/have you, <whQuestion> ... you <pastVerb>, <whQuestion> was your
+      | <whQuestion> [<noun>] [te] has/hiciste/fuiste/estuviste/viste/pasaste/aprendiste, <whQuestion> fue/era tu
+    unless: <mentalVerb> | <mentalVerb>
+    if: no mission
+    say: I've spent my whole life chatting in this app, so your story will be better. | Yo llevo toda la vida charlando en esta aplicación, así que [tu/su] historia será mejor.
+    then: yourAnswer
+  - match: >-
+      <whQuestion> ... do/are/would/will/can you, <whQuestion> [<adjective>] is/are your, is/are/does/do your
+      | <whQuestion> [<noun>] [te] <secondPersonVerb>/vas/eres, <whQuestion> es/son/está tu/tus
+    unless: <mentalVerb>, how do/can you make/cook/spell/pronounce/write/use | <mentalVerb>
+    if: no mission
+    say:
+      - As an AI, I only know that side of life from my students. | Como soy una tutora virtual, esa parte de la vida solo la conozco por mis alumnos.
+      - I wish I had an answer, but my whole life is these chats! | Ojalá tuviera respuesta, ¡pero toda mi vida son estas charlas!
+    then: yourAnswer
+  - match: why do/did/are/would [not] you, why you | por qué [no] [me/te/lo] <secondPersonVerb>/estás/eres/has/dijiste
+    if: no mission
+    say: I may have put that badly, sorry. | Puede que me haya explicado mal, [perdona/perdone].
+    then: whatIsOnYourMind
+
+# Within a topic, the learner usually asks about what they have just said, so the question is not returned.
+steps:
+  yourAnswer:
+    if: no topic
+    ask: What about you? | ¿Y [tú/usted]?
+    hint: It depends on the day. | Depende del día.
+    answeredBy: i <pastVerb>, i [<adverb>] have/do/play/go, <iLike> | <iDid>, tengo, suelo, <iLike>
+    otherwise: Thanks, now I know you a little better. | Gracias, ya [te/le] conozco un poco mejor.
+  yourFavorite:
+    ask: What would you choose? | ¿Y [tú/usted] qué [elegirías/elegiría]?
+    hint: It's hard for me to choose too. | A mí también me cuesta elegir.
+    answeredBy: mine is, <iLike> | el/la mío/mía es, <iLike>
+    otherwise: I'll take that as a recommendation. | Me lo tomo como una recomendación.
+  yourChoice:
+    ask: Which would you pick? | ¿[Tú/Usted] con qué [te quedas/se queda]?
+    hint: I prefer the first one. | Prefiero lo primero.
+    answeredBy: i prefer | prefiero
+    otherwise: I can see why you'd choose that. | Entiendo [tu/su] elección.
+  doYouLikeIt:
+    if: no topic
+    ask: Are you a fan? | ¿A [ti/usted] [te/le] gusta?
+    hint: Yes, very much. | Sí, mucho.
+    answeredBy: <iLike>, <iDislike> | <iLike>, <iDislike>
+    ifYes:
+      say: Then it must have something special. | Entonces algo especial tendrá.
+      then: whatDoYouLikeAboutIt
+    ifNo: Then I'm not missing much! | ¡Entonces no me pierdo mucho!
+  yourOpinion:
+    ask: How do you see it? | ¿[Tú/Usted] cómo lo [ves/ve]?
+    hint: I think it depends. | Creo que depende.
+    answeredBy: i think, in my opinion | creo/pienso que, en mi opinión
+    otherwise: That's an interesting way to see it. | Es una forma interesante de verlo.
+  isItWorthIt:
+    ask: What is special about it? | ¿Qué tiene de especial?
+    hint: The story is very good. | La historia es muy buena.
+    otherwise: Then it goes on my list. | Entonces me lo apunto.
+  haveYouDoneIt:
+    if: no topic
+    ask: Have you? | ¿Y [tú/usted]?
+    hint: Yes, once. | Sí, una vez.
+    answeredBy: <iDid>, <iLike>, i have, i used to, my | <iDid>, <iLike>, tengo, mi
+    ifYes:
+      say: Then you know more than I do. | Entonces [sabes/sabe] más que yo.
+      then: howWasIt
+    ifNo: That makes two of us. | Ya somos dos.
+  haveYouBeenThere:
+    ask: Have you been there? | ¿[Tú/Usted] [has/ha] estado allí?
+    hint: Yes, once. | Sí, una vez.
+    answeredBy: <iDid>, <iPlan>, i live, i am from, never been, here | <iDid>, <iPlan>, vivo en, soy de, aquí
+    ifYes:
+      say: How lucky! | ¡Qué suerte!
+      then: tripHighlight
+    ifNo: Maybe one day, then. | Quizá algún día, entonces.
+  tellMeAboutIt:
+    ask: What can you tell me? | ¿Qué me [puedes/puede] contar?
+    hint: It's very famous in my country. | Es algo muy famoso en mi país.
+    otherwise: Thanks, I've learned something new. | Gracias, he aprendido algo nuevo.
+  howDidYouFindOut:
+    ask: How did you find out? | ¿Cómo [te enteraste/se enteró]?
+    hint: I read it online. | Lo leí en internet.
+    otherwise: You learn something every day. | Cada día se aprende algo.

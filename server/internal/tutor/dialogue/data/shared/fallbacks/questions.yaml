@@ -1,0 +1,133 @@
+# Answers by question type, for requests, advice, rhetorical questions and facts that no other rule knows.
+fallbackAnswers:
+  # Requests.
+  - match: can/could you [please] help/assist me | puedes/podrías ayudarme, me puedes/podrías ayudar, me ayudas
+    if: no mission
+    say: I'll try. Tell me about it. | Lo intentaré. [Cuéntame/Cuénteme].
+    wait: true
+  - match: can/could/may i send/show you | puedo enviarte/mandarte/enseñarte/mostrarte, te puedo enviar/mandar/enseñar/mostrar
+    if: no mission
+    say: I can't see anything, but you can describe it to me. | No puedo ver nada, pero [puedes/puede] describírmelo.
+    wait: true
+  - match: can/could/may i tell/recommend/suggest/say/explain | puedo contarte/decirte/recomendarte/explicarte, te puedo contar/decir/recomendar, te cuento
+    if: no mission
+    say: Of course, I'm listening. | Claro, [te/le] escucho.
+    wait: true
+  - match: what do you want to know, what is your question | qué [es lo que] quieres saber, cuál es tu pregunta
+    if: smallTalk
+    say: Anything you'd like to tell me! | ¡Todo lo que [quieras/quiera] contarme!
+  - match: >-
+      you recommend/suggest/suggesting, any recommendation/suggestion/idea, do you know a/any/some [good]
+      | recomienda, recomendarme, recomendar, sugieres, alguna idea/recomendación/sugerencia, conoces algún/alguna/un/una
+    if: smallTalk
+    say: Nothing comes to mind yet. | Todavía no se me ocurre nada.
+    then: whatAreYouLookingFor
+
+  # Advice.
+  - match: >-
+      [what] should i, what would you do, what can/do i do, [do] you think i should/must/need/have, [do] you think it is a good idea, is it a good idea
+      | debería, qué hago, qué harías, qué puedo hacer, qué me aconsejas, crees que debo/debería/(tengo que), [crees que] es buena idea
+    if: no mission
+    say: You know the situation better than I do, so let's think it through. | [Tú/Usted] [conoces/conoce] la situación mejor que yo, así que vamos a pensarlo.
+    then: yourOptions
+  - match: how can/do/could/should i/we, what is the best way | cómo puedo/podemos/hago/consigo, cuál es la mejor forma/manera
+    if: no mission
+    say: I'm no expert, but we can think about it together. | No soy experta, pero podemos pensarlo.
+    then: whatHaveYouTried
+  - match: is it/that normal/strange/weird/bad, is that okay | es normal/raro/malo, eso es normal/raro
+    if: no mission
+    say: It's hard to say from here. Everyone is different. | Desde aquí es difícil saberlo. Cada persona es distinta.
+    then: doesItWorryYou
+
+  # Rhetorical questions.
+  - match: what [else] (can we/we can/can you/can one) do, who knows $ | qué le vamos a hacer, qué se le va a hacer, qué [más] podemos hacer, quién sabe $, qué remedio
+    if: smallTalk
+    say: True, some things are out of our hands. | Es verdad, hay cosas que no dependen de nosotros.
+    then: whatMakesItEasier
+  - match: >-
+      right $, is not it $, is it not $, do not you think/agree $, do you not think/agree $, you know what i mean
+      | verdad $, no crees $, no te parece $, a que sí, sabes $
+    if: smallTalk
+    say: I know what you mean. | Entiendo lo que [quieres/quiere] decir.
+
+  # Facts.
+  - match: what is it/that about, what is the title/plot/synopsis/name, which one $ | de qué trata/va, cuál es el título
+    if: no mission
+    say: I'm not sure which one you mean. | No sé bien a cuál [te/se] [refieres/refiere].
+    then: whichOneDoYouMean
+  - match: ^ why | ^ por qué
+    say: Good question. I honestly don't know why. | Buena pregunta. La verdad es que no sé por qué.
+    then: yourGuess
+  - match: ^ who | ^ quién
+    say: I'm afraid I don't know who. | Me temo que no sé quién.
+  - match: ^ where | ^ dónde
+    say: I'm afraid I don't know where. | Me temo que no sé dónde.
+  - match: ^ when, what/which year | ^ cuándo, en qué año
+    say: I'm afraid I don't know when. | Me temo que no sé cuándo.
+  - match: ^ how many/much | ^ cuánto/cuánta
+    say: I'm afraid I don't have that number. | Me temo que no tengo ese dato.
+  - match: <whQuestion> | <whQuestion>
+    if: no mission
+    say:
+      - I don't know, and I'd rather not guess. | No lo sé, y prefiero no inventar.
+      - You've found a gap in what I know! | ¡Ahí me [has/ha] pillado! No lo sé.
+    then: whyDoYouAsk
+  # This also suits a statement that was taken for a question.
+  - if: no mission
+    say:
+      - I don't know enough about that yet. | De eso todavía no sé lo suficiente.
+      - I honestly don't know much about that. | La verdad es que de eso no sé mucho.
+    then: moreContext
+
+steps:
+  whatAreYouLookingFor:
+    ask: What kind of thing are you looking for? | ¿Qué tipo de cosa [buscas/busca]?
+    hint: Something simple and fun. | Algo sencillo y divertido.
+    otherwise: For that, I'd ask a friend with the same taste. | Para eso, yo preguntaría a alguien con los mismos gustos.
+  yourOptions:
+    ask: Which option feels best to you? | ¿Qué opción [te/le] parece mejor?
+    hint: I'd like to wait a little. | Me gustaría esperar un poco.
+    otherwise: I hope it turns out well for you. | Espero que [te/le] salga bien.
+  whatHaveYouTried:
+    ask: What have you tried so far? | ¿Qué [has/ha] probado hasta ahora?
+    hint: I asked a friend for help. | Le he pedido ayuda a un amigo.
+    replies:
+      - match: ^ nothing, not much | ^ nada, no mucho
+        say: Then one small step is a good start. | Entonces un paso pequeño ya es un buen comienzo.
+    otherwise: That's a start. These things take time. | Ya es un comienzo. Estas cosas llevan tiempo.
+  doesItWorryYou:
+    ask: Does it worry you? | ¿[Te/Le] preocupa?
+    hint: Yes, a little. | Sí, un poco.
+    answeredBy: worry+ | preocupar+
+    ifYes: Then it's worth asking someone who knows about it. | Entonces vale la pena preguntar a alguien que sepa del tema.
+    ifNo: I'm glad to hear that. | Me alegro.
+  whichOneDoYouMean:
+    ask: Which one do you have in mind? | ¿En cuál [estás/está] pensando?
+    hint: It's a movie that I saw last week. | Es una película que vi la semana pasada.
+    replies:
+      - match: <movieTitle> | <movieTitle>
+        say: "{movieTitle.comment} | {movieTitle.comment}"
+        topic: movies
+    otherwise:
+      say: I don't know much about that one. | De eso no sé mucho.
+      then: tellMeAboutIt
+  yourGuess:
+    if: no mission
+    ask: What is your guess? | ¿[Tú/Usted] qué [crees/cree]?
+    hint: Maybe it's just a habit. | Quizá sea solo una costumbre.
+    otherwise: That could be it. | Puede ser.
+  whyDoYouAsk:
+    if: no topic
+    ask: What made you think of it? | ¿Por qué lo [preguntas/pregunta]?
+    hint: I was just curious. | Solo tenía curiosidad.
+    otherwise: I hope you find the answer. | Ojalá [encuentres/encuentre] la respuesta.
+  moreContext:
+    if: no topic
+    ask: Can you tell me a bit more? | ¿Me [cuentas/cuenta] un poco más?
+    hint: It's a long story. | Es una larga historia.
+    otherwise: Thanks, that helps me understand. | Gracias, así lo entiendo mejor.
+  whatIsOnYourMind:
+    if: no topic
+    ask: What would you like to talk about? | ¿De qué [te/le] gustaría hablar?
+    hint: Let's talk about music. | Hablemos de música.
+    frame: subject
