@@ -42,6 +42,14 @@ answers:
     if: new=pet
     say: I have no pet, but I'd love a cat. | Yo no tengo mascota, pero me encantaría tener un gato.
 
+reactions:
+  # Luna is "tú" here, so a long sentence with "le gusta" describes somebody else.
+  - match: "- | ^ le/les gusta/encanta <infinitive>"
+    unless: "- | usted"
+    if: no topic, wordCount>5
+    say: You know their tastes well. | Conoces bien sus gustos.
+    then: sharedTaste
+
 fallbackAnswers:
   - match: <andYou> | <andYou>
     unless: <moodWord> | <moodWord>
@@ -55,9 +63,9 @@ fallbackAnswers:
   - match: >-
       seen/watched/read/like/know/see/watch/tried/(heard of/heard about/familiar with/think of/think about) it/that/this/them/those/him/her [one] [before/too] $,
       is/was/does/did/are/were he/she/they, who/where/when/what is/was/directed/made/wrote it/that/this $, how long/old is/was it, is/was it/that a/an/on/about/good/another,
-      this/that movie/film/book/series/song/show, is/was/in/of the movie/film, who is the director/actor/actress/author
+      this/that movie/film/book/series/song/show, [what year/which year/how long/when/where] is/was/in/of the movie/film, who is the director/actor/actress/author
       | la/lo/los/las has visto/leído/probado, la/lo conoces/viste, quién es [él/ella] $, qué es eso $, esa/esta película/serie/canción, ese/este libro, has oído hablar de eso/él/ella
-    unless: <iDid>, <iLike>, my, called | <iDid>, <iLike>, mi, se llama
+    unless: <iDid>, <iLike>, my, called, would you, trailer | <iDid>, <iLike>, mi, se llama
     if: step=mood, wordCount<13
     say: I'm not sure what you're referring to. | No sé bien a qué te refieres.
     then: whichOneDoYouMean
@@ -79,6 +87,7 @@ steps:
           ^ [<myState>] not [feeling/doing] [<very>] good/well/great/fine/okay,
           ^ [<myState>] [<very>] bad/terrible/awful/horrible ($/today/day/actually/my)
           | ^ no [estoy/va/me va] [<very>] bien, ^ [<myState>] [<very>] mal/fatal/horrible
+        unless: too bad | -
         say: I'm sorry to hear that. | Vaya, lo siento.
         then: whatHappened
       - match: >-

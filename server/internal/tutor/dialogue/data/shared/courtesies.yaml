@@ -65,6 +65,10 @@ reactions:
     if: smallTalk
     say: That's lovely to hear! | ¡Cuánto me alegro!
     then: reasonForJoy
+  - match: <iAm> [<very>] excited/thrilled about/to/for | <iAm> [<very>] emocionado/emocionada/ilusionado/ilusionada de/por/para/con
+    if: smallTalk
+    say: It's nice to have something to look forward to. | Da gusto tener algo que esperar con ganas.
+    then: bestPartAhead
   - match: <iAm> [<very>] bored | estoy [<very>] aburrido/aburrida, me aburro
     unless: <whenever> | <whenever>
     if: smallTalk

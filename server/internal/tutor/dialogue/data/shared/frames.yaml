@@ -28,7 +28,7 @@ frames:
       (i am/we are/i have been) [<adverb>] learning/reading/watching/studying/playing/taking/training/cooking/working/listening/writing/practicing/doing
       | ^ juego, [yo] juego a/con/mucho, yo juego, jugamos, practico, practicamos, veo, vemos, miro, miramos, escucho, escuchamos, leo, cocino,
       cocinamos, horneo, toco, hago, hacemos, suelo, solemos, viajo, salgo, salimos, corro, nado, bailo,
-      ^ [yo] canto/dibujo/camino/estudio/trabajo, pinto, escribo, monto, ^ [yo] entreno, tomo, bebo, yo/siempre como, comemos, compro, medito,
+      ^ [yo] canto/dibujo/camino/estudio/trabajo, pinto, escribo, monto, ^ [yo] entreno, tomo, saco, sacamos, bebo, yo/siempre como, comemos, compro, medito,
       duermo, conduzco, limpio mi/la, me levanto/despierto/acuesto, ^ [yo] desayuno,
       estoy aprendiendo/leyendo/viendo/estudiando/jugando/tomando/cocinando/trabajando/escuchando/escribiendo/haciendo,
       empecé/comencé/empezamos/aprendí/(he empezado) a, nadamos, bailamos, caminamos, corremos, leemos, cantamos, acampamos, celebramos, (paso/pasamos) [mucho] tiempo,

@@ -119,8 +119,14 @@ news:
       (<iAm>/i <adverb> feel/i felt/i feeling) [<very>] sad/depressed/lonely/upset/unhappy/down/miserable/sadness
       | (<iAm>/me sentí/me sentía) [<very>] triste/deprimido/deprimida, me siento [<very>] solo/sola/mal/fatal
     unless: <whenever> | <whenever>
-    say: I'm sorry. That's a hard way to feel. | Lo siento. Es duro sentirse así.
+    say: &sadness I'm sorry. That's a hard way to feel. | Lo siento. Es duro sentirse así.
     then: whatHappened
+  - match: >-
+      (<iAm>/i <adverb> feel) [<very>] sad/depressed/lonely/upset/unhappy/down/miserable & because/when/during/since/sometimes/always/here/without
+      | <iAm> [<very>] triste/deprimido/deprimida & porque/cuando/desde/veces/siempre/aquí/sin, me siento [<very>] solo/sola & porque/cuando/desde/veces/siempre/aquí/sin
+    unless: <whenever> | <whenever>
+    say: *sadness
+    then: whatHelps
   - match: >-
       <iAm> [<very>] angry/furious/annoyed/frustrated/mad, my boss (yelled/shouted/is terrible/is horrible/is awful)
       | estoy [<very>] enfadado/enfadada/enojado/enojada/furioso/furiosa/harto/harta/frustrado/frustrada, mi jefe/jefa me gritó
@@ -196,6 +202,9 @@ news:
   - match: i have [some] bad news $, something bad/terrible happened $ | tengo [una] mala/malas noticia $, pasó algo malo/terrible $
     say: Oh no. What happened? | Vaya. ¿Qué ha pasado?
     wait: true
+  - match: (they/police/i) [have/has/just/finally] found my phone/wallet/key/bag/passport/bike/car/<pet> | encontrado/encontraron/encontré/apareció [a] mi/mis móvil/teléfono/cartera/llave/bolso/pasaporte/bici/bicicleta/coche/<pet>
+    if: no mission
+    say: What a relief! That's great news. | ¡Qué alivio! Es una gran noticia.
 
 steps:
   talkAboutLoss:
@@ -223,7 +232,7 @@ steps:
   whatHappened:
     ask: Do you want to tell me what happened? | ¿[Quieres/Quiere] contarme qué ha pasado?
     hint: I had a lot of problems at work. | He tenido muchos problemas en el trabajo.
-    answeredBy: sad/bad/angry/upset/terrible/down/depressed & because/boss/when/during/since, lonely | triste/mal/enfadado/enfadada/horrible & porque/jefe/jefa/cuando, me siento [<very>] solo/sola
+    answeredBy: sad/bad/angry/upset/terrible/down & because/boss | triste/mal/enfadado/enfadada/horrible & porque/jefe/jefa
     replies:
       - if: answer=yes, wordCount<4
         say: *listening

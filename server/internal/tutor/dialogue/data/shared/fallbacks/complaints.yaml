@@ -14,7 +14,7 @@ fallbackReactions:
     if: smallTalk
     say: That must have been a tense moment. | Tuvo que ser un momento de mucha tensión.
     then: whatHappenedNext
-  - match: <iFeel> scared/afraid/nervous | <iFeel> asustado/asustada/nervioso/nerviosa, (tengo/me da/me dan) [mucho/mucha/un poco de] miedo/vergüenza
+  - match: <iFeel> scared/afraid/nervous | <iFeel> asustado/asustada/nervioso/nerviosa, (tengo/me da/me dan) [mucho/mucha/un gran/un poco de] miedo/vergüenza
     unless: *notTrouble
     if: smallTalk
     say: I understand. It's very human to feel that way. | Lo entiendo. Es muy humano sentirse así.

@@ -185,6 +185,6 @@ steps:
     hint: It's very famous in my country. | Es algo muy famoso en mi país.
     otherwise: Thanks, I've learned something new. | Gracias, he aprendido algo nuevo.
   howDidYouFindOut:
-    ask: How did you find out? | ¿Cómo [te enteraste/se enteró]?
+    ask: How did you find out? | ¿Cómo lo [descubriste/descubrió]?
     hint: I read it online. | Lo leí en internet.
     otherwise: You learn something every day. | Cada día se aprende algo.

@@ -17,7 +17,7 @@ fallbackAnswers:
     if: smallTalk
     say: Anything you'd like to tell me! | ¡Todo lo que [quieras/quiera] contarme!
   - match: >-
-      you recommend/suggest/suggesting, any recommendation/suggestion/idea, do you know a/any/some [good]
+      you recommend/suggest, any recommendation/suggestion/idea, do you know a/any/some [good]
       | recomienda, recomendarme, recomendar, sugieres, alguna idea/recomendación/sugerencia, conoces algún/alguna/un/una
     if: smallTalk
     say: Nothing comes to mind yet. | Todavía no se me ocurre nada.
@@ -42,18 +42,22 @@ fallbackAnswers:
   # Rhetorical questions.
   - match: what [else] (can we/we can/can you/can one) do, who knows $ | qué le vamos a hacer, qué se le va a hacer, qué [más] podemos hacer, quién sabe $, qué remedio
     if: smallTalk
-    say: True, some things are out of our hands. | Es verdad, hay cosas que no dependen de nosotros.
+    say: &outOfOurHands True, some things are out of our hands. | Es verdad, hay cosas que no dependen de nosotros.
     then: whatMakesItEasier
   - match: >-
       right $, is not it $, is it not $, do not you think/agree $, do you not think/agree $, you know what i mean
       | verdad $, no crees $, no te parece $, a que sí, sabes $
     if: smallTalk
     say: I know what you mean. | Entiendo lo que [quieres/quiere] decir.
+  - match: ^ what else $ | -
+    if: smallTalk, wordCount>6
+    say: *outOfOurHands
+    then: whatMakesItEasier
 
   # Facts.
   - match: what is it/that about, what is the title/plot/synopsis/name, which one $ | de qué trata/va, cuál es el título
     if: no mission
-    say: I'm not sure which one you mean. | No sé bien a cuál [te/se] [refieres/refiere].
+    say: I'm not sure what you're referring to. | No sé bien a qué [te refieres/se refiere].
     then: whichOneDoYouMean
   - match: ^ why | ^ por qué
     say: Good question. I honestly don't know why. | Buena pregunta. La verdad es que no sé por qué.
@@ -67,12 +71,16 @@ fallbackAnswers:
   - match: ^ how many/much | ^ cuánto/cuánta
     say: I'm afraid I don't have that number. | Me temo que no tengo ese dato.
   - match: <whQuestion> | <whQuestion>
-    if: no mission
+    if: no mission, wordCount<10
     say:
       - I don't know, and I'd rather not guess. | No lo sé, y prefiero no inventar.
       - You've found a gap in what I know! | ¡Ahí me [has/ha] pillado! No lo sé.
     then: whyDoYouAsk
-  # This also suits a statement that was taken for a question.
+  # These also suit a statement that was taken for a question.
+  - match: ^ am/its/i/my/better | ^ mi/mis/puedo/podemos/sin/hay/una/un/era/estaba/fue
+    if: no mission, no topic
+    say: I'm not sure I understood that. | No sé si lo he entendido bien.
+    then: moreContext
   - if: no mission
     say:
       - I don't know enough about that yet. | De eso todavía no sé lo suficiente.
@@ -85,7 +93,7 @@ steps:
     hint: Something simple and fun. | Algo sencillo y divertido.
     otherwise: For that, I'd ask a friend with the same taste. | Para eso, yo preguntaría a alguien con los mismos gustos.
   yourOptions:
-    ask: Which option feels best to you? | ¿Qué opción [te/le] parece mejor?
+    ask: What would you like to do? | ¿Qué [te/le] gustaría hacer?
     hint: I'd like to wait a little. | Me gustaría esperar un poco.
     otherwise: I hope it turns out well for you. | Espero que [te/le] salga bien.
   whatHaveYouTried:

@@ -106,7 +106,7 @@ fallbackReactions:
 
   # Opinions and remarks on Luna's turn.
   - match: i think/believe [that] <word> <word> <word>, in my opinion | creo/pienso que <word> <word> <word>, en mi opinión
-    unless: think to/about/of | -
+    unless: think to/about/of/so, think i will | -
     if: *unprompted
     say: That's an interesting way to see it. | Es una forma interesante de verlo.
     then: whyDoYouThinkSo

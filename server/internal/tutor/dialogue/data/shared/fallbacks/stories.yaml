@@ -7,9 +7,9 @@ classes:
     ^ then, after that, suddenly, finally, in the end, one day, the next day
     | ^ luego/después/entonces/finalmente, de repente, de pronto, más tarde, por fin, ^ un día, a el día siguiente
   iDidSomething: >-
-    i/we [<adverb>] went/took/got/made/met/found/came/arrived/left/decided/called/drove/spent/finished/opened/asked/told/gave/waited/woke/bought/saw/visited
+    i/we [<adverb>] went/took/got/made/met/came/arrived/left/decided/called/drove/spent/finished/opened/asked/told/gave/waited/woke/bought/saw/visited
     | fui, fuimos, llegué, salí, decidí, volví, regresé, encontré, llamé, desperté, levanté, conocí, pedí, recibí, abrí, subí, puse, dije, di cuenta, empecé, comencé,
-    tuve que, tuvimos que, hice, hicimos, vi, vimos, envié, conduje, corrí, oí, sentí
+    tuve que, tuvimos que, hice, hicimos, vi, vimos, envié, conduje, corrí, oí
   usedTo: >-
     i/we used to
     | solía, solíamos, me/nos gustaba/encantaba/gustaban/encantaban, jugábamos, íbamos, mirábamos, veíamos, hacíamos, pasábamos, comíamos, salíamos, nadábamos,
@@ -20,7 +20,7 @@ fallbackReactions:
       was/were [a/an] [<very>] great/amazing/wonderful/fantastic/fun/beautiful/awesome/perfect, i/we had a [<very>] great/good/wonderful/nice time/day/weekend, i loved it
       | fue/estuvo/era/fueron [un/una <noun>] [<very>] genial/increíble/maravilloso/maravillosa/fantástico/divertido/divertida/precioso/hermoso/hermosa/emocionante/perfecto/inolvidable,
       lo pasé/pasamos [muy] bien/genial, me divertí, nos divertimos, me encantó, fue el/la mejor
-    unless: <trouble> | <trouble>
+    unless: <trouble> | <trouble>, siempre
     if: smallTalk
     say:
       - That sounds wonderful. | Suena de maravilla.
@@ -50,7 +50,7 @@ fallbackReactions:
     then: firstImpression
   - match: <iDidSomething> & <pastTime>/today, i/we had ... <pastTime>/today, <pastTime>/today i/we had | <iDidSomething>/tuve & <pastTime>/hoy, (hoy/esta mañana) he/hemos <participle>
     unless: <trouble> | <trouble>
-    if: smallTalk, no openQuestion, no topic=weekends, wordCount>4
+    if: smallTalk, no topic=weekends, wordCount>4
     say: Oh, I'd like to hear about that. | Ah, quiero saber más de eso.
     then: howDidItGo
   - match: i/we [have] just came/got/arrived/finished/left | acabo/acabamos de llegar/volver/terminar/salir
@@ -68,8 +68,13 @@ fallbackReactions:
       | <storyLink> ... <pastVerb>, <iDidSomething>, llegó, llegaron, dijo, dijeron, decidió, decidieron, encontró, encontraron, empezó a, comenzó a, vio, salió, llamó, preguntó, se fue
     if: smallTalk, no openQuestion, no topic, wordCount>4
     say:
-      - I'm following the story. | [Te/Le] sigo.
+      - Now I'm curious about the rest. | Ahora quiero saber cómo sigue.
       - Oh, really? | ¿Ah, sí?
+    then: whatHappenedNext
+  - match: ^ my <relative>/neighbor/boss/colleague <pastVerb> | ^ mi/mis <relative>/vecino/vecina/jefe/jefa [se/me/nos] <pastVerb>, ^ mi/mis <relative> [se/me/nos] <verb> ... <pastTime>
+    unless: <trouble>, taught, was, were | <trouble>, enseñó, era, eran
+    if: smallTalk, wordCount>6
+    say: Oh, really? | ¿Ah, sí?
     then: whatHappenedNext
 
 steps:

@@ -7,10 +7,16 @@ topics:
     opinion: I can't eat, but food is one of my favorite subjects. | No puedo comer, pero la comida es uno de mis temas favoritos.
     favorite: If I could eat, I'd start with paella. | Si pudiera comer, empezaría por la paella.
     frames:
-      like: Good food is one of life's great pleasures. | La buena comida es uno de los grandes placeres de la vida.
+      like:
+        say: Good food is one of life's great pleasures. | La buena comida es uno de los grandes placeres de la vida.
+        then: bestRecentMeal
       habit: Food says a lot about a person. | La comida dice mucho de una persona.
-      plan: A plan with good food is a good plan. | Un plan con buena comida es un buen plan.
-      past: I hope it was tasty. | Espero que estuviera rico.
+      plan:
+        say: A plan with good food is a good plan. | Un plan con buena comida es un buen plan.
+        then: foodCraving
+      past:
+        say: Oh, I love hearing about food. | Ah, me encanta que me hablen de comida.
+        then: howWasIt
     opener:
       lead: Let's talk about food. | Hablemos de comida.
       ask:
@@ -156,3 +162,10 @@ steps:
     answeredBy: <dish> & <often>/<rarely> | <dish> & (todos los días/siempre/a veces)
     ifYes: Then it really is a favorite. | Entonces sí que es de [tus/sus] favoritos.
     ifNo: Then it feels like a treat. | Así es un pequeño lujo.
+  bestRecentMeal:
+    ask: What is the best thing you've eaten lately? | ¿Qué es lo más rico que [has/ha] comido últimamente?
+    hint: A homemade pizza. | Una pizza casera.
+    replies:
+      - match: <dish> | <dish>
+        say: *dish
+    otherwise: I wish I could try it. | Ojalá pudiera probarlo.

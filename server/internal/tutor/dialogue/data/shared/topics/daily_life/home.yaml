@@ -8,7 +8,9 @@ topics:
     opinion: My home is your phone. It's small, but I like it. | Mi casa es [tu/su] teléfono. Es pequeña, pero me gusta.
     favorite: I'd choose a room full of books. | Yo elegiría una habitación llena de libros.
     frames:
-      like: There's no place like home. | Como en casa, en ningún sitio.
+      like:
+        say: There's no place like home. | Como en casa, en ningún sitio.
+        then: atHomeActivity
       being: &being I'm starting to picture your home. | Ya me voy imaginando [tu/su] casa.
       description: *being
     opener:
@@ -107,3 +109,9 @@ steps:
     hint: Yes, I like it a lot. | Sí, me gusta mucho.
     ifYes: Then you've found the right place. | Entonces [has/ha] encontrado [tu/su] sitio.
     ifNo: Maybe that can change one day. | Quizá eso pueda cambiar algún día.
+  atHomeActivity:
+    ask: What do you most like doing at home? | ¿Qué es lo que más [te/le] gusta hacer en casa?
+    hint: I like reading on the sofa. | Me gusta leer en el sofá.
+    self: Talking, of course! | ¡Hablar, claro!
+    frame: like
+    otherwise: That sounds like a good way to spend time at home. | Parece una buena forma de pasar el rato en casa.

@@ -22,7 +22,7 @@ topics:
         A: Do you watch a lot of movies? | ¿[Ves/Ve] muchas películas?
         BC: Do you find much time for movies? | ¿[Sacas/Saca] tiempo para ver películas?
       hint: Yes, I watch one every week. | Sí, veo una cada semana.
-      answeredBy: <iLike> & movie/film/<movieTitle>, <iLike> ... <movieGenre> | <iLike> & película/cine/<movieTitle>
+      answeredBy: <iLike> & movie/film, <movieTitle>, <movieGenre> & movie/film, what/which ... movie/film | <iLike> & película/cine, <movieTitle>, qué/cuál ... película
       self: I can't watch them, but I love mystery stories. | Yo no puedo verlas, pero me encantan las historias de misterio.
       replies:
         - match: <movieGenre> | <movieGenre>
@@ -100,7 +100,7 @@ topics:
 
 reactions:
   - match: >-
-      <iLike> ... <movieGenre> & movie/film, <iLike> drama/horror/comedy/thriller/romance/(science fiction/sci fi), i [would] [<adverb>] watch ... <movieGenre>
+      <iLike> ... <movieGenre> & movie/film, <iLike> drama/horror/comedy/thriller/romance/(science fiction/sci fi) & <movieGenre>, i [would] [<adverb>] watch ... <movieGenre>
       | <iLike> ... <movieGenre> & película/peli/cine, veo ... <movieGenre>
     unless: star wars, book, novel, read+ | libro, novela
     say: *genre
@@ -147,7 +147,7 @@ fallbackReactions:
     topic: movies
     then: favoriteScene
   - match: >-
-      movie/film is/was [<very>] <praise>, <praise>/favorite/best movie/film, movie/film ... masterpiece/exceptional/hit
+      movie/film is/was [<very>] <praise>, <praise>/favorite/best movie/film, movie/film ... masterpiece/exceptional/hit, found the movie/film <praise>
       | película es/fue/era [<very>] <praise>, película [<very>] <praise>, gran/buena/mejor película
     unless: not, <iPlan> | no, <iPlan>
     if: *unprompted

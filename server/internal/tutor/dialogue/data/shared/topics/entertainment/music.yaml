@@ -24,6 +24,7 @@ topics:
         BC: Is music a big part of your day? | ¿La música es importante en [tu/su] día a día?
       hint: Yes, I listen to music every day. | Sí, escucho música todos los días.
       self: I love it, especially jazz. | A mí me encanta, sobre todo el jazz.
+      answeredBy: <musicGenre>, <musician>, what/which ... music/song/musician/band/singer | <musicGenre>, <musician>, qué/cuál ... música/canción/cantante
       ifYes: Then we have that in common. | Entonces tenemos eso en común.
       ifNo: Silence is nice too. | El silencio también está bien.
     steps:

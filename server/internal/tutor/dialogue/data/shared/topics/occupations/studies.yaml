@@ -14,7 +14,6 @@ topics:
       habit: &habit Student life keeps you busy. | La vida de estudiante da mucho trabajo.
       being: *habit
       description: *habit
-      have: *habit
       plan: I hope your studies go well. | Espero que vayan bien los estudios.
       dislike: I understand. Studying can be hard work. | Lo entiendo. Estudiar puede hacerse pesado.
     opener:
@@ -98,6 +97,10 @@ reactions:
       soy ... estudiante ... <studyField>, mi clase/asignatura favorita es [<a>] <studyField>
     if: smallTalk
     say: *field
+    topic: studies
+  - match: i have [a lot of/lots of/so much] homework, i have classes/lectures | tengo [mucha/muchos/muchas] tarea/deberes/clases
+    if: smallTalk, no topic
+    say: *habit
     topic: studies
 
 lists:

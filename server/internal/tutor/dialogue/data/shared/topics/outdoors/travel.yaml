@@ -117,7 +117,7 @@ reactions:
     say: *place
     topic: travel
     then: tripHighlight
-  - match: <iLike> [<noun>] [is/in] [the] <placeComment> | <iLike> [mucho] [es/de/en] <placeComment>
+  - match: <iLike> [<noun>] [is/in] [the] <placeComment>, <placeComment> is ... favorite | <iLike> [mucho] [es/de/en] <placeComment>, <placeComment> es ... favorito/favorita
     unless: team, football, soccer | equipo, fútbol
     if: smallTalk
     say: *place
@@ -133,6 +133,10 @@ reactions:
     say: It's nice to dream about a trip like that. | Da gusto soñar con un viaje así.
     topic: travel
     then: hadSuchTrip
+  - match: want/like to travel & but & (can not/unable/not possible/impossible/not able) | quiero/gustaría viajar & pero no puedo
+    if: smallTalk
+    say: That's a shame. I hope you can travel soon. | Qué pena. Ojalá [puedas/pueda] viajar pronto.
+    topic: travel
 
 answers:
   - match: >-
@@ -189,7 +193,7 @@ steps:
     ifNo: Then there's a lot left to discover. | Entonces queda mucho por descubrir.
 
 fallbackReactions:
-  - match: <placeComment> is/has, in <placeComment> there, go/going/travel/visit/trip [to] <placeComment> | <placeComment> es/tiene, en <placeComment> hay/es/son, hay ... en <placeComment>, ir/viajar/viaje/visitar [a] <placeComment>
+  - match: <placeComment> is/has, in <placeComment> there, go/going/travel/visit/trip [to] <placeComment> | <placeComment> es/tiene/está, en <placeComment> hay/es/son, hay ... en <placeComment>, ir/viajar/viaje/visitar [a] <placeComment>
     unless: <trouble>, <criticism>, war, dangerous, poor | <trouble>, <criticism>, guerra, peligroso, violencia, pobre
     if: smallTalk, no openQuestion
     say: *place

@@ -15,8 +15,12 @@ topics:
       habit: *like
       have: &have I like hearing about your family. | Me gusta saber de [tu/su] familia.
       being: *have
-      description: *have
-      plan: It's good to make time for family. | Está bien sacar tiempo para la familia.
+      description:
+        say: *have
+        then: familyActivity
+      plan:
+        say: It's good to make time for family. | Está bien sacar tiempo para la familia.
+        then: familyActivity
       past:
         say: Ah, some family time! | ¡Ah, un rato en familia!
         then: howWasIt

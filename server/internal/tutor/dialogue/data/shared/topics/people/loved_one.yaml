@@ -104,7 +104,7 @@ fallbackReactions:
     then: sharedTaste
   - match: >-
       he/she/they [<adverb>] helps/help/supports/support/taught/inspires me, there for me
-      | me ayuda/ayudan/apoya/apoyan/inspira/inspiró/enseñó/cuida/ayudó, ahí/allí para mí, me hace/hacen reír/feliz/sonreír
+      | me ayuda/ayudan/apoya/apoyan/inspira/inspiró/enseñó/cuida/ayudó, ahí/allí para mí, confiar/confío en él/ella, contar/hablar con ella, me hace/hacen reír/feliz/sonreír
     if: smallTalk, no openQuestion
     say: It's good to have that in your life. | Qué suerte tener eso en [tu/su] vida.
     then: sinceWhen
@@ -130,6 +130,11 @@ fallbackReactions:
     say: I'd like to know more about your {lovedOne}. | Me gustaría saber más de [tu/su] {lovedOne}.
     topic: loved_one
     then: getAlong
+  - match: my parents/friends/teachers/grandparents are ... <goodTrait>, they are [<very>] kind/friendly/funny/smart | mis <noun> son ... <goodTrait>/buenos/agradables, <relative> son ... <goodTrait>/buenos, ellos/ellas son ... <goodTrait>
+    unless: "- | ojos, clases, vacaciones"
+    if: smallTalk, no openQuestion, no topic
+    say: It sounds like you're in good company. | Parece que [estás/está] en buena compañía.
+    then: whatMakesThemSpecial
   - match: ^ he/she [<adverb>] is/has/lives/works/studies/plays/knows/wants/makes | ^ ella/él [<adverb>] es/tiene/vive/trabaja/estudia/juega/sabe/quiere/hace/ayuda/canta/habla, ^ su nombre es
     unless: <trouble> | <trouble>
     if: smallTalk, no openQuestion, no topic
