@@ -50,6 +50,13 @@ reactions:
     say: You know their tastes well. | Conoces bien sus gustos.
     then: sharedTaste
 
+fallbackReactions:
+  - match: ^ [<adverb>] <gerund>, ^ i [<adverb>] play/do/make/go/collect/build | ^ <infinitive>, ^ [yo] hago/practico/colecciono/suelo
+    unless: <trouble> | <trouble>
+    if: step=freeTime
+    say: That sounds like a good way to spend your time. | Parece una buena forma de pasar el tiempo.
+    then: hobbyStart
+
 fallbackAnswers:
   - match: <andYou> | <andYou>
     unless: <moodWord> | <moodWord>
@@ -87,19 +94,28 @@ steps:
           ^ [<myState>] not [feeling/doing] [<very>] good/well/great/fine/okay,
           ^ [<myState>] [<very>] bad/terrible/awful/horrible ($/today/day/actually/my)
           | ^ no [estoy/va/me va] [<very>] bien, ^ [<myState>] [<very>] mal/fatal/horrible
-        unless: too bad | -
+        unless: too bad, good at/with/in | -
         say: I'm sorry to hear that. | Vaya, lo siento.
         then: whatHappened
+      - match: tired/exhausted/sleepy & because/work+/study+/shift/sleep+ | cansado/cansada/agotado/agotada & porque/trabajar+/estudiar+/turno/dormir+
+        say: &needsRest Oh, you need a rest. Let's take it easy. | Vaya, necesitas descansar. Vamos con calma.
+        then: timeToRest
       - match: >-
           ^ [<myState>] [<very>] tired/exhausted/sleepy/tiring/exhausting, a bit/little tired, long day/week
           | un poco cansado/cansada, ^ [<myState>] [<very>] cansado/cansada/agotado/agotada/agotador, tengo/con [mucho] sueño, día [muy] largo
-        say: Oh, you need a rest. Let's take it easy. | Vaya, necesitas descansar. Vamos con calma.
+        say: *needsRest
         then: tiredReason
       - match: >-
-          ^ [<myState>] [a] [<very>] busy/hectic, ^ [i have/i had] (a lot of/lots of/much) work, swamped, snowed under
-          | ^ [<myState>] [<very>] ocupado/ocupada/liado/liada, ^ [tengo/con] mucho trabajo/lío
+          ^ [<myState>] [a] [<very>] busy/hectic, crazy/busy day/week, ^ [i have/i had] (a lot of/lots of/much) work, swamped, snowed under
+          | ^ [<myState>] [<very>] ocupado/ocupada/liado/liada, ^ [tengo/con] mucho trabajo/lío, día/semana de locos
         say: That sounds busy. Thanks for making time for me. | Cuánto trabajo. Gracias por sacar un rato para mí.
         then: busyReason
+      - match: ^ [<myState>] [<very>] stressed/nervous/anxious/overwhelmed | ^ [<myState>] [<very>] estresado/estresada/nervioso/nerviosa/agobiado/agobiada/preocupado/preocupada
+        say: I'm sorry. Let's take it easy. | Vaya, lo siento. Vamos con calma.
+        then: whatCalmsYou
+      - match: ^ [<myState>] [<very>] boring/bored | ^ [<myState>] [<very>] aburrido/aburrida
+        say: Let's fix that with a good chat. | Eso se arregla con una buena charla.
+        then: whatIsOnYourMind
       - match: >-
           so so, more or less, could be better/worse, ^ nothing special, as usual/always, ^ meh/normal $
           | ^ [<myState>] (regular/más o menos/así así/tirando/normal/como siempre)
@@ -112,6 +128,7 @@ steps:
           | ^ <myState> [<very>] bien/genial/fenomenal/contento/contenta/feliz/bueno/estupendamente,
           ^ [<very>/todo] bien/genial/fenomenal/contento/contenta/feliz/excelente/estupendamente
         unless: good at/with/in, <moreNews> | bueno en/para, <moreNews>
+        if: wordCount<13
         say: *glad
   busyReason:
     ask: What is keeping you so busy? | ¿Qué es lo que te quita tanto tiempo?
@@ -122,7 +139,7 @@ steps:
     ask: Have you had a busy day? | ¿Has tenido un día muy ocupado?
     hint: Yes, I worked a lot. | Sí, he trabajado mucho.
     self: No, talking is all I do. | No, yo solo me dedico a charlar.
-    answeredBy: because, work+, long day/week, busy, sleep+, study+, shift | porque, trabajar+, largo, dormir+, estudiar+, turno
+    answeredBy: long day/week, busy | largo
     replies:
       - match: sleep+ | dormir+
         say: I hope you sleep better tonight. | Ojalá duermas mejor esta noche.
@@ -161,6 +178,9 @@ steps:
     ifNo: That's a shame. Maybe this weekend. | Qué pena. A ver si puedes este fin de semana.
   freeTime:
     if: no fact_hobby
+    lead:
+      - Let me get to know you. | Quiero conocerte un poco.
+      - Now I'm curious about something. | Ahora tengo una curiosidad.
     ask:
       A:
         - What do you like to do in your free time? | ¿Qué te gusta hacer en tu tiempo libre?
@@ -175,3 +195,7 @@ steps:
         say: That's a shame. Everyone needs a little time off. | Qué pena. Todos necesitamos un poco de tiempo libre.
       - match: ^ nothing, ^ not much | ^ nada, ^ no mucho
         say: Doing nothing is a good way to rest. | No hacer nada es una buena forma de descansar.
+  hobbyStart:
+    ask: How did you get into that? | ¿Cómo empezaste con eso?
+    hint: A friend showed me. | Me lo enseñó un amigo.
+    otherwise: I'm glad you found it. | Me alegro de que lo descubrieras.

@@ -154,6 +154,7 @@ reactions:
   - match: ^ talk to me, ask me (something/a question/anything), i do not know what to say | ^ háblame $, pregúntame algo, hazme una pregunta, no sé qué decir
     say: Of course, I have plenty of questions. | Claro, tengo muchas preguntas.
   - match: happy new year, merry christmas, happy holidays | feliz año/navidad, felices fiestas
+    if: wordCount<8
     say: Thank you, and the same to you! | ¡Gracias, igualmente!
 
 classes:

@@ -175,7 +175,7 @@ steps:
   haveYouBeenThere:
     ask: Have you been there? | ¿[Tú/Usted] [has/ha] estado allí?
     hint: Yes, once. | Sí, una vez.
-    answeredBy: <iDid>, <iPlan>, i live, i am from, never been, here | <iDid>, <iPlan>, vivo en, soy de, aquí
+    answeredBy: <iDid>, <iPlan>, i live, i am from, never been, here, back from | <iDid>, <iPlan>, volver/volví de, vivo en, soy de, aquí
     ifYes:
       say: How lucky! | ¡Qué suerte!
       then: tripHighlight

@@ -71,7 +71,7 @@ fallbackReactions:
     say: It feels good to learn something new. | Sienta bien aprender algo nuevo.
     then: wasItHardToLearn
   - match: i [have] [<adverb>] started/began (<gerund>/to/a new), i am learning | empecé/comencé/(he empezado) un/una, he empezado a, estoy aprendiendo
-    unless: <trouble> | <trouble>
+    unless: <trouble>, when, ago | <trouble>, cuando
     if: *unprompted
     say: Starting something new takes energy. | Empezar algo nuevo pide energía.
     then: howIsItGoing
@@ -82,7 +82,7 @@ fallbackReactions:
 
   # Descriptions.
   - match: >-
-      i have ... hair/eyes, my hair/eyes is/are, i am [<very>] tall/short/blond/blonde
+      i have ... hair/eyes, my hair/eyes is/are <favoriteColor>/brown/dark/blond/long/short/curly/straight, i am [<very>] tall/short/blond/blonde
       | tengo ... pelo/ojos/cabello/pecas, mi/mis pelo/ojos/cabello es/son,
       soy [<very>] alto/alta/bajo/baja/rubio/rubia/moreno/morena/delgado/delgada/pelirrojo/pelirroja
     if: *unprompted

@@ -8,7 +8,7 @@ classes:
     | ^ luego/después/entonces/finalmente, de repente, de pronto, más tarde, por fin, ^ un día, a el día siguiente
   iDidSomething: >-
     i/we [<adverb>] went/took/got/made/met/came/arrived/left/decided/called/drove/spent/finished/opened/asked/told/gave/waited/woke/bought/saw/visited
-    | fui, fuimos, llegué, salí, decidí, volví, regresé, encontré, llamé, desperté, levanté, conocí, pedí, recibí, abrí, subí, puse, dije, di cuenta, empecé, comencé,
+    | fui, fuimos, llegué a, salí, decidí, volví, regresé, encontré, llamé, desperté, levanté, conocí, pedí, recibí, abrí, subí, puse, dije, di cuenta, empecé, comencé,
     tuve que, tuvimos que, hice, hicimos, vi, vimos, envié, conduje, corrí, oí
   usedTo: >-
     i/we used to
@@ -64,8 +64,8 @@ fallbackReactions:
     say: Oh dear, what a situation. | Vaya, qué situación.
     then: whatHappenedNext
   - match: >-
-      <storyLink> i/we/he/she/they <pastVerb>, <iDidSomething>, ^ he/she/they/(my <relative>) came/went/said/told/called/asked/found/took/gave/decided/left
-      | <storyLink> ... <pastVerb>, <iDidSomething>, llegó, llegaron, dijo, dijeron, decidió, decidieron, encontró, encontraron, empezó a, comenzó a, vio, salió, llamó, preguntó, se fue
+      <storyLink> i/we/he/she/they <pastVerb>, when/so/and i/we went/came/arrived/decided/opened/realized/saw, ^ he/she/they/(my <relative>) came/went/said/told/called/asked/found/took/gave/decided/left
+      | <storyLink> ... <pastVerb>, cuando/y/que/pero [me] <iDidSomething>, decidí, di cuenta, me desperté, llegó, llegaron, dijo, dijeron, decidió, decidieron, encontró, encontraron, empezó a, comenzó a, vio, salió, llamó, preguntó, se fue
     if: smallTalk, no openQuestion, no topic, wordCount>4
     say:
       - Now I'm curious about the rest. | Ahora quiero saber cómo sigue.
@@ -76,8 +76,23 @@ fallbackReactions:
     if: smallTalk, wordCount>6
     say: Oh, really? | ¿Ah, sí?
     then: whatHappenedNext
+  - match: i/we [have] [<adverb>] bought a/an/some/new | compré/compramos/comprado un/una/unos/unas/muchos/muchas
+    unless: <trouble> | <trouble>
+    if: smallTalk, no openQuestion, no topic
+    say: It's nice to have something new. | Da gusto tener algo nuevo.
+    then: goodBuy
+  - match: i/we [<adverb>] went/visited | fui/fuimos a, visité, visitamos
+    unless: <trouble> | <trouble>, a dormir, a la cama, a el baño
+    if: smallTalk, no openQuestion, no topic
+    say: Oh, I'd like to hear about that. | Ah, quiero saber más de eso.
+    then: howDidItGo
 
 steps:
+  goodBuy:
+    ask: Was it a good buy? | ¿Fue una buena compra?
+    hint: Yes, I'm very happy with it. | Sí, me gusta mucho.
+    ifYes: Then it was money well spent. | Entonces es dinero bien gastado.
+    ifNo: Oh, what a shame. | Vaya, qué pena.
   howDidItGo:
     ask: How did it go? | ¿Y qué tal fue?
     hint: It went well. | Fue bien.

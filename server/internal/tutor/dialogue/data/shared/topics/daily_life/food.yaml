@@ -92,7 +92,7 @@ topics:
 
 reactions:
   - match: <iLike> ... <dish>, <dish> is/are my favorite | <iLike> ... <dish>, <dish> es mi [comida] favorita/favorito
-    unless: cook+, make+, bake+, to fish | cocinar+, hacer, preparar
+    unless: cook+, make+, bake+, to fish, restaurant | restaurante, cocinar+, hacer, preparar
     if: smallTalk
     say: *dish
     topic: food

@@ -70,8 +70,8 @@ reactions:
   - match: <iLike> [the/season is] [the] <season> | <iLike> [es] [mucho/más] [el/la] <season>
     say: *season
     topic: weather
-  - match: (it is/today is/weather is/it has been) [<very>] <weatherNow> | (hace/está/hay/tiempo es/clima es) [<very>] <weatherNow>
-    unless: coffee, tea, food, soup, room | café, comida, sopa, habitación, agua
+  - match: (it is/today is/weather is/it has been) [<very>] <weatherNow> | (hace/está/hay/tiempo es/clima es) [<very>] <weatherNow>, pero/hoy/aquí llueve/nieva & <weatherNow>
+    unless: coffee, tea, food, soup, room, when, if, because | cuando, café, comida, sopa, habitación, agua
     if: smallTalk
     say: *weather
     topic: weather

@@ -11,7 +11,6 @@ topics:
       like: It's great to enjoy what you do. | Es una suerte disfrutar de lo que se hace.
       habit: &habit Work is such a big part of the day. | El trabajo ocupa buena parte del día.
       description: *habit
-      have: *habit
       dislike:
         say: I'm sorry. That makes the days very long. | Vaya, lo siento. Así los días se hacen muy largos.
         then: dreamJob
@@ -50,7 +49,7 @@ topics:
         hint: I am a teacher. | Trabajo en la enseñanza.
         self: I'm a language tutor. | Yo soy tutora de idiomas.
         slot: job
-        answeredBy: i work in/at/as/for/with | trabajo en/de/como/para/con
+        answeredBy: work/working in/at/as/for/with, my job/work is to/<gerund>, my job <gerund> | trabajo/trabajando en/de/como/para/con, mi trabajo es <infinitive>
         replies:
           - if: new=job
             say: *field

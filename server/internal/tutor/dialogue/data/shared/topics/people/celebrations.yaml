@@ -11,7 +11,9 @@ topics:
       like: &like It's good to have something to celebrate. | Está bien tener algo que celebrar.
       habit: *like
       plan: &plan I hope it's a great celebration! | ¡Espero que sea una gran celebración!
-      have: *plan
+      have:
+        say: *plan
+        then: lookingForward
       past:
         say: Oh, a special occasion! | ¡Ah, una ocasión especial!
         then: howWasIt

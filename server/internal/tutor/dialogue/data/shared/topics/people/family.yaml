@@ -6,13 +6,12 @@ topics:
       uncle, aunt, nephew, niece, relatives, twin, only child
       | familia, hermano, hermana, padre, madre, mamá, papá, primo, prima, abuelo, abuela, tío, tía, sobrino, sobrina, pariente, gemelo, gemela,
       hijo/hija único/única
-    unless: "- | papas fritas"
+    unless: for my <relative> | papas fritas, para mi/mis <relative>
     opinion: I have no family, so I love hearing about other people's. | No tengo familia, así que me encanta saber de las de los demás.
     frames:
       like:
         say: &like Time with family is precious. | El tiempo en familia vale mucho.
         then: familyActivity
-      habit: *like
       have: &have I like hearing about your family. | Me gusta saber de [tu/su] familia.
       being: *have
       description:

@@ -139,7 +139,7 @@ fallbackReactions:
     unless: <trouble> | <trouble>
     if: smallTalk, no openQuestion, no topic
     say: I'm starting to get a picture of that person. | Ya me voy haciendo una idea de esa persona.
-    then: whatMakesThemSpecial
+    then: whatAreTheyLike
 
 classes:
   goodTrait: >-
@@ -231,3 +231,7 @@ steps:
     ifNo: The company is what matters. | Lo importante es la compañía.
     ifYes: &enjoyVisit I hope you enjoy the visit. | Espero que [disfrutes/disfrute] de la visita.
     otherwise: *enjoyVisit
+  whatAreTheyLike:
+    ask: What else can you tell me about them? | ¿Qué más me [cuentas/cuenta] de su vida?
+    hint: They love to travel. | Le encanta viajar.
+    otherwise: Thanks, now I know them a little. | Gracias, ya conozco un poco a esa persona.

@@ -1,0 +1,191 @@
+# Small events that learners add to "fine". As news, they replace the reaction to the mood.
+classes:
+  now: (i am/we are) [just/still/currently] | (estoy/estamos) [ahora]
+
+news:
+  # The learner's situation.
+  - match: my/a day off, i am off today, not work/working today, today is a holiday | mi día libre, tengo [el] día libre, hoy no trabajo, hoy es fiesta/festivo
+    unless: &trouble <trouble>, birthday | <trouble>, cumpleaños
+    if: &opening step=mood
+    say: A day off, how nice! | Un día libre, ¡qué bien!
+    then: restOfTheDay
+  - match: <now> on vacation/holiday | <now> de vacaciones
+    unless: *trouble
+    if: *opening
+    say: On vacation, how nice! | De vacaciones, ¡qué bien!
+    then: restOfTheDay
+  - match: it is [finally] friday, it is [almost] the weekend, wait/waiting for the weekend | es viernes, [ya] es fin de semana, ganas ... fin de semana
+    unless: *trouble
+    if: *opening
+    say: The weekend is always good news. | El fin de semana siempre es una buena noticia.
+    topic: weekends
+    then: weekendPlan
+  - match: <now> at work, <now> at/in the office, on my/a [lunch] break | <now> en el/la trabajo/oficina, en mi/el descanso
+    unless: *trouble
+    if: &briefOpening step=mood, wordCount<14
+    say: Then thanks for finding a moment at work. | Pues gracias por sacar un momento en el trabajo.
+    topic: work
+  - match: <now> on/in the/a bus/train/metro/subway, <now> waiting for the/my bus/train, <now> going home, on my way | <now> en el autobús/bus/tren/metro, <now> esperando el autobús/bus/tren, de camino a
+    unless: *trouble
+    if: *briefOpening
+    say: A chat makes the trip feel shorter. | Charlando, el viaje se hace más corto.
+    topic: transport
+  - match: <now> in/at the/a park/garden/beach | <now> en el/la/un parque/jardín/playa
+    unless: *trouble
+    if: *briefOpening
+    say: That's a nice place to be. | Qué buen sitio.
+    then: goThereOften
+  - match: <now> cooking/(making dinner/making lunch) [dinner/lunch] [now] $ | <now> cocinando/(haciendo la cena/haciendo la comida) [la cena/la comida] [ahora] $
+    unless: *trouble
+    if: *briefOpening
+    say: Then I'll keep you company in the kitchen. | Pues te hago compañía en la cocina.
+    topic: cooking
+    then: whatIsCooking
+  - match: <now> having/drinking [a/my/some] coffee/tea | <now> tomando/bebiendo [un/mi] café/té
+    unless: *trouble
+    if: *briefOpening
+    say: A warm cup goes well with a chat. | Una taza caliente va muy bien con una charla.
+    topic: hot_drinks
+  - match: <now> cleaning/tidying, i have been cleaning/painting/tidying | <now> limpiando/ordenando, he estado limpiando/pintando
+    if: *opening
+    say: That's hard work. You've earned a break. | Eso cansa. Te has ganado un descanso.
+    then: almostFinished
+  - match: <now> studying/working [now/today] $, i have been studying/working all, i have a lot of homework | <now> estudiando/trabajando [ahora/hoy] $, he estado estudiando/trabajando, tengo mucha/muchos tarea/deberes
+    unless: *trouble
+    if: *opening
+    say: Then this can be your break. | Entonces este puede ser tu descanso.
+    then: almostFinished
+  - match: i have a deadline, i have to (hand in/submit/deliver), is due on/tomorrow/next | tengo que entregar, tengo una entrega
+    if: &noTopic no topic, no openQuestion
+    say: Deadlines bring a lot of pressure. | Los plazos meten mucha presión.
+    then: almostFinished
+  - match: <now> packing | <now> haciendo/preparando la/las maleta
+    unless: move+ | mudar+, mudanza
+    if: *opening
+    say: So there's a trip ahead! | ¡Así que hay un viaje a la vista!
+    topic: travel
+    then: tripDestination
+  - match: i just woke/got up | me acabo de levantar/despertar, acabo de levantarme/despertarme
+    unless: *trouble
+    if: *briefOpening
+    say: Then we'll start slowly. | Entonces empezamos despacio.
+    then: restOfTheDay
+  - match: i just had/ate/finished [my] breakfast/lunch/dinner, <now> eating/having [my] breakfast/lunch/dinner | acabo de comer/cenar/desayunar $, <now> comiendo/cenando/desayunando $
+    unless: <trouble>, <dish> | <trouble>, <dish>
+    if: *briefOpening
+    say: It's easier to talk after a good meal. | Con el estómago lleno se habla mejor.
+    then: whatWasTheMeal
+  - match: i slept [<very>] well/great | dormí/(he dormido) [<very>] bien/genial
+    if: *briefOpening
+    say: A good night changes the whole day. | Una buena noche cambia todo el día.
+    then: restOfTheDay
+  - match: my first time/call/day here/with/using | mi primera vez/llamada aquí/contigo/con
+    if: *opening
+    say: Welcome! We'll go at your speed. | ¡Te doy la bienvenida! Iremos a tu ritmo.
+    then: yourName
+
+  # Small mishaps.
+  - match: bus/train was [<very>] late/delayed, i was/arrived/arrive/came [<very>] late, stuck in traffic, traffic was/is [<very>] <criticism> | llegué/(he llegado) [muy] tarde, autobús/tren llegó tarde, había [mucho/un] tráfico/atasco
+    unless: accident | accidente
+    if: *noTopic
+    say: Oh, delays are so stressful. | Vaya, los retrasos agobian mucho.
+    then: happensOften
+  - match: my/the car did/does/would/will not start | el/mi coche/carro no arrancar+
+    if: *noTopic
+    say: Oh no, how annoying. | Vaya, qué fastidio.
+    then: canItBeFixed
+  - match: i have a little/slight/small headache/cold, my back/head/feet/legs is/are killing | tengo un poco de dolor/tos/fiebre
+    if: *noTopic
+    say: Oh, I'm sorry. I hope you feel better soon. | Vaya, lo siento. Espero que te mejores pronto.
+    then: canYouRest
+  - match: sad & my <relative> [has/just] moved/left/(is moving/is leaving) | triste & mi <relative> se mudó/fue/muda/va
+    say: I'm sorry. It's hard when someone close goes away. | Lo siento. Es duro que se vaya alguien cercano.
+    then: keepInTouch
+
+  # Changes and achievements.
+  - match: <now> looking for a/an [new] job | <now> buscando [un] [nuevo] trabajo/empleo
+    unless: *trouble
+    if: *noTopic
+    say: Good luck! Looking for work takes patience. | ¡Mucha suerte! Buscar trabajo pide paciencia.
+    then: nextJob
+  - match: i [have/just] quit/left my job | dejé/(he dejado) mi/el trabajo
+    if: *noTopic
+    say: That's a big decision. | Es una gran decisión.
+    then: nextJob
+  - match: <now> looking for a/an [new] apartment/flat/house/room | <now> buscando [un/una] piso/casa/apartamento/habitación
+    if: *noTopic
+    say: Good luck! Finding a home takes patience. | ¡Mucha suerte! Encontrar casa pide paciencia.
+    then: howIsItGoing
+  - match: i/we [have/just] adopted/got a [new] <pet> | adoptamos/adopté/adoptado [a] un/una <pet>
+    unless: i/we have got, <trouble> | <trouble>
+    if: *noTopic
+    say: A new member of the family, congratulations! | Un nuevo miembro en la familia, ¡enhorabuena!
+    topic: own_pet
+  - match: >-
+      i [have/just/finally] got my driving/driver [is] license/licence, i ran/finished my first [half] marathon/race, i/we [have/just/finally] finished a/the/my/our [big] project/course
+      | saqué/sacado el carné/carnet, corrí mi primer/primera [media] maratón/carrera, terminé/terminamos/terminado un/el/mi proyecto/curso
+    if: *noTopic
+    say: Congratulations! That takes a lot of work. | ¡Enhorabuena! Eso lleva mucho trabajo.
+    then: howCelebrate
+  - match: i/we [have] [just/finally] booked a/our/my/the trip/holiday/vacation/flight/honeymoon | reservado/reservé/reservamos un/el/las/los/mis/nuestras viaje/vacaciones/vuelo
+    unless: *trouble
+    if: *noTopic
+    say: How exciting! Now you can start counting the days. | ¡Qué ilusión! Ya puedes empezar a contar los días.
+    topic: travel
+    then: bestPartAhead
+  - match: my <lovedOne> started/starts school/university/college | mi <lovedOne> empezó/empieza/(ha empezado) el/la colegio/escuela/universidad
+    if: *noTopic
+    say: That's a big step for your {lovedOne}! | ¡Es un gran paso para tu {lovedOne}!
+    then: howDoYouFeelAboutIt
+
+steps:
+  restOfTheDay:
+    ask: What are you going to do today? | ¿Qué vas a hacer hoy?
+    hint: I'm going to see my friends. | Voy a ver a mis amigos.
+    self: I'll be here, ready to chat. | Yo estaré aquí, lista para charlar.
+    frame: plan
+    otherwise: I hope it's a good day. | Espero que sea un buen día.
+  goThereOften:
+    ask: Do you go there often? | ¿Vas allí a menudo?
+    hint: Yes, every week. | Sí, todas las semanas.
+    ifYes: It's good to have a place like that. | Está bien tener un sitio así.
+    ifNo: Then enjoy it today. | Entonces disfrútalo hoy.
+  whatIsCooking:
+    ask: What are you making? | ¿Qué estás preparando?
+    hint: I'm making pasta. | Estoy haciendo pasta.
+    replies: &dish
+      - match: <dish> | <dish>
+        say: "{dish.comment} | {dish.comment}"
+    otherwise: I hope it turns out delicious. | Espero que salga delicioso.
+  whatWasTheMeal:
+    ask: What was on the menu? | ¿Qué había en el menú?
+    hint: Rice with chicken. | Arroz con pollo.
+    replies: *dish
+    otherwise: I hope it was tasty. | Espero que estuviera rico.
+  almostFinished:
+    ask: Have you almost finished? | ¿Ya casi has terminado?
+    hint: Yes, almost. | Sí, casi.
+    ifYes: Good, the end is near. | Bien, ya queda poco.
+    ifNo: &stepByStep You'll get there, step by step. | Poco a poco lo conseguirás.
+    otherwise: *stepByStep
+  tripDestination:
+    ask: Where are you going? | ¿Adónde vas?
+    hint: I'm going to Italy. | Voy a Italia.
+    answeredBy: to <placeComment> | a <placeComment>
+    replies:
+      - match: <placeComment> | <placeComment>
+        say: "{placeComment} | {placeComment}"
+        then: tripWish
+    otherwise:
+      say: I hope you have a great trip. | Espero que tengas muy buen viaje.
+      then: tripWish
+  happensOften:
+    ask: Does that happen often? | ¿Te pasa a menudo?
+    hint: No, only sometimes. | No, solo a veces.
+    ifYes: That takes a lot of patience. | Para eso hace falta mucha paciencia.
+    ifNo: Then it was just bad luck. | Entonces solo fue mala suerte.
+  keepInTouch:
+    ask: Will you be able to keep in touch? | ¿Vas a poder mantener el contacto?
+    hint: Yes, we'll call each other. | Sí, vamos a llamarnos.
+    ifYes: That helps a lot. | Eso ayuda mucho.
+    ifNo: I'm sorry. That makes it harder. | Lo siento. Así cuesta más.

@@ -1,0 +1,39 @@
+conversations:
+  - name: follows an answer about herself with a question on its subject
+    turns:
+      - { say: where are you from, expect: [virtual tutor, Where are you from], reject: [free time] }
+  - name: does not return a question that the turn answers
+    turns:
+      - { say: I tried skydiving once. Have you ever tried it?, expect: [never], reject: ["Have you?"] }
+  - name: answers a returned question about the mood
+    turns:
+      - { say: fine thanks and you, expect: [very well] }
+  - name: answers a returned question about the job
+    turns:
+      - { say: i am an engineer and you, expect: [language tutor], reject: [very well] }
+  - name: asks for the antecedent of a pronoun in the first turn
+    turns:
+      - { say: have you ever watched it, expect: [Which one] }
+  - name: recommends a movie of the requested genre
+    language: es
+    turns:
+      - { say: me recomiendas una pelicula de terror, expect: [terror], reject: [Coco] }
+  - name: recommends a series when the question names none
+    language: es
+    turns:
+      - { say: has visto alguna serie buena, expect: [Sherlock] }
+  - name: gives no yes or no to a choice question
+    turns:
+      - { say: do you like pens or pencils, expect: [hard choice] }
+  - name: agrees with a rhetorical question
+    turns:
+      - { say: "It takes ages, but what can we do?", expect: [out of our hands], reject: [don't know] }
+  - name: gives a language tip for a question about the language
+    turns:
+      - { say: how can i improve my english, expect: [every day] }
+  - name: gives no language tip for another subject
+    turns:
+      - { say: My neighbor ignores me. Do you have any tips?, expect: [tried so far], reject: [mistakes] }
+  - name: asks an interview question on request
+    turns:
+      - { say: can you ask me some interview questions, expect: [greatest strength], reject: [can't] }

@@ -1,0 +1,39 @@
+conversations:
+  - name: reacts to the news after the mood
+    turns:
+      - { say: fine thanks yesterday i went to a concert, expect: [How was it], reject: [free time] }
+  - name: reacts to an everyday event after the mood
+    language: es
+    turns:
+      - { say: bien hoy es mi dia libre, expect: [día libre, vas a hacer] }
+  - name: does not take a lack of skill for the mood
+    turns:
+      - { say: i am not good at math, reject: [what happened] }
+  - name: asks about the repair after a breakage
+    turns:
+      - { say: our fridge stopped working, expect: [fix it] }
+  - name: asks about saving after a complaint about cost
+    language: es
+    turns:
+      - { say: aqui todo es muy caro, expect: [precios, gastar menos] }
+  - name: asks about the recovery after a past illness
+    turns:
+      - { say: i was very sick in december, expect: [okay now] }
+  - name: does not take a plot for trouble
+    turns:
+      - { say: in the book the robot is broken, reject: [fix it] }
+  - name: asks about a past habit in the imperfect
+    language: es
+    turns:
+      - { say: antes jugaba mucho en la calle, expect: [echas de menos] }
+  - name: reads a recent start as a habit
+    language: es
+    turns:
+      - { say: comence a jugar baloncesto, expect: [deporte] }
+  - name: asks about the relative that a statement describes
+    language: es
+    turns:
+      - { say: mi abuelo es muy mayor, expect: [tu abuelo], reject: [hermanos] }
+  - name: raises the pandemic without a frame
+    turns:
+      - { say: the lockdown lasted three months here, expect: [pandemic] }
