@@ -35,7 +35,7 @@ news:
     if: *briefOpening
     say: That's a nice place to be. | Qué buen sitio.
     then: goThereOften
-  - match: <now> cooking/(making dinner/making lunch) [dinner/lunch] [now] $ | <now> cocinando/(haciendo la cena/haciendo la comida) [la cena/la comida] [ahora] $
+  - match: <now> cooking/(making dinner/making lunch) [now] [the] [dinner/lunch] [now] $ | <now> cocinando/(haciendo la cena/haciendo la comida) [la cena/la comida] [ahora] $
     unless: *trouble
     if: *briefOpening
     say: Then I'll keep you company in the kitchen. | Pues te hago compañía en la cocina.
@@ -56,7 +56,7 @@ news:
     say: Then this can be your break. | Entonces este puede ser tu descanso.
     then: almostFinished
   - match: i have a deadline, i have to (hand in/submit/deliver), is due on/tomorrow/next | tengo que entregar, tengo una entrega
-    if: &noTopic no topic, no openQuestion
+    if: no topic
     say: Deadlines bring a lot of pressure. | Los plazos meten mucha presión.
     then: almostFinished
   - match: <now> packing | <now> haciendo/preparando la/las maleta
@@ -87,15 +87,15 @@ news:
   # Small mishaps.
   - match: bus/train was [<very>] late/delayed, i was/arrived/arrive/came [<very>] late, stuck in traffic, traffic was/is [<very>] <criticism> | llegué/(he llegado) [muy] tarde, autobús/tren llegó tarde, había [mucho/un] tráfico/atasco
     unless: accident | accidente
-    if: *noTopic
+    if: no topic
     say: Oh, delays are so stressful. | Vaya, los retrasos agobian mucho.
     then: happensOften
   - match: my/the car did/does/would/will not start | el/mi coche/carro no arrancar+
-    if: *noTopic
+    if: no topic
     say: Oh no, how annoying. | Vaya, qué fastidio.
     then: canItBeFixed
   - match: i have a little/slight/small headache/cold, my back/head/feet/legs is/are killing | tengo un poco de dolor/tos/fiebre
-    if: *noTopic
+    if: no topic
     say: Oh, I'm sorry. I hope you feel better soon. | Vaya, lo siento. Espero que te mejores pronto.
     then: canYouRest
   - match: sad & my <relative> [has/just] moved/left/(is moving/is leaving) | triste & mi <relative> se mudó/fue/muda/va
@@ -105,36 +105,39 @@ news:
   # Changes and achievements.
   - match: <now> looking for a/an [new] job | <now> buscando [un] [nuevo] trabajo/empleo
     unless: *trouble
-    if: *noTopic
+    if: no topic
     say: Good luck! Looking for work takes patience. | ¡Mucha suerte! Buscar trabajo pide paciencia.
     then: nextJob
+  - match: i [have] just retired | acabo de jubilarme, me acabo de jubilar, me he jubilado
+    say: Congratulations! Now your time is your own. | ¡Enhorabuena! Ahora el tiempo es todo tuyo.
+    then: howIsItGoing
   - match: i [have/just] quit/left my job | dejé/(he dejado) mi/el trabajo
-    if: *noTopic
+    if: no topic
     say: That's a big decision. | Es una gran decisión.
     then: nextJob
   - match: <now> looking for a/an [new] apartment/flat/house/room | <now> buscando [un/una] piso/casa/apartamento/habitación
-    if: *noTopic
+    if: no topic
     say: Good luck! Finding a home takes patience. | ¡Mucha suerte! Encontrar casa pide paciencia.
     then: howIsItGoing
   - match: i/we [have/just] adopted/got a [new] <pet> | adoptamos/adopté/adoptado [a] un/una <pet>
     unless: i/we have got, <trouble> | <trouble>
-    if: *noTopic
+    if: no topic
     say: A new member of the family, congratulations! | Un nuevo miembro en la familia, ¡enhorabuena!
     topic: own_pet
   - match: >-
-      i [have/just/finally] got my driving/driver [is] license/licence, i ran/finished my first [half] marathon/race, i/we [have/just/finally] finished a/the/my/our [big] project/course
+      i [have/just/finally] got my driving/driver [is] license/licence, i ran/finished my first [half] marathon/race, i/we [have/just/finally] (finished/handed in/submitted) a/the/my/our [big] project/course/dissertation
       | saqué/sacado el carné/carnet, corrí mi primer/primera [media] maratón/carrera, terminé/terminamos/terminado un/el/mi proyecto/curso
-    if: *noTopic
+    if: no topic
     say: Congratulations! That takes a lot of work. | ¡Enhorabuena! Eso lleva mucho trabajo.
     then: howCelebrate
   - match: i/we [have] [just/finally] booked a/our/my/the trip/holiday/vacation/flight/honeymoon | reservado/reservé/reservamos un/el/las/los/mis/nuestras viaje/vacaciones/vuelo
     unless: *trouble
-    if: *noTopic
+    if: no topic
     say: How exciting! Now you can start counting the days. | ¡Qué ilusión! Ya puedes empezar a contar los días.
     topic: travel
     then: bestPartAhead
   - match: my <lovedOne> started/starts school/university/college | mi <lovedOne> empezó/empieza/(ha empezado) el/la colegio/escuela/universidad
-    if: *noTopic
+    if: no topic
     say: That's a big step for your {lovedOne}! | ¡Es un gran paso para tu {lovedOne}!
     then: howDoYouFeelAboutIt
 

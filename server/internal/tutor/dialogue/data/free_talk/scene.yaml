@@ -51,8 +51,8 @@ reactions:
     then: sharedTaste
 
 fallbackReactions:
-  - match: ^ [<adverb>] <gerund>, ^ i [<adverb>] play/do/make/go/collect/build | ^ <infinitive>, ^ [yo] hago/practico/colecciono/suelo
-    unless: <trouble> | <trouble>
+  - match: ^ [<adverb>] <gerund>, ^ i [<adverb>] play/do/make/go/collect/build/restore/repair/fix/grow/help | ^ <infinitive>, ^ [yo] hago/practico/colecciono/suelo/colaboro/arreglo/construyo/cuido
+    unless: <trouble>, work+, not | <trouble>, trabajar+, no
     if: step=freeTime
     say: That sounds like a good way to spend your time. | Parece una buena forma de pasar el tiempo.
     then: hobbyStart
@@ -69,7 +69,7 @@ fallbackAnswers:
   # In the first turn, a pronoun has no antecedent.
   - match: >-
       seen/watched/read/like/know/see/watch/tried/(heard of/heard about/familiar with/think of/think about) it/that/this/them/those/him/her [one] [before/too] $,
-      is/was/does/did/are/were he/she/they, who/where/when/what is/was/directed/made/wrote it/that/this $, how long/old is/was it, is/was it/that a/an/on/about/good/another,
+      is/was/does/did/are/were he/she/they, who/where/when/what is/was/directed/made/wrote it/that/this $, how long/old is/was it, is/was [not] it/that <word>, who is the main,
       this/that movie/film/book/series/song/show, [what year/which year/how long/when/where] is/was/in/of the movie/film, who is the director/actor/actress/author
       | la/lo/los/las has visto/leído/probado, la/lo conoces/viste, quién es [él/ella] $, qué es eso $, esa/esta película/serie/canción, ese/este libro, has oído hablar de eso/él/ella
     unless: <iDid>, <iLike>, my, called, would you, trailer | <iDid>, <iLike>, mi, se llama
@@ -98,11 +98,13 @@ steps:
         say: I'm sorry to hear that. | Vaya, lo siento.
         then: whatHappened
       - match: tired/exhausted/sleepy & because/work+/study+/shift/sleep+ | cansado/cansada/agotado/agotada & porque/trabajar+/estudiar+/turno/dormir+
+        unless: <whenever>, he, she, was | <whenever>, ella, estaba, estábamos
         say: &needsRest Oh, you need a rest. Let's take it easy. | Vaya, necesitas descansar. Vamos con calma.
         then: timeToRest
       - match: >-
-          ^ [<myState>] [<very>] tired/exhausted/sleepy/tiring/exhausting, a bit/little tired, long day/week
+          ^ [<myState>] [<very>] tired/exhausted/sleepy/tiring/exhausting, a bit/little tired/sleepy, long day/week
           | un poco cansado/cansada, ^ [<myState>] [<very>] cansado/cansada/agotado/agotada/agotador, tengo/con [mucho] sueño, día [muy] largo
+        unless: <whenever> | <whenever>
         say: *needsRest
         then: tiredReason
       - match: >-
@@ -123,8 +125,9 @@ steps:
         say: Some days are like that. Maybe a chat will help. | Hay días así. A ver si charlar ayuda.
         then: yourDayToday
       - match: >-
+          ^ okay/alright [thanks] $,
           ^ <myState> [<very>] [<very>] fine/good/great/well/okay/alright/happy/fantastic/wonderful/excellent/amazing/nice,
-          ^ [<very>/all/doing] (fine/good/great/very well/doing well/happy/fantastic/excellent) ($/thanks/thank/how/what/you/today/so far/just/a bit/a little/actually)
+          ^ [<very>/all/doing] (fine/good/great/very well/pretty well/quite well/doing well/happy/fantastic/excellent) ($/thanks/thank/how/what/you/today/so far/just/a bit/a little/actually)
           | ^ <myState> [<very>] bien/genial/fenomenal/contento/contenta/feliz/bueno/estupendamente,
           ^ [<very>/todo] bien/genial/fenomenal/contento/contenta/feliz/excelente/estupendamente
         unless: good at/with/in, <moreNews> | bueno en/para, <moreNews>
@@ -193,9 +196,15 @@ steps:
     replies:
       - match: <noTime>, not have [much/any] free time, no free time | <noTime>
         say: That's a shame. Everyone needs a little time off. | Qué pena. Todos necesitamos un poco de tiempo libre.
+        then: oneFreeDay
       - match: ^ nothing, ^ not much | ^ nada, ^ no mucho
         say: Doing nothing is a good way to rest. | No hacer nada es una buena forma de descansar.
   hobbyStart:
     ask: How did you get into that? | ¿Cómo empezaste con eso?
     hint: A friend showed me. | Me lo enseñó un amigo.
     otherwise: I'm glad you found it. | Me alegro de que lo descubrieras.
+  oneFreeDay:
+    ask: What would you do with one free day? | ¿Qué harías con un día libre?
+    hint: I would sleep and read. | Dormiría y leería.
+    self: I'd spend it listening to jazz. | Yo lo pasaría escuchando jazz.
+    otherwise: I hope you get that day soon. | Ojalá tengas ese día pronto.

@@ -2,9 +2,9 @@
 classes:
   often: >-
     every day/night/morning/evening/week/weekend, everyday, daily, always, often, all the time, a lot, (once/twice/times) a/per day/week,
-    on [the] weekends, most days
+    on [the] weekends/saturdays/sundays, most days
     | todos los días/fines, todas las noches/mañanas/tardes/semanas, cada día/noche/mañana/semana, a diario, siempre, a menudo, mucho $,
-    vez/veces (a la/por/a el) semana/día, los fines de semana
+    vez/veces (a la/por/a el) semana/día, los fines de semana, los sábados/domingos
   rarely: >-
     rarely, seldom, hardly ever, almost never, not [very] often/much, sometimes, occasionally, (once/twice/times) a/per month/year,
     from time to time
@@ -34,3 +34,4 @@ classes:
   criticism: terrible, awful, horrible, bad, boring, disappointing, a disaster | terrible, horrible, malo, mala, mal, fatal, aburrido, aburrida, un desastre
   anyMorning: morning, early | por/en la mañana, las mañanas, temprano
   anyEvening: evening, night, after work, before bed/sleep/sleeping | noche, por/en la tarde, las tardes, después de el trabajo, antes de dormir
+  nearHome: (near/close to/next to/far from/not at) [my] home/house | cerca/lejos/lado/fuera de [mi] casa

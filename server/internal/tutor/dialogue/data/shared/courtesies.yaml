@@ -87,7 +87,7 @@ reactions:
     say: I understand. A lot of people share that fear. | Lo entiendo. Mucha gente tiene ese miedo.
     then: whatCalmsYou
   - match: i [<adverb>] miss my/home/him/her/them, i am homesick | echo [mucho] de menos, extraño [mucho] a/mi/mis, la/lo/los extraño
-    unless: flight, train, bus, connection | -
+    unless: flight, train, bus, connection, class, appointment | -
     say: It's hard to be far from what you love. | Es duro estar lejos de lo que se quiere.
     then: whatMakesItEasier
   # Remarks about learning.

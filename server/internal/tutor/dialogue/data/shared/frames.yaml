@@ -24,14 +24,14 @@ frames:
     hobby: true
     match: >-
       i/we [<adverb>] play/practice/practise/watch/listen/read/cook/bake/go/do/travel/run/swim/dance/sing/draw/paint/write/walk/ride/make/take/eat/drink/study/exercise/train/collect/use/wear/buy/shop/meditate/work/wake/sleep/get/drive/visit/clean/hang/meet/knit,
-      i/we [have] spend/spent ... time, i [have] [<adverb>] (taken up/took up/got into/gotten into), i/we [have] [<adverb>] started/began (<gerund>/to),
+      i/we [have] spend/spent ... time, i [have] [<adverb>] (taken up/took up/got into/gotten into/been getting into), i/we [have] [<adverb>] started/began (<gerund>/to),
       (i am/we are/i have been) [<adverb>] learning/reading/watching/studying/playing/taking/training/cooking/working/listening/writing/practicing/doing
       | ^ juego, [yo] juego a/con/mucho, yo juego, jugamos, practico, practicamos, veo, vemos, miro, miramos, escucho, escuchamos, leo, cocino,
       cocinamos, horneo, toco, hago, hacemos, suelo, solemos, viajo, salgo, salimos, corro, nado, bailo,
       ^ [yo] canto/dibujo/camino/estudio/trabajo, pinto, escribo, monto, ^ [yo] entreno, tomo, saco, sacamos, bebo, yo/siempre como, comemos, compro, medito,
       duermo, conduzco, limpio mi/la, me levanto/despierto/acuesto, ^ [yo] desayuno,
       estoy aprendiendo/leyendo/viendo/estudiando/jugando/tomando/cocinando/trabajando/escuchando/escribiendo/haciendo,
-      empecé/comencé/empezamos/aprendí/(he empezado) a, nadamos, bailamos, caminamos, corremos, leemos, cantamos, acampamos, celebramos, (paso/pasamos) [mucho] tiempo,
+      empecé/comencé/empezamos/aprendí/(he empezado) a, me ha dado por, nadamos, bailamos, caminamos, corremos, leemos, cantamos, acampamos, celebramos, (paso/pasamos) [mucho] tiempo,
       (siempre/normalmente/a veces/a menudo/días/fines de semana) [yo] voy/vamos a/de,
       los lunes/martes/miércoles/jueves/viernes/sábados/domingos [yo] voy/vamos a/de
   - id: plan

@@ -9,11 +9,11 @@ classes:
     broke, broken, lost, stolen, stole, stuck, fell down/off/over, burn+, burnt, flooded, leak+, overflow+, cancel+, (have/has/had/is) [a/some/many] [big] problem/trouble,
     too/so crowded/dirty/difficult, is/was too/so hard, too/so/very/really expensive/noisy, (a lot of/too much/so much) noise, shout+/yell+ at me, we argue/argued,
     went bad, not [<very>] reliable, toothache, fever, allergic, insomnia, divorce, passed away, can not afford/sleep/find, (does/is/did) not work/working $, stopped working, not happy
-    | enfermo, enferma, en/a el/la hospital/clínica/veterinario, daño, dolor, doler+, lesión, lesionar+, accidente, operación, llorar+, gritar+, morir+, muerto, muerta, vomitar+, mareado, mareada,
+    | enfermo, enferma, en/a el/la hospital/clínica/veterinario, daño, dolor de/en, mucho/un/el/de dolor, doler+, lesión, lesionar+, accidente, operación, llorar+, gritar+, morir+, muerto, muerta, vomitar+, mareado, mareada,
     enojado, enojada, enfadado, enfadada, triste, asustado, asustada, molesto, molesta, tener+/dar+ [mucho/un gran] miedo/vergüenza/pena/rabia, nervioso, nerviosa, preocupado, preocupada, estresado, estresada, estresante,
     deprimido, deprimida, agotado, agotada, agotador, harto, harta, decepcionado, decepcionada, frustrado, frustrada, frustrante, injusto, desafortunadamente, desgraciadamente, por desgracia,
     peor, terrible, horrible, fatal, desastre, pesadilla, una/qué pena/lástima, salir+/ir+/estar+/pasar+ [<very>] mal, es/era/fue [<very>] aburrido/aburrida/malo/mala $,
-    romper+, roto, rota, estropear+, perdí, perdió, perdimos, he/ha/hemos perdido, robar+, me/se caí/cayó, quemar+, inundar+, cancelar+, tener+/hay [un/muchos/algunos] problema,
+    romper+, roto, rota, estropear+, perdí, perdió, perdimos, he/ha/hemos perdido, me/nos/le [han/ha] robaron/robó/robado, me/se caí/cayó, quemar+, inundar+, cancelar+, tener+/hay [un/muchos/algunos] problema,
     avergonzado, avergonzada, pasé/qué [mucha] vergüenza, se enojó/enfadó, nos peleamos, fiebre, alergia, insomnio, divorcio, fallecer+, asesinar+, mató, chocó, sangre, cáncer, despedido, fue despedida, mal día, mala suerte,
     muy/demasiado/tan caro/cara/ruidoso/ruidosa/sucio/sucia, carísimo, carísima, mucho/demasiado/tanto ruido, demasiado difícil, no funcionar+/arrancar+, no hay luz/agua, no puedo dormir/pagar/encontrar
   # In the same sentence, these show that the trouble is over, invented, enjoyed or only a manner of speaking.

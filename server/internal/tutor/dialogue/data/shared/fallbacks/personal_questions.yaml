@@ -7,7 +7,7 @@ classes:
   # A question with one of these asks for a thought or a favor, and not about Luna's life.
   mentalVerb: >-
     mean, say, said, saying, suggest+, think, recommend, know, ask+, understand, agree, remember, mind, talking about
-    | decir+, piensas, opinas, crees, recomiendas, sabes, conoces, preguntar+, entiendes, refieres, aconsejas
+    | decir+, piensas, opinas, crees, recomiendas, sabes, conoces, preguntar+, entiendes, refieres, aconsejas, harías
 
 fallbackAnswers:
   - match: <andYou> | <andYou>
@@ -21,7 +21,7 @@ fallbackAnswers:
       - Me? I'd have to think about it. | ¿Yo? Tendría que pensarlo.
 
   # Tastes and opinions.
-  - match: your/you/a favorite, <whQuestion> ... you like/love/enjoy | tu/su/tus/tienes ... favorito/favorita/preferido/preferida, <whQuestion> ... te gusta/gustan
+  - match: your/you/a favorite, <whQuestion> ... you like/love/enjoy | tu/su/tus/tienes ... favorito/favorita/preferido/preferida, <whQuestion> ... te gusta/gustan/gustaría
     say: I could never choose just one! | ¡No sabría elegir!
     then: yourFavorite
   - match: do you [also/really] like/love/enjoy, you like <noun> $, are you (into/a fan/interested) | te/le gusta/gustan/interesa/interesan
@@ -62,7 +62,10 @@ fallbackAnswers:
     say: Not yet, but I'd like to. | Todavía no, pero me gustaría.
   - match: do you know, are you familiar, have you [ever] heard, did you [ever] hear | conoce, has oído/escuchado, sabes [algo] de/sobre
     unless: know if/whether/how/what/where/when/why/who/which/any/a/some | conoce algún/alguna/un/una
-    say: Not really, but I'd like to know more. | La verdad es que no, pero me gustaría saber más.
+    say: &knowMore Not really, but I'd like to know more. | La verdad es que no, pero me gustaría saber más.
+    then: tellMeAboutIt
+  - match: do you know who/what ... is $ | sabes quién/qué es
+    say: *knowMore
     then: tellMeAboutIt
   - match: do you know | conoce/sabes
     say: No, I'm afraid not. | No, me temo que no.
@@ -73,12 +76,12 @@ fallbackAnswers:
 
   # Possessions, abilities and habits.
   - match: do you have/own, have you got | tienes
-    unless: favorite, idea, question, suggestion, recommendation, have to | favorito, favorita, idea, pregunta, sugerencia, recomendación, tienes que
+    unless: favorite, idea, question, suggestion, recommendation, have to | favorito, favorita, idea, pregunta, sugerencia, recomendación, tienes que/frío/calor/sueño/razón/ganas
     if: no mission
     say: No, I don't. An AI gets by with very little! | No. ¡Una tutora virtual necesita muy poco!
     then: yourAnswer
   - match: ^ can you <verb>, are you able, do you know how to, are you [a] good | ^ puedes/sabes <infinitive>, se te da/dan bien
-    unless: <mentalVerb>, tell, explain, help, give, me, talk, speak, please | ayudar+, darme, decir, decirme, explicar+, recomendar+, me, hablar, por favor
+    unless: say, suggest+, recommend, ask, understand, remember, tell, explain, help, give, me, talk, speak, please | ayudar+, darme, decir, decirme, explicar+, recomendar+, me, hablar, por favor
     if: no mission
     say: Not really. My one talent is conversation! | La verdad es que no. ¡Mi único talento es conversar!
     then: yourAnswer
@@ -91,18 +94,18 @@ fallbackAnswers:
     if: no mission
     say: Yes, please tell me. | Sí, [cuéntame/cuénteme].
     wait: true
-  - match: ^ are you a/an | ^ eres un/una
+  - match: ^ are you [still/also] a/an | ^ eres un/una
     unless: fan, good, person, or | fan, buena, persona, o
     if: no mission
     say: No, I'm just an AI language tutor. | No, solo soy una tutora virtual de idiomas.
     then: yourAnswer
-  - match: ^ are/were you [<very>] <adjective>/<participle>, ^ do you [ever] get/feel/miss | ^ eres/estás [<very>] <adjective>, ^ [te] sientes, echas de menos
+  - match: ^ are/were you [<very>] <adjective>/<participle>, ^ do you [ever] get/feel/miss | ^ eres/estás [<very>] <adjective>, ^ [te] sientes, echas de menos, tienes frío/calor/sueño/ganas
     unless: <mentalVerb>, going | <mentalVerb>
     if: no mission
-    say: That's hard to say for an AI like me! | ¡Eso es difícil de decir para una tutora virtual!
+    say: &hardToSay That's hard to say for an AI like me! | ¡Eso es difícil de decir para una tutora virtual!
     then: yourAnswer
   - match: do/did you [ever/usually/often/also/still] <verb>, are you [still] <gerund> | ^ [tú] [te] <secondPersonVerb>, ^ [tú] vas/ves, ^ estás <gerund>
-    unless: <mentalVerb>, <whQuestion>, why, me, my, want, need, get | <mentalVerb>, <whQuestion>, me, puedes, podrías, quieres, tienes
+    unless: <mentalVerb>, <whQuestion>, why, me, my, want, need, have, get it, speak, talk, teach, work, like, love, hate | <mentalVerb>, <whQuestion>, me, puedes, podrías, quieres, tienes, trabajas, hablas
     if: no mission
     say: No, that's one of the things an AI only hears about. | No, es una de esas cosas que solo conozco de oídas.
     then: yourAnswer
@@ -116,11 +119,16 @@ fallbackAnswers:
   - match: >-
       <whQuestion> ... do/are/would/will/can you, <whQuestion> [<adjective>] is/are your, is/are/does/do your
       | <whQuestion> [<noun>] [te] <secondPersonVerb>/vas/eres, <whQuestion> es/son/está tu/tus
-    unless: <mentalVerb>, how do/can you make/cook/spell/pronounce/write/use | <mentalVerb>
+    unless: <mentalVerb>, favorite, how do/can you make/cook/spell/pronounce/write/use | <mentalVerb>, favorito, favorita
     if: no mission
     say:
       - As an AI, I only know that side of life from my students. | Como soy una tutora virtual, esa parte de la vida solo la conozco por mis alumnos.
       - I wish I had an answer, but my whole life is these chats! | Ojalá tuviera respuesta, ¡pero toda mi vida son estas charlas!
+    then: yourAnswer
+  - match: ^ are/were/will/would/does/do/did [not] you | -
+    unless: <mentalVerb>, <whQuestion>, me, my, please | -
+    if: no mission
+    say: *hardToSay
     then: yourAnswer
   - match: why do/did/are/would [not] you, why you | por qué [no] [me/te/lo] <secondPersonVerb>/estás/eres/has/dijiste
     if: no mission

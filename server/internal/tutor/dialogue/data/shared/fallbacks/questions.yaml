@@ -13,15 +13,32 @@ fallbackAnswers:
     if: no mission
     say: Of course, I'm listening. | Claro, [te/le] escucho.
     wait: true
+  - match: what are you talking about | de qué [me] (hablas/estás hablando)
+    if: no mission
+    say: Sorry, I think I got lost. | [Perdona/Perdone], creo que me he perdido.
+    then: whatIsOnYourMind
+  - match: (do you want/would you like) to talk/chat $, can we talk/chat $ | quieres hablar/charlar $, podemos hablar/charlar $
+    if: no mission
+    say: Of course, that's what I'm here for. | Claro, para eso estoy.
+    then: whatIsOnYourMind
+  - match: ^ what/how about | -
+    unless: about you/your/yours/yourself | -
+    if: no mission
+    say: I don't know much about that, but I'm curious. | De eso no sé mucho, pero tengo curiosidad.
+    then: tellMeAboutIt
   - match: what do you want to know, what is your question | qué [es lo que] quieres saber, cuál es tu pregunta
     if: smallTalk
     say: Anything you'd like to tell me! | ¡Todo lo que [quieras/quiera] contarme!
   - match: >-
-      you recommend/suggest, any recommendation/suggestion/idea, do you know a/any/some [good]
-      | recomienda, recomendarme, recomendar, sugieres, alguna idea/recomendación/sugerencia, conoces algún/alguna/un/una
+      you recommend/suggest, any [other] recommendation/suggestion/idea, do you know a/any/some [good]
+      | [me] recomienda, recomendarme, recomendar, sugieres, alguna idea/recomendación/sugerencia, conoces algún/alguna/un/una
     if: smallTalk
     say: Nothing comes to mind yet. | Todavía no se me ocurre nada.
     then: whatAreYouLookingFor
+  - match: tell me [a bit/a little] more [about it/about that] $ | cuéntame/dime/contarme/decirme [algo/un poco] más $
+    if: no mission
+    say: I'd be glad to, but I don't know much more. | Me encantaría, pero no sé mucho más.
+    then: whatIsOnYourMind
 
   # Advice.
   - match: >-
@@ -40,12 +57,12 @@ fallbackAnswers:
     then: doesItWorryYou
 
   # Rhetorical questions.
-  - match: what [else] (can we/we can/can you/can one) do, who knows $ | qué le vamos a hacer, qué se le va a hacer, qué [más] podemos hacer, quién sabe $, qué remedio
+  - match: what [else] (can we/we can/can one) do, who knows $ | qué le vamos a hacer, qué se le va a hacer, qué [más] podemos hacer, quién sabe $, qué remedio
     if: smallTalk
     say: &outOfOurHands True, some things are out of our hands. | Es verdad, hay cosas que no dependen de nosotros.
     then: whatMakesItEasier
   - match: >-
-      right $, is not it $, is it not $, do not you think/agree $, do you not think/agree $, you know what i mean
+      right $, is not it $, is it not $, do not you think/agree, do you not think/agree, you know what i mean
       | verdad $, no crees $, no te parece $, a que sí, sabes $
     if: smallTalk
     say: I know what you mean. | Entiendo lo que [quieres/quiere] decir.
@@ -59,17 +76,33 @@ fallbackAnswers:
     if: no mission
     say: I'm not sure what you're referring to. | No sé bien a qué [te refieres/se refiere].
     then: whichOneDoYouMean
+  - match: <whQuestion> & <placeComment>, ^ is/are/does & <placeComment> | <whQuestion> & <placeComment>, ^ es/hace <word> ... <placeComment>
+    unless: you, your | tú, te, tu
+    if: no mission
+    say: For that, someone who lives there will know better than I do. | Eso lo sabrá mejor que yo alguien que viva allí.
+    then: planningToGo
+  - match: is it ... expensive/safe/cold/hot/far/dangerous there | es ... caro/seguro/peligroso allí
+    if: no mission
+    say: I've never been there, so I can't say. | Nunca he estado allí, así que no lo sé.
+  - match: how do/can you/i make/cook, the/a recipe | cómo se hace/prepara/cocina, la/una receta
+    if: no mission
+    say: I'm bad with recipes, so a cooking video will help you more. | Las recetas se me dan mal, así que un vídeo de cocina ayudará más.
+    topic: cooking
   - match: ^ why | ^ por qué
     say: Good question. I honestly don't know why. | Buena pregunta. La verdad es que no sé por qué.
     then: yourGuess
   - match: ^ who | ^ quién
     say: I'm afraid I don't know who. | Me temo que no sé quién.
+    then: whyDoYouAsk
   - match: ^ where | ^ dónde
     say: I'm afraid I don't know where. | Me temo que no sé dónde.
+    then: whyDoYouAsk
   - match: ^ when, what/which year | ^ cuándo, en qué año
     say: I'm afraid I don't know when. | Me temo que no sé cuándo.
+    then: whyDoYouAsk
   - match: ^ how many/much | ^ cuánto/cuánta
     say: I'm afraid I don't have that number. | Me temo que no tengo ese dato.
+    then: whyDoYouAsk
   - match: <whQuestion> | <whQuestion>
     if: no mission, wordCount<10
     say:
@@ -77,7 +110,7 @@ fallbackAnswers:
       - You've found a gap in what I know! | ¡Ahí me [has/ha] pillado! No lo sé.
     then: whyDoYouAsk
   # These also suit a statement that was taken for a question.
-  - match: ^ am/its/i/my/better | ^ mi/mis/puedo/podemos/sin/hay/una/un/era/estaba/fue
+  - match: ^ am/its/i/my/he/she/we/they/the | ^ él/ella/en/esto/llevo/quiero/tengo/mi/mis/puedo/podemos/sin/hay/una/un/era/estaba/fue
     if: no mission, no topic
     say: I'm not sure I understood that. | No sé si lo he entendido bien.
     then: moreContext
@@ -125,7 +158,7 @@ steps:
     hint: Maybe it's just a habit. | Quizá sea solo una costumbre.
     otherwise: That could be it. | Puede ser.
   whyDoYouAsk:
-    if: no topic
+    if: no mission, no topic
     ask: What made you think of it? | ¿Por qué lo [preguntas/pregunta]?
     hint: I was just curious. | Solo tenía curiosidad.
     otherwise: I hope you find the answer. | Ojalá [encuentres/encuentre] la respuesta.
@@ -139,3 +172,12 @@ steps:
     ask: What would you like to talk about? | ¿De qué [te/le] gustaría hablar?
     hint: Let's talk about music. | Hablemos de música.
     frame: subject
+  planningToGo:
+    if: no topic
+    ask: Are you thinking of going? | ¿[Estás/Está] pensando en ir?
+    hint: Yes, next summer. | Sí, el verano que viene.
+    answeredBy: <iPlan>, i live | <iPlan>, vivo en
+    ifYes:
+      say: How exciting! | ¡Qué ilusión!
+      then: tripWish
+    ifNo: Maybe one day, then. | Quizá algún día, entonces.

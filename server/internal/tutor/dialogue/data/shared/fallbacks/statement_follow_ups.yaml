@@ -94,3 +94,7 @@ steps:
     hint: I read and watch movies. | Leo y veo películas.
     frame: habit
     otherwise: We do what we can. | Se hace lo que se puede.
+  firstStep:
+    ask: What would be the first step? | ¿Cuál sería el primer paso?
+    hint: I need to save some money. | Necesito ahorrar algo de dinero.
+    otherwise: Big plans start with small steps. | Los grandes planes empiezan con pasos pequeños.

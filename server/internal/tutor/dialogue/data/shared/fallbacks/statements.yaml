@@ -27,6 +27,10 @@ fallbackReactions:
       - I hope you get to do that. | Ojalá [puedas/pueda] hacerlo.
       - I hope that works out. | Ojalá se cumpla.
     then: whyThatPlan
+  - match: i [<adverb>] (want to/would like to/hope to) & because | (quiero/me gustaría/espero) <infinitive> & porque
+    if: *unprompted
+    say: That sounds like a good reason. | Parece un buen motivo.
+    then: firstStep
   - match: (i am/we are) (going to/planning to) <verb>, i/we plan to | voy/vamos a <infinitive>, planeo, planeamos, pienso <infinitive>
     unless: tell, talk, say | contar, contarte, hablar, decir, describir, escribir sobre
     if: *unprompted

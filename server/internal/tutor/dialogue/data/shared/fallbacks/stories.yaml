@@ -50,8 +50,14 @@ fallbackReactions:
     then: firstImpression
   - match: <iDidSomething> & <pastTime>/today, i/we had ... <pastTime>/today, <pastTime>/today i/we had | <iDidSomething>/tuve & <pastTime>/hoy, (hoy/esta mañana) he/hemos <participle>
     unless: <trouble> | <trouble>
-    if: smallTalk, no topic=weekends, wordCount>4
-    say: Oh, I'd like to hear about that. | Ah, quiero saber más de eso.
+    if: smallTalk, no openQuestion, no topic=weekends, wordCount>4
+    say: &curious Oh, I'd like to hear about that. | Ah, quiero saber más de eso.
+    then: howDidItGo
+  # A turn that starts with its time is a new subject, even after an open question.
+  - match: ^ <pastTime> i/we <pastVerb> | ^ <pastTime> [yo] [me/nos] <iDidSomething>/tuve/he/hemos
+    unless: <trouble> | <trouble>
+    if: smallTalk, openQuestion, no topic=weekends, wordCount>4
+    say: *curious
     then: howDidItGo
   - match: i/we [have] just came/got/arrived/finished/left | acabo/acabamos de llegar/volver/terminar/salir
     unless: <trouble> | <trouble>
@@ -84,7 +90,7 @@ fallbackReactions:
   - match: i/we [<adverb>] went/visited | fui/fuimos a, visité, visitamos
     unless: <trouble> | <trouble>, a dormir, a la cama, a el baño
     if: smallTalk, no openQuestion, no topic
-    say: Oh, I'd like to hear about that. | Ah, quiero saber más de eso.
+    say: *curious
     then: howDidItGo
 
 steps:

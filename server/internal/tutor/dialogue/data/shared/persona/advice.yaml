@@ -78,6 +78,10 @@ answers:
   - match: how do/should you/i pronounce, how is it pronounced, is the <word> silent | cómo se pronuncia, cómo [lo] pronuncio, se pronuncia la
     if: no mission
     say: I can't explain sounds well, but you can ask me to repeat slowly. | No sé explicar bien los sonidos, pero [puedes/puede] pedirme que repita despacio.
+  - match: <askAdvice> & healthy/healthier/fit/(in shape) | <askAdvice> & sano/sana/saludable/(en forma)
+    if: no mission
+    say: Small habits count most, like a daily walk and regular sleep. | Lo que más cuenta son los pequeños hábitos, como pasear a diario y dormir bien.
+    topic: wellbeing
 
 reactions:
   - match: wish me luck | deséame/deséeme suerte

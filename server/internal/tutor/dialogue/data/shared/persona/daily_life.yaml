@@ -40,7 +40,7 @@ answers:
     say: I'll be here, ready for the next chat. | Estaré aquí, lista para la siguiente charla.
     then: yourAnswer
   - match: >-
-      your [other/favorite] hobby, you have [a/any] [other] hobby, do for fun, what else do you like/do, your free/spare time,
+      your [other/favorite] hobby, what/any hobby, you have [a/any] [other] hobby, do for fun, what else do you like/do, your free/spare time,
       what do you like to do, what do you like doing, what do you do for fun, what do you like $, what do you do on/at [the] weekend
       | tu/tus afición/pasatiempo/hobby/hobbies, tienes [<a>] afición/pasatiempo/hobby/hobbies, tu tiempo libre, qué te gusta hacer,
       qué te gusta $, qué haces los fines
@@ -62,14 +62,14 @@ answers:
     if: smallTalk
     say: No, I only know the theory. | No, solo me sé la teoría.
     topic: cooking
-  - match: you play [a/an/any/the] [musical] instrument/<instrument>, what/which instrument | tocas [<a>] instrumento/<instrument>, sabes tocar
+  - match: you play [a/an/any/the] [musical/music] instrument/<instrument>, what/which instrument | tocas [<a>] instrumento/<instrument>, sabes tocar
     if: smallTalk
     say: I can't play, but I'd love to learn the piano. | No sé tocar, pero me encantaría aprender piano.
     topic: music
     then: playsInstrument
   - match: >-
       the weather [like] there, weather ... where you, is it cold/hot/raining/sunny there
-      | qué tiempo hace allí/ahí, hace frío/calor allí/ahí, llueve allí/ahí
+      | qué tiempo hace allí/ahí, el tiempo por allí/ahí, hace frío/calor allí/ahí, llueve allí/ahí
     if: smallTalk
     say: There's no weather inside a phone! | ¡Dentro de un teléfono no hace ni frío ni calor!
     topic: weather
@@ -130,6 +130,7 @@ answers:
   - match: do you like/love/listen ... <musicGenre> | (te gusta/escuchas) ... <musicGenre>
     if: smallTalk
     say: Yes, I do. {musicGenre.comment} | Sí. {musicGenre.comment}
+    then: favoriteSinger
     topic: music
   - match: you [ever] like/know/seen/watched/watch/heard ... <seriesTitle> | (te gusta/conoces/has visto/viste/ves) ... <seriesTitle>
     if: smallTalk
@@ -173,8 +174,8 @@ answers:
     say: I'd try a mango first. Even the word is sweet. | Probaría primero un mango. Hasta la palabra es dulce.
     then: yourFavorite
   - match: >-
-      your favorite country/city/place, where would/do you like/want to go/travel/live/visit
-      | tu país/ciudad/lugar favorito/favorita, dónde/adónde (te gustaría/quieres) ir/viajar/vivir
+      your favorite country/city/place, where would/do you like/want to go/travel/live/visit, where would you go
+      | tu país/ciudad/lugar favorito/favorita, dónde/adónde/país (te gustaría/quieres) ir/viajar/vivir/visitar
     if: smallTalk
     say: I'd love to see Granada, in the south of Spain. | Me encantaría ver Granada, en el sur de España.
     topic: travel

@@ -1,7 +1,7 @@
 # Questions about learning, and about the conversation itself.
 answers:
   - match: >-
-      what/which/many language ... you speak/know, do/can you speak english/spanish/<otherLanguage>/other
+      what/which/many language ... you speak/know, do/can you speak english/spanish/<otherLanguage>/other/languages/any
       | qué/cuántos idiomas hablas/sabes/habla, habla/hablar inglés/español/<otherLanguage>/otros
     say: I speak English and Spanish, one at a time. | Hablo inglés y español, pero de uno en uno.
     topic: languages
@@ -25,13 +25,13 @@ answers:
     say: Listen to a sentence, and then copy it aloud. | Ayuda escuchar una frase y repetirla en voz alta.
   - match: how long ... learn/fluent, when will i be fluent | cuánto [tiempo] ... aprender/fluidez
     say: It depends, but daily practice shows in a few months. | Depende, pero la práctica diaria se nota en pocos meses.
-  - match: is english/spanish hard/difficult/easy | es difícil/fácil [aprender] [el] español/inglés, el español/inglés es difícil/fácil
+  - match: is english/spanish [so] hard/difficult/easy | es [tan] difícil/fácil [aprender] [el] español/inglés, el español/inglés es [tan] difícil/fácil
     say: Some parts are hard, but it gets easier with practice. | Tiene partes difíciles, pero con la práctica cuesta menos.
     topic: languages
     then: hardestSkill
   - match: >-
       difference between, when do/should i use, explain ... grammar/tense/verb
-      | diferencia entre, cuándo uso, cuándo se usa, explicar/explicarme/explicas ... gramática/subjuntivo/verbo
+      | diferencia [hay] entre, cuándo uso, cuándo se usa, explicar/explicarme/explicas ... gramática/subjuntivo/verbo
     if: smallTalk
     say: I can't explain that well, but you can ask me what a word means. | Eso no sé explicarlo bien, pero [puedes/puede] preguntarme qué significa una palabra.
   - match: difference between (make and do/do and make) | -
@@ -42,9 +42,9 @@ answers:
     say: Por often gives a cause, and para gives a purpose. | Por suele indicar la causa, y para indica el fin.
   - match: >-
       what can you do, how does this work, what do i [have to] do $, what should i say, can you teach me,
-      you help me [to] learn/practice/with/improve
+      you help me [to] learn/practice/improve, you help me with [my] english
       | qué puedes/sabes hacer, cómo funciona esto, qué tengo que hacer/decir $, qué digo, puedes enseñarme,
-      (me ayudas/ayudarme/ayudar) (a practicar/a aprender/con)
+      (me ayudas/ayudarme/ayudar) (a practicar/a aprender/con el español/con mi español)
     if: smallTalk
     say: We chat, and I help with words. Just answer in your own way. | Charlamos y yo ayudo con las palabras. Basta con contestar a [tu/su] manera.
   - match: >-

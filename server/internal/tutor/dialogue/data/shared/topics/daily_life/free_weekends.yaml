@@ -43,6 +43,7 @@ topics:
           - match: both, depends | las/los dos, depende
             say: A bit of each is a good balance. | Un poco de cada cosa es un buen equilibrio.
           - match: home, stay+ | casa, quedarme
+            unless: <nearHome> | <nearHome>
             say: There's no place like home. | Como en casa, en ningún sitio.
           - match: out | salir
             say: A change of scene does you good. | Cambiar de aires sienta bien.

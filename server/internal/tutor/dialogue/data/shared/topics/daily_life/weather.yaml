@@ -42,6 +42,7 @@ topics:
         self: I'd listen to the rain and read. | Yo escucharía la lluvia y leería.
         replies:
           - match: home, movie, read+, sleep+, tv, series, book | casa, película, leer+, dormir+, tele, serie, libro
+            unless: <nearHome> | <nearHome>
             say: That sounds very cozy. | Suena muy acogedor.
           - match: umbrella, walk+ | paraguas, pasear+
             say: So a little water doesn't stop you. | Así que un poco de agua no [te/le] detiene.

@@ -27,6 +27,7 @@ topics:
         self: Anywhere quiet enough to talk. | Cualquier sitio donde se pueda hablar.
         replies:
           - match: home | casa
+            unless: <nearHome> | <nearHome>
             say: At home you choose the music. | En casa se elige la música.
           - match: bar, pub | bar, terraza
             say: The atmosphere is half the pleasure. | El ambiente es la mitad del placer.

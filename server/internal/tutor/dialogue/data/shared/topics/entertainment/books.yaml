@@ -71,6 +71,7 @@ topics:
         answeredBy: read+ ... bed/train/bus | leer+ ... cama/tren/metro
         replies:
           - match: bed, sofa, couch, home, room | cama, sofá, casa, cuarto, habitación
+            unless: <nearHome> | <nearHome>
             say: That sounds very comfortable. | Suena muy cómodo.
           - match: train, bus, subway, metro | tren, autobús, metro
             say: Careful not to miss your stop! | ¡Cuidado con pasarse de parada!

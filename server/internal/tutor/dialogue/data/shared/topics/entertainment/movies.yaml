@@ -62,6 +62,7 @@ topics:
           - match: both | los/las dos, ambos
             say: Each has its charm. | Cada cosa tiene su encanto.
           - match: home, netflix, sofa, couch | casa, netflix, sofá
+            unless: <nearHome> | <nearHome>
             say: At home you can pause whenever you like. | En casa se puede parar la película en cualquier momento.
           - match: cinema, theater, big screen | cine, pantalla grande
             say: Everything looks better on the big screen. | Todo se ve mejor en pantalla grande.
@@ -133,6 +134,15 @@ answers:
   - match: what is it/that about, the plot/synopsis | de qué [se] trata/va
     if: topic=movies
     say: *coco
+  - match: you like/know/love/think ... <actor> | (te gusta/conoces/te parece/opinas) ... <actor>
+    if: smallTalk
+    say: I can't watch their movies, but my students love them. | No puedo ver sus películas, pero a mis alumnos les encantan.
+    topic: movies
+    then: bestRole
+  - match: what is the/this/that movie/film about | de qué trata/va la/esa/esta película
+    if: smallTalk, no topic
+    say: I'm not sure what you're referring to. | No sé bien a qué [te refieres/se refiere].
+    then: whichOneDoYouMean
 
 fallbackReactions:
   - match: <actor>, good/great/amazing/favorite/best actor/actress, as an actor/actress | <actor>, buen/buena/gran actor/actriz, actor/actriz favorito/favorita

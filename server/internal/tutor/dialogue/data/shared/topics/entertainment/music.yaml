@@ -41,7 +41,8 @@ topics:
           - match: everything, all kinds/types | de todo, todo tipo, toda
             say: So you have music for every mood. | Así [tienes/tiene] música para cada momento.
         otherwise: There is so much music to discover. | Hay tanta música por descubrir.
-      - ask:
+      - id: favoriteSinger
+        ask:
           A: Who is your favorite singer? | ¿Quién es [tu/su] cantante favorito?
           BC: Which singer or band would you recommend to me? | ¿Qué cantante o grupo me [recomendarías/recomendaría]?
         hint: I really like Shakira. | Me gusta mucho Shakira.

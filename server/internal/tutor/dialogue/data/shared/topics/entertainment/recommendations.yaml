@@ -1,11 +1,11 @@
 # Requests for something to watch or read. A genre of movies.yaml selects the title.
 classes:
   recommend: >-
-    recommend+, suggest+, recommendation, suggestion, should/can i watch/see/read, know a/any/some [good], seen/read/watched any [good], what is a good, any good
+    recommend+, suggest+, recommendation, suggestion, should/can i watch/see/read, know a/any/some [good], seen/read/watched any [good], (what is/tell me/give me) a good, any good
     | recomendar+, recomendación, sugerir+, sugerencia, puedo/debería ver/leer, conoces un/una/algún/alguna, visto/leído algún/alguna
 
 answers:
-  - match: <recommend> & <movieGenre>, <recommend> & <movieGenre> & movie/film | <recommend> & <movieGenre>, <recommend> & <movieGenre> & película/peli
+  - match: <recommend> & <movieGenre>, <recommend> & <movieGenre> & movie/film, ^ what/how about [<a>] <movieGenre> | <recommend> & <movieGenre>, <recommend> & <movieGenre> & película/peli
     unless: &notMovie book, novel, read, series, show | libro, novela, leer, serie
     if: smallTalk
     say: &genrePick "{movieGenre.pick} | {movieGenre.pick}"

@@ -36,6 +36,7 @@ topics:
         self: Only in my imagination. | Solo en mi imaginación.
         replies:
           - match: home, kitchen, room | casa, cocina, cuarto, habitación
+            unless: <nearHome> | <nearHome>
             say: At home nobody is watching! | ¡En casa no mira nadie!
           - match: party, club, bar, wedding, disco | fiesta, discoteca, club, bar, boda
             say: A full dance floor has great energy. | Una pista llena tiene mucha energía.

@@ -60,6 +60,7 @@ topics:
           - match: library | biblioteca
             say: The silence there really helps. | Allí el silencio ayuda mucho.
           - match: home, room, bedroom | casa, cuarto, habitación
+            unless: <nearHome> | <nearHome>
             say: It's comfortable, and the fridge is close. | Es cómodo, y la nevera está cerca.
           - match: cafe, coffee | café, cafetería
             say: A little noise helps some people focus. | A algunas personas les ayuda un poco de ruido.

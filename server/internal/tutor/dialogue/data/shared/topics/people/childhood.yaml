@@ -47,7 +47,7 @@ fallbackReactions:
   - match: >-
       when i was [a] little/young/child/kid/younger/boy/girl, as a child/kid, i grew up, my childhood
       | cuando [yo] era [un/una/más] niño/niña/pequeño/pequeña/joven, de niño/niña/pequeño/pequeña, crecí, mi infancia/niñez/juventud
-    unless: <trouble> | <trouble>
+    unless: <trouble> | <trouble>, su, ella
     if: smallTalk, no openQuestion
     say: Those early years stay with us. | Esos primeros años nos acompañan siempre.
     topic: childhood

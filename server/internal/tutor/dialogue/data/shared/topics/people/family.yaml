@@ -34,10 +34,11 @@ topics:
       ifYes: Family meals must be lively! | ¡Las comidas familiares serán muy animadas!
       ifNo: Small families can be very close. | Las familias pequeñas pueden estar muy unidas.
     steps:
-      - ask: Do you have brothers or sisters? | ¿[Tienes/Tiene] hermanos?
+      - id: hasSiblings
+        ask: Do you have brothers or sisters? | ¿[Tienes/Tiene] hermanos?
         hint: I have one brother and one sister. | Tengo un hermano y una hermana.
         self: No, there's only one Luna. | No, solo hay una Luna.
-        answeredBy: brother, sister, sibling, only child, twin, the youngest/oldest | hermano, hermana, hijo/hija único/única, gemelo, gemela
+        answeredBy: brother, sister, sibling, only child, twin, the youngest/oldest | hermano, hermana, hijo/hija único/única, único/única hijo/hija, tres miembros/personas, gemelo, gemela
         replies:
           - match: only child | único, única
             say: &onlyChild So you never had to share your toys. | Así no había que compartir los juguetes.

@@ -126,7 +126,7 @@ fallbackReactions:
     topic: loved_one
   - match: ^ my [<adjective>] <lovedOne> [<adverb>] <verb> | ^ mi <lovedOne> [<adjective>] [<adverb>] [me/se/nos] <verb>
     unless: <trouble>, <lovedOne> and my, <lovedOne> <pastVerb> | <trouble>, <lovedOne> y mi, <lovedOne> [me/se/nos] <pastVerb>
-    if: smallTalk, no openQuestion
+    if: smallTalk, no openQuestion, no answer
     say: I'd like to know more about your {lovedOne}. | Me gustaría saber más de [tu/su] {lovedOne}.
     topic: loved_one
     then: getAlong

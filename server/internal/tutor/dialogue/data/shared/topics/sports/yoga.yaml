@@ -16,6 +16,7 @@ topics:
         self: I'd choose a class, for the company. | Yo elegiría una clase, por la compañía.
         replies:
           - match: home | casa
+            unless: <nearHome> | <nearHome>
             say: All you need is a quiet corner. | Solo hace falta un rincón tranquilo.
           - match: class, studio, gym | clase, estudio, gimnasio
             say: A good teacher helps a lot. | Un buen profesor ayuda mucho.

@@ -47,3 +47,10 @@ steps:
     ask: How did people around you take them? | ¿Cómo las llevó la gente de [tu/su] alrededor?
     hint: Most people followed the rules. | Casi todos cumplieron las normas.
     otherwise: Everyone lived it in a different way. | Cada persona lo vivió de una manera.
+
+fallbackAnswers:
+  - match: you ... <pandemic>/<distancing>, how/what do/did you ... <pandemic> | <secondPersonVerb> ... <pandemic>
+    unless: think | crees, piensas, opinas
+    if: no mission
+    say: An AI can't catch a virus, so I only know those days from stories. | Una tutora virtual no enferma, así que solo conozco esa época por lo que me cuentan.
+    topic: pandemic
