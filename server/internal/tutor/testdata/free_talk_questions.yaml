@@ -4,7 +4,7 @@ conversations:
       - { say: where are you from, expect: [virtual tutor, Where are you from], reject: [free time] }
   - name: does not return a question that the turn answers
     turns:
-      - { say: I tried skydiving once. Have you ever tried it?, expect: [never], reject: ["Have you?"] }
+      - { say: "I tried skydiving once. Have you ever tried it?", expect: [never], reject: ["Have you?"] }
   - name: answers a returned question about the mood
     turns:
       - { say: fine thanks and you, expect: [very well] }
@@ -33,7 +33,7 @@ conversations:
       - { say: how can i improve my english, expect: [every day] }
   - name: gives no language tip for another subject
     turns:
-      - { say: My neighbor ignores me. Do you have any tips?, expect: [tried so far], reject: [mistakes] }
+      - { say: "My neighbor ignores me. Do you have any tips?", expect: [tried so far], reject: [mistakes] }
   - name: asks an interview question on request
     turns:
       - { say: can you ask me some interview questions, expect: [greatest strength], reject: [can't] }
