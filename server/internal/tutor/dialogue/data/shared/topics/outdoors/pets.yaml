@@ -58,7 +58,7 @@ reactions:
     if: new=pet
     say: How lovely! With animals at home you always have company. | ¡Qué bien! Con animales en casa siempre hay compañía.
     topic: own_pet
-  - match: my [<adjective>] <pet> | mi <pet>
+  - match: (^/with/love/have/walk) my [<adjective>] <pet> | (^/con/a) mi <pet>
     unless: <trouble>, was, had, ate | <trouble>, era, tenía, comió
     if: smallTalk, no topic=own_pet, no openQuestion, no fact_pet
     say: Your {pet.noun} must be great company. | Seguro que [tu/su] {pet.noun} hace mucha compañía.
