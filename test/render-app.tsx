@@ -59,6 +59,10 @@ export async function pressButton(name: string | RegExp) {
   await userEvent.press(await screen.findByRole("button", { name, disabled: false }));
 }
 
+export async function selectOption(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole("radio", { name }));
+}
+
 export async function enterText(label: string, text: string) {
   await userEvent.paste(await screen.findByLabelText(label), text);
 }

@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, userEvent } from "@testing-library/react-native";
 
 import type { CallEvent, CallRequest } from "@/lib/api/schema.gen";
 import type { StackParams } from "@/navigation/routes";
@@ -6,7 +6,7 @@ import type { StackParams } from "@/navigation/routes";
 import { buildNewCall, buildTutorTurn } from "./builders/call-events";
 import { SCENES } from "./builders/missions";
 import { seedCollection } from "./builders/words";
-import { openTestDatabase, pressButton, renderApp } from "./render-app";
+import { openTestDatabase, pressButton, renderApp, selectOption } from "./render-app";
 import { createTestServices } from "./test-services";
 
 /** Opens Call setup for a learner with three due words. The fake server gives each call the ID "call-id". */
@@ -43,4 +43,19 @@ export async function renderCall(services = createTestServices()) {
   services.socket.acceptConnection();
   await receiveEvents(...buildTutorTurn());
   return { ...app, receiveEvents, finishPlayback };
+}
+
+export function waitForCallScreen() {
+  return screen.findByText("Calling Luna…");
+}
+
+/** Selects each of `names` in the options sheet of Call setup. */
+export async function selectCallOptions(...names: (string | RegExp)[]) {
+  await pressButton(/Call options$/);
+  for (const name of names) await selectOption(name);
+  await pressButton("Done");
+}
+
+export async function toggleControl(name: string) {
+  await userEvent.press(screen.getByRole("switch", { name }));
 }

@@ -84,16 +84,25 @@ describe("hands-free turns", () => {
     expect(call.getStatus()).toBe("listening");
   });
 
-  test.each(["isMuted", "isTyping", "isLookingUp"])("%s pauses the turn until it is cleared", async (control) => {
-    const call = await startLearnerTurn();
+  describe.each(["isMuted", "isTyping", "isLookingUp"])("%s", (control) => {
+    test("closes the microphone when it is set", async () => {
+      const call = await startLearnerTurn();
 
-    call.controller.setControls({ [control]: true });
-    await waitForEchoDelay();
-    expect(call.microphone.isCapturing()).toBe(false);
+      call.controller.setControls({ [control]: true });
+      await waitForEchoDelay();
 
-    call.controller.setControls({ [control]: false });
-    await waitForEchoDelay();
-    expect(call.listCommandTypes()).toEqual(["start_turn", "pause_turn", "start_turn"]);
+      expect(call.microphone.isCapturing()).toBe(false);
+    });
+
+    test("resumes the turn when it is cleared", async () => {
+      const call = await startLearnerTurn();
+      call.controller.setControls({ [control]: true });
+
+      call.controller.setControls({ [control]: false });
+      await waitForEchoDelay();
+
+      expect(call.listCommandTypes()).toEqual(["start_turn", "pause_turn", "start_turn"]);
+    });
   });
 
   test("muting does not interrupt the tutor", async () => {
@@ -106,9 +115,14 @@ describe("hands-free turns", () => {
 });
 
 describe("manual turns", () => {
-  test("the microphone opens only on request", async () => {
+  test("the microphone stays closed at the start of the turn", async () => {
     const call = await startLearnerTurn({ isManual: true });
+
     expect(call.microphone.isCapturing()).toBe(false);
+  });
+
+  test("the microphone opens on request", async () => {
+    const call = await startLearnerTurn({ isManual: true });
 
     call.controller.openTurn();
     await waitForEchoDelay();
@@ -172,15 +186,23 @@ describe("help", () => {
     expect(call.getStatus()).toBe("thinking");
   });
 
-  test("the microphone is closed while a hint plays, and opens after it", async () => {
+  test("the microphone is closed while a hint plays", async () => {
     const call = await startLearnerTurn();
 
     call.controller.pronounceText("Un café, por favor.");
     await jest.advanceTimersByTimeAsync(PRONUNCIATION_DURATION_MS);
+
     expect(call.wordPlayer.play).toHaveBeenCalledWith({ text: "Un café, por favor.", lang: "es" });
     expect(call.microphone.isCapturing()).toBe(false);
+  });
 
+  test("the microphone opens after a hint has played", async () => {
+    const call = await startLearnerTurn();
+
+    call.controller.pronounceText("Un café, por favor.");
+    await jest.advanceTimersByTimeAsync(PRONUNCIATION_DURATION_MS);
     await waitForEchoDelay();
+
     expect(call.microphone.isCapturing()).toBe(true);
   });
 

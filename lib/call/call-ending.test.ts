@@ -41,16 +41,28 @@ describe.each(endings)("a call that ends by $cause", ({ outcome, endCall }) => {
   });
 });
 
-test("the tutor's last line plays to its end after the server has closed the socket", async () => {
-  const call = await startLearnerTurn();
-  await call.receiveEvents(...buildTutorTurn({ text: "¡Hasta pronto!" }), { type: "ended", reason: "time_limit" });
+describe("after the server has closed the socket during the tutor's last line", () => {
+  async function startLastLine() {
+    const call = await startLearnerTurn();
+    await call.receiveEvents(...buildTutorTurn({ text: "¡Hasta pronto!" }), { type: "ended", reason: "time_limit" });
+    call.socket.closeConnection();
+    return call;
+  }
 
-  call.socket.closeConnection();
-  expect(call.getStatus()).toBe("speaking");
+  test("the line keeps playing", async () => {
+    const call = await startLastLine();
 
-  await call.finishPlayback();
-  expect(call.onEnd.mock.calls).toMatchObject([[{ outcome: "time_limit" }]]);
-  expect(call.microphone.isCapturing()).toBe(false);
+    expect(call.getStatus()).toBe("speaking");
+  });
+
+  test("the call ends with the line", async () => {
+    const call = await startLastLine();
+
+    await call.finishPlayback();
+
+    expect(call.onEnd.mock.calls).toMatchObject([[{ outcome: "time_limit" }]]);
+    expect(call.microphone.isCapturing()).toBe(false);
+  });
 });
 
 test("endCall stops the tutor's audio", async () => {

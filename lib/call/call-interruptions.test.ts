@@ -16,14 +16,21 @@ test("the microphone stays closed after a return from the background", async () 
   expect(call.microphone.isCapturing()).toBe(false);
 });
 
-test("a tutor line that the background interrupted plays again on resuming", async () => {
+test("the background stops a tutor line", async () => {
   const call = await startTutorTurn();
 
   call.lifecycle.isForeground.setState(false);
+
   expect(call.tutorPlayback.listOpenQueues()).toEqual([]);
+});
+
+test("a tutor line that the background interrupted plays again on resuming", async () => {
+  const call = await startTutorTurn();
+  call.lifecycle.isForeground.setState(false);
 
   call.controller.setControls({ pauseReason: null });
   await jest.advanceTimersByTimeAsync(0);
+
   expect(call.tutorPlayback.listOpenQueues()).toEqual([{ rate: 1, sentences: ["sentence"] }]);
 });
 

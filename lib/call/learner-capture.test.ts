@@ -79,13 +79,20 @@ test("pauses the call when the microphone cannot be opened", async () => {
   expect(call.controller.state.getState().pauseReason).toBe("microphone_lost");
 });
 
-test("pauses an interrupted turn until the learner resumes", async () => {
+test("pauses an interrupted turn", async () => {
   const call = await startLearnerTurn();
 
   call.microphone.emitInterruption();
+
   expect(call.getStatus()).toBe("paused");
+});
+
+test("restarts an interrupted turn when the learner resumes", async () => {
+  const call = await startLearnerTurn();
+  call.microphone.emitInterruption();
 
   call.controller.setControls({ pauseReason: null });
   await waitForEchoDelay();
+
   expect(call.listCommandTypes()).toEqual(["start_turn", "pause_turn", "start_turn"]);
 });

@@ -41,12 +41,19 @@ test("reports the origin of each committed write", async () => {
   expect(listener.mock.calls).toEqual([["local"], ["sync"]]);
 });
 
-test("finishes a queued write before it closes, and refuses later operations", async () => {
+test("finishes a queued write before it closes", async () => {
   const database = await createTestDatabase();
   const queuedWrite = database.write(writeVersion);
 
   await database.close();
 
   await expect(queuedWrite).resolves.toBeUndefined();
+});
+
+test("refuses an operation after it has closed", async () => {
+  const database = await createTestDatabase();
+
+  await database.close();
+
   await expect(database.read(readVersion)).rejects.toThrow("database is closed");
 });

@@ -78,11 +78,19 @@ test("resuming requests only the missing file", async () => {
   expect(getDownload()?.status).toBe("complete");
 });
 
+test("a download fails offline", async () => {
+  const { manager, services, collectionId, getDownload } = await createFixture();
+  services.network.isOnline.setState(false);
+
+  await manager.startDownload(collectionId);
+
+  expect(getDownloadErrorKey(getDownload()?.error)).toBe("errors.network_error");
+});
+
 test("a download that failed offline completes on a retry", async () => {
   const { manager, services, collectionId, getDownload } = await createFixture();
   services.network.isOnline.setState(false);
   await manager.startDownload(collectionId);
-  expect(getDownloadErrorKey(getDownload()?.error)).toBe("errors.network_error");
   services.network.isOnline.setState(true);
 
   await manager.retryDownloads();

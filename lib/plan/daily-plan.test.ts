@@ -150,10 +150,17 @@ describe("the next theme", () => {
     expect(await getStep("learn", { ...SUBSCRIBER_SCOPE, level })).toMatchObject({ newTheme: { theme } });
   });
 
+  test("does not start on the day on which a theme runs out", async () => {
+    await setEnrollment(database, SUBSCRIBER_SCOPE, CAFE.id, true);
+
+    await reviewWords(CAFE.words);
+
+    expect(await getStep("learn")).toMatchObject({ isDone: true });
+  });
+
   test("starts on the day after a theme runs out", async () => {
     await setEnrollment(database, SUBSCRIBER_SCOPE, CAFE.id, true);
     await reviewWords(CAFE.words);
-    expect(await getStep("learn")).toMatchObject({ isDone: true });
 
     now += millisecondsInDay;
 

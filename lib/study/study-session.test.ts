@@ -127,8 +127,13 @@ describe("with four due words", () => {
     expect(cards.at(-1)?.word.term).toBe("la maleta");
   });
 
-  test("practice records no review, and ends even if every word is missed again", async () => {
+  test("practice ends even if every word is missed again", async () => {
     expect(await finishSession(session, GRADES.again)).toHaveLength(8);
+  });
+
+  test("practice records no review", async () => {
+    await finishSession(session, GRADES.again);
+
     expect(await listReviews(database)).toHaveLength(4);
   });
 
@@ -142,7 +147,7 @@ describe("with four due words", () => {
     expect(await listReviews(database)).toHaveLength(1);
   });
 
-  test("undo restores the card and its schedule, and removes its practice", async () => {
+  test("undo restores the card with its schedule", async () => {
     const card = getCard(session);
     await submitGrade(session, GRADES.again);
 
@@ -150,6 +155,13 @@ describe("with four due words", () => {
 
     expect(getCard(session)).toBe(card);
     expect((await getWord(database, card.word.id))?.state).toEqual(card.word.state);
+  });
+
+  test("undo of a miss removes its practice card", async () => {
+    await submitGrade(session, GRADES.again);
+
+    await session.undoAnswer();
+
     expect(await finishSession(session)).toHaveLength(4);
   });
 

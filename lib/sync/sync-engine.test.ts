@@ -82,10 +82,17 @@ test("doubles the retry delay up to five minutes", async () => {
   expect(attemptSeconds).toEqual([0, 2, 6, 14, 30, 62, 126, 254, 510, 810, 1110]);
 });
 
-test("reports a failure until a retry succeeds", async () => {
+test("reports a failure", async () => {
+  syncDatabase.mockRejectedValueOnce(networkError);
+
+  await startEngine();
+
+  expect(engine.status.getState().lastError).toBe(networkError);
+});
+
+test("clears a failure when a retry succeeds", async () => {
   syncDatabase.mockRejectedValueOnce(networkError);
   await startEngine();
-  expect(engine.status.getState().lastError).toBe(networkError);
 
   await jest.advanceTimersByTimeAsync(FIRST_RETRY_DELAY_MS);
 

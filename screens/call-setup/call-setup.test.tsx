@@ -1,23 +1,12 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
-import type { CallRequest, ScenarioMatch } from "@/lib/api/schema.gen";
-import { saveCall } from "@/lib/call-history/call-history";
-import { buildNewCall, buildWordUsed } from "@/test/builders/call-events";
-import { buildCompletedCall, LUNCH, SORE_THROAT, WRONG_ORDER } from "@/test/builders/missions";
+import { buildNewCall } from "@/test/builders/call-events";
+import { SORE_THROAT } from "@/test/builders/missions";
 import { seedCollection } from "@/test/builders/words";
 import { createErrorResponse } from "@/test/fakes/fake-server";
-import { enterText, pressButton } from "@/test/render-app";
-import { renderCallSetup } from "@/test/render-call";
+import { pressButton, selectOption } from "@/test/render-app";
+import { renderCallSetup, selectCallOptions, waitForCallScreen } from "@/test/render-call";
 import { createTestServices } from "@/test/test-services";
-
-const selectOption = (name: string | RegExp) => userEvent.press(screen.getByRole("radio", { name }));
-const waitForCallScreen = () => screen.findByText("Calling Luna…");
-
-async function selectCallOptions(...names: (string | RegExp)[]) {
-  await pressButton(/Call options$/);
-  for (const name of names) await selectOption(name);
-  await pressButton("Done");
-}
 
 test("acceptance check 7: offline, the message appears and the start button is disabled", async () => {
   const { services } = await renderCallSetup();
@@ -54,21 +43,6 @@ test("creates the call with the chosen scenario and length, and the due words", 
   ]);
 });
 
-test("an own word that the recognizer cannot hear is not suggested for a voice call", async () => {
-  const services = createTestServices();
-  services.server.setHandler("GET /speaking/support", (_, url) => ({
-    isSupported: url.searchParams.get("term") !== "la cuenta",
-  }));
-  const { words } = await renderCallSetup(services);
-
-  await pressButton("Call Luna");
-  await waitForCallScreen();
-
-  const [request] = services.server.listRequestBodies("POST /calls") as CallRequest[];
-  const suggestedWords = words.filter(({ id }) => request?.suggestedWordIds.includes(id));
-  expect(suggestedWords.map(({ term }) => term)).toEqual(["la leche", "el azúcar"]);
-});
-
 test("sends the pending profile and words before it creates the call", async () => {
   const { account, services } = await renderCallSetup();
   const { server } = services;
@@ -99,157 +73,6 @@ test("remembers the choices", async () => {
 
   expect(await screen.findByRole("radio", { name: "Free talk" })).toBeChecked();
   expect(screen.getByRole("button", { name: "15 min, Tap to talk, Call options" })).toBeOnTheScreen();
-});
-
-test.each([
-  { text: "  ", message: "Tell Luna what the call is about." },
-  { text: "a".repeat(201), message: "Use up to 200 characters." },
-])("refuses a custom scenario with the message: $message", async ({ text, message }) => {
-  const { services } = await renderCallSetup();
-  await selectOption("Your own");
-
-  await enterText("Describe the situation", text);
-  await pressButton("Call Luna");
-
-  expect(screen.getByText(message)).toBeOnTheScreen();
-  expect(services.server.listRequestBodies("POST /calls")).toEqual([]);
-});
-
-describe("a custom scenario", () => {
-  async function describeScenario(match: ScenarioMatch) {
-    const app = await renderCallSetup();
-    app.services.server.setHandler("POST /scenes/match", () => match);
-    await selectOption("Your own");
-    await enterText("Describe the situation", " Sending a coffee back ");
-    return app;
-  }
-
-  test.each<{ match: ScenarioMatch; expected: string }>([
-    { match: { kind: "scene", mission: WRONG_ORDER }, expected: "Café: The wrong order" },
-    { match: { kind: "topic", topic: { en: "television", es: "la televisión" } }, expected: "A chat about television" },
-    { match: { kind: "language_model" }, expected: "Luna will improvise" },
-    { match: { kind: "none" }, expected: "Luna can’t play this yet" },
-  ])("shows a match of the kind $match.kind before the call", async ({ match, expected }) => {
-    await describeScenario(match);
-
-    expect(await screen.findByText(expected)).toBeOnTheScreen();
-  });
-
-  test("is sent with the call", async () => {
-    const { services } = await describeScenario({ kind: "scene", mission: WRONG_ORDER });
-
-    await pressButton("Call Luna");
-    await waitForCallScreen();
-
-    expect(services.server.listRequestBodies("POST /calls")).toMatchObject([
-      { customScenario: "Sending a coffee back" },
-    ]);
-  });
-
-  test("without a match offers free talk", async () => {
-    const { services } = await describeScenario({ kind: "none" });
-
-    await pressButton("Start free talk");
-    await waitForCallScreen();
-
-    expect(services.server.listRequestBodies("POST /calls")).toMatchObject([{ scenario: "free_talk" }]);
-  });
-});
-
-describe("missions", () => {
-  test("a scene shows its progress and opens on its first open mission", async () => {
-    const { account } = await renderCallSetup();
-
-    await act(() => saveCall(account.database, buildCompletedCall(WRONG_ORDER)));
-
-    expect(await screen.findByRole("radio", { name: "Café, 1 of 2 missions completed" })).toBeChecked();
-    expect(screen.getByLabelText("Ask for a table, to do")).toBeOnTheScreen();
-  });
-
-  test("any mission of the scene can be chosen", async () => {
-    const { services } = await renderCallSetup();
-    await pressButton(/^Café · 1 of 2/);
-
-    await selectOption(/^Lunch for three/);
-    await pressButton("Call Luna");
-    await waitForCallScreen();
-
-    expect(services.server.listRequestBodies("POST /calls")).toMatchObject([{ scenario: "cafe", missionId: LUNCH.id }]);
-  });
-
-  test("the route's mission selects its scene", async () => {
-    await renderCallSetup(createTestServices(), { missionId: SORE_THROAT.id });
-
-    expect(screen.getByRole("radio", { name: /^Doctor/ })).toBeChecked();
-  });
-
-  test("the doctor scene says that it is language practice", async () => {
-    await renderCallSetup();
-
-    await selectOption(/^Doctor/);
-
-    expect(screen.getByText("This is language practice, not medical advice.")).toBeOnTheScreen();
-  });
-
-  test("a scene can be called when the scenes could not be loaded", async () => {
-    const services = createTestServices();
-    services.server.setHandler("GET /scenes", () => createErrorResponse(503, "service_unavailable"));
-    await renderCallSetup(services);
-
-    await pressButton("Call Luna");
-
-    expect(await waitForCallScreen()).toBeOnTheScreen();
-  });
-});
-
-describe("suggested words", () => {
-  async function renderWithSpareWord() {
-    const { account } = await renderCallSetup();
-    await act(() =>
-      seedCollection(account.database, { words: ["el té", "la tarta", "el zumo"].map((term) => ({ term })) }),
-    );
-    await screen.findByRole("button", { name: /^la tarta/ });
-  }
-
-  test("one word can be swapped", async () => {
-    await renderWithSpareWord();
-    await pressButton("la leche, milk");
-
-    await pressButton("Swap la leche");
-
-    expect(screen.getByRole("button", { name: "Swap el zumo" })).toBeOnTheScreen();
-    expect(screen.queryByText("la leche")).toBeNull();
-  });
-
-  test("all words can be swapped at once", async () => {
-    await renderWithSpareWord();
-
-    await pressButton("Swap all words");
-
-    expect(screen.getByRole("button", { name: /^el zumo/ })).toBeOnTheScreen();
-  });
-
-  test("the route's words are suggested", async () => {
-    const { account, openScreen } = await renderCallSetup();
-    await pressButton("Close");
-    const seeds = ["el té", "la tarta", "el zumo"].map((term) => ({ term }));
-    const { words } = await act(() => seedCollection(account.database, { words: seeds }));
-
-    await openScreen("CallSetup", { wordIds: words.map((word) => word.id) });
-
-    expect(await screen.findByRole("button", { name: /^el zumo/ })).toBeOnTheScreen();
-  });
-
-  test("from memory, a chip shows the translation until the word is used", async () => {
-    const { services, words } = await renderCallSetup();
-    await selectCallOptions("From memory");
-    await pressButton("Call Luna");
-    expect(await screen.findByRole("button", { name: "milk, not used yet" })).toBeOnTheScreen();
-
-    await act(async () => services.socket.emitEvents(buildWordUsed(words[0].id)));
-
-    expect(screen.getByRole("button", { name: "la leche, used" })).toBeOnTheScreen();
-  });
 });
 
 test("offers a typed call when voice is unavailable", async () => {
@@ -295,15 +118,22 @@ describe("a non-subscriber", () => {
     expect(screen.getByRole("button", { name: /^3 min/ })).toBeOnTheScreen();
   });
 
-  test("gets the Paywall after the free call, and the call after a purchase", async () => {
-    const { account, services } = await renderCallSetup(createServices(false));
+  test("gets the Paywall after the free call", async () => {
+    const { services } = await renderCallSetup(createServices(false));
 
     await pressButton("Unlock calls");
+
     expect(await screen.findByRole("button", { name: /^Restore/ })).toBeOnTheScreen();
     expect(services.server.listRequestBodies("POST /calls")).toEqual([]);
+  });
+
+  test("gets the call after a purchase on that Paywall", async () => {
+    const { account } = await renderCallSetup(createServices(false));
+    await pressButton("Unlock calls");
 
     await act(() => account.entitlement.submitReceipt({ store: "dev", receipt: "active" }));
     await pressButton("Close");
+
     expect(await waitForCallScreen()).toBeOnTheScreen();
   });
 

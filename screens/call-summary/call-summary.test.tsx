@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import type { Call } from "@/lib/api/schema.gen";
 import { saveCall } from "@/lib/call-history/call-history";
@@ -8,7 +8,7 @@ import { CORRECTION, SECOND_CORRECTION } from "@/test/builders/call-events";
 import { buildCall, buildUsedWord } from "@/test/builders/history";
 import { WRONG_ORDER } from "@/test/builders/missions";
 import { seedCollection } from "@/test/builders/words";
-import { openTestDatabase, pressButton, renderApp } from "@/test/render-app";
+import { openTestDatabase, pressButton, renderApp, selectOption } from "@/test/render-app";
 import { createTestServices } from "@/test/test-services";
 
 /** Opens, offline, the summary of a past call in which one of three due words was used, and a new word was not. */
@@ -40,11 +40,21 @@ async function renderSummary(overrides: Partial<Call> = {}, services = createTes
   return { ...app, words, findAddedWords: () => findWordsByTerms(app.account.database, "es", ["la propina"]) };
 }
 
-test("lists the used word with its next review, and the words that are still due", async () => {
+test("names the scenario with the duration", async () => {
   await renderSummary();
 
   expect(screen.getByText("Café · 5:00")).toBeOnTheScreen();
+});
+
+test("lists the used word with its next review", async () => {
+  await renderSummary();
+
   expect(screen.getByText("Next in 6 days")).toBeOnTheScreen();
+});
+
+test("lists the words that are still due", async () => {
+  await renderSummary();
+
   expect(screen.getByLabelText("el azúcar, not used yet")).toBeOnTheScreen();
   expect(screen.getAllByText("Due now")).toHaveLength(2);
 });
@@ -72,7 +82,7 @@ test("adds a new word to From my calls with one press", async () => {
 test("adds a new word to the chosen collection", async () => {
   const { findAddedWords } = await renderSummary();
   await pressButton("Add to, From my calls");
-  await userEvent.press(await screen.findByRole("radio", { name: "Travel" }));
+  await selectOption("Travel");
 
   await pressButton("Add la propina");
 

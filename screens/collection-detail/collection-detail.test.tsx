@@ -77,12 +77,20 @@ describe("an own collection", () => {
     expect(screen.UNSAFE_getByType(Modal) === modal).toBe(true);
   });
 
-  test("is deleted only after a confirmation", async () => {
+  test("asks before it is deleted", async () => {
+    const { account } = await renderOwnCollection(words);
+    await pressButton("Collection options");
+
+    await pressButton("Delete collection");
+
+    expect(await screen.findByRole("heading", { name: "Delete “Travel”?" })).toBeOnTheScreen();
+    expect(await countOwnWords(account.database)).toBe(1);
+  });
+
+  test("is deleted after the confirmation", async () => {
     const { account } = await renderOwnCollection(words);
     await pressButton("Collection options");
     await pressButton("Delete collection");
-    await screen.findByRole("heading", { name: "Delete “Travel”?" });
-    expect(await countOwnWords(account.database)).toBe(1);
 
     await pressButton("Delete collection");
 
@@ -152,7 +160,7 @@ describe("a built-in collection", () => {
   test("is picked by a non-subscriber after a confirmation", async () => {
     await renderCafe("none");
     await pressButton("Learn this theme");
-    expect(await screen.findByRole("heading", { name: "Make this your free theme?" })).toBeOnTheScreen();
+    await screen.findByRole("heading", { name: "Make this your free theme?" });
 
     await pressButton("Pick this theme");
 

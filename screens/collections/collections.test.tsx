@@ -1,8 +1,8 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { setEnrollment } from "@/lib/words/collection-mutations";
 import { buildBuiltinCollection, seedBuiltinContent, seedCollection, SUBSCRIBER_SCOPE } from "@/test/builders/words";
-import { enterText, openTestDatabase, pressButton, renderApp } from "@/test/render-app";
+import { enterText, openTestDatabase, pressButton, renderApp, selectOption } from "@/test/render-app";
 import { createTestServices } from "@/test/test-services";
 
 async function renderCollections(services = createTestServices()) {
@@ -118,7 +118,7 @@ describe("themes", () => {
   test("of another level replace them when that level is selected", async () => {
     await renderThemes();
 
-    fireEvent.press(await screen.findByRole("radio", { name: "A1" }));
+    await selectOption("A1");
 
     expect(await listTitles()).toEqual(["Greetings", "Numbers"]);
   });

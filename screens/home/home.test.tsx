@@ -25,10 +25,15 @@ function failEverySync() {
   services.server.setHandler("GET /builtin-collections", () => createErrorResponse(503, "service_unavailable"));
 }
 
-test("offers a call and the collections to a learner with no words", async () => {
+test("offers a call to a learner with no words", async () => {
   await renderApp(services);
+
   expect(await screen.findByRole("heading", { name: "Add or pick a collection to start." })).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Start call" })).toBeEnabled();
+});
+
+test("leads a learner with no words to Collections", async () => {
+  await renderApp(services);
 
   await pressButton("Browse collections");
 
@@ -100,19 +105,26 @@ test("counts a word that becomes due while Home stays open", async () => {
   expect(await screen.findByText("1 word due")).toBeOnTheScreen();
 });
 
-test("shows the streak and this week's active days, and opens Progress", async () => {
-  const database = await openTestDatabase(services);
-  await seedCollection(database, { words: [{ term: "el té" }] });
-  await seedReviewLogs(
-    database,
-    [1, 2, 3].map((dayCount) => subDays(WEDNESDAY_MORNING, dayCount)),
-  );
-  await renderApp(services);
-  expect(await screen.findByRole("img", { name: "You practised on 2 days this week" })).toBeOnTheScreen();
+describe("after three days of reviews", () => {
+  beforeEach(async () => {
+    const database = await openTestDatabase(services);
+    await seedCollection(database, { words: [{ term: "el té" }] });
+    await seedReviewLogs(
+      database,
+      [1, 2, 3].map((dayCount) => subDays(WEDNESDAY_MORNING, dayCount)),
+    );
+    await renderApp(services);
+  });
 
-  await pressButton("3 days in a row");
+  test("shows this week's active days", async () => {
+    expect(await screen.findByRole("img", { name: "You practised on 2 days this week" })).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByRole("tab", { name: "Progress" })).toBeSelected();
+  test("the streak opens Progress", async () => {
+    await pressButton("3 days in a row");
+
+    expect(await screen.findByRole("tab", { name: "Progress" })).toBeSelected();
+  });
 });
 
 describe("the last played collection", () => {

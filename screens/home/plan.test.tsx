@@ -41,10 +41,17 @@ async function reviewOneWord() {
   for (const name of ["Review", "Show answer", /^Good/]) await pressButton(name);
 }
 
-test("one press takes a new non-subscriber to the first word, after a note on the free theme", async () => {
+test("tells a new non-subscriber that the first theme becomes the free one", async () => {
+  services.server.entitlement.status = "none";
+
+  await renderApp(services);
+
+  expect(await screen.findByText("Starting makes this your one free theme.")).toBeOnTheScreen();
+});
+
+test("one press takes a new non-subscriber to the first word", async () => {
   services.server.entitlement.status = "none";
   await renderApp(services);
-  expect(await screen.findByText("Starting makes this your one free theme.")).toBeOnTheScreen();
 
   await pressButton("Learn");
 

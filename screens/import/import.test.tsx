@@ -1,8 +1,8 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { countOwnWords } from "@/lib/words/word-queries";
 import { buildPickedFile } from "@/test/fakes/fake-document-picker";
-import { enterText, pressButton } from "@/test/render-app";
+import { enterText, pressButton, selectOption } from "@/test/render-app";
 import { renderOwnCollection } from "@/test/render-collection";
 
 let app: Awaited<ReturnType<typeof renderOwnCollection>>;
@@ -22,15 +22,20 @@ async function pickFile(content: string | Uint8Array, name?: string) {
   await pressButton(/^Choose a file/);
 }
 
-test("acceptance check 5: imports 3 pasted lines and flags the one without a translation", async () => {
-  await pasteText("el tren\ttrain\nel andén\tplatform\nel horario\t\nla vía\ttrack");
-  expect(await screen.findByText("Line 3 has no translation")).toBeOnTheScreen();
-  expect(screen.getByRole("button", { name: "1 needs a look" })).toBeOnTheScreen();
+describe("acceptance check 5: four pasted lines, of which one has no translation", () => {
+  beforeEach(() => pasteText("el tren\ttrain\nel andén\tplatform\nel horario\t\nla vía\ttrack"));
 
-  await pressButton("Import 3 words");
+  test("that line is flagged", async () => {
+    expect(await screen.findByText("Line 3 has no translation")).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "1 needs a look" })).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByRole("button", { name: /^el andén, platform/ })).toBeOnTheScreen();
-  expect(await countOwnWords(app.account.database)).toBe(1 + 3);
+  test("the other three are imported", async () => {
+    await pressButton("Import 3 words");
+
+    expect(await screen.findByRole("button", { name: /^el andén, platform/ })).toBeOnTheScreen();
+    expect(await countOwnWords(app.account.database)).toBe(1 + 3);
+  });
 });
 
 test("flags a word that the collection already has", async () => {
@@ -91,7 +96,7 @@ test("takes the translation from a selected column", async () => {
   await pasteText("el tren\ttrain\tZug");
 
   await pressButton("Translation, Column 2");
-  await userEvent.press(await screen.findByRole("radio", { name: "Column 3, Zug" }));
+  await selectOption("Column 3, Zug");
   await pressButton("Import 1 word");
 
   expect(await screen.findByRole("button", { name: /^el tren, Zug/ })).toBeOnTheScreen();
@@ -101,7 +106,7 @@ test("splits the lines at a selected separator", async () => {
   await pasteText("sí, claro - of course");
 
   await pressButton("Separator");
-  await userEvent.press(await screen.findByRole("radio", { name: "Dashes" }));
+  await selectOption("Dashes");
 
   expect(await screen.findByText("sí, claro")).toBeOnTheScreen();
 });

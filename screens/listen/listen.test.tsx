@@ -1,7 +1,7 @@
-import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { listQueuedTracks } from "@/test/audio-fixture";
-import { pressButton } from "@/test/render-app";
+import { pressButton, selectOption } from "@/test/render-app";
 import { renderOwnCollection } from "@/test/render-collection";
 import { DUE_WORD_SEEDS } from "@/test/study-fixture";
 import { createTestServices } from "@/test/test-services";
@@ -53,7 +53,7 @@ test("Next word advances the position", async () => {
 test("selecting a track changes the music", async () => {
   const { player } = await renderPlayingListen();
 
-  await userEvent.press(screen.getByRole("radio", { name: "Night" }));
+  await selectOption("Night");
 
   expect(player.music).toBe("night");
 });
@@ -68,10 +68,17 @@ test("the pause length stops at 5 seconds", async () => {
   expect(screen.getByRole("button", { name: "Longer pause" })).toBeDisabled();
 });
 
+test("a finished session counts its words", async () => {
+  const { services } = await renderPlayingListen();
+
+  await act(async () => services.listenPlayback.finishQueue());
+
+  expect(screen.getByText("You listened to 4 words.")).toBeOnTheScreen();
+});
+
 test("a finished session can be repeated from its first word", async () => {
   const { services } = await renderPlayingListen();
   await act(async () => services.listenPlayback.finishQueue());
-  expect(screen.getByText("You listened to 4 words.")).toBeOnTheScreen();
 
   await pressButton("Listen again");
 

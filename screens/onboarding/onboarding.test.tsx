@@ -1,7 +1,7 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import type { EntitlementStatus } from "@/lib/api/schema.gen";
-import { pressButton, renderApp, waitForSync } from "@/test/render-app";
+import { pressButton, renderApp, selectOption, waitForSync } from "@/test/render-app";
 import { createTestServices } from "@/test/test-services";
 
 function createServices(status: EntitlementStatus = "none") {
@@ -9,7 +9,7 @@ function createServices(status: EntitlementStatus = "none") {
 }
 
 async function answerQuestion(optionName: RegExp) {
-  await userEvent.press(await screen.findByRole("radio", { name: optionName }));
+  await selectOption(optionName);
   await pressButton("Continue");
 }
 
@@ -19,17 +19,29 @@ async function answerAllQuestions() {
   await answerQuestion(/^Conversational/);
 }
 
-test("saves the answers and opens Home after the Paywall is skipped", async () => {
-  const { account, services } = await renderApp(createServices());
+describe("skipping the Paywall", () => {
+  async function completeOnboarding() {
+    const app = await renderApp(createServices());
+    await answerAllQuestions();
+    await pressButton("Not now");
+    await screen.findByRole("button", { name: "Start free trial" });
+    await pressButton("Close");
+    return app;
+  }
 
-  await answerAllQuestions();
-  await pressButton("Not now");
-  await screen.findByRole("button", { name: "Start free trial" });
-  await pressButton("Close");
+  test("opens Home", async () => {
+    await completeOnboarding();
 
-  expect(await screen.findByRole("tab", { name: "Home" })).toBeOnTheScreen();
-  await waitForSync(account);
-  expect(services.server.user).toMatchObject({ targetLang: "en", nativeLang: "fr", level: "B1", isOnboarded: true });
+    expect(await screen.findByRole("tab", { name: "Home" })).toBeOnTheScreen();
+  });
+
+  test("saves the answers", async () => {
+    const { account, services } = await completeOnboarding();
+
+    await waitForSync(account);
+
+    expect(services.server.user).toMatchObject({ targetLang: "en", nativeLang: "fr", level: "B1", isOnboarded: true });
+  });
 });
 
 test("requests no built-in content before the native language is set", async () => {
@@ -81,30 +93,49 @@ test("a granted notification permission sets the reminder", async () => {
   expect(account.profile.state.getState().user.reminderTime).toBe("19:00");
 });
 
-test("a denied notification permission says that no reminder was set before the Paywall opens", async () => {
-  const { account, services } = await renderApp(createServices());
-  services.notifications.state.setState({ promptResult: "denied" });
-  await answerAllQuestions();
+describe("a denied notification permission", () => {
+  async function denyPermission() {
+    const { account, services } = await renderApp(createServices());
+    services.notifications.state.setState({ promptResult: "denied" });
+    await answerAllQuestions();
+    await pressButton("Remind me");
+    return account;
+  }
 
-  await pressButton("Remind me");
+  test("says that no reminder was set", async () => {
+    const account = await denyPermission();
 
-  expect(await screen.findByRole("alert")).toHaveTextContent(/No reminder was set/);
-  expect(account.profile.state.getState().user.reminderTime).toBeNull();
-  await pressButton("Continue");
-  expect(await screen.findByRole("button", { name: "Start free trial" })).toBeOnTheScreen();
+    expect(await screen.findByRole("alert")).toHaveTextContent(/No reminder was set/);
+    expect(account.profile.state.getState().user.reminderTime).toBeNull();
+  });
+
+  test("continues to the Paywall", async () => {
+    await denyPermission();
+
+    await pressButton("Continue");
+
+    expect(await screen.findByRole("button", { name: "Start free trial" })).toBeOnTheScreen();
+  });
 });
 
-test("resumes after a restart, with the earlier answers", async () => {
-  const { services } = await renderApp(createServices());
-  await answerQuestion(/^English/);
-  await answerQuestion(/^French/);
+describe("after a restart", () => {
+  beforeEach(async () => {
+    const { services } = await renderApp(createServices());
+    await answerQuestion(/^English/);
+    await answerQuestion(/^French/);
+    await screen.unmountAsync();
+    await renderApp(services);
+  });
 
-  await screen.unmountAsync();
-  await renderApp(services);
+  test("resumes at the first open question", async () => {
+    expect(await screen.findByRole("heading", { name: "How’s your English today?" })).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByRole("heading", { name: "How’s your English today?" })).toBeOnTheScreen();
-  await pressButton("Back");
-  expect(await screen.findByRole("radio", { name: "French" })).toBeChecked();
+  test("keeps the earlier answers", async () => {
+    await pressButton("Back");
+
+    expect(await screen.findByRole("radio", { name: "French" })).toBeChecked();
+  });
 });
 
 test("suggests English on a Spanish device", async () => {

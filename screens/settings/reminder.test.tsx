@@ -1,7 +1,7 @@
 import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { seedCollection } from "@/test/builders/words";
-import { enterText, openTestDatabase, pressButton, renderApp } from "@/test/render-app";
+import { enterText, openTestDatabase, pressButton, renderApp, selectOption } from "@/test/render-app";
 import { createTestServices, type TestServices } from "@/test/test-services";
 
 const listScheduled = ({ notifications }: TestServices) => notifications.state.getState().scheduled;
@@ -26,7 +26,7 @@ test("turning the reminder on schedules a due word at the chosen time", async ()
   const services = await renderSettings();
 
   await pressButton("Daily reminder, Off");
-  await userEvent.press(screen.getByRole("radio", { name: "Morning" }));
+  await selectOption("Morning");
   await pressButton("Turn on reminder");
 
   await waitFor(() => expect(listScheduled(services)[0]).toMatchObject({ time: "08:00", body: "suitcase" }));

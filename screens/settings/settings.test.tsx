@@ -5,7 +5,7 @@ import type { WordBatch } from "@/lib/api/schema.gen";
 import { createCollection } from "@/lib/words/collection-mutations";
 import { seedCollection } from "@/test/builders/words";
 import { createErrorResponse, type FakeServerOptions } from "@/test/fakes/fake-server";
-import { pressButton, renderApp, renderSignedOutApp, waitForSync } from "@/test/render-app";
+import { pressButton, renderApp, renderSignedOutApp, selectOption, waitForSync } from "@/test/render-app";
 import { createTestServices } from "@/test/test-services";
 
 async function renderSettings(options?: FakeServerOptions) {
@@ -36,7 +36,7 @@ test.each([
   const { account, services } = await renderSettings();
 
   await pressButton(rowTitle);
-  await userEvent.press(screen.getByRole("radio", { name: optionTitle }));
+  await selectOption(optionTitle);
 
   expect(screen.getByRole("button", { name: `${rowTitle}, ${optionTitle}` })).toBeOnTheScreen();
   await waitForSync(account);
@@ -52,7 +52,7 @@ test("selecting a voice plays a sample with it", async () => {
   act(() => services.speech.voices.setState(voices, true));
 
   await pressButton("Luna’s voice, Mónica");
-  await userEvent.press(screen.getByRole("radio", { name: "Paulina, Mexico" }));
+  await selectOption("Paulina, Mexico");
 
   expect(services.speech.speak.mock.lastCall?.[0]).toMatchObject({ lang: "es", voiceId: "paulina" });
 });

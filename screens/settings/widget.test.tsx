@@ -1,7 +1,7 @@
-import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { seedCollection } from "@/test/builders/words";
-import { openTestDatabase, pressButton, renderApp, renderSignedOutApp } from "@/test/render-app";
+import { openTestDatabase, pressButton, renderApp, renderSignedOutApp, selectOption } from "@/test/render-app";
 import { gradeFlipCard, renderStudy } from "@/test/render-study";
 import { DUE_WORD_SEEDS } from "@/test/study-fixture";
 import { createTestServices, type TestServices } from "@/test/test-services";
@@ -37,7 +37,7 @@ test("the widget shows the collection that is chosen in Settings", async () => {
 
   await pressButton("Widget, All collections");
   await pressButton("Collection, All collections");
-  await userEvent.press(await screen.findByRole("radio", { name: /^Kitchen/ }));
+  await selectOption(/^Kitchen/);
 
   await waitFor(() => expect(getWidgetTitle(services)).toBe("el horno"));
 });

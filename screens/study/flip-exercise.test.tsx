@@ -94,13 +94,21 @@ test("a swipe before the flip reveals the answer and grades nothing", async () =
   expect(await listReviews(database)).toEqual([]);
 });
 
-test("the flip plays a light haptic and the term", async () => {
-  const { account, services } = await renderStudy();
+test("the flip shows the translation with a light haptic", async () => {
+  const { services } = await renderStudy();
+
+  await pressButton("Show answer");
+
+  expect(screen.getByText("suitcase")).toBeOnTheScreen();
+  expect(services.haptics.play.mock.calls).toEqual([["light"]]);
+});
+
+test("the flip plays the term", async () => {
+  const { account } = await renderStudy();
   const playWord = jest.spyOn(account.wordPlayer, "play");
 
   await pressButton("Show answer");
 
-  expect(services.haptics.play.mock.calls).toEqual([["light"]]);
   expect(playWord.mock.calls).toEqual([[{ text: "la maleta", lang: "es" }]]);
 });
 

@@ -29,13 +29,18 @@ async function expectFlipCard() {
   expect(await screen.findByText("Do you know what it means?")).toBeOnTheScreen();
 }
 
-test("a mature word is asked by its translation, and the server gets all of its alternatives", async () => {
+test("a mature word is asked by its translation", async () => {
+  await renderLastCard();
+
+  expect(await screen.findByRole("heading", { name: "Say it in Spanish" })).toBeOnTheScreen();
+  expect(screen.queryByText(/zumo/)).toBeNull();
+});
+
+test("the server gets all alternatives of the term", async () => {
   const { services } = await renderLastCard();
 
   await startSpeaking(services);
 
-  expect(screen.getByRole("heading", { name: "Say it in Spanish" })).toBeOnTheScreen();
-  expect(screen.queryByText(/zumo/)).toBeNull();
   expect(services.socket.listCommands()[1]).toEqual({
     type: "expect",
     expectation: { lang: "es", term: "el zumo / el jugo" },
@@ -83,15 +88,27 @@ test("leaving the app closes the microphone", async () => {
   expect(services.microphone.isCapturing()).toBe(false);
 });
 
-test("with a screen reader, silence does not end an attempt and a miss is announced", async () => {
-  const { services } = await renderLastCard();
-  await act(async () => services.screenReader.isEnabled.setState(true));
-  await startSpeaking(services);
+describe("with a screen reader", () => {
+  async function startScreenReaderAttempt() {
+    const { services } = await renderLastCard();
+    await act(async () => services.screenReader.isEnabled.setState(true));
+    await startSpeaking(services);
+    return services;
+  }
 
-  await receiveVerdict(services, "missed");
+  test("silence does not end an attempt", async () => {
+    const { socket } = await startScreenReaderAttempt();
 
-  expect(services.socket.listCommands()[2]).toMatchObject({ type: "start_turn", isManual: true });
-  expect(services.screenReader.announce).toHaveBeenLastCalledWith("Didn’t catch it all. Try again");
+    expect(socket.listCommands()[2]).toMatchObject({ type: "start_turn", isManual: true });
+  });
+
+  test("a miss is announced", async () => {
+    const services = await startScreenReaderAttempt();
+
+    await receiveVerdict(services, "missed");
+
+    expect(services.screenReader.announce).toHaveBeenLastCalledWith("Didn’t catch it all. Try again");
+  });
 });
 
 describe("another exercise replaces the card", () => {

@@ -40,22 +40,20 @@ test("acceptance check 11: a screen reader reads every step of a session once", 
   ]);
 });
 
-test("acceptance check 11: each side of a flip card exposes only its own labelled controls", async () => {
+test("acceptance check 11: the front of a flip card exposes only its own labelled controls", () => {
   expect(listButtonLabels()).toEqual([...HEADER_LABELS, "Play la maleta", "Show answer"]);
+});
 
+test("acceptance check 11: the back of a flip card exposes only its own labelled controls", async () => {
   await pressButton("Show answer");
 
   const gradeLabels = ["Again, 10 min", "Hard, 3 days", "Good, 6 days", "Easy, 8 days"];
   expect(listButtonLabels()).toEqual([...HEADER_LABELS, "Play la maleta", ...gradeLabels]);
 });
 
-test("the back of a card is absent until the flip", async () => {
+test("the back of a card is absent before the flip", () => {
   expect(screen.queryByText(/suitcase|pesa mucho/, { includeHiddenElements: true })).toBeNull();
   expect(listAnnouncements().join()).not.toContain("suitcase");
-
-  await pressButton("Show answer");
-
-  expect(screen.getByText("suitcase")).toBeOnTheScreen();
 });
 
 test("the term is marked with its language", () => {

@@ -22,9 +22,9 @@ describe("a running session", () => {
     await renderStudy();
     await advanceTo("choice");
     await pressButton("luggage");
-
     await pressButton("Close");
-    expect(await screen.findByText("2 words due")).toBeOnTheScreen();
+    await screen.findByText("2 words due");
+
     await pressButton("Review");
 
     expect(await screen.findByRole("progressbar", { name: "Card 1 of 2" })).toBeOnTheScreen();
@@ -42,17 +42,29 @@ describe("a running session", () => {
     expect(screen.getByRole("progressbar", { name: "Card 3 of 4" })).toBeOnTheScreen();
   });
 
-  test("shows a failed save, and saves the same answer on retry", async () => {
-    const { database } = await renderStudy();
-    await pressButton("Show answer");
-    jest.spyOn(database, "write").mockRejectedValueOnce(new Error("disk is full"));
+  describe("after a failed save", () => {
+    async function gradeWithFailedSave() {
+      const { database } = await renderStudy();
+      await pressButton("Show answer");
+      jest.spyOn(database, "write").mockRejectedValueOnce(new Error("disk is full"));
+      await pressButton(/^Hard/);
+      return database;
+    }
 
-    await pressButton(/^Hard/);
-    expect(await screen.findByRole("alert", { name: /That wasn’t saved/ })).toBeOnTheScreen();
-    await pressButton("Try again");
+    test("shows the failure", async () => {
+      await gradeWithFailedSave();
 
-    expect(await screen.findByRole("progressbar", { name: "Card 2 of 4" })).toBeOnTheScreen();
-    expect(await listReviews(database)).toMatchObject([{ grade: GRADES.hard }]);
+      expect(await screen.findByRole("alert", { name: /That wasn’t saved/ })).toBeOnTheScreen();
+    });
+
+    test("saves the same answer on retry", async () => {
+      const database = await gradeWithFailedSave();
+
+      await pressButton("Try again");
+
+      expect(await screen.findByRole("progressbar", { name: "Card 2 of 4" })).toBeOnTheScreen();
+      expect(await listReviews(database)).toMatchObject([{ grade: GRADES.hard }]);
+    });
   });
 });
 

@@ -92,15 +92,22 @@ test("says when the dictionary lacks the term", async () => {
   expect(await screen.findByRole("alert", { name: /We don’t have that word/ })).toBeOnTheScreen();
 });
 
-test("is unavailable offline, where the word can still be saved", async () => {
-  act(() => services.network.isOnline.setState(false));
+describe("offline", () => {
+  beforeEach(async () => {
+    act(() => services.network.isOnline.setState(false));
+    await lookUpTerm("maleta");
+  });
 
-  await lookUpTerm("maleta");
-  expect(await screen.findByText("Lookup unavailable offline")).toBeOnTheScreen();
-  await enterText("Translation", "luggage");
-  await pressButton("Save");
+  test("says that it is unavailable", async () => {
+    expect(await screen.findByText("Lookup unavailable offline")).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByRole("button", { name: /^maleta, luggage/ })).toBeOnTheScreen();
+  test("the word can still be saved", async () => {
+    await enterText("Translation", "luggage");
+    await pressButton("Save");
+
+    expect(await screen.findByRole("button", { name: /^maleta, luggage/ })).toBeOnTheScreen();
+  });
 });
 
 test("an unknown term does not keep the previous term's translation", async () => {

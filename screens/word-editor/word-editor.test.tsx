@@ -1,8 +1,8 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { countOwnWords, listWords } from "@/lib/words/word-queries";
 import { seedCollection } from "@/test/builders/words";
-import { enterText, pressButton } from "@/test/render-app";
+import { enterText, pressButton, selectOption } from "@/test/render-app";
 import { purchaseSubscription, renderOwnCollection } from "@/test/render-collection";
 import { createTestServices } from "@/test/test-services";
 
@@ -81,7 +81,7 @@ describe("a stored word", () => {
     const { collectionId } = await act(() => seedCollection(account.database, { title: "Airport", words: [] }));
 
     await pressButton("Collection, Travel");
-    await userEvent.press(await screen.findByRole("radio", { name: "Airport" }));
+    await selectOption("Airport");
     await pressButton("Save");
 
     expect(await screen.findByRole("heading", { name: "No words yet" })).toBeOnTheScreen();

@@ -146,20 +146,30 @@ test("a review that is recorded during a 2,000-word import syncs with all of the
   expect(await getWord(deviceB.database, wordId)).toMatchObject({ state: { reps: 1 } });
 });
 
-test("a word over the free limit blocks no other row, and syncs with its review after renewal", async () => {
-  await importWords(deviceA, 3);
-  const wordId = await addTestWord(deviceA);
-  await gradeGood(deviceA, wordId);
-  await setSubscriptionStatus(account, "expired");
-  await syncInOrder(deviceA, deviceB);
-  expect(await countOwnWords(deviceB.database)).toBe(3);
-  expect(await findRejection(deviceA.database)).toEqual({ cause: "wordLimit", count: 1 });
+describe("a word over the free limit", () => {
+  let wordId: string;
 
-  await setSubscriptionStatus(account, "active");
-  await syncInOrder(deviceA, deviceB);
+  beforeEach(async () => {
+    await importWords(deviceA, 3);
+    wordId = await addTestWord(deviceA);
+    await gradeGood(deviceA, wordId);
+    await setSubscriptionStatus(account, "expired");
+    await syncInOrder(deviceA, deviceB);
+  });
 
-  expect(await getWord(deviceB.database, wordId)).toMatchObject({ state: { reps: 1 } });
-  expect(await deviceA.database.read(countPendingChanges)).toBe(0);
+  test("is the only rejected row", async () => {
+    expect(await countOwnWords(deviceB.database)).toBe(3);
+    expect(await findRejection(deviceA.database)).toEqual({ cause: "wordLimit", count: 1 });
+  });
+
+  test("syncs with its review after renewal", async () => {
+    await setSubscriptionStatus(account, "active");
+
+    await syncInOrder(deviceA, deviceB);
+
+    expect(await getWord(deviceB.database, wordId)).toMatchObject({ state: { reps: 1 } });
+    expect(await deviceA.database.read(countPendingChanges)).toBe(0);
+  });
 });
 
 test("a finished call reaches every device", async () => {

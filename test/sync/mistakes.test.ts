@@ -26,7 +26,7 @@ async function createCorrectedCall({ api, baseUrl, token }: TestAccount, text: s
   return getBody(api.POST("/calls/{id}/end", { params: { path: { id } } }));
 }
 
-test("a trial call's mistake reaches a second device once, and so does its removal", async () => {
+test("the removal of a trial call's mistake reaches a second device", async () => {
   const account = await createTestAccount("none");
   const [deviceA, deviceB] = [await createTestDevice(account), await createTestDevice(account)];
   const call = await createCorrectedCall(account, "Quiero un otro café");
