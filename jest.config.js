@@ -1,3 +1,5 @@
+const sharedConfig = require("./test/jest.shared.config");
+
 const untranspiledPackages = [
   "(jest-)?react-native",
   "@react-native",
@@ -10,15 +12,18 @@ const untranspiledPackages = [
 ];
 
 module.exports = {
-  preset: "jest-expo",
-  testMatch: ["**/*.test.ts?(x)"],
-  moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
-  transformIgnorePatterns: [
-    `node_modules/(?!${untranspiledPackages.join("|")})`,
-    "node_modules/react-native-(reanimated|worklets)/plugin/",
-    "node_modules/@react-native/babel-preset/",
+  projects: [
+    { ...sharedConfig, displayName: "node", testMatch: ["<rootDir>/{lib,locales}/**/*.test.ts"] },
+    {
+      ...sharedConfig,
+      displayName: "native",
+      preset: "jest-expo",
+      testMatch: ["**/*.test.ts?(x)"],
+      testPathIgnorePatterns: ["/node_modules/", "<rootDir>/(lib|locales|test)/"],
+      transformIgnorePatterns: [`node_modules/(?!${untranspiledPackages.join("|")})`],
+      setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
+    },
   ],
-  setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
-  testPathIgnorePatterns: ["/node_modules/", "<rootDir>/test/(sync|bench)/"],
+  maxWorkers: "100%",
   testTimeout: 60_000,
 };
