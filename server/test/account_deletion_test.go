@@ -16,6 +16,7 @@ import (
 )
 
 func TestAccountDeletionRevokesToken(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 
 	user.Delete("/me").RequireStatus(http.StatusNoContent)
@@ -24,6 +25,7 @@ func TestAccountDeletionRevokesToken(t *testing.T) {
 }
 
 func TestAccountDeletionIsReportedToEverySession(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	user := server.CreateUser()
 	tokens := map[string]string{
@@ -40,6 +42,7 @@ func TestAccountDeletionIsReportedToEverySession(t *testing.T) {
 }
 
 func TestUserMissingFromRestoredBackupIsNotReportedAsDeleted(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	user := server.CreateUser()
 
@@ -49,6 +52,7 @@ func TestUserMissingFromRestoredBackupIsNotReportedAsDeleted(t *testing.T) {
 }
 
 func TestAccountDeletionRemovesAllRows(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	owner := createDataOwner(server)
 	receiveResetCode(server, owner.Email)
@@ -69,6 +73,7 @@ func TestAccountDeletionRemovesAllRows(t *testing.T) {
 }
 
 func TestAccountDeletionRemovesOnlyAudioOfThatUser(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	user := server.CreateUser()
 	requestAudio(user, builtinAudioText)
@@ -83,6 +88,7 @@ func TestAccountDeletionRemovesOnlyAudioOfThatUser(t *testing.T) {
 }
 
 func TestAudioSynthesizedDuringAccountDeletionIsNotKept(t *testing.T) {
+	t.Parallel()
 	users := make(chan apitest.User, 1)
 	server := startServerWithWordSynthesizer(t, wordSynthesizerFunc(func(context.Context, language.Code, string) ([]byte, error) {
 		(<-users).Delete("/me")

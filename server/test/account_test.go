@@ -12,6 +12,7 @@ import (
 )
 
 func TestSignUpReturnsTokenOfNewUser(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 
 	assert.Equal(t, user.User, apitest.Decode[api.User](user.Get("/me"), http.StatusOK))
@@ -19,6 +20,7 @@ func TestSignUpReturnsTokenOfNewUser(t *testing.T) {
 }
 
 func TestSignUpRefusesInvalidCredentials(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	for _, testCase := range []struct {
 		email, password string
@@ -38,6 +40,7 @@ func TestSignUpRefusesInvalidCredentials(t *testing.T) {
 }
 
 func TestSignUpRefusesTakenEmailInAnyCase(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	credentials := api.Credentials{Email: strings.ToUpper(server.CreateUser().Email), Password: apitest.Password}
 
@@ -45,6 +48,7 @@ func TestSignUpRefusesTakenEmailInAnyCase(t *testing.T) {
 }
 
 func TestSignInIgnoresEmailCaseAndSurroundingSpaces(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	user := server.CreateUser()
 
@@ -54,6 +58,7 @@ func TestSignInIgnoresEmailCaseAndSurroundingSpaces(t *testing.T) {
 }
 
 func TestSignInAnswersUnknownEmailLikeIncorrectPassword(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 
 	incorrectPassword := server.Post("/auth/sign-in", api.Credentials{Email: server.CreateUser().Email, Password: "incorrect"})
@@ -64,6 +69,7 @@ func TestSignInAnswersUnknownEmailLikeIncorrectPassword(t *testing.T) {
 }
 
 func TestSignInRefusesPasswordThatMatchesOnlyInFirst72Bytes(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	credentials := api.Credentials{Email: "ana@dilo.test", Password: strings.Repeat("a", 72)}
 	server.Post("/auth/sign-up", credentials).RequireStatus(http.StatusCreated)
@@ -74,6 +80,7 @@ func TestSignInRefusesPasswordThatMatchesOnlyInFirst72Bytes(t *testing.T) {
 }
 
 func TestUpdateUserKeepsAbsentFields(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 	user.Patch("/me", map[string]any{"reminderTime": "19:00"}).RequireStatus(http.StatusOK)
 
@@ -87,6 +94,7 @@ func TestUpdateUserKeepsAbsentFields(t *testing.T) {
 }
 
 func TestUpdateUserStoresDailyNewWordCount(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 
 	user.Patch("/me", map[string]any{"dailyNewWordCount": 10}).RequireStatus(http.StatusOK)
@@ -96,6 +104,7 @@ func TestUpdateUserStoresDailyNewWordCount(t *testing.T) {
 }
 
 func TestUpdateUserClearsNullField(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 	user.Patch("/me", map[string]any{"reminderTime": "19:00"}).RequireStatus(http.StatusOK)
 

@@ -70,6 +70,7 @@ func TestAudioIsSynthesizedOnceForConcurrentAndLaterRequests(t *testing.T) {
 }
 
 func TestAudioSpellsOutTheNotationOfATerm(t *testing.T) {
+	t.Parallel()
 	user := startServerWithWordSynthesizer(t, &apitest.FakeSynthesizer{}).CreateUser()
 
 	response := requestAudio(user, "cansado/a (adj.)")
@@ -78,6 +79,7 @@ func TestAudioSpellsOutTheNotationOfATerm(t *testing.T) {
 }
 
 func TestUsersShareAudioOfBuiltinText(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 
 	requestAudio(server.CreateUser(), builtinAudioText)
@@ -87,6 +89,7 @@ func TestUsersShareAudioOfBuiltinText(t *testing.T) {
 }
 
 func TestSavingWordPreparesAudioOfTermAndTranslation(t *testing.T) {
+	t.Parallel()
 	synthesizer := &apitest.FakeSynthesizer{}
 	server := startServerWithWordSynthesizer(t, synthesizer)
 	user := server.CreateUser()
@@ -100,6 +103,7 @@ func TestSavingWordPreparesAudioOfTermAndTranslation(t *testing.T) {
 }
 
 func TestSynthesisFailureAnswersAudioUnavailable(t *testing.T) {
+	t.Parallel()
 	server := startServerWithWordSynthesizer(t, wordSynthesizerFunc(func(context.Context, language.Code, string) ([]byte, error) {
 		return nil, errors.New("program is not installed")
 	}))
@@ -108,18 +112,21 @@ func TestSynthesisFailureAnswersAudioUnavailable(t *testing.T) {
 }
 
 func TestAudioOfBlankTextIsRefused(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 
 	requestAudio(user, " \x01 ").RequireError(http.StatusBadRequest, api.ErrorCodeInvalidRequest)
 }
 
 func TestControlCharactersDoNotReachTheSynthesizer(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 
 	assert.Equal(t, "es:10S hola", string(requestAudio(user, "\x0110S\x00hola").Body))
 }
 
 func TestLongAudioIsTruncatedToAValidFile(t *testing.T) {
+	t.Parallel()
 	server := startServerWithWordSynthesizer(t, wordSynthesizerFunc(func(context.Context, language.Code, string) ([]byte, error) {
 		return encodeSilentWAV(3 << 20), nil
 	}))
@@ -130,6 +137,7 @@ func TestLongAudioIsTruncatedToAValidFile(t *testing.T) {
 }
 
 func TestAudioPastTheQuotaIsServedButNotStored(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	users := map[int]apitest.User{25 << 20: server.CreateUser(), 1 << 30: server.CreateSubscriber()}
 	for maxByteCount, user := range users {
@@ -143,6 +151,7 @@ func TestAudioPastTheQuotaIsServedButNotStored(t *testing.T) {
 }
 
 func TestAudioIsUploadedToABucketThatTheFirstWriteCreates(t *testing.T) {
+	t.Parallel()
 	var hasUpload atomic.Bool
 	storage := httptest.NewServer(http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
 		if request.Method == http.MethodPut {

@@ -37,6 +37,7 @@ func createGraceNotification(transaction appstore.Transaction, endDay int) appst
 }
 
 func TestAppleNotificationGrantsPurchaseThatAppNeverSubmitted(t *testing.T) {
+	t.Parallel()
 	fixture := createAppleFixture(t)
 
 	fixture.sendNotifications(appstore.Notification{Type: "SUBSCRIBED", Transaction: fixture.createTaggedTransaction(0, 30)})
@@ -45,6 +46,7 @@ func TestAppleNotificationGrantsPurchaseThatAppNeverSubmitted(t *testing.T) {
 }
 
 func TestAppleNotificationRenewsUntaggedPurchaseAfterLapse(t *testing.T) {
+	t.Parallel()
 	fixture := createAppleFixture(t)
 	fixture.recordTransactions(createPaidTransaction(-35, -5))
 
@@ -54,6 +56,7 @@ func TestAppleNotificationRenewsUntaggedPurchaseAfterLapse(t *testing.T) {
 }
 
 func TestAppleRefundNotificationEndsAccess(t *testing.T) {
+	t.Parallel()
 	fixture := createAppleFixture(t)
 	transaction := createPaidTransaction(-10, 355)
 	fixture.recordTransactions(transaction)
@@ -64,6 +67,7 @@ func TestAppleRefundNotificationEndsAccess(t *testing.T) {
 }
 
 func TestAppleRefundNotificationAppliesToLaterSubmission(t *testing.T) {
+	t.Parallel()
 	fixture := createAppleFixture(t)
 	transaction := createPaidTransaction(-10, 355)
 	fixture.sendNotifications(appstore.Notification{Type: "REFUND", Transaction: refundTransaction(transaction, -1)})
@@ -87,6 +91,7 @@ func TestAppleAccessLastsUntilGracePeriodEnds(t *testing.T) {
 }
 
 func TestAppleNewerReceiptKeepsGracePeriod(t *testing.T) {
+	t.Parallel()
 	fixture := createAppleFixture(t)
 	transaction := fixture.createTaggedTransaction(-32, -2)
 	fixture.sendNotifications(createGraceNotification(transaction, 14))
@@ -96,6 +101,7 @@ func TestAppleNewerReceiptKeepsGracePeriod(t *testing.T) {
 }
 
 func TestAppleNotificationsGiveOneResultInAnyOrderAndWhenReplayed(t *testing.T) {
+	t.Parallel()
 	fixture := createAppleFixture(t)
 	for _, order := range [][]int{{0, 1, 2}, {0, 2, 1}, {1, 0, 2}, {1, 2, 0}, {2, 0, 1}, {2, 1, 0}, {0, 1, 2, 2, 1, 0}} {
 		buyer := fixture.withNewUser()
@@ -116,6 +122,7 @@ func TestAppleNotificationsGiveOneResultInAnyOrderAndWhenReplayed(t *testing.T) 
 }
 
 func TestAppleSecondAccountObtainsPurchaseWhoseNotificationArrivesFirst(t *testing.T) {
+	t.Parallel()
 	first := createAppleFixture(t)
 	first.recordTransactions(first.createTaggedTransaction(-40, -10))
 	second := first.withNewUser()
@@ -126,6 +133,7 @@ func TestAppleSecondAccountObtainsPurchaseWhoseNotificationArrivesFirst(t *testi
 }
 
 func TestAppleTestNotificationIsAccepted(t *testing.T) {
+	t.Parallel()
 	fixture := createAppleFixture(t)
 
 	response := postNotification(fixture.server, fixture.signer.SignNotification(appstore.Notification{Type: "TEST"}))
@@ -143,6 +151,7 @@ func TestAppleNotificationWithLargeCertificatesFitsBodyLimit(t *testing.T) {
 }
 
 func TestAppleNotificationOfAnotherSignerIsRejected(t *testing.T) {
+	t.Parallel()
 	fixture := createAppleFixture(t)
 	notification := appstore.Notification{Type: "SUBSCRIBED", Transaction: fixture.createTaggedTransaction(0, 30)}
 
@@ -153,6 +162,7 @@ func TestAppleNotificationOfAnotherSignerIsRejected(t *testing.T) {
 }
 
 func TestAppleNotificationOfAnotherAppIsRejected(t *testing.T) {
+	t.Parallel()
 	fixture := createAppleFixture(t)
 	notification := appstore.Notification{Type: "SUBSCRIBED", Transaction: fixture.createTaggedTransaction(0, 30)}
 	notification.Transaction.BundleID = "com.example"

@@ -22,7 +22,6 @@ type appleFixture struct {
 }
 
 func createAppleFixture(t *testing.T) appleFixture {
-	t.Parallel()
 	signer := appstore.NewSigner(t)
 	server := startProductionBillingServer(t, signer.Config)
 	return appleFixture{signer: signer, server: server, user: server.CreateUser()}
@@ -60,6 +59,7 @@ func refundTransaction(transaction appstore.Transaction, refundDay int) appstore
 }
 
 func TestAppleTrialGrantsTrialStatus(t *testing.T) {
+	t.Parallel()
 	fixture := createAppleFixture(t)
 
 	response := fixture.submitTransaction(createTrialTransaction(0, 7))
@@ -68,6 +68,7 @@ func TestAppleTrialGrantsTrialStatus(t *testing.T) {
 }
 
 func TestAppleTrialConvertsToActive(t *testing.T) {
+	t.Parallel()
 	fixture := createAppleFixture(t)
 	fixture.recordTransactions(createTrialTransaction(-7, 0))
 
@@ -77,6 +78,7 @@ func TestAppleTrialConvertsToActive(t *testing.T) {
 }
 
 func TestAppleRenewalExtendsExpiry(t *testing.T) {
+	t.Parallel()
 	fixture := createAppleFixture(t)
 	fixture.recordTransactions(createPaidTransaction(-29, 1))
 
@@ -86,6 +88,7 @@ func TestAppleRenewalExtendsExpiry(t *testing.T) {
 }
 
 func TestAppleRefundEndsAccess(t *testing.T) {
+	t.Parallel()
 	fixture := createAppleFixture(t)
 	transaction := createPaidTransaction(-10, 20)
 	fixture.recordTransactions(transaction)
@@ -96,6 +99,7 @@ func TestAppleRefundEndsAccess(t *testing.T) {
 }
 
 func TestAppleTrialExpiresWithoutAnotherReceipt(t *testing.T) {
+	t.Parallel()
 	fixture := createAppleFixture(t)
 	fixture.recordTransactions(createTrialTransaction(0, 7))
 
@@ -105,6 +109,7 @@ func TestAppleTrialExpiresWithoutAnotherReceipt(t *testing.T) {
 }
 
 func TestAppleReplayDoesNotUndoRefund(t *testing.T) {
+	t.Parallel()
 	fixture := createAppleFixture(t)
 	transaction := createPaidTransaction(-10, 20)
 	fixture.recordTransactions(transaction, refundTransaction(transaction, -1))
@@ -115,6 +120,7 @@ func TestAppleReplayDoesNotUndoRefund(t *testing.T) {
 }
 
 func TestAppleEarlierPeriodDoesNotUndoRenewal(t *testing.T) {
+	t.Parallel()
 	fixture := createAppleFixture(t)
 	earlierPeriod := createPaidTransaction(-40, -10)
 	fixture.recordTransactions(earlierPeriod, createPaidTransaction(-10, 20))
@@ -125,6 +131,7 @@ func TestAppleEarlierPeriodDoesNotUndoRenewal(t *testing.T) {
 }
 
 func TestAppleRefundReversalRestoresAccess(t *testing.T) {
+	t.Parallel()
 	fixture := createAppleFixture(t)
 	transaction := createPaidTransaction(-10, 20)
 	fixture.recordTransactions(refundTransaction(transaction, -2))
@@ -136,6 +143,7 @@ func TestAppleRefundReversalRestoresAccess(t *testing.T) {
 }
 
 func TestEntitlementUsesPurchaseThatExpiresLast(t *testing.T) {
+	t.Parallel()
 	fixture := createAppleFixture(t)
 	annual := createPaidTransaction(-100, 265)
 	annual.OriginalTransactionID, annual.ProductID = "2000000000000002", billing.AnnualProductID
@@ -147,6 +155,7 @@ func TestEntitlementUsesPurchaseThatExpiresLast(t *testing.T) {
 }
 
 func TestPurchaseOfUnknownProductIsRejected(t *testing.T) {
+	t.Parallel()
 	fixture := createAppleFixture(t)
 	transaction := createPaidTransaction(0, 30)
 	transaction.ProductID = "dilo_weekly"
@@ -155,6 +164,7 @@ func TestPurchaseOfUnknownProductIsRejected(t *testing.T) {
 }
 
 func TestPurchaseOfAnotherAccountIsRejected(t *testing.T) {
+	t.Parallel()
 	owner := createAppleFixture(t)
 	other := owner.withNewUser()
 	transaction := createPaidTransaction(0, 30)
@@ -167,6 +177,7 @@ func TestPurchaseOfAnotherAccountIsRejected(t *testing.T) {
 }
 
 func TestAppleUntaggedPurchaseAfterLapseUnlocksSubmitter(t *testing.T) {
+	t.Parallel()
 	first := createAppleFixture(t)
 	first.recordTransactions(createPaidTransaction(-40, -10))
 
@@ -177,6 +188,7 @@ func TestAppleUntaggedPurchaseAfterLapseUnlocksSubmitter(t *testing.T) {
 }
 
 func TestAppleUpgradeBySecondAccountUnlocksIt(t *testing.T) {
+	t.Parallel()
 	first := createAppleFixture(t)
 	first.recordTransactions(first.createTaggedTransaction(-10, 20))
 	second := first.withNewUser()
@@ -187,6 +199,7 @@ func TestAppleUpgradeBySecondAccountUnlocksIt(t *testing.T) {
 }
 
 func TestAppleFormerOwnerCannotReclaimPurchase(t *testing.T) {
+	t.Parallel()
 	first := createAppleFixture(t)
 	second := first.withNewUser()
 	lapsed, current := first.createTaggedTransaction(-40, -10), second.createTaggedTransaction(0, 30)
@@ -200,6 +213,7 @@ func TestAppleFormerOwnerCannotReclaimPurchase(t *testing.T) {
 }
 
 func TestAppleRefundSubmittedByAnotherAccountEndsAccess(t *testing.T) {
+	t.Parallel()
 	owner := createAppleFixture(t)
 	transaction := createPaidTransaction(-10, 355)
 	owner.recordTransactions(transaction)
@@ -229,6 +243,7 @@ func TestConcurrentSubmissionsLinkPurchaseToOneAccount(t *testing.T) {
 }
 
 func TestPurchaseOfDeletedAccountCanBeRestored(t *testing.T) {
+	t.Parallel()
 	fixture := createAppleFixture(t)
 	transaction := createPaidTransaction(0, 30)
 	fixture.recordTransactions(transaction)
@@ -240,6 +255,7 @@ func TestPurchaseOfDeletedAccountCanBeRestored(t *testing.T) {
 }
 
 func TestAccountDeletionDoesNotUndoRefund(t *testing.T) {
+	t.Parallel()
 	fixture := createAppleFixture(t)
 	transaction := createPaidTransaction(-10, 20)
 	fixture.recordTransactions(refundTransaction(transaction, -1))

@@ -47,6 +47,7 @@ func TestGoogleRecheckFollowsStore(t *testing.T) {
 }
 
 func TestGoogleRecheckContinuesAfterInvalidToken(t *testing.T) {
+	t.Parallel()
 	fixture := createGoogleFixture(t)
 	fixture.recordSubscription("invalid-token", createPlaySubscription("EXPIRED", -70))
 	fixture.recordSubscription("token", createPlaySubscription("ACTIVE", 0))
@@ -60,6 +61,7 @@ func TestGoogleRecheckContinuesAfterInvalidToken(t *testing.T) {
 }
 
 func TestGoogleRecheckKeepsEntitlementDuringOutage(t *testing.T) {
+	t.Parallel()
 	fixture := createGoogleFixture(t)
 	fixture.recordSubscription("token", createPlaySubscription("ACTIVE", 20))
 	fixture.play.SetErrorStatus(http.MethodGet, http.StatusInternalServerError)

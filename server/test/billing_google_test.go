@@ -16,7 +16,6 @@ type googleFixture struct {
 }
 
 func createGoogleFixture(t *testing.T) googleFixture {
-	t.Parallel()
 	play := playstore.StartServer(t)
 	server := startProductionBillingServer(t, play.Config)
 	return googleFixture{play: play, server: server, user: server.CreateUser()}
@@ -37,6 +36,7 @@ func createPlaySubscription(state string, endDay int) playstore.Subscription {
 }
 
 func TestGoogleTrialGrantsTrialStatus(t *testing.T) {
+	t.Parallel()
 	fixture := createGoogleFixture(t)
 
 	response := fixture.recordSubscription("token", playstore.NewSubscription("freeTrial", getTimeAtDay(7)))
@@ -45,6 +45,7 @@ func TestGoogleTrialGrantsTrialStatus(t *testing.T) {
 }
 
 func TestGoogleTrialConvertsToActive(t *testing.T) {
+	t.Parallel()
 	fixture := createGoogleFixture(t)
 	fixture.recordSubscription("token", playstore.NewSubscription("freeTrial", getTimeAtDay(0)))
 
@@ -54,6 +55,7 @@ func TestGoogleTrialConvertsToActive(t *testing.T) {
 }
 
 func TestGoogleRenewalExtendsExpiry(t *testing.T) {
+	t.Parallel()
 	fixture := createGoogleFixture(t)
 	fixture.recordSubscription("token", createPlaySubscription("ACTIVE", 1))
 
@@ -63,6 +65,7 @@ func TestGoogleRenewalExtendsExpiry(t *testing.T) {
 }
 
 func TestGoogleRefundEndsAccess(t *testing.T) {
+	t.Parallel()
 	fixture := createGoogleFixture(t)
 	fixture.recordSubscription("token", createPlaySubscription("ACTIVE", 20))
 
@@ -72,6 +75,7 @@ func TestGoogleRefundEndsAccess(t *testing.T) {
 }
 
 func TestGoogleCanceledSubscriptionExpiresAtExpiryTime(t *testing.T) {
+	t.Parallel()
 	fixture := createGoogleFixture(t)
 
 	response := fixture.recordSubscription("token", createPlaySubscription("CANCELED", -1))
@@ -99,6 +103,7 @@ func TestGoogleStateDeterminesStatusBeforeExpiryTime(t *testing.T) {
 }
 
 func TestGoogleReplacedTokenGrantsNothingToAnotherAccount(t *testing.T) {
+	t.Parallel()
 	fixture := createGoogleFixture(t)
 	fixture.play.SetSubscription("old-token", createPlaySubscription("ACTIVE", 20))
 	upgrade := createPlaySubscription("ACTIVE", 365)
@@ -111,6 +116,7 @@ func TestGoogleReplacedTokenGrantsNothingToAnotherAccount(t *testing.T) {
 }
 
 func TestGooglePlanChangeSupersedesLinkedPurchase(t *testing.T) {
+	t.Parallel()
 	fixture := createGoogleFixture(t)
 	fixture.recordSubscription("old-token", createPlaySubscription("ACTIVE", 300))
 	downgrade := createPlaySubscription("ACTIVE", 150)
@@ -122,6 +128,7 @@ func TestGooglePlanChangeSupersedesLinkedPurchase(t *testing.T) {
 }
 
 func TestGooglePendingPlanChangeKeepsLinkedPurchase(t *testing.T) {
+	t.Parallel()
 	fixture := createGoogleFixture(t)
 	fixture.recordSubscription("old-token", createPlaySubscription("ACTIVE", 20))
 	upgrade := createPlaySubscription("PENDING", 365)
@@ -133,6 +140,7 @@ func TestGooglePendingPlanChangeKeepsLinkedPurchase(t *testing.T) {
 }
 
 func TestGoogleInterruptedPurchaseCompletesOnResubmission(t *testing.T) {
+	t.Parallel()
 	fixture := createGoogleFixture(t)
 	fixture.play.SetSubscription("token", createPlaySubscription("ACTIVE", 30))
 	fixture.play.SetErrorStatus(http.MethodPost, http.StatusInternalServerError)
@@ -145,6 +153,7 @@ func TestGoogleInterruptedPurchaseCompletesOnResubmission(t *testing.T) {
 }
 
 func TestGooglePurchaseAfterLapseUnlocksTaggedAccount(t *testing.T) {
+	t.Parallel()
 	fixture := createGoogleFixture(t)
 	fixture.recordSubscription("old-token", createPlaySubscription("EXPIRED", -10))
 	buyer := fixture.server.CreateUser()
@@ -159,6 +168,7 @@ func TestGooglePurchaseAfterLapseUnlocksTaggedAccount(t *testing.T) {
 }
 
 func TestGoogleRefundSubmittedByAnotherAccountEndsAccess(t *testing.T) {
+	t.Parallel()
 	fixture := createGoogleFixture(t)
 	fixture.recordSubscription("token", createPlaySubscription("ACTIVE", 355))
 	fixture.play.SetSubscription("token", createPlaySubscription("EXPIRED", -1))

@@ -41,6 +41,7 @@ func countCalls(t *testing.T, server *apitest.Server, status api.CallStatus) (ca
 }
 
 func TestCreatedCallHasTheRequestedSettings(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateSubscriber()
 	request := newCallRequest()
 	request.Scenario, request.CustomScenario, request.LengthMinutes = api.ScenarioCustom, new(" Renting\x00a flat\n"), 15
@@ -56,6 +57,7 @@ func TestCreatedCallHasTheRequestedSettings(t *testing.T) {
 }
 
 func TestCustomCallRequiresADescription(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateSubscriber()
 	request := newCallRequest()
 	request.Scenario, request.CustomScenario = api.ScenarioCustom, new("  ")
@@ -64,6 +66,7 @@ func TestCustomCallRequiresADescription(t *testing.T) {
 }
 
 func TestCallSuggestsOnlyBuiltinAndOwnWordsOfItsLanguage(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	user := server.CreateSubscriber()
 	ownID, builtInID := createCallWord(user, "la cucharilla"), getCafeWordID(t, server, language.Spanish, "milk")
@@ -75,6 +78,7 @@ func TestCallSuggestsOnlyBuiltinAndOwnWordsOfItsLanguage(t *testing.T) {
 }
 
 func TestVoiceCallWithoutRecognizerCreatesNothing(t *testing.T) {
+	t.Parallel()
 	server := startServerWithoutRecognizer(t)
 
 	response := server.CreateSubscriber().Post("/calls", newCallRequest())
@@ -84,6 +88,7 @@ func TestVoiceCallWithoutRecognizerCreatesNothing(t *testing.T) {
 }
 
 func TestTypedCallNeedsNoRecognizer(t *testing.T) {
+	t.Parallel()
 	user := startServerWithoutRecognizer(t).CreateSubscriber()
 	request := newCallRequest()
 	request.InputMode = api.InputModeText

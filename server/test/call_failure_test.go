@@ -31,6 +31,7 @@ func startCallWithSecondInstance(t *testing.T) (*testCall, *apitest.Client) {
 }
 
 func TestDroppedSocketFailsTheCallAndKeepsTheTranscript(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	c := startCall(t, server.CreateSubscriber())
 	c.completeTextTurn("Buenos días.")
@@ -42,6 +43,7 @@ func TestDroppedSocketFailsTheCallAndKeepsTheTranscript(t *testing.T) {
 }
 
 func TestCallContinuesByTypingAfterARecognizerOutage(t *testing.T) {
+	t.Parallel()
 	var isDown atomic.Bool
 	recognizer := scriptedspeech.NewHandler([]string{"hola"})
 	url, stop := devspeech.StartServer(http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
@@ -62,6 +64,7 @@ func TestCallContinuesByTypingAfterARecognizerOutage(t *testing.T) {
 }
 
 func TestShutdownEndsCallsAndKeepsTheirTranscripts(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	c := startCall(t, server.CreateSubscriber())
 	interruptedText := c.sendIncompleteUtterance()
@@ -74,6 +77,7 @@ func TestShutdownEndsCallsAndKeepsTheirTranscripts(t *testing.T) {
 }
 
 func TestCallOfAKilledServerFailsAtItsLastHeartbeat(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	c := createCall(t, server.CreateSubscriber())
 
@@ -86,6 +90,7 @@ func TestCallOfAKilledServerFailsAtItsLastHeartbeat(t *testing.T) {
 }
 
 func TestCallThatNeverConnectsFailsWithoutDuration(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	c := createCall(t, server.CreateSubscriber())
 	createdAt := time.Now().Add(-2 * time.Minute)
@@ -97,6 +102,7 @@ func TestCallThatNeverConnectsFailsWithoutDuration(t *testing.T) {
 }
 
 func TestEndCallOnAnotherInstanceStopsTheStream(t *testing.T) {
+	t.Parallel()
 	c, otherInstance := startCallWithSecondInstance(t)
 
 	otherInstance.Post(c.getPath()+"/end", nil).RequireStatus(http.StatusOK)
@@ -105,6 +111,7 @@ func TestEndCallOnAnotherInstanceStopsTheStream(t *testing.T) {
 }
 
 func TestCallEndedOnAnotherInstanceStoresNoFurtherTurn(t *testing.T) {
+	t.Parallel()
 	c, otherInstance := startCallWithSecondInstance(t)
 	summary := apitest.Decode[api.Call](otherInstance.Post(c.getPath()+"/end", nil), http.StatusOK)
 
@@ -115,6 +122,7 @@ func TestCallEndedOnAnotherInstanceStoresNoFurtherTurn(t *testing.T) {
 }
 
 func TestNewCallOnAnotherInstanceReplacesTheRunningCall(t *testing.T) {
+	t.Parallel()
 	c, otherInstance := startCallWithSecondInstance(t)
 	c.completeTextTurn("Buenos días.")
 
@@ -125,6 +133,7 @@ func TestNewCallOnAnotherInstanceReplacesTheRunningCall(t *testing.T) {
 }
 
 func TestAccountDeletionOnAnotherInstanceStopsTheCallStream(t *testing.T) {
+	t.Parallel()
 	c, otherInstance := startCallWithSecondInstance(t)
 
 	otherInstance.Delete("/me").RequireStatus(http.StatusNoContent)
@@ -132,12 +141,22 @@ func TestAccountDeletionOnAnotherInstanceStopsTheCallStream(t *testing.T) {
 	assert.Equal(t, api.EndReasonUserEnded, c.readEndReason())
 }
 
-func TestSecondStreamOfACallIsRefusedAndTheFirstContinues(t *testing.T) {
+func TestSecondStreamOfACallIsRefused(t *testing.T) {
+	t.Parallel()
 	c, otherInstance := startCallWithSecondInstance(t)
 	secondStream := c.dialStream(&websocket.Dialer{}, otherInstance.URL)
 
 	secondStream.SendToken(c.user.Token)
 
 	requireCallCloseReason(t, secondStream, api.ErrorCodeInvalidRequest)
+}
+
+func TestCallContinuesAfterItsSecondStreamIsRefused(t *testing.T) {
+	t.Parallel()
+	c, otherInstance := startCallWithSecondInstance(t)
+	secondStream := c.dialStream(&websocket.Dialer{}, otherInstance.URL)
+	secondStream.SendToken(c.user.Token)
+	requireCallCloseReason(t, secondStream, api.ErrorCodeInvalidRequest)
+
 	assert.NotEmpty(t, c.completeTextTurn("Buenos días."))
 }

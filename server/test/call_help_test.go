@@ -47,6 +47,7 @@ func withLanguageModel(t *testing.T, isReleased <-chan struct{}) apitest.Option 
 }
 
 func TestTappedWordHasItsDictionaryFormAndANativeTranslation(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	for nativeLang, expected := range map[string]string{"en": "tea", "fr": "le thé"} {
 		user := server.CreateSubscriber()
@@ -61,6 +62,7 @@ func TestTappedWordHasItsDictionaryFormAndANativeTranslation(t *testing.T) {
 }
 
 func TestMeaningOutsideAnyWordIsNotFound(t *testing.T) {
+	t.Parallel()
 	c := startCall(t, apitest.StartServer(t).CreateSubscriber())
 	path := c.getPath() + "/meaning?offset=9999&turnId="
 
@@ -69,6 +71,7 @@ func TestMeaningOutsideAnyWordIsNotFound(t *testing.T) {
 }
 
 func TestTutorExplainsAWordFromAnOwnCardThatIsNotSuggested(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateSubscriber()
 	createOwnWord(user, "las esposas", "handcuffs")
 
@@ -76,6 +79,7 @@ func TestTutorExplainsAWordFromAnOwnCardThatIsNotSuggested(t *testing.T) {
 }
 
 func TestLostCommandGetsASlowLine(t *testing.T) {
+	t.Parallel()
 	c := startCall(t, apitest.StartServer(t).CreateSubscriber())
 
 	c.SendCommand(api.SimplifyLineCommand{Type: api.SimplifyLineCommandTypeSimplifyLine})
@@ -83,17 +87,27 @@ func TestLostCommandGetsASlowLine(t *testing.T) {
 	assert.True(t, c.readEvent(calltest.HasType("tutor_text")).IsSlow)
 }
 
-func TestSummaryCountsHintsAndSpokenWords(t *testing.T) {
+func TestSummaryCountsHints(t *testing.T) {
+	t.Parallel()
 	c := startCall(t, apitest.StartServer(t).CreateSubscriber())
 
 	c.SendCommand(api.UseHintCommand{Type: api.UseHintCommandTypeUseHint})
 	c.completeTextTurn("Un té, por favor.")
 
-	summary := c.endCall()
-	assert.Equal(t, []int{1, 4}, []int{*summary.HintCount, *summary.SpokenWordCount})
+	assert.Equal(t, new(1), c.endCall().HintCount)
+}
+
+func TestSummaryCountsSpokenWords(t *testing.T) {
+	t.Parallel()
+	c := startCall(t, apitest.StartServer(t).CreateSubscriber())
+
+	c.completeTextTurn("Un té, por favor.")
+
+	assert.Equal(t, new(4), c.endCall().SpokenWordCount)
 }
 
 func TestSummaryListsEveryCorrectionOfATurn(t *testing.T) {
+	t.Parallel()
 	c := startCall(t, apitest.StartServer(t).CreateSubscriber())
 
 	c.completeTextTurn("Yo soy veinte años. Quiero un otro café.")
@@ -104,6 +118,7 @@ func TestSummaryListsEveryCorrectionOfATurn(t *testing.T) {
 }
 
 func TestSummaryKeepsASuggestedWordAsItWas(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateSubscriber()
 	word := createOwnWord(user, "la cucharilla", "teaspoon")
 	c := startCall(t, user, word.ID)
@@ -116,6 +131,7 @@ func TestSummaryKeepsASuggestedWordAsItWas(t *testing.T) {
 }
 
 func TestLanguageModelLineIsSpokenEarlyAndStoredWholeWithItsTranslation(t *testing.T) {
+	t.Parallel()
 	isReleased := make(chan struct{})
 	c := startCall(t, apitest.StartServer(t, withLanguageModel(t, isReleased)).CreateSubscriber())
 	c.readEvent(calltest.HasType("tutor_audio"))
@@ -129,6 +145,7 @@ func TestLanguageModelLineIsSpokenEarlyAndStoredWholeWithItsTranslation(t *testi
 }
 
 func TestGoalsAreDetectedWithALanguageModel(t *testing.T) {
+	t.Parallel()
 	isReleased := make(chan struct{})
 	close(isReleased)
 	c := startCall(t, apitest.StartServer(t, withLanguageModel(t, isReleased)).CreateSubscriber())
@@ -139,6 +156,7 @@ func TestGoalsAreDetectedWithALanguageModel(t *testing.T) {
 }
 
 func TestLanguageModelPlaysAnUnmatchedScenario(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t, withLanguageModel(t, nil)).CreateSubscriber()
 
 	assert.Equal(t, api.ScenarioMatchKindLanguageModel, matchScenario(user, "xqzt vrrk").Kind)

@@ -21,6 +21,7 @@ func matchScenario(user apitest.User, text string) api.ScenarioMatch {
 }
 
 func TestCallPlaysTheRequestedMissionOfTheCatalog(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateSubscriber()
 	mission := apitest.Decode[api.SceneCatalog](user.Get("/scenes"), http.StatusOK).Scenes[0].Missions[2]
 	request := newCallRequest()
@@ -30,23 +31,33 @@ func TestCallPlaysTheRequestedMissionOfTheCatalog(t *testing.T) {
 }
 
 func TestCallWithAMissionOfAnotherSceneIsRefused(t *testing.T) {
+	t.Parallel()
 	request := newCallRequest()
 	request.Scenario, request.MissionID = api.ScenarioAirport, new("cafe.first_order")
 
 	apitest.StartServer(t).CreateSubscriber().Post("/calls", request).RequireError(http.StatusBadRequest, api.ErrorCodeInvalidRequest)
 }
 
-func TestCompletedGoalIsReportedAndStoredWithTheCall(t *testing.T) {
+func TestCompletedGoalIsReported(t *testing.T) {
+	t.Parallel()
 	c := startCall(t, apitest.StartServer(t).CreateSubscriber())
 
 	c.SendText("Un café con leche, por favor.")
 
-	goalID := c.readEvent(calltest.HasType("goal_completed")).GoalID
-	assert.Equal(t, c.Mission.Goals[0].ID, goalID)
-	assert.Equal(t, &[]string{goalID}, c.endCall().CompletedGoalIds)
+	assert.Equal(t, c.Mission.Goals[0].ID, c.readEvent(calltest.HasType("goal_completed")).GoalID)
+}
+
+func TestCompletedGoalIsStoredWithTheCall(t *testing.T) {
+	t.Parallel()
+	c := startCall(t, apitest.StartServer(t).CreateSubscriber())
+
+	c.completeTextTurn("Un café con leche, por favor.")
+
+	assert.Equal(t, &[]string{c.Mission.Goals[0].ID}, c.endCall().CompletedGoalIds)
 }
 
 func TestDefaultMissionAdvancesOnlyAfterAllGoalsAreCompleted(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateSubscriber()
 	startCall(t, user).completeTextTurn("Un café con leche.")
 	second := startCall(t, user)
@@ -59,6 +70,7 @@ func TestDefaultMissionAdvancesOnlyAfterAllGoalsAreCompleted(t *testing.T) {
 }
 
 func TestCustomScenarioIsMatchedBeforeTheCall(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateSubscriber()
 	for text, expected := range map[string]api.ScenarioMatchKind{
 		"ordering a coffee in a café": api.ScenarioMatchKindScene,
@@ -70,6 +82,7 @@ func TestCustomScenarioIsMatchedBeforeTheCall(t *testing.T) {
 }
 
 func TestFactOfACallIsListedUntilItsKindIsErased(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateSubscriber()
 	startCall(t, user).completeTextTurn("Un té, por favor.")
 	startCall(t, user).completeTextTurn("Un capuchino, por favor.")
@@ -83,6 +96,7 @@ func TestFactOfACallIsListedUntilItsKindIsErased(t *testing.T) {
 }
 
 func TestFactsAreErasedWithTheAccount(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	user := server.CreateSubscriber()
 	startCall(t, user).completeTextTurn("Un capuchino, por favor.")

@@ -44,6 +44,7 @@ func (c voskTestCall) readClip(name string) []byte {
 }
 
 func TestAcceptanceCheck8SpokenWordIsReportedAndListedInTheCallSummary(t *testing.T) {
+	t.Parallel()
 	runWithVosk(t, func(t *testing.T, c voskTestCall) {
 		c.connectStream(&websocket.Dialer{})
 
@@ -59,6 +60,7 @@ func TestAcceptanceCheck8SpokenWordIsReportedAndListedInTheCallSummary(t *testin
 }
 
 func TestCallIgnoresTheEchoOfASuggestedWord(t *testing.T) {
+	t.Parallel()
 	runWithVosk(t, func(t *testing.T, c voskTestCall) {
 		c.connectStream(&websocket.Dialer{})
 
@@ -75,6 +77,7 @@ func TestCallIgnoresTheEchoOfASuggestedWord(t *testing.T) {
 }
 
 func TestCallWaitsThroughAPauseInAnIncompleteSentence(t *testing.T) {
+	t.Parallel()
 	runWithVosk(t, func(t *testing.T, c voskTestCall) {
 		c.connectStream(&websocket.Dialer{})
 		pause := generateCallSilence(2 * time.Second)
@@ -90,6 +93,7 @@ func TestCallWaitsThroughAPauseInAnIncompleteSentence(t *testing.T) {
 }
 
 func TestCallPromptsASilentLearner20SecondsAfterPlayback(t *testing.T) {
+	t.Parallel()
 	runWithVosk(t, func(_ *testing.T, c voskTestCall) {
 		c.runWithFakeClock(c.server, func(t *testing.T, dialer *websocket.Dialer) {
 			c.connectStream(dialer)
@@ -105,6 +109,7 @@ func TestCallPromptsASilentLearner20SecondsAfterPlayback(t *testing.T) {
 }
 
 func TestCallPromptsAndHangsUpDespiteACough(t *testing.T) {
+	t.Parallel()
 	runWithVosk(t, func(_ *testing.T, c voskTestCall) {
 		c.runWithFakeClock(c.server, func(t *testing.T, dialer *websocket.Dialer) {
 			c.connectStream(dialer)

@@ -16,6 +16,7 @@ import (
 )
 
 func TestCallStreamRefusesAnyoneButTheOwner(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	c := createCall(t, server.CreateSubscriber())
 	for firstFrame, expectedReason := range map[string]api.ErrorCode{
@@ -34,6 +35,7 @@ func TestCallStreamRefusesAnyoneButTheOwner(t *testing.T) {
 }
 
 func TestCallStreamRefusesAFinishedCall(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateSubscriber()
 	c := createCall(t, user)
 	c.endCall()
@@ -45,12 +47,14 @@ func TestCallStreamRefusesAFinishedCall(t *testing.T) {
 }
 
 func TestCallStreamRefusesAPlainRequest(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateSubscriber()
 
 	user.Get(createCall(t, user).getPath()+"/stream").RequireError(http.StatusBadRequest, api.ErrorCodeInvalidRequest)
 }
 
 func TestCallStreamRefusesAnInvalidCommand(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateSubscriber()
 	for name, command := range map[string]string{
 		"malformed JSON":      `{"type":`,
@@ -76,6 +80,7 @@ func TestCallStreamRefusesAnInvalidCommand(t *testing.T) {
 }
 
 func TestCallStreamRefusesFramesBeyondItsLimits(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateSubscriber()
 	for name, testCase := range map[string]struct {
 		messageType    int
@@ -105,6 +110,7 @@ func TestCallStreamRefusesFramesBeyondItsLimits(t *testing.T) {
 }
 
 func TestNoGoroutineOutlivesItsCall(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	user := server.CreateSubscriber()
 	for name, finishCall := range map[string]func(c *testCall){
@@ -130,6 +136,7 @@ func TestNoGoroutineOutlivesItsCall(t *testing.T) {
 }
 
 func TestCallLogsHoldNoTokenOrTranscript(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	c := startCall(t, server.CreateSubscriber())
 	c.completeTextTurn("Me llamo Anastasia.")

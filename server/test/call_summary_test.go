@@ -20,6 +20,7 @@ func listCallPage(user apitest.User, cursor string) api.CallPage {
 }
 
 func TestCallIsStoredAsEndedBeforeTheEndedEvent(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t, withScriptedSession(calltest.ScriptedTurn{Text: "Hola."}, calltest.ScriptedTurn{Text: "Adiós."}))
 	c := startCall(t, server.CreateSubscriber())
 
@@ -33,6 +34,7 @@ func TestCallIsStoredAsEndedBeforeTheEndedEvent(t *testing.T) {
 }
 
 func TestEndCallClosesTheStreamNormally(t *testing.T) {
+	t.Parallel()
 	c := startCall(t, apitest.StartServer(t).CreateSubscriber())
 
 	summary := c.endCall()
@@ -43,6 +45,7 @@ func TestEndCallClosesTheStreamNormally(t *testing.T) {
 }
 
 func TestEndCallIsIdempotent(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateSubscriber()
 	first := startCall(t, user)
 	summary := first.endCall()
@@ -53,6 +56,7 @@ func TestEndCallIsIdempotent(t *testing.T) {
 }
 
 func TestEndCallKeepsTheUtteranceInProgress(t *testing.T) {
+	t.Parallel()
 	c := startCall(t, apitest.StartServer(t).CreateSubscriber())
 	expectedText := c.sendIncompleteUtterance()
 
@@ -62,6 +66,7 @@ func TestEndCallKeepsTheUtteranceInProgress(t *testing.T) {
 }
 
 func TestCallOfAnotherUserCannotBeReadOrEnded(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	c, otherUser := startCall(t, server.CreateSubscriber()), server.CreateSubscriber()
 
@@ -72,6 +77,7 @@ func TestCallOfAnotherUserCannotBeReadOrEnded(t *testing.T) {
 }
 
 func TestCallSummaryListsATypedOwnWordAsUsed(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateSubscriber()
 	wordID := createCallWord(user, "la cucharilla")
 	c := startCall(t, user, wordID)
@@ -82,6 +88,7 @@ func TestCallSummaryListsATypedOwnWordAsUsed(t *testing.T) {
 }
 
 func TestCallSummaryOffersOnlyDistinctWordsThatTheLearnerLacks(t *testing.T) {
+	t.Parallel()
 	candidates := []api.NewWord{{Term: "la cucharilla"}, {Term: "la leche"}, {Term: "el trueno"}, {Term: "Trueno"}}
 	server := apitest.StartServer(t, withScriptedSession(calltest.ScriptedTurn{Text: "Hola.", NewWords: candidates}))
 	user := server.CreateSubscriber()
@@ -96,6 +103,7 @@ func TestCallSummaryOffersOnlyDistinctWordsThatTheLearnerLacks(t *testing.T) {
 }
 
 func TestListCallsReturnsOnlyTheUsersFinishedCalls(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	user := server.CreateSubscriber()
 	finished := startCall(t, user).endCall()
@@ -106,6 +114,7 @@ func TestListCallsReturnsOnlyTheUsersFinishedCalls(t *testing.T) {
 }
 
 func TestListCallsContinuesFromItsCursor(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateSubscriber()
 	var lastCall api.Call
 	for range 51 {

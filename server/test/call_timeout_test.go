@@ -95,6 +95,7 @@ func (c *testCall) connectLossyStream(dialer *websocket.Dialer) (isOffline *atom
 }
 
 func TestCallStreamRequiresTheTokenWithin5Seconds(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	c := createCall(t, server.CreateSubscriber())
 	c.runWithFakeClock(server, func(t *testing.T, dialer *websocket.Dialer) {
@@ -108,6 +109,7 @@ func TestCallStreamRequiresTheTokenWithin5Seconds(t *testing.T) {
 }
 
 func TestIdleCallThatAnswersPingsStaysActive(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	c := createCall(t, server.CreateSubscriber())
 	c.runWithFakeClock(server, func(t *testing.T, dialer *websocket.Dialer) {
@@ -120,6 +122,7 @@ func TestIdleCallThatAnswersPingsStaysActive(t *testing.T) {
 }
 
 func TestCallStreamWithoutPongsClosesAfter30Seconds(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	c := createCall(t, server.CreateSubscriber())
 	c.runWithFakeClock(server, func(t *testing.T, dialer *websocket.Dialer) {
@@ -134,6 +137,7 @@ func TestCallStreamWithoutPongsClosesAfter30Seconds(t *testing.T) {
 }
 
 func TestPausedCallWithoutPongsCanBeResumed(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	c := createCall(t, server.CreateSubscriber())
 	c.runWithFakeClock(server, func(t *testing.T, dialer *websocket.Dialer) {

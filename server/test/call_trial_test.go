@@ -20,6 +20,7 @@ func isTrialCallAvailable(user apitest.User) bool {
 }
 
 func TestTrialCallLasts3Minutes(t *testing.T) {
+	t.Parallel()
 	c := createCall(t, apitest.StartServer(t).CreateUser())
 
 	assert.True(t, c.IsTrial)
@@ -27,6 +28,7 @@ func TestTrialCallLasts3Minutes(t *testing.T) {
 }
 
 func TestTrialCallIsNotSpentByTheGreeting(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 
 	startCall(t, user).endCall()
@@ -35,6 +37,7 @@ func TestTrialCallIsNotSpentByTheGreeting(t *testing.T) {
 }
 
 func TestTrialCallIsSpentByTheFirstLearnerTurn(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 	c := startCall(t, user)
 
@@ -46,6 +49,7 @@ func TestTrialCallIsSpentByTheFirstLearnerTurn(t *testing.T) {
 }
 
 func TestTrialCallIsSpentByTheFirstUsedWord(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	user := server.CreateUser()
 	c := startCall(t, user, getCafeWordID(t, server, language.Spanish, "milk"))
@@ -60,6 +64,7 @@ func TestTrialCallIsSpentByTheFirstUsedWord(t *testing.T) {
 }
 
 func TestTrialRetryIsAvailableBeforeTheServerNoticesTheDrop(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 
 	startCall(t, user).completeTextTurn("Un café, por favor.")
@@ -68,6 +73,7 @@ func TestTrialRetryIsAvailableBeforeTheServerNoticesTheDrop(t *testing.T) {
 }
 
 func TestFailedTrialCallCanBeRetriedOnce(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	user := server.CreateUser()
 
@@ -93,6 +99,7 @@ func TestConcurrentRequestsDuringTheTrialRetryAreRefusedAndLeaveItRunning(t *tes
 }
 
 func TestSubscriptionAllowsCallsAfterTheTrialCall(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 	trial := startCall(t, user)
 	trial.completeTextTurn("Un café, por favor.")

@@ -30,6 +30,7 @@ func findBuiltinMilk(t *testing.T, builtin api.BuiltinContent) (api.BuiltinColle
 }
 
 func TestBuiltinContentHasEveryThemeInBothTargetLanguages(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 
 	themesByLang := map[api.TargetLanguage][]string{}
@@ -42,6 +43,7 @@ func TestBuiltinContentHasEveryThemeInBothTargetLanguages(t *testing.T) {
 }
 
 func TestBuiltinCollectionHasTitlesAndALevelRange(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 
 	collection, _ := findBuiltinMilk(t, getBuiltinContent(user, "nativeLang=en"))
@@ -51,6 +53,7 @@ func TestBuiltinCollectionHasTitlesAndALevelRange(t *testing.T) {
 }
 
 func TestBuiltinCollectionHasItsLevelAndScene(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 
 	collection, _ := findBuiltinMilk(t, getBuiltinContent(user, "nativeLang=en"))
@@ -60,6 +63,7 @@ func TestBuiltinCollectionHasItsLevelAndScene(t *testing.T) {
 }
 
 func TestBuiltinContentHasPicturesAndTheirHue(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 
 	collection, word := findBuiltinMilk(t, getBuiltinContent(user, "nativeLang=en"))
@@ -70,6 +74,7 @@ func TestBuiltinContentHasPicturesAndTheirHue(t *testing.T) {
 }
 
 func TestBuiltinExampleIsTranslatedOnlyIntoTheOtherTargetLanguage(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 
 	_, englishCard := findBuiltinMilk(t, getBuiltinContent(user, "nativeLang=en"))
@@ -80,6 +85,7 @@ func TestBuiltinExampleIsTranslatedOnlyIntoTheOtherTargetLanguage(t *testing.T) 
 }
 
 func TestBuiltinWordKeepsItsIDAcrossNativeLanguages(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 
 	_, englishCard := findBuiltinMilk(t, getBuiltinContent(user, "nativeLang=en"))
@@ -91,6 +97,7 @@ func TestBuiltinWordKeepsItsIDAcrossNativeLanguages(t *testing.T) {
 }
 
 func TestBuiltinWordShowsItsDefinitionForAnUnsupportedNativeLanguage(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 
 	_, word := findBuiltinMilk(t, getBuiltinContent(user, "nativeLang=ja"))
@@ -100,6 +107,7 @@ func TestBuiltinWordShowsItsDefinitionForAnUnsupportedNativeLanguage(t *testing.
 }
 
 func TestKnownBuiltinVersionIsNotSentAgain(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 	version := getBuiltinContent(user, "nativeLang=en").Version
 
@@ -107,6 +115,7 @@ func TestKnownBuiltinVersionIsNotSentAgain(t *testing.T) {
 }
 
 func TestBuiltinContentIsSentAgainAfterTheNativeLanguageChanges(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 	version := getBuiltinContent(user, "nativeLang=en").Version
 

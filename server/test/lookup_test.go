@@ -19,6 +19,7 @@ func formatLookupPath(term, lang, to string) string {
 }
 
 func TestLookupReturnsEveryFieldOfABuiltinWord(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 
 	response := user.Get(formatLookupPath("boarding pass", "en", "es"))
@@ -38,6 +39,7 @@ func TestLookupReturnsEveryFieldOfABuiltinWord(t *testing.T) {
 }
 
 func TestLookupLeavesUnknownFieldsNull(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 
 	response := user.Get(formatLookupPath("serendipity", "en", "es"))
@@ -54,6 +56,7 @@ func TestLookupLeavesUnknownFieldsNull(t *testing.T) {
 }
 
 func TestLookupReportsALanguageWithoutADictionary(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 
 	result := apitest.Decode[api.LookupResult](user.Get(formatLookupPath("mosque", "en", "ko")), http.StatusOK)
@@ -63,6 +66,7 @@ func TestLookupReportsALanguageWithoutADictionary(t *testing.T) {
 }
 
 func TestLookupAudioURLServesAudio(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 	result := apitest.Decode[api.LookupResult](user.Get(formatLookupPath("¿Qué hora es?", "es", "en")), http.StatusOK)
 
@@ -73,12 +77,14 @@ func TestLookupAudioURLServesAudio(t *testing.T) {
 }
 
 func TestLookupOfAnUnknownTermIsNotFound(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 
 	user.Get(formatLookupPath("zzxqy", "en", "es")).RequireError(http.StatusNotFound, api.ErrorCodeTermNotFound)
 }
 
 func TestLookupRefusesInvalidParameters(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 
 	user.Get(formatLookupPath(strings.Repeat("a", 61), "en", "es")).RequireStatus(http.StatusBadRequest)

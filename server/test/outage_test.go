@@ -17,6 +17,7 @@ import (
 )
 
 func TestDatabaseOutageAnswersServiceUnavailable(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	user := server.CreateUser()
 
@@ -47,6 +48,7 @@ func TestHungDatabaseAnswersServiceUnavailable(t *testing.T) {
 }
 
 func TestServiceResumesAfterDatabaseOutage(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	user := server.CreateUser()
 	word := user.CreateWord()
@@ -59,6 +61,7 @@ func TestServiceResumesAfterDatabaseOutage(t *testing.T) {
 }
 
 func TestSignInAndSyncWorkWithoutRedisAndStorage(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	email := server.CreateUser().Email
 	server.Redis.Close()
@@ -71,6 +74,7 @@ func TestSignInAndSyncWorkWithoutRedisAndStorage(t *testing.T) {
 }
 
 func TestPasswordResetResumesAfterRedisOutage(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	email := server.CreateUser().Email
 	server.Redis.SetError("LOADING Redis is loading the dataset in memory")
@@ -82,6 +86,7 @@ func TestPasswordResetResumesAfterRedisOutage(t *testing.T) {
 }
 
 func TestAudioIsServedDuringStorageOutage(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	server.Storage.Close()
 
@@ -89,6 +94,7 @@ func TestAudioIsServedDuringStorageOutage(t *testing.T) {
 }
 
 func TestAudioOfDeletedAccountIsRemovedAfterStorageFailure(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	user := server.CreateUser()
 	requestAudio(user, privateAudioText)

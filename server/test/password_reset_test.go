@@ -45,6 +45,7 @@ func startPasswordReset(server *apitest.Server, email string) api.PasswordResetC
 }
 
 func TestResetCodeReplacesPassword(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	user := server.CreateUser()
 
@@ -55,6 +56,7 @@ func TestResetCodeReplacesPassword(t *testing.T) {
 }
 
 func TestPasswordResetRevokesOnlyEarlierTokens(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	user := server.CreateUser()
 
@@ -65,6 +67,7 @@ func TestPasswordResetRevokesOnlyEarlierTokens(t *testing.T) {
 }
 
 func TestResetRequestAnswersUnknownEmailLikeKnownEmail(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 
 	requestPasswordReset(server, "unknown@dilo.test").RequireStatus(http.StatusNoContent)
@@ -72,6 +75,7 @@ func TestResetRequestAnswersUnknownEmailLikeKnownEmail(t *testing.T) {
 }
 
 func TestResetMailUsesInterfaceLanguage(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	user := server.CreateUser()
 	user.Patch("/me", api.UserPatch{InterfaceLang: new(api.TargetLanguageEs)})
@@ -84,6 +88,7 @@ func TestResetMailUsesInterfaceLanguage(t *testing.T) {
 }
 
 func TestResetCodeWorksOnce(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	email := server.CreateUser().Email
 	code := receiveResetCode(server, email)
@@ -93,6 +98,7 @@ func TestResetCodeWorksOnce(t *testing.T) {
 }
 
 func TestResetCodeDoesNotWorkForAnotherEmail(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	code := receiveResetCode(server, server.CreateUser().Email)
 
@@ -123,6 +129,7 @@ func TestNewResetCodeRestoresAttempts(t *testing.T) {
 }
 
 func TestExpiredResetCodeIsRefused(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	email := server.CreateUser().Email
 	code := receiveResetCode(server, email)
@@ -144,6 +151,7 @@ func TestAnotherClientCannotInvalidateResetCode(t *testing.T) {
 }
 
 func TestPasswordResetRevokesOtherResetCodes(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	email := server.CreateUser().Email
 	earlierConfirmation := startPasswordReset(server, email)
@@ -154,6 +162,7 @@ func TestPasswordResetRevokesOtherResetCodes(t *testing.T) {
 }
 
 func TestResetCodeIsDeliveredAfterRelayRecovers(t *testing.T) {
+	t.Parallel()
 	var hasRefused atomic.Bool
 	mails := make(chan mailsink.Message, 1)
 	relayURL, stopRelay, err := mailsink.Start(func(message mailsink.Message) error {

@@ -55,6 +55,7 @@ func TestTrialReminderIsSentOnce(t *testing.T) {
 }
 
 func TestTrialReminderIsOnlyForTrialsInTheirLastTwoDays(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	createExpiringSubscriber(t, server, api.EntitlementStatusTrial, 49*time.Hour)
 	createExpiringSubscriber(t, server, api.EntitlementStatusTrial, -time.Hour)
@@ -66,6 +67,7 @@ func TestTrialReminderIsOnlyForTrialsInTheirLastTwoDays(t *testing.T) {
 }
 
 func TestDailyStatsTotalReviewsAndCallsByLocalDate(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	owner := createDataOwner(server)
 	nextDayLog := apitest.BuildLog(owner.word.ID)
@@ -79,6 +81,7 @@ func TestDailyStatsTotalReviewsAndCallsByLocalDate(t *testing.T) {
 }
 
 func TestDailyStatsDropUndoneReview(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	user := server.CreateUser()
 	log := apitest.BuildLog(user.CreateWord().ID)
@@ -93,6 +96,7 @@ func TestDailyStatsDropUndoneReview(t *testing.T) {
 }
 
 func TestDailyStatsIgnoreWordActions(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	user := server.CreateUser()
 	wordID := user.CreateWord().ID

@@ -54,6 +54,7 @@ func countForwardedSignIns(server *apitest.Server, addressFormat string) int {
 }
 
 func TestSignInLimitOfEmailIsSharedByInstancesAndSpellings(t *testing.T) {
+	t.Parallel()
 	server := startRateLimitedServer(t)
 	instances := []*apitest.Server{server, apitest.StartInstance(t, server.Config)}
 
@@ -63,6 +64,7 @@ func TestSignInLimitOfEmailIsSharedByInstancesAndSpellings(t *testing.T) {
 }
 
 func TestSignInIsLimitedWhileRedisIsDown(t *testing.T) {
+	t.Parallel()
 	server := startRateLimitedServer(t)
 	server.Redis.Close()
 
@@ -72,12 +74,14 @@ func TestSignInIsLimitedWhileRedisIsDown(t *testing.T) {
 }
 
 func TestSignUpIsLimitedByAddress(t *testing.T) {
+	t.Parallel()
 	server := startRateLimitedServer(t)
 
 	assert.Equal(t, 20, countAllowedRequests(func(int) apitest.Response { return server.Post("/auth/sign-up", buildUnknownCredentials()) }))
 }
 
 func TestCallCreationIsLimitedPerUser(t *testing.T) {
+	t.Parallel()
 	server := startRateLimitedServer(t)
 	request := api.CallRequest{Scenario: api.ScenarioCafe, LengthMinutes: 5, InputMode: api.InputModeText, SuggestedWordIds: []uuid.UUID{}}
 
@@ -87,6 +91,7 @@ func TestCallCreationIsLimitedPerUser(t *testing.T) {
 }
 
 func TestLimitedResetRequestSaysWhenToRetry(t *testing.T) {
+	t.Parallel()
 	server := startRateLimitedServer(t)
 	for range 5 {
 		requestPasswordReset(server, "ana@dilo.test").RequireStatus(http.StatusNoContent)
@@ -99,6 +104,7 @@ func TestLimitedResetRequestSaysWhenToRetry(t *testing.T) {
 }
 
 func TestRetryAfterCoversEveryExhaustedLimit(t *testing.T) {
+	t.Parallel()
 	server := startRateLimitedServer(t)
 	for range 20 {
 		requestPasswordReset(server, "ana@dilo.test")
@@ -112,6 +118,7 @@ func TestRetryAfterCoversEveryExhaustedLimit(t *testing.T) {
 }
 
 func TestOwnerSignsInWhileAnotherAddressIsLimited(t *testing.T) {
+	t.Parallel()
 	server := startRateLimitedServer(t, "127.0.0.1")
 	email := server.CreateUser().Email
 
@@ -123,6 +130,7 @@ func TestOwnerSignsInWhileAnotherAddressIsLimited(t *testing.T) {
 }
 
 func TestOwnerRequestsResetWhileAnotherAddressIsLimited(t *testing.T) {
+	t.Parallel()
 	server := startRateLimitedServer(t, "127.0.0.1")
 
 	for range maxRateLimitAttempts {
@@ -133,6 +141,7 @@ func TestOwnerRequestsResetWhileAnotherAddressIsLimited(t *testing.T) {
 }
 
 func TestResetRequestsOfEmailAreLimitedAcrossAddresses(t *testing.T) {
+	t.Parallel()
 	server := startRateLimitedServer(t, "127.0.0.1")
 
 	assert.Equal(t, 20, countAllowedRequests(func(index int) apitest.Response {
@@ -141,13 +150,16 @@ func TestResetRequestsOfEmailAreLimitedAcrossAddresses(t *testing.T) {
 }
 
 func TestForwardedAddressIsIgnoredByDefault(t *testing.T) {
+	t.Parallel()
 	assert.Equal(t, 20, countForwardedSignIns(startRateLimitedServer(t), "192.0.2.%d"))
 }
 
 func TestForwardedAddressOfTrustedProxyIsUsed(t *testing.T) {
+	t.Parallel()
 	assert.Equal(t, maxRateLimitAttempts, countForwardedSignIns(startRateLimitedServer(t, "127.0.0.1"), "192.0.2.%d"))
 }
 
 func TestAddressesOfOneIPv6NetworkShareLimit(t *testing.T) {
+	t.Parallel()
 	assert.Equal(t, 20, countForwardedSignIns(startRateLimitedServer(t, "127.0.0.1"), "2001:db8::%d"))
 }

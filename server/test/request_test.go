@@ -19,6 +19,7 @@ import (
 )
 
 func TestRequestThatViolatesContractIsRefused(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 	for name, response := range map[string]apitest.Response{
 		"malformed JSON":    user.Put("/words", strings.NewReader(`{"words": [`)),
@@ -36,6 +37,7 @@ func TestRequestThatViolatesContractIsRefused(t *testing.T) {
 }
 
 func TestOversizedBodyIsRefused(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	body := `{"email": "ana@dilo.test", "password": "` + strings.Repeat("a", 70_000) + `"}`
 	withContentLength, chunked := strings.NewReader(body), io.MultiReader(strings.NewReader(body))
@@ -59,6 +61,7 @@ func TestBodyWithTooManyValuesIsRefusedInLittleMemory(t *testing.T) {
 }
 
 func TestJSONPunctuationInTextIsNotCountedAsValues(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateSubscriber()
 	words := apitest.BuildWords(user.CreateCollection().ID, 300)
 	for index := range words {
@@ -92,10 +95,12 @@ func TestConcurrentRequestsOfOneUserDoNotBlockOthers(t *testing.T) {
 }
 
 func TestUnknownRouteAnswersNotFound(t *testing.T) {
+	t.Parallel()
 	apitest.StartServer(t).Get("/dev/status").RequireError(http.StatusNotFound, api.ErrorCodeNotFound)
 }
 
 func TestPanicIsLoggedButNotShown(t *testing.T) {
+	t.Parallel()
 	server := startServerWithWordSynthesizer(t, wordSynthesizerFunc(func(context.Context, language.Code, string) ([]byte, error) {
 		panic("internal detail")
 	}))
@@ -109,6 +114,7 @@ func TestPanicIsLoggedButNotShown(t *testing.T) {
 }
 
 func TestLogContainsRequestIDOfResponse(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 
 	requestID := server.Get("/healthz").Header.Get("X-Request-Id")
@@ -119,6 +125,7 @@ func TestLogContainsRequestIDOfResponse(t *testing.T) {
 }
 
 func TestLogContainsNoCredentialsOrUserText(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	owner := createDataOwner(server)
 	owner.Get("/lookup?lang=es&to=en&term=privateterm")
@@ -138,6 +145,7 @@ func TestLogContainsNoCredentialsOrUserText(t *testing.T) {
 }
 
 func TestLargeJSONResponseIsCompressed(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 	request := user.NewRequest(http.MethodGet, "/builtin-collections?nativeLang=en", nil)
 	request.Header.Set("Accept-Encoding", "gzip")

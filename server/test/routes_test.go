@@ -140,6 +140,7 @@ func (o dataOwner) buildForeignRequests() map[string]foreignRequest {
 }
 
 func TestEveryPrivateRouteRefusesMissingToken(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	for _, route := range listPrivateRoutes(t) {
 		response := server.Send(route.method, strings.ReplaceAll(route.path, "{id}", uuid.NewString()), nil)
@@ -149,6 +150,7 @@ func TestEveryPrivateRouteRefusesMissingToken(t *testing.T) {
 }
 
 func TestNoRouteShowsOrChangesDataOfAnotherUser(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	for _, route := range listPrivateRoutes(t) {
 		owner := createDataOwner(server)

@@ -23,6 +23,7 @@ func signSessionToken(t *testing.T, user apitest.User, method jwt.SigningMethod,
 }
 
 func TestInvalidTokenIsRefused(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	user := server.CreateUser()
 	for name, token := range map[string]string{
@@ -36,6 +37,7 @@ func TestInvalidTokenIsRefused(t *testing.T) {
 }
 
 func TestRefreshReturnsTokenWithLaterExpiry(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	oldToken := signSessionToken(t, server.CreateUser(), jwt.SigningMethodHS256, []byte(server.Config.JWTSecret), time.Hour)
 
@@ -49,6 +51,7 @@ func TestRefreshReturnsTokenWithLaterExpiry(t *testing.T) {
 }
 
 func TestSignOutRevokesEveryTokenOfTheSession(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	user := server.CreateUser()
 	for name, firstToken := range map[string]string{
@@ -65,6 +68,7 @@ func TestSignOutRevokesEveryTokenOfTheSession(t *testing.T) {
 }
 
 func TestSignOutKeepsOtherSessions(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	user := server.CreateUser()
 	otherSession := server.SignIn(user.Email, apitest.Password)
@@ -75,6 +79,7 @@ func TestSignOutKeepsOtherSessions(t *testing.T) {
 }
 
 func TestRevocationIsDeletedOnlyAfterItsTokensExpire(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	server.CreateUser().Post("/auth/sign-out", nil)
 	require.NoError(t, server.App.DB.Exec("UPDATE revoked_sessions SET revoked_at = now() - interval '61 days'").Error)

@@ -13,6 +13,7 @@ import (
 )
 
 func TestFirstAlternativeOfEveryBuiltinTermIsInTheRecognizerVocabulary(t *testing.T) {
+	t.Parallel()
 	catalog, err := content.Load()
 	require.NoError(t, err)
 

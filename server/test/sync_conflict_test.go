@@ -37,6 +37,7 @@ func pushReviewAfterFutureState(t *testing.T, user apitest.User) (futureState, l
 }
 
 func TestLaterEditWins(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 	editedWord := editWord(user.CreateWord(), "later", time.Millisecond)
 
@@ -46,6 +47,7 @@ func TestLaterEditWins(t *testing.T) {
 }
 
 func TestDeviceWhoseEditLostPullsWinnerAgain(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 	for name, timeOffset := range map[string]time.Duration{"earlier updatedAt": -time.Second, "equal updatedAt": 0} {
 		word := user.CreateWord()
@@ -58,6 +60,7 @@ func TestDeviceWhoseEditLostPullsWinnerAgain(t *testing.T) {
 }
 
 func TestReplayedBatchChangesNothing(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 	wordID := user.CreateWord().ID
 	batch := api.ReviewBatch{States: []api.ReviewState{apitest.BuildState(wordID)}, Logs: []api.ReviewLog{apitest.BuildLog(wordID)}}
@@ -71,6 +74,7 @@ func TestReplayedBatchChangesNothing(t *testing.T) {
 }
 
 func TestDeletionReplacesLaterEdit(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 	word := user.CreateWord()
 	user.PushWords(editWord(word, "later", time.Hour))
@@ -81,6 +85,7 @@ func TestDeletionReplacesLaterEdit(t *testing.T) {
 }
 
 func TestLaterEditDoesNotRestoreDeletedWord(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 	word := user.CreateWord()
 	user.PushWords(markWordDeleted(word))
@@ -92,6 +97,7 @@ func TestLaterEditDoesNotRestoreDeletedWord(t *testing.T) {
 }
 
 func TestDeletionWithCollectionLosesOnlyToLaterVersionInAnotherCollection(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateSubscriber()
 	otherCollectionID := user.CreateCollection().ID
 	for name, testCase := range map[string]struct {
@@ -125,6 +131,7 @@ func TestDeletionWithCollectionLosesOnlyToLaterVersionInAnotherCollection(t *tes
 }
 
 func TestLatestOfDuplicateIDsInOneBatchWins(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 	word := apitest.BuildWord(user.CreateCollection().ID)
 	latestWord := editWord(word, "latest", time.Hour)
@@ -135,6 +142,7 @@ func TestLatestOfDuplicateIDsInOneBatchWins(t *testing.T) {
 }
 
 func TestFutureUpdatedAtIsClampedToServerTime(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 	collection := apitest.BuildCollection()
 	collection.UpdatedAt = year2099
@@ -147,6 +155,7 @@ func TestFutureUpdatedAtIsClampedToServerTime(t *testing.T) {
 }
 
 func TestRealReviewWinsOverStateDatedInFuture(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 
 	_, laterState := pushReviewAfterFutureState(t, user)
@@ -156,6 +165,7 @@ func TestRealReviewWinsOverStateDatedInFuture(t *testing.T) {
 }
 
 func TestReplayOfClampedStateDoesNotReplaceLaterReview(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 	futureState, laterState := pushReviewAfterFutureState(t, user)
 
@@ -165,6 +175,7 @@ func TestReplayOfClampedStateDoesNotReplaceLaterReview(t *testing.T) {
 }
 
 func TestLogsOfTwoDevicesAreBothKept(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 	wordID := user.CreateWord().ID
 	firstLog, secondLog := apitest.BuildLog(wordID), apitest.BuildLog(wordID)
@@ -176,6 +187,7 @@ func TestLogsOfTwoDevicesAreBothKept(t *testing.T) {
 }
 
 func TestReplayDoesNotRestoreUndoneLog(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 	log := apitest.BuildLog(user.CreateWord().ID)
 	undoneLog := log
@@ -189,6 +201,7 @@ func TestReplayDoesNotRestoreUndoneLog(t *testing.T) {
 }
 
 func TestLaterChangeOfEachSettingWins(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 	user.Patch("/me", api.UserPatch{Level: new(api.LevelC1)})
 
@@ -203,6 +216,7 @@ func TestLaterChangeOfEachSettingWins(t *testing.T) {
 }
 
 func TestSettingDatedInFutureLosesToLaterChange(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 	user.Patch("/me", api.UserPatch{Level: new(api.LevelA2), SettingTimes: api.SettingTimes{"level": year2099}})
 

@@ -12,6 +12,7 @@ import (
 )
 
 func TestAcceptanceCheck10FourthWordOfNonSubscriberIsRejected(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 	words := apitest.BuildWords(user.CreateCollection().ID, 4)
 
@@ -19,6 +20,7 @@ func TestAcceptanceCheck10FourthWordOfNonSubscriberIsRejected(t *testing.T) {
 }
 
 func TestWordLimitAppliesToEverySource(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 	word := apitest.BuildWord(user.CreateWords(3)[0].CollectionID)
 	for _, source := range []api.WordSource{api.WordSourceBuiltin, api.WordSourceCall, api.WordSourceImport} {
@@ -40,6 +42,7 @@ func TestWordLimitHoldsForConcurrentRequestsToTwoInstances(t *testing.T) {
 }
 
 func TestDeletionFreesWordLimitWithinItsBatch(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 	word := user.CreateWords(3)[0]
 
@@ -47,6 +50,7 @@ func TestDeletionFreesWordLimitWithinItsBatch(t *testing.T) {
 }
 
 func TestMovingWordOutOfDeletedCollectionCountsAsAddition(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 	word := user.CreateWord()
 	collection := user.PullCollections("").Collections[0]
@@ -59,6 +63,7 @@ func TestMovingWordOutOfDeletedCollectionCountsAsAddition(t *testing.T) {
 }
 
 func TestRejectedWordSyncsAfterPurchase(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 	words := apitest.BuildWords(user.CreateCollection().ID, 4)
 	user.PushWords(words...)
@@ -70,6 +75,7 @@ func TestRejectedWordSyncsAfterPurchase(t *testing.T) {
 }
 
 func TestExistingRowsKeepSyncingAfterExpiry(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	user := server.CreateSubscriber()
 	word := user.CreateWords(5)[4]
@@ -85,6 +91,7 @@ func TestExistingRowsKeepSyncingAfterExpiry(t *testing.T) {
 }
 
 func TestEarliestEnrollmentBecomesFreeCollection(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	user := server.CreateUser()
 	earlier, later := server.BuildEnrollment(0), server.BuildEnrollment(1)
@@ -97,6 +104,7 @@ func TestEarliestEnrollmentBecomesFreeCollection(t *testing.T) {
 }
 
 func TestLeavingFreeCollectionDoesNotUnlockAnother(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	user := server.CreateUser()
 	first, second := server.BuildEnrollment(0), server.BuildEnrollment(1)
@@ -109,6 +117,7 @@ func TestLeavingFreeCollectionDoesNotUnlockAnother(t *testing.T) {
 }
 
 func TestFreeCollectionAfterExpiryIsAnEnrolledOne(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	user := server.CreateSubscriber()
 	dropped, enrolled := server.BuildEnrollment(1), server.BuildEnrollment(3)
@@ -124,6 +133,7 @@ func TestFreeCollectionAfterExpiryIsAnEnrolledOne(t *testing.T) {
 }
 
 func TestFreeCollectionAfterExpiryIsInTargetLanguage(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	user := server.CreateSubscriber()
 	english, spanish := server.BuildEnrollment(0), server.BuildEnrollment(1)

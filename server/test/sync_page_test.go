@@ -31,6 +31,7 @@ func runInParallel(count int, run func(index int)) {
 }
 
 func TestPullReturnsOnlyChangesAfterCursor(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 	user.CreateWord()
 	cursor := user.PullWords("").Cursor
@@ -41,6 +42,7 @@ func TestPullReturnsOnlyChangesAfterCursor(t *testing.T) {
 }
 
 func TestPullWithoutChangesKeepsCursor(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 	user.CreateWord()
 	cursor := user.PullWords("").Cursor
@@ -51,6 +53,7 @@ func TestPullWithoutChangesKeepsCursor(t *testing.T) {
 }
 
 func TestPagesContainEachStateAndLogOnce(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateSubscriber()
 	batch := buildReviewBatch(user.CreateWords(rowsync.PageSize/2 + 1))
 
@@ -63,7 +66,8 @@ func TestPagesContainEachStateAndLogOnce(t *testing.T) {
 	assert.Equal(t, batch.Logs, append(firstPage.Logs, secondPage.Logs...))
 }
 
-func TestStatesAndLogsCanBePulledSeparately(t *testing.T) {
+func TestStatesCanBePulledWithoutLogs(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 	batch := buildReviewBatch(user.CreateWords(2))
 	batch.OmitLogs = new(true)
@@ -72,10 +76,21 @@ func TestStatesAndLogsCanBePulledSeparately(t *testing.T) {
 
 	assert.Equal(t, batch.States, page.States)
 	assert.Empty(t, page.Logs)
-	assert.Equal(t, batch.Logs, apitest.Decode[api.ReviewLogPage](user.Get("/reviews/logs"), http.StatusOK).Logs)
+}
+
+func TestLogsCanBePulledWithoutStates(t *testing.T) {
+	t.Parallel()
+	user := apitest.StartServer(t).CreateUser()
+	batch := buildReviewBatch(user.CreateWords(2))
+	user.SyncReviews(batch)
+
+	page := apitest.Decode[api.ReviewLogPage](user.Get("/reviews/logs"), http.StatusOK)
+
+	assert.Equal(t, batch.Logs, page.Logs)
 }
 
 func TestMinLocalDateOmitsEarlierLogs(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 	logs := buildReviewBatch(user.CreateWords(2)).Logs
 	logs[0].LocalDate.Time = logs[0].LocalDate.AddDate(0, 0, -1)

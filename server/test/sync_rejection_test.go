@@ -21,6 +21,7 @@ func buildRejection(id uuid.UUID, code api.RejectionCode) []api.RejectedRow {
 }
 
 func TestInvalidWordDoesNotBlockOthers(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	for name, invalidate := range map[string]func(*api.Word){
 		"blank term":       func(word *api.Word) { word.Term = "  " },
@@ -42,6 +43,7 @@ func TestInvalidWordDoesNotBlockOthers(t *testing.T) {
 }
 
 func TestWordTextIsStoredUnchanged(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 	word := apitest.BuildWord(user.CreateCollection().ID)
 	word.Term, word.Translation = strings.Repeat("ñ", 60), `'); DROP TABLE words; -- ? @user $1 \`
@@ -52,6 +54,7 @@ func TestWordTextIsStoredUnchanged(t *testing.T) {
 }
 
 func TestCollectionWithInvalidTitleIsRejected(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 	for _, title := range []string{"", strings.Repeat("a", 51), "a\x00"} {
 		collection := apitest.BuildCollection()
@@ -62,6 +65,7 @@ func TestCollectionWithInvalidTitleIsRejected(t *testing.T) {
 }
 
 func TestStateWithValueOutOfRangeIsRejected(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 	wordID := user.CreateWord().ID
 	for name, invalidate := range map[string]func(*api.ReviewState){
@@ -79,6 +83,7 @@ func TestStateWithValueOutOfRangeIsRejected(t *testing.T) {
 }
 
 func TestLogWithGradeOutOfRangeIsRejected(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 	log := apitest.BuildLog(user.CreateWord().ID)
 	log.Grade = 4
@@ -87,6 +92,7 @@ func TestLogWithGradeOutOfRangeIsRejected(t *testing.T) {
 }
 
 func TestWordInCollectionOfAnotherUserIsRejected(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	word := apitest.BuildWord(server.CreateUser().CreateCollection().ID)
 
@@ -94,6 +100,7 @@ func TestWordInCollectionOfAnotherUserIsRejected(t *testing.T) {
 }
 
 func TestReviewOfWordOfAnotherUserIsRejected(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	log := apitest.BuildLog(server.CreateUser().CreateWord().ID)
 
@@ -101,6 +108,7 @@ func TestReviewOfWordOfAnotherUserIsRejected(t *testing.T) {
 }
 
 func TestWordWithIDOfAnotherOwnerIsRejected(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	user := server.CreateUser()
 	word := apitest.BuildWord(user.CreateCollection().ID)
@@ -115,6 +123,7 @@ func TestWordWithIDOfAnotherOwnerIsRejected(t *testing.T) {
 }
 
 func TestEnrollmentInUnknownCollectionIsRejected(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 	enrollment := api.Enrollment{CollectionID: uuid.New(), IsEnrolled: true, UpdatedAt: apitest.BaseTime}
 
@@ -122,6 +131,7 @@ func TestEnrollmentInUnknownCollectionIsRejected(t *testing.T) {
 }
 
 func TestReviewOfDeletedWordIsAccepted(t *testing.T) {
+	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 	word := user.CreateWord()
 	user.PushWords(markWordDeleted(word))
@@ -130,6 +140,7 @@ func TestReviewOfDeletedWordIsAccepted(t *testing.T) {
 }
 
 func TestEachUserHasOwnStateOfBuiltinWord(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 	firstUser, secondUser := server.CreateUser(), server.CreateUser()
 	firstState := apitest.BuildState(server.App.Catalog.ListCollections()[0].Words[0].ID)

@@ -30,6 +30,7 @@ func signInReleasedUser(t *testing.T) apitest.User {
 }
 
 func TestUpgradeKeepsSettingsAndPurchase(t *testing.T) {
+	t.Parallel()
 	user := signInReleasedUser(t)
 
 	assert.Equal(t, api.LevelA2, user.Level)
@@ -38,6 +39,7 @@ func TestUpgradeKeepsSettingsAndPurchase(t *testing.T) {
 }
 
 func TestUpgradeKeepsSyncedRows(t *testing.T) {
+	t.Parallel()
 	user := signInReleasedUser(t)
 
 	assert.Len(t, user.PullCollections("").Collections, 4)
@@ -48,6 +50,7 @@ func TestUpgradeKeepsSyncedRows(t *testing.T) {
 }
 
 func TestUpgradeKeepsCalls(t *testing.T) {
+	t.Parallel()
 	user := signInReleasedUser(t)
 
 	calls := apitest.Decode[api.CallPage](user.Get("/calls"), http.StatusOK).Calls
