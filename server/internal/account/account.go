@@ -35,17 +35,13 @@ type Options struct {
 	Queue      *jobs.Queue
 	MailSender *mail.Sender
 	// Secret signs tokens and reset codes.
-	Secret     string
+	Secret     []byte
 	BcryptCost int
 }
 
 // Service stores accounts, issues their session tokens and sends their emails.
 type Service struct {
-	db         *gorm.DB
-	queue      *jobs.Queue
-	mailSender *mail.Sender
-	secret     []byte
-	bcryptCost int
+	options Options
 	// placeholderHash is compared for an unknown email, so that sign-in takes as long as for a known one.
 	placeholderHash []byte
 }
@@ -56,14 +52,7 @@ func NewService(options Options) (*Service, error) {
 	if err != nil {
 		return nil, fmt.Errorf("hash with BCRYPT_COST %d: %w", options.BcryptCost, err)
 	}
-	return &Service{
-		db:              options.DB,
-		queue:           options.Queue,
-		mailSender:      options.MailSender,
-		secret:          []byte(options.Secret),
-		bcryptCost:      options.BcryptCost,
-		placeholderHash: placeholderHash,
-	}, nil
+	return &Service{options: options, placeholderHash: placeholderHash}, nil
 }
 
 // SignUp creates an account whose preferences are defaults until onboarding replaces them.
@@ -85,7 +74,7 @@ func (s *Service) SignUp(ctx context.Context, credentials api.Credentials) (api.
 		Level:         api.LevelA1,
 		Appearance:    api.AppearanceSystem,
 	}}
-	err = s.db.WithContext(ctx).Create(&record).Error
+	err = s.options.DB.WithContext(ctx).Create(&record).Error
 	if errors.Is(err, gorm.ErrDuplicatedKey) {
 		return api.Session{}, errEmailTaken
 	}
@@ -105,7 +94,7 @@ func (s *Service) SignIn(ctx context.Context, credentials api.Credentials) (api.
 		return api.Session{}, err
 	}
 	record := userRecord{PasswordHash: s.placeholderHash}
-	result := s.db.WithContext(ctx).Find(&record, "email = ?", email)
+	result := s.options.DB.WithContext(ctx).Find(&record, "email = ?", email)
 	if result.Error != nil {
 		return api.Session{}, fmt.Errorf("find user by email: %w", result.Error)
 	}

@@ -39,7 +39,7 @@ func (s *Service) hashPassword(password string) ([]byte, error) {
 	if err := checkMaxPasswordLength(password); err != nil {
 		return nil, err
 	}
-	return bcrypt.GenerateFromPassword([]byte(password), s.bcryptCost)
+	return bcrypt.GenerateFromPassword([]byte(password), s.options.BcryptCost)
 }
 
 func checkMaxPasswordLength(password string) error {

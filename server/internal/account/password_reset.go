@@ -47,7 +47,7 @@ func (s *Service) RequestPasswordReset(ctx context.Context, request api.Password
 		return err
 	}
 	request.Email = email
-	return s.queue.Enqueue(ctx, sendResetCodeTask, request, asynq.MaxRetry(maxResetMailRetryCount))
+	return s.options.Queue.Enqueue(ctx, sendResetCodeTask, request, asynq.MaxRetry(maxResetMailRetryCount))
 }
 
 // ConfirmPasswordReset sets a new password and revokes all earlier tokens and reset codes.
@@ -65,7 +65,7 @@ func (s *Service) ConfirmPasswordReset(ctx context.Context, confirmation api.Pas
 		return api.Session{}, err
 	}
 	var record userRecord
-	result := s.db.WithContext(ctx).Raw(`
+	result := s.options.DB.WithContext(ctx).Raw(`
 		WITH used AS (DELETE FROM password_resets WHERE user_id = ? RETURNING user_id, code_hash)
 		UPDATE users SET password_hash = ?, token_version = token_version + 1
 		FROM used WHERE users.id = used.user_id AND used.code_hash = ?
@@ -82,7 +82,7 @@ func (s *Service) ConfirmPasswordReset(ctx context.Context, confirmation api.Pas
 // verifyResetCode counts the attempt before it compares, so that concurrent attempts cannot exceed the limit.
 func (s *Service) verifyResetCode(ctx context.Context, email string, resetID uuid.UUID, code string) (passwordReset, error) {
 	var reset passwordReset
-	err := s.db.WithContext(ctx).Raw(`
+	err := s.options.DB.WithContext(ctx).Raw(`
 		UPDATE password_resets SET attempt_count = attempt_count + 1
 		WHERE user_id = (SELECT id FROM users WHERE email = ?) AND reset_id = ? AND attempt_count < ? AND expires_at > now()
 		RETURNING *`, email, resetID, maxResetAttemptCount).Scan(&reset).Error
@@ -97,7 +97,7 @@ func (s *Service) verifyResetCode(ctx context.Context, email string, resetID uui
 
 func (s *Service) sendResetCode(ctx context.Context, request api.PasswordResetRequest) error {
 	var user api.User
-	err := s.db.WithContext(ctx).Take(&user, "email = ?", request.Email).Error
+	err := s.options.DB.WithContext(ctx).Take(&user, "email = ?", request.Email).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return nil
 	}
@@ -115,15 +115,15 @@ func (s *Service) sendResetCode(ctx context.Context, request api.PasswordResetRe
 		CodeHash:  s.hashResetCode(user.Email, code),
 		ExpiresAt: time.Now().Add(resetCodeLifetime),
 	}
-	if err := s.db.WithContext(ctx).Clauses(clause.OnConflict{UpdateAll: true}).Create(&reset).Error; err != nil {
+	if err := s.options.DB.WithContext(ctx).Clauses(clause.OnConflict{UpdateAll: true}).Create(&reset).Error; err != nil {
 		return fmt.Errorf("store reset code: %w", err)
 	}
-	return s.mailSender.SendMessage(ctx, user.Email, mail.ComposePasswordReset(user.InterfaceLang, code, resetCodeLifetime))
+	return s.options.MailSender.SendMessage(ctx, user.Email, mail.ComposePasswordReset(user.InterfaceLang, code, resetCodeLifetime))
 }
 
 // hashResetCode is keyed, because an unkeyed hash of six digits can be reversed by enumeration.
 func (s *Service) hashResetCode(email, code string) []byte {
-	hash := hmac.New(sha256.New, s.secret)
+	hash := hmac.New(sha256.New, s.options.Secret)
 	hash.Write([]byte("password-reset " + email + " " + code))
 	return hash.Sum(nil)
 }

@@ -50,7 +50,7 @@ func (s *Service) SignOut(ctx context.Context, token string) error {
 	if err != nil {
 		return err
 	}
-	return s.db.WithContext(ctx).
+	return s.options.DB.WithContext(ctx).
 		Exec("INSERT INTO revoked_sessions (id, user_id) VALUES (?, ?) ON CONFLICT DO NOTHING", claims.SessionID, claims.Subject).Error
 }
 
@@ -82,7 +82,7 @@ func (s *Service) signSession(record userRecord, sessionID uuid.UUID) (api.Sessi
 		IssuedAt:  jwt.NewNumericDate(now),
 		ExpiresAt: jwt.NewNumericDate(now.Add(tokenLifetime)),
 	}}
-	token, err := jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString(s.secret)
+	token, err := jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString(s.options.Secret)
 	if err != nil {
 		return api.Session{}, fmt.Errorf("sign token: %w", err)
 	}
@@ -93,7 +93,7 @@ func (s *Service) signSession(record userRecord, sessionID uuid.UUID) (api.Sessi
 func (s *Service) parseToken(token string) (tokenClaims, error) {
 	// A token of release 1.0 has no sid claim, and is a session of its own.
 	claims := tokenClaims{SessionID: uuid.NewSHA1(uuid.Nil, []byte(token))}
-	_, err := jwt.ParseWithClaims(token, &claims, func(*jwt.Token) (any, error) { return s.secret, nil },
+	_, err := jwt.ParseWithClaims(token, &claims, func(*jwt.Token) (any, error) { return s.options.Secret, nil },
 		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}), jwt.WithExpirationRequired(), jwt.WithStrictDecoding())
 	if errors.Is(err, jwt.ErrTokenExpired) {
 		return claims, fmt.Errorf("%w: %w", errInvalidToken, err)
@@ -107,7 +107,7 @@ func (s *Service) parseToken(token string) (tokenClaims, error) {
 func (s *Service) findSession(ctx context.Context, token string) (record userRecord, sessionID uuid.UUID, err error) {
 	claims, err := s.parseToken(token)
 	if err == nil {
-		err = s.db.WithContext(ctx).Where("NOT EXISTS (SELECT FROM revoked_sessions WHERE id = ?)", claims.SessionID).
+		err = s.options.DB.WithContext(ctx).Where("NOT EXISTS (SELECT FROM revoked_sessions WHERE id = ?)", claims.SessionID).
 			Take(&record, "id = ? AND token_version = ?", claims.Subject, claims.TokenVersion).Error
 	}
 	if errors.Is(err, jwt.ErrTokenExpired) || errors.Is(err, gorm.ErrRecordNotFound) {
@@ -120,7 +120,7 @@ func (s *Service) findSession(ctx context.Context, token string) (record userRec
 // that user's phone then has the only copy of the data.
 func (s *Service) findRefusalCause(ctx context.Context, userID string) error {
 	var isDeleted bool
-	err := s.db.WithContext(ctx).Raw("SELECT EXISTS (SELECT FROM deleted_users WHERE id = ?)", userID).Scan(&isDeleted).Error
+	err := s.options.DB.WithContext(ctx).Raw("SELECT EXISTS (SELECT FROM deleted_users WHERE id = ?)", userID).Scan(&isDeleted).Error
 	if err != nil {
 		return fmt.Errorf("find deletion of user %s: %w", userID, err)
 	}

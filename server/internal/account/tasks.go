@@ -31,7 +31,7 @@ func (s *Service) RegisterTasks(worker *jobs.Worker) error {
 }
 
 func (s *Service) deleteExpiredRows(ctx context.Context) error {
-	db := s.db.WithContext(ctx)
+	db := s.options.DB.WithContext(ctx)
 	return errors.Join(
 		db.Exec("DELETE FROM password_resets WHERE expires_at < now()").Error,
 		db.Exec("DELETE FROM revoked_sessions WHERE revoked_at < ?", time.Now().Add(-tokenLifetime)).Error,

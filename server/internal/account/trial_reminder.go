@@ -21,7 +21,7 @@ func filterUsersDueForTrialReminder(db *gorm.DB) *gorm.DB {
 
 func (s *Service) queueTrialReminders(ctx context.Context) error {
 	var userIDs []uuid.UUID
-	if err := filterUsersDueForTrialReminder(s.db.WithContext(ctx)).Pluck("id", &userIDs).Error; err != nil {
+	if err := filterUsersDueForTrialReminder(s.options.DB.WithContext(ctx)).Pluck("id", &userIDs).Error; err != nil {
 		return fmt.Errorf("list ending trials: %w", err)
 	}
 	for _, userID := range userIDs {
@@ -34,19 +34,19 @@ func (s *Service) queueTrialReminders(ctx context.Context) error {
 
 // queueTrialReminder commits the marker only if the task was queued. Of several instances, only one updates the row.
 func (s *Service) queueTrialReminder(ctx context.Context, userID uuid.UUID) error {
-	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	return s.options.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		result := filterUsersDueForTrialReminder(tx).Where("id = ?", userID).Update("trial_reminder_sent_at", gorm.Expr("now()"))
 		if result.Error != nil || result.RowsAffected == 0 {
 			return result.Error
 		}
-		return s.queue.Enqueue(ctx, sendTrialReminderTask, userID)
+		return s.options.Queue.Enqueue(ctx, sendTrialReminderTask, userID)
 	})
 }
 
 // sendTrialReminder sends nothing if the account was deleted or the trial ended while the task was being retried.
 func (s *Service) sendTrialReminder(ctx context.Context, userID uuid.UUID) error {
 	var user api.User
-	err := s.db.WithContext(ctx).Joins("JOIN entitlements ON entitlements.user_id = users.id").
+	err := s.options.DB.WithContext(ctx).Joins("JOIN entitlements ON entitlements.user_id = users.id").
 		Take(&user, "users.id = ? AND status = 'trial'", userID).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return nil
@@ -54,5 +54,5 @@ func (s *Service) sendTrialReminder(ctx context.Context, userID uuid.UUID) error
 	if err != nil {
 		return fmt.Errorf("find user %s: %w", userID, err)
 	}
-	return s.mailSender.SendMessage(ctx, user.Email, mail.ComposeTrialReminder(user.InterfaceLang))
+	return s.options.MailSender.SendMessage(ctx, user.Email, mail.ComposeTrialReminder(user.InterfaceLang))
 }

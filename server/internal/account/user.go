@@ -18,7 +18,7 @@ const deletionTimeout = time.Minute
 // UpdateUser changes the fields that are present in patch, except those that another device changed later.
 func (s *Service) UpdateUser(ctx context.Context, userID uuid.UUID, patch api.UserPatch) (api.User, error) {
 	var user api.User
-	err := database.WithUserLock(ctx, s.db, userID, func(tx database.UserTx) error {
+	err := database.WithUserLock(ctx, s.options.DB, userID, func(tx database.UserTx) error {
 		if err := tx.Take(&user, "id = ?", userID).Error; err != nil {
 			return err
 		}
@@ -49,7 +49,7 @@ func (s *Service) UpdateUser(ctx context.Context, userID uuid.UUID, patch api.Us
 func (s *Service) DeleteUser(ctx context.Context, userID uuid.UUID) error {
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), deletionTimeout)
 	defer cancel()
-	return s.db.WithContext(ctx).Exec(`
+	return s.options.DB.WithContext(ctx).Exec(`
 		WITH deleted AS (DELETE FROM users WHERE id = ? RETURNING id)
 		INSERT INTO deleted_users SELECT id FROM deleted`, userID).Error
 }

@@ -69,7 +69,7 @@ func (a *App) createAccountService(options Options) (*account.Service, error) {
 		DB:         a.DB,
 		Queue:      a.Queue,
 		MailSender: mailSender,
-		Secret:     options.Config.JWTSecret,
+		Secret:     []byte(options.Config.JWTSecret),
 		BcryptCost: options.Config.BcryptCost,
 	})
 }

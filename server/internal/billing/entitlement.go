@@ -12,6 +12,12 @@ import (
 	"dilo.app/server/api"
 )
 
+// The limits of a user without a subscription.
+const (
+	FreeOwnWordCount = 3
+	TrialCallMinutes = 3
+)
+
 // Entitlement is a user's subscription state at the time of the query.
 type Entitlement struct {
 	Status    api.EntitlementStatus

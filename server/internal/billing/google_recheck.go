@@ -49,7 +49,7 @@ func (s *Service) recheckPurchases(ctx context.Context) error {
 // claimDuePurchase sets checked_at first, so that instances share the work and a failing purchase blocks no other.
 // A paused subscription can resume three months after its expiry.
 func (s *Service) claimDuePurchase(ctx context.Context) (purchase duePurchase, isFound bool, err error) {
-	result := s.db.WithContext(ctx).Raw(`
+	result := s.options.DB.WithContext(ctx).Raw(`
 		UPDATE purchases SET checked_at = now()
 		WHERE (store, id) = (
 			SELECT store, id FROM purchases

@@ -22,19 +22,18 @@ type Options struct {
 
 // Service records verified purchases.
 type Service struct {
-	db        *gorm.DB
-	verifiers Verifiers
+	options Options
 }
 
 // NewService returns a Service that accepts receipts only for the stores in options.Verifiers.
 func NewService(options Options) *Service {
-	return &Service{db: options.DB, verifiers: options.Verifiers}
+	return &Service{options: options}
 }
 
 // SubmitPurchase verifies and records receipt, even if its purchase belongs to a user other than userID.
 // Receipts may be replayed in any order.
 func (s *Service) SubmitPurchase(ctx context.Context, userID uuid.UUID, store api.Store, receipt string) error {
-	verifier, isSupported := s.verifiers[store]
+	verifier, isSupported := s.options.Verifiers[store]
 	if !isSupported {
 		return apierror.New(api.ErrorCodeInvalidReceipt, "this server does not accept store %q", store)
 	}
@@ -51,7 +50,7 @@ func (s *Service) SubmitPurchase(ctx context.Context, userID uuid.UUID, store ap
 // RecordAppleNotification verifies and records an App Store Server Notification. Like receipts, notifications may be
 // replayed in any order.
 func (s *Service) RecordAppleNotification(ctx context.Context, signedPayload string) error {
-	verifier, isConfigured := s.verifiers[api.StoreApple].(appleVerifier)
+	verifier, isConfigured := s.options.Verifiers[api.StoreApple].(appleVerifier)
 	if !isConfigured {
 		return errStoreNotConfigured
 	}
@@ -66,7 +65,7 @@ func (s *Service) recordPurchase(ctx context.Context, store api.Store, purchase 
 	if purchase.ProductID != MonthlyProductID && purchase.ProductID != AnnualProductID {
 		return fmt.Errorf("%w: unknown product ID %q", ErrInvalidReceipt, purchase.ProductID)
 	}
-	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	return s.options.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := linkPurchase(tx, store, purchase, submitterID); err != nil {
 			return err
 		}
@@ -86,7 +85,7 @@ func (s *Service) recordPurchase(ctx context.Context, store api.Store, purchase 
 
 func (s *Service) requireOwner(ctx context.Context, store api.Store, purchaseID string, userID uuid.UUID) error {
 	var rowCount int64
-	err := s.db.WithContext(ctx).Table("purchases").
+	err := s.options.DB.WithContext(ctx).Table("purchases").
 		Where("store = ? AND id = ? AND user_id = ?", store, purchaseID, userID).Count(&rowCount).Error
 	if err != nil {
 		return fmt.Errorf("find owner of %s purchase: %w", store, err)

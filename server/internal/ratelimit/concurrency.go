@@ -64,7 +64,9 @@ func (l *ConcurrencyLimiter) joinQueue(key string) (*requestQueue, error) {
 func (l *ConcurrencyLimiter) leaveQueue(key string) {
 	l.mutex.Lock()
 	defer l.mutex.Unlock()
-	if l.queues[key].requestCount--; l.queues[key].requestCount == 0 {
+	queue := l.queues[key]
+	queue.requestCount--
+	if queue.requestCount == 0 {
 		delete(l.queues, key)
 	}
 }

@@ -19,6 +19,17 @@ const Accepted api.RejectionCode = ""
 // Every accepted row is stored, so a CheckFunc can count rows toward a limit.
 type CheckFunc[Row any] func(row Row, stored *Row) api.RejectionCode
 
+// An offset can move a valid RFC 3339 time into a UTC year that JSON cannot encode, which would fail every later pull.
+const (
+	minYear = 1900
+	maxYear = 9999
+)
+
+// IsValidTime reports whether value is nil or can be stored and returned.
+func IsValidTime(value *time.Time) bool {
+	return value == nil || (value.UTC().Year() >= minYear && value.UTC().Year() <= maxYear)
+}
+
 // Merge applies rows in order and returns the rejected ones. A deletion wins over an edit, unless the edit took the
 // row out of a parent that was deleted; otherwise the later updatedAt wins, and the stored row wins a tie.
 //

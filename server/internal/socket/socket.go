@@ -87,7 +87,8 @@ func (s *Socket) readInputs(ctx context.Context, inputs chan<- Input) error {
 		if err != nil {
 			return err
 		}
-		if timeout = readTimeout; input.Type == InputPauseTurn {
+		timeout = readTimeout
+		if input.Type == InputPauseTurn {
 			timeout = pausedReadTimeout
 		}
 		select {
