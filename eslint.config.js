@@ -17,7 +17,7 @@ function restrictImports(files, patterns) {
 module.exports = defineConfig([
   globalIgnores([
     ".cache/",
-    "dist/",
+    "**/dist/",
     "ios/",
     "android/",
     "test-results/",

@@ -1,15 +1,16 @@
 import { defineConfig } from "@playwright/test";
 
-import { apiUrl, previewUrl, serverEnvironment } from "./test/browser/environment";
+import { apiUrl, previewPort, previewUrl, serverEnvironment } from "./test/browser/environment";
 import { createLaunchOptions } from "./test/browser/launch-options";
 
 // Headless Chromium occasionally stops responding between two captures.
 const screenshotOptions = { testDir: "test/screenshots", retries: 2 };
+const webServerOptions = { env: serverEnvironment, reuseExistingServer: !process.env.CI, timeout: 600_000 };
 
 export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
-  workers: 1,
+  workers: "75%",
   reporter: "list",
   use: {
     baseURL: previewUrl,
@@ -23,7 +24,7 @@ export default defineConfig({
     launchOptions: createLaunchOptions(),
   },
   projects: [
-    { name: "e2e", testDir: "test/e2e" },
+    { name: "e2e", testDir: "test/e2e", fullyParallel: true },
     { ...screenshotOptions, name: "screenshots", use: { deviceScaleFactor: 2 } },
     {
       ...screenshotOptions,
@@ -31,12 +32,13 @@ export default defineConfig({
       use: { deviceScaleFactor: 2, viewport: { width: 320, height: 568 }, locale: "es-ES" },
     },
   ],
-  globalSetup: "./test/browser/wait-for-preview.ts",
-  webServer: {
-    command: "npm run dev",
-    url: `${apiUrl}/healthz`,
-    env: serverEnvironment,
-    reuseExistingServer: !process.env.CI,
-    timeout: 600_000,
-  },
+  webServer: [
+    { ...webServerOptions, command: "go -C server run ./dev", url: `${apiUrl}/healthz` },
+    // An exported bundle has production React, and no bundler has to serialize it for each page.
+    {
+      ...webServerOptions,
+      command: `npx expo export --platform web --no-minify dev && npx expo serve dev/dist --port ${previewPort}`,
+      url: previewUrl,
+    },
+  ],
 });

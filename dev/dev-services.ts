@@ -18,12 +18,15 @@ async function loadPlatformServices() {
   if (Platform.OS === "web") {
     const { createBrowserServices } = await import("./browser/browser-services");
     return createBrowserServices(getApiUrl(location.host));
+  } else {
+    const { createDeviceServices } = await import("@/services/device-services");
+    return createDeviceServices(getApiUrl(Constants.expoConfig?.hostUri ?? "localhost"));
   }
-  const { createDeviceServices } = await import("@/services/device-services");
-  return createDeviceServices(getApiUrl(Constants.expoConfig?.hostUri ?? "localhost"));
 }
 
 /** The server runs on the same computer as the bundler. */
 function getApiUrl(bundlerHost: string): string {
-  return `http://${new URL(`http://${bundlerHost}`).hostname}:${process.env.EXPO_PUBLIC_SERVER_PORT}`;
+  const { hostname, port } = new URL(`http://${bundlerHost}`);
+  // The browser tests export the preview without the variable, because Metro would cache its value.
+  return `http://${hostname}:${process.env.EXPO_PUBLIC_SERVER_PORT ?? Number(port) - 1}`;
 }
