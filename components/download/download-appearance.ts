@@ -1,8 +1,7 @@
 import type { TFunction } from "i18next";
 
 import type { IconName } from "@/components/ui/icon";
-import type { Download } from "@/lib/downloads/download";
-import { formatByteCount } from "@/lib/downloads/format-byte-count";
+import { formatByteCount, type Download } from "@/lib/downloads/download";
 import type { Hue } from "@/theme.config";
 
 export const iconsByStatus: Record<Download["status"], { icon: IconName; hue: Hue }> = {

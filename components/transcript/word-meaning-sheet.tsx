@@ -9,9 +9,9 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
 import { Notice } from "@/components/ui/notice";
+import { RadioButton } from "@/components/ui/radio-button";
 import { Sheet } from "@/components/ui/sheet";
 import { Skeleton } from "@/components/ui/skeleton";
-import { Touchable } from "@/components/ui/touchable";
 import { useAccount } from "@/hooks/use-account";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { getBody } from "@/lib/api/api-client";
@@ -48,13 +48,12 @@ export function WordMeaningSheet({ call, selection, onPlay, onClose }: WordMeani
       )}
       <View role="radiogroup" accessibilityLabel={t("call.meaning.choose")} className="flex-row flex-wrap gap-1.5">
         {words.map(({ text, offset }) => (
-          <Touchable
+          <RadioButton
             key={offset}
-            role="radio"
-            aria-checked={offset === selectedOffset}
+            isSelected={offset === selectedOffset}
             accessibilityLabel={text}
             accessibilityLanguage={call.lang}
-            onPress={() => setSelectedOffset(offset)}
+            onSelect={() => setSelectedOffset(offset)}
             className={mergeClasses(
               "items-center justify-center rounded-control px-3",
               offset === selectedOffset ? "bg-primary-fill" : "bg-neutral-fill",
@@ -63,7 +62,7 @@ export function WordMeaningSheet({ call, selection, onPlay, onClose }: WordMeani
             <AppText variant="bodyStrong" color={offset === selectedOffset ? "on-fill" : "foreground"}>
               {text}
             </AppText>
-          </Touchable>
+          </RadioButton>
         ))}
       </View>
     </Sheet>

@@ -2,12 +2,11 @@ import { compact } from "es-toolkit";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { useServices } from "@/hooks/use-services";
 import { mergeClasses } from "@/lib/theme/merge-classes";
 
 import { AppText } from "./app-text";
 import { Icon } from "./icon";
-import { Touchable } from "./touchable";
+import { RadioButton } from "./radio-button";
 
 interface OptionCardProps {
   title: string;
@@ -22,16 +21,11 @@ interface OptionCardProps {
 
 /** One choice of a radio group. */
 export function OptionCard({ title, isSelected, onSelect, subtitle, leading, isStacked, className }: OptionCardProps) {
-  const { haptics } = useServices();
   return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
+    <RadioButton
+      isSelected={isSelected}
       accessibilityLabel={compact([title, subtitle]).join(", ")}
-      onPress={() => {
-        haptics.play("light");
-        onSelect();
-      }}
+      onSelect={onSelect}
       className={mergeClasses(
         "gap-3 rounded-option border p-3.5",
         isStacked ? "gap-2" : "min-h-14 flex-row items-center",
@@ -51,6 +45,6 @@ export function OptionCard({ title, isSelected, onSelect, subtitle, leading, isS
       <View className={isStacked ? "absolute right-3.5 top-3.5" : "w-[22px]"}>
         {isSelected && <Icon name="checkmark-circle" size={22} color="primary" />}
       </View>
-    </Touchable>
+    </RadioButton>
   );
 }

@@ -1,11 +1,10 @@
 import { View } from "react-native";
 
 import { useIsLargeText } from "@/hooks/use-is-large-text";
-import { useServices } from "@/hooks/use-services";
 import { mergeClasses } from "@/lib/theme/merge-classes";
 
 import { AppText } from "./app-text";
-import { Touchable } from "./touchable";
+import { RadioButton } from "./radio-button";
 
 interface SegmentedControlProps<Value> {
   accessibilityLabel: string;
@@ -20,7 +19,6 @@ export function SegmentedControl<Value>({
   value,
   onChange,
 }: SegmentedControlProps<Value>) {
-  const { haptics } = useServices();
   const isLargeText = useIsLargeText();
   return (
     <View
@@ -31,15 +29,11 @@ export function SegmentedControl<Value>({
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable
+          <RadioButton
             key={option.label}
-            role="radio"
-            aria-checked={isSelected}
+            isSelected={isSelected}
             accessibilityLabel={option.label}
-            onPress={() => {
-              haptics.play("light");
-              onChange(option.value);
-            }}
+            onSelect={() => onChange(option.value)}
             className={mergeClasses(
               "justify-center rounded-[11px] px-1",
               !isLargeText && "flex-1",
@@ -49,7 +43,7 @@ export function SegmentedControl<Value>({
             <AppText variant="bodyStrong" color={isSelected ? "on-fill" : "muted"} className="text-center">
               {option.label}
             </AppText>
-          </Touchable>
+          </RadioButton>
         );
       })}
     </View>

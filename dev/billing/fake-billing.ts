@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import type { components } from "@/lib/api/schema.gen";
+import type { EntitlementStatus } from "@/lib/api/schema.gen";
 import {
   PRODUCT_IDS,
   type BillingService,
@@ -25,7 +25,7 @@ export interface FakeBillingState {
    */
   outcome: PurchaseResult["status"] | "failed" | "unavailable" | "hanging" | "otherAccount";
   /** The status that the receipt sets on the server. With null there is no receipt, so the account keeps its status. */
-  status: components["schemas"]["EntitlementStatus"] | null;
+  status: EntitlementStatus | null;
   managementOpenCount: number;
 }
 

@@ -1,8 +1,8 @@
 import { View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
+import { RadioButton } from "@/components/ui/radio-button";
 import { Section } from "@/components/ui/section";
-import { Touchable } from "@/components/ui/touchable";
 import { mergeClasses } from "@/lib/theme/merge-classes";
 
 interface ChoiceGroupProps<Value> {
@@ -17,12 +17,11 @@ export function ChoiceGroup<Value extends string>({ title, values, selectedValue
     <Section title={title}>
       <View role="radiogroup" accessibilityLabel={title} className="flex-row flex-wrap gap-2">
         {values.map((value) => (
-          <Touchable
+          <RadioButton
             key={value}
-            role="radio"
-            aria-checked={value === selectedValue}
+            isSelected={value === selectedValue}
             accessibilityLabel={value}
-            onPress={() => onSelect(value)}
+            onSelect={() => onSelect(value)}
             className={mergeClasses(
               "items-center justify-center rounded-control px-3.5",
               value === selectedValue ? "bg-primary-fill" : "bg-neutral-fill",
@@ -31,7 +30,7 @@ export function ChoiceGroup<Value extends string>({ title, values, selectedValue
             <AppText variant="captionStrong" color={value === selectedValue ? "on-fill" : "foreground"}>
               {value}
             </AppText>
-          </Touchable>
+          </RadioButton>
         ))}
       </View>
     </Section>

@@ -1,4 +1,6 @@
+import { registerDevMenuItems } from "expo-dev-client";
 import { useEffect, useState } from "react";
+import { Platform } from "react-native";
 
 import { Sheet } from "@/components/ui/sheet";
 import type { AppServices } from "@/services/app-services";
@@ -7,7 +9,6 @@ import type { FakeBilling } from "../billing/fake-billing";
 import type { FakeNotifications } from "../notifications/fake-notifications";
 import type { FakeWidget } from "../widget/fake-widget";
 import { BillingControls } from "./billing-controls";
-import { subscribeToMenuTrigger } from "./menu-trigger";
 import { NotificationRecords } from "./notification-records";
 import { WidgetRecord } from "./widget-record";
 
@@ -32,4 +33,18 @@ export function DeveloperMenu({ services: { billing, notifications, widget } }: 
       {"state" in notifications && <NotificationRecords notifications={notifications} onTap={closeMenu} />}
     </Sheet>
   );
+}
+
+/** Calls `listener` on F2 in the preview, and from an item of Expo's menu on a phone. Returns the function that unsubscribes. */
+function subscribeToMenuTrigger(listener: () => void): () => void {
+  if (Platform.OS === "web") {
+    const handleKeyDown = (event: KeyboardEvent) => {
+      if (event.key === "F2") listener();
+    };
+    // React Native Web stops the propagation of key events in a text field.
+    document.addEventListener("keydown", handleKeyDown, { capture: true });
+    return () => document.removeEventListener("keydown", handleKeyDown, { capture: true });
+  }
+  void registerDevMenuItems([{ name: "Dilo developer menu", callback: listener, shouldCollapse: true }]);
+  return () => void registerDevMenuItems([]);
 }

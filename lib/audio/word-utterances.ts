@@ -7,9 +7,10 @@ interface WordText {
   collection: { lang: string };
 }
 
+export function getTermUtterance({ term, collection }: WordText): Utterance {
+  return { text: term, lang: collection.lang };
+}
+
 export function getWordUtterances(word: WordText, nativeLang: string): [term: Utterance, translation: Utterance] {
-  return [
-    { text: word.term, lang: word.collection.lang },
-    { text: word.translation, lang: word.translationLang ?? nativeLang },
-  ];
+  return [getTermUtterance(word), { text: word.translation, lang: word.translationLang ?? nativeLang }];
 }

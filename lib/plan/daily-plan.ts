@@ -203,12 +203,13 @@ async function getLearnStep(context: PlanContext, learnedIds: string[], lesson: 
 }
 
 async function getCallStep(context: PlanContext, words: Word[], missions: MissionProgress[]): Promise<CallStep | null> {
-  const wordIds = words.slice(0, MAX_SUGGESTED_WORD_COUNT).map((word) => word.id);
+  const callWords = words.slice(0, MAX_SUGGESTED_WORD_COUNT);
+  const wordIds = callWords.map((word) => word.id);
   const call = await findTodaysCall(context);
   if (call) return { kind: "call", isDone: true, scenario: call.scenario, mission: call.mission, wordIds };
   if (!context.canCall) return null;
 
-  const scenes = words.slice(0, MAX_SUGGESTED_WORD_COUNT).map((word) => word.collection.scene);
+  const scenes = callWords.map((word) => word.collection.scene);
   const mission = missions.find(
     ({ scenario, isCompleted }) => !isCompleted && (words.length === 0 || scenes.includes(scenario)),
   );

@@ -2,7 +2,7 @@ import { and, desc, eq, gt, inArray, isNull, lt, notExists, notInArray, sql, typ
 import { alias } from "drizzle-orm/sqlite-core";
 import { uniqBy } from "es-toolkit";
 
-import type { Level } from "@/lib/api/schema.gen";
+import { levelValues, type Level } from "@/lib/api/schema.gen";
 import type { Executor } from "@/lib/database/database";
 import { cards, collections, mistakes, reviewLogs, reviewStates, words } from "@/lib/database/schema";
 import { selectWordIds } from "@/lib/words/word";
@@ -11,8 +11,6 @@ import { isReviewLog } from "./derive-state";
 import { formatLocalDate } from "./local-date";
 
 export const DAILY_NEW_WORD_LIMIT = 20;
-
-const LEVELS: Level[] = ["A1", "A2", "B1", "B2", "C1", "C2"];
 
 const isNotPaused = sql`not exists (select 1 from review_states where word_id = ${cards}.word_id and is_paused)`;
 
@@ -75,8 +73,8 @@ export async function selectFirstReviews(executor: Executor, now: number) {
 }
 
 async function selectBuiltinWordIds(executor: Executor, { where, level, limit }: NewWordQuery): Promise<string[]> {
-  const distanceCases = LEVELS.map(
-    (wordLevel, index) => sql`when ${wordLevel} then ${Math.abs(index - LEVELS.indexOf(level))}`,
+  const distanceCases = levelValues.map(
+    (wordLevel, index) => sql`when ${wordLevel} then ${Math.abs(index - levelValues.indexOf(level))}`,
   );
   const rows = await executor
     .select({ id: cards.wordId })

@@ -1,8 +1,8 @@
 import { sortBy } from "es-toolkit";
 
 import type { TargetLanguage } from "@/lib/api/schema.gen";
-import { tokenizeText, type Token } from "@/lib/call/highlight-terms";
 import { parseTerm, splitArticle } from "@/lib/words/parse-term";
+import { findPhrase, tokenizeText, type Token } from "@/lib/words/text-tokens";
 import type { Word } from "@/lib/words/word";
 
 import { checkTypedAnswer, type TypedAnswerResult } from "./check-typed-answer";
@@ -64,15 +64,7 @@ function isSameOrInflected(form: string, base: string, lang: TargetLanguage): bo
 }
 
 function findOccurrences(tokens: Token[], { term, collection: { lang } }: Word, isMatch: typeof isSameOrInflected) {
-  const variants = parseTerm(term, lang).variants.map(({ text }) => tokenizeText(text));
-  return variants.flatMap((termTokens) =>
-    tokens.flatMap(({ start }, index) => {
-      const candidates = tokens.slice(index, index + termTokens.length);
-      const lastToken = candidates.at(-1);
-      const isOccurrence = termTokens.every(({ normalizedText }, offset) =>
-        isMatch(candidates[offset]?.normalizedText ?? "", normalizedText, lang),
-      );
-      return lastToken && isOccurrence ? [{ start, end: lastToken.end, tokenCount: termTokens.length }] : [];
-    }),
+  return parseTerm(term, lang).variants.flatMap(({ text }) =>
+    findPhrase(tokens, text, (form, base) => isMatch(form, base, lang)),
   );
 }

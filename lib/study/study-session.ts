@@ -8,13 +8,12 @@ import { listDueMistakes } from "@/lib/mistakes/mistakes";
 import { setLastPlayedCollection } from "@/lib/progress/last-played";
 import { recordReview, recordWordAction, undoReview } from "@/lib/review/record-review";
 import { buildStudyQueue, type QueueOptions } from "@/lib/review/study-queue";
-import type { SupportPreloader } from "@/lib/speaking/support-preloader";
 import type { ReadableStore } from "@/lib/store/readable-store";
 import type { StudyScope } from "@/lib/words/study-scope";
 import type { Word } from "@/lib/words/word";
 
-import { createAudioPreloader } from "./audio-preloader";
 import { canAcceptAnswer, evaluateResponse, gradeQuiz, type CardResponse, type Evaluation } from "./evaluate-response";
+import { createAudioPreloader, type Preloader } from "./preloaders";
 import {
   addAnswer,
   addCheckpoint,
@@ -73,12 +72,12 @@ export interface StudySession {
   disableSpeaking(): Promise<void>;
 }
 
-/** Without `speakingSupport` the session has no speak cards. */
+/** Without `speakingPreloader` the session has no speak cards. */
 export async function startStudySession(
   { database, audioCache }: Pick<Account, "database" | "audioCache">,
   scope: StudyScope,
   options: QueueOptions = {},
-  speakingSupport?: SupportPreloader,
+  speakingPreloader?: Preloader,
 ): Promise<StudySession> {
   const words = await buildStudyQueue(database, scope, options);
   const queue = includesMistakes(options) ? [...words, ...(await listDueMistakes(database, scope.targetLang))] : words;
@@ -89,16 +88,22 @@ export async function startStudySession(
   if (words[0]) await setLastPlayedCollection(database, words[0].collection.id);
 
   const audioSetting = await database.read((executor) => getMetadata(executor, "isStudyAudioEnabled"));
-  const { preloadWords, hasAudioFile } = createAudioPreloader(audioCache);
-  const content = { queue, steps, optionCandidates, hasAudioFile, canSpeakWord: speakingSupport?.canSpeakWord };
+  const audioPreloader = createAudioPreloader(audioCache);
+  const content = {
+    queue,
+    steps,
+    optionCandidates,
+    hasAudioFile: audioPreloader.isAvailable,
+    canSpeakWord: speakingPreloader?.isAvailable,
+  };
   const initialState = createSessionState(content, audioSetting !== "false");
   const session = createStudySession({ database, scope, options }, initialState);
 
   function preloadNextWords(state: SessionState) {
     const nextIndex = state.stepIndex + 1;
     const nextWords = state.steps.slice(nextIndex, nextIndex + PRELOADED_STEP_COUNT).map((step) => step.word);
-    preloadWords(nextWords);
-    if (state.isSpeakingEnabled) speakingSupport?.preloadWords(nextWords);
+    audioPreloader.preloadWords(nextWords);
+    if (state.isSpeakingEnabled) speakingPreloader?.preloadWords(nextWords);
   }
   preloadNextWords(session.state.getState());
   session.state.subscribe(preloadNextWords);

@@ -1,14 +1,16 @@
 import { Mutex } from "async-mutex";
+import { millisecondsInMinute } from "date-fns/constants";
 import { noop } from "es-toolkit";
-import { createStore, type StoreApi } from "zustand/vanilla";
+import { createStore } from "zustand/vanilla";
 
 import type { Database } from "@/lib/database/database";
 import { countPendingChanges } from "@/lib/database/pending-changes";
+import type { ReadableStore } from "@/lib/store/readable-store";
 
 /** Local changes within this delay share one sync. */
 export const CHANGE_DELAY_MS = 2000;
 export const FIRST_RETRY_DELAY_MS = 2000;
-export const MAX_RETRY_DELAY_MS = 5 * 60_000;
+export const MAX_RETRY_DELAY_MS = 5 * millisecondsInMinute;
 
 export interface SyncStatus {
   isSyncing: boolean;
@@ -21,7 +23,7 @@ export interface SyncStatus {
 }
 
 export interface SyncEngine {
-  status: Pick<StoreApi<SyncStatus>, "getState" | "getInitialState" | "subscribe">;
+  status: ReadableStore<SyncStatus>;
   /** Syncs now, after each local change, and with exponential backoff after a failure. */
   start(): void;
   stop(): void;

@@ -1,22 +1,21 @@
 import { chunk, difference } from "es-toolkit";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { StepBar } from "@/components/missions/step-bar";
 import { scenarioStyles } from "@/components/scenario-styles";
 import { AppText } from "@/components/ui/app-text";
 import { Picture } from "@/components/ui/picture";
+import { RadioButton } from "@/components/ui/radio-button";
 import { Section } from "@/components/ui/section";
-import { Touchable } from "@/components/ui/touchable";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
-import { useServices } from "@/hooks/use-services";
+import { useIsNarrowWindow } from "@/hooks/use-is-narrow-window";
 import { scenarioValues, type Scenario } from "@/lib/api/schema.gen";
 import { listSceneMissions, type MissionProgress } from "@/lib/missions/missions";
 import { mergeClasses } from "@/lib/theme/merge-classes";
 
 const OPEN_SCENARIOS: Scenario[] = ["free_talk", "my_words", "custom"];
 const SCENES = difference(scenarioValues, OPEN_SCENARIOS);
-const MIN_INLINE_PICTURE_WINDOW_WIDTH = 375;
 
 interface ScenarioGridProps {
   value: Scenario;
@@ -58,23 +57,18 @@ interface ScenarioOptionProps {
 
 function ScenarioOption({ scenario, steps, isSelected, onSelect }: ScenarioOptionProps) {
   const { t } = useTranslation();
-  const { haptics } = useServices();
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   const isScene = SCENES.includes(scenario);
   const scene = t(`scenarios.${scenario}`);
   const progress = { scene, completedCount: steps.filter(Boolean).length, missionCount: steps.length };
   return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
+    <RadioButton
+      isSelected={isSelected}
       accessibilityLabel={steps.length > 0 ? t("call.setup.sceneProgress", progress) : scene}
-      onPress={() => {
-        haptics.play("light");
-        onSelect();
-      }}
+      onSelect={onSelect}
       className={mergeClasses(
         "flex-1 items-center justify-center gap-1 rounded-option border px-1 py-2",
-        !isScene && width >= MIN_INLINE_PICTURE_WINDOW_WIDTH && "flex-row",
+        !isScene && !isNarrow && "flex-row",
         isSelected ? "border-primary bg-primary-tint" : "border-border bg-surface",
       )}
     >
@@ -83,6 +77,6 @@ function ScenarioOption({ scenario, steps, isSelected, onSelect }: ScenarioOptio
         {scene}
       </AppText>
       {isScene && <StepBar steps={steps} hue={scenarioStyles[scenario].hue} className="w-4/5" />}
-    </Touchable>
+    </RadioButton>
   );
 }

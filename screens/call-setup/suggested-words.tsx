@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { keepPreviousData, useQuery, type QueryClient } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -15,7 +15,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { useAccount } from "@/hooks/use-account";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { useServices } from "@/hooks/use-services";
-import { getBody } from "@/lib/api/api-client";
+import { getBody, type ApiClient } from "@/lib/api/api-client";
 import type { Scenario } from "@/lib/api/schema.gen";
 import { MAX_SUGGESTED_WORD_COUNT, suggestCallWords, swapCallWord } from "@/lib/review/suggest-call-words";
 import type { Word } from "@/lib/words/word";
@@ -25,7 +25,7 @@ const CHIP_CLASS_NAME = "min-h-[34px] justify-center rounded-card border border-
 
 /**
  * Returns the words for a call in `scenario`, starting with `preferredWordIds`, after the learner's swaps.
- * A voice call omits own words that the recognizer cannot hear. It can hear every built-in word.
+ * A voice call omits own words that are not in the recognizer's vocabulary, which has every built-in word.
  */
 export function useSuggestedWords(scenario: Scenario, isVoiceCall: boolean, preferredWordIds: string[] = []) {
   const { api } = useAccount();
@@ -45,18 +45,7 @@ export function useSuggestedWords(scenario: Scenario, isVoiceCall: boolean, pref
   const needsSupportCheck = isVoiceCall && candidates.some((word) => word.source !== "builtin");
   const unsupportedIds = useQuery({
     queryKey: ["unsupportedCallWords", candidates.map(({ id, term }) => [id, term]), earlierIndexes],
-    queryFn: ({ client }) =>
-      listUnsupportedIds(selectWords, async ({ term, collection: { lang } }) => {
-        const queryFn = () => getBody(api.GET("/speaking/support", { params: { query: { term, lang } } }));
-        return (
-          await client.fetchQuery({
-            queryKey: ["speakingSupport", lang, term],
-            queryFn,
-            staleTime: "static",
-            gcTime: Infinity,
-          })
-        ).isSupported;
-      }),
+    queryFn: ({ client }) => listUnsupportedIds(selectWords, (word) => fetchSpeakingSupport(client, api, word)),
     enabled: needsSupportCheck,
     placeholderData: keepPreviousData,
   });
@@ -71,6 +60,16 @@ export function useSuggestedWords(scenario: Scenario, isVoiceCall: boolean, pref
       setSwappedIndexes({ ...swappedIndexes, [scenario]: [...earlierIndexes, ...indexes] });
     },
   };
+}
+
+async function fetchSpeakingSupport(client: QueryClient, api: ApiClient, { term, collection: { lang } }: Word) {
+  const { isSupported } = await client.fetchQuery({
+    queryKey: ["speakingSupport", lang, term],
+    queryFn: () => getBody(api.GET("/speaking/support", { params: { query: { term, lang } } })),
+    staleTime: "static",
+    gcTime: Infinity,
+  });
+  return isSupported;
 }
 
 /** Checks the selected own words, then their replacements. If a check fails, the unchecked words count as supported. */

@@ -124,7 +124,7 @@ function CorrectionPractice({ correction, lang, mistake, onAccept, onClose }: Co
     <>
       <SpokenSentence speaking={speaking} text={upperFirst(correctedText)} caption={explanation} />
       <MicrophoneControl speaking={speaking} />
-      {removal.error && <ErrorNotice error={removal.error} />}
+      <ErrorNotice error={removal.error} />
       {status === "accepted" && <Button label={t("common.continue")} variant="success" onPress={onClose} />}
       {status === "denied" && (
         <Button label={t("speaking.openSettings")} variant="tinted" onPress={microphone.openSystemSettings} />

@@ -8,12 +8,11 @@ import { AppText } from "@/components/ui/app-text";
 import { ListCard } from "@/components/ui/list-card";
 import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
-import { useDatabaseQuery } from "@/hooks/use-database-query";
+import { useOwnCollections } from "@/hooks/use-own-collections";
 import { useSubscriptionGate } from "@/hooks/use-subscription-gate";
 import { useToast } from "@/hooks/use-toast";
 import type { Call } from "@/lib/api/schema.gen";
 import { CALLS_THEME } from "@/lib/words/collection";
-import { listCollections } from "@/lib/words/collection-queries";
 import { isVocabularyError } from "@/lib/words/vocabulary-error";
 
 export function NewWordsSection({ call: { newWords, lang } }: { call: Call }) {
@@ -23,15 +22,11 @@ export function NewWordsSection({ call: { newWords, lang } }: { call: Call }) {
   // Null stands for "From my calls", which may not exist yet.
   const [collectionId, setCollectionId] = useState<string | null>(null);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { data: collections = [] } = useDatabaseQuery(["callWordCollections", lang], (database, scope) =>
-    listCollections(database, { ...scope, targetLang: lang }),
-  );
+  const collections = useOwnCollections(lang);
 
   const options = [
     { value: null, title: t("call.summary.callsCollection") },
-    ...collections
-      .filter(({ isBuiltin, theme }) => !isBuiltin && theme !== CALLS_THEME)
-      .map(({ id, title }) => ({ value: id, title })),
+    ...collections.filter(({ theme }) => theme !== CALLS_THEME).map(({ id, title }) => ({ value: id, title })),
   ];
 
   function handleAdditionError(error: Error, retryAddition: () => void) {

@@ -10,12 +10,11 @@ import { Icon } from "@/components/ui/icon";
 import { ListCard, ListCardSegment } from "@/components/ui/list-card";
 import { ListRow } from "@/components/ui/list-row";
 import { PictureTile } from "@/components/ui/picture";
+import { RadioButton } from "@/components/ui/radio-button";
 import { Section } from "@/components/ui/section";
-import { Touchable } from "@/components/ui/touchable";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { useFreeThemeHint } from "@/hooks/use-free-theme-hint";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
-import { useServices } from "@/hooks/use-services";
 import { levelValues, type Level } from "@/lib/api/schema.gen";
 import { listTrickyWordIds } from "@/lib/review/tricky-words";
 import { mergeClasses } from "@/lib/theme/merge-classes";
@@ -128,19 +127,14 @@ function Shortcuts({ onImport }: { onImport?: () => void }) {
 
 function LevelPicker({ value, onChange }: { value: Level; onChange: (level: Level) => void }) {
   const { t } = useTranslation();
-  const { haptics } = useServices();
   return (
     <View role="radiogroup" accessibilityLabel={t("collections.levelPicker")} className="flex-row flex-wrap gap-1">
       {levelValues.map((level) => (
-        <Touchable
+        <RadioButton
           key={level}
-          role="radio"
-          aria-checked={level === value}
+          isSelected={level === value}
           accessibilityLabel={level}
-          onPress={() => {
-            haptics.play("light");
-            onChange(level);
-          }}
+          onSelect={() => onChange(level)}
           className={mergeClasses(
             "grow items-center justify-center rounded-full border px-2",
             level === value ? "border-primary-fill bg-primary-fill" : "border-border bg-surface",
@@ -149,7 +143,7 @@ function LevelPicker({ value, onChange }: { value: Level; onChange: (level: Leve
           <AppText variant="bodyStrong" color={level === value ? "on-fill" : "foreground"}>
             {level}
           </AppText>
-        </Touchable>
+        </RadioButton>
       ))}
     </View>
   );

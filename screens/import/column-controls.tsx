@@ -1,13 +1,15 @@
 import truncate from "es-toolkit/compat/truncate";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { OptionSheet } from "@/components/option-sheet";
+import { AppText } from "@/components/ui/app-text";
 import { IconButton } from "@/components/ui/icon-button";
+import { Touchable } from "@/components/ui/touchable";
 import { useUser } from "@/hooks/use-account";
 import { assignColumn, swapColumns, type ColumnMapping } from "@/lib/import/columns";
 import type { ParsedImport } from "@/lib/import/parse-import";
-
-import { ColumnSelect } from "./column-select";
 
 const SAMPLE_VALUE_COUNT = 3;
 const MAX_SAMPLE_LENGTH = 70;
@@ -64,5 +66,43 @@ export function ColumnControls({ preview: { columns, availableColumns }, onChang
         </View>
       )}
     </View>
+  );
+}
+
+interface ColumnSelectProps<Value> {
+  label: string;
+  options: { value: Value; title: string; subtitle?: string }[];
+  value: Value;
+  onSelect: (value: Value) => void;
+}
+
+function ColumnSelect<Value>({ label, options, value, onSelect }: ColumnSelectProps<Value>) {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const selectedTitle = options.find((option) => option.value === value)?.title ?? t("importWords.noColumn");
+  return (
+    <>
+      <Touchable
+        accessibilityLabel={`${label}, ${selectedTitle}`}
+        onPress={() => setIsSheetOpen(true)}
+        className="flex-1 justify-center rounded-option border border-border bg-surface px-3 py-2"
+      >
+        <AppText variant="caption" color="muted" maxFontSizeMultiplier={1.4}>
+          {label}
+        </AppText>
+        <AppText variant="bodyStrong" numberOfLines={2}>
+          {selectedTitle}
+        </AppText>
+      </Touchable>
+      {isSheetOpen && (
+        <OptionSheet
+          title={label}
+          options={options}
+          selectedValue={value}
+          onSelect={onSelect}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
   );
 }

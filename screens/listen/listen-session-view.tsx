@@ -1,10 +1,15 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useEffect } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { useStore } from "zustand";
 
+import { useDownload } from "@/components/download/use-download";
+import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
+import { Icon } from "@/components/ui/icon";
 import { Notice } from "@/components/ui/notice";
+import { ProgressBar } from "@/components/ui/progress-bar";
 import { useAccount } from "@/hooks/use-account";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useServices } from "@/hooks/use-services";
@@ -14,7 +19,6 @@ import type { ListenSession } from "@/lib/listen/listen-session";
 import { CoverCard } from "./cover-card";
 import { MusicPicker } from "./music-picker";
 import { PlaybackControls } from "./playback-controls";
-import { SessionProgress } from "./session-progress";
 import { SettingsCard } from "./settings-card";
 
 export function ListenSessionView({ session, collectionId }: { session: ListenSession; collectionId: string }) {
@@ -56,5 +60,29 @@ export function ListenSessionView({ session, collectionId }: { session: ListenSe
       <MusicPicker settings={session.settings} />
       <SettingsCard settings={session.settings} />
     </>
+  );
+}
+
+function SessionProgress({ session, collectionId }: { session: ListenSession; collectionId: string }) {
+  const { t } = useTranslation();
+  const { status, wordIndex, loadedWordCount } = useStore(session.state);
+  const isDownloaded = useDownload(collectionId).download?.status === "complete";
+  const isBuffering = status === "playing" && wordIndex >= loadedWordCount;
+  const position = t("listen.position", { number: wordIndex + 1, total: session.wordCount });
+  return (
+    <View className="gap-2">
+      <ProgressBar accessibilityLabel={position} percent={((wordIndex + 1) * 100) / session.wordCount} />
+      <View className="flex-row flex-wrap items-center gap-x-1">
+        <AppText variant="caption" color="muted" className="grow">
+          {position}
+        </AppText>
+        {isDownloaded && <Icon name="checkmark-circle" size={15} color="muted" />}
+        {(isDownloaded || isBuffering) && (
+          <AppText variant="caption" color="muted">
+            {t(isDownloaded ? "downloads.status.complete" : "listen.loadingAudio")}
+          </AppText>
+        )}
+      </View>
+    </View>
   );
 }

@@ -4,9 +4,8 @@ import { useStore } from "zustand";
 
 import { AppText } from "@/components/ui/app-text";
 import { Icon, type IconName } from "@/components/ui/icon";
+import { RadioButton } from "@/components/ui/radio-button";
 import { Section } from "@/components/ui/section";
-import { Touchable } from "@/components/ui/touchable";
-import { useServices } from "@/hooks/use-services";
 import type { ListenSession } from "@/lib/listen/listen-session";
 import { mergeClasses } from "@/lib/theme/merge-classes";
 import { MUSIC_NAMES, type MusicName } from "@/services/listen-playback/listen-playback-service";
@@ -15,24 +14,17 @@ const musicIcons: Record<MusicName, IconName> = { morning: "sunny", stroll: "wal
 
 export function MusicPicker({ settings }: Pick<ListenSession, "settings">) {
   const { t } = useTranslation();
-  const { haptics } = useServices();
   const selectedMusic = useStore(settings, (state) => state.music);
-
-  function selectMusic(music: MusicName) {
-    haptics.play("light");
-    settings.setState({ music });
-  }
 
   return (
     <Section title={t("listen.music")}>
       <View role="radiogroup" accessibilityLabel={t("listen.music")} className="flex-row flex-wrap gap-2">
         {MUSIC_NAMES.map((music) => (
-          <Touchable
+          <RadioButton
             key={music}
-            role="radio"
-            aria-checked={music === selectedMusic}
+            isSelected={music === selectedMusic}
             accessibilityLabel={t(`listen.musicNames.${music}`)}
-            onPress={() => selectMusic(music)}
+            onSelect={() => settings.setState({ music })}
             className={mergeClasses(
               "min-w-[30%] grow flex-row items-center justify-center gap-1.5 rounded-control border px-1",
               music === selectedMusic ? "border-primary bg-primary-tint" : "border-border bg-surface",
@@ -40,7 +32,7 @@ export function MusicPicker({ settings }: Pick<ListenSession, "settings">) {
           >
             <Icon name={musicIcons[music]} size={17} />
             <AppText variant="bodyStrong">{t(`listen.musicNames.${music}`)}</AppText>
-          </Touchable>
+          </RadioButton>
         ))}
       </View>
     </Section>

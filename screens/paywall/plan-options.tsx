@@ -3,8 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
-import { Touchable } from "@/components/ui/touchable";
-import { useServices } from "@/hooks/use-services";
+import { RadioButton } from "@/components/ui/radio-button";
 import { getAnnualSavingPercent, type ProductsByPeriod } from "@/lib/entitlement/products";
 import { mergeClasses } from "@/lib/theme/merge-classes";
 import type { Product } from "@/services/billing/billing-service";
@@ -46,18 +45,13 @@ interface PlanOptionProps {
 
 function PlanOption({ product, badge, isSelected, onSelect }: PlanOptionProps) {
   const { t } = useTranslation();
-  const { haptics } = useServices();
   const name = t(`paywall.plans.${product.period}.name`);
   const frequency = t(`paywall.plans.${product.period}.frequency`);
   return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
+    <RadioButton
+      isSelected={isSelected}
       accessibilityLabel={compact([name, `${product.displayPrice} ${frequency}`, badge]).join(", ")}
-      onPress={() => {
-        haptics.play("light");
-        onSelect();
-      }}
+      onSelect={onSelect}
       className={mergeClasses(
         "min-w-[47%] grow rounded-option border-2 px-3.5 py-3.5",
         isSelected ? "border-primary bg-primary-tint" : "border-border bg-surface",
@@ -75,6 +69,6 @@ function PlanOption({ product, badge, isSelected, onSelect }: PlanOptionProps) {
           </AppText>
         </View>
       ) : null}
-    </Touchable>
+    </RadioButton>
   );
 }

@@ -1,12 +1,27 @@
-import { sumBy } from "es-toolkit";
+import { useNavigation } from "@react-navigation/native";
+import { compact, sumBy } from "es-toolkit";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { useStore } from "zustand";
 
+import { CollectionTile } from "@/components/collection-tile";
+import { formatDownloadProgress } from "@/components/download/download-appearance";
+import { useDownload, useDownloadRemoval } from "@/components/download/use-download";
+import { EmptyState } from "@/components/empty-state";
+import { QueryContent } from "@/components/query-content";
+import { AppText } from "@/components/ui/app-text";
+import { Button } from "@/components/ui/button";
+import { IconButton } from "@/components/ui/icon-button";
+import { ListCard } from "@/components/ui/list-card";
+import { Sheet } from "@/components/ui/sheet";
 import { useAccount } from "@/hooks/use-account";
-import { formatByteCount } from "@/lib/downloads/format-byte-count";
+import { useDatabaseQuery } from "@/hooks/use-database-query";
+import { useInterfaceLang } from "@/hooks/use-interface-lang";
+import { formatByteCount } from "@/lib/downloads/download";
+import { getCollectionTitle, type Collection } from "@/lib/words/collection";
+import { getCollection } from "@/lib/words/collection-queries";
 
-import { DownloadsSheet } from "./downloads-sheet";
 import { SettingsRow } from "./settings-row";
 
 export function DownloadsRow() {
@@ -26,5 +41,75 @@ export function DownloadsRow() {
       />
       {isSheetOpen && <DownloadsSheet collectionIds={collectionIds} onClose={() => setIsSheetOpen(false)} />}
     </>
+  );
+}
+
+function DownloadsSheet({ collectionIds, onClose }: { collectionIds: string[]; onClose: () => void }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  function openCollections() {
+    onClose();
+    navigation.navigate("Tabs", { screen: "Collections" });
+  }
+
+  return (
+    <Sheet title={t("downloads.title")} onClose={onClose}>
+      {collectionIds.length > 0 ? (
+        <DownloadList collectionIds={collectionIds} />
+      ) : (
+        <EmptyState title={t("downloads.emptyTitle")} message={t("downloads.emptyMessage")}>
+          <Button label={t("downloads.browseCollections")} onPress={openCollections} />
+        </EmptyState>
+      )}
+    </Sheet>
+  );
+}
+
+function DownloadList({ collectionIds }: { collectionIds: string[] }) {
+  const { t } = useTranslation();
+  const removal = useDownloadRemoval();
+  const query = useDatabaseQuery(["downloadedCollections", collectionIds], async (database, scope) =>
+    compact(await Promise.all(collectionIds.map((collectionId) => getCollection(database, scope, collectionId)))),
+  );
+  return (
+    <>
+      <AppText color="muted">{t("downloads.removalNote")}</AppText>
+      <QueryContent query={query} skeletonHeights={[68 * collectionIds.length]}>
+        {(collections) => (
+          <ListCard>
+            {collections.map((collection) => (
+              <DownloadListRow key={collection.id} collection={collection} />
+            ))}
+          </ListCard>
+        )}
+      </QueryContent>
+      <Button label={t("downloads.removeAll")} variant="neutral" onPress={() => removal.mutate(collectionIds)} />
+    </>
+  );
+}
+
+function DownloadListRow({ collection }: { collection: Collection }) {
+  const { t } = useTranslation();
+  const title = getCollectionTitle(collection, useInterfaceLang());
+  const { download } = useDownload(collection.id);
+  const removal = useDownloadRemoval();
+  return (
+    <View className="flex-row items-center gap-3 py-3">
+      <CollectionTile collection={collection} />
+      <View accessible className="flex-1">
+        <AppText variant="bodyStrong">{title}</AppText>
+        <AppText variant="caption" color="muted">
+          {download && formatDownloadProgress(t, download)}
+        </AppText>
+      </View>
+      <IconButton
+        accessibilityLabel={t("downloads.removeCollection", { title })}
+        icon="trash-outline"
+        iconSize={21}
+        color="error"
+        onPress={() => removal.mutate([collection.id])}
+      />
+    </View>
   );
 }

@@ -11,8 +11,8 @@ import { Picture } from "@/components/ui/picture";
 import { Touchable } from "@/components/ui/touchable";
 import { ExampleText } from "@/components/words/example";
 import { useServices } from "@/hooks/use-services";
+import { getTermUtterance } from "@/lib/audio/word-utterances";
 import { getProgressPercent, type Grade } from "@/lib/review/schedule-review";
-import { getTermUtterance } from "@/lib/study/audio-preloader";
 import type { StudyCard } from "@/lib/study/study-card";
 
 import { CollectionBadge } from "./collection-badge";

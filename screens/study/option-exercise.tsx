@@ -5,7 +5,7 @@ import { SpeakButton } from "@/components/speak-button";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { useAccount } from "@/hooks/use-account";
-import { getTermUtterance } from "@/lib/study/audio-preloader";
+import { getTermUtterance } from "@/lib/audio/word-utterances";
 import type { StudyCard } from "@/lib/study/study-card";
 import type { Word } from "@/lib/words/word";
 

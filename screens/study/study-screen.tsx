@@ -5,7 +5,7 @@ import { ScreenContainer } from "@/components/screen-container";
 import { ScreenHeader } from "@/components/screen-header";
 import { useAccount, useStudyScope } from "@/hooks/use-account";
 import { useServices } from "@/hooks/use-services";
-import { createSupportPreloader } from "@/lib/speaking/support-preloader";
+import { createSpeakingPreloader } from "@/lib/study/preloaders";
 import { startStudySession } from "@/lib/study/study-session";
 import type { ScreenProps } from "@/navigation/routes";
 
@@ -25,7 +25,7 @@ export function StudyScreen({ route }: ScreenProps<"Study">) {
       // The limits and words of the route apply to its first session only.
       const isRestart = client.getQueryData(queryKey) !== undefined;
       const options = isRestart ? { collectionId } : route.params;
-      return startStudySession(account, scope, options, createSupportPreloader(account.api, services));
+      return startStudySession(account, scope, options, createSpeakingPreloader(account.api, services));
     },
     staleTime: "static",
     structuralSharing: false,

@@ -72,7 +72,7 @@ export function SwipeView({ isFlipped, leftOption, rightOption, onFlip, onSwipe,
   }));
 
   return (
-    <GestureDetector gesture={panGesture} touchAction="pan-y">
+    <GestureDetector gesture={panGesture}>
       <Animated.View style={[{ flexGrow: 1 }, cardStyle]}>
         {children}
         {isFlipped && <GradeOverlay option={leftOption} offset={offset} direction={-1} />}

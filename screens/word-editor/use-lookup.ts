@@ -15,7 +15,7 @@ import { MAX_LENGTHS, wordSchema } from "@/lib/words/word-schemas";
 import type { WordFormApi } from "./use-word-form";
 
 /** Returns the cleaned term, or an empty string for an invalid one. */
-function parseTerm(input: string): string {
+function cleanTerm(input: string): string {
   return wordSchema.shape.term.safeParse(input).data ?? "";
 }
 
@@ -28,7 +28,7 @@ export function useLookup(form: WordFormApi, lang: TargetLanguage) {
   const resultsByTerm = useRef(new Map<string, LookupResult>());
   const chosenTranslation = useRef<string>(undefined);
   const [termInput, translation] = useWatch({ control: form.control, name: ["term", "translation"] });
-  const term = parseTerm(termInput);
+  const term = cleanTerm(termInput);
 
   const request = useMutation({
     async mutationFn(text: string) {
@@ -70,7 +70,7 @@ export function useLookup(form: WordFormApi, lang: TargetLanguage) {
   }
 
   function applyResult(newResult: LookupResult, requestedTerm: string) {
-    if (parseTerm(form.getValues("term")) !== requestedTerm) return;
+    if (cleanTerm(form.getValues("term")) !== requestedTerm) return;
     autofillFields(selectSense(newResult));
     if (!isScreenReaderEnabled) void wordPlayer.play({ text: requestedTerm, lang });
   }

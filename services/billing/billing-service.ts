@@ -1,4 +1,4 @@
-import type { components } from "@/lib/api/schema.gen";
+import type { Purchase } from "@/lib/api/schema.gen";
 
 /** The subscription products by billing period. Both stores use the same IDs. */
 export const PRODUCT_IDS = { month: "dilo_monthly", year: "dilo_annual" } as const;
@@ -16,7 +16,7 @@ export interface Product {
 }
 
 /** The body of `POST /entitlement/purchases`. Only the server decides what it grants. */
-export type StoreReceipt = components["schemas"]["Purchase"];
+export type StoreReceipt = Purchase;
 
 export type PurchaseResult =
   { status: "purchased"; receipt: StoreReceipt } | { status: "pending" } | { status: "cancelled" };

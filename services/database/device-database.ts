@@ -3,10 +3,6 @@ import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from "exp
 
 import type { DatabaseService, SqlValue } from "./database-service";
 
-// Replacing the built-in words changes more pages than the default 2 MB cache holds. SQLite would then write and read
-// each of them many times in one transaction.
-const CACHE_SIZE_KIB = 16_384;
-
 export function createDeviceDatabaseService(): DatabaseService {
   // Android remounts the app when it recreates the activity. All handles of a file share one native connection there,
   // and garbage collection of any handle closes it, so each file has one handle.
@@ -28,9 +24,7 @@ export function createDeviceDatabaseService(): DatabaseService {
   return {
     async openConnection(userId) {
       const sqlite = await mutex.runExclusive(() => openHandle(userId));
-      await sqlite.execAsync(
-        `PRAGMA journal_mode = WAL; PRAGMA cache_size = -${CACHE_SIZE_KIB}; PRAGMA temp_store = MEMORY`,
-      );
+      await sqlite.execAsync("PRAGMA journal_mode = WAL");
       return {
         executeScript: (script) => sqlite.execAsync(script),
         executeQuery: (statement, parameters) => executeQuery(sqlite, statement, parameters),
