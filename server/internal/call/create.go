@@ -26,7 +26,7 @@ func (s *Service) CreateCall(ctx context.Context, user api.User, request api.Cal
 		return api.Call{}, err
 	}
 	if request.InputMode == api.InputModeVoice {
-		if err := s.Recognizer.CheckAvailability(ctx, language.Code(row.Lang)); err != nil {
+		if err := s.options.Recognizer.CheckAvailability(ctx, language.Code(row.Lang)); err != nil {
 			return api.Call{}, fmt.Errorf("%w: %w", errSpeechUnavailable, err)
 		}
 	}
@@ -42,7 +42,7 @@ func (s *Service) CreateCall(ctx context.Context, user api.User, request api.Cal
 	if row.Mission, err = s.selectMission(ctx, row, getValueOrZero(request.MissionID)); err != nil {
 		return api.Call{}, err
 	}
-	err = database.WithUserLock(ctx, s.DB, user.ID, func(tx database.UserTx) error {
+	err = database.WithUserLock(ctx, s.options.DB, user.ID, func(tx database.UserTx) error {
 		return s.insertCall(ctx, tx, &row)
 	})
 	return row.toAPI(), err
@@ -56,7 +56,7 @@ func (s *Service) insertCall(ctx context.Context, tx database.UserTx, row *callR
 		return err
 	}
 	if row.InputMode == api.InputModeVoice {
-		if err := s.Capacity.CheckAvailability(tx.DB); err != nil {
+		if err := s.options.Capacity.CheckAvailability(tx.DB); err != nil {
 			return err
 		}
 	}

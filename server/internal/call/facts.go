@@ -20,7 +20,7 @@ func (factRow) TableName() string { return "user_facts" }
 // ListFacts returns what the tutor remembers about userID.
 func (s *Service) ListFacts(ctx context.Context, userID uuid.UUID) ([]api.Fact, error) {
 	var rows []factRow
-	if err := s.DB.WithContext(ctx).Order("kind").Find(&rows, "user_id = ?", userID).Error; err != nil {
+	if err := s.options.DB.WithContext(ctx).Order("kind").Find(&rows, "user_id = ?", userID).Error; err != nil {
 		return nil, fmt.Errorf("list facts: %w", err)
 	}
 	facts := make([]api.Fact, len(rows))
@@ -32,7 +32,7 @@ func (s *Service) ListFacts(ctx context.Context, userID uuid.UUID) ([]api.Fact, 
 
 // DeleteFacts erases the fact of kind, or all facts of userID when kind is nil.
 func (s *Service) DeleteFacts(ctx context.Context, userID uuid.UUID, kind *api.FactKind) error {
-	query := s.DB.WithContext(ctx).Where("user_id = ?", userID)
+	query := s.options.DB.WithContext(ctx).Where("user_id = ?", userID)
 	if kind != nil {
 		query = query.Where("kind = ?", *kind)
 	}

@@ -43,7 +43,7 @@ func (s *Service) EndCall(ctx context.Context, userID, callID uuid.UUID) (api.Ca
 }
 
 func (s *Service) lockAndFinishCall(ctx context.Context, userID uuid.UUID, result outcome, conditions ...any) error {
-	return database.WithUserLock(ctx, s.DB, userID, func(tx database.UserTx) error {
+	return database.WithUserLock(ctx, s.options.DB, userID, func(tx database.UserTx) error {
 		return s.finishCall(tx, result, conditions...)
 	})
 }

@@ -41,7 +41,7 @@ func (s *Service) reconcileCalls(ctx context.Context) {
 	defer cancel()
 	if err := s.renewRunningCalls(ctx); err != nil {
 		// Without the renewal, this instance's own calls would look expired.
-		s.Logger.ErrorContext(ctx, "call heartbeat failed", "error", err)
+		s.options.Logger.ErrorContext(ctx, "call heartbeat failed", "error", err)
 		return
 	}
 	err := errors.Join(
@@ -49,14 +49,14 @@ func (s *Service) reconcileCalls(ctx context.Context) {
 		s.failExpiredCalls(ctx, api.CallStatusConnecting, connectTimeout, nil),
 	)
 	if err != nil {
-		s.Logger.ErrorContext(ctx, "call expiry failed", "error", err)
+		s.options.Logger.ErrorContext(ctx, "call expiry failed", "error", err)
 	}
 }
 
 // renewRunningCalls also stops each stream whose call was ended, replaced or deleted on any instance.
 func (s *Service) renewRunningCalls(ctx context.Context) error {
 	streams := s.streams.getSnapshot()
-	activeIDs, err := renewHeartbeats(s.DB.WithContext(ctx), slices.Collect(maps.Keys(streams)))
+	activeIDs, err := renewHeartbeats(s.options.DB.WithContext(ctx), slices.Collect(maps.Keys(streams)))
 	if err != nil {
 		return err
 	}
@@ -72,7 +72,7 @@ func (s *Service) renewRunningCalls(ctx context.Context) error {
 func (s *Service) failExpiredCalls(ctx context.Context, status api.CallStatus, timeout time.Duration, reason *api.EndReason) error {
 	conditions := []any{"ended_at IS NULL AND status = ? AND heartbeat_at < ?", status, time.Now().Add(-timeout)}
 	var rows []callRow
-	if err := s.DB.WithContext(ctx).Select("user_id").Find(&rows, conditions...).Error; err != nil {
+	if err := s.options.DB.WithContext(ctx).Select("user_id").Find(&rows, conditions...).Error; err != nil {
 		return fmt.Errorf("list expired calls with status %s: %w", status, err)
 	}
 	result := outcome{status: api.CallStatusFailed, reason: reason}

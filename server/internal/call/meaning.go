@@ -26,7 +26,7 @@ var (
 
 // GetWordMeaning returns the meaning of the word at a code point offset in a tutor turn.
 func (s *Service) GetWordMeaning(ctx context.Context, user api.User, callID, turnID uuid.UUID, offset int) (api.WordMeaning, error) {
-	row, err := findCall(s.DB.WithContext(ctx).Preload("Turns", "id = ? AND speaker = ?", turnID, api.SpeakerTutor), user.ID, callID)
+	row, err := findCall(s.options.DB.WithContext(ctx).Preload("Turns", "id = ? AND speaker = ?", turnID, api.SpeakerTutor), user.ID, callID)
 	if err != nil {
 		return api.WordMeaning{}, err
 	}
@@ -49,7 +49,7 @@ func (s *Service) GetWordMeaning(ctx context.Context, user api.User, callID, tur
 		}
 	}
 	line := help.Line{Text: turn.Text, Translation: getValueOrZero(cmp.Or(turn.HiddenTranslation, turn.Translation))}
-	meaning, found := s.Help.FindMeaningAt(learner, line, byteOffset)
+	meaning, found := s.options.Help.FindMeaningAt(learner, line, byteOffset)
 	if !found {
 		return api.WordMeaning{}, errMeaningNotFound
 	}
@@ -71,7 +71,7 @@ func (s *Service) findOwnCards(ctx context.Context, row callRow, text string) ([
 		}
 	}
 	var cards []help.Card
-	err := queryOwnWords(s.DB.WithContext(ctx), row).
+	err := queryOwnWords(s.options.DB.WithContext(ctx), row).
 		Where("translate(lower(term), 'áéíóúü', 'aeiouu') ~ ?", `\m(`+strings.Join(forms, "|")+")").
 		Order("length(term)").Limit(maxCardCount).Select("term", "translation", "example").Scan(&cards).Error
 	if err != nil {

@@ -22,7 +22,7 @@ func (s *Service) runSession(ctx context.Context, stream *socket.Socket, token s
 	unregister := s.streams.register(row.ID, row.UserID, cancel)
 	defer unregister()
 	go func() {
-		s.Accounts.WaitForSessionEnd(ctx, token)
+		s.options.Accounts.WaitForSessionEnd(ctx, token)
 		cancel(ErrFinished)
 	}()
 
@@ -31,11 +31,11 @@ func (s *Service) runSession(ctx context.Context, stream *socket.Socket, token s
 			cancel(err)
 		}
 	}
-	reason, err := s.TutorSession.Run(ctx, ActiveCall{
+	reason, err := s.options.TutorSession.Run(ctx, ActiveCall{
 		Setup:     setup,
 		Inputs:    stream.StartWorkers(ctx, cancel),
 		SendEvent: sendEvent,
-		Recorder:  databaseRecorder{db: s.DB, callID: row.ID, userID: row.UserID},
+		Recorder:  databaseRecorder{db: s.options.DB, callID: row.ID, userID: row.UserID},
 		FindOwnCards: func(ctx context.Context, text string) ([]help.Card, error) {
 			return s.findOwnCards(ctx, row, text)
 		},
@@ -52,7 +52,7 @@ func (s *Service) runSession(ctx context.Context, stream *socket.Socket, token s
 		result.status, result.reason = api.CallStatusEnded, &reason
 	} else if !isClientFailure(err) {
 		result.reason = new(api.EndReasonServerError)
-		s.Logger.ErrorContext(ctx, "call failed", "callId", setup.CallID, "error", err)
+		s.options.Logger.ErrorContext(ctx, "call failed", "callId", setup.CallID, "error", err)
 	}
 	s.saveOutcome(ctx, row.UserID, row.ID, result)
 	if result.reason != nil {
@@ -67,7 +67,7 @@ func (s *Service) saveOutcome(ctx context.Context, userID, callID uuid.UUID, res
 	defer cancel()
 	err := s.lockAndFinishCall(ctx, userID, result, "id = ?", callID)
 	if err != nil && !errors.Is(err, database.ErrUserDeleted) {
-		s.Logger.ErrorContext(ctx, "call outcome was not saved", "callId", callID, "error", err)
+		s.options.Logger.ErrorContext(ctx, "call outcome was not saved", "callId", callID, "error", err)
 	}
 }
 

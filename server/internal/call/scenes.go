@@ -14,14 +14,14 @@ import (
 // ListScenes returns the scenes with their missions.
 func (s *Service) ListScenes() api.SceneCatalog {
 	scenes := []api.Scene{}
-	for _, mission := range s.Tutor.ListMissions() {
+	for _, mission := range s.options.Tutor.ListMissions() {
 		if len(scenes) == 0 || scenes[len(scenes)-1].Scenario != mission.Scenario {
 			scenes = append(scenes, api.Scene{Scenario: mission.Scenario})
 		}
 		scene := &scenes[len(scenes)-1]
 		scene.Missions = append(scene.Missions, convertMission(mission))
 	}
-	return api.SceneCatalog{Scenes: scenes, HasLanguageModel: s.HasLanguageModel}
+	return api.SceneCatalog{Scenes: scenes, HasLanguageModel: s.options.HasLanguageModel}
 }
 
 // MatchScenario returns how the tutor would play a custom scenario.
@@ -29,13 +29,14 @@ func (s *Service) MatchScenario(customScenario string) (api.ScenarioMatch, error
 	if customScenario = sentence.NormalizeWhitespace(customScenario); customScenario == "" {
 		return api.ScenarioMatch{}, errMissingCustomScenario
 	}
-	match := s.Tutor.MatchScenario(customScenario)
-	switch mission, hasMission := s.Tutor.FindMission(tutor.Setup{Scenario: match.Scenario, MissionID: match.MissionID}); {
+	match := s.options.Tutor.MatchScenario(customScenario)
+	mission, hasMission := s.options.Tutor.FindMission(tutor.Setup{Scenario: match.Scenario, MissionID: match.MissionID})
+	switch {
 	case hasMission:
 		return api.ScenarioMatch{Kind: api.ScenarioMatchKindScene, Mission: new(convertMission(mission))}, nil
 	case match.Scenario != "" && match.Situation.IsEmpty():
 		return api.ScenarioMatch{Kind: api.ScenarioMatchKindTopic, Topic: new(convertText(match.Topic))}, nil
-	case s.HasLanguageModel:
+	case s.options.HasLanguageModel:
 		return api.ScenarioMatch{Kind: api.ScenarioMatchKindLanguageModel}, nil
 	case match.Scenario != "":
 		return api.ScenarioMatch{Kind: api.ScenarioMatchKindTopic, Topic: new(convertText(match.Topic)), Situation: new(convertText(match.Situation))}, nil
@@ -53,7 +54,7 @@ func (s *Service) selectMission(ctx context.Context, row callRow, missionID stri
 			return nil, err
 		}
 	}
-	if mission, found := s.Tutor.FindMission(setup); found {
+	if mission, found := s.options.Tutor.FindMission(setup); found {
 		return new(convertMission(mission)), nil
 	}
 	if missionID != "" {
@@ -64,12 +65,12 @@ func (s *Service) selectMission(ctx context.Context, row callRow, missionID stri
 
 // findNextMissionID returns the first mission of the scene among those that the user has completed least often.
 func (s *Service) findNextMissionID(ctx context.Context, row callRow) (string, error) {
-	missions := slices.DeleteFunc(s.Tutor.ListMissions(), func(mission tutor.Mission) bool { return mission.Scenario != row.Scenario })
+	missions := slices.DeleteFunc(s.options.Tutor.ListMissions(), func(mission tutor.Mission) bool { return mission.Scenario != row.Scenario })
 	if len(missions) == 0 {
 		return "", nil
 	}
 	var completedIDs []string
-	err := s.DB.WithContext(ctx).Raw(`
+	err := s.options.DB.WithContext(ctx).Raw(`
 		SELECT mission ->> 'id' FROM calls
 		WHERE user_id = ? AND lang = ? AND jsonb_array_length(completed_goal_ids) = jsonb_array_length(mission -> 'goals')`,
 		row.UserID, row.Lang).Scan(&completedIDs).Error

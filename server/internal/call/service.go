@@ -45,24 +45,24 @@ type Options struct {
 // Service creates, streams, ends and lists calls. All state that instances share is in DB.
 // Run must be running while streams are served.
 type Service struct {
-	Options
+	options Options
 	streams streamRegistry
 }
 
 // NewService returns a Service with no open streams.
 func NewService(options Options) *Service {
-	return &Service{Options: options}
+	return &Service{options: options}
 }
 
 // GetCall returns a call of userID with its summary and transcript.
 func (s *Service) GetCall(ctx context.Context, userID, callID uuid.UUID) (api.Call, error) {
-	row, err := findCall(s.DB.WithContext(ctx).Scopes(preloadContent), userID, callID)
+	row, err := findCall(s.options.DB.WithContext(ctx).Scopes(preloadContent), userID, callID)
 	return row.toAPI(), err
 }
 
 // ListCalls returns the calls of userID that finished after cursor.
 func (s *Service) ListCalls(ctx context.Context, userID uuid.UUID, cursor *api.Cursor) (api.CallPage, error) {
-	db := s.DB.WithContext(ctx)
+	db := s.options.DB.WithContext(ctx)
 	page, err := database.FindChangePage(db, userID, cursor, pageSize, "calls")
 	if err != nil {
 		return api.CallPage{}, err

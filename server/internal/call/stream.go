@@ -26,11 +26,11 @@ func (s *Service) ServeStream(ctx context.Context, stream *socket.Socket, callID
 	if err != nil {
 		return err
 	}
-	user, err := s.Accounts.Authenticate(ctx, token)
+	user, err := s.options.Accounts.Authenticate(ctx, token)
 	if err != nil {
 		return err
 	}
-	row, err := findCall(s.DB.WithContext(ctx), user.ID, callID)
+	row, err := findCall(s.options.DB.WithContext(ctx), user.ID, callID)
 	if err != nil {
 		return err
 	}
@@ -38,7 +38,7 @@ func (s *Service) ServeStream(ctx context.Context, stream *socket.Socket, callID
 	if err != nil {
 		return err
 	}
-	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error { return s.activateCall(tx, row) })
+	err = s.options.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error { return s.activateCall(tx, row) })
 	if errors.Is(err, capacity.ErrReached) {
 		s.saveOutcome(ctx, row.UserID, callID, outcome{status: api.CallStatusFailed, reason: new(api.EndReasonCapacityReached)})
 		return errors.Join(err, stream.WriteEvent(api.EndedEvent{Type: api.EndedEventTypeEnded, Reason: api.EndReasonCapacityReached}))
@@ -58,7 +58,7 @@ func (s *Service) loadSetup(ctx context.Context, user api.User, row callRow) (Se
 		return Setup{}, err
 	}
 	var earlierCallCount int64
-	err = s.DB.WithContext(ctx).Model(&callRow{}).
+	err = s.options.DB.WithContext(ctx).Model(&callRow{}).
 		Where("user_id = ? AND scenario = ? AND lang = ?", user.ID, row.Scenario, row.Lang).
 		Where("EXISTS (SELECT FROM call_turns WHERE call_id = calls.id)").Count(&earlierCallCount).Error
 	if err != nil {
@@ -105,7 +105,7 @@ func (s *Service) activateCall(tx *gorm.DB, row callRow) error {
 		return errAlreadyStreaming
 	}
 	if row.InputMode == api.InputModeVoice {
-		return s.Capacity.AdmitStream(tx)
+		return s.options.Capacity.AdmitStream(tx)
 	}
 	return nil
 }

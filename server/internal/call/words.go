@@ -21,14 +21,14 @@ const maxNewWordCount = 10
 // It omits any other ID, such as that of a word that the phone has not synced yet.
 func (s *Service) findSuggestedWords(ctx context.Context, row callRow, nativeLang language.Code) ([]SuggestedWord, error) {
 	var ownWords []SuggestedWord
-	err := queryOwnWords(s.DB.WithContext(ctx), row).Where("words.id IN ?", row.SuggestedWordIDs).
+	err := queryOwnWords(s.options.DB.WithContext(ctx), row).Where("words.id IN ?", row.SuggestedWordIDs).
 		Select("words.id", "term", "translation", "example", "definition").Scan(&ownWords).Error
 	if err != nil {
 		return nil, fmt.Errorf("find suggested words: %w", err)
 	}
 	var words []SuggestedWord
 	for _, wordID := range row.SuggestedWordIDs {
-		if word, found := s.Catalog.FindWord(wordID); found && word.Lang == language.Code(row.Lang) {
+		if word, found := s.options.Catalog.FindWord(wordID); found && word.Lang == language.Code(row.Lang) {
 			words = append(words, convertBuiltinWord(word, nativeLang))
 		} else if index := slices.IndexFunc(ownWords, func(word SuggestedWord) bool { return word.ID == wordID }); index >= 0 {
 			words = append(words, ownWords[index])
@@ -87,7 +87,7 @@ func (s *Service) listLearnerTerms(db *gorm.DB, row callRow) ([]string, error) {
 	for _, id := range slices.Concat(studiedIDs, row.SuggestedWordIDs) {
 		isStudied[id] = true
 	}
-	for _, collection := range s.Catalog.ListCollections() {
+	for _, collection := range s.options.Catalog.ListCollections() {
 		for _, word := range collection.Words {
 			if word.Lang == language.Code(row.Lang) && (isStudied[collection.ID] || isStudied[word.ID]) {
 				terms = append(terms, word.Term)
