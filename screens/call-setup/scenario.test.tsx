@@ -74,6 +74,16 @@ describe("a custom scenario", () => {
     expect(await screen.findByText(expected)).toBeOnTheScreen();
   });
 
+  test("shows the situation of a role play before the call", async () => {
+    await describeScenario({
+      kind: "topic",
+      topic: { en: "At the vet", es: "En el veterinario" },
+      situation: { en: "Your pet is ill.", es: "Tu mascota está enferma." },
+    });
+
+    expect(await screen.findByText("Your pet is ill.")).toBeOnTheScreen();
+  });
+
   test("is sent with the call", async () => {
     const { services } = await describeScenario({ kind: "scene", mission: WRONG_ORDER });
 
