@@ -6,10 +6,10 @@ import { Touchable } from "@/components/ui/touchable";
 import { useAccount, useStudyScope } from "@/hooks/use-account";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { useServices } from "@/hooks/use-services";
+import { MAX_LENGTHS } from "@/lib/api/max-lengths.gen";
 import type { NewWord, TargetLanguage } from "@/lib/api/schema.gen";
 import { addWords } from "@/lib/words/add-words";
 import { findWordsByTerms } from "@/lib/words/word-queries";
-import { MAX_LENGTHS } from "@/lib/words/word-schemas";
 
 interface AddWordButtonProps {
   word: NewWord;

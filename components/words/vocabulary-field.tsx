@@ -2,7 +2,7 @@ import { useController, type FieldPath, type FieldValues } from "react-hook-form
 import { useTranslation } from "react-i18next";
 
 import { FormField, type FormFieldProps } from "@/components/ui/form-field";
-import { MAX_LENGTHS } from "@/lib/words/word-schemas";
+import { MAX_LENGTHS } from "@/lib/api/max-lengths.gen";
 
 const ERROR_CODES = ["required", "too_long", "duplicate_term"] as const;
 

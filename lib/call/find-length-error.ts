@@ -1,6 +1,3 @@
-export const MAX_CUSTOM_SCENARIO_LENGTH = 200;
-export const MAX_TYPED_TURN_LENGTH = 500;
-
 /** Counts code points of the trimmed text, as the server does. */
 export function findLengthError(text: string, maxLength: number): "empty" | "tooLong" | null {
   const length = [...text.trim()].length;

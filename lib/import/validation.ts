@@ -1,6 +1,7 @@
 // Stage 4: flags each row that cannot be stored as it is.
+import { MAX_LENGTHS } from "@/lib/api/max-lengths.gen";
 import { normalizeTerm } from "@/lib/words/normalize-text";
-import { MAX_LENGTHS, wordSchema } from "@/lib/words/word-schemas";
+import { wordSchema } from "@/lib/words/word-schemas";
 
 export const MAX_IMPORT_ROW_COUNT = 2000;
 

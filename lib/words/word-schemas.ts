@@ -1,6 +1,8 @@
 import { z } from "zod";
 
-export const MAX_LENGTHS = { title: 50, term: 60, translation: 120, example: 200, definition: 500 } as const;
+import { MAX_LENGTHS } from "@/lib/api/max-lengths.gen";
+
+export { MAX_LENGTHS };
 
 /** Returns one trimmed line without control characters, with accents in their composed form. */
 export function cleanText(text: string): string {

@@ -15,8 +15,9 @@ import { useColors } from "@/hooks/use-colors";
 import { useInterfaceLang } from "@/hooks/use-interface-lang";
 import { useIsOnline } from "@/hooks/use-services";
 import { getBody } from "@/lib/api/api-client";
+import { MAX_LENGTHS } from "@/lib/api/max-lengths.gen";
 import type { ScenarioMatch } from "@/lib/api/schema.gen";
-import { findLengthError, MAX_CUSTOM_SCENARIO_LENGTH } from "@/lib/call/text-limits";
+import { findLengthError } from "@/lib/call/find-length-error";
 
 import { MissionGoals } from "./scenario-card";
 
@@ -35,7 +36,7 @@ export function useCustomScenario(initialText: string, isSelected: boolean) {
   const isOnline = useIsOnline();
   const [text, setText] = useState(initialText);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const lengthError = findLengthError(text, MAX_CUSTOM_SCENARIO_LENGTH);
+  const lengthError = findLengthError(text, MAX_LENGTHS.customScenario);
   const customScenario = text.trim();
   const query = useQuery({
     queryKey: ["scenarioMatch", customScenario],
@@ -71,7 +72,7 @@ export function CustomScenarioForm({ custom, fieldRef }: CustomScenarioFormProps
   const { t } = useTranslation();
   const colors = useColors();
   const { visibleError, match } = custom;
-  const maxLength = MAX_CUSTOM_SCENARIO_LENGTH;
+  const maxLength = MAX_LENGTHS.customScenario;
   return (
     <>
       <TextField

@@ -11,10 +11,11 @@ import { Notice } from "@/components/ui/notice";
 import { TextField } from "@/components/ui/text-field";
 import { useIsNarrowWindow } from "@/hooks/use-is-narrow-window";
 import { useServices } from "@/hooks/use-services";
+import { MAX_LENGTHS } from "@/lib/api/max-lengths.gen";
 import type { SuggestedWord } from "@/lib/api/schema.gen";
 import type { CallSession } from "@/lib/call/call-session";
 import { canRespond, getCallStatus, type CallState } from "@/lib/call/call-state";
-import { findLengthError, MAX_TYPED_TURN_LENGTH } from "@/lib/call/text-limits";
+import { findLengthError } from "@/lib/call/find-length-error";
 import type { en } from "@/locales/en";
 
 import { CallControls, type CallControlsProps } from "./call-controls";
@@ -121,7 +122,7 @@ function TurnComposer({ session, draft, wordToType, onChange }: TurnComposerProp
   const { t } = useTranslation();
   const state = useStore(session.state);
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const maxLength = MAX_TYPED_TURN_LENGTH;
+  const maxLength = MAX_LENGTHS.typedTurn;
   const lengthError = findLengthError(draft, maxLength);
   const canSubmit = canRespond(state) && !lengthError;
   const term = state.usedWords.some(({ wordId }) => wordId === wordToType?.id) ? undefined : wordToType?.term;

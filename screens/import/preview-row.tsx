@@ -5,8 +5,8 @@ import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { useUser } from "@/hooks/use-account";
+import { MAX_LENGTHS } from "@/lib/api/max-lengths.gen";
 import { isAmbiguousRow, MAX_IMPORT_ROW_COUNT, type ImportRow } from "@/lib/import/validation";
-import { MAX_LENGTHS } from "@/lib/words/word-schemas";
 
 const limits = { ...MAX_LENGTHS, rowCount: MAX_IMPORT_ROW_COUNT };
 

@@ -7,8 +7,8 @@ import { Button } from "@/components/ui/button";
 import { TextField } from "@/components/ui/text-field";
 import { Touchable } from "@/components/ui/touchable";
 import { useIsScreenReaderEnabled } from "@/hooks/use-services";
+import { MAX_LENGTHS } from "@/lib/api/max-lengths.gen";
 import type { TargetLanguage } from "@/lib/api/schema.gen";
-import { MAX_LENGTHS } from "@/lib/words/word-schemas";
 
 const SPANISH_LETTERS = ["á", "é", "í", "ó", "ú", "ü", "ñ"];
 

@@ -8,9 +8,10 @@ import { useAccount, useUser } from "@/hooks/use-account";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useIsScreenReaderEnabled } from "@/hooks/use-services";
 import { hasErrorCode } from "@/lib/api/api-error";
+import { MAX_LENGTHS } from "@/lib/api/max-lengths.gen";
 import type { LookupResult, TargetLanguage } from "@/lib/api/schema.gen";
 import { findSense, getTypedTranslation, listLookupChanges, lookUpTerm, type LookupFields } from "@/lib/words/lookup";
-import { MAX_LENGTHS, wordSchema } from "@/lib/words/word-schemas";
+import { wordSchema } from "@/lib/words/word-schemas";
 
 import type { WordFormApi } from "./use-word-form";
 

@@ -4,6 +4,7 @@ package api
 import _ "embed"
 
 //go:generate go tool oapi-codegen -config oapi-codegen.yaml openapi.yaml
+//go:generate go run ../scripts/maxlengths
 
 // Specification is the content of openapi.yaml.
 //

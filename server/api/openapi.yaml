@@ -8,6 +8,18 @@ info:
 security:
   - bearerAuth: []
 
+# In characters. `npm run generate` writes them as constants for the server and the app.
+x-max-lengths:
+  title: &maxTitleLength 50
+  theme: &maxThemeLength 50
+  term: &maxTermLength 60
+  translation: &maxTranslationLength 120
+  example: &maxExampleLength 200
+  definition: &maxDefinitionLength 500
+  customScenario: &maxCustomScenarioLength 200
+  typedTurn: &maxTypedTurnLength 500
+  sentence: &maxSentenceLength 500
+
 paths:
   /healthz:
     get:
@@ -334,7 +346,7 @@ paths:
       operationId: lookUpTerm
       summary: Looks a term up in the bundled dictionaries. An unknown term answers 404 term_not_found.
       parameters:
-        - { name: term, in: query, required: true, schema: { type: string, minLength: 1, maxLength: 60 } }
+        - { name: term, in: query, required: true, schema: { type: string, minLength: 1, maxLength: *maxTermLength } }
         - { name: lang, in: query, required: true, schema: { $ref: "#/components/schemas/TargetLanguage" } }
         - { name: to, in: query, required: true, schema: { $ref: "#/components/schemas/LanguageCode" } }
       responses:
@@ -460,7 +472,7 @@ paths:
       operationId: getSpeakingSupport
       summary: Reports whether the recognizer can recognize a term, which it cannot outside its vocabulary.
       parameters:
-        - { name: term, in: query, required: true, schema: { type: string, minLength: 1, maxLength: 60 } }
+        - { name: term, in: query, required: true, schema: { type: string, minLength: 1, maxLength: *maxTermLength } }
         - { name: lang, in: query, required: true, schema: { $ref: "#/components/schemas/TargetLanguage" } }
       responses:
         "200":
@@ -799,12 +811,13 @@ components:
 
     Collection:
       type: object
+      description: A blank title, or a text longer than its x-max-length, rejects this row and not its batch.
       required: [id, lang, title, theme, updatedAt]
       properties:
         id: { type: string, format: uuid }
         lang: { $ref: "#/components/schemas/TargetLanguage" }
-        title: { type: string, description: 1 to 50 characters; otherwise the row is rejected. }
-        theme: { type: string, description: At most 50 characters; otherwise the row is rejected. }
+        title: { type: string, x-max-length: *maxTitleLength }
+        theme: { type: string, x-max-length: *maxThemeLength }
         updatedAt: { type: string, format: date-time }
         deletedAt: { type: string, format: date-time, nullable: true }
     CollectionBatch:
@@ -823,14 +836,15 @@ components:
     WordSource: { type: string, enum: [builtin, manual, import, call] }
     Word:
       type: object
+      description: A blank term or translation, or a text longer than its x-max-length, rejects this row and not its batch.
       required: [id, collectionId, term, translation, source, createdAt, updatedAt]
       properties:
         id: { type: string, format: uuid }
         collectionId: { type: string, format: uuid }
-        term: { type: string, description: 1 to 60 characters; otherwise the row is rejected. }
-        translation: { type: string, description: 1 to 120 characters; otherwise the row is rejected. }
-        example: { type: string, nullable: true, description: At most 200 characters. }
-        definition: { type: string, nullable: true, description: At most 500 characters. }
+        term: { type: string, x-max-length: *maxTermLength }
+        translation: { type: string, x-max-length: *maxTranslationLength }
+        example: { type: string, nullable: true, x-max-length: *maxExampleLength }
+        definition: { type: string, nullable: true, x-max-length: *maxDefinitionLength }
         source: { $ref: "#/components/schemas/WordSource" }
         createdAt: { type: string, format: date-time }
         updatedAt: { type: string, format: date-time }
@@ -966,7 +980,7 @@ components:
       type: object
       required: [customScenario]
       properties:
-        customScenario: { type: string, minLength: 1, maxLength: 200 }
+        customScenario: { type: string, minLength: 1, maxLength: *maxCustomScenarioLength }
     ScenarioMatch:
       type: object
       required: [kind]
@@ -1000,7 +1014,7 @@ components:
       required: [scenario, lengthMinutes, inputMode, suggestedWordIds]
       properties:
         scenario: { $ref: "#/components/schemas/Scenario" }
-        customScenario: { type: string, maxLength: 200, description: Required when scenario is custom. }
+        customScenario: { type: string, maxLength: *maxCustomScenarioLength, description: Required when scenario is custom. }
         missionId:
           type: string
           maxLength: 100
@@ -1184,7 +1198,7 @@ components:
       required: [type, text]
       properties:
         type: { type: string, enum: [text_turn] }
-        text: { type: string, minLength: 1, maxLength: 500 }
+        text: { type: string, minLength: 1, maxLength: *maxTypedTurnLength }
     AwaitTurnCommand:
       type: object
       description: >-
@@ -1308,15 +1322,15 @@ components:
       required: [lang]
       properties:
         lang: { $ref: "#/components/schemas/TargetLanguage" }
-        sentence: { type: string, maxLength: 500, x-go-type-skip-optional-pointer: true }
+        sentence: { type: string, maxLength: *maxSentenceLength, x-go-type-skip-optional-pointer: true }
         term:
           type: string
-          maxLength: 60
+          maxLength: *maxTermLength
           description: Any of its variants counts. If sentence contains it, it is required too.
           x-go-type-skip-optional-pointer: true
         incorrectSentence:
           type: string
-          maxLength: 500
+          maxLength: *maxSentenceLength
           description: The sentence with a mistake. Speech that is as close to it as to sentence is a miss.
           x-go-type-skip-optional-pointer: true
     SpeakingCommand:

@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 import { addHours } from "date-fns";
 
-import { MAX_LENGTHS } from "@/lib/words/word-schemas";
+import { MAX_LENGTHS } from "@/lib/api/max-lengths.gen";
 import { openDeveloperMenu } from "@/test/browser/account-page";
 import type { AppPage } from "@/test/browser/app-page";
 import {

@@ -16,7 +16,6 @@ import (
 const (
 	minSampleRate = 16_000
 	maxSampleRate = 48_000
-	maxTextLength = 500
 
 	// maxAudioSpeed is the sustained limit as a multiple of real time. audioBurst allows for the
 	// backlog that arrives after a network stall.
@@ -96,8 +95,8 @@ func (v *inputValidator) parseStartTurn(input Input) (Input, error) {
 }
 
 func (v *inputValidator) parseTextTurn(input Input) (Input, error) {
-	if length := utf8.RuneCountInString(input.Text); length == 0 || length > maxTextLength {
-		return Input{}, apierror.New(api.ErrorCodeInvalidRequest, "text has %d characters, range is 1 to %d", length, maxTextLength)
+	if length := utf8.RuneCountInString(input.Text); length == 0 || length > api.MaxTypedTurnLength {
+		return Input{}, apierror.New(api.ErrorCodeInvalidRequest, "text has %d characters, range is 1 to %d", length, api.MaxTypedTurnLength)
 	}
 	input.Text = sentence.NormalizeWhitespace(input.Text)
 	return input, v.countTextTurn()

@@ -13,9 +13,6 @@ import (
 )
 
 const (
-	maxSentenceLength = 500
-	maxTermLength     = 60
-
 	// minCoverage is the fraction of a sentence's words that must be recognized, in order.
 	minCoverage = 2.0 / 3
 	// sentenceWeight is the count of a sentence in the phrase list. A term or a common word is listed once.
@@ -64,11 +61,11 @@ func validateExpectation(source api.Expectation) error {
 	if !source.Lang.Valid() {
 		return apierror.New(api.ErrorCodeInvalidRequest, "lang is not a target language")
 	}
-	if length := max(utf8.RuneCountInString(source.Sentence), utf8.RuneCountInString(source.IncorrectSentence)); length > maxSentenceLength {
-		return apierror.New(api.ErrorCodeInvalidRequest, "sentence has %d characters, maximum is %d", length, maxSentenceLength)
+	if length := max(utf8.RuneCountInString(source.Sentence), utf8.RuneCountInString(source.IncorrectSentence)); length > api.MaxSentenceLength {
+		return apierror.New(api.ErrorCodeInvalidRequest, "sentence has %d characters, maximum is %d", length, api.MaxSentenceLength)
 	}
-	if length := utf8.RuneCountInString(source.Term); length > maxTermLength {
-		return apierror.New(api.ErrorCodeInvalidRequest, "term has %d characters, maximum is %d", length, maxTermLength)
+	if length := utf8.RuneCountInString(source.Term); length > api.MaxTermLength {
+		return apierror.New(api.ErrorCodeInvalidRequest, "term has %d characters, maximum is %d", length, api.MaxTermLength)
 	}
 	if len(lemma.Tokenize(source.Sentence+source.Term)) == 0 {
 		return apierror.New(api.ErrorCodeInvalidRequest, "neither sentence nor term has a word")

@@ -10,11 +10,6 @@ import (
 	"dilo.app/server/internal/rowsync"
 )
 
-const (
-	maxTitleLength = 50
-	maxThemeLength = 50
-)
-
 var collectionTable = rowsync.Table[api.Collection]{
 	Name:        "collections",
 	PrimaryKey:  []string{"id"},
@@ -43,8 +38,8 @@ func (s *Store) checkCollection(collection api.Collection, _ *api.Collection) ap
 	if _, isBuiltin := s.catalog.FindCollection(collection.ID); isBuiltin {
 		return api.RejectionCodeNotFound
 	}
-	isValid := isValidRequiredText(collection.Title, maxTitleLength) &&
-		isValidOptionalText(&collection.Theme, maxThemeLength) &&
+	isValid := isValidRequiredText(collection.Title, api.MaxTitleLength) &&
+		isValidOptionalText(&collection.Theme, api.MaxThemeLength) &&
 		rowsync.IsValidTime(collection.DeletedAt)
 	if !isValid {
 		return api.RejectionCodeInvalidRow

@@ -13,13 +13,6 @@ import (
 	"dilo.app/server/internal/rowsync"
 )
 
-const (
-	maxTermLength        = 60
-	maxTranslationLength = 120
-	maxExampleLength     = 200
-	maxDefinitionLength  = 500
-)
-
 // wordChecker checks the words of one batch. A word is active unless it or its collection is deleted.
 type wordChecker struct {
 	catalog *content.Catalog
@@ -102,10 +95,10 @@ func (c *wordChecker) isActive(word *api.Word) bool {
 }
 
 func isValidWord(word api.Word) bool {
-	return isValidRequiredText(word.Term, maxTermLength) &&
-		isValidRequiredText(word.Translation, maxTranslationLength) &&
-		isValidOptionalText(word.Example, maxExampleLength) &&
-		isValidOptionalText(word.Definition, maxDefinitionLength) &&
+	return isValidRequiredText(word.Term, api.MaxTermLength) &&
+		isValidRequiredText(word.Translation, api.MaxTranslationLength) &&
+		isValidOptionalText(word.Example, api.MaxExampleLength) &&
+		isValidOptionalText(word.Definition, api.MaxDefinitionLength) &&
 		rowsync.IsValidTime(&word.CreatedAt) &&
 		rowsync.IsValidTime(word.DeletedAt)
 }
