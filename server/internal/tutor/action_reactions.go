@@ -210,7 +210,7 @@ func (s *selector) reactToFrame() {
 		}
 		return
 	}
-	reaction := newSayMatch(match.frame.Say)
+	reaction := &ruleMatch{Outcome: dialogue.Outcome{Say: match.frame.Say, Then: match.frame.Then}}
 	if outcome := match.topic.Frames[match.frame.ID]; outcome != nil && s.state.useCounts[outcome.Say.GetID()] == 0 {
 		reaction.Outcome = outcome.Outcome
 	}

@@ -22,9 +22,9 @@ func (s *selector) matchTone(match *ruleMatch) *ruleMatch {
 	return replacement
 }
 
-// allowForContrast replaces the comment on a yes, no or unknown answer that the learner went on to qualify: "yes, but I sold my car".
+// allowForContrast replaces the comment on an answer that the learner went on to qualify: "yes, but I sold my car".
 func (s *selector) allowForContrast(reply *ruleMatch) *ruleMatch {
-	if s.analysis.contrast.Length() == 0 || !s.isComment(reply) || reply.span.Length() > 0 || s.saysAny(reply.Say, s.script.Cues.Sympathy) {
+	if s.analysis.contrast.Length() == 0 || !s.isComment(reply) || reply.span.Overlaps(s.analysis.contrast) || reply.Topic != "" || s.saysAny(reply.Say, s.script.Cues.Sympathy) {
 		return reply
 	}
 	return &ruleMatch{Outcome: dialogue.Outcome{Say: s.responses.Concession, Set: reply.Set}, captures: reply.captures}

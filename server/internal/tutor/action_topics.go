@@ -29,7 +29,9 @@ func (s *selector) findTopicStep() *dialogue.Step {
 	if s.state.topic.isRequested && s.mission == nil {
 		steps = append(steps, s.script.Prompts.TopicSteps...)
 	}
-	if index := slices.IndexFunc(steps, func(step *dialogue.Step) bool { return s.isUnasked(step) && !s.isPreempted(step, topic) }); index >= 0 {
+	if index := slices.IndexFunc(steps, func(step *dialogue.Step) bool {
+		return s.isUnasked(step) && (step == topic.Opener || !s.isPreempted(step, topic))
+	}); index >= 0 {
 		return steps[index]
 	}
 	return nil

@@ -17,14 +17,14 @@ func (a *analyzer) matchImplicitQuestion() {
 		spans = append(spans, a.expandToClause(wish.Span))
 	}
 	wishCount := len(spans)
-	if a.step.Kind != dialogue.StepSmallTalk && a.step.Otherwise == nil && len(a.slots.spans) == 0 && a.isFragment(nil) && !a.hasKeywordException() {
+	if a.step.Kind != dialogue.StepSmallTalk && a.step.Otherwise == nil && len(a.slots.spans) == 0 && a.isFragment(nil) {
 		spans = append(spans, a.input.GetSpan())
 	}
 	for index, span := range spans {
 		if overlapsAny(span, a.claimedSpans) || overlapsAny(span, a.slots.spans) {
 			continue
 		}
-		if answer := a.findLongestRule(a.scene.Answers, span, nil); answer != nil && (index < wishCount || !a.isIncidentalMatch(answer, span)) {
+		if answer := a.findLongestRule(a.scene.Answers, span, nil); answer != nil && (index < wishCount || !a.isIncidentalMatch(answer)) {
 			a.questions = append(a.questions, question{Span: span, kind: questionRequest})
 			a.addAnswer(answer, span)
 			a.hasAnsweredWish = true
@@ -35,27 +35,24 @@ func (a *analyzer) matchImplicitQuestion() {
 // matchKeywordAnswer applies the scene's answers to a statement without a reaction, because an unpunctuated
 // question can have the word order of a statement: "el vuelo sale a tiempo".
 func (a *analyzer) matchKeywordAnswer() {
-	if !a.scene.AnswersKeywords || a.isSmallTalk(a.step) || a.hasKeywordException() || a.expectsStatement() || a.hasSpecificReaction() {
+	if !a.scene.AnswersKeywords || a.isSmallTalk(a.step) || a.expectsStatement() || a.hasSpecificReaction() {
 		return
 	}
 	span := a.input.GetSpan()
-	if answer := a.findLongestRule(a.scene.Answers, span, nil); answer != nil && !a.isIncidentalMatch(answer, span) {
+	if answer := a.findLongestRule(a.scene.Answers, span, nil); answer != nil && !a.isIncidentalMatch(answer) {
 		a.questions = append(a.questions, question{Span: span, kind: questionRequest})
 		a.addAnswer(answer, span)
 	}
 }
 
-// isIncidentalMatch reports that the statement at span tells a story, gives a reason, or has too many other keywords
-// to be about the words that answer matches: "my brother sells internet cables".
-func (a *analyzer) isIncidentalMatch(answer *ruleMatch, span pattern.Span) bool {
+// isIncidentalMatch reports that answer's words stand in a story, a reason, one of the scene's exceptions, or a sentence
+// with too many other keywords to be about them: "my brother sells internet cables".
+func (a *analyzer) isIncidentalMatch(answer *ruleMatch) bool {
 	const maxUnexplainedCount = 1
-	isReason := len(a.cues.Reason.FindWithin(a.input, pattern.Span{End: answer.span.Start})) > 0
-	return len(a.goals) == 0 &&
-		(isReason || len(a.listUnexplainedKeywords(a.expandToSentence(answer.span), answer)) > maxUnexplainedCount || len(a.cues.Narration.FindWithin(a.input, span)) > 0)
-}
-
-func (a *analyzer) hasKeywordException() bool {
-	return len(a.goals) == 0 && a.scene.KeywordExceptions.Matches(a.input)
+	sentence := a.expandToSentence(answer.span)
+	exceptions := slices.Concat(a.cues.Narration.FindWithin(a.input, sentence), a.scene.KeywordExceptions.FindWithin(a.input, sentence),
+		a.cues.Reason.FindWithin(a.input, pattern.Span{End: answer.span.Start}))
+	return len(a.goals) == 0 && (len(exceptions) > 0 || len(a.listUnexplainedKeywords(sentence, answer)) > maxUnexplainedCount)
 }
 
 // hasSpecificReaction ignores courtesies, and a reaction to yes or no that only waits for more.

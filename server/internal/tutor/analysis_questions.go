@@ -102,10 +102,12 @@ func (a *analyzer) hasVerb(span pattern.Span) bool {
 // opensStatement reports an opener that can also start a statement, in a sentence that ends with a period: "when I was ten."
 // In a task, a possible question stays one, because it is answered only when a rule of the scene matches.
 func (a *analyzer) opensStatement(opener question) bool {
-	if opener.kind == questionPossible {
-		return a.isSmallTalk(a.step) && a.getFinalToken(opener.Span).PrecedesPeriod
+	hasCue := func(cue dialogue.Phrases) bool {
+		return len(cue.FindWithin(a.input, a.expandToSentence(opener.Span))) > 0
 	}
-	return a.isAmbiguous(opener) && a.getFinalToken(opener.Span).PrecedesPeriod
+	isEmbedded := opener.kind == questionInquiry && !opener.isComplete && !a.input.Tokens[opener.Start].StartsClause &&
+		!hasCue(a.cues.SecondPerson) && !hasCue(a.cues.StatedQuestion)
+	return a.getFinalToken(opener.Span).PrecedesPeriod && (a.isAmbiguous(opener) || (a.isSmallTalk(a.step) && (opener.kind == questionPossible || isEmbedded)))
 }
 
 func (a *analyzer) isAmbiguous(q question) bool {

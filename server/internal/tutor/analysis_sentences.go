@@ -6,6 +6,7 @@ import (
 
 	"dilo.app/server/internal/punctuation"
 	"dilo.app/server/internal/sentence"
+	"dilo.app/server/internal/tutor/dialogue"
 	"dilo.app/server/internal/tutor/pattern"
 )
 
@@ -15,6 +16,8 @@ const (
 	minQuestionOdds  = 2
 	// invitedQuestionFactor multiplies the odds after "Do you have any questions?".
 	invitedQuestionFactor = 8
+	// noOpenerFactor multiplies them for a sentence in statement order, because the model has seen few ungrammatical statements.
+	noOpenerFactor = 0.2
 )
 
 // punctuateTurn adds the marks that speech lacks. It leaves a sentence that the learner punctuated as it is.
@@ -55,6 +58,10 @@ func (a *analyzer) selectFinalMark(part punctuation.Sentence) string {
 		odds *= invitedQuestionFactor
 	}
 	input := pattern.NewInput(a.Language, part.Text, nil)
+	openers := []dialogue.Phrases{a.cues.Request, a.cues.OpenQuestion, a.cues.Question, a.cues.UninvertedQuestion, a.cues.WeakQuestion, a.cues.SecondPerson}
+	if !slices.ContainsFunc(openers, func(cue dialogue.Phrases) bool { return len(cue.FindAll(input)) > 0 }) {
+		odds *= noOpenerFactor
+	}
 	startsAsStatement := slices.ContainsFunc(a.cues.NotQuestion.FindAll(input), func(match pattern.Match) bool { return match.Start == input.FindFirstWord() })
 	switch {
 	case odds <= maxStatementOdds:

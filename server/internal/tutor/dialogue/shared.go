@@ -16,9 +16,10 @@ type Frame struct {
 	// MatchAfter holds the phrases that follow the topic: "... is my favorite".
 	MatchAfter Phrases `yaml:"matchAfter"`
 	// Say can be empty. The frame then applies only to topics that have their own reaction to it.
-	Say          Wording `yaml:"say"`
-	RejectsTopic bool    `yaml:"rejects"`
-	ShowsHobby   bool    `yaml:"hobby"`
+	Say          Wording  `yaml:"say"`
+	Then         *StepRef `yaml:"then"`
+	RejectsTopic bool     `yaml:"rejects"`
+	ShowsHobby   bool     `yaml:"hobby"`
 }
 
 // Cues are the phrases that the engine itself looks for. The files of shared/cues/ describe each.
@@ -48,6 +49,7 @@ type Cues struct {
 	Interrogative      Phrases `yaml:"interrogative"`
 	LightWord          Phrases `yaml:"lightWord"`
 	FirstPerson        Phrases `yaml:"firstPerson"`
+	SecondPerson       Phrases `yaml:"secondPerson"`
 	Statement          Phrases `yaml:"statement"`
 	Subordinator       Phrases `yaml:"subordinator"`
 	Request            Phrases `yaml:"request"`

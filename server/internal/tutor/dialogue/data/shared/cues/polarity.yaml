@@ -21,7 +21,7 @@ cues:
   # A yes or no inside one of these answers nothing.
   notAnswer: >-
     (thanks/thank you) (a lot/very much), i do not know what to do, oh no, no harm/worries/doubt/rush/hurry, never mind
-    | <negativeQuestion>, no sé qué hacer, y si <firstPersonVerb>, ay/oh no, no pasa nada, no se/te preocupe/preocupes, pero no hemos/ha/has
+    | <negativeQuestion>, no sé qué hacer, y si <word>, ay/oh no, no pasa nada, no se/te preocupe/preocupes, pero no hemos/ha/has
   unsure: >-
     i [really/still] do not [really] know/remember [yet], [i am] not [really] sure, [i have] no idea, ^ maybe/perhaps $, it depends, i can not decide/remember, i have not decided, hard to say
     | [yo/todavía/aún] no [lo] sé $, no sé qué/cuál/si, no estoy seguro/segura, [no tengo] ni idea, no tengo idea, ^ (quizás/quizá/tal vez/a lo mejor/puede ser) $, depende, no me acuerdo, no recuerdo

@@ -69,15 +69,15 @@ cues:
     qué bien/bueno/buena/rico/rica/pena/lástima/suerte/bonito/bonita/guay/interesante/caro/cara/raro/horror/mal/asco/amable/lindo/divertido/va/sí/no/tenga/tengas/genial/alegría/susto/casualidad/calor/frío,
     ^ que te/le vaya, ^ que [no] [me/nos/se] <subjunctive>, ^ parís, ^ como (resultado/solo/no/ya/mi/mis/<a>/en/con/mucho/mucha/poco/siempre/de/a/yo/quiera/<noun> $), ^ cuando [yo/no] intentaba/iba/vivía/era/tenía/estaba/estoy/como/camino/hace/llueve/fui/termine,
     ^ es/son para/que/mi/mis/muy/verdad/solo/porque/todo/demasiado, ^ es un/una, ^ está/están (muy/en mi/un poco/demasiado/bien $),
-    no/que/donde/cuando/así puedo/podemos, no/que/donde/cuando/así/porque/allí/siempre se puede/pueden, tan <word> como, ^ como soy/estoy, sino/desde/ojalá que, hasta que <verb>, porque/aunque [no/me/le/te] <verb>, ^ que (<a>/él/ella/yo/todo/mi), ^ estas (son/<noun>), me gustas/haces/importas, puede ser <adjective>, en cuanto,
+    no/así puedo/podemos, no/así/porque/allí/siempre se puede/pueden, <noun>/lo/creo que/donde/cuando (puedo/podemos/se puede/se pueden), tan <word> como, ^ como soy/estoy, sino/desde/ojalá que, hasta que <verb>, porque/aunque [no/me/le/te] <verb>, ^ que (<a>/él/ella/yo/todo/mi), ^ estas (son/<noun>), me gustas/haces/importas, puede ser <adjective>, en cuanto,
     <noun> donde, el/la/lo/los/las cual/cuales, (no sé/seguro de/segura de) qué/dónde/cuál/cuánto/cómo/cuándo <infinitive>/$, tienes razón, eres muy/un/una/la/genial, unos/unas cuantos/cuantas
   # A question with one of these offers the expected value, unless a rule answers it.
   proposal: >-
     ^ <haveYou>, how/what about, okay/fine/alright/possible/available/free/work/works/suit/enough/acceptable, good for you, would/do/will you take/accept/do/consider, can it be, <canYou>
     | ^ <haveYou>, qué tal, bien $, posible, disponible, libre, le/te parece/va/viene/vale, puede/podría ser, acepta/aceptaría, <canYou>
   tagQuestion: >-
-    can you do that, is that okay/possible/alright/fine, would that be okay/possible, okay $, right $, you know $, please $, is it possible $
-    | vale $, verdad $, no $, sabe $, puede ser $, es/sería posible $, está bien $, de acuerdo $
+    can you do that, is that okay/possible/alright/fine, is that a problem $, would that be okay/possible, okay $, right $, you know $, please $, is it possible $
+    | vale $, verdad $, pasa algo $, no $, sabe $, puede ser $, es/sería posible $, está bien $, de acuerdo $
   opinionQuestion: >-
     do you [not] [also/really/ever] like/love/enjoy/play/watch/follow/read/listen/cook/travel/practice/do/go, ^ you like, you like <noun> $, what do you think, ^ what/how about, what do you make of, are you (into/a fan/interested), your opinion, how do you feel about
     | te/le gusta/gustan/encanta/interesa/interesan, qué piensa/opina, qué te/le parece/parecen, juegas/practicas/escuchas/lees/ves/cocinas/viajas/haces, tu/su opinión
@@ -100,6 +100,7 @@ cues:
     recomendar+, recomendación, sugerir+, sugerencia, consejo, idea, problema, pregunta, saber+, creer+, decir+, querer+, necesitar+, poder+, deber+, ir+, hacer+, dar+, traer+, mandar+, enviar+, más, posible, llevar+, tomar+, encontrar+, ayudar+, usar+, ver+, comprar+, aquí, ahora, hoy
   # After a question of Luna's with one of these, in English, the learner's turn is more probably a question.
   questionInvitation: question, like/want to know/ask, ask me/about, anything else | -
+  secondPerson: you, your | tú, usted, ustedes, te, ti, <secondPersonVerb>
   firstPerson: i, we, my | yo, mi, mis, puedo, debo, tengo
   # A statement ends the question before it, unless a subordinator precedes it.
   statement: >-
