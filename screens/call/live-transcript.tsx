@@ -3,15 +3,19 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View, type NativeScrollEvent, type NativeSyntheticEvent } from "react-native";
 import { useStore } from "zustand";
 
+import { getMissionPicture } from "@/components/scenario-styles";
 import { LearnerLine } from "@/components/transcript/learner-line";
 import type { WordSelection } from "@/components/transcript/tutor-text";
 import { AppText } from "@/components/ui/app-text";
 import { FadeInView } from "@/components/ui/fade-in-view";
 import { IconButton } from "@/components/ui/icon-button";
+import { Picture } from "@/components/ui/picture";
 import { TintedView } from "@/components/ui/tinted-view";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useIsOverdue } from "@/hooks/use-is-overdue";
-import type { CallTurn, Hint, TargetLanguage } from "@/lib/api/schema.gen";
+import { useInterfaceLang } from "@/hooks/use-interface-lang";
+import { useIsShortWindow } from "@/hooks/use-is-short-window";
+import type { CallTurn, Hint, Mission, TargetLanguage } from "@/lib/api/schema.gen";
 import type { CallSession } from "@/lib/call/call-session";
 import { canRespond } from "@/lib/call/call-state";
 import { mergeClasses } from "@/lib/theme/merge-classes";
@@ -35,10 +39,12 @@ interface LiveTranscriptProps {
 
 export function LiveTranscript({ session, isFromMemory, hasCaptions, onSelectWord }: LiveTranscriptProps) {
   const { t } = useTranslation();
-  const { lang, suggestedWords = [] } = session.call;
+  const { lang, mission, suggestedWords = [] } = session.call;
   const state = useStore(session.state);
   const { turns, tutorLine, usedWords, corrections, partialTurnId, unsentText, isHintOpen } = state;
   const autoScrollProps = useAutoScroll(`${turns.length} ${isHintOpen} ${unsentText}`);
+  const isShortWindow = useIsShortWindow();
+  const hasIntroduction = state.isTyping && !isShortWindow && turns.length <= 1;
   const hasTip = hasCaptions && !isHintOpen && suggestedWords.length > 0 && turns.length <= 1;
   const visibleTurns = turns.filter((turn) => hasCaptions || turn.id === tutorLine?.turnId);
   const promptedWord = suggestedWords.find((word) => word.id === tutorLine?.promptedWordId);
@@ -75,10 +81,22 @@ export function LiveTranscript({ session, isFromMemory, hasCaptions, onSelectWor
           {t(isFromMemory ? "call.memoryTip" : "call.wordsTip")}
         </AppText>
       )}
+      {hasIntroduction && mission && <MissionIntroduction mission={mission} />}
       {visibleTurns.map(renderTurn)}
       {isHintOpen && <HintCard hint={tutorLine?.hints[0]} lang={lang} onPlay={session.pronounceText} />}
       {unsentText !== null && <UnsentLine text={unsentText} lang={lang} />}
     </ScrollView>
+  );
+}
+
+/** Shows the situation at the start of a typed call, which has no stage. */
+function MissionIntroduction({ mission }: { mission: Mission }) {
+  const interfaceLang = useInterfaceLang();
+  return (
+    <View className="grow items-center justify-center gap-3 px-8">
+      <Picture name={getMissionPicture(mission)} size={88} />
+      <AppText className="text-center">{mission.situation[interfaceLang]}</AppText>
+    </View>
   );
 }
 

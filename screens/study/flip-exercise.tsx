@@ -10,10 +10,12 @@ import { Icon } from "@/components/ui/icon";
 import { Picture } from "@/components/ui/picture";
 import { Touchable } from "@/components/ui/touchable";
 import { ExampleText } from "@/components/words/example";
+import { useIsShortWindow } from "@/hooks/use-is-short-window";
 import { useServices } from "@/hooks/use-services";
 import { getTermUtterance } from "@/lib/audio/word-utterances";
 import { getProgressPercent, type Grade } from "@/lib/review/schedule-review";
 import type { StudyCard } from "@/lib/study/study-card";
+import { mergeClasses } from "@/lib/theme/merge-classes";
 
 import { CollectionBadge } from "./collection-badge";
 import { FlipView } from "./flip-view";
@@ -101,6 +103,7 @@ function CardBack({ card }: { card: StudyCard }) {
   const { t } = useTranslation();
   const { word } = card;
   const { again, good } = getGradeOptions(card);
+  const isShortWindow = useIsShortWindow();
   return (
     <CardFace card={card}>
       <PromptText text={word.term} lang={word.collection.lang} maxVariant="title" />
@@ -108,8 +111,8 @@ function CardBack({ card }: { card: StudyCard }) {
       <View className="max-h-7 w-full grow justify-center">
         <View className="h-px bg-border" />
       </View>
-      <View className="max-w-full flex-row items-center gap-2.5">
-        {word.picture ? <Picture name={word.picture} size={40} /> : null}
+      <View className={mergeClasses("max-w-full items-center gap-2.5", isShortWindow && "flex-row")}>
+        {word.picture ? <Picture name={word.picture} size={isShortWindow ? 40 : 96} /> : null}
         <PromptText text={word.translation} lang={word.translationLang} maxVariant="heading" color="primary" />
       </View>
       <ExampleText word={word} className="text-center" />

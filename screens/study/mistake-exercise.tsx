@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { Luna } from "@/components/luna/luna";
 import { AppText } from "@/components/ui/app-text";
@@ -8,6 +7,7 @@ import { markCorrection } from "@/lib/call/mark-correction";
 import type { Mistake } from "@/lib/mistakes/mistake";
 import type { StudyCard } from "@/lib/study/study-card";
 
+import { PromptPanel } from "./prompt-panel";
 import { QuizInstruction } from "./quiz-instruction";
 import { QuizOptions } from "./quiz-options";
 import { SessionLayout } from "./session-layout";
@@ -24,12 +24,12 @@ export function MistakeChoiceExercise({ card }: { card: StudyCard }) {
   return (
     <SessionLayout footer={footer}>
       <QuizInstruction card={card} />
-      <View className="max-h-60 grow items-center justify-center gap-1 pb-4 pt-1">
+      <PromptPanel word={card.word} className="mb-3 max-h-[300px]">
         <Luna size={112} />
         <AppText color="muted" className="text-center">
           {t("mistakes.origin")}
         </AppText>
-      </View>
+      </PromptPanel>
       <QuizOptions card={card} />
     </SessionLayout>
   );
@@ -40,7 +40,7 @@ export function MistakeTypeExercise({ card, mistake }: { card: StudyCard; mistak
   const segments = markCorrection({ originalText: mistake.incorrectText, correctedText: mistake.term });
   return (
     <TypedAnswerLayout card={card}>
-      <View className="grow justify-center py-2">
+      <PromptPanel word={mistake}>
         <AppText variant="heading" accessibilityLanguage={mistake.collection.lang} className="text-center">
           {segments.map(({ text, change }, index) => [
             change === "none" && text,
@@ -52,7 +52,7 @@ export function MistakeTypeExercise({ card, mistake }: { card: StudyCard; mistak
             change !== "added" && " ",
           ])}
         </AppText>
-      </View>
+      </PromptPanel>
     </TypedAnswerLayout>
   );
 }

@@ -2,12 +2,11 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { getCollectionStyle } from "@/components/collection-tile";
 import { MicrophoneControl } from "@/components/speaking/microphone-control";
 import { SpokenSentence } from "@/components/speaking/spoken-sentence";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
-import { isPictureName, PictureTile } from "@/components/ui/picture";
+import { Picture } from "@/components/ui/picture";
 import { useIsShortWindow } from "@/hooks/use-is-short-window";
 import { useSpeaking, type Speaking } from "@/hooks/use-speaking";
 import { useToast } from "@/hooks/use-toast";
@@ -16,7 +15,7 @@ import type { SpeakCard } from "@/lib/study/study-card";
 
 import { formatSpeakCaption } from "./card-text";
 import { GradeButtons } from "./grade-buttons";
-import { TranslationPrompt } from "./prompt-panel";
+import { PromptPanel, TranslationPrompt } from "./prompt-panel";
 import { QuizInstruction } from "./quiz-instruction";
 import { SessionLayout } from "./session-layout";
 import { useStudySession } from "./use-study-session";
@@ -36,12 +35,10 @@ export function SpeakExercise({ card }: { card: SpeakCard }) {
     >
       <QuizInstruction card={card} />
       {isTextShown ? (
-        <View className="grow items-center justify-center gap-5 pt-2">
-          {!isShortWindow && isPictureName(word.picture) && (
-            <PictureTile name={word.picture} hue={getCollectionStyle(word.collection).hue} size={128} />
-          )}
+        <PromptPanel word={word} className="gap-5">
+          {!isShortWindow && word.picture ? <Picture name={word.picture} size={112} /> : null}
           <SpokenSentence speaking={speaking} text={text} caption={formatSpeakCaption(t, card)} />
-        </View>
+        </PromptPanel>
       ) : (
         <TranslationPrompt word={word} />
       )}
