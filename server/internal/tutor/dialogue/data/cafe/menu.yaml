@@ -39,11 +39,13 @@ lists:
     - { say: a smoothie | un batido, also: "milkshake | licuado, smoothie", tags: [sized], price: 4 }
     - { say: a lemonade | una limonada, price: 2.5 }
     - { say: a water | un agua, also: "still/mineral water, bottle of water | agua (mineral/sin gas), botella de agua", tags: [feminine], price: 1.5 }
-    - { say: a glass of water | un vaso de agua, also: "tap water | agua del grifo, jarra de agua", tags: [water] }
+    - { say: a glass of water | un vaso de agua, also: "tap water | agua del grifo", tags: [water] }
+    - { say: a jug of water | una jarra de agua, also: "jug/pitcher/carafe of [tap] water, water for everyone/everybody/all | jarra de agua del grifo, agua para todos", tags: [water] }
     - { say: a sparkling water | un agua con gas, tags: [water, feminine], price: 2 }
     - { say: a cola | un refresco de cola, also: "[diet] coke, coca cola, pepsi | [coca] cola, cocacola, pepsi", price: 2.5 }
     - { say: a soda | un refresco, also: "soft drink, sprite, fanta | gaseosa, fanta", price: 2.5 }
     - { say: a beer | una cerveza, also: "- | caña", price: 3 }
+    - { say: an alcohol-free beer | una cerveza sin alcohol, also: "(non alcoholic/alcohol free) beer, beer without alcohol | caña sin alcohol", tags: [beer], price: 3 }
     - { id: wine, say: a glass of wine | una copa de vino, also: wine | vino, price: 3.5 }
     - { say: a glass of red wine | una copa de vino tinto, also: "red wine | [vino] tinto, vino rojo", tags: [wine], price: 3.5 }
     - { say: a glass of white wine | una copa de vino blanco, also: white wine | vino blanco, tags: [wine], price: 3.5 }
@@ -122,7 +124,7 @@ lists:
     - { say: an ice cream | un helado, match: "[vanilla/chocolate] ice cream | un/el helado [de <word>], helado de <word>", price: 3 }
     - { say: a fruit salad | una macedonia, also: "fruit | fruta, ensalada de fruta", price: 3.5 }
     - { say: a yogurt | un yogur, price: 2.5 }
-    - { say: a sandwich | un bocadillo, also: "panini, baguette | <sandwich>", price: 5 }
+    - { say: a sandwich | un bocadillo, also: "panini, baguette, toastie | <sandwich>", price: 5 }
     - { say: a ham and cheese sandwich | un bocadillo de jamón y queso, also: "ham and cheese, sandwich with/of ham and cheese | [<sandwich>] de/con jamón y queso, [sándwich] mixto", tags: [sandwich], price: 5 }
     - { say: a ham sandwich | un bocadillo de jamón, also: "- | (<sandwich>/uno/otro) de jamón", short: "^ ham $, the ham one | ^ [el] de jamón $", tags: [sandwich], price: 5 }
     - { say: a cheese sandwich | un bocadillo de queso, also: "grilled cheese | (<sandwich>/uno/otro) de queso", short: "^ cheese $, the cheese one | ^ [el] de queso $", tags: [sandwich], price: 5 }
@@ -140,6 +142,10 @@ lists:
     - { id: fish, say: a grilled fish | un pescado a la plancha, also: "fish, salmon | pescado, salmón", plural: grilled fish | pescados a la plancha, price: 11, texts: { about: salmon with rice | salmón con arroz } }
     - { say: a burger | una hamburguesa, also: "hamburger, cheeseburger | -", price: 9 }
     - { say: a veggie burger | una hamburguesa vegetal, also: vegetarian/vegan burger | hamburguesa vegetariana/vegana, tags: [burger], price: 9 }
+    - { id: croquettes, say: a portion of croquettes | una ración de croquetas, also: "croquette | croqueta", price: 6, texts: { about: "made with mushrooms, with no meat | de setas, sin carne" } }
+    - { say: a quiche | una quiche, price: 5, texts: { about: a pie with egg and spinach | un pastel salado de huevo y espinacas } }
+    - { say: a piece of lemon cake | un trozo de tarta de limón, also: "lemon cake/pie/tart | tarta/pastel/bizcocho de limón", tags: [cake], price: 4 }
+    - { say: a piece of strawberry cake | un trozo de tarta de fresa, also: "strawberry cake/pie/tart | tarta/pastel de fresa", tags: [cake], price: 4 }
     - { id: fries, say: a portion of fries | una ración de patatas fritas, also: "[french] fries, chips | patatas/papas fritas/bravas", price: 3 }
     - { id: set_lunch, say: a set lunch | un menú del día, also: "set menu, menu/dish of the day, daily/lunch special | plato del día", price: 12, texts: { about: "soup, roast chicken and a dessert | sopa, pollo asado y postre" } }
   topping:
@@ -164,7 +170,14 @@ lists:
     - { say: pancakes | tortitas, also: pancake | panqueque }
     - { say: waffles | gofres, also: waffle | gofre }
     - { say: hot dogs | perritos calientes, also: hot dog | perrito caliente }
-    - { say: seafood | marisco, also: "lobster, shrimp | langosta, gambas" }
+    - { say: seafood | marisco, also: "lobster, shrimp, prawn, squid, calamari, octopus, mussel | langosta, gambas, calamares, pulpo, mejillones" }
+    - { say: bubble tea | té de burbujas, also: "boba | bubble tea" }
+    - { say: noodles | fideos, also: "ramen | ramen" }
+    - { say: cereal | cereales, also: "porridge, oatmeal, granola | gachas" }
+    - { say: sausages | salchichas, also: "sausage | chorizo" }
+    - { say: crepes | crepes, also: "crepe | crepe" }
+    - curry | curry
+    - cider | sidra
     - { say: spirits or cocktails | licores ni cócteles, match: "whisky, whiskey, vodka, rum, gin, tequila, cocktail, mojito, margarita | whisky, vodka, ron, ginebra, tequila, cóctel, mojito, sangría" }
   place:
     - id: to_go

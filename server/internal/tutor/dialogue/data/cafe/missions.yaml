@@ -1,7 +1,7 @@
 classes:
   askBill: >-
-    (<want>/<canI>/<canYou>) ... bill/check, ^ [just] [the] bill/check $, (<want>/<canI>/ready to/time to/let me) [please] (pay/settle up), what do i/we owe
-    | (<want>/<canI>/<canYou>/trae/traiga/da/das/pone/pasa) ... cuenta, ^ [solo] [la/el] cuenta $, la cuenta (por favor/cuando), (<want>/<canI>/voy a/vamos a) pagar, me/nos cobra, cóbreme, cóbrame, cobrarme, qué/cuánto le/te debo/debemos
+    (<want>/<canI>/<canYou>) ... bill/check, ^ [just] [the] bill/check $, (so/and/then/just/now) the bill/check, the bill/check please, (<want>/<canI>/ready to/time to/let me) [please] (pay/settle up), what do i/we owe
+    | (<want>/<canI>/<canYou>/trae/traiga/da/das/pone/pasa) ... cuenta, ^ [solo] [la/el] cuenta $, la cuenta (por favor/cuando), (y/pues/entonces/solo/así que) la cuenta, (<want>/<canI>/voy a/vamos a) pagar, me/nos cobra, cóbreme, cóbrame, cobrarme, qué/cuánto le/te debo/debemos
   askSplit: >-
     split, divide, pay separately/separate/individually, separate bill/check, each pay+, pay+ ... own, share the bill/check, go dutch
     | dividir+, por separado, separado/separada, separar, cada uno paga/pagamos, paga/pagar/pagamos cada uno, a medias, entre los/las tres, a partes iguales, compartir la cuenta
@@ -128,10 +128,9 @@ missions:
         accepts: [drink]
         when:
           - match: >-
-              (ordered/order/asked/ask/wanted/said) ... tea, not ... coffee, not (what i/my order/my drink/mine), did not order/ask, wrong, mistake, mix/mixed up, someone/somebody else, another table, not for me, where is my tea, this/it/that is [a] coffee
-              | (pedí/pedido/pido/pedir/pidí/quería/dije/ordené) ... té, no ... café, no es (lo que/mi pedido/mío/lo mío), no [lo] (pedí/he pedido), equivocar+, equivocado, error, confusión, confundido, otra persona/mesa, no es para mí, dónde está mi té, y mi té, incorrecto, esto/este/eso es [un] café
-          - if: new=drink, step=complain
-            match: <tea> | <tea>
+              (ordered/order/asked/ask/wanted/said/expecting) ... tea, (ordered/asked for/wanted) [<a>] <drink>, for the/that man/woman/lady/gentleman, not ... coffee, not (what i/my order/my drink/mine), did not order/ask, wrong, mistake, mix/mixed up, someone/somebody else, another table, not for me, where is my tea, this/it/that is [a] coffee
+              | (pedí/pedido/pido/pedir/pidí/quería/dije/ordené) ... té, (pedí/pedido/quería/ordené) [<a>] <drink>, para el/ese/esa señor/señora, no ... café, no es (lo que/mi pedido/mío/lo mío), no [lo] (pedí/he pedido), equivocar+, equivocado, error, confusión, confundido, otra persona/mesa, no es para mí, dónde está mi té, y mi té, incorrecto, esto/este/eso es [un] café
+          - if: new=drink, step=complain, drink=tea
         say:
           A: Oh, I'm sorry! {drink}, right away. | ¡Ay, perdón! {drink}, ahora mismo.
           BC: Oh, my mistake, I mixed up the tables. I'll bring you {drink} right away. | Ay, fallo mío, he confundido las mesas. Ahora mismo le traigo {drink}.
@@ -162,6 +161,7 @@ missions:
           - if: step=offerFood, answer=yes
           - { if: step=offerFood, match: <takeOffer> | <takeOffer> }
         replies:
+          - { match: "not say no to [<a>] <food>, not mind <a> <food> | no [le] diría que no a [<a>] <food>, no me vendría mal <a> <food>", set: "offer={food}", say: Good choice. | Buena elección., then: offerFood }
           - &suggestFood
             if: answer=unsure, no turn=question
             say: The Spanish omelet is very good today. | Hoy la tortilla está muy buena.

@@ -18,9 +18,12 @@ slots:
   - name: drink
     many: true
     echo: "{drink} | {drink}"
-    except: <describing> [<a>] <drink>, <drink> <described> | <describing> [<a>] <drink>, <drink> <described>
+    except: <describing> [<a>] <drink>, <drink> <described>, bubble tea | <describing> [<a>] <drink>, <drink> <described>, [un] té de burbujas
     fact: usual_order
-  - { name: size, of: drink, echo: "{size} | {size}" }
+  - name: size
+    of: drink
+    echo: "{size} | {size}"
+    except: "<size> breakfast/lunch/day/meeting/problem/table/group/family/portion, portion is/are [<very>] <size> | ración/raciones/mesa/problema/ciudad [es/son] [<very>/más] <size>"
   - { name: milk, of: drink, echo: "{milk} | {milk}" }
   - { name: sugar, of: drink, echo: "{sugar} | {sugar}" }
   - { name: caffeine, of: drink, for: brewed }
@@ -77,7 +80,7 @@ steps:
     hint: Medium, please. | Mediano, por favor.
     slot: size
     replies:
-      - match: whatever, any [size], does not matter, do not care/mind, you choose | da igual, cualquiera, como quiera, no importa
+      - match: whatever, any size, ^ any $, does not matter, do not care/mind, you choose | da igual, cualquiera, como quiera, no importa
         say: &medium I'll make it a medium, then. | Entonces se lo pongo mediano.
         set: size=medium
       - { if: answer=unsure, say: *medium, set: size=medium }

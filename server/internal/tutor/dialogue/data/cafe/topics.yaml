@@ -9,13 +9,16 @@ topics:
           BC: Are you local, or just passing through? | ¿Vive por aquí o está de paso?
         hint: I live ten minutes away. | Vivo a diez minutos.
         self: I live just above the café. | Yo vivo justo encima de la cafetería.
-        answeredBy: i live, tourist, on vacation/holiday, visiting | vivo, turista, de vacaciones/visita
+        answeredBy: i/we live, tourist, on vacation/holiday, visiting, passing through, just moved, i work near/next/across | vivo, vivimos, turista, de vacaciones/visita/paso, mudado, trabajo (cerca/aquí a el lado)
         replies:
           - match: tourist, vacation, holiday, visit+, passing, trip, traveling | turista, vacaciones, visita, visitando, de paso/viaje
             say: Then I hope you enjoy your stay! | ¡Pues que disfrute de la visita!
             then:
               ask: What do you want to see in the city? | ¿Qué quiere ver en la ciudad?
               hint: I want to see the old town. | Quiero ver el casco antiguo.
+              replies:
+                - match: castle, museum, cathedral, old town, beach, park, flamenco, palace, church | castillo, museo, catedral, casco, playa, parque, flamenco, palacio, iglesia
+                  say: Good choice. It's well worth it. | Buena elección. Merece mucho la pena.
               otherwise: Don't miss the market, either. It's just around the corner. | No se pierda tampoco el mercado. Está aquí al lado.
           - match: near, nearby, local, close, around the corner, <duration> | cerca, por aquí, a el lado, barrio, <duration>
             if: no answer=no
@@ -37,7 +40,8 @@ topics:
           A: Do you get up early? | ¿Usted se levanta pronto?
           BC: Would you call yourself a morning person? | ¿A usted se le da bien madrugar?
         hint: Yes, I get up at seven. | Sí, me levanto a las siete.
-        self: I'm used to it by now. | Yo ya estoy acostumbrada.
+        self: I'm used to it by now. I'm in bed by ten. | Yo ya estoy acostumbrada. Me acuesto a las diez.
+        answeredBy: i get/wake/got/woke up | me levanto/despierto/levanté, madrugo
         ifYes: Then come for the first bread of the day. | Pues venga a probar el primer pan del día.
         ifNo: Luckily, we serve breakfast late too. | Por suerte, también damos desayunos tarde.
       - ask:
@@ -60,6 +64,7 @@ topics:
           BC: What does the rest of your day look like? | ¿Cómo se le presenta el resto del día?
         hint: I'm going to work. | Voy a trabajar.
         self: I'll be here until eight. | Yo estaré aquí hasta las ocho.
+        answeredBy: way/go/going to work, have a meeting/exam/class, must work, start working | voy a trabajar, tengo una/un reunión/examen/clase, tengo que trabajar
         replies:
           - match: work+, office, meeting $ | trabajar+, trabajo, oficina, reunión
             say: I hope work goes quickly today. | Que le sea leve el trabajo.

@@ -6,8 +6,11 @@ classes:
   howLong: how long/far, how much time, far, near, close | cuánto [tiempo] [se] tarda/toma/demora, cuánto tiempo, lejos, cerca, distancia
   advice: recommend, recommendation, suggest, good, best, nice | recomendar+, recomendarme, recomendación, sugerir+, buen, bueno, mejor
   askTaxi: >-
-    (<want>/call/book/order/get/arrange/have) ... taxi/cab/uber, ^ [a/one] taxi/cab, <want> a ride/car to
-    | (<want>/llamar+/pedir+/reservar+/conseguir+/llamarme/pedirme/pídame) ... taxi/uber, ^ [un] taxi
+    (<want>/call/book/order/get/arrange/have/take/find/organize) ... taxi/cab/uber, taxi/cab would be, ^ [a/one] taxi/cab, <want> a ride/car to
+    | (<want>/llamar+/pedir+/reservar+/conseguir+/llamarme/pedirme/pídame/pedirnos/llamarnos/coger/tomar/buscarme/vendría bien/mejor) ... taxi/uber, ^ [un] taxi
+  compensation: >-
+    discount, refund, compensation, compensate+, money back, free night, better/lower/reduce [the] price, pay less, pay [the] full price, something off, reduction
+    | descuento, reembolso, compensación, compensar+, compensarme, devolver+ ... dinero, noche gratis, rebaja, rebajar+/rebajarme/bajar+ ... precio, pagar menos, descontar+, descontarme
   roomOrder: >-
     (<want>/bring/send/order/have/get) [me/up] [<a>] (coffee/tea/sandwich/wine/beer/water/ice/food/something to eat)
     | (<want>/traer+/traerme/subir+/subirme/pedir) [<a>] (café/bocadillo/sándwich/vino/cerveza/agua/hielo/comida/algo de comer)
@@ -16,13 +19,16 @@ classes:
 answers:
   # Meals
   - match: <breakfast> & (vegan/vegetarian/gluten/lactose/halal) [free] [option] | <breakfast> & (vegano/vegetariano/vegetariana/sin gluten/sin lactosa)
-    say: &diets Yes, we have vegan, vegetarian and gluten-free options. | Sí, tenemos opciones veganas, vegetarianas y sin gluten.
+    say: &diets We have vegan, vegetarian, gluten-free and lactose-free options. | Tenemos opciones veganas, vegetarianas, sin gluten y sin lactosa.
   - match: <breakfast> & (in/to) [my/the] room/bed, bring/send [me/us/up] <breakfast> | <breakfast> & en/a la/mi habitación/cama, traer+/traerme/subir+/subirme el <breakfast>
     say: Yes, we can bring breakfast to your room. Just dial nine. | Sí, podemos subirle el desayuno. Solo tiene que marcar el nueve.
+  - match: <breakfast> & (earlier/before seven/at five/at six/very early/to go/take away/box) | <breakfast> & (antes de las siete/más temprano/más pronto/a las cinco/a las seis/para llevar)
+    say: Breakfast starts at seven, but we can pack one for you if you leave earlier. | El desayuno empieza a las siete, pero si sale antes se lo preparamos para llevar.
   - match: <breakfast> & <whatTime> | <breakfast> & <whatTime>
     say:
       A: Breakfast is from seven to half past ten. | El desayuno es de siete a diez y media.
       BC: We serve breakfast from seven to half past ten, on the ground floor. | Servimos el desayuno de siete a diez y media, en la planta baja.
+    set: subject=breakfast
   - match: <breakfast> & (<howMuch>/include+/free/extra/pay/come with) | <breakfast> & (<howMuch>/incluir+/incluido/gratis/aparte/pagar)
     say: Breakfast is included in the price. | El desayuno está incluido en el precio.
     set: subject=breakfast
@@ -32,15 +38,20 @@ answers:
   - match: what ... for/in [the] breakfast, what kind/type of breakfast, buffet | qué hay/tienen/sirven de/para/en [el] <breakfast>, qué incluye/lleva/tiene el desayuno, qué tipo de desayuno, bufé, buffet
     say: It's a buffet with fruit, eggs, bread, ham and coffee. | Es un bufé con fruta, huevos, pan, jamón y café.
   - match: <breakfast> | <breakfast>
+    unless: was, were, loved, liked | estaba, estuvo, era, fue, gustó, encantó
     say: We serve breakfast from seven to half past ten, and it's included. | Servimos el desayuno de siete a diez y media, y está incluido.
     set: subject=breakfast
   - { match: "vegan, vegetarian, gluten, lactose | vegano, vegana, vegetariano, vegetariana, gluten, lactosa", say: *diets }
   - match: room service | servicio de/a [la/el] habitación/cuarto
     say: Room service runs until midnight. Just dial nine. | Hay servicio de habitaciones hasta medianoche. Marque el nueve.
+  - match: <roomOrder> | <roomOrder>, <haveYou> [<a>] agua/café
+    if: mission=check_out
+    unless: where, hot water, minibar, only | dónde, agua caliente, minibar, solo
+    say: Of course. I'll have it brought to you here in the lobby. | Claro. Pido que se lo traigan aquí, al vestíbulo.
   - match: <roomOrder> | <roomOrder>
     unless: where, hot water | dónde, agua caliente
     say: Of course, room service will bring it up. | Claro, se lo sube el servicio de habitaciones.
-  - match: <advice> & restaurant/eat/dinner/food, restaurant near/nearby/around, where ... eat/dinner/lunch | <advice> & restaurante/comer/cenar, restaurante cerca, dónde ... comer/cenar/almorzar
+  - match: <advice> & restaurant/eat/dinner/food, restaurant near/nearby/around, where ... eat/dinner/lunch, somewhere/place/anywhere ... eat/dinner | <advice> & restaurante/comer/cenar/tapas, sitio/lugar ... comer/cenar, restaurante ... cerca, dónde ... comer/cenar/almorzar
     say: Try Casa Carmen, just around the corner. The fish is excellent. | Pruebe Casa Carmen, a la vuelta de la esquina. El pescado es excelente.
   - match: book/reserve a table | reservar/reservarme [una] mesa
     say: Of course, I'll call and book a table for you. | Claro, llamo y le reservo una mesa.
@@ -57,6 +68,9 @@ answers:
     say: It's mirador, like the hotel. It's also written on your key. | Es mirador, como el hotel. También viene escrita en su llave.
   - match: <wifi>, password | <wifi>, contraseña, clave
     say: The wifi is free, and the password is mirador, in small letters. | El wifi es gratis y la contraseña es mirador, en minúsculas.
+  - match: pool & towel/heated/warm/cold/cap/deep/kid/children | piscina & toalla/climatizada/caliente/fría/gorro/profunda/niño
+    say: The pool is heated and safe for children, and there are towels up there. | La piscina es climatizada y segura para niños, y allí hay toallas.
+    set: subject=pool
   - match: pool, swim | piscina, alberca, pileta, nadar
     say: The pool is on the roof. It's free, and open from nine to nine. | La piscina está en la azotea. Es gratis y abre de nueve a nueve.
     set: subject=pool
@@ -65,8 +79,9 @@ answers:
     set: subject=gym
   - match: spa, sauna, massage, jacuzzi | spa, sauna, masaje, jacuzzi
     say: We have a small spa with a sauna. A massage is forty euros. | Tenemos un pequeño spa con sauna. El masaje cuesta cuarenta euros.
-  - match: parking, garage, park my/the/our, i/we park, car park, leave my/the car | aparcamiento, estacionamiento, parking, garaje, aparcar, estacionar, parquear, dejar el/mi coche/carro/auto
+  - match: parking, garage, park my/the/our, i/we park, car park, leave/put my/the/our car | aparcamiento, estacionamiento, parking, garaje, aparcar, estacionar, parquear, aparco, dejar/dejo/dejamos/meter/meto el/mi coche/carro/auto
     say: Our garage is under the hotel. It costs ten euros a day. | Nuestro garaje está debajo del hotel. Cuesta diez euros al día.
+    set: subject=garage
   - match: elevator, lift, stairs | ascensor, elevador, escalera
     say: The elevator is on your right, next to the stairs. | El ascensor está a su derecha, junto a la escalera.
   - match: <whereIs> & toilet/restroom/bathroom, use the toilet/restroom/bathroom | <whereIs> & baño/aseo/servicios, usar el baño
@@ -95,12 +110,13 @@ answers:
   - { match: &whereIsIt "where is it/that [served] $, ^ where $ | dónde (está/es/se sirve) $, ^ dónde $", if: "goal=breakfast, no subject=pool/gym", say: *diningRoom }
   - { match: *whereIsIt, if: subject=pool, say: Take the elevator to the top floor. | Suba en el ascensor a la última planta. }
   - { match: *whereIsIt, if: subject=gym, say: Take the elevator down one floor. | Baje una planta en el ascensor. }
-  - match: &whenIsIt (what time/when) [is it/does it open/does it close/does it start/does it end/does it finish] $ | (qué hora/cuándo) [es/abre/cierra/empieza/termina/se sirve] $
+  - match: &whenIsIt "[until] (what time/when) [is it/does it open/does it close/does it start/does it end/does it finish] $ | (qué hora/cuándo) [es/abre/cierra/empieza/termina/se sirve] $"
     if: subject=breakfast
     say: From seven to half past ten. | De siete a diez y media.
   - { match: *whenIsIt, if: subject=pool, say: From nine in the morning to nine at night. | De nueve de la mañana a nueve de la noche. }
   - match: is it/that free/included, pay/cost/charge extra/more, extra cost/charge, same price, more expensive | es gratis, está incluido/incluida, pagar/cuesta más/extra/algo, coste/costo extra/adicional, mismo precio, más cara
-    unless: parking, spa, minibar, <breakfast>, <wifi>, taxi | aparcamiento, parking, garaje, estacionamiento, spa, minibar, <breakfast>, <wifi>, taxi
+    if: no taxi, no subject=garage
+    unless: parking, spa, minibar, <breakfast>, <wifi>, taxi, more or less | más o menos, aparcamiento, parking, garaje, estacionamiento, spa, minibar, <breakfast>, <wifi>, taxi
     say: There's no extra charge for that. | No tiene ningún coste adicional.
 
   # The room
@@ -110,10 +126,18 @@ answers:
     if: mission=check_in
     say: Yes, we have {room} for {room.price} a night. | Sí, tenemos {room} por {room.price} la noche.
     set: room={room}
-  - match: "[room with/room have] [a] [sea/nice/ocean/good] view/balcony | [habitación/cuarto] [con/tiene] vista/balcón"
+  - match: &view "[room with/room have] [a] [sea/nice/ocean/good] view/balcony | [habitación/cuarto] [con/tiene] vista/balcón"
+    if: mission=room_problem
+    say: Room thirty has a balcony over the garden. | La treinta tiene un balcón que da al jardín.
+  - match: *view
+    if: mission=check_in
     say: I'll give you a room with a balcony. You can see the sea from it. | Le doy una habitación con balcón. Desde allí se ve el mar.
   - match: "[<want>/<haveYou>] [a] quiet room, room quiet/noisy, is it quiet/noisy, face+ the street, light sleeper, street noise | [<want>/<haveYou>] [una] habitación [es] tranquila/silenciosa/ruidosa, es tranquila/ruidosa, da a la calle, sueño [muy] ligero, hay [mucho] ruido"
+    if: mission=check_in
     say: Your room faces the garden, so it's very quiet. | Su habitación da al jardín, así que es muy tranquila.
+  - match: quiet, quieter, noisy, face+ the street | tranquila, silenciosa, ruidosa, da a la calle
+    if: goal=move, turn=question
+    say: The new room faces the garden, so it's very quiet. | La nueva da al jardín, así que es muy tranquila.
   - match: high/higher/top/low/lower floor | piso/planta [más] alto/alta/bajo, último piso
     say: I'll note that, and move you if a room comes free there. | Lo anoto y le cambio si queda libre una habitación allí.
   - match: <askRoom> | <askRoom>
@@ -124,16 +148,21 @@ answers:
     if: mission=check_in
     say: It's room twelve, on the first floor, to the left of the elevator. | Es la doce, en la primera planta, a la izquierda del ascensor.
   - { match: *whereRoom, if: goal=move, say: "It's on the third floor, at the end of the corridor. | Está en la tercera planta, al final del pasillo." }
-  - match: room ready, when can i/we move/go, go up now, move now | habitación [ya] [está] lista, está lista, cuándo puedo cambiarme/subir/entrar/mudarme/ir, subir ya/ahora
+  - match: room ready, when can/do i/we move/go/change, go up now, move (now/right away/today) | habitación [ya] [está] lista, está lista, cuándo puedo cambiarme/subir/entrar/mudarme/ir, subir ya/ahora
+    if: no mission=check_out
     say: The room is ready, so you can go up now. | La habitación está lista, así que puede subir ya.
   - match: air conditioning/conditioner, ac, heating | aire [acondicionado], calefacción
+    if: turn=question/request, no mission=check_out
     say: Every room has heating and air conditioning. The control is by the door. | Todas las habitaciones tienen calefacción y aire acondicionado. El mando está junto a la puerta.
   - match: a/the safe, safe/deposit box, valuables | caja fuerte, objetos de valor
     say: There's a safe inside the closet. | Hay una caja fuerte dentro del armario.
   - match: tv, television, channel, netflix | tele, televisión, canal, netflix
+    if: turn=question/request, no mission=check_out
     unless: like, favorite, do you watch | gusta, favorito
     say: There's a television with channels in several languages. | Hay una televisión con canales en varios idiomas.
   - match: bathtub, bath, private/own bathroom, have a shower | bañera, tina, baño privado, tiene baño/ducha
+    if: no mission=check_out
+    unless: not, cold | no, fría
     say: Every room has its own bathroom, with a bathtub and a shower. | Todas las habitaciones tienen baño propio, con bañera y ducha.
   - match: kitchen, microwave, coffee machine/maker | cocina, microondas, cafetera
     say: There's no kitchen, but the room has a coffee maker. | No hay cocina, pero la habitación tiene cafetera.
@@ -141,16 +170,20 @@ answers:
     if: step=charge
     say: The bill shows two beers and some chocolate from the minibar. | En la factura aparecen dos cervezas y una chocolatina del minibar.
   - match: minibar, mini bar, fridge | minibar, nevera, refrigerador
+    if: no mission=check_out
     say: There's a minibar in the room. Only the water is free. | Hay un minibar en la habitación. Solo el agua es gratis.
   - match: extra bed | cama supletoria/extra/adicional
     say: We can add a bed for twenty euros a night. | Podemos poner una cama supletoria por veinte euros la noche.
   - match: <supply> | <supply>
+    if: no mission=check_out
     say: We can bring {supply} to your room. | Podemos subirle {supply} a la habitación.
-  - match: key | llave
+  - match: (<want>/<canI>/<haveYou>/another/second/extra/spare/two/how) ... key/keycard | (<want>/<haveYou>/otra/segunda/dos/cómo/da/dar/darme) ... llave
+    if: no mission=check_out
     say: Here is a key for you. Just hold it against the door. | Aquí tiene una llave. Solo hay que acercarla a la puerta.
   - match: clean+ [the/my] room, housekeeping, cleaning | limpiar+ [la/mi/el] habitación/cuarto, limpieza
     say: We clean the rooms every day between ten and two. | Limpiamos las habitaciones todos los días entre las diez y las dos.
-  - match: fix, repair, send someone/somebody, someone/somebody come/look/check, technician, plumber | arreglar+, arreglarlo, arreglarla, reparar+, mandar/enviar [a] alguien, técnico, fontanero, plomero
+  - match: fix, fixed, repair, repaired, send someone/somebody, someone/somebody come/look/check, technician, plumber | arreglar+, arreglarlo, arreglarla, reparar+, mandar/enviar [a] alguien, técnico, fontanero, plomero
+    if: mission=room_problem
     say: The technician will go up as soon as he arrives, at around ten. | El técnico subirá en cuanto llegue, sobre las diez.
   - match: how long [will/does] [it/that] [take] $ | cuánto [tiempo] [va a/van a] tardar/tarda/tardan/tardará $
     if: mission=room_problem
@@ -163,33 +196,51 @@ answers:
 
   # Dates and payment
   - match: late (check out/checkout), (check out/leave/stay) late/later, keep the room | salir/irme/quedarme [un poco] más tarde, salida tardía, dejar la habitación más tarde, (check out/checkout) [más] tarde
-    say: Yes, you can keep the room until two at no charge. | Sí, puede quedarse en la habitación hasta las dos sin coste.
+    say: You can keep the room until two at no charge. | Puede quedarse en la habitación hasta las dos sin coste.
   - match: check out, checkout, <whatTime> & leave | check out, checkout, <whatTime> & salida/salir/dejar/irme
+    unless: flight, plane, airport, taxi, bus, train, tour | vuelo, avión, aeropuerto, taxi, autobús, tren, visita
     say: Checkout is at noon. | Hay que dejar la habitación a las doce.
+  - match: (what time/when) ... (leave/set off/go), enough time, (make it/get there/arrive/be there) (in/on) time, will i make it | (qué hora/cuándo) ... salir/irme/irnos/salgo, me/nos da/dará tiempo, llego/llegaré/llegamos/llegar a tiempo
+    if: mission=check_out, goal=leave
+    say: The airport is twenty-five minutes away. Leave two and a half hours before your flight. | El aeropuerto está a veinticinco minutos. Salga dos horas y media antes del vuelo.
+  - match: traffic | tráfico, atasco
+    if: no smallTalk
+    say: There's little traffic at this hour. | A esta hora hay poco tráfico.
   - match: (<whatTime>/early) & <checkIn> | <whatTime> & (<checkIn>/entrada)
     say: Rooms are ready from two, or earlier if we can manage it. | Las habitaciones están listas desde las dos, o antes si podemos.
-  - match: (another/extra/more/one more) night/day, night/day more, stay longer, extend | otra noche, noche/día más/extra, más noches/días/tiempo, alargar, extender, ampliar
+  - match: (another/extra/more/one more) night/day, night/day more, stay longer, extend | otra noche, noche/día más/extra, más noches/días, quedarme/quedarnos más tiempo, alargar, extender, ampliar
+    unless: not, like this/that | no, así
     say: Yes, you can stay longer at the same rate. | Sí, puede quedarse más tiempo con la misma tarifa.
   - match: cancel, cancellation, change my/the reservation/booking/dates, leave early/earlier | cancelar, cancelación, anular, cambiar/modificar la/mi/las reserva/fechas, irme antes
     say: You can change or cancel a reservation for free until the day before. | Puede cambiar o cancelar una reserva gratis hasta el día anterior.
-  - match: &compensation discount, refund, compensation, compensate+, money back, free night, cheaper, better/lower price | descuento, reembolso, compensación, devolver+ ... dinero, noche gratis, más barato/barata, rebaja
+  - match: <compensation>, cheaper | <compensation>, más barato/barata
     if: no mission=check_in
     say: For the trouble, I can take twenty percent off one night. | Por las molestias, puedo descontarle el veinte por ciento de una noche.
-  - { match: *compensation, say: "Our cheapest room is seventy euros, and from five nights you get ten percent off. | La más barata cuesta setenta euros, y a partir de cinco noches hay un diez por ciento de descuento." }
-  - { match: &total "<howMuch>, total, rate | <howMuch>, total, tarifa", if: taxi, say: "A taxi is about thirty euros to the airport, and ten in town. | El taxi cuesta unos treinta euros al aeropuerto, y diez por la ciudad." }
+  - { match: "<compensation>, cheaper | <compensation>, más barato/barata", say: "Our cheapest room is seventy euros, and from five nights you get ten percent off. | La más barata cuesta setenta euros, y a partir de cinco noches hay un diez por ciento de descuento." }
+  - { match: &total "<howMuch>, total, rate | <howMuch>, total, tarifa", if: "taxi, no step=pay", say: "A taxi is about thirty euros to the airport, and ten in town. | El taxi cuesta unos treinta euros al aeropuerto, y diez por la ciudad." }
   - { match: *total, unless: &priced "parking, garage, spa, massage, laundry, pool, gym, <wifi> | aparcamiento, estacionamiento, parking, garaje, spa, masaje, lavandería, piscina, gimnasio, <wifi>", if: corrected, say: It's two hundred euros in total. | Son doscientos euros en total. }
   - { match: *total, unless: *priced, if: mission=check_out, say: "With the minibar, it's two hundred and twenty euros. | Con el minibar, son doscientos veinte euros." }
   - { match: *total, unless: *priced, if: mission=room_problem, say: There's no extra charge for that. | No tiene ningún coste adicional. }
   - { match: *total, unless: *priced, say: "It's {room.price} a night, with breakfast. | Son {room.price} la noche, con desayuno." }
   - { match: *total, unless: *priced, say: "A single is seventy euros a night, and a double is ninety-five. | La individual cuesta setenta euros la noche, y la doble, noventa y cinco." }
   - match: take/accept/pay/use ... <payment> | aceptar+/admitir+/pagar/usar ... <payment>
+    unless: taxi, driver, use your/the phone | taxi, taxista, conductor
     say: Yes, you can pay {payment}. | Sí, puede pagar {payment}.
     set: payment={payment}
+  - match: taxi/cab/driver & <payment>/pay | taxi/taxista/conductor & <payment>/pagar+
+    unless: <askTaxi> | <askTaxi>
+    say: You pay the driver, in cash or by card. | Se paga al taxista, en efectivo o con tarjeta.
+  - match: child/baby/car seat, big/bigger/large taxi/car, van | silla/sillita de/para niño/bebé, sillita, taxi/coche [más] grande, furgoneta
+    if: taxi
+    say: I'll tell the taxi company. | Se lo digo a la compañía de taxis.
+  - match: split, half & cash/card, two cards | dividir+, mitad & efectivo/tarjeta, dos tarjetas
+    say: Of course, we can split the payment. | Claro, podemos dividir el pago.
   - match: pay now/later/when/at, when ... pay, deposit | pago/pagar ahora/después/luego, cuándo ... pago/pagar/paga, depósito, fianza
+    if: no mission=check_out
     say: You pay when you leave, and there's no deposit. | Se paga a la salida, y no hay que dejar fianza.
   - match: tax, vat | impuesto, iva, tasa
     say: All taxes are included. | Todos los impuestos están incluidos.
-  - match: receipt, invoice, copy, see the bill, email it/me | recibo, factura, copia, comprobante, ver la cuenta
+  - match: receipt, invoice, a copy, see the bill, email it/me, by email, company name | recibo, factura, copia, comprobante, ver la cuenta, por correo, nombre de la/mi empresa
     say: Of course. I'll print the bill and email you a copy. | Claro. Le imprimo la factura y le envío una copia por correo.
   - match: dollars, pounds, exchange, change money, atm, cash machine, bank | dólares, libras, cambiar dinero, casa de cambio, cajero, banco
     say: We only handle euros, but there's a bank with a cash machine across the street. | Solo trabajamos con euros, pero enfrente hay un banco con cajero.
@@ -197,7 +248,7 @@ answers:
   # Services
   - match: leave/store/keep/hold ... <bags>, <bags> storage/room | dejar/guardar/guardarme/guardan ... <bags>, consigna
     say: Of course, we can keep your luggage here for free. | Claro, le guardamos el equipaje aquí sin coste.
-  - match: help/carry/move/bring/take ... <bags> | ayuda/ayudar/ayudarme/subir/llevar/bajar ... <bags>
+  - match: help/carry/move/bring/take ... <bags>, help/carry/move ... my/our things/stuff | ayuda/ayudar/ayudarme/subir/llevar/bajar/trasladar ... <bags>, ayuda/ayudar/ayudarme/llevar/trasladar/mover ... cosas
     say: Of course, my colleague Pablo will carry your luggage. | Claro, mi compañero Pablo le lleva el equipaje.
   - match: wake & <time> | (despertar+/despertarme/despertador) & <time>
     say: Of course, we'll wake you {time}. | Claro, le despertamos {time}.
@@ -206,8 +257,8 @@ answers:
     then: wakeTime
   - match: manager, supervisor, your boss, complaint form | gerente, director, directora, encargado, responsable, su jefe, hoja de reclamaciones
     say: The manager comes in at ten. I'll ask her to contact you. | La directora llega a las diez. Le pido que hable con usted.
-  - match: message, package, parcel, letter, mail | mensaje, paquete, recado
-    say: Nothing has arrived for you yet. I'll let you know. | Todavía no ha llegado nada para usted. Yo le aviso.
+  - match: any/a message/letter/mail, package, parcel | algún/un mensaje, paquete, recado
+    say: If anything arrives for you, I'll let you know. | Si llega algo para usted, yo le aviso.
   - match: doctor, hospital | médico, doctor, hospital
     say: I can call a doctor to the hotel. She usually comes within half an hour. | Puedo llamar a una médica. Suele venir al hotel en media hora.
   - match: review, feedback | reseña, dejar una opinión
@@ -233,7 +284,8 @@ answers:
   - match: shuttle, transfer | traslado, lanzadera
     say: We have no shuttle, but a taxi to the airport is thirty euros. | No tenemos traslados, pero un taxi al aeropuerto cuesta treinta euros.
     then: offerTaxi
-  - match: <destination> | <destination>
+  - match: (<whereIs>/how/get/go/way/bus/train) & <destination>, ^ [and] [to] [the] <destination> $ | (<whereIs>/cómo/ir/llegar/autobús/tren) & <destination>, ^ [y] [a] [el/la] <destination> $
+    if: turn=question/request
     unless: <askTaxi>, like the | <askTaxi>, gusta
     say: Bus number five goes to {destination}. By taxi it's about {destination.ride}. | El autobús cinco va a {destination}. En taxi son unos {destination.ride}.
     set: destination={destination}
@@ -243,7 +295,8 @@ answers:
     say: There's a place next door that rents cars and bikes. | Aquí al lado alquilan coches y bicicletas.
   - match: map | mapa, plano
     say: Here is a map. The hotel is right here. | Aquí tiene un mapa. El hotel está justo aquí.
-  - match: what ... see/visit, (what to/things to/what can i/what can we) do, places to, sights, sightseeing, attraction, recommend, museum | qué ... ver/visitar, qué [se] puedo/puede/podemos hacer, lugares, sitios, recomendar+, museo
+  - match: what ... see/visit, (what to/things to/what can i/what can we) do, places to, sights, sightseeing, attraction, recommend, museum, cathedral | qué ... ver/visitar, qué [se] puedo/puede/podemos hacer, lugares, sitios, recomendar+, museo, catedral
+    if: no step=problem/move/charge/roomType
     unless: movie, book, music, series | película, libro, música, serie
     say: Don't miss the cathedral and the art museum. Both are a ten-minute walk away. | No se pierda la catedral y el museo de arte. Están a diez minutos a pie.
   - match: tour, excursion, guide, tickets | excursión, tour, visita guiada, guía, entradas
@@ -255,8 +308,9 @@ answers:
   - match: safe to/at/here/around, area/neighborhood safe, dangerous | zona/barrio [es] segura/seguro, es seguro/segura, peligroso
     say: It's a very safe area, even at night. | Es una zona muy segura, incluso de noche.
   - match: weather, rain, forecast | qué tiempo, clima, llover, lloverá
+    if: turn=question
     say: The forecast says it will be sunny all week. | Dicen que hará sol toda la semana.
-  - match: address | dirección
+  - match: your/the/hotel address | la/su dirección
     say: We're at number eight, Calle Mayor. Here is our card. | Estamos en la calle Mayor, número ocho. Tome nuestra tarjeta.
   - match: how many rooms/stars, how old is the/this hotel/building, hotel full/busy | cuántas habitaciones/estrellas, hotel [está/es] lleno/antiguo
     say: We're a three-star hotel with forty rooms, in a century-old building. | Somos un hotel de tres estrellas con cuarenta habitaciones, en un edificio centenario.
@@ -266,15 +320,15 @@ answers:
     say: Yes, this is the front desk of the Hotel Mirador. | Sí, esta es la recepción del Hotel Mirador.
   - match: see/show ... room first, <canI> see the room | <canI> ver la/el habitación/cuarto, enseñarme/mostrarme la/el habitación/cuarto
     say: Of course. Pablo will show you the room. | Claro. Pablo le enseña la habitación.
-  - match: how big/large, room big/small/large, size of, what kind of bed/room, room have a ... bed | habitación/cuarto es grande, es grande la habitación, cuántos metros, cómo es la/el habitación/cuarto, qué tipo de cama/habitación
+  - match: how big/large, is the/my room big/small/large, is it big/bigger/smaller, same size, size of, what kind of bed/room, room have a ... bed | habitación/cuarto es grande, es grande la habitación, cuántos metros, cómo es la/el habitación/cuarto, qué tipo de cama/habitación
     say: It's about twenty-five square meters, with a big bed and a desk. | Tiene unos veinticinco metros cuadrados, con cama grande y escritorio.
-  - match: visitor, have/bring/invite a friend/guest | visitas, invitar, traer [a] un amigo
+  - match: visitor, bring/invite a friend/guest, friend ... (come up/visit me/stay) | recibir visitas, invitar, traer [a] un amigo
     say: Visitors are welcome until eleven at night. | Puede recibir visitas hasta las once de la noche.
-  - match: form, sign, fill | formulario, firmar, firmo, rellenar, llenar
+  - match: a/the/this/any form, (i/to) sign, fill in/out | formulario, firmar, firmo, rellenar, llenar
     say: I only need your signature here. | Solo necesito su firma aquí.
   - match: passport back, why ... passport, keep my passport | devuelve/devolver ... pasaporte, por/para qué ... pasaporte
     say: The law requires us to register it. Here is your passport back. | La ley nos obliga a registrarlo. Aquí le devuelvo su pasaporte.
-  - match: tip, tipping | propina
+  - match: (leave/give) a tip, i/to tip, tipping | propina
     say: Tips aren't expected here, but they're always appreciated. | Aquí la propina no es obligatoria, pero siempre se agradece.
   - match: nightlife, nightclub, go out, flamenco, dancing | vida nocturna, discoteca, salir de noche/fiesta, flamenco, bailar
     if: no smallTalk
@@ -288,18 +342,34 @@ answers:
     say: You can leave the key here with me. | Puede dejarme la llave aquí.
   - match: is it/that clean/better/okay, does ... work, have hot water | está limpia/limpio, es mejor, funciona [bien] todo/la/el, tiene agua caliente
     if: goal=move, no smallTalk
-    say: Yes, I checked room thirty myself this morning. | Sí, yo misma he revisado la treinta esta mañana.
+    say: I checked room thirty myself this morning, and everything works. | Yo misma he revisado la treinta esta mañana, y todo funciona.
+  - match: why, what happened, how is/can/could this/that/it, is it/this/that normal, always ... noisy/like, every night | por qué, qué [ha] pasó/pasado/pasa, cómo (es posible/puede ser), es normal, siempre ... ruido/así, todas las noches
+    if: mission=room_problem, no smallTalk, turn=question
+    say: It isn't normal. The boiler broke down, and there's a festival in the street this week. | No es lo normal. Se ha averiado la caldera, y esta semana hay fiestas en la calle.
+  - match: why, what happened, how did/can/could this/that/it, who ... drank/took/used, happen+ often | por qué, qué [ha] pasó/pasado, cómo (es posible/puede ser/ha pasado), pasa (mucho/a menudo)
+    if: corrected, no smallTalk, turn=question
+    say: The charge belonged to another room. It rarely happens, and I'm sorry. | El cargo era de otra habitación. Casi nunca pasa, y lo siento.
+  - match: how many nights, what does ... include, what is included, two hundred for | cuántas noches, qué incluye
+    if: mission=check_out
+    say: The two hundred euros cover your whole stay, with breakfast and taxes. | Los doscientos euros cubren toda su estancia, con desayuno e impuestos.
+  - match: (book/reserve/reservation/come back/same room) & (next/again/summer/year) | (reservar/reserva/volver/misma habitación) & (próximo/próxima/que viene/verano/otra vez)
+    if: mission=check_out
+    say: We'd love to have you back. Write to us, and we'll give you the best price. | Nos encantará que vuelva. Escríbanos y le daremos el mejor precio.
 
 fallbackAnswers:
   - match: <haveYou> | <haveYou>
     if: no smallTalk
     say: I'm not sure we have that, but I'll find out for you. | No sé si tenemos, pero se lo averiguo.
-  - match: <canI>, <canYou> | <canI>, <canYou>
+  - match: <canYou> | <canYou>
     if: no smallTalk
-    say: I think so, but let me check with the manager. | Creo que sí, pero déjeme consultarlo con la directora.
-  - match: <whereIs> | <whereIs>
+    unless: tell, explain, recommend | decir, decirme, explicar, explicarme, recomendar, recomendarme
+    say: Of course, I'll take care of it. | Claro, yo me encargo.
+  - match: <canI> | <canI>
     if: no smallTalk
-    say: I'm not sure where that is. I'll look it up for you. | No sé bien dónde está. Ahora se lo busco.
+    say: That should be no problem. | No creo que haya problema.
+  - match: <whereIs>, how ... get/go to, near/around here, nearby | <whereIs>, cómo ... ir/llegar, cerca de aquí, por aquí
+    if: no smallTalk
+    say: I'll look it up and mark it on a map for you. | Ahora lo busco y se lo marco en un plano.
   - if: no smallTalk
     unless: you, your | usted, tú, te, su, le gusta
     say:

@@ -13,8 +13,8 @@ classes:
     check/checking out, checkout, am/are leaving, i/we leave, <want> (leave/pay/settle), (<want>/<canI>/<canYou>) ... bill, ^ the/my bill, return/is/are the/my key
     | check out, checkout, dejar/dejo/dejamos la/el/mi habitación/cuarto/hotel, hacer/registrar la/mi salida, me voy/marcho, nos vamos/marchamos, irme, irnos, <want> salir/pagar, salgo hoy, la/mi cuenta/factura, devolver/tiene/está la llave
   dispute: >-
-    not/never ... (use+/take+/drink+/eat+/touch+/open+/order+/consume+/minibar/mini bar), not have anything, took/drank/had/ate nothing, mistake, error, wrong, not [be] correct/right/mine/true/possible, incorrect, remove, take ... off, overcharged, only had/took/drank, no minibar
-    | no/nunca ... (usar+/tomar+/beber+/comer+/tocar+/abrir+/consumir+/utilizar+/coger+/minibar), error, equivocar+, equivocación, está mal, no es correcto/correcta/mío/verdad/posible, no puede ser, incorrecto, incorrecta, quitar+, de más, solo tomé/bebí, minibar no
+    not/never ... (use+/take+/drink+/eat+/touch+/open+/order+/consume+/minibar/mini bar), not have anything, took/drank/had/ate nothing, mistake, error, wrong, not [be] correct/right/mine/true/possible, incorrect, remove, take ... off, overcharged, only had/took/drank, no minibar, what/which minibar, someone/somebody else, previous guest, not me, not even
+    | no/nunca ... (usar+/tomar+/beber+/comer+/tocar+/abrir+/consumir+/utilizar+/coger+/minibar), error, equivocar+, equivocación, está mal, no es correcto/correcta/mío/verdad/posible, no puede ser, incorrecto, incorrecta, quitar+, de más, solo tomé/bebí, minibar no, qué minibar, ni [lo] [he] abierto/tocado/abrí/toqué, ni siquiera, no fui yo, no me cuadra, otro cliente/huésped
 
 missions:
   - id: check_in

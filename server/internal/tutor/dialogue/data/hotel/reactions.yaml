@@ -3,11 +3,11 @@ classes:
     not/no [<word>] (work+/function+/turn on/open/close/flush/lock/drain), broken, broke, stopped working, out of order, leak+, blocked, clogged, stuck, dripping, keeps dropping/disconnecting, strange/weird sound
     | no [se/me] (funcionar+/va/sirve/enciende/prende/abre/cierra/trabaja/anda/enfría), tampoco funciona, roto, rota, estropeado, estropeada, averiado, averiada, descompuesto, dañado, dañada, gotea, atascado, atascada
   noise: >-
-    noise, noisy, loud, party, shouting, not/no sleep, not close my/an eye, barely/hardly slept, kept me up/awake
-    | ruido, ruidoso, ruidosa, fiesta, gritos, música [muy] alta, no [he] [puedo/pude/podido/podía] dormir/dormí/dormido, pegar/pegado ojo
+    noise, noisy, loud, party, shouting, screaming, singing, snoring, barking, construction, thin walls, walls are [<very>] thin, hear everything, not/no sleep, not get any/much sleep, sleep a wink, not close my/an eye, barely/hardly slept, kept me up/awake
+    | ruido, ruidoso, ruidosa, fiesta, gritos, gritando, cantando, obras, jaleo, escándalo, se oye todo, música [muy] alta, no [he] [puedo/pude/podido/podía] dormir/dormí/dormido, pegar/pegado ojo
   coldWater: >-
-    no/not [have/get/any] [any] hot/warm water, water/shower ... cold/freezing, cold water/shower, water/shower is/was not hot/warm
-    | no ... agua caliente, sin agua caliente, agua/ducha/regadera ... fría/frío/helada, agua no está/sale caliente
+    no/not [have/get/any] [any] hot/warm water, water/shower ... cold/freezing/icy/lukewarm, cold/freezing/icy water/shower, water/shower is/was not hot/warm
+    | no ... agua caliente, sin agua caliente, agua/ducha/regadera ... fría/frío/helada/congelada/templada, agua caliente no, ducha no [es/está] caliente, agua no está/sale caliente
   dirty: dirty, filthy, not [very/been] clean/cleaned, stain+, smell+ [<very>] bad/of/like/terrible, bad/strange smell, stink+, mold, hair in | sucio, sucia, no está limpia/limpio, no han limpiado, mancha, huele [muy] mal/a/fatal, olor, moho, pelos
   pests: cockroach, bug, bedbug, insect, mouse, mice, rat, spider, mosquito, ants | cucaracha, bicho, chinche, insecto, ratón, rata, araña, mosquito, hormiga
   coldRoom: room/it is/was [still] [<very>] cold/freezing, <iAm> [<very>] cold/freezing | habitación/cuarto está/es/estaba [<very>] fría/frío/helada, hace/tengo/hacía [<very>] frío
@@ -21,6 +21,7 @@ classes:
   praise: >-
     hotel/room/stay/everything/view/staff/lobby is/was/looks/were [<very>] beautiful/nice/lovely/great/perfect/wonderful/excellent/amazing, beautiful/nice/lovely/great/wonderful hotel/stay/place/lobby, love/loved/enjoyed the/this/my/our hotel/stay
     | hotel/habitación/estancia/todo/vista (es/fue/estuvo/ha sido/ha estado) [<very>] bonito/bonita/precioso/preciosa/genial/perfecto/excelente, bonito/lindo hotel, hotel tan/más bonito, me encanta/encantó/gusta el/este hotel
+  departure: flight, plane, my/our train | vuelo, avión, mi/nuestro tren
   prepaid: already paid, paid (online/already/in advance), prepaid | ya [lo/la] (pagué/he pagado/está pagado/está pagada), pagué por internet/adelantado
 
 news:
@@ -64,10 +65,10 @@ reactions:
   - match: honeymoon, anniversary, just married | luna de miel, aniversario, recién casados
     say: Congratulations! We have a bottle of cava for you. | ¡Enhorabuena! Tenemos una botella de cava para ustedes.
   - match: here for/on business/work, business trip, conference | por trabajo/negocios, viaje de trabajo/negocios, congreso, conferencia
-    if: no smallTalk
+    if: mission=check_in, no smallTalk, turn=statement
     say: If you need to work, there's a quiet lounge on this floor. | Si necesita trabajar, hay una sala tranquila en esta planta.
   - match: first time, here on/for vacation/holiday | primera vez, de vacaciones
-    if: no smallTalk
+    if: mission=check_in, no smallTalk
     say: You'll love the city. Here is a map. | Le va a encantar la ciudad. Aquí tiene un mapa.
   - match: i/we have a [rental] car, came by car, my car is | tengo/tenemos [un] coche/carro/auto, venido/vine en coche/carro, mi coche/carro está
     if: no smallTalk
@@ -78,6 +79,7 @@ reactions:
   - match: allergic, allergy, <iAm> vegetarian/vegan/celiac | alérgico, alérgica, alergia, soy vegetariano/vegetariana/vegano/vegana/celíaco/celíaca
     say: Thank you for telling me. I'll let the staff know. | Gracias por avisar. Se lo comunico al personal.
   - match: confirmation/booking/reservation number/code/email | número/código/correo de reserva/confirmación
+    if: mission=check_in, turn=statement
     say: Thank you, that helps me find it. | Gracias, así la encuentro enseguida.
     set: booked
   - match: my <relative> (is coming/will come/arrives/will arrive/is arriving/comes) | mi <relative> llega/viene/llegará/vendrá
@@ -122,8 +124,11 @@ reactions:
     unless: outside, <broken> | fuera, <broken>
     say: I'm sorry. I'll have the air conditioning checked. | Lo siento. Pido que revisen el aire acondicionado.
   - match: <badBed> | <badBed>
+    if: no smallTalk, no mission=check_in
+    unless: <want>, like, loved | <want>, gusta
     say: I'm sorry that the bed was uncomfortable. | Siento que la cama sea incómoda.
   - match: <wrongRoom> | <wrongRoom>
+    if: no smallTalk
     say: I'm sorry that the room isn't what you expected. | Siento que la habitación no sea lo que esperaba.
   - match: <lacking> <supply> | <lacking> <supply>
     say: I'm sorry. We'll bring you {supply} right away. | Perdone. Ahora mismo le subimos {supply}.
@@ -146,16 +151,28 @@ reactions:
     say: You have every reason to complain, and I apologize. | Tiene toda la razón en quejarse, y le pido disculpas.
   - match: nobody/one came/answered/come, already called/told/asked, second/third time, called ... times/twice | nadie vino/contestó/contesta, no vino/contesta nadie, ya llamé/avisé, segunda/tercera vez que
     say: I apologize, someone should have helped you. I'll handle it myself. | Le pido disculpas, alguien debería haberle atendido. Me encargo yo.
-  - match: left/forgot ... in the/my room | dejé/dejado/olvidé/olvidado ... en la/mi/el habitación/cuarto
+  - match: >-
+      left/forgot ... (in the/in my/in our) room/bathroom/safe/closet, left/forgot ... upstairs, look/search/check in the/my/our room
+      | dejé/dejado/olvidé/olvidado/dejó ... (en la/en mi/en el) habitación/cuarto/baño/armario/caja, dejé/dejado/olvidé ... arriba, buscar+/mirar+/buscarlo en la/el/mi habitación/cuarto
+    if: turn=statement/question/request
     unless: key | llave
-    say: Don't worry, my colleague will go up and get it. | No se preocupe, mi compañero sube a buscarlo.
-  - match: stolen, stole, robbed, is missing | robado, robaron, robó, desaparecido
+    say: Don't worry, my colleague will go up and look for it. | No se preocupe, mi compañero sube a buscarlo.
+    stay: true
+  - match: stolen, stole, robbed | robado, robaron, robó
     say: I'm so sorry. I'll call security, and we'll help you report it. | Cuánto lo siento. Llamo a seguridad y le ayudamos a denunciarlo.
+
+  - match: (<want>/should/expect/deserve/hope/at least) & <compensation> | (<want>/debería/deberían/espero/merezco/por lo menos/a el menos) & <compensation>
+    if: no mission=check_in, no smallTalk
+    say: For the trouble, I can take twenty percent off one night. | Por las molestias, puedo descontarle el veinte por ciento de una noche.
+  - match: have/is a/an/my [important/big] meeting/interview/exam/presentation/conference/wedding, have to work | tengo una/un reunión/entrevista/examen/presentación/congreso/boda, tengo que trabajar
+    if: mission=room_problem, no smallTalk
+    say: And on such an important day! We'll sort it out quickly. | ¡Y en un día tan importante! Lo resolvemos enseguida.
+    stay: true
 
   # Paying and leaving
   - match: <askTaxi> & <destination> & <time> | <askTaxi> & <destination> & <time>
     if: turn=statement/question/request
-    unless: flight, my train | vuelo, mi tren
+    unless: <departure> | <departure>
     say: Of course, a taxi to {destination} {time}. | Claro, un taxi a {destination} {time}.
     set: taxi, destination={destination}, pickup={time}
   - match: <askTaxi> & <destination> | <askTaxi> & <destination>
@@ -181,8 +198,9 @@ reactions:
   - match: <very> expensive, that is expensive, too much $ | <very> caro/cara, qué caro, es mucho/demasiado $
     if: no smallTalk
     say: I understand. The price does include breakfast and the pool. | Lo entiendo. Eso sí, el precio incluye el desayuno y la piscina.
-  - match: in a hurry/rush, running late, my flight/train leaves/is | tengo [mucha] prisa, mi vuelo/tren sale/es
-    if: no smallTalk, no step=taxiTime
+  - match: in a [bit of a] hurry/rush, running late, my flight/train leaves/is | tengo [mucha/un poco de] prisa, mi vuelo/tren sale/es
+    if: no smallTalk, no step=taxiTime/nights/taxiDestination
+    unless: <askTaxi> | <askTaxi>
     say: Don't worry, this won't take long. | No se preocupe, no tardamos nada.
   - match: will come/be back, will recommend, good review | volveré, volveremos, voy a volver/recomendar, buena reseña
     if: mission=check_out
@@ -191,6 +209,7 @@ reactions:
     say: It's our pleasure. | Es un placer.
     stay: true
   - match: <iAm> [<very>] hungry/starving | tengo/tenemos [<very>] hambre
+    unless: restaurant, where, <breakfast> | restaurante, dónde, <breakfast>
     say: Our restaurant is open, here on the ground floor. | Nuestro restaurante está abierto, aquí en la planta baja.
   - match: visit+/see my/our <relative> | visitar+/ver a mi/nuestro/nuestra <relative>
     if: no smallTalk
@@ -203,8 +222,9 @@ reactions:
 
 fallbackReactions:
   - match: <breakfast> | <breakfast>
-    if: no smallTalk
+    if: no smallTalk, no mission=check_out
     say: Breakfast is included, from seven to half past ten. | El desayuno está incluido, de siete a diez y media.
-  - match: <want> | <want>
+  - match: <want> <a>/another/more | <want> <a>/otro/otra/más
     if: no smallTalk
+    unless: <breakfast> | <breakfast>
     say: I'll see what I can do. | Veré qué puedo hacer.

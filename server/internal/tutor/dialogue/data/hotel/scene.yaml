@@ -29,6 +29,7 @@ slots:
   - name: pickup
     list: time
     cue: taxi/cab ... <time> | taxi ... <time>
+    except: <departure> ... <time> | <departure> ... <time>
 
 lists:
   room:
@@ -96,6 +97,10 @@ lists:
     - { say: the airport | el aeropuerto, price: 30, texts: { ride: twenty-five minutes | veinticinco minutos } }
     - { say: the station | la estación, also: "train/bus/railway station | terminal de autobuses", price: 10, texts: { ride: ten minutes | diez minutos } }
     - { say: the city center | el centro, also: "center, centre, downtown, old town | casco antiguo", price: 7, texts: { ride: five minutes | cinco minutos } }
+    - { say: the convention center | el palacio de congresos, also: "congress/conference/exhibition/convention center/centre/hall | centro de congresos/convenciones, feria", price: 12, texts: { ride: fifteen minutes | quince minutos } }
+    - { say: the mall | el centro comercial, also: shopping center/centre | -, price: 10, texts: { ride: ten minutes | diez minutos } }
+    - { say: the stadium | el estadio, price: 12, texts: { ride: fifteen minutes | quince minutos } }
+    - { say: the university | la universidad, price: 10, texts: { ride: ten minutes | diez minutos } }
     - { say: the beach | la playa, price: 12, texts: { ride: fifteen minutes | quince minutos } }
     - { say: the port | el puerto, also: harbor | -, price: 12, texts: { ride: fifteen minutes | quince minutos } }
 
@@ -142,12 +147,14 @@ steps:
     hint: Yes, here is my passport. | Sí, aquí tiene mi pasaporte.
     answeredBy: (here/this) is my passport/id | aquí tiene/está mi/el pasaporte/dni/documento
     replies:
+      - match: here (you are/you go/it is/is), there you, found it | aquí [lo] tiene/está, tome, tenga, lo encontré
+        unless: license, licence, id | carné, carnet, licencia, dni
+        say: &documentOkay Thank you, everything is in order. | Gracias, todo está en orden.
       - match: lost, stolen, not find/have, forgot, left, in the/my car/taxi/suitcase/bag, my <relative> has | perdí, perdido, robado, robaron, no [lo] encuentro/tengo, olvidé, dejé, en el/la/mi coche/carro/taxi/maleta, tiene mi <relative>
         say: &showLater Don't worry. Any document with a photo will do, and you can bring it later. | No se preocupe. Sirve cualquier documento con foto, y puede traerlo más tarde.
       - match: license, licence, id, identity | carné, carnet, licencia, dni, cédula, identidad
         say: Yes, that will do. Thank you. | Sí, con eso basta. Gracias.
-      - match: here, there you | aquí, tome, tenga, acá
-        say: &documentOkay Thank you, everything is in order. | Gracias, todo está en orden.
+      - { match: "here | aquí, acá", if: turn=statement, say: *documentOkay }
     ifYes: *documentOkay
     ifNo: *showLater
   luggage:
@@ -191,13 +198,14 @@ steps:
     replies:
       - match: <noise> | <noise>
         say: I'm sorry about the noise. Next time we'll give you a quieter room. | Siento lo del ruido. La próxima vez le daremos una habitación más tranquila.
-      - match: <roomProblem>, but, bad, terrible, awful, not [very/so] good/great, so so | <roomProblem>, pero, mal, mala, fatal, regular, más o menos
+      - match: <roomProblem>, but, although, though, except, apart from, only thing, bad, terrible, awful, not [very/so] good/great, so so | <roomProblem>, pero, aunque, salvo, excepto, lo único, mal, mala, fatal, regular, más o menos
         unless: not bad, no problem | nada mal, ningún problema, sin problema
         say: &sorryStay I'm sorry it wasn't perfect. I'll tell the manager. | Siento que no haya sido perfecto. Se lo diré a la directora.
-      - match: good, great, nice, lovely, perfect, wonderful, excellent, fine, alright, all right, okay, amazing, comfortable, loved | bien, buena, estupendo, fenomenal, maravilloso, amable, genial, perfecto, perfecta, excelente, encantado, encantó, cómoda, bonito, gustó
+      - match: good, great, nice, lovely, perfect, wonderful, excellent, fine, alright, all right, okay, amazing, comfortable, loved, liked, delicious, fantastic, beautiful, enjoyed | riquísimo, delicioso, fantástico, precioso, preciosa, bien, buena, estupendo, fenomenal, maravilloso, amable, genial, perfecto, perfecta, excelente, encantado, encantó, cómoda, bonito, gustó
         say: &gladStay I'm so glad you enjoyed it. | Me alegro mucho de que le haya gustado.
     ifYes: *gladStay
     ifNo: *sorryStay
+    otherwise: Thank you for telling me. | Gracias por decírmelo.
   pay:
     ask:
       A: Cash or card? | ¿En efectivo o con tarjeta?
@@ -254,7 +262,5 @@ steps:
       - Do you need anything else? | ¿Necesita alguna otra cosa?
     hint: No, that's all, thank you. | No, eso es todo, gracias.
     answeredBy: that is all/everything, nothing else | es todo, nada más
-    replies:
-      - { match: "^ yes $ | ^ sí $", if: wordCount<3, say: "Of course, tell me. | Claro, dígame.", stay: true, wait: true }
-    ifYes: Very good. | Muy bien.
+    ifYes: { say: "Of course, tell me. | Claro, dígame.", stay: true, wait: true }
     ifNo: Very good. | Muy bien.
