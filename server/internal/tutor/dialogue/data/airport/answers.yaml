@@ -31,11 +31,24 @@ answers:
   - match: how long ... wait | cuánto [tiempo] ... esperar
     if: mission=missed_connection
     say: It's six hours until tonight's flight. | Faltan seis horas para el vuelo de esta noche.
-  - match: on time, delay, delayed, late, canceled, cancelled | a tiempo, a su hora, puntual, retraso, retrasado, demorado, cancelado
+  - match: on time, any/a delay, delayed, be/is/running late, canceled, cancelled | a tiempo, a su hora, puntual, hay/tiene/lleva/con/algún retraso, retrasado, demorado, cancelado
     if: no mission=lost_luggage, no smallTalk
+    unless: was, first flight | llegó, primer vuelo
     say: For now, the flight is on time. | De momento, el vuelo sale a su hora.
   - { match: &direct "direct, nonstop, layover, stopover, stop, change planes, connection | directo, escala, cambiar de avión, conexión", if: mission=missed_connection, say: "Tonight's flight stops in Paris for two hours. Tomorrow's is direct. | El de esta noche hace dos horas de escala en París. El de mañana es directo." }
   - { match: *direct, if: mission=check_in, say: It's a direct flight. | Es un vuelo directo. }
+  - match: certificate, proof, written confirmation, in writing, (letter/document/paper/something) for my boss/employer/insurance/company/work | justificante, certificado, por escrito, (papel/documento/algo) para mi/el/la jefe/seguro/empresa/trabajo
+    if: no mission=check_in
+    say: Of course. I'll print a document that confirms what happened. | Claro. Le imprimo un justificante de lo que ha pasado.
+  - match: insurance | el/mi seguro
+    if: no mission=check_in
+    say: Keep your receipts and our report. Your insurance will ask for them. | Guarde los recibos y nuestro informe. Su seguro se los pedirá.
+  - match: happen+ often/(a lot), is this/it/that normal/common | pasa (mucho/a menudo), es normal/habitual
+    if: no mission=check_in, turn=question
+    say: It doesn't happen often, and I'm sorry it happened to you. | No pasa a menudo, y siento que le haya pasado a usted.
+  - match: which/what airport, heathrow, gatwick | qué aeropuerto, heathrow, gatwick
+    if: mission=missed_connection, turn=question
+    say: Both flights land at the main airport. | Los dos vuelos llegan al aeropuerto principal.
   - match: flight/plane full, many people/passengers | vuelo/avión [va/está] lleno, muchos pasajeros
     say: There are still a few free seats. | Todavía quedan algunos asientos libres.
   - match: upgrade, business class, to business, first class | clase ejecutiva/preferente, primera clase, business, mejorar/subir de clase
@@ -45,12 +58,14 @@ answers:
     say: Of course. Window or aisle? | Claro. ¿Ventanilla o pasillo?
     wait: true
   - match: <seat> | <seat>
-    if: no smallTalk
+    if: no smallTalk, no mission=lost_luggage
+    unless: <whereIs> | <whereIs>
     say: Yes, I have {seat} for you. | Sí, tengo {seat} para usted.
     set: seat={seat}
   - match: my seat, which/what seat/row, seat number | mi asiento, qué asiento/fila, número de asiento
     say: You have {seat}. The number is on your boarding pass. | Tiene {seat}. El número viene en la tarjeta de embarque.
-  - match: seat | asiento
+  - match: seat | asiento, plaza
+    if: no mission=lost_luggage
     say: I have both window and aisle seats free. | Tengo asientos libres de ventanilla y de pasillo.
   - match: (food/meal/lunch/eat/drink/snack) & (flight/plane/board/served/serve/included) | (comida/comer/almuerzo/bebida) & (vuelo/avión/bordo/sirven/dan/incluida)
     say: There's a free meal on board, with a drink. | A bordo se sirve una comida gratis, con bebida.
@@ -64,7 +79,7 @@ answers:
   - match: change my/the [return] flight/ticket/date, earlier/later flight, cancel | cambiar mi/el/la vuelo/billete/boleto/fecha/vuelta, cancelar
     if: mission=check_in
     say: Changes cost sixty euros, at the sales desk behind you. | Los cambios cuestan sesenta euros, en el mostrador de ventas que tiene detrás.
-  - match: miles, frequent flyer, points | millas, viajero frecuente, puntos
+  - match: miles, frequent flyer, my points, gold/silver member/card | millas, viajero frecuente, mis/los puntos, tarjeta oro
     say: I've added the miles to your account. | Ya he sumado las millas a su cuenta.
   - match: priority, board first/early, fast track | prioritario, prioridad, embarcar primero/antes
     say: Families and passengers who need help board first. For others it's ten euros. | Las familias y quienes necesitan ayuda embarcan primero. Para el resto son diez euros.
@@ -78,10 +93,12 @@ answers:
   - match: if i miss | si pierdo
     say: Come to our desk, and we'll put you on the next flight. | Venga a nuestro mostrador y le pondremos en el siguiente vuelo.
   - match: weather, turbulence, storm | qué tiempo, clima, turbulencia, tormenta
+    if: turn=question
     say: The forecast for the next few hours is good. | La previsión para las próximas horas es buena.
 
   # Luggage rules
   - match: weight, how much ... weigh, weigh, kilo, limit, allowance, how heavy, too heavy | peso, pesar, pesa, kilo, límite
+    if: mission=check_in
     say: The limit is twenty-three kilos for a suitcase, and ten for hand luggage. | El límite es de veintitrés kilos por maleta, y de diez para el equipaje de mano.
   - match: (<howMuch>/pay/fee/free) & (<bag>/extra/overweight), extra/second/another <bag>, how many <bag>, excess | (<howMuch>/pagar/gratis) & (<bag>/extra/exceso), otra/segunda <bag>, cuántas <bag>, exceso
     if: mission=check_in
@@ -91,6 +108,7 @@ answers:
     unless: &specialItem liquid, water, bottle, wine, perfume, laptop, guitar, dog, cat, knife, scissors, food, sandwich, <medicine>, stroller | líquido, agua, botella, vino, perfume, portátil, guitarra, perro, gato, cuchillo, tijeras, comida, <medicine>, carrito
     say: You can take one small suitcase and one bag on board. | Puede subir a bordo una maleta pequeña y un bolso o mochila.
   - match: liquid, perfume, shampoo, <carry> ... water/bottle/wine/coffee | líquido, perfume, champú, <carry> ... agua/botella/vino/café
+    if: no mission=lost_luggage
     say: Liquids over a hundred milliliters can't go through security. Put them in a checked bag. | Los líquidos de más de cien mililitros no pasan el control. Van en la maleta facturada.
   - match: laptop, computer, battery, power bank, camera | portátil, ordenador, computadora, batería, cámara
     if: mission=check_in
@@ -102,15 +120,17 @@ answers:
   - match: knife, scissors, razor | cuchillo, navaja, tijeras
     say: Sharp objects must go in a checked bag. | Los objetos cortantes tienen que ir facturados.
   - match: guitar, violin, instrument, bike, bicycle, skis, surfboard, golf | guitarra, violín, instrumento, bici, bicicleta, esquís, tabla de surf
-    if: no smallTalk
+    if: mission=check_in, no smallTalk
     say: That goes as special luggage, at desk number one. | Eso va como equipaje especial, en el mostrador uno.
   - match: stroller, pushchair, car seat | carrito de bebé, cochecito, carriola
     say: It travels for free, and you can keep it until the gate. | Viaja gratis, y puede llevarlo hasta la puerta.
   - match: my dog/cat/pet, take/bring/allow ... dog/cat/pet, pets allowed | mi perro/gato/mascota, llevar/admiten/permiten ... perro/gato/mascota
+    if: mission=check_in, no smallTalk
     say: Pets under eight kilos can travel in the cabin, in a carrier. | Las mascotas de menos de ocho kilos pueden ir en cabina, en un transportín.
   - match: fragile | frágil
+    if: mission=check_in
     say: I'll put a fragile label on it. | Le pongo una etiqueta de frágil.
-  - match: <bag>, where is $ | <bag>
+  - match: <bag>, my things | <bag>, mis cosas
     if: mission=missed_connection
     say: Your luggage is safe with us. It will go on your new flight automatically. | Su equipaje lo tenemos nosotros. Irá automáticamente en su nuevo vuelo.
   - match: (pick up/collect/get/go/through) & <bag> | (recoger+/va/llega) & <bag>
@@ -121,13 +141,16 @@ answers:
     say: Here on the scale, please. | Aquí en la báscula, por favor.
 
   # Delays and losses
+  - match: <askCare> [<askCare>], <askCare> & <askCare> | <askCare> [<askCare>], <askCare> & <askCare>
+    if: mission=missed_connection, band=C, no goal=voucher
+    say: Let me check the rules. | Déjeme mirar las normas.
   - match: (hotel/accommodation) & (meal/food/dinner/voucher) | (hotel/alojamiento) & (comida/cena/cupón)
     if: mission=missed_connection
     say: Of course. Here are your vouchers for dinner and the airport hotel. | Claro. Aquí tiene los vales para la cena y el hotel del aeropuerto.
   - match: (<whereIs>/far/which/shuttle) & hotel, how do/can i get there | (<whereIs>/lejos/cuál/qué) & hotel, cómo llego [allí/ahí] $
     if: no mission=lost_luggage
     say: The airport hotel is across from the terminal, five minutes on foot. | El hotel del aeropuerto está enfrente de la terminal, a cinco minutos a pie.
-  - match: hotel, accommodation, sleep, stay | hotel, alojamiento, dormir, duermo, me quedo
+  - match: hotel, accommodation, (where/place/somewhere) ... sleep/stay, put me/us up, a room | hotel, alojamiento, (dónde/sitio/lugar) ... dormir/duermo/quedo, una habitación, alojarme, pasar/paso la noche
     if: mission=missed_connection
     say: We'll pay for a room at the airport hotel, with breakfast. Here is your voucher. | Le pagamos una habitación en el hotel del aeropuerto, con desayuno. Aquí tiene el vale.
   - match: voucher, meal, food, dinner, eat | un/el vale, cupón, bono, comida, cena, comer, cenar
@@ -164,13 +187,13 @@ answers:
     if: mission=lost_luggage, no smallTalk
     unless: close, open, bus, train | cierran, abren, autobús, tren
     say: We'll bring it to your address tomorrow before noon. | Se la llevamos a su dirección mañana antes del mediodía.
-  - match: today, tonight, sooner, earlier, faster | hoy, esta noche, antes, más rápido/pronto
-    if: mission=lost_luggage, no smallTalk
+  - match: today, tonight, sooner, earlier, faster | hoy, esta noche, antes $, más rápido/pronto
+    if: goal=delivery, no smallTalk
     unless: how are | cómo está, qué tal
     say: I'm sorry, there are no more flights today. It will come on the first one tomorrow. | Lo siento, hoy no hay más vuelos. Vendrá en el primero de mañana.
-  - match: call/contact/text/notify/email me/you, phone number, let me know, track, how will/do i know, reference, copy | llamar+, llamarme, avisar+, avisarme, contactar, número de teléfono/referencia, seguimiento, cómo sé/sabré, copia
+  - match: call/contact/text/notify/email me/you, phone number, number ... call, let me know, track, how will/do i know, reference, copy | me [van a] llamar+/avisar+, llamarme, avisarme, contactar, número de teléfono/referencia, teléfono/número ... llamar+, seguimiento, cómo sé/sabré, copia
     say: We'll text you. Our phone number and your reference are on this sheet. | Le mandaremos un mensaje. Nuestro teléfono y su referencia están en esta hoja.
-  - match: pick it up, come back, collect it, not at home/the, be there, if i am out/not | recogerla, volver, venir, no estoy
+  - match: pick it up, come back, collect it, not at home/the, be (there/at home/at the hotel), if i am out/not | recogerla, (tengo que/hay que/puedo) volver/venir/estar, si no estoy
     if: mission=lost_luggage
     say: You don't need to come back or wait in. The driver will call you first. | No hace falta que vuelva ni que espere. El repartidor le llamará antes.
   - match: form, sign, fill | formulario, firmar, firmo, rellenar, llenar
@@ -179,22 +202,43 @@ answers:
     if: mission=lost_luggage
     say: Just give me a few details, and we'll do the rest. | Solo necesito unos datos, y nosotros hacemos el resto.
   - match: belt, carousel, baggage claim | cinta, recogida de equipajes
-    say: Belt four is just behind you, but all the bags are already out. | La cinta cuatro está justo detrás, pero ya han salido todas las maletas.
-    if: mission=lost_luggage
+    if: mission=lost_luggage, turn=question
+    say: I've checked the belts, and all the bags are already out. | He mirado las cintas, y ya han salido todas las maletas.
   - match: manager, supervisor, complain, complaint | supervisor, gerente, encargado, responsable, queja, reclamación, quejarme
     say: Here is a complaint form. I'll also call my supervisor. | Aquí tiene una hoja de reclamaciones. También aviso a mi supervisora.
 
   # The terminal
+  - match: take off/out ... shoes/belt/jacket, take my shoes/belt off, remove my shoes/belt | quitar+/quitarme ... zapatos/cinturón/chaqueta
+    say: At security, take off your jacket and belt. Shoes can stay on. | En el control, quítese la chaqueta y el cinturón. Los zapatos no hace falta.
+  - match: play area, playground, change my/the baby, baby room, nappy, diaper | zona de juegos, zona infantil, cambiar a el/mi bebé, pañal, lactancia
+    say: There's a family room upstairs, with a play area. | Arriba hay una sala para familias, con zona de juegos.
+  - match: chapel, prayer room, pray | capilla, rezar
+    say: There's a quiet room for prayer upstairs. | Arriba hay una sala tranquila para rezar.
+  - match: what kind/type of plane, plane big/small/new | qué [tipo de] avión, avión [es] grande/pequeño/nuevo
+    say: It's a new plane, with a hundred and eighty seats. | Es un avión nuevo, de ciento ochenta plazas.
+  - match: boarding group, which/what group | grupo de embarque, qué grupo
+    say: You board with group three. | Embarca con el grupo tres.
+  - match: (i have/my) [a] connection/layover/transfer, connecting flight | (tengo una/mi) conexión/escala
+    if: mission=check_in
+    say: Your connection looks fine, and your luggage goes straight through. | Tiene tiempo para la conexión, y el equipaje va directo al destino.
+  - match: change the/my address, another/different address, (someone else/my <relative>) ... collect/receive/pick | cambiar la/mi dirección, otra dirección, recogerla/recibirla (mi/otra)
+    if: mission=lost_luggage
+    say: We can deliver it to any address, and anyone can sign for it. | Podemos llevarla a cualquier dirección, y puede firmar cualquier persona.
+  - match: if something/anything is missing/broken/damaged/stolen, if it is broken/damaged | si falta algo, si está/llega rota/dañada
+    say: Tell us within seven days, and we'll pay for it. | Avísenos antes de siete días y se lo pagamos.
+  - match: kit, toiletry bag | kit [de aseo], neceser
+    say: Here is a small bag with a toothbrush and soap. | Aquí tiene una bolsa con cepillo de dientes y jabón.
   - match: (how long/line/queue/busy) & security | (cuánto/cola/fila) & (control/seguridad)
     say: Security takes about fifteen minutes right now. | Ahora mismo se tarda unos quince minutos en el control.
   - match: security, passport control, immigration, where ... go now/next, what do i do now/next | seguridad, control, inmigración, migración, qué hago ahora
-    say: Security is straight ahead, at the end of this hall. | El control de seguridad está todo recto, al final de esta sala.
+    if: no mission=lost_luggage
+    say: Go through security next. It's at the end of this hall. | Ahora pase el control. Está al final de esta sala.
   - match: have [enough] time [for/to] [a], how much time | tengo/da tiempo, cuánto tiempo tengo
     if: no mission=lost_luggage
     say: You have plenty of time, more than an hour. | Tiene tiempo de sobra, más de una hora.
-  - match: terminal | terminal
+  - match: which/what/same/this/another/change terminal | qué/misma/esta/otra/de terminal
     say: All our flights use this terminal, number two. | Todos nuestros vuelos usan esta terminal, la dos.
-  - match: right desk/counter/place/line, check in here, is this ... desk/counter | es aquí, mostrador correcto, facturar aquí, es este el mostrador
+  - match: right desk/counter/place/line, check in here, is this ... desk/counter/line/queue | es aquí, mostrador correcto, facturar aquí, es este/esta el/la mostrador/cola/fila
     say: Yes, you're in the right place. | Sí, es aquí.
   - match: toilet, restroom, bathroom | baño, aseo, servicios, lavabo
     say: The restrooms are on your right, next to the elevators. | Los aseos están a su derecha, junto a los ascensores.
@@ -232,8 +276,6 @@ answers:
     say: You'll find that by the main door. | Lo encontrará junto a la puerta principal.
   - match: you open/close, opening hours | abren, cierran, horario
     say: This desk is open day and night. | Este mostrador abre día y noche.
-  - match: work+ here, your job | trabaja/trabajando/trabajar aquí, su/tu trabajo
-    say: I've worked here for six years, and no two days are the same. | Trabajo aquí desde hace seis años, y no hay dos días iguales.
   - match: <canYou> help me $, <want> help $ | ayudarme $, me puede ayudar $, <want> ayuda $
     if: wordCount<9
     say: Of course, that's what I'm here for. | Claro, para eso estoy.
@@ -260,7 +302,8 @@ fallbackAnswers:
     say: If it isn't sharp, liquid or flammable, it should be fine. | Si no es cortante, líquido ni inflamable, no debería haber problema.
   - match: <canI>, <canYou> | <canI>, <canYou>
     if: no smallTalk
-    say: I'd have to check that with my supervisor. | Tendría que consultarlo con mi supervisora.
+    unless: tell, explain | decir, decirme, explicar
+    say: I'll ask my supervisor, and we'll do what we can. | Lo consulto con mi supervisora y haremos lo posible.
   - match: <whereIs>, <haveYou> | <whereIs>, <haveYou>
     if: no smallTalk
     say: I'm not sure. The information point by the entrance will know. | No lo sé con seguridad. En el punto de información de la entrada lo sabrán.

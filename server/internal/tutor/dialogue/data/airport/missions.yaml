@@ -1,22 +1,22 @@
 classes:
   askGate: gate, where ... board+, where do/should/must i go | puerta, dónde ... embarco/embarcar/embarque/abordar, dónde/adónde (voy/tengo que ir/debo ir)
   missed: >-
-    miss+/lost/lose [my/the/our] [connecting/next/second] flight/connection/plane, missed it, not catch/make/get my/the flight/connection/plane, flight/plane/connection [has/is] [already] left/gone
-    | perder+ [mi/el/la/nuestro/nuestra] [segundo] vuelo/conexión/avión/enlace, no [he] llegué/llegado/alcancé, vuelo/avión [ya] [se] [ha] fue/salió/ido/salido $, se me fue
+    miss+/lost/lose [my/the/our] [<word>] flight/connection/plane/transfer, left without me/us, gate was [already] closed, missed it, not catch/make/get my/the flight/connection/plane, flight/plane/connection [to <city>] [has/is] [already] left/gone
+    | perder+ [mi/el/la/nuestro/nuestra] [segundo] vuelo/conexión/avión/enlace, no [he] llegué/llegado/alcancé, vuelo/avión [a <city>/de <city>/para <city>] [ya] [se] [ha] fue/salió/ido/salido/despegó/despegado ($/sin), puerta [ya] estaba cerrada, se me fue
   delayed: >-
-    flight/plane ... late/delayed/delay, a/the delay | vuelo/avión ... tarde/retraso/retrasado/retrasó/atrasó/demoró/atrasado, un/el retraso, se retrasó/atrasó, quedado en tierra
+    flight/plane ... late/delayed/delay, a/the delay, (arrived/landed/was/were) ... late/delayed | vuelo/avión ... tarde/retraso/retrasado/retrasó/atrasó/demoró/atrasado, un/el/de/con retraso, (llegar+/aterrizar+) [muy] tarde, se retrasó/atrasó, quedado en tierra
   canceled: canceled, cancelled | cancelado, canceló, cancelaron
   askFlight: >-
     next/another/other/new/later/different [available] flight/plane/ticket, rebook, reschedule, change my/the flight/ticket, (<want>/<haveYou>) [<a>] flight, (<want>/have to/must) (get/go/fly/be/arrive/travel) to/in, my/the/other option, what (can i/can we/can you/should i/do i/am i supposed to) do, next one
     | próximo/siguiente/otro/nuevo vuelo/avión/billete/boleto, cambiar/cambiarme [el/mi/de] vuelo/billete/boleto, (<want>/<haveYou>) [<a>/más] vuelo, (<want>/tengo que/debo) llegar/ir/volar/estar/viajar, opciones, qué puedo/podemos/puede hacer, qué hago, el próximo/siguiente $, reubicarme
   askCare: >-
-    hotel, voucher, accommodation, meal, food, dinner, something to eat, where ... sleep/stay, place to sleep/stay
-    | hotel, un vale, vale de/para, cupón, bono, alojamiento, comida, cena, algo de/para comer, dónde ... dormir/duermo/quedo, lugar/sitio para dormir
+    hotel, voucher, accommodation, meal, food, dinner, something to eat, where ... sleep/stay, place/somewhere to sleep/stay, put me/us up, a room, a bed
+    | hotel, un vale, vale de/para, cupón, bono, alojamiento, comida, cena, algo de/para comer, dónde ... dormir/duermo/quedo, lugar/sitio para/donde dormir, una habitación, alojarme, pasar/paso la noche
   hungry: hungry, starving, not eaten | hambre, no he comido
   bagMissing: >-
-    <bag> ... (lost/missing/disappeared/gone), <bag> [<word>] [<word>] not/never/no [<word>] (arrive+/come+/here/there/appear+/show+/on/turn+/in), lost/lose/missing [my/the/our/a/one] <bag>, not/no find/see/get/receive [my/the/our] <bag>, where is/are my/our <bag>, looking/waiting for my <bag>, no sign of
-    | <bag> ... (perdida/perdido/perdió/desaparecido/extraviada/extraviado), <bag> [todavía/aún] no/nunca [ha/han] (llegar+/salir+/estar+/aparecer+/venir+), (perder+/extraviar+) [mi/la/el/una/nuestra] <bag>, no [puedo/ha/he] (encontrar+/llegar+/aparecer+/salir+/veo/está) mi/la/el <bag>, dónde está/están mi <bag>, falta mi/una/la <bag>, busco mi <bag>, [no hay] ni rastro
-  feature: sticker, ribbon, wheel, name tag, strap, lock, hard, leather, plastic, samsonite, stripe, my name | pegatina, calcomanía, cinta <color>, lazo, rueda, etiqueta, candado, rígida, dura, cuero, plástico, samsonite, raya, mi nombre
+    <bag> ... (lost/missing/disappeared/gone), <bag> [<word>] [<word>] not/never/no [<word>] (arrive+/come+/here/there/appear+/show+/on/turn+/in), lost/lose/missing [my/the/our/a/one] <bag>, not/no find/see/get/receive [my/the/our] <bag>, where is/are my/our <bag>, looking/waiting for my <bag>, no sign of, (have no/not have my/there is no) <bag>, (took/taken/stole) my <bag>, only one ... <bag> [has] arrived/came/come
+    | <bag> ... (perdida/perdido/perdió/desaparecido/extraviada/extraviado), <bag> [todavía/aún] no/nunca [ha/han] (llegar+/salir+/estar+/aparecer+/venir+), (perder+/extraviar+) [mi/la/el/una/nuestra] <bag>, no [puedo/ha/he] (encontrar+/llegar+/aparecer+/salir+/veo/está) mi/la/el <bag>, dónde está/están mi <bag>, falta mi/una/la <bag>, busco mi <bag>, no tengo mi/la <bag>, (llevado/llevó/robado) mi <bag>, solo [me] [ha] llegado/llegó/salido/salió una, [no hay] ni rastro
+  feature: backpack, sports/duffel bag, old, new, soft, like this, a photo, handle, sticker, ribbon, wheel, name tag, strap, lock, hard, leather, plastic, samsonite, stripe, my name | mochila, vieja, nueva, blanda, de tela, como esta, una foto, asa, pegatina, calcomanía, cinta <color>, lazo, rueda, etiqueta, candado, rígida, dura, cuero, plástico, samsonite, raya, mi nombre
   askDelivery: >-
     when, how long, how much time, how many days, deliver, send/bring it/the/my, will i/it get/arrive/come
     | cuándo, cuánto [tiempo] [va a] tardar/tarda/tardará/tardan, cuánto tiempo, cuántos días, enviar+, enviarla, enviármela, mandar+, mandarla, entregar+, llevarla/llevármela/traerla
@@ -50,7 +50,7 @@ missions:
         slot: destination
         when:
           - if: new=destination
-          - match: (fly+/flight/travel+/going/go) to (<name>/<city>), ^ to <name> $ | (vuelo/viajo/voy/vamos/volamos) a (<name>/<city>), ^ a <name> $
+          - match: (fly+/flight/travel+/going/go/home/back) to (<name>/<city>), ^ to <name> $, visit+ ... in (<name>/<city>) | (vuelo/viajo/voy/vamos/volamos) a (<name>/<city>), ^ a <name> $
         replies:
           - { match: to <name> | a <name>, if: no new=destination, say: "Yes, that flight is on time. | Sí, ese vuelo sale a su hora." }
       - id: seat
@@ -72,6 +72,10 @@ missions:
         set: seat={seat}
         say: I have {seat} for you. | Tengo {seat} para usted.
         replies:
+          - match: (not near/not next to/not close to/far from/away from) <word> | (lejos de/no cerca de/no a el lado de) <word>
+            if: no new=seat
+            say: I'll keep that in mind. Window or aisle? | Lo tengo en cuenta. ¿Ventanilla o pasillo?
+            wait: true
           - match: not care/mind/matter, any, anywhere, whatever | da igual, no [me] importa, cualquiera, donde sea
             say: &chooseSeat Window and aisle are both free, so pick one. | Quedan ventanilla y pasillo, así que elija uno.
             wait: true

@@ -11,22 +11,46 @@ reactions:
     if: mission=check_in, no new=destination/luggage, no goal=destination
     unless: online, <bag> | internet, línea, <bag>
     say: Of course, I'll check you in. | Claro, le hago la facturación.
-  - match: checked in online, online check in | check in (en línea/online/por internet)
+  - match: checked/check in online, online check in, machine/app/website ... not work+ | check in (en línea/online/por internet), máquina/aplicación/web no [me] funcionar+
     say: Don't worry, I can finish it here. | No se preocupe, lo termino yo aquí.
   - if: new=luggage, luggage=cabin, mission=check_in
     say: That can go in the cabin with you. | Eso puede llevarlo en la cabina.
   - if: new=luggage, luggage=one, mission=check_in
     unless: &heavy heavy, overweight, <number:24-60> kilo/kg | pesada, pesa mucho, sobrepeso, <number:24-60> kilo
-    say: One suitcase. It weighs nineteen kilos, so that's fine. | Una maleta. Pesa diecinueve kilos, así que está bien.
+    say: One suitcase. The weight is fine. | Una maleta. El peso está bien.
   - if: new=luggage, luggage=several, mission=check_in
     say: "{luggage}. The first is free, and each extra one is forty euros. | {luggage}. La primera es gratis, y cada una de más cuesta cuarenta euros."
-  - if: new=seat, no smallTalk
+  - match: (hand luggage/backpack/carry on) & (small enough/too big/okay/fit/size) | (de mano/mochila) & (cabe/grande/medidas/vale/puede ir)
+    if: mission=check_in, turn=statement/question
+    say: That size is fine for the cabin. | Ese tamaño puede ir en la cabina.
+  - match: <iAm> [<very>] tall, long legs | soy [<very>] alto/alta, piernas [muy] largas
+    if: no mission=lost_luggage, no new=seat
+    say: The exit row has extra legroom. | En la salida de emergencia hay más espacio para las piernas.
+    stay: true
+  - match: name/surname is ... wrong/misspelled, mistake in my name | nombre/apellido está mal, error en mi nombre/apellido
+    say: Thank you for telling me. I'll correct it now. | Gracias por avisar. Ahora mismo lo corrijo.
+    stay: true
+  - match: have a photo/picture, show you a photo/picture | tengo una foto, enseño/enseñarle una foto
+    if: mission=lost_luggage, no new=color, turn=statement/request
+    say: A photo helps a lot. Thank you. | Una foto ayuda mucho. Gracias.
+  - match: (go/going/travel+/leave/leaving/move/moving) ... (another/different) city/town/hotel | voy/vamos/viajo/cambio ... (otra ciudad/otro hotel/de hotel)
+    if: mission=lost_luggage
+    say: Call us with the new address, and we'll deliver it there. | Llámenos con la nueva dirección y se la llevamos allí.
+    stay: true
+  - match: (key/laptop/document/passport/money/jewelry/camera/charger) ... (inside/in it/in there/in the <bag>) | (llave/portátil/documento/pasaporte/dinero/joya/cámara/cargador) ... (dentro/en la <bag>)
+    if: mission=lost_luggage, turn=statement/question
+    say: Then I'm marking it as urgent. | Entonces la marco como urgente.
+  - match: <number:5-23> kilo/kg/kilogram | <number:5-23> kilo
+    if: mission=check_in, turn=statement/question
+    say: That's fine. The limit for a suitcase is twenty-three kilos. | Está bien. El límite por maleta es de veintitrés kilos.
+    set: luggage=one
+  - if: new=seat, no smallTalk, no mission=lost_luggage
     say: I have {seat} for you. | Tengo {seat} para usted.
   - match: *heavy
     if: mission=check_in
     say: Above twenty-three kilos there's a fee, but you can move things to your hand luggage. | Por encima de veintitrés kilos hay recargo, pero puede pasar cosas al equipaje de mano.
   - match: <very> expensive, that is expensive, too much $ | <very> caro/cara, qué caro, es mucho/demasiado $
-    if: no smallTalk
+    if: mission=check_in, no smallTalk
     say: I know, and I'm sorry. The airline sets the prices. | Lo sé, y lo siento. Los precios los fija la aerolínea.
   - match: i will pay, pay by/with/in card/cash | pago con/en, voy a pagar, lo pago
     say: Thank you, I'll take the payment here. | Gracias, se lo cobro aquí mismo.
@@ -37,11 +61,14 @@ reactions:
     if: mission=check_in
     say: How exciting! Just follow the signs, it's easy. | ¡Qué emoción! Solo tiene que seguir los carteles, es fácil.
   - match: travel+/fly+ with my/a <relative> | viajo/viajando/vuelo/voy con mi/un <relative>
-    if: no smallTalk
+    if: no smallTalk, no mission=lost_luggage
     say: I'll make sure that you sit together. | Me aseguro de que se sienten juntos.
   - match: pregnant, broken leg, not walk, crutches | embarazada, pierna rota, no puedo/puede caminar/andar, muletas
+    if: no mission=lost_luggage
+    unless: my sister/daughter/friend | mi hermana/hija/amiga
     say: I'll arrange assistance, and you can board first. | Le pido asistencia, y podrá embarcar primero.
   - match: allergic, allergy, <iAm> vegetarian/vegan/celiac | alérgico, alérgica, alergia, soy vegetariano/vegetariana/vegano/vegana/celíaco/celíaca
+    if: no mission=lost_luggage
     say: Thank you, I'll add that to your booking for the crew. | Gracias, lo anoto en su reserva para la tripulación.
   - match: in a hurry/rush, running late, i am late | tengo [mucha] prisa, llego tarde, voy tarde
     if: no mission=missed_connection
@@ -49,6 +76,8 @@ reactions:
   - match: lost/forgot ... (boarding pass/ticket), not have/find/print ... (boarding pass/ticket) | perdí/perdido/olvidé ... (tarjeta de embarque/billete/boleto), no tengo/encuentro ... (tarjeta de embarque/billete/boleto)
     say: No problem, I can find your booking by name. | No pasa nada, puedo buscar su reserva por el nombre.
   - match: lost/forgot/left ... phone/wallet/jacket/laptop/glasses/passport | perdí/perdido/olvidé/dejé/dejado ... móvil/celular/teléfono/cartera/chaqueta/portátil/gafas/pasaporte
+    if: no step=contents/passport
+    unless: in the/my <bag>, inside, at home | en la/mi <bag>, dentro, en casa
     say: Oh no! I'll call the lost property office for you. | ¡Vaya! Llamo ahora a objetos perdidos.
   - match: here/this is my/the passport/ticket/boarding/tag/receipt/baggage | aquí tiene/está mi/el/la pasaporte/billete/boleto/tarjeta/etiqueta/resguardo
     say: Thank you, I've found your booking. | Gracias, ya tengo su reserva.
@@ -68,6 +97,8 @@ reactions:
   - match: <relative> is/are waiting | <relative> [me] (espera/esperan/está esperando/están esperando), me espera/esperan
     say: You can use our phone to let them know. | Puede usar nuestro teléfono para avisar.
   - match: not my fault, your fault | no es/fue mi culpa, no es/fue culpa mía, su culpa, culpa suya, culpa de ustedes/la
+    if: no mission=check_in
+    unless: not your fault | no es (su culpa/culpa suya)
     say: You're right, it isn't your fault, and you won't pay anything. | Tiene razón, no es culpa suya y no va a pagar nada.
   - match: unacceptable, annoying, frustrating, ridiculous, disaster, not acceptable/fair/happy, <iAm> [<very>] angry/upset/annoyed/furious/frustrated, terrible/worst/bad service/airline/trip/day, second/third time | inaceptable, qué rabia/fastidio, vergüenza, desastre, ridículo, no es justo, no puede ser, <iAm> [<very>] enfadado/enfadada/enojado/enojada/molesto/molesta/harto/harta, segunda/tercera vez
     if: no smallTalk
@@ -77,21 +108,21 @@ reactions:
     unless: <bagMissing>, <missed>, <delayed> | <bagMissing>, <missed>, <delayed>
     say: I know it's a long wait, and I'm sorry. | Sé que es mucha espera, y lo siento.
   - match: <hungry> | <hungry>
-    if: mission=missed_connection
+    if: mission=missed_connection, no band=C
     say: Here is a voucher for twenty euros, for any restaurant in the terminal. | Tome un vale de veinte euros para cualquier restaurante de la terminal.
 
   # Lost luggage
   - match: <color> ... <color> | <color> ... <color>
-    if: mission=lost_luggage
+    if: mission=lost_luggage, no step=contents, no smallTalk
     say: Those colors will make it easy to spot. | Con esos colores será fácil reconocerla.
-  - if: new=color, new=bagSize, mission=lost_luggage
+  - if: new=color, new=bagSize, mission=lost_luggage, no step=contents, no smallTalk
     say: A {bagSize} {color} suitcase. I'm writing that down. | Una maleta {bagSize} y {color}. Lo apunto.
-  - if: new=color, mission=lost_luggage
+  - if: new=color, mission=lost_luggage, no step=contents, no smallTalk
     say: So the suitcase is {color}. I'm writing that down. | Así que la maleta es {color}. Lo apunto.
-  - if: new=bagSize, mission=lost_luggage, no smallTalk
+  - if: new=bagSize, mission=lost_luggage, no smallTalk, no step=contents/address
     say: A {bagSize} suitcase. I'm writing that down. | Una maleta {bagSize}. Lo apunto.
   - match: <feature> | <feature>
-    if: mission=lost_luggage, no new=color/bagSize, no smallTalk
+    if: step=describe, no new=color/bagSize
     say: That detail will help us recognize it. | Ese detalle nos ayudará a reconocerla.
   - match: <medicine> | <medicine>
     if: mission=lost_luggage
@@ -102,19 +133,18 @@ reactions:
   - match: <bag> ... broken/damaged, broke/damaged my <bag> | <bag> ... rota/dañada/roto, roto/rompieron mi/la <bag>
     say: I'm sorry. I'll take a photo, and we'll repair or replace it. | Lo siento. Le hago una foto y se la reparamos o sustituimos.
   - match: my [phone] number/email is | mi número/teléfono/correo es
+    unless: flight number | número de vuelo
     say: Thank you, I've saved your contact details. | Gracias, ya tengo sus datos de contacto.
   - match: what a relief, thank god/goodness, great/good news, that is great/wonderful | qué alivio/bien, menos mal, gracias a dios, buena noticia
-    if: no mission=check_in, no smallTalk
+    if: no mission=check_in, no smallTalk, wordCount<6
     say: I'm glad that I can help. | Me alegra poder ayudarle.
-  - match: (thanks/thank you) [very much/so much/a lot] for <word>, you are/were [<very>] kind/helpful, you have been [<very>] kind/helpful, many thanks, cheers, appreciate it | gracias por <word>, es/eres [usted] muy amable $, se lo agradezco
-    say: You're welcome. That's what I'm here for. | De nada. Para eso estoy.
-    stay: true
+  - { match: <thanksFor> | <thanksFor>, say: You're welcome. That's what I'm here for. | De nada. Para eso estoy., stay: true }
   - match: have/is a [big] problem $ | tengo/tenemos/hay un [gran] problema $
     if: wordCount<8
     say: Tell me what happened. | Cuénteme qué ha pasado.
     wait: true
-  - match: <number:1-12> years old, with a baby | tiene <number:1-12> años, con un bebé
-    if: no smallTalk
+  - match: <number:1-12> years old, with/have a baby | tiene <number:1-12> años, con/tengo/llevo un bebé
+    if: no smallTalk, no mission=lost_luggage
     say: Families with children can board first. | Las familias con niños pueden embarcar primero.
   - match: ^ here you are/go | ^ aquí tiene $
     if: no step=passport
@@ -130,11 +160,11 @@ fallbackReactions:
     if: mission=check_in, no smallTalk
     say: Your gate is number twenty-two. | Su puerta es la veintidós.
   - match: <askCare> | <askCare>
-    if: mission=missed_connection, no smallTalk
+    if: mission=missed_connection, no smallTalk, no band=C
     say: Here are your vouchers for dinner and the airport hotel. | Aquí tiene los vales para la cena y el hotel del aeropuerto.
   - match: vacation, holiday, honeymoon, visit+ | vacaciones, luna de miel, visitar
     if: mission=check_in
     say: What a nice reason to travel! | ¡Qué buen motivo para viajar!
-  - match: <want> | <want>
+  - match: <want> <a>/another/more/my/it | <want> <a>/otro/otra/más/mi/que
     if: no smallTalk
     say: I'll see what I can do. | Veré qué puedo hacer.

@@ -19,30 +19,35 @@ slots:
     except: (am from/via/through/in) <city> | (soy de/escala en/vía/por) <city>
   - name: seat
     cue: <seat> | <seat>
+    except: (pocket/bag/passport/line/queue/suitcase) ... <seat>, <seat> pocket/of | (bolsillo/pasaporte/cola/de aquí en/más) [de] delante/adelante/atrás, ^ adelante
   - name: luggage
     cue: (i have/we have/check/checking/with) [in/got/just/only] <luggage>, ^ [i/we] <luggage> $ | tengo/tenemos/llevo/llevamos/traigo/facturar/documentar/con [solo] <luggage>, ^ <luggage> $
   - name: color
     cue: is ... <color>, <color> <bag>/one, and <color> | (es/<bag>) ... <color>
   - name: bagSize
     cue: is [a] <bagSize>, my <bagSize> | (es/mi <bag>/es una <bag>) <bagSize>
+    except: <bagSize> problem/day/hotel/town | -
   - name: newFlight
     cue: <newFlight> flight/one, (<want>/book/put me on) [the] [flight/one] <newFlight>, ^ <newFlight> $ | (el [vuelo] de/<want>) [salir/volar/el] <newFlight>, ^ [mejor] <newFlight> $
-    except: <newFlight> [flight/one] (has/is/stops/arrives) | <newFlight> tiene/hace/es/llega/sale
+    except: >-
+      <newFlight> [flight/one] (has/stops/arrives/was), <newFlight> is too, (wait until/wait till/hotel/my/meant the/meeting/wedding) [is] <newFlight>
+      | <newFlight> tiene/hace/llega/sale/tengo, <newFlight> es (muy/demasiado), (esperar hasta/esperar a/pasar/reunión/boda) [es] <newFlight>
 
 lists:
   seat:
-    - { id: window, say: a window seat | un asiento de ventanilla, match: "window [seat] | ventanilla, ventana" }
+    - { id: window, say: a window seat | un asiento de ventanilla, match: "window [seat], look outside/out, see the view/clouds | ventanilla, ventana, ver (el paisaje/las nubes)" }
     - { id: aisle, say: an aisle seat | un asiento de pasillo, match: "aisle/isle/corridor [seat] | pasillo" }
     - { id: middle, say: a middle seat | un asiento central, match: "middle seat, in the middle | asiento central, en [el] medio" }
-    - { id: legroom, say: a seat with extra legroom | un asiento con más espacio, match: "legroom, leg room, more space, exit row, emergency exit | más espacio, espacio para las piernas, salida de emergencia" }
+    - { id: legroom, say: a seat with extra legroom | un asiento con más espacio, match: "legroom, leg room, more space, exit row, emergency exit/row | más espacio, espacio para las piernas, salida de emergencia" }
     - { id: front, say: a seat near the front | un asiento en la parte delantera, match: "the front | delante, adelante, parte delantera" }
     - { id: back, say: a seat at the back | un asiento al fondo, match: "at/in the back | atrás, a el fondo" }
+    - { id: wing, say: a seat by the wing | un asiento junto al ala, match: "wing | el ala" }
     - { id: together, say: seats together | asientos juntos, match: "sit/seat together, (next to/sit with/beside) my <relative> | sentarnos/asientos/ir juntos/juntas, (a el lado de/junto a/sentarme con) mi <relative>" }
   luggage:
     - { id: cabin, say: hand luggage | equipaje de mano, match: "only/just [have] [a/my/one/this] [small] (backpack/carry on/hand luggage/hand baggage/cabin bag/handbag) | solo/solamente [tengo/llevo] [un/una/mi/esta/el] (mochila/equipaje de mano/maleta de mano/bolso)", short: "carry on, hand luggage, backpack | de mano, mochila" }
     - { id: one, say: one bag | una maleta, match: "a/one/this [<adjective>] bag/suitcase/luggage/baggage | una/un/esta/1 maleta/valija/equipaje", short: "one $ | una/uno $", tags: [checked] }
     - { id: two, say: two bags | dos maletas, match: "one big/large [one] and one small | una grande y una/otra pequeña", tags: [checked, several] }
-    - { id: several, say: "{number} bags | {number} maletas", match: "<number:2-9> [<adjective>] bag/suitcase/luggage/baggage | <number:2-9> maleta/valija/equipaje", short: <number:2-9> $ | <number:2-9> $, tags: [checked] }
+    - { id: several, say: "{number} bags | {number} maletas", match: "<number:2-9> [<adjective>] bag/suitcase/luggage/baggage | <number:2-9> maleta/valija/equipaje", short: "<number:2-9> $, ^ [yes] <number:2-4> | <number:2-9> $, ^ [sí] <number:2-4>", tags: [checked] }
   # Colors and sizes agree with "la maleta".
   color:
     - { say: black | negra, also: "- | negro" }
@@ -78,6 +83,7 @@ steps:
       - match: lost, stolen, forgot, left it, expired, not have | perdí, perdido, robado, robaron, olvidé, dejé, caducado, vencido, no lo tengo
         say: &otherDocument Don't worry. We can try with another official document with a photo. | No se preocupe. Podemos intentarlo con otro documento oficial con foto.
       - match: not find, looking for, in my bag/backpack | no [lo] encuentro, buscando, en mi/la mochila/bolso
+        unless: here, found | aquí, tome, encontré
         say: Take your time and look for it. | Búsquelo con calma.
         stay: true
         wait: true
@@ -123,6 +129,12 @@ steps:
     again: So, shall I book tonight's flight or tomorrow's? | Entonces, ¿le reservo el de esta noche o el de mañana?
     hint: I prefer the flight tomorrow. | Prefiero el vuelo de mañana.
     slot: newFlight
+    replies:
+      - match: not wait, as soon as, tomorrow is too | no puedo esperar, cuanto antes, lo antes posible, mañana es muy/demasiado
+        if: no new=newFlight
+        say: Then I'll put you on tonight's flight, at ten. | Entonces le pongo en el de esta noche, a las diez.
+        set: newFlight=tonight
+    otherwise: { say: I understand. | Entiendo., stay: true }
   origin:
     ask:
       A: Where did you fly from? | ¿De dónde viene su vuelo?
@@ -171,7 +183,5 @@ steps:
       - Do you need anything else? | ¿Necesita alguna otra cosa?
     hint: No, that's all, thank you. | No, eso es todo, gracias.
     answeredBy: that is all/everything, nothing else | es todo, nada más
-    replies:
-      - { match: "^ yes $ | ^ sí $", if: wordCount<3, say: "Of course, tell me. | Claro, dígame.", stay: true, wait: true }
-    ifYes: Very good. | Muy bien.
+    ifYes: { say: "Of course, tell me. | Claro, dígame.", stay: true, wait: true }
     ifNo: Very good. | Muy bien.

@@ -7,7 +7,7 @@ topics:
           A: Is your trip for work or a vacation? | ¿Viaja por trabajo o de vacaciones?
           BC: Are you traveling for business or pleasure? | ¿Viaja por negocios o por placer?
         hint: I'm on vacation. | Viajo de vacaciones.
-        answeredBy: vacation, holiday, business trip, for work, meeting, wedding, conference, honeymoon, visit+ my | vacaciones, negocios, por trabajo, reunión, boda, congreso, luna de miel, visitar a
+        answeredBy: vacation, holiday, business trip, for work, meeting, interview, presentation, client, wedding, funeral, conference, honeymoon, visit+/see my, going/back home, i live here | vacaciones, negocios, por/de trabajo, reunión, entrevista, cliente, boda, funeral, congreso, luna de miel, visitar/ver a, a casa, vivo aquí
         replies:
           - { match: "both | los/las dos, ambos, ambas", say: That's the best way to travel. | Es la mejor forma de viajar. }
           - { match: "<relative>, wedding | <relative>, boda", say: Seeing the people you love is the best reason to fly. | Ver a los suyos es el mejor motivo para volar. }
@@ -18,6 +18,7 @@ topics:
           A: How many days is your trip? | ¿Cuántos días dura su viaje?
           BC: How long will you be away? | ¿Cuánto tiempo va a estar fuera?
         hint: Two weeks. | Dos semanas.
+        answeredBy: (for/stay/staying) <number>/a day/week/month, going/back home, i live here | (quedo/estaré/voy) <number>/un/una día/semana/mes, a casa, vivo aquí
         replies:
           - { match: <duration> | <duration>, say: "You can do a lot in {duration}. | En {duration} se pueden hacer muchas cosas." }
         otherwise: Trips always go by so fast. | Los viajes siempre pasan volando.

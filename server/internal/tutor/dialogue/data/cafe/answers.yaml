@@ -292,16 +292,12 @@ answers:
     say: Yes, dogs are welcome here. | Sí, los perros son bienvenidos.
   - match: smoke, vape | fumar
     say: Only on the terrace, please. | Solo en la terraza, por favor.
-  - match: are you from here/around, do you live near/here/nearby | (eres/es usted) de aquí, vive [usted] (cerca/aquí/por aquí)
-    say: Yes, I live just above the café. | Sí, vivo justo encima de la cafetería.
   - match: this song/music, who is singing, what is playing | esta canción/música, quién canta
     say: It's a jazz station. I don't know the song, I'm afraid. | Es una emisora de jazz. Me temo que no conozco la canción.
   - match: turn ... down/off/up, lower the, open/close the window/door | bajar/subir/apagar [un poco] la/el, abrir/cerrar la ventana/puerta
     say: Of course, I'll do it right now. | Claro, ahora mismo.
   - match: manager, owner, your boss, this your cafe/place, you own, you the cook/chef | encargado, encargada, gerente, dueño, dueña, su/el jefe, es suya/suyo, usted [es] la cocinera
     say: This is my café, and I do a bit of everything. | La cafetería es mía, y hago un poco de todo.
-  - match: how long have you work+/been, do you like (your job/working), do you work here | cuánto [tiempo] lleva/hace ... aquí/trabajando, le/te gusta (su trabajo/tu trabajo/trabajar), trabaja aquí
-    say: I've worked here for five years, and I love it. | Llevo cinco años aquí y me encanta.
   - match: (always/usually/so/this/it/you/get) busy/crowded/quiet/full/empty, busy day/morning/today, many customers/people | mucha/tanta gente, (siempre/tan/está) lleno/tranquilo/vacío, muchos clientes, mucho trabajo
     say: Mornings are busy, but the afternoons are quiet. | Por la mañana hay mucha gente, pero las tardes son tranquilas.
   - match: hiring, job here | buscan personal/camareros, contratando
@@ -361,7 +357,7 @@ reactions:
   - match: >-
       too sweet/bitter/strong/weak/salty, taste+ [<very>] bad/strange/weird/awful/burnt/terrible, <drink>/<food> is/was [<very>] bad/terrible/awful/horrible/disgusting/burnt/stale/raw/dry/undercooked, a fly/hair/bug in, is dirty
       | demasiado dulce/amargo/fuerte/salado/salada, sabe [<very>] mal/raro/fatal, está/es [<very>] malo/mala/horrible/asqueroso/quemado/quemada/crudo/cruda/duro/sucio/sucia, una mosca, un pelo/bicho
-    if: total, no smallTalk, no answer=no, no new=drink/food
+    if: no smallTalk, no new=drink/food
     unless: for me, usually, always, last time, yesterday | para mí, normalmente, siempre, otra vez que, ayer
     say: I'm so sorry. I'll change it for you right away. | Lo siento muchísimo. Se lo cambio ahora mismo.
   - match: cold/hot/loud/noisy/freezing in here, music is [<very>] loud, air conditioning is | hace [<very>] frío/calor aquí, música está [<very>] alta, hay [<very>] ruido/corriente, aire [acondicionado] está

@@ -128,8 +128,9 @@ missions:
         accepts: [drink]
         when:
           - match: >-
-              (ordered/order/asked/ask/wanted/said/expecting) ... tea, (ordered/asked for/wanted) [<a>] <drink>, for the/that man/woman/lady/gentleman, not ... coffee, not (what i/my order/my drink/mine), did not order/ask, wrong, mistake, mix/mixed up, someone/somebody else, another table, not for me, where is my tea, this/it/that is [a] coffee
-              | (pedí/pedido/pido/pedir/pidí/quería/dije/ordené) ... té, (pedí/pedido/quería/ordené) [<a>] <drink>, para el/ese/esa señor/señora, no ... café, no es (lo que/mi pedido/mío/lo mío), no [lo] (pedí/he pedido), equivocar+, equivocado, error, confusión, confundido, otra persona/mesa, no es para mí, dónde está mi té, y mi té, incorrecto, esto/este/eso es [un] café
+              (ordered/order/asked/ask/wanted/said/expecting) ... tea, for the/that man/woman/lady/gentleman, not ... coffee, not (what i/my order/my drink/mine), did not order/ask, wrong, mistake, mix/mixed up, someone/somebody else, another table, not for me, where is my tea, this/it/that is [a] coffee
+              | (pedí/pedido/pido/pedir/pidí/quería/dije/ordené) ... té, para el/ese/esa señor/señora, no ... café, no es (lo que/mi pedido/mío/lo mío), no [lo] (pedí/he pedido), equivocar+, equivocado, error, confusión, confundido, otra persona/mesa, no es para mí, dónde está mi té, y mi té, incorrecto, esto/este/eso es [un] café
+          - { if: new=drink, match: "ordered, asked for, wanted | pedí, pedido, quería, ordené" }
           - if: new=drink, step=complain, drink=tea
         say:
           A: Oh, I'm sorry! {drink}, right away. | ¡Ay, perdón! {drink}, ahora mismo.

@@ -23,7 +23,11 @@ answers:
     if: mission=wrong_bus, no smallTalk
     unless: wait | esperar
     say: It's twenty minutes by bus, and over an hour on foot. | Son veinte minutos en autobús, y más de una hora a pie.
+  - match: (did/have) we [already] pass/passed/miss/missed/go, does this <bus> [not] go, is this [not] the <bus>/stop/way, what/which <bus>/line/number is this | (hemos pasado/pasamos/nos hemos pasado), este <bus> [no] va, no es este el, qué <bus>/línea es este/esta
+    if: mission=wrong_bus
+    say: This is bus nine, and it doesn't go to {place}. | Este es el nueve, y no va a {place}.
   - match: <askDistance> & <place> | <askDistance> & <place>
+    unless: <city> | <city>
     say: "{place} is about {place.walk} away on foot. | {place} está a unos {place.walk} a pie."
   - match: <hours> & <place>, <hours> | <hours> & <place>, <hours>
     if: no mission=train_ticket
@@ -33,16 +37,19 @@ answers:
     say: &admission Admission is eight euros, and you can pay at the door. | La entrada cuesta ocho euros y se compra en la puerta.
   - { match: "<howMuch>, is it free, <ticket> | <howMuch>, es gratis", if: "mission=find_the_way, place=museum/cathedral/castle/zoo, no step=map, no askedBus", unless: "<bus>, taxi, subway, map | <bus>, taxi, metro, mapa", say: *admission }
   - match: <askWay> & <place>, ^ [the] <place> $ | <askWay> & <place>, ^ [el/la] <place> $
-    unless: is/are there [<a>] <noun> in/at/inside the <place> | hay [<a>] <noun> en el/la <place>
+    unless: &insidePlace is/are there [<a>] <noun> in/at/inside the <place>, <city>, this station | esta estación, hay [<a>] <noun> en el/la <place>, qué hay en, <city>
     if: no step=confirm
     say: &route
       A: For {place}, go straight and turn {place.turn}. | Para ir a {place}, siga recto y gire {place.turn}.
       BC: Go straight down this street and turn {place.turn}. You'll see {place} in front of you. | Siga recto por esta calle y gire {place.turn}. Verá {place} enfrente.
     set: place={place}
-  - match: (where/which/what/see) & bank/corner/fountain/bridge/roundabout/light/square | (dónde/qué/cuál) & banco/esquina/fuente/puente/rotonda/semáforo/plaza
+  - match: (where/which/what/see/before/is it) & corner/fountain/bridge/roundabout/light/square | (dónde/qué/cuál/antes) & esquina/fuente/puente/rotonda/semáforo/plaza
     if: step=confirm
-    say: It's a little further along this street. You can't miss it. | Está un poco más adelante, en esta calle. No tiene pérdida.
-  - { match: <askWay> & <place> | <askWay> & <place>, say: *route, set: "place={place}" }
+    say: Stay on this street, and turn {place.turn}. You can't miss it. | Siga por esta calle y gire {place.turn}. No tiene pérdida.
+  - match: (where/which/what/see/mean/is it) & bank | (dónde/qué/cuál/cómo/refiere) & banco
+    if: step=confirm
+    say: It's a big bank with a green sign, a little further along. | Es un banco grande con un cartel verde, un poco más adelante.
+  - { match: <askWay> & <place> | <askWay> & <place>, unless: *insidePlace, say: *route, set: "place={place}" }
   - match: <askDistance> | <askDistance>
     if: mission=find_the_way, no smallTalk
     say: It's about {place.walk} on foot. | Está a unos {place.walk} a pie.
@@ -55,18 +62,31 @@ answers:
   - match: look like, recognize, how will/do i know, any sign, a sign | cómo es, reconozco, cómo sé/sabré, señal, cartel, letrero
     if: mission=find_the_way, no smallTalk
     say: There's a big sign at the entrance. You can't miss it. | Hay un cartel grande en la entrada. No tiene pérdida.
+  - match: way back, come/get back, to return | para volver, cómo vuelvo/volvemos, la vuelta
+    if: mission=find_the_way, goal=way
+    say: Just come back the same way. | Vuelva por el mismo camino.
+  - match: owe you, pay you, a tip, you charge | le debo, pagarle, propina, cobra usted
+    if: mission=find_the_way
+    say: My help is free. The city pays me. | Mi ayuda es gratis. Me paga el ayuntamiento.
+  - match: what is that/this building/tower/statue | qué es ese/este/esa/esta/aquel edificio/torre/estatua
+    say: That's part of the old city hall. | Es parte del antiguo ayuntamiento.
+  - match: where ... buy/get ... <ticket> | dónde ... comprar+ ... entrada
+    if: mission=find_the_way, place=museum/cathedral/castle/zoo, no askedBus
+    say: *admission
+  - match: (free/cheaper/discount) & (student/children/kid/senior) | (gratis/barato/descuento) & (estudiante/niño/jubilado)
+    say: Students, children and seniors get twenty percent off. | Estudiantes, niños y jubilados tienen un veinte por ciento de descuento.
   - match: shortcut, faster/quicker/shorter/another way | atajo, camino más corto/rápido, otro camino
     say: That's already the quickest way. | Ese ya es el camino más rápido.
   - match: come/walk/go with me, you take/drive me, accompany | acompañar+, acompañarme, venir conmigo, llevarme, me lleva, me puede llevar
     say: I'm sorry, I can't leave my post. But it's very easy. | Lo siento, no puedo dejar mi puesto. Pero es muy fácil.
     if: no mission=wrong_bus
   - match: map, show me | mapa, plano, mostrarme, enseñarme
+    unless: google maps | google maps
     say: Here is a free map. I'll mark the way for you. | Aquí tiene un mapa gratis. Le marco el camino.
-  - match: write | escribir+, escribirlo, apuntar+, anotar
-    say: Of course, I'll write it down for you. | Claro, se lo apunto.
   - match: safe, dangerous, pickpocket | es seguro/segura, peligroso, peligrosa, carterista
     say: It's safe, but keep an eye on your bag in crowds. | Es seguro, pero vigile el bolso donde haya mucha gente.
   - match: worth, is it good/nice/interesting/beautiful | vale/merece la pena, es bonito/bonita/interesante
+    if: turn=question
     say: It's well worth it. Visitors always love it. | Merece mucho la pena. A todo el mundo le encanta.
 
   # Around town
@@ -78,6 +98,9 @@ answers:
   - match: toilet, restroom, bathroom | baño, aseo, servicios
     unless: train | tren
     say: There are public restrooms just over there, on the right. | Hay aseos públicos ahí mismo, a la derecha.
+  - match: recommend, suggest, where should/can i go, somewhere, any idea | recomendar+, sugerir+, adónde [puedo] ir, algún/un sitio/lugar, alguna idea
+    if: mission=train_ticket, no goal=ticket
+    say: Seville is lovely for a weekend, and Valencia has the beach. | Sevilla es preciosa para un fin de semana, y Valencia tiene playa.
   - match: what ... see/visit, places to, things to do, sights, recommend, anything interesting | qué ... ver/visitar, lugares, sitios, recomendar+, algo interesante
     unless: restaurant, movie, book | restaurante, película, libro
     say: Don't miss the cathedral and the market. The old town is beautiful at sunset. | No se pierda la catedral ni el mercado. El casco antiguo es precioso al atardecer.
@@ -85,8 +108,8 @@ answers:
     say: The best shops are around the main square. | Las mejores tiendas están alrededor de la plaza Mayor.
   - match: tour, guided, audio guide | tour, visita guiada, excursión, audioguía
     say: There's a guided tour every day at noon, in English and Spanish. | Hay una visita guiada todos los días a las doce, en inglés y en español.
-  - match: photo, picture | foto
-    say: Photos are no problem at all. | Con las fotos no hay ningún problema.
+  - match: photo/picture & allowed/inside/museum/cathedral | foto & permitido/permiten/dentro/museo/catedral
+    say: You can take photos inside, without flash. | Dentro se pueden hacer fotos, sin flash.
   - match: "[<howMuch>] [is] [a] taxi/cab/uber | [<howMuch>] [un] taxi/uber"
     say: There's a taxi stand on the corner. A ride in town is about ten euros. | Hay una parada de taxis en la esquina. Una carrera por la ciudad cuesta unos diez euros.
   - match: rent/hire ... bike/bicycle/car/scooter | alquilar/rentar ... bici/bicicleta/coche/carro
@@ -97,12 +120,13 @@ answers:
     if: no mission=train_ticket
     say: You can use my charger for a few minutes. | Puede usar mi cargador unos minutos.
   - match: weather, rain | qué tiempo, clima, llover
+    if: turn=question
     say: It's going to be sunny all day. | Va a hacer sol todo el día.
-  - match: what time is it, have the time | qué hora es $, tiene hora
+  - match: what time is it [now] $, have the time | qué hora es [ahora] $, tiene hora
     say: It's half past nine. | Son las nueve y media.
 
   # Buses
-  - match: get off, which stop, how many stops, name of the stop | bajo, bajar, bajarme, qué/cuál parada, cuántas paradas, llama la parada
+  - match: get off/out/down, which/what stop, how many stops, name of the stop, stop called | me/nos bajo/bajamos, bajar, bajarme, bajarnos, qué/cuál parada, cuántas paradas, llama la parada
     if: no mission=train_ticket
     say: Get off at the sixth stop, Plaza Mayor. The screen shows each stop. | Bájese en la sexta parada, Plaza Mayor. La pantalla anuncia cada parada.
   - match: last <bus>, night <bus>, <bus> ... at night | último <bus>, nocturno, <bus> ... por la noche
@@ -114,6 +138,18 @@ answers:
   - match: change, transfer, direct | transbordo, cambiar, directo
     if: mission=wrong_bus
     say: It's direct, so you don't need to change. | Es directo, así que no tiene que hacer transbordo.
+  - match: what color, look like, recognize | de qué color, cómo es el <bus>, reconozco
+    if: goal=line
+    say: It's a red bus, with a big four on the front. | Es un autobús rojo, con un cuatro grande delante.
+  - match: happen+ often/(a lot), many people/tourists ... mistake/wrong, the only one | pasa (mucho/a menudo), mucha gente se equivoca, el único, la única
+    if: mission=wrong_bus
+    say: It happens every day. The nine and the four leave from the same stop. | Pasa todos los días. El nueve y el cuatro salen de la misma parada.
+  - match: last stop, end of the line | última parada, final de trayecto
+    if: mission=wrong_bus, turn=question
+    say: The nine ends here, on the north edge of town. | El nueve termina aquí, en las afueras, al norte.
+  - match: <canI> stay/wait here/inside/on | <canI> quedarme/esperar aquí/dentro
+    if: mission=wrong_bus
+    say: You can wait in here until the four comes. | Puede esperar aquí dentro hasta que llegue el cuatro.
   - match: stay on, you go/going back, you take/drive me [back], this <bus> go back | quedarme, usted vuelve/regresa, me puede llevar [de vuelta], este <bus> vuelve/regresa
     if: mission=wrong_bus
     say: I'm sorry, this bus is going to the garage now. | Lo siento, este autobús se va ya a la cochera.
@@ -138,6 +174,9 @@ answers:
     set: askedBus
 
   # Trains
+  - match: <howMuch> & total/altogether/both/everything | <howMuch> & total/todo/(los dos)
+    if: goal=ticket
+    say: It's {city.price} per person each way, before any discount. | Son {city.price} por persona y trayecto, sin contar descuentos.
   - match: <howMuch> & <city> | <howMuch> & <city>
     say: &fare To {city}, it's {city.price} each way. | A {city} son {city.price} por trayecto.
     set: city={city}
@@ -171,22 +210,26 @@ answers:
   - match: direct, change train, have/need to change, transfer, stop | directo, transbordo, cambiar de tren, parada
     if: mission=train_ticket
     say: It's a direct train, so you don't need to change. | Es un tren directo, así que no tiene que hacer transbordo.
-  - match: discount, student, senior, children, child, kid | descuento, estudiante, jubilado, niño
+  - match: discount, reduction, student, senior, pensioner, (for/price/do) child/children/kid, child/children/kid pay/ticket/free | descuento, estudiante, jubilado, para niño, niño paga/pagan/gratis
     if: no smallTalk
     say: Students, children and seniors get twenty percent off. | Estudiantes, niños y jubilados tienen un veinte por ciento de descuento.
-  - match: cheaper, cheapest, slow train, <bus> | más barato/económico, tren lento, <bus>
+  - match: cheaper, cheapest, slow/slower/local/regional train, <bus> | más barato/económico, tren lento, <bus>
     if: mission=train_ticket
     say: The slow train and the bus cost half, but they take twice as long. | El tren lento y el autobús cuestan la mitad, pero tardan el doble.
-  - match: fast, faster, fastest, express, high speed | rápido, alta velocidad, ave
+  - match: fast, faster, fastest, quickest, express, high speed, what kind/type of train | rápido, alta velocidad, ave
     if: mission=train_ticket
     say: Yours is the high-speed train, the fastest we have. | El suyo es el de alta velocidad, el más rápido que hay.
-  - match: first/business class | primera [clase], preferente
+  - match: first/business class, get for the extra, what ... include+ | primera clase, en/de primera, preferente, qué incluye
     if: mission=train_ticket
-    say: First class is thirty euros more, with lunch included. | La primera clase cuesta treinta euros más, con la comida incluida.
-  - match: second/standard/economy class | segunda clase, clase turista
+    say: First class is thirty euros more, with a wider seat and lunch. | La primera clase cuesta treinta euros más, con asiento más amplio y comida.
+  - match: second/standard/economy class/ticket | segunda clase, clase turista
     say: Standard class, very good. | Clase turista, muy bien.
-  - match: change/cancel ... <ticket>/date/it/time, [<howMuch> is the] cancellation, refund, refundable, if i miss | cambiar/cancelar/anular/devolver ... <ticket>/fecha/hora, cambiarlo, reembolso, si pierdo
+  - match: change/cancel ... <ticket>/date/it/time, [<howMuch> is the] cancellation, refund, refundable, flexible, money back, if i miss, plans change | cambiar/cancelar/anular/devolver ... <ticket>/fecha/hora/vuelta/dinero, cambiarlo, cancelarlo, anularlo, reembolso, reembolsable, si pierdo
+    if: mission=train_ticket
     say: You can change or cancel for free until the train leaves. After that, it's ten euros. | Puede cambiarlo o anularlo gratis hasta la salida del tren. Después cuesta diez euros.
+  - match: cost/pay/charge extra/more, same price | cuesta más, mismo precio, suplemento
+    if: step=seat
+    say: Choosing a seat is free. | Elegir asiento es gratis.
   - match: seat, which car/coach/carriage | asiento, qué vagón/coche
     if: mission=train_ticket
     say: Your seat is reserved, in car five. | Su asiento va reservado, en el vagón cinco.
@@ -201,11 +244,17 @@ answers:
   - match: locker, leave/store my luggage/bag/suitcase | consigna, dejar/guardar mi/la/el maleta/equipaje
     say: The station has lockers, for five euros a day. | La estación tiene consigna, por cinco euros al día.
   - match: luggage, suitcase, bag, baggage | equipaje, maleta
+    if: no mission=find_the_way
     say: You can take two suitcases for free. | Puede llevar dos maletas gratis.
   - match: take/bring ... bike/bicycle/dog/cat/pet, pet/dog/bike allowed | llevar/subir/viajar/admiten ... bici/bicicleta/perro/gato/mascota
+    if: no mission=find_the_way
     say: Bikes and small pets travel for free. | Las bicicletas y las mascotas pequeñas viajan gratis.
   - match: on time, delay, delayed, strike | puntual, a tiempo, retraso, huelga
+    unless: will i, i be/arrive | llegaré, llego, llegar
     say: Everything is running on time today. | Hoy todo va puntual.
+  - match: will/can i/we ... in/on time, will i/we make it, will i/we be late | llegaré/llego/llegaremos/llegar a tiempo, me/nos da/dará tiempo
+    if: turn=question/request
+    say: I think you'll get there in time. | Yo creo que llega a tiempo.
   - match: passport, id, print, validate, on my phone | pasaporte, dni, identificación, imprimir, validar, en el móvil/celular
     if: mission=train_ticket
     say: Just show the ticket, on paper or on your phone. | Basta con enseñar el billete, en papel o en el móvil.
@@ -213,37 +262,52 @@ answers:
     say: Everything is accessible, with ramps and elevators. | Todo es accesible, con rampas y ascensores.
   - match: receipt, invoice | recibo, factura
     say: Of course, here is your receipt. | Claro, aquí tiene su recibo.
-  - match: <ticket> | <ticket>
-    if: mission=train_ticket, no city
+  - match: (<want>/<canI>/<haveYou>/buy/sell/^) [me] [<a>] [train] <ticket> | (<want>/<canI>/<haveYou>/comprar+/^) [<a>] <ticket>
+    if: mission=train_ticket, no new=city/trip
     say: Of course, you can buy your ticket here. | Claro, puede comprar aquí su billete.
-  - match: "[how long have you] [been] work+ here, your job | trabaja/trabajando/trabajar aquí, su/tu trabajo"
-    say: I've done this job for five years, and I meet people from everywhere. | Llevo cinco años en este trabajo y conozco a gente de todas partes.
   - match: <canYou> help me $, <want> help $ | ayudarme $, me puede ayudar $, <want> ayuda $
     if: wordCount<9
     say: Of course, with pleasure. | Claro, con mucho gusto.
   - match: which side, left or right side, on the left or | qué lado, está a la izquierda o
     if: mission=find_the_way
     say: After the turn, you'll have it right in front of you. | Después de girar, lo tendrá justo enfrente.
-  - match: what ... (in/at/inside) [the] (museum/there/it), what kind of museum, exhibition | qué hay/ver ... museo, qué tipo de museo, exposición
-    say: The museum has paintings by Goya and Picasso, and a lovely garden. | El museo tiene cuadros de Goya y de Picasso, y un jardín precioso.
+  - match: what ... (in/at/inside) [the] museum, what kind of museum/art, exhibition, painting | qué hay/ver ... museo, qué tipo de museo/arte, exposición, cuadro, pintura, qué obra
+    if: mission=find_the_way
+    say: Don't miss the paintings by Goya and Picasso, or the museum's garden. | No se pierda los cuadros de Goya y de Picasso, ni el jardín del museo.
+  - match: what & market | qué & mercado
+    unless: time, day, way, street | hora, día, calle
+    say: The market has fruit, fish, cheese and crafts. | En el mercado hay fruta, pescado, queso y artesanía.
+  - match: (how old/when was/history/built/century/style/who built) & cathedral/castle/museum/church/it | (antigua/antiguo/siglo/historia/construyó/estilo/época) & catedral/castillo/museo/iglesia/es
+    if: turn=question
+    say: It's five hundred years old, like most of the old town. | Tiene quinientos años, como casi todo el casco antiguo.
+  - match: how (long/much time) ... (visit/see it/see everything/inside) | cuánto [tiempo] ... (visita/visitar/visitarlo/verlo)
+    say: Allow about two hours for the visit. | Calcule unas dos horas para la visita.
+  - match: (need/have/should/necessary) ... book/reserve/reservation, in advance | (hay que/hace falta/necesito/necesario/tengo que) reservar/reserva, por adelantado, con antelación
+    if: no mission=train_ticket
+    say: There's no need to book during the week. | Entre semana no hace falta reservar.
+  - match: parade, festival | desfile, fiesta, procesión
+    if: mission=find_the_way, turn=question
+    say: It's the city's spring festival. It ends tonight. | Son las fiestas de primavera de la ciudad. Terminan esta noche.
+  - match: cafe/toilet/shop/restaurant/cloakroom (in/at/inside) the <place> | cafetería/baño/aseo/tienda/restaurante/guardarropa (en/dentro de) el/la <place>
+    say: Yes, next to the entrance. | Sí, junto a la entrada.
   - match: <haveYou> ... <place> on the/my way | <haveYou> ... <place> (de/en el/por el) camino
     say: "{place} is close by. Just turn {place.turn}. | {place} está cerca. Solo tiene que girar {place.turn}."
-  - match: (tell me/let me know) when | avisar+, avisarme
+  - match: (tell me/let me know) when, wake me, (tell/ask/call) the [other/next] driver | avisar+, avisarme, despertarme, (decir/decirle/pedirle/hablar con) [a] el [otro] conductor
     if: mission=wrong_bus
-    say: Ask the driver, and he'll tell you when to get off. | Pídaselo al conductor, y él le dirá cuándo bajarse.
+    say: I'll talk to the driver of the four. He'll look after you. | Yo hablo con el conductor del cuatro. Estará pendiente de usted.
   - match: right way/direction, this way, correct way/direction, wrong way/direction | voy bien, es por aquí, camino/dirección correcto/correcta
     if: mission=find_the_way
     say: You're on the right street. Keep going, and turn {place.turn}. | Va por la calle correcta. Siga y gire {place.turn}.
-  - match: uphill, hill, steep, stairs, difficult, easy | cuesta arriba, empinado, escaleras, difícil, fácil
-    if: no smallTalk
+  - match: uphill, hill, steep, stairs, difficult, easy | cuesta arriba, cuestas, empinado, escaleras, difícil, fácil
+    if: mission=find_the_way, no smallTalk
     say: It's an easy route, and flat all the way. | Es un camino fácil, y todo llano.
   - match: cross, first or second, which corner | cruzar, cruzo, primera o [la] segunda, qué esquina
     if: mission=find_the_way
     say: Stay on this side, and turn {place.turn}. | Siga por esta acera y gire {place.turn}.
   - match: if i get lost, if i do not find | si me pierdo, si no lo/la encuentro
     say: Just ask anyone. People here are very helpful. | Pregunte a cualquiera. Aquí la gente es muy amable.
-  - match: crowded, busy, many people, queue, in advance, need to book/reserve | lleno, mucha gente, cola, fila, hay que reservar, por adelantado
-    if: no smallTalk
+  - match: crowded, busy, full, many people/tourists, queue, long line | lleno, mucha gente, muchos turistas, cola, fila
+    if: no smallTalk, turn=question
     say: It's quiet today, but weekends get busy. | Hoy está tranquilo, pero los fines de semana se llena.
   - match: best view, viewpoint, sunset | mejor vista, mirador, atardecer
     say: The best view is from the castle, at sunset. | La mejor vista es la del castillo, al atardecer.
@@ -255,12 +319,16 @@ answers:
   - match: other/another <bus>/way/option, subway, metro, faster | otro <bus>/camino, otra opción/forma/manera, metro, más rápido
     if: mission=wrong_bus, goal=line
     say: There's no subway out here. Only a taxi is faster than the four. | Aquí no llega el metro. Solo un taxi es más rápido que el cuatro.
+  - match: station & center/centre/downtown/far/near/beach | estación & centro/lejos/cerca/playa
+    if: goal=ticket, turn=question
+    say: The station there is central, with buses and taxis at the door. | Allí la estación es céntrica, con autobuses y taxis en la puerta.
+  - match: "[recommend ...] hotel/hostel, where to stay | [recomienda ...] hotel/hostal, dónde alojarme/dormir"
+    if: goal=ticket, turn=question/request
+    say: There are several good hotels next to the station there. | Allí hay varios hoteles buenos junto a la estación.
   - match: night train, sleeper, overnight | tren nocturno, litera, coche cama
     say: There's no night train on this route. The last one leaves at nine. | En esta ruta no hay tren nocturno. El último sale a las nueve.
   - match: what ... (see/visit/do) in <city>, recommend ... <city>, been to <city>, <city> nice/beautiful | qué ... (ver/visitar/hacer) en <city>, recomienda ... <city>, conoce <city>
     say: I love {city}. Start with the old town, on foot. | Me encanta {city}. Empiece por el casco antiguo, a pie.
-  - match: how long have you lived/been, do you live here, are you from here | cuánto tiempo lleva/vive, vive [usted] aquí, es [usted] de aquí
-    say: I was born here, so I know every street. | Nací aquí, así que conozco todas las calles.
   - match: where am i, where are we, what stop/place is this | dónde estoy/estamos, qué parada es esta
     if: mission=wrong_bus
     say: This is the last stop, on the north edge of town. | Esta es la última parada, en las afueras, al norte de la ciudad.
@@ -271,10 +339,16 @@ fallbackAnswers:
     say: I know it well. Go straight and turn left at the traffic light. | Lo conozco bien. Siga recto y gire a la izquierda en el semáforo.
     set: place=unlisted
   - match: <askDistance> | <askDistance>
-    if: no smallTalk
+    if: mission=find_the_way, no smallTalk
     say: Almost everything here is within a twenty-minute walk. | Aquí casi todo está a menos de veinte minutos a pie.
-  - match: <askWay> | <askWay>
+  - match: <canI> take/bring/carry | <canI> llevar/subir
+    if: mission=train_ticket
+    say: If you can carry it, you can take it on the train. | Si puede cargar con ello, puede subirlo al tren.
+  - match: near/around here, nearby, where can i buy/find/get | cerca de aquí, por aquí, dónde puedo comprar/encontrar
     if: no smallTalk
+    say: Try the streets around the main square. Almost everything is there. | Pruebe por la plaza Mayor. Allí hay casi de todo.
+  - match: <askWay> | <askWay>
+    if: no mission=train_ticket, no smallTalk
     say: I'm not sure about that one. They'll know at the tourist office. | Eso no lo sé con seguridad. En la oficina de turismo lo sabrán.
   - match: <canI> | <canI>
     if: no smallTalk

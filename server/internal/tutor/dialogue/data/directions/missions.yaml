@@ -14,14 +14,14 @@ classes:
   turnRight: (turn/go/then/the/my/a/and/take) right, right at/after | derecha
   askTurn: left or right, right or left, where ... turn | izquierda o, derecha o, dónde ... giro/girar/doblo/doblar
   lost: >-
-    <iAm> [<very>/completely] lost, got/get lost, i lost $, wrong bus/way/direction/line/stop, missed my/the stop, not know where i/we, where am i, where are we, not my/the stop, not the right bus, fell asleep, mistake
-    | perdido, perdida, me perdí, nos perdimos, equivocar+, equivocado, equivocada, incorrecto, [me] pasé/pasado [de/la/mi] parada, no sé dónde, dónde estoy/estamos, no es mi parada, me dormí, quedé/quedado dormido/dormida, error
+    <iAm> [<very>/completely] lost, got/get lost, i lost $, wrong bus/way/direction/line/stop, missed my/the stop, not know where i/we, where am i, where are we, not my/the stop, not the right bus, fell/fallen/fall/was asleep, dozed/nodded off, i slept/sleep, was sleeping, not notice/realize, not paying attention, mistake
+    | perdido, perdida, me perdí, nos perdimos, equivocar+, equivocado, equivocada, incorrecto, [me] pasé/pasado [de/la/mi] parada, no sé dónde, dónde estoy/estamos, no es mi parada, no me [he] di/dado cuenta, me [he] dormí/dormido/despistado/despisté/confundido/confundí, quedé/quedado dormido/dormida, error
   askLine: >-
     which/what bus/line/number/train/metro/one [do i/should i/can i], how [do/can] [i/we] [can/to] get/go/return, (is there/<want>) a/another bus, what do/should/can i do/take, bus go/goes to
     | qué/cuál [es el] autobús/bus/línea/número/camión/colectivo/guagua/metro, cómo [puedo/podemos/se] llego/llegar/llega/ir/voy/vuelvo/volver/regreso, hay un/otro/algún autobús/bus, qué [puedo/debo/tengo que] hago/hacer/tomar/coger, autobús va, cuál (tomo/cojo/es/tengo/debo)
   askFare: >-
-    <howMuch>, fare, (buy/need/get/use/another/new/same) ... ticket, ticket ... valid/work/good, pay
-    | <howMuch>, tarifa, (comprar+/necesito/usar/otro/nuevo/mismo/sirve/vale) ... <ticket>, <ticket> ... válido/sirve/vale, pagar+, cobrar+
+    <howMuch>, fare, (buy/need/get/use/another/new/same) ... ticket, ticket ... valid/work/good/okay/accepted/enough/cover/count/expire+, pay, for free, is it free
+    | <howMuch>, tarifa, (comprar+/necesito/usar/otro/nuevo/mismo/sirve/vale) ... <ticket>, <ticket> ... válido/sirve/vale/valiendo/caduca/funciona, pagar+, cobrar+, es gratis
   ticket: ticket | billete, boleto, pasaje, ticket, tiquete
   askDeparture: >-
     what time, when, timetable, schedule, next/first/last/earlier/later train, platform, track | qué hora, cuándo, horario, próximo/siguiente/primer/último tren, andén, vía, plataforma
@@ -125,6 +125,7 @@ missions:
         slot: city
         when:
           - if: new=city
+          - { if: step=ticket, match: to <name> | a/para <name> }
           - match: to <city>, (<ticket>/go/train/travel/^) to <name> | a/para <city>, (<ticket>/ir/tren/viajar/^) a/para <name>
         replies:
           - { match: to <name> | a/para <name>, if: no new=city, say: "Yes, there are still seats on that route. | Sí, quedan plazas en ese trayecto." }
@@ -189,7 +190,7 @@ missions:
           A: Yes, I am lost. | Sí, me he perdido.
           BC: I think I took the wrong bus. | Creo que me he equivocado de autobús.
         when:
-          - match: <lost>, (wanted/thought/<askWay>/<want>) ... <place>, is not the <place>, not go/going to ... <place> | <lost>, (pensaba/pensé/creía/<askWay>/<want>/tengo que) ... <place>, no es el/la <place>, no va/pasa ... <place>
+          - match: <lost>, (wanted/thought/<askWay>/<want>/pass+/supposed/trying/heading/going) ... <place>, is [this] [not] the <place>, not go/going to ... <place> | <lost>, (pensaba/pensé/creía/<askWay>/<want>/tengo que/iba/voy/pasado) ... <place>, no es el/la <place>, no va/pasa ... <place>
         say:
           A: Don't worry. This is bus nine, and we are in the north of the city. | No se preocupe. Este es el autobús nueve y estamos en el norte de la ciudad.
           BC: Don't worry, it happens a lot. This is the number nine, and we're on the north edge of town. | No se preocupe, pasa mucho. Este es el nueve y estamos en las afueras, al norte.
@@ -221,7 +222,7 @@ missions:
           BC: Do I need to buy another ticket? | ¿Tengo que comprar otro billete?
         when:
           - match: <askFare> | <askFare>
-            unless: taxi | taxi
+            unless: taxi, <place>, how much time/longer | taxi, entrada, entrar
         ifYes: *goAhead
         ifNo: { say: "You may not need to pay again. Ask me about your ticket. | Quizá no tenga que pagar otra vez. Pregúnteme por su billete.", wait: true }
         pushback:

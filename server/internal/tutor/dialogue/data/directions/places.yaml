@@ -2,7 +2,7 @@ lists:
   # A tag names the only turn of the route, so that Luna can check the learner's summary.
   place:
     - say: the museum | el museo
-      also: "art gallery, prado | galería, prado"
+      also: "[art] gallery, exhibition, prado | galería, exposición, prado"
       tags: [left]
       texts: { turn: left at the bank | a la izquierda en el banco, walk: ten minutes | diez minutos }
     - say: the cathedral | la catedral
@@ -112,6 +112,24 @@ lists:
       also: "petrol station | -"
       tags: [right]
       texts: { turn: right at the roundabout | a la derecha en la rotonda, walk: fifteen minutes | quince minutos }
+    - say: the river | el río
+      tags: [right]
+      texts: { turn: right at the square | a la derecha en la plaza, walk: ten minutes | diez minutos }
+    - say: the phone shop | la tienda de móviles
+      also: "phone/electronics store, sim [card] | [tarjeta] sim"
+      tags: [left]
+      texts: { turn: left at the corner | a la izquierda en la esquina, walk: four minutes | cuatro minutos }
+    - say: the laundry | la lavandería
+      also: "laundromat | -"
+      tags: [right]
+      texts: { turn: right at the bank | a la derecha en el banco, walk: five minutes | cinco minutos }
+    - say: the bakery | la panadería
+      tags: [left]
+      texts: { turn: left at the corner | a la izquierda en la esquina, walk: two minutes | dos minutos }
+    - say: the bookstore | la librería
+      also: "bookshop, book shop/store | -"
+      tags: [right]
+      texts: { turn: right at the fountain | a la derecha en la fuente, walk: five minutes | cinco minutos }
     - the airport | el aeropuerto
     - id: unlisted
       say: that place | ese sitio
@@ -130,6 +148,27 @@ lists:
     - { say: Salamanca | Salamanca, price: 25, texts: { ride: two hours | dos horas } }
     - { say: Zaragoza | Zaragoza, price: 35, texts: { ride: two hours | dos horas } }
     - { say: Santiago | Santiago, price: 55, texts: { ride: four hours | cuatro horas } }
+    - { say: Alicante | Alicante, price: 40, texts: { ride: three hours | tres horas } }
+    - { say: Cadiz | Cádiz, price: 50, texts: { ride: four hours | cuatro horas } }
+    - { say: Segovia | Segovia, price: 15, texts: { ride: one hour | una hora } }
+    - { say: Santander | Santander, price: 50, texts: { ride: four hours | cuatro horas } }
+    - { say: San Sebastian | San Sebastián, price: 55, texts: { ride: five hours | cinco horas } }
+    - { say: Porto | Oporto, price: 60, texts: { ride: seven hours | siete horas } }
+    - { say: York | York, price: 40, texts: { ride: two hours | dos horas } }
+    - { say: Oxford | Oxford, price: 25, texts: { ride: one hour | una hora } }
+    - { say: Cambridge | Cambridge, price: 25, texts: { ride: one hour | una hora } }
+    - { say: Manchester | Mánchester, price: 45, texts: { ride: two hours | dos horas } }
+    - { say: Liverpool | Liverpool, price: 45, texts: { ride: three hours | tres horas } }
+    - { say: Edinburgh | Edimburgo, price: 60, texts: { ride: five hours | cinco horas } }
+    - { say: New York | Nueva York, price: 60, texts: { ride: four hours | cuatro horas } }
+    - { say: Boston | Boston, price: 60, texts: { ride: four hours | cuatro horas } }
+    - { say: Chicago | Chicago, price: 90, texts: { ride: nine hours | nueve horas } }
+    - { say: Cuenca | Cuenca, price: 25, texts: { ride: one hour | una hora } }
+    - { say: Leon | León, price: 35, texts: { ride: two hours | dos horas } }
+    - { say: Murcia | Murcia, price: 40, texts: { ride: three hours | tres horas } }
+    - { say: Burgos | Burgos, price: 30, texts: { ride: two hours | dos horas } }
+    - { say: Pamplona | Pamplona, price: 45, texts: { ride: three hours | tres horas } }
+    - { say: Bath | Bath, price: 30, texts: { ride: two hours | dos horas } }
     - { say: Lisbon | Lisboa, price: 60, texts: { ride: seven hours | siete horas } }
     - { say: Paris | París, price: 110, texts: { ride: nine hours | nueve horas } }
     - { say: London | Londres, price: 160, texts: { ride: thirteen hours | trece horas } }

@@ -3,7 +3,7 @@ reactions:
   - if: new=place, mission=wrong_bus, no smallTalk
     unless: <askLine> | <askLine>
     say: "{place} is in the opposite direction. | {place} está en dirección contraria."
-  - if: new=place, no mission=wrong_bus, no smallTalk
+  - if: new=place, mission=find_the_way, no smallTalk
     unless: <turnLeft>, <turnRight> | <turnLeft>, <turnRight>
     say: For {place}, go straight and turn {place.turn}. | Para ir a {place}, siga recto y gire {place.turn}.
   - if: new=place, place=airport
@@ -23,17 +23,31 @@ reactions:
     if: step=confirm
     say: Yes, straight ahead, and then {place.turn}. | Sí, todo recto, y luego {place.turn}.
   - match: <iAm> [<very>/completely] lost, got lost | <iAm> [<very>] perdido/perdida, me perdí, me he perdido
+    if: mission=find_the_way
     say: Don't worry, everyone gets lost here at first. | No se preocupe, aquí todo el mundo se pierde al principio.
   - match: phone ... dead/died/battery, no battery/internet/signal, phone ... not work+ | móvil/celular/teléfono ... batería/murió/apagó, (sin/no tengo/no tiene) batería/internet/datos
     say: Phones always die at the worst moment. Luckily, you have me. | Los móviles siempre fallan en el peor momento. Por suerte, me tiene a mí.
+  - match: bad/terrible/no/awful sense of direction, bad with maps/directions, always get lost | me oriento [muy] mal/fatal, siempre me pierdo, sentido de la orientación
+    say: Don't worry, this route is very easy. | No se preocupe, este camino es muy fácil.
+    stay: true
+  - match: (feel/am) [<very>/such an/an] stupid/silly/idiot, how stupid/silly/embarrassing | qué tonto/tonta/vergüenza/despiste, soy [un/una] tonto/tonta/desastre
+    say: It happens to everyone. | Le pasa a todo el mundo.
+    stay: true
+  - match: already paid, have a [day/weekly/tourist/travel] pass, my ticket is, here is my ticket | ya (he pagado/pagué), tengo [un/el] abono/bono, aquí tiene/está mi billete
+    if: mission=wrong_bus
+    unless: <askFare> | <askFare>
+    say: Then you don't need to pay again. | Entonces no tiene que pagar otra vez.
+    stay: true
   - match: in a hurry/rush, <iAm> [<very>/running/going to be] late, will be late, not have much time | tengo [mucha] prisa, llego/voy/llegar tarde, no tengo mucho tiempo
+    if: no smallTalk
     say: Then I'll be quick. | Entonces no le entretengo.
   - match: <relative> is/are waiting, meet+ my/a <relative> | <relative> [me] (espera/esperan/está esperando), me espera/esperan, he quedado
-    say: Don't worry, you'll be together soon. | No se preocupe, pronto estarán juntos.
+    if: no mission=train_ticket, no smallTalk
+    say: Don't worry, you'll be there soon. | No se preocupe, enseguida estará allí.
   - match: first time here/in, <iAm> [a] tourist, not from here, new here/in, not know the/this city | primera vez, soy turista, no soy de aquí, soy nuevo/nueva, no conozco la ciudad
-    if: no smallTalk
+    if: no smallTalk, no mission=train_ticket
     say: You'll soon find your way around. It isn't a big city. | Enseguida se orientará. No es una ciudad grande.
-  - match: feet hurt, not want to walk, can not walk, too far, <iAm> [<very>] tired | me duelen los pies, no quiero/puedo caminar/andar, demasiado lejos, <iAm> [<very>] cansado/cansada
+  - match: feet/leg/knee hurt+, bad knee/leg, not want to walk, can not walk, too far, <iAm> [<very>] tired | me duele/duelen los/la pies/rodilla/pierna, no quiero/puedo/puede caminar/andar, demasiado lejos, <iAm> [<very>] cansado/cansada
     if: mission=find_the_way, no smallTalk
     say: Then take bus four. It stops right here. | Entonces tome el autobús cuatro. Para aquí mismo.
   - match: (prefer/like/want) to walk, i will walk, like walking | prefiero/gusta/quiero [ir] caminar/andar, voy a caminar
@@ -50,7 +64,7 @@ reactions:
     if: turn=statement/question/request
     say: I'll give you seats together. | Les pongo asientos juntos.
   - match: <number:2-9> [<trip>] (<ticket>/adult/people) | <number:2-9> (<ticket>/adulto/persona), somos <number:2-9>
-    if: no smallTalk
+    if: mission=train_ticket, no smallTalk
     say: "{number} tickets, very good. | {number} billetes, muy bien."
   - if: new=city, mission=train_ticket, no smallTalk
     say: To {city}, it's {city.price} each way. | A {city} son {city.price} por trayecto.
@@ -58,11 +72,16 @@ reactions:
   - { match: aisle | pasillo, if: "mission=train_ticket, turn=statement/question/request", say: "An aisle seat, in car five. | Pasillo, en el vagón cinco." }
   - match: (<want>/leave/take/train/one) ... <time> | (<want>/salir/tren) ... <time>
     if: mission=train_ticket, no smallTalk
+    unless: arrive, be there/in, get there, missed | llegar, estar, perdido, perdí
     say: I'll look for a train {time}. | Le busco un tren {time}.
+  - match: (arrive/be there/be in/get there) ... (by/before) <word> | llegar/estar ... antes de
+    if: mission=train_ticket, no smallTalk
+    say: The first train leaves at ten in the morning. | El primer tren sale a las diez de la mañana.
+    stay: true
   - match: the <clock> (one/train), the first/early/later/last/morning/afternoon one | el [tren] de <clock>, el primero/último
     if: mission=train_ticket, no smallTalk
     say: Very good, I'll put you on that train. | Muy bien, le pongo en ese tren.
-  - match: <iAm> [a] student/retired/senior/pensioner, student card | soy estudiante/jubilado/jubilada, carné/carnet de estudiante
+  - match: <iAm> [a/both/all] student/retired/senior/pensioner, student card | soy/somos estudiante/jubilado/jubilada, carné/carnet de estudiante
     if: no smallTalk
     say: Then you get twenty percent off. | Entonces tiene un veinte por ciento de descuento.
   - match: <very> expensive, that/it is expensive, too much $ | <very> caro, qué/es caro, es mucho/demasiado $
@@ -72,18 +91,18 @@ reactions:
     unless: train ticket | -
     say: What bad luck! I can move your ticket to the next one. | ¡Qué mala suerte! Puedo cambiarle el billete al siguiente.
   - match: (lost/not have/not find/threw away) [my/the/a] [train/bus] <ticket> | (perdí/perdido/no tengo/no encuentro/tiré) [mi/el] <ticket>
+    if: no mission=find_the_way
     say: Don't worry, I'll print you another one. | No se preocupe, le imprimo otro.
   - match: (no/not have) [any/enough] money/cash/change/coins | no tengo/llevo [más/nada de/mucho] dinero/efectivo/cambio/monedas/suelto
-    say: Don't worry, you can also pay by card or with your phone. | No se preocupe, también se puede pagar con tarjeta o con el móvil.
+    unless: <ticket> | <ticket>
+    say: Don't worry, you can also pay by card. | No se preocupe, también se puede pagar con tarjeta.
   - match: lost/left/forgot my bag/wallet/phone/backpack/suitcase | perdí/perdido/dejé/olvidé mi/la/el bolso/cartera/móvil/celular/mochila/maleta
     say: Oh no! Ask at the lost property office, in the station. | ¡Vaya! Pregunte en objetos perdidos, en la estación.
   - if: new=payment, mission=train_ticket
     say: Thank you, that's paid {payment}. | Gracias, queda pagado {payment}.
   - if: new=payment
     say: Yes, you can pay {payment}. | Sí, puede pagar {payment}.
-  - match: (thanks/thank you) [very much/so much/a lot] for <word>, you are/were [<very>] kind/helpful, you have been [<very>] kind/helpful, many thanks, cheers, appreciate it | gracias por <word>, es/eres [usted] muy amable $, se lo agradezco
-    say: You're very welcome. | No hay de qué.
-    stay: true
+  - { match: <thanksFor> | <thanksFor>, say: You're very welcome. | No hay de qué., stay: true }
   - match: "[number/bus] four $, sixth stop | [número/el] cuatro $, sexta parada"
     if: goal=line, turn=statement/question
     unless: <whereIs>, when, how | <whereIs>, cuándo, cuánto

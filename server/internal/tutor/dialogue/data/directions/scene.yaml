@@ -46,6 +46,7 @@ steps:
     answeredBy: next train, today, tomorrow | próximo/siguiente tren, hoy, mañana
     replies:
       - { match: <time> | <time>, if: no new=day, say: "I'll look for a train {time}. | Le busco un tren {time}." }
+      - { match: "<ordinalDay> | el [día] <number:1-31>", if: no new=day, say: "Very good, I've noted the date. | Muy bien, anoto la fecha." }
   returnDay:
     if: trip=round
     ask: When are you coming back? | ¿Cuándo vuelve?
@@ -64,6 +65,11 @@ steps:
     hint: Window, please. | Ventanilla, por favor.
     answeredBy: window, aisle | ventanilla, ventana, pasillo
     replies:
+      - match: facing, forward, table, quiet, near/by/next ... door/exit | sentido de la marcha, mesa, silencio, cerca de la puerta/salida
+        if: turn=statement/question/request
+        unless: window, aisle | ventanilla, ventana, pasillo
+        say: I have a seat like that in car five. | Tengo un asiento así en el vagón cinco.
+      - { match: "window & aisle | ventanilla/ventana & pasillo", say: "One window and one aisle, side by side. | Una ventanilla y un pasillo, juntos." }
       - { match: "not care/mind/matter, any, either, whatever | da igual, no [me] importa, cualquiera", say: Then I'll give you the window. | Entonces le pongo ventanilla. }
   pay:
     ask:
@@ -81,7 +87,5 @@ steps:
       - Do you need anything else? | ¿Necesita alguna otra cosa?
     hint: No, that's all, thank you. | No, eso es todo, gracias.
     answeredBy: that is all/everything, nothing else | es todo, nada más
-    replies:
-      - { match: "^ yes $ | ^ sí $", if: wordCount<3, say: "Of course, tell me. | Claro, dígame.", stay: true, wait: true }
-    ifYes: Very good. | Muy bien.
+    ifYes: { say: "Of course, tell me. | Claro, dígame.", stay: true, wait: true }
     ifNo: Very good. | Muy bien.

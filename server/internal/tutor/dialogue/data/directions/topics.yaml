@@ -8,7 +8,7 @@ topics:
           BC: By the way, is this your first visit to the city? | Por cierto, ¿es la primera vez que visita la ciudad?
         hint: Yes, it's my first time. | Sí, es mi primera vez.
         self: I was born here. | Yo nací aquí.
-        answeredBy: first time, i live here | primera vez, vivo aquí
+        answeredBy: first time/day/visit, i live here, new here, just moved/arrived, last day | primera vez, primer/último día, vivo aquí, soy nuevo/nueva, acabo de llegar/mudarme
         ifYes: Then you have a lot to discover. | Entonces le queda mucho por descubrir.
         ifNo: So you already know it a little. | Así que ya la conoce un poco.
       - ask:

@@ -9,8 +9,8 @@ classes:
     (<want>/call/book/order/get/arrange/have/take/find/organize) ... taxi/cab/uber, taxi/cab would be, ^ [a/one] taxi/cab, <want> a ride/car to
     | (<want>/llamar+/pedir+/reservar+/conseguir+/llamarme/pedirme/pídame/pedirnos/llamarnos/coger/tomar/buscarme/vendría bien/mejor) ... taxi/uber, ^ [un] taxi
   compensation: >-
-    discount, refund, compensation, compensate+, money back, free night, better/lower/reduce [the] price, pay less, pay [the] full price, something off, reduction
-    | descuento, reembolso, compensación, compensar+, compensarme, devolver+ ... dinero, noche gratis, rebaja, rebajar+/rebajarme/bajar+ ... precio, pagar menos, descontar+, descontarme
+    discount, refund, compensation, compensate+, money back, free night, better/lower/reduce [the] price, pay less, pay [the] full price, (charge me/pay) for (last night/this night/tonight), something off, reduction
+    | descuento, reembolso, compensación, compensar+, compensarme, devolver+ ... dinero, noche gratis, rebaja, rebajar+/rebajarme/bajar+ ... precio, cobrar+/cobrarme/pagar esta/la noche, pagar menos, descontar+, descontarme
   roomOrder: >-
     (<want>/bring/send/order/have/get) [me/up] [<a>] (coffee/tea/sandwich/wine/beer/water/ice/food/something to eat)
     | (<want>/traer+/traerme/subir+/subirme/pedir) [<a>] (café/bocadillo/sándwich/vino/cerveza/agua/hielo/comida/algo de comer)
@@ -51,13 +51,14 @@ answers:
   - match: <roomOrder> | <roomOrder>
     unless: where, hot water | dónde, agua caliente
     say: Of course, room service will bring it up. | Claro, se lo sube el servicio de habitaciones.
-  - match: <advice> & restaurant/eat/dinner/food, restaurant near/nearby/around, where ... eat/dinner/lunch, somewhere/place/anywhere ... eat/dinner | <advice> & restaurante/comer/cenar/tapas, sitio/lugar ... comer/cenar, restaurante ... cerca, dónde ... comer/cenar/almorzar
+  - match: <advice> & restaurant/eat/dinner/food/tapas/lunch/seafood/paella, restaurant near/nearby/around, where ... eat/dinner/lunch, somewhere/place/anywhere ... eat/dinner | <advice> & restaurante/comer/cenar/tapas, sitio/lugar ... comer/cenar, restaurante ... cerca, dónde ... comer/cenar/almorzar
     say: Try Casa Carmen, just around the corner. The fish is excellent. | Pruebe Casa Carmen, a la vuelta de la esquina. El pescado es excelente.
   - match: book/reserve a table | reservar/reservarme [una] mesa
     say: Of course, I'll call and book a table for you. | Claro, llamo y le reservo una mesa.
   - match: restaurant, dinner, lunch | restaurante, cena, cenar, almuerzo, comedor
     say: Our restaurant is on the ground floor. It's open until eleven at night. | Nuestro restaurante está en la planta baja. Abre hasta las once de la noche.
   - match: bar, have/get a drink, terrace, rooftop | bar, tomar (algo/una copa), terraza, azotea
+    unless: <noise> | <noise>
     say: The bar is on the roof terrace, and it's open until one. | El bar está en la azotea y abre hasta la una.
   - match: drink ... water, tap water, water safe | agua de el grifo, agua [es] potable, beber el agua
     say: The tap water is safe to drink. | El agua del grifo es potable.
@@ -69,7 +70,7 @@ answers:
   - match: <wifi>, password | <wifi>, contraseña, clave
     say: The wifi is free, and the password is mirador, in small letters. | El wifi es gratis y la contraseña es mirador, en minúsculas.
   - match: pool & towel/heated/warm/cold/cap/deep/kid/children | piscina & toalla/climatizada/caliente/fría/gorro/profunda/niño
-    say: The pool is heated and safe for children, and there are towels up there. | La piscina es climatizada y segura para niños, y allí hay toallas.
+    say: The pool is warm and safe for children, and there are towels up there. | La piscina tiene agua caliente, es segura para niños y allí hay toallas.
     set: subject=pool
   - match: pool, swim | piscina, alberca, pileta, nadar
     say: The pool is on the roof. It's free, and open from nine to nine. | La piscina está en la azotea. Es gratis y abre de nueve a nueve.
@@ -99,7 +100,7 @@ answers:
     say: All rooms are non-smoking, but you can smoke on the terrace. | En las habitaciones no se puede fumar, pero en la terraza sí.
   - match: emergency/fire exit | salida de emergencia
     say: There's an emergency exit at the end of each corridor. | Hay una salida de emergencia al final de cada pasillo.
-  - match: reception/desk & open/close/hours/night/call/number, come back late, curfew, call/contact you | recepción & abierta/abre/cierra/horario/noche/llamar/llamo/número, volver/llegar tarde, hora ... entrar/volver por la noche
+  - match: reception/desk & open/close/hours/night/call/number, come back late, curfew, call/contact you, door & night/code/locked | puerta & noche/código, recepción & abierta/abre/cierra/horario/noche/llamar/llamo/número, volver/llegar tarde, hora ... entrar/volver por la noche
     say: The front desk is open day and night. Dial nine from your room. | La recepción abre día y noche. Marque el nueve desde su habitación.
   - match: for kids/children, babysitter, kids/children free/pay | para niños, niñera, niños pagan/gratis
     say: Children under six stay free, and there's a playroom. | Los menores de seis años no pagan, y hay una sala de juegos.
@@ -135,8 +136,8 @@ answers:
   - match: "[<want>/<haveYou>] [a] quiet room, room quiet/noisy, is it quiet/noisy, face+ the street, light sleeper, street noise | [<want>/<haveYou>] [una] habitación [es] tranquila/silenciosa/ruidosa, es tranquila/ruidosa, da a la calle, sueño [muy] ligero, hay [mucho] ruido"
     if: mission=check_in
     say: Your room faces the garden, so it's very quiet. | Su habitación da al jardín, así que es muy tranquila.
-  - match: quiet, quieter, noisy, face+ the street | tranquila, silenciosa, ruidosa, da a la calle
-    if: goal=move, turn=question
+  - match: quiet, quieter, noisy, [no] noise, face+ the street | tranquila, silenciosa, ruidosa, [no hay] ruido, da a la calle
+    if: goal=move, no smallTalk
     say: The new room faces the garden, so it's very quiet. | La nueva da al jardín, así que es muy tranquila.
   - match: high/higher/top/low/lower floor | piso/planta [más] alto/alta/bajo, último piso
     say: I'll note that, and move you if a room comes free there. | Lo anoto y le cambio si queda libre una habitación allí.
@@ -148,7 +149,7 @@ answers:
     if: mission=check_in
     say: It's room twelve, on the first floor, to the left of the elevator. | Es la doce, en la primera planta, a la izquierda del ascensor.
   - { match: *whereRoom, if: goal=move, say: "It's on the third floor, at the end of the corridor. | Está en la tercera planta, al final del pasillo." }
-  - match: room ready, when can/do i/we move/go/change, go up now, move (now/right away/today) | habitación [ya] [está] lista, está lista, cuándo puedo cambiarme/subir/entrar/mudarme/ir, subir ya/ahora
+  - match: room ready, when can/do i/we move/go/change, go up now, move (now/right away/today) | habitación [ya] [está] lista, está lista, (cuándo/qué hora) [me] puedo/podemos cambiarme/cambiar/cambiarnos/subir/entrar/mudarme/ir, subir ya/ahora
     if: no mission=check_out
     say: The room is ready, so you can go up now. | La habitación está lista, así que puede subir ya.
   - match: air conditioning/conditioner, ac, heating | aire [acondicionado], calefacción
@@ -171,7 +172,7 @@ answers:
     say: The bill shows two beers and some chocolate from the minibar. | En la factura aparecen dos cervezas y una chocolatina del minibar.
   - match: minibar, mini bar, fridge | minibar, nevera, refrigerador
     if: no mission=check_out
-    say: There's a minibar in the room. Only the water is free. | Hay un minibar en la habitación. Solo el agua es gratis.
+    say: The room has a small fridge with a minibar. Only the water is free. | La habitación tiene una nevera pequeña con minibar. Solo el agua es gratis.
   - match: extra bed | cama supletoria/extra/adicional
     say: We can add a bed for twenty euros a night. | Podemos poner una cama supletoria por veinte euros la noche.
   - match: <supply> | <supply>
@@ -181,6 +182,7 @@ answers:
     if: no mission=check_out
     say: Here is a key for you. Just hold it against the door. | Aquí tiene una llave. Solo hay que acercarla a la puerta.
   - match: clean+ [the/my] room, housekeeping, cleaning | limpiar+ [la/mi/el] habitación/cuarto, limpieza
+    if: no mission=check_out
     say: We clean the rooms every day between ten and two. | Limpiamos las habitaciones todos los días entre las diez y las dos.
   - match: fix, fixed, repair, repaired, send someone/somebody, someone/somebody come/look/check, technician, plumber | arreglar+, arreglarlo, arreglarla, reparar+, mandar/enviar [a] alguien, técnico, fontanero, plomero
     if: mission=room_problem
@@ -188,6 +190,12 @@ answers:
   - match: how long [will/does] [it/that] [take] $ | cuánto [tiempo] [va a/van a] tardar/tarda/tardan/tardará $
     if: mission=room_problem
     say: It could take a few hours, I'm afraid. | Me temo que puede tardar unas horas.
+  - match: where ... shower/wash, shower & meantime/meanwhile/somewhere | dónde ... ducharme/duchar/ducho/ducharnos, ducharme & mientras
+    if: mission=room_problem
+    say: You can use the showers in our gym, in the basement. | Puede usar las duchas del gimnasio, en el sótano.
+  - match: (have/need) to pack, should i pack, move my things/stuff | hacer las/la maleta, recoger mis cosas
+    if: goal=move
+    say: Pack whenever you like, and Pablo will move your luggage. | Haga la maleta cuando quiera, y Pablo se la lleva.
   - match: upgrade, bigger/better room | habitación (mejor/más grande/superior)
     say: I have a suite free, at a hundred and eighty euros a night. | Tengo una suite libre, a ciento ochenta euros la noche.
   - match: difference | diferencia
@@ -291,7 +299,7 @@ answers:
     set: destination={destination}
   - match: subway, metro, bus, public transport | metro, autobús, bus, transporte público, parada
     say: The bus stops at the door, and the subway is two minutes away on foot. | El autobús para en la puerta, y el metro está a dos minutos a pie.
-  - match: rent/hire ... car/bike/bicycle, car/bike rental | alquilar/rentar/alquiler ... coche/carro/auto/bici/bicicleta
+  - match: rent/hire ... car/bike/bicycle, car/bike rental, <haveYou> [<a>] bike/bicycle | <haveYou> bici/bicicleta, alquilar/rentar/alquiler ... coche/carro/auto/bici/bicicleta
     say: There's a place next door that rents cars and bikes. | Aquí al lado alquilan coches y bicicletas.
   - match: map | mapa, plano
     say: Here is a map. The hotel is right here. | Aquí tiene un mapa. El hotel está justo aquí.
@@ -301,8 +309,21 @@ answers:
     say: Don't miss the cathedral and the art museum. Both are a ten-minute walk away. | No se pierda la catedral y el museo de arte. Están a diez minutos a pie.
   - match: tour, excursion, guide, tickets | excursión, tour, visita guiada, guía, entradas
     say: A guided tour leaves from here every day at ten. I can book it for you. | Todos los días sale de aquí una visita guiada a las diez. Se la puedo reservar.
-  - match: pharmacy, drugstore, aspirin, medicine | farmacia, aspirina, medicina
+  - match: pharmacy, drugstore, aspirin, painkiller, paracetamol, ibuprofen, something for [a/my] headache | farmacia, aspirina, paracetamol, ibuprofeno, algo para el dolor
     say: There's a pharmacy on the corner, open all night. | Hay una farmacia en la esquina, abierta toda la noche.
+  - match: shop/store/supermarket & open/close/hours | tienda/supermercado & abre/abren/abierto/cierra/cierran/horario
+    say: Most shops are open from ten to nine. | Casi todas las tiendas abren de diez a nueve.
+  - match: "[where ...] [buy] souvenir/gift/present/postcard/stamp | [dónde ...] [comprar] recuerdo/regalo/postal/sello"
+    if: no smallTalk
+    say: The shop across the street has souvenirs, postcards and stamps. | En la tienda de enfrente hay recuerdos, postales y sellos.
+  - match: to run/jog, go running/jogging, for a run/walk, a park | correr, pasear, dar un paseo, un parque
+    if: turn=question/request, no smallTalk
+    say: There's a lovely park by the river, five minutes away. | Hay un parque precioso junto al río, a cinco minutos.
+  - match: event, concert, festival, anything on/happening | evento, concierto, festival, espectáculo
+    if: turn=question
+    say: There's a free concert in the main square every weekend. | Todos los fines de semana hay un concierto gratis en la plaza Mayor.
+  - match: hotel [<very>] full/busy, many guests, fully booked | hotel [está] lleno/completo, lleno/completo el hotel, muchos huéspedes/clientes
+    say: We're quite full this week. | Esta semana estamos casi completos.
   - match: supermarket, shop, store, shopping, where ... buy | supermercado, tienda, compras, dónde ... comprar
     say: There's a supermarket and several shops on this street. | En esta calle hay un supermercado y varias tiendas.
   - match: safe to/at/here/around, area/neighborhood safe, dangerous | zona/barrio [es] segura/seguro, es seguro/segura, peligroso
@@ -312,15 +333,13 @@ answers:
     say: The forecast says it will be sunny all week. | Dicen que hará sol toda la semana.
   - match: your/the/hotel address | la/su dirección
     say: We're at number eight, Calle Mayor. Here is our card. | Estamos en la calle Mayor, número ocho. Tome nuestra tarjeta.
-  - match: how many rooms/stars, how old is the/this hotel/building, hotel full/busy | cuántas habitaciones/estrellas, hotel [está/es] lleno/antiguo
+  - match: how many rooms/stars, how old is the/this hotel/building | cuántas habitaciones/estrellas, hotel/edificio [es] [muy] antiguo, de qué año/siglo
     say: We're a three-star hotel with forty rooms, in a century-old building. | Somos un hotel de tres estrellas con cuarenta habitaciones, en un edificio centenario.
-  - match: work+ here, your job | trabaja/trabajando/trabajar aquí, su/tu trabajo
-    say: I've worked here for four years, and I love meeting the guests. | Trabajo aquí desde hace cuatro años, y me encanta conocer a los huéspedes.
-  - match: is this the (front desk/reception/hotel), are you the receptionist | es [esta/este/aquí] la/el recepción/hotel, es usted la recepcionista
+  - match: is this the [right] (front desk/reception/hotel), is this hotel mirador, are you the receptionist | es [esta/este/aquí] la/el recepción/hotel, es usted la recepcionista
     say: Yes, this is the front desk of the Hotel Mirador. | Sí, esta es la recepción del Hotel Mirador.
-  - match: see/show ... room first, <canI> see the room | <canI> ver la/el habitación/cuarto, enseñarme/mostrarme la/el habitación/cuarto
+  - match: see/show ... room first, <canI> see (the room/it first) | <canI> ver la/el habitación/cuarto, <canI> verla, enseñarme/mostrarme la/el habitación/cuarto
     say: Of course. Pablo will show you the room. | Claro. Pablo le enseña la habitación.
-  - match: how big/large, is the/my room big/small/large, is it big/bigger/smaller, same size, size of, what kind of bed/room, room have a ... bed | habitación/cuarto es grande, es grande la habitación, cuántos metros, cómo es la/el habitación/cuarto, qué tipo de cama/habitación
+  - match: how big/large, is the/my room big/small/large, is it big/bigger/smaller, same size, size of, what kind of bed/room, room have a ... bed | habitación/cuarto es grande, es grande la habitación, ^ es [más] grande $, cuántos metros, cómo es la/el habitación/cuarto, qué tipo de cama/habitación
     say: It's about twenty-five square meters, with a big bed and a desk. | Tiene unos veinticinco metros cuadrados, con cama grande y escritorio.
   - match: visitor, bring/invite a friend/guest, friend ... (come up/visit me/stay) | recibir visitas, invitar, traer [a] un amigo
     say: Visitors are welcome until eleven at night. | Puede recibir visitas hasta las once de la noche.

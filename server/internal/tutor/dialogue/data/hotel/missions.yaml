@@ -7,8 +7,8 @@ classes:
     (<want>/<canI>/<haveYou>/book) ... (room/<room>), ^ [a/one] (room/<room>), vacancy, vacancies, room available/free, room for me/us, anything/something available/free
     | (<want>/<canI>/<haveYou>/reservar) ... (habitación/cuarto/<room>), ^ [una/un] (habitación/cuarto/<room>), disponibilidad, algo libre/disponible, alojarme, hospedarme
   otherRoom: >-
-    another/different/other/new/quieter/quiet/better/bigger room, change/switch/swap/move/changing [the/my/of/our] room, move me/us, be moved, <want> a room, (<want>/<canI>) (move/change/switch/be moved) $, upgrade, another/different/quieter one
-    | otra/otro/nueva/nuevo habitación/cuarto, habitación/cuarto (diferente/nueva/mejor/más tranquila/más grande/más tranquilo), cambiar/cambiarme/cambiarnos/cambio/cambia/cambie/cambien [de/la/el/mi] habitación/cuarto, cambiarme $, mudarme, <want> una habitación, (<want>/<haveYou>/dar/darme) otra $
+    another/different/other/new/quieter/quiet/better/bigger room, change/switch/swap/move/changing [the/my/of/our] room, move me/us, be moved, <want> a room, (<want>/<canI>) (move/change/switch/be moved) $, upgrade, another/different/quieter one, (room/one/something/anything) (at the back/on the other side/away from/facing), something/anything/somewhere quieter
+    | otra/otro/nueva/nuevo habitación/cuarto, habitación/cuarto (diferente/nueva/mejor/más tranquila/más grande/más tranquilo), cambiar/cambiarme/cambiarnos/cambio/cambia/cambie/cambien [de/la/el/mi] habitación/cuarto, cambiarme $, mudarme, <want> una habitación, (<want>/<haveYou>/dar/darme) otra $, (una/alguna/otra) (que dé/que no dé/interior/más tranquila), habitación interior, algo más tranquilo
   checkOut: >-
     check/checking out, checkout, am/are leaving, i/we leave, <want> (leave/pay/settle), (<want>/<canI>/<canYou>) ... bill, ^ the/my bill, return/is/are the/my key
     | check out, checkout, dejar/dejo/dejamos la/el/mi habitación/cuarto/hotel, hacer/registrar la/mi salida, me voy/marcho, nos vamos/marchamos, irme, irnos, <want> salir/pagar, salgo hoy, la/mi cuenta/factura, devolver/tiene/está la llave
@@ -64,11 +64,12 @@ missions:
         slot: nights
         when:
           - if: new=nights
-          - match: (until/till/through/leave/leaving) [on/the/next] (<date>/<ordinalDay>), to <weekday> | (hasta/me voy/salgo) [el] <date>, hasta el <number>, a <weekday>, quedar <nights>
+          - match: (until/till/through/leave/leaving/check out/checking out) [on] [the/next] (<date>/<ordinalDay>), to <weekday> | (hasta/me voy/salgo/nos vamos/salimos) [el] <date>, (hasta/me voy/nos vamos) el [día] <number>, a <weekday>, quedar <nights>
         replies:
           - match: (until/till/through/to/leave/leaving) [on/next] <weekday> | (hasta/a/me voy/salgo) [el] <weekday>
             if: no new=nights
             say: Until {weekday}, very good. | Hasta {weekday}, muy bien.
+          - { match: "<ordinalDay>, <date> | el [día] <number>, <date>", if: no new=nights, say: "Very good, I've noted the date. | Muy bien, anoto la fecha." }
       - id: breakfast
         title: Ask about breakfast | Pregunta por el desayuno
         lead: Here is your key, for room twelve on the first floor. | Aquí tiene la llave de la habitación doce, en la primera planta.
@@ -157,7 +158,7 @@ missions:
             unless: <otherRoom> | <otherRoom>
             say: I understand. We do have other rooms free. | Lo entiendo. Tenemos otras habitaciones libres.
             stay: true
-          - match: what can/could/will you do, what are you going to do, what ... options, what do you suggest/recommend, solution | qué (puede/pueden/va a/van a) hacer, opciones, qué [me] sugiere/recomienda, solución
+          - match: what can/could/will you do, what are you going to do, what ... options, what do you suggest/recommend, what (do i/can i/should i/am i supposed to) do, solution | qué (puede/pueden/puedo/va a/van a) hacer, qué hago, opciones, qué [me] sugiere/recomienda, solución
             if: turn=statement/question
             say: &roomFree We have other rooms free. You only need to ask. | Tenemos otras habitaciones libres. Solo tiene que pedirlo.
             wait: true

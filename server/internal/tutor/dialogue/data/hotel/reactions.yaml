@@ -1,18 +1,18 @@
 classes:
   broken: >-
-    not/no [<word>] (work+/function+/turn on/open/close/flush/lock/drain), broken, broke, stopped working, out of order, leak+, blocked, clogged, stuck, dripping, keeps dropping/disconnecting, strange/weird sound
-    | no [se/me] (funcionar+/va/sirve/enciende/prende/abre/cierra/trabaja/anda/enfría), tampoco funciona, roto, rota, estropeado, estropeada, averiado, averiada, descompuesto, dañado, dañada, gotea, atascado, atascada
+    not/no [<word>] (work+/function+/turn on/open/close/flush/lock/drain), broken, broke, stopped working, out of order, leak+, blocked, clogged, stuck, dripping, keeps dropping/disconnecting, no/low [water] pressure, strange/weird sound
+    | no [se/me] (funcionar+/va/sirve/enciende/prende/abre/cierra/trabaja/anda/enfría), tampoco funciona, roto, rota, estropeado, estropeada, averiado, averiada, descompuesto, dañado, dañada, gotea, atascado, atascada, (no hay/no tiene/poca/sin) presión
   noise: >-
-    noise, noisy, loud, party, shouting, screaming, singing, snoring, barking, construction, thin walls, walls are [<very>] thin, hear everything, not/no sleep, not get any/much sleep, sleep a wink, not close my/an eye, barely/hardly slept, kept me up/awake
-    | ruido, ruidoso, ruidosa, fiesta, gritos, gritando, cantando, obras, jaleo, escándalo, se oye todo, música [muy] alta, no [he] [puedo/pude/podido/podía] dormir/dormí/dormido, pegar/pegado ojo
+    noise, noisy, loud, party, shouting, screaming, singing, snoring, barking, construction, thin walls, walls are [<very>] thin, hear everything, not/no sleep, not get any/much sleep, sleep a wink, not close my/an eye, barely/hardly slept, kept me/us up/awake, woke me/us, bar/club/disco downstairs/below/under
+    | ruido, ruidoso, ruidosa, fiesta, gritos, gritando, cantando, obras, jaleo, escándalo, se oye todo, música [muy] alta, no [he] [puedo/pude/podido/podía] dormir/dormí/dormido, pegar/pegado ojo, bar/discoteca debajo/abajo, me/nos [han/ha] despertó/despertaron/despertado
   coldWater: >-
-    no/not [have/get/any] [any] hot/warm water, water/shower ... cold/freezing/icy/lukewarm, cold/freezing/icy water/shower, water/shower is/was not hot/warm
-    | no ... agua caliente, sin agua caliente, agua/ducha/regadera ... fría/frío/helada/congelada/templada, agua caliente no, ducha no [es/está] caliente, agua no está/sale caliente
+    no/not [have/get/any] [any] hot/warm water, water/shower ... cold/freezing/icy/lukewarm, cold/freezing/icy water/shower, water/shower is/was not hot/warm, not (shower/take a shower/have a shower), never gets hot/warm
+    | no ... agua caliente, sin agua caliente, agua/ducha/regadera ... fría/frío/helada/congelada/templada, agua caliente no, ducha no [es/está] caliente, agua no está/sale caliente, no [he/ha/hemos] [podido/puedo/pude] ducharme/ducharse/ducharnos, no calienta
   dirty: dirty, filthy, not [very/been] clean/cleaned, stain+, smell+ [<very>] bad/of/like/terrible, bad/strange smell, stink+, mold, hair in | sucio, sucia, no está limpia/limpio, no han limpiado, mancha, huele [muy] mal/a/fatal, olor, moho, pelos
   pests: cockroach, bug, bedbug, insect, mouse, mice, rat, spider, mosquito, ants | cucaracha, bicho, chinche, insecto, ratón, rata, araña, mosquito, hormiga
   coldRoom: room/it is/was [still] [<very>] cold/freezing, <iAm> [<very>] cold/freezing | habitación/cuarto está/es/estaba [<very>] fría/frío/helada, hace/tengo/hacía [<very>] frío
   hotRoom: room/it is/was [<very>] hot/stuffy | hace/tengo/hacía [<very>] calor, habitación/cuarto está/es [<very>] caliente
-  badBed: bed/mattress/pillow ... hard/soft/uncomfortable/bad/terrible, bed is/was not [very] comfortable | cama/colchón/almohada ... dura/duro/blanda/incómoda/incómodo/mala, cama no es cómoda
+  badBed: bed/mattress/pillow ... hard/uncomfortable/bad/terrible/(too soft), bed is/was not [very] comfortable | cama/colchón/almohada ... dura/duro/blanda/incómoda/incómodo/mala, cama no es cómoda
   wrongRoom: room is/was [<very>] small/tiny/dark, not what i booked, no view/window/balcony | habitación/cuarto es [<very>] pequeña/pequeño/oscura, no es lo que reservé, no tiene vista/ventana/balcón
   lacking: no, not [have/any/enough] [any/a], out of, missing | no hay/tengo/tenemos/queda/quedan/tiene, falta, faltan, sin
   roomProblem: >-
@@ -51,12 +51,28 @@ reactions:
     set: booked
   - match: <booking>, <checkIn> | <booking>, <checkIn>
     if: mission=check_in, no booked, no new=room/nights
-    unless: cancel, early | cancelar, antes
+    unless: cancel, early, before, what time | cancelar, antes, qué hora
     say: Wonderful, I'll look up your reservation. | Estupendo, busco su reserva.
     set: booked
   - match: long/tiring/terrible trip/flight/journey/day/drive, <iAm> [<very>] tired/exhausted, jet lag | viaje/vuelo/día [muy/fue muy] largo, largo viaje, <iAm> [<very>] cansado/cansada/agotado/agotada
     if: mission=check_in
     say: You must need a rest. You'll be in your room in a minute. | Necesitará descansar. En un minuto estará en su habitación.
+  - match: (are/am/arrived/came) [<very>] early | llego/llegamos/llegado [<very>] (pronto/temprano/antes de)
+    if: mission=check_in, no smallTalk
+    say: That's no problem. We have a room ready. | No hay problema. Tenemos una habitación lista.
+  - match: (just/only) want to (sleep/rest/lie down/shower/take a shower/go to bed) | solo quiero/queremos dormir/descansar/ducharme
+    if: no smallTalk
+    say: Of course. You'll be able to rest in a minute. | Claro. En un minuto podrá descansar.
+  - match: phone ... dead/died, no battery | sin batería, no tiene/tengo batería
+    say: We can lend you a charger. | Podemos prestarle un cargador.
+  - match: (thank/thanks to/say thanks to/say thank you to/my compliments to) the | (dé/dele/dar/darle) las gracias a, felicite a
+    say: I'll pass that on. Thank you! | Se lo diré de su parte. ¡Gracias!
+  - match: (go/move/change) to another hotel, find another hotel | irme/irnos/ir/buscar/voy/vamos [a] otro hotel
+    if: mission=room_problem
+    say: I'd hate to see you go. We have other rooms free. | Sentiría mucho que se fuera. Tenemos otras habitaciones libres.
+  - match: thought/said/told/booked ... <number:50-999>, price was | pensaba/creía/dijeron/ponía/reservé ... <number:50-999>, el precio era
+    if: mission=check_out, no smallTalk, no step=roomNumber
+    say: Let me check. Your reservation shows two hundred euros, with taxes. | Lo compruebo. En su reserva figuran doscientos euros, con impuestos.
   - match: flight/train/plane/bus was delayed/late, sorry ... late | vuelo/tren/avión ... retraso/retrasó/retrasado/tarde, llegar/llego tarde
     if: mission=check_in
     say: Don't worry, the front desk is open all night. | No se preocupe, la recepción abre toda la noche.
@@ -88,16 +104,23 @@ reactions:
 
   # Problems
   - match: <coldWater> | <coldWater>
+    if: no step=stayOpinion
+    unless: (<want>/bring/have) [<a>/some] [bottle of] cold water | (<want>/botella de/vaso de) agua fría
     say:
       A: No hot water? I'm very sorry. I will call the technician. | ¿Sin agua caliente? Lo siento mucho. Llamo al técnico.
       BC: A cold shower is no way to start the day. I'm sorry, I'll call the technician. | Una ducha fría no es forma de empezar el día. Lo siento, aviso al técnico.
+  - match: <coldWater> & <noise> | <coldWater> & <noise>
+    if: mission=room_problem, no goal=move
+    say: Cold water, and noise too! I'm very sorry. I'll call the technician. | ¡Agua fría, y encima ruido! Lo siento mucho. Aviso al técnico.
   - match: key/keycard & <broken>, not open/enter the/my door/room, locked out | llave & <broken>, <broken> la/mi llave, no puedo abrir/entrar
     say: I'm sorry. Here is a new key. | Lo siento. Aquí tiene una llave nueva.
   - match: lost/forgot/left/lose ... key, not find ... key | perdí/perdido/olvidé/olvidado/dejé/dejado ... llave, no encuentro ... llave
     say: Don't worry, it happens every day. I have a spare key. | No se preocupe, pasa todos los días. Tengo una llave de repuesto.
   - match: <wifi> & (<broken>/slow/bad/weak), no <wifi>, not connect | <wifi> & (<broken>/lento/lenta/mal), <broken> [el/la] <wifi>, no hay/tengo <wifi>, no [me] puedo conectar/conectarme
+    if: no step=stayOpinion
     say: I'm sorry about the wifi. I'll restart it now. | Siento lo del wifi. Ahora mismo lo reinicio.
   - match: <fixture> & <broken>, problem/issue/wrong with [the/my] <fixture>, <lacking> <fixture> | <fixture> & <broken>, <broken> [bien] [el/la/mi] <fixture>, problema con/en [el/la/mi] <fixture>, <lacking> <fixture>
+    if: no step=stayOpinion
     unless: <coldWater> | <coldWater>
     say: I'm sorry about {fixture}. I'll tell the technician. | Siento lo de {fixture}. Aviso al técnico.
   - match: <broken>, <lacking> water | <broken>, <lacking> agua
@@ -107,7 +130,7 @@ reactions:
   - match: <fixture> (is/makes/is making) ... <noise> | <fixture> hace/es ... <noise>
     say: I'm sorry about {fixture}. I'll tell the technician. | Siento lo de {fixture}. Aviso al técnico.
   - match: <noise> | <noise>
-    if: no smallTalk, no mission=check_in
+    if: no smallTalk, no mission=check_in, no goal=move, no step=stayOpinion
     say: I'm sorry that you couldn't rest. That side of the hotel can be noisy. | Siento que no haya podido descansar. Ese lado del hotel puede ser ruidoso.
   - match: <dirty> | <dirty>
     if: no smallTalk
@@ -200,14 +223,12 @@ reactions:
     say: I understand. The price does include breakfast and the pool. | Lo entiendo. Eso sí, el precio incluye el desayuno y la piscina.
   - match: in a [bit of a] hurry/rush, running late, my flight/train leaves/is | tengo [mucha/un poco de] prisa, mi vuelo/tren sale/es
     if: no smallTalk, no step=taxiTime/nights/taxiDestination
-    unless: <askTaxi> | <askTaxi>
+    unless: <askTaxi>, <bags>, evening, tonight, not until | <askTaxi>, <bags>, tarde, noche
     say: Don't worry, this won't take long. | No se preocupe, no tardamos nada.
   - match: will come/be back, will recommend, good review | volveré, volveremos, voy a volver/recomendar, buena reseña
     if: mission=check_out
     say: That's very kind. We'd love to see you again. | Es muy amable. Nos encantará verle de nuevo.
-  - match: (thanks/thank you) [very much/so much/a lot] for <word>, you are/were [<very>] kind/helpful, you have been [<very>] kind/helpful, many thanks, cheers, appreciate it | gracias por <word>, es/eres [usted] muy amable $, se lo agradezco
-    say: It's our pleasure. | Es un placer.
-    stay: true
+  - { match: <thanksFor> | <thanksFor>, say: It's our pleasure. | Es un placer., stay: true }
   - match: <iAm> [<very>] hungry/starving | tengo/tenemos [<very>] hambre
     unless: restaurant, where, <breakfast> | restaurante, dónde, <breakfast>
     say: Our restaurant is open, here on the ground floor. | Nuestro restaurante está abierto, aquí en la planta baja.

@@ -113,7 +113,7 @@ steps:
     again: And your name, please? | ¿Y su nombre, por favor?
     hint: My name is Alex Martin. | Me llamo Alex Martín.
     slot: learnerName
-    answeredBy: name/surname is, under <word>, name of | nombre de, apellido, me llamo, mi nombre
+    answeredBy: name/surname is, under <word>, name of, i am mister/mr/mrs/miss/ms/doctor | nombre de, apellido, me llamo, mi nombre, soy el/la señor/señora
     replies:
       - { if: "new=learnerName, booked", say: &found "Thank you, here is your reservation. | Gracias, aquí está su reserva." }
       - { match: "name, surname, under | nombre, apellido, llamo", if: booked, say: *found }

@@ -1,12 +1,22 @@
 classes:
   receipt: receipt, proof of purchase, ticket | recibo, ticket, tique, factura, comprobante, boleta
-  askAdvice: recommend, recommendation, suggest, suggestion, idea, most popular, best seller, what should i buy/get/wear | recomendar+, recomendarme, recomendación, sugerir+, aconsejar+, alguna idea, más vendido/popular
+  askDiscount: >-
+    discount, on sale, sales, any/special/an offer, promotion, coupon, better/lower/best price, lower/reduce/cut the price, price down, make it cheaper
+    | descuento, rebaja, rebajado, rebajada, oferta, promoción, cupón, mejor precio, bajar el precio
+  greetingCard: >-
+    birthday/greeting/little/small card, add/write/include a card/note/message, card to write
+    | tarjeta de cumpleaños/felicitación, tarjetita, poner/escribir/añadir una tarjeta/nota, tarjeta para escribir, dedicatoria
+  askAlteration: alter, altered, alteration, shorten, shortened, tailor, hem, repair, fix, take it in/up | arreglo, arreglar+, arreglarlo, arreglarla, acortar+, acortarlo, el bajo, reparar
+  askAdvice: recommend, recommendation, suggest, suggestion, idea, most popular, best seller, what should i buy/get/wear, what would you buy/get/choose | qué compraría/elegiría/regalaría, recomendar+, recomendarme, recomendación, sugerir+, aconsejar+, alguna idea, más vendido/popular
 
 # The rule that names the most words of a question wins.
 answers:
   # Prices and paying
   - match: <howMuch> & <item> | <howMuch> & <item>
-    say: It's {item.price} for {item.the}. | Son {item.price} por {item.the}.
+    if: sold
+    say: &itemPrice It's {item.price} for {item.the}. | Son {item.price} por {item.the}.
+  - match: <howMuch> & <item> | <howMuch> & <item>
+    say: *itemPrice
     set: priced, item={item}
   - match: <howMuch> | <howMuch>, cuánto me
     if: mission=returns, refunded
@@ -14,7 +24,7 @@ answers:
   - match: <howMuch>, pay ... difference/more/extra, same price, cost more/extra | <howMuch>, pagar ... diferencia/más/algo, mismo precio, cuesta/cuestan más
     if: mission=returns
     say: An exchange costs you nothing. | El cambio no le cuesta nada.
-  - match: <howMuch>, is it expensive | <howMuch>, es caro/cara
+  - match: <howMuch>, is it expensive, are they expensive | <howMuch>, es caro/cara
     say:
       A: It is {item.price}. | Son {item.price}.
       BC: That's {item.price}, and it's very good quality. | Son {item.price}, y la calidad es muy buena.
@@ -22,22 +32,25 @@ answers:
   - { match: <howMuch> | <howMuch>, if: "mission=gift, goal=budget", say: It's twenty euros. | Son veinte euros. }
   - match: <howMuch>, prices | <howMuch>, precios
     say: Gifts start at ten euros, shirts at thirty, and jackets at sixty. | Hay regalos desde diez euros, camisas desde treinta y chaquetas desde sesenta.
-  - match: discount, on sale, sales, offer, promotion, coupon, better/lower/best price, lower the price | descuento, rebaja, rebajado, oferta, promoción, cupón, mejor precio, bajar el precio
+  - match: <askDiscount> | <askDiscount>
     say: With our free customer card, you get ten percent off today. | Con nuestra tarjeta de cliente, que es gratis, hoy tiene un diez por ciento de descuento.
-  - match: "[something/anything] (cheaper/less expensive), something/anything cheap | [algo] más barato/barata/económico/económica, menos caro/cara, algo barato"
+  - match: "[something/anything] (cheaper/less expensive/more cheap/more reasonable), something/anything cheap, cheap one | [algo] más barato/barata/económico/económica, menos caro/cara, algo barato"
     say: There's a similar one from last season, at half price. | Hay un modelo parecido de la temporada pasada, a mitad de precio.
+  - match: cheapest | lo más barato/económico
+    say: The cheapest things are the socks and the mugs, at about ten euros. | Lo más barato son los calcetines y las tazas, por unos diez euros.
   - match: loyalty/customer/member/that card, get the card, membership, sign up | tarjeta de cliente/fidelidad, esa tarjeta, hacerme la tarjeta, socio
     say: The card is free. I only need your email address. | La tarjeta es gratis. Solo necesito su correo electrónico.
   - match: gift card/voucher/certificate | tarjeta [de] regalo, cheque regalo
     say: We have gift cards from ten euros, valid for a year. | Tenemos tarjetas regalo desde diez euros, válidas durante un año.
   - match: take/accept/pay/use ... <payment> | aceptar+/admitir+/pagar/usar ... <payment>
+    if: no mission=returns
     say: Yes, you can pay {payment}. | Sí, puede pagar {payment}.
     set: payment={payment}
   - match: where ... pay, <canI>/<want> pay, checkout, register, cashier, till | dónde ... pago/pagar/paga, <canI>/<want> pagar, dónde ... caja, me cobra
     unless: <payment> | <payment>
     say: You can pay right here, with me. | Puede pagar aquí mismo, conmigo.
     set: sold
-  - match: dollars, pounds | dólares, libras, pesos
+  - match: (take/accept/pay/in) dollars/pounds/yen | (aceptar+/pagar con/en) dólares/libras/pesos
     if: no step=budget
     say: We only take euros, but any card works. | Solo aceptamos euros, pero sirve cualquier tarjeta.
   - match: installments, pay later/monthly | a plazos, cuotas, meses sin intereses
@@ -49,9 +62,10 @@ answers:
   - { match: <receipt> | <receipt>, if: "mission=returns, no goal=remedy", say: "The receipt helps, but I can also find the purchase in our system. | El recibo ayuda, pero también puedo buscar la compra en el sistema." }
   - match: <receipt> | <receipt>
     say: Of course, I'll print your receipt. | Claro, le imprimo el recibo.
-  - match: bag, box | bolsa, una caja
+  - match: a/paper/plastic/extra/another bag/box $, <canI> ... bag/box | bolsa, una caja $
+    if: no step=item/return/reason/recipient/interests
     say: Of course. Bags and boxes are free. | Claro. Las bolsas y las cajas son gratis.
-  - match: birthday/greeting card, add/write/have a card/note/message | tarjeta de cumpleaños/felicitación, poner/escribir/tiene/tienen una tarjeta/nota, dedicatoria
+  - match: <greetingCard> | <greetingCard>
     say: Here is a little card for your message. It's free. | Aquí tiene una tarjeta para su mensaje. Es gratis.
   - match: is it/that free, cost/charge extra, (<howMuch>/free) & <askWrap> | es gratis, cuesta extra/algo, (<howMuch>/gratis) & <askWrap>
     if: mission=gift
@@ -73,27 +87,35 @@ answers:
     set: item={item}
   - match: (<haveYou>/<whereIs>/show) ... <item> | (<haveYou>/<whereIs>) ... <item>
     if: mission=gift, no sold
-    say: Yes, and that's a good idea for a gift. | Sí, y es una buena idea para un regalo.
+    say: That's a good idea for a gift. | Es una buena idea para un regalo.
     set: item={item}
     then: offerItem
   - match: (<haveYou>/<whereIs>/show/what about/how about) ... <item> | (<haveYou>/<whereIs>/qué tal) ... <item>
     say: I can show you {item} for {item.price}. | Puedo enseñarle {item} por {item.price}.
+  - match: bigger, larger, smaller | más grande/pequeño/pequeña
+    if: mission=gift, no smallTalk
+    say: Yes, it comes in several sizes. | Sí, lo hay en varios tamaños.
   - match: bigger, larger, size up | más grande, talla más, número más
+    if: no smallTalk, no step=fit/reason
     say: Yes, I'll bring you the next size up. | Sí, le traigo una talla más.
   - match: smaller, size down | [talla] más pequeño/pequeña/chico/chica, talla menos, número menos
+    if: no smallTalk, no step=fit
     say: Yes, I'll bring you the next size down. | Sí, le traigo una talla menos.
   - match: <color> & <size> | <color> & <size>
     say: Yes, we have that {color}, {size}. | Sí, lo tenemos {color}, {size}.
     set: color={color}, size={size}
   - match: <size> | <size>
-    if: no smallTalk
-    unless: run/too <size> | -
+    if: no smallTalk, no mission=gift
+    unless: run/too <size>, <tooSmall>, <tooBig>, euro | <tooSmall>, <tooBig>, euro
     say: Yes, we have that {size}. | Sí, lo tenemos {size}.
     set: size={size}
-  - match: <color> or [the] <color> | <color> o [el/la/en] <color>
-    say: I'd take it {color}. | Yo lo elegiría {color}.
+  - match: <color> or [the/in] <color> | <color> o [el/la/en] <color>
+    if: no smallTalk
+    say: We have both, and I'd take it {color}. | Tenemos los dos, y yo lo elegiría {color}.
+    set: color={color}
   - match: <color> | <color>
     if: no smallTalk
+    unless: hate, go/goes with, suit | odio, combina, pega, queda
     say: Yes, we have that {color}. | Sí, lo tenemos {color}.
     set: color={color}
   - match: (<askAdvice>/better/best/suit) & color | (<askAdvice>/mejor) & color
@@ -113,16 +135,23 @@ answers:
   - { match: <askAdvice> | <askAdvice>, if: "mission=gift, no smallTalk", say: "A scarf, a perfume or a good book never fails. | Una bufanda, un perfume o un buen libro nunca fallan." }
   - { match: <askAdvice> | <askAdvice>, if: "mission=returns, no smallTalk", say: I'd try another size before giving up on this model. | Yo probaría otra talla antes de descartar este modelo. }
   - { match: <askAdvice> | <askAdvice>, if: no smallTalk, say: "I'd go for {item} in navy blue. It goes with everything. | Yo elegiría {item} en azul marino. Combina con todo." }
-  - { match: "<askAdvice>, in fashion, trendy | <askAdvice>, de moda", if: no smallTalk, say: "This season, everyone wants a dark jacket with a white shirt. | Esta temporada se lleva mucho la chaqueta oscura con camisa blanca." }
-  - match: what do you have/sell $ | qué tiene/tienen/venden $
+  - { match: "<askAdvice>, in fashion, trendy | <askAdvice>, de moda, qué se lleva", if: no smallTalk, say: "This season, everyone wants a dark jacket with a white shirt. | Esta temporada se lleva mucho la chaqueta oscura con camisa blanca." }
+  - match: (<haveYou>/<want>) something/anything ... <interest> | (<haveYou>/<want>) [también] algo ... <interest>
+    if: mission=gift, no sold
+    say: We have {interest.gift}, for example. | Tenemos {interest.gift}, por ejemplo.
+    set: idea={interest}, no item
+    then: offerIdea
+  - match: what do you have/sell $, what have you got $ | qué tiene/tienen/venden $
     say: We have clothes, shoes, accessories and small gifts. | Tenemos ropa, calzado, complementos y pequeños regalos.
   - match: in stock, order it/them/one, get more, another/other store/branch | en stock, existencias, encargar, pedirlo, otra tienda/sucursal
     say: If something is out of stock, I can order it. It takes three days. | Si algo está agotado, se lo encargo. Tarda tres días.
-  - match: <haveYou> ... phone/laptop/computer/food/milk/bread/medicine/furniture | <haveYou> ... móvil/celular/ordenador/computadora/comida/leche/pan/medicina/mueble
+  - match: (<haveYou>/<want>) ... phone/laptop/computer/camera/television/tv/food/milk/bread/medicine/furniture | (<haveYou>/<want>) ... cámara/televisión/móvil/celular/ordenador/computadora/comida/leche/pan/medicina/mueble
+    unless: my/the phone, charger | mi/el móvil/celular, cargador
     say: Sorry, we only sell clothes, shoes and gifts. | Lo siento, solo vendemos ropa, calzado y regalos.
 
   # The product
   - match: made of, material, fabric, cotton, wool, leather, silk, synthetic | de qué está/están/es/son, material, tela, algodón, lana, cuero, piel, seda, sintético
+    if: no smallTalk
     say: We only use natural materials, such as cotton, wool and leather. | Solo usamos materiales naturales, como algodón, lana y piel.
   - match: wash, washable, washing machine, shrink, dry clean, iron | lavar+, lavarlo, lavarla, lavadora, encoge, tintorería, planchar
     say: Wash it in cold water, and don't use the dryer. | Se lava con agua fría, y es mejor no usar secadora.
@@ -131,20 +160,36 @@ answers:
   - match: warm, for [the] winter/summer | abriga, para [el] invierno/verano/frío
     say: It's a medium weight, good for most of the year. | Es de entretiempo, sirve para casi todo el año.
   - match: quality, last long, durable, comfortable | calidad, duradero, resistente, cómodo, cómoda
+    if: turn=question, no smallTalk
     say: Our customers are very happy with this model. It lasts for years. | Los clientes están muy contentos con este modelo. Dura años.
   - match: brand, where ... made, made in, handmade, designer | marca, dónde ... hecho/hecha/fabrica, hecho en/a
+    if: turn=question
     say: It's our own brand, made in Spain. | Es de nuestra propia marca, y se fabrica en España.
-  - match: how do/does i/it/they/this look, suit me, look good/okay/nice, on me, what do you think $, do you like it $ | cómo me queda/quedan/veo, me queda/quedan/sienta bien, qué le/te parece $, qué opina $, qué tal me
+  - match: how do/does i/it/they/this look, suit me, look good/okay/nice, on me, what do you think $, do you like it $, make me look, do i look, would you wear/buy, is it too <adjective>, be honest | cómo me queda/quedan/veo, me hace (gordo/gorda/mayor), no es demasiado, me favorece, me queda/quedan/sienta bien, qué le/te parece $, qué opina $, qué tal me
     if: no smallTalk
     say: Honestly, I think it's a very good choice. | Sinceramente, me parece muy buena elección.
   - match: go/goes [well] with my/a/the/this/jeans, match | combina, combinar, pega con, va [bien] con
     say: It goes with almost anything, especially dark colors. | Combina con casi todo, sobre todo con colores oscuros.
+  - match: what is it about, who wrote, the author, what/which [kind of] book/novel, in english/spanish | de qué trata/va, autor, autora, qué [tipo de] libro/novela, en inglés/español
+    if: mission=gift, no smallTalk
+    say: It's a mystery by a Spanish writer. We have it in English and Spanish. | Es una novela de misterio de una autora española. La tenemos en español y en inglés.
+  - match: if she/he/they [already] has/have | si ya lo/la/los/las tiene
+    say: With the gift receipt, it can be exchanged for thirty days. | Con el recibo de regalo se puede cambiar durante treinta días.
   - match: will she/he/they like, she/he/they will like | le gustará, le va a gustar
-    say: I'm sure of it. It's one of our most popular gifts. | Seguro que sí. Es uno de los regalos que más vendemos.
+    say: I think so. It's one of our most popular gifts. | Yo creo que sí. Es uno de los regalos que más vendemos.
+  - match: pocket | bolsillo
+    if: item=worn
+    say: It has two pockets. | Tiene dos bolsillos.
+  - match: what ... (wear/shoes/shirt) ... with | (con qué/qué zapatos/qué camisa) ... pongo/llevo/combina/combino/pega
+    say: Something simple and dark would go well. | Le iría bien algo sencillo y oscuro.
+  - match: what/how ... say/sing & birthday | qué/cómo se dice/canta/felicita & cumpleaños
+    say: We just say happy birthday! | ¡Decimos feliz cumpleaños!
   - match: warranty, guarantee | garantía
     say: Everything has a two-year warranty against defects. | Todo tiene dos años de garantía por defectos.
-  - match: alter, alteration, shorten, tailor, hem, repair, fix, stretch | arreglo, arreglar+, acortar, el bajo, reparar, ensanchar
-    say: Our workshop can do that in three days. | Nuestro taller puede hacerlo en tres días.
+  - match: <askAlteration> | <askAlteration>
+    say: Our workshop can do that by tomorrow, for five euros. | Nuestro taller puede hacerlo para mañana, por cinco euros.
+  - match: stretch, get bigger/looser/softer | dar+ de sí, ceder+, ensanchar+
+    say: They give a little with use, but not a whole size. | Con el uso ceden un poco, pero no una talla entera.
   - match: <askTry> | <askTry>
     unless: you [ever] tried | ha probado
     say: Of course. The fitting rooms are at the back, on the left. | Claro. Los probadores están al fondo, a la izquierda.
@@ -161,21 +206,23 @@ answers:
   - match: store credit, voucher | un vale, crédito en
     say: I can give you a voucher. It's valid for a year. | Puedo hacerle un vale. Es válido durante un año.
   - match: <giveBack>, <askRefund>, exchange, change it/them, policy, if ... not like/fit | <giveBack>, reembolso, cambiar, cambiarlo, cambiarla, cambiarlos, política, si no le/me gusta/queda/quedan
-    say: You have thirty days for a refund or an exchange, with the receipt. | Tiene treinta días para cambios y devoluciones, con el recibo.
+    if: no step=return/remedy
+    say: &returnPolicy You have thirty days for a refund or an exchange, with the receipt. | Tiene treinta días para cambios y devoluciones, con el recibo.
+  - { match: "policy, how many days, too late | política, cuántos días, plazo", say: *returnPolicy }
   - match: form, sign, my id/card/passport | formulario, firmar, firmo, mi dni/tarjeta/pasaporte
     say: I only need your signature here. | Solo necesito su firma aquí.
-  - match: manager, supervisor, complaint | encargado, encargada, gerente, responsable, reclamación, queja
+  - match: manager, supervisor, owner, your boss, complaint | dueño, su jefe, encargado, encargada, gerente, responsable, reclamación, queja
     say: I'll call the manager, but I'm sure we can solve it. | Aviso a la encargada, pero seguro que podemos solucionarlo.
 
   # The store
   - match: hold/keep/reserve/save it/them/this | guardar+, guardármelo, reservar, apartar
     say: I can hold it for you until tomorrow evening. | Se lo puedo guardar hasta mañana por la tarde.
-  - match: deliver, delivery, ship, shipping, send it, online, website | envío, enviar+, a domicilio, por internet, en línea, página web
+  - match: deliver, delivery, ship, shipping, send it, (buy/order/sell/shop) [it] online, online shop/store, website | envío, enviar+, a domicilio, por internet, en línea, página web
     say: We have an online store, and home delivery costs five euros. | Tenemos tienda en internet, y el envío a domicilio cuesta cinco euros.
-  - match: open, close, closing, hours | abren, abre, abierto, cierran, cierra, horario
+  - match: you/store/shop [be/is] open/close/closed/closing, opening/closing hours/time, open on/tomorrow/until | abren, abierto, abierta, cierran, hora abre/cierra, horario
     say: We're open from ten to nine, every day except Sunday. | Abrimos de diez a nueve, todos los días menos el domingo.
-  - match: men, women, kids, children, section, department | hombre, caballero, señora, de/para mujer, niños, sección
-    if: no smallTalk
+  - match: men, women, kids, children, section, department | de/para hombre/caballero/señora/mujer/niños, sección
+    if: no smallTalk, turn=question
     unless: you have kids/children $ | tiene hijos
     say: Women's clothes are on this floor. Men's and children's are upstairs. | La ropa de mujer está en esta planta. La de hombre y la de niño, arriba.
   - match: toilet, restroom, bathroom | baño, aseo, servicios
@@ -187,15 +234,14 @@ answers:
     say: You'll find that just across the street. | Lo tiene justo al otro lado de la calle.
   - match: wifi, wi fi | wifi, wi fi
     say: Our wifi is free, with no password. | Nuestro wifi es gratis y no tiene contraseña.
-  - match: work+ here, your job/store/shop | trabaja/trabajando/trabajar aquí, su/tu trabajo/tienda
-    say: I've worked here for three years, and I still enjoy it. | Trabajo aquí desde hace tres años, y me sigue gustando.
   - match: <canYou> help me $, <want> help $ | ayudarme $, me puede ayudar $, <want> ayuda $
     if: wordCount<9
     say: Of course, with pleasure. | Claro, con mucho gusto.
-  - match: longer, shorter, wider, looser, more elegant/formal/casual/modern | más largo/larga/corto/corta/ancho/ancha/elegante/formal/informal/moderno
+  - match: longer, shorter, wider, looser, more elegant/formal/casual/modern, with/without [long/short] sleeves/flowers/stripes/hood, a long/short one | con/sin mangas/flores/rayas/capucha, de manga, sea largo/corto, más largo/larga/corto/corta/ancho/ancha/elegante/formal/informal/moderno
     if: no smallTalk
     say: Yes, I have another model like that. Here it is. | Sí, tengo otro modelo así. Aquí está.
   - match: smell, scent, fragrance | olor, oler, olerlo, olerla, huele, aroma
+    if: mission=gift
     say: It smells of orange blossom. Here is a sample. | Huele a flor de naranjo. Aquí tiene una muestra.
   - match: <howMuch> [is/are] [it] [for] both/everything/all/together | <howMuch> [por] (todo/los dos/las dos)
     if: no mission=returns
@@ -215,7 +261,7 @@ answers:
     say: The new collection is by the entrance. It arrived on Monday. | La nueva colección está junto a la entrada. Llegó el lunes.
   - match: (good/okay/suitable/right/formal/casual) for a/the/an party/wedding/office/interview | (sirve/bien/bueno/adecuado/formal) para una/la fiesta/boda/oficina/entrevista
     say: This style is just right for the occasion. | Este modelo es ideal para la ocasión.
-  - match: last one/pair, only one left, a new one | el último, la última, uno nuevo, una nueva
+  - match: last one/pair, only one left, the only one, a new one | el último, la última, uno nuevo, una nueva
     say: I have more in the stockroom, still in the box. | Tengo más en el almacén, todavía en su caja.
   - match: how many items/things/pieces | cuántas prendas/cosas
     say: You can take up to six items into the fitting room. | Puede entrar al probador con seis prendas como máximo.
@@ -250,9 +296,19 @@ fallbackAnswers:
     say: I'm sure we have something like that. | Seguro que tenemos algo así.
   - match: <haveYou> | <haveYou>
     if: no smallTalk
-    say: I don't think so, but I'll check the stockroom. | Creo que no, pero lo miro en el almacén.
-  - match: <canI>, <canYou> | <canI>, <canYou>
+    say: I'm not sure we have that, but I'll check. | No sé si tenemos, pero lo miro.
+  - match: near/around here, nearby, another/other shop/store, where can i buy/find/get | cerca [de aquí], por aquí, dónde puedo comprar/encontrar
     if: no smallTalk
+    say: Try the mall across the street. It has almost everything. | Pruebe en el centro comercial de enfrente. Tiene casi de todo.
+  - match: <canI> [please] see/look/touch/open/(have a look), <canYou> show | <canI> ver/verlo/verla/verlos/tocar/tocarlo/abrirlo, <canYou> enseñar/mostrar/enseñarme, me lo/la/los/las enseña
+    if: no smallTalk
+    say: Of course, have a look. | Claro, échele un vistazo.
+  - match: <canI> | <canI>
+    if: no smallTalk
+    say: That should be no problem. | No creo que haya problema.
+  - match: <canYou> | <canYou>
+    if: no smallTalk
+    unless: tell, explain | decir, decirme, explicar
     say: I think so, but let me check with the manager. | Creo que sí, pero déjeme consultarlo con la encargada.
   - if: no smallTalk
     unless: you, your | usted, tú, te, su, le gusta

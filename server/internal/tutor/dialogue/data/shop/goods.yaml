@@ -3,13 +3,13 @@ lists:
     - { say: a jacket | una chaqueta, also: "blazer | chamarra, campera, cazadora, saco", price: 60, tags: [worn] }
     - { say: a coat | un abrigo, also: "raincoat | impermeable", price: 90, tags: [worn] }
     - { say: a shirt | una camisa, price: 30, tags: [worn] }
-    - { id: t_shirt, say: a T-shirt | una camiseta, also: "t shirt, tshirt, top | playera, remera, polera", price: 15, tags: [worn] }
+    - { id: t_shirt, say: a T-shirt | una camiseta, also: "t shirt, tshirt, a/this/that top, polo [shirt] | polo, playera, remera, polera", price: 15, tags: [worn] }
     - { say: a blouse | una blusa, price: 30, tags: [worn] }
     - { say: a sweater | un jersey, also: "jumper, pullover, cardigan | suéter, chompa, pulóver", price: 40, tags: [worn] }
     - { say: a hoodie | una sudadera, also: "sweatshirt | buzo", price: 35, tags: [worn] }
     - { say: a dress | un vestido, price: 55, tags: [worn] }
     - { say: a skirt | una falda, also: "- | pollera", price: 30, tags: [worn] }
-    - { say: a suit | un traje, price: 150, tags: [worn] }
+    - { say: a suit | un traje, match: "a/the/this/that/new/my/some/<color>/dark/^ suit, tuxedo | traje, esmoquin", price: 150, tags: [worn] }
     - { say: a swimsuit | un bañador, also: "bikini | traje de baño, bikini", price: 25, tags: [worn] }
     - { id: pajamas, say: some pajamas | un pijama, also: "pajamas, pyjamas | -", price: 25, tags: [worn] }
     - { id: pants, say: some pants | unos pantalones, also: "pants, trousers | pantalón", price: 45, tags: [worn] }
@@ -26,12 +26,12 @@ lists:
     - { say: a cap | una gorra, also: "- | gorro", price: 15 }
     - { say: a belt | un cinturón, price: 20 }
     - { say: a tie | una corbata, price: 20 }
-    - { say: a handbag | un bolso, also: "purse | -", price: 45 }
+    - { say: a handbag | un bolso, also: "purse, leather/shoulder/new/this/matching bag | -", price: 45 }
     - { say: a backpack | una mochila, price: 40 }
     - { say: a wallet | una cartera, also: "- | billetera", price: 25 }
     - { say: an umbrella | un paraguas, price: 12 }
     - { id: sunglasses, say: some sunglasses | unas gafas de sol, also: "sunglasses | gafas, lentes [de sol]", price: 30 }
-    - { say: a watch | un reloj, price: 80 }
+    - { say: a watch | un reloj, match: "a/the/this/that/new/nice/^ watch, watches | reloj", price: 80 }
     - { say: a necklace | un collar, price: 35 }
     - { say: a bracelet | una pulsera, price: 25 }
     - { id: earrings, say: some earrings | unos pendientes, also: "earring | pendientes, aretes", price: 20 }
@@ -39,7 +39,19 @@ lists:
     - { say: a candle | una vela, price: 12 }
     - { say: a mug | una taza, price: 10 }
     - { id: chocolates, say: some chocolates | unos bombones, also: "chocolates | bombones, chocolates", price: 15 }
-    - { say: a book | un libro, price: 20 }
+    - { say: a book | un libro, also: "novel | novela", price: 20 }
+    - { say: a vase | un jarrón, also: "- | florero", price: 28 }
+    - { say: a photo frame | un marco de fotos, also: "[picture] frame | marco, portarretratos", price: 14 }
+    - { say: a notebook | un cuaderno, also: "diary, journal | libreta, agenda", price: 12 }
+    - { say: a fountain pen | una pluma, also: "- | estilográfica", price: 35 }
+    - { say: a board game | un juego de mesa, also: "puzzle | puzle, rompecabezas", price: 25 }
+    - { say: a chess set | un ajedrez, also: "chess board, chessboard | tablero/juego de ajedrez", price: 45 }
+    - { say: a blanket | una manta, price: 30 }
+    - { say: a teapot | una tetera, price: 22 }
+    - { say: an apron | un delantal, price: 15 }
+    - { say: a ring | un anillo, match: "a/the/this/that/silver/gold ring, rings | anillo", price: 40 }
+    - { say: a vest | un chaleco, also: "waistcoat | -", price: 35, tags: [worn] }
+    - { say: a jumpsuit | un mono, match: "jumpsuit | un/el/este/ese mono", price: 50, tags: [worn] }
     - { say: a toy | un juguete, also: "teddy bear, doll | peluche, muñeca", price: 18 }
     - { id: headphones, say: some headphones | unos auriculares, also: "headphones, earphones | auriculares, audífonos, cascos", price: 40 }
   size:
@@ -71,7 +83,7 @@ lists:
   interest:
     - { say: reading | leer, also: "read, book, novel | libro, lectura, novela, lee", texts: { gift: a good novel | una buena novela } }
     - { say: music | música, also: "sing+, dance+, guitar | cantar, bailar, guitarra", texts: { gift: a small speaker | un altavoz pequeño } }
-    - { say: cooking | cocinar, also: "cook, bake+, food | cocina, comida", texts: { gift: a cookbook | un libro de cocina } }
+    - { say: cooking | cocinar, also: "cook, bake+, food, kitchen | cocina, comida, repostería", texts: { gift: a cookbook | un libro de cocina } }
     - { say: sport | deporte, also: "football, soccer, run+, gym, yoga, tennis, cycling, hiking | fútbol, correr, gimnasio, yoga, tenis, senderismo", texts: { gift: a sports bag | una bolsa de deporte } }
     - { say: plants | plantas, also: "flower, garden, gardening, nature | flor, jardín, jardinería, naturaleza", texts: { gift: a painted flowerpot | una maceta pintada } }
     - { say: coffee | café, also: "tea | el té", texts: { gift: a handmade mug | una taza hecha a mano } }
@@ -80,9 +92,15 @@ lists:
     - { say: jewelry | joyas, also: "jewellery | joyería", texts: { gift: a silver bracelet | una pulsera de plata } }
     - { say: art | arte, also: "paint+, draw+ | pintar, dibujar, pintura", texts: { gift: a box of paints | una caja de pinturas } }
     - { say: games | juegos, also: "game, gaming, toys | jugar, videojuego, juguetes", texts: { gift: a board game | un juego de mesa } }
-    - { say: movies | cine, also: "film, cinema, series | película, series", texts: { gift: a movie poster | un cartel de cine } }
+    - { say: movies | cine, also: "film, cinema, series, tv | película, series, tele", texts: { gift: a movie poster | un cartel de cine } }
     - { say: sweets | dulces, also: "chocolate | chocolate", texts: { gift: a box of chocolates | una caja de bombones } }
     - { say: wine | vino, also: "beer | cerveza", texts: { gift: a set of glasses | un juego de copas } }
+    - { say: crafts | manualidades, also: "pottery, ceramics, handmade, knit+, sew+ | cerámica, artesanía, coser, tejer, hacer punto", texts: { gift: a handmade bowl | un cuenco hecho a mano } }
+    - { say: history | historia, also: "museum | museo", texts: { gift: a book of old maps | un libro de mapas antiguos } }
+    - { say: photography | fotografía, also: "photo | foto", texts: { gift: a photo album | un álbum de fotos } }
+    - { say: technology | tecnología, also: "gadget, computer | ordenador, informática", texts: { gift: a small speaker | un altavoz pequeño } }
+    - { say: fishing | pescar, also: "camping, hunting, mountain | pesca, caza, montaña, acampar", texts: { gift: a steel bottle | una botella de acero } }
+    - { say: cars | coches, also: "motorbike, motorcycle | motos", texts: { gift: a model car | un coche en miniatura } }
     - { say: animals | animales, also: "cat, dog, horse, dinosaur | gato, perro, caballo, dinosaurio", texts: { gift: a book of animal photos | un libro de fotos de animales } }
   payment:
     - { id: card, say: by card | con tarjeta, match: "[credit/debit] card, visa, mastercard, contactless | tarjeta [de crédito/de débito], visa" }

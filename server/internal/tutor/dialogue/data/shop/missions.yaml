@@ -5,7 +5,7 @@ classes:
   askExchange: >-
     exchange, swap, replace, replacement, change them/it/these/this/those/the/my/for, another/different/new/bigger/larger/smaller pair/size/one, size up/down/bigger/larger/smaller, <want> [a] change
     | cambiar, cambiarlo, cambiarlos, cambiarla, cambiarlas, cambiármelos, un/el cambio, otro par/número, otra talla, (talla/número/unos/unas) más grande/pequeño/pequeña, talla/número más/menos, unos nuevos
-  recipient: <relative>, boss, colleague, coworker, teacher, neighbor, roommate, boy, girl | <relative>, jefe, jefa, compañero, compañera, colega, profesor, profesora, vecino, vecina, suegra, nieto, nieta
+  recipient: <relative>, boss, colleague, coworker, teacher, neighbor, roommate, flatmate, classmate, boy, girl, grandson, granddaughter, grandchild, godson, goddaughter, godmother, fiance, fiancee, stepmother, stepfather, twin, host | <relative>, jefe, jefa, compañero, compañera, colega, profesor, profesora, vecino, vecina, suegro, suegra, cuñado, cuñada, yerno, nuera, nieto, nieta, ahijado, ahijada, madrina, padrino, prometido, prometida, mi chico/chica, media naranja
   askWrap: wrap+, gift/nice/pretty paper/box/bag, pack it, put/with/in/yes [<word>] paper, ^ [some] paper | envolver+, envolverlo, envolverla, envolvérmelo, envolvérmela, envuelto, envuelta, papel/caja/bolsa de regalo, para regalo, empacar, poner+/ponerle/con [un] papel/lazo, ^ papel
 
 missions:
@@ -178,7 +178,8 @@ missions:
           BC: I need a birthday present for my sister. | Necesito un regalo de cumpleaños para mi hermana.
         when:
           - match: <recipient> | <recipient>
-        say: How thoughtful! We'll find something special. | ¡Qué detalle! Encontraremos algo especial.
+          - { if: step=recipient, match: "for <name>, someone/somebody special/i | para <name>, una persona, alguien especial" }
+        say: I'm sure we'll find something special. | Seguro que encontramos algo especial.
       - id: budget
         title: Say how much you can spend | Di cuánto puedes gastar
         ask:

@@ -2,11 +2,11 @@ classes:
   tooSmall: >-
     (too/very/bit/little/are/is/so) small/short/narrow, tight, pinch+ | (muy/demasiado/poco/algo/queda/quedan/quedaron/quedó/son/están/está/es/van) pequeño/pequeña/chico/chica/corto/corta/estrecho/estrecha/justo/justa, apretar+, apretado, apretada, ajustado, ajustada
   tooBig: (too/very/bit/little/are/is/so) big/large/long/wide, loose, baggy | (muy/demasiado/poco/algo/queda/quedan/quedaron/quedó/son/están/está/es/van) grande/largo/larga/ancho/ancha, flojo, holgado
-  badFit: not/no fit, wrong size, not my size, size is wrong, uncomfortable, not comfortable, hurt+, blister | no me queda/quedan/vale/valen/cabe/caben/entran/sirven/van, no es mi talla, talla equivocada/incorrecta, incómodo, incómoda, no son cómodos, me duele/duelen/lastiman, hace/hacen daño
+  badFit: not/no fit, wrong size, not my size, size is wrong, than the other, different sizes, they are [a] [size] <number:30-48>, uncomfortable, not comfortable, hurt+, blister | no me queda/quedan/vale/valen/cabe/caben/entran/sirven/van, no es mi talla, talla equivocada/incorrecta, que el otro, son [un/el] <number:30-48>, rozan, ampolla, incómodo, incómoda, no son cómodos, me duele/duelen/lastiman, hace/hacen daño
   defect: >-
-    broken, broke, hole, torn, ripped, stain, damaged, defect, defective, faulty, not work+/charge+, not turn+ on, stopped working, no sound, came/coming/fell/falling off/apart, scratch+, shrank
-    | roto, rota, rompió, rompieron, agujero, mancha, dañado, dañada, defecto, defectuoso, no funciona/funcionan/suena/suenan/enciende/carga/cierra, no se oye/enciende, dejó/dejado de funcionar, despegó, despegado, despegada, encogió
-  disliked: not like, changed my mind, wrong color, ugly, already have | no me/le gusta/gustan/gustó/gustaron/convence, cambiado/cambié de idea/opinión, color equivocado, feo, fea, ya tengo
+    broken, broke, hole, torn, ripped, stain, damaged, defect, defective, faulty, not work+/charge+, not turn+ on, stopped working, no sound, came/coming/fell/falling off/apart, scratch+, shrank, is stuck, button is missing
+    | roto, rota, rompió, rompieron, agujero, mancha, dañado, dañada, defecto, defectuoso, no funciona/funcionan/suena/suenan/enciende/carga/cierra, no se oye/enciende, dejó/dejado de funcionar, despegó, despegado, despegada, encogió, atascada, atasca, falta un botón
+  disliked: not like, not [really/very] satisfied, changed my/the mind, wrong color, ugly, already have | no me/le gusta/gustan/gustó/gustaron/convence, cambiado/cambié de idea/opinión, color equivocado, feo, fea, ya tengo
   takeIt: i will take/buy/have/get it/them/this/these/that/both, i [will] take/buy it/them/this/the, <want> buy/take it/them, i want it/them $ | me lo/la/los/las llevo/quedo, me llevo/quedo [con] el/la/los/las, me lo/la/los/las voy a llevar, lo/la/los/las compro/quiero/llevo $, comprarlo, comprarla, comprarlos
   hesitate: think about it, come back later, maybe later, i will leave it | lo pienso/pensaré, pensarlo, pensármelo, lo voy a pensar, vuelvo (luego/más tarde), lo dejo $
 
@@ -16,14 +16,41 @@ reactions:
     say: Yes, I have {item} {color}, {size}. | Sí, tengo {item} {color}, {size}.
   - if: new=item, new=color, no mission=returns
     say: Yes, I can show you {item} {color}. | Sí, puedo enseñarle {item} {color}.
-  - if: new=item, no mission=returns, no step=otherGift/decide/offerItem/try/fit
+  - if: new=item, mission=new_clothes, no smallTalk, no step=decide/try/fit
     unless: <askTry>, <howMuch> | <askTry>, <howMuch>
     say:
       A: Yes, I can show you {item}. | Sí, puedo enseñarle {item}.
       BC: Let me show you {item} from the new collection. | Le enseño {item} de la nueva colección.
+  - if: new=item, mission=gift, no smallTalk, no sold, no step=otherGift/interests
+    unless: <takeIt>, <howMuch> | <takeIt>, <howMuch>
+    say: That's a good idea for a gift. | Es una buena idea para un regalo.
+    then: offerItem
+  - match: (<want>/also) ... <item> | (<want>/también) ... <item>
+    if: step=lastRequest
+    say: I can show you {item} for {item.price}. | Puedo enseñarle {item} por {item.price}.
+    stay: true
   - match: just/only looking/browsing | solo [estoy] mirando/miro/viendo, estoy mirando
     say: Of course, look around. Call me if you see something you like. | Claro, mire con calma. Avíseme si ve algo que le guste.
     wait: true
+  - match: not [want to/can] spend [too] much/(a lot), not [too/very] expensive, not have much money, tight budget | no [quiero/puedo] gastar mucho, no [sea] muy caro/cara, no tengo mucho dinero
+    if: no step=budget, no smallTalk, no mission=returns
+    say: Don't worry, we have things at every price. | No se preocupe, tenemos de todos los precios.
+    stay: true
+  - match: (too/very) low/high/formal/casual/bright/plain/thin/heavy, itchy, see through, not [really] my style, not [really] me $, has/have the same [one] | (demasiado/muy) escotado/formal/llamativo/soso/fino, me pica, transparenta, no es [de] mi estilo, tiene (el mismo/la misma/uno igual/una igual)
+    if: step=try/fit/decide/price
+    say: Then let me show you another model. | Entonces le enseño otro modelo.
+    stay: true
+  - match: not sure about/of the color | no me convence el color, no sé ... color
+    say: We have it in other colors too. | También lo tenemos en otros colores.
+  - match: (threw away/threw out/lost/not have/no/without) [the] box/tag/label | (tiré/tirado/no tengo/sin/perdí/quité/quitado) [la] caja/etiqueta
+    if: mission=returns, turn=statement/question/request
+    say: That's no problem. We don't need it. | No hay problema. No hace falta.
+    stay: true
+  - match: (exchange/swap/change) ... for [<a>] [pair of] <item> | cambiar+/cambiarlos/cambiarlas/cambiarlo por [<a>] <item>
+    if: mission=returns, turn=statement/question/request
+    unless: bigger, larger, smaller, same | grande, pequeño, mismo
+    say: Of course, you can take {item} instead. | Claro, puede llevarse {item} a cambio.
+    set: exchanged, no refunded
   - match: party, wedding, interview, something elegant/formal/nice/smart | fiesta, boda, entrevista, algo elegante/formal/bonito
     if: mission=new_clothes, no new=item, no item
     say: For a special occasion, we have lovely jackets, dresses and suits. | Para una ocasión especial tenemos chaquetas, vestidos y trajes preciosos.
@@ -34,19 +61,23 @@ reactions:
     unless: <recipient> | <recipient>
     say: I'd love to help you choose a gift. | Le ayudo encantada a elegir un regalo.
   - match: her/his birthday, turning/turns <number>, <number> years old, anniversary | su cumpleaños, cumple <number>, tiene <number> años, aniversario
-    if: mission=gift
+    if: mission=gift, goal=recipient, no smallTalk
     say: That deserves a good present! | ¡Eso merece un buen regalo!
   - match: like/love/into/enjoy ... <interest> | gusta/encanta/gustan/encantan ... <interest>
     if: mission=gift, no smallTalk, no new=item
     say: Then {interest.gift} would be perfect. | Entonces {interest.gift} sería ideal.
     set: idea={interest}
   - match: <takeIt> | <takeIt>
-    unless: <pastTime>, ago | <pastTime>
+    if: no step=return/reason/receipt, no smallTalk
+    unless: <pastTime>, ago, if | <pastTime>
     say: Great choice! | ¡Muy buena elección!
     set: sold
   - match: <hesitate> | <hesitate>
+    if: no mission=returns, no smallTalk
     say: Of course. I can hold it for you until tomorrow. | Claro. Se lo puedo guardar hasta mañana.
   - match: <very> expensive, that/it is expensive, too much $, not afford, over my budget | <very> caro/cara, qué/es/son caro/cara, es mucho/demasiado $, no me alcanza
+    if: no smallTalk, no mission=returns, no step=budget/item
+    unless: <askDiscount>, cheaper | <askDiscount>, barato, barata
     say: I understand. With our free customer card, you get ten percent off. | Lo entiendo. Con nuestra tarjeta de cliente, que es gratis, tiene un diez por ciento menos.
   - match: good/great price, that is cheap, bargain | buen precio, qué/es barato/barata, ganga
     if: no smallTalk
@@ -55,21 +86,22 @@ reactions:
     if: no smallTalk
     say: I'm glad you like it. | Me alegro de que le guste.
   - match: allergic | alérgico, alérgica, alergia
+    if: no smallTalk
     say: Thanks for telling me. I'll check the label for you. | Gracias por avisar. Le reviso la etiqueta.
   - if: new=payment, no mission=returns
     say: Thank you, that's paid {payment}. Your receipt is in the bag. | Gracias, queda pagado {payment}. El recibo va en la bolsa.
     set: sold
 
   # Problems and returns
-  - { match: <tooSmall> | <tooSmall>, if: mission=returns, say: "I'm sorry. That model does run small. | Lo siento. Es verdad que ese modelo viene pequeño." }
-  - { match: <tooBig> | <tooBig>, if: mission=returns, say: "I'm sorry. That model does run large. | Lo siento. Es verdad que ese modelo viene grande." }
+  - { match: <tooSmall> | <tooSmall>, if: "mission=returns, no smallTalk", say: "I'm sorry. That model does run small. | Lo siento. Es verdad que ese modelo viene pequeño." }
+  - { match: <tooBig> | <tooBig>, if: "mission=returns, no smallTalk", unless: "<tooSmall>, feet/foot is/are | <tooSmall>, pie", say: "I'm sorry. That model does run large. | Lo siento. Es verdad que ese modelo viene grande." }
   - { match: <badFit> | <badFit>, if: mission=returns, unless: "<tooSmall>, <tooBig> | <tooSmall>, <tooBig>", say: "I'm sorry. It's important to get the right fit. | Lo siento. Es importante dar con la talla adecuada." }
   - { match: <disliked> | <disliked>, if: "mission=returns, no smallTalk", say: "That's fine. You should be happy with what you buy. | No pasa nada. Lo que se compra tiene que gustar." }
   - { match: <defect> | <defect>, if: mission=returns, say: "You're right, that's a defect. I'm very sorry. | Tiene razón, es un defecto. Lo siento mucho." }
-  - { match: <tooSmall> | <tooSmall>, if: no smallTalk, say: I'll bring you the next size up. | Le traigo una talla más. }
-  - { match: <tooBig> | <tooBig>, if: no smallTalk, say: I'll bring you the next size down. | Le traigo una talla menos. }
-  - { match: <badFit> | <badFit>, unless: if | si no, if: no smallTalk, say: I'll bring you another size. | Le traigo otra talla. }
-  - { match: <disliked> | <disliked>, unless: if | si no, if: no smallTalk, say: "No problem, I can show you something different. | No pasa nada, le enseño algo distinto." }
+  - { match: <tooSmall> | <tooSmall>, if: "mission=new_clothes, item, no smallTalk, no step=size", say: I'll bring you the next size up. | Le traigo una talla más. }
+  - { match: <tooBig> | <tooBig>, if: "mission=new_clothes, item, no smallTalk, no step=size/fit", say: I'll bring you the next size down. | Le traigo una talla menos. }
+  - { match: <badFit> | <badFit>, unless: if | si no, if: "mission=new_clothes, item, no smallTalk", say: I'll bring you another size. | Le traigo otra talla. }
+  - { match: <disliked> | <disliked>, unless: if | si no, if: "no mission=returns, no smallTalk, no step=recipient/interests/budget/item", say: "No problem, I can show you something different. | No pasa nada, le enseño algo distinto." }
   - { match: <defect> | <defect>, if: no smallTalk, say: "Oh, I'm sorry. I'll get you a new one. | Vaya, perdone. Se lo cambio ahora mismo." }
   - match: <askRefund> | <askRefund>, devolver+ <askRefund>
     if: mission=returns, no refunded, turn=statement/question/request
@@ -94,21 +126,29 @@ reactions:
   - match: (have/here is/this is) [the/my/a] <receipt> | (tengo/aquí está/aquí tiene/traigo) [el/mi/la] <receipt>
     if: mission=returns
     say: Thank you, the receipt is all I need. | Gracias, con el recibo me basta.
-  - match: never/not wore/worn/wear/use/used, only wore/tried/used, wore/used them/it once, in the [original] box | no los/las/lo/la [he] usé/usado/puse, solo [me] los/las/lo/la [he] usé/usado/puse/probé, sin usar, en la/su caja
+  - match: never/not wore/worn/wear/use/used, only wore/tried/used, wore/used them/it [only] once, in the [original] box | no [me] los/las/lo/la [he] usé/usado/puse/puesto, solo [me] los/las/lo/la [he] usé/usado/puse/puesto/probé/probado, sin usar/estrenar, en la/su caja
     if: mission=returns
     say: Yes, everything looks like new. | Sí, se ve todo como nuevo.
   - match: was a gift/present, bought them/it (last/yesterday/on/here/online), <duration> ago | fue/fueron/era/eran un regalo, los/las/lo/la compré, hace <duration>
     if: mission=returns, no smallTalk, goal=return
     say: That's fine, I can see the purchase here. | Muy bien, aquí veo la compra.
+  - match: (paid/cost/were/was/says) [me] <number:20-999> | (pagué/costaron/costó/eran/fueron/pone) <number:20-999>
+    if: mission=returns, no smallTalk
+    unless: size | talla, número
+    say: I'll check the purchase. You'll get back exactly what you paid. | Compruebo la compra. Le devolvemos exactamente lo que pagó.
+    stay: true
+  - match: (<want>/bring/get/try/give) ... <number:34-48> | (<want>/sáqueme/saque/tráigame/probar+/probarme) ... <number:34-48>
+    if: mission=returns, no smallTalk, no new=size
+    unless: euro | euro
+    say: Here they are in size {number}. Try them on. | Aquí los tiene en el {number}. Pruébeselos.
   - if: new=payment, mission=returns
     say: The money goes back the same way that you paid. | El dinero se devuelve por el mismo medio con el que pagó.
   - match: unacceptable, ridiculous, not fair/happy, bad/poor/terrible quality/service, <iAm> [<very>] angry/upset/disappointed | inaceptable, vergüenza, no es justo, mala calidad, mal servicio, <iAm> [<very>] enfadado/enfadada/enojado/enojada/molesto/molesta/decepcionado/decepcionada
     say: I understand, and I apologize. We'll put it right. | Lo entiendo y le pido disculpas. Lo vamos a solucionar.
   - match: in a hurry/rush, not have much time | tengo [mucha] prisa, no tengo mucho tiempo
+    if: no smallTalk
     say: Then I'll be quick. | Entonces me doy prisa.
-  - match: (thanks/thank you) [very much/so much/a lot] for <word>, you are/were [<very>] kind/helpful, you have been [<very>] kind/helpful, many thanks, cheers, appreciate it | gracias por <word>, es/eres [usted] muy amable $, se lo agradezco
-    say: Thank you for coming to us. | Gracias a usted por venir.
-    stay: true
+  - { match: <thanksFor> | <thanksFor>, say: Thank you for coming to us. | Gracias a usted por venir., stay: true }
   - match: perfect now, much better, fit perfectly/well/now, these/they are [<very>] perfect/good/great/comfortable | ahora sí, mucho mejor, me queda/quedan [muy] bien/perfecto/perfectos
     if: goal=remedy/try
     say: Wonderful, so that's your size. | Estupendo, entonces esa es su talla.
@@ -116,7 +156,7 @@ reactions:
     if: goal=return, no refunded
     say: Of course, I'll refund you {item.price}. | Claro, le devuelvo {item.price}.
     set: refunded, no exchanged
-  - match: <very> cheap/simple/boring, more special | <very> barato/simple/sencillo/aburrido, más especial
+  - match: <very> cheap/simple/boring, more special | <very> barato/simple/sencillo/aburrido, más especial, se [me] queda [un poco] corto, poca cosa
     if: step=offerIdea/offerScarf/offerItem
     say: For something more special, we have watches, necklaces and perfumes. | Para algo más especial tenemos relojes, collares y perfumes.
     wait: true
@@ -125,6 +165,6 @@ fallbackReactions:
   - match: <want> something/clothes | <want> algo/ropa
     if: no smallTalk
     say: I'm sure we have something like that. | Seguro que tenemos algo así.
-  - match: <want> <a> [<adjective>] <noun> | <want> <a> <noun>
-    if: no smallTalk
+  - match: <want> a/an/some [<adjective>] <noun> | <want> un/una/unos/unas <noun>
+    if: no smallTalk, no step=return/reason/receipt/remedy
     say: I'm not sure we have that. We mostly sell clothes, shoes and gifts. | No sé si tenemos. Vendemos sobre todo ropa, calzado y regalos.

@@ -13,15 +13,17 @@ slots:
     cue: (<want>/<canI>/buy+/return+/exchange/change/see/show me/for/this/these/that/those) ... <item>, ^ [<a>] [<color>] <item> ($/sounds/is/would), take the <item> | (<want>/<canI>/comprar+/devolver/cambiar/ver/este/esta/estos/estas/ese/esa) ... <item>, ^ [<a>] <item> [<color>] ($/está/es/suena/me)
   - name: size
     cue: size/wear/take/in/am/need/want/same/them/it [is] [a] <size>, <size> size/one/<item>, ^ <size> $ | talla/uso/llevo/soy/en/necesito/quiero/calzo [es] [la/el/una/un] <size>, ^ <size> $
-    except: <very>/are/is <size> | <very>/queda/quedan/son/está/están <size>
+    except: <very>/are/is/than <size>, <size> party/problem/gift/present/wedding | <very>/queda/quedan/son/está/están/es/más/fiesta/hermana/hija <size>
     echo: "{size} | {size}"
   - name: color
     cue: (<want>/in) ... <color>, <color> <item>/one | (<want>/en/color) ... <color>, <item> <color>
+    except: "- | media naranja"
     echo: "{color} | {color}"
   - name: budget
     cue: (spend/budget/have/under/than/around/about/maximum/up to) ... <budget> | (gastar/presupuesto/tengo/menos de/unos/máximo/hasta) ... <budget>
   - name: payment
     cue: pay+ ... <payment>, by/with/in/on/to [a/my/the] <payment>, ^ <payment> $ | pagar+ ... <payment>, con/en/a [mi/la] <payment>, ^ <payment> $
+    except: <greetingCard>, gift/customer/loyalty card | <greetingCard>, tarjeta [de] regalo/cliente
 
 steps:
   size:
@@ -57,8 +59,16 @@ steps:
     again: And is the size right? | ¿Y la talla es la correcta?
     hint: Yes, the size is perfect. | Sí, la talla es perfecta.
     replies:
-      - { match: "<tooSmall> | <tooSmall>, ^ no es/está muy pequeño/pequeña", say: "Here is the next size up. That looks much better! | Aquí tiene una talla más. ¡Así está mucho mejor!" }
-      - { match: <tooBig> | <tooBig>, say: "Here is the next size down. That looks much better! | Aquí tiene una talla menos. ¡Así está mucho mejor!" }
+      - match: <very>/are/is long | <very>/queda/quedan/son/es/está largo/larga
+        unless: <askAlteration> | <askAlteration>
+        say: We can shorten that for you by tomorrow. | Se lo podemos acortar para mañana.
+      - match: <tooSmall>, bigger, larger, size up | <tooSmall>, ^ no es/está muy pequeño/pequeña, más grande, talla/número más $
+        if: turn=statement/question/request
+        say: Here is the next size up. | Aquí tiene una talla más.
+      - match: <tooBig>, smaller, size down | <tooBig>, más pequeño/pequeña, talla/número menos
+        if: turn=statement/question/request
+        unless: <askAlteration> | <askAlteration>
+        say: Here is the next size down. | Aquí tiene una talla menos.
       - match: perfect, perfectly, well, good, great, fine, comfortable, love, fit | perfecto, perfecta, bien, genial, cómodo, cómoda, encanta
         if: turn=statement
         say: &suitsYou You look great, if I may say so. | Le favorece mucho, si me lo permite.
@@ -117,7 +127,7 @@ steps:
     hint: Books and music. | Los libros y la música.
     replies:
       - { match: <interest> | <interest>, if: turn=statement/question, say: "Then {interest.gift} would be perfect. | Entonces {interest.gift} sería ideal.", set: "idea={interest}" }
-      - { match: "<item> | <item>, le gusta/gustan ... <item>", say: "Then let's look at {item}. | Entonces vamos a ver {item}.", set: "item={item}" }
+      - { match: "<item> | <item>, le gusta/gustan ... <item>", if: turn=statement/question, unless: <haveYou> | ^ tiene/tienen, say: "Then let's look at {item}. | Entonces vamos a ver {item}.", set: "item={item}" }
     answeredBy: like/love/into/enjoy ... <interest> | gusta/encanta/gustan/encantan ... <interest>
     otherwise: I'm sure we'll find something. | Seguro que encontramos algo.
   offerIdea:
@@ -126,7 +136,7 @@ steps:
     again: So, will you take {idea.gift}? | Entonces, ¿se lleva {idea.gift}?
     hint: Perfect, I'll take it. | Perfecto, me lo llevo.
     replies: &giftObjections
-      - match: already has/have, has ... already, not like/wear/use, not her/his style, ^ not <a>, something else/different | ya tiene, otra cosa, algo diferente/distinto, no le gusta/gustan, no usa, no es su estilo
+      - match: already has/have, has ... already, not like/wear/use, never wears/uses, hates, has (many/too many/a lot/lots), not her/his style, ^ not <a>, something else/different | ya tiene, tiene muchos/muchas, odia, nunca lleva/usa, otra cosa, algo diferente/distinto, no le gusta/gustan, no usa, no es su estilo
         say: Then let's think again. | Entonces pensemos en otra cosa.
         then: otherGift
     ifYes: &giftSold { say: "I'm sure they'll love it. | Seguro que le encanta.", set: sold }
@@ -144,6 +154,7 @@ steps:
     ask: I have {item} for {item.price}. Will that do? | Tengo {item} por {item.price}. ¿Le parece bien?
     again: So, will you take {item.the}? | Entonces, ¿se lleva {item.the}?
     hint: Perfect, I'll take it. | Perfecto, me lo llevo.
+    replies: *giftObjections
     ifYes: *giftSold
     ifNo: *giftDeclined
   otherGift:
@@ -162,7 +173,5 @@ steps:
       - Do you need anything else? | ¿Necesita alguna otra cosa?
     hint: No, that's all, thank you. | No, eso es todo, gracias.
     answeredBy: that is all/everything, nothing else | es todo, nada más
-    replies:
-      - { match: "^ yes $ | ^ sí $", if: wordCount<3, say: "Of course, tell me. | Claro, dígame.", stay: true, wait: true }
-    ifYes: Very good. | Muy bien.
+    ifYes: { say: "Of course, tell me. | Claro, dígame.", stay: true, wait: true }
     ifNo: Very good. | Muy bien.

@@ -5,11 +5,11 @@ topics:
     steps:
       - ask:
           A: Do you like shopping? | ¿Le gusta ir de compras?
-          BC: Are you someone who enjoys shopping? | ¿Es usted de los que disfrutan yendo de compras?
+          BC: Do you enjoy shopping? | ¿Disfruta yendo de compras?
         hint: Yes, but only when I have time. | Sí, pero solo cuando tengo tiempo.
         self: I love it, but not on my day off. | Me encanta, pero no en mi día libre.
         ifYes: Then you're my favorite kind of customer. | Entonces es de mis clientes favoritos.
-        ifNo: Then I'm glad we were quick. | Entonces me alegro de que haya sido rápido.
+        ifNo: I understand. It isn't for everyone. | Lo entiendo. No es para todo el mundo.
         otherwise: For me it depends on the day. | Para mí depende del día.
       - ask:
           A: Do you buy more online or in stores? | ¿Compra más por internet o en tiendas?
