@@ -41,3 +41,21 @@ conversations:
     custom: lost luggage
     turns:
       - { say: my suitcase is missing, goals: [report] }
+  - name: does not book a flight that the learner rules out
+    mission: airport.missed_connection
+    turns:
+      - { say: i missed my flight }
+      - { say: here you are }
+      - { say: when is the next flight }
+      - { say: i can't wait until tomorrow, expect: [tonight], reject: [tomorrow at eight] }
+  - name: gives no voucher before the pushback
+    mission: airport.missed_connection
+    level: C1
+    turns:
+      - { say: i missed my flight }
+      - { say: am i entitled to a hotel voucher, expect: [insurance], reject: [here are your vouchers, here is your voucher] }
+  - name: confirms a delay in writing
+    mission: airport.missed_connection
+    turns:
+      - { say: i missed my flight }
+      - { say: could you give me written confirmation of the delay, expect: [document], reject: [on time] }

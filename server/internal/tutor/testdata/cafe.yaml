@@ -153,3 +153,26 @@ conversations:
     language: es
     turns:
       - { say: puede traerme un te y galletas, expect: [un té y unas galletas] }
+  - name: does not take a question about tipping as a tip
+    mission: cafe.first_order
+    language: es
+    turns:
+      - { say: en canadá dejamos casi veinte por ciento de propina y aquí, reject: [muy amable] }
+  - name: takes a named tea as the complaint
+    mission: cafe.wrong_order
+    turns:
+      - { say: i am sure i asked for an earl grey, expect: [Earl Grey], goals: [complain] }
+  - name: does not replace a cake that was declined
+    mission: cafe.wrong_order
+    turns:
+      - { say: i ordered tea }
+      - { say: no thanks the cakes are too sweet for me, reject: [change it] }
+  - name: does not look for a nearby shop on the menu
+    mission: cafe.first_order
+    turns:
+      - { say: is there a florist near here, expect: [main square], reject: [don't have] }
+  - name: asks about meat no more after the order
+    mission: cafe.lunch_for_three
+    turns:
+      - { say: a table for three }
+      - { say: a soup a salad and a burger, reject: [meat, doesn't eat] }

@@ -26,3 +26,17 @@ conversations:
     mission: directions.find_the_way
     turns:
       - { say: could you help me im looking for green street, expect: [traffic light], goals: [way] }
+  - name: gives no walking route to a destination by train
+    mission: directions.train_ticket
+    language: es
+    turns:
+      - { say: quiero ir a la playa un billete a valencia, expect: [valencia], reject: [siga recto] }
+  - name: knows where her own bus goes
+    mission: directions.wrong_bus
+    turns:
+      - { say: did we already pass the cathedral, expect: [nine], reject: [not sure] }
+  - name: suggests a destination at the ticket office
+    mission: directions.train_ticket
+    language: es
+    turns:
+      - { say: no sé adónde ir qué me recomienda, expect: [sevilla], reject: [catedral] }

@@ -41,3 +41,31 @@ conversations:
       - { say: its the thing }
       - { say: room 305, reject: [take all day, change it] }
       - { say: the shower is cold, expect: [take all day] }
+  - name: accepts a passport that was in a bag
+    mission: hotel.check_in
+    turns:
+      - { say: i have a reservation }
+      - { say: my name is anna }
+      - { say: two nights }
+      - { say: yes wait it is in my bag here you are, expect: [in order] }
+  - name: does not book the taxi for the time of the flight
+    mission: hotel.check_out
+    turns:
+      - { say: i want to check out }
+      - { say: i need a taxi my flight is at one, expect: [taxi], reject: [at 1] }
+  - name: offers no room service after checkout
+    mission: hotel.check_out
+    turns:
+      - { say: i want to check out }
+      - { say: can i have some water, reject: [room service] }
+  - name: takes a qualified yes as a complaint
+    mission: hotel.check_out
+    turns:
+      - { say: i want to check out }
+      - { say: room 12 }
+      - { say: yes although the air conditioning had a mind of its own, expect: [wasn't perfect] }
+  - name: grants a discount that is demanded in a statement
+    mission: hotel.room_problem
+    language: es
+    turns:
+      - { say: creo que deberían hacerme algún descuento, expect: [veinte por ciento] }

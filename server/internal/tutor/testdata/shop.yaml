@@ -29,3 +29,27 @@ conversations:
     language: es
     turns:
       - { say: no tiene algo mas barato, expect: [mitad de precio] }
+  - name: does not praise the choice of a returned item
+    mission: shop.returns
+    turns:
+      - { say: i buy this shoes for my son but they are too small, reject: [great choice] }
+  - name: names the discount once
+    mission: shop.new_clothes
+    language: es
+    turns:
+      - { say: busco una camisa }
+      - { say: "Es un poco caro. ¿Hay descuento?", expect: [de descuento], reject: [por ciento menos] }
+  - name: does not offer another size of a gift
+    mission: shop.gift
+    language: es
+    turns:
+      - { say: para mi suegro }
+      - { say: le gusta leer }
+      - { say: cien euros }
+      - { say: se me queda un poco corto, reject: [talla] }
+  - name: accepts a reason without a known fault
+    mission: shop.returns
+    language: es
+    turns:
+      - { say: quiero devolver estos zapatos }
+      - { say: se me clavan en el talón, goals: [reason] }

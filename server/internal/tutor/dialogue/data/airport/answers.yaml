@@ -67,7 +67,7 @@ answers:
   - match: seat | asiento, plaza
     if: no mission=lost_luggage
     say: I have both window and aisle seats free. | Tengo asientos libres de ventanilla y de pasillo.
-  - match: (food/meal/lunch/eat/drink/snack) & (flight/plane/board/served/serve/included) | (comida/comer/almuerzo/bebida) & (vuelo/avión/bordo/sirven/dan/incluida)
+  - match: (food/meal/lunch/dinner/breakfast/eat/drink/snack) & (flight/plane/board/served/serve/included) | (comida/comer/cenar/cena/desayuno/almuerzo/bebida) & (vuelo/avión/bordo/sirven/dan/incluida)
     say: There's a free meal on board, with a drink. | A bordo se sirve una comida gratis, con bebida.
   - match: (vegetarian/vegan/gluten free/halal/kosher/special) [meal/food/option] | [comida/menú/opción] (vegetariano/vegetariana/vegano/vegana/sin gluten/especial)
     say: Yes, I'll request that meal for you. | Sí, le solicito ese menú.
@@ -86,6 +86,9 @@ answers:
   - match: boarding pass, new ticket, print, on my phone | tarjeta de embarque, pase de abordar, imprimir, en el/mi móvil/celular
     if: no mission=lost_luggage
     say: I'll print your boarding pass, and you'll also get it on your phone. | Le imprimo la tarjeta de embarque, y también le llegará al móvil.
+  - match: expire+, still valid | caducar+, vencer+
+    if: no mission=lost_luggage
+    say: It only has to be valid for the whole trip. | Solo tiene que ser válido durante todo el viaje.
   - match: visa, vaccine, vaccination, what documents | visado, visa, vacuna, qué documentos
     say: That depends on your nationality. The system will check it with your passport. | Depende de su nacionalidad. El sistema lo comprueba con su pasaporte.
   - match: you need/want [to see] my passport/ticket/id/tag/number | necesita/quiere [ver] mi pasaporte/billete/boleto/etiqueta/número

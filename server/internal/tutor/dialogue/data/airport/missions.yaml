@@ -1,10 +1,13 @@
 classes:
-  askGate: gate, where ... board+, where do/should/must i go | puerta, dónde ... embarco/embarcar/embarque/abordar, dónde/adónde (voy/tengo que ir/debo ir)
+  askGate: gate, where ... board+, where do/should/must i go | puerta, dónde ... embarcar+/embarque/abordar, dónde/adónde (voy/tengo que ir/debo ir)
   missed: >-
     miss+/lost/lose [my/the/our] [<word>] flight/connection/plane/transfer, left without me/us, gate was [already] closed, missed it, not catch/make/get my/the flight/connection/plane, flight/plane/connection [to <city>] [has/is] [already] left/gone
     | perder+ [mi/el/la/nuestro/nuestra] [segundo] vuelo/conexión/avión/enlace, no [he] llegué/llegado/alcancé, vuelo/avión [a <city>/de <city>/para <city>] [ya] [se] [ha] fue/salió/ido/salido/despegó/despegado ($/sin), puerta [ya] estaba cerrada, se me fue
   delayed: >-
     flight/plane ... late/delayed/delay, a/the delay, (arrived/landed/was/were) ... late/delayed | vuelo/avión ... tarde/retraso/retrasado/retrasó/atrasó/demoró/atrasado, un/el/de/con retraso, (llegar+/aterrizar+) [muy] tarde, se retrasó/atrasó, quedado en tierra
+  missedNext: >-
+    miss+/lost/lose my/the next/other flight/plane, the/my next/other flight/plane [has/is] [already] (left/gone/not here)
+    | perder+ el/mi siguiente/otro/próximo vuelo/avión, el/mi otro/siguiente vuelo/avión (ya/se/no está/salió/ha salido)
   canceled: canceled, cancelled | cancelado, canceló, cancelaron
   askFlight: >-
     next/another/other/new/later/different [available] flight/plane/ticket, rebook, reschedule, change my/the flight/ticket, (<want>/<haveYou>) [<a>] flight, (<want>/have to/must) (get/go/fly/be/arrive/travel) to/in, my/the/other option, what (can i/can we/can you/should i/do i/am i supposed to) do, next one
@@ -102,7 +105,8 @@ missions:
           BC: Which gate does the flight leave from? | ¿De qué puerta sale el vuelo?
         when:
           - match: <askGate>, <whatTime> & board+ | <askGate>, <whatTime> & (embarque/embarcar+/abordar+/abordaje)
-        ifYes: &goAhead { say: "Of course, ask me. | Claro, pregúnteme.", wait: true }
+        replies:
+          - { match: <bareYes> | <bareYes>, if: wordCount<4, say: "Of course, ask me. | Claro, pregúnteme.", stay: true, wait: true }
         ifNo: { say: "You still need your gate number. Just ask me for it. | Aún le falta el número de puerta. Pregúntemelo.", wait: true }
 
   - id: missed_connection
@@ -150,10 +154,11 @@ missions:
           BC: Could you put me on the next flight to London? | ¿Podría ponerme en el próximo vuelo a Londres?
         when:
           - match: <askFlight> | <askFlight>
-            unless: miss+/lost my/the next flight | -
+            unless: <missedNext> | <missedNext>
           - if: new=newFlight
         set: offered
-        ifYes: *goAhead
+        replies:
+          - { match: <bareYes> | <bareYes>, if: wordCount<4, say: "Of course, ask me. | Claro, pregúnteme.", stay: true, wait: true }
       - id: voucher
         title: Ask for a meal or a hotel | Pide una comida o un hotel
         ask:
@@ -202,7 +207,7 @@ missions:
           C: I've waited an hour, and there's no sign of my suitcase. | Llevo una hora esperando y no hay ni rastro de mi maleta.
         when:
           - match: <bagMissing> | <bagMissing>
-          - { if: step=report, match: "lost, missing, not arrive/arrived/here, problem ... <bag>, ^ my <bag> $ | problema ... <bag>, ^ mi <bag> $, se perdió, está perdida, no [ha] llegó/llegado/está" }
+          - { if: step=report, match: "lost, missing, not/never arrive+/come+/here, problem ... <bag>, my/our/their <bag>, belt, carousel | problema ... <bag>, mi/nuestra <bag>, las <bag>, cinta, se perdió, está perdida, no [ha] llegó/llegado/salido/está" }
         say:
           A: I'm sorry. We will look for your suitcase. | Lo siento. Vamos a buscar su maleta.
           BC: I'm sorry about your suitcase. Let's fill in a report and track it down. | Siento lo de su maleta. Vamos a hacer un informe para localizarla.
@@ -240,7 +245,8 @@ missions:
           - { if: turn=question/request, match: <askDelivery> | <askDelivery>, unless: "close, open, bus, train | cierran, abren, autobús, tren" }
           - match: <want> it [back] (today/tomorrow/soon/by), please send/deliver | la necesito hoy/mañana/para, envíenla, mándenla
         say: It arrives tomorrow morning. We'll bring it to your address before noon, for free. | Llega mañana por la mañana. Se la llevamos gratis a su dirección antes del mediodía.
-        ifYes: *goAhead
+        replies:
+          - { match: <bareYes> | <bareYes>, if: wordCount<4, say: "Of course, ask me. | Claro, pregúnteme.", stay: true, wait: true }
         ifNo: { say: "I haven't told you when it arrives. Just ask me. | No le he dicho cuándo llega. Pregúntemelo.", wait: true }
         pushback:
           ask: It lands tomorrow, but our couriers are swamped until Friday. Could you pick it up yourself? | Llega mañana, pero los mensajeros están desbordados hasta el viernes. ¿Podría venir usted a recogerla?

@@ -87,7 +87,7 @@ reactions:
     say: Done. You fly to {destination} {newFlight}. | Hecho. Vuela a {destination} {newFlight}.
   - match: <askFlight> | <askFlight>
     if: mission=missed_connection, no newFlight, turn=statement/question/request
-    unless: earlier, airline, miss+/lost my/the next flight | antes, aerolínea, compañía
+    unless: earlier, airline, <missedNext> | antes, aerolínea, compañía, <missedNext>
     say:
       A: There is a flight to {destination} tonight at ten, and one tomorrow at eight. | Hay un vuelo a {destination} esta noche a las diez, y otro mañana a las ocho.
       BC: There's a flight to {destination} tonight at ten with a layover, or a direct one tomorrow at eight. | Hay un vuelo a {destination} esta noche a las diez con escala, o uno directo mañana a las ocho.
@@ -95,6 +95,7 @@ reactions:
     if: no mission=check_in, no smallTalk
     say: I see why it's urgent. I'll give your case priority. | Entiendo la urgencia. Doy prioridad a su caso.
   - match: <relative> is/are waiting | <relative> [me] (espera/esperan/está esperando/están esperando), me espera/esperan
+    if: no new=newFlight, no smallTalk
     say: You can use our phone to let them know. | Puede usar nuestro teléfono para avisar.
   - match: not my fault, your fault | no es/fue mi culpa, no es/fue culpa mía, su culpa, culpa suya, culpa de ustedes/la
     if: no mission=check_in
@@ -120,6 +121,7 @@ reactions:
   - if: new=color, mission=lost_luggage, no step=contents, no smallTalk
     say: So the suitcase is {color}. I'm writing that down. | Así que la maleta es {color}. Lo apunto.
   - if: new=bagSize, mission=lost_luggage, no smallTalk, no step=contents/address
+    unless: <color> | <color>
     say: A {bagSize} suitcase. I'm writing that down. | Una maleta {bagSize}. Lo apunto.
   - match: <feature> | <feature>
     if: step=describe, no new=color/bagSize
@@ -168,3 +170,8 @@ fallbackReactions:
   - match: <want> <a>/another/more/my/it | <want> <a>/otro/otra/más/mi/que
     if: no smallTalk
     say: I'll see what I can do. | Veré qué puedo hacer.
+  # After "Any questions?", the words that follow a yes are a question or a request.
+  - if: step=gate/delivery/lastRequest, answer=yes, wordCount>3
+    unless: thanks, thank you | gracias
+    say: Let me check that for you. | Déjeme comprobarlo.
+    stay: true

@@ -194,6 +194,10 @@ answers:
     say: Yes, I can make it {extra}. | Sí, se lo puedo poner {extra}.
   - match: <haveYou> ... <caffeine> [coffee], caffeine | <haveYou> ... [café] <caffeine>, cafeína
     say: Any coffee can be decaf, and the chamomile tea has no caffeine. | Todos los cafés pueden ser descafeinados, y la manzanilla no tiene cafeína.
+  - match: what <haveYou> ... <food> | qué <haveYou> ... <food>
+    say: We have {food}, for {food.price}. | Tenemos {food}, por {food.price}.
+    set: offer={food}
+    then: offerFood
   - match: <haveYou> ... <drink> | <haveYou> ... <drink>, tiene/tienen/hay & <drink>
     say: Yes, we do. | Sí, tenemos.
     set: offer={drink}
@@ -282,7 +286,7 @@ answers:
     say: The restroom is at the back, on the left. | El baño está al fondo, a la izquierda.
   - match: (what time/when) & open/close, opening hours, are you open, until when | hora/cuándo & abrir+/cerrar+, horario, abren, cierran, está/están abierto
     say: We're open every day from seven to eight in the evening. | Abrimos todos los días de siete de la mañana a ocho de la tarde.
-  - match: terrace, patio, sit/table/eat outside | terraza, sentarme/sentarnos/sentar/mesa/comer fuera/afuera
+  - match: "[<haveYou> ...] terrace/patio, sit/table/eat outside | [<haveYou> ...] terraza, sentarme/sentarnos/sentar/mesa/comer fuera/afuera"
     say: There's room on the terrace, at the same price. | Hay sitio en la terraza, al mismo precio.
   - match: sit, seat, (<haveYou>/<want>/<canI>) ... table, table/chair ... free/taken/available, table by/near | sentar+, sentarme, sentarnos, (<haveYou>/<want>) [una] mesa/sitio, mesa/sitio/silla & libre/ocupada/ocupado, mesa junto/cerca
     say: You can sit wherever you like. | Puede sentarse donde quiera.
@@ -416,7 +420,7 @@ reactions:
     if: no smallTalk, no new=payment
     say: Don't worry, you can pay next time. | No se preocupe, me lo paga otro día.
     set: payment=cash
-  - match: only have a <number>, <number> [euro] note/bill | billete de <number>
+  - match: only have/got a <number> $, <number> [euro] note/bill | billete [grande] de <number>
     say: No problem, I have change. | No pasa nada, tengo cambio.
     set: payment=cash
   - match: (<want>/^) the same $, same for | (<want>/^/yo/él/ella) lo mismo $, lo mismo para, otro igual
@@ -459,6 +463,9 @@ reactions:
 
 fallbackAnswers:
   - match: ^ what/which ... <haveYou> | ^ qué ... <haveYou>
+    if: step=snack/eat/whichFood
+    say: We have croissants, muffins, sandwiches and cake. | Tenemos cruasanes, magdalenas, bocadillos y tartas.
+  - match: ^ what/which ... <haveYou> | ^ qué ... <haveYou>
     if: no smallTalk
     say: Everything we have is on this menu. Have a look. | Todo lo que tenemos está en esta carta. Échele un vistazo.
   - match: <drink>, <food> | <drink>, <food>
@@ -489,3 +496,8 @@ fallbackReactions:
     say: *notOnMenu
   - match: that is all/it/everything, nothing else | es todo, nada más
     say: Very good. | Muy bien.
+  # After "Any questions?", the words that follow a yes are a question or a request.
+  - if: step=price/bill, answer=yes, wordCount>3
+    unless: thanks, thank you | gracias
+    say: Let me check that for you. | Déjeme comprobarlo.
+    stay: true

@@ -47,6 +47,7 @@ lists:
     - { say: a beer | una cerveza, also: "- | caña", price: 3 }
     - { say: an alcohol-free beer | una cerveza sin alcohol, also: "(non alcoholic/alcohol free) beer, beer without alcohol | caña sin alcohol", tags: [beer], price: 3 }
     - { id: wine, say: a glass of wine | una copa de vino, also: wine | vino, price: 3.5 }
+    - { say: a bottle of wine | una botella de vino, also: "bottle of [the] [house] [red/white] wine, bottle of red/white | botella de [vino] tinto/blanco", tags: [wine], price: 14 }
     - { say: a glass of red wine | una copa de vino tinto, also: "red wine | [vino] tinto, vino rojo", tags: [wine], price: 3.5 }
     - { say: a glass of white wine | una copa de vino blanco, also: white wine | vino blanco, tags: [wine], price: 3.5 }
     # Set when the learner takes the order that Luna remembers.
@@ -106,7 +107,7 @@ lists:
     - { say: an almond croissant | un cruasán de almendras, tags: [croissant], price: 2.5 }
     - { id: toast, say: some toast | una tostada, also: "- | pan tostado", plural: slices of toast | tostadas, price: 2.5 }
     - { say: a muffin | una magdalena, also: "cupcake | muffin", price: 2 }
-    - { say: a blueberry muffin | una magdalena de arándanos, tags: [muffin], price: 2.5 }
+    - { say: a blueberry muffin | una magdalena de arándanos, also: "blueberry one | la de arándanos", tags: [muffin], price: 2.5 }
     - { say: a chocolate muffin | una magdalena de chocolate, also: "- | muffin de chocolate", tags: [muffin], price: 2.5 }
     - { say: a cookie | una galleta, also: "biscuit, chocolate [chip] cookie | galleta de chocolate", price: 1.5 }
     - { say: a brownie | un brownie, also: chocolate brownie | brownie de chocolate, price: 3 }
@@ -146,6 +147,7 @@ lists:
     - { say: a quiche | una quiche, price: 5, texts: { about: a pie with egg and spinach | un pastel salado de huevo y espinacas } }
     - { say: a piece of lemon cake | un trozo de tarta de limón, also: "lemon cake/pie/tart | tarta/pastel/bizcocho de limón", tags: [cake], price: 4 }
     - { say: a piece of strawberry cake | un trozo de tarta de fresa, also: "strawberry cake/pie/tart | tarta/pastel de fresa", tags: [cake], price: 4 }
+    - { id: olives, say: a bowl of olives | un plato de aceitunas, also: "some/the olives | unas aceitunas/olivas", price: 2 }
     - { id: fries, say: a portion of fries | una ración de patatas fritas, also: "[french] fries, chips | patatas/papas fritas/bravas", price: 3 }
     - { id: set_lunch, say: a set lunch | un menú del día, also: "set menu, menu/dish of the day, daily/lunch special | plato del día", price: 12, texts: { about: "soup, roast chicken and a dessert | sopa, pollo asado y postre" } }
   topping:
@@ -193,7 +195,7 @@ lists:
   payment:
     - { id: card, say: by card | con tarjeta, match: "[credit/debit] card, visa, mastercard, credit, contactless | tarjeta, visa" }
     - { id: cash, say: in cash | en efectivo, match: "cash, coins | efectivo, metálico, monedas" }
-    - { id: phone, say: by phone | con el móvil, match: "phone, apple/google pay | [el] móvil/celular/teléfono, bizum" }
+    - { id: phone, say: by phone | con el móvil, match: "phone, my watch, apple/google pay | [el] móvil/celular/teléfono/reloj, bizum" }
   allergen:
     - { say: nuts | frutos secos, also: "nut, peanut, walnut, almond, hazelnut | nuez, nueces, cacahuete, maní, almendra, avellana" }
     - { say: gluten | gluten, also: wheat | trigo }

@@ -97,7 +97,8 @@ missions:
         when:
           - match: <howMuch>, <askBill> | <howMuch>, <askBill>
             unless: how much sugar/milk/caffeine/time/longer | -
-        ifYes: { say: "Of course, tell me. | Claro, dígame.", wait: true }
+        replies:
+          - { match: <bareYes> | <bareYes>, if: wordCount<4, say: "Of course, tell me. | Claro, dígame.", stay: true, wait: true }
         ifNo: { say: "Then there's only the payment left. Just ask me how much it is. | Entonces solo falta pagar. Pregúnteme cuánto es.", wait: true }
 
   - id: wrong_order
@@ -147,6 +148,7 @@ missions:
           otherwise: You're right, I was reading the wrong ticket. My apologies, I'll bring you {drink} at once. | Tiene razón, estaba mirando otra comanda. Mil disculpas, enseguida le traigo {drink}.
       - id: eat
         title: Order something to eat | Pide algo de comer
+        if: no payment
         ask:
           A: Would you like something sweet? | ¿Le apetece algo dulce?
           B: Can I bring you something to eat while you wait? | ¿Le traigo algo de comer mientras espera?
@@ -183,7 +185,8 @@ missions:
           BC: Could you bring me the bill, please? | ¿Me trae la cuenta, por favor?
         when:
           - match: <askBill>, <howMuch> [is] (it/that/everything/the total/do i owe) | <askBill>, <howMuch> [todo/en total] $
-        ifYes: { say: "Of course. What shall I bring you? | Claro. ¿Qué le traigo?", wait: true }
+        replies:
+          - { match: <bareYes> | <bareYes>, if: wordCount<4, say: "Of course. What shall I bring you? | Claro. ¿Qué le traigo?", stay: true, wait: true }
         ifNo: { say: "Very well. Ask me for the bill when you're ready. | Muy bien. Pídame la cuenta cuando quiera.", wait: true }
 
   - id: lunch_for_three
@@ -213,7 +216,7 @@ missions:
         when:
           - if: new=guests
           - match: <party> | <party>
-        say: Of course. This table by the window is free. Here is the menu. | Claro. Esta mesa junto a la ventana está libre. Aquí tienen la carta.
+        say: Of course, I have a table for you. Here is the menu. | Claro, tengo una mesa para ustedes. Aquí tienen la carta.
         replies:
           - match: table, sit, seat, have/eat/for lunch, want to eat | mesa, sentarnos, comer $, almorzar
             say: Of course. For how many people? | Claro. ¿Para cuántas personas?
@@ -225,6 +228,7 @@ missions:
           otherwise: Wait, you're in luck, a table has just come free. Here is the menu. | Esperen, están de suerte, acaba de quedar una mesa libre. Aquí tienen la carta.
       - id: vegetarian
         title: Ask for a dish without meat | Pregunta por un plato sin carne
+        if: no goal=lunch
         ask:
           A: Do you have any questions about the food? | ¿Tienen alguna pregunta sobre la comida?
           B: Today's special is roast chicken. Does everyone eat meat? | El plato del día es pollo asado. ¿Todos comen carne?
@@ -236,7 +240,14 @@ missions:
           BC: My friend is vegetarian. What can she have? | Mi amiga es vegetariana. ¿Qué puede comer?
         when:
           - match: <meatless> | <meatless>
+          - match: >-
+              (she/he/friend/<name>/one of us) does not [eat] $, ^ no (she/he/my friend/<name>/one of us) does not, except, not everyone/all, pescatarian, only eats fish/vegetables
+              | (ella/él/amiga/amigo/una/uno/<name>) no $, todos menos/excepto/salvo, no todos, solo come pescado/verdura
+            if: step=vegetarian
         replies:
+          - match: does not, except, not everyone/all, pescatarian | <word> no $, todos menos/excepto/salvo, no todos
+            unless: <meatless>, eat <allergen>, like | <meatless>, gusta
+            say: The salad, the soup, the pasta and the omelet have no meat. | La ensalada, la sopa, la pasta y la tortilla no llevan carne.
           - { if: "answer=yes/no, wordCount<4", say: "If anyone needs a special dish, just ask me. | Si alguien necesita un plato especial, pregúnteme.", wait: true }
       - id: lunch
         title: Order food for everyone | Pide comida para todos

@@ -18,7 +18,7 @@ slots:
   - name: drink
     many: true
     echo: "{drink} | {drink}"
-    except: <describing> [<a>] <drink>, <drink> <described>, bubble tea | <describing> [<a>] <drink>, <drink> <described>, [un] té de burbujas
+    except: <describing> [<a>] <drink>, <drink> <described>, bubble tea | <describing> [<a>] <drink>, <drink> <described>, [un] té de burbujas, no pedir+/ordenar+/querer+ [<a>] <drink>, no <drink> no
     fact: usual_order
   - name: size
     of: drink
@@ -32,15 +32,15 @@ slots:
     of: drink
     for: brewed
     except: "<temperature> outside/day/weather, (today/weather/outside/i) is/am [<very>] <temperature> | hace/tengo/qué [<very>] <temperature>"
-  - { name: extra, of: drink, many: true, echo: "{extra} | {extra}" }
+  - { name: extra, of: drink, many: true, echo: "{extra} | {extra}", except: "<food> with <extra> | <food> con <extra>" }
   - { name: food, many: true, echo: "{food} | {food}", except: "<describing> [<a>] <food>, <food> <described> | <describing> [<a>] <food>, <food> <described>" }
-  - { name: topping, of: food, many: true }
+  - { name: topping, of: food, many: true, except: "bread and/with [olive] <topping> | pan y/con <topping>" }
   - name: place
     echo: "{place} | {place}"
     cue: <place> | <place>
     except: have/need/going/got/ready/time/used/love/where/how to go, to go (to/for a/for an/for the/there/home/out/back/on/in/<gerund>) | para llevar a
   - name: payment
-    cue: pay+ ... <payment>, by/with/in [a/my] <payment>, here is my <payment>, ^ <payment> $ | pagar+ ... <payment>, con/en <payment>, ^ <payment> $
+    cue: pay+/tap ... <payment>, by/with/in [a/my] <payment>, here is my <payment>, ^ <payment> $ | pagar+ ... <payment>, con/en <payment>, ^ <payment> $
   - name: allergen
     cue: >-
       (allergic/intolerant/allergy) to <allergen>, <allergen> allergy/intolerant/intolerance, can not eat/have/drink <allergen>

@@ -20,7 +20,7 @@ topics:
                 - match: castle, museum, cathedral, old town, beach, park, flamenco, palace, church | castillo, museo, catedral, casco, playa, parque, flamenco, palacio, iglesia
                   say: Good choice. It's well worth it. | Buena elección. Merece mucho la pena.
               otherwise: Don't miss the market, either. It's just around the corner. | No se pierda tampoco el mercado. Está aquí al lado.
-          - match: near, nearby, local, close, around the corner, <duration> | cerca, por aquí, a el lado, barrio, <duration>
+          - match: near, nearby, local, close, around/round the corner, next door, this street, i live here, <duration> | cerca, por aquí, a el lado, barrio, <duration>
             if: no answer=no
             say: &neighbors Then I hope to see you often! | ¡Entonces espero que venga a menudo!
         ifYes: *neighbors

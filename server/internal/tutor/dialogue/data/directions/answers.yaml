@@ -21,12 +21,13 @@ answers:
     set: place={place}
   - match: <askDistance> | <askDistance>
     if: mission=wrong_bus, no smallTalk
-    unless: wait | esperar
+    unless: wait+ | esperar+
     say: It's twenty minutes by bus, and over an hour on foot. | Son veinte minutos en autobús, y más de una hora a pie.
   - match: (did/have) we [already] pass/passed/miss/missed/go, does this <bus> [not] go, is this [not] the <bus>/stop/way, what/which <bus>/line/number is this | (hemos pasado/pasamos/nos hemos pasado), este <bus> [no] va, no es este el, qué <bus>/línea es este/esta
     if: mission=wrong_bus
     say: This is bus nine, and it doesn't go to {place}. | Este es el nueve, y no va a {place}.
   - match: <askDistance> & <place> | <askDistance> & <place>
+    if: no goal=ticket
     unless: <city> | <city>
     say: "{place} is about {place.walk} away on foot. | {place} está a unos {place.walk} a pie."
   - match: <hours> & <place>, <hours> | <hours> & <place>, <hours>
@@ -90,7 +91,7 @@ answers:
     say: It's well worth it. Visitors always love it. | Merece mucho la pena. A todo el mundo le encanta.
 
   # Around town
-  - match: restaurant, where ... eat/lunch/dinner, place/somewhere ... eat, <want> ... eat/lunch/dinner, tapas | restaurante, quiero/queremos/gustaría comer/cenar/almorzar, dónde ... comer/cenar/almorzar, sitio/lugar ... comer/cenar, tapas
+  - match: restaurant, where ... eat/lunch/dinner, place/somewhere/anywhere ... eat/lunch/dinner, <want> ... eat/lunch/dinner, tapas | restaurante, quiero/queremos/gustaría comer/cenar/almorzar, dónde ... comer/cenar/almorzar, sitio/lugar ... comer/cenar, tapas
     say: Try Casa Carmen, next to the market. It's good and cheap. | Pruebe Casa Carmen, al lado del mercado. Es bueno y barato.
   - match: cafe, coffee, buy water, bar | cafetería, un café, comprar agua, bar
     unless: train, on board, like | tren, bordo, gusta
@@ -132,7 +133,7 @@ answers:
   - match: last <bus>, night <bus>, <bus> ... at night | último <bus>, nocturno, <bus> ... por la noche
     if: no mission=train_ticket
     say: The last bus leaves at half past eleven at night. | El último autobús sale a las once y media de la noche.
-  - match: how often, next <bus>/one, (when/what time) & (come/leave/arrive/<bus>), how long ... wait | cada cuánto, próximo/siguiente, (cuándo/qué hora) & (pasa/sale/llega/viene), cuánto ... esperar
+  - match: how often, next <bus>/one, (when/what time) & (come/leave/arrive/<bus>), how long ... wait | cada cuánto, próximo/siguiente, (cuándo/qué hora) & (pasa/sale/llega/viene), cuánto ... esperar+
     if: no mission=train_ticket
     say: The bus comes every ten minutes. The next one is in five. | El autobús pasa cada diez minutos. El próximo llega en cinco.
   - match: change, transfer, direct | transbordo, cambiar, directo

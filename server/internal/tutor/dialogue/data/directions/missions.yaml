@@ -21,7 +21,7 @@ classes:
     | qué/cuál [es el] autobús/bus/línea/número/camión/colectivo/guagua/metro, cómo [puedo/podemos/se] llego/llegar/llega/ir/voy/vuelvo/volver/regreso, hay un/otro/algún autobús/bus, qué [puedo/debo/tengo que] hago/hacer/tomar/coger, autobús va, cuál (tomo/cojo/es/tengo/debo)
   askFare: >-
     <howMuch>, fare, (buy/need/get/use/another/new/same) ... ticket, ticket ... valid/work/good/okay/accepted/enough/cover/count/expire+, pay, for free, is it free
-    | <howMuch>, tarifa, (comprar+/necesito/usar/otro/nuevo/mismo/sirve/vale) ... <ticket>, <ticket> ... válido/sirve/vale/valiendo/caduca/funciona, pagar+, cobrar+, es gratis
+    | <howMuch>, tarifa, (comprar+/necesito/usar/otro/nuevo/mismo/sirve/vale) ... <ticket>, <ticket> ... válido/sirve/vale/valiendo/caduca/funciona/bueno/bien, pagar+, cobrar+, es gratis
   ticket: ticket | billete, boleto, pasaje, ticket, tiquete
   askDeparture: >-
     what time, when, timetable, schedule, next/first/last/earlier/later train, platform, track | qué hora, cuándo, horario, próximo/siguiente/primer/último tren, andén, vía, plataforma
@@ -89,7 +89,8 @@ missions:
           BC: How long does it take on foot? | ¿Cuánto se tarda a pie?
         when:
           - { match: <askDistance> | <askDistance>, unless: "have you | lleva, vive" }
-        ifYes: &goAhead { say: "Of course, ask me. | Claro, pregúnteme.", wait: true }
+        replies:
+          - { match: <bareYes> | <bareYes>, if: wordCount<4, say: "Of course, ask me. | Claro, pregúnteme.", stay: true, wait: true }
         ifNo: { say: "I haven't told you how far it is. Just ask me. | No le he dicho si está lejos. Pregúntemelo.", wait: true }
         pushback:
           if: place=left/right
@@ -162,7 +163,8 @@ missions:
         when:
           - { if: turn=question/request, match: <askDeparture> | <askDeparture> }
           - match: platform, what time | andén, qué hora
-        ifYes: *goAhead
+        replies:
+          - { match: <bareYes> | <bareYes>, if: wordCount<4, say: "Of course, ask me. | Claro, pregúnteme.", stay: true, wait: true }
         ifNo: { say: "You still need the time and the platform. Just ask me. | Aún le faltan la hora y el andén. Pregúntemelo.", wait: true }
 
   - id: wrong_bus
@@ -209,7 +211,8 @@ missions:
         when:
           - match: <askLine> | <askLine>
         say: For {place}, take number four, across the street, and get off at the sixth stop. | Para ir a {place}, tome el cuatro, al otro lado de la calle, y bájese en la sexta parada.
-        ifYes: *goAhead
+        replies:
+          - { match: <bareYes> | <bareYes>, if: wordCount<4, say: "Of course, ask me. | Claro, pregúnteme.", stay: true, wait: true }
       - id: fare
         title: Ask about the ticket | Pregunta por el billete
         ask:
@@ -223,7 +226,8 @@ missions:
         when:
           - match: <askFare> | <askFare>
             unless: taxi, <place>, how much time/longer | taxi, entrada, entrar
-        ifYes: *goAhead
+        replies:
+          - { match: <bareYes> | <bareYes>, if: wordCount<4, say: "Of course, ask me. | Claro, pregúnteme.", stay: true, wait: true }
         ifNo: { say: "You may not need to pay again. Ask me about your ticket. | Quizá no tenga que pagar otra vez. Pregúnteme por su billete.", wait: true }
         pushback:
           ask: A new ticket is two euros, because yours ran out five minutes ago. Do you have the exact change? | Un billete nuevo son dos euros, porque el suyo caducó hace cinco minutos. ¿Lleva el importe justo?

@@ -80,6 +80,7 @@ reactions:
     stay: true
   - match: the <clock> (one/train), the first/early/later/last/morning/afternoon one | el [tren] de <clock>, el primero/último
     if: mission=train_ticket, no smallTalk
+    unless: what, which, when | cuál, qué, cuándo
     say: Very good, I'll put you on that train. | Muy bien, le pongo en ese tren.
   - match: <iAm> [a/both/all] student/retired/senior/pensioner, student card | soy/somos estudiante/jubilado/jubilada, carné/carnet de estudiante
     if: no smallTalk
@@ -122,3 +123,8 @@ fallbackReactions:
     if: mission=find_the_way, no smallTalk
     say: I know it well. Go straight and turn left at the traffic light. | Lo conozco bien. Siga recto y gire a la izquierda en el semáforo.
     set: place=unlisted
+  # After "Any questions?", the words that follow a yes are a question or a request.
+  - if: step=distance/departure/line/fare/lastRequest, answer=yes, wordCount>3
+    unless: thanks, thank you | gracias
+    say: Let me check that for you. | Déjeme comprobarlo.
+    stay: true

@@ -65,12 +65,12 @@ steps:
     hint: Window, please. | Ventanilla, por favor.
     answeredBy: window, aisle | ventanilla, ventana, pasillo
     replies:
-      - match: facing, forward, table, quiet, near/by/next ... door/exit | sentido de la marcha, mesa, silencio, cerca de la puerta/salida
+      - match: facing, forward, table, quiet, near/by/next ... door/exit | sentido de la marcha, [no sea] de espaldas, de frente, mesa, silencio, cerca de la puerta/salida
         if: turn=statement/question/request
         unless: window, aisle | ventanilla, ventana, pasillo
         say: I have a seat like that in car five. | Tengo un asiento así en el vagón cinco.
       - { match: "window & aisle | ventanilla/ventana & pasillo", say: "One window and one aisle, side by side. | Una ventanilla y un pasillo, juntos." }
-      - { match: "not care/mind/matter, any, either, whatever | da igual, no [me] importa, cualquiera", say: Then I'll give you the window. | Entonces le pongo ventanilla. }
+      - { match: "not care/mind/matter, any, either, whatever | da igual, da lo mismo, no [me] importa, cualquiera", say: Then I'll give you the window. | Entonces le pongo ventanilla. }
   pay:
     ask:
       A: Cash or card? | ¿En efectivo o con tarjeta?
@@ -87,5 +87,6 @@ steps:
       - Do you need anything else? | ¿Necesita alguna otra cosa?
     hint: No, that's all, thank you. | No, eso es todo, gracias.
     answeredBy: that is all/everything, nothing else | es todo, nada más
-    ifYes: { say: "Of course, tell me. | Claro, dígame.", stay: true, wait: true }
+    replies:
+      - { match: <bareYes> | <bareYes>, if: wordCount<4, say: "Of course, tell me. | Claro, dígame.", stay: true, wait: true }
     ifNo: Very good. | Muy bien.

@@ -8,6 +8,7 @@ classes:
   askTaxi: >-
     (<want>/call/book/order/get/arrange/have/take/find/organize) ... taxi/cab/uber, taxi/cab would be, ^ [a/one] taxi/cab, <want> a ride/car to
     | (<want>/llamar+/pedir+/reservar+/conseguir+/llamarme/pedirme/pídame/pedirnos/llamarnos/coger/tomar/buscarme/vendría bien/mejor) ... taxi/uber, ^ [un] taxi
+  orderOne: call/book/order/get [me/us] one/it | (pídame/pídanos/llame/pida/pedir/pedirme/pedirnos/llamar) [a] uno, pídalo, pídamelo, llámelo
   compensation: >-
     discount, refund, compensation, compensate+, money back, free night, better/lower/reduce [the] price, pay less, pay [the] full price, (charge me/pay) for (last night/this night/tonight), something off, reduction
     | descuento, reembolso, compensación, compensar+, compensarme, devolver+ ... dinero, noche gratis, rebaja, rebajar+/rebajarme/bajar+ ... precio, cobrar+/cobrarme/pagar esta/la noche, pagar menos, descontar+, descontarme
@@ -211,6 +212,11 @@ answers:
   - match: (what time/when) ... (leave/set off/go), enough time, (make it/get there/arrive/be there) (in/on) time, will i make it | (qué hora/cuándo) ... salir/irme/irnos/salgo, me/nos da/dará tiempo, llego/llegaré/llegamos/llegar a tiempo
     if: mission=check_out, goal=leave
     say: The airport is twenty-five minutes away. Leave two and a half hours before your flight. | El aeropuerto está a veinticinco minutos. Salga dos horas y media antes del vuelo.
+  - match: recommend, suggest, advise, best/quickest/easiest way, what should i/we do | recomendar+, aconsejar+, sugerir+, mejor forma/manera, más rápido
+    if: step=taxi
+    unless: restaurant, eat, see, visit | restaurante, comer, ver, visitar
+    say: A taxi is the quickest way. The airport is twenty-five minutes from here. | Lo más rápido es un taxi. El aeropuerto está a veinticinco minutos.
+    then: offerTaxi
   - match: traffic | tráfico, atasco
     if: no smallTalk
     say: There's little traffic at this hour. | A esta hora hay poco tráfico.
@@ -297,6 +303,7 @@ answers:
     unless: <askTaxi>, like the | <askTaxi>, gusta
     say: Bus number five goes to {destination}. By taxi it's about {destination.ride}. | El autobús cinco va a {destination}. En taxi son unos {destination.ride}.
     set: destination={destination}
+    then: offerTaxi
   - match: subway, metro, bus, public transport | metro, autobús, bus, transporte público, parada
     say: The bus stops at the door, and the subway is two minutes away on foot. | El autobús para en la puerta, y el metro está a dos minutos a pie.
   - match: rent/hire ... car/bike/bicycle, car/bike rental, <haveYou> [<a>] bike/bicycle | <haveYou> bici/bicicleta, alquilar/rentar/alquiler ... coche/carro/auto/bici/bicicleta

@@ -6,7 +6,7 @@ classes:
     noise, noisy, loud, party, shouting, screaming, singing, snoring, barking, construction, thin walls, walls are [<very>] thin, hear everything, not/no sleep, not get any/much sleep, sleep a wink, not close my/an eye, barely/hardly slept, kept me/us up/awake, woke me/us, bar/club/disco downstairs/below/under
     | ruido, ruidoso, ruidosa, fiesta, gritos, gritando, cantando, obras, jaleo, escándalo, se oye todo, música [muy] alta, no [he] [puedo/pude/podido/podía] dormir/dormí/dormido, pegar/pegado ojo, bar/discoteca debajo/abajo, me/nos [han/ha] despertó/despertaron/despertado
   coldWater: >-
-    no/not [have/get/any] [any] hot/warm water, water/shower ... cold/freezing/icy/lukewarm, cold/freezing/icy water/shower, water/shower is/was not hot/warm, not (shower/take a shower/have a shower), never gets hot/warm
+    no/not [have/get/any] [any] hot/warm water, water/shower ... cold/freezing/icy/lukewarm, cold/freezing/icy water/shower, water/shower is/was not hot/warm, not (shower/take a shower/have a shower), never gets/got hot/warm, (never/not) warm+/heat+ up
     | no ... agua caliente, sin agua caliente, agua/ducha/regadera ... fría/frío/helada/congelada/templada, agua caliente no, ducha no [es/está] caliente, agua no está/sale caliente, no [he/ha/hemos] [podido/puedo/pude] ducharme/ducharse/ducharnos, no calienta
   dirty: dirty, filthy, not [very/been] clean/cleaned, stain+, smell+ [<very>] bad/of/like/terrible, bad/strange smell, stink+, mold, hair in | sucio, sucia, no está limpia/limpio, no han limpiado, mancha, huele [muy] mal/a/fatal, olor, moho, pelos
   pests: cockroach, bug, bedbug, insect, mouse, mice, rat, spider, mosquito, ants | cucaracha, bicho, chinche, insecto, ratón, rata, araña, mosquito, hormiga
@@ -78,6 +78,9 @@ reactions:
     say: Don't worry, the front desk is open all night. | No se preocupe, la recepción abre toda la noche.
   - match: airline lost, lost my/our <bags>, <bags> (is lost/was lost/did not arrive) | perdido/perdió/perdieron/perdí mi/mis/la/el <bags>, <bags> no [ha] llegó/llegado
     say: What bad luck! Give the airline our address, and we'll take in your luggage. | ¡Qué mala suerte! Dé nuestra dirección a la aerolínea y recogeremos su equipaje.
+  - match: spelled, spelt, spell it, with a/double/two <word> $ | se escribe
+    if: step=name, turn=statement/question
+    say: I have the spelling. | Ya sé cómo se escribe.
   - match: honeymoon, anniversary, just married | luna de miel, aniversario, recién casados
     say: Congratulations! We have a bottle of cava for you. | ¡Enhorabuena! Tenemos una botella de cava para ustedes.
   - match: here for/on business/work, business trip, conference | por trabajo/negocios, viaje de trabajo/negocios, congreso, conferencia
@@ -210,6 +213,16 @@ reactions:
     if: turn=statement/question/request
     say: Of course, I'll call you a taxi. | Claro, le pido un taxi.
     set: taxi
+  - match: <orderOne> | <orderOne>
+    if: step=taxi, turn=statement/question/request
+    say: Of course, I'll call you a taxi. | Claro, le pido un taxi.
+    set: taxi
+  - match: (<want>/have to/must) (go/get/be) to/at [the] <destination> | (<want>/tengo que/tenemos que/debo) ir/llegar/estar a/en [el/la] <destination>
+    if: no taxi, no smallTalk, no step=leave
+    unless: <askTaxi>, recommend, how | <askTaxi>, recomienda, aconseja, cómo
+    say: It's about {destination.ride} to {destination} by taxi. | Hasta {destination} son unos {destination.ride} en taxi.
+    set: destination={destination}
+    then: offerTaxi
   - match: <prepaid> | <prepaid>
     say: You're right, I see your payment here. | Tiene razón, aquí veo su pago.
   - if: new=payment, mission=check_out, no goal=charge
@@ -244,8 +257,14 @@ reactions:
 fallbackReactions:
   - match: <breakfast> | <breakfast>
     if: no smallTalk, no mission=check_out
+    unless: where, <whatTime> | dónde, <whatTime>
     say: Breakfast is included, from seven to half past ten. | El desayuno está incluido, de siete a diez y media.
   - match: <want> <a>/another/more | <want> <a>/otro/otra/más
     if: no smallTalk
     unless: <breakfast> | <breakfast>
     say: I'll see what I can do. | Veré qué puedo hacer.
+  # After "Any questions?", the words that follow a yes are a question or a request.
+  - if: step=breakfast/supplies/taxi/lastRequest, answer=yes, wordCount>3
+    unless: thanks, thank you | gracias
+    say: Let me check that for you. | Déjeme comprobarlo.
+    stay: true

@@ -179,7 +179,7 @@ steps:
     again: And which room is it? | ¿Y qué habitación es?
     hint: It's room twelve. | Es la habitación doce.
     ifYes: { say: "Which number is it? | ¿Qué número es?", stay: true, wait: true }
-    answeredBy: room [number] [is] <number>, am in <number> | habitación/cuarto [es] [la/el] [número] <number:2-9999>, en la <number>
+    answeredBy: room [number] [is] <number>, am in <number> | habitación/cuarto [es] [la/el] [número] <number:2-9999>, en/de la <number:2-9999>
     replies:
       - match: forgot, not remember/know | olvidé, olvidado, no [me/lo] acuerdo/recuerdo/sé
         say: No problem, I'll look it up. | No pasa nada, lo busco yo.
@@ -201,7 +201,7 @@ steps:
       - match: <roomProblem>, but, although, though, except, apart from, only thing, bad, terrible, awful, not [very/so] good/great, so so | <roomProblem>, pero, aunque, salvo, excepto, lo único, mal, mala, fatal, regular, más o menos
         unless: not bad, no problem | nada mal, ningún problema, sin problema
         say: &sorryStay I'm sorry it wasn't perfect. I'll tell the manager. | Siento que no haya sido perfecto. Se lo diré a la directora.
-      - match: good, great, nice, lovely, perfect, wonderful, excellent, fine, alright, all right, okay, amazing, comfortable, loved, liked, delicious, fantastic, beautiful, enjoyed | riquísimo, delicioso, fantástico, precioso, preciosa, bien, buena, estupendo, fenomenal, maravilloso, amable, genial, perfecto, perfecta, excelente, encantado, encantó, cómoda, bonito, gustó
+      - match: good, great, nice, lovely, perfect, wonderful, excellent, fine, alright, all right, okay, amazing, comfortable, loved, liked, delicious, fantastic, beautiful, enjoyed | ^ mucho, ^ muchísimo, increíble, riquísimo, delicioso, fantástico, precioso, preciosa, bien, buena, estupendo, fenomenal, maravilloso, amable, genial, perfecto, perfecta, excelente, encantado, encantó, cómoda, bonito, gustó
         say: &gladStay I'm so glad you enjoyed it. | Me alegro mucho de que le haya gustado.
     ifYes: *gladStay
     ifNo: *sorryStay
@@ -230,7 +230,7 @@ steps:
     ask: What time do you want the taxi? | ¿A qué hora quiere el taxi?
     hint: At eleven, please. | A las once, por favor.
     slot: pickup
-    answeredBy: taxi/cab & (now/right away/in <duration>) | taxi & (ahora/en <duration>/dentro de)
+    answeredBy: (taxi/cab/<orderOne>) & (now/right away/as soon/in <duration>), <orderOne> for/at | (taxi/<orderOne>) & (ahora/cuanto antes/en <duration>/dentro de), <orderOne> para las
     replies:
       - if: new=pickup
         unless: flight, train, plane | vuelo, tren, avión
@@ -248,7 +248,7 @@ steps:
       - { match: <time> | <time>, say: "We'll call you {time}. | Le llamaremos {time}." }
       - { match: <clock> | <clock>, say: "We'll call you at {clock}. | Le llamaremos a {clock}." }
   offerTaxi:
-    if: no taxi
+    if: no taxi, mission=check_out
     ask: Shall I call you a taxi? | ¿Le pido un taxi?
     hint: Yes, I need a taxi. | Sí, necesito un taxi.
     ifYes: { say: "I'll book it for you. | Yo se lo reservo.", set: taxi, then: taxiTime }
@@ -262,5 +262,6 @@ steps:
       - Do you need anything else? | ¿Necesita alguna otra cosa?
     hint: No, that's all, thank you. | No, eso es todo, gracias.
     answeredBy: that is all/everything, nothing else | es todo, nada más
-    ifYes: { say: "Of course, tell me. | Claro, dígame.", stay: true, wait: true }
+    replies:
+      - { match: <bareYes> | <bareYes>, if: wordCount<4, say: "Of course, tell me. | Claro, dígame.", stay: true, wait: true }
     ifNo: Very good. | Muy bien.

@@ -269,7 +269,7 @@ answers:
     say: Of course. I'll cut the tags off for you. | Claro. Le corto las etiquetas.
   - match: fade, lose color, wrinkle | destiñe, pierde color, arruga
     say: Not if you follow the care label. | No, si sigue las instrucciones de la etiqueta.
-  - match: is it/this real, genuine, original, fake | auténtico, auténtica, original, falso, de verdad $
+  - match: is it/this real $, genuine, original, fake | auténtico, auténtica, original, falso, de verdad $
     say: Everything we sell is genuine, and it's guaranteed. | Todo lo que vendemos es auténtico y tiene garantía.
   - match: sustainable, organic, recycled, vegan, ethical | sostenible, ecológico, orgánico, reciclado, vegano
     say: Look for the green label. That line is organic, with no animal products. | Busque la etiqueta verde. Esa línea es ecológica y sin productos animales.

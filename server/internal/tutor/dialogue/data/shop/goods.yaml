@@ -100,6 +100,7 @@ lists:
     - { say: photography | fotografía, also: "photo | foto", texts: { gift: a photo album | un álbum de fotos } }
     - { say: technology | tecnología, also: "gadget, computer | ordenador, informática", texts: { gift: a small speaker | un altavoz pequeño } }
     - { say: fishing | pescar, also: "camping, hunting, mountain | pesca, caza, montaña, acampar", texts: { gift: a steel bottle | una botella de acero } }
+    - { say: tools | herramientas, also: "fix+, repair+, diy, woodwork | bricolaje, arreglar, carpintería", texts: { gift: a pocket tool | una herramienta de bolsillo } }
     - { say: cars | coches, also: "motorbike, motorcycle | motos", texts: { gift: a model car | un coche en miniatura } }
     - { say: animals | animales, also: "cat, dog, horse, dinosaur | gato, perro, caballo, dinosaurio", texts: { gift: a book of animal photos | un libro de fotos de animales } }
   payment:

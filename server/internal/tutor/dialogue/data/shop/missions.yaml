@@ -79,7 +79,8 @@ missions:
         when:
           - match: <howMuch> | <howMuch>
         set: priced
-        ifYes: { say: "Of course, ask me. | Claro, pregúnteme.", wait: true }
+        replies:
+          - { match: <bareYes> | <bareYes>, if: wordCount<4, say: "Of course, ask me. | Claro, pregúnteme.", stay: true, wait: true }
         ifNo: { say: "You don't know the price yet. Just ask me. | Todavía no sabe el precio. Pregúntemelo.", wait: true }
         pushback:
           if: item
@@ -128,7 +129,7 @@ missions:
           C: They pinch so much that I can hardly walk. | Me aprietan tanto que apenas puedo andar.
         when:
           - match: <tooSmall>, <tooBig>, <badFit>, <defect>, <disliked> | <tooSmall>, <tooBig>, <badFit>, <defect>, <disliked>
-          - { if: step=reason, match: "small, big, size, color | pequeño, pequeña, grande, talla, color" }
+          - { if: step=reason, match: <reasonWord> | <reasonWord> }
       - id: remedy
         title: Ask for a refund or an exchange | Pide un reembolso o un cambio
         ask:
@@ -214,7 +215,8 @@ missions:
           - match: <askWrap> | <askWrap>
         set: sold
         say: Of course. I'll wrap it with a ribbon, free of charge. | Claro. Se lo envuelvo con un lazo, sin coste.
-        ifYes: { say: "Of course, tell me. | Claro, dígame.", wait: true }
+        replies:
+          - { match: <bareYes> | <bareYes>, if: wordCount<4, say: "Of course, tell me. | Claro, dígame.", stay: true, wait: true }
         ifNo: { say: "We have pretty gift paper. Just ask if you'd like it. | Tenemos un papel de regalo precioso. Pídamelo si lo quiere.", wait: true }
         pushback:
           ask: The wrapping counter has just closed, I'm afraid. Could you pop back tomorrow? | Me temo que el mostrador de empaquetado acaba de cerrar. ¿Podría pasarse mañana?

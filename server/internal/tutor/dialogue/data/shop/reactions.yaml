@@ -2,12 +2,15 @@ classes:
   tooSmall: >-
     (too/very/bit/little/are/is/so) small/short/narrow, tight, pinch+ | (muy/demasiado/poco/algo/queda/quedan/quedaron/quedó/son/están/está/es/van) pequeño/pequeña/chico/chica/corto/corta/estrecho/estrecha/justo/justa, apretar+, apretado, apretada, ajustado, ajustada
   tooBig: (too/very/bit/little/are/is/so) big/large/long/wide, loose, baggy | (muy/demasiado/poco/algo/queda/quedan/quedaron/quedó/son/están/está/es/van) grande/largo/larga/ancho/ancha, flojo, holgado
-  badFit: not/no fit, wrong size, not my size, size is wrong, than the other, different sizes, they are [a] [size] <number:30-48>, uncomfortable, not comfortable, hurt+, blister | no me queda/quedan/vale/valen/cabe/caben/entran/sirven/van, no es mi talla, talla equivocada/incorrecta, que el otro, son [un/el] <number:30-48>, rozan, ampolla, incómodo, incómoda, no son cómodos, me duele/duelen/lastiman, hace/hacen daño
+  badFit: not/no fit, wrong size, not my size, size is wrong, than the other, different sizes, they are [a] [size] <number:30-48>, uncomfortable, not comfortable, hurt+, killing me/my, blister | me [están] destrozar+/matar+, justísimo, no me queda/quedan/vale/valen/cabe/caben/entran/sirven/van, no es mi talla, talla equivocada/incorrecta, que el otro, son [un/el] <number:30-48>, rozan, ampolla, incómodo, incómoda, no son cómodos, me duele/duelen/lastiman, hace/hacen daño
   defect: >-
     broken, broke, hole, torn, ripped, stain, damaged, defect, defective, faulty, not work+/charge+, not turn+ on, stopped working, no sound, came/coming/fell/falling off/apart, scratch+, shrank, is stuck, button is missing
     | roto, rota, rompió, rompieron, agujero, mancha, dañado, dañada, defecto, defectuoso, no funciona/funcionan/suena/suenan/enciende/carga/cierra, no se oye/enciende, dejó/dejado de funcionar, despegó, despegado, despegada, encogió, atascada, atasca, falta un botón
   disliked: not like, not [really/very] satisfied, changed my/the mind, wrong color, ugly, already have | no me/le gusta/gustan/gustó/gustaron/convence, cambiado/cambié de idea/opinión, color equivocado, feo, fea, ya tengo
   takeIt: i will take/buy/have/get it/them/this/these/that/both, i [will] take/buy it/them/this/the, <want> buy/take it/them, i want it/them $ | me lo/la/los/las llevo/quedo, me llevo/quedo [con] el/la/los/las, me lo/la/los/las voy a llevar, lo/la/los/las compro/quiero/llevo $, comprarlo, comprarla, comprarlos
+  reasonWord: >-
+    small, big, size, color, fit, foot, feet, toe, heel, sole, pain, painful, walk, rub+, narrow, hard, stiff
+    | pequeño, pequeña, grande, talla, número, color, queda, quedan, pie, dedo, punta, talón, suela, dolor, daño, andar, caminar, duro, estrecho
   hesitate: think about it, come back later, maybe later, i will leave it | lo pienso/pensaré, pensarlo, pensármelo, lo voy a pensar, vuelvo (luego/más tarde), lo dejo $
 
 reactions:
@@ -69,7 +72,7 @@ reactions:
     set: idea={interest}
   - match: <takeIt> | <takeIt>
     if: no step=return/reason/receipt, no smallTalk
-    unless: <pastTime>, ago, if | <pastTime>
+    unless: <pastTime>, ago, if, <askWrap> | <pastTime>, <askWrap>
     say: Great choice! | ¡Muy buena elección!
     set: sold
   - match: <hesitate> | <hesitate>
@@ -162,9 +165,20 @@ reactions:
     wait: true
 
 fallbackReactions:
+  - match: <reasonWord> | <reasonWord>
+    if: step=reason, turn=statement/question
+    say: I'm sorry to hear that. | Vaya, lo siento.
+  - match: <item> | <item>
+    if: step=return
+    say: Let me see {item.the}. | Déjeme ver {item.the}.
   - match: <want> something/clothes | <want> algo/ropa
     if: no smallTalk
     say: I'm sure we have something like that. | Seguro que tenemos algo así.
   - match: <want> a/an/some [<adjective>] <noun> | <want> un/una/unos/unas <noun>
     if: no smallTalk, no step=return/reason/receipt/remedy
     say: I'm not sure we have that. We mostly sell clothes, shoes and gifts. | No sé si tenemos. Vendemos sobre todo ropa, calzado y regalos.
+  # After "Any questions?", the words that follow a yes are a question or a request.
+  - if: step=price/wrap/lastRequest, answer=yes, wordCount>3
+    unless: thanks, thank you | gracias
+    say: Let me check that for you. | Déjeme comprobarlo.
+    stay: true

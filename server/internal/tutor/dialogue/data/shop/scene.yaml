@@ -10,7 +10,7 @@ farewell:
 
 slots:
   - name: item
-    cue: (<want>/<canI>/buy+/return+/exchange/change/see/show me/for/this/these/that/those) ... <item>, ^ [<a>] [<color>] <item> ($/sounds/is/would), take the <item> | (<want>/<canI>/comprar+/devolver/cambiar/ver/este/esta/estos/estas/ese/esa) ... <item>, ^ [<a>] <item> [<color>] ($/está/es/suena/me)
+    cue: (<want>/<canI>/buy+/return+/exchange/change/see/show me/for/this/these/that/those/maybe/perhaps/thinking) ... <item>, ^ [<a>] [<color>] <item> ($/sounds/is/would), take the <item> | (<want>/<canI>/comprar+/devolver/cambiar/ver/este/esta/estos/estas/ese/esa/quizás/quizá/tal vez/mejor/pensaba/pensado/regalarle) ... <item>, ^ [<a>] <item> [<color>] ($/está/es/suena/me)
   - name: size
     cue: size/wear/take/in/am/need/want/same/them/it [is] [a] <size>, <size> size/one/<item>, ^ <size> $ | talla/uso/llevo/soy/en/necesito/quiero/calzo [es] [la/el/una/un] <size>, ^ <size> $
     except: <very>/are/is/than <size>, <size> party/problem/gift/present/wedding | <very>/queda/quedan/son/está/están/es/más/fiesta/hermana/hija <size>
@@ -106,7 +106,8 @@ steps:
     replies:
       - match: lost, threw, forgot, at home, not have/find, gift, present | perdí, perdido, tiré, olvidé, en casa, no [lo] tengo/encuentro, regalo
         say: &noReceipt Don't worry, I can find the purchase in our system. | No se preocupe, puedo buscar la compra en el sistema.
-      - match: here, phone, email | aquí, tome, tenga, acá, móvil, celular, correo
+      - match: here, phone, email, in the box/bag | aquí, tome, tenga, acá, móvil, celular, correo, en la caja/bolsa
+        if: turn=statement/question
         say: &receiptOkay Thank you. You're well within the thirty days. | Gracias. Está dentro del plazo de treinta días.
     ifYes: *receiptOkay
     ifNo: *noReceipt
@@ -137,6 +138,7 @@ steps:
     hint: Perfect, I'll take it. | Perfecto, me lo llevo.
     replies: &giftObjections
       - match: already has/have, has ... already, not like/wear/use, never wears/uses, hates, has (many/too many/a lot/lots), not her/his style, ^ not <a>, something else/different | ya tiene, tiene muchos/muchas, odia, nunca lleva/usa, otra cosa, algo diferente/distinto, no le gusta/gustan, no usa, no es su estilo
+        if: no new=item
         say: Then let's think again. | Entonces pensemos en otra cosa.
         then: otherGift
     ifYes: &giftSold { say: "I'm sure they'll love it. | Seguro que le encanta.", set: sold }
@@ -158,6 +160,7 @@ steps:
     ifYes: *giftSold
     ifNo: *giftDeclined
   otherGift:
+    if: no sold
     ask: We also have candles, mugs and chocolates. Which do you prefer? | También tenemos velas, tazas y bombones. ¿Qué prefiere?
     again: So, a candle, a mug or chocolates? | Entonces, ¿una vela, una taza o bombones?
     hint: A candle, please. | Una vela, por favor.
@@ -173,5 +176,6 @@ steps:
       - Do you need anything else? | ¿Necesita alguna otra cosa?
     hint: No, that's all, thank you. | No, eso es todo, gracias.
     answeredBy: that is all/everything, nothing else | es todo, nada más
-    ifYes: { say: "Of course, tell me. | Claro, dígame.", stay: true, wait: true }
+    replies:
+      - { match: <bareYes> | <bareYes>, if: wordCount<4, say: "Of course, tell me. | Claro, dígame.", stay: true, wait: true }
     ifNo: Very good. | Muy bien.

@@ -4,7 +4,7 @@ answers:
     if: &service scene=cafe/hotel/shop/airport/directions
     say: Of course, I'll keep an eye on it. | Claro, yo se lo vigilo.
   - match: (<haveYou>/borrow/lend/use/<canI>/<canYou>) ... pen/pencil/tissue/paper | (<haveYou>/prestar+/dejar+/prestarme/dejarme/da) ... bolígrafo/boli/lápiz/pañuelo/papel
-    if: *service
+    if: &anyService scene=cafe/hotel/shop/airport/directions/role_plays
     say: Of course, here you are. | Claro, aquí tiene.
   - match: you take [us/me] a photo/picture [of us/of me] | me/nos [puede/podría] hacer+/sacar+/tomar+ una foto, hacernos/hacerme/sacarnos/sacarme/tomarnos una foto
     if: *service
@@ -13,13 +13,13 @@ answers:
     if: *service
     say: Of course, go ahead. | Claro, adelante.
   - match: (use/borrow) your/the phone, make a [phone] call | (usar/prestar+/deja/prestarme) su/el teléfono/móvil, hacer una llamada
-    if: *service
+    if: *anyService
     say: Of course, you can use this phone. | Claro, puede usar este teléfono.
   - match: charge my phone, <haveYou> a [phone] charger | cargar el/mi móvil/teléfono/celular, <haveYou> un cargador
-    if: *service
+    if: *anyService
     say: You can use my charger for a few minutes. | Puede usar mi cargador unos minutos.
   - match: <canYou> [please] write | <canYou> escribir/apuntar/anotar/escribirlo/apuntármelo/escribírmelo, me lo/la escribe/apunta
-    if: *service
+    if: *anyService
     say: Of course, I'll write it down for you. | Claro, se lo apunto.
   - match: (call/get/order) [me/us] a taxi/cab | (llamar+/pedir+/pedirme/pedirnos/llamarme) [a] un taxi
     if: *service
@@ -34,21 +34,26 @@ answers:
     if: *service
     say: There's a clock right behind you. | Tiene un reloj justo detrás.
   - match: (going to/will it) rain, the weather, the forecast | va a llover, lloverá, qué tiempo hace/hará/va
-    if: *service
+    if: *anyService
     say: The forecast says it will be sunny all week. | Dicen que hará sol toda la semana.
   - match: always [so/this/that] hot/cold/windy/rainy, always rain | siempre hace [tanto/este] calor/frío/viento, siempre llueve
-    if: *service
+    if: *anyService
     say: Not always. The weather here is usually mild. | No siempre. Aquí el tiempo suele ser suave.
+  - match: >-
+      ^ is/will/would that/this/it [be] (okay/alright/all right/fine/enough/do) $, is that/it/there a/any problem $, does that work $
+      | ^ [le] vale/sirve/basta (así/esto/eso/con esto/con eso) $, ^ está bien así $, hay [algún] problema $, pasa algo $
+    if: scene=cafe/hotel/shop/airport/directions, no smallTalk
+    say: That's fine, don't worry. | Está bien, no se preocupe.
   - match: you remember me | se/te acuerda de mí, me recuerda $
     if: *service
     say: I see so many people, but your face is familiar! | Veo a mucha gente, ¡pero su cara me suena!
   - match: (how is/what do you think of) my english/spanish/accent, is my english/spanish | (qué tal/cómo es/qué le parece) mi español/acento, hablo bien
-    if: *service
+    if: *anyService
     say: You speak well. I can follow you easily. | Habla bien. Le sigo sin problema.
 
 fallbackAnswers:
   - match: do you know if/whether/where/what/when/how/which/why/who/a/any | sabe [usted] si/dónde/qué/cuándo/cómo/cuál/cuánto/quién, conoce [usted] un/una/algún/alguna
-    if: *service
+    if: *anyService
     say: I'm afraid I don't know that for sure. | Me temo que eso no lo sé con seguridad.
   - match: can/could/would you [please] <verb> | <canYou> <infinitive>
     if: scene=cafe/hotel/shop/airport/directions, no smallTalk

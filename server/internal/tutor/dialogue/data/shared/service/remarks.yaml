@@ -1,13 +1,14 @@
 # Compliments, complaints and side remarks that suit any service scene.
 classes:
   compliment: >-
-    you (are/were/have been) [<very>] [a/an] kind/helpful/nice/friendly/patient/professional/lovely/sweet/great/amazing/star/angel/lifesaver/(the best), (kind/nice/sweet) of you, great/excellent/good service
-    | (es usted/usted es/eres/ha sido [usted]/son [ustedes]) [<very>] [un/una] amable/simpática/atenta/paciente/profesional/encanto/sol/ángel/maja/(la mejor), es muy amable/simpática, qué amable/maja/simpática, buen/excelente servicio
+    you (are/were/have been) [<very>] [a/an] kind/helpful/nice/good/friendly/patient/professional/lovely/sweet/great/amazing/star/angel/lifesaver/(the best), (kind/nice/sweet) of you, great/excellent/good service
+    | (es usted/usted es/eres/ha sido [usted]/son [ustedes]) [<very>] [un/una] amable/buena/simpática/atenta/paciente/profesional/encanto/sol/ángel/maja/(la mejor), es muy amable/simpática, qué amable/maja/simpática, buen/excelente servicio
+  bareYes: ^ yes/yeah/yep/sure [i do/one/actually] $ | ^ sí/claro [una/claro] $
   thanksFor: (thanks/thank you) [very much/so much/a lot] for <word>, many thanks, appreciate it | gracias por <word>, se lo agradezco
 
 reactions:
   - match: <compliment> | <compliment>
-    if: &service scene=cafe/hotel/shop/airport/directions
+    if: &service scene=cafe/hotel/shop/airport/directions/role_plays
     say:
       - Thank you, you've made my day! | ¡Gracias, me ha alegrado el día!
       - That's very kind of you. | Es usted muy amable.
@@ -25,7 +26,7 @@ reactions:
   - match: not your fault, (do not/can not) blame you, not angry with/at you | no es (su culpa/culpa suya/tu culpa/culpa tuya), usted no tiene la culpa
     if: *service
     say: Thank you for being so understanding. | Gracias por su comprensión.
-  - match: sorry (to bother/for bothering/for the trouble/for all the/for so many/for shouting/if i) | perdone/perdón/disculpe/siento [por] (la molestia/las molestias/molestar/molestarla/tantas preguntas/que le moleste)
+  - match: sorry (to bother/for bothering/for the trouble/for all the/for so many/for shouting/if i) | perdone/perdón/disculpe/siento [por] (la molestia/las molestias/molestar/molestarla/tantas preguntas/que le moleste/si he/si le he)
     if: *service
     say: It's no trouble at all. | No es ninguna molestia.
   - match: >-

@@ -1,0 +1,36 @@
+conversations:
+  - name: answers a personal question in her role
+    mission: cafe.first_order
+    turns:
+      - { say: do you have kids, expect: [daughter], reject: [students] }
+  - name: knows how long she has done her job
+    mission: directions.wrong_bus
+    language: es
+    turns:
+      - { say: usted lleva mucho tiempo trabajando de conductora, expect: [cinco años] }
+  - name: accepts a compliment
+    mission: directions.find_the_way
+    language: es
+    turns:
+      - { say: habla usted muy claro, expect: [gracias] }
+  - name: does a favor that names a keyword of the scene
+    mission: cafe.first_order
+    turns:
+      - { say: could you watch my bag for a second, expect: [keep an eye], reject: [bring that] }
+  - name: invites the question after a bare yes
+    mission: airport.check_in
+    turns:
+      - { say: to rome }
+      - { say: here you are }
+      - { say: no bags }
+      - { say: window }
+      - { say: yes please, expect: [ask me] }
+  - name: does not invite a question that follows the yes
+    mission: airport.check_in
+    language: es
+    turns:
+      - { say: a roma }
+      - { say: aquí tiene }
+      - { say: no llevo maletas }
+      - { say: ventanilla }
+      - { say: sí reparten mantas durante el trayecto, reject: [pregúnteme] }
