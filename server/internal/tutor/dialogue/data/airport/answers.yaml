@@ -91,7 +91,7 @@ answers:
     say: It only has to be valid for the whole trip. | Solo tiene que ser válido durante todo el viaje.
   - match: visa, vaccine, vaccination, what documents | visado, visa, vacuna, qué documentos
     say: That depends on your nationality. The system will check it with your passport. | Depende de su nacionalidad. El sistema lo comprueba con su pasaporte.
-  - match: you need/want [to see] my passport/ticket/id/tag/number | necesita/quiere [ver] mi pasaporte/billete/boleto/etiqueta/número
+  - match: you [also] need/want [to see] my/the [<adjective>] (passport/ticket/id/tag/number/boarding pass/visa) | necesita/quiere [también] [ver] mi/el/la (pasaporte/billete/boleto/etiqueta/número/tarjeta de embarque/resguardo/visado)
     say: Yes, please. That would help. | Sí, por favor. Me viene bien.
   - match: if i miss | si pierdo
     say: Come to our desk, and we'll put you on the next flight. | Venga a nuestro mostrador y le pondremos en el siguiente vuelo.
@@ -282,7 +282,7 @@ answers:
   - match: <canYou> help me $, <want> help $ | ayudarme $, me puede ayudar $, <want> ayuda $
     if: wordCount<9
     say: Of course, that's what I'm here for. | Claro, para eso estoy.
-  - match: which ... faster/quicker/better/best, what ... recommend, difference | cuál ... rápido/mejor, qué/cuál ... recomienda, diferencia
+  - match: which ... faster/quicker/better/best, what/which ... recommend/suggest, would you take/choose/do, difference | cuál ... rápido/mejor, qué/cuál ... recomienda/aconseja/cogería/elegiría/haría, diferencia
     if: mission=missed_connection, offered, no smallTalk
     say: Tonight's flight arrives first, but tomorrow's is direct and more comfortable. | El de esta noche llega antes, pero el de mañana es directo y más cómodo.
   - match: <haveYou> a train, by train | <haveYou> [un] tren, en tren

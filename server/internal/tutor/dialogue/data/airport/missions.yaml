@@ -10,8 +10,8 @@ classes:
     | perder+ el/mi siguiente/otro/próximo vuelo/avión, el/mi otro/siguiente vuelo/avión (ya/se/no está/salió/ha salido)
   canceled: canceled, cancelled | cancelado, canceló, cancelaron
   askFlight: >-
-    next/another/other/new/later/different [available] flight/plane/ticket, rebook, reschedule, change my/the flight/ticket, (<want>/<haveYou>) [<a>] flight, (<want>/have to/must) (get/go/fly/be/arrive/travel) to/in, my/the/other option, what (can i/can we/can you/should i/do i/am i supposed to) do, next one
-    | próximo/siguiente/otro/nuevo vuelo/avión/billete/boleto, cambiar/cambiarme [el/mi/de] vuelo/billete/boleto, (<want>/<haveYou>) [<a>/más] vuelo, (<want>/tengo que/debo) llegar/ir/volar/estar/viajar, opciones, qué puedo/podemos/puede hacer, qué hago, el próximo/siguiente $, reubicarme
+    next/another/other/new/later/different [available] flight/plane/ticket, rebook, reschedule, change my/the flight/ticket, (<want>/<haveYou>) [<a>] flight, (<want>/have to/must) (get/go/fly/be/arrive/travel) to/in/there/today/tonight/home, get/put me/us to/on/there, how ... get/go (to <city>/there), (any/more/a) flight/plane (to/today/tonight/later), when can i/we fly/leave/go, my/the/other option, what (can i/can we/can you/should i/do i/am i supposed to) do, next one
+    | próximo/siguiente/otro/nuevo vuelo/avión/billete/boleto, cambiar/cambiarme [el/mi/de] vuelo/billete/boleto, (<want>/<haveYou>) [<a>/más] vuelo, (<want>/tengo que/debo) llegar/ir/volar/estar/viajar, opciones, qué puedo/podemos/puede hacer, qué hago, el próximo/siguiente $, reubicarme, recolocarme, cómo llego/voy a <city>, cuándo puedo volar/salir/viajar, (meterme/ponerme/meta/ponga) en
   askCare: >-
     hotel, voucher, accommodation, meal, food, dinner, something to eat, where ... sleep/stay, place/somewhere to sleep/stay, put me/us up, a room, a bed
     | hotel, un vale, vale de/para, cupón, bono, alojamiento, comida, cena, algo de/para comer, dónde ... dormir/duermo/quedo, lugar/sitio para/donde dormir, una habitación, alojarme, pasar/paso la noche
@@ -137,7 +137,7 @@ missions:
           C: My first flight was badly delayed, and I've just missed my connection. | Mi primer vuelo se retrasó muchísimo y acabo de perder la conexión.
         when:
           - match: <missed>, <delayed>, <canceled> | <missed>, <delayed>, <canceled>
-          - { if: step=explain, match: "^ yes $, late | ^ sí $, tarde" }
+          - { if: step=explain, match: "^ yes $, late, miss+, connection, gone, left, took off, stuck | ^ sí $, tarde, perder+, conexión, enlace, se [ha] ido/fue, despegar+", unless: "my <bag>/passport/phone | mi/la/el <bag>/pasaporte/móvil" }
         say:
           A: I'm sorry about your flight. I can help you. | Siento lo de su vuelo. Yo le ayudo.
           BC: I'm so sorry about your flight. Don't worry, we'll get you to {destination}. | Siento mucho lo de su vuelo. No se preocupe, le llevaremos a {destination}.

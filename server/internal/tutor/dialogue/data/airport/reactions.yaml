@@ -91,7 +91,7 @@ reactions:
     say:
       A: There is a flight to {destination} tonight at ten, and one tomorrow at eight. | Hay un vuelo a {destination} esta noche a las diez, y otro mañana a las ocho.
       BC: There's a flight to {destination} tonight at ten with a layover, or a direct one tomorrow at eight. | Hay un vuelo a {destination} esta noche a las diez con escala, o uno directo mañana a las ocho.
-  - match: have/is/for ... meeting/wedding/interview/exam/conference/appointment, have to work | tengo/es/para ... reunión/boda/entrevista/examen/congreso/cita, tengo que trabajar
+  - match: have/is/for ... meeting/wedding/interview/exam/conference/appointment/presentation/concert, have to work, getting married | tengo/es/para ... reunión/boda/entrevista/examen/congreso/cita/presentación/concierto, tengo que trabajar, se casa
     if: no mission=check_in, no smallTalk
     say: I see why it's urgent. I'll give your case priority. | Entiendo la urgencia. Doy prioridad a su caso.
   - match: <relative> is/are waiting | <relative> [me] (espera/esperan/está esperando/están esperando), me espera/esperan

@@ -89,7 +89,7 @@ steps:
         wait: true
       - match: id, identity, license | dni, cédula, identidad, carné
         say: Let me see. Yes, that document is fine. | A ver. Sí, ese documento sirve.
-      - match: here, there you | aquí, tome, tenga, acá
+      - match: here, there you, this, my passport | aquí, tome, tenga, acá, este es, mi pasaporte
         say: &passportOkay Thank you, I've found your booking. | Gracias, ya tengo su reserva.
     ifYes: *passportOkay
     ifNo: *otherDocument

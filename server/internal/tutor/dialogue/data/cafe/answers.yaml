@@ -166,6 +166,9 @@ answers:
     say: It's {food.about}. We can add or leave out what you like. | Es {food.about}. Podemos añadir o quitar lo que quiera.
   - match: what ... (lady/man/woman/they/people/table) ... having/drinking/eating | qué ... (comiendo/tomando/bebiendo) ... mesa/señor/señora/chico/chica, qué es eso que
     say: That's our cappuccino, with a Spanish omelet. | Es nuestro capuchino, con una tortilla de patatas.
+  - match: what is/are that/those/these/this ($/thing/one/<adjective>/there/over) | qué es/son eso/esos/esas/esto/aquello
+    if: step=snack/eat/whichFood/price/bill
+    say: Those are our homemade donuts and cinnamon rolls. | Son nuestros dónuts y rollos de canela caseros.
   - match: menu in english/spanish/french/german, english menu | carta/menú en inglés/español/francés/alemán
     say: The menu is in English and Spanish, and I can explain any dish. | La carta está en español y en inglés, y le explico cualquier plato.
   - match: sell/buy ... beans, sell/buy [a] bag/pack of | vender+/comprar ... (en grano/molido/paquete)
@@ -178,7 +181,7 @@ answers:
     say: We have ham, cheese, chicken, tuna and vegetable sandwiches. | Hay bocadillos de jamón, de queso, de pollo, de atún y vegetales.
   - match: <whatKind> soup [<haveYou>], soup of the day | <whatKind> sopa [<haveYou>], sopa del día
     say: Today's soup is tomato and vegetable. | La sopa de hoy es de tomate y verduras.
-  - match: <whatKind> size [<haveYou>], how big/large | <whatKind> tamaño [<haveYou>], cómo de grande
+  - match: <whatKind> size [<haveYou>], how big/large, which/what is the/your biggest/largest/smallest | <whatKind> tamaño [<haveYou>], cómo [es] de grande, cuál es el más grande/pequeño
     say: The small is a cup, the medium is a mug, and the large is almost half a liter. | El pequeño es una taza, el mediano un tazón y el grande casi medio litro.
   - match: the/any/today/daily/lunch special, dish/menu of the day, set menu/lunch | plato/menú del día, algo/algún especial
     say: Today's set lunch is soup, roast chicken and dessert, for 12 euros. | El menú de hoy es sopa, pollo asado y postre, por 12 euros.

@@ -84,7 +84,7 @@ lists:
   temperature:
     - { say: iced | con hielo, match: "iced, ice, cold | hielo, frío, helado" }
     - { say: hot | caliente, also: "extra/very/super hot | muy/bien caliente" }
-    - { say: warm | templado, also: "lukewarm | templada, tibio" }
+    - { say: warm | templado, also: "lukewarm, not too/very hot | templada, tibio, no [esté] muy/demasiado caliente" }
   extra:
     - { id: vanilla, say: with vanilla | con vainilla, match: "vanilla [<syrup>] | [<syrup>] vainilla" }
     - { id: light_vanilla, say: with sugar-free vanilla | con vainilla sin azúcar, match: "sugar free vanilla [<syrup>] | vainilla light" }
@@ -187,11 +187,11 @@ lists:
       match: >-
         to go, take [it/them] away/out, takeaway, takeout, take it (with me/to work/to the office/home), on the go
         | para llevar/llevármelo/llevarlo, lo/la/los llevo, llevármelo
-      short: ^ go $, away | llevar, para ir $
+      short: ^ go $, away, with me, on the way, in the car, paper cup, can not stay | llevar, para ir $, por el camino, para el camino/coche, vaso de cartón, no [me] puedo quedar/quedarme
     - id: here
       say: for here | para tomar aquí
       match: for here, have/drink/eat [it/them/that] here, eat/dine/drink in $, to stay $, (i will/i am/want to) sit/stay/staying | para [tomar/comer/beber] aquí/acá, tomo/tomaré/tomarlo/tomar/quedo aquí/acá
-      short: ^ [for/in] here $, stay, inside, outside, terrace, sit | terraza, fuera, ^ [es/por] aquí/acá $, dentro, sentarme
+      short: ^ [for/in/i think/maybe] here, stay, staying, inside, outside, terrace, sit, a table | terraza, fuera, ^ [es/por/mejor/creo que] aquí/acá, dentro, sentarme, me siento/quedo/quedaré, quedarme, en la barra
   payment:
     - { id: card, say: by card | con tarjeta, match: "[credit/debit] card, visa, mastercard, credit, contactless | tarjeta, visa" }
     - { id: cash, say: in cash | en efectivo, match: "cash, coins | efectivo, metálico, monedas" }
@@ -208,5 +208,5 @@ lists:
     - { say: vegan | vegano, match: "am/is/are [a] vegan | soy/es/somos/son vegano/vegana" }
     - { say: celiac | celíaco, match: "celiac, coeliac, am/is/are gluten free | celíaco, celíaca" }
   party:
-    - { id: counted, say: "{number} | {number}", match: "table/reservation/booking for <number>, <number> (people/person/adult/of us), we are <number> | mesa/reserva para/por <number>, <number> persona, somos/seremos/estamos <number>", short: "<number> $ | <number> $" }
+    - { id: counted, say: "{number} | {number}", match: "table/reservation/booking/room/space/lunch for <number>, <number> (people/person/adult/of us/seats), (we are/we will be/party of/group of) <number> | mesa/reserva/sitio/hueco para/por <number>, <number> persona, somos/seremos/seríamos/estamos/venimos <number>", short: "<number> $ | <number> $" }
     - { id: three, say: three | tres, match: "me and [my] two <word>, [my] two <word> and i/me, with [my] two friends/colleagues | yo y [mis] dos <word>, dos <word> y yo, con [mis] dos amigos/amigas/compañeros", number: 3 }

@@ -23,7 +23,7 @@ slots:
   - name: size
     of: drink
     echo: "{size} | {size}"
-    except: "<size> breakfast/lunch/day/meeting/problem/table/group/family/portion, portion is/are [<very>] <size> | ración/raciones/mesa/problema/ciudad [es/son] [<very>/más] <size>"
+    except: "something/anything <size> $, <size> breakfast/lunch/day/meeting/problem/table/group/family/portion/piece/slice/snack, portion is/are [<very>] <size> | algo/trozo/billete/ración/raciones/mesa/problema/ciudad [es/son] [<very>/más] <size>"
   - { name: milk, of: drink, echo: "{milk} | {milk}" }
   - { name: sugar, of: drink, echo: "{sugar} | {sugar}" }
   - { name: caffeine, of: drink, for: brewed }
@@ -96,6 +96,10 @@ steps:
       that is all/it/everything, that will be all, nothing (else/to eat), not hungry, no food, just/only the/a <drink>, not want ... eat
       | es todo, nada más, nada de/para comer, no tengo hambre, solo el/un/la/una <drink>, no quiero ... comer
     if: drink, no billed
+    replies:
+      - match: already ate/eaten/had, had breakfast, am full | ya [he] desayunado/comido/desayuné/comí, acabo de desayunar/comer
+        if: no new=food
+        say: Just the drink, then. | Solo la bebida, entonces.
     ifYes: { then: whichFood }
     ifNo: No problem. | Muy bien.
   whichFood:

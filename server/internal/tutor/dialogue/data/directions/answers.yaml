@@ -54,7 +54,7 @@ answers:
   - match: <askDistance> | <askDistance>
     if: mission=find_the_way, no smallTalk
     say: It's about {place.walk} on foot. | Está a unos {place.walk} a pie.
-  - match: <askTurn>, which way, and then, then what, after that, where is it $ | <askTurn>, por dónde, y luego/después, dónde está $
+  - match: <askTurn>, which way, and then, then what, after that, where is it $, how do/can i get there | <askTurn>, por dónde, y luego/después, dónde está $, cómo llego/voy [allí] $
     if: mission=find_the_way
     say: Go straight, turn {place.turn}, and you're there. | Siga recto, gire {place.turn} y ya ha llegado.
   - match: what/which street, name of ... street, this street, where am i, where are we, address | qué calle, llama ... calle, esta calle, dónde estoy/estamos, dirección

@@ -193,6 +193,7 @@ missions:
           BC: I think I took the wrong bus. | Creo que me he equivocado de autobús.
         when:
           - match: <lost>, (wanted/thought/<askWay>/<want>/pass+/supposed/trying/heading/going) ... <place>, is [this] [not] the <place>, not go/going to ... <place> | <lost>, (pensaba/pensé/creía/<askWay>/<want>/tengo que/iba/voy/pasado) ... <place>, no es el/la <place>, no va/pasa ... <place>
+          - { if: step=lost, match: "<place>, wrong, thought, told me, not want+ | <place>, pensaba, creía, me dijo/dijeron, no quería" }
         say:
           A: Don't worry. This is bus nine, and we are in the north of the city. | No se preocupe. Este es el autobús nueve y estamos en el norte de la ciudad.
           BC: Don't worry, it happens a lot. This is the number nine, and we're on the north edge of town. | No se preocupe, pasa mucho. Este es el nueve y estamos en las afueras, al norte.
@@ -210,6 +211,9 @@ missions:
           BC: Which bus should I take to get there? | ¿Qué autobús tengo que tomar para llegar?
         when:
           - match: <askLine> | <askLine>
+          - if: step=line
+            match: get+/go+ back, way back, get+ there/to, best way/bet, which, right bus, (<want>/where/to) ... <place> | volver, llegar, cuál, mejor forma/manera, (<want>/dónde/a/para) ... <place>
+            unless: taxi, walk, far, how long, you go/going, <ticket> | taxi, andando, a pie, lejos, cuánto, usted, <ticket>
         say: For {place}, take number four, across the street, and get off at the sixth stop. | Para ir a {place}, tome el cuatro, al otro lado de la calle, y bájese en la sexta parada.
         replies:
           - { match: <bareYes> | <bareYes>, if: wordCount<4, say: "Of course, ask me. | Claro, pregúnteme.", stay: true, wait: true }

@@ -51,7 +51,7 @@ lists:
       tags: [left]
       texts: { turn: left at the corner | a la izquierda en la esquina, walk: two minutes | dos minutos }
     - say: the bank | el banco
-      also: "atm, cash machine | cajero"
+      also: "atm, cash machine, exchange office, currency exchange | cajero, oficina/casa de cambio"
       tags: [left]
       texts: { turn: left at the corner | a la izquierda en la esquina, walk: four minutes | cuatro minutos }
     - say: the supermarket | el supermercado

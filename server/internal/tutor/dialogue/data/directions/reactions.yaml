@@ -4,7 +4,7 @@ reactions:
     unless: <askLine> | <askLine>
     say: "{place} is in the opposite direction. | {place} está en dirección contraria."
   - if: new=place, mission=find_the_way, no smallTalk
-    unless: <turnLeft>, <turnRight> | <turnLeft>, <turnRight>
+    unless: <turnLeft>, <turnRight>, how do/can i get there, where is it $ | <turnLeft>, <turnRight>, cómo llego/voy [allí] $, dónde está $
     say: For {place}, go straight and turn {place.turn}. | Para ir a {place}, siga recto y gire {place.turn}.
   - if: new=place, place=airport
     say: Take subway line one. It goes to the airport in thirty minutes. | Tome la línea uno del metro. Llega al aeropuerto en treinta minutos.

@@ -383,6 +383,9 @@ answers:
     say: We'd love to have you back. Write to us, and we'll give you the best price. | Nos encantará que vuelva. Escríbanos y le daremos el mejor precio.
 
 fallbackAnswers:
+  - match: do, happen, else, way, alternative, help | hacer+, pasar+, alternativa, manera, forma, ayudar
+    if: step=move
+    say: We have other rooms free. | Tenemos otras habitaciones libres.
   - match: <haveYou> | <haveYou>
     if: no smallTalk
     say: I'm not sure we have that, but I'll find out for you. | No sé si tenemos, pero se lo averiguo.

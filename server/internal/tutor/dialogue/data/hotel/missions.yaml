@@ -1,7 +1,7 @@
 classes:
   booking: >-
-    have/has/made/got/did [a/one/the] [<word>] reservation/booking/reserve/book, booked, reserved, i book/reserve, ^ [a/my] reservation/booking, reservation/booking [is] under/for/in, under the name, it is under, made it on/online, booking com, expedia
-    | tengo/tenemos/tener/hice/hicimos/hecho/tenía [una/un/la] reserva/reservación, reservé, reservado, reservada, reservamos, ^ [una/mi/la] reserva/reservación, a nombre de, por booking
+    have/has/made/got/did [a/one/the] [<word>] reservation/booking/reserve/book, booked, reserved, i book/reserve, ^ [a/my] reservation/booking, reservation/booking [is] under/for/in, under the name, it is under, made it on/online, booking com, expedia, expecting me/us, should be a room/booking/reservation
+    | tengo/tenemos/tener/hice/hicimos/hecho/tenía [una/un/la] reserva/reservación, reservé, reservado, reservada, reservamos, ^ [una/mi/la] reserva/reservación, a nombre de, por booking, me/nos esperan/esperaban, debería haber una reserva
   checkIn: check/checking in, checkin | check in, checkin, registrarme, registrarnos, registrar, el registro, hacer la entrada
   askRoom: >-
     (<want>/<canI>/<haveYou>/book) ... (room/<room>), ^ [a/one] (room/<room>), vacancy, vacancies, room available/free, room for me/us, anything/something available/free
@@ -47,6 +47,7 @@ missions:
           - match: <booking>, <checkIn>, <askRoom> | <booking>, <checkIn>, <askRoom>
             unless: cancel, what time | cancelar, qué hora
           - if: step=arrive, answer=yes
+          - { if: step=arrive, match: "reservation, booking, a room, <want> stay/sleep | reserva, una habitación, <want> quedarme/dormir", unless: cancel | cancelar }
           - if: new=room
         ifYes: { say: "Let me find your reservation. | Voy a buscar su reserva.", set: booked }
         ifNo: { say: "No problem, we have rooms available. | No pasa nada, tenemos habitaciones libres.", then: roomType }
@@ -147,7 +148,10 @@ missions:
           C: I'd appreciate it if you could move me to another room. | Le agradecería que me cambiara a otra habitación.
         when:
           - match: <otherRoom> | <otherRoom>
-          - match: change, move, another, switch | cambiar+, cambiarla, otra
+          - match: >-
+              change, move, another, other, switch, swap, different, somewhere/anywhere/anything else, not (want/like/stay in/sleep in) this/that/the room, not stay/sleep there
+              | cambiar+, cambiarla, cambiarnos, otra, trasladar+, no (quiero/me gusta/puedo dormir en/quiero quedarme en) esta/esa/la habitación, no [puedo/quiero] dormir/seguir allí/ahí
+            unless: another hotel | otro hotel, otra vez
             if: step=move, no new=supply
         say:
           A: You can have room thirty. It is quiet, and everything works. | Le doy la habitación treinta. Es tranquila y todo funciona.
@@ -220,6 +224,9 @@ missions:
           - match: <checkOut> | <checkOut>
             unless: what time, late, later | qué hora, más tarde
           - if: step=leave, answer=yes, wordCount<4
+          - if: step=leave
+            match: leave, leaving, going home, we are off, last day, pay, bill, key, time to go | salida, salimos, marcharme, marcharnos, último día, pagar, llave, toca irse
+            unless: what time, late, later | qué hora, más tarde
         say: Of course, I'll prepare your bill. | Claro, le preparo la factura.
       - id: charge
         title: Point out the mistake on the bill | Señala el error de la factura
@@ -235,6 +242,7 @@ missions:
           C: There must be some mistake, as I never touched the minibar. | Debe de haber un error, porque ni he tocado el minibar.
         when:
           - { if: step=charge, match: <dispute> | <dispute> }
+          - { if: "step=charge, answer=no", match: "minibar, mini bar, nothing, twenty | minibar, nada, veinte" }
           - match: <dispute> & minibar/bill/charge, not/never ... (minibar/mini bar) | <dispute> & minibar/factura/cuenta/cargo, no/nunca ... [nada de el] (minibar/mini bar), error & ni ... minibar
         set: corrected
         say: I'm sorry, that's our mistake. Without the minibar, it's two hundred euros. | Perdone, es un error nuestro. Sin el minibar, son doscientos euros.

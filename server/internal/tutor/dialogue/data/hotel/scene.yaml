@@ -185,7 +185,8 @@ steps:
         say: No problem, I'll look it up. | No pasa nada, lo busco yo.
       - match: <number> <number> | <number> <number>
         say: Thank you, I have your room on the screen. | Gracias, ya tengo su habitación en pantalla.
-      - match: <number> $, (room/number/it is/in) <number> | <number> $, habitación/la <number>
+      - match: <number> $, (room/number/it is/in/^) <number> | <number> $, (habitación/la/el/^) <number>
+        if: turn=statement/question
         say: Room {number}, thank you. | Habitación {number}, gracias.
   stayOpinion:
     ask:

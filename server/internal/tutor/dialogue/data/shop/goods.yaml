@@ -1,6 +1,6 @@
 lists:
   item:
-    - { say: a jacket | una chaqueta, also: "blazer | chamarra, campera, cazadora, saco", price: 60, tags: [worn] }
+    - { say: a jacket | una chaqueta, also: "blazer | americana, blazer, chamarra, campera, cazadora, saco", price: 60, tags: [worn] }
     - { say: a coat | un abrigo, also: "raincoat | impermeable", price: 90, tags: [worn] }
     - { say: a shirt | una camisa, price: 30, tags: [worn] }
     - { id: t_shirt, say: a T-shirt | una camiseta, also: "t shirt, tshirt, a/this/that top, polo [shirt] | polo, playera, remera, polera", price: 15, tags: [worn] }

@@ -144,8 +144,9 @@ missions:
           C: I'd rather have a full refund, if it's all the same to you. | Preferiría el reembolso completo, si no le importa.
         when:
           - match: <askRefund>, <askExchange>, store credit, voucher | <askRefund>, <askExchange>, un vale
-          - { if: step=remedy, match: "change, <size>, bigger, <giveBack> | cambio, <size>, <giveBack>" }
+          - { if: step=remedy, match: "change, <size>, bigger, <giveBack>, money, another/other/different | cambio, <size>, <giveBack>, dinero, otros, otro, más grande" }
         replies:
+          - { match: "^ [the] money | ^ dinero", unless: <askRefund> | <askRefund>, say: "Of course, I'll refund you {item.price}. | Claro, le devuelvo {item.price}.", set: refunded }
           - { match: "^ [a] bigger $, ^ [a] change $ | ^ cambio $", say: "An exchange, then. | Un cambio, entonces.", set: exchanged }
         pushback:
           ask: Hold on, I can see signs of wear, and normally that means store credit only. Would you settle for that? | Espere, veo señales de uso, y en ese caso solemos dar solo un vale. ¿Se conformaría con eso?

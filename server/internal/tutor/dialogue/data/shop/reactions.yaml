@@ -1,6 +1,6 @@
 classes:
   tooSmall: >-
-    (too/very/bit/little/are/is/so) small/short/narrow, tight, pinch+ | (muy/demasiado/poco/algo/queda/quedan/quedaron/quedó/son/están/está/es/van) pequeño/pequeña/chico/chica/corto/corta/estrecho/estrecha/justo/justa, apretar+, apretado, apretada, ajustado, ajustada
+    (too/very/bit/little/are/is/so) small/short/narrow, (too/very/are/is) little $, tight, pinch+ | (muy/demasiado/poco/algo/queda/quedan/quedaron/quedó/son/están/está/es/van) pequeño/pequeña/chico/chica/corto/corta/estrecho/estrecha/justo/justa, apretar+, apretado, apretada, ajustado, ajustada
   tooBig: (too/very/bit/little/are/is/so) big/large/long/wide, loose, baggy | (muy/demasiado/poco/algo/queda/quedan/quedaron/quedó/son/están/está/es/van) grande/largo/larga/ancho/ancha, flojo, holgado
   badFit: not/no fit, wrong size, not my size, size is wrong, than the other, different sizes, they are [a] [size] <number:30-48>, uncomfortable, not comfortable, hurt+, killing me/my, blister | me [están] destrozar+/matar+, justísimo, no me queda/quedan/vale/valen/cabe/caben/entran/sirven/van, no es mi talla, talla equivocada/incorrecta, que el otro, son [un/el] <number:30-48>, rozan, ampolla, incómodo, incómoda, no son cómodos, me duele/duelen/lastiman, hace/hacen daño
   defect: >-
@@ -104,7 +104,7 @@ reactions:
   - { match: <tooSmall> | <tooSmall>, if: "mission=new_clothes, item, no smallTalk, no step=size", say: I'll bring you the next size up. | Le traigo una talla más. }
   - { match: <tooBig> | <tooBig>, if: "mission=new_clothes, item, no smallTalk, no step=size/fit", say: I'll bring you the next size down. | Le traigo una talla menos. }
   - { match: <badFit> | <badFit>, unless: if | si no, if: "mission=new_clothes, item, no smallTalk", say: I'll bring you another size. | Le traigo otra talla. }
-  - { match: <disliked> | <disliked>, unless: if | si no, if: "no mission=returns, no smallTalk, no step=recipient/interests/budget/item", say: "No problem, I can show you something different. | No pasa nada, le enseño algo distinto." }
+  - { match: <disliked> | <disliked>, unless: if | si no, if: "no mission=returns, no smallTalk, no step=recipient/interests/budget/item/color", say: "No problem, I can show you something different. | No pasa nada, le enseño algo distinto." }
   - { match: <defect> | <defect>, if: no smallTalk, say: "Oh, I'm sorry. I'll get you a new one. | Vaya, perdone. Se lo cambio ahora mismo." }
   - match: <askRefund> | <askRefund>, devolver+ <askRefund>
     if: mission=returns, no refunded, turn=statement/question/request
@@ -159,7 +159,7 @@ reactions:
     if: goal=return, no refunded
     say: Of course, I'll refund you {item.price}. | Claro, le devuelvo {item.price}.
     set: refunded, no exchanged
-  - match: <very> cheap/simple/boring, more special | <very> barato/simple/sencillo/aburrido, más especial, se [me] queda [un poco] corto, poca cosa
+  - match: <very> cheap/simple/boring/childish/impersonal/ordinary, more special | <very> barato/simple/sencillo/aburrido/infantil/soso/típico, más especial, se [me] queda [un poco] corto, poca cosa
     if: step=offerIdea/offerScarf/offerItem
     say: For something more special, we have watches, necklaces and perfumes. | Para algo más especial tenemos relojes, collares y perfumes.
     wait: true

@@ -36,7 +36,8 @@ steps:
     hint: Size forty, please. | La talla cuarenta, por favor.
     slot: size
     replies:
-      - { if: "answer=unsure, no new=size", say: "No problem, I'll bring you two sizes. | No pasa nada, le traigo dos tallas." }
+      - { if: "answer=unsure, no new=size", say: &twoSizes "No problem, I'll bring you two sizes. | No pasa nada, le traigo dos tallas." }
+      - { match: "depends, between, not know/sure | depende, entre, no [lo] sé", if: no new=size, say: *twoSizes }
   color:
     if: item=worn
     ask:
@@ -46,6 +47,9 @@ steps:
     hint: Blue, please. | Azul, por favor.
     slot: color
     replies:
+      - match: (not/except/but/nor/hate) [like/want] <color>, bright, light, pastel, colorful | (no/menos/ni/salvo/odio/nada de) [me gusta/sea] [el/en] <color>, alegre, claro $, vivo, pastel
+        if: no new=color
+        say: I'll bring you a few colors to choose from. | Le traigo varios colores para que elija.
       - match: any, whatever, not care/mind/matter, dark | cualquiera, da igual, no [me] importa, oscuro
         if: no new=color
         say: &suggestNavy Navy blue goes with everything. | El azul marino combina con todo.
