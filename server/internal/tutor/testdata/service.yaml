@@ -24,7 +24,7 @@ conversations:
       - { say: here you are }
       - { say: no bags }
       - { say: window }
-      - { say: yes please, expect: [ask me] }
+      - { say: yes please, expect: [tell me] }
   - name: does not invite a question that follows the yes
     mission: airport.check_in
     language: es
@@ -33,4 +33,12 @@ conversations:
       - { say: aquí tiene }
       - { say: no llevo maletas }
       - { say: ventanilla }
-      - { say: sí reparten mantas durante el trayecto, reject: [pregúnteme] }
+      - { say: sí reparten mantas durante el trayecto, reject: [dígame] }
+  - name: only answers a goal question that follows a yes
+    mission: shop.new_clothes
+    language: es
+    turns:
+      - { say: una bufanda }
+      - { say: puedo probarla }
+      - { say: sí }
+      - { say: "Sí. ¿Cuánto cuesta?", expect: [20 euros], reject: [dígame, comprobarlo] }

@@ -105,8 +105,6 @@ missions:
           BC: Which gate does the flight leave from? | ¿De qué puerta sale el vuelo?
         when:
           - match: <askGate>, <whatTime> & board+ | <askGate>, <whatTime> & (embarque/embarcar+/abordar+/abordaje)
-        replies:
-          - { match: <bareYes> | <bareYes>, if: wordCount<4, say: "Of course, ask me. | Claro, pregúnteme.", stay: true, wait: true }
         ifNo: { say: "You still need your gate number. Just ask me for it. | Aún le falta el número de puerta. Pregúntemelo.", wait: true }
 
   - id: missed_connection
@@ -157,8 +155,6 @@ missions:
             unless: <missedNext> | <missedNext>
           - if: new=newFlight
         set: offered
-        replies:
-          - { match: <bareYes> | <bareYes>, if: wordCount<4, say: "Of course, ask me. | Claro, pregúnteme.", stay: true, wait: true }
       - id: voucher
         title: Ask for a meal or a hotel | Pide una comida o un hotel
         ask:
@@ -245,8 +241,6 @@ missions:
           - { if: turn=question/request, match: <askDelivery> | <askDelivery>, unless: "close, open, bus, train | cierran, abren, autobús, tren" }
           - match: <want> it [back] (today/tomorrow/soon/by), please send/deliver | la necesito hoy/mañana/para, envíenla, mándenla
         say: It arrives tomorrow morning. We'll bring it to your address before noon, for free. | Llega mañana por la mañana. Se la llevamos gratis a su dirección antes del mediodía.
-        replies:
-          - { match: <bareYes> | <bareYes>, if: wordCount<4, say: "Of course, ask me. | Claro, pregúnteme.", stay: true, wait: true }
         ifNo: { say: "I haven't told you when it arrives. Just ask me. | No le he dicho cuándo llega. Pregúntemelo.", wait: true }
         pushback:
           ask: It lands tomorrow, but our couriers are swamped until Friday. Could you pick it up yourself? | Llega mañana, pero los mensajeros están desbordados hasta el viernes. ¿Podría venir usted a recogerla?

@@ -40,6 +40,9 @@ reactions:
   - match: (key/laptop/document/passport/money/jewelry/camera/charger) ... (inside/in it/in there/in the <bag>) | (llave/portátil/documento/pasaporte/dinero/joya/cámara/cargador) ... (dentro/en la <bag>)
     if: mission=lost_luggage, turn=statement/question
     say: Then I'm marking it as urgent. | Entonces la marco como urgente.
+  - match: guitar, violin, cello, bike, bicycle, skis, surfboard, golf clubs | guitarra, violín, bici, bicicleta, esquís, tabla de surf
+    if: mission=check_in, no smallTalk, turn=statement
+    say: Instruments and sports equipment go to desk number one. | Los instrumentos y el material deportivo se facturan en el mostrador uno.
   - match: <number:5-23> kilo/kg/kilogram | <number:5-23> kilo
     if: mission=check_in, turn=statement/question
     say: That's fine. The limit for a suitcase is twenty-three kilos. | Está bien. El límite por maleta es de veintitrés kilos.
@@ -110,6 +113,7 @@ reactions:
     say: I know it's a long wait, and I'm sorry. | Sé que es mucha espera, y lo siento.
   - match: <hungry> | <hungry>
     if: mission=missed_connection, no band=C
+    unless: voucher, meal, food, dinner, something to eat | un/el vale, cupón, bono, comida, cena, comer, cenar
     say: Here is a voucher for twenty euros, for any restaurant in the terminal. | Tome un vale de veinte euros para cualquier restaurante de la terminal.
 
   # Lost luggage
@@ -155,23 +159,4 @@ reactions:
   - match: i [have] found it | ya lo/la encontré/tengo, lo/la he encontrado
     if: no mission=lost_luggage
     say: What a relief! Thank you. | ¡Qué alivio! Gracias.
-    stay: true
-
-fallbackReactions:
-  - match: <askGate> | <askGate>
-    if: mission=check_in, no smallTalk
-    say: Your gate is number twenty-two. | Su puerta es la veintidós.
-  - match: <askCare> | <askCare>
-    if: mission=missed_connection, no smallTalk, no band=C
-    say: Here are your vouchers for dinner and the airport hotel. | Aquí tiene los vales para la cena y el hotel del aeropuerto.
-  - match: vacation, holiday, honeymoon, visit+ | vacaciones, luna de miel, visitar
-    if: mission=check_in
-    say: What a nice reason to travel! | ¡Qué buen motivo para viajar!
-  - match: <want> <a>/another/more/my/it | <want> <a>/otro/otra/más/mi/que
-    if: no smallTalk
-    say: I'll see what I can do. | Veré qué puedo hacer.
-  # After "Any questions?", the words that follow a yes are a question or a request.
-  - if: step=gate/delivery/lastRequest, answer=yes, wordCount>3
-    unless: thanks, thank you | gracias
-    say: Let me check that for you. | Déjeme comprobarlo.
     stay: true

@@ -47,7 +47,7 @@ lists:
     - { id: cabin, say: hand luggage | equipaje de mano, match: "only/just [have] [a/my/one/this] [small] (backpack/carry on/hand luggage/hand baggage/cabin bag/handbag) | solo/solamente [tengo/llevo] [un/una/mi/esta/el] (mochila/equipaje de mano/maleta de mano/bolso)", short: "carry on, hand luggage, backpack | de mano, mochila" }
     - { id: one, say: one bag | una maleta, match: "a/one/this [<adjective>] bag/suitcase/luggage/baggage | una/un/esta/1 maleta/valija/equipaje", short: "one $ | una/uno $", tags: [checked] }
     - { id: two, say: two bags | dos maletas, match: "one big/large [one] and one small | una grande y una/otra pequeña", tags: [checked, several] }
-    - { id: several, say: "{number} bags | {number} maletas", match: "<number:2-9> [<adjective>] bag/suitcase/luggage/baggage | <number:2-9> maleta/valija/equipaje", short: "<number:2-9> $, ^ [yes] <number:2-4> | <number:2-9> $, ^ [sí] <number:2-4>", tags: [checked] }
+    - { id: several, say: "{number} bags | {number} maletas", match: "<number:2-9> [<adjective>] bag/suitcase/luggage/baggage/piece/case | <number:2-9> maleta/valija/equipaje", short: "<number:2-9> $, ^ [yes] <number:2-4> | <number:2-9> $, ^ [sí] <number:2-4>", tags: [checked] }
   # Colors and sizes agree with "la maleta".
   color:
     - { say: black | negra, also: "- | negro" }
@@ -183,6 +183,4 @@ steps:
       - Do you need anything else? | ¿Necesita alguna otra cosa?
     hint: No, that's all, thank you. | No, eso es todo, gracias.
     answeredBy: that is all/everything, nothing else | es todo, nada más
-    replies:
-      - { match: <bareYes> | <bareYes>, if: wordCount<4, say: "Of course, tell me. | Claro, dígame.", stay: true, wait: true }
     ifNo: Very good. | Muy bien.

@@ -97,8 +97,6 @@ missions:
         when:
           - match: <howMuch>, <askBill> | <howMuch>, <askBill>
             unless: how much sugar/milk/caffeine/time/longer | -
-        replies:
-          - { match: <bareYes> | <bareYes>, if: wordCount<4, say: "Of course, tell me. | Claro, dígame.", stay: true, wait: true }
         ifNo: { say: "Then there's only the payment left. Just ask me how much it is. | Entonces solo falta pagar. Pregúnteme cuánto es.", wait: true }
 
   - id: wrong_order
@@ -185,8 +183,6 @@ missions:
           BC: Could you bring me the bill, please? | ¿Me trae la cuenta, por favor?
         when:
           - match: <askBill>, <howMuch> [is] (it/that/everything/the total/do i owe) | <askBill>, <howMuch> [todo/en total] $
-        replies:
-          - { match: <bareYes> | <bareYes>, if: wordCount<4, say: "Of course. What shall I bring you? | Claro. ¿Qué le traigo?", stay: true, wait: true }
         ifNo: { say: "Very well. Ask me for the bill when you're ready. | Muy bien. Pídame la cuenta cuando quiera.", wait: true }
 
   - id: lunch_for_three
@@ -280,4 +276,4 @@ missions:
             if: no new=food
             say: Great, tell me. | Estupendo, díganme.
             wait: true
-        ifYes: { say: "Great, tell me. | Estupendo, díganme.", wait: true }
+          - { if: "answer=yes, wordCount<5, no new=food", say: "Great, tell me. | Estupendo, díganme.", wait: true }

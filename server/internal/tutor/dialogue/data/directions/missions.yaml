@@ -89,8 +89,6 @@ missions:
           BC: How long does it take on foot? | ¿Cuánto se tarda a pie?
         when:
           - { match: <askDistance> | <askDistance>, unless: "have you | lleva, vive" }
-        replies:
-          - { match: <bareYes> | <bareYes>, if: wordCount<4, say: "Of course, ask me. | Claro, pregúnteme.", stay: true, wait: true }
         ifNo: { say: "I haven't told you how far it is. Just ask me. | No le he dicho si está lejos. Pregúntemelo.", wait: true }
         pushback:
           if: place=left/right
@@ -163,8 +161,6 @@ missions:
         when:
           - { if: turn=question/request, match: <askDeparture> | <askDeparture> }
           - match: platform, what time | andén, qué hora
-        replies:
-          - { match: <bareYes> | <bareYes>, if: wordCount<4, say: "Of course, ask me. | Claro, pregúnteme.", stay: true, wait: true }
         ifNo: { say: "You still need the time and the platform. Just ask me. | Aún le faltan la hora y el andén. Pregúntemelo.", wait: true }
 
   - id: wrong_bus
@@ -215,8 +211,6 @@ missions:
             match: get+/go+ back, way back, get+ there/to, best way/bet, which, right bus, (<want>/where/to) ... <place> | volver, llegar, cuál, mejor forma/manera, (<want>/dónde/a/para) ... <place>
             unless: taxi, walk, far, how long, you go/going, <ticket> | taxi, andando, a pie, lejos, cuánto, usted, <ticket>
         say: For {place}, take number four, across the street, and get off at the sixth stop. | Para ir a {place}, tome el cuatro, al otro lado de la calle, y bájese en la sexta parada.
-        replies:
-          - { match: <bareYes> | <bareYes>, if: wordCount<4, say: "Of course, ask me. | Claro, pregúnteme.", stay: true, wait: true }
       - id: fare
         title: Ask about the ticket | Pregunta por el billete
         ask:
@@ -230,8 +224,6 @@ missions:
         when:
           - match: <askFare> | <askFare>
             unless: taxi, <place>, how much time/longer | taxi, entrada, entrar
-        replies:
-          - { match: <bareYes> | <bareYes>, if: wordCount<4, say: "Of course, ask me. | Claro, pregúnteme.", stay: true, wait: true }
         ifNo: { say: "You may not need to pay again. Ask me about your ticket. | Quizá no tenga que pagar otra vez. Pregúnteme por su billete.", wait: true }
         pushback:
           ask: A new ticket is two euros, because yours ran out five minutes ago. Do you have the exact change? | Un billete nuevo son dos euros, porque el suyo caducó hace cinco minutos. ¿Lleva el importe justo?

@@ -111,20 +111,3 @@ reactions:
   - match: have a/an tour/meeting/appointment/reservation/class | tengo un/una tour/visita/reunión/cita/reserva/clase
     if: no smallTalk
     say: Don't worry, you should get there in time. | No se preocupe, debería llegar a tiempo.
-
-fallbackReactions:
-  - match: <askFare> | <askFare>
-    if: mission=wrong_bus, no smallTalk
-    say: Your ticket is valid for an hour, so you don't pay again. | Su billete vale durante una hora, así que no paga otra vez.
-  - match: <askDistance> | <askDistance>
-    if: mission=find_the_way, no smallTalk
-    say: It's about {place.walk} on foot. | Está a unos {place.walk} a pie.
-  - match: <askRoute> | <askRoute>
-    if: mission=find_the_way, no smallTalk
-    say: I know it well. Go straight and turn left at the traffic light. | Lo conozco bien. Siga recto y gire a la izquierda en el semáforo.
-    set: place=unlisted
-  # After "Any questions?", the words that follow a yes are a question or a request.
-  - if: step=distance/departure/line/fare/lastRequest, answer=yes, wordCount>3
-    unless: thanks, thank you | gracias
-    say: Let me check that for you. | Déjeme comprobarlo.
-    stay: true

@@ -88,7 +88,7 @@ answers:
     say: The elevator is on your right, next to the stairs. | El ascensor está a su derecha, junto a la escalera.
   - match: <whereIs> & toilet/restroom/bathroom, use the toilet/restroom/bathroom | <whereIs> & baño/aseo/servicios, usar el baño
     say: The restrooms are behind the elevator. | Los aseos están detrás del ascensor.
-  - match: laundry, wash+ ... clothes, dry cleaning, washing machine | lavandería, lavar ... ropa, lavadora, tintorería
+  - match: laundry, wash+ ... clothes/shirt, clothes/shirt/suit/coat/dress ... washed/pressed/ironed/cleaned, dry cleaning, washing machine | lavandería, lavar/planchar/plancharme ... ropa/camisa/traje/vestido, lavadora, tintorería
     say: Leave your laundry with us before ten, and it's back the same day. | Déjenos la ropa antes de las diez y la tendrá limpia el mismo día.
   - match: wheelchair, accessible, disabled | silla de ruedas, accesible, adaptada
     say: The whole hotel is accessible by wheelchair. | Todo el hotel es accesible en silla de ruedas.
@@ -187,6 +187,7 @@ answers:
     say: We clean the rooms every day between ten and two. | Limpiamos las habitaciones todos los días entre las diez y las dos.
   - match: fix, fixed, repair, repaired, send someone/somebody, someone/somebody come/look/check, technician, plumber | arreglar+, arreglarlo, arreglarla, reparar+, mandar/enviar [a] alguien, técnico, fontanero, plomero
     if: mission=room_problem
+    unless: <coldWater>, <broken> | <coldWater>, <broken>
     say: The technician will go up as soon as he arrives, at around ten. | El técnico subirá en cuanto llegue, sobre las diez.
   - match: how long [will/does] [it/that] [take] $ | cuánto [tiempo] [va a/van a] tardar/tarda/tardan/tardará $
     if: mission=room_problem
@@ -266,7 +267,7 @@ answers:
     say: Of course, my colleague Pablo will carry your luggage. | Claro, mi compañero Pablo le lleva el equipaje.
   - match: wake & <time> | (despertar+/despertarme/despertador) & <time>
     say: Of course, we'll wake you {time}. | Claro, le despertamos {time}.
-  - match: wake, alarm | despertar+, despertarme, despertador
+  - match: wake, alarm, morning call | despertar+, despertarme, despertador
     say: Of course, we can wake you. | Claro, podemos despertarle.
     then: wakeTime
   - match: manager, supervisor, your boss, complaint form | gerente, director, directora, encargado, responsable, su jefe, hoja de reclamaciones
@@ -281,126 +282,3 @@ answers:
     if: wordCount<9
     say: Of course. What do you need? | Claro. ¿Qué necesita?
     wait: true
-
-  # Around town
-  - match: (walk/walking/foot) & center/centre/downtown/town | (andando/caminando/caminar/pie) & centro/casco
-    say: The center is only ten minutes away on foot. | El centro está a solo diez minutos a pie.
-  - match: <howMuch> & <destination> | <howMuch> & <destination>
-    say: A taxi to {destination} is about {destination.price}. | Un taxi hasta {destination} cuesta unos {destination.price}.
-  - match: <howMuch> & taxi/cab | <howMuch> & taxi
-    say: A taxi is about thirty euros to the airport, and ten in town. | El taxi cuesta unos treinta euros al aeropuerto, y diez por la ciudad.
-  - match: <howLong> & <destination> | <howLong> & <destination>
-    say: &ride It's about {destination.ride} to {destination} by taxi. | Hasta {destination} son unos {destination.ride} en taxi.
-    set: destination={destination}
-  - { match: "how long, how much time | cuánto [tiempo] [se] tarda", if: taxi, say: *ride }
-  - match: (when/how long/where) & taxi/cab | (cuándo/cuánto tarda/dónde) & taxi
-    say: Taxis come to our door in about five minutes. | Los taxis llegan a nuestra puerta en unos cinco minutos.
-  - match: shuttle, transfer | traslado, lanzadera
-    say: We have no shuttle, but a taxi to the airport is thirty euros. | No tenemos traslados, pero un taxi al aeropuerto cuesta treinta euros.
-    then: offerTaxi
-  - match: (<whereIs>/how/get/go/way/bus/train) & <destination>, ^ [and] [to] [the] <destination> $ | (<whereIs>/cómo/ir/llegar/autobús/tren) & <destination>, ^ [y] [a] [el/la] <destination> $
-    if: turn=question/request
-    unless: <askTaxi>, like the | <askTaxi>, gusta
-    say: Bus number five goes to {destination}. By taxi it's about {destination.ride}. | El autobús cinco va a {destination}. En taxi son unos {destination.ride}.
-    set: destination={destination}
-    then: offerTaxi
-  - match: subway, metro, bus, public transport | metro, autobús, bus, transporte público, parada
-    say: The bus stops at the door, and the subway is two minutes away on foot. | El autobús para en la puerta, y el metro está a dos minutos a pie.
-  - match: rent/hire ... car/bike/bicycle, car/bike rental, <haveYou> [<a>] bike/bicycle | <haveYou> bici/bicicleta, alquilar/rentar/alquiler ... coche/carro/auto/bici/bicicleta
-    say: There's a place next door that rents cars and bikes. | Aquí al lado alquilan coches y bicicletas.
-  - match: map | mapa, plano
-    say: Here is a map. The hotel is right here. | Aquí tiene un mapa. El hotel está justo aquí.
-  - match: what ... see/visit, (what to/things to/what can i/what can we) do, places to, sights, sightseeing, attraction, recommend, museum, cathedral | qué ... ver/visitar, qué [se] puedo/puede/podemos hacer, lugares, sitios, recomendar+, museo, catedral
-    if: no step=problem/move/charge/roomType
-    unless: movie, book, music, series | película, libro, música, serie
-    say: Don't miss the cathedral and the art museum. Both are a ten-minute walk away. | No se pierda la catedral y el museo de arte. Están a diez minutos a pie.
-  - match: tour, excursion, guide, tickets | excursión, tour, visita guiada, guía, entradas
-    say: A guided tour leaves from here every day at ten. I can book it for you. | Todos los días sale de aquí una visita guiada a las diez. Se la puedo reservar.
-  - match: pharmacy, drugstore, aspirin, painkiller, paracetamol, ibuprofen, something for [a/my] headache | farmacia, aspirina, paracetamol, ibuprofeno, algo para el dolor
-    say: There's a pharmacy on the corner, open all night. | Hay una farmacia en la esquina, abierta toda la noche.
-  - match: shop/store/supermarket & open/close/hours | tienda/supermercado & abre/abren/abierto/cierra/cierran/horario
-    say: Most shops are open from ten to nine. | Casi todas las tiendas abren de diez a nueve.
-  - match: "[where ...] [buy] souvenir/gift/present/postcard/stamp | [dónde ...] [comprar] recuerdo/regalo/postal/sello"
-    if: no smallTalk
-    say: The shop across the street has souvenirs, postcards and stamps. | En la tienda de enfrente hay recuerdos, postales y sellos.
-  - match: to run/jog, go running/jogging, for a run/walk, a park | correr, pasear, dar un paseo, un parque
-    if: turn=question/request, no smallTalk
-    say: There's a lovely park by the river, five minutes away. | Hay un parque precioso junto al río, a cinco minutos.
-  - match: event, concert, festival, anything on/happening | evento, concierto, festival, espectáculo
-    if: turn=question
-    say: There's a free concert in the main square every weekend. | Todos los fines de semana hay un concierto gratis en la plaza Mayor.
-  - match: hotel [<very>] full/busy, many guests, fully booked | hotel [está] lleno/completo, lleno/completo el hotel, muchos huéspedes/clientes
-    say: We're quite full this week. | Esta semana estamos casi completos.
-  - match: supermarket, shop, store, shopping, where ... buy | supermercado, tienda, compras, dónde ... comprar
-    say: There's a supermarket and several shops on this street. | En esta calle hay un supermercado y varias tiendas.
-  - match: safe to/at/here/around, area/neighborhood safe, dangerous | zona/barrio [es] segura/seguro, es seguro/segura, peligroso
-    say: It's a very safe area, even at night. | Es una zona muy segura, incluso de noche.
-  - match: weather, rain, forecast | qué tiempo, clima, llover, lloverá
-    if: turn=question
-    say: The forecast says it will be sunny all week. | Dicen que hará sol toda la semana.
-  - match: your/the/hotel address | la/su dirección
-    say: We're at number eight, Calle Mayor. Here is our card. | Estamos en la calle Mayor, número ocho. Tome nuestra tarjeta.
-  - match: how many rooms/stars, how old is the/this hotel/building | cuántas habitaciones/estrellas, hotel/edificio [es] [muy] antiguo, de qué año/siglo
-    say: We're a three-star hotel with forty rooms, in a century-old building. | Somos un hotel de tres estrellas con cuarenta habitaciones, en un edificio centenario.
-  - match: is this the [right] (front desk/reception/hotel), is this hotel mirador, are you the receptionist | es [esta/este/aquí] la/el recepción/hotel, es usted la recepcionista
-    say: Yes, this is the front desk of the Hotel Mirador. | Sí, esta es la recepción del Hotel Mirador.
-  - match: see/show ... room first, <canI> see (the room/it first) | <canI> ver la/el habitación/cuarto, <canI> verla, enseñarme/mostrarme la/el habitación/cuarto
-    say: Of course. Pablo will show you the room. | Claro. Pablo le enseña la habitación.
-  - match: how big/large, is the/my room big/small/large, is it big/bigger/smaller, same size, size of, what kind of bed/room, room have a ... bed | habitación/cuarto es grande, es grande la habitación, ^ es [más] grande $, cuántos metros, cómo es la/el habitación/cuarto, qué tipo de cama/habitación
-    say: It's about twenty-five square meters, with a big bed and a desk. | Tiene unos veinticinco metros cuadrados, con cama grande y escritorio.
-  - match: visitor, bring/invite a friend/guest, friend ... (come up/visit me/stay) | recibir visitas, invitar, traer [a] un amigo
-    say: Visitors are welcome until eleven at night. | Puede recibir visitas hasta las once de la noche.
-  - match: a/the/this/any form, (i/to) sign, fill in/out | formulario, firmar, firmo, rellenar, llenar
-    say: I only need your signature here. | Solo necesito su firma aquí.
-  - match: passport back, why ... passport, keep my passport | devuelve/devolver ... pasaporte, por/para qué ... pasaporte
-    say: The law requires us to register it. Here is your passport back. | La ley nos obliga a registrarlo. Aquí le devuelvo su pasaporte.
-  - match: (leave/give) a tip, i/to tip, tipping | propina
-    say: Tips aren't expected here, but they're always appreciated. | Aquí la propina no es obligatoria, pero siempre se agradece.
-  - match: nightlife, nightclub, go out, flamenco, dancing | vida nocturna, discoteca, salir de noche/fiesta, flamenco, bailar
-    if: no smallTalk
-    say: The streets by the river are full of bars with live music. | Las calles junto al río están llenas de bares con música en directo.
-  - match: museum/cathedral & open/close/hours | museo/catedral & abre/abierto/abierta/cierra/horario
-    say: It's open every day, from ten until eight. | Abre todos los días, de diez a ocho.
-  - match: wine, beer, snack | vino tinto/blanco, de vino, cerveza
-    if: no smallTalk, no step=charge
-    say: Our bar can serve you that, and there's a supermarket on this street. | Se lo pueden servir en nuestro bar, y en esta calle hay un supermercado.
-  - match: (leave/return/give back/do with) ... key | (dejo/dejar/devuelvo/devolver/hago con) ... llave
-    say: You can leave the key here with me. | Puede dejarme la llave aquí.
-  - match: is it/that clean/better/okay, does ... work, have hot water | está limpia/limpio, es mejor, funciona [bien] todo/la/el, tiene agua caliente
-    if: goal=move, no smallTalk
-    say: I checked room thirty myself this morning, and everything works. | Yo misma he revisado la treinta esta mañana, y todo funciona.
-  - match: why, what happened, how is/can/could this/that/it, is it/this/that normal, always ... noisy/like, every night | por qué, qué [ha] pasó/pasado/pasa, cómo (es posible/puede ser), es normal, siempre ... ruido/así, todas las noches
-    if: mission=room_problem, no smallTalk, turn=question
-    say: It isn't normal. The boiler broke down, and there's a festival in the street this week. | No es lo normal. Se ha averiado la caldera, y esta semana hay fiestas en la calle.
-  - match: why, what happened, how did/can/could this/that/it, who ... drank/took/used, happen+ often | por qué, qué [ha] pasó/pasado, cómo (es posible/puede ser/ha pasado), pasa (mucho/a menudo)
-    if: corrected, no smallTalk, turn=question
-    say: The charge belonged to another room. It rarely happens, and I'm sorry. | El cargo era de otra habitación. Casi nunca pasa, y lo siento.
-  - match: how many nights, what does ... include, what is included, two hundred for | cuántas noches, qué incluye
-    if: mission=check_out
-    say: The two hundred euros cover your whole stay, with breakfast and taxes. | Los doscientos euros cubren toda su estancia, con desayuno e impuestos.
-  - match: (book/reserve/reservation/come back/same room) & (next/again/summer/year) | (reservar/reserva/volver/misma habitación) & (próximo/próxima/que viene/verano/otra vez)
-    if: mission=check_out
-    say: We'd love to have you back. Write to us, and we'll give you the best price. | Nos encantará que vuelva. Escríbanos y le daremos el mejor precio.
-
-fallbackAnswers:
-  - match: do, happen, else, way, alternative, help | hacer+, pasar+, alternativa, manera, forma, ayudar
-    if: step=move
-    say: We have other rooms free. | Tenemos otras habitaciones libres.
-  - match: <haveYou> | <haveYou>
-    if: no smallTalk
-    say: I'm not sure we have that, but I'll find out for you. | No sé si tenemos, pero se lo averiguo.
-  - match: <canYou> | <canYou>
-    if: no smallTalk
-    unless: tell, explain, recommend | decir, decirme, explicar, explicarme, recomendar, recomendarme
-    say: Of course, I'll take care of it. | Claro, yo me encargo.
-  - match: <canI> | <canI>
-    if: no smallTalk
-    say: That should be no problem. | No creo que haya problema.
-  - match: <whereIs>, how ... get/go to, near/around here, nearby | <whereIs>, cómo ... ir/llegar, cerca de aquí, por aquí
-    if: no smallTalk
-    say: I'll look it up and mark it on a map for you. | Ahora lo busco y se lo marco en un plano.
-  - if: no smallTalk
-    unless: you, your | usted, tú, te, su, le gusta
-    say:
-      - I'm not sure, but I'll find out and let you know. | No estoy segura, pero lo averiguo y le aviso.
-      - Let me ask my colleague about that. | Déjeme preguntárselo a mi compañero.

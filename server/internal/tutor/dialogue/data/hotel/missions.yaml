@@ -88,8 +88,6 @@ missions:
           C: Could you tell me when breakfast is served? | ¿Podría decirme a qué hora se sirve el desayuno?
         when:
           - match: <breakfast> | <breakfast>
-        replies:
-          - { match: <bareYes> | <bareYes>, if: wordCount<4, say: "Of course, ask me. | Claro, pregúnteme.", stay: true, wait: true }
         ifNo: { say: "Very well. Most guests ask me about breakfast, so feel free. | Muy bien. Casi todos me preguntan por el desayuno, así que adelante.", wait: true }
         pushback:
           ask: Breakfast is from seven to half past ten, but your rate doesn't seem to cover it. Shall I add it for twelve euros a day? | El desayuno es de siete a diez y media, pero su tarifa no parece incluirlo. ¿Se lo añado por doce euros al día?
@@ -193,7 +191,6 @@ missions:
           - { if: step=supplies, match: "water, coffee, tea, <lacking> <supply> | agua, café, <lacking> <supply>", unless: "hot, cold | caliente, fría" }
         replies:
           - { match: "water, coffee, tea | agua, café", unless: "hot, cold | caliente, fría", if: no new=supply, say: "Of course, room service will bring it up. | Claro, se lo sube el servicio de habitaciones." }
-          - { match: <bareYes> | <bareYes>, if: wordCount<4, say: "Of course. What do you need? | Claro. ¿Qué necesita?", stay: true, wait: true }
         ifNo: Very well. If you need towels or a pillow, just ask. | Muy bien. Si necesita toallas o una almohada, pídamelo.
 
   - id: check_out
@@ -268,6 +265,4 @@ missions:
           - match: <askTaxi> | <askTaxi>
           - if: step=offerTaxi, answer=yes
           - { if: step=taxi/offerTaxi, match: <orderOne> | <orderOne> }
-        replies:
-          - { match: <bareYes> | <bareYes>, if: wordCount<4, say: "Of course. What do you need? | Claro. ¿Qué necesita?", stay: true, wait: true }
         ifNo: { say: "Very well. If you change your mind, just ask me for a taxi. | Muy bien. Si cambia de idea, pídame un taxi.", wait: true }

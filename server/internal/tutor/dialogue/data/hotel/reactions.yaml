@@ -21,7 +21,7 @@ classes:
   praise: >-
     hotel/room/stay/everything/view/staff/lobby is/was/looks/were [<very>] beautiful/nice/lovely/great/perfect/wonderful/excellent/amazing, beautiful/nice/lovely/great/wonderful hotel/stay/place/lobby, love/loved/enjoyed the/this/my/our hotel/stay
     | hotel/habitación/estancia/todo/vista (es/fue/estuvo/ha sido/ha estado) [<very>] bonito/bonita/precioso/preciosa/genial/perfecto/excelente, bonito/lindo hotel, hotel tan/más bonito, me encanta/encantó/gusta el/este hotel
-  departure: flight, plane, my/our train | vuelo, avión, mi/nuestro tren
+  departureTime: (flight/plane/train) [is/leaves/goes/departs/takes off] <time> | (vuelo/avión/tren) [es/sale/despega] <time>
   prepaid: already paid, paid (online/already/in advance), prepaid | ya [lo/la] (pagué/he pagado/está pagado/está pagada), pagué por internet/adelantado
 
 news:
@@ -134,6 +134,7 @@ reactions:
     say: I'm sorry about {fixture}. I'll tell the technician. | Siento lo de {fixture}. Aviso al técnico.
   - match: <noise> | <noise>
     if: no smallTalk, no mission=check_in, no goal=move, no step=stayOpinion
+    unless: <coldWater> | <coldWater>
     say: I'm sorry that you couldn't rest. That side of the hotel can be noisy. | Siento que no haya podido descansar. Ese lado del hotel puede ser ruidoso.
   - match: <dirty> | <dirty>
     if: no smallTalk
@@ -198,7 +199,7 @@ reactions:
   # Paying and leaving
   - match: <askTaxi> & <destination> & <time> | <askTaxi> & <destination> & <time>
     if: turn=statement/question/request
-    unless: <departure> | <departure>
+    unless: <departureTime> | <departureTime>
     say: Of course, a taxi to {destination} {time}. | Claro, un taxi a {destination} {time}.
     set: taxi, destination={destination}, pickup={time}
   - match: <askTaxi> & <destination> | <askTaxi> & <destination>
@@ -253,18 +254,3 @@ reactions:
   - match: here is/are my/the [room] key | aquí tiene/está/están la/mi llave
     if: goal=leave
     say: Thank you for the key. | Gracias por la llave.
-
-fallbackReactions:
-  - match: <breakfast> | <breakfast>
-    if: no smallTalk, no mission=check_out
-    unless: where, <whatTime> | dónde, <whatTime>
-    say: Breakfast is included, from seven to half past ten. | El desayuno está incluido, de siete a diez y media.
-  - match: <want> <a>/another/more | <want> <a>/otro/otra/más
-    if: no smallTalk
-    unless: <breakfast> | <breakfast>
-    say: I'll see what I can do. | Veré qué puedo hacer.
-  # After "Any questions?", the words that follow a yes are a question or a request.
-  - if: step=breakfast/supplies/taxi/lastRequest, answer=yes, wordCount>3
-    unless: thanks, thank you | gracias
-    say: Let me check that for you. | Déjeme comprobarlo.
-    stay: true

@@ -23,13 +23,13 @@ slots:
     many: true
     cue: (<want>/<canI>/<canYou>/bring/send) ... <supply>, more/extra/another/clean/fresh/new <supply> | (<want>/<canI>/<canYou>/traer+/subir+/mandar+/enviar+/da) ... <supply>, más/otro/otra <supply>, <supply> más/extra/limpia
   - name: payment
-    cue: pay+/charge ... <payment>, by/with/in [a/my] <payment>, here is my <payment>, ^ <payment> $ | pagar+ ... <payment>, con/en <payment>, ^ <payment> $
+    cue: pay+/charge/put ... <payment>, by/with/in [a/my] <payment>, here is my <payment>, ^ <payment> $ | pagar+ ... <payment>, con/en <payment>, ^ <payment> $
   - name: destination
     cue: taxi/cab ... <destination> | taxi ... <destination>
   - name: pickup
     list: time
     cue: taxi/cab ... <time> | taxi ... <time>
-    except: <departure> ... <time> | <departure> ... <time>
+    except: <departureTime> | <departureTime>
 
 lists:
   room:
@@ -263,6 +263,4 @@ steps:
       - Do you need anything else? | ¿Necesita alguna otra cosa?
     hint: No, that's all, thank you. | No, eso es todo, gracias.
     answeredBy: that is all/everything, nothing else | es todo, nada más
-    replies:
-      - { match: <bareYes> | <bareYes>, if: wordCount<4, say: "Of course, tell me. | Claro, dígame.", stay: true, wait: true }
     ifNo: Very good. | Muy bien.

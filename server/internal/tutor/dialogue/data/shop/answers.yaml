@@ -7,7 +7,7 @@ classes:
     birthday/greeting/little/small card, add/write/include a card/note/message, card to write
     | tarjeta de cumpleaños/felicitación, tarjetita, poner/escribir/añadir una tarjeta/nota, tarjeta para escribir, dedicatoria
   askAlteration: alter, altered, alteration, shorten, shortened, tailor, hem, repair, fix, take it in/up | arreglo, arreglar+, arreglarlo, arreglarla, acortar+, acortarlo, el bajo, reparar
-  askAdvice: recommend, recommendation, suggest, suggestion, idea, most popular, best seller, what should i buy/get/wear, what would you buy/get/choose | qué compraría/elegiría/regalaría, recomendar+, recomendarme, recomendación, sugerir+, aconsejar+, alguna idea, más vendido/popular
+  askAdvice: recommend, recommendation, advice, suggest, suggestion, idea, most popular, best seller, what should i buy/get/wear, what would you buy/get/choose | qué compraría/elegiría/regalaría, recomendar+, recomendarme, recomendación, sugerir+, aconsejar+, consejo, alguna idea, más vendido/popular
 
 # The rule that names the most words of a question wins.
 answers:
@@ -70,6 +70,9 @@ answers:
   - match: is it/that free, cost/charge extra, (<howMuch>/free) & <askWrap> | es gratis, cuesta extra/algo, (<howMuch>/gratis) & <askWrap>
     if: mission=gift
     say: Gift wrapping is free. | Envolver para regalo es gratis.
+  - match: <askWrap> | <askWrap>
+    if: mission=new_clothes
+    say: Of course. Gift wrapping is free. | Claro. Envolver para regalo es gratis.
   - match: paper, ribbon, bow | papel, lazo, moño, cinta
     if: mission=gift
     say: We have paper and ribbon in every color, so take your pick. | Tenemos papel y lazos de todos los colores, así que elija.
@@ -162,7 +165,7 @@ answers:
   - match: quality, last long, durable, comfortable | calidad, duradero, resistente, cómodo, cómoda
     if: turn=question, no smallTalk
     say: Our customers are very happy with this model. It lasts for years. | Los clientes están muy contentos con este modelo. Dura años.
-  - match: brand, where ... made, made in, handmade, designer | marca, dónde ... hecho/hecha/fabrica, hecho en/a
+  - match: brand, where ... made, made in/locally/here/by, handmade, designer | marca, dónde ... hecho/hecha/fabrica, hecho en/a
     if: turn=question
     say: It's our own brand, made in Spain. | Es de nuestra propia marca, y se fabrica en España.
   - match: how do/does i/it/they/this look, suit me, look good/okay/nice, on me, what do you think $, do you like it $, make me look, do i look, would you wear/buy, is it too <adjective>, be honest | cómo me queda/quedan/veo, me hace (gordo/gorda/mayor), no es demasiado, me favorece, me queda/quedan/sienta bien, qué le/te parece $, qué opina $, qué tal me
@@ -205,7 +208,7 @@ answers:
     say: The money goes back the same way that you paid. | El dinero se devuelve por el mismo medio con el que pagó.
   - match: store credit, voucher | un vale, crédito en
     say: I can give you a voucher. It's valid for a year. | Puedo hacerle un vale. Es válido durante un año.
-  - match: <giveBack>, <askRefund>, exchange, change it/them, policy, if ... not like/fit | <giveBack>, reembolso, cambiar, cambiarlo, cambiarla, cambiarlos, política, si no le/me gusta/queda/quedan
+  - match: <giveBack>, <askRefund>, exchange, change it/them, policy, if & not like/fit | <giveBack>, reembolso, cambiar, cambiarlo, cambiarla, cambiarlos, política, si no le/me gusta/queda/quedan
     if: no step=return/remedy
     say: &returnPolicy You have thirty days for a refund or an exchange, with the receipt. | Tiene treinta días para cambios y devoluciones, con el recibo.
   - { match: "policy, how many days, too late | política, cuántos días, plazo", say: *returnPolicy }
@@ -257,7 +260,7 @@ answers:
     say: I'd take the first one. It's easier to combine. | Yo me quedaría con lo primero. Es más fácil de combinar.
   - match: when ... sale, next sale, black friday | cuándo ... rebajas/ofertas, próximas rebajas
     say: Our big sales are in January and July. | Las grandes rebajas son en enero y en julio.
-  - match: new collection/arrivals, anything new, latest | nueva colección, novedades, algo nuevo
+  - match: new collection/arrivals, anything new, latest collection/style/fashion | nueva colección, novedades, algo nuevo
     say: The new collection is by the entrance. It arrived on Monday. | La nueva colección está junto a la entrada. Llegó el lunes.
   - match: (good/okay/suitable/right/formal/casual) for a/the/an party/wedding/office/interview | (sirve/bien/bueno/adecuado/formal) para una/la fiesta/boda/oficina/entrevista
     say: This style is just right for the occasion. | Este modelo es ideal para la ocasión.
@@ -289,27 +292,3 @@ answers:
     say: Vouchers and gift cards are valid for a year, here and online. | Los vales y las tarjetas regalo duran un año, aquí y en internet.
   - match: nuts, gluten, lactose, ingredients | frutos secos, nueces, gluten, lactosa, ingredientes
     say: The ingredients are on the box. Let's check them together. | Los ingredientes vienen en la caja. Vamos a mirarlos.
-
-fallbackAnswers:
-  - match: <haveYou> something/anything | <haveYou> algo
-    if: no smallTalk
-    say: I'm sure we have something like that. | Seguro que tenemos algo así.
-  - match: <haveYou> | <haveYou>
-    if: no smallTalk
-    say: I'm not sure we have that, but I'll check. | No sé si tenemos, pero lo miro.
-  - match: near/around here, nearby, another/other shop/store, where can i buy/find/get | cerca [de aquí], por aquí, dónde puedo comprar/encontrar
-    if: no smallTalk
-    say: Try the mall across the street. It has almost everything. | Pruebe en el centro comercial de enfrente. Tiene casi de todo.
-  - match: <canI> [please] see/look/touch/open/(have a look), <canYou> show | <canI> ver/verlo/verla/verlos/tocar/tocarlo/abrirlo, <canYou> enseñar/mostrar/enseñarme, me lo/la/los/las enseña
-    if: no smallTalk
-    say: Of course, have a look. | Claro, échele un vistazo.
-  - match: <canI> | <canI>
-    if: no smallTalk
-    say: That should be no problem. | No creo que haya problema.
-  - match: <canYou> | <canYou>
-    if: no smallTalk
-    unless: tell, explain | decir, decirme, explicar
-    say: I think so, but let me check with the manager. | Creo que sí, pero déjeme consultarlo con la encargada.
-  - if: no smallTalk
-    unless: you, your | usted, tú, te, su, le gusta
-    say: I'm not sure. I'll ask my colleague. | No estoy segura. Se lo pregunto a mi compañera.

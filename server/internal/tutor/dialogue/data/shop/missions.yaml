@@ -64,7 +64,7 @@ missions:
             unless: <askTry>, but | <askTry>, pero
             say: I'm glad you like it. | Me alegro de que le guste.
             stay: true
-        ifYes: { say: "Just ask me for the fitting room. | Solo tiene que preguntarme por el probador.", wait: true }
+          - { match: <bareYes> | <bareYes>, if: wordCount<4, say: "Just ask me for the fitting room. | Solo tiene que preguntarme por el probador.", wait: true }
       - id: price
         title: Ask the price | Pregunta el precio
         if: item
@@ -79,8 +79,6 @@ missions:
         when:
           - match: <howMuch> | <howMuch>
         set: priced
-        replies:
-          - { match: <bareYes> | <bareYes>, if: wordCount<4, say: "Of course, ask me. | Claro, pregúnteme.", stay: true, wait: true }
         ifNo: { say: "You don't know the price yet. Just ask me. | Todavía no sabe el precio. Pregúntemelo.", wait: true }
         pushback:
           if: item
@@ -216,8 +214,6 @@ missions:
           - match: <askWrap> | <askWrap>
         set: sold
         say: Of course. I'll wrap it with a ribbon, free of charge. | Claro. Se lo envuelvo con un lazo, sin coste.
-        replies:
-          - { match: <bareYes> | <bareYes>, if: wordCount<4, say: "Of course, tell me. | Claro, dígame.", stay: true, wait: true }
         ifNo: { say: "We have pretty gift paper. Just ask if you'd like it. | Tenemos un papel de regalo precioso. Pídamelo si lo quiere.", wait: true }
         pushback:
           ask: The wrapping counter has just closed, I'm afraid. Could you pop back tomorrow? | Me temo que el mostrador de empaquetado acaba de cerrar. ¿Podría pasarse mañana?

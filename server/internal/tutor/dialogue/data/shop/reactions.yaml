@@ -32,6 +32,11 @@ reactions:
     if: step=lastRequest
     say: I can show you {item} for {item.price}. | Puedo enseñarle {item} por {item.price}.
     stay: true
+  - match: (<want>/show me/look at/see) ... <item> | (<want>/enseñar+/enseñarme/mostrarme/ver) ... <item>
+    if: step=decide/try/fit, turn=statement/question/request
+    unless: <askTry>, <howMuch>, <takeIt>, buy/take the/this | <askTry>, <howMuch>, <takeIt>, comprar el/la/este/esta
+    say: I can show you {item} for {item.price}. | Puedo enseñarle {item} por {item.price}.
+    stay: true
   - match: just/only looking/browsing | solo [estoy] mirando/miro/viendo, estoy mirando
     say: Of course, look around. Call me if you see something you like. | Claro, mire con calma. Avíseme si ve algo que le guste.
     wait: true
@@ -87,6 +92,7 @@ reactions:
     say: Yes, it's very good value. | Sí, está muy bien de precio.
   - match: like/love it/them/this/these/that, (it is/they are/that is) [<very>] beautiful/nice/lovely/pretty/perfect | me gusta/gustan/encanta/encantan [mucho] $, es/son/qué [<very>] bonito/bonita/precioso/preciosa/lindo/linda/perfecto/perfecta
     if: no smallTalk
+    unless: <askTry> | <askTry>
     say: I'm glad you like it. | Me alegro de que le guste.
   - match: allergic | alérgico, alérgica, alergia
     if: no smallTalk
@@ -101,8 +107,8 @@ reactions:
   - { match: <badFit> | <badFit>, if: mission=returns, unless: "<tooSmall>, <tooBig> | <tooSmall>, <tooBig>", say: "I'm sorry. It's important to get the right fit. | Lo siento. Es importante dar con la talla adecuada." }
   - { match: <disliked> | <disliked>, if: "mission=returns, no smallTalk", say: "That's fine. You should be happy with what you buy. | No pasa nada. Lo que se compra tiene que gustar." }
   - { match: <defect> | <defect>, if: mission=returns, say: "You're right, that's a defect. I'm very sorry. | Tiene razón, es un defecto. Lo siento mucho." }
-  - { match: <tooSmall> | <tooSmall>, if: "mission=new_clothes, item, no smallTalk, no step=size", say: I'll bring you the next size up. | Le traigo una talla más. }
-  - { match: <tooBig> | <tooBig>, if: "mission=new_clothes, item, no smallTalk, no step=size/fit", say: I'll bring you the next size down. | Le traigo una talla menos. }
+  - { match: <tooSmall> | <tooSmall>, if: "mission=new_clothes, item, no smallTalk, no step=size", unless: "bigger, larger, longer | más grande/largo/larga, talla más", say: I'll bring you the next size up. | Le traigo una talla más. }
+  - { match: <tooBig> | <tooBig>, if: "mission=new_clothes, item, no smallTalk, no step=size/fit", unless: "smaller, shorter | más pequeño/pequeña/corto/corta, talla menos", say: I'll bring you the next size down. | Le traigo una talla menos. }
   - { match: <badFit> | <badFit>, unless: if | si no, if: "mission=new_clothes, item, no smallTalk", say: I'll bring you another size. | Le traigo otra talla. }
   - { match: <disliked> | <disliked>, unless: if | si no, if: "no mission=returns, no smallTalk, no step=recipient/interests/budget/item/color", say: "No problem, I can show you something different. | No pasa nada, le enseño algo distinto." }
   - { match: <defect> | <defect>, if: no smallTalk, say: "Oh, I'm sorry. I'll get you a new one. | Vaya, perdone. Se lo cambio ahora mismo." }
@@ -163,22 +169,3 @@ reactions:
     if: step=offerIdea/offerScarf/offerItem
     say: For something more special, we have watches, necklaces and perfumes. | Para algo más especial tenemos relojes, collares y perfumes.
     wait: true
-
-fallbackReactions:
-  - match: <reasonWord> | <reasonWord>
-    if: step=reason, turn=statement/question
-    say: I'm sorry to hear that. | Vaya, lo siento.
-  - match: <item> | <item>
-    if: step=return
-    say: Let me see {item.the}. | Déjeme ver {item.the}.
-  - match: <want> something/clothes | <want> algo/ropa
-    if: no smallTalk
-    say: I'm sure we have something like that. | Seguro que tenemos algo así.
-  - match: <want> a/an/some [<adjective>] <noun> | <want> un/una/unos/unas <noun>
-    if: no smallTalk, no step=return/reason/receipt/remedy
-    say: I'm not sure we have that. We mostly sell clothes, shoes and gifts. | No sé si tenemos. Vendemos sobre todo ropa, calzado y regalos.
-  # After "Any questions?", the words that follow a yes are a question or a request.
-  - if: step=price/wrap/lastRequest, answer=yes, wordCount>3
-    unless: thanks, thank you | gracias
-    say: Let me check that for you. | Déjeme comprobarlo.
-    stay: true

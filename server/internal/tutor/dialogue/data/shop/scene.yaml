@@ -180,6 +180,4 @@ steps:
       - Do you need anything else? | ¿Necesita alguna otra cosa?
     hint: No, that's all, thank you. | No, eso es todo, gracias.
     answeredBy: that is all/everything, nothing else | es todo, nada más
-    replies:
-      - { match: <bareYes> | <bareYes>, if: wordCount<4, say: "Of course, tell me. | Claro, dígame.", stay: true, wait: true }
     ifNo: Very good. | Muy bien.

@@ -27,7 +27,7 @@ answers:
   - match: glass of water, (<haveYou>/<canI>) ... water | vaso de agua, (<haveYou>/da/darme) ... agua
     if: *service
     say: Of course, I'll get you some water. | Claro, ahora le traigo agua.
-  - match: <canI> sit/wait [down] [here] | <canI> sentarme/sentarnos/sentar/esperar [aquí]
+  - match: <canI> sit/wait (down/here/$) | <canI> sentarme/sentarnos/sentar/esperar (aquí/un momento/$)
     if: *service
     say: Of course. There's a seat right here. | Claro. Aquí mismo tiene un asiento.
   - match: what time is it [now] $, you have the time, what time it is, what is the time $ | qué hora es [ahora] $, tiene hora $
@@ -43,7 +43,7 @@ answers:
       ^ is/will/would that/this/it [be] (okay/alright/all right/fine/enough/do) $, is that/it/there a/any problem $, does that work $
       | ^ [le] vale/sirve/basta (así/esto/eso/con esto/con eso) $, ^ está bien así $, hay [algún] problema $, pasa algo $
     if: scene=cafe/hotel/shop/airport/directions, no smallTalk
-    say: That's fine, don't worry. | Está bien, no se preocupe.
+    say: That's fine. | No hay ningún problema.
   - match: you remember me | se/te acuerda de mí, me recuerda $
     if: *service
     say: I see so many people, but your face is familiar! | Veo a mucha gente, ¡pero su cara me suena!

@@ -1,0 +1,42 @@
+fallbackAnswers:
+  - match: <canI> take/bring/carry | <canI> llevar/subir/pasar
+    if: mission=check_in
+    unless: guitar, violin, cello | guitarra, violín
+    say: If it isn't sharp, liquid or flammable, it should be fine. | Si no es cortante, líquido ni inflamable, no debería haber problema.
+  - match: <canI>, <canYou> | <canI>, <canYou>
+    if: no smallTalk
+    unless: tell, explain | decir, decirme, explicar
+    say: I'll ask my supervisor, and we'll do what we can. | Lo consulto con mi supervisora y haremos lo posible.
+  - match: <whereIs>, <haveYou> | <whereIs>, <haveYou>
+    if: no smallTalk
+    say: I'm not sure. The information point by the entrance will know. | No lo sé con seguridad. En el punto de información de la entrada lo sabrán.
+  - if: no smallTalk
+    unless: you, your | usted, tú, te, su, le gusta
+    say:
+      - I don't have that information here, but I'll ask. | No tengo esa información aquí, pero lo pregunto.
+      - I'm not sure. Let me check with my colleague. | No estoy segura. Déjeme consultarlo con mi compañero.
+
+fallbackReactions:
+  - match: <askGate> | <askGate>
+    if: mission=check_in, no smallTalk
+    say: Your gate is number twenty-two. | Su puerta es la veintidós.
+  - match: <askCare> | <askCare>
+    if: mission=missed_connection, no smallTalk, no band=C
+    say: Here are your vouchers for dinner and the airport hotel. | Aquí tiene los vales para la cena y el hotel del aeropuerto.
+  - match: vacation, holiday, honeymoon, visit+ | vacaciones, luna de miel, visitar
+    if: mission=check_in
+    say: What a nice reason to travel! | ¡Qué buen motivo para viajar!
+  - match: <want> <a>/another/more/my/it | <want> <a>/otro/otra/más/mi/que
+    if: no smallTalk
+    say: I'll see what I can do. | Veré qué puedo hacer.
+  # After "Any questions?", the words that follow a yes are a question or a request.
+  - if: step=gate/delivery/lastRequest, answer=yes, wordCount>3
+    unless: &goalQuestion <askGate>, <whatTime>, <askCare>, thanks, thank you | <askGate>, <whatTime>, <askCare>, gracias
+    say: Let me check that for you. | Déjeme comprobarlo.
+    stay: true
+  - match: <bareYes> | <bareYes>
+    if: step=gate/delivery/lastRequest/rebook, wordCount<4
+    unless: *goalQuestion
+    say: Of course, tell me. | Claro, dígame.
+    stay: true
+    wait: true

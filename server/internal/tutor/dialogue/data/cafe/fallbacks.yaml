@@ -1,0 +1,47 @@
+fallbackAnswers:
+  - match: ^ what/which ... <haveYou> | ^ qué ... <haveYou>
+    if: step=snack/eat/whichFood
+    say: We have croissants, muffins, sandwiches and cake. | Tenemos cruasanes, magdalenas, bocadillos y tartas.
+  - match: ^ what/which ... <haveYou> | ^ qué ... <haveYou>
+    if: no smallTalk
+    say: Everything we have is on this menu. Have a look. | Todo lo que tenemos está en esta carta. Échele un vistazo.
+  - match: <drink>, <food> | <drink>, <food>
+    if: turn=request, no smallTalk
+    say: Of course, I'll tell the kitchen. | Claro, se lo digo a la cocina.
+  - match: <drink>, <food> | <drink>, <food>
+    if: no smallTalk
+    say: Let me check that in the kitchen for you. | Ahora se lo pregunto a la cocina.
+  - match: near/around here, nearby, close by, in the area/neighborhood | cerca [de aquí], por aquí, en el barrio, en la zona
+    if: no smallTalk
+    say: Try the main square, five minutes from here. Almost everything is there. | Pruebe en la plaza Mayor, a cinco minutos. Allí hay casi de todo.
+  - match: <haveYou> something/anything | <haveYou> algo
+    if: no smallTalk
+    say: I'm sure we can find something. Have a look at the menu. | Seguro que encontramos algo. Eche un vistazo a la carta.
+  - match: do you have/sell/serve/do/make, have you got, got any | ^ [no] tiene/tienen/tenéis/tendría/hay/queda/quedan/venden/sirven
+    if: no smallTalk
+    unless: near, nearby, around, have to, you ever, favorite | cerca, por aquí, barrio, zona, que, favorito, favorita
+    say: I'm afraid we don't have that. | Me temo que de eso no tenemos.
+  - match: <canI> [please] have/get/order a/an/some | me/nos pone/trae/da un/una/unos/unas, <canI> pedir/tomar/tener un/una/unos/unas
+    unless: bit, little, more, look, word, minute, moment | poco, más, minuto, momento
+    say: &notOnMenu Sorry, I don't think that's on our menu. | Lo siento, creo que eso no está en la carta.
+  - if: turn=request, no smallTalk
+    say: That should be no problem. | No creo que haya problema.
+
+fallbackReactions:
+  - match: <want> <a> [<adjective>] <noun> | <want> <a> <noun>
+    if: step=drink/snack/whichFood/eat/lunch/tableDrinks/vegetarian
+    unless: minute, moment, break, rest, second | minuto, momento, descanso, poco de tiempo
+    say: *notOnMenu
+  - match: that is all/it/everything, nothing else | es todo, nada más
+    say: Very good. | Muy bien.
+  # After "Any questions?", the words that follow a yes are a question or a request.
+  - if: step=price/bill, answer=yes, wordCount>3
+    unless: &goalQuestion <howMuch>, <askBill>, thanks, thank you | <howMuch>, <askBill>, gracias
+    say: Let me check that for you. | Déjeme comprobarlo.
+    stay: true
+  - match: <bareYes> | <bareYes>
+    if: step=price/bill, wordCount<4
+    unless: *goalQuestion
+    say: Of course, tell me. | Claro, dígame.
+    stay: true
+    wait: true

@@ -1,0 +1,46 @@
+fallbackAnswers:
+  - match: <askRoute> | <askRoute>
+    if: mission=find_the_way
+    say: I know it well. Go straight and turn left at the traffic light. | Lo conozco bien. Siga recto y gire a la izquierda en el semáforo.
+    set: place=unlisted
+  - match: <askDistance> | <askDistance>
+    if: mission=find_the_way, no smallTalk
+    say: Almost everything here is within a twenty-minute walk. | Aquí casi todo está a menos de veinte minutos a pie.
+  - match: <canI> take/bring/carry | <canI> llevar/subir
+    if: mission=train_ticket
+    say: If you can carry it, you can take it on the train. | Si puede cargar con ello, puede subirlo al tren.
+  - match: near/around here, nearby, where can i buy/find/get | cerca de aquí, por aquí, dónde puedo comprar/encontrar
+    if: no smallTalk
+    say: Try the streets around the main square. Almost everything is there. | Pruebe por la plaza Mayor. Allí hay casi de todo.
+  - match: <askWay> | <askWay>
+    if: no mission=train_ticket, no smallTalk
+    say: I'm not sure about that one. They'll know at the tourist office. | Eso no lo sé con seguridad. En la oficina de turismo lo sabrán.
+  - match: <canI> | <canI>
+    if: no smallTalk
+    say: I think so, but I'm not completely sure. | Creo que sí, pero no estoy del todo segura.
+  - if: no smallTalk
+    unless: you, your | usted, tú, te, su, le gusta
+    say: I'm not sure, and I wouldn't want to mislead you. | No estoy segura, y no quisiera informarle mal.
+
+fallbackReactions:
+  - match: <askFare> | <askFare>
+    if: mission=wrong_bus, no smallTalk
+    say: Your ticket is valid for an hour, so you don't pay again. | Su billete vale durante una hora, así que no paga otra vez.
+  - match: <askDistance> | <askDistance>
+    if: mission=find_the_way, no smallTalk
+    say: It's about {place.walk} on foot. | Está a unos {place.walk} a pie.
+  - match: <askRoute> | <askRoute>
+    if: mission=find_the_way, no smallTalk
+    say: I know it well. Go straight and turn left at the traffic light. | Lo conozco bien. Siga recto y gire a la izquierda en el semáforo.
+    set: place=unlisted
+  # After "Any questions?", the words that follow a yes are a question or a request.
+  - if: step=distance/departure/line/fare/lastRequest, answer=yes, wordCount>3
+    unless: &goalQuestion <askDistance>, <askDeparture>, <askFare>, thanks, thank you | <askDistance>, <askDeparture>, <askFare>, gracias
+    say: Let me check that for you. | Déjeme comprobarlo.
+    stay: true
+  - match: <bareYes> | <bareYes>
+    if: step=distance/departure/line/fare/lastRequest, wordCount<4
+    unless: *goalQuestion
+    say: Of course, tell me. | Claro, dígame.
+    stay: true
+    wait: true

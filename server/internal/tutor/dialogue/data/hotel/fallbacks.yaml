@@ -1,0 +1,46 @@
+fallbackAnswers:
+  - match: do, happen, else, way, alternative, help | hacer+, pasar+, alternativa, manera, forma, ayudar
+    if: step=move
+    say: We have other rooms free. | Tenemos otras habitaciones libres.
+  - match: <askRoom> | <askRoom>
+    if: no smallTalk
+    say: We have rooms available. | Tenemos habitaciones libres.
+  - match: <haveYou> | <haveYou>
+    if: no smallTalk
+    say: I'm not sure we have that, but I'll find out for you. | No sé si tenemos, pero se lo averiguo.
+  - match: <canYou> | <canYou>
+    if: no smallTalk
+    unless: tell, explain, recommend | decir, decirme, explicar, explicarme, recomendar, recomendarme
+    say: Of course, I'll take care of it. | Claro, yo me encargo.
+  - match: <canI> | <canI>
+    if: no smallTalk
+    say: That should be no problem. | No creo que haya problema.
+  - match: <whereIs>, how ... get/go to, near/around here, nearby | <whereIs>, cómo ... ir/llegar, cerca de aquí, por aquí
+    if: no smallTalk
+    say: I'll look it up and mark it on a map for you. | Ahora lo busco y se lo marco en un plano.
+  - if: no smallTalk
+    unless: you, your | usted, tú, te, su, le gusta
+    say:
+      - I'm not sure, but I'll find out and let you know. | No estoy segura, pero lo averiguo y le aviso.
+      - Let me ask my colleague about that. | Déjeme preguntárselo a mi compañero.
+
+fallbackReactions:
+  - match: <breakfast> | <breakfast>
+    if: no smallTalk, no mission=check_out
+    unless: where, <whatTime> | dónde, <whatTime>
+    say: Breakfast is included, from seven to half past ten. | El desayuno está incluido, de siete a diez y media.
+  - match: <want> <a>/another/more | <want> <a>/otro/otra/más
+    if: no smallTalk
+    unless: <breakfast> | <breakfast>
+    say: I'll see what I can do. | Veré qué puedo hacer.
+  # After "Any questions?", the words that follow a yes are a question or a request.
+  - if: step=breakfast/supplies/taxi/lastRequest, answer=yes, wordCount>3
+    unless: &goalQuestion <breakfast>, <supply>, <roomOrder>, <askTaxi>, thanks, thank you | <breakfast>, <supply>, <roomOrder>, <askTaxi>, gracias
+    say: Let me check that for you. | Déjeme comprobarlo.
+    stay: true
+  - match: <bareYes> | <bareYes>
+    if: step=breakfast/supplies/taxi/lastRequest, wordCount<4
+    unless: *goalQuestion
+    say: Of course, tell me. | Claro, dígame.
+    stay: true
+    wait: true

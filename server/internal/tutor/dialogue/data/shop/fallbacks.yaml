@@ -1,0 +1,48 @@
+fallbackAnswers:
+  - match: <haveYou> something/anything | <haveYou> algo
+    if: no smallTalk
+    say: I'm sure we have something like that. | Seguro que tenemos algo así.
+  - match: <haveYou> | <haveYou>
+    if: no smallTalk
+    say: I'm not sure we have that, but I'll check. | No sé si tenemos, pero lo miro.
+  - match: near/around here, nearby, another/other shop/store, where can i buy/find/get | cerca [de aquí], por aquí, dónde puedo comprar/encontrar
+    if: no smallTalk
+    say: Try the mall across the street. It has almost everything. | Pruebe en el centro comercial de enfrente. Tiene casi de todo.
+  - match: <canI> [please] see/look/touch/open/(have a look), <canYou> show | <canI> ver/verlo/verla/verlos/tocar/tocarlo/abrirlo, <canYou> enseñar/mostrar/enseñarme, me lo/la/los/las enseña
+    if: no smallTalk
+    say: Of course, have a look. | Claro, échele un vistazo.
+  - match: <canI> | <canI>
+    if: no smallTalk
+    say: That should be no problem. | No creo que haya problema.
+  - match: <canYou> | <canYou>
+    if: no smallTalk
+    unless: tell, explain | decir, decirme, explicar
+    say: I think so, but let me check with the manager. | Creo que sí, pero déjeme consultarlo con la encargada.
+  - if: no smallTalk
+    unless: you, your | usted, tú, te, su, le gusta
+    say: I'm not sure. I'll ask my colleague. | No estoy segura. Se lo pregunto a mi compañera.
+
+fallbackReactions:
+  - match: <reasonWord> | <reasonWord>
+    if: step=reason, turn=statement/question
+    say: I'm sorry to hear that. | Vaya, lo siento.
+  - match: <item> | <item>
+    if: step=return
+    say: Let me see {item.the}. | Déjeme ver {item.the}.
+  - match: <want> something/clothes | <want> algo/ropa
+    if: no smallTalk
+    say: I'm sure we have something like that. | Seguro que tenemos algo así.
+  - match: <want> a/an/some [<adjective>] <noun> | <want> un/una/unos/unas <noun>
+    if: no smallTalk, no step=return/reason/receipt/remedy
+    say: I'm not sure we have that. We mostly sell clothes, shoes and gifts. | No sé si tenemos. Vendemos sobre todo ropa, calzado y regalos.
+  # After "Any questions?", the words that follow a yes are a question or a request.
+  - if: step=price/wrap/lastRequest, answer=yes, wordCount>3
+    unless: &goalQuestion <howMuch>, <askWrap>, thanks, thank you | <howMuch>, <askWrap>, gracias
+    say: Let me check that for you. | Déjeme comprobarlo.
+    stay: true
+  - match: <bareYes> | <bareYes>
+    if: step=price/wrap/lastRequest, wordCount<4
+    unless: *goalQuestion
+    say: Of course, tell me. | Claro, dígame.
+    stay: true
+    wait: true
