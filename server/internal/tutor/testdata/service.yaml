@@ -41,4 +41,4 @@ conversations:
       - { say: una bufanda }
       - { say: puedo probarla }
       - { say: sí }
-      - { say: "Sí. ¿Cuánto cuesta?", expect: [20 euros], reject: [dígame, comprobarlo] }
+      - { say: "Sí. ¿Cuánto cuesta?", expect: [20 euros], reject: [dígame, se lo miro] }

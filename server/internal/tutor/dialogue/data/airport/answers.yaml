@@ -84,7 +84,7 @@ answers:
   - match: priority, board first/early, fast track | prioritario, prioridad, embarcar primero/antes
     say: Families and passengers who need help board first. For others it's ten euros. | Las familias y quienes necesitan ayuda embarcan primero. Para el resto son diez euros.
   - match: boarding pass, new ticket, print, on my phone | tarjeta de embarque, pase de abordar, imprimir, en el/mi móvil/celular
-    if: no mission=lost_luggage
+    if: no mission=lost_luggage, no step=passport
     say: I'll print your boarding pass, and you'll also get it on your phone. | Le imprimo la tarjeta de embarque, y también le llegará al móvil.
   - match: expire+, still valid | caducar+, vencer+
     if: no mission=lost_luggage

@@ -32,8 +32,9 @@ fallbackReactions:
   # After "Any questions?", the words that follow a yes are a question or a request.
   - if: step=gate/delivery/lastRequest, answer=yes, wordCount>3
     unless: &goalQuestion <askGate>, <whatTime>, <askCare>, thanks, thank you | <askGate>, <whatTime>, <askCare>, gracias
-    say: Let me check that for you. | Déjeme comprobarlo.
+    say: I'll look into that for you. Is there anything else? | Ahora se lo miro. ¿Alguna otra cosa?
     stay: true
+    wait: true
   - match: <bareYes> | <bareYes>
     if: step=gate/delivery/lastRequest/rebook, wordCount<4
     unless: *goalQuestion

@@ -154,6 +154,7 @@ missions:
           - match: <askFlight> | <askFlight>
             unless: <missedNext> | <missedNext>
           - if: new=newFlight
+          - { if: step=rebook, match: "flight, plane, fly, <city>, earliest, soonest, alternative | vuelo, avión, volar, <city>, el siguiente/próximo/primero, alternativa, cuanto antes" }
         set: offered
       - id: voucher
         title: Ask for a meal or a hotel | Pide una comida o un hotel

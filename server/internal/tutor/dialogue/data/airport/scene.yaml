@@ -45,7 +45,7 @@ lists:
     - { id: together, say: seats together | asientos juntos, match: "sit/seat together, (next to/sit with/beside) my <relative> | sentarnos/asientos/ir juntos/juntas, (a el lado de/junto a/sentarme con) mi <relative>" }
   luggage:
     - { id: cabin, say: hand luggage | equipaje de mano, match: "only/just [have] [a/my/one/this] [small] (backpack/carry on/hand luggage/hand baggage/cabin bag/handbag) | solo/solamente [tengo/llevo] [un/una/mi/esta/el] (mochila/equipaje de mano/maleta de mano/bolso)", short: "carry on, hand luggage, backpack | de mano, mochila" }
-    - { id: one, say: one bag | una maleta, match: "a/one/this [<adjective>] bag/suitcase/luggage/baggage | una/un/esta/1 maleta/valija/equipaje", short: "one $ | una/uno $", tags: [checked] }
+    - { id: one, say: one bag | una maleta, match: "a/one/this [<adjective>] bag/suitcase/luggage/baggage | una/un/esta/1 maleta/valija/equipaje", short: "one $, just/only [the/this] one | una/uno $, solo una/esta", tags: [checked] }
     - { id: two, say: two bags | dos maletas, match: "one big/large [one] and one small | una grande y una/otra pequeña", tags: [checked, several] }
     - { id: several, say: "{number} bags | {number} maletas", match: "<number:2-9> [<adjective>] bag/suitcase/luggage/baggage/piece/case | <number:2-9> maleta/valija/equipaje", short: "<number:2-9> $, ^ [yes] <number:2-4> | <number:2-9> $, ^ [sí] <number:2-4>", tags: [checked] }
   # Colors and sizes agree with "la maleta".
@@ -62,6 +62,7 @@ lists:
     - { say: orange | naranja, also: "- | anaranjada" }
     - { say: silver | plateada, also: "- | plateado" }
     - { say: purple | morada, match: "purple $, purple one/bag/suitcase/with | morada, morado, violeta, lila" }
+    - { say: dark red | de color rojo oscuro, match: "burgundy, maroon | burdeos, granate" }
   bagSize:
     - { say: large | grande, also: "big, huge | enorme" }
     - { say: medium | mediana, also: "- | mediano" }
@@ -93,6 +94,7 @@ steps:
         say: &passportOkay Thank you, I've found your booking. | Gracias, ya tengo su reserva.
     ifYes: *passportOkay
     ifNo: *otherDocument
+    otherwise: Thank you. | Gracias.
   bags:
     ask:
       A: Do you have a suitcase to check? | ¿Tiene alguna maleta para facturar?

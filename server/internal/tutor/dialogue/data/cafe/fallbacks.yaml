@@ -37,8 +37,9 @@ fallbackReactions:
   # After "Any questions?", the words that follow a yes are a question or a request.
   - if: step=price/bill, answer=yes, wordCount>3
     unless: &goalQuestion <howMuch>, <askBill>, thanks, thank you | <howMuch>, <askBill>, gracias
-    say: Let me check that for you. | Déjeme comprobarlo.
+    say: I'll look into that for you. Is there anything else? | Ahora se lo miro. ¿Alguna otra cosa?
     stay: true
+    wait: true
   - match: <bareYes> | <bareYes>
     if: step=price/bill, wordCount<4
     unless: *goalQuestion

@@ -12,7 +12,9 @@ classes:
   describing: >-
     my, our, this, keep, charged for, this/that is, you [have] brought/gave/given/bring/give [me], i [already] had/ate/drank, i [already] got, i love, (in my country/at home) we [usually] drink/eat/have
     | este, quedarme [con], esto/este/eso es, me [ha] trajo/traído/dio/dado/puesto, [ya] [he] tomé/comí/bebí/tomado/comido, me encanta, en mi país <word>
-  described: is/was/are/tastes/looks/smells [<very>] <adjective> | está/estaba/es/sabe/huele [<very>] <adjective>
+  described: >-
+    is/was/are/tastes/looks/smells [<very>] <adjective>, makes/gives/keeps me, does not agree
+    | está/estaba/es/sabe/huele [<very>] <adjective>, me sienta/quita/hace, me pone [muy] nervioso/nerviosa, no me gusta/sienta/deja
 
 slots:
   - name: drink

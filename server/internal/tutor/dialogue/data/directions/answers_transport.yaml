@@ -74,10 +74,13 @@ answers:
     unless: arrive, last | llega, último
     say: Trains to {city} leave at ten, two, six and nine. | Los trenes a {city} salen a las diez, a las dos, a las seis y a las nueve.
     set: city={city}
-  - match: <askDeparture>, how often, earlier, later, train ... morning/afternoon/evening | <askDeparture>, cada cuánto, más temprano/tarde/pronto, tren ... mañana/tarde/noche
+  - match: <askDeparture>, what [trains] <haveYou> $, how often, earlier, later, train ... morning/afternoon/evening | <askDeparture>, cada cuánto, más temprano/tarde/pronto, tren ... mañana/tarde/noche
     if: mission=train_ticket, no smallTalk
     unless: last, back, be here/there | último, vuelta, estar
     say: There's a train at ten in the morning, and then at two, six and nine. | Hay un tren a las diez de la mañana, y luego a las dos, a las seis y a las nueve.
+  - match: (do i/do we/is there) [have] [enough] time for/to | (tengo/tenemos/hay/me da/nos da) tiempo de/a/para
+    if: mission=train_ticket
+    say: You have half an hour before the next train. | Tiene media hora hasta el próximo tren.
   - match: how early, be here/there, before departure | antelación, estar aquí/allí, tiempo antes
     if: mission=train_ticket
     say: Be on the platform ten minutes before it leaves. | Esté en el andén diez minutos antes de la salida.

@@ -11,7 +11,7 @@ classes:
     how far/long, how many minutes/blocks/meters/kilometers, how much time, far, is it/that near/close, <canI> [go] walk/walking, walking distance, on/by foot
     | lejos, está/queda/es [muy] cerca, cuánto [tiempo] [se] [va a] tarda/tardo/tardaré/tardar/toma/demora, cuánto tiempo, cuántos minutos/metros/kilómetros, cuántas cuadras, distancia, a pie, andando, caminando, <canI> caminar
   turnLeft: left | izquierda
-  turnRight: (turn/go/then/the/my/a/and/take) right, right at/after | derecha
+  turnRight: (turn/go/then/the/my/a/and/take/to/bridge/square/corner/light/roundabout/fountain) right, right at/after | derecha
   askTurn: left or right, right or left, where ... turn | izquierda o, derecha o, dónde ... giro/girar/doblo/doblar
   lost: >-
     <iAm> [<very>/completely] lost, got/get lost, i lost $, wrong bus/way/direction/line/stop, missed my/the stop, not know where i/we, where am i, where are we, not my/the stop, not the right bus, fell/fallen/fall/was asleep, dozed/nodded off, i slept/sleep, was sleeping, not notice/realize, not paying attention, mistake

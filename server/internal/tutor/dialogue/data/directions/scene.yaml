@@ -43,7 +43,7 @@ steps:
     again: And for which day is the ticket? | ¿Y para qué día es el billete?
     hint: Tomorrow, please. | Mañana, por favor.
     slot: day
-    answeredBy: next train, today, tomorrow | próximo/siguiente tren, hoy, mañana
+    answeredBy: next train, today, tonight, this morning/afternoon/evening, tomorrow | próximo/siguiente tren, hoy, esta tarde/noche, mañana
     replies:
       - { match: <time> | <time>, if: no new=day, say: "I'll look for a train {time}. | Le busco un tren {time}." }
       - { match: "<ordinalDay> | el [día] <number:1-31>", if: no new=day, say: "Very good, I've noted the date. | Muy bien, anoto la fecha." }

@@ -23,7 +23,7 @@ answers:
     say: &diets We have vegan, vegetarian, gluten-free and lactose-free options. | Tenemos opciones veganas, vegetarianas, sin gluten y sin lactosa.
   - match: <breakfast> & (in/to) [my/the] room/bed, bring/send [me/us/up] <breakfast> | <breakfast> & en/a la/mi habitación/cama, traer+/traerme/subir+/subirme el <breakfast>
     say: Yes, we can bring breakfast to your room. Just dial nine. | Sí, podemos subirle el desayuno. Solo tiene que marcar el nueve.
-  - match: <breakfast> & (earlier/before seven/at five/at six/very early/to go/take away/box) | <breakfast> & (antes de las siete/más temprano/más pronto/a las cinco/a las seis/para llevar)
+  - match: <breakfast> & (earlier/before seven/at five/at six/early/to go/take away/box) | <breakfast> & (antes de las siete/temprano/pronto/a las cinco/a las seis/para llevar)
     say: Breakfast starts at seven, but we can pack one for you if you leave earlier. | El desayuno empieza a las siete, pero si sale antes se lo preparamos para llevar.
   - match: <breakfast> & <whatTime> | <breakfast> & <whatTime>
     say:
@@ -253,6 +253,9 @@ answers:
   - match: pay now/later/when/at, when ... pay, deposit | pago/pagar ahora/después/luego, cuándo ... pago/pagar/paga, depósito, fianza
     if: no mission=check_out
     say: You pay when you leave, and there's no deposit. | Se paga a la salida, y no hay que dejar fianza.
+  - match: <canI> pay [now/here] $ | <canI> pagar [ya/ahora/aquí] $
+    if: mission=check_out
+    say: You can pay right here. | Puede pagar aquí mismo.
   - match: tax, vat | impuesto, iva, tasa
     say: All taxes are included. | Todos los impuestos están incluidos.
   - match: receipt, invoice, a copy, see the bill, email it/me, by email, company name | recibo, factura, copia, comprobante, ver la cuenta, por correo, nombre de la/mi empresa

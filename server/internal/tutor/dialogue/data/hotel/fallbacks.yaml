@@ -36,8 +36,9 @@ fallbackReactions:
   # After "Any questions?", the words that follow a yes are a question or a request.
   - if: step=breakfast/supplies/taxi/lastRequest, answer=yes, wordCount>3
     unless: &goalQuestion <breakfast>, <supply>, <roomOrder>, <askTaxi>, thanks, thank you | <breakfast>, <supply>, <roomOrder>, <askTaxi>, gracias
-    say: Let me check that for you. | Déjeme comprobarlo.
+    say: I'll look into that for you. Is there anything else? | Ahora se lo miro. ¿Alguna otra cosa?
     stay: true
+    wait: true
   - match: <bareYes> | <bareYes>
     if: step=breakfast/supplies/taxi/lastRequest, wordCount<4
     unless: *goalQuestion

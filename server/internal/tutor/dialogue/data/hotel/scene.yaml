@@ -157,6 +157,7 @@ steps:
       - { match: "here | aquí, acá", if: turn=statement, say: *documentOkay }
     ifYes: *documentOkay
     ifNo: *showLater
+    otherwise: Thank you. | Gracias.
   luggage:
     ask:
       A: Do you need help with your bags? | ¿Necesita ayuda con las maletas?
@@ -187,6 +188,7 @@ steps:
         say: Thank you, I have your room on the screen. | Gracias, ya tengo su habitación en pantalla.
       - match: <number> $, (room/number/it is/in/^) <number> | <number> $, (habitación/la/el/^) <number>
         if: turn=statement/question
+        unless: <departureTime> | <departureTime>
         say: Room {number}, thank you. | Habitación {number}, gracias.
   stayOpinion:
     ask:

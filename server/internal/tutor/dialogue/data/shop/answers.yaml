@@ -123,12 +123,12 @@ answers:
     set: color={color}
   - match: (<askAdvice>/better/best/suit) & color | (<askAdvice>/mejor) & color
     say: I'd go for navy blue. It goes with everything. | Yo elegiría el azul marino. Combina con todo.
-  - match: color, colour, darker, lighter | color, más oscuro/claro
+  - match: what/which/other/another/different/more/any color/colour, darker, lighter | qué/otro/otros/más/distinto/algún color, color diferente/distinto, más oscuro/claro
     unless: favorite | favorito
     say: It comes in many colors, such as black, white, blue and red. | Lo hay en muchos colores, como negro, blanco, azul y rojo.
   - match: my size, size am i, size do i, measure, european/american/us/uk size | mi talla, medir, medirme, talla europea/americana
     say: Sizes change from country to country. I can measure you in a moment. | Las tallas cambian según el país. Le tomo las medidas en un momento.
-  - match: size, run small/large/big | talla, qué números
+  - match: what/which/other/another/different/any/all size, sizes, run small/large/big | qué/otra/otras/todas [las] talla, qué números, talla [<very>] grande/pequeño $
     say: We have every size, but this brand runs a little small. | Tenemos todas las tallas, pero esta marca viene algo pequeña.
   - match: something/anything else/different/similar/more, other/another/different style/model/option/one, more options, what else | algo más/diferente/distinto/parecido, otro modelo/estilo, otra cosa/opción, más opciones, qué más
     if: mission=gift, no sold

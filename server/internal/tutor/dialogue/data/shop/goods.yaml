@@ -9,7 +9,7 @@ lists:
     - { say: a hoodie | una sudadera, also: "sweatshirt | buzo", price: 35, tags: [worn] }
     - { say: a dress | un vestido, price: 55, tags: [worn] }
     - { say: a skirt | una falda, also: "- | pollera", price: 30, tags: [worn] }
-    - { say: a suit | un traje, match: "a/the/this/that/new/my/some/<color>/dark/^ suit, tuxedo | traje, esmoquin", price: 150, tags: [worn] }
+    - { say: a suit | un traje, match: "a/the/this/that/new/my/some/<color>/dark/^ suit, <word> suit $, tuxedo | traje, esmoquin", price: 150, tags: [worn] }
     - { say: a swimsuit | un bañador, also: "bikini | traje de baño, bikini", price: 25, tags: [worn] }
     - { id: pajamas, say: some pajamas | un pijama, also: "pajamas, pyjamas | -", price: 25, tags: [worn] }
     - { id: pants, say: some pants | unos pantalones, also: "pants, trousers | pantalón", price: 45, tags: [worn] }
@@ -74,6 +74,8 @@ lists:
     - { id: pink, say: in pink | en rosa, match: "pink | rosa, rosado, rosada" }
     - { id: purple, say: in purple | en morado, match: "purple | morado, morada, violeta" }
     - { id: orange, say: in orange | en naranja, match: "orange | naranja" }
+    - { id: cream, say: in cream | en color crema, match: "cream, ivory | crema, marfil" }
+    - { id: burgundy, say: in dark red | en rojo oscuro, match: "burgundy, maroon, dark red | burdeos, granate, rojo oscuro" }
     - { id: beige, say: in beige | en beis, match: "beige | beis, beige" }
   budget:
     - id: euros

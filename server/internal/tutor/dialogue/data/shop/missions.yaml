@@ -1,5 +1,5 @@
 classes:
-  askTry: try+, fitting/changing/dressing room | probar+, probarme, probármelo, probármela, probármelos, probármelas, probarlo, probarla, probarlos, probarlas, probador, vestidor
+  askTry: try+, slip/put it/them on, see how/if it/they fit+, fitting/changing/dressing room | ponérmelo, ponérmela, ver cómo me queda/quedan, probar+, probarme, probármelo, probármela, probármelos, probármelas, probarlo, probarla, probarlos, probarlas, probador, vestidor
   giveBack: return+, bring/give/take/bringing ... back, a return | devolver+, devolverlo, devolverlos, devolverla, devolverlas, devolución, regresar
   askRefund: refund, money back, my money, reimburse, the money | reembolso, mi/el dinero, la plata, el importe
   askExchange: >-
@@ -36,7 +36,8 @@ missions:
         slot: item
         accepts: [color]
         when:
-          - match: <item> | <item>
+          - if: new=item
+          - { match: <item> | <item>, unless: <ownItem> | <ownItem> }
         replies:
           - if: answer=unsure, no new=item, no turn=question
             say: A good jacket is always useful. | Una buena chaqueta siempre viene bien.

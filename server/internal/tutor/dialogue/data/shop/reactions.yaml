@@ -11,6 +11,7 @@ classes:
   reasonWord: >-
     small, big, size, color, fit, foot, feet, toe, heel, sole, pain, painful, walk, rub+, narrow, hard, stiff
     | pequeño, pequeña, grande, talla, número, color, queda, quedan, pie, dedo, punta, talón, suela, dolor, daño, andar, caminar, duro, estrecho
+  ownItem: with my <item>, my <item> (will not/is old/are old), i [already/only] have [<a>] <item> | con mi/mis <item>, [ya/solo] tengo [<a>] <item>
   hesitate: think about it, come back later, maybe later, i will leave it | lo pienso/pensaré, pensarlo, pensármelo, lo voy a pensar, vuelvo (luego/más tarde), lo dejo $
 
 reactions:
@@ -105,7 +106,7 @@ reactions:
   - { match: <tooSmall> | <tooSmall>, if: "mission=returns, no smallTalk", say: "I'm sorry. That model does run small. | Lo siento. Es verdad que ese modelo viene pequeño." }
   - { match: <tooBig> | <tooBig>, if: "mission=returns, no smallTalk", unless: "<tooSmall>, feet/foot is/are | <tooSmall>, pie", say: "I'm sorry. That model does run large. | Lo siento. Es verdad que ese modelo viene grande." }
   - { match: <badFit> | <badFit>, if: mission=returns, unless: "<tooSmall>, <tooBig> | <tooSmall>, <tooBig>", say: "I'm sorry. It's important to get the right fit. | Lo siento. Es importante dar con la talla adecuada." }
-  - { match: <disliked> | <disliked>, if: "mission=returns, no smallTalk", say: "That's fine. You should be happy with what you buy. | No pasa nada. Lo que se compra tiene que gustar." }
+  - { match: <disliked> | <disliked>, if: "mission=returns, no smallTalk", unless: "<tooSmall>, <tooBig> | <tooSmall>, <tooBig>", say: "That's fine. You should be happy with what you buy. | No pasa nada. Lo que se compra tiene que gustar." }
   - { match: <defect> | <defect>, if: mission=returns, say: "You're right, that's a defect. I'm very sorry. | Tiene razón, es un defecto. Lo siento mucho." }
   - { match: <tooSmall> | <tooSmall>, if: "mission=new_clothes, item, no smallTalk, no step=size", unless: "bigger, larger, longer | más grande/largo/larga, talla más", say: I'll bring you the next size up. | Le traigo una talla más. }
   - { match: <tooBig> | <tooBig>, if: "mission=new_clothes, item, no smallTalk, no step=size/fit", unless: "smaller, shorter | más pequeño/pequeña/corto/corta, talla menos", say: I'll bring you the next size down. | Le traigo una talla menos. }

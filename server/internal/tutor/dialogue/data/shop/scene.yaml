@@ -11,6 +11,7 @@ farewell:
 slots:
   - name: item
     cue: (<want>/<canI>/buy+/return+/exchange/change/see/show me/for/this/these/that/those/maybe/perhaps/thinking) ... <item>, ^ [<a>] [<color>] <item> ($/sounds/is/would), take the <item> | (<want>/<canI>/comprar+/devolver/cambiar/ver/este/esta/estos/estas/ese/esa/quizás/quizá/tal vez/mejor/pensaba/pensado/regalarle) ... <item>, ^ [<a>] <item> [<color>] ($/está/es/suena/me)
+    except: <ownItem> | <ownItem>
   - name: size
     cue: size/wear/take/in/am/need/want/same/them/it [is] [a] <size>, <size> size/one/<item>, ^ <size> $ | talla/uso/llevo/soy/en/necesito/quiero/calzo [es] [la/el/una/un] <size>, ^ <size> $
     except: <very>/are/is/than <size>, <size> party/problem/gift/present/wedding | <very>/queda/quedan/son/está/están/es/más/fiesta/hermana/hija <size>
@@ -141,7 +142,7 @@ steps:
     again: So, will you take {idea.gift}? | Entonces, ¿se lleva {idea.gift}?
     hint: Perfect, I'll take it. | Perfecto, me lo llevo.
     replies: &giftObjections
-      - match: already has/have, has ... already, not like/wear/use, never wears/uses, hates, has (many/too many/a lot/lots), not her/his style, ^ not <a>, something else/different | ya tiene, tiene muchos/muchas, odia, nunca lleva/usa, otra cosa, algo diferente/distinto, no le gusta/gustan, no usa, no es su estilo
+      - match: already has/have, has ... already, not like/wear/use/drink/read/need/eat/cook, never wears/uses, hates, has (many/too many/a lot/lots), not her/his style, ^ not <a>, something else/different | ya tiene, tiene muchos/muchas, odia, nunca lleva/usa, otra cosa, algo diferente/distinto, no le gusta/gustan, no usa/lleva/bebe/toma/lee/necesita/come, no es su estilo
         if: no new=item
         say: Then let's think again. | Entonces pensemos en otra cosa.
         then: otherGift

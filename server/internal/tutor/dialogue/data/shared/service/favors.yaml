@@ -55,7 +55,10 @@ fallbackAnswers:
   - match: do you know if/whether/where/what/when/how/which/why/who/a/any | sabe [usted] si/dónde/qué/cuándo/cómo/cuál/cuánto/quién, conoce [usted] un/una/algún/alguna
     if: *anyService
     say: I'm afraid I don't know that for sure. | Me temo que eso no lo sé con seguridad.
-  - match: can/could/would you [please] <verb> | <canYou> <infinitive>
+  - match: do you [also] need/want [to see] my/our/the/his/her | necesita/quiere [también] [ver] mi/nuestro/el/la
+    if: scene=cafe/hotel/shop/airport/directions, no smallTalk
+    say: That won't be necessary, thank you. | No hace falta, gracias.
+  - match: can/could you [please] <verb>, would you please/mind | <canYou> <infinitive>
     if: scene=cafe/hotel/shop/airport/directions, no smallTalk
     unless: tell, explain, say, recommend, like | decir, decirme, explicar, recomendar
     say: I'll see what I can do. | Veré qué puedo hacer.
