@@ -37,7 +37,7 @@ answers:
     say: For now, the flight is on time. | De momento, el vuelo sale a su hora.
   - { match: &direct "direct, nonstop, layover, stopover, stop, change planes, connection | directo, escala, cambiar de avión, conexión", if: mission=missed_connection, say: "Tonight's flight stops in Paris for two hours. Tomorrow's is direct. | El de esta noche hace dos horas de escala en París. El de mañana es directo." }
   - { match: *direct, if: mission=check_in, say: It's a direct flight. | Es un vuelo directo. }
-  - match: certificate, proof, written confirmation, in writing, (letter/document/paper/something) for my boss/employer/insurance/company/work | justificante, certificado, por escrito, (papel/documento/algo) para mi/el/la jefe/seguro/empresa/trabajo
+  - match: certificate, a delay certificate, proof, written confirmation, in writing, (letter/document/paper/something) for my boss/employer/insurance/company/work | justificante, certificado, por escrito, (papel/documento/algo) para mi/el/la jefe/seguro/empresa/trabajo
     if: no mission=check_in
     say: Of course. I'll print a document that confirms what happened. | Claro. Le imprimo un justificante de lo que ha pasado.
   - match: insurance | el/mi seguro
@@ -147,17 +147,18 @@ answers:
   - match: <askCare> [<askCare>], <askCare> & <askCare> | <askCare> [<askCare>], <askCare> & <askCare>
     if: mission=missed_connection, band=C, no goal=voucher
     say: Let me check the rules. | Déjeme mirar las normas.
+    set: disputed
   - match: (hotel/accommodation) & (meal/food/dinner/voucher) | (hotel/alojamiento) & (comida/cena/cupón)
-    if: mission=missed_connection
+    if: mission=missed_connection, no disputed
     say: Of course. Here are your vouchers for dinner and the airport hotel. | Claro. Aquí tiene los vales para la cena y el hotel del aeropuerto.
   - match: (<whereIs>/far/which/shuttle) & hotel, how do/can i get there | (<whereIs>/lejos/cuál/qué) & hotel, cómo llego [allí/ahí] $
     if: no mission=lost_luggage
     say: The airport hotel is across from the terminal, five minutes on foot. | El hotel del aeropuerto está enfrente de la terminal, a cinco minutos a pie.
   - match: hotel, accommodation, (where/place/somewhere) ... sleep/stay, put me/us up, a room | hotel, alojamiento, (dónde/sitio/lugar) ... dormir/duermo/quedo, una habitación, alojarme, pasar/paso la noche
-    if: mission=missed_connection
+    if: mission=missed_connection, no disputed
     say: We'll pay for a room at the airport hotel, with breakfast. Here is your voucher. | Le pagamos una habitación en el hotel del aeropuerto, con desayuno. Aquí tiene el vale.
   - match: voucher, meal, food, dinner, eat | un/el vale, cupón, bono, comida, cena, comer, cenar
-    if: mission=missed_connection
+    if: mission=missed_connection, no disputed
     say: This voucher is worth twenty euros, in any restaurant in the terminal. | Con este vale tiene veinte euros para cualquier restaurante de la terminal.
   - match: breakfast | desayuno
     if: mission=missed_connection

@@ -176,7 +176,9 @@ missions:
           ask: The delay was down to the weather, so strictly speaking it's out of our hands. Could your insurance cover it? | El retraso se debió al mal tiempo, así que en rigor no depende de nosotros. ¿No se lo cubriría su seguro?
           simple: Can your insurance pay for it? | ¿Puede pagarlo su seguro?
           hint: As far as I know, you have to look after me whatever the cause. | Que yo sepa, tienen que atenderme sea cual sea la causa.
-          otherwise: I've checked the rules, and it is up to us. Here are your vouchers for dinner and the hotel. | He revisado las normas y sí nos corresponde. Aquí tiene los vales para la cena y el hotel.
+          otherwise:
+            say: I've checked the rules, and it is up to us. Here are your vouchers for dinner and the hotel. | He revisado las normas y sí nos corresponde. Aquí tiene los vales para la cena y el hotel.
+            set: no disputed
 
   - id: lost_luggage
     title: The lost suitcase | La maleta perdida

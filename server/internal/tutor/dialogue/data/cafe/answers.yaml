@@ -3,7 +3,7 @@ classes:
   theUsual: the/my usual, same as always/usual | lo de siempre, lo mismo de siempre
   giveWay: no problem, i do not mind, that is fine/okay, ^ okay/fine/sure $, i will take it | no pasa nada, no hay problema, no me importa, ^ (vale/de acuerdo/está bien) $
   meatless: >-
-    vegetarian, vegan, veggie, meatless, meat free, plant based, without/no [any] meat, not eat/have/contain [any] meat, have/contain/has/there [any] meat
+    vegetarian, vegan, veggie, meatless, meat free, plant based, without/no [any] meat, not/no eat/have/contain/like/want [any] meat, have/contain/has/there [any] meat
     | vegetariano, vegetariana, vegano, vegana, vegetal, sin/no carne, nada de carne, carne no, no comer carne, no como/come/comen/comemos/lleve/tenga carne, no puede comer carne, lleva/tiene carne
   fresh: >-
     fresh, freshly, frozen, homemade, made/baked here/today, make/bake ... yourself/yourselves/here, who make+/bake+

@@ -154,7 +154,7 @@ answers:
     set: offer={food}
     then: offerFood
   - match: <fresh> | <fresh>
-    say: &fresh Everything is fresh. We make it here each morning. | Todo es fresco. Lo hacemos aquí cada mañana.
+    say: &fresh We make everything fresh here each morning, even the bread. | Lo hacemos todo aquí cada mañana, hasta el pan.
   - { match: <food> & <fresh> | <food> & <fresh>, say: *fresh, set: "offer={food}", then: offerFood }
   - match: kid/child/children menu/portion, for kid/child/children, high chair | menú infantil, para niños, trona
     say: We can make any dish in a child's portion, and we have high chairs. | Podemos hacer cualquier plato en ración infantil, y tenemos sillas para niños.

@@ -25,7 +25,7 @@ answers:
     say: It's twenty minutes by bus, and over an hour on foot. | Son veinte minutos en autobús, y más de una hora a pie.
   - match: (did/have) we [already] pass/passed/miss/missed/go, does this <bus> [not] go, is this [not] the <bus>/stop/way, what/which <bus>/line/number is this | (hemos pasado/pasamos/nos hemos pasado), este <bus> [no] va, no es este el, qué <bus>/línea es este/esta
     if: mission=wrong_bus
-    say: This is bus nine, and it doesn't go to {place}. | Este es el nueve, y no va a {place}.
+    say: The nine doesn't go to {place}. | El nueve no va a {place}.
   - match: <askDistance> & <place> | <askDistance> & <place>
     if: no goal=ticket
     unless: <city> | <city>
@@ -123,5 +123,3 @@ answers:
   - match: weather, rain | qué tiempo, clima, llover
     if: turn=question
     say: It's going to be sunny all day. | Va a hacer sol todo el día.
-  - match: what time is it [now] $, have the time | qué hora es [ahora] $, tiene hora
-    say: It's half past nine. | Son las nueve y media.

@@ -147,14 +147,14 @@ steps:
     hint: Yes, here is my passport. | Sí, aquí tiene mi pasaporte.
     answeredBy: (here/this) is my passport/id | aquí tiene/está mi/el pasaporte/dni/documento
     replies:
-      - match: here (you are/you go/it is/is), there you, found it | aquí [lo] tiene/está, tome, tenga, lo encontré
-        unless: license, licence, id | carné, carnet, licencia, dni
+      - match: here (you are/you go/it is/is), there you, found it | aquí, tome, tenga, lo encontré
+        unless: license, licence, id | carné, carnet, licencia, dni, no lo tengo
         say: &documentOkay Thank you, everything is in order. | Gracias, todo está en orden.
       - match: lost, stolen, not find/have, forgot, left, in the/my car/taxi/suitcase/bag, my <relative> has | perdí, perdido, robado, robaron, no [lo] encuentro/tengo, olvidé, dejé, en el/la/mi coche/carro/taxi/maleta, tiene mi <relative>
         say: &showLater Don't worry. Any document with a photo will do, and you can bring it later. | No se preocupe. Sirve cualquier documento con foto, y puede traerlo más tarde.
       - match: license, licence, id, identity | carné, carnet, licencia, dni, cédula, identidad
         say: Yes, that will do. Thank you. | Sí, con eso basta. Gracias.
-      - { match: "here | aquí, acá", if: turn=statement, say: *documentOkay }
+      - { match: here | acá, say: *documentOkay }
     ifYes: *documentOkay
     ifNo: *showLater
     otherwise: Thank you. | Gracias.

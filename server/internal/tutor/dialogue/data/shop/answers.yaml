@@ -88,7 +88,7 @@ answers:
     if: mission=new_clothes, no tried
     say: Right over here. I can show you {item} for {item.price}. | Aquí mismo. Puedo enseñarle {item} por {item.price}.
     set: item={item}
-  - match: (<haveYou>/<whereIs>/show) ... <item> | (<haveYou>/<whereIs>) ... <item>
+  - match: (<haveYou>/<whereIs>/show) ... <item> | (<haveYou>/tendrá/tendrán/<whereIs>) ... <item>
     if: mission=gift, no sold
     say: That's a good idea for a gift. | Es una buena idea para un regalo.
     set: item={item}

@@ -32,6 +32,7 @@ answers:
     say: Of course. There's a seat right here. | Claro. Aquí mismo tiene un asiento.
   - match: what time is it [now] $, you have the time, what time it is, what is the time $ | qué hora es [ahora] $, tiene hora $
     if: *service
+    unless: at what time, breakfast, boarding, flight, train, bus | a qué hora
     say: There's a clock right behind you. | Tiene un reloj justo detrás.
   - match: (going to/will it) rain, the weather, the forecast | va a llover, lloverá, qué tiempo hace/hará/va
     if: *anyService
