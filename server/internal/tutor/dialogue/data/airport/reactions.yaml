@@ -11,12 +11,12 @@ reactions:
     if: mission=check_in, no new=destination/luggage, no goal=destination
     unless: online, <bag> | internet, línea, <bag>
     say: Of course, I'll check you in. | Claro, le hago la facturación.
-  - match: checked/check in online, online check in, machine/app/website ... not work+ | check in (en línea/online/por internet), máquina/aplicación/web no [me] funcionar+
+  - match: checked/check in online, online check in, machine/app/website ... not work+ | [no he podido hacer el] check in (en línea/online/por internet/en la aplicación/en la web), máquina/aplicación/web no [me] funcionar+
     say: Don't worry, I can finish it here. | No se preocupe, lo termino yo aquí.
   - if: new=luggage, luggage=cabin, mission=check_in
     say: That can go in the cabin with you. | Eso puede llevarlo en la cabina.
   - if: new=luggage, luggage=one, mission=check_in
-    unless: &heavy heavy, overweight, <number:24-60> kilo/kg | pesada, pesa mucho, sobrepeso, <number:24-60> kilo
+    unless: &heavy heavy, overweight, over the limit, <number:24-60> kilo/kg | pesada, pesa mucho/demasiado, sobrepeso, se pasa, <number:24-60> kilo
     say: One suitcase. The weight is fine. | Una maleta. El peso está bien.
   - if: new=luggage, luggage=several, mission=check_in
     say: "{luggage}. The first is free, and each extra one is forty euros. | {luggage}. La primera es gratis, y cada una de más cuesta cuarenta euros."

@@ -34,7 +34,7 @@ lists:
     - { say: a steamer | una leche caliente, tags: [brewed], price: 2, texts: { about: "hot milk, with no coffee | leche caliente, sin café" } }
     - { say: a glass of milk | un vaso de leche, price: 1.5 }
     - { say: a juice | un zumo, also: "- | jugo", tags: [sized], price: 3 }
-    - { say: an orange juice | un zumo de naranja, also: "juice of orange | jugo de naranja, zumo/jugo naranja", tags: [juice, sized], price: 3 }
+    - { say: an orange juice | un zumo de naranja, also: "juice of orange, ^ [yes] orange | jugo de naranja, zumo/jugo naranja, zumo natural, ^ [sí] de naranja", tags: [juice, sized], price: 3 }
     - { say: an apple juice | un zumo de manzana, also: "- | jugo de manzana", tags: [juice, sized], price: 3 }
     - { say: a smoothie | un batido, also: "milkshake | licuado, smoothie", tags: [sized], price: 4 }
     - { say: a lemonade | una limonada, price: 2.5 }
@@ -118,10 +118,10 @@ lists:
     - { say: a cinnamon roll | un rollo de canela, also: cinnamon bun | -, price: 3 }
     - { say: some churros | unos churros, also: churro | churro, price: 3, texts: { about: fried dough with sugar | masa frita con azúcar } }
     - { id: cake, say: a piece of cake | un trozo de tarta, also: "cake, pie | tarta, pastel, torta, bizcocho", price: 4 }
-    - { say: a piece of chocolate cake | un trozo de tarta de chocolate, also: "chocolate cake | tarta/pastel/torta de chocolate", short: "^ [the] chocolate [one] $, the chocolate one | ^ [la/una] [de] chocolate $, la de chocolate", tags: [cake], price: 4 }
-    - { id: carrot_cake, say: a piece of carrot cake | un trozo de tarta de zanahoria, also: "carrot cake | tarta/pastel/torta de zanahoria", short: carrot | zanahoria, tags: [cake], price: 4, texts: { about: a homemade cake with carrot and walnuts | una tarta casera con zanahoria y nueces } }
-    - { say: a piece of cheesecake | un trozo de tarta de queso, also: "cheesecake, cheese cake | tarta/pastel/torta de queso", tags: [cake], price: 4 }
-    - { say: a piece of apple pie | un trozo de tarta de manzana, also: "apple pie/cake/tart | tarta/pastel/torta de manzana", tags: [cake], price: 4 }
+    - { say: a piece of chocolate cake | un trozo de tarta de chocolate, also: "chocolate cake, cake [of/with] chocolate | tarta/pastel/torta [de/con] chocolate", short: "^ [the] chocolate [one] $, the chocolate one | ^ [la/una] [de] chocolate $, la de chocolate", tags: [cake], price: 4 }
+    - { id: carrot_cake, say: a piece of carrot cake | un trozo de tarta de zanahoria, also: "carrot cake, cake [of/with] carrot | tarta/pastel/torta [de] zanahoria", short: carrot | zanahoria, tags: [cake], price: 4, texts: { about: a homemade cake with carrot and walnuts | una tarta casera con zanahoria y nueces } }
+    - { say: a piece of cheesecake | un trozo de tarta de queso, also: "cheesecake, cheese cake, cake [of] cheese | tarta/pastel/torta [de] queso", tags: [cake], price: 4 }
+    - { say: a piece of apple pie | un trozo de tarta de manzana, also: "apple pie/cake/tart, cake [of/with] apple | tarta/pastel/torta [de] manzana", tags: [cake], price: 4 }
     - { say: an ice cream | un helado, match: "[vanilla/chocolate] ice cream | un/el helado [de <word>], helado de <word>", price: 3 }
     - { say: a fruit salad | una macedonia, also: "fruit | fruta, ensalada de fruta", price: 3.5 }
     - { say: a yogurt | un yogur, price: 2.5 }
@@ -149,7 +149,7 @@ lists:
     - { say: a piece of strawberry cake | un trozo de tarta de fresa, also: "strawberry cake/pie/tart | tarta/pastel de fresa", tags: [cake], price: 4 }
     - { id: olives, say: a bowl of olives | un plato de aceitunas, also: "some/the olives | unas aceitunas/olivas", price: 2 }
     - { id: fries, say: a portion of fries | una ración de patatas fritas, also: "[french] fries, chips | patatas/papas fritas/bravas", price: 3 }
-    - { id: set_lunch, say: a set lunch | un menú del día, also: "set menu, menu/dish of the day, daily/lunch special | plato del día", price: 12, texts: { about: "soup, roast chicken and a dessert | sopa, pollo asado y postre" } }
+    - { id: set_lunch, say: a set lunch | un menú del día, also: "set menu, menu/dish of the day, daily/lunch/the/two/three special | plato del día, dos/tres menús", price: 12, texts: { about: "soup, roast chicken and a dessert | sopa, pollo asado y postre" } }
   topping:
     - { id: butter, say: with butter | con mantequilla, match: butter | mantequilla }
     - { id: jam, say: with jam | con mermelada, match: jam | mermelada }

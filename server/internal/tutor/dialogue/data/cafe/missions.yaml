@@ -1,11 +1,11 @@
 classes:
   askBill: >-
-    (<want>/<canI>/<canYou>) ... bill/check, ^ [just] [the] bill/check $, (so/and/then/just/now) the bill/check, the bill/check please, (<want>/<canI>/ready to/time to/let me) [please] (pay/settle up), what do i/we owe
-    | (<want>/<canI>/<canYou>/trae/traiga/da/das/pone/pasa) ... cuenta, ^ [solo] [la/el] cuenta $, la cuenta (por favor/cuando), (y/pues/entonces/solo/así que) la cuenta, (<want>/<canI>/voy a/vamos a) pagar, me/nos cobra, cóbreme, cóbrame, cobrarme, qué/cuánto le/te debo/debemos
+    (<want>/<canI>/<canYou>) ... bill/check, ^ [just] [the] bill/check $, (so/and/then/just/now) the bill/check, the bill/check please, (<want>/<canI>/ready to/time to/let me) [please] (pay/settle up), i/we [will] pay now, what do i/we owe
+    | (<want>/<canI>/<canYou>/trae/traiga/da/das/pone/pasa) ... cuenta, ^ [solo] [la/el] cuenta $, la cuenta (por favor/cuando), (y/pues/entonces/solo/así que) la cuenta, (<want>/<canI>/voy a/vamos a) pagar, me/nos cobra, pago/pagamos ahora/ya, cóbreme, cóbrame, cobrarme, qué/cuánto le/te debo/debemos
   askSplit: >-
     split, divide, pay separately/separate/individually, separate bill/check, each pay+, pay+ ... own, share the bill/check, go dutch
     | dividir+, por separado, separado/separada, separar, cada uno paga/pagamos, paga/pagar/pagamos cada uno, a medias, entre los/las tres, a partes iguales, compartir la cuenta
-  forEveryone: for everyone/everybody/all, to share, the same, same as/for, for the three, each | para todos/compartir, lo mismo, para los/las tres, cada uno
+  forEveryone: for everyone/everybody/all, to share, the same, same as/for, for the three, each, both, two of us, the others, the rest | para todos/todas/compartir, lo mismo, los/las/nosotros/nosotras tres/dos, cada uno/una, los/las demás
   askAdvice: >-
     recommend, recommendation, suggest, suggestion, what is good/popular/best/nice, your best/specialty/speciality, most popular, what should i/we get/have/order/try
     | recomendar+, recomendación, sugerir+, aconsejar+, especialidad, más popular, qué está bueno/rico, qué pido

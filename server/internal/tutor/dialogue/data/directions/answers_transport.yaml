@@ -209,6 +209,9 @@ answers:
     say: Both are lovely for a weekend. | Las dos son preciosas para un fin de semana.
   - match: what ... (see/visit/do) in <city>, recommend ... <city>, been to <city>, <city> nice/beautiful | qué ... (ver/visitar/hacer) en <city>, recomienda ... <city>, conoce <city>
     say: I love {city}. Start with the old town, on foot. | Me encanta {city}. Empiece por el casco antiguo, a pie.
+  - match: where am i, where are we | dónde estoy/estamos
+    if: mission=wrong_bus, no goal=lost
+    say: This is the last stop. | Esta es la última parada.
   - match: where am i, where are we, what stop/place is this | dónde estoy/estamos, qué parada es esta
-    if: mission=wrong_bus
+    if: mission=wrong_bus, goal=lost
     say: This is the last stop, on the north edge of town. | Esta es la última parada, en las afueras, al norte de la ciudad.

@@ -8,8 +8,8 @@ classes:
   # These have answers without a route.
   amenity: toilet, restroom, bathroom, restaurant, cafe, bar, taxi, parking, eat, is it/that, are you, your | baño, aseo, restaurante, cafetería, bar, taxi, aparcamiento, comer, usted, eso
   askDistance: >-
-    how far/long, how many minutes/blocks/meters/kilometers, how much time, far, is it/that near/close, <canI> [go] walk/walking, walking distance, on/by foot
-    | lejos, está/queda/es [muy] cerca, cuánto [tiempo] [se] [va a] tarda/tardo/tardaré/tardar/toma/demora, cuánto tiempo, cuántos minutos/metros/kilómetros, cuántas cuadras, distancia, a pie, andando, caminando, <canI> caminar
+    how far/long, how many minutes/blocks/meters/kilometers, how much time, far, is it/that near/close, <canI> [go] walk/walking, walking distance, a long walk/way, on/by foot
+    | lejos, a cuánto queda/está/estamos, está/queda/es/pilla [muy] cerca, cuánto [tiempo] [se] [va a] tarda/tardo/tardaré/tardar/toma/demora, cuánto tiempo, cuántos minutos/metros/kilómetros, cuántas cuadras, distancia, a pie, andando, caminando, <canI> caminar
   turnLeft: left | izquierda
   turnRight: (turn/go/then/the/my/a/and/take/to/bridge/square/corner/light/roundabout/fountain) right, right at/after | derecha
   askTurn: left or right, right or left, where ... turn | izquierda o, derecha o, dónde ... giro/girar/doblo/doblar
@@ -20,8 +20,8 @@ classes:
     which/what bus/line/number/train/metro/one [do i/should i/can i], how [do/can] [i/we] [can/to] get/go/return, (is there/<want>) a/another bus, what do/should/can i do/take, bus go/goes to
     | qué/cuál [es el] autobús/bus/línea/número/camión/colectivo/guagua/metro, cómo [puedo/podemos/se] llego/llegar/llega/ir/voy/vuelvo/volver/regreso, hay un/otro/algún autobús/bus, qué [puedo/debo/tengo que] hago/hacer/tomar/coger, autobús va, cuál (tomo/cojo/es/tengo/debo)
   askFare: >-
-    <howMuch>, fare, (buy/need/get/use/another/new/same) ... ticket, ticket ... valid/work/good/okay/accepted/enough/cover/count/expire+, pay, for free, is it free
-    | <howMuch>, tarifa, (comprar+/necesito/usar/otro/nuevo/mismo/sirve/vale) ... <ticket>, <ticket> ... válido/sirve/vale/valiendo/caduca/funciona/bueno/bien, pagar+, cobrar+, es gratis
+    <howMuch>, fare, (buy/need/get/use/another/new/same) ... ticket, ticket ... valid/work/good/okay/accepted/enough/cover/count/expire+, pay, for free, is it free, buy ... new/another one, (use/keep) (this/the same/my old) one
+    | <howMuch>, tarifa, (comprar+/necesito/usar/otro/nuevo/mismo/sirve/vale) ... <ticket>, <ticket> ... válido/sirve/vale/valiendo/caduca/funciona/bueno/bien, pagar+, cobrar+, es gratis, comprar/sacar otro, me sirve/vale (este/el mismo/el mío)
   ticket: ticket | billete, boleto, pasaje, ticket, tiquete
   askDeparture: >-
     what time, when, timetable, schedule, next/first/last/earlier/later train, platform, track | qué hora, cuándo, horario, próximo/siguiente/primer/último tren, andén, vía, plataforma

@@ -222,7 +222,7 @@ missions:
             unless: what time, late, later | qué hora, más tarde
           - if: step=leave, answer=yes, wordCount<4
           - if: step=leave
-            match: leave, leaving, going home, we are off, last day, pay, bill, key, time to go | salida, salimos, marcharme, marcharnos, último día, pagar, llave, toca irse
+            match: leave, leaving, going home, we are off, last day, pay, bill, key, time to go, i/we go | salida, salir+, marcharme, marcharnos, último día, pagar, llave, toca irse
             unless: what time, late, later | qué hora, más tarde
         say: Of course, I'll prepare your bill. | Claro, le preparo la factura.
       - id: charge

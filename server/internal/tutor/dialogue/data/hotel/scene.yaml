@@ -116,7 +116,7 @@ steps:
     answeredBy: name/surname is, under <word>, name of, i am mister/mr/mrs/miss/ms/doctor | nombre de, apellido, me llamo, mi nombre, soy el/la señor/señora
     replies:
       - { if: "new=learnerName, booked", say: &found "Thank you, here is your reservation. | Gracias, aquí está su reserva." }
-      - { match: "name, surname, under | nombre, apellido, llamo", if: booked, say: *found }
+      - { match: "name, surname, under | nombre, apellido, llamo, soy", if: booked, say: *found }
       - { if: new=learnerName, say: "Thank you, {learnerName}. | Gracias, {learnerName}." }
     otherwise: Thank you, I've made a note of it. | Gracias, tomo nota.
   roomType:
@@ -150,6 +150,10 @@ steps:
       - match: here (you are/you go/it is/is), there you, found it | aquí, tome, tenga, lo encontré
         unless: license, licence, id | carné, carnet, licencia, dni, no lo tengo
         say: &documentOkay Thank you, everything is in order. | Gracias, todo está en orden.
+      - match: in my backpack/pocket/handbag, looking for it | en el/la/mi mochila/bolso/bolsillo, lo busco, buscándolo
+        say: Take your time and look for it. | Búsquelo con calma.
+        stay: true
+        wait: true
       - match: lost, stolen, not find/have, forgot, left, in the/my car/taxi/suitcase/bag, my <relative> has | perdí, perdido, robado, robaron, no [lo] encuentro/tengo, olvidé, dejé, en el/la/mi coche/carro/taxi/maleta, tiene mi <relative>
         say: &showLater Don't worry. Any document with a photo will do, and you can bring it later. | No se preocupe. Sirve cualquier documento con foto, y puede traerlo más tarde.
       - match: license, licence, id, identity | carné, carnet, licencia, dni, cédula, identidad

@@ -155,6 +155,7 @@ answers:
   # The product
   - match: made of, material, fabric, cotton, wool, leather, silk, synthetic | de qué está/están/es/son, material, tela, algodón, lana, cuero, piel, seda, sintético
     if: no smallTalk
+    unless: protect, clean, cream, spray | proteger, limpiar, crema, espray
     say: We only use natural materials, such as cotton, wool and leather. | Solo usamos materiales naturales, como algodón, lana y piel.
   - match: wash, washable, washing machine, shrink, dry clean, iron | lavar+, lavarlo, lavarla, lavadora, encoge, tintorería, planchar
     say: Wash it in cold water, and don't use the dryer. | Se lava con agua fría, y es mejor no usar secadora.
@@ -187,6 +188,8 @@ answers:
     say: Something simple and dark would go well. | Le iría bien algo sencillo y oscuro.
   - match: what/how ... say/sing & birthday | qué/cómo se dice/canta/felicita & cumpleaños
     say: We just say happy birthday! | ¡Decimos feliz cumpleaños!
+  - match: protect, shoe cream/polish, insole, laces | proteger, betún, plantilla, cordones
+    say: We have creams, laces and insoles by the register. | Junto a la caja tenemos cremas, cordones y plantillas.
   - match: warranty, guarantee | garantía
     say: Everything has a two-year warranty against defects. | Todo tiene dos años de garantía por defectos.
   - match: <askAlteration> | <askAlteration>

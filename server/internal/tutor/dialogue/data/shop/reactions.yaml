@@ -166,7 +166,7 @@ reactions:
     if: goal=return, no refunded
     say: Of course, I'll refund you {item.price}. | Claro, le devuelvo {item.price}.
     set: refunded, no exchanged
-  - match: <very> cheap/simple/boring/childish/impersonal/ordinary, more special | <very> barato/simple/sencillo/aburrido/infantil/soso/típico, más especial, se [me] queda [un poco] corto, poca cosa
+  - match: <very> cheap/simple/boring/childish/impersonal/ordinary, more special/luxurious/expensive | algo más caro/lujoso/elegante, <very> barato/simple/sencillo/aburrido/infantil/soso/típico, más especial, se [me] queda [un poco] corto, poca cosa
     if: step=offerIdea/offerScarf/offerItem
     unless: <item> | <item>
     say: For something more special, we have watches, necklaces and perfumes. | Para algo más especial tenemos relojes, collares y perfumes.

@@ -111,7 +111,7 @@ steps:
     replies:
       - match: lost, threw, forgot, at home, not have/find, gift, present | perdí, perdido, tiré, olvidé, en casa, no [lo] tengo/encuentro, regalo
         say: &noReceipt Don't worry, I can find the purchase in our system. | No se preocupe, puedo buscar la compra en el sistema.
-      - match: here, phone, email, in the box/bag | aquí, tome, tenga, acá, móvil, celular, correo, en la caja/bolsa
+      - match: here, phone, email, app, bank, photo, in the box/bag | aquí, tome, tenga, acá, móvil, celular, correo, aplicación, banco, extracto, foto, en la caja/bolsa
         if: turn=statement/question
         say: &receiptOkay Thank you. You're well within the thirty days. | Gracias. Está dentro del plazo de treinta días.
     ifYes: *receiptOkay
