@@ -2,6 +2,7 @@ package test
 
 import (
 	"bufio"
+	"log/slog"
 	"net"
 	"net/http"
 	"net/http/httptest"
@@ -14,10 +15,12 @@ import (
 	"github.com/gorilla/websocket"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
 
 	"dilo.app/server/api"
 	"dilo.app/server/internal/account"
 	"dilo.app/server/internal/call"
+	"dilo.app/server/internal/call/session"
 	"dilo.app/server/internal/database"
 	"dilo.app/server/internal/socket"
 	"dilo.app/server/test/apitest"
@@ -33,18 +36,15 @@ func (w pipeResponseWriter) Hijack() (net.Conn, *bufio.ReadWriter, error) {
 	return w.connection, bufio.NewReadWriter(bufio.NewReader(w.connection), bufio.NewWriter(w.connection)), nil
 }
 
-// runWithFakeClock replaces server with a call service in a synctest bubble that has the same database
-// and engines. The dialer connects through net.Pipe, because a read from a TCP socket stops the fake clock.
+// runWithFakeClock replaces server with a call service in a synctest bubble that has the same database.
+// The dialer connects through net.Pipe, because a read from a TCP socket stops the fake clock.
 func (c *testCall) runWithFakeClock(server *apitest.Server, test func(t *testing.T, dialer *websocket.Dialer)) {
 	server.Stop()
 	synctest.Test(c.t, func(t *testing.T) {
 		c.t = t
 		db, err := database.Open(server.Config.DatabaseURL)
 		require.NoError(t, err)
-		accounts, err := account.NewService(account.Options{DB: db, Secret: server.Config.JWTSecret, BcryptCost: server.Config.BcryptCost})
-		require.NoError(t, err)
-		original := server.App.Calls
-		service := call.NewService(call.Options{DB: db, Accounts: accounts, Catalog: original.Catalog, Capacity: original.Capacity, TutorSession: original.TutorSession, Logger: original.Logger})
+		service := newCallService(t, server, db)
 
 		var workers sync.WaitGroup
 		workers.Go(func() { service.Run(t.Context()) })
@@ -61,6 +61,19 @@ func (c *testCall) runWithFakeClock(server *apitest.Server, test func(t *testing
 			})
 			return clientEnd, nil
 		}})
+	})
+}
+
+func newCallService(t *testing.T, server *apitest.Server, db *gorm.DB) *call.Service {
+	t.Helper()
+	logger := slog.New(slog.NewJSONHandler(server.Logs, nil))
+	accounts, err := account.NewService(account.Options{DB: db, Secret: []byte(server.Config.JWTSecret), BcryptCost: server.Config.BcryptCost})
+	require.NoError(t, err)
+	tutorSession, err := session.NewTutorSession(server.App.Tutor, server.App.Help, logger)
+	require.NoError(t, err)
+	tutorSession.Synthesizer = &apitest.FakeSynthesizer{}
+	return call.NewService(call.Options{
+		DB: db, Accounts: accounts, Catalog: server.App.Catalog, Capacity: server.App.Capacity, TutorSession: tutorSession, Logger: logger,
 	})
 }
 
