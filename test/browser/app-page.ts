@@ -64,8 +64,8 @@ export class AppPage {
     await this.pressControl(this.page.getByRole("tab", { name: this.t(`common.${tab}Tab`) }));
   }
 
-  async signIn({ email, password }: Credentials, path = "/") {
-    await this.page.goto(path);
+  async signIn({ email, password }: Credentials) {
+    await this.page.goto("/");
     await this.pressButton(this.t("auth.signIn"));
     await this.enterText(this.t("auth.email"), email);
     await this.enterText(this.t("auth.password"), password);
