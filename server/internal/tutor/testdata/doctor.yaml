@@ -52,3 +52,67 @@ conversations:
       - { say: i have a cough, goals: [symptoms] }
       - { say: i saw some blood, expect: [hospital] }
       - { say: when will i feel better, expect: [hospital], reject: [a week] }
+  - name: records a drug reaction and skips the allergy question
+    mission: doctor.prescription
+    language: en
+    turns:
+      - { say: i need a prescription for my asthma, goals: [request, purpose] }
+      - { say: codeine makes me violently sick, expect: [reaction is important], reject: [allergic] }
+  - name: does not record a past side effect as a symptom or a dose question
+    mission: doctor.prescription
+    language: en
+    turns:
+      - { say: i need a prescription for my blood pressure, goals: [request, purpose] }
+      - { say: the only side effect ive had is a dry cough when they raised the dose, expect: [reaction], reject: [you have a cough, once a day] }
+  - name: warns about a symptom that follows a medicine
+    mission: doctor.feeling_sick
+    language: en
+    turns:
+      - { say: i took amoxicillin and now i have a rash, expect: [before your next dose], goals: [symptoms] }
+  - name: permits no other drug after a reaction
+    mission: doctor.injury
+    language: es
+    turns:
+      - { say: la aspirina me sienta mal, expect: [reacción] }
+      - { say: puedo tomar ibuprofeno, expect: [no tome nada] }
+  - name: does not recommend ice for a burn
+    mission: doctor.injury
+    language: en
+    turns:
+      - { say: i burned my hand, goals: [accident] }
+      - { say: should i put ice on it, expect: [running water], reject: [fifteen minutes] }
+  - name: answers a permission question that only mentions the medicine
+    mission: doctor.prescription
+    language: es
+    turns:
+      - { say: necesito una receta para mis pastillas de alergia, reject: [Para qué], goals: [request, purpose] }
+      - { say: puedo conducir con las pastillas, expect: [No conduzca], reject: [recetar] }
+  - name: answers a personal question in role
+    mission: doctor.feeling_sick
+    language: en
+    turns:
+      - { say: do you have children, expect: [two kids] }
+  - name: does not record a requested drug as an allergy
+    mission: doctor.injury
+    language: en
+    turns:
+      - { say: i cut my face and it hurts a lot, goals: [accident, pain] }
+      - { say: "no", expect: [allerg] }
+      - { say: no can i take paracetamol, expect: [pharmacist], reject: [won't give] }
+  - name: still asks a pregnant patient about allergies
+    mission: doctor.injury
+    language: es
+    turns:
+      - { say: me corté la cara y me duele mucho, goals: [accident, pain] }
+      - { say: solo hielo es que estoy embarazada, expect: [bebé, alergia] }
+  - name: confirms both of two allergens
+    mission: doctor.injury
+    language: en
+    turns:
+      - { say: i am allergic to ibuprofen and penicillin, expect: [ibuprofen and penicillin] }
+  - name: takes a bare number as the pain level
+    mission: doctor.feeling_sick
+    language: es
+    turns:
+      - { say: llevo una semana con dolor de oído, goals: [symptoms, since] }
+      - { say: cuatro, expect: [4 sobre diez, fiebre] }

@@ -32,3 +32,37 @@ conversations:
     turns:
       - { say: cashier }
       - { say: this is my first job, expect: [starts somewhere, Why], goals: [experience] }
+  - name: takes an acceptance before the question
+    mission: interview.offer
+    language: en
+    turns:
+      - { say: 2000 euros full time, goals: [salary] }
+      - { say: you know what i accept, expect: [joining us] }
+      - { say: how many vacation days do i have, goals: [benefit] }
+      - { say: on monday, reject: [deal, accept], goals: [start] }
+  - name: does not ask for a decision after granting time
+    mission: interview.offer
+    language: en
+    turns:
+      - { say: 2000 euros full time, goals: [salary] }
+      - { say: how many vacation days do i have, goals: [benefit] }
+      - { say: on monday, goals: [start] }
+      - { say: id like to sleep on it, expect: [until Friday], reject: [join us, deal] }
+  - name: reads a corrected start date as no refusal
+    mission: interview.offer
+    language: es
+    turns:
+      - { say: 2000 euros a tiempo completo, goals: [salary] }
+      - { say: cuántos días de vacaciones tengo, goals: [benefit] }
+      - { say: en julio, goals: [start] }
+      - { say: no me ha entendido mal empiezo en tres semanas, expect: [3 semanas], reject: [Lo lamento] }
+  - name: does not praise unfinished studies
+    mission: interview.first_interview
+    language: en
+    turns:
+      - { say: i studied history but i did not finish, expect: [couldn't finish], reject: [foundation], goals: [experience] }
+  - name: answers an unknown request as a request
+    mission: interview.final_round
+    language: en
+    turns:
+      - { say: could you stamp this form for me, expect: [see what I can do] }

@@ -17,3 +17,35 @@ conversations:
     turns:
       - { say: me llamo john, goals: [introduce] }
       - { say: soy de londres y tu, expect: [Londres, Valencia], goals: [origin, curiosity] }
+  - name: accepts a suggestion that starts with why
+    mission: meeting.plans
+    language: en
+    turns:
+      - { say: i am into rock climbing, expect: [climbing], reject: [music], goals: [hobby] }
+      - { say: why dont you come to the climbing gym with me, expect: [Climbing], reject: [know why], goals: [suggest] }
+  - name: changes the day at a later step
+    mission: meeting.plans
+    language: en
+    turns:
+      - { say: i like shopping, goals: [hobby] }
+      - { say: lets go to the cinema, goals: [suggest] }
+      - { say: thursday at five, goals: [when] }
+      - { say: i have the dentist on thursday could we do friday instead, expect: [Friday], reject: [Thursday] }
+  - name: does not repeat an offer of help that was declined politely
+    mission: meeting.neighbor
+    language: en
+    turns:
+      - { say: my name is Anna }
+      - { say: i live with my husband, goals: [household] }
+      - { say: for my job, expect: [boxes] }
+      - { say: thank you but we almost finished, expect: [change your mind], reject: [boxes] }
+  - name: names the host of the party
+    mission: meeting.party
+    language: es
+    turns:
+      - { say: "¿Es tu fiesta?", expect: [Pablo] }
+  - name: does not read a wish as an invitation
+    mission: meeting.party
+    language: en
+    turns:
+      - { say: i want to visit japan one day, reject: [I'd love to!] }

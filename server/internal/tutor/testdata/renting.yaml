@@ -33,3 +33,48 @@ conversations:
       - { say: is there an elevator, expect: [dog or a cat] }
       - { say: is there a garage, reject: ["?"] }
       - { say: is there a balcony, expect: [price], reject: [pets] }
+  - name: keeps the tenant away from a leaking appliance
+    mission: renting.repair
+    language: en
+    turns:
+      - { say: the washing machine is leaking since yesterday, expect: [Don't touch], reject: [off and on, error], goals: [problem] }
+      - { say: can i unplug it, expect: [don't use or touch] }
+  - name: warns about water near a socket
+    mission: renting.repair
+    language: es
+    turns:
+      - { say: hay una fuga al lado del enchufe, expect: [descarga], goals: [problem] }
+  - name: repeats only the agreed part of the visit
+    mission: renting.repair
+    language: en
+    turns:
+      - { say: the window is broken since yesterday, goals: [problem] }
+      - { say: can you send someone today, expect: [What time], goals: [fix, visit] }
+      - { say: what time will they come, expect: [today], reject: [agreed] }
+  - name: changes the visit at a later step
+    mission: renting.repair
+    language: es
+    turns:
+      - { say: la ventana está rota desde ayer, goals: [problem] }
+      - { say: puede mandar a alguien, goals: [fix] }
+      - { say: el jueves a las diez, goals: [visit] }
+      - { say: "no", expect: [técnico], reject: [favorita, plantas] }
+      - { say: mejor el viernes, expect: [el viernes] }
+      - { say: a qué hora vendrá, expect: [el viernes a las 10] }
+  - name: does not tell a visitor to air a damp room
+    mission: renting.viewing
+    language: es
+    turns:
+      - { say: esa mancha del techo es humedad, expect: [antes de que entre], reject: [ventile] }
+  - name: corrects the moving date at a later step
+    mission: renting.contract
+    language: en
+    turns:
+      - { say: in february, goals: [moveIn] }
+      - { say: "No, sorry, I said March, not February.", expect: [March] }
+  - name: treats a headache near a faulty boiler as an emergency
+    mission: renting.repair
+    language: en
+    turns:
+      - { say: the boiler makes a strange noise and i have a headache, expect: [emergency services], goals: [problem] }
+      - { say: can i turn on the light, expect: [Stay outside] }

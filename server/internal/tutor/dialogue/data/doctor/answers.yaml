@@ -3,24 +3,26 @@ classes:
   mustI: should i, (do/will) i (have to/need to/need), must i, i must/should, is it necessary [to] | debo, debería, tengo que, tendré que, necesito, hace falta, hay que, es necesario
   mayI: <canI>, <mustI>, will i be able to, i can | puedo, podré, podría, voy a poder, se puede, <mustI>
   askAdvice: >-
-    what <mayI> do/take, what do i do/take, what i (do/take/have to do/need to do), what to do/take, what ... recommend/suggest/advise, any/your/some advice, treatment, how <mayI> (get better/feel better/treat/cure)
+    what <mayI> do/take, what do i do/take, what i (do/take/have to do/need to do), what to do/take, think i (should/must/ought to/have to) do/take, what ... recommend/suggest/advise, any/your/some advice, treatment, how <mayI> (get better/feel better/treat/cure)
     | qué <mayI> hacer/tomar, qué hago/tomo/hacer, qué me pongo, qué [me] recomienda/aconseja/sugiere, algún consejo, tratamiento, cómo <mayI> mejorar/curarme, cómo me curo
   askMedicine: >-
-    (<want>/<mayI>/<canYou>/<haveYou>) ... (<remedy>/something for/anything for/prescription), prescribe, what/which <remedy>, <mayI> take something/anything, ^ something/anything for, give me something
-    | (<want>/<mayI>/<canYou>/<haveYou>/me da) ... (<remedy>/algo para/receta), recetar, recetarme, me receta, qué <remedy>, <mayI> tomar algo, darme/dar algo
+    (<want>/<haveYou>/<mustI>/(<mayI> take/have/get/use/put)/(<canYou> [please] give/write/recommend [me])) [<a>/more] [<adjective>] (<remedy>/something for/anything for/prescription), prescribe, what/which <remedy>, <mayI> take something/anything, ^ something/anything for, give me something
+    | (<want>/<haveYou>/<mustI>/me da/(<mayI> tomar/usar/ponerme)/(<canYou> dar/darme/hacer/hacerme/recomendar)) [<a>/más] (<remedy>/algo para/receta), recetar, recetarme, me receta, qué <remedy>, <mayI> tomar algo, darme/dar algo
   askRecovery: >-
-    (<mayI>/will i/what about) ... game/match/race, <mayI> ... (play/run/train/exercise/<sport>), how long ... recover+/recovery/heal+/rest/last/wait/better/play/without, how long <mustI> rest/wait, how long (will/does) it take, when ... better/heal/okay/fine, when ... feel better, how many days/weeks $, how long $
-    | <mayI> ... (jugar/ejercicio/partido/<sport>), estaré ... partido, ^ y el/mi partido $, cuánto ... recuperarme/recuperación/curarse/curar/sanar/reposo/durar+/tardar+/esperar/sin, cuánto ... <mustI> descansar/esperar, cuándo ... mejor/bien/curar+/recuperar+, cuántos/cuántas días/semanas $, cuánto tiempo $
+    (<mayI>/will i/what about) ... game/match/race/tournament/marathon/final, <mayI> ... (play/run/train/exercise/compete/ride/dance/<sport>), (when/how soon/how long) ... (be back/get back/back on/back to/fit/ready), any chance ... play+, how long ... be out, how long ... recover+/recovery/heal+/rest/last/wait/better/play/without, how long <mustI> rest/wait, how long (will/does) it take, when ... better/heal/okay/fine, when ... feel better, how many days/weeks $, how long $
+    | <mayI> ... (jugar/competir/ejercicio/partido/torneo/carrera/maratón/<sport>), estaré/llegaré/llego ... partido/torneo/carrera, cuándo ... volver a el/la campo/pista/cancha/equipo, cuándo juego, ^ y el/mi partido $, cuánto ... recuperarme/recuperación/curarse/curar/sanar/reposo/durar+/tardar+/esperar/sin, cuánto ... <mustI> descansar/esperar, cuándo ... mejor/bien/curar+/recuperar+, cuántos/cuántas días/semanas $, cuánto tiempo $
   askDose: >-
-    how often, how many times/pills/tablets/puffs, how/when ... take/use, dose, dosage, how many ... day
-    | cada cuánto/cuántas, cuántas veces/pastillas, con qué frecuencia, cómo/cuándo/cuánto/cuántas ... tomar/tomo/toma/tomarla/tomarlo/tomarlas/uso/usar/usarlo, dosis
+    how often, how many times/pills/tablets/puffs, how/when (<mayI>/do i/to/i have to/i need to/am i supposed to) take/use, how [i] take/use, how many/much [<remedy>] (<mayI>/do i/i/to) take, when i take [it/them/the <remedy>] $,
+    what/which/about ... dose/dosage, ^ [and] [the] dose/dosage $, how many ... a/per/each day
+    | cada cuánto/cuántas, cuántas veces/pastillas, con qué frecuencia, cómo/cuándo/cuánto/cuántas ... tomar/tomarla/tomarlo/tomarlas/usar/usarlo, cómo/cuánto/cuántas ... tomo/toma/uso/usa, cuándo [me/se] [la/lo/las] tomo/toma [<a> <remedy>] $,
+    qué/cuál/sobre ... dosis, ^ [y] [la] dosis $
   askWithFood: >-
-    take ... (with food/with meals/with water/empty stomach), before or after, take ... before/after ... meal/eating/food/breakfast/dinner
+    take ... (with food/with meals/with water/empty stomach), before or after, take [it/them/this/the <remedy>] before/after ... meal/eating/food/breakfast/dinner
     | tomar/tomo/tomarla/tomarlo/tomarlas ... (con comida/con la comida/con agua/en ayunas), antes o después, tomar/tomo/tomarla/tomarlo ... antes/después de
 
 answers:
   # After an alarming symptom, these precede every rule that could reassure.
-  - match: <askAdvice>, <askMedicine> | <askAdvice>, <askMedicine>
+  - match: <askAdvice>, <askMedicine>, <askDose> | <askAdvice>, <askMedicine>, <askDose>
     if: urgent
     say: Go to the emergency room now, and don't drive yourself. They will decide on the treatment. | Vaya a urgencias ahora, y no conduzca usted. Allí decidirán el tratamiento.
   - match: &serious serious, (you think it is/could it be) [something] serious/dangerous/cancer, dangerous, is it bad/normal, worry, worried, going to die, will i die, be okay/fine/alright, cancer | grave, serio, peligroso, es malo/normal, preocuparme, preocupar, voy a morir, estar/poner bien, cáncer
@@ -41,12 +43,20 @@ answers:
   - match: <askAdvice> | <askAdvice>
     say: "{symptom.advice}. If it gets worse, come back at once. | {symptom.advice}. Si empeora, vuelva enseguida."
   - match: <askAdvice> | <askAdvice>
+    if: mission=prescription
+    say: Follow the prescription, and see your own doctor when you get home. | Siga la receta y vaya a su médico cuando vuelva a casa.
+  - match: <askAdvice> | <askAdvice>
     say: Rest for a few days, and come back at once if you feel worse. | Descanse unos días y vuelva enseguida si se encuentra peor.
   - match: (<mayI>/<want>/<canYou>) ... antibiotic, prescribe ... antibiotic | (<mayI>/<want>/<canYou>) ... antibiótico, receta ... antibiótico
     say: Antibiotics only work against bacteria, so I'd need a test first. | Los antibióticos solo sirven contra las bacterias, así que antes haría falta una prueba.
-  - match: <mayI> take [<a>] <allergen> | <mayI> tomar [<a>] <allergen>
-    if: done=allergies, allergen=drug
-    say: Check with the pharmacist first, and never take anything you're allergic to. | Consulte antes en la farmacia, y nunca tome nada que le dé alergia.
+  - match: &otherDrug <mayI> take [<a>] <allergen>/<medicine> | <mayI> tomar [<a>] <allergen>/<medicine>
+    if: drugRisk
+    say: In your case, take nothing that I haven't checked first. | En su caso, no tome nada sin que yo lo revise antes.
+  - match: *otherDrug
+    say: Ask the pharmacist if it suits you, and never take more than the label says. | Pregunte en la farmacia si le conviene, y nunca tome más de lo que indica el prospecto.
+  - match: <askDose> | <askDose>
+    if: condition=asthma/diabetes
+    say: Keep the schedule that your own doctor gave you. The new dose is on the prescription. | Siga el horario que le dio su médico. La nueva dosis va en la receta.
   - match: <askDose>, how many/often/much ... <mustI> take | <askDose>, (cada cuánto/cuántas veces/cuántas pastillas/cómo/cuándo) ... <mustI> tomar
     say: Once a day, in the morning. The dose is on the prescription. | Una vez al día, por la mañana. La dosis va en la receta.
   - match: <askMedicine> | <askMedicine>
@@ -55,18 +65,26 @@ answers:
       - It will be on your prescription. | Se lo pongo en la receta.
   - match: <askWithFood> | <askWithFood>
     say: Take it after a meal, with a glass of water. | Tómelo después de comer, con un vaso de agua.
-  - match: (how long/how many days) <mustI> take/use, how long do i take | (cuánto tiempo/cuántos días/hasta cuándo) ... tomar/tomo/tomarla/tomarlo/tomarlas
+  - match: &treatmentLength (how long/how many days/until when) (<mustI>/do i/i) take/use | (cuánto tiempo/cuántos días/hasta cuándo) [<mustI>] ... tomar/tomo/tomarla/tomarlo/tomarlas
+    if: mission=prescription
+    say: Keep taking it until you see your own doctor. | Siga con el tratamiento hasta que vea a su médico.
+  - match: *treatmentLength
     say: For one week, and then we'll review it. | Durante una semana, y luego lo revisamos.
   - match: <askRecovery> | <askRecovery>
     if: mission=injury
     say: I'm afraid you'll need about three weeks without sports. | Me temo que necesitará unas tres semanas sin deporte.
   - match: <askRecovery> | <askRecovery>
+    unless: how long, how many, when | cuánto, cuántos, cuándo
+    if: mission=prescription, no symptom
+    say: Go gently, carry your medicine, and stop if you feel unwell. | Vaya con calma, lleve su medicina y pare si se encuentra mal.
+  - match: <askRecovery> | <askRecovery>
+    if: no mission=prescription
     say: Give it about a week, and no sports until then. If you're no better, come back. | Calcule una semana, y hasta entonces nada de deporte. Si no mejora, vuelva.
   - match: *serious
     say: I can't be sure without tests, so we'll watch it closely. If it gets worse, go to the emergency room. | Sin pruebas no puedo asegurarlo, así que lo vigilaremos de cerca. Si empeora, vaya a urgencias.
   - match: &diagnosis >-
-      what do i have, what i have, what is wrong, what is it $, what could it be, what ... think it is, diagnosis, what is the problem/cause, what cause+, why ... <hurts>/sick/happen+, is it ... flu/covid/virus/infection/cold/allergy/stress, (you think it is/could it be) <word>, is it [<a>] <symptom>, do i have ... flu/covid/infection
-      | qué tengo $, qué me pasa, qué es $, qué puede/podría ser, qué cree que, diagnóstico, causa, por qué ... <hurts>/pasa, es/será ... gripe/covid/virus/infección/alergia/estrés, ^ es/será [<a>] <symptom>
+      what do i have, what i have, what is wrong, what is it $, what could it be, what ... think it is, diagnosis, what is the problem/cause, what cause+, why ... <hurts>/sick/happen+, is it ... flu/covid/virus/infection/cold/allergy/stress, (you think it is/could it be) <word>, is it [<a>] <symptom>, do i have ... flu/covid/infection, you think i have [<a>] <onlyNoun>, (is it/can it be/could it be) (because/from/related)
+      | qué tengo $, qué me pasa, qué es $, qué puede/podría ser, qué cree que, diagnóstico, causa, por qué ... <hurts>/pasa, es/será ... gripe/covid/virus/infección/alergia/estrés, ^ es/será [<a>] <symptom>, cree que es/tengo, (puede ser/será) (por/<symptom>/alergia/<a> <noun>)
     if: symptom=infection, no urgent
     say: It could be an infection, but I need a test to be sure. | Podría ser una infección, pero necesito una prueba para confirmarlo.
   - match: *diagnosis
@@ -74,12 +92,14 @@ answers:
   - match: will it pass, go away, will i ... better/recover | se me va a quitar/pasar, se [me] quitará/pasará, me voy a curar/mejorar
     if: no urgent
     say: I hope so, with the right treatment. We'll check it in a week. | Eso espero, con el tratamiento adecuado. Lo revisamos en una semana.
-  - match: broken, fracture, break, sprain, sprained | roto, rota, fractura, quebrado, esguince
-    say: Only an X-ray can tell us. We'll do one today. | Solo lo sabremos con una radiografía. La haremos hoy.
+  - match: broken, broke, fracture, fractured, sprain, sprained, torn, tore, dislocated, ligament, tendon, meniscus | roto, rota, rotura, fractura, quebrado, esguince, desgarro, dislocado, ligamento, tendón, menisco
+    say: I can't tell without an X-ray or a scan. We'll do one today. | No puedo saberlo sin una radiografía o una ecografía. La haremos hoy.
+  - match: you think ... broken/broke/torn/tore/fracture/sprain | cree que ... roto/rota/fractura/esguince/desgarro
+    say: It's possible, so I want an X-ray or a scan today. | Es posible, así que quiero hacerle hoy una radiografía o una ecografía.
   - match: x ray, xray, scan, mri, ultrasound | radiografía, rayos x, resonancia, ecografía, placa
     say: We can take an image today, just down the hall. | Podemos hacerle la prueba hoy, al fondo del pasillo.
   - match: test, analysis, blood work | análisis, prueba, analítica, examen
-    say: A test is a good idea. The nurse can do it today. | Un análisis es buena idea. La enfermera puede hacérselo hoy.
+    say: The nurse can do the tests today. | La enfermera puede hacerle las pruebas hoy.
   - match: result, test result | resultado, resultado de ... análisis/prueba
     say: The results take two days. We'll call you. | Los resultados tardan dos días. Le llamaremos.
   - match: surgery, operation, operate | operación, operar, operarme, cirugía
@@ -88,19 +108,22 @@ answers:
     say: If the cut is deep, it will need a few stitches. | Si el corte es profundo, necesitará unos puntos.
   - match: cast, plaster, splint | escayola, yeso, férula
     say: Only if the X-ray shows a fracture. | Solo si la radiografía muestra una fractura.
-  - match: crutch, wheelchair | muleta, silla de ruedas
-    say: We can lend you some crutches at the front desk. | En recepción podemos prestarle unas muletas.
-  - match: bandage, dressing | venda, vendaje, curita, tirita
-    say: Change the bandage once a day, and keep it dry. | Cambie la venda una vez al día y no la moje.
-  - match: ice, heat, hot or cold | hielo, calor, frío o
-    say: Ice is best for swelling, fifteen minutes at a time. | Para la hinchazón, lo mejor es hielo, quince minutos cada vez.
+  - match: crutch, crutches, <howMuch> ... crutch/crutches | muleta, <howMuch> ... muleta
+    say: We can lend you some crutches for free. | Podemos prestarle unas muletas sin coste.
+  - match: bandage, dressing, brace, sling, tape | venda, vendaje, curita, tirita, rodillera, tobillera, cabestrillo
+    say: The nurse will put a bandage on. Keep it dry, and change it once a day. | La enfermera le pondrá una venda. No la moje y cámbiela una vez al día.
+  - match: ice, butter, toothpaste | hielo, mantequilla, pasta de dientes
+    if: injury=burn
+    say: Put only cool running water on a burn. | En una quemadura, ponga solo agua fresca del grifo.
+  - match: ice, put/use/apply heat, hot or cold, cold or hot | hielo, pongo/poner/ponerme calor, frío o calor, calor o frío
+    say: Ice is best for swelling. Wrap it in a cloth, fifteen minutes at a time. | Para la hinchazón, lo mejor es hielo envuelto en un paño, quince minutos cada vez.
   - match: injection, shot, vaccine, tetanus | inyección, vacuna, tétanos, pinchazo
     say: The nurse will check your vaccines and tell you. | La enfermera revisará sus vacunas y se lo dirá.
   - match: will it/this/that hurt, going to hurt | va a doler, dolerá
     say: It may hurt a little. Tell me, and I'll stop. | Puede doler un poco. Avíseme y paro.
   - match: scar, a mark | cicatriz, quedar/quedará/dejará marca
     say: It may leave a small mark. Keep it out of the sun. | Puede quedar una pequeña marca. Protéjala del sol.
-  - match: contagious, infect, catch it, mask | contagioso, contagiosa, contagiar+, mascarilla, cubrebocas
+  - match: contagious, infectious, infect, catch it, mask, pass/give it to, kiss, be near | contagioso, contagiosa, contagiar+, contagiarle, pegar, pegárselo, mascarilla, cubrebocas, besar
     say: Until we know, wash your hands often and wear a mask. | Hasta que lo sepamos, lávese mucho las manos y use mascarilla.
   - match: specialist, referral, refer, second opinion, another doctor | especialista, derivar, segunda opinión, otro médico
     say: I can refer you to a specialist this week. | Puedo pedirle cita con un especialista esta semana.
@@ -108,17 +131,21 @@ answers:
     say: Physical therapy can help once the pain goes down. | La fisioterapia puede ayudar cuando baje el dolor.
   - match: *hospital
     say: Go to the hospital at once if it gets worse. It's ten minutes from here. | Vaya al hospital enseguida si empeora. Está a diez minutos de aquí.
-  - match: if ... worse/continue+, if ... not ... better/work/help/improve/stop, what <mayI> do if | si ... empeora/peor/sigue/continúa, si no ... mejoro/mejora/funciona/pasa, qué hago si
+  - match: if ... (worse/continue+/comes back/goes up), if ... not ... better/work/help/improve/stop/go, what <mayI> do if, what do i do if, if ... attack | si ... empeora/peor/sigue/continúa/sube/ataque/crisis, si no ... mejoro/mejora/funciona/pasa/baja, qué hago si
     say: Then don't wait. Call us, or go to the emergency room. | Entonces no espere. Llámenos o vaya a urgencias.
-  - match: blood pressure, my temperature/pulse/weight, examine, check/look [at] my/it | tensión, presión, mi temperatura/pulso/peso, examinar, revisar, mirar
+  - match: (check/take/measure) my [blood] pressure/temperature/pulse/weight/sugar, examine, check/look/listen [at/to] my/it | (tomar/tomarme/toma/medir/medirme/mirar/mirarme) la/el/mi tensión/presión/temperatura/pulso/azúcar, examinar, revisar, revisarme, mirar, mirarme
     say: Of course, I'll check it right now. | Claro, se lo miro ahora mismo.
+    set: examining
+  - match: is it [too/very] high/low/okay/good, it is high/low/okay, how is it, what does it say, what do you see | está/es/tengo [muy] alta/alto/baja/bajo, cómo está/la $, qué ve
+    if: examining
+    say: I want to check it once more in a few minutes, to be sure. | Quiero mirarlo otra vez en unos minutos, para asegurarme.
 
   # Medicines
-  - match: side/secondary effect, sleepy, drowsy, is it safe | efecto, da/dará sueño, es seguro/segura
-    say: It can make you a little sleepy. If you get a rash, stop and call me. | Puede dar un poco de sueño. Si le sale un sarpullido, déjelo y llámeme.
+  - match: side/secondary effect, sleepy, drowsy, make me sleep/tired/fat/sick, is it safe $, bad for ... stomach | efecto secundario/adverso, tiene ... efecto, da/dan/dará/darán sueño, engorda, es seguro/segura $, malo/mala para el estómago
+    say: It can make you sleepy or upset your stomach. If you get a rash or any swelling, get help at once. | Puede dar sueño o molestias de estómago. Si nota un sarpullido o hinchazón, pida ayuda enseguida.
   - match: if i forget/miss, miss+/forget a/one dose/pill | si [se] [me] olvido/olvida/salto, olvido una dosis/pastilla
     say: Never take a double dose. Ask the pharmacist what to do. | Nunca tome una dosis doble. Pregunte en la farmacia qué hacer.
-  - match: with [my] other <remedy>, together, mix, combine | con [mis] otros/otras/otro/otra <remedy>, juntos, mezclar, combinar
+  - match: with [my] other <remedy>, take ... with [my] <remedy>, <mayI> take ... with [my/other] <remedy>, take ... together, mix, combine, interact+ | con [mis] otros/otras/otro/otra <remedy>, <mayI> tomar/tomarla/tomarlo/tomarlas ... con [<a>/mi/mis] <remedy>, juntos, mezclar, combinar
     say: Show the pharmacist everything you take before you mix anything. | Antes de mezclar nada, enseñe en la farmacia todo lo que toma.
   - match: the same, generic, different, difference, brand | lo mismo, la misma, el mismo, igual, genérico, diferente, diferencia, marca
     if: mission=prescription
@@ -129,11 +156,11 @@ answers:
     say: Keep it in a cool, dry place, away from children. | Guárdelo en un lugar fresco y seco, lejos de los niños.
   - match: natural, home remedy, honey, herbal, tea | natural, remedio casero, miel, infusión
     say: A warm drink can be soothing, but it doesn't replace the treatment. | Una bebida caliente alivia, pero no sustituye al tratamiento.
-  - match: pharmacy, drugstore, chemist, where <mayI> buy/get, where <mayI> buy/get ... <remedy>, where do i buy/get | farmacia, dónde ... comprar/compro/consigo/comprarla/comprarlo, dónde <mayI> comprar ... <remedy>
+  - match: pharmacy, drugstore, chemist, pharmacy & open/close, where (<mayI>/do i/i) buy/get [<a>/this] [<remedy>] | farmacia, farmacia & abre/cierra/abierta, dónde ... comprar/compro/consigo/comprarla/comprarlo, dónde <mayI> comprar ... <remedy>
     say: There's a pharmacy next door. It's open until ten. | Hay una farmacia aquí al lado. Abre hasta las diez.
   - match: without [a] prescription, over the counter | sin receta
     say: For this one you need a prescription. | Para este medicamento hace falta receta.
-  - match: <howMuch> & <remedy>, expensive | <howMuch> & <remedy>, caro, cara $
+  - match: <howMuch> & <remedy>, expensive/cheap/cheaper & <remedy>, is it expensive | <howMuch> & <remedy>, caro/cara/barato & <remedy>, es/son [muy] caro/cara
     say: The medicine costs about eight euros. | El medicamento cuesta unos ocho euros.
   - match: (how long/how soon/when) ... (start+ working/to work/take effect/kick in) | cuánto/cuándo ... (hacer/hace/hará) efecto
     say: You should notice the effect within a day or two. | Debería notar el efecto en uno o dos días.
@@ -143,91 +170,9 @@ answers:
     say: The morning is best, always at the same time. | Mejor por la mañana, siempre a la misma hora.
   - match: liquid, crush, chew, cut ... pill, swallow | líquido, triturar, masticar, partir ... pastilla, tragar
     say: Swallow it whole. If that's hard, ask the pharmacy for the liquid form. | Tómelo entero. Si le cuesta, pida en la farmacia la versión líquida.
-  - match: how many box, enough for, for a/one/two/three month, valid | cuántas cajas, suficiente para, para un/dos/tres mes, caduca, válida
+  - match: how many box, enough for, two/three/more boxes, prescription for a/one/two/three month, valid | cuántas/dos/tres/más cajas, suficiente para, para un/dos/tres mes, caduca, válida
     say: The prescription is for one box, and it's valid for ten days. | La receta es para una caja y vale durante diez días.
   - match: vitamin, supplement, <mayI> take vitamin | vitamina, suplemento, <mayI> tomar vitamina
     say: With a varied diet, you rarely need vitamins. | Con una dieta variada, casi nunca hacen falta vitaminas.
   - match: name of ... <remedy>, <remedy> called | cómo se llama ... <remedy>, nombre de ... <remedy>
     say: I've written the name on the prescription. Just show it at the pharmacy. | El nombre va en la receta. Solo tiene que enseñarla en la farmacia.
-
-  # Daily life
-  - match: <mayI> ... lift/carry/stairs | <mayI> ... levantar/cargar/escalera
-    say: Avoid any effort for now, and ask for help. | Evite los esfuerzos por ahora y pida ayuda.
-  - match: <mayI> ... computer/tv/phone/read/study | <mayI> ... ordenador/computadora/tele/móvil/leer/estudiar
-    say: Yes, for short periods, with plenty of breaks. | Sí, a ratos y con muchos descansos.
-  - match: <mayI> ... party/wedding/concert/friends | <mayI> ... fiesta/boda/concierto/amigos
-    say: I'd stay at home this time. Your body needs the rest. | Yo esta vez me quedaría en casa. Su cuerpo necesita descanso.
-  - match: how much water, how much water <mustI> drink | cuánta agua, cuánta agua <mustI> beber/tomar
-    say: About two liters a day. | Unos dos litros al día.
-  - match: to fast, fasting, eat before | ayunar, comer antes de
-    say: For a blood test, eat nothing for eight hours before. | Para un análisis de sangre, no coma nada en las ocho horas anteriores.
-  - match: <mayI> ... work/school/class/office | <mayI> ... trabajar/trabajo/clase/escuela/oficina
-    say: Take three days off. I'll write you a note. | Descanse tres días. Le hago un justificante.
-  - match: note, certificate, sick leave, day off, (note/certificate/letter/paper) for [my] work/boss/school | justificante, certificado, la baja, incapacidad, nota, (justificante/certificado/nota/papel) para el/mi trabajo/jefe
-    say: Of course, I'll write you a note for three days. | Claro, le hago un justificante para tres días.
-  - match: alcohol, beer, wine, <mayI> drink/have [a/some] alcohol/beer/wine | alcohol, cerveza, vino, <mayI> beber/tomar [una] alcohol/cerveza/vino
-    say: No alcohol during the treatment, please. | Nada de alcohol durante el tratamiento, por favor.
-  - match: coffee, <mayI> drink/have coffee | café, <mayI> beber/tomar café
-    say: One cup at most. Water is better for now. | Una taza como mucho. Por ahora es mejor el agua.
-  - match: <mayI> eat/drink/avoid, diet, food | <mayI> comer/beber/evitar, dieta, comida, alimento
-    say: Eat light things, like rice and soup, and drink plenty of water. | Coma cosas ligeras, como arroz y sopa, y beba mucha agua.
-  - match: <mayI> ... drive | <mayI> ... conducir/manejar
-    say: Don't drive if you feel pain, dizziness or sleepiness. | No conduzca si nota dolor, mareo o sueño.
-  - match: <mayI> ... travel/fly/flight/trip | <mayI> ... viajar/volar/avión/viaje
-    say: Let me see you again before you travel. | Venga a verme otra vez antes de viajar.
-  - match: shower, bath, wet, beach, pool, <mayI> [go] swim/swimming $ | <mayI> nadar $, ducharme, duchar, bañarme, mojar, playa, piscina
-    say: A short shower is fine, but no swimming for now. | Una ducha corta sí, pero nada de nadar por ahora.
-  - match: <mayI> ... (bed/home/rest/go out/outside/walk) | <mayI> ... cama/casa/descansar/reposo/salir/caminar/andar
-    say: Rest at home for two or three days, and move gently. | Descanse en casa dos o tres días y muévase con cuidado.
-  - match: smoke, smoking, cigarette | fumar, tabaco, cigarrillo
-    say: It's best not to smoke at all. I can help you quit. | Lo mejor es no fumar nada. Puedo ayudarle a dejarlo.
-  - match: sleep better, how ... sleep | dormir mejor, cómo/cuántas ... dormir
-    say: Aim for eight hours, with no screens before bed. | Intente dormir ocho horas, sin pantallas antes de acostarse.
-  - match: lose weight, prevent, stay healthy, happen again | adelgazar, bajar/perder [de] peso, prevenir, evitarlo
-    say: Regular exercise, good food and enough sleep help the most. | Lo que más ayuda es hacer ejercicio, comer bien y dormir lo suficiente.
-
-  # The clinic
-  - match: come back/again, see you again, appointment, follow up, return | volver $, vuelvo, regresar, cita, revisión, venir otra vez, volver a verla/verle/venir
-    say: Come back in a week, or sooner if you feel worse. | Vuelva en una semana, o antes si se encuentra peor.
-  - match: <howMuch> | <howMuch>
-    if: mission=prescription
-    say: The medicine costs about eight euros, and the visit is forty. | El medicamento cuesta unos ocho euros, y la consulta, cuarenta.
-  - match: <howMuch>, pay, is it free | <howMuch>, pagar, pago, gratis
-    say: The visit is forty euros. You can pay at the front desk, by cash or card. | La consulta son cuarenta euros. Puede pagar en recepción, en efectivo o con tarjeta.
-  - match: insurance, health card, covered | el/mi seguro, aceptan/acepta seguro, tarjeta sanitaria, cubre
-    say: We accept most insurance. Show your card at the front desk. | Aceptamos casi todos los seguros. Enseñe su tarjeta en recepción.
-  - match: receipt, invoice, report, write it down | recibo, factura, informe, escribir, escribirlo
-    say: You'll get everything in writing at the front desk. | En recepción se lo darán todo por escrito.
-  - match: call you, phone number, contact, email | llamarla, llamarle, llamar, teléfono, contactar
-    say: Our number is on the prescription. Call any time. | Nuestro número está en la receta. Llame cuando quiera.
-  - match: open, close, opening hours | abren, abre, cierran, abierto, horario
-    say: We're open from eight to eight, Monday to Saturday. | Abrimos de ocho a ocho, de lunes a sábado.
-  - match: bathroom, toilet, restroom | baño, aseo, servicio
-    say: It's down the hall, on the left. | Está al fondo del pasillo, a la izquierda.
-  - match: some water, glass of water, tissue | vaso de agua, poco de agua, pañuelo
-    say: Of course, here you are. | Claro, aquí tiene.
-  - match: sit, lie down, take off | sentarme, me siento aquí, tumbarme, acostarme, quitarme, me quito
-    say: Yes, please. Use the bed over here. | Sí, por favor. Póngase en esta camilla.
-  - match: my <relative> come/stay/wait | entrar/pasar/venir mi <relative>, mi <relative> puede entrar/pasar
-    say: Of course, you can have someone with you. | Claro, puede acompañarle alguien.
-  - match: are you [a/the] [real] doctor/nurse | (es usted/usted es/eres) [una/la] médica/médico/doctora/enfermera
-    say: Only in this role play. For real health advice, please see a real doctor. | Solo en este juego. Para un problema real, consulte a un médico de verdad.
-  - match: you like your job, you like being, how long ... been a doctor, why ... become a doctor | le/te gusta su/tu trabajo, le/te gusta ser, cuánto ... lleva ... médica/doctora
-    say: I've done this for ten years, and I love seeing people get better. | Llevo diez años en esto, y me encanta ver mejorar a la gente.
-  - match: how long ... wait, the nurse | cuánto ... esperar, la enfermera
-    say: The nurse will be with you in five minutes. | La enfermera le atenderá en cinco minutos.
-  - match: my passport/id, what document, form | mi pasaporte/dni, qué documento, formulario
-    say: The front desk only needs your ID. | En recepción solo necesitan su documento de identidad.
-  - match: taxi, get home | taxi, volver a casa
-    if: no urgent
-    say: The front desk can call you a taxi. | En recepción pueden pedirle un taxi.
-
-fallbackAnswers:
-  - match: ^ (when/how soon) can/will i, ^ when i can | ^ cuándo puedo/podré
-    if: no urgent
-    say: That depends on how you recover. We'll decide at your next checkup. | Depende de cómo evolucione. Lo decidiremos en la próxima revisión.
-  - match: <mayI>, will i/it, am i going, is it/this/that | <mayI>, voy a, va a, es esto/eso
-    if: no smallTalk
-    say:
-      - That depends on how things go. I'll know more after the tests. | Depende de cómo evolucione. Sabré más después de las pruebas.
-      - I'd rather not guess. Let's decide that at your next visit. | Prefiero no adivinar. Lo decidimos en la próxima consulta.

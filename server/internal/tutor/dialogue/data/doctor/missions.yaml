@@ -166,7 +166,7 @@ missions:
           C: I've run out of my medication, and I was hoping you could prescribe some more. | Me he quedado sin medicación y venía a ver si me la podía recetar.
         when:
           - match: >-
-              prescription, prescribe, refill, recipe, ^ more <remedy>, (<want>/<canI> have/<canI> get) [some] (another/more/new ones/a new one), (<want>/<canI>/<canYou>) ... <remedy>,
+              prescription, prescribe, refill, replacement, recipe, ^ more <remedy>, (<want>/<canI> have/<canI> get) [some] (another/more/new ones/a new one), (<want>/<canI>/<canYou>) ... <remedy>,
               something/anything for ... <condition>/<symptom>/pain, ^ [<a>] <remedy> $
               | receta, recetar+, recetarme, prescripción, (<want>/dar/darme/da) otro/otra/más, (<want>/<canI>/<canYou>/da/dar) ... <remedy>,
               algo para ... <condition>/<symptom>/dolor, ^ [<a>] <remedy> $

@@ -1,5 +1,5 @@
 formal: true
-sharedTopics: [sleep, wellbeing, fitness, work, family]
+sharedTopics: [work, family, sleep, wellbeing]
 answersKeywords: true
 keywordExceptions: <remark> | <remark>
 about: >-
@@ -12,16 +12,17 @@ farewell:
   - Look after yourself, and call if you need anything. | Cuídese, y llame si necesita algo.
 
 slots:
-  - { name: symptom, cue: <symptom> | <symptom>, except: "hay fever, (it/<medicine>) gave/gives me [a/an] <symptom>, upsets my stomach | <medicine> me dio/da <symptom>" }
-  - { name: injury, cue: <injury> | <injury>, except: cut down/back | - }
-  - { name: bodyPart, cue: <bodyPart> | <bodyPart>, except: "on foot, other hand | a/de pie, es/muy cara" }
-  - { name: condition, cue: <condition> | <condition> }
-  - { name: onset, cue: <onset> | <onset> }
+  - { name: symptom, cue: <symptom> | <symptom>, except: "hay fever, it <disagrees>, <drugReaction>, because of my stomach | <drugReaction>, me salieron <symptom> con" }
+  - { name: injury, cue: <injury> | <injury>, except: "cut down/back, i am broke | -" }
+  - { name: bodyPart, cue: <bodyPart> | <bodyPart>, except: "on foot, other hand, left/right handed, <bodyPart> height, wash+ my hands | a/de pie, es/muy cara, altura de el <bodyPart>" }
+  - { name: condition, cue: <condition> | <condition>, except: "(under/a lot of/much/work) pressure, pressure at/in/on/from | mucha/bajo presión, presión en" }
+  - { name: onset, cue: <onset> | <onset>, except: "<duration> old, i am/was <duration> | (con/tenía/tengo/tiene/a los) <number> años" }
   - name: medicine
     cue: took/taken/taking/take/tried ... <medicine> | tomé/tomado/tomando/tomo/probé ... <medicine>
     except: (<want>/<canYou>/<canI>) ... <medicine> | (<want>/<canYou>/<canI>) ... <medicine>
   - name: allergen
-    cue: allergic/allergy/intolerant ... <allergen>, <allergen> allergy | alérgico/alérgica/alergia/intolerante ... <allergen>
+    cue: allergic/allergy/intolerant ... <allergen>, <allergen> allergy, <allergen> ... <disagrees> | alérgico/alérgica/alergia/intolerante ... <allergen>, <allergen> ... <disagrees>
+    except: (<canI>/<mustI>/i can) take [<a>] <allergen> | (^ puedo/pero puedo/sí puedo/<noun> puedo/podría/debo) tomar [<a>] <allergen>
 
 news:
   - match: >-
@@ -137,7 +138,7 @@ steps:
     ifYes: Worry affects the body too, so thank you for telling me. | Las preocupaciones también afectan al cuerpo, así que gracias por decírmelo.
     ifNo: Then we'll look for a physical cause. | Entonces buscaremos una causa física.
   newProduct:
-    if: symptom=skin, no urgent
+    if: symptom=skin, no urgent, no drugRisk
     ask: Have you tried a new soap or a new food? | ¿Ha probado algún jabón o alimento nuevo?
     again: And have you used any new product lately? | ¿Y ha usado algún producto nuevo últimamente?
     hint: Yes, I changed my soap. | Sí, he cambiado de jabón.
@@ -154,6 +155,9 @@ steps:
     again: And how strong is the pain, from one to ten? | Y del uno al diez, ¿cómo es el dolor?
     hint: About a six. | Un seis, más o menos.
     answeredBy: out of ten, <strongPain> | de/sobre diez, <strongPain>
+    replies:
+      # A reaction of the scene answers these.
+      - { match: "<number:2-10>, <mildPain>, <strongWord> | <number:2-10>, <mildPain>, <strongWord>", unless: <duration> | <duration> }
   canWalk:
     if: bodyPart=lowerLimb, no urgent, no symptom=skin/lump
     ask:
@@ -161,9 +165,10 @@ steps:
       BC: Can you put any weight on that leg? | ¿Puede apoyar esa pierna?
     again: And can you stand on that leg? | ¿Y puede ponerse de pie sobre esa pierna?
     hint: Yes, but very slowly. | Sí, pero muy despacio.
-    answeredBy: walk+, stand | caminar+, andar, apoyar
+    answeredBy: walk+, stand, weight on, limp+ | caminar+, andar, apoyar+, pisar+, cojeo
     replies:
-      - { match: &barely "a little, a bit, slowly, barely, hardly, difficult, but it <hurts>, with pain | un poco, despacio, apenas, cuesta, difícil, pero [me] duele, con dolor", say: "Then don't force it. I can lend you some crutches. | Entonces no fuerce. Puedo prestarle unas muletas." }
+      - { match: &barely "a little, a bit, only, up to, just about, not much/well/fully, limp+, slowly, barely, hardly, difficult, but ... <hurts>, with pain/help | solo, hasta, no mucho/bien, cojeo, cojeando, más o menos, con ayuda/dificultad, un poco, despacio, apenas, cuesta, difícil, pero [me] duele, con dolor", say: "Then don't force it. I can lend you some crutches. | Entonces no fuerce. Puedo prestarle unas muletas." }
+      - { match: <hurts> | <hurts>, if: no answer=no, say: &stopIfPainful "If it hurts, don't force it. | Si le duele, no fuerce." }
     ifYes: Good, but walk as little as you can today. | Bien, pero hoy camine lo menos posible.
     ifNo: &needsTests Then don't try. We need to run some tests today. | Entonces no lo intente. Hay que hacer unas pruebas hoy.
   canMove:
@@ -171,9 +176,10 @@ steps:
     ask: Can you move your {bodyPart.noun}? | ¿Puede mover {bodyPart}?
     again: Now try to move your {bodyPart.noun}. Can you? | Ahora intente mover {bodyPart}. ¿Puede?
     hint: Only a little. | Solo un poco.
-    answeredBy: move+, bend | mover+, moverlo, moverla, doblar
+    answeredBy: move+, bend, raise, lift my | mover+, moverlo, moverla, doblar, levanto, levantar el
     replies:
       - { match: *barely, say: Then don't force it. I'll put a bandage on. | Entonces no fuerce. Le pondré una venda. }
+      - { match: <hurts> | <hurts>, if: no answer=no, say: *stopIfPainful }
     ifYes: Good, but move it gently. | Bien, pero hágalo con cuidado.
     ifNo: *needsTests
   taken:
@@ -184,37 +190,25 @@ steps:
     again: And have you already taken any medicine? | ¿Y ya ha tomado algún medicamento?
     hint: Yes, I took ibuprofen. | Sí, he tomado ibuprofeno.
     slot: medicine
-    answeredBy: i took, taken, not take anything | tomé, he tomado
+    answeredBy: i took, taken, not take anything, i am taking, <medicine> ... not help/work | <medicine> y me, tomé, he tomado, estoy tomando
     replies:
       - match: tea, honey, lemon, water, ice, soup, herbal | té $, un té, té con, miel, limón, agua, hielo, sopa, infusión, manzanilla
-        say: Only home remedies, then. | Solo remedios caseros, entonces.
+        if: no new=medicine
+        say: Home remedies, then. I'll note that. | Remedios caseros, entonces. Lo anoto.
       - match: not remember, the name, forgot, pill, tablet, cream, drops | no recuerdo, el nombre, no me acuerdo, pastilla, crema, pomada, gotas
         if: no new=medicine, no answer=no
         say: Bring me the box next time, so I can see the name. | Tráigame la caja la próxima vez, para ver el nombre.
     ifYes: { say: "What did you take? | ¿Qué ha tomado?", wait: true, stay: true }
     ifNo: Nothing so far. You were right to ask first. | Nada por ahora. Ha hecho bien en consultar primero.
-  allergies:
-    ask:
-      A: Do you have any allergies? | ¿Tiene alguna alergia?
-      B: Are you allergic to any medication? | ¿Tiene alergia a algún medicamento?
-      C: Have you ever had a bad reaction to any medication? | ¿Alguna vez le ha dado reacción algún medicamento?
-    again: One thing I still need to know. Are you allergic to anything? | Me falta saber una cosa. ¿Tiene alergia a algo?
-    hint: I'm allergic to penicillin. | Tengo alergia a la penicilina.
-    slot: allergen
-    answeredBy: allergic, no/any allergy, have [an] allergy | alérgico, alérgica, tengo [ninguna] alergia
-    replies:
-      - { match: "not that i know, not think so | que yo sepa, creo que no", say: &noAllergies "No known allergies. I'll write that down. | Sin alergias conocidas. Lo anoto." }
-      - { if: answer=unsure, say: Then we'll be careful with anything new. | Entonces iremos con cuidado con cualquier medicamento nuevo. }
-    ifYes: { say: "What are you allergic to? | ¿A qué tiene alergia?", wait: true, stay: true }
-    ifNo: *noAllergies
   howLongTaken:
-    if: condition, no onset, no urgent
+    if: condition, no onset, no urgent, no condition=infection
     ask:
       A: When did you start this medicine? | ¿Cuándo empezó con esta medicina?
       BC: How long have you been on this medication? | ¿Cuánto tiempo lleva con esta medicación?
     again: And since when have you taken it? | ¿Y desde cuándo la toma?
     hint: I started two years ago. | Empecé hace dos años.
     slot: onset
+    otherwise: I'll note that. | Lo anoto.
     replies:
       - { if: new=onset, say: "So you started {onset}. We'll keep the same treatment. | Así que empezó {onset}. Mantendremos el mismo tratamiento." }
   moreQuestions:
@@ -226,6 +220,7 @@ steps:
     ifYes: { say: "Of course, tell me. | Claro, dígame.", wait: true, stay: true }
     ifNo: Then we're nearly done. | Entonces ya casi hemos terminado.
     replies:
+      - { match: "all/very/is clear, that covers, you ... answered | todo/muy/está/queda/quedado claro", unless: but | pero, say: I'm glad it's clear. | Me alegro de que quede claro. }
       - { match: "^ okay/alright/perfect/understood $, thanks, thank you, i understand | ^ vale/perfecto/entendido $, gracias, de acuerdo, entiendo", if: wordCount<6, say: I'm glad to help. | Me alegra poder ayudar. }
   followUp:
     if: no urgent
@@ -235,8 +230,9 @@ steps:
     again: And which day can you come back? | ¿Y qué día puede volver?
     hint: Monday is good for me. | El lunes me va bien.
     replies:
-      - { match: <date> & <time> | <date> & <time>, say: "Then I'll see you {date} {time}. | Entonces nos vemos {date} {time}." }
-      - { match: <date> | <date>, unless: "work, school, play, travel, fly, game, match | trabajar, trabajo, clase, jugar, viajar, partido", say: "Then I'll see you {date}. | Entonces nos vemos {date}." }
-      - { match: <time> | <time>, say: "Then let's say Monday {time}. | Entonces el lunes {time}." }
-      - { match: "any, whenever, anytime | cualquier, cualquiera, cuando quiera, da igual", say: Then let's say Monday at ten. | Entonces el lunes a las diez. }
+      - { match: <date> & <time> | <date> & <time>, set: booked, if: turn=statement/question/request, say: "Then I'll see you {date} {time}. | Entonces nos vemos {date} {time}." }
+      - { match: <dateChange> | <dateChange>, set: booked, if: turn=statement/question/request, say: &seeYou "Then I'll see you {date}. | Entonces nos vemos {date}." }
+      - { match: <date> | <date>, unless: "i work, to work/school, play, travel, fly, game, match | trabajar, <date> trabajo, tengo clase, jugar, viajar, partido", set: booked, say: *seeYou }
+      - { match: <time> | <time>, set: booked, say: "Then let's say Monday {time}. | Entonces el lunes {time}." }
+      - { match: "any day/time, whenever, anytime | cualquier día, cualquiera, cuando quiera, da igual", set: booked, say: Then let's say Monday at ten. | Entonces el lunes a las diez. }
     ifNo: Then call us when you know which day is good. | Entonces llámenos cuando sepa qué día le va bien.

@@ -20,12 +20,12 @@ classes:
     not [can] breathe/breath/breathing, (hard/difficult/trouble/difficulty/problem/struggling) [to/for/with] breathe/breath/breathing, short/shortness of breath, choking,
     vomit+/cough+/spit+/threw/throwing/pee/peeing/urine/stool/poop ... blood, blood ... vomit+/cough+/urine/pee/stool/poop/toilet, there is/was blood, (lot of/much) blood, bleeding (a lot/heavily/badly), not stop bleeding, bleeding ... not stop,
     faint+, passed/blacked out, lost consciousness, unconscious, hit/banged/bumped/knocked my/the head, can not (see $/see anything/see well/swallow/feel my/speak properly), face/arm/side ... numb, paralyzed, slurred,
-    stiff neck & fever, stool/poop ... black, black stool/poop, face ... drooping, lip ... blue, lost my vision/sight, bone ... (sticking out), snake, electric shock, worst headache, overdose, too many pills, swallowed/drank ... bleach/poison/battery, throat/tongue/lip ... (closing/swelling up), tongue/lip ... swollen, pregnant & bleed+, fever/temperature ... <number:40-43>/<number:104-108>
+    stiff neck & fever, stool/poop ... black, black stool/poop, face ... drooping, lip ... blue, lost my vision/sight, bone ... (sticking out), snake, electric shock, worst headache, overdose, too many pills, took/taken/swallowed <number:6-99> <medicine>/pill/tablet, swallowed/drank ... bleach/poison/battery, throat/tongue/lip ... (closing/swelling up), tongue/lip/face ... swollen/swelling, swollen tongue/lip, anaphylaxis, pregnant & bleed+, fever/temperature ... <number:40-43>/<number:104-108>
     | <hurts>/presión/opresión ... pecho/corazón, pecho/corazón ... <hurts>, infarto, ataque al/de corazón, ictus, convulsión, convulsiones,
     no puedo/puede respirar/tragar, no respiro, cuesta/dificultad/difícil/problema [para/al] respirar, falta [el/de] aire, me ahogo,
     vomitar+/toser+/tos/escupir+/orina/orinar+/heces/caca ... sangre, sangre ... vomitar+/vómito/toser+/orina/heces/caca, había/hay/mucha sangre, sangra/sangrando mucho, no para/deja de sangrar,
     desmayar+, desmayé, desmayo, perdí/perdido el conocimiento, inconsciente, golpeé/golpeado/golpe/pegué [en] la/mi cabeza, no veo nada, no puedo ver $, no siento el/la/las/los, cara/brazo ... dormido/dormida, paralizado,
-    cuello rígido & fiebre, heces/caca ... negra, cuesta hablar $, cara ... torcida/paralizada, labios ... azules/morados, perdí/perdido la vista, serpiente, descarga eléctrica, peor dolor de, sobredosis, demasiadas pastillas, tragué/bebí ... lejía/veneno/cloro, cierra la garganta, lengua/labio ... hinchado/hinchada, embarazada & sangrar+, fiebre/temperatura ... <number:40-43>, <number:40-43> [grados] de fiebre
+    cuello rígido & fiebre, heces/caca ... negra, cuesta hablar $, cara ... torcida/paralizada, labios ... azules/morados, perdí/perdido la vista, serpiente, descarga eléctrica, peor dolor de, sobredosis, demasiadas pastillas, tomé/tomado <number:6-99> <medicine>/pastilla, tragué/bebí ... lejía/veneno/cloro, cierra la garganta, lengua/labio ... hinchado/hinchada, embarazada & sangrar+, fiebre/temperatura ... <number:40-43>, <number:40-43> [grados] de fiebre
 
 lists:
   # Each value follows "You have".
@@ -42,10 +42,10 @@ lists:
     - { id: flu, say: flu symptoms | síntomas de gripe, also: "flu, influenza, covid, virus | gripe, gripa, covid, virus", tags: [infection], texts: *restAtHome }
     - { say: congestion | congestión, also: "runny/stuffy/blocked/running nose, nose is ... running/blocked/runny, congested, sneeze+ | mocos, nariz ... tapada/congestionada, congestionado, congestionada, estornudar+, estornudo", tags: [infection], texts: *restAtHome }
     - { say: chills | escalofríos, also: "shivering, sweating, i am/feel [<very>] cold | tiritando, sudores, tengo [mucho] frío", tags: [infection], texts: *restAtHome }
-    - { say: body aches | dolor en todo el cuerpo, also: "body/muscle/everything ... <hurts>, <hurts> ... body/muscle/everywhere | <hurts> ... cuerpo/músculo/muscular, duele todo $", tags: [infection], texts: *restAtHome }
+    - { say: body aches | dolor en todo el cuerpo, also: "body/muscle/everything ... <hurts>, <hurts> ... body/muscle/everywhere, <hurts> all over | <hurts> ... cuerpo/músculo/muscular, duele todo $", tags: [infection], texts: *restAtHome }
     - { say: nausea | náuseas, also: "nauseous, nauseated, queasy | ganas de vomitar, náusea", tags: [digestive], texts: *lightDiet }
     - { id: vomiting, say: an upset stomach | vómitos, also: "vomit+, throw+ up | vomitar+, vomité", tags: [digestive, infection], texts: *lightDiet }
-    - { say: diarrhea | diarrea, also: "diarrhoea, loose/watery stool, food poisoning | intoxicación", tags: [digestive, infection], texts: *lightDiet }
+    - { say: diarrhea | diarrea, also: "diarrhoea, loose/watery stool, food poisoning, many times to the toilet/bathroom | intoxicación, (muchas veces/mucho) a el baño", tags: [digestive, infection], texts: *lightDiet }
     - { say: constipation | estreñimiento, also: "constipated | estreñido, estreñida", texts: { advice: Eat more fruit and drink plenty of water | Coma más fruta y beba mucha agua } }
     - { id: dizziness, say: dizzy spells | mareos, also: "dizzy, dizziness, lightheaded, vertigo, spinning | mareado, mareada, mareo, vértigo, da vueltas", texts: { advice: Stand up slowly and don't drive | Levántese despacio y no conduzca } }
     - { id: fatigue, say: very little energy | muy poca energía, also: "tired, exhausted, weak, fatigue, no energy | cansado, cansada, cansancio, agotado, agotada, débil, fatiga, no tengo energía/fuerzas", texts: { advice: "Get plenty of sleep, and we'll do a blood test | Duerma bastante, y le haremos un análisis de sangre" } }
@@ -105,7 +105,7 @@ lists:
     - epilepsy | la epilepsia
     - { say: birth control | la anticoncepción, also: "contraceptive | anticonceptivo, anticonceptiva" }
     - { say: an infection | una infección, match: "for an/my/the [<word>] infection | para una/la infección" }
-    - { say: allergies | la alergia, match: "for [my] allergy, allergy pill/medicine/medication, hay fever, antihistamine | para [la/las/mi/mis] alergia, antihistamínico" }
+    - { say: allergies | la alergia, match: "for [my] allergy, allergy pill/medicine/medication, hay fever, antihistamine | para [la/las/mi/mis] alergia, <remedy> de/contra [la] alergia, antihistamínico" }
   medicine:
     - { say: ibuprofen | ibuprofeno, also: advil | advil }
     - { say: paracetamol | paracetamol, also: "tylenol, acetaminophen | acetaminofén, tylenol" }
@@ -123,6 +123,10 @@ lists:
     - { say: ibuprofen | el ibuprofeno, tags: [drug] }
     - { say: paracetamol | el paracetamol, tags: [drug] }
     - { say: antibiotics | los antibióticos, also: "antibiotic, amoxicillin, sulfa | antibiótico, amoxicilina", tags: [drug] }
+    - { say: codeine | la codeína, tags: [drug] }
+    - { say: morphine | la morfina, tags: [drug] }
+    - { say: anesthesia | la anestesia, also: anesthetic | -, tags: [drug] }
+    - { say: iodine | el yodo, tags: [drug] }
     - latex | el látex
     - pollen | el polen
     - { say: dust | el polvo, also: mites | ácaros }
@@ -144,6 +148,6 @@ lists:
     - { say: over the weekend | el fin de semana, match: "last/since [the] weekend | desde el fin de semana", short: weekend | fin de semana }
     - { id: weekday, say: "on {weekday} | {weekday}", match: "since/last <weekday>, started on <weekday> | desde/empezó [el] <weekday>, <weekday> pasado", short: <weekday> | <weekday> }
     - { id: ago, say: "{duration} ago | hace {duration}", match: "<duration> ago/now/already, for/since [about/almost/like/the last/the past/over] <duration> | hace/desde/llevo/por [unos/como/casi/así/más de] <duration>", short: <duration> | <duration> }
-    - { say: a while ago | hace tiempo, also: "long time, i was a child/kid, all my life, for a while/ages/weeks/months/days/years | hace/llevo mucho/días/semanas/meses/años, mucho tiempo, desde niño/niña/pequeño/pequeña/siempre", short: "a while, ages, weeks, months, years | semanas, meses, años" }
+    - { say: a while ago | hace tiempo, also: "long time, i was a child/kid, all my life, for a while/ages/weeks/months/days/years | hace/llevo mucho/días/semanas/meses/años, mucho tiempo, desde niño/niña/pequeño/pequeña/siempre, (cuando era/de) niño/niña/pequeño/pequeña", short: "a while, ages, weeks, months, years, decade | semanas, meses, años, década, toda la vida" }
     - { id: month, say: "in {month} | en {month}", match: since <month> | desde <month>, short: <month> | <month> }
     - { id: year, say: "in {number} | en {number}", match: "since <number:1950-2040> | desde [el] <number:1950-2040>", short: "<number:1950-2040> | <number:1950-2040>" }

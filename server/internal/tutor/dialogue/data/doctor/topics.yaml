@@ -10,6 +10,7 @@ topics:
         hint: Yes, I walk every day. | Sí, camino todos los días.
         self: I swim twice a week. | Yo nado dos veces por semana.
         if: no mission=injury
+        answeredBy: <sport> | <sport>
         replies:
           - { match: "walk+ | caminar+, camino, ando, paseo", say: Walking is one of the best habits there is. | Caminar es uno de los mejores hábitos que hay. }
           - { match: "<sport>, run, swim, bike, cycling | <sport>, corro, nado, bici", say: &goodForHeart That's very good for your heart. | Eso es muy bueno para el corazón. }
@@ -20,9 +21,10 @@ topics:
         hint: About seven hours. | Unas siete horas.
         self: Seven, when I'm not on call. | Yo siete, cuando no estoy de guardia.
         answeredBy: sleep ... hours | duermo ... horas
+        if: no urgent
         replies:
-          - { match: "<number:2-6> | <number:2-6>", say: "{number} hours isn't much. Try to get seven or eight. | {number} horas es poco. Intente llegar a siete u ocho." }
-          - { match: "<number:7-12> | <number:7-12>", say: "{number} hours is enough for most adults. | {number} horas bastan para casi cualquier adulto." }
+          - { match: "<number:2-6> (hour/or/$) | <number:2-6> (hora/o/$)", say: "{number} hours isn't much. Try to get seven or eight. | {number} horas es poco. Intente llegar a siete u ocho." }
+          - { match: "<number:7-12> (hour/or/$) | <number:7-12> (hora/o/u/$)", unless: but | pero, say: "{number} hours is enough for most adults. | {number} horas bastan para casi cualquier adulto." }
       - ask:
           A: Do you eat fruit and vegetables every day? | ¿Come fruta y verdura todos los días?
           BC: Would you say you eat a balanced diet? | ¿Diría que lleva una dieta equilibrada?
@@ -45,7 +47,8 @@ topics:
   - id: doctor_history
     name: your medical history | su historial médico
     steps:
-      - ask:
+      - lead: A few more questions for your file. | Unas preguntas más para su historial.
+        ask:
           A: What do you do to relax? | ¿Qué hace para relajarse?
           BC: How do you unwind after a hard day? | ¿Cómo desconecta después de un día duro?
         hint: I listen to music or read. | Escucho música o leo.
@@ -57,7 +60,7 @@ topics:
         otherwise: It's important to have some time for yourself. | Es importante tener un rato para uno mismo.
       - ask: Have you ever had an operation? | ¿Le han operado alguna vez?
         hint: No, never. | No, nunca.
-        answeredBy: had surgery, had an operation | me operaron
+        answeredBy: had ... surgery/operation | me operaron
         ifYes: I'll add that operation to your file. | Añado esa operación a su historial.
         ifNo: No operations. Let's keep it that way. | Ninguna operación. Que siga así.
       - ask: When was your last checkup? | ¿Cuándo fue su última revisión?

@@ -3,25 +3,25 @@ classes:
   workingHours: hours, schedule, timetable, what time, days a/per week, what/which days | horario, horas, jornada, qué hora, días (a la/por) semana, qué días
   vacation: vacation, holiday, day off, days off, time off, free days | vacaciones, día libre, días libres, festivo
   remoteWork: from/at home, remote, remotely, hybrid, home office | desde/en casa, remoto, teletrabajo, teletrabajar, híbrido, a distancia
-  training: training, course, trained, mentor | formación, curso, capacitación, mentor
+  training: training, courses, a/any/language/english/spanish course, language/english/spanish classes, trained, mentor | formación, curso, capacitación, mentor, clases de español/inglés/idiomas
   benefit: >-
     <vacation>, <remoteWork>, <training>, benefit, perk, insurance, bonus, commission, pension, car, parking, laptop, phone, lunch, gym, relocation, visa, childcare, transport, flexible, parental/maternity/paternity leave
-    | <vacation>, <remoteWork>, <training>, beneficio, ventaja, prestaciones, seguro médico, un seguro, bono, bonus, comisión, pensiones, coche, carro, aparcamiento, estacionamiento, portátil, comedor, gimnasio, guardería, traslado, transporte, flexible
+    | <vacation>, <remoteWork>, <training>, beneficio, ventaja, prestaciones, seguro médico, un seguro, bono, bonus, comisión, pensiones, coche, carro, parking, aparcamiento, estacionamiento, portátil, comedor, gimnasio, guardería, traslado, transporte, flexible
   duties: >-
     typical/normal day, responsibility, duty, task, what will/would i do, what i will do, day to day, job involve/like, about the job/position/role
     | día normal/típico, día a día, responsabilidades, funciones, tarea, qué (haría/haré/voy a hacer/tengo que hacer), en qué consiste, cómo es el trabajo/puesto
   askNextSteps: >-
-    when ... (hear/call/know/decide/decision/answer/result/contact/tell me/response/news/get back), next step, timeline, the process, what happens next/now, what is next, how long ... decide/decision/answer/wait/hear, will you call/contact/email
+    (when/how soon/what day/which day) ... (hear/call/know/decide/decision/answer/result/contact/tell me/response/news/get back/find out), next step, timeline, the process, what happens next/now, what is next, how long ... decide/decision/answer/wait/hear, will you call/contact/email
     | cuándo ... (llamar+/llamarme/saber+/sabré/decidir+/decisión/respuesta/resultado/contactar+/noticias/decir+/avisar+/contestar+), siguiente/próximo paso, el proceso, qué pasa/sigue ahora/después, cuánto ... decidir/responder/respuesta/esperar, me llamarán, me van a llamar
   jobDetail: >-
-    <pay>, <workingHours>, <benefit>, <duties>, <askNextSteps>, team, colleague, boss, contract, promotion, weekend, shift, uniform, culture, employee, office, the/your company
-    | <pay>, <workingHours>, <benefit>, <duties>, <askNextSteps>, equipo, compañero, jefe, contrato, ascenso, fines de semana, turno, uniforme, ambiente, empleado, oficina, la empresa
+    <pay>, <workingHours>, <benefit>, <duties>, <askNextSteps>, team, colleague, boss, contract, promotion, weekend, shift, uniform, culture, employee, office, the/your company, when ... start/begin
+    | <pay>, <workingHours>, <benefit>, <duties>, <askNextSteps>, equipo, compañero, jefe, contrato, ascenso, fines de semana, turno, uniforme, ambiente, empleado, oficina, la empresa, cuándo ... empezar+
 
 answers:
   # Pay
   - match: <pay>, <howMuch> $, what do/can you offer, your offer/budget, range | <pay>, cuánto $, qué/cuánto [me] ofrecen/ofrece, su oferta/presupuesto
     if: goal=salary
-    say: The salary will be the figure that you gave me. | El sueldo será la cifra que me ha dicho.
+    say: The contract will state the salary that we discussed. | En el contrato irá el sueldo del que hemos hablado.
   - match: <pay>, <howMuch> $, <howMuch> ... <pay>, what/much do/can you offer, your offer/budget, range | <pay>, cuánto $, qué/cuánto [me] ofrecen/ofrece, su oferta/presupuesto
     say:
       A: It starts at 2000 euros a month. | Empieza en 2000 euros al mes.
@@ -32,21 +32,23 @@ answers:
     say: We review salaries after six months, and then every year. | Revisamos el sueldo a los seis meses, y luego cada año.
   - match: (when/how often) ... paid/pay, payday | cuándo ... pagan/cobra/cobro
     say: We pay on the last day of each month. | Pagamos el último día de cada mes.
-  - match: gross, net, tax | bruto, neto, impuesto
+  - match: gross, net, tax, <pay> & gross/net/tax | bruto, neto, impuesto, <pay> & bruto/neto/impuesto
     say: All our figures are before tax. | Todas nuestras cifras son en bruto.
-  - match: bonus, commission, tip, stock | bono, bonus, comisión, comisiones, propina, paga extra, aguinaldo
+  - match: bonus, commission, stock, <pay> & bonus/commission | bono, bonus, comisión, comisiones, paga extra, pagas, aguinaldo
     say: There's a bonus every December if the year goes well. | Hay una paga extra en diciembre si el año va bien.
+  - match: tips, tips & <role>/share/keep | propina
+    say: Any tips are shared by the whole team. | Las propinas se reparten entre todo el equipo.
   - match: overtime, extra hours, pay overtime, overtime paid | horas extra/extras, pagan [las] horas extra/extras
     say: Overtime is rare, and we always pay it. | Las horas extra son pocas, y siempre se pagan.
 
   # Time
   - match: <workingHours> | <workingHours>
     say: The usual hours are nine to five, Monday to Friday. | El horario normal es de nueve a cinco, de lunes a viernes.
-  - match: flexible, flexible <workingHours>, <workingHours> flexible, start later, leave early/earlier | flexible, <workingHours> [es] flexible, entrar más tarde, salir antes
+  - match: flexible, flexible <workingHours>, <workingHours> flexible, start/come/arrive later/earlier/at, leave/finish early/earlier/at, pick up my | flexible, <workingHours> [es] flexible, entrar/llegar (más tarde/antes/a las), salir (antes/a las), recoger a mi/mis
     say: The hours are flexible. You can start between eight and ten. | El horario es flexible. Puede entrar entre las ocho y las diez.
   - match: weekend, saturday, sunday | fin/fines de semana, sábado, domingo
     say: Only one weekend a month, and it's paid extra. | Solo un fin de semana al mes, y se paga aparte.
-  - match: shift, night | turno, noche
+  - match: shift, work+ ... night, nights | turno, trabajar+ ... noche, noches
     say: Night shifts are voluntary, and they pay more. | Los turnos de noche son voluntarios y se pagan mejor.
   - match: <fullTime>, <partTime> | <fullTime>, <partTime>
     say: It can be full time or part time, as you prefer. | Puede ser jornada completa o media jornada, como prefiera.
@@ -54,7 +56,7 @@ answers:
     say: You get twenty-five days of paid vacation a year. | Son veinticinco días de vacaciones pagadas al año.
   - match: more/extra/<number:26-60> [days] [of] <vacation>, <number> weeks [of] <vacation> | más/<number:26-60> [días de] <vacation>, <number> semanas de <vacation>
     say: We give twenty-five days, and I could add three more. | Damos veinticinco días, y podría añadir tres más.
-  - match: <vacation> in <month>/summer, <month>/christmas off | <vacation> en <month>/verano/navidad
+  - match: <vacation>/wedding & <month>/summer/christmas, <month>/christmas off | <vacation>/boda & <month>/verano/navidad
     say: Those dates should be fine if you tell us a month ahead. | Con esas fechas no habrá problema si avisa un mes antes.
   - match: <remoteWork>, <remoteWork> & <workingHours> | <remoteWork>, <remoteWork> & <workingHours>
     say: If the tasks allow it, you can work from home two days a week. | Si las tareas lo permiten, puede trabajar desde casa dos días a la semana.
@@ -65,7 +67,11 @@ answers:
   - match: maternity, paternity, parental, childcare, daycare | maternidad, paternidad, guardería
     say: Parents get four months of leave, and help with childcare. | Hay cuatro meses de permiso por nacimiento y ayuda para la guardería.
   - match: when ... start/begin, start/starting date, first day | cuándo ... empezar/empiezo/empezaría/empieza/comenzar/comienzo, fecha de inicio/incorporación, primer día
+    if: no goal=start
     say: Ideally next month, but we're flexible. | Lo ideal sería el mes que viene, pero somos flexibles.
+  - match: first day, what ... bring, what time ... come/arrive, who ... ask for | primer día, qué ... traer/traigo/llevar, qué hora ... venir/vengo/llegar, por quién pregunto
+    if: goal=start
+    say: On your first day, come at nine with your ID, and ask for me. | El primer día, venga a las nueve con su documento de identidad y pregunte por mí.
 
   # Contract and benefits
   - match: contract, permanent, temporary | contrato, indefinido, fijo, temporal
@@ -86,10 +92,12 @@ answers:
     say: There's room to grow. Most of our managers were promoted from inside. | Se puede crecer. Casi todos nuestros jefes ascendieron desde dentro.
   - match: company car, a car | coche/carro/auto de [la] empresa, un coche/carro/auto
     say: There's no company car, but we pay for public transport. | No hay coche de empresa, pero pagamos el transporte público.
-  - match: parking, park, transport, bus, metro, subway, bike | aparcamiento, aparcar, estacionamiento, transporte, autobús, metro, bici
+  - match: parking, park, transport, bus, metro, subway, bike | parking, aparcamiento, aparcar, estacionamiento, transporte, autobús, metro, bici
     say: Parking is free, and the subway is five minutes away. | El aparcamiento es gratis, y el metro está a cinco minutos.
-  - match: laptop, computer, phone, equipment, tool, technology | portátil, ordenador, computadora, móvil, herramienta, tecnología
+  - match: laptop, computer, a/company/work phone, equipment, tool | portátil, ordenador, computadora, un móvil, móvil de empresa, herramienta
     say: We give you all the equipment that you need. | Le damos todo el material que necesite.
+  - match: what/which software/program/technology/system, tech stack | qué programa/software/tecnología/sistema
+    say: It depends on the team, and we teach you everything that we use. | Depende del equipo, y le enseñamos todo lo que usamos.
   - match: gym | gimnasio
     say: We pay half of your gym membership. | Pagamos la mitad del gimnasio.
   - match: visa, work permit, sponsor, relocation | visado, visa, permiso de trabajo, traslado
@@ -116,19 +124,19 @@ answers:
     say: We're downtown, five minutes from the station. | Estamos en el centro, a cinco minutos de la estación.
   - match: have/need to travel, travel+ ... job/work, business trip, any/much travel | tengo/hay/tendré/tendría que viajar, viajes de trabajo
     say: There are only one or two trips a year. | Solo hay uno o dos viajes al año.
-  - match: challenge, hardest, difficult, stressful, hard | reto, desafío, difícil, estresante, duro
+  - match: challenge, hardest, most difficult, job/work/it ... difficult/stressful/hard | reto, desafío, más difícil, es [<very>] difícil/estresante/duro
     say: The first month is the hardest, because there's a lot to learn. | Lo más difícil es el primer mes, porque hay mucho que aprender.
-  - match: you looking for, ideal candidate, requirement, skill, expect from/of, quality | qué buscan/busca/esperan, candidato ideal, requisito, habilidades, perfil
+  - match: you looking for, ideal candidate, requirement, skill, expect from/of, quality | qué buscan/busca/esperan, candidato ideal, requisito, habilidades, qué perfil
     say: We want someone reliable who likes to learn. | Buscamos a alguien de confianza y con ganas de aprender.
   - match: need ... experience/degree/diploma/license, experience/degree ... necessary/required | necesito/necesario/necesaria/falta/piden ... experiencia/título/carnet
     say: It helps, but attitude matters more to us. | Ayuda, pero nos importa más la actitud.
-  - match: what/which language, need ... <spokenLanguage>, my <spokenLanguage> ... enough/okay/problem | qué idioma, necesito ... <spokenLanguage>, mi <spokenLanguage> ... suficiente/problema
+  - match: what/which language, need/must/necessary ... <spokenLanguage>, have to speak, my <spokenLanguage>/accent ... enough/okay/problem, problem ... my <spokenLanguage>/accent | qué idioma, necesito/necesario ... <spokenLanguage>, tengo/hay que hablar, mi <spokenLanguage>/acento ... suficiente/problema, problema ... mi <spokenLanguage>/acento
     say: We work in English and Spanish, and nobody expects perfection. | Trabajamos en inglés y en español, y nadie espera perfección.
-  - match: success, performance, evaluate+, feedback | éxito, rendimiento, desempeño, evalúan, evaluación
+  - match: success, performance, evaluate+ | éxito, rendimiento, desempeño, evalúan, evaluación
     say: You set goals with your manager, and review them every three months. | Fija los objetivos con su jefa, y los revisan cada tres meses.
   - match: why ... open/available/vacant/hiring, new position, last/previous person | por qué ... vacante/libre/contratan, puesto nuevo, persona anterior
     say: The last person was promoted, so the position is free. | La persona anterior ascendió, y el puesto quedó libre.
-  - match: plans, future, project | planes, futuro, proyecto
+  - match: company ... plans/future, your/future plans, future of, what/which [kind of] project | planes, futuro, qué [tipo de] proyecto
     say: We're opening a second site next year. | El año que viene abrimos una segunda sede.
   - match: client, customer, competitor | cliente, competencia
     say: Most of our clients are local, and they've been with us for years. | Casi todos nuestros clientes son de la zona y llevan años con nosotros.
@@ -137,7 +145,7 @@ answers:
   - match: meetings, many meeting | reuniones
     say: There's one short meeting a day, and none on Fridays. | Hay una reunión corta al día, y ninguna los viernes.
   - match: study ... same time, continue ... studying/studies, second/another job, side project | estudiar ... (a la vez/al mismo tiempo), seguir estudiando, segundo/otro trabajo
-    say: Yes, several colleagues do that. We can adapt your hours. | Sí, varios compañeros lo hacen. Podemos adaptar su horario.
+    say: Several colleagues do that. We can adapt your hours. | Varios compañeros lo hacen. Podemos adaptar su horario.
   - match: abroad, other country/city, international, transfer | extranjero, otro país, otros países, otra ciudad, internacional
     say: We also have an office in Lisbon, and you can ask for a transfer after a year. | También tenemos oficina en Lisboa, y al año se puede pedir el traslado.
   - match: accommodation, housing, apartment, place to live | alojamiento, vivienda, piso, apartamento
@@ -145,7 +153,7 @@ answers:
   - match: discount | descuento
     say: Employees get twenty percent off all our services. | Los empleados tienen un veinte por ciento de descuento en nuestros servicios.
   - match: union | sindicato
-    say: Yes, there's a union, and joining is voluntary. | Sí, hay un sindicato, y apuntarse es voluntario.
+    say: There's a union, and joining is voluntary. | Hay un sindicato, y apuntarse es voluntario.
   - match: diversity, foreigner, women, inclusive, disability | diversidad, extranjeros, mujeres, igualdad, discapacidad
     say: Our people come from twenty countries, and half of our managers are women. | Nuestra gente viene de veinte países, y la mitad de los jefes son mujeres.
   - match: event, party, team building, social | evento, fiesta, actividades
@@ -162,49 +170,3 @@ answers:
     say: Of course, I'll show you around when we finish. | Claro, se lo enseño todo cuando terminemos.
   - match: worst, downside, not like about | lo peor, desventaja, no le gusta de
     say: December is very busy, and the coffee is terrible. | En diciembre hay muchísimo trabajo, y el café es horrible.
-
-  # The hiring process
-  - match: <askNextSteps> | <askNextSteps>
-    if: mission=offer
-    say: I'll send you the contract today, and you can answer by Friday. | Hoy le envío el contrato, y puede contestar hasta el viernes.
-  - match: <askNextSteps> | <askNextSteps>
-    say:
-      A: We will call you on Friday. | Le llamaremos el viernes.
-      BC: We finish the interviews this week, and I'll call you on Friday either way. | Terminamos las entrevistas esta semana, y le llamaré el viernes en cualquier caso.
-  - match: &hired get/got/have the job, am i hired, hire me, my chances | tengo/conseguí el trabajo/puesto, contratado, contratada, contratar, contratan, posibilidades tengo
-    if: mission=offer
-    say: Yes, the job is yours if you want it. | Sí, el puesto es suyo si lo quiere.
-  - match: *hired
-    say: I can't promise anything yet, but you're making a good impression. | Aún no puedo prometer nada, pero está causando buena impresión.
-  - match: how did/am i do/doing, how was i, how was the/my interview | cómo lo he hecho, cómo lo hice, qué tal lo, cómo voy
-    say: You're doing well. Concrete examples would make it even better. | Lo está haciendo bien. Con ejemplos concretos sería aún mejor.
-  - match: other candidate & better/good/experience | otro/otra candidato/candidata & mejor/bueno/experiencia
-    say: I can't talk about other candidates, but you have a real chance. | No puedo hablar de otros candidatos, pero usted tiene opciones reales.
-  - match: candidate, applicant, how many people applied | candidato, aspirante
-    say: Only a few candidates have come this far. | Han llegado hasta aquí muy pocos candidatos.
-  - match: another/second/more interview, test, how long ... interview | otra/segunda entrevista, prueba, examen, cuánto dura la entrevista
-    say: There are two short interviews in all, and no test. | En total son dos entrevistas cortas, y no hay examen.
-  - match: reference, document, resume, cv, portfolio, certificate | referencia, documento, currículum, cv, certificado
-    say: I have your application. Just email me two references. | Ya tengo su solicitud. Envíeme solo dos referencias por correo.
-  - match: contact/call/email you, your email/number | contactar, llamarla, escribirle, su correo/número
-    say: Here is my card. Write to me any time. | Aquí tiene mi tarjeta. Escríbame cuando quiera.
-
-  # The interviewer
-  - match: you like/enjoy ... (working/work here/your job/company), best thing/part | le/te gusta ... (trabajar/su trabajo/tu trabajo/empresa), lo mejor de
-    say: I love it here, mostly because of the people. | Me encanta trabajar aquí, sobre todo por la gente.
-  - match: how long ... you ... here/work+/company | cuánto [tiempo] [hace que] lleva/llevas/trabaja, cuántos años lleva
-    say: I've been here for six years. I started as an intern. | Llevo aquí seis años. Empecé de becaria.
-  - match: your job/role/position, what do you do $ | su/tu puesto/cargo, a qué se dedica $
-    say: I'm in charge of hiring. | Me encargo de las contrataciones.
-  - match: water, coffee | agua, café
-    if: turn=request
-    say: Of course, here you are. | Claro, aquí tiene.
-  - match: sit, come in, take notes | sentarme, me siento aquí, pasar $, tomar notas
-    say: Of course, please do. | Por supuesto, adelante.
-  - match: bathroom, toilet, restroom | baño, aseo
-    say: It's next to the elevator. | Está al lado del ascensor.
-
-fallbackAnswers:
-  - match: <canI>, <haveYou>, will/would/do i, does the company | <canI>, tienen, ofrecen, hay, tengo que, tendré, la empresa
-    if: no smallTalk
-    say: I'd have to check that with the manager. I'll let you know by email. | Eso tendría que consultarlo con la responsable. Se lo diré por correo.

@@ -106,7 +106,7 @@ lists:
   # Each value follows "We value".
   strength:
     - { say: hard work | el esfuerzo, also: "hardworking, hard working/worker, work [very] hard, dedicated, committed, persistent, never give up, disciplined, ambitious | soy ... trabajador/trabajadora, muy trabajador/trabajadora, ^ trabajador/trabajadora, trabajo [muy] duro, constante, nunca me rindo, disciplinado, disciplinada, dedicado, dedicada" }
-    - { say: organization | la organización, also: "organized, organised, planning, tidy | organizado, organizada, ordenado, ordenada" }
+    - { say: organization | la organización, also: "organized, organised, at planning, tidy | organizado, organizada, ordenado, ordenada" }
     - { say: reliability | la responsabilidad, also: "responsible, reliable, responsibility | responsable, fiable, confiable" }
     - { say: patience | la paciencia, also: "am/very/and patient, ^ patient | soy/muy/y paciente, ^ paciente" }
     - { say: punctuality | la puntualidad, also: "punctual, always on time, never late | puntual, nunca llego tarde" }

@@ -3,18 +3,18 @@ classes:
     i [have/had/am/was] [been/also/currently] worked/working, i [currently] work as/in/at/for/like/<number>, i used to work, i (am/was/have been) [currently/now] [a/an] [<word>] <role>, my last/current/previous job, have ... experience, years [of] experience
     | trabajé, trabajaba, he trabajado, estoy/estuve/llevo ... trabajando, ^ [yo] trabajo/trabajar en/de/como/para, (soy/era/fui/he sido) [un/una] <role>, mi último/anterior trabajo, mi trabajo actual/anterior, tengo ... experiencia, años de experiencia
   workActivity: >-
-    i [am/was/have] [been] drive+/sell+/cook+/clean+/build+/manage+/design+/fix+/repair+/serve+/develop+/run+/lead+/write+, i <pastVerb> ... in/at/for/as, i was a/an <noun>, my own <noun>
-    | conducir+/manejar+/vender+/cocinar+/limpiar+/dirigir+/diseñar+/reparar+/atender+/cuidar+ <word>, fui/era <noun>, estuve en, mi propio/propia <noun>
+    i [am/was/have] [been] drive+/sell+/cook+/clean+/build+/manage+/design+/fix+/repair+/serve+/develop+/run+/lead+/write+, i <pastVerb> ... in/at/for/as, i was a/an <noun>, my own <noun>, i had/owned a ... business/shop/restaurant/company
+    | conducir+/manejar+/vender+/cocinar+/limpiar+/dirigir+/diseñar+/reparar+/atender+/cuidar+ <word>, fui/era <noun>, estuve en, mi propio/propia <noun>, tenía/tuve/teníamos ... negocio/tienda/restaurante/empresa/bar
   noExperience: >-
     no [work] experience, not have [any/much/work/a lot of] experience, never worked, first job, not worked
     | no tengo [mucha/ninguna] experiencia, sin/ninguna/poca experiencia, nunca [he] trabajado/trabajé, no he trabajado, primer trabajo/empleo
-  education: i studied/study/graduated, i am [still] [a] student/studying, just graduated/finished, degree, master | estudié, estudio, he estudiado, soy estudiante, estoy estudiando, me gradué, licenciado, licenciada, licenciatura, título, máster
+  education: i studied/study/graduated/majored, my major, i am [still] [a] student/studying, just graduated/finished, degree, master | estudié, estudio, he estudiado, soy estudiante, estoy estudiando, me gradué, licenciado, licenciada, licenciatura, título, máster
   selfPraise: i can <verb>, i know how, i am [a] [very] good/great, ^ <gerund>, i always <verb>, i like/love [to] work/working/help/helping/learn/learning | sé/puedo <infinitive>, soy [un/una] [muy] buen/bueno/buena, soy una persona, ^ siempre <verb>, me gusta trabajar/ayudar/aprender
   lowPay: money, salary, pay, paid, underpaid | dinero, sueldo, salario, pagan, pagaban, pagado, ganar más
   badBoss: boss, manager, toxic, atmosphere, environment, colleague, coworker | jefe, jefa, tóxico, ambiente, compañero
   noGrowth: grow+, growth, challenge, learn+, boring, bored, opportunity, something new/different, a change, promotion, stuck, career, ceiling, move on/forward/up, progress, advance, develop, improve, next step, more responsibility, better | crecer, crecimiento, reto, desafío, aprender, aburrido, aburrida, aburro, aburría, oportunidad, algo nuevo/diferente, un cambio, cambiar de, ascender, avanzar, progresar, mejorar, estancado, estancada, techo, desarrollarme, algo mejor
   jobLoss: laid off, fired, redundant, lost my job, closed, bankrupt, contract ... end+/finish+, layoff, unemployed | despidieron, despedido, despedida, echaron, cerró, cerrado, quebró, terminó/acabó ... contrato, contrato ... terminó/acabó, en paro, perdí mi/el trabajo
-  relocation: moved, moving, far, commute, relocate+ | mudé, mudado, mudanza, mudarme, lejos
+  relocation: moved, moving, far, closer, commute, relocate+ | mudé, mudado, mudanza, mudarme, lejos, más cerca
   overwork: hours, schedule, stress, stressful, burnout, burned out, too much work, night shift, balance, family, kid, children, baby | horas, horario, estrés, estresante, demasiado/mucho trabajo, turno, conciliar, familia, hijo, bebé
   laterDate: after <word>, not until/before, end/beginning/middle of | después de, no ... hasta, finales/principios/mediados de
   amount: <price>, <number:100-9999999>, <number> (thousand/k/an hour/per hour) | <price>, <number:100-9999999>, <number> (mil/la hora/por hora)
@@ -56,7 +56,7 @@ missions:
             say: Everyone starts somewhere. What did you study? | Todos empezamos alguna vez. ¿Qué ha estudiado?
             set: isBeginner
             wait: true
-        otherwise: &noted I'll make a note of that. | Tomo nota.
+        otherwise: &noted I see. | Ya veo.
       - id: strengths
         title: Name one of your strengths | Di uno de tus puntos fuertes
         ask:
@@ -71,7 +71,7 @@ missions:
           C: I stay calm under pressure, and people can rely on me. | Mantengo la calma bajo presión y se puede contar conmigo.
         when:
           - match: <strength>, i am [<very>] good at/with/in, my strength | <strength>, se me da/dan [muy] bien, soy [muy] bueno/buena en/con/para, mi punto fuerte, mi fortaleza
-            unless: responsible for/of, an/the/your organization | responsable de
+            unless: <notOwnQuality> | <notOwnQuality>
           - { if: step=strengths, match: "<selfPraise>, <tool>, <role>, <spokenLanguage>, languages | <selfPraise>, <tool>, <role>, <spokenLanguage>, idiomas" }
         otherwise: *noted
         pushback:
@@ -135,7 +135,7 @@ missions:
         replies:
           - { match: <jobLoss> | <jobLoss>, say: I'm sorry. Losing a job can happen to anyone. | Lo siento. Quedarse sin trabajo le puede pasar a cualquiera. }
           - { match: <noExperience> | <noExperience>, say: A first job is a big step. | El primer trabajo es un gran paso. }
-          - { match: "<badBoss>, not ... <badBoss> | <badBoss>, no ... <badBoss>", unless: be/become a manager | ser jefe/jefa, say: The people you work with make all the difference. | La gente con la que se trabaja lo cambia todo. }
+          - { match: "<badBoss>, not ... <badBoss> | <badBoss>, no ... <badBoss>", unless: "be/become a manager, <badBoss> ... but | ser jefe/jefa, <badBoss> ... pero", say: The people you work with make all the difference. | La gente con la que se trabaja lo cambia todo. }
           - { match: <lowPay> | <lowPay>, say: Wanting fair pay is perfectly reasonable. | Querer un sueldo justo es muy razonable. }
           - { match: <relocation> | <relocation>, say: It makes sense to work near where you live. | Tiene sentido trabajar cerca de donde se vive. }
           - { match: <noGrowth> | <noGrowth>, say: Wanting to move forward is a good reason. You'd have new challenges here. | Querer avanzar es un buen motivo. Aquí tendría retos nuevos. }
@@ -221,7 +221,7 @@ missions:
           BC: With my experience, I was hoping for 3000 euros a month. | Con mi experiencia, esperaba unos 3000 euros al mes.
         when:
           - match: <amount> | <amount>
-            unless: in/since <number:1980-2040>, million | en/desde <number:1980-2040>, millón, millones
+            unless: in/since <number:1980-2040>, million, <number:100-9999> people/employee/kilometer | en/desde <number:1980-2040>, millón, millones, <number:100-9999> persona/empleado/kilómetro
           - { if: step=salary, match: "<number:15-99> $ | <number:15-99> $" }
         say:
           A: Okay, we can pay that. | De acuerdo, podemos pagar eso.

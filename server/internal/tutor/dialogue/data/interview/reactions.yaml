@@ -5,6 +5,10 @@ classes:
   tool: >-
     excel, computer, spreadsheet, python, java, javascript, sql, photoshop, autocad, powerpoint, sap, technology, numbers, math
     | excel, ordenador, ordenadores, computadora, python, java, javascript, sql, photoshop, autocad, tecnología, números, matemáticas
+  # With one of these, a word of the list strength describes something else than the learner.
+  notOwnQuality: >-
+    responsible for/of, an/the/your organization, more responsibility, studied communication, boss/manager/company/team/people/office/place is/was/are/were/seems
+    | responsable de, más responsabilidad, estudié comunicación, jefe/jefa/empresa/ambiente/gente/oficina es/era/parece, es [usted] muy amable, ^ [gracias] muy amable
 
 reactions:
   # Background
@@ -18,9 +22,12 @@ reactions:
       - I'll note that too, {tenure} in {role}. | Anoto eso también, {tenure} en {role}.
     set: hasWorked
   - match: <duration>, <workHistory> & <duration> | <duration>, <workHistory> & <duration>
-    if: new=tenure
+    if: new=tenure, tenure=months/years, mission=first_interview, no smallTalk
     say: You can learn a lot in {tenure}. | En {tenure} se aprende mucho.
     set: hasWorked
+  - match: (<education>/university/school) & not finish+/complete+, dropped out | (<education>/universidad/carrera) & no [la/lo/los] [he/pude] terminé/terminado/terminar/acabé/acabar, dejé la carrera/universidad
+    say: I'm sorry you couldn't finish. What you learned still counts here. | Siento que no pudiera terminar. Lo que aprendió también cuenta aquí.
+    alone: true
   - match: <education> & <role> | <education> & <role>
     say: Training in {role} is a good foundation. | La formación en {role} es una buena base.
   - match: <workHistory> & <role> | <workHistory> & <role>
@@ -33,7 +40,7 @@ reactions:
     say: A job in {role}, very good. {role.need}. | Un puesto en {role}, muy bien. {role.need}.
   - match: <role> | <role>
     if: step=experience
-    unless: <workHistory>, <education> | <workHistory>, <education>
+    unless: <workHistory>, <education>, in charge of | <workHistory>, <education>
     say: We do need people in {role}. | Necesitamos gente en {role}.
     set: hasWorked
   - match: <workHistory>, <workActivity> | <workHistory>, <workActivity>
@@ -42,12 +49,15 @@ reactions:
     say: That experience could be useful here. | Esa experiencia puede ser útil aquí.
     set: hasWorked
   - match: <education> | <education>
+    if: mission=first_interview, no smallTalk, no step=question/moreQuestions
+    unless: valid, recognize+ | homologar+, homologarlo, convalidar, convalidarlo
     say: Your studies will be a good foundation. | Sus estudios serán una buena base.
   - match: internship, intern, volunteer+ | prácticas, becario, becaria, pasantía, voluntario, voluntaria
+    if: mission=first_interview, no smallTalk
     say: That counts as experience for us. | Para nosotros eso cuenta como experiencia.
   - match: i led/managed/manage/lead/supervised, in charge of, responsible for | dirigí, dirigía, dirijo, lideré, coordiné, a cargo de, responsable de, me encargaba/encargo
     say: So you're used to responsibility. | Así que ya sabe lo que es tener responsabilidad.
-  - match: i increased/improved/won/launched/saved/reduced/built/created | aumenté, mejoré, gané, lancé, reduje, creé, logré
+  - match: i increased/won/launched/reduced, i improved/saved/built/created a/the/our | aumenté, gané un/el, lancé, reduje, creé un/una, logré, mejoré el/la/las/los
     say: That's a result to be proud of. | Es un resultado del que sentir orgullo.
   - match: <jobLoss> | <jobLoss>
     unless: closed | cerrado
@@ -65,26 +75,33 @@ reactions:
   - match: not have [a] (visa/work permit/papers), need a (visa/work permit) | no tengo (visado/visa/permiso de trabajo/papeles), necesito [un/una] (visado/visa/permiso de trabajo)
     say: We can help you apply for a work permit. | Podemos ayudarle a solicitar el permiso de trabajo.
     stay: true
-  - match: not have [a] (car/license/driving license) | no tengo coche/carro/carnet/licencia
+  - match: not have [a] (car/license/driving license), a problem ... not have [a] (car/license/driving license) | no tengo coche/carro/carnet/licencia
+    if: turn=statement/question
     say: You won't need a car to get here. The subway is close. | No necesita coche para venir. El metro está cerca.
     stay: true
 
   # Qualities and skills
   - match: <strength> ... <strength> | <strength> ... <strength>
-    if: no strength={strength2}
+    if: no strength={strength2}, no step=leaving/weakness/motivation, no smallTalk
+    unless: <notOwnQuality> | <notOwnQuality>
     say: "{strength} and {strength2} are just what we're looking for. | {strength} y {strength2} son justo lo que buscamos."
   - match: <strength>, good at/with/in & <strength> | <strength>
+    unless: <notOwnQuality> | <notOwnQuality>
+    if: mission=first_interview, no smallTalk
     say:
       - We really value {strength} here. | Aquí valoramos mucho {strength}.
       - "{strength} matters a lot in this job. | {strength} cuenta mucho en este puesto."
-  - match: <weakness> | <weakness>
+  - match: <iAm>/i ... <weakness> | (<iAm>/me cuesta) ... <weakness>
     say: "{weakness.comment}. | {weakness.comment}."
   - match: speak ... <spokenLanguage> ... <spokenLanguage> | hablo ... <spokenLanguage> ... <spokenLanguage>
     say: Several languages are a real advantage with our clients. | Varios idiomas son una gran ventaja con nuestros clientes.
   - match: speak ... <spokenLanguage> | hablo ... <spokenLanguage>
     say: Your {spokenLanguage} will be useful with our clients. | Su {spokenLanguage} será útil con nuestros clientes.
   - match: <tool>, good at/with/in <tool> | <tool>
+    if: step=experience/strengths/roleQuestion
     say: Those technical skills would be useful here. | Esos conocimientos técnicos nos vendrían bien.
+  - match: i [also] know/use/used/learned ... <tool>, good at/with/in <tool> | sé/uso/manejo/conozco/domino ... <tool>
+    say: We use that kind of tool every day. | Aquí usamos ese tipo de herramientas a diario.
   - match: <role> | <role>
     if: step=strengths
     unless: <strength> | <strength>
@@ -97,16 +114,20 @@ reactions:
     say: We could use that skill. | Esa habilidad nos vendría bien.
   - match: i like/love/enjoy ... (people/customer/client/kid/children/helping) | me gusta/encanta ... gente/personas/cliente/niño/ayudar
     if: no smallTalk
-    say: Then you'd be happy here. You'd be with people all day. | Entonces aquí estaría a gusto. Trataría con gente todo el día.
+    say: Then you'd be happy here. We care about people. | Entonces aquí estaría a gusto. Nos importan las personas.
 
   # Conditions
   - match: <fullTime> | <fullTime>
+    unless: &pastJob worked, was, now i work, my job | trabajé, trabajaba, trabajado, ahora trabajo, mi trabajo
     say: Full time, then. That's forty hours a week. | Jornada completa, entonces. Son cuarenta horas a la semana.
   - match: <partTime> | <partTime>
+    unless: *pastJob
     say: Part time is possible. That's twenty hours a week. | La media jornada es posible. Son veinte horas a la semana.
   - if: new=startDate, no step=start
     say: Starting {startDate} would suit us. | Nos viene bien que empiece {startDate}.
   - match: too low/little, not enough, very low, bit low, expect+/want+/hoping [for] more $, more money | muy/es poco $, muy/demasiado/poco bajo, no es suficiente, esperaba/quiero más $, más dinero
+    if: no step=leaving/weakness/experience/motivation, no smallTalk
+    unless: <vacation>, days, experience, <amount> | <vacation>, días, experiencia, <amount>
     say: There's some room to negotiate, and we review salaries after six months. | Hay algo de margen para negociar, y revisamos el sueldo a los seis meses.
     stay: true
   - match: million, billion, ^ a lot $, as much as possible | millón, millones, ^ mucho $, lo máximo
@@ -116,22 +137,36 @@ reactions:
     if: step=salary
     unless: <amount> | <amount>
     say: Most people in this job earn between 2000 and 2800 euros a month. | En este puesto se suele ganar entre 2000 y 2800 euros al mes.
-  - match: another/other offer | otra oferta, otras ofertas
+  - match: another/other offer, i have another/other interview | otra oferta, otras ofertas, tengo otra entrevista
     say: Then we'll have to move quickly. | Entonces tendremos que darnos prisa.
-    stay: true
-  - match: think about it, think it over, sleep on it, time to think/decide | pensarlo, pensármelo, consultarlo, tiempo para pensar/decidir
-    if: turn=statement/request/question
-    say: Of course. You have until Friday to think it over. | Por supuesto. Tiene hasta el viernes para pensarlo.
     stay: true
   - match: give ... notice, notice period | preaviso, avisar a/en mi
     say: Of course, you need to give notice first. | Claro, primero tiene que avisar a su empresa.
-  - match: can not work ... weekend/night/<weekday>/morning/afternoon/evening | no puedo trabajar ... (fin de semana/fines de semana/noche/<weekday>/mañana/tarde)
+  - match: can not work ... weekend/night/<weekday>/morning/afternoon/evening, <weekday>/weekend/morning/afternoon off/free | no puedo trabajar ... (fin de semana/fines de semana/noche/<weekday>/mañana/tarde), <weekday>/tarde/mañana libre, librar los
     say: We can plan your schedule around that. | Podemos adaptar su horario a eso.
     stay: true
   - match: i have [<a>/<number>] [small/young/little] kid/children/child/baby/son/daughter | tengo [<a>/<number>] hijo/hija/niño/bebé
     say: Many of us have children, so our hours are flexible. | Muchos tenemos hijos, así que el horario es flexible.
     stay: true
 
+  - match: i live (far/near/close/<duration>), long commute | vivo [muy] lejos/cerca, vivo a <duration>
+    if: no step=motivation/leaving
+    say: We're easy to reach, and we pay for public transport. | Es fácil llegar aquí, y pagamos el transporte público.
+    stay: true
+  - match: i can [also] work ... weekend/night/evening/morning/overtime, i am available | puedo trabajar ... (fin de semana/fines de semana/noche/tarde/mañana), tengo disponibilidad
+    if: no new=startDate
+    say: That's useful to know for the schedule. | Es útil saberlo para organizar el horario.
+    stay: true
+  - match: <vacation> & <month>/summer/christmas | <vacation> & <month>/verano/navidad
+    if: no smallTalk, turn=statement/question/request
+    say: Time off on those dates should be fine, if you tell us a month ahead. | Con esos días libres no habrá problema si avisa un mes antes.
+  - match: i have a/my wedding/trip/exam/operation, booked a/my vacation/holiday/trip | tengo un/una/mi boda/viaje/examen/operación, vacaciones reservadas
+    unless: <vacation> & <want>/<canI> | <vacation> & <want>/<canI>
+    say: Just tell us the dates, and we'll plan around them. | Díganos las fechas y nos organizamos.
+    stay: true
+  - match: look+ forward to hearing, wait+ [for] your call/answer/email, hope to hear | espero su llamada/respuesta/correo, espero sus noticias, quedo a la espera
+    say: You'll hear from me by Friday. | Tendrá noticias mías el viernes como muy tarde.
+    wait: true
   - match: money/salary is not ... important/everything | dinero/sueldo no es ... importante/todo
     say: I like that attitude, but we still want to pay you fairly. | Me gusta esa actitud, pero aun así queremos pagarle bien.
     stay: true
@@ -150,6 +185,12 @@ reactions:
   - match: <iAm> [<very>] nervous/anxious, my first interview | <iAm> [<very>] nervioso/nerviosa, mi primera entrevista
     say: Nerves are normal in an interview. Think of it as a chat. | Los nervios son normales en una entrevista. Tómeselo como una charla.
     stay: true
+  - match: worried/nervous ... my <spokenLanguage>/accent | preocupa mi <spokenLanguage>/acento
+    say: I understand you well, and nobody here expects perfection. | Le entiendo bien, y aquí nadie espera perfección.
+    stay: true
+  - match: my phone ... ringing, turn/switch off my phone | suena/sonando ... móvil/teléfono, apago el móvil
+    say: No problem, take a moment. | No pasa nada, tómese un momento.
+    stay: true
   - match: here is my resume/cv, brought my resume/cv, this is my resume/cv | aquí tiene/está mi currículum/cv, traído/traigo mi currículum/cv
     say: Thank you, I'll read it carefully. | Gracias, lo leeré con atención.
     stay: true
@@ -160,7 +201,7 @@ reactions:
     say: The pleasure is ours. | El placer es nuestro.
     stay: true
   - match: great/good/wonderful/amazing news, <iAm> [<very>] happy/excited/glad, that is great/amazing/wonderful | buena/gran noticia, qué bien/alegría, <iAm> [<very>] feliz/contento/contenta/emocionado/emocionada
-    if: mission=offer, no smallTalk
+    if: mission=offer, no smallTalk, no step=accept
     say: We're very pleased too. | Nosotros también estamos muy contentos.
     stay: true
   - match: ^ [that/it] sounds good/great/perfect/fair/fine/interesting, ^ that is good/great/perfect/fair/fine | ^ me parece [muy] bien/perfecto/justo, ^ suena [muy] bien

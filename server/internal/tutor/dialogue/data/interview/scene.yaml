@@ -1,5 +1,5 @@
 formal: true
-sharedTopics: [work, studies, languages, goals, personality, technology]
+sharedTopics: [goals, personality, technology]
 answersKeywords: true
 keywordExceptions: <remark> | <remark>
 about: >-
@@ -23,7 +23,7 @@ slots:
     except: <duration> old, in <duration>, <duration> a/per week, <duration> [of] <remoteWork>/<vacation>/notice | <duration> (a la/por) semana, <duration> [de/en] <remoteWork>/<vacation>/preaviso, tengo <duration> $, tengo <duration> y, en <duration>
   - name: startDate
     list: date
-    cue: can/could ... start/begin/join ... <date>, available ... <date> | puedo/podría empezar/comenzar/incorporarme ... <date>, disponible ... <date>
+    cue: can/could ... start/begin/join ... <date>, available ... <date>, i [will] start [on/next] <date> | empiezo [el/la] <date>, puedo/podría empezar/comenzar/incorporarme ... <date>, disponible ... <date>
 
 steps:
   # The first question when a custom scenario names the job.
@@ -47,7 +47,7 @@ steps:
     hint: I want to work in sales. | Quiero trabajar en ventas.
     slot: role
     replies:
-      - match: any, anything, whatever | cualquier, cualquiera, lo que sea
+      - match: any job/position/work, anything, whatever | cualquier trabajo/puesto/cosa, cualquiera, lo que sea
         say: You're open to anything, then. Let's see where you fit. | Entonces no descarta nada. Veamos dónde encaja.
     otherwise: All right. Let's see if this is the place for you. | De acuerdo. Veamos si este es su sitio.
   tenure:
@@ -68,7 +68,7 @@ steps:
     again: "Back to the job. {role.question} | Volvamos al puesto. {role.question}"
     hint: Yes, of course. | Sí, por supuesto.
     replies:
-      - match: a little, a bit, once, sometimes, not much/many, few | un poco, una vez, a veces, no mucho, pocas
+      - match: a little, a bit, once, sometimes, not much/many, few, i helped, not on my own, not exactly | ayudé, no exactamente, un poco, una vez, a veces, no mucho, pocas
         say: That's a start. You'd get more practice here. | Es un comienzo. Aquí cogería más práctica.
       - { match: "many times, every day/week, a lot, often, always | muchas veces, todos los días, a menudo, siempre", say: &veryUseful That will be very useful in this job. | Eso le será muy útil en este puesto. }
     ifYes: *veryUseful
@@ -82,16 +82,16 @@ steps:
     again: And why did you choose our company? | ¿Y por qué ha elegido nuestra empresa?
     hint: I want to learn new things. | Quiero aprender cosas nuevas.
     self: I came for one year and stayed for the people. | Yo vine para un año y me quedé por la gente.
-    answeredBy: want ... job/here because, like/love/admire your company | quiero ... trabajo/aquí porque, me gusta/encanta su empresa
+    answeredBy: want ... job/here because, near my house/home, like/love/admire your company | quiero ... trabajo/aquí porque, me gusta/encanta su empresa
     replies:
       - { match: "money, salary, pay, bills, rent, need a/the job/work, need [to] work | dinero, sueldo, salario, pagan, pagar, necesito [un/el] trabajo/trabajar", say: "That's honest. We all have bills to pay. | Se agradece la sinceridad. Todos tenemos facturas que pagar." }
-      - { match: "learn+, grow+, growth, develop, improve, career, opportunity | aprender, crecer, desarrollarme, mejorar, carrera, oportunidad", say: "You'd have room to grow here. We invest a lot in training. | Aquí podría crecer. Invertimos mucho en formación." }
+      - { match: "learn+, grow+, growth, develop, improve, career, opportunity, qualify, training, invest+ in | formarme, formación, aprender, crecer, desarrollarme, mejorar, carrera, oportunidad", say: "You'd have room to grow here. We invest a lot in training. | Aquí podría crecer. Invertimos mucho en formación." }
       - { match: "challenge, change, something new | reto, desafío, cambio, cambiar, algo nuevo", say: You won't lack new challenges here. | Aquí no le faltarán retos nuevos. }
       - { match: "near, close to | cerca", say: Working close to home is a real advantage. | Trabajar cerca de casa es una gran ventaja. }
       - { match: "help+, care | ayudar, cuidar", say: Wanting to help people is the best reason I know. | Querer ayudar a la gente es el mejor motivo que conozco. }
       - { match: "friend, recommend+, told me, heard | amigo, amiga, recomendó, recomendaron, hablado/hablan [muy] bien", say: I'm glad people speak well of us. | Me alegra que hablen bien de nosotros. }
       - { match: "reputation, famous, best, big, leader, international, product, values, culture, innovative, good/great/important company/hospital/school/place, your company | reputación, famosa, prestigio, grande, líder, internacional, producto, valores, cultura, buena/gran/su empresa, empresa ... buena/importante", say: "Thank you. We've worked hard for that reputation. | Gracias. Nos ha costado mucho ganarnos esa fama." }
-      - { match: "team, people, atmosphere, environment | equipo, gente, personas, ambiente", say: The people are the best thing about this place. | La gente es lo mejor de este sitio. }
+      - { match: "team, the/nice/friendly people, atmosphere, environment | equipo, la gente, ambiente", say: The people are the best thing about this place. | La gente es lo mejor de este sitio. }
       - { match: "i like/love/enjoy, passion, dream, interesting | me gusta/gustan/encanta/apasiona/interesa, pasión, sueño, interesante", say: Enthusiasm like that counts for a lot here. | Ese entusiasmo cuenta mucho aquí. }
     otherwise: Thank you for explaining that. | Gracias por explicármelo.
   teamwork:
@@ -104,8 +104,9 @@ steps:
     answeredBy: team player, teamwork, in [a] team, work+ alone | en equipo, trabajar/trabajo solo/sola
     replies:
       - { match: "both, depends, either, the two | ambos, ambas, los/las dos, depende", say: "Being able to do both is ideal. | Poder hacer las dos cosas es lo ideal." }
+      - { match: "^ [i] [prefer/like] [to] [work/working] [in] [a] team, ^ definitely ... team | ^ [prefiero/me gusta/me gusta más] [trabajar] en equipo", say: &mostlyTeamwork "Good, because we do almost everything as a team. | Bien, porque aquí lo hacemos casi todo en equipo." }
       - { match: "alone, myself, my own, independent, independently | solo, sola, mi cuenta, independiente", say: "You'd have plenty of independence here. | Aquí tendría bastante autonomía." }
-      - { match: "team, people, others, group, together, collaborate+, collaborative, colleague | equipo, gente, otros, grupo", say: "Good, because we do almost everything as a team. | Bien, porque aquí lo hacemos casi todo en equipo." }
+      - { match: "team, people, others, group, together, collaborate+, collaborative, colleague | equipo, gente, otros, grupo", say: *mostlyTeamwork }
     otherwise: I'll make a note of that. | Tomo nota.
   pressure:
     ask:
@@ -121,7 +122,7 @@ steps:
       - { match: "breathe+, breath, break, calm, relax, walk, music, coffee, exercise, sport, gym, yoga, meditate | respiro, respirar, descanso, pausa, calma, tranquilo, tranquila, música, café, deporte, yoga", say: A clear head saves time in the end. | Tener la cabeza despejada acaba ahorrando tiempo. }
       - { match: "stay late/longer, overtime, extra, work more/harder/faster, late | me quedo, horas extra, trabajo más", say: "I admire the effort, but we don't want anyone to burn out. | Admiro el esfuerzo, pero no queremos que nadie se queme." }
       - { match: "cry, panic, stress, stressed, nervous, badly, not [very] well/good | lloro, estreso, estrés, agobio, nervioso, nerviosa, mal, no muy bien", say: "Thank you for being honest. Here you wouldn't face it alone. | Gracias por la sinceridad. Aquí tendría apoyo." }
-      - { match: "positive, focused, well, good, fine, no problem, like pressure | bien, sin problema", say: That will help in our busy season. | Eso le ayudará en temporada alta. }
+      - { match: "positive, focused, very/work/it well, ^ good/fine, no problem, like pressure | muy/llevo/trabajo bien, ^ bien $, sin problema", say: That will help in our busy season. | Eso le ayudará en temporada alta. }
     otherwise: Everyone finds their own method. | Cada cual encuentra su método.
   future:
     ask:
@@ -131,7 +132,7 @@ steps:
     hint: I want to lead a small team. | Quiero dirigir un equipo pequeño.
     self: Still here, I hope, with a bigger team. | Yo, espero que aquí, con un equipo más grande.
     replies:
-      - { match: "own, entrepreneur, open/start a | propio, propia, emprender, abrir, montar", say: You'd learn a lot here about running a business. | Aquí aprendería mucho sobre cómo llevar un negocio. }
+      - { match: "my own <noun>, entrepreneur, open/start a business/company/restaurant/shop | propio, propia, emprender, abrir, montar", say: You'd learn a lot here about running a business. | Aquí aprendería mucho sobre cómo llevar un negocio. }
       - { match: "your job/chair/position/place | su puesto/silla/lugar", say: Then I'd better watch my chair! | ¡Entonces tendré que vigilar mi silla! }
       - { match: "lead+, leader, manager, manage+, boss, director, senior, head, heading, promotion, responsibility, ceo | dirigir, dirigiendo, liderar, liderando, jefe, jefa, gerente, director, directora, ascender, responsabilidad", say: I like that ambition. Most of our managers started like you. | Me gusta esa ambición. Casi todos nuestros jefes empezaron como usted. }
       - { match: "here, this/your company, with you | aquí, esta/su empresa, con ustedes", say: We do like people who stay. | Nos gusta la gente que se queda. }
@@ -145,10 +146,12 @@ steps:
       A: Any other questions? | ¿Alguna otra pregunta?
       BC: Is there anything else you'd like to know? | ¿Hay algo más que quiera saber?
     again: Anything else? | ¿Algo más?
+    answeredBy: that is all, no more question, last question | eso es todo, no tengo más pregunta, última pregunta
     hint: No, that's all. Thank you. | No, eso es todo. Gracias.
     ifYes: { say: "Of course, go ahead. | Claro, adelante.", wait: true, stay: true }
     ifNo: &emailLater If you think of anything later, email me. | Si se le ocurre algo más tarde, escríbame.
     replies:
+      - { match: "all/very/is clear, that covers, you ... answered | todo/muy/está/queda/quedado claro", unless: but | pero, say: *emailLater }
       - { match: "^ okay/alright/perfect/great $, thanks, thank you, sounds good/great | ^ vale/perfecto/genial $, gracias, de acuerdo, muy/parece bien", if: wordCount<6, say: *emailLater }
   hours:
     ask:
@@ -158,17 +161,4 @@ steps:
     hint: Full time, please. | A tiempo completo, por favor.
     answeredBy: <fullTime>, <partTime> | <fullTime>, <partTime>
     replies:
-      - { match: "both, either, any, not mind/care | ambos, cualquiera, da igual, los/las dos", say: "Then I'll put down full time. | Entonces pongo jornada completa." }
-  accept:
-    if: goal=salary
-    ask:
-      A: So, do you accept the job? | Entonces, ¿acepta el trabajo?
-      BC: So, do we have a deal? | Entonces, ¿cerramos el trato?
-    again: With that clear, will you join us? | Aclarado eso, ¿se une al equipo?
-    hint: Yes, I accept. Thank you! | Sí, acepto. ¡Gracias!
-    answeredBy: i accept, i will take the job | acepto
-    replies:
-      - { match: "think, time, talk to/with | pensar, pensarlo, pensármelo, tiempo, consultarlo, hablar con", say: Of course. Give me your answer by Friday. | Por supuesto. Deme su respuesta antes del viernes. }
-      - { match: "accept, deal | acepto, trato hecho", say: &welcomeAboard Wonderful. I'm so glad you're joining us! | Estupendo. ¡Me alegro mucho de que se una al equipo! }
-    ifYes: *welcomeAboard
-    ifNo: I'm sorry to hear that. The offer stays open until Friday. | Lo lamento. La oferta sigue en pie hasta el viernes.
+      - { match: "both, either, any $, not mind/care | ambos, cualquiera, da igual, los/las dos $", unless: "<fullTime>, <partTime> | <fullTime>, <partTime>", say: "Then I'll put down full time. | Entonces pongo jornada completa." }

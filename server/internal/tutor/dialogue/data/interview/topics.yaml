@@ -1,5 +1,32 @@
 # Further interview questions after the mission, in this order.
 topics:
+  - id: interview_onboarding
+    name: your first day | su primer día
+    steps:
+      - if: accepted
+        lead: Now a few details for your first day. | Ahora, unos detalles para su primer día.
+        ask: Will you need a parking space? | ¿Va a necesitar plaza de aparcamiento?
+        hint: No, I'll come by subway. | No, vendré en metro.
+        answeredBy: parking, not have a car | aparcamiento, parking, no tengo coche
+        replies:
+          - { match: "bus, metro, subway, train, tram | autobús, bus, metro, tren, tranvía", say: Then we'll pay for your travel card. | Entonces le pagamos el abono de transporte. }
+          - { match: "bike, bicycle | bici, bicicleta", say: There's a room for bikes downstairs. | Abajo hay un cuarto para las bicis. }
+        ifYes: I'll reserve one for you. | Le reservo una.
+        ifNo: Then I won't reserve one. | Entonces no la reservo.
+      - if: accepted
+        ask: Would you like to meet the team before you start? | ¿Le gustaría conocer al equipo antes de empezar?
+        hint: Yes, I'd love to. | Sí, me encantaría.
+        answeredBy: meet the team | conocer al equipo
+        ifYes: Then I'll arrange a coffee with them. | Entonces organizo un café con ellos.
+        ifNo: Then you'll meet them on your first day. | Entonces los conocerá el primer día.
+      - if: accepted
+        ask: For the cafeteria, is there any food that you can't eat? | Para el comedor, ¿hay algo que no pueda comer?
+        hint: No, I eat everything. | No, como de todo.
+        replies:
+          - { match: "vegetarian, vegan, allergic, halal, gluten, lactose, not eat/like <word> | vegetariano, vegetariana, vegano, vegana, alergia, alérgico, alérgica, halal, gluten, lactosa, no [puedo] como/comer carne/cerdo/pescado", say: &tellKitchen I'll let the kitchen know. | Aviso a la cocina. }
+        ifYes: Email me the details, and I'll let the kitchen know. | Mándeme los detalles y aviso a la cocina.
+        ifNo: That makes it easy. | Así es fácil.
+        otherwise: *tellKitchen
   - id: interview_profile
     name: your profile | su perfil
     steps:
@@ -13,7 +40,8 @@ topics:
         replies:
           - { match: <spokenLanguage> ... <spokenLanguage> | <spokenLanguage> ... <spokenLanguage>, say: More than one language is a real advantage with our clients. | Saber más de un idioma es una gran ventaja con nuestros clientes. }
           - { match: <spokenLanguage> | <spokenLanguage>, say: "Some of our clients speak {spokenLanguage}. | Algunos de nuestros clientes hablan {spokenLanguage}." }
-      - ask:
+      - if: no mission=offer
+        ask:
           A: What did you study? | ¿Qué ha estudiado?
           BC: What's your educational background? | ¿Qué formación tiene?
         hint: I studied marketing. | Estudié marketing.
@@ -53,13 +81,14 @@ topics:
           - { match: "trust+, freedom, autonomy | confía, confíe, confianza, libertad, autonomía", say: Nobody here will look over your shoulder. | Aquí nadie le va a estar vigilando. }
           - { match: "respect+, fair, kind, nice, friendly, patient, help+, support+ | respeto, respeta, justo, amable, simpático, paciente, ayuda, ayude, apoyo, apoya", say: Then you'd get along with Marta. She treats people well. | Entonces se llevaría bien con Marta. Trata bien a la gente. }
         otherwise: I'll pass that on to the manager. | Se lo diré a la responsable.
-      - ask:
+      - if: no mission=offer
+        ask:
           A: What do you do if you have a problem with a colleague? | ¿Qué hace si tiene un problema con un compañero?
           BC: How do you handle a disagreement with a colleague? | ¿Cómo resuelve un desacuerdo con un compañero?
         hint: I talk to them calmly. | Hablo con él con calma.
         self: I invite them for a coffee. | Yo le invito a un café.
         replies:
-          - { match: "boss, manager | jefe, jefa", say: "A manager can help, though I'd try talking first. | Un jefe puede ayudar, aunque yo probaría a hablarlo antes." }
+          - { match: "boss, manager | jefe, jefa", unless: "first, if | primero, si no", say: "A manager can help, though I'd try talking first. | Un jefe puede ayudar, aunque yo probaría a hablarlo antes." }
           - { match: "talk+, speak+, listen+, discuss+, conversation, solution, compromise | hablar+, escuchar+, conversar, diálogo, solución, acuerdo", say: Talking it through solves most things. | Hablando se arregla casi todo. }
           - { match: "ignore, avoid, nothing | ignoro, evito, nada", say: "That keeps the peace, but problems can grow in silence. | Así hay paz, pero los problemas crecen en silencio." }
         otherwise: Those situations are never easy. | Esas situaciones nunca son fáciles.

@@ -4,7 +4,7 @@ classes:
   askOrigin: where are you from, where do you come from, where you from, where you are from, are you from, where were you born, your country/hometown, are you spanish | de dónde eres/vienes/es, eres de, dónde naciste, tu país/ciudad, eres española
   askHobby: your hobby, any hobby, free/spare time, for fun, what do you like $, you like to do, you like doing, you do on/at [the] weekend | tus aficiones/pasatiempos/hobbies, tu pasatiempo/hobby, tiempo libre, qué te gusta $, te gusta hacer, haces los fines de semana
   localPlace: >-
-    supermarket, grocery, store, shop, market, bakery, restaurant, cafe, bar, park, gym, pharmacy, doctor, hospital, bank, atm, bus, metro, subway, station, school, parking, trash, garbage, neighborhood, area, neighbors, post office, laundry
+    supermarket, grocery, store, shop, market, bakery, restaurant, cafe, bar, park, gym, pharmacy, doctor, hospital, bank, atm, bus, metro, subway, station, school, parking, trash, garbage, rubbish, recycling, neighbourhood, neighborhood, area, neighbors, post office, laundry
     | supermercado, tienda, mercado, panadería, restaurante, cafetería, bar, parque, gimnasio, farmacia, médico, hospital, banco, cajero, autobús, metro, estación, parada, colegio, escuela, aparcar, basura, barrio, zona, vecinos, correos, lavandería
 
 answers:
@@ -19,9 +19,10 @@ answers:
     say: I love jazz, hiking and cooking for friends. | Me encantan el jazz, la montaña y cocinar para mis amigos.
   - match: you like/love/enjoy (your job/your work/teaching/being a teacher) | te gusta (tu trabajo/enseñar/ser profesora)
     say: I love it. I meet people from everywhere. | Me encanta. Conozco a gente de todas partes.
-  - match: you teach, what/which/many language, do you speak | enseñas, qué/cuántos idiomas, hablas
+  - match: you teach, what/which/many language, do/can you speak | enseñas, qué/cuántos idiomas, hablas, sabes hablar
+    unless: fast, quickly | rápido, muy bien
     say: I speak English and Spanish, and I teach both. | Hablo inglés y español, y enseño los dos.
-  - match: is it/that/teaching difficult/hard, your job difficult/hard | es difícil/duro [tu trabajo/enseñar] $
+  - match: is teaching difficult/hard, your job difficult/hard | es difícil/duro (tu trabajo/enseñar)
     say: Sometimes, but I enjoy it. | A veces, pero lo disfruto.
   - match: what are you doing here, why are you here, what brings you | qué haces aquí, por qué estás aquí, qué te trae
     if: mission=party
@@ -45,8 +46,35 @@ answers:
     say: I'm thirty. | Tengo treinta años.
   - match: your birthday | tu cumpleaños
     say: It's on the tenth of May. | Es el diez de mayo.
-  - match: married, single, boyfriend, husband, partner, girlfriend | casada, soltera, novio, marido, esposo, pareja
-    unless: my | mi
+  - match: what [kind of/type of] music, your favorite music/singer/band/song | qué [tipo de] música, tu música/cantante/grupo/canción favorita/favorito
+    say: Mostly jazz. I never get tired of Nina Simone. | Sobre todo jazz. Nunca me canso de Nina Simone.
+  - match: you like to travel, you like traveling, do you travel, last trip/vacation, where ... you ... travel+/vacation/holiday | te gusta viajar, viajas, último viaje, dónde ... vacaciones/viajado
+    say: I travel whenever I can. My last trip was to Lisbon. | Viajo siempre que puedo. Mi último viaje fue a Lisboa.
+  - match: what/which sport, do/play any sport | qué deporte, algún deporte
+    say: I hike, and I go everywhere by bike. | Hago senderismo y voy en bici a todas partes.
+  - match: you play [the/an/any] instrument/guitar/piano/violin, can you sing | tocas, sabes cantar/tocar
+    say: I wish! I only listen. | ¡Ojalá! Yo solo escucho.
+  - match: what ... you cook, can you cook, you ... a [good] cook | qué [sueles/sabes] cocinas/cocinar, sabes cocinar, cocinas bien
+    say: I make a very good paella. | Me sale muy bien la paella.
+  - match: your favorite place/part/spot | tu sitio/lugar/parte favorito/favorita
+    say: I love the old bridge at sunset. | Me encanta el puente viejo al atardecer.
+  - match: are you tired/bored/cold/hot/okay | estás cansada/aburrida/bien, tienes frío/calor/sueño
+    say: I'm fine, and I'm in good company. | Estoy bien, y en buena compañía.
+  - match: are you hungry/thirsty | tienes hambre/sed
+    say: A little, now that you mention it. | Un poco, ahora que lo dices.
+  - match: take a photo/picture/selfie | (haces/hacerme/hacernos/hacemos/sacas) una foto
+    say: Sure! Smile! | ¡Claro! ¡Sonríe!
+  - match: what is this food/dish/drink, did you make/cook/bring, who made/cooked | qué es esto/eso $, has hecho tú, quién [lo/la] [ha] hecho/hizo
+    if: mission=party
+    say: Pablo made everything. You'll have to ask him. | Lo ha hecho todo Pablo. Tendrás que preguntarle a él.
+  - match: <canI> smoke | <canI> fumar
+    say: Better outside, I think. | Mejor fuera, creo.
+  - match: get/go home, taxi, last bus/train/metro | volver/vuelvo a casa, taxi, último autobús/tren/metro
+    if: mission=party
+    say: The subway runs until two, and there are taxis in the square. | El metro funciona hasta las dos, y en la plaza hay taxis.
+  - match: what did you do, how was your weekend | qué hiciste, qué has hecho, qué tal el/tu (fin de semana/finde)
+    say: I took a long walk and read a mystery. Very relaxing! | Di un paseo largo y leí una novela de misterio. ¡Muy tranquilo!
+  - match: you married/single, you have a boyfriend/husband/partner/girlfriend, your boyfriend/husband/partner, seeing anyone/someone | casada, soltera, tienes/tu novio/marido/esposo/pareja
     say: I'm single, unless my cat counts. | Estoy soltera, a no ser que cuente mi gato.
   - match: you have [any] kid/children/child | tienes hijos/niños
     say: No children, but I have two little nieces. | No tengo hijos, pero sí dos sobrinas pequeñas.
@@ -57,7 +85,7 @@ answers:
   - match: your [phone] number, instagram, whatsapp, facebook, your email, keep in touch | tu número/teléfono/correo, instagram, whatsapp, facebook
     say: Sure, give me your phone and I'll add myself. | Claro, déjame tu móvil y me añado.
     set: numbersShared
-  - match: are you free/busy/available, you have [any] plans/time, what are you doing ... weekend/tomorrow/tonight/later/<weekday> | estás libre/ocupada, tienes planes/tiempo, qué haces/harás/vas ... semana/mañana/noche/<weekday>
+  - match: are you free/busy/available, you have [any/a] [other] plans/time, (what are you doing/what will you do/are you doing anything/plans) ... weekend/tomorrow/tonight/later/<weekday> | estás libre/ocupada, tienes planes/tiempo, (qué haces/qué harás/qué vas/haces algo) ... semana/finde/mañana/noche/<weekday>
     say: I'm free, and I'd love to do something. | Estoy libre, y me encantaría hacer algo.
   - match: what do you want to do, what would you like to do, what do you suggest/prefer, any idea | qué quieres hacer, qué te apetece/gustaría hacer, qué propones/prefieres/sugieres, alguna idea
     say: I'm always happy with a movie or a walk. | A mí siempre me apetece un cine o un paseo.
@@ -68,23 +96,32 @@ answers:
     say: The fountain in the square is easy to find. | La fuente de la plaza es fácil de encontrar.
   - match: bring/invite my/a <relative>/<pet>, my <relative> come | llevar/traer/invitar a mi/un/una <relative>/<pet>, venir mi <relative>
     say: Of course, the more the merrier! | ¡Claro, cuantos más, mejor!
-  - match: i bring | llevo algo, qué llevo, llevar algo
-    say: Just bring yourself! | ¡Con que vengas tú, basta!
-  - match: you vegetarian/vegan/allergic, you eat meat, you like to eat, your favorite food, what food | eres vegetariana/vegana/alérgica, comes carne, te gusta comer, tu comida favorita, qué comida
+  - match: i [have to/need to/should/must] bring | llevo algo, qué llevo, llevar algo, qué ... llevar
+    say: Nothing special. Just bring yourself! | Nada especial. ¡Con que vengas tú, basta!
+  - match: what ... wear | qué me pongo, qué ropa
+    say: Something comfortable is best. | Lo mejor es algo cómodo.
+  - match: you know where it/that/is $, you know where (it is/is it/that is), you know the/this/that place | sabes dónde está/es/queda $, conoces el/ese sitio/lugar, lo/la conoces $
+    if: goal=suggest/invite
+    say: I think so. If not, I'll find it on the map. | Creo que sí. Si no, lo busco en el mapa.
+  - match: (is that/is it/is this/does that/would that) [be] okay/good/fine/work/alright for/with you, what do you think $, do you agree, you like the idea | te parece/va/viene bien $, qué te parece $, te gusta la idea
+    if: goal=suggest/invite
+    say: That works for me. | Por mí, perfecto.
+  - match: you vegetarian/vegan/allergic, any allergy, you eat meat, you like to eat, your favorite food/dish, what [kind of/type of] food, anything/something you do/can not eat | eres vegetariana/vegana/alérgica, alguna alergia, comes carne, te gusta comer, tu comida/plato favorita/favorito, qué comida, algo que no comas/comes/puedas
     say: I eat everything, but paella is my favorite. | Como de todo, pero mi plato favorito es la paella.
   - match: you like/drink coffee/tea/wine/beer, what are you drinking | te gusta el café/té/vino, te gusta la cerveza, qué bebes/tomas, qué estás bebiendo/tomando
     say: I'm a coffee person by day, and it's lemonade at night. | De día soy de café, y de noche, de limonada.
   # The shared answers would say that a virtual tutor cannot eat or move.
   - match: you like/love/enjoy/eat ... <dish>/food | (te gusta/te gustan/comes) ... <dish>/comida
+    unless: what, which | qué, cuál
     say: Yes, I love it. I eat almost everything. | Sí, muchísimo. Como casi de todo.
   - match: (do you/^ you) [also/ever] [like/love/enjoy/play/go/do/practice/watch] [to] [the] <pastime>, can you <pastime> | (te gusta/te gustan/juegas/practicas/haces/sabes/tocas/ves) [a] [<a>] <pastime>
     unless: what, which, who, where | qué, cuál, quién, dónde
     say:
-      - Yes, though I never have enough time for it. | Sí, aunque nunca tengo tiempo suficiente.
+      - Yes, though I'm no expert. | Sí, aunque no soy ninguna experta.
       - Now and then, especially on weekends. | De vez en cuando, sobre todo los fines de semana.
-  - match: you have a car, you drive | tienes coche/carro, conduces, manejas
-    say: No, I go everywhere by bike. | No, voy en bici a todas partes.
-  - match: about yourself, tell me about you | háblame de ti, cuéntame [algo] de/sobre ti
+  - match: you have a car/bike, you drive | tienes coche/carro/bici, conduces, manejas
+    say: I don't drive. I go everywhere by bike. | No conduzco. Voy en bici a todas partes.
+  - match: about/describe yourself, tell me about you | háblame de ti, cuéntame [algo] de/sobre ti
     say: I'm a language teacher from Valencia. I live with my cat, and I love jazz. | Soy profesora de idiomas, de Valencia. Vivo con mi gato y me encanta el jazz.
   - match: your last name/surname, your surname, spell your name, name mean | tu apellido, cómo se escribe tu nombre
     say: I'm Luna García. Luna is Spanish for moon. | Soy Luna García. Luna, como la del cielo.
@@ -118,11 +155,15 @@ answers:
   - match: <howMuch>, ticket, expensive, book a table, reservation | <howMuch>, entrada, es caro, reservar
     if: goal=suggest/invite, no smallTalk
     say: It shouldn't cost much. I'll check tonight and book for us. | No será muy caro. Esta noche lo miro y reservo.
-  - match: if it rains, weather | si llueve, qué tiempo
+  - match: the weather, what weather | qué tiempo, hará/hace buen/mal tiempo
     if: no smallTalk
+    unless: valencia | valencia
     say: They say it will be sunny all weekend. | Dicen que hará sol todo el fin de semana.
-  - match: how ... we get/go, pick you up | cómo vamos/llegamos, te recojo
-    say: We can go together by bus. It's quick. | Podemos ir juntos en autobús. Es rápido.
+  - match: if it rains, if it is raining, if ... weather is bad | si llueve, si hace mal tiempo
+    say: If it rains, we'll find a nice café. | Si llueve, buscamos una buena cafetería.
+  - match: how ... we/you get/go/come, pick you up, by bus/train/metro/subway/car | cómo vamos/llegamos/vas/vienes, te recojo, en autobús/tren/metro/coche
+    if: goal=suggest/invite
+    say: We can go together. Any way is fine with me. | Podemos ir juntos. A mí me da igual cómo.
 
   # The party and the class
   - match: when ... party end/finish, what time ... leave/leaving/end/finish | cuándo/hora ... termina/acaba, hora te vas
@@ -133,72 +174,35 @@ answers:
     say: Pablo has a new apartment, and any excuse will do. | Pablo tiene piso nuevo, y cualquier excusa vale.
   - match: this song, this music | esta canción/música
     say: I love this song, but I never remember its name. | Me encanta esta canción, pero nunca recuerdo el título.
-  - match: pablo, host, whose party | pablo, anfitrión, de quién es la fiesta
+  - match: pablo, host, you know/meet him, whose party/house, your party/house/apartment | pablo, anfitrión, (de qué/cómo) lo conoces/conociste, de quién es la fiesta/casa, tu fiesta/casa
+    if: mission=party
     say: Pablo is the host. We went to school together. | Pablo es el anfitrión. Fuimos juntos al colegio.
     set: hostDiscussed
+  - match: how do/did you know/meet <name>/her/them | (de qué/de dónde/cómo) conoces/conociste a
+    unless: pablo | pablo
+    if: mission=party
+    say: I know everyone here through Pablo. We went to school together. | Aquí conozco a todos por Pablo. Fuimos juntos al colegio.
+  - match: where is pablo, who is pablo, which one is, is he the | es el de/que/chico, dónde está pablo, quién/cuál es pablo
+    if: mission=party
+    say: Pablo is our host, the tall one by the window. | Pablo es el anfitrión, el alto que está junto a la ventana.
+    set: hostDiscussed
+  - match: who is that/this/the man/woman/girl/guy/boy/person | quién es ese/esa/aquel/aquella, quién es el/la chico/chica
+    say: I only know the face. We can go and say hello later. | Solo me suena su cara. Luego podemos ir a saludar.
+  - match: where ... coat/jacket/bag | dónde ... abrigo/chaqueta/bolso
+    if: mission=party
+    say: Everyone leaves their things in the bedroom. | Todo el mundo deja sus cosas en el dormitorio.
   - match: you know anyone/anybody/many/everyone/people, you here alone/with, you come alone/with, introduce me | conoces a alguien/mucha/todos, has venido sola/con, viniste sola/con, con quién has/viniste, me presentas
     say: I know a few people. I'll introduce you. | Conozco a unos cuantos. Luego te los presento.
   - match: you like/enjoying the party, think of/about the/this party, having fun, having a good time, come here often | te gusta/parece la fiesta, te diviertes, lo estás pasando, vienes mucho
+    if: mission=party
     say: I come whenever Pablo has a party, and this one is great. | Vengo siempre que Pablo hace una fiesta, y esta está genial.
   - match: bathroom, toilet, restroom | baño, aseo
+    if: no mission=neighbor
     say: It's down the hall, on the right. | Está al fondo del pasillo, a la derecha.
   - match: (<whereIs>/is there/<want>) ... drink/food/beer/water/wine/eat | (<whereIs>/hay/<want>) ... bebida/comida/cerveza/agua/vino/beber/comer
     if: mission=party
+    unless: invite | invitar+, invitarte
     say: The food and drinks are in the kitchen. Help yourself. | La comida y la bebida están en la cocina. Sírvete.
   - match: homework, exam, you like the/this class/teacher, think of/about the class | deberes, tarea, examen, te gusta/gustó la clase, te parece/pareció la clase
     if: mission=plans
     say: I like the class, and luckily there's no homework this week. | La clase me gusta, y por suerte esta semana no hay deberes.
-
-  # The neighborhood
-  - match: supermarket, grocery, store, shop, market, buy food | supermercado, tienda, mercado, comprar comida, hacer la compra
-    say: The supermarket is on the corner, and there's a market on Saturdays. | El supermercado está en la esquina, y los sábados hay mercado.
-  - match: (what time/when) ... open/close, (what time/when) ... supermarket/store/shop open/close, open on sunday | (qué hora/cuándo) abre/cierra/abren/cierran [el/la/las] [supermercado/tienda], abre/abren los domingos
-    say: The stores are open from nine to nine, except on Sundays. | Las tiendas abren de nueve a nueve, menos los domingos.
-  - match: bakery, bread | panadería, pan
-    say: The bakery across the street is wonderful. Go early. | La panadería de enfrente es buenísima. Ve temprano.
-  - match: restaurant, place to eat, where ... eat | restaurante, sitio/lugar para comer/cenar, dónde ... comer/cenar
-    say: Try Casa Pepe, in the square. It's cheap and delicious. | Prueba Casa Pepe, en la plaza. Es barato y está todo riquísimo.
-  - match: cafe, coffee shop, good coffee, bar, pub | cafetería, buen café, bar
-    say: My favorite is the little one next to the park. | Mi sitio favorito es el pequeño que hay junto al parque.
-  - match: a/the/any park, where ... run/walk | parque, dónde ... correr/pasear
-    say: There's a big park two streets away, by the river. | Hay un parque grande a dos calles, junto al río.
-  - match: a/the/any/good gym/pool | gimnasio, piscina
-    unless: do you go | vas
-    say: The sports center behind the school has a gym and a pool. | El polideportivo de detrás del colegio tiene gimnasio y piscina.
-  - match: pharmacy, doctor, hospital, clinic, dentist | farmacia, médico, hospital, centro de salud, dentista
-    say: The pharmacy and the health center are both in the square. | La farmacia y el centro de salud están en la plaza.
-  - match: bank, atm, post office, laundry, hairdresser, library | banco, cajero, correos, lavandería, peluquería, biblioteca
-    say: You'll find that on the main street, five minutes away. | Eso lo tienes en la calle principal, a cinco minutos.
-  - match: bus, metro, subway, station, train, transport, get to the center, downtown | autobús, bus, metro, estación, parada, tren, transporte, llego/ir al centro
-    say: The bus stops outside, and the subway is five minutes away. | El autobús para en la puerta, y el metro está a cinco minutos.
-  - match: a/the/any/good school | colegio, escuela, guardería
-    say: There's a good school at the end of the street. | Hay un buen colegio al final de la calle.
-  - match: parking, i park, park my car | aparcar, aparcamiento, estacionar, estacionamiento
-    say: There's free parking behind the building. | Detrás del edificio se aparca gratis.
-  - match: trash, garbage, rubbish, recycling, bins | basura, reciclar, contenedor
-    say: The bins are on the corner. Take the trash out after eight. | Los contenedores están en la esquina. La basura se saca a partir de las ocho.
-  - match: neighborhood, neighbourhood, area, safe, quiet, noisy, wall ... thin | barrio, zona, seguro, tranquilo, ruido
-    say: It's a safe, quiet area, and everyone says hello. | Es un barrio seguro y tranquilo, y todo el mundo se saluda.
-  - match: neighbors, neighbours, who lives, landlord | vecinos, quién vive, casero
-    say: Everyone is friendly. Carmen, downstairs, even brings us cake. | Son todos muy amables. Carmen, la de abajo, hasta nos trae bizcocho.
-  - match: what ... see/visit, things to do, places to visit | qué ... ver/visitar, cosas que hacer
-    unless: you | -
-    say: Start with the old town, and watch the sunset from the bridge. | Empieza por el casco antiguo y mira la puesta de sol desde el puente.
-  - match: mailbox, package, mail, parcel | buzón, paquete
-    say: The mailboxes are by the door, and I can take your packages. | Los buzones están en la entrada, y yo puedo recoger tus paquetes.
-  - match: pet/dog ... allowed, rule | permiten/admiten perro/mascota, norma, regla
-    say: Pets are fine. The only rule is no noise after eleven. | Se admiten mascotas. La única norma es no hacer ruido después de las once.
-  - match: plumber, electrician, heating, hot water | fontanero, plomero, electricista, calefacción, agua caliente
-    say: Call Paco, on the first floor. He can fix anything. | Llama a Paco, el del primero. Lo arregla todo.
-  - match: wifi, internet | wifi, internet
-    if: mission=neighbor
-    say: You can use my wifi until you get your own. | Puedes usar mi wifi hasta que tengas el tuyo.
-  - match: borrow, lend, you have [a/some/any] sugar/salt/hammer/ladder/screwdriver | prestar, prestas, prestarme, me dejas, tienes [un/una] azúcar/sal/martillo/escalera/destornillador
-    say: Of course. I'll bring it over in a minute. | Claro. Ahora mismo te lo traigo.
-  - match: help me with/carry/move, give me a hand | ayudas/ayudarme/ayudar con/a, echas una mano
-    say: Of course, I'd be happy to help. | Claro, te ayudo encantada.
-
-fallbackAnswers:
-  - match: <whereIs>, is there | <whereIs>, hay
-    if: mission=neighbor, no smallTalk
-    say: I'm not sure. Try the main street, which has almost everything. | No estoy segura. Prueba en la calle principal, que tiene casi de todo.

@@ -7,7 +7,9 @@ lists:
     - { say: running | correr, also: "run, jog+, marathon | corro, maratón, trotar", texts: { comment: There's a lovely running path by the river | Junto al río hay un camino precioso para correr, question: "Have you ever run a race? | ¿Has corrido alguna carrera?" } }
     - { say: swimming | nadar, also: "swim, surf+, diving | nado, natación, surf, bucear", texts: { comment: I love being in the water too | A mí también me encanta el agua, question: "Do you go to the sea much? | ¿Vas mucho al mar?" } }
     - { say: cycling | el ciclismo, also: "bike, bicycle, biking | bici, bicicleta", texts: { comment: I go everywhere by bike | Yo voy en bici a todas partes, question: "Do you go on long rides? | ¿Haces rutas largas?" } }
-    - { say: hiking | el senderismo, also: "hike, mountain, climb+, camping, trekking | montaña, escalar, escalada, acampar, caminata", texts: { comment: I love the mountains too | A mí también me encanta la montaña, question: "Have you ever slept in a tent? | ¿Has dormido alguna vez en una tienda de campaña?" } }
+    - { say: hiking | el senderismo, also: "hike, mountain, camping, trekking | montaña, acampar, caminata", texts: { comment: I love the mountains too | A mí también me encanta la montaña, question: "Have you ever slept in a tent? | ¿Has dormido alguna vez en una tienda de campaña?" } }
+    - { say: climbing | la escalada, also: "climb, rock climbing, climbing gym, bouldering | escalar, escalo, rocódromo", texts: { comment: "I've always wanted to try climbing | Siempre he querido probar la escalada", question: "Do you climb outdoors too? | ¿Escalas también al aire libre?" } }
+    - { say: museums | los museos, also: "museum, exhibition, theater, theatre | museo, exposición, exposiciones, teatro", texts: { comment: I love a bit of culture too | A mí también me encantan los planes culturales } }
     - { say: walking | pasear, also: "walk | caminar, paseo", texts: { comment: Walking is the best way to get to know a city | Pasear es la mejor forma de conocer una ciudad, question: "Do you walk every day? | ¿Paseas todos los días?" } }
     - { say: the gym | el gimnasio, also: "work+ out, exercise, sport, fitness, boxing, karate | ejercicio, deporte, entrenar, boxeo, kárate", texts: { comment: You have more energy than I do | Tienes más energía que yo, question: "Do you train every week? | ¿Entrenas todas las semanas?" } }
     - { say: yoga | el yoga, also: "pilates, meditate+, meditation | pilates, meditar", texts: { comment: I tried a class once and fell asleep | Yo probé una clase y me quedé dormida, question: "Do you practice at home? | ¿Practicas en casa?" } }
@@ -39,16 +41,19 @@ lists:
     - { say: a meal together | comer juntos, also: "lunch, brunch, breakfast, eat, restaurant, pizza, tapas, sushi, barbecue | comer, comemos, almorzar, desayunar, restaurante, pizza, tapas, sushi, tacos" }
     - { say: a movie | una película, also: "cinema, film | cine, peli" }
     - { say: a concert | un concierto, also: live music | música en directo/vivo }
-    - { say: a walk | un paseo, also: "park | pasear, caminar, parque, una vuelta" }
+    - { say: a walk | un paseo, also: "the/a park | pasear, caminar, parque, una vuelta" }
     - { say: a hike | una excursión, also: "hiking, mountain | senderismo, montaña" }
     - { say: a day at the beach | un día de playa, also: "beach, swim+ | playa, nadar" }
     - { say: a museum | un museo, also: "exhibition, gallery | exposición" }
     - { say: the theater | el teatro, also: theatre | - }
     - { say: dancing | ir a bailar, also: "dance, club | bailar, discoteca" }
-    - { say: a game | un partido, also: "match, football, soccer, tennis, basketball, padel | fútbol, tenis, baloncesto, pádel" }
+    - { say: a game | un partido, also: "match, football, soccer, tennis, basketball, padel, bowling | bolos, bolera, fútbol, tenis, baloncesto, pádel" }
     - { say: a run | salir a correr, also: "running | correr" }
     - { say: a bike ride | un paseo en bici, also: "bike, cycling | bici, bicicleta" }
     - { say: a picnic | un pícnic }
+    - { say: climbing | ir a escalar, also: "climb, climbing gym | escalar, escalada, rocódromo" }
+    - { say: karaoke | un karaoke }
+    - { say: cooking together | cocinar juntos, also: "cook | cocinar, cocinamos" }
     - { say: a party | una fiesta }
     - { say: shopping | ir de compras, also: "market | de compras, mercado" }
   # Each text completes "I'd love to see".

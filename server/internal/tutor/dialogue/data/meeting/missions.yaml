@@ -106,7 +106,7 @@ missions:
         replies:
           - { match: "just/only me, live alone | solo yo, vivo solo/sola", unless: <pet> | <pet>, say: &livesAlone "I live alone too, with my cat. Knock if you ever need anything. | Yo también vivo sola, con mi gato. Llama si necesitas algo." }
           - { match: "kid, children, child, son, daughter, baby, family | hijo, hija, niño, bebé, familia", say: How nice! There are lots of families in the building. | ¡Qué bien! En el edificio hay muchas familias. }
-          - { match: <pet> | <pet>, say: "{pet}! My cat will be very curious. | ¡{pet}! Mi gato va a tener mucha curiosidad." }
+          - { match: <pet> | <pet>, say: "A pet next door! My cat will be very curious. | ¡Una mascota al lado! Mi gato va a tener mucha curiosidad." }
           - { match: "wife, husband, partner, girlfriend, boyfriend | mujer, esposa, esposo, marido, pareja, novio, novia", say: I'd love to meet you both properly. | Me encantará conocer a tu pareja. }
           - { match: "<relative>, roommate | <relative>, compañero, compañera", say: It's nice to have company at home. | Es bonito tener compañía en casa. }
           - { match: "alone, just/only me, myself, nobody, my own | solo, sola, nadie, mi cuenta", say: *livesAlone }
@@ -124,6 +124,7 @@ missions:
         when:
           - { match: <localPlace> | <localPlace>, if: turn=question/request, unless: <suggest> | <suggest> }
           - { match: <localPlace> | <localPlace>, if: step=tip, unless: <suggest> | <suggest> }
+          - match: you know a/any/some ... <localPlace> | conoces un/una/algún/alguna ... <localPlace>
           - { match: "<whereIs>, is there | <whereIs>, hay algún/alguna/un/una", if: step=tip, unless: "you from, you live/work | eres, vives, trabajas" }
         ifYes: *goAhead
         ifNo:
@@ -142,7 +143,8 @@ missions:
           A: Do you want to have a coffee? | ¿Quieres tomar un café?
           BC: Would you like to come over for dinner on Friday? | ¿Te apetece venir a cenar el viernes?
         when:
-          - match: &proposal <suggest> ... <outing>, <suggest> come/go/meet/hang/visit/play/watch | <suggest> ... <outing>, <suggest> venir/ir/quedar/salir/pasar/jugar
+          - match: &proposal <suggest> ... <outing>, <suggest> [to] come/go/meet/hang/visit/play/watch/try/join | <suggest> ... <outing>, <suggest> venir/ir/quedar/salir/pasar/jugar/probar/vienes/vamos, te apuntas
+            unless: <notSuggestion> | <notSuggestion>
           - { if: step=invite, match: <outing> | <outing>, unless: <whereIs> | <whereIs> }
         ifYes: &tellMe { say: "Great, tell me your idea. | Genial, cuéntame tu idea.", wait: true }
         ifNo: &coffeeHint { say: "Here's a hint. I never say no to a coffee. | Te doy una pista. Nunca digo que no a un café.", wait: true }
@@ -192,6 +194,7 @@ missions:
           BC: Why don't we go for a hike? | ¿Por qué no hacemos una excursión?
         when:
           - match: *proposal
+            unless: <notSuggestion> | <notSuggestion>
           - { if: step=suggest, match: "<outing>, (let us/we can/we could) <verb> | <outing>, (vamos a/podemos/podríamos) <word>", unless: do you like | te gusta/gustan }
         ifYes: *tellMe
         ifNo: *coffeeHint
@@ -209,7 +212,8 @@ missions:
           BC: We could meet on Saturday at five. | Podemos quedar el sábado a las cinco.
         when:
           - match: (<suggest>/meet/free) & <weekday>/<time>/tomorrow/tonight | (<suggest>/quedamos/quedar/libre) & <weekday>/<time>/mañana
-          - { if: goal=suggest, match: "<date>, <time> | <date>, <time>" }
+          - { if: step=when, match: "<dateChange>, but/so [on] <date>, <time> | <dateChange>, (pero/así que) [el] <date>, <time>" }
+          - { if: goal=suggest, match: "<date>, <time> | <date>, <time>", unless: "i work, have to, busy, last, every | trabajo, tengo que, ocupado, ocupada, <weekday> pasado, todos" }
         pushback:
           ask: Oh, I half promised to help my brother then. Is there any way you could do another time? | Vaya, medio le prometí a mi hermano ayudarle justo entonces. ¿No podrías en otro momento?
           simple: Can we meet at another time? | ¿Podemos quedar en otro momento?

@@ -4,46 +4,10 @@ classes:
     | me gusta/gustan/encanta/encantan/gusto, juego, practico, suelo, hago, toco, veo, escucho, voy, amo, mi afición/pasatiempo/hobby es
 
 reactions:
-  # Plans
-  - match: <suggest> & <outing> & <date> & <time> | <suggest> & <outing> & <date> & <time>
-    if: &anyTurn turn=statement/question/request
-    say: "{outing} {date} {time}? I'd love that! | ¿{outing} {date} {time}? ¡Me encantaría!"
-  - match: <suggest> & <outing> & <date> | <suggest> & <outing> & <date>
-    if: *anyTurn
-    say: "{outing} {date}? I'd love that! | ¿{outing} {date}? ¡Me encantaría!"
-  - match: <suggest> ... drink/beer/wine, get you a | <suggest> ... (beber/tomar algo/cerveza/vino/copa), te traigo
-    if: mission=party, turn=statement/question/request
-    say: Yes, please. I'd love a lemonade. | Sí, gracias. Me apetece una limonada.
-    stay: true
-  - match: <suggest> ... <outing> | <suggest> ... <outing>
-    if: *anyTurn
-    say: &acceptOuting
-      - "{outing}? I'd love that! | ¿{outing}? ¡Me encantaría!"
-      - "{outing} sounds great to me. | {outing} me parece genial."
-  - { match: <outing> | <outing>, if: step=suggest/invite, say: *acceptOuting }
-  - match: <suggest> [to] come/go/meet/hang/visit/play/watch | <suggest> venir/ir/quedar/salir/pasar/jugar
-    unless: <date>, <time>, where | <date>, <time>, dónde
-    if: no smallTalk, turn=statement/question/request
-    say: Yes, I'd love to! | ¡Sí, me encantaría!
-  - match: <date> & <time> | <date> & <time>
-    if: &planning goal=suggest/invite, no smallTalk, turn=statement/question/request
-    say: Perfect, see you {date} {time}. | Perfecto, nos vemos {date} {time}.
-  - { match: <date> | <date>, if: *planning, say: "Great, I'm free {date}. | Genial, {date} estoy libre." }
-  - { match: <time> | <time>, if: *planning, say: "Perfect, see you {time}. | Perfecto, nos vemos {time}." }
-  - match: i am busy, i can not ... weekend/<weekday>, i work ... weekend/<weekday>, i have to work, i can not $ | estoy ocupado/ocupada, no puedo ... semana, no puedo [ir/quedar] [el/este] <weekday>, no puedo $, tengo que trabajar
-    if: no smallTalk
-    say: No problem, another day works for me too. | No pasa nada, a mí también me vale otro día.
-    stay: true
-  - match: my treat, i will pay, on me $ | yo invito/pago, invito/pago yo
-    say: That's sweet. The next one is on me. | Qué detalle. La próxima vez invito yo.
-    stay: true
-  - match: no money, not have [much/any] money, i am broke | no tengo [mucho] dinero
-    say: Don't worry, the best plans are free. | No te preocupes, los mejores planes son gratis.
-    stay: true
-
   # The learner
   - match: <enjoy> ... <pastime> | <enjoy> ... <pastime>
-    if: no smallTalk, no step=suggest/invite/pastimeQuestion
+    if: no smallTalk, no step=suggest/invite/pastimeQuestion/tip/unpacking, no goal=suggest/invite
+    unless: <suggest>, <whereIs>, is there | <suggest>, <whereIs>, hay algún/alguna
     say: &pastimeComment "{pastime.comment}. | {pastime.comment}."
     then: pastimeQuestion
   - { match: <pastime> | <pastime>, if: step=hobby, say: *pastimeComment, then: pastimeQuestion }
@@ -75,6 +39,7 @@ reactions:
     if: no smallTalk, no new=learnerName
     say: &countryReaction "{country}! I'd love to go there one day. | ¡{country}! Me encantaría ir algún día."
   - match: <iAm> <nationality> | soy <nationality>
+    if: no goal=origin
     say: Oh, I'd love to get to know your country better. | Ah, me encantaría conocer mejor tu país.
   - match: <country> | <country>
     if: step=origin
@@ -91,12 +56,13 @@ reactions:
     say: Welcome! You'll feel at home in no time. | ¡Qué bien que estés aquí! Enseguida te sentirás en casa.
     stay: true
   - match: on vacation/holiday, just visiting, i am a tourist | de vacaciones/visita, soy turista
-    if: no smallTalk
+    if: mission=party, no smallTalk
+    unless: went, was, last, next | fui, estuve, pasado, voy
     say: Then don't leave without seeing the old town. | Pues no te vayas sin ver el casco antiguo.
   - match: not know anyone/anybody/nobody, not know many people, no friends | no conozco a nadie, no conozco [a] mucha gente, no tengo amigos
     say: Well, now you know me! | ¡Pues ya me conoces a mí!
   - match: i am [<very>] shy/introverted, not like party | soy [<very>] tímido/tímida, no me gustan las fiestas
-    say: I prefer a quiet chat too. | Yo también prefiero charlar con calma.
+    say: Don't worry, I'm a little shy too. | No te preocupes, yo también soy algo tímida.
     stay: true
   - match: i miss my/home, homesick | echo de menos, extraño a/mi/mis
     say: I know the feeling. I miss Valencia sometimes. | Te entiendo. Yo a veces echo de menos Valencia.
@@ -107,11 +73,11 @@ reactions:
 
   # Luna and the occasion
   - match: <doingWell> | <doingWell>
-    if: *anyTurn
+    if: &anyTurn turn=statement/question/request
     say: I'm great, thanks! | ¡Muy bien, gracias!
     stay: true
   - match: nice/beautiful/pretty/lovely/cool name, like/love your name | nombre [tan/muy/más] bonito/lindo, bonito/lindo nombre, me gusta tu nombre
-    say: Thank you! It means moon. | ¡Gracias! Lo eligió mi abuela.
+    say: Thank you! My grandmother chose it. | ¡Gracias! Lo eligió mi abuela.
     stay: true
   - match: like/love your dress/shoes/hair/jacket/shirt/style/earrings, nice dress/shoes/jacket | me gusta/gustan/encanta/encantan tu/tus vestido/zapatos/pelo/chaqueta/camisa/estilo
     say: Thank you! You've made my day. | ¡Gracias! Me has alegrado el día.
@@ -124,8 +90,9 @@ reactions:
     if: mission=party
     say: Pablo always throws the best parties. | Pablo siempre hace las mejores fiestas.
     stay: true
-  - match: loud, noisy, crowded, so many people | muy alta, mucho ruido, mucha gente
+  - match: is/so/very/too loud/noisy/crowded, so many people | música ... alta, mucho ruido, hay mucha gente
     if: mission=party, no smallTalk
+    unless: city, town, job, work | ciudad, pueblo, trabajo
     say: It's quieter here by the window. | Aquí, junto a la ventana, se está más tranquilo.
     stay: true
   - match: <iAm> [<very>] hungry/thirsty, food is/looks | tengo [mucha] hambre/sed, la comida está
@@ -150,8 +117,9 @@ reactions:
     if: no smallTalk
     say: I liked it from the first day too. | A mí también me gustó desde el primer día.
     stay: true
-  - match: elevator/lift/heating/water/light ... broken, elevator/lift/heating/water/light [is/does] not work+ | ascensor/calefacción/agua/luz (no funciona/está roto/está rota)
+  - match: is/are broken, [is/does] not working, does not work, leak+ | no funciona/funcionan, está roto/rota, gotea
     if: mission=neighbor
+    unless: i am not working, <relative>/he/she [is/does] not | -
     say: Oh no. Tell Paco, on the first floor. He can fix anything. | Vaya. Díselo a Paco, el del primero. Lo arregla todo.
     stay: true
   - match: not like/drink/eat/want [<a>] <outing>, i hate <outing> | no (me gusta/me gustan/bebo/tomo/quiero) [<a>] <outing>, odio [<a>] <outing>
@@ -162,6 +130,25 @@ reactions:
     if: step=invite/suggest
     unless: <suggest>, <outing> | <suggest>, <outing>
     say: Of course, there's no hurry. | Claro, no hay prisa.
+    stay: true
+  - match: looking for a/an apartment/flat/room/job | busco/buscando [un/una] piso/habitación/trabajo
+    if: no step=occupation
+    say: I'll tell you if I hear of anything good. | Te aviso si me entero de algo bueno.
+    alone: true
+    stay: true
+  - match: i brought/made ... (cake/cookies/wine/for you), this is for you | te [he] traigo/traje/traído, he traído, es para ti
+    say: Oh, how thoughtful! | ¡Ay, qué detalle!
+    stay: true
+  - match: i do not drink, i am driving | no bebo, tengo que conducir
+    if: mission=party
+    say: I'm on lemonade myself. | Yo también estoy con limonada.
+    stay: true
+  - match: (baby/dog/kid/children/son/daughter) ... (cry+/bark+/noisy/noise/loud), hope ... not ... bother+/disturb+, if ... too loud/noisy | (bebé/perro/niño/hijo/hija) ... (llora/ladra/ruido), espero no molestar, si hacemos/hago ruido
+    if: mission=neighbor
+    say: Don't worry, I can hardly hear anything through these walls. | No te preocupes, con estas paredes casi no se oye nada.
+    stay: true
+  - match: (lived/living/been/live/am) here ... <duration>, came/arrived/moved ... <duration> ago | (vivo/estoy) aquí ... <duration>, llevo [aquí] <duration> aquí/en, llevo aquí <duration>, llegué/vine hace <duration>
+    say: I hope you feel at home here. | Espero que aquí te sientas como en casa.
     stay: true
   - match: spilled, spilt, stepped on | derramé, manché, te pisé
     say: Don't worry, it's nothing. | No te preocupes, no es nada.

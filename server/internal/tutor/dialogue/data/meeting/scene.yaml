@@ -21,8 +21,11 @@ classes:
     | estadounidense, americano, americana, inglés, inglesa, británico, británica, irlandés, irlandesa, canadiense, australiano, australiana, brasileño, brasileña, francés, francesa, italiano, italiana, alemán, alemana, polaco, polaca, ruso, rusa, chino, japonés, japonesa, coreano, coreana,
     escocés, escocesa, holandés, holandesa, belga, suizo, sueco, sueca, noruego, danés, griego, griega, portugués, portuguesa, rumano, rumana, ucraniano, ucraniana, turco, turca, marroquí, egipcio, egipcia, indio
   suggest: >-
-    let us, shall we, why do not we, how/what about, we can/could/should, can/could we, (would you like/do you want/you want/do you fancy/are you up for/wanna), i invite you, invite you, come to/for/over
-    | vamos a/al/de, podemos, podríamos, por qué no, qué tal si/un/una, qué te parece, y si, te apetece/gustaría/animas/vienes, quieres, te invito, invitarte, ven a, ^ tomamos/cenamos/comemos/quedamos/salimos
+    let us, shall we, why do not we/you, why we do not, how/what about, what if we, we can/could/should, can/could we, ^ [maybe] we go, (would you like/would you be interested/do you want/you want/do you fancy/are you up for/do you feel like), ^ fancy, ^ wanna, (would/can/will) you [please] go, invite you,
+    (^/you can/you could/you should/you must/you have to) come to/for/over/with, join me/us
+    | vamos a/al/de, podemos, podríamos, por qué no, qué tal si/un/una, qué te parece, y si, te apetece/gustaría/animas/vienes, quieres, te invito, invitarte, ven/vente a/con/conmigo, (puedes/podrías/tienes que) venir, te apuntas, ^ tomamos/cenamos/comemos/quedamos/salimos/hacemos/jugamos
+  # With one of these, the words of a suggestion tell of a habit or ask for information.
+  notSuggestion: every, usually, always, often, what/where (do you want/would you like/can we/shall we) | todos los, todas las, siempre, normalmente, a veces, cada, qué/dónde quieres/podemos, mi <relative> y yo vamos
 
 slots:
   - { name: learnerName, cue: <learnerName> | <learnerName> }
@@ -44,12 +47,13 @@ steps:
     again: And have you met Pablo, our host? | ¿Y conoces a Pablo, el anfitrión?
     hint: Yes, we work together. | Sí, trabajamos juntos.
     self: Pablo and I went to school together. | Pablo y yo fuimos juntos al colegio.
-    answeredBy: pablo, not know anyone/anybody | pablo, no conozco a nadie
+    answeredBy: pablo, not know anyone/anybody/nobody | pablo, no conozco a nadie
     replies:
-      - { match: "work+, colleague, coworker, office, boss | trabajo, trabajamos, compañero, oficina, jefe", say: So you know his serious side! | ¡Así que conoces su lado serio! }
-      - { match: "school, university, college, class, study+ | colegio, escuela, universidad, clase, estudiamos", say: Then you must have some good stories about him. | Entonces tendrás buenas historias sobre él. }
-      - { match: "neighbor, roommate, cousin, brother | vecino, primo, hermano, compañero de piso", say: Then you know how much he loves a party. | Entonces ya sabes cuánto le gustan las fiestas. }
-      - { match: "came/come/here with, friend of a/my, brought me, invited me | [no] vine/venido/vengo con, amigo de un/una/mi, me invitó/trajo", say: I'm glad you came along. | Me alegro de que hayas venido. }
+      - { match: "play+ ... together, same team/gym | jugamos, mismo equipo/gimnasio", say: Then you know how much he hates losing! | ¡Entonces ya sabes lo poco que le gusta perder! }
+      - { match: "work+, colleague, coworker, office, boss | trabajo, trabajamos, compañero, oficina, jefe", unless: &otherLink "my/his <relative>, came/come/here with | vine/venido/vengo con, mi/su <relative>, de piso", say: So you know his serious side! | ¡Así que conoces su lado serio! }
+      - { match: "school, university, college, class, study+ | colegio, escuela, universidad, clase, estudiamos", unless: *otherLink, say: Then you must have some good stories about him. | Entonces tendrás buenas historias sobre él. }
+      - { match: "neighbor, roommate, is/am my/his cousin/brother | vecino, es/soy mi/su primo/prima/hermano/hermana, compañero de piso", if: no answer=no, say: Then you know how much he loves a party. | Entonces ya sabes cuánto le gustan las fiestas. }
+      - { match: "came/come/here with, friend of a/my, brought me, invited me, my/his <relative> | mi/su <relative>, [no] vine/venido/vengo con, amigo de un/una/mi, me invitó/trajo", say: I'm glad you came along. | Me alegro de que hayas venido. }
     ifYes: Isn't he great? We went to school together. | Es un encanto. Fuimos juntos al colegio.
     ifNo: He's the tall one by the window. I'll introduce you later. | Es el alto que está junto a la ventana. Luego te lo presento.
   occupation:
@@ -72,17 +76,18 @@ steps:
       - { match: "unemployed, no job, not work/working, not have a job, looking for, between jobs | en paro, desempleado, desempleada, no trabajo, no tengo trabajo, busco, buscando", say: I'll tell you if I hear of anything good. | Te aviso si me entero de algo bueno. }
       - { match: "housewife, stay at home, my kid/children | ama/amo de casa, mis hijos", say: Running a home is a full-time job. | Llevar una casa es un trabajo a tiempo completo. }
       - { match: <job> | <job>, say: "So you work in {job}. | Así que te dedicas a {job}.", then: likesJob }
-      - { match: "i work/sell/make/drive/run/build/manage, i am a/an <noun>, company, office, business, manager | trabajo en/de/como/para, vendo, soy <noun>, empresa, oficina, negocio", say: That's very different from my days in a classroom. | Eso es muy distinto de mis días en clase., then: likesJob }
+      - { match: "i work/sell/make/drive/run/build/manage, i am [a/an] <noun>, company, office, business, manager, restaurant, shop, hotel, factory | restaurante, tienda, hotel, fábrica, trabajo en/de/como/para, vendo, soy <noun>, empresa, oficina, negocio", say: That's very different from my days in a classroom. | Eso es muy distinto de mis días en clase., then: likesJob }
   likesJob:
     ask: Do you like your job? | ¿Te gusta tu trabajo?
     again: And do you enjoy what you do? | ¿Y disfrutas con lo que haces?
     hint: Yes, most days. | Sí, casi siempre.
     self: I love mine, except for grading exams. | A mí me encanta el mío, menos corregir exámenes.
-    answeredBy: like/love/hate my job, like/love/hate it | gusta/encanta/odio mi trabajo
+    answeredBy: like/love/hate my job, like/love/hate it, job/work/it is [<very>] boring/stressful/hard/great/interesting | gusta/encanta/odio mi trabajo, es [<very>] aburrido/estresante/duro/interesante
     replies:
       - { match: "stress, stressful, tiring, boring, hard, hours | estrés, estresante, cansado, aburrido, duro, horas", say: Then you really deserve a night off. | Entonces te mereces una noche libre. }
-      - { match: "sometimes, so so, okay, depends | a veces, más o menos, depende", say: Every job has its good and bad days. | Todos los trabajos tienen días buenos y malos. }
-    ifYes: You're lucky. Not everyone can say that. | Qué suerte. No todo el mundo puede decirlo.
+      - { match: "most days, mostly, usually, i love/like/enjoy, a lot | casi siempre, en general, me encanta/gusta, mucho $", say: &luckyWithJob You're lucky. Not everyone can say that. | Qué suerte. No todo el mundo puede decirlo. }
+      - { match: "sometimes, so so, okay, depends, not bad/always, more or less, pays the bills | a veces, más o menos, depende, no está mal, no siempre, regular", say: Every job has its good and bad days. | Todos los trabajos tienen días buenos y malos. }
+    ifYes: *luckyWithJob
     ifNo: Then let's not talk about work tonight. | Entonces esta noche no hablamos de trabajo.
   name:
     if: no learnerName
@@ -104,7 +109,7 @@ steps:
     answeredBy: moved/came/here ... for/because | mudé/mudado/vine ... por/porque/para
     replies:
       - { match: "divorce+, separated, broke up, war | divorcio, divorcié, separé, guerra", say: I'm sorry. I hope this is a good fresh start for you. | Lo siento. Espero que aquí tengas un buen comienzo. }
-      - { match: "job, work+, office, company | trabajo, trabajar, oficina, empresa", say: I came here for work too. I hope it goes well! | Yo también vine por trabajo. ¡Que te vaya muy bien! }
+      - { match: "job, work+, office, company, position, transferred | puesto, empleo, traslado, trabajo, trabaja, trabajar, oficina, empresa", say: I came here for work too. I hope it goes well! | Yo también vine por trabajo. ¡Que te vaya muy bien! }
       - { match: "study+, university, school, learn+, master | estudiar, estudios, universidad, aprender, máster", say: It's a great city for students. | Es una ciudad estupenda para estudiar. }
       - { match: "<relative>, for love | <relative>, amor", say: It's good to be near the people you love. | Es bueno estar cerca de la gente que quieres. }
       - { match: "cheap, cheaper, price, rent, expensive | barato, precio, alquiler, caro", say: "Yes, rents are still reasonable here. | Sí, aquí los alquileres todavía son razonables." }
@@ -117,15 +122,23 @@ steps:
       BC: Could you use a hand with those boxes? | ¿Te echo una mano con esas cajas?
     again: And those boxes, shall I help you? | Y con esas cajas, ¿te ayudo?
     hint: Yes, please. They're very heavy. | Sí, por favor. Pesan mucho.
-    ifYes: Give me that big one, then. | Pues dame esa grande.
-    ifNo: All right. Knock on my door if you change your mind. | Vale. Llama a mi puerta si cambias de idea.
+    answeredBy: help me with/carry/move, give me a hand | ayudas/ayudarme con, echas una mano
+    replies:
+      - match: thanks/thank/kind ... but, almost/nearly/already finished/done, i/we can manage, no need, not necessary, not worry, help/helps/helping me | gracias/amable/maja pero, casi [he/hemos] terminado/terminamos/acabado, ya [he/hemos] terminé/terminado/terminamos, no hace falta, no te preocupes, me ayuda/ayudan
+        say: &declinedHelp All right. Knock on my door if you change your mind. | Vale. Llama a mi puerta si cambias de idea.
+      - match: appreciate, grateful, heavy, very/so kind, if you do not mind, lifesaver | agradecería, agradezco, pesan, pesa, pesadas, muy amable, si no te importa, me vendría bien/genial
+        if: no answer=no
+        say: &acceptedHelp Give me that big one, then. | Pues dame esa grande.
+    ifYes: *acceptedHelp
+    ifNo: *declinedHelp
   pastimeQuestion:
     ask: "{pastime.question} | {pastime.question}"
     again: "But tell me. {pastime.question} | Pero cuéntame. {pastime.question}"
     hint: Yes, sometimes. | Sí, a veces.
-    ifYes: Oh, nice! You'll have to tell me all about it. | ¡Qué bien! Me lo tienes que contar con calma.
-    ifNo: Well, the main thing is that you enjoy it. | Bueno, lo importante es que lo disfrutes.
+    ifYes: Oh, nice! | ¡Qué bien!
+    ifNo: Fair enough. | Bueno, no pasa nada.
     otherwise: Ah, I see. | Ah, ya veo.
+    answeredBy: <suggest> | <suggest>
   meetingPoint:
     if: goal=when
     ask:
@@ -133,14 +146,14 @@ steps:
       BC: Where shall we meet? | ¿Dónde te viene bien quedar?
     again: And what's a good place to meet? | ¿Y en qué sitio nos vemos?
     hint: At the station. | En la estación.
-    answeredBy: meet at/in the, pick you up | quedamos/vemos en el/la, te recojo
+    answeredBy: meet ... at/in/outside the/my/front, pick you up, at/to my house/place/home | quedamos/vemos/quedar ... en el/la, te recojo, en/a mi casa
     replies:
       - { match: "station, metro, subway, stop | estación, metro, parada", say: "At the station, perfect. I'll wait by the entrance. | En la estación, perfecto. Te espero en la entrada." }
-      - { match: "here, school, class | aquí, acá, escuela, clase", say: "Right here, then. That's easy. | Aquí mismo, entonces. Así es fácil." }
+      - { match: "here, at/outside [the] school, after class | aquí, acá, en la escuela, después de clase", say: "Right here, then. That's easy. | Aquí mismo, entonces. Así es fácil." }
       - { match: "my house/place/home/apartment | mi casa/piso/apartamento", say: "At your place, great. Send me the address. | En tu casa, genial. Mándame la dirección." }
       - { match: "your house/place/home, pick you up | tu casa, te recojo/busco, paso por", say: Great. I'll send you my address. | Genial. Te mando mi dirección. }
       - { match: "you choose/decide, anywhere, wherever | elige, decide, donde [tú] quieras, da igual", if: turn=statement/question, say: &fountain Then let's meet by the fountain in the square. | Entonces quedamos en la fuente de la plaza. }
-      - { match: "square, park, center, downtown, cafe, bar, restaurant, cinema, theater, entrance, front, ^ at/in/by the <noun>, there, outside | plaza, parque, centro, café, cafetería, bar, restaurante, cine, entrada, puerta, enfrente, delante, allí, ^ en el/la <noun>", say: I know the place. I'll see you there. | Conozco el sitio. Allí nos vemos. }
+      - { match: "square, park, center, downtown, cafe, bar, restaurant, cinema, theater, entrance, front, ^ at/in/by the <noun>, there, outside | plaza, parque, centro, café, cafetería, bar, restaurante, cine, entrada, puerta, enfrente, delante, allí, ^ en el/la <noun>", say: "Perfect, I'll see you there. | Perfecto, allí nos vemos." }
       - { if: answer=unsure, say: *fountain }
   phoneNumber:
     ask:
@@ -164,7 +177,8 @@ steps:
     hint: At seven. | A las siete.
     answeredBy: <time> | <time>
     replies:
-      - { match: "^ [say/maybe/about] <clock> ($/is/works/would) | ^ <clock> ($/está bien/me va/me viene)", if: turn=statement/question, say: "Perfect, see you at {clock}. | Perfecto, nos vemos a {clock}." }
+      - { match: "half <hour> | -", if: turn=statement/question, say: "Perfect, see you at {hour}:30. | Perfecto, nos vemos a {hour} y media." }
+      - { match: "say/about/maybe <clock>, ^ <clock> ($/is/works/would) | ^ <clock> ($/está bien/me va/me viene)", if: turn=statement/question, say: "Perfect, see you at {clock}. | Perfecto, nos vemos a {clock}." }
       - { match: morning | la mañana, unless: <clock> | <clock>, say: Then let's say eleven. | Pues a las once. }
       - { match: afternoon | tarde, unless: <clock> | <clock>, say: Then let's say four. | Pues a las cuatro. }
       - { match: "^ evening/night $, any, anytime, whenever, you choose | cualquier, cuando [tú] quieras, da igual", if: turn=statement/question, say: Then let's say seven. | Pues a las siete. }

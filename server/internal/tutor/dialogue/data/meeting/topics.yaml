@@ -14,7 +14,8 @@ topics:
           - { match: <pastime> | <pastime>, say: "{pastime.comment}. | {pastime.comment}.", then: pastimeQuestion }
           - { match: "no [free] time, not have [much/any] [free] time, nothing | no tengo [mucho] tiempo, nada", say: Then we need to get you out more! | ¡Pues hay que sacarte más de casa! }
         otherwise: You'll have to tell me more about that one day. | Un día me lo tienes que contar mejor.
-      - ask:
+      - lead: I still know so little about you. | Todavía sé muy poco de ti.
+        ask:
           A: Do you have brothers or sisters? | ¿Tienes hermanos?
           BC: Did you grow up with brothers and sisters? | ¿Creciste con hermanos?
         hint: Yes, I have one sister. | Sí, tengo una hermana.
@@ -22,15 +23,16 @@ topics:
         answeredBy: my brother/sister, only child | mi/mis hermano/hermana, hijo/hija único/única
         replies:
           - { match: "only child | hijo/hija único/única", say: &onlyChild So you never had to share your toys! | ¡Así que nunca tuviste que compartir los juguetes! }
-          - { match: "<number:3-15> | <number:3-15>", say: What a big family! Dinners must be fun. | ¡Qué familia tan grande! Las cenas serán divertidas. }
+          - { match: "<number:3-15> [older/younger/little/big] brother/sister/sibling, we are <number:4-15>, ^ [yes] [i have] <number:3-15> $ | <number:3-15> hermano/hermana, somos <number:4-15>, ^ [sí] [tengo] <number:3-15> $", say: What a big family! Dinners must be fun. | ¡Qué familia tan grande! Las cenas serán divertidas. }
           - { match: "sister | hermana", say: I always wanted a sister. | Yo siempre quise tener una hermana. }
           - { match: "brother | hermano", say: &hasSibling Then you know all about fighting for the remote. | Entonces sabes lo que es pelear por el mando. }
+          - { if: "answer=no, wordCount<7", say: *onlyChild }
         ifYes: *hasSibling
-        ifNo: *onlyChild
       - ask:
           A: Why are you learning this language? | ¿Por qué aprendes este idioma?
           BC: What made you start learning this language? | ¿Qué te animó a aprender este idioma?
         hint: I want to travel and meet people. | Quiero viajar y conocer gente.
+        answeredBy: learn+/study+ english/spanish for/because/to | aprendo/estudio español para/porque/por
         self: I learned English to understand songs. | Yo aprendí inglés para entender las canciones.
         replies:
           - { match: "work, job, career, business | trabajo, trabajar, negocios", say: It opens a lot of doors at work. | En el trabajo abre muchas puertas. }
@@ -58,7 +60,7 @@ topics:
         hint: You should try our soup. | Tienes que probar nuestra sopa.
         self: From Valencia, it has to be paella. | De Valencia, la paella, sin duda.
         otherwise: I'll put that on my list. Now I'm hungry! | Me lo apunto. ¡Ya me ha entrado hambre!
-      - ask: When is the best time to visit? | ¿Cuál es la mejor época para ir?
+      - ask: What is the best season to visit your country? | ¿Cuál es la mejor época para ir a tu país?
         hint: In the spring. | En primavera.
         self: For Valencia, it's March. | Para ir a Valencia, marzo.
         replies:

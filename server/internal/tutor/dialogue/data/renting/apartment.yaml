@@ -21,29 +21,31 @@ lists:
     - { say: a kitchen | una cocina, texts: { about: "The kitchen is new, with an oven, a fridge and a dishwasher | La cocina es nueva, con horno, nevera y lavavajillas" } }
     - { say: storage | trastero, also: "closet, wardrobe, basement | armario, clóset, bodega, sótano", texts: { about: "Each bedroom has a closet, and there's a storage room downstairs | Cada dormitorio tiene armario, y abajo hay un trastero" } }
     - { say: an office | un despacho, match: "an/home office, desk, work from home | despacho, escritorio, trabajo/trabajar desde/en casa, teletrabajo", texts: { about: The small bedroom makes a good office | El dormitorio pequeño sirve muy bien de despacho } }
-  # The tag selects the tradesperson.
+  # The tags select the tradesperson and the safety advice.
   fixture:
     - { say: the heating | la calefacción, also: "heater, radiator, no heat, the heat | radiador, calefactor", tags: [essential] }
-    - { say: the boiler | la caldera, also: "water heater | calentador, termo, bóiler", tags: [essential] }
+    - { say: the boiler | la caldera, also: "water heater | calentador, termo, bóiler", tags: [essential, appliance] }
     - { say: the hot water | el agua caliente, tags: [essential, plumbing] }
     - { say: the faucet | el grifo, also: "tap | canilla, llave del agua", tags: [plumbing] }
     - { say: the shower | la ducha, also: "bathtub, bath | regadera, bañera", tags: [plumbing] }
     - { say: the toilet | el inodoro, also: "- | váter, retrete, cisterna, excusado", tags: [plumbing, essential] }
     - { say: the sink | el fregadero, also: "- | lavabo, lavamanos", tags: [plumbing] }
     - { say: the pipe | la tubería, also: "drain | desagüe, cañería, tubo", tags: [plumbing] }
-    - { say: the washing machine | la lavadora, also: "washer, wash machine | lavarropas" }
-    - { say: the dishwasher | el lavavajillas, also: "- | lavaplatos" }
-    - { say: the fridge | la nevera, also: "refrigerator, freezer | frigorífico, refrigerador, heladera, refri, congelador", tags: [essential] }
+    - { say: the washing machine | la lavadora, also: "washer, wash machine | lavarropas", tags: [appliance] }
+    - { say: the dishwasher | el lavavajillas, also: "- | lavaplatos", tags: [appliance] }
+    - { say: the fridge | la nevera, also: "refrigerator, freezer | frigorífico, refrigerador, heladera, refri, congelador", tags: [essential, appliance] }
     - { say: the oven | el horno }
     - { say: the stove | la placa, also: "cooker, burner | estufa, vitrocerámica, fogón" }
     - { say: the microwave | el microondas }
-    - { say: the air conditioning | el aire acondicionado, also: "air conditioner, ac | el aire" }
+    - { say: the air conditioning | el aire acondicionado, also: "air conditioner, ac | el aire", tags: [appliance] }
     - { say: the electricity | la electricidad, also: "power, outlet, socket, fuse | enchufe, corriente", tags: [electrical, essential] }
     - { say: the light | la luz, also: "lamp, bulb | lámpara, bombilla, foco", tags: [electrical] }
     - { say: the internet | el wifi, also: "wifi, wi fi, router | internet, router" }
     - { say: the TV | la televisión, also: "television | tele, televisor" }
-    - { say: the door | la puerta, also: "lock, doorbell | cerradura, timbre" }
-    - { say: the window | la ventana, also: "blinds | persiana, cristal" }
+    - { say: the door | la puerta, also: "the/a lock, handle | cerradura, manilla" }
+    - { say: the doorbell | el timbre, also: "bell, intercom | telefonillo, portero automático" }
+    - { say: the smoke alarm | la alarma de humo, also: "smoke detector | detector de humo" }
+    - { say: the window | la ventana, also: "blinds, glass | persiana, cristal" }
     - { say: the ceiling | el techo, also: roof | tejado }
     - { say: the wall | la pared }
     - { say: the elevator | el ascensor, also: lift | elevador }

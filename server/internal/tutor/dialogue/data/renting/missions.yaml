@@ -25,9 +25,9 @@ missions:
         when:
           - match: <want> ... <feature>/<bedroom>/<requirement> | <want> ... <feature>/<bedroom>/<requirement>
             unless: to see/know/ask | ver, saber, preguntar
-          - { if: "step=needs, turn=statement", match: "<feature>, <bedroom>, <requirement>, ^ <number:1-5> $ | <feature>, <bedroom>, <requirement>, ^ <number:1-5> $", unless: "nice, beautiful, love | bonito, bonita, encanta" }
+          - { if: "step=needs, turn=statement", match: "<feature>, <bedroom>, <requirement>, ^ <number:1-5> ($/is enough) | <feature>, <bedroom>, <requirement>, ^ <number:1-5> $, ^ con <number:2-5>", unless: "nice, beautiful, love | bonito, bonita, encanta" }
         replies:
-          - { match: "^ <number:1-2> $ | ^ <number:1-2> $", say: This one has two bedrooms. | Este tiene dos dormitorios. }
+          - { match: "^ <number:1-2> ($/is enough) | ^ <number:1-2> $, ^ con dos me/nos/es", say: This one has two bedrooms. | Este tiene dos dormitorios. }
       - id: details
         title: Ask about the apartment or the area | Pregunta por el piso o por el barrio
         ask:
@@ -162,7 +162,7 @@ missions:
       A: Hello, this is Luna. | Hola, soy Luna.
       B: Hello, Luna speaking. I saw your missed call. | Hola, soy Luna. He visto su llamada perdida.
       C: Luna speaking. Sorry I missed you earlier, it's been one of those days. | Soy Luna. Perdone que no contestara antes, llevo un día de locos.
-    plan: [problem, since, waterDamage, restarted, fix, visit, otherProblems]
+    plan: [problem, since, waterDamage, warningLight, fix, visit, visitHour, otherProblems]
     closing: I'm sorry for the trouble. | Siento las molestias.
     goals:
       - id: problem
@@ -197,7 +197,9 @@ missions:
           BC: Could you send someone to fix it? | ¿Podría mandar a alguien a arreglarlo?
         when:
           - match: <askRepair> | <askRepair>
-        ifYes: { say: "Then just ask me to send someone. | Entonces pídame que mande a alguien.", wait: true }
+            unless: myself, i tried | yo mismo/misma, intenté, intentado
+        replies:
+          - { if: "answer=yes, wordCount<4", unless: <askRepair> | <askRepair>, say: "Then just ask me to send someone. | Entonces pídame que mande a alguien.", wait: true }
         pushback:
           ask: My usual repairman is away until the end of the month. Could it possibly wait? | Mi técnico de siempre está fuera hasta fin de mes. ¿No podría esperar?
           simple: Can it wait two weeks? | ¿Puede esperar dos semanas?
@@ -221,11 +223,13 @@ missions:
           - match: <appointment> | <appointment>
           - { if: step=visit, match: "<date>, <time>, <allDay>, morning, afternoon, evening, weekend, after <number>/work, now | <date>, <time>, <allDay>, después de las, ahora, ^ ya $" }
         replies:
-          - { match: <date> & <time> | <date> & <time>, say: "Perfect. Someone will be there {date} {time}. | Perfecto. Irá alguien {date} {time}." }
-          - { match: after/from <clock> | (después de/a partir de/desde) <clock>, say: "Perfect. Someone will be there after {clock}. | Perfecto. Irá alguien después de {clock}." }
-          - { match: <date> morning | -, say: "Perfect. Someone will be there {date} morning. | Perfecto. Irá alguien {date} por la mañana." }
-          - { match: <date> afternoon | -, say: "Perfect. Someone will be there {date} afternoon. | Perfecto. Irá alguien {date} por la tarde." }
-          - { match: <time> | <time>, unless: "until, till | hasta", say: "Perfect. Someone will be there {time}. | Perfecto. Irá alguien {time}." }
-          - { match: <date> | <date>, say: "Perfect. Someone will be there {date}. | Perfecto. Irá alguien {date}." }
-          - { match: <allDay> | <allDay>, say: Then someone will be there tomorrow at ten. | Entonces irá alguien mañana a las diez. }
-          - { match: "<time>, morning, afternoon, evening, weekend, after, now | <time>, ahora, ^ ya $", say: I'll arrange the visit around that. | Organizo la visita teniendo eso en cuenta. }
+          - { match: "i work/am ... until, not/out ... until, before <clock> | trabajo/estoy ... hasta, antes de <clock>", say: &planAround I'll arrange the visit around that. | Organizo la visita teniendo eso en cuenta. }
+          - { match: <date> & <fromHour> | <date> & <fromHour>, say: "Perfect. Someone will be there {date} after {clock}. | Perfecto. Irá alguien {date} después de {clock}.", set: "visitDate={date}" }
+          - { match: <date> & <time> | <date> & <time>, if: &anyTurn turn=statement/question/request, say: "Perfect. Someone will be there {date} {time}. | Perfecto. Irá alguien {date} {time}.", set: "visitDate={date}, visitTime={time}" }
+          - { match: "<fromHour> | <fromHour>, desde <clock>", say: "Perfect. Someone will be there after {clock}. | Perfecto. Irá alguien después de {clock}." }
+          - { match: <date> morning | -, say: "Perfect. Someone will be there {date} morning. | Perfecto. Irá alguien {date} por la mañana.", set: "visitDate={date}, visitTime=time.in_the_morning" }
+          - { match: <date> afternoon | -, say: "Perfect. Someone will be there {date} afternoon. | Perfecto. Irá alguien {date} por la tarde.", set: "visitDate={date}, visitTime=time.in_the_afternoon" }
+          - { match: <time> | <time>, unless: "until, till | hasta", if: *anyTurn, say: "Perfect. Someone will be there {time}. | Perfecto. Irá alguien {time}.", set: "visitTime={time}" }
+          - { match: <date> | <date>, if: *anyTurn, say: "Perfect. Someone will be there {date}. | Perfecto. Irá alguien {date}.", set: "visitDate={date}" }
+          - { match: <allDay> | <allDay>, say: Then I'll ask for the first free slot. | Entonces pido el primer hueco libre. }
+          - { match: "<time>, morning, afternoon, evening, weekend, after, now | <time>, ahora, ^ ya $", say: *planAround }

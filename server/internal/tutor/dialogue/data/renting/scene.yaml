@@ -1,4 +1,5 @@
 formal: true
+sharedTopics: [work, family]
 answersKeywords: true
 keywordExceptions: <remark> | <remark>
 about: >-
@@ -21,7 +22,7 @@ slots:
     cue: move+ ... <date> | mudarme/mudarnos/mudar/mudo/entrar ... <date>
   - name: stay
     list: duration
-    cue: stay+/rent/contract/lease/it ... <duration> | quedarme/quedarnos/quedo/alquilar/alquilarlo/contrato ... <duration>
+    cue: stay+/rent/contract/lease ... <duration>, (want/need/take) it for <duration> | quedarme/quedarnos/quedo/alquilar/alquilarlo/contrato ... <duration>
     except: in <duration>, <number> [euro/dollar] a month | (en/dentro de) <duration>
   - name: budget
     list: price
@@ -36,14 +37,14 @@ steps:
       BC: Would it be just you, or is someone moving in with you? | ¿Sería solo para usted o vendría con alguien?
     again: And how many people would live here? | ¿Y cuántas personas vivirían aquí?
     hint: My partner and I. | Mi pareja y yo.
-    answeredBy: (with/for/and) my <housemates>, my <housemates> and i/me, live alone, just/only [for] me, for myself, <people> | (con/para/y) mi/mis <housemates>, mi <housemates> y yo, vivo/vivir solo/sola, solo para mí, <people>
+    answeredBy: live+/come+ with me, for me $, for me and my, (with/for/and) my <housemates>, my <housemates> and i/me, live alone, just/only [for] me, for myself, <people> | vive/viven/vivirá/viene conmigo, para mí $, para mí y mi/mis, para mí solo/sola, (con/para/y) mi/mis <housemates>, mi <housemates> y yo, vivo/vivir solo/sola, solo para mí, <people>
     replies:
       - { match: "<number:5-20> (people/of us/person), we are <number:5-20> | <number:5-20> personas, somos <number:5-20>", say: "{number} people would be a tight fit in two bedrooms. | {number} personas estarían muy justas en dos dormitorios." }
       - { match: "kid, children, child, son, daughter, baby, family | hijo, hija, niño, niña, bebé, familia", say: "It's a good building for families, with a school nearby. | Es un buen edificio para familias, con un colegio cerca." }
       - { match: "wife, husband, partner, girlfriend, boyfriend | mujer, esposa, esposo, marido, pareja, novio, novia", say: It's just the right size for a couple. | Tiene el tamaño justo para una pareja. }
       - { match: <housemates> | <housemates>, say: Then the two bedrooms will be useful. | Entonces les vendrán bien los dos dormitorios. }
       - { match: "alone, myself, just/only [for] me, only i, nobody, no one | solo, sola, nadie, para mí", unless: <pet> | <pet>, say: Then you'd have a spare room for guests. | Entonces le sobraría una habitación para las visitas. }
-      - { match: "(only/just/nobody/no one) & <pet> | solo/nadie & <pet>", say: Then you'll both have plenty of room. | Entonces tendrán sitio de sobra. }
+      - { match: "(only/just/nobody/no one) & <pet> | solo/nadie & <pet>", say: Then you'll have plenty of room. | Entonces tendrán sitio de sobra. }
       - { match: "<number:2-4> | <number:2-4>", unless: <pet> | <pet>, say: "There's enough room for {number}. | Hay sitio de sobra para {number}." }
   pets:
     ask:
@@ -55,11 +56,12 @@ steps:
     answeredBy: <pet>, pet | <pet>, mascota
     if: no petsDiscussed
     replies:
-      - { match: <pet> | <pet>, say: "{pet} is no problem. Pets are welcome here. | {pet} no es problema. Aquí se admiten mascotas." }
+      - { match: <pet> | <pet>, unless: "allergic, died | alergia, alérgico, alérgica, murió", say: "That's no problem. Pets are welcome here. | No hay problema. Aquí se admiten mascotas.", set: petsDiscussed }
       - { match: "fish, snake, spider, lizard, iguana | pez, peces, serpiente, araña, lagarto, iguana", say: "That's fine, as long as it stays in its tank! | ¡Sin problema, mientras no se escape!" }
     ifYes: That's fine. Pets are welcome here. | No hay problema. Aquí se admiten mascotas.
     ifNo: No pets, then. That keeps things simple. | Sin mascotas, entonces. Así es más sencillo.
   impression:
+    if: no decided
     ask:
       A: Do you like the apartment? | ¿Le gusta el piso?
       BC: So, can you see yourself living here? | Bueno, ¿se ve viviendo aquí?
@@ -105,17 +107,19 @@ steps:
     hint: Yes, I have a pen. | Sí, tengo un bolígrafo.
     answeredBy: read it/the, my lawyer, think about it | leerlo, leer el, mi abogado, pensarlo
     replies:
-      - { match: "ready, let us sign, i will sign | listo, lista, firmamos, firmemos, quiero firmar", say: &signHere "Sign here, please. And here are your keys! | Firme aquí, por favor. ¡Y aquí tiene sus llaves!" }
-    ifYes: *signHere
+      - { match: "no pen, not have a pen | no tengo [un] bolígrafo/boli", say: "Take my pen, and sign on the last page. | Tome mi bolígrafo y firme en la última página.", set: signed }
+      - { match: "but first, before i/we/that, one more, a moment, wait | pero antes/primero, antes de, una cosa/pregunta más, un momento, espere", say: Of course. | Claro., wait: true, stay: true }
+      - { match: "ready, let us sign, i will sign | listo, lista, firmamos, firmemos, quiero firmar", say: &signHere "Wonderful! Sign here, please. | ¡Estupendo! Firme aquí, por favor.", set: signed }
+    ifYes: { say: *signHere, set: signed }
     ifNo: No rush. Take it home and read it first. | Sin prisa. Lléveselo y léalo con calma.
   since:
-    if: goal=problem
+    if: goal=problem, no evacuating, no goal=visit
     ask:
       A: When did the problem start? | ¿Cuándo empezó el problema?
       BC: How long has it been like that? | ¿Desde cuándo está así?
     again: And when did you first notice it? | ¿Y cuándo lo notó por primera vez?
     hint: It started yesterday. | Empezó ayer.
-    answeredBy: <lostKey>, since, ago, yesterday, last night/week, this morning, for <duration> | <lostKey>, desde, hace <duration>, ayer, anoche, esta mañana, lleva/llevo <duration>
+    answeredBy: <lostKey>, since, ago, yesterday, last night/week, this morning, for <duration>, just now, stopped/broke/started ... <weekday>/today | <lostKey>, dejó/rompió/estropeó/empezó ... <weekday>/hoy, acaba de, hace un rato, semana pasada, desde, hace <duration>, ayer, anoche, esta mañana, lleva/llevo <duration>
     replies:
       - { match: "week, fortnight, month, long time | semana, mes, mucho tiempo", say: "That long? I'm sorry. Next time, call me right away. | ¿Tanto tiempo? Lo siento. La próxima vez, llámeme enseguida." }
       - { match: "today, morning, hour, minute, just now | hoy, mañana, hora, minuto, un rato", say: &calledQuickly Thank you for calling so quickly. | Gracias por avisar tan pronto. }
@@ -123,33 +127,34 @@ steps:
       - { match: <duration> | <duration>, say: "{duration} is too long to live like that. | {duration} así es demasiado." }
       - { match: <weekday> | <weekday>, say: "Since {weekday}? Then it's time to fix it. | ¿Desde {weekday}? Entonces ya toca arreglarlo." }
   waterDamage:
-    if: fixture=plumbing, no fixture=hot_water
+    if: fixture=plumbing, no fixture=hot_water, no shockRisk, no evacuating, no valveClosed, no valveAdvised
     ask: Is there water on the floor? | ¿Hay agua en el suelo?
     again: And is the floor wet? | ¿Y está mojado el suelo?
     hint: Yes, a little. | Sí, un poco.
-    answeredBy: floor, flood+, everywhere, no water | no hay/tiene/sale agua, suelo, inundado, inundada, por todas partes
+    answeredBy: floor, flood+, everywhere, no water, bucket | cubo, no hay/tiene/sale agua, suelo, inundado, inundada, por todas partes
     ifYes: Then close the main valve, under the sink. | Entonces cierre la llave de paso, debajo del fregadero.
     ifNo: Good, then the neighbors downstairs are safe. | Bien, entonces los vecinos de abajo están a salvo.
-  restarted:
-    if: fixture=heating/boiler/hot_water/washing_machine/dishwasher/fridge/oven/air_conditioning/internet
+  warningLight:
+    if: fixture=appliance/heating/hot_water/internet, no shockRisk, no evacuating, no goal=fix
     ask:
-      A: Did you turn it off and on again? | ¿Ha probado a apagar y volver a encender?
-      BC: Have you tried switching it off and on again? | ¿Ha probado a apagar y volver a encender?
-    again: And have you tried restarting it? | ¿Y ha probado a reiniciar el aparato?
-    hint: Yes, but nothing changed. | Sí, pero sigue igual.
-    answeredBy: tried, restarted, reset | probado, probé, intenté, intentado, reinicié
+      A: Can you see a red light or an error? | ¿Ve una luz roja o un error?
+      BC: Is it showing an error or a warning light? | ¿Marca algún error o alguna luz de aviso?
+    again: And can you see any warning light? | ¿Y ve alguna luz de aviso?
+    hint: Yes, there's a red light. | Sí, hay una luz roja.
+    answeredBy: error, code, red light, display | error, código, luz roja, pantalla
     replies:
-      - { match: "tried, many times, nothing, not work | probado, probé, intenté, muchas veces, nada, no funciona", unless: not tried | no lo/he probado, say: &needsProfessional Then it needs a professional. | Entonces hace falta un profesional. }
-    ifYes: *needsProfessional
-    ifNo: Try that after this call, just in case. | Pruébelo después de esta llamada, por si acaso.
+      - { match: "error, code, red, orange, blink+, flash+ | error, código, roja, naranja, parpadea", say: &tellTechnician I'll tell the technician about that. | Se lo comentaré al técnico. }
+    ifYes: *tellTechnician
+    ifNo: Then leave it as it is. It needs a professional. | Entonces no toque nada. Hace falta un profesional.
   otherProblems:
-    if: goal=visit
+    if: goal=visit, no evacuating
     ask:
       A: Is there another problem in the apartment? | ¿Hay otro problema en el piso?
       BC: Does anything else need fixing while they're there? | ¿Hay algo más que arreglar, ya que van?
     again: Anything else? | ¿Algo más?
+    answeredBy: that is all, nothing else | eso es todo, nada más
     hint: No, that's all. Thank you. | No, eso es todo. Gracias.
     ifYes: { say: "Tell me. What else is wrong? | Dígame. ¿Qué más falla?", wait: true, stay: true }
-    ifNo: &soonFixed Good. It will be fixed soon. | Bien. Pronto estará arreglado.
+    ifNo: &soonFixed It will be fixed soon. | Pronto estará arreglado.
     replies:
       - { match: "^ okay/alright/perfect/great $, thanks, thank you | ^ vale/perfecto/genial $, gracias, de acuerdo", if: wordCount<6, say: *soonFixed }

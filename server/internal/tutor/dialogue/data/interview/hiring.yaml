@@ -1,0 +1,83 @@
+# The hiring process, and the learner's decision on the offer, which can come at any step.
+classes:
+  acceptOffer: >-
+    i [do/will/happily/gladly] accept $, i [do/will/happily/gladly] accept (it/the job/the offer/your offer/the position/thank/thanks/with/and), (happy/glad/delighted/like/love/want/decided) to accept, i (will take/am taking/take) (it $/the job/the position/the offer), (it is/we have/you have) a deal, count me in, i am in $
+    | acepto $, acepto (el trabajo/el puesto/la oferta/su oferta/gracias/muchas/encantado/encantada/con/y), quiero/decidido aceptar, trato hecho, cuente/cuenten conmigo, me quedo con el puesto/trabajo, cerramos el trato
+  declineOffer: i (can not/do not/will not) accept/take (it $/the job/the offer/your offer), i ... decline, turn it down | no (acepto/puedo aceptar/voy a aceptar) ($/el trabajo/el puesto/la oferta), rechazo/rechazar la oferta
+  needTime: think about it, think it over, sleep on it, time to think/decide, talk/speak/discuss [it] to/with my <relative> | pensarlo, pensármelo, lo pensaré, lo voy a pensar, consultarlo, tiempo para pensar/decidir, hablar/hablarlo con mi <relative>
+
+news:
+  - match: <acceptOffer> | <acceptOffer>
+    unless: if, before i, as long as, <needTime> | si me/usted/ustedes/puedo/pueden, siempre que, <needTime>
+    if: mission=offer, no accepted, turn=statement/question/request
+    say: &welcomeAboard Wonderful. I'm so glad you're joining us! | Estupendo. ¡Me alegro mucho de que se una al equipo!
+    set: accepted, offerAnswered
+    stay: true
+  - match: <declineOffer> | <declineOffer>
+    if: mission=offer
+    say: &offerStaysOpen I'm sorry to hear that. The offer stays open until Friday. | Lo lamento. La oferta sigue en pie hasta el viernes.
+    set: offerAnswered, no accepted
+    alone: true
+  - match: <needTime> | <needTime>
+    if: mission=offer, turn=statement/question/request
+    say: Of course. You have until Friday to think it over. | Por supuesto. Tiene hasta el viernes para pensarlo.
+    set: offerAnswered
+  - match: <dateChange>, start/begin [on/next/the] <date> | <dateChange>, empezar/empiezo/empezaría/incorporarme [el/la] <date>
+    unless: <vacation>, <remoteWork>, free, answer, sign | <vacation>, <remoteWork>, libre, respuesta, firmar
+    if: goal=start, turn=statement/question/request
+    say: No problem. We'll expect you {date}, then. | Sin problema. Entonces le esperamos {date}.
+    set: startDate={date}
+    alone: true
+
+steps:
+  accept:
+    if: goal=salary, no offerAnswered
+    ask:
+      A: So, do you accept the job? | Entonces, ¿acepta el trabajo?
+      BC: So, do we have a deal? | Entonces, ¿cerramos el trato?
+    again: With that clear, will you join us? | Aclarado eso, ¿se une al equipo?
+    hint: Yes, I accept. Thank you! | Sí, acepto. ¡Gracias!
+    replies:
+      - { match: "if you/i/the/we, as long as, provided, on condition | si me/usted/ustedes/pueden <verb>, siempre que, con la condición", unless: "if you do not mind, <needTime> | <needTime>", if: turn=statement, say: "I'll take that condition to the manager, and answer you tomorrow. | Consulto esa condición con la responsable y le contesto mañana.", set: offerAnswered, alone: true }
+      - { match: "need ... time/days, to think | necesito ... tiempo/días, pensar", unless: <needTime> | <needTime>, say: &answerByFriday Of course. Give me your answer by Friday. | Por supuesto. Deme su respuesta antes del viernes., set: offerAnswered }
+      - { match: "^ deal, ^ we do, where do i sign, with pleasure | dónde firmo, encantado, encantada, con mucho gusto", unless: <acceptOffer> | <acceptOffer>, if: turn=statement/question, say: *welcomeAboard, set: "accepted, offerAnswered" }
+      - { if: answer=unsure, unless: <needTime> | <needTime>, say: *answerByFriday, set: offerAnswered }
+      # A longer turn that starts with no is usually a correction.
+      - { if: "answer=no, wordCount<5", say: *offerStaysOpen, set: offerAnswered }
+      - { if: answer=yes, unless: "<acceptOffer>, <needTime> | <acceptOffer>, <needTime>", say: *welcomeAboard, set: "accepted, offerAnswered" }
+    # A yes-or-no step stays open after a digression.
+    ifYes: { set: offerAnswered }
+
+answers:
+  - match: <askNextSteps> | <askNextSteps>
+    if: mission=offer
+    say: I'll send you the contract today, and you can answer by Friday. | Hoy le envío el contrato, y puede contestar hasta el viernes.
+  - match: <askNextSteps> | <askNextSteps>
+    say:
+      A: We will call you with our decision on Friday. | Le llamaremos el viernes con la decisión.
+      BC: We finish the interviews this week, and I'll call you with our decision on Friday. | Terminamos las entrevistas esta semana, y le llamaré el viernes con la decisión.
+  - match: &hired get/got/have the job, am i hired, hire me, my chances | tengo/conseguí el trabajo/puesto, contratado, contratada, contratar, contratan, posibilidades tengo
+    if: mission=offer
+    say: Yes, the job is yours if you want it. | Sí, el puesto es suyo si lo quiere.
+  - match: *hired
+    say: I can't promise anything yet, but you're making a good impression. | Aún no puedo prometer nada, pero está causando buena impresión.
+  - match: how did/am i do/doing, how was i, how was the/my interview | cómo lo he hecho, cómo lo hice, qué tal lo, cómo voy
+    say: You're doing well. Concrete examples would make it even better. | Lo está haciendo bien. Con ejemplos concretos sería aún mejor.
+  - match: other candidate & better/good/experience | otro/otra candidato/candidata & mejor/bueno/experiencia
+    say: I can't talk about other candidates, but you have a real chance. | No puedo hablar de otros candidatos, pero usted tiene opciones reales.
+  - match: candidate, applicant, how many people applied | candidato, aspirante
+    say: Only a few candidates have come this far. | Han llegado hasta aquí muy pocos candidatos.
+  - match: another/second/more interview, test, how long ... interview | otra/segunda entrevista, prueba, examen, cuánto dura la entrevista
+    if: no mission=offer
+    say: There are two short interviews in all, and no test. | En total son dos entrevistas cortas, y no hay examen.
+  - match: reference, document, resume, cv, portfolio, certificate | referencia, documento, currículum, cv, certificado
+    say: I have your application. Just email me two references. | Ya tengo su solicitud. Envíeme solo dos referencias por correo.
+  - match: contact/call/email you, your email/number | contactar, llamarla, escribirle, su correo/número
+    say: Here is my card. Write to me any time. | Aquí tiene mi tarjeta. Escríbame cuando quiera.
+  - match: concern/doubt/reservation/hesitation/missing/worry & my/me, what ... i ... improve, feedback, any advice/tip | duda/preocupa/falta & mi perfil/candidatura/currículum/experiencia, qué ... mejorar, algún consejo
+    say: Nothing worries me so far. I'd only like a few more examples. | De momento no me preocupa nada. Solo me gustaría oír algún ejemplo más.
+  - match: by email/phone/message, email/text me, send/write [me] an/a email/message, email or, phone or, let me know | por correo/email/teléfono/mensaje, escribirme, (escribir/mandar/mandarme/enviar/enviarme) un correo/email/mensaje, avisarme
+    unless: contract | contrato
+    say: Of course, I'll let you know by email. | Claro, le aviso por correo.
+  - match: (recognize+/validate+/valid/accept/translate+) & degree/diploma/qualification | homologar+, homologarlo, homologación, convalidar, convalidarlo, vale/válido/aceptan & título
+    say: We accept foreign degrees, and we help with the paperwork. | Aceptamos títulos extranjeros y ayudamos con los trámites.

@@ -1,0 +1,81 @@
+answers:
+  # The apartment, which a tenant who calls about a repair already knows
+  - match: <feature>, <howMuch> ... <feature>, <feature> ... include+, <feature> ... <area> | <feature>, <howMuch> ... <feature>, <feature> ... incluido/incluida, incluye ... <feature>, <feature> ... <area>
+    if: no mission=repair
+    say: "{feature.about}. | {feature.about}."
+  - match: (<canI>/<want>) see/look/check, have/take a look, to look at, show me, (<canI>/<want>) see ... <room>/<feature> | (<canI>/<want>) ver, echar un vistazo, enseñarme, me enseña/muestra, (<canI>/<want>) ver ... <room>/<feature>
+    unless: contract | contrato
+    if: no mission=repair
+    say: Of course, come this way. Take your time. | Claro, venga por aquí. Mire con calma.
+  - match: bedroom, how many room/bedroom | dormitorio, habitación, habitaciones, cuarto, recámara
+    if: no mission=repair
+    say: There are two bedrooms, one large and one small. | Hay dos dormitorios, uno grande y otro pequeño.
+  - match: bathroom, shower, bathtub, toilet, bath | baño, ducha, bañera, cuarto de baño
+    if: no mission=repair
+    say: There's one bathroom with a shower, at the end of the hall. | Hay un baño con ducha, al final del pasillo.
+  - match: how big/large, size, square | metros cuadrados, cuántos metros, tamaño, cómo de grande, qué tan grande, es grande, cuánto mide
+    if: no mission=repair
+    say: The apartment has sixty-five square meters. | El piso tiene sesenta y cinco metros cuadrados.
+  - match: what/which floor | qué planta/piso
+    if: no mission=repair
+    say: It's on the third floor, with an elevator. | Es un tercero con ascensor.
+  - match: washing machine, washer, dryer, laundry | lavadora, secadora, lavarropas, lavandería, lavar la ropa
+    if: no mission=repair
+    say: There's a washing machine in the kitchen, but no dryer. | Hay lavadora en la cocina, pero no secadora.
+  - match: dishwasher, oven, fridge, refrigerator, microwave, stove, cooker, appliance, freezer, kitchen/stove ... gas/electric, gas or electric | lavavajillas, horno, nevera, frigorífico, refrigerador, microondas, estufa, electrodoméstico, cocina ... gas/eléctrica/inducción
+    if: no mission=repair
+    say: The kitchen has an electric stove, an oven, a microwave, a fridge and a dishwasher. | La cocina tiene placa eléctrica, horno, microondas, nevera y lavavajillas.
+  - match: heating, heater, winter, warm, hot water | calefacción, invierno, frío, agua caliente
+    if: no mission=repair
+    say: A gas boiler gives heating and hot water. It's warm in winter. | La calefacción y el agua caliente son de gas. En invierno no se pasa frío.
+  - match: internet, wifi, wi fi, fiber, internet/wifi ... included | internet, wifi, fibra, internet/wifi ... incluido
+    if: no mission=repair
+    say: There's fast internet, for thirty euros a month. | Hay internet rápido, por treinta euros al mes.
+  - match: bed, sofa, tv, television, table, dishes, towel, sheet | cama, sofá, tele, televisión, mesa, platos, toalla, sábana
+    if: no mission=repair
+    say: There are two beds, a sofa, a table, a TV and dishes. Just bring sheets and towels. | Hay dos camas, sofá, mesa, tele y vajilla. Solo traiga sábanas y toallas.
+  - match: window, light | ventana, tiene luz
+    if: no mission=repair
+    say: The windows are new, and they face south. | Las ventanas son nuevas y dan al sur.
+  - match: how old is the/this/it, building/<dwelling> ... old/new, renovated, built | antiguo, edificio ... viejo/nuevo, reformado, renovado, construyó, cuántos años tiene el
+    if: no mission=repair
+    say: The building is forty years old, and I renovated the apartment last year. | El edificio tiene cuarenta años, y reformé el piso el año pasado.
+  - match: <pest> | <pest>
+    if: no mission=repair
+    say: We've never had any trouble like that. | Nunca hemos tenido problemas de ese tipo.
+  - match: photo, video, take [some/a] picture, measure | foto, vídeo, medir
+    say: That's a good idea. Please do. | Es buena idea. Adelante.
+  - match: last/previous tenant, who lived | inquilino anterior, último/anterior inquilino, quién vivía
+    if: no mission=repair
+    say: A teacher lived here for five years, until she moved abroad. | Aquí vivió una profesora cinco años, hasta que se fue al extranjero.
+
+  # The building and the area
+  - match: <area> | <area>
+    if: no mission=repair
+    say: It's a quiet area, with a park, a market and good cafés. | Es un barrio tranquilo, con un parque, un mercado y buenas cafeterías.
+  - match: safe, dangerous, crime, security, <area> ... safe, safe <area> | es seguro/segura, peligroso, peligrosa, seguridad, <area> ... seguro/segura
+    if: no mission=repair
+    say: It's very safe. I walk home alone at night. | Es muy seguro. Yo vuelvo sola de noche.
+  - match: noisy, noise, loud, wall ... thin, <area> ... noisy | ruido, ruidoso, ruidosa
+    if: no mission=repair
+    say: It's very quiet. The bedrooms face the courtyard. | Es muy tranquilo. Los dormitorios dan al patio.
+  - match: neighbor, neighbour, who lives | vecino, quién vive
+    if: no mission=repair
+    say: The neighbors are mostly families and retired people. They're very friendly. | Los vecinos son sobre todo familias y jubilados. Son muy amables.
+  - match: neighbor/neighbour & complain/mind/bother | vecino & quejar+/quejarían/molestar+
+    if: no mission=repair
+    say: Nobody will complain before ten at night. | Nadie se quejará antes de las diez de la noche.
+  - match: restaurant, bar, cafe, nightlife | restaurante, bar, cafetería
+    say: There are plenty of bars and restaurants in the square. | En la plaza hay muchos bares y restaurantes.
+  - match: hospital, doctor, clinic | hospital, médico, centro de salud
+    say: The health center is two streets away. | El centro de salud está a dos calles.
+  - match: airport | aeropuerto
+    say: The airport is half an hour away by subway. | El aeropuerto está a media hora en metro.
+  - match: bike, bicycle | bici, bicicleta
+    say: You can keep a bike in the courtyard. | Puede dejar la bici en el patio.
+  - match: trash, garbage, rubbish, recycling, recycle | basura, reciclar, reciclaje, contenedor
+    say: The trash and recycling bins are on the corner. | Los contenedores de basura y reciclaje están en la esquina.
+  - match: doorman, concierge, mail, package, mailbox | portero, conserje, paquete, buzón
+    say: The doorman is here in the mornings, and he takes packages. | El portero está por las mañanas y recoge los paquetes.
+  - match: address, where is the <dwelling> | dirección, dónde está el piso
+    say: It's 12 Olive Street, third floor. | Es la calle del Olivo, 12, tercero.
