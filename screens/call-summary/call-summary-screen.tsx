@@ -43,10 +43,10 @@ export function CallSummaryScreen({ navigation, route }: ScreenProps<"CallSummar
       <Button
         label={t("call.transcript.title")}
         variant="tinted"
-        className="min-w-[48%] grow"
+        className="min-w-[48%] grow px-2"
         onPress={() => navigation.navigate("CallTranscript", { callId })}
       />
-      <Button label={t("common.done")} className="min-w-[48%] grow" onPress={navigation.goBack} />
+      <Button label={t("common.done")} className="min-w-[48%] grow px-2" onPress={navigation.goBack} />
     </View>
   );
 

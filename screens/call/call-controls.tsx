@@ -6,6 +6,7 @@ import { useStore } from "zustand";
 import { AppText } from "@/components/ui/app-text";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Touchable, type TouchableProps } from "@/components/ui/touchable";
+import { useIsNarrowWindow } from "@/hooks/use-is-narrow-window";
 import { useServices } from "@/hooks/use-services";
 import type { CallSession } from "@/lib/call/call-session";
 import { mergeClasses } from "@/lib/theme/merge-classes";
@@ -85,7 +86,8 @@ interface RoundControlProps extends TouchableProps {
 
 function RoundControl({ icon, iconColor, circleClassName, isCompact, ...touchableProps }: RoundControlProps) {
   const label = touchableProps.accessibilityLabel;
-  const size = isCompact ? 44 : 54;
+  const regularSize = useIsNarrowWindow() ? 48 : 54;
+  const size = isCompact ? 44 : regularSize;
   return (
     <Touchable
       accessibilityShowsLargeContentViewer

@@ -74,7 +74,7 @@ export function LiveTranscript({ session, isFromMemory, hasCaptions, onSelectWor
       {...autoScrollProps}
       keyboardShouldPersistTaps="handled"
       className={mergeClasses("mt-1 border-t", visibleTurns.length > 2 ? "border-white/10" : "border-transparent")}
-      contentContainerClassName="grow justify-end gap-2 px-4 pb-1 pt-2"
+      contentContainerClassName="grow justify-end gap-2 px-4 py-2"
     >
       {hasTip && (
         <AppText variant="caption" color="muted" className="-mt-2 mb-auto">

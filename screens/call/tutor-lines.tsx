@@ -8,6 +8,7 @@ import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { FadeInView } from "@/components/ui/fade-in-view";
 import { IconButton } from "@/components/ui/icon-button";
+import { useIsNarrowWindow } from "@/hooks/use-is-narrow-window";
 import type { CallTurn, TargetLanguage } from "@/lib/api/schema.gen";
 import { mergeClasses } from "@/lib/theme/merge-classes";
 
@@ -36,7 +37,7 @@ export function CurrentTutorLine({
   const { t } = useTranslation();
   const { turn, onSelectWord } = lineProps;
   const [isTranslated, setIsTranslated] = useState(false);
-  const isLong = turn.text.length > MAX_LARGE_TEXT_LENGTH;
+  const isCompact = useIsNarrowWindow() || turn.text.length > MAX_LARGE_TEXT_LENGTH;
   return (
     <FadeInView style={{ marginTop: 4 }}>
       {hasCaptions && (
@@ -45,7 +46,7 @@ export function CurrentTutorLine({
           highlightedTerms={compact([promptedTerm])}
           isUnderlined
           variant="subheading"
-          className={mergeClasses("font-inter-semibold leading-[28px]", isLong && "text-[17px] leading-[25px]")}
+          className={mergeClasses("font-inter-semibold leading-[28px]", isCompact && "text-[17px] leading-[25px]")}
         />
       )}
       {isTranslated && (
