@@ -6,6 +6,8 @@ import { createLaunchOptions } from "./test/browser/launch-options";
 // Headless Chromium occasionally stops responding between two captures.
 const screenshotOptions = { testDir: "test/screenshots", retries: 2 };
 const webServerOptions = { env: serverEnvironment, reuseExistingServer: !process.env.CI, timeout: 600_000 };
+// Expo would take the project directory, dev, for the value of a preceding --no-minify.
+const exportCommand = "npx expo export --platform web --no-minify --output-dir dist dev";
 
 export default defineConfig({
   timeout: 120_000,
@@ -37,7 +39,7 @@ export default defineConfig({
     // An exported bundle has production React, and no bundler has to serialize it for each page.
     {
       ...webServerOptions,
-      command: `npx expo export --platform web --no-minify dev && npx expo serve dev/dist --port ${previewPort}`,
+      command: `${exportCommand} && npx expo serve dev/dist --port ${previewPort}`,
       url: previewUrl,
     },
   ],
