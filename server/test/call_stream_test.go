@@ -109,8 +109,8 @@ func TestCallStreamRefusesFramesBeyondItsLimits(t *testing.T) {
 	}
 }
 
+// It is not parallel, because goleak sees the goroutines of every test.
 func TestNoGoroutineOutlivesItsCall(t *testing.T) {
-	t.Parallel()
 	server := apitest.StartServer(t)
 	user := server.CreateSubscriber()
 	for name, finishCall := range map[string]func(c *testCall){

@@ -23,6 +23,7 @@ import (
 	"dilo.app/server/internal/call/session"
 	"dilo.app/server/internal/database"
 	"dilo.app/server/internal/socket"
+	"dilo.app/server/internal/speech"
 	"dilo.app/server/test/apitest"
 )
 
@@ -71,6 +72,7 @@ func newCallService(t *testing.T, server *apitest.Server, db *gorm.DB) *call.Ser
 	require.NoError(t, err)
 	tutorSession, err := session.NewTutorSession(server.App.Tutor, server.App.Help, logger)
 	require.NoError(t, err)
+	tutorSession.Recognizer = speech.NewVoskRecognizer(server.Config.GetVoskURLs())
 	tutorSession.Synthesizer = &apitest.FakeSynthesizer{}
 	return call.NewService(call.Options{
 		DB: db, Accounts: accounts, Catalog: server.App.Catalog, Capacity: server.App.Capacity, TutorSession: tutorSession, Logger: logger,
