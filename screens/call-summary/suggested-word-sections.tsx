@@ -118,6 +118,7 @@ function WordRow({ word, lang, now, isUsed }: { word: CallWord; lang: TargetLang
 }
 
 function formatNextReview(t: TFunction, state: ReviewState, now: number): string {
+  if (state.isPaused) return t("study.status.paused");
   if (state.stage === "new") return t("call.summary.notStudied");
   if (isDue(state, now)) return t("call.summary.due");
   if (differenceInCalendarDays(state.dueAt, now) === 1) return t("call.summary.nextReviewTomorrow");
