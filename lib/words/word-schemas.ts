@@ -2,8 +2,6 @@ import { z } from "zod";
 
 import { MAX_LENGTHS } from "@/lib/api/max-lengths.gen";
 
-export { MAX_LENGTHS };
-
 /** Returns one trimmed line without control characters, with accents in their composed form. */
 export function cleanText(text: string): string {
   return text

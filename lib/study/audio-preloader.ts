@@ -1,1 +1,0 @@
-export { getTermUtterance } from "@/lib/audio/word-utterances";
