@@ -56,9 +56,9 @@ test("prefers the words of every theme that names the scene", async () => {
 });
 
 test("suggests five due words outside a scene", async () => {
-  await seedCollection(database, { words: [..."abcdef"].map((term, index) => ({ term, state: { dueAt: index } })) });
+  await seedCollection(database, { words: [..."bcdefg"].map((term, index) => ({ term, state: { dueAt: index } })) });
 
-  expect(await listSuggestedTerms("free_talk")).toEqual([..."abcde"]);
+  expect(await listSuggestedTerms("free_talk")).toEqual([..."bcdef"]);
 });
 
 test.each(["cafe", "free_talk", "custom"] as const)(
@@ -69,11 +69,25 @@ test.each(["cafe", "free_talk", "custom"] as const)(
 );
 
 test("a scene gets three unrelated due words, and the others are spare", async () => {
-  await seedCollection(database, { words: [..."abcdef"].map((term, index) => ({ term, state: { dueAt: index } })) });
+  await seedCollection(database, { words: [..."bcdefg"].map((term, index) => ({ term, state: { dueAt: index } })) });
 
   const candidates = await suggestCallWords(database, SUBSCRIBER_SCOPE, "cafe", { spareWordCount: 2 });
 
-  expect(candidates.map((word) => word.term)).toEqual(["la leche", "la cuenta", ..."abcde"]);
+  expect(candidates.map((word) => word.term)).toEqual(["la leche", "la cuenta", ..."bcdef"]);
+});
+
+test("function words follow content words, even when they are due", async () => {
+  await seedCollection(database, {
+    words: ["de", "que (relativo)", "y"].map((term, dueAt) => ({ term, state: { dueAt } })),
+  });
+
+  expect(await listSuggestedTerms("free_talk")).toEqual(["la leche", "la cuenta", "de", "que (relativo)", "y"]);
+});
+
+test("a noun that is spelled like a function word is a content word", async () => {
+  await seedCollection(database, { words: [{ term: "el sobre", state: { dueAt: 0 } }] });
+
+  expect(await listSuggestedTerms("free_talk")).toEqual(["el sobre", "la leche", "la cuenta"]);
 });
 
 test("preferred words precede the suggested ones", async () => {

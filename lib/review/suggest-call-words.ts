@@ -1,10 +1,12 @@
 import { and, desc, eq, inArray, isNotNull, not, type SQL } from "drizzle-orm";
-import { union, uniq } from "es-toolkit";
+import { difference, partition, uniq } from "es-toolkit";
 
 import type { Scenario, TargetLanguage } from "@/lib/api/schema.gen";
 import type { Database, Executor } from "@/lib/database/database";
 import { cards, collections, reviewStates } from "@/lib/database/schema";
+import { parseTerm } from "@/lib/words/parse-term";
 import { isStudyable, type StudyScope } from "@/lib/words/study-scope";
+import { getNotation, isFunctionWord } from "@/lib/words/term-notation";
 import { loadWords, selectWordIds, type Word } from "@/lib/words/word";
 
 import { isCardDue } from "./due-cards";
@@ -14,6 +16,9 @@ export const MAX_SUGGESTED_WORD_COUNT = 5;
 
 /** A scene offers few openings for other words, so some of the suggested words always belong to it. */
 const MAX_UNRELATED_WORD_COUNT = 3;
+
+/** Term notation does not list these as function words. */
+const SPANISH_COORDINATORS = ["y", "o"];
 
 interface SuggestionOptions {
   /** These words precede all others. */
@@ -25,7 +30,7 @@ interface SuggestionOptions {
 /**
  * Suggests the due and new words of the scene's collections, which need no enrollment, and a few other due words.
  * Then come the remaining due words, the learner's other new words, and recently reviewed words. Any built-in word
- * fills the rest, because free talk and custom scenarios have no collection.
+ * fills the rest, because free talk and custom scenarios have no collection. Function words come last.
  */
 export function suggestCallWords(
   database: Database,
@@ -47,7 +52,7 @@ export function suggestCallWords(
     const otherDueIds = await selectDueIds(not(isInScenario));
     const unrelatedIds = otherDueIds.slice(0, MAX_UNRELATED_WORD_COUNT);
     const sceneWordCount = Math.max(dueSceneIds.length, MAX_SUGGESTED_WORD_COUNT - unrelatedIds.length);
-    let wordIds = uniq(
+    const wordIds = uniq(
       [preferredWordIds, sceneIds.slice(0, sceneWordCount), unrelatedIds, sceneIds, otherDueIds].flat(),
     );
 
@@ -56,11 +61,20 @@ export function suggestCallWords(
       () => selectRecentWordIds(executor, and(isStudyable(scope), isNotNull(cards.dueAt)), limit),
       () => selectNewWordIds(executor, { where: isBuiltin, level, limit }),
     ];
+    const words = await loadWords(executor, wordIds);
     for (const runQuery of fallbackQueries) {
-      if (wordIds.length < limit) wordIds = union(wordIds, await runQuery());
+      if (words.filter(isContentWord).length >= limit) break;
+      const loadedIds = words.map((word) => word.id);
+      words.push(...(await loadWords(executor, difference(await runQuery(), loadedIds))));
     }
-    return loadWords(executor, wordIds.slice(0, limit));
+    return partition(words, isContentWord).flat().slice(0, limit);
   });
+}
+
+/** Almost any sentence contains a function word such as "of" or "que", so its use is no evidence of recall. */
+function isContentWord({ term, collection: { lang } }: Word): boolean {
+  const [{ article, text }] = parseTerm(term, lang).alternatives;
+  return article !== "" || !(isFunctionWord(text, getNotation(lang)) || SPANISH_COORDINATORS.includes(text));
 }
 
 /** Replaces the suggested word at `index` with the first spare word. The replaced word becomes the last spare one. */
