@@ -72,6 +72,13 @@ test("Import reads a file that a spreadsheet has saved again with semicolons", (
   expect(parseImport(Papa.unparse(paddedRows, { delimiter: ";" }), { targetLang: "es" }).rows).toMatchObject(words);
 });
 
+test("Import reads a file in which a spreadsheet has quoted a header line", () => {
+  const words = [{ term: "el andén", translation: "platform", example: "Sale de allí." }];
+  const text = createExportFile("Travel", words).text.replace("#tags column:5", '"#tags column:5",,,,');
+
+  expect(parseImport(text, { targetLang: "es" }).rows).toMatchObject(words);
+});
+
 test.each([
   ["Inglés B1", "Inglés B1.csv"],
   ["../ser/estar: 100%", "ser estar 100.csv"],

@@ -33,7 +33,8 @@ export const LINE_BREAK = /\r?\n|[\r\v\f\u0085\u2028\u2029]/;
 const INVISIBLE_CHARACTERS = /[\u00ad\u001a\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
 // A bullet with an optional checkbox, or a list number such as "1." or "1)".
 const LIST_MARKER = /^\s*(?:[•◦▪●·]\s*|[-*+–]\s+(?:\[[ x]\]\s+)?|\d{1,4}(?:\.-|[.)])(?:\s+|(?=[a-z¿¡]{2})))/i;
-const ANKI_DIRECTIVE = /^#(separator|html|columns|tags|deck|notetype|[a-z ]+ column):(.*)$/i;
+// A spreadsheet that saves the file again can quote a directive.
+const ANKI_DIRECTIVE = /^"?#(separator|html|columns|tags|deck|notetype|[a-z ]+ column):(.*)$/i;
 const EXCEL_DIRECTIVE = /^"?(sep)=(.)/i;
 const METADATA_DIRECTIVES = ["guid column", "notetype column", "deck column", "tags column"];
 const PARENTHESIZED_TRANSLATION = /\s\(([^()]+)\)\s*$/;
@@ -66,7 +67,9 @@ function readDirectives(lines: SourceRecord[]) {
       (name) => name === separatorText.trim().toLowerCase() || SEPARATOR_SYNTAXES[name].delimiter === separatorText,
     ),
     headerText: values.get("columns"),
-    metadataColumns: METADATA_DIRECTIVES.filter((name) => values.has(name)).map((name) => Number(values.get(name)) - 1),
+    metadataColumns: METADATA_DIRECTIVES.filter((name) => values.has(name)).map(
+      (name) => parseInt(values.get(name) ?? "", 10) - 1,
+    ),
   };
 }
 
