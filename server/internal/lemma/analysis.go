@@ -124,10 +124,10 @@ func parseFeatures(tags []string) *Analysis {
 	}
 }
 
-func newAnalysis(source row) Analysis {
-	analysis := *source.features
-	analysis.Form, analysis.Lemma = source.form, source.lemma
-	if analysis.PartOfSpeech == Determiner && slices.Contains(articleLemmas, source.lemma) {
+func newAnalysis(form, lemma string, features *Analysis) Analysis {
+	analysis := *features
+	analysis.Form, analysis.Lemma = form, lemma
+	if analysis.PartOfSpeech == Determiner && slices.Contains(articleLemmas, lemma) {
 		analysis.PartOfSpeech = Article
 	}
 	return analysis
