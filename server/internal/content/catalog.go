@@ -16,7 +16,7 @@ import (
 // Callers must not modify the slices and maps that it returns.
 type Catalog struct {
 	collections []Collection
-	wordsByID   map[uuid.UUID]Word
+	wordsByID   map[uuid.UUID]*Word
 	texts       map[localizedText]bool
 	checksum    [sha256.Size]byte
 }
@@ -41,7 +41,7 @@ func newCatalog(themes []theme) (*Catalog, error) {
 		return nil, fmt.Errorf("encode themes for the checksum: %w", err)
 	}
 	catalog := &Catalog{
-		wordsByID: map[uuid.UUID]Word{},
+		wordsByID: map[uuid.UUID]*Word{},
 		texts:     map[localizedText]bool{},
 		checksum:  sha256.Sum256(encodedThemes),
 	}
@@ -54,8 +54,8 @@ func newCatalog(themes []theme) (*Catalog, error) {
 
 func (c *Catalog) addCollection(collection Collection) {
 	c.collections = append(c.collections, collection)
-	for _, word := range collection.Words {
-		c.wordsByID[word.ID] = word
+	for index, word := range collection.Words {
+		c.wordsByID[word.ID] = &collection.Words[index]
 		c.texts[localizedText{word.Lang, word.Term}] = true
 		c.texts[localizedText{word.Lang, word.Definition}] = true
 		for lang, translation := range word.Translations {
@@ -81,8 +81,10 @@ func (c *Catalog) FindCollection(id uuid.UUID) (Collection, bool) {
 
 // FindWord returns the built-in word with the given ID.
 func (c *Catalog) FindWord(id uuid.UUID) (Word, bool) {
-	word, found := c.wordsByID[id]
-	return word, found
+	if word := c.wordsByID[id]; word != nil {
+		return *word, true
+	}
+	return Word{}, false
 }
 
 // ListThemeWords returns the words of a theme in lang, or nil for an unknown themeKey.

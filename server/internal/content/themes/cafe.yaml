@@ -131,7 +131,7 @@ entries:
       example: The chocolate cake looks good.
       definition: a sweet food baked from flour, eggs and butter
     es:
-      term: el pastel
+      term: el pastel / la tarta / la torta
       example: El pastel de chocolate tiene buena pinta.
       definition: dulce hecho al horno con harina, huevos y mantequilla
     translations: { fr: le gâteau, de: der Kuchen, it: la torta, pt: o bolo }

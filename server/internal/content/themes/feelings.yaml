@@ -85,7 +85,7 @@ entries:
       example: You always make me laugh.
       definition: to make the sound that shows something is funny
     es:
-      term: reír
+      term: reír / reírse
       example: Siempre me haces reír.
       definition: mostrar con la voz y la cara que algo tiene gracia
     translations: { fr: rire, de: lachen, it: ridere, pt: rir }

@@ -330,9 +330,9 @@ entries:
       example: The children want candy.
       definition: small treats made of sugar
     es:
-      term: el caramelo
+      term: el caramelo / el dulce
       example: Los niños quieren caramelos.
-      definition: dulce pequeño y duro hecho con azúcar
+      definition: golosina pequeña y dura hecha con azúcar
     translations: { fr: le bonbon, de: das Bonbon, it: la caramella, pt: a bala }
   - key: sweet
     level: A1

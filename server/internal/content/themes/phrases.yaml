@@ -59,7 +59,7 @@ entries:
       example: Bye, Mom!
       definition: an informal word that you say when you leave
     es:
-      term: chao
+      term: chao / chau
       example: ¡Chao, mamá!
       definition: despedida informal
     translations: { fr: salut (au revoir), de: tschüss, it: ciao, pt: tchau }

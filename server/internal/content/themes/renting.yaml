@@ -280,7 +280,7 @@ entries:
       example: There is a mirror above the sink.
       definition: a bowl with a faucet where you wash your hands
     es:
-      term: el lavabo
+      term: el lavabo / el lavamanos
       example: Hay un espejo encima del lavabo.
       definition: lugar del baño donde te lavas las manos
     translations: { fr: le lavabo, de: das Waschbecken, it: il lavandino, pt: a pia }
