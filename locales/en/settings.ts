@@ -107,6 +107,7 @@ export const settings = {
     descriptions: {
       apertium: "Translations and word forms",
       freedict: "Translations into native languages",
+      cedict: "Translations into Chinese",
       wordnet: "English definitions and examples",
       vosk: "Speech recognition in calls",
       espeak: "Speech synthesis",

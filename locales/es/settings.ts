@@ -111,6 +111,7 @@ export const settings: typeof en.settings = {
     descriptions: {
       apertium: "Traducciones y formas de las palabras",
       freedict: "Traducciones a las lenguas maternas",
+      cedict: "Traducciones al chino",
       wordnet: "Definiciones y ejemplos en inglés",
       vosk: "Reconocimiento de voz en las llamadas",
       espeak: "Síntesis de voz",

@@ -15,9 +15,16 @@ export const creditGroups = [
         key: "freedict",
         name: "FreeDict",
         authors:
-          "FreeDict contributors, WikDict (Karl Bartel, from Wiktionary), Ding (Frank Richter), Arabeyes, Tadeusz Piotrowski, Zygmunt Saloni et al.",
-        license: "GNU GPL 2+, GPL 3, AGPL 3, FDL 1.2+, CC BY-SA 3.0",
+          "FreeDict contributors, WikDict (Karl Bartel, from Wiktionary), Arabeyes, Tadeusz Piotrowski, Zygmunt Saloni et al.",
+        license: "GNU GPL 2+, GPL 3, FDL 1.2+, CC BY-SA 3.0",
         url: "https://freedict.org",
+      },
+      {
+        key: "cedict",
+        name: "CC-CEDICT",
+        authors: "MDBG, Paul Andrew Denisowski et al.; Sun Junyi (Jieba)",
+        license: "CC BY-SA 4.0, MIT",
+        url: "https://cc-cedict.org",
       },
       {
         key: "wordnet",

@@ -42,17 +42,29 @@ func TestLookupLeavesUnknownFieldsNull(t *testing.T) {
 	t.Parallel()
 	user := apitest.StartServer(t).CreateUser()
 
-	response := user.Get(formatLookupPath("serendipity", "en", "es"))
+	response := user.Get(formatLookupPath("serendipitous", "en", "es"))
 
 	assert.JSONEq(t, `{
 		"translation": null,
 		"otherTranslations": [],
-		"definition": "good luck in making unexpected and fortunate discoveries",
+		"definition": "lucky in making unexpected and fortunate discoveries",
 		"example": null,
 		"senses": [],
 		"hasDictionary": true,
-		"audioUrl": "/audio?lang=en&text=serendipity"
+		"audioUrl": "/audio?lang=en&text=serendipitous"
 	}`, string(response.Body))
+}
+
+func TestLookupGivesTheEverydaySenseFirst(t *testing.T) {
+	user := apitest.StartServer(t).CreateUser()
+
+	for term, expected := range map[string]string{
+		"queen": "reina", "tiger": "tigre", "can": "poder", "to hedge": "cubrirse", "last week": "la semana pasada",
+	} {
+		result := apitest.Decode[api.LookupResult](user.Get(formatLookupPath(term, "en", "es")), http.StatusOK)
+
+		assert.Equal(t, &expected, result.Translation, term)
+	}
 }
 
 func TestLookupReportsALanguageWithoutADictionary(t *testing.T) {
@@ -96,7 +108,7 @@ func TestLookupRefusesInvalidParameters(t *testing.T) {
 func BenchmarkLookup(b *testing.B) {
 	user := apitest.StartServer(b).CreateUser()
 	var paths []string
-	for _, term := range []string{"boarding pass", "Woke up", "light", "zebras", "serendipity"} {
+	for _, term := range []string{"boarding pass", "Woke up", "light", "zebras", "serendipitous"} {
 		paths = append(paths, formatLookupPath(term, "en", "es"), formatLookupPath(term, "en", "de"))
 	}
 	for _, term := range []string{"azucar", "me di cuenta", "dámelo", "los martillos", "fui"} {

@@ -37,7 +37,7 @@ func (h LookupHandler) LookUpTerm(_ context.Context, request api.LookUpTermReque
 		Translation:       convertEmptyToNil(result.FormatTranslation(language.Code(to))),
 		OtherTranslations: translations[min(1, len(translations)):],
 		Senses:            senses,
-		HasDictionary:     lookup.HasDictionary(language.Code(lang), language.Code(to)),
+		HasDictionary:     h.Dictionary.HasDictionary(language.Code(lang), language.Code(to)),
 		Definition:        convertEmptyToNil(result.Definition),
 		Example:           convertEmptyToNil(result.Example),
 		AudioURL:          "/audio?" + url.Values{"text": {term}, "lang": {string(lang)}}.Encode(),

@@ -1,7 +1,7 @@
 package lookup
 
 import (
-	"io/fs"
+	"math"
 	"path"
 	"slices"
 	"strings"
@@ -10,7 +10,6 @@ import (
 
 	"github.com/stretchr/testify/require"
 
-	"dilo.app/server/internal/language"
 	"dilo.app/server/internal/lookup/table"
 )
 
@@ -21,50 +20,43 @@ const (
 	maxDefinitionLength  = 500
 )
 
-func requireFieldLengths(t *testing.T, tables map[language.Code]table.Table, maxLengths ...int) {
-	t.Helper()
-	for _, lines := range tables {
-		for _, line := range lines {
-			// The fields follow the search key and the weight.
-			fields := strings.Split(line, "\t")[2:]
-			require.Len(t, fields, len(maxLengths), line)
-			for index, field := range fields {
-				if length := utf8.RuneCountInString(field); length > maxLengths[index] {
-					t.Fatalf("field %q has %d characters, maximum is %d", field, length, maxLengths[index])
-				}
+func TestEveryTableIsValidAndFitsTheWordLimits(t *testing.T) {
+	for tableName, tables := range loadDictionary(t).sources {
+		for sourceName, blocks := range tables {
+			maxLengths := []int{maxTranslationLength, maxTranslationLength}
+			if sourceName == "wordnet" {
+				maxLengths = []int{len("noun"), len("other"), maxDefinitionLength, maxExampleLength, math.MaxInt}
+			} else if strings.Contains(tableName, "-") {
+				maxLengths = append(maxLengths, len(otherWordClass))
 			}
+
+			rows, err := blocks.ListRows()
+
+			require.NoError(t, err)
+			require.Greater(t, len(rows), 500, "%s/%s", sourceName, tableName)
+			require.Empty(t, slices.DeleteFunc(rows, func(row table.Row) bool { return slices.EqualFunc(row.Fields, maxLengths, fitsLength) }))
 		}
 	}
 }
 
-func TestDictionaryRowsFitTheWordLimits(t *testing.T) {
-	data := loadDictionary(t).sources
-
-	requireFieldLengths(t, data.apertium, maxTranslationLength, maxTranslationLength)
-	requireFieldLengths(t, data.freeDict, maxTranslationLength, maxTranslationLength)
-	requireFieldLengths(t, data.wordNet, len("noun"), maxDefinitionLength, maxExampleLength, len("unknown"))
+func fitsLength(field string, maxLength int) bool {
+	return utf8.RuneCountInString(field) <= maxLength
 }
 
-func TestEveryNativeTableIsValidAndHasALicense(t *testing.T) {
-	paths, err := fs.Glob(dataFiles, "data/*/*-*.tsv.gz")
+func TestEverySourceHasALicense(t *testing.T) {
+	directories, err := dataFiles.ReadDir("data")
+
 	require.NoError(t, err)
-	require.NotEmpty(t, paths)
-
-	for _, filePath := range paths {
-		rows, err := readTable(filePath)
-
-		require.NoError(t, err)
-		require.Greater(t, len(rows), 500, filePath)
-		require.False(t, slices.ContainsFunc(rows, func(line string) bool { return strings.Count(line, "\t") != 4 }), filePath)
-		require.FileExists(t, path.Join(path.Dir(filePath), "LICENSE"))
+	for _, directory := range directories {
+		require.FileExists(t, path.Join("data", directory.Name(), "LICENSE"))
 	}
 }
 
 func TestLexiconTranslationsAreTrimmedAndFitTheWordLimits(t *testing.T) {
-	for lang, sensesByKey := range loadDictionary(t).lexicon {
+	for _, sensesByKey := range loadDictionary(t).lexicon {
 		for _, senses := range sensesByKey {
 			for _, meaning := range senses {
-				translation := meaning.translations[pairedLanguages[lang]]
+				translation := meaning.pairedTerm
 
 				require.NotEmpty(t, translation, meaning.text)
 				require.Equal(t, strings.Trim(translation, "; "), translation)

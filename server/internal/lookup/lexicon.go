@@ -70,9 +70,7 @@ func (l lexicon) addWord(word content.Word, weight int) {
 	for alternativeIndex, alternative := range term.ParseTerm(word.Lang, word.Term).Alternatives {
 		for _, translation := range pairedAlternatives {
 			meaning := newSense(alternative.String(), translation.String(), word.Lang)
-			meaning.translations = maps.Clone(word.Translations)
-			meaning.translations[pairedLang] = translation.String()
-			meaning.definition, meaning.example = word.Definition, word.Example
+			meaning.translations, meaning.definition, meaning.example = word.Translations, word.Definition, word.Example
 			meaning.weight = weight - min(alternativeIndex, 1)*laterSynonymPenalty
 			l.addSense(meaning, word.Lang)
 		}

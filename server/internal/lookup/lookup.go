@@ -99,18 +99,19 @@ func (d *Dictionary) lookUpHeadword(query headword, lang, to language.Code) (Res
 		senses = searchAllForms(query, lang, d.findDefinedSenses)
 	}
 	if len(senses) == 0 {
-		return newResult(translateSenses(listUnpairedSenses(query), lang, to))
+		return newResult(d.sources.translateSenses(listUnpairedSenses(query), lang, to))
 	}
 
 	senses = removeDuplicates(senses, func(meaning sense) string { return meaning.text + "\t" + meaning.pairedText })
-	d.addDefinitions(senses, lang)
-	if result, found := newResult(translateSenses(senses[:min(len(senses), maxTranslationCount)], lang, to)); found {
+	senses = senses[:min(len(senses), maxTranslationCount)]
+	d.sources.addDefinitions(senses, lang)
+	if result, found := newResult(d.sources.translateSenses(senses, lang, to)); found {
 		return result, true
 	}
 	// Without a translation to contradict, the likeliest definition is better than none.
 	meaning := senses[0]
 	if meaning.definition == "" && !isFunctionWord(meaning.text) {
-		meaning = d.sources.findDefinition(meaning.headword, lang)
+		meaning = d.sources.findWordNetSenses(meaning.text, lang).findMainSense(meaning.partOfSpeech)
 	}
 	return Result{Sense: Sense{Definition: meaning.definition, Example: meaning.example}}, true
 }
@@ -123,14 +124,24 @@ func searchAllForms(query headword, lang language.Code, findSenses func(headword
 		senses, _ := partitionItems(findSenses(baseForm, lang), baseForm.matchesText)
 		baseFormSenses = append(baseFormSenses, narrowSenses(senses, baseForm.matchesPartOfSpeech)...)
 	}
+	if lang == language.English {
+		// Only English weights include the frequency of a part of speech.
+		baseFormSenses = sortByWeight(baseFormSenses)
+	}
 	// The lexicon holds the common words, so "creo" is more likely "creer" than "crear".
 	baseFormSenses = slices.Concat(partitionItems(baseFormSenses, func(meaning sense) bool { return meaning.isFromLexicon }))
 
-	senses := slices.Concat(exactSenses, baseFormSenses)
 	// "medico" lacks an accent of "médico", but the accent of "trabajó" shows that it is not "trabajo".
 	isUnaccented := query.text == table.FormatKey(query.text)
-	if len(exactSenses) == 0 && (isUnaccented || len(baseFormSenses) == 0) {
-		senses = slices.Concat(respelledSenses, baseFormSenses)
+	var senses []sense
+	switch {
+	case len(exactSenses)+len(baseFormSenses) == 0, isUnaccented && areMuchRarer(exactSenses, respelledSenses):
+		senses = slices.Concat(respelledSenses, exactSenses, baseFormSenses)
+	// "felt" is a form of "to feel" before it is a cloth.
+	case lang == language.English && areMuchRarer(exactSenses, baseFormSenses):
+		senses = slices.Concat(baseFormSenses, exactSenses)
+	default:
+		senses = slices.Concat(exactSenses, baseFormSenses)
 	}
 	if query.partOfSpeech == lemma.Verb {
 		verbs, _ := partitionItems(senses, query.matchesPartOfSpeech)
@@ -140,7 +151,7 @@ func searchAllForms(query headword, lang language.Code, findSenses func(headword
 }
 
 func (d *Dictionary) findDefinedSenses(word headword, lang language.Code) []sense {
-	return d.sources.findDefinitions(word.text, lang)
+	return d.sources.findWordNetSenses(word.text, lang).listMainSenses()
 }
 
 // newResult omits a translation that differs from an earlier one only by its article or "to".

@@ -2,17 +2,16 @@ package lookup
 
 import (
 	"cmp"
-	"fmt"
-	"io/fs"
-	"path"
 	"regexp"
 	"slices"
-	"sync"
 
 	"dilo.app/server/internal/language"
 	"dilo.app/server/internal/lemma"
 	"dilo.app/server/internal/lookup/table"
 )
+
+// otherWordClass is the class of a row that is neither a noun nor a verb. An empty class is unknown.
+const otherWordClass = "other"
 
 const (
 	// agreementWeight is added when the dictionaries of both target languages give a translation.
@@ -39,36 +38,24 @@ var infinitivePatterns = map[language.Code]*regexp.Regexp{
 	"tr": regexp.MustCompile(`m[ae]k$`),
 }
 
-// getTableLoaders maps a file name to a loader for each source that has such a file. A loader decodes it on first use.
-// Both panic on an invalid embedded file, which a test rules out.
-var getTableLoaders = sync.OnceValue(func() map[string][]func() table.Table {
-	paths, err := fs.Glob(dataFiles, "data/*/*.tsv.gz")
-	if err != nil {
-		panic(err)
-	}
-	loaders := map[string][]func() table.Table{}
-	for _, filePath := range paths {
-		name := path.Base(filePath)
-		loaders[name] = append(loaders[name], sync.OnceValue(func() table.Table {
-			rows, err := readTable(filePath)
-			if err != nil {
-				panic(err)
-			}
-			return rows
-		}))
-	}
-	return loaders
-})
-
-// listNativeLoaders returns the loaders of the tables from lang into to. Their fields are: term, translation, word class.
-func listNativeLoaders(lang, to language.Code) []func() table.Table {
-	return getTableLoaders()[fmt.Sprintf("%s-%s.tsv.gz", lang, to)]
+func formatTableName(lang, to language.Code) string {
+	return string(lang + "-" + to)
 }
 
 // HasDictionary reports whether terms in lang can be translated into to.
-func HasDictionary(lang, to language.Code) bool {
+func (d *Dictionary) HasDictionary(lang, to language.Code) bool {
 	pairedLang := pairedLanguages[lang]
-	return to == pairedLang || len(listNativeLoaders(lang, to))+len(listNativeLoaders(pairedLang, to)) > 0
+	return lang != to && len(d.sources[formatTableName(lang, to)])+len(d.sources[formatTableName(pairedLang, to)]) > 0
+}
+
+// findNativeRows returns the rows of all sources for exactly text. Their fields are: term, translation, word class.
+func (s sources) findNativeRows(text string, lang, to language.Code) []table.Row {
+	tableName := formatTableName(lang, to)
+	var rows []table.Row
+	for sourceName := range s[tableName] {
+		rows = append(rows, s.findRows(sourceName, tableName, text)...)
+	}
+	return slices.DeleteFunc(rows, func(row table.Row) bool { return normalizeText(row.Fields[0]) != text })
 }
 
 // candidate is a possible translation of a sense into a native language.
@@ -80,14 +67,21 @@ type candidate struct {
 }
 
 // translateSenses returns the translation that each sense has, or else finds one in the native dictionaries.
-func translateSenses(senses []sense, lang, to language.Code) []Sense {
+func (s sources) translateSenses(senses []sense, lang, to language.Code) []Sense {
+	if to == lang {
+		return nil
+	}
 	var translated, further []Sense
 	for index, meaning := range senses {
-		if translation := meaning.translations[to]; translation != "" {
+		translation := meaning.translations[to]
+		if to == pairedLanguages[lang] {
+			translation = meaning.pairedTerm
+		}
+		if translation != "" {
 			translated = append(translated, meaning.describe(translation))
 			continue
 		}
-		candidates := rankCandidates(meaning, lang, to)
+		candidates := s.rankCandidates(meaning, lang, to)
 		if len(candidates) == 0 {
 			continue
 		}
@@ -109,6 +103,14 @@ func translateSenses(senses []sense, lang, to language.Code) []Sense {
 	return append(translated, further...)
 }
 
+// countSameClass counts the senses that have the text and the part of speech of meaning.
+func countSameClass(senses []sense, meaning sense) int {
+	matches, _ := partitionItems(senses, func(other sense) bool {
+		return other.text == meaning.text && other.partOfSpeech == meaning.partOfSpeech
+	})
+	return len(matches)
+}
+
 // listUnpairedSenses returns a sense per part of speech for a word that only the native dictionaries may have.
 func listUnpairedSenses(word headword) []sense {
 	var senses []sense
@@ -122,10 +124,10 @@ func listUnpairedSenses(word headword) []sense {
 
 // rankCandidates favours the translations that the English and the Spanish word of a sense share:
 // French has "dame" and "reine" for "queen", and mainly "reine" for "reina".
-func rankCandidates(meaning sense, lang, to language.Code) []candidate {
+func (s sources) rankCandidates(meaning sense, lang, to language.Code) []candidate {
 	pairedLang := pairedLanguages[lang]
 	pairedWord := headword{text: meaning.pairedText, partOfSpeech: meaning.partOfSpeech}
-	directWeights, indirectWeights := weighTranslations(meaning.headword, lang, to), weighTranslations(pairedWord, pairedLang, to)
+	directWeights, indirectWeights := s.weighTranslations(meaning.headword, lang, to), s.weighTranslations(pairedWord, pairedLang, to)
 
 	var candidates []candidate
 	for text, weight := range directWeights {
@@ -146,20 +148,18 @@ func rankCandidates(meaning sense, lang, to language.Code) []candidate {
 }
 
 // weighTranslations sums, over all sources, the weights of the translations that have the part of speech of word.
-func weighTranslations(word headword, lang, to language.Code) map[string]int {
+func (s sources) weighTranslations(word headword, lang, to language.Code) map[string]int {
 	weights := map[string]int{}
 	isVerb, infinitivePattern := word.partOfSpeech == lemma.Verb, infinitivePatterns[to]
-	for _, loadTable := range listNativeLoaders(lang, to) {
-		for _, row := range loadTable().FindRows(word.text) {
-			text, translation, wordClass := row.Fields[0], row.Fields[1], row.Fields[2]
-			if normalizeText(text) != word.text || (wordClass != "" && wordClass != cmp.Or(string(word.partOfSpeech), "other")) {
-				continue
-			}
-			if wordClass != "" || infinitivePattern == nil || infinitivePattern.MatchString(translation) == isVerb {
-				weights[translation] += row.Weight
-			} else if !isVerb {
-				weights[translation] += row.Weight - infinitivePenalty
-			}
+	for _, row := range s.findNativeRows(word.text, lang, to) {
+		translation, wordClass := row.Fields[1], row.Fields[2]
+		if wordClass != "" && wordClass != cmp.Or(string(word.partOfSpeech), otherWordClass) {
+			continue
+		}
+		if wordClass != "" || infinitivePattern == nil || infinitivePattern.MatchString(translation) == isVerb {
+			weights[translation] += row.Weight
+		} else if !isVerb {
+			weights[translation] += row.Weight - infinitivePenalty
 		}
 	}
 	return weights

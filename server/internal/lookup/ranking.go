@@ -1,6 +1,7 @@
 package lookup
 
 import (
+	"cmp"
 	"slices"
 	"strings"
 
@@ -31,6 +32,8 @@ const (
 	prefixWeight = 30
 	// bareTermWeight distinguishes "season" from "to season", and "mañana" from "la mañana".
 	bareTermWeight = 5
+	// rareSenseFactor is the ratio of weights from which a base form or an accented spelling precedes the word as it is written.
+	rareSenseFactor = 4
 )
 
 // levelWeights fall with the level, because an advanced theme often teaches a narrow sense of a common word.
@@ -85,13 +88,27 @@ func (d *Dictionary) estimateUsage(meaning sense, lang language.Code) int {
 		return commonUsageWeight
 	}
 	if lang == language.English {
-		return d.sources.findDefinition(meaning.headword, lang).weight
+		return d.sources.findWordNetSenses(meaning.text, lang).findMainSense(meaning.partOfSpeech).weight
 	}
-	weight := d.sources.findDefinition(headword{text: meaning.pairedText, partOfSpeech: meaning.partOfSpeech}, language.English).weight
+	weight := d.sources.findWordNetSenses(meaning.pairedText, language.English).findMainSense(meaning.partOfSpeech).weight
 	if areCognates(meaning.text, meaning.pairedText) {
 		weight += cognateWeight
 	}
 	return weight
+}
+
+// areMuchRarer compares the first of senses, which can be empty, with the first of others.
+func areMuchRarer(senses, others []sense) bool {
+	return len(others) > 0 && (len(senses) == 0 || senses[0].weight*rareSenseFactor < others[0].weight)
+}
+
+func sortByWeight(senses []sense) []sense {
+	return slices.SortedStableFunc(slices.Values(senses), compareWeights)
+}
+
+// compareWeights orders the higher weight first.
+func compareWeights(a, b sense) int {
+	return cmp.Compare(b.weight, a.weight)
 }
 
 func areCognates(text, translation string) bool {

@@ -6,6 +6,7 @@ import (
 
 	"dilo.app/server/internal/language"
 	"dilo.app/server/internal/lemma"
+	"dilo.app/server/internal/term"
 )
 
 // pairedLanguages maps each target language to the other one.
@@ -17,23 +18,26 @@ var pairedLanguages = map[language.Code]language.Code{
 // sense is one meaning of a headword. Its part of speech is a noun, a verb, or empty for any other.
 type sense struct {
 	headword
+	// pairedTerm is the translation into the other target language, and pairedText its normalized text without the article or "to".
+	pairedTerm, pairedText string
+	// translations belongs to a built-in word, and is nil for any other sense.
 	translations map[language.Code]string
-	// pairedText is the normalized translation into the other target language, without its article or "to".
-	pairedText string
-	definition string
-	example    string
-	certainty  certainty
+	definition   string
+	example      string
 	// weight ranks the senses of one headword, highest first.
 	weight        int
 	isFromLexicon bool
 }
 
 // newSense infers the part of speech from the form of the pair: a Spanish noun has an article, and an English verb has "to".
-func newSense(term, translation string, lang language.Code) sense {
+func newSense(termText, translation string, lang language.Code) sense {
 	pairedLang := pairedLanguages[lang]
-	word, pairedWord := parseHeadword(term, lang), parseHeadword(translation, pairedLang)
+	if pairedLang == language.English {
+		translation = term.AmericanizeSpelling(translation)
+	}
+	word, pairedWord := parseHeadword(termText, lang), parseHeadword(translation, pairedLang)
 	word.partOfSpeech = cmp.Or(word.partOfSpeech, pairedWord.partOfSpeech)
-	return sense{headword: word, translations: map[language.Code]string{pairedLang: translation}, pairedText: pairedWord.text}
+	return sense{headword: word, pairedTerm: translation, pairedText: pairedWord.text}
 }
 
 // isSamePair ignores a missing article, and distinguishes two different ones.

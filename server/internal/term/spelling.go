@@ -15,6 +15,15 @@ var (
 	numberPattern      = regexp.MustCompile(`^\d{1,6}$`)
 )
 
+// AmericanizeSpelling returns the English text with the American spelling of each of its lower-case words.
+func AmericanizeSpelling(text string) string {
+	words := strings.Split(text, " ")
+	for index, word := range words {
+		words[index] = cmp.Or(americanSpellings[word], word)
+	}
+	return strings.Join(words, " ")
+}
+
 // StandardizeTokens spells out contractions and digits, and replaces regional spellings, so that equivalent texts have
 // equal tokens. Each word of an expansion has the offsets of its source token.
 func StandardizeTokens(lang language.Code, tokens []lemma.Token) []lemma.Token {

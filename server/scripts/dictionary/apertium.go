@@ -1,6 +1,7 @@
 package main
 
 import (
+	"cmp"
 	"fmt"
 	"os/exec"
 	"path/filepath"
@@ -18,6 +19,9 @@ var (
 	unitPattern = regexp.MustCompile(`^(\pL[\pL #'-]+)<(n|vblex|adj|adv|preadv|pr|ij|cnjadv|cnjcoo|cnjsub)>(.*)$`)
 	// stressedInitialAPattern matches the feminine nouns that take "el", such as "agua" and "águila".
 	stressedInitialAPattern = regexp.MustCompile(`^h?(á.*|a[iu]?[^aeiouáéíóú]+[iu]?[ae])$`)
+	// These exclude names, and the endings that have many exceptions, as in "el tema", "el planeta" and "el suicida".
+	masculineNounPattern = regexp.MustCompile(`^\p{Ll}+(?:[^t]o|[^o]to|aje|or|[^i]ón|én|ín)$`)
+	feminineNounPattern  = regexp.MustCompile(`^\p{Ll}+(?:[cs]ión|[dt]ad|tud|[^mtd]a)$`)
 )
 
 // lexicalUnit is one side of an entry in Apertium's bilingual dictionary.
@@ -108,7 +112,20 @@ func inflectNoun(nounLemma, tags string) lemma.Analysis {
 	if len(forms) > 0 {
 		return forms[0]
 	}
+	noun.Gender = cmp.Or(noun.Gender, guessGender(nounLemma))
 	return noun
+}
+
+// guessGender returns "" unless the ending of the Spanish noun shows its gender.
+func guessGender(noun string) lemma.Gender {
+	switch {
+	case masculineNounPattern.MatchString(noun):
+		return lemma.Masculine
+	case feminineNounPattern.MatchString(noun):
+		return lemma.Feminine
+	default:
+		return ""
+	}
 }
 
 // chooseArticle returns the definite article with its space, or "" when the gender is unknown.

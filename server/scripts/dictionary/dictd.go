@@ -7,12 +7,8 @@ import (
 	"strings"
 )
 
-const (
-	// dictdDigits holds the digits of the base-64 numbers in an index file.
-	dictdDigits = "ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789+/"
-	// maxEntryTranslationCount omits rare senses, and the idioms that some sources append to an entry.
-	maxEntryTranslationCount = 6
-)
+// dictdDigits holds the digits of the base-64 numbers in an index file.
+const dictdDigits = "ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789+/"
 
 var (
 	headwordEndPattern = regexp.MustCompile(` [/<].*`)
@@ -25,17 +21,30 @@ var (
 	remainderPattern   = regexp.MustCompile(`(?: \d+)?\.(?: .*|$)`)
 	separatorPattern   = regexp.MustCompile(`[,;،]`)
 	shortPhrasePattern = regexp.MustCompile(`^\pL[\pL\pM'’-]*(?: [\pL\pM'’-]+){0,2}$`)
-	// spellingReplacer restores the spaces of eng-hin, and splits the ligature of eng-nld.
-	spellingReplacer = strings.NewReplacer("~", " ", "ĳ", "ij")
+	// spellingReplacer restores the spaces of eng-hin, splits the ligature of eng-nld, and removes Russian stress marks.
+	spellingReplacer = strings.NewReplacer("~", " ", "ĳ", "ij", "\u0301", "")
 )
 
 // dictdEntry is one entry of a FreeDict dictionary in the dictd format.
 type dictdEntry struct {
 	headword, wordClass string
-	translations        []string
-	// gloss describes the first sense in the language of headword. Only WikDict's dictionaries have one.
-	gloss     string
-	lineCount int
+	senses              []dictdSense
+	lineCount           int
+}
+
+// dictdSense is one line of translations.
+type dictdSense struct {
+	translations []string
+	// glosses describe the sense in the language of the headword. Only WikDict's dictionaries have them.
+	glosses []string
+}
+
+func (e dictdEntry) listTranslations() []string {
+	var translations []string
+	for _, sense := range e.senses {
+		translations = append(translations, sense.translations...)
+	}
+	return translations
 }
 
 // readDictd returns the licence notice and the entries of the dictionary whose files start with pathPrefix.
@@ -93,15 +102,14 @@ func parseDictdEntry(text string, hasGlosses bool) dictdEntry {
 	} else if groups := tagPattern.FindStringSubmatch(lines[1]); groups != nil {
 		entry.wordClass = classifyTags(groups[1])
 	}
-	if hasGlosses && len(lines) > 2 {
-		entry.gloss = lines[2]
-	}
 	for index, line := range lines[1:] {
-		if isGloss := hasGlosses && index%2 == 1; !isGloss && (index == 0 || senseNumberPattern.MatchString(line)) {
-			entry.translations = append(entry.translations, parseTranslations(line)...)
+		if hasGlosses && index%2 == 1 {
+			sense := &entry.senses[len(entry.senses)-1]
+			sense.glosses = append(sense.glosses, line)
+		} else if index == 0 || senseNumberPattern.MatchString(line) {
+			entry.senses = append(entry.senses, dictdSense{translations: parseTranslations(line)})
 		}
 	}
-	entry.translations = entry.translations[:min(len(entry.translations), maxEntryTranslationCount)]
 	return entry
 }
 
@@ -109,7 +117,7 @@ func parseTranslations(line string) []string {
 	line = senseNumberPattern.ReplaceAllString(removeAnnotations(line), "")
 	var translations []string
 	for _, text := range separatorPattern.Split(remainderPattern.ReplaceAllString(line, ""), -1) {
-		if text = strings.Trim(text, ". "); shortPhrasePattern.MatchString(text) {
+		if text = strings.Trim(text, ". "); shortPhrasePattern.MatchString(text) && !strings.HasSuffix(text, "-") {
 			translations = append(translations, text)
 		}
 	}

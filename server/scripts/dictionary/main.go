@@ -1,10 +1,12 @@
-// Command dictionary builds the files in internal/lookup/data. docs/lookup.md lists the Debian packages
+// Command dictionary builds the files in internal/lookup/data. docs/lookup.md lists the packages
 // that it needs. Run it in server/:
 //
-//	go run ./scripts/dictionary
+//	go run ./scripts/dictionary -cedict /path/to/cedict.js
 package main
 
 import (
+	"archive/zip"
+	"errors"
 	"flag"
 	"fmt"
 	"log"
@@ -17,64 +19,87 @@ import (
 	"dilo.app/server/internal/lookup/table"
 )
 
+// uncompressedTables are searched hundreds of times for each line of a call.
+var uncompressedTables = strings.Fields("apertium/en apertium/es freedict/en freedict/es wikdict/en-es wikdict/es-en")
+
+// builder writes one directory per source.
+type builder struct {
+	prefixDirectory, cedictPath, outputDirectory string
+	// knownTerms limits the size of the tables, to the terms that have a definition or a translation into the other target language.
+	knownTerms map[language.Code]map[string]bool
+}
+
 func main() {
-	sourceDirectory := flag.String("source", "/usr/share", "parent directory of apertium/, dictd/, doc/ and wordnet/")
-	outputDirectory := flag.String("output", "internal/lookup/data", "directory of the dictionary files")
+	b := builder{knownTerms: map[language.Code]map[string]bool{language.English: {}, language.Spanish: {}}}
+	flag.StringVar(&b.prefixDirectory, "prefix", "/usr", "installation prefix of the Debian packages")
+	flag.StringVar(&b.cedictPath, "cedict", "", "path of a file that contains CC-CEDICT")
+	flag.StringVar(&b.outputDirectory, "output", "internal/lookup/data", "directory of the dictionary files")
 	flag.Parse()
 
-	files, err := buildFiles(*sourceDirectory)
+	wiktionary, err := readWikDict(b.getSourcePath("dictd"))
 	if err != nil {
 		log.Fatal(err)
 	}
-	for name, rows := range files {
-		if err := writeTable(filepath.Join(*outputDirectory, name), rows); err != nil {
-			log.Fatal(err)
-		}
-		log.Printf("%s: %d rows", name, len(rows))
+	triangulatedTables := wiktionary.triangulate()
+	if err := b.writeTargetSources(wiktionary, triangulatedTables); err != nil {
+		log.Fatal(err)
 	}
-
-	builder := nativeBuilder{sourceDirectory: *sourceDirectory, outputDirectory: *outputDirectory, isEnglishTerm: map[string]bool{}}
-	for _, row := range slices.Concat(files["wordnet/en.tsv.gz"], files["apertium/en.tsv.gz"]) {
-		builder.isEnglishTerm[strings.ToLower(row.Term)] = true
-	}
-	if err := builder.writeSources(); err != nil {
+	if err := errors.Join(b.writeSource("wikdict", wiktionary.notice, triangulatedTables), b.writeNativeSources()); err != nil {
 		log.Fatal(err)
 	}
 }
 
-// buildFiles returns the rows of each output file, by its relative path.
-func buildFiles(sourceDirectory string) (map[string][]table.Row, error) {
-	// The glosses of eng-jpn are those of the English Wiktionary.
-	_, referenceEntries, err := readDictd(filepath.Join(sourceDirectory, "dictd", "freedict-eng-jpn"))
+func (b builder) getSourcePath(elements ...string) string {
+	return filepath.Join(b.prefixDirectory, "share", filepath.Join(elements...))
+}
+
+// writeTargetSources writes the dictionaries between English and Spanish and the definitions, and fills knownTerms.
+func (b builder) writeTargetSources(wiktionary wikDict, triangulatedTables nativeTables) error {
+	apertiumPairs, err := readApertium(b.getSourcePath("apertium", "apertium-eng-spa"))
 	if err != nil {
-		return nil, err
+		return err
 	}
-	definitions, err := readWordNet(filepath.Join(sourceDirectory, "wordnet"), referenceEntries)
+	freeDictPairs, err := readFreeDict(b.getSourcePath("dictd"))
 	if err != nil {
-		return nil, err
+		return err
 	}
-	apertiumPairs, err := readApertium(filepath.Join(sourceDirectory, "apertium", "apertium-eng-spa"))
+	entries, err := readWordNet(b.getSourcePath("wordnet"))
 	if err != nil {
-		return nil, err
+		return err
 	}
-	freeDictPairs, err := readFreeDict(filepath.Join(sourceDirectory, "dictd"))
-	if err != nil {
-		return nil, err
-	}
+	triangulatedPairs := triangulatedTables[direction{language.English, language.Spanish}]
+	definitions := listDefinitionRows(entries, wiktionary, listSpanishTexts(triangulatedPairs, apertiumPairs, freeDictPairs))
 	removeMisspelledPairs(freeDictPairs, definitions)
-	return map[string][]table.Row{
-		"apertium/en.tsv.gz": apertiumPairs.listRows(language.English),
-		"apertium/es.tsv.gz": apertiumPairs.listRows(language.Spanish),
-		"freedict/en.tsv.gz": freeDictPairs.listRows(language.English),
-		"freedict/es.tsv.gz": freeDictPairs.listRows(language.Spanish),
-		"wordnet/en.tsv.gz":  definitions,
-	}, nil
+	b.addKnownTerms(language.English, slices.Concat(definitions, apertiumPairs.listRows(language.English)), triangulatedPairs)
+	b.addKnownTerms(language.Spanish, apertiumPairs.listRows(language.Spanish), triangulatedTables[direction{language.Spanish, language.English}])
+	return errors.Join(
+		b.writeTable("apertium", "en", apertiumPairs.listRows(language.English)),
+		b.writeTable("apertium", "es", apertiumPairs.listRows(language.Spanish)),
+		b.writeTable("freedict", "en", freeDictPairs.listRows(language.English)),
+		b.writeTable("freedict", "es", freeDictPairs.listRows(language.Spanish)),
+		b.writeTable("wordnet", "en", definitions),
+	)
 }
 
-func writeTable(path string, rows []table.Row) error {
-	data, err := table.Encode(rows)
+func (b builder) addKnownTerms(lang language.Code, rows []table.Row, pairs nativeWeights) {
+	for _, row := range rows {
+		b.knownTerms[lang][strings.ToLower(row.Term)] = true
+	}
+	for wordPair := range pairs {
+		b.knownTerms[lang][wordPair.term] = true
+	}
+}
+
+func (b builder) writeTable(sourceName, tableName string, rows []table.Row) error {
+	path := filepath.Join(b.outputDirectory, sourceName, tableName+".zip")
+	method := zip.Deflate
+	if slices.Contains(uncompressedTables, sourceName+"/"+tableName) {
+		method = zip.Store
+	}
+	data, err := table.Encode(rows, method)
 	if err != nil {
 		return fmt.Errorf("encode %s: %w", path, err)
 	}
+	log.Printf("%s: %d rows", path, len(rows))
 	return os.WriteFile(path, data, 0o644)
 }

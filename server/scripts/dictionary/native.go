@@ -1,7 +1,9 @@
 package main
 
 import (
+	"cmp"
 	"fmt"
+	"maps"
 	"os"
 	"path/filepath"
 	"slices"
@@ -12,6 +14,12 @@ import (
 	"dilo.app/server/internal/lookup/table"
 )
 
+const (
+	// maxEntryTranslationCount omits rare senses, and the idioms that some sources append to an entry.
+	maxEntryTranslationCount = 6
+	maxWordRowCount          = 3
+)
+
 // languageCodes maps the ISO 639-3 codes in FreeDict's names to the app's. Its "rom" is Romanian.
 var languageCodes = map[string]language.Code{
 	"ara": "ar", "deu": "de", "ell": "el", "eng": "en", "fra": "fr", "hin": "hi", "ind": "id", "ita": "it", "jpn": "ja",
@@ -19,9 +27,8 @@ var languageCodes = map[string]language.Code{
 }
 
 var nativeFreeDictNames = strings.Fields(`
-	eng-ara ara-eng eng-deu spa-deu deu-spa eng-ell ell-eng ell-spa eng-fra fra-eng fra-spa eng-hin eng-ind
-	eng-ita ita-eng ita-spa eng-jpn eng-nld nld-eng nld-spa eng-pol pol-eng pol-spa eng-por por-eng por-spa
-	eng-rom eng-rus eng-swe swe-eng swe-spa eng-tur tur-eng`)
+	eng-ara ara-eng spa-deu eng-ell eng-fra fra-eng eng-hin eng-ita ita-eng eng-nld nld-eng eng-pol eng-por por-eng
+	eng-rom eng-rus eng-swe swe-eng eng-tur tur-eng`)
 
 // apertiumPackage names the two directions of a dictionary between Spanish and nativeLang.
 type apertiumPackage struct {
@@ -47,23 +54,40 @@ type nativePair struct {
 // nativeWeights holds the weight of each pair of one source.
 type nativeWeights map[nativePair]int
 
-func (w nativeWeights) listRows() []table.Row {
+// listRows returns the best translations of each term in each word class, except for the terms that isKnownTerm rejects.
+func (w nativeWeights) listRows(isKnownTerm func(string) bool) []table.Row {
+	pairs := slices.SortedFunc(maps.Keys(w), func(a, b nativePair) int {
+		return cmp.Or(cmp.Compare(w[b], w[a]), cmp.Compare(len(a.translation), len(b.translation)), cmp.Compare(a.translation, b.translation))
+	})
 	var rows []table.Row
-	for wordPair, weight := range w {
-		fields := []string{wordPair.term, wordPair.translation, wordPair.wordClass}
-		rows = append(rows, table.Row{Term: wordPair.term, Weight: weight, Fields: fields})
+	rowCounts := map[nativePair]int{}
+	for _, wordPair := range pairs {
+		word := nativePair{term: wordPair.term, wordClass: wordPair.wordClass}
+		// Rows without a word class can belong to several.
+		if rowCounts[word]++; isKnownTerm(word.term) && (word.wordClass == "" || rowCounts[word] <= maxWordRowCount) {
+			fields := []string{wordPair.term, wordPair.translation, wordPair.wordClass}
+			rows = append(rows, table.Row{Term: wordPair.term, Weight: w[wordPair], Fields: fields})
+		}
 	}
 	return rows
 }
 
-// nativeBuilder writes one directory per source, with its LICENSE and the table "<target language>-<native language>.tsv.gz".
-type nativeBuilder struct {
-	sourceDirectory, outputDirectory string
-	// isEnglishTerm limits the size of the tables: eng-deu alone has 460,000 headwords.
-	isEnglishTerm map[string]bool
+// direction identifies a table by the language of its terms and that of its translations.
+type direction struct {
+	from, to language.Code
 }
 
-func (b nativeBuilder) writeSources() error {
+// nativeTables holds the tables of one source.
+type nativeTables map[direction]nativeWeights
+
+func (t nativeTables) addTable(from, to language.Code) nativeWeights {
+	if t[direction{from, to}] == nil {
+		t[direction{from, to}] = nativeWeights{}
+	}
+	return t[direction{from, to}]
+}
+
+func (b builder) writeNativeSources() error {
 	for _, name := range nativeFreeDictNames {
 		if err := b.writeFreeDict(name); err != nil {
 			return fmt.Errorf("build freedict-%s: %w", name, err)
@@ -74,11 +98,15 @@ func (b nativeBuilder) writeSources() error {
 			return fmt.Errorf("build %s: %w", source.name, err)
 		}
 	}
-	return nil
+	notice, weights, err := readCEDICT(b.cedictPath, filepath.Join(b.prefixDirectory, "lib/python3/dist-packages/jieba/dict.txt"))
+	if err != nil {
+		return fmt.Errorf("build cc-cedict: %w", err)
+	}
+	return b.writeSource("cc-cedict", notice, nativeTables{{language.English, "zh"}: weights})
 }
 
-func (b nativeBuilder) writeFreeDict(name string) error {
-	notice, entries, err := readDictd(filepath.Join(b.sourceDirectory, "dictd", "freedict-"+name))
+func (b builder) writeFreeDict(name string) error {
+	notice, entries, err := readDictd(b.getSourcePath("dictd", "freedict-"+name))
 	if err != nil {
 		return err
 	}
@@ -88,10 +116,7 @@ func (b nativeBuilder) writeFreeDict(name string) error {
 	if isReversed {
 		lang, nativeLang = nativeLang, lang
 	}
-	rows := slices.DeleteFunc(weighEntries(entries, isReversed).listRows(), func(row table.Row) bool {
-		return lang == language.English && !b.isEnglishTerm[row.Term] && lemma.Analyze(lang, row.Term) == nil
-	})
-	return b.writeSource("freedict-"+name, lang, nativeLang, notice, rows)
+	return b.writeSource("freedict-"+name, notice, nativeTables{{lang, nativeLang}: weighEntries(entries, isReversed)})
 }
 
 // weighEntries favours an early translation, a pair that recurs, and a long entry, which marks a common word.
@@ -99,7 +124,8 @@ func weighEntries(entries []dictdEntry, isReversed bool) nativeWeights {
 	const maxPositionWeight, maxLengthWeight, linesPerLengthWeight, maxWeight = 3, 2, 4, 6
 	weights := nativeWeights{}
 	for _, entry := range entries {
-		for index, translation := range entry.translations {
+		translations := entry.listTranslations()
+		for index, translation := range translations[:min(len(translations), maxEntryTranslationCount)] {
 			wordPair := nativePair{strings.ToLower(entry.headword), translation, entry.wordClass}
 			if isReversed {
 				wordPair = nativePair{strings.ToLower(translation), entry.headword, entry.wordClass}
@@ -111,12 +137,12 @@ func weighEntries(entries []dictdEntry, isReversed bool) nativeWeights {
 	return weights
 }
 
-func (b nativeBuilder) writeApertium(source apertiumPackage) error {
+func (b builder) writeApertium(source apertiumPackage) error {
 	weights := nativeWeights{}
-	for direction, weight := range map[string]int{source.fromSpanish: forwardWeight, source.toSpanish: reverseWeight} {
+	for fileName, weight := range map[string]int{source.fromSpanish: forwardWeight, source.toSpanish: reverseWeight} {
 		isCounted := map[nativePair]bool{}
-		err := walkApertium(filepath.Join(b.sourceDirectory, "apertium", source.name), direction, func(input, output string) {
-			if direction == source.toSpanish {
+		err := walkApertium(b.getSourcePath("apertium", source.name), fileName, func(input, output string) {
+			if fileName == source.toSpanish {
 				input, output = output, input
 			}
 			spanish, isSpanishValid := parseLexicalUnit(input)
@@ -131,22 +157,31 @@ func (b nativeBuilder) writeApertium(source apertiumPackage) error {
 			return err
 		}
 	}
-	notice, err := os.ReadFile(filepath.Join(b.sourceDirectory, "doc", source.name, "copyright"))
+	notice, err := os.ReadFile(b.getSourcePath("doc", source.name, "copyright"))
 	if err != nil {
 		return err
 	}
-	return b.writeSource(source.name, language.Spanish, source.nativeLang, string(notice), weights.listRows())
+	return b.writeSource(source.name, string(notice), nativeTables{{language.Spanish, source.nativeLang}: weights})
 }
 
-func (b nativeBuilder) writeSource(name string, lang, nativeLang language.Code, notice string, rows []table.Row) error {
+// writeSource writes a directory with a LICENSE and one table "<from>-<to>.zip" per direction.
+func (b builder) writeSource(name, notice string, tables nativeTables) error {
 	directory := filepath.Join(b.outputDirectory, name)
 	if err := os.MkdirAll(directory, 0o755); err != nil {
 		return err
 	}
-	license := fmt.Sprintf("The table in this directory is derived from %s by server/scripts/dictionary.\n"+
+	license := fmt.Sprintf("The data in this directory is derived from %s by server/scripts/dictionary.\n"+
 		"The GNU licences are in ../licenses. The source's own notice follows.\n\n%s", name, notice)
 	if err := os.WriteFile(filepath.Join(directory, "LICENSE"), []byte(license), 0o644); err != nil {
 		return err
 	}
-	return writeTable(filepath.Join(directory, fmt.Sprintf("%s-%s.tsv.gz", lang, nativeLang)), rows)
+	for languages, weights := range tables {
+		rows := weights.listRows(func(text string) bool {
+			return b.knownTerms[languages.from][text] || lemma.Analyze(languages.from, text) != nil
+		})
+		if err := b.writeTable(name, fmt.Sprintf("%s-%s", languages.from, languages.to), rows); err != nil {
+			return err
+		}
+	}
+	return nil
 }

@@ -1,13 +1,10 @@
 package main
 
 import (
-	"cmp"
 	"fmt"
-	"math/bits"
 	"os"
 	"path/filepath"
 	"regexp"
-	"slices"
 	"strconv"
 	"strings"
 
@@ -42,14 +39,22 @@ type wordClass struct {
 
 var wordClasses = []wordClass{{"noun", "1", lemma.Noun}, {"verb", "2", lemma.Verb}, {"adj", "35", ""}, {"adv", "4", ""}}
 
-// readWordNet returns one "part of speech, definition, example, certainty" row per word and class. Its weight is
-// the binary logarithm of its count in WordNet's tagged corpus. See wndb(5WN) for the file formats.
-func readWordNet(directory string, referenceEntries []dictdEntry) ([]table.Row, error) {
+// wordNetEntry holds the senses of a word in one class, in WordNet's order and without proper names.
+type wordNetEntry struct {
+	text         string
+	partOfSpeech lemma.PartOfSpeech
+	senses       []synset
+	// tagCount is the number of uses in WordNet's tagged corpus.
+	tagCount uint64
+}
+
+// readWordNet reads the files that wndb(5WN) describes.
+func readWordNet(directory string) ([]wordNetEntry, error) {
 	tagCounts, err := readTagCounts(filepath.Join(directory, "cntlist.rev"))
 	if err != nil {
 		return nil, err
 	}
-	var rows []table.Row
+	var entries []wordNetEntry
 	for _, class := range wordClasses {
 		index, err := os.ReadFile(filepath.Join(directory, "index."+class.extension))
 		if err != nil {
@@ -59,15 +64,9 @@ func readWordNet(directory string, referenceEntries []dictdEntry) ([]table.Row, 
 		if err != nil {
 			return nil, err
 		}
-		referenceGlosses := map[string]string{}
-		for _, entry := range slices.Backward(referenceEntries) {
-			if entry.wordClass == cmp.Or(string(class.partOfSpeech), "other") {
-				referenceGlosses[entry.headword] = entry.gloss
-			}
-		}
-		rows = append(rows, parseWordClass(class, string(index), string(data), tagCounts, referenceGlosses)...)
+		entries = append(entries, parseWordClass(class, string(index), string(data), tagCounts)...)
 	}
-	return rows, nil
+	return entries, nil
 }
 
 // readTagCounts returns the counts by word, sense type and sense number, such as "run%1 2".
@@ -87,13 +86,13 @@ func readTagCounts(path string) (map[string]uint64, error) {
 	return tagCounts, nil
 }
 
-func parseWordClass(class wordClass, index, data string, tagCounts map[string]uint64, referenceGlosses map[string]string) []table.Row {
+func parseWordClass(class wordClass, index, data string, tagCounts map[string]uint64) []wordNetEntry {
 	synsetsByOffset := map[string]string{}
 	for line := range strings.Lines(data) {
 		offset, record, _ := strings.Cut(line, " ")
 		synsetsByOffset[offset] = record
 	}
-	var rows []table.Row
+	var entries []wordNetEntry
 	for _, groups := range indexLinePattern.FindAllStringSubmatch(index, -1) {
 		word, offsets := groups[1], strings.Fields(groups[2])
 		var tagCount uint64
@@ -104,42 +103,34 @@ func parseWordClass(class wordClass, index, data string, tagCounts map[string]ui
 				sense.tagCount += tagCounts[fmt.Sprintf("%s%%%c %d", word, senseType, senseIndex+1)]
 			}
 			tagCount += sense.tagCount
-			if isCommonWord {
+			if isCommonWord && sense.definition != "" && len(sense.definition) <= maxDefinitionLength {
 				senses = append(senses, sense)
 			}
 		}
-		if len(senses) == 0 {
-			continue
+		// Two-letter words other than verbs are mostly abbreviations.
+		if len(senses) > 0 && (len(word) > 2 || class.partOfSpeech == lemma.Verb) {
+			entries = append(entries, wordNetEntry{restoreSpaces(word), class.partOfSpeech, senses, tagCount})
 		}
-		text := strings.ReplaceAll(word, "_", " ")
-		sense, certainty := selectMainSense(text, senses, referenceGlosses[text])
-		definition, example := parseGloss(sense.gloss, text)
-		if definition == "" || len(definition) > maxDefinitionLength || isExcludedWord(word, class.partOfSpeech, tagCount) {
-			continue
-		}
-		fields := []string{string(class.partOfSpeech), definition, example, certainty}
-		rows = append(rows, table.Row{Term: text, Weight: bits.Len64(tagCount), Fields: fields})
 	}
-	return rows
+	return entries
 }
 
-// isExcludedWord reports unattested compound nouns, which are mostly names of species,
-// and two-letter words other than verbs, which are mostly abbreviations.
-func isExcludedWord(word string, partOfSpeech lemma.PartOfSpeech, tagCount uint64) bool {
-	if strings.Contains(word, "_") {
-		return partOfSpeech == lemma.Noun && tagCount == 0
-	}
-	return len(word) == 2 && partOfSpeech != lemma.Verb
+func restoreSpaces(word string) string {
+	return strings.ReplaceAll(word, "_", " ")
 }
 
 // parseSynset also reports whether record spells word in lower case, which excludes proper names.
-func parseSynset(record, word string) (synset, bool) {
+func parseSynset(record, word string) (sense synset, isCommonWord bool) {
 	header, gloss, _ := strings.Cut(record, " | ")
-	var synonyms []string
+	sense.definition, sense.example = parseGloss(gloss, restoreSpaces(word))
 	for _, groups := range synonymPattern.FindAllStringSubmatch(header, -1) {
-		synonyms = append(synonyms, groups[1])
+		if groups[1] == word {
+			isCommonWord = true
+		} else {
+			sense.synonyms = append(sense.synonyms, restoreSpaces(groups[1]))
+		}
 	}
-	return synset{synonyms: strings.ReplaceAll(strings.Join(synonyms, " "), "_", " "), gloss: gloss}, slices.Contains(synonyms, word)
+	return sense, isCommonWord
 }
 
 // parseGloss returns the definition in gloss, and its first example that contains text.
