@@ -56,12 +56,16 @@ func (l analyzedLine) listCandidates(index int) (candidates []candidate) {
 			}
 		}
 	}
-	// The dictionary has only the first half of a contraction, and rare senses of an article.
+	candidates = slices.DeleteFunc(candidates, l.lacksInfinitive)
+	if l.isName(index) {
+		return slices.DeleteFunc(append(candidates, l.lookUpWord(index)...), func(c candidate) bool { return c.translation == strings.ToLower(c.translation) })
+	}
+	// The dictionary has only the first half of a contraction, and rare senses of an article or a pronoun.
 	word := l.words[index]
 	isListed := func(c candidate) bool {
 		return c.source == sourceGlossary && slices.Equal(c.tokens, []string{word.Form})
 	}
-	if (strings.Contains(word.Form, "'") || term.IsArticle(l.Lang, word.Form)) && slices.ContainsFunc(candidates, isListed) {
+	if (strings.Contains(word.Form, "'") || word.CanBe(lemma.Article, lemma.Pronoun)) && slices.ContainsFunc(candidates, isListed) {
 		return slices.DeleteFunc(candidates, func(c candidate) bool { return len(c.tokens) == 1 && !isListed(c) })
 	}
 	return append(candidates, l.lookUpWord(index)...)
@@ -113,12 +117,19 @@ func (l analyzedLine) lookUpWord(index int) (candidates []candidate) {
 		if l.Lang == language.Spanish && reading.PartOfSpeech == lemma.Verb {
 			senses = append(senses, l.lookUpTerm(headword+"se")...)
 		}
+		if l.Lang == language.Spanish && reading.Tense == lemma.Participle {
+			// A dictionary lists "equilibradas" as the adjective "equilibrado".
+			senses = append(senses, l.lookUpTerm(strings.TrimRight(reading.Form, "aos")+"o")...)
+		}
 	}
 	// A headword without an article also yields the senses of other parts of speech.
 	senses = slices.DeleteFunc(senses, func(s sense) bool { return isVerb(l.Lang, s.term) != isVerb(l.pairedLang, s.translation) })
 	writtenSenses := l.lookUpTerm(word.Form)
-	if len(senses) == 0 {
-		senses = writtenSenses
+	// The form tables lack some readings, such as the adverb "aparte".
+	for _, written := range writtenSenses {
+		if !slices.ContainsFunc(senses, func(s sense) bool { return s.translation == written.translation }) {
+			senses = append(senses, written)
+		}
 	}
 	for _, current := range senses {
 		rank := slices.IndexFunc(writtenSenses, func(written sense) bool { return written.translation == current.translation })

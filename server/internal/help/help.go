@@ -18,7 +18,7 @@ type Provider struct {
 	dictionary *lookup.Dictionary
 	glossary   map[language.Code]senseIndex
 	// builtinWords is indexed by the key of the term, and builtinTranslations by the key of a translation.
-	builtinWords, builtinTranslations map[termKey][]content.Word
+	builtinWords, builtinTranslations map[termKey][]*content.Word
 }
 
 type termKey struct {
@@ -69,10 +69,11 @@ func NewProvider(catalog *content.Catalog, dictionary *lookup.Dictionary) (*Prov
 	}
 	p := &Provider{
 		dictionary: dictionary, glossary: glossary,
-		builtinWords: map[termKey][]content.Word{}, builtinTranslations: map[termKey][]content.Word{},
+		builtinWords: map[termKey][]*content.Word{}, builtinTranslations: map[termKey][]*content.Word{},
 	}
 	for _, collection := range catalog.ListCollections() {
-		for _, word := range collection.Words {
+		for index := range collection.Words {
+			word := &collection.Words[index]
 			key := newTermKey(word.Lang, word.Term)
 			p.builtinWords[key] = append(p.builtinWords[key], word)
 			for lang, translation := range word.Translations {

@@ -46,7 +46,7 @@ func (p *Provider) SelectNewWord(learner Learner, line Line, level language.Leve
 
 // IsBelowLevel reports whether the built-in content teaches termText before level.
 func (p *Provider) IsBelowLevel(lang language.Code, termText string, level language.Level) bool {
-	return slices.ContainsFunc(p.builtinWords[newTermKey(lang, termText)], func(word content.Word) bool { return word.Level < level })
+	return slices.ContainsFunc(p.builtinWords[newTermKey(lang, termText)], func(word *content.Word) bool { return word.Level < level })
 }
 
 // getLevel returns the lowest level at which the built-in content has a base form of word.

@@ -69,8 +69,10 @@ en:
   do you: inicio de una pregunta en presente
   did you: inicio de una pregunta en pasado
   does it: inicio de una pregunta en presente
-  going to: ir a
-  used to: solía
+  going to + infinitive: ir a
+  used to + infinitive: solía
+  to get to + infinitive: poder; llegar a
+  to + infinitive: marca del infinitivo; para
   to let: dejar; permitir
   to get: conseguir; llegar; recibir; traer; ponerse
   "on": en; sobre
@@ -85,7 +87,8 @@ en:
   worse: peor
   worst: el peor
   to: a; para
-  you: tú; usted; te
+  I: yo
+  you: tú; usted; te; ustedes; ti
   how many: cuántos
   a few: unos pocos
   not: "no"
@@ -126,15 +129,15 @@ es:
   estar: to be
   haber: to have (done something)
   tener que: to have to
-  ir a: going to
+  ir a + infinitivo: going to
   poder: can / to be able to; could
   deber: must; should
   soler: usually (to do as a habit)
   gustar: to like
   encantar: to love
   apetecer: to feel like; would like
-  acabar de: to have just
-  volver a: again (to do once more); to go back to
+  acabar de + infinitivo: to have just
+  volver a + infinitivo: again (to do once more)
   "no": not; no
   quisiera: I would like
   no sé: I don't know
