@@ -27,6 +27,10 @@ func TestEveryWordOfTheDialogueHasAMeaning(t *testing.T) {
 				if isChecked[token.Text] || strings.ContainsFunc(token.Text, unicode.IsDigit) || (Line{Text: line.Translation}).Contains(learner.Lang, token.Text) {
 					continue
 				}
+				// Without its line, a word needs no search for phrases, which takes most of the time.
+				if _, isChecked[token.Text] = provider.FindMeaningAt(learner, Line{Text: token.Text}, 0); isChecked[token.Text] {
+					continue
+				}
 				meaning, found := provider.FindMeaningAt(learner, line, token.Start)
 				// A word that had its meaning from a phrase needs one in its other lines too.
 				isChecked[token.Text] = len(lemma.Tokenize(meaning.Text)) <= 1

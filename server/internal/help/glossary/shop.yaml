@@ -1,4 +1,5 @@
 en:
+  insole: la plantilla
   stockroom: el almacén
   register: la caja
   store credit: el vale
