@@ -84,7 +84,7 @@ func (s *selector) needsElaboration(next *dialogue.Step) bool {
 		return false
 	}
 	isUnknownStatement := s.isMiss && !result.isUnintelligible && (result.isLong || result.isOffTopic || next != s.findTopicStep()) && len(result.keywords) > 1
-	return (result.news != nil && result.news.Then == nil) || (len(result.troubleSpans) > 0 && result.stepReply == nil) || s.hasSympathy ||
+	return result.news != nil || (len(result.troubleSpans) > 0 && result.stepReply == nil) || s.hasSympathy ||
 		(isUnknownStatement && (next == nil || result.polarity == "" || next != s.findTopicStep()))
 }
 

@@ -110,7 +110,12 @@ func (c *conversation) analyzeUtterance(state State, text string) analysis {
 	a.isRepair = a.cues.Misunderstanding.Matches(a.input)
 	a.isOffTopic, a.isLong = a.detectOffTopic(), len(a.input.Tokens) >= minLongTurnLength
 	a.hasSeveralSentences = len(a.input.ListSentences()) > 1
+	goodbyeSpans := slices.Clone(a.claimedSpans)
 	a.matchRules()
+	// At the hotel's desk, "me voy" checks out.
+	if slices.ContainsFunc(goodbyeSpans, func(span pattern.Span) bool { return overlapsGoal(span, a.goals) }) {
+		a.requests = conversationRequests{}
+	}
 	a.hasRequest = slices.ContainsFunc(a.questions, func(q question) bool { return q.kind == questionRequest })
 	a.hasStatement, a.startsWithOpenAnswer = a.detectStatement(), a.detectOpenAnswer()
 	a.isUnintelligible = !a.usesTerm && countUnknownTokens(a.input)*2 > len(a.input.Tokens) && !a.canBeProperName()

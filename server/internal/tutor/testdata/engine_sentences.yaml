@@ -40,3 +40,8 @@ conversations:
   - name: moves on when a question about a word follows an answer
     turns:
       - { say: "I'm fine. What does umbrella mean?", expect: [paraguas, free time], reject: [How are you] }
+  - name: does not end the call for words that complete a goal
+    mission: hotel.check_out
+    language: es
+    turns:
+      - { say: me voy, goals: [leave], reject: [Gracias por elegir] }

@@ -30,6 +30,7 @@ prompts:
 
   # Asked in small talk after news without a follow-up, or after a long statement that no rule recognized.
   tellMore:
+    id: tellMore
     ask:
       - Can you tell me more about that? | ¿Me [cuentas/cuenta] un poco más?
       - Would you like to tell me more? | ¿[Quieres/Quiere] contarme algo más?
