@@ -18,7 +18,7 @@ interface ScreenContainerProps extends PropsWithChildren {
   footer?: ReactNode;
   /** Uses the dark gradient in both color schemes. */
   isAlwaysDark?: boolean;
-  /** Set to false when a child scrolls. The content then has the screen's height, and no padding. */
+  /** Set to false when a child scrolls. The content then has the screen's height, no padding and no clipping. */
   isScrollable?: boolean;
   refreshControl?: ScrollViewProps["refreshControl"];
   contentClassName?: string;
@@ -51,6 +51,7 @@ export function ScreenContainer({
             <ScrollView
               scrollEnabled={isScrollable}
               scrollsToTop={isScrollable}
+              style={!isScrollable && { overflow: "visible" }}
               refreshControl={refreshControl}
               keyboardShouldPersistTaps={isScrollable ? "handled" : "always"}
               contentContainerClassName={mergeClasses(
