@@ -1,12 +1,13 @@
-import { and, count, eq, inArray, isNull, sql } from "drizzle-orm";
+import { and, count, eq, gt, inArray, isNull, notInArray, sql } from "drizzle-orm";
 import { difference, maxBy, union, uniq } from "es-toolkit";
 
 import type { TargetLanguage } from "@/lib/api/schema.gen";
 import { isOneOf } from "@/lib/database/bulk-queries";
 import type { Database } from "@/lib/database/database";
-import { cards, reviewLogs, words } from "@/lib/database/schema";
+import { cards, collections, reviewLogs, words } from "@/lib/database/schema";
 import { normalizeTerm } from "@/lib/words/normalize-text";
 import { splitArticle } from "@/lib/words/parse-term";
+import type { StudyScope } from "@/lib/words/study-scope";
 import { getNotation } from "@/lib/words/term-notation";
 import { loadWords, selectWordIds, type Word } from "@/lib/words/word";
 import { findWordsByTerms } from "@/lib/words/word-queries";
@@ -37,15 +38,22 @@ export async function listUntaughtWordIds(database: Database, queue: Word[]): Pr
 
 /**
  * Lists the words that a quiz takes its wrong options from: `queue`, filled up with random words of its collections and
- * then of the language. It adds the homonyms of `queue`, whose meanings must not be wrong options.
+ * then of any collection up to the learner's level. It adds the homonyms of `queue`, whose meanings must not be wrong
+ * options.
  */
-export function listOptionCandidates(database: Database, lang: TargetLanguage, queue: Word[]): Promise<Word[]> {
+export function listOptionCandidates(database: Database, scope: StudyScope, queue: Word[]): Promise<Word[]> {
+  const { targetLang: lang, level } = scope;
   const queueIds = queue.map((word) => word.id);
   const collectionIds = uniq(queue.map((word) => word.collection.id));
   const spellings = queue.flatMap(({ term }) => listArticleVariants(term, lang));
   return database.read(async (executor) => {
+    const harderThemeIds = executor
+      .select({ id: collections.id })
+      .from(collections)
+      .where(gt(collections.level, level));
+    const isAtLevel = and(eq(cards.lang, lang), notInArray(cards.collectionId, harderThemeIds));
     let sampleIds = queueIds;
-    for (const where of [isOneOf(cards.collectionId, collectionIds), eq(cards.lang, lang)]) {
+    for (const where of [isOneOf(cards.collectionId, collectionIds), isAtLevel]) {
       if (sampleIds.length >= MIN_OPTION_CANDIDATE_COUNT) break;
       const query = { where, orderBy: sql`random()`, limit: MIN_OPTION_CANDIDATE_COUNT };
       sampleIds = union(sampleIds, await selectWordIds(executor, query));

@@ -84,7 +84,7 @@ export async function startStudySession(
   const steps = options.wordIds
     ? planPracticeSteps(queue)
     : planSteps(queue, await listUntaughtWordIds(database, words));
-  const optionCandidates = await listOptionCandidates(database, scope.targetLang, words);
+  const optionCandidates = await listOptionCandidates(database, scope, words);
   if (words[0]) await setLastPlayedCollection(database, words[0].collection.id);
 
   const audioSetting = await database.read((executor) => getMetadata(executor, "isStudyAudioEnabled"));

@@ -20,6 +20,7 @@ export const study = {
   grades: { again: "Again", hard: "Hard", good: "Good", easy: "Easy", notYet: "Not yet", gotIt: "Got it" },
   choice: {
     instruction: "Choose the translation",
+    definitionInstruction: "Choose the meaning",
     correct: "{{text}}, right answer",
     wrong: "{{text}}, your answer, wrong",
   },

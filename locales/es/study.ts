@@ -22,6 +22,7 @@ export const study: typeof en.study = {
   grades: { again: "Otra vez", hard: "Difícil", good: "Bien", easy: "Fácil", notYet: "Todavía no", gotIt: "La sabía" },
   choice: {
     instruction: "Elige la traducción",
+    definitionInstruction: "Elige el significado",
     correct: "{{text}}, respuesta correcta",
     wrong: "{{text}}, tu respuesta, incorrecta",
   },

@@ -16,6 +16,8 @@ export function formatInstruction(t: TFunction, card: StudyCard): string {
     return t(`mistakes.instructions.${mechanic}`);
   }
   if (mechanic === "speak" && card.isRecall) return t(`study.speak.recallInstruction.${word.collection.lang}`);
+  if (mechanic === "choice" && word.translationLang === word.collection.lang)
+    return t("study.choice.definitionInstruction");
   if (mechanic === "teach") return t(isTricky(word.state) ? "study.teach.tricky" : "study.teach.new");
   return mechanic === "type" ? t(`study.type.instruction.${word.collection.lang}`) : t(`study.${mechanic}.instruction`);
 }
