@@ -98,7 +98,7 @@ function MergeOffer({ rowCount, isMerged, onChange }: MergeOfferProps) {
 
 /** Returns the file name without its extension, if that is a valid collection title. */
 function getFileTitle({ fileName }: ImportSource): string | undefined {
-  return collectionSchema.shape.title.safeParse(fileName?.replace(/\.\w+$/, "")).data;
+  return collectionSchema.shape.title.safeParse(fileName?.replace(/\.\w+$/, "").replaceAll("_", " ")).data;
 }
 
 interface SeparatorButtonProps {

@@ -72,7 +72,7 @@ test("can list only the flagged rows", async () => {
 });
 
 test("imports a file into a new collection that is named after it", async () => {
-  await pickFile("Spanish;English\nla maleta;suitcase", "Unit 4.csv");
+  await pickFile("Spanish;English\nla maleta;suitcase", "Unit_4.csv");
 
   await pressButton("Add to Travel");
   await pressButton("New collection");
