@@ -7,6 +7,7 @@ export const common = {
   save: "Save",
   retry: "Try again",
   loading: "Loading",
+  slowSync: "Getting your words. It only takes this long the first time.",
   errorTitle: "That didn’t work",
   offline: "You’re offline. Your progress will sync later.",
   homeTab: "Home",

@@ -9,6 +9,7 @@ export const common: typeof en.common = {
   save: "Guardar",
   retry: "Reintentar",
   loading: "Cargando",
+  slowSync: "Descargando tus palabras. Solo tarda tanto la primera vez.",
   errorTitle: "No ha funcionado",
   offline: "Sin conexión. Tu progreso se sincronizará después.",
   homeTab: "Inicio",

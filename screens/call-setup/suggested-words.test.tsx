@@ -1,4 +1,5 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { noop } from "es-toolkit";
 
 import type { CallRequest } from "@/lib/api/schema.gen";
 import { buildWordUsed } from "@/test/builders/call-events";
@@ -81,4 +82,14 @@ test("an own word that the recognizer lacks is not suggested for a voice call", 
   const [request] = services.server.listRequestBodies("POST /calls") as CallRequest[];
   const suggestedWords = words.filter(({ id }) => request?.suggestedWordIds.includes(id));
   expect(suggestedWords.map(({ term }) => term)).toEqual(["la leche", "el azúcar"]);
+});
+
+test("the own words are checked concurrently, so that a slow connection delays the call once", async () => {
+  const services = createTestServices();
+  const handleRequest = jest.fn(() => new Promise(noop));
+  services.server.setHandler("GET /speaking/support", handleRequest);
+
+  await renderCallSetup(services);
+
+  await waitFor(() => expect(handleRequest).toHaveBeenCalledTimes(3));
 });

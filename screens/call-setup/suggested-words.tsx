@@ -80,11 +80,13 @@ async function listUnsupportedIds(
   const checkedIds = new Set<string>();
   const unsupportedIds: string[] = [];
   for (;;) {
-    const word = selectWords(unsupportedIds).find(({ id, source }) => source !== "builtin" && !checkedIds.has(id));
-    const isSupported = word && (await checkSupport(word).catch(() => undefined));
-    if (!word || isSupported === undefined) return unsupportedIds;
-    checkedIds.add(word.id);
-    if (!isSupported) unsupportedIds.push(word.id);
+    const words = selectWords(unsupportedIds).filter(({ id, source }) => source !== "builtin" && !checkedIds.has(id));
+    const results = await Promise.all(words.map(checkSupport)).catch(() => []);
+    if (results.length === 0) return unsupportedIds;
+    for (const [index, { id }] of words.entries()) {
+      checkedIds.add(id);
+      if (!results[index]) unsupportedIds.push(id);
+    }
   }
 }
 

@@ -113,6 +113,24 @@ test("offers to call again after a dropped call", async () => {
   expect(await screen.findByRole("heading", { name: "Situation" })).toBeOnTheScreen();
 });
 
+test("calling again suggests the same words before other due ones", async () => {
+  const { account } = await renderSummary({ status: "failed", endReason: undefined });
+  const dueWords = ["el té", "el zumo", "el agua"].map((term) => ({ term, state: {} }));
+  await act(() => seedCollection(account.database, { title: "Drinks", words: dueWords }));
+
+  await pressButton("Call again");
+
+  expect(await screen.findByRole("button", { name: "la tarta, la tarta translated" })).toBeOnTheScreen();
+});
+
+test("reviewing the due words starts no new word", async () => {
+  await renderSummary({ corrections: [] });
+
+  await pressButton("Review due words");
+
+  expect(await screen.findByLabelText("Card 1 of 2")).toBeOnTheScreen();
+});
+
 test("an unused word that was never studied is new, not due", async () => {
   await renderSummary();
 

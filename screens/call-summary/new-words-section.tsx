@@ -30,7 +30,7 @@ export function NewWordsSection({ call: { newWords, lang } }: { call: Call }) {
   ];
 
   function handleAdditionError(error: Error, retryAddition: () => void) {
-    if (isVocabularyError(error, "subscription_required")) requireSubscription(retryAddition);
+    if (isVocabularyError(error, "subscription_required")) requireSubscription(retryAddition, "wordLimit");
     else toast.showError(error);
   }
 

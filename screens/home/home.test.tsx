@@ -1,6 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { subDays } from "date-fns";
 import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
+import { noop } from "es-toolkit";
 
 import { setLastPlayedCollection } from "@/lib/progress/last-played";
 import { recordReview } from "@/lib/review/record-review";
@@ -44,6 +45,26 @@ test("greets the learner in the target language", async () => {
   await renderApp(services);
 
   expect(await screen.findByRole("heading", { name: "¡Buenos días!" })).toHaveProp("accessibilityLanguage", "es");
+});
+
+test("updates the greeting on return to the foreground", async () => {
+  await renderApp(services);
+  await act(async () => services.lifecycle.isForeground.setState(false));
+
+  jest.setSystemTime(WEDNESDAY_MORNING + 12 * millisecondsInHour);
+  await act(async () => services.lifecycle.isForeground.setState(true));
+
+  expect(screen.getByRole("heading", { name: "¡Buenas noches!" })).toBeOnTheScreen();
+});
+
+test("explains a first sync that takes long", async () => {
+  failEverySync();
+  await renderApp(services);
+  services.server.setHandler("GET /builtin-collections", () => new Promise(noop));
+
+  await pressButton("Try again");
+
+  expect(await screen.findByText(/^Getting your words/)).toBeOnTheScreen();
 });
 
 test("shows the due, new and learned words although sync fails", async () => {
