@@ -60,6 +60,7 @@ func NewChecker() (*Checker, error) {
 }
 
 // FindCorrections returns one correction for each mistake in the turn, the most important first.
+// It omits a correction whose excerpt would still be malformed.
 func (c *Checker) FindCorrections(turn Turn) []Correction {
 	rules, found := c.ruleSets[turn.Lang]
 	if !found {
@@ -72,7 +73,11 @@ func (c *Checker) FindCorrections(turn Turn) []Correction {
 
 	var corrections []Correction
 	for _, m := range revised.mistakes {
-		correction := revised.buildCorrection(m)
+		first, last := revised.findExcerpt(m)
+		if containsMalformedWord(first, last) {
+			continue
+		}
+		correction := revised.buildCorrection(m, first, last)
 		isRepeated := slices.ContainsFunc(corrections, func(other Correction) bool {
 			return other.Edit.RuleID == m.RuleID && other.OriginalText == correction.OriginalText
 		})
@@ -83,12 +88,11 @@ func (c *Checker) FindCorrections(turn Turn) []Correction {
 	return corrections
 }
 
-func (r *revision) buildCorrection(m mistake) Correction {
+func (r *revision) buildCorrection(m mistake, first, last *syntax.Word) Correction {
 	correction := Correction{Edit: m.Edit, Explanations: map[language.Code]string{
 		language.English: m.rule.EnglishExplanation,
 		language.Spanish: m.rule.SpanishExplanation,
 	}}
-	first, last := r.findExcerpt(m)
 	correction.OriginalText, correction.CorrectedText = r.formatExcerpt(first, last)
 	for _, other := range r.mistakes {
 		if other.origin.overlaps(r.findOrigin(first, last)) {

@@ -86,6 +86,35 @@ func TestClauseDoesNotStartInsideItsSubject(t *testing.T) {
 	assert.Equal(t, "vamos al parque", createChecker(t).FindCorrections(turn)[0].CorrectedText)
 }
 
+func TestExcerptOfSpokenTurn(t *testing.T) {
+	checker := createChecker(t)
+	for _, testCase := range []struct {
+		name           string
+		lang           language.Code
+		text, expected string
+	}{
+		{"keeps an existential subject", language.English, "i like it there is many shops", "there are many shops"},
+		{"omits part of a coordinated subject", language.Spanish, "es tarde ana y yo comemos un pizza", "comemos una pizza"},
+		{"adds the verb to an edited subject", language.Spanish, "ella le gusta leer libros en casa", "a ella le gusta leer libros"},
+		{"omits a trailing filler", language.English, "i have two dog yeah", "i have two dogs"},
+	} {
+		t.Run(testCase.name, func(t *testing.T) {
+			corrections := checker.FindCorrections(createSpokenTurn(testCase.lang, testCase.text))
+
+			require.NotEmpty(t, corrections)
+			assert.Equal(t, testCase.expected, corrections[0].CorrectedText)
+		})
+	}
+}
+
+func TestExcerptThatIsStillMalformedIsNotShown(t *testing.T) {
+	checker := createChecker(t)
+	turn := createSpokenTurn(language.English, "he carry his a big bag")
+
+	require.Equal(t, "he carries his a big bag", checker.CorrectText(turn))
+	assert.Empty(t, listClauses(checker, turn))
+}
+
 func TestMostImportantCorrectionComesFirst(t *testing.T) {
 	turn := createSpokenTurn(language.Spanish, "Hablo español y inglés pero hoy soy cansado.")
 

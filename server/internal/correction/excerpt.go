@@ -8,56 +8,11 @@ import (
 	"dilo.app/server/internal/correction/tag"
 )
 
-// maxContextWordCount limits an excerpt on each side of its edit. Each further word can hold an undetected mistake.
-const maxContextWordCount = 4
-
-type clause []*syntax.Word
-
-// splitClauses divides words at punctuation, and where a second clause begins without any.
-func splitClauses(words []*syntax.Word) []clause {
-	var clauses []clause
-	hasVerb := false
-	for _, word := range words {
-		if word.Has(tag.Boundary) {
-			continue
-		}
-		if word.Previous.Has(tag.Boundary) || hasVerb && beginsNextClause(word) {
-			clauses, hasVerb = append(clauses, nil), false
-		}
-		clauses[len(clauses)-1] = append(clauses[len(clauses)-1], word)
-		// A clause that "that" or "que" introduces stays with the one before it.
-		hasVerb = (hasVerb || word.Has(tag.Finite)) && !word.In("subordinator")
-	}
-	return clauses
-}
-
-// beginsNextClause reports whether an optional conjunction, an optional subject and a finite verb begin at w.
-func beginsNextClause(w *syntax.Word) bool {
-	opensClause := w.StartsClause || w.Has(tag.Conjunction, tag.Finite) || w.In("clitic")
-	isObject := !opensClause && w.SkipBack(syntax.IsAdverb).Has(tag.Verb)
-	if isObject || w.In("subordinator") || w.Previous.Has(tag.Preposition, tag.Determiner) || w.Previous.In("article") {
-		return false
-	}
-	var subject tag.Set
-	isCoordinated := w.In("connector")
-	for w.Has(tag.Conjunction) || w.In("opening_adverb") {
-		w = w.Next
-	}
-	if w.Has(tag.Determiner) || w.StartsClause && isNominal(w) {
-		w = w.SkipForward(isNominal)
-	} else if w.Has(tag.Pronoun) {
-		// A pronoun that disagrees with the verb is the end of a longer subject: "mi hermana y yo vamos".
-		subject, w = w.Get(tag.Number), w.Next
-	}
-	for w.In("clitic", "mid_adverb") {
-		w = w.Next
-	}
-	return w.Has(tag.Finite) && (!isCoordinated || w.AgreesWith(subject))
-}
-
-func isNominal(w *syntax.Word) bool {
-	return w.Has(tag.Noun, tag.Name, tag.Adjective, tag.Numeral)
-}
+// An excerpt has at most this much context, besides the phrase of its edit. Each word can hold an undetected mistake.
+const (
+	maxLeadingWordCount  = 3
+	maxTrailingWordCount = 1
+)
 
 // findExcerpt returns the first and last word of the whole phrases around m, within its clause.
 func (r *revision) findExcerpt(m mistake) (first, last *syntax.Word) {
@@ -76,29 +31,63 @@ func (r *revision) findExcerpt(m mistake) (first, last *syntax.Word) {
 	for editEnd+1 < len(words) && isEdited(words[editEnd+1]) {
 		editEnd++
 	}
-
-	start, end := max(editStart-maxContextWordCount, 0), editEnd
-	if len(words)-1-editEnd < maxContextWordCount {
-		end = len(words) - 1
+	first, last = findExcerptStart(words[:editStart+1]), findExcerptEnd(words[editEnd:])
+	// The verb explains an edit of its subject, as in "a ella le gusta leer".
+	if index := slices.Index(words, last.Next); index >= 0 && startsVerbGroup(last.Next) &&
+		!slices.ContainsFunc(words[:index], isVerb) {
+		last = findExcerptEnd(words[index:])
 	}
-	for start > 0 && start < editStart && !startsPhrase(words[start]) {
+	// One word alone is no model.
+	if first == last {
+		first, last = words[max(editStart-1, 0)], findExcerptEnd(words[min(editEnd+1, len(words)-1):])
+	}
+	return r.includeWholeFixes(first, last)
+}
+
+// findExcerptStart takes the words of a clause up to the first edited one.
+func findExcerptStart(words []*syntax.Word) *syntax.Word {
+	editIndex := len(words) - 1
+	start := editIndex
+	for start > 0 && editIndex-start < maxLeadingWordCount && !isMalformed(words[start]) {
+		start--
+	}
+	for start > 0 && start < editIndex && !startsPhrase(words[start]) {
 		start++
 	}
 	// The edit itself can stand inside a phrase.
 	for start > 0 && !startsPhrase(words[start]) {
 		start--
 	}
-	for end < len(words)-1 && !completesPhrase(words[end]) {
-		end++
+	return words[start]
+}
+
+// findExcerptEnd takes the words of a clause from the last edited one.
+func findExcerptEnd(words []*syntax.Word) *syntax.Word {
+	last := words[len(words)-1]
+	includesRest := len(words)-1 <= maxTrailingWordCount && !slices.ContainsFunc(words[1:], isMalformed) && !isDangling(last)
+	if index := slices.IndexFunc(words, completesPhrase); index >= 0 && !includesRest {
+		return words[index]
 	}
-	return r.includeWholeFixes(words[start], words[end])
+	for last != words[0] && isDangling(last) {
+		last = last.Previous
+	}
+	return last
+}
+
+func isVerb(w *syntax.Word) bool {
+	return w.Has(tag.Verb, tag.Modal)
+}
+
+func startsVerbGroup(w *syntax.Word) bool {
+	verb := w.Previous.SkipForward(func(word *syntax.Word) bool { return word.In("clitic", "mid_adverb") })
+	return verb.Has(tag.Finite | tag.Third)
 }
 
 func startsPhrase(w *syntax.Word) bool {
 	if w.Previous.Has(tag.Determiner, tag.Preposition) || w.Previous.In("clitic", "subject", "negation", "connector") {
 		return false
 	}
-	if w.Has(tag.Finite) && isNominal(w.Previous) {
+	if w.Has(tag.Finite) && (isNominal(w.Previous) || w.Previous.Is("there")) {
 		return false
 	}
 	isPhraseOpener := w.Has(tag.Determiner, tag.Preposition, tag.Verb) && !w.In("noun_link")
@@ -110,7 +99,8 @@ func completesPhrase(w *syntax.Word) bool {
 		w.In("degree", "clitic", "subject", "negation", "subordinator") {
 		return false
 	}
-	return w.EndsPhrase() || isNominal(w) && w.Next.Has(tag.Determiner, tag.Preposition, tag.Conjunction) && !w.In("partitive")
+	precedesPhrase := w.Next.Has(tag.Determiner, tag.Preposition, tag.Conjunction, tag.Pronoun, tag.Infinitive, tag.Numeral)
+	return w.EndsPhrase() || precedesPhrase && isNominal(w) && !w.Has(tag.Numeral) && !w.In("partitive")
 }
 
 // includeWholeFixes widens a range of words until it divides no replacement.
@@ -137,4 +127,38 @@ func (r *revision) formatExcerpt(first, last *syntax.Word) (original, corrected 
 		return opening + original + last.Next.Form, opening + corrected + last.Next.Form
 	}
 	return original, corrected
+}
+
+// isDangling reports whether w cannot end an excerpt. A preposition can end only a sentence.
+func isDangling(w *syntax.Word) bool {
+	return w.Has(tag.Conjunction, tag.Interjection) || w.In("connector") ||
+		w.Has(tag.Determiner, tag.Preposition) && !w.Next.Has(tag.Boundary)
+}
+
+func containsMalformedWord(first, last *syntax.Word) bool {
+	for w := last; w != first; w = w.Previous {
+		if isMalformed(w) {
+			return true
+		}
+	}
+	return false
+}
+
+// isMalformed reports whether w cannot follow the previous word in either language. It finds mistakes
+// that no rule could correct, so that they are not shown as a model.
+func isMalformed(w *syntax.Word) bool {
+	previous := w.Previous
+	isOnlyFinite := w.Has(tag.Finite) && !w.Can(tag.Noun, tag.Adjective, tag.Infinitive, tag.Participle)
+	switch {
+	case previous.Has(tag.Determiner) && previous.In("article", "possessive"):
+		disagrees := w.Has(tag.Noun) && w.EndsPhrase() && !previous.AgreesWith(w.Get(tag.Number)) && !w.In("two_numbers")
+		return w.In("article", "possessive", "subject") || disagrees
+	case previous.In("clitic"):
+		return !w.Can(tag.Finite, tag.Name, tag.Pronoun)
+	case previous.Has(tag.Preposition) && !previous.Can(tag.Conjunction, tag.Adverb, tag.Verb):
+		return isOnlyFinite && previous.Previous.Has(tag.Noun) || w.Is(previous.Form)
+	case previous.In("subject") && previous.StartsClause:
+		return w.Has(tag.Gerund) || w.Has(tag.Infinitive) && !w.Can(tag.Finite) || w.In("article") && w.Has(tag.Determiner)
+	}
+	return false
 }

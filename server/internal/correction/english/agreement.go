@@ -29,7 +29,8 @@ func findAgreeingSubject(verb *syntax.Word) *subject {
 		return s
 	}
 	canBePast := verb.Can(tag.Past) || verb.In("same_in_past")
-	isInvariable := verb.Is("ain't") || verb.Is("need") && verb.Next.Is("not")
+	isInvariable := verb.Is("ain't") || verb.SkipBack(func(w *syntax.Word) bool { return w.In("frequency") }).Is("not") ||
+		verb.Is("need") && verb.Next.Is("not")
 	isPresent := verb.Has(tag.Verb|tag.Present) && !canBePast && !isInvariable
 	isAuxiliary := verb.In("conjugation") && verb.Has(tag.Finite)
 	if !isPresent && !isAuxiliary {
@@ -88,7 +89,8 @@ func findAntecedent(relative *syntax.Word) *subject {
 	case first.Previous.Has(tag.Conjunction), first.Previous.Has(tag.Preposition) && !first.Previous.Previous.Has(tag.Verb):
 		// An earlier noun can be the antecedent: "a friend of my parents who lives here".
 		return nil
-	case verb.In("be", "do") && verb.Next.In("subject") || verb.Clitic != "" && verb.Next.Is("your"): // "she is my friend who do you like"
+	case verb.In("be", "do") && verb.Next.In("subject") ||
+		verb.Clitic != "" && verb.Next.Is("your"): // "she is my friend who do you like"
 		return nil
 	case first.Previous.IsFormOf("ask", "tell", "show"): // "ask the boys who wants it"
 		return nil
@@ -153,16 +155,10 @@ func isSubjunctive(verb *syntax.Word, s *subject) bool {
 	return verb.Can(tag.Infinitive) && s.first.FindBefore(4, func(w *syntax.Word) bool { return w.CanBeIn("demand") }) != nil
 }
 
-// precedesFiniteVerb reports whether the clause has a later verb: "the train stop near here is closed".
-func precedesFiniteVerb(w *syntax.Word) bool {
-	return w.SkipForward(func(word *syntax.Word) bool {
-		return !word.Has(tag.Finite, tag.Conjunction) && !word.StartsClause && !word.In("relative", "subject", "possessive")
-	}).Has(tag.Finite)
-}
-
 // checkExistential corrects "there is many people" and "there are a bank".
 func checkExistential(verb *syntax.Word) *syntax.Fix {
-	isStatement := (verb.Previous.Is("there") || verb.Previous.Is("here") && verb.Previous.StartsClause) && !verb.Previous.Previous.Can(tag.Gerund, tag.Preposition)
+	isStatement := (verb.Previous.Is("there") || verb.Previous.Is("here") && verb.Previous.StartsClause) &&
+		!verb.Previous.Previous.Can(tag.Gerund, tag.Preposition)
 	isAsked := verb.Next.Is("there") && verb.StartsClause
 	if !verb.In("be") || !verb.Has(tag.Finite) || verb.Clitic != "" || !isStatement && !isAsked {
 		return nil
@@ -181,7 +177,8 @@ func checkExistential(verb *syntax.Word) *syntax.Fix {
 		isCertain = head.In("countable", "uncountable") || findPhraseStart(head).Next == head
 	case tag.Singular:
 		isOneThing := head.In("uncountable") || head.In("countable") && findPhraseStart(head) == first
-		isCertain = (isOneThing && first.Is("a", "an", "much", "one") || head.In("strictly_uncountable")) && !head.Next.Is("and", "or", ",")
+		isCertain = (isOneThing && first.Is("a", "an", "much", "one") || head.In("strictly_uncountable")) &&
+			!head.Next.Is("and", "or", ",")
 	}
 	if !isCertain {
 		return nil

@@ -16,6 +16,10 @@ func findBeSubject(verb *syntax.Word) *subject {
 	if isInverted(auxiliary) && auxiliary.Next.In("subject") {
 		return findNominal(auxiliary.Next)
 	}
+	if auxiliary.Previous.Previous.Is("what", "who", "where") {
+		// A command can follow without punctuation: "I know who she is take this".
+		return nil
+	}
 	return findSubject(auxiliary)
 }
 
@@ -73,10 +77,13 @@ func checkDoForBe(predicate *syntax.Word) *syntax.Fix {
 	if auxiliary.Is("you") && auxiliary.Previous.Is("do") && isInverted(auxiliary.Previous) && !predicate.Is("good") {
 		return auxiliary.Previous.Replace("are")
 	}
-	if s := findSubject(auxiliary); s != nil && s.isPerson() && auxiliary.Is("don't", "doesn't") &&
-		!predicate.Can(tag.Interjection) &&
-		!predicate.Is("sorry", "good", "fine") {
+	s := findSubject(auxiliary)
+	switch {
+	case s == nil || !s.isPerson() || predicate.Can(tag.Interjection) || predicate.Is("sorry", "good", "fine"):
+	case auxiliary.Is("don't", "doesn't"):
 		return auxiliary.Replace(s.selectForm("am not", "isn't", "aren't"))
+	case auxiliary.Is("didn't") && !predicate.Is("married", "worried"):
+		return auxiliary.Replace(s.selectForm("wasn't", "wasn't", "weren't"))
 	}
 	return nil
 }

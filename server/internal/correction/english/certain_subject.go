@@ -9,7 +9,7 @@ import (
 func isCertainSubject(s *subject, verb *syntax.Word) bool {
 	before := s.first.Previous
 	switch {
-	case s.head.In("time_noun") && (!s.first.Is("the") || !verb.In("thing_verb")), s.head.In("partitive"),
+	case s.head.In("time_noun") && (!s.first.Is("the", "my") || !verb.In("thing_verb")), s.head.In("partitive"),
 		s.first.Has(tag.Numeral) && !s.first.Is("one"): // "ten years is long"
 		return false
 	case before.Has(tag.Verb) && !before.IsFormOf("think", "hope", "guess", "believe"): // "I heard the baby cry"
@@ -38,7 +38,8 @@ func isCertainPluralSubject(s *subject, verb *syntax.Word) bool {
 	switch {
 	case isTitle, s.first.Is("every"), verb.Next.In("nominative"), !s.first.AgreesWith(getNumber(s.head)):
 		return false
-	case s.first.Is("what") || s.first.Previous.Is("what") || s.head.Previous.Has(tag.Name) && s.head.Can(tag.Verb): // "what matters is"
+	case s.first.Is("what") || s.first.Previous.Is("what") ||
+		s.head.Previous.Has(tag.Name) && s.head.Can(tag.Verb): // "what matters is"
 		return false
 	case s.isPerson():
 		return true

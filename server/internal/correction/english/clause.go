@@ -1,8 +1,6 @@
 package english
 
 import (
-	"cmp"
-
 	"dilo.app/server/internal/correction/syntax"
 	"dilo.app/server/internal/correction/tag"
 )
@@ -12,116 +10,6 @@ const maxClauseLength = 12
 
 func findComplement(verb *syntax.Word) *syntax.Word {
 	return verb.SkipForward(func(w *syntax.Word) bool { return w.In("degree", "mid_adverb") })
-}
-
-// checkMissingIt corrects "is a very good movie" and "I think was fun".
-func checkMissingIt(verb *syntax.Word) *syntax.Fix {
-	if !isImpersonal(verb) || !lacksSubject(verb) || isQuestion(verb) {
-		return nil
-	}
-	return verb.InsertBefore("it")
-}
-
-func isImpersonal(verb *syntax.Word) bool {
-	switch verb.Form {
-	case "is", "was", "isn't", "wasn't":
-		return hasPredicate(verb)
-	case "has":
-		return findComplement(verb).Is("been", "changed")
-	case "will", "would", "can":
-		return verb.Next.Is("be") && findComplement(verb.Next).In("opinion")
-	case "depends": // "Depends on the day" is common in speech.
-		return verb.Previous.Is("think") || verb.Next.Is("of", "from")
-	}
-	return false
-}
-
-// hasPredicate excludes a question, in which the subject follows: "is cold water okay".
-func hasPredicate(copula *syntax.Word) bool {
-	complement := findComplement(copula)
-	next := complement.Next
-	switch {
-	case complement.In("subject", "language") || complement.Is("there", "that", "this"):
-		return false
-	case copula.Previous.Is("because", "think"), copula.Next.Is("not"), complement.Is("because", "about", "like"),
-		complement.Is("one") && next.Is("of") && (next.Next.Is("my") || next.Next.Next.Is("best", "most")):
-		return true
-	case next.Is("o'clock") && next.EndsPhrase() && !next.Next.Is("ok", "okay"),
-		next.Is("bit", "little") && next.Next.In("opinion"), next.Is("best", "same") && next.EndsClause():
-		return true
-	case complement.Is("my"):
-		return next.Is("favorite") && cmp.Or(findPhraseHead(complement), next).EndsClause()
-	case complement.In("article"):
-		head := findPhraseHead(complement)
-		return head != nil && head.Previous.In("usual_adjective", "genre") && head.EndsClause() && !complement.Is("the") ||
-			head != nil && head.Previous.Is("best")
-	}
-	isAdjective := complement.Has(tag.Adjective) || complement.Is("fun", "ok", "okay", "raining", "snowing")
-	canBeSubject := complement.Can(tag.Gerund) && complement.Next.Has(tag.Preposition) && !complement.In("opinion")
-	return isAdjective && !canBeSubject && complement.EndsPhrase() && !next.Is("or")
-}
-
-func lacksSubject(verb *syntax.Word) bool {
-	opener := verb.Previous
-	before := opener.Previous
-	switch {
-	case opener.Is(","):
-		return before.Has(tag.Interjection) && before.StartsClause
-	case opener.Has(tag.Boundary):
-		return verb.StartsSentence() && !before.In("abbreviation")
-	case opener.Is("here", "now"): // "Here is a good idea" has its subject.
-		return opener.StartsClause && findComplement(verb).Has(tag.Adjective)
-	case opener.Is("so", "and", "also", "no"):
-		return opener.StartsSentence() || before.Has(tag.Interjection)
-	case opener.Is("me") && before.Is("for"), opener.In("region") && before.Is("in"):
-		return before.StartsClause
-	case opener.Is("but"):
-		// The subject can be shared: "he is tall but is thin".
-		earlier := opener.FindBefore(maxClauseLength, func(w *syntax.Word) bool { return w.StartsClause })
-		hasOtherSubject := earlier != nil && (earlier.Is("i", "we") || earlier.Has(tag.Interjection))
-		return opener.StartsSentence() || hasOtherSubject && verb.Has(tag.Present)
-	}
-	canEndSubject := opener.Is("that", "then", "today", "tomorrow", "yesterday", "thinking") || opener.IsFormOf("say", "mean") ||
-		opener.Is("think") && before.CanBeIn("opinion")
-	return verb.StartsClause && !canEndSubject && !opener.In("question_word")
-}
-
-// checkMissingHave corrects "I never seen it".
-func checkMissingHave(verb *syntax.Word) *syntax.Fix {
-	if !verb.Is("seen", "been", "done", "gone", "eaten", "taken") {
-		return nil
-	}
-	s := findSubject(verb)
-	if s == nil || !s.head.In("nominative") || s.first.Previous.Is("and") || verb.Next.Is("was") {
-		return nil
-	}
-	// Without a sign of the perfect, the simple past is as likely.
-	if !verb.Is("been") && !verb.Previous.In("mid_adverb") && !verb.Is("seen") || opensWithPastTime(s.first) || endsWithPastTime(verb) {
-		return nil
-	}
-	return s.head.InsertAfter(s.selectForm("have", "has", "have"))
-}
-
-// checkNegation corrects "she no like" and "I not went".
-func checkNegation(negation *syntax.Word) *syntax.Fix {
-	verb := negation.SkipForward(func(w *syntax.Word) bool { return w.Is("really") })
-	isMainVerb := verb.Can(tag.Verb|tag.Finite) && !verb.In("be")
-	canBeNominal := verb.Can(tag.Noun, tag.Adjective) && !verb.CanBeIn("usual_verb")
-	if !negation.Is("no", "not") || !isMainVerb || canBeNominal {
-		return nil
-	}
-	s := findSubject(negation)
-	if s == nil || !s.isPerson() && !s.isPronoun() || isSubjunctive(verb, s) {
-		return nil
-	}
-	auxiliary := s.selectForm("don't", "doesn't", "don't")
-	if !verb.Can(tag.Present) {
-		auxiliary = "didn't"
-	}
-	if verb != negation.Next {
-		return negation.Replace(auxiliary)
-	}
-	return syntax.ReplaceRange(negation, verb, auxiliary, verb.Inflect(tag.Verb|tag.Infinitive))
 }
 
 // checkDoubleConnector corrects "although it is old but I like it".
@@ -134,4 +22,68 @@ func checkDoubleConnector(connector *syntax.Word) *syntax.Fix {
 		return nil
 	}
 	return connector.Delete()
+}
+
+// opensSentence reports whether only connectors and interjections precede w in its sentence.
+func opensSentence(w *syntax.Word) bool {
+	return w.SkipBack(func(word *syntax.Word) bool { return word.In("connector") || word.Has(tag.Interjection) }).Next.StartsSentence()
+}
+
+func startsClause(w *syntax.Word) bool {
+	previous := w.SkipBack(func(word *syntax.Word) bool { return word.Is("not") })
+	if w.In("nominative") {
+		return !previous.In("be", "do", "modal") && !previous.IsFormOf("have") && !previous.Is("or", "nor", "dare", "need")
+	}
+	isReported := previous.Has(tag.Verb) && previous.In("reporting_verb") && !isInRelativeClause(previous)
+	if previous.Is("how", "what", "that") && (w.Is("many", "much") || w.Can(tag.Finite|tag.Third|tag.Singular)) {
+		return false
+	}
+	// Without punctuation, a clause can follow a complete one: "I live in Lima my sister lives in Quito".
+	canBeVerb := previous.Can(tag.Verb) && !previous.Previous.In("article", "possessive", "degree")
+	endsClause := previous.Has(tag.Noun, tag.Name, tag.Adjective) && !canBeVerb && !previous.Is("worth")
+	followsClause := endsClause && w.Is("my", "your", "his", "our", "their", "it")
+	return followsClause || previous.Has(tag.Boundary, tag.Interjection) || previous.In("clause_opener") || isReported ||
+		previous.StartsClause && previous.In("opening_adverb") || followsOpeningPhrase(w)
+}
+
+// followsOpeningPhrase covers "in my opinion cars are useful" and "last week the shop opened".
+func followsOpeningPhrase(w *syntax.Word) bool {
+	last := w.Previous
+	if !last.Has(tag.Noun, tag.Name) && !last.In("opening_noun") || w.Has(tag.Verb, tag.Modal, tag.Preposition, tag.Conjunction) {
+		return false
+	}
+	first := findPhraseStart(last)
+	isTime := last.In("time_noun") && (first.In("time_determiner") || first.Is("this", "these", "one")) && first.StartsClause
+	preposition := first.Previous
+	isPrepositional := preposition.Is("in", "on", "at", "of", "for", "after", "during") && preposition.StartsClause
+	opensPhrase := w.Is("the", "this", "everyone", "everybody", "everything", "many", "people") || w.In("possessive")
+	return isTime && opensPhrase || isPrepositional && (opensPhrase || last.In("opening_noun"))
+}
+
+func isSubjectPosition(first *syntax.Word) bool {
+	before := first.Previous
+	followsOpening := first.StartsClause &&
+		(before.In("opening_noun", "opening_adverb") && !before.Is("especially") || before.Is("if", "when"))
+	return before.Is("because", "but", "think") || before.Is("and", "so") && before.StartsSentence() || followsOpening ||
+		before.Has(tag.Boundary, tag.Interjection) && !before.Is(",") && !before.Previous.In("abbreviation")
+}
+
+func isObjectPosition(first *syntax.Word) bool {
+	before := first.Previous
+	return before.Has(tag.Preposition) || before.Has(tag.Verb) && !before.Has(tag.Participle, tag.Gerund)
+}
+
+// skipComplements returns the first word after the verb's objects and place phrases.
+func skipComplements(verb *syntax.Word) *syntax.Word {
+	return verb.SkipForward(func(w *syntax.Word) bool {
+		return w.Has(tag.Noun, tag.Name, tag.Adjective, tag.Numeral) || w.In("article", "possessive", "object") ||
+			w.In("inside_complement", "degree")
+	})
+}
+
+// precedesFiniteVerb reports whether the clause has a later verb: "the train stop near here is closed".
+func precedesFiniteVerb(w *syntax.Word) bool {
+	return w.SkipForward(func(word *syntax.Word) bool {
+		return !word.Has(tag.Finite, tag.Conjunction) && !word.StartsClause && !word.In("relative", "subject", "possessive")
+	}).Has(tag.Finite)
 }

@@ -78,7 +78,8 @@ func checkMissingTo(verb *syntax.Word) *syntax.Fix {
 // isGerundForInfinitive covers "I want going home", but not "I want running shoes".
 func isGerundForInfinitive(verb *syntax.Word) bool {
 	governor := verb.Previous
-	rejectsGerund := governor.IsFormOf("want", "decide", "hope", "refuse", "promise") || governor.Is("like") && governor.Previous.Is("would") && governor.Previous.Previous.Is("i")
+	rejectsGerund := governor.IsFormOf("want", "decide", "hope", "refuse", "promise") ||
+		governor.Is("like") && governor.Previous.Is("would") && governor.Previous.Previous.Is("i")
 	return verb.Has(tag.Gerund) && verb.In("activity") && governor.Has(tag.Verb) && rejectsGerund &&
 		!verb.Next.Has(tag.Noun, tag.Finite) && !isInRelativeClause(governor) && !precedesFiniteVerb(verb)
 }

@@ -42,6 +42,9 @@ func rejectsInfinitive(governor *syntax.Word) bool {
 		return findPhraseStart(governor).Previous.In("have")
 	case isSpentTime(governor):
 		return true
+	case governor.IsFormOf("practice", "practise"): // "I practice to improve" gives a purpose.
+		return governor.Has(tag.Verb) && governor.Next.Next.In("pastime", "activity") &&
+			!governor.Next.Next.Is("improve", "get", "learn", "pass")
 	case governor.Is("stop"):
 		return governor.Previous.Is("can't", "cannot", "couldn't")
 	}
@@ -116,7 +119,8 @@ func checkCoordinatedForm(verb *syntax.Word) *syntax.Fix {
 	if continuesGerunds(verb) {
 		return verb.Replace(verb.Inflect(tag.Verb | tag.Gerund))
 	}
-	if !verb.Previous.Is("and", "or") || !verb.Has(tag.Gerund) || !verb.In("activity") || precedesFiniteVerb(verb) {
+	if !verb.Previous.Is("and", "or") || !verb.Has(tag.Gerund) || !verb.In("activity") || precedesFiniteVerb(verb) ||
+		verb.Previous.Previous.In("sport") && verb.EndsPhrase() {
 		return nil
 	}
 	earlier := verb.Previous.SkipBack(func(w *syntax.Word) bool { return !w.Has(tag.Verb, tag.Conjunction) && !w.Can(tag.Gerund) })

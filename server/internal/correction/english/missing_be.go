@@ -44,7 +44,7 @@ func checkMissingBe(complement *syntax.Word) *syntax.Fix {
 func isVerblessEquation(pronoun, determiner *syntax.Word) bool {
 	isAsked := pronoun.Is("what", "who", "where", "which") && determiner.In("possessive")
 	isStated := pronoun.Is("this", "it", "he", "she") && (determiner.In("possessive") || determiner.Is("the"))
-	if !isAsked && !isStated || !pronoun.SkipBack(isFiller).Next.StartsSentence() {
+	if !isAsked && !isStated || !opensSentence(pronoun) {
 		return false
 	}
 	head := findPhraseHead(determiner)
@@ -74,8 +74,9 @@ func findSubjectWithoutVerb(first, complement *syntax.Word) *subject {
 	}
 	isDefinite := !s.head.Has(tag.Noun) || s.first.In("possessive") || s.first.Is("the", "this")
 	isOpinion := s.first.Previous.Is("think", "because") && complement.EndsClause()
-	isInProgress := complement.Has(tag.Gerund) && complement.In("activity") && s.isPerson() && s.first != s.head && !s.first.Is("a", "an") && !hasLaterVerb(complement)
-	isRemark := (isOpinion || s.first.SkipBack(isFiller).Next.StartsSentence()) &&
+	isInProgress := complement.Has(tag.Gerund) && complement.In("activity") && s.isPerson() && s.first != s.head &&
+		!s.first.Is("a", "an") && !hasLaterVerb(complement)
+	isRemark := (isOpinion || opensSentence(s.first)) &&
 		(isInProgress || (isDefinite || first.Is("very")) && isEvaluation(s, first, complement))
 	if isRemark || s.head.In("nominative") && !s.first.Previous.Is(",") {
 		return s
@@ -86,6 +87,8 @@ func findSubjectWithoutVerb(first, complement *syntax.Word) *subject {
 func isEvaluation(s *subject, first, complement *syntax.Word) bool {
 	switch {
 	case s.head.Can(tag.Finite) && s.head.Previous.Has(tag.Noun, tag.Numeral) && s.head.Has(tag.Plural): // "this one looks good"
+		return false
+	case s.head.CanBeIn("linking_verb") && s.first.Is("this"): // "this sound very good"
 		return false
 	case s.head.Is("it"):
 		return !complement.Is("from")

@@ -22,51 +22,38 @@ func isCoordinated(noun *syntax.Word) bool {
 	return noun.Next.Is("and", "or", ",") && noun.Next.Next.Has(tag.Noun, tag.Name, tag.Adjective)
 }
 
-func isAlwaysCountable(noun *syntax.Word) bool {
-	return noun.In("countable") && !noun.In("also_mass")
+// findPhraseStart returns the first word of the noun's phrase.
+func findPhraseStart(noun *syntax.Word) *syntax.Word {
+	first := noun.SkipBack(func(w *syntax.Word) bool { return w.Has(tag.Noun, tag.Name) && !w.Next.StartsClause }).Next
+	first = first.SkipBack(func(w *syntax.Word) bool {
+		joinsAdjectives := w.Is("and") && w.Previous.Has(tag.Adjective) && w.Next.Has(tag.Adjective) && !noun.Next.Can(tag.Finite)
+		return w.Has(tag.Adjective, tag.Numeral) || w.In("degree") && w.Next.Has(tag.Adjective, tag.Adverb) || joinsAdjectives
+	}).Next
+	return first.SkipBack(func(w *syntax.Word) bool { return w.Has(tag.Determiner) }).Next
 }
 
-// checkDeterminerNumber corrects "this apples", "these book is", "another countries" and "every days".
-func checkDeterminerNumber(determiner *syntax.Word) *syntax.Fix {
-	if !determiner.Has(tag.Determiner) || !determiner.In("other_number") && !determiner.Is("every", "each") {
+// findPhraseHead returns the last noun of the phrase that starts at first, or nil.
+func findPhraseHead(first *syntax.Word) *syntax.Word {
+	head := first.Previous.SkipForward(func(w *syntax.Word) bool {
+		return w.Has(tag.Determiner, tag.Adjective, tag.Numeral) || w.In("degree")
+	})
+	if !head.Has(tag.Noun, tag.Name) {
 		return nil
 	}
-	noun := findPhraseHead(determiner)
-	if noun == nil || !isHead(noun) || noun.SkipBack(func(w *syntax.Word) bool { return w.Has(tag.Adjective) }) != determiner {
-		return nil
-	}
+	return head.SkipForward(func(w *syntax.Word) bool { return w.Has(tag.Noun, tag.Name) }).Previous
+}
+
+// getNumber returns no tag for a noun that takes either number, such as "family" or "fish".
+func getNumber(noun *syntax.Word) tag.Set {
 	switch {
-	case determiner.Is("every", "each"):
-		if getNumber(noun) == tag.Plural && noun.In("countable", "time_noun") && !noun.CanBeIn("usual_verb") {
-			return noun.Replace(noun.Inflect(tag.Singular))
-		}
-	case determiner.Is("these", "those"):
-		if getNumber(noun) == tag.Singular && (noun.Next.Is("is", "was") || noun.In("strictly_uncountable")) {
-			return determiner.Replace(determiner.Lookup("other_number"))
-		}
-	case noun.Is("guys", "times", "matters") || noun.Next.Is("that", "ago"): // "I did this months ago"
-	case getNumber(noun) == tag.Plural && noun.In("countable") && (!determiner.Is("that") || noun.Next.Has(tag.Boundary)):
-		return determiner.Replace(determiner.Lookup("other_number"))
+	case noun.Is("news"):
+		return tag.Singular
+	case noun.Is("police"):
+		return tag.Plural
+	case noun.In("two_numbers") || noun.Get(tag.Number) == tag.Number:
+		return 0
+	case noun.Can(tag.Adjective) && !noun.In("countable", "uncountable"): // "the rich"
+		return 0
 	}
-	return nil
-}
-
-// checkMuchOrMany corrects "too much people" and "how many money".
-func checkMuchOrMany(quantifier *syntax.Word) *syntax.Fix {
-	noun, previous := quantifier.Next, quantifier.Previous
-	if !quantifier.Is("much", "many") || !isHead(noun) || previous.Is("very", "as", "that") {
-		return nil
-	}
-	// "Much" can be an adverb: "I know how much people pay".
-	isAdverb := previous.Is("how", "so") && !noun.Next.In("do", "be") && !noun.Next.Has(tag.Boundary)
-	var expected string
-	if quantifier.Is("much") && getNumber(noun) == tag.Plural && !isAdverb {
-		expected = "many"
-	} else if quantifier.Is("many") && noun.In("uncountable") && !noun.Is("fruit") && (!noun.Is("time", "work") || previous.In("have", "degree") || previous.IsFormOf("take", "spend")) {
-		expected = "much"
-	}
-	if expected != "" && (previous.Has(tag.Finite) || previous.In("object")) {
-		expected = "a lot of"
-	}
-	return quantifier.Replace(expected)
+	return noun.Get(tag.Number)
 }

@@ -25,8 +25,11 @@ func needsPlural(noun *syntax.Word) bool {
 	first := findPhraseStart(noun)
 	before := first.Previous
 	switch {
+	case noun.Previous.Has(tag.Noun) && getNumber(noun.Previous) == tag.Plural, // "many investors pool money"
+		noun.Previous.In("time_determiner"):
+		return false
 	case before.Is("of") && before.Previous.Is("one"):
-		return first != noun && !noun.Previous.Is("any", "every") &&
+		return first != noun && !noun.Previous.Is("any") &&
 			(noun.In("countable") && !noun.In("two_numbers") || noun.Is("favorite", "favourite"))
 	case before.Is("of") && before.Previous.In("plural_quantity"):
 		return !first.Has(tag.Determiner) && (isAlwaysCountable(noun) || noun.In("usually_plural") || first.Is("different"))
@@ -38,7 +41,8 @@ func needsPlural(noun *syntax.Word) bool {
 		return isCounted(first, noun)
 	case !noun.In("countable"):
 		isOnlyNoun := !noun.Can(tag.Verb, tag.Adjective, tag.Adverb) && !noun.In("uncountable", "two_numbers")
-		return isOnlyNoun && first.Is("many", "several") && !noun.Previous.Has(tag.Noun) && !first.Next.Is("a", "an") && noun.EndsPhrase()
+		return isOnlyNoun && first.Is("many", "several") && !noun.Previous.Has(tag.Noun) && !first.Next.Is("a", "an") &&
+			noun.EndsPhrase()
 	case isPluralSubject(first, noun), isPluralPredicate(first, noun):
 		return true
 	case first == noun:
@@ -69,8 +73,8 @@ func isPluralPredicate(first, noun *syntax.Word) bool {
 	isBare := !first.Has(tag.Determiner) || first.In("possessive")
 	s := findSubject(verb)
 	arePeople := s != nil && s.isPerson() && s.tags.Has(tag.Plural) && !s.head.Is("you") && noun.In("person")
-	exist := verb.Previous.Is("there") && !first.In("possessive") && !isCoordinated(noun)
-	return isBare && noun.EndsPhrase() && (verb.Previous.Is("they", "these", "those") || arePeople || exist)
+	isExistential := verb.Previous.Is("there") && !first.In("possessive") && !isCoordinated(noun)
+	return isBare && noun.EndsPhrase() && (verb.Previous.Is("they", "these", "those") || arePeople || isExistential)
 }
 
 // isCounted tells "have two brother" from a label or a time, as in "gate two sir" and "at ten train".
@@ -78,7 +82,7 @@ func isCounted(first, noun *syntax.Word) bool {
 	number := noun.SkipBack(func(w *syntax.Word) bool { return w.Has(tag.Adjective) })
 	isLabel := first.Previous.Is("at") || first.Previous.In("do") || first.Previous.Is(".") ||
 		first.Previous.Has(tag.Noun, tag.Name) && !noun.Next.Is("ago")
-	if isLabel || noun.Previous.In("time_determiner") || !number.In("cardinal") && !countPattern.MatchString(number.Form) {
+	if isLabel || !number.In("cardinal") && !countPattern.MatchString(number.Form) {
 		return false
 	}
 	return noun.In("countable") && !noun.Is("grade", "century", "star", "discount", "bus")

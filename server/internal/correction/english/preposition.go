@@ -91,7 +91,8 @@ func checkLocation(verb *syntax.Word) *syntax.Fix {
 // startsPlace reports whether a noun phrase at first names a place, and is not the subject of the next clause.
 func startsPlace(first *syntax.Word) bool {
 	head := findPhraseHead(first)
-	if head == nil || !head.EndsPhrase() || precedesFiniteVerb(head) || first.In("time_determiner") || first.Is("any", "some") || first.Can(tag.Infinitive) && first != head {
+	if head == nil || !head.EndsPhrase() || precedesFiniteVerb(head) || first.In("time_determiner") ||
+		first.Is("any", "some") || first.Can(tag.Infinitive) && first != head {
 		return false
 	}
 	if first == head {

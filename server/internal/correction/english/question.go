@@ -17,7 +17,7 @@ func isQuestion(w *syntax.Word) bool {
 
 // checkQuestionOrder corrects "where you live?" and "where you are from?".
 func checkQuestionOrder(questionWord *syntax.Word) *syntax.Fix {
-	if !questionWord.In("question_word") && !questionWord.Is("which") || !questionWord.SkipBack(isFiller).Next.StartsSentence() {
+	if !questionWord.In("question_word") && !questionWord.Is("which") || !opensSentence(questionWord) {
 		return nil
 	}
 	first := questionWord.SkipForward(func(w *syntax.Word) bool {
@@ -44,10 +44,6 @@ func checkQuestionOrder(questionWord *syntax.Word) *syntax.Fix {
 	return nil
 }
 
-func isFiller(w *syntax.Word) bool {
-	return w.In("connector") || w.Has(tag.Interjection)
-}
-
 // embedsQuestion excludes two sentences in a row: "I don't know what do you think".
 func embedsQuestion(governor, auxiliary *syntax.Word) bool {
 	switch {
@@ -55,7 +51,8 @@ func embedsQuestion(governor, auxiliary *syntax.Word) bool {
 		return false
 	case governor.IsFormOf("know", "understand", "remember", "decide"):
 		return !governor.Has(tag.Finite)
-	case governor.IsFormOf("wonder", "forget"), governor.Is("sure") && governor.Previous.Is("not"), governor.Is("idea") && governor.Previous.Is("no"):
+	case governor.IsFormOf("wonder", "forget"), governor.Is("sure") && governor.Previous.Is("not"),
+		governor.Is("idea") && governor.Previous.Is("no"):
 		return !isQuestion(auxiliary) && !auxiliary.Next.Is("you", "your")
 	}
 	return governor.Is("asked") || governor.IsFormOf("tell") && governor.Previous.Is("you")

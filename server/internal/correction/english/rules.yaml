@@ -23,6 +23,7 @@
     - '^ [@possessive_form] favorite|favourite <noun> is => $1:possessive_form'
     - '^ [@possessive_form is?] name|hobby|major|job is => $1:possessive_form'
     - 'thanks|you for [you] help|time|advice|answer|~suggestion|~recommendation $ => your'
+    - 'i will? do|try [best] $ => my best'
 
 - id: irregular-past
   en: This verb has a special form in the past.
@@ -123,7 +124,7 @@
   patterns:
     - '^ @possessive favorite|favourite [<noun> it] is => $1'
     - '^ this|that|the|my [movie|film|book|city|food|job|series|song it] is|was|has => $1'
-    - '^ @possessive [@relation he|she <finite>] => $1 $3'
+    - '!and|<verb> ^ @possessive [@relation he|she <finite>] => $1 $3'
 
 - id: object-pronoun
   en: After a verb or a preposition, use “me”, “him”, “her”, “us” and “them”.
@@ -238,7 +239,7 @@
   es: Este verbo va solo, sin «am», «is» ni «are».
   patterns:
     - '@nominative [am|is|are having] a|<numeral> ~brother|~sister|~car $ => have'
-    - '@nominative [@modal be] go|come|eat|get|take|enjoy|become|have|make|see|buy => $1'
+    - '@nominative [@modal be] go|come|eat|get|take|enjoy|become|have|make|see|buy|do => $1'
     - '[@modal be] end|happen|begin|disappear|appear|exist / => $1'
     - '^ what [is] the|this|that|it <noun>? mean|talk about? $ => does'
 
@@ -533,7 +534,7 @@
     - 'for|in|after|just [few] @duration => a few'
     - '~go for|on [walk|run|trip|ride] / => a $1'
     - '^ [few] @duration ago|later => a few'
-    - '@subject @be|~feel|~get [little] @state|@opinion / => a little'
+    - '@subject|today|@person @be|~feel|~get [little] @state|@opinion / => a little'
     - '@time_noun|@cardinal and [half] / => a half'
     - '!a|@degree|@opinion|long [long] time ago => a long'
     - '!a|the|this|that|<adjective>|<determiner> [couple] of @duration|times => a couple'
@@ -554,7 +555,7 @@
     - '~have|@be [a @small_number] <noun.plural> $ => $2'
     - '~have [a free] time / => free'
     - 'per [a|an <noun>] => $2'
-    - '<verb>|<preposition> [a|an my|this] <noun> => $2'
+    - '<verb>|<preposition> [a|an my|this|enough] <noun> => $2'
     - '~have|~eat [a breakfast|lunch|dinner] / !for|that|of => $2'
     - '~have|@be [a fun] $ => fun'
     - '@be [a hard] work $ => hard'
@@ -714,7 +715,7 @@
   patterns:
     - '~speak [@nationality] $ => $1:nationality'
     - '@liking|~eat|~watch [@nationality] food|music|movies|culture $ => $1:nationality'
-    - 'am|~live|born from|in [@country] $ => $1:country'
+    - 'am|~live|born|~go from|in|to [@country] $ => $1:country'
 
 - id: manner-adverb
   en: 'To say how you do something, use an adverb: “well”, “carefully”.'
@@ -752,7 +753,7 @@
     - '@nominative [always|never|usually am|is|are] late|tired|happy|busy|hungry => $2 $1'
     - '^ i|we [like|love|want|enjoy|watch|play also] !<conjunction>|. => also $1'
     - 'i [also am] <verb>|<adjective>|a => $2 $1'
-    - '^ [just|especially i] like|love|want|need|have|think|enjoy => I $1'
+    - '^ [just|especially i] like|love|want|need|enjoy => I $1'
 
 - id: pronoun-before-particle
   en: 'The pronoun goes in the middle: “pick it up”.'
@@ -813,7 +814,7 @@
   en: “Home”, “there” and “abroad” take no “to”.
   es: «Home», «there» y «abroad» van sin «to».
   patterns:
-    - '@motion back? [to home|abroad|outside] !<noun> => $2'
+    - '@motion|been back? [to home|abroad|outside|overseas] !<noun> => $2'
     - '~go|~come back? [at home] => home'
     - '~go|~come|been|~move|~travel|@object [to there|here|anywhere|somewhere] / !<finite> => $2'
     - '!~look|~stare|~start|~get|~stop [at here|there] / => $2'
@@ -870,7 +871,7 @@
   patterns:
     - '@be|~get married [with] @object|<name>|@possessive => to'
     - '@be|~get married [with] a|an <adjective>? @job|man|woman => to'
-    - '@subject|to|will [~marry with] @object|<name> => $1'
+    - '@subject|@have|to|will [~marry with] @object|<name> => $1'
 
 - id: adjective-preposition
   en: This adjective takes a different preposition.
@@ -904,6 +905,7 @@
     - '[~look|~sound|~seem like] @degree? @opinion $ => $1'
     - '@subject|to|will [~ask|~help to] @possessive? @person|family|me|him|us|them => $1'
     - '@subject|to|will [~call to] @possessive @person|family => $1'
+    - 'it has [been for] a while|long => been'
 
 - id: fixed-preposition
   en: This expression takes a different preposition.

@@ -19,47 +19,12 @@ func (s *subject) isPronoun() bool {
 }
 
 func (s *subject) isPerson() bool {
-	return s.head.In("person", "first_name", "everyone") || s.first.Is("no") && s.head.Is("one") || s.head.In("subject") && !s.head.Is("it")
+	return s.head.In("person", "first_name", "everyone") || s.first.Is("no") && s.head.Is("one") ||
+		s.head.In("subject") && !s.head.Is("it")
 }
 
 func (s *subject) isThirdSingular() bool {
 	return s.tags == tag.Third|tag.Singular
-}
-
-// findPhraseStart returns the first word of the noun's phrase.
-func findPhraseStart(noun *syntax.Word) *syntax.Word {
-	first := noun.SkipBack(func(w *syntax.Word) bool { return w.Has(tag.Noun, tag.Name) && !w.Next.StartsClause }).Next
-	first = first.SkipBack(func(w *syntax.Word) bool {
-		joinsAdjectives := w.Is("and") && w.Previous.Has(tag.Adjective) && w.Next.Has(tag.Adjective) && !noun.Next.Can(tag.Finite)
-		return w.Has(tag.Adjective, tag.Numeral) || w.In("degree") && w.Next.Has(tag.Adjective, tag.Adverb) || joinsAdjectives
-	}).Next
-	return first.SkipBack(func(w *syntax.Word) bool { return w.Has(tag.Determiner) }).Next
-}
-
-// findPhraseHead returns the last noun of the phrase that starts at first, or nil.
-func findPhraseHead(first *syntax.Word) *syntax.Word {
-	head := first.Previous.SkipForward(func(w *syntax.Word) bool {
-		return w.Has(tag.Determiner, tag.Adjective, tag.Numeral) || w.In("degree")
-	})
-	if !head.Has(tag.Noun, tag.Name) {
-		return nil
-	}
-	return head.SkipForward(func(w *syntax.Word) bool { return w.Has(tag.Noun, tag.Name) }).Previous
-}
-
-// getNumber returns no tag for a noun that takes either number, such as "family" or "fish".
-func getNumber(noun *syntax.Word) tag.Set {
-	switch {
-	case noun.Is("news"):
-		return tag.Singular
-	case noun.Is("police"):
-		return tag.Plural
-	case noun.In("two_numbers") || noun.Get(tag.Number) == tag.Number:
-		return 0
-	case noun.Can(tag.Adjective) && !noun.In("countable", "uncountable"): // "the rich"
-		return 0
-	}
-	return noun.Get(tag.Number)
 }
 
 // findNominal returns the pronoun or noun phrase that ends at last, with its complements: "the people in my city".
@@ -111,7 +76,8 @@ func findSubject(verb *syntax.Word) *subject {
 		return nil
 	case left != nil && left.first.StartsClause && left.isPerson() && s.isPerson() && !left.first.Previous.Has(tag.Verb):
 		return &subject{first: left.first, head: s.head, tags: tag.Third | tag.Plural}
-	case left != nil && left.first.StartsClause, previous.Previous.Is(",") && !s.isPronoun():
+	case left != nil && left.first.StartsClause, previous.Previous.StartsClause && previous.Previous.Can(tag.Noun),
+		previous.Previous.Is(",") && !s.isPronoun():
 		return nil
 	case left == nil && !previous.Previous.Has(tag.Pronoun, tag.Gerund, tag.Adjective),
 		s.head.In("nominative") && followsVerb(previous):

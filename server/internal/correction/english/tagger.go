@@ -78,8 +78,10 @@ func selectReadings(w *syntax.Word) {
 func precedesNominal(determiner *syntax.Word) bool {
 	next := determiner.SkipForward(syntax.IsDegree)
 	isLikelyVerb := next.Can(tag.Finite) && (next.CanBeIn("usual_verb") || next.Next.In("relative", "article"))
-	isVerbNext := next.In("modal") || isLikelyVerb && !next.Can(tag.Noun|tag.Singular) && !next.Next.In("be")
-	isLinkingVerbNext := next.CanBeIn("linking_verb") && next.Next.Can(tag.Adjective) && determiner.Is("this", "that")
+	canBeItsNoun := next.Can(tag.Noun|tag.Singular) || next.Can(tag.Noun) && determiner.Is("many", "several", "some", "these", "those")
+	isVerbNext := next.In("modal") || isLikelyVerb && !canBeItsNoun && !next.Next.In("be")
+	isLinkingVerbNext := next.CanBeIn("linking_verb") && next.SkipForward(syntax.IsDegree).Can(tag.Adjective) &&
+		determiner.Is("this", "that")
 	return next.Can(tag.Noun, tag.Adjective, tag.Numeral, tag.Name, tag.Determiner, tag.Gerund) &&
 		(!determiner.Can(tag.Pronoun) || !isVerbNext) && !isLinkingVerbNext
 }
@@ -170,36 +172,6 @@ func isCertainVerb(w *syntax.Word) bool {
 	hasObject := w.Next.In("possessive", "article", "object") && !w.Next.Is("you") && !w.Can(tag.Adjective)
 	isTransitive := hasObject && w.CanBeIn("usual_verb") && !w.In("uncountable")
 	return isTransitive || w.In("plain_verb") || !w.Can(tag.Noun, tag.Adjective, tag.Adverb)
-}
-
-func startsClause(w *syntax.Word) bool {
-	previous := w.SkipBack(func(word *syntax.Word) bool { return word.Is("not") })
-	if w.In("nominative") {
-		return !previous.In("be", "do", "modal") && !previous.IsFormOf("have") && !previous.Is("or", "nor", "dare", "need")
-	}
-	isReported := previous.Has(tag.Verb) && previous.In("reporting_verb") && !isInRelativeClause(previous)
-	if previous.Is("how", "what", "that") && (w.Is("many", "much") || w.Can(tag.Finite|tag.Third|tag.Singular)) {
-		return false
-	}
-	// Without punctuation, a clause can follow a complete one: "I live in Lima my sister lives in Quito".
-	endsClause := previous.Has(tag.Noun, tag.Name, tag.Adjective) && !previous.Can(tag.Verb) && !previous.Is("worth")
-	followsClause := endsClause && w.Is("my", "your", "his", "our", "their", "it")
-	return followsClause || previous.Has(tag.Boundary, tag.Interjection) || previous.In("clause_opener") || isReported ||
-		previous.StartsClause && previous.In("opening_adverb") || followsOpeningPhrase(w)
-}
-
-// followsOpeningPhrase covers "in my opinion cars are useful" and "last week the shop opened".
-func followsOpeningPhrase(w *syntax.Word) bool {
-	last := w.Previous
-	if !last.Has(tag.Noun, tag.Name) && !last.In("opening_noun") || w.Has(tag.Verb, tag.Modal, tag.Preposition, tag.Conjunction) {
-		return false
-	}
-	first := findPhraseStart(last)
-	isTime := last.In("time_noun") && (first.In("time_determiner") || first.Is("this", "these", "one")) && first.StartsClause
-	preposition := first.Previous
-	isPrepositional := preposition.Is("in", "on", "at", "of", "for", "after", "during") && preposition.StartsClause
-	opensPhrase := w.Is("the", "this", "everyone", "everybody", "everything", "many", "people") || w.In("possessive")
-	return isTime && opensPhrase || isPrepositional && (opensPhrase || last.In("opening_noun"))
 }
 
 func isInterjection(w *syntax.Word) bool {

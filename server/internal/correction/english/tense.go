@@ -10,14 +10,6 @@ import (
 
 var pastYearPattern = regexp.MustCompile(`^(19\d|20[01])\d$`)
 
-// skipComplements returns the first word after the verb's objects and place phrases.
-func skipComplements(verb *syntax.Word) *syntax.Word {
-	return verb.SkipForward(func(w *syntax.Word) bool {
-		return w.Has(tag.Noun, tag.Name, tag.Adjective, tag.Numeral) || w.In("article", "possessive", "object") ||
-			w.In("inside_complement", "degree")
-	})
-}
-
 func isPointInTime(first *syntax.Word) bool {
 	isDate := first.Has(tag.Numeral) || first.In("weekday", "month") || first.Is("last", "yesterday")
 	return isDate || first.Next.Is("beginning") || first.Is("i") && first.Next.Is("was")
@@ -76,10 +68,11 @@ func checkPastTime(verb *syntax.Word) *syntax.Fix {
 	}
 	s := findSubject(verb)
 	main := verb
-	if next := findComplement(verb); verb.In("have", "do") && next.Has(tag.Participle, tag.Infinitive) {
-		main = next
+	complement := findComplement(verb)
+	if verb.In("have", "do") && complement.Has(tag.Participle, tag.Infinitive) {
+		main = complement
 	}
-	isState := s != nil && s.isPronoun() && findComplement(verb).In("usual_adjective", "state") && findComplement(verb).Next == skipComplements(verb)
+	isState := s != nil && s.isPronoun() && complement.In("usual_adjective", "state") && complement.Next == skipComplements(verb)
 	isAction := s != nil && (!verb.In("be") || isState) && !s.first.Previous.Has(tag.Noun) && !s.first.Previous.In("relative")
 	isPast := s != nil && opensWithPastTime(s.first) || isAction && endsWithPastTime(main)
 	switch {

@@ -46,7 +46,7 @@ func followsPastClause(verb *syntax.Word) bool {
 		return false
 	}
 	opener := earlierSubject.first.Previous
-	return opener.Is("when") && opener.SkipBack(isFiller).Next.StartsSentence()
+	return opener.Is("when") && opensSentence(opener)
 }
 
 // isSingleEvent excludes a habit, a state and a plan.

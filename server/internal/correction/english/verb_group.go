@@ -33,6 +33,9 @@ func checkBaseForm(verb *syntax.Word) *syntax.Fix {
 	if !isInflected || verb.Is("used", "thanks") || verb.In("negative") || !requiresBaseForm(auxiliary, verb) {
 		return nil
 	}
+	if verb.Can(tag.Participle) && verb.CanBeIn("emotion") && verb.EndsPhrase() { // "I didn't satisfied" lacks "be".
+		return nil
+	}
 	return verb.Replace(cmp.Or(verb.Lookup("base_form"), verb.Inflect(tag.Infinitive)))
 }
 
@@ -42,7 +45,8 @@ func requiresBaseForm(auxiliary, verb *syntax.Word) bool {
 		governor := auxiliary.Previous
 		canBePreposition := governor.Is("going", "important", "necessary") && !verb.Next.In("object", "article") ||
 			isInRelativeClause(governor) && !governor.In("liking")
-		return (takesInfinitive(governor) || governor.In("liking") || governor.Previous.IsFormOf("help")) && !canBePreposition && !verb.In("be")
+		return (takesInfinitive(governor) || governor.In("liking") || governor.Previous.IsFormOf("help")) &&
+			!canBePreposition && !verb.In("be")
 	case verb.In("be", "do", "have") && (verb.Next.In("subject") || verb.Next.Is("there", "that", "this")):
 		// A short answer can come before a question: "yes I can is it far".
 		return false
@@ -96,5 +100,53 @@ func isPredicateVerb(verb *syntax.Word) bool {
 	case verb.Has(tag.Gerund):
 		return auxiliary.In("be") && !auxiliary.Previous.Is("it", "this", "that")
 	}
-	return auxiliary.In("modal", "do") || auxiliary.Is("to", "let's", "and", "who", "which", "that") || findNominal(auxiliary) != nil
+	s := findNominal(auxiliary)
+	followsSubject := s != nil && (s.isPerson() || s.isPronoun() || s.first.StartsClause)
+	return followsSubject || auxiliary.In("modal", "do") || auxiliary.Is("to", "let's", "and", "who", "which", "that")
+}
+
+// takesObject reports whether the noun phrase after verb is certainly its object.
+func takesObject(verb *syntax.Word) bool {
+	isGerund := verb.Has(tag.Gerund) && verb.In("transitive_gerund") && !verb.Previous.Can(tag.Determiner)
+	return verb.Has(tag.Verb) && !verb.In("naming_verb") && !verb.IsFormOf("go", "come", "arrive", "travel") &&
+		(isGerund || isPredicateVerb(verb) || verb.Is("have") && verb.StartsSentence())
+}
+
+// checkMissingHave corrects "I never seen it".
+func checkMissingHave(verb *syntax.Word) *syntax.Fix {
+	if !verb.Is("seen", "been", "done", "gone", "eaten", "taken") {
+		return nil
+	}
+	s := findSubject(verb)
+	if s == nil || !s.head.In("nominative") || s.first.Previous.Is("and") || verb.Next.Is("was") {
+		return nil
+	}
+	// Without a sign of the perfect, the simple past is as likely.
+	if !verb.Is("been") && !verb.Previous.In("mid_adverb") && !verb.Is("seen") || opensWithPastTime(s.first) ||
+		endsWithPastTime(verb) {
+		return nil
+	}
+	return s.head.InsertAfter(s.selectForm("have", "has", "have"))
+}
+
+// checkNegation corrects "she no like" and "I not went".
+func checkNegation(negation *syntax.Word) *syntax.Fix {
+	verb := negation.SkipForward(func(w *syntax.Word) bool { return w.Is("really", "always") })
+	isMainVerb := verb.Can(tag.Verb|tag.Finite) && !verb.In("be")
+	canBeNominal := verb.Can(tag.Noun, tag.Adjective) && !verb.CanBeIn("usual_verb")
+	if !negation.Is("no", "not") || !isMainVerb || canBeNominal {
+		return nil
+	}
+	s := findSubject(negation)
+	if s == nil || !s.isPerson() && !s.isPronoun() || isSubjunctive(verb, s) {
+		return nil
+	}
+	auxiliary := s.selectForm("don't", "doesn't", "don't")
+	if !verb.Can(tag.Present) {
+		auxiliary = "didn't"
+	}
+	if verb != negation.Next {
+		return negation.Replace(auxiliary)
+	}
+	return syntax.ReplaceRange(negation, verb, auxiliary, verb.Inflect(tag.Verb|tag.Infinitive))
 }

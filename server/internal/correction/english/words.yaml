@@ -67,10 +67,11 @@ forms:
   stative_gerund: knowing needing believing preferring owning belonging
   # Past forms that are not passive when an object follows.
   active_past: >-
-    enjoyed liked loved watched visited bought played studied started used wanted tried won received learned
+    enjoyed liked loved watched visited bought played studied started used wanted tried won received learned had
   feeling_verb: >-
     relax depress bore tire worry confuse excite interest surprise scare disappoint frustrate embarrass stress marry
-    annoy shock relieve satisfy exhaust amaze frighten impress delight concern addict crowd complicate
+    annoy shock relieve satisfy exhaust amaze frighten impress delight concern addict crowd complicate please thrill
+    refresh fascinate
   # Transitive verbs that are neither nouns nor adjectives after "be".
   often_passive: >-
     accept achieve adapt add allow announce arrange attract avoid bring build cancel choose collect connect consider
@@ -87,7 +88,7 @@ forms:
   # Verbs of common commands: "everybody sit down".
   command_verb: >-
     be call calm close come follow freeze get give go have help hold keep leave let listen look move open put relax run
-    say sit stand stay stop take tell wait watch
+    say sit stand stay stop take tell thank wait watch
 
   # Adjectives and adverbs
   negation: not never
@@ -102,19 +103,22 @@ forms:
   noun_gerund: >-
     bowling boxing camping dining fishing living parking shopping sightseeing skating skiing swimming training vending
     wedding
+  # Those that are nouns after an article: "the acting".
   activity_noun: acting singing dancing writing cooking
   later_time: later tonight tomorrow yesterday soon last twice already
   # Words that show that a verb is not about one past event.
   present_time: now today tomorrow tonight nowadays everyday still when whenever if
   state: >-
     tired bored married excited scared worried interested fine ready late sorry sure good cold young ok okay right
-    welcome proud afraid hungry thirsty sick sleepy angry nervous glad lucky confused disappointed exhausted
+    welcome proud afraid hungry thirsty sick sleepy angry nervous glad lucky confused disappointed exhausted satisfied
+    surprised
   opinion: >-
     good great nice beautiful bad interesting funny amazing wonderful big small best excellent boring difficult
     fantastic terrible cool hard perfect strange huge horrible lovely awesome special important sad healthy balanced
     vegetarian vegan strict safe simple tough normal exciting fascinating famous popular useful delicious easy happy
     busy cheap expensive cute quiet serious strong brilliant incredible awful weird scary comfortable dangerous large
-    peaceful pleasant unique unforgettable sunny rainy cloudy stressful successful common typical
+    peaceful pleasant unique unforgettable sunny rainy cloudy stressful successful common typical terrific chilly
+    convenient attractive impressive valuable
   colour: red blue green yellow black white brown
   short_adjective: >-
     big small cheap old young tall short fast slow easy happy hot cold long nice strong rich high large warm busy clean
@@ -155,7 +159,7 @@ forms:
     pancake shoe skill sock subtitle symptom tooth vegetable word
   # Nouns that stay singular in a habit: "I like taking a walk".
   single_event: bath break bus diary nap shower taxi test train trip walk
-  # Those of them that need an article once an opinion describes them: "a nice day".
+  # Nouns of also_mass that need an article once an opinion describes them: "a nice day".
   described_countable: >-
     ability activity advantage adventure amount appetite atmosphere career challenge chance character choice class
     climate comedy community company competition connection conversation country culture dance day deal description diet
@@ -247,7 +251,7 @@ lemmas:
   takes_object_and_to: want ask tell allow encourage advise invite teach force expect need remind persuade
   takes_gerund: enjoy avoid finish keep miss practice stop quit consider
   # Verbs that reject "to" before another verb.
-  only_gerund: avoid enjoy finish imagine keep mind miss postpone practice practise recommend suggest
+  only_gerund: avoid enjoy finish imagine keep mind miss postpone recommend suggest
   liking: like love hate enjoy prefer dislike
   # Verbs whose "-ed" form describes a person, and whose "-ing" form describes the cause.
   emotion: >-
@@ -259,7 +263,7 @@ lemmas:
   # Verbs whose object can be a bare name, role or school subject.
   naming_verb: >-
     appoint call elect entitle label mean name pronounce say spell title turn type study learn teach major speak do work
-    live stay
+    live stay ski
   # Verbs whose "-ing" form does not modify a noun, unlike "swimming" and "writing".
   transitive_gerund: attend become buy choose find get give have join make open ride see take use visit watch wear
   takes_two_objects: give tell send buy show bring recommend ask offer lend teach
@@ -428,10 +432,12 @@ tables:
     realist: realistic, help: helpful, use: useful, enjoy: enjoyable, inconvenience: inconvenient, anxiety: anxious,
     surprise: surprising, crowd: crowded, loneliness: lonely, fool: foolish, depression: depressed, nerves: nervous,
     attraction: attractive, harm: harmful, benefit: beneficial, meaning: meaningful, impress: impressive,
-    expense: expensive }
+    expense: expensive, sleep: sleepy }
   verb_form: {
     thing: think, life: live, advice: advise, choice: choose, belief: believe, breath: breathe, weight: weigh,
-    complaint: complain, success: succeed, loss: lose, proof: prove, effect: affect }
+    complaint: complain, success: succeed, loss: lose, proof: prove, effect: affect, discrimination: discriminate,
+    communication: communicate, conversation: talk, decision: decide, explanation: explain, introduction: introduce,
+    preparation: prepare, response: respond, pronunciation: pronounce, image: imagine }
   noun_form: {
     live: life, advise: advice, choose: choice, thinks: things, believe: belief, breathe: breath, decide: decision,
     arrive: arrival, suggest: suggestion, recommend: recommendation, explain: explanation, improve: improvement,
@@ -595,7 +601,7 @@ tables:
     satisfied: with, not of about at
     familiar: with, not of about
     pleased: with, not of
-    disappointed: with, not of
+    disappointed: with, not of from
     excited: about, not of
     curious: about, not of on for
     passionate: about, not of for on
@@ -613,8 +619,8 @@ tables:
     absent: from, not of
     crowded: with, not of
     filled: with, not of
-    surprised: by, not of
-    impressed: by, not of
+    surprised: by, not of from
+    impressed: by, not of from about
     accustomed: to, not with
     regardless: of, not _
     plenty: of, not _
@@ -645,6 +651,8 @@ tables:
     influenced: by, not from
     inspired: by, not from
     interested: in, not on for about of at with _
+    confused: about, not of
+    upset: about, not of
   # The preposition in front of a noun, and the mistaken ones.
   preposition_before:
     internet: on, not in at

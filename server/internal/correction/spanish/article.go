@@ -16,7 +16,8 @@ func checkGenericArticle(noun *syntax.Word) *syntax.Fix {
 	if !noun.Has(tag.Noun) || canBeVerb || canBeAdjective || noun.In("without_article", "adverb") || noun.Next.Is("como") {
 		return nil
 	}
-	if !isLiked(noun) && !lacksOwnArticle(noun) && !isGenericSubject(noun) && (!isFavorite(noun) || !noun.In("generic_subject")) || getGender(noun) == 0 {
+	if !isLiked(noun) && !lacksOwnArticle(noun) && !isGenericSubject(noun) &&
+		(!isFavorite(noun) || !noun.In("generic_subject")) || getGender(noun) == 0 {
 		return nil
 	}
 	return noun.InsertBefore(chooseArticle(noun))
@@ -48,7 +49,8 @@ func isGenericSubject(noun *syntax.Word) bool {
 }
 
 func isFavorite(noun *syntax.Word) bool {
-	return noun.Previous.IsFormOf("ser") && noun.Previous.Previous.IsFormOf("favorito", "preferido")
+	// A school subject can be the name of a class: "mi clase favorita es matemáticas".
+	return noun.Previous.IsFormOf("ser") && noun.Previous.Previous.IsFormOf("favorito", "preferido") && !noun.In("school_subject")
 }
 
 func chooseArticle(noun *syntax.Word) string {
@@ -118,27 +120,4 @@ func isDefiniteInContext(noun *syntax.Word) bool {
 		return before.Previous.IsFormOf("ir") && isDestination
 	}
 	return before.Is("en", "desde") && noun.In("definite_noun") && noun.EndsPhrase()
-}
-
-// checkPredicateNounGender corrects "ella es un estudiante" and "mi madre es un buen cocinero".
-func checkPredicateNounGender(noun *syntax.Word) *syntax.Fix {
-	if !noun.Has(tag.Noun|tag.Singular|tag.Masculine) || !noun.In("job") && !noun.IsFormOf("amigo") || noun.In("two_genders") {
-		return nil
-	}
-	first := findPhraseStart(noun)
-	verb := findFiniteVerb(first.Previous)
-	if first == noun || !first.Previous.IsFormOf("ser") || !verb.Has(tag.Finite) {
-		return nil
-	}
-	s := findSubject(verb)
-	isWoman := s != nil && s.isPerson() && s.tags&tag.Gender == tag.Feminine && !s.head.IsFormOf("persona", "familia")
-	switch {
-	case !isWoman:
-		return nil
-	case !noun.Has(tag.Feminine):
-		return noun.Replace(noun.Inflect(tag.Feminine))
-	case first.In("article"):
-		return first.Replace(inflectModifier(first, tag.Feminine))
-	}
-	return nil
 }

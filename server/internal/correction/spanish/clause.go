@@ -1,6 +1,8 @@
 package spanish
 
 import (
+	"regexp"
+
 	"dilo.app/server/internal/correction/syntax"
 	"dilo.app/server/internal/correction/tag"
 )
@@ -61,4 +63,22 @@ func lacksRelativePronoun(verb *syntax.Word) bool {
 	}
 	return s.first.StartsClause && !s.first.In("possessive", "demonstrative") && findTheme(verb).Is("es", "son") &&
 		findTheme(verb).Next.Has(tag.Determiner, tag.Name, tag.Noun, tag.Infinitive)
+}
+
+var (
+	iSoundPattern = regexp.MustCompile(`^h?[ií][^aeouáéóú]`)
+	oSoundPattern = regexp.MustCompile(`^h?[oó].`)
+)
+
+// checkConjunctionSound corrects "español y inglés" and "siete o ocho".
+func checkConjunctionSound(w *syntax.Word) *syntax.Fix {
+	switch {
+	case w.Previous.Has(tag.Boundary) || w.Next.Has(tag.Name) && !w.Next.In("region"):
+		return nil
+	case w.Is("y") && iSoundPattern.MatchString(w.Next.Form):
+		return w.Replace("e")
+	case w.Is("o") && oSoundPattern.MatchString(w.Next.Form):
+		return w.Replace("u")
+	}
+	return nil
 }

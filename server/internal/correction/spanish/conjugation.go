@@ -49,7 +49,8 @@ func checkCoordinatedPerson(verb *syntax.Word) *syntax.Fix {
 		return nil
 	}
 	earlier := conjunction.SkipBack(func(w *syntax.Word) bool {
-		return !w.Has(tag.Finite, tag.Name, tag.Pronoun, tag.Enclitic) && !w.In("person", "pet", "collective", "indefinite", "possessive")
+		return !w.Has(tag.Finite, tag.Name, tag.Pronoun, tag.Enclitic) &&
+			!w.In("person", "pet", "collective", "indefinite", "possessive")
 	})
 	isOwnAction := earlier.In("pastime") && earlier.Has(tag.Present|tag.First|tag.Singular) && !isClitic(earlier.Previous)
 	if !isOwnAction || verb.Next.In("subject", "possessive", "first_name") {
@@ -98,7 +99,7 @@ func isCertainSubject(s *subject, verb *syntax.Word) bool {
 		// The verb agrees with the predicate in "el problema son los precios".
 		return false
 	case s.isPerson():
-		return verb.Has(tag.Third) || s.first.In("possessive") && s.first.StartsClause
+		return verb.Has(tag.Third) || s.first.In("possessive") && s.first.StartsClause && !isClitic(clitic) && s.head == s.last
 	case s.first.StartsSentence() && s.head.In("place", "pet") && verb.IsFormOf("tener") && !isClitic(clitic):
 		return true
 	case isCopula(verb):

@@ -40,9 +40,12 @@ func describesState(verb *syntax.Word) bool {
 	case complement.Is("de"):
 		return next.Is("acuerdo", "vacaciones", "viaje", "pie") && hasPersonalSubject(verb)
 	case complement.Is("bien", "mal"):
-		isDegree := !complement.EndsPhrase() || next.Can(tag.Adjective, tag.Participle) || next.Is("tarde") || complement.Previous.Is("más")
+		isDegree := !complement.EndsPhrase() || next.Can(tag.Adjective, tag.Participle) || next.Is("tarde") ||
+			complement.Previous.Is("más")
 		finite := findFiniteVerb(verb)
-		return !isDegree && finite.Has(tag.Finite) && (hasPersonalSubject(finite) || findGroupStart(finite).StartsClause)
+		isAboutSkill := findGroupStart(finite).Previous.In("language") // "mi español es mal"
+		return !isDegree && !isAboutSkill && finite.Has(tag.Finite) &&
+			(hasPersonalSubject(finite) || findGroupStart(finite).StartsClause)
 	case complement.HasLemma("seguro", "orgulloso", "rodear", "cubrir", "lleno") && next.Is("de") &&
 		!next.Next.Is("sí", "mí", "si"):
 		return !next.Next.Has(tag.Infinitive) || hasPersonalSubject(verb)

@@ -130,7 +130,8 @@ func checkGustarPreposition(verb *syntax.Word) *syntax.Fix {
 	if s == nil || s.first.Previous.Is("a") {
 		return nil
 	}
-	isSamePerson := verb.Previous.Is(getDativePronoun(s.tags)) || verb.Previous.Is("le", "les") && (s.tags.Has(tag.Third) || s.head.Is("nosotros", "nosotras"))
+	isSamePerson := verb.Previous.Is(getDativePronoun(s.tags)) ||
+		verb.Previous.Is("le", "les") && (s.tags.Has(tag.Third) || s.head.Is("nosotros", "nosotras"))
 	switch {
 	case isSamePerson && s.isPronoun() && s.head.Is("yo", "tú"):
 		return syntax.ReplaceRange(s.first, s.first.Next, s.first.Next.Form)
@@ -183,7 +184,8 @@ func getThemeNumber(first *syntax.Word) tag.Set {
 			return tag.Plural
 		}
 	case head.In("partitive"):
-	case first.Get(tag.Number) == tag.Singular && (next.Previous.EndsSentence() || next.Is("porque", "pero")):
+	case first.Get(tag.Number) == tag.Singular &&
+		(next.Previous.EndsSentence() || next.Is("porque", "pero") || isCoordinator(next) && next.Next.Has(tag.Finite)):
 		return tag.Singular
 	}
 	return 0

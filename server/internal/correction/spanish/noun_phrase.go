@@ -2,7 +2,6 @@ package spanish
 
 import (
 	"cmp"
-	"regexp"
 	"strings"
 
 	"dilo.app/server/internal/correction/syntax"
@@ -40,7 +39,8 @@ func getNumber(noun *syntax.Word) tag.Set {
 // listModifiers returns the words in front of a noun that must agree with it, the nearest first.
 func listModifiers(noun *syntax.Word) []*syntax.Word {
 	// In "la número uno", the article belongs to an omitted noun.
-	isLabel := noun.Is("número") && (noun.Next.Has(tag.Numeral) || noun.Next.Is("uno")) || noun.Next.Next.Is(noun.Form) && noun.Next.Is("a")
+	isLabel := noun.Is("número") && (noun.Next.Has(tag.Numeral) || noun.Next.Is("uno")) ||
+		noun.Next.Next.Is(noun.Form) && noun.Next.Is("a")
 	isQuestionTag := noun.Is("verdad") && noun.Next.Has(tag.Boundary)
 	if !noun.Has(tag.Noun) || isQuestionTag || noun.Can(tag.Infinitive) || noun.In("adverb") && !noun.Is("tarde") || isLabel {
 		return nil
@@ -65,14 +65,16 @@ func canStandAlone(w, noun *syntax.Word) bool {
 		return true
 	case w.Is("mucho", "poco", "demasiado", "cuánto", "bastante"): // "me gusta mucho música"
 		isDegree := isCopula(previous) && (noun.Can(tag.Adjective) || noun.In("young")) // "es demasiado chica"
-		isObject := previous.In("verb_with_object") || previous.Has(tag.Preposition, tag.Boundary) || w.StartsClause && noun.In("collective")
+		isObject := previous.In("verb_with_object") || previous.Has(tag.Preposition, tag.Boundary) ||
+			w.StartsClause && noun.In("collective")
 		return !isObject || isDegree || previous.Is("como")
 	case w.IsFormOf("todo"):
 		return canTodoStandAlone(w, noun)
 	case w.Is("un", "una") && previous.Is("y") && previous.Previous.Has(tag.Numeral): // "treinta y un años"
 		return true
 	case w.Is("mi"): // "para mi patatas"
-		return !noun.In("person") && (previous.Is("para") || previous.Is("a") && previous.StartsClause)
+		return !noun.In("person") && !noun.Is("vacaciones", "clases") &&
+			(previous.Is("para") || previous.Is("a") && previous.StartsClause)
 	case w.Has(tag.Adjective):
 		isComplement := previous.Has(tag.Verb, tag.Preposition) && !previous.Is("de")
 		isAttached := previous.Is("muy") || isComplement && !w.Is("primero", "bueno")
@@ -85,7 +87,7 @@ func canStandAlone(w, noun *syntax.Word) bool {
 func canTodoStandAlone(todo, noun *syntax.Word) bool {
 	previous := todo.Previous
 	switch {
-	case previous.Is("sobre", "ante", "del"), todo.Next.In("indefinite"), todo.Next == noun:
+	case previous.Is("sobre", "ante", "del") && todo.Is("todo"), todo.Next.In("indefinite"), todo.Next == noun:
 		return true
 	case todo.Is("todos") && noun.Has(tag.Singular): // "dije a todos la verdad"
 		return true
@@ -95,7 +97,8 @@ func canTodoStandAlone(todo, noun *syntax.Word) bool {
 		return !todo.AgreesWith(noun.Get(tag.Number))
 	}
 	// Without punctuation, "todo" can end a sentence: "eso es todo la cuenta por favor".
-	return todo.Is("todo") && previous.Has(tag.Verb) && noun.Has(tag.Singular) && !noun.In("collective", "place")
+	return todo.Is("todo") && previous.Has(tag.Verb) && (noun.Has(tag.Singular) || noun.Next.Has(tag.Finite)) &&
+		!noun.In("collective", "place")
 }
 
 // inflectModifier uses the table of paradigms, since the form table mixes "un" with "uno" and "mi" with "mío".
@@ -161,17 +164,20 @@ func checkPartitiveGender(quantifier *syntax.Word) *syntax.Fix {
 
 // checkModifierNumber corrects "mi padres", "mis amigo" and "dos hermano".
 func checkModifierNumber(noun *syntax.Word) *syntax.Fix {
-	if isCounted(noun) {
+	isQuantified := noun.Previous.Is("mucho", "mucha") && noun.In("person", "place") && !noun.Is("lugar", "sitio", "campo") &&
+		noun.Has(tag.Noun|tag.Singular) && !noun.In("nationality") && !canStandAlone(noun.Previous, noun)
+	if isCounted(noun) || isQuantified {
 		return noun.Replace(noun.Inflect(tag.Plural))
 	}
 	for _, modifier := range listModifiers(noun) {
 		number := getNumber(noun)
 		canShareModifier := noun.Next.Is("y") && number == tag.Singular && !noun.In("person")
-		if getModifierTags(modifier).AgreesWith(number) || modifier.Is("cada") || canShareModifier {
+		if getModifierTags(modifier).AgreesWith(number) ||
+			canShareModifier || modifier.Is("cada") && (modifier.Next != noun || noun.Is("vacaciones")) {
 			continue
 		}
 		isSingularIntended := noun.In("mass_noun", "collective") || noun.Next.Has(tag.Finite|tag.Singular) || modifier.Next != noun
-		if modifier.IsFormOf("ninguno") {
+		if modifier.IsFormOf("ninguno", "cada") {
 			return noun.Replace(noun.Inflect(tag.Singular))
 		}
 		if number == tag.Singular && !isSingularIntended {
@@ -187,49 +193,8 @@ func isCounted(noun *syntax.Word) bool {
 	if !noun.Previous.In("cardinal") || !noun.Has(tag.Noun) || getNumber(noun) != tag.Singular {
 		return false
 	}
-	isObject := noun.Previous.Previous.Has(tag.Verb, tag.Preposition)
+	before := noun.Previous.Previous
+	isObject := before.Has(tag.Verb, tag.Preposition) || before.Is("y") && noun.In("person", "pet", "time_noun")
 	canBeAdjective := noun.Can(tag.Adjective) && !noun.In("person", "usual_noun")
 	return isObject && !canBeAdjective && !isLikelyVerb(noun) && !noun.In("adverb", "vocative", "mass_noun") && !noun.Is("grado")
-}
-
-// checkShortForm corrects "un bueno libro" and "uno hermano".
-func checkShortForm(w *syntax.Word) *syntax.Fix {
-	noun := w.Next
-	canBeModifier := noun.In("adverb") || noun.Can(tag.Adjective) && !noun.In("person")
-	if !w.In("short_form") || !noun.Has(tag.Noun|tag.Singular) || canBeModifier {
-		return nil
-	}
-	isObject := w.Previous.In("verb_with_object") && !isCopula(w.Previous) || w.Previous.Is("y", "con", "en")
-	isDeterminerUse := w.Has(tag.Pronoun) && (isObject || noun.Is("día", "año", "mes")) && !noun.In("mass_noun")
-	if isDeterminerUse || w.Has(tag.Adjective) && (isModifier(w.Previous) && !w.Previous.Is("lo") || w.Previous.Is("hace")) {
-		return w.Replace(w.Lookup("short_form"))
-	}
-	return nil
-}
-
-// checkAdjectivePosition corrects "mi favorito color".
-func checkAdjectivePosition(w *syntax.Word) *syntax.Fix {
-	isMisplaced := w.In("postnominal") || w.Is("mayor", "menor") && w.Next.IsFormOf("hermano", "hijo")
-	if !w.Has(tag.Adjective) || !isMisplaced || !w.Previous.In("indefinite", "possessive") || !w.Next.Has(tag.Noun) {
-		return nil
-	}
-	return syntax.ReplaceRange(w, w.Next, w.Next.Form, w.Form)
-}
-
-var (
-	iSoundPattern = regexp.MustCompile(`^h?[ií][^aeouáéóú]`)
-	oSoundPattern = regexp.MustCompile(`^h?[oó].`)
-)
-
-// checkConjunctionSound corrects "español y inglés" and "siete o ocho".
-func checkConjunctionSound(w *syntax.Word) *syntax.Fix {
-	switch {
-	case w.Previous.Has(tag.Boundary) || w.Next.Has(tag.Name) && !w.Next.In("region"):
-		return nil
-	case w.Is("y") && iSoundPattern.MatchString(w.Next.Form):
-		return w.Replace("e")
-	case w.Is("o") && oSoundPattern.MatchString(w.Next.Form):
-		return w.Replace("u")
-	}
-	return nil
 }

@@ -71,7 +71,10 @@ func checkLocation(preposition *syntax.Word) *syntax.Fix {
 	verb := preposition.SkipBack(func(w *syntax.Word) bool { return w.Is("mucho", "juntos", "juntas") })
 	isDistance := preposition.Next.Has(tag.Numeral) || noun.Is("puerta") // "vivo a dos casas"
 	// In "voy a comer a un restaurante", the destination belongs to the first verb.
-	followsMotion := verb.FindBefore(6, func(w *syntax.Word) bool { return w.In("motion", "personal_object") || w.IsFormOf("salir") }) != nil
+	followsMotion := verb.FindBefore(6, func(w *syntax.Word) bool {
+		return w.In("motion", "personal_object") ||
+			w.IsFormOf("salir")
+	}) != nil
 	if !noun.In("place", "region") || isDistance || !verb.Has(tag.Verb) || !verb.In("stationary") ||
 		verb.Has(tag.Infinitive) && (followsMotion || verb.Previous.Is("a")) {
 		return nil
@@ -91,7 +94,8 @@ func checkDuration(preposition *syntax.Word) *syntax.Fix {
 		return w.Has(tag.Numeral) || w.IsFormOf("mucho", "varios") || w.Is("más", "de")
 	})
 	verb := preposition.SkipBack(func(w *syntax.Word) bool { return !w.Has(tag.Verb) && !w.In("indefinite") })
-	if noun == preposition.Next || !noun.In("duration") && !noun.Is("tiempo") || !verb.In("stationary", "pastime") || verb.IsFormOf("comprar", "cocinar", "estar", "quedar") {
+	if noun == preposition.Next || !noun.In("duration") && !noun.Is("tiempo") || !verb.In("stationary", "pastime") ||
+		verb.IsFormOf("comprar", "cocinar", "estar", "quedar") {
 		return nil
 	}
 	return preposition.Replace("por")

@@ -53,12 +53,12 @@ func checkStressedObject(verb *syntax.Word) *syntax.Fix {
 
 // isStressedObject excludes a subject after its verb, as in "llamó ella" and "al ver él".
 func isStressedObject(verb, pronoun *syntax.Word) bool {
-	if !pronoun.Is("él", "ella", "ellos", "ellas") {
+	if !pronoun.Is("tú", "él", "ella", "ellos", "ellas") {
 		isUnaccented := pronoun.Is("mi") && !canFollowDeterminer(pronoun.Next)
 		return (pronoun.Is("mí", "ti") || isUnaccented) && !pronoun.Next.Is("alrededor")
 	}
 	finite := findFiniteVerb(verb)
-	hasOtherSubject := finite.Has(tag.Finite) && !finite.Has(tag.Third)
+	hasOtherSubject := finite.Has(tag.Finite) && !finite.AgreesWith(pronoun.Get(tag.Person))
 	startsClause := pronoun.SkipForward(func(w *syntax.Word) bool { return isClitic(w) || isMidAdverb(w) }).Has(tag.Finite)
 	return pronoun.EndsPhrase() && (pronoun.Previous.Is("a") || hasOtherSubject) && !startsClause
 }

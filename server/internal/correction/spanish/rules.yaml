@@ -67,6 +67,8 @@
     - '!<preposition> [mi] gusta|gustan|gustaba|gustaría|encanta|encantan|llamo|duele => me'
     - '[me] nombre|madre|padre|mamá|papá|familia|hermano|hermana|amigo|amiga|abuela|abuelo => mi'
     - '[me] padres|amigos|amigas|hermanos|hermanas|abuelos => mis'
+    - 'a [me] me => mí'
+    - '^ [mi|me y mi|mis @person|familia] <finite>|nos => $3 $4 y yo'
 
 - id: no-before-verb
   en: “No” goes before the verb and its pronouns.
@@ -75,6 +77,8 @@
     - '^ [@dative no] <finite> => no $1'
     - 'yo [soy|estoy|tengo|quiero|entiendo|hablo no] <noun>|<adjective> => no $1'
     - '^ @subject? [es|era|está|estaba|fue no] muy|un|una|en|mi|tan => no $1'
+    - '!no ^ [tengo|hay no] <noun> => no $1'
+    - 'no [tengo|hay no] <noun> => $1'
 
 - id: gustar-needs-pronoun
   importance: 1
@@ -83,6 +87,9 @@
   patterns:
     - '[@object_pronoun me|nos] ~gustar|~encantar => $2'
     - '[me|nos @object_pronoun] ~gustar|~encantar => $1'
+    - '[me|nos le|se] ~gustar|~encantar => $1'
+    - '^ [yo lo|la gusto] $ => me gusta'
+    - 'me [gusta lo] $ => gusta'
 
 - id: gustar-agreement
   en: “Gustar”, “encantar” and “doler” agree with the thing, not the person.
@@ -142,6 +149,7 @@
   patterns:
     - 'yo nunca? [visto|estado|ido|sido|tenido] @article|<gerund>|a|en => he $1'
     - '@dative [a] <participle.masculine.singular> => ha'
+    - 'hemos|han [estados] => estado'
 
 - id: progressive
   en: An action in progress is “estar” plus the -ando or -iendo form.
@@ -150,6 +158,16 @@
     - '~pasar el|mucho? tiempo [<infinitive>] => $1:<gerund>'
     - '~seguir|~continuar [<infinitive>] => $1:<gerund>'
     - '~estar [aprendido|estudiado|tomado|hablado] @language|clases => $1:<gerund>'
+
+- id: extra-ser
+  importance: 1
+  en: This verb goes alone, without “ser” or “estar”.
+  es: Este verbo va solo, sin «ser» ni «estar».
+  patterns:
+    - '^ yo? [soy|estoy tengo|trabajo|estudio|hablo|quiero|necesito] => $2'
+    - '^ yo? [soy vivo] en|con => vivo'
+    - '[es cuesta|cuestan] => $2'
+    - '[hay es|son] @article|~mucho => $1'
 
 - id: second-verb-infinitive
   importance: 1
@@ -199,10 +217,11 @@
   en: Use “hay” to say that something exists, and “estar” to locate a specific thing.
   es: «Hay» dice que algo existe; «estar» dice dónde se encuentra.
   patterns:
-    - '^ [está|están] un|una|muchos|muchas @place / => hay'
     - '^ en <determiner> <noun> [son|están|es] muchos|muchas|mucha|@cardinal <noun> => hay'
     - 'dónde [hay] el|la|mi @place|@thing $ => está'
     - '^ en @region [son] muchos|muchas? <noun.plural> $ => hay'
+    - '^ [está|están] un|una|muchos|muchas @place / => hay'
+    - '^ [es|son] ~mucho @place|gente|personas aquí|allí => hay'
 
 - id: impersonal-haber
   en: “Hay”, “había” and “hubo” stay singular, even before a plural.
@@ -283,7 +302,8 @@
     - '[les] <noun.plural> / => los'
     - '!los [un|unos] de los|mis => uno'
     - 'es|en|fue|era [unas] de las|mis|sus => una'
-    - 'por [ejemplos] / => ejemplo'
+    - 'por [ejemplos] !de|como|<adjective> => ejemplo'
+    - '[ningunos|ningunas <noun.plural>] / => ningún $2:<singular>'
 
 - id: conjugate-the-verb
   importance: 1
@@ -298,6 +318,7 @@
     - '^ todo el mundo [<finite.third.plural>] => $1:<singular>'
     - '^ cuánto|cuanto|dónde|donde [cuesta|está] <determiner.plural> !@time_noun $ => $1:<plural>'
     - 'favorito|favorita|problema [es] los|las|mis <noun.plural>|<name> / => son'
+    - '^ cuánto|cuanto [cuestan] el|la|un|una|este|esta <noun> !y|e|,|con => cuesta'
 
 - id: past-time-needs-past
   importance: 1
@@ -316,6 +337,7 @@
   patterns:
     - 'después [de] yo|tú|nosotros <past> => de que'
     - 'hay|~tener muchas? [cosas] hacer|ver|visitar => cosas que'
+    - 'hasta|desde [@subject? estaba|era|tenía|fui|soy|llegué|empecé] => que $1 $2'
 
 - id: subjunctive
   en: After a wish, a doubt, a judgement or a purpose with “que”, use the subjunctive.
@@ -367,9 +389,6 @@
 - id: predicate-agreement
   en: After “ser” or “estar”, the adjective agrees with the subject.
   es: Después de «ser» o «estar», el adjetivo concuerda con el sujeto.
-  patterns:
-    - '^ [este] es mi|tu hermana|madre|amiga|hija|esposa|novia|abuela|mamá => esta'
-    - '^ [esta] es mi|tu hermano|padre|amigo|hijo|esposo|novio|abuelo|papá => este'
 
 - id: feminine-predicate
   en: 'For a woman, use the feminine: “ella es una estudiante”.'
@@ -392,6 +411,8 @@
 - id: ir-a
   en: “Ir” and “viajar” need “a” before a destination.
   es: «Ir» y «viajar» llevan «a» delante del destino.
+  patterns:
+    - '~ir a|al <determiner>? @place y [el] @place / => al'
 
 - id: location-with-en
   en: Use “en” for where something happens; “a” is for a destination.
@@ -411,6 +432,7 @@
     - '@dative [gusta|encanta al] <infinitive> => $1'
     - '^ es|fue|era muy? [difícil|fácil para|a] <infinitive> => $1'
     - 'difícil|fácil para [mí|mi para|a] <infinitive> => mí'
+    - '~tener [que a] <infinitive> => que'
 
 - id: verb-without-preposition
   en: “Buscar”, “esperar”, “escuchar” and “mirar” take a thing without a preposition.
@@ -461,6 +483,9 @@
     - '~clase|~profesor [del] @language $ => de'
     - '~ser muy? ~famoso|~conocido [para] su|sus|<infinitive> => por'
     - '!qué|que pienso|pensar|pensando|pensé mucho? [de] @possessive|ella|él|eso|ti => en'
+    - '^ además [a] <infinitive> => de'
+    - 'mucho gusto [a] conocerte|conocerle|conocerlo|conocerla => en'
+    - '~estar muy? ~feliz|~contento [a] <infinitive> => de'
 
 - id: extra-preposition
   en: This preposition is not needed here.
@@ -499,6 +524,22 @@
     - 'regalo|carta|café|libro es [por] ti|mi|mí|usted|ella|él => para'
     - '~necesitar dinero|tiempo|ayuda [por] comprar|hacer|ir|pagar|estudiar|viajar => para'
     - '~ir a|al <determiner>? @place|@region [por] <infinitive> => para'
+    - 'mesa|habitación|reserva|reservación [por] @cardinal personas => para'
+
+- id: comparison-word
+  en: Say “más … que”, “tan … como” and, before a number, “más de”.
+  es: Se dice «más … que», «tan … como» y, con un número, «más de».
+  patterns:
+    - 'tan <adjective> [que] @subject|<name> $ => como'
+    - 'tan <adjective> [que] @possessive <noun> $ => como'
+    - 'más|menos <adjective> [como|de] yo|tú $ => que'
+    - '~ser más|menos <adjective> [como|de] @possessive @person $ => que'
+    - '!@negation tengo|hay|cuesta|tiene|tenemos más|menos [que] @cardinal <noun> => de'
+    - '~ser|~estar [tanto] <adjective> como @subject => tan'
+    - 'más|menos ~alto|~bajo|joven|grande|inteligente [de mí] $ => que yo'
+    - 'más|menos <adjective> que [@subject_pronoun] $ => $1:subject_pronoun'
+    - '~ser mayor|menor [de] yo|tú|mi|él|ella => que'
+    - 'como [me|mí] $ => yo'
 
 - id: pronoun-after-preposition
   en: After a preposition use “mí” and “ti”; with “con”, “conmigo” and “contigo”.
@@ -513,11 +554,11 @@
   es: 'Los días llevan «el» o «los», no «en»: «el lunes».'
   patterns:
     - '<noun>|<infinitive> [en el? @weekday] $ => el $3'
-    - '^ [en el @weekday] => el $3'
     - '!~pensar [en los] @weekday => los'
     - '^ [a @weekday] !y|a => el $2'
     - '!~pensar [en los] fines de => los'
     - '~nacer|es|fue [en el] <numeral> de @month => el'
+    - '^ [en el? @weekday] => el $3'
 
 - id: clock-time
   en: Say “a las ocho de la mañana” for the time of an event.
@@ -547,6 +588,7 @@
     - '~vivir|estoy|estamos muy? [cerca|lejos a|con?] <determiner> @place|@person|familia => $1 de'
     - '^ [después|antes] la|el|mi @event|cena|almuerzo|escuela|trabajo @subject|<finite.first> => $1 de'
     - '^ [después] @cardinal|unos|unas @duration => después de'
+    - '!@possessive [alrededor] la|el|los|las @place|mundo => alrededor de'
 
 - id: needs-article
   importance: -1
@@ -558,6 +600,8 @@
     - '~ser [persona|lugar|experiencia] muy <adjective> => un $1'
     - 'cumpleaños|~nacer es? [<numeral>] de @month => el $1'
     - '<verb>|por|de|con|en [todo] que @subject|@clitic? <finite> => todo lo'
+    - 'levanto|despierto|acuesto|empieza|termina [a] @cardinal $ => a las'
+    - 'a|de|con|para [señor|señora|doctor|doctora|profesor|profesora] <name> => el $1'
 
 - id: profession-without-article
   importance: -1
@@ -571,9 +615,11 @@
   es: «Bien» describe una acción; «bueno» describe un nombre.
   patterns:
     - '~hablar|~cocinar|~cantar|~bailar|~dormir @language? muy? [bueno] $ => bien'
-    - '^ estoy muy? [bueno] , gracias => bien'
     - 'me siento muy? [bueno|buena] hoy? $ => bien'
     - '@indefinite muy? [bien] @person|día|idea|trabajo|lugar => buen'
+    - 'mi|tu|su @language no? es @degree? [bien] $ => bueno'
+    - 'mi|tu|su @language no? es @degree? [mal] $ => malo'
+    - '^ estoy muy? [bueno] ,? gracias => bien'
 
 - id: irregular-comparative
   en: “Better” is “mejor” and “worse” is “peor”, without “más”.
@@ -581,21 +627,7 @@
   patterns:
     - '~ser|~estar|mucho [más mejor|peor|menor|mejores|peores] => $2'
     - '~ser [más @irregular_comparative] que !malo|mala => $2:irregular_comparative'
-
-- id: comparison-word
-  en: Say “más … que”, “tan … como” and, before a number, “más de”.
-  es: Se dice «más … que», «tan … como» y, con un número, «más de».
-  patterns:
-    - 'tan <adjective> [que] @subject|<name> $ => como'
-    - 'tan <adjective> [que] @possessive <noun> $ => como'
-    - 'más|menos <adjective> [como|de] yo|tú $ => que'
-    - '~ser más|menos <adjective> [como|de] @possessive @person $ => que'
-    - '!@negation tengo|hay|cuesta|tiene|tenemos más|menos [que] @cardinal <noun> => de'
-    - '~ser|~estar [tanto] <adjective> como @subject => tan'
-    - 'más|menos ~alto|~bajo|joven|grande|inteligente [de mí] $ => que yo'
-    - 'más|menos <adjective> que [@subject_pronoun] $ => $1:subject_pronoun'
-    - '~ser mayor|menor [de] yo|tú|mi|él|ella => que'
-    - 'como [me|mí] $ => yo'
+    - 'el|la [más bueno|buena] <noun> => mejor'
 
 - id: negative-needs-no
   en: 'Spanish uses two negatives together: “no tengo nada”.'
@@ -606,6 +638,8 @@
   es: En una frase negativa se usa «tampoco», no «también no».
   patterns:
     - '@subject|<noun> [también no] <finite> => tampoco'
+    - '^ yo|a mí? [también no] $ => tampoco'
+    - '[tampoco no] <finite> => tampoco'
 
 - id: que-not-quien
   importance: -1
@@ -652,9 +686,9 @@
   en: “Conocer” is for people and places; “saber” is for facts and skills.
   es: «Conocer» es para personas y lugares; «saber», para datos y habilidades.
   patterns:
-    - '[sé|sabes|sabemos] a @possessive @person $ => ~conocer'
-    - '[sé|sabes|sabemos] a? @region|@first_name $ => ~conocer'
     - '^ yo? [conozco|conoces cómo?] <infinitive> => ~saber'
+    - '[sé|sabes|sabemos] a @possessive @person $ => ~conocer'
+    - '[sé|sabes|sabemos] a? @region|@first_name muy? bien? $ => ~conocer'
     - '^ yo? [conozco|conoces] dónde|cuándo|si => ~saber'
 
 - id: pedir-or-preguntar

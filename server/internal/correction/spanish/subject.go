@@ -159,3 +159,15 @@ func findClauseOpener(verb *syntax.Word) *syntax.Word {
 	}
 	return findGroupStart(verb).Previous
 }
+
+// findFiniteVerb returns the conjugated verb of a group such as "van a ser" or "ha sido".
+func findFiniteVerb(verb *syntax.Word) *syntax.Word {
+	switch previous := verb.Previous; {
+	case verb.Has(tag.Finite):
+	case previous.Is("a") && previous.Previous.IsFormOf("ir"):
+		return previous.Previous
+	case previous.In("modal") || previous.IsFormOf("haber"):
+		return previous
+	}
+	return verb
+}

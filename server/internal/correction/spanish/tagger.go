@@ -134,6 +134,8 @@ func selectContentWord(w *syntax.Word) {
 		w.Select(tag.Adjective)
 	case isModifier(previous) && !previous.In("degree"):
 		w.Select(tag.Numeral, tag.Noun, tag.Adjective)
+	case isFavorite(w) && w.CanBeIn("usual_noun"):
+		w.Select(tag.Noun)
 	case previous.In("degree") && !isLikelyVerb(w), previous.Is("bien") && isCopula(previous.Previous),
 		isCopula(w.SkipBack(syntax.IsDegree)), isCopula(opener):
 		w.Select(tag.Adjective, tag.Infinitive, tag.Noun)

@@ -28,7 +28,7 @@ func checkPastTime(verb *syntax.Word) *syntax.Fix {
 func opensWithPastTime(start *syntax.Word) bool {
 	marker := start.SkipCommaBack()
 	if marker.Is("pasado", "pasada") && marker.Previous.In("time_noun") {
-		marker = marker.Previous.Previous
+		marker = marker.Previous.SkipBack(func(w *syntax.Word) bool { return w.Is("fin") || w.Is("de") && w.Previous.Is("fin") })
 	} else if !marker.Is("ayer", "anoche") {
 		return false
 	}
@@ -44,7 +44,7 @@ func checkChildhoodImperfect(verb *syntax.Word) *syntax.Fix {
 	if start.Previous.Is("cuando") && verb.Next.In("young") {
 		return verb.Replace(verb.Lookup("imperfect_of_ser"))
 	}
-	if complement := findComplement(verb); complement.In("appearance") && complement.EndsClause() && hasPersonalSubject(verb) {
+	if complement := findComplement(verb); complement.In("appearance") && complement.EndsClause() && hasConcreteSubject(verb) {
 		return verb.Replace(verb.Lookup("imperfect_of_ser"))
 	}
 	age := start.SkipCommaBack()
@@ -54,4 +54,9 @@ func checkChildhoodImperfect(verb *syntax.Word) *syntax.Fix {
 		return nil
 	}
 	return verb.Replace(verb.Inflect(tag.Imperfect))
+}
+
+func hasConcreteSubject(verb *syntax.Word) bool {
+	s := findSubject(verb)
+	return hasPersonalSubject(verb) || s != nil && s.head.In("thing", "place")
 }

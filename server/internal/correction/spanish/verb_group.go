@@ -20,7 +20,8 @@ func checkProgressive(verb *syntax.Word) *syntax.Fix {
 	if !isCopula(verb) || verb.Next.Has(tag.Enclitic) || isInRelativeClause(verb) {
 		return nil
 	}
-	if verb.IsFormOf("estar") && verb.Next.Has(tag.Infinitive) && (hasPersonalSubject(verb) || verb.Has(tag.Participle)) {
+	if verb.IsFormOf("estar") && verb.Next.Has(tag.Infinitive) &&
+		(hasPersonalSubject(verb) || verb.Has(tag.Participle, tag.Imperfect)) {
 		return verb.Next.Replace(verb.Next.Inflect(tag.Gerund))
 	}
 	if !verb.IsFormOf("ir") && verb.Next.Has(tag.Gerund) && (hasPersonalSubject(verb) || findGroupStart(verb).StartsClause) {
@@ -47,8 +48,12 @@ func rejectsGerund(gerund *syntax.Word) bool {
 		earlier := governor.SkipBack(isSkipped)
 		return earlier.Has(tag.Infinitive) && isLikingVerb(earlier.Previous)
 	}
+	if governor.Is("que") && governor.Previous.Is("más") { // "me gusta jugar más que mirando"
+		return governor.SkipBack(isSkipped).Has(tag.Infinitive)
+	}
 	// A gerund cannot be a subject.
-	if copula := gerund.SkipForward(isSkipped); gerund.StartsClause && copula.Is("es") && !strings.HasSuffix(gerund.Previous.Form, "mente") {
+	if copula := gerund.SkipForward(isSkipped); gerund.StartsClause && copula.Is("es") &&
+		!strings.HasSuffix(gerund.Previous.Form, "mente") {
 		complement := findComplement(copula)
 		return complement.Has(tag.Adjective) && complement.EndsPhrase() || complement.In("possessive", "indefinite")
 	}

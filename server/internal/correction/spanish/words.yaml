@@ -131,7 +131,7 @@ lemmas:
   prenominal: >-
     bueno buen malo mal gran grande nuevo viejo pequeño mejor peor mismo último primero primer segundo tercero tercer
     próximo único propio otro bonito largo hermoso diferente mayor verdadero medio poco mucho demás varios suficiente
-    raro menudo menor
+    raro menudo menor numeroso
   colour: rojo azul verde negro blanco amarillo marrón gris morado rosado
   hair_adjective: largo corto rubio moreno castaño rizado liso lacio ondulado oscuro claro pelirrojo grande pequeño
   nationality: >-
@@ -153,7 +153,7 @@ lemmas:
     cansado enfermo contento ocupado preocupado enfadado enojado emocionado resfriado embarazada sentado perdido muerto
     estresado asustado acostumbrado enamorado dispuesto mareado agotado harto deprimido confundido agradecido divorciado
     frustrado aterrorizado decepcionado aliviado avergonzado equivocado motivado sorprendido satisfecho acostado
-    aterrado
+    aterrado interesado
   # States that only people can be in.
   personal_state: >-
     contento enfermo emocionado enojado estresado preocupado dispuesto muerto embarazada enamorado aliviado avergonzado
@@ -257,10 +257,11 @@ tables:
   with_pronoun: {
     mí: conmigo, mi: conmigo, yo: conmigo, me: conmigo, ti: contigo, tú: contigo, te: contigo, migo: conmigo,
     tigo: contigo }
-  subject_pronoun: { mí: yo, ti: tú, me: yo }
+  subject_pronoun: {
+    mí: yo, ti: tú, me: yo, mi: yo }
   uncontracted: { al: a, del: de }
   clitic_form: {
-    mi: me, mí: me, ti: te, él: lo, ella: la, ellos: los, ellas: las }
+    mi: me, mí: me, ti: te, él: lo, ella: la, ellos: los, ellas: las, tú: te }
   noun_form: { trabaja: trabajo, trabajar: trabajo, trabajas: trabajos, estudias: estudios, sonríe: sonrisa, viaja: viaje }
   neuter: { esto: este, eso: ese }
   irregular_first: {
@@ -326,7 +327,6 @@ tables:
     especializar: en, not de
     lleno: de, not con
     miedo: de, not sobre
-    alrededor: de, not _
     consistir: en, not de
     casado: con, not a
     cubierto: de, not en

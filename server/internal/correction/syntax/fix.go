@@ -25,6 +25,10 @@ func ReplaceRange(first, last *Word, parts ...string) *Fix {
 	if slices.Contains(parts, "") || strings.EqualFold(text, JoinRange(first, last)) || first == last && text == first.Form {
 		return nil
 	}
+	// The rest of a contraction would attach to another word: "always I'm" to "I always'm".
+	if last.Next.isClitic() && !strings.HasSuffix(strings.ToLower(text), last.Form) {
+		return nil
+	}
 	if first.hasSentenceCapital() && (!first.Is("i") || first.Previous.Previous == first.Previous) {
 		text = capitalize(text)
 	}

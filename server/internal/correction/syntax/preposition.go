@@ -23,7 +23,8 @@ func CheckPrepositionAfter(governor *Word) *Fix {
 		return nil
 	}
 	next := governor.Next
-	if slices.Contains(mistaken, next.Form) && startsComplement(next.Next) {
+	startsInfinitive := next.Is("to") && next.Next.Can(tag.Infinitive) // "it is popular to cycle"
+	if slices.Contains(mistaken, next.Form) && !startsInfinitive && startsComplement(next.Next) {
 		return next.Replace(expected)
 	}
 	canBeModified := (governor.Has(tag.Adjective) || governor.Has(tag.Gerund) && governor.Previous.Has(tag.Noun, tag.Numeral)) &&

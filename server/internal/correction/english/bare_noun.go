@@ -1,0 +1,71 @@
+package english
+
+import (
+	"strings"
+
+	"dilo.app/server/internal/correction/syntax"
+	"dilo.app/server/internal/correction/tag"
+)
+
+// findBarePhrase returns the first word of a singular noun's phrase when it has no article or possessive, or nil.
+func findBarePhrase(noun *syntax.Word) *syntax.Word {
+	isVerb := noun.Can(tag.Gerund) && noun.Next.In("object") || noun.Can(tag.Verb) && noun.Next.Is("me", "us")
+	if !isSingularHead(noun) || isVerb || noun.Previous.Has(tag.Name) {
+		return nil
+	}
+	first := findPhraseStart(noun)
+	isInventory := (first.Previous.In("have") || first.Previous.Previous.Is("there")) && !noun.In("relation")
+	if isCoordinated(noun) && (!isInventory || !isSingularHead(noun.Next.Next)) {
+		return nil
+	}
+	if first.Is("what") && first.Next.In("opinion") || first.Is("such") && first.Next.In("usual_adjective") {
+		first = first.Next
+	}
+	if first.SkipBack(func(w *syntax.Word) bool { return isMidAdverb(w) || w.Has(tag.Verb) }).In("article") {
+		return nil
+	}
+	hasDeterminer := first.Has(tag.Determiner, tag.Numeral, tag.Name, tag.Comparative) && !first.In("definite_modifier")
+	isRepeated := noun.Next.Next.Is(noun.Form) || first.Previous.Previous.Is(noun.Form) // "door to door"
+	isFavorite := first.Is("favorite", "favourite") && first.Previous.In("have")
+	if hasDeterminer || isRepeated || first.In("without_article") && !isFavorite {
+		return nil
+	}
+	return first
+}
+
+// isSetPhrase covers "by car", "in person" and "take place".
+func isSetPhrase(noun *syntax.Word) bool {
+	return noun.Previous.Is("by", "per", "via") || noun.Is(strings.Fields(noun.Previous.Lookup("bare_after"))...)
+}
+
+func isAlwaysCountable(noun *syntax.Word) bool {
+	return noun.In("countable") && !noun.In("also_mass")
+}
+
+// needsDeterminer reports whether the singular noun cannot stand bare, given its adjectives.
+func needsDeterminer(noun *syntax.Word) bool {
+	adjective := noun.Previous
+	isModified := adjective.Has(tag.Adjective) && !adjective.Can(tag.Determiner) && !adjective.In("institution_modifier") &&
+		(!noun.Is("language") || !adjective.In("language"))
+	return isAlwaysCountable(noun) || hasOpinion(noun) && noun.In("described_countable") || isModified && noun.In("modified_countable")
+}
+
+func hasOpinion(noun *syntax.Word) bool {
+	adjective := noun.Previous
+	isGraded := adjective.Has(tag.Adjective) && adjective.Previous.Is("very", "really") ||
+		adjective.In("usual_adjective") && noun.Is("day")
+	return (adjective.In("opinion") || isGraded) && !adjective.Has(tag.Superlative) && !adjective.Is("little", "much")
+}
+
+// canBeTitle covers "I watched Toy Story", which a transcript has in lower case.
+func canBeTitle(verb, noun *syntax.Word) bool {
+	isFavorite := verb.FindBefore(2, func(w *syntax.Word) bool { return w.Is("favorite", "favourite", "name", "title") }) != nil
+	takesTitle := isFavorite || verb.In("liking") || verb.IsFormOf("watch", "see", "read", "play", "know", "recommend", "visit")
+	isDescribed := noun.Previous.In("opinion", "genre", "origin") || noun.Is("movie", "film", "song", "novel")
+	return takesTitle && noun.Previous.Has(tag.Noun, tag.Name, tag.Adjective) && !isDescribed &&
+		!noun.Previous.Is("video", "computer", "tv", "new")
+}
+
+func isPlace(noun *syntax.Word) bool {
+	return noun.In("place") || noun.In("institution") && noun.Previous.Has(tag.Adjective, tag.Determiner)
+}

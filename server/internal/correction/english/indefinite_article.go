@@ -1,0 +1,81 @@
+package english
+
+import (
+	"dilo.app/server/internal/correction/syntax"
+	"dilo.app/server/internal/correction/tag"
+)
+
+// checkIndefiniteArticle corrects "I have question" and "it was great movie".
+func checkIndefiniteArticle(noun *syntax.Word) *syntax.Fix {
+	first := findBarePhrase(noun)
+	if first == nil || first.In("definite_modifier") || first.Has(tag.Superlative) || noun.Previous.In("time_determiner") {
+		return nil
+	}
+	isDegree := first.Is("way") // "way too early"
+	isHoliday := noun.Is("year") && noun.Previous.Is("new")
+	canBeName := noun.In("name_head") && first != noun && (!noun.Previous.In("usual_adjective") || noun.Previous.In("colour"))
+	if !needsDeterminer(noun) || isSetPhrase(noun) || isDegree || isHoliday || canBeName || !isIndefiniteInContext(first, noun) {
+		return nil
+	}
+	return first.InsertBefore(chooseArticle(first))
+}
+
+// isIndefiniteInContext excludes the many phrases with a bare noun, such as "by car" and "what kind of book".
+func isIndefiniteInContext(first, noun *syntax.Word) bool {
+	governor := first.SkipBack(isMidAdverb)
+	switch {
+	case governor.In("be") && noun.Next.Has(tag.Finite) && !noun.Next.Next.In("subject"): // "I am glad school is over"
+		return false
+	case governor.Is("is") && canBeTitle(governor, noun),
+		governor.StartsClause && governor.Is("be"), governor.Is("in") && governor.Previous.Is("come"): // "come in young man"
+		return false
+	case governor.Is("are", "were"):
+		return governor.Previous.Is("you") && (hasOpinion(noun) && noun.In("person") || noun.In("job") || noun.Is("robot"))
+	case governor.Is("you") && governor.Previous.Is("are"):
+		return governor.Previous.StartsClause && !governor.Previous.Previous.In("question_word") &&
+			(noun.In("job") || noun.Is("robot"))
+	case governor.In("be"):
+		return !isInverted(governor) && !governor.Previous.Is("who") &&
+			(first != noun || noun.In("job") || isClassified(governor) && !noun.Is("present"))
+	case governor.Is("it", "there", "he", "she") && governor.Previous.Is("is", "was"):
+		return isInverted(governor.Previous) && governor.Is("he", "she") == noun.In("person")
+	case governor.In("object"):
+		return governor.Previous.In("takes_two_objects") && !governor.Is("her", "it") && !noun.In("person")
+	case governor.Is("like"):
+		return findAuxiliary(governor).Is("would") ||
+			governor.Previous.In("linking_verb", "be") && (!first.Can(tag.Gerund) || first.Has(tag.Noun))
+	case governor.Has(tag.Verb):
+		return takesObject(governor) && !canBeTitle(governor, noun)
+	case governor.Is("as"):
+		return noun.In("job") || noun.Is("child", "result", "hobby", "gift", "present", "souvenir", "example")
+	case governor.Is("what"):
+		return hasOpinion(noun) && noun.Next.Has(tag.Boundary)
+	}
+	return governor.Is("such") || isIndefiniteAfterPreposition(governor, first, noun)
+}
+
+func isIndefiniteAfterPreposition(preposition, first, noun *syntax.Word) bool {
+	verb := preposition.Previous
+	switch {
+	case noun.Is("time", "company") && noun.Previous.In("opinion") && preposition.Is("in"), // "in good time"
+		noun.Next.Is("to") && preposition.Is("from"):
+		return false
+	case preposition.Is("to"):
+		isDestination := verb.In("motion") || verb.IsFormOf("belong", "invite") || verb.Is("been")
+		canBeInfinitive := first.Can(tag.Infinitive) && (first == noun || first.CanBeIn("usual_verb"))
+		return isDestination && !canBeInfinitive && (isPlace(noun) || noun.Is("movie", "game", "team", "group"))
+	}
+	// In other phrases, the noun is as likely to lack its plural or "the".
+	isDescribed := noun.Previous.In("usual_adjective", "origin") || hasOpinion(noun)
+	isOneThing := isPlace(noun) || isDescribed || noun.Is("trip", "tour", "headache", "interview") ||
+		verb.IsFormOf("look", "wait", "ask", "apply", "play", "search")
+	return isOneThing && preposition.Is("in", "at", "with", "for", "on", "from", "into", "near", "about")
+}
+
+// isClassified tells "this film is thriller" from "my favorite animal is dog", which can lack "the" or the plural.
+func isClassified(copula *syntax.Word) bool {
+	if s := findSubject(copula); s != nil && s.head.Has(tag.Noun) {
+		return s.first.Is("this", "that") && s.head.In("experience") || s.isPerson() && copula.Next.In("person")
+	}
+	return copula.Previous.Is("there", "it", "this", "that", "i", "he", "she", "here", "to", "today") || copula.Previous.In("region")
+}

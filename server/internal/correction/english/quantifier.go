@@ -1,0 +1,52 @@
+package english
+
+import (
+	"dilo.app/server/internal/correction/syntax"
+	"dilo.app/server/internal/correction/tag"
+)
+
+// checkDeterminerNumber corrects "this apples", "these book is", "another countries" and "every days".
+func checkDeterminerNumber(determiner *syntax.Word) *syntax.Fix {
+	if !determiner.Has(tag.Determiner) || !determiner.In("other_number") && !determiner.Is("every", "each") {
+		return nil
+	}
+	noun := findPhraseHead(determiner)
+	if noun == nil || !isHead(noun) || noun.SkipBack(func(w *syntax.Word) bool { return w.Has(tag.Adjective) }) != determiner {
+		return nil
+	}
+	switch {
+	case determiner.Is("every", "each"):
+		if getNumber(noun) == tag.Plural && noun.In("countable", "time_noun") && !noun.CanBeIn("usual_verb") {
+			return noun.Replace(noun.Inflect(tag.Singular))
+		}
+	case determiner.Is("these", "those"):
+		if getNumber(noun) == tag.Singular && (noun.Next.Is("is", "was") || noun.In("strictly_uncountable")) {
+			return determiner.Replace(determiner.Lookup("other_number"))
+		}
+	case determiner.Previous.Is("one"), noun.Is("guys", "times", "matters") || noun.Next.Is("that", "ago"): // "I did this months ago"
+	case getNumber(noun) == tag.Plural && noun.In("countable") && (!determiner.Is("that") || noun.Next.Has(tag.Boundary)):
+		return determiner.Replace(determiner.Lookup("other_number"))
+	}
+	return nil
+}
+
+// checkMuchOrMany corrects "too much people" and "how many money".
+func checkMuchOrMany(quantifier *syntax.Word) *syntax.Fix {
+	noun, previous := quantifier.Next, quantifier.Previous
+	if !quantifier.Is("much", "many") || !isHead(noun) || previous.Is("very", "as", "that") {
+		return nil
+	}
+	// "Much" can be an adverb: "I know how much people pay".
+	isAdverb := previous.Is("how", "so") && !noun.Next.In("do", "be") && !noun.Next.Has(tag.Boundary)
+	var expected string
+	if quantifier.Is("much") && getNumber(noun) == tag.Plural && !isAdverb {
+		expected = "many"
+	} else if quantifier.Is("many") && noun.In("uncountable") && !noun.Is("fruit") &&
+		(!noun.Is("time", "work") || previous.In("have", "degree") || previous.IsFormOf("take", "spend")) {
+		expected = "much"
+	}
+	if expected != "" && (previous.Has(tag.Finite) || previous.In("object")) {
+		expected = "a lot of"
+	}
+	return quantifier.Replace(expected)
+}
