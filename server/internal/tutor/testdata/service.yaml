@@ -42,3 +42,7 @@ conversations:
       - { say: puedo probarla }
       - { say: sí }
       - { say: "Sí. ¿Cuánto cuesta?", expect: [20 euros], reject: [dígame, se lo miro] }
+  - name: does not treat a question about her life as a question about stock
+    mission: shop.new_clothes
+    turns:
+      - { say: have you ever been to japan, expect: [not yet], reject: [we have that] }

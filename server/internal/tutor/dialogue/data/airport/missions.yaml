@@ -54,6 +54,7 @@ missions:
         when:
           - if: new=destination
           - match: (fly+/flight/travel+/going/go/home/back) to (<name>/<city>), ^ to <name> $, visit+ ... in (<name>/<city>) | (vuelo/viajo/voy/vamos/volamos) a (<name>/<city>), ^ a <name> $
+            unless: you [ever] been | -
         replies:
           - { match: to <name> | a <name>, if: no new=destination, say: "Yes, that flight is on time. | Sí, ese vuelo sale a su hora." }
       - id: seat

@@ -30,3 +30,13 @@ answers:
     say: I speak English and Spanish. I learned a lot at work. | Hablo español e inglés. He aprendido mucho en el trabajo.
   - match: <askTired> | <askTired>
     say: A little, but the day goes fast. Thanks for asking. | Un poco, pero el día pasa rápido. Gracias por preguntar.
+  - match: <askCommute> | <askCommute>
+    say: I have no car. I come to work by train. | No tengo coche. Vengo a trabajar en tren.
+  - match: <askBoss> | <askBoss>
+    say: We're a good team here. | Aquí somos un buen equipo.
+  - match: <askOwnBreakfast> | <askOwnBreakfast>
+    say: I always have toast and coffee before work. | Siempre tomo una tostada y un café antes de trabajar.
+  - match: <askSkill> | <askSkill>
+    say: A little, but not very well. | Un poco, pero no muy bien.
+  - match: <askSmoking> | <askSmoking>
+    say: No, I don't smoke. | No, no fumo.

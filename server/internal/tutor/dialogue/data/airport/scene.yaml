@@ -12,7 +12,7 @@ slots:
   - name: destination
     list: city
     cue: to/for [the] <city>, destination is <city>, <city> flight | a/para/hacia/hasta <city>, destino [es] <city>, perdí/perdido el/mi [vuelo] de <city>
-    except: (via/through/stop in/stopover in/layover in/change in/connection in) <city> | (escala en/conexión en/transbordo en/vía/pasando por) <city>
+    except: (been to/via/through/stop in/stopover in/layover in/change in/connection in) <city> | (escala en/conexión en/transbordo en/vía/pasando por) <city>
   - name: origin
     list: city
     cue: from [the] <city> | de/desde <city>

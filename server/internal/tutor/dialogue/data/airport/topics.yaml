@@ -9,6 +9,13 @@ topics:
         hint: I'm on vacation. | Viajo de vacaciones.
         answeredBy: vacation, holiday, business trip, for work, meeting, interview, presentation, client, wedding, funeral, conference, honeymoon, visit+/see my, going/back home, i live here | vacaciones, negocios, por/de trabajo, reunión, entrevista, cliente, boda, funeral, congreso, luna de miel, visitar/ver a, a casa, vivo aquí
         replies:
+          - { match: "home, i live | a casa, vivo", say: There's nothing like going home. | No hay nada como volver a casa., topic: airport_flying }
+          - { match: "moving, to live | me mudo, mudarme, a vivir", say: What a big change! Good luck. | ¡Qué gran cambio! Mucha suerte., topic: airport_flying }
+          - { match: "interview, exam | entrevista, examen", say: Then I wish you good luck! | ¡Pues le deseo mucha suerte! }
+          - { match: "concert, festival, match | concierto, festival, partido", say: I hope you enjoy it! | ¡Que lo disfrute! }
+          - match: vacation, holiday, pleasure | vacaciones, placer
+            if: no mission=check_in
+            say: I hope the rest of your vacation goes better. | Espero que el resto de sus vacaciones vaya mejor.
           - { match: "both | los/las dos, ambos, ambas", say: That's the best way to travel. | Es la mejor forma de viajar. }
           - { match: "<relative>, wedding | <relative>, boda", say: Seeing the people you love is the best reason to fly. | Ver a los suyos es el mejor motivo para volar. }
           - { match: "work, business, conference, meeting | trabajo, negocios, congreso, reunión", say: I hope work leaves you some free time. | Espero que el trabajo le deje algo de tiempo libre. }

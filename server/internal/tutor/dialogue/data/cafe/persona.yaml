@@ -30,3 +30,14 @@ answers:
     say: I speak English and Spanish. I learned a lot at work. | Hablo español e inglés. He aprendido mucho en el trabajo.
   - match: <askTired> | <askTired>
     say: A little, but the day goes fast. Thanks for asking. | Un poco, pero el día pasa rápido. Gracias por preguntar.
+  - match: <askCommute> | <askCommute>
+    say: I don't need a car. I live upstairs! | No necesito coche. ¡Vivo arriba!
+  - match: <askBoss> | <askBoss>
+    say: I'm my own boss. | Soy mi propia jefa.
+  - match: <askOwnBreakfast> | <askOwnBreakfast>
+    say: I always have toast and coffee before work. | Siempre tomo una tostada y un café antes de trabajar.
+  - match: <askSkill> | <askSkill>
+    unless: cook | cocinar+
+    say: A little, but not very well. | Un poco, pero no muy bien.
+  - match: <askSmoking> | <askSmoking>
+    say: No, I don't smoke. | No, no fumo.

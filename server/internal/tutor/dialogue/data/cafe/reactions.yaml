@@ -123,6 +123,7 @@ reactions:
     unless: fruit, salad, light | fruta, ensalada, ligero
     say: I understand. We have fruit, if you'd like something light. | Lo entiendo. Tenemos fruta, si le apetece algo ligero.
   - match: nice/lovely/beautiful/cozy/cute/great place/cafe, love/like this/your place/cafe, place/cafe is [<very>] nice/lovely/beautiful/cozy | sitio/lugar/cafetería/local [es] [<very>] bonito/bonita/acogedor/acogedora/agradable, me gusta/encanta este/esta/su sitio/lugar/cafetería, bonito/bonita sitio/lugar/cafetería
+    unless: there is, my, near, in <name> | hay, mi, cerca, en <name>
     say: Thank you! We've put a lot of love into this place. | ¡Gracias! Le hemos puesto mucho cariño a este sitio.
   - match: <iAm> [<very>] hungry/starving | tengo/tenemos [<very>] hambre, muero/muerto/muerta de hambre
     if: no new=food, no mission=lunch_for_three, no smallTalk

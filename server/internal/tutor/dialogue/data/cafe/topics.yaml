@@ -11,7 +11,10 @@ topics:
         self: I live just above the café. | Yo vivo justo encima de la cafetería.
         answeredBy: i/we live, tourist, on vacation/holiday, visiting, passing through, just moved, i work near/next/across | vivo, vivimos, turista, de vacaciones/visita/paso, mudado, trabajo (cerca/aquí a el lado)
         replies:
-          - match: tourist, vacation, holiday, visit+, passing, trip, traveling | turista, vacaciones, visita, visitando, de paso/viaje
+          - match: office, work+, study, university | oficina, trabajo, estudio, universidad
+            unless: trip, for work | viaje, por trabajo
+            say: Then we're on your way! | ¡Entonces le pillamos de camino!
+          - match: tourist, vacation, holiday, visit+, passing, trip, traveling, here for, hotel | turista, vacaciones, visita, visitando, de paso/viaje, hotel, unos días
             say: Then I hope you enjoy your stay! | ¡Pues que disfrute de la visita!
             then:
               ask: What do you want to see in the city? | ¿Qué quiere ver en la ciudad?
@@ -30,6 +33,13 @@ topics:
           B: Do you have a favorite café where you live? | ¿Tiene una cafetería favorita donde vive?
           C: Have any independent cafés survived the big chains where you live? | ¿Donde vive ha sobrevivido alguna cafetería de barrio a las grandes cadenas?
         hint: Yes, there is a small one on the corner. | Sí, hay una pequeña en la esquina.
+        replies:
+          - match: closed, shut, used to | cerró, cerrado, cerraron, había
+            say: What a shame. Small cafés need their neighbors. | Qué pena. Las cafeterías pequeñas necesitan a sus vecinos.
+          - match: this one, yours, this place | esta $, la suya, este sitio
+            say: That's the best thing I've heard today! | ¡Es lo mejor que he oído hoy!
+          - match: <criticism>, expensive, not [very/as/so] good | <criticism>, caro, cara, no es [muy/tan] bueno/buena
+            say: Then you'd better come here. | Entonces mejor venga aquí.
         ifYes: Then I have competition! | ¡Entonces tengo competencia!
         ifNo: Well, you always have this one. | Bueno, siempre le queda esta.
   - id: cafe_mornings
@@ -42,6 +52,11 @@ topics:
         hint: Yes, I get up at seven. | Sí, me levanto a las siete.
         self: I'm used to it by now. I'm in bed by ten. | Yo ya estoy acostumbrada. Me acuesto a las diez.
         answeredBy: i get/wake/got/woke up | me levanto/despierto/levanté, madrugo
+        replies:
+          - match: have to, no choice, baby, kids, children | no me queda otra, por obligación, qué remedio, bebé, niños, hijos
+            say: Then you've earned your coffee. | Entonces se ha ganado el café.
+          - match: alarm, night owl, hate, terrible, awful, late | alarma, despertador, fatal, odio, me cuesta, tarde
+            say: Luckily, we serve breakfast late too. | Por suerte, también damos desayunos tarde.
         ifYes: Then come for the first bread of the day. | Pues venga a probar el primer pan del día.
         ifNo: Luckily, we serve breakfast late too. | Por suerte, también damos desayunos tarde.
       - ask:

@@ -28,6 +28,7 @@ reactions:
   - match: phone ... dead/died/battery, no battery/internet/signal, phone ... not work+ | móvil/celular/teléfono ... batería/murió/apagó, (sin/no tengo/no tiene) batería/internet/datos
     say: Phones always die at the worst moment. Luckily, you have me. | Los móviles siempre fallan en el peor momento. Por suerte, me tiene a mí.
   - match: bad/terrible/no/awful sense of direction, bad with maps/directions, always get lost | me oriento [muy] mal/fatal, siempre me pierdo, sentido de la orientación
+    if: no smallTalk
     say: Don't worry, this route is very easy. | No se preocupe, este camino es muy fácil.
     stay: true
   - match: (feel/am) [<very>/such an/an] stupid/silly/idiot, how stupid/silly/embarrassing | qué tonto/tonta/vergüenza/despiste, soy [un/una] tonto/tonta/desastre
@@ -98,7 +99,7 @@ reactions:
     unless: <ticket> | <ticket>
     say: Don't worry, you can also pay by card. | No se preocupe, también se puede pagar con tarjeta.
   - match: lost/left/forgot my bag/wallet/phone/backpack/suitcase | perdí/perdido/dejé/olvidé mi/la/el bolso/cartera/móvil/celular/mochila/maleta
-    say: Oh no! Ask at the lost property office, in the station. | ¡Vaya! Pregunte en objetos perdidos, en la estación.
+    say: Ask at the lost property office, in the station. | Pregunte en objetos perdidos, en la estación.
   - if: new=payment, mission=train_ticket
     say: Thank you, that's paid {payment}. | Gracias, queda pagado {payment}.
   - if: new=payment

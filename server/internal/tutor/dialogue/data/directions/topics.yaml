@@ -9,6 +9,9 @@ topics:
         hint: Yes, it's my first time. | Sí, es mi primera vez.
         self: I was born here. | Yo nací aquí.
         answeredBy: first time/day/visit, i live here, new here, just moved/arrived, last day | primera vez, primer/último día, vivo aquí, soy nuevo/nueva, acabo de llegar/mudarme
+        replies:
+          - match: second/third/many/several time, was/been here, came here, ago | segunda/tercera/varias/muchas vez, varias/muchas veces, estuve, vine, he estado/venido
+            say: I'm glad you came back. | Me alegro de que haya vuelto.
         ifYes: Then you have a lot to discover. | Entonces le queda mucho por descubrir.
         ifNo: So you already know it a little. | Así que ya la conoce un poco.
       - ask:
@@ -18,6 +21,8 @@ topics:
         hint: I like the old streets. | Me gustan las calles antiguas.
         self: I love the river at sunset. | A mí me encanta el río al atardecer.
         replies:
+          - { match: "not seen, just arrived, nothing yet | no he visto, acabo de llegar, nada todavía", say: Then start with the old town. | Entonces empiece por el casco antiguo. }
+          - { match: "atmosphere, nightlife, night, lively | ambiente, noche, vida", say: There's always life in these streets. | En estas calles siempre hay vida. }
           - { match: "food, tapas, restaurant, market | comida, tapas, restaurante, mercado", say: We do eat well here. | Es verdad que aquí se come bien. }
           - { match: "people, friendly | gente, personas, amable", say: That's lovely to hear. We like having visitors. | Da gusto oírlo. Nos gusta recibir visitas. }
           - { match: "old, street, building, architecture, cathedral, museum, history | antiguo, calle, edificio, arquitectura, catedral, museo, historia", say: There's history on every corner here. | Aquí hay historia en cada esquina. }

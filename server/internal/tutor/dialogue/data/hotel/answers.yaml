@@ -4,7 +4,7 @@ classes:
   bags: bag, luggage, suitcase, baggage, backpack | maleta, equipaje, valija, mochila
   whatTime: what time, when, hours, time, open, close, start, end, finish | qué hora, cuándo, horario, abre, cierra, empieza, termina
   howLong: how long/far, how much time, far, near, close | cuánto [tiempo] [se] tarda/toma/demora, cuánto tiempo, lejos, cerca, distancia
-  advice: recommend, recommendation, suggest, good, best, nice | recomendar+, recomendarme, recomendación, sugerir+, buen, bueno, mejor
+  advice: recommend, recommendation, suggest, good, best, nice, decent, favorite | favorito, recomendar+, recomendarme, recomendación, sugerir+, buen, bueno, mejor
   askTaxi: >-
     (<want>/call/book/order/get/arrange/have/take/find/organize) ... taxi/cab/uber, taxi/cab would be, ^ [a/one] taxi/cab, <want> a ride/car to
     | (<want>/llamar+/pedir+/reservar+/conseguir+/llamarme/pedirme/pídame/pedirnos/llamarnos/coger/tomar/buscarme/vendría bien/mejor) ... taxi/uber, ^ [un] taxi

@@ -80,6 +80,7 @@ answers:
   - match: museum/cathedral & open/close/hours | museo/catedral & abre/abierto/abierta/cierra/horario
     say: It's open every day, from ten until eight. | Abre todos los días, de diez a ocho.
   - match: wine, beer, snack | vino tinto/blanco, de vino, cerveza
+    unless: you like/drink | gusta
     if: no smallTalk, no step=charge
     say: Our bar can serve you that, and there's a supermarket on this street. | Se lo pueden servir en nuestro bar, y en esta calle hay un supermercado.
   - match: (leave/return/give back/do with) ... key | (dejo/dejar/devuelvo/devolver/hago con) ... llave

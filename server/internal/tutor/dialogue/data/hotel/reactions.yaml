@@ -55,7 +55,7 @@ reactions:
     say: Wonderful, I'll look up your reservation. | Estupendo, busco su reserva.
     set: booked
   - match: long/tiring/terrible trip/flight/journey/day/drive, <iAm> [<very>] tired/exhausted, jet lag | viaje/vuelo/día [muy/fue muy] largo, largo viaje, <iAm> [<very>] cansado/cansada/agotado/agotada
-    if: mission=check_in
+    if: mission=check_in, no smallTalk
     say: You must need a rest. You'll be in your room in a minute. | Necesitará descansar. En un minuto estará en su habitación.
   - match: (are/am/arrived/came) [<very>] early | llego/llegamos/llegado [<very>] (pronto/temprano/antes de)
     if: mission=check_in, no smallTalk
@@ -107,7 +107,7 @@ reactions:
 
   # Problems
   - match: <coldWater> | <coldWater>
-    if: no step=stayOpinion
+    if: no step=stayOpinion, no smallTalk
     unless: (<want>/bring/have) [<a>/some] [bottle of] cold water | (<want>/botella de/vaso de) agua fría
     say:
       A: No hot water? I'm very sorry. I will call the technician. | ¿Sin agua caliente? Lo siento mucho. Llamo al técnico.
@@ -160,7 +160,7 @@ reactions:
   - match: <lacking> <supply> | <lacking> <supply>
     say: I'm sorry. We'll bring you {supply} right away. | Perdone. Ahora mismo le subimos {supply}.
   - match: more/extra/clean/fresh/some/new/need towels, ^ towels | más/unas/necesito/quiero toallas, toallas limpias, ^ toallas
-    if: supply<2
+    if: supply<2, no smallTalk
     unless: a/one/an/another [<word>] towel | una/otra toalla
     say: Of course, we'll bring up some clean towels. | Claro, le subimos toallas limpias.
     set: no supply
@@ -250,6 +250,7 @@ reactions:
     if: no smallTalk
     say: What a lovely reason to come! | ¡Qué buen motivo para venir!
   - match: <praise> | <praise>
+    unless: <want>, in my, important | <want>, en mi, importante
     say: Thank you! I'll tell the whole team. | ¡Gracias! Se lo diré a todo el equipo.
   - match: here is/are my/the [room] key | aquí tiene/está/están la/mi llave
     if: goal=leave

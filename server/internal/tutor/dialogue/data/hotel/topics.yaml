@@ -12,6 +12,8 @@ topics:
           - { match: "both | los/las dos, ambos, ambas", say: That's the best way to travel. | Es la mejor forma de viajar. }
           - { match: "work, business, conference, meeting | trabajo, negocios, congreso, reunión", say: I hope work leaves you some free time. | Espero que el trabajo le deje algo de tiempo libre. }
           - { match: "vacation, holiday, pleasure, tourism, tourist, fun | vacaciones, placer, turismo, turista", say: You chose a lovely time of year for a vacation. | Ha elegido una época preciosa para unas vacaciones. }
+          - { match: "interview, exam, marathon, race, competition | entrevista, examen, maratón, carrera, competición", say: Then I wish you good luck! | ¡Pues le deseo mucha suerte! }
+          - { match: "concert, festival, match | concierto, festival, partido, feria", say: I hope you enjoy it! | ¡Que lo disfrute! }
           - { match: "<relative>, wedding | <relative>, boda", say: It's lovely to spend time with the people you love. | Qué bonito es pasar tiempo con los suyos. }
       - ask:
           A: What do you like to see in a new city? | ¿Qué le gusta ver en una ciudad nueva?
@@ -20,8 +22,10 @@ topics:
         self: I always start with the market. | Yo siempre empiezo por el mercado.
         replies:
           - { match: "museum, art, gallery | museo, arte", say: Our art museum is small but wonderful. | Nuestro museo de arte es pequeño pero maravilloso. }
-          - { match: "food, restaurant, eat, market, bar, cafe | comida, restaurante, comer, mercado, bar", say: Food tells you a lot about a place. | La comida dice mucho de un lugar. }
+          - { match: "food, restaurant, eat, market, bar, cafe, coffee | comida, restaurante, comer, mercado, bar, café, cafetería", say: Food tells you a lot about a place. | La comida dice mucho de un lugar. }
           - { match: "old, history, church, cathedral, building, architecture, monument, castle | antiguo, historia, iglesia, catedral, edificio, arquitectura, monumento, castillo", say: Then our old town is perfect for you. | Entonces nuestro casco antiguo es perfecto para usted. }
+          - { match: "walk+, wander+, street, get lost | pasear, caminar, calle, perderme", say: Walking is the best way to know a city. | Caminar es la mejor forma de conocer una ciudad. }
+          - { match: "shop, shopping, store, bookshop, bookstore | tienda, compras, librería", say: You'll find plenty around the main square. | Encontrará muchas por la plaza Mayor. }
           - { match: "beach, park, nature, sea | playa, parque, naturaleza, mar", say: There's nothing like fresh air. | No hay nada como el aire libre. }
         otherwise: I always start with the market. | Yo siempre empiezo por el mercado.
       - ask: Have you tried the local food? | ¿Ha probado la comida de aquí?

@@ -8,6 +8,11 @@ topics:
           BC: Do you enjoy shopping? | ¿Disfruta yendo de compras?
         hint: Yes, but only when I have time. | Sí, pero solo cuando tengo tiempo.
         self: I love it, but not on my day off. | Me encanta, pero no en mi día libre.
+        replies:
+          - match: only [for] <item>/clothes, especially <item>/clothes | solo [los/las/para] <item>/ropa, sobre todo <item>/ropa
+            say: Everyone has a weakness! | ¡Todos tenemos una debilidad!
+          - match: my <relative> [<adverb>] buys/does | mi <relative> [me] compra, [me] la compra mi
+            say: That saves you a lot of time. | Así se ahorra mucho tiempo.
         ifYes: Then you're my favorite kind of customer. | Entonces es de mis clientes favoritos.
         ifNo: I understand. It isn't for everyone. | Lo entiendo. No es para todo el mundo.
         otherwise: For me it depends on the day. | Para mí depende del día.

@@ -41,3 +41,27 @@ classes:
   askTravel: >-
     do you travel/fly, you like (to travel/traveling/travelling/flying), you go on vacation/holiday
     | viaja/vuela [usted] (mucho/a menudo/gratis), le/te gusta viajar/volar, va [usted] de vacaciones
+  askCommute: >-
+    you have a car $, you (get/come/go/drive/walk/take the <word>) to work
+    | tiene [usted] coche $, viene/va [usted] [en <word>/andando] (a el trabajo/a trabajar)
+  askBoss: you like your boss/colleague/manager, is your boss/manager nice/good/strict | le cae bien su jefe/jefa, se lleva bien con su
+  askOwnBreakfast: did you have/eat [for] breakfast, you [usually] eat for breakfast | ha desayunado [usted] $, qué desayuna usted, usted qué desayuna
+  askSkill: can you swim/cook/dance/sing/ski/play | sabe [usted] nadar/cocinar/bailar/cantar/esquiar/tocar, usted cocina $
+  askSmoking: do you smoke | usted fuma, fuma usted
+
+# These have the same answer in every role.
+answers:
+  - match: >-
+      have you [ever] (been to/been there/been in/visited/tried), do you know <country>
+      | [usted] ha estado [usted] [alguna vez] en/allí, ha visitado/probado [usted] [alguna vez], conoce [usted] (<country>/mi país/mi ciudad)
+    if: &task scene=cafe/hotel/shop/airport/directions, no smallTalk
+    say: Not yet, but I'd like to. | Todavía no, pero me gustaría.
+  - match: have you ever lost/missed/forgotten/had, ever happen+ to you | le ha pasado [a usted] alguna vez, alguna vez ha perdido, a usted [no] le [ha] pasa/pasado
+    if: *task
+    say: Yes, more than once! | ¡Sí, más de una vez!
+  - match: is the pay/salary good, you earn, you well paid, they pay you | gana [usted] mucho/bien, cuánto gana, le pagan bien
+    if: &service scene=cafe/hotel/shop/airport/directions
+    say: I earn enough to live on. | Gano lo justo para vivir.
+  - match: did you study, did you go to university/college | qué estudió [usted], fue [usted] a la universidad
+    if: *service
+    say: I studied tourism and languages. | Estudié turismo e idiomas.
