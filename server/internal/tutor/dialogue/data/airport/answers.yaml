@@ -35,7 +35,7 @@ answers:
     if: no mission=lost_luggage, no smallTalk
     unless: was, first flight | llegó, primer vuelo
     say: For now, the flight is on time. | De momento, el vuelo sale a su hora.
-  - { match: &direct "direct, nonstop, layover, stopover, stop, change planes, connection | directo, escala, cambiar de avión, conexión", if: mission=missed_connection, say: "Tonight's flight stops in Paris for two hours. Tomorrow's is direct. | El de esta noche hace dos horas de escala en París. El de mañana es directo." }
+  - { match: &direct "direct, nonstop, [how long is the] layover/stopover/stop, change planes, connection | directo, [cuánto [tiempo] dura la] escala, cambiar de avión, conexión", if: mission=missed_connection, say: "Tonight's flight stops in Paris for two hours. Tomorrow's is direct. | El de esta noche hace dos horas de escala en París. El de mañana es directo." }
   - { match: *direct, if: mission=check_in, say: It's a direct flight. | Es un vuelo directo. }
   - match: certificate, a delay certificate, proof, written confirmation, in writing, (letter/document/paper/something) for my boss/employer/insurance/company/work | justificante, certificado, por escrito, (papel/documento/algo) para mi/el/la jefe/seguro/empresa/trabajo
     if: no mission=check_in
@@ -67,7 +67,7 @@ answers:
   - match: seat | asiento, plaza
     if: no mission=lost_luggage
     say: I have both window and aisle seats free. | Tengo asientos libres de ventanilla y de pasillo.
-  - match: (food/meal/lunch/dinner/breakfast/eat/drink/snack) & (flight/plane/board/served/serve/included) | (comida/comer/cenar/cena/desayuno/almuerzo/bebida) & (vuelo/avión/bordo/sirven/dan/incluida)
+  - match: (food/meal/lunch/dinner/breakfast/eat/drink/snack) & (flight/plane/board/served/serve/included) | (comida/comer/cenar/cena/desayuno/almuerzo/bebida) & (vuelo/avión/bordo/sirven/incluida)
     say: There's a free meal on board, with a drink. | A bordo se sirve una comida gratis, con bebida.
   - match: (vegetarian/vegan/gluten free/halal/kosher/special) [meal/food/option] | [comida/menú/opción] (vegetariano/vegetariana/vegano/vegana/sin gluten/especial)
     say: Yes, I'll request that meal for you. | Sí, le solicito ese menú.
@@ -127,13 +127,13 @@ answers:
     say: That goes as special luggage, at desk number one. | Eso va como equipaje especial, en el mostrador uno.
   - match: stroller, pushchair, car seat | carrito de bebé, cochecito, carriola
     say: It travels for free, and you can keep it until the gate. | Viaja gratis, y puede llevarlo hasta la puerta.
-  - match: my dog/cat/pet, take/bring/allow ... dog/cat/pet, pets allowed | mi perro/gato/mascota, llevar/admiten/permiten ... perro/gato/mascota
+  - match: my dog/cat/pet, (<howMuch>/pay) & dog/cat/pet, take/bring/allow ... dog/cat/pet, pets allowed | (<howMuch>/pagar) & perro/gato/mascota, mi perro/gato/mascota, llevar/admiten/permiten ... perro/gato/mascota
     if: mission=check_in, no smallTalk
-    say: Pets under eight kilos can travel in the cabin, in a carrier. | Las mascotas de menos de ocho kilos pueden ir en cabina, en un transportín.
+    say: Pets under eight kilos can travel in the cabin, for fifty euros. | Las mascotas de menos de ocho kilos pueden ir en cabina, por cincuenta euros.
   - match: fragile | frágil
     if: mission=check_in
     say: I'll put a fragile label on it. | Le pongo una etiqueta de frágil.
-  - match: <bag>, my things | <bag>, mis cosas
+  - match: "[my] <bag> [go+] [direct/directly/straight], my things | [mi] <bag> [va] [directa/directo/directamente], mis cosas"
     if: mission=missed_connection
     say: Your luggage is safe with us. It will go on your new flight automatically. | Su equipaje lo tenemos nosotros. Irá automáticamente en su nuevo vuelo.
   - match: (pick up/collect/get/go/through) & <bag> | (recoger+/va/llega) & <bag>

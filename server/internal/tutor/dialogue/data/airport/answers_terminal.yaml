@@ -79,7 +79,7 @@ answers:
   - match: where ... use/spend, how ... use | dónde/cómo ... usar/usarlo/uso
     if: mission=missed_connection
     say: Just show the voucher in any restaurant upstairs. | Solo tiene que enseñar el vale en cualquier restaurante de arriba.
-  - match: food, meal, lunch | comida, almuerzo, menú
+  - match: food, meal, lunch | comida, almuerzo, menú, dan [algo] de comer/cenar
     if: mission=check_in, no smallTalk
     say: There's a free meal on board, and a menu for children. | A bordo hay una comida gratis, y menú para niños.
   - match: check in again, security again | facturar otra vez, volver a facturar/pasar, (control/check in) (otra vez/de nuevo)

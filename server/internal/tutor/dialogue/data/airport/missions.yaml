@@ -14,7 +14,7 @@ classes:
     | próximo/siguiente/otro/nuevo vuelo/avión/billete/boleto, cambiar/cambiarme [el/mi/de] vuelo/billete/boleto, (<want>/<haveYou>) [<a>/más] vuelo, (<want>/tengo que/debo) llegar/ir/volar/estar/viajar, opciones, qué puedo/podemos/puede hacer, qué hago, el próximo/siguiente $, reubicarme, recolocarme, cómo llego/voy a <city>, cuándo puedo volar/salir/viajar, (meterme/ponerme/meta/ponga) en
   askCare: >-
     hotel, voucher, accommodation, meal, food, dinner, something to eat, where ... sleep/stay, place/somewhere to sleep/stay, put me/us up, a room, a bed
-    | hotel, un vale, vale de/para, cupón, bono, alojamiento, comida, cena, algo de/para comer, dónde ... dormir/duermo/quedo, lugar/sitio para/donde dormir, una habitación, alojarme, pasar/paso la noche
+    | hotel, un vale, vale de/para, cupón, bono, alojamiento, comida, cena, algo de/para comer/cenar, dónde ... dormir/duermo/quedo, lugar/sitio para/donde dormir, una habitación, alojarme, pasar/paso la noche
   hungry: hungry, starving, not eaten | hambre, no he comido
   bagMissing: >-
     <bag> ... (lost/missing/disappeared/gone), <bag> [<word>] [<word>] not/never/no [<word>] (arrive+/come+/here/there/appear+/show+/on/turn+/in), lost/lose/missing [my/the/our/a/one] <bag>, not/no find/see/get/receive [my/the/our] <bag>, where is/are my/our <bag>, looking/waiting for my <bag>, no sign of, (have no/not have my/there is no) <bag>, (took/taken/stole) my <bag>, only one ... <bag> [has] arrived/came/come

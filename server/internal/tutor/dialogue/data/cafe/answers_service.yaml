@@ -60,6 +60,9 @@ answers:
     say: This is my café, and I do a bit of everything. | La cafetería es mía, y hago un poco de todo.
   - match: (always/usually/so/this/it/you/get) busy/crowded/quiet/full/empty, busy day/morning/today, many customers/people | mucha/tanta gente, (siempre/tan/está) lleno/tranquilo/vacío, muchos clientes, mucho trabajo
     say: Mornings are busy, but the afternoons are quiet. | Por la mañana hay mucha gente, pero las tardes son tranquilas.
+  - match: alone, by yourself, on your own, how many people work, any help | trabaja/está [usted] [siempre] sola, cuántos/cuántas [personas] trabajan
+    unless: i, my | yo, estoy, mi
+    say: My husband helps me in the kitchen. | Mi marido me ayuda en la cocina.
   - match: hiring, job here | buscan personal/camareros, contratando
     say: Not right now, but you can leave your résumé. | Ahora mismo no, pero puede dejar su currículum.
   - match: (<whereIs>/<haveYou>/<want>/far/near/nearest) & <neighborhood> | (<whereIs>/<haveYou>/<want>/lejos/cerca) & <neighborhood>

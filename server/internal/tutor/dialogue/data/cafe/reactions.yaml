@@ -51,6 +51,10 @@ reactions:
   - match: (and/also/with/^) [<a>/<number>] [more/extra] <tableware>, (not have/there is no/missing) [<a>] <tableware> | (y/también/con/^/falta/faltan/no tengo/no hay) [<a>/<number>/otro/otra] <tableware>
     if: no smallTalk, turn=statement/request
     say: I'll bring that right away. | Ahora mismo se lo traigo.
+  - match: (without/no/hold the) <topping>/garlic/sauce/salt/olives/pickles | sin <topping>/ajo/salsa/sal/aceitunas/pepinillos
+    if: food, no new=food/topping, no smallTalk
+    say: I'll tell the kitchen. | Se lo digo a la cocina.
+    stay: true
   - match: (a little/a bit of/some) honey/lemon/sugar/cinnamon | (un poco de/un poquito de/algo de) miel/limón/azúcar/canela
     if: no smallTalk, no new=extra/sugar/drink
     say: Of course, I'll bring you some. | Claro, ahora le traigo un poco.

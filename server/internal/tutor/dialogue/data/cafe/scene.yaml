@@ -25,7 +25,7 @@ slots:
   - name: size
     of: drink
     echo: "{size} | {size}"
-    except: "something/anything <size> $, <size> breakfast/lunch/day/meeting/problem/table/group/family/portion/piece/slice/snack, portion is/are [<very>] <size> | algo/trozo/billete/ración/raciones/mesa/problema/ciudad [es/son] [<very>/más] <size>"
+    except: "something/anything <size> $, <size> breakfast/lunch/day/meeting/problem/table/group/family/portion/piece/slice/snack/<food>, portion is/are [<very>] <size> | algo/trozo/billete/ración/raciones/mesa/problema/ciudad/<food> [es/son] [<very>/más] <size>"
   - { name: milk, of: drink, echo: "{milk} | {milk}" }
   - { name: sugar, of: drink, echo: "{sugar} | {sugar}" }
   - { name: caffeine, of: drink, for: brewed }

@@ -113,7 +113,7 @@ answers:
   - match: food, eat, dining car, snack, (cafe/coffee/restaurant/bar) & (train/board) | comida, comer, (cafetería/café/restaurante/bar) & (tren/bordo)
     if: mission=train_ticket, no smallTalk
     say: There's a café in car four, and you can bring your own food. | Hay cafetería en el vagón cuatro, y puede llevar su propia comida.
-  - match: wifi, wi fi, internet, outlet, socket, charge my, air conditioning, toilet, bathroom, restroom | wifi, internet, enchufe, cargar, aire acondicionado, baño, aseo
+  - match: wifi, wi fi, internet, outlet, socket, plug, charge my, air conditioning, toilet, bathroom, restroom | wifi, internet, enchufe, cargar, aire acondicionado, baño, aseo
     if: mission=train_ticket
     say: The train has wifi, outlets, air conditioning and restrooms. | El tren tiene wifi, enchufes, aire acondicionado y aseos.
   - match: wifi, wi fi, internet | wifi, internet

@@ -188,7 +188,7 @@ missions:
           A: Yes, I am lost. | Sí, me he perdido.
           BC: I think I took the wrong bus. | Creo que me he equivocado de autobús.
         when:
-          - match: <lost>, (wanted/thought/<askWay>/<want>/pass+/supposed/trying/heading/going) ... <place>, is [this] [not] the <place>, not go/going to ... <place> | <lost>, (pensaba/pensé/creía/<askWay>/<want>/tengo que/iba/voy/pasado) ... <place>, no es el/la <place>, no va/pasa ... <place>
+          - match: <lost>, (wanted/thought/<askWay>/<want>/pass+/supposed/trying/heading/going) ... <place>, is [this] [not] the <place>, is not/no <place>, not go/going to ... <place> | <lost>, (pensaba/pensé/creía/<askWay>/<want>/tengo que/iba/voy/pasado) ... <place>, no es [el/la] <place>, no va/pasa ... <place>
           - { if: step=lost, match: "<place>, wrong, thought, told me, not want+ | <place>, pensaba, creía, me dijo/dijeron, no quería" }
         say:
           A: Don't worry. This is bus nine, and we are in the north of the city. | No se preocupe. Este es el autobús nueve y estamos en el norte de la ciudad.

@@ -8,6 +8,9 @@ fallbackAnswers:
   - match: <haveYou> | <haveYou>
     if: no smallTalk
     say: I'm not sure we have that, but I'll find out for you. | No sé si tenemos, pero se lo averiguo.
+  - match: <canYou> [please] [double] check/look | <canYou> comprobar/comprobarlo/revisar/revisarlo/mirar/mirarlo
+    if: no smallTalk
+    say: Let me check. | Lo compruebo.
   - match: <canYou> | <canYou>
     if: no smallTalk
     unless: tell, explain, recommend | decir, decirme, explicar, explicarme, recomendar, recomendarme

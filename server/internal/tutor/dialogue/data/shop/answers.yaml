@@ -7,6 +7,7 @@ classes:
     birthday/greeting/little/small card, add/write/include a card/note/message, card to write
     | tarjeta de cumpleaños/felicitación, tarjetita, poner/escribir/añadir una tarjeta/nota, tarjeta para escribir, dedicatoria
   askAlteration: alter, altered, alteration, shorten, shortened, tailor, hem, repair, fix, take it in/up | arreglo, arreglar+, arreglarlo, arreglarla, acortar+, acortarlo, el bajo, reparar
+  suggest: what/how about | qué tal, y si
   askAdvice: recommend, recommendation, advice, suggest, suggestion, idea, most popular, best seller, what should i buy/get/wear, what would you buy/get/choose | qué compraría/elegiría/regalaría, recomendar+, recomendarme, recomendación, sugerir+, aconsejar+, consejo, alguna idea, más vendido/popular
 
 # The rule that names the most words of a question wins.
@@ -88,7 +89,7 @@ answers:
     if: mission=new_clothes, no tried
     say: Right over here. I can show you {item} for {item.price}. | Aquí mismo. Puedo enseñarle {item} por {item.price}.
     set: item={item}
-  - match: (<haveYou>/<whereIs>/show) ... <item> | (<haveYou>/tendrá/tendrán/<whereIs>) ... <item>
+  - match: (<haveYou>/<whereIs>/show/<suggest>) ... <item> | (<haveYou>/tendrá/tendrán/<whereIs>/<suggest>) ... <item>
     if: mission=gift, no sold
     say: That's a good idea for a gift. | Es una buena idea para un regalo.
     set: item={item}

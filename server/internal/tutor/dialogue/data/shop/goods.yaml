@@ -93,7 +93,8 @@ lists:
     - { say: fashion | moda, also: "clothes, accessories | ropa, accesorios", texts: { gift: a silk scarf | un pañuelo de seda } }
     - { say: jewelry | joyas, also: "jewellery | joyería", texts: { gift: a silver bracelet | una pulsera de plata } }
     - { say: art | arte, also: "paint+, draw+ | pintar, dibujar, pintura", texts: { gift: a box of paints | una caja de pinturas } }
-    - { say: games | juegos, also: "game, gaming, toys | jugar, videojuego, juguetes", texts: { gift: a board game | un juego de mesa } }
+    - { say: video games | videojuegos, also: "gaming, playstation | consola, videojuego", texts: { gift: a game controller | un mando de juego } }
+    - { say: games | juegos, also: "game, toys | jugar, juguetes", texts: { gift: a board game | un juego de mesa } }
     - { say: movies | cine, also: "film, cinema, series, tv | película, series, tele", texts: { gift: a movie poster | un cartel de cine } }
     - { say: sweets | dulces, also: "chocolate | chocolate", texts: { gift: a box of chocolates | una caja de bombones } }
     - { say: wine | vino, also: "beer | cerveza", texts: { gift: a set of glasses | un juego de copas } }

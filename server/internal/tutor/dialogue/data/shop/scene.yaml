@@ -144,6 +144,7 @@ steps:
     replies: &giftObjections
       - match: already has/have, has ... already, not like/wear/use/drink/read/need/eat/cook, never wears/uses, hates, has (many/too many/a lot/lots), not her/his style, ^ not <a>, something else/different | ya tiene, tiene muchos/muchas, odia, nunca lleva/usa, otra cosa, algo diferente/distinto, no le gusta/gustan, no usa/lleva/bebe/toma/lee/necesita/come, no es su estilo
         if: no new=item
+        unless: (<suggest>/do you have) ... <item> | (<suggest>/tienen/tendrá) ... <item>
         say: Then let's think again. | Entonces pensemos en otra cosa.
         then: otherGift
     ifYes: &giftSold { say: "I'm sure they'll love it. | Seguro que le encanta.", set: sold }
