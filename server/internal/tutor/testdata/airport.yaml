@@ -59,3 +59,11 @@ conversations:
     turns:
       - { say: i missed my flight }
       - { say: could you give me written confirmation of the delay, expect: [document], reject: [on time] }
+  - name: accepts a bare seat preference at its step
+    mission: airport.check_in
+    language: es
+    turns:
+      - { say: a parís }
+      - { say: aquí tiene }
+      - { say: no llevamos maletas }
+      - { say: juntos por favor, goals: [seat] }

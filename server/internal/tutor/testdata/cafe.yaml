@@ -176,3 +176,18 @@ conversations:
     turns:
       - { say: a table for three }
       - { say: a soup a salad and a burger, reject: [meat, doesn't eat] }
+  - name: takes a decaf as a drink
+    mission: cafe.first_order
+    language: es
+    turns:
+      - { say: póngame un descafeinado, expect: [un descafeinado], goals: [drink] }
+  - name: keeps the tea when the learner says that the cup is not tea
+    mission: cafe.wrong_order
+    turns:
+      - { say: this isn't tea, reject: [take off], goals: [complain] }
+  - name: does not apply the size of a food to the drink
+    mission: cafe.wrong_order
+    language: es
+    turns:
+      - { say: pedí un té }
+      - { say: una galleta pequeña, expect: [galleta], reject: [té pequeño] }

@@ -1,5 +1,5 @@
 classes:
-  askGate: gate, where ... board+, where do/should/must i go | puerta, dónde ... embarcar+/embarque/abordar, dónde/adónde (voy/tengo que ir/debo ir)
+  askGate: gate, where ... board+, where do/should/must i go | puerta, dónde ... embarcar+/embarque/abordar, dónde/adónde (voy/salgo/tengo que ir/debo ir)
   missed: >-
     miss+/lost/lose [my/the/our] [<word>] flight/connection/plane/transfer, left without me/us, gate was [already] closed, missed it, not catch/make/get my/the flight/connection/plane, flight/plane/connection [to <city>] [has/is] [already] left/gone
     | perder+ [mi/el/la/nuestro/nuestra] [segundo] vuelo/conexión/avión/enlace, no [he] llegué/llegado/alcancé, vuelo/avión [a <city>/de <city>/para <city>] [ya] [se] [ha] fue/salió/ido/salido/despegó/despegado ($/sin), puerta [ya] estaba cerrada, se me fue
@@ -21,8 +21,8 @@ classes:
     | <bag> ... (perdida/perdido/perdió/desaparecido/extraviada/extraviado), <bag> [todavía/aún] no/nunca [ha/han] (llegar+/salir+/estar+/aparecer+/venir+), (perder+/extraviar+) [mi/la/el/una/nuestra] <bag>, no [puedo/ha/he] (encontrar+/llegar+/aparecer+/salir+/veo/está) mi/la/el <bag>, dónde está/están mi <bag>, falta mi/una/la <bag>, busco mi <bag>, no tengo mi/la <bag>, (llevado/llevó/robado) mi <bag>, solo [me] [ha] llegado/llegó/salido/salió una, [no hay] ni rastro
   feature: backpack, sports/duffel bag, old, new, soft, like this, a photo, handle, sticker, ribbon, wheel, name tag, strap, lock, hard, leather, plastic, samsonite, stripe, my name | mochila, vieja, nueva, blanda, de tela, como esta, una foto, asa, pegatina, calcomanía, cinta <color>, lazo, rueda, etiqueta, candado, rígida, dura, cuero, plástico, samsonite, raya, mi nombre
   askDelivery: >-
-    when, how long, how much time, how many days, deliver, send/bring it/the/my, will i/it get/arrive/come
-    | cuándo, cuánto [tiempo] [va a] tardar/tarda/tardará/tardan, cuánto tiempo, cuántos días, enviar+, enviarla, enviármela, mandar+, mandarla, entregar+, llevarla/llevármela/traerla
+    when, how long/soon, how much time, how many days, deliver, send/bring it/the/my, will i/it get/arrive/come, (will/do/can) i (have/get/receive) it, is it coming, what happens now/next
+    | cuándo, cuánto [tiempo] [va a] tardar/tarda/tardará/tardan, cuánto tiempo, cuántos días, enviar+, enviarla, enviármela, mandar+, mandarla, entregar+, llevarla/llevármela/traerla, la tendré, me la llevan/traen/mandan, cómo la recupero/recibo, ^ [me] llega/llegará hoy/mañana, ^ [y] ahora qué
 
 missions:
   - id: check_in
@@ -155,7 +155,7 @@ missions:
           - match: <askFlight> | <askFlight>
             unless: <missedNext> | <missedNext>
           - if: new=newFlight
-          - { if: step=rebook, match: "flight, plane, fly, <city>, earliest, soonest, alternative | vuelo, avión, volar, <city>, el siguiente/próximo/primero, alternativa, cuanto antes" }
+          - { if: step=rebook, match: "flight, plane, fly, <city>, get+ there/home, earliest, soonest, alternative | vuelo, avión, volar, <city>, llegar, viajar, el siguiente/próximo/primero, alternativa, cuanto antes" }
         set: offered
       - id: voucher
         title: Ask for a meal or a hotel | Pide una comida o un hotel

@@ -39,10 +39,10 @@ lists:
     - { id: aisle, say: an aisle seat | un asiento de pasillo, match: "aisle/isle/corridor [seat] | pasillo" }
     - { id: middle, say: a middle seat | un asiento central, match: "middle seat, in the middle | asiento central, en [el] medio" }
     - { id: legroom, say: a seat with extra legroom | un asiento con más espacio, match: "legroom, leg room, more space, exit row, emergency exit/row | más espacio, espacio para las piernas, salida de emergencia" }
-    - { id: front, say: a seat near the front | un asiento en la parte delantera, match: "the front | delante, adelante, parte delantera" }
-    - { id: back, say: a seat at the back | un asiento al fondo, match: "at/in the back | atrás, a el fondo" }
+    - { id: front, say: a seat near the front | un asiento en la parte delantera, match: "the front | delante, adelante, parte delantera", short: "front, near the door/exit | primeras filas, cerca de la puerta/salida" }
+    - { id: back, say: a seat at the back | un asiento al fondo, match: "at/in the back | atrás, a el fondo", short: "back $, near the toilet/bathroom | detrás, cerca de el baño" }
     - { id: wing, say: a seat by the wing | un asiento junto al ala, match: "wing | el ala" }
-    - { id: together, say: seats together | asientos juntos, match: "sit/seat together, (next to/sit with/beside) my <relative> | sentarnos/asientos/ir juntos/juntas, (a el lado de/junto a/sentarme con) mi <relative>" }
+    - { id: together, say: seats together | asientos juntos, match: "sit/seat together, (next to/sit with/beside) my <relative> | sentarnos/asientos/ir juntos/juntas, (a el lado de/junto a/sentarme con) mi <relative>", short: "together, side by side, with my <relative> | juntos, juntas, con mi <relative>" }
   luggage:
     - { id: cabin, say: hand luggage | equipaje de mano, match: "only/just [have] [a/my/one/this] [small] (backpack/carry on/hand luggage/hand baggage/cabin bag/handbag) | solo/solamente [tengo/llevo] [un/una/mi/esta/el] (mochila/equipaje de mano/maleta de mano/bolso)", short: "carry on, hand luggage, backpack | de mano, mochila" }
     - { id: one, say: one bag | una maleta, match: "a/one/this [<adjective>] bag/suitcase/luggage/baggage | una/un/esta/1 maleta/valija/equipaje", short: "one $, just/only [the/this] one | una/uno $, solo una/esta", tags: [checked] }
@@ -115,6 +115,12 @@ steps:
     hint: No, only clothes. | No, solo ropa.
     answeredBy: only/just clothes, battery, fragile | solo ropa, batería, frágil
     replies:
+      - match: in my (hand luggage/carry on/backpack/handbag/pocket), with me | en el/la/mi (equipaje de mano/mochila/bolso/bolsillo), conmigo, encima
+        say: That's the right place for it. | Ahí es donde tiene que ir.
+      - match: shaver, toothbrush, hair dryer, charger, aerosol, deodorant | maquinilla, cepillo, secador, cargador, aerosol, desodorante
+        if: turn=statement/question
+        unless: laptop, computer, power bank, lighter | portátil, ordenador, mechero
+        say: That can stay in the suitcase. | Eso puede ir en la maleta.
       - match: laptop, computer, battery, power bank, lighter, camera, tablet, phone | portátil, ordenador, computadora, batería, pila, mechero, encendedor, cámara, tableta, móvil, celular
         say: That needs to travel in your hand luggage. | Eso tiene que ir en el equipaje de mano.
       - match: fragile, glass, bottle, wine | frágil, cristal, vidrio, botella, vino

@@ -1,7 +1,7 @@
 classes:
   takeOffer: <want> it/one/that/this, i will try, ^ one $ | ^ uno/una $, <want> uno/una/eso/ese/esa $, lo/la quiero/pruebo, probarlo, probarla
   theUsual: the/my usual, same as always/usual | lo de siempre, lo mismo de siempre
-  giveWay: no problem, i do not mind, that is fine/okay, ^ okay/fine/sure $, i will take it | no pasa nada, no hay problema, no me importa, ^ (vale/de acuerdo/está bien) $
+  giveWay: no problem, i do not mind, that is fine/okay, ^ okay/fine/sure $, i will take it, never mind, not at all | qué remedio, en absoluto, no pasa nada, no hay problema, no me importa, ^ (vale/de acuerdo/está bien) $
   meatless: >-
     vegetarian, vegan, veggie, meatless, meat free, plant based, without/no [any] meat, not/no eat/have/contain/like/want [any] meat, have/contain/has/there [any] meat
     | vegetariano, vegetariana, vegano, vegana, vegetal, sin/no carne, nada de carne, carne no, no comer carne, no como/come/comen/comemos/lleve/tenga carne, no puede comer carne, lleva/tiene carne

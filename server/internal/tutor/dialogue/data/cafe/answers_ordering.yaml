@@ -13,6 +13,9 @@ answers:
     then: offerFood
   - { match: <askAdvice> | <askAdvice>, if: "mission=lunch_for_three, no step=tableDrinks", say: *omelet, set: offer=food.omelet, then: offerFood }
   - { match: <askAdvice> | <askAdvice>, if: step=snack/whichFood/eat, say: *carrotCake, set: offer=food.carrot_cake, then: offerFood }
+  - match: <askAdvice> | <askAdvice>
+    if: step=tableDrinks
+    say: Our house wine and our lemonade go well with lunch. | El vino de la casa y la limonada van muy bien con la comida.
   - match: <askAdvice>, your favorite coffee/drink | <askAdvice>, su/tu café/bebida favorito/favorita
     if: no smallTalk
     say: I love our cappuccino. It's very creamy. | A mí me encanta nuestro capuchino. Es muy cremoso.
@@ -49,6 +52,11 @@ answers:
     say: A warm croissant goes with everything. | Un cruasán caliente va bien con todo.
   - match: what can i add/put, add on, what extras | qué puedo añadir/ponerle, qué extras
     say: You can add syrup, cream, cinnamon or an extra shot. | Puede añadir sirope, nata, canela o extra de café.
+  - match: least/less sweet, not too/very sweet | menos dulce, no [sea] muy dulce
+    if: step=snack/eat/whichFood
+    say: The cheesecake is the least sweet. | La tarta de queso es la menos dulce.
+    set: offer=food.piece_of_cheesecake
+    then: offerFood
   - match: "[<very>] sweet $ | es [<very>] dulce"
     say: Only a little, and I can make it without sugar. | Solo un poco, y se lo puedo preparar sin azúcar.
   - match: stronger, is ... strong | es [más/muy] fuerte
@@ -178,7 +186,7 @@ answers:
   - match: "(what <haveYou>/<haveYou>/something/anything/what) ... (to eat/food/breakfast/snack/for lunch), (<want>/^) [some] food/breakfast/lunch, <want> eat | (qué <haveYou>/<haveYou>/algo/qué) de/para comer/desayunar/picar, (<haveYou>/<want>/qué/^) comida/desayuno/desayunar"
     if: no smallTalk
     say: We have croissants, toast, sandwiches, salad, soup, omelet and cake. | Tenemos cruasanes, tostadas, bocadillos, ensalada, sopa, tortilla y tartas.
-  - match: "[what <haveYou>] to drink, your/the drinks, beverage, <whatKind> drinks [<haveYou>], something/anything [<very>] cold/hot/warm/refreshing | [qué <haveYou>] de/para beber/tomar, <whatKind> bebidas [<haveYou>], algo frío/caliente/fresco"
+  - match: "[what <haveYou>] to drink, your/the drinks, beverage, <whatKind> drinks [<haveYou>], something/anything [<very>] cold/hot/warm/refreshing | [qué <haveYou>] de/para beber/tomar, <whatKind> bebidas [<haveYou>], algo frío/caliente/calentito/fresco/fresquito"
     say: We have coffee, tea and hot chocolate, and cold juice, lemonade and soft drinks. | Tenemos café, té y chocolate caliente, y también zumos, limonada y refrescos.
   - match: menu, what [else] <haveYou>, what is available, what you have, choices, selection, options, what can i/we/she/he have/get/eat/order | carta, menú, qué [más] <haveYou>, opciones, qué puedo/puede/podemos pedir/tomar/comer
     unless: <meatless> | <meatless>

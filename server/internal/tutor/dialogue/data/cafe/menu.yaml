@@ -8,15 +8,16 @@ lists:
   # A tag that is another value's ID makes that value a general name: "the coffee" can be the latte.
   drink:
     - { say: a coffee | un café, also: "cup of joe | cafecito, cafelito", tags: [brewed, sized, vague], price: 1.5, texts: { about: our house blend from Colombia | nuestra mezcla de la casa de Colombia } }
-    - { say: a latte | un café con leche, also: "caffe/cafe/coffee latte | [café] latte", tags: [coffee, brewed, sized], price: 2.5, texts: { about: espresso with plenty of hot milk | café con bastante leche caliente } }
+    - { say: a latte | un café con leche, also: "caffe/cafe/coffee latte | [café] latte", short: "- | ^ un/uno con leche", tags: [coffee, brewed, sized], price: 2.5, texts: { about: espresso with plenty of hot milk | café con bastante leche caliente } }
     - { say: a cappuccino | un capuchino, also: "- | cappuccino, café capuchino", tags: [coffee, brewed, sized], price: 3, texts: { about: espresso with milk and a lot of foam | café con leche y mucha espuma } }
-    - { say: an espresso | un café solo, also: "- | [café] espresso/expreso/expresso", tags: [coffee, brewed], price: 1.5, texts: { about: "a short, strong coffee | un café corto e intenso" } }
+    - { say: an espresso | un café solo, also: "- | [café] espresso/expreso/expresso", short: "- | ^ un/uno solo $", tags: [coffee, brewed], price: 1.5, texts: { about: "a short, strong coffee | un café corto e intenso" } }
     - { say: an americano | un americano, also: "american coffee, long black | café americano", tags: [coffee, brewed, sized], price: 2, texts: { about: espresso with hot water | café con agua caliente } }
-    - { say: a black coffee | un café negro, also: "filter/drip/brewed coffee | café de filtro", tags: [coffee, brewed, sized], price: 1.5 }
+    - { say: a black coffee | un café negro, also: "filter/drip/brewed coffee | café de filtro", short: "a black one | -", tags: [coffee, brewed, sized], price: 1.5 }
     - { say: a cortado | un cortado, also: "- | café cortado", tags: [coffee, brewed], price: 2, texts: { about: espresso with a little milk | café con un poco de leche } }
     - { say: a macchiato | un macchiato, also: "latte macchiato | manchado", tags: [coffee, brewed], price: 2, texts: { about: espresso with a spoonful of foam | café con una cucharada de espuma } }
     - { say: a mocha | un moca, also: "mocha latte/coffee, mochaccino | [café] mocha/moka, café moca", tags: [coffee, brewed, sized], price: 3.5, texts: { about: coffee with milk and chocolate | café con leche y chocolate } }
     - { say: a flat white | un flat white, plural: flat whites | flat whites, tags: [coffee, brewed], price: 3, texts: { about: a double espresso with smooth milk | un café doble con leche cremosa } }
+    - { say: a decaf | un descafeinado, match: "a/one/two decaf ($/with/and/to/for) | un/dos/otro descafeinado", tags: [coffee, sized], price: 1.5 }
     - { say: a cold brew | un cold brew, plural: cold brews | cold brews, tags: [coffee, sized], price: 3 }
     - { say: a frappé | un frapé, also: "frappuccino | frappé, frappuccino", tags: [coffee, sized], price: 3.5 }
     - { say: a tea | un té, match: <tea> | <tea>, tags: [brewed, sized], price: 2 }
@@ -25,6 +26,7 @@ lists:
     - { say: an Earl Grey tea | un té Earl Grey, also: "earl grey/gray | [un té] earl grey", plural: Earl Grey teas | tés Earl Grey, tags: [tea, brewed, sized], price: 2 }
     - { say: a mint tea | un té de menta, also: "peppermint [tea] | poleo, un/el té de menta", tags: [tea, brewed, sized], price: 2 }
     - { say: a chamomile tea | una manzanilla, also: "chamomile, herbal tea | infusión, [un] té de manzanilla", tags: [tea, brewed], price: 2 }
+    - { say: a red tea | un té rojo, also: "rooibos [tea] | rooibos, un/el té rojo", tags: [tea, brewed, sized], price: 2 }
     - { id: chai, say: a chai tea | un té chai, also: "chai | [un té] chai", plural: chai teas | tés chai, tags: [tea, brewed, sized], price: 3, texts: { about: black tea with spices | té negro con especias } }
     - { say: a chai latte | un chai latte, plural: chai lattes | chai lattes, tags: [tea, chai, brewed, sized], price: 3.5, texts: { about: spiced tea with milk | té con especias y leche } }
     - { say: a chai tea latte | un té chai con leche, plural: chai tea lattes | tés chai con leche, tags: [tea, chai, brewed, sized], price: 3.5 }
@@ -32,9 +34,9 @@ lists:
     - { say: a matcha latte | un matcha latte, plural: matcha lattes | matcha lattes, tags: [tea, matcha, brewed, sized], price: 3.5 }
     - { say: a hot chocolate | un chocolate caliente, also: "[hot] cocoa, a chocolate $ | un chocolate, chocolates, cacao, colacao, taza de chocolate", tags: [sized], price: 3 }
     - { say: a steamer | una leche caliente, tags: [brewed], price: 2, texts: { about: "hot milk, with no coffee | leche caliente, sin café" } }
-    - { say: a glass of milk | un vaso de leche, price: 1.5 }
+    - { say: a glass of milk | un vaso de leche, short: "^ [a/some/just] milk $ | ^ [una/solo] leche $", price: 1.5 }
     - { say: a juice | un zumo, also: "- | jugo", tags: [sized], price: 3 }
-    - { say: an orange juice | un zumo de naranja, also: "juice of orange, ^ [yes] orange | jugo de naranja, zumo/jugo naranja, zumo natural, ^ [sí] de naranja", tags: [juice, sized], price: 3 }
+    - { say: an orange juice | un zumo de naranja, also: "juice of orange, oj, ^ [yes] orange | jugo de naranja, zumo/jugo naranja, zumo natural, ^ [sí] de naranja", tags: [juice, sized], price: 3 }
     - { say: an apple juice | un zumo de manzana, also: "- | jugo de manzana", tags: [juice, sized], price: 3 }
     - { say: a smoothie | un batido, also: "milkshake | licuado, smoothie", tags: [sized], price: 4 }
     - { say: a lemonade | una limonada, price: 2.5 }
@@ -54,11 +56,11 @@ lists:
     - { id: usual, say: your usual | lo de siempre, match: "- | -", price: 3 }
   size:
     - { say: small | pequeño, also: "smallest, smaller, tall | pequeña, chico, chiquito", short: "little, short | -" }
-    - { say: medium | mediano, also: "regular/normal size | mediana, tamaño normal/medio", short: "regular, normal, middle | normal, medio, regular" }
+    - { say: medium | mediano, also: "regular/normal size | mediana, tamaño normal/medio", short: "regular, normal, middle, in between, standard | normal, medio, regular, ni grande ni pequeño, intermedio" }
     - { say: large | grande, also: "[extra] large, big, biggest, bigger, largest, grande, venti | -" }
   milk:
-    - { id: milk, say: with milk | con leche, match: "milk | leche", short: white | - }
-    - { id: black, say: without milk | sin leche, match: "black $ | negro $", short: "black | solo $", tags: [none] }
+    - { id: milk, say: with milk | con leche, match: "milk | leche", short: "white, a splash/dash/drop/little/bit, half and half | un chorrito, una gota, un poco/poquito $" }
+    - { id: black, say: without milk | sin leche, match: "black $ | negro $", short: "black, as it comes, plain | solo $", tags: [none] }
     - { id: oat, say: with oat milk | con leche de avena, match: "oat [milk], oatmilk | [leche] [de] avena", tags: [milk] }
     - { id: almond, say: with almond milk | con leche de almendras, match: "almond [milk] | [leche] de almendra", tags: [milk] }
     - { id: soy, say: with soy milk | con leche de soja, match: "soy/soya [milk] | [leche] [de] soja/soya", tags: [milk] }
@@ -180,7 +182,7 @@ lists:
     - { say: crepes | crepes, also: "crepe | crepe" }
     - curry | curry
     - cider | sidra
-    - { say: spirits or cocktails | licores ni cócteles, match: "whisky, whiskey, vodka, rum, gin, tequila, cocktail, mojito, margarita | whisky, vodka, ron, ginebra, tequila, cóctel, mojito, sangría" }
+    - { say: spirits or cocktails | licores ni cócteles, match: "whisky, whiskey, vodka, rum, gin, tequila, cocktail, mojito, margarita, sangria | whisky, vodka, ron, ginebra, tequila, cóctel, mojito, sangría" }
   place:
     - id: to_go
       say: to go | para llevar

@@ -1,14 +1,14 @@
 classes:
   askBill: >-
-    (<want>/<canI>/<canYou>) ... bill/check, ^ [just] [the] bill/check $, (so/and/then/just/now) the bill/check, the bill/check please, (<want>/<canI>/ready to/time to/let me) [please] (pay/settle up), i/we [will] pay now, what do i/we owe
+    (<want>/<canI>/<canYou>) ... bill/check, ^ [just] [the] bill/check $, (so/and/then/just/now) the bill/check, the bill/check please, (<want>/<canI>/ready to/time to/let me) [please] (pay/settle up), i/we [will] pay now, what do i/we owe, what does that/it come to, is <number> [euro] enough
     | (<want>/<canI>/<canYou>/trae/traiga/da/das/pone/pasa) ... cuenta, ^ [solo] [la/el] cuenta $, la cuenta (por favor/cuando), (y/pues/entonces/solo/así que) la cuenta, (<want>/<canI>/voy a/vamos a) pagar, me/nos cobra, pago/pagamos ahora/ya, cóbreme, cóbrame, cobrarme, qué/cuánto le/te debo/debemos
   askSplit: >-
     split, divide, pay separately/separate/individually, separate bill/check, each pay+, pay+ ... own, share the bill/check, go dutch
     | dividir+, por separado, separado/separada, separar, cada uno paga/pagamos, paga/pagar/pagamos cada uno, a medias, entre los/las tres, a partes iguales, compartir la cuenta
-  forEveryone: for everyone/everybody/all, to share, the same, same as/for, for the three, each, both, two of us, the others, the rest | para todos/todas/compartir, lo mismo, los/las/nosotros/nosotras tres/dos, cada uno/una, los/las demás
+  forEveryone: for everyone/everybody/all, share, sharing, the same, same as/for, for the three, each, both, two of us, the others, the rest | para todos/todas, compartir+, para el centro, lo mismo, los/las/nosotros/nosotras tres/dos, cada uno/una, los/las demás
   askAdvice: >-
-    recommend, recommendation, suggest, suggestion, what is good/popular/best/nice, your best/specialty/speciality, most popular, what should i/we get/have/order/try
-    | recomendar+, recomendación, sugerir+, aconsejar+, especialidad, más popular, qué está bueno/rico, qué pido
+    recommend, recommendation, suggest, suggestion, what is good/popular/best/nice, your best/specialty/speciality, most popular, what should i/we get/have/order/try, surprise me/us
+    | recomendar+, recomendación, sugerir+, aconsejar+, especialidad, más popular, qué está bueno/rico, qué pido, lo que usted [me/nos] diga
 
 missions:
   - id: first_order
@@ -48,6 +48,10 @@ missions:
           - { if: step=offerDrink, match: <takeOffer> | <takeOffer> }
           - { if: fact_usual_order, match: <theUsual> | <theUsual> }
         replies:
+          - match: something/anything hot/warm | algo caliente/calentito
+            if: no new=drink
+            say: We have coffee, tea and hot chocolate. | Tenemos café, té y chocolate caliente.
+            stay: true
           - if: answer=unsure, no turn=question
             say: Our cappuccino is very popular. | Nuestro capuchino gusta mucho.
             set: offer=drink.cappuccino
@@ -127,8 +131,8 @@ missions:
         accepts: [drink]
         when:
           - match: >-
-              (ordered/order/asked/ask/wanted/said/expecting) ... tea, for the/that man/woman/lady/gentleman, not ... coffee, not (what i/my order/my drink/mine), did not order/ask, wrong, mistake, mix/mixed up, someone/somebody else, another table, not for me, where is my tea, this/it/that is [a] coffee
-              | (pedí/pedido/pido/pedir/pidí/quería/dije/ordené) ... té, para el/ese/esa señor/señora, no ... café, no es (lo que/mi pedido/mío/lo mío), no [lo] (pedí/he pedido), equivocar+, equivocado, error, confusión, confundido, otra persona/mesa, no es para mí, dónde está mi té, y mi té, incorrecto, esto/este/eso es [un] café
+              (ordered/order/asked/ask/wanted/said/expecting) ... tea, for the/that man/woman/lady/gentleman, not ... coffee, not (what i/my order/my drink/mine), (did not/never) order+/ask+, is not [a/my] tea, wrong, mistake, mix/mixed up, someone/somebody else, another table, not for me, where is my/the tea, this/it/that is [a] coffee, smells/looks like coffee
+              | (pedí/pedido/pido/pedir/pidí/quería/dije/ordené) ... té, para el/ese/esa señor/señora, no ... café, no es (lo que/mi pedido/mío/lo mío), no es [un/mi] té, no [lo] (pedí/he pedido), equivocar+, equivocado, error, confusión, confundido, otra persona/mesa, no es para mí, dónde está mi té, y mi té, incorrecto, esto/este/eso es [un] café, huele a café
           - { if: new=drink, match: "ordered, asked for, wanted | pedí, pedido, quería, ordené" }
           - if: new=drink, step=complain, drink=tea
         say:
@@ -141,6 +145,10 @@ missions:
           simple: Are you sure it was tea? | ¿Seguro que era un té?
           hint: I'm positive. I never drink coffee, so could you change it? | Segurísimo. Nunca tomo café, ¿me lo podría cambiar?
           replies:
+            - match: not sure, maybe, my mistake/fault | no estoy seguro/segura, quizá, quizás, a lo mejor, culpa mía
+              unless: you, your, table | usted, mesa
+              say: It doesn't matter. I'll bring you a tea. | No importa. Le traigo un té.
+              set: drink=tea
             - match: i will keep/take/drink/have (it/the coffee), coffee is fine/okay | me quedo [con] el café, me lo quedo/tomo, déjelo
               say: That's kind of you. I'll only charge you for the tea. | Es muy amable. Le cobraré solo el té.
           otherwise: You're right, I was reading the wrong ticket. My apologies, I'll bring you {drink} at once. | Tiene razón, estaba mirando otra comanda. Mil disculpas, enseguida le traigo {drink}.
@@ -264,6 +272,11 @@ missions:
             match: <forEveryone> | <forEveryone>
         replies:
           - *suggestFood
+          - match: still looking/deciding/choosing, not decided/ready | todavía/aún [lo] estamos, no hemos decidido
+            if: no new=food
+            say: Of course, take your time. | Claro, no hay prisa.
+            stay: true
+            wait: true
           - if: new=food, food<3
             unless: <forEveryone> | <forEveryone>
             then:

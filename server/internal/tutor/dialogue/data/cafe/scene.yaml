@@ -10,8 +10,8 @@ farewell:
 classes:
   # An item after the first or before the second is not an order.
   describing: >-
-    my, our, this, keep, charged for, this/that is, you [have] brought/gave/given/bring/give [me], i [already] had/ate/drank, i [already] got, i love, (in my country/at home) we [usually] drink/eat/have
-    | este, quedarme [con], esto/este/eso es, me [ha] trajo/traído/dio/dado/puesto, [ya] [he] tomé/comí/bebí/tomado/comido, me encanta, en mi país <word>
+    my, our, this, keep, charged for, this/that is, you [have] brought/gave/given/bring/give [me], i [already] had/ate/drank, i [already] got, i love, it is, smells/looks/tastes like, i usually/normally/always have/drink/take, (in my country/at home) we [usually] drink/eat/have
+    | este, quedarme [con], esto/este/eso es, me [ha] trajo/traído/dio/dado/puesto, [ya] [he] tomé/comí/bebí/tomado/comido, me encanta, en mi país <word>, huele/sabe a, parece, normalmente/siempre tomo/pido
   described: >-
     is/was/are/tastes/looks/smells [<very>] <adjective>, makes/gives/keeps me, does not agree
     | está/estaba/es/sabe/huele [<very>] <adjective>, me sienta/quita/hace, me pone [muy] nervioso/nerviosa, no me gusta/sienta/deja
@@ -20,7 +20,7 @@ slots:
   - name: drink
     many: true
     echo: "{drink} | {drink}"
-    except: <describing> [<a>] <drink>, <drink> <described>, bubble tea | <describing> [<a>] <drink>, <drink> <described>, [un] té de burbujas, no pedir+/ordenar+/querer+ [<a>] <drink>, no <drink> no
+    except: <describing> [<a>] <drink>, <drink> <described>, bubble tea, is not [a/my] <drink> | <describing> [<a>] <drink>, <drink> <described>, [un] té de burbujas, no pedir+/ordenar+/querer+ [<a>] <drink>, no <drink> no, no es [un/una/mi] <drink>
     fact: usual_order
   - name: size
     of: drink
@@ -42,7 +42,7 @@ slots:
     cue: <place> | <place>
     except: have/need/going/got/ready/time/used/love/where/how to go, to go (to/for a/for an/for the/there/home/out/back/on/in/<gerund>) | para llevar a
   - name: payment
-    cue: pay+/tap ... <payment>, by/with/in [a/my] <payment>, here is my <payment>, ^ <payment> $ | pagar+ ... <payment>, con/en <payment>, ^ <payment> $
+    cue: pay+/tap ... <payment>, only have [a/my] <payment>, by/with/in [a/my] <payment>, here is my <payment>, ^ <payment> $ | pagar+ ... <payment>, con/en <payment>, solo tengo/llevo <payment>, ^ <payment> $
   - name: allergen
     cue: >-
       (allergic/intolerant/allergy) to <allergen>, <allergen> allergy/intolerant/intolerance, can not eat/have/drink <allergen>
@@ -61,7 +61,7 @@ steps:
     accepts: [drink]
     ifNo: Something different today, then. | Hoy algo distinto, entonces.
   coffeeKind:
-    if: drink=vague, no milk
+    if: drink=vague, no milk, no extra=cream
     ask:
       A: Black, or with milk? | ¿Solo o con leche?
       BC: How do you take it, black or with milk? | ¿Cómo lo toma, solo o con leche?

@@ -76,7 +76,7 @@ answers:
     set: city={city}
   - match: <askDeparture>, what [trains] <haveYou> $, how often, earlier, later, train ... morning/afternoon/evening | <askDeparture>, cada cuánto, más temprano/tarde/pronto, tren ... mañana/tarde/noche
     if: mission=train_ticket, no smallTalk
-    unless: last, back, be here/there | último, vuelta, estar
+    unless: last, back, be here/there | último, vuelta, estar, no sé cuándo
     say: There's a train at ten in the morning, and then at two, six and nine. | Hay un tren a las diez de la mañana, y luego a las dos, a las seis y a las nueve.
   - match: (do i/do we/is there) [have] [enough] time for/to | (tengo/tenemos/hay/me da/nos da) tiempo de/a/para
     if: mission=train_ticket

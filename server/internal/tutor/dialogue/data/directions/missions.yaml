@@ -20,8 +20,8 @@ classes:
     which/what bus/line/number/train/metro/one [do i/should i/can i], how [do/can] [i/we] [can/to] get/go/return, (is there/<want>) a/another bus, what do/should/can i do/take, bus go/goes to
     | qué/cuál [es el] autobús/bus/línea/número/camión/colectivo/guagua/metro, cómo [puedo/podemos/se] llego/llegar/llega/ir/voy/vuelvo/volver/regreso, hay un/otro/algún autobús/bus, qué [puedo/debo/tengo que] hago/hacer/tomar/coger, autobús va, cuál (tomo/cojo/es/tengo/debo)
   askFare: >-
-    <howMuch>, fare, (buy/need/get/use/another/new/same) ... ticket, ticket ... valid/work/good/okay/accepted/enough/cover/count/expire+, pay, for free, is it free, buy ... new/another one, (use/keep) (this/the same/my old) one
-    | <howMuch>, tarifa, (comprar+/necesito/usar/otro/nuevo/mismo/sirve/vale) ... <ticket>, <ticket> ... válido/sirve/vale/valiendo/caduca/funciona/bueno/bien, pagar+, cobrar+, es gratis, comprar/sacar otro, me sirve/vale (este/el mismo/el mío)
+    <howMuch>, fare, (buy/need/get/use/another/new/same) ... ticket, ticket ... valid/work/good/okay/accepted/enough/cover/count/expire+, pay, not ... pay, for free, is it free, buy ... new/another one, (use/keep) (this/the same/my old) one
+    | <howMuch>, tarifa, (comprar+/necesito/usar/otro/nuevo/mismo/sirve/vale) ... <ticket>, <ticket> ... válido/sirve/vale/valiendo/caduca/funciona/bueno/bien, pagar+, cobrar+, no ... pagar/cobrar, es gratis, comprar/sacar otro, me sirve/vale (este/el mismo/el mío)
   ticket: ticket | billete, boleto, pasaje, ticket, tiquete
   askDeparture: >-
     what time, when, timetable, schedule, next/first/last/earlier/later train, platform, track | qué hora, cuándo, horario, próximo/siguiente/primer/último tren, andén, vía, plataforma
@@ -142,6 +142,11 @@ missions:
         slot: trip
         when:
           - if: new=trip
+        replies:
+          - match: not know/sure when | no sé cuándo
+            if: no new=trip, turn=statement/question
+            say: With a round trip, I can leave the return open. | Con ida y vuelta puedo dejarle la vuelta abierta.
+            stay: true
         pushback:
           ask: Standard class is sold out, I'm afraid. Could you stretch to first class, for thirty euros more? | Me temo que la clase turista está agotada. ¿Se animaría con primera, por treinta euros más?
           simple: Only first class is left. Is that okay? | Solo queda primera clase. ¿Le parece bien?
@@ -159,7 +164,7 @@ missions:
           A: What time does the train leave? | ¿A qué hora sale el tren?
           BC: Which platform does it leave from? | ¿De qué andén sale?
         when:
-          - { if: turn=question/request, match: <askDeparture> | <askDeparture> }
+          - { if: turn=question/request, match: <askDeparture> | <askDeparture>, unless: not know/sure when | no sé cuándo }
           - match: platform, what time | andén, qué hora
         ifNo: { say: "You still need the time and the platform. Just ask me. | Aún le faltan la hora y el andén. Pregúntemelo.", wait: true }
 
@@ -189,7 +194,7 @@ missions:
           BC: I think I took the wrong bus. | Creo que me he equivocado de autobús.
         when:
           - match: <lost>, (wanted/thought/<askWay>/<want>/pass+/supposed/trying/heading/going) ... <place>, is [this] [not] the <place>, is not/no <place>, not go/going to ... <place> | <lost>, (pensaba/pensé/creía/<askWay>/<want>/tengo que/iba/voy/pasado) ... <place>, no es [el/la] <place>, no va/pasa ... <place>
-          - { if: step=lost, match: "<place>, wrong, thought, told me, not want+ | <place>, pensaba, creía, me dijo/dijeron, no quería" }
+          - { if: step=lost, match: "<place>, wrong, thought, told me, not want+ | <place>, pensaba, creía, me dijo/dijeron, no quería, que no era, otro <bus>, no es aquí" }
         say:
           A: Don't worry. This is bus nine, and we are in the north of the city. | No se preocupe. Este es el autobús nueve y estamos en el norte de la ciudad.
           BC: Don't worry, it happens a lot. This is the number nine, and we're on the north edge of town. | No se preocupe, pasa mucho. Este es el nueve y estamos en las afueras, al norte.

@@ -173,8 +173,8 @@ lists:
     - { say: Paris | París, price: 110, texts: { ride: nine hours | nueve horas } }
     - { say: London | Londres, price: 160, texts: { ride: thirteen hours | trece horas } }
   trip:
-    - { id: round, say: round trip | de ida y vuelta, match: "round trip, roundtrip, return ticket, a return, two way, both ways, and [come] back, i/we [will] come/coming back, go and return | ida y [de] vuelta/regreso, redondo, y vuelvo/volver/regreso", short: "return, round | vuelta, volver" }
-    - { id: one_way, say: one way | solo de ida, match: "one way, a single, single ticket | [solo] ida, sencillo", short: "single, only/just go/going | solo ir" }
+    - { id: round, say: round trip | de ida y vuelta, match: "round trip, roundtrip, return ticket, a return, two way, both ways, and [come] back, i/we [will] come/coming back, go and return | ida y [de] vuelta/regreso, redondo, y vuelvo/volver/regreso", short: "return, round, ^ both | vuelta, volver, los/las dos, ambos, ambas" }
+    - { id: one_way, say: one way | solo de ida, match: "one way, a single, single ticket | [solo] ida, sencillo", short: "single, only/just go/going/there, not come/coming back, flying/driving back | solo ir, no vuelvo, vuelvo en coche/avión/autobús, me quedo allí" }
   payment:
     - { id: card, say: by card | con tarjeta, match: "[credit/debit/bank] card, visa, contactless | tarjeta [de crédito/de débito]" }
     - { id: cash, say: in cash | en efectivo, match: "cash, coins | efectivo, monedas" }

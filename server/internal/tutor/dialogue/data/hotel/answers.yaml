@@ -141,6 +141,7 @@ answers:
     if: goal=move, no smallTalk
     say: The new room faces the garden, so it's very quiet. | La nueva da al jardín, así que es muy tranquila.
   - match: high/higher/top/low/lower floor | piso/planta [más] alto/alta/bajo, último piso
+    if: mission=check_in
     say: I'll note that, and move you if a room comes free there. | Lo anoto y le cambio si queda libre una habitación allí.
   - match: <askRoom> | <askRoom>
     if: mission=check_in, no goal=arrive
@@ -210,7 +211,7 @@ answers:
   - match: check out, checkout, <whatTime> & leave | check out, checkout, <whatTime> & salida/salir/dejar/irme
     unless: flight, plane, airport, taxi, bus, train, tour | vuelo, avión, aeropuerto, taxi, autobús, tren, visita
     say: Checkout is at noon. | Hay que dejar la habitación a las doce.
-  - match: (what time/when) ... (leave/set off/go), enough time, (make it/get there/arrive/be there) (in/on) time, will i make it | (qué hora/cuándo) ... salir/irme/irnos/salgo, me/nos da/dará tiempo, llego/llegaré/llegamos/llegar a tiempo
+  - match: (what time/when) ... (leave/set off/go), when do you think/recommend/suggest, enough time, (make it/get there/arrive/be there) (in/on) time, will i make it | (qué hora/cuándo) ... salir/irme/irnos/salgo, (qué hora/cuándo) me recomienda/aconseja, me/nos da/dará tiempo, llego/llegaré/llegamos/llegar a tiempo
     if: mission=check_out, goal=leave
     say: The airport is twenty-five minutes away. Leave two and a half hours before your flight. | El aeropuerto está a veinticinco minutos. Salga dos horas y media antes del vuelo.
   - match: recommend, suggest, advise, best/quickest/easiest way, what should i/we do | recomendar+, aconsejar+, sugerir+, mejor forma/manera, más rápido

@@ -34,7 +34,7 @@ fallbackReactions:
     say: Breakfast is included, from seven to half past ten. | El desayuno está incluido, de siete a diez y media.
   - match: <want> <a>/another/more | <want> <a>/otro/otra/más
     if: no smallTalk
-    unless: <breakfast> | <breakfast>
+    unless: <breakfast>, <askRoom>, <roomOrder> | <breakfast>, <askRoom>, <roomOrder>
     say: I'll see what I can do. | Veré qué puedo hacer.
   # After "Any questions?", the words that follow a yes are a question or a request.
   - if: step=breakfast/supplies/taxi/lastRequest, answer=yes, wordCount>3

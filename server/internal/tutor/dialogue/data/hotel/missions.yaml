@@ -7,14 +7,14 @@ classes:
     (<want>/<canI>/<haveYou>/book) ... (room/<room>), ^ [a/one] (room/<room>), vacancy, vacancies, room available/free, room for me/us, anything/something available/free
     | (<want>/<canI>/<haveYou>/reservar) ... (habitación/cuarto/<room>), ^ [una/un] (habitación/cuarto/<room>), disponibilidad, algo libre/disponible, alojarme, hospedarme
   otherRoom: >-
-    another/different/other/new/quieter/quiet/better/bigger room, change/switch/swap/move/changing [the/my/of/our] room, move me/us, be moved, <want> a room, (<want>/<canI>) (move/change/switch/be moved) $, upgrade, another/different/quieter one, (room/one/something/anything) (at the back/on the other side/away from/facing), something/anything/somewhere quieter
-    | otra/otro/nueva/nuevo habitación/cuarto, habitación/cuarto (diferente/nueva/mejor/más tranquila/más grande/más tranquilo), cambiar/cambiarme/cambiarnos/cambio/cambia/cambie/cambien [de/la/el/mi] habitación/cuarto, cambiarme $, mudarme, <want> una habitación, (<want>/<haveYou>/dar/darme) otra $, (una/alguna/otra) (que dé/que no dé/interior/más tranquila), habitación interior, algo más tranquilo
+    another/different/other/new/quieter/quiet/better/bigger room, change/switch/swap/move/changing [the/my/of/our] room, move me/us, be moved, <want> a room, (<want>/<canI>) (move/change/switch/be moved) $, upgrade, another/different/quieter one, (room/one/something/anything) (at the back/on the other side/away from/facing/on a higher/on another/higher up/without noise/with hot water), (<canI>/get/give me) [have/get] a room, something/anything/somewhere quieter
+    | otra/otro/nueva/nuevo habitación/cuarto, habitación/cuarto (diferente/nueva/mejor/más tranquila/más grande/más tranquilo), cambiar/cambiarme/cambiarnos/cambio/cambia/cambie/cambien [de/la/el/mi] habitación/cuarto, cambiarme $, mudarme, <want> una habitación, (<want>/<haveYou>/dar/darme) otra $, (una/alguna/otra) (que dé/que no dé/interior/más tranquila), habitación (interior/sin ruido/en otro/en otra/más alta/más arriba/con agua), algo más tranquilo
   checkOut: >-
     check/checking out, checkout, am/are leaving, i/we leave, <want> (leave/pay/settle), (<want>/<canI>/<canYou>) ... bill, ^ the/my bill, return/is/are the/my key
     | check out, checkout, dejar/dejo/dejamos la/el/mi habitación/cuarto/hotel, hacer/registrar la/mi salida, me voy/marcho, nos vamos/marchamos, irme, irnos, <want> salir/pagar, salgo hoy, la/mi cuenta/factura, devolver/tiene/está la llave
   dispute: >-
-    not/never ... (use+/take+/drink+/eat+/touch+/open+/order+/consume+/minibar/mini bar), not have anything, took/drank/had/ate nothing, mistake, error, wrong, not [be] correct/right/mine/true/possible, incorrect, remove, take ... off, overcharged, only had/took/drank, no minibar, what/which minibar, someone/somebody else, previous guest, not me, not even
-    | no/nunca ... (usar+/tomar+/beber+/comer+/tocar+/abrir+/consumir+/utilizar+/coger+/minibar), error, equivocar+, equivocación, está mal, no es correcto/correcta/mío/verdad/posible, no puede ser, incorrecto, incorrecta, quitar+, de más, solo tomé/bebí, minibar no, qué minibar, ni [lo] [he] abierto/tocado/abrí/toqué, ni siquiera, no fui yo, no me cuadra, otro cliente/huésped
+    not/never ... (use+/take+/drink+/eat+/touch+/open+/order+/consume+/minibar/mini bar), not have anything, took/drank/had/ate nothing, mistake, error, wrong, not [be] correct/right/mine/true/possible, incorrect, remove, take ... off, overcharged, only had/took/drank, no minibar, what/which minibar, someone/somebody else, previous guest, not me, not even, was empty
+    | no/nunca ... (usar+/tomar+/beber+/comer+/tocar+/abrir+/consumir+/utilizar+/coger+/minibar), error, equivocar+, equivocación, está mal, no es correcto/correcta/mío/verdad/posible, no puede ser, incorrecto, incorrecta, quitar+, de más, solo [he/hemos] tomar+/beber+/coger+, minibar no, qué minibar, ni [lo] [he] abierto/tocado/abrí/toqué, ni siquiera, no fui yo, estaba vacío, no me cuadra, otro cliente/huésped
 
 missions:
   - id: check_in
@@ -126,7 +126,8 @@ missions:
         when:
           - match: <roomProblem> | <roomProblem>
         replies:
-          - match: ^ [it is] [the/my] <fixture> $ | ^ [es] [el/la/mi] <fixture> $
+          - match: ^ [it is] [the/my] <fixture> | ^ [es] [el/la/mi] <fixture>
+            unless: <roomProblem>, fine, good, okay, great, comfortable | <roomProblem>, bien, cómoda
             say: What is wrong with {fixture}? | ¿Qué le pasa a {fixture}?
             wait: true
         ifNo: { say: "Oh, I'm sorry. What is the problem? | Vaya, lo siento. ¿Cuál es el problema?", wait: true }
@@ -188,9 +189,9 @@ missions:
           - if: new=supply
           - match: (<canYou>/<haveYou>) ... <supply> | (<canYou>/tiene/tienen) ... <supply>
           - match: <roomOrder> | <roomOrder>
-          - { if: step=supplies, match: "water, coffee, tea, <lacking> <supply> | agua, café, <lacking> <supply>", unless: "hot, cold | caliente, fría" }
+          - { if: step=supplies, match: "water, coffee, tea, something to eat/drink, <lacking> <supply> | agua, café, algo de/para comer/beber, <lacking> <supply>", unless: "hot, cold | caliente, fría" }
         replies:
-          - { match: "water, coffee, tea | agua, café", unless: "hot, cold | caliente, fría", if: no new=supply, say: "Of course, room service will bring it up. | Claro, se lo sube el servicio de habitaciones." }
+          - { match: "water, coffee, tea, something to eat/drink | agua, café, algo de/para comer/beber", unless: "hot, cold | caliente, fría", if: no new=supply, say: "Of course, room service will bring it up. | Claro, se lo sube el servicio de habitaciones." }
         ifNo: Very well. If you need towels or a pillow, just ask. | Muy bien. Si necesita toallas o una almohada, pídamelo.
 
   - id: check_out
@@ -249,6 +250,9 @@ missions:
           ask: Housekeeping noted two beers and some chocolate. Could it have slipped your mind? | El personal de limpieza anotó dos cervezas y una chocolatina. ¿No se le habrá pasado?
           simple: Are you sure that you took nothing? | ¿Seguro que no tomó nada?
           hint: I'm certain. Perhaps it was the previous guest. | Segurísimo. Quizá fue el huésped anterior.
+          replies:
+            - match: maybe my, i forgot, you are right, now i remember | (quizá/quizás/a lo mejor/igual) [fue] mi, se me [había] olvidó/olvidado, tiene razón, ahora me acuerdo
+              say: Thank you for being honest. I'll remove it anyway, so it's two hundred euros. | Gracias por su sinceridad. Se lo quito igualmente, así que son doscientos euros.
           otherwise: I'll take your word for it and remove the charge. That leaves two hundred euros. | Acepto su palabra y le quito el cargo. Se queda en doscientos euros.
       - id: taxi
         title: Ask for a taxi | Pide un taxi

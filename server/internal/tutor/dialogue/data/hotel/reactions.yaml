@@ -1,10 +1,10 @@
 classes:
   broken: >-
-    not/no [<word>] (work+/function+/turn on/open/close/flush/lock/drain), broken, broke, stopped working, out of order, leak+, blocked, clogged, stuck, dripping, keeps dropping/disconnecting, no/low [water] pressure, strange/weird sound
-    | no [se/me] (funcionar+/va/sirve/enciende/prende/abre/cierra/trabaja/anda/enfría), tampoco funciona, roto, rota, estropeado, estropeada, averiado, averiada, descompuesto, dañado, dañada, gotea, atascado, atascada, (no hay/no tiene/poca/sin) presión
+    not/no [<word>] (work+/function+/turn on/open/close/flush/lock/drain), broken, broke, stopped working, out of order, leak+, blocked, clogged, stuck, dripping, keeps dropping/disconnecting, no/low [water] pressure, water on the floor, flooded, strange/weird sound
+    | no [se/me] (funcionar+/va/sirve/enciende/prende/abre/cierra/trabaja/anda/enfría), tampoco funciona, roto, rota, estropeado, estropeada, averiado, averiada, descompuesto, dañado, dañada, gotea, atascado, atascada, (no hay/no tiene/poca/sin) presión, agua en el suelo, inundado, inundada
   noise: >-
-    noise, noisy, loud, party, shouting, screaming, singing, snoring, barking, construction, thin walls, walls are [<very>] thin, hear everything, not/no sleep, not get any/much sleep, sleep a wink, not close my/an eye, barely/hardly slept, kept me/us up/awake, woke me/us, bar/club/disco downstairs/below/under
-    | ruido, ruidoso, ruidosa, fiesta, gritos, gritando, cantando, obras, jaleo, escándalo, se oye todo, música [muy] alta, no [he] [puedo/pude/podido/podía] dormir/dormí/dormido, pegar/pegado ojo, bar/discoteca debajo/abajo, me/nos [han/ha] despertó/despertaron/despertado
+    noise, noisy, loud, party, shouting, screaming, singing, snoring, barking, play+ music, neighbor, neighbour, construction, thin walls, walls are [<very>] thin, hear everything, not/no sleep, not get any/much sleep, sleep a wink, not close my/an eye, barely/hardly slept, kept me/us up/awake, woke me/us, bar/club/disco downstairs/below/under
+    | ruido, ruidoso, ruidosa, fiesta, gritos, gritando, cantando, obras, vecinos, jaleo, escándalo, se oye todo, música [muy] alta, no [he] [puedo/pude/podido/podía] dormir/dormí/dormido, pegar/pegado ojo, bar/discoteca debajo/abajo, me/nos [han/ha] despertó/despertaron/despertado
   coldWater: >-
     no/not [have/get/any] [any] hot/warm water, water/shower ... cold/freezing/icy/lukewarm, cold/freezing/icy water/shower, water/shower [is/was] not/no [very] hot/warm, not (shower/take a shower/have a shower), never gets/got hot/warm, (never/not) warm+/heat+ up
     | no ... agua caliente, sin agua caliente, agua/ducha/regadera ... fría/frío/helada/congelada/templada, agua caliente no, ducha no [es/está] caliente, agua no está/sale caliente, no [he/ha/hemos] [podido/puedo/pude] ducharme/ducharse/ducharnos, no calienta

@@ -39,14 +39,14 @@ lists:
     - { say: a family room | una habitación familiar, also: "triple [room] | [habitación] triple", price: 130 }
     - { say: a suite | una suite, price: 180 }
   nights:
-    - { say: one night | una noche, match: "a/one night, just/only [for] tonight $, until/till tomorrow | una/1/uno/un noche, solo [por/para] esta noche, hasta mañana", short: "one $, tonight, one day | una/uno $, esta noche, un día" }
+    - { say: one night | una noche, match: "a/one night, just/only [for] tonight $, until/till tomorrow | una/1/uno/un noche, solo [por/para] esta noche, hasta mañana", short: "one $, tonight, one day, just/only today | una/uno $, esta noche, un día, solo hoy" }
     - { say: two nights | dos noches, match: "[just/only] tonight/today and tomorrow | [solo] (hoy/esta noche) y mañana" }
     - { id: nights, say: "{number} nights | {number} noches", match: <number:2-60> night | <number:2-60> noche, short: "<number:2-60> $, ^ <number:2-60> maybe/or | <number:2-60> $, ^ <number:2-60> quizás/o" }
     - { id: days, say: "{number} days | {number} días", match: <number:2-60> day | <number:2-60> día }
     - { say: one week | una semana, match: "a/one [whole] week | una/1 semana, toda la semana" }
     - { id: weeks, say: "{number} weeks | {number} semanas" }
     - { say: a few nights | unas noches, match: <several> days/nights | <several> días/noches }
-    - { say: the weekend | el fin de semana, match: the/this weekend | el/este fin de semana }
+    - { say: the weekend | el fin de semana, match: the/this weekend | el/este (fin de semana/finde) }
     - { say: one month | un mes, match: a/one month | un mes }
   supply:
     - a towel | una toalla
@@ -68,6 +68,7 @@ lists:
     - a charger | un cargador
     - { say: an adapter | un adaptador, also: adaptor | - }
     - { say: a crib | una cuna, also: "cot, baby bed | -" }
+    - { say: a heater | un calefactor, match: "a/an [extra/electric] heater | calefactor, estufa" }
     - a fan | un ventilador
     - { say: a kettle | un hervidor, also: "- | tetera" }
     - { say: earplugs | tapones, also: ear plugs | - }
@@ -132,6 +133,10 @@ steps:
         if: no new=room
         say: A single room, then, at seventy euros a night. | Entonces una individual, a setenta euros la noche.
         set: room=single_room
+      - match: three/four of us, (we are/for) three/four, children, kids | (somos/para) tres/cuatro, niños, hijos
+        if: no new=room, no new=nights
+        say: A family room, then. | Entonces una habitación familiar.
+        set: room=family_room
       - match: for two, two people, two of us, my wife/husband/partner | para dos, somos dos, mi mujer/esposa/marido/esposo/pareja
         if: no new=room, no new=nights
         say: A double room, then. | Entonces una habitación doble.
@@ -172,8 +177,10 @@ steps:
     replies:
       - match: only, just, manage, myself, small, light | solo, puedo, pequeña, mochila
         if: no answer=yes
+        unless: big, heavy | grande, pesada
         say: &ownBags Very well. The elevator is on your right. | Muy bien. El ascensor está a su derecha.
-      - match: heavy, a lot of, many | pesan, pesa, pesada, muchas
+      - match: heavy, a lot of, many, big one, in the car | pesan, pesa, pesada, muchas, la grande, en el coche
+        if: no answer=no
         say: &porter My colleague Pablo will take them up. | Mi compañero Pablo se las sube.
     ifYes: *porter
     ifNo: *ownBags

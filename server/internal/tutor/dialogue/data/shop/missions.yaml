@@ -1,12 +1,14 @@
 classes:
   askTry: try+, slip/put it/them on, see how/if it/they fit+, fitting/changing/dressing room | ponérmelo, ponérmela, ver cómo me queda/quedan, probar+, probarme, probármelo, probármela, probármelos, probármelas, probarlo, probarla, probarlos, probarlas, probador, vestidor
-  giveBack: return+, bring/give/take/bringing ... back, a return | devolver+, devolverlo, devolverlos, devolverla, devolverlas, devolución, regresar
+  giveBack: return+, bring/give/take/bringing/brought/send ... back, have/has to come/go back, a return | devolver+, devolverlo, devolverlos, devolverla, devolverlas, devolución, regresar
   askRefund: refund, money back, my money, reimburse, the money | reembolso, mi/el dinero, la plata, el importe
   askExchange: >-
     exchange, swap, replace, replacement, change them/it/these/this/those/the/my/for, another/different/new/bigger/larger/smaller pair/size/one, size up/down/bigger/larger/smaller, <want> [a] change
     | cambiar, cambiarlo, cambiarlos, cambiarla, cambiarlas, cambiármelos, un/el cambio, otro par/número, otra talla, (talla/número/unos/unas) más grande/pequeño/pequeña, talla/número más/menos, unos nuevos
   recipient: <relative>, boss, colleague, coworker, teacher, neighbor, roommate, flatmate, classmate, boy, girl, grandson, granddaughter, grandchild, godson, goddaughter, godmother, fiance, fiancee, stepmother, stepfather, twin, host | <relative>, jefe, jefa, compañero, compañera, colega, profesor, profesora, vecino, vecina, suegro, suegra, cuñado, cuñada, yerno, nuera, nieto, nieta, ahijado, ahijada, madrina, padrino, prometido, prometida, mi chico/chica, media naranja
-  askWrap: wrap+, gift/nice/pretty paper/box/bag, pack it, put/with/in/yes [<word>] paper, ^ [some] paper | envolver+, envolverlo, envolverla, envolvérmelo, envolvérmela, envuelto, envuelta, papel/caja/bolsa de regalo, para regalo, empacar, poner+/ponerle/con [un] papel/lazo, ^ papel
+  lowBudget: cheap, little, not [too/very] much/expensive, not a lot | barato, poco, lo menos, lo mínimo, no [muy] mucho/caro
+  anyBudget: not matter/important/care/mind, no limit/object/problem, whatever it | no importa, da igual, sin límite, no es problema, lo que haga falta
+  askWrap: wrap+, gift/nice/pretty paper/box/bag, pack it, nicer/prettier box/bag, bow, ribbon, make it [look] nice/pretty, put/with/in/yes [<word>] paper, ^ [some] paper | lazo, caja [más] bonita, ponerlo/dejarlo bonito, envolver+, envolverlo, envolverla, envolvérmelo, envolvérmela, envuelto, envuelta, papel/caja/bolsa de regalo, para regalo, empacar, poner+/ponerle/con [un] papel/lazo, ^ papel
 
 missions:
   - id: new_clothes
@@ -114,6 +116,7 @@ missions:
         accepts: [item]
         when:
           - match: <giveBack>, <askRefund>, <askExchange>, <item> | <giveBack>, <askRefund>, <askExchange>, <item>
+          - { if: step=return, match: "bought/got these/them/this | los/las/esto compré, compré esto/estos/estas" }
       - id: reason
         title: Explain what is wrong | Explica cuál es el problema
         ask:
@@ -195,11 +198,12 @@ missions:
         slot: budget
         when:
           - if: new=budget
-          - { if: step=budget, match: "<number:5-999>, cheap, not [too/very] much/expensive, not matter/important, no limit | <number:5-999>, barato, poco, no [muy] mucho/caro, no importa, sin límite" }
+          - { if: step=budget, match: "<number:5-999>, <lowBudget>, <anyBudget> | <number:5-999>, <lowBudget>, <anyBudget>" }
         replies:
           - { if: "new=budget, budget<20", say: "For {budget}, we have lovely mugs. | Por {budget} tenemos unas tazas preciosas.", set: item=mug }
           - { if: new=budget, say: "With {budget}, we have good options. | Con {budget} hay buenas opciones." }
-          - { match: "<number:5-999>, cheap, not [too/very] much/expensive | <number:5-999>, barato, poco, no [muy] mucho/caro", say: "We'll stay within that. | No nos pasaremos de ahí." }
+          - { match: "<number:5-999>, <lowBudget> | <number:5-999>, <lowBudget>", say: "We'll stay within that. | No nos pasaremos de ahí." }
+          - { match: <anyBudget> | <anyBudget>, say: Then we have plenty of options. | Entonces tenemos muchas opciones. }
       - id: wrap
         title: Ask to have it gift-wrapped | Pide que te lo envuelvan
         ask:

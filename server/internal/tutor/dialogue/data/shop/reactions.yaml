@@ -7,12 +7,12 @@ classes:
     broken, broke, hole, torn, ripped, stain, damaged, defect, defective, faulty, not work+/charge+, not turn+ on, stopped working, no sound, came/coming/fell/falling off/apart, scratch+, shrank, is stuck, button is missing
     | roto, rota, rompió, rompieron, agujero, mancha, dañado, dañada, defecto, defectuoso, no funciona/funcionan/suena/suenan/enciende/carga/cierra, no se oye/enciende, dejó/dejado de funcionar, despegó, despegado, despegada, encogió, atascada, atasca, falta un botón
   disliked: not like, not [really/very] satisfied, changed my/the mind, wrong color, ugly, already have | no me/le gusta/gustan/gustó/gustaron/convence, cambiado/cambié de idea/opinión, color equivocado, feo, fea, ya tengo
-  takeIt: i will take/buy/have/get it/them/this/these/that/both, i [will] take/buy it/them/this/the, <want> buy/take it/them, i want it/them $ | me lo/la/los/las llevo/quedo, me llevo/quedo [con] el/la/los/las, me lo/la/los/las voy a llevar, lo/la/los/las compro/quiero/llevo $, comprarlo, comprarla, comprarlos
+  takeIt: i will take/buy/have/get it/them/this/these/that/both/two, i [will] take/buy it/them/this/the, <want> buy/take it/them, i want it/them $ | me lo/la/los/las llevo/quedo, me llevo/quedo [con] el/la/los/las, me lo/la/los/las voy a llevar, lo/la/los/las compro/quiero/llevo $, comprarlo, comprarla, comprarlos
   reasonWord: >-
     small, big, size, color, fit, foot, feet, toe, heel, sole, pain, painful, walk, rub+, narrow, hard, stiff
     | pequeño, pequeña, grande, talla, número, color, queda, quedan, pie, dedo, punta, talón, suela, dolor, daño, andar, caminar, duro, estrecho
   ownItem: with my <item>, my <item> (will not/is old/are old), i [already/only] have [<a>] <item> | con mi/mis <item>, [ya/solo] tengo [<a>] <item>
-  hesitate: think about it, come back later, maybe later, i will leave it | lo pienso/pensaré, pensarlo, pensármelo, lo voy a pensar, vuelvo (luego/más tarde), lo dejo $
+  hesitate: think about it, come back later, maybe later, i will leave it, look around, other shops/stores, ask my <relative> | mirar/ver [en] otras tiendas, dar una vuelta, preguntar/consultarlo a/con mi, lo pienso/pensaré, pensarlo, pensármelo, lo voy a pensar, vuelvo (luego/más tarde), lo dejo $
 
 reactions:
   # Choosing
@@ -60,7 +60,7 @@ reactions:
     unless: bigger, larger, smaller, same | grande, pequeño, mismo
     say: Of course, you can take {item} instead. | Claro, puede llevarse {item} a cambio.
     set: exchanged, no refunded
-  - match: party, wedding, interview, something elegant/formal/nice/smart | fiesta, boda, entrevista, algo elegante/formal/bonito
+  - match: party, wedding, interview, something elegant/formal/nice/smart, outfit, something/nothing to wear | fiesta, boda, entrevista, algo elegante/formal/bonito, conjunto, que/qué ponerme
     if: mission=new_clothes, no new=item, no item
     say: For a special occasion, we have lovely jackets, dresses and suits. | Para una ocasión especial tenemos chaquetas, vestidos y trajes preciosos.
   - match: party, wedding, interview | fiesta, boda, entrevista

@@ -74,7 +74,7 @@ steps:
         if: turn=statement/question/request
         unless: <askAlteration> | <askAlteration>
         say: Here is the next size down. | Aquí tiene una talla menos.
-      - match: perfect, perfectly, well, good, great, fine, comfortable, love, fit | perfecto, perfecta, bien, genial, cómodo, cómoda, encanta
+      - match: perfect, perfectly, well, good, great, fine, comfortable, love, fit, like a glove, just right | perfecto, perfecta, bien, genial, fenomenal, cómodo, cómoda, encanta, como un guante, de maravilla, clavado
         if: turn=statement
         say: &suitsYou You look great, if I may say so. | Le favorece mucho, si me lo permite.
     ifYes: *suitsYou
