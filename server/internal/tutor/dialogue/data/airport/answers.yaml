@@ -58,7 +58,7 @@ answers:
     say: Of course. Window or aisle? | Claro. ¿Ventanilla o pasillo?
     wait: true
   - match: <seat> | <seat>
-    if: no smallTalk, no mission=lost_luggage
+    if: no smallTalk, no mission=lost_luggage, no new=seat
     unless: <whereIs> | <whereIs>
     say: Yes, I have {seat} for you. | Sí, tengo {seat} para usted.
     set: seat={seat}

@@ -136,7 +136,7 @@ missions:
           C: My first flight was badly delayed, and I've just missed my connection. | Mi primer vuelo se retrasó muchísimo y acabo de perder la conexión.
         when:
           - match: <missed>, <delayed>, <canceled> | <missed>, <delayed>, <canceled>
-          - { if: step=explain, match: "^ yes $, late, miss+, connection, gone, left, took off, stuck | ^ sí $, tarde, perder+, conexión, enlace, se [ha] ido/fue, despegar+", unless: "my <bag>/passport/phone | mi/la/el <bag>/pasaporte/móvil" }
+          - { if: step=explain, match: "^ yes $, late, miss+, connection, gone, plane/flight go/went, left, took off, stuck | ^ sí $, tarde, perder+, conexión, enlace, se [ha] ido/fue, despegar+", unless: "my <bag>/passport/phone | mi/la/el <bag>/pasaporte/móvil" }
         say:
           A: I'm sorry about your flight. I can help you. | Siento lo de su vuelo. Yo le ayudo.
           BC: I'm so sorry about your flight. Don't worry, we'll get you to {destination}. | Siento mucho lo de su vuelo. No se preocupe, le llevaremos a {destination}.
@@ -207,7 +207,7 @@ missions:
           C: I've waited an hour, and there's no sign of my suitcase. | Llevo una hora esperando y no hay ni rastro de mi maleta.
         when:
           - match: <bagMissing> | <bagMissing>
-          - { if: step=report, match: "lost, missing, not/never arrive+/come+/here, problem ... <bag>, my/our/their <bag>, belt, carousel | problema ... <bag>, mi/nuestra <bag>, las <bag>, cinta, se perdió, está perdida, no [ha] llegó/llegado/salido/está" }
+          - { if: step=report, match: "lost, missing, not/never arrive+/come+/here, problem ... <bag>, my/our/their <bag>/case, belt, carousel | problema ... <bag>, mi/nuestra <bag>, las <bag>, cinta, se perdió, está perdida, no [ha] llegó/llegado/salido/está" }
         say:
           A: I'm sorry. We will look for your suitcase. | Lo siento. Vamos a buscar su maleta.
           BC: I'm sorry about your suitcase. Let's fill in a report and track it down. | Siento lo de su maleta. Vamos a hacer un informe para localizarla.

@@ -1,6 +1,6 @@
 classes:
   askBill: >-
-    (<want>/<canI>/<canYou>) ... bill/check, ^ [just] [the] bill/check $, (so/and/then/just/now) the bill/check, the bill/check please, (<want>/<canI>/ready to/time to/let me) [please] (pay/settle up), i/we [will] pay now, what do i/we owe, what does that/it come to, is <number> [euro] enough
+    (<want>/<canI>/<canYou>) ... bill/check, ^ [just] [the] bill/check $, (so/and/then/just/now) the bill/check, the bill/check please, (<want>/<canI>/ready to/time to/let me) [please] (pay/settle up), i/we [will] pay now, what do i/we owe, what i/we owe, what does that/it come to, is <number> [euro] enough
     | (<want>/<canI>/<canYou>/trae/traiga/da/das/pone/pasa) ... cuenta, ^ [solo] [la/el] cuenta $, la cuenta (por favor/cuando), (y/pues/entonces/solo/así que) la cuenta, (<want>/<canI>/voy a/vamos a) pagar, me/nos cobra, pago/pagamos ahora/ya, cóbreme, cóbrame, cobrarme, qué/cuánto le/te debo/debemos
   askSplit: >-
     split, divide, pay separately/separate/individually, separate bill/check, each pay+, pay+ ... own, share the bill/check, go dutch
@@ -146,6 +146,7 @@ missions:
           hint: I'm positive. I never drink coffee, so could you change it? | Segurísimo. Nunca tomo café, ¿me lo podría cambiar?
           replies:
             - match: not sure, maybe, my mistake/fault | no estoy seguro/segura, quizá, quizás, a lo mejor, culpa mía
+              if: no new=drink
               unless: you, your, table | usted, mesa
               say: It doesn't matter. I'll bring you a tea. | No importa. Le traigo un té.
               set: drink=tea

@@ -176,7 +176,7 @@ answers:
     if: mission=find_the_way
     say: You're on the right street. Keep going, and turn {place.turn}. | Va por la calle correcta. Siga y gire {place.turn}.
   - match: uphill, hill, steep, stairs, difficult, easy | cuesta arriba, cuestas, empinado, escaleras, difícil, fácil
-    if: mission=find_the_way, no smallTalk
+    if: mission=find_the_way, no smallTalk, no step=map
     say: It's an easy route, and flat all the way. | Es un camino fácil, y todo llano.
   - match: cross, first or second, which corner | cruzar, cruzo, primera o [la] segunda, qué esquina
     if: mission=find_the_way

@@ -165,7 +165,7 @@ missions:
           BC: Which platform does it leave from? | ¿De qué andén sale?
         when:
           - { if: turn=question/request, match: <askDeparture> | <askDeparture>, unless: not know/sure when | no sé cuándo }
-          - match: platform, what time | andén, qué hora
+          - match: platform, what time, where does ... leave | andén, qué hora, de/desde dónde sale
         ifNo: { say: "You still need the time and the platform. Just ask me. | Aún le faltan la hora y el andén. Pregúntemelo.", wait: true }
 
   - id: wrong_bus

@@ -4,8 +4,8 @@ classes:
     discount, on sale, sales, any/special/an offer, promotion, coupon, better/lower/best price, lower/reduce/cut the price, price down, make it cheaper
     | descuento, rebaja, rebajado, rebajada, oferta, promoción, cupón, mejor precio, bajar el precio
   greetingCard: >-
-    birthday/greeting/little/small card, add/write/include a card/note/message, card to write
-    | tarjeta de cumpleaños/felicitación, tarjetita, poner/escribir/añadir una tarjeta/nota, tarjeta para escribir, dedicatoria
+    birthday/greeting/little/small/big card, add/write/include a card/note/message, card ... write/sign
+    | tarjeta de cumpleaños/felicitación, tarjetita, poner/escribir/añadir una tarjeta/nota, tarjeta para escribir/firmar, dedicatoria
   askAlteration: alter, altered, alteration, shorten, shortened, tailor, hem, repair, fix, take it in/up | arreglo, arreglar+, arreglarlo, arreglarla, acortar+, acortarlo, el bajo, reparar
   suggest: what/how about | qué tal, y si
   askAdvice: recommend, recommendation, advice, suggest, suggestion, idea, most popular, best seller, what should i buy/get/wear, what would you buy/get/choose | qué compraría/elegiría/regalaría, recomendar+, recomendarme, recomendación, sugerir+, aconsejar+, consejo, alguna idea, más vendido/popular
@@ -217,6 +217,7 @@ answers:
     say: &returnPolicy You have thirty days for a refund or an exchange, with the receipt. | Tiene treinta días para cambios y devoluciones, con el recibo.
   - { match: "policy, how many days, too late | política, cuántos días, plazo", say: *returnPolicy }
   - match: form, sign, my id/card/passport | formulario, firmar, firmo, mi dni/tarjeta/pasaporte
+    if: mission=returns
     say: I only need your signature here. | Solo necesito su firma aquí.
   - match: manager, supervisor, owner, your boss, complaint | dueño, su jefe, encargado, encargada, gerente, responsable, reclamación, queja
     say: I'll call the manager, but I'm sure we can solve it. | Aviso a la encargada, pero seguro que podemos solucionarlo.
