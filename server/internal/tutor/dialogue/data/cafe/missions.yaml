@@ -132,7 +132,7 @@ missions:
         when:
           - match: >-
               (ordered/order/asked/ask/wanted/said/expecting) ... tea, for the/that man/woman/lady/gentleman, not ... coffee, not (what i/my order/my drink/mine), (did not/never) order+/ask+, is not [a/my] tea, wrong, mistake, mix/mixed up, someone/somebody else, another table, not for me, where is my/the tea, this/it/that is [a] coffee, smells/looks like coffee
-              | (pedí/pedido/pido/pedir/pidí/quería/dije/ordené) ... té, para el/ese/esa señor/señora, no ... café, no es (lo que/mi pedido/mío/lo mío), no es [un/mi] té, no [lo] (pedí/he pedido), equivocar+, equivocado, error, confusión, confundido, otra persona/mesa, no es para mí, dónde está mi té, y mi té, incorrecto, esto/este/eso es [un] café, huele a café
+              | (pedí/pedido/pido/pedir/pidí/quería/dije/ordené) ... té, para el/ese/esa señor/señora, no ... café, no es (lo que/mi pedido/mío/lo mío), no es [un/mi] té, no [lo] (pedí/he pedido), equivocar+, equivocado, error, confusión, confundido, otra persona/mesa, no es para mí, dónde está mi té, y mi té, incorrecto, (esto/este/eso/^) es [un] café, té lo que, huele a café
           - { if: new=drink, match: "ordered, asked for, wanted | pedí, pedido, quería, ordené" }
           - if: new=drink, step=complain, drink=tea
         say:

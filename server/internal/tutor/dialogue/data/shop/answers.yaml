@@ -190,7 +190,7 @@ answers:
   - match: what/how ... say/sing & birthday | qué/cómo se dice/canta/felicita & cumpleaños
     say: We just say happy birthday! | ¡Decimos feliz cumpleaños!
   - match: protect, shoe cream/polish, insole, laces | proteger, betún, plantilla, cordones
-    say: We have creams, laces and insoles by the register. | Junto a la caja tenemos cremas, cordones y plantillas.
+    say: Everything for shoe care is by the register. | Junto a la caja está todo para el cuidado del calzado.
   - match: warranty, guarantee | garantía
     say: Everything has a two-year warranty against defects. | Todo tiene dos años de garantía por defectos.
   - match: <askAlteration> | <askAlteration>
