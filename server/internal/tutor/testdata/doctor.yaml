@@ -116,3 +116,8 @@ conversations:
     turns:
       - { say: llevo una semana con dolor de oído, goals: [symptoms, since] }
       - { say: cuatro, expect: [4 sobre diez, fiebre] }
+  - name: takes the cause of an injury as the accident
+    mission: doctor.injury
+    language: es
+    turns:
+      - { say: yo corto el dedo con cuchillo, expect: [gasa], goals: [accident] }

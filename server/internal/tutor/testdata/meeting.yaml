@@ -49,3 +49,10 @@ conversations:
     language: en
     turns:
       - { say: i want to visit japan one day, reject: [I'd love to!] }
+  - name: answers the returned question about the day
+    mission: meeting.plans
+    language: en
+    turns:
+      - { say: i like shopping, goals: [hobby] }
+      - { say: lets go to the cinema, goals: [suggest] }
+      - { say: sunday is good for me and you, expect: [Sunday], reject: [don't know, depends], goals: [when] }

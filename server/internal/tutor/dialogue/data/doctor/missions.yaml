@@ -100,6 +100,7 @@ missions:
         when:
           - match: <injury>, <fall>, accident, crash+, lifting, lifted | <injury>, <fall>, accidente, choqué, atropelló, levantando
           - { match: <sport> | <sport>, if: turn=statement }
+          - { if: "step=accident, turn=statement", match: "cook+, kitchen, door, glass, stairs, ladder, bike, scooter, hammer, jump+, landed | cocinando, cocina, cocino, puerta, cristal, escalera, bici, moto, patinete, martillo, salté, saltando" }
       - id: pain
         title: Describe the pain | Describe el dolor
         ask:

@@ -62,6 +62,9 @@ reactions:
   - match: <sport> | <sport>
     if: step=accident
     say: I see a lot of sports injuries here. | Aquí veo muchas lesiones deportivas.
+  - match: cook+, kitchen, at home | cocinando, cocina, cocino, en casa
+    if: step=accident, no new=injury
+    say: Many accidents happen at home. | Muchos accidentes pasan en casa.
   - match: lifting, lifted, carrying, heavy box | levantando, levanté peso, cargando, caja pesada
     if: no smallTalk
     say: Heavy things are hard on the body. | Cargar peso castiga mucho el cuerpo.

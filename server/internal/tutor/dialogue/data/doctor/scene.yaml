@@ -78,7 +78,7 @@ steps:
       C: Has anything else been bothering you, however minor? | ¿Ha notado alguna otra molestia, por pequeña que sea?
     again: Apart from that, do you feel anything else? | Aparte de eso, ¿nota algo más?
     hint: Yes, I'm very tired. | Sí, tengo mucho cansancio.
-    answeredBy: that is all, nothing else, no other symptom | eso es todo, nada más
+    answeredBy: that is all, nothing else, no other symptom, also/but ... <symptom> | eso es todo, nada más, también/pero ... <symptom>
     replies:
       - { if: new=symptom/bodyPart/injury }
       - { match: <otherComplaint> | <otherComplaint>, unless: "<notComplaint>, <allergen> | <notComplaint>, <allergen>", if: no new=condition, say: That could be related. I'll check it too. | Podría estar relacionado. También lo miraré. }

@@ -43,7 +43,7 @@ lists:
     - { say: congestion | congestión, also: "runny/stuffy/blocked/running nose, nose is ... running/blocked/runny, congested, sneeze+ | mocos, nariz ... tapada/congestionada, congestionado, congestionada, estornudar+, estornudo", tags: [infection], texts: *restAtHome }
     - { say: chills | escalofríos, also: "shivering, sweating, i am/feel [<very>] cold | tiritando, sudores, tengo [mucho] frío", tags: [infection], texts: *restAtHome }
     - { say: body aches | dolor en todo el cuerpo, also: "body/muscle/everything ... <hurts>, <hurts> ... body/muscle/everywhere, <hurts> all over | <hurts> ... cuerpo/músculo/muscular, duele todo $", tags: [infection], texts: *restAtHome }
-    - { say: nausea | náuseas, also: "nauseous, nauseated, queasy | ganas de vomitar, náusea", tags: [digestive], texts: *lightDiet }
+    - { say: nausea | náuseas, also: "nauseous, nauseated, queasy, feel+ (a bit/a little) sick | ganas de vomitar, náusea", tags: [digestive], texts: *lightDiet }
     - { id: vomiting, say: an upset stomach | vómitos, also: "vomit+, throw+ up | vomitar+, vomité", tags: [digestive, infection], texts: *lightDiet }
     - { say: diarrhea | diarrea, also: "diarrhoea, loose/watery stool, food poisoning, many times to the toilet/bathroom | intoxicación, (muchas veces/mucho) a el baño", tags: [digestive, infection], texts: *lightDiet }
     - { say: constipation | estreñimiento, also: "constipated | estreñido, estreñida", texts: { advice: Eat more fruit and drink plenty of water | Coma más fruta y beba mucha agua } }
@@ -65,9 +65,9 @@ lists:
     - { say: numbness | hormigueo, also: "numb, tingling | entumecido, entumecida", texts: *testsToday }
     - { say: a nosebleed | sangrado de nariz, also: "nose ... bleed+ | sangra/sangre ... nariz", texts: *testsToday }
   injury:
-    - { say: a cut | un corte, also: "cutted, wound, scraped | corté, cortado, me corto, herida", texts: { advice: Keep the wound clean and dry | Mantenga la herida limpia y seca } }
-    - { say: a burn | una quemadura, also: "burned, burnt, sunburn | quemé, quemado, quemada", texts: { advice: Cool the burn with water and keep it covered | Enfríe la quemadura con agua y llévela tapada } }
-    - { say: a sprain | un esguince, also: "sprained, twist+, rolled | torcí, torcido, torcida, torcedura, doblé", texts: &ice { advice: Put ice on it and rest | Póngase hielo y haga reposo } }
+    - { say: a cut | un corte, also: "cutted, wound, scraped, knife | corté, cortado, me corto, corto/cortar/cortó el/la/mi, herida, cuchillo", texts: { advice: Keep the wound clean and dry | Mantenga la herida limpia y seca } }
+    - { say: a burn | una quemadura, also: "burned, burnt, sunburn, boiling water, hot oil | quemo, quemó, agua hirviendo, aceite caliente, quemé, quemado, quemada", texts: { advice: Cool the burn with water and keep it covered | Enfríe la quemadura con agua y llévela tapada } }
+    - { say: a sprain | un esguince, also: "sprained, twist+, rolled | torcí, torció, torcer, tuerzo, torcido, torcida, torcedura, doblé", texts: &ice { advice: Put ice on it and rest | Póngase hielo y haga reposo } }
     - { say: a fracture | una fractura, also: "broke, broken, break my, breaked, dislocated | roto, rota, rompí, rompido, quebré, fracturé", texts: { advice: Don't move it until we have the X-ray | No mueva la zona hasta que tengamos la radiografía } }
     - { say: a bruise | un golpe, also: "bruised, bruising, dropped, crushed, hit, kicked, bumped, banged | moratón, moretón, golpeé, golpeado, patada, pegué, pillé, aplasté, machuqué", texts: *ice }
     - { say: a bite | una mordedura, also: "bit me/my, bitten | mordió, mordido, mordida", texts: { advice: "Keep the wound clean, and we'll check your vaccines | Mantenga la herida limpia, y revisaremos sus vacunas" } }

@@ -5,8 +5,8 @@ classes:
   remoteWork: from/at home, remote, remotely, hybrid, home office | desde/en casa, remoto, teletrabajo, teletrabajar, híbrido, a distancia
   training: training, courses, a/any/language/english/spanish course, language/english/spanish classes, trained, mentor | formación, curso, capacitación, mentor, clases de español/inglés/idiomas
   benefit: >-
-    <vacation>, <remoteWork>, <training>, benefit, perk, insurance, bonus, commission, pension, car, parking, laptop, phone, lunch, gym, relocation, visa, childcare, transport, flexible, parental/maternity/paternity leave
-    | <vacation>, <remoteWork>, <training>, beneficio, ventaja, prestaciones, seguro médico, un seguro, bono, bonus, comisión, pensiones, coche, carro, parking, aparcamiento, estacionamiento, portátil, comedor, gimnasio, guardería, traslado, transporte, flexible
+    <vacation>, <remoteWork>, <training>, benefit, perk, insurance, bonus, commission, pension, car, parking, laptop, phone, lunch, gym, relocation, visa, childcare, transport, flexible, sabbatical, discount, overtime, parental/maternity/paternity leave
+    | <vacation>, <remoteWork>, <training>, beneficio, ventaja, prestaciones, seguro médico, un seguro, bono, bonus, comisión, pensiones, coche, carro, parking, aparcamiento, estacionamiento, portátil, comedor, gimnasio, guardería, traslado, transporte, flexible, excedencia, descuento, horas extra
   duties: >-
     typical/normal day, responsibility, duty, task, what will/would i do, what i will do, day to day, job involve/like, about the job/position/role
     | día normal/típico, día a día, responsabilidades, funciones, tarea, qué (haría/haré/voy a hacer/tengo que hacer), en qué consiste, cómo es el trabajo/puesto
@@ -56,8 +56,6 @@ answers:
     say: You get twenty-five days of paid vacation a year. | Son veinticinco días de vacaciones pagadas al año.
   - match: more/extra/<number:26-60> [days] [of] <vacation>, <number> weeks [of] <vacation> | más/<number:26-60> [días de] <vacation>, <number> semanas de <vacation>
     say: We give twenty-five days, and I could add three more. | Damos veinticinco días, y podría añadir tres más.
-  - match: <vacation>/wedding & <month>/summer/christmas, <month>/christmas off | <vacation>/boda & <month>/verano/navidad
-    say: Those dates should be fine if you tell us a month ahead. | Con esas fechas no habrá problema si avisa un mes antes.
   - match: <remoteWork>, <remoteWork> & <workingHours> | <remoteWork>, <remoteWork> & <workingHours>
     say: If the tasks allow it, you can work from home two days a week. | Si las tareas lo permiten, puede trabajar desde casa dos días a la semana.
   - match: break, lunch, canteen, cafeteria, food, meal | descanso, pausa, comer, comida, comedor, almuerzo

@@ -17,15 +17,20 @@ answers:
     say: I studied psychology, came as an intern, and stayed for the people. | Estudié Psicología, entré de becaria y me quedé por la gente.
   - match: (will/would) you be my boss/manager, are you the boss/manager, work with you | (usted es/es usted/será/sería) la/mi jefa, trabajar+ con usted
     say: I only do the hiring. Your manager would be Marta. | Yo solo llevo las contrataciones. Su jefa sería Marta.
-  - match: <askOwnAge> | <askOwnAge>
+  - match: <askAge> | <askAge>
     say: I'm thirty-five, though I'm not allowed to ask you that! | Tengo treinta y cinco, ¡aunque yo no puedo preguntárselo a usted!
-  - match: <askOwnOrigin> | <askOwnOrigin>
+  - match: <askOrigin> | <askOrigin>
     say: I'm from Seville. I moved here for this job. | Soy de Sevilla. Me mudé aquí por este trabajo.
-  - match: <askOwnFamily> | <askOwnFamily>
+  - match: <askFamily>, <askPartner> | <askFamily>, <askPartner>
     say: I have a partner and a daughter, so I value the flexible hours. | Tengo pareja y una hija, así que valoro el horario flexible.
-  - match: <askOwnHome> | <askOwnHome>
+  - match: <askHome> | <askHome>
     say: I live twenty minutes away by subway. | Vivo a veinte minutos en metro.
-  - match: <askHobby> | <askHobby>
+  - match: <askLeisure> | <askLeisure>
     say: I listen to jazz and go for long walks. | Escucho jazz y doy paseos largos.
-  - match: <askOwnPet> | <askOwnPet>
+  - match: <askPet> | <askPet>
     say: I have a cat who joins all my video calls. | Tengo un gato que aparece en todas mis videollamadas.
+
+reactions:
+  - match: <compliment> | <compliment>
+    say: That's very kind of you. | Es usted muy amable.
+    stay: true

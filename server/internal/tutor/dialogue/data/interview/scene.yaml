@@ -58,7 +58,7 @@ steps:
     again: And how many years have you worked in all? | ¿Y cuántos años ha trabajado en total?
     hint: About three years. | Unos tres años.
     slot: tenure
-    answeredBy: since <number> | desde <number>
+    answeredBy: since <number>, <number> summer/season | desde <number>, <number> verano/temporada
     replies:
       - { match: "^ [about/around] <number:2-45> $ | ^ [unos/como] <number:2-45> $", say: "{number} years is a solid base. | {number} años son una buena base." }
       - { match: "since, long time, all my life | desde, mucho tiempo, toda la vida", say: Then you know the work well. | Entonces conoce bien el trabajo. }

@@ -103,7 +103,7 @@ answers:
   - match: you know where it/that/is $, you know where (it is/is it/that is), you know the/this/that place | sabes dónde está/es/queda $, conoces el/ese sitio/lugar, lo/la conoces $
     if: goal=suggest/invite
     say: I think so. If not, I'll find it on the map. | Creo que sí. Si no, lo busco en el mapa.
-  - match: (is that/is it/is this/does that/would that) [be] okay/good/fine/work/alright for/with you, what do you think $, do you agree, you like the idea | te parece/va/viene bien $, qué te parece $, te gusta la idea
+  - match: (is that/is it/is this/does that/would that) [be] okay/good/fine/work/alright for/with you, what do you think $, do you agree, you like the idea, [and] for you $ | [y] para ti $, te parece/va/viene bien $, qué te parece $, te gusta la idea
     if: goal=suggest/invite
     say: That works for me. | Por mí, perfecto.
   - match: you vegetarian/vegan/allergic, any allergy, you eat meat, you like to eat, your favorite food/dish, what [kind of/type of] food, anything/something you do/can not eat | eres vegetariana/vegana/alérgica, alguna alergia, comes carne, te gusta comer, tu comida/plato favorita/favorito, qué comida, algo que no comas/comes/puedas
@@ -143,6 +143,8 @@ answers:
     say: No, I don't smoke. | No, no fumo.
   - match: have we met, do i know you, seen you before | nos conocemos, te conozco, te he visto
     say: I don't think so. I'd remember you! | Creo que no. ¡Me acordaría de ti!
+  - match: are you sure $, you are sure $ | estás segura $, ^ seguro $
+    say: I'm sure! | ¡Seguro!
   - match: be friends, be my friend | ser amigos/amigas, ser mi amiga
     say: I think we already are! | ¡Creo que ya lo somos!
   - match: sit here/down, seat free/taken, join you | sentarme, está libre/ocupado

@@ -210,6 +210,7 @@ missions:
         hint:
           A: Let's meet on Saturday at five. | Quedamos el sábado a las cinco.
           BC: We could meet on Saturday at five. | Podemos quedar el sábado a las cinco.
+        self: Any day suits me. | A mí me va bien cualquier día.
         when:
           - match: (<suggest>/meet/free) & <weekday>/<time>/tomorrow/tonight | (<suggest>/quedamos/quedar/libre) & <weekday>/<time>/mañana
           - { if: step=when, match: "<dateChange>, but/so [on] <date>, <time> | <dateChange>, (pero/así que) [el] <date>, <time>" }

@@ -126,8 +126,8 @@ steps:
     replies:
       - match: thanks/thank/kind ... but, almost/nearly/already finished/done, i/we can manage, no need, not necessary, not worry, help/helps/helping me | gracias/amable/maja pero, casi [he/hemos] terminado/terminamos/acabado, ya [he/hemos] terminé/terminado/terminamos, no hace falta, no te preocupes, me ayuda/ayudan
         say: &declinedHelp All right. Knock on my door if you change your mind. | Vale. Llama a mi puerta si cambias de idea.
-      - match: appreciate, grateful, heavy, very/so kind, if you do not mind, lifesaver | agradecería, agradezco, pesan, pesa, pesadas, muy amable, si no te importa, me vendría bien/genial
-        if: no answer=no
+      - match: appreciate, grateful, heavy, very/so kind, if you do not mind, lifesaver, that would be <praise>, if you are sure | agradecería, agradezco, pesan, pesa, pesadas, muy amable, si no te importa, me vendría bien/genial
+        if: no answer=no, turn=statement/question
         say: &acceptedHelp Give me that big one, then. | Pues dame esa grande.
     ifYes: *acceptedHelp
     ifNo: *declinedHelp
@@ -135,6 +135,7 @@ steps:
     ask: "{pastime.question} | {pastime.question}"
     again: "But tell me. {pastime.question} | Pero cuéntame. {pastime.question}"
     hint: Yes, sometimes. | Sí, a veces.
+    self: Not as much as I'd like. | Yo menos de lo que me gustaría.
     ifYes: Oh, nice! | ¡Qué bien!
     ifNo: Fair enough. | Bueno, no pasa nada.
     otherwise: Ah, I see. | Ah, ya veo.
@@ -146,6 +147,7 @@ steps:
       BC: Where shall we meet? | ¿Dónde te viene bien quedar?
     again: And what's a good place to meet? | ¿Y en qué sitio nos vemos?
     hint: At the station. | En la estación.
+    self: Any place suits me. | A mí me va bien cualquier sitio.
     answeredBy: meet ... at/in/outside the/my/front, pick you up, at/to my house/place/home | quedamos/vemos/quedar ... en el/la, te recojo, en/a mi casa
     replies:
       - { match: "station, metro, subway, stop | estación, metro, parada", say: "At the station, perfect. I'll wait by the entrance. | En la estación, perfecto. Te espero en la entrada." }
@@ -175,6 +177,7 @@ steps:
       BC: What time were you thinking? | ¿A qué hora habías pensado?
     again: And at what time shall we meet? | ¿Y a qué hora quedamos?
     hint: At seven. | A las siete.
+    self: Any time suits me. | A mí me va bien cualquier hora.
     answeredBy: <time> | <time>
     replies:
       - { match: "half <hour> | -", if: turn=statement/question, say: "Perfect, see you at {hour}:30. | Perfecto, nos vemos a {hour} y media." }

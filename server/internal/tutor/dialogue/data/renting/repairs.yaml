@@ -17,7 +17,7 @@ classes:
     plumber, technician, electrician, repairman, exterminator, (have/take) a look, look at it, sort it out, call/send him/her/them, send/call/get ... someone/somebody/person/man, (<canYou>/<want>/please/someone/somebody/you have to/you must/you should/you need to/^) ... fix/fixed/repair/repaired/replace/replaced/solve,
     <want> ... someone/somebody, (<want>/buy/bring) [me] [a] new, (<canYou>/someone/somebody/please/you to/^) come/check/look/talk/speak
     | fontanero, plomero, técnico, electricista, echar/echarle un vistazo, llámelo, llámele, mándelo, llamarlo, mandar+/enviar+/llamar+/mande/envíe/llame ... alguien/persona, arreglar, arreglarlo, arreglarla, arregle, arreglen, arréglelo, reparar, repararlo, repararla, repare, reparen, solucionarlo, cambiarlo, cambiarla,
-    <want> ... alguien/nuevo/nueva, (<canYou>/alguien) [puede] venir/revisar/hablar, que venga/hable, ^ venga (rápido/ya/hoy/pronto/ahora/por favor/a)
+    <want> ... alguien/nuevo/nueva, (<canYou>/alguien) [puede] venir/pasarse/pasar/mirarlo/mirarla/revisar/hablar, venir/pasarse/pasar/venga/pase alguien, que venga/hable, ^ venga (rápido/ya/hoy/pronto/ahora/por favor/a)
 
 reactions:
   - match: (<canYou>/please/you to/^) talk/speak to/with [the/my] them/him/her/neighbor | (<canYou> hablar/hable) con [el/los/la] ellos/él/ella/vecino/vecina

@@ -121,11 +121,12 @@ steps:
     hint: It started yesterday. | Empezó ayer.
     answeredBy: <lostKey>, since, ago, yesterday, last night/week, this morning, for <duration>, just now, stopped/broke/started ... <weekday>/today | <lostKey>, dejó/rompió/estropeó/empezó ... <weekday>/hoy, acaba de, hace un rato, semana pasada, desde, hace <duration>, ayer, anoche, esta mañana, lleva/llevo <duration>
     replies:
-      - { match: "week, fortnight, month, long time | semana, mes, mucho tiempo", say: "That long? I'm sorry. Next time, call me right away. | ¿Tanto tiempo? Lo siento. La próxima vez, llámeme enseguida." }
+      - { match: "week, fortnight, month, long time | semana, mes, mucho tiempo", unless: "- | fin de semana", say: "That long? I'm sorry. Next time, call me right away. | ¿Tanto tiempo? Lo siento. La próxima vez, llámeme enseguida." }
       - { match: "today, morning, hour, minute, just now | hoy, mañana, hora, minuto, un rato", say: &calledQuickly Thank you for calling so quickly. | Gracias por avisar tan pronto. }
       - { match: "yesterday, last night | ayer, anoche", say: *calledQuickly }
       - { match: <duration> | <duration>, say: "{duration} is too long to live like that. | {duration} así es demasiado." }
       - { match: <weekday> | <weekday>, say: "Since {weekday}? Then it's time to fix it. | ¿Desde {weekday}? Entonces ya toca arreglarlo." }
+      - { match: "weekend, other day, a while | finde, otro día, hace días", say: "Then it's time to fix it. | Entonces ya toca arreglarlo." }
   waterDamage:
     if: fixture=plumbing, no fixture=hot_water, no shockRisk, no evacuating, no valveClosed, no valveAdvised
     ask: Is there water on the floor? | ¿Hay agua en el suelo?
