@@ -19,7 +19,7 @@ export const study: typeof en.study = {
     gradeQuestion: "¿Qué tal la sabías?",
     practiceQuestion: "¿La sabías esta vez?",
   },
-  grades: { again: "Otra vez", hard: "Difícil", good: "Bien", easy: "Fácil", notYet: "Todavía no", gotIt: "La sabía" },
+  grades: { again: "Repetir", hard: "Difícil", good: "Bien", easy: "Fácil", notYet: "Todavía no", gotIt: "Sí" },
   choice: {
     instruction: "Elige la traducción",
     definitionInstruction: "Elige el significado",
@@ -56,7 +56,7 @@ export const study: typeof en.study = {
     skipped: "Aquí la tienes",
   },
   feedback: {
-    accent: "Fíjate en la {{letters}}.",
+    accent: "Fíjate bien: {{letters}}.",
     typo: "Solo hay una errata.",
     spelling: "Se escribe {{letters}}.",
     confusedWord: "Has escrito «{{term}}», que significa «{{translation}}».",

@@ -1,10 +1,9 @@
 import { keepPreviousData, useQuery, type QueryClient } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 
 import { ErrorNotice } from "@/components/error-notice";
-import { SpeakButton } from "@/components/speak-button";
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
@@ -12,12 +11,15 @@ import { ListCard } from "@/components/ui/list-card";
 import { Sheet } from "@/components/ui/sheet";
 import { Skeleton } from "@/components/ui/skeleton";
 import { Touchable } from "@/components/ui/touchable";
+import { AudioTile } from "@/components/words/word-row";
 import { useAccount } from "@/hooks/use-account";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
+import { useIsShortWindow } from "@/hooks/use-is-short-window";
 import { useServices } from "@/hooks/use-services";
 import { getBody, type ApiClient } from "@/lib/api/api-client";
 import type { Scenario } from "@/lib/api/schema.gen";
 import { MAX_SUGGESTED_WORD_COUNT, suggestCallWords, swapCallWord } from "@/lib/review/suggest-call-words";
+import { mergeClasses } from "@/lib/theme/merge-classes";
 import type { Word } from "@/lib/words/word";
 
 const SPARE_WORD_COUNT = 25;
@@ -99,40 +101,51 @@ interface SuggestedWordsProps {
 export function SuggestedWords({ suggestion, isFromMemory }: SuggestedWordsProps) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // One row leaves the first situations visible.
+  const isSingleRow = useIsShortWindow();
   const { words, error, isPending, canSwap, swapWords } = suggestion;
 
   if (error) return <ErrorNotice error={error} />;
   if (words.length === 0 && isPending) return <Skeleton blockHeights={[38, 38]} />;
   if (words.length === 0) return <AppText color="muted">{t("call.setup.noWords")}</AppText>;
   return (
-    <View className="flex-row flex-wrap gap-x-1.5">
-      {words.map(({ id, term, translation }) => (
-        <Touchable
-          key={id}
-          accessibilityLabel={isFromMemory ? translation : `${term}, ${translation}`}
-          accessibilityHint={t("call.setup.words")}
-          onPress={() => setIsSheetOpen(true)}
-          className="max-w-full justify-center py-1"
-        >
-          <View className={CHIP_CLASS_NAME}>
-            <AppText variant="captionStrong">{isFromMemory ? translation : term}</AppText>
-          </View>
-        </Touchable>
-      ))}
-      {canSwap && (
-        <Touchable
-          accessibilityLabel={t("call.setup.swapWords")}
-          isRepeatable
-          onPress={() => swapWords(words.map((_, index) => index))}
-          className="justify-center"
-        >
-          <View className={CHIP_CLASS_NAME}>
-            <Icon name="shuffle" size={19} />
-          </View>
-        </Touchable>
-      )}
+    <>
+      <ScrollView
+        horizontal={isSingleRow}
+        scrollEnabled={isSingleRow}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        className="-mx-4 grow-0"
+        contentContainerClassName={mergeClasses("flex-row gap-x-1.5 px-4", !isSingleRow && "flex-wrap")}
+      >
+        {words.map(({ id, term, translation }) => (
+          <Touchable
+            key={id}
+            accessibilityLabel={isFromMemory ? translation : `${term}, ${translation}`}
+            accessibilityHint={t("call.setup.words")}
+            onPress={() => setIsSheetOpen(true)}
+            className="max-w-full justify-center py-1"
+          >
+            <View className={CHIP_CLASS_NAME}>
+              <AppText variant="captionStrong">{isFromMemory ? translation : term}</AppText>
+            </View>
+          </Touchable>
+        ))}
+        {canSwap && (
+          <Touchable
+            accessibilityLabel={t("call.setup.swapWords")}
+            isRepeatable
+            onPress={() => swapWords(words.map((_, index) => index))}
+            className="justify-center"
+          >
+            <View className={CHIP_CLASS_NAME}>
+              <Icon name="shuffle" size={19} />
+            </View>
+          </Touchable>
+        )}
+      </ScrollView>
       {isSheetOpen && <WordSheet suggestion={suggestion} onClose={() => setIsSheetOpen(false)} />}
-    </View>
+    </>
   );
 }
 
@@ -142,21 +155,21 @@ function WordSheet({ suggestion, onClose }: Pick<SuggestedWordsProps, "suggestio
     <Sheet title={t("call.setup.words")} onClose={onClose}>
       <AppText color="muted">{t("call.setup.wordsNote")}</AppText>
       <ListCard>
-        {suggestion.words.map(({ term, translation, collection }, index) => (
+        {suggestion.words.map((word, index) => (
           // The key is the index, so that a screen reader's focus stays on the button after a swap.
-          <View key={index} className="flex-row items-center gap-3 py-2">
-            <SpeakButton text={term} lang={collection.lang} />
+          <View key={index} className="-ml-1 flex-row items-center gap-3 py-2">
+            <AudioTile word={word} />
             <View accessible className="flex-1">
-              <AppText variant="strong" accessibilityLanguage={collection.lang}>
-                {term}
+              <AppText variant="strong" accessibilityLanguage={word.collection.lang}>
+                {word.term}
               </AppText>
               <AppText variant="caption" color="muted">
-                {translation}
+                {word.translation}{" "}
               </AppText>
             </View>
             {suggestion.canSwap && (
               <IconButton
-                accessibilityLabel={t("call.setup.swapWord", { term })}
+                accessibilityLabel={t("call.setup.swapWord", { term: word.term })}
                 icon="shuffle"
                 isRepeatable
                 color="primary"

@@ -29,7 +29,7 @@ export function ClozeExercise({ card }: { card: ClozeCard }) {
     // A picture can spell its word, as that of "ATM" does, so a typed answer gets none.
     return (
       <TypedAnswerLayout card={card}>
-        <PromptPanel word={word}>
+        <PromptPanel>
           <Sentence card={card} isLarge={isLarge} />
           <Hint card={card} />
         </PromptPanel>
@@ -40,7 +40,7 @@ export function ClozeExercise({ card }: { card: ClozeCard }) {
     <SessionLayout footer={null}>
       <QuizInstruction card={card} />
       {/* The maximum height leaves space for the feedback, so that two rows of options do not move. */}
-      <PromptPanel word={word} className={mergeClasses("mb-3", isLarge && "max-h-[336px] gap-4")}>
+      <PromptPanel className={mergeClasses("mb-3", isLarge && "max-h-[336px] gap-4")}>
         {word.picture ? <Picture name={word.picture} size={isLarge ? 104 : 48} /> : null}
         <Sentence card={card} isLarge={isLarge} />
         <Hint card={card} />

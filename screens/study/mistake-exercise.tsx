@@ -24,7 +24,7 @@ export function MistakeChoiceExercise({ card }: { card: StudyCard }) {
   return (
     <SessionLayout footer={footer}>
       <QuizInstruction card={card} />
-      <PromptPanel word={card.word} className="mb-3 max-h-[300px]">
+      <PromptPanel className="mb-3 max-h-[300px]">
         <Luna size={112} />
         <AppText color="muted" className="text-center">
           {t("mistakes.origin")}
@@ -40,7 +40,7 @@ export function MistakeTypeExercise({ card, mistake }: { card: StudyCard; mistak
   const segments = markCorrection({ originalText: mistake.incorrectText, correctedText: mistake.term });
   return (
     <TypedAnswerLayout card={card}>
-      <PromptPanel word={mistake}>
+      <PromptPanel>
         <AppText variant="heading" accessibilityLanguage={mistake.collection.lang} className="text-center">
           {segments.map(({ text, change }, index) => [
             change === "none" && text,

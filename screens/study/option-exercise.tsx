@@ -9,6 +9,7 @@ import { getTermUtterance } from "@/lib/audio/word-utterances";
 import type { StudyCard } from "@/lib/study/study-card";
 import type { Word } from "@/lib/words/word";
 
+import { PromptPanel } from "./prompt-panel";
 import { PromptText } from "./prompt-text";
 import { QuizInstruction } from "./quiz-instruction";
 import { QuizOptions } from "./quiz-options";
@@ -28,9 +29,10 @@ export function OptionExercise({ card }: { card: StudyCard }) {
   return (
     <SessionLayout footer={footer}>
       <QuizInstruction card={card} />
-      <View className="max-h-11 min-h-2 grow" />
-      {isListenCard ? <AudioPrompt word={card.word} /> : <TermPrompt word={card.word} />}
-      <View className="max-h-12 min-h-4 grow" />
+      {/* The maximum height leaves space for the feedback, so that the options do not move. */}
+      <PromptPanel className="mb-3 max-h-[200px]">
+        {isListenCard ? <AudioPrompt word={card.word} /> : <TermPrompt word={card.word} />}
+      </PromptPanel>
       <QuizOptions card={card} />
     </SessionLayout>
   );
@@ -38,8 +40,8 @@ export function OptionExercise({ card }: { card: StudyCard }) {
 
 function TermPrompt({ word }: { word: Word }) {
   return (
-    <View className="flex-row items-center justify-center gap-3">
-      <PromptText text={word.term} lang={word.collection.lang} />
+    <View className="max-w-full flex-row items-center gap-3">
+      <PromptText text={word.term} lang={word.collection.lang} reservedWidth={112} />
       <SpeakButton {...getTermUtterance(word)} />
     </View>
   );

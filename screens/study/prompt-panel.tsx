@@ -1,29 +1,30 @@
 import type { PropsWithChildren } from "react";
+import { View } from "react-native";
 
-import { getCollectionStyle } from "@/components/collection-tile";
-import { TintedView } from "@/components/ui/tinted-view";
 import { mergeClasses } from "@/lib/theme/merge-classes";
 import type { Word } from "@/lib/words/word";
 
 import { CollectionBadge } from "./collection-badge";
 import { PromptText } from "./prompt-text";
 
-/** Centers an exercise's question on the tint of the word's collection. It takes the free height. */
-export function PromptPanel({ word, className, children }: PropsWithChildren<{ word: Word; className?: string }>) {
+/** Centers an exercise's question in the free height. Its tint is constant, because red, amber and green are verdicts. */
+export function PromptPanel({ className, children }: PropsWithChildren<{ className?: string }>) {
   return (
-    <TintedView
-      hue={getCollectionStyle(word.collection).hue}
-      className={mergeClasses("mt-2 grow items-center justify-center gap-2 rounded-sheet px-3 py-1.5", className)}
+    <View
+      className={mergeClasses(
+        "mt-2 grow items-center justify-center gap-2 rounded-sheet bg-primary-tint px-3 py-1.5",
+        className,
+      )}
     >
       {children}
-    </TintedView>
+    </View>
   );
 }
 
 /** The question of an exercise in which the learner recalls the term. */
 export function TranslationPrompt({ word }: { word: Word }) {
   return (
-    <PromptPanel word={word}>
+    <PromptPanel>
       <PromptText text={word.translation} lang={word.translationLang} />
       <CollectionBadge collection={word.collection} />
     </PromptPanel>

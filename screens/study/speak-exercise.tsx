@@ -35,7 +35,7 @@ export function SpeakExercise({ card }: { card: SpeakCard }) {
     >
       <QuizInstruction card={card} />
       {isTextShown ? (
-        <PromptPanel word={word} className="gap-5">
+        <PromptPanel className="gap-5">
           {!isShortWindow && word.picture ? <Picture name={word.picture} size={112} /> : null}
           <SpokenSentence speaking={speaking} text={text} caption={formatSpeakCaption(t, card)} />
         </PromptPanel>
