@@ -13,11 +13,11 @@ const benefits = [
 export function BenefitList() {
   const { t } = useTranslation();
   return (
-    <View className="gap-2">
+    <View className="max-w-full gap-2 self-center">
       {benefits.map(({ name, picture, hue }) => (
         <View key={name} accessible className="flex-row items-center gap-3">
           <PictureTile name={picture} hue={hue} size={42} />
-          <View className="flex-1">
+          <View className="shrink">
             <AppText variant="strong">{t(`paywall.benefits.${name}.title`)}</AppText>
             <AppText variant="caption" color="muted">
               {t(`paywall.benefits.${name}.details`)}

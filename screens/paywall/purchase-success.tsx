@@ -5,7 +5,6 @@ import { Luna } from "@/components/luna/luna";
 import { ScreenContainer } from "@/components/screen-container";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
-import { Card } from "@/components/ui/card";
 import { FadeInView } from "@/components/ui/fade-in-view";
 import { useEntitlement } from "@/hooks/use-account";
 import { useAnnouncement } from "@/hooks/use-announcement";
@@ -32,7 +31,7 @@ export function PurchaseSuccess({ onClose }: { onClose: () => void }) {
       footer={<Button label={t("common.continue")} onPress={onClose} />}
     >
       <FadeInView>
-        <View className="items-center gap-2">
+        <View className="mb-6 items-center gap-2">
           <Luna size={height * AVATAR_HEIGHT_FRACTION} expression="happy" />
           <AppText role="heading" variant="title" className="mt-2 text-center">
             {t("paywall.successTitle")}
@@ -41,9 +40,7 @@ export function PurchaseSuccess({ onClose }: { onClose: () => void }) {
             {message}
           </AppText>
         </View>
-        <Card className="mt-5 p-3">
-          <BenefitList />
-        </Card>
+        <BenefitList />
       </FadeInView>
     </ScreenContainer>
   );

@@ -17,7 +17,7 @@ export function TrialTimeline({ trialDays }: { trialDays: number }) {
   ] as const;
 
   return (
-    <View className="mt-1 flex-row">
+    <View className="mb-1 mt-3 flex-row">
       <View className="absolute inset-x-[16%] top-[13px] h-1 bg-primary-outline" />
       {events.map(({ name, icon, title }) => (
         <View key={name} accessible className="flex-1 items-center">

@@ -29,9 +29,10 @@ export function ClozeExercise({ card }: { card: ClozeCard }) {
     // A picture can spell its word, as that of "ATM" does, so a typed answer gets none.
     return (
       <TypedAnswerLayout card={card}>
-        <PromptPanel>
-          <Sentence card={card} isLarge={isLarge} />
+        {/* Above a small phone's keyboard, the hint and two lines fit only without padding. */}
+        <PromptPanel className={isShortWindow ? "mt-0 gap-0 px-1 py-0" : undefined}>
           <Hint card={card} />
+          <Sentence card={card} isLarge={isLarge} />
         </PromptPanel>
       </TypedAnswerLayout>
     );

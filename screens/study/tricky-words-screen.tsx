@@ -59,7 +59,7 @@ function TrickyWordList({ words }: { words: Word[] }) {
     return <EmptyState expression="happy" title={t("study.tricky.emptyTitle")} message={message} />;
   }
   const description = (
-    <TintedView hue="success" className="mb-3 flex-row items-center gap-3 rounded-card border p-4">
+    <TintedView hue="secondary" className="mb-3 flex-row items-center gap-3 rounded-card border p-4">
       <Picture name="puzzle-piece" size={44} />
       <AppText className="flex-1">{t("study.tricky.description", { lapseCount })}</AppText>
     </TintedView>
