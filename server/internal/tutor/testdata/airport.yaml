@@ -67,3 +67,9 @@ conversations:
       - { say: aquí tiene }
       - { say: no llevamos maletas }
       - { say: juntos por favor, goals: [seat] }
+  - name: does not take a question about the first flight as a request for another
+    mission: airport.missed_connection
+    turns:
+      - { say: i missed my flight }
+      - { say: here you are }
+      - { say: why was my flight late, expect: [storm], goals: [] }

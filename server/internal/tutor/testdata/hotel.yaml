@@ -69,3 +69,7 @@ conversations:
     language: es
     turns:
       - { say: creo que deberían hacerme algún descuento, expect: [veinte por ciento] }
+  - name: does not take a request to leave luggage as a checkout
+    mission: hotel.check_out
+    turns:
+      - { say: can i leave my bags here, expect: [keep your luggage], goals: [] }

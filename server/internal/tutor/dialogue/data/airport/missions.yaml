@@ -155,7 +155,7 @@ missions:
           - match: <askFlight> | <askFlight>
             unless: <missedNext> | <missedNext>
           - if: new=newFlight
-          - { if: step=rebook, match: "flight, plane, fly, <city>, get+ there/home, earliest, soonest, alternative | vuelo, avión, volar, <city>, llegar, viajar, el siguiente/próximo/primero, alternativa, cuanto antes" }
+          - { if: step=rebook, match: "flight, plane, fly, <city>, get+ there/home, earliest, soonest, alternative | vuelo, avión, volar, <city>, llegar, viajar, el siguiente/próximo/primero, alternativa, cuanto antes", unless: "why, was, <bag> | por qué, <bag>" }
         set: offered
       - id: voucher
         title: Ask for a meal or a hotel | Pide una comida o un hotel
@@ -207,7 +207,7 @@ missions:
           C: I've waited an hour, and there's no sign of my suitcase. | Llevo una hora esperando y no hay ni rastro de mi maleta.
         when:
           - match: <bagMissing> | <bagMissing>
-          - { if: step=report, match: "lost, missing, not/never arrive+/come+/here, problem ... <bag>, my/our/their <bag>/case, belt, carousel | problema ... <bag>, mi/nuestra <bag>, las <bag>, cinta, se perdió, está perdida, no [ha] llegó/llegado/salido/está" }
+          - { if: step=report, match: "lost, missing, not/never arrive+/come+/here, problem ... <bag>, my/our/their <bag>/case, belt, carousel | problema ... <bag>, mi/nuestra <bag>, las <bag>, cinta, se perdió, está perdida, no [ha] llegó/llegado/salido/está", unless: "broken, damaged, where is [the] belt/carousel | rota, dañada, dónde está la cinta" }
         say:
           A: I'm sorry. We will look for your suitcase. | Lo siento. Vamos a buscar su maleta.
           BC: I'm sorry about your suitcase. Let's fill in a report and track it down. | Siento lo de su maleta. Vamos a hacer un informe para localizarla.

@@ -246,14 +246,19 @@ missions:
         when:
           - match: <meatless> | <meatless>
           - match: >-
-              (she/he/friend/<name>/one of us) does not [eat] $, ^ no (she/he/my friend/<name>/one of us) does not, except, not everyone/all, pescatarian, only eats fish/vegetables
+              (she/he/friend/<name>/one of us) does not [eat] $, ^ no (she/he/my friend/<name>/one of us) does not, (all/everyone/everybody) except, not everyone/all, pescatarian, only eats fish/vegetables
               | (ella/él/amiga/amigo/una/uno/<name>) no $, todos menos/excepto/salvo, no todos, solo come pescado/verdura
             if: step=vegetarian
         replies:
-          - match: does not, except, not everyone/all, pescatarian | <word> no $, todos menos/excepto/salvo, no todos
+          - match: does not $, (all/everyone/everybody) except, not everyone/all, pescatarian, ^ no (she/he/my friend/<name>/one of us) does not | <word> no $, todos menos/excepto/salvo, no todos
             unless: <meatless>, eat <allergen>, like | <meatless>, gusta
             say: The salad, the soup, the pasta and the omelet have no meat. | La ensalada, la sopa, la pasta y la tortilla no llevan carne.
-          - { if: "answer=yes/no, wordCount<4", say: "If anyone needs a special dish, just ask me. | Si alguien necesita un plato especial, pregúnteme.", wait: true }
+          - match: except <word>, not like <word> | excepto/menos/salvo <word>, no me/le/nos gusta/gustan <word>
+            unless: <meatless> | <meatless>
+            say: I'll keep that in mind. If anyone needs a dish without meat, just ask me. | Lo tengo en cuenta. Si alguien necesita un plato sin carne, pregúnteme.
+            wait: true
+          - { if: "answer=yes/no, wordCount<4", say: &justAsk "If anyone needs a special dish, just ask me. | Si alguien necesita un plato especial, pregúnteme.", wait: true }
+          - { match: "we all do $, we eat everything $ | comemos de todo $", say: *justAsk, wait: true }
       - id: lunch
         title: Order food for everyone | Pide comida para todos
         ask:
@@ -271,6 +276,7 @@ missions:
           - if: step=offerFood, answer=yes, food>1
           - if: food
             match: <forEveryone> | <forEveryone>
+            unless: still, yet, not know/sure/decided | todavía, aún, no sabe/saben/sabemos
         replies:
           - *suggestFood
           - match: still looking/deciding/choosing, not decided/ready | todavía/aún [lo] estamos, no hemos decidido

@@ -10,7 +10,7 @@ farewell:
 classes:
   # An item after the first or before the second is not an order.
   describing: >-
-    my, our, this, keep, charged for, this/that is, you [have] brought/gave/given/bring/give [me], i [already] had/ate/drank, i [already] got, i love, it is, smells/looks/tastes like, i usually/normally/always have/drink/take, (in my country/at home) we [usually] drink/eat/have
+    my [own], our [own], this, keep, charged for, this/that is, you [have] brought/gave/given/bring/give [me], i [already] had/ate/drank, i [already] got, i love, it is, smells/looks/tastes like, i usually/normally/always have/drink/take, (in my country/at home) we [usually] drink/eat/have
     | este, quedarme [con], esto/este/eso es, me [ha] trajo/traído/dio/dado/puesto, [ya] [he] tomé/comí/bebí/tomado/comido, me encanta, en mi país <word>, huele/sabe a, parece, ^ es, <tea> es, normalmente/siempre tomo/pido
   described: >-
     is/was/are/tastes/looks/smells [<very>] <adjective>, makes/gives/keeps me, does not agree

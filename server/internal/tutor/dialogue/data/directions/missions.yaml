@@ -213,7 +213,7 @@ missions:
         when:
           - match: <askLine> | <askLine>
           - if: step=line
-            match: get+/go+ back, way back, get+ there/to, best way/bet, which, right bus, (<want>/where/to) ... <place> | volver, llegar, cuál, mejor forma/manera, (<want>/dónde/a/para) ... <place>
+            match: get+/go+ back, way back, get+ there/to, best way/bet, which ($/of/is), right bus, (<want>/where/to) ... <place> | volver, llegar, cuál, mejor forma/manera, (<want>/dónde/a/para) ... <place>
             unless: taxi, walk, far, how long, you go/going, <ticket> | taxi, andando, a pie, lejos, cuánto, usted, <ticket>
         say: For {place}, take number four, across the street, and get off at the sixth stop. | Para ir a {place}, tome el cuatro, al otro lado de la calle, y bájese en la sexta parada.
       - id: fare

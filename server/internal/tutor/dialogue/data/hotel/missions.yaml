@@ -10,7 +10,7 @@ classes:
     another/different/other/new/quieter/quiet/better/bigger room, change/switch/swap/move/changing [the/my/of/our] room, move me/us, be moved, <want> a room, (<want>/<canI>) (move/change/switch/be moved) $, upgrade, another/different/quieter one, (room/one/something/anything) (at the back/on the other side/away from/facing/on a higher/on another/higher up/without noise/with hot water), (<canI>/get/give me) [have/get] a room, something/anything/somewhere quieter
     | otra/otro/nueva/nuevo habitación/cuarto, habitación/cuarto (diferente/nueva/mejor/más tranquila/más grande/más tranquilo), cambiar/cambiarme/cambiarnos/cambio/cambia/cambie/cambien [de/la/el/mi] habitación/cuarto, cambiarme $, mudarme, <want> una habitación, (<want>/<haveYou>/dar/darme) otra $, (una/alguna/otra) (que dé/que no dé/interior/más tranquila), habitación (interior/sin ruido/en otro/en otra/más alta/más arriba/con agua), algo más tranquilo
   checkOut: >-
-    check/checking out, checkout, am/are leaving, i/we leave, <want> (leave/pay/settle), (<want>/<canI>/<canYou>) ... bill, ^ the/my bill, return/is/are the/my key
+    check/checking out, checkout, am/are leaving, (i/we/<want>) leave ($/today/now/this/for/the room/the hotel/my room), <want> pay/settle, (<want>/<canI>/<canYou>) ... bill, ^ the/my bill, return/is/are the/my key
     | check out, checkout, dejar/dejo/dejamos la/el/mi habitación/cuarto/hotel, hacer/registrar la/mi salida, me voy/marcho, nos vamos/marchamos, irme, irnos, <want> salir/pagar, salgo hoy, la/mi cuenta/factura, devolver/tiene/está la llave
   dispute: >-
     not/never ... (use+/take+/drink+/eat+/touch+/open+/order+/consume+/minibar/mini bar), not have anything, took/drank/had/ate nothing, mistake, error, wrong, not [be] correct/right/mine/true/possible, incorrect, remove, take ... off, overcharged, only had/took/drank, no minibar, what/which minibar, someone/somebody else, previous guest, not me, not even, was empty
@@ -148,9 +148,9 @@ missions:
         when:
           - match: <otherRoom> | <otherRoom>
           - match: >-
-              change, move, another, other, switch, swap, different, somewhere/anywhere/anything else, not (want/like/stay in/sleep in) this/that/the room, not stay/sleep there
+              change, move, another, other ($/one), switch, swap, different, somewhere/anywhere else, not (want/like/stay in/sleep in) this/that/the room, not stay/sleep there
               | cambiar+, cambiarla, cambiarnos, otra, trasladar+, no (quiero/me gusta/puedo dormir en/quiero quedarme en) esta/esa/la habitación, no [puedo/quiero] dormir/seguir allí/ahí
-            unless: another hotel | otro hotel, otra vez
+            unless: another hotel/problem/thing/night | otro hotel, otra vez/cosa/noche
             if: step=move, no new=supply
         say:
           A: You can have room thirty. It is quiet, and everything works. | Le doy la habitación treinta. Es tranquila y todo funciona.
@@ -223,8 +223,8 @@ missions:
             unless: what time, late, later | qué hora, más tarde
           - if: step=leave, answer=yes, wordCount<4
           - if: step=leave
-            match: leave, leaving, going home, we are off, last day, pay, bill, key, time to go, i/we go | salida, salir+, marcharme, marcharnos, último día, pagar, llave, toca irse
-            unless: what time, late, later | qué hora, más tarde
+            match: leave, leaving, going home, we are off, last day, pay, bill, time to go, i/we go | salida, salir+, marcharme, marcharnos, último día, pagar, toca irse
+            unless: what time, late, later, leave ... <bags> | qué hora, más tarde
         say: Of course, I'll prepare your bill. | Claro, le preparo la factura.
       - id: charge
         title: Point out the mistake on the bill | Señala el error de la factura

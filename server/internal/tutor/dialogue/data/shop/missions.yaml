@@ -8,7 +8,7 @@ classes:
   recipient: <relative>, boss, colleague, coworker, teacher, neighbor, roommate, flatmate, classmate, boy, girl, grandson, granddaughter, grandchild, godson, goddaughter, godmother, fiance, fiancee, stepmother, stepfather, twin, host | <relative>, jefe, jefa, compañero, compañera, colega, profesor, profesora, vecino, vecina, suegro, suegra, cuñado, cuñada, yerno, nuera, nieto, nieta, ahijado, ahijada, madrina, padrino, prometido, prometida, mi chico/chica, media naranja
   lowBudget: cheap, little, not [too/very] much/expensive, not a lot | barato, poco, lo menos, lo mínimo, no [muy] mucho/caro
   anyBudget: not matter/important/care/mind, no limit/object/problem, whatever it | no importa, da igual, sin límite, no es problema, lo que haga falta
-  askWrap: wrap+, gift/nice/pretty paper/box/bag, pack it, nicer/prettier box/bag, bow, ribbon, make it [look] nice/pretty, put/with/in/yes [<word>] paper, ^ [some] paper | lazo, caja [más] bonita, ponerlo/dejarlo bonito, envolver+, envolverlo, envolverla, envolvérmelo, envolvérmela, envuelto, envuelta, papel/caja/bolsa de regalo, para regalo, empacar, poner+/ponerle/con [un] papel/lazo, ^ papel
+  askWrap: wrap+, gift/nice/pretty paper/box/bag, pack it, nicer/prettier box/bag, a/some bow/ribbon, make it [look] nice/pretty, put/with/in/yes [<word>] paper, ^ [some] paper | un lazo, caja [más] bonita, ponerlo/dejarlo bonito, envolver+, envolverlo, envolverla, envolvérmelo, envolvérmela, envuelto, envuelta, papel/caja/bolsa de regalo, para regalo, empacar, poner+/ponerle/con [un] papel/lazo, ^ papel
 
 missions:
   - id: new_clothes
