@@ -66,3 +66,19 @@ conversations:
     language: en
     turns:
       - { say: could you stamp this form for me, expect: [see what I can do] }
+  - name: tells a Spanish yes from a condition
+    mission: interview.offer
+    language: es
+    turns:
+      - { say: 2000 euros a tiempo completo, goals: [salary] }
+      - { say: cuántos días de vacaciones tengo, goals: [benefit] }
+      - { say: el lunes, goals: [start] }
+      - { say: sí me parece todo bien, expect: [se una al equipo], reject: [condición] }
+  - name: does not take a condition for an acceptance
+    mission: interview.offer
+    language: es
+    turns:
+      - { say: 2000 euros a tiempo completo, goals: [salary] }
+      - { say: cuántos días de vacaciones tengo, goals: [benefit] }
+      - { say: el lunes, goals: [start] }
+      - { say: si me suben el sueldo acepto, expect: [condición], reject: [se una al equipo] }

@@ -167,9 +167,9 @@ missions:
           C: I've run out of my medication, and I was hoping you could prescribe some more. | Me he quedado sin medicación y venía a ver si me la podía recetar.
         when:
           - match: >-
-              prescription, prescribe, refill, replacement, recipe, ^ more <remedy>, (<want>/<canI> have/<canI> get) [some] (another/more/new ones/a new one), (<want>/<canI>/<canYou>) ... <remedy>,
+              prescription, prescribe, refill, replacement, run+ out of ... <remedy>, recipe, ^ more <remedy>, (<want>/<canI> have/<canI> get) [some] (another/more/new ones/a new one), (<want>/<canI>/<canYou>) ... <remedy>,
               something/anything for ... <condition>/<symptom>/pain, ^ [<a>] <remedy> $
-              | receta, recetar+, recetarme, prescripción, (<want>/dar/darme/da) otro/otra/más, (<want>/<canI>/<canYou>/da/dar) ... <remedy>,
+              | receta, recetar+, recetarme, prescripción, quedé/quedado sin ... <remedy>, (<want>/dar/darme/da) otro/otra/más, (<want>/<canI>/<canYou>/da/dar) ... <remedy>,
               algo para ... <condition>/<symptom>/dolor, ^ [<a>] <remedy> $
         say: Of course, I can write you a prescription. | Claro, puedo hacerle una receta.
         pushback:

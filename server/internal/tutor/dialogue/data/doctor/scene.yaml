@@ -131,7 +131,7 @@ steps:
       BC: Has anything been weighing on your mind lately? | ¿Hay algo que le preocupe últimamente?
     again: And are you under a lot of pressure? | ¿Y tiene mucha presión encima?
     hint: Yes, I have too much work. | Sí, tengo demasiado trabajo.
-    answeredBy: because of, my job/boss/exam, at/from work, died, divorce | por el trabajo, mi trabajo/jefe, murió, divorcio
+    answeredBy: not sleep & cough+/<hurts>, because of, my job/boss/exam, at/from work, died, divorce | no duermo & tos/<hurts>, por el trabajo, mi trabajo/jefe, murió, divorcio
     replies:
       - match: work+, job, boss, exam, study+, money | trabajo, jefe, examen, exámenes, estudios, dinero
         say: That kind of pressure affects the body too. | Esa presión también afecta al cuerpo.
@@ -167,7 +167,7 @@ steps:
     hint: Yes, but very slowly. | Sí, pero muy despacio.
     answeredBy: walk+, stand, weight on, limp+ | caminar+, andar, apoyar+, pisar+, cojeo
     replies:
-      - { match: &barely "a little, a bit, only, up to, just about, not much/well/fully, limp+, slowly, barely, hardly, difficult, but ... <hurts>, with pain/help | solo, hasta, no mucho/bien, cojeo, cojeando, más o menos, con ayuda/dificultad, un poco, despacio, apenas, cuesta, difícil, pero [me] duele, con dolor", say: "Then don't force it. I can lend you some crutches. | Entonces no fuerce. Puedo prestarle unas muletas." }
+      - { match: &barely "a little, a bit, only, up to, just about, but not, not much/well/fully, limp+, slowly, barely, hardly, difficult, but ... <hurts>, with pain/help | solo, hasta, pero no, no mucho/bien, cojeo, cojeando, más o menos, con ayuda/dificultad, un poco, despacio, apenas, cuesta, difícil, pero [me] duele, con dolor", say: "Then don't force it. I can lend you some crutches. | Entonces no fuerce. Puedo prestarle unas muletas." }
       - { match: <hurts> | <hurts>, if: no answer=no, say: &stopIfPainful "If it hurts, don't force it. | Si le duele, no fuerce." }
     ifYes: Good, but walk as little as you can today. | Bien, pero hoy camine lo menos posible.
     ifNo: &needsTests Then don't try. We need to run some tests today. | Entonces no lo intente. Hay que hacer unas pruebas hoy.

@@ -4,11 +4,15 @@ classes:
     i [do/will/happily/gladly] accept $, i [do/will/happily/gladly] accept (it/the job/the offer/your offer/the position/thank/thanks/with/and), (happy/glad/delighted/like/love/want/decided) to accept, i (will take/am taking/take) (it $/the job/the position/the offer), (it is/we have/you have) a deal, count me in, i am in $
     | acepto $, acepto (el trabajo/el puesto/la oferta/su oferta/gracias/muchas/encantado/encantada/con/y), quiero/decidido aceptar, trato hecho, cuente/cuenten conmigo, me quedo con el puesto/trabajo, cerramos el trato
   declineOffer: i (can not/do not/will not) accept/take (it $/the job/the offer/your offer), i ... decline, turn it down | no (acepto/puedo aceptar/voy a aceptar) ($/el trabajo/el puesto/la oferta), rechazo/rechazar la oferta
+  # Without its accent, "sí me parece" starts like a condition, so the Spanish verbs are listed.
+  offerCondition: >-
+    if you/i/we can/could/get/give/pay/add/raise/increase/let/include, as long as, provided, on condition
+    | si [me] suben/sube/pagan/paga/dan/dejan/deja/añaden/incluyen/pueden, siempre que, con la condición
   needTime: think about it, think it over, sleep on it, time to think/decide, talk/speak/discuss [it] to/with my <relative> | pensarlo, pensármelo, lo pensaré, lo voy a pensar, consultarlo, tiempo para pensar/decidir, hablar/hablarlo con mi <relative>
 
 news:
   - match: <acceptOffer> | <acceptOffer>
-    unless: if, before i, as long as, <needTime> | si me/usted/ustedes/puedo/pueden, siempre que, <needTime>
+    unless: if/before i accept/take, <offerCondition>, <needTime> | <offerCondition>, <needTime>
     if: mission=offer, no accepted, turn=statement/question/request
     say: &welcomeAboard Wonderful. I'm so glad you're joining us! | Estupendo. ¡Me alegro mucho de que se una al equipo!
     set: accepted, offerAnswered
@@ -38,7 +42,7 @@ steps:
     again: With that clear, will you join us? | Aclarado eso, ¿se une al equipo?
     hint: Yes, I accept. Thank you! | Sí, acepto. ¡Gracias!
     replies:
-      - { match: "if you/i/the/we, as long as, provided, on condition | si me/usted/ustedes/pueden <verb>, siempre que, con la condición", unless: "if you do not mind, <needTime> | <needTime>", if: turn=statement, say: "I'll take that condition to the manager, and answer you tomorrow. | Consulto esa condición con la responsable y le contesto mañana.", set: offerAnswered, alone: true }
+      - { match: <offerCondition> | <offerCondition>, unless: <needTime> | <needTime>, if: turn=statement, say: "I'll take that condition to the manager, and answer you tomorrow. | Consulto esa condición con la responsable y le contesto mañana.", set: offerAnswered, alone: true }
       - { match: "need ... time/days, to think | necesito ... tiempo/días, pensar", unless: <needTime> | <needTime>, say: &answerByFriday Of course. Give me your answer by Friday. | Por supuesto. Deme su respuesta antes del viernes., set: offerAnswered }
       - { match: "^ deal, ^ we do, where do i sign, with pleasure | dónde firmo, encantado, encantada, con mucho gusto", unless: <acceptOffer> | <acceptOffer>, if: turn=statement/question, say: *welcomeAboard, set: "accepted, offerAnswered" }
       - { if: answer=unsure, unless: <needTime> | <needTime>, say: *answerByFriday, set: offerAnswered }

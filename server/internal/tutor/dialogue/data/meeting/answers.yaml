@@ -36,7 +36,7 @@ answers:
     say: Right next to you, behind the green door. | Justo a tu lado, en la puerta verde.
   - match: where do you live, where you live, you live near/here/around/close | dónde vives, vives cerca/aquí/por
     say: I live ten minutes from here, near the river. | Vivo a diez minutos de aquí, cerca del río.
-  - match: how long ... you ... live+/been/here, when did you move/come | cuánto [tiempo] [hace que] llevas/vives, desde cuándo vives, cuándo llegaste/viniste, cuánto tiempo has vivido
+  - match: how long ... you ... live+/been/here, when did you move/come, you live+ here [for] [a] long | vives aquí [desde] [hace] mucho, llevas mucho, cuánto [tiempo] [hace que] llevas/vives, desde cuándo vives, cuándo llegaste/viniste, cuánto tiempo has vivido
     say: I came here five years ago, for work. | Vine hace cinco años, por trabajo.
   - match: you like (it here/living here/this city/the city) | te gusta (vivir aquí/esta ciudad/la ciudad/el barrio)
     say: I love it here, though I miss the sea. | Me encanta vivir aquí, aunque echo de menos el mar.

@@ -1,7 +1,7 @@
 classes:
   askRent: >-
-    <howMuch> [is/does/would/will] [it/this/that] [cost/be] $, <howMuch> ... rent/month/monthly/<dwelling>, what ... rent/price, ^ [and] [the] rent/price $, about the rent/price
-    | <howMuch> $, cuánto/cuál ... alquiler/renta/arriendo/mes/mensual/precio/<dwelling>, ^ [y] [el/la] alquiler/renta/precio $, qué precio
+    <howMuch> [is/does/would/will] [it/this/that] [cost/be] $, <howMuch> ... rent/month/monthly/<dwelling>, what ... rent/price, ^ [and] [the] rent/price $, about the rent/price, what/much are you asking
+    | <howMuch> $, cuánto/cuál ... alquiler/renta/arriendo/mes/mensual/precio/<dwelling>, ^ [y] [el/la] alquiler/renta/precio $, qué precio, cuánto pide
   offering: budget, afford, maximum, pay, offer, spend, about, do, accept, take, make it | presupuesto, máximo, pagar, pago, ofrezco, ofrecer, gastar, qué tal, parece, acepta, dejar, deja
   deposit: deposit, in advance, upfront, up front | fianza, depósito, garantía, por adelantado
   utility: bill, utility, electricity, water, gas, expenses | factura, gastos, servicios, recibo, luz, electricidad, agua, gas, comunidad
