@@ -21,7 +21,7 @@ classes:
     | [hoy/la verdad/la verdad que/la verdad es que] [yo] (estoy/soy/me siento/me encuentro/ando/me va/va/todo va/he estado/mi día va/mi día es)
   # After "fine", these start news that deserves the reaction.
   moreNews: >-
-    but, although, though, because, <pastTime>, <futureTime>, <iDid>, <iDidSomething>, <iPlan>, <iLike>, <trouble>, my <relative>/<pet>, my name, i am from, i have a/an
+    but, although, though, because, <pastTime>, <futureTime>, <iDid>, <iDidSomething>, <iPlan>, <iLike>, <trouble>, my <relative>/<pet>, my name, i am from, i have a/an/new
     | pero, aunque, porque, <pastTime>, <futureTime>, <iDid>, <iDidSomething>, <iPlan>, <iLike>, <trouble>, mi/mis <relative>/<pet>, me llamo, soy de, tengo un/una, acabo de
   moodWord: >-
     fine, good, great, well, okay, alright, bad, tired, busy, happy, sad, cool, so so, thanks, thank you, today, day, week, excellent, exhausted, sleepy, sick, nervous, complain

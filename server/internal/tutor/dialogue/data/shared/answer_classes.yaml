@@ -1,10 +1,10 @@
 # Phrases that answer the same kind of question in many topics.
 classes:
   often: >-
-    every day/night/morning/evening/week/weekend, everyday, daily, always, often, all the time, a lot, (once/twice/times) a/per day/week,
+    every day/night/morning/evening/week/weekend, everyday, daily, always, often, all the time, a lot, (once/twice/times) [a/per/in/in a/in the/for] day/week,
     on [the] weekends/saturdays/sundays, most days
     | todos los días/fines, todas las noches/mañanas/tardes/semanas, cada día/noche/mañana/semana, a diario, siempre, a menudo, mucho $,
-    vez/veces (a la/por/a el) semana/día, los fines de semana, los sábados/domingos
+    vez/veces (a la/por/a el/en la/cada) semana/día, los fines de semana, los sábados/domingos
   rarely: >-
     rarely, seldom, hardly ever, almost never, not [very] often/much, sometimes, occasionally, (once/twice/times) a/per month/year,
     from time to time

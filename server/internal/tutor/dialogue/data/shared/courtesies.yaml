@@ -103,8 +103,8 @@ reactions:
     say: It is hard at times, but every conversation helps. | A veces cuesta, pero cada conversación ayuda.
     topic: languages
   - match: >-
-      i am [still] learning english, i want/need to practice/improve [my] english/speaking
-      | estoy aprendiendo español, quiero/necesito practicar/mejorar [mi] español
+      i am [still] learning english, i want/need [to] practice/improve [my/the] english/speaking
+      | estoy aprendiendo español, quiero/necesito practicar/mejorar [mi/el/la] español/conversación
     say: Then you're in the right place. | Entonces [estás/está] en el sitio adecuado.
     topic: languages
   - match: >-

@@ -72,7 +72,7 @@ classes:
     (i am/we are/i have been) [<adverb>] (going/planning/hoping/thinking of/thinking about/traveling/travelling/flying) [to],
     i/we [<adverb>] (will/plan to/want/want to/hope to/would like to/would love to), my dream/plan is [to],
     (next <word>/tomorrow) i/we go/travel/fly/visit, i have always wanted to
-    | voy/vamos a/de, quiero, queremos, quisiera, pienso <infinitive>, planeo, planeamos, espero <infinitive>, deseo, me/nos gustaría/encantaría,
+    | voy/vamos a/de, quiero, queremos, quisiera, pienso <infinitive>, planeo, planeamos, estoy/estamos planeando/organizando, espero <infinitive>, deseo, me/nos gustaría/encantaría,
     mi sueño/plan es, iré, iremos, viajaré, visitaré, iría, iríamos, viajaría, viajaríamos, visitaría, visitaríamos, comería, comeríamos,
     comeremos, nadaría, pasaría, me quedaría, nos quedaríamos, ojalá [algún día] pueda, (tengo ganas de/sueño con)
   iDid: >-

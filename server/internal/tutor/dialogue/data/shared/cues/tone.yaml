@@ -3,7 +3,7 @@
 classes:
   trouble: >-
     sick, (am/is/are/was/been/feel/feeling/got/fell/<very>) ill, in/to/at [the] hospital/vet/clinic, hurt+, pain, painful, injury, injured, tore, sprained, headache, accident, had/have/having/need/needs [a] surgery, cry+, died, dead,
-    angry, sad, sadly, unfortunately, scared, afraid, nervous, worried, stressed, stressful, upset, lonely, depressed, depressing, (feel/felt) [<very>] down, ashamed, embarrassed, embarrassing,
+    angry, sad, sadly, unfortunately, scared, afraid, nervous, worried, stressed, stressful, upset, lonely, depressed, depressing, (feel/felt) [<very>] down/ashamed, embarrassed, embarrassing,
     exhausted, exhausting, fed up, disappointed, disappointing, frustrated, frustrating, annoying, unfair, rude,
     worst, worse, terrible, horrible, awful, disaster, nightmare, miserable, grim, (a shame/a pity), went wrong/badly, (is/was/feel) [<very>] bad/boring $,
     broke, broken, lost, stolen, stole, stuck, fell down/off/over, burn+, burnt, flooded, leak+, overflow+, cancel+, (have/has/had/is) [a/some/many] [big] problem/trouble,

@@ -112,6 +112,11 @@ fallbackReactions:
     if: smallTalk, no openQuestion
     say: That's a shame. I hope you can soon. | Qué pena. Ojalá [puedas/pueda] pronto.
     then: whatDoYouDoInstead
+  - match: <trouble> | <trouble>
+    unless: *notTrouble
+    if: smallTalk, openQuestion, no topic, no mission
+    say: I'm sorry, that doesn't sound easy. | Lo siento, no suena nada fácil.
+    then: howAreYouCoping
 
 steps:
   whatCalmsYou:

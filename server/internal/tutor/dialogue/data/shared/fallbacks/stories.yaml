@@ -59,7 +59,7 @@ fallbackReactions:
     if: smallTalk, openQuestion, no topic=weekends, wordCount>4
     say: *curious
     then: howDidItGo
-  - match: i/we [have] just came/got/arrived/finished/left | acabo/acabamos de llegar/volver/terminar/salir
+  - match: i/we [have] just (came/got back/got home/arrived/finished work/left) | acabo/acabamos de llegar/volver/salir
     unless: <trouble> | <trouble>
     if: *unprompted
     say: Then this is a good moment for a chat. | Entonces es un buen momento para charlar.

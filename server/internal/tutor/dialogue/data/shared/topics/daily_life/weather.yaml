@@ -69,6 +69,7 @@ topics:
 
 reactions:
   - match: <iLike> [the/season is] [the] <season> | <iLike> [es] [mucho/más] [el/la] <season>
+    unless: <season> sport/holiday/vacation/camp/clothes | -
     say: *season
     topic: weather
   - match: (it is/today is/weather is/it has been) [<very>] <weatherNow> | (hace/está/hay/tiempo es/clima es) [<very>] <weatherNow>, pero/hoy/aquí llueve/nieva & <weatherNow>

@@ -95,3 +95,8 @@ reactions:
     unless: movie, film | película
     say: *genre
     topic: books
+  - match: i [have] [just] finished a/an/the/my [<adjective>] book/novel | (acabo de terminar/terminé/he terminado) [de leer] un/una/el/la libro/novela
+    if: smallTalk
+    say: I love hearing about books. | Me encanta que me hablen de libros.
+    topic: books
+    then: whatIsItAbout

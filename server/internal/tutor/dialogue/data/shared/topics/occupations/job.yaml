@@ -69,8 +69,9 @@ topics:
             say: Good people make any job better. | La buena gente mejora cualquier trabajo.
           - match: money, salary, pay | dinero, sueldo, salario
             say: That's an honest answer! | ¡Es una respuesta sincera!
-          - match: learn+, problem, create+, creative, challenge, different | aprender+, problema, crear+, creativo, reto
+          - match: learn+, solve+, create+, creative, challenge, different | aprender+, resolver+, crear+, creativo, reto
             say: So it keeps your mind busy. | Así la mente no se aburre.
+        otherwise: Every job has its own story. | Cada trabajo tiene sus cosas.
       - if: no job=onSite
         ask: Do you work from home? | ¿[Trabajas/Trabaja] desde casa?
         hint: Yes, two days a week. | Sí, dos días a la semana.

@@ -41,9 +41,10 @@ topics:
           - match: <placeComment> | <placeComment>
             say: &place "{placeComment} | {placeComment}"
             then: tripWish
-        otherwise:
-          say: I hope you get there soon. | Ojalá [puedas/pueda] ir pronto.
-          then: tripWish
+          - match: go/travel/back to [the/my] <noun>/<name>, visit/see <name>/my/the, ^ [to/maybe/probably] <name> | ir/viajar/volver a [<a>/mi] <noun>/<name>, visitar/conocer <name>, ^ [a/quizás] <name>
+            say: I hope you get there soon. | Ojalá [puedas/pueda] ir pronto.
+            then: tripWish
+        otherwise: There are so many places to see. | Hay muchísimos lugares por ver.
       - ask:
           A: What is the best place you have visited? | ¿Cuál es el mejor lugar que [has/ha] visitado?
           BC: Which trip has left the biggest impression on you? | ¿Qué viaje [te/le] ha impresionado más?
@@ -54,9 +55,10 @@ topics:
           - match: <placeComment> | <placeComment>
             say: *place
             then: tripHighlight
-        otherwise:
-          say: I'd love to hear more about that place. | Me encantaría saber más de ese sitio.
-          then: tripHighlight
+          - match: <iDid> [to] <name>, ^ [maybe/probably] <name>, is/was <name> | <iDid> <name>, ^ [quizás] <name>, es/fue <name>
+            say: I'd love to hear more about that place. | Me encantaría saber más de ese sitio.
+            then: tripHighlight
+        otherwise: Every trip leaves its own memories. | Cada viaje deja sus recuerdos.
       - ask:
           A: Who do you like to travel with? | ¿Con quién [te/le] gusta viajar?
           BC: Who is your ideal travel companion? | ¿Cuál es [tu/su] compañía ideal para viajar?

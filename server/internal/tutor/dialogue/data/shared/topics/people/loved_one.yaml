@@ -85,9 +85,9 @@ reactions:
   - match: ^ my [<adjective>] <lovedOne> is/has | ^ mi <lovedOne> [<adjective>] es/tiene
     unless: <trouble> | <trouble>
     if: smallTalk, no topic
-    say: I'd like to know more about your {lovedOne}. | Me gustaría saber más de [tu/su] {lovedOne}.
+    say: I like hearing about your {lovedOne}. | Me gusta saber de [tu/su] {lovedOne}.
     topic: loved_one
-    then: getAlong
+    then: moreAboutThem
 
 fallbackReactions:
   - match: >-
@@ -127,9 +127,9 @@ fallbackReactions:
   - match: ^ my [<adjective>] <lovedOne> [<adverb>] <verb> | ^ mi <lovedOne> [<adjective>] [<adverb>] [me/se/nos] <verb>
     unless: <trouble>, <lovedOne> and my, <lovedOne> <pastVerb> | <trouble>, <lovedOne> y mi, <lovedOne> [me/se/nos] <pastVerb>
     if: smallTalk, no openQuestion, no answer
-    say: I'd like to know more about your {lovedOne}. | Me gustaría saber más de [tu/su] {lovedOne}.
+    say: I like hearing about your {lovedOne}. | Me gusta saber de [tu/su] {lovedOne}.
     topic: loved_one
-    then: getAlong
+    then: moreAboutThem
   - match: my parents/friends/teachers/grandparents are ... <goodTrait>, they are [<very>] kind/friendly/funny/smart | mis <noun> son ... <goodTrait>/buenos/agradables, <relative> son ... <goodTrait>/buenos, ellos/ellas son ... <goodTrait>
     unless: "- | ojos, clases, vacaciones"
     if: smallTalk, no openQuestion, no topic
@@ -139,7 +139,7 @@ fallbackReactions:
     unless: <trouble> | <trouble>
     if: smallTalk, no openQuestion, no topic
     say: I'm starting to get a picture of that person. | Ya me voy haciendo una idea de esa persona.
-    then: whatAreTheyLike
+    then: moreAboutThem
 
 classes:
   goodTrait: >-
@@ -200,11 +200,6 @@ steps:
     ask: What is your favorite memory together? | ¿Cuál es [tu/su] mejor recuerdo con esa persona?
     hint: A trip we took together. | Un viaje que hicimos.
     otherwise: Thank you for sharing that memory. | Gracias por compartir ese recuerdo.
-  getAlong:
-    ask: Do you two get along well? | ¿[Tienes/Tiene] buena relación con esa persona?
-    hint: Yes, very well. | Sí, muy buena.
-    ifYes: That's worth a lot. | Eso vale mucho.
-    ifNo: I understand. It isn't always easy. | Lo entiendo. No siempre es fácil.
   whatMakesThemSpecial:
     ask: What do you admire most about them? | ¿Qué es lo que más [admiras/admira] de su forma de ser?
     hint: They are always kind. | Siempre es amable.
@@ -231,7 +226,7 @@ steps:
     ifNo: The company is what matters. | Lo importante es la compañía.
     ifYes: &enjoyVisit I hope you enjoy the visit. | Espero que [disfrutes/disfrute] de la visita.
     otherwise: *enjoyVisit
-  whatAreTheyLike:
+  moreAboutThem:
     ask: What else can you tell me about them? | ¿Qué más me [cuentas/cuenta] de su vida?
     hint: They love to travel. | Le encanta viajar.
     otherwise: Thanks, now I know them a little. | Gracias, ya conozco un poco a esa persona.
