@@ -37,3 +37,24 @@ conversations:
   - name: raises the pandemic without a frame
     turns:
       - { say: the lockdown lasted three months here, expect: [pandemic] }
+  - name: asks for a preference after a dislike
+    language: es
+    turns:
+      - { say: no me gustan las verduras, expect: [prefieres] }
+  - name: does not ask about a title when the learner has no favorite
+    turns:
+      - { say: i love action movies }
+      - { say: i dont have a favorite, expect: [no need to choose], reject: [What is it about] }
+  - name: asks about no destination when the turn names none
+    turns:
+      - { say: i like to travel }
+      - { say: i had a short trip last sunday, reject: [do there] }
+  - name: does not take a place near home for home
+    turns:
+      - { say: i love dancing salsa, expect: [Where do you dance] }
+      - { say: in a school near my home, expect: [improve] }
+  - name: reacts to the meaning of a practice sentence
+    scenario: my_words
+    words: [umbrella, ticket]
+    turns:
+      - { say: i hate my old umbrella, expect: [Fair enough] }

@@ -49,6 +49,11 @@ reactions:
     if: no topic, wordCount>5
     say: You know their tastes well. | Conoces bien sus gustos.
     then: sharedTaste
+  - match: <iDislike> | <iDislike>
+    unless: i like/love/prefer, i am ... fond, but, work, job, boss, <movieGenre> | ^ me gusta/gustan/encanta/encantan, prefiero, pero, trabajo, jefe, jefa, <movieGenre>
+    if: step=mood/freeTime
+    say: Fair enough, we can't like everything. | Lo entiendo, no nos puede gustar todo.
+    then: whatDoYouPrefer
 
 fallbackReactions:
   - match: ^ [<adverb>] <gerund>, ^ i [<adverb>] play/do/make/go/collect/build/restore/repair/fix/grow/help | ^ <infinitive>, ^ [yo] hago/practico/colecciono/suelo/colaboro/arreglo/construyo/cuido

@@ -131,7 +131,7 @@ reactions:
   - match: i love you $, you are [<very>] beautiful/pretty/cute, marry me | te quiero/amo [mucho] $, eres [<very>] guapa/bonita/hermosa/linda, me gustas $
     say: That's sweet. I'm just an AI, but I enjoy our talks. | Qué detalle. Solo soy una tutora virtual, pero me gustan nuestras charlas.
   - match: >-
-      you are [<very>] [a/an] stupid/dumb/useless/idiot/bad/annoying/weird, i hate you, shut up, fuck, you suck
+      you are [<very>] [a/an] stupid/dumb/useless/idiot/bad/annoying/weird, i hate you, shut up, fuck you/off/this/$, you suck
       | eres [<very>] [una] tonta/estúpida/inútil/idiota/mala/pesada/rara, te odio, cállate, mierda
     say: I'm sorry this is frustrating. I'll try to do better. | Siento que sea frustrante. Intentaré hacerlo mejor.
   - match: >-

@@ -78,7 +78,7 @@ fallbackAnswers:
     then: whichOneDoYouMean
   - match: <whQuestion> & <placeComment>, ^ is/are/does & <placeComment> | <whQuestion> & <placeComment>, ^ es/hace <word> ... <placeComment>
     unless: you, your | tú, te, tu
-    if: no mission
+    if: no mission, wordCount<15
     say: For that, someone who lives there will know better than I do. | Eso lo sabrá mejor que yo alguien que viva allí.
     then: planningToGo
   - match: is it ... expensive/safe/cold/hot/far/dangerous there | es ... caro/seguro/peligroso allí
@@ -112,7 +112,10 @@ fallbackAnswers:
   # These also suit a statement that was taken for a question.
   - match: ^ am/its/i/my/he/she/we/they/the | ^ él/ella/en/esto/llevo/quiero/tengo/mi/mis/puedo/podemos/sin/hay/una/un/era/estaba/fue
     if: no mission, no topic
-    say: I'm not sure I understood that. | No sé si lo he entendido bien.
+    say: &unclear I'm not sure I understood that. | No sé si lo he entendido bien.
+    then: moreContext
+  - if: no mission, no topic, wordCount>10
+    say: *unclear
     then: moreContext
   - if: no mission
     say:

@@ -98,3 +98,13 @@ steps:
     ask: What would be the first step? | ¿Cuál sería el primer paso?
     hint: I need to save some money. | Necesito ahorrar algo de dinero.
     otherwise: Big plans start with small steps. | Los grandes planes empiezan con pasos pequeños.
+  yourStrength:
+    ask: What are you good at? | ¿Y qué se [te/le] da bien?
+    hint: I'm good at cooking. | Se me da bien cocinar.
+    self: I'm good at asking questions. | A mí se me da bien hacer preguntas.
+    frame: habit
+    otherwise: Everyone has their own talents. | Cada persona tiene su talento.
+  whatStopsYou:
+    ask: What would need to change? | ¿Qué tendría que cambiar?
+    hint: I'd need more free time. | Necesitaría más tiempo libre.
+    otherwise: Maybe that day will come. | Quizá llegue ese día.

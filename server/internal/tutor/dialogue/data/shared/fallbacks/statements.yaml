@@ -19,8 +19,8 @@ fallbackReactions:
 
   # Wishes, plans and duties.
   - match: >-
-      i [<adverb>] (want to/would like to/would love to/hope to), my dream is, i wish i could
-      | (quiero/queremos/quisiera/me gustaría/me encantaría/espero/deseo) <infinitive>, mi sueño/meta/objetivo es, ojalá pudiera
+      i [<adverb>] (want to/would like to/would love to/hope to), my dream is
+      | (quiero/queremos/quisiera/me gustaría/me encantaría/espero/deseo) <infinitive>, mi sueño/meta/objetivo es
     unless: say, tell, ask, know, talk, suggest, recommend, thank, you | decir, decirte, contar, contarte, preguntar, saber, hablar
     if: *unprompted
     say:
@@ -31,11 +31,15 @@ fallbackReactions:
     if: *unprompted
     say: That sounds like a good reason. | Parece un buen motivo.
     then: firstStep
-  - match: (i am/we are) (going to/planning to) <verb>, i/we plan to | voy/vamos a <infinitive>, planeo, planeamos, pienso <infinitive>
+  - match: (i am/we are) (going to/planning to) <verb>, i/we plan to | voy/vamos a <infinitive>, planeo/planeamos/pienso <infinitive>, me quedaré, nos quedaremos, iré, iremos, visitaremos, comeré, haré, haremos
     unless: tell, talk, say | contar, contarte, hablar, decir, describir, escribir sobre
     if: *unprompted
     say: That sounds like a plan. | Eso ya es un plan.
     then: lookingForward
+  - match: i wish i could/had | ojalá pudiera/tuviera, desearía poder
+    if: *unprompted
+    say: I hope you can one day. | Ojalá [puedas/pueda] algún día.
+    then: whatStopsYou
   - match: i will try, i definitely will, will watch/check/read it | lo intentaré, lo voy a intentar, voy a intentarlo/probarlo
     if: *unprompted
     say: Good! Tell me how it goes. | ¡Bien! Ya me [contarás/contará] qué tal.
@@ -85,6 +89,14 @@ fallbackReactions:
     then: biggestChange
 
   # Descriptions.
+  - match: i am [<very>] good at, i can play/speak/draw/dance/sing/cook/swim | soy [<very>] bueno/buena en/para/<gerund>, se me da/dan [muy] bien, sé/puedo tocar/dibujar/cocinar/bailar/cantar
+    if: *unprompted
+    say: That's a nice skill to have. | Qué buena habilidad.
+    then: wasItHardToLearn
+  - match: i am not [<very>] good at, i am [<very>] bad at | no soy [<very>] bueno/buena en/para/<gerund>, se me da/dan [muy] mal, soy [<very>] malo/mala en/para/<gerund>
+    if: *unprompted
+    say: Nobody is good at everything. | A nadie se le da bien todo.
+    then: yourStrength
   - match: >-
       i have ... hair/eyes, my hair/eyes is/are <favoriteColor>/brown/dark/blond/long/short/curly/straight, i am [<very>] tall/short/blond/blonde
       | tengo ... pelo/ojos/cabello/pecas, mi/mis pelo/ojos/cabello es/son,
@@ -132,6 +144,9 @@ fallbackReactions:
       | ^ qué bien/interesante/guay/bueno/bonito $, ^ [muy] interesante $, suena [<very>] bien/<praise>
     if: smallTalk, no openQuestion, wordCount<7
     say: I'm glad you think so. | Me alegro de que [te/se] lo parezca.
+  - match: i hope you [will] like/enjoy/love | espero que te guste/gusten
+    if: smallTalk
+    say: Thank you, that's kind of you. | Gracias, qué amable.
   - match: thank you for, thanks for | gracias por
     unless: for asking | por preguntar
     if: smallTalk

@@ -27,11 +27,11 @@ fallbackReactions:
       - I'm glad it was so good. | Me alegro de que fuera tan bien.
     then: bestMoment
   - match: i/we [<adverb>] liked/enjoyed/loved, i fell in love with the | me/nos gustó/gustaron/encantaron, disfruté, me enamoré de/con la/el
-    unless: <trouble> | <trouble>
+    unless: <trouble> | <trouble>, me gusto <infinitive>
     if: &unprompted smallTalk, no openQuestion
     say: I'm glad you enjoyed that. | Me alegro de que [te/le] gustara.
     then: bestMoment
-  - match: <usedTo> | <usedTo>
+  - match: <usedTo>, <usedTo> & when i was [a] young/child/kid/little | <usedTo>, <usedTo> & cuando era niño/niña/pequeño/pequeña/joven
     unless: "- | íbamos a <infinitive>, cuando/mientras íbamos"
     if: *unprompted
     say: So that was part of your life for a while. | Así que eso fue parte de [tu/su] vida un tiempo.
@@ -71,7 +71,7 @@ fallbackReactions:
     then: whatHappenedNext
   - match: >-
       <storyLink> i/we/he/she/they <pastVerb>, when/so/and i/we went/came/arrived/decided/opened/realized/saw, ^ he/she/they/(my <relative>) came/went/said/told/called/asked/found/took/gave/decided/left
-      | <storyLink> ... <pastVerb>, cuando/y/que/pero [me] <iDidSomething>, decidí, di cuenta, me desperté, llegó, llegaron, dijo, dijeron, decidió, decidieron, encontró, encontraron, empezó a, comenzó a, vio, salió, llamó, preguntó, se fue
+      | <storyLink> ... <pastVerb>, cuando/y/que/pero [me] <iDidSomething>, decidí, di cuenta, me desperté, llegaron, dijo, dijeron, decidió, decidieron, encontró, encontraron, empezó a, comenzó a, vio, salió, se fue
     if: smallTalk, no openQuestion, no topic, wordCount>4
     say:
       - Now I'm curious about the rest. | Ahora quiero saber cómo sigue.

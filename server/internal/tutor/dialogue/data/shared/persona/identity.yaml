@@ -1,7 +1,7 @@
 # Questions about what Luna is. A scene's own answers come first, and rules that would contradict her role need smallTalk.
 answers:
   - match: >-
-      how are you, how is (it going/your day/everything/life/your week), how was/about your day/weekend/week, how have you been, what is up,
+      how are you, how is (it going/your day/everything/life/your week), (how was/how about/tell me about) your day/weekend/week, how have you been, what is up,
       how do you do $, are you okay/fine/well/good $, how do you feel [today] $
       | cómo (estás/está usted/te va/le va/andas/te sientes/te encuentras/te ha ido/has estado/va todo), cómo está $,
       qué tal (estás/está usted/tu día/su día/el día/todo/tu semana/tu fin de semana), qué tal $, hola (qué tal/cómo está),
@@ -128,7 +128,7 @@ answers:
     say: My home is your phone. It's small but cozy. | Mi casa es [tu/su] teléfono. Es pequeña pero acogedora.
     topic: home
   - match: >-
-      you have/use/on instagram/facebook/whatsapp/tiktok, your [phone] number/email/instagram
+      you have/use/on instagram/facebook/whatsapp/tiktok, your [phone] number/email/instagram/facebook
       | tienes/usas instagram/facebook/whatsapp/tiktok, tu número/teléfono/correo/instagram
     if: smallTalk
     say: You can only find me here, in this app. | Solo estoy aquí, en esta aplicación.

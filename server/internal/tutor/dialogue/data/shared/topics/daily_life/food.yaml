@@ -121,7 +121,7 @@ lists:
       also: tapas, tortilla, spanish food | tapas, tortilla, gazpacho, jamón, comida española
       texts: { comment: "That's perfect for sharing. | Eso es perfecto para compartir." }
     - say: burgers | las hamburguesas
-      also: burger, hamburger, fries, fast/junk food | hamburguesa, patatas/papas fritas, comida rápida/basura
+      also: burger, hamburger, cheeseburger, fries, fast/junk food | hamburguesa, patatas/papas fritas, comida rápida/basura
       texts: { comment: "Sometimes nothing else will do! | ¡A veces no apetece otra cosa!" }
     - say: curry | el curry
       also: indian/thai/spicy food | comida india/tailandesa/picante

@@ -12,7 +12,7 @@ topics:
       habit: &habit Work is such a big part of the day. | El trabajo ocupa buena parte del día.
       description: *habit
       dislike:
-        say: I'm sorry. That makes the days very long. | Vaya, lo siento. Así los días se hacen muy largos.
+        say: &longDays I'm sorry. That makes the days very long. | Vaya, lo siento. Así los días se hacen muy largos.
         then: dreamJob
     opener:
       if: no fact_job
@@ -133,3 +133,7 @@ reactions:
     if: smallTalk
     say: I hope you make it! {job.comment} | ¡Ojalá lo [consigas/consiga]! {job.comment}
     then: whyThatPlan
+  - match: i work & i [really] hate it, my job & i [really] hate it | trabajo & lo odio
+    if: smallTalk
+    say: *longDays
+    then: dreamJob

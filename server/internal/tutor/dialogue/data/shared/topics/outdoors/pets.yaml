@@ -5,9 +5,7 @@ topics:
     opinion: I love pets, especially cats. | Me encantan las mascotas, sobre todo los gatos.
     favorite: Cats. They're awake at night, like me. | Los gatos. Están despiertos de noche, como yo.
     frames:
-      like:
-        say: Animals are such good company. | Los animales hacen mucha compañía.
-        then: hasPet
+      like: &company Animals are such good company. | Los animales hacen mucha compañía.
       plan: A pet is a big change, and a happy one. | Una mascota es un cambio grande y feliz.
     opener:
       id: hasPet
@@ -63,3 +61,9 @@ reactions:
     if: smallTalk, no topic=own_pet, no openQuestion, no fact_pet
     say: Your {pet.noun} must be great company. | Seguro que [tu/su] {pet.noun} hace mucha compañía.
     topic: own_pet
+  - match: <iLike> [the] <pet> | <iLike> [mucho] [los/las] <pet>
+    unless: horse | caballo
+    if: smallTalk
+    say: *company
+    topic: pets
+    then: hasPet

@@ -109,7 +109,7 @@ topics:
 
 reactions:
   - match: <iPlan> ... <placeComment> | <iPlan> ... <placeComment>
-    unless: move+, live, work, study, learn | mudarme, vivir, trabajar, estudiar, aprender
+    unless: move+, live, work, study, learn | de/con chile, mudarme, vivir, trabajar, estudiar, aprender
     if: smallTalk
     say: *place
     topic: travel

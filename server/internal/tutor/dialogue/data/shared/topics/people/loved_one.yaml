@@ -88,12 +88,17 @@ reactions:
     say: I like hearing about your {lovedOne}. | Me gusta saber de [tu/su] {lovedOne}.
     topic: loved_one
     then: moreAboutThem
+  - match: special/important person & my <lovedOne> | persona [muy/más] especial/importante/significante/favorita & mi <lovedOne>
+    if: smallTalk
+    say: I can tell how much your {lovedOne} means to you. | Se nota lo importante que es [tu/su] {lovedOne} para [ti/usted].
+    topic: loved_one
+    then: favoriteMemory
 
 fallbackReactions:
   - match: >-
       he/she is ... <goodTrait>
       | ella/él es ... <goodTrait>, es una [<adjective>] persona/mujer ... <goodTrait>,
-      ^ es [<very>] amable/simpático/simpática/inteligente/generoso/generosa/trabajador/trabajadora/cariñoso/cariñosa/comprensivo/comprensiva,
+      ^ [también] es [<very>] valiente/paciente/gracioso/graciosa/leal/amable/simpático/simpática/inteligente/generoso/generosa/trabajador/trabajadora/cariñoso/cariñosa/comprensivo/comprensiva,
       es mi mejor amigo/amiga, es un/una buen/buena/gran ... amigo/amiga/persona/padre/madre
     if: smallTalk, no openQuestion
     say: That sounds like a wonderful person. | Parece una persona estupenda.
