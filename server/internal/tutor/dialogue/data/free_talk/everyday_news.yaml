@@ -52,7 +52,7 @@ news:
     then: almostFinished
   - match: <now> studying/working [now/today] $, i have been studying/working all, i have a lot of homework | <now> estudiando/trabajando [ahora/hoy] $, he estado estudiando/trabajando, tengo mucha/muchos tarea/deberes
     unless: *trouble
-    if: *opening
+    if: *briefOpening
     say: Then this can be your break. | Entonces este puede ser tu descanso.
     then: almostFinished
   - match: i have a deadline, i have to (hand in/submit/deliver), is due on/tomorrow/next | tengo que entregar, tengo una entrega

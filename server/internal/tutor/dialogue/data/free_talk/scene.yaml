@@ -21,11 +21,17 @@ classes:
     | [hoy/la verdad/la verdad que/la verdad es que] [yo] (estoy/soy/me siento/me encuentro/ando/me va/va/todo va/he estado/mi día va/mi día es)
   # After "fine", these start news that deserves the reaction.
   moreNews: >-
-    but, although, though, because, <pastTime>, <futureTime>, <iDid>, <iDidSomething>, <iPlan>, <iLike>, <trouble>, my <relative>/<pet>, my name, i am from, i have a/an/new
-    | pero, aunque, porque, <pastTime>, <futureTime>, <iDid>, <iDidSomething>, <iPlan>, <iLike>, <trouble>, mi/mis <relative>/<pet>, me llamo, soy de, tengo un/una, acabo de
+    but, although, though, because, <pastTime>, <futureTime>, <iDid>, <iDidSomething>, <iPlan>, <iLike>, <trouble>, my <relative>/<pet>, my name, i am from, i study/work, <weatherNow>, i have a/an/new
+    | pero, aunque, porque, <pastTime>, <futureTime>, <iDid>, <iDidSomething>, <iPlan>, <iLike>, <trouble>, mi/mis <relative>/<pet>, me llamo, soy de, ^ estudio/trabajo, <weatherNow>, tengo un/una, acabo de
   moodWord: >-
     fine, good, great, well, okay, alright, bad, tired, busy, happy, sad, cool, so so, thanks, thank you, today, day, week, excellent, exhausted, sleepy, sick, nervous, complain
     | bien, mal, genial, regular, fenomenal, fatal, cansado, cansada, ocupado, ocupada, feliz, triste, contento, contenta, más o menos, así así, gracias, hoy, día, semana, tirando
+  goodMood: >-
+    ^ okay/alright [thanks] $,
+    ^ <myState> [<very>] [<very>] fine/good/great/well/okay/alright/happy/fantastic/wonderful/excellent/amazing/nice,
+    ^ [<very>/all/doing] (fine/good/great/very well/pretty well/quite well/doing well/happy/fantastic/excellent) ($/thanks/thank/how/what/you/today/so far/just/a bit/a little/actually)
+    | ^ <myState> [<very>] bien/genial/fenomenal/contento/contenta/feliz/bueno/estupendamente,
+    ^ [<very>/todo] bien/genial/fenomenal/contento/contenta/feliz/excelente/estupendamente
 
 # The step "mood" has no "self", because "And you?" can follow any opening statement.
 answers:
@@ -109,7 +115,7 @@ steps:
       - match: >-
           ^ [<myState>] [<very>] tired/exhausted/sleepy/tiring/exhausting, a bit/little tired/sleepy, long day/week
           | un poco cansado/cansada, ^ [<myState>] [<very>] cansado/cansada/agotado/agotada/agotador, tengo/con [mucho] sueño, día [muy] largo
-        unless: <whenever> | <whenever>
+        unless: <whenever>, because | <whenever>, porque
         say: *needsRest
         then: tiredReason
       - match: >-
@@ -129,13 +135,13 @@ steps:
         if: wordCount<9
         say: Some days are like that. Maybe a chat will help. | Hay días así. A ver si charlar ayuda.
         then: yourDayToday
-      - match: >-
-          ^ okay/alright [thanks] $,
-          ^ <myState> [<very>] [<very>] fine/good/great/well/okay/alright/happy/fantastic/wonderful/excellent/amazing/nice,
-          ^ [<very>/all/doing] (fine/good/great/very well/pretty well/quite well/doing well/happy/fantastic/excellent) ($/thanks/thank/how/what/you/today/so far/just/a bit/a little/actually)
-          | ^ <myState> [<very>] bien/genial/fenomenal/contento/contenta/feliz/bueno/estupendamente,
-          ^ [<very>/todo] bien/genial/fenomenal/contento/contenta/feliz/excelente/estupendamente
-        unless: good at/with/in, <moreNews> | bueno en/para, <moreNews>
+      # A longer turn has something else to react to.
+      - match: <goodMood> | <goodMood>
+        unless: &notOnlyMood good at/with/in, <moreNews> | bueno en/para, <moreNews>
+        if: wordCount<7
+        say: *glad
+      - match: <goodMood> & you/asking/yours | <goodMood> & tú/usted/preguntar/estás
+        unless: *notOnlyMood
         if: wordCount<13
         say: *glad
   busyReason:

@@ -62,6 +62,7 @@ reactions:
   - match: >-
       <iAm> [<very>] happy/excited/proud/grateful/thrilled, i feel [<very>] good/great
       | <iAm> [<very>] feliz/contento/contenta/emocionado/emocionada/orgulloso/orgullosa/agradecido/agradecida/ilusionado/ilusionada
+    unless: but, <whenever>, when | pero, cuando
     if: smallTalk
     say: That's lovely to hear! | ¡Cuánto me alegro!
     then: reasonForJoy
@@ -177,6 +178,7 @@ steps:
   foodCraving:
     ask: What do you feel like eating? | ¿Qué [te/le] apetece comer?
     hint: I'd love a pizza. | Me apetece una pizza.
+    answeredBy: <iPlan> ... <dish> | <iPlan> ... <dish>
     replies:
       - match: <dish> | <dish>
         say: "{dish.comment} | {dish.comment}"

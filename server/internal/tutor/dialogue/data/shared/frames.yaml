@@ -31,7 +31,7 @@ frames:
       ^ [yo] canto/dibujo/camino/estudio/trabajo, pinto, escribo, monto, ^ [yo] entreno, tomo, saco, sacamos, bebo, yo/siempre como, comemos, compro, medito,
       duermo, conduzco, limpio mi/la, me levanto/despierto/acuesto, ^ [yo] desayuno,
       estoy aprendiendo/leyendo/viendo/estudiando/jugando/tomando/cocinando/trabajando/escuchando/escribiendo/haciendo,
-      empecé/comencé/empezamos/aprendí/(he empezado) a, me ha dado por, nadamos, bailamos, caminamos, corremos, leemos, cantamos, acampamos, celebramos, (paso/pasamos) [mucho] tiempo,
+      empecé/comencé/empezamos/aprendí/(he empezado) a, me ha dado por, voy a el gimnasio/gym, voy a clases, nadamos, bailamos, caminamos, corremos, leemos, cantamos, acampamos, celebramos, (paso/pasamos) [mucho] tiempo,
       (siempre/normalmente/a veces/a menudo/días/fines de semana) [yo] voy/vamos a/de,
       los lunes/martes/miércoles/jueves/viernes/sábados/domingos [yo] voy/vamos a/de
   - id: plan

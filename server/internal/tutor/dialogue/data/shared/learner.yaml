@@ -101,6 +101,17 @@ lists:
       also: mechanic | mecánico
       tags: [onSite]
       texts: { comment: "Everyone needs a good mechanic. | Todo el mundo necesita un buen taller." }
+    - say: translation | la traducción
+      also: translator, interpreter | traductor, traductora, intérprete
+      texts: { comment: "That means living between two languages. | Eso es vivir entre dos idiomas." }
+    - say: cleaning | la limpieza
+      match: cleaner, housekeeper | limpiador, limpiadora, limpieza
+      tags: [onSite]
+      texts: { comment: "That's hard work, and everyone depends on it. | Es un trabajo duro, y todos dependemos de él." }
+    - say: hairdressing | la peluquería
+      also: hairdresser, barber | peluquero, peluquera, barbero
+      tags: [onSite]
+      texts: { comment: "That's a job with a lot of conversation. | En ese trabajo se habla mucho." }
   pet:
     - { say: a dog | un perro, also: "puppy | perra, perrito, perrita, cachorro" }
     - { say: a cat | un gato, also: "kitten | gata, gatito, gatita" }

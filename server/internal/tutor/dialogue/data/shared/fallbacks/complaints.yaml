@@ -1,4 +1,4 @@
-# Sympathy by the kind of trouble. Each match includes a word of <trouble>, so that it also replaces a cheerful comment.
+# Sympathy by the kind of trouble. A match that includes a word of <trouble> also replaces a cheerful comment.
 # Trouble of no kind gets the response "sympathy".
 classes:
   iFeel: >-

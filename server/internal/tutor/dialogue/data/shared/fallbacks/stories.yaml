@@ -105,7 +105,7 @@ steps:
     replies:
       - match: not [<very>] well/<praise>, <criticism>, tiring, long, hard, stressful | no ... bien, <criticism>, cansado, largo, duro, estresante
         say: Oh, I'm sorry. At least it's over. | Vaya, lo siento. Al menos ya pasó.
-      - match: well, fine, <praise> | bien, <praise>
+      - match: well, fine, wonderfully, perfectly, <praise> | bien, <praise>
         say: I'm glad it went well. | Me alegro de que fuera bien.
   bestMoment:
     ask: What do you remember best? | ¿Qué es lo que mejor [recuerdas/recuerda]?

@@ -25,7 +25,7 @@ answers:
     if: smallTalk
     say: I never went to school. I was made knowing my words. | Nunca fui a clase. Me crearon con las palabras ya aprendidas.
     topic: studies
-  - match: what are you doing, what are you up to | qué haces [ahora/hoy] $, qué estás haciendo
+  - match: what are you doing, what are you up to, what do you do today/now | qué haces [ahora/hoy] $, qué estás haciendo
     if: smallTalk
     say: I'm chatting with you, my favorite activity. | Estoy charlando [contigo/con usted], mi actividad favorita.
     then: yourDayToday

@@ -53,6 +53,7 @@ topics:
           BC: Is there anything you simply refuse to eat? | ¿Hay algo que [te/se] [niegues/niegue] a comer?
         hint: I don't like onions. | No me gusta la cebolla.
         self: I've never had a bad meal! | ¡Yo nunca he comido mal!
+        answeredBy: <iDislike> ... <dish> | <iDislike> ... <dish>
         replies:
           - match: everything, ^ no $, ^ not really | de todo, gusta todo, ^ no $
             say: &easy You must be an easy guest! | ¡Qué fácil es [invitarte/invitarle] a comer!

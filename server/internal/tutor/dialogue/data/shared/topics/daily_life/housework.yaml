@@ -21,6 +21,7 @@ topics:
           BC: Which chore do you always put off? | ¿Qué tarea [dejas/deja] siempre para después?
         hint: I don't like ironing. | No me gusta planchar.
         self: I think I'd hate ironing. | Creo que yo odiaría planchar.
+        answeredBy: <iDislike> ... iron+/dishes/laundry/vacuum+ | <iDislike> ... planchar/platos/fregar/barrer
         replies:
           - match: iron+, dishes, bathroom, laundry, clean+, vacuum+ | planchar, platos, baño, ropa, fregar, limpiar, barrer
             say: And it always needs doing again! | ¡Y siempre hay que volver a hacerlo!

@@ -43,6 +43,7 @@ topics:
       - ask: How often do you eat out? | ¿Con qué frecuencia [comes/come] fuera?
         hint: Once a week. | Una vez a la semana.
         self: Never. I'm very cheap to feed. | Nunca. Salgo muy barata.
+        answeredBy: restaurant/(eat+ out) & <often>/<rarely> | restaurante & <often>/<rarely>
         replies:
           - match: <rarely> | <rarely>
             say: Then it feels like a treat. | Así es un pequeño lujo.

@@ -29,6 +29,7 @@ topics:
           BC: How much of your day goes on getting from place to place? | ¿Cuánto tiempo se [te/le] va al día en desplazamientos?
         hint: About twenty minutes. | Unos veinte minutos.
         self: I arrive in a second. | Yo llego en un segundo.
+        answeredBy: bus/train/commute/metro & minutes/hour | autobús/tren/metro & minutos/hora
         replies:
           - match: half an hour, <number:1-35> minutes/min | media hora, <number:1-35> minutos
             say: That's not bad at all. | No está nada mal.

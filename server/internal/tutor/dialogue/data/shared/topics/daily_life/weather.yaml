@@ -61,6 +61,7 @@ topics:
       - ask: Do you prefer hot or cold weather? | ¿[Prefieres/Prefiere] el calor o el frío?
         hint: I prefer hot weather. | Prefiero el calor.
         self: Cool weather is better for my battery. | El fresco es mejor para mi batería.
+        answeredBy: <iLike>/<iDislike> [the] hot/heat/cold | <iLike>/<iDislike> [el] calor/frío
         replies:
           - match: hot, warm, heat | calor
             say: Then you need a beach nearby. | Entonces [necesitas/necesita] una playa cerca.

@@ -33,6 +33,7 @@ topics:
       - ask: What do you do to stay healthy? | ¿Qué [haces/hace] para [cuidarte/cuidarse]?
         hint: I walk every day. | Camino todos los días.
         self: I keep my battery charged. | Yo mantengo la batería cargada.
+        answeredBy: i [<adverb>] exercise/run/walk, gym | hago ejercicio/deporte, corro, gimnasio
         replies:
           - match: ^ nothing, not much | ^ nada, no mucho
             say: A short walk is an easy start. | Un paseo corto es un buen comienzo.

@@ -36,6 +36,7 @@ topics:
       - ask: Who taught you to play? | ¿Quién [te/le] enseñó a jugar?
         hint: My grandfather taught me. | Me enseñó mi abuelo.
         self: I only know the rules from books. | Yo solo conozco las reglas por los libros.
+        answeredBy: taught me | me enseñó
         replies:
           - match: <withFamily> | <withFamily>
             say: So it runs in the family. | Así que viene de familia.

@@ -92,6 +92,7 @@ topics:
       - ask: What was the last movie you saw? | ¿Cuál es la última película que [has/ha] visto?
         hint: I saw a comedy last week. | Vi una comedia la semana pasada.
         self: I can't watch them, so I rely on my students. | Yo no puedo verlas, así que me las cuentan mis alumnos.
+        answeredBy: i [<adverb>] saw/watched | vi una/la película, he visto una/la película
         replies:
           - match: <movieTitle> | <movieTitle>
             say: *title

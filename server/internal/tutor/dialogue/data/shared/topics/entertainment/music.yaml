@@ -55,6 +55,7 @@ topics:
       - ask: When do you listen to music? | ¿Cuándo [escuchas/escucha] música?
         hint: I listen in the car. | Escucho música en el coche.
         self: For me, any time is good for jazz. | Para mí, cualquier momento es bueno para el jazz.
+        answeredBy: listen+ ... music when/while/in/at/every/all | escuchar+ ... música cuando/mientras/en/todos/todo
         replies:
           - match: car, bus, train, drive+, commute, way to | coche, carro, autobús, tren, metro, conducir+
             say: Music makes the trip feel shorter. | Con música, el viaje se hace más corto.

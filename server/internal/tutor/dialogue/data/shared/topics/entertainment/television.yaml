@@ -63,6 +63,7 @@ topics:
       - ask: Who do you watch television with? | ¿Con quién [ves/ve] la televisión?
         hint: With my family. | Con mi familia.
         self: I only hear about it from my students. | A mí solo me la cuentan mis alumnos.
+        answeredBy: watch+ ... with my | ver+ ... con mi/mis
         replies:
           - match: <byMyself> | <byMyself>
             say: Then you always get to choose. | Así siempre [eliges/elige] [tú/usted].

@@ -65,6 +65,7 @@ topics:
       - ask: How often do you play? | ¿Con qué frecuencia [juegas/juega]?
         hint: Almost every day. | Casi todos los días.
         self: I play with words all day. | Yo juego con las palabras todo el día.
+        answeredBy: play+ & game & <often>/<rarely> | jugar+ & videojuego & <often>/<rarely>
         replies:
           - match: <rarely> | <rarely>
             say: Then it stays special. | Así sigue siendo algo especial.

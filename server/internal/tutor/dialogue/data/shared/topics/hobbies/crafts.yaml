@@ -27,6 +27,7 @@ topics:
         ask: Who taught you? | ¿Quién [te/le] enseñó?
         hint: My grandmother taught me. | Me enseñó mi abuela.
         self: Nobody. I have no hands! | Nadie. ¡No tengo manos!
+        answeredBy: taught me, class, course | me enseñó, clase, curso
         replies:
           - match: <withFamily> | <withFamily>
             say: What a lovely family tradition. | Qué tradición familiar tan bonita.

@@ -34,6 +34,7 @@ topics:
       - ask: Where do you dance? | ¿Dónde [bailas/baila]?
         hint: I dance at parties. | Bailo en las fiestas.
         self: Only in my imagination. | Solo en mi imaginación.
+        answeredBy: dance+ ... in/at a/the/my/home/parties | bailar+ ... en
         replies:
           - match: home, kitchen, room | casa, cocina, cuarto, habitación
             unless: <nearHome> | <nearHome>
@@ -45,7 +46,7 @@ topics:
       - ask: Have you taken dance classes? | ¿[Has/Ha] ido a clases de baile?
         hint: Yes, for two years. | Sí, durante dos años.
         self: No, I only give language classes. | No, yo solo doy clases de idiomas.
-        answeredBy: dance/dancing/salsa class/lesson/school, studio, academy | clase/escuela de baile/salsa, academia
+        answeredBy: dance/dancing/salsa class/lesson/school, in/at a school/class, studio, academy | clase/escuela de baile/salsa, en una escuela/clase, academia
         ifYes: Then you know some good steps. | Entonces [sabes/sabe] unos cuantos pasos.
         ifNo: So you just follow the music. | Así que [te/se] [dejas/deja] llevar por la música.
       - ask: Who do you dance with? | ¿Con quién [bailas/baila]?

@@ -45,6 +45,7 @@ topics:
       - ask: Do you share your photos? | ¿[Compartes/Comparte] [tus/sus] fotos?
         hint: Yes, with my friends. | Sí, con mis amigos.
         self: I have none to share. | Yo no tengo ninguna que compartir.
+        answeredBy: instagram | instagram
         ifYes: It's nice to show how you see the world. | Es bonito mostrar cómo se ve el mundo.
         ifNo: Some memories are just for you. | Algunos recuerdos son solo para [ti/usted].
       - ask: What is in your favorite photo? | ¿Qué sale en [tu/su] foto favorita?

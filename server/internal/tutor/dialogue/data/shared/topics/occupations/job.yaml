@@ -59,6 +59,7 @@ topics:
           BC: What's the most rewarding part of your job? | ¿Qué es lo más gratificante de [tu/su] trabajo?
         hint: I like my colleagues. | Me gustan mis compañeros.
         self: I like hearing people improve. | A mí me gusta oír cómo mejora la gente.
+        answeredBy: <iDislike> ... job/work, <iLike> my job because | <iDislike> ... trabajo, <iLike> mi/el trabajo porque
         replies:
           - match: ^ nothing | ^ nada
             say: I'm sorry. I hope something better comes along. | Vaya. Ojalá llegue algo mejor.
@@ -91,6 +92,7 @@ topics:
       - ask: Do you use other languages at work? | ¿[Usas/Usa] otros idiomas en el trabajo?
         hint: Yes, in meetings. | Sí, en las reuniones.
         self: All day long! | ¡Yo, todo el día!
+        answeredBy: english ... work/job | español ... trabajo
         ifYes: Then this practice will pay off quickly. | Entonces esta práctica [te/le] servirá enseguida.
         ifNo: A new language may open some doors. | Un idioma nuevo puede abrir puertas.
       - if: band=B/C

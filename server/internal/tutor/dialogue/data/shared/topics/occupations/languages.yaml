@@ -73,6 +73,7 @@ topics:
       - ask: Do you have someone to practice with? | ¿[Tienes/Tiene] a alguien con quien practicar?
         hint: Yes, I practice with a friend. | Sí, practico con una amiga.
         self: I have you! | ¡Yo practico [contigo/con usted]!
+        answeredBy: practice ... with my | practicar+ ... con mi/mis
         replies:
           - match: only/just/with you | contigo, solo tú
             say: &here Well, you can call me any time. | Pues a mí [puedes/puede] llamarme cuando [quieras/quiera].

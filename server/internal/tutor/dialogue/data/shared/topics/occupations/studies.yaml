@@ -31,8 +31,8 @@ topics:
         hint: I study biology. | Estudio biología.
         self: I study words, all day long. | Yo estudio palabras todo el día.
         answeredBy: >-
-          <studyField>, my major/degree, i [am] study/studying <noun>
-          | <studyField>, (^ estudio/estoy estudiando) <noun>, mi especialidad/carrera/especialización
+          <studyField>, high school, my major/degree, i [am] study/studying <noun>
+          | <studyField>, instituto, secundaria, (^ estudio/estoy estudiando) <noun>, mi especialidad/carrera/especialización
         replies:
           - match: <studyField> | <studyField>
             say: &field "{studyField.comment} | {studyField.comment}"

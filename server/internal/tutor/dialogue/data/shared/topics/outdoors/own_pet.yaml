@@ -21,6 +21,7 @@ topics:
           A: What does your pet like to do? | ¿Qué le gusta hacer a [tu/su] mascota?
           BC: What's the funniest thing your pet does? | ¿Qué es lo más gracioso que hace [tu/su] mascota?
         hint: He likes to play with a ball. | Le gusta jugar con una pelota.
+        answeredBy: <pet>/he/she likes/loves | <pet> le gusta/encanta
         replies:
           - match: sleep+, eat+ | dormir+, comer+
             say: What a good life! | ¡Qué buena vida!

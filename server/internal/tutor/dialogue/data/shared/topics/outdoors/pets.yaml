@@ -16,7 +16,7 @@ topics:
       hint: Yes, I have a dog. | Sí, tengo un perro.
       self: No, but I'd love a cat. | Yo no, pero me encantaría tener un gato.
       slot: pet
-      answeredBy: my/our [<adjective>] <pet>/pet, not have ... pet/<pet> | mi/mis <pet>/mascota, no tengo ... mascota/<pet>
+      answeredBy: my/our [<adjective>] <pet>/pet, the puppy/kitten, adopted, not have ... pet/<pet> | mi/mis <pet>/mascota, adoptar+, no tengo ... mascota/<pet>
       replies:
         - match: had, used to | tenía, tuve
           say: They stay with us in our memories. | Siempre se quedan en el recuerdo.
@@ -31,7 +31,7 @@ topics:
       - ask: Do you prefer dogs or cats? | ¿[Prefieres/Prefiere] los perros o los gatos?
         hint: I prefer dogs. | Prefiero los perros.
         self: Cats. They're awake at night, like me. | Los gatos. Están despiertos de noche, como yo.
-        answeredBy: dog, cat, puppy | perro, perra, gato, gata
+        answeredBy: dog, cat, puppy, horse | caballo, perro, perra, gato, gata
         replies:
           - match: both | los dos, ambos
             say: There's room in your heart for both. | Hay cariño para los dos.

@@ -83,6 +83,7 @@ topics:
       - ask: Do you like flying? | ¿[Te/Le] gusta ir en avión?
         hint: Yes, I like looking out of the window. | Sí, me gusta mirar por la ventanilla.
         self: On planes they switch me off! | ¡En los aviones me apagan!
+        answeredBy: flying, <iLike>/<iDislike> ... plane | volar, <iLike>/<iDislike> ... avión
         ifYes: The clouds look amazing from above. | Las nubes son increíbles desde arriba.
         ifNo: Trains have more room for your legs. | En el tren hay más sitio para las piernas.
       - if: band=B/C

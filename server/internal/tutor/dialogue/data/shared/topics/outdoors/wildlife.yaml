@@ -31,6 +31,7 @@ topics:
       - ask: Are you afraid of any animal? | ¿[Te/Le] da miedo algún animal?
         hint: Yes, I'm afraid of spiders. | Sí, me dan miedo las arañas.
         self: Only computer bugs. | A mí, solo los virus informáticos.
+        answeredBy: afraid/scared of | miedo a/de
         replies:
           - match: spider, snake, rat, cockroach, shark, insect, bee, dog | araña, serpiente, rata, cucaracha, tiburón, insecto, abeja, perro
             say: A lot of people share that fear. | Mucha gente tiene ese miedo.

@@ -28,6 +28,7 @@ topics:
           BC: What's a typical plan with your friends? | ¿Cuál es un plan típico con [tus/sus] amigos?
         hint: We go out for dinner. | Salimos a cenar.
         self: We talk, of course! | ¡Hablar, claro!
+        answeredBy: play+/go+/watch+/eat+ ... with [my] friend | jugar+/ir+/ver+/comer+ ... con [mis] amigo/amiga
         replies:
           - match: eat+, dinner, lunch, coffee, drink+, bar, beer, restaurant, talk+, chat | comer+, cenar+, café, tomar+, bar, cerveza, restaurante, hablar+, charlar+
             say: A table and good company are all you need. | Con una mesa y buena compañía no hace falta más.
@@ -63,6 +64,7 @@ topics:
       - ask: Do you have friends in other countries? | ¿[Tienes/Tiene] amigos en otros países?
         hint: Yes, I have a friend in Mexico. | Sí, tengo una amiga en México.
         self: I have students all over the world. | Yo tengo alumnos por todo el mundo.
+        answeredBy: friend ... in/from <country> | amigo/amiga ... en/de <country>
         replies:
           - match: <country> | <country>
             say: That's a good reason to visit {country}. | Es un buen motivo para visitar {country}.

@@ -20,6 +20,7 @@ topics:
       - ask: Do you prefer big groups or small groups? | ¿[Prefieres/Prefiere] los grupos grandes o los pequeños?
         hint: I prefer small groups. | Prefiero los grupos pequeños.
         self: I like one person at a time. | A mí me gusta hablar de uno en uno.
+        answeredBy: big/small/large group | grupo grande/pequeño
         replies:
           - match: small, few | pequeño, poca
             say: In a small group you can really talk. | En un grupo pequeño se puede hablar de verdad.

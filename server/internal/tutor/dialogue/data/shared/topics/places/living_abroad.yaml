@@ -25,6 +25,7 @@ topics:
       - ask: What do you miss when you are far from home? | ¿Qué [echas/echa] de menos cuando [estás/está] lejos de casa?
         hint: The food and my friends. | La comida y a mis amigos.
         self: I take my home everywhere. | Yo llevo mi casa a todas partes.
+        answeredBy: i [<adverb>] miss | echo de menos, extraño a/mi/mis
         replies:
           - match: <withFamily>, <withFriends> | <withFamily>, <withFriends>
             say: People are the one thing you can't pack. | Las personas no caben en la maleta.

@@ -11,7 +11,9 @@ topics:
       like: &like Exercise gives you so much energy. | El ejercicio da mucha energía.
       habit: *like
       past: *like
-      plan: Good idea. Starting is the hardest part. | Buena idea. Lo más difícil es empezar.
+      plan:
+        say: Good idea. Starting is the hardest part. | Buena idea. Lo más difícil es empezar.
+        then: whyThatPlan
     opener:
       ask: Do you exercise? | ¿[Haces/Hace] ejercicio?
       hint: Yes, I go to the gym. | Sí, voy al gimnasio.
@@ -57,6 +59,7 @@ topics:
       - ask: Do you exercise with someone? | ¿[Haces/Hace] ejercicio con alguien?
         hint: Yes, with a friend. | Sí, con una amiga.
         self: I always practice with someone. | Yo siempre practico con alguien.
+        answeredBy: gym/exercise+ ... with | gimnasio/ejercicio/entrenar+ ... con
         replies:
           - match: <byMyself> | <byMyself>
             say: &pace Then you can go at your own speed. | Así [puedes/puede] ir a [tu/su] ritmo.

@@ -65,6 +65,7 @@ topics:
       - ask: Who do you watch matches with? | ¿Con quién [ves/ve] los partidos?
         hint: With my father. | Con mi padre.
         self: I only hear about them afterward. | A mí solo me los cuentan después.
+        answeredBy: watch+ ... with my | ver+ ... con mi/mis
         replies:
           - match: <withFamily>, <withFriends>, <withPartner> | <withFamily>, <withFriends>, <withPartner>
             say: Goals are better with someone to hug. | Los goles saben mejor con alguien a quien abrazar.

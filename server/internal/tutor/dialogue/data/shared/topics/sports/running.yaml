@@ -10,7 +10,9 @@ topics:
       praise: *like
       habit: *like
       being: *like
-      plan: That's a great goal. One step at a time! | Es un gran objetivo. ¡Paso a paso!
+      plan:
+        say: That's a great goal. One step at a time! | Es un gran objetivo. ¡Paso a paso!
+        then: whyThatPlan
     steps:
       - ask:
           A: How far do you run? | ¿Cuántos kilómetros [corres/corre]?

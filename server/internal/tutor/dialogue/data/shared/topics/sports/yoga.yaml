@@ -14,6 +14,7 @@ topics:
       - ask: Do you practice at home or in a class? | ¿[Practicas/Practica] en casa o en una clase?
         hint: At home, with videos. | En casa, con vídeos.
         self: I'd choose a class, for the company. | Yo elegiría una clase, por la compañía.
+        answeredBy: yoga/pilates ... class/home/studio | clase de yoga/pilates, yoga/pilates en
         replies:
           - match: home | casa
             unless: <nearHome> | <nearHome>

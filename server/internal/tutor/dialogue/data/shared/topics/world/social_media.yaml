@@ -28,6 +28,7 @@ topics:
       - ask: Do you post things too? | ¿También [publicas/publica] cosas?
         hint: No, I only look. | No, solo miro.
         self: No, I'm very private. | No, soy muy discreta.
+        answeredBy: i [<adverb>] post/upload | publico, subo fotos/vídeos
         ifYes: It's a nice way to keep in touch. | Es una buena forma de mantener el contacto.
         ifNo: Most people just look, in fact. | En realidad, casi todo el mundo solo mira.
       - ask: Do you learn things online? | ¿[Aprendes/Aprende] cosas en internet?
