@@ -1,6 +1,6 @@
 # Answers by question type, for a question about Luna that no other rule knows. They must be true of any such question.
 classes:
-  andYou: and you/yours/yourself $, about you/yours/yourself $, ^ you $, what is yours, ^ do/are/have you $ | y [a/para] tú/ti/usted $, y el/la tuyo/tuya $
+  andYou: and you/yours/yourself $, about you/yours/yourself $, ^ you $, what/how is yours, ^ do/are/have you $ | y [a/para] tú/ti/usted $, y el/la tuyo/tuya $
   whQuestion: >-
     ^ [in/at/with/for] what/how/when/where/who/which
     | ^ [y] [tú] [con/a/de/en/por/para] qué/cómo/cuándo/dónde/adónde/quién/cuál/cuánto/cuánta
@@ -35,7 +35,7 @@ fallbackAnswers:
     say: That's a hard choice. I can see the charm of each. | Es difícil elegir. Cada cosa tiene su encanto.
     then: yourChoice
   - match: >-
-      what do you think, your opinion, do you think/agree/believe, ^ you think, how do you feel about/with
+      what [do] you think, your opinion, do you think/agree/believe, ^ you think, how do you feel about/with
       | qué piensa/opina, qué te/le parece, cree/crees que, estás de acuerdo, tú qué crees
     say:
       - I haven't made up my mind about that. | Sobre eso no tengo una opinión clara.
@@ -94,7 +94,7 @@ fallbackAnswers:
     if: no mission
     say: Yes, please tell me. | Sí, [cuéntame/cuénteme].
     wait: true
-  - match: ^ are you [still/also] a/an | ^ eres un/una
+  - match: ^ are you [still/also] a/an, are [not] you <job> | ^ eres un/una, ^ eres <job>
     unless: fan, good, person, or | fan, buena, persona, o
     if: no mission
     say: No, I'm just an AI language tutor. | No, solo soy una tutora virtual de idiomas.
@@ -125,6 +125,8 @@ fallbackAnswers:
       - As an AI, I only know that side of life from my students. | Como soy una tutora virtual, esa parte de la vida solo la conozco por mis alumnos.
       - I wish I had an answer, but my whole life is these chats! | Ojalá tuviera respuesta, ¡pero toda mi vida son estas charlas!
     then: yourAnswer
+  - match: ^ you are [<very>] <praise>/kind/smart/sweet | -
+    say: Thank you, that's very kind. | Gracias, qué amable.
   - match: ^ are/were/will/would/does/do/did [not] you | -
     unless: <mentalVerb>, <whQuestion>, me, my, please | -
     if: no mission

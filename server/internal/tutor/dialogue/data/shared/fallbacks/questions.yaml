@@ -42,7 +42,7 @@ fallbackAnswers:
 
   # Advice.
   - match: >-
-      [what] should i, what would you do, what can/do i do, [do] you think i should/must/need/have, [do] you think it is a good idea, is it a good idea
+      [what] should i/we, what would you do, what can/do i do, [do] you think i should/must/need/have, [do] you think it is a good idea, is it a good idea
       | debería, qué hago, qué harías, qué puedo hacer, qué me aconsejas, crees que debo/debería/(tengo que), [crees que] es buena idea
     if: no mission
     say: You know the situation better than I do, so let's think it through. | [Tú/Usted] [conoces/conoce] la situación mejor que yo, así que vamos a pensarlo.

@@ -9,6 +9,11 @@ fallbackReactions:
       - It's good to have things you enjoy. | Qué bien tener cosas que [te/le] gustan.
       - I can tell you enjoy that. | Se nota que [te/le] gusta.
     then: whatDoYouLikeAboutIt
+  - match: <iLike> <word> & because | <iLike> <word> & porque
+    unless: <iDislike>, you | <iDislike>, me gustas
+    if: *unprompted
+    say: I can see why you like it. | Entiendo que [te/le] guste.
+    then: sinceWhen
   - match: <iDislike> | <iDislike>
     unless: i do not watch/play/follow | -
     if: *unprompted

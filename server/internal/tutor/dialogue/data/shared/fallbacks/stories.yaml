@@ -64,7 +64,7 @@ fallbackReactions:
     if: *unprompted
     say: Then this is a good moment for a chat. | Entonces es un buen momento para charlar.
     then: howDidItGo
-  - match: <storyLink> & <pastVerb> & <trouble>, ^ he/she/they/(my <relative>) <pastVerb> & <trouble> | <storyLink>/<iDidSomething> & <trouble>, ^ (él/ella/ellos/mi <relative>/mis <relative>) [se/me/nos/le] <pastVerb> & <trouble>
+  - match: <storyLink> & <pastVerb> & <trouble>, ^ he/she/they/(my <relative>) <pastVerb> & <trouble> | <storyLink> & <pastVerb> & <trouble>, <iDidSomething> & <trouble>, ^ (él/ella/ellos/mi <relative>/mis <relative>) [se/me/nos/le] <pastVerb> & <trouble>
     unless: <notTrouble> | <notTrouble>
     if: smallTalk, no openQuestion, wordCount>5
     say: Oh dear, what a situation. | Vaya, qué situación.

@@ -1,8 +1,8 @@
 # Questions about Luna's days and tastes. A topic's "opinion" and "favorite" answer the rest.
 answers:
   - match: >-
-      what do you do [in life/in your life] $, what ... for [a] living/work, what do you work/teach, your work $, where you work, your job/profession/occupation $, do you work $, where do you work,
-      are you a teacher/tutor/student, do you have a job
+      what do you do [in life/in your life] $, what ... for [a] living/work, what do you work/teach, your work $, where you work, your job/profession/occupation $, do you work $, where do/are you work/working/teach/teaching,
+      (are you/you are) a teacher/tutor/student, do you have a job
       | a qué te dedicas, en qué trabajas, dónde trabajas, cuál es tu trabajo/profesión, trabajas $,
       eres [una] profesora/maestra/tutora/estudiante, estudias o trabajas
     if: smallTalk
@@ -191,7 +191,7 @@ answers:
     if: smallTalk
     say: Languages, of course! | ¡Los idiomas, claro!
     then: yourFavorite
-  - match: cat or dog, dog or cat, cats or dogs, dogs or cats | gato o [los] perro, perro o [los] gato
+  - match: cat or dog, dog or cat, cats or dogs, dogs or cats, cat/dog person | gato o [los] perro, perro o [los] gato
     if: smallTalk
     say: Cats. They're awake at night, like me. | Los gatos. Están despiertos de noche, como yo.
     topic: pets

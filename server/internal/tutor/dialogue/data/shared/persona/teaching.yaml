@@ -1,7 +1,7 @@
 # Questions about learning, and about the conversation itself.
 answers:
   - match: >-
-      what/which/many language ... you speak/know, do/can you speak english/spanish/<otherLanguage>/other/languages/any
+      what/which/many language ... you speak/know, do/can you speak/know english/spanish/<otherLanguage>/other/languages
       | qué/cuántos idiomas hablas/sabes/habla, habla/hablar inglés/español/<otherLanguage>/otros
     say: I speak English and Spanish, one at a time. | Hablo inglés y español, pero de uno en uno.
     topic: languages
@@ -57,7 +57,7 @@ answers:
       why do you ask, why are you asking, why do you want to know, so many questions
       | por qué [me] [lo] preguntas, por qué quieres saber/saberlo, tantas preguntas
     say: I'm curious, and questions keep you talking. | Soy curiosa, y con preguntas se practica más.
-  - match: can/could/may i ask [you] (a question/something) | puedo hacer/hacerte/hacerle una pregunta, puedo preguntar/preguntarte/preguntarle algo
+  - match: can/could/may i ask [you] (a [personal/quick] question/another question/something) | puedo hacer/hacerte/hacerle una pregunta, puedo preguntar/preguntarte/preguntarle algo
     say: Of course, go ahead. | Claro, [dime/dígame].
     wait: true
   - match: can/could you help me $ | me puede/podría ayudar $, puede/podría ayudarme $, me ayudas $
@@ -71,3 +71,7 @@ answers:
     say: Fairly sure, but I can be wrong. | Bastante, pero puedo equivocarme.
   - match: are you ready, can/shall we start/begin | estás lista, podemos empezar, empezamos $
     say: Yes, I'm ready! | ¡Sí, estoy lista!
+  - match: you [going to] answer | me [vas a] respondes/contestas/responder/contestar, responderme, contestarme
+    if: no mission
+    say: Sorry if I missed your question. Please ask me again. | [Perdona/Perdone] si no he respondido. [Pregúntame/Pregúnteme] otra vez.
+    wait: true

@@ -36,7 +36,7 @@ topics:
             say: "{dish.comment} | {dish.comment}"
           - match: cake, cookie, dessert, pie | tarta, pastel, galleta, postre, bizcocho
             say: Your kitchen must smell wonderful. | [Tu/Su] cocina debe de oler de maravilla.
-        otherwise: Everyone has their own way in the kitchen. | Cada persona tiene su estilo en la cocina.
+        otherwise: I wish I could try it. | Ojalá pudiera probarlo.
       - ask:
           A: Who taught you to cook? | ¿Quién [te/le] enseñó a cocinar?
           BC: How did you learn to cook? | ¿Cómo [aprendiste/aprendió] a cocinar?

@@ -125,7 +125,7 @@ fallbackReactions:
     say: Good description. I can picture that person. | Buena descripción. Ya me imagino a esa persona.
     then: lookAlike
   - match: my <lovedOne> and i | mi <lovedOne> y yo
-    unless: <trouble> | <trouble>
+    unless: <trouble> | <trouble>, de/con/para mi <lovedOne> y yo
     if: smallTalk, no openQuestion
     say: I like hearing about you and your {lovedOne}. | Me gusta saber de [ti/usted] y de [tu/su] {lovedOne}.
     topic: loved_one
@@ -218,7 +218,7 @@ steps:
     if: no topic
     ask: Has it always been that way? | ¿Siempre ha sido así?
     hint: Yes, for many years. | Sí, desde hace muchos años.
-    ifYes: Then it's something you can count on. | Entonces es algo con lo que [puedes/puede] contar.
+    ifYes: Then it's really part of your life. | Entonces ya es parte de [tu/su] vida.
     ifNo: Some good things take time. | Algunas cosas buenas tardan en llegar.
   howOftenVisit:
     ask: Do you visit often? | ¿[Vas/Va] de visita a menudo?
