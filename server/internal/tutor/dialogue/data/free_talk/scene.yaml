@@ -140,7 +140,7 @@ steps:
         unless: &notOnlyMood good at/with/in, <moreNews> | bueno en/para, <moreNews>
         if: wordCount<7
         say: *glad
-      - match: <goodMood> & you/asking/yours | <goodMood> & tú/usted/preguntar/estás
+      - match: <goodMood> & you/asking/yours/what/how | <goodMood> & tú/usted/preguntar/estás/significa/dice
         unless: *notOnlyMood
         if: wordCount<13
         say: *glad
