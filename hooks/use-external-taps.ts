@@ -3,7 +3,6 @@ import { useEffect, useEffectEvent } from "react";
 
 import { getDailyPlan, prepareStudyStep } from "@/lib/plan/daily-plan";
 import { findWidgetCollection } from "@/lib/widget/widget-collections";
-import type { StackParams } from "@/navigation/routes";
 
 import { useAccount, useEntitlement, useStudyScope, useUser } from "./use-account";
 import { usePlanSettings } from "./use-daily-plan";
@@ -21,7 +20,7 @@ export function useExternalTaps() {
   const newLimit = planSettings.dailyNewWordCount;
 
   // A tap during a call or an unfinished study session only returns to it.
-  function openScreen<Name extends "Study" | "Paywall">(name: Name, params: StackParams[Name]) {
+  function openScreen<Name extends "Study" | "Paywall">(name: Name, params: ReactNavigation.RootParamList[Name]) {
     const routes = navigation.getState()?.routes ?? [];
     if (routes.some(isSessionInProgress)) return;
     const isStudyOpen = routes.at(-1)?.name === "Study";

@@ -1,9 +1,9 @@
 import { useFocusEffect, useNavigation } from "@react-navigation/native";
 import { useCallback, useRef } from "react";
 
-import type { PaywallReason } from "@/navigation/routes";
-
 import { useAccount } from "./use-account";
+
+type PaywallReason = NonNullable<ReactNavigation.RootParamList["Paywall"]>["reason"];
 
 /** Returns a function that runs an action for a subscriber. Otherwise it opens the Paywall and runs it after a purchase. */
 export function useSubscriptionGate() {
