@@ -11,11 +11,12 @@ import (
 
 // utterance combines the audio and the recognizer's results of one turn. Positions are in audio time.
 type utterance struct {
-	config     Config
-	activity   *activityDetector
-	transcript transcript
-	usage      usageTracker
-	segment    segment
+	config       Config
+	activity     *activityDetector
+	transcript   transcript
+	usage        usageTracker
+	segment      segment
+	blockedWords []string
 	// keywordWords and nativeWords are those of each KeywordText and NativeText that followed speech.
 	keywordWords, nativeWords []string
 	nativePartial             string
@@ -37,7 +38,7 @@ type segment struct {
 }
 
 func newUtterance(config Config) *utterance {
-	return &utterance{config: config, usage: usageTracker{usedTermIDs: map[string]bool{}}}
+	return &utterance{config: config, blockedWords: listUnexpectedProfanity(config), usage: usageTracker{usedTermIDs: map[string]bool{}}}
 }
 
 // restartAudio discards the noise floor and the silence measured before a pause.
@@ -56,6 +57,7 @@ func (u *utterance) addSamples(samples []float64, duration time.Duration) {
 }
 
 func (u *utterance) addResult(result speech.Result) {
+	result.Alternatives = removeWords(result.Alternatives, u.blockedWords)
 	text := u.filterNoise(result.Alternatives[0])
 	switch {
 	case result.IsFinal:
