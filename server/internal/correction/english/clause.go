@@ -24,9 +24,10 @@ func checkDoubleConnector(connector *syntax.Word) *syntax.Fix {
 	return connector.Delete()
 }
 
-// opensSentence reports whether only connectors and interjections precede w in its sentence.
+// opensSentence reports whether w follows the start of a sentence or an interjection, with only connectors in between.
 func opensSentence(w *syntax.Word) bool {
-	return w.SkipBack(func(word *syntax.Word) bool { return word.In("connector") || word.Has(tag.Interjection) }).Next.StartsSentence()
+	before := w.SkipBack(func(word *syntax.Word) bool { return word.In("connector") })
+	return before.Next.StartsSentence() || before.Has(tag.Interjection)
 }
 
 func startsClause(w *syntax.Word) bool {
@@ -64,7 +65,7 @@ func isSubjectPosition(first *syntax.Word) bool {
 	before := first.Previous
 	followsOpening := first.StartsClause &&
 		(before.In("opening_noun", "opening_adverb") && !before.Is("especially") || before.Is("if", "when"))
-	return before.Is("because", "but", "think") || before.Is("and", "so") && before.StartsSentence() || followsOpening ||
+	return before.Is("because", "but", "think", "so") || before.Is("and") && before.StartsSentence() || followsOpening ||
 		before.Has(tag.Boundary, tag.Interjection) && !before.Is(",") && !before.Previous.In("abbreviation")
 }
 

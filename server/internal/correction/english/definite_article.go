@@ -83,7 +83,8 @@ func isDefiniteAfterPreposition(first, noun *syntax.Word) bool {
 		return governor.Is("thanks", "you")
 	}
 	isLocalPlace := preposition.Is("in", "at", "on", "near", "from") && noun.In("local_place") && !governor.IsFormOf("work")
-	return first == noun && (isLocalPlace || preposition.Is("in", "on") && noun.In("surface", "event"))
+	isLocated := preposition.Is("in", "on", "into", "under", "behind", "inside", "around", "near") && noun.In("location_noun", "event")
+	return first == noun && (isLocalPlace || isLocated)
 }
 
 // isDefiniteSubject covers "cat is on the bed" and "price of the ticket was high".

@@ -67,6 +67,9 @@ func isIndefiniteAfterPreposition(preposition, first, noun *syntax.Word) bool {
 	}
 	// In other phrases, the noun is as likely to lack its plural or "the".
 	isDescribed := noun.Previous.In("usual_adjective", "origin") || hasOpinion(noun)
+	if preposition.Is("with", "without") && noun.In("tool") {
+		return true
+	}
 	isOneThing := isPlace(noun) || isDescribed || noun.Is("trip", "tour", "headache", "interview") ||
 		verb.IsFormOf("look", "wait", "ask", "apply", "play", "search")
 	return isOneThing && preposition.Is("in", "at", "with", "for", "on", "from", "into", "near", "about")

@@ -41,7 +41,8 @@ func lacksObject(verb *syntax.Word) bool {
 		return w.Is("too", "yet", "very", "so", "much", "lot") || w.Is("a") && w.Next.Is("lot")
 	}).Previous
 	switch {
-	case !last.EndsSentence() && !last.Next.Is("because", "but"):
+	case !last.EndsSentence() && !last.Next.Is("because", "but", "yes", "thanks", "thank") &&
+		(last == verb || !last.Next.In("nominative")):
 		return false
 	case verb.IsFormOf("miss"):
 		return last.Is("much")

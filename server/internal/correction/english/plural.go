@@ -81,7 +81,7 @@ func isPluralPredicate(first, noun *syntax.Word) bool {
 func isCounted(first, noun *syntax.Word) bool {
 	number := noun.SkipBack(func(w *syntax.Word) bool { return w.Has(tag.Adjective) })
 	isLabel := first.Previous.Is("at") || first.Previous.In("do") || first.Previous.Is(".") ||
-		first.Previous.Has(tag.Noun, tag.Name) && !noun.Next.Is("ago")
+		first.Previous.Has(tag.Noun, tag.Name) && !noun.Next.Is("ago") && !noun.In("relation")
 	if isLabel || !number.In("cardinal") && !countPattern.MatchString(number.Form) {
 		return false
 	}

@@ -80,10 +80,18 @@ func findSubject(verb *syntax.Word) *subject {
 		previous.Previous.Is(",") && !s.isPronoun():
 		return nil
 	case left == nil && !previous.Previous.Has(tag.Pronoun, tag.Gerund, tag.Adjective),
-		s.head.In("nominative") && followsVerb(previous):
+		s.head.In("nominative") && followsVerb(previous), left != nil && followsObject(s, left):
 		return s
 	}
 	return nil
+}
+
+// followsObject reports whether s cannot be coordinated with left, the object before it: "I like tea and my wife like coffee".
+func followsObject(s, left *subject) bool {
+	governor := left.first.Previous
+	isObject := governor.Has(tag.Verb, tag.Preposition) && !governor.IsFormOf("see", "watch", "hear", "let", "make", "help", "have")
+	return isObject && (s.head.Is("he", "she") ||
+		s.isPerson() && s.first.In("possessive") && !left.isPerson() && left.head.Has(tag.Noun))
 }
 
 func followsVerb(w *syntax.Word) bool {

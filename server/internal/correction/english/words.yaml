@@ -320,10 +320,14 @@ lemmas:
     airport bank bathroom beach cafeteria cinema classroom counter garden gym hospital kitchen library lobby mall market
     office park pharmacy pool restroom station store supermarket theater theatre toilet zoo
   event: accident concert earthquake exam film game interview lesson match meeting movie party show test trip wedding
-  # Nouns that take "the" after "in" or "on".
-  surface: >-
-    bench box chair corner desk fridge map menu newspaper photo picture refrigerator road roof shelf sofa story street
-    table wall window
+  # Nouns that take "the" after a preposition of place.
+  location_noun: >-
+    article balcony bedroom bench blackboard book bottle box chair corner desk drawer elevator fence field fridge gate
+    hill magazine map menu mirror newspaper novel photo picture pond refrigerator road roof screen shelf sofa story
+    street table tent tree wall website window
+  # Nouns that take "a" after "with" or "without".
+  tool: >-
+    camera computer dictionary key knife map mask passport phone reservation smartphone spoon ticket umbrella visa
   # Places that stand without an article for their purpose: "go to school".
   institution: church college school university
   # Nouns that often end a name: "Pine Street".
