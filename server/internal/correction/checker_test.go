@@ -96,6 +96,7 @@ func TestExcerptOfSpokenTurn(t *testing.T) {
 		{"keeps an existential subject", language.English, "i like it there is many shops", "there are many shops"},
 		{"omits part of a coordinated subject", language.Spanish, "es tarde ana y yo comemos un pizza", "comemos una pizza"},
 		{"adds the verb to an edited subject", language.Spanish, "ella le gusta leer libros en casa", "a ella le gusta leer libros"},
+		{"adds the verb in a subordinate clause", language.Spanish, "creo que ella le gusta leer", "creo que a ella le gusta leer"},
 		{"omits a trailing filler", language.English, "i have two dog yeah", "i have two dogs"},
 	} {
 		t.Run(testCase.name, func(t *testing.T) {

@@ -33,8 +33,7 @@ func (r *revision) findExcerpt(m mistake) (first, last *syntax.Word) {
 	}
 	first, last = findExcerptStart(words[:editStart+1]), findExcerptEnd(words[editEnd:])
 	// The verb explains an edit of its subject, as in "a ella le gusta leer".
-	if index := slices.Index(words, last.Next); index >= 0 && startsVerbGroup(last.Next) &&
-		!slices.ContainsFunc(words[:index], isVerb) {
+	if index := slices.Index(words, last.Next); index >= 0 && endsSubject(last, words[0]) {
 		last = findExcerptEnd(words[index:])
 	}
 	// One word alone is no model.
@@ -74,13 +73,13 @@ func findExcerptEnd(words []*syntax.Word) *syntax.Word {
 	return last
 }
 
-func isVerb(w *syntax.Word) bool {
-	return w.Has(tag.Verb, tag.Modal)
-}
-
-func startsVerbGroup(w *syntax.Word) bool {
-	verb := w.Previous.SkipForward(func(word *syntax.Word) bool { return word.In("clitic", "mid_adverb") })
-	return verb.Has(tag.Finite | tag.Third)
+// endsSubject reports whether a verb follows last, and none precedes it since clauseStart or a subordinator.
+func endsSubject(last, clauseStart *syntax.Word) bool {
+	verb := last.SkipForward(func(w *syntax.Word) bool { return w.In("clitic", "mid_adverb") })
+	earlier := last.Next.SkipBack(func(w *syntax.Word) bool {
+		return w != clauseStart && !w.In("subordinator") && !w.Has(tag.Verb, tag.Modal)
+	})
+	return verb.Has(tag.Finite|tag.Third) && !earlier.Has(tag.Verb, tag.Modal)
 }
 
 func startsPhrase(w *syntax.Word) bool {
