@@ -37,7 +37,7 @@ export const home: typeof en.home = {
     offlineCall: "Cuando tengas conexión",
     doneStep: "{{title}}, hecho, {{details}}",
     nextStep: "Ahora: {{title}}",
-    freeThemeNote: "Si lo empiezas, será tu único tema gratis.",
+    freeThemeNote: "Si empiezas, será tu único tema gratis.",
   },
   completed: {
     title: "¡Listo por hoy!",

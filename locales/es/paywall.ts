@@ -30,8 +30,8 @@ export const paywall: typeof en.paywall = {
   startTrial: "Empezar prueba gratis",
   subscribe: "Suscribirme",
   chargeAfterTrial:
-    "Después, {{price}} {{frequency}} desde el {{date, datetime(day: numeric; month: long)}}. Se renueva automáticamente hasta que canceles.",
-  chargeToday: "{{price}} {{frequency}} a partir de hoy. Se renueva automáticamente hasta que canceles.",
+    "Después, {{price}} {{frequency}} desde el {{date, datetime(day: numeric; month: long)}}. Renovación automática hasta que canceles.",
+  chargeToday: "{{price}} {{frequency}} a partir de hoy. Renovación automática hasta que canceles.",
   restore: "Restaurar",
   offline: "Conéctate a internet para suscribirte.",
   unavailableTitle: "La tienda no responde",

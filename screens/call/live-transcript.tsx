@@ -44,7 +44,7 @@ export function LiveTranscript({ session, isFromMemory, hasCaptions, onSelectWor
   const { turns, tutorLine, usedWords, corrections, partialTurnId, unsentText, isHintOpen } = state;
   const autoScrollProps = useAutoScroll(`${turns.length} ${isHintOpen} ${unsentText}`);
   const isShortWindow = useIsShortWindow();
-  const hasIntroduction = state.isTyping && !isShortWindow && turns.length <= 1;
+  const hasIntroduction = state.isTyping && !isShortWindow;
   const hasTip = hasCaptions && !isHintOpen && suggestedWords.length > 0 && turns.length <= 1;
   const visibleTurns = turns.filter((turn) => hasCaptions || turn.id === tutorLine?.turnId);
   const promptedWord = suggestedWords.find((word) => word.id === tutorLine?.promptedWordId);
@@ -93,7 +93,7 @@ export function LiveTranscript({ session, isFromMemory, hasCaptions, onSelectWor
 function MissionIntroduction({ mission }: { mission: Mission }) {
   const interfaceLang = useInterfaceLang();
   return (
-    <View className="grow items-center justify-center gap-3 px-8">
+    <View className="grow items-center justify-center gap-3 px-12 py-4">
       <Picture name={getMissionPicture(mission)} size={88} />
       <AppText className="text-center">{mission.situation[interfaceLang]}</AppText>
     </View>
