@@ -42,7 +42,7 @@ export const home: typeof en.home = {
   completed: {
     title: "¡Listo por hoy!",
     message: "Has completado el plan de hoy.",
-    streak_one: "Plan completado. Empieza tu racha.",
+    streak_one: "Plan completado. Ya has empezado tu racha.",
     streak_other: "Plan completado. Llevas {{count}}\u00a0días\u00a0seguidos.",
     review_one: "repasada",
     review_other: "repasadas",

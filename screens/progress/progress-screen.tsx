@@ -16,6 +16,7 @@ import { IconTile } from "@/components/ui/icon-tile";
 import { TintedView } from "@/components/ui/tinted-view";
 import { useCurrentTime } from "@/hooks/use-current-time";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
+import { useIsNarrowWindow } from "@/hooks/use-is-narrow-window";
 import { useSyncRefreshControl } from "@/hooks/use-sync-refresh-control";
 import { getProgressSummary, type ProgressSummary } from "@/lib/progress/progress-summary";
 import type { Streak } from "@/lib/progress/streak";
@@ -90,12 +91,13 @@ function NoActivityState({ hasNewWords }: { hasNewWords: boolean }) {
 
 function StreakCard({ streak: { currentDays, bestDays } }: { streak: Streak }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowWindow();
   const hasStreak = currentDays > 0;
   return (
     <TintedView accessible hue="warning" className="flex-row items-center gap-4 rounded-card border px-5 py-[18px]">
       <Icon name={hasStreak ? "flame" : "flame-outline"} size={48} color="warning-vivid" />
       <View className="flex-1">
-        <AppText variant="title" color="warning">
+        <AppText variant={isNarrow ? "subheading" : "title"} color="warning">
           {hasStreak ? t("progress.streak", { count: currentDays }) : t("progress.noStreak")}
         </AppText>
         <AppText color="muted">{t("progress.bestStreak", { count: bestDays })}</AppText>

@@ -112,7 +112,7 @@ test("shows earlier calls on request", async () => {
   for (const dayCount of range(11))
     await saveCall(database, buildCall({ startedAt: subDays(NOW, dayCount).toISOString() }));
   await openProgress();
-  expect(await screen.findAllByRole("button", { name: /^Café/ })).toHaveLength(10);
+  expect(await screen.findAllByRole("button", { name: /^Café, .* used$/ })).toHaveLength(10);
 
   await pressButton("Show earlier calls");
 

@@ -40,8 +40,7 @@ export function ClozeExercise({ card }: { card: ClozeCard }) {
   return (
     <SessionLayout footer={null}>
       <QuizInstruction card={card} />
-      {/* The maximum height leaves space for the feedback, so that two rows of options do not move. */}
-      <PromptPanel className={mergeClasses("mb-3", isLarge && "max-h-[336px] gap-4")}>
+      <PromptPanel maxHeight={isLarge ? 336 : undefined} className={mergeClasses("mb-3", isLarge && "gap-4")}>
         {word.picture ? <Picture name={word.picture} size={isLarge ? 104 : 48} /> : null}
         <Sentence card={card} isLarge={isLarge} />
         <Hint card={card} />

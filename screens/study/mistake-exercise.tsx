@@ -24,7 +24,7 @@ export function MistakeChoiceExercise({ card }: { card: StudyCard }) {
   return (
     <SessionLayout footer={footer}>
       <QuizInstruction card={card} />
-      <PromptPanel className="mb-3 max-h-[300px]">
+      <PromptPanel maxHeight={300} className="mb-3">
         <Luna size={112} />
         <AppText color="muted" className="text-center">
           {t("mistakes.origin")}

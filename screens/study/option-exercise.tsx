@@ -29,8 +29,7 @@ export function OptionExercise({ card }: { card: StudyCard }) {
   return (
     <SessionLayout footer={footer}>
       <QuizInstruction card={card} />
-      {/* The maximum height leaves space for the feedback, so that the options do not move. */}
-      <PromptPanel className="mb-3 max-h-[200px]">
+      <PromptPanel maxHeight={200} className="mb-3">
         {isListenCard ? <AudioPrompt word={card.word} /> : <TermPrompt word={card.word} />}
       </PromptPanel>
       <QuizOptions card={card} />

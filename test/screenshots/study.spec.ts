@@ -144,7 +144,7 @@ test("the longest content in a lesson", async ({ app, captureScreen }) => {
 test("a lesson of built-in words", async ({ app, page, captureScreen }) => {
   const { t } = app;
   const user = await createTestUser({ themes: ["hotel"] });
-  await user.api.PATCH("/me", { body: { level: "A1" } });
+  await user.api.PATCH("/me", { body: { level: "A1", dailyNewWordCount: 20 } });
   await app.signIn(user);
   await openStudyFromWidget(app);
   await app.pressButton(t("study.turnSoundOff"));
