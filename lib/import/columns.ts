@@ -6,7 +6,7 @@ import { splitArticle } from "@/lib/words/parse-term";
 
 import { parseColumnName, type ColumnName } from "./column-names";
 import type { Table, TableRecord } from "./fields";
-import { getSampleFraction, SAMPLE_SIZE } from "./separators";
+import { getSampleFraction, SAMPLE_SIZE } from "./sample";
 import type { ImportRow } from "./validation";
 
 /** Zero-based column indexes. */

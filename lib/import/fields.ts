@@ -5,13 +5,8 @@ import type { TargetLanguage } from "@/lib/api/schema.gen";
 
 import { findLanguageCode, isHeader } from "./column-names";
 import type { Source, SourceRecord } from "./records";
-import {
-  getSampleFraction,
-  hasUnpaddedField,
-  SEPARATOR_SYNTAXES,
-  splitUnquotedText,
-  type Separator,
-} from "./separators";
+import { getSampleFraction } from "./sample";
+import { hasUnpaddedField, SEPARATOR_SYNTAXES, splitUnquotedText, type Separator } from "./separators";
 import { stripMarkup } from "./strip-markup";
 import type { ImportRowError } from "./validation";
 

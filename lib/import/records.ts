@@ -2,14 +2,8 @@
 import { chunk, compact, takeWhile } from "es-toolkit";
 import Papa from "papaparse";
 
-import {
-  detectSeparator,
-  getSampleFraction,
-  hasSeparator,
-  SEPARATOR_SYNTAXES,
-  SEPARATORS,
-  type Separator,
-} from "./separators";
+import { getSampleFraction } from "./sample";
+import { detectSeparator, hasSeparator, SEPARATOR_SYNTAXES, SEPARATORS, type Separator } from "./separators";
 
 export interface SourceRecord {
   lineNumber: number;

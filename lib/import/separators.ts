@@ -1,4 +1,6 @@
-import { compact, maxBy, meanBy, sumBy, trimEnd } from "es-toolkit";
+import { compact, maxBy, sumBy, trimEnd } from "es-toolkit";
+
+import { SAMPLE_SIZE } from "./sample";
 
 interface SeparatorSyntax {
   /** A line is split at the first of these patterns that it matches. */
@@ -30,9 +32,6 @@ const syntaxes = {
 export type Separator = keyof typeof syntaxes;
 export const SEPARATOR_SYNTAXES: Record<Separator, SeparatorSyntax> = syntaxes;
 export const SEPARATORS = Object.keys(syntaxes) as Separator[];
-
-/** The number of lines from which the format of a text is detected. */
-export const SAMPLE_SIZE = 200;
 
 // Quoted text, parentheses, HTML tags and entities, Anki's media tags, and decimal numbers.
 const FIELD_CONTENT = /"[^"\t]*"|\([^()\n\t]*\)|<\w[^<>\n\t]*>|&#?\w+;|\[sound:|\d,\d/g;
@@ -76,9 +75,4 @@ export function splitUnquotedText(text: string, separator: Separator): string[] 
 /** Whether a field after the first one starts directly after its separator. */
 export function hasUnpaddedField(fields: string[]): boolean {
   return fields.slice(1).some((field) => /^\S/.test(field));
-}
-
-/** Returns the fraction of the first `SAMPLE_SIZE` items that satisfy `predicate`, or 0 for an empty list. */
-export function getSampleFraction<Item>(items: Item[], predicate: (item: Item) => boolean): number {
-  return meanBy(items.slice(0, SAMPLE_SIZE), (item) => Number(predicate(item))) || 0;
 }
