@@ -2,6 +2,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 
 import type { Call } from "@/lib/api/schema.gen";
 import { saveCall } from "@/lib/call-history/call-history";
+import { recordWordAction } from "@/lib/review/record-review";
 import { deleteWord } from "@/lib/words/word-mutations";
 import { findWordsByTerms } from "@/lib/words/word-queries";
 import { CORRECTION, SECOND_CORRECTION } from "@/test/builders/call-events";
@@ -135,6 +136,14 @@ test("an unused word that was never studied is new, not due", async () => {
   await renderSummary();
 
   expect(screen.getByText("New")).toBeOnTheScreen();
+});
+
+test("a used word that is paused has no next review", async () => {
+  const { account, words } = await renderSummary();
+
+  await act(() => recordWordAction(account.database, words[0].id, "pause"));
+
+  expect(await screen.findByText("Paused")).toBeOnTheScreen();
 });
 
 test("a used word keeps its term after it is deleted", async () => {
