@@ -23,39 +23,43 @@ async function completeOnboarding(app: AppPage) {
   await app.pressButton("Close");
 }
 
-test("a learner signs up, holds the trial call, subscribes and deletes the account", async ({ app, page }) => {
-  const credentials = await signUp(app);
-  await completeOnboarding(app);
+test.describe("with animations", () => {
+  test.use({ reducedMotion: "no-preference" });
 
-  await test.step("the trial call", async () => {
-    await startCall(app, "text", "startTrial");
-    await sendTypedTurn(app, "Un café, por favor");
-    await app.pressButton("End");
-    await app.pressButton("Done");
+  test("a learner signs up, holds the trial call, subscribes and deletes the account", async ({ app, page }) => {
+    const credentials = await signUp(app);
+    await completeOnboarding(app);
+
+    await test.step("the trial call", async () => {
+      await startCall(app, "text", "startTrial");
+      await sendTypedTurn(app, "Un café, por favor");
+      await app.pressButton("End");
+      await app.pressButton("Done");
+    });
+
+    await test.step("a purchase continues with the interrupted call", async () => {
+      await app.pressButton("New call");
+      await app.pressButton("Unlock calls");
+      await app.pressButton("Start free trial");
+      await app.pressButton("Continue");
+      await sendTypedTurn(app, "Hola");
+      await app.pressButton("End");
+      await app.pressButton("Done");
+    });
+
+    await test.step("deletion", async () => {
+      await app.openTab("settings");
+      await expect(page.getByText("Free trial", { exact: true })).toBeVisible();
+      await app.pressButton("Delete account");
+      await enterDeletionConfirmation(app);
+      await app.pressButton("Delete my account");
+      await expect(page.getByText("Your account has been deleted.")).toBeVisible();
+      await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain(credentials.email);
+    });
+
+    await app.signIn(credentials);
+    await expect(page.getByText(app.t("errors.invalid_credentials"))).toBeVisible();
   });
-
-  await test.step("a purchase continues with the interrupted call", async () => {
-    await app.pressButton("New call");
-    await app.pressButton("Unlock calls");
-    await app.pressButton("Start free trial");
-    await app.pressButton("Continue");
-    await sendTypedTurn(app, "Hola");
-    await app.pressButton("End");
-    await app.pressButton("Done");
-  });
-
-  await test.step("deletion", async () => {
-    await app.openTab("settings");
-    await expect(page.getByText("Free trial", { exact: true })).toBeVisible();
-    await app.pressButton("Delete account");
-    await enterDeletionConfirmation(app);
-    await app.pressButton("Delete my account");
-    await expect(page.getByText("Your account has been deleted.")).toBeVisible();
-    await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain(credentials.email);
-  });
-
-  await app.signIn(credentials);
-  await expect(page.getByText(app.t("errors.invalid_credentials"))).toBeVisible();
 });
 
 test("a new learner is in a call with suggested words three taps after the Paywall opens", async ({ app, page }) => {

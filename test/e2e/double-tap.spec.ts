@@ -8,6 +8,8 @@ import { chooseImportFile } from "@/test/browser/collection-page";
 import { seedServerWords } from "@/test/browser/study-page";
 import { createTestUser } from "@/test/browser/test-user";
 
+test.use({ reducedMotion: "no-preference" });
+
 async function countServerRows(api: ApiClient) {
   const { collections } = await getBody(api.GET("/collections"));
   const { words } = await getBody(api.GET("/words"));

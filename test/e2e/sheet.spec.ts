@@ -4,6 +4,8 @@ import { invariant } from "es-toolkit";
 import { test } from "@/test/browser/app-page";
 import { createTestUser } from "@/test/browser/test-user";
 
+test.use({ reducedMotion: "no-preference" });
+
 async function dragToBottom(element: Locator) {
   const page = element.page();
   const viewport = page.viewportSize();
