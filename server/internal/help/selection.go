@@ -10,6 +10,8 @@ import (
 	"dilo.app/server/internal/term"
 )
 
+const maxJoinedSenseCount = 3
+
 // The weights of the evidence for a sense. A senseSource adds its own value.
 const (
 	// translationWeight applies in full when the sense's translation is at the same position of the translated line.
@@ -26,17 +28,35 @@ const (
 // selectSense returns the best supported candidate for the word at index, and the earliest among equals.
 func (l analyzedLine) selectSense(index int) (best candidate, found bool) {
 	bestScore := math.Inf(-1)
-	for _, current := range l.listCandidates(index) {
+	candidates := l.listCandidates(index)
+	for _, current := range candidates {
 		if score := l.scoreCandidate(current) - rankWeight*float64(current.rank); score > bestScore {
 			best, bestScore, found = current, score, true
 		}
 	}
+	if best.source == sourceGlossary && l.Translation != "" && l.measureSupport(best) == 0 {
+		best.translation = joinGlossaryTranslations(candidates, best.term)
+	}
 	return best, found
+}
+
+// joinGlossaryTranslations lists the senses of a term between which nothing decides: "I'm" is "soy / estoy".
+func joinGlossaryTranslations(candidates []candidate, termText string) string {
+	var translations []string
+	for _, c := range candidates {
+		if c.source == sourceGlossary && c.term == termText && !slices.Contains(translations, c.translation) {
+			translations = append(translations, c.translation)
+		}
+	}
+	return strings.Join(translations[:min(len(translations), maxJoinedSenseCount)], " / ")
 }
 
 func (l analyzedLine) scoreCandidate(c candidate) float64 {
 	support := l.measureSupport(c)
 	score := translationWeight*support + syntaxWeight*l.measureSyntacticFit(c) + float64(c.source)
+	if c.needsInfinitive() {
+		score += syntaxWeight
+	}
 	switch {
 	case len(c.tokens) == 1:
 		return score

@@ -9,9 +9,6 @@ import (
 	"dilo.app/server/internal/term"
 )
 
-// infinitiveMarker starts the ending "+ infinitive" or "+ infinitivo" of a term.
-const infinitiveMarker = "+ infinitiv"
-
 var (
 	functionWordClasses = []lemma.PartOfSpeech{lemma.Article, lemma.Determiner, lemma.Pronoun, lemma.Preposition, lemma.Conjunction}
 	reflexivePersons    = map[string]lemma.Person{
@@ -76,10 +73,14 @@ func isDeterminer(word lemma.Word) bool {
 	return word.CanBe(lemma.Article, lemma.Determiner) && !word.Is("qué", "what", "that")
 }
 
-// lacksInfinitive reports whether c is a construction such as "ir a + infinitivo" that no infinitive follows.
+// needsInfinitive reports whether s is a construction such as "ir a + infinitivo" or "going to + infinitive".
+func (s sense) needsInfinitive() bool {
+	return strings.Contains(s.term, "+ infinitiv")
+}
+
 func (l analyzedLine) lacksInfinitive(c candidate) bool {
 	_, clauseEnd := l.findClause(c.start)
-	return strings.Contains(c.term, infinitiveMarker) && !lemma.GetWord(l.words[:clauseEnd], c.end).HasTense(lemma.Infinitive)
+	return c.needsInfinitive() && !lemma.GetWord(l.words[:clauseEnd], c.end).HasTense(lemma.Infinitive)
 }
 
 // isName reports whether the word at index is capitalized within its sentence, and is the same in the translated line.

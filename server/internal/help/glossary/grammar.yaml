@@ -66,6 +66,12 @@ en:
   to have: tener; haber; tomar
   to have to: tener que
   to do: hacer
+  does: auxiliar del presente
+  did: auxiliar del pasado
+  any: algún; cualquier; ningún
+  about: sobre; de; más o menos
+  which: cuál; qué; que
+  to move in: mudarse; instalarse
   do you: inicio de una pregunta en presente
   did you: inicio de una pregunta en pasado
   does it: inicio de una pregunta en presente
@@ -111,7 +117,7 @@ es:
   unas: some; about; a few
   su: your; his; her; their; its
   sus: your; his; her; their; its
-  a: to; at
+  a: to; at; per
   de: of; from; about
   en: in; on; at
   por: for; by; through; because of; per
@@ -124,6 +130,11 @@ es:
   hay: there is; there are
   hay que: one has to
   lo que: what
+  lo más: the most
+  todo: all; everything; every
+  estar de acuerdo: to agree
+  hacer: to do; to make
+  desde: from; since
   lo mejor: the best thing
   ser: to be
   estar: to be
@@ -136,7 +147,7 @@ es:
   gustar: to like
   encantar: to love
   apetecer: to feel like; would like
-  acabar de + infinitivo: to have just
+  acabar de + infinitivo: to have just; to finish
   volver a + infinitivo: again (to do once more)
   "no": not; no
   quisiera: I would like
