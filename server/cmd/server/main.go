@@ -19,9 +19,9 @@ import (
 	"dilo.app/server/internal/speech"
 )
 
-// defaultMemoryLimitBytes is a soft limit. Without it, the heap doubles between collections, although its 100 MB of
+// defaultMemoryLimitBytes is a soft limit. Without it, the heap doubles between collections, although its 60 MB of
 // language data never change.
-const defaultMemoryLimitBytes = 280 << 20
+const defaultMemoryLimitBytes = 220 << 20
 
 // redisLogger keeps the messages of go-redis in the structured log.
 type redisLogger struct{}

@@ -5,6 +5,7 @@ import (
 
 	"dilo.app/server/internal/content"
 	"dilo.app/server/internal/help"
+	"dilo.app/server/internal/lemma"
 	"dilo.app/server/internal/lookup"
 	"dilo.app/server/internal/tutor"
 )
@@ -19,6 +20,7 @@ type EmbeddedData struct {
 
 // loadEmbeddedData builds the indexes once for all Apps of a process.
 var loadEmbeddedData = sync.OnceValues(func() (data EmbeddedData, err error) {
+	lemma.LoadTables()
 	if data.Catalog, err = content.Load(); err != nil {
 		return data, err
 	}

@@ -42,6 +42,13 @@ var tables = map[language.Code]formTable{
 	language.Spanish: newFormTable("data/es.tsv.gz"),
 }
 
+// LoadTables builds all indexes now, so that no request has to wait for one.
+func LoadTables() {
+	for _, table := range tables {
+		table.byLemma.loadRows()
+	}
+}
+
 func newFormTable(path string) formTable {
 	loadRowsByForm := sync.OnceValue(func() rowData {
 		text, err := decompressFile(path)

@@ -91,7 +91,7 @@ func TestEachTranslationHasTheDefinitionOfItsOwnSense(t *testing.T) {
 }
 
 func TestInfinitiveNeverGetsTheTranslationOfANoun(t *testing.T) {
-	assertTranslations(t, "en", map[string]string{"to hedge": "cubrirse", "to cough": "toser", "to zebra": ""})
+	assertTranslations(t, "en", map[string]string{"to hedge": "cubrirse", "hedge": "el seto", "to cough": "toser", "to zebra": ""})
 }
 
 func TestNativeDictionariesTranslateFromBothTargetLanguages(t *testing.T) {
