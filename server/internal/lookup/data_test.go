@@ -10,22 +10,16 @@ import (
 
 	"github.com/stretchr/testify/require"
 
+	"dilo.app/server/api"
 	"dilo.app/server/internal/lookup/table"
-)
-
-// These are the limits of a word in openapi.yaml.
-const (
-	maxTranslationLength = 120
-	maxExampleLength     = 200
-	maxDefinitionLength  = 500
 )
 
 func TestEveryTableIsValidAndFitsTheWordLimits(t *testing.T) {
 	for tableName, tables := range loadDictionary(t).sources {
 		for sourceName, blocks := range tables {
-			maxLengths := []int{maxTranslationLength, maxTranslationLength}
+			maxLengths := []int{api.MaxTranslationLength, api.MaxTranslationLength}
 			if sourceName == "wordnet" {
-				maxLengths = []int{len("noun"), len("other"), maxDefinitionLength, maxExampleLength, math.MaxInt}
+				maxLengths = []int{len("noun"), len("other"), api.MaxDefinitionLength, api.MaxExampleLength, math.MaxInt}
 			} else if strings.Contains(tableName, "-") {
 				maxLengths = append(maxLengths, len(otherWordClass))
 			}
@@ -60,7 +54,7 @@ func TestLexiconTranslationsAreTrimmedAndFitTheWordLimits(t *testing.T) {
 
 				require.NotEmpty(t, translation, meaning.text)
 				require.Equal(t, strings.Trim(translation, "; "), translation)
-				require.LessOrEqual(t, utf8.RuneCountInString(translation), maxTranslationLength, translation)
+				require.LessOrEqual(t, utf8.RuneCountInString(translation), api.MaxTranslationLength, translation)
 			}
 		}
 	}

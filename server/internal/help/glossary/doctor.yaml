@@ -1,4 +1,5 @@
 en:
+  cast: la escayola / el yeso
   unbearable: insoportable
   unwell: indispuesto
   tetanus: el tétanos

@@ -89,6 +89,7 @@ func TestRequestsAboutTheLineCountInBothLanguages(t *testing.T) {
 		intent.KindSlower: {"slower please", "you are speaking too quickly", "can you repeat more slowly", "mas despacio porfa", "hablas muy rápido"},
 		intent.KindLost: {
 			"sorry i dont understand", "i dont undestand", "??", "no entiendo", "What does that mean?", "what do you mean", "¿Qué significa eso?",
+			"what did you mean", "what did that mean",
 			"I don't understand what you are saying", "I'm lost", "no sé qué decir", "in English please",
 		},
 	} {

@@ -117,8 +117,8 @@ requests:
       don't/not/didn't understand/get/know what you said/mean, don't/not/didn't understand the/your question,
       no idea what you said/just/mean, no entiendo/entendí la/tu/su pregunta, no entiendo lo que dices
     phrases: >-
-      don't/not/didn't/no/can't/cannot understand, do not understand, don't/didn't get it/you, what do you mean,
-      what does that/it/this mean, what that/it means, what should/can/do I say, don't know what to say,
+      don't/not/didn't/no/can't/cannot understand, do not understand, don't/didn't get it/you, what do/did you mean,
+      what does/did that/it/this mean, what that/it means, what should/can/do I say, don't know what to say,
       don't know how to answer/reply/respond, more simply, simpler/easier words, in a simpler way, in an easier way,
       rephrase, say it/that differently/simpler, what's that word,
       no entiendo/entendí/comprendo, no te/lo/le/la entiendo/entendí/comprendo, no he entendido,
@@ -173,7 +173,7 @@ subjectPrefixes: the word, the expression, the phrase, the verb, word, la palabr
 
 # Subjects that stand for the whole line, or that show that the turn is no question about a word.
 emptySubjects: >-
-  that, this, it, you, u, I, we, do you, do I, does that, does it, does this, that word, this word, all that, it all,
+  that, this, it, you, u, I, we, do you, did you, do I, does that, did that, does it, does this, that word, this word, all that, it all,
   does, do, is, the, eso, esto, esa palabra, esta palabra, todo eso, English, Spanish, inglés, español
 
 # Subjects with which an ambiguous question is about the scene: "what's good?"
