@@ -37,7 +37,7 @@ func listDefinitionRows(entries []wordNetEntry, wiktionary wikDict, spanishTexts
 			continue
 		}
 		word := graphWord{"eng", entry.text, cmp.Or(string(entry.partOfSpeech), "other")}
-		mainIndex, _ := selectSense(entry.text, entry.senses, wiktionary.findGeneralEvidence(word))
+		mainIndex := selectMainSense(entry.text, entry.senses, wiktionary.findGeneralEvidence(word))
 		for index, keys := range assignTranslations(word, entry.senses, wiktionary, spanishTexts[entry.text]) {
 			role, sense := "other", entry.senses[index]
 			if index == mainIndex {

@@ -100,6 +100,15 @@ func selectSense(word string, senses []synset, evidence senseEvidence) (bestInde
 	return bestIndex, bestScore >= minSenseScore && (bestIndex == 0 || mayOverrideFirst)
 }
 
+// selectMainSense keeps WordNet's first sense, unless another one wins clearly, or wins although the first has a gloss too.
+func selectMainSense(word string, senses []synset, evidence senseEvidence) int {
+	matches, _ := matchGlosses(word, senses, evidence.glossScores)
+	if index, isClear := selectSense(word, senses, evidence); isClear || matches[0].hasGloss {
+		return index
+	}
+	return 0
+}
+
 // glossMatch summarizes the glosses that resemble one sense.
 type glossMatch struct {
 	hasGloss bool

@@ -29,3 +29,10 @@ func TestRareSenseIsUnclearWhileAFrequentOneHasNoGloss(t *testing.T) {
 
 	assert.False(t, isClear)
 }
+
+func TestMainSenseIsTheFirstWhileAGlossIsUnmatched(t *testing.T) {
+	senses := []synset{{definition: "a plan of action"}, {definition: "a contract of insurance"}}
+	evidence := senseEvidence{glossScores: map[string]float64{"principle of conduct": 1, "insurance contract": 1}}
+
+	assert.Zero(t, selectMainSense("policy", senses, evidence))
+}
