@@ -1,6 +1,7 @@
 package app
 
 import (
+	"runtime/debug"
 	"sync"
 
 	"dilo.app/server/internal/content"
@@ -20,6 +21,8 @@ type EmbeddedData struct {
 
 // loadEmbeddedData builds the indexes once for all Apps of a process.
 var loadEmbeddedData = sync.OnceValues(func() (data EmbeddedData, err error) {
+	// Parsing leaves more garbage than data.
+	defer debug.FreeOSMemory()
 	lemma.LoadTables()
 	if data.Catalog, err = content.Load(); err != nil {
 		return data, err

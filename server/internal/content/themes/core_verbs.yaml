@@ -347,7 +347,7 @@ entries:
     level: A1
     en:
       term: to come back
-      example: I come back on Monday.
+      example: I'm coming back on Monday.
       definition: to return to where you were
     es:
       term: volver / regresar

@@ -63,7 +63,7 @@ entries:
     es:
       term: la tarjeta de crédito
       example: He perdido mi tarjeta de crédito.
-      definition: plástico del banco para comprar ahora y pagar después
+      definition: medio que da el banco para comprar ahora y pagar después
     translations: { fr: la carte de crédit, de: die Kreditkarte, it: la carta di credito, pt: o cartão de crédito }
   - key: spend
     level: A2
