@@ -13,7 +13,7 @@ answers:
     say:
       A: It is gate twenty-two. After security, go left. | Es la puerta veintidós. Después del control, vaya a la izquierda.
       BC: You leave from gate twenty-two. Turn left after security and follow the signs. | Sale por la puerta veintidós. Gire a la izquierda tras el control y siga los carteles.
-  - match: <whatTime> & board+, <whatTime> & gate | <whatTime> & (embarque/embarcar+/abordar+/abordaje/puerta)
+  - match: <whatTime> & board+, <whatTime> & gate, <whatTime> & <enterPlane> | <whatTime> & (embarque/embarcar+/abordar+/abordaje/puerta/<enterPlane>)
     if: mission=check_in
     say: Boarding starts at half past eleven, at gate twenty-two. | El embarque empieza a las once y media, en la puerta veintidós.
   - match: <whatTime> & (board+/be here/be at/gate) | <whatTime> & (embarque/embarcar+/abordar+/estar)
@@ -124,6 +124,7 @@ answers:
     say: Sharp objects must go in a checked bag. | Los objetos cortantes tienen que ir facturados.
   - match: guitar, violin, instrument, bike, bicycle, skis, surfboard, golf | guitarra, violín, instrumento, bici, bicicleta, esquís, tabla de surf
     if: mission=check_in, no smallTalk
+    unless: seat | asiento
     say: That goes as special luggage, at desk number one. | Eso va como equipaje especial, en el mostrador uno.
   - match: stroller, pushchair, car seat | carrito de bebé, cochecito, carriola
     say: It travels for free, and you can keep it until the gate. | Viaja gratis, y puede llevarlo hasta la puerta.
@@ -186,6 +187,7 @@ answers:
     say: It looks like it stayed at your departure airport. It wasn't loaded in time. | Parece que se quedó en el aeropuerto de salida. No la cargaron a tiempo.
   - match: if you do not find, if it is lost, if it does not, never find/arrive, lost forever, will/can you find | si no [la] encuentran/aparece/llega, si se pierde, la van a encontrar, puede/pueden encontrarla
     if: mission=lost_luggage
+    unless: number, call | número, llamar
     say: Almost all bags turn up in two days. If not, we pay for the suitcase and its contents. | Casi todas aparecen en dos días. Si no, le pagamos la maleta y su contenido.
   - match: "[<whatTime>] <askDelivery> [<bag>] | <askDelivery>, qué hora"
     if: mission=lost_luggage, no smallTalk

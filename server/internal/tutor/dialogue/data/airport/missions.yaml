@@ -1,4 +1,6 @@
 classes:
+  enterPlane: (go/get) in/on/into/to the plane, enter [in] the plane | (subir+/entrar+) a/en el avión
+  unreadableGate: not read/see/find/make ... gate | no distingo/veo/leo/encuentro/entiendo ... puerta, no [se] puedo/puede leer ... puerta
   askGate: gate, where ... board+, where do/should/must i go | puerta, dónde ... embarcar+/embarque/abordar, dónde/adónde (voy/salgo/tengo que ir/debo ir)
   missed: >-
     miss+/lost/lose [my/the/our] [<word>] flight/connection/plane/transfer, left without me/us, gate was [already] closed, missed it, not catch/make/get my/the flight/connection/plane, flight/plane/connection [to <city>] [has/is] [already] left/gone
@@ -105,7 +107,8 @@ missions:
           A: Where is my gate? | ¿Dónde está mi puerta de embarque?
           BC: Which gate does the flight leave from? | ¿De qué puerta sale el vuelo?
         when:
-          - match: <askGate>, <whatTime> & board+ | <askGate>, <whatTime> & (embarque/embarcar+/abordar+/abordaje)
+          - match: <askGate>, <whatTime> & (board+/<enterPlane>) | <askGate>, <whatTime> & (embarque/embarcar+/abordar+/abordaje/<enterPlane>)
+          - match: <unreadableGate> | <unreadableGate>
         ifNo: { say: "You still need your gate number. Just ask me for it. | Aún le falta el número de puerta. Pregúntemelo.", wait: true }
 
   - id: missed_connection

@@ -2,6 +2,12 @@ classes:
   medicine: medicine, medication, pills, insulin, inhaler | medicina, medicamento, medicación, pastillas, insulina, inhalador
 
 reactions:
+  - match: <unreadableGate> | <unreadableGate>
+    if: mission=check_in
+    say: Boarding starts at half past eleven, at gate twenty-two. | El embarque empieza a las once y media, en la puerta veintidós.
+  - match: expires in/next/soon | caduca/vence en/dentro/pronto/el
+    if: mission=check_in
+    say: It only has to be valid for the whole trip. | Solo tiene que ser válido durante todo el viaje.
   # Checking in
   - if: new=destination, mission=check_in, no smallTalk
     say:
@@ -86,7 +92,7 @@ reactions:
     say: Thank you, I've found your booking. | Gracias, ya tengo su reserva.
 
   # Delays
-  - if: new=newFlight, mission=missed_connection
+  - if: new=newFlight, mission=missed_connection, no smallTalk
     say: Done. You fly to {destination} {newFlight}. | Hecho. Vuela a {destination} {newFlight}.
   - match: <askFlight> | <askFlight>
     if: mission=missed_connection, no newFlight, turn=statement/question/request

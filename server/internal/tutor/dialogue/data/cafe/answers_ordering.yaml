@@ -80,6 +80,7 @@ answers:
     say: We have fresh orange juice and apple juice. | Tenemos zumo natural de naranja y de manzana.
   - match: <whatKind> cake/pastry/pie [<haveYou>], dessert, something/anything sweet | <whatKind> tarta/pastel/dulce [<haveYou>], postre, algo dulce
     say: We have chocolate cake, carrot cake, cheesecake and apple pie. | Tenemos tarta de chocolate, de zanahoria, de queso y de manzana.
+    wait: true
   - match: something/anything with chocolate | algo con/de chocolate
     say: We have chocolate cake, brownies and chocolate croissants. | Tenemos tarta de chocolate, brownies y cruasanes de chocolate.
   - match: something/anything light/lighter/healthy/healthier/small, low calorie | algo ligero/sano/saludable/pequeño

@@ -31,7 +31,7 @@ topics:
       - ask:
           A: Is there a good café on your street? | ¿Hay una buena cafetería en su calle?
           B: Do you have a favorite café where you live? | ¿Tiene una cafetería favorita donde vive?
-          C: Have any independent cafés survived the big chains where you live? | ¿Donde vive ha sobrevivido alguna cafetería de barrio a las grandes cadenas?
+          C: Do you know any other independent cafés that have survived the big chains? | ¿Conoce alguna otra cafetería de barrio que haya sobrevivido a las grandes cadenas?
         hint: Yes, there is a small one on the corner. | Sí, hay una pequeña en la esquina.
         replies:
           - match: closed, shut, used to | cerró, cerrado, cerraron, había

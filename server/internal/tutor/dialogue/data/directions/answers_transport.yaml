@@ -8,6 +8,7 @@ answers:
     say: The last bus leaves at half past eleven at night. | El último autobús sale a las once y media de la noche.
   - match: how often, next <bus>/one, (when/what time) & (come/leave/arrive/<bus>), how long ... wait | cada cuánto, próximo/siguiente, (cuándo/qué hora) & (pasa/sale/llega/viene), cuánto ... esperar+
     if: no mission=train_ticket
+    unless: last | último
     say: The bus comes every ten minutes. The next one is in five. | El autobús pasa cada diez minutos. El próximo llega en cinco.
   - match: change, transfer, direct | transbordo, cambiar, directo
     if: mission=wrong_bus

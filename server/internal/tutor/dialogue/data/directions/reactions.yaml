@@ -1,4 +1,9 @@
 reactions:
+  - match: i will [just] wait, i would rather wait | mejor espero, voy a esperar, entonces espero
+    if: mission=wrong_bus
+    say: Good idea. It won't be long. | Buena idea. No tardará mucho.
+  - match: "- | me recomienda/recomiendas algún/un sitio/lugar/restaurante ... comer/cenar"
+    say: Try Casa Carmen, next to the market. It's good and cheap. | Pruebe Casa Carmen, al lado del mercado. Es bueno y barato.
   # On the street
   - if: new=place, mission=wrong_bus, no smallTalk
     unless: <askLine> | <askLine>

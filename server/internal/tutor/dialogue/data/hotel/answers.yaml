@@ -147,7 +147,7 @@ answers:
     if: mission=check_in, no goal=arrive
     unless: view, balcony, quiet, <howMuch>, <booking> | vista, balcón, tranquila, <howMuch>, <booking>
     say: Of course, we have rooms available. | Claro, tenemos habitaciones libres.
-  - match: &whereRoom (<whereIs>/what/which) ... room $, what/which floor, room number | <whereIs> ... habitación/cuarto, qué piso/planta, número de [mi] habitación, cuál es mi habitación
+  - match: &whereRoom (<whereIs>/what/which) ... room $, what/which floor, room number | <whereIs> ... habitación/cuarto, qué piso/planta, número de [mi] habitación, qué número es/tiene mi/la habitación, qué habitación tengo/es, cuál es mi habitación
     if: mission=check_in
     say: It's room twelve, on the first floor, to the left of the elevator. | Es la doce, en la primera planta, a la izquierda del ascensor.
   - { match: *whereRoom, if: goal=move, say: "It's on the third floor, at the end of the corridor. | Está en la tercera planta, al final del pasillo." }

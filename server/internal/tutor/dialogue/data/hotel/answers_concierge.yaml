@@ -1,9 +1,9 @@
 answers:
   - match: (walk/walking/foot) & center/centre/downtown/town | (andando/caminando/caminar/pie) & centro/casco
     say: The center is only ten minutes away on foot. | El centro está a solo diez minutos a pie.
-  - match: <howMuch> & <destination> | <howMuch> & <destination>
+  - match: <howMuch> & <destination> | (<howMuch>/cuánto ... costar+/salir/cobrar+) & <destination>
     say: A taxi to {destination} is about {destination.price}. | Un taxi hasta {destination} cuesta unos {destination.price}.
-  - match: <howMuch> & taxi/cab | <howMuch> & taxi
+  - match: <howMuch> & taxi/cab | (<howMuch>/cuánto ... costar+/salir/cobrar+) & taxi
     say: A taxi is about thirty euros to the airport, and ten in town. | El taxi cuesta unos treinta euros al aeropuerto, y diez por la ciudad.
   - match: <howLong> & <destination> | <howLong> & <destination>
     say: &ride It's about {destination.ride} to {destination} by taxi. | Hasta {destination} son unos {destination.ride} en taxi.

@@ -32,6 +32,9 @@ news:
     wait: true
 
 reactions:
+  - match: not tell/told/said [me] the price | no me [ha] dicho/dijo el precio
+    if: taxi
+    say: Sorry. It's about thirty euros to the airport, and ten in town. | Perdone. Son unos treinta euros al aeropuerto, y diez por la ciudad.
   # Arriving
   - match: (not have/have no/no/without/not make/not made) [a/any] reservation/booking, not book/booked/reserve/reserved | (no tengo/no tenemos/no hice/sin) [una/ninguna] reserva/reservación, no [he/hemos] reservado/reservé
     say: No problem, we have rooms available. | No pasa nada, tenemos habitaciones libres.

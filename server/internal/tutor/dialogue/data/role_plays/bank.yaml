@@ -55,3 +55,68 @@ answers:
   - match: minimum, limit, withdraw, atm, cash machine | mínimo, límite, sacar dinero, cajero
     if: mission=bank
     say: There's no minimum, and you can take out six hundred euros a day. | No hay mínimo, y puede sacar seiscientos euros al día.
+  - match: <howLong> & (receive/get/arrive/come/ready) & card | <howLong> & (recibir+/llegar+/tener+) & tarjeta
+    if: mission=bank
+    say: The card arrives by mail in five days. | La tarjeta llega por correo en cinco días.
+  - match: pin, password, secret number | pin, contraseña, clave, número secreto
+    if: mission=bank
+    say: You choose it yourself, and you can change it in the app. | Eso lo elige usted, y puede cambiarlo en la aplicación.
+  - match: credit card, overdraft | tarjeta de crédito, descubierto
+    if: mission=bank
+    say: You can apply for that after three months with us. | Eso puede pedirlo cuando lleve tres meses con nosotros.
+  - match: app, application, online [banking], internet, website | aplicación, app, internet, en línea, página web
+    if: mission=bank
+    say: Our app is free, and you can do almost everything there. | Nuestra aplicación es gratis, y allí puede hacer casi todo.
+  - match: use/pay ... card ... abroad/country/online | usar/pagar ... tarjeta ... extranjero/país/internet
+    if: mission=bank
+    say: The card works online and in any country. | La tarjeta funciona por internet y en cualquier país.
+  - match: account number, iban, salary, employer | número de [mi] cuenta, iban, nómina, sueldo
+    if: mission=bank
+    say: Your account number is on this sheet. That's all your company needs. | El número de cuenta está en esta hoja. Su empresa no necesita más.
+  - match: balance, statement, how much money ... have/account | saldo, extracto, cuánto dinero tengo
+    if: mission=bank
+    say: I'll print that for you. | Ahora se lo imprimo.
+  - match: exchange [rate], change ... dollar/money/pound, currency | tipo de cambio, cambiar ... dólares/dinero/libras, otra moneda
+    if: mission=bank
+    say: We change money at today's rate, with no fee. | Cambiamos moneda al precio de hoy, sin comisión.
+  - match: deposit [money/cash], put money/cash | ingresar/depositar/meter [dinero/efectivo]
+    if: mission=bank
+    say: You can put money in here or at any of our cash machines. | Puede ingresar dinero aquí o en cualquiera de nuestros cajeros.
+  - match: joint account, (add/for/with) my <relative>, second card | cuenta conjunta, (añadir a/para/con) mi <relative>, segunda tarjeta
+    if: mission=bank
+    say: Come in together with your IDs, and we'll arrange it. | Vengan los dos con sus documentos y lo arreglamos.
+  - match: close/cancel ... account | cerrar/cancelar ... cuenta
+    if: mission=bank
+    say: You can close it at any time, for free. | Puede cerrarla cuando quiera, sin coste.
+  - match: if i lose [my/the] [card], block ... card | si pierdo [mi/la] [tarjeta], si me [la] roban, bloquear ... tarjeta
+    if: mission=bank
+    say: Call us at any hour, and we'll block the card. | Llámenos a cualquier hora y bloqueamos la tarjeta.
+  - match: what/which [kind/type] [of] account, difference | qué [tipo] [de] cuenta, diferencia
+    if: mission=bank
+    say: We have an everyday account and a savings account. | Tenemos una cuenta corriente y una de ahorro.
+  - match: <howLong> & (use/ready/active/open) [the/my] account | <howLong> & (usar/lista/activa/abrir) [la/mi] cuenta
+    if: mission=bank
+    say: A new account works from the first day. | Una cuenta nueva funciona desde el primer día.
+  - match: loan, mortgage, borrow | préstamo, hipoteca
+    if: mission=bank
+    say: Loans cost six percent a year, and the amount depends on your income. | Los préstamos cuestan un seis por ciento al año, y la cantidad depende de sus ingresos.
+
+reactions:
+  - match: ^ when i [will/can] receive/get/have my/the card | -
+    if: mission=bank
+    say: The card arrives by mail in five days. | La tarjeta llega por correo en cinco días.
+
+topics:
+  - id: bank_small_talk
+    name: money matters | el dinero
+    steps:
+      - if: mission=bank
+        ask: Are you saving for something special? | ¿Está ahorrando para algo especial?
+        hint: Yes, for a long trip. | Sí, para un viaje largo.
+        ifYes: A goal makes saving easier. | Con una meta es más fácil ahorrar.
+        ifNo: There's always time to start. | Siempre hay tiempo para empezar.
+      - if: mission=bank
+        ask: Do you still use much cash? | ¿Todavía usa mucho el efectivo?
+        hint: No, I usually pay by card. | No, suelo pagar con tarjeta.
+        ifYes: It helps you see what you spend. | Así se ve mejor lo que se gasta.
+        ifNo: Most of our customers say the same. | Casi todos nuestros clientes dicen lo mismo.

@@ -47,3 +47,52 @@ answers:
   - match: <whereIs> & luggage/suitcase/bag/exit/taxi | <whereIs> & equipaje/maleta/salida/taxi
     if: mission=border
     say: Go straight on and down the stairs. | Siga recto y baje las escaleras.
+  - match: how long/many ... can i stay | cuánto/cuántos ... puedo quedarme/estar
+    if: mission=border
+    say: You can stay for up to ninety days. | Puede quedarse hasta noventa días.
+  - match: (is there/any/some) [a] problem, something wrong, everything okay/fine | hay [algún/un] problema, pasa algo, todo bien
+    if: mission=border
+    say: These are just routine questions. | Son solo preguntas de rutina.
+  - match: (need/want/see/show) ... ticket/reservation/booking/invitation/insurance/document | (necesita/quiere/ver/enseñar) ... billete/boleto/reserva/invitación/seguro/documento
+    if: mission=border
+    say: Show it to me if you have it with you. | Enséñemelo si lo tiene a mano.
+  - match: fingerprint, finger, camera, photo, glasses, hat | huella, dedo, cámara, foto, gafas, gorra
+    if: mission=border
+    say: Look at the camera with nothing on your face, and put your finger here. | Mire a la cámara sin nada en la cara y ponga el dedo aquí.
+  - match: form, fill | formulario, rellenar, llenar
+    if: mission=border
+    say: You don't need to fill in anything. | No tiene que rellenar nada.
+  - match: stamp, passport back | sello, sellar, devolver+ ... pasaporte
+    if: mission=border
+    say: I'll stamp your passport and give it back. | Le pongo el sello y le devuelvo el pasaporte.
+  - match: connection, connecting/next flight, gate, terminal | conexión, siguiente vuelo, puerta, terminal
+    if: mission=border
+    say: For connections, follow the yellow signs. | Para las conexiones, siga los carteles amarillos.
+  - match: <canI> go/pass/enter [now] $ | <canI> pasar/irme/entrar [ya] $
+    if: mission=border
+    say: In a moment. We're almost done. | En un momento. Ya casi hemos terminado.
+  - match: how much money/cash | cuánto dinero/efectivo
+    if: mission=border
+    say: You must declare ten thousand euros or more. | A partir de diez mil euros hay que declararlo.
+  - match: <whereIs> & bus/train/metro/atm/exchange/money | <whereIs> & autobús/tren/metro/cajero/dinero
+    if: mission=border
+    say: You'll find that just after the exit. | Lo encontrará justo después de la salida.
+
+reactions:
+  - match: return ticket/flight | billete/boleto/vuelo de vuelta/regreso
+    if: mission=border
+    say: The return date is important, thank you. | La fecha de vuelta es importante, gracias.
+
+topics:
+  - id: border_small_talk
+    name: your trip | su viaje
+    steps:
+      - if: mission=border
+        ask: Have you visited this country before? | ¿Ha visitado antes este país?
+        hint: No, it's my first time. | No, es mi primera vez.
+        ifYes: It's good to have you back. | Me alegro de que vuelva.
+        ifNo: I hope you like it. | Espero que le guste.
+      - if: mission=border
+        ask: What do you want to see while you're here? | ¿Qué quiere ver durante su estancia?
+        hint: I want to see the old town. | Quiero ver el casco antiguo.
+        otherwise: I hope you have time for everything. | Espero que le dé tiempo a todo.

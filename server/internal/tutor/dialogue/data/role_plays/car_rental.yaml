@@ -45,3 +45,65 @@ answers:
   - match: automatic, gps, child/baby seat, second/another driver | automático, gps, silla, otro/segundo conductor
     if: mission=car_rental
     say: Yes, for five euros more a day. | Sí, por cinco euros más al día.
+  - match: (return/bring/give) ... full/tank/gas/fuel, fill ... tank | (devolver/devolverlo/devuelvo/entregarlo) ... lleno/tanque/depósito/gasolina, tanque, llenar
+    if: mission=car_rental
+    say: Please bring it back with a full tank. | Devuélvalo con el depósito lleno, por favor.
+  - match: (is it/it is) safe/dangerous [to drive] [at night], road & safe/good/dangerous | es seguro/peligroso [manejar/conducir/viajar] [de noche] [por la carretera], carretera & segura/buena/peligrosa
+    if: mission=car_rental
+    say: The main roads are good, but I'd drive by day. | Las carreteras principales son buenas, pero yo conduciría de día.
+  - match: <whereIs> & (car/pick/collect/key) | <whereIs> & (coche/carro/auto/recoger+/llave)
+    if: mission=car_rental
+    unless: return, leave, drop, park, back | devolver+, devolverlo, dejar+, aparcar, estacionar
+    say: The car is right outside, in space number twelve. | El coche está aquí fuera, en la plaza doce.
+  - match: mileage, kilometer, mile, unlimited | kilometraje, kilómetro, ilimitado
+    if: mission=car_rental
+    say: You can drive as far as you like. | Puede hacer todos los kilómetros que quiera.
+  - match: deposit | fianza, (dejar/pagar/hay) [un/algún] depósito
+    if: mission=car_rental
+    say: We hold two hundred euros on your card until you return the car. | Bloqueamos doscientos euros en su tarjeta hasta que devuelva el coche.
+  - match: license, licence, how old, minimum age | licencia, carné, carnet, permiso, edad mínima
+    if: mission=car_rental
+    say: You need to be twenty-one and have a valid license. | Hay que tener veintiún años y un carné en vigor.
+  - match: break+ down, flat tire, emergency, if ... problem | avería, pinchazo, emergencia, se descompone/estropea, si ... problema
+    if: mission=car_rental
+    say: Call the number on the key, day or night. | Llame al número de la llave, de día o de noche.
+  - match: if ... late, (extra/more/another) day, extend, keep it longer | si ... tarde, día más/extra, más días
+    if: mission=car_rental
+    say: Just call us, and we'll add a day. | Solo tiene que llamarnos, y añadimos un día.
+  - match: toll, highway | peaje, autopista, caseta
+    if: mission=car_rental
+    say: Some highways have tolls, and they aren't included. | Algunas autopistas son de peaje, y no va incluido.
+  - match: another/other country, border, abroad | otro país, frontera, extranjero
+    if: mission=car_rental
+    say: Crossing the border costs thirty euros more. | Cruzar la frontera cuesta treinta euros más.
+  - match: park, parking | aparcar, estacionar, aparcamiento
+    if: mission=car_rental
+    say: Downtown, it's best to use a parking lot. | En el centro es mejor usar un aparcamiento.
+  - match: gas/petrol station | gasolinera
+    if: mission=car_rental
+    say: There's one at the end of this street. | Hay una al final de esta calle.
+  - match: what/which [kind/type] [of] car/model/brand, how many people/seat/suitcase, trunk | qué [tipo] [de] coche/carro/auto/modelo/marca, cuántas personas/plazas/maletas, maletero
+    if: mission=car_rental
+    say: The small car takes four people and two bags. The big one takes seven. | En el pequeño caben cuatro personas y dos maletas. En el grande, siete.
+  - match: speed limit, how fast | límite de velocidad, qué velocidad
+    if: mission=car_rental
+    say: It's fifty in town and a hundred and twenty on the highway. | Cincuenta en ciudad y ciento veinte en autopista.
+
+reactions:
+  - match: scratch, dent | arañazo, rayón, un golpe
+    if: mission=car_rental
+    say: Thank you, I'll note that on the contract. | Gracias, lo anoto en el contrato.
+
+topics:
+  - id: car_rental_small_talk
+    name: driving | conducir
+    steps:
+      - if: mission=car_rental
+        ask: Where are you planning to drive? | ¿Adónde piensa ir con el coche?
+        hint: I'm going to the coast. | Voy a ir a la costa.
+        otherwise: Leave early, and you'll miss the traffic. | Si sale temprano, evitará el tráfico.
+      - if: mission=car_rental
+        ask: Have you driven in this country before? | ¿Ha conducido antes en este país?
+        hint: No, it's my first time. | No, es mi primera vez.
+        ifYes: Then you know our roads. | Entonces ya conoce nuestras carreteras.
+        ifNo: Take it slowly on the first day. | Vaya con calma el primer día.

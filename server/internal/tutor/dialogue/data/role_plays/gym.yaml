@@ -40,3 +40,50 @@ answers:
   - match: in writing, confirmation, confirm | por escrito, confirmación, confirmar
     if: mission=gym
     say: Of course, I'll email it to you today. | Claro, hoy se lo envío por correo.
+  - match: locker, shower, changing room, towel | taquilla, ducha, vestuario, toalla
+    if: mission=gym
+    say: We have showers and lockers. Just bring a towel. | Tenemos duchas y taquillas. Solo traiga una toalla.
+  - match: trial, try, day pass, one day | prueba, probar, pase de [un] día, un solo día
+    if: mission=gym
+    say: The first day is free. | El primer día es gratis.
+  - match: bring ... <relative>/guest/someone | traer ... <relative>/invitado/alguien, venir con
+    if: mission=gym
+    say: You can bring a guest on Saturdays. | Los sábados puede traer a un invitado.
+  - match: busy, crowded, quiet, many people | mucha/menos gente, lleno, tranquilo
+    if: mission=gym
+    say: Mornings are quiet, and it's busy after six. | Por la mañana está tranquilo, y se llena a partir de las seis.
+  - match: (what time/when) ... open/close, opening hours, open on sunday/weekend | (qué hora/cuándo) ... abren/cierran/abre/cierra, horario, abren los/el domingo/fin
+    if: mission=gym
+    say: We're open every day, from six to eleven at night. | Abrimos todos los días, de seis a once de la noche.
+  - match: (what time/when) & class/yoga, timetable | (qué hora/cuándo/horario) & clase/yoga
+    if: mission=gym
+    say: There are classes every day at nine and at seven. | Hay clases todos los días a las nueve y a las siete.
+  - match: personal trainer, beginner, someone ... help/show | entrenador personal, principiante, alguien ... ayudar+/enseñar+
+    if: mission=gym
+    say: A trainer makes a plan with you on your first day. | Un entrenador le prepara un plan el primer día.
+  - match: machine, weights, equipment, see the gym, show me | máquina, pesas, ver el gimnasio
+    if: mission=gym
+    say: The machines and weights are upstairs. I'll show you later. | Las máquinas y las pesas están arriba. Luego se las enseño.
+  - match: contract, minimum, <canI> cancel | contrato, permanencia, <canI> (cancelar/darme de baja)
+    if: mission=gym
+    say: It runs month by month, so you can cancel whenever you like. | Va mes a mes, así que puede darse de baja cuando quiera.
+  - match: when ... start, start today/tomorrow | cuándo ... empezar+, empezar hoy/mañana
+    if: mission=gym
+    say: You can start today. | Puede empezar hoy mismo.
+  - match: what ... bring/wear | qué ... traer/llevar
+    if: mission=gym
+    say: Sports clothes, a towel and some water. | Ropa de deporte, una toalla y agua.
+
+topics:
+  - id: gym_small_talk
+    name: training | el entrenamiento
+    steps:
+      - if: mission=gym
+        ask: What kind of exercise do you enjoy most? | ¿Qué tipo de ejercicio le gusta más?
+        hint: I like swimming. | Me gusta nadar.
+        otherwise: The best exercise is the one you enjoy. | El mejor ejercicio es el que se disfruta.
+      - if: mission=gym
+        ask: Is it hard for you to find time to train? | ¿Le cuesta encontrar tiempo para entrenar?
+        hint: Yes, I work a lot. | Sí, trabajo mucho.
+        ifYes: Even twenty minutes helps. | Hasta veinte minutos ayudan.
+        ifNo: That's half the work. | Eso es la mitad del trabajo.

@@ -56,3 +56,56 @@ answers:
   - match: shampoo, product, gel, conditioner | champú, producto, gomina, acondicionador
     if: mission=hairdresser
     say: This one is very gentle, and it's eight euros. | Este es muy suave y cuesta ocho euros.
+  - match: appointment, book [for] [next] [month/week] | cita, reservar, pedir hora
+    if: mission=hairdresser
+    say: Of course. I'll book it and text you the time. | Claro. Se la reservo y le mando la hora por mensaje.
+  - match: how often, when ... come back | cada cuánto, cuándo ... volver+
+    if: mission=hairdresser
+    say: Every six weeks is about right. | Cada seis semanas está bien.
+  - match: what/which color | qué color
+    if: mission=hairdresser
+    say: A warm brown would suit you. | Le quedaría bien un castaño cálido.
+  - match: bangs, fringe, sides, the back, layers, neck, ears | flequillo, lados, atrás, detrás, capas, nuca, orejas
+    if: mission=hairdresser
+    say: Of course, I'll take care with that part. | Claro, tendré cuidado con esa parte.
+  - match: beard, mustache, shave, eyebrow | barba, bigote, afeitar+, cejas
+    if: mission=hairdresser
+    say: I can do that too, for eight euros. | Eso también lo hago, por ocho euros.
+  - match: blow dry, dry it/my, straighten, curl, style it | secar, secarlo, secarme, alisar, rizar, peinar, peinarme
+    if: mission=hairdresser
+    say: Of course, that's included. | Claro, va incluido.
+  - match: coffee, glass of water, some water, magazine | café, vaso de agua, revista
+    if: mission=hairdresser
+    say: Of course, I'll bring it right away. | Claro, ahora mismo se lo traigo.
+  - match: glasses, coat, jacket, my bag | gafas, abrigo, chaqueta, mi bolso
+    if: mission=hairdresser
+    say: You can leave your things on that chair. | Puede dejar sus cosas en esa silla.
+
+reactions:
+  - match: (buy/take) [the/this/that/a] shampoo/product/gel/conditioner | (comprar+/me llevo) [el/este/ese/un] champú/producto/acondicionador
+    if: mission=hairdresser, turn=statement/question/request
+    say: I'll put it in a bag for you. That's eight euros. | Se lo pongo en una bolsa. Son ocho euros.
+  - match: this/a/the photo/picture | esta/una/la foto
+    if: mission=hairdresser, turn=statement/question/request
+    say: Let me see. Yes, I can do that. | A ver. Sí, eso puedo hacerlo.
+  - match: water is [<very>] hot/cold, too hot/cold | agua está [<very>] caliente/fría, quema
+    if: mission=hairdresser
+    say: Sorry! I'll change the temperature. | ¡Perdone! Cambio la temperatura.
+  - match: hair is [<very>] dry/damaged/oily | pelo [está] [<very>] seco/dañado/graso
+    if: mission=hairdresser
+    say: A gentle shampoo will help with that. | Para eso va bien un champú suave.
+
+topics:
+  - id: hairdresser_small_talk
+    name: your hair | su pelo
+    steps:
+      - if: mission=hairdresser
+        ask: Is the new look for a special occasion? | ¿El cambio es para alguna ocasión especial?
+        hint: Yes, I have a wedding on Saturday. | Sí, tengo una boda el sábado.
+        ifYes: You'll look great in the photos. | Va a salir muy bien en las fotos.
+        ifNo: You don't need a reason to look good. | No hace falta un motivo para verse bien.
+      - if: mission=hairdresser
+        ask: Have you ever had a very different style? | ¿Ha llevado alguna vez un estilo muy distinto?
+        hint: Yes, I had very long hair. | Sí, tenía el pelo muy largo.
+        ifYes: Bring me a photo next time! | ¡Tráigame una foto la próxima vez!
+        ifNo: You know what suits you. | Usted sabe lo que le queda bien.

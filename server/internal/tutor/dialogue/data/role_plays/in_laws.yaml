@@ -28,10 +28,10 @@ missions:
         again: So, is there any food you avoid? | Entonces, ¿hay alguna comida que evite?
         hint: No, I eat everything. | No, como de todo.
         replies:
+          - match: not eat/like, vegetarian, vegan, allergic, except, everything but | no como/me, menos, excepto, salvo, vegetariano, vegetariana, vegano, vegana, alergia, alérgico, alérgica
+            say: Thank you for telling me. I'll keep that off your plate. | Gracias por avisar. Eso no se lo sirvo.
           - match: everything | de todo
             say: Then we'll get along very well. | Entonces nos vamos a llevar muy bien.
-          - match: not eat/like, vegetarian, vegan, allergic | no como/me, vegetariano, vegetariana, vegano, vegana, alergia, alérgico, alérgica
-            say: I'll keep that off your plate. | Eso no se lo sirvo.
         ifNo: Then we'll get along very well. | Entonces nos vamos a llevar muy bien.
       - ask: Would you like a little more? | ¿Quiere un poco más?
         again: So, a second helping? | Entonces, ¿quiere repetir?
@@ -55,3 +55,81 @@ answers:
   - match: call you | llamarla, tutear, tutearla, hablar/hablarle de tú
     if: mission=in_laws
     say: Just call me Luna. | Llámeme Luna, sin más.
+  - match: (what/how) was she/he/your [daughter/son] [like], when she/he was [a] [little/young/small/child] | cómo era [su] [hija/hijo/ella/él], cuando era pequeña/pequeño/niña/niño
+    if: mission=in_laws
+    say: Very sweet, and always asking questions. I'll show you the photos later. | Un encanto, y siempre haciendo preguntas. Luego le enseño las fotos.
+  - match: what do you do, your job, do you work, retired | a qué se dedica, en qué trabaja, su trabajo, jubilada
+    if: mission=in_laws
+    say: I was a nurse for thirty years. Now I look after my garden. | Fui enfermera treinta años. Ahora cuido mi jardín.
+  - match: how long ... live+/house, always lived | cuánto ... vivir+/casa, desde cuándo vive, siempre ha vivido
+    if: mission=in_laws
+    say: We've been in this house for twenty-five years. | Llevamos veinticinco años en esta casa.
+  - match: how did you meet [your husband], how long ... married | cómo conoció [a su marido/esposo], cuánto ... casados/casada
+    if: mission=in_laws
+    say: We met at a village dance, thirty-five years ago. | Nos conocimos en un baile del pueblo, hace treinta y cinco años.
+  - match: your husband, her/his father/dad | su marido/esposo/padre
+    if: mission=in_laws
+    say: My husband is working late. He can't wait to meet you. | Mi marido sale tarde de trabajar. Tiene muchas ganas de conocerle.
+  - match: other/more/many children/kids | más/otros/cuántos hijos
+    if: mission=in_laws
+    say: I have two. The older one lives abroad. | Tengo dos. El mayor vive en el extranjero.
+  - match: (say/said/tell/told/heard) ... about me | (dicho/contado/dice/dijo) de mí
+    if: mission=in_laws
+    say: Only good things, I promise. | Solo cosas buenas, se lo prometo.
+  - match: shoes, coat, jacket | zapatos, abrigo, chaqueta
+    if: mission=in_laws
+    say: Make yourself comfortable. You can leave things by the door. | Está en su casa. Puede dejar sus cosas junto a la puerta.
+  - match: (<canI>/<canYou>/<want>/pass) ... water/wine/bread/salt/more | (<canI>/<canYou>/<want>/pasa) ... agua/vino/pan/sal/repetir
+    if: mission=in_laws
+    say: Of course, here you are. | Claro, aquí tiene.
+  - match: dessert | postre
+    if: mission=in_laws
+    say: I've made an apple pie. | He hecho una tarta de manzana.
+  - match: do you like cooking, free time, hobby | le gusta cocinar, tiempo libre, afición
+    if: mission=in_laws
+    say: I love cooking, and I spend hours in the garden. | Me encanta cocinar, y paso horas en el jardín.
+
+reactions:
+  - match: wash/do the dishes/plates, clear/set the table, let me help | lavar/fregar/lavo/friego los platos, recoger/recojo/poner/pongo la mesa
+    if: mission=in_laws, turn=statement/question/request
+    say: How kind! We'll do it together. | ¡Qué amable! Lo hacemos entre los dos.
+  - match: i [really] love your daughter/son, i [really] love her/him, makes me [<very>] happy | quiero/amo [mucho] a su hija/hijo, la/lo quiero/amo mucho, me hace [<very>] feliz
+    if: mission=in_laws, turn=statement/question/request
+    say: I can see that, and it makes me very happy. | Se nota, y me hace muy feliz.
+  - match: to marry, get+ married, engaged | casarme, casarnos, nos casamos
+    if: mission=in_laws, turn=statement/question/request
+    say: Oh, my! You two decide that, and you have my blessing. | ¡Ay, madre! Eso lo deciden ustedes, y tienen mi bendición.
+  - match: <praise> house/home/garden, house/home/garden is [<very>] <praise> | casa/jardín [es] [tan/más/muy] <praise>, <praise> casa/jardín
+    if: mission=in_laws
+    say: Thank you! We're very happy here. | ¡Gracias! Aquí somos muy felices.
+  - match: delicious, tasty, food/dinner/rice is/was [<very>] <praise>, smells good | delicioso, deliciosa, riquísimo, riquísima, está [<very>] rico/rica/buenísimo, huele [muy] bien
+    if: mission=in_laws
+    say: I'm so glad. It's my mother's recipe. | Cuánto me alegro. Es la receta de mi madre.
+  - match: i [have] brought/bring, is/are for you | [le] traje/traigo, he traído, es/son para usted
+    if: mission=in_laws
+    say: How kind of you! Thank you. | ¡Qué detalle! Muchas gracias.
+  - match: <iAm> [<very>] nervous | <iAm> [<very>] nervioso/nerviosa
+    if: mission=in_laws
+    say: So am I, a little! | ¡Yo también, un poco!
+  - match: for (inviting/having) me, for the invitation/dinner | por invitarme, por la invitación/cena
+    if: mission=in_laws
+    say: It's a pleasure to have you here. | Es un placer tenerle aquí.
+
+topics:
+  - id: in_laws_small_talk
+    name: the family | la familia
+    steps:
+      - if: mission=in_laws
+        ask: Tell me about your family. Do they live nearby? | Hábleme de su familia. ¿Viven cerca?
+        hint: No, they live in another city. | No, viven en otra ciudad.
+        ifYes: Then we must all have lunch one day. | Entonces tenemos que comer todos juntos un día.
+        ifNo: Well, now you have a home here too. | Pues ahora también tiene una casa aquí.
+      - if: mission=in_laws
+        ask: Which of you two cooks better? | ¿Quién de los dos cocina mejor?
+        hint: I do, but we cook together. | Yo, pero cocinamos juntos.
+        otherwise: I won't tell anyone! | ¡No se lo diré a nadie!
+      - if: mission=in_laws
+        ask: Will you both come for lunch on Sunday? | ¿Vienen los dos a comer el domingo?
+        hint: Yes, we'd love to. | Sí, con mucho gusto.
+        ifYes: Wonderful! Come hungry. | ¡Qué bien! Vengan con hambre.
+        ifNo: Another Sunday, then. | Pues otro domingo.

@@ -49,6 +49,52 @@ answers:
   - match: <a> bag | <a> bolsa
     if: mission=market
     say: Of course, here's a bag. | Claro, aquí tiene una bolsa.
+  - match: recommend, in season, what is good/best | recomendar+, de temporada, qué está bueno/mejor
+    if: mission=market
+    say: The strawberries and the tomatoes are at their best. | Las fresas y los tomates están en su mejor momento.
+  - match: what [kind/type] [of] fruit/vegetable, what do you have/sell | qué [tipo] [de] fruta/verdura, qué tiene/vende
+    if: mission=market
+    say: I have apples, oranges, strawberries, tomatoes and much more. | Tengo manzanas, naranjas, fresas, tomates y mucho más.
+  - match: meat, fish, chicken, milk, ham, rice, oil, flower | carne, pescado, pollo, leche, jamón, arroz, aceite, flor
+    if: mission=market
+    say: I don't sell that. Try the stall across from mine. | Eso no lo vendo. Pruebe en el puesto de enfrente.
+  - match: how long ... keep/last, fridge | cuánto ... dura/duran, nevera, refrigerador
+    if: mission=market
+    say: It all keeps for about five days in a cool place. | Todo dura unos cinco días en un sitio fresco.
+  - match: how ... cook/prepare, recipe | cómo ... cocinar+/preparar+, receta
+    if: mission=market
+    say: With good produce, simple is best. | Con un buen producto, cuanto más sencillo, mejor.
+  - match: for [a] juice/salad/soup | para [un/una] zumo/jugo/ensalada/sopa/gazpacho
+    if: mission=market
+    say: These here are perfect for that. | Lo de esta caja es perfecto para eso.
+  - match: have change, change for/of, <number> [euro] bill/note | tiene cambio, billete de
+    if: mission=market
+    say: Don't worry, I have change. | No se preocupe, tengo cambio.
+  - match: here tomorrow/every, what/which days | aquí mañana/todos, qué días
+    if: mission=market
+    say: I'm here every morning except Sunday. | Estoy aquí todas las mañanas menos el domingo.
+
+reactions:
+  - match: ^ [and] [<a>] [plastic/paper] bag [please] $ | ^ [y] [<a>] bolsa [por favor] $
+    if: mission=market, turn=statement/question/request
+    say: Of course, here's a bag. | Claro, aquí tiene una bolsa.
+  - match: (<want>/kilo/<number>/also) ... <produce> | (<want>/kilo/<number>/también) ... <produce>
+    if: mission=market, no smallTalk
+    say: Here you are. | Aquí tiene.
+
+topics:
+  - id: market_small_talk
+    name: the food | la comida
+    steps:
+      - if: mission=market
+        ask: What are you going to cook today? | ¿Qué va a cocinar hoy?
+        hint: I'm going to make a salad. | Voy a hacer una ensalada.
+        otherwise: Talking about food makes me hungry! | ¡Hablar de comida me da hambre!
+      - if: mission=market
+        ask: Do you often shop at the market? | ¿Compra a menudo en el mercado?
+        hint: Yes, every Saturday. | Sí, todos los sábados.
+        ifYes: Then I'll save you the best fruit. | Entonces le guardaré la mejor fruta.
+        ifNo: I hope you come back, then. | Pues espero que vuelva.
 
 classes:
   produce: >-

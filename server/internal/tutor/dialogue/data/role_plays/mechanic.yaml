@@ -56,3 +56,52 @@ answers:
   - match: <canYou> ... look/check/fix/repair/change | <canYou> ... mirar/mirarlo/revisar/revisarlo/arreglar/arreglarlo/cambiar
     if: mission=mechanic
     say: Of course, I'll take care of it. | Claro, yo me encargo.
+  - match: what is wrong/the [problem], what ... (it be/cause), why | qué le pasa, qué tiene, cuál es el problema, qué puede ser, por qué
+    if: mission=mechanic
+    say: I need to look at it first. Then I'll explain everything. | Primero tengo que verlo. Luego se lo explico todo.
+  - match: oil, filter, tire, tyre, brake, battery, lights, air conditioning | aceite, filtro, rueda, neumático, llanta, freno, batería, luces, aire acondicionado
+    if: mission=mechanic
+    say: I'll check that too, and tell you the price first. | Eso también lo reviso, y antes le digo el precio.
+  - match: part, spare, original | pieza, repuesto, recambio, original
+    if: mission=mechanic
+    say: We use original parts, and they arrive in a day. | Usamos piezas originales, y llegan en un día.
+  - match: tow, tow truck | grúa, remolcar
+    if: mission=mechanic
+    say: We have our own truck, and it's free in town. | Tenemos grúa propia, y en la ciudad es gratis.
+  - match: call/text me, let me know | llamarme, avisarme, me llama/avisa
+    if: mission=mechanic
+    say: Of course, as soon as I know something. | Claro, en cuanto sepa algo.
+  - match: pay now/later/before/after, when ... pay | pagar+ ahora/después/antes, cuándo ... pagar+
+    if: mission=mechanic
+    say: You pay when you pick up the car. | Se paga al recoger el coche.
+  - match: (what time/when) ... (pick/collect/come back) | (qué hora/cuándo) ... (recoger+/recogerlo/volver+/buscarlo)
+    if: mission=mechanic
+    say: Come tomorrow after four. | Venga mañana a partir de las cuatro.
+  - match: worth, buy a new [car/one], sell it | vale/merece la pena, comprar otro, venderlo
+    if: mission=mechanic
+    say: I'll give you my honest opinion once I've seen it. | Le daré mi opinión sincera cuando lo vea.
+  - match: bus, taxi, get home, wait here | autobús, taxi, volver a casa, esperar aquí
+    if: mission=mechanic
+    say: There's a waiting room, and the bus stops outside. | Hay una sala de espera, y el autobús para en la puerta.
+
+reactions:
+  - match: here ... key, leave ... key | aquí ... llave, dejar+ ... llave
+    if: mission=mechanic, turn=statement/question/request
+    say: I'll keep the key in the office. | Guardo la llave en la oficina.
+  - match: need it/the/my [car] for/to/tomorrow/today | necesito [el/mi] [coche/carro] para/mañana/hoy
+    if: mission=mechanic
+    say: I understand. I'll start with yours. | Lo entiendo. Empezaré por el suyo.
+
+topics:
+  - id: mechanic_small_talk
+    name: your car | su coche
+    steps:
+      - if: mission=mechanic
+        ask: How long have you had this car? | ¿Desde cuándo tiene este coche?
+        hint: For six years. | Desde hace seis años.
+        otherwise: With good care, it will last a long time. | Si lo cuida, le durará mucho.
+      - if: mission=mechanic
+        ask: Do you drive it every day? | ¿Lo usa todos los días?
+        hint: Yes, I drive to work. | Sí, voy al trabajo en coche.
+        ifYes: Then check the oil once a month. | Entonces mire el aceite una vez al mes.
+        ifNo: Then start it once a week, for the battery. | Entonces arránquelo una vez por semana, por la batería.

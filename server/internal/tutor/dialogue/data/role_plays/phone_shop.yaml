@@ -51,3 +51,50 @@ answers:
   - match: <haveYou> ... sim/esim | <haveYou> ... sim/chip
     if: mission=phone_shop
     say: Yes, we do. | Sí, tenemos.
+  - match: calls/minutes/messages/texts & include+/free/many/unlimited | llamadas/minutos/mensajes & incluir+/gratis/cuántos/ilimitadas
+    if: mission=phone_shop
+    say: Calls and messages within the country are included. | Las llamadas y los mensajes nacionales están incluidos.
+  - match: coverage, signal, speed, fast, 5g | cobertura, señal, velocidad, rápido, 5g
+    if: mission=phone_shop
+    say: It's fast, and the signal is good almost everywhere. | Va rápido, y hay buena señal en casi todas partes.
+  - match: (what/which) is my [new] [phone] number | cuál es mi [nuevo] número
+    if: mission=phone_shop
+    say: Your number is printed on this card. | Su número viene impreso en esta tarjeta.
+  - match: install, activate, put it/the [sim/card], set it up | instalar, activar+, poner la [tarjeta/sim], ponerla, configurar
+    if: mission=phone_shop
+    say: I'll set it up for you. It takes five minutes. | Yo se la activo. Son cinco minutos.
+  - match: <howLong> & (work/start/ready/active) | <howLong> & (funcionar+/empezar+/lista/activa)
+    if: mission=phone_shop
+    say: It works in five minutes. | Funciona en cinco minutos.
+  - match: valid, expire, how long ... last | válida, caducar+, cuánto dura
+    if: mission=phone_shop
+    say: Each payment lasts thirty days. | Cada pago dura treinta días.
+  - match: hotspot, share ... data/internet, laptop, tablet | compartir [datos/internet], portátil, tableta
+    if: mission=phone_shop
+    say: You can share your data with any device. | Puede compartir los datos con cualquier aparato.
+  - match: balance, (check/see/know) ... data | saldo, (ver/saber/consultar) ... datos
+    if: mission=phone_shop
+    say: You can see that in our app. | Eso puede verlo en nuestra aplicación.
+  - match: change ... plan | cambiar ... tarifa/plan
+    if: mission=phone_shop
+    say: You can change plans every month. | Puede cambiar de tarifa cada mes.
+  - match: (new/sell/buy/cheap) [a] phone, charger, case, headphones | (comprar/venden) [un] móvil/celular/teléfono, móvil/celular nuevo, cargador, funda, auriculares
+    if: mission=phone_shop
+    say: Phones and accessories are on that wall. | Los móviles y los accesorios están en esa pared.
+  - match: recommend, which is better/best | recomendar+, cuál es mejor
+    if: mission=phone_shop
+    say: For a short stay, prepaid is best. | Para una estancia corta, lo mejor es el prepago.
+
+topics:
+  - id: phone_shop_small_talk
+    name: your phone | su móvil
+    steps:
+      - if: mission=phone_shop
+        ask: What do you use your phone for most? | ¿Para qué usa más el móvil?
+        hint: To talk to my family. | Para hablar con mi familia.
+        otherwise: We do everything on our phones now. | Ahora lo hacemos todo con el móvil.
+      - if: mission=phone_shop
+        ask: Could you spend a whole day without it? | ¿Podría pasar un día entero sin él?
+        hint: No, I need it for work. | No, lo necesito para trabajar.
+        ifYes: I admire you! | ¡Le admiro!
+        ifNo: Neither could I. | Yo tampoco.

@@ -36,3 +36,55 @@ answers:
   - match: passport, embassy, card, what should/do/can i do | pasaporte, embajada, tarjeta, qué hago/debo/puedo
     if: mission=police
     say: Cancel your bank cards today. For a passport, call your embassy. | Cancele hoy sus tarjetas. Para el pasaporte, llame a su embajada.
+  - match: camera, video | cámara, vídeo
+    if: mission=police
+    say: We'll ask for the recordings today. | Hoy pediremos las grabaciones.
+  - match: call/contact me/you, phone/case/report number, how will i know, news | llamarme, me [van a] llamar+/avisar+, contactar, número de teléfono/denuncia/caso, noticias
+    if: mission=police
+    say: We'll call you with any news. Our number is on the report. | Le llamaremos si hay noticias. Nuestro número está en la denuncia.
+  - match: track, locate, location, block ... phone | rastrear, localizar, ubicación, bloquear ... móvil/teléfono/celular
+    if: mission=police
+    say: Block the phone today. If you see where it is, call us and don't go yourself. | Bloquee hoy el teléfono. Si ve dónde está, llámenos y no vaya usted.
+  - match: lost and found, lost property, anyone/someone ... found/brought | objetos perdidos, alguien ... encontrado/traído
+    if: mission=police
+    say: Nothing has come in yet today. | Hoy todavía no han traído nada.
+  - match: <whereIs> & embassy/consulate | <whereIs> & embajada/consulado
+    if: mission=police
+    say: I'll write down the address for you. | Le apunto la dirección.
+  - match: <canI> fly/travel, my flight | <canI> volar/viajar, mi vuelo
+    if: mission=police
+    say: Show the report to your embassy and your airline. | Enseñe la denuncia en su embajada y a su aerolínea.
+  - match: <howMuch>, have to pay | <howMuch>, tengo que pagar
+    if: mission=police
+    say: The report is free. | La denuncia es gratis.
+  - match: interpreter, translator | intérprete, traductor
+    if: mission=police
+    say: I can call one, but you're explaining it well. | Puedo llamar a uno, pero se está explicando bien.
+  - match: happen often, common, dangerous, safe | pasa mucho, frecuente, peligroso, peligrosa, es seguro/segura
+    if: mission=police
+    say: It happens in crowded places, so keep your things close. | Pasa donde hay mucha gente, así que lleve sus cosas cerca.
+  - match: use your/the phone, make a call | usar su/el teléfono, hacer una llamada
+    if: mission=police
+    say: Of course, you can use this phone. | Claro, puede usar este teléfono.
+
+reactions:
+  - match: inside, in it, it had | dentro, adentro
+    if: mission=police
+    say: I'll add that to the list. | Lo añado a la lista.
+  - match: he/she/man/woman was/had [a] tall/short/young/wearing/beard | era [un/una] alto/alta/bajo/joven/hombre/mujer/chico
+    if: mission=police
+    say: That description will help us. | Esa descripción nos ayudará.
+
+topics:
+  - id: police_small_talk
+    name: the report | la denuncia
+    steps:
+      - if: mission=police
+        ask: How can we reach you if there is news? | ¿Cómo podemos avisarle si hay noticias?
+        hint: You can write to my email. | Pueden escribirme por correo.
+        otherwise: I'll put that in the report. | Lo pongo en la denuncia.
+      - if: mission=police
+        ask: Do you have a way to get home? | ¿Tiene cómo volver a casa?
+        hint: Yes, a friend is coming. | Sí, viene un amigo.
+        ifYes: Good. Try to rest today. | Bien. Intente descansar hoy.
+        ifNo: Then a colleague will take you. | Entonces le lleva un compañero.

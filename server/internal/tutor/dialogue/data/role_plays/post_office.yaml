@@ -41,3 +41,48 @@ answers:
   - match: stamp, box, envelope, tape, pen | sello, caja, sobre $, cinta, bolígrafo
     if: mission=post_office
     say: Of course, here you are. | Claro, aquí tiene.
+  - match: weigh, weight, heavy, maximum, kilo | pesa, peso, máximo, kilo
+    if: mission=post_office
+    say: It's well under the limit of twenty kilos. | Está muy por debajo del límite de veinte kilos.
+  - match: <howMuch> & stamp/letter/postcard/envelope/box | <howMuch> & sello/estampilla/carta/postal/sobre/caja
+    if: mission=post_office
+    say: That's two euros each. | Son dos euros por unidad.
+  - match: customs, form, declare, tax | aduana, formulario, declarar, impuesto
+    if: mission=post_office
+    say: Outside Europe, you list the contents on this form. | Fuera de Europa, hay que indicar el contenido en este formulario.
+  - match: where ... write/address/name, sender, zip/postal code | dónde ... escribir+/dirección/nombre, remitente, código postal
+    if: mission=post_office
+    say: Their address goes in the middle, and yours on the back. | La dirección de destino va en el centro, y la suya, detrás.
+  - match: send ... food/liquid/wine/perfume/battery/medicine/money | enviar/mandar ... comida/líquido/vino/perfume/batería/medicina/dinero
+    if: mission=post_office
+    say: That depends on the country. I'll check the list. | Eso depende del país. Voy a mirar la lista.
+  - match: pick up, collect | recoger, retirar
+    if: mission=post_office
+    say: To pick up a package, you only need an ID. | Para recoger un paquete solo hace falta un documento.
+  - match: nobody/not ... home | nadie ... casa, no está/están en casa, no hay nadie
+    if: mission=post_office
+    say: We leave a note and keep it for two weeks. | Dejamos un aviso y lo guardamos dos semanas.
+  - match: registered, certified, signature | certificado, certificada, firma
+    if: mission=post_office
+    say: With a signature, it's three euros more. | Con firma son tres euros más.
+  - match: arrive by/before/on, in time | llegar+ (antes/para el/a tiempo)
+    if: mission=post_office
+    say: Express takes two days, and standard takes a week. | El urgente tarda dos días, y el normal, una semana.
+  - match: mailbox, postbox | buzón
+    if: mission=post_office
+    say: It's just outside the door. | Está justo al salir.
+
+topics:
+  - id: post_office_small_talk
+    name: the mail | el correo
+    steps:
+      - if: mission=post_office
+        ask: Is it a gift for someone? | ¿Es un regalo para alguien?
+        hint: Yes, it's for my sister. | Sí, es para mi hermana.
+        ifYes: What a nice surprise that will be. | Qué buena sorpresa va a ser.
+        ifNo: We'll take good care of it anyway. | Lo cuidaremos igual de bien.
+      - if: mission=post_office
+        ask: Do you ever write letters by hand? | ¿Escribe alguna vez cartas a mano?
+        hint: No, I only send messages. | No, solo mando mensajes.
+        ifYes: I love to hear that. | Me encanta oír eso.
+        ifNo: Almost nobody does now. | Ya casi nadie lo hace.

@@ -1,6 +1,7 @@
 # Short role plays for custom scenarios, one a file. The rules here must suit all of them.
 unlisted: true
 formal: true
+sharedTopics: [weekends, hometown, weather]
 notAbout: job interview, interview for/at, apply+ for ... job/position | entrevista de trabajo, entrevista para
 farewell: It was a pleasure. Have a good day! | Ha sido un placer. ¡Que tenga un buen día!
 
@@ -27,12 +28,20 @@ steps:
     hint: By card, please. | Con tarjeta, por favor.
     answeredBy: pay by/with/in [credit] card/cash | pagar+ con/en tarjeta/efectivo
     replies:
+      - match: keep the change/rest, tip, rest is for you | quédese/quédate [con] el/la cambio/vuelta/resto, propina, resto es para usted
+        say: That's very kind, thank you. | Muy amable, gracias.
       - match: card, phone, contactless, visa | tarjeta, móvil, celular
         say: Here is the card reader. Thank you. | Aquí tiene el datáfono. Gracias.
-      - match: keep the change | quédese/quédate [con] el cambio
-        say: That's very kind, thank you. | Muy amable, gracias.
       - match: cash, euro, here | efectivo, euro, aquí
-        say: Thank you. Here is your change. | Gracias. Aquí tiene el cambio.
+        say: Thank you, that's paid. | Gracias, queda pagado.
+  ticketCount:
+    ask: How many tickets would you like? | ¿Cuántas entradas quiere?
+    again: So, how many tickets? | Entonces, ¿cuántas entradas?
+    hint: Two tickets, please. | Dos entradas, por favor.
+    answeredBy: (<number>/a) ticket/adult/people | (<number>/una/un) entrada/boleto/adulto/persona
+    replies:
+      - match: <number>, a ticket, just/only [for] me | <number>, una, solo [para] yo/mí
+        say: Very good. | Muy bien.
   lastQuestion:
     ask: Do you have any questions? | ¿Tiene alguna pregunta?
     again: Any other questions? | ¿Alguna otra pregunta?
@@ -43,37 +52,44 @@ steps:
 
 answers:
   - match: take/accept/pay ... card/cash/phone | aceptar+/pagar ... tarjeta/efectivo/móvil
+    if: &commercial no mission=in_laws/teacher/work_meeting/day_off/coworker/first_date/border/police
     say: We take both cards and cash. | Aceptamos tarjeta y efectivo.
   - match: receipt, invoice | recibo, factura, ticket
+    if: *commercial
     say: Of course, I'll give you a receipt. | Claro, ahora le doy el recibo.
   - match: (what time/when) ... open/close, opening hours, you open | (qué hora/cuándo) ... abren/cierran/abre/cierra, horario, abren
+    if: no mission=in_laws/teacher/work_meeting/day_off/coworker/first_date/border/police/taxi/gym/table_booking/cinema
     say: We're open Monday to Saturday, from nine to seven. | Abrimos de lunes a sábado, de nueve a siete.
   - match: discount, cheaper, better price | descuento, más barato/barata, rebaja
+    if: *commercial
     say: I can give you ten percent off. | Puedo hacerle un diez por ciento de descuento.
   - match: <whereIs> & toilet/restroom/bathroom, use the/your toilet/restroom/bathroom | <whereIs> & baño/aseo, usar el baño
-    unless: taxi | taxi
+    if: no mission=taxi/support/table_booking
     say: It's down the hall, on the left. | Está al fondo del pasillo, a la izquierda.
   - match: where ... sign | dónde ... firmo/firmar
     say: Just here, at the bottom. | Aquí abajo, por favor.
+  - match: parking, where ... park | aparcamiento, estacionamiento, dónde ... aparcar/estacionar
+    if: &onPremises no mission=taxi/support/border/car_rental
+    say: There's a parking lot just around the corner. | Hay un aparcamiento a la vuelta de la esquina.
+  - match: wheelchair, accessible, elevator | silla de ruedas, accesible, ascensor
+    if: *onPremises
+    say: You can get everywhere without stairs. | Se puede llegar a todas partes sin escaleras.
+  - match: (student/senior/child/children) & (discount/price/ticket/pay/free/<howMuch>) | (estudiante/jubilado/niño) & (descuento/precio/entrada/pagar+/gratis/<howMuch>)
+    if: mission=cinema/museum
+    say: Children, students and seniors pay half price. | Los niños, los estudiantes y los jubilados pagan la mitad.
 
 reactions:
+  - match: chest pain/hurts, pain in my chest, can not breathe/swallow, fainted, overdose | dolor en/de [el] pecho, duele el pecho, no puedo respirar/tragar, desmayado, sobredosis
+    if: mission=pharmacy/dentist, turn=statement/question/request
+    say: That can be serious. In real life, call the emergency services at once. | Eso puede ser grave. En la vida real, llame enseguida a emergencias.
+    alone: true
+    wait: true
+  - match: i [will/can] wait | ^ [vale/bueno] [yo] espero [aquí/gracias] $, puedo esperar
+    if: wordCount<8
+    say: Thank you for your patience. | Gracias por su paciencia.
   - match: (that/it) is [<very>] (expensive/a lot of money/steep) | es [<very>] caro/cara, qué caro
+    if: *commercial
     say: I understand. It's the best price I can offer. | Lo entiendo. Es el mejor precio que puedo ofrecerle.
   - match: in a hurry, i am [<very>] late, it is urgent | tengo [mucha] prisa, llego tarde, es urgente
+    if: no mission=in_laws/coworker/first_date
     say: I'll be as quick as I can. | Iré lo más rápido posible.
-
-fallbackAnswers:
-  - match: <canYou> | <canYou>
-    if: no smallTalk
-    say: I'll see what I can do. | Veré qué puedo hacer.
-  - match: <canI> | <canI>
-    if: no smallTalk
-    say: I think so, but let me check first. | Creo que sí, pero déjeme comprobarlo antes.
-  - if: no smallTalk
-    unless: you, your | usted, le gusta
-    say: I'm not sure, but I'll find out for you. | No estoy segura, pero se lo averiguo.
-
-fallbackReactions:
-  - match: <want> | <want>
-    if: no smallTalk
-    say: I'll keep that in mind. | Lo tendré en cuenta.

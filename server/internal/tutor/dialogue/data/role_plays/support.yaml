@@ -29,8 +29,10 @@ missions:
         again: So, is tomorrow morning all right? | Entonces, ¿le va bien mañana por la mañana?
         hint: Yes, that's fine. | Sí, está bien.
         replies:
+          - match: too late, can not wait, sooner, urgent | muy/demasiado tarde, no puedo esperar, urgente
+            say: I understand. I'll ask them to call you as soon as possible. | Lo entiendo. Pido que le llamen lo antes posible.
           - match: afternoon, evening, today, <weekday> | tarde, hoy, <weekday>
-            say: I'll ask for that time instead. | Pido que sea entonces.
+            say: I'll ask them to fit your schedule. | Pido que se adapten a su horario.
         ifYes: It's booked. | Queda reservado.
         ifNo: Then I'll ask them to write to you first. | Entonces pido que le escriban antes.
       - lastQuestion
@@ -48,3 +50,58 @@ answers:
   - match: cancel | cancelar, baja
     if: mission=support
     say: You can cancel at any time, at no cost. | Puede darse de baja cuando quiera, sin coste.
+  - match: technician, send someone/somebody, someone come | técnico, enviar/mandar a alguien, venir alguien
+    if: mission=support
+    say: If we can't fix it by phone, a technician will come for free. | Si no se arregla por teléfono, irá un técnico sin coste.
+  - match: why, what happened, what is the problem/reason, my area | por qué, qué ha pasado, qué pasa/pasó, cuál es el problema, mi zona
+    if: mission=support
+    say: It looks like a fault on our side. I'm sorry. | Parece un fallo nuestro. Lo siento.
+  - match: what should/can/do i do, meantime, meanwhile | qué hago, qué puedo/debo hacer, mientras tanto
+    if: mission=support
+    say: You don't need to do anything. Just keep your phone nearby. | No tiene que hacer nada. Solo tenga el teléfono cerca.
+  - match: case/reference/ticket number | número de incidencia/referencia/caso
+    if: mission=support
+    say: It's four two seven. | Es el cuatro dos siete.
+  - match: customer/account/order number | número de cliente/cuenta/pedido
+    if: mission=support
+    say: It's at the top of your bill, but your name is enough. | Viene arriba en la factura, pero me basta con su nombre.
+  - match: today, sooner, earlier, faster | hoy, más pronto/rápido, puede ser antes
+    if: mission=support
+    say: I'll ask for today, but I can't promise it. | Pediré que sea hoy, pero no puedo prometerlo.
+  - match: <whereIs> & package/parcel/order | <whereIs> & paquete/pedido
+    if: mission=support
+    say: It's still in our warehouse. I'm sorry. | Sigue en nuestro almacén. Lo siento.
+  - match: new/another router/one, replace, replacement | otro/nuevo router, router nuevo, cambiarlo
+    if: mission=support
+    say: If it's faulty, we'll send you a new one. | Si está defectuoso, le enviamos uno nuevo.
+  - match: change my/the address/plan/password | cambiar mi/la/de dirección/tarifa/contraseña
+    if: mission=support
+    say: I'll send you a link to change it. | Le envío un enlace para cambiarla.
+  - match: email, in writing, confirmation | correo, por escrito, confirmación
+    if: mission=support
+    say: I'll email you a summary after this call. | Le envío un resumen por correo después de la llamada.
+
+reactions:
+  - match: restarted, reset, turned it off, already tried | reiniciar+, lo apagué, ya probé/intenté
+    if: mission=support
+    say: Thank you for trying that. | Gracias por intentarlo.
+  - match: second/third time, already called, called before/yesterday/twice | segunda/tercera vez, ya llamé, ya he llamado
+    if: mission=support
+    say: I'm sorry you had to call again. | Siento que haya tenido que volver a llamar.
+  - match: work from/at home, need it/internet for/to work | trabajo desde/en casa, necesito [internet] para trabajar
+    if: mission=support
+    say: Then I'll give it top priority. | Entonces le doy la máxima prioridad.
+
+topics:
+  - id: support_small_talk
+    name: our service | nuestro servicio
+    steps:
+      - if: mission=support
+        ask: Have you had any other trouble with us? | ¿Ha tenido algún otro problema con nosotros?
+        hint: No, this is the first time. | No, es la primera vez.
+        ifYes: I'm sorry. I'll add it to the case. | Lo siento. Lo añado a la incidencia.
+        ifNo: I'm glad to hear it. | Me alegro.
+      - if: mission=support
+        ask: What could we do better? | ¿Qué podríamos hacer mejor?
+        hint: You could answer faster. | Podrían contestar más rápido.
+        otherwise: Thank you, I'll tell my team. | Gracias, se lo diré a mi equipo.

@@ -46,3 +46,55 @@ answers:
   - match: recommend, restaurant, should i see/visit | recomendar+, restaurante, qué ... ver/visitar
     if: mission=taxi
     say: Go to the old town. The best restaurants are there too. | Vaya al casco antiguo. Allí están también los mejores restaurantes.
+  - match: pick me up, come back, your number/card, book | recogerme, buscarme, su número/tarjeta, reservar
+    if: mission=taxi
+    say: Here's my card. Call me an hour before. | Tome mi tarjeta. Llámeme una hora antes.
+  - match: traffic, rush hour, always like this | tráfico, atasco, hora punta, siempre [es/está] así
+    if: mission=taxi
+    say: At this hour it's always slow. | A esta hora siempre se va lento.
+  - match: meter, fixed price, extra charge | taxímetro, precio fijo, suplemento
+    if: mission=taxi
+    say: You pay what the meter says, and nothing more. | Paga lo que marque el taxímetro, y nada más.
+  - match: how long have you, like your job, like driving | cuánto [tiempo] lleva, le gusta (su trabajo/conducir/ser taxista)
+    if: mission=taxi
+    say: I've been driving for twelve years, and I still like it. | Llevo doce años con el taxi, y todavía me gusta.
+  - match: are you from, do you live | es [usted] de aquí, de dónde es, vive aquí
+    if: mission=taxi
+    say: I've lived here all my life. | He vivido aquí toda la vida.
+  - match: what is that/this [building/place] | qué es eso, qué es ese/este edificio, qué edificio
+    if: mission=taxi
+    say: That's the old theater. It's worth a visit. | Es el teatro antiguo. Merece una visita.
+  - match: charge my phone, charger | cargar el/mi móvil/celular, cargador
+    if: mission=taxi
+    say: There's a cable next to your seat. | Hay un cable junto a su asiento.
+  - match: sit in [the] front, seat belt | sentarme delante/adelante, cinturón
+    if: mission=taxi
+    say: Sit where you like, but wear your seat belt. | Siéntese donde quiera, pero con el cinturón.
+  - match: safe, dangerous | es seguro/segura, peligroso, peligrosa
+    if: mission=taxi
+    say: It's a calm city. Just watch your bag downtown. | Es una ciudad tranquila. Solo vigile el bolso en el centro.
+  - match: another/shorter/other way/route, shortcut | otro camino, otra ruta, atajo
+    if: mission=taxi
+    say: I'll take the quickest way. | Iré por el camino más rápido.
+  - match: have change, change for | tiene cambio
+    if: mission=taxi
+    say: Don't worry, I have change. | No se preocupe, tengo cambio.
+
+reactions:
+  - match: (is/are there/<whereIs>) ... florist/flower/pharmacy/atm/bank/supermarket/shop | (hay/<whereIs>) ... floristería/florería/flores/farmacia/cajero/banco/supermercado/tienda
+    if: mission=taxi, turn=statement/question/request
+    say: You'll find that very close to where I'm dropping you off. | Lo tiene muy cerca de donde le dejo.
+
+topics:
+  - id: taxi_small_talk
+    name: the city | la ciudad
+    steps:
+      - if: mission=taxi
+        ask: Will you need a ride back later? | ¿Va a necesitar un taxi para volver?
+        hint: Yes, at about eight. | Sí, sobre las ocho.
+        ifYes: Call me, and I'll come for you. | Llámeme y vengo a buscarle.
+        ifNo: Then enjoy the walk. | Entonces disfrute del paseo.
+      - if: mission=taxi
+        ask: What are your plans for the rest of the day? | ¿Qué planes tiene para el resto del día?
+        hint: I'm going to see a friend. | Voy a ver a un amigo.
+        otherwise: I hope it all goes well. | Espero que vaya todo bien.

@@ -48,3 +48,62 @@ answers:
   - match: what time | qué hora
     if: mission=teacher
     say: The group meets from four to five. | El grupo es de cuatro a cinco.
+  - match: how much/many homework/time, homework | cuántos deberes, cuánta tarea, cuánto tiempo, deberes
+    if: mission=teacher
+    say: There's a little every day, about twenty minutes. | Hay un poco cada día, unos veinte minutos.
+  - match: tutor, private/extra lesson/class/help | profesor/clase particular, clases extra, refuerzo
+    if: mission=teacher
+    say: Let's try the school's study group first. | Probemos primero con el grupo de apoyo del colegio.
+  - match: pass, fail, repeat the year | aprobar+, suspender+, reprobar+, repetir [el] curso/año
+    if: mission=teacher
+    say: With a little work, I expect a good end to the year. | Con un poco de trabajo, espero un buen final de curso.
+  - match: good at, best/favorite/worst subject, what/which subject, strength | se le da bien/mejor, qué asignatura/materia, punto fuerte
+    if: mission=teacher
+    say: Science and art go very well. Math needs more practice. | Ciencias y dibujo van muy bien. En matemáticas falta práctica.
+  - match: attention, participate, listen, talk in class | atención, participar+, escucha, habla en clase
+    if: mission=teacher
+    say: Mornings go well. It's harder after lunch. | Por la mañana va bien. Después de comer le cuesta más.
+  - match: contact/email/call/write you, your email, meet again, keep me informed | contactar, escribirle, llamarla, su correo, otra reunión
+    if: mission=teacher
+    say: Write to me whenever you like. I answer the same day. | Escríbame cuando quiera. Contesto el mismo día.
+  - match: what/which book/app/material | qué libro/aplicación/material
+    if: mission=teacher
+    say: I'll send a list home tomorrow. | Mañana le mando una lista a casa.
+  - match: video game, videogame, screen, phone, tablet | videojuego, pantalla, móvil, celular, tableta
+    if: mission=teacher
+    say: I'd allow one hour a day, after homework. | Yo dejaría una hora al día, después de los deberes.
+  - match: trip, excursion, club, activity | excursión, extraescolar, actividad
+    if: mission=teacher
+    say: We have sports and music after class, and a trip in May. | Hay deporte y música después de clase, y una excursión en mayo.
+  - match: lunch, eat | comedor, come bien
+    if: mission=teacher
+    say: Lunch is no problem at all. | En el comedor no hay ningún problema.
+  - match: <howMuch>, have to pay, is it free | <howMuch>, hay que pagar, es gratis
+    if: mission=teacher
+    say: The study group is free. | El grupo de apoyo es gratis.
+
+reactions:
+  - match: sit ... front, change ... seat/place, move him/her | sentarse/sentarlo/sentarla/sentarle ... delante/adelante/primera, cambiar+/cambiarlo/cambiarla de sitio/lugar
+    if: mission=teacher, turn=statement/question/request
+    say: Good idea. I'll find a seat in the front row tomorrow. | Buena idea. Mañana le busco un sitio en primera fila.
+  - match: not see ... board, need+ glasses | no ve ... pizarra/pizarrón, necesita gafas/lentes
+    if: mission=teacher
+    say: An eye test would be a good idea. | Convendría revisarle la vista.
+  - match: i will talk/speak to/with him/her/my | hablaré con, voy a hablar con
+    if: mission=teacher
+    say: Thank you. That will help a lot. | Gracias. Eso ayudará mucho.
+
+topics:
+  - id: teacher_small_talk
+    name: school | el colegio
+    steps:
+      - if: mission=teacher
+        ask: Does your child talk about school at home? | ¿En casa habla del colegio?
+        hint: Yes, every day at dinner. | Sí, todos los días en la cena.
+        ifYes: It's good that you talk about it. | Es bueno que lo hablen.
+        ifNo: That's common at this age. | Es normal a esta edad.
+      - if: mission=teacher
+        ask: And did you like school yourself? | ¿Y a usted le gustaba el colegio?
+        hint: Yes, I had very good teachers. | Sí, tuve muy buenos profesores.
+        ifYes: Children notice that. | Los niños lo notan.
+        ifNo: Schools have changed a lot since then. | Los colegios han cambiado mucho desde entonces.

@@ -49,3 +49,52 @@ answers:
   - match: hurt, pain | doler+, dolor
     if: mission=vet
     say: It's only a small prick. | Solo es un pinchazo.
+  - match: vaccine, vaccination, shot | vacuna, vacunar+
+    if: mission=vet
+    say: Most vaccines are once a year. I'll check the record. | Casi todas las vacunas son una vez al año. Voy a mirar su ficha.
+  - match: flea, tick, worm, parasite | pulga, garrapata, lombriz, parásito
+    if: mission=vet
+    say: I'll check for that too. | Eso también lo voy a mirar.
+  - match: contagious, catch it, other dog/cat/pet | contagioso, contagiar+, otro perro/gato
+    if: mission=vet
+    say: Until we know, keep other animals away. | Hasta que lo sepamos, que no se acerque a otros animales.
+  - match: walk, exercise, play, go outside, bath | pasear, paseo, ejercicio, jugar, bañar, bañarlo
+    if: mission=vet
+    say: Let's have a few quiet days first. | Primero, unos días de tranquilidad.
+  - match: stay here/overnight, take him/her/it home | quedarse aquí, llevarlo/llevarla/llevármelo a casa
+    if: mission=vet
+    say: I'll decide after the examination. | Lo decidiré después de la revisión.
+  - match: if ... worse, emergency, at night | si empeora, si ... peor, urgencia, por la noche
+    if: mission=vet
+    say: If things get worse, come straight in, day or night. | Si empeora, venga enseguida, de día o de noche.
+  - match: come back, next/another visit/appointment | volver, próxima/otra visita/cita
+    if: mission=vet
+    say: I'd like to see you both next week. | Me gustaría verlos la semana que viene.
+  - match: weigh, weight, fat, thin | pesa, peso, gordo, delgado
+    if: mission=vet
+    say: Let's see what the scale says. | Vamos a ver qué dice la báscula.
+  - match: <canI> stay/hold | <canI> quedarme/sujetarlo/sujetarla
+    if: mission=vet
+    say: Of course. Your voice will help. | Claro. Su voz le ayudará.
+  - match: how ... give ... pill/medicine, how often, how many times | cómo ... doy/dar ... pastilla/medicina, cada cuánto, cuántas veces
+    if: mission=vet
+    say: I'll write down all the instructions for you. | Le apunto todas las instrucciones.
+
+reactions:
+  - match: <iAm> [<very>] worried/scared/afraid | <iAm> [<very>] preocupado/preocupada, tengo miedo
+    if: mission=vet
+    say: I understand. You did well to come. | Lo entiendo. Ha hecho bien en venir.
+
+topics:
+  - id: vet_small_talk
+    name: your pet | su mascota
+    steps:
+      - if: mission=vet
+        ask: How did your pet come into your life? | ¿Cómo llegó su mascota a su vida?
+        hint: A friend gave him to me. | Me lo regaló un amigo.
+        otherwise: I can see how much you care. | Se nota cuánto le importa.
+      - if: mission=vet
+        ask: Do you have other animals at home? | ¿Tiene más animales en casa?
+        hint: No, only this one. | No, solo este.
+        ifYes: Keep an eye on them too. | Esté pendiente de ellos también.
+        ifNo: Then this one gets all the love. | Entonces se lleva todo el cariño.

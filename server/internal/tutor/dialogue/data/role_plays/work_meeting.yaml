@@ -48,3 +48,48 @@ answers:
   - match: priority, first, most important | prioridad, primero, más importante
     if: mission=work_meeting
     say: Whatever the client is waiting for comes first. | Primero va lo que esté esperando el cliente.
+  - match: more time, extension, (move/change/extend) the deadline/date | más tiempo, (mover/cambiar/ampliar) el/la plazo/fecha
+    if: mission=work_meeting
+    say: I can give you until next Wednesday. | Puedo darle hasta el próximo miércoles.
+  - match: budget, more money/people, hire | presupuesto, más dinero/gente/personas, contratar
+    if: mission=work_meeting
+    say: Send me the numbers, and I'll ask for it. | Envíeme las cifras y lo pido.
+  - match: raise, promotion, salary | aumento, ascenso, sueldo
+    if: mission=work_meeting
+    say: Let's have a separate meeting about that next week. | Eso lo hablamos en otra reunión la semana que viene.
+  - match: feedback, my work/performance, how am i doing | mi trabajo/rendimiento, cómo lo estoy haciendo
+    if: mission=work_meeting
+    say: I'm happy with your work. Just ask for help sooner. | Estoy contenta con su trabajo. Solo pida ayuda antes.
+  - match: client/customer & say/said/think/happy/want/answer | cliente & dice/dijo/dicho/opina/contento/quiere
+    if: mission=work_meeting
+    say: The client is happy, but worried about the date. | El cliente está contento, pero le preocupa la fecha.
+  - match: ^ who | ^ quién, con quién
+    if: mission=work_meeting
+    say: Talk to Marta. She knows the project best. | Hable con Marta. Es quien mejor conoce el proyecto.
+  - match: (should/shall/do/can) i ... send/prepare/write/present [... report/presentation/summary/email] | (debo/tengo que/puedo/quiere que) ... enviar+/preparar+/escribir+ [... informe/presentación/resumen]
+    if: mission=work_meeting
+    say: Yes, please. Keep it short. | Sí, por favor. Que sea breve.
+  - match: next project/step, what is next, any news | próximo/siguiente proyecto/paso, alguna novedad
+    if: mission=work_meeting
+    say: We start a new project next month. | El mes que viene empezamos un proyecto nuevo.
+
+reactions:
+  - match: i suggest/propose, i have an idea, we could/should | propongo, sugiero, tengo una idea, podríamos, deberíamos
+    if: mission=work_meeting
+    say: I'm open to that. Send me the details. | Podemos estudiarlo. Envíeme los detalles.
+  - match: too much work, overloaded, too many tasks/meetings | demasiado trabajo, demasiadas tareas/reuniones
+    if: mission=work_meeting
+    say: Thanks for telling me. Let's share the work better. | Gracias por decírmelo. Vamos a repartir mejor el trabajo.
+
+topics:
+  - id: work_meeting_small_talk
+    name: the team | el equipo
+    steps:
+      - if: mission=work_meeting
+        ask: What could we do better as a team? | ¿Qué podríamos hacer mejor como equipo?
+        hint: We could have shorter meetings. | Podríamos hacer reuniones más cortas.
+        otherwise: Thank you, I'll think about that. | Gracias, lo pensaré.
+      - if: mission=work_meeting
+        ask: What would you like to learn this year? | ¿Qué le gustaría aprender este año?
+        hint: I'd like to lead a project. | Me gustaría dirigir un proyecto.
+        otherwise: Let's come back to that in your review. | Lo retomamos en su evaluación.

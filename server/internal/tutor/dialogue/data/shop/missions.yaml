@@ -65,7 +65,7 @@ missions:
         replies:
           - match: like/love it/them/this/these, nice, beautiful, pretty, lovely, looks good/great | me gusta/gustan/encanta/encantan, bonito, bonita, lindo, linda, precioso, preciosa
             unless: <askTry>, but | <askTry>, pero
-            say: I'm glad you like it. | Me alegro de que le guste.
+            say: I'm so glad. | Cuánto me alegro.
             stay: true
           - { match: <bareYes> | <bareYes>, if: wordCount<4, say: "Just ask me for the fitting room. | Solo tiene que preguntarme por el probador.", wait: true }
       - id: price

@@ -33,6 +33,14 @@ reactions:
     if: step=lastRequest
     say: I can show you {item} for {item.price}. | Puedo enseñarle {item} por {item.price}.
     stay: true
+    wait: true
+  - match: i also need/want [<a>] <item>, <want> [<a>] <item> too/also | también <want> [<a>] <item>, <want> también [<a>] <item>
+    if: no step=lastRequest, no smallTalk
+    say: I also have {item} for {item.price}. | También tengo {item} por {item.price}.
+  - match: can not afford/spend/pay more | no puedo gastar/pagar/permitirme más
+    say: We'll stay under that. | No pasaremos de ahí.
+  - match: tired/bored/sick of <color> | cansado/cansada/harto/harta de [el] <color>
+    say: A change is always nice. | Siempre viene bien un cambio.
   - match: (<want>/show me/look at/see) ... <item> | (<want>/enseñar+/enseñarme/mostrarme/ver) ... <item>
     if: step=decide/try/fit, turn=statement/question/request
     unless: <askTry>, <howMuch>, <takeIt>, buy/take the/this | <askTry>, <howMuch>, <takeIt>, comprar el/la/este/esta
@@ -94,7 +102,7 @@ reactions:
   - match: like/love it/them/this/these/that, (it is/they are/that is) [<very>] beautiful/nice/lovely/pretty/perfect | me gusta/gustan/encanta/encantan [mucho] $, es/son/qué [<very>] bonito/bonita/precioso/preciosa/lindo/linda/perfecto/perfecta
     if: no smallTalk
     unless: <askTry> | <askTry>
-    say: I'm glad you like it. | Me alegro de que le guste.
+    say: I'm so glad. | Cuánto me alegro.
   - match: allergic | alérgico, alérgica, alergia
     if: no smallTalk
     say: Thanks for telling me. I'll check the label for you. | Gracias por avisar. Le reviso la etiqueta.

@@ -17,11 +17,11 @@ slots:
     except: <very>/are/is/than <size>, <size> party/problem/gift/present/wedding | <very>/queda/quedan/son/está/están/es/más/fiesta/hermana/hija <size>
     echo: "{size} | {size}"
   - name: color
-    cue: (<want>/in) ... <color>, <color> <item>/one | (<want>/en/color) ... <color>, <item> <color>
+    cue: (<want>/in) ... <color>, <color> <item>/one, think [the] <color> | (<want>/en/color) ... <color>, <item> <color>, (creo que/mejor) el/la <color>
     except: "- | media naranja"
     echo: "{color} | {color}"
   - name: budget
-    cue: (spend/budget/have/under/than/around/about/maximum/up to) ... <budget> | (gastar/presupuesto/tengo/menos de/unos/máximo/hasta) ... <budget>
+    cue: (spend/budget/have/under/than/around/about/maximum/up to) ... <budget>, not afford/spend/pay ... <budget> | no puedo/quiero gastar/pagar/permitirme ... <budget>, (gastar/presupuesto/tengo/menos de/unos/máximo/hasta) ... <budget>
   - name: payment
     cue: pay+ ... <payment>, by/with/in/on/to [a/my/the] <payment>, ^ <payment> $ | pagar+ ... <payment>, con/en/a [mi/la] <payment>, ^ <payment> $
     except: <greetingCard>, gift/customer/loyalty card | <greetingCard>, tarjeta [de] regalo/cliente

@@ -1,0 +1,37 @@
+# Replies by type of question or statement. A host, a teacher or a boss does not answer like a clerk.
+fallbackAnswers:
+  - match: <canI>, <canYou> | <canI>, <canYou>
+    if: &social mission=in_laws/coworker/first_date
+    say: Of course. | Claro que sí.
+  - if: *social
+    unless: &personal you, your | usted, le gusta
+    say: Good question! I'd have to think about that. | ¡Buena pregunta! Tendría que pensarlo.
+  - match: <canI>, <canYou> | <canI>, <canYou>
+    if: &meeting mission=teacher/work_meeting/day_off
+    say: I think we can arrange that. | Creo que podemos organizarlo.
+  - if: *meeting
+    unless: *personal
+    say: Let me look into that, and I'll write to you tomorrow. | Déjeme mirarlo y mañana le escribo.
+  - match: <canYou> | <canYou>
+    if: &service no smallTalk, no mission=in_laws/teacher/work_meeting/day_off/coworker/first_date
+    say: I'll see what I can do. | Veré qué puedo hacer.
+  - match: <canI> | <canI>
+    if: no smallTalk, mission=pharmacy/dentist/vet/border/police
+    say: I'd need to check that first. | Eso tendría que comprobarlo antes.
+  - match: <canI> | <canI>
+    if: *service
+    say: That shouldn't be a problem. | No debería haber problema.
+  - if: *service
+    unless: *personal
+    say: I'm not sure, but I'll find out for you. | No estoy segura, pero se lo averiguo.
+
+fallbackReactions:
+  - match: maybe/perhaps he/she/we/i/you can/could, it would be better | quizás/quizá ... puede/pueda/podemos/podría, tal vez ... puede/pueda/podemos/podría, sería mejor
+    if: *meeting
+    say: That's worth trying. | Vale la pena probarlo.
+  - match: i [will] buy/take it/this/that/them | me lo/la/los/las llevo, lo/la/los/las compro
+    if: no smallTalk, mission=market/pharmacy/phone_shop/hairdresser/car_rental
+    say: Very good, it's yours. | Muy bien, se lo preparo.
+  - match: <want> | <want>
+    if: no smallTalk, no mission=in_laws/coworker/first_date
+    say: I'll keep that in mind. | Lo tendré en cuenta.
