@@ -11,15 +11,23 @@ const untranspiledPackages = [
   "standard-navigation",
 ];
 
+// This test of lib/ needs the TextDecoder that Expo's runtime installs.
+const decodingTestPath = "lib/import/read-import-file.test.ts";
+
 module.exports = {
   projects: [
-    { ...sharedConfig, displayName: "node", testMatch: ["<rootDir>/{lib,locales}/**/*.test.ts"] },
+    {
+      ...sharedConfig,
+      displayName: "node",
+      testMatch: ["<rootDir>/{lib,locales}/**/*.test.ts"],
+      testPathIgnorePatterns: [decodingTestPath],
+    },
     {
       ...sharedConfig,
       displayName: "native",
       preset: "jest-expo",
       testMatch: ["**/*.test.ts?(x)"],
-      testPathIgnorePatterns: ["/node_modules/", "<rootDir>/(lib|locales|test)/"],
+      testPathIgnorePatterns: ["/node_modules/", `<rootDir>/(?!${decodingTestPath})(lib|locales|test)/`],
       transformIgnorePatterns: [`node_modules/(?!${untranspiledPackages.join("|")})`],
       setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
     },

@@ -6,7 +6,7 @@ const babelOptions = {
 module.exports = {
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
   transform: { "\\.[jt]sx?$": ["babel-jest", babelOptions] },
-  transformIgnorePatterns: ["node_modules/(?!@noble/hashes|expo/)"],
+  transformIgnorePatterns: ["node_modules/(?!@noble/hashes)"],
   // Reading a global is slow in Jest's sandbox, and Drizzle and React read these in their inner loops.
   sandboxInjectedGlobals: ["Array", "Math", "Object"],
 };
