@@ -121,3 +121,34 @@ conversations:
     language: es
     turns:
       - { say: yo corto el dedo con cuchillo, expect: [gasa], goals: [accident] }
+  - name: gives no instruction that can be false for a real medicine
+    mission: doctor.prescription
+    language: en
+    turns:
+      - { say: i left my thyroid pills at home, goals: [request, purpose] }
+      - { say: "How should I take it?", expect: [your own doctor], reject: [once a day], goals: [dose] }
+      - { say: "Do I take it on an empty stomach?", expect: [pharmacist], reject: [after a meal, stomachache] }
+  - name: records no symptom that has cleared up
+    mission: doctor.feeling_sick
+    language: en
+    turns:
+      - { say: i have a cough, goals: [symptoms] }
+      - { say: the fever is gone, expect: [how it has changed], reject: [you have a fever.] }
+  - name: keeps the emergency response when exertional breathlessness comes with chest pain
+    mission: doctor.feeling_sick
+    language: en
+    turns:
+      - { say: i get short of breath on the stairs, expect: [checked today], reject: [real life], goals: [symptoms] }
+      - { say: i get short of breath on the stairs and my chest hurts, expect: [real life] }
+  - name: does not record a requested medicine as an allergen
+    mission: doctor.prescription
+    language: es
+    turns:
+      - { say: necesito una receta para una infección, expect: [alergia], goals: [request, purpose] }
+      - { say: no que yo sepa necesito antibióticos, expect: [sin alergias], reject: [evitaremos] }
+  - name: completes an open goal with an unrecognized answer, but not with a greeting
+    mission: doctor.injury
+    language: en
+    turns:
+      - { say: good morning doctor i need your help, expect: [happen] }
+      - { say: another player stepped on me during practice, goals: [accident] }

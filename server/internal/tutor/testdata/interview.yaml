@@ -82,3 +82,17 @@ conversations:
       - { say: cuántos días de vacaciones tengo, goals: [benefit] }
       - { say: el lunes, goals: [start] }
       - { say: si me suben el sueldo acepto, expect: [condición], reject: [se una al equipo] }
+  - name: takes the start month from the answer and not from its reason
+    mission: interview.offer
+    language: en
+    turns:
+      - { say: i want 3000 euros a month, goals: [salary] }
+      - { say: full time, expect: [forty hours] }
+      - { say: how many vacation days do i have, goals: [benefit] }
+      - { say: not before september because i'm getting married in august, expect: [september], reject: [august], goals: [start] }
+      - { say: could you confirm my start date please, expect: [you start in september] }
+  - name: does not read a job title as a strength
+    mission: interview.first_interview
+    language: es
+    turns:
+      - { say: el puesto de responsable de comunicación, expect: [un puesto en comunicación], reject: [responsabilidad] }

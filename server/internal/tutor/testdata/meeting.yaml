@@ -56,3 +56,9 @@ conversations:
       - { say: i like shopping, goals: [hobby] }
       - { say: lets go to the cinema, goals: [suggest] }
       - { say: sunday is good for me and you, expect: [Sunday], reject: [don't know, depends], goals: [when] }
+  - name: takes the date that follows a rejected one
+    mission: meeting.plans
+    language: en
+    turns:
+      - { say: let's go to the cinema on saturday, goals: [suggest, when] }
+      - { say: no not saturday sunday, expect: [on sunday], reject: [saturday] }

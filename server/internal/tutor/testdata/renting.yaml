@@ -78,3 +78,16 @@ conversations:
     turns:
       - { say: the boiler makes a strange noise and i have a headache, expect: [emergency services], goals: [problem] }
       - { say: can i turn on the light, expect: [Stay outside] }
+  - name: keeps the rent of an accepted counteroffer
+    mission: renting.viewing
+    language: en
+    level: C1
+    turns:
+      - { say: how much is the rent, goals: [rent] }
+      - { say: "Would you take 950?", expect: [950 euros is fair] }
+      - { say: how much is the rent, expect: [we agreed on 950] }
+  - name: answers "how big" about the deposit without the floor area
+    mission: renting.contract
+    language: en
+    turns:
+      - { say: how big is the deposit, expect: [one month], reject: [square], goals: [deposit] }

@@ -79,6 +79,7 @@ steps:
       - { match: "<disagrees>, rash, hives, swell+, swollen, a reaction | <disagrees>, sarpullido, ronchas, granos, hinchó, una reacción", unless: "never, <drugReaction> | nunca, <drugReaction>", if: "no new=allergen, no answer=no", say: *noteAllergy, set: "drugRisk, allergyKnown" }
       - { match: "not remember/know ... name, forgot the name | no recuerdo/sé/acuerdo ... nombre/llama, no me acuerdo de el nombre", say: "Then we must find out the name before you take anything. | Entonces hay que averiguar el nombre antes de que tome nada.", set: "drugRisk, allergyKnown" }
       - { match: "^ yes [to] <name>, ^ to <name> | ^ sí a [<a>] <name>, ^ a <a> <name>", if: no new=allergen, say: *noteAllergy, set: "drugRisk, allergyKnown" }
+      - { match: "(<want>/<mustI>) [<a>] antibiotic | (<want>/<mustI>) [<a>] antibiótico", if: "answer=no, turn=statement", say: "No allergies, then. For antibiotics, I'd need a test first. | Sin alergias, entonces. Para darle antibióticos, antes haría falta una prueba." }
       - { match: "not that i know, not think so | que yo sepa, creo que no", unless: "<drugReaction> | <drugReaction>", if: no new=allergen, say: &noAllergies "No known allergies. I'll write that down. | Sin alergias conocidas. Lo anoto." }
       # The news reacts to "no, but aspirin upsets my stomach".
       - { if: "answer=no, new=allergen" }

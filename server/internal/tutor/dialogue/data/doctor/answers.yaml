@@ -1,10 +1,12 @@
 classes:
   remedy: medicine, medication, medicament, meds, pill, tablet, drug, inhaler, insulin, cream, <medicine> | medicina, medicamento, medicación, pastilla, píldora, remedio, inhalador, insulina, crema, <medicine>
+  illness: pneumonia, bronchitis, appendicitis, tonsillitis, sinusitis, gastritis, strep, ulcer, anemia, concussion | neumonía, pulmonía, bronquitis, apendicitis, sinusitis, gastritis, gastroenteritis, úlcera, anemia, conmoción
   mustI: should i, (do/will) i (have to/need to/need), must i, i must/should, is it necessary [to] | debo, debería, tengo que, tendré que, necesito, hace falta, hay que, es necesario
   mayI: <canI>, <mustI>, will i be able to, i can | puedo, podré, podría, voy a poder, se puede, <mustI>
   askAdvice: >-
-    what <mayI> do/take, what do i do/take, what i (do/take/have to do/need to do), what to do/take, think i (should/must/ought to/have to) do/take, what ... recommend/suggest/advise, any/your/some advice, treatment, how <mayI> (get better/feel better/treat/cure)
-    | qué <mayI> hacer/tomar, qué hago/tomo/hacer, qué me pongo, qué [me] recomienda/aconseja/sugiere, algún consejo, tratamiento, cómo <mayI> mejorar/curarme, cómo me curo
+    what <mayI> do/take, what do i do/take, what i (do/take/have to do/need to do), what to do/take, think i (should/must/ought to/have to) do/take, what ... recommend/suggest/advise, any/your/some advice, treatment, how (<mayI>/do i/to) (get better/feel better/treat/cure/ease/relieve/get rid/recover),
+    what <mayI> be doing/taking, anything/something [else] [that] i can/could/should do/take, what would you do, what is the best thing, what [will/can/would] help+, what am i supposed to do, ^ what now $
+    | qué <mayI> hacer/tomar, qué hago/tomo/hacer, qué me pongo, qué [me] recomienda/aconseja/sugiere, algún consejo, tratamiento, cómo <mayI> mejorar/curarme/aliviar/aliviarlo/quitar/calmar/recuperarme, cómo me curo, algo que pueda/deba hacer/tomar, qué haría usted, qué es lo mejor, qué me conviene
   askMedicine: >-
     (<want>/<haveYou>/<mustI>/(<mayI> take/have/get/use/put)/(<canYou> [please] give/write/recommend [me])) [<a>/more] [<adjective>] (<remedy>/something for/anything for/prescription), prescribe, what/which <remedy>, <mayI> take something/anything, ^ something/anything for, give me something
     | (<want>/<haveYou>/<mustI>/me da/(<mayI> tomar/usar/ponerme)/(<canYou> dar/darme/hacer/hacerme/recomendar)) [<a>/más] (<remedy>/algo para/receta), recetar, recetarme, me receta, qué <remedy>, <mayI> tomar algo, darme/dar algo
@@ -17,8 +19,8 @@ classes:
     | cada cuánto/cuántas, cuántas veces/pastillas, con qué frecuencia, cómo/cuándo/cuánto/cuántas ... tomar/tomarla/tomarlo/tomarlas/usar/usarlo, cómo/cuánto/cuántas ... tomo/toma/uso/usa, cuándo [me/se] [la/lo/las] tomo/toma [<a> <remedy>] $,
     qué/cuál/sobre ... dosis, ^ [y] [la] dosis $
   askWithFood: >-
-    take ... (with food/with meals/with water/empty stomach), before or after, take [it/them/this/the <remedy>] before/after ... meal/eating/food/breakfast/dinner
-    | tomar/tomo/tomarla/tomarlo/tomarlas ... (con comida/con la comida/con agua/en ayunas), antes o después, tomar/tomo/tomarla/tomarlo ... antes/después de
+    take ... (with food/with meals/with water), empty/full stomach, with or without food, before or after, take [it/them/this/the <remedy>] before/after ... meal/eating/food/breakfast/dinner
+    | tomar/tomo/tomarla/tomarlo/tomarlas ... (con comida/con la comida/con agua/en ayunas), estómago vacío/lleno, con o sin comida, ^ [siempre/también/sigo] en ayunas, antes o después, tomar/tomo/tomarla/tomarlo ... antes/después de
 
 answers:
   # After an alarming symptom, these precede every rule that could reassure.
@@ -54,22 +56,23 @@ answers:
     say: In your case, take nothing that I haven't checked first. | En su caso, no tome nada sin que yo lo revise antes.
   - match: *otherDrug
     say: Ask the pharmacist if it suits you, and never take more than the label says. | Pregunte en la farmacia si le conviene, y nunca tome más de lo que indica el prospecto.
-  - match: <askDose> | <askDose>
-    if: condition=asthma/diabetes
-    say: Keep the schedule that your own doctor gave you. The new dose is on the prescription. | Siga el horario que le dio su médico. La nueva dosis va en la receta.
-  - match: <askDose>, how many/often/much ... <mustI> take | <askDose>, (cada cuánto/cuántas veces/cuántas pastillas/cómo/cuándo) ... <mustI> tomar
-    say: Once a day, in the morning. The dose is on the prescription. | Una vez al día, por la mañana. La dosis va en la receta.
+  # The learner can name a real medicine, so no line states its dose, timing, storage or effects.
+  - match: &dose <askDose>, how many/often/much ... <mustI> take | <askDose>, (cada cuánto/cuántas veces/cuántas pastillas/cómo/cuándo) ... <mustI> tomar
+    if: mission=prescription
+    say: Keep the dose and the times that your own doctor gave you. I'll write them on the prescription. | Siga con la dosis y el horario que le dio su médico. Se los apunto en la receta.
+  - match: *dose
+    say: I'll write the dose and the times on the prescription. Never take more than that. | Le apunto la dosis y el horario en la receta. Nunca tome más de lo indicado.
   - match: <askMedicine> | <askMedicine>
     say:
       - I'll write you a prescription for something that will help. | Le voy a recetar algo que le ayudará.
       - It will be on your prescription. | Se lo pongo en la receta.
   - match: <askWithFood> | <askWithFood>
-    say: Take it after a meal, with a glass of water. | Tómelo después de comer, con un vaso de agua.
+    say: Some medicines go with food and others without. Follow the label, and check with the pharmacist. | Unos medicamentos se toman con comida y otros no. Siga el prospecto y confírmelo en la farmacia.
   - match: &treatmentLength (how long/how many days/until when) (<mustI>/do i/i) take/use | (cuánto tiempo/cuántos días/hasta cuándo) [<mustI>] ... tomar/tomo/tomarla/tomarlo/tomarlas
     if: mission=prescription
-    say: Keep taking it until you see your own doctor. | Siga con el tratamiento hasta que vea a su médico.
+    say: For as long as your own doctor told you. Don't change that without asking. | Durante el tiempo que le dijo su médico. No lo cambie sin consultar.
   - match: *treatmentLength
-    say: For one week, and then we'll review it. | Durante una semana, y luego lo revisamos.
+    say: I'll write the number of days on the prescription, and then we'll review it. | Le apunto los días en la receta, y luego lo revisamos.
   - match: <askRecovery> | <askRecovery>
     if: mission=injury
     say: I'm afraid you'll need about three weeks without sports. | Me temo que necesitará unas tres semanas sin deporte.
@@ -83,8 +86,8 @@ answers:
   - match: *serious
     say: I can't be sure without tests, so we'll watch it closely. If it gets worse, go to the emergency room. | Sin pruebas no puedo asegurarlo, así que lo vigilaremos de cerca. Si empeora, vaya a urgencias.
   - match: &diagnosis >-
-      what do i have, what i have, what is wrong, what is it $, what could it be, what ... think it is, diagnosis, what is the problem/cause, what cause+, why ... <hurts>/sick/happen+, is it ... flu/covid/virus/infection/cold/allergy/stress, (you think it is/could it be) <word>, is it [<a>] <symptom>, do i have ... flu/covid/infection, you think i have [<a>] <onlyNoun>, (is it/can it be/could it be) (because/from/related)
-      | qué tengo $, qué me pasa, qué es $, qué puede/podría ser, qué cree que, diagnóstico, causa, por qué ... <hurts>/pasa, es/será ... gripe/covid/virus/infección/alergia/estrés, ^ es/será [<a>] <symptom>, cree que es/tengo, (puede ser/será) (por/<symptom>/alergia/<a> <noun>)
+      what do i have, what i have, what is wrong, what is it $, what could it be, what ... think it is, diagnosis, what is the problem/cause, what cause+, why ... <hurts>/sick/happen+, is it ... flu/covid/virus/infection/cold/allergy/stress, (you think it is/could it be/could this be/can it be/might it be) <word>, is it/this [<a>] <illness>, do i have [<a>] <illness>, is it [<a>] <symptom>, do i have ... flu/covid/infection, you think i have [<a>] <onlyNoun>, (is it/can it be/could it be) (because/from/related)
+      | qué tengo $, qué me pasa, qué es $, qué puede/podría ser, qué cree que, diagnóstico, causa, por qué ... <hurts>/pasa, es/será ... gripe/covid/virus/infección/alergia/estrés, ^ es/será [<a>] <symptom>, cree que es/tengo, (puede ser/será) (por/<symptom>/<illness>/alergia/<a> <noun>), ^ es/tengo [<a>] <illness>
     if: symptom=infection, no urgent
     say: It could be an infection, but I need a test to be sure. | Podría ser una infección, pero necesito una prueba para confirmarlo.
   - match: *diagnosis
@@ -124,7 +127,8 @@ answers:
   - match: scar, a mark | cicatriz, quedar/quedará/dejará marca
     say: It may leave a small mark. Keep it out of the sun. | Puede quedar una pequeña marca. Protéjala del sol.
   - match: contagious, infectious, infect, catch it, mask, pass/give it to, kiss, be near | contagioso, contagiosa, contagiar+, contagiarle, pegar, pegárselo, mascarilla, cubrebocas, besar
-    say: Until we know, wash your hands often and wear a mask. | Hasta que lo sepamos, lávese mucho las manos y use mascarilla.
+    if: no mission=injury
+    say: It could be contagious. Until we know, wash your hands often and wear a mask. | Podría ser contagioso. Hasta que lo sepamos, lávese mucho las manos y use mascarilla.
   - match: specialist, referral, refer, second opinion, another doctor | especialista, derivar, segunda opinión, otro médico
     say: I can refer you to a specialist this week. | Puedo pedirle cita con un especialista esta semana.
   - match: physiotherapy, physio, physical therapy, massage, stretch+ | fisioterapia, fisio, rehabilitación, masaje, estirar
@@ -142,37 +146,37 @@ answers:
 
   # Medicines
   - match: side/secondary effect, sleepy, drowsy, make me sleep/tired/fat/sick, is it safe $, bad for ... stomach | efecto secundario/adverso, tiene ... efecto, da/dan/dará/darán sueño, engorda, es seguro/segura $, malo/mala para el estómago
-    say: It can make you sleepy or upset your stomach. If you get a rash or any swelling, get help at once. | Puede dar sueño o molestias de estómago. Si nota un sarpullido o hinchazón, pida ayuda enseguida.
+    say: Any medicine can have side effects, so read the label. If you get a rash or any swelling, get help at once. | Todo medicamento puede tener efectos secundarios, así que lea el prospecto. Si nota un sarpullido o hinchazón, pida ayuda enseguida.
   - match: if i forget/miss, miss+/forget a/one dose/pill | si [se] [me] olvido/olvida/salto, olvido una dosis/pastilla
-    say: Never take a double dose. Ask the pharmacist what to do. | Nunca tome una dosis doble. Pregunte en la farmacia qué hacer.
+    say: That depends on the medicine. Ask the pharmacist before you take any extra. | Depende del medicamento. Pregunte en la farmacia antes de tomar una dosis de más.
   - match: with [my] other <remedy>, take ... with [my] <remedy>, <mayI> take ... with [my/other] <remedy>, take ... together, mix, combine, interact+ | con [mis] otros/otras/otro/otra <remedy>, <mayI> tomar/tomarla/tomarlo/tomarlas ... con [<a>/mi/mis] <remedy>, juntos, mezclar, combinar
     say: Show the pharmacist everything you take before you mix anything. | Antes de mezclar nada, enseñe en la farmacia todo lo que toma.
   - match: the same, generic, different, difference, brand | lo mismo, la misma, el mismo, igual, genérico, diferente, diferencia, marca
     if: mission=prescription
-    say: It has the same active ingredient. Only the name and the dose change. | Lleva el mismo principio activo. Solo cambian el nombre y la dosis.
+    say: I'll prescribe the same active ingredient, but the name and the box may be different. | Le receto el mismo principio activo, pero el nombre y la caja pueden cambiar.
   - match: stop taking | dejar de tomar/tomarla/tomarlo
     say: Please don't stop without talking to a doctor. | No lo deje sin hablar con un médico.
   - match: fridge, refrigerator, store, keep it | nevera, refrigerador, guardar+
-    say: Keep it in a cool, dry place, away from children. | Guárdelo en un lugar fresco y seco, lejos de los niños.
+    say: Some medicines need the fridge, so check the box. Keep it away from children. | Algunos medicamentos van en la nevera, así que mire la caja. Guárdelo lejos de los niños.
   - match: natural, home remedy, honey, herbal, tea | natural, remedio casero, miel, infusión
     say: A warm drink can be soothing, but it doesn't replace the treatment. | Una bebida caliente alivia, pero no sustituye al tratamiento.
   - match: pharmacy, drugstore, chemist, pharmacy & open/close, where (<mayI>/do i/i) buy/get [<a>/this] [<remedy>] | farmacia, farmacia & abre/cierra/abierta, dónde ... comprar/compro/consigo/comprarla/comprarlo, dónde <mayI> comprar ... <remedy>
     say: There's a pharmacy next door. It's open until ten. | Hay una farmacia aquí al lado. Abre hasta las diez.
   - match: without [a] prescription, over the counter | sin receta
-    say: For this one you need a prescription. | Para este medicamento hace falta receta.
+    say: That depends on the medicine. With my prescription, you'll have no trouble. | Depende del medicamento. Con mi receta no tendrá problema.
   - match: <howMuch> & <remedy>, expensive/cheap/cheaper & <remedy>, is it expensive | <howMuch> & <remedy>, caro/cara/barato & <remedy>, es/son [muy] caro/cara
     say: The medicine costs about eight euros. | El medicamento cuesta unos ocho euros.
   - match: (how long/how soon/when) ... (start+ working/to work/take effect/kick in) | cuánto/cuándo ... (hacer/hace/hará) efecto
-    say: You should notice the effect within a day or two. | Debería notar el efecto en uno o dos días.
+    say: That depends on the medicine. If you notice no change, call me. | Depende del medicamento. Si no nota ningún cambio, llámeme.
   - match: stronger, higher dose, take two/more/another | más fuerte, dosis más alta, tomar dos/más/otra
     say: Don't raise the dose yourself. If it isn't enough, call me. | No suba la dosis por su cuenta. Si no es suficiente, llámeme.
   - match: morning or [at/in the] night/evening, take ... (at night/before bed) | mañana o [por la] noche, tomar/tomarla/tomarlo ... (por la noche/antes de dormir)
-    say: The morning is best, always at the same time. | Mejor por la mañana, siempre a la misma hora.
+    say: The best time depends on the medicine. I'll write it on the prescription. | La mejor hora depende del medicamento. Se la apunto en la receta.
   - match: liquid, crush, chew, cut ... pill, swallow | líquido, triturar, masticar, partir ... pastilla, tragar
-    say: Swallow it whole. If that's hard, ask the pharmacy for the liquid form. | Tómelo entero. Si le cuesta, pida en la farmacia la versión líquida.
+    say: Not every pill can be cut or crushed. Ask the pharmacist if it comes in another form. | No todas las pastillas se pueden partir. Pregunte en la farmacia si existe en otra forma.
   - match: how many box, enough for, two/three/more boxes, prescription for a/one/two/three month, valid | cuántas/dos/tres/más cajas, suficiente para, para un/dos/tres mes, caduca, válida
     say: The prescription is for one box, and it's valid for ten days. | La receta es para una caja y vale durante diez días.
   - match: vitamin, supplement, <mayI> take vitamin | vitamina, suplemento, <mayI> tomar vitamina
-    say: With a varied diet, you rarely need vitamins. | Con una dieta variada, casi nunca hacen falta vitaminas.
+    say: Vitamins can affect some medicines, so ask the pharmacist first. | Las vitaminas pueden afectar a algunos medicamentos, así que pregunte antes en la farmacia.
   - match: name of ... <remedy>, <remedy> called | cómo se llama ... <remedy>, nombre de ... <remedy>
     say: I've written the name on the prescription. Just show it at the pharmacy. | El nombre va en la receta. Solo tiene que enseñarla en la farmacia.

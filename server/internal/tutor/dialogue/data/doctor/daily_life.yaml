@@ -11,6 +11,9 @@ answers:
   - match: <mayI> eat/avoid, diet, food, cake, sweets, chocolate, dessert | <mayI> comer/evitar, dieta, alimento, tarta, pastel, dulce, chocolate, postre
     if: mission=prescription, no urgent
     say: Keep to your usual diet, and be careful with sugar and salt. | Siga su dieta de siempre, y tenga cuidado con el azúcar y la sal.
+  - match: <mayI> drink/have/eat/take ... alcohol/beer/wine/coffee/milk/juice/grapefruit, alcohol, grapefruit | <mayI> beber/comer/tomar/tomarla/tomarlo ... alcohol/cerveza/vino/café/leche/zumo/pomelo, alcohol, pomelo
+    if: mission=prescription, no urgent
+    say: Some medicines don't mix with that, so ask the pharmacist first. | Algunos medicamentos no se pueden mezclar con eso, así que pregunte antes en la farmacia.
   - match: <mayI> take/bring/carry ... plane/airplane/luggage/suitcase | <mayI> llevar/llevarla/llevarlo/llevarlas ... avión/maleta
     if: no urgent
     say: Carry it in your hand luggage, with the prescription. | Llévelo en el equipaje de mano, con la receta.
@@ -31,7 +34,7 @@ answers:
     say: I'd stay at home this time. Your body needs the rest. | Yo esta vez me quedaría en casa. Su cuerpo necesita descanso.
   - match: how much water, how much water <mustI> drink | cuánta agua, cuánta agua <mustI> beber/tomar
     if: no urgent
-    say: About two liters a day. | Unos dos litros al día.
+    say: Drink a little and often, unless a doctor has told you to drink less. | Beba poco y a menudo, salvo que un médico le haya dicho que beba menos.
   - match: to fast, fasting, eat before, <mustI> fast | ayunar, ir/venir/estar en ayunas, comer antes de
     if: no urgent
     say: For a blood test, eat nothing for eight hours before. | Para un análisis de sangre, no coma nada en las ocho horas anteriores.
@@ -56,7 +59,7 @@ answers:
   - match: <mayI> ... drive, driving, safe to drive | <mayI> ... conducir/manejar, peligroso conducir
     if: no urgent
     say: Don't drive if you feel pain, dizziness or sleepiness. | No conduzca si nota dolor, mareo o sueño.
-  - match: <mayI> ... travel/fly/flight/trip | <mayI> ... viajar/volar/avión/viaje
+  - match: (<mayI>/safe/dangerous/okay) ... travel/fly/flight/trip | (<mayI>/peligroso/seguro/malo) ... viajar/volar/avión/viaje/vuelo
     if: no urgent
     say: Let me see you again before you travel. | Venga a verme otra vez antes de viajar.
   - match: shower, bath, wet, beach, pool, <mayI> [go] swim/swimming $ | <mayI> nadar $, ducharme, duchar, bañarme, mojar, playa, piscina

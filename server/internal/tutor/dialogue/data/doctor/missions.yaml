@@ -28,6 +28,8 @@ missions:
           - if: step=symptoms, turn=statement
             match: <otherComplaint> | <otherComplaint>
             unless: <notComplaint> | <notComplaint>
+          - { if: "step=symptoms, turn=statement, wordCount>4, no answer=unsure", match: <longPhrase> | <longPhrase>, unless: "<nonAnswer>, <notComplaint>, <unwell>, checkup, prescription | <nonAnswer>, <notComplaint>, <unwell>, revisión, receta" }
+          - { if: "step=symptoms, wordCount>5", match: <statementOpening> | <statementOpening>, unless: "<nonAnswer>, problem | <nonAnswer>, problema" }
         set: mainSymptom={symptom}
       - id: since
         title: Say when it started | Di cuándo empezó
@@ -44,6 +46,9 @@ missions:
         slot: onset
         when:
           - if: new=onset
+          - { if: "step=since, turn=statement", match: &eventOnset "since/after <word>, started/began when/on/at/in/during, ago, recently, the other day | desde/después <word>, empezó cuando/en/el/durante, hace poco, el otro día" }
+        replies:
+          - { if: no new=onset, match: *eventOnset, say: It helps to know when it began. | Me ayuda saber cuándo empezó. }
       - id: advice
         title: Ask what you should do | Pregunta qué debes hacer
         if: goal=symptoms
@@ -70,6 +75,7 @@ missions:
           simple: Can you stay at home for a week? | ¿Puede quedarse en casa una semana?
           hint: A week is too long. Could I work from home instead? | Una semana es demasiado. ¿Y si trabajo desde casa?
           replies:
+            - { match: "<number:2-6> days | <number:2-6> días", unless: "in <duration> | (en/dentro de) <duration>", if: turn=statement/question/request, say: "All right, rest for {number} days, and come straight back if it gets worse. | De acuerdo, descanse {number} días y vuelva enseguida si empeora." }
             - { if: answer=yes, unless: but | pero, say: "Good. I'll write you a note and a prescription. | Bien. Le hago un justificante y una receta." }
           otherwise: Let's meet halfway, then. Rest for three days, and come straight back if it gets worse. | Busquemos un término medio. Descanse tres días y vuelva enseguida si empeora.
 
@@ -101,6 +107,8 @@ missions:
           - match: <injury>, <fall>, accident, crash+, lifting, lifted | <injury>, <fall>, accidente, choqué, atropelló, levantando
           - { match: <sport> | <sport>, if: turn=statement }
           - { if: "step=accident, turn=statement", match: "cook+, kitchen, door, glass, stairs, ladder, bike, scooter, hammer, jump+, landed | cocinando, cocina, cocino, puerta, cristal, escalera, bici, moto, patinete, martillo, salté, saltando" }
+          - { if: "step=accident, turn=statement, wordCount>4, no answer=unsure", match: <longPhrase> | <longPhrase>, unless: "<nonAnswer>, <notComplaint>, <hurts>, <unwell> | <nonAnswer>, <notComplaint>, <hurts>, <unwell>" }
+          - { if: "step=accident, turn=statement", match: "i was <gerund>, when/while i <pastVerb> | estaba/iba <gerund>, mientras" }
       - id: pain
         title: Describe the pain | Describe el dolor
         ask:
@@ -115,6 +123,7 @@ missions:
         when:
           - match: <strongPain>, out of ten, <hurts> ... (when/a little/a bit) | <strongPain>, de/sobre diez, <hurts> ... (cuando/poco), duele al <infinitive>
           - { if: step=pain, match: "<number:2-10>, <mildPain>, <strongWord> | <number:2-10>, <mildPain>, <strongWord>", unless: <duration> | <duration> }
+          - { if: "step=pain, turn=statement", match: "burning, constant, comes and goes, feels/is like, shooting, aching | quema, arde, constante, va y viene, es/siento como, pinchazo, sordo" }
       - id: recovery
         title: Ask when you can play again | Pregunta cuándo puedes volver a jugar
         ask:
@@ -167,11 +176,11 @@ missions:
           C: I've run out of my medication, and I was hoping you could prescribe some more. | Me he quedado sin medicación y venía a ver si me la podía recetar.
         when:
           - match: >-
-              prescription, prescribe, refill, replacement, run+ out of ... <remedy>, recipe, ^ more <remedy>, (<want>/<canI> have/<canI> get) [some] (another/more/new ones/a new one), (<want>/<canI>/<canYou>) ... <remedy>,
+              prescription, prescribe, refill, replacement, run+ out of ... <remedy>, left/forgot/forget/forgotten/lost ... <remedy>, recipe, ^ more <remedy>, (<want>/<canI> have/<canI> get) [some] (another/more/new ones/a new one), (<want>/<canI>/<canYou>) ... <remedy>,
               something/anything for ... <condition>/<symptom>/pain, ^ [<a>] <remedy> $
-              | receta, recetar+, recetarme, prescripción, quedé/quedado sin ... <remedy>, (<want>/dar/darme/da) otro/otra/más, (<want>/<canI>/<canYou>/da/dar) ... <remedy>,
+              | receta, recetar+, recetarme, prescripción, quedé/quedado sin ... <remedy>, dejé/dejado/olvidé/olvidado/olvidó/olvidaron/perdí/perdido ... <remedy>, (<want>/dar/darme/da) otro/otra/más, (<want>/<canI>/<canYou>/da/dar) ... <remedy>,
               algo para ... <condition>/<symptom>/dolor, ^ [<a>] <remedy> $
-        say: Of course, I can write you a prescription. | Claro, puedo hacerle una receta.
+        say: Don't worry, I can write you a prescription. | No se preocupe, puedo hacerle una receta.
         pushback:
           ask: I'm reluctant to prescribe without seeing your records. Do you have any proof that you take it? | No me gusta recetar sin ver el historial. ¿Tiene algo que demuestre que lo toma?
           simple: Do you have the old prescription? | ¿Tiene la receta anterior?
@@ -195,16 +204,19 @@ missions:
         when:
           - if: new=condition
           - match: <condition>, <symptom>, <bodyPain>, for [the/my] pain/<bodyPart> | <condition>, <symptom>, <bodyPain>, para [el/la/mi] dolor/<bodyPart>
+            unless: <notSymptom> | <notSymptom>
           - { if: step=purpose, match: "allergy, pain, sleep+, for my <noun> | alergia, dolor, dormir, para el/la/mi <noun>" }
+          - { if: "step=purpose, turn=statement, wordCount>4, no answer=unsure", match: <longPhrase> | <longPhrase>, unless: "<nonAnswer>, left, forgot, lost | <nonAnswer>, dejé, dejado, olvidé, perdí" }
+          - { if: "step=purpose, wordCount>5", match: <statementOpening> | <statementOpening>, unless: "<nonAnswer>, problem | <nonAnswer>, problema" }
         replies:
-          - { if: new=condition, say: "For {condition}. Then you shouldn't miss a dose. | Para {condition}. Entonces no debe saltarse ninguna dosis." }
+          - { if: new=condition, say: "For {condition}. I understand why you need it. | Para {condition}. Entiendo que la necesite." }
           - { match: "allergy, pain, sleep+ | alergia, dolor, dormir", say: "I understand why you need it, then. | Entonces entiendo que la necesite." }
       - id: dose
         title: Ask how to take it | Pregunta cómo tomarla
         if: goal=request
         ask:
           A: The right dose is important. Do you have a question? | La dosis correcta es importante. ¿Tiene alguna pregunta?
-          BC: The brand we use here has a different dose. Is there anything you'd like to ask? | La marca que usamos aquí tiene otra dosis. ¿Quiere preguntarme algo?
+          BC: It's important to take it correctly. Is there anything you'd like to ask? | Es importante tomarla bien. ¿Quiere preguntarme algo?
         again: Any questions about the dose? | ¿Alguna pregunta sobre la dosis?
         simple: Do you want to know how to take it? | ¿Quiere saber cómo tomarla?
         hint:

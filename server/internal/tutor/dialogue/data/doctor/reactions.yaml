@@ -7,10 +7,13 @@ classes:
 
 reactions:
   - match: <symptom>, <bodyPain> | <symptom>, <bodyPain>
+    unless: &notSymptom <notSymptom> | <notSymptom>
     if: urgent
     say: &tellHospital
       - That matters too. Tell them at the hospital as soon as you arrive. | Eso también es importante. Dígalo en el hospital en cuanto llegue.
       - I'm adding that to the report for the hospital. | Lo añado al informe para el hospital.
+  - match: <pastSymptom> | <pastSymptom>
+    say: It helps to know how it has changed. | Me ayuda saber cómo ha ido cambiando.
   - match: <injury>/surgery/operation/injury & (years ago/last year/as a child/same <bodyPart>/second time) | <injury>/operaron/lesión/lesioné & (hace <number> años/año pasado/de niño/de niña/mismo <bodyPart>/misma <bodyPart>/segunda vez)
     say: An earlier problem like that matters. I'll add it to your file. | Ese antecedente es importante. Lo añado a su historial.
   - match: <injury> & <bodyPart> | <injury> & <bodyPart>
@@ -24,6 +27,7 @@ reactions:
   - match: <fall> & <bodyPart> | <fall> & <bodyPart>
     say: What a nasty fall. Let me see your {bodyPart.noun}. | Qué mala caída. Déjeme ver {bodyPart}.
   - match: <symptom> [<word>] [<word>] and ... <symptom> | <symptom> [<word>] [<word>] y ... <symptom>
+    unless: *notSymptom
     if: no symptom={symptom2}
     say: So you have {symptom} and {symptom2}. I'm sorry, that's unpleasant. | Así que tiene {symptom} y {symptom2}. Lo siento, es muy molesto.
     set: severalSymptoms
@@ -37,9 +41,11 @@ reactions:
     if: goal=symptoms/accident
     say: Losing sleep makes everything harder. We need to ease that. | Sin dormir, todo cuesta más. Hay que aliviar eso.
   - match: <symptom> & <onset> | <symptom> & <onset>
+    unless: *notSymptom
     if: mission=feeling_sick, no goal=since
     say: So you have {symptom}, and it started {onset}. | Así que tiene {symptom} y todo empezó {onset}.
   - match: <symptom> | <symptom>
+    unless: *notSymptom
     say:
       - So you have {symptom}. I'm sorry to hear that. | Así que tiene {symptom}. Lo siento.
       - I'll note that you have {symptom}. | Anoto que tiene {symptom}.
@@ -86,9 +92,7 @@ reactions:
     say:
       - So it began {onset}. You were right to come. | Así que empezó {onset}. Ha hecho bien en venir.
       - I'll write down that it began {onset}. | Anoto que empezó {onset}.
-  - match: >-
-      <iAm> [<very>] sick/ill/unwell/bad/terrible/awful/horrible, not [been] feel+ [<very>] well/good, i am not [<very>] well/good/okay/fine, ^ not [<very>] well/good
-      | <iAm> [<very>] enfermo/enferma/mal/malo/mala/fatal, no [me] siento/encuentro/estoy [muy] bien, malestar, ^ [muy] mal/fatal $
+  - match: <unwell> | <unwell>
     if: no smallTalk, no new=symptom
     say: I'm sorry you feel unwell. Let's find out why. | Siento que se encuentre mal. Vamos a ver por qué.
     stay: true
@@ -157,7 +161,7 @@ reactions:
     stay: true
   - match: not taken/took/take ... (for/since/today/yesterday), [does it matter that] i [have] missed ... dose/pill/day, <duration> without | <duration> sin, no [la/las/lo] [he] tomo/tomado/tomé ... desde/hoy/ayer
     if: mission=prescription, turn=statement/question
-    say: Then you need it today, but never take a double dose. | Entonces la necesita hoy, pero nunca tome una dosis doble.
+    say: Then let's sort it out today. Ask the pharmacist how to start again. | Entonces lo solucionamos hoy. Pregunte en la farmacia cómo volver a empezar.
   - match: here is/are my/the, i have a photo/picture, this is the box | aquí tiene/está, tengo una foto, esta es la caja
     if: no smallTalk
     say: Thank you, let me have a look. | Gracias, déjeme ver.
@@ -192,8 +196,8 @@ reactions:
   - match: it is called, the name is, <number> mg/milligram, i [usually/normally] take one/two/it/them | se llama, <number> mg/miligramos, tomo una/dos, la/las tomo cada/todos/por
     if: mission=prescription, turn=statement
     say: Thank you. That helps me find the equivalent here. | Gracias. Así puedo buscar el equivalente de aquí.
-  - match: i (go/fly/return/am going) (back/home), i am here/staying for/until | vuelvo/regreso a mi país, (me quedo/estoy aquí) hasta, estoy aquí <duration>
-    if: mission=prescription
+  - match: i (go/fly/return/am going) (back/home), i am here/staying (until/for <duration>) | vuelvo/regreso a mi país, (me quedo/estoy aquí) hasta, estoy aquí <duration>
+    if: goal=request
     say: I'll make sure that you have enough until you get home. | Me aseguraré de que tenga suficiente hasta que vuelva a casa.
   - match: no elevator/lift, without [an] elevator/lift, many stairs | sin ascensor, no hay/tengo/tiene ascensor, muchas escaleras
     say: Take the stairs as little as you can, and ask for help. | Use las escaleras lo menos posible y pida ayuda.
@@ -262,3 +266,6 @@ fallbackReactions:
     say:
       - Thank you for telling me. I'll add that to my notes. | Gracias por decírmelo. Lo añado a mis notas.
       - I'll keep that in mind. | Lo tendré en cuenta.
+  - if: step=symptoms/accident/pain/purpose, turn=statement, wordCount>4, no answer=unsure
+    unless: <nonAnswer> | <nonAnswer>
+    say: Thank you for explaining. I'll write that down. | Gracias por explicármelo. Lo anoto.

@@ -12,7 +12,7 @@ farewell:
   - Look after yourself, and call if you need anything. | Cuídese, y llame si necesita algo.
 
 slots:
-  - { name: symptom, cue: <symptom> | <symptom>, except: "hay fever, it <disagrees>, <drugReaction>, because of my stomach | <drugReaction>, me salieron <symptom> con" }
+  - { name: symptom, cue: <symptom> | <symptom>, except: "hay fever, it <disagrees>, <drugReaction>, because of my stomach, <notSymptom> | <notSymptom>, <drugReaction>, me salieron <symptom> con" }
   - { name: injury, cue: <injury> | <injury>, except: "cut down/back, i am broke | -" }
   - { name: bodyPart, cue: <bodyPart> | <bodyPart>, except: "on foot, other hand, left/right handed, <bodyPart> height, wash+ my hands | a/de pie, es/muy cara, altura de el <bodyPart>" }
   - { name: condition, cue: <condition> | <condition>, except: "(under/a lot of/much/work) pressure, pressure at/in/on/from | mucha/bajo presión, presión en" }
@@ -22,7 +22,7 @@ slots:
     except: (<want>/<canYou>/<canI>) ... <medicine> | (<want>/<canYou>/<canI>) ... <medicine>
   - name: allergen
     cue: allergic/allergy/intolerant ... <allergen>, <allergen> allergy, <allergen> ... <disagrees> | alérgico/alérgica/alergia/intolerante ... <allergen>, <allergen> ... <disagrees>
-    except: (<canI>/<mustI>/i can) take [<a>] <allergen> | (^ puedo/pero puedo/sí puedo/<noun> puedo/podría/debo) tomar [<a>] <allergen>
+    except: (<canI>/<mustI>/i can) take [<a>] <allergen>, (<want>/<mustI>/prescribe/prescribe me) [<a>] <allergen>, i have a cat/dog $ | (<want>/<mustI>/receta/recetar/recetarme/dar/darme/da) [<a>] <allergen>, tengo un gato/perro, (^ puedo/pero puedo/sí puedo/<noun> puedo/podría/debo) tomar [<a>] <allergen>
 
 news:
   - match: >-
@@ -34,6 +34,11 @@ news:
     set: urgent
     alone: true
     wait: true
+  - match: <breathless> & (stairs/uphill/exercise/when i run/when i climb/running) | <breathless> & (escalera/cuestas/ejercicio/correr/corro/subir/subo)
+    unless: <emergencySign>, rest, resting, sitting, lying, sudden, suddenly | <emergencySign>, reposo, sentado, sentada, tumbado, tumbada, de repente
+    if: no urgent
+    say: Being short of breath has to be checked today. If it gets worse or comes at rest, call the emergency services. | La falta de aire hay que mirarla hoy. Si empeora o aparece en reposo, llame a emergencias.
+    alone: true
   - match: <alarming> | <alarming>
     if: no urgent, turn=statement/question/request
     say: That can be serious, and it needs a hospital right now. Call the emergency services if it's real. | Eso puede ser grave y hay que ir al hospital ahora mismo. Si es de verdad, llame a emergencias.
@@ -54,6 +59,10 @@ steps:
     again: Please tell me first. Is this really happening to you? | Dígame primero. ¿Le está pasando de verdad?
     hint: No, we're only practicing. | No, solo estamos practicando.
     replies:
+      - match: mild, slight, only/just a little/bit, not [so/that/very] bad/serious/strong | leve, solo un poco, no es [tan/muy] grave/fuerte, no es para tanto
+        if: answer=no
+        say: That's a relief. Even when it's mild, a hospital should check it, so our story will end there. | Qué alivio. Aunque sea leve, hay que verlo en el hospital, así que nuestra historia acabará allí.
+        alone: true
       - match: practice+, practise+, pretend+, role play, game, joke, joking, not real | practicar+, práctica, juego, broma, no es real
         say: &onlyPractice That's a relief. In our story, I'm calling an ambulance, and I have some questions while we wait. | Qué alivio. En nuestra historia llamo a una ambulancia, y le hago unas preguntas mientras llega.
       - { match: "real | real, de verdad", say: *notADoctor, wait: true }
@@ -96,7 +105,8 @@ steps:
     answeredBy: fever, feverish, temperature, degrees | fiebre, temperatura, calentura, grados
     replies:
       - { match: "<number:37-39>, <number:99-103> | <number:37-39>", say: "{number} degrees. We need to watch that. | {number} grados. Hay que vigilarlo." }
-      - { if: answer=unsure, say: Then I'll take your temperature in a moment. | Entonces ahora le tomo la temperatura. }
+      - { match: "no thermometer, not have a thermometer, not measure+/check+ | no tengo termómetro, no [me] [la] [he] medido/medí/mirado", say: &takeTemperature Then I'll take your temperature in a moment. | Entonces ahora le tomo la temperatura. }
+      - { if: answer=unsure, say: *takeTemperature }
     ifYes: Then we need to watch that fever. | Entonces hay que vigilar esa fiebre.
     ifNo: No fever. That's useful to know. | Sin fiebre. Es útil saberlo.
   lastMeal:
@@ -220,6 +230,7 @@ steps:
     ifYes: { say: "Of course, tell me. | Claro, dígame.", wait: true, stay: true }
     ifNo: Then we're nearly done. | Entonces ya casi hemos terminado.
     replies:
+      - { match: "i do not have [<a>] <symptom>, i did not say | no tengo <symptom>, no [le] (he dicho/dije)", say: "Thank you, I'll correct my notes. | Gracias, lo corrijo en mis notas.", stay: true }
       - { match: "all/very/is clear, that covers, you ... answered | todo/muy/está/queda/quedado claro", unless: but | pero, say: I'm glad it's clear. | Me alegro de que quede claro. }
       - { match: "^ okay/alright/perfect/understood $, thanks, thank you, i understand | ^ vale/perfecto/entendido $, gracias, de acuerdo, entiendo", if: wordCount<6, say: I'm glad to help. | Me alegra poder ayudar. }
   followUp:
@@ -230,9 +241,11 @@ steps:
     again: And which day can you come back? | ¿Y qué día puede volver?
     hint: Monday is good for me. | El lunes me va bien.
     replies:
+      - { match: "i (leave/am leaving/go home/go back/fly home/fly back), not be here | me voy el/mañana/hoy, vuelvo a mi país, no estaré aquí", say: Then see your own doctor as soon as you get home. | Entonces vaya a su médico en cuanto llegue a casa. }
+      - { match: "check/see/look ... calendar/schedule/diary/agenda, i [will] call [you] | mirar/ver/consultar ... agenda/horario/calendario, le/les llamo/llamaré", unless: <date> | <date>, say: &callLater Then call us when you know which day is good. | Entonces llámenos cuando sepa qué día le va bien. }
       - { match: <date> & <time> | <date> & <time>, set: booked, if: turn=statement/question/request, say: "Then I'll see you {date} {time}. | Entonces nos vemos {date} {time}." }
       - { match: <dateChange> | <dateChange>, set: booked, if: turn=statement/question/request, say: &seeYou "Then I'll see you {date}. | Entonces nos vemos {date}." }
       - { match: <date> | <date>, unless: "i work, to work/school, play, travel, fly, game, match | trabajar, <date> trabajo, tengo clase, jugar, viajar, partido", set: booked, say: *seeYou }
       - { match: <time> | <time>, set: booked, say: "Then let's say Monday {time}. | Entonces el lunes {time}." }
       - { match: "any day/time, whenever, anytime | cualquier día, cualquiera, cuando quiera, da igual", set: booked, say: Then let's say Monday at ten. | Entonces el lunes a las diez. }
-    ifNo: Then call us when you know which day is good. | Entonces llámenos cuando sepa qué día le va bien.
+    ifNo: *callLater

@@ -10,19 +10,29 @@ classes:
   notComplaint: >-
     appointment, question, a problem $, insurance, my name/english/<relative>, have [<a>/<number>] <relative>/<pet>/job/car/time/money, not speak/understand/pay/explain
     | cita, pregunta, un problema $, seguro, prisa, miedo, tengo [<a>/<number>] <relative>/<pet>/trabajo/coche/tiempo/dinero, no puedo hablar/entender/pagar/explicar
+  unwell: >-
+    <iAm> [<very>] sick/ill/unwell/bad/terrible/awful/horrible, not [been] feel+ [<very>] well/good, i am not [<very>] well/good/okay/fine, ^ not [<very>] well/good
+    | <iAm> [<very>] enfermo/enferma/mal/malo/mala/fatal, no [me] siento/encuentro/estoy [muy] bien, malestar, ^ [muy] mal/fatal $
+  pastSymptom: >-
+    started/began [out/off] as/like [<a>] <symptom>, <symptom> [is/has/are/have] [now/already] (gone/went away/cleared/disappeared/stopped $), <symptom> anymore
+    | empezó como/siendo [<a>] <symptom>, se [me] [ha] quitó/quitado/pasó/pasado/fue/ido [<a>] <symptom>, <symptom> [ya] se [me] [ha] quitó/quitado/pasó/pasado/fue/ido, ya no tengo <symptom>
+  # A word of the list symptom that reports no current symptom.
+  notSymptom: <pastSymptom>, empty/full stomach, cough syrup/drop/medicine | <pastSymptom>, estómago vacío/lleno, jarabe para/de la tos
   fall: fell, fall, fallen, falled, slip+, trip+ over/on, tripped, felt down | caí, caído, caída, cayó, caigo, caer, resbalar+, resbalé, tropezar+, tropecé
   sport: >-
     football, soccer, basketball, tennis, volleyball, rugby, padel, running, jogging, ski+, skating, swimming, hiking, climbing, dancing, gym, training, sport, yoga
     | fútbol, baloncesto, básquet, tenis, voleibol, rugby, pádel, correr, corriendo, esquiar, esquiando, patinando, nadar, nadando, bailar, bailando, gimnasio, entrenar, entrenando, deporte, yoga
   # A symptom that can be an emergency. No line of this scene calls any symptom harmless, since this class cannot be complete.
-  alarming: >-
+  alarming: <breathless>, <emergencySign> | <breathless>, <emergencySign>
+  breathless: short/shortness/out of breath, breathless | falta [el/de] aire, me ahogo, me quedo sin aire/aliento
+  emergencySign: >-
     chest ... <hurts>/tight/pressure, <hurts>/pressure/tightness ... chest/heart, heart ... <hurts>, tight chest, (having/had/have) a (heart attack/stroke/seizure), seizure, convulsion,
-    not [can] breathe/breath/breathing, (hard/difficult/trouble/difficulty/problem/struggling) [to/for/with] breathe/breath/breathing, short/shortness of breath, choking,
+    not [can] breathe/breath/breathing, (hard/difficult/trouble/difficulty/problem/struggling) [to/for/with] breathe/breath/breathing, choking,
     vomit+/cough+/spit+/threw/throwing/pee/peeing/urine/stool/poop ... blood, blood ... vomit+/cough+/urine/pee/stool/poop/toilet, there is/was blood, (lot of/much) blood, bleeding (a lot/heavily/badly), not stop bleeding, bleeding ... not stop,
     faint+, passed/blacked out, lost consciousness, unconscious, hit/banged/bumped/knocked my/the head, can not (see $/see anything/see well/swallow/feel my/speak properly), face/arm/side ... numb, paralyzed, slurred,
     stiff neck & fever, stool/poop ... black, black stool/poop, face ... drooping, lip ... blue, lost my vision/sight, bone ... (sticking out), snake, electric shock, worst headache, overdose, too many pills, took/taken/swallowed <number:6-99> <medicine>/pill/tablet, swallowed/drank ... bleach/poison/battery, throat/tongue/lip ... (closing/swelling up), tongue/lip/face ... swollen/swelling, swollen tongue/lip, anaphylaxis, pregnant & bleed+, fever/temperature ... <number:40-43>/<number:104-108>
     | <hurts>/presión/opresión ... pecho/corazón, pecho/corazón ... <hurts>, infarto, ataque al/de corazón, ictus, convulsión, convulsiones,
-    no puedo/puede respirar/tragar, no respiro, cuesta/dificultad/difícil/problema [para/al] respirar, falta [el/de] aire, me ahogo,
+    no puedo/puede respirar/tragar, no respiro, cuesta/dificultad/difícil/problema [para/al] respirar,
     vomitar+/toser+/tos/escupir+/orina/orinar+/heces/caca ... sangre, sangre ... vomitar+/vómito/toser+/orina/heces/caca, había/hay/mucha sangre, sangra/sangrando mucho, no para/deja de sangrar,
     desmayar+, desmayé, desmayo, perdí/perdido el conocimiento, inconsciente, golpeé/golpeado/golpe/pegué [en] la/mi cabeza, no veo nada, no puedo ver $, no siento el/la/las/los, cara/brazo ... dormido/dormida, paralizado,
     cuello rígido & fiebre, heces/caca ... negra, cuesta hablar $, cara ... torcida/paralizada, labios ... azules/morados, perdí/perdido la vista, serpiente, descarga eléctrica, peor dolor de, sobredosis, demasiadas pastillas, tomé/tomado <number:6-99> <medicine>/pastilla, tragué/bebí ... lejía/veneno/cloro, cierra la garganta, lengua/labio ... hinchado/hinchada, embarazada & sangrar+, fiebre/temperatura ... <number:40-43>, <number:40-43> [grados] de fiebre
@@ -95,11 +105,11 @@ lists:
     - the jaw | la mandíbula
   # Each value follows "for".
   condition:
-    - { say: blood pressure | la tensión, also: "hypertension, pressure | presión, hipertensión" }
+    - { say: blood pressure | la tensión, also: "hypertension, pressure, enalapril, lisinopril, ramipril, losartan, amlodipine | presión, hipertensión, enalapril, ramipril, losartán, amlodipino" }
     - { say: diabetes | la diabetes, also: "diabetic, insulin, blood sugar, metformin | diabético, diabética, insulina, metformina, para el azúcar" }
-    - { say: asthma | el asma, also: "asthmatic, inhaler | asmático, asmática, inhalador" }
+    - { say: asthma | el asma, also: "asthmatic, inhaler, ventolin, salbutamol | asmático, asmática, inhalador, ventolín, salbutamol" }
     - { say: cholesterol | el colesterol, also: statin | estatina }
-    - { say: the thyroid | la tiroides }
+    - { say: the thyroid | la tiroides, also: "hypothyroidism, levothyroxine, thyroxine | hipotiroidismo, levotiroxina, eutirox" }
     - { say: the heart | el corazón, match: "for my/the heart, heart problem/condition/disease/<remedy> | para el/mi corazón, problema/enfermedad de [el] corazón", short: heart | corazón }
     - { say: arthritis | la artritis, also: "- | artrosis, reuma" }
     - epilepsy | la epilepsia

@@ -100,7 +100,7 @@ answers:
     say: We pay half of your gym membership. | Pagamos la mitad del gimnasio.
   - match: visa, work permit, sponsor, relocation | visado, visa, permiso de trabajo, traslado
     say: We help with work permits and with the move. | Ayudamos con el permiso de trabajo y con la mudanza.
-  - match: uniform, dress code, wear, clothes | uniforme, vestimenta, ropa, vestir, vestirme
+  - match: uniform, dress code, wear, clothes, a suit, a tie, jeans | llevar/de/con traje, corbata, vaqueros, uniforme, vestimenta, ropa, vestir, vestirme
     say: Everyday clothes are fine. If you need a uniform, we provide it. | Vale la ropa de diario. Si hace falta uniforme, lo ponemos nosotros.
   - match: bring my dog/pet/cat | traer [a] mi perro/mascota/gato
     say: Pets are welcome on Fridays. | Las mascotas pueden venir los viernes.
@@ -110,7 +110,7 @@ answers:
     say: The day starts with a short team meeting. Then you work on your own tasks, with a colleague to guide you. | El día empieza con una reunión corta. Luego se ocupa de sus tareas, con un compañero que le guía.
   - match: team, colleague, coworker, who ... work with, (how many people/how big/how large) ... team | equipo, compañero, colega, con quién, cuántas personas ... equipo
     say: It's a friendly team of eight people, from five countries. | Es un equipo muy agradable de ocho personas, de cinco países.
-  - match: boss, manager, supervisor, report to | jefe, jefa, supervisor, responsable
+  - match: boss, manager, supervisor, report+ to | jefe, jefa, supervisor, responsable, de quién dependería/dependo
     say: Your manager would be Marta. She's demanding, but very fair. | Su jefa sería Marta. Es exigente, pero muy justa.
   - match: how many people/employee/worker, how big | cuántos empleados/trabajadores, cuántas personas, cuánta gente, tamaño
     say: About two hundred people work here. | Aquí trabajan unas doscientas personas.
@@ -132,7 +132,7 @@ answers:
     say: We work in English and Spanish, and nobody expects perfection. | Trabajamos en inglés y en español, y nadie espera perfección.
   - match: success, performance, evaluate+ | éxito, rendimiento, desempeño, evalúan, evaluación
     say: You set goals with your manager, and review them every three months. | Fija los objetivos con su jefa, y los revisan cada tres meses.
-  - match: why ... open/available/vacant/hiring, new position, last/previous person | por qué ... vacante/libre/contratan, puesto nuevo, persona anterior
+  - match: why ... open/available/vacant/hiring, why ... position/role/job ... open/available/vacant, new position, last/previous person | por qué ... vacante/libre/contratan, puesto nuevo, persona anterior
     say: The last person was promoted, so the position is free. | La persona anterior ascendió, y el puesto quedó libre.
   - match: company ... plans/future, your/future plans, future of, what/which [kind of] project | planes, futuro, qué [tipo de] proyecto
     say: We're opening a second site next year. | El año que viene abrimos una segunda sede.

@@ -68,7 +68,7 @@ lists:
       also: recruiter, hr | reclutador, reclutadora
       texts: { need: Then you would work with me | Entonces trabajaría conmigo, question: "Have you interviewed people yourself? | ¿Ha entrevistado usted a otras personas?" }
     - say: communications | comunicación
-      match: journalist, journalism, writer, editor, translator, interpreter | periodista, periodismo, escritor, escritora, editor, editora, traductor, traductora, intérprete
+      match: journalist, journalism, writer, editor, translator, interpreter, communications manager/officer/director, in/of communications, press officer | de/en comunicación, prensa, redactor, redactora, periodista, periodismo, escritor, escritora, editor, editora, traductor, traductora, intérprete
       texts: { need: We publish in three languages | Publicamos en tres idiomas, question: "Are you used to tight deadlines? | ¿Tiene costumbre de trabajar con plazos cortos?" }
     - say: transport | transporte
       also: driver, pilot, delivery, courier | conductor, conductora, chófer, taxista, camionero, piloto, repartidor, repartidora

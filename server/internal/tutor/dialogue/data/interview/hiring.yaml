@@ -30,7 +30,13 @@ news:
     unless: <vacation>, <remoteWork>, free, answer, sign | <vacation>, <remoteWork>, libre, respuesta, firmar
     if: goal=start, turn=statement/question/request
     say: No problem. We'll expect you {date}, then. | Sin problema. Entonces le esperamos {date}.
-    set: startDate={date}
+    set: startDate={date}, no startMonth
+    alone: true
+  - match: not [in] <calendarWord> [but] [in] <month>, <month> not [in] <calendarWord>, <changeCue> [in] <month> | no [en] <calendarWord> [sino] [en] <month>, <changeCue> [en] <month>
+    unless: <vacation> | <vacation>
+    if: goal=start, turn=statement/question/request
+    say: No problem. We'll expect you in {month}, then. | Sin problema. Entonces le esperamos en {month}.
+    set: startMonth={month}, no startDate
     alone: true
 
 steps:
@@ -53,6 +59,15 @@ steps:
     ifYes: { set: offerAnswered }
 
 answers:
+  - match: &confirmStart when ... i start/begin, start/starting date, confirm ... date | cuándo empiezo/empezaría/comienzo, fecha de inicio/incorporación, confirmar/confirmarme/confirma ... fecha
+    if: goal=start
+    say: You start in {startMonth}. It will be in the contract. | Empieza en {startMonth}. Irá en el contrato.
+  - match: *confirmStart
+    if: goal=start
+    say: You start {startDate}. It will be in the contract. | Empieza {startDate}. Irá en el contrato.
+  - match: *confirmStart
+    if: goal=start
+    say: I'll confirm the exact date by email today. | Hoy le confirmo la fecha exacta por correo.
   - match: <askNextSteps> | <askNextSteps>
     if: mission=offer
     say: I'll send you the contract today, and you can answer by Friday. | Hoy le envío el contrato, y puede contestar hasta el viernes.
@@ -78,7 +93,7 @@ answers:
     say: I have your application. Just email me two references. | Ya tengo su solicitud. Envíeme solo dos referencias por correo.
   - match: contact/call/email you, your email/number | contactar, llamarla, escribirle, su correo/número
     say: Here is my card. Write to me any time. | Aquí tiene mi tarjeta. Escríbame cuando quiera.
-  - match: concern/doubt/reservation/hesitation/missing/worry & my/me, what ... i ... improve, feedback, any advice/tip | duda/preocupa/falta & mi perfil/candidatura/currículum/experiencia, qué ... mejorar, algún consejo
+  - match: concern/doubt/reservation/hesitation/hesitate/missing/worry/pause & my/me, anything about/in my profile/application/background/cv/resume, think of/about my profile/application/cv/resume, what ... i ... improve, feedback, any advice/tip | duda/dudar/preocupa/falta/parece/opina/convence/convenza & mi perfil/candidatura/currículum/experiencia, qué ... mejorar, algún consejo
     say: Nothing worries me so far. I'd only like a few more examples. | De momento no me preocupa nada. Solo me gustaría oír algún ejemplo más.
   - match: by email/phone/message, email/text me, send/write [me] an/a email/message, email or, phone or, let me know | por correo/email/teléfono/mensaje, escribirme, (escribir/mandar/mandarme/enviar/enviarme) un correo/email/mensaje, avisarme
     unless: contract | contrato

@@ -50,6 +50,7 @@ missions:
           - if: step=experience, turn=statement
             match: <role>, <workActivity>, internship, volunteer+ | <role>, <workActivity>, prácticas, voluntario, voluntaria
             unless: <want>, apply+ | <want>
+          - { if: "step=experience, turn=statement, wordCount>4, no answer=unsure", match: <longPhrase> | <longPhrase>, unless: "<nonAnswer>, <want>, apply+ | <nonAnswer>, <want>" }
         replies:
           - if: answer=no, wordCount<4
             unless: <noExperience> | <noExperience>
@@ -72,7 +73,11 @@ missions:
         when:
           - match: <strength>, i am [<very>] good at/with/in, my strength | <strength>, se me da/dan [muy] bien, soy [muy] bueno/buena en/con/para, mi punto fuerte, mi fortaleza
             unless: <notOwnQuality> | <notOwnQuality>
+            if: no step=position/namedRole/motivation, turn=statement
+          - match: <iAm> ... <strength> | soy ... <strength>
+            unless: <notOwnQuality> | <notOwnQuality>
           - { if: step=strengths, match: "<selfPraise>, <tool>, <role>, <spokenLanguage>, languages | <selfPraise>, <tool>, <role>, <spokenLanguage>, idiomas" }
+          - { if: "step=strengths, turn=statement, wordCount>4, no answer=unsure", match: <longPhrase> | <longPhrase>, unless: "<nonAnswer> | <nonAnswer>" }
         otherwise: *noted
         pushback:
           ask: With respect, every candidate tells me that. Can you back it up with an example? | Con todo respeto, eso me lo dicen todos los candidatos. ¿Puede demostrarlo con un ejemplo?
@@ -98,6 +103,7 @@ missions:
             if: turn=question/request
           - { match: "<jobDetail> | <jobDetail>", if: "step=question, wordCount<6" }
           - { match: "what/how/when/where/who/is/are/do/will/can ... job/position/role/company/work/i | qué/cuál/cómo/cuándo/dónde/quién/hay/tengo/puedo ... trabajo/puesto/empresa/trabajar/empiezo/empezar", if: "turn=question/request, step=question" }
+          - { if: "step=question, turn=question", match: <longPhrase> | <longPhrase>, unless: "<askPersonal>, <askAge>, <askFamily>, <askPartner>, <askOrigin>, how are you, mean, question, bathroom, toilet | <askPersonal>, <askAge>, <askFamily>, <askPartner>, <askOrigin>, cómo está, significa, pregunta, baño" }
         ifYes: &goAhead { say: "Of course, go ahead. | Claro, adelante.", wait: true }
         ifNo:
           say:
@@ -132,6 +138,8 @@ missions:
           - match: (<want>/because) ... <noGrowth>, <jobLoss>, i left/quit ... because | (<want>/porque) ... <noGrowth>, <jobLoss>, dejé ... porque
           - if: step=leaving, no turn=question
             match: <lowPay>, <badBoss>, <noGrowth>, <relocation>, <overwork>, <noExperience>, because, not like/happy, my [current/last/old] job/role/company/position | <lowPay>, <badBoss>, <noGrowth>, <relocation>, <overwork>, <noExperience>, porque, no me gusta/gustaba, mi [actual/último] trabajo/empresa/puesto
+          - { if: "step=leaving, turn=statement, wordCount>4, no answer=unsure", match: <longPhrase> | <longPhrase>, unless: "<nonAnswer> | <nonAnswer>" }
+          - { if: "step=leaving, wordCount>5", match: <statementOpening> | <statementOpening>, unless: "<nonAnswer>, problem | <nonAnswer>, problema" }
         replies:
           - { match: <jobLoss> | <jobLoss>, say: I'm sorry. Losing a job can happen to anyone. | Lo siento. Quedarse sin trabajo le puede pasar a cualquiera. }
           - { match: <noExperience> | <noExperience>, say: A first job is a big step. | El primer trabajo es un gran paso. }
@@ -160,6 +168,7 @@ missions:
           - if: step=weakness
             match: <spokenLanguage>, <tool>, difficult, hard, i am too/<very> <adjective>, sometimes i, i sometimes, i tend, i can be, too much, improve, problem with, not like, stress, early | <spokenLanguage>, <tool>, difícil, soy <very> <adjective>, a veces <word>, tiendo a, demasiado, mejorar, problema con, no me gusta, estrés, madrugar, temprano
             unless: nothing, question | nada, pregunta
+          - { if: "step=weakness, turn=statement, wordCount>4, no answer=unsure", match: <longPhrase> | <longPhrase>, unless: "<nonAnswer>, nothing, none, no weakness, not have, perfect | <nonAnswer>, nada, ninguno, ninguna, no tengo, perfecto, perfecta" }
         replies:
           - match: &noWeakness no weakness, not have [any] weakness, not have any $, i am perfect, ^ nothing, ^ none | no tengo [ningún/ninguna] defecto/debilidad/debilidades, soy perfecto/perfecta, ^ nada, ^ ninguno/ninguna
             say: Nobody is perfect! Tell me just one small thing. | ¡Nadie es perfecto! Dígame solo una cosa pequeña.
@@ -269,9 +278,11 @@ missions:
         slot: startDate
         when:
           - if: new=startDate
-          - { if: step=start, match: "<duration>, <anyTime>, <laterDate> | <duration>, <anyTime>, <laterDate>" }
+          - { if: step=start, match: "<duration>, <anyTime>, <laterDate>, <month> | <duration>, <anyTime>, <laterDate>, <month>" }
         replies:
+          - { match: "not [start] before/until <month> | no [puedo] [empezar] (antes de/hasta) <month>", say: &startsInMonth "Perfect, we'll expect you in {month}. | Perfecto, le esperamos en {month}.", set: &setMonth "startMonth={month}, no startDate" }
           - { if: new=startDate, say: "Perfect, we'll expect you {startDate}. | Perfecto, le esperamos {startDate}." }
+          - { match: "(^/from/of/early/mid/late) <month> | (^/desde/de/para) <month>", unless: after <month> | después de <month>, say: *startsInMonth, set: *setMonth }
           - { match: <duration> | <duration>, say: "We can wait {duration}. | Podemos esperar {duration}." }
           - { match: <anyTime> | <anyTime>, say: Then let's say next Monday. | Pues digamos el lunes que viene. }
           - { match: <laterDate> | <laterDate>, say: We can wait until then. | Podemos esperar hasta entonces. }

@@ -7,8 +7,8 @@ classes:
     | excel, ordenador, ordenadores, computadora, python, java, javascript, sql, photoshop, autocad, tecnología, números, matemáticas
   # With one of these, a word of the list strength describes something else than the learner.
   notOwnQuality: >-
-    responsible for/of, an/the/your organization, more responsibility, studied communication, boss/manager/company/team/people/office/place is/was/are/were/seems
-    | responsable de, más responsabilidad, estudié comunicación, jefe/jefa/empresa/ambiente/gente/oficina es/era/parece, es [usted] muy amable, ^ [gracias] muy amable
+    responsible for/of, an/the/your organization, more responsibility, studied communication, work+/degree/head in/of communication, communication manager/officer/director, boss/manager/company/team/people/office/place is/was/are/were/seems
+    | responsable de, más responsabilidad, estudié comunicación, puesto/departamento/director/directora/el/la de comunicación, prensa, jefe/jefa/empresa/ambiente/gente/oficina es/era/parece, es [usted] muy amable, ^ [gracias] muy amable
 
 reactions:
   # Background
@@ -55,8 +55,10 @@ reactions:
   - match: internship, intern, volunteer+ | prácticas, becario, becaria, pasantía, voluntario, voluntaria
     if: mission=first_interview, no smallTalk
     say: That counts as experience for us. | Para nosotros eso cuenta como experiencia.
-  - match: i led/managed/manage/lead/supervised, in charge of, responsible for | dirigí, dirigía, dirijo, lideré, coordiné, a cargo de, responsable de, me encargaba/encargo
-    say: So you're used to responsibility. | Así que ya sabe lo que es tener responsabilidad.
+  - match: i led/managed/manage/lead/supervised, in charge of, responsible for | dirigí, dirigía, dirijo, lideré, coordiné, a cargo de, soy/era/fui/sido [el/la] responsable de, me encargaba/encargo
+    say:
+      - So you're used to responsibility. | Así que ya sabe lo que es tener responsabilidad.
+      - That kind of experience counts for a lot here. | Ese tipo de experiencia cuenta mucho aquí.
   - match: i increased/won/launched/reduced, i improved/saved/built/created a/the/our | aumenté, gané un/el, lancé, reduje, creé un/una, logré, mejoré el/la/las/los
     say: That's a result to be proud of. | Es un resultado del que sentir orgullo.
   - match: <jobLoss> | <jobLoss>
@@ -164,7 +166,7 @@ reactions:
     unless: <vacation> & <want>/<canI> | <vacation> & <want>/<canI>
     say: Just tell us the dates, and we'll plan around them. | Díganos las fechas y nos organizamos.
     stay: true
-  - match: look+ forward to hearing, wait+ [for] your call/answer/email, hope to hear | espero su llamada/respuesta/correo, espero sus noticias, quedo a la espera
+  - match: look+ forward to (hearing/your call/your answer/your email/your decision), wait+ [for] your call/answer/email, hope to hear | espero su llamada/respuesta/correo, espero sus noticias, quedo a la espera
     say: You'll hear from me by Friday. | Tendrá noticias mías el viernes como muy tarde.
     wait: true
   - match: money/salary is not ... important/everything | dinero/sueldo no es ... importante/todo

@@ -24,6 +24,7 @@ slots:
   - name: startDate
     list: date
     cue: can/could ... start/begin/join ... <date>, available ... <date>, i [will] start [on/next] <date> | empiezo [el/la] <date>, puedo/podría empezar/comenzar/incorporarme ... <date>, disponible ... <date>
+    except: married/wedding/away/vacation/holiday/trip/exam/ends/finishes [is] [on] <date> | caso/boda/fuera/vacaciones/viaje/examen/termina/acaba [es] [el] <date>
 
 steps:
   # The first question when a custom scenario names the job.
@@ -49,7 +50,13 @@ steps:
     replies:
       - match: any job/position/work, anything, whatever | cualquier trabajo/puesto/cosa, cualquiera, lo que sea
         say: You're open to anything, then. Let's see where you fit. | Entonces no descarta nada. Veamos dónde encaja.
-    otherwise: All right. Let's see if this is the place for you. | De acuerdo. Veamos si este es su sitio.
+      # A job that the list lacks also answers the question.
+      - match: position, role, vacancy, opening, the one, apply+ for, work as, head of | puesto, vacante, plaza, el/la de, trabajar de/como, responsable de
+        if: no new=role
+        unless: <role>, <nonAnswer> | <role>, <nonAnswer>
+        say: &unknownRole All right. Let's see if this is the place for you. | De acuerdo. Veamos si este es su sitio.
+      - { if: "turn=statement, wordCount>4", unless: "<nonAnswer>, interview | <nonAnswer>, entrevista" }
+    otherwise: *unknownRole
   tenure:
     if: goal=experience, no isBeginner, hasWorked
     ask:
@@ -67,6 +74,7 @@ steps:
     ask: "{role.question} | {role.question}"
     again: "Back to the job. {role.question} | Volvamos al puesto. {role.question}"
     hint: Yes, of course. | Sí, por supuesto.
+    answeredBy: shift | turno
     replies:
       - match: a little, a bit, once, sometimes, not much/many, few, i helped, not on my own, not exactly | ayudé, no exactamente, un poco, una vez, a veces, no mucho, pocas
         say: That's a start. You'd get more practice here. | Es un comienzo. Aquí cogería más práctica.
@@ -117,7 +125,7 @@ steps:
     hint: I make a list and start with the most important task. | Hago una lista y empiezo por lo más importante.
     self: I make a list and turn off my phone. | Yo hago una lista y apago el móvil.
     replies:
-      - { match: "list, priority, prioritize+, prioritise, organize+, plan+, important, one by one, step by step, one thing | lista, prioridad, priorizar+, organizar+, organizo, planificar+, importante, paso a paso, una cosa", say: Setting priorities is exactly what I hoped to hear. | Marcar prioridades es justo lo que esperaba oír. }
+      - { match: "list, triage, urgent, priority, prioritize+, prioritise, organize+, plan+, important, one by one, step by step, one thing | lista, urgente, prioridad, priorizar+, organizar+, organizo, planificar+, importante, paso a paso, una cosa", say: Setting priorities is exactly what I hoped to hear. | Marcar prioridades es justo lo que esperaba oír. }
       - { match: "help, colleague, team, delegate, boss, manager | ayuda, compañero, equipo, delego, jefe", say: Knowing when to ask for help is a strength. | Saber pedir ayuda es una virtud. }
       - { match: "breathe+, breath, break, calm, relax, walk, music, coffee, exercise, sport, gym, yoga, meditate | respiro, respirar, descanso, pausa, calma, tranquilo, tranquila, música, café, deporte, yoga", say: A clear head saves time in the end. | Tener la cabeza despejada acaba ahorrando tiempo. }
       - { match: "stay late/longer, overtime, extra, work more/harder/faster, late | me quedo, horas extra, trabajo más", say: "I admire the effort, but we don't want anyone to burn out. | Admiro el esfuerzo, pero no queremos que nadie se queme." }

@@ -67,6 +67,8 @@ wordPrompts:
   interview.improve:
     ask: What would you like to improve this year? | ¿Qué le gustaría mejorar este año?
     hint: I want to improve my writing. | Quiero mejorar mi escritura.
+    replies:
+      - { match: "<spokenLanguage>, <tool> | <spokenLanguage>, <tool>", say: We have courses for that. | Tenemos cursos para eso. }
     otherwise: Our courses might help with that. | Nuestros cursos podrían ayudarle con eso.
   interview.challenge:
     ask: What has been your biggest challenge so far? | ¿Cuál ha sido su mayor reto hasta ahora?

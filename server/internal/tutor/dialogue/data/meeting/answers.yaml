@@ -106,7 +106,7 @@ answers:
   - match: (is that/is it/is this/does that/would that) [be] okay/good/fine/work/alright for/with you, what do you think $, do you agree, you like the idea, [and] for you $ | [y] para ti $, te parece/va/viene bien $, qué te parece $, te gusta la idea
     if: goal=suggest/invite
     say: That works for me. | Por mí, perfecto.
-  - match: you vegetarian/vegan/allergic, any allergy, you eat meat, you like to eat, your favorite food/dish, what [kind of/type of] food, anything/something you do/can not eat | eres vegetariana/vegana/alérgica, alguna alergia, comes carne, te gusta comer, tu comida/plato favorita/favorito, qué comida, algo que no comas/comes/puedas
+  - match: you vegetarian/vegan/allergic, any allergy, you eat meat, you like to eat, your favorite food/dish, what [kind of/type of] food, anything/something you do/can not eat | eres vegetariana/vegana/alérgica, alguna alergia, comes carne, te gusta comer, tu comida/plato favorita/favorito, qué comida, algo que no (comas/comes/puedas comer/puedes comer/te guste/te gusta)
     say: I eat everything, but paella is my favorite. | Como de todo, pero mi plato favorito es la paella.
   - match: you like/drink coffee/tea/wine/beer, what are you drinking | te gusta el café/té/vino, te gusta la cerveza, qué bebes/tomas, qué estás bebiendo/tomando
     say: I'm a coffee person by day, and it's lemonade at night. | De día soy de café, y de noche, de limonada.
@@ -166,6 +166,18 @@ answers:
   - match: how ... we/you get/go/come, pick you up, by bus/train/metro/subway/car | cómo vamos/llegamos/vas/vienes, te recojo, en autobús/tren/metro/coche
     if: goal=suggest/invite
     say: We can go together. Any way is fine with me. | Podemos ir juntos. A mí me da igual cómo.
+  - match: how long ... (take/last) $, until what time, what time ... back | cuánto dura/tarda/tardamos, cuánto se tarda, hasta qué hora, qué hora volvemos
+    if: goal=suggest/invite, no smallTalk
+    say: I'm not sure, but I'm in no hurry that day. | No estoy segura, pero ese día no tengo prisa.
+  - match: invite/ask/bring other/more people/friend/classmate, anyone/who else ... come+, just the two of us | invitar/invitamos a (más gente/otros/alguien), quién más viene, viene alguien más
+    if: goal=suggest/invite
+    say: Invite anyone you like. I'm happy either way. | Invita a quien quieras. A mí me parece bien todo.
+  - match: your apartment/flat/house big/small/like/same, you like your apartment/flat/house | cómo es tu piso/casa, tu piso/casa es grande/igual, te gusta tu piso/casa
+    say: My place is small, but the balcony is full of plants. | Mi piso es pequeño, pero tengo el balcón lleno de plantas.
+  - match: (what time/when) do you (work/finish work/start work/get home), you work [on/at] [the] weekend, you work from home | (qué hora/cuándo) (trabajas/sales de trabajar/llegas a casa), trabajas (los fines de semana/desde casa)
+    say: I teach at the school on weekdays, until four. | Doy clase en la escuela entre semana, hasta las cuatro.
+  - match: you [ever] been to/in my country/city, you know my country/city | has estado en mi país/ciudad, conoces mi país/ciudad
+    say: Not yet, but I'd love to go. | Todavía no, pero me encantaría ir.
 
   # The party and the class
   - match: when ... party end/finish, what time ... leave/leaving/end/finish | cuándo/hora ... termina/acaba, hora te vas

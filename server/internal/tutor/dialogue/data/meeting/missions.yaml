@@ -102,13 +102,13 @@ missions:
         when:
           - match: live/living/moved/here ... (with/alone/by myself/on my own) | vivo/vivimos/mudé/mudado ... con/solo/sola
             unless: do you live | -
-          - { if: "step=household, turn=statement", match: "<relative>, <pet>, roommate, alone, just/only me, myself, nobody | <relative>, <pet>, compañero, compañera, solo, sola, nadie, mi cuenta" }
+          - { if: "step=household, turn=statement", match: "<relative>, <pet>, roommate, flatmate, colleague, other student, <people>, of us, my own, alone, just/only me, myself, nobody | <relative>, <pet>, <people>, somos <number>, otros estudiantes, compañero, compañera, solo, sola, nadie, mi cuenta" }
         replies:
           - { match: "just/only me, live alone | solo yo, vivo solo/sola", unless: <pet> | <pet>, say: &livesAlone "I live alone too, with my cat. Knock if you ever need anything. | Yo también vivo sola, con mi gato. Llama si necesitas algo." }
           - { match: "kid, children, child, son, daughter, baby, family | hijo, hija, niño, bebé, familia", say: How nice! There are lots of families in the building. | ¡Qué bien! En el edificio hay muchas familias. }
           - { match: <pet> | <pet>, say: "A pet next door! My cat will be very curious. | ¡Una mascota al lado! Mi gato va a tener mucha curiosidad." }
           - { match: "wife, husband, partner, girlfriend, boyfriend | mujer, esposa, esposo, marido, pareja, novio, novia", say: I'd love to meet you both properly. | Me encantará conocer a tu pareja. }
-          - { match: "<relative>, roommate | <relative>, compañero, compañera", say: It's nice to have company at home. | Es bonito tener compañía en casa. }
+          - { match: "<relative>, roommate, flatmate, colleague, other student, of us | <relative>, compañero, compañera, otros estudiantes, somos <number>", say: It's nice to have company at home. | Es bonito tener compañía en casa. }
           - { match: "alone, just/only me, myself, nobody, my own | solo, sola, nadie, mi cuenta", say: *livesAlone }
       - id: tip
         title: Ask about the neighborhood | Pregunta por el barrio
@@ -126,6 +126,7 @@ missions:
           - { match: <localPlace> | <localPlace>, if: step=tip, unless: <suggest> | <suggest> }
           - match: you know a/any/some ... <localPlace> | conoces un/una/algún/alguna ... <localPlace>
           - { match: "<whereIs>, is there | <whereIs>, hay algún/alguna/un/una", if: step=tip, unless: "you from, you live/work | eres, vives, trabajas" }
+          - { match: "near/around here, nearby, recommend, building, this city/town/street | por aquí, cerca, recomiendas, edificio, esta ciudad/calle", if: "step=tip, turn=question/request" }
         ifYes: *goAhead
         ifNo:
           say:
@@ -180,7 +181,8 @@ missions:
         self: I love jazz and hiking. | A mí me encantan el jazz y la montaña.
         when:
           - match: <enjoy> ... <pastime> | <enjoy> ... <pastime>
-          - { if: "step=hobby, turn=statement", match: "<pastime>, <enjoy> <word> | <pastime>, <enjoy> <word>", unless: class | clase }
+          - { if: "step=hobby, turn=statement", match: "<pastime>, <enjoy> <word> | <pastime>, <enjoy> <word>", unless: "class, <suggest> | clase, <suggest>" }
+          - { if: "step=hobby, turn=statement, wordCount>4, no answer=unsure", match: <longPhrase> | <longPhrase>, unless: "<nonAnswer>, class, lesson, teacher, <suggest> | <nonAnswer>, clase, profesor, profesora, <suggest>" }
       - id: suggest
         title: Suggest a plan | Propón un plan
         ask:

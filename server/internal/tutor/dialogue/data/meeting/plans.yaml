@@ -79,3 +79,10 @@ reactions:
   - match: whenever, any day, you choose/decide, when you want/like | cuando [tú] quieras/puedas, cualquier día, elige tú, me da igual
     if: step=when, turn=statement/question
     say: I'm free all weekend. | Yo estoy libre todo el fin de semana.
+  - match: my <relative> can/could come, (can/could) my <relative> come | puede/pueden/podría venir mi/mis <relative>, mi/mis <relative> puede/pueden venir
+    if: goal=suggest/invite, turn=statement
+    say: Of course, there's room for everyone! | ¡Claro, hay sitio para todos!
+    stay: true
+  - match: i [will/can] send/text you the address/location/details/time | te mando/envío/paso la dirección/ubicación/hora
+    if: goal=suggest/invite
+    say: Great, I'll look out for your message. | Genial, espero tu mensaje.

@@ -3,6 +3,12 @@ classes:
     i [really/also/usually/often/just/mostly] like/love/enjoy/play/practice/go/watch/do/listen, i am into, my hobby is/are, my hobbies are
     | me gusta/gustan/encanta/encantan/gusto, juego, practico, suelo, hago, toco, veo, escucho, voy, amo, mi afición/pasatiempo/hobby es
 
+news:
+  - match: i [really] miss my/home/them/her/him, homesick | echo [mucho] de menos, extraño [mucho] a/mi/mis, los/las/la extraño
+    unless: died, dead, passed away, miss my bus/train/flight | murió, falleció
+    say: I know the feeling. I miss my family in Valencia too. | Te entiendo. Yo también echo de menos a mi familia de Valencia.
+    alone: true
+
 reactions:
   # The learner
   - match: <enjoy> ... <pastime> | <enjoy> ... <pastime>
@@ -64,8 +70,6 @@ reactions:
   - match: i am [<very>] shy/introverted, not like party | soy [<very>] tímido/tímida, no me gustan las fiestas
     say: Don't worry, I'm a little shy too. | No te preocupes, yo también soy algo tímida.
     stay: true
-  - match: i miss my/home, homesick | echo de menos, extraño a/mi/mis
-    say: I know the feeling. I miss Valencia sometimes. | Te entiendo. Yo a veces echo de menos Valencia.
   - match: i am <number:10-99> (years/$) | tengo <number:10-99> años
     if: no smallTalk
     say: "{number} is a good age. I'm thirty. | {number} es una buena edad. Yo tengo treinta."
@@ -144,7 +148,7 @@ reactions:
     say: I'm on lemonade myself. | Yo también estoy con limonada.
     stay: true
   - match: (baby/dog/kid/children/son/daughter) ... (cry+/bark+/noisy/noise/loud), hope ... not ... bother+/disturb+, if ... too loud/noisy | (bebé/perro/niño/hijo/hija) ... (llora/ladra/ruido), espero no molestar, si hacemos/hago ruido
-    if: mission=neighbor
+    if: mission=neighbor, turn=statement/question/request
     say: Don't worry, I can hardly hear anything through these walls. | No te preocupes, con estas paredes casi no se oye nada.
     stay: true
   - match: (lived/living/been/live/am) here ... <duration>, came/arrived/moved ... <duration> ago | (vivo/estoy) aquí ... <duration>, llevo [aquí] <duration> aquí/en, llevo aquí <duration>, llegué/vine hace <duration>
@@ -164,3 +168,16 @@ reactions:
     if: no smallTalk
     say: I think so too! | ¡A mí también me lo parece!
     stay: true
+  - match: so many boxes, a lot of boxes, still unpacking, tired ... move/moving, moving is | muchas/tantas cajas, cansado/cansada ... mudanza, mudanza es
+    if: mission=neighbor, no step=unpacking
+    say: Moving is exhausting. Take it one box at a time. | Mudarse es agotador. Ve caja a caja.
+    stay: true
+  - match: apartment/flat/house/place is [still] (a mess/messy/empty), not have [any] furniture/chair/table | piso/casa está (desordenado/desordenada/vacío/vacía/hecho un desastre), no tengo muebles/sillas/mesa
+    if: mission=neighbor
+    say: Don't worry, mine was like that for months. | No te preocupes, mi piso estuvo así meses.
+    stay: true
+
+fallbackReactions:
+  - if: step=hobby, turn=statement, wordCount>4, no answer=unsure
+    unless: <nonAnswer>, class, lesson, teacher | <nonAnswer>, clase, profesor, profesora
+    say: Now I know you a little better. | Ya te conozco un poco mejor.

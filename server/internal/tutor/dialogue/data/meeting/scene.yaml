@@ -68,13 +68,13 @@ steps:
     slot: job
     answeredBy: i work, i study, i am studying/working, i am [a] student/retired/unemployed, between jobs | trabajo en/de/como, estudio, soy estudiante, jubilado, jubilada
     replies:
-      - { match: "teacher, teach, school | profesor, profesora, maestro, maestra, escuela, colegio", unless: student | estudiante, say: "You work in education? Me too! | ¿Trabajas en la enseñanza? ¡Yo también!" }
-      - { match: "nurse, doctor, hospital | enfermero, enfermera, médico, médica, hospital", say: Looking after patients is hard work. I admire that. | Cuidar a los pacientes es un trabajo duro. Lo admiro. }
-      - { match: "programmer, developer, software, computer, in it | programador, programadora, desarrollador, informático, informática, software", unless: study+ | estudio, say: Now I know who to call when my computer breaks! | ¡Ya sé a quién llamar cuando falle mi ordenador! }
-      - { match: "student, study+, university | estudiante, estudio, estudiando, universidad", say: "I miss my student days, but not the exams. | Echo de menos la vida de estudiante, pero no los exámenes." }
+      - { match: "teacher, teach, (work/working/^) at/in a [<word>] school | profesor, profesora, maestro, maestra, (trabajo/^) en un/una escuela/colegio", unless: "a student, my <relative> is, to be/become | estudiante, mi <relative> es, para/quiero ser", say: "You work in education? Me too! | ¿Trabajas en la enseñanza? ¡Yo también!" }
+      - { match: "nurse, doctor | enfermero, enfermera, médico, médica", unless: "my <relative> is, to be/become | mi <relative> es, para/quiero ser", say: Looking after patients is hard work. I admire that. | Cuidar a los pacientes es un trabajo duro. Lo admiro. }
+      - { match: "programmer, developer, software, with computer, in it | programador, programadora, desarrollador, informático, informática, software", unless: study+ | estudio, say: Now I know who to call when my computer breaks! | ¡Ya sé a quién llamar cuando falle mi ordenador! }
+      - { match: "student, study+, university | estudiante, estudio, estudiando, universidad", unless: "work+ at/in a/the university, studied | trabajo en la/una universidad, un estudio", say: "I miss my student days, but not the exams. | Echo de menos la vida de estudiante, pero no los exámenes." }
       - { match: "retired | jubilado, jubilada, retirado, retirada", say: Then every day is Saturday for you! | ¡Entonces para ti todos los días son sábado! }
       - { match: "unemployed, no job, not work/working, not have a job, looking for, between jobs | en paro, desempleado, desempleada, no trabajo, no tengo trabajo, busco, buscando", say: I'll tell you if I hear of anything good. | Te aviso si me entero de algo bueno. }
-      - { match: "housewife, stay at home, my kid/children | ama/amo de casa, mis hijos", say: Running a home is a full-time job. | Llevar una casa es un trabajo a tiempo completo. }
+      - { match: "housewife, stay at home, (home with/care of/look after) my kid/children | ama/amo de casa, (cuido a/cuido de/casa con) mis hijos", say: Running a home is a full-time job. | Llevar una casa es un trabajo a tiempo completo. }
       - { match: <job> | <job>, say: "So you work in {job}. | Así que te dedicas a {job}.", then: likesJob }
       - { match: "i work/sell/make/drive/run/build/manage, i am [a/an] <noun>, company, office, business, manager, restaurant, shop, hotel, factory | restaurante, tienda, hotel, fábrica, trabajo en/de/como/para, vendo, soy <noun>, empresa, oficina, negocio", say: That's very different from my days in a classroom. | Eso es muy distinto de mis días en clase., then: likesJob }
   likesJob:
@@ -167,6 +167,7 @@ steps:
     answeredBy: my [phone] number | mi número/teléfono
     replies:
       - { match: "instagram, whatsapp, email, facebook, telegram | instagram, whatsapp, correo, facebook, telegram", say: "Great, I'll write to you there. | Genial, te escribo por ahí." }
+      - { match: "not know/remember [my/the/it], forgot, new number/phone, no phone/battery, not have a phone/number | no [me] [lo] sé/recuerdo/acuerdo, número/móvil [es] nuevo, no tengo teléfono/móvil/número/batería", unless: <number> <number> | <number> <number>, say: "No problem, I'll write mine down for you. | No pasa nada, te apunto el mío.", set: numbersShared, alone: true }
       - { match: "<number>, here | <number>, aquí, toma", if: no answer=no, say: &willText "Great, I'll text you later. | Genial, luego te escribo." }
     ifYes: *willText
     ifNo: No problem. You know where to find me. | No pasa nada. Ya sabes dónde encontrarme.

@@ -17,12 +17,14 @@ answers:
     if: no mission=repair
     say: &billAmount The bills come to about a hundred euros a month. | Los gastos son unos cien euros al mes.
   - match: <askRent> | <askRent>
+    say: We agreed on {agreedRent} euros a month. | Hemos quedado en {agreedRent} euros al mes.
+  - match: <askRent> | <askRent>
     if: no mission=repair
     say:
       A: The rent is 900 euros a month. | El alquiler son 900 euros al mes.
       BC: It's 900 euros a month, with water included. | Son 900 euros al mes, con el agua incluida.
-  - match: <deposit>, <howMuch> ... <deposit> | <deposit>, <howMuch> ... <deposit>
-    say: The deposit is one month's rent, 900 euros. | La fianza es un mes de alquiler, 900 euros.
+  - match: <deposit>, (<howMuch>/how big/how large/how high/how many months) ... <deposit> | <deposit>, (<howMuch>/de cuánto/cuántos meses) ... <deposit>
+    say: The deposit is one month's rent. | La fianza es un mes de alquiler.
   - match: <deposit> & back/return+/refund+/refundable, get it/the/my [money] back | <deposit> & devolver+/recuperar+, me lo/la devuelve/devuelven
     say: You get the deposit back when you leave, if nothing is damaged. | Le devuelvo la fianza cuando se vaya, si no hay daños.
   - match: <deposit> & (two parts/two times/two payments/installment/half/split/later) | <deposit> & (dos veces/dos partes/dos pagos/plazos/mitad/más tarde)
@@ -46,7 +48,7 @@ answers:
   - match: <otherCosts>, <utility>, <utility> & include+, rent/price include+ | <otherCosts>, <utility> & incluir+/incluido/incluida, el precio/alquiler incluye, y la luz, y el agua/gas
     if: no mission=repair
     say: Water is included. Electricity, gas and internet are separate. | El agua está incluida. La luz, el gas e internet van aparte.
-  - match: <howMuch> ... <utility>/heating | cuánto ... <utility>/calefacción, <howMuch> ... <utility>/calefacción
+  - match: (<howMuch>/how big/how high/how expensive) ... <utility>/heating | cuánto ... <utility>/calefacción, <howMuch> ... <utility>/calefacción
     if: no mission=repair
     say: *billAmount
   - match: how ... pay, cash, transfer, by/credit card, bank account | cómo ... pago/pagar/paga, efectivo, transferencia, tarjeta, cuenta bancaria
@@ -72,12 +74,15 @@ answers:
     say: You can leave with one month's notice. | Puede irse avisando con un mes de antelación.
   - match: renew, extend, stay longer, renew/extend the contract/lease | renovar, prorrogar, quedarme más, renovar el contrato
     say: Yes, you can renew it every year. | Sí, puede renovarlo cada año.
-  - match: document, paper, paperwork, reference, guarantor, passport, what do you need | documento, papeles, requisito, referencia, aval, avalista, pasaporte, qué necesita
+  - match: document, paper, paperwork, reference, guarantor, passport, what do you need, what ... need ... reserve/rent/apply | documento, documentación, qué documentación/documento/papeles, qué ... necesito/necesitaría/falta ... reservar/reservarlo/alquilar/alquilarlo, papeles, requisito, referencia, aval, avalista, pasaporte, qué necesita
     if: no mission=repair
     say: I only need your ID and proof of income. | Solo necesito su documento de identidad y un justificante de ingresos.
   - match: (it/<dwelling>/still) ... available, when ... move, still free, <canI> move in | disponible, está/sigue libre, cuándo ... mudarme/entrar/mudar, puedo mudarme
     if: no mission=repair, no moveDate
     say: It's empty now, so you could move in any day. | Ya está vacío, así que podría entrar cualquier día.
+  - match: when ... move, moving/start date, confirm ... date | cuándo ... mudarme/entrar/entro/mudar, fecha de entrada, confirmar/confirmarme/confirma ... fecha
+    if: no mission=repair
+    say: The apartment will be ready {moveDate}. | El piso estará listo {moveDate}.
   - match: where ... sign, <canI> sign, sign the contract, pen | dónde firmo, puedo firmar, firmar el contrato, bolígrafo
     if: mission=contract
     say: Here, on the last page. Take my pen. | Aquí, en la última página. Tome mi bolígrafo.

@@ -79,3 +79,35 @@ answers:
     say: The doorman is here in the mornings, and he takes packages. | El portero está por las mañanas y recoge los paquetes.
   - match: address, where is the <dwelling> | dirección, dónde está el piso
     say: It's 12 Olive Street, third floor. | Es la calle del Olivo, 12, tercero.
+
+  # Details of single rooms and of the lease
+  - match: how big/large ... <room>/balcony, <room> [is] big/large $ | (cómo de grande/qué tan grande/cuánto mide/es grande) ... <room>/balcón, <room> es grande $
+    if: no mission=repair
+    say: It's a good size. Come and see for yourself. | Tiene buen tamaño. Venga a verlo.
+  - match: wood, wooden, carpet, parquet, tiles | madera, moqueta, parqué, baldosa
+    if: no mission=repair
+    say: The floors are wood, except in the kitchen and the bathroom. | El suelo es de madera, menos en la cocina y el baño.
+  - match: water pressure, drink the [tap] water, tap water | presión de [el] agua, agua de el grifo, agua potable
+    if: no mission=repair
+    say: The water is good to drink, and the pressure is strong. | El agua se puede beber y tiene buena presión.
+  - match: (good/okay/safe/suitable) for [a] kid/children/baby/family, kid/children allowed | (bueno/buena/adecuado) para [los] niño/familia/bebé, admite/acepta/aceptan niño
+    if: no mission=repair
+    say: Children are welcome, and there's a park across the street. | Los niños son bienvenidos, y hay un parque enfrente.
+  - match: hot in [the] summer | calor en verano
+    if: no mission=repair
+    say: It gets warm in summer, but the living room has air conditioning. | En verano hace calor, pero el salón tiene aire acondicionado.
+  - match: energy rating/certificate/efficient, insulation, insulated, double glazing | certificado energético, aislamiento, aislado, doble cristal/ventana
+    if: no mission=repair
+    say: The walls are thick and the windows are double, so it keeps the heat well. | Las paredes son gruesas y las ventanas, dobles, así que guarda bien el calor.
+  - match: how many apartment/flat/floor/neighbor | cuántos/cuántas pisos/plantas/vecinos/viviendas
+    if: no mission=repair
+    say: The building has five floors, with two apartments on each. | El edificio tiene cinco plantas, con dos pisos en cada una.
+  - match: inventory, list of [the] furniture | inventario, lista de [los] muebles
+    say: We'll make a list of everything together, with photos. | Haremos una lista de todo, con fotos.
+  - match: <utility>/internet ... in my name | <utility>/internet ... a mi nombre
+    say: I'll help you put the bills in your name. | Le ayudo a poner las facturas a su nombre.
+  - match: you ... (enter/come in/inspect), inspection, you keep/have a key | usted ... entrar, inspección, se queda [con] una llave/copia
+    if: mission=contract
+    say: I keep a spare key, but I never come in without asking. | Guardo una copia de la llave, pero nunca entro sin avisar.
+  - match: if you sell, sell the <dwelling> | si [lo] vende, vender el <dwelling>
+    say: I have no plans to sell, and your contract would still be valid. | No pienso vender, y su contrato seguiría siendo válido.

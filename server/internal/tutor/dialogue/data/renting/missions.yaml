@@ -26,6 +26,7 @@ missions:
           - match: <want> ... <feature>/<bedroom>/<requirement> | <want> ... <feature>/<bedroom>/<requirement>
             unless: to see/know/ask | ver, saber, preguntar
           - { if: "step=needs, turn=statement", match: "<feature>, <bedroom>, <requirement>, ^ <number:1-5> ($/is enough) | <feature>, <bedroom>, <requirement>, ^ <number:1-5> $, ^ con <number:2-5>", unless: "nice, beautiful, love | bonito, bonita, encanta" }
+          - { if: "step=needs, turn=statement, wordCount>4, no answer=unsure", match: <longPhrase> | <longPhrase>, unless: "<nonAnswer>, nice, beautiful, lovely, to see, the/your ad | <nonAnswer>, bonito, bonita, encanta, ver, anuncio" }
         replies:
           - { match: "^ <number:1-2> ($/is enough) | ^ <number:1-2> $, ^ con dos me/nos/es", say: This one has two bedrooms. | Este tiene dos dormitorios. }
       - id: details
@@ -43,6 +44,7 @@ missions:
           - if: turn=question/request
             match: &detail <feature>, <fixture>, <room>, <bedroom>, <area>, neighbor, how big/old, square, floor, pet, <pet>, safe, noisy | <feature>, <fixture>, <room>, <bedroom>, <area>, vecino, metros, planta, qué piso, mascota, <pet>, seguro, ruido
           - { if: step=details, match: *detail, unless: "i, we, nice, beautiful, amazing, lovely, great | me gusta/encanta, tengo, tenemos, bonito, bonita" }
+          - { if: "step=details, turn=question", match: "it, there, building, <dwelling>, the <noun> | hay, tiene, edificio, <dwelling>, el/la <noun>", unless: "<askRent>, <deposit>, mean | <askRent>, <deposit>, significa" }
         ifYes: &goAhead { say: "Of course, ask me. | Claro, pregúnteme.", wait: true }
         ifNo:
           say:
@@ -73,6 +75,8 @@ missions:
           simple: Can you pay 1000 euros? | ¿Puede pagar 1000 euros?
           hint: That's over my budget. At 900, I'd sign today. | Se me va del presupuesto. Por 900 firmaría hoy mismo.
           replies:
+            - { match: "<number:901-999> | <number:901-999>", if: &anyTurn turn=statement/question/request, say: "All right, {number} euros is fair. | De acuerdo, {number} euros me parece justo.", set: "agreedRent={number}" }
+            - { match: "<number:300-899> | <number:300-899>", if: *anyTurn, say: "{number} is too low for me, but I can leave it at 900. | {number} es demasiado poco, pero puedo dejarlo en 900." }
             - { if: answer=yes, unless: but | pero, say: "That's generous, but fair is fair. Let's leave it at 900. | Se lo agradezco, pero lo justo es lo justo. Lo dejamos en 900." }
           otherwise: All right, a good tenant is worth more to me. Let's leave it at 900. | De acuerdo, prefiero un buen inquilino. Lo dejamos en 900.
 
@@ -129,6 +133,7 @@ missions:
           simple: Is a three-month deposit too much? | ¿Tres meses de fianza es demasiado?
           hint: That's steep. I can offer one month and good references. | Me parece excesivo. Puedo ofrecerle un mes y buenas referencias.
           replies:
+            - { match: "two months, ^ two $, about/say/do two $ | dos meses, en/tal dos $", if: *anyTurn, say: "That's a fair offer, and it shows good faith. In fact, one month will do. | Es una oferta justa y demuestra buena fe. De hecho, me basta con un mes." }
             - { match: "no problem, not a problem, is fine/okay, ^ no $ | no hay problema, sin/ningún problema, está bien, ^ no $", say: "Thank you. Since you're so reasonable, one month will do. | Gracias. Ya que es tan razonable, me basta con un mes." }
           otherwise: All right, you seem reliable. One month will do. | De acuerdo, parece de fiar. Me basta con un mes.
       - id: permission
@@ -181,6 +186,11 @@ missions:
         when:
           - if: new=fixture
           - match: <breakdown>, <nuisance>, <without> <fixture>/water | <breakdown>, <nuisance>, <without> <fixture>/agua
+          - { if: "step=problem, turn=statement, wordCount>4, no answer=unsure/no", match: <longPhrase> | <longPhrase>, unless: "<nonAnswer>, problem, tenant, i am <name>, this is, calling | <nonAnswer>, problema, inquilino, inquilina, soy, llamo" }
+          - { if: "step=problem, wordCount>5", match: <statementOpening> | <statementOpening>, unless: "<nonAnswer>, problem | <nonAnswer>, problema" }
+        replies:
+          # A reaction of the scene answers a description after "yes".
+          - { if: "answer=yes, wordCount>5", unless: "<nonAnswer>, problem | <nonAnswer>, problema" }
         ifYes: { say: "Oh no. What is the problem? | Vaya. ¿Cuál es el problema?", wait: true }
         ifNo: { say: "I'm glad. If anything is broken, just tell me. | Me alegro. Si hay algo roto, dígamelo.", wait: true }
       - id: fix
@@ -225,7 +235,7 @@ missions:
         replies:
           - { match: "i work/am ... until, not/out ... until, before <clock> | trabajo/estoy ... hasta, antes de <clock>", say: &planAround I'll arrange the visit around that. | Organizo la visita teniendo eso en cuenta. }
           - { match: <date> & <fromHour> | <date> & <fromHour>, say: "Perfect. Someone will be there {date} after {clock}. | Perfecto. Irá alguien {date} después de {clock}.", set: "visitDate={date}" }
-          - { match: <date> & <time> | <date> & <time>, if: &anyTurn turn=statement/question/request, say: "Perfect. Someone will be there {date} {time}. | Perfecto. Irá alguien {date} {time}.", set: "visitDate={date}, visitTime={time}" }
+          - { match: <date> & <time> | <date> & <time>, if: *anyTurn, say: "Perfect. Someone will be there {date} {time}. | Perfecto. Irá alguien {date} {time}.", set: "visitDate={date}, visitTime={time}" }
           - { match: "<fromHour> | <fromHour>, desde <clock>", say: "Perfect. Someone will be there after {clock}. | Perfecto. Irá alguien después de {clock}." }
           - { match: <date> morning | -, say: "Perfect. Someone will be there {date} morning. | Perfecto. Irá alguien {date} por la mañana.", set: "visitDate={date}, visitTime=time.in_the_morning" }
           - { match: <date> afternoon | -, say: "Perfect. Someone will be there {date} afternoon. | Perfecto. Irá alguien {date} por la tarde.", set: "visitDate={date}, visitTime=time.in_the_afternoon" }

@@ -143,7 +143,7 @@ reactions:
     say: No problem, I'll change it. The apartment will be ready {date}. | Sin problema, lo cambio. El piso estará listo {date}.
     set: moveDate={date}
     stay: true
-  - match: <changeCue> <month> | <changeCue> <month>
+  - match: <changeCue> <month>, not [in] <calendarWord> [but] <month>, <month> not [in] <calendarWord> | <changeCue> <month>, no [en] <calendarWord> sino <month>
     if: goal=moveIn, turn=statement/question/request
     say: No problem, I'll put {month} in the contract. | Sin problema, pongo {month} en el contrato.
     stay: true
@@ -176,6 +176,14 @@ reactions:
   - match: pay+ ... late, not pay ... this month | pagar ... tarde, no puedo pagar ... este mes
     say: Thank you for warning me. A few days late is all right. | Gracias por avisar. Por unos días no pasa nada.
     stay: true
+
+fallbackReactions:
+  - if: step=needs, turn=statement, wordCount>4, no answer=unsure
+    unless: <nonAnswer> | <nonAnswer>
+    say: That's good to know. Let's see if this one suits you. | Está bien saberlo. Veamos si este le encaja.
+  - if: step=problem, turn=statement, wordCount>4, no answer=unsure/no
+    unless: <nonAnswer>, tenant, i am <name>, this is, calling | <nonAnswer>, inquilino, inquilina, soy, llamo
+    say: Oh, I'm sorry. We'll have to look at that. | Vaya, lo siento. Habrá que mirarlo.
 
 answers:
   - match: discount, cheaper, lower, reduce, negotiable, negotiate, better price, lower/reduce the rent/price, rent/price negotiable | descuento, más barato, bajar, rebaja, rebajar, negociable, negociar, bajar/rebajar [un poco] el precio/alquiler, el precio es negociable

@@ -43,6 +43,11 @@ reactions:
     if: *changesVisit
     say: No problem. Someone will be there {date}. | Sin problema. Irá alguien {date}.
     set: visitDate={date}
+  - match: ^ <date> ($/please/is better/if), <want> ... <date> | ^ [el] <date> ($/por favor/mejor/si), <want> ... <date>
+    unless: today or tomorrow, <askArrival> | hoy o mañana, <askArrival>
+    if: goal=visit, no smallTalk
+    say: All right, I'll ask them to come {date}. | De acuerdo, pido que vayan {date}.
+    set: visitDate={date}
   - { match: "<fromHour>, <appointment> & <fromHour> | <fromHour>, <appointment> & <fromHour>", if: *changesVisit, say: *afterHour, set: no visitTime }
   - { match: "<timeChange>, <appointment> | <timeChange>, <appointment>", if: *changesVisit, say: *atTime, set: "visitTime={time}" }
   - match: <number> [euro/pound/dollar] off, off ... rent, discount, compensation | descuento, descontar, descuente, rebaja, compensación

@@ -57,7 +57,7 @@ reactions:
   - match: bucket, towels, mop+ | cubo, toallas, fregona
     if: goal=problem
     say: Thank you for keeping the water under control. I'll be as quick as I can. | Gracias por ir recogiendo el agua. Me daré toda la prisa que pueda.
-  - match: food/meat/milk ... bad/spoiled/rotten/melt+, throw+ ... food | comida/carne/leche ... mal/mala/estropeado/estropeando/podrida/perder, tirar+ ... comida
+  - match: food/meat/milk ... bad/spoiled/rotten/melt+, throw+ ... food, food ... fridge/freezer | comida ... nevera/frigorífico/congelador, comida/carne/leche ... mal/mala/estropeado/estropeando/podrida/perder, tirar+ ... comida
     if: mission=repair
     say: I'm sorry about the food. Tell me what you lose, and I'll pay for it. | Siento lo de la comida. Dígame lo que pierda y se lo pago.
   - match: storm, typhoon, wind, hail, earthquake, someone/somebody/kid/boy/children ... threw/broke | tormenta, viento, granizo, alguien/niño ... tiró/rompió
@@ -105,7 +105,7 @@ reactions:
     if: mission=repair
     say: Cold showers are no fun. It's probably the boiler. | Ducharse con agua fría es horrible. Será la caldera.
     set: fixture=boiler
-  - match: freezing, <very> cold, is cold | mucho frío, hace frío, helado, helada, congelando, está/sale fría
+  - match: freezing, <very> cold, is cold, i am cold, we are cold | tengo/tenemos frío, mucho frío, hace frío, helado, helada, congelando, está/sale fría
     if: mission=repair
     say: Being cold at home is miserable. I'm sorry. | Pasar frío en casa es horrible. Lo siento.
   - match: smells [<very>] bad/strange/funny/weird, bad/strange smell | huele [<very>] mal/raro, mal olor

@@ -20,6 +20,7 @@ slots:
   - name: moveDate
     list: date
     cue: move+ ... <date> | mudarme/mudarnos/mudar/mudo/entrar ... <date>
+    except: away/vacation/holiday/trip [on] <date> | fuera/vacaciones/viaje [el] <date>
   - name: stay
     list: duration
     cue: stay+/rent/contract/lease ... <duration>, (want/need/take) it for <duration> | quedarme/quedarnos/quedo/alquilar/alquilarlo/contrato ... <duration>
@@ -71,8 +72,9 @@ steps:
     replies:
       # A reaction of the scene answers these.
       - { match: "love/like it, expensive, small, dark, old, think about, talk to/with | caro, pequeño, oscuro, viejo, pensar, pensarlo, hablar/hablarlo con" }
+      - { match: "can/could see/picture myself/us/ourselves, ^ i can/could $, am/are [<very>] interested | me veo, nos interesa", say: &holdApartment I'm so glad. I can hold it for you until Friday. | Me alegro mucho. Puedo reservárselo hasta el viernes. }
       - { if: answer=unsure, say: Take a day or two to think about it. | Tómese un par de días para pensarlo. }
-    ifYes: I'm so glad. I can hold it for you until Friday. | Me alegro mucho. Puedo reservárselo hasta el viernes.
+    ifYes: *holdApartment
     ifNo: That's all right. I'll have another one free next month. | No pasa nada. El mes que viene tendré otro libre.
   stay:
     ask:
@@ -92,12 +94,14 @@ steps:
     hint: Yes, I work in an office. | Sí, trabajo en una oficina.
     answeredBy: i work, my job, i am a student, i am self employed | trabajo en/de/como, soy estudiante/autónomo/autónoma
     replies:
-      - { match: "student, study+, scholarship | estudiante, estudio, beca", say: "For students, a relative can sign as a guarantor. | Si estudia, un familiar puede firmar como avalista." }
+      - { match: "student, study+, scholarship | estudiante, estudio, beca", unless: "my students, teach+ | un estudio, mis estudiantes", say: "For students, a relative can sign as a guarantor. | Si estudia, un familiar puede firmar como avalista." }
+      - { match: "start+ ... job/work/working, new job, job offer | empiezo ... trabajo/trabajar, nuevo trabajo, trabajo nuevo", say: Then a copy of your work contract will do. | Entonces me vale una copia de su contrato de trabajo. }
+      - { match: "looking for [a] job/work, unemployed | busco/buscando trabajo, en paro", say: &guarantor Then someone can sign as your guarantor. | Entonces alguien puede firmar como avalista. }
       - { match: "freelance, freelancer, self employed, own business | autónomo, autónoma, freelance, mi negocio", say: Then your last tax return will do. | Entonces me vale su última declaración de impuestos. }
       - { match: "retired, pension, savings | jubilado, jubilada, pensión, ahorros", say: Then a bank statement will do. | Entonces me vale un extracto del banco. }
       - { match: "<job>, i work | <job>, trabajo en/de/como/para", say: &paySlip Perfect. I'll just need your last pay slip. | Perfecto. Solo necesitaré su última nómina. }
     ifYes: *paySlip
-    ifNo: Then someone can sign as your guarantor. | Entonces alguien puede firmar como avalista.
+    ifNo: *guarantor
   sign:
     if: no signed
     ask:

@@ -2,8 +2,22 @@
 classes:
   # The learner proposes or corrects a date. Only that date is captured, and not the one that it replaces.
   dateChange: >-
-    <date> [<time>] instead, <changeCue> [on/for/next/this/the] <date>, <date> [<time>] (is/would be/works/suits me) better, is/would/does <date> [<time>] [be] okay/possible/fine/good/work/alright
-    | <changeCue> [el/para el/a el/este] <date>, <date> [<time>] (es/sería/me va/me viene) mejor, <date> en vez/lugar
+    <date> [<time>] instead, <changeCue> [on/for/next/this/the] <date>, <date> [<time>] (is/would be/works/suits me) better, is/would/does <date> [<time>] [be] okay/possible/fine/good/work/alright,
+    not [on/in] <calendarWord> [but] [on] <date>, <date> not [on/in] <calendarWord>
+    | <changeCue> [el/para el/a el/este] <date>, <date> [<time>] (es/sería/me va/me viene) mejor, <date> en vez/lugar, no [el/en] <calendarWord> sino [el] <date>, <date> y no [el/en] <calendarWord>
+  # The rejected date of a correction, which must not be captured.
+  calendarWord: >-
+    today, tomorrow, monday, tuesday, wednesday, thursday, friday, saturday, sunday, january, february, march, april, may, june, july, august, september, october, november, december
+    | hoy, mañana, lunes, martes, miércoles, jueves, viernes, sábado, domingo, enero, febrero, marzo, abril, mayo, junio, julio, agosto, septiembre, octubre, noviembre, diciembre
+  # A statement with a longPhrase answers the pending open question of a goal, unless the turn has a nonAnswer.
+  longPhrase: <word> <word> <word> <word> | <word> <word> <word> <word>
+  # The start of an answer that the punctuation model can label as a question.
+  statementOpening: ^ [yes] there is/are a/an/something | ^ [sí] (es/hay) un/una/algo, ^ la/mi empresa
+  nonAnswer: >-
+    hello, hi, hey, good morning/afternoon/evening, you are right, i agree, long story, your help, afraid so/there, called you, sorry, thank+ ... for, thank you very/so much, to meet/see you, to be here, my name, i am fine/well/good $, nervous, my english, not understand/know/remember/sure, no idea, let me think, a/one/good/difficult/hard question, a/one moment/second,
+    not want to, rather/prefer not, weather, nice/beautiful/lovely day/office, traffic, your business, bye, goodbye, (have/need) to go $, go now, talk about, change the topic/subject
+    | hola, buenos días, buenas tardes/noches, tiene razón, larga historia, historia larga, su ayuda, me temo que sí, perdón, perdone, perdona, disculpe, lo siento, gracias por, muchas gracias, mucho gusto, encantado, encantada, me llamo, mi nombre, estoy [muy] bien, nervioso, nerviosa, mi español, no [lo/le/te] entiendo/recuerdo, no lo sé, no sé ($/qué/cómo), ni idea, déjeme/déjame pensar, una/buena pregunta, un momento,
+    no quiero, prefiero no, hace [mucho] (buen tiempo/sol), tráfico, asunto suyo/tuyo, adiós, hasta luego, me tengo que ir, tengo que irme, hablar/hablemos de, cambiar de tema
   timeChange: <time> instead, <changeCue> <time>, <time> (is/would be) better, is/would/does <time> [be] okay/possible/fine/good/work | <changeCue> <time>, <time> (es/sería/me va/me viene) mejor
   changeCue: >-
     can/could we (do/say/meet/make it), can/could it be, make it/that, let us say/do, (change/move/switch/push) [it/that/the <noun>] to/for, i said/mean/meant/prefer, actually, better, rather, how/what about, it is possible, is [it] possible
