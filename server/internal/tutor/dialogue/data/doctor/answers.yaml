@@ -5,7 +5,7 @@ classes:
   mayI: <canI>, <mustI>, will i be able to, i can | puedo, podré, podría, voy a poder, se puede, <mustI>
   askAdvice: >-
     what <mayI> do/take, what do i do/take, what i (do/take/have to do/need to do), what to do/take, think i (should/must/ought to/have to) do/take, what ... recommend/suggest/advise, any/your/some advice, treatment, how (<mayI>/do i/to) (get better/feel better/treat/cure/ease/relieve/get rid/recover),
-    what <mayI> be doing/taking, anything/something [else] [that] i can/could/should do/take, what would you do, what is the best thing, what [will/can/would] help+, what am i supposed to do, ^ what now $
+    what <mayI> be doing/taking, anything/something [else] [that] i can/could/should do/take, is there anything/something [else] $, what would you do, what is the best thing, what [will/can/would] help+, what am i supposed to do, ^ what now $
     | qué <mayI> hacer/tomar, qué hago/tomo/hacer, qué me pongo, qué [me] recomienda/aconseja/sugiere, algún consejo, tratamiento, cómo <mayI> mejorar/curarme/aliviar/aliviarlo/quitar/calmar/recuperarme, cómo me curo, algo que pueda/deba hacer/tomar, qué haría usted, qué es lo mejor, qué me conviene
   askMedicine: >-
     (<want>/<haveYou>/<mustI>/(<mayI> take/have/get/use/put)/(<canYou> [please] give/write/recommend [me])) [<a>/more] [<adjective>] (<remedy>/something for/anything for/prescription), prescribe, what/which <remedy>, <mayI> take something/anything, ^ something/anything for, give me something

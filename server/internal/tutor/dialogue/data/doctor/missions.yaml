@@ -46,7 +46,7 @@ missions:
         slot: onset
         when:
           - if: new=onset
-          - { if: "step=since, turn=statement", match: &eventOnset "since/after <word>, started/began when/on/at/in/during, ago, recently, the other day | desde/después <word>, empezó cuando/en/el/durante, hace poco, el otro día" }
+          - { if: "step=since, turn=statement", match: &eventOnset "since <word>, ^ after <word>, started/began after/when/on/at/in/during, ago, recently, the other day | desde <word>, ^ después de, empezó después/cuando/en/el/durante, hace poco, el otro día" }
         replies:
           - { if: no new=onset, match: *eventOnset, say: It helps to know when it began. | Me ayuda saber cuándo empezó. }
       - id: advice
@@ -136,6 +136,7 @@ missions:
           BC: Will I be able to play next week? | ¿Podré jugar la semana que viene?
         when:
           - match: <askRecovery> | <askRecovery>
+            unless: watch the game/match | ver el partido
         ifYes: *goAhead
         ifNo:
           say:

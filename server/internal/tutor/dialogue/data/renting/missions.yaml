@@ -42,7 +42,7 @@ missions:
           BC: What is the neighborhood like? | ¿Cómo es el barrio?
         when:
           - if: turn=question/request
-            match: &detail <feature>, <fixture>, <room>, <bedroom>, <area>, neighbor, how big/old, square, floor, pet, <pet>, safe, noisy | <feature>, <fixture>, <room>, <bedroom>, <area>, vecino, metros, planta, qué piso, mascota, <pet>, seguro, ruido
+            match: &detail <feature>, <fixture>, <room>, <bedroom>, <area>, neighbor, how big/old, square, floor, pet, <pet>, safe, noisy, hot in, for kid/children | <feature>, <fixture>, <room>, <bedroom>, <area>, vecino, metros, planta, qué piso, mascota, <pet>, seguro, ruido, hace calor/frío, para niños
           - { if: step=details, match: *detail, unless: "i, we, nice, beautiful, amazing, lovely, great | me gusta/encanta, tengo, tenemos, bonito, bonita" }
           - { if: "step=details, turn=question", match: "it, there, building, <dwelling>, the <noun> | hay, tiene, edificio, <dwelling>, el/la <noun>", unless: "<askRent>, <deposit>, mean | <askRent>, <deposit>, significa" }
         ifYes: &goAhead { say: "Of course, ask me. | Claro, pregúnteme.", wait: true }
