@@ -32,5 +32,6 @@ module.exports = {
       setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
     },
   ],
-  testTimeout: 60_000,
+  // With a cold cache, the first test of a file also transforms the components that React Native loads lazily.
+  testTimeout: 120_000,
 };
