@@ -191,3 +191,8 @@ conversations:
     turns:
       - { say: pedí un té }
       - { say: una galleta pequeña, expect: [galleta], reject: [té pequeño] }
+  - name: withdraws an order with nuts after a nut allergy
+    mission: cafe.first_order
+    turns:
+      - { say: i want the carrot cake }
+      - { say: i am allergic to nuts, expect: [has nuts] }

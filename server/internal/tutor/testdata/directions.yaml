@@ -40,3 +40,7 @@ conversations:
     language: es
     turns:
       - { say: no sé adónde ir qué me recomienda, expect: [sevilla], reject: [catedral] }
+  - name: distinguishes the last bus from the next one
+    mission: directions.wrong_bus
+    turns:
+      - { say: what time is the last bus in the evening, expect: [half past eleven] }

@@ -73,3 +73,8 @@ conversations:
     mission: hotel.check_out
     turns:
       - { say: can i leave my bags here, expect: [keep your luggage], goals: [] }
+  - name: gives the fare with a taxi order
+    mission: hotel.check_out
+    language: es
+    turns:
+      - { say: podría pedirme un taxi cuánto suele costar hasta el aeropuerto, expect: [taxi, euros] }

@@ -13,3 +13,31 @@ conversations:
     language: es
     turns:
       - { say: no arranca desde ayer, expect: [batería, luz de aviso] }
+  - name: continues with its own small talk after the plan
+    custom: talking to a taxi driver
+    turns:
+      - { say: to the station please }
+      - { say: yes please }
+      - { say: yes it is }
+      - { say: at the main door }
+      - { say: cash and the rest is a tip, expect: [very kind, ride back] }
+  - name: gives a dietary exception priority over "everything"
+    custom: meeting my girlfriend's mom
+    turns:
+      - { say: yes it was easy }
+      - { say: at university }
+      - { say: in a hospital }
+      - { say: i eat everything except shellfish, expect: [off your plate] }
+  - name: skips the booking details of the first turn
+    custom: call a restaurant to book a table
+    turns:
+      - { say: a table for four on friday at eight, expect: [terrace] }
+  - name: names the emergency services for an alarming symptom
+    custom: at the pharmacy
+    turns:
+      - { say: i have chest pain, expect: [emergency services] }
+  - name: uses a manager's fallback for a request
+    custom: ask my boss for a day off
+    turns:
+      - { say: i would like to take friday off, reject: [Which day] }
+      - { say: can i take monday too, expect: [arrange] }

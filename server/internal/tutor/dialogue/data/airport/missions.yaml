@@ -1,6 +1,6 @@
 classes:
   enterPlane: (go/get) in/on/into/to the plane, enter [in] the plane | (subir+/entrar+) a/en el avión
-  unreadableGate: not read/see/find/make ... gate | no distingo/veo/leo/encuentro/entiendo ... puerta, no [se] puedo/puede leer ... puerta
+  unreadableGate: not read/see/find/make ... gate | no distingo/veo/leo/encuentro/entiendo [ni] [bien] [<a>] [número de] [<a>] puerta, no [se] puedo/puede leer ... puerta
   askGate: gate, where ... board+, where do/should/must i go | puerta, dónde ... embarcar+/embarque/abordar, dónde/adónde (voy/salgo/tengo que ir/debo ir)
   missed: >-
     miss+/lost/lose [my/the/our] [<word>] flight/connection/plane/transfer, left without me/us, gate was [already] closed, missed it, not catch/make/get my/the flight/connection/plane, flight/plane/connection [to <city>] [has/is] [already] left/gone

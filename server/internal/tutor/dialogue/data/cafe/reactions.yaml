@@ -21,11 +21,16 @@ reactions:
     say: Of course, {payment}. Here is the reader. | Claro, {payment}. Aquí tiene el datáfono.
   - if: new=payment
     say: Cash is fine, thank you. | En efectivo, muy bien. Gracias.
+  - if: new=allergen, allergen=nuts, food=carrot_cake/brownie/almond_croissant
+    say: &nutWarning Careful, that has nuts, so I won't serve it. The cheesecake has none. | Cuidado, eso lleva frutos secos, así que no se lo sirvo. La tarta de queso no lleva.
+    set: no food
+    alone: true
+    then: whichFood
   - if: new=allergen
     say: Thank you for telling me. I'll make sure your order has no {allergen}. | Gracias por avisar. Me aseguro de que su pedido no lleve {allergen}.
   - match: (allergic/allergy) & (nut/walnut/almond/peanut), i am allergic $ | (alérgico/alérgica/alergia) & (frutos secos/nueces/almendras), soy alérgico/alérgica $
     if: food=carrot_cake/brownie/almond_croissant, turn=statement/question/request
-    say: Careful, that has nuts, so I won't serve it. The cheesecake has none. | Cuidado, eso lleva frutos secos, así que no se lo sirvo. La tarta de queso no lleva.
+    say: *nutWarning
     set: no food
     alone: true
     then: whichFood

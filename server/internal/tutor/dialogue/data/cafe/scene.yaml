@@ -20,7 +20,7 @@ slots:
   - name: drink
     many: true
     echo: "{drink} | {drink}"
-    except: <describing> [<a>] <drink>, <drink> <described>, bubble tea, is [[a] coffee] not [a/my] <drink> | <describing> [<a>] <drink>, <drink> <described>, [un] té de burbujas, no pedir+/ordenar+/querer+ [<a>] <drink>, no <drink> no, no es [un/una/mi] <drink>, es [un] café no [un] <drink>
+    except: <describing> [<a>] <drink>, <drink> <described>, bubble tea, (hope/charge+ [me] for/pay+ for) [that] the <drink>, is [[a] coffee] not [a/my] <drink> | (espero que/cobrar+/pagar+) el/la <drink>, <describing> [<a>] <drink>, <drink> <described>, [un] té de burbujas, no pedir+/ordenar+/querer+ [<a>] <drink>, no <drink> no, no es [un/una/mi] <drink>, es [un] café no [un] <drink>
     fact: usual_order
   - name: size
     of: drink

@@ -205,6 +205,10 @@ reactions:
     unless: <departureTime> | <departureTime>
     say: Of course, a taxi to {destination} {time}. | Claro, un taxi a {destination} {time}.
     set: taxi, destination={destination}, pickup={time}
+  - match: <askTaxi> & <destination> & <howMuch> | <askTaxi> & <destination> & (<howMuch>/cuánto ... costar+)
+    if: turn=statement/question/request
+    say: I'll call you a taxi to {destination}. It's about {destination.price}. | Le pido un taxi a {destination}. Son unos {destination.price}.
+    set: taxi, destination={destination}
   - match: <askTaxi> & <destination> | <askTaxi> & <destination>
     if: turn=statement/question/request
     say: Of course, I'll call you a taxi to {destination}. | Claro, le pido un taxi a {destination}.

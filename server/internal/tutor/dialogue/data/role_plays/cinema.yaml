@@ -52,6 +52,11 @@ answers:
     if: mission=cinema
     say: Screen three, on the right. | La sala tres, a la derecha.
 
+reactions:
+  - match: popcorn, coke, soda | palomitas, refresco, coca cola
+    if: mission=cinema
+    say: You can get that at the bar inside. | Eso puede pedirlo en el bar de dentro.
+
 topics:
   - id: cinema_small_talk
     name: going to the movies | ir al cine

@@ -65,6 +65,9 @@ answers:
     say: Reception will give you a date. | En recepción le darán cita.
 
 reactions:
+  - match: it will hurt, it is going to hurt | me va a doler
+    if: mission=dentist
+    say: I'll numb the area, so you'll hardly feel it. | Le pongo anestesia, así que casi no lo notará.
   - match: nervous, scared, afraid | nervioso, nerviosa, miedo
     if: mission=dentist
     say: Many people feel that way. We'll go slowly. | Le pasa a mucha gente. Iremos despacio.

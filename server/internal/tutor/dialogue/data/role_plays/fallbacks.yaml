@@ -3,6 +3,9 @@ fallbackAnswers:
   - match: <canI>, <canYou> | <canI>, <canYou>
     if: &social mission=in_laws/coworker/first_date
     say: Of course. | Claro que sí.
+  - match: do you want to, would you like to, <suggesting> | quieres/quiere <infinitive>, te/le apetece/gustaría <infinitive>, <suggesting>
+    if: *social
+    say: That sounds nice. | Suena bien.
   - if: *social
     unless: &personal you, your | usted, le gusta
     say: Good question! I'd have to think about that. | ¡Buena pregunta! Tendría que pensarlo.

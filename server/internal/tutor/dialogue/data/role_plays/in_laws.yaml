@@ -28,11 +28,12 @@ missions:
         again: So, is there any food you avoid? | Entonces, ¿hay alguna comida que evite?
         hint: No, I eat everything. | No, como de todo.
         replies:
-          - match: not eat/like, vegetarian, vegan, allergic, except, everything but | no como/me, menos, excepto, salvo, vegetariano, vegetariana, vegano, vegana, alergia, alérgico, alérgica
+          - match: not eat/like, vegetarian, vegan, allergic, eat everything/anything but/except <word> | no como/me, de todo menos/excepto/salvo <word>, vegetariano, vegetariana, vegano, vegana, alergia, alérgico, alérgica
             say: Thank you for telling me. I'll keep that off your plate. | Gracias por avisar. Eso no se lo sirvo.
           - match: everything | de todo
             say: Then we'll get along very well. | Entonces nos vamos a llevar muy bien.
         ifNo: Then we'll get along very well. | Entonces nos vamos a llevar muy bien.
+        otherwise: Thank you for telling me. | Gracias por avisar.
       - ask: Would you like a little more? | ¿Quiere un poco más?
         again: So, a second helping? | Entonces, ¿quiere repetir?
         hint: Yes, please. It's delicious. | Sí, por favor. Está buenísimo.

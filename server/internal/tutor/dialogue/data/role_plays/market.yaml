@@ -31,6 +31,9 @@ missions:
       - pay
 
 answers:
+  - match: <howMuch> | <howMuch>
+    if: mission=market, step=pay
+    say: It's six euros in total. | Son seis euros en total.
   - match: <howMuch> & total/all/everything/altogether/owe | <howMuch> & total/todo/debo
     if: mission=market
     say: It's six euros in total. | Son seis euros en total.

@@ -29,13 +29,16 @@ missions:
         again: And are you allergic to any medicine? | ¿Y tiene alergia a algún medicamento?
         hint: No, I don't have any allergies. | No, no tengo alergias.
         answeredBy: allergic, allergy | alérgico, alérgica, alergia
-        ifYes: Then I'll check the ingredients carefully. | Entonces miro bien los ingredientes.
+        replies:
+          - match: <iAm> allergic, allergy | <iAm> alérgico/alérgica, tengo alergia
+            say: &checkIngredients Then I'll check the ingredients carefully. | Entonces miro bien los ingredientes.
+        ifYes: *checkIngredients
         ifNo: Good. Here you are. | Bien. Aquí tiene.
       - lastQuestion
       - pay
 
 answers:
-  - match: how often/many, how/when ... take/use, dose, how long | cada cuánto, cuántas, cuántos, cómo/cuándo ... tomar+/usar+, dosis, cuánto tiempo
+  - match: how often, how many [pill/tablet/time/day/spoon], how/when ... take/use, dose, how long | cada cuánto, cuántas/cuántos [pastilla/veces/día/cucharada], cómo/cuándo ... tomar+/usar+, dosis, cuánto tiempo
     if: mission=pharmacy
     say: I'll write the dose on the box. Don't take more than that. | Le apunto la dosis en la caja. No tome más de eso.
   - match: (with/before/after) food/meal/eating, empty stomach | con [la] comida, antes/después de comer, en ayunas
@@ -64,6 +67,9 @@ answers:
     say: If you're worried, see a doctor. The clinic is on the corner. | Si le preocupa, vaya al médico. El centro de salud está en la esquina.
 
 reactions:
+  - match: <iAm> allergic [to <word>], i have an/a [<word>] allergy | <iAm> alérgico/alérgica [a [<a>] <word>], tengo alergia
+    if: mission=pharmacy
+    say: Thank you for telling me. I'll check the ingredients carefully. | Gracias por avisar. Miro bien los ingredientes.
   - match: pregnant, breastfeeding, for [a/my] child/children/baby/son/daughter | embarazada, lactancia, para [un/mi] niño/bebé/hijo/hija
     if: mission=pharmacy, turn=statement/question/request
     say: In that case, ask a doctor before using any medicine. | En ese caso, consulte al médico antes de usar cualquier medicamento.

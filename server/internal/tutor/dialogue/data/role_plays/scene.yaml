@@ -74,16 +74,28 @@ answers:
   - match: wheelchair, accessible, elevator | silla de ruedas, accesible, ascensor
     if: *onPremises
     say: You can get everywhere without stairs. | Se puede llegar a todas partes sin escaleras.
-  - match: (student/senior/child/children) & (discount/price/ticket/pay/free/<howMuch>) | (estudiante/jubilado/niño) & (descuento/precio/entrada/pagar+/gratis/<howMuch>)
-    if: mission=cinema/museum
-    say: Children, students and seniors pay half price. | Los niños, los estudiantes y los jubilados pagan la mitad.
+  - match: &concession (student/senior/child/children) & (discount/price/ticket/pay/free/<howMuch>) | (estudiante/jubilado/niño) & (descuento/precio/entrada/pagar+/gratis/<howMuch>)
+    if: mission=cinema
+    say: A ticket is nine euros. Children, students and seniors pay half. | La entrada cuesta nueve euros. Los niños, los estudiantes y los jubilados pagan la mitad.
+  - match: *concession
+    if: mission=museum
+    say: A ticket is twelve euros. Children, students and seniors pay half. | La entrada cuesta doce euros. Los niños, los estudiantes y los jubilados pagan la mitad.
 
-reactions:
+news:
   - match: chest pain/hurts, pain in my chest, can not breathe/swallow, fainted, overdose | dolor en/de [el] pecho, duele el pecho, no puedo respirar/tragar, desmayado, sobredosis
     if: mission=pharmacy/dentist, turn=statement/question/request
     say: That can be serious. In real life, call the emergency services at once. | Eso puede ser grave. En la vida real, llame enseguida a emergencias.
     alone: true
     wait: true
+
+reactions:
+  - match: ^ [by/with/in] [credit] cash/card [please] $ | ^ [con/en] efectivo/tarjeta [por favor] $
+    if: *commercial
+    say: Thank you, that's paid. | Gracias, queda pagado.
+  - match: i have an/a appointment/reservation/booking | tengo [una] cita/reserva
+    if: mission=hairdresser/dentist/vet/mechanic/bank/car_rental, no smallTalk
+    say: Yes, I have you on my list. | Sí, le tengo en la lista.
+    stay: true
   - match: i [will/can] wait | ^ [vale/bueno] [yo] espero [aquí/gracias] $, puedo esperar
     if: wordCount<8
     say: Thank you for your patience. | Gracias por su paciencia.

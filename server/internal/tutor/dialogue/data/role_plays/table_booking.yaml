@@ -43,7 +43,7 @@ answers:
     say: It's about thirty euros per person. | Son unos treinta euros por persona.
   - match: cake, candle, surprise | tarta, pastel, vela, sorpresa
     if: mission=table_booking
-    say: We can bring out a cake with candles. | Podemos sacar una tarta con velas.
+    say: You can bring a cake, or we can make one. | Puede traer una tarta, o se la hacemos nosotros.
   - match: high chair, children, kid, baby | trona, silla para, niño, bebé
     if: mission=table_booking
     say: We have high chairs and a children's menu. | Tenemos tronas y menú infantil.

@@ -85,7 +85,7 @@ answers:
 reactions:
   - match: sit ... front, change ... seat/place, move him/her | sentarse/sentarlo/sentarla/sentarle ... delante/adelante/primera, cambiar+/cambiarlo/cambiarla de sitio/lugar
     if: mission=teacher, turn=statement/question/request
-    say: Good idea. I'll find a seat in the front row tomorrow. | Buena idea. Mañana le busco un sitio en primera fila.
+    say: I'll find a seat in the front row tomorrow. | Mañana le busco un sitio en primera fila.
   - match: not see ... board, need+ glasses | no ve ... pizarra/pizarrón, necesita gafas/lentes
     if: mission=teacher
     say: An eye test would be a good idea. | Convendría revisarle la vista.

@@ -89,12 +89,7 @@ answers:
     if: mission=new_clothes, no tried
     say: Right over here. I can show you {item} for {item.price}. | Aquí mismo. Puedo enseñarle {item} por {item.price}.
     set: item={item}
-  - match: &askGift (<haveYou>/<whereIs>/show/<suggest>) ... <item> | (<haveYou>/tendrá/tendrán/<whereIs>/<suggest>) ... <item>
-    if: mission=gift, no sold, answer=no
-    say: I do have {item}, for {item.price}. | Sí tengo {item}, por {item.price}.
-    set: item={item}
-    wait: true
-  - match: *askGift
+  - match: (<haveYou>/<whereIs>/show/<suggest>) ... <item> | (<haveYou>/tendrá/tendrán/<whereIs>/<suggest>) ... <item>
     if: mission=gift, no sold
     say: That's a good idea for a gift. | Es una buena idea para un regalo.
     set: item={item}

@@ -142,6 +142,11 @@ steps:
     again: So, will you take {idea.gift}? | Entonces, ¿se lleva {idea.gift}?
     hint: Perfect, I'll take it. | Perfecto, me lo llevo.
     replies: &giftObjections
+      - match: <haveYou> [<a>] <item> | <haveYou> [<a>] <item>
+        if: answer=no, turn=statement/question/request
+        say: Of course. | Claro.
+        set: item={item}, no priced
+        then: offerItem
       - match: already has/have, has ... already, not like/wear/use/drink/read/need/eat/cook, never wears/uses, hates, has (many/too many/a lot/lots), not her/his style, ^ not <a>, something else/different | ya tiene, tiene muchos/muchas, odia, nunca lleva/usa, otra cosa, algo diferente/distinto, no le gusta/gustan, no usa/lleva/bebe/toma/lee/necesita/come, no es su estilo
         if: no new=item
         unless: (<suggest>/do you have) ... <item> | (<suggest>/tienen/tendrá) ... <item>
