@@ -14,6 +14,9 @@ import (
 	"dilo.app/server/internal/lemma"
 )
 
+// temperature calibrates the probability of a question, which is overconfident on text unlike the training turns.
+const temperature = 2
+
 //go:embed weights
 var weightFiles embed.FS
 
@@ -46,7 +49,7 @@ func (m *Model) SplitTurn(text string, isRolePlay bool) []Sentence {
 			textStart = 0
 		}
 		logOdds := scores.scoreSegment(segment{best.start, best.end, moodQuestion}) - scores.scoreSegment(segment{best.start, best.end, moodStatement})
-		sentences = append(sentences, Sentence{Text: text[textStart:textEnd], QuestionProbability: 1 / (1 + math.Exp(-logOdds))})
+		sentences = append(sentences, Sentence{Text: text[textStart:textEnd], QuestionProbability: 1 / (1 + math.Exp(-logOdds/temperature))})
 		textEnd = textStart
 	}
 	slices.Reverse(sentences)

@@ -40,7 +40,9 @@ func (s *selector) askNextStep() {
 	}
 	// A closing line would separate the follow-up from its subject.
 	if len(s.lines) == reactionCount && s.needsElaboration(step) {
-		step = s.script.Prompts.TellMore
+		if step = s.script.Prompts.TellMore; s.analysis.isOffTopic && !s.state.topic.isRequested {
+			s.state.topic = currentTopic{}
+		}
 	}
 	if step == nil {
 		step = s.raiseTopic()
@@ -69,7 +71,7 @@ func (s *selector) findClosingCheck() *dialogue.Step {
 		return nil
 	case s.previousStep.Kind != dialogue.StepSmallTalk:
 		return prompts.AnythingElse
-	case s.previousStep == prompts.AnythingElse && !result.isUnintelligible:
+	case s.previousStep == prompts.AnythingElse && !result.isUnintelligible && (result.polarity == polarityYes || result.hasWish):
 		return prompts.Clarification
 	default:
 		return nil
@@ -92,7 +94,7 @@ func (s *selector) needsElaboration(next *dialogue.Step) bool {
 func (s *selector) returnsToTask() bool {
 	result := s.analysis
 	hasSceneReaction := slices.ContainsFunc(result.reactions, func(match *ruleMatch) bool { return !match.isShared })
-	raisesBusiness := result.hasRequest || result.slots.isEchoed || slices.ContainsFunc(result.answers, s.isSceneAnswer) ||
+	raisesBusiness := result.hasRequest || (result.hasWish && !s.isSmallTalk(s.previousStep) && result.stepReply == nil) || result.slots.isEchoed || slices.ContainsFunc(result.answers, s.isSceneAnswer) ||
 		(hasSceneReaction && result.stepReply == nil && s.previousStep.Kind == dialogue.StepSmallTalk)
 	missesGoal := s.previousStep.Kind == dialogue.StepGoal && s.state.pending.missCount >= maxMissCount && result.polarity != polarityNo
 	completesMission := len(result.goals) > 0 && len(s.listOpenGoals(s.state)) == 0

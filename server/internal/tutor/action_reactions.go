@@ -50,15 +50,16 @@ func (s *selector) reactToActs() {
 	}
 }
 
-// listReactions drops a courtesy when the turn also answers the step ("yes, thank you"), and a remark on
-// words that a contrast overrides ("it fits, but it is too long").
+// listReactions drops a courtesy when the turn also answers the step ("yes, thank you"), and a remark that
+// the last turn had or that a contrast overrides ("it fits, but it is too long").
 func (s *selector) listReactions(hasOtherReaction bool) []*ruleMatch {
 	contrast := s.analysis.contrast
 	reactsToContrast := slices.ContainsFunc(append(slices.Clip(s.analysis.reactions), s.analysis.stepReply), func(match *ruleMatch) bool {
 		return match != nil && match.span.Overlaps(contrast)
 	})
 	return slices.DeleteFunc(slices.Clone(s.analysis.reactions), func(match *ruleMatch) bool {
-		if reactsToContrast && match.isRemark() && match.span.End <= contrast.Start {
+		isRepeated := !match.isShared && slices.ContainsFunc(s.state.lastLines, func(line selectedLine) bool { return line.wording.GetID() == match.Say.GetID() })
+		if match.isRemark() && (isRepeated || (reactsToContrast && match.span.End <= contrast.Start)) {
 			return true
 		}
 		return match.isShared && match.KeepsStep &&
@@ -104,7 +105,7 @@ func (s *selector) selectRepeatedRefusalReply(wording dialogue.Wording) *ruleMat
 
 func (s *selector) hasOtherTopic() bool {
 	frame := s.analysis.frame
-	return frame != nil && frame.topic.ID != s.state.topic.id && !frame.frame.RejectsTopic && s.analysis.polarity != polarityYes
+	return frame != nil && frame.topic.ID != s.state.topic.id && !frame.frame.RejectsTopic && (s.analysis.polarity != polarityYes || s.state.topic.id == "")
 }
 
 // selectEcho confirms the changed slots that no other line of the turn says. It is silent during a pushback.

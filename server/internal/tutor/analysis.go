@@ -47,8 +47,8 @@ type analysis struct {
 	// startsWithOpenAnswer reports a first clause that is a statement and has no reaction.
 	startsWithOpenAnswer bool
 	// isRepair reports that the learner corrects the tutor: "no, I mean the driving test".
-	isRepair   bool
-	hasRequest bool
+	isRepair            bool
+	hasRequest, hasWish bool
 	// hasAnsweredWish reports that one of the answers is to a wish: "I want something salty".
 	hasAnsweredWish bool
 	// hasUnknownQuestion reports that one of the answers is Responses.UnknownQuestion.
@@ -116,6 +116,7 @@ func (c *conversation) analyzeUtterance(state State, text string) analysis {
 	if slices.ContainsFunc(goodbyeSpans, func(span pattern.Span) bool { return overlapsGoal(span, a.goals) }) {
 		a.requests = conversationRequests{}
 	}
+	a.hasWish = a.cues.Want.Matches(a.input)
 	a.hasRequest = slices.ContainsFunc(a.questions, func(q question) bool { return q.kind == questionRequest })
 	a.hasStatement, a.startsWithOpenAnswer = a.detectStatement(), a.detectOpenAnswer()
 	a.isUnintelligible = !a.usesTerm && countUnknownTokens(a.input)*2 > len(a.input.Tokens) && !a.canBeProperName()
@@ -129,6 +130,11 @@ func (a *analyzer) updateVariables() {
 	a.variables[dialogue.VariableAnswer] = dialogue.NewLabelItems(string(a.polarity))
 	a.variables[dialogue.VariableNew] = dialogue.NewLabelItems(a.slots.newNames...)
 	a.variables[dialogue.VariableWordCount] = []dialogue.Item{{Value: &dialogue.Value{Number: len(a.input.Tokens)}}}
+}
+
+// hasCue reports whether span holds a phrase of one of cues, negated or not.
+func (a *analyzer) hasCue(span pattern.Span, cues ...dialogue.Phrases) bool {
+	return slices.ContainsFunc(cues, func(cue dialogue.Phrases) bool { return len(cue.FindWithin(a.input, span)) > 0 })
 }
 
 // coversTurn reports whether there are matches, and only fillers outside them.

@@ -20,8 +20,7 @@ const (
 func (a *analyzer) matchAnswers() {
 	var unanswered []question
 	for _, q := range a.questions {
-		isStatement := (a.expectsStatement() && len(a.goals) == 0 && q.Length() > maxPossibleQuestionLength) || (q.opener.Length() == 0 && overlapsAny(q.Span, a.slots.spans))
-		if overlapsAny(q.Span, a.claimedSpans) || (q.kind == questionPossible && isStatement) {
+		if overlapsAny(q.Span, a.claimedSpans) || (q.kind == questionPossible && a.isProbableAnswer(q)) {
 			continue
 		}
 		if answer := cmp.Or(a.findFrontedAnswer(q), a.findSpecificAnswer(q)); answer != nil {
@@ -39,18 +38,24 @@ func (a *analyzer) matchAnswers() {
 	}
 }
 
+// isProbableAnswer reports a possible question that opens the reply to an open question.
+func (a *analyzer) isProbableAnswer(q question) bool {
+	opensReply := a.expandToSentence(q.Span).Start <= a.input.FindFirstWord() && q.Length() > maxPossibleQuestionLength
+	return opensReply && a.expectsStatement() && len(a.goals) == 0
+}
+
 func overlapsGoal(span pattern.Span, goals []goalMatch) bool {
 	return slices.ContainsFunc(goals, func(match goalMatch) bool { return match.span.Overlaps(span) })
 }
 
-// isRestatement reports a question that adds no keyword to what the turn already got: "I need a pillow, could you send one".
+// isRestatement reports a question that adds no noun to what the turn already got: "I need a pillow, could you send one".
 func (a *analyzer) isRestatement(q question) bool {
 	matches := slices.Clone(a.answers)
 	if q.kind == questionRequest || overlapsGoal(q.Span, a.goals) {
 		matches = append(matches, a.reactions...)
 	}
 	isHesitantValue := q.kind == questionMarkOnly && (a.requests.saysGoodbye || len(a.reactions) > 0)
-	return isHesitantValue || (len(matches) > 0 && len(a.listUnexplainedKeywords(q.Span, append(matches, a.listGoalMatches()...)...)) == 0)
+	return isHesitantValue || (len(matches) > 0 && a.countUnexplainedNouns(q.Span, append(matches, a.listGoalMatches()...)...) == 0)
 }
 
 func (a analysis) listGoalMatches() (matches []*ruleMatch) {
@@ -62,7 +67,7 @@ func (a analysis) listGoalMatches() (matches []*ruleMatch) {
 
 // keepRole replaces an answer that describes the tutor as an AI during a mission, unless q asks whether she is one.
 func (a *analyzer) keepRole(answer *ruleMatch, q question) *ruleMatch {
-	if a.mission == nil || len(a.cues.IdentityQuestion.FindWithin(a.input, q.Span)) > 0 || a.isSceneAnswer(answer) {
+	if a.mission == nil || a.hasCue(q.Span, a.cues.IdentityQuestion) || a.isSceneAnswer(answer) {
 		return answer
 	}
 	if a.saysAny(answer.Say, a.cues.OutOfRole) {
@@ -99,7 +104,7 @@ func (a *analyzer) isRhetorical(q question) bool {
 }
 
 func (a *analyzer) findSpecificAnswer(q question) *ruleMatch {
-	if len(a.cues.ReturnQuestion.FindWithin(a.input, q.Span)) > 0 {
+	if a.hasCue(q.Span, a.cues.ReturnQuestion) {
 		if wording := a.selectOwnStatement(); !wording.IsEmpty() {
 			return newSayMatch(wording)
 		}
@@ -130,7 +135,7 @@ func (a *analyzer) findFallbackAnswer(q question) *ruleMatch {
 		return newSayMatch(a.script.Responses.PracticeQuestion)
 	}
 	// The "do you have" of "what wines do you have" must not get a yes or no.
-	isOpen := len(a.cues.Interrogative.FindWithin(a.input, q.Span)) > 0
+	isOpen := a.hasCue(q.Span, a.cues.Interrogative)
 	fitsQuestionType := func(_ *dialogue.Trigger, span pattern.Span) bool {
 		first := &a.input.Tokens[span.Start]
 		startsVerbGroup := first.Is("do", "have", "can", "te", "le") || (first.CanBe(lemma.Verb, lemma.Modal) && !first.CanBe(lemma.Noun))

@@ -3,11 +3,11 @@ package tutor
 import (
 	"slices"
 
-	"dilo.app/server/internal/tutor/dialogue"
 	"dilo.app/server/internal/tutor/pattern"
 )
 
-// matchImplicitQuestion applies the scene's answers to a wish or a bare noun phrase: "I need the wifi", "the toilet, please".
+// matchImplicitQuestion applies the scene's answers to a wish, a bare noun phrase or a sentence without a final mark:
+// "I need the wifi", "the toilet, please", "the stove is gas or electric".
 func (a *analyzer) matchImplicitQuestion() {
 	if a.expectsStatement() && len(a.goals) == 0 {
 		return
@@ -17,8 +17,13 @@ func (a *analyzer) matchImplicitQuestion() {
 		spans = append(spans, a.expandToClause(wish.Span))
 	}
 	wishCount := len(spans)
-	if a.step.Kind != dialogue.StepSmallTalk && a.step.Otherwise == nil && len(a.slots.spans) == 0 && a.isFragment(nil) {
+	if !a.isSmallTalk(a.step) && a.step.Otherwise == nil && len(a.slots.spans) == 0 && a.isFragment(nil) {
 		spans = append(spans, a.input.GetSpan())
+	}
+	for _, span := range a.input.ListSentences() {
+		if !a.getFinalToken(span).PrecedesPeriod && a.hasVerb(span) && !a.hasCue(span, a.cues.Statement) && !a.isInQuestion(span) && !overlapsAny(span, a.troubleSpans) {
+			spans = append(spans, span)
+		}
 	}
 	for index, span := range spans {
 		if overlapsAny(span, a.claimedSpans) || overlapsAny(span, a.slots.spans) {

@@ -173,7 +173,7 @@ func (a *analyzer) hasReplacementBefore(span pattern.Span) bool {
 	if len(a.slots.spans) > 0 {
 		span.Start = a.slots.spans[len(a.slots.spans)-1].End
 	}
-	return len(a.cues.Replacement.FindWithin(a.input, span)) > 0
+	return a.hasCue(span, a.cues.Replacement)
 }
 
 // mentionsRemoval reports that the turn names the item to replace: "a tea instead of the coffee".

@@ -25,7 +25,7 @@ func (a *analyzer) selectOwnStatement() dialogue.Wording {
 func (a *analyzer) findTopicAnswer(q question) *ruleMatch {
 	favoriteCues := a.cues.FavoriteQuestion.FindWithin(a.input, q.Span)
 	asksFavorite := len(favoriteCues) > 0
-	if !asksFavorite && len(a.cues.OpinionQuestion.FindWithin(a.input, q.Span)) == 0 {
+	if !asksFavorite && !a.hasCue(q.Span, a.cues.OpinionQuestion) {
 		return nil
 	}
 	topic := a.findTopicWithin(q.Span)
@@ -35,7 +35,7 @@ func (a *analyzer) findTopicAnswer(q question) *ruleMatch {
 		topic = a.findTopic(a.state.topic.id)
 	}
 	// "Do you do breakfast?" asks a receptionist about the service.
-	if topic == nil || (a.isInFormalTask() && !topic.IsHobby && len(a.cues.TasteQuestion.FindWithin(a.input, q.Span)) == 0) {
+	if topic == nil || (a.isInFormalTask() && !topic.IsHobby && !a.hasCue(q.Span, a.cues.TasteQuestion)) {
 		return nil
 	}
 	answer := newSayMatch(topic.Opinion)
@@ -51,7 +51,7 @@ func (a *analyzer) findTopicAnswer(q question) *ruleMatch {
 // findOwnAnswer returns the tutor's own answer to a question that one of her steps also asks, or nil.
 // She then returns the question.
 func (a *analyzer) findOwnAnswer(q question) *ruleMatch {
-	if len(a.cues.FirstPerson.FindWithin(a.input, q.Span)) > 0 {
+	if a.hasCue(q.Span, a.cues.FirstPerson) {
 		return nil
 	}
 	steps, mentioned := []*dialogue.Step{a.step}, a.findTopicWithin(q.Span)

@@ -64,7 +64,7 @@ func (a *analyzer) detectPolarity() (result polarity, isBare bool) {
 	return result, result != "" && a.coversTurn([]pattern.Match{best})
 }
 
-// negatesOtherSubject reports that the negated tokens from start have a noun, and no word of the scene,
+// negatesOtherSubject reports that the negated tokens from start have a noun (in small talk, any two keywords), and no word of the scene,
 // topic or pending step: "I don't have a car" after "Do you want breakfast?".
 func (a *analyzer) negatesOtherSubject(start int) bool {
 	scope := pattern.Span{Start: start, End: start}
@@ -72,11 +72,11 @@ func (a *analyzer) negatesOtherSubject(start int) bool {
 		scope.End++
 	}
 	keywords := a.listKeywords(a.input, scope, nil)
-	isNoun := func(token *pattern.Token) bool {
-		return isUnambiguousNoun(*token) && !token.CanBe(lemma.Verb, lemma.Adverb)
+	namesSubject := func(token *pattern.Token) bool {
+		return (isUnambiguousNoun(*token) && !token.CanBe(lemma.Verb, lemma.Adverb)) || (a.isSmallTalk(a.step) && len(keywords) > 1)
 	}
 	namesScene := len(a.scene.About.FindWithin(a.input, scope))+len(a.scene.Related.FindWithin(a.input, scope)) > 0
-	if a.step.IfNo == nil || namesScene || !slices.ContainsFunc(keywords, isNoun) {
+	if a.step.IfNo == nil || namesScene || !slices.ContainsFunc(keywords, namesSubject) {
 		return false
 	}
 	if topic := a.findTopicWithin(scope); topic != nil && topic.ID == a.state.topic.id {

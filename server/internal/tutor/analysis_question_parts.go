@@ -40,7 +40,7 @@ func (a *analyzer) findHeadBefore(within, span pattern.Span) pattern.Span {
 // "are there towels" before "at the pool".
 func (a *analyzer) hasOwnSubject(head pattern.Span) bool {
 	return head.Length() > 0 && a.input.Tokens[head.End].Is("in", "on", "at", "en") &&
-		len(a.cues.Interrogative.FindWithin(a.input, head)) == 0 && len(a.cues.NounSubject.FindWithin(a.input, head)) > 0
+		!a.hasCue(head, a.cues.Interrogative) && a.hasCue(head, a.cues.NounSubject)
 }
 
 // matchGoalAnswers answers a question that completed a goal, when no rule matched its words: "recto y luego a la izquierda está lejos".

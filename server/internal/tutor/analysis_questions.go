@@ -49,16 +49,14 @@ func (a *analyzer) findQuestions() []question {
 		questions = append(questions, opener)
 	}
 	for _, span := range a.input.ListSentences() {
-		last := a.getFinalToken(span)
-		canAsk := last.PrecedesQuestionMark || (!last.PrecedesPeriod && a.hasVerb(span))
-		if canAsk && !slices.ContainsFunc(questions, func(other question) bool { return other.Overlaps(span) }) {
+		if a.getFinalToken(span).PrecedesQuestionMark && !slices.ContainsFunc(questions, func(other question) bool { return other.Overlaps(span) }) {
 			questions = append(questions, question{Span: span, kind: a.classifySentence(span)})
 		}
 	}
 	slices.SortFunc(questions, func(a, b question) int { return a.Start - b.Start })
 	// "^" in an answer's pattern must also match a question that follows other words without punctuation.
 	for _, q := range questions {
-		if q.kind == questionInquiry && q.Start > 0 && len(a.cues.OpenQuestion.FindWithin(a.input, q.opener)) > 0 {
+		if q.kind == questionInquiry && q.Start > 0 && a.hasCue(q.opener, a.cues.OpenQuestion) {
 			a.input.Tokens[q.Start].StartsClause = true
 		}
 	}
@@ -80,21 +78,16 @@ func (a *analyzer) findFrontedAnswer(q question) *ruleMatch {
 	return a.findLongestRule(a.scene.Answers, pattern.Span{Start: phrase.Start, End: q.End}, namesPhrase)
 }
 
-// classifySentence returns the kind of a sentence that has neither an opener nor a period.
+// classifySentence returns the kind of a question without an opener.
 func (a *analyzer) classifySentence(span pattern.Span) questionKind {
-	hasCue := func(cue dialogue.Phrases) bool { return len(cue.FindWithin(a.input, span)) > 0 }
-	switch {
-	case !a.getFinalToken(span).PrecedesQuestionMark:
-		return questionPossible
-	case a.hasVerb(span) && !hasCue(a.cues.Want) && !hasCue(a.cues.TagQuestion):
+	if a.hasVerb(span) && !a.hasCue(span, a.cues.Want, a.cues.TagQuestion) {
 		return questionInquiry
-	default:
-		return questionMarkOnly
 	}
+	return questionMarkOnly
 }
 
 func (a *analyzer) hasVerb(span pattern.Span) bool {
-	return len(a.cues.FullClause.FindWithin(a.input, span)) > 0 || slices.ContainsFunc(a.input.Tokens[span.Start:span.End], func(token pattern.Token) bool {
+	return a.hasCue(span, a.cues.FullClause) || slices.ContainsFunc(a.input.Tokens[span.Start:span.End], func(token pattern.Token) bool {
 		return token.IsContentWord() && token.CanBe(lemma.Verb) && !token.CanBe(lemma.Noun, lemma.Adjective) && !token.HasTense(lemma.Infinitive)
 	})
 }
@@ -102,12 +95,14 @@ func (a *analyzer) hasVerb(span pattern.Span) bool {
 // opensStatement reports an opener that can also start a statement, in a sentence that ends with a period: "when I was ten."
 // In a task, a possible question stays one, because it is answered only when a rule of the scene matches.
 func (a *analyzer) opensStatement(opener question) bool {
-	hasCue := func(cue dialogue.Phrases) bool {
-		return len(cue.FindWithin(a.input, a.expandToSentence(opener.Span))) > 0
-	}
-	isEmbedded := opener.kind == questionInquiry && !opener.isComplete && !a.input.Tokens[opener.Start].StartsClause &&
-		!hasCue(a.cues.SecondPerson) && !hasCue(a.cues.StatedQuestion)
-	return a.getFinalToken(opener.Span).PrecedesPeriod && (a.isAmbiguous(opener) || (a.isSmallTalk(a.step) && (opener.kind == questionPossible || isEmbedded)))
+	isDoubtful := opener.kind == questionPossible || a.isEmbedded(opener)
+	return a.getFinalToken(opener.Span).PrecedesPeriod && (a.isAmbiguous(opener) || (isDoubtful && a.isSmallTalk(a.step)))
+}
+
+// isEmbedded reports an opener inside a clause that does not address the tutor: "I finish what is urgent".
+func (a *analyzer) isEmbedded(q question) bool {
+	sentence := a.expandToSentence(q.opener)
+	return q.kind == questionInquiry && !q.isComplete && !a.input.Tokens[q.Start].StartsClause && !a.hasCue(sentence, a.cues.SecondPerson, a.cues.StatedQuestion)
 }
 
 func (a *analyzer) isAmbiguous(q question) bool {
@@ -119,11 +114,11 @@ func (a *analyzer) resolveQuestionKind(q question) questionKind {
 	last := a.getFinalToken(q.Span)
 	switch {
 	case last.PrecedesQuestionMark && q.kind == questionPossible,
-		q.kind == questionRequest && len(a.cues.IndirectQuestion.FindWithin(a.input, q.Span)) > 0:
+		q.kind == questionRequest && a.hasCue(q.Span, a.cues.IndirectQuestion):
 		return questionInquiry
-	case last.PrecedesQuestionMark, q.isComplete, len(a.cues.StatedQuestion.FindWithin(a.input, q.Span)) > 0:
+	case last.PrecedesQuestionMark, q.isComplete, a.hasCue(q.Span, a.cues.StatedQuestion):
 		return q.kind
-	case a.isAmbiguous(q),
+	case a.isAmbiguous(q), last.PrecedesPeriod && a.isEmbedded(q),
 		(a.mission == nil || last.PrecedesPeriod) && overlapsAny(q.opener, listSpans(a.cues.RolePlayQuestion.FindAll(a.input))):
 		return questionPossible
 	default:
@@ -183,6 +178,6 @@ func (a *analyzer) isInInquiry(span pattern.Span) bool {
 // isProposal reports a question that no rule answers and that offers its value: "is Friday okay".
 func (a *analyzer) isProposal(span pattern.Span) bool {
 	return a.step.Kind != dialogue.StepSmallTalk && slices.ContainsFunc(a.questions, func(q question) bool {
-		return q.Overlaps(span) && len(a.cues.Proposal.FindWithin(a.input, q.Span)) > 0 && a.findSpecificAnswer(q) == nil
+		return q.Overlaps(span) && a.hasCue(q.Span, a.cues.Proposal) && a.findSpecificAnswer(q) == nil
 	})
 }

@@ -66,7 +66,7 @@ func (a *analyzer) startsWithEllipticalAnswer() bool {
 }
 
 func (a *analyzer) isEllipticalClause(clause pattern.Span) bool {
-	return clause.Length() <= maxEllipticalAnswerLength && len(a.cues.FullClause.FindWithin(a.input, clause)) == 0
+	return clause.Length() <= maxEllipticalAnswerLength && !a.hasCue(clause, a.cues.FullClause)
 }
 
 // containsKeyword reports whether one of lines has the lemma of one of keywords.
@@ -98,8 +98,11 @@ func (c *conversation) listKeywords(input *pattern.Input, span pattern.Span, ign
 func (a *analyzer) missesSubject(answer *ruleMatch, span pattern.Span) bool {
 	const maxUnexplainedCount = 2
 	matchedCount := len(a.listKeywords(a.input, answer.span, listSpans(a.cues.GeneralWord.FindWithin(a.input, span))))
-	nouns := slices.DeleteFunc(a.listUnexplainedKeywords(span, answer), func(keyword *pattern.Token) bool { return !isUnambiguousNoun(*keyword) })
-	return len(nouns) > maxUnexplainedCount*matchedCount
+	return a.countUnexplainedNouns(span, answer) > maxUnexplainedCount*matchedCount
+}
+
+func (a *analyzer) countUnexplainedNouns(span pattern.Span, matches ...*ruleMatch) int {
+	return len(slices.DeleteFunc(a.listUnexplainedKeywords(span, matches...), func(keyword *pattern.Token) bool { return !isUnambiguousNoun(*keyword) }))
 }
 
 // listUnexplainedKeywords omits general words, those of the scene and the tutor's last turn, and those that matches find or say.

@@ -25,7 +25,10 @@ func (r conversationRequests) changesSubject() bool {
 func (a *analyzer) detectRequests() conversationRequests {
 	requests := conversationRequests{
 		declinesWords: a.cues.DeclineWords.Matches(a.input),
-		rejectsTopic:  a.cues.ChangeTopic.Matches(a.input),
+	}
+	// A question after "let's change the subject" is the new subject.
+	for _, match := range a.cues.ChangeTopic.FindAffirmed(a.input) {
+		requests.rejectsTopic = !slices.ContainsFunc(a.questions, func(q question) bool { return q.kind == questionInquiry && q.Start >= match.End })
 	}
 	if proposals := a.cues.ProposeTopic.FindAffirmed(a.input); len(proposals) > 0 {
 		subject := pattern.Span{Start: proposals[len(proposals)-1].End, End: len(a.input.Tokens)}
@@ -47,13 +50,13 @@ func (a *analyzer) detectGoodbye() (saysGoodbye, isCertain bool) {
 		cues = append(cues, a.cues.Parting)
 	}
 	for _, cue := range cues {
-		spans := slices.DeleteFunc(listSpans(cue.FindAffirmed(a.input)), func(span pattern.Span) bool { return a.isInQuestion(span) || overlapsAny(span, a.claimedSpans) })
+		spans := slices.DeleteFunc(listSpans(cue.FindAll(a.input)), func(span pattern.Span) bool { return a.isInQuestion(span) || overlapsAny(span, a.claimedSpans) })
 		for _, span := range spans {
 			a.claimedSpans = append(a.claimedSpans, pattern.Span{Start: span.Start, End: a.expandToClause(span).End})
 		}
 		signCount += min(1, len(spans))
 	}
-	endsTurn := slices.ContainsFunc(a.cues.Goodbye.FindAffirmed(a.input), func(match pattern.Match) bool {
+	endsTurn := slices.ContainsFunc(a.cues.Goodbye.FindAll(a.input), func(match pattern.Match) bool {
 		return len(a.listTokensOutside([]pattern.Span{{End: match.End}})) == 0
 	})
 	return signCount > 0, signCount > 1 || (signCount == 1 && endsTurn && a.isGoodbyeCertain())

@@ -122,7 +122,7 @@ func (a *analyzer) claimSpan(match *ruleMatch) *ruleMatch {
 	clause := a.expandToClause(match.span)
 	// Unpunctuated speech can continue with a question, which still needs its answer.
 	for _, q := range a.questions {
-		if q.Start >= match.span.End {
+		if q.Start >= match.span.End || (q.kind == questionInquiry && q.Start > match.span.Start && a.input.Tokens[q.Start].StartsSentence) {
 			clause.End = min(clause.End, q.Start)
 		} else if q.End <= match.span.Start {
 			clause.Start = max(clause.Start, q.End)
@@ -182,7 +182,7 @@ func (a *analyzer) findStepReply() *ruleMatch {
 		match.Outcome = outcome.Outcome
 	}
 	for _, q := range a.questions {
-		if q.kind == questionInquiry && (a.findSpecificAnswer(q) != nil || (q.Start > 0 && len(a.cues.Interrogative.FindWithin(a.input, q.Span)) > 0)) {
+		if q.kind == questionInquiry && (a.findSpecificAnswer(q) != nil || (q.Start > 0 && a.hasCue(q.Span, a.cues.Interrogative))) {
 			match.span.End = min(match.span.End, q.Start)
 		}
 	}

@@ -12,12 +12,14 @@ import (
 
 const (
 	// A sentence whose odds of being a question lie between these gets no final mark.
-	maxStatementOdds = 0.15
-	minQuestionOdds  = 2
+	maxStatementOdds = 0.35
+	minQuestionOdds  = 1.5
+	// maxTaskStatementOdds applies in a mission, where an answer to a statement about the scene does little harm.
+	maxTaskStatementOdds = 0.07
 	// invitedQuestionFactor multiplies the odds after "Do you have any questions?".
-	invitedQuestionFactor = 8
+	invitedQuestionFactor = 5
 	// noOpenerFactor multiplies them for a sentence in statement order, because the model has seen few ungrammatical statements.
-	noOpenerFactor = 0.2
+	noOpenerFactor = 0.45
 )
 
 // punctuateTurn adds the marks that speech lacks. It leaves a sentence that the learner punctuated as it is.
@@ -58,13 +60,16 @@ func (a *analyzer) selectFinalMark(part punctuation.Sentence) string {
 		odds *= invitedQuestionFactor
 	}
 	input := pattern.NewInput(a.Language, part.Text, nil)
-	openers := []dialogue.Phrases{a.cues.Request, a.cues.OpenQuestion, a.cues.Question, a.cues.UninvertedQuestion, a.cues.WeakQuestion, a.cues.SecondPerson}
+	openers := []dialogue.Phrases{a.cues.Request, a.cues.OpenQuestion, a.cues.Question, a.cues.UninvertedQuestion, a.cues.SecondPerson}
+	if a.scene.IsFormal {
+		openers = append(openers, a.cues.WeakQuestion)
+	}
 	if !slices.ContainsFunc(openers, func(cue dialogue.Phrases) bool { return len(cue.FindAll(input)) > 0 }) {
 		odds *= noOpenerFactor
 	}
 	startsAsStatement := slices.ContainsFunc(a.cues.NotQuestion.FindAll(input), func(match pattern.Match) bool { return match.Start == input.FindFirstWord() })
 	switch {
-	case odds <= maxStatementOdds:
+	case odds <= maxTaskStatementOdds, odds <= maxStatementOdds && (a.mission == nil || startsAsStatement):
 		return "."
 	case odds >= minQuestionOdds && !startsAsStatement:
 		return "?"

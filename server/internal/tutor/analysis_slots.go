@@ -79,7 +79,7 @@ func (a *analyzer) fillSlots() {
 func (a *analyzer) fillSingleValue(slot *dialogue.Slot, mentions []slotMention) {
 	for index, mention := range mentions {
 		current := a.slots.variables[slot.Name]
-		if index > 0 && a.startsAside(pattern.Span{Start: mentions[index-1].End, End: mention.Start}) {
+		if index > 0 && a.startsAside(mentions[index-1], mention) {
 			return
 		}
 		if !mention.isNegated {
@@ -92,10 +92,11 @@ func (a *analyzer) fillSingleValue(slot *dialogue.Slot, mentions []slotMention) 
 	}
 }
 
-// startsAside reports a reason or contrast in span that corrects nothing: "in March because my lease ends in February".
-func (a *analyzer) startsAside(span pattern.Span) bool {
-	countMatches := func(cue dialogue.Phrases) int { return len(cue.FindWithin(a.input, span)) }
-	return countMatches(a.cues.Reason)+countMatches(a.cues.Contrast) > 0 && countMatches(a.cues.Replacement)+countMatches(a.cues.Want)+countMatches(a.cues.Request) == 0
+// startsAside reports a reason, a contrast or a new sentence between two values that corrects nothing: "in March because my lease ends in February".
+func (a *analyzer) startsAside(previous, next slotMention) bool {
+	span := pattern.Span{Start: previous.End, End: next.Start}
+	startsSentence := !previous.isNegated && slices.ContainsFunc(a.input.Tokens[span.Start:span.End], func(token pattern.Token) bool { return token.StartsSentence }) && a.hasVerb(span)
+	return (startsSentence || a.hasCue(span, a.cues.Reason, a.cues.Contrast)) && !a.hasCue(span, a.cues.Replacement, a.cues.Want, a.cues.Request)
 }
 
 func (a *analyzer) recordMention(mention slotMention) {
@@ -128,7 +129,7 @@ func (a *analyzer) findMentions(slots []*dialogue.Slot) []slotMention {
 	mentions = a.removeQuestionSubjects(mentions)
 
 	// An accepted value carries the other uncued values of its sentence in a task turn, and so does a first clause of values only.
-	isTask, accepted := a.step.Kind != dialogue.StepSmallTalk, slices.Clone(mentions)
+	isTask, accepted := !a.isSmallTalk(a.step), slices.Clone(mentions)
 	return slices.DeleteFunc(accepted, func(m slotMention) bool {
 		sentence := a.expandToSentence(m.Span)
 		first := mentions[slices.IndexFunc(mentions, func(other slotMention) bool { return other.Overlaps(sentence) })]
@@ -163,8 +164,9 @@ func (a *analyzer) rankMention(mention slotMention) mentionRank {
 	if a.isInInquiry(mention.Span) && (!isExpected || !a.isProposal(mention.Span)) {
 		return rankNone
 	}
-	// "The small one talks a lot" orders nothing.
-	if a.isSmallTalk(a.step) && !isExpected && !slot.Echo.IsEmpty() && !a.followsWish(mention.Span) {
+	// Neither "the small one talks a lot" nor "yesterday I ordered fries" changes an order.
+	changesTask := !slot.Echo.IsEmpty() || (!slot.IsMany && slot.Fact == "" && len(a.state.variables[slot.Name]) > 0)
+	if a.isSmallTalk(a.step) && !isExpected && changesTask && (!a.followsWish(mention.Span) || a.cues.Narration.Matches(a.input)) {
 		return rankNone
 	}
 	rank := rankNone
@@ -198,7 +200,7 @@ func (a *analyzer) followsWish(span pattern.Span) bool {
 			isAdjacent := !slices.ContainsFunc(between, func(token pattern.Token) bool {
 				return token.CanBe(lemma.Preposition) && !token.CanBe(lemma.Article) || token.IsContentWord() && token.CanBe(lemma.Verb, lemma.Noun)
 			})
-			if len(between) <= maxTaskDistance && (isAdjacent || a.step.Kind != dialogue.StepSmallTalk) {
+			if len(between) <= maxTaskDistance && (isAdjacent || (!a.isSmallTalk(a.step) && cue.End > a.expandToSentence(span).Start)) {
 				return true
 			}
 		}

@@ -129,8 +129,8 @@ func (a *analyzer) areConnected(start, end int) bool {
 		return true
 	}
 	between := pattern.Span{Start: start, End: end}
-	return between.Length() <= maxFrameDistance && len(a.cues.OtherPerson.FindWithin(a.input, between)) == 0 &&
-		len(a.cues.Subordinator.FindWithin(a.input, between)) == 0 &&
+	return between.Length() <= maxFrameDistance && !a.hasCue(between, a.cues.OtherPerson) &&
+		!a.hasCue(between, a.cues.Subordinator) &&
 		!slices.ContainsFunc(a.input.Tokens[start:end+1], func(token pattern.Token) bool { return token.StartsSentence })
 }
 

@@ -45,3 +45,14 @@ conversations:
     language: es
     turns:
       - { say: me voy, goals: [leave], reject: [Gracias por elegir] }
+  - name: ends the call for a goodbye after a negation
+    language: es
+    turns:
+      - { say: no tengo que cenar adiós, expect: [Hasta pronto] }
+  - name: answers the question that follows a request to change the subject
+    turns:
+      - { say: lets change the subject do you like music, expect: [jazz] }
+  - name: affirms a date after "not before"
+    mission: renting.contract
+    turns:
+      - { say: not before september because i am away in august, expect: [September] }

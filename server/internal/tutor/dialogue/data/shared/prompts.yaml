@@ -22,7 +22,7 @@ prompts:
   clarification:
     ask:
       - Sorry, I'm not sure what you need. Could you say it another way? | [Perdona/Perdone], no sé bien qué [necesitas/necesita]. ¿[Puedes/Puede] decírmelo de otra forma?
-      - And how can I help you with that? | ¿Y cómo puedo [ayudarte/ayudarle] con eso?
+      - Sorry, I didn't quite follow. What exactly do you need? | [Perdona/Perdone], no lo he entendido del todo. ¿Qué [necesitas/necesita] exactamente?
     hint: It doesn't matter, thank you. | No importa, gracias.
     replies:
       - { match: "not matter, never mind, forget it, it is okay/fine | no importa, da igual, no pasa nada, déjelo", say: Very good. | Muy bien. }
@@ -106,7 +106,7 @@ prompts:
       replies: *replies
     - ask:
         A: Think of a friend. What can you tell them with {term}? | [Piensa/Piense] en un amigo. ¿Qué [puedes/puede] decirle con {term}?
-        BC: When did you last need {term}? Tell me about it. | ¿Cuándo [necesitaste/necesitó] por última vez decir {term}? [Cuéntamelo/Cuéntemelo].
+        BC: Let's try one of your words. How would you use {term} in a sentence? | Probemos una de [tus/sus] palabras. ¿Cómo [usarías/usaría] {term} en una frase?
       hint: *hint
       self: *self
       replies: *replies

@@ -42,7 +42,7 @@ cues:
     | cuándo puedo/podemos/podría <infinitive>, <frontedPhrase> qué lleva/llevan/tiene/incluye $, <frontedPhrase> (qué tal/de qué/cómo/cuándo) es/son/está/están/funciona/sale/llega/empieza/abre/cierra $, ^ [no] pregunto/preguntaba si, ^ tú/usted de/en/a/con/por qué/quién
   # In speech these can also start a statement. They are answered when a rule matches, and never deferred.
   weakQuestion: >-
-    ^ i/we can pay/have/use/bring/park/sit/try, ^ you can/accept/take/sell/open/close, ^ you are married/single, ^ there is/are any, ^ [the] <noun> is included/free $,
+    ^ i/we can pay/have/use/bring/park/sit/try/go/eat/drink/take/drive/leave/change/keep, ^ you can/accept/take/sell/open/close, ^ you are married/single, ^ there is/are any, ^ [the] <noun> is included/free $,
     ^ [the] <noun> ... is/are far/near/included/free/open/allowed $, i/we (have to/must) pay/wear/bring/sign/change/wait/stay, it is included/free/far/allowed/serious/waterproof/direct $, ^ i (have to/must) work [the/on/at/in] weekend/night/saturday/sunday
     | ^ cuándo, ^ [no] hay/tiene/es/son/está/están/lleva/llevan/viene/queda/quedan/debo/va/hace, ^ tengo que, ^ me van a, puedo/podemos <infinitive>, y si <verb>, ^ <a> <noun> [de <noun>] tiene/lleva/llevan/incluye/viene/cuesta/tarda/dura/abre/cierra/sale/llega, ^ <a> <noun> está/es incluido/incluida/gratis,
     me/nos [lo/la] devuelve/devuelven/cambian/cobran/envían/avisan, el/la <noun> tiene/lleva/incluye/paga/admite/abre/cierra,
@@ -60,12 +60,12 @@ cues:
   unsplit: no <onlyNoun>/sugar/milk/ice/cream, <noun> and the <noun> $, the/my <noun> [<noun>] no/not <verb> | no <onlyNoun> $, mi <noun> no <verb>, a mi/mis <noun> [no] le/les, <noun> y el/la/los/las <noun> $
   notQuestion: >-
     what a/an, how nice/lovely/cool/sad/interesting/strange/funny/wonderful/awful $, ^ when/what/where/how i/we/he/she/they/my, ^ when it/the, ^ which is/was/means why/good/great/nice/very/really/a, ^ which was/means, ^ you know $, ^ tell me $,
-    i/we/they do/did/have/can/could/would/will/should/am/are [not] i/we/you/they/it/there, problem/thing/truth/reason/point/that/this/here is, ^ is/was [not] <very>/good/nice/okay/fine/great/bad/cold/hot/a/my/for/because/difficult/easy/important/better,
+    i/we/they do/did/have/can/could/would/will/should/am/are [not] i/we/you/they/it/there, he/she does it, ^ which is what/where/how, problem/thing/truth/reason/point/that/this/here is, ^ is/was [not] <very>/good/nice/okay/fine/great/bad/cold/hot/a/my/for/because/difficult/easy/important/better,
     <noun> who is/are/was/were not/<very>/<number>, my/our/a/an [<word>] <noun> who lives/works/has/loves/likes/studies, (know/matter/sure/idea) how much,
     ^ is/was [not] (near to/close to/far from/little/more/only/like/about/an/in/at/from/always), ^ is/was <adjective> and/but/because, ^ are/were/has <very>/been, <noun> who <pastVerb>, (i see/i know/i understand) what/where/why/how,
     ^ is/was <noun> of, ^ you have <participle> me/us, ^ you have been/reason, i/we [do] [not] have/need any, it/he/she/job/hobby is the/this/that/my/our, my favorite [<noun>] is/are,
     ^ is/was [not] <adjective> $, ^ have a/an, (that is/this is/not know/not sure/no idea) what/where/when/why/who/how/which
-    | cuanto antes, ^ a (mi <word>/él/ella), pero puedo/podemos, ^ que [me/lo/la] mande/envíe/venga/arregle/cambie/llame/traiga/devuelva,
+    | cuanto antes, como [ya] te/le dije/decía/he/digo, ^ a (mi <word>/él/ella), pero puedo/podemos, ^ que [me/lo/la] mande/envíe/venga/arregle/cambie/llame/traiga/devuelva,
     qué bien/bueno/buena/rico/rica/pena/lástima/suerte/bonito/bonita/guay/interesante/caro/cara/raro/horror/mal/asco/amable/lindo/divertido/va/sí/no/tenga/tengas/genial/alegría/susto/casualidad/calor/frío,
     ^ que te/le vaya, ^ que [no] [me/nos/se] <subjunctive>, ^ parís, ^ como (resultado/solo/no/ya/mi/mis/<a>/en/con/mucho/mucha/poco/siempre/de/a/yo/quiera/<noun> $), ^ cuando [yo/no] intentaba/iba/vivía/era/tenía/estaba/estoy/como/camino/hace/llueve/fui/termine,
     ^ es/son para/que/mi/mis/muy/verdad/solo/porque/todo/demasiado, ^ es un/una, ^ está/están (muy/en mi/un poco/demasiado/bien $),
@@ -104,7 +104,7 @@ cues:
   firstPerson: i, we, my | yo, mi, mis, puedo, debo, tengo
   # A statement ends the question before it, unless a subordinator precedes it.
   statement: >-
-    ^ i/we <verb>, ^ my <word> is/are, because, ^ but | quiero/quería/quisiera/necesito/soy/estoy/tengo/prefiero, me llamo/gusta/gustaría/encanta, ^ yo/porque/pero, es que
+    ^ i/we <verb>, ^ my <word> is/are, because, ^ but | quiero/quería/quisiera/necesito/soy/estoy/tengo/prefiero, ^ voy, me llamo/gusta/gustaría/encanta, ^ yo/porque/pero, es que
   subordinator: >-
     if, that, when, where, what, how, which, who, whether, before, after, until, while, think, time, much, long, because
     | si, que, cuando, donde, como, cuanto, cual, quien, hora, tiempo, días, veces, porque

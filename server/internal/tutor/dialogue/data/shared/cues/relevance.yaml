@@ -4,9 +4,9 @@ cues:
 
   # These correct a misunderstanding or introduce a guess. Their "no" is neither an answer nor a negation.
   repair: >-
-    no wait, <date>/<time> no sorry/actually, ^ no [no] i (mean/meant/am saying/want to say), ^ no [no] i (ask/asked/am asking) [you] if/whether/about,
+    no wait, ^ not before/until, <date>/<time> no sorry/actually, ^ no [no] i (mean/meant/am saying/want to say), ^ no [no] i (ask/asked/am asking) [you] if/whether/about,
     (i do not know/[i am] not sure/no idea) maybe/perhaps/probably
-    | ^ no espera/espere, <date>/<time> no espera/espere/perdón/perdona/perdone, ^ no [el] <date> no, ^ no [no] (digo/decía/quiero decir/quería decir/te digo/le digo) que, ^ no pregunto/preguntaba si,
+    | ^ no espera/espere, ^ no (antes de/hasta), <date>/<time> no espera/espere/perdón/perdona/perdone, ^ no [el] <date> no, ^ no [no] (digo/decía/quiero decir/quería decir/te digo/le digo) que, ^ no pregunto/preguntaba si,
     no ([lo] sé/estoy seguro/estoy segura) (creo que/supongo que/quizás/quizá/tal vez/a lo mejor)
   # With one of these, the learner says that Luna got them wrong. She then leaves the topic.
   misunderstanding: >-
@@ -34,8 +34,8 @@ cues:
   polarQuestion: ^ do/does/did/are/is/was/were/have/has/can/would you/your/it/there | -
   # A statement with one of these tells a story, so one keyword in it is not a question about the scene.
   narration: >-
-    last year/summer/month, years ago, used to, when i was, in my country/town/city, at home, ^ my <noun> works/lives/loves/likes/sells/studies/hates/makes
-    | año/verano/mes pasado, hace años, cuando era, en mi país/pueblo/ciudad/casa, ^ mi <noun> trabaja/vive/vende/estudia/odia/hace
+    yesterday, last year/summer/month, years ago, used to, when i was, in my country/town/city, at home, ^ my <noun> works/lives/loves/likes/sells/studies/hates/makes
+    | ayer, año/verano/mes pasado, hace años, cuando era, en mi país/pueblo/ciudad/casa, ^ mi <noun> trabaja/vive/vende/estudia/odia/hace
   # The noun after one of these is mentioned in passing.
   adjunct: >-
     (in/on/at/near/inside/from/of/for/with/by/after/before/next to/close to) [<a>/my/our/this/your]
