@@ -49,8 +49,11 @@ func (a *analyzer) detectGoodbye() (saysGoodbye, isCertain bool) {
 	if len(a.listOpenGoals(a.state)) == 0 {
 		cues = append(cues, a.cues.Parting)
 	}
+	exclusions := listSpans(a.cues.NotGoodbye.FindAll(a.input))
 	for _, cue := range cues {
-		spans := slices.DeleteFunc(listSpans(cue.FindAll(a.input)), func(span pattern.Span) bool { return a.isInQuestion(span) || overlapsAny(span, a.claimedSpans) })
+		spans := slices.DeleteFunc(listSpans(cue.FindAll(a.input)), func(span pattern.Span) bool {
+			return a.isInQuestion(span) || overlapsAny(span, slices.Concat(exclusions, a.claimedSpans))
+		})
 		for _, span := range spans {
 			a.claimedSpans = append(a.claimedSpans, pattern.Span{Start: span.Start, End: a.expandToClause(span).End})
 		}

@@ -78,11 +78,16 @@ func (a *analyzer) selectFinalMark(part punctuation.Sentence) string {
 	}
 }
 
-// splitsPhrase reports that before and after meet inside a phrase of the cue unsplit ("no", "sugar"), or between unknown words.
+// splitsPhrase reports that before and after meet between unknown words, inside a phrase of the cue unsplit ("no", "sugar"),
+// or inside words that one of the scene's answers names in sequence ("my start", "date").
 func (a *analyzer) splitsPhrase(before, after string) bool {
 	index, input := len(pattern.NewInput(a.Language, before, nil).Tokens), pattern.NewInput(a.Language, before+after, nil)
+	phrases := a.cues.Unsplit.FindAll(input)
+	for _, rule := range a.scene.Answers {
+		phrases = append(phrases, slices.DeleteFunc(rule.Match.FindAll(input), func(match pattern.Match) bool { return match.WordCount < max(3, match.Length()) })...)
+	}
 	isNonsense := index < len(input.Tokens) && input.Tokens[index-1].IsUnknown() && input.Tokens[index].IsUnknown()
-	return isNonsense || slices.ContainsFunc(a.cues.Unsplit.FindAll(input), func(match pattern.Match) bool { return match.Start < index && index < match.End })
+	return isNonsense || slices.ContainsFunc(phrases, func(match pattern.Match) bool { return match.Start < index && index < match.End })
 }
 
 // expandToSentence widens span to the sentences that it touches.

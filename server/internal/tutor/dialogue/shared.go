@@ -87,6 +87,7 @@ type Cues struct {
 	OutOfRole          Phrases `yaml:"outOfRole"`
 	IdentityQuestion   Phrases `yaml:"identityQuestion"`
 	Leaving            Phrases `yaml:"leaving"`
+	NotGoodbye         Phrases `yaml:"notGoodbye"`
 	Parting            Phrases `yaml:"parting"`
 	Goodbye            Phrases `yaml:"goodbye"`
 	Situation          Phrases `yaml:"situation"`

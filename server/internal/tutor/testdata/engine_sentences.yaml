@@ -52,7 +52,7 @@ conversations:
   - name: answers the question that follows a request to change the subject
     turns:
       - { say: lets change the subject do you like music, expect: [jazz] }
-  - name: affirms a date after "not before"
-    mission: renting.contract
+  - name: does not take a greeting for a goodbye
+    mission: doctor.feeling_sick
     turns:
-      - { say: not before september because i am away in august, expect: [September] }
+      - { say: hello doctor i am very happy to see you, expect: ["?"], reject: [end our call] }

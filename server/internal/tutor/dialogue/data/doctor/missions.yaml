@@ -29,7 +29,6 @@ missions:
             match: <otherComplaint> | <otherComplaint>
             unless: <notComplaint> | <notComplaint>
           - { if: "step=symptoms, turn=statement, wordCount>4, no answer=unsure", match: <longPhrase> | <longPhrase>, unless: "<nonAnswer>, <notComplaint>, <unwell>, checkup, prescription | <nonAnswer>, <notComplaint>, <unwell>, revisión, receta" }
-          - { if: "step=symptoms, wordCount>5", match: <statementOpening> | <statementOpening>, unless: "<nonAnswer>, problem | <nonAnswer>, problema" }
         set: mainSymptom={symptom}
       - id: since
         title: Say when it started | Di cuándo empezó
@@ -208,7 +207,6 @@ missions:
             unless: <notSymptom> | <notSymptom>
           - { if: step=purpose, match: "allergy, pain, sleep+, for my <noun> | alergia, dolor, dormir, para el/la/mi <noun>" }
           - { if: "step=purpose, turn=statement, wordCount>4, no answer=unsure", match: <longPhrase> | <longPhrase>, unless: "<nonAnswer>, left, forgot, lost | <nonAnswer>, dejé, dejado, olvidé, perdí" }
-          - { if: "step=purpose, wordCount>5", match: <statementOpening> | <statementOpening>, unless: "<nonAnswer>, problem | <nonAnswer>, problema" }
         replies:
           - { if: new=condition, say: "For {condition}. I understand why you need it. | Para {condition}. Entiendo que la necesite." }
           - { match: "allergy, pain, sleep+ | alergia, dolor, dormir", say: "I understand why you need it, then. | Entonces entiendo que la necesite." }

@@ -139,7 +139,6 @@ missions:
           - if: step=leaving, no turn=question
             match: <lowPay>, <badBoss>, <noGrowth>, <relocation>, <overwork>, <noExperience>, because, not like/happy, my [current/last/old] job/role/company/position | <lowPay>, <badBoss>, <noGrowth>, <relocation>, <overwork>, <noExperience>, porque, no me gusta/gustaba, mi [actual/último] trabajo/empresa/puesto
           - { if: "step=leaving, turn=statement, wordCount>4, no answer=unsure", match: <longPhrase> | <longPhrase>, unless: "<nonAnswer> | <nonAnswer>" }
-          - { if: "step=leaving, wordCount>5", match: <statementOpening> | <statementOpening>, unless: "<nonAnswer>, problem | <nonAnswer>, problema" }
         replies:
           - { match: <jobLoss> | <jobLoss>, say: I'm sorry. Losing a job can happen to anyone. | Lo siento. Quedarse sin trabajo le puede pasar a cualquiera. }
           - { match: <noExperience> | <noExperience>, say: A first job is a big step. | El primer trabajo es un gran paso. }

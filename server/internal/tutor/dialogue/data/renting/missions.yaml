@@ -187,7 +187,6 @@ missions:
           - if: new=fixture
           - match: <breakdown>, <nuisance>, <without> <fixture>/water | <breakdown>, <nuisance>, <without> <fixture>/agua
           - { if: "step=problem, turn=statement, wordCount>4, no answer=unsure/no", match: <longPhrase> | <longPhrase>, unless: "<nonAnswer>, problem, tenant, i am <name>, this is, calling | <nonAnswer>, problema, inquilino, inquilina, soy, llamo" }
-          - { if: "step=problem, wordCount>5", match: <statementOpening> | <statementOpening>, unless: "<nonAnswer>, problem | <nonAnswer>, problema" }
         replies:
           # A reaction of the scene answers a description after "yes".
           - { if: "answer=yes, wordCount>5", unless: "<nonAnswer>, problem | <nonAnswer>, problema" }

@@ -11,8 +11,6 @@ classes:
     | hoy, mañana, lunes, martes, miércoles, jueves, viernes, sábado, domingo, enero, febrero, marzo, abril, mayo, junio, julio, agosto, septiembre, octubre, noviembre, diciembre
   # A statement with a longPhrase answers the pending open question of a goal, unless the turn has a nonAnswer.
   longPhrase: <word> <word> <word> <word> | <word> <word> <word> <word>
-  # The start of an answer that the punctuation model can label as a question.
-  statementOpening: ^ [yes] there is/are a/an/something | ^ [sí] (es/hay) un/una/algo, ^ la/mi empresa
   nonAnswer: >-
     hello, hi, hey, good morning/afternoon/evening, you are right, i agree, long story, your help, afraid so/there, called you, sorry, thank+ ... for, thank you very/so much, to meet/see you, to be here, my name, i am fine/well/good $, nervous, my english, not understand/know/remember/sure, no idea, let me think, a/one/good/difficult/hard question, a/one moment/second,
     not want to, rather/prefer not, weather, nice/beautiful/lovely day/office, traffic, your business, bye, goodbye, (have/need) to go $, go now, talk about, change the topic/subject

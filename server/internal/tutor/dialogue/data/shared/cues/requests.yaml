@@ -17,6 +17,7 @@ cues:
     i (have to/need to/must) [go to] sleep/bed now, i want to (stop/finish/hang up) [now] $, (^/let us/want to/please/can we) end the call
     | adiós, chao, chau, ciao, hasta (luego/pronto/mañana/la próxima/la vista/otro día/otra/ahora) $, nos vemos [pronto/mañana/luego] $, que tenga [un] buen día, que [te/le] vaya bien $, ^ cuídate/cuídese,
     me tengo que ir [ya/ahora] $, tengo que irme/colgar [ya/ahora] $, ^ [ya] me voy [ya] $, (^/^ quiero/vamos a/podemos) terminar la llamada
+  notGoodbye: to/can/could/not/never/i see you, say+ goodbye/bye, to/not/i/we have a | decir+/decirle/decirte adiós, no/nunca/siempre nos vemos, no [me] tengo que
   proposeTopic: >-
     (can we/could we/shall we/let us/want to/like to/love to/prefer to/rather/why do not we/why do we not/we can/we could/^) [just/please] (talk/speak/chat/talking/chatting) [a bit/a little/more] about,
     (can we/let us/want to/like to) discuss, a conversation/chat about
