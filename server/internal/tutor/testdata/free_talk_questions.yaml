@@ -37,3 +37,20 @@ conversations:
   - name: asks an interview question on request
     turns:
       - { say: can you ask me some interview questions, expect: [greatest strength], reject: [can't] }
+  - name: answers the question that follows a good mood
+    turns:
+      - { say: i am well where are you from, expect: [glad, virtual tutor] }
+  - name: does not read a request for tips as a question about possessions
+    turns:
+      - { say: have you got any tips for a first date, expect: [tried so far], reject: [gets by] }
+  - name: does not answer no to a question with an unknown verb
+    language: es
+    turns:
+      - { say: "¿Te has fijado en lo pronto que anochece?", reject: [de oídas, nunca] }
+  - name: denies having the relative that a question presumes
+    language: es
+    turns:
+      - { say: "¿Tus abuelos vivían en el campo?", expect: [mis alumnos] }
+  - name: refers a health decision to a doctor
+    turns:
+      - { say: do you think i should rest the knee, expect: [ask a doctor] }

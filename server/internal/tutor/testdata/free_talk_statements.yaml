@@ -58,3 +58,14 @@ conversations:
     words: [umbrella, ticket]
     turns:
       - { say: i hate my old umbrella, expect: [Fair enough] }
+  - name: does not ask what happened after the learner has told it
+    turns:
+      - { say: my cat is sick, expect: [how are you doing] }
+      - { say: i am very sad, reject: [what happened] }
+  - name: does not ask for the reason that a long busy turn gives
+    turns:
+      - { say: "Pretty hectic. I've just come off a twelve-hour night shift.", expect: [sounds busy], reject: [keeping you] }
+  - name: does not read missing someone as a plan
+    language: es
+    turns:
+      - { say: voy a echar de menos a mis antiguos vecinos, reject: [un plan] }

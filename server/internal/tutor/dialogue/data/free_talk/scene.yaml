@@ -21,7 +21,7 @@ classes:
     | [hoy/la verdad/la verdad que/la verdad es que] [yo] (estoy/soy/me siento/me encuentro/ando/me va/va/todo va/he estado/mi día va/mi día es)
   # After "fine", these start news that deserves the reaction.
   moreNews: >-
-    but, although, though, because, <pastTime>, <futureTime>, <iDid>, <iDidSomething>, <iPlan>, <iLike>, <trouble>, my <relative>/<pet>, my name, i am from, i study/work, <weatherNow>, i have a/an/new
+    but, although, though, because, <pastTime>, <futureTime>, <iDid>, <iDidSomething>, <iPlan>, <iLike>, <trouble>, my <relative>/<pet>, my name, i am from, i study/work, <weatherNow>, i have a/an/new, i [have] [<adverb>] worked/decided/started
     | pero, aunque, porque, <pastTime>, <futureTime>, <iDid>, <iDidSomething>, <iPlan>, <iLike>, <trouble>, mi/mis <relative>/<pet>, me llamo, soy de, ^ estudio/trabajo, <weatherNow>, tengo un/una, acabo de
   moodWord: >-
     fine, good, great, well, okay, alright, bad, tired, busy, happy, sad, cool, so so, thanks, thank you, today, day, week, excellent, exhausted, sleepy, sick, nervous, complain
@@ -49,6 +49,14 @@ answers:
     say: I have no pet, but I'd love a cat. | Yo no tengo mascota, pero me encantaría tener un gato.
 
 reactions:
+  - match: (hold on/wait/one moment/one second/just a moment/just a second) i (have to/need to/must) | (un momento/un segundo/espera) [que] tengo que
+    say: Of course, take your time. | Claro, no hay prisa.
+    alone: true
+    stay: true
+    wait: true
+  - match: it is/was funny & not sad/bad | fue/es gracioso/divertido & no [fue/es] triste
+    say: Oh, I misunderstood. I'm glad you can laugh about it! | Ah, lo había entendido mal. ¡Me alegro de que te haga gracia!
+    alone: true
   # Luna is "tú" here, so a long sentence with "le gusta" describes somebody else.
   - match: "- | ^ le/les gusta/encanta <infinitive>"
     unless: "- | usted"
@@ -56,7 +64,7 @@ reactions:
     say: You know their tastes well. | Conoces bien sus gustos.
     then: sharedTaste
   - match: <iDislike> | <iDislike>
-    unless: i like/love/prefer, i am ... fond, but, work, job, boss, <movieGenre> | ^ me gusta/gustan/encanta/encantan, prefiero, pero, trabajo, jefe, jefa, <movieGenre>
+    unless: i like/love/prefer, i am ... fond, like him/her, but, work, job, boss, <movieGenre> | ^ me gusta/gustan/encanta/encantan, prefiero, pero, trabajo, jefe, jefa, <movieGenre>
     if: step=mood/freeTime
     say: Fair enough, we can't like everything. | Lo entiendo, no nos puede gustar todo.
     then: whatDoYouPrefer
@@ -80,10 +88,10 @@ fallbackAnswers:
   # In the first turn, a pronoun has no antecedent.
   - match: >-
       seen/watched/read/like/know/see/watch/tried/(heard of/heard about/familiar with/think of/think about) it/that/this/them/those/him/her [one] [before/too] $,
-      is/was/does/did/are/were he/she/they, who/where/when/what is/was/directed/made/wrote it/that/this $, how long/old is/was it, is/was [not] it/that <word>, who is the main,
+      is/was/does/did/are/were he/she/they, who/where/when/what is/was/directed/made/wrote it/that/this $, how long/old is/was it, is/was [not] it/that [<very>] <word> $, who is the main,
       this/that movie/film/book/series/song/show, [what year/which year/how long/when/where] is/was/in/of the movie/film, who is the director/actor/actress/author
       | la/lo/los/las has visto/leído/probado, la/lo conoces/viste, quién es [él/ella] $, qué es eso $, esa/esta película/serie/canción, ese/este libro, has oído hablar de eso/él/ella
-    unless: <iDid>, <iLike>, my, called, would you, trailer | <iDid>, <iLike>, mi, se llama
+    unless: <iDid>, <iLike>, i am, my, called, would you, trailer | <iDid>, <iLike>, mi, se llama
     if: step=mood, wordCount<13
     say: I'm not sure what you're referring to. | No sé bien a qué te refieres.
     then: whichOneDoYouMean
@@ -118,11 +126,18 @@ steps:
         unless: <whenever>, because | <whenever>, porque
         say: *needsRest
         then: tiredReason
-      - match: >-
+      - match: &busy >-
           ^ [<myState>] [a] [<very>] busy/hectic, crazy/busy day/week, ^ [i have/i had] (a lot of/lots of/much) work, swamped, snowed under
           | ^ [<myState>] [<very>] ocupado/ocupada/liado/liada, ^ [tengo/con] mucho trabajo/lío, día/semana de locos
-        say: That sounds busy. Thanks for making time for me. | Cuánto trabajo. Gracias por sacar un rato para mí.
+        unless: &notBusy not [<very>] busy | no [estoy] [<very>] ocupado/ocupada
+        if: wordCount<8
+        say: &soundsBusy That sounds busy. Thanks for making time for me. | Cuánto trabajo. Gracias por sacar un rato para mí.
         then: busyReason
+      # A longer turn usually gives the reason.
+      - match: *busy
+        unless: *notBusy
+        say: *soundsBusy
+        then: timeToRest
       - match: ^ [<myState>] [<very>] stressed/nervous/anxious/overwhelmed | ^ [<myState>] [<very>] estresado/estresada/nervioso/nerviosa/agobiado/agobiada/preocupado/preocupada
         say: I'm sorry. Let's take it easy. | Vaya, lo siento. Vamos con calma.
         then: whatCalmsYou
@@ -137,11 +152,7 @@ steps:
         then: yourDayToday
       # A longer turn has something else to react to.
       - match: <goodMood> | <goodMood>
-        unless: &notOnlyMood good at/with/in, <moreNews> | bueno en/para, <moreNews>
-        if: wordCount<7
-        say: *glad
-      - match: <goodMood> & you/asking/yours/what/how | <goodMood> & tú/usted/preguntar/estás/significa/dice
-        unless: *notOnlyMood
+        unless: good at/with/in, <moreNews> | bueno en/para, <moreNews>
         if: wordCount<13
         say: *glad
   busyReason:

@@ -152,6 +152,7 @@ news:
       i [just/have/finally] got/found/started (a new job/a job/the job/promoted/a promotion/a raise), i have a new job, i was promoted
       | conseguí/conseguido/encontré/encontrado [un/el] [nuevo] trabajo, tengo/empecé/empiezo [en] un (nuevo trabajo/trabajo nuevo),
       me [han] ascendieron/ascendido, me [han] dieron/dado (el trabajo/un ascenso)
+    unless: year ago, before/after/when/until/if i | hace ... años, cuando, antes de, hasta que
     say: Congratulations! That's great news about your job. | ¡Enhorabuena! Es una gran noticia para [tu/su] carrera.
     then: howCelebrate
   - match: >-

@@ -23,6 +23,8 @@ steps:
         say: &goodLuck I hope you find something good very soon. | Ojalá [encuentres/encuentre] algo bueno muy pronto.
     otherwise: *goodLuck
   whatHappened:
+    # A long turn, or one after bad news, has already told it.
+    if: wordCount<12, no step=howAreYouCoping, no done=howAreYouCoping
     ask: Do you want to tell me what happened? | ¿[Quieres/Quiere] contarme qué ha pasado?
     hint: I had a lot of problems at work. | He tenido muchos problemas en el trabajo.
     answeredBy: sad/bad/angry/upset/terrible/down & because/boss | triste/mal/enfadado/enfadada/horrible & porque/jefe/jefa
@@ -53,7 +55,10 @@ steps:
   lighterSubject:
     ask: Shall we talk about something lighter? | ¿Hablamos de algo más ligero?
     hint: Yes, that would be nice. | Sí, me vendría bien.
-    ifYes: Good, let's take your mind off it. | Bien, vamos a pensar en otra cosa.
+    replies:
+      # A longer yes proposes the new subject.
+      - if: answer=yes, wordCount<7
+        say: Good, let's take your mind off it. | Bien, vamos a pensar en otra cosa.
     ifNo:
       say: Then tell me more. I'm listening. | Entonces [cuéntame/cuénteme] más. [Te/Le] escucho.
       wait: true

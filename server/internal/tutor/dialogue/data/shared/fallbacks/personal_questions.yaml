@@ -6,8 +6,15 @@ classes:
     | ^ [y] [tú] [con/a/de/en/por/para] qué/cómo/cuándo/dónde/adónde/quién/cuál/cuánto/cuánta
   # A question with one of these asks for a thought or a favor, and not about Luna's life.
   mentalVerb: >-
-    mean, say, said, saying, suggest+, think, recommend, know, ask+, understand, agree, remember, mind, talking about
+    mean, say, said, saying, suggest+, advise, advice, reckon, suppose, guess, think, thinking, recommend, know, ask+, understand, agree, remember, mind, talking about
     | decir+, piensas, opinas, crees, recomiendas, sabes, conoces, preguntar+, entiendes, refieres, aconsejas, harías
+  # Activities that need a body, a home or money.
+  physicalActivity: >-
+    go+, come, eat+, drink+, cook+, bake+, play+, drive+, ride+, walk+, hike+, run+, swim+, dance+, travel+, visit+, wear+, buy+, sell+, spend+, shop+, donate, smoke+, exercise+, train+,
+    draw+, paint+, sew+, knit+, design+, grow+, clean+, wash+, watch+, celebrate+, sleep+, wake+, fish+, ski+, camp+
+    | vas, ibas, sales, comes, cenas, desayunas, bebes, tomas, cocinas, juegas, conduces, manejas, montas, caminas, paseas, corres, nadas, bailas, viajas, visitas, compras, vendes, gastas, fumas, entrenas,
+    dibujas, pintas, coses, limpias, lavas, planchas, riegas, ordenas, miras, celebras, duermes, madrugas, acuestas, levantas, duchas
+  acquaintance: <relative>, boss, colleague, neighbor, teacher | <relative>, jefe, jefa, compañero, compañera, vecino, vecina, profesor, profesora
 
 fallbackAnswers:
   - match: <andYou> | <andYou>
@@ -25,7 +32,7 @@ fallbackAnswers:
     say: I could never choose just one! | ¡No sabría elegir!
     then: yourFavorite
   - match: do you [also/really] like/love/enjoy, you like <noun> $, are you (into/a fan/interested) | te/le gusta/gustan/interesa/interesan
-    unless: or | o
+    unless: or, like how/my | o, gusta cómo/mi
     say: I haven't had the chance to find out, but I'm curious. | No he tenido ocasión de comprobarlo, pero tengo curiosidad.
     then: doYouLikeIt
   - match: >-
@@ -35,7 +42,7 @@ fallbackAnswers:
     say: That's a hard choice. I can see the charm of each. | Es difícil elegir. Cada cosa tiene su encanto.
     then: yourChoice
   - match: >-
-      what [do] you think, your opinion, do you think/agree/believe, ^ you think, how do you feel about/with
+      what [do] you think, your opinion, do you think/agree/believe/reckon, ^ you think, how do you feel about/with
       | qué piensa/opina, qué te/le parece, cree/crees que, estás de acuerdo, tú qué crees
     say:
       - I haven't made up my mind about that. | Sobre eso no tengo una opinión clara.
@@ -48,12 +55,12 @@ fallbackAnswers:
     say: No, I haven't, but now I'm curious. | No, pero ahora tengo curiosidad.
     then: isItWorthIt
   - match: have you [ever] been/gone to/in/there, have you [ever] visited, did you [ever] go/visit | has [alguna vez] estado/visitado/ido/viajado, fuiste a, estuviste en
-    unless: <whQuestion> | <whQuestion>
+    unless: <whQuestion>, to/in a/an | <whQuestion>, a/en un/una
     if: no mission
     say: No, I only travel through what people tell me. | No, yo solo viajo con lo que me cuentan.
     then: haveYouBeenThere
-  - match: have you [ever] tried/eaten, did you ever, did you try, have you ever, ^ have you <participle> | has/ha probado, alguna vez, ^ has <participle>
-    unless: <whQuestion> | <whQuestion>
+  - match: have you [ever] tried/eaten, did you ever, did you try, have you ever, ^ have you <participle> | has/ha probado, alguna vez, ^ [tú] has <participle>
+    unless: <whQuestion>, you got/noticed/understood/finished/forgotten | <whQuestion>, fijado, planteado, notado, entendido, terminado, olvidado, dado cuenta
     if: no mission
     say: No, never, but I love hearing about it. | No, nunca, pero me encanta que me lo cuenten.
     then: haveYouDoneIt
@@ -68,19 +75,41 @@ fallbackAnswers:
     say: *knowMore
     then: tellMeAboutIt
   - match: do you know | conoce/sabes
-    say: No, I'm afraid not. | No, me temo que no.
-  - match: did you know | sabías
+    if: no mission
+    say: &unknownFact No, I'm afraid not. | No, me temo que no.
+    then: moreContext
+  - match: do you know | conoce/sabes
+    say: *unknownFact
+  - match: can you guess, ^ guess what/who/where | adivinas, ^ adivina, a que no sabes
+    if: no mission
+    say: I give up. Tell me! | Me rindo. ¡[Cuéntame/Cuénteme]!
+    wait: true
+  - match: did you know, do you know that <word> <word> <word> | sabías
     if: smallTalk
     say: I didn't know that! | ¡No lo sabía!
     then: howDidYouFindOut
 
   # Possessions, abilities and habits.
   - match: do you have/own, have you got | tienes
-    unless: favorite, idea, question, suggestion, recommendation, have to | favorito, favorita, idea, pregunta, sugerencia, recomendación, tienes que/frío/calor/sueño/razón/ganas
+    unless: >-
+      favorite, idea, question, suggestion, recommendation, tip, advice, opinion, example, minute, moment, something, anything, have to
+      | favorito, favorita, idea, pregunta, sugerencia, recomendación, consejo, truco, opinión, ejemplo, minuto, momento, tienes que/algo/frío/calor/sueño/razón/ganas
     if: no mission
     say: No, I don't. An AI gets by with very little! | No. ¡Una tutora virtual necesita muy poco!
     then: yourAnswer
-  - match: ^ can you <verb>, are you able, do you know how to, are you [a] good | ^ puedes/sabes <infinitive>, se te da/dan bien
+  - match: how many ... do you have, what kind/type of <noun> do you have | cuántos/cuántas <noun> tienes
+    if: no mission
+    say: I have none. An AI gets by with very little! | No tengo. ¡Una tutora virtual necesita muy poco!
+    then: yourAnswer
+  - match: "[<whQuestion>] [<adjective>] [is/are/does/do] your <acquaintance> | [<whQuestion>] [es/son/está] tu/tus <acquaintance>"
+    if: no mission
+    say: I'm an AI, so the only people in my life are my students. | Soy una tutora virtual, así que en mi vida solo están mis alumnos.
+    then: moreContext
+  - match: your country/city/town/street/region/neighborhood, where you live | tu país/ciudad/pueblo/calle/región/barrio/piso/apartamento/habitación, donde [tú] vives
+    if: no mission
+    say: I live in this app, so I have no place of my own. | Vivo en esta aplicación, así que no tengo un lugar propio.
+    then: moreContext
+  - match: ^ can you <physicalActivity>, do you know how to <physicalActivity>, are you good at | ^ sabes <infinitive>, se te da/dan bien
     unless: say, suggest+, recommend, ask, understand, remember, tell, explain, help, give, me, talk, speak, please | ayudar+, darme, decir, decirme, explicar+, recomendar+, me, hablar, por favor
     if: no mission
     say: Not really. My one talent is conversation! | La verdad es que no. ¡Mi único talento es conversar!
@@ -90,7 +119,7 @@ fallbackAnswers:
     if: no mission
     say: I can't do that from inside a phone, but I'd love to hear about it. | Desde un teléfono no puedo, pero me encantaría que me lo [contaras/contara].
     wait: true
-  - match: (would you like/do you want) to know/hear, do you want me to | quieres saber/oír, quieres que te
+  - match: (would you like/do you want) to know/hear, do you want me to tell/explain/describe/read | quieres saber/oír, quieres que te [lo/la] cuente/diga/explique/describa/lea, te lo/la leo/cuento
     if: no mission
     say: Yes, please tell me. | Sí, [cuéntame/cuénteme].
     wait: true
@@ -100,12 +129,12 @@ fallbackAnswers:
     say: No, I'm just an AI language tutor. | No, solo soy una tutora virtual de idiomas.
     then: yourAnswer
   - match: ^ are/were you [<very>] <adjective>/<participle>, ^ do you [ever] get/feel/miss | ^ eres/estás [<very>] <adjective>, ^ [te] sientes, echas de menos, tienes frío/calor/sueño/ganas
-    unless: <mentalVerb>, going | <mentalVerb>
+    unless: <mentalVerb>, going, online, working | <mentalVerb>
     if: no mission
-    say: &hardToSay That's hard to say for an AI like me! | ¡Eso es difícil de decir para una tutora virtual!
+    say: That's hard to say for an AI like me! | ¡Eso es difícil de decir para una tutora virtual!
     then: yourAnswer
-  - match: do/did you [ever/usually/often/also/still] <verb>, are you [still] <gerund> | ^ [tú] [te] <secondPersonVerb>, ^ [tú] vas/ves, ^ estás <gerund>
-    unless: <mentalVerb>, <whQuestion>, why, me, my, want, need, have, get it, speak, talk, teach, work, like, love, hate | <mentalVerb>, <whQuestion>, me, puedes, podrías, quieres, tienes, trabajas, hablas
+  - match: do/did/are you [ever/usually/often/also/still] <physicalActivity> | ^ [tú] [también] [te] <physicalActivity>
+    unless: <mentalVerb>, <whQuestion>, why, or, going to <verb> | <mentalVerb>, <whQuestion>, o, conmigo, vas/ibas a <infinitive>
     if: no mission
     say: No, that's one of the things an AI only hears about. | No, es una de esas cosas que solo conozco de oídas.
     then: yourAnswer
@@ -116,10 +145,8 @@ fallbackAnswers:
     if: no mission
     say: I've spent my whole life chatting in this app, so your story will be better. | Yo llevo toda la vida charlando en esta aplicación, así que [tu/su] historia será mejor.
     then: yourAnswer
-  - match: >-
-      <whQuestion> ... do/are/would/will/can you, <whQuestion> [<adjective>] is/are your, is/are/does/do your
-      | <whQuestion> [<noun>] [te] <secondPersonVerb>/vas/eres, <whQuestion> es/son/está tu/tus
-    unless: <mentalVerb>, favorite, how do/can you make/cook/spell/pronounce/write/use | <mentalVerb>, favorito, favorita
+  - match: <whQuestion> ... do/are you [usually] <physicalActivity>, do you <physicalActivity> ... or | <whQuestion> ... <physicalActivity>, ^ [tú] [te] <physicalActivity> ... o
+    unless: <mentalVerb>, favorite, how do you cook/bake/play, going to <verb> | <mentalVerb>, favorito, favorita, vas/ibas a <infinitive>
     if: no mission
     say:
       - As an AI, I only know that side of life from my students. | Como soy una tutora virtual, esa parte de la vida solo la conozco por mis alumnos.
@@ -127,12 +154,16 @@ fallbackAnswers:
     then: yourAnswer
   - match: ^ you are [<very>] <praise>/kind/smart/sweet | -
     say: Thank you, that's very kind. | Gracias, qué amable.
-  - match: ^ are/were/will/would/does/do/did [not] you | -
-    unless: <mentalVerb>, <whQuestion>, me, my, please | -
+  - match: >-
+      ^ are/were/will/would/does/do/did [not] you, <whQuestion> ... do/are/would/will you, <whQuestion> [<adjective>] is/are your
+      | ^ tú [también] [te] <secondPersonVerb>, ^ te <secondPersonVerb>, <whQuestion> [<noun>] [te] <secondPersonVerb>, <whQuestion> es/son tu/tus
+    unless: <mentalVerb>, me, my, please, want, favorite, how do you | <mentalVerb>, me, conmigo, fijado, puedes, podrías, quieres, animas, favorito, favorita
     if: no mission
-    say: *hardToSay
+    say:
+      - I don't have a good answer to that one. | Para eso no tengo una buena respuesta.
+      - I'm not sure how to answer that myself. | No sé muy bien qué contestar a eso.
     then: yourAnswer
-  - match: why do/did/are/would [not] you, why you | por qué [no] [me/te/lo] <secondPersonVerb>/estás/eres/has/dijiste
+  - match: why [do/did/are/would] you say+/think+/repeat+/tell+/change+ | por qué [tú] [me/lo] dices/dijiste/piensas/crees/repites/cambias/(has dicho)
     if: no mission
     say: I may have put that badly, sorry. | Puede que me haya explicado mal, [perdona/perdone].
     then: whatIsOnYourMind

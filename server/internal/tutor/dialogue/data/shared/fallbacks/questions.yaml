@@ -13,7 +13,15 @@ fallbackAnswers:
     if: no mission
     say: Of course, I'm listening. | Claro, [te/le] escucho.
     wait: true
-  - match: what are you talking about | de qué [me] (hablas/estás hablando)
+  - match: do you mind if | te importa/molesta si/que
+    if: no mission
+    say: Not at all, go ahead. | Para nada, adelante.
+    wait: true
+  - match: did i [ever] tell you, have i told you | te conté, te he contado
+    if: no mission
+    say: I'd love to hear about it. | Me encantaría que me lo [contaras/contara].
+    wait: true
+  - match: what/who are you talking about | de qué [me] (hablas/estás hablando)
     if: no mission
     say: Sorry, I think I got lost. | [Perdona/Perdone], creo que me he perdido.
     then: whatIsOnYourMind
@@ -42,15 +50,20 @@ fallbackAnswers:
 
   # Advice.
   - match: >-
-      [what] should i/we, what would you do, what can/do i do, [do] you think i should/must/need/have, [do] you think it is a good idea, is it a good idea
-      | debería, qué hago, qué harías, qué puedo hacer, qué me aconsejas, crees que debo/debería/(tengo que), [crees que] es buena idea
+      [what] should i/we, what would you do, what can/do i do, [do] you think/reckon i should/must/need/have, [do] you think it is a good idea, is it a good idea
+      | debería, qué hago, qué harías, qué puedo hacer, qué me aconsejas, crees/piensas que [yo] debo/debería/(tengo que), [crees que] es buena idea, te parece buena idea,
+      ^ [se] [lo/la/los/las] <firstPersonVerb> ... o [lo/la/los/las] <firstPersonVerb>
     if: no mission
     say: You know the situation better than I do, so let's think it through. | [Tú/Usted] [conoces/conoce] la situación mejor que yo, así que vamos a pensarlo.
     then: yourOptions
-  - match: how can/do/could/should i/we, what is the best way | cómo puedo/podemos/hago/consigo, cuál es la mejor forma/manera
+  - match: how can/do/could/should i/we, what is the best way, [do you have/have you got] any/some tip/advice | cómo [yo] puedo/podemos/hago/consigo <word>, cuál es la mejor forma/manera, [tienes] algún/un consejo/truco
     if: no mission
     say: I'm no expert, but we can think about it together. | No soy experta, pero podemos pensarlo.
     then: whatHaveYouTried
+  - match: should i ... doctor/medicine/pill/knee/ankle/painkiller, [do] you think/reckon i should ... doctor/medicine/pill/knee/ankle/painkiller | debo/debería ... médico/pastilla/rodilla/tobillo, puede ser ansiedad/alergia/grave
+    if: no mission
+    say: I can't judge that. For anything about health, it's best to ask a doctor. | Eso no lo puedo valorar. En temas de salud, lo mejor es preguntar a un médico.
+    then: doesItWorryYou
   - match: is it/that normal/strange/weird/bad, is that okay | es normal/raro/malo, eso es normal/raro
     if: no mission
     say: It's hard to say from here. Everyone is different. | Desde aquí es difícil saberlo. Cada persona es distinta.
@@ -72,7 +85,7 @@ fallbackAnswers:
     then: whatMakesItEasier
 
   # Facts.
-  - match: what is it/that about, what is the title/plot/synopsis/name, which one $ | de qué trata/va, cuál es el título
+  - match: what is it/that about, what is the title/plot/synopsis/name $, which one $ | de qué trata/va, cuál es el título
     if: no mission
     say: I'm not sure what you're referring to. | No sé bien a qué [te refieres/se refiere].
     then: whichOneDoYouMean
@@ -89,38 +102,35 @@ fallbackAnswers:
     say: I'm bad with recipes, so a cooking video will help you more. | Las recetas se me dan mal, así que un vídeo de cocina ayudará más.
     topic: cooking
   - match: ^ why | ^ por qué
+    unless: why ... you/your | por qué [no] te/tú/lado/<secondPersonVerb>
     say: Good question. I honestly don't know why. | Buena pregunta. La verdad es que no sé por qué.
     then: yourGuess
-  - match: ^ who | ^ quién
+  - match: ^ who is/was/are/were/<pastVerb> | ^ quién es/era/fue/son/<pastVerb>
+    unless: who would | quién iba
     say: I'm afraid I don't know who. | Me temo que no sé quién.
-    then: whyDoYouAsk
+    then: moreContext
   - match: ^ where | ^ dónde
     say: I'm afraid I don't know where. | Me temo que no sé dónde.
-    then: whyDoYouAsk
-  - match: ^ when, what/which year | ^ cuándo, en qué año
+    then: moreContext
+  - match: ^ when is/was/are/were/do/does/did/will/can, what/which year | ^ cuándo, en qué año
+    if: wordCount<14
     say: I'm afraid I don't know when. | Me temo que no sé cuándo.
-    then: whyDoYouAsk
+    then: moreContext
   - match: ^ how many/much | ^ cuánto/cuánta
     say: I'm afraid I don't have that number. | Me temo que no tengo ese dato.
-    then: whyDoYouAsk
+    then: moreContext
   - match: <whQuestion> | <whQuestion>
-    if: no mission, wordCount<10
+    unless: you, your, u | tú, tu, tus, te, ti, qué tal, <secondPersonVerb>
+    if: no mission, wordCount<7
     say:
       - I don't know, and I'd rather not guess. | No lo sé, y prefiero no inventar.
       - You've found a gap in what I know! | ¡Ahí me [has/ha] pillado! No lo sé.
     then: whyDoYouAsk
-  # These also suit a statement that was taken for a question.
-  - match: ^ am/its/i/my/he/she/we/they/the | ^ él/ella/en/esto/llevo/quiero/tengo/mi/mis/puedo/podemos/sin/hay/una/un/era/estaba/fue
-    if: no mission, no topic
-    say: &unclear I'm not sure I understood that. | No sé si lo he entendido bien.
-    then: moreContext
-  - if: no mission, no topic, wordCount>10
-    say: *unclear
-    then: moreContext
+  # These lines suit any question, and a statement that was taken for one.
   - if: no mission
     say:
-      - I don't know enough about that yet. | De eso todavía no sé lo suficiente.
-      - I honestly don't know much about that. | La verdad es que de eso no sé mucho.
+      - I'm not sure what to say to that. | No sé muy bien qué [decirte/decirle].
+      - I'm afraid I don't have a good answer. | Me temo que no tengo una buena respuesta.
     then: moreContext
 
 steps:
@@ -166,7 +176,7 @@ steps:
     hint: I was just curious. | Solo tenía curiosidad.
     otherwise: I hope you find the answer. | Ojalá [encuentres/encuentre] la respuesta.
   moreContext:
-    if: no topic
+    if: no mission, no topic
     ask: Can you tell me a bit more? | ¿Me [cuentas/cuenta] un poco más?
     hint: It's a long story. | Es una larga historia.
     otherwise: Thanks, that helps me understand. | Gracias, así lo entiendo mejor.

@@ -15,7 +15,7 @@ fallbackReactions:
     say: I can see why you like it. | Entiendo que [te/le] guste.
     then: sinceWhen
   - match: <iDislike> | <iDislike>
-    unless: i do not watch/play/follow | -
+    unless: i do not watch/play/follow, like him/her | -
     if: *unprompted
     say:
       - Fair enough, we can't like everything. | Lo entiendo, no nos puede gustar todo.
@@ -37,10 +37,15 @@ fallbackReactions:
     say: That sounds like a good reason. | Parece un buen motivo.
     then: firstStep
   - match: (i am/we are) (going to/planning to) <verb>, i/we plan to | voy/vamos a <infinitive>, planeo/planeamos/pienso <infinitive>, me quedaré, nos quedaremos, iré, iremos, visitaremos, comeré, haré, haremos
-    unless: tell, talk, say | contar, contarte, hablar, decir, describir, escribir sobre
+    unless: tell, talk, say, miss, lose, fail, <trouble> | contar, contarte, hablar, decir, describir, escribir sobre, echar de menos, extrañar, perder, suspender, <trouble>
     if: *unprompted
     say: That sounds like a plan. | Eso ya es un plan.
     then: lookingForward
+  - match: (going to/will) miss my/them/him/her/it/living | voy/vamos a (echar de menos/extrañar), echaré de menos, extrañaré, echo en falta
+    unless: miss my bus/train/flight | -
+    if: smallTalk
+    say: It's natural to miss what matters to you. | Es normal echar de menos lo que nos importa.
+    then: bestMoment
   - match: i wish i could/had | ojalá pudiera/tuviera, desearía poder
     if: *unprompted
     say: I hope you can one day. | Ojalá [puedas/pueda] algún día.
@@ -76,6 +81,7 @@ fallbackReactions:
       i/we ... every day/morning/night/week/weekend, i/we usually/normally
       | <firstPersonVerb> ... (todos los días/cada día/cada mañana/cada semana), (todos los días/normalmente/cada día) <firstPersonVerb>,
       suelo <infinitive>
+    unless: miss, would, <trouble> | echo, extraño, <trouble>
     if: *unprompted
     say: So it's part of your routine. | Así que es parte de [tu/su] rutina.
     then: howDidItStart
@@ -127,7 +133,7 @@ fallbackReactions:
 
   # Opinions and remarks on Luna's turn.
   - match: i think/believe [that] <word> <word> <word>, in my opinion | creo/pienso que <word> <word> <word>, en mi opinión
-    unless: think to/about/of/so, think i will | -
+    unless: think to/about/of/so/i/there | creo/pienso que estoy/soy/puedo/voy/tengo/hay
     if: *unprompted
     say: That's an interesting way to see it. | Es una forma interesante de verlo.
     then: whyDoYouThinkSo

@@ -18,7 +18,7 @@ answers:
     say: *languageTip
   - match: *anyTip
     if: smallTalk
-    say: Start with one small step, and talk to someone who has been through it. | Ayuda empezar por un paso pequeño y hablar con alguien que haya pasado por lo mismo.
+    say: &generalTip Start with one small step, and talk to someone who has been through it. | Ayuda empezar por un paso pequeño y hablar con alguien que haya pasado por lo mismo.
     then: whatHaveYouTried
   - match: <askAdvice> & make+/meet+/find+ [new/more] friend/people | <askAdvice> & hacer/conocer/encontrar [a/nuevos/más] amigo/gente
     if: smallTalk
@@ -44,6 +44,10 @@ answers:
     if: no mission
     say: Write down what you spend for a month. It's often a surprise. | Ayuda apuntar los gastos durante un mes. Suele haber sorpresas.
     topic: money
+  - match: <askAdvice> & [long] flight/flying/plane | <askAdvice> & vuelo/volar/avión
+    if: no mission
+    say: Drink water, stretch your legs, and take something good to listen to. | Ayuda beber agua, estirar las piernas y llevar algo bueno para escuchar.
+    topic: travel
   - match: what [clothes] should/do/must i [need to] pack/wear, what clothes do/should i | qué ropa necesito/llevo/debo/debería, qué [me] pongo, qué llevo/meto en la maleta
     if: no mission
     say: Check the weather first, and choose comfortable shoes. | Lo mejor es mirar antes el tiempo y elegir zapatos cómodos.
@@ -84,6 +88,12 @@ answers:
     topic: wellbeing
 
 reactions:
+  # Without a verb, the request is often not recognized as a question.
+  - match: any tip/advice [for me] $ | algún consejo [para mí] $
+    unless: not [<word>] [me] any | -
+    if: smallTalk, turn=statement
+    say: *generalTip
+    then: whatHaveYouTried
   - match: wish me luck | deséame/deséeme suerte
     say: Good luck! I hope it goes really well. | ¡Mucha suerte! Ojalá vaya muy bien.
   - match: i need/want [some/your/an] advice/help $ | necesito/quiero [un/tu] consejo/ayuda $

@@ -10,11 +10,11 @@ answers:
       how is my english/level, is my english good/okay/bad, how am i doing, do i speak well/good, what is my level, you think of/about my english
       | (qué tal/cómo es/cómo está/cómo va) mi español, mi español es bueno/malo, hablo bien, lo hago bien, cuál es mi nivel, parece mi español
     say: You're keeping a conversation going, and that's what counts. | [Estás/Está] manteniendo una conversación, y eso es lo que cuenta.
-  - match: my pronunciation/accent | mi pronunciación/acento
+  - match: my pronunciation/accent, did i pronounce | mi pronunciación/acento, he pronunciado, pronuncio bien
     say: I can't judge accents, because I only get your words. | No puedo valorar el acento, porque solo me llegan las palabras.
   - match: >-
-      (is/was) that/it/this/(my sentence) correct, did i say it/that right/correctly, you correct me/my, did/do i make [a/any/many] mistake
-      | es/está correcto, lo dije/digo bien, lo he dicho bien, está bien dicho, corregirme, me corriges, corregir mis, cometido/cometí errores
+      (is/was) that/it/this/(my sentence) correct, did i say/use it/that right/correctly, you correct me/my, did/do i make [a/any/many] mistake
+      | es/está correcto, lo dije/digo bien, lo/la he dicho/usado bien, está bien dicho, está bien/mejor la/mi frase, corregirme, me corriges, corregir mis, cometido/cometí errores
     say: When I notice a mistake, the correction appears on your screen. | Cuando noto un error, la corrección aparece en la pantalla.
   - match: how can/do i remember/memorize/learn ... word/vocabulary | cómo [puedo] recordar/memorizar/aprender/recuerdo ... palabra/vocabulario
     say: Use each new word in a sentence about your own life. | Ayuda usar cada palabra nueva en una frase sobre [tu/su] vida.
@@ -29,17 +29,6 @@ answers:
     say: Some parts are hard, but it gets easier with practice. | Tiene partes difíciles, pero con la práctica cuesta menos.
     topic: languages
     then: hardestSkill
-  - match: >-
-      difference between, when do/should i use, explain ... grammar/tense/verb
-      | diferencia [hay] entre, cuándo uso, cuándo se usa, explicar/explicarme/explicas ... gramática/subjuntivo/verbo
-    if: smallTalk
-    say: I can't explain that well, but you can ask me what a word means. | Eso no sé explicarlo bien, pero [puedes/puede] preguntarme qué significa una palabra.
-  - match: difference between (make and do/do and make) | -
-    say: You make things that you create, and you do tasks. | Make es para lo que se crea, y do es para las tareas.
-  - match: "- | diferencia entre (ser y estar/estar y ser)"
-    say: Ser says what something is, and estar says how or where it is. | Ser dice qué es algo, y estar dice cómo o dónde está.
-  - match: "- | diferencia entre (por y para/para y por)"
-    say: Por often gives a cause, and para gives a purpose. | Por suele indicar la causa, y para indica el fin.
   - match: >-
       what can you do, how does this work, what do i [have to] do $, what should i say, can you teach me,
       you help me [to] learn/practice/improve, you help me with [my] english

@@ -9,7 +9,7 @@ topics:
     opinion: I love books. They're full of new words. | Me encantan los libros. Están llenos de palabras nuevas.
     favorite: I love Matilda. It's short, funny and easy to read. | Me encanta Matilda. Es corto, divertido y fácil de leer.
     frames:
-      like: &like A reader! Books are great company. | ¡Qué bien! Los libros son una gran compañía.
+      like: &like Books are great company. | Los libros son una gran compañía.
       praise: *like
       habit: *like
       plan: &plan There's always another good book waiting. | Siempre hay otro buen libro esperando.

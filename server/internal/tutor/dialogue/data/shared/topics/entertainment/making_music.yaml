@@ -47,6 +47,7 @@ topics:
       - if: band=B/C
         ask: Have you ever performed in front of an audience? | ¿[Has/Ha] actuado alguna vez en público?
         hint: Yes, once, and my hands were shaking. | Sí, una vez, y me temblaban las manos.
+        answeredBy: my/our [first/next/last] concert/gig | mi/nuestro [primer/próximo/último] concierto
         self: My audience is always one person. | Mi público es siempre una sola persona.
         ifYes: That takes courage. | Para eso hace falta valor.
         ifNo: Music can be just for you, too. | La música también puede ser solo para [ti/usted].

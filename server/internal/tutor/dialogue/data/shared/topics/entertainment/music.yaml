@@ -57,7 +57,7 @@ topics:
         self: For me, any time is good for jazz. | Para mí, cualquier momento es bueno para el jazz.
         answeredBy: listen+ ... music when/while/in/at/every/all | escuchar+ ... música cuando/mientras/en/todos/todo
         replies:
-          - match: car, bus, train, drive+, commute, way to | coche, carro, autobús, tren, metro, conducir+
+          - match: car, bus, train, drive+, commute, way to, bike, subway | coche, carro, autobús, tren, metro, conducir+, bici, de camino
             say: Music makes the trip feel shorter. | Con música, el viaje se hace más corto.
           - match: work+, study+ | trabajar+, estudiar+
             say: It helps a lot of people concentrate. | A mucha gente le ayuda a concentrarse.

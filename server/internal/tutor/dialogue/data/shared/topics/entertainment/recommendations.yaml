@@ -32,6 +32,11 @@ answers:
     say: For a learner, I'd start with Matilda. It's short and easy to read. | Para practicar, yo empezaría por Matilda. Es una novela corta y fácil de leer.
     topic: books
     then: knowThatOne
+  - match: <recommend> & spanish book/novel | <recommend> & libro/novela [en] español/española
+    if: smallTalk
+    say: Try The Shadow of the Wind. It's a mystery set in Barcelona. | Yo probaría con La sombra del viento. Es una novela de misterio en Barcelona.
+    topic: books
+    then: knowThatOne
 
 reactions:
   - match: <want> ... <movieGenre> movie/film, recommend/suggest me ... <movieGenre> | <want> ... película [de] <movieGenre>, recomiéndame ... <movieGenre>

@@ -19,6 +19,7 @@ topics:
         A: Do you like sports? | ¿[Te/Le] gusta el deporte?
         BC: Do you play or follow any sports? | ¿[Practicas/Practica] o [sigues/sigue] algún deporte?
       hint: Yes, I like basketball. | Sí, me gusta el baloncesto.
+      answeredBy: i [go] run/swim/cycle/running/swimming/cycling/jogging, ^ running/swimming/cycling, marathon | salgo a correr, ^ corro/nado/correr/nadar, maratón
       self: I can't play, but I like tennis. | Yo no puedo jugar, pero me gusta el tenis.
       replies:
         - match: football, soccer | fútbol

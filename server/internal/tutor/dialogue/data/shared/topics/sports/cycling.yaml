@@ -36,7 +36,7 @@ topics:
         hint: Yes, it's easy. | Sí, es fácil.
         self: I only fix sentences. | Yo solo arreglo frases.
         ifYes: Then nothing can stop you. | Entonces nada [te/le] detiene.
-        ifNo: That's what bike shops are for. | Para eso están los talleres.
+        ifNo: Then it's good to have help nearby. | Entonces viene bien tener ayuda cerca.
       - if: band=B/C
         ask: Should cities take space from cars and give it to bikes? | ¿Deberían las ciudades quitar espacio a los coches para dárselo a las bicis?
         hint: Yes, the air would be cleaner. | Sí, el aire estaría más limpio.
