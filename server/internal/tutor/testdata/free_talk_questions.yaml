@@ -54,3 +54,10 @@ conversations:
   - name: refers a health decision to a doctor
     turns:
       - { say: do you think i should rest the knee, expect: [ask a doctor] }
+  - name: does not read an idiom with tener as a question about possessions
+    language: es
+    turns:
+      - { say: "¿Tú lo tienes claro?", reject: [necesita muy poco] }
+  - name: does not read a hypothetical wish as an invitation
+    turns:
+      - { say: would you like to be famous, reject: [inside a phone] }

@@ -24,7 +24,7 @@ classes:
     but, although, though, because, <pastTime>, <futureTime>, <iDid>, <iDidSomething>, <iPlan>, <iLike>, <trouble>, my <relative>/<pet>, my name, i am from, i study/work, <weatherNow>, i have a/an/new, i [have] [<adverb>] worked/decided/started
     | pero, aunque, porque, <pastTime>, <futureTime>, <iDid>, <iDidSomething>, <iPlan>, <iLike>, <trouble>, mi/mis <relative>/<pet>, me llamo, soy de, ^ estudio/trabajo, <weatherNow>, tengo un/una, acabo de
   moodWord: >-
-    fine, good, great, well, okay, alright, bad, tired, busy, happy, sad, cool, so so, thanks, thank you, today, day, week, excellent, exhausted, sleepy, sick, nervous, complain
+    fine, good, great, well, okay, alright, bad, tired, busy, happy, sad, cool, nice, perfect, wonderful, awesome, so so, thanks, thank you, today, day, week, excellent, exhausted, sleepy, sick, nervous, complain
     | bien, mal, genial, regular, fenomenal, fatal, cansado, cansada, ocupado, ocupada, feliz, triste, contento, contenta, más o menos, así así, gracias, hoy, día, semana, tirando
   goodMood: >-
     ^ okay/alright [thanks] $,

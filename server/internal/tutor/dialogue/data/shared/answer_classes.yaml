@@ -13,7 +13,7 @@ classes:
     <number:2-99>/many/several/few years, a long time, all my life, since i was, as a child/kid, when i was, ages, childhood
     | <number:2-99>/muchos/varios/unos años, mucho tiempo, toda la/mi vida, de/desde niño/niña/pequeño/pequeña, desde que/siempre,
     cuando era/tenía
-  shortTime: a/few/some/several/of/<number> month/week, last/this month/week $, a/one/last/this year, recently, not long, just started | un/una/unos/unas/pocos/pocas/de/<number> mes/semana, mes/semana pasado/pasada $, un/este año, el año pasado, hace poco, poco tiempo, acabo de
+  shortTime: a/few/some/several/of/<number> month/week, since/started last/this month/week, ^ last month $, a/one/last/this year, recently, not long, just started | un/una/unos/unas/pocos/pocas/de/<number> mes/semana, mes/semana pasado/pasada $, un/este año, el año pasado, hace poco, poco tiempo, acabo de
   withFamily: >-
     family, mother, mom, mum, father, dad, parent, brother, sister, son, daughter, children, kid, cousin, grandmother, grandma, grandfather,
     grandparent

@@ -20,10 +20,10 @@ classes:
   notTrouble: >-
     <whenever>, ^ if, luckily, fortunately, (now/today) ... better/fine/okay/good, better/fine/okay now, in the end, but ... fun/great/happy/excited/worth/love/like,
     i am afraid ($/not/so/i/that), i [really] like/love/enjoy/prefer, movie, film, series, book, novel, song, story, character, game, history, work+ in/at, lost weight, burn+ calories,
-    it is about, thank god, no problem, cry+ with/of joy/laughter/happiness, close/next to the hospital, see/meet/visit the/my [new] baby, newborn, funny, haha, nurse, vet school, i am a doctor
+    it is about, thank god, no problem, cry+ with/of joy/laughter/happiness, close/next to the hospital, see/meet/visit the/my [new] baby, newborn, ^ that is [<very>] sad, funny, haha, nurse, vet school, i am a doctor
     | <whenever>, por suerte, afortunadamente, menos mal, (ahora/hoy/ya) ... mejor/bien, a el final, pero ... divertido/genial/feliz/contento/contenta/gusta/encanta, merecer+/valer+ la pena,
     ^ me gusta/gustan/encanta/encantan, película, serie, libro, novela, canción, historia, personaje, juego, trabajar+ en, muerto/muerta/muero de/por, día de [los] muertos,
-    trata de/sobre, llorar+ de alegría/risa/felicidad/emoción, ver/conocer a el bebé, recién nacido/nacida, gracioso, jaja, enfermera, soy médico/médica, es importante, me ayuda/ayudan/apoya
+    trata de/sobre, llorar+ de alegría/risa/felicidad/emoción, ver/conocer a el bebé, recién nacido/nacida, gracioso, jaja, se dice, enfermera, soy médico/médica, es importante, me ayuda/ayudan/apoya
 
 cues:
   trouble: <trouble> | <trouble>

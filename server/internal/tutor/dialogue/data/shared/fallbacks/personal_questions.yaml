@@ -1,6 +1,6 @@
 # Answers by question type, for a question about Luna that no other rule knows. They must be true of any such question.
 classes:
-  andYou: and you/yours/yourself $, about you/yours/yourself $, ^ you $, what/how is yours, ^ do/are/have you $ | y [a/para] tú/ti/usted $, y el/la tuyo/tuya $
+  andYou: and you/yours/yourself $, about/bout you/yours/yourself $, ^ you $, what/how is yours, ^ do/are/have you $ | y [a/para] tú/ti/usted $, y el/la tuyo/tuya $
   whQuestion: >-
     ^ [in/at/with/for] what/how/when/where/who/which
     | ^ [y] [tú] [con/a/de/en/por/para] qué/cómo/cuándo/dónde/adónde/quién/cuál/cuánto/cuánta
@@ -28,7 +28,7 @@ fallbackAnswers:
       - Me? I'd have to think about it. | ¿Yo? Tendría que pensarlo.
 
   # Tastes and opinions.
-  - match: your/you/a favorite, <whQuestion> ... you like/love/enjoy | tu/su/tus/tienes ... favorito/favorita/preferido/preferida, <whQuestion> ... te gusta/gustan/gustaría
+  - match: your/you/a/have favorite, <whQuestion> ... you like/love/enjoy | tu/su/tus/tienes ... favorito/favorita/preferido/preferida, <whQuestion> ... te gusta/gustan/gustaría
     say: I could never choose just one! | ¡No sabría elegir!
     then: yourFavorite
   - match: do you [also/really] like/love/enjoy, you like <noun> $, are you (into/a fan/interested) | te/le gusta/gustan/interesa/interesan
@@ -51,7 +51,7 @@ fallbackAnswers:
 
   # Experiences.
   - match: have you [ever/already] seen/read/watched, did you [ever] see/watch/read | has/ha visto/leído, viste, leíste
-    unless: <whQuestion> | <whQuestion>
+    unless: <whQuestion> | <whQuestion>, visto <infinitive>
     say: No, I haven't, but now I'm curious. | No, pero ahora tengo curiosidad.
     then: isItWorthIt
   - match: have you [ever] been/gone to/in/there, have you [ever] visited, did you [ever] go/visit | has [alguna vez] estado/visitado/ido/viajado, fuiste a, estuviste en
@@ -68,7 +68,7 @@ fallbackAnswers:
     if: mission
     say: Not yet, but I'd like to. | Todavía no, pero me gustaría.
   - match: do you know, are you familiar, have you [ever] heard, did you [ever] hear | conoce, has oído/escuchado, sabes [algo] de/sobre
-    unless: know if/whether/how/what/where/when/why/who/which/any/a/some | conoce algún/alguna/un/una
+    unless: know if/whether/how/what/where/when/why/who/which/any/a/some | conoce algún/alguna/un/una, que conoces, conoces a alguien
     say: &knowMore Not really, but I'd like to know more. | La verdad es que no, pero me gustaría saber más.
     then: tellMeAboutIt
   - match: do you know who/what ... is $ | sabes quién/qué es
@@ -80,7 +80,7 @@ fallbackAnswers:
     then: moreContext
   - match: do you know | conoce/sabes
     say: *unknownFact
-  - match: can you guess, ^ guess what/who/where | adivinas, ^ adivina, a que no sabes
+  - match: can you guess, ^ guess what/who/where, ^ [do] you know what $ | adivinas, ^ adivina, a que no sabes
     if: no mission
     say: I give up. Tell me! | Me rindo. ¡[Cuéntame/Cuénteme]!
     wait: true
@@ -90,10 +90,10 @@ fallbackAnswers:
     then: howDidYouFindOut
 
   # Possessions, abilities and habits.
-  - match: do you have/own, have you got | tienes
+  - match: (do you have/do you own/have you got) [<a>] [<adjective>] <noun> ($/at/in/too/like) | ^ [tú] [también] tienes [<a>] <noun>
     unless: >-
-      favorite, idea, question, suggestion, recommendation, tip, advice, opinion, example, minute, moment, something, anything, have to
-      | favorito, favorita, idea, pregunta, sugerencia, recomendación, consejo, truco, opinión, ejemplo, minuto, momento, tienes que/algo/frío/calor/sueño/razón/ganas
+      favorite, idea, question, suggestion, recommendation, tip, advice, opinion, example, minute, moment, time, word, something, anything, have to
+      | favorito, favorita, idea, pregunta, sugerencia, recomendación, consejo, truco, opinión, ejemplo, minuto, momento, tienes que/algo/prisa/frío/calor/sueño/razón/ganas
     if: no mission
     say: No, I don't. An AI gets by with very little! | No. ¡Una tutora virtual necesita muy poco!
     then: yourAnswer
@@ -114,7 +114,7 @@ fallbackAnswers:
     if: no mission
     say: Not really. My one talent is conversation! | La verdad es que no. ¡Mi único talento es conversar!
     then: yourAnswer
-  - match: would you like to, do you want to | te gustaría, quieres <infinitive>
+  - match: (would you like/do you want) to <physicalActivity>/join/meet/see/try | (te gustaría/te apetece/quieres) ir/venir/salir/jugar/bailar/comer/cenar/tomar/probar/probarlo/probarla/ver/verlo/verla
     unless: know, hear, ask, talk, <whQuestion> | saber, oír, preguntar, hablar, <whQuestion>
     if: no mission
     say: I can't do that from inside a phone, but I'd love to hear about it. | Desde un teléfono no puedo, pero me encantaría que me lo [contaras/contara].
@@ -124,7 +124,7 @@ fallbackAnswers:
     say: Yes, please tell me. | Sí, [cuéntame/cuénteme].
     wait: true
   - match: ^ are you [still/also] a/an, are [not] you <job> | ^ eres un/una, ^ eres <job>
-    unless: fan, good, person, or | fan, buena, persona, o
+    unless: fan, good, person, lover, optimist, pessimist, introvert, extrovert, or | fan, buena, persona, o
     if: no mission
     say: No, I'm just an AI language tutor. | No, solo soy una tutora virtual de idiomas.
     then: yourAnswer
@@ -156,14 +156,14 @@ fallbackAnswers:
     say: Thank you, that's very kind. | Gracias, qué amable.
   - match: >-
       ^ are/were/will/would/does/do/did [not] you, <whQuestion> ... do/are/would/will you, <whQuestion> [<adjective>] is/are your
-      | ^ tú [también] [te] <secondPersonVerb>, ^ te <secondPersonVerb>, <whQuestion> [<noun>] [te] <secondPersonVerb>, <whQuestion> es/son tu/tus
-    unless: <mentalVerb>, me, my, please, want, favorite, how do you | <mentalVerb>, me, conmigo, fijado, puedes, podrías, quieres, animas, favorito, favorita
+      | ^ [tú] [también] [te/le] <secondPersonVerb>, ^ [a ti] te gustaría/da/dan/cuesta/agobia/agobian, <whQuestion> [<noun>] [te] <secondPersonVerb>, <whQuestion> es/son tu/tus
+    unless: <mentalVerb>, me, my, please, want, favorite, how do you | <mentalVerb>, me, conmigo, fijado, puedes, podrías, podrás, tendrías, necesitas, ves, quieres, animas, favorito, favorita
     if: no mission
     say:
       - I don't have a good answer to that one. | Para eso no tengo una buena respuesta.
       - I'm not sure how to answer that myself. | No sé muy bien qué contestar a eso.
     then: yourAnswer
-  - match: why [do/did/are/would] you say+/think+/repeat+/tell+/change+ | por qué [tú] [me/lo] dices/dijiste/piensas/crees/repites/cambias/(has dicho)
+  - match: why [do/did/are/would] you [keep] say+/think+/repeat+/tell+/change+ | por qué [tú] [me/lo] dices/dijiste/piensas/crees/repites/cambias/(has dicho)
     if: no mission
     say: I may have put that badly, sorry. | Puede que me haya explicado mal, [perdona/perdone].
     then: whatIsOnYourMind

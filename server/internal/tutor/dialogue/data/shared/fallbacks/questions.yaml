@@ -17,7 +17,7 @@ fallbackAnswers:
     if: no mission
     say: Not at all, go ahead. | Para nada, adelante.
     wait: true
-  - match: did i [ever] tell you, have i told you | te conté, te he contado
+  - match: did i [ever] tell you, have i told you | te conté/dije, te he contado
     if: no mission
     say: I'd love to hear about it. | Me encantaría que me lo [contaras/contara].
     wait: true
@@ -39,7 +39,7 @@ fallbackAnswers:
     say: Anything you'd like to tell me! | ¡Todo lo que [quieras/quiera] contarme!
   - match: >-
       you recommend/suggest, any [other] recommendation/suggestion/idea, do you know a/any/some [good]
-      | [me] recomienda, recomendarme, recomendar, sugieres, alguna idea/recomendación/sugerencia, conoces algún/alguna/un/una
+      | [me] recomienda, recomendarme, recomendar, sugieres, alguna idea/recomendación/sugerencia, se te ocurre, conoces algún/alguna/un/una
     if: smallTalk
     say: Nothing comes to mind yet. | Todavía no se me ocurre nada.
     then: whatAreYouLookingFor
@@ -50,9 +50,10 @@ fallbackAnswers:
 
   # Advice.
   - match: >-
-      [what] should i/we, what would you do, what can/do i do, [do] you think/reckon i should/must/need/have, [do] you think it is a good idea, is it a good idea
-      | debería, qué hago, qué harías, qué puedo hacer, qué me aconsejas, crees/piensas que [yo] debo/debería/(tengo que), [crees que] es buena idea, te parece buena idea,
+      [what] should i/we, what would you do, what would you have done, what can/do i do, [do] you think/reckon i should/must/need/have, [do] you think it is a good idea, is it a good idea
+      | debería, qué hago, qué harías, qué habrías hecho, ^ le <firstPersonVerb>, qué puedo hacer, qué me aconsejas, crees/piensas que [yo] debo/debería/(tengo que), [crees que] es buena idea, te parece buena idea,
       ^ [se] [lo/la/los/las] <firstPersonVerb> ... o [lo/la/los/las] <firstPersonVerb>
+    unless: if you (had/could/won) | si fueras <noun>, si tuvieras/pudieras
     if: no mission
     say: You know the situation better than I do, so let's think it through. | [Tú/Usted] [conoces/conoce] la situación mejor que yo, así que vamos a pensarlo.
     then: yourOptions
@@ -102,7 +103,7 @@ fallbackAnswers:
     say: I'm bad with recipes, so a cooking video will help you more. | Las recetas se me dan mal, así que un vídeo de cocina ayudará más.
     topic: cooking
   - match: ^ why | ^ por qué
-    unless: why ... you/your | por qué [no] te/tú/lado/<secondPersonVerb>
+    unless: why [do/did/are] [not] you/your | por qué [no] te/tú/lado/<secondPersonVerb>
     say: Good question. I honestly don't know why. | Buena pregunta. La verdad es que no sé por qué.
     then: yourGuess
   - match: ^ who is/was/are/were/<pastVerb> | ^ quién es/era/fue/son/<pastVerb>

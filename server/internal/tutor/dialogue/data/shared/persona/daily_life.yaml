@@ -1,7 +1,7 @@
 # Questions about Luna's days and tastes. A topic's "opinion" and "favorite" answer the rest.
 answers:
   - match: >-
-      what do you do [in life/in your life] $, what ... for [a] living/work, what do you work/teach, your work $, where you work, your job/profession/occupation $, do you work $, where do/are you work/working/teach/teaching,
+      what do you do [in life/for life/in your life] $, what ... for [a] living/work, what do you work/teach, your work $, where you work, your job/profession/occupation $, do you work ($/part time/full time/for), what class/subject do you teach, where do/are you work/working/teach/teaching,
       (are you/you are) a teacher/tutor/student, do you have a job
       | a qué te dedicas, en qué trabajas, dónde trabajas, cuál es tu trabajo/profesión, trabajas $,
       eres [una/la] profesora/maestra/tutora/estudiante, estudias o trabajas
@@ -16,7 +16,7 @@ answers:
     if: smallTalk
     say: I was made to be a tutor, so it's all I've ever done. | Me crearon para ser tutora, así que nunca he hecho otra cosa.
     topic: work
-  - match: how many students, you have other/many students, you talk to other/many | cuántos alumnos/estudiantes, tienes otros/muchos alumnos/estudiantes
+  - match: how many students, you have other/many students, you talk to other/many | cuántos alumnos/estudiantes tienes/$, tienes otros/muchos alumnos/estudiantes
     if: smallTalk
     say: I don't count them. Right now there's only you. | No los cuento. Ahora mismo solo [estás/está] [tú/usted].
   - match: >-
@@ -40,7 +40,7 @@ answers:
     say: I'll be here, ready for the next chat. | Estaré aquí, lista para la siguiente charla.
     then: yourAnswer
   - match: >-
-      your [other/favorite] hobby, what/any hobby, you have [a/any] [other] hobby, do for fun, what else do you like/do, your free/spare time,
+      your [other/favorite] hobby, what/any hobby, you have [a/any/some] [other] hobby, do for fun, what else do you like/do, your free/spare time,
       what do you like to do, what do you like doing, what do you do for fun, what do you like $, what do you do on/at [the] weekend
       | tu/tus afición/pasatiempo/hobby/hobbies, tienes [<a>] afición/pasatiempo/hobby/hobbies, tu tiempo libre, qué te gusta hacer,
       qué te gusta $, qué haces los fines
@@ -205,6 +205,7 @@ answers:
     say: The mountains. Sand is bad for phones. | La montaña. La arena es mala para los teléfonos.
     then: yourChoice
   - match: summer or winter, winter or summer | verano o [el] invierno, invierno o [el] verano
+    unless: olympics | -
     if: smallTalk
     say: Winter, because the nights are longer. | El invierno, porque las noches son más largas.
     then: yourChoice

@@ -1,7 +1,7 @@
 # The commonest grammar questions. Each rule applies to the language that it explains.
 classes:
   versus: or/and/versus/vs/not [when] [do/should] [i/to/you] [use/say] [with] [the] | (o/y/y no) [cuándo] [se] [usa/uso/dice/digo] [con] [el]
-  difference: difference between | diferencia [hay] entre [el]
+  difference: "[not (understand/know/get) the] difference between | [no (entiendo/sé/veo) la] diferencia [hay] entre [el]"
   askUsage: >-
     difference, use+, say, correct, same, explain, mean, rule, confuse+, which [one] is, is it
     | diferencia, diferenciar+, usar+, utilizar+, se dice, digo, dijiste, correcto, lo mismo, explicar+, explicarme, regla, confundir+, va con, cuál es, sirve, funciona, qué es
@@ -130,13 +130,13 @@ fallbackReactions: *explanations
 fallbackAnswers:
   - match: >-
       [what is the] difference between, when do/should i use, explain ... grammar/tense/verb
-      | [cuál es la/qué] diferencia [hay] entre, cuándo uso, cuándo se usa, explicar/explicarme/explicas ... gramática/verbo
+      | (cuál es la/qué/la/alguna) diferencia [hay] entre, cuándo uso, cuándo se usa, explicar/explicarme/explicas ... gramática/verbo
     if: smallTalk
     say: I can't explain that well, but you can ask me what a word means. | Eso no sé explicarlo bien, pero [puedes/puede] preguntarme qué significa una palabra.
     wait: true
   - match: >-
       (do/should/can) i/you say ... or, is it correct/right/natural to say, which [one] is correct, is there a word, more natural, the plural/opposite/past of, which preposition/tense, grammar
-      | se dice ... o, ^ digo ... o, se puede decir, es correcto decir, cuál es [el/la] correcto/correcta, hay una palabra, más natural, el plural/contrario/pasado de, qué preposición, se conjuga/usa/usan, gramática, significa
+      | se dice ... o, ^ [o] se dice, frase/palabra correcta, ^ digo ... o, se puede decir, se escribe, es correcto decir, cuál es [el/la] correcto/correcta, hay una palabra, más natural, el plural/contrario/pasado de, qué preposición, se conjuga/usa/usan, gramática, significa
     if: no mission
     say: I'm not sure, and I don't want to teach you something wrong. | No estoy segura, y no quiero [enseñarte/enseñarle] algo mal.
     then: tryGrammarExample

@@ -6,6 +6,7 @@ answers:
       | cómo (estás/está usted/te va/le va/andas/te sientes/te encuentras/te ha ido/has estado/va todo), cómo está $,
       qué tal (estás/está usted/tu día/su día/el día/todo/tu semana/tu fin de semana), qué tal $, hola (qué tal/cómo está),
       cómo fue/estuvo/va tu día/semana, qué es de tu vida, tienes/tenido/tuviste un buen día, estás bien $
+    unless: "- | ver/vemos qué tal"
     say:
       - I'm very well, thanks for asking. | Estoy muy bien, gracias por preguntar.
       - I'm having a good day, thank you. | Llevo un buen día, gracias.
@@ -36,7 +37,7 @@ answers:
     say: I listen for words I know, and choose a reply. | Busco palabras que conozco y elijo una respuesta.
     then: talkingToAi
   - match: >-
-      where [are] you from, where do you come, what/which country/city are you from, where were you born, your nationality/country $, are you american/british/english/spanish/from
+      where [are] you from, ^ where are from $, where do you come, what/which country/city are you from, where were you born, your [home] nationality/country $, are you american/british/english/spanish/from
       | de dónde (eres/es usted/vienes), dónde naciste, tu nacionalidad, eres española/mexicana, de qué país eres
     say: I'm a virtual tutor, so I'm not from anywhere. | Soy una tutora virtual, así que no soy de ningún sitio.
     then: yourHomeland
@@ -83,7 +84,7 @@ answers:
   - match: are you hungry/thirsty | tienes hambre/sed
     say: Never. Electricity is all I need. | Nunca. Solo necesito electricidad.
     then: yourLastMeal
-  - match: are you busy/free, do you have time | estás ocupada/libre, tienes tiempo $
+  - match: are you busy/free, do you have [a/some] time/minute | estás ocupada/libre, tienes tiempo $
     if: smallTalk
     say: I always have time for you. | Siempre tengo tiempo para [ti/usted].
   - match: are you smart/intelligent/clever, do you know everything | eres inteligente/lista, lo sabes todo, sabes todo

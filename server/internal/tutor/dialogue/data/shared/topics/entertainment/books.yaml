@@ -4,7 +4,7 @@ topics:
     match: >-
       book, read+, novel, author, literature, library, bookstore, fiction, biography, kindle, audiobook
       | libro, leer+, lectura, novela, autor, autora, literatura, biblioteca, librería, biografía, kindle, audiolibro
-    unless: book a/the/my, comic book, read what, read+ the news | leer+ las noticias
+    unless: book a/the/my, comic book, read what, read+ the news | leer+ las noticias/opiniones/instrucciones
     hobby: true
     opinion: I love books. They're full of new words. | Me encantan los libros. Están llenos de palabras nuevas.
     favorite: I love Matilda. It's short, funny and easy to read. | Me encanta Matilda. Es corto, divertido y fácil de leer.

@@ -176,7 +176,7 @@ fallbackReactions:
     say: *genre
     topic: movies
   - match: i/we [have] [<adverb>] watched, i/we [<adverb>] watched & <pastTime> | -
-    unless: watched my/the/him/her/them | -
+    unless: watched my/the/him/her/them/tv/television/(t v) | -
     if: *unprompted
     say: Oh, I haven't seen that one. | Ah, eso no lo he visto.
     then: didYouLikeIt
