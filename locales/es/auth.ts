@@ -1,7 +1,7 @@
 import type { en } from "../en";
 
 export const auth: typeof en.auth = {
-  tagline: "Dilo, y no\nse te olvida.",
+  tagline: "Lo que dices\nno se olvida.",
   introduction: "Llama a tu tutora, usa tus palabras en voz alta y repásalas justo antes de olvidarlas.",
   createAccount: "Crear cuenta",
   signIn: "Iniciar sesión",
