@@ -67,7 +67,7 @@ func (s *selector) findClosingCheck() *dialogue.Step {
 	result, prompts := s.analysis, &s.script.Prompts
 	isShortRefusal := result.polarity == polarityNo && !result.isLong
 	switch {
-	case !s.scene.IsFormal || !s.isMiss || !result.hasStatement || result.isBarePolarity || isShortRefusal || s.findTaskStep() != nil:
+	case !s.isService() || !s.isMiss || !result.hasStatement || result.isBarePolarity || isShortRefusal || s.findTaskStep() != nil:
 		return nil
 	case s.previousStep.Kind != dialogue.StepSmallTalk:
 		return prompts.AnythingElse
@@ -98,7 +98,7 @@ func (s *selector) returnsToTask() bool {
 		(hasSceneReaction && result.stepReply == nil && s.previousStep.Kind == dialogue.StepSmallTalk)
 	missesGoal := s.previousStep.Kind == dialogue.StepGoal && s.state.pending.missCount >= maxMissCount && result.polarity != polarityNo
 	completesMission := len(result.goals) > 0 && len(s.listOpenGoals(s.state)) == 0
-	return s.scene.IsFormal && !s.hasNewTopic && !completesMission && (raisesBusiness || missesGoal || result.isRepair || len(result.troubleSpans) > 0)
+	return s.isService() && !s.hasNewTopic && !completesMission && (raisesBusiness || missesGoal || result.isRepair || len(result.troubleSpans) > 0)
 }
 
 // findNextStep returns nil when only a new topic is left.

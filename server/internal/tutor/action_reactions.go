@@ -62,6 +62,9 @@ func (s *selector) listReactions(hasOtherReaction bool) []*ruleMatch {
 		if match.isRemark() && (isRepeated || (reactsToContrast && match.span.End <= contrast.Start)) {
 			return true
 		}
+		if match.isShared && match.Topic != "" && s.analysis.hasUnknownQuestion {
+			return true
+		}
 		return match.isShared && match.KeepsStep &&
 			(hasOtherReaction || s.analysis.hasStatement || s.analysis.requests.saysGoodbye || (match.OmitsPrompt && len(s.analysis.answers) > 0))
 	})
@@ -202,7 +205,7 @@ func (s *selector) hasSingleValue(slotName string) bool {
 // reactToFrame follows the learner's topic. It speaks only when the turn has no other reaction.
 func (s *selector) reactToFrame() {
 	match := s.analysis.frame
-	if match == nil || s.hasNewTopic || s.analysis.requests.saysGoodbye {
+	if match == nil || s.hasNewTopic || s.analysis.requests.saysGoodbye || s.analysis.hasUnknownQuestion {
 		return
 	}
 	if s.analysis.news != nil || (len(s.analysis.troubleSpans) > 0 && !match.frame.RejectsTopic) {

@@ -51,7 +51,7 @@ type analysis struct {
 	hasRequest, hasWish bool
 	// hasAnsweredWish reports that one of the answers is to a wish: "I want something salty".
 	hasAnsweredWish bool
-	// hasUnknownQuestion reports that one of the answers is Responses.UnknownQuestion.
+	// hasUnknownQuestion reports that one of the answers is a fallback. A statement beside it is probably its context.
 	hasUnknownQuestion bool
 	// hasTopicOpinion reports that "and you?" is answered with the opinion of the frame's topic, which replaces its reaction.
 	hasTopicOpinion bool

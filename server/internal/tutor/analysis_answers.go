@@ -134,6 +134,7 @@ func (a *analyzer) findFallbackAnswer(q question) *ruleMatch {
 	if a.usesTerm && a.step.Hint.HasPlaceholder(a.band, dialogue.VariableTerm) {
 		return newSayMatch(a.script.Responses.PracticeQuestion)
 	}
+	a.hasUnknownQuestion = !q.isComplete
 	// The "do you have" of "what wines do you have" must not get a yes or no.
 	isOpen := a.hasCue(q.Span, a.cues.Interrogative)
 	fitsQuestionType := func(_ *dialogue.Trigger, span pattern.Span) bool {
@@ -146,6 +147,5 @@ func (a *analyzer) findFallbackAnswer(q question) *ruleMatch {
 			return answer
 		}
 	}
-	a.hasUnknownQuestion = true
 	return newSayMatch(a.script.Responses.UnknownQuestion)
 }

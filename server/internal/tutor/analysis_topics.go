@@ -96,7 +96,7 @@ func (a *analyzer) acceptsFrame(frame *dialogue.Frame, topic *dialogue.Topic) bo
 }
 
 func (a *analyzer) isInFormalTask() bool {
-	return a.scene.IsFormal && a.step.Kind != dialogue.StepSmallTalk
+	return a.isService() && !a.isSmallTalk(a.step)
 }
 
 // findFrameOf returns the nearest frame of mention. A bare topic takes the frame of the pending step.

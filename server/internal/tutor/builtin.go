@@ -142,3 +142,7 @@ func (c *conversation) getPendingStep(state State) *dialogue.Step {
 func (c *conversation) isSmallTalk(step *dialogue.Step) bool {
 	return step.Kind == dialogue.StepSmallTalk && step != c.script.Prompts.AnythingElse && step != c.script.Prompts.Clarification
 }
+
+func (c *conversation) isService() bool {
+	return c.scene.IsFormal && c.mission != nil && !c.mission.IsSocial
+}

@@ -74,6 +74,8 @@ type Mission struct {
 	Greeting  Wording     `yaml:"greeting"`
 	Set       Assignments `yaml:"set"`
 	Goals     []*Goal     `yaml:"goals"`
+	// IsSocial marks a mission of a formal scene in which the tutor provides no service.
+	IsSocial bool `yaml:"social"`
 	// Plan orders the goals and the scene's steps.
 	Plan []*StepRef `yaml:"plan"`
 	// Closing is said once, between the last step of Plan and the small talk.

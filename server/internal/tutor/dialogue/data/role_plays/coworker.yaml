@@ -1,6 +1,7 @@
 missions:
   - id: coworker
     title: Chatting with a coworker | Charlar con una compañera de trabajo
+    social: true
     situation: You meet Luna at the office coffee machine. | Te encuentras con Luna en la máquina de café de la oficina.
     about: (talk+/chat+/conversation/lunch/coffee) with/to [a/my] [new] coworker/colleague, office small talk, small talk (at work/at the office/in the office), coffee break/machine, water cooler | (hablar/charlar/charla/conversación/café) con [un/una/mi/mis] (colega/(compañero/compañera) de [el/la] trabajo/oficina), pausa de el café, máquina de café
     greeting: Good morning! I really need this coffee. | ¡Buenos días! Qué falta me hace este café.

@@ -1,7 +1,7 @@
 # Replies by type of question or statement. A host, a teacher or a boss does not answer like a clerk.
 fallbackAnswers:
   - match: <canI>, <canYou> | <canI>, <canYou>
-    if: &social mission=in_laws/coworker/first_date
+    if: &social mission=in_laws/coworker
     say: Of course. | Claro que sí.
   - match: do you want to, would you like to, <suggesting> | quieres/quiere <infinitive>, te/le apetece/gustaría <infinitive>, <suggesting>
     if: *social
@@ -16,7 +16,7 @@ fallbackAnswers:
     unless: *personal
     say: Let me look into that, and I'll write to you tomorrow. | Déjeme mirarlo y mañana le escribo.
   - match: <canYou> | <canYou>
-    if: &service no smallTalk, no mission=in_laws/teacher/work_meeting/day_off/coworker/first_date
+    if: &service no smallTalk, no mission=in_laws/teacher/work_meeting/day_off/coworker
     say: I'll see what I can do. | Veré qué puedo hacer.
   - match: <canI> | <canI>
     if: no smallTalk, mission=pharmacy/dentist/vet/border/police
@@ -36,5 +36,5 @@ fallbackReactions:
     if: no smallTalk, mission=market/pharmacy/phone_shop/hairdresser/car_rental
     say: Very good, it's yours. | Muy bien, se lo preparo.
   - match: <want> | <want>
-    if: no smallTalk, no mission=in_laws/coworker/first_date
+    if: no smallTalk, no mission=in_laws/coworker
     say: I'll keep that in mind. | Lo tendré en cuenta.

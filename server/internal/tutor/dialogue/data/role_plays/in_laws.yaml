@@ -1,6 +1,7 @@
 missions:
   - id: in_laws
     title: Meeting your partner's mother | Conocer a la madre de tu pareja
+    social: true
     situation: Luna has invited you to dinner for the first time. | Luna te ha invitado a cenar por primera vez.
     about: (girlfriend/boyfriend/partner/wife/husband/fiance/fiancee) [is] mom/mum/mother/parents/family/father/dad, parents/mother/family of my girlfriend/boyfriend/partner, in laws, mother in law | suegra, suegro, padres/madre/familia de mi/tu novio/novia/pareja
     greeting: Come in! I've heard so much about you. | ¡Pase, pase! Me han hablado mucho de usted.

@@ -52,13 +52,13 @@ steps:
 
 answers:
   - match: take/accept/pay ... card/cash/phone | aceptar+/pagar ... tarjeta/efectivo/móvil
-    if: &commercial no mission=in_laws/teacher/work_meeting/day_off/coworker/first_date/border/police
+    if: &commercial no mission=in_laws/teacher/work_meeting/day_off/coworker/border/police
     say: We take both cards and cash. | Aceptamos tarjeta y efectivo.
   - match: receipt, invoice | recibo, factura, ticket
     if: *commercial
     say: Of course, I'll give you a receipt. | Claro, ahora le doy el recibo.
   - match: (what time/when) ... open/close, opening hours, you open | (qué hora/cuándo) ... abren/cierran/abre/cierra, horario, abren
-    if: no mission=in_laws/teacher/work_meeting/day_off/coworker/first_date/border/police/taxi/gym/table_booking/cinema
+    if: no mission=in_laws/teacher/work_meeting/day_off/coworker/border/police/taxi/gym/table_booking/cinema
     say: We're open Monday to Saturday, from nine to seven. | Abrimos de lunes a sábado, de nueve a siete.
   - match: discount, cheaper, better price | descuento, más barato/barata, rebaja
     if: *commercial
@@ -103,5 +103,5 @@ reactions:
     if: *commercial
     say: I understand. It's the best price I can offer. | Lo entiendo. Es el mejor precio que puedo ofrecerle.
   - match: in a hurry, i am [<very>] late, it is urgent | tengo [mucha] prisa, llego tarde, es urgente
-    if: no mission=in_laws/coworker/first_date
+    if: no mission=in_laws/coworker
     say: I'll be as quick as I can. | Iré lo más rápido posible.

@@ -57,7 +57,7 @@ cues:
     and you/yours/yourself $, what/how about you/yours/yourself $, ^ you $, what is yours, ^ do/are/have [not] you $, <noun> do you $
     | y [a/para] tú/ti/usted/vos $, y el/la tuyo/tuya/suyo/suya $, y tú/usted qué [tal] $
   # No sentence ends inside one of these.
-  unsplit: no <onlyNoun>/sugar/milk/ice/cream, <noun> and the <noun> $, the/my <noun> [<noun>] no/not <verb> | no <onlyNoun> $, mi <noun> no <verb>, a mi/mis <noun> [no] le/les, <noun> y el/la/los/las <noun> $
+  unsplit: no <onlyNoun>/sugar/milk/ice/cream, <noun> and the <noun> $, do you reckon/think/mean <word>, anything/something [else] i/we, my/the <noun> <noun> please $, the/my <noun> [<noun>] no/not <verb> | no <onlyNoun> $, mi <noun> no <verb>, a mi/mis <noun> [no] le/les, <noun> y el/la/los/las <noun> $
   notQuestion: >-
     what a/an, how nice/lovely/cool/sad/interesting/strange/funny/wonderful/awful $, ^ when/what/where/how i/we/he/she/they/my, ^ when it/the, ^ which is/was/means why/good/great/nice/very/really/a, ^ which was/means, ^ you know $, ^ tell me $,
     i/we/they do/did/have/can/could/would/will/should/am/are [not] i/we/you/they/it/there, he/she does it, ^ which is what/where/how, problem/thing/truth/reason/point/that/this/here is, ^ is/was [not] <very>/good/nice/okay/fine/great/bad/cold/hot/a/my/for/because/difficult/easy/important/better,
@@ -80,7 +80,7 @@ cues:
     | vale $, verdad $, pasa algo $, no $, sabe $, puede ser $, es/sería posible $, está bien $, de acuerdo $
   opinionQuestion: >-
     do you [not] [also/really/ever] like/love/enjoy/play/watch/follow/read/listen/cook/travel/practice/do/go, ^ you like, you like <noun> $, what do you think, ^ what/how about, what do you make of, are you (into/a fan/interested), your opinion, how do you feel about
-    | te/le gusta/gustan/encanta/interesa/interesan, qué piensa/opina, qué te/le parece/parecen, juegas/practicas/escuchas/lees/ves/cocinas/viajas/haces, tu/su opinión
+    | te/le gusta/gustan/encanta/interesa/interesan, qué piensa/opina, qué te/le parece/parecen, ^ [tú] juegas/practicas/escuchas/lees/ves/cocinas/viajas/haces, tu/su opinión
   # In a formal task, these make a question about an everyday topic personal.
   tasteQuestion: you like/love/enjoy, your favorite | te/le gusta/gustan, favorito, favorita, preferido, preferida
   favoriteQuestion: >-
