@@ -94,6 +94,8 @@ func findAntecedent(relative *syntax.Word) *subject {
 		return nil
 	case first.Previous.IsFormOf("ask", "tell", "show"): // "ask the boys who wants it"
 		return nil
+	case verb.Is("is", "was") && verb.Next.Is("the", "your"): // "I love dogs who is your favorite singer"
+		return nil
 	case !relative.Is("who") && verb.In("be", "linking_verb", "do"), verb.Is("makes", "means", "helps", "works"):
 		// "That" can open a new sentence: "I like dogs that is why".
 		return nil

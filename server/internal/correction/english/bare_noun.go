@@ -18,7 +18,7 @@ func findBarePhrase(noun *syntax.Word) *syntax.Word {
 	if isCoordinated(noun) && (!isInventory || !isSingularHead(noun.Next.Next)) {
 		return nil
 	}
-	if first.Is("what") && first.Next.In("opinion") || first.Is("such") && first.Next.In("usual_adjective") {
+	if first.Is("what") && first.Next.In("opinion") || first.Is("such", "quite") && first.Next.In("usual_adjective") {
 		first = first.Next
 	}
 	if first.SkipBack(func(w *syntax.Word) bool { return isMidAdverb(w) || w.Has(tag.Verb) }).In("article") {

@@ -10,7 +10,7 @@ func isCertainSubject(s *subject, verb *syntax.Word) bool {
 	before := s.first.Previous
 	switch {
 	case s.head.In("time_noun") && (!s.first.Is("the", "my") || !verb.In("thing_verb")), s.head.In("partitive"),
-		s.first.Has(tag.Numeral) && !s.first.Is("one"): // "ten years is long"
+		s.first.Has(tag.Numeral) && !s.first.Is("one") && (!s.isPerson() || !verb.Next.Has(tag.Gerund)): // "ten years is long"
 		return false
 	case before.Has(tag.Verb) && !before.IsFormOf("think", "hope", "guess", "believe"): // "I heard the baby cry"
 		return false
@@ -35,8 +35,9 @@ func isCertainSubject(s *subject, verb *syntax.Word) bool {
 func isCertainPluralSubject(s *subject, verb *syntax.Word) bool {
 	isTitle := s.first.Has(tag.Name) && !s.first.In("first_name")
 	hasSingularPredicate := verb.In("be") && (verb.Next.In("article", "possessive") || verb.Next.Is("what", "one"))
+	isCompound := s.first.Has(tag.Noun) && !s.first.Can(tag.Gerund) && !s.first.CanBeIn("usual_verb") && s.head.In("usually_plural")
 	switch {
-	case isTitle, s.first.Is("every"), verb.Next.In("nominative"), !s.first.AgreesWith(getNumber(s.head)):
+	case isTitle, s.first.Is("every"), verb.Next.In("nominative"), !isCompound && !s.first.AgreesWith(getNumber(s.head)):
 		return false
 	case s.first.Is("what") || s.first.Previous.Is("what") ||
 		s.head.Previous.Has(tag.Name) && s.head.Can(tag.Verb): // "what matters is"

@@ -88,3 +88,9 @@ func precedesFiniteVerb(w *syntax.Word) bool {
 		return !word.Has(tag.Finite, tag.Conjunction) && !word.StartsClause && !word.In("relative", "subject", "possessive")
 	}).Has(tag.Finite)
 }
+
+// followsThanks covers "thanks for", "thank you for" and "thank you so much for".
+func followsThanks(preposition *syntax.Word) bool {
+	before := preposition.SkipBack(func(w *syntax.Word) bool { return w.Is("you", "so", "very", "much", "a", "lot") })
+	return preposition.Is("for") && before.Is("thank", "thanks")
+}

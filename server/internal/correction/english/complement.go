@@ -43,6 +43,12 @@ func takesInfinitive(governor *syntax.Word) bool {
 			before.Is("for") && before.Previous.In("adjective_with_to")
 	case governor.Is("is"):
 		return before.Is("dream", "goal", "plan", "job", "aim", "purpose") && findPhraseStart(before).In("possessive")
+	case governor.Is("wait"):
+		return before.Is("can't", "cannot") && governor.Next.Is("watch", "see", "go", "meet", "try", "travel", "visit")
+	case governor.Is("sorry"):
+		return governor.Next.Is("hear", "bother")
+	case governor.IsFormOf("seem"):
+		return governor.Next.Is("be")
 	case governor.Is("enough"):
 		return before.In("usual_adjective")
 	case governor.Is("order"):

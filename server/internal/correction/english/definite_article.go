@@ -54,6 +54,8 @@ func isDefiniteInContext(first, noun *syntax.Word) bool {
 		return isDefiniteSubject(first, noun)
 	case noun.In("part") && first == noun && next.Is("of"):
 		return isObjectPosition(noun) && !governor.Is("in", "on", "as", "of", "by", "out") && !governor.In("be") && !noun.In("person")
+	case followsThanks(governor) && first == noun && noun.Is("conversation", "chat", "talk", "explanation"):
+		return true
 	case noun.In("also_mass", "partitive") && !noun.In("local_place"),
 		noun.Is("hospital", "market"), noun.Previous.Has(tag.Adjective):
 		return false
@@ -80,7 +82,7 @@ func isDefiniteAfterPreposition(first, noun *syntax.Word) bool {
 		return preposition.SkipBack(syntax.IsAdverb).In("motion") && noun.In("local_place") &&
 			(!noun.Can(tag.Verb) || noun.EndsClause())
 	case preposition.Is("for"):
-		return governor.Is("thanks", "you")
+		return governor.Is("you") || followsThanks(preposition)
 	}
 	isLocalPlace := preposition.Is("in", "at", "on", "near", "from") && noun.In("local_place") && !governor.IsFormOf("work")
 	isLocated := preposition.Is("in", "on", "into", "under", "behind", "inside", "around", "near") && noun.In("location_noun", "event")

@@ -87,8 +87,8 @@ func takesGerund(link, verb *syntax.Word) bool {
 			!governor.Is("a")
 	case link.Is("to"):
 		return governor.Is("forward", "addicted") || isAccustomed(governor)
-	case link.Is("for") && governor.Is("you"):
-		return governor.Previous.Is("thank")
+	case link.Is("for") && governor.Is("you", "much", "lot"):
+		return followsThanks(link)
 	}
 	if link.Is("of", "about", "for") && governor.Has(tag.Noun) && !verb.Can(tag.Noun, tag.Adjective) && verb.CanBeIn("activity") {
 		return !governor.In("partitive") && !verb.In("do")

@@ -13,7 +13,7 @@ func checkIndefiniteArticle(noun *syntax.Word) *syntax.Fix {
 	}
 	isDegree := first.Is("way") // "way too early"
 	isHoliday := noun.Is("year") && noun.Previous.Is("new")
-	canBeName := noun.In("name_head") && first != noun && (!noun.Previous.In("usual_adjective") || noun.Previous.In("colour"))
+	canBeName := noun.In("name_head") && first != noun && (!noun.Previous.In("usual_adjective", "noun_gerund") || noun.Previous.In("colour"))
 	if !needsDeterminer(noun) || isSetPhrase(noun) || isDegree || isHoliday || canBeName || !isIndefiniteInContext(first, noun) {
 		return nil
 	}
@@ -30,10 +30,10 @@ func isIndefiniteInContext(first, noun *syntax.Word) bool {
 		governor.StartsClause && governor.Is("be"), governor.Is("in") && governor.Previous.Is("come"): // "come in young man"
 		return false
 	case governor.Is("are", "were"):
-		return governor.Previous.Is("you") && (hasOpinion(noun) && noun.In("person") || noun.In("job") || noun.Is("robot"))
+		return governor.Previous.Is("you") && (hasOpinion(noun) && noun.In("person") || noun.In("job") || noun.Is("robot", "person"))
 	case governor.Is("you") && governor.Previous.Is("are"):
 		return governor.Previous.StartsClause && !governor.Previous.Previous.In("question_word") &&
-			(noun.In("job") || noun.Is("robot"))
+			(noun.In("job") || noun.Is("robot", "person") || first == noun && noun.Is("boy", "girl", "woman"))
 	case governor.In("be"):
 		return !isInverted(governor) && !governor.Previous.Is("who") &&
 			(first != noun || noun.In("job") || isClassified(governor) && !noun.Is("present"))
@@ -51,7 +51,7 @@ func isIndefiniteInContext(first, noun *syntax.Word) bool {
 	case governor.Is("what"):
 		return hasOpinion(noun) && noun.Next.Has(tag.Boundary)
 	}
-	return governor.Is("such") || isIndefiniteAfterPreposition(governor, first, noun)
+	return governor.Is("such") || governor.Is("quite") && first != noun || isIndefiniteAfterPreposition(governor, first, noun)
 }
 
 func isIndefiniteAfterPreposition(preposition, first, noun *syntax.Word) bool {

@@ -53,6 +53,9 @@ func isVerblessEquation(pronoun, determiner *syntax.Word) bool {
 
 // isPredicateAdjective excludes a word that can be the verb itself: "he married", "I tidy my room".
 func isPredicateAdjective(w *syntax.Word) bool {
+	if w.Is("worth") {
+		return w.Next.Has(tag.Gerund) || w.Next.Is("it")
+	}
 	canBePast := strings.HasSuffix(w.Form, "ed") && !w.Previous.In("degree", "negation") && !w.CanBeIn("emotion")
 	if canBePast || w.Is("relaxed") || !w.EndsPhrase() && !w.Next.Is("of") || w.Next.In("possessive") || w.Next.Is("like") {
 		return false

@@ -68,6 +68,8 @@ func lacksSubject(verb *syntax.Word) bool {
 		return opener.StartsSentence() || before.Has(tag.Interjection)
 	case opener.Is("me") && before.Is("for"), opener.In("region") && before.Is("in"):
 		return before.StartsClause
+	case opener.Is("opinion") && before.Previous.Is("in"):
+		return opensSentence(before.Previous)
 	case opener.Is("but"):
 		// The subject can be shared: "he is tall but is thin".
 		earlier := opener.FindBefore(maxClauseLength, func(w *syntax.Word) bool { return w.StartsClause })

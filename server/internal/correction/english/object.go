@@ -40,9 +40,10 @@ func lacksObject(verb *syntax.Word) bool {
 	last := verb.SkipForward(func(w *syntax.Word) bool {
 		return w.Is("too", "yet", "very", "so", "much", "lot") || w.Is("a") && w.Next.Is("lot")
 	}).Previous
+	precedesClause := last != verb && last.Next.In("nominative") ||
+		last.Next.Is("and", "so") && last.Next.Next.In("subject") && last.Next.Next.SkipForward(isMidAdverb).Has(tag.Finite)
 	switch {
-	case !last.EndsSentence() && !last.Next.Is("because", "but", "yes", "thanks", "thank") &&
-		(last == verb || !last.Next.In("nominative")):
+	case !last.EndsSentence() && !last.Next.Is("because", "but", "yes", "thanks", "thank") && !precedesClause:
 		return false
 	case verb.IsFormOf("miss"):
 		return last.Is("much")

@@ -76,6 +76,9 @@ func checkDestination(verb *syntax.Word) *syntax.Fix {
 // checkLocation corrects "I live a small town" and "we stayed a hotel", from the table location_preposition.
 func checkLocation(verb *syntax.Word) *syntax.Fix {
 	preposition := verb.Lookup("location_preposition")
+	if preposition != "" && endsPlaceQuestion(verb) {
+		return verb.InsertAfter(preposition)
+	}
 	if preposition == "" || !verb.Has(tag.Verb) || !isPredicateVerb(verb) && !verb.Is("born") || !startsPlace(verb.Next) {
 		return nil
 	}
@@ -86,6 +89,14 @@ func checkLocation(verb *syntax.Word) *syntax.Fix {
 		return verb.InsertAfter("in")
 	}
 	return verb.InsertAfter(preposition)
+}
+
+// endsPlaceQuestion covers "which city do you live", but not "in which city do you live".
+func endsPlaceQuestion(verb *syntax.Word) bool {
+	auxiliary := findAuxiliary(verb)
+	noun := auxiliary.Previous
+	return verb.EndsSentence() && auxiliary.In("do", "be") && verb.Previous.In("subject") && noun.In("place", "institution") &&
+		noun.Previous.Is("which", "what") && !noun.Previous.Previous.Can(tag.Preposition)
 }
 
 // startsPlace reports whether a noun phrase at first names a place, and is not the subject of the next clause.

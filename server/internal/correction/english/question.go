@@ -59,16 +59,18 @@ func embedsQuestion(governor, auxiliary *syntax.Word) bool {
 }
 
 // isSimpleQuestion excludes "when you come, can you call?" and "what you need is rest". Without a
-// question mark, only a whole turn about "you" counts.
+// question mark, only a whole turn counts that is about "you", or like "how I can" or "why it isn't".
 func isSimpleQuestion(verb *syntax.Word) bool {
 	end := verb.SkipForward(func(w *syntax.Word) bool {
 		isVerb := w.Has(tag.Finite) || w.Can(tag.Finite|tag.Singular) && !w.Can(tag.Infinitive, tag.Noun)
 		return !isVerb && !w.In("nominative")
 	})
 	pronoun := verb.SkipBack(isMidAdverb)
-	addressesListener := pronoun.Is("you") && (verb.Has(tag.Present) || verb.Is("from")) && !verb.Previous.Previous.Is("when")
+	addressesListener := pronoun.Is("you") && (verb.Has(tag.Present, tag.Gerund) || verb.Is("from")) && !verb.Previous.Previous.Is("when")
+	asksForAdvice := pronoun.Is("i", "we") && verb.Is("can", "should") && pronoun.Previous.Is("how", "where", "else")
+	asksForReason := pronoun.In("subject") && !pronoun.Is("i") && pronoun.Previous.Is("why") && (verb.In("negative") || verb.Next.Is("not"))
 	isFragment := verb.In("be") && verb.Next == end && !pronoun.Previous.Is("old")
-	return end.Is("?") || end.Is("") && addressesListener && !isFragment
+	return end.Is("?") || end.Is("") && (addressesListener || asksForAdvice || asksForReason) && !isFragment
 }
 
 // checkIndirectQuestion corrects "do you know where is the station" and "tell me where do you live".

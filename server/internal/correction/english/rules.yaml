@@ -125,6 +125,7 @@
     - '^ @possessive favorite|favourite [<noun> it] is => $1'
     - '^ this|that|the|my [movie|film|book|city|food|job|series|song it] is|was|has => $1'
     - '!and|<verb> ^ @possessive [@relation he|she <finite>] => $1 $3'
+    - '^ <gerund> [online|<noun.plural> it] is @degree|not? <adjective>|fun => $1'
 
 - id: object-pronoun
   en: After a verb or a preposition, use “me”, “him”, “her”, “us” and “them”.
@@ -207,6 +208,13 @@
     - '^ [how] do you call this|that|it / => what'
     - '[how] does|do? @subject look|looks like $ => what'
     - '^ [how] do you think about|of <determiner>|it|<name> => what'
+    - '^ [how] do you think ?|. => what'
+
+- id: what-about
+  en: Ask “What about you?”, without “is”.
+  es: Pregunta «What about you?», sin «is».
+  patterns:
+    - '^ [what is] about you|yours ?|. => what'
 
 - id: want-someone-to
   importance: 1
@@ -313,6 +321,7 @@
     - "[let's to] <infinitive> => let's"
     - 'had|would [better to] <infinitive> => better'
     - '@modal @mid_adverb|@adverb_stem [to <infinitive>] => $2'
+    - '~help me|us|you [<gerund>] !<noun> => $1:<infinitive>'
 
 - id: verb-needs-ing
   en: After “like”, “enjoy”, “finish” or “avoid”, the activity ends in “-ing”.
@@ -524,6 +533,7 @@
     - '^ [only] thing|problem|way|reason => the only'
     - 'about|for|of [future] $ => the future'
     - '[a] same <noun> => the'
+    - '<verb>|@object|home all [time] $ => the time'
 
 - id: singular-needs-article
   en: A singular countable noun needs an article, such as “a” or “the”.
@@ -533,9 +543,9 @@
     - '@be|just|~feel [little? bit] <adjective> => a $1 bit'
     - 'for|in|after|just [few] @duration => a few'
     - '~go for|on [walk|run|trip|ride] / => a $1'
-    - '^ [few] @duration ago|later => a few'
+    - '!a|<determiner>|<adjective>|very [few] @duration ago|later => a few'
     - '@subject|today|@person @be|~feel|~get [little] @state|@opinion / => a little'
-    - '@time_noun|@cardinal and [half] / => a half'
+    - '@time_noun|@cardinal and [half] @duration? / => a half'
     - '!a|@degree|@opinion|long [long] time ago => a long'
     - '!a|the|this|that|<adjective>|<determiner> [couple] of @duration|times => a couple'
     - '@be|like [waste] of time|money => a waste'
@@ -543,6 +553,7 @@
     - '@nominative @have|caught [cold|fever|cough] / => a $1'
     - 'today|tomorrow|yesterday|it is|was [holiday|pity|shame] / => a $1'
     - '~learn [language] / => a language'
+    - '~do|~work for [living] $ => a living'
 
 - id: singular-after-a
   en: After “a”, “an” or “one”, the noun is singular.
@@ -589,9 +600,10 @@
     - '<preposition>|<verb> [the @region] / => $2'
     - 'after|before [the breakfast|lunch] $ => $2'
     - '^ after [the work|school|breakfast|lunch] @nominative => $2'
-    - 'see you [the|in next] week|time|@weekday => next'
+    - 'see you [the|in next] week|time|@weekday !@subject => next'
     - '~speak|~learn|~study [the @language|math|maths|physics|chemistry] $ => $2'
     - 'at [the night|midnight|noon|home] $ => $2'
+    - '@liking [the @genre] movies|films .|because|but => $2'
 
 - id: determiner-order
   en: Say “all my…” or “my…”, with no other word in front.
@@ -692,7 +704,7 @@
   en: In a negative sentence, use “either”, not “too”.
   es: «Tampoco» es «either» en una frase negativa.
   patterns:
-    - "i don't|can't|didn't <verb> it|<noun>? [too] $ !well => either"
+    - "i don't|can't|didn't|haven't <verb> a|any? it|<noun>? [too] $ !well => either"
 
 - id: superlative-in
   importance: -1
@@ -715,7 +727,7 @@
   patterns:
     - '~speak [@nationality] $ => $1:nationality'
     - '@liking|~eat|~watch [@nationality] food|music|movies|culture $ => $1:nationality'
-    - 'am|~live|born|~go from|in|to [@country] $ => $1:country'
+    - 'am|~live|born|~go|~come from|in|to [@country] $ => $1:country'
 
 - id: manner-adverb
   en: 'To say how you do something, use an adverb: “well”, “carefully”.'
@@ -798,7 +810,7 @@
     - '[graduated] university|the|my => graduated from'
     - '@subject|@mid_adverb|to|@modal [~listen] it !<finite> => $1 to'
     - '[~communicate] people|others|~foreigner|each => $1 with'
-    - 'music|songs do you @frequency|like? to? [listen] $ => listen to'
+    - 'music|songs do|are you @frequency|like? to? [listen|listening] $ => $1 to'
 
 - id: arrive-at-or-in
   en: Say “arrive at” a place, and “arrive in” a city or a country.
@@ -857,6 +869,7 @@
     - "[in|on] <numeral> o'clock|pm|p.m|a.m => at"
     - '[in|on] night|noon|midnight $ => at'
     - 'get|gets|wake|wakes up [on] <numeral> $ => at'
+    - "~start|~meet|~finish|~open|~close|~leave|~arrive|up [<numeral>] o'clock|pm => at $1"
 
 - id: no-preposition-before-next
   en: “Next” and “last” take no preposition.
@@ -894,7 +907,6 @@
     - 'am|is|are thinking [to <infinitive>] => of $2:<gerund>'
     - '~look forward [on|for|of] => to'
     - '~travel|~move [for|at] @region / => to'
-    - '~live [to] @region / => in'
 
 - id: verb-without-preposition
   en: This word takes no preposition in English.
@@ -903,9 +915,10 @@
     - '[because of] @nominative|it <finite> => because'
     - '@nominative [~want to] a|an|this|that|some|another <adjective>? <noun>|one $ => $1'
     - '[~look|~sound|~seem like] @degree? @opinion $ => $1'
-    - '@subject|to|will [~ask|~help to] @possessive? @person|family|me|him|us|them => $1'
+    - '@subject|to|will [~ask|~help|tell to] @possessive? @person|family|me|him|us|them => $1'
     - '@subject|to|will [~call to] @possessive @person|family => $1'
     - 'it has [been for] a while|long => been'
+    - '~spend <determiner>? free? [time for] <gerund> => time'
 
 - id: fixed-preposition
   en: This expression takes a different preposition.
@@ -937,6 +950,7 @@
     - '~take care [about] <determiner>|@object => of'
     - '[in] the age of <numeral> => at'
     - '[in] this|that site|website / => on'
+    - '[by] @possessive own $ => on'
 
 - id: missing-preposition
   en: 'This expression needs its preposition: “because of”, “in front of”.'
@@ -946,7 +960,6 @@
     - 'in [front] me|us|them|the|@possessive => front of'
     - '!@be [due] the|this|my !@time_noun|<determiner> => due to'
     - 'what|this|that|every|any [kind|type] <noun.plural>|music|food|movie => $1 of'
-    - '~look [forward] <gerund> => forward to'
     - '^ [thank|thanks you?] the|your <noun> $ => $1 $2 for'
     - 'it|that|i @be [kind] @opinion|tired|weird $ => kind of'
     - '!the [most] the time|people => most of'
@@ -954,7 +967,7 @@
     - '~go [out] a walk => out for'
     - '~take [care] @possessive|yourself|myself|him|them|me => care of'
     - '[thousands|hundreds|millions|plenty] <noun.plural> => $1 of'
-    - '~look [forward] <determiner>|it => forward to'
+    - '~look [forward] <determiner>|<gerund>|it => forward to'
     - '@have never|ever? [been] @region / => been to'
     - 'a [variety|piece|pair|cup|bottle] <noun.plural>|@uncountable / => $1 of'
     - '[~talk|~speak|~listen] each other => $1 to'
@@ -965,7 +978,7 @@
   en: Say “tell someone”, but “say something”.
   es: Se dice «tell someone», pero «say something».
   patterns:
-    - '^ @nominative [told] that @subject => said'
+    - '^ @subject [told] that @subject => said'
     - '[~say] the|a truth|lie $ => ~tell'
     - '[~say] me|us|him => ~tell'
 
@@ -988,7 +1001,7 @@
   en: This place takes a different preposition.
   es: Este lugar lleva otra preposición en inglés.
   patterns:
-    - '~live|born [at|on] @region / => in'
+    - '~live|born [at|on|to] @region / => in'
     - '@be|~stay [in] home !<noun> => at'
     - '~watch|~see it|@article? <noun>? [in the? tv|television] / => on $3'
     - '~live|is [in] the first|second|third|fourth|fifth|ground floor / => on'
@@ -1098,6 +1111,7 @@
     - 'it|this|that [let|lets] me|us @degree? happy|sad|relaxed|nervous|angry $ => makes'
     - '[such] kind of => this'
     - '~write|~speak|~say|~talk it? [by] @language $ => in'
+    - '^ i|we like|love|enjoy <determiner>? <adjective>? <noun>|@object [much] $ => very much'
 
 - id: every-day
   importance: -1

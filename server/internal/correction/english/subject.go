@@ -91,7 +91,7 @@ func followsObject(s, left *subject) bool {
 	governor := left.first.Previous
 	isObject := governor.Has(tag.Verb, tag.Preposition) && !governor.IsFormOf("see", "watch", "hear", "let", "make", "help", "have")
 	return isObject && (s.head.Is("he", "she") ||
-		s.isPerson() && s.first.In("possessive") && !left.isPerson() && left.head.Has(tag.Noun))
+		s.isPerson() && (s.first.In("possessive") || s.first.Is("the")) && !left.isPerson() && !left.head.Has(tag.Name))
 }
 
 func followsVerb(w *syntax.Word) bool {

@@ -40,8 +40,24 @@ func tagWord(w *syntax.Word) {
 	} else if w.Clitic == "'s" && w.Is("is") && next.Is("been", "got", "had") {
 		w.Respell("has")
 	}
+	expandChatSpelling(w)
 	selectReadings(w)
 	w.StartsClause = startsClause(w)
+}
+
+// expandChatSpelling reads "u r" as "you are", but not the letters of "u s a" or "u turn".
+func expandChatSpelling(w *syntax.Word) {
+	isLetter := func(word *syntax.Word) bool {
+		return len(word.Form) == 1 && !word.Is("r", "a", "i") && !word.Has(tag.Boundary)
+	}
+	switch {
+	case isLetter(w.Previous) || isLetter(w.Next) || w.Previous.In("article") || w.Previous.Is("letter"):
+	case w.Previous.In("be") && w.Next.Is("r"): // "what is u r name"
+	case w.Is("u"):
+		w.Respell("you")
+	case w.Is("r") && (w.Previous.Is("you") || w.Next.Is("u", "you")):
+		w.Respell("are")
+	}
 }
 
 func selectReadings(w *syntax.Word) {

@@ -10,11 +10,6 @@ import (
 
 var pastYearPattern = regexp.MustCompile(`^(19\d|20[01])\d$`)
 
-func isPointInTime(first *syntax.Word) bool {
-	isDate := first.Has(tag.Numeral) || first.In("weekday", "month") || first.Is("last", "yesterday")
-	return isDate || first.Next.Is("beginning") || first.Is("i") && first.Next.Is("was")
-}
-
 // opensWithPastTime reports whether "yesterday", "last week" or "two days ago" stands before the clause at first.
 func opensWithPastTime(first *syntax.Word) bool {
 	marker := first.SkipCommaBack()
@@ -86,38 +81,6 @@ func checkPastTime(verb *syntax.Word) *syntax.Fix {
 		return syntax.ReplaceRange(verb, main, main.Inflect(tag.Past))
 	}
 	return verb.Replace(cmp.Or(verb.Lookup("negative_past"), verb.Inflect(tag.Past)))
-}
-
-// checkExperience corrects "I never see it before".
-func checkExperience(adverb *syntax.Word) *syntax.Fix {
-	pronoun, verb := adverb.Previous, adverb.Next
-	if !adverb.Is("never") || !pronoun.Is("i", "we") || !pronoun.StartsClause || !verb.Has(tag.Present) || verb.Can(tag.Past) {
-		return nil
-	}
-	if end := skipComplements(verb); !end.Is("before") || !end.EndsSentence() && !end.Next.Is("but") {
-		return nil
-	}
-	return syntax.ReplaceRange(adverb, verb, "have never", verb.Inflect(tag.Participle))
-}
-
-// checkSince corrects "I live here since 2015" and "I am working here since March".
-func checkSince(verb *syntax.Word) *syntax.Fix {
-	if !verb.Has(tag.Verb|tag.Present) || verb.In("negative") || !verb.In("be", "continuing") {
-		return nil
-	}
-	main := verb
-	if verb.Next.Has(tag.Gerund) || verb.In("be") && verb.Next.Has(tag.Participle) {
-		main = verb.Next
-	}
-	link, s := skipComplements(main), findSubject(verb)
-	startsAtTime := link.Is("since") && isPointInTime(link.Next)
-	lastsYears := link.Is("for") && link.Next.Next.Is("years") && main.IsFormOf("know", "learn", "live")
-	// "It is a year since" and "it is better since" are correct.
-	isImpersonal := s == nil || s.head.Is("it", "this") || !s.isPerson() && verb.In("be")
-	if isImpersonal || verb.Next.Has(tag.Comparative) || !startsAtTime && !lastsYears {
-		return nil
-	}
-	return verb.Replace(s.selectForm("have", "has", "have"), verb.Inflect(tag.Participle))
 }
 
 // checkConditionModal corrects "if it will rain, we will stay" and "if I would have known".

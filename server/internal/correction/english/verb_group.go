@@ -2,6 +2,7 @@ package english
 
 import (
 	"cmp"
+	"strings"
 
 	"dilo.app/server/internal/correction/syntax"
 	"dilo.app/server/internal/correction/tag"
@@ -63,7 +64,9 @@ func requiresBaseForm(auxiliary, verb *syntax.Word) bool {
 // checkPerfect corrects "has came" and "have never be".
 func checkPerfect(verb *syntax.Word) *syntax.Fix {
 	auxiliary := findAuxiliary(verb)
-	if !auxiliary.IsFormOf("have") || verb.Can(tag.Participle) || !isPerfectVerb(auxiliary, verb) {
+	// The form table can lack a regular participle beside an irregular one: "rotted" and "rotten".
+	isParticiple := verb.Can(tag.Participle) || verb.Can(tag.Past) && strings.HasSuffix(verb.Form, "ed")
+	if !auxiliary.IsFormOf("have") || isParticiple || !isPerfectVerb(auxiliary, verb) {
 		return nil
 	}
 	if !hasSubject(auxiliary) && !auxiliary.Previous.Has(tag.Modal) && !auxiliary.Previous.In("nominative") &&

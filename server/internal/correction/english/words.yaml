@@ -89,6 +89,8 @@ forms:
   command_verb: >-
     be call calm close come follow freeze get give go have help hold keep leave let listen look move open put relax run
     say sit stand stay stop take tell thank wait watch
+  # Verbs that need the perfect before "yet", unlike "I don't know yet".
+  completed_verb: arrive buy choose decide finish receive try visit watch
 
   # Adjectives and adverbs
   negation: not never
@@ -136,7 +138,7 @@ forms:
   # Nouns that take "the" when they have no other determiner.
   definite_noun: >-
     pandemic weather ending beginning internet world moment trailer director weekend sun sea ocean sky environment
-    countryside universe moon economy atmosphere ceiling floor ground
+    countryside universe moon economy atmosphere ceiling floor ground army
   definite_modifier: >-
     same main first last most whole second third following latest previous final entire nearest fourth fifth
   uncountable: >-
@@ -145,14 +147,6 @@ forms:
     blood butter cheese chocolate confidence damage education fruit gas hair happiness heat ice juice mail noise oil
     pain power practice sand soup space support tea trouble wine wind laundry pottery
   plural_only: jeans trousers pants clothes sunglasses scissors
-  # Nouns whose singular is rare after "some" or "more".
-  usually_plural: >-
-    @mostly_plural activity actor animal app article book cartoon character child city classmate colleague comment
-    cookie correction country customer difference dish document episode essay event exam example film flower foreigner
-    friend game gift hobby hour instruction item kid lecture lesson letter magazine member message minute mistake month
-    movie note novel option pancake photo phrase picture place plan poem present problem product program question recipe
-    recommendation restaurant rule sandwich scene sentence shop show snack song souvenir store story student subject
-    suggestion task thing ticket tip topic tourist toy vegetable video website week word year
   # Nouns whose plural is likelier than their singular with "a".
   mostly_plural: >-
     bean blossom boot chore cookie drug dumpling earring egg eye firework flower glove grape ingredient lip noodle nut
@@ -345,6 +339,14 @@ lemmas:
     end beginning middle front top bottom center centre rest name title back side edge corner size price meaning purpose
     result cost quality history theme story aim goal owner manager director president capital importance effect smell
     sound author content plot ending
+  # Nouns whose singular is rare after "some" or "more".
+  usually_plural: >-
+    @mostly_plural activity actor animal app article book cartoon character child city classmate colleague comment
+    cookie correction country customer difference dish document episode essay event exam example film flower foreigner
+    friend game gift hobby hour instruction item kid lecture lesson letter magazine member message minute mistake month
+    movie note novel option pancake photo phrase picture place plan poem present problem product program question recipe
+    recommendation restaurant rule sandwich scene sentence shop show snack song souvenir store story student subject
+    suggestion task thing ticket tip topic tourist toy vegetable video website week word year
   # Countable nouns that also stand without an article.
   also_mass: >-
     ability action activity address advantage adventure age agreement alarm amount anime appetite argument art
@@ -471,7 +473,7 @@ tables:
     appreciate: for, phone: to, watch: to, like: of, need: of, despite: of, near: of from, recommend: about,
     suit: to for, realize: about, realise: about, play: of, celebrate: for, emphasize: on, oppose: to against, obey: to,
     request: for, demand: for, seek: for, access: to, await: for, resist: to, inform: to, scold: at, afford: for,
-    visit: to, love: of, fit: to, tell: to, attend: in }
+    visit: to, love: of, fit: to, tell: to, attend: in, remember: of }
   # The preposition between a verb and the place where it happens.
   location_preposition: {
     live: in, stay: at, work: at, born: in }
@@ -699,3 +701,4 @@ tables:
     campus: on, not in
     outskirts: on, not in
     coast: on, not in
+    rain: in, not under
