@@ -45,7 +45,7 @@ func (s *selector) askNextStep() {
 		}
 	}
 	if step == nil {
-		step = s.raiseTopic()
+		step = s.raiseTopic(len(s.lines) > reactionCount)
 	}
 	if step == s.previousStep && s.omitsRepetition {
 		return

@@ -2,8 +2,11 @@ package tutor
 
 import (
 	"slices"
+	"strings"
 
+	"dilo.app/server/internal/language"
 	"dilo.app/server/internal/tutor/dialogue"
+	"dilo.app/server/internal/tutor/pattern"
 )
 
 const (
@@ -26,7 +29,7 @@ func (s *selector) resolvePreviousStep() {
 	case isRecognized || result.isOtherLanguage:
 		pending.digressionCount++
 		// A learner who keeps digressing is not given the same question after every reaction.
-		s.omitsRepetition = pending.digressionCount%2 == 0 && len(s.lines) > 0 && len(result.goals) == 0 && len(result.slots.newNames) == 0
+		s.omitsRepetition = (pending.digressionCount%2 == 0 || s.offersValues()) && len(s.lines) > 0 && len(result.goals) == 0 && len(result.slots.newNames) == 0
 	default:
 		pending.missCount++
 		s.isMiss = true
@@ -93,4 +96,15 @@ func (s *selector) closePreviousStep() {
 			s.state.closeStep(&goal.Step)
 		}
 	}
+}
+
+// offersValues reports that an answer has listed values of the expected slot, which asks for one well enough.
+func (s *selector) offersValues() bool {
+	const minValueCount = 2
+	return slices.ContainsFunc(s.scene.Slots, func(slot *dialogue.Slot) bool {
+		return slot.Name == s.previousStep.Slot && slices.ContainsFunc(s.analysis.answers, func(answer *ruleMatch) bool {
+			text := answer.Say.SelectLine(s.band, 0).English
+			return strings.Contains(text, ",") && len(slot.FindValues(pattern.NewInput(language.English, text, nil), false)) >= minValueCount
+		})
+	})
 }

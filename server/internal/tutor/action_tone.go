@@ -24,7 +24,7 @@ func (s *selector) matchTone(match *ruleMatch) *ruleMatch {
 
 // allowForContrast replaces the comment on an answer that the learner went on to qualify: "yes, but I sold my car".
 func (s *selector) allowForContrast(reply *ruleMatch) *ruleMatch {
-	if s.analysis.contrast.Length() == 0 || !s.isComment(reply) || reply.span.Overlaps(s.analysis.contrast) || reply.Topic != "" || s.saysAny(reply.Say, s.script.Cues.Sympathy) {
+	if s.analysis.contrast.Length() == 0 || !s.isSmallTalk(s.previousStep) || !s.isComment(reply) || reply.span.Overlaps(s.analysis.contrast) || reply.Topic != "" || s.saysAny(reply.Say, s.script.Cues.Sympathy) {
 		return reply
 	}
 	return &ruleMatch{Outcome: dialogue.Outcome{Say: s.responses.Concession, Set: reply.Set}, captures: reply.captures}
@@ -34,6 +34,6 @@ func (s *selector) allowForContrast(reply *ruleMatch) *ruleMatch {
 func (s *selector) isComment(match *ruleMatch) bool {
 	isSceneReaction := !match.isShared && slices.Contains(s.analysis.reactions, match)
 	isGoal := slices.Contains(s.analysis.listGoalMatches(), match)
-	return s.isSmallTalk(s.previousStep) && !match.Say.IsEmpty() && !match.EndsCall &&
+	return s.previousStep.Kind == dialogue.StepSmallTalk && !match.Say.IsEmpty() && !match.EndsCall &&
 		match != s.analysis.news && !isSceneReaction && !isGoal && !s.analysis.slots.isEchoed
 }

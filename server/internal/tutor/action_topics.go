@@ -67,7 +67,7 @@ func (s *selector) rejectTopic(topic *dialogue.Topic) {
 }
 
 // raiseTopic starts the scene's next topic, or a shared one that has an opener, and returns its first step.
-func (s *selector) raiseTopic() *dialogue.Step {
+func (s *selector) raiseTopic(hasTransition bool) *dialogue.Step {
 	shared := s.script.Topics
 	offset := s.Variation * topicStride % len(shared)
 	for index, topic := range slices.Concat(s.scene.Topics, shared[offset:], shared[:offset]) {
@@ -80,7 +80,7 @@ func (s *selector) raiseTopic() *dialogue.Step {
 		}
 		s.startTopic(topic, currentTopic{})
 		if step := s.findTopicStep(); step != nil {
-			if step.Lead.IsEmpty() && s.previousStep.Kind == dialogue.StepSmallTalk && s.Kind == KindReply {
+			if !hasTransition && step.Lead.IsEmpty() && s.previousStep.Kind == dialogue.StepSmallTalk && s.Kind == KindReply {
 				s.addLine(s.responses.NewTopic, nil)
 			}
 			return step

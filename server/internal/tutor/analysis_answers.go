@@ -23,7 +23,7 @@ func (a *analyzer) matchAnswers() {
 		if overlapsAny(q.Span, a.claimedSpans) || (q.kind == questionPossible && a.isProbableAnswer(q)) {
 			continue
 		}
-		if answer := cmp.Or(a.findFrontedAnswer(q), a.findSpecificAnswer(q)); answer != nil {
+		if answer := cmp.Or(a.findFrontedAnswer(q), a.findSpecificAnswer(q), a.findContextAnswer(q)); answer != nil {
 			a.addAnswer(a.keepRole(answer, q), q.Span)
 			a.matchConjunctAnswer(q, answer)
 		} else if q.kind != questionPossible && !overlapsAny(q.Span, a.slots.spans) && !a.isRhetorical(q) {
@@ -36,6 +36,23 @@ func (a *analyzer) matchAnswers() {
 			return
 		}
 	}
+}
+
+// findContextAnswer returns the scene's answer about the sentence before q, if q has no keyword of its own, or nil:
+// "my boyfriend might move in, would that be a problem".
+func (a *analyzer) findContextAnswer(q question) *ruleMatch {
+	start := a.expandToSentence(q.Span).Start
+	if start == 0 || q.isComplete || q.kind == questionPossible || len(a.listKeywords(a.input, q.Span, listSpans(a.cues.GeneralWord.FindWithin(a.input, q.Span)))) > 0 {
+		return nil
+	}
+	context := a.expandToSentence(pattern.Span{Start: start - 1, End: start})
+	if overlapsAny(context, slices.Concat(a.claimedSpans, a.slots.spans)) {
+		return nil
+	}
+	if answer := a.findLongestRule(a.scene.Answers, context, nil); answer != nil && !a.missesSubject(answer, context) {
+		return answer
+	}
+	return nil
 }
 
 // isProbableAnswer reports a possible question that opens the reply to an open question.
@@ -54,8 +71,11 @@ func (a *analyzer) isRestatement(q question) bool {
 	if q.kind == questionRequest || overlapsGoal(q.Span, a.goals) {
 		matches = append(matches, a.reactions...)
 	}
-	isHesitantValue := q.kind == questionMarkOnly && (a.requests.saysGoodbye || len(a.reactions) > 0)
-	return isHesitantValue || (len(matches) > 0 && a.countUnexplainedNouns(q.Span, append(matches, a.listGoalMatches()...)...) == 0)
+	if a.stepReply != nil && a.step.Kind != dialogue.StepSmallTalk && !a.hasCue(q.Span, a.cues.Interrogative, a.cues.SecondPerson) {
+		matches = append(matches, a.stepReply)
+	}
+	isHesitantValue := q.kind == questionMarkOnly && (q.End < len(a.input.Tokens) || len(a.reactions) > 0)
+	return a.requests.saysGoodbye || isHesitantValue || (len(matches) > 0 && a.countUnexplainedNouns(q.Span, append(matches, a.listGoalMatches()...)...) == 0)
 }
 
 func (a analysis) listGoalMatches() (matches []*ruleMatch) {
@@ -131,7 +151,7 @@ func (a *analyzer) findSpecificAnswer(q question) *ruleMatch {
 
 func (a *analyzer) findFallbackAnswer(q question) *ruleMatch {
 	// A practice sentence can be a question without being meant as one.
-	if a.usesTerm && a.step.Hint.HasPlaceholder(a.band, dialogue.VariableTerm) {
+	if a.usesTerm && !a.hasSeveralSentences && a.step.Hint.HasPlaceholder(a.band, dialogue.VariableTerm) {
 		return newSayMatch(a.script.Responses.PracticeQuestion)
 	}
 	a.hasUnknownQuestion = !q.isComplete

@@ -53,7 +53,7 @@ func (a *analyzer) matchKeywordAnswer() {
 // isIncidentalMatch reports that answer's words stand in a story, a reason, one of the scene's exceptions, or a sentence
 // with too many other keywords to be about them: "my brother sells internet cables".
 func (a *analyzer) isIncidentalMatch(answer *ruleMatch) bool {
-	const maxUnexplainedCount = 1
+	maxUnexplainedCount := answer.wordCount
 	sentence := a.expandToSentence(answer.span)
 	exceptions := slices.Concat(a.cues.Narration.FindWithin(a.input, sentence), a.scene.KeywordExceptions.FindWithin(a.input, sentence),
 		a.cues.Reason.FindWithin(a.input, pattern.Span{End: answer.span.Start}))

@@ -43,7 +43,7 @@ func (a *analyzer) detectRequests() conversationRequests {
 	return requests
 }
 
-// detectGoodbye is certain of a goodbye that ends the turn, and of two different signs of leaving.
+// detectGoodbye is certain of a goodbye that ends the turn, of two different signs of leaving, and of one with thanks.
 func (a *analyzer) detectGoodbye() (saysGoodbye, isCertain bool) {
 	cues, signCount := []dialogue.Phrases{a.cues.Goodbye, a.cues.Leaving}, 0
 	if len(a.listOpenGoals(a.state)) == 0 {
@@ -62,7 +62,7 @@ func (a *analyzer) detectGoodbye() (saysGoodbye, isCertain bool) {
 	endsTurn := slices.ContainsFunc(a.cues.Goodbye.FindAll(a.input), func(match pattern.Match) bool {
 		return len(a.listTokensOutside([]pattern.Span{{End: match.End}})) == 0
 	})
-	return signCount > 0, signCount > 1 || (signCount == 1 && endsTurn && a.isGoodbyeCertain())
+	return signCount > 0, signCount > 1 || (signCount == 1 && (endsTurn || a.hasCue(a.input.GetSpan(), a.cues.Thanks)) && a.isGoodbyeCertain())
 }
 
 // isGoodbyeCertain is false for vocabulary practice. A single recognized token can be a

@@ -61,13 +61,16 @@ func (a *analyzer) selectFinalMark(part punctuation.Sentence) string {
 	}
 	input := pattern.NewInput(a.Language, part.Text, nil)
 	openers := []dialogue.Phrases{a.cues.Request, a.cues.OpenQuestion, a.cues.Question, a.cues.UninvertedQuestion, a.cues.SecondPerson}
+	exclusions := a.cues.NotQuestion.FindAll(input)
 	if a.scene.IsFormal {
 		openers = append(openers, a.cues.WeakQuestion)
+	} else {
+		exclusions = append(exclusions, a.cues.ThirdPerson.FindAll(input)...)
 	}
 	if !slices.ContainsFunc(openers, func(cue dialogue.Phrases) bool { return len(cue.FindAll(input)) > 0 }) {
 		odds *= noOpenerFactor
 	}
-	startsAsStatement := slices.ContainsFunc(a.cues.NotQuestion.FindAll(input), func(match pattern.Match) bool { return match.Start == input.FindFirstWord() })
+	startsAsStatement := slices.ContainsFunc(exclusions, func(match pattern.Match) bool { return match.Start == input.FindFirstWord() })
 	switch {
 	case odds <= maxTaskStatementOdds, odds <= maxStatementOdds && (a.mission == nil || startsAsStatement):
 		return "."

@@ -78,7 +78,7 @@ func (a *analyzer) findFrame() *frameMatch {
 			continue
 		}
 		switch frame := a.findFrameOf(mention); {
-		case frame == nil || !a.acceptsFrame(frame, mention.topic):
+		case frame == nil || !a.acceptsFrame(frame, mention.topic) || a.hasOtherObject(mention):
 		case frame.RejectsTopic:
 			rejected = cmp.Or(rejected, &frameMatch{frame: frame, topic: mention.topic})
 		case !mention.IsNegated:
@@ -93,6 +93,20 @@ func (a *analyzer) findFrame() *frameMatch {
 func (a *analyzer) acceptsFrame(frame *dialogue.Frame, topic *dialogue.Topic) bool {
 	isHobby := frame.ShowsHobby && topic.IsHobby
 	return !frame.Say.IsEmpty() || (topic.Frames[frame.ID] != nil && (isHobby || !a.isInFormalTask()))
+}
+
+// hasOtherObject reports a noun after mention that its topic does not know, and that can change its sense: "writing my thesis", "a shop of flowers".
+func (a *analyzer) hasOtherObject(mention topicMention) bool {
+	rest := pattern.Span{Start: mention.End, End: a.expandToClause(mention.Span).End}
+	return slices.ContainsFunc(a.cues.Object.FindWithin(a.input, rest), func(object pattern.Match) bool {
+		return object.Start == mention.End && !a.hasCue(object.Span, a.cues.GeneralWord, mention.topic.Match) && !a.isKnownAnswer(mention.topic, object.Span)
+	})
+}
+
+func (a *analyzer) isKnownAnswer(topic *dialogue.Topic, span pattern.Span) bool {
+	return slices.ContainsFunc(topic.Steps, func(step *dialogue.Step) bool {
+		return slices.ContainsFunc(step.Replies, func(reply *dialogue.Rule) bool { return a.hasCue(span, reply.Match) })
+	})
 }
 
 func (a *analyzer) isInFormalTask() bool {

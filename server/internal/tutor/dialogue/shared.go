@@ -50,6 +50,7 @@ type Cues struct {
 	LightWord          Phrases `yaml:"lightWord"`
 	FirstPerson        Phrases `yaml:"firstPerson"`
 	SecondPerson       Phrases `yaml:"secondPerson"`
+	ThirdPerson        Phrases `yaml:"thirdPerson"`
 	Statement          Phrases `yaml:"statement"`
 	Subordinator       Phrases `yaml:"subordinator"`
 	Request            Phrases `yaml:"request"`
@@ -72,6 +73,7 @@ type Cues struct {
 	QuantityAnswer     Phrases `yaml:"quantityAnswer"`
 	PolarQuestion      Phrases `yaml:"polarQuestion"`
 	Narration          Phrases `yaml:"narration"`
+	Object             Phrases `yaml:"object"`
 	Adjunct            Phrases `yaml:"adjunct"`
 	NounSubject        Phrases `yaml:"nounSubject"`
 	Trouble            Phrases `yaml:"trouble"`
@@ -88,6 +90,7 @@ type Cues struct {
 	IdentityQuestion   Phrases `yaml:"identityQuestion"`
 	Leaving            Phrases `yaml:"leaving"`
 	NotGoodbye         Phrases `yaml:"notGoodbye"`
+	Thanks             Phrases `yaml:"thanks"`
 	Parting            Phrases `yaml:"parting"`
 	Goodbye            Phrases `yaml:"goodbye"`
 	Situation          Phrases `yaml:"situation"`

@@ -78,3 +78,7 @@ conversations:
     turns:
       - { say: tengo un perro }
       - { say: se llama rocky y esta enfermo, expect: [lo siento] }
+  - name: takes no topic from a word that another noun changes
+    language: es
+    turns:
+      - { say: estoy escribiendo la tesis, reject: [ordenar las ideas] }

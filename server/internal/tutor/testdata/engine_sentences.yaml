@@ -56,3 +56,8 @@ conversations:
     mission: doctor.feeling_sick
     turns:
       - { say: hello doctor i am very happy to see you, expect: ["?"], reject: [end our call] }
+  - name: does not repeat its question after listing the choices
+    mission: cafe.wrong_order
+    turns:
+      - { say: this is not my drink i ordered a tea }
+      - { say: what cakes do you have, expect: [carrot cake], reject: [something to eat] }

@@ -37,9 +37,21 @@ prompts:
     hint: It's a long story. | Es una larga historia.
     replies:
       - { match: "^ yes $ | ^ sí $", if: wordCount<3, say: "I'm listening. | [Te/Le] escucho.", stay: true, wait: true }
+    ifNo: That's fine. | No pasa nada.
     otherwise:
-      - Thanks for telling me. | Gracias por contármelo.
-      - Now I understand it better. | Ahora lo entiendo mejor.
+      say:
+        - Thanks for telling me. | Gracias por contármelo.
+        - Now I understand it better. | Ahora lo entiendo mejor.
+      then:
+        ask: Shall we stay with this, or move on? | ¿Seguimos con esto o pasamos a otra cosa?
+        hint: Let's move on. | Pasemos a otra cosa.
+        replies:
+          - match: move on, other, another, something else, next, change | pasar+, otra, otro, cambiar+
+            say: All right. | De acuerdo.
+          - match: stay, continue, keep, with this, this one | seguir+, continuar+, con esto
+            if: wordCount<7, no turn=question
+            say: Go on, I'm listening. | Adelante, [te/le] escucho.
+            wait: true
 
   # Asked when the learner proposes a subject that no topic covers.
   unknownTopic: &unknownTopic

@@ -60,12 +60,12 @@ cues:
   unsplit: no <onlyNoun>/sugar/milk/ice/cream, <noun> and the <noun> $, do you reckon/think/mean <word>, anything/something [else] i/we, my/the <noun> <noun> please $, the/my <noun> [<noun>] no/not <verb> | no <onlyNoun> $, mi <noun> no <verb>, a mi/mis <noun> [no] le/les, <noun> y el/la/los/las <noun> $
   notQuestion: >-
     what a/an, how nice/lovely/cool/sad/interesting/strange/funny/wonderful/awful $, ^ when/what/where/how i/we/he/she/they/my, ^ when it/the, ^ which is/was/means why/good/great/nice/very/really/a, ^ which was/means, ^ you know $, ^ tell me $,
-    i/we/they do/did/have/can/could/would/will/should/am/are [not] i/we/you/they/it/there, he/she does it, ^ which is what/where/how, problem/thing/truth/reason/point/that/this/here is, ^ is/was [not] <very>/good/nice/okay/fine/great/bad/cold/hot/a/my/for/because/difficult/easy/important/better,
+    i/we/they do/did/have/can/could/would/will/should/am/are [not] i/we/you/they/it/there, he/she does it, ^ you are the/so/such/very, ^ there it is, ^ which is what/where/how, problem/thing/truth/reason/point/that/this/here is, ^ is/was [not] <very>/good/nice/okay/fine/great/bad/cold/hot/a/my/for/because/difficult/easy/important/better,
     <noun> who is/are/was/were not/<very>/<number>, my/our/a/an [<word>] <noun> who lives/works/has/loves/likes/studies, (know/matter/sure/idea) how much,
     ^ is/was [not] (near to/close to/far from/little/more/only/like/about/an/in/at/from/always), ^ is/was <adjective> and/but/because, ^ are/were/has <very>/been, <noun> who <pastVerb>, (i see/i know/i understand) what/where/why/how,
     ^ is/was <noun> of, ^ you have <participle> me/us, ^ you have been/reason, i/we [do] [not] have/need any, it/he/she/job/hobby is the/this/that/my/our, my favorite [<noun>] is/are,
     ^ is/was [not] <adjective> $, ^ have a/an, (that is/this is/not know/not sure/no idea) what/where/when/why/who/how/which
-    | cuanto antes, como [ya] te/le dije/decía/he/digo, ^ a (mi <word>/él/ella), pero puedo/podemos, ^ que [me/lo/la] mande/envíe/venga/arregle/cambie/llame/traiga/devuelva,
+    | cuanto antes, ^ ya te/se lo he/dije, como [ya] te/le dije/decía/he/digo, ^ a (mi <word>/él/ella), pero puedo/podemos, ^ que [me/lo/la] mande/envíe/venga/arregle/cambie/llame/traiga/devuelva,
     qué bien/bueno/buena/rico/rica/pena/lástima/suerte/bonito/bonita/guay/interesante/caro/cara/raro/horror/mal/asco/amable/lindo/divertido/va/sí/no/tenga/tengas/genial/alegría/susto/casualidad/calor/frío,
     ^ que te/le vaya, ^ que [no] [me/nos/se] <subjunctive>, ^ parís, ^ como (resultado/solo/no/ya/mi/mis/<a>/en/con/mucho/mucha/poco/siempre/de/a/yo/quiera/<noun> $), ^ cuando [yo/no] intentaba/iba/vivía/era/tenía/estaba/estoy/como/camino/hace/llueve/fui/termine,
     ^ es/son para/que/mi/mis/muy/verdad/solo/porque/todo/demasiado, ^ es un/una, ^ está/están (muy/en mi/un poco/demasiado/bien $),
@@ -101,6 +101,8 @@ cues:
   # After a question of Luna's with one of these, in English, the learner's turn is more probably a question.
   questionInvitation: question, like/want to know/ask, ask me/about, anything else | -
   secondPerson: you, your | tú, usted, ustedes, te, ti, <secondPersonVerb>
+  # These address Luna only in a formal scene.
+  thirdPerson: "- | [no] le/les gusta/gustan/encanta/encantan"
   firstPerson: i, we, my | yo, mi, mis, puedo, debo, tengo
   # A statement ends the question before it, unless a subordinator precedes it.
   statement: >-

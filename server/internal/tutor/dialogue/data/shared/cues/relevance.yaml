@@ -42,3 +42,5 @@ cues:
     | (en/de/del/para/con/desde/junto a) [<a>/mi/mis/este/esta/su]
   # A question with one of these is about its noun, and not about the location that follows.
   nounSubject: <haveYou> [<a>] <noun>, my/our <relative> | <haveYou> [<a>] <noun>, mi/mis <relative>
+  # Directly after a topic's word, one of these can change its sense.
+  object: "[for] [<a>/my] [<adjective>] <onlyNoun> | [de] [<a>/mi] <onlyNoun>"

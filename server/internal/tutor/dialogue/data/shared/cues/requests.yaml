@@ -1,22 +1,23 @@
 cues:
-  # After a phrase of one of the next three cues, Luna asks whether to end the call. She ends it after phrases of two,
+  # After a phrase of one of the next three cues, Luna asks whether to end the call. She ends it after phrases of two, one with thanks,
   # or after a goodbye at the end of the turn. A parting counts only when no goal is open.
   leaving: >-
     i/we [really] (have to/have got to/got to/need to/must/should/would better/had better/better) (hang up/go/dash/run/head off/get going/be going/be off) [now] $, i (would better/had better/better/must) run/dash, ^ (must dash/got to go/got to run) $,
-    (anyway/okay/well/sorry) i/we [really] (have to/have got to/got to/need to/must/would better/had better) (go/run/leave/dash/rush/get back), i (have to/must) leave [you] now, i will let you go/get, i am off $, my taxi/bus/ride is here
+    (anyway/okay/well/sorry) i/we [really] (have to/have got to/got to/need to/must/would better/had better) (go/run/leave/dash/rush/get back), i (have to/must) leave [you] now, i will let you go/get, i am off $, anyway i am off to, my taxi/bus/ride is here
     | (^/bueno/ahora/ya/yo) tengo/tenemos que colgar/irme/irnos/dejarte/dejarle/dejarla/marcharme [ya/ahora] ($/que/gracias), me/nos tengo/tenemos que ir/marchar [ya/ahora] ($/que/gracias/hasta), ^ te/le/la dejo [ya/ahora] $, (bueno/en fin/^) te/le/la dejo que,
     ^ [ya] me voy/marcho (que/corriendo/volando/pitando), (bueno/en fin) [ya] me voy/marcho, debo irme
   parting: >-
     see you (on/in/at/then/there/tonight/this/next), see you <date>, (thanks/thank you) [so much/very much/again] for (everything/all your help/the chat/the lesson/the conversation),
     it (was/has been) [a] [really/very/so] nice/lovely/great/pleasure [to] talk/talking/chat/chatting/meet/meeting/speak/speaking, look+ forward to (hearing/your call/your answer), no thank you for your time, i will be on my way
     | nos vemos (el/en/esta/allí/entonces), ^ hasta el lunes/martes/miércoles/jueves/viernes/sábado/domingo entonces, gracias por (todo $/la charla/la clase/la conversación), (ha sido/fue) un placer,
-    espero su llamada/respuesta/mensaje, quedo a la espera, ya te/le contaré, <word> <word> buen día $, gracias [<word>] (buenas noches/hasta el <weekday>) $, ir/irme hasta el <weekday> $
+    espero su llamada/respuesta/mensaje, quedo a la espera, ya te/le contaré, <word> <word> buen día $, gracias/amable [<word>] (buenas noches/buenas tardes/hasta el <weekday>) $, hasta el <weekday> luna, ir/irme hasta el <weekday> $
   goodbye: >-
     goodbye $, [good/bye] bye [for now] $, see you [later/soon/tomorrow/next time/next week/around] $, ^ good night $, talk [to you] later/soon $, ^ take care $,
     have a good/nice/great/lovely day/one/evening/night/weekend/week/shift/afternoon $, i (have to/have got to/got to/need to/must/should) go/leave [now] $,
     i (have to/need to/must) [go to] sleep/bed now, i want to (stop/finish/hang up) [now] $, (^/let us/want to/please/can we) end the call
     | adiós, chao, chau, ciao, hasta (luego/pronto/mañana/la próxima/la vista/otro día/otra/ahora) $, nos vemos [pronto/mañana/luego] $, que tenga [un] buen día, que [te/le] vaya bien $, ^ cuídate/cuídese,
     me tengo que ir [ya/ahora] $, tengo que irme/colgar [ya/ahora] $, ^ [ya] me voy [ya] $, (^/^ quiero/vamos a/podemos) terminar la llamada
+  thanks: thanks, thank you, cheers | gracias
   notGoodbye: to/can/could/not/never/i see you, say+ goodbye/bye, to/not/i/we have a | decir+/decirle/decirte adiós, no/nunca/siempre nos vemos, no [me] tengo que
   proposeTopic: >-
     (can we/could we/shall we/let us/want to/like to/love to/prefer to/rather/why do not we/why do we not/we can/we could/^) [just/please] (talk/speak/chat/talking/chatting) [a bit/a little/more] about,
