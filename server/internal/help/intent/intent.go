@@ -102,6 +102,9 @@ func (c Context) detectQuestion(text string) (Request, bool) {
 	folded := foldText(text)
 	for _, current := range findQuestions(folded) {
 		request := Request{Kind: current.kind, Subject: text[current.subject.Start:current.subject.End]}
+		if request.Kind == KindMeaning && !current.isAmbiguous {
+			request.Subject = c.trimRemark(request.Subject)
+		}
 		isForeign := request.Kind == KindTranslation && c.isForeignWord(request.Subject)
 		if current.isAmbiguous && !isForeign && !c.isIntroduced(request.Subject) {
 			continue
@@ -163,6 +166,16 @@ func (c Context) isIntroduced(subject string) bool {
 	isCompound := c.Lang == language.English && strings.Contains(subject, " ") && first.CanBe(lemma.Noun) && first.CanBe(lemma.Verb)
 	return (c.isTerm(subject) && !first.Is("the")) ||
 		(c.isInTutorText(subject) && (isCompound || isContentWord(c.Lang, first.Text)) && !isOnlyParticiple(first))
+}
+
+// trimRemark removes a clause that follows a word of the call without punctuation: "barato no recuerdo".
+func (c Context) trimRemark(subject string) string {
+	for _, word := range lemma.AnalyzeText(c.Lang, subject) {
+		if before := strings.TrimSpace(subject[:word.Start]); before != "" && word.Is("no", "yo", "nunca", "es", "i", "it") && c.isIntroduced(before) && !c.isIntroduced(subject) {
+			return before
+		}
+	}
+	return subject
 }
 
 func (c Context) isForeignWord(subject string) bool {

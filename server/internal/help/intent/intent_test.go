@@ -160,3 +160,7 @@ func TestOnlyTheSubjectOfAQuestionIsAskedAbout(t *testing.T) {
 		assert.Equal(t, expected, intent.IsAskedAbout(language.English, text, intent.Span{Start: start, End: start + len("tip")}, true), text)
 	}
 }
+
+func TestRemarkAfterTheSubjectIsNotPartOfIt(t *testing.T) {
+	assertRequests(t, spanishCall, intent.KindMeaning, map[string]string{"que significa mediana no recuerdo": "mediana"})
+}
