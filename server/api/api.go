@@ -10,3 +10,11 @@ import _ "embed"
 //
 //go:embed openapi.yaml
 var Specification []byte
+
+// ConvertEmptyToNil returns text as the value of an optional or nullable field.
+func ConvertEmptyToNil(text string) *string {
+	if text == "" {
+		return nil
+	}
+	return &text
+}

@@ -86,9 +86,7 @@ func (s *Service) findNextMissionID(ctx context.Context, row callRow) (string, e
 
 func convertMission(source tutor.Mission) api.Mission {
 	mission := api.Mission{ID: source.ID, Scenario: source.Scenario, Title: convertText(source.Title), Situation: convertText(source.Situation)}
-	if source.Picture != "" {
-		mission.Picture = &source.Picture
-	}
+	mission.Picture = api.ConvertEmptyToNil(source.Picture)
 	for _, goal := range source.Goals {
 		mission.Goals = append(mission.Goals, api.Goal{ID: goal.ID, Title: convertText(goal.Title)})
 	}

@@ -40,7 +40,7 @@ func translateCollection(collection content.Collection, nativeLang language.Code
 		Titles:   api.LocalizedText{En: collection.Titles[language.English], Es: collection.Titles[language.Spanish]},
 		Picture:  collection.Picture,
 		Hue:      api.ThemeHue(collection.Hue),
-		Scene:    convertEmptyToNil(collection.Scene),
+		Scene:    api.ConvertEmptyToNil(collection.Scene),
 		Level:    api.Level(collection.Level),
 		MinLevel: api.Level(minLevel),
 		MaxLevel: api.Level(maxLevel),
@@ -57,8 +57,8 @@ func translateWord(word content.Word, nativeLang language.Code) api.BuiltinWord 
 		Translation:        translation,
 		TranslationLang:    string(translationLang),
 		Example:            word.Example,
-		ExampleTranslation: convertEmptyToNil(word.ExampleTranslations[nativeLang]),
+		ExampleTranslation: api.ConvertEmptyToNil(word.ExampleTranslations[nativeLang]),
 		Definition:         word.Definition,
-		Picture:            convertEmptyToNil(word.Picture),
+		Picture:            api.ConvertEmptyToNil(word.Picture),
 	}
 }

@@ -29,24 +29,17 @@ func (h LookupHandler) LookUpTerm(_ context.Context, request api.LookUpTermReque
 		if translation := sense.FormatTranslation(language.Code(to)); translation != "" {
 			translations = append(translations, translation)
 			senses = append(senses, api.LookupSense{
-				Translation: translation, Definition: convertEmptyToNil(sense.Definition), Example: convertEmptyToNil(sense.Example),
+				Translation: translation, Definition: api.ConvertEmptyToNil(sense.Definition), Example: api.ConvertEmptyToNil(sense.Example),
 			})
 		}
 	}
 	return api.LookUpTerm200JSONResponse{
-		Translation:       convertEmptyToNil(result.FormatTranslation(language.Code(to))),
+		Translation:       api.ConvertEmptyToNil(result.FormatTranslation(language.Code(to))),
 		OtherTranslations: translations[min(1, len(translations)):],
 		Senses:            senses,
 		HasDictionary:     h.Dictionary.HasDictionary(language.Code(lang), language.Code(to)),
-		Definition:        convertEmptyToNil(result.Definition),
-		Example:           convertEmptyToNil(result.Example),
+		Definition:        api.ConvertEmptyToNil(result.Definition),
+		Example:           api.ConvertEmptyToNil(result.Example),
 		AudioURL:          "/audio?" + url.Values{"text": {term}, "lang": {string(lang)}}.Encode(),
 	}, nil
-}
-
-func convertEmptyToNil(text string) *string {
-	if text == "" {
-		return nil
-	}
-	return &text
 }

@@ -8,14 +8,9 @@ import (
 	"strconv"
 	"strings"
 
+	"dilo.app/server/api"
 	"dilo.app/server/internal/lemma"
 	"dilo.app/server/internal/lookup/table"
-)
-
-// These are the limits of a word in openapi.yaml.
-const (
-	maxExampleLength    = 200
-	maxDefinitionLength = 500
 )
 
 var (
@@ -103,7 +98,7 @@ func parseWordClass(class wordClass, index, data string, tagCounts map[string]ui
 				sense.tagCount += tagCounts[fmt.Sprintf("%s%%%c %d", word, senseType, senseIndex+1)]
 			}
 			tagCount += sense.tagCount
-			if isCommonWord && sense.definition != "" && len(sense.definition) <= maxDefinitionLength {
+			if isCommonWord && sense.definition != "" && len(sense.definition) <= api.MaxDefinitionLength {
 				senses = append(senses, sense)
 			}
 		}
@@ -139,7 +134,7 @@ func parseGloss(gloss, text string) (definition, example string) {
 	definition = strings.TrimRight(definition, ";: \n")
 	for _, groups := range quotedExamplePattern.FindAllStringSubmatch(gloss, -1) {
 		containsTerm := strings.Contains(" "+table.FormatKey(groups[1]), " "+table.FormatKey(text))
-		if containsTerm && len(groups[1]) <= maxExampleLength {
+		if containsTerm && len(groups[1]) <= api.MaxExampleLength {
 			return definition, groups[1]
 		}
 	}

@@ -119,5 +119,5 @@ func (c *conversation) recordHintUse(ctx context.Context) error {
 }
 
 func convertMeaning(meaning help.Meaning) api.NewWord {
-	return api.NewWord{Term: meaning.Term, Translation: meaning.Translation, Example: toNullable(meaning.Example)}
+	return api.NewWord{Term: meaning.Term, Translation: meaning.Translation, Example: api.ConvertEmptyToNil(meaning.Example)}
 }

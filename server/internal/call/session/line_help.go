@@ -64,7 +64,7 @@ func (c *conversation) handleLateHelp(ctx context.Context, help lateHelp) error 
 	c.SendEvent(api.TutorHelpEvent{
 		Type:        api.TutorHelpEventTypeTutorHelp,
 		TurnID:      help.tutorTurnID,
-		Translation: toNullable(help.Translation),
+		Translation: api.ConvertEmptyToNil(help.Translation),
 		Hints:       help.Hints,
 	})
 	return c.Recorder.SaveNewWords(ctx, slices.DeleteFunc(slices.Clone(help.NewWords), func(word api.NewWord) bool {

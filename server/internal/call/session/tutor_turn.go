@@ -90,13 +90,13 @@ func (c *conversation) rememberExchange(turn tutorTurn, reply tutor.Reply) {
 func (c *conversation) publishLine(ctx context.Context, reply tutor.Reply, line api.TutorTextEvent) error {
 	readableHelp := c.filterHelp(reply.Help)
 	line.Type, line.TurnID, line.Text = api.TutorTextEventTypeTutorText, c.lastTutorTurnID, reply.Text
-	line.Translation, line.Hints = toNullable(readableHelp.Translation), readableHelp.Hints
+	line.Translation, line.Hints = api.ConvertEmptyToNil(readableHelp.Translation), readableHelp.Hints
 	if word, found := c.words.findTerm(reply.PromptedTerm); found {
 		line.PromptedWordID = &word.ID
 	}
 	stored := call.Turn{CallTurn: api.CallTurn{ID: line.TurnID, Speaker: api.SpeakerTutor, Text: line.Text, Translation: line.Translation, At: database.Now()}}
 	if line.Translation == nil {
-		stored.HiddenTranslation = toNullable(reply.Help.Translation)
+		stored.HiddenTranslation = api.ConvertEmptyToNil(reply.Help.Translation)
 	}
 	if err := c.Recorder.SaveTurn(ctx, stored); err != nil {
 		return err
@@ -107,11 +107,4 @@ func (c *conversation) publishLine(ctx context.Context, reply tutor.Reply, line 
 
 func convertReply(reply tutor.Reply) help.Line {
 	return help.Line{Text: reply.Text, Translation: reply.Help.Translation}
-}
-
-func toNullable(text string) *string {
-	if text == "" {
-		return nil
-	}
-	return &text
 }
