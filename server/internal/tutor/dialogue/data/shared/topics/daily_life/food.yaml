@@ -47,7 +47,7 @@ topics:
         self: I can't taste it, so I'm very brave. | Como no lo noto, soy muy valiente.
         answeredBy: spicy | picante
         ifYes: A little heat wakes up any dish. | Un poco de picante despierta cualquier plato.
-        ifNo: That way you can really taste the food. | Así se nota mejor el sabor.
+        ifNo: Spicy food isn't for everyone. | El picante no es para todo el mundo.
       - ask:
           A: Is there a food you don't like? | ¿Hay alguna comida que no [te/le] guste?
           BC: Is there anything you simply refuse to eat? | ¿Hay algo que [te/se] [niegues/niegue] a comer?
@@ -162,7 +162,7 @@ steps:
     self: I can't eat, so I just enjoy the names. | Yo no como, así que disfruto de los nombres.
     answeredBy: <dish> & <often>/<rarely> | <dish> & (todos los días/siempre/a veces)
     ifYes: Then it really is a favorite. | Entonces sí que es de [tus/sus] favoritos.
-    ifNo: Then it feels like a treat. | Así es un pequeño lujo.
+    ifNo: Some dishes aren't for every day. | Hay platos que no son para todos los días.
   bestRecentMeal:
     ask: What is the best thing you've eaten lately? | ¿Qué es lo más rico que [has/ha] comido últimamente?
     hint: A homemade pizza. | Una pizza casera.

@@ -19,8 +19,8 @@ topics:
         - if: answer=yes, wordCount<4
           say: Oh, good! | ¡Qué bien!
           then: weekendPlan
-      ifYes: It's nice to have something to look forward to. | Da gusto tener algo que esperar con ganas.
-      ifNo: A free weekend can be the best kind. | Un fin de semana sin planes puede ser el mejor.
+      ifYes: I hope it all goes well. | Espero que todo salga bien.
+      ifNo: Well, I hope it's a good weekend. | Bueno, espero que sea un buen fin de semana.
     steps:
       - id: lastWeekend
         ask:
@@ -35,7 +35,7 @@ topics:
             say: Sometimes that's exactly what you need. | A veces es justo lo que hace falta.
           - match: work+, study+ | trabajar+, estudiar+
             say: That's not much of a break! | ¡Eso no es mucho descanso!
-        otherwise: Weekends always go by too fast. | Los fines de semana siempre pasan volando.
+        otherwise: Every weekend is different. | Cada fin de semana es diferente.
       - ask: Do you prefer going out or staying at home? | ¿[Prefieres/Prefiere] salir o [quedarte/quedarse] en casa?
         hint: I prefer staying at home. | Prefiero quedarme en casa.
         self: I always stay in. | Yo siempre me quedo en casa.
@@ -51,7 +51,7 @@ topics:
         hint: Yes, until ten. | Sí, hasta las diez.
         self: I never sleep at all. | Yo no duermo nunca.
         ifYes: That's what Sundays are for. | Para eso están los domingos.
-        ifNo: Then your Sundays are nice and long. | Así los domingos son más largos.
+        ifNo: For many people, Sunday starts early too. | Para mucha gente, el domingo también empieza temprano.
       - if: band=B/C
         ask: What would you do with a three-day weekend every week? | ¿Qué [harías/haría] con tres días libres cada semana?
         hint: I'd take more short trips. | Haría más viajes cortos.

@@ -23,7 +23,7 @@ topics:
       hint: Yes, I cook every day. | Sí, cocino todos los días.
       self: I only know the theory. | Yo solo me sé la teoría.
       ifYes: That's a very useful skill. | Es algo muy útil.
-      ifNo: Luckily, other people do! | ¡Por suerte, hay quien cocina!
+      ifNo: Cooking isn't for everyone. | La cocina no es para todo el mundo.
     steps:
       - ask:
           A: What do you like to cook? | ¿Qué [te/le] gusta cocinar?
@@ -55,8 +55,8 @@ topics:
         self: I would. I like clear rules. | Yo las seguiría. Me gustan las reglas claras.
         replies:
           - match: improvise, invent, experiment | improvisar+, inventar+
-            say: &surprise So every meal is a surprise. | Así cada comida es una sorpresa.
-        ifYes: That way it comes out right every time. | Así sale bien siempre.
+            say: &surprise Everyone cooks in their own way. | Cada uno cocina a su manera.
+        ifYes: A good recipe is a big help. | Una buena receta ayuda mucho.
         ifNo: *surprise
       - ask: Who do you cook for? | ¿Para quién [cocinas/cocina]?
         hint: I cook for my family. | Cocino para mi familia.
@@ -75,14 +75,14 @@ topics:
           - match: burn+ | quemar+
             say: &happens It happens to the best cooks. | Les pasa a los mejores cocineros.
         ifYes: *happens
-        ifNo: That's an impressive record. | Eso tiene mucho mérito.
+        ifNo: Let's hope it stays that way! | ¡Que siga así!
       - ask: What ingredient do you use the most? | ¿Qué ingrediente [usas/usa] más?
         hint: I use a lot of garlic. | Uso mucho ajo.
         self: I'd put olive oil on everything. | Yo le pondría aceite de oliva a todo.
         replies:
           - match: garlic, onion, oil, tomato | ajo, cebolla, aceite, tomate
             say: So many good dishes start with that. | Muchos buenos platos empiezan así.
-        otherwise: Every cook has a secret ingredient. | Cada cocinero tiene su ingrediente secreto.
+        otherwise: Every kitchen has its favorite ingredient. | Cada cocina tiene su ingrediente favorito.
       - ask: What dish do you want to learn to make? | ¿Qué plato [quieres/quiere] aprender a hacer?
         hint: I want to learn to make paella. | Quiero aprender a hacer paella.
         self: Paella, without a doubt. | La paella, sin duda.

@@ -44,13 +44,13 @@ topics:
           - match: sugar, honey | azúcar, miel
             say: A little sweetness helps. | Un poco de dulce ayuda.
           - match: black, neither, nothing | solo, negro, nada
-            say: &pure So you like the real flavor. | Así que [te/le] gusta el sabor auténtico.
+            say: &pure Everyone has it their own way. | Cada uno lo toma a su manera.
         ifNo: *pure
       - ask: Do you have a favorite café? | ¿[Tienes/Tiene] una cafetería favorita?
         hint: Yes, there is one near my house. | Sí, hay una cerca de mi casa.
         self: Only the one in our lessons. | Solo la de nuestras clases.
         ifYes: It's nice to have a place of your own. | Da gusto tener un sitio de confianza.
-        ifNo: Home is the cheapest café of all. | La cafetería más barata es la de casa.
+        ifNo: Maybe you'll find one someday. | Quizá [encuentres/encuentre] alguna un día.
       - if: band=B/C
         ask: Could you give up caffeine for a month? | ¿[Podrías/Podría] dejar la cafeína durante un mes?
         hint: No, I need it to wake up. | No, la necesito para despertarme.

@@ -29,13 +29,13 @@ topics:
         hint: Yes, it helps a lot. | Sí, ayuda mucho.
         self: I would, and very loud. | Yo lo haría, y muy alta.
         ifYes: That makes it almost a party. | Así es casi una fiesta.
-        ifNo: It can be a good time to think. | Puede ser un buen momento para pensar.
+        ifNo: Everyone has their own way of doing it. | Cada uno tiene su forma de hacerlo.
       - ask: Does anyone help you at home? | ¿Alguien [te/le] ayuda en casa?
         hint: Yes, we share the work. | Sí, nos repartimos el trabajo.
         self: I have nothing to clean. | Yo no tengo nada que limpiar.
         answeredBy: live alone | vivo solo/sola
         ifYes: It goes much faster together. | Entre varios se acaba mucho antes.
-        ifNo: That's a lot for one person. | Es mucho para una sola persona.
+        ifNo: Every home works in its own way. | Cada casa funciona a su manera.
       - if: band=B/C
         ask: Does a messy room bother you? | ¿[Te/Le] molesta el desorden?
         hint: Yes, I can't concentrate. | Sí, no puedo concentrarme.

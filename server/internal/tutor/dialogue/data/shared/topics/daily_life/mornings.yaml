@@ -17,8 +17,8 @@ topics:
       hint: Yes, I get up at seven. | Sí, me levanto a las siete.
       self: I wake up whenever you call. | Yo me despierto cuando me [llamas/llama].
       answeredBy: i ... get/wake up | me levanto/despierto
-      ifYes: Then you make the most of the day. | Así [aprovechas/aprovecha] bien el día.
-      ifNo: The bed is hard to leave, I hear. | Dicen que cuesta dejar la cama.
+      ifYes: Then your day starts before many people's. | Entonces [tu/su] día empieza antes que el de mucha gente.
+      ifNo: Everyone has their own schedule. | Cada uno tiene su horario.
     steps:
       - ask:
           A: What do you have for breakfast? | ¿Qué [desayunas/desayuna]?
@@ -76,8 +76,8 @@ topics:
       - ask: Are all your days similar? | ¿Todos [tus/sus] días son parecidos?
         hint: No, every day is different. | No, cada día es diferente.
         self: No, every conversation is different. | No, cada conversación es distinta.
-        ifYes: A routine can be comforting. | La rutina da tranquilidad.
-        ifNo: Then you don't have time to get bored. | Así no hay tiempo para aburrirse.
+        ifYes: That's true for a lot of people. | Le pasa a mucha gente.
+        ifNo: So each day brings something different. | Así que cada día trae algo distinto.
 
 reactions:
   - match: i [<adverb>] get/wake up (at/early/late/very) | me levanto/despierto (a las/temprano/tarde/muy)

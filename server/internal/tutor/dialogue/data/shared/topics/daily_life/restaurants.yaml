@@ -18,7 +18,7 @@ topics:
       hint: Yes, especially on weekends. | Sí, sobre todo los fines de semana.
       self: I can't eat, but I love reading menus. | No puedo comer, pero me encanta leer las cartas.
       ifYes: And there are no dishes to wash! | ¡Y no hay que lavar los platos!
-      ifNo: Nothing beats a homemade meal. | No hay nada como la comida casera.
+      ifNo: Eating out isn't for everyone. | Comer fuera no es para todo el mundo.
     steps:
       - ask:
           A: What kind of restaurant do you like? | ¿Qué tipo de restaurante [te/le] gusta?
@@ -53,7 +53,7 @@ topics:
         hint: Yes, always. | Sí, siempre.
         self: I'd read that page first. | Yo leería esa página primero.
         ifYes: It's the happy ending of a meal. | Es el final feliz de una comida.
-        ifNo: Then there's more room for the main dish. | Así queda más sitio para el plato principal.
+        ifNo: A meal can be complete without it. | Una comida puede estar completa sin postre.
       - if: band=B/C
         ask: What matters more, the food or the service? | ¿Qué importa más, la comida o el servicio?
         hint: The food, but good service helps. | La comida, pero un buen servicio ayuda.

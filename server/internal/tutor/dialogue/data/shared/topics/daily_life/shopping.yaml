@@ -16,7 +16,7 @@ topics:
       hint: Yes, I like buying clothes. | Sí, me gusta comprar ropa.
       self: I'd only go to bookstores. | Yo solo iría a librerías.
       ifYes: It's fun to look around. | Es divertido ir a mirar.
-      ifNo: Your wallet must be happy. | [Tu/Su] cartera lo agradecerá.
+      ifNo: A lot of people feel the same. | A mucha gente le pasa lo mismo.
     steps:
       - ask:
           A: What do you like to buy? | ¿Qué [te/le] gusta comprar?
@@ -55,13 +55,13 @@ topics:
         hint: Yes, I look for good prices. | Sí, busco buenos precios.
         self: I would. I'm very patient. | Yo lo haría. Tengo mucha paciencia.
         ifYes: That's how you find a bargain. | Así se encuentran las gangas.
-        ifNo: At least you save time. | Al menos [ahorras/ahorra] tiempo.
+        ifNo: Everyone shops in their own way. | Cada uno compra a su manera.
       - if: band=B/C
         ask: Do we buy more than we need these days? | ¿Compramos más de lo que necesitamos hoy en día?
         hint: Yes, it's too easy to buy things. | Sí, es demasiado fácil comprar.
         self: I suspect we do. | Sospecho que sí.
-        ifYes: It only takes one click, after all. | Es que basta con un clic.
-        ifNo: Then you know some sensible people. | Entonces [conoces/conoce] a gente sensata.
+        ifYes: Buying has never been so easy. | Comprar nunca ha sido tan fácil.
+        ifNo: It does depend on the person. | Es verdad que depende de la persona.
 
 reactions:
   - match: "[<iLike>] [to] (online shopping/shopping online/shop online/buy online/buying online) | [<iLike>] comprar+ ... (en línea/por internet)"

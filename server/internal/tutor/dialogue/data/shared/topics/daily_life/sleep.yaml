@@ -31,8 +31,8 @@ topics:
         hint: Yes, on weekends. | Sí, los fines de semana.
         self: Only between calls. | Solo entre llamada y llamada.
         answeredBy: nap | siesta
-        ifYes: Twenty minutes can work wonders. | Veinte minutos hacen milagros.
-        ifNo: Then you save all your sleep for the night. | Así [guardas/guarda] todo el sueño para la noche.
+        ifYes: A good nap can work wonders. | Una buena siesta hace maravillas.
+        ifNo: Lots of people never take one. | Mucha gente nunca duerme la siesta.
       - ask: Do you remember your dreams? | ¿[Recuerdas/Recuerda] [tus/sus] sueños?
         hint: Yes, sometimes. | Sí, a veces.
         self: I don't dream, as far as I know. | Yo no sueño, que yo sepa.

@@ -16,7 +16,7 @@ topics:
       hint: Yes, I like to dress well. | Sí, me gusta vestir bien.
       self: I always wear the same thing. | Yo siempre llevo lo mismo.
       ifYes: Clothes say a lot about a person. | La ropa dice mucho de una persona.
-      ifNo: That makes mornings easier. | Así las mañanas son más fáciles.
+      ifNo: Different things matter to different people. | A cada uno le importan cosas distintas.
     steps:
       - ask:
           A: What colors do you like to wear? | ¿Qué colores [te/le] gusta llevar?
@@ -45,7 +45,7 @@ topics:
         hint: Yes, sometimes. | Sí, a veces.
         self: I would. I like things with a story. | Yo lo haría. Me gustan las cosas con historia.
         ifYes: That's good for your wallet and the planet. | Es bueno para el bolsillo y para el planeta.
-        ifNo: It does take time to find something good. | Es que lleva tiempo encontrar algo bueno.
+        ifNo: Everyone shops in their own way. | Cada uno compra a su manera.
       - if: band=B/C
         ask: Do people judge each other too much by their clothes? | ¿Juzgamos demasiado a la gente por su ropa?
         hint: Yes, first impressions count a lot. | Sí, la primera impresión cuenta mucho.

@@ -44,12 +44,12 @@ topics:
         self: No, I have no oven. | No, no tengo horno.
         answeredBy: bake+ | hornear+
         ifYes: Your kitchen must smell wonderful. | [Tu/Su] cocina debe de oler de maravilla.
-        ifNo: That's what bakeries are for. | Para eso están las pastelerías.
+        ifNo: Lots of people never make them. | Mucha gente nunca los hace.
       - ask: Do you eat something sweet every day? | ¿[Comes/Come] algo dulce todos los días?
         hint: No, only on weekends. | No, solo los fines de semana.
         self: I only get sweet words. | A mí solo me tocan palabras dulces.
         ifYes: A small daily pleasure! | ¡Un pequeño placer diario!
-        ifNo: Then you enjoy it even more. | Así se disfruta todavía más.
+        ifNo: It doesn't have to be every day. | No tiene por qué ser todos los días.
       - if: band=B/C
         ask: Which dessert takes you back to your childhood? | ¿Qué postre [te/le] devuelve a la infancia?
         hint: My grandmother's apple pie. | La tarta de manzana de mi abuela.

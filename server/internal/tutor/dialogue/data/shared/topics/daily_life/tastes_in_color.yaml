@@ -35,7 +35,7 @@ topics:
         hint: Yes, bright colors cheer me up. | Sí, los colores vivos me animan.
         self: Even their names cheer me up. | A mí me animan hasta sus nombres.
         ifYes: Many designers would agree with you. | Muchos diseñadores [te/le] darían la razón.
-        ifNo: So a gray day can't get you down. | Así un día gris no [te/le] afecta.
+        ifNo: They don't affect everyone in the same way. | No afectan a todo el mundo igual.
 
 reactions:
   - match: <iLike> ... <favoriteColor> & color | <iLike> ... <favoriteColor> & color

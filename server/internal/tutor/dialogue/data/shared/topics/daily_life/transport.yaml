@@ -41,7 +41,7 @@ topics:
         replies:
           - match: music, podcast, radio, read+, phone | música, podcast, radio, leer+, móvil
             say: That makes the trip feel shorter. | Así el viaje se hace más corto.
-        otherwise: It could be a good time to review some words. | Puede ser un buen momento para repasar palabras.
+        otherwise: Everyone spends that time in their own way. | Cada uno pasa ese rato a su manera.
       - ask: Is there a lot of traffic where you live? | ¿Hay mucho tráfico donde [vives/vive]?
         hint: Yes, especially in the morning. | Sí, sobre todo por la mañana.
         self: Only internet traffic. | Aquí solo hay tráfico de internet.
@@ -53,4 +53,4 @@ topics:
         hint: Yes, there would be fewer cars. | Sí, habría menos coches.
         self: I can see good arguments on both sides. | Veo buenos argumentos en los dos lados.
         ifYes: Some cities are already trying it. | Algunas ciudades ya lo están probando.
-        ifNo: True, somebody has to pay for it. | Es verdad, alguien tiene que pagarlo.
+        ifNo: People have very different views on that. | Hay opiniones muy distintas sobre eso.

@@ -16,7 +16,7 @@ topics:
       self: No, but I'm a good passenger. | No, pero soy buena pasajera.
       answeredBy: i ... drive+, my car | conducir+, manejo, mi coche/carro
       ifYes: That gives you a lot of freedom. | Eso da mucha libertad.
-      ifNo: Then you don't have to look for parking. | Así no hay que buscar aparcamiento.
+      ifNo: There are other ways to get around. | Hay otras formas de moverse.
     steps:
       - ask:
           A: What is your dream car? | ¿Cuál es el coche de [tus/sus] sueños?
@@ -31,7 +31,7 @@ topics:
         hint: Yes, with good music. | Sí, con buena música.
         self: I do. There's lots of time to talk. | A mí sí. Hay mucho tiempo para hablar.
         ifYes: The road is part of the adventure. | La carretera es parte de la aventura.
-        ifNo: They can be very tiring. | Pueden cansar mucho.
+        ifNo: They aren't for everyone. | No son para todo el mundo.
       - ask: Is it easy to park where you live? | ¿Es fácil aparcar donde [vives/vive]?
         hint: No, it is very difficult. | No, es muy difícil.
         self: I fit in any pocket. | Yo quepo en cualquier bolsillo.

@@ -50,13 +50,13 @@ topics:
         hint: No, it never snows. | No, nunca nieva.
         self: Never. Phones don't like snow. | Nunca. A los teléfonos no les gusta la nieve.
         answeredBy: snow+ | nieve, nevar+
-        ifYes: Snow makes everything so quiet. | Con la nieve todo queda en silencio.
-        ifNo: Then your winters are easier. | Así los inviernos son más fáciles.
+        ifYes: Snow really changes a place. | La nieve cambia mucho un lugar.
+        ifNo: Winter is so different from place to place. | El invierno cambia mucho de un lugar a otro.
       - if: band=B/C
         ask: Does the weather affect your mood? | ¿El tiempo influye en [tu/su] ánimo?
         hint: Yes, I have more energy when it's sunny. | Sí, tengo más energía cuando hace sol.
         self: Not mine. I'm cheerful all year. | En el mío no. Estoy alegre todo el año.
-        ifYes: Light makes a big difference to many people. | La luz influye mucho en mucha gente.
+        ifYes: That's true for a lot of people. | Le pasa a mucha gente.
         ifNo: So you carry your own sunshine. | Así que [llevas/lleva] el sol por dentro.
       - ask: Do you prefer hot or cold weather? | ¿[Prefieres/Prefiere] el calor o el frío?
         hint: I prefer hot weather. | Prefiero el calor.

@@ -18,7 +18,7 @@ topics:
       hint: Yes, I try. | Sí, lo intento.
       self: I keep my battery charged. | Yo mantengo la batería cargada.
       ifYes: Your body will thank you. | [Tu/Su] cuerpo lo agradecerá.
-      ifNo: It isn't easy with a busy life. | No es fácil con tantas cosas que hacer.
+      ifNo: It isn't always easy. | No siempre es fácil.
     steps:
       - ask:
           A: What do you eat on a normal day? | ¿Qué [comes/come] en un día normal?
@@ -39,12 +39,12 @@ topics:
             say: A short walk is an easy start. | Un paseo corto es un buen comienzo.
           - match: walk+, run+, gym, exercise, sport | caminar+, correr+, gimnasio, ejercicio, deporte
             say: Moving is one of the best things you can do. | Moverse es de lo mejor que se puede hacer.
-        otherwise: Every small habit counts. | Cada pequeño hábito cuenta.
+        otherwise: Everyone has their own habits. | Cada uno tiene sus hábitos.
       - ask: Do you drink a lot of water? | ¿[Bebes/Bebe] mucha agua?
         hint: Yes, two liters a day. | Sí, dos litros al día.
         self: No, water and phones don't mix. | No, el agua y los teléfonos no se llevan bien.
         ifYes: That's a simple and good habit. | Es una costumbre sencilla y buena.
-        ifNo: It's easy to forget. | Es fácil olvidarse.
+        ifNo: That's true for a lot of people. | Le pasa a mucha gente.
       - if: band=B/C
         ask: Which habit have you found hardest to change? | ¿Qué hábito [te/le] ha costado más cambiar?
         hint: Eating less sugar is hard for me. | Me cuesta comer menos azúcar.

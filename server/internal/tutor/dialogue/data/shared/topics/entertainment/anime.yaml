@@ -50,8 +50,8 @@ topics:
       - ask: Do you know any Japanese words? | ¿[Sabes/Sabe] alguna palabra en japonés?
         hint: Yes, I know a few. | Sí, sé algunas.
         self: No, only English and Spanish. | No, solo sé inglés y español.
-        ifYes: So stories do teach languages! | ¡Así que las historias enseñan idiomas!
-        ifNo: One language at a time is plenty. | Con un idioma a la vez ya es bastante.
+        ifYes: Every new word counts! | ¡Cada palabra nueva cuenta!
+        ifNo: Maybe you'll learn a few one day. | Quizá [aprendas/aprenda] alguna un día.
       - if: band=B/C
         ask: Why do you think anime appeals to so many adults? | ¿Por qué [crees/cree] que el anime atrae a tantos adultos?
         hint: Because it deals with serious themes. | Porque trata temas serios.
@@ -61,4 +61,4 @@ topics:
         hint: Yes, we watch it together. | Sí, lo vemos juntos.
         self: Many of my students love it. | A muchos de mis alumnos les encanta.
         ifYes: Then you always have something to talk about. | Así siempre hay algo de que hablar.
-        ifNo: Maybe they haven't found the right one yet. | Quizá todavía no han encontrado el adecuado.
+        ifNo: Friends don't have to like the same things. | A los amigos no tiene por qué gustarles lo mismo.

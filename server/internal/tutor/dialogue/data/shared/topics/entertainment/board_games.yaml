@@ -32,7 +32,7 @@ topics:
           - match: sometimes, depends | a veces, depende
             say: That keeps it interesting. | Así hay más emoción.
         ifYes: Then I want you on my team! | ¡Entonces quiero estar en [tu/su] equipo!
-        ifNo: You learn more from losing anyway. | De todos modos, perdiendo se aprende más.
+        ifNo: Winning isn't everything. | Ganar no lo es todo.
       - ask: Who taught you to play? | ¿Quién [te/le] enseñó a jugar?
         hint: My grandfather taught me. | Me enseñó mi abuelo.
         self: I only know the rules from books. | Yo solo conozco las reglas por los libros.

@@ -81,14 +81,14 @@ topics:
         ask: Is the book always better than the movie? | ¿El libro es siempre mejor que la película?
         hint: Yes, because it has more detail. | Sí, porque tiene más detalles.
         self: I'm usually on the book's side. | Yo suelo estar de parte del libro.
-        ifYes: No camera can compete with your imagination. | Ninguna cámara compite con la imaginación.
-        ifNo: True, some movies improve on the book. | Es verdad, algunas películas mejoran el libro.
+        ifYes: Many readers would agree with you. | Muchos lectores [te/le] darían la razón.
+        ifNo: It does depend on the story. | Es verdad que depende de la historia.
       - ask: Are you reading a book now? | ¿[Estás/Está] leyendo algún libro ahora?
         hint: Yes, I'm reading a novel. | Sí, estoy leyendo una novela.
         self: Only the dictionary, as always. | Solo el diccionario, como siempre.
         answeredBy: i am [<adverb>] reading | estoy leyendo
         ifYes: I hope it has a good ending. | Espero que tenga un buen final.
-        ifNo: The right book will turn up. | Ya aparecerá el libro adecuado.
+        ifNo: Books are good at waiting. | Los libros saben esperar.
 
 reactions:
   - match: <iLike> ... <movieGenre> & book/novel/read+ | <iLike> ... <movieGenre> & libro/novela/leer+

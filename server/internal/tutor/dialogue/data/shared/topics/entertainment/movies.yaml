@@ -28,7 +28,7 @@ topics:
         - match: <movieGenre> | <movieGenre>
           say: &genre "{movieGenre.comment} | {movieGenre.comment}"
       ifYes: Then we have a lot to talk about. | Entonces tenemos mucho de que hablar.
-      ifNo: Two hours is a long time to sit still. | Dos horas en un sillón son muchas horas.
+      ifNo: Everyone spends their time in their own way. | Cada uno pasa el tiempo a su manera.
     steps:
       - id: movieKind
         ask:
@@ -87,8 +87,8 @@ topics:
         hint: Yes, they help me a lot. | Sí, me ayudan mucho.
         self: I always recommend them to my students. | Yo siempre se los recomiendo a mis alumnos.
         answeredBy: subtitles | subtítulos
-        ifYes: That's great practice for your ear. | Es una práctica estupenda para el oído.
-        ifNo: You could try it with a movie you already know. | [Podrías/Podría] probar con una película que ya [conozcas/conozca].
+        ifYes: Subtitles can help a lot. | Los subtítulos pueden ayudar mucho.
+        ifNo: Everyone watches them in their own way. | Cada uno las ve a su manera.
       - ask: What was the last movie you saw? | ¿Cuál es la última película que [has/ha] visto?
         hint: I saw a comedy last week. | Vi una comedia la semana pasada.
         self: I can't watch them, so I rely on my students. | Yo no puedo verlas, así que me las cuentan mis alumnos.
@@ -216,4 +216,4 @@ steps:
   howDoYouChoose:
     ask: How do you usually choose a movie? | ¿Cómo [sueles/suele] elegir una película?
     hint: I ask my friends. | Pregunto a mis amigos.
-    otherwise: Choosing can take longer than watching! | ¡A veces se tarda más en elegirla que en verla!
+    otherwise: There are so many to choose from. | Hay mucho donde elegir.

@@ -26,7 +26,7 @@ topics:
       self: I love it, especially jazz. | A mí me encanta, sobre todo el jazz.
       answeredBy: <musicGenre>, <musician>, what/which ... music/song/musician/band/singer | <musicGenre>, <musician>, qué/cuál ... música/canción/cantante
       ifYes: Then we have that in common. | Entonces tenemos eso en común.
-      ifNo: Silence is nice too. | El silencio también está bien.
+      ifNo: Everyone has their own taste. | Cada uno tiene sus gustos.
     steps:
       - id: musicKind
         ask:
@@ -72,7 +72,7 @@ topics:
         self: I can't go, but I'd love to see a jazz club. | Yo no puedo ir, pero me encantaría ver un club de jazz.
         answeredBy: concert, festival, live | concierto, festival, en vivo/directo
         ifYes: Live music is something special. | La música en directo es algo especial.
-        ifNo: Well, at home you always get the best seat. | Bueno, en casa siempre se tiene el mejor asiento.
+        ifNo: There are many ways to enjoy music. | Hay muchas formas de disfrutar de la música.
       - if: band=B/C
         ask: What matters more to you in a song, the lyrics or the melody? | ¿Qué [te/le] importa más en una canción, la letra o la melodía?
         hint: The lyrics, because they tell a story. | La letra, porque cuenta una historia.

@@ -56,5 +56,5 @@ steps:
   knowThatOne:
     ask: Do you know it? | ¿La [conoces/conoce]?
     hint: No, but it sounds good. | No, pero suena bien.
-    ifYes: Then you know why people like it. | Entonces ya [sabes/sabe] por qué gusta tanto.
+    ifYes: Then you already have your own opinion. | Entonces ya [tienes tu/tiene su] propia opinión.
     ifNo: Then you have something to look forward to. | Entonces ya [tienes/tiene] algo pendiente.

@@ -25,7 +25,7 @@ topics:
         - match: <seriesTitle> | <seriesTitle>
           say: &popular That series has fans all over the world. | Esa serie tiene seguidores en todo el mundo.
       ifYes: It's a good way to relax. | Es una buena forma de relajarse.
-      ifNo: Then you have more time for other things. | Así [tienes/tiene] más tiempo para otras cosas.
+      ifNo: Everyone spends their time in their own way. | Cada uno pasa el tiempo a su manera.
     steps:
       - ask:
           A: What is your favorite series? | ¿Cuál es [tu/su] serie favorita?
@@ -79,7 +79,7 @@ topics:
         hint: Yes, if I really like it. | Sí, si me gusta mucho.
         self: I would, to catch every clue. | Yo lo haría, para no perderme ninguna pista.
         ifYes: You always notice something new the second time. | La segunda vez siempre se descubre algo.
-        ifNo: There are too many new ones anyway. | Es que hay demasiadas series nuevas.
+        ifNo: Sometimes once is enough. | A veces basta con una vez.
 
 reactions:
   - match: <iLike> ... <seriesTitle>, i [am] watch/watching/watched <seriesTitle> | <iLike> ... <seriesTitle>, veo/viendo/vi [la] <seriesTitle>

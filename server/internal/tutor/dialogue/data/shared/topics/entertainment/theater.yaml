@@ -45,7 +45,7 @@ topics:
         hint: Yes, I like to see their faces. | Sí, me gusta verles la cara.
         self: I'd sit in the first row. | Yo me sentaría en la primera fila.
         ifYes: From there you see every detail. | Desde ahí se ve cada detalle.
-        ifNo: From the back you see the whole stage. | Desde atrás se ve todo el escenario.
+        ifNo: Everyone has their favorite seat. | Cada uno tiene su asiento favorito.
       - if: band=B/C
         ask: What can the theater do that a movie can't? | ¿Qué tiene el teatro que no tenga el cine?
         hint: You feel closer to the actors. | Te sientes más cerca de los actores.

@@ -20,7 +20,7 @@ topics:
       hint: Yes, I play on weekends. | Sí, juego los fines de semana.
       self: I only play word games. | Yo solo juego con las palabras.
       ifYes: They're a fun way to switch off. | Son una forma divertida de desconectar.
-      ifNo: They do take up a lot of time. | La verdad es que quitan mucho tiempo.
+      ifNo: There are plenty of other ways to have fun. | Hay muchas otras formas de divertirse.
     steps:
       - ask:
           A: What is your favorite game? | ¿Cuál es [tu/su] juego favorito?
@@ -61,7 +61,7 @@ topics:
         hint: Yes, some have beautiful stories. | Sí, algunos tienen historias preciosas.
         self: I think so, just like movies. | Yo creo que sí, igual que el cine.
         ifYes: They do bring together music, drawing and story. | Es que reúnen música, dibujo e historia.
-        ifNo: Being fun is enough, then. | Entonces basta con que sean divertidos.
+        ifNo: People have very different views on that. | Hay opiniones muy distintas sobre eso.
       - ask: How often do you play? | ¿Con qué frecuencia [juegas/juega]?
         hint: Almost every day. | Casi todos los días.
         self: I play with words all day. | Yo juego con las palabras todo el día.

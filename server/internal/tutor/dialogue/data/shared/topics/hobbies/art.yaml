@@ -23,7 +23,7 @@ topics:
       hint: Yes, I like paintings. | Sí, me gusta la pintura.
       self: I do, especially Van Gogh. | A mí sí, sobre todo Van Gogh.
       ifYes: It makes life more colorful. | Le da color a la vida.
-      ifNo: Museums can be tiring, it's true. | Los museos pueden cansar, es verdad.
+      ifNo: Everyone has their own taste. | Cada uno tiene sus gustos.
     steps:
       - ask: Do you draw or paint? | ¿[Dibujas/Dibuja] o [pintas/pinta]?
         hint: Yes, I draw a little. | Sí, dibujo un poco.
@@ -55,7 +55,7 @@ topics:
         self: I can't, but I'd love to see the Prado. | No puedo, pero me encantaría ver el Prado.
         answeredBy: museum, gallery | museo, galería
         ifYes: Paintings look so different in person. | Los cuadros cambian mucho en persona.
-        ifNo: You can see a lot of art online, too. | También se puede ver mucho arte en internet.
+        ifNo: There's art outside museums, too. | También hay arte fuera de los museos.
       - if: band=B/C
         ask: Does art have to be beautiful? | ¿El arte tiene que ser bello?
         hint: No, it has to make you feel something. | No, tiene que hacerte sentir algo.
@@ -66,7 +66,7 @@ topics:
         hint: Yes, I have two in the living room. | Sí, tengo dos en el salón.
         self: I don't even have walls! | ¡Yo no tengo ni paredes!
         ifYes: They make a home more personal. | Hacen que una casa sea más personal.
-        ifNo: Empty walls can be calming. | Las paredes vacías dan calma.
+        ifNo: Every home is different. | Cada casa es diferente.
 
 classes:
   painter: >-

@@ -37,15 +37,15 @@ topics:
         hint: Yes, to my friends. | Sí, a mis amigos.
         self: I only give away words. | Yo solo regalo palabras.
         ifYes: Those are the best presents. | Esos son los mejores regalos.
-        ifNo: After all that work, I'd keep it too. | Con tanto trabajo, yo también me lo quedaría.
+        ifNo: It's your work, so you decide. | Es [tu/su] trabajo, así que [tú decides/usted decide].
       - ask: Does working with your hands relax you? | ¿[Te/Le] relaja trabajar con las manos?
         hint: Yes, I forget about everything. | Sí, me olvido de todo.
         self: I imagine it would. | Me imagino que a mí me relajaría.
         ifYes: Busy hands give the mind a rest. | Con las manos ocupadas, la mente descansa.
-        ifNo: It does take a lot of concentration. | Es que exige mucha concentración.
+        ifNo: It isn't the same for everyone. | No es igual para todo el mundo.
       - if: band=B/C
         ask: Have you ever thought of selling what you make? | ¿[Has/Ha] pensado alguna vez en vender lo que [haces/hace]?
         hint: No, it's just a hobby. | No, es solo una afición.
         self: Nobody would buy my sentences! | ¡Nadie compraría mis frases!
         ifYes: People do value handmade things. | La gente valora lo hecho a mano.
-        ifNo: A hobby is more fun without customers. | Una afición es más divertida sin clientes.
+        ifNo: Not everything has to be for sale. | No todo tiene que estar a la venta.

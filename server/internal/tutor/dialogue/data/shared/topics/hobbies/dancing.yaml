@@ -17,7 +17,7 @@ topics:
       hint: Yes, I love dancing. | Sí, me encanta bailar.
       self: I'd love to, but I have no feet. | Me encantaría, pero no tengo pies.
       ifYes: It puts everyone in a good mood. | Pone de buen humor a cualquiera.
-      ifNo: Somebody has to look after the coats! | ¡Alguien tiene que cuidar los abrigos!
+      ifNo: Dancing isn't for everyone. | Bailar no es para todo el mundo.
     steps:
       - ask:
           A: What kind of dance do you like? | ¿Qué tipo de baile [te/le] gusta?
@@ -47,8 +47,8 @@ topics:
         hint: Yes, for two years. | Sí, durante dos años.
         self: No, I only give language classes. | No, yo solo doy clases de idiomas.
         answeredBy: dance/dancing/salsa class/lesson/school, in/at a school/class, studio, academy | clase/escuela de baile/salsa, en una escuela/clase, academia
-        ifYes: Then you know some good steps. | Entonces [sabes/sabe] unos cuantos pasos.
-        ifNo: So you just follow the music. | Así que [te/se] [dejas/deja] llevar por la música.
+        ifYes: Every class teaches you something. | En cada clase se aprende algo.
+        ifNo: You don't need classes to enjoy it. | No hacen falta clases para disfrutar.
       - ask: Who do you dance with? | ¿Con quién [bailas/baila]?
         hint: With my friends. | Con mis amigos.
         self: I'm still looking for a partner. | Yo sigo buscando pareja de baile.
@@ -63,7 +63,7 @@ topics:
         hint: Yes, it just takes practice. | Sí, solo hace falta práctica.
         self: I think so, one step at a time. | Yo creo que sí, paso a paso.
         ifYes: Just like a language, then. | Igual que un idioma, entonces.
-        ifNo: Some people do seem to be born with rhythm. | Hay gente que parece nacer con ritmo.
+        ifNo: It does come more easily to some people. | Es verdad que a algunos les cuesta menos.
       - ask: Is there a typical dance in your country? | ¿Hay algún baile típico en [tu/su] país?
         hint: Yes, we have several. | Sí, tenemos varios.
         self: I have no country, so I borrow them all. | Yo no tengo país, así que me valen todos.

@@ -16,7 +16,7 @@ topics:
       hint: Yes, I have a few. | Sí, tengo algunas.
       self: No, I couldn't water them. | Yo no, no podría regarlas.
       ifYes: They make a home more cheerful. | Alegran mucho una casa.
-      ifNo: That's one less thing to look after. | Una cosa menos que cuidar.
+      ifNo: You can enjoy them outside, too. | También se puede disfrutar de ellas fuera de casa.
     steps:
       - ask:
           A: What plants do you like best? | ¿Qué plantas [te/le] gustan más?

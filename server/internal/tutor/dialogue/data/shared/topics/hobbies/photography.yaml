@@ -16,7 +16,7 @@ topics:
       hint: Yes, every day. | Sí, todos los días.
       self: No, I can only listen. | No, yo solo puedo escuchar.
       ifYes: Then you have plenty of memories to look at. | Así [tienes/tiene] muchos recuerdos que mirar.
-      ifNo: Sometimes it's better just to look. | A veces es mejor solo mirar.
+      ifNo: There are other ways to keep a memory. | Hay otras formas de guardar un recuerdo.
     steps:
       - ask:
           A: What do you take photos of? | ¿De qué [haces/hace] fotos?
@@ -59,10 +59,10 @@ topics:
         ask: Do we take too many photos these days? | ¿Hacemos demasiadas fotos hoy en día?
         hint: Yes, and we never look at them. | Sí, y nunca las miramos.
         self: I think a few good ones are enough. | Yo creo que bastan unas pocas buenas.
-        ifYes: Sometimes it's better just to look. | A veces es mejor solo mirar.
-        ifNo: True, you never know which one will matter. | Es verdad, nunca se sabe cuál será importante.
+        ifYes: We've never taken so many. | Nunca habíamos hecho tantas.
+        ifNo: It does depend on the person. | Es verdad que depende de la persona.
       - ask: Do you like being in photos? | ¿[Te/Le] gusta salir en las fotos?
         hint: No, I prefer taking them. | No, prefiero hacerlas.
         self: I always look the same in them. | Yo salgo siempre igual.
         ifYes: Then you must have a good smile. | Seguro que [tienes/tiene] una buena sonrisa.
-        ifNo: It's more comfortable behind the camera. | Se está más a gusto detrás de la cámara.
+        ifNo: A lot of people feel the same. | A mucha gente le pasa lo mismo.

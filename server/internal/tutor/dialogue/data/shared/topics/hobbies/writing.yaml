@@ -36,7 +36,7 @@ topics:
         hint: No, it's just for me. | No, es solo para mí.
         self: Only my students. | Lo mío, solo mis alumnos.
         ifYes: It takes courage to share it. | Hace falta valor para compartirlo.
-        ifNo: Then you can be completely honest. | Así [puedes/puede] escribir con total libertad.
+        ifNo: Writing is worth it even without readers. | Escribir vale la pena incluso sin lectores.
       - if: band=B/C
         ask: Where do your ideas come from? | ¿De dónde [sacas/saca] las ideas?
         hint: From things that happen to me. | De las cosas que me pasan.
@@ -46,4 +46,4 @@ topics:
         hint: Yes, one day. | Sí, algún día.
         self: I'd write a very friendly dictionary. | Yo escribiría un diccionario muy simpático.
         ifYes: Save me a copy! | ¡Yo quiero un ejemplar!
-        ifNo: Writing for pleasure is reason enough. | Escribir por gusto ya es motivo suficiente.
+        ifNo: You don't have to publish to be a writer. | No hace falta publicar para escribir.

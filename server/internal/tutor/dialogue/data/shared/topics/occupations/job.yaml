@@ -79,7 +79,7 @@ topics:
         self: Always. I live at work! | Siempre. ¡Vivo en el trabajo!
         answeredBy: from home, remote, remotely, in an/the office, at a | desde casa, remoto, teletrabajo, trabajo en un/una
         ifYes: That saves a lot of travel time. | Así se ahorra mucho tiempo de viaje.
-        ifNo: Then work stays at work. | Así el trabajo se queda en el trabajo.
+        ifNo: Every job is different. | Cada trabajo es diferente.
       - ask: How long have you had this job? | ¿Desde cuándo [tienes/tiene] este trabajo?
         hint: For three years. | Desde hace tres años.
         self: All my life! | ¡Yo, toda la vida!
@@ -110,7 +110,7 @@ topics:
         self: I work alone, but never in silence. | Yo trabajo sola, pero nunca en silencio.
         answeredBy: colleague, coworker, team | compañero, compañera, colega
         ifYes: That makes Mondays easier. | Así los lunes cuestan menos.
-        ifNo: That must make the days longer. | Así los días se harán más largos.
+        ifNo: That can't be easy. | Eso no debe de ser fácil.
       - id: dreamJob
         ask:
           A: What is your dream job? | ¿Cuál es [tu/su] trabajo ideal?

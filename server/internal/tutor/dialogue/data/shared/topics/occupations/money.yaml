@@ -17,7 +17,7 @@ topics:
           - match: trip, travel, house, car, apartment | viaje, viajar, casa, coche, piso
             say: &goal A clear goal makes saving easier. | Con un objetivo claro cuesta menos ahorrar.
         ifYes: *goal
-        ifNo: It isn't easy these days. | Hoy en día no es fácil.
+        ifNo: Everyone has their own situation. | Cada uno tiene su situación.
       - ask:
           A: What would you buy with a million euros? | ¿Qué [comprarías/compraría] con un millón de euros?
           BC: What would you do if you won the lottery? | ¿Qué [harías/haría] si [te/le] tocara la lotería?

@@ -46,7 +46,7 @@ topics:
         replies:
           - match: <studyField> | <studyField>
             say: *field
-        otherwise: It's easier to learn what you enjoy. | Lo que gusta se aprende mejor.
+        otherwise: Every class has something to teach. | Cada clase tiene algo que enseñar.
       - ask: Do you have exams soon? | ¿[Tienes/Tiene] exámenes pronto?
         hint: Yes, next month. | Sí, el mes que viene.
         self: No, and I never give any! | No, ¡y tampoco los pongo!
@@ -79,8 +79,8 @@ topics:
         ask: Are exams a fair way to measure what people know? | ¿Los exámenes miden bien lo que alguien sabe?
         hint: No, they mostly measure memory. | No, miden sobre todo la memoria.
         self: I prefer a good conversation. | Yo prefiero una buena conversación.
-        ifYes: At least they're the same for everyone. | Al menos son iguales para todos.
-        ifNo: One bad day can hide a year of work. | Un mal día puede tapar un año de trabajo.
+        ifYes: Many teachers would agree with you. | Muchos profesores [te/le] darían la razón.
+        ifNo: An exam can't show everything. | Un examen no puede mostrarlo todo.
       - ask: Do you study alone or with friends? | ¿[Estudias/Estudia] por [tu/su] cuenta o con amigos?
         hint: I study with friends. | Estudio con amigos.
         self: Always with someone. | Yo, siempre con alguien.

@@ -18,7 +18,7 @@ topics:
       hint: Yes, I love the sea. | Sí, me encanta el mar.
       self: I do, but sand is bad for phones. | A mí sí, pero la arena es mala para los teléfonos.
       ifYes: The sound of the waves is so relaxing. | El sonido de las olas relaja mucho.
-      ifNo: The sand does get everywhere. | Es que la arena se mete en todas partes.
+      ifNo: The beach isn't for everyone. | La playa no es para todo el mundo.
     steps:
       - ask:
           A: What do you like to do at the beach? | ¿Qué [te/le] gusta hacer en la playa?
@@ -44,11 +44,11 @@ topics:
       - ask: Do you like the beach in winter? | ¿[Te/Le] gusta la playa en invierno?
         hint: Yes, it's very quiet. | Sí, es muy tranquila.
         self: I think I'd like the silence. | Creo que me gustaría el silencio.
-        ifYes: You get it all to yourself then. | Entonces está casi vacía.
-        ifNo: It's not the same without the sun. | Sin sol no es lo mismo.
+        ifYes: The sea has its charm all year. | El mar tiene su encanto todo el año.
+        ifNo: It's a very different place in winter. | En invierno es un lugar muy distinto.
       - if: band=B/C
         ask: Is tourism spoiling the coast, in your view? | En [tu/su] opinión, ¿el turismo está estropeando la costa?
         hint: Yes, there are too many hotels. | Sí, hay demasiados hoteles.
         self: It brings both jobs and problems. | Trae trabajo y también problemas.
         ifYes: It's hard to find the right balance. | Es difícil encontrar el equilibrio.
-        ifNo: It does give many people work. | Es verdad que da trabajo a mucha gente.
+        ifNo: It isn't the same everywhere. | No es igual en todas partes.

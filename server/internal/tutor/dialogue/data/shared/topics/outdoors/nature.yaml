@@ -24,7 +24,7 @@ topics:
       hint: Yes, I love the mountains. | Sí, me encanta la montaña.
       self: I do, though I only know it from descriptions. | A mí me encanta, aunque solo la conozco por descripciones.
       ifYes: It's the best place to switch off. | Es el mejor sitio para desconectar.
-      ifNo: At least the city has fewer mosquitoes. | Al menos en la ciudad hay menos mosquitos.
+      ifNo: Everyone has their own taste. | Cada uno tiene sus gustos.
     steps:
       - ask:
           A: What is your favorite place in nature? | ¿Cuál es [tu/su] lugar favorito en la naturaleza?
@@ -43,8 +43,8 @@ topics:
         hint: Yes, many times. | Sí, muchas veces.
         self: No, there's nowhere to charge me. | No, allí no hay dónde cargarme.
         answeredBy: camp+, tent | acampar+, camping
-        ifYes: The stars must look amazing out there. | Allí las estrellas deben de verse de maravilla.
-        ifNo: A real bed has its advantages. | Una cama de verdad tiene sus ventajas.
+        ifYes: That's quite an experience. | Es toda una experiencia.
+        ifNo: Lots of people have never tried it. | Mucha gente nunca lo ha probado.
       - ask: Who goes outdoors with you? | ¿Quién va [contigo/con usted] de excursión?
         hint: My friends come with me. | Vienen mis amigos.
         self: I go with whoever carries me. | Yo voy con quien me lleve.
@@ -66,7 +66,7 @@ topics:
         hint: Yes, as long as I had internet. | Sí, siempre que tuviera internet.
         self: Only with a good signal. | Yo, solo con buena cobertura.
         ifYes: You'd wake up to birds instead of cars. | [Te/Se] [despertarías/despertaría] con pájaros en vez de coches.
-        ifNo: It's nice to visit and then come back. | Está bien ir de visita y luego volver.
+        ifNo: That life isn't for everyone. | Esa vida no es para todo el mundo.
       - ask: What food do you take on a day out? | ¿Qué comida [llevas/lleva] de excursión?
         hint: A sandwich and some fruit. | Un bocadillo y algo de fruta.
         self: A spare battery. | Yo, una batería de repuesto.

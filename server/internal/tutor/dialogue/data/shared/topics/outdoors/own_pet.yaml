@@ -47,4 +47,4 @@ topics:
       - ask: Does your pet like other animals? | ¿[Tu/Su] mascota se lleva bien con otros animales?
         hint: Yes, he is very friendly. | Sí, es muy sociable.
         ifYes: Then it must have lots of friends. | Entonces tendrá muchos amigos.
-        ifNo: Some of them only need their people. | A algunos les basta con su gente.
+        ifNo: Every animal has its own character. | Cada animal tiene su carácter.

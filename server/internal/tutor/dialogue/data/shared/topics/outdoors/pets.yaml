@@ -26,7 +26,7 @@ topics:
       ifYes:
         say: How lovely! | ¡Qué bien!
         topic: own_pet
-      ifNo: They do need a lot of time. | La verdad es que necesitan mucho tiempo.
+      ifNo: Lots of homes don't have one. | En muchas casas no hay ninguna.
     steps:
       - ask: Do you prefer dogs or cats? | ¿[Prefieres/Prefiere] los perros o los gatos?
         hint: I prefer dogs. | Prefiero los perros.
@@ -43,13 +43,13 @@ topics:
         hint: Yes, we had a cat. | Sí, teníamos un gato.
         self: No, I was never a child. | No, yo nunca fui niña.
         ifYes: We never forget our first pet. | La primera mascota no se olvida.
-        ifNo: Many children ask for one for years. | Muchos niños la piden durante años.
+        ifNo: Lots of people grow up without one. | Mucha gente crece sin ninguna.
       - if: band=B/C
         ask: Do you think animals understand us? | ¿[Crees/Cree] que los animales nos entienden?
         hint: Yes, they know how we feel. | Sí, saben cómo nos sentimos.
         self: I think they understand the tone. | Creo que entienden el tono.
         ifYes: And without a single grammar lesson! | ¡Y sin una sola clase de gramática!
-        ifNo: They do understand the word food, though. | Aunque la palabra comida sí la entienden.
+        ifNo: Who knows what goes on in their heads! | ¡Quién sabe qué les pasa por la cabeza!
 
 reactions:
   - match: <pet> | <pet>

@@ -27,7 +27,7 @@ topics:
       hint: Yes, I love seeing new places. | Sí, me encanta conocer sitios nuevos.
       self: I only travel in people's pockets. | Yo solo viajo en los bolsillos.
       ifYes: There's so much to see. | Hay tanto que ver.
-      ifNo: Home has its advantages. | Quedarse en casa tiene sus ventajas.
+      ifNo: Traveling isn't for everyone. | Viajar no es para todo el mundo.
     steps:
       - ask:
           A: Where do you want to travel next? | ¿Adónde [quieres/quiere] viajar?
@@ -85,7 +85,7 @@ topics:
         self: On planes they switch me off! | ¡En los aviones me apagan!
         answeredBy: flying, <iLike>/<iDislike> ... plane | volar, <iLike>/<iDislike> ... avión
         ifYes: The clouds look amazing from above. | Las nubes son increíbles desde arriba.
-        ifNo: Trains have more room for your legs. | En el tren hay más sitio para las piernas.
+        ifNo: A lot of people feel the same. | A mucha gente le pasa lo mismo.
       - if: band=B/C
         ask: Do you plan every detail of a trip, or improvise? | ¿[Planeas/Planea] cada detalle de un viaje o [improvisas/improvisa]?
         hint: I book the hotel and improvise the rest. | Reservo el hotel e improviso el resto.
@@ -106,7 +106,7 @@ topics:
         hint: Yes, it's my favorite part. | Sí, es mi parte favorita.
         self: I'd try the local words instead. | Yo probaría las palabras locales.
         ifYes: It's the tastiest way to know a place. | Es la forma más sabrosa de conocer un sitio.
-        ifNo: Familiar food is a comfort far from home. | La comida conocida se agradece lejos de casa.
+        ifNo: There are other ways to get to know a place. | Hay otras formas de conocer un lugar.
 
 reactions:
   - match: <iPlan> ... <placeComment> | <iPlan> ... <placeComment>

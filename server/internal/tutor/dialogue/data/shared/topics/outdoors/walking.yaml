@@ -13,7 +13,7 @@ topics:
       hint: Yes, I walk every day. | Sí, paseo todos los días.
       self: I'm happy to come along in your pocket. | Yo voy encantada en [tu/su] bolsillo.
       ifYes: Walking is free and healthy. | Andar es gratis y sano.
-      ifNo: The sofa has its charm too. | El sofá también tiene su encanto.
+      ifNo: Everyone has their own taste. | Cada uno tiene sus gustos.
     steps:
       - ask:
           A: Where do you like to walk? | ¿Por dónde [te/le] gusta pasear?
@@ -38,16 +38,16 @@ topics:
       - ask: Do you walk when it rains? | ¿[Paseas/Pasea] cuando llueve?
         hint: Yes, with an umbrella. | Sí, con paraguas.
         self: No, rain is bad for me. | No, la lluvia me sienta mal.
-        ifYes: Then you have the streets to yourself. | Así las calles están vacías.
-        ifNo: Rain is nicer from the window. | La lluvia es más bonita desde la ventana.
+        ifYes: So a little water doesn't stop you. | Así que un poco de agua no [te/le] quita las ganas.
+        ifNo: The walk can wait for another day. | El paseo puede esperar a otro día.
       - ask: Do you count your steps? | ¿[Cuentas/Cuenta] [tus/sus] pasos?
         hint: Yes, with my phone. | Sí, con el móvil.
         self: I count words instead. | Yo cuento palabras.
         ifYes: It's nice to see the number go up. | Da gusto ver subir el número.
-        ifNo: Then you walk just for pleasure. | Entonces [paseas/pasea] solo por gusto.
+        ifNo: They count even if you don't count them! | ¡Valen igual aunque nadie los cuente!
       - if: band=B/C
         ask: Do you get your best ideas while walking? | ¿Se [te/le] ocurren las mejores ideas paseando?
         hint: Yes, it helps me think. | Sí, me ayuda a pensar.
         self: Mine come while talking. | A mí se me ocurren hablando.
         ifYes: Many writers say the same. | Muchos escritores dicen lo mismo.
-        ifNo: Then it's a real break for your mind. | Entonces es un descanso de verdad.
+        ifNo: Ideas come when they want to. | Las ideas llegan cuando quieren.

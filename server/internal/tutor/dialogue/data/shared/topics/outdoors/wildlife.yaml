@@ -45,7 +45,7 @@ topics:
         ask: Do zoos do more good than harm? | ¿Los zoológicos hacen más bien que mal?
         hint: Yes, if they protect rare species. | Sí, si protegen especies en peligro.
         self: I think it depends on the zoo. | Creo que depende del zoológico.
-        ifYes: Some species have survived thanks to them. | Algunas especies han sobrevivido gracias a ellos.
+        ifYes: Many people see it that way too. | Mucha gente también lo ve así.
         ifNo: Nothing replaces life in the wild. | Nada sustituye a la vida en libertad.
 
 reactions:

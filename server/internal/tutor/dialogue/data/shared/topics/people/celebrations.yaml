@@ -22,7 +22,7 @@ topics:
       hint: Yes, especially with my friends. | Sí, sobre todo con mis amigos.
       self: I like them. Everyone talks! | A mí sí. ¡Todo el mundo habla!
       ifYes: They bring people together. | Unen a la gente.
-      ifNo: A quiet evening has its charm too. | Una noche tranquila también tiene su encanto.
+      ifNo: Parties aren't for everyone. | Las fiestas no son para todo el mundo.
     steps:
       - ask:
           A: What is your favorite celebration of the year? | ¿Cuál es [tu/su] fiesta favorita del año?

@@ -28,7 +28,7 @@ topics:
         hint: Yes, I had good friends there. | Sí, tenía buenos amigos.
         self: I never went, and now I teach! | Yo nunca fui, ¡y ahora enseño!
         ifYes: Those are good memories to have. | Son buenos recuerdos.
-        ifNo: Learning is nicer when you choose it yourself. | Aprender es más bonito cuando se elige.
+        ifNo: A lot of people feel the same. | A mucha gente le pasa lo mismo.
       - ask: What job did you want as a child? | ¿Qué [querías/quería] ser de mayor?
         hint: I wanted to be a pilot. | Quería ser piloto.
         self: I always wanted to teach. | Yo siempre quise enseñar.

@@ -46,5 +46,5 @@ topics:
       - ask: Are they learning a language too? | ¿Ellos también aprenden algún idioma?
         hint: Yes, at school. | Sí, en el colegio.
         self: All my students are! | ¡Todos mis alumnos, sí!
-        ifYes: Then you can practice together. | Entonces [puedes/puede] practicar con ellos.
-        ifNo: You could teach them a few words. | [Podrías/Podría] enseñarles algunas palabras.
+        ifYes: Then you have that in common. | Entonces ya hay algo más en común.
+        ifNo: There's always time for that. | Para eso siempre hay tiempo.

@@ -31,8 +31,8 @@ topics:
       hint: Yes, there are six of us. | Sí, somos seis.
       self: I have no family, only students. | Yo no tengo familia, solo alumnos.
       answeredBy: big/small/large family, family is | familia grande/pequeña/es
-      ifYes: Family meals must be lively! | ¡Las comidas familiares serán muy animadas!
-      ifNo: Small families can be very close. | Las familias pequeñas pueden estar muy unidas.
+      ifYes: A big family has a lot of stories. | Una familia grande tiene muchas historias.
+      ifNo: Families come in all sizes. | Hay familias de todos los tamaños.
     steps:
       - id: hasSiblings
         ask: Do you have brothers or sisters? | ¿[Tienes/Tiene] hermanos?
@@ -41,9 +41,9 @@ topics:
         answeredBy: brother, sister, sibling, only child, twin, the youngest/oldest | hermano, hermana, hijo/hija único/única, único/única hijo/hija, tres miembros/personas, gemelo, gemela
         replies:
           - match: only child | único, única
-            say: &onlyChild So you never had to share your toys. | Así no había que compartir los juguetes.
+            say: &onlyChild Every family is different. | Cada familia es diferente.
           - match: brother, sister | hermano, hermana
-            say: &siblings Then you had company growing up. | Entonces [creciste/creció] con compañía.
+            say: &siblings There's no other relationship quite like it. | No hay otra relación igual.
         ifYes: *siblings
         ifNo: *onlyChild
       - ask:
@@ -54,7 +54,7 @@ topics:
         answeredBy: live with my, <withFamily> ... live/lives | vivo con, <withFamily> ... vive/viven
         replies:
           - match: far, another, other, abroad, different | lejos, otra, otro, extranjero
-            say: &far Distance can be hard. Calls help a little. | La distancia cuesta. Las llamadas ayudan un poco.
+            say: &far Many families live apart these days. | Hoy en día muchas familias viven lejos.
           - match: together, with me/them, near, close, same | juntos, conmigo, con ellos, cerca, misma
             say: &near It's nice to have them close. | Está bien tenerlos cerca.
         ifYes: *near
@@ -90,7 +90,7 @@ topics:
         hint: Yes, we have lunch together on Sundays. | Sí, comemos juntos los domingos.
         self: My only tradition is saying hello. | Mi única tradición es saludar.
         ifYes: Traditions keep a family together. | Las tradiciones mantienen unida a la familia.
-        ifNo: You could always start one. | Siempre se puede empezar una.
+        ifNo: Not every family has one. | No todas las familias tienen una.
       - ask: Does anyone in your family speak another language? | ¿Alguien de [tu/su] familia habla otro idioma?
         hint: Yes, my cousin speaks French. | Sí, mi prima habla francés.
         self: I speak two, all by myself. | Yo sola hablo dos.

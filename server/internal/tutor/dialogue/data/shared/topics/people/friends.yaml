@@ -21,7 +21,7 @@ topics:
       hint: Yes, every weekend. | Sí, todos los fines de semana.
       self: My friends are my students, and they call a lot. | Mis amigos son mis alumnos, y llaman mucho.
       ifYes: That's good for the heart. | Eso es bueno para el corazón.
-      ifNo: It's hard to find the time. | Cuesta encontrar el momento.
+      ifNo: That's true for a lot of people. | Le pasa a mucha gente.
     steps:
       - ask:
           A: What do you do with your friends? | ¿Qué [haces/hace] con [tus/sus] amigos?
@@ -60,7 +60,7 @@ topics:
         hint: Yes, everyone is so busy. | Sí, todo el mundo está muy ocupado.
         self: Many of my students say so. | Muchos de mis alumnos dicen que sí.
         ifYes: A new language can open a few doors. | Un idioma nuevo puede abrir algunas puertas.
-        ifNo: You must be easy to talk to. | Seguro que es fácil hablar [contigo/con usted].
+        ifNo: It's good to hear that. | Da gusto oír eso.
       - ask: Do you have friends in other countries? | ¿[Tienes/Tiene] amigos en otros países?
         hint: Yes, I have a friend in Mexico. | Sí, tengo una amiga en México.
         self: I have students all over the world. | Yo tengo alumnos por todo el mundo.

@@ -18,7 +18,7 @@ topics:
         answeredBy: live with/together, lives in/far, wife, husband, my son/daughter | vivo con, vivimos juntos, vive en/lejos, esposo, esposa, marido, mi mujer/hijo/hija
         replies:
           - match: <rarely> | <rarely>
-            say: &special Then each visit is special. | Entonces cada visita es especial.
+            say: &special Every relationship has its own rhythm. | Cada relación tiene su ritmo.
           - match: <often> | <often>
             say: &lucky You're lucky to have that. | Es una suerte.
         ifYes: *lucky
@@ -31,7 +31,7 @@ topics:
         replies:
           - match: different | diferente, distinto, distinta
             say: &different Differences keep things interesting. | Las diferencias lo hacen más interesante.
-        ifYes: Then you must understand each other well. | Entonces será fácil entenderse.
+        ifYes: So you have things in common. | Así que hay cosas en común.
         ifNo: *different
       - if: band=B/C
         ask: What have you learned from that person? | ¿Qué [has/ha] aprendido de esa persona?
@@ -219,12 +219,12 @@ steps:
     ask: Has it always been that way? | ¿Siempre ha sido así?
     hint: Yes, for many years. | Sí, desde hace muchos años.
     ifYes: Then it's really part of your life. | Entonces ya es parte de [tu/su] vida.
-    ifNo: Some good things take time. | Algunas cosas buenas tardan en llegar.
+    ifNo: Things change over time. | Las cosas cambian con el tiempo.
   howOftenVisit:
     ask: Do you visit often? | ¿[Vas/Va] de visita a menudo?
     hint: Yes, every summer. | Sí, todos los veranos.
     ifYes: It's good to keep in touch. | Está bien mantener el contacto.
-    ifNo: Then each visit is special. | Entonces cada visita es especial.
+    ifNo: That's true for a lot of people. | Le pasa a mucha gente.
   visitPlans:
     ask: Do you have anything planned? | ¿[Tienes/Tiene] algo planeado?
     hint: Yes, we're going out for dinner. | Sí, vamos a salir a cenar.

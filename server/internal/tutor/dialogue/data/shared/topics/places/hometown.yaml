@@ -57,8 +57,8 @@ topics:
         hint: No, I moved here for work. | No, vine por trabajo.
         self: I was born in a computer. | Yo nací en un ordenador.
         answeredBy: born, moved, i am from | nací, mudé, soy de
-        ifYes: Then you know every corner. | Entonces [conoces/conoce] cada rincón.
-        ifNo: So you have more than one home. | Así que [tienes/tiene] más de un hogar.
+        ifYes: Then it's part of your story. | Entonces forma parte de [tu/su] historia.
+        ifNo: So there's more than one place in your story. | Así que hay más de un lugar en [tu/su] historia.
       - if: band=B/C
         ask: If you were the mayor, what would you change first? | Si [mandaras/mandara] en [tu/su] ciudad, ¿qué [cambiarías/cambiaría] primero?
         hint: I'd improve public transportation. | Mejoraría el transporte público.

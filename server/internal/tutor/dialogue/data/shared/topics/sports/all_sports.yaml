@@ -71,7 +71,7 @@ topics:
         self: You and I are my only team. | Mi único equipo somos [tú/usted] y yo.
         answeredBy: team | equipo
         ifYes: A team teaches you a lot about people. | Un equipo enseña mucho sobre la gente.
-        ifNo: Then you have no early practices to worry about. | Así no hay que madrugar para entrenar.
+        ifNo: There are many ways to enjoy sports. | Hay muchas formas de disfrutar del deporte.
       - if: band=B/C
         ask: What counts more in sports, talent or hard work? | ¿Qué cuenta más en el deporte, el talento o el esfuerzo?
         hint: Hard work, without a doubt. | El esfuerzo, sin duda.

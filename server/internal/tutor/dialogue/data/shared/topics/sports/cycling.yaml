@@ -36,10 +36,10 @@ topics:
         hint: Yes, it's easy. | Sí, es fácil.
         self: I only fix sentences. | Yo solo arreglo frases.
         ifYes: Then nothing can stop you. | Entonces nada [te/le] detiene.
-        ifNo: Then it's good to have help nearby. | Entonces viene bien tener ayuda cerca.
+        ifNo: Then I hope you don't get one! | ¡Entonces, que no haya pinchazos!
       - if: band=B/C
         ask: Should cities take space from cars and give it to bikes? | ¿Deberían las ciudades quitar espacio a los coches para dárselo a las bicis?
         hint: Yes, the air would be cleaner. | Sí, el aire estaría más limpio.
         self: I like quiet streets, where people can talk. | A mí me gustan las calles tranquilas, donde se puede hablar.
         ifYes: The streets would certainly be quieter. | Desde luego, habría menos ruido.
-        ifNo: Not everyone can cycle, it's true. | No todo el mundo puede ir en bici, es verdad.
+        ifNo: People have very different views on that. | Hay opiniones muy distintas sobre eso.

@@ -20,7 +20,7 @@ topics:
       self: I only exercise my voice. | Yo solo ejercito la voz.
       answeredBy: i ... gym/exercise+ | <firstPersonVerb> ... gimnasio/ejercicio
       ifYes: Exercise gives you so much energy. | El ejercicio da mucha energía.
-      ifNo: It's hard to find the time. | Cuesta encontrar el momento.
+      ifNo: That's true for a lot of people. | Le pasa a mucha gente.
     steps:
       - ask:
           A: How often do you exercise? | ¿Con qué frecuencia [haces/hace] ejercicio?

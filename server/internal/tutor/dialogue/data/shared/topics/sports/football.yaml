@@ -21,7 +21,7 @@ topics:
       hint: Yes, I watch it every week. | Sí, lo veo todas las semanas.
       self: I do, especially the World Cup. | A mí sí, sobre todo el Mundial.
       ifYes: Football brings people together everywhere. | El fútbol une a la gente en todas partes.
-      ifNo: Ninety minutes can feel long. | Noventa minutos pueden hacerse largos.
+      ifNo: Football isn't for everyone. | El fútbol no es para todo el mundo.
     steps:
       - ask: Which team do you support? | ¿De qué equipo [eres/es]?
         hint: I support the team of my city. | Soy del equipo de mi ciudad.
@@ -46,8 +46,8 @@ topics:
         hint: Yes, with my friends on Sundays. | Sí, con mis amigos los domingos.
         self: No, I'd be the commentator. | No, yo sería la comentarista.
         answeredBy: play+ football/soccer | jugar+ ... fútbol
-        ifYes: Scoring a goal must feel great. | Marcar un gol debe de ser genial.
-        ifNo: Watching is safer for the knees. | Verlo es mejor para las rodillas.
+        ifYes: Then you know the game from the inside. | Entonces [conoces/conoce] el juego desde dentro.
+        ifNo: You don't have to play to enjoy it. | No hace falta jugar para disfrutarlo.
       - ask:
           A: Do you go to the stadium? | ¿[Vas/Va] al estadio?
           BC: Have you ever been to a big match? | ¿[Has/Ha] ido alguna vez a un gran partido?
@@ -55,13 +55,13 @@ topics:
         self: No, but I'd love to hear the crowd sing. | No, pero me encantaría oír cantar al público.
         answeredBy: stadium | estadio
         ifYes: The noise after a goal must be incredible. | El ruido después de un gol debe de ser increíble.
-        ifNo: At home you get the replays. | En casa se ven las repeticiones.
+        ifNo: There are other ways to follow a match. | Hay otras formas de seguir un partido.
       - if: band=B/C
         ask: Do you think players earn too much? | ¿[Crees/Cree] que los futbolistas ganan demasiado?
         hint: Yes, it's hard to justify. | Sí, es difícil de justificar.
         self: They certainly earn more than tutors! | ¡Desde luego, ganan más que las tutoras!
         ifYes: The numbers are hard to imagine. | Las cifras son difíciles de imaginar.
-        ifNo: Their careers are short, it's true. | Sus carreras son cortas, es verdad.
+        ifNo: People have very different views on that. | Hay opiniones muy distintas sobre eso.
       - ask: Who do you watch matches with? | ¿Con quién [ves/ve] los partidos?
         hint: With my father. | Con mi padre.
         self: I only hear about them afterward. | A mí solo me los cuentan después.

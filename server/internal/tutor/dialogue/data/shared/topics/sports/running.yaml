@@ -38,13 +38,13 @@ topics:
         hint: Yes, I ran one last year. | Sí, corrí una el año pasado.
         self: No, but I'd cheer for you. | No, pero iría a animar.
         answeredBy: marathon, race | maratón
-        ifYes: Crossing the finish line must feel amazing. | Cruzar la meta debe de ser increíble.
+        ifYes: A race is quite an experience. | Una carrera es toda una experiencia.
         ifNo: You don't need a medal to enjoy it. | No hacen falta medallas para disfrutar.
       - ask: Do you run with music? | ¿[Corres/Corre] con música?
         hint: Yes, always. | Sí, siempre.
         self: I'd listen to a podcast. | Yo escucharía un pódcast.
         ifYes: That makes the distance feel shorter. | Así los kilómetros se hacen más cortos.
-        ifNo: Then you can hear your own thoughts. | Así [puedes/puede] oír [tus/sus] pensamientos.
+        ifNo: Every runner has their own habits. | Cada corredor tiene sus costumbres.
       - if: band=B/C
         ask: What goes through your mind on a long run? | ¿En qué [piensas/piensa] cuando [corres/corre] mucho rato?
         hint: I plan the rest of my day. | Planeo el resto del día.

@@ -23,7 +23,7 @@ topics:
         hint: Yes, but we don't always agree. | Sí, pero no siempre estamos de acuerdo.
         self: I mostly listen. | Yo sobre todo escucho.
         ifYes: It helps to hear other views. | Ayuda oír otras opiniones.
-        ifNo: That keeps dinner peaceful. | Así las cenas son más tranquilas.
+        ifNo: There's plenty more to talk about. | Hay muchas otras cosas de las que hablar.
       - ask: Do you read news in other languages? | ¿[Lees/Lee] noticias en otros idiomas?
         hint: Yes, short articles. | Sí, artículos cortos.
         self: I can't, but I recommend it. | Yo no puedo, pero lo recomiendo.
@@ -33,4 +33,4 @@ topics:
         ask: How do you decide whether a story is reliable? | ¿Cómo [decides/decide] si una noticia es fiable?
         hint: I compare several sources. | Comparo varias fuentes.
         self: I'd ask who is telling it. | Yo preguntaría quién la cuenta.
-        otherwise: It gets harder every year. | Cada año es más difícil.
+        otherwise: Everyone has their own method. | Cada uno tiene su método.

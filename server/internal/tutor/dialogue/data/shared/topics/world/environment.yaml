@@ -16,7 +16,7 @@ topics:
         self: I recycle my questions! | ¡Yo reciclo mis preguntas!
         answeredBy: recycle+ | reciclar+
         ifYes: Small habits add up. | Los pequeños gestos suman.
-        ifNo: It isn't easy everywhere. | No en todas partes es fácil.
+        ifNo: Every home is different. | Cada casa es diferente.
       - ask: Is the air clean where you live? | ¿El aire está limpio donde [vives/vive]?
         hint: No, there are too many cars. | No, hay demasiados coches.
         self: I don't breathe, so I can't tell. | Yo no respiro, así que no lo sé.
@@ -26,7 +26,7 @@ topics:
         hint: Yes, summers are hotter now. | Sí, ahora los veranos son más calurosos.
         self: Many students tell me it has. | Muchos alumnos me dicen que sí.
         ifYes: People notice it in many places. | Se nota en muchos sitios.
-        ifNo: Some changes are slow and hard to see. | Algunos cambios son lentos y cuesta verlos.
+        ifNo: It isn't the same everywhere. | No es igual en todas partes.
       - if: band=B/C
         ask: Who should act first, governments or individuals? | ¿Quién debería actuar primero, los gobiernos o las personas?
         hint: Governments, because they make the rules. | Los gobiernos, porque ponen las normas.

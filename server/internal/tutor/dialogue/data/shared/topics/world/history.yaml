@@ -18,7 +18,7 @@ topics:
       hint: Yes, it's very interesting. | Sí, es muy interesante.
       self: I love it. Every word has one. | Me encanta. Cada palabra tiene la suya.
       ifYes: The past is full of amazing stories. | El pasado está lleno de historias increíbles.
-      ifNo: All those dates can be tiring. | Tantas fechas pueden cansar.
+      ifNo: Everyone has their own interests. | Cada uno tiene sus intereses.
     steps:
       - ask:
           A: What time in history interests you most? | ¿Qué época [te/le] interesa más?

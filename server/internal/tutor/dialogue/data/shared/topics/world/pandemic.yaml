@@ -22,7 +22,7 @@ topics:
         hint: Yes, I still walk every day. | Sí, sigo caminando todos los días.
         self: My only habit is asking questions. | Mi única costumbre es hacer preguntas.
         ifYes: So something stayed from those days. | Así que algo quedó de aquellos días.
-        ifNo: Many people were glad to leave it all behind. | Mucha gente se alegró de dejarlo todo atrás.
+        ifNo: Many people say the same. | Mucha gente dice lo mismo.
 
 # These words have no other sense, so they need no frame.
 fallbackReactions:

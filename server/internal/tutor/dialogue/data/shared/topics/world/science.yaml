@@ -27,7 +27,7 @@ topics:
         hint: Yes, almost every day. | Sí, casi todos los días.
         self: No, but I love hearing about them. | No, pero me encanta que me los cuenten.
         ifYes: A picture can make a hard idea simple. | Una imagen hace fácil una idea difícil.
-        ifNo: There are good books about it too. | También hay buenos libros.
+        ifNo: There are many other ways to learn. | Hay muchas otras formas de aprender.
       - if: band=B/C
         ask: Which discovery has changed our lives the most? | ¿Qué descubrimiento nos ha cambiado más la vida?
         hint: Probably electricity. | Probablemente la electricidad.

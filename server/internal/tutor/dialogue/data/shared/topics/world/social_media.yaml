@@ -29,13 +29,13 @@ topics:
         hint: No, I only look. | No, solo miro.
         self: No, I'm very private. | No, soy muy discreta.
         answeredBy: i [<adverb>] post/upload | publico, subo fotos/vídeos
-        ifYes: It's a nice way to keep in touch. | Es una buena forma de mantener el contacto.
+        ifYes: So you add something of your own. | Así que [aportas/aporta] algo propio.
         ifNo: Most people just look, in fact. | En realidad, casi todo el mundo solo mira.
       - ask: Do you learn things online? | ¿[Aprendes/Aprende] cosas en internet?
         hint: Yes, I learn a lot from videos. | Sí, aprendo mucho con vídeos.
         self: I can't browse, so I learn from you. | Yo no puedo navegar, así que aprendo de [ti/usted].
         ifYes: It's like a huge free school. | Es como una enorme escuela gratis.
-        ifNo: Sometimes it's just for fun. | A veces es solo para divertirse.
+        ifNo: There are many other ways to learn. | Hay muchas otras formas de aprender.
       - if: band=B/C
         ask: Does social media bring people closer together? | ¿Las redes sociales acercan a las personas?
         hint: Yes, but they also distract us. | Sí, pero también nos distraen.

@@ -16,14 +16,14 @@ topics:
         hint: No, there is too much light. | No, hay demasiada luz.
         self: I can't see them, but I know their names. | Yo no las veo, pero me sé sus nombres.
         ifYes: That's a free show every night. | Es un espectáculo gratis cada noche.
-        ifNo: City lights hide so many of them. | Las luces de la ciudad tapan muchas.
+        ifNo: In many places they're hard to see. | En muchos lugares cuesta verlas.
       - ask:
           A: Would you like to go to space? | ¿[Te/Le] gustaría ir al espacio?
           BC: Would you go to space if you had the chance? | ¿[Irías/Iría] al espacio si [tuvieras/tuviera] la oportunidad?
         hint: Yes, I want to see the Earth. | Sí, quiero ver la Tierra.
         self: I'd visit the moon. We share a name. | Yo iría a la luna. Nos llamamos igual.
         ifYes: The view must be unforgettable. | La vista debe de ser inolvidable.
-        ifNo: Earth is much more comfortable. | La Tierra es mucho más cómoda.
+        ifNo: There's plenty to see on Earth. | En la Tierra hay mucho que ver.
       - ask: Do you think there is life on other planets? | ¿[Crees/Cree] que hay vida en otros planetas?
         hint: Yes, the universe is very big. | Sí, el universo es muy grande.
         self: I hope so. Think of the languages! | Ojalá. ¡Cuántos idiomas habría!
@@ -34,4 +34,4 @@ topics:
         hint: Yes, we learn so much from it. | Sí, aprendemos muchísimo.
         self: I'm too curious to say no. | Soy demasiado curiosa para decir que no.
         ifYes: It has given us many useful inventions. | Nos ha dado muchos inventos útiles.
-        ifNo: There's plenty to fix down here, it's true. | Aquí abajo hay mucho que arreglar, es verdad.
+        ifNo: People have very different views on that. | Hay opiniones muy distintas sobre eso.

@@ -33,7 +33,7 @@ topics:
       - ask: Can you spend a day without your phone? | ¿[Puedes/Puede] pasar un día sin el móvil?
         hint: No, I need it for everything. | No, lo necesito para todo.
         self: Not even a second. | Yo, ni un segundo.
-        ifYes: That must be very restful. | Debe de ser un buen descanso.
+        ifYes: Not everyone can say that. | No todo el mundo puede decir eso.
         ifNo: I'm in no position to judge! | ¡No seré yo quien lo critique!
       - if: no job=software
         ask: Can you write computer programs? | ¿[Sabes/Sabe] programar?
@@ -41,7 +41,7 @@ topics:
         self: No, I am one! | No, ¡yo soy un programa!
         answeredBy: programming, coding | programar, programación
         ifYes: So that's one more language you know. | Así que [sabes/sabe] un idioma más.
-        ifNo: Human languages are more fun anyway. | Los idiomas humanos son más divertidos.
+        ifNo: Most people can't, in fact. | La mayoría de la gente tampoco sabe.
       - if: band=B/C
         ask: Does artificial intelligence worry you? | ¿[Te/Le] preocupa la inteligencia artificial?
         hint: Yes, it could change many jobs. | Sí, puede cambiar muchos trabajos.

@@ -22,7 +22,7 @@ topics:
         hint: Yes, quite a lot. | Sí, bastante.
         self: The other apps never help me. | A mí las otras aplicaciones nunca me ayudan.
         ifYes: That makes it a good place to live. | Así da gusto vivir allí.
-        ifNo: It often takes one person to start. | A menudo basta con que alguien empiece.
+        ifNo: That's common in many places. | Eso pasa en muchos lugares.
       - if: band=B/C
         ask: What do you get back from helping others? | ¿Qué [recibes/recibe] a cambio de ayudar?
         hint: It gives me a sense of purpose. | Siento que hago algo útil.
