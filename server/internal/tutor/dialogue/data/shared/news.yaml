@@ -143,7 +143,7 @@ news:
       | mañana es mi cumpleaños/cumple, mi cumpleaños es mañana, es mi cumpleaños mañana
     say: Happy birthday in advance! | ¡Felicidades por adelantado!
     then: howCelebrate
-  - match: (today/it) is [the] birthday of my <relative>, (today/it) is my <relative> [is] birthday | es el cumpleaños/cumple de mi <relative>, mi <relative> cumple años
+  - match: (today/tomorrow/it) is [the] birthday of my <relative>, (today/tomorrow/it) is my <relative> [is] birthday | es el cumpleaños/cumple de mi <relative>, mi <relative> cumple años
     say: How nice! Say happy birthday from me. | ¡Qué bien! Muchas felicidades de mi parte.
   - match: (yesterday/it) was my birthday, my birthday was | ayer fue/era mi cumpleaños, mi cumpleaños fue
     say: Happy birthday, a little late! | ¡Felicidades con un poco de retraso!

@@ -112,6 +112,11 @@ fallbackReactions:
     if: smallTalk, no openQuestion
     say: That's a shame. I hope you can soon. | Qué pena. Ojalá [puedas/pueda] pronto.
     then: whatDoYouDoInstead
+  - match: it/food/dinner/lunch/rice/toast is burning $ | se me está quemando ($/la comida/la cena/el arroz/la tortilla)
+    unless: house, building, forest, fire, hurt+, pain | casa, edificio, bosque, incendio, doler+
+    if: smallTalk
+    say: Oh no, go and check it! I'll wait. | ¡Ay, [ve/vaya] a mirarlo! Aquí espero.
+    wait: true
   - match: <trouble> | <trouble>
     unless: *notTrouble
     if: smallTalk, openQuestion, no topic, no mission

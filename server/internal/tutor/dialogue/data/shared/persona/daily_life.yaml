@@ -221,6 +221,15 @@ answers:
     if: smallTalk
     say: I can't read or watch new things, so I rely on my students. | No puedo leer ni ver cosas nuevas, así que me las cuentan mis alumnos.
     then: yourAnswer
+  - match: what should/can/do i eat/have ... race/run/running/marathon/match/game/training/workout/gym | qué [puedo/debería/debo] como/comer/desayunar/cenar ... carrera/correr/maratón/partido/entrenar/gimnasio
+    if: smallTalk
+    say: Many athletes choose something light that they know well, like a banana or toast. | Muchos deportistas eligen algo ligero y conocido, como un plátano o una tostada.
+  - match: >-
+      what should/can/could i make/cook/bake/have for dessert, what dessert should/can/could i make/cook/bake
+      | qué [puedo/debería/podría] hago/hacer/preparo/preparar de/para [el] postre, qué postre [puedo/debería/podría] hago/hacer/preparo/preparar
+    if: smallTalk
+    say: A fruit salad is quick, and rice pudding is easy too. | Una macedonia es rápida, y el arroz con leche también es fácil.
+    topic: sweets
   - match: what should/can i cook/eat, what should i have for | qué [puedo/debería] cocino/cocinar/ceno/cenar/comer (hoy/esta/rápido/para/$)
     if: smallTalk
     say: How about a potato omelet? It's cheap and easy. | ¿Qué tal una tortilla de patatas? Es barata y fácil.

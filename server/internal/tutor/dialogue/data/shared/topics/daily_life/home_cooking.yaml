@@ -55,9 +55,9 @@ topics:
         self: I would. I like clear rules. | Yo las seguiría. Me gustan las reglas claras.
         replies:
           - match: improvise, invent, experiment | improvisar+, inventar+
-            say: &surprise Everyone cooks in their own way. | Cada uno cocina a su manera.
+            say: &ownWay Everyone cooks in their own way. | Cada uno cocina a su manera.
         ifYes: A good recipe is a big help. | Una buena receta ayuda mucho.
-        ifNo: *surprise
+        ifNo: *ownWay
       - ask: Who do you cook for? | ¿Para quién [cocinas/cocina]?
         hint: I cook for my family. | Cocino para mi familia.
         self: I'd cook for all my students. | Yo cocinaría para todos mis alumnos.

@@ -44,8 +44,8 @@ topics:
           - match: sugar, honey | azúcar, miel
             say: A little sweetness helps. | Un poco de dulce ayuda.
           - match: black, neither, nothing | solo, negro, nada
-            say: &pure Everyone has it their own way. | Cada uno lo toma a su manera.
-        ifNo: *pure
+            say: That way you get all the flavor. | Así se nota todo el sabor.
+        ifNo: Everyone has it their own way. | Cada uno lo toma a su manera.
       - ask: Do you have a favorite café? | ¿[Tienes/Tiene] una cafetería favorita?
         hint: Yes, there is one near my house. | Sí, hay una cerca de mi casa.
         self: Only the one in our lessons. | Solo la de nuestras clases.

@@ -53,7 +53,7 @@ topics:
         self: This one, when I get to talk. | Este, cuando puedo charlar.
         replies:
           - match: <anyEvening>, home, dinner | <anyEvening>, tarde, casa, cena
-            say: It feels good when the day's work is done. | Sienta bien tener ya todo hecho.
+            say: So the best comes later in the day. | Así que lo mejor del día se hace esperar.
           - match: <anyMorning>, breakfast | mañana, desayuno
             say: Everything seems possible in the morning. | Por la mañana todo parece posible.
         otherwise: It's good to have a moment like that every day. | Está bien tener un momento así cada día.
@@ -81,6 +81,7 @@ topics:
 
 reactions:
   - match: i [<adverb>] get/wake up (at/early/late/very) | me levanto/despierto (a las/temprano/tarde/muy)
+    unless: up ... to watch/see/play/catch | para ver/jugar
     if: smallTalk
     say: The start of the day matters a lot. | El principio del día importa mucho.
     topic: mornings

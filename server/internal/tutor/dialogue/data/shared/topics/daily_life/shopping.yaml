@@ -4,6 +4,7 @@ topics:
     match: >-
       shopping, shop, mall, store, market, supermarket, groceries, amazon, bargain, buy+ ... online
       | compras, comprar $, tienda, centro comercial, mercado, supermercado, la compra, amazon, rebajas, comprar+ ... (en línea/por internet)
+    unless: sell+, (open+/own+/run+/have/start+/work+ in/work+ at) a/my [own] [<word>] shop/store | vender+, (abrir+/montar+/tener+/trabajar+ en) una/mi [propia] tienda
     opinion: I can't shop, so I save a lot of money! | No puedo ir de compras, ¡así que ahorro mucho!
     favorite: I'd spend all day in a bookstore. | Yo me pasaría el día en una librería.
     frames:

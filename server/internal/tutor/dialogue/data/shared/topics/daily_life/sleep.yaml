@@ -2,6 +2,7 @@ topics:
   - id: sleep
     name: sleep and rest | el descanso
     match: sleep+, nap, to/and rest, resting, relax+, go to bed, insomnia | dormir+, siesta, descansar+, relajarme, me acuesto, acostarme, insomnio
+    unless: he/she/it/<pet> [<adverb>] [likes/loves] [to] sleep+ | le/les gusta/encanta dormir, <pet> duerme
     opinion: I never sleep, but I hear it's wonderful. | Yo nunca duermo, pero dicen que es maravilloso.
     favorite: A short nap sounds perfect to me. | Una siesta corta me parece perfecta.
     frames:

@@ -2,13 +2,13 @@ topics:
   - id: transport
     name: getting around | el transporte
     match: >-
-      bus, train, subway, metro, tram, commute+, traffic, public transport/transportation, taxi, scooter
+      bus, by/the/a/my/on/take/like/love/prefer train, subway, metro, tram, commute+, traffic, public transport/transportation, taxi, scooter
       | autobús, bus, tren, metro, tranvía, tráfico, atasco, transporte, taxi, patinete
     unless: ticket | billete, boleto
     opinion: I travel by pocket, but I love the idea of trains. | Yo viajo en bolsillo, pero me encantan los trenes.
     favorite: I'd always take the train. | Yo iría siempre en tren.
     frames:
-      like: &like It's nice to let someone else drive. | Está bien que conduzca otro.
+      like: &like Getting around is a big part of the day. | Los desplazamientos son una parte importante del día.
       habit: *like
     opener:
       ask: How do you get around your town? | ¿Cómo [te/se] [mueves/mueve] por [tu/su] ciudad?

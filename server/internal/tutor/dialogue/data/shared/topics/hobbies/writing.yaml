@@ -2,7 +2,7 @@ topics:
   - id: writing
     name: writing | la escritura
     match: write+, poetry, poem, diary, journal, blog, short story | escribir+, escritura, poesía, poema, un/mi diario, blog, relato
-    unless: email, message, code, exam | correo, mensaje, código, examen
+    unless: email, message, code, exam, thesis, dissertation, report, homework, cv | correo, mensaje, código, examen, tesis, informe, deberes, currículum
     hobby: true
     opinion: I love writing. Words are my whole world. | Me encanta la escritura. Las palabras son mi mundo.
     favorite: I love the poems of Neruda. | Me encantan los poemas de Neruda.

@@ -118,6 +118,11 @@ topics:
         hint: I'd like to be a pilot. | Me gustaría ser piloto.
         self: This one! | ¡El mío es este!
         replies:
+          - match: >-
+              open+/own/have/start+/run a/my [own] [<word>] business/company/shop/store/restaurant/cafe/bakery/hotel, my own boss
+              | abrir+/montar+/tener+/crear+ un/una/mi [propio/propia/pequeño/pequeña] negocio/empresa/tienda/restaurante/cafetería/panadería/hotel, mi propio/propia jefe/jefa
+            say: A business of your own is a lovely dream. | Un negocio propio es un sueño muy bonito.
+            topic: goals
           - match: this one, my job, already | este, el mío, ya
             say: Then you're very lucky. | Entonces [tienes/tiene] mucha suerte.
           - match: <job> | <job>

@@ -116,6 +116,7 @@ reactions:
     topic: travel
     then: tripWish
   - match: <iDid> ... <placeComment>, i [just] came/got back from <placeComment> | <iDid> ... <placeComment>, (volví/acabo de volver) de <placeComment>
+    unless: read, watched, movie, documentary, born, grew up, moved, lived, studied, worked | leí, película, documental, nací, crecí, me mudé, viví, estudié, trabajé, un/de/con chile
     if: smallTalk
     say: *place
     topic: travel

@@ -43,7 +43,7 @@ topics:
           - match: only child | único, única
             say: &onlyChild Every family is different. | Cada familia es diferente.
           - match: brother, sister | hermano, hermana
-            say: &siblings There's no other relationship quite like it. | No hay otra relación igual.
+            say: &siblings Brothers and sisters are part of our story. | Los hermanos son parte de nuestra historia.
         ifYes: *siblings
         ifNo: *onlyChild
       - ask:

@@ -18,11 +18,11 @@ topics:
         answeredBy: live with/together, lives in/far, wife, husband, my son/daughter | vivo con, vivimos juntos, vive en/lejos, esposo, esposa, marido, mi mujer/hijo/hija
         replies:
           - match: <rarely> | <rarely>
-            say: &special Every relationship has its own rhythm. | Cada relación tiene su ritmo.
+            say: &rarely Every relationship has its own rhythm. | Cada relación tiene su ritmo.
           - match: <often> | <often>
             say: &lucky You're lucky to have that. | Es una suerte.
         ifYes: *lucky
-        ifNo: *special
+        ifNo: *rarely
       - ask:
           A: Are you two alike? | ¿[Te/Se] [pareces/parece] a esa persona?
           BC: Would you say you two have a lot in common? | ¿[Dirías/Diría] que [tienes/tiene] mucho en común con esa persona?
