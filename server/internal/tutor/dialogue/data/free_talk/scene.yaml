@@ -172,7 +172,7 @@ steps:
         say: Work can take all your energy. | El trabajo puede dejarte sin energía.
         topic: work
     ifYes: Then you've earned a break. | Entonces te has ganado un descanso.
-    ifNo: Some days we just have less energy. | Hay días en que tenemos menos energía.
+    ifNo: I hope you feel better soon. | Espero que pronto estés mejor.
   recallPet:
     if: recalledFact=pet
     ask: How is your {fact_pet.noun}? | ¿Qué tal está tu {fact_pet.noun}?

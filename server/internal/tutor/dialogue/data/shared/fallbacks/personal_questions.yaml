@@ -194,7 +194,7 @@ steps:
     ifYes:
       say: Then it must have something special. | Entonces algo especial tendrá.
       then: whatDoYouLikeAboutIt
-    ifNo: Then I'm not missing much! | ¡Entonces no me pierdo mucho!
+    ifNo: Everyone has their own taste. | Cada uno tiene sus gustos.
   yourOpinion:
     ask: How do you see it? | ¿[Tú/Usted] cómo lo [ves/ve]?
     hint: I think it depends. | Creo que depende.

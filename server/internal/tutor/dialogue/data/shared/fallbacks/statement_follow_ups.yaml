@@ -45,7 +45,7 @@ steps:
     ask: Was it hard to learn? | ¿[Te/Le] costó aprenderlo?
     hint: Yes, at first. | Sí, al principio.
     ifYes: Then you can be proud of it. | Entonces tiene más mérito.
-    ifNo: So you learn quickly! | ¡Así que [aprendes/aprende] rápido!
+    ifNo: That's good to hear. | Me alegro.
   howIsItGoing:
     ask: How is it going so far? | ¿Y qué tal va de momento?
     hint: It's going well. | Va bien.
