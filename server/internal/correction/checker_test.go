@@ -97,6 +97,9 @@ func TestExcerptOfSpokenTurn(t *testing.T) {
 		{"omits part of a coordinated subject", language.Spanish, "es tarde ana y yo comemos un pizza", "comemos una pizza"},
 		{"adds the verb to an edited subject", language.Spanish, "ella le gusta leer libros en casa", "a ella le gusta leer libros"},
 		{"adds the verb in a subordinate clause", language.Spanish, "creo que ella le gusta leer", "creo que a ella le gusta leer"},
+		{"keeps an edited verb's whole subject", language.English, "it was tiny and my mother and i was sad", "my mother and i were sad"},
+		{"keeps two coordinated nouns", language.English, "it is big and my mom and my dad lives there", "my mom and my dad live there"},
+		{"does not start inside a question phrase", language.English, "so how long have you know him", "have you known him"},
 		{"omits a trailing filler", language.English, "i have two dog yeah", "i have two dogs"},
 	} {
 		t.Run(testCase.name, func(t *testing.T) {
@@ -106,6 +109,12 @@ func TestExcerptOfSpokenTurn(t *testing.T) {
 			assert.Equal(t, testCase.expected, corrections[0].CorrectedText)
 		})
 	}
+}
+
+func TestExcerptDoesNotStartInsideAContraction(t *testing.T) {
+	turn := Turn{Lang: language.English, Text: "who's your favorite super hero"}
+
+	assert.Equal(t, []string{"your favorite super hero → your favorite superhero"}, listClauses(createChecker(t), turn))
 }
 
 func TestExcerptThatIsStillMalformedIsNotShown(t *testing.T) {

@@ -40,15 +40,25 @@ func beginsNextClause(w *syntax.Word) bool {
 	}
 	if w.Has(tag.Determiner) || w.StartsClause && isNominal(w) {
 		w = w.SkipForward(isNominal)
-		subject = w.Previous.Get(tag.Number)
+		subject = w.Previous.Get(tag.Number) | tag.Third
 	} else if w.Has(tag.Pronoun) && !w.In("clitic") {
-		subject, w = w.Get(tag.Number), w.Next
+		subject, w = w.Get(tag.Number|tag.Person), w.Next
 	}
 	for w.In("clitic", "mid_adverb") {
 		w = w.Next
 	}
 	// A phrase that disagrees with the verb is the end of a longer subject: "mi hermana y yo vamos".
-	return w.Has(tag.Finite) && (!isCoordinated || w.AgreesWith(subject))
+	return w.Has(tag.Finite) && (!isCoordinated || agreesWithSubject(w, subject))
+}
+
+// agreesWithSubject also covers the English verb forms that are unmarked for number, such as "were" and "live".
+func agreesWithSubject(verb *syntax.Word, subject tag.Set) bool {
+	isPluralBe := verb.Is("are", "aren't", "were", "weren't")
+	isBaseForm := verb.Has(tag.Verb|tag.Present|tag.Number) && !verb.Can(tag.Past)
+	if isPluralBe && subject == tag.First|tag.Singular || (isPluralBe || isBaseForm) && subject == tag.Third|tag.Singular {
+		return false
+	}
+	return verb.AgreesWith(subject & tag.Number)
 }
 
 func isNominal(w *syntax.Word) bool {

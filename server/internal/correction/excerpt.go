@@ -36,6 +36,9 @@ func (r *revision) findExcerpt(m mistake) (first, last *syntax.Word) {
 	if index := slices.Index(words, last.Next); index >= 0 && endsSubject(last, words[0]) {
 		last = findExcerptEnd(words[index:])
 	}
+	if first == words[editStart] {
+		first = findCoordinatedSubjectStart(first)
+	}
 	// One word alone is no model.
 	if first == last {
 		first, last = words[max(editStart-1, 0)], findExcerptEnd(words[min(editEnd+1, len(words)-1):])
@@ -58,6 +61,22 @@ func findExcerptStart(words []*syntax.Word) *syntax.Word {
 		start--
 	}
 	return words[start]
+}
+
+// findCoordinatedSubjectStart returns "my" for the verb of "my mother and I were", and w itself for any other word.
+func findCoordinatedSubjectStart(w *syntax.Word) *syntax.Word {
+	findStart := func(last *syntax.Word) *syntax.Word {
+		if last.Has(tag.Pronoun, tag.Name) {
+			return last
+		}
+		return last.Next.SkipBack(isNominal).Next.SkipBack(func(word *syntax.Word) bool { return word.Has(tag.Determiner) }).Next
+	}
+	last := w.SkipBack(func(word *syntax.Word) bool { return word.In("mid_adverb") })
+	connector := findStart(last).Previous
+	if !w.Can(tag.Finite) || !connector.Is("and") || connector == last || last.Has(tag.Pronoun) && !last.In("subject") {
+		return w
+	}
+	return findStart(connector.Previous)
 }
 
 // findExcerptEnd takes the words of a clause from the last edited one.
@@ -86,11 +105,12 @@ func startsPhrase(w *syntax.Word) bool {
 	if w.Previous.Has(tag.Determiner, tag.Preposition) || w.Previous.In("clitic", "subject", "negation", "connector") {
 		return false
 	}
-	if w.Has(tag.Finite) && (isNominal(w.Previous) || w.Previous.Is("there")) {
+	if w.Has(tag.Finite) && (isNominal(w.Previous) || w.Previous.Is("there") || w.Clitic != "") ||
+		w.Previous.Is("how") {
 		return false
 	}
 	isPhraseOpener := w.Has(tag.Determiner, tag.Preposition, tag.Verb) && !w.In("noun_link")
-	return isPhraseOpener || w.In("clitic") || w.StartsClause && !w.Has(tag.Adjective)
+	return isPhraseOpener || w.In("clitic") || w.Is("how") || w.StartsClause && !w.Has(tag.Adjective)
 }
 
 func completesPhrase(w *syntax.Word) bool {

@@ -30,7 +30,7 @@ func findAgreeingSubject(verb *syntax.Word) *subject {
 	}
 	canBePast := verb.Can(tag.Past) || verb.In("same_in_past")
 	isInvariable := verb.Is("ain't") || verb.SkipBack(func(w *syntax.Word) bool { return w.In("frequency") }).Is("not") ||
-		verb.Is("need") && verb.Next.Is("not")
+		verb.Is("need") && verb.Next.Is("not") || verb.Is("sort") && verb.Next.Is("of")
 	isPresent := verb.Has(tag.Verb|tag.Present) && !canBePast && !isInvariable
 	isAuxiliary := verb.In("conjugation") && verb.Has(tag.Finite)
 	if !isPresent && !isAuxiliary {
@@ -89,6 +89,8 @@ func findAntecedent(relative *syntax.Word) *subject {
 	case first.Previous.Has(tag.Conjunction), first.Previous.Has(tag.Preposition) && !first.Previous.Previous.Has(tag.Verb):
 		// An earlier noun can be the antecedent: "a friend of my parents who lives here".
 		return nil
+	case relative.Is("who") && !noun.In("person") && first.Previous.Can(tag.Preposition): // "the couple that is in the car who are"
+		return nil
 	case verb.In("be", "do") && verb.Next.In("subject") ||
 		verb.Clitic != "" && verb.Next.Is("your"): // "she is my friend who do you like"
 		return nil
@@ -96,7 +98,8 @@ func findAntecedent(relative *syntax.Word) *subject {
 		return nil
 	case verb.Is("is", "was") && verb.Next.Is("the", "your"): // "I love dogs who is your favorite singer"
 		return nil
-	case !relative.Is("who") && verb.In("be", "linking_verb", "do"), verb.Is("makes", "means", "helps", "works"):
+	case !relative.Is("who") && verb.In("be", "linking_verb", "do"), verb.Is("makes", "means", "helps", "works"),
+		relative.Is("that") && verb.Next.Is("nothing"):
 		// "That" can open a new sentence: "I like dogs that is why".
 		return nil
 	}
@@ -131,7 +134,8 @@ func findInvertedSubject(auxiliary *syntax.Word) *subject {
 	switch {
 	case auxiliary.Clitic != "": // "where's my keys" is common in speech.
 	case s.head.In("nominative"):
-		isCertain = !auxiliary.Is("were")
+		hasOwnVerb := auxiliary.In("be") && !auxiliary.StartsClause && last.Next.CanBeIn("liking") // "what love is I like films"
+		isCertain = !auxiliary.Is("were") && !hasOwnVerb
 	case auxiliary.In("do") && s.head.Is("it"):
 		isCertain = last.Next.Is("have", "mean", "cost", "matter") && !last.Next.Next.In("subject", "article")
 	case auxiliary.In("do"):

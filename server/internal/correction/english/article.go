@@ -44,6 +44,7 @@ func checkExtraArticle(article *syntax.Word) *syntax.Fix {
 		!noun.Next.Has(tag.Finite)
 	switch {
 	case noun.Next.Is("can"): // "a garbage can"
+	case noun.Can(tag.Finite) && noun.Previous.Can(tag.Noun) && noun.Next.Is("out", "up", "down"): // "a nuclear war breaks out"
 	case noun.In("strictly_uncountable") && article.Next == noun && article.Previous.Has(tag.Verb, tag.Pronoun):
 		return article.Replace("some")
 	case noun.In("strictly_uncountable") || isPlural:

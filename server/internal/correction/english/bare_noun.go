@@ -10,7 +10,7 @@ import (
 // findBarePhrase returns the first word of a singular noun's phrase when it has no article or possessive, or nil.
 func findBarePhrase(noun *syntax.Word) *syntax.Word {
 	isVerb := noun.Can(tag.Gerund) && noun.Next.In("object") || noun.Can(tag.Verb) && noun.Next.Is("me", "us")
-	if !isSingularHead(noun) || isVerb || noun.Previous.Has(tag.Name) {
+	if !isSingularHead(noun) || isVerb || noun.Previous.Has(tag.Name) || isVocative(noun) || isInvariablePhrase(noun) {
 		return nil
 	}
 	first := findPhraseStart(noun)
@@ -31,6 +31,25 @@ func findBarePhrase(noun *syntax.Word) *syntax.Word {
 		return nil
 	}
 	return first
+}
+
+// isVocative covers "I'm sorry man", "that's great man", "here you are officer" and "give me five mom".
+func isVocative(noun *syntax.Word) bool {
+	if !noun.In("vocative") {
+		return false
+	}
+	previous := noun.Previous
+	copula := noun.SkipBack(func(w *syntax.Word) bool { return w.Has(tag.Adjective) || w.In("degree") })
+	followsRemark := copula != previous && copula.In("be") && copula.Previous.Is("that", "it")
+	followsFormula := previous.Is("are") && previous.Previous.Previous.Is("here", "there") ||
+		previous.Is("five") && previous.Previous.Is("me")
+	return followsRemark || followsFormula || previous.Is("sorry", "welcome", "right", "sure", "know")
+}
+
+// isInvariablePhrase covers "happy birthday", "pure chance", "Uncle Tom's" and "way too many".
+func isInvariablePhrase(noun *syntax.Word) bool {
+	return noun.Is("birthday") && noun.Previous.Is("happy") || noun.Previous.Is("pure", "sheer") ||
+		noun.In("relation") && noun.Next.Clitic == "'s" || noun.Is("way") && noun.Next.Is("too")
 }
 
 // isSetPhrase covers "by car", "in person" and "take place".

@@ -14,6 +14,8 @@ func isCertainSubject(s *subject, verb *syntax.Word) bool {
 		return false
 	case before.Has(tag.Verb) && !before.IsFormOf("think", "hope", "guess", "believe"): // "I heard the baby cry"
 		return false
+	case verb.Is("see", "do", "have") && verb.Next.Is("you"): // "my pleasure see you tomorrow"
+		return false
 	case !s.isThirdSingular():
 		return isCertainPluralSubject(s, verb)
 	case s.head.In("first_name", "everyone"), s.first.Is("no") && s.head.Is("one"):
@@ -76,7 +78,8 @@ func canBeCommand(s *subject, verb *syntax.Word) bool {
 	case s.first.Previous.Is("if", "when", "because", "think", "hope", "that", "what", "not"), !isName && !verb.In("command_verb"):
 		return false
 	}
-	return !verb.In("be", "stative") && !verb.Is("say") || verb.Next.Is("a", "some", "fun", "you", "not")
+	return !verb.In("be", "stative") && !verb.Is("say") || verb.Next.Is("a", "some", "fun", "you", "not") ||
+		verb.Is("say") && verb.Next.Is("something", "hello", "hi")
 }
 
 // canBeCompound covers "the bus stop" and "the student work area".

@@ -16,6 +16,8 @@ func isComplementVerb(verb *syntax.Word) bool {
 	case verb.Is("see") && next.Is("you") && !governor.In("takes_to"), verb.Is("tell", "excuse") && next.Is("me") &&
 		!governor.Is("you"):
 		return false
+	case governor.Is("started") && governor.Previous.IsFormOf("get"): // "to get started take this list"
+		return false
 	case startsQuestion(verb), verb.In("do", "have") && !governor.Has(tag.Verb) && !next.Has(tag.Boundary):
 		return false
 	case governor.FindBefore(3, func(w *syntax.Word) bool { return w.Is("if", "whatever", "anything", "all", "as") }) != nil:
@@ -104,7 +106,8 @@ func checkWantThat(that *syntax.Word) *syntax.Fix {
 		return nil
 	}
 	verb := last.SkipForward(func(w *syntax.Word) bool { return w.Has(tag.Modal) })
-	if verb.In("negative") || verb.Previous.In("negative") {
+	// A statement can follow without punctuation: "they would like that they love music".
+	if verb.In("negative") || governor.Is("like") && verb.CanBeIn("liking") || verb.Previous.In("negative") {
 		return nil
 	}
 	object := cmp.Or(last.Lookup("object_form"), syntax.JoinRange(that.Next, last))

@@ -62,7 +62,7 @@ func isDefiniteInContext(first, noun *syntax.Word) bool {
 	case governor.In("be"):
 		return governor.Previous.Is("where") || governor.Previous.Is("what", "how") && next.Is("of", "about")
 	case governor.Has(tag.Verb):
-		return isPredicateVerb(governor) &&
+		return isPredicateVerb(governor) && !isSetPhrase(noun) &&
 			(governor.In("takes_definite_article") || governor.In("liking") && governor.Has(tag.Past))
 	}
 	return !isSetPhrase(noun) && isDefiniteAfterPreposition(first, noun)
@@ -73,7 +73,7 @@ func isDefiniteAfterPreposition(first, noun *syntax.Word) bool {
 	governor := preposition.Previous
 	switch {
 	case preposition.Is("of"):
-		return governor.In("part") || governor.In("person") && noun.In("place", "two_numbers")
+		return governor.In("part") && !governor.Is("title") || governor.In("person") && noun.In("place", "two_numbers")
 	case preposition.Is("after", "before", "during"):
 		return noun.In("event")
 	case preposition.Is("on") && governor.IsFormOf("depend"):
@@ -95,7 +95,8 @@ func isDefiniteSubject(first, noun *syntax.Word) bool {
 	if noun.In("part") && verb.Is("of") {
 		return precedesFiniteVerb(verb)
 	}
-	isSpecific := isAlwaysCountable(noun) && !noun.In("relation") && !noun.Is("apology") || noun.Is("reason", "room", "taste")
+	isSpecific := isAlwaysCountable(noun) && !noun.In("relation", "mostly_plural") && !noun.Is("apology", "visa") ||
+		noun.Is("reason", "room", "taste")
 	isSingularVerb := verb.Is("is", "was", "has", "doesn't", "isn't", "wasn't") || verb.Has(tag.Past) && verb.In("usual_verb")
 	isPlainNoun := first == noun && (!noun.CanBeIn("usual_verb") || verb.In("be")) ||
 		first.Next == noun && (first.In("origin") || first.Has(tag.Noun) && !first.Can(tag.Verb))

@@ -31,9 +31,10 @@ func checkGerundComplement(verb *syntax.Word) *syntax.Fix {
 	return syntax.ReplaceRange(first, verb, verb.Inflect(tag.Verb|tag.Gerund))
 }
 
-// isFillerLike covers "I have to like make more money".
+// isFillerLike covers "I have to like make more money" and "to actually like go there".
 func isFillerLike(w *syntax.Word) bool {
-	return w.Is("like") && (w.Previous.Is("to", "just", "even") || w.Previous.Has(tag.Modal))
+	governor := w.SkipBack(isMidAdverb)
+	return w.Is("like") && (w.Previous.Is("just", "even") || governor.Is("to") || governor.Has(tag.Modal))
 }
 
 func rejectsInfinitive(governor *syntax.Word) bool {
@@ -102,7 +103,9 @@ func takesGerund(link, verb *syntax.Word) bool {
 func checkVerbAsSubject(verb *syntax.Word) *syntax.Fix {
 	opensClause := verb.StartsClause && !verb.Previous.Is("and", "that", ",", "please", "then") &&
 		!verb.Previous.In("question_word")
-	if !opensClause || !isActivityVerb(verb) || verb.Is("look", "wait", "listen") || verb.Next.In("object") {
+	isCommand := verb.Is("look", "wait", "listen") || verb.Next.In("object") || verb.Next.Is("your") ||
+		verb.Is("come") && verb.Next.Is("on")
+	if !opensClause || !isActivityVerb(verb) || isCommand {
 		return nil
 	}
 	copula := skipComplements(verb)

@@ -8,7 +8,8 @@ import (
 // checkIndefiniteArticle corrects "I have question" and "it was great movie".
 func checkIndefiniteArticle(noun *syntax.Word) *syntax.Fix {
 	first := findBarePhrase(noun)
-	if first == nil || first.In("definite_modifier") || first.Has(tag.Superlative) || noun.Previous.In("time_determiner") {
+	if first == nil || first.In("definite_modifier") || first.Has(tag.Superlative) || noun.Previous.In("time_determiner") ||
+		precedesPluralNoun(noun) {
 		return nil
 	}
 	isDegree := first.Is("way") // "way too early"
@@ -25,6 +26,9 @@ func isIndefiniteInContext(first, noun *syntax.Word) bool {
 	governor := first.SkipBack(isMidAdverb)
 	switch {
 	case governor.In("be") && noun.Next.Has(tag.Finite) && !noun.Next.Next.In("subject"): // "I am glad school is over"
+		return false
+	case governor.In("be") && first == noun && noun.Is("subject", "key", "novel") && noun.Next.Is("to"), // "it is subject to change"
+		governor.IsFormOf("keep", "make") && noun.Is("time"): // "we made good time"
 		return false
 	case governor.Is("is") && canBeTitle(governor, noun),
 		governor.StartsClause && governor.Is("be"), governor.Is("in") && governor.Previous.Is("come"): // "come in young man"

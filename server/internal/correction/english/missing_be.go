@@ -72,7 +72,7 @@ func findSubjectWithoutVerb(first, complement *syntax.Word) *subject {
 	if last.Is("that", "this") && last.StartsClause || s != nil && s.head.Has(tag.Name) && !s.first.Has(tag.Determiner) {
 		s = &subject{first: findPhraseStart(last), head: last, tags: tag.Third | tag.Singular}
 	}
-	if s == nil || s.tags&tag.Number == 0 || s.first.Previous.Is("and", "than", "as") || s.first.Previous.Has(tag.Determiner) {
+	if s == nil || s.tags&tag.Number == 0 || s.first.Previous.Is("and", "than", "as", "about") || s.first.Previous.Has(tag.Determiner) {
 		return nil
 	}
 	isDefinite := !s.head.Has(tag.Noun) || s.first.In("possessive") || s.first.Is("the", "this")
@@ -92,6 +92,8 @@ func isEvaluation(s *subject, first, complement *syntax.Word) bool {
 	case s.head.Can(tag.Finite) && s.head.Previous.Has(tag.Noun, tag.Numeral) && s.head.Has(tag.Plural): // "this one looks good"
 		return false
 	case s.head.CanBeIn("linking_verb") && s.first.Is("this"): // "this sound very good"
+		return false
+	case s.head.Is("nothing", "something", "anything"): // "nothing really serious"
 		return false
 	case s.head.Is("it"):
 		return !complement.Is("from")

@@ -17,6 +17,11 @@ func isSingularHead(w *syntax.Word) bool {
 	return isHead(w) && w.Get(tag.Number) == tag.Singular
 }
 
+// precedesPluralNoun covers "phone calls", where the tagger can read the head as a verb.
+func precedesPluralNoun(noun *syntax.Word) bool {
+	return noun.Next.Can(tag.Noun|tag.Plural) && noun.Next.CanBeIn("countable") && noun.Next.EndsClause()
+}
+
 // isCoordinated covers nouns that share their article or a later head: "husband and wife", "bus and train tickets".
 func isCoordinated(noun *syntax.Word) bool {
 	return noun.Next.Is("and", "or", ",") && noun.Next.Next.Has(tag.Noun, tag.Name, tag.Adjective)

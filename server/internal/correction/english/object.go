@@ -18,7 +18,9 @@ func checkMissingObject(verb *syntax.Word) *syntax.Fix {
 	// The object can stand far ahead: "which film do you think I like".
 	earlierObject := pronoun.FindBefore(6, func(w *syntax.Word) bool {
 		isRelative := w.In("relative") && !w.Previous.In("reporting_verb")
-		return isRelative || w.Is("most") || (w.Has(tag.Noun) || w.Previous.In("article")) && w.Next.In("subject")
+		next := w.SkipForward(func(word *syntax.Word) bool { return word.Is("here", "there") })
+		isEmbedded := w.Is("think") && startsQuestion(w.Previous.Previous)
+		return isRelative || isEmbedded || w.Is("most") || (w.Has(tag.Noun) || w.Previous.In("article")) && next.In("subject")
 	})
 	if !pronoun.In("subject") || !pronoun.StartsClause && !isAsked || earlierObject != nil {
 		return nil

@@ -26,7 +26,9 @@ func needsPlural(noun *syntax.Word) bool {
 	before := first.Previous
 	switch {
 	case noun.Previous.Has(tag.Noun) && getNumber(noun.Previous) == tag.Plural, // "many investors pool money"
-		noun.Previous.In("time_determiner"):
+		noun.Previous.In("time_determiner"),
+		noun.Previous.Is("some", "any") && (noun.Next.Is("else") || before.In("motion")), // "go some place"
+		isCoordinated(noun) && precedesPluralNoun(noun.Next.Next):                        // "detective and police shows"
 		return false
 	case before.Is("of") && before.Previous.Is("one"):
 		return first != noun && !noun.Previous.Is("any") &&
@@ -82,10 +84,21 @@ func isCounted(first, noun *syntax.Word) bool {
 	number := noun.SkipBack(func(w *syntax.Word) bool { return w.Has(tag.Adjective) })
 	isLabel := first.Previous.Is("at") || first.Previous.In("do") || first.Previous.Is(".") ||
 		first.Previous.Has(tag.Noun, tag.Name) && !noun.Next.Is("ago") && !noun.In("relation")
-	if isLabel || !number.In("cardinal") && !countPattern.MatchString(number.Form) {
+	if isLabel || isNumberedModifier(number, noun) || !number.In("cardinal") && !countPattern.MatchString(number.Form) {
 		return false
 	}
-	return noun.In("countable") && !noun.Is("grade", "century", "star", "discount", "bus")
+	return noun.In("countable") && !isVocative(noun) && !noun.Is("grade", "century", "star", "discount", "bus")
+}
+
+// isNumberedModifier covers "ten minute walk", "nine to five job" and "415 Green Street".
+func isNumberedModifier(number, noun *syntax.Word) bool {
+	next := noun.Next
+	if noun.In("time_noun") {
+		return next.Has(tag.Verb) && !next.In("be", "do", "have") &&
+			(next.Can(tag.Noun|tag.Singular) || next.Can(tag.Participle) && next.Next.Has(tag.Noun))
+	}
+	isAddress := noun.Is("street", "road", "avenue") && noun.Previous != number || next.Is("drive")
+	return isAddress || number.Previous.Is("to") && number.Previous.Previous.Is("nine", "9") && number.Is("five", "5")
 }
 
 func hasPluralQuantifier(first, noun *syntax.Word) bool {

@@ -45,6 +45,9 @@ func checkMuchOrMany(quantifier *syntax.Word) *syntax.Fix {
 		(!noun.Is("time", "work") || previous.In("have", "degree") || previous.IsFormOf("take", "spend")) {
 		expected = "much"
 	}
+	if expected == "many" && previous.In("be") && previous.Previous.Is("there") && previous.Clitic == "" {
+		return syntax.ReplaceRange(previous, quantifier, conjugate(previous, &subject{tags: tag.Third | tag.Plural}), expected)
+	}
 	if expected != "" && (previous.Has(tag.Finite) || previous.In("object")) {
 		expected = "a lot of"
 	}

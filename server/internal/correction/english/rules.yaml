@@ -818,7 +818,7 @@
   patterns:
     - '~arrive late|early? [to] @region => in'
     - '~arrive late|early? [to] this|that|the|my city|town|country => in'
-    - '~arrive late|early? [to] the|@possessive? @place|school|university|gate|work|class / => at'
+    - '~arrive [to] the|@possessive? @place|school|university|gate|work|class / => at'
     - '[~arrive] @region / => $1 in'
     - '[~arrive] the|@possessive @place|school / => $1 at'
 

@@ -21,7 +21,8 @@ func checkSplitWord(w *syntax.Word) *syntax.Fix {
 	}
 	isAdverb := joined == "maybe" && w.Previous.Has(tag.Boundary, tag.Interjection) && !w.Previous.Is(",")
 	isCompound := slices.Contains(compounds, joined) && !w.Next.Next.Has(tag.Numeral) // "on line two"
-	if w.Next.Has(tag.Boundary) || !isAdverb && !isCompound {
+	isPrefix := w.Next.Is("self") && w.Next.Next.Has(tag.Noun)                        // "my self confidence"
+	if w.Next.Has(tag.Boundary) || isPrefix || !isAdverb && !isCompound {
 		return nil
 	}
 	return syntax.ReplaceRange(w, w.Next, joined)

@@ -72,7 +72,8 @@ func findSubject(verb *syntax.Word) *subject {
 	// "And" joins two subjects, two objects or two clauses.
 	left := findNominal(previous.Previous)
 	switch {
-	case s.head.Is("you"): // "fine thanks and you"
+	case s.head.Is("you"), // "fine thanks and you"
+		s.first.Clitic == "'s" && previous.Previous.In("first_name", "relation"): // "Tom and Mary's son"
 		return nil
 	case left != nil && left.first.StartsClause && left.isPerson() && s.isPerson() && !left.first.Previous.Has(tag.Verb):
 		return &subject{first: left.first, head: s.head, tags: tag.Third | tag.Plural}

@@ -14,10 +14,15 @@ var (
 	fullForms = map[string]string{"'m": "am", "'re": "are", "'s": "is", "'ve": "have", "'ll": "will", "'d": "would"}
 	// hostsOfIs are the words whose "'s" is never a possessive.
 	hostsOfIs = strings.Fields("he she it that there here what where who how")
+	// wordsBeforeID are the words after which "id" is a noun.
+	wordsBeforeID = strings.Fields("a an the my your his her their some any no photo student valid show see need have bring of")
 )
 
 // splitContraction reads "I'm" as "I" and "am".
-func splitContraction(word lemma.Word) []lemma.Word {
+func splitContraction(word lemma.Word, previous lemma.Token) []lemma.Word {
+	if word.Text == "id" && slices.Contains(wordsBeforeID, previous.Text) { // lemma.NewWord restores "ID" to "I'd".
+		return []lemma.Word{{Token: word.Token, Written: word.Written, Form: word.Text}}
+	}
 	hostForm := strings.TrimSuffix(word.Form, word.Clitic)
 	// Normalization can change the length of the written word.
 	hasSameOffsets := strings.EqualFold(word.Written[:min(len(hostForm), len(word.Written))], hostForm)
@@ -65,7 +70,9 @@ func selectReadings(w *syntax.Word) {
 	switch {
 	case strings.HasSuffix(w.Form, "'s") && !w.Is("let's"):
 		w.SetTags(tag.Determiner)
-	case w.In("modal") && !w.Previous.Has(tag.Determiner, tag.Preposition) && !w.Previous.Is("free", "good") && !w.Has(tag.Name):
+	case w.Clitic == "'t": // Inflecting a misspelled negative such as "have't" would drop its negation.
+		w.SetTags(tag.Adverb)
+	case isModal(w):
 		w.SetTags(tag.Modal | tag.Finite)
 	case isInterjection(w):
 		w.SetTags(tag.Interjection)
@@ -88,6 +95,13 @@ func selectReadings(w *syntax.Word) {
 	default:
 		selectContentWord(w)
 	}
+}
+
+// isModal excludes the nouns in "a can", "at will" and "free will".
+func isModal(w *syntax.Word) bool {
+	isNoun := w.Previous.Has(tag.Determiner) || w.Previous.Is("free", "good") ||
+		w.Previous.Has(tag.Preposition) && (!w.Next.In("subject") || w.Is("may"))
+	return w.In("modal") && !isNoun && !w.Has(tag.Name)
 }
 
 // precedesNominal tells "this book" from "this sounds good".

@@ -21,7 +21,7 @@ func checkTenseSequence(verb *syntax.Word) *syntax.Fix {
 func sharesPastSubject(verb *syntax.Word) bool {
 	conjunction := verb.SkipBack(func(w *syntax.Word) bool { return w.Is("then") })
 	if !conjunction.Is("and") || !isCertainVerb(verb) || verb.CanBeIn("stative", "do") && !verb.Is("enjoy") ||
-		verb.Is("feel", "thank", "look", "seek") {
+		verb.Is("feel", "thank", "look", "seek") || verb.Next.Is("seek") {
 		return false
 	}
 	earlier := conjunction.SkipBack(func(w *syntax.Word) bool {
@@ -31,7 +31,8 @@ func sharesPastSubject(verb *syntax.Word) bool {
 	s := findSubject(earlier)
 	isPastAction := earlier.Has(tag.Past) && !earlier.Can(tag.Present) && !earlier.In("be", "do") &&
 		!earlier.Is("made", "helped", "said")
-	return isPastAction && s != nil && s.isPerson() && !isInRelativeClause(earlier)
+	governsInfinitive := earlier.In("takes_to") && earlier.Next.Is("to") // "decided to snoop around and see"
+	return isPastAction && !governsInfinitive && s != nil && s.isPerson() && !isInRelativeClause(earlier)
 }
 
 func followsPastClause(verb *syntax.Word) bool {

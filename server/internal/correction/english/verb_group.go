@@ -48,6 +48,8 @@ func requiresBaseForm(auxiliary, verb *syntax.Word) bool {
 			isInRelativeClause(governor) && !governor.In("liking")
 		return (takesInfinitive(governor) || governor.In("liking") || governor.Previous.IsFormOf("help")) &&
 			!canBePreposition && !verb.In("be")
+	case verb.Clitic != "", auxiliary.Clitic == "'d" && verb.Can(tag.Past): // "'d" can be "had" in "I'd forgot".
+		return false
 	case verb.In("be", "do", "have") && (verb.Next.In("subject") || verb.Next.Is("there", "that", "this")):
 		// A short answer can come before a question: "yes I can is it far".
 		return false
@@ -100,6 +102,9 @@ func isPredicateVerb(verb *syntax.Word) bool {
 	switch {
 	case verb.Has(tag.Participle), verb.Can(tag.Participle) && verb.Previous.Can(tag.Determiner):
 		return auxiliary.In("have")
+	case verb.Can(tag.Participle) && auxiliary.Is("and") && auxiliary.Previous.Has(tag.Adjective) &&
+		auxiliary.Previous.SkipBack(syntax.IsDegree).Is("a", "an"): // "a helpful and experienced secretary"
+		return false
 	case verb.Has(tag.Gerund):
 		return auxiliary.In("be") && !auxiliary.Previous.Is("it", "this", "that")
 	}

@@ -168,7 +168,7 @@ forms:
     family team staff government crew couple group band audience public committee majority rest number lot pair crowd
     jury army class fish sheep deer cattle youth series species data media aircraft personnel population council salmon
     mathematics maths physics economics politics gymnastics athletics measles diabetes means statistics ethics
-    linguistics electronics headquarters sports states wars delegation
+    linguistics electronics headquarters sports states wars delegation party trout
   without_article: favorite favourite own other such so too quite only half free rush
   # Words in front of a noun that leave it without an article: "in high school".
   institution_modifier: >-
@@ -198,6 +198,8 @@ forms:
     john tom peter paul david michael james sam ben alex carlos juan pedro luis pablo miguel jose mary maria anna ana
     sarah sara emma laura lucy lisa kate marta sofia elena julia jim jack jane mike bob tim tony andy kevin daniel susan
     alice amy linda jenny nancy helen diego carmen
+  # Nouns that also address the listener.
+  vocative: man doctor officer mom dad
   # Words that are names even in lower case, and capitalized words that are not names.
   name: '@first_name @region'
   capitalized: '@weekday @demonym i'
@@ -483,6 +485,8 @@ tables:
     on: account board budget camera course file film guard hand line loan schedule screen show site target topic tour trend video view
     at: hand hospital issue market present sea table
     for: example company
+    of: course
+    with: company
     to: hospital market sea
     into: account place position question view line
     from: hospital office view
@@ -504,6 +508,9 @@ tables:
     get: company
     need: company
     want: company
+    like: company
+    close: shop
+    put: film
     accept: visa
     abandon: ship
     alter: course
@@ -690,6 +697,7 @@ tables:
     childhood: in, not at on
     countryside: in, not at on
     kitchen: in, not at
+    skies: in # No preposition is mistaken: "eyes on the skies".
     sky: in, not on
     skype: on, not in
     web: on, not in

@@ -7,7 +7,7 @@ import (
 
 // isInflectedAdjective excludes adjectives that also serve as adverbs or as nouns in apposition.
 func isInflectedAdjective(w *syntax.Word) bool {
-	if !w.Has(tag.Adjective) || w.In("invariable") || w.Can(tag.Gerund) || w.IsFormOf("varios") || w.Next.Has(tag.Noun) && isPrenominal(w) {
+	if !w.Has(tag.Adjective) || w.In("invariable") || w.Can(tag.Gerund) || w.Is("varios", "varias") || w.Next.Has(tag.Noun) && isPrenominal(w) {
 		return false
 	}
 	// A compound colour is invariable: "ojos azul claro".
@@ -56,6 +56,8 @@ func canDescribeAnotherWord(adjective, noun *syntax.Word) bool {
 	isBareComplement := before.Has(tag.Preposition) && !isDeterminer(before) && first == noun && noun.Has(tag.Singular)
 	isCompared := adjective.In("comparative") || adjective.Previous.In("comparative")
 	canBeVerb := adjective.Previous == noun && adjective.Can(tag.Finite|tag.Third|noun.Get(tag.Number))
+	canBeCommand := adjective.Previous == noun && adjective.Can(tag.Finite|tag.Third) && adjective.Next.In("article") || // "suelta la cuerda"
+		noun.Is("sed") && noun.StartsClause
 	describesBody := adjective.In("colour", "hair_adjective")
 	canDescribePerson := noun.In("body_part") && !describesBody && isCoordinator(adjective.SkipBack(syntax.IsDegree))
 	switch {
@@ -72,7 +74,7 @@ func canDescribeAnotherWord(adjective, noun *syntax.Word) bool {
 		noun.In("time_noun") && before.IsFormOf("estar"):        // "está todo el día sola"
 		return true
 	}
-	return canDescribeSubject(adjective, first) || agreesWithEarlierNoun(adjective, before)
+	return canBeCommand || canDescribeSubject(adjective, first) || agreesWithEarlierNoun(adjective, before)
 }
 
 // canDescribeSubject covers "estoy en la oficina ocupado". first starts the phrase of the noun before the adjective.

@@ -26,7 +26,8 @@ func checkGenericArticle(noun *syntax.Word) *syntax.Fix {
 func isLiked(noun *syntax.Word) bool {
 	verb := noun.SkipBack(func(w *syntax.Word) bool { return w.Is("mucho", "muchísimo") })
 	isLiking := verb.IsFormOf("gustar", "encantar", "fascinar", "interesar", "molestar") && verb.Previous.In("dative")
-	return isLiking && verb.Has(tag.Finite|tag.Third) && !verb.Has(tag.Conditional) && !isInRelativeClause(verb)
+	isQuestionTag := noun.Is("verdad") // "te gusta verdad"
+	return isLiking && !isQuestionTag && verb.Has(tag.Finite|tag.Third) && !verb.Has(tag.Conditional) && !isInRelativeClause(verb)
 }
 
 // lacksOwnArticle covers "me gustan el chocolate y pasta", where the first article cannot serve both nouns.

@@ -22,7 +22,8 @@ func checkSubjectAgreement(verb *syntax.Word) *syntax.Fix {
 		return cmp.Or(checkPluralPredicate(verb), checkCoordinatedPerson(verb))
 	}
 	isIfIWereYou := s.first.Previous.Is("que") && s.first.Previous.Previous.Is("yo") // "yo que tú iría"
-	if isIfIWereYou || !isLikelyVerb(verb) || canAgree(verb, s) || !s.isPronoun() && !isCertainSubject(s, verb) {
+	if isIfIWereYou || endsPreviousSentence(s, verb) || !isLikelyVerb(verb) || canAgree(verb, s) ||
+		!s.isPronoun() && !isCertainSubject(s, verb) {
 		return nil
 	}
 	target := s.tags & (tag.Person | tag.Number)
@@ -30,6 +31,13 @@ func checkSubjectAgreement(verb *syntax.Word) *syntax.Fix {
 		target &^= tag.Second
 	}
 	return verb.Replace(verb.Inflect(target))
+}
+
+// endsPreviousSentence covers "lo hice todo yo solo merece un premio" and "yo también deberíamos ir".
+func endsPreviousSentence(s *subject, verb *syntax.Word) bool {
+	isEmphatic := s.head.Next.Is("solo") && (s.first.Previous.Has(tag.Noun, tag.Pronoun) || s.first.Previous.Is("allí", "aquí"))
+	isShortAnswer := s.head.Next.Is("también", "tampoco") && verb.Has(tag.First|tag.Plural)
+	return s.first.Is("yo") && (isEmphatic || isShortAnswer)
 }
 
 // checkPluralPredicate corrects "es muy aburridas" and "amigos que es simpáticos".
@@ -92,7 +100,7 @@ func isCertainSubject(s *subject, verb *syntax.Word) bool {
 	case s.first.In("cardinal") || s.first.Has(tag.Numeral) || s.first.IsFormOf("cuánto"): // "dos euros es poco"
 		return false
 	case verb.Next.Is("que") || complement.Next.Has(tag.Infinitive) || complement.Is("mejor"): // "esas cosas es mejor…"
-		return s.isPerson() && !verb.Is("parece", "es")
+		return s.isPerson() && !verb.Is("parece", "es") && (verb.Has(tag.Third) || s.head == s.last)
 	case isEquation && s.tags.Has(tag.Plural) && s.last.IsFormOf("favorito", "preferido"):
 		return true
 	case isEquation && (s.tags.Has(tag.Singular) || !s.isPerson() && complement.Has(tag.Determiner, tag.Pronoun)):

@@ -51,7 +51,7 @@ var checks = map[string]syntax.Check{
 	"personal-a":             checkPersonalA,
 	"negative-needs-no":      checkDoubleNegative,
 	"conjunction-sound":      checkConjunctionSound,
-	"verb-preposition":       syntax.CheckPrepositionAfter,
+	"verb-preposition":       checkPrepositionAfter,
 	"object-pronoun":         checkStressedObject,
 	"feminine-predicate":     checkPredicateNounGender,
 	"ir-a":                   checkDestination,

@@ -154,7 +154,10 @@ func checkGustarAgreement(verb *syntax.Word) *syntax.Fix {
 	canLackAccent := verb.Is("gusto", "encanto") && hasSingularNoun && !findGroupStart(verb).Previous.Is("yo")
 	// Native speakers commonly say "me gusta el café y el té".
 	isEstablished := verb.IsFormOf("gustar") && verb.Has(tag.Third|tag.Singular) && theme.Get(tag.Number) == tag.Singular
-	canBeReflexive := !verb.Has(tag.Third) && !isLikingVerb(verb) // "me intereso"
+	canBeReflexive := !verb.Has(tag.Third) && !isLikingVerb(verb)                              // "me intereso"
+	if theme.Is("todos", "todas") && verb.Has(tag.Plural) && !theme.Next.Has(tag.Determiner) { // "le gustamos todos"
+		return nil
+	}
 	if number == 0 || canLackAccent || isEstablished || canBeReflexive || verb.AgreesWith(tag.Third|number) {
 		return nil
 	}
@@ -170,10 +173,11 @@ func getThemeNumber(first *syntax.Word) tag.Set {
 		return tag.Plural
 	}
 	head, next := findPhraseEnd(first)
+	nextVerb := next.Previous.SkipForward(func(w *syntax.Word) bool { return w.Is("se") })
 	switch {
 	case head == nil || head.In("time_noun") && !next.Has(tag.Boundary):
 		return 0
-	case next.Has(tag.Finite|tag.Third) && next.AgreesWith(head.Get(tag.Number)):
+	case nextVerb.Has(tag.Finite|tag.Third) && nextVerb.AgreesWith(head.Get(tag.Number)):
 		return 0
 	case !first.AgreesWith(head.Get(tag.Number)):
 		return 0

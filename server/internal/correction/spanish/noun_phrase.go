@@ -40,7 +40,7 @@ func getNumber(noun *syntax.Word) tag.Set {
 func listModifiers(noun *syntax.Word) []*syntax.Word {
 	// In "la número uno", the article belongs to an omitted noun.
 	isLabel := noun.Is("número") && (noun.Next.Has(tag.Numeral) || noun.Next.Is("uno")) ||
-		noun.Next.Next.Is(noun.Form) && noun.Next.Is("a")
+		noun.Next.Next.Is(noun.Form) && noun.Next.Is("a") || noun.Is("cabeza") && noun.Next.Next.Is("turco", "familia")
 	isQuestionTag := noun.Is("verdad") && noun.Next.Has(tag.Boundary)
 	if !noun.Has(tag.Noun) || isQuestionTag || noun.Can(tag.Infinitive) || noun.In("adverb") && !noun.Is("tarde") || isLabel {
 		return nil
@@ -75,6 +75,9 @@ func canStandAlone(w, noun *syntax.Word) bool {
 	case w.Is("mi"): // "para mi patatas"
 		return !noun.In("person") && !noun.Is("vacaciones", "clases") &&
 			(previous.Is("para") || previous.Is("a") && previous.StartsClause)
+	case w.In("demonstrative") && previous.Is("que") && isComparisonWord(previous) && noun.Can(tag.Finite), // "más que aquella lamento"
+		w.Has(tag.Adjective) && noun.Is("perdón"): // "a los mayores perdón por"
+		return true
 	case w.Has(tag.Adjective):
 		isComplement := previous.Has(tag.Verb, tag.Preposition) && !previous.Is("de")
 		isAttached := previous.Is("muy") || isComplement && !w.Is("primero", "bueno")
@@ -87,7 +90,8 @@ func canStandAlone(w, noun *syntax.Word) bool {
 func canTodoStandAlone(todo, noun *syntax.Word) bool {
 	previous := todo.Previous
 	switch {
-	case previous.Is("sobre", "ante", "del") && todo.Is("todo"), todo.Next.In("indefinite"), todo.Next == noun:
+	case previous.Is("sobre", "ante", "del") && todo.Is("todo"), todo.Next.In("indefinite"), todo.Next == noun,
+		todo.Next.IsFormOf("cuánto"):
 		return true
 	case todo.Is("todos") && noun.Has(tag.Singular): // "dije a todos la verdad"
 		return true
@@ -97,7 +101,7 @@ func canTodoStandAlone(todo, noun *syntax.Word) bool {
 		return !todo.AgreesWith(noun.Get(tag.Number))
 	}
 	// Without punctuation, "todo" can end a sentence: "eso es todo la cuenta por favor".
-	return todo.Is("todo") && previous.Has(tag.Verb) && (noun.Has(tag.Singular) || noun.Next.Has(tag.Finite)) &&
+	return todo.Is("todo") && previous.Has(tag.Verb) && (noun.Has(tag.Singular) || noun.SkipForward(isClitic).Has(tag.Finite)) &&
 		!noun.In("collective", "place")
 }
 
@@ -176,7 +180,8 @@ func checkModifierNumber(noun *syntax.Word) *syntax.Fix {
 			canShareModifier || modifier.Is("cada") && (modifier.Next != noun || noun.Is("vacaciones")) {
 			continue
 		}
-		isSingularIntended := noun.In("mass_noun", "collective") || noun.Next.Has(tag.Finite|tag.Singular) || modifier.Next != noun
+		isSingularIntended := noun.In("mass_noun", "collective") || noun.Next.Has(tag.Finite|tag.Singular) || modifier.Next != noun ||
+			modifier.Previous.Is("soy", "eres")
 		if modifier.IsFormOf("ninguno", "cada") {
 			return noun.Replace(noun.Inflect(tag.Singular))
 		}

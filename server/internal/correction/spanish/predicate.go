@@ -18,7 +18,8 @@ func checkPredicateAgreement(adjective *syntax.Word) *syntax.Fix {
 	verb, next := findLinkingVerb(adjective), adjective.Next
 	// In "es bueno comer", the subject follows.
 	precedesSubject := next.Has(tag.Infinitive, tag.Noun, tag.Name) || next.Is("que", "lo") && !adjective.Previous.Is("más")
-	if verb == nil || precedesSubject {
+	isInterjection := adjective.Is("bueno") && (adjective.Previous.Has(tag.Adjective) || adjective.Previous.Is("estamos"))
+	if verb == nil || precedesSubject || isInterjection {
 		return nil
 	}
 	target := getPredicateTags(verb, adjective)

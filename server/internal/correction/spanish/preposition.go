@@ -100,3 +100,13 @@ func checkDuration(preposition *syntax.Word) *syntax.Fix {
 	}
 	return preposition.Replace("por")
 }
+
+// checkPrepositionAfter excludes the subject that follows its verb in "asistió mucha gente".
+func checkPrepositionAfter(governor *syntax.Word) *syntax.Fix {
+	if governor.IsFormOf("asistir") {
+		if noun := governor.SkipForward(isModifier); noun.In("person", "collective", "partitive") || noun.Is("público", "número") {
+			return nil
+		}
+	}
+	return syntax.CheckPrepositionAfter(governor)
+}

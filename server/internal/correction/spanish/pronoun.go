@@ -8,7 +8,7 @@ import (
 // checkPronounPosition corrects "ella ayuda me", "quiero te decir" and "para ayudar me".
 func checkPronounPosition(verb *syntax.Word) *syntax.Fix {
 	if clitic := verb.Next; verb.Has(tag.Finite) && hasSubjectPosition(verb) && !isClitic(verb.Previous) {
-		lacksVerb := clitic.Is("me", "nos") && !clitic.Next.Can(tag.Verb, tag.Pronoun, tag.Name, tag.Noun)
+		lacksVerb := clitic.Is("me", "nos") && !clitic.Next.Can(tag.Verb, tag.Pronoun, tag.Name, tag.Noun, tag.Adjective|tag.Masculine|tag.Singular)
 		endsSentence := clitic.In("clitic", "object_pronoun") && clitic.Next.Is(".") && verb.Has(tag.First)
 		if lacksVerb || endsSentence {
 			return syntax.ReplaceRange(verb, clitic, clitic.Form, verb.Form)

@@ -40,6 +40,8 @@ func lacksAccent(w *syntax.Word) bool {
 func isPronounEl(w *syntax.Word) bool {
 	next := w.Next
 	switch {
+	case next.Is("ama") && next.Next.Is("de"), w.Previous.Is("usted"): // "el ama de casa", "llene usted el pliego"
+		return false
 	case next.Is("habla", "ama"):
 		return true
 	case !canFollowDeterminer(next):
@@ -173,7 +175,7 @@ func followsOpeningPhrase(w *syntax.Word) bool {
 
 // isComparisonWord reports whether w is "como", or "que" in "más alto que".
 func isComparisonWord(w *syntax.Word) bool {
-	isComparative := func(word *syntax.Word) bool { return word.In("comparative") }
+	isComparative := func(word *syntax.Word) bool { return word.In("comparative") || word.Is("doble") }
 	return w.Is("como", "menos", "excepto", "ni") || w.Is("que") && w.FindBefore(5, isComparative) != nil
 }
 

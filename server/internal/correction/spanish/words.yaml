@@ -57,7 +57,7 @@ forms:
   adverbial_noun: >-
     vez veces verdad poco poquito rato favor embargo ejemplo general realidad fin parte cuenta falta caso todo medida
     locura luces solo lástima pena
-  vocative: señor señora señorita mamá papá
+  vocative: señor señora señorita mamá papá dios
   # Words that are not verbs after a preposition: "a nado", "de hace un año".
   fixed_noun: hace solas oscuras leo nado escucha miras mira menudo
   bare_after_todos: modos lados partes maneras formas horas direcciones luces sitios

@@ -22,8 +22,8 @@ type Grammar struct {
 	// Rules is the YAML list of rules, and Checks holds their Go checks by rule ID.
 	Rules  []byte
 	Checks map[string]Check
-	// SplitWord separates the parts of a contraction. It is optional.
-	SplitWord func(lemma.Word) []lemma.Word
+	// SplitWord separates the parts of a contraction. It is optional. For the first word, previous is its own token.
+	SplitWord func(word lemma.Word, previous lemma.Token) []lemma.Word
 	// TagWord selects a word's readings and sets StartsClause. The words before it are already tagged.
 	TagWord func(*Word)
 }
@@ -68,13 +68,13 @@ func (g *Grammar) findWords(text string) []lemma.Word {
 		tokens[last].Text = lemma.Normalize(text[tokens[last].Start:token.End])
 	}
 	words := make([]lemma.Word, 0, len(tokens))
-	for _, token := range tokens {
+	for index, token := range tokens {
 		word := lemma.NewWord(g.Lang, token)
 		word.Written = text[token.Start:token.End]
 		if g.SplitWord == nil {
 			words = append(words, word)
 		} else {
-			words = append(words, g.SplitWord(word)...)
+			words = append(words, g.SplitWord(word, tokens[max(index-1, 0)])...)
 		}
 	}
 	return words
