@@ -84,10 +84,14 @@ func (a *analyzer) selectFinalMark(part punctuation.Sentence) string {
 // splitsPhrase reports that before and after meet between unknown words, inside a phrase of the cue unsplit ("no", "sugar"),
 // or inside words that one of the scene's answers names in sequence ("my start", "date").
 func (a *analyzer) splitsPhrase(before, after string) bool {
+	const minPhraseLength, maxReach = 3, 5
 	index, input := len(pattern.NewInput(a.Language, before, nil).Tokens), pattern.NewInput(a.Language, before+after, nil)
-	phrases := a.cues.Unsplit.FindAll(input)
+	window := pattern.Span{Start: max(0, index-maxReach), End: min(len(input.Tokens), index+maxReach)}
+	phrases := a.cues.Unsplit.FindWithin(input, window)
 	for _, rule := range a.scene.Answers {
-		phrases = append(phrases, slices.DeleteFunc(rule.Match.FindAll(input), func(match pattern.Match) bool { return match.WordCount < max(3, match.Length()) })...)
+		phrases = append(phrases, slices.DeleteFunc(rule.Match.FindWithin(input, window), func(match pattern.Match) bool {
+			return match.WordCount < max(minPhraseLength, match.Length())
+		})...)
 	}
 	isNonsense := index < len(input.Tokens) && input.Tokens[index-1].IsUnknown() && input.Tokens[index].IsUnknown()
 	return isNonsense || slices.ContainsFunc(phrases, func(match pattern.Match) bool { return match.Start < index && index < match.End })

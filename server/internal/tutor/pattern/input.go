@@ -14,13 +14,21 @@ type Input struct {
 	Lang   language.Code
 	Tokens []Token
 
+	// keys holds every spelling and lemma of the tokens.
+	keys           wordSet
 	numbersByStart map[int]number
+	classPhrases   map[*Class][]memberPhrase
 	classMatches   map[classPosition][]Match
 }
 
 type classPosition struct {
 	class *Class
 	start int
+}
+
+type memberPhrase struct {
+	phrase
+	memberIndex int
 }
 
 // Span is a half-open range of token indexes.
@@ -66,7 +74,14 @@ func NewInput(lang language.Code, text string, speller *Speller) *Input {
 	}
 	markClauses(lang, tokens)
 	markNegations(lang, tokens)
-	return &Input{Lang: lang, Tokens: tokens, numbersByStart: findNumbers(lang, tokens), classMatches: map[classPosition][]Match{}}
+	keys := wordSet{}
+	for _, token := range tokens {
+		for _, key := range slices.Concat(token.literalKeys, token.lemmaKeys) {
+			keys[key] = true
+		}
+	}
+	return &Input{Lang: lang, Tokens: tokens, keys: keys, numbersByStart: findNumbers(lang, tokens),
+		classPhrases: map[*Class][]memberPhrase{}, classMatches: map[classPosition][]Match{}}
 }
 
 // GetSpan returns the span of all tokens.
@@ -101,13 +116,54 @@ func (i *Input) GetLastSentence() Span {
 
 // FindAll returns the non-empty matches of pattern inside span, including negated ones, ordered by start.
 func (i *Input) FindAll(pattern *Pattern, span Span) []Match {
+	var candidates []phrase
+	for _, operands := range pattern.phrases {
+		if i.hasAllWords(operands) {
+			candidates = append(candidates, operands)
+		}
+	}
 	var matches []Match
 	for start := span.Start; start < span.End; start++ {
-		for _, operands := range pattern.phrases {
+		for _, operands := range candidates {
 			matches = append(matches, operands.matchAt(i, start, span)...)
 		}
 	}
 	return matches
+}
+
+// hasWords reports whether the input has the words that root requires, anywhere. It rejects most phrases cheaply.
+func (i *Input) hasWords(root node) bool {
+	switch n := root.(type) {
+	case wordNode:
+		return i.keys[n.key]
+	case choiceNode:
+		return slices.ContainsFunc(n, i.hasWords)
+	case sequenceNode:
+		return i.hasAllWords(n)
+	default:
+		return true
+	}
+}
+
+func (i *Input) hasAllWords(nodes []node) bool {
+	return !slices.ContainsFunc(nodes, func(element node) bool { return !i.hasWords(element) })
+}
+
+// listClassPhrases returns the phrases of class whose words the input has.
+func (i *Input) listClassPhrases(class *Class) []memberPhrase {
+	candidates, found := i.classPhrases[class]
+	if found {
+		return candidates
+	}
+	for index, member := range class.Members[i.Lang] {
+		for _, operands := range member.phrases {
+			if i.hasAllWords(operands) {
+				candidates = append(candidates, memberPhrase{phrase: operands, memberIndex: index})
+			}
+		}
+	}
+	i.classPhrases[class] = candidates
+	return candidates
 }
 
 // FindClass returns the matches of every member of class. Each has one Capture.

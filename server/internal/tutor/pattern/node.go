@@ -100,12 +100,10 @@ func (n *referenceNode) matchAt(input *Input, start int) []Match {
 	}
 	// The empty entry ends the recursion of a class that starts with itself.
 	input.classMatches[key] = nil
-	for index, member := range n.class.Members[input.Lang] {
-		for _, operands := range member.phrases {
-			for _, match := range operands.matchAt(input, start, input.GetSpan()) {
-				match.Captures = []Capture{{Span: match.Span, Name: n.class.Name, Class: n.class, MemberIndex: index, Captures: match.Captures}}
-				matches = append(matches, match)
-			}
+	for _, member := range input.listClassPhrases(n.class) {
+		for _, match := range member.matchAt(input, start, input.GetSpan()) {
+			match.Captures = []Capture{{Span: match.Span, Name: n.class.Name, Class: n.class, MemberIndex: member.memberIndex, Captures: match.Captures}}
+			matches = append(matches, match)
 		}
 	}
 	input.classMatches[key] = matches

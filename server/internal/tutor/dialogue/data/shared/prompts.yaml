@@ -96,6 +96,9 @@ prompts:
       hint: &hint Today I am learning to say {term}. | Hoy estoy aprendiendo a decir {term}.
       self: &self "Here is mine: {example}. | Aquí va mi frase: {example}."
       replies: &replies
+        - match: (another/next/different/one more) word | (otra/siguiente) palabra
+          if: turn=question/request, no turn=term
+          say: All right, let's leave this one. | De acuerdo, dejamos esta.
         - if: turn=term, wordCount<3
           say: Yes, that's it. | Sí, eso es.
         - if: answer=unsure/no, no turn=term, wordCount<6

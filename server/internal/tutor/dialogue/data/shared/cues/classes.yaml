@@ -44,9 +44,9 @@ classes:
   remark: i, we, my, was, were, looks, sounds, seems, not | no <verb>, yo, mi, mis, tengo, soy, estoy, tenemos, tuve, estuve, fui, fue, era, estaba, he, me gusta/gustan/encanta, parece
   relative: >-
     mother, mom, mum, father, dad, parent, brother, sister, son, daughter, child, kid, baby, wife, husband, partner, boyfriend, girlfriend,
-    grandmother, grandma, granny, grandfather, grandpa, grandparent, uncle, aunt, cousin, nephew, niece, [best] friend, family
+    grandmother, grandma, granny, grandfather, grandpa, grandparent, grandson, granddaughter, grandchild, uncle, aunt, cousin, nephew, niece, [best] friend, family
     | madre, mamá, padre, papá, hermano, hermana, hijo, hija, niño, niña, bebé, mujer, esposa, esposo, marido, pareja, novio, novia,
-    abuela, abuelo, abuelita, abuelito, tío, tía, primo, prima, sobrino, sobrina, [mejor] amigo/amiga, familia
+    abuela, abuelo, abuelita, abuelito, nieto, nieta, suegro, suegra, cuñado, cuñada, tío, tía, primo, prima, sobrino, sobrina, [mejor] amigo/amiga, familia
 
 lists:
   questionWord:
