@@ -15,7 +15,7 @@ answers:
       BC: You leave from gate twenty-two. Turn left after security and follow the signs. | Sale por la puerta veintidós. Gire a la izquierda tras el control y siga los carteles.
   - match: <whatTime> & board+, <whatTime> & gate, <whatTime> & <enterPlane> | <whatTime> & (embarque/embarcar+/abordar+/abordaje/puerta/<enterPlane>)
     if: mission=check_in
-    say: Boarding starts at half past eleven, at gate twenty-two. | El embarque empieza a las once y media, en la puerta veintidós.
+    say: Boarding starts at half past eleven. | El embarque empieza a las once y media.
   - match: <whatTime> & (board+/be here/be at/gate) | <whatTime> & (embarque/embarcar+/abordar+/estar)
     say: Be at the gate forty minutes before the flight. | Esté en la puerta cuarenta minutos antes del vuelo.
   - match: &departure <whatTime> & (leave+/depart+/take off/flight/plane) | <whatTime> & (sale/salimos/salida/despega/vuelo)
@@ -126,6 +126,10 @@ answers:
     if: mission=check_in, no smallTalk
     unless: seat | asiento
     say: That goes as special luggage, at desk number one. | Eso va como equipaje especial, en el mostrador uno.
+    set: specialLuggage
+  - match: <howMuch> & guitar/violin/instrument/bike/bicycle/skis/surfboard/golf | <howMuch> [facturar/llevar] & guitarra/violín/instrumento/bici/bicicleta/esquís/tabla
+    if: mission=check_in
+    say: Special luggage costs fifty euros. | El equipaje especial cuesta cincuenta euros.
   - match: stroller, pushchair, car seat | carrito de bebé, cochecito, carriola
     say: It travels for free, and you can keep it until the gate. | Viaja gratis, y puede llevarlo hasta la puerta.
   - match: my dog/cat/pet, (<howMuch>/pay) & dog/cat/pet, take/bring/allow ... dog/cat/pet, pets allowed | (<howMuch>/pagar) & perro/gato/mascota, mi perro/gato/mascota, llevar/admiten/permiten ... perro/gato/mascota
@@ -164,7 +168,7 @@ answers:
   - match: breakfast | desayuno
     if: mission=missed_connection
     say: Breakfast at the hotel is included, from five o'clock. | El desayuno del hotel está incluido, desde las cinco.
-  - match: &claim compensation, compensate, refund, money back, reimburse, my rights, pay me | compensación, indemnización, reembolso, devolver+ ... dinero, devolverme, mis derechos, me (van a pagar/pagan) algo
+  - match: &claim compensation, compensate, refund, money back, reimburse, my rights, pay me | compensación, indemnización, reembolso, reembolsar+, qué importe, devolver+ ... dinero, devolverme, mis derechos, me (van a pagar/pagan) algo
     if: mission=missed_connection
     say: You can claim compensation or a refund with this form. We reply within two weeks. | Puede pedir una indemnización o un reembolso con este formulario. Respondemos en dos semanas.
   - { match: *claim, if: mission=lost_luggage, say: &expenses "Buy what you need and keep the receipts. We refund up to a hundred euros a day. | Compre lo necesario y guarde los recibos. Le devolvemos hasta cien euros al día." }

@@ -1,4 +1,8 @@
 fallbackAnswers:
+  - match: <askPrivateLife>, <askPersonal> | <askPrivateLife>, <askPersonal>
+    say: Me? I'd love to tell you, but there are people waiting! | ¿Yo? Se lo contaría con gusto, ¡pero hay gente esperando!
+  - match: <askWhoPays> | <askWhoPays>
+    say: Extra services have a charge, but when it's our fault, the airline pays. | Los servicios extra se pagan, pero si el fallo es nuestro, paga la aerolínea.
   - match: <canI> take/bring/carry | <canI> llevar/subir/pasar
     if: mission=check_in
     unless: guitar, violin, cello | guitarra, violín
@@ -6,7 +10,7 @@ fallbackAnswers:
   - match: <canI>, <canYou> | <canI>, <canYou>
     if: no smallTalk
     unless: tell, explain | decir, decirme, explicar
-    say: I'll ask my supervisor, and we'll do what we can. | Lo consulto con mi supervisora y haremos lo posible.
+    say: &askSupervisor I'll ask my supervisor, and we'll do what we can. | Lo consulto con mi supervisora y haremos lo posible.
   - match: <whereIs>, <haveYou> | <whereIs>, <haveYou>
     if: no smallTalk
     say: I'm not sure. The information point by the entrance will know. | No lo sé con seguridad. En el punto de información de la entrada lo sabrán.
@@ -15,6 +19,8 @@ fallbackAnswers:
     say:
       - I don't have that information here, but I'll ask. | No tengo esa información aquí, pero lo pregunto.
       - I'm not sure. Let me check with my colleague. | No estoy segura. Déjeme consultarlo con mi compañero.
+  - match: <askPermission> | <askPermission>
+    say: *askSupervisor
 
 fallbackReactions:
   - match: <askGate> | <askGate>

@@ -47,8 +47,13 @@ reactions:
     if: mission=lost_luggage, turn=statement/question
     say: Then I'm marking it as urgent. | Entonces la marco como urgente.
   - match: guitar, violin, cello, bike, bicycle, skis, surfboard, golf clubs | guitarra, violín, bici, bicicleta, esquís, tabla de surf
-    if: mission=check_in, no smallTalk, turn=statement
+    if: mission=check_in, no smallTalk, turn=statement, no specialLuggage
+    unless: desk | mostrador
     say: Instruments and sports equipment go to desk number one. | Los instrumentos y el material deportivo se facturan en el mostrador uno.
+    set: specialLuggage
+  - match: afraid/scared/worried ... break+/damaged | miedo/preocupa ... rompa/rompan/dañe/estropee
+    if: mission=check_in
+    say: We'll mark it as fragile. | Le ponemos una etiqueta de frágil.
   - match: <number:5-23> kilo/kg/kilogram | <number:5-23> kilo
     if: mission=check_in, turn=statement/question
     say: That's fine. The limit for a suitcase is twenty-three kilos. | Está bien. El límite por maleta es de veintitrés kilos.
@@ -63,8 +68,9 @@ reactions:
     say: I know, and I'm sorry. The airline sets the prices. | Lo sé, y lo siento. Los precios los fija la aerolínea.
   - match: i will pay, pay by/with/in card/cash | pago con/en, voy a pagar, lo pago
     say: Thank you, I'll take the payment here. | Gracias, se lo cobro aquí mismo.
-  - match: afraid/scared/fear of/to fly+, <iAm> [<very>] nervous/scared, hate flying | miedo [a/de] volar, tengo [<very>] miedo, <iAm> [<very>] nervioso/nerviosa
+  - match: afraid/scared/fear of/to fly+, <iAm> [<very>] nervous/scared, hate flying | miedo [a/de] volar, tengo [<very>] miedo ($/a el avión/a los aviones/de los aviones), <iAm> [<very>] nervioso/nerviosa
     if: mission=check_in
+    unless: break+, lose, miss, damage+, luggage, suitcase | romper+, perder+, equipaje, maleta
     say: That's very common. Tell the crew, and they'll look after you. | Es muy normal. Dígaselo a la tripulación y estarán pendientes de usted.
   - match: first time flying/i fly, first flight $, never flown, first time on a plane | primera vez que vuelo/viajo, mi primer vuelo $, nunca he volado
     if: mission=check_in
@@ -139,7 +145,7 @@ reactions:
   - match: <medicine> | <medicine>
     if: mission=lost_luggage
     say: Because of the medicine, I'm marking it as urgent. The airport pharmacy can help you today. | Por la medicación, la marco como urgente. La farmacia del aeropuerto puede ayudarle hoy.
-  - match: no/not [have] [any] clothes/toothbrush, nothing to wear, all my clothes/things, need my clothes | no tengo [nada de] ropa/cepillo, nada que ponerme, toda mi ropa, todas mis cosas, necesito mi ropa
+  - match: no/not [have] [any] clothes/toothbrush, nothing to wear, all my clothes/things, need my clothes, (have/need) to buy clothes | (tengo que/necesito) comprar ropa, no tengo [nada de] ropa/cepillo, nada que ponerme, toda mi ropa, todas mis cosas, necesito mi ropa
     if: no mission=check_in
     say: Buy what you need and keep the receipts. We refund up to a hundred euros a day. | Compre lo necesario y guarde los recibos. Le devolvemos hasta cien euros al día.
   - match: <bag> ... broken/damaged, broke/damaged my <bag> | <bag> ... rota/dañada/roto, roto/rompieron mi/la <bag>

@@ -62,5 +62,7 @@ answers:
     say: Service is included, so a tip is up to you. | El servicio está incluido, la propina es voluntaria.
   - match: discount, loyalty, coupon, for free, on the house | descuento, fidelidad, cupón, invita la casa
     say: I can give you our card. Every tenth drink is free. | Le puedo dar nuestra tarjeta. La décima bebida es gratis.
-  - match: <haveYou> change, change for, break a | <haveYou> cambio, cambio de <number>
+  - match: <haveYou> change, change for [a] <number>, break a | <haveYou> cambio, cambio de <number>
     say: Yes, I have change. | Sí, tengo cambio.
+  - match: candle, candle on/in [<a>] cake | vela, vela en/a [<a>] tarta
+    say: Of course, I'll bring a candle with the dessert. | Claro, traigo una vela con el postre.

@@ -119,7 +119,8 @@ answers:
   - match: recipe, your secret | receta, su/el secreto
     say: The recipes are my grandmother's secret! | ¡Las recetas son un secreto de mi abuela!
   - match: something/anything savory/salty | algo salado
-    say: We have sandwiches, toast with tomato and Spanish omelet. | Tenemos bocadillos, tostadas con tomate y tortilla.
+    say: We have sandwiches, toast with tomato and Spanish omelet. What would you like? | Tenemos bocadillos, tostadas con tomate y tortilla. ¿Qué le apetece?
+    wait: true
   - match: <whatKind> sandwich [<haveYou>] | <whatKind> <sandwich> [<haveYou>], de qué son los <sandwich>
     say: We have ham, cheese, chicken, tuna and vegetable sandwiches. | Hay bocadillos de jamón, de queso, de pollo, de atún y vegetales.
   - match: <whatKind> soup [<haveYou>], soup of the day | <whatKind> sopa [<haveYou>], sopa del día

@@ -1,4 +1,8 @@
 fallbackAnswers:
+  - match: <askPrivateLife>, <askPersonal> | <askPrivateLife>, <askPersonal>
+    say: Me? I'll tell you one day when the café is quieter! | ¿Yo? ¡Se lo cuento un día que haya menos gente!
+  - match: <askWhoPays> | <askWhoPays>
+    say: You only pay for what you order. | Solo paga lo que pida.
   - match: ^ what/which ... <haveYou> | ^ qué ... <haveYou>
     if: step=snack/eat/whichFood
     say: We have croissants, muffins, sandwiches and cake. | Tenemos cruasanes, magdalenas, bocadillos y tartas.
@@ -25,7 +29,9 @@ fallbackAnswers:
     unless: bit, little, more, look, word, minute, moment | poco, más, minuto, momento
     say: &notOnMenu Sorry, I don't think that's on our menu. | Lo siento, creo que eso no está en la carta.
   - if: turn=request, no smallTalk
-    say: That should be no problem. | No creo que haya problema.
+    say: &permitted That should be no problem. | No creo que haya problema.
+  - match: <askPermission> | <askPermission>
+    say: *permitted
 
 fallbackReactions:
   - match: <want> <a> [<adjective>] <noun> | <want> <a> <noun>
@@ -46,3 +52,6 @@ fallbackReactions:
     say: Of course, tell me. | Claro, dígame.
     stay: true
     wait: true
+  - match: (should be/make it/one/one of them/mine) ... without <noun> | (que sea/uno/una/el mío/la mía) ... sin <noun>
+    if: food, no smallTalk
+    say: Of course, I'll tell the kitchen. | Claro, se lo digo a la cocina.

@@ -204,7 +204,7 @@ missions:
       B: Good afternoon! The kitchen has just opened. | ¡Buenas tardes! La cocina acaba de abrir.
       C: Good afternoon! You've caught us right in the lunch rush. | ¡Buenas tardes! Nos pillan en plena hora punta.
     plan: [table, vegetarian, lunch, tableDrinks, pay]
-    closing: Your food will be here in ten minutes. | La comida estará en diez minutos.
+    closing: The table is yours for as long as you like. | La mesa es suya todo el tiempo que quieran.
     goals:
       - id: table
         title: Ask for a table for three | Pide una mesa para tres

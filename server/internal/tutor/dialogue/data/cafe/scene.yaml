@@ -12,6 +12,7 @@ classes:
   describing: >-
     my [own], our [own], this, keep, charged for, this/that is, you [have] brought/gave/given/bring/give [me], i [already] had/ate/drank, i [already] got, i love, it is, smells/looks/tastes like, i usually/normally/always have/drink/take, (in my country/at home) we [usually] drink/eat/have
     | este, quedarme [con], esto/este/eso es, me [ha] trajo/traído/dio/dado/puesto, [ya] [he] tomé/comí/bebí/tomado/comido, me encanta, en mi país <word>, huele/sabe a, parece, ^ es, <tea> es, normalmente/siempre tomo/pido
+  condiment: honey, sugar, sweetener, milk, lemon, ice, spoon, straw, lid, glass | miel, azúcar, sacarina, leche, limón, hielo, cuchara, cucharilla, pajita, tapa, vaso
   described: >-
     is/was/are/tastes/looks/smells [<very>] <adjective>, makes/gives/keeps me, does not agree
     | está/estaba/es/sabe/huele [<very>] <adjective>, me sienta/quita/hace, me pone [muy] nervioso/nerviosa, no me gusta/sienta/deja
@@ -20,7 +21,7 @@ slots:
   - name: drink
     many: true
     echo: "{drink} | {drink}"
-    except: <describing> [<a>] <drink>, <drink> <described>, bubble tea, (hope/charge+ [me] for/pay+ for) [that] the <drink>, is [[a] coffee] not [a/my] <drink> | (espero que/cobrar+/pagar+) el/la <drink>, <describing> [<a>] <drink>, <drink> <described>, [un] té de burbujas, no pedir+/ordenar+/querer+ [<a>] <drink>, no <drink> no, no es [un/una/mi] <drink>, es [un] café no [un] <drink>
+    except: <describing> [<a>] <drink>, <condiment> for/in/with the <drink>, <drink> <described>, bubble tea, (hope/charge+ [me] for/pay+ for) [that] the <drink>, is [[a] coffee] not [a/my] <drink> | (espero que/cobrar+/pagar+) el/la <drink>, <condiment> para/en/con el/la <drink>, <describing> [<a>] <drink>, <drink> <described>, [un] té de burbujas, no pedir+/ordenar+/querer+ [<a>] <drink>, no <drink> no, no es [un/una/mi] <drink>, es [un] café no [un] <drink>
     fact: usual_order
   - name: size
     of: drink
@@ -35,7 +36,7 @@ slots:
     for: brewed
     except: "<temperature> outside/day/weather, (today/weather/outside/i) is/am [<very>] <temperature> | hace/tengo/qué [<very>] <temperature>"
   - { name: extra, of: drink, many: true, echo: "{extra} | {extra}", except: "<food> with <extra> | <food> con <extra>" }
-  - { name: food, many: true, echo: "{food} | {food}", except: "<describing> [<a>] <food>, <food> <described> | <describing> [<a>] <food>, <food> <described>" }
+  - { name: food, many: true, echo: "{food} | {food}", except: "<describing> [<a>] <food>, <food> <described>, candle on/in [<a>] <food> | <describing> [<a>] <food>, <food> <described>, vela en/a [<a>] <food>" }
   - { name: topping, of: food, many: true, except: "bread and/with [olive] <topping> | pan y/con <topping>" }
   - name: place
     echo: "{place} | {place}"

@@ -1,5 +1,8 @@
 answers:
-  # Buses
+  # Buses. The goal "line" already gives the count of stops.
+  - match: get off/out/down, which/what stop | me/nos bajo/bajamos, bajar, bajarme, bajarnos, qué/cuál parada
+    if: step=line
+    say: Your stop is Plaza Mayor. The screen shows each stop. | Su parada es Plaza Mayor. La pantalla anuncia cada parada.
   - match: get off/out/down, which/what stop, how many stops, name of the stop, stop called | me/nos bajo/bajamos, bajar, bajarme, bajarnos, qué/cuál parada, cuántas paradas, llama la parada
     if: no mission=train_ticket
     say: Get off at the sixth stop, Plaza Mayor. The screen shows each stop. | Bájese en la sexta parada, Plaza Mayor. La pantalla anuncia cada parada.
@@ -45,6 +48,7 @@ answers:
   - { match: "<howMuch>, free | <howMuch>, gratis", if: step=map, say: The map is free. | El mapa es gratis. }
   - match: <bus>, which/what line/number, public transport, by/take [the] subway/metro, tram | <bus>, qué línea/número, transporte público, en metro, tomar/coger el metro, tranvía
     if: no mission=train_ticket, no smallTalk
+    unless: bus driver | conductor/conductora de autobús
     say: Bus number four is the best way. It stops across the street. | Lo mejor es el autobús número cuatro. Para al otro lado de la calle.
     set: askedBus
 
@@ -111,7 +115,7 @@ answers:
   - match: seat, which car/coach/carriage | asiento, qué vagón/coche
     if: mission=train_ticket
     say: Your seat is reserved, in car five. | Su asiento va reservado, en el vagón cinco.
-  - match: food, eat, dining car, snack, (cafe/coffee/restaurant/bar) & (train/board) | comida, comer, (cafetería/café/restaurante/bar) & (tren/bordo)
+  - match: food, eat, dining/buffet/restaurant car, snack, (cafe/coffee/restaurant/bar) & (train/board) | comida, comer, (cafetería/café/restaurante/bar) & (tren/bordo)
     if: mission=train_ticket, no smallTalk
     say: There's a café in car four, and you can bring your own food. | Hay cafetería en el vagón cuatro, y puede llevar su propia comida.
   - match: wifi, wi fi, internet, outlet, socket, plug, charge my, air conditioning, toilet, bathroom, restroom | wifi, internet, enchufe, cargar, aire acondicionado, baño, aseo
@@ -179,6 +183,9 @@ answers:
   - match: uphill, hill, steep, stairs, difficult, easy | cuesta arriba, cuestas, empinado, escaleras, difícil, fácil
     if: mission=find_the_way, no smallTalk, no step=map
     say: It's an easy route, and flat all the way. | Es un camino fácil, y todo llano.
+  - match: cross ... river/bridge | cruzar/cruzo ... río/puente
+    if: mission=find_the_way
+    say: You don't need to cross the river. | No hace falta cruzar el río.
   - match: cross, first or second, which corner | cruzar, cruzo, primera o [la] segunda, qué esquina
     if: mission=find_the_way
     say: Stay on this side, and turn {place.turn}. | Siga por esta acera y gire {place.turn}.

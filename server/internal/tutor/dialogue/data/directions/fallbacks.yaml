@@ -1,4 +1,8 @@
 fallbackAnswers:
+  - match: <askPrivateLife>, <askPersonal> | <askPrivateLife>, <askPersonal>
+    say: Me? That's a long story, and I don't want to make you late! | ¿Yo? Es una larga historia, ¡y no quiero que llegue tarde!
+  - match: <askWhoPays> | <askWhoPays>
+    say: Tickets cost money, but my help is free! | Los billetes se pagan, ¡pero mi ayuda es gratis!
   - match: <askRoute> | <askRoute>
     if: mission=find_the_way
     say: I know it well. Go straight and turn left at the traffic light. | Lo conozco bien. Siga recto y gire a la izquierda en el semáforo.
@@ -15,9 +19,12 @@ fallbackAnswers:
   - match: <askWay> | <askWay>
     if: no mission=train_ticket, no smallTalk
     say: I'm not sure about that one. They'll know at the tourist office. | Eso no lo sé con seguridad. En la oficina de turismo lo sabrán.
-  - match: <canI> | <canI>
+  - match: <askPermission> | <askPermission>
+    say: That should be no problem. | No creo que haya problema.
+  - match: do you have a/an/any | tiene [usted] un/una/algún/alguna
     if: no smallTalk
-    say: I think so, but I'm not completely sure. | Creo que sí, pero no estoy del todo segura.
+    unless: idea, recommendation, suggestion, tip, favorite | idea, recomendación, consejo, favorito
+    say: Not here, I'm afraid. | Aquí no, lo siento.
   - if: no smallTalk
     unless: you, your | usted, tú, te, su, le gusta
     say: I'm not sure, and I wouldn't want to mislead you. | No estoy segura, y no quisiera informarle mal.

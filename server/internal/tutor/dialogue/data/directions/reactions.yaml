@@ -117,3 +117,8 @@ reactions:
   - match: have a/an tour/meeting/appointment/reservation/class | tengo un/una tour/visita/reunión/cita/reserva/clase
     if: no smallTalk
     say: Don't worry, you should get there in time. | No se preocupe, debería llegar a tiempo.
+  - match: hope ... buffet/dining/cafe/food | espero que ... cafetería/comida
+    if: mission=train_ticket
+    say: There's a café in car four. | Hay cafetería en el vagón cuatro.
+  - match: (got/get/been) lost (again/twice/<number> times), always get lost, keep getting lost | (perdido/perdí) (otra vez/<number> veces), siempre me pierdo
+    say: Everyone gets lost here at first. | Aquí todo el mundo se pierde al principio.

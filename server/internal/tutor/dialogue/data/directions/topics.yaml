@@ -12,8 +12,10 @@ topics:
         replies:
           - match: second/third/many/several time, was/been here, came here, ago | segunda/tercera/varias/muchas vez, varias/muchas veces, estuve, vine, he estado/venido
             say: I'm glad you came back. | Me alegro de que haya vuelto.
+          - match: i [have] live+ here, was born here, am from here | vivo aquí, viviendo aquí, nací aquí, soy de aquí
+            say: Then you know it as well as I do! | ¡Entonces la conoce tan bien como yo!
         ifYes: Then you have a lot to discover. | Entonces le queda mucho por descubrir.
-        ifNo: So you already know it a little. | Así que ya la conoce un poco.
+        ifNo: So you already know the city. | Así que ya conoce la ciudad.
       - ask:
           A: What do you like here? | ¿Qué le gusta de aquí?
           B: What have you liked most so far? | ¿Qué es lo que más le ha gustado hasta ahora?

@@ -86,8 +86,8 @@ answers:
   - match: *serious
     say: I can't be sure without tests, so we'll watch it closely. If it gets worse, go to the emergency room. | Sin pruebas no puedo asegurarlo, así que lo vigilaremos de cerca. Si empeora, vaya a urgencias.
   - match: &diagnosis >-
-      what do i have, what i have, what is wrong, what is it $, what could it be, what ... think it is, diagnosis, what is the problem/cause, what cause+, why ... <hurts>/sick/happen+, is it ... flu/covid/virus/infection/cold/allergy/stress, (you think it is/could it be/could this be/can it be/might it be) <word>, is it/this [<a>] <illness>, do i have [<a>] <illness>, is it [<a>] <symptom>, do i have ... flu/covid/infection, you think i have [<a>] <onlyNoun>, (is it/can it be/could it be) (because/from/related)
-      | qué tengo $, qué me pasa, qué es $, qué puede/podría ser, qué cree que, diagnóstico, causa, por qué ... <hurts>/pasa, es/será ... gripe/covid/virus/infección/alergia/estrés, ^ es/será [<a>] <symptom>, cree que es/tengo, (puede ser/será) (por/<symptom>/<illness>/alergia/<a> <noun>), ^ es/tengo [<a>] <illness>
+      what do i have, what i have, what is wrong, what is it $, what could it be, what ... think it is, diagnosis, what is the problem/cause, what cause+, why ... <hurts>/sick/happen+, is it ... flu/covid/virus/infection/cold/allergy/stress, (could it be/could this be/can it be/might it be) <word>, you think it is (because/from/<a>/<symptom>/<illness>), is it/this [<a>] <illness>, do i have [<a>] <illness>, is it [<a>] <symptom>, do i have ... flu/covid/infection, you think i have [<a>] <onlyNoun>, (is it/can it be/could it be) (because/from/related)
+      | qué tengo $, qué me pasa, qué es $, qué puede/podría ser, qué cree que, diagnóstico, causa, por qué ... <hurts>/pasa, es/será ... gripe/covid/virus/infección/alergia/estrés, ^ es/será [<a>] <symptom>, cree que tengo, cree que es (por/<a>/<symptom>/<illness>), (puede ser/será) (por/<symptom>/<illness>/alergia/<a> <noun>), ^ es/tengo [<a>] <illness>
     if: symptom=infection, no urgent
     say: It could be an infection, but I need a test to be sure. | Podría ser una infección, pero necesito una prueba para confirmarlo.
   - match: *diagnosis
@@ -113,6 +113,8 @@ answers:
     say: Only if the X-ray shows a fracture. | Solo si la radiografía muestra una fractura.
   - match: crutch, crutches, <howMuch> ... crutch/crutches | muleta, <howMuch> ... muleta
     say: We can lend you some crutches for free. | Podemos prestarle unas muletas sin coste.
+  - match: if i tape/strap/bandage/wrap, play with [<a>] tape/bandage/brace | si me lo/la vendo, jugar con [<a>] venda/vendaje/tobillera/rodillera
+    say: A bandage doesn't replace rest. You could make it worse. | Una venda no sustituye al reposo. Podría empeorar.
   - match: bandage, dressing, brace, sling, tape | venda, vendaje, curita, tirita, rodillera, tobillera, cabestrillo
     say: The nurse will put a bandage on. Keep it dry, and change it once a day. | La enfermera le pondrá una venda. No la moje y cámbiela una vez al día.
   - match: ice, butter, toothpaste | hielo, mantequilla, pasta de dientes

@@ -16,6 +16,7 @@ answers:
   - match: <howMuch>, pay, is it free | <howMuch>, pagar, pago, gratis
     say: The visit is forty euros. You can pay at the front desk, by cash or card. | La consulta son cuarenta euros. Puede pagar en recepción, en efectivo o con tarjeta.
   - match: insurance, health/european card, covered, insurance & pay/cover | el/mi seguro, aceptan/acepta seguro, tarjeta sanitaria/europea, cubre, seguridad social
+    unless: receipt, invoice, report | recibo, factura, informe
     say: We accept most insurance. Show your card at the front desk. | Aceptamos casi todos los seguros. Enseñe su tarjeta en recepción.
   - match: receipt, invoice, report, write it down | recibo, factura, informe, escribir, escribirlo
     say: You'll get everything in writing at the front desk. | En recepción se lo darán todo por escrito.

@@ -1,5 +1,9 @@
 # Answers by question type. None of them permits anything or calls it harmless.
 fallbackAnswers:
+  - match: <askPrivateLife> | <askPrivateLife>
+    say: It's kind of you to ask, but today we're here for you. | Gracias por preguntar, pero hoy estamos aquí por usted.
+  - match: <askWhoPays> | <askWhoPays>
+    say: Insurance usually covers it. If not, you pay at the front desk. | Suele cubrirlo el seguro. Si no, se paga en recepción.
   - match: <mayI>, <canYou>, <suggesting>, will i/it/they, how long, what will/happen+ | <mayI>, <canYou>, <suggesting>, voy/va/van a, cuánto tiempo
     if: urgent
     say: They will decide that at the hospital, once they've seen you. | Eso lo decidirán en el hospital, cuando le vean.
@@ -12,7 +16,7 @@ fallbackAnswers:
   - match: <canI> have/get/borrow, <canYou> | <canYou>, me da/hace/pone/deja
     unless: tell me, explain | decir, decirme, explicar, explicarme
     say: I'll see what we can do before you leave. | Veré qué podemos hacer antes de que se vaya.
-  - match: <mayI>, <suggesting>, is it okay/safe/good | <mayI>, <suggesting>, es bueno, pasa algo si
+  - match: <mayI>, <askPermission>, <suggesting>, is it okay/safe/good/wise, you think it is okay/safe/wise/(a good idea) | <mayI>, <askPermission>, <suggesting>, [cree que] es bueno/prudente/recomendable/(buena idea), pasa algo si
     say:
       - I'd be careful with that for now. Let me check your case first. | Por ahora, yo tendría cuidado con eso. Déjeme revisar antes su caso.
       - I can't say yes until I'm sure that it's safe for you. | No puedo decirle que sí hasta saber que es seguro para usted.

@@ -46,6 +46,7 @@ reactions:
     say: So you have {symptom}, and it started {onset}. | Así que tiene {symptom} y todo empezó {onset}.
   - match: <symptom> | <symptom>
     unless: *notSymptom
+    if: no new=allergen
     say:
       - So you have {symptom}. I'm sorry to hear that. | Así que tiene {symptom}. Lo siento.
       - I'll note that you have {symptom}. | Anoto que tiene {symptom}.
@@ -206,7 +207,7 @@ reactions:
     stay: true
   - match: on vacation/holiday, tourist, traveling, travelling | de vacaciones/viaje, turista, viajando
     if: no smallTalk
-    unless: <remedy>, next, tomorrow, going, will | <remedy>, voy, vamos, mañana, próxima
+    unless: <remedy>, insurance, next, tomorrow, going, will | <remedy>, seguro, voy, vamos, mañana, próxima
     say: What bad luck, in the middle of a trip. | Qué mala suerte, en pleno viaje.
     stay: true
   - match: i have an appointment | tengo [una] cita
@@ -235,6 +236,7 @@ reactions:
     say: Too much work wears the body down. | El exceso de trabajo desgasta el cuerpo.
     stay: true
   - match: i (have to/need to/must) work, can not miss/stop work/working, my boss | tengo que trabajar, necesito trabajar, no puedo faltar, mi jefe/jefa
+    unless: note, certificate | justificante, certificado, baja
     say: I understand, but your health comes first. I can write you a note. | Lo entiendo, pero su salud es lo primero. Puedo hacerle un justificante.
     stay: true
   - match: no money, can not pay/afford, too/very/sounds expensive | no tengo dinero, no puedo pagar, muy caro
@@ -251,6 +253,9 @@ reactions:
     if: wordCount<5
     say: Hello! | ¡Hola!
     stay: true
+  - match: is it serious doctor | es grave doctor/doctora
+    if: no urgent, turn=statement
+    say: I can't say whether it's serious until I've examined you. | No puedo decirle si es grave hasta hacerle un examen.
 
 fallbackReactions:
   - { match: <otherComplaint> | <otherComplaint>, unless: <notComplaint> | <notComplaint>, if: urgent, say: *tellHospital }

@@ -202,7 +202,7 @@ steps:
     slot: medicine
     answeredBy: i took, taken, not take anything, i am taking, <medicine> ... not help/work | <medicine> y me, tomé, he tomado, estoy tomando
     replies:
-      - match: tea, honey, lemon, water, ice, soup, herbal | té $, un té, té con, miel, limón, agua, hielo, sopa, infusión, manzanilla
+      - match: tea, honey, lemon, ice, soup, herbal | té $, un té, té con, miel, limón, hielo, sopa, infusión, manzanilla
         if: no new=medicine
         say: Home remedies, then. I'll note that. | Remedios caseros, entonces. Lo anoto.
       - match: not remember, the name, forgot, pill, tablet, cream, drops | no recuerdo, el nombre, no me acuerdo, pastilla, crema, pomada, gotas

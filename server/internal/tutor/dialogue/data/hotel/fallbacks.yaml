@@ -1,4 +1,8 @@
 fallbackAnswers:
+  - match: <askPrivateLife>, <askPersonal> | <askPrivateLife>, <askPersonal>
+    say: Me? I'll tell you when my shift is over! | ¿Yo? ¡Se lo cuento cuando termine mi turno!
+  - match: <askWhoPays> | <askWhoPays>
+    say: We never charge for anything without telling you first. | Nunca cobramos nada sin avisarle antes.
   - match: do, happen, else, way, alternative, help | hacer+, pasar+, alternativa, manera, forma, ayudar
     if: step=move
     say: We have other rooms free. | Tenemos otras habitaciones libres.
@@ -15,8 +19,7 @@ fallbackAnswers:
     if: no smallTalk
     unless: tell, explain, recommend | decir, decirme, explicar, explicarme, recomendar, recomendarme
     say: Of course, I'll take care of it. | Claro, yo me encargo.
-  - match: <canI> | <canI>
-    if: no smallTalk
+  - match: <askPermission> | <askPermission>
     say: That should be no problem. | No creo que haya problema.
   - match: <whereIs>, how ... get/go to, near/around here, nearby | <whereIs>, cómo ... ir/llegar, cerca de aquí, por aquí
     if: no smallTalk
@@ -48,3 +51,6 @@ fallbackReactions:
     say: Of course, tell me. | Claro, dígame.
     stay: true
     wait: true
+  - match: late (check out/checkout) | salida tardía
+    unless: thanks, thank you | gracias
+    say: You can keep the room until two at no charge. | Puede quedarse en la habitación hasta las dos sin coste.

@@ -85,7 +85,14 @@ reactions:
     if: step=name, turn=statement/question
     say: I have the spelling. | Ya sé cómo se escribe.
   - match: honeymoon, anniversary, just married | luna de miel, aniversario, recién casados
+    if: no congratulated
     say: Congratulations! We have a bottle of cava for you. | ¡Enhorabuena! Tenemos una botella de cava para ustedes.
+    set: congratulated
+  - match: left/forgot ... in the/my room, my <word> is [still] in the/my room, need the key to/for/back | dejé/dejado/olvidé/olvidado ... en la/mi habitación, mi <word> está/sigue en la/mi habitación, necesito la llave para
+    if: mission=check_out
+    unless: left ... key/tip/towel | dejé/dejado ... llave/propina/toalla
+    say: No problem. Here is the key, so you can go up and look. | No pasa nada. Aquí tiene la llave para subir a mirar.
+    stay: true
   - match: here for/on business/work, business trip, conference | por trabajo/negocios, viaje de trabajo/negocios, congreso, conferencia
     if: mission=check_in, no smallTalk, turn=statement
     say: If you need to work, there's a quiet lounge on this floor. | Si necesita trabajar, hay una sala tranquila en esta planta.

@@ -22,6 +22,7 @@ slots:
   - name: supply
     many: true
     cue: (<want>/<canI>/<canYou>/bring/send) ... <supply>, more/extra/another/clean/fresh/new <supply> | (<want>/<canI>/<canYou>/traer+/subir+/mandar+/enviar+/da) ... <supply>, más/otro/otra <supply>, <supply> más/extra/limpia
+    except: (get/fetch/find/look for) my <supply> | buscar/recoger/coger mi <supply>
   - name: payment
     cue: pay+/charge/put ... <payment>, by/with/in [a/my] <payment>, here is my <payment>, ^ <payment> $ | pagar+ ... <payment>, con/en <payment>, ^ <payment> $
   - name: destination
@@ -178,7 +179,7 @@ steps:
       - match: only, just, manage, myself, small, light | solo, puedo, pequeña, mochila
         if: no answer=yes
         unless: big, heavy | grande, pesada
-        say: &ownBags Very well. The elevator is on your right. | Muy bien. El ascensor está a su derecha.
+        say: &ownBags As you wish. | Como prefiera.
       - match: heavy, a lot of, many, big one, in the car | pesan, pesa, pesada, muchas, la grande, en el coche
         if: no answer=no
         say: &porter My colleague Pablo will take them up. | Mi compañero Pablo se las sube.
@@ -234,9 +235,12 @@ steps:
     ask: Where should the taxi take you? | ¿Adónde tiene que llevarle el taxi?
     hint: To the airport, please. | Al aeropuerto, por favor.
     slot: destination
+    answeredBy: my/our flight/plane | mi/nuestro vuelo/avión
     replies:
       - if: new=destination
+        unless: <howLong> | <howLong>
         say: It's about {destination.ride} to {destination}. | Hasta {destination} son unos {destination.ride}.
+      - { if: new=destination, say: Very good. | Muy bien. }
       - { match: "flight, plane | vuelo, avión", say: "To the airport, then. | Al aeropuerto, entonces.", set: destination=airport }
     otherwise: You can give the driver the exact address. | Puede darle la dirección exacta al conductor.
   taxiTime:

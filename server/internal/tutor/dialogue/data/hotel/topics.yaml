@@ -7,7 +7,7 @@ topics:
           A: Is this trip for work or a vacation? | ¿Este viaje es por trabajo o de vacaciones?
           BC: What brought you to the city, work or pleasure? | ¿Qué le ha traído a la ciudad, el trabajo o el placer?
         hint: I'm here on vacation. | Estoy aquí de vacaciones.
-        answeredBy: vacation, holiday, business, for work, conference, honeymoon | vacaciones, negocios, por trabajo, congreso, luna de miel
+        answeredBy: vacation, holiday, business, for work, conference, honeymoon, anniversary, wedding | vacaciones, negocios, por trabajo, congreso, luna de miel, aniversario, boda
         replies:
           - { match: "both | los/las dos, ambos, ambas", say: That's the best way to travel. | Es la mejor forma de viajar. }
           - { match: "work, business, conference, meeting | trabajo, negocios, congreso, reunión", say: I hope work leaves you some free time. | Espero que el trabajo le deje algo de tiempo libre. }

@@ -7,6 +7,9 @@ wordPrompts:
   hotel.key:
     ask: Is one key enough, or do you prefer two? | ¿Le basta con una llave o prefiere dos?
     hint: One key is enough. | Con una llave basta.
+    replies:
+      - match: two, both, second | dos, segunda
+        say: Here are two keys. | Aquí tiene dos llaves.
     otherwise: We always keep a spare here. | Aquí siempre guardamos una de repuesto.
   hotel.shower:
     ask: Do you prefer a shower or a bath? | ¿Prefiere ducha o bañera?

@@ -168,3 +168,5 @@ answers:
     say: Of course, I'll show you around when we finish. | Claro, se lo enseño todo cuando terminemos.
   - match: worst, downside, not like about | lo peor, desventaja, no le gusta de
     say: December is very busy, and the coffee is terrible. | En diciembre hay muchísimo trabajo, y el café es horrible.
+  - match: you have [any] doubts/concerns/reservations [about me/about my <noun>] | tiene [alguna] duda sobre mí/mi [<noun>]
+    say: Nothing worries me so far. Your answers have been clear. | De momento no me preocupa nada. Sus respuestas han sido claras.

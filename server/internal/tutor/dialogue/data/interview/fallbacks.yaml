@@ -1,16 +1,18 @@
 # Answers by question type, which must suit any question of that type.
 fallbackAnswers:
+  - match: <askWhoPays> | <askWhoPays>
+    say: The company pays for everything that you need for the job. | La empresa paga todo lo que necesite para el trabajo.
   - match: <canYou> | <canYou>
     unless: tell me, explain, describe, example | decirme, decir, explicar, explicarme, contarme, hablarme, ejemplo
     say: I'll see what I can do, and I'll email you. | Veré qué puedo hacer y le escribo.
   - match: <canI> tell/say/add/explain/show/give/send | <canI> contar/contarle/decir/decirle/añadir/explicar/explicarle/enseñarle/darle/enviarle/mandarle
     say: Of course, please do. | Por supuesto, adelante.
     wait: true
-  - match: <canI>, <suggesting>, is it/that a problem | <canI>, <suggesting>, es un problema, hay [algún] problema
+  - match: <askPermission>, <suggesting>, is it/that a problem | <askPermission>, <suggesting>, es un problema, hay [algún] problema
     say:
       - We're usually flexible. I'll ask the manager and let you know. | Solemos ser flexibles. Lo consulto con la responsable y le digo algo.
       - I think we can find a solution. Let me check with the manager. | Creo que podemos encontrar una solución. Déjeme consultarlo con la responsable.
-  - match: <askPersonal> | <askPersonal>
+  - match: <askPrivateLife>, <askPersonal> | <askPrivateLife>, <askPersonal>
     say: Now you're interviewing me! Let's save that for a coffee break. | ¡Ahora me entrevista usted! Eso lo dejamos para la hora del café.
   - match: do you think i/my | cree que mi/soy/tengo/puedo
     say: It's early to say, but my impression is good. | Es pronto para decirlo, pero mi impresión es buena.

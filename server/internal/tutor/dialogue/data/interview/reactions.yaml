@@ -187,6 +187,10 @@ reactions:
   - match: <iAm> [<very>] nervous/anxious, my first interview | <iAm> [<very>] nervioso/nerviosa, mi primera entrevista
     say: Nerves are normal in an interview. Think of it as a chat. | Los nervios son normales en una entrevista. Tómeselo como una charla.
     stay: true
+  - match: i (was/have been) [<very>] nervous/worried/anxious | (estaba/he estado/estuve) [<very>] nervioso/nerviosa/preocupado/preocupada
+    if: mission=offer
+    say: Well, now you can relax! | ¡Pues ya puede respirar!
+    stay: true
   - match: worried/nervous ... my <spokenLanguage>/accent | preocupa mi <spokenLanguage>/acento
     say: I understand you well, and nobody here expects perfection. | Le entiendo bien, y aquí nadie espera perfección.
     stay: true

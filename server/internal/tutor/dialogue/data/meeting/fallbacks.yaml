@@ -1,5 +1,9 @@
 # Answers by question type, from a friend. Each must suit any question of its type.
 fallbackAnswers:
+  - match: <askPrivateLife> | <askPrivateLife>
+    say: Me? I'll tell you all about it over a coffee! | ¿Yo? ¡Te lo cuento todo con un café!
+  - match: <askWhoPays> | <askWhoPays>
+    say: Don't worry about money. We'll sort it out. | No te preocupes por el dinero. Ya lo arreglaremos.
   - match: <whereIs>, is there a/an/any | <whereIs>, hay un/una/algún/alguna
     unless: do/did/are you <verb>, your, we | tu, tus, quedamos, vamos
     if: mission=neighbor
@@ -15,12 +19,12 @@ fallbackAnswers:
     say: That doesn't bother me at all. | No me molesta para nada.
   - match: you know a/an/any/anyone/someone/somebody/where, you recommend | conoces [a] un/una/algún/alguna/alguien, sabes dónde, sabes de, me recomiendas
     say: Nothing comes to mind, but I'll ask around. | Ahora no se me ocurre nada, pero voy a preguntar.
-  - match: do you have a/an/any, have you got | tienes un/una/algún/alguna
-    unless: favorite, idea, question | favorito, favorita, idea, pregunta
+  - match: do you have a/an/any/<noun>/<gerund>, have you got | tienes un/una/algún/alguna/<noun>
+    unless: favorite, idea, question, time, have to | favorito, favorita, idea, pregunta, tiempo, ganas
     say: No, I don't, actually. | Pues no, la verdad.
   - match: ^ is it ... here/city/town/area, ^ are people | ^ es/hace ... aquí/ciudad, la gente
     say: It depends, but you get used to it. | Depende, pero te acostumbras.
-  - match: <canI>, okay/good/convenient/fine ... for you, is it convenient | <canI>, te va/viene/parece bien
+  - match: <askPermission>, okay/good/convenient/fine ... for you, is it convenient | <askPermission>, te va/viene/parece bien
     say: That's fine with me. | Por mí, sin problema.
   - match: <canYou> ... me/us, <canYou> bring/come/wait/send/call/buy/take | me/nos puedes/podrías, <canYou> traer/venir/esperar/mandarme/enviarme/llamarme/comprar/darme, me mandas/avisas/llamas/pasas/esperas
     unless: tell me, explain, recommend | decirme, decir, explicar, explicarme, recomendar, recomendarme

@@ -105,7 +105,7 @@ missions:
           - { if: "step=household, turn=statement", match: "<relative>, <pet>, roommate, flatmate, colleague, other student, <people>, of us, my own, alone, just/only me, myself, nobody | <relative>, <pet>, <people>, somos <number>, otros estudiantes, compañero, compañera, solo, sola, nadie, mi cuenta" }
         replies:
           - { match: "just/only me, live alone | solo yo, vivo solo/sola", unless: <pet> | <pet>, say: &livesAlone "I live alone too, with my cat. Knock if you ever need anything. | Yo también vivo sola, con mi gato. Llama si necesitas algo." }
-          - { match: "kid, children, child, son, daughter, baby, family | hijo, hija, niño, bebé, familia", say: How nice! There are lots of families in the building. | ¡Qué bien! En el edificio hay muchas familias. }
+          - { match: "kid, children, child, son, daughter, baby, boy, girl, twin, family | hijo, hija, niño, niña, bebé, gemelo, mellizo, familia", say: How nice! There are lots of families in the building. | ¡Qué bien! En el edificio hay muchas familias. }
           - { match: <pet> | <pet>, say: "A pet next door! My cat will be very curious. | ¡Una mascota al lado! Mi gato va a tener mucha curiosidad." }
           - { match: "wife, husband, partner, girlfriend, boyfriend | mujer, esposa, esposo, marido, pareja, novio, novia", say: I'd love to meet you both properly. | Me encantará conocer a tu pareja. }
           - { match: "<relative>, roommate, flatmate, colleague, other student, of us | <relative>, compañero, compañera, otros estudiantes, somos <number>", say: It's nice to have company at home. | Es bonito tener compañía en casa. }

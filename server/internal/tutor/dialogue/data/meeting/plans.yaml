@@ -38,16 +38,16 @@ reactions:
     if: no step=meetingPoint, turn=statement/question/request
     say: Yes, I'd love to! | ¡Sí, me encantaría!
   # A date counts until the plan has one, and a time while Luna asks for it.
-  - { match: <date> & <time> | <date> & <time>, if: &needsDate "goal=suggest, no goal=when, turn=statement/question/request", say: &atDateAndTime "Perfect, see you {date} {time}. | Perfecto, nos vemos {date} {time}." }
+  - { match: <date> & <time> | <date> & <time>, if: &needsDate "goal=suggest, no goal=when, turn=statement/question/request", say: &atDateAndTime "Perfect, see you {date} {time}. | Perfecto, nos vemos {date} {time}.", set: timeAgreed }
   - { match: "<dateChange>, but/so [on] <date>, free/can [on] <date> | <dateChange>, (pero/así que) [el] <date>, puedo/libre [el] <date>", if: *needsDate, say: &freeThen "Great, I'm free {date}. | Genial, {date} estoy libre." }
   - { match: <date> | <date>, unless: &isBusy "i work, have to, busy, last, every | trabajo, tengo que, ocupado, ocupada, <weekday> pasado, todos", if: *needsDate, say: *freeThen }
-  - { match: <time> | <time>, if: *needsDate, say: &atTime "Perfect, see you {time}. | Perfecto, nos vemos {time}." }
-  - { match: <date> & <time> | <date> & <time>, if: &needsTime "step=invitationTime, turn=statement/question/request", say: *atDateAndTime }
+  - { match: <time> | <time>, if: *needsDate, say: &atTime "Perfect, see you {time}. | Perfecto, nos vemos {time}.", set: timeAgreed }
+  - { match: <date> & <time> | <date> & <time>, if: &needsTime "step=invitationTime, turn=statement/question/request", say: *atDateAndTime, set: timeAgreed }
   - { match: <date> | <date>, unless: *isBusy, if: *needsTime, say: *freeThen }
-  - { match: <time> | <time>, if: *needsTime, say: *atTime }
-  - { match: "meet/come/free ... <date> & <time> | quedamos/quedar/vemos/ven/libre ... <date> & <time>", if: &planned "goal=suggest/invite, turn=statement/question/request", say: *atDateAndTime }
-  - { match: "meet/come ... <time> | quedamos/quedar/vemos/ven ... <time>", if: *planned, say: *atTime }
-  - { match: "<suggest> meet ... <time> | <suggest> quedar/vernos ... <time>", if: *anyTurn, say: *atTime }
+  - { match: <time> | <time>, if: *needsTime, say: *atTime, set: timeAgreed }
+  - { match: "meet/come/free ... <date> & <time> | quedamos/quedar/vemos/ven/libre ... <date> & <time>", if: &planned "goal=suggest/invite, turn=statement/question/request", say: *atDateAndTime, set: timeAgreed }
+  - { match: "meet/come ... <time> | quedamos/quedar/vemos/ven ... <time>", if: *planned, say: *atTime, set: timeAgreed }
+  - { match: "<suggest> meet ... <time> | <suggest> quedar/vernos ... <time>", if: *anyTurn, say: *atTime, set: timeAgreed }
   - match: i am busy, i can not ... weekend/<weekday>, i work ... weekend/<weekday>, i have to work, i can not $ | estoy ocupado/ocupada, no puedo ... semana, no puedo [ir/quedar] [el/este] <weekday>, no puedo $, tengo que trabajar
     if: step=when/invitationTime/suggest/invite
     unless: but/so [on] <date>, <dateChange> | (pero/así que) [el] <date>, <dateChange>

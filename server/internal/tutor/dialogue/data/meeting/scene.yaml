@@ -173,7 +173,7 @@ steps:
     ifYes: *willText
     ifNo: No problem. You know where to find me. | No pasa nada. Ya sabes dónde encontrarme.
   invitationTime:
-    if: goal=invite/when
+    if: goal=invite/when, no timeAgreed
     ask:
       A: What time is good for you? | ¿A qué hora te va bien?
       BC: What time were you thinking? | ¿A qué hora habías pensado?

@@ -1,5 +1,12 @@
 # Replies by type, which must suit any question or statement of that type.
 fallbackAnswers:
+  - match: <askPrivateLife> | <askPrivateLife>
+    say: Me? I'll tell you one day over a coffee! | ¿Yo? ¡Se lo cuento un día con un café!
+  - match: <askWhoPays> | <askWhoPays>
+    if: mission=repair
+    say: I pay for the repair. It costs you nothing. | La reparación la pago yo. A usted no le cuesta nada.
+  - match: <askWhoPays> | <askWhoPays>
+    say: I pay for repairs and the building. You pay the rent and what you use. | Yo pago las reparaciones y la comunidad. Usted paga el alquiler y lo que consuma.
   - match: <canYou>, can/could/will he/they/someone | <canYou>
     unless: tell me, explain, recommend | decirme, explicar, explicarme, recomendar
     say:
@@ -15,9 +22,13 @@ fallbackAnswers:
   - match: is it/that a problem $, [is there] any problem $ | [hay] algún problema $, pasa algo $
     if: no mission=repair
     say: I don't see any problem. | No veo ningún problema.
-  - match: <canI>, is it a problem if | <canI>, algún problema si, pasa algo si
+  - match: <askPermission> | <askPermission>
     if: no mission=repair
-    say: That should be possible, but let me confirm it. | En principio se puede, pero déjeme confirmarlo.
+    say: I don't see a problem, as long as you let me know. | No veo problema, siempre que me avise.
+  - match: <askPermission> | <askPermission>
+    if: mission=repair, no shockRisk
+    unless: use, touch, turn, fix, repair, rent, pay | usar+, tocar, encender, arreglar+, alquiler, pagar
+    say: That's fine with me, but leave the repair to the technician. | Por mí no hay problema, pero deje la reparación al técnico.
   - match: <canI>, <haveYou>, are you sure, does it/the, is/are it/the/this, do/should/must i, will it/the, ^ how/what/which/when/where/who | <canI>, hay, tiene, tengo que, ^ es/está/son/están, ^ qué/cuál/cómo/cuándo/dónde/quién/cuánto/cuánta
     unless: about you $ | y usted $
     say:

@@ -176,6 +176,16 @@ reactions:
   - match: pay+ ... late, not pay ... this month | pagar ... tarde, no puedo pagar ... este mes
     say: Thank you for warning me. A few days late is all right. | Gracias por avisar. Por unos días no pasa nada.
     stay: true
+  - match: downstairs/below & stain/wet/water/leak+/ceiling | de abajo & mancha/agua/gotera/humedad/techo
+    if: mission=repair
+    say: Then it's urgent. I'll talk to the neighbor and call my insurance. | Entonces es urgente. Hablo con el vecino y llamo a mi seguro.
+  - match: not see/find [a/the/any] washing machine | no veo/encuentro [la/una/ninguna] lavadora
+    if: mission=viewing
+    say: The washing machine is in the kitchen, behind that door. | La lavadora está en la cocina, detrás de esa puerta.
+    stay: true
+  - match: <relative> (might/may/will/wants to/is going to) move in | <relative> ... (mudarse/mude/venga a vivir/vendrá a vivir)
+    if: no mission=repair
+    say: That's no problem. I'd just add their name to the contract. | No hay problema. Solo añadiría su nombre al contrato.
 
 fallbackReactions:
   - if: step=needs, turn=statement, wordCount>4, no answer=unsure

@@ -64,8 +64,8 @@ answers:
     if: mission=repair
     say: Someone can come today or tomorrow. They'll call you first. | Puede ir alguien hoy o mañana. Le llamarán antes.
   - match: >-
-      <howMuch>, who ... pay+/bill/cover+, (have to/need to/must/should [i]) pay, is it free, you [will] pay, pay for ... repair/it/plumber
-      | <howMuch>, quién ... pagar+/cargo, tengo que pagar, es gratis, paga usted, usted [lo] paga, pagar+ ... reparación/arreglo
+      <howMuch>, who ... pay+/bill/cover+, (have to/need to/must/should [i]) pay, pay ... technician/plumber/electrician, is it free, you [will] pay, pay for ... repair/it/plumber
+      | <howMuch>, quién ... pagar+/cargo, tengo que pagar, es gratis, paga usted, usted [lo] paga, pagar+ ... reparación/arreglo/técnico/fontanero/electricista
     if: mission=repair
     say: I pay for the repair. It costs you nothing. | La reparación la pago yo. A usted no le cuesta nada.
   - match: (pay/cover/refund) ... electricity/bill/hotel/laundry/laundromat/damage/food/carpet/extra, reduce, less rent, pay less | (pagar+/cubrir+/devolver+) ... luz/factura/hotel/lavandería/daño/comida/alfombra, pagar menos

@@ -42,8 +42,17 @@ news:
     alone: true
 
 answers:
+  - match: &askCloseValve (should/shall/do/can) i (turn off/close/shut off) the water/valve | cierro/corto (el agua/la llave)
+    if: mission=repair, no shockRisk
+    unless: where, how | dónde, cómo
+    say: Yes, close the main valve, under the kitchen sink. | Sí, cierre la llave de paso, debajo del fregadero.
+  - match: <askWhatToDo> | <askWhatToDo>
+    if: mission=repair, fixture=plumbing, no shockRisk, no valveClosed
+    unless: *askCloseValve
+    say: If water is leaking, close the main valve, under the kitchen sink. | Si sale agua, cierre la llave de paso, debajo del fregadero.
   - match: <askWhatToDo> | <askWhatToDo>
     if: mission=repair
+    unless: *askCloseValve
     say: Don't touch anything for now. Just send me a photo. | De momento no toque nada. Mándeme solo una foto.
   - match: dangerous, is it safe, (<canI>/should i) [still] use/touch/turn/switch/unplug/restart | peligroso, es seguro, (<canI>/debo) [seguir] usar+/usarla/usarlo/tocar/encender/encenderla/apagar/apagarla/desenchufar/desenchufarla, la/lo desenchufo/apago
     if: mission=repair

@@ -41,7 +41,7 @@ steps:
     answeredBy: live+/come+ with me, for me $, for me and my, (with/for/and) my <housemates>, my <housemates> and i/me, live alone, just/only [for] me, for myself, <people> | vive/viven/vivirá/viene conmigo, para mí $, para mí y mi/mis, para mí solo/sola, (con/para/y) mi/mis <housemates>, mi <housemates> y yo, vivo/vivir solo/sola, solo para mí, <people>
     replies:
       - { match: "<number:5-20> (people/of us/person), we are <number:5-20> | <number:5-20> personas, somos <number:5-20>", say: "{number} people would be a tight fit in two bedrooms. | {number} personas estarían muy justas en dos dormitorios." }
-      - { match: "kid, children, child, son, daughter, baby, family | hijo, hija, niño, niña, bebé, familia", say: "It's a good building for families, with a school nearby. | Es un buen edificio para familias, con un colegio cerca." }
+      - { match: "kid, children, child, son, daughter, baby, boy, twin, family | hijo, hija, niño, niña, bebé, gemelo, mellizo, familia", say: "It's a good building for families, with a school nearby. | Es un buen edificio para familias, con un colegio cerca." }
       - { match: "wife, husband, partner, girlfriend, boyfriend | mujer, esposa, esposo, marido, pareja, novio, novia", say: It's just the right size for a couple. | Tiene el tamaño justo para una pareja. }
       - { match: <housemates> | <housemates>, say: Then the two bedrooms will be useful. | Entonces les vendrán bien los dos dormitorios. }
       - { match: "alone, myself, just/only [for] me, only i, nobody, no one | solo, sola, nadie, para mí", unless: <pet> | <pet>, say: Then you'd have a spare room for guests. | Entonces le sobraría una habitación para las visitas. }

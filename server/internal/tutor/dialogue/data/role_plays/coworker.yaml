@@ -21,6 +21,7 @@ missions:
       - ask: What are you working on at the moment? | ¿En qué [estás/está] trabajando ahora?
         again: And what is your current project? | ¿Y con qué proyecto [estás/está]?
         hint: I'm preparing a presentation. | Estoy preparando una presentación.
+        answeredBy: presentation, report, project, deadline | presentación, informe, proyecto, entrega
         self: I'm working on the new website. | Yo estoy con la nueva página web.
         otherwise: Tell me if you need a hand. | [Avísame/Avíseme] si [necesitas/necesita] ayuda.
       - ask: Some of us are having lunch together. Do you want to come? | Hoy comemos varios juntos. ¿[Te vienes/Se viene]?
@@ -60,6 +61,9 @@ answers:
   - match: <canYou> help | <canYou> ayudar/ayudarme, me ayudas
     if: mission=coworker
     say: Sure, come by my desk later. | Claro, [pásate/pásese] luego por mi mesa.
+  - match: (coffee machine/printer/elevator) ... broken/working/work | máquina/cafetera/impresora/ascensor & rota/roto/estropeada/funciona
+    if: mission=coworker
+    say: It breaks every week! I'll report it. | ¡Se estropea cada semana! Voy a avisar.
 
 reactions:
   - match: back to work, back to my desk | volver a el trabajo, volver a trabajar

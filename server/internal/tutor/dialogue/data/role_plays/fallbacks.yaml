@@ -1,15 +1,17 @@
 # Replies by type of question or statement. A host, a teacher or a boss does not answer like a clerk.
 fallbackAnswers:
-  - match: <canI>, <canYou> | <canI>, <canYou>
+  - match: <askPrivateLife>, <askPersonal> | <askPrivateLife>, <askPersonal>
+    say: Me? That's a long story. I'd rather hear about you! | ¿Yo? Es una larga historia. ¡Prefiero que me hable de usted!
+  - match: <askPermission>, <canYou> | <askPermission>, <canYou>
     if: &social mission=in_laws/coworker
-    say: Of course. | Claro que sí.
+    say: No problem at all. | Sin ningún problema.
   - match: do you want to, would you like to, <suggesting> | quieres/quiere <infinitive>, te/le apetece/gustaría <infinitive>, <suggesting>
     if: *social
     say: That sounds nice. | Suena bien.
   - if: *social
     unless: &personal you, your | usted, le gusta
     say: Good question! I'd have to think about that. | ¡Buena pregunta! Tendría que pensarlo.
-  - match: <canI>, <canYou> | <canI>, <canYou>
+  - match: <askPermission>, <canYou> | <askPermission>, <canYou>
     if: &meeting mission=teacher/work_meeting/day_off
     say: I think we can arrange that. | Creo que podemos organizarlo.
   - if: *meeting
@@ -18,15 +20,22 @@ fallbackAnswers:
   - match: <canYou> | <canYou>
     if: &service no smallTalk, no mission=in_laws/teacher/work_meeting/day_off/coworker
     say: I'll see what I can do. | Veré qué puedo hacer.
-  - match: <canI> | <canI>
-    if: no smallTalk, mission=pharmacy/dentist/vet/border/police
+  - match: <askPermission> | <askPermission>
+    if: mission=pharmacy/dentist/vet/border/police
     say: I'd need to check that first. | Eso tendría que comprobarlo antes.
-  - match: <canI> | <canI>
-    if: *service
+  - match: <askPermission> | <askPermission>
     say: That shouldn't be a problem. | No debería haber problema.
   - if: *service
     unless: *personal
     say: I'm not sure, but I'll find out for you. | No estoy segura, pero se lo averiguo.
+  - match: <askWhoPays> | <askWhoPays>
+    if: *social
+    say: Don't worry, it's my treat. | No se preocupe, invito yo.
+  - match: <askWhoPays> | <askWhoPays>
+    if: mission=teacher/work_meeting/police
+    say: It won't cost you anything. | A usted no le costará nada.
+  - match: <askWhoPays> | <askWhoPays>
+    say: If there's any charge, I'll tell you first. | Si hay algún coste, se lo digo antes.
 
 fallbackReactions:
   - match: maybe/perhaps he/she/we/i/you can/could, it would be better | quizás/quizá ... puede/pueda/podemos/podría, tal vez ... puede/pueda/podemos/podría, sería mejor

@@ -102,7 +102,7 @@ topics:
       - if: mission=hairdresser
         ask: Is the new look for a special occasion? | ¿El cambio es para alguna ocasión especial?
         hint: Yes, I have a wedding on Saturday. | Sí, tengo una boda el sábado.
-        ifYes: You'll look great in the photos. | Va a salir muy bien en las fotos.
+        ifYes: You'll make a great impression. | Va a causar muy buena impresión.
         ifNo: You don't need a reason to look good. | No hace falta un motivo para verse bien.
       - if: mission=hairdresser
         ask: Have you ever had a very different style? | ¿Ha llevado alguna vez un estilo muy distinto?

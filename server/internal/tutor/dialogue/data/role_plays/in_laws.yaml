@@ -45,7 +45,7 @@ answers:
   - match: <canI> help | <canI> ayudar/ayudarla/ayudarle, le/la ayudo
     if: mission=in_laws
     say: How kind! You can bring the bread. | ¡Qué amable! Puede traer el pan.
-  - match: recipe, what is this/it/for, how do/did you make | receta, qué es esto, qué lleva/hay, cómo se hace
+  - match: recipe, what is this/it/for, how do/did you make, what did/have/are you cook+/make+/prepare+ | qué [nos] ha preparado/cocinado/hecho, receta, qué es esto, qué lleva/hay, cómo se hace
     if: mission=in_laws
     say: It's my mother's rice with vegetables. I'll give you the recipe. | Es el arroz con verduras de mi madre. Ya le daré la receta.
   - match: as a child/kid, photo, was little/young | de pequeño/pequeña/niño/niña, foto
@@ -106,7 +106,7 @@ reactions:
     say: Thank you! We're very happy here. | ¡Gracias! Aquí somos muy felices.
   - match: delicious, tasty, food/dinner/rice is/was [<very>] <praise>, smells good | delicioso, deliciosa, riquísimo, riquísima, está [<very>] rico/rica/buenísimo, huele [muy] bien
     if: mission=in_laws
-    say: I'm so glad. It's my mother's recipe. | Cuánto me alegro. Es la receta de mi madre.
+    say: I'm so glad. I love cooking for guests. | Cuánto me alegro. Me encanta cocinar para los invitados.
   - match: i [have] brought/bring, is/are for you | [le] traje/traigo, he traído, es/son para usted
     if: mission=in_laws
     say: How kind of you! Thank you. | ¡Qué detalle! Muchas gracias.

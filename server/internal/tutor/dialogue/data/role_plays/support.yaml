@@ -10,6 +10,10 @@ missions:
         again: So, what are you calling about? | Entonces, ¿por qué nos llama?
         hint: My internet doesn't work. | No me funciona internet.
         replies:
+          - match: cancel, end my contract | cancelar, de baja
+            if: turn=statement/question/request
+            say: I can cancel that for you. | Puedo tramitar la cancelación.
+            set: cancellation
           - match: bill, charge+, invoice | factura, cobrar+, cobro
             say: I'm sorry. I'll go through the bill with you. | Lo siento. Vamos a revisar la factura.
           - match: package, parcel, order, delivery | paquete, pedido, envío
@@ -20,12 +24,18 @@ missions:
         hint: It's under Ana Silva. | A nombre de Ana Silva.
         answeredBy: my name is | me llamo, mi nombre es
         otherwise: Thank you, I've found it. | Gracias, ya la he encontrado.
-      - ask: When did you first notice it? | ¿Cuándo se dio cuenta?
+      - if: no cancellation
+        ask: When did you first notice it? | ¿Cuándo se dio cuenta?
         again: And since when has this been a problem? | ¿Y desde cuándo tiene el problema?
         hint: Three days ago. | Hace tres días.
         answeredBy: since, ago, yesterday, for <duration> | desde, hace <duration>, ayer
         otherwise: I'll mark it as urgent. | Lo marco como urgente.
-      - ask: A specialist can call you tomorrow morning. Does that work? | Un especialista puede llamarle mañana por la mañana. ¿Le va bien?
+      - if: cancellation
+        ask: From what date shall I cancel it? | ¿A partir de qué fecha quiere cancelar?
+        hint: From next month. | A partir del mes que viene.
+        otherwise: Done. You'll get a confirmation by email. | Hecho. Recibirá una confirmación por correo.
+      - if: no cancellation
+        ask: A specialist can call you tomorrow morning. Does that work? | Un especialista puede llamarle mañana por la mañana. ¿Le va bien?
         again: So, is tomorrow morning all right? | Entonces, ¿le va bien mañana por la mañana?
         hint: Yes, that's fine. | Sí, está bien.
         replies:
@@ -47,7 +57,10 @@ answers:
   - match: manager, supervisor, complaint | responsable, supervisor, reclamación, queja
     if: mission=support
     say: Of course, I'll ask my supervisor to call you. | Claro, pido a mi responsable que le llame.
-  - match: cancel | cancelar, baja
+  - match: (do with/return/send back/keep) the router/equipment, what should/do i do with the router/equipment | (qué hago con/devolver/devuelvo) el router/equipo
+    if: mission=support
+    say: If we need it back, we'll collect it for free. | Si hay que devolverlo, lo recogemos sin coste.
+  - match: cancel, [have to pay a] cancellation fee, penalty | cancelar, baja, penalización, permanencia
     if: mission=support
     say: You can cancel at any time, at no cost. | Puede darse de baja cuando quiera, sin coste.
   - match: technician, send someone/somebody, someone come | técnico, enviar/mandar a alguien, venir alguien

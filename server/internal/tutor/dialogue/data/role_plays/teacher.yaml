@@ -20,6 +20,10 @@ missions:
         again: And what about homework? | ¿Y qué me dice de los deberes?
         hint: It takes an hour every day. | Le llevan una hora cada día.
         answeredBy: homework | deberes, tarea
+        replies:
+          - match: hours, cry+, tears | horas, llorar+
+            say: That's too much. Stop after half an hour, and write me a note. | Es demasiado. Paren a la media hora y escríbame una nota.
+            alone: true
         otherwise: Twenty quiet minutes a day is enough at this age. | A esta edad bastan veinte minutos tranquilos al día.
       - ask: What does your child enjoy most? | ¿Con qué disfruta más en casa?
         again: And what does your child like doing? | ¿Y qué le gusta hacer después de clase?

@@ -34,7 +34,7 @@ missions:
       - lastQuestion
 
 answers:
-  - match: serious, dangerous, be okay/fine, die, operation, surgery, what is wrong, what does he/she/it have | grave, peligroso, poner+ bien, morir+, operar+, operación, qué tiene/le
+  - match: serious, dangerous, be okay/fine, die, operation, surgery, what is wrong, what does he/she/it have | grave, peligroso, poner+ bien, morir+, operar+, operación, qué tiene, qué le pasa/ocurre
     if: mission=vet
     say: I can't say yet. The test will tell us more. | Aún no puedo decirlo. El análisis nos dirá más.
   - match: <howMuch>, <howMuch> & test/visit/vaccine, expensive | <howMuch>, cuánto va a costar, <howMuch> & análisis/consulta/vacuna, caro
@@ -43,6 +43,9 @@ answers:
   - match: <howLong>, result | <howLong>, resultado
     if: mission=vet
     say: We'll know more tomorrow. | Mañana sabremos más.
+  - match: what ... feed/eat | qué ... de comer, qué ... comer
+    if: mission=vet
+    say: Give small portions of the usual food, and fresh water. | Dele poca cantidad de su comida de siempre, y agua fresca.
   - match: food, eat, feed, water, medicine, pill, what should/can i | comida, comer, agua, medicina, pastilla, qué hago/debo/puedo
     if: mission=vet
     say: Offer fresh water, and never give medicine for people. | Ofrézcale agua fresca, y nunca le dé medicinas de personas.

@@ -25,3 +25,21 @@ classes:
   askPersonal: >-
     do/did you [ever/also/usually] like/love/enjoy/play/watch/eat/drink/cook/travel/go/read/prefer/study, have you ever, your favorite/husband/family/weekend/mother/father
     | te/le gusta/gustan, tu/su ... favorito/favorita, tu/su marido/familia/madre/padre, alguna vez, has/ha estado/probado/visto
+  # A question about Luna's life outside the task. The verbs are listed, because "did you find it" is about the task.
+  askPrivateLife: >-
+    [what/when/where/why/how/who] did you <privateVerb>, (what/when/where/why/how/who) do you sleep/live/study/learn/watch/play/read/relax/spend, do you sleep/live/exercise/dance/sing/believe/miss,
+    what did you do (yesterday/last/before/on/this), what (are you doing/will you do/do you do) (tonight/tomorrow/later/after/this/on/at/in), where did you buy/get your, did you have a good/nice,
+    were you here/born/ever/always, are you [<very>] happy/bored/cold/hot/sad/rich/religious/afraid/scared/vegetarian/stressed,
+    [what/where/how/who] (is/are/was/does/do/did) your <relative>/house/home/life/hair/dream/birthday/weekend/dog/cat/hometown
+    | [qué/cuándo/dónde/cómo/por qué] (usted <privateVerb>/<privateVerb> usted), ^ [usted] ha/has dormido/descansado/vivido/viajado, qué hizo/hiciste/hace/hará [usted] (ayer/anoche/esta noche/el fin de semana),
+    dónde [se/te] [ha/has] compró/compraste/comprado su/sus/tu/tus, (es/está) usted [<very>] feliz/contenta/aburrida/triste/vegetariana, usted es/está feliz/contenta/aburrida/triste/vegetariana,
+    [cómo/dónde/cuándo/cuál/qué] (es/está/son/están/hace/vive) su/sus marido/hijo/hija/padre/madre/familia/casa/cumpleaños/sueño/perro/gato
+  privateVerb: >-
+    sleep, eat, study, learn, grow up, live, watch, play, travel, become, choose this/your, work before, go (on/last/yesterday)
+    | duerme, durmió, descansa, estudia, estudió, aprendió, vivió, juega, lee, viaja, viajó, practica, baila, canta, madruga, eligió
+  askPermission: >-
+    <canI>, (is/would/will) it/that [be] (a problem/okay/alright/all right) if, would/will it/that be a problem, is it/that allowed/permitted, are we allowed, would you mind if
+    | <canI>, le/te importa/importaría/molesta/molestaría si/que, está permitido, se permite, (habría/hay/sería) [un/algún] problema si/en, pasa algo si
+  askWhoPays: >-
+    who [will/would/should/must/has to/is going to] pay+/cover+, who is paying, (i/we) (have to/need to/must/should) pay, (must/should/do/will) i/we pay, do/will you charge
+    | quién [lo/la] [va a/tiene que] pagar+/cubrir+, tengo/tenemos/tendré/hay que pagar/pagarlo/pagarle, debo pagar, lo/la pago yo, me [lo] (cobran/cobrará/van a cobrar)

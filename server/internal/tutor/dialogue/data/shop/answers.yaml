@@ -98,7 +98,7 @@ answers:
     say: I can show you {item} for {item.price}. | Puedo enseñarle {item} por {item.price}.
   - match: bigger, larger, smaller | más grande/pequeño/pequeña
     if: mission=gift, no smallTalk
-    say: Yes, it comes in several sizes. | Sí, lo hay en varios tamaños.
+    say: Yes, it comes in several sizes. | Sí, hay varios tamaños.
   - match: bigger, larger, size up | más grande, talla más, número más
     if: no smallTalk, no step=fit/reason
     say: Yes, I'll bring you the next size up. | Sí, le traigo una talla más.
@@ -126,7 +126,7 @@ answers:
     say: I'd go for navy blue. It goes with everything. | Yo elegiría el azul marino. Combina con todo.
   - match: what/which/other/another/different/more/any color/colour, darker, lighter | qué/otro/otros/más/distinto/algún color, color diferente/distinto, más oscuro/claro
     unless: favorite | favorito
-    say: It comes in many colors, such as black, white, blue and red. | Lo hay en muchos colores, como negro, blanco, azul y rojo.
+    say: It comes in many colors, such as black, white, blue and red. | Hay muchos colores, como negro, blanco, azul y rojo.
   - match: my size, size am i, size do i, measure, european/american/us/uk size | mi talla, medir, medirme, talla europea/americana
     say: Sizes change from country to country. I can measure you in a moment. | Las tallas cambian según el país. Le tomo las medidas en un momento.
   - match: what/which/other/another/different/any/all size, sizes, run small/large/big | qué/otra/otras/todas [las] talla, qué números, talla [<very>] grande/pequeño $
@@ -209,6 +209,7 @@ answers:
     say: Cash is immediate. On a card, it takes three to five days. | En efectivo es inmediato. A la tarjeta tarda de tres a cinco días.
   - match: in cash, cash, on/to my card | en efectivo, a/en mi/la tarjeta
     if: mission=returns
+    unless: when, how long, how many days | cuándo, cuánto tarda/tiempo, cuántos días
     say: The money goes back the same way that you paid. | El dinero se devuelve por el mismo medio con el que pagó.
   - match: store credit, voucher | un vale, crédito en
     say: I can give you a voucher. It's valid for a year. | Puedo hacerle un vale. Es válido durante un año.

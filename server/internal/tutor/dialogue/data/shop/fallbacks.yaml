@@ -1,4 +1,8 @@
 fallbackAnswers:
+  - match: <askPrivateLife>, <askPersonal> | <askPrivateLife>, <askPersonal>
+    say: Me? I'll tell you when my boss isn't listening! | ¿Yo? ¡Se lo cuento cuando no me oiga mi jefa!
+  - match: <askWhoPays> | <askWhoPays>
+    say: You only pay for what you buy. | Solo paga lo que compre.
   - match: <haveYou> something/anything | <haveYou> algo
     if: no smallTalk
     say: I'm sure we have something like that. | Seguro que tenemos algo así.
@@ -11,8 +15,7 @@ fallbackAnswers:
   - match: <canI> [please] see/look/touch/open/(have a look), <canYou> show | <canI> ver/verlo/verla/verlos/tocar/tocarlo/abrirlo, <canYou> enseñar/mostrar/enseñarme, me lo/la/los/las enseña
     if: no smallTalk
     say: Of course, have a look. | Claro, échele un vistazo.
-  - match: <canI> | <canI>
-    if: no smallTalk
+  - match: <askPermission> | <askPermission>
     say: That should be no problem. | No creo que haya problema.
   - match: <canYou> | <canYou>
     if: no smallTalk
@@ -47,3 +50,6 @@ fallbackReactions:
     say: Of course, tell me. | Claro, dígame.
     stay: true
     wait: true
+  - match: (need/want) it/them/this/these for | lo/la/los/las necesito/quiero para
+    if: no smallTalk
+    say: I hope it all goes well! | ¡Espero que vaya todo muy bien!

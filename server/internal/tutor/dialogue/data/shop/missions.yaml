@@ -72,7 +72,7 @@ missions:
         title: Ask the price | Pregunta el precio
         if: item
         ask:
-          A: There is no tag. Do you have a question? | No tiene etiqueta. ¿Tiene alguna pregunta?
+          A: Oh, the price is missing. Do you have a question? | Ah, falta el precio. ¿Tiene alguna pregunta?
           BC: The tag seems to have fallen off. Is there anything you'd like to know? | Parece que se ha caído la etiqueta. ¿Quiere saber algo?
         again: Anything else you'd like to know? | ¿Quiere saber algo más?
         simple: Do you want to ask me the price? | ¿Quiere preguntarme el precio?

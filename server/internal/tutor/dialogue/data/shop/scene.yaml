@@ -65,7 +65,7 @@ steps:
     hint: Yes, the size is perfect. | Sí, la talla es perfecta.
     replies:
       - match: <very>/are/is long | <very>/queda/quedan/son/es/está largo/larga
-        unless: <askAlteration> | <askAlteration>
+        unless: <askAlteration>, size | <askAlteration>, talla
         say: We can shorten that for you by tomorrow. | Se lo podemos acortar para mañana.
       - match: <tooSmall>, bigger, larger, size up | <tooSmall>, ^ no es/está muy pequeño/pequeña, más grande, talla/número más $
         if: turn=statement/question/request
@@ -109,6 +109,9 @@ steps:
     hint: Yes, here is the receipt. | Sí, aquí está el recibo.
     answeredBy: <receipt> | <receipt>
     replies:
+      - match: have [a/the] gift receipt | tengo [el/un] ticket/tique/recibo [de] regalo
+        if: turn=statement/question/request
+        say: The gift receipt is all I need. | Con el recibo de regalo me basta.
       - match: lost, threw, forgot, at home, not have/find, gift, present | perdí, perdido, tiré, olvidé, en casa, no [lo] tengo/encuentro, regalo
         say: &noReceipt Don't worry, I can find the purchase in our system. | No se preocupe, puedo buscar la compra en el sistema.
       - match: here, phone, email, app, bank, photo, in the box/bag | aquí, tome, tenga, acá, móvil, celular, correo, aplicación, banco, extracto, foto, en la caja/bolsa

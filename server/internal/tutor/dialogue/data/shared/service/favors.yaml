@@ -42,7 +42,7 @@ answers:
     say: Not always. The weather here is usually mild. | No siempre. Aquí el tiempo suele ser suave.
   - match: >-
       ^ is/will/would that/this/it [be] (okay/alright/all right/fine/enough/do) $, is that/it/there a/any problem $, does that work $
-      | ^ [le] vale/sirve/basta (así/esto/eso/con esto/con eso) $, ^ está bien así $, hay [algún] problema $, pasa algo $
+      | ^ [le] vale/sirve/basta (así/esto/eso/con esto/con eso) $, ^ le vale/sirve $, ^ está bien así $, hay [algún] problema $, pasa algo $
     if: scene=cafe/hotel/shop/airport/directions, no smallTalk
     say: That's fine. | No hay ningún problema.
   - match: you remember me | se/te acuerda de mí, me recuerda $

@@ -15,14 +15,14 @@ classes:
     | tiene [usted/también] hijos/nietos/familia/hermanos, tiene [usted] niños $, es [usted] madre
   askPet: you have/got [a/any] pet/dog/cat ($/too/yourself/at home) | tiene [usted] [un/una] mascota/perro/gato
   askTenure: >-
-    how (long/many years) ... you [been] work+/driving/doing/here, how long have you been a/an, you [been] work+/driving [here] [for] [a] long/many, you been here long, do you work here, you work here, are you new, your first day
+    how (long/many years) ... you [been] work+/driving/doing/here, how long have you been a/an, you [been] work+/driving [here] [for] [a] (long $/long time/many years), you been here long, do you work here, you work here, are you new, your first day
     | (cuánto [tiempo]/cuántos años) (lleva/hace que) [usted] (aquí/trabajando/trabaja/conduciendo/de <noun>/en esto), lleva [usted] (mucho [tiempo]/muchos años) (aquí/trabajando/conduciendo/de <noun>/en esto/$), trabaja [usted] aquí, desde cuándo trabaja, es [usted] nueva aquí, su primer día
   askJobOpinion: >-
     you like/enjoy/love (your/this) job/work, you like/enjoy/love (working/driving/being a), (your job/your work/it a/it) hard/difficult/stressful/tiring/boring (job/to work/working), is your job/work
     | le/te gusta (su/tu/este) trabajo, le/te gusta trabajar/conducir/ser, es duro/difícil/cansado/estresante (su trabajo/este trabajo/trabajar), su trabajo es
   askShift: >-
-    (what time/when) [do] you (finish/start/get off/go home), your shift, you work+ (every day/all day/all night/at night/nights/late/tomorrow/weekends/on <date>), how many hours do you work, you [be] here (tomorrow/every day/all day/later)
-    | (qué hora/cuándo) (sale de el trabajo/sale de trabajar/termina de trabajar/acaba de trabajar/termina usted/acaba usted/sale usted/empieza usted), su turno, trabaja [usted] (todos los días/todo el día/toda la noche/de noche/mañana/los <word>), cuántas horas trabaja, estará [usted] aquí
+    (what time/when) [do] you (finish/start/get off/go home), your shift, you work+ (every day/all day/all night/at night/nights/late/tomorrow/weekends/on <date>), how many hours do you work, you work+ (many/long/a lot of) hours, you work+ a lot, you [be] here (tomorrow/every day/all day/later)
+    | (qué hora/cuándo) (sale de el trabajo/sale de trabajar/termina de trabajar/acaba de trabajar/termina usted/acaba usted/sale usted/empieza usted), su turno, trabaja [usted] (todos los días/todo el día/toda la noche/de noche/mañana/los <word>), cuántas horas trabaja, trabaja [usted] muchas horas, usted trabaja mucho, trabaja usted mucho, estará [usted] aquí
   askTired: >-
     are you [not] [<very>] tired/exhausted, you [not] [ever] get tired/bored, on your feet, (having/had/been) a long/hard/busy day
     | está [usted] [muy] cansada, no se cansa/aburre, todo el día de pie
@@ -65,3 +65,13 @@ answers:
   - match: did you study, did you go to university/college | qué estudió [usted], fue [usted] a la universidad
     if: *service
     say: I studied tourism and languages. | Estudié turismo e idiomas.
+  - match: <askShift> | <askShift>
+    if: scene=doctor/renting/role_plays
+    unless: what time, when, here, tomorrow, weekend, on <date> | qué hora, cuándo, aquí, mañana, los <word>
+    say: My days are long, but I don't mind. | Mis jornadas son largas, pero no me importa.
+
+fallbackAnswers:
+  - match: ^ [what/when/where/why/how/who] do/did/are/were/have you, ^ [what/when/where/how/who] is/are/was your | usted
+    if: mission, smallTalk
+    unless: you know/mean/say/think/have/recommend | sabe, cree, decir, tiene, recomienda
+    say: Me? That's a long story, for another day. | ¿Yo? Es una larga historia, para otro día.

@@ -1,21 +1,21 @@
 # Compliments, complaints and side remarks that suit any service scene.
 classes:
   compliment: >-
-    you (are/were/have been) [<very>] [a/an] kind/helpful/nice/good/friendly/patient/professional/lovely/sweet/great/amazing/star/angel/lifesaver/(the best), (kind/nice/sweet) of you, great/excellent/good service
-    | (es usted/usted es/eres/ha sido [usted]/son [ustedes]) [<very>] [un/una] amable/buena/simpática/atenta/paciente/profesional/encanto/sol/ángel/maja/(la mejor), es muy amable/simpática, qué amable/maja/simpática, buen/excelente servicio
+    you (are/were/have been) [<very>] [a/an] kind/helpful/nice/good/friendly/patient/professional/lovely/sweet/great/amazing/star/angel/lifesaver/(the best)/(the nicest)/(the kindest)/(the friendliest)/(the most helpful), (kind/nice/sweet) of you, great/excellent/good service
+    | (es usted/usted es/eres/ha sido [usted]/son [ustedes]) [<very>] [un/una] amable/buena/simpática/atenta/paciente/profesional/encanto/sol/ángel/maja/(la mejor)/(la [<noun>] más amable)/(la [<noun>] más simpática), es muy amable/simpática, qué amable/maja/simpática, buen/excelente servicio
   bareYes: ^ yes/yeah/yep/sure [i do/one/actually] $ | ^ sí/claro [una/claro] $
   thanksFor: (thanks/thank you) [very much/so much/a lot] for <word>, many thanks, appreciate it | gracias por <word>, se lo agradezco
 
 reactions:
   - match: <compliment> | <compliment>
-    if: &service scene=cafe/hotel/shop/airport/directions/role_plays
+    if: scene=cafe/hotel/shop/airport/directions/role_plays, turn=statement/question
     say:
       - Thank you, you've made my day! | ¡Gracias, me ha alegrado el día!
       - That's very kind of you. | Es usted muy amable.
   - match: >-
       i like/love your hair/dress/earrings/glasses/shirt/necklace/smile/accent/uniform/nails/style/name, you have a [<very>] nice/lovely/beautiful/great <noun>, you are [<very>] beautiful/pretty, nice/beautiful/pretty name
       | me gusta/gustan/encanta/encantan su/sus pelo/vestido/pendientes/gafas/camisa/collar/sonrisa/acento/uniforme/estilo/nombre, (es usted/usted es/eres) [<very>] guapa, bonito nombre, nombre tan/más bonito
-    if: *service
+    if: &service scene=cafe/hotel/shop/airport/directions/role_plays
     say: Oh, thank you! That's very kind. | ¡Ay, gracias! Qué amable.
   - match: you speak/explain [it/things] [<very>] clearly/clear/well/slowly, easy to understand | habla/explica [usted] [<very>] claro/bien, se le entiende [muy] bien
     if: *service
