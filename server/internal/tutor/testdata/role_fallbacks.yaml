@@ -31,3 +31,9 @@ conversations:
     turns:
       - { say: i would like to cancel my contract }
       - { say: it's under marta silva, expect: [what date], reject: [notice] }
+  - name: gives one instruction when the tenant proposes closing the valve
+    mission: renting.repair
+    language: es
+    turns:
+      - { say: el grifo de la cocina gotea }
+      - { say: qué hago mientras tanto cierro el agua, expect: [llave de paso], reject: [no toque, no puedo saberlo] }

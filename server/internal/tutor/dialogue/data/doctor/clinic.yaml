@@ -18,7 +18,7 @@ answers:
   - match: insurance, health/european card, covered, insurance & pay/cover | el/mi seguro, aceptan/acepta seguro, tarjeta sanitaria/europea, cubre, seguridad social
     unless: receipt, invoice, report | recibo, factura, informe
     say: We accept most insurance. Show your card at the front desk. | Aceptamos casi todos los seguros. Enseñe su tarjeta en recepción.
-  - match: receipt, invoice, report, write it down | recibo, factura, informe, escribir, escribirlo
+  - match: receipt/invoice/report for my/the [travel] insurance, receipt, invoice, report, write it down | recibo/factura/informe para mi/el seguro [de viaje], recibo, factura, informe, escribir, escribirlo
     say: You'll get everything in writing at the front desk. | En recepción se lo darán todo por escrito.
   - match: call/email you, phone number, contact, your email | llamarla, llamarle, su/un teléfono/correo, número de teléfono, contactar
     say: Our number is on the prescription. Call any time. | Nuestro número está en la receta. Llame cuando quiera.

@@ -215,7 +215,7 @@ missions:
         if: goal=request
         ask:
           A: The right dose is important. Do you have a question? | La dosis correcta es importante. ¿Tiene alguna pregunta?
-          BC: It's important to take it correctly. Is there anything you'd like to ask? | Es importante tomarla bien. ¿Quiere preguntarme algo?
+          BC: It's important to follow the treatment properly. Is there anything you'd like to ask? | Es importante seguir bien el tratamiento. ¿Quiere preguntarme algo?
         again: Any questions about the dose? | ¿Alguna pregunta sobre la dosis?
         simple: Do you want to know how to take it? | ¿Quiere saber cómo tomarla?
         hint:

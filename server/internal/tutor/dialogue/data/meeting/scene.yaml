@@ -55,7 +55,7 @@ steps:
       - { match: "neighbor, roommate, is/am my/his cousin/brother | vecino, es/soy mi/su primo/prima/hermano/hermana, compañero de piso", if: no answer=no, say: Then you know how much he loves a party. | Entonces ya sabes cuánto le gustan las fiestas. }
       - { match: "came/come/here with, friend of a/my, brought me, invited me, my/his <relative> | mi/su <relative>, [no] vine/venido/vengo con, amigo de un/una/mi, me invitó/trajo", say: I'm glad you came along. | Me alegro de que hayas venido. }
     ifYes: Isn't he great? We went to school together. | Es un encanto. Fuimos juntos al colegio.
-    ifNo: He's the tall one by the window. I'll introduce you later. | Es el alto que está junto a la ventana. Luego te lo presento.
+    ifNo: I'll introduce you later. | Luego te lo presento.
   occupation:
     if: no job
     ask:

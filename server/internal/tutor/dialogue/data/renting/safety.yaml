@@ -45,7 +45,7 @@ answers:
   - match: &askCloseValve (should/shall/do/can) i (turn off/close/shut off) the water/valve | cierro/corto (el agua/la llave)
     if: mission=repair, no shockRisk
     unless: where, how | dónde, cómo
-    say: Yes, close the main valve, under the kitchen sink. | Sí, cierre la llave de paso, debajo del fregadero.
+    say: &closeValve Yes, close the main valve, under the kitchen sink. | Sí, cierre la llave de paso, debajo del fregadero.
   - match: <askWhatToDo> | <askWhatToDo>
     if: mission=repair, fixture=plumbing, no shockRisk, no valveClosed
     unless: *askCloseValve
@@ -53,7 +53,14 @@ answers:
   - match: <askWhatToDo> | <askWhatToDo>
     if: mission=repair
     unless: *askCloseValve
-    say: Don't touch anything for now. Just send me a photo. | De momento no toque nada. Mándeme solo una foto.
+    say: &touchNothing Don't touch anything for now. Just send me a photo. | De momento no toque nada. Mándeme solo una foto.
+  # A turn that asks both questions gets one answer.
+  - match: <askWhatToDo> | <askWhatToDo>
+    if: mission=repair, no shockRisk
+    say: *closeValve
+  - match: <askWhatToDo> | <askWhatToDo>
+    if: mission=repair
+    say: *touchNothing
   - match: dangerous, is it safe, (<canI>/should i) [still] use/touch/turn/switch/unplug/restart | peligroso, es seguro, (<canI>/debo) [seguir] usar+/usarla/usarlo/tocar/encender/encenderla/apagar/apagarla/desenchufar/desenchufarla, la/lo desenchufo/apago
     if: mission=repair
     say: To be safe, don't use or touch anything faulty until it has been checked. | Por seguridad, no use ni toque nada que falle hasta que lo revisen.
