@@ -1014,7 +1014,8 @@ components:
       required: [scenario, lengthMinutes, inputMode, suggestedWordIds]
       properties:
         scenario: { $ref: "#/components/schemas/Scenario" }
-        customScenario: { type: string, maxLength: *maxCustomScenarioLength, description: Required when scenario is custom. }
+        customScenario:
+          { type: string, maxLength: *maxCustomScenarioLength, description: Required when scenario is custom. }
         missionId:
           type: string
           maxLength: 100

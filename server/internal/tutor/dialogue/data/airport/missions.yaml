@@ -245,7 +245,7 @@ missions:
           A: When will my suitcase arrive? | ¿Cuándo llega mi maleta?
           BC: How long will it take to get it back? | ¿Cuánto tiempo tardará en llegarme?
         when:
-          - { if: turn=question/request, match: <askDelivery> | <askDelivery>, unless: "close, open, bus, train | cierran, abren, autobús, tren" }
+          - { if: turn=question/request, match: <askDelivery> | <askDelivery>, unless: "close, open, bus, train, i bring | cierran, abren, autobús, tren, puedo traer/llevar" }
           - match: <want> it [back] (today/tomorrow/soon/by), please send/deliver | la necesito hoy/mañana/para, envíenla, mándenla
         say: It arrives tomorrow morning. We'll bring it to your address before noon, for free. | Llega mañana por la mañana. Se la llevamos gratis a su dirección antes del mediodía.
         ifNo: { say: "I haven't told you when it arrives. Just ask me. | No le he dicho cuándo llega. Pregúntemelo.", wait: true }

@@ -6,7 +6,7 @@ cues:
   repair: >-
     no wait, ^ not before/until, <date>/<time> no sorry/actually, ^ no [no] i (mean/meant/am saying/want to say), ^ no [no] i (ask/asked/am asking) [you] if/whether/about,
     (i do not know/[i am] not sure/no idea) maybe/perhaps/probably
-    | ^ no espera/espere, ^ no (antes de/hasta), <date>/<time> no espera/espere/perdón/perdona/perdone, ^ no [el] <date> no, ^ no [no] (digo/decía/quiero decir/quería decir/te digo/le digo) que, ^ no pregunto/preguntaba si,
+    | ^ no espera/espere, oh no, ^ no (antes de/hasta), <date>/<time> no espera/espere/perdón/perdona/perdone, ^ no [el] <date> no, ^ no [no] (digo/decía/quiero decir/quería decir/te digo/le digo) que, ^ no pregunto/preguntaba si,
     no ([lo] sé/estoy seguro/estoy segura) (creo que/supongo que/quizás/quizá/tal vez/a lo mejor)
   # With one of these, the learner says that Luna got them wrong. She then leaves the topic.
   misunderstanding: >-
