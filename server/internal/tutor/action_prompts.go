@@ -37,6 +37,9 @@ func (s *selector) askNextStep() {
 		step = s.script.Prompts.AnythingElse
 	} else if s.mission != nil && len(s.listOpenGoals(s.state)) == 0 && s.findTaskStep() == nil {
 		s.addLineOnce(s.mission.Closing)
+		if check := s.script.Prompts.ChatCheck; s.analysis.hasThanks && s.isService() && (s.isMiss || len(s.lines) > reactionCount) && s.isUnasked(check) {
+			step = check
+		}
 	}
 	// A closing line would separate the follow-up from its subject.
 	if len(s.lines) == reactionCount && s.needsElaboration(step) {

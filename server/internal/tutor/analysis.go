@@ -47,8 +47,8 @@ type analysis struct {
 	// startsWithOpenAnswer reports a first clause that is a statement and has no reaction.
 	startsWithOpenAnswer bool
 	// isRepair reports that the learner corrects the tutor: "no, I mean the driving test".
-	isRepair            bool
-	hasRequest, hasWish bool
+	isRepair                       bool
+	hasRequest, hasWish, hasThanks bool
 	// hasAnsweredWish reports that one of the answers is to a wish: "I want something salty".
 	hasAnsweredWish bool
 	// hasUnknownQuestion reports that one of the answers is a fallback. A statement beside it is probably its context.
@@ -116,7 +116,7 @@ func (c *conversation) analyzeUtterance(state State, text string) analysis {
 	if slices.ContainsFunc(goodbyeSpans, func(span pattern.Span) bool { return overlapsGoal(span, a.goals) }) {
 		a.requests = conversationRequests{}
 	}
-	a.hasWish = a.cues.Want.Matches(a.input)
+	a.hasWish, a.hasThanks = a.cues.Want.Matches(a.input), a.hasCue(a.input.GetSpan(), a.cues.Thanks)
 	a.hasRequest = slices.ContainsFunc(a.questions, func(q question) bool { return q.kind == questionRequest })
 	a.hasStatement, a.startsWithOpenAnswer = a.detectStatement(), a.detectOpenAnswer()
 	a.isUnintelligible = !a.usesTerm && countUnknownTokens(a.input)*2 > len(a.input.Tokens) && !a.canBeProperName()

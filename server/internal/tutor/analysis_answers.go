@@ -16,9 +16,8 @@ const (
 	maxPossibleQuestionLength = 3
 )
 
-// matchAnswers gives each question that has no reaction yet an answer or an honest deferral.
-func (a *analyzer) matchAnswers() {
-	var unanswered []question
+// matchAnswers answers each question that has no reaction yet, and returns those that no rule knows.
+func (a *analyzer) matchAnswers() (unanswered []question) {
 	for _, q := range a.questions {
 		if overlapsAny(q.Span, a.claimedSpans) || (q.kind == questionPossible && a.isProbableAnswer(q)) {
 			continue
@@ -30,8 +29,13 @@ func (a *analyzer) matchAnswers() {
 			unanswered = append(unanswered, q)
 		}
 	}
+	return unanswered
+}
+
+// matchDeferral gives the last of unanswered a fallback, unless another answer or reaction covers it.
+func (a *analyzer) matchDeferral(unanswered []question) {
 	for _, q := range slices.Backward(unanswered) {
-		if !a.isRestatement(q) {
+		if !overlapsAny(q.Span, a.claimedSpans) && !a.isRestatement(q) {
 			a.addAnswer(a.findFallbackAnswer(q), q.Span)
 			return
 		}

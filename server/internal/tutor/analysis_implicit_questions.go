@@ -26,7 +26,7 @@ func (a *analyzer) matchImplicitQuestion() {
 		}
 	}
 	for index, span := range spans {
-		if overlapsAny(span, a.claimedSpans) || overlapsAny(span, a.slots.spans) {
+		if overlapsAny(span, a.claimedSpans) || overlapsAny(span, a.slots.spans) || a.isInInquiry(span) {
 			continue
 		}
 		if answer := a.findLongestRule(a.scene.Answers, span, nil); answer != nil && (index < wishCount || !a.isIncidentalMatch(answer)) {
@@ -57,7 +57,7 @@ func (a *analyzer) isIncidentalMatch(answer *ruleMatch) bool {
 	sentence := a.expandToSentence(answer.span)
 	exceptions := slices.Concat(a.cues.Narration.FindWithin(a.input, sentence), a.scene.KeywordExceptions.FindWithin(a.input, sentence),
 		a.cues.Reason.FindWithin(a.input, pattern.Span{End: answer.span.Start}))
-	return len(a.goals) == 0 && (len(exceptions) > 0 || len(a.listUnexplainedKeywords(sentence, answer)) > maxUnexplainedCount)
+	return len(a.goals) == 0 && !a.isRepair && (len(exceptions) > 0 || len(a.listUnexplainedKeywords(sentence, answer)) > maxUnexplainedCount)
 }
 
 // hasSpecificReaction ignores courtesies, and a reaction to yes or no that only waits for more.

@@ -48,9 +48,10 @@ func (a *analyzer) matchRules() {
 		a.news = a.claimSpan(a.findStatementRule(a.script.News))
 	}
 	hasReaction := a.news != nil || a.stepReply != nil || len(a.reactions) > 0 || len(a.goals) > 0
-	a.matchAnswers()
+	unanswered := a.matchAnswers()
 	explicitQuestionCount := len(a.questions)
 	a.matchImplicitQuestion()
+	a.matchDeferral(unanswered)
 	a.frame = a.findFrame()
 	if !hasReaction && !a.slots.isEchoed {
 		// A courtesy gives way to a frame: "hello, I love football".

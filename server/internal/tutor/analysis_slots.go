@@ -92,11 +92,13 @@ func (a *analyzer) fillSingleValue(slot *dialogue.Slot, mentions []slotMention) 
 	}
 }
 
-// startsAside reports a reason, a contrast or a new sentence between two values that corrects nothing: "in March because my lease ends in February".
+// startsAside reports that next corrects nothing: "green with a yellow ribbon", "not red, because she wears red".
 func (a *analyzer) startsAside(previous, next slotMention) bool {
-	span := pattern.Span{Start: previous.End, End: next.Start}
-	startsSentence := !previous.isNegated && slices.ContainsFunc(a.input.Tokens[span.Start:span.End], func(token pattern.Token) bool { return token.StartsSentence }) && a.hasVerb(span)
-	return (startsSentence || a.hasCue(span, a.cues.Reason, a.cues.Contrast)) && !a.hasCue(span, a.cues.Replacement, a.cues.Want, a.cues.Request)
+	between := pattern.Span{Start: previous.End, End: next.Start}
+	if a.hasCue(between, a.cues.Replacement, a.cues.Want, a.cues.Request) {
+		return false
+	}
+	return a.hasCue(between, a.cues.Reason) || (!previous.isNegated && !next.isNegated && between.Length() > 0 && !a.hasCue(between, a.cues.SelfCorrection))
 }
 
 func (a *analyzer) recordMention(mention slotMention) {

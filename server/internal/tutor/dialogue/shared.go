@@ -56,6 +56,7 @@ type Cues struct {
 	Request            Phrases `yaml:"request"`
 	Want               Phrases `yaml:"want"`
 	Replacement        Phrases `yaml:"replacement"`
+	SelfCorrection     Phrases `yaml:"selfCorrection"`
 	Substitution       Phrases `yaml:"substitution"`
 	Addition           Phrases `yaml:"addition"`
 	Removal            Phrases `yaml:"removal"`
@@ -91,6 +92,7 @@ type Cues struct {
 	Leaving            Phrases `yaml:"leaving"`
 	NotGoodbye         Phrases `yaml:"notGoodbye"`
 	Thanks             Phrases `yaml:"thanks"`
+	Farewell           Phrases `yaml:"farewell"`
 	Parting            Phrases `yaml:"parting"`
 	Goodbye            Phrases `yaml:"goodbye"`
 	Situation          Phrases `yaml:"situation"`
@@ -146,6 +148,7 @@ type Prompts struct {
 	GoodbyeCheck  *Step   `yaml:"goodbyeCheck"`
 	AnythingElse  *Step   `yaml:"anythingElse"`
 	Clarification *Step   `yaml:"clarification"`
+	ChatCheck     *Step   `yaml:"chatCheck"`
 	TellMore      *Step   `yaml:"tellMore"`
 	ChooseTopic   *Step   `yaml:"chooseTopic"`
 	UnknownTopic  *Step   `yaml:"unknownTopic"`

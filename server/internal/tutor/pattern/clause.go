@@ -45,7 +45,7 @@ var clauseGrammars = map[language.Code]clauseGrammar{
 			muchas_gracias de_acuerdo por_cierto una_pregunta`),
 		trailingFillers: newWordSet("gracias luna entonces tambien senora senorita por_favor muchas_gracias"),
 		verbNegators:    newWordSet("nunca tampoco jamas odio odia detesto detesta"),
-		nounNegators:    newWordSet("no sin ni excepto cancele cancela cancelar quite quita olvide vez_de lugar_de nada_de alergico_a alergica_a alergia_a"),
+		nounNegators:    newWordSet("no sin ni excepto salvo cancele cancela cancelar quite quita olvide vez_de lugar_de nada_de alergico_a alergica_a alergia_a"),
 		scopeLimits:     newWordSet("solo solamente mejor con gracias hasta"),
 		scopeExtenders:  newWordSet("o"),
 		clitics:         newWordSet("me te se le les lo la los las nos"),

@@ -61,3 +61,13 @@ conversations:
     turns:
       - { say: this is not my drink i ordered a tea }
       - { say: what cakes do you have, expect: [carrot cake], reject: [something to eat] }
+  - name: takes the first of two values that nothing corrects
+    mission: shop.new_clothes
+    turns:
+      - { say: i need a green shirt with a yellow collar, expect: [green], reject: [yellow] }
+  - name: asks before small talk when the learner thanks her after the mission
+    mission: cafe.first_order
+    turns:
+      - { say: a small latte without sugar and a muffin to go }
+      - { say: how much is it }
+      - { say: by card thank you, expect: [moment to chat] }

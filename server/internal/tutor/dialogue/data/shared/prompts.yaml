@@ -28,6 +28,13 @@ prompts:
       - { match: "not matter, never mind, forget it, it is okay/fine | no importa, da igual, no pasa nada, déjelo", say: Very good. | Muy bien. }
     ifNo: Very good. | Muy bien.
 
+  # Asked once in place of small talk, when the learner thanks Luna after the mission and so may be leaving.
+  chatCheck:
+    ask: Do you have a moment to chat before you go? | ¿[Tienes/Tiene] un momento para charlar antes de [irte/irse]?
+    hint: Yes, of course. | Sí, claro.
+    ifYes: Lovely. | Estupendo.
+    ifNo: { end: true }
+
   # Asked in small talk after news without a follow-up, or after a long statement that no rule recognized.
   tellMore:
     id: tellMore

@@ -1,7 +1,7 @@
 cues:
   # A question starts at one of these. A request asks for an action, so its values fill slots.
   request: >-
-    <canI>, can/could/will/would you [please/also] get/give/bring/make/add/put/change/do/book/send/swap/take/leave/hold/heat/warm/call/order/arrange/move/show/wrap/rebook/find/deliver, how about <a>
+    <canI>, can/could/will/would you [please/also] get/give/bring/make/add/put/change/do/book/send/swap/take/leave/hold/heat/warm/call/order/arrange/move/show/wrap/rebook/find/deliver, how about <a>, ^ find/send/recommend/suggest me
     | <canI>, se puede/pueden <infinitive>, ^ [me/nos] [lo/la] puede/podría poner+/dar+/traer+/hacer+/cambiar+/añadir+/preparar+/calentar+/llamar+/pedir+/reservar+/subir+/mandar+/enviar+/vender+/mostrar+/enseñar+/envolver+,
     me/nos [lo/la/los/las] pone/trae/cobra/cambia/pondría/daría/traería/regala/prepara/calienta, me/nos da/das (<a>/<number>/otro/otra)
   # These turn a request into a question.
@@ -57,10 +57,10 @@ cues:
     and you/yours/yourself $, what/how about you/yours/yourself $, ^ you $, what is yours, ^ do/are/have [not] you $, <noun> do you $
     | y [a/para] tú/ti/usted/vos $, y el/la tuyo/tuya/suyo/suya $, y tú/usted qué [tal] $
   # No sentence ends inside one of these.
-  unsplit: no <onlyNoun>/sugar/milk/ice/cream, <noun> and the <noun> $, do you reckon/think/mean <word>, problem/okay/mind/possible/happen/alright if <word>, anything/something [else] i/we, my/the <noun> <noun> please $, the/my <noun> [<noun>] no/not <verb> | no <onlyNoun> $, mi <noun> no <verb>, problema/importa/pasa si <word>, a mi/mis <noun> [no] le/les, <noun> y el/la/los/las <noun> $
+  unsplit: no <onlyNoun>/sugar/milk/ice/cream, <noun> and the <noun> $, do you reckon/think/mean <word>, problem/okay/mind/possible/happen/alright if <word>, anything/something/chance/anywhere/somewhere [else] i/we, a rather <word>, my/the <noun> <noun> please $, the/my <noun> [<noun>] no/not <verb> | no <onlyNoun> $, mi <noun> no <verb>, problema/importa/pasa si <word>, a mi/mis <noun> [no] le/les, <noun> y el/la/los/las <noun> $
   notQuestion: >-
     what a/an, how nice/lovely/cool/sad/interesting/strange/funny/wonderful/awful $, ^ when/what/where/how i/we/he/she/they/my, ^ when it/the, ^ which is/was/means why/good/great/nice/very/really/a, ^ which was/means, ^ you know $, ^ tell me $,
-    i/we/they do/did/have/can/could/would/will/should/am/are [not] i/we/you/they/it/there, he/she does it, ^ you are the/so/such/very, ^ there it is, ^ which is what/where/how, problem/thing/truth/reason/point/that/this/here is, ^ is/was [not] <very>/good/nice/okay/fine/great/bad/cold/hot/a/my/for/because/difficult/easy/important/better,
+    i/we/they do/did/have/can/could/would/will/should/am/are [not] i/we/you/they/it/there, he/she does it, ^ which is [<very>] ridiculous/crazy/annoying/funny/strange/true/sad/awful, ^ you are the/so/such/very, ^ there it is, ^ which is what/where/how, problem/thing/truth/reason/point/that/this/here is, ^ is/was [not] <very>/good/nice/okay/fine/great/bad/cold/hot/a/my/for/because/difficult/easy/important/better,
     <noun> who is/are/was/were not/<very>/<number>, my/our/a/an [<word>] <noun> who lives/works/has/loves/likes/studies, (know/matter/sure/idea) how much,
     ^ is/was [not] (near to/close to/far from/little/more/only/like/about/an/in/at/from/always), ^ is/was <adjective> and/but/because, ^ are/were/has <very>/been, <noun> who <pastVerb>, (i see/i know/i understand) what/where/why/how,
     ^ is/was <noun> of, ^ you have <participle> me/us, ^ you have been/reason, i/we [do] [not] have/need any, it/he/she/job/hobby is the/this/that/my/our, my favorite [<noun>] is/are,
@@ -95,9 +95,9 @@ cues:
   # These words occur in questions on any subject. A rule that matches only such words does not answer a question about another noun.
   generalWord: >-
     <howMuch>, <whereIs>, <number>, <date>, <time>, <duration>, <relative>, cost+, price, pay, euro, dollar, pound, total, everything, something, anything, thing, one, time, day, night, week, month, year, person, people, place, way, bit, lot, please, chance,
-    recommend+, recommendation, suggest+, suggestion, advice, tip, idea, problem, question, know, think, tell, say, ask, want, need, get, send, bring, extra, more, again, new, check, possible, okay, go, take, make, give, come, find, help, use, see, look, buy, keep, leave, mean, wonder+, mind, here, now, today
+    recommend+, recommendation, suggest+, suggestion, advice, tip, idea, problem, question, know, think, tell, say, ask, want, need, get, send, bring, extra, more, again, new, check, possible, okay, right, go, take, make, give, come, find, help, use, see, look, buy, keep, leave, mean, wonder+, mind, here, now, today
     | <howMuch>, <whereIs>, <number>, <date>, <time>, <duration>, <relative>, costar+, valer+, precio, pagar+, euro, dólar, total, todo, algo, cosa, tiempo, hora, día, noche, semana, mes, año, persona, gente, sitio, lugar, poco, favor, más o menos,
-    recomendar+, recomendación, sugerir+, sugerencia, consejo, idea, problema, pregunta, saber+, creer+, decir+, querer+, necesitar+, poder+, deber+, ir+, hacer+, dar+, traer+, mandar+, enviar+, más, posible, llevar+, tomar+, encontrar+, ayudar+, usar+, ver+, comprar+, aquí, ahora, hoy
+    recomendar+, recomendación, sugerir+, sugerencia, consejo, idea, problema, pregunta, saber+, creer+, decir+, querer+, necesitar+, poder+, deber+, ir+, hacer+, dar+, traer+, mandar+, enviar+, más, posible, verdad, llevar+, tomar+, encontrar+, ayudar+, usar+, ver+, comprar+, aquí, ahora, hoy
   # After a question of Luna's with one of these, in English, the learner's turn is more probably a question.
   questionInvitation: question, like/want to know/ask, ask me/about, anything else | -
   secondPerson: you, your | tú, usted, ustedes, te, ti, <secondPersonVerb>
@@ -108,5 +108,5 @@ cues:
   statement: >-
     ^ i/we <verb>, ^ my <word> is/are, because, ^ but | quiero/quería/quisiera/necesito/soy/estoy/tengo/prefiero, ^ voy, me llamo/gusta/gustaría/encanta, ^ yo/porque/pero, es que
   subordinator: >-
-    if, that, when, where, what, how, which, who, whether, before, after, until, while, think, time, much, long, because
+    if, that, when, where, what, how, which, who, whether, before, after, until, while, think, time, much, long, because, chance, way, anything, something, anywhere, somewhere
     | si, que, cuando, donde, como, cuanto, cual, quien, hora, tiempo, días, veces, porque

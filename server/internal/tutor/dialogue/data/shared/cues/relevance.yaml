@@ -1,6 +1,6 @@
 cues:
   # In small talk, the words before one of these select the step's reply.
-  reason: because, ^ i would get/be/feel/miss | porque, ya que
+  reason: because, since my/our/the <word> <word>, ^ i would get/be/feel/miss | porque, ya que
 
   # These correct a misunderstanding or introduce a guess. Their "no" is neither an answer nor a negation.
   repair: >-

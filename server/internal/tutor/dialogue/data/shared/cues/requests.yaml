@@ -13,12 +13,14 @@ cues:
     espero su llamada/respuesta/mensaje, quedo a la espera, ya te/le contaré, <word> <word> buen día $, gracias/amable [<word>] (buenas noches/buenas tardes/hasta el <weekday>) $, hasta el <weekday> luna, ir/irme hasta el <weekday> $
   goodbye: >-
     goodbye $, [good/bye] bye [for now] $, see you [later/soon/tomorrow/next time/next week/around] $, ^ good night $, talk [to you] later/soon $, ^ take care $,
-    have a good/nice/great/lovely day/one/evening/night/weekend/week/shift/afternoon $, i (have to/have got to/got to/need to/must/should) go/leave [now] $,
+    have [a] good/nice/great/lovely day/one/evening/night/weekend/week/shift/afternoon $, i (have to/have got to/got to/need to/must/should) go/leave [now] $,
     i (have to/need to/must) [go to] sleep/bed now, i want to (stop/finish/hang up) [now] $, (^/let us/want to/please/can we) end the call
     | adiós, chao, chau, ciao, hasta (luego/pronto/mañana/la próxima/la vista/otro día/otra/ahora) $, nos vemos [pronto/mañana/luego] $, que tenga [un] buen día, que [te/le] vaya bien $, ^ cuídate/cuídese,
     me tengo que ir [ya/ahora] $, tengo que irme/colgar [ya/ahora] $, ^ [ya] me voy [ya] $, (^/^ quiero/vamos a/podemos) terminar la llamada
+  # These count even at the end of a question.
+  farewell: bye $ | hasta luego/pronto $, adiós $
   thanks: thanks, thank you, cheers | gracias
-  notGoodbye: to/can/could/not/never/i see you, say+ goodbye/bye, to/not/i/we have a | decir+/decirle/decirte adiós, no/nunca/siempre nos vemos, no [me] tengo que
+  notGoodbye: to/can/could/not/never/i see you, say+ goodbye/bye, to/not/i/we have | decir+/decirle/decirte adiós, no/nunca/siempre nos vemos, no [me] tengo que
   proposeTopic: >-
     (can we/could we/shall we/let us/want to/like to/love to/prefer to/rather/why do not we/why do we not/we can/we could/^) [just/please] (talk/speak/chat/talking/chatting) [a bit/a little/more] about,
     (can we/let us/want to/like to) discuss, a conversation/chat about

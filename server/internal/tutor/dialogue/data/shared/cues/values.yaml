@@ -24,3 +24,5 @@ cues:
     (anything/everything/any <noun>) but/except [<a>] <word>, <noun> no wait
     | [el] <date>/<time> no [puedo/podemos/podré/puede ser] $, [el] <date>/<time> no puedo/podemos mejor/el/porque/que/es/trabajo/tengo/estoy/voy/ir/venir/quedar/lo, ^ no [el] <date> no, [el] <date>/<time> no me/nos va/viene, [el] <date>/<time> [es] imposible,
     (todo/cualquiera/cualquier <noun>) menos [<a>] <word>, <noun> no espera/espere
+  # Between two values of one slot, these make the second replace the first.
+  selfCorrection: no, not, sorry, wait, oh, rather, better, but, so | no, perdón, perdone, perdona, espera, ay, mejor, pero, sino, así que
