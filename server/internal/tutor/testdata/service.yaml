@@ -46,3 +46,17 @@ conversations:
     mission: shop.new_clothes
     turns:
       - { say: have you ever been to japan, expect: [not yet], reject: [we have that] }
+  - name: completes the taxi goal after would you mind
+    mission: hotel.check_out
+    turns:
+      - { say: i would like to check out of 412, reject: [room number] }
+      - { say: would you mind calling me a cab to the airport, expect: [call you a taxi] }
+  - name: does not treat a question about a nearby shop as a question about stock
+    mission: shop.gift
+    turns:
+      - { say: is there a bakery near here, reject: [we have that] }
+  - name: does not treat the guest's own room as a request for a room
+    mission: hotel.check_out
+    turns:
+      - { say: i want to check out of room 305 }
+      - { say: can i go up to the room for my charger, expect: [Here is the key], reject: [rooms available] }

@@ -16,6 +16,9 @@ answers:
   - match: <whatTime> & board+, <whatTime> & gate, <whatTime> & <enterPlane> | <whatTime> & (embarque/embarcar+/abordar+/abordaje/puerta/<enterPlane>)
     if: mission=check_in
     say: Boarding starts at half past eleven. | El embarque empieza a las once y media.
+  - match: ^ [and] [at] what time $ | ^ [y] [a] qué hora $
+    if: mission=check_in, no smallTalk
+    say: Boarding starts at half past eleven. | El embarque empieza a las once y media.
   - match: <whatTime> & (board+/be here/be at/gate) | <whatTime> & (embarque/embarcar+/abordar+/estar)
     say: Be at the gate forty minutes before the flight. | Esté en la puerta cuarenta minutos antes del vuelo.
   - match: &departure <whatTime> & (leave+/depart+/take off/flight/plane) | <whatTime> & (sale/salimos/salida/despega/vuelo)

@@ -43,7 +43,7 @@ wordPrompts:
   airport.delay:
     ask: What do you do when there's a delay? | ¿Qué hace cuando hay un retraso?
     hint: When there is a delay, I read. | Cuando hay un retraso, leo.
-    otherwise: Patience is a traveler's best friend. | La paciencia es la mejor amiga del viajero.
+    otherwise: Nobody likes a delay. | A nadie le gustan los retrasos.
   airport.take_off:
     ask: How do you feel when the plane is about to take off? | ¿Qué siente cuando el avión va a despegar?
     hint: I love it when we take off. | Me encanta despegar.

@@ -183,7 +183,7 @@ answers:
     say: Nothing on our menu is spicy. | No tenemos nada picante.
   - match: is/are ... <food>/<drink> good/nice/tasty | está/es bueno/buena/rico/rica, qué tal [está] <a> <food>/<drink>
     say: It's one of our customers' favorites. | Es de lo que más gusta a nuestros clientes.
-  - match: where ... coffee/beans ... from, what/which beans | de dónde es/viene el café
+  - match: where ... coffee/beans ... from, what/which beans, where do you source/get/buy your/the coffee/beans | de dónde es/viene/traen el café, dónde compra/compran el café
     say: Our coffee comes from a small farm in Colombia. | Nuestro café viene de una finca pequeña de Colombia.
   - match: "(what <haveYou>/<haveYou>/something/anything/what) ... (to eat/food/breakfast/snack/for lunch), (<want>/^) [some] food/breakfast/lunch, <want> eat | (qué <haveYou>/<haveYou>/algo/qué) de/para comer/desayunar/picar, (<haveYou>/<want>/qué/^) comida/desayuno/desayunar"
     if: no smallTalk

@@ -58,7 +58,7 @@ answers:
     say: Of course, I'll do it right now. | Claro, ahora mismo.
   - match: manager, owner, your boss, this your cafe/place, you own, you the cook/chef | encargado, encargada, gerente, dueño, dueña, su/el jefe, es suya/suyo, usted [es] la cocinera
     say: This is my café, and I do a bit of everything. | La cafetería es mía, y hago un poco de todo.
-  - match: (always/usually/so/this/it/you/get) busy/crowded/quiet/full/empty, busy day/morning/today, many customers/people | mucha/tanta gente, (siempre/tan/está) lleno/tranquilo/vacío, muchos clientes, mucho trabajo
+  - match: (always/usually/so/this/it/you/get) busy/crowded/hectic/packed/lively/noisy/quiet/calm/full/empty, busy day/morning/today, many customers/people | mucha/tanta gente, (siempre/tan/está) lleno/tranquilo/vacío, muchos clientes, mucho trabajo
     say: Mornings are busy, but the afternoons are quiet. | Por la mañana hay mucha gente, pero las tardes son tranquilas.
   - match: alone, by yourself, on your own, how many people work, any help | trabaja/está [usted] [siempre] sola, cuántos/cuántas [personas] trabajan
     unless: i, my | yo, estoy, mi

@@ -95,7 +95,7 @@ reactions:
     say: Wonderful, let me find it. | Estupendo, ahora la busco.
   - match: spill+, spilt, dropped/broke my/the/a cup/glass/plate/<drink>/<food> | derramar+, se me [ha] cayó/caído el/la/un/una taza/vaso/plato/<drink>/<food>, he tirado/roto
     say: Don't worry, it happens all the time. I'll clean it up. | No se preocupe, pasa mucho. Ahora lo limpio.
-  - match: been waiting, taking [<very>] long, service is [<very>] slow/bad/terrible | llevo/llevamos ... esperando, tarda/tardan/tardando mucho, servicio es [<very>] lento/malo
+  - match: been waiting, still waiting ($/for my <drink>/for my <food>/for my order), (<drink>/<food>/order) [still] (has/did/is) [still] not (come/arrive+/here), taking [<very>] long, service is [<very>] slow/bad/terrible | (<drink>/<food>/pedido/el té/mi té) [todavía/aún] no [me] [ha/han] llegar+, sigo esperando, llevo/llevamos ... esperando, tarda/tardan/tardando mucho, servicio es [<very>] lento/malo
     say: I'm very sorry about the wait. | Siento mucho la espera.
   - match: in a [bit of a] hurry/rush, <iAm> [running] late, do not have [much] time, quickly, hurry up, have a train/bus/meeting, only have <duration> | tengo/tenemos [<very>] [de] prisa, meterle/darse prisa, tengo/tenemos un/una tren/reunión, solo tengo/tenemos <duration>, llego/voy tarde, no tengo [mucho] tiempo, rápido $
     if: no smallTalk

@@ -44,6 +44,7 @@ answers:
     say: A ticket is two euros, but yours is valid for an hour, so you don't pay again. | El billete cuesta dos euros, pero el suyo vale durante una hora, así que no paga otra vez.
   - match: <howMuch> [is] [the] [<bus>/<ticket>], fare | <howMuch> [el] [<bus>/<ticket>]
     if: mission=find_the_way, no step=map
+    unless: <ticket> for/of [the] museum/cathedral/castle/zoo, entrance, entry | entrada, entrar
     say: A bus or subway ticket is two euros. | El billete de autobús o de metro cuesta dos euros.
   - { match: "<howMuch>, free | <howMuch>, gratis", if: step=map, say: The map is free. | El mapa es gratis. }
   - match: <bus>, which/what line/number, public transport, by/take [the] subway/metro, tram | <bus>, qué línea/número, transporte público, en metro, tomar/coger el metro, tranvía
@@ -53,7 +54,7 @@ answers:
     set: askedBus
 
   # Trains
-  - match: <howMuch> & total/altogether/both/everything | <howMuch> & total/todo/(los dos)
+  - match: <howMuch> & total/altogether/both/everything/now | <howMuch> & total/todo/ahora/(los dos)
     if: goal=ticket
     say: It's {city.price} per person each way, before any discount. | Son {city.price} por persona y trayecto, sin contar descuentos.
   - match: <howMuch> & <city> | <howMuch> & <city>
@@ -95,7 +96,7 @@ answers:
   - match: discount, reduction, student, senior, pensioner, (for/price/do) child/children/kid, child/children/kid pay/ticket/free | descuento, estudiante, jubilado, para niño, niño paga/pagan/gratis
     if: no smallTalk
     say: Students, children and seniors get twenty percent off. | Estudiantes, niños y jubilados tienen un veinte por ciento de descuento.
-  - match: cheaper, cheapest, slow/slower/local/regional train, <bus> | más barato/económico, tren lento, <bus>
+  - match: cheap, cheaper, cheapest, less expensive, slow/slower/local/regional train, <bus> | barato, barata, económico, más barato/económico, menos caro, tren lento, <bus>
     if: mission=train_ticket
     say: The slow train and the bus cost half, but they take twice as long. | El tren lento y el autobús cuestan la mitad, pero tardan el doble.
   - match: fast, faster, fastest, quickest, express, high speed, what kind/type of train | rápido, alta velocidad, ave

@@ -112,7 +112,7 @@ reactions:
   - { match: <thanksFor> | <thanksFor>, say: You're very welcome. | No hay de qué., stay: true }
   - match: "[number/bus] four $, sixth stop | [número/el] cuatro $, sexta parada"
     if: goal=line, turn=statement/question
-    unless: <whereIs>, when, how | <whereIs>, cuándo, cuánto
+    unless: <whereIs>, when, how, come+, here is, there is | <whereIs>, cuándo, cuánto, viene, llega, ahí/aquí está
     say: That's right, number four, sixth stop. | Eso es, el cuatro, sexta parada.
   - match: have a/an tour/meeting/appointment/reservation/class | tengo un/una tour/visita/reunión/cita/reserva/clase
     if: no smallTalk

@@ -14,7 +14,10 @@ answers:
     if: mission=prescription
     say: The medicine costs about eight euros, and the visit is forty. | El medicamento cuesta unos ocho euros, y la consulta, cuarenta.
   - match: <howMuch>, pay, is it free | <howMuch>, pagar, pago, gratis
+    unless: i have/got [<word>] insurance, health/european card | tengo [un] seguro, tarjeta sanitaria/europea
     say: The visit is forty euros. You can pay at the front desk, by cash or card. | La consulta son cuarenta euros. Puede pagar en recepción, en efectivo o con tarjeta.
+  - match: <howMuch>, pay, is it free | <howMuch>, pagar, pago, gratis
+    say: It's forty euros, unless you're covered. Show your card at the front desk. | Son cuarenta euros, salvo que tenga cobertura. Enseñe su tarjeta en recepción.
   - match: insurance, health/european card, covered, insurance & pay/cover | el/mi seguro, aceptan/acepta seguro, tarjeta sanitaria/europea, cubre, seguridad social
     unless: receipt, invoice, report | recibo, factura, informe
     say: We accept most insurance. Show your card at the front desk. | Aceptamos casi todos los seguros. Enseñe su tarjeta en recepción.

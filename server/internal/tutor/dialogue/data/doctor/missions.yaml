@@ -149,7 +149,10 @@ missions:
           hint: That's half the season. What if I took it very gently? | Eso es media temporada. ¿Y si voy con mucho cuidado?
           replies:
             - { if: answer=yes, unless: but | pero, say: I wish all my patients were so sensible. | Ojalá todos mis pacientes fueran tan sensatos. }
-          otherwise: All right, I'll check it in two weeks, and we'll decide then. | De acuerdo, lo revisamos en dos semanas y decidimos entonces.
+            - match: tape+, strap+, bandage, brace, painkiller, injection, play through | venda, vendo, vendaje, tobillera, rodillera, calmante, infiltrar+
+              if: turn=statement/question/request
+              say: That doesn't replace rest. You could make it worse. | Eso no sustituye al reposo. Podría empeorar.
+          otherwise: No playing for now. I'll check it in two weeks, and we'll decide then. | De momento, nada de jugar. Lo revisamos en dos semanas y decidimos entonces.
 
   - id: prescription
     title: Out of pills | Sin pastillas

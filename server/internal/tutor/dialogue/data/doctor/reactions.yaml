@@ -42,7 +42,7 @@ reactions:
     say: Losing sleep makes everything harder. We need to ease that. | Sin dormir, todo cuesta más. Hay que aliviar eso.
   - match: <symptom> & <onset> | <symptom> & <onset>
     unless: *notSymptom
-    if: mission=feeling_sick, no goal=since
+    if: mission=feeling_sick, no goal=since, no step=since
     say: So you have {symptom}, and it started {onset}. | Así que tiene {symptom} y todo empezó {onset}.
   - match: <symptom> | <symptom>
     unless: *notSymptom
@@ -75,6 +75,9 @@ reactions:
   - match: lifting, lifted, carrying, heavy box | levantando, levanté peso, cargando, caja pesada
     if: no smallTalk
     say: Heavy things are hard on the body. | Cargar peso castiga mucho el cuerpo.
+  - match: need+ ... (note/certificate/sick leave) | (necesitar+/hará falta/hace falta) ... (justificante/certificado/la baja)
+    if: goal, no urgent, turn=statement
+    say: I'll write you a note for three days, and we can extend it. | Le hago un justificante para tres días, y podemos ampliarlo.
   - match: i/we have [<a>] [<adjective>] game/match/race/final/tournament, the final, important game/match, want to play, game/match is, my team | tengo/tenemos [<a>] partido/carrera/final/torneo, la final, partido [muy] importante, quiero jugar, el partido es, mi equipo
     say: I know the game matters, but your health comes first. | Sé que competir es importante, pero su salud es lo primero.
   - match: <medicine> & not help/work/helping/working | <medicine> & no [me] [ha] ayuda/ayudó/funciona/funcionó/hace/hizo/hecho/sirve

@@ -6,7 +6,7 @@ classes:
   howLong: how long/far, how much time, far, near, close | cuánto [tiempo] [se] tarda/toma/demora, cuánto tiempo, lejos, cerca, distancia
   advice: recommend, recommendation, suggest, good, best, nice, decent, favorite | favorito, recomendar+, recomendarme, recomendación, sugerir+, buen, bueno, mejor
   askTaxi: >-
-    (<want>/call/book/order/get/arrange/have/take/find/organize) ... taxi/cab/uber, taxi/cab would be, ^ [a/one] taxi/cab, <want> a ride/car to
+    (<want>/call/calling/book/booking/order/ordering/get/getting/arrange/arranging/have/take/find/organize/could do with/could use) ... taxi/cab/uber, taxi/cab would be, ^ [a/one] taxi/cab, <want> a ride/car to
     | (<want>/llamar+/pedir+/reservar+/conseguir+/llamarme/pedirme/pídame/pedirnos/llamarnos/coger/tomar/buscarme/vendría bien/mejor) ... taxi/uber, ^ [un] taxi
   orderOne: call/book/order/get [me/us] one/it | (pídame/pídanos/llame/pida/pedir/pedirme/pedirnos/llamar) [a] uno, pídalo, pídamelo, llámelo
   compensation: >-
@@ -211,7 +211,7 @@ answers:
   - match: check out, checkout, <whatTime> & leave | check out, checkout, <whatTime> & salida/salir/dejar/irme
     unless: flight, plane, airport, taxi, bus, train, tour | vuelo, avión, aeropuerto, taxi, autobús, tren, visita
     say: Checkout is at noon. | Hay que dejar la habitación a las doce.
-  - match: (what time/when) ... (leave/set off/go), when do you think/recommend/suggest, enough time, (make it/get there/arrive/be there) (in/on) time, will i make it | (qué hora/cuándo) ... salir/irme/irnos/salgo, (qué hora/cuándo) me recomienda/aconseja, me/nos da/dará tiempo, llego/llegaré/llegamos/llegar a tiempo
+  - match: (what time/when) ... (leave/set off/go), when do you think/recommend/suggest, enough time, (how much time/how long) ... allow/need, (make it/get there/arrive/be there) (in/on) time, will i make it | (qué hora/cuándo) ... salir/irme/irnos/salgo, (qué hora/cuándo) me recomienda/aconseja, me/nos da/dará tiempo, con cuánto/cuánta tiempo/antelación/margen, llego/llegaré/llegamos/llegar a tiempo
     if: mission=check_out, goal=leave
     say: The airport is twenty-five minutes away. Leave two and a half hours before your flight. | El aeropuerto está a veinticinco minutos. Salga dos horas y media antes del vuelo.
   - match: recommend, suggest, advise, best/quickest/easiest way, what should i/we do | recomendar+, aconsejar+, sugerir+, mejor forma/manera, más rápido
@@ -234,7 +234,7 @@ answers:
     say: For the trouble, I can take twenty percent off one night. | Por las molestias, puedo descontarle el veinte por ciento de una noche.
   - { match: "<compensation>, cheaper | <compensation>, más barato/barata", say: "Our cheapest room is seventy euros, and from five nights you get ten percent off. | La más barata cuesta setenta euros, y a partir de cinco noches hay un diez por ciento de descuento." }
   - { match: &total "<howMuch>, total, rate | <howMuch>, total, tarifa", if: "taxi, no step=pay", say: "A taxi is about thirty euros to the airport, and ten in town. | El taxi cuesta unos treinta euros al aeropuerto, y diez por la ciudad." }
-  - { match: *total, unless: &priced "parking, garage, spa, massage, laundry, pool, gym, <wifi> | aparcamiento, estacionamiento, parking, garaje, spa, masaje, lavandería, piscina, gimnasio, <wifi>", if: corrected, say: It's two hundred euros in total. | Son doscientos euros en total. }
+  - { match: *total, unless: &priced "how much time, parking, garage, spa, massage, laundry, pool, gym, <wifi> | aparcamiento, estacionamiento, parking, garaje, spa, masaje, lavandería, piscina, gimnasio, <wifi>", if: corrected, say: It's two hundred euros in total. | Son doscientos euros en total. }
   - { match: *total, unless: *priced, if: mission=check_out, say: "With the minibar, it's two hundred and twenty euros. | Con el minibar, son doscientos veinte euros." }
   - { match: *total, unless: *priced, if: mission=room_problem, say: There's no extra charge for that. | No tiene ningún coste adicional. }
   - { match: *total, unless: *priced, say: "It's {room.price} a night, with breakfast. | Son {room.price} la noche, con desayuno." }

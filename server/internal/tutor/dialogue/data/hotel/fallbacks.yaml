@@ -7,6 +7,7 @@ fallbackAnswers:
     if: step=move
     say: We have other rooms free. | Tenemos otras habitaciones libres.
   - match: <askRoom> | <askRoom>
+    unless: the/my/our room | la/mi/nuestra habitación, el/mi cuarto
     if: no smallTalk
     say: We have rooms available. | Tenemos habitaciones libres.
   - match: <haveYou> | <haveYou>

@@ -205,7 +205,7 @@ missions:
       C: Good morning! All packed and ready to hit the road, I see. | ¡Buenos días! Ya con las maletas a cuestas, por lo que veo.
     set: booked
     plan: [leave, roomNumber, stayOpinion, charge, pay, taxi, taxiDestination, taxiTime, lastRequest]
-    closing: That's everything. You can wait here in the lobby. | Ya está todo. Puede esperar aquí en el vestíbulo.
+    closing: That's everything for your check-out. | Ya está todo listo para su salida.
     goals:
       - id: leave
         title: Say that you are checking out | Di que dejas la habitación

@@ -88,8 +88,8 @@ reactions:
     if: no congratulated
     say: Congratulations! We have a bottle of cava for you. | ¡Enhorabuena! Tenemos una botella de cava para ustedes.
     set: congratulated
-  - match: left/forgot ... in the/my room, my <word> is [still] in the/my room, need the key to/for/back | dejé/dejado/olvidé/olvidado ... en la/mi habitación, mi <word> está/sigue en la/mi habitación, necesito la llave para
-    if: mission=check_out
+  - match: left/forgot/forget/forgotten ... in the/my room, my <word> is [still] in the/my room, need the key to/for/back, <canI> go ... the/my room | <canI> subir/volver a la/mi habitación, dejé/dejado/olvidé/olvidado ... en la/mi habitación, mi <word> está/sigue en la/mi habitación, necesito la llave para
+    if: mission=check_out, turn=statement/question/request
     unless: left ... key/tip/towel | dejé/dejado ... llave/propina/toalla
     say: No problem. Here is the key, so you can go up and look. | No pasa nada. Aquí tiene la llave para subir a mirar.
     stay: true
@@ -134,11 +134,11 @@ reactions:
     say: I'm sorry about the wifi. I'll restart it now. | Siento lo del wifi. Ahora mismo lo reinicio.
   - match: <fixture> & <broken>, problem/issue/wrong with [the/my] <fixture>, <lacking> <fixture> | <fixture> & <broken>, <broken> [bien] [el/la/mi] <fixture>, problema con/en [el/la/mi] <fixture>, <lacking> <fixture>
     if: no step=stayOpinion
-    unless: <coldWater> | <coldWater>
+    unless: <coldWater>, i/we did/do/have not [<word>] open/close | <coldWater>
     say: I'm sorry about {fixture}. I'll tell the technician. | Siento lo de {fixture}. Aviso al técnico.
   - match: <broken>, <lacking> water | <broken>, <lacking> agua
     if: no smallTalk
-    unless: <coldWater>, my phone/leg/arm/car/card | <coldWater>, mi móvil/celular/coche/tarjeta
+    unless: <coldWater>, my phone/leg/arm/car/card, i/we did/do/have not [<word>] open/close/work+ | <coldWater>, mi móvil/celular/coche/tarjeta
     say: I'm sorry about that. I'll tell the technician. | Lo siento mucho. Aviso al técnico.
   - match: <fixture> (is/makes/is making) ... <noise> | <fixture> hace/es ... <noise>
     say: I'm sorry about {fixture}. I'll tell the technician. | Siento lo de {fixture}. Aviso al técnico.
@@ -179,7 +179,7 @@ reactions:
       - Of course, we'll bring you {supply} right away. | Claro, ahora mismo le subimos {supply}.
       - I'll send up {supply}. | Le mando {supply}.
     set: no supply
-  - match: have/is/are [a/some/two/several] [big/small/little] problem/issue/complaint, <want> (complain/make a complaint), nightmare, disaster, ^ terrible/awful/horrible/bad $ | tengo/hay/tenemos [un/una/dos/varios] [pequeño/gran] problema/queja, <want> (quejarme/poner una queja), pesadilla, desastre, ^ [muy] fatal/horrible/mal $
+  - match: have/is/are [a/some/two/several] [big/small/little] problem/issue/complaint, <want> (complain/make a complaint), (room/night/stay/this/it) (is/was/has been) a [<word>] nightmare/disaster, ^ terrible/awful/horrible/bad $ | tengo/hay/tenemos [un/una/dos/varios] [pequeño/gran] problema/queja, <want> (quejarme/poner una queja), (habitación/noche/estancia/esto/^) (es/fue/ha sido) un/una pesadilla/desastre, ^ [muy] fatal/horrible/mal $
     unless: <roomProblem>, <dispute> | <roomProblem>, <dispute>
     say: I'm sorry to hear that. What exactly is the problem? | Vaya, lo siento. ¿Cuál es el problema exactamente?
     wait: true

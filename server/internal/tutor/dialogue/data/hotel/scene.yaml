@@ -192,7 +192,7 @@ steps:
     again: And which room is it? | ¿Y qué habitación es?
     hint: It's room twelve. | Es la habitación doce.
     ifYes: { say: "Which number is it? | ¿Qué número es?", stay: true, wait: true }
-    answeredBy: room [number] [is] <number>, am in <number> | habitación/cuarto [es] [la/el] [número] <number:2-9999>, en/de la <number:2-9999>
+    answeredBy: room [number] [is] <number>, am in <number>, (out of/from/in/leaving/key for/key to) <number:100-999> | habitación/cuarto [es] [la/el] [número] <number:2-9999>, en/de la <number:2-9999>
     replies:
       - match: forgot, not remember/know | olvidé, olvidado, no [me/lo] acuerdo/recuerdo/sé
         say: No problem, I'll look it up. | No pasa nada, lo busco yo.
@@ -214,7 +214,7 @@ steps:
       - match: <noise> | <noise>
         say: I'm sorry about the noise. Next time we'll give you a quieter room. | Siento lo del ruido. La próxima vez le daremos una habitación más tranquila.
       - match: <roomProblem>, but, although, though, except, apart from, only thing, bad, terrible, awful, not [very/so] good/great, so so | <roomProblem>, pero, aunque, salvo, excepto, lo único, mal, mala, fatal, regular, más o menos
-        unless: not bad, no problem | nada mal, ningún problema, sin problema
+        unless: not bad, no problem, bill, charge+, invoice | nada mal, ningún problema, sin problema, factura, cargo, cobrar+
         say: &sorryStay I'm sorry it wasn't perfect. I'll tell the manager. | Siento que no haya sido perfecto. Se lo diré a la directora.
       - match: good, great, nice, lovely, perfect, wonderful, excellent, fine, alright, all right, okay, amazing, comfortable, loved, liked, delicious, fantastic, beautiful, enjoyed | ^ mucho, ^ muchísimo, increíble, riquísimo, delicioso, fantástico, precioso, preciosa, bien, buena, estupendo, fenomenal, maravilloso, amable, genial, perfecto, perfecta, excelente, encantado, encantó, cómoda, bonito, gustó
         say: &gladStay I'm so glad you enjoyed it. | Me alegro mucho de que le haya gustado.

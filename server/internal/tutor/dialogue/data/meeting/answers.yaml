@@ -149,12 +149,15 @@ answers:
     say: I think we already are! | ¡Creo que ya lo somos!
   - match: sit here/down, seat free/taken, join you | sentarme, está libre/ocupado
     say: Of course, there's room here. | Claro, aquí hay sitio.
+  - match: <offerToJoin> | <offerToJoin>
+    say: I'd love that! | ¡Me encantaría!
   - match: teach me, practice ... with me, help me ... english/spanish | me enseñas, enseñarme, practicar ... conmigo, ayudarme/ayudas ... español/inglés
     say: Gladly. In fact, we're practicing right now! | Con mucho gusto. De hecho, ¡ya estamos practicando!
   - match: what/which movie/film ... see/watch | qué película/peli ... ver/vemos
     if: goal=suggest/invite
     say: There's a new comedy that I'd love to see. | Hay una comedia nueva que me encantaría ver.
   - match: <howMuch>, ticket, expensive, book a table, reservation | <howMuch>, entrada, es caro, reservar
+    unless: <price>, i have [the/<number>] ticket | <price>, tengo [las/<number>] entrada
     if: goal=suggest/invite, no smallTalk
     say: It shouldn't cost much. I'll check tonight and book for us. | No será muy caro. Esta noche lo miro y reservo.
   - match: the weather, what weather | qué tiempo, hará/hace buen/mal tiempo

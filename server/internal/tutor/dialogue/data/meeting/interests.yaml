@@ -53,7 +53,7 @@ lists:
     - { say: a picnic | un pícnic }
     - { say: climbing | ir a escalar, also: "climb, climbing gym | escalar, escalada, rocódromo" }
     - { say: karaoke | un karaoke }
-    - { say: cooking together | cocinar juntos, also: "cook | cocinar, cocinamos" }
+    - { say: cooking together | cocinar juntos, also: "(let us/we/we can/we could/we should/want to/like to) cook | (vamos a/podemos/podríamos/quieres/apetece) cocinar, cocinamos" }
     - { say: a party | una fiesta }
     - { say: shopping | ir de compras, also: "market | de compras, mercado" }
   # Each text completes "I'd love to see".

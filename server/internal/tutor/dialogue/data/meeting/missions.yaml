@@ -104,7 +104,7 @@ missions:
             unless: do you live | -
           - { if: "step=household, turn=statement", match: "<relative>, <pet>, roommate, flatmate, colleague, other student, <people>, of us, my own, alone, just/only me, myself, nobody | <relative>, <pet>, <people>, somos <number>, otros estudiantes, compañero, compañera, solo, sola, nadie, mi cuenta" }
         replies:
-          - { match: "just/only me, live alone | solo yo, vivo solo/sola", unless: <pet> | <pet>, say: &livesAlone "I live alone too, with my cat. Knock if you ever need anything. | Yo también vivo sola, con mi gato. Llama si necesitas algo." }
+          - { match: "just/only me, live alone | solo yo, vivo solo/sola", unless: "<pet>, me and/with/plus | <pet>, yo y/con", say: &livesAlone "I live alone too, with my cat. Knock if you ever need anything. | Yo también vivo sola, con mi gato. Llama si necesitas algo." }
           - { match: "kid, children, child, son, daughter, baby, boy, girl, twin, family | hijo, hija, niño, niña, bebé, gemelo, mellizo, familia", say: How nice! There are lots of families in the building. | ¡Qué bien! En el edificio hay muchas familias. }
           - { match: <pet> | <pet>, say: "A pet next door! My cat will be very curious. | ¡Una mascota al lado! Mi gato va a tener mucha curiosidad." }
           - { match: "wife, husband, partner, girlfriend, boyfriend | mujer, esposa, esposo, marido, pareja, novio, novia", say: I'd love to meet you both properly. | Me encantará conocer a tu pareja. }
@@ -197,6 +197,7 @@ missions:
         when:
           - match: *proposal
             unless: <notSuggestion> | <notSuggestion>
+          - match: <offerToJoin> | <offerToJoin>
           - { if: step=suggest, match: "<outing>, (let us/we can/we could) <verb> | <outing>, (vamos a/podemos/podríamos) <word>", unless: do you like | te gusta/gustan }
         ifYes: *tellMe
         ifNo: *coffeeHint

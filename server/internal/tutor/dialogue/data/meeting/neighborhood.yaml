@@ -10,7 +10,7 @@ answers:
     say: Try Casa Pepe, in the square. It's cheap and delicious. | Prueba Casa Pepe, en la plaza. Es barato y está todo riquísimo.
   - match: cafe, coffee shop, good coffee, bar, pub | cafetería, buen café, bar
     say: My favorite is the little one next to the park. | Mi sitio favorito es el pequeño que hay junto al parque.
-  - match: a/the/any park, playground, where ... run/walk/play | parque, dónde ... correr/pasear/jugar
+  - match: a/the/any park, playground, where/anywhere/somewhere/place ... run/walk/play, anywhere/somewhere/where ... walk the/my/our dog | parque, dónde/sitio/lugar ... correr/pasear/jugar
     unless: every, always | todos los, siempre
     say: There's a big park two streets away, by the river. | Hay un parque grande a dos calles, junto al río.
   - match: a/the/any/good gym/pool | gimnasio, piscina

@@ -17,6 +17,11 @@ reactions:
     unless: *notSuggestion
     if: *anyTurn
     say: "{outing} {date}? I'd love that! | ¿{outing} {date}? ¡Me encantaría!"
+  - match: <offerToJoin> | <offerToJoin>
+    unless: <outing> | <outing>
+    if: *anyTurn
+    say: I'd love that! | ¡Me encantaría!
+    alone: true
   - match: <suggest> [to] dance, dance with me | <suggest> bailar, bailamos, bailas conmigo
     if: mission=party, turn=statement/question/request
     say: Yes, let's dance! I love this song. | ¡Sí, vamos a bailar! Me encanta esta canción.

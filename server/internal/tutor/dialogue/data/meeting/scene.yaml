@@ -24,6 +24,10 @@ classes:
     let us, shall we, why do not we/you, why we do not, how/what about, what if we, we can/could/should, can/could we, ^ [maybe] we go, (would you like/would you be interested/do you want/you want/do you fancy/are you up for/do you feel like), ^ fancy, ^ wanna, (would/can/will) you [please] go, invite you,
     (^/you can/you could/you should/you must/you have to) come to/for/over/with, join me/us
     | vamos a/al/de, podemos, podríamos, por qué no, qué tal si/un/una, qué te parece, y si, te apetece/gustaría/animas/vienes, quieres, te invito, invitarte, ven/vente a/con/conmigo, (puedes/podrías/tienes que) venir, te apuntas, ^ tomamos/cenamos/comemos/quedamos/salimos/hacemos/jugamos
+  # An invitation to the activity under discussion, which it does not name.
+  offerToJoin: >-
+    (you can/you could/you should/want to/like to) come with me/us, i can/could/will teach you
+    | puedes/podrías/quieres venir conmigo, ven/vente conmigo, te enseño $, puedo enseñarte $
   # With one of these, the words of a suggestion tell of a habit or ask for information.
   notSuggestion: every, usually, always, often, what/where (do you want/would you like/can we/shall we) | todos los, todas las, siempre, normalmente, a veces, cada, qué/dónde quieres/podemos, mi <relative> y yo vamos
 

@@ -104,6 +104,7 @@ answers:
 
   # Rules
   - match: pet, <pet>, animal | mascota, <pet>, animal
+    unless: a/any park, vet | parque, veterinario
     if: no mission=repair
     say: Pets are welcome here, at no extra cost. | Aquí se admiten mascotas, sin pagar más.
     set: petsDiscussed

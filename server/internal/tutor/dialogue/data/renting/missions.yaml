@@ -232,7 +232,7 @@ missions:
           - match: <appointment> | <appointment>
           - { if: step=visit, match: "<date>, <time>, <allDay>, morning, afternoon, evening, weekend, after <number>/work, now | <date>, <time>, <allDay>, después de las, ahora, ^ ya $" }
         replies:
-          - { match: "i work/am ... until, not/out ... until, before <clock> | trabajo/estoy ... hasta, antes de <clock>", say: &planAround I'll arrange the visit around that. | Organizo la visita teniendo eso en cuenta. }
+          - { match: "i work/am ... until, not/out ... until, before <clock>, except, apart from, but not | trabajo/estoy ... hasta, antes de <clock>, salvo, excepto, menos de/el/a/por/entre", say: &planAround I'll arrange the visit around that. | Organizo la visita teniendo eso en cuenta. }
           - { match: <date> & <fromHour> | <date> & <fromHour>, say: "Perfect. Someone will be there {date} after {clock}. | Perfecto. Irá alguien {date} después de {clock}.", set: "visitDate={date}" }
           - { match: <date> & <time> | <date> & <time>, if: *anyTurn, say: "Perfect. Someone will be there {date} {time}. | Perfecto. Irá alguien {date} {time}.", set: "visitDate={date}, visitTime={time}" }
           - { match: "<fromHour> | <fromHour>, desde <clock>", say: "Perfect. Someone will be there after {clock}. | Perfecto. Irá alguien después de {clock}." }

@@ -18,12 +18,15 @@ steps:
     answeredBy: <fromHour>, <allDay>, all morning/afternoon, as soon as possible, right now/away | <fromHour>, <allDay>, toda la mañana/tarde, cuanto antes, lo antes posible, ahora mismo
     replies:
       - { match: <fromHour> | <fromHour>, if: &anyTurn turn=statement/question/request, say: &afterHour "Perfect. Someone will be there after {clock}. | Perfecto. Irá alguien después de {clock}." }
-      - { match: "before/until <clock> | (antes de/hasta) <clock>", say: I'll arrange the visit around that. | Organizo la visita teniendo eso en cuenta. }
+      - { match: "before/until <clock>, except, apart from, but not | (antes de/hasta) <clock>, salvo, excepto, menos de/a/por/entre", say: I'll arrange the visit around that. | Organizo la visita teniendo eso en cuenta. }
       - { match: <time> | <time>, if: *anyTurn, say: &atTime "Perfect. Someone will be there {time}. | Perfecto. Irá alguien {time}.", set: "visitTime={time}" }
       - { match: ^ <clock> | ^ <clock>, say: "Perfect. Someone will be there at {clock}. | Perfecto. Irá alguien a {clock}." }
       - { match: "<allDay>, soon, sooner, now | <allDay>, antes, ahora", say: "Then I'll ask for the first free slot. | Entonces pido el primer hueco libre." }
 
 reactions:
+  - match: at your expense, you (will/are) pay+/cover+, not have to pay | corre/correrá de/por su cuenta, corre/correrá a su cargo, paga usted, no tengo que pagar
+    if: mission=repair, turn=statement
+    say: I pay for the repair. It costs you nothing. | La reparación la pago yo. A usted no le cuesta nada.
   - match: <askRepair> & <appointment> & <date> & <time> | <askRepair> & <appointment> & <date> & <time>
     if: &asksForVisit mission=repair, turn=statement/question/request
     unless: &pastDate since, yesterday, last, this morning | desde, ayer, pasado, esta mañana
@@ -65,7 +68,7 @@ answers:
     say: Someone can come today or tomorrow. They'll call you first. | Puede ir alguien hoy o mañana. Le llamarán antes.
   - match: >-
       <howMuch>, who ... pay+/bill/cover+, (have to/need to/must/should [i]) pay, pay ... technician/plumber/electrician, is it free, you [will] pay, pay for ... repair/it/plumber
-      | <howMuch>, quién ... pagar+/cargo, tengo que pagar, es gratis, paga usted, usted [lo] paga, pagar+ ... reparación/arreglo/técnico/fontanero/electricista
+      | <howMuch>, quién ... pagar+/cargo, tengo que pagar, es gratis, de/por su cuenta, paga usted, usted [lo] paga, pagar+ ... reparación/arreglo/técnico/fontanero/electricista
     if: mission=repair
     say: I pay for the repair. It costs you nothing. | La reparación la pago yo. A usted no le cuesta nada.
   - match: (pay/cover/refund) ... electricity/bill/hotel/laundry/laundromat/damage/food/carpet/extra, reduce, less rent, pay less | (pagar+/cubrir+/devolver+) ... luz/factura/hotel/lavandería/daño/comida/alfombra, pagar menos
@@ -75,6 +78,10 @@ answers:
   - match: how long ... take | cuánto ... tardar+/durar+
     if: mission=repair
     say: The repair usually takes about an hour. | La reparación suele llevar una hora, más o menos.
+  - match: (get/pick up/collect/where is) the key, key ... studio, studio key | (recojo/recoger/consigo/dónde está) la llave, llave ... estudio
+    unless: "- | llave de paso"
+    if: mission=repair, studioOffered
+    say: I'll leave the studio key in your mailbox. | Le dejo la llave del estudio en su buzón.
   - match: (have to/need to/must/should i) be [at] home/there/here/in, if i am not, key, let him/them in | tengo que estar, si no estoy, llave, abrirle
     unless: <lostKey> | <lostKey>, llave de paso
     if: mission=repair
@@ -92,11 +99,13 @@ answers:
     say: The main valve is under the kitchen sink. | La llave de paso está debajo del fregadero.
   - match: fuse box, breaker | cuadro eléctrico, cuadro de luces, plomos, fusibles
     say: The fuse box is by the front door. Never touch it if anything is wet. | El cuadro está junto a la entrada. No lo toque nunca si hay algo mojado.
-  - match: where/how ... wash/laundry, laundromat | dónde/cómo ... lavar/lavo, lavandería
+  - match: where/how ... wash/laundry, laundromat, launderette, a/any laundry | dónde/cómo ... lavar/lavo, lavandería
     if: mission=repair
     say: You can use the washing machine in my empty studio downstairs. | Puede usar la lavadora del estudio que tengo vacío abajo.
+    set: studioOffered
   - match: where/how ... i/we ... shower/sleep/cook/stay, hotel | dónde/cómo ... ducho/ducharme/duermo/dormir/cocino/cocinar, hotel
     if: mission=repair
     say: Until it's fixed, you can use my empty studio downstairs. | Hasta que esté arreglado, puede usar el estudio que tengo vacío abajo.
+    set: studioOffered
   - match: lend, borrow, (<haveYou>/bring) ... heater/fan/blanket | prestar, prestarme, presta, (<haveYou>/traer/traerme) ... estufa/radiador/ventilador/manta
     say: I'll see what I can lend you today. | Hoy mismo miro qué puedo prestarle.

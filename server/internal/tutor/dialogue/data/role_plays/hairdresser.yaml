@@ -28,7 +28,7 @@ missions:
         answeredBy: wash+ | lavar+
         ifYes: Tell me if the water is too hot. | Avíseme si el agua está muy caliente.
         ifNo: Then I'll just wet it a little. | Entonces solo se lo mojo un poco.
-      - lead: There, all done. | Ya está, hemos terminado.
+      - lead: Now for the cut. There, all done. | Ahora, el corte. Ya está, hemos terminado.
         ask: Do you like it? | ¿Le gusta?
         again: So, are you happy with the cut? | Entonces, ¿le gusta el corte?
         hint: Yes, it looks great. | Sí, me encanta.
@@ -44,6 +44,9 @@ missions:
       - pay
 
 answers:
+  - match: <howMuch> & beard/shave | <howMuch> & barba/afeitado
+    if: mission=hairdresser
+    say: A cut is twenty euros, and the beard is eight more. | El corte son veinte euros, y la barba, ocho más.
   - match: <howMuch>, <howMuch> & haircut/cut/color/wash | <howMuch>, <howMuch> & corte/tinte/lavado
     if: mission=hairdresser
     say: A cut is twenty euros, and color is forty. | El corte son veinte euros, y el tinte, cuarenta.
@@ -82,6 +85,9 @@ answers:
     say: You can leave your things on that chair. | Puede dejar sus cosas en esa silla.
 
 reactions:
+  - match: (still/forgot/forget) ... beard/mustache/bangs/fringe/sides | (falta/faltan/olvidado/queda) ... barba/bigote/flequillo/patillas
+    if: mission=hairdresser
+    say: I'll do that right now. | Ahora mismo me ocupo.
   - match: (buy/take) [the/this/that/a] shampoo/product/gel/conditioner | (comprar+/me llevo) [el/este/ese/un] champú/producto/acondicionador
     if: mission=hairdresser, turn=statement/question/request
     say: I'll put it in a bag for you. That's eight euros. | Se lo pongo en una bolsa. Son ocho euros.

@@ -78,6 +78,9 @@ answers:
     say: I'm here every morning except Sunday. | Estoy aquí todas las mañanas menos el domingo.
 
 reactions:
+  - match: (chili/chilli/pepper) ... hot/spicy | (chile/pimiento/guindilla) ... pica/pican/picante/picoso
+    if: mission=market, turn=statement/question
+    say: The small ones are very hot, and the big ones are mild. | Los pequeños pican mucho, y los grandes son suaves.
   - match: ^ [and] [<a>] [plastic/paper] bag [please] $ | ^ [y] [<a>] bolsa [por favor] $
     if: mission=market, turn=statement/question/request
     say: Of course, here's a bag. | Claro, aquí tiene una bolsa.

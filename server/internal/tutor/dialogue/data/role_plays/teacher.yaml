@@ -36,7 +36,21 @@ missions:
         ifNo: You can always join later. | Siempre puede apuntarse más adelante.
       - lastQuestion
 
+classes:
+  bullying: >-
+    bully+, tease+, laugh+ at, (make+ fun/pick+ on), hit+/push+/insult+ him/her/my
+    | acoso, se ríe/ríen/burla/burlan de, se mete/meten con, le pega/pegan/insulta/insultan
+
+news:
+  - match: <bullying> | <bullying>
+    if: mission=teacher
+    say: I take that seriously, and I'll watch closely at break time. | Me lo tomo en serio y estaré pendiente en el recreo.
+    alone: true
+
 answers:
+  - match: talk/speak to/with ... parents/boy/girl | hablar con ... padres/niño/niña
+    if: mission=teacher
+    say: I'll speak to them this week and let you know. | Hablaré con ellos esta semana y le cuento.
   - match: how is he/she/my [son/daughter/child] [doing] [in] [the] [class/school], behave, behavior, grade, mark, progress | cómo va/está, qué tal va, se porta, comportamiento, nota
     if: mission=teacher
     say: Your child is kind and curious, but gets distracted sometimes. | Es amable y tiene mucha curiosidad, pero a veces se distrae.
@@ -87,6 +101,10 @@ answers:
     say: The study group is free. | El grupo de apoyo es gratis.
 
 reactions:
+  - match: other/another/different day, only [on] tuesday | otro día, solo [el/los] martes
+    if: mission=teacher, turn=statement/question/request
+    unless: the other day | el otro día
+    say: There's also a group on Thursdays. | También hay un grupo los jueves.
   - match: sit ... front, change ... seat/place, move him/her | sentarse/sentarlo/sentarla/sentarle ... delante/adelante/primera, cambiar+/cambiarlo/cambiarla de sitio/lugar
     if: mission=teacher, turn=statement/question/request
     say: I'll find a seat in the front row tomorrow. | Mañana le busco un sitio en primera fila.
@@ -105,7 +123,7 @@ topics:
         ask: Does your child talk about school at home? | ¿En casa habla del colegio?
         hint: Yes, every day at dinner. | Sí, todos los días en la cena.
         ifYes: It's good that you talk about it. | Es bueno que lo hablen.
-        ifNo: That's common at this age. | Es normal a esta edad.
+        ifNo: Many children say little at this age. | Muchos niños cuentan poco a esta edad.
       - if: mission=teacher
         ask: And did you like school yourself? | ¿Y a usted le gustaba el colegio?
         hint: Yes, I had very good teachers. | Sí, tuve muy buenos profesores.

@@ -7,6 +7,7 @@ fallbackAnswers:
     if: no smallTalk
     say: I'm sure we have something like that. | Seguro que tenemos algo así.
   - match: <haveYou> | <haveYou>
+    unless: near/around here, nearby | cerca, por aquí
     if: no smallTalk
     say: I'm not sure we have that, but I'll check. | No sé si tenemos, pero lo miro.
   - match: near/around here, nearby, another/other shop/store, where can i buy/find/get | cerca [de aquí], por aquí, dónde puedo comprar/encontrar

@@ -81,7 +81,7 @@ reactions:
     if: mission=gift, goal=recipient, no smallTalk
     say: That deserves a good present! | ¡Eso merece un buen regalo!
   - match: like/love/into/enjoy ... <interest> | gusta/encanta/gustan/encantan ... <interest>
-    if: mission=gift, no smallTalk, no new=item
+    if: mission=gift, no smallTalk, no new=item, no step=interests
     say: Then {interest.gift} would be perfect. | Entonces {interest.gift} sería ideal.
     set: idea={interest}
   - match: <takeIt> | <takeIt>

@@ -135,6 +135,7 @@ steps:
     again: And what does this person enjoy? | ¿Y qué cosas le gustan a esa persona?
     hint: Books and music. | Los libros y la música.
     replies:
+      - { match: "(maybe/perhaps/so/thinking of/thinking about) [<a>] <item> | (quizá/quizás/tal vez/a lo mejor/así que/pensaba en/pensado en) [<a>] <item>", if: turn=statement/question, say: "Then let's look at {item}. | Entonces vamos a ver {item}.", set: "item={item}" }
       - { match: <interest> | <interest>, if: turn=statement/question, say: "Then {interest.gift} would be perfect. | Entonces {interest.gift} sería ideal.", set: "idea={interest}" }
       - { match: "<item> | <item>, le gusta/gustan ... <item>", if: turn=statement/question, unless: <haveYou> | ^ tiene/tienen, say: "Then let's look at {item}. | Entonces vamos a ver {item}.", set: "item={item}" }
     answeredBy: like/love/into/enjoy ... <interest> | gusta/encanta/gustan/encantan ... <interest>
