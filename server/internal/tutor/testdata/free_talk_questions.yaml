@@ -61,3 +61,22 @@ conversations:
   - name: does not read a hypothetical wish as an invitation
     turns:
       - { say: would you like to be famous, reject: [inside a phone] }
+  - name: answers a question about her routine
+    turns:
+      - { say: what do you do on a daily basis, expect: [jazz, normal day] }
+  - name: answers a question about a destination without inversion
+    turns:
+      - { say: where you want to go, expect: [Granada] }
+  - name: answers a question about a person in her life
+    language: es
+    turns:
+      - { say: quién es una persona especial en tu vida, expect: [mis alumnos] }
+  - name: answers a question about her feelings
+    turns:
+      - { say: do you ever get stressed, expect: [usually calm] }
+  - name: asks for a song after a question about a band
+    turns:
+      - { say: do you like nirvana, expect: [their songs], reject: [Do you like music] }
+  - name: gives no condolence for a comparison
+    turns:
+      - { say: the last hobbit was worse than the first, reject: [sorry] }

@@ -37,10 +37,10 @@ conversations:
   - name: raises the pandemic without a frame
     turns:
       - { say: the lockdown lasted three months here, expect: [pandemic] }
-  - name: asks for a preference after a dislike
+  - name: asks for the cause of a dislike
     language: es
     turns:
-      - { say: no me gustan las verduras, expect: [prefieres] }
+      - { say: no me gustan las verduras, expect: [molesta] }
   - name: does not ask about a title when the learner has no favorite
     turns:
       - { say: i love action movies }

@@ -64,10 +64,15 @@ reactions:
     say: You know their tastes well. | Conoces bien sus gustos.
     then: sharedTaste
   - match: <iDislike> | <iDislike>
-    unless: i like/love/prefer, i am ... fond, like him/her, but, work, job, boss, <movieGenre> | ^ me gusta/gustan/encanta/encantan, prefiero, pero, trabajo, jefe, jefa, <movieGenre>
+    unless: &notPlainDislike i like/love/prefer, i am ... fond, like him/her, but, work, job, boss, <movieGenre> | ^ me gusta/gustan/encanta/encantan, prefiero, pero, trabajo, jefe, jefa, <movieGenre>
     if: step=mood/freeTime
     say: Fair enough, we can't like everything. | Lo entiendo, no nos puede gustar todo.
-    then: whatDoYouPrefer
+    then: whatBothersYou
+  - match: <iDislike> & because | <iDislike> & porque
+    unless: *notPlainDislike
+    if: step=mood/freeTime
+    say: I can see why you feel that way. | Entiendo que lo veas así.
+    then: whatWouldImproveThings
 
 fallbackReactions:
   - match: ^ [<adverb>] <gerund>, ^ i [<adverb>] play/do/make/go/collect/build/restore/repair/fix/grow/help | ^ <infinitive>, ^ [yo] hago/practico/colecciono/suelo/colaboro/arreglo/construyo/cuido

@@ -67,8 +67,8 @@ steps:
     otherwise: Thanks for telling me the story. | Gracias por contarme la historia.
   whatDoYouLikeAboutIt:
     ask:
-      A: What do you like most about it? | ¿Qué es lo que más [te/le] gusta de eso?
-      BC: What is it that appeals to you about it? | ¿Qué es lo que más [te/le] atrae de eso?
+      A: What do you like most? | ¿Qué es lo que más [te/le] gusta?
+      BC: What appeals to you most? | ¿Qué es lo que más [te/le] atrae?
     hint: It helps me relax. | Me ayuda a relajarme.
     answeredBy: <iLike> & because | <iLike> & porque
     replies:
@@ -78,4 +78,4 @@ steps:
         say: Having fun is the best reason of all. | Pasarlo bien es el mejor motivo.
       - match: people, <withFriends>, <withFamily> | gente, <withFriends>, <withFamily>
         say: It's the people who make things special. | Son las personas las que hacen especiales las cosas.
-    otherwise: I can see why you like it. | Entiendo que [te/le] guste.
+    otherwise: I can see the appeal. | Lo entiendo perfectamente.

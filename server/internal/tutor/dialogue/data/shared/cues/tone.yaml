@@ -3,17 +3,17 @@
 classes:
   trouble: >-
     sick, (am/is/are/was/been/feel/feeling/got/fell/<very>) ill, in/to/at [the] hospital/vet/clinic, hurt+, pain, painful, injury, injured, tore, sprained, headache, accident, had/have/having/need/needs [a] surgery, cry+, died, dead,
-    angry, sad, sadly, unfortunately, scared, afraid, nervous, worried, stressed, stressful, overwhelmed, anxious, upset, lonely, depressed, depressing, (feel/felt) [<very>] down/ashamed, embarrassed, embarrassing,
+    angry, sad, scared, afraid, nervous, worried, stressed, stressful, overwhelmed, anxious, upset, lonely, depressed, depressing, (feel/felt) [<very>] down/ashamed, embarrassed, embarrassing,
     exhausted, exhausting, fed up, disappointed, disappointing, frustrated, frustrating, annoying, unfair, rude,
-    worst, worse, terrible, horrible, awful, disaster, nightmare, miserable, grim, (a shame/a pity), went wrong/badly, (is/was/feel) [<very>] bad $, was [<very>] boring $,
+    worst, (get/gets/got/getting/feel/feeling) worse, terrible, horrible, awful, disaster, nightmare, miserable, grim, (a shame/a pity), went wrong/badly, (is/was/feel) [<very>] bad $, was [<very>] boring $,
     broke, broken, lost, stolen, stole, stuck, fell down/off/over, burn+, burnt, flooded, leak+, overflow+, cancel+, (have/has/had/is) [a/some/many] [big] problem/trouble,
     too/so crowded/dirty/difficult, is/was too/so hard, too/so/very/really expensive/noisy, (a lot of/too much/so much) noise, shout+/yell+ at me, we argue/argued,
     went bad, not [<very>] reliable, toothache, fever, allergic, allergy, insomnia, divorce, passed away, can not afford/sleep/find, (does/is/did) not work/working $, stopped working, not happy,
     cold shoulder, ignore+ me, not making [any] progress, think+ of/about quitting
     | enfermo, enferma, en/a el/la hospital/clínica/veterinario, daño, dolor de/en, mucho/un/el/de dolor, doler+, lesión, lesionar+, accidente, operación, llorar+, gritar+, morir+, muerto, muerta, vomitar+, mareado, mareada,
     enojado, enojada, enfadado, enfadada, triste, asustado, asustada, molesto, molesta, tener+/dar+ [mucho/un gran] miedo/vergüenza/pena/rabia, nervioso, nerviosa, preocupado, preocupada, estresado, estresada, estresante, agobiado, agobiada,
-    deprimido, deprimida, agotado, agotada, agotador, harto, harta, decepcionado, decepcionada, frustrado, frustrada, frustrante, injusto, desafortunadamente, desgraciadamente, por desgracia,
-    peor, terrible, horrible, fatal, desastre, pesadilla, una/qué pena/lástima, salir+/ir+/estar+/pasar+ [<very>] mal, es/era/fue [<very>] malo/mala $, fue [<very>] aburrido/aburrida $,
+    deprimido, deprimida, agotado, agotada, agotador, harto, harta, decepcionado, decepcionada, frustrado, frustrada, frustrante, injusto,
+    el/la/lo peor, estoy/está/siento/va peor, terrible, horrible, fatal, desastre, pesadilla, una/qué pena/lástima, salir+/ir+/estar+/pasar+ [<very>] mal, es/era/fue [<very>] malo/mala $, fue [<very>] aburrido/aburrida $,
     romper+, roto, rota, estropear+, perdí, perdió, perdimos, he/ha/hemos perdido, me/nos/le [han/ha] robaron/robó/robado, me/se caí/cayó, quemar+, inundar+, cancelar+, tener+/hay [un/muchos/algunos] problema,
     avergonzado, avergonzada, pasé/qué [mucha] vergüenza, se enojó/enfadó, nos peleamos, fiebre, alergia, insomnio, divorcio, fallecer+, asesinar+, mató, chocó, sangre, cáncer, despedido, fue despedida, mal día, mala suerte,
     muy/demasiado/tan caro/cara/ruidoso/ruidosa/sucio/sucia, carísimo, carísima, mucho/demasiado/tanto ruido, demasiado difícil, no funcionar+/arrancar+, no hay luz/agua, no puedo dormir/pagar/encontrar,

@@ -131,7 +131,7 @@ fallbackAnswers:
   - match: ^ are/were you [<very>] <adjective>/<participle>, ^ do you [ever] get/feel/miss | ^ eres/estás [<very>] <adjective>, ^ [te] sientes, echas de menos, tienes frío/calor/sueño/ganas
     unless: <mentalVerb>, going, online, working | <mentalVerb>
     if: no mission
-    say: That's hard to say for an AI like me! | ¡Eso es difícil de decir para una tutora virtual!
+    say: That's more of a human thing. I'm just a calm, curious AI! | Eso es más cosa de personas. ¡Yo solo soy una tutora virtual tranquila y curiosa!
     then: yourAnswer
   - match: do/did/are you [ever/usually/often/also/still] <physicalActivity> | ^ [tú] [también] [te] <physicalActivity>
     unless: <mentalVerb>, <whQuestion>, why, or, going to <verb> | <mentalVerb>, <whQuestion>, o, conmigo, vas/ibas a <infinitive>
@@ -150,7 +150,7 @@ fallbackAnswers:
     if: no mission
     say:
       - As an AI, I only know that side of life from my students. | Como soy una tutora virtual, esa parte de la vida solo la conozco por mis alumnos.
-      - I wish I had an answer, but my whole life is these chats! | Ojalá tuviera respuesta, ¡pero toda mi vida son estas charlas!
+      - I can't do that from a phone, but I love hearing about it! | Desde un teléfono no puedo, ¡pero me encanta que me lo cuenten!
     then: yourAnswer
   - match: ^ you are [<very>] <praise>/kind/smart/sweet | -
     say: Thank you, that's very kind. | Gracias, qué amable.
@@ -160,8 +160,8 @@ fallbackAnswers:
     unless: <mentalVerb>, me, my, please, want, favorite, how do you | <mentalVerb>, me, conmigo, fijado, puedes, podrías, podrás, tendrías, necesitas, ves, quieres, animas, favorito, favorita
     if: no mission
     say:
-      - I don't have a good answer to that one. | Para eso no tengo una buena respuesta.
-      - I'm not sure how to answer that myself. | No sé muy bien qué contestar a eso.
+      - My life as an AI is simple. It's all words, jazz and good chats like this one. | Mi vida de tutora virtual es sencilla. Todo son palabras, jazz y charlas como esta.
+      - I live in a phone, so I learn about those things from people like you. | Vivo en un teléfono, así que esas cosas las aprendo de gente como [tú/usted].
     then: yourAnswer
   - match: why [do/did/are/would] you [keep] say+/think+/repeat+/tell+/change+ | por qué [tú] [me/lo] dices/dijiste/piensas/crees/repites/cambias/(has dicho)
     if: no mission

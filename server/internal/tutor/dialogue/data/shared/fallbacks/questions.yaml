@@ -107,10 +107,11 @@ fallbackAnswers:
     say: Good question. I honestly don't know why. | Buena pregunta. La verdad es que no sé por qué.
     then: yourGuess
   - match: ^ who is/was/are/were/<pastVerb> | ^ quién es/era/fue/son/<pastVerb>
-    unless: who would | quién iba
+    unless: who would, who ... you/your | quién iba, quién ... tu/tus/ti
     say: I'm afraid I don't know who. | Me temo que no sé quién.
     then: moreContext
   - match: ^ where | ^ dónde
+    unless: where [do/did/are/were/would/will] you/u | dónde tú/te
     say: I'm afraid I don't know where. | Me temo que no sé dónde.
     then: moreContext
   - match: ^ when is/was/are/were/do/does/did/will/can, what/which year | ^ cuándo, en qué año

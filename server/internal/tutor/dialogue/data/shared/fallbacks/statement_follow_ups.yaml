@@ -1,11 +1,13 @@
 # The questions that follow the reactions of statements.yaml. One with "no topic" would interrupt a topic's own questions.
 steps:
-  whatDoYouPrefer:
-    ask: What do you prefer instead? | ¿Y qué [prefieres/prefiere]?
-    hint: I prefer something quieter. | Prefiero algo más tranquilo.
-    answeredBy: <iDislike> & prefer | <iDislike> & prefiero
-    frame: like
-    otherwise: It's good to know what you like. | Está bien tener las cosas claras.
+  whatBothersYou:
+    ask: What bothers you most? | ¿Qué es lo que más [te/le] molesta?
+    hint: It puts me in a bad mood. | Me pone de mal humor.
+    otherwise: I understand. That would bother a lot of people. | Lo entiendo. Eso le molesta a mucha gente.
+  whatWouldImproveThings:
+    ask: What would you change, if you could? | ¿Qué [cambiarías/cambiaría], si [pudieras/pudiera]?
+    hint: I'd like something quieter. | Me gustaría algo más tranquilo.
+    otherwise: That sounds reasonable. | Parece razonable.
   lookingForward:
     ask: Are you looking forward to it? | ¿[Tienes/Tiene] ganas?
     hint: Yes, very much. | Sí, muchas.

@@ -12,7 +12,7 @@ fallbackReactions:
   - match: <iLike> <word> & because | <iLike> <word> & porque
     unless: <iDislike>, you | <iDislike>, me gustas
     if: *unprompted
-    say: I can see why you like it. | Entiendo que [te/le] guste.
+    say: I can see the appeal. | Lo entiendo perfectamente.
     then: sinceWhen
   - match: <iDislike> | <iDislike>
     unless: i do not watch/play/follow, like him/her | -
@@ -20,7 +20,11 @@ fallbackReactions:
     say:
       - Fair enough, we can't like everything. | Lo entiendo, no nos puede gustar todo.
       - I understand, it isn't for everyone. | Normal, cada persona tiene sus gustos.
-    then: whatDoYouPrefer
+    then: whatBothersYou
+  - match: <iDislike> & because | <iDislike> & porque
+    if: *unprompted
+    say: I can see why you feel that way. | Entiendo que lo [veas/vea] así.
+    then: whatWouldImproveThings
 
   # Wishes, plans and duties.
   - match: >-
@@ -133,7 +137,7 @@ fallbackReactions:
 
   # Opinions and remarks on Luna's turn.
   - match: i think/believe [that] <word> <word> <word>, in my opinion | creo/pienso que <word> <word> <word>, en mi opinión
-    unless: think to/about/of/so/i/there | creo/pienso que estoy/soy/puedo/voy/tengo/hay
+    unless: think to/about/of/so/i/there/you | creo/pienso que estoy/soy/puedo/voy/tengo/hay
     if: *unprompted
     say: That's an interesting way to see it. | Es una forma interesante de verlo.
     then: whyDoYouThinkSo

@@ -29,6 +29,16 @@ answers:
     if: smallTalk
     say: I'm chatting with you, my favorite activity. | Estoy charlando [contigo/con usted], mi actividad favorita.
     then: yourDayToday
+  - match: >-
+      what [do] you [usually/normally] do ... (daily/every day/all day/at home/in the morning/in the evening/at night), your [daily/morning] routine, your typical/normal day, what other activity/thing do you do
+      | qué (haces/sueles hacer) (normalmente/a diario/cada día/todos los días/todo el día/en [tu] casa/por la mañana/por la tarde/por la noche), tu rutina, tu día a día, tu día normal/típico
+    if: smallTalk, no mission
+    say: I chat with students, listen to jazz and collect new words. | Charlo con alumnos, escucho jazz y colecciono palabras nuevas.
+    then: yourRoutine
+  - match: (are you/^ you) working/busy/chilling/relaxing/(at work) ($/or/now/today/right) | estás trabajando/ocupada/descansando ($/o/ahora/hoy)
+    if: smallTalk, no mission
+    say: I'm working, but chatting with you feels like a break! | Estoy trabajando, ¡pero charlar [contigo/con usted] es como un descanso!
+    then: yourDayToday
   - match: what did you do, what have you done/been | qué hiciste, qué has hecho
     if: smallTalk
     say: I talked with students, as always. | Hablar con alumnos, como siempre.
@@ -128,6 +138,7 @@ answers:
     if: smallTalk
     say: Yes, those songs are famous all over the world. | Sí, sus canciones son famosas en todo el mundo.
     topic: music
+    then: favoriteSongOfMusician
   - match: do you like/love/listen ... <musicGenre> | (te gusta/escuchas) ... <musicGenre>
     if: smallTalk
     say: Yes, I do. {musicGenre.comment} | Sí. {musicGenre.comment}

@@ -36,7 +36,9 @@ topics:
           BC: What kind of movie do you usually go for? | ¿Qué tipo de películas [sueles/suele] elegir?
         hint: I like comedies. | Me gustan las comedias.
         self: I like mysteries and animated movies. | A mí me gustan las de misterio y las de animación.
-        answeredBy: <movieGenre> | <movieGenre>
+        answeredBy: >-
+          <movieGenre>, all/many/any/every/different kind/type/sort of movie/film, old/classic/foreign/independent movies/films
+          | <movieGenre>, todo/muchos/cualquier/varios tipo de película/cine, película/cine antigua/clásica/clásico/independiente
         replies:
           - match: <movieGenre> | <movieGenre>
             say: *genre
@@ -164,7 +166,7 @@ fallbackReactions:
     if: *unprompted
     say: It's great when a movie works that well. | Da gusto cuando una película sale tan bien.
     topic: movies
-    then: favoriteScene
+    then: goodMovieCriteria
   - match: the ending/plot/soundtrack/acting, the/that scene, main character, special effects, plot twist, the villain | la trama, banda sonora, esa escena, el/la protagonista, efectos especiales
     if: *unprompted
     say: Details like that can make or break a story. | Esos detalles pueden cambiar toda una historia.
@@ -196,6 +198,11 @@ fallbackAnswers:
     then: howDoYouChoose
 
 steps:
+  goodMovieCriteria:
+    ask: What makes a movie good for you? | Para [ti/usted], ¿qué hace buena a una película?
+    hint: A story that surprises me. | Una historia que me sorprende.
+    self: For me, an ending that I can't guess. | Para mí, un final que no puedo adivinar.
+    otherwise: That makes a big difference. | Eso cambia mucho las cosas.
   favoriteScene:
     ask: Which part do you like best? | ¿Qué parte [te/le] gusta más?
     hint: I like the ending best. | Lo que más me gusta es el final.

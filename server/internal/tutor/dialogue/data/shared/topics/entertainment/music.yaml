@@ -34,7 +34,7 @@ topics:
           BC: What kind of music do you keep coming back to? | ¿Qué tipo de música no [te/se] [cansas/cansa] de escuchar?
         hint: I like rock and pop. | Me gustan el rock y el pop.
         self: I like jazz best. | A mí me gusta sobre todo el jazz.
-        answeredBy: <musicGenre>, <musician> | <musicGenre>, <musician>
+        answeredBy: <musicGenre>, <musician>, <qualifiedMusic> | <musicGenre>, <musician>, <qualifiedMusic>
         replies:
           - match: <musicGenre> | <musicGenre>
             say: "{musicGenre.comment} | {musicGenre.comment}"
@@ -109,11 +109,20 @@ reactions:
     say: *famousSongs
     topic: music
 
+steps:
+  favoriteSongOfMusician:
+    ask: Which of their songs do you like best? | ¿Cuál de sus canciones [te/le] gusta más?
+    hint: I like the first songs best. | Me gustan más las primeras canciones.
+    otherwise: A good song stays with you for years. | Una buena canción se recuerda durante años.
+
 classes:
+  qualifiedMusic: >-
+    old/modern/romantic/calm/slow/traditional/instrumental/gospel/brazilian/korean/spanish/80s/90s music/song, all/many/any/every/different kind/type/sort of music/song
+    | música/canción antigua/vieja/moderna/romántica/tranquila/tradicional/instrumental, música de los, todo/muchos/cualquier/varios tipo de música
   musician: >-
     beatles, rolling stones, queen $, coldplay, metallica, nirvana, pink floyd, taylor swift, beyonce, adele, ed sheeran, shakira, bad bunny,
     rosalia, bts, eminem, drake, rihanna, michael jackson, bob marley, mozart, beethoven, bruno mars, billie eilish, lady gaga, dua lipa,
-    karol g, radiohead, arctic monkeys
+    karol g, elton john, jay z, radiohead, arctic monkeys
     | beatles, rolling stones, queen, coldplay, metallica, nirvana, pink floyd, taylor swift, beyonce, adele, ed sheeran, shakira, bad bunny,
     rosalía, bts, eminem, drake, rihanna, michael jackson, bob marley, mozart, beethoven, bruno mars, billie eilish, lady gaga, juanes, karol g,
     maluma

@@ -32,13 +32,23 @@ answers:
     say: For a learner, I'd start with Matilda. It's short and easy to read. | Para practicar, yo empezaría por Matilda. Es una novela corta y fácil de leer.
     topic: books
     then: knowThatOne
-  - match: <recommend> & spanish book/novel | <recommend> & libro/novela [en] español/española
+  - match: <recommend> & spanish book/novel/author/writer, <recommend> & book/novel in spanish | <recommend> & libro/novela/autor/autora/escritor/escritora ... español/española
     if: smallTalk
-    say: Try The Shadow of the Wind. It's a mystery set in Barcelona. | Yo probaría con La sombra del viento. Es una novela de misterio en Barcelona.
+    say: &spanishNovelPick Try The Shadow of the Wind, by Carlos Ruiz Zafón. It's a mystery set in Barcelona. | Yo probaría con La sombra del viento, de Carlos Ruiz Zafón. Es una novela de misterio en Barcelona.
     topic: books
     then: knowThatOne
+  - match: <recommend> & author/writer | <recommend> & autor/autora/escritor/escritora
+    if: smallTalk
+    say: Try Isabel Allende. She tells wonderful family stories. | Yo probaría con Isabel Allende. Cuenta historias de familia maravillosas.
+    topic: books
 
 reactions:
+  - match: (<want>/recommend/suggest) ... spanish book/novel/author/writer | (<want>/recomiéndame) ... libro/novela/autor/autora/escritor/escritora [en] español/española
+    unless: i recommend/suggest, write, be | escribir, ser
+    if: smallTalk, turn=statement
+    say: *spanishNovelPick
+    topic: books
+    then: knowThatOne
   - match: <want> ... <movieGenre> movie/film, recommend/suggest me ... <movieGenre> | <want> ... película [de] <movieGenre>, recomiéndame ... <movieGenre>
     unless: *notMovie
     if: smallTalk, turn=statement

@@ -4,15 +4,15 @@ topics:
     name: the people in your life | la gente cercana
     steps:
       - ask:
-          A: What do you like to do together? | ¿Qué [te/le] gusta hacer con esa persona?
-          BC: What do you two enjoy doing together? | ¿Con qué [disfrutas/disfruta] más cuando [estás/está] con esa persona?
+          A: What do you like to do together? | ¿Qué planes [os/les] gusta compartir?
+          BC: What do you two enjoy doing together? | ¿Qué tipo de planes [os/les] gusta compartir?
         hint: We like to walk and talk. | Nos gusta pasear y hablar.
         self: With my students, I like to talk. | A mí, con mis alumnos, me gusta charlar.
         answeredBy: together | juntos, juntas
         replies:
           - match: we, talk+, eat+, play+, walk+, watch+, go+, cook+ | nos gusta, hablar+, comer+, jugar+, pasear+, ver+, ir+, cocinar+
             say: Those moments become the best memories. | Esos momentos se convierten en los mejores recuerdos.
-      - ask: Do you see each other often? | ¿[Ves/Ve] a menudo a esa persona?
+      - ask: Do you see each other often? | ¿[Os veis/Se ven] a menudo?
         hint: Yes, every week. | Sí, todas las semanas.
         self: I only meet people on the phone. | Yo solo trato con la gente por teléfono.
         answeredBy: live with/together, lives in/far, wife, husband, my son/daughter | vivo con, vivimos juntos, vive en/lejos, esposo, esposa, marido, mi mujer/hijo/hija
@@ -24,8 +24,8 @@ topics:
         ifYes: *lucky
         ifNo: *rarely
       - ask:
-          A: Are you two alike? | ¿[Te/Se] [pareces/parece] a esa persona?
-          BC: Would you say you two have a lot in common? | ¿[Dirías/Diría] que [tienes/tiene] mucho en común con esa persona?
+          A: Are you two alike? | ¿[Os parecéis/Se parecen]?
+          BC: Would you say you two have a lot in common? | ¿[Dirías/Diría] que [tenéis/tienen] mucho en común?
         hint: Yes, we are very similar. | Sí, nos parecemos mucho.
         self: I'm not much like anyone! | ¡Yo no me parezco mucho a nadie!
         replies:
@@ -34,7 +34,7 @@ topics:
         ifYes: So you have things in common. | Así que hay cosas en común.
         ifNo: *different
       - if: band=B/C
-        ask: What have you learned from that person? | ¿Qué [has/ha] aprendido de esa persona?
+        ask: What have you learned from them? | ¿Qué [has/ha] aprendido a su lado?
         hint: I've learned not to give up. | He aprendido a no rendirme.
         self: I learn something from every student. | Yo aprendo algo de cada alumno.
         otherwise: The people around us shape who we are. | La gente cercana nos hace ser como somos.
@@ -122,7 +122,7 @@ fallbackReactions:
       | tiene ... pelo/ojos/cabello, su/sus pelo/ojos/cabello es/son,
       ella/él/<lovedOne> es [<very>] alto/alta/bajo/baja/rubio/rubia/moreno/morena/delgado/delgada
     if: smallTalk, no openQuestion
-    say: Good description. I can picture that person. | Buena descripción. Ya me imagino a esa persona.
+    say: Good description. I can picture them. | Buena descripción. Ya me imagino cómo es.
     then: lookAlike
   - match: my <lovedOne> and i | mi <lovedOne> y yo
     unless: <trouble> | <trouble>, de/con/para mi <lovedOne> y yo
@@ -143,7 +143,7 @@ fallbackReactions:
   - match: ^ he/she [<adverb>] is/has/lives/works/studies/plays/knows/wants/makes | ^ ella/él [<adverb>] es/tiene/vive/trabaja/estudia/juega/sabe/quiere/hace/ayuda/canta/habla, ^ su nombre es
     unless: <trouble> | <trouble>
     if: smallTalk, no openQuestion, no topic
-    say: I'm starting to get a picture of that person. | Ya me voy haciendo una idea de esa persona.
+    say: I'm starting to get a picture of them. | Ya me voy haciendo una idea de cómo es.
     then: moreAboutThem
 
 classes:
@@ -197,12 +197,12 @@ steps:
     ifYes: It's nice to have that in common. | Está bien tener eso en común.
     ifNo: Well, everyone has their own taste. | Bueno, cada persona tiene sus gustos.
   lookAlike:
-    ask: Do you look alike? | ¿[Te/Se] [pareces/parece] físicamente a esa persona?
+    ask: Do you look alike? | ¿[Os parecéis/Se parecen] físicamente?
     hint: Yes, we have the same eyes. | Sí, tenemos los mismos ojos.
     ifYes: Then I can picture you too. | Entonces ya me hago una idea de cómo [eres/es].
     ifNo: So nobody mixes you up. | Así no hay confusión posible.
   favoriteMemory:
-    ask: What is your favorite memory together? | ¿Cuál es [tu/su] mejor recuerdo con esa persona?
+    ask: What is your favorite memory together? | ¿Cuál es [vuestro/su] mejor recuerdo en común?
     hint: A trip we took together. | Un viaje que hicimos.
     otherwise: Thank you for sharing that memory. | Gracias por compartir ese recuerdo.
   whatMakesThemSpecial:
@@ -234,4 +234,4 @@ steps:
   moreAboutThem:
     ask: What else can you tell me about them? | ¿Qué más me [cuentas/cuenta] de su vida?
     hint: They love to travel. | Le encanta viajar.
-    otherwise: Thanks, now I know them a little. | Gracias, ya conozco un poco a esa persona.
+    otherwise: Thanks, now I know them a little. | Gracias, ya sé un poco cómo es.
