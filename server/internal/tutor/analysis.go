@@ -96,6 +96,7 @@ func (c *conversation) analyzeUtterance(state State, text string) analysis {
 	if state.pending.term != "" {
 		_, a.usesTerm = detection.FindTerm(c.Language, state.pending.term, text)
 	}
+	a.hasSeveralSentences = len(a.input.ListSentences()) > 1
 	a.negateRuledOutValues()
 	a.affirmRepairs()
 	a.questions = a.findQuestions()
@@ -109,7 +110,6 @@ func (c *conversation) analyzeUtterance(state State, text string) analysis {
 	a.keywords, a.troubleSpans, a.contrast = a.listStatedKeywords(), a.listTroubleSpans(), a.findContrast()
 	a.isRepair = a.cues.Misunderstanding.Matches(a.input)
 	a.isOffTopic, a.isLong = a.detectOffTopic(), len(a.input.Tokens) >= minLongTurnLength
-	a.hasSeveralSentences = len(a.input.ListSentences()) > 1
 	goodbyeSpans := slices.Clone(a.claimedSpans)
 	a.matchRules()
 	// At the hotel's desk, "me voy" checks out.

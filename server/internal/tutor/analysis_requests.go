@@ -37,7 +37,8 @@ func (a *analyzer) detectRequests() conversationRequests {
 		isSceneSubject := a.mission != nil && (requests.topic == nil || a.findLongestRule(a.scene.Answers, subject, nil) != nil)
 		requests.proposesTopic = !isSceneSubject && (requests.topic != nil || !requests.rejectsTopic)
 	}
-	if !a.usesTerm {
+	// A single sentence with the prompted word is practice, whatever it says.
+	if !a.usesTerm || a.hasSeveralSentences {
 		requests.saysGoodbye, requests.isGoodbyeCertain = a.detectGoodbye()
 	}
 	return requests

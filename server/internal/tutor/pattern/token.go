@@ -75,7 +75,7 @@ var (
 			"whats": "what is", "wheres": "where is", "whens": "when is", "hows": "how is", "whos": "who is",
 			"lets": "let us", "wanna": "want to", "gonna": "going to", "gotta": "got to", "gimme": "give me",
 			"dunno": "do not know", "idk": "i do not know", "u": "you", "ur": "your", "pls": "please", "plz": "please",
-			"thx": "thanks", "ok": "okay", "favourite": "favorite", "colour": "color",
+			"thx": "thanks", "ok": "okay", "favourite": "favorite", "colour": "color", "fav": "favorite", "wich": "which",
 		},
 		language.Spanish: {"al": "a el", "del": "de el", "porfa": "por favor", "porfavor": "por favor", "q": "que", "ud": "usted"},
 	}

@@ -71,3 +71,7 @@ conversations:
       - { say: a small latte without sugar and a muffin to go }
       - { say: how much is it }
       - { say: by card thank you, expect: [moment to chat] }
+  - name: answers a question that is stated as a wish
+    mission: interview.offer
+    turns:
+      - { say: i would need to know whether i can work from home, expect: [two days a week] }

@@ -9,15 +9,15 @@ cues:
   openQuestion: >-
     ^ [at/in/from/for/to/with/on/until] what/where/when/why/who/which/how/whose, what/where/when/why/how is/are/was/were/do/does/did/can/could/should/would/will,
     how much/many/long/far/often [<word>] is/are/do/does/did/will/would/can, what (time/kind of/type of/sort of) [<word>] is/are/do/does/did/will/can,
-    what happen if/when, what if, which one is/do/does/would, how much/long/many [<noun>] [it/this/that] cost/take $, how much [it is] $
+    who are you, what happen if/when, what if, which one is/do/does/would, how much/long/many [<noun>] [it/this/that] cost/take $, how much [it is] $
     | ^ [a/de/en/con/por/para/desde/hasta] qué/cómo/quién/quiénes, ^ [desde/hasta/para] cuándo <word> [<word>] [<word>] [<word>] $, [a/de/en/por] dónde/adónde/cuál/cuáles/cuánto/cuánta, cada cuánto, [a] qué hora, qué tipo/clase de,
     ^ cuándo [me/nos/lo/la] va/van a <infinitive>, a/de/en/desde qué puerta/andén/vía/piso/planta/parada/calle/terminal/día/parte/ciudad/país, quién [lo/la/me] paga/viene/arregla/limpia/lleva,
     de qué [se] trata, (por qué/cómo/quién) [me/te/lo] <secondPersonVerb>, (sabes/dime/oye/a ti/tú) qué [te] <verb>, qué (piensas/opinas/te parece/prefieres/hiciste),
     qué me/nos recomienda/aconseja/sugiere, cómo (se llama/te llamas/puedo/llego), ^ tú/usted qué/cómo/cuándo
   # These ask in the form of a statement.
   statedQuestion: >-
-    ^ tell me, [can/could] you tell me, i [just] (want/would like/need/wanted) to know/ask, i (wonder/was wondering),
-    (you did not answer/you did not tell/you do not tell/you do not say/i asked/i was asking) [me/you] about/if/whether/what/where/when/how, i do not understand [the part/the thing] about
+    ^ tell me, [can/could] you tell me, i [would] [just/also] want/like/need/wanted to know/ask, i (wonder/was wondering),
+    (you did not answer/you did not tell/you did not say/you do not tell/you do not say/i asked/i was asking) [me/you] about/if/whether/what/where/when/how, i do not understand [the part/the thing] about
     | ^ dime/dígame/cuéntame/cuénteme/háblame/hábleme, me puede/podría decir, puede/podría decirme,
     (quiero/quería/quisiera/necesito/me gustaría) saber/preguntar/preguntarle/preguntarte, ^ que si, te/le (pregunté/preguntaba/he preguntado), me preguntaba/pregunto,
     no [me] ha/has contestado/respondido/dicho [a] lo de, no entiendo [bien] lo de

@@ -15,7 +15,7 @@ cues:
     goodbye $, [good/bye] bye [for now] $, see you [later/soon/tomorrow/next time/next week/around] $, ^ good night $, talk [to you] later/soon $, ^ take care $,
     have [a] good/nice/great/lovely day/one/evening/night/weekend/week/shift/afternoon $, i (have to/have got to/got to/need to/must/should) go/leave [now] $,
     i (have to/need to/must) [go to] sleep/bed now, i want to (stop/finish/hang up) [now] $, (^/let us/want to/please/can we) end the call
-    | adiós, chao, chau, ciao, hasta (luego/pronto/mañana/la próxima/la vista/otro día/otra/ahora) $, nos vemos [pronto/mañana/luego] $, que tenga [un] buen día, que [te/le] vaya bien $, ^ cuídate/cuídese,
+    | adiós, chao, chau, ciao, hasta (luego/pronto/mañana/la próxima/la vista/otro día/otra/ahora) $, nos vemos [pronto/mañana/luego] $, que tenga [un/una] buen/buena día/tarde/noche/turno/semana/finde, que [te/le] vaya bien $, ^ cuídate/cuídese,
     me tengo que ir [ya/ahora] $, tengo que irme/colgar [ya/ahora] $, ^ [ya] me voy [ya] $, (^/^ quiero/vamos a/podemos) terminar la llamada
   # These count even at the end of a question.
   farewell: bye $ | hasta luego/pronto $, adiós $

@@ -5,7 +5,7 @@ cues:
 
   # During a mission, a shared answer whose English line has one of these is replaced, unless the question asks what Luna is.
   outOfRole: >-
-    ai/virtual/language tutor, an ai, be a tutor, a program, my students, with students, no body, in/inside/like/leave a/this/your phone, home is your phone, wherever your phone,
+    ai/virtual/language tutor, an ai, be a tutor, a program, my students, with students, no body/feet/legs/hands, in/inside/like/leave a/this/your phone, home is your phone, wherever your phone,
     i can not eat/drink/taste/cook/travel/swim/dance/drive/sleep, i do not eat/drink/sleep, i was made, electricity is all, run on electricity, i can only listen/talk, if i could eat/drink/travel/leave
     | -
   identityQuestion: >-

@@ -160,7 +160,7 @@ fallbackAnswers:
     unless: <mentalVerb>, me, my, please, want, favorite, how do you | <mentalVerb>, me, conmigo, fijado, puedes, podrías, podrás, tendrías, necesitas, ves, quieres, animas, favorito, favorita
     if: no mission
     say:
-      - My life as an AI is simple. It's all words, jazz and good chats like this one. | Mi vida de tutora virtual es sencilla. Todo son palabras, jazz y charlas como esta.
+      - That's a hard one for an AI like me. I'd have to think about it. | Es una pregunta difícil para una tutora virtual. Tendría que pensarlo.
       - I live in a phone, so I learn about those things from people like you. | Vivo en un teléfono, así que esas cosas las aprendo de gente como [tú/usted].
     then: yourAnswer
   - match: why [do/did/are/would] you [keep] say+/think+/repeat+/tell+/change+ | por qué [tú] [me/lo] dices/dijiste/piensas/crees/repites/cambias/(has dicho)
