@@ -85,11 +85,12 @@ func extractFeatures(words []lemma.Word, isRolePlay bool) turnFeatures {
 			{forms[i], tags[i+1], tags[i+2]}, {tags[i], tags[i+1], forms[i+2]}, {forms[i-2], tags[i-1]},
 			{setting, forms[i]}, {setting, tags[i]}, {setting, classes[i], classes[i+1]},
 		}
-		features.words[index] = wordFeatures{class: classes[i], isFiniteVerb: isFiniteVerb(word), isLink: slices.Contains(linkWords, word.Folded), byPosition: [positionCount][]feature{
+		features.words[index] = wordFeatures{class: classes[i], isFiniteVerb: isFiniteVerb(word), isLink: slices.Contains(linkWords, word.Folded)}
+		features.words[index].byPosition = [positionCount][]feature{
 			positionFirst:  newFeatures(positionFirst, boundary),
 			positionInside: newFeatures(positionInside, [][]symbol{{spellings[i]}, {setting, forms[i]}, {setting, tags[i]}, forms[i-1 : i+1], classes[i-1 : i+1]}),
 			positionLast:   newFeatures(positionLast, [][]symbol{{forms[i]}, {tags[i]}, forms[i-1 : i+1], {classes[i+1]}, forms[i+1 : i+3]}),
-		}}
+		}
 	}
 	return features
 }

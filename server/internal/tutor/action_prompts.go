@@ -21,7 +21,7 @@ func (s *selector) askNextStep() {
 	if s.omitsPrompt {
 		return
 	}
-	step, reactionCount := s.findNextStep(), len(s.lines)
+	step := s.findNextStep()
 	if check := s.findClosingCheck(); check != nil {
 		if check == s.script.Prompts.Clarification {
 			// "I see" would contradict it.
@@ -33,23 +33,7 @@ func (s *selector) askNextStep() {
 	if s.askWordPrompt(step) {
 		return
 	}
-	if s.returnsToTask() && (step == nil || step.Kind == dialogue.StepSmallTalk) {
-		step = s.script.Prompts.AnythingElse
-	} else if s.mission != nil && len(s.listOpenGoals(s.state)) == 0 && s.findTaskStep() == nil {
-		s.addLineOnce(s.mission.Closing)
-		if check := s.script.Prompts.ChatCheck; s.analysis.hasThanks && s.isService() && (s.isMiss || len(s.lines) > reactionCount) && s.isUnasked(check) {
-			step = check
-		}
-	}
-	// A closing line would separate the follow-up from its subject.
-	if len(s.lines) == reactionCount && s.needsElaboration(step) {
-		if step = s.script.Prompts.TellMore; s.analysis.isOffTopic && !s.state.topic.isRequested {
-			s.state.topic = currentTopic{}
-		}
-	}
-	if step == nil {
-		step = s.raiseTopic(len(s.lines) > reactionCount)
-	}
+	step = s.selectTransition(step)
 	if step == s.previousStep && s.omitsRepetition {
 		return
 	}
@@ -62,46 +46,6 @@ func (s *selector) askNextStep() {
 	if needsHint {
 		s.suggestHint()
 	}
-}
-
-// findClosingCheck returns the question that delays small talk when the last turn of a service scene's task
-// is an unrecognized statement, which can be a request. Otherwise it returns nil.
-func (s *selector) findClosingCheck() *dialogue.Step {
-	result, prompts := s.analysis, &s.script.Prompts
-	isShortRefusal := result.polarity == polarityNo && !result.isLong
-	switch {
-	case !s.isService() || !s.isMiss || !result.hasStatement || result.isBarePolarity || isShortRefusal || s.findTaskStep() != nil:
-		return nil
-	case s.previousStep.Kind != dialogue.StepSmallTalk:
-		return prompts.AnythingElse
-	case s.previousStep == prompts.AnythingElse && !result.isUnintelligible && (result.polarity == polarityYes || result.hasWish):
-		return prompts.Clarification
-	default:
-		return nil
-	}
-}
-
-// needsElaboration reports that asking next, which can be nil, would ignore news or a long unrecognized statement in small talk.
-func (s *selector) needsElaboration(next *dialogue.Step) bool {
-	result := s.analysis
-	if !s.isSmallTalk(s.previousStep) || next == s.script.Prompts.AnythingElse || s.previousStep == s.script.Prompts.TellMore || s.hasNewTopic || len(result.answers) > 0 ||
-		s.findTaskStep() != nil || s.state.pending.term != "" {
-		return false
-	}
-	isUnknownStatement := s.isMiss && !result.isUnintelligible && (result.isLong || result.isOffTopic || next != s.findTopicStep()) && len(result.keywords) > 1
-	return result.news != nil || (len(result.troubleSpans) > 0 && result.stepReply == nil) || s.hasSympathy ||
-		(isUnknownStatement && (next == nil || result.polarity == "" || next != s.findTopicStep()))
-}
-
-// returnsToTask reports that the learner of a service scene is busy with its business, so that small talk would interrupt.
-func (s *selector) returnsToTask() bool {
-	result := s.analysis
-	hasSceneReaction := slices.ContainsFunc(result.reactions, func(match *ruleMatch) bool { return !match.isShared })
-	raisesBusiness := result.hasRequest || (result.hasWish && !s.isSmallTalk(s.previousStep) && result.stepReply == nil) || result.slots.isEchoed || slices.ContainsFunc(result.answers, s.isSceneAnswer) ||
-		(hasSceneReaction && result.stepReply == nil && s.previousStep.Kind == dialogue.StepSmallTalk)
-	missesGoal := s.previousStep.Kind == dialogue.StepGoal && s.state.pending.missCount >= maxMissCount && result.polarity != polarityNo
-	completesMission := len(result.goals) > 0 && len(s.listOpenGoals(s.state)) == 0
-	return s.isService() && !s.hasNewTopic && !completesMission && (raisesBusiness || missesGoal || result.isRepair || len(result.troubleSpans) > 0)
 }
 
 // findNextStep returns nil when only a new topic is left.

@@ -84,8 +84,12 @@ func (s *selector) selectStepReply() *ruleMatch {
 	hasValue := slices.Contains(result.slots.newNames, step.Slot) || result.slots.isReplacement
 	completesGoal := slices.ContainsFunc(result.goals, func(match goalMatch) bool { return match.isSpoken() })
 	hasSceneReaction := step.Kind != dialogue.StepSmallTalk && slices.ContainsFunc(result.reactions, func(match *ruleMatch) bool { return !match.isShared })
-	hasOwnComment := s.isSmallTalk(step) && outcome != nil && outcome.Then == nil && !outcome.EndsCall && len(result.slots.newNames) > 0 && len(result.reactions) > 0
-	if outcome == nil || hasValue || hasOwnComment || (result.hasAnsweredWish && result.polarity == polarityNo) || (step.Kind == dialogue.StepSmallTalk && s.hasOtherTopic()) {
+	if outcome == nil || hasValue || (result.hasAnsweredWish && result.polarity == polarityNo) {
+		return nil
+	}
+	// "Yes, I am a taxi driver" gets the comment on the job.
+	hasOwnComment := s.isSmallTalk(step) && outcome.Then == nil && !outcome.EndsCall && len(result.slots.newNames) > 0 && len(result.reactions) > 0
+	if hasOwnComment || (step.Kind == dialogue.StepSmallTalk && s.hasOtherTopic()) {
 		return nil
 	}
 	// In "yes, where is the toilet?" the rest of the turn says what the learner wants, so the outcome's question is not needed.

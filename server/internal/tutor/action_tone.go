@@ -24,7 +24,9 @@ func (s *selector) matchTone(match *ruleMatch) *ruleMatch {
 
 // allowForContrast replaces the comment on an answer that the learner went on to qualify: "yes, but I sold my car".
 func (s *selector) allowForContrast(reply *ruleMatch) *ruleMatch {
-	if s.analysis.contrast.Length() == 0 || !s.isSmallTalk(s.previousStep) || !s.isComment(reply) || reply.span.Overlaps(s.analysis.contrast) || reply.Topic != "" || s.saysAny(reply.Say, s.script.Cues.Sympathy) {
+	contrast := s.analysis.contrast
+	ignoresContrast := contrast.Length() > 0 && !reply.span.Overlaps(contrast) && !s.saysAny(reply.Say, s.script.Cues.Sympathy)
+	if !ignoresContrast || !s.isSmallTalk(s.previousStep) || !s.isComment(reply) || reply.Topic != "" {
 		return reply
 	}
 	return &ruleMatch{Outcome: dialogue.Outcome{Say: s.responses.Concession, Set: reply.Set}, captures: reply.captures}

@@ -67,6 +67,7 @@ func (s *selector) rejectTopic(topic *dialogue.Topic) {
 }
 
 // raiseTopic starts the scene's next topic, or a shared one that has an opener, and returns its first step.
+// It announces the change, unless hasTransition reports a line that already does.
 func (s *selector) raiseTopic(hasTransition bool) *dialogue.Step {
 	shared := s.script.Topics
 	offset := s.Variation * topicStride % len(shared)
