@@ -127,7 +127,7 @@ func (a *analyzer) removeItem(list *itemList, mention slotMention) {
 // A value that is a tag of another is its general name: "the coffee" can be the latte.
 func (a *analyzer) addItem(list *itemList, slot *dialogue.Slot, group itemGroup) {
 	value, precedingWords := group.head.value, pattern.Span{End: group.head.End}
-	isAddition := len(a.cues.Addition.FindWithin(a.input, a.expandToClause(group.head.Span))) > 0 ||
+	isAddition := a.hasCue(a.expandToClause(group.head.Span), a.cues.Addition) ||
 		(a.input.Tokens[0].Is("and", "y") && len(a.questions) == 0)
 	isReplacement := a.cues.Replacement.Matches(a.input) || (a.polarity == polarityNo && a.step.IfNo == nil && a.step.Slot != slot.Name)
 	item := dialogue.Item{Value: value, Quantity: group.quantity, IsPlural: group.quantity == 0 && a.isPluralMention(*group.head)}

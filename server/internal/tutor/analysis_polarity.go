@@ -75,7 +75,7 @@ func (a *analyzer) negatesOtherSubject(start int) bool {
 	namesSubject := func(token *pattern.Token) bool {
 		return (isUnambiguousNoun(*token) && !token.CanBe(lemma.Verb, lemma.Adverb)) || (a.isSmallTalk(a.step) && len(keywords) > 1)
 	}
-	namesScene := len(a.scene.About.FindWithin(a.input, scope))+len(a.scene.Related.FindWithin(a.input, scope)) > 0
+	namesScene := a.hasCue(scope, a.scene.About, a.scene.Related)
 	if a.step.IfNo == nil || namesScene || !slices.ContainsFunc(keywords, namesSubject) {
 		return false
 	}

@@ -15,7 +15,7 @@ func (a *analyzer) listTroubleSpans() []pattern.Span {
 		return nil
 	}
 	return slices.DeleteFunc(listSpans(a.cues.Trouble.FindAffirmed(a.input)), func(span pattern.Span) bool {
-		return a.isInInquiry(span) || len(a.cues.NotTrouble.FindWithin(a.input, a.expandToSentence(span))) > 0
+		return a.isInInquiry(span) || a.hasCue(a.expandToSentence(span), a.cues.NotTrouble)
 	})
 }
 
