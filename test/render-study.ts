@@ -4,7 +4,6 @@ import { seedCollection } from "./builders/words";
 import { enterText, openTestDatabase, pressButton, renderApp } from "./render-app";
 import { DUE_WORD_SEEDS } from "./study-fixture";
 import { createTestServices, type TestServices } from "./test-services";
-import { setLocalHour } from "./time-zone";
 
 interface StudyOptions {
   words?: Parameters<typeof seedCollection>[1]["words"];
@@ -21,8 +20,6 @@ const answersByMechanic = {
 
 /** Renders the app with one collection and opens Study. */
 export async function renderStudy({ words = DUE_WORD_SEEDS, services = createTestServices() }: StudyOptions = {}) {
-  // The due date of a fractional interval depends on the time of day.
-  setLocalHour(9);
   const collection = await seedCollection(await openTestDatabase(services), {
     lang: services.server.user.targetLang,
     words,

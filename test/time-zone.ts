@@ -10,10 +10,3 @@ afterEach(() => setTimeZone(initialTimeZone));
 export function setTimeZone(timeZone: string): void {
   env.TZ = timeZone;
 }
-
-/** Sets a time zone, without daylight saving, in which the current time is within `hour`. */
-export function setLocalHour(hour: number): void {
-  const offsetHours = ((hour - new Date().getUTCHours() + 36) % 24) - 12;
-  // The sign in an Etc zone's name is the opposite of its UTC offset.
-  setTimeZone(`Etc/GMT${offsetHours > 0 ? "-" : "+"}${Math.abs(offsetHours)}`);
-}

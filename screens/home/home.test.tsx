@@ -10,15 +10,12 @@ import { PaywallScreen } from "@/screens/paywall/paywall-screen";
 import { seedReviewLogs } from "@/test/builders/history";
 import { AGAIN_STATE, seedCollection } from "@/test/builders/words";
 import { createErrorResponse } from "@/test/fakes/fake-server";
-import { openTestDatabase, pressButton, renderApp } from "@/test/render-app";
+import { openTestDatabase, pressButton, renderApp, WEDNESDAY_MORNING } from "@/test/render-app";
 import { createTestServices, type TestServices } from "@/test/test-services";
-
-const WEDNESDAY_MORNING = new Date(2026, 5, 3, 9).getTime();
 
 let services: TestServices;
 
 beforeEach(() => {
-  jest.useFakeTimers({ now: WEDNESDAY_MORNING });
   services = createTestServices();
 });
 

@@ -25,7 +25,6 @@ let services: TestServices;
 let database: Database;
 
 beforeEach(async () => {
-  jest.useFakeTimers({ now: new Date(2026, 5, 3, 9) });
   services = createTestServices();
   database = await openTestDatabase(services);
   services.server.setHandler("GET /builtin-collections", () => ({ version: "test", collections: [CAFE, DOCTOR] }));

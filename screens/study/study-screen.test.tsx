@@ -13,10 +13,6 @@ import { createTestServices } from "@/test/test-services";
 
 const oneDueWord = DUE_WORD_SEEDS.slice(0, 1);
 
-beforeEach(() => {
-  jest.useFakeTimers({ now: new Date(2026, 5, 3, 9) });
-});
-
 describe("a running session", () => {
   test("continues with the remaining words after leaving halfway", async () => {
     await renderStudy();
