@@ -235,7 +235,7 @@ func (s *selector) reactToFrame() {
 	case match.topic.Opener != nil:
 		s.state.closeStep(match.topic.Opener)
 	}
-	if len(s.lines) == 0 && s.followUp == nil && !prefersStep && !s.analysis.hasTopicOpinion {
+	if len(s.lines) == 0 && s.followUp == nil && !prefersStep && !s.analysis.hasTopicOpinion() {
 		s.applyOutcome(reaction)
 	}
 }
@@ -244,7 +244,7 @@ func (s *selector) reactToFrame() {
 func (s *selector) reactToOpenAnswer() {
 	result, step := s.analysis, s.previousStep
 	switch {
-	case result.isUnintelligible, result.hasTopicOpinion:
+	case result.isUnintelligible, result.hasTopicOpinion():
 	case result.isRepair && step.Kind == dialogue.StepSmallTalk:
 		s.addLine(s.responses.Misunderstanding, nil)
 	case result.polarity == polarityUnsure && !result.isLong:

@@ -41,9 +41,7 @@ func (s *selector) findTopicStep() *dialogue.Step {
 // "he sleeps in my bed" before "Where does your pet sleep?".
 func (s *selector) isPreempted(step *dialogue.Step, topic *dialogue.Topic) bool {
 	ask := pattern.NewInput(s.Language, step.Ask.SelectLine(language.BandA, 0).SelectRegister(false).Text(s.Language), nil)
-	keywords := slices.DeleteFunc(s.listKeywords(ask, ask.GetLastSentence(), listSpans(topic.Match.FindAll(ask))), func(keyword *pattern.Token) bool {
-		return s.containsKeyword([]dialogue.Line{topic.Name}, keyword)
-	})
+	keywords := s.listAbsentKeywords([]dialogue.Line{topic.Name}, s.listKeywords(ask, ask.GetLastSentence(), listSpans(topic.Match.FindAll(ask))))
 	return len(keywords) > 0 && !slices.ContainsFunc(keywords, func(keyword *pattern.Token) bool {
 		return !slices.ContainsFunc(s.state.recentKeywords, keyword.SharesLemma)
 	})

@@ -53,8 +53,6 @@ type analysis struct {
 	hasAnsweredWish bool
 	// hasUnknownQuestion reports that one of the answers is a fallback. A statement beside it is probably its context.
 	hasUnknownQuestion bool
-	// hasTopicOpinion reports that "and you?" is answered with the opinion of the frame's topic, which replaces its reaction.
-	hasTopicOpinion bool
 	// usesTerm reports the suggested word that the pending step elicits.
 	usesTerm bool
 	// isOffTopic reports a turn that the "otherwise" of a topic's step would not fit.

@@ -1,7 +1,6 @@
 package tutor
 
 import (
-	"cmp"
 	"slices"
 
 	"dilo.app/server/internal/lemma"
@@ -22,7 +21,7 @@ func (a *analyzer) matchAnswers() (unanswered []question) {
 		if overlapsAny(q.Span, a.claimedSpans) || (q.kind == questionPossible && a.isProbableAnswer(q)) {
 			continue
 		}
-		if answer := cmp.Or(a.findFrontedAnswer(q), a.findSpecificAnswer(q), a.findContextAnswer(q)); answer != nil {
+		if answer := a.findAnswer(q); answer != nil {
 			a.addAnswer(a.keepRole(answer, q), q.Span)
 			a.matchConjunctAnswer(q, answer)
 		} else if q.kind != questionPossible && !overlapsAny(q.Span, a.slots.spans) && !a.isRhetorical(q) {
@@ -30,6 +29,16 @@ func (a *analyzer) matchAnswers() (unanswered []question) {
 		}
 	}
 	return unanswered
+}
+
+func (a *analyzer) findAnswer(q question) *ruleMatch {
+	if answer := a.findFrontedAnswer(q); answer != nil {
+		return answer
+	}
+	if answer := a.findSpecificAnswer(q); answer != nil {
+		return answer
+	}
+	return a.findContextAnswer(q)
 }
 
 // matchDeferral gives the last of unanswered a fallback, unless another answer or reaction covers it.

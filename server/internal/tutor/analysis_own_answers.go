@@ -18,8 +18,14 @@ func (a *analyzer) selectOwnStatement() dialogue.Wording {
 	if answersStep && !a.step.Self.IsEmpty() {
 		return a.step.Self
 	}
-	a.hasTopicOpinion = true
 	return frame.topic.Opinion
+}
+
+// hasTopicOpinion reports that an answer gives the opinion of the frame's topic, which replaces the frame's reaction.
+func (a analysis) hasTopicOpinion() bool {
+	return a.frame != nil && slices.ContainsFunc(a.answers, func(answer *ruleMatch) bool {
+		return !answer.Say.IsEmpty() && answer.Say.GetID() == a.frame.topic.Opinion.GetID()
+	})
 }
 
 func (a *analyzer) findTopicAnswer(q question) *ruleMatch {

@@ -83,5 +83,5 @@ func (a *analyzer) negatesOtherSubject(start int) bool {
 		return false
 	}
 	lines := slices.Concat(a.step.Ask.ListLines(a.band), a.step.Again.ListLines(a.band), a.step.Simple.ListLines(a.band), a.step.Hint.ListLines(a.band))
-	return !a.containsKeyword(lines, keywords...)
+	return !a.containsKeyword(lines, keywords)
 }

@@ -23,7 +23,7 @@ func (a *analyzer) detectOffTopic() bool {
 	}
 	keywords := a.listKeywords(a.input, a.input.GetSpan(), nil)
 	isAnswer := a.startsWithEllipticalAnswer() && !a.mismatchesAnswerType(keywords, mentions)
-	return !isAnswer && !a.containsKeyword(a.step.Ask.ListLines(a.band), keywords...)
+	return !isAnswer && !a.containsKeyword(a.step.Ask.ListLines(a.band), keywords)
 }
 
 // mismatchesAnswerType reports a fragment of another type than the step asks for. "How often...?" needs a quantity or time.
@@ -70,15 +70,19 @@ func (a *analyzer) isEllipticalClause(clause pattern.Span) bool {
 }
 
 // containsKeyword reports whether one of lines has the lemma of one of keywords.
-func (c *conversation) containsKeyword(lines []dialogue.Line, keywords ...*pattern.Token) bool {
+func (c *conversation) containsKeyword(lines []dialogue.Line, keywords []*pattern.Token) bool {
+	return len(c.listAbsentKeywords(lines, keywords)) < len(keywords)
+}
+
+// listAbsentKeywords returns the keywords whose lemma none of lines has.
+func (c *conversation) listAbsentKeywords(lines []dialogue.Line, keywords []*pattern.Token) []*pattern.Token {
+	absent := slices.Clone(keywords)
 	for _, line := range lines {
 		for _, token := range pattern.NewInput(c.Language, line.Text(c.Language), nil).Tokens {
-			if slices.ContainsFunc(keywords, token.SharesLemma) {
-				return true
-			}
+			absent = slices.DeleteFunc(absent, token.SharesLemma)
 		}
 	}
-	return false
+	return absent
 }
 
 // listKeywords returns the content words of span that are outside ignored, without light words and question words.
@@ -124,7 +128,5 @@ func (a *analyzer) listUnexplainedKeywords(span pattern.Span, matches ...*ruleMa
 	for _, line := range a.state.lastLines {
 		lines = append(lines, a.renderLine(line))
 	}
-	return slices.DeleteFunc(a.listKeywords(a.input, span, explained), func(keyword *pattern.Token) bool {
-		return a.containsKeyword(lines, keyword)
-	})
+	return a.listAbsentKeywords(lines, a.listKeywords(a.input, span, explained))
 }

@@ -55,8 +55,7 @@ func (c *conversation) paraphrasesEarlierLine(line dialogue.Line, previous []dia
 	if len(previous) == 0 || len(keywords) < minKeywordCount || strings.ContainsAny(line.English, `?:"`) {
 		return false
 	}
-	newKeywords := slices.DeleteFunc(slices.Clone(keywords), func(keyword *pattern.Token) bool { return c.containsKeyword(previous, keyword) })
-	return len(newKeywords)*4 <= len(keywords)
+	return len(c.listAbsentKeywords(previous, keywords))*4 <= len(keywords)
 }
 
 // removeRepeatedConsent drops the "Of course," that opens line, if previous has already consented.

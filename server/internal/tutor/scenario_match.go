@@ -1,6 +1,7 @@
 package tutor
 
 import (
+	"maps"
 	"slices"
 
 	"dilo.app/server/api"
@@ -19,9 +20,6 @@ const (
 	rolePlayScore    = 10
 	minScenarioScore = 3
 )
-
-// rolePlaySceneKey names the unlisted scene.
-const rolePlaySceneKey = "role_plays"
 
 // ScenarioMatch is what the built-in tutor plays for a custom scenario.
 type ScenarioMatch struct {
@@ -93,7 +91,11 @@ func (b *Builtin) matchScenario(text string) scenarioCandidate {
 	if b.script.Cues.ProposeTopic.Matches(input) {
 		return b.selectTopic(input, proposedTopicScore, best)
 	}
-	if scene := b.script.Scenes[rolePlaySceneKey]; !scene.NotAbout.Matches(input) {
+	for _, key := range slices.Sorted(maps.Keys(b.script.Scenes)) {
+		scene := b.script.Scenes[key]
+		if !scene.IsUnlisted || scene.NotAbout.Matches(input) {
+			continue
+		}
 		for _, mission := range scene.Missions {
 			if score := scorePhrases(input, mission.About) * rolePlayScore; score > best.score {
 				best = scenarioCandidate{scene: scene, mission: mission, score: score}
