@@ -29,6 +29,10 @@ type selectedLine struct {
 	variables    dialogue.Variables
 }
 
+func hasWording(lines []selectedLine, wording dialogue.Wording) bool {
+	return slices.ContainsFunc(lines, func(line selectedLine) bool { return line.wording.GetID() == wording.GetID() })
+}
+
 // selector holds the intermediate results of selectAction.
 type selector struct {
 	*conversation
@@ -151,8 +155,11 @@ func (s *selector) applyAnalysis() {
 		goalIDs = append(goalIDs, match.goal.Name)
 	}
 	s.state.completedGoalIDs = slices.Compact(slices.Sorted(slices.Values(goalIDs)))
-	for _, step := range s.analysis.answeredSteps {
+	for _, step := range slices.Concat(s.analysis.answeredSteps, s.analysis.remainder.anticipatedSteps) {
 		s.state.closeStep(step)
+	}
+	if slices.Contains(s.analysis.remainder.topics, s.findTopic(s.state.topic.id)) {
+		s.state.topic.discussedAt = s.state.turnCount
 	}
 }
 

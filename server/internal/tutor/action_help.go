@@ -17,8 +17,7 @@ func (s *selector) giveHelp() {
 		s.addLine(s.responses.Repeat, nil)
 		s.lines = append(s.lines, s.state.lastLines...)
 	case KindSlower:
-		s.addLine(s.responses.Slower, nil)
-		s.lines = append(s.lines, s.state.lastLines...)
+		s.slowDown()
 	case KindSilencePrompt:
 		s.addLine(s.responses.Silence, nil)
 		s.suggestHint()
@@ -65,21 +64,44 @@ func (s *selector) suggestHint() {
 	s.addLine(s.responses.Suggestion, dialogue.Variables{dialogue.VariableHint: dialogue.NewTextItems(s.renderLine(s.selectHint()))})
 }
 
+// slowDown moves on when the turn also answers the step: "fish with rice, can you speak more slowly?"
+func (s *selector) slowDown() {
+	s.addLine(s.responses.Slower, nil)
+	if s.analysis.stepReply == nil || s.analysis.stepReply.span.Length() == 0 || !s.canLeaveStep() {
+		s.lines = append(s.lines, s.state.lastLines...)
+		return
+	}
+	s.reactToAnswer()
+	s.askNextStep()
+	s.state.lastLines = s.lines[1:]
+}
+
 // answerTermQuestion moves on when the turn also answers the step: "yes, an aspirin. How do you say blood pressure?"
 func (s *selector) answerTermQuestion() {
 	result := s.analysis
 	hasAnswer := result.polarity != "" || result.stepReply != nil || slices.Contains(result.slots.newNames, s.previousStep.Slot)
-	if !hasAnswer || !result.hasSeveralSentences || len(result.goals) > 0 || s.previousStep.Kind == dialogue.StepGoal || s.state.pending.term != "" {
+	if !hasAnswer || !result.hasSeveralSentences || !s.canLeaveStep() {
 		s.explainTerm()
 		s.repeatStep()
 		return
 	}
+	s.reactToAnswer()
+	s.explainTerm()
+	s.askNextStep()
+	s.state.lastLines = s.lines
+}
+
+// canLeaveStep is false for a goal or a word prompt, because the session records neither in a request for help.
+func (s *selector) canLeaveStep() bool {
+	return len(s.analysis.goals) == 0 && s.previousStep.Kind != dialogue.StepGoal && s.state.pending.term == ""
+}
+
+// reactToAnswer ignores the turn's questions, which are the request for help.
+func (s *selector) reactToAnswer() {
 	s.analysis.answers = nil
 	s.applyAnalysis()
 	s.reactToActs()
-	s.explainTerm()
 	s.resolvePreviousStep()
-	s.askNextStep()
 }
 
 func (s *selector) explainTerm() {

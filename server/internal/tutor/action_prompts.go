@@ -10,6 +10,8 @@ const (
 	// An open goal is raised again deferralTurnCount turns after it was set aside, up to maxDeferralCount times.
 	deferralTurnCount = 3
 	maxDeferralCount  = 2
+	// maxOpeningTurnCount is the last turn after which a scene without missions asks a step of its plan.
+	maxOpeningTurnCount = 4
 )
 
 // askNextStep ends the turn with the question that has the highest priority.
@@ -64,9 +66,11 @@ func (s *selector) findNextStep() *dialogue.Step {
 	if topicStep != nil {
 		return topicStep
 	}
-	// The opening questions of a call do not return after a topic.
+	// The opening questions of a call do not return once it has a subject.
+	hasSubject := len(s.state.closedTopicIDs) > 0 || s.state.turnCount > maxOpeningTurnCount ||
+		(s.state.turnCount > 1 && (s.findMentionedTopic() != nil || s.analysis.hasUnknownQuestion))
 	for _, ref := range s.scene.Plan {
-		if step := ref.GetStep(); len(s.state.closedTopicIDs) == 0 && s.isUnasked(step) {
+		if step := ref.GetStep(); !hasSubject && s.isUnasked(step) {
 			return step
 		}
 	}
@@ -140,7 +144,7 @@ func (s *selector) askStep(step *dialogue.Step) {
 	} else {
 		s.addLine(selectRewording(step, progress.askCount), s.followUpCaptures)
 	}
-	progress.askCount++
+	progress.askCount, progress.askedAt = progress.askCount+1, s.state.turnCount
 	s.state.pending.isStale = false
 	s.state.steps[step.ID] = progress
 }

@@ -42,6 +42,7 @@ func (s *selector) reactToActs() {
 	if len(s.lines) == 0 && s.followUp == nil && result.hasStatement && !result.requests.saysGoodbye {
 		s.reactToOpenAnswer()
 	}
+	s.reactToRemainder()
 	for _, answer := range result.answers {
 		// "Of course, what do you need?" is needless when the turn goes on to say it.
 		if !answer.OmitsPrompt || len(s.lines) == 0 || len(result.goals) == 0 || overlapsGoal(answer.span, result.goals) {
@@ -51,15 +52,18 @@ func (s *selector) reactToActs() {
 }
 
 // listReactions drops a courtesy when the turn also answers the step ("yes, thank you"), and a remark that
-// the last turn had or that a contrast overrides ("it fits, but it is too long").
+// the last turn had or that a pushback or a contrast overrides ("it fits, but it is too long").
 func (s *selector) listReactions(hasOtherReaction bool) []*ruleMatch {
 	contrast := s.analysis.contrast
 	reactsToContrast := slices.ContainsFunc(append(slices.Clip(s.analysis.reactions), s.analysis.stepReply), func(match *ruleMatch) bool {
 		return match != nil && match.span.Overlaps(contrast)
 	})
 	return slices.DeleteFunc(slices.Clone(s.analysis.reactions), func(match *ruleMatch) bool {
-		isRepeated := !match.isShared && slices.ContainsFunc(s.state.lastLines, func(line selectedLine) bool { return line.wording.GetID() == match.Say.GetID() })
-		if match.isRemark() && (isRepeated || (reactsToContrast && match.span.End <= contrast.Start)) {
+		isRepeated := !match.isShared && hasWording(s.state.lastLines, match.Say)
+		followsPushback := slices.ContainsFunc(s.analysis.goals, func(goal goalMatch) bool {
+			return goal.isPushback() && goal.span.Length() > 0 && goal.span.End <= match.span.Start
+		})
+		if match.isRemark() && (isRepeated || followsPushback || (reactsToContrast && match.span.End <= contrast.Start)) {
 			return true
 		}
 		if match.isShared && match.Topic != "" && s.analysis.hasUnknownQuestion {
@@ -123,8 +127,7 @@ func (s *selector) selectEcho(others []*ruleMatch) *ruleMatch {
 	var fragments []dialogue.Line
 	for _, slot := range s.listSlots() {
 		isSaid := slices.ContainsFunc(others, func(match *ruleMatch) bool {
-			isPushback := match.Then != nil && match.Then.GetStep().Kind == dialogue.StepPushback
-			return isPushback || (match.Say.HasPlaceholder(s.band, slot.Name) && (match.captures[slot.Name] == nil || overlapsAny(match.span, update.spans)))
+			return match.isPushback() || (match.Say.HasPlaceholder(s.band, slot.Name) && (match.captures[slot.Name] == nil || overlapsAny(match.span, update.spans)))
 		})
 		if isSaid || len(update.changes[slot.Name]) == 0 {
 			continue
@@ -169,6 +172,9 @@ func (s *selector) applyOutcome(match *ruleMatch) {
 	s.endsCall = s.endsCall || match.EndsCall
 	s.omitsPrompt = s.omitsPrompt || match.OmitsPrompt
 
+	if match.isFallback {
+		s.reopenFollowUp(match.Then.GetStep())
+	}
 	allowsSmallTalk := s.findTaskStep() == nil || s.state.topic.isRequested
 	if step := match.Then.GetStep(); step != nil && s.canFollowUp(step, match.captures) && (allowsSmallTalk || step.Kind != dialogue.StepSmallTalk) {
 		if s.followUp == nil {
@@ -183,6 +189,17 @@ func (s *selector) applyOutcome(match *ruleMatch) {
 		if topic.Opener != nil && topic.Opener != s.followUp && !slices.Contains(s.analysis.answers, match) {
 			s.state.closeStep(topic.Opener)
 		}
+	}
+}
+
+// reopenFollowUp lets a general question such as "How did it go?" be asked again about another subject. step can be nil.
+func (s *selector) reopenFollowUp(step *dialogue.Step) {
+	const minTurnDistance = 3
+	if step == nil || step.Kind != dialogue.StepSmallTalk {
+		return
+	}
+	if progress := s.state.steps[step.ID]; progress.askCount > 0 && s.state.turnCount >= progress.askedAt+minTurnDistance {
+		delete(s.state.steps, step.ID)
 	}
 }
 
@@ -205,66 +222,4 @@ func (s *selector) canFollowUp(step *dialogue.Step, captures dialogue.Variables)
 func (s *selector) hasSingleValue(slotName string) bool {
 	return len(s.state.variables[slotName]) > 0 &&
 		slices.ContainsFunc(s.listSlots(), func(slot *dialogue.Slot) bool { return slot.Name == slotName && !slot.IsMany })
-}
-
-// reactToFrame follows the learner's topic. It speaks only when the turn has no other reaction.
-func (s *selector) reactToFrame() {
-	match := s.analysis.frame
-	if match == nil || s.hasNewTopic || s.analysis.requests.saysGoodbye || s.analysis.hasUnknownQuestion {
-		return
-	}
-	if s.analysis.news != nil || (len(s.analysis.troubleSpans) > 0 && !match.frame.RejectsTopic) {
-		if match.topic.Opener != nil {
-			s.state.closeStep(match.topic.Opener)
-		}
-		return
-	}
-	reaction := &ruleMatch{Outcome: dialogue.Outcome{Say: match.frame.Say, Then: match.frame.Then}}
-	if outcome := match.topic.Frames[match.frame.ID]; outcome != nil && s.state.useCounts[outcome.Say.GetID()] == 0 {
-		reaction.Outcome = outcome.Outcome
-	}
-	reaction.captures = dialogue.Variables{dialogue.VariableTopic: newTopicItems(match.topic)}
-	isCurrentTopic := match.topic.ID == s.state.topic.id
-	// Within the current topic, and for an open task question, the step's own reaction fits better.
-	prefersStep := !match.frame.RejectsTopic && (isCurrentTopic || (s.previousStep.Kind == dialogue.StepTask && s.previousStep.Otherwise != nil))
-	switch {
-	case match.frame.RejectsTopic:
-		s.rejectTopic(match.topic)
-	case !isCurrentTopic && !reaction.Say.IsEmpty() && len(s.lines) == 0 && (s.findTaskStep() == nil || s.previousStep == s.script.Prompts.ChooseTopic):
-		s.startTopic(match.topic, currentTopic{frameID: match.frame.ID, isFromLearner: true, isRequested: s.previousStep == s.script.Prompts.ChooseTopic})
-	case match.topic.Opener != nil:
-		s.state.closeStep(match.topic.Opener)
-	}
-	if len(s.lines) == 0 && s.followUp == nil && !prefersStep && !s.analysis.hasTopicOpinion() {
-		s.applyOutcome(reaction)
-	}
-}
-
-// reactToOpenAnswer handles a statement that no rule recognized.
-func (s *selector) reactToOpenAnswer() {
-	result, step := s.analysis, s.previousStep
-	switch {
-	case result.isUnintelligible, result.hasTopicOpinion():
-	case result.isRepair && step.Kind == dialogue.StepSmallTalk:
-		s.addLine(s.responses.Misunderstanding, nil)
-	case result.polarity == polarityUnsure && !result.isLong:
-		if len(result.answers) == 0 {
-			s.state.pending.missCount++
-			s.addLine(s.responses.Unsure, nil)
-		}
-	case result.hasUnknownQuestion && step.Kind == dialogue.StepSmallTalk:
-		// The statement probably introduces the question, which no rule recognized either.
-	case step.Otherwise != nil && !result.isOffTopic && (result.fallback == nil || step.Kind != dialogue.StepSmallTalk) && !result.isBarePolarity:
-		s.applyOutcome(s.matchTone(s.allowForContrast(&ruleMatch{Outcome: step.Otherwise.Outcome})))
-		if s.keepsStep = step.Otherwise.KeepsStep; !s.keepsStep && step.Kind != dialogue.StepGoal {
-			s.closePreviousStep()
-		}
-		s.state.pending.missCount++
-	case len(result.answers) > 0 && len(result.troubleSpans)+len(result.goals) == 0:
-		// The answer to the learner's question is a better start than a general remark.
-	case result.fallback != nil && (len(result.answers) == 0 || len(result.goals) > 0):
-		s.applyOutcome(s.matchTone(result.fallback))
-	case len(result.troubleSpans) > 0:
-		s.addLine(s.responses.Sympathy, nil)
-	}
 }

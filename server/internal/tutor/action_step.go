@@ -43,6 +43,8 @@ func (s *selector) resolvePreviousStep() {
 		s.addLine(s.responses.OtherLanguage, nil)
 	case result.isUnintelligible && !isRecognized:
 		s.addLine(s.responses.NotUnderstood, nil)
+	case s.isMiss && s.isService() && s.isInvitation(s.previousStep) && len(result.keywords) > 1:
+		s.addLine(s.responses.Notice, nil)
 	case !hasReaction && (isClosed || isRecognized || !result.isBarePolarity):
 		s.addLine(s.responses.Acknowledgement, nil)
 	}

@@ -13,7 +13,8 @@ func (s *selector) matchTone(match *ruleMatch) *ruleMatch {
 		return match
 	}
 	replacement := &ruleMatch{Outcome: dialogue.Outcome{Set: match.Set}, captures: match.captures}
-	if len(s.lines) == 0 {
+	hasOwnReaction := slices.ContainsFunc(result.reactions, func(other *ruleMatch) bool { return overlapsAny(other.span, result.troubleSpans) })
+	if len(s.lines) == 0 && !hasOwnReaction {
 		replacement.Say, s.hasSympathy = s.responses.Sympathy, true
 		if result.fallback != nil && overlapsAny(result.fallback.span, result.troubleSpans) {
 			replacement.Say, replacement.Then = result.fallback.Say, result.fallback.Then
@@ -26,10 +27,18 @@ func (s *selector) matchTone(match *ruleMatch) *ruleMatch {
 func (s *selector) allowForContrast(reply *ruleMatch) *ruleMatch {
 	contrast := s.analysis.contrast
 	ignoresContrast := contrast.Length() > 0 && !reply.span.Overlaps(contrast) && !s.saysAny(reply.Say, s.script.Cues.Sympathy)
-	if !ignoresContrast || !s.isSmallTalk(s.previousStep) || !s.isComment(reply) || reply.Topic != "" {
+	replacement := &ruleMatch{Outcome: dialogue.Outcome{Say: s.responses.Concession, Set: reply.Set}, captures: reply.captures}
+	switch fallback := s.analysis.fallback; {
+	case !ignoresContrast:
 		return reply
+	case s.previousStep.Kind == dialogue.StepTask && len(reply.Set) == 0 && s.saysAny(reply.Say, s.script.Cues.Delight):
+		replacement.Then = reply.Then
+	case !s.isSmallTalk(s.previousStep) || !s.isComment(reply) || reply.Topic != "":
+		return reply
+	case fallback != nil && fallback.span.Overlaps(contrast) && fallback.Then != nil:
+		replacement.Say, replacement.Then = fallback.Say, fallback.Then
 	}
-	return &ruleMatch{Outcome: dialogue.Outcome{Say: s.responses.Concession, Set: reply.Set}, captures: reply.captures}
+	return replacement
 }
 
 // isComment reports a reaction that only keeps small talk going. The scene's own reactions and news carry information.

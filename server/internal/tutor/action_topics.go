@@ -49,7 +49,7 @@ func (s *selector) isPreempted(step *dialogue.Step, topic *dialogue.Topic) bool 
 
 // startTopic makes topic current. A learner who requested it or spoke about it is not asked its opener.
 func (s *selector) startTopic(topic *dialogue.Topic, current currentTopic) {
-	current.id = topic.ID
+	current.id, current.discussedAt = topic.ID, s.state.turnCount
 	s.state.topic, s.hasNewTopic = current, true
 	s.state.closedTopicIDs = append(s.state.closedTopicIDs, topic.ID)
 	if topic.Opener != nil && (current.isRequested || current.frameID != "") {
@@ -64,9 +64,32 @@ func (s *selector) rejectTopic(topic *dialogue.Topic) {
 	}
 }
 
-// raiseTopic starts the scene's next topic, or a shared one that has an opener, and returns its first step.
+// continueTopic names the current topic after a long digression, because its next question presupposes it.
+func (s *selector) continueTopic() {
+	const minDigressionTurnCount = 3
+	if s.state.turnCount >= s.state.topic.discussedAt+minDigressionTurnCount && !s.isService() {
+		s.addLine(s.responses.ResumeTopic, nil)
+	}
+	s.state.topic.discussedAt = s.state.turnCount
+}
+
+// findMentionedTopic returns a topic that the turn touched on and that the tutor can still open, or nil.
+func (s *selector) findMentionedTopic() *dialogue.Topic {
+	for _, topic := range s.analysis.remainder.topics {
+		if !slices.Contains(s.state.closedTopicIDs, topic.ID) && s.isUnasked(topic.Opener) {
+			return topic
+		}
+	}
+	return nil
+}
+
+// raiseTopic starts a topic that the learner mentioned, the scene's next one, or a shared one that has an opener, and returns its first step.
 // It announces the change, unless hasTransition reports a line that already does.
 func (s *selector) raiseTopic(hasTransition bool) *dialogue.Step {
+	if topic := s.findMentionedTopic(); topic != nil && !s.isService() {
+		s.startTopic(topic, currentTopic{isFromLearner: true})
+		return topic.Opener
+	}
 	shared := s.script.Topics
 	offset := s.Variation * topicStride % len(shared)
 	for index, topic := range slices.Concat(s.scene.Topics, shared[offset:], shared[:offset]) {

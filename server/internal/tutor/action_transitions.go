@@ -18,7 +18,7 @@ func (s *selector) selectTransition(next *dialogue.Step) *dialogue.Step {
 		s.addLineOnce(s.mission.Closing)
 	}
 	hasClosing := len(s.lines) > reactionCount
-	mayBeLeaving := isMissionOver && s.isService() && s.analysis.hasThanks && (s.isMiss || hasClosing)
+	mayBeLeaving := isMissionOver && s.isService() && s.analysis.hasThanks && (s.isMiss || hasClosing || s.declinesInvitation())
 	switch {
 	case mayBeLeaving && s.isUnasked(prompts.ChatCheck):
 		return prompts.ChatCheck
@@ -27,8 +27,14 @@ func (s *selector) selectTransition(next *dialogue.Step) *dialogue.Step {
 			s.state.topic = currentTopic{}
 		}
 		return prompts.TellMore
+	case next == nil && s.mission == nil && s.analysis.hasUnknownQuestion && s.previousStep != prompts.ChooseTopic:
+		// A topic of the tutor's own would look like an evasion.
+		return prompts.ChooseTopic
 	case next == nil:
 		return s.raiseTopic(hasClosing)
+	case next == s.findTopicStep():
+		s.continueTopic()
+		return next
 	default:
 		return next
 	}
@@ -46,6 +52,8 @@ func (s *selector) findClosingCheck() *dialogue.Step {
 		return prompts.AnythingElse
 	case s.previousStep == prompts.AnythingElse && !result.isUnintelligible && (result.polarity == polarityYes || result.hasWish):
 		return prompts.Clarification
+	case s.previousStep == prompts.AnythingElse && len(result.keywords) > 1 && !result.hasThanks && s.state.pending.missCount < maxMissCount:
+		return prompts.AnythingElse
 	default:
 		return nil
 	}
@@ -59,7 +67,7 @@ func (s *selector) needsElaboration(next *dialogue.Step) bool {
 		return false
 	}
 	isUnknownStatement := s.isMiss && !result.isUnintelligible && (result.isLong || result.isOffTopic || next != s.findTopicStep()) && len(result.keywords) > 1
-	return result.news != nil || (len(result.troubleSpans) > 0 && result.stepReply == nil) || s.hasSympathy ||
+	return result.news != nil || (len(result.troubleSpans) > 0 && result.stepReply == nil) || s.hasSympathy || result.remainder.aside.Length() > 0 ||
 		(isUnknownStatement && (next == nil || result.polarity == "" || next != s.findTopicStep()))
 }
 
@@ -67,10 +75,16 @@ func (s *selector) needsElaboration(next *dialogue.Step) bool {
 func (s *selector) returnsToTask() bool {
 	result := s.analysis
 	hasSceneReaction := slices.ContainsFunc(result.reactions, func(match *ruleMatch) bool { return !match.isShared })
-	digressesToScene := result.stepReply == nil &&
+	digressesToScene := result.stepReply == nil && !s.declinesInvitation() &&
 		((result.hasWish && !s.isSmallTalk(s.previousStep)) || (hasSceneReaction && s.previousStep.Kind == dialogue.StepSmallTalk))
-	raisesBusiness := result.hasRequest || result.slots.isEchoed || digressesToScene || slices.ContainsFunc(result.answers, s.isSceneAnswer)
+	isUnsatisfied := !s.isSmallTalk(s.previousStep) && (result.hasUnknownQuestion || (result.frame != nil && result.frame.frame.RejectsTopic))
+	raisesBusiness := result.hasRequest || result.remainder.hasWish || isUnsatisfied || result.slots.isEchoed || digressesToScene || slices.ContainsFunc(result.answers, s.isSceneAnswer)
 	missesGoal := s.previousStep.Kind == dialogue.StepGoal && s.state.pending.missCount >= maxMissCount && result.polarity != polarityNo
 	completesMission := len(result.goals) > 0 && len(s.listOpenGoals(s.state)) == 0
 	return s.isService() && !s.hasNewTopic && !completesMission && (raisesBusiness || missesGoal || result.isRepair || len(result.troubleSpans) > 0)
+}
+
+// declinesInvitation reports "no, that's all" after "Anything else?".
+func (s *selector) declinesInvitation() bool {
+	return s.analysis.polarity == polarityNo && s.isInvitation(s.previousStep)
 }

@@ -41,6 +41,7 @@ type analysis struct {
 	answers   []*ruleMatch
 	frame     *frameMatch
 	fallback  *ruleMatch
+	remainder remainder
 
 	// hasStatement reports words outside questions and courtesies, which can answer an open question.
 	hasStatement bool
@@ -114,6 +115,7 @@ func (c *conversation) analyzeUtterance(state State, text string) analysis {
 	if slices.ContainsFunc(goodbyeSpans, func(span pattern.Span) bool { return overlapsGoal(span, a.goals) }) {
 		a.requests = conversationRequests{}
 	}
+	a.remainder = a.analyzeRemainder()
 	a.hasWish, a.hasThanks = a.cues.Want.Matches(a.input), a.hasCue(a.input.GetSpan(), a.cues.Thanks)
 	a.hasRequest = slices.ContainsFunc(a.questions, func(q question) bool { return q.kind == questionRequest })
 	a.hasStatement, a.startsWithOpenAnswer = a.detectStatement(), a.detectOpenAnswer()

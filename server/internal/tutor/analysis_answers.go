@@ -55,7 +55,7 @@ func (a *analyzer) matchDeferral(unanswered []question) {
 // "my boyfriend might move in, would that be a problem".
 func (a *analyzer) findContextAnswer(q question) *ruleMatch {
 	start := a.expandToSentence(q.Span).Start
-	if start == 0 || q.isComplete || q.kind == questionPossible || len(a.listKeywords(a.input, q.Span, listSpans(a.cues.GeneralWord.FindWithin(a.input, q.Span)))) > 0 {
+	if start == 0 || q.isComplete || q.kind == questionPossible || len(a.listSpecificKeywords(q.Span, listSpans(a.cues.PermissionTag.FindAll(a.input)))) > 0 {
 		return nil
 	}
 	context := a.expandToSentence(pattern.Span{Start: start - 1, End: start})
@@ -84,11 +84,19 @@ func (a *analyzer) isRestatement(q question) bool {
 	if q.kind == questionRequest || overlapsGoal(q.Span, a.goals) {
 		matches = append(matches, a.reactions...)
 	}
-	if a.stepReply != nil && a.step.Kind != dialogue.StepSmallTalk && !a.hasCue(q.Span, a.cues.Interrogative, a.cues.SecondPerson) {
+	if a.stepReply != nil && a.step.Kind != dialogue.StepSmallTalk && !a.hasCue(q.Span, a.cues.Interrogative, a.cues.SecondPerson) && a.followsDirectly(q, a.stepReply) {
 		matches = append(matches, a.stepReply)
 	}
 	isHesitantValue := q.kind == questionMarkOnly && (q.End < len(a.input.Tokens) || len(a.reactions) > 0)
-	return a.requests.saysGoodbye || isHesitantValue || (len(matches) > 0 && a.countUnexplainedNouns(q.Span, append(matches, a.listGoalMatches()...)...) == 0)
+	isAlternative := len(a.answers) > 0 && a.input.Tokens[q.Start].Is("or", "o")
+	return a.requests.saysGoodbye || isHesitantValue || isAlternative || (len(matches) > 0 && a.countUnexplainedNouns(q.Span, append(matches, a.listGoalMatches()...)...) == 0)
+}
+
+// followsDirectly reports that no other subject stands between match and q.
+func (a *analyzer) followsDirectly(q question, match *ruleMatch) bool {
+	return match.span.Length() == 0 || !slices.ContainsFunc(a.listSpecificKeywords(pattern.Span{Start: match.span.End, End: q.Start}, a.slots.spans), func(keyword *pattern.Token) bool {
+		return isUnambiguousNoun(*keyword)
+	})
 }
 
 func (a analysis) listGoalMatches() (matches []*ruleMatch) {
@@ -177,6 +185,7 @@ func (a *analyzer) findFallbackAnswer(q question) *ruleMatch {
 	}
 	for _, rules := range [][]*dialogue.Rule{a.scene.FallbackAnswers, a.script.FallbackAnswers} {
 		if answer := a.findLongestRule(rules, q.Span, fitsQuestionType); answer != nil {
+			answer.isFallback = true
 			return answer
 		}
 	}

@@ -94,7 +94,7 @@ func (a *analyzer) groupMentions(mentions []slotMention) []itemGroup {
 	return groups
 }
 
-// findQuantity returns the number before start, also across "cups of", or 0.
+// findQuantity returns the number before start, also across "cups of" or in the cue quantity, or 0.
 func (a *analyzer) findQuantity(start int) int {
 	for _, container := range a.cues.Container.FindAll(a.input) {
 		if container.End == start {
@@ -103,6 +103,15 @@ func (a *analyzer) findQuantity(start int) int {
 	}
 	if quantity, found := a.input.FindNumberBefore(start); found && quantity <= maxQuantity {
 		return quantity
+	}
+	for _, match := range a.cues.Quantity.FindAll(a.input) {
+		if match.End != start {
+			continue
+		}
+		if len(match.Captures) == 0 {
+			return 1
+		}
+		return match.Captures[0].Number
 	}
 	return 0
 }

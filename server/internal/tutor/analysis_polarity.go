@@ -65,11 +65,14 @@ func (a *analyzer) detectPolarity() (result polarity, isBare bool) {
 }
 
 // negatesOtherSubject reports that the negated tokens from start have a noun (in small talk, any two keywords), and no word of the scene,
-// topic or pending step: "I don't have a car" after "Do you want breakfast?".
+// topic or pending step: "I don't have a car" after "Do you want breakfast?". After "Anything else?", any specific word is another subject.
 func (a *analyzer) negatesOtherSubject(start int) bool {
 	scope := pattern.Span{Start: start, End: start}
 	for scope.End < len(a.input.Tokens) && a.input.Tokens[scope.End].IsNegated {
 		scope.End++
+	}
+	if a.isInvitation(a.step) {
+		return len(a.listSpecificKeywords(scope, nil)) > 0
 	}
 	keywords := a.listKeywords(a.input, scope, nil)
 	namesSubject := func(token *pattern.Token) bool {

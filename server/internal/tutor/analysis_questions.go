@@ -80,7 +80,8 @@ func (a *analyzer) findFrontedAnswer(q question) *ruleMatch {
 
 // classifySentence returns the kind of a question without an opener.
 func (a *analyzer) classifySentence(span pattern.Span) questionKind {
-	if a.hasVerb(span) && !a.hasCue(span, a.cues.Want, a.cues.TagQuestion) {
+	isWish := a.hasCue(span, a.cues.Want) && !a.hasCue(span, a.cues.SecondPerson)
+	if a.hasVerb(span) && !isWish && !a.hasCue(span, a.cues.TagQuestion) {
 		return questionInquiry
 	}
 	return questionMarkOnly

@@ -97,11 +97,20 @@ func (c *conversation) listKeywords(input *pattern.Input, span pattern.Span, ign
 	return keywords
 }
 
+// listSpecificKeywords is listKeywords for the utterance, without the words that suit any subject.
+func (a *analyzer) listSpecificKeywords(span pattern.Span, ignored []pattern.Span) []*pattern.Token {
+	return a.listKeywords(a.input, span, slices.Concat(ignored, listSpans(a.cues.GeneralWord.FindAll(a.input))))
+}
+
 // missesSubject reports that the question at span is mostly about words that neither answer's pattern, its wording nor
 // the situation explains: "how much are the crutches" for a rule that matches "how much" and gives the fee.
 func (a *analyzer) missesSubject(answer *ruleMatch, span pattern.Span) bool {
 	const maxUnexplainedCount = 2
-	matchedCount := len(a.listKeywords(a.input, answer.span, listSpans(a.cues.GeneralWord.FindWithin(a.input, span))))
+	// The learner has just heard this answer, so a question with a new word is about something else.
+	if hasWording(a.state.lastLines, answer.Say) && len(answer.captures) == 0 {
+		return len(a.listUnexplainedKeywords(span, answer)) > 0
+	}
+	matchedCount := len(a.listSpecificKeywords(answer.span, nil))
 	return a.countUnexplainedNouns(span, answer) > maxUnexplainedCount*matchedCount
 }
 

@@ -14,6 +14,8 @@ type conversationRequests struct {
 	declinesWords    bool
 	rejectsTopic     bool
 	proposesTopic    bool
+	// skipsStep reports that the turn does not answer the pending step, because it changes the subject.
+	skipsStep bool
 	// topic is the proposed topic, or nil when the script has none for it.
 	topic *dialogue.Topic
 }
@@ -27,11 +29,16 @@ func (a *analyzer) detectRequests() conversationRequests {
 		declinesWords: a.cues.DeclineWords.Matches(a.input),
 	}
 	// A question after "let's change the subject" is the new subject.
-	for _, match := range a.cues.ChangeTopic.FindAffirmed(a.input) {
-		requests.rejectsTopic = !slices.ContainsFunc(a.questions, func(q question) bool { return q.kind == questionInquiry && q.Start >= match.End })
+	changes := a.cues.ChangeTopic.FindAffirmed(a.input)
+	for _, match := range changes {
+		requests.rejectsTopic = !slices.ContainsFunc(a.questions, func(q question) bool { return q.kind != questionPossible && q.Start >= match.End })
+		requests.skipsStep = true
 	}
-	if proposals := a.cues.ProposeTopic.FindAffirmed(a.input); len(proposals) > 0 {
-		subject := pattern.Span{Start: proposals[len(proposals)-1].End, End: len(a.input.Tokens)}
+	for _, proposal := range a.cues.ProposeTopic.FindAffirmed(a.input) {
+		if overlapsAny(proposal.Span, listSpans(changes)) {
+			continue
+		}
+		subject := pattern.Span{Start: proposal.End, End: len(a.input.Tokens)}
 		requests.topic = a.findTopicWithin(subject)
 		// In a scene, "I want to talk about the deposit" belongs to the role-play.
 		isSceneSubject := a.mission != nil && (requests.topic == nil || a.findLongestRule(a.scene.Answers, subject, nil) != nil)
@@ -61,7 +68,9 @@ func (a *analyzer) detectGoodbye() (saysGoodbye, isCertain bool) {
 		signCount += min(1, len(spans))
 	}
 	endsTurn := slices.ContainsFunc(a.cues.Goodbye.FindAll(a.input), func(match pattern.Match) bool {
-		return len(a.listTokensOutside([]pattern.Span{{End: match.End}})) == 0
+		// After a verb of its clause, the phrase can be an adverbial: "trabajo hasta mañana".
+		isOwnClause := !a.hasVerb(pattern.Span{Start: a.expandToClause(match.Span).Start, End: match.Start}) || a.hasCue(match.Span, a.cues.Farewell)
+		return isOwnClause && len(a.listTokensOutside([]pattern.Span{{End: match.End}})) == 0
 	})
 	return signCount > 0, signCount > 1 || (signCount == 1 && (endsTurn || a.hasCue(a.input.GetSpan(), a.cues.Thanks)) && a.isGoodbyeCertain())
 }

@@ -18,6 +18,8 @@ type ruleMatch struct {
 	captures  dialogue.Variables
 	// isShared marks a shared reaction. One that keeps the step is a courtesy, such as "hello".
 	isShared bool
+	// isFallback marks a rule about the form of a turn, whose follow-up suits any subject.
+	isFallback bool
 }
 
 type goalMatch struct {
@@ -42,7 +44,10 @@ func (a *analyzer) matchRules() {
 	if a.news == nil && a.step.Kind == dialogue.StepSmallTalk {
 		a.news = a.claimSpan(a.findStatementRule(a.script.News))
 	}
-	a.claimSpan(a.stepReply)
+	if a.claimSpan(a.stepReply) != nil && a.step.Kind == dialogue.StepPushback {
+		// A question in the reply is part of the argument: "would you settle for two?".
+		a.claimedSpans = append(a.claimedSpans, a.stepReply.span)
+	}
 	a.matchSceneReactions()
 	if a.news == nil {
 		a.news = a.claimSpan(a.findStatementRule(a.script.News))
@@ -70,6 +75,9 @@ func (a *analyzer) matchRules() {
 	}
 	if a.fallback = a.findStatementRule(a.scene.FallbackReactions); a.fallback == nil {
 		a.fallback = a.findStatementRule(a.script.FallbackReactions)
+	}
+	if a.fallback != nil {
+		a.fallback.isFallback = true
 	}
 }
 
@@ -109,6 +117,10 @@ func (a *analyzer) locateTrigger(trigger *dialogue.Trigger, span pattern.Span) p
 // isRemark reports a reaction to a phrase that changes nothing in the call.
 func (m *ruleMatch) isRemark() bool {
 	return m.span.Length() > 0 && len(m.captures) == 0 && len(m.Set) == 0 && m.Then == nil && !m.IsExclusive
+}
+
+func (m *ruleMatch) isPushback() bool {
+	return m.Then != nil && m.Then.GetStep().Kind == dialogue.StepPushback
 }
 
 func (m *ruleMatch) isSpoken() bool {

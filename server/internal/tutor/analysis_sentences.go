@@ -56,7 +56,7 @@ func (a *analyzer) splitTurn(text string) (parts []punctuation.Sentence) {
 
 func (a *analyzer) selectFinalMark(part punctuation.Sentence) string {
 	odds := part.QuestionProbability / (1 - part.QuestionProbability)
-	if a.saysAny(a.step.Ask, a.cues.QuestionInvitation) {
+	if a.isInvitation(a.step) {
 		odds *= invitedQuestionFactor
 	}
 	input := pattern.NewInput(a.Language, part.Text, nil)

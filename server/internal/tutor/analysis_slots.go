@@ -92,13 +92,13 @@ func (a *analyzer) fillSingleValue(slot *dialogue.Slot, mentions []slotMention) 
 	}
 }
 
-// startsAside reports that next corrects nothing: "green with a yellow ribbon", "not red, because she wears red".
+// startsAside reports that next corrects nothing: "green with a yellow ribbon", "not red, because she wears red", "three, but maybe four".
 func (a *analyzer) startsAside(previous, next slotMention) bool {
 	between := pattern.Span{Start: previous.End, End: next.Start}
 	if a.hasCue(between, a.cues.Replacement, a.cues.Want, a.cues.Request) {
 		return false
 	}
-	return a.hasCue(between, a.cues.Reason) || (!previous.isNegated && !next.isNegated && between.Length() > 0 && !a.hasCue(between, a.cues.SelfCorrection))
+	return a.hasCue(between, a.cues.Reason, a.cues.Hedge) || (!previous.isNegated && !next.isNegated && between.Length() > 0 && !a.hasCue(between, a.cues.SelfCorrection))
 }
 
 func (a *analyzer) recordMention(mention slotMention) {

@@ -146,3 +146,8 @@ func (c *conversation) isSmallTalk(step *dialogue.Step) bool {
 func (c *conversation) isService() bool {
 	return c.scene.IsFormal && c.mission != nil && !c.mission.IsSocial
 }
+
+// isInvitation reports a step such as "Do you have any questions?" or "Anything else?".
+func (c *conversation) isInvitation(step *dialogue.Step) bool {
+	return c.saysAny(step.Ask, c.script.Cues.QuestionInvitation)
+}

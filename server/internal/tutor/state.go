@@ -50,7 +50,9 @@ type pendingStep struct {
 
 type stepProgress struct {
 	askCount int
-	isDone   bool
+	// askedAt is the turn in which the step was last asked.
+	askedAt int
+	isDone  bool
 	// deferralCount is the number of times that an open goal was set aside, last in the turn deferredAt.
 	deferralCount, deferredAt int
 }
@@ -62,6 +64,8 @@ type currentTopic struct {
 	isRequested   bool
 	isFromLearner bool
 	questionCount int
+	// discussedAt is the last turn in which the tutor asked about the topic or the learner mentioned it.
+	discussedAt int
 }
 
 func (s State) clone() State {

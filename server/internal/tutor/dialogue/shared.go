@@ -42,6 +42,7 @@ type Cues struct {
 	Proposal           Phrases `yaml:"proposal"`
 	IndirectQuestion   Phrases `yaml:"indirectQuestion"`
 	TagQuestion        Phrases `yaml:"tagQuestion"`
+	PermissionTag      Phrases `yaml:"permissionTag"`
 	ReturnQuestion     Phrases `yaml:"returnQuestion"`
 	OpinionQuestion    Phrases `yaml:"opinionQuestion"`
 	TasteQuestion      Phrases `yaml:"tasteQuestion"`
@@ -55,12 +56,15 @@ type Cues struct {
 	Subordinator       Phrases `yaml:"subordinator"`
 	Request            Phrases `yaml:"request"`
 	Want               Phrases `yaml:"want"`
+	Wish               Phrases `yaml:"wish"`
 	Replacement        Phrases `yaml:"replacement"`
 	SelfCorrection     Phrases `yaml:"selfCorrection"`
+	Hedge              Phrases `yaml:"hedge"`
 	Substitution       Phrases `yaml:"substitution"`
 	Addition           Phrases `yaml:"addition"`
 	Removal            Phrases `yaml:"removal"`
 	ItemPronoun        Phrases `yaml:"itemPronoun"`
+	Quantity           Phrases `yaml:"quantity"`
 	Container          Phrases `yaml:"container"`
 	OtherPerson        Phrases `yaml:"otherPerson"`
 	RuledOut           Phrases `yaml:"ruledOut"`
@@ -81,6 +85,8 @@ type Cues struct {
 	NotTrouble         Phrases `yaml:"notTrouble"`
 	TroubleQuestion    Phrases `yaml:"troubleQuestion"`
 	Sympathy           Phrases `yaml:"sympathy"`
+	Delight            Phrases `yaml:"delight"`
+	Aside              Phrases `yaml:"aside"`
 	Contrast           Phrases `yaml:"contrast"`
 	Misunderstanding   Phrases `yaml:"misunderstanding"`
 	GeneralWord        Phrases `yaml:"generalWord"`
@@ -104,6 +110,7 @@ type Cues struct {
 // Responses are the lines that the engine itself says. shared/responses.yaml describes each.
 type Responses struct {
 	Acknowledgement  Wording `yaml:"acknowledgement"`
+	Notice           Wording `yaml:"notice"`
 	Concession       Wording `yaml:"concession"`
 	Sympathy         Wording `yaml:"sympathy"`
 	Misunderstanding Wording `yaml:"misunderstanding"`
@@ -112,6 +119,7 @@ type Responses struct {
 	Removal          Wording `yaml:"removal"`
 	Unsure           Wording `yaml:"unsure"`
 	UnknownQuestion  Wording `yaml:"unknownQuestion"`
+	UnknownRequest   Wording `yaml:"unknownRequest"`
 	InRoleAnswer     Wording `yaml:"inRoleAnswer"`
 	NotUnderstood    Wording `yaml:"notUnderstood"`
 	OtherLanguage    Wording `yaml:"otherLanguage"`
@@ -134,6 +142,7 @@ type Responses struct {
 	AcceptTopic      Wording `yaml:"acceptTopic"`
 	ChangeTopic      Wording `yaml:"changeTopic"`
 	NewTopic         Wording `yaml:"newTopic"`
+	ResumeTopic      Wording `yaml:"resumeTopic"`
 	ResumeMission    Wording `yaml:"resumeMission"`
 	DeclineWords     Wording `yaml:"declineWords"`
 	HiddenTerm       Wording `yaml:"hiddenTerm"`

@@ -7,7 +7,10 @@ import (
 	"dilo.app/server/internal/language"
 )
 
-const maxNumber = 999_999_999
+const (
+	maxNumber      = 999_999_999
+	digitWordCount = 3
+)
 
 type number struct{ value, end int }
 
@@ -69,6 +72,9 @@ func parseNumber(lang language.Code, tokens []Token, start int) number {
 	if value, err := strconv.Atoi(tokens[start].Key); err == nil {
 		return number{value: value, end: start + 1}
 	}
+	if value, found := parseDigitWords(lang, tokens[start:]); found {
+		return number{value: value, end: start + digitWordCount}
+	}
 	result := number{end: start}
 	// limit is the exclusive maximum of the next addend.
 	limit := maxNumber
@@ -92,6 +98,15 @@ func parseNumber(lang language.Code, tokens []Token, start int) number {
 		result.end, limit = index+1, getAddendLimit(value)
 	}
 	return result
+}
+
+// parseDigitWords reads a room or flight number with a zero in the middle: "four oh seven".
+func parseDigitWords(lang language.Code, tokens []Token) (value int, found bool) {
+	if len(tokens) < digitWordCount || !tokens[1].Is("oh", "zero", "cero") {
+		return 0, false
+	}
+	hundreds, units := numberValues[lang][tokens[0].Key], numberValues[lang][tokens[2].Key]
+	return hundreds*100 + units, min(hundreds, units) >= 1 && max(hundreds, units) <= 9
 }
 
 func getAddendLimit(previous int) int {

@@ -88,6 +88,7 @@ func TestNumbers(t *testing.T) {
 		{"en", "twenty five", []int{25}},
 		{"en", "seven thirty", []int{7, 30}},
 		{"en", "one thousand two hundred and five", []int{1205}},
+		{"en", "four oh seven", []int{407}},
 		{"en", "twenty and one", []int{20, 1}},
 		{"en", "$1,200 at 7:30", []int{1200, 7, 30}},
 		{"es", "treinta y cinco mil", []int{35000}},

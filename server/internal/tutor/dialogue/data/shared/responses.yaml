@@ -5,6 +5,10 @@ responses:
     - All right. | De acuerdo.
     - Ah, okay. | Ah, vale.
     - I understand. | Entiendo.
+  # The same for information that the learner volunteers in a service scene.
+  notice:
+    - I understand. Thank you for telling me. | Lo entiendo. Gracias por decírmelo.
+    - I see. I'll keep that in mind. | Ya veo. Lo tendré en cuenta.
   # These replace a small-talk comment after "yes, but…", after trouble, and after "no, I mean…".
   concession:
     - Ah, I see what you mean. | Ah, ya veo lo que [quieres/quiere] decir.
@@ -30,6 +34,10 @@ responses:
   unknownQuestion:
     - Good question. I'm afraid I don't know. | Buena pregunta. Me temo que no lo sé.
     - Sorry, I can't answer that one. | Lo siento, a eso no sé responder.
+  # Follows a wish or a request for permission in a service scene that no rule recognized.
+  unknownRequest:
+    - I'll see what I can do about that. | Veré qué puedo hacer al respecto.
+    - Let me check whether that's possible. | Voy a comprobar si es posible.
   # Replaces an answer that would leave the role of a mission.
   inRoleAnswer:
     - Oh, I could talk about that all day! | ¡Ay, de eso podría hablar todo el día!
@@ -89,6 +97,7 @@ responses:
     - Now a different question. | Ahora, otra pregunta.
     - I'm curious about something. | Tengo una curiosidad.
     - Let's change the subject. | Cambiemos de tema.
+  resumeTopic: We were talking about {topic}. | Estábamos hablando de {topic}.
   resumeMission:
     - Before I forget. | Antes de que se me olvide.
     - Let's go back for a moment. | Volvamos un momento a lo de antes.

@@ -1,9 +1,9 @@
 cues:
   # A question starts at one of these. A request asks for an action, so its values fill slots.
   request: >-
-    <canI>, can/could/will/would you [please/also] get/give/bring/make/add/put/change/do/book/send/swap/take/leave/hold/heat/warm/call/order/arrange/move/show/wrap/rebook/find/deliver, how about <a>, ^ find/send/recommend/suggest me
+    <canI>, can/could/will/would you [please/also] get/give/bring/make/add/put/change/do/book/send/swap/take/leave/hold/heat/warm/call/order/arrange/move/show/wrap/rebook/find/deliver, how about <a>, ^ find/send/recommend/suggest/help me
     | <canI>, se puede/pueden <infinitive>, ^ [me/nos] [lo/la] puede/podría poner+/dar+/traer+/hacer+/cambiar+/añadir+/preparar+/calentar+/llamar+/pedir+/reservar+/subir+/mandar+/enviar+/vender+/mostrar+/enseñar+/envolver+,
-    me/nos [lo/la/los/las] pone/trae/cobra/cambia/pondría/daría/traería/regala/prepara/calienta, me/nos da/das (<a>/<number>/otro/otra)
+    me/nos [lo/la/los/las] pone/trae/cobra/cambia/pondría/daría/traería/regala/prepara/calienta, me/nos da/das (<a>/<number>/otro/otra), recomiéndame, recomiéndeme, ayúdame a, ayúdeme a
   # These turn a request into a question.
   indirectQuestion: ask/know/see/check/show [you/me] what/which/if/whether/how/about/where/when | saber/preguntar+/ver/mostrar+/enseñar+ qué/cuál/si/cómo/cuánto/dónde/cuándo
   openQuestion: >-
@@ -16,11 +16,11 @@ cues:
     qué me/nos recomienda/aconseja/sugiere, cómo (se llama/te llamas/puedo/llego), ^ tú/usted qué/cómo/cuándo
   # These ask in the form of a statement.
   statedQuestion: >-
-    ^ tell me, [can/could] you tell me, i [would] [just/also] want/like/need/wanted to know/ask, i (wonder/was wondering),
+    ^ tell me, tell me what/where/how/which/about, you did not mention, [can/could] you tell me, i [would] [just/also] want/like/need/wanted to know/ask, i (wonder/was wondering),
     (you did not answer/you did not tell/you did not say/you do not tell/you do not say/i asked/i was asking) [me/you] about/if/whether/what/where/when/how, i do not understand [the part/the thing] about
-    | ^ dime/dígame/cuéntame/cuénteme/háblame/hábleme, me puede/podría decir, puede/podría decirme,
+    | ^ dime/dígame, cuéntame/cuénteme/háblame/hábleme, me puede/podría decir, puede/podría decirme,
     (quiero/quería/quisiera/necesito/me gustaría) saber/preguntar/preguntarle/preguntarte, ^ que si, te/le (pregunté/preguntaba/he preguntado), me preguntaba/pregunto,
-    no [me] ha/has contestado/respondido/dicho [a] lo de, no entiendo [bien] lo de
+    no [me] ha/has contestado/respondido/dicho ([a] lo de/nada de/nada sobre), no entiendo [bien] lo de
   # An opener that consists of one of these does not count in a sentence that ends with a period.
   ambiguousOpener: >-
     [at/in/from/for/to/with/on/until] when/which/where/who/what, is/are/was/were/has [not] <word>, you like/have/know/got [<noun>], any [<adjective>] <noun>
@@ -78,15 +78,19 @@ cues:
   tagQuestion: >-
     can you do that, is that okay/possible/alright/fine, is that a problem $, would that be okay/possible, okay $, right $, you know $, please $, is it possible $
     | vale $, verdad $, pasa algo $, no $, sabe $, puede ser $, es/sería posible $, está bien $, de acuerdo $
+  # These turn the statement before them into a request.
+  permissionTag: >-
+    if you do not mind, (if/hope) that/it is okay/alright/possible/(all right), is that okay/possible/alright/feasible/(all right)/(a problem) $, would that be okay/possible/(a problem)/(an issue) $
+    | si no te/le importa, si (es posible/puede ser), es/sería posible $, hay [algún] problema $
   opinionQuestion: >-
     do you [not] [also/really/ever] like/love/enjoy/play/watch/follow/read/listen/cook/travel/practice/do/go, ^ you like, you like <noun> $, what do you think, ^ what/how about, what do you make of, are you (into/a fan/interested), your opinion, how do you feel about
     | te/le gusta/gustan/encanta/interesa/interesan, qué piensa/opina, qué te/le parece/parecen, ^ [tú] juegas/practicas/escuchas/lees/ves/cocinas/viajas/haces, tu/su opinión
   # In a formal task, these make a question about an everyday topic personal.
   tasteQuestion: you like/love/enjoy, your favorite | te/le gusta/gustan, favorito, favorita, preferido, preferida
   favoriteQuestion: >-
-    your favorite, what/which/who ... do you like/prefer/love/enjoy/recommend/suggest/watch/play/listen/read, recommend/suggest [me] <a>, any recommendation/suggestion,
+    your [<adjective>] favorite/preferred, what/which/who ... do you like/prefer/love/enjoy/recommend/suggest/watch/play/listen/read, recommend/suggest [me] <a>, any recommendation/suggestion,
     would/can you recommend/suggest, is you favorite, have a favorite, what is (a good/a cool/the best)
-    | tu/su/tus/sus ... favorito/favorita/preferido/preferida, qué/cuál/cuáles ... (te gusta/te gustan/le gusta/le gustan/prefiere/recomienda/escuchas/ves/lees/practicas), me recomienda, recomendarme, recomendar, alguna recomendación/sugerencia
+    | tu/su/tus/sus ... favorito/favorita/preferido/preferida, qué/cuál/cuáles ... (te gusta/te gustan/le gusta/le gustan/prefiere/recomienda/escuchas/ves/lees/practicas), me recomienda, recomendarme, recomendar, recomiéndame, alguna recomendación/sugerencia
   # Luna answers a question with a step's "self" when both have the same question word and, apart from light words, the same content words.
   interrogative: ^ [at/in/for/with] <questionWord> | ^ [a/de/en/con/tú/usted] <questionWord>
   lightWord: >-
@@ -99,10 +103,10 @@ cues:
     | <howMuch>, <whereIs>, <number>, <date>, <time>, <duration>, <relative>, costar+, valer+, precio, pagar+, euro, dólar, total, todo, algo, cosa, tiempo, hora, día, noche, semana, mes, año, persona, gente, sitio, lugar, poco, favor, más o menos,
     recomendar+, recomendación, sugerir+, sugerencia, consejo, idea, problema, pregunta, saber+, creer+, decir+, querer+, necesitar+, poder+, deber+, ir+, hacer+, dar+, traer+, mandar+, enviar+, más, posible, verdad, llevar+, tomar+, encontrar+, ayudar+, usar+, ver+, comprar+, aquí, ahora, hoy
   # After a question of Luna's with one of these, in English, the learner's turn is more probably a question.
-  questionInvitation: question, like/want to know/ask, ask me/about, anything else | -
+  questionInvitation: question, like/want to know/ask/check, ask me/about, anything else | -
   secondPerson: you, your | tú, usted, ustedes, te, ti, <secondPersonVerb>
   # These address Luna only in a formal scene.
-  thirdPerson: "- | [no] le/les gusta/gustan/encanta/encantan"
+  thirdPerson: "- | [a] [él/ella/ellos/ellas] [no] le/les gusta/gustan/encanta/encantan"
   firstPerson: i, we, my | yo, mi, mis, puedo, debo, tengo
   # A statement ends the question before it, unless a subordinator precedes it.
   statement: >-

@@ -14,7 +14,7 @@ classes:
     enojado, enojada, enfadado, enfadada, triste, asustado, asustada, molesto, molesta, tener+/dar+ [mucho/un gran] miedo/vergüenza/pena/rabia, nervioso, nerviosa, preocupado, preocupada, estresado, estresada, estresante, agobiado, agobiada,
     deprimido, deprimida, agotado, agotada, agotador, harto, harta, decepcionado, decepcionada, frustrado, frustrada, frustrante, injusto,
     el/la/lo peor, estoy/está/siento/va peor, terrible, horrible, fatal, desastre, pesadilla, una/qué pena/lástima, salir+/ir+/estar+/pasar+ [<very>] mal, es/era/fue [<very>] malo/mala $, fue [<very>] aburrido/aburrida $,
-    romper+, roto, rota, estropear+, perdí, perdió, perdimos, he/ha/hemos perdido, me/nos/le [han/ha] robaron/robó/robado, me/se caí/cayó, quemar+, inundar+, cancelar+, tener+/hay [un/muchos/algunos] problema,
+    romper+, roto, rota, estropear+, perdí, perdió, perdimos, he/ha/hemos perdido, me/nos/le [lo/la] [han/ha] robaron/robó/robado, me/se caí/cayó, quemar+, inundar+, cancelar+, tener+/hay [un/muchos/algunos] problema,
     avergonzado, avergonzada, pasé/qué [mucha] vergüenza, se enojó/enfadó, nos peleamos, fiebre, alergia, insomnio, divorcio, fallecer+, asesinar+, mató, chocó, sangre, cáncer, despedido, fue despedida, mal día, mala suerte,
     muy/demasiado/tan caro/cara/ruidoso/ruidosa/sucio/sucia, carísimo, carísima, mucho/demasiado/tanto ruido, demasiado difícil, no funcionar+/arrancar+, no hay luz/agua, no puedo dormir/pagar/encontrar,
     me ignora/ignoran, no avanzo, pensando en dejarlo
@@ -22,8 +22,8 @@ classes:
   notTrouble: >-
     <whenever>, ^ if, luckily, fortunately, (now/today) ... better/fine/okay/good, better/fine/okay now, in the end, but ... fun/great/happy/excited/worth/love/like,
     i am afraid ($/not/so/i/that), i [really] like/love/enjoy/prefer, movie, film, series, book, novel, song, story, character, game, history, work+ in/at, lost weight, burn+ calories,
-    it is about, thank god, no problem, cry+ with/of joy/laughter/happiness, close/next to the hospital, see/meet/visit the/my [new] baby, newborn, ^ that is [<very>] sad, funny, haha, nurse, vet school, i am a doctor,
-    chili/onion/spicy ... cry+
+    it is about, thank god, no problem, cry+ with/of joy/laughter/happiness, close/next to the hospital, see/meet/visit the/my [new] baby, newborn, ^ that is [<very>] sad, funny, haha, lol, terrible/awful at, not at all, nurse, vet school, i am a doctor,
+    chili/onion/spicy/pepper/curry & cry+
     | <whenever>, por suerte, afortunadamente, menos mal, (ahora/hoy/ya) ... mejor/bien, a el final, pero ... divertido/genial/feliz/contento/contenta/gusta/encanta, merecer+/valer+ la pena,
     ^ me gusta/gustan/encanta/encantan, película, serie, libro, novela, canción, historia, personaje, juego, trabajar+ en, muerto/muerta/muero de/por, día de [los] muertos,
     trata de/sobre, llorar+ de alegría/risa/felicidad/emoción, ver/conocer a el bebé, recién nacido/nacida, gracioso, jaja, se dice, enfermera, soy médico/médica, es importante, me ayuda/ayudan/apoya,
@@ -41,4 +41,8 @@ cues:
     (is/was/sounds/be) [really/so/very] hard/difficult/tough/tiring ($/at times/when/for), a hard feeling/time, hard to (be far/live with), makes it/everything harder, earned a break,
     hope ... (better soon/better tonight/gets better/feel better/goes better/gets easier/sorted out/calm down/catch up/some rest), get well, take it easy, happens to (everyone/the best),
     here to listen, i am listening, be careful, mixed feelings, thank you for telling, fair enough | -
+  # In a task, Luna omits a comment with one of these, in English, when the learner qualifies their answer.
+  delight: glad, lovely, nice, wonderful, great, fantastic, excellent | -
+  # One of these starts a new subject inside a turn.
+  aside: anyway, by the way, guess what | por cierto, en fin, oye, otra cosa, sabes qué
   contrast: ^ but/although, however, except, unfortunately | ^ pero/aunque, sin embargo, lo malo es, por desgracia

@@ -1,0 +1,34 @@
+conversations:
+  - name: skips a question whose reply the learner has volunteered
+    language: es
+    turns:
+      - { say: me gusta bailar }
+      - { say: salsa }
+      - { say: en una escuela con mi marido, reject: [con quién] }
+  - name: raises a topic that the learner mentioned
+    language: es
+    turns:
+      - { say: hoy es mi cumpleaños }
+      - { say: voy a cenar con mis amigos, expect: [amigos], reject: [tiempo libre] }
+  - name: answers a request for permission that no rule knows
+    mission: hotel.check_in
+    turns:
+      - { say: /hint }
+      - { say: /hint }
+      - { say: /hint }
+      - { say: "Here you are. I will rehearse my juggling, if you don't mind.", expect: [see what I can do] }
+  - name: does not read a complaint as the end of the business
+    mission: cafe.first_order
+    language: es
+    turns:
+      - { say: un cortado pequeño para llevar y un cruasán }
+      - { say: no dormí nada, reject: [solo falta pagar] }
+  - name: does not ask for more after the learner has declined
+    mission: shop.returns
+    turns:
+      - { say: /hint }
+      - { say: /hint }
+      - { say: /hint }
+      - { say: /hint }
+      - { say: what time do you close }
+      - { say: no that's all thank you for your help, reject: [anything else] }

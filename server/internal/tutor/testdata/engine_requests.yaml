@@ -1,0 +1,38 @@
+conversations:
+  - name: notices that the learner has to go after an answer
+    turns:
+      - { say: i am fine but i have to go now, expect: [soon] }
+  - name: does not end the call on an adverbial that resembles a goodbye
+    language: es
+    turns:
+      - { say: mi hermano trabaja hasta mañana, reject: [hasta pronto] }
+  - name: does not change the subject when the learner mentions topics
+    turns:
+      - { say: i love reading books on different topics, expect: [book], reject: [change the subject] }
+  - name: answers the question with which the learner changes the subject
+    language: es
+    turns:
+      - { say: "Prefiero hablar de otra cosa. ¿Qué música te gusta?", expect: [jazz] }
+  - name: returns to a topic on request
+    turns:
+      - { say: can we go back to music, expect: [talk about music] }
+  - name: moves on when a request to slow down comes with the answer
+    turns:
+      - { say: i love cooking }
+      - { say: pasta can you speak more slowly please, expect: [slowly], reject: [like to cook] }
+  - name: reduces a quantity to one
+    mission: cafe.first_order
+    language: es
+    turns:
+      - { say: dos capuchinos }
+      - { say: solo un capuchino, expect: [un capuchino], reject: [dos] }
+  - name: takes a quantity from the people that an item is for
+    mission: cafe.first_order
+    language: es
+    turns:
+      - { say: para nosotros dos un capuchino, expect: [dos capuchinos] }
+  - name: keeps a value when the second one is a guess
+    mission: hotel.check_in
+    turns:
+      - { say: /hint }
+      - { say: three nights but maybe four, expect: [3 nights] }
