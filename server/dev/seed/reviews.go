@@ -72,7 +72,7 @@ func (s subscriber) saveReviews(ctx context.Context) error {
 	return s.syncReviews(ctx, batch)
 }
 
-// selectHistory makes the scripted words and every eighth other word due.
+// selectHistory makes the scripted words and every eighth other word due. No further word becomes due within a day.
 func selectHistory(wordIndex int) (selected history, lastDaysAgo int) {
 	switch {
 	case wordIndex < len(scriptedKeys):
@@ -86,7 +86,7 @@ func selectHistory(wordIndex int) (selected history, lastDaysAgo int) {
 	case wordIndex%4 == 2:
 		return mediumHistory, 1 + wordIndex%5
 	default:
-		return longHistory, 1 + wordIndex%15
+		return longHistory, 1 + wordIndex%13
 	}
 }
 

@@ -22,13 +22,15 @@ func startSeededServer(t *testing.T) *apitest.Server {
 
 func TestScriptedCafeWordsAreOldestOfFourteenDueWords(t *testing.T) {
 	server := startSeededServer(t)
+	// The app counts a word as due from the start of its due date, which is up to a day before DueAt.
+	dueCutoff := time.Now().Add(24 * time.Hour)
 	for email, expectedTerms := range map[string][]string{
 		"spanish@dilo.test": {"la leche", "quisiera", "el azúcar", "la cuenta", "para llevar"},
 		"english@dilo.test": {"milk", "I would like", "sugar", "bill", "to go"},
 	} {
 		states := server.SignIn(email, seed.Password).PullReviews("").States
 
-		dueStates := slices.DeleteFunc(states, func(state api.ReviewState) bool { return state.DueAt.After(time.Now()) })
+		dueStates := slices.DeleteFunc(states, func(state api.ReviewState) bool { return state.DueAt.After(dueCutoff) })
 		slices.SortFunc(dueStates, func(left, right api.ReviewState) int { return left.DueAt.Compare(right.DueAt) })
 		require.Len(t, dueStates, 14)
 		for index, expectedTerm := range expectedTerms {
@@ -39,6 +41,7 @@ func TestScriptedCafeWordsAreOldestOfFourteenDueWords(t *testing.T) {
 }
 
 func TestSubscriberHasStreakOfAtLeastTwoWeeks(t *testing.T) {
+	startTime := time.Now()
 	logs := startSeededServer(t).SignIn("spanish@dilo.test", seed.Password).PullReviews("").Logs
 
 	reviewCounts := map[string]int{}
@@ -46,7 +49,7 @@ func TestSubscriberHasStreakOfAtLeastTwoWeeks(t *testing.T) {
 		reviewCounts[log.LocalDate.String()]++
 	}
 	for daysAgo := 1; daysAgo <= 14; daysAgo++ {
-		assert.Contains(t, reviewCounts, time.Now().AddDate(0, 0, -daysAgo).Format(time.DateOnly))
+		assert.Contains(t, reviewCounts, startTime.AddDate(0, 0, -daysAgo).Format(time.DateOnly))
 	}
 }
 
