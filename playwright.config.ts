@@ -2,10 +2,16 @@ import { defineConfig } from "@playwright/test";
 
 import { apiUrl, previewPort, previewUrl, serverEnvironment } from "./test/browser/environment";
 import { createLaunchOptions } from "./test/browser/launch-options";
+import { getMorningTimeZone } from "./test/morning-time-zone";
 
+const timeZone = getMorningTimeZone();
 // Headless Chromium occasionally stops responding between two captures.
 const screenshotOptions = { testDir: "test/screenshots", retries: 2 };
-const webServerOptions = { env: serverEnvironment, reuseExistingServer: !process.env.CI, timeout: 600_000 };
+const webServerOptions = {
+  env: { ...serverEnvironment, TZ: timeZone },
+  reuseExistingServer: !process.env.CI,
+  timeout: 600_000,
+};
 // Expo would take the project directory, dev, for the value of a preceding --no-minify.
 const exportCommand = "npx expo export --platform web --no-minify --output-dir dist dev";
 
@@ -19,6 +25,7 @@ export default defineConfig({
     actionTimeout: 30_000,
     viewport: { width: 390, height: 844 },
     locale: "en-GB",
+    timezoneId: timeZone,
     hasTouch: true,
     // Every permission is denied until a test grants it, so a session has no speak cards by default.
     permissions: [],
