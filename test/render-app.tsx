@@ -17,11 +17,8 @@ import { createTestServices, type TestServices } from "./test-services";
 // Compiling SQLite takes real time, which waitFor does not wait for under fake timers.
 beforeAll(() => initSqlJs());
 
-/** The local time at the start of each screen test. Due dates and greetings depend on the time of day. */
-export const WEDNESDAY_MORNING = new Date(2026, 5, 3, 9).getTime();
-
 // With real timers, the navigators, lists and queries would update their state outside act().
-beforeEach(() => jest.useFakeTimers({ now: WEDNESDAY_MORNING }));
+beforeEach(() => jest.useFakeTimers());
 
 interface AppHandle {
   account: Account;

@@ -13,8 +13,6 @@ function createTestClient(sendRequest: SendRequest, getToken = () => "token") {
 }
 
 // Streams deliver their chunks in microtasks.
-beforeEach(() => jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] }));
-
 test("sends the token as a Bearer header", async () => {
   const sendRequest = jest.fn(async (_request: Request) => Response.json({}));
 

@@ -11,8 +11,6 @@ const installedVoices = [
   { id: "monica", name: "Mónica", languageTag: "es-ES" },
 ];
 
-beforeEach(() => jest.useFakeTimers());
-
 async function createTestPlayer(voices: Voice[] = []) {
   const services = createTestServices();
   services.speech.voices.setState(voices, true);

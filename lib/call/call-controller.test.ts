@@ -8,8 +8,6 @@ import {
 } from "@/test/call-fixture";
 import { TEST_TOKEN } from "@/test/fakes/fake-server";
 
-jest.useFakeTimers();
-
 test("sends the token in the first frame and not in the URL", () => {
   const { socket } = startTestCall({ call: buildNewCall({ id: "call-id" }) });
 

@@ -4,8 +4,6 @@ import { startLearnerTurn, startTutorTurn, waitForEchoDelay, type TestCall } fro
 
 import { OPEN_TURN_TIMEOUT_MS } from "./call-controller";
 
-jest.useFakeTimers();
-
 const endings: { cause: string; outcome: string; endCall: (call: TestCall) => unknown }[] = [
   { cause: "endCall", outcome: "user_ended", endCall: (call) => call.controller.endCall() },
   { cause: "a closed socket", outcome: "dropped", endCall: (call) => call.socket.closeConnection() },

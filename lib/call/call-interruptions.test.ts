@@ -3,8 +3,6 @@ import { createTestServices } from "@/test/test-services";
 
 import { REPLY_TIMEOUT_MS } from "./call-controller";
 
-jest.useFakeTimers();
-
 test("the microphone stays closed after a return from the background", async () => {
   const call = await startLearnerTurn();
 

@@ -11,8 +11,6 @@ import { createTestServices } from "@/test/test-services";
 
 import { startCallSession } from "./call-session";
 
-jest.useFakeTimers();
-
 /** Starts a session in which the learner has said "la leche". */
 async function startSession(overrides: Partial<Call> = {}) {
   const services = createTestServices();

@@ -3,8 +3,6 @@ import { startLearnerTurn, startTutorTurn, waitForEchoDelay } from "@/test/call-
 
 import { ECHO_DELAY_MS } from "./learner-capture";
 
-jest.useFakeTimers();
-
 test("opens the microphone only after the echo delay", async () => {
   const { microphone, tutorPlayback } = await startTutorTurn();
   tutorPlayback.finishQueuedSentences();

@@ -3,8 +3,6 @@ import { startLearnerTurn, startTestCall, startTutorTurn } from "@/test/call-fix
 
 import { SLOW_PLAYBACK_RATE } from "./tutor-player";
 
-jest.useFakeTimers();
-
 const line = buildTutorText();
 const firstSentence = buildTutorAudio(line, { wavBase64: "first", isLast: false });
 const lastSentence = buildTutorAudio(line, { wavBase64: "last", sentenceIndex: 1 });

@@ -5,8 +5,6 @@ import { createTestServices } from "@/test/test-services";
 
 import { loadEntitlementCache } from "./entitlement-cache";
 
-beforeEach(() => jest.useFakeTimers());
-
 async function createTestCache(status: EntitlementStatus) {
   const { server, billing, settingsStorage } = createTestServices({ entitlement: { status } });
   const reloadCache = () =>

@@ -5,7 +5,6 @@ import { createTestServices } from "@/test/test-services";
 import { loadEntitlementCache } from "./entitlement-cache";
 import { startEntitlementUpdates } from "./entitlement-updates";
 
-beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
 async function startTestUpdates(remainingPlanMs: number) {

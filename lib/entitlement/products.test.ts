@@ -6,7 +6,6 @@ import { REQUEST_TIMEOUT_MS } from "@/lib/api/api-client";
 import { loadProducts } from "./products";
 
 test("a store that exceeds the request timeout is unavailable", async () => {
-  jest.useFakeTimers();
   const products = loadProducts({ ...createFakeBilling(), getProducts: () => new Promise(noop) });
 
   jest.advanceTimersByTime(REQUEST_TIMEOUT_MS);

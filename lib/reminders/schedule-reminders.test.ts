@@ -31,7 +31,6 @@ function scheduleOverdueWord(time: string) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   setTimeZone("Europe/Madrid");
   setLocalTime("2026-06-01T08:00");
   services = createServices();

@@ -23,10 +23,6 @@ beforeEach(async () => {
   engine = createSyncEngine(database, syncDatabase);
 });
 
-afterEach(() => {
-  jest.useRealTimers();
-});
-
 async function startEngine() {
   engine.start();
   await jest.advanceTimersByTimeAsync(0);

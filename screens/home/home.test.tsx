@@ -10,7 +10,7 @@ import { PaywallScreen } from "@/screens/paywall/paywall-screen";
 import { seedReviewLogs } from "@/test/builders/history";
 import { AGAIN_STATE, seedCollection } from "@/test/builders/words";
 import { createErrorResponse } from "@/test/fakes/fake-server";
-import { openTestDatabase, pressButton, renderApp, WEDNESDAY_MORNING } from "@/test/render-app";
+import { openTestDatabase, pressButton, renderApp } from "@/test/render-app";
 import { createTestServices, type TestServices } from "@/test/test-services";
 
 let services: TestServices;
@@ -48,7 +48,7 @@ test("updates the greeting on return to the foreground", async () => {
   await renderApp(services);
   await act(async () => services.lifecycle.isForeground.setState(false));
 
-  jest.setSystemTime(WEDNESDAY_MORNING + 12 * millisecondsInHour);
+  jest.setSystemTime(Date.now() + 12 * millisecondsInHour);
   await act(async () => services.lifecycle.isForeground.setState(true));
 
   expect(screen.getByRole("heading", { name: "¡Buenas noches!" })).toBeOnTheScreen();
@@ -110,7 +110,7 @@ test("says when the next review is after the last due word is reviewed", async (
 });
 
 test("counts a word that becomes due while Home stays open", async () => {
-  const dueAt = WEDNESDAY_MORNING + millisecondsInHour;
+  const dueAt = Date.now() + millisecondsInHour;
   await seedCollection(await openTestDatabase(services), {
     words: [{ term: "el té", state: { ...AGAIN_STATE, dueAt } }],
   });
@@ -129,7 +129,7 @@ describe("after three days of reviews", () => {
     await seedCollection(database, { words: [{ term: "el té" }] });
     await seedReviewLogs(
       database,
-      [1, 2, 3].map((dayCount) => subDays(WEDNESDAY_MORNING, dayCount)),
+      [1, 2, 3].map((dayCount) => subDays(Date.now(), dayCount)),
     );
     await renderApp(services);
   });

@@ -9,7 +9,7 @@ import { buildCall, buildUsedWord, seedReviewLogs } from "@/test/builders/histor
 import { buildCompletedCall, LUNCH } from "@/test/builders/missions";
 import { seedCollection } from "@/test/builders/words";
 import { createErrorResponse } from "@/test/fakes/fake-server";
-import { openTestDatabase, pressButton, renderApp, WEDNESDAY_MORNING } from "@/test/render-app";
+import { openTestDatabase, pressButton, renderApp } from "@/test/render-app";
 import { createTestServices, type TestServices } from "@/test/test-services";
 
 let services: TestServices;
@@ -28,7 +28,7 @@ async function openProgress() {
 const seedReviews = (agesInDays: number[]) =>
   seedReviewLogs(
     database,
-    agesInDays.map((dayCount) => subDays(WEDNESDAY_MORNING, dayCount)),
+    agesInDays.map((dayCount) => subDays(Date.now(), dayCount)),
   );
 
 test.each([
@@ -107,7 +107,7 @@ test("opens the summary of a past call", async () => {
 
 test("shows earlier calls on request", async () => {
   for (const dayCount of range(11))
-    await saveCall(database, buildCall({ startedAt: subDays(WEDNESDAY_MORNING, dayCount).toISOString() }));
+    await saveCall(database, buildCall({ startedAt: subDays(Date.now(), dayCount).toISOString() }));
   await openProgress();
   expect(await screen.findAllByRole("button", { name: /^Café, .* used$/ })).toHaveLength(10);
 
@@ -131,7 +131,7 @@ test("shows no streak while a new installation lacks part of its history", async
 test("forecasts the due words of each day, with the overdue ones today", async () => {
   const words = [-3, 0, 2, 7].map((dayCount) => ({
     term: `palabra ${dayCount}`,
-    state: { dueAt: addDays(WEDNESDAY_MORNING, dayCount).getTime() },
+    state: { dueAt: addDays(Date.now(), dayCount).getTime() },
   }));
   await seedCollection(database, { words });
   await seedReviews([1]);
