@@ -39,9 +39,10 @@ func createTutorSession(callOptions call.Options, options Options) (call.TutorSe
 	if err != nil {
 		return nil, err
 	}
-	tutorSession.Recognizer, tutorSession.Synthesizer = callOptions.Recognizer, options.TutorSynthesizer
+	tutorSession.Recognizer, tutorSession.Synthesizer = callOptions.Recognizer, speech.NewCachingSynthesizer(options.TutorSynthesizer)
 	if settings := options.Config; callOptions.HasLanguageModel {
 		chatConfig := chat.Config{URL: settings.ChatAPIURL, Model: settings.ChatModel, APIKey: settings.ChatAPIKey, Timeout: settings.ChatTimeout}
+		tutorSession.Predictor = nil
 		tutorSession.Responder, err = chat.NewResponder(chatConfig, callOptions.Tutor, options.Logger)
 	}
 	return tutorSession, err

@@ -85,6 +85,15 @@ type spotterStream struct {
 	logger *slog.Logger
 	// segmentText is the latest transcript of the current segment.
 	segmentText string
+	isFinal     bool
+}
+
+// getPartialText returns the words that no final result has had yet.
+func (s *spotterStream) getPartialText() string {
+	if s.stream == nil || s.isFinal {
+		return ""
+	}
+	return s.segmentText
 }
 
 // readFinalText returns "" unless getResult completes a segment. A failure closes the stream.
@@ -100,7 +109,7 @@ func (s *spotterStream) readFinalText(getResult func(Stream) (Result, error)) st
 		s.close()
 		return ""
 	}
-	if s.segmentText = result.Alternatives[0]; !result.IsFinal {
+	if s.segmentText, s.isFinal = result.Alternatives[0], result.IsFinal; !s.isFinal {
 		return ""
 	}
 	return s.segmentText
@@ -132,9 +141,8 @@ func (s *keywordStream) Recognize(pcm []byte) (Result, error) {
 		result.NativeText = s.nativeSpotter.readFinalText(Stream.Finish)
 		s.nativeSpotter.close()
 	}
-	if s.nativeSpotter.stream != nil && result.NativeText == "" {
-		result.NativePartial = s.nativeSpotter.segmentText
-	}
+	result.NativePartial = s.nativeSpotter.getPartialText()
+	result.HasSpotterPartial = result.NativePartial != "" || s.spotter.getPartialText() != ""
 	return result, nil
 }
 

@@ -47,6 +47,12 @@ func TestPartialSpotterResultIsIgnored(t *testing.T) {
 	assert.Empty(t, result.KeywordText)
 }
 
+func TestPartialSpotterResultIsAnnounced(t *testing.T) {
+	result := recognizeWithSpotter(t, startFakeVoskServer(t, `{"partial": "a layover"}`))
+
+	assert.True(t, result.HasSpotterPartial)
+}
+
 func TestStreamWorksWhileTheSpotterIsUnavailable(t *testing.T) {
 	spotter := startFakeVoskServer(t)
 	spotter.Close()

@@ -53,4 +53,6 @@ type Result struct {
 	NativeText string
 	// NativePartial is the transcript of the segment in StreamConfig.NativeLanguage that is not complete yet.
 	NativePartial string
+	// HasSpotterPartial reports that a later result will have a KeywordText or NativeText for the audio so far.
+	HasSpotterPartial bool
 }

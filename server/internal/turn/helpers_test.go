@@ -25,6 +25,7 @@ type fakeRecognizer struct {
 	partial           string
 	finalAlternatives []string
 	keywordText       string
+	hasSpotterPartial bool
 	receivedByteCount int
 	err               error
 	sampleRates       []int
@@ -46,7 +47,7 @@ func (r *fakeRecognizer) Recognize(pcm []byte) (speech.Result, error) {
 	if r.finalAlternatives != nil {
 		return r.Finish()
 	}
-	return speech.Result{Alternatives: []string{r.partial}}, r.err
+	return speech.Result{Alternatives: []string{r.partial}, HasSpotterPartial: r.hasSpotterPartial}, r.err
 }
 
 func (r *fakeRecognizer) Finish() (speech.Result, error) {

@@ -18,6 +18,8 @@ type Options struct {
 	RecognizerLatency time.Duration
 	// PartialStability is how long a term must stay in the partial result to count as used.
 	PartialStability time.Duration
+	// MinPauseDuration is the silence after speech that is longer than a gap between two words.
+	MinPauseDuration time.Duration
 	// PreRoll is the audio before a sound that the recognizer gets with it. Earlier silence is dropped.
 	PreRoll time.Duration
 	// SoundTimeout is how long the recognizer gets audio after a sound in which it has found no words.
@@ -40,6 +42,7 @@ func DefaultOptions() Options {
 		UnchangedTranscriptTimeout: 5 * time.Second,
 		RecognizerLatency:          700 * time.Millisecond,
 		PartialStability:           300 * time.Millisecond,
+		MinPauseDuration:           200 * time.Millisecond,
 		PreRoll:                    500 * time.Millisecond,
 		SoundTimeout:               1500 * time.Millisecond,
 		MinUnrecognizedDuration:    400 * time.Millisecond,

@@ -52,7 +52,9 @@ type Update struct {
 	Matches []detection.Match
 	// HasSpeech reports that Transcript is not empty. It reverts if the recognizer retracts its only words.
 	HasSpeech bool
-	IsEnded   bool
+	// IsAfterSpeech reports that Options.MinPauseDuration of silence follows the speech of an open turn.
+	IsAfterSpeech bool
+	IsEnded       bool
 	// Alternatives holds the leading transcripts of an ended turn, best first.
 	Alternatives []string
 	// ExpectedPhrase is set when the second recognizer understood an ended turn better than Transcript does.
@@ -172,6 +174,10 @@ func (t *Turn) finishStream() error {
 		return nil
 	}
 	defer t.Close()
+	// Vosk needs up to 130 ms to finish a segment, even an empty one.
+	if t.utterance.isFullyTranscribed() {
+		return nil
+	}
 	result, err := t.stream.Finish()
 	if err != nil {
 		return err
@@ -192,6 +198,7 @@ func (t *Turn) buildUpdate() Update {
 		IsTranscriptChanged: text != t.reportedTranscript,
 		Matches:             t.utterance.usage.takeUnreported(isDeferred),
 		HasSpeech:           text != "",
+		IsAfterSpeech:       t.stream != nil && t.utterance.hasTrailingSilence(t.config.Options.MinPauseDuration),
 		IsEnded:             t.isEnded,
 	}
 	if t.isEnded {

@@ -20,6 +20,7 @@ type utterance struct {
 	// keywordWords and nativeWords are those of each KeywordText and NativeText that followed speech.
 	keywordWords, nativeWords []string
 	nativePartial             string
+	hasSpotterPartial         bool
 	// hasVoice reports that the audio has had enough pitched sound to be speech, with or without words.
 	hasVoice bool
 	// isIncomplete reports that the last voiced segment ends in a function word or filler.
@@ -77,7 +78,7 @@ func (u *utterance) addResult(result speech.Result) {
 		u.keywordWords = append(u.keywordWords, strings.Fields(result.KeywordText)...)
 		u.nativeWords = append(u.nativeWords, strings.Fields(result.NativeText)...)
 	}
-	u.nativePartial = result.NativePartial
+	u.nativePartial, u.hasSpotterPartial = result.NativePartial, result.HasSpotterPartial
 }
 
 // filterNoise returns the text of the current segment, or "" when it is not speech, and records its progress.
@@ -113,6 +114,15 @@ func (u *utterance) mayAskAbout(match detection.Match) bool {
 
 func (u *utterance) hasSpeech() bool {
 	return len(u.transcript.segments) > 0 || u.transcript.partial != ""
+}
+
+func (u *utterance) hasTrailingSilence(duration time.Duration) bool {
+	return u.hasSpeech() && u.activity.measureSilence() >= duration
+}
+
+// isFullyTranscribed reports whether every recognizer has given its final result for all speech so far.
+func (u *utterance) isFullyTranscribed() bool {
+	return u.transcript.partial == "" && !u.hasSpotterPartial && u.hasTrailingSilence(u.config.Options.RecognizerLatency)
 }
 
 // isUnrecognized reports whether the learner has said more than a filler, and the recognizer found no words in it.

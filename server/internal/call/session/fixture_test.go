@@ -51,6 +51,7 @@ type testCall struct {
 	setup        call.Setup
 	recognizer   fakeRecognizer
 	responder    fakeResponder
+	predictor    fakeResponder
 	progress     fakeProgress
 	corrector    fakeCorrector
 	helpProvider *help.Provider
@@ -93,7 +94,7 @@ func runCallTest(t *testing.T, test func(t *testing.T, c *testCall)) {
 func (c *testCall) startSession() {
 	session := TutorSession{
 		Recognizer: &c.recognizer, Synthesizer: c.synthesizer, Responder: &c.responder, Logger: slog.New(slog.DiscardHandler),
-		Progress: c.progress, Corrector: c.corrector, Help: c.helpProvider,
+		Predictor: &c.predictor, Progress: c.progress, Corrector: c.corrector, Help: c.helpProvider,
 	}
 	sendEvent := func(event any) { c.events = append(c.events, event) }
 	go func() {

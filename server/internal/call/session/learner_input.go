@@ -85,6 +85,7 @@ func (c *conversation) processAudio(ctx context.Context, pcm []byte) error {
 	case update.IsEnded:
 		return c.replyToTurn(ctx, update, "")
 	default:
+		c.prefetchReply(ctx, update)
 		return c.publishUpdate(ctx, update)
 	}
 }

@@ -15,6 +15,8 @@ type learnerTurn struct {
 	// recognition is nil until start_turn.
 	recognition *turn.Turn
 	transcript  string
+	// prefetchedTranscript is the last transcript whose reply was prefetched.
+	prefetchedTranscript string
 
 	// openedAt is zero while the silence timeouts are stopped.
 	openedAt time.Time

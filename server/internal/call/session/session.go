@@ -10,6 +10,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"golang.org/x/sync/errgroup"
 
 	"dilo.app/server/api"
 	"dilo.app/server/internal/call"
@@ -29,6 +30,9 @@ type TutorSession struct {
 	Corrector   Corrector
 	Help        *help.Provider
 	Logger      *slog.Logger
+	// Predictor is optional. It returns the reply that Responder would give, so that a Synthesizer with a cache can
+	// start before the turn ends.
+	Predictor tutor.Responder
 }
 
 // ProgressDetector finds the goals that an utterance completes and the facts that it states.
@@ -47,10 +51,10 @@ func NewTutorSession(builtin *tutor.Builtin, helpProvider *help.Provider, logger
 	if err != nil {
 		return TutorSession{}, fmt.Errorf("create correction checker: %w", err)
 	}
-	return TutorSession{Responder: builtin, Progress: builtin, Corrector: checker, Help: helpProvider, Logger: logger}, nil
+	return TutorSession{Responder: builtin, Predictor: builtin, Progress: builtin, Corrector: checker, Help: helpProvider, Logger: logger}, nil
 }
 
-// conversation is the state of one call. Only the goroutine of runLoop accesses it.
+// conversation is the state of one call. Other goroutines than that of runLoop read only Setup and engines.
 type conversation struct {
 	call.ActiveCall
 	engines TutorSession
@@ -76,6 +80,7 @@ type conversation struct {
 
 	lateHelp    chan lateHelp
 	helpLoaders sync.WaitGroup
+	prefetcher  errgroup.Group
 }
 
 // Run implements call.TutorSession.
@@ -89,6 +94,8 @@ func (s TutorSession) Run(ctx context.Context, activeCall call.ActiveCall) (api.
 		lateHelp:         make(chan lateHelp),
 		correctedTurnIDs: map[uuid.UUID]bool{},
 	}
+	c.prefetcher.SetLimit(1)
+	defer c.waitForPrefetch(ctx)
 	ctx, cancel := context.WithCancel(ctx)
 	defer c.helpLoaders.Wait()
 	defer cancel()

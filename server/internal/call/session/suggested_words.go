@@ -41,13 +41,9 @@ func newWordTracker(lang language.Code, suggestedWords []call.SuggestedWord) *wo
 	return &wordTracker{matcher: detection.NewMatcher(lang, terms), words: words}
 }
 
-// startTutorTurn counts a tutor turn and returns the words of which it should prompt for one.
+// listWordsToPrompt returns the words of which the next tutor turn should prompt for one.
 // Only a reply can carry a prompt; one that falls on another turn stays due.
-func (t *wordTracker) startTutorTurn(kind tutor.TurnKind) []tutor.Word {
-	t.tutorTurnCount++
-	if t.tutorTurnCount%wordPromptInterval == 0 {
-		t.isPromptDue = true
-	}
+func (t *wordTracker) listWordsToPrompt(kind tutor.TurnKind) []tutor.Word {
 	if !t.isPromptDue || kind != tutor.KindReply {
 		return nil
 	}
@@ -57,11 +53,15 @@ func (t *wordTracker) startTutorTurn(kind tutor.TurnKind) []tutor.Word {
 	return listTutorWords(unusedWords)
 }
 
-// recordPrompt leaves a due prompt due when promptedTerm is empty.
-func (t *wordTracker) recordPrompt(promptedTerm string) {
+// recordTutorTurn leaves a due prompt due when promptedTerm is empty.
+func (t *wordTracker) recordTutorTurn(promptedTerm string) {
 	if word, found := t.findTerm(promptedTerm); found {
 		word.promptCount++
 		t.isPromptDue = false
+	}
+	t.tutorTurnCount++
+	if nextTurnNumber := t.tutorTurnCount + 1; nextTurnNumber%wordPromptInterval == 0 {
+		t.isPromptDue = true
 	}
 }
 

@@ -30,7 +30,7 @@ func (t tutorTurn) advancesConversation() bool {
 // runTutorTurn gets the tutor's next line, stores it and sends it with its audio.
 func (c *conversation) runTutorTurn(ctx context.Context, turn tutorTurn) error {
 	request := c.buildRequest(turn.kind, turn.answeredUtterance.Utterance)
-	request.WordsToPrompt, request.Explanation = c.words.startTutorTurn(turn.kind), turn.explanation
+	request.WordsToPrompt, request.Explanation = c.words.listWordsToPrompt(turn.kind), turn.explanation
 	reply, err := c.engines.Responder.Respond(ctx, request)
 	if err != nil {
 		return fmt.Errorf("get tutor turn of kind %s: %w", turn.kind, err)
@@ -77,7 +77,7 @@ func (c *conversation) rememberExchange(turn tutorTurn, reply tutor.Reply) {
 	if turn.kind != tutor.KindExplanation {
 		c.tutorLines = append(c.tutorLines, convertReply(reply))
 	}
-	c.words.recordPrompt(reply.PromptedTerm)
+	c.words.recordTutorTurn(reply.PromptedTerm)
 	c.lastReply, c.isHintUsed, c.idleSince = reply, false, time.Now()
 	if turn.kind == tutor.KindWrapUp {
 		c.endReason = api.EndReasonTimeLimit
