@@ -28,19 +28,24 @@ type requestGrammar struct {
 	QuestionOpenings     phraseList `yaml:"questionOpenings"`
 	QuestionCues         phraseList `yaml:"questionCues"`
 	TrailingQuestionCues phraseList `yaml:"trailingQuestionCues"`
-	Requests             []struct {
-		Kind                     Kind
-		Anywhere, Phrases, Alone phraseList
-	}
-	ScenePhrases    map[api.Scenario]phraseList `yaml:"scenePhrases"`
-	Misspellings    map[string][]string
-	Predicates      phraseList
-	Fillers         phraseList
-	SubjectPrefixes phraseList                   `yaml:"subjectPrefixes"`
-	EmptySubjects   phraseList                   `yaml:"emptySubjects"`
-	LanguageNames   map[language.Code]phraseList `yaml:"languageNames"`
-	SpokenRequests  map[language.Code][]string   `yaml:"spokenRequests"`
-	SpokenQuestion  map[language.Code]string     `yaml:"spokenQuestion"`
+	CuedQuestions        []struct {
+		Kind Kind
+		Cues phraseList
+	} `yaml:"cuedQuestions"`
+	Requests         []requestForm
+	RequestWords     phraseList `yaml:"requestWords"`
+	Statements       phraseList
+	SceneDeterminers phraseList                  `yaml:"sceneDeterminers"`
+	ScenePhrases     map[api.Scenario]phraseList `yaml:"scenePhrases"`
+	SpellingVariants map[string][]string         `yaml:"spellingVariants"`
+	MisspelledWords  []string                    `yaml:"misspelledWords"`
+	Predicates       phraseList
+	Fillers          phraseList
+	SubjectPrefixes  phraseList                   `yaml:"subjectPrefixes"`
+	EmptySubjects    phraseList                   `yaml:"emptySubjects"`
+	LanguageNames    map[language.Code]phraseList `yaml:"languageNames"`
+	SpokenRequests   map[language.Code][]string   `yaml:"spokenRequests"`
+	SpokenQuestion   map[language.Code]string     `yaml:"spokenQuestion"`
 
 	unfinishedExpressions []*regexp.Regexp
 }
@@ -111,15 +116,6 @@ func foldWord(word string) string {
 	return strings.ReplaceAll(lemma.FoldAccents(word), "'", "")
 }
 
-func correctSpelling(word string) string {
-	for spelling, misspellings := range grammar.Misspellings {
-		if slices.Contains(misspellings, word) {
-			return spelling
-		}
-	}
-	return word
-}
-
 func listFoldedWords(text string) []string {
 	return slices.DeleteFunc(foldText(text).words, func(word string) bool { return word == pauseToken })
 }
@@ -149,15 +145,19 @@ func (l phraseList) measurePrefix(words []string) (length int) {
 	return length
 }
 
-// countOtherWords returns the number of words that belong to no phrase.
-func (l phraseList) countOtherWords(words []string) (count int) {
+// listOtherIndexes returns the indexes of the words that belong to no phrase.
+func (l phraseList) listOtherIndexes(words []string) (indexes []int) {
 	phraseEnd := 0
 	for index := range words {
 		if phraseEnd = max(phraseEnd, index+l.measurePrefix(words[index:])); phraseEnd == index {
-			count++
+			indexes = append(indexes, index)
 		}
 	}
-	return count
+	return indexes
+}
+
+func (l phraseList) countOtherWords(words []string) int {
+	return len(l.listOtherIndexes(words))
 }
 
 func (l phraseList) occursIn(words []string) bool {

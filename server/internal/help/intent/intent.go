@@ -11,10 +11,6 @@ import (
 	"dilo.app/server/internal/term"
 )
 
-// maxOtherWordCount tolerates misrecognized words around a request, but not a whole sentence such as
-// "I don't understand why people like football".
-const maxOtherWordCount = 2
-
 // Kind is what a learner asks for.
 type Kind string
 
@@ -48,22 +44,30 @@ type Context struct {
 
 // ListSpokenRequests returns the likeliest requests in c.Lang, for a recognizer to expect.
 func (c Context) ListSpokenRequests() []string {
+	requests := slices.Clone(grammar.SpokenRequests[c.Lang])
+	for _, subject := range c.listSubjects() {
+		requests = append(requests, strings.Replace(grammar.SpokenQuestion[c.Lang], "SUBJECT", subject, 1))
+	}
+	return requests
+}
+
+// listSubjects returns the words that the learner is likely to ask about.
+func (c Context) listSubjects() []string {
 	subjects := slices.DeleteFunc(lemma.Tokenize(c.TutorText), func(word string) bool { return !isContentWord(c.Lang, word) })
 	for _, text := range c.Terms {
 		subjects = append(subjects, term.ParseTerm(c.Lang, text).Alternatives[0].Text)
 	}
-	requests := slices.Clone(grammar.SpokenRequests[c.Lang])
-	for _, subject := range subjects {
-		requests = append(requests, strings.Replace(grammar.SpokenQuestion[c.Lang], "SUBJECT", subject, 1))
-	}
-	return requests
+	return subjects
 }
 
 // DetectRequest returns the request that text makes. alternatives are the other transcripts of a spoken turn.
 func (c Context) DetectRequest(text string, alternatives ...string) (Request, bool) {
 	request, found := c.detectQuestion(text)
 	if !found {
-		return c.detectLineRequest(text)
+		if request, found = c.detectLineRequest(text); found {
+			return request, true
+		}
+		return c.detectCuedQuestion(text)
 	}
 	// An unfamiliar word is the likeliest one to be misrecognized, so prefer a subject that the call has introduced.
 	for _, alternative := range alternatives {
@@ -101,7 +105,7 @@ func (c Context) TranscribeNativeRequest(nativeText, targetText string, matchedT
 func (c Context) detectQuestion(text string) (Request, bool) {
 	folded := foldText(text)
 	for _, current := range findQuestions(folded) {
-		request := Request{Kind: current.kind, Subject: text[current.subject.Start:current.subject.End]}
+		request := Request{Kind: current.kind, Subject: correctTypo(text[current.subject.Start:current.subject.End], c.listSubjects())}
 		if request.Kind == KindMeaning && !current.isAmbiguous {
 			request.Subject = c.trimRemark(request.Subject)
 		}
@@ -117,36 +121,36 @@ func (c Context) detectQuestion(text string) (Request, bool) {
 	return c.detectEcho(text)
 }
 
+// detectCuedQuestion recognizes a question in any word order: a cue, a subject, and otherwise only request words.
+func (c Context) detectCuedQuestion(text string) (Request, bool) {
+	words, tokens := listFoldedWords(text), lemma.FindTokens(text)
+	for _, form := range grammar.CuedQuestions {
+		if !form.Cues.occursIn(words) || grammar.Statements.occursIn(words) {
+			continue
+		}
+		indexes := addRequestWords(form.Cues).listOtherIndexes(words)
+		if len(indexes) == 0 || grammar.SceneDeterminers.occursIn(words[max(0, indexes[0]-1):indexes[0]]) {
+			continue
+		}
+		subject := correctTypo(text[tokens[indexes[0]].Start:tokens[indexes[len(indexes)-1]].End], c.listSubjects())
+		if form.Kind == KindTranslation && c.isForeignWord(subject) || form.Kind != KindTranslation && c.isIntroduced(subject) {
+			return Request{Kind: form.Kind, Subject: subject}, true
+		}
+	}
+	return Request{}, false
+}
+
 // detectEcho recognizes a word that is repeated with a question mark: "sugar?". With an article, a word that the
 // tutor has not just said asks for the thing: "¿La cuenta?".
 func (c Context) detectEcho(text string) (Request, bool) {
 	subject := strings.Trim(text, `¿?!.…"'“”‘’«» `)
 	form := term.SplitArticle(c.Lang, subject)
 	isEcho := c.isTerm(subject) && form.Article == "" ||
-		c.isInTutorText(subject) && (c.isTerm(subject) || isContentWord(c.Lang, form.Text))
+		c.isInTutorText(subject) && (c.isTerm(subject) || isContentWord(c.Lang, correctSpelling(form.Text)))
 	if !isEcho || !strings.Contains(text, "?") || grammar.Fillers.countOtherWords(listFoldedWords(subject)) == 0 {
 		return Request{}, false
 	}
 	return Request{Kind: KindMeaning, Subject: subject}, true
-}
-
-func (c Context) detectLineRequest(text string) (Request, bool) {
-	words := listFoldedWords(text)
-	if len(words) == 0 && strings.Contains(text, "?") {
-		return Request{Kind: KindLost}, true
-	}
-	isScenePhrase := grammar.ScenePhrases[c.Scenario].occursIn(words)
-	for _, form := range grammar.Requests {
-		if form.Anywhere.occursIn(words) || consistsOf(words, form.Phrases, maxOtherWordCount) || (consistsOf(words, form.Alone, 0) && !isScenePhrase) {
-			return Request{Kind: form.Kind}, true
-		}
-	}
-	return Request{}, false
-}
-
-// consistsOf reports whether words has one of phrases, and at most maxOtherCount words beside them and fillers.
-func consistsOf(words []string, phrases phraseList, maxOtherCount int) bool {
-	return phrases.occursIn(words) && slices.Concat(phrases, grammar.Fillers).countOtherWords(words) <= maxOtherCount
 }
 
 func (c Context) namesOtherLanguage(words []string) bool {
@@ -179,8 +183,7 @@ func (c Context) trimRemark(subject string) string {
 }
 
 func (c Context) isForeignWord(subject string) bool {
-	word := lemma.Normalize(subject)
-	return lemma.Analyze(c.Lang, word) == nil && (lemma.Analyze(language.English, word) != nil || lemma.Analyze(language.Spanish, word) != nil)
+	return !isKnownWord(c.Lang, subject) && (isKnownWord(language.English, subject) || isKnownWord(language.Spanish, subject))
 }
 
 func (c Context) isTerm(subject string) bool {

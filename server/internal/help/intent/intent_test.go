@@ -164,3 +164,44 @@ func TestOnlyTheSubjectOfAQuestionIsAskedAbout(t *testing.T) {
 func TestRemarkAfterTheSubjectIsNotPartOfIt(t *testing.T) {
 	assertRequests(t, spanishCall, intent.KindMeaning, map[string]string{"que significa mediana no recuerdo": "mediana"})
 }
+
+func TestCueAmongRequestWordsIsARequest(t *testing.T) {
+	for kind, texts := range map[intent.Kind][]string{
+		intent.KindRepeat: {"can you say that one more time", "what you say?", "me lo puedes decir otra vez", "repeat me please"},
+		intent.KindSlower: {"please more slow i am beginner", "whoa thats way too fast", "puedes hablar un poco mas despacio? soy principiante"},
+		intent.KindLost:   {"sorry my english is not good i dont understand", "idk what that means", "no se que significa eso", "how do i answer that"},
+	} {
+		for _, text := range texts {
+			assertRequests(t, spanishCall, kind, map[string]string{text: ""})
+		}
+	}
+}
+
+func TestCueInAStatementIsNoRequest(t *testing.T) {
+	for _, text := range []string{
+		"it is too slow", "I want to go again", "I speak English very slowly", "can you make it again", "I translate English",
+		"I mean a pastry", "for example a pastry", "can you explain the bill", "I would like a Spanish tortilla", "quiero repetir",
+	} {
+		assertRequests(t, englishCall, "", map[string]string{text: ""})
+	}
+}
+
+func TestQuestionCanHaveAnyWordOrder(t *testing.T) {
+	assertRequests(t, englishCall, intent.KindMeaning, map[string]string{"what's the meaning tip": "tip", "tip what mean": "tip"})
+	assertRequests(t, englishCall, intent.KindExample, map[string]string{"pastry in a sentence?": "pastry", "how i can use tip": "tip"})
+	assertRequests(t, englishCall, intent.KindTranslation, map[string]string{
+		"how i can say leche": "leche", "how do you say in english leche": "leche", "i want to say leche but i dont know in english": "leche",
+	})
+}
+
+func TestSpellingQuestionAsksAboutItsWord(t *testing.T) {
+	assertRequests(t, englishCall, intent.KindMeaning, map[string]string{"can you spell pastry please": "pastry", "cómo se escribe tip": "tip"})
+}
+
+func TestMisspelledRequestIsRecognized(t *testing.T) {
+	assertRequests(t, englishCall, intent.KindRepeat, map[string]string{"reapeat please": "", "sry what did u say": "", "wat?": ""})
+}
+
+func TestMisspelledSubjectIsTheWordOfTheCall(t *testing.T) {
+	assertRequests(t, englishCall, intent.KindMeaning, map[string]string{"what does patsry mean": "pastry", "what does pantry mean": "pantry"})
+}

@@ -17,34 +17,35 @@ questions:
       - como (se usa|se utiliza|uso|usar) (la palabra|la expresion|el verbo) SUBJECT
   - kind: translation
     patterns:
-      - how (do you|do u|do i|do we|can i|would you|would i|should i|you|i|to) (say|translate) SUBJECT
-      - how (say|is said) SUBJECT
+      - how( (do|does|can|could|would|should|is|it|to|you|i|we|one))* (say|says|said|translate) SUBJECT
       - (whats|what is|know|forgot|forget|remember) the (english |spanish )?word for SUBJECT
       - como (se dice|se traduce|digo|puedo decir|decir|se diria) SUBJECT
-      - como (dices?|se llama|es) SUBJECT en (ingles|español|espanol)
+      - como (dices?|se llama|es) SUBJECT en (ingles|español)
       - (whats|what is) the (english|spanish) for SUBJECT
-      - (what|how) do you call (an? )?SUBJECT in (english|spanish)
-      - cual es la palabra para SUBJECT
-      - (whats|what is|how is) SUBJECT in (english|spanish)
-      - que es SUBJECT en (ingles|español|espanol)
+      - (what|how)(s| is| do you)( it)? (call|called|the name of|the name for) (an? )?SUBJECT in (english|spanish)
+      - (what|how)(s| is) (an? )?SUBJECT called in (english|spanish)
+      - (cual|que) es la palabra para SUBJECT
+      - (whats|what is|hows|how is) SUBJECT in (english|spanish)
+      - que es SUBJECT en (ingles|español)
   - kind: meaning
     patterns:
-      - what (do |did )?(you|u) mean (by|with) SUBJECT
+      - what (do |did )?you mean (by|with) SUBJECT
       - START SUBJECT PAUSE what (does |is )?(it|that|this) means? END
-      - wh?at (does|dose|do|did|is) SUBJECT mean(s|ing)?
+      - what (does|dose|do|did|is) SUBJECT mean(s|ing)?
       - whats SUBJECT means?
+      - what (does|do) SUBJECT stand for
       - (meaning|definition|translation) (of|for) SUBJECT
       - what(s| does| is)?( it)? mean(s|ing)? SUBJECT
       - what SUBJECT means
       - START what SUBJECT mean END
       - how (do you|do i|to) (spell|pronounce) the word SUBJECT
-      - (understand|know|explain|get|heard|what is|whats) (the|this|that) (word|expression|phrase) SUBJECT
+      - (understand|know|explain|get|heard|never see|never seen|what is|whats) (the|this|that) (word|expression|phrase) SUBJECT
       - (START|you|please) (define|translate) SUBJECT END
       - START SUBJECT means? what END
       - START SUBJECT PAUSE que (significa|quiere decir)( eso)? END
       - que (quieres?|quisiste) decir con SUBJECT
       - a que (te refieres|se refiere) con SUBJECT
-      - (que|q|k) (significan?|quieren? decir) SUBJECT
+      - que (significan?|quieren? decir) SUBJECT
       - (significado|definicion|traduccion) de SUBJECT
       - (entiendo|comprendo|conozco|se|explica|explicar|explicame|explicarme|que es) (la|esa|esta) (palabra|expresion) SUBJECT
       - (traduce|traduzca|traduceme|puedes? traducir|puedes? definir) SUBJECT END
@@ -53,13 +54,15 @@ questions:
   - kind: translation
     isAmbiguous: true
     patterns:
-      - START SUBJECT (in english|in spanish|en ingles|en español|en espanol) END
+      - START SUBJECT (in english|in spanish|en ingles|en español) END
       - (what|how) do you call (an? )?SUBJECT END
   - kind: example
     isAmbiguous: true
     patterns:
-      - how (do i|do you|can i|should i|to) use SUBJECT END
-      - como (se usa|se utiliza) SUBJECT END
+      - (how|when)( (do|can|could|would|should|to|you|i|we))* use SUBJECT END
+      - how is SUBJECT used END
+      - how SUBJECT is used END
+      - (como|cuando) (se usa|se utiliza|uso|usar|puedo usar) SUBJECT END
   - kind: meaning
     isAmbiguous: true
     patterns:
@@ -70,13 +73,28 @@ questions:
       - (START|you|please) explain( me)? SUBJECT END
       - START SUBJECT (meaning|means|is what) END
       - START does SUBJECT mean
+      - START SUBJECT PAUSE (i )?(dont|do not|no) (understand|know|entiendo|la conozco|lo conozco)( it| this| that)? END
       - never heard (of )?SUBJECT END
       - what do you mean PAUSE SUBJECT END
-      - how (do you|do i|to) (spell|pronounce) SUBJECT END
       - START SUBJECT PAUSE que es( eso| esto)? END
-      - (START|se|entiendo|pero|y|perdon|perdona|perdone|explicar|explicarme|decirme)( lo)? que (es|son) (eso de )?((el|la|los|las|una?) )?SUBJECT END
+      - (START|se|recuerdo|entiendo|pero|y|perdon|perdona|perdone|explicar|explicarme|decirme)( lo)? que (es|son) (eso de )?((el|la|los|las|una?) )?SUBJECT END
       - no (entiendo|entendi|comprendo) (lo de )?((el|la|los|las|una?) )?SUBJECT END
-      - como se (escribe|pronuncia) SUBJECT END
+
+# A turn that no pattern matches is also a question if it has a cue, one word of the call, and otherwise only `fillers`
+# and `requestWords`. For a translation, the word must be of the other language.
+cuedQuestions:
+  - kind: example
+    cues: example/examples/sample/sentence/ejemplo/ejemplos/frase/oración
+  - kind: meaning
+    cues: >-
+      mean/means/meaning/significate/signify/define/definition/explain/translate/translation, this/that word,
+      spell/spelled/spelt/spelling/pronounce/pronounced/pronunciation, how write, how to/I write, how do/can I/you write,
+      significa/significado/definición/definir/explica/explicar/explícame/traducir/traducción, quiere decir, esta/esa palabra,
+      deletrea/deletrear/deletréame/pronuncia/pronunciar/pronuncio, cómo escribo/escribir/escribes, se escribe
+  - kind: translation
+    cues: >-
+      in/to/into English/Spanish, English/Spanish/word for, translate/translation, want/need to say,
+      en/al inglés/español, cómo dice/dices/digo, palabra para, traducir/traducción
 
 # These become questions about a word if the learner goes on: "what does bill".
 unfinishedQuestions:
@@ -96,11 +114,12 @@ questionCues: >-
 trailingQuestionCues: qué
 
 # Requests about the tutor's last line, as phrases in which "/" separates the choices for one word. With `anywhere` the
-# turn can have any other words, with `phrases` two beside fillers, and with `alone` none. The first match gives the kind.
+# turn can have any other words, with `phrases` two beside `fillers`, and with `alone` none. With `phrases` or `cues` it can
+# instead have any number of `requestWords`. The first match gives the kind.
 requests:
   - kind: slower
     anywhere: >-
-      can/could/would you/u speak/talk/go slower/slowly/slow, can/could/would you/u speak/talk more slowly/slow,
+      can/could/would you speak/talk/go slower/slowly/slow, can/could/would you speak/talk more slowly/slow,
       please speak/talk slower/slowly/slow, please speak/talk more slowly/slow, you speak/talk too/so/very fast/quickly,
       you're/are speaking/talking too/so/very fast/quickly, can/could you slow down,
       puedes/puede/podrías/podría hablar más despacio/lento, más despacio por favor, hablas muy/demasiado rápido
@@ -109,9 +128,10 @@ requests:
       speak/talk so fast/quickly, speak/talk a bit/little slower, you're going too fast,
       más despacio/lentamente, habla/hable/hablar/repetir más lento, habla/hable/hablar despacio, no tan rápido/deprisa,
       no hables/hable tan rápido/deprisa, habla/vas muy/demasiado rápido, hablas rápido
-    alone: >-
-      slowly/slow/slower, more slow, slow down, too fast/quick/quickly, too fast/quick for me,
-      you're/was/that's too fast/quick, despacio/lento/lentamente, más lento, demasiado rápido, muy rápido para mí
+    cues: >-
+      slowly/slow/slower, slow down, slow it down, too/less fast/quick/quickly, too much fast, fast/quick/quickly for me,
+      speak/talk/speaking/talking fast/quickly, speak/talk/speaking/talking very/so/really fast/quick/quickly,
+      despacio/lento/lentamente, demasiado/menos/tan rápido/deprisa, rápido para mí, hablas/habla/hablando mucho/muy rápido
   - kind: lost
     anywhere: >-
       don't/not/didn't understand/get/know what you said/mean, don't/not/didn't understand the/your question,
@@ -121,19 +141,24 @@ requests:
       what does/did that/it/this mean, what that/it means, what should/can/do I say, don't know what to say,
       don't know how to answer/reply/respond, more simply, simpler/easier words, in a simpler way, in an easier way,
       rephrase, say it/that differently/simpler, what's that word,
-      no entiendo/entendí/comprendo, no te/lo/le/la entiendo/entendí/comprendo, no he entendido,
+      no entiendo/entendí/comprendo, no te/lo/le/la entiendo/entendí/comprendo, no he entendido, estoy entendiendo,
       no te/le/lo he entendido, qué quieres/quiere decir, qué significa, qué puedo decir, qué tengo que decir,
       no sé qué decir, no sé cómo responder/contestar, con otras palabras
-    alone: >-
-      help, I'm/am lost/confused, you lost me, don't follow, not following, translate/translation/explain/simpler/hint,
-      translate/explain it, in English/Spanish, say that/it in English/Spanish, give me a hint, give me an example,
-      example, an example,
-      ayuda, me he perdido, me perdí, estoy perdido/perdida/confundido/confundida, qué digo, traduce/traducir,
-      explicarlo/explícalo/explícamelo, en inglés/español, más fácil, una pista, dame una pista, un ejemplo,
-      dame un ejemplo
+    cues: >-
+      I'm/am lost/confused, so/really/totally/bit/little/very lost/confused, you lost me, don't/didn't follow/get, not following, makes no sense to me,
+      that/this in English/Spanish, translate/translation,
+      explain/clarify/simplify/simpler/hint/example, say it in English/Spanish, say it/that easier/simple/simply/easy,
+      more easy/simple, easy/simple/other/different words/English/Spanish, it/that another/different way, in another/other way, easier question,
+      question is difficult/hard, question is too/very difficult/hard, help with this/that/the question, what you mean/meant, what that/it/this mean/means,
+      sure/idea/clue what you/you're/that/this, what are you asking/saying, what you're/your asking/saying, what I have/need to say/answer,
+      what I should/can/must say/answer, what to say/answer, supposed to say/answer, how/what do/can/should I answer/respond/reply,
+      me he perdido, me perdí, estoy/poco/muy perdido/perdida/confundido/confundida, qué digo/respondo/contesto, cómo respondo/contesto,
+      traduce/traducir/traducirlo/traducción, explicar/explica/explícame/explicarme/explicarlo/explícalo/explícamelo, pista/ejemplo,
+      decirlo/dilo/palabras/pregunta más fácil/fáciles/simple/simples/sencillo/sencillas, de otra manera/forma
+    alone: help, in English/Spanish, English/Spanish please, ayuda, no comprende, en inglés/español, más fácil
   - kind: repeat
     anywhere: >-
-      can/could/would you/u repeat, can/could/would you/u please repeat, can/could you say that/it again,
+      can/could/would you repeat, can/could/would you please repeat, can/could you say that/it again,
       puedes/podrías repetir/repetirlo/repetírmelo, repite/repita por favor
     phrases: >-
       you repeat, repeat that/it/please, please repeat, say that/it again, say again, what did you say/ask,
@@ -142,39 +167,81 @@ requests:
       puede/podría repetir, repítelo/repítalo/repetirlo/repetírmelo/repíteme, me repites, me lo repites/repite,
       dilo/decirlo otra vez, decirlo de nuevo, qué has/ha dicho, qué dijiste, no te/le he oído, no te/le oigo/escuché,
       cuál era/es la pregunta
-    alone: >-
-      repeat, again, come again, once more/again, one more time, pardon, pardon me, beg your pardon, sorry, what,
-      huh, eh, what was that, didn't hear, missed that, repite/repita/repetir, otra vez/ves, de nuevo, una vez más,
-      perdón, cómo, qué, mande, qué dijo, cómo dices/dice, no escuché/oí
+    cues: >-
+      repeat/repeating/again, once more/again, one more time, say/it/that another/other time, what you say/ask/asked, what was that/it you, what was/is your question,
+      don't/didn't/can't/couldn't/not/cannot/quite hear/catch, don't/didn't/can't/not listen you, wasn't listening, wasn't paying attention, missed what,
+      spell that/it/this, is it/that written/spelled, you write that/it,
+      repite/repita/repites/repetir, otra/otro vez/ves, de nuevo, una vez más, una/uno más vez, qué dijo/dices/preguntaste, qué me dijo/dijiste/preguntó/preguntaste, cómo dices,
+      no escuché/oí/oigo, no te/le oí/escucho, cómo se escribe
+    alone: come again, pardon, pardon me, beg your pardon, sorry, what, huh, eh, what was that, missed that, perdón, cómo, qué, mande, cómo dice
 
 # Phrases of `requests` that are part of a scene's own conversation.
 scenePhrases:
-  directions: I'm lost, I am lost, help, me he perdido, me perdí, estoy perdido, estoy perdida, ayuda
-  doctor: help, ayuda
+  directions: lost, help, perdido/perdida/perdí, ayuda
+  doctor: help, can't/cannot hear well/anything, ayuda, no oigo bien/nada
 
 fillers: >-
-  please, pls, plz, Luna, sorry, excuse me, okay, ok, wait, well, oh, um, uh, hmm, so, and, but, I, I'm, I am, can you,
-  could you, would you, can u, you, that, really, still, exactly, just, here, again, a bit, a little, a little bit,
+  please, Luna, sorry, excuse me, okay, ok, wait, well, oh, um, uh, hmm, so, and, but, I, I'm, I am, can you,
+  could you, would you, you, that, really, still, exactly, just, here, again, before, a bit, a little, a little bit,
   at all, the question, your question, the last part, what you said, what you are saying, what you're saying, thanks,
-  thank you, for me, in English, in Spanish, in this context,
-  por favor, porfa, perdón, perdona, perdone, disculpa, disculpe, lo siento, vale, bueno, pues, espera, eh, y, pero, yo,
+  thank you, for me, in English, in Spanish, in this context, lol, haha, hey, whoa, wow, oops,
+  por favor, porfavor, porfa, oye, perdón, perdona, perdone, disculpa, disculpe, lo siento, vale, bueno, pues, espera, eh, y, pero, yo,
   puedes, puede, podrías, podría, usted, eso, aquí, exactamente, todavía, un poco, un poquito, la pregunta, tu pregunta,
   la última parte, lo que dices, lo que dice, lo que has dicho, lo que dijiste, gracias, en inglés, en español
 
-misspellings:
-  understand: [undestand, understan, undertand, undrstand, underestand]
-  repeat: [repit, repet, repeate, repeet]
-  slowly: [slowy, slowley, slowli]
-  entiendo: [entendo, intiendo, entindo, intendo]
-  significa: [signifca, sinifica, signfica, siginifica]
-  despacio: [despasio, despacito]
+# Words that bring no subject of their own into a request: function words, talk about the conversation, and excuses.
+requestWords: >-
+  can/could/would/will/do/does/did/should/must/is/was/are/were/am/be/don't/didn't/can't/couldn't/not/no,
+  me/my/we/your/you're/it/it's/its/this/that's/what/what's/how/how's/which/a/an/the/some/any/one/all/anything/nothing,
+  to/for/of/in/with/if/because/more/little/bit/very/much/too/way/quite/kindly/maybe/now/only/possible/mind,
+  say/said/saying/tell/speak/speaking/talk/talking/ask/asked/asking/answer/hear/listen/understand/get/know/idk/remember,
+  give/use/help, want/need/like to say/know, I'd, need/want/have/get/make a/an hint/example/sentence, have no, we/you go, going too,
+  question/sentence/word/words/phrase/part/last/English/Spanish/teacher,
+  beginner/distracted, not native, not a native speaker, still/just learning, difficult/hard for me, not good/well/great, not very/so good/well, is bad/poor/basic, you/it/understand/hear well,
+  me/te/le/lo/la/el/un/una/mi/tu/su/se/esto/esta/esa/qué/cómo/cuál/nada/todo/de/en/con/para/si/porque/es/soy/estoy/estás/he/has/ha,
+  más/muy/mucho/tan/poco/ahora/posible/puedo/podemos/dame/das/dar/darme/usar/ayuda/ayudar/ayudarme,
+  quiero/necesito decir/saber, quiero/necesito/hacer un/una pista/ejemplo/frase,
+  decir/decirlo/decirme/decírmelo/di/dime/dilo/dímelo/diga/dices/dice/digo/dicho/dijiste/habla/hablas/hable/hables/háblame/hablar/hablando,
+  pregunta/frase/palabra/palabras/última/último/inglés/español/profe/profesora,
+  principiante, no soy nativo/nativa, todavía estoy aprendiendo, difícil para mí, es malo/básico, no es bueno, no es muy bueno, entiendo/entendí/oigo/escucho/escuché bien, no entiendo, no hablo
 
-subjectPrefixes: the word, the expression, the phrase, the verb, word, la palabra, la expresión, la frase, el verbo
+# Phrases with which a cue belongs to a statement: "it is too slow".
+statements: >-
+  I/we speak/talk/mean, for example, too/very/so/is/it's/was/I'm/am slow/slower, means nothing, I translate/explain,
+  I can/will translate/explain, puedo explicar/traducir, muy/demasiado/es/soy lento/lenta, quiero decir que, por ejemplo
+
+# After one of these, a word is a thing in the scene: "can you spell your name".
+sceneDeterminers: the/my/your/mi/tu/su
+
+spellingVariants:
+  you: [u]
+  are: [r]
+  your: [ur]
+  what: [wat, wut, whta, waht]
+  whats: [wats]
+  please: [pls, plz, plis, plss]
+  sorry: [sry, srry, sory]
+  understand: [understood, understanding]
+  repeat: [repit, repete]
+  slow: [sloww, slowww]
+  que: [q, k, ke]
+  dice: [dise]
+  español: [espanol]
+  entiendo: [intendo]
+  despacio: [despacito]
+
+# An unknown word that is one edit away from one of these stands for it.
+misspelledWords:
+  [understand, repeat, slowly, slower, again, please, meaning, explain, example, sentence, translate, question, english, spanish,
+    entiendo, comprendo, significa, despacio, repetir, repite, puedes, ejemplo, palabra]
+
+subjectPrefixes: >-
+  the word/expression/phrase/verb, word, in English/Spanish, la palabra/expresión/frase, el verbo, en inglés/español
 
 # Subjects that stand for the whole line, or that show that the turn is no question about a word.
 emptySubjects: >-
-  that, this, it, you, u, I, we, do you, did you, do I, does that, did that, does it, does this, that word, this word, all that, it all,
-  does, do, is, the, eso, esto, esa palabra, esta palabra, todo eso, English, Spanish, inglés, español
+  that, this, it, you, I, we, do you, did you, do I, does that, did that, does it, does this, that word, this word, all that, it all,
+  does, do, is, the, idk, I don't know, no sé, eso, esto, esa palabra, esta palabra, todo eso, English, Spanish, inglés, español
 
 # Subjects with which an ambiguous question is about the scene: "what's good?"
 predicates: >-
@@ -185,7 +252,7 @@ predicates: >-
 # The names of the target languages, as in "How do you say it in English?"
 languageNames:
   en: in English, en inglés
-  es: in Spanish, en español, en espanol
+  es: in Spanish, en español
 
 # What the second recognizer expects in every turn, in its own spelling.
 spokenRequests:
