@@ -7,7 +7,7 @@ import (
 
 // isInflectedAdjective excludes adjectives that also serve as adverbs or as nouns in apposition.
 func isInflectedAdjective(w *syntax.Word) bool {
-	if !w.Has(tag.Adjective) || w.In("invariable") || w.Can(tag.Gerund) || w.Is("varios", "varias") || w.Next.Has(tag.Noun) && isPrenominal(w) {
+	if !w.Has(tag.Adjective) || w.In("invariable") || w.Can(tag.Gerund) || w.Next.Has(tag.Noun) && isPrenominal(w) {
 		return false
 	}
 	// A compound colour is invariable: "ojos azul claro".
@@ -56,8 +56,6 @@ func canDescribeAnotherWord(adjective, noun *syntax.Word) bool {
 	isBareComplement := before.Has(tag.Preposition) && !isDeterminer(before) && first == noun && noun.Has(tag.Singular)
 	isCompared := adjective.In("comparative") || adjective.Previous.In("comparative")
 	canBeVerb := adjective.Previous == noun && adjective.Can(tag.Finite|tag.Third|noun.Get(tag.Number))
-	canBeCommand := adjective.Previous == noun && adjective.Can(tag.Finite|tag.Third) && adjective.Next.In("article") || // "suelta la cuerda"
-		noun.Is("sed") && noun.StartsClause
 	describesBody := adjective.In("colour", "hair_adjective")
 	canDescribePerson := noun.In("body_part") && !describesBody && isCoordinator(adjective.SkipBack(syntax.IsDegree))
 	switch {
@@ -74,7 +72,16 @@ func canDescribeAnotherWord(adjective, noun *syntax.Word) bool {
 		noun.In("time_noun") && before.IsFormOf("estar"):        // "está todo el día sola"
 		return true
 	}
-	return canBeCommand || canDescribeSubject(adjective, first) || agreesWithEarlierNoun(adjective, before)
+	canOpenSentence := adjective.Previous.Has(tag.Noun, tag.Adjective) && canStartSentence(adjective)
+	return canOpenSentence || agreesWithNextNoun(adjective) || canDescribeSubject(adjective, first) ||
+		agreesWithEarlierNoun(adjective, before)
+}
+
+// agreesWithNextNoun covers "a mal tiempo buena cara".
+func agreesWithNextNoun(adjective *syntax.Word) bool {
+	noun := adjective.Next
+	isBareNoun := noun.Has(tag.Noun) && !noun.In("time_noun", "adverb", "vocative")
+	return isBareNoun && adjective.AgreesWith(noun.Get(tag.Gender|tag.Number))
 }
 
 // canDescribeSubject covers "estoy en la oficina ocupado". first starts the phrase of the noun before the adjective.
@@ -98,8 +105,7 @@ func agreesWithEarlierNoun(adjective, start *syntax.Word) bool {
 // checkMuyOrMucho corrects "estoy mucho cansado" and "tengo muy hambre".
 func checkMuyOrMucho(w *syntax.Word) *syntax.Fix {
 	next := w.Next
-	isComparative := next.In("comparative") || next.Is("superior", "inferior", "peores")
-	if w.Is("mucho") && isCopula(w.Previous) && precedesAdjective(w) && !isComparative {
+	if w.Is("mucho") && isCopula(w.Previous) && precedesAdjective(w) && !next.In("comparative") {
 		return w.Replace("muy")
 	}
 	if w.Is("mucha", "muchos", "muchas") && w.Previous.Has(tag.Noun) && w.EndsClause() && findPhraseStart(w.Previous) != w.Previous {

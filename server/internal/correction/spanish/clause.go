@@ -12,7 +12,7 @@ func checkMissingQue(verb *syntax.Word) *syntax.Fix {
 	if lacksRelativePronoun(verb) {
 		return findGroupStart(verb).InsertBefore("que")
 	}
-	if !verb.Has(tag.Finite) || !verb.In("takes_clause") || verb.Has(tag.Second) || verb.Is("sé", "espera", "espere") {
+	if !verb.Has(tag.Finite) || !verb.In("takes_clause") || verb.Has(tag.Second, tag.PresentSubjunctive) || verb.Is("sé", "espera") {
 		return nil
 	}
 	if isInRelativeClause(verb) || isClitic(verb.Previous) || verb.Previous.Is("no", "eso") || !hasSubjectPosition(verb) {
@@ -59,7 +59,8 @@ func lacksRelativePronoun(verb *syntax.Word) bool {
 	case s == nil || !s.head.Has(tag.Noun):
 		return false
 	case isNaming:
-		return s.first.In("indefinite") && s.first.Previous.Has(tag.Verb, tag.Preposition)
+		// "Tengo un perro. Se llama Max." has the same words.
+		return isPunctuated(verb) && s.first.In("indefinite") && s.first.Previous.Has(tag.Verb, tag.Preposition)
 	}
 	return s.first.StartsClause && !s.first.In("possessive", "demonstrative") && findTheme(verb).Is("es", "son") &&
 		findTheme(verb).Next.Has(tag.Determiner, tag.Name, tag.Noun, tag.Infinitive)

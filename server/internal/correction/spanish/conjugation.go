@@ -22,7 +22,7 @@ func checkSubjectAgreement(verb *syntax.Word) *syntax.Fix {
 		return cmp.Or(checkPluralPredicate(verb), checkCoordinatedPerson(verb))
 	}
 	isIfIWereYou := s.first.Previous.Is("que") && s.first.Previous.Previous.Is("yo") // "yo que tú iría"
-	if isIfIWereYou || endsPreviousSentence(s, verb) || !isLikelyVerb(verb) || canAgree(verb, s) ||
+	if isIfIWereYou || canEndSentence(s, verb) || !isLikelyVerb(verb) || canAgree(verb, s) ||
 		!s.isPronoun() && !isCertainSubject(s, verb) {
 		return nil
 	}
@@ -31,13 +31,6 @@ func checkSubjectAgreement(verb *syntax.Word) *syntax.Fix {
 		target &^= tag.Second
 	}
 	return verb.Replace(verb.Inflect(target))
-}
-
-// endsPreviousSentence covers "lo hice todo yo solo merece un premio" and "yo también deberíamos ir".
-func endsPreviousSentence(s *subject, verb *syntax.Word) bool {
-	isEmphatic := s.head.Next.Is("solo") && (s.first.Previous.Has(tag.Noun, tag.Pronoun) || s.first.Previous.Is("allí", "aquí"))
-	isShortAnswer := s.head.Next.Is("también", "tampoco") && verb.Has(tag.First|tag.Plural)
-	return s.first.Is("yo") && (isEmphatic || isShortAnswer)
 }
 
 // checkPluralPredicate corrects "es muy aburridas" and "amigos que es simpáticos".

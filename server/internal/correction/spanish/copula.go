@@ -100,6 +100,7 @@ func checkIdentityWithEstar(verb *syntax.Word) *syntax.Fix {
 	noun := complement.SkipForward(isModifier)
 	var isIdentity bool
 	switch {
+	case canStartSubject(complement) && !complement.In("indefinite"): // "en qué año estamos mi hermana lo sabe"
 	case complement.Is("de"):
 		isIdentity = noun.In("region") || noun.Is("estados")
 	case verb.Previous.IsFormOf("favorito", "preferido"):

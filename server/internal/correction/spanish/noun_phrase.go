@@ -50,7 +50,8 @@ func listModifiers(noun *syntax.Word) []*syntax.Word {
 		if !w.Has(tag.Numeral, tag.Adverb) {
 			modifiers = append(modifiers, w)
 		}
-		if w.In("article", "possessive", "demonstrative") && !w.Previous.IsFormOf("todo") || w.Has(tag.Preposition, tag.Numeral) {
+		followsTodo := w.In("article", "possessive", "demonstrative") && w.Previous.IsFormOf("todo")
+		if w.In("phrase_opener") && !followsTodo || w.Has(tag.Preposition, tag.Numeral) {
 			break
 		}
 	}
@@ -61,7 +62,7 @@ func listModifiers(noun *syntax.Word) []*syntax.Word {
 func canStandAlone(w, noun *syntax.Word) bool {
 	previous := w.Previous
 	switch {
-	case w.Is("lo", "qué", "tanto", "medio", "cuarto"):
+	case w.In("independent_modifier"), previous.Is("lo"), !w.In("phrase_opener") && !isDeterminer(w) && canStartPredicate(noun):
 		return true
 	case w.Is("mucho", "poco", "demasiado", "cuánto", "bastante"): // "me gusta mucho música"
 		isDegree := isCopula(previous) && (noun.Can(tag.Adjective) || noun.In("young")) // "es demasiado chica"
@@ -76,7 +77,7 @@ func canStandAlone(w, noun *syntax.Word) bool {
 		return !noun.In("person") && !noun.Is("vacaciones", "clases") &&
 			(previous.Is("para") || previous.Is("a") && previous.StartsClause)
 	case w.In("demonstrative") && previous.Is("que") && isComparisonWord(previous) && noun.Can(tag.Finite), // "más que aquella lamento"
-		w.Has(tag.Adjective) && noun.Is("perdón"): // "a los mayores perdón por"
+		w.Has(tag.Adjective) && noun.In("exclamation", "month"): // "a los mayores perdón por"
 		return true
 	case w.Has(tag.Adjective):
 		isComplement := previous.Has(tag.Verb, tag.Preposition) && !previous.Is("de")

@@ -24,8 +24,8 @@ func checkPredicateAgreement(adjective *syntax.Word) *syntax.Fix {
 	}
 	target := getPredicateTags(verb, adjective)
 	// In "los colores son rojo y azul", each one is singular.
-	isListed := target.Has(tag.Plural) && adjective.In("colour", "language") &&
-		(next.Is("y", "e", ",", "o") || next.In("language") || adjective.FindBefore(2, isLanguage) != nil)
+	isListed := target.Has(tag.Plural) && isListItem(adjective) &&
+		(next.Is("y", "e", ",", "o") || isListItem(next) || adjective.FindBefore(2, isListItem) != nil)
 	if adjective.AgreesWith(target) || isListed {
 		return nil
 	}
@@ -95,8 +95,8 @@ func isCoordinatedWithFeminine(adjective *syntax.Word) bool {
 	return isCoordinator(before) && isFeminine(before.Previous) || isCoordinator(adjective.Next) && isFeminine(after)
 }
 
-func isLanguage(w *syntax.Word) bool {
-	return w.In("language")
+func isListItem(w *syntax.Word) bool {
+	return w.In("colour", "language") && w.Has(tag.Singular)
 }
 
 func isPersonPredicate(w *syntax.Word) bool {

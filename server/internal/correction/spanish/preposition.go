@@ -69,13 +69,14 @@ func checkLocation(preposition *syntax.Word) *syntax.Fix {
 	}
 	noun := preposition.SkipForward(isModifier)
 	verb := preposition.SkipBack(func(w *syntax.Word) bool { return w.Is("mucho", "juntos", "juntas") })
-	isDistance := preposition.Next.Has(tag.Numeral) || noun.Is("puerta") // "vivo a dos casas"
+	// "Vivo a dos casas" is a distance, and "ceno a las siete" a time.
+	isMeasure := preposition.Next.Has(tag.Numeral) || preposition.Next.Next.Has(tag.Numeral) || noun.IsFormOf("puerta")
 	// In "voy a comer a un restaurante", the destination belongs to the first verb.
 	followsMotion := verb.FindBefore(6, func(w *syntax.Word) bool {
 		return w.In("motion", "personal_object") ||
 			w.IsFormOf("salir")
 	}) != nil
-	if !noun.In("place", "region") || isDistance || !verb.Has(tag.Verb) || !verb.In("stationary") ||
+	if !noun.In("place", "region") || isMeasure || !verb.Has(tag.Verb) || !verb.In("stationary") ||
 		verb.Has(tag.Infinitive) && (followsMotion || verb.Previous.Is("a")) {
 		return nil
 	}

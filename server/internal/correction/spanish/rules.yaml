@@ -478,7 +478,6 @@
     - '^ yo? sueño [de|sobre] <infinitive>|ti => con'
     - 'es|era|soy [uno|una] mis|sus|los|las <noun>|<adjective> => $1 de'
     - '~viajar [el] mundo / => por el'
-    - '~dar [cuenta] que => cuenta de'
     - '~hablar|~tener un [poco] @language|agua|tiempo|dinero|comida $ => poco de'
     - '~clase|~profesor [del] @language $ => de'
     - '~ser muy? ~famoso|~conocido [para] su|sus|<infinitive> => por'
@@ -491,7 +490,7 @@
   en: This preposition is not needed here.
   es: Aquí sobra esta preposición.
   patterns:
-    - '!<determiner> [sobre|entre|desde de] <determiner>|<pronoun> => $1'
+    - '!@article|él [sobre|entre|desde de] <determiner>|<pronoun> => $1'
     - '@dative [gusta|encanta a] la|el @place => $1'
     - '[~visitar a] la|los|las|muchos|otros @place => $1'
     - '!~ser [todos|todas de] @possessive|los|las|nosotros => $1'
@@ -588,7 +587,7 @@
     - '~vivir|estoy|estamos muy? [cerca|lejos a|con?] <determiner> @place|@person|familia => $1 de'
     - '^ [después|antes] la|el|mi @event|cena|almuerzo|escuela|trabajo @subject|<finite.first> => $1 de'
     - '^ [después] @cardinal|unos|unas @duration => después de'
-    - '!@possessive [alrededor] la|el|los|las @place|mundo => alrededor de'
+    - '!@possessive|tú|mí [alrededor] la|el|los|las @place|mundo => alrededor de'
 
 - id: needs-article
   importance: -1
@@ -662,7 +661,7 @@
   en: This word goes in a different place.
   es: Esta palabra va en otro lugar.
   patterns:
-    - '[no ya] <finite> => ya no'
+    - '@subject|@connector|@person|@first_name|que [no ya] <finite> => ya no'
     - '[@dative también|siempre|nunca] <finite> => $2 $1'
     - '^ <determiner>? @subject|@person [mucho <finite>] => $2 $1'
 
@@ -754,7 +753,7 @@
   es: Una persona es «baja»; «corto» es para cosas.
   patterns:
     - 'soy @degree? [~corto] $ => ~bajo'
-    - '@subject|@person ~ser @degree? [~corto] $ => ~bajo'
+    - '^ <determiner>? @subject|@person ~ser @degree? [~corto] $ => ~bajo'
 
 - id: excited
   importance: 1

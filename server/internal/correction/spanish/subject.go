@@ -92,8 +92,8 @@ func (s *subject) startsClause() bool {
 		return false
 	}
 	// Without punctuation, "mi hermana" starts a clause in "tengo un perro mi hermana tiene un gato".
-	followsClause := s.first.In("possessive") && previous.Has(tag.Noun, tag.Adjective) && !previous.In("person")
-	return s.first.StartsClause || followsClause
+	followsObject := s.first.In("possessive") && previous.Has(tag.Noun, tag.Adjective) && !previous.In("person")
+	return s.first.StartsClause || followsObject
 }
 
 // joinCoordinatedSubject reads "mi padre y yo" as one subject, and "… y yo" after a whole clause as a new one.
@@ -103,7 +103,7 @@ func joinCoordinatedSubject(right *subject) *subject {
 	canBeName := beforeCoordinator.Has(tag.Noun, tag.Name, tag.Pronoun, tag.Numeral, tag.Determiner) ||
 		beforeCoordinator.Previous.Has(tag.Boundary)
 	switch {
-	case right.head.Is("tú", "usted"): // "bien gracias y tú"
+	case right.head.In("addressee"): // "bien gracias y tú"
 		return nil
 	case left == nil && !canBeName:
 		return right

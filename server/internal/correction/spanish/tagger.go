@@ -5,7 +5,7 @@ import (
 	"dilo.app/server/internal/correction/tag"
 )
 
-// tagWord never relies on agreement, which is what the learner may have wrong.
+// tagWord never rejects a reading because it disagrees, since agreement is what the learner may have wrong.
 func tagWord(w *syntax.Word) {
 	if w.In("unaccented") {
 		w.Respell(w.Text)
@@ -75,6 +75,10 @@ func selectReadings(w *syntax.Word) {
 	switch {
 	case w.In("fixed_noun") && previous.Has(tag.Preposition):
 		w.SetTags(tag.Name)
+	case isDiscourseMarker(w):
+		w.SetTags(tag.Interjection)
+	case w.Is("todo") && previous.Has(tag.Verb, tag.Preposition) && canStartSubject(w.Next) && !w.Next.AgreesWith(getModifierTags(w)):
+		w.SetTags(tag.Pronoun) // "gracias por todo la cena estuvo bien"
 	case w.In("pronoun") && !w.Can(tag.Pronoun):
 		w.SetTags(tag.Pronoun)
 	case w.Is("como") && previous.Is("yo", "no", "siempre", "nunca"), w.Is("fuera") && previous.Is("si", "que", "yo", "no"):
@@ -157,8 +161,15 @@ func startsClause(w *syntax.Word) bool {
 	if w.In("subject") {
 		return !previous.Has(tag.Preposition, tag.Verb) && !previous.Is("según", "todos", "todas") && !isComparisonWord(previous)
 	}
-	return previous.Has(tag.Boundary) || previous.In("clause_opener") && !isComparisonWord(previous) ||
-		previous.StartsClause && previous.Has(tag.Adverb, tag.Interjection) && !previous.In("degree") || followsOpeningPhrase(w)
+	followsOpener := previous.In("clause_opener") && !isComparisonWord(previous) || isDiscourseMarker(previous) ||
+		previous.StartsClause && previous.Has(tag.Adverb, tag.Interjection) && !previous.In("degree")
+	return previous.Has(tag.Boundary) || followsOpener || followsOpeningPhrase(w) || startsSecondSubject(w)
+}
+
+// startsSecondSubject covers "vivo en un piso la cocina es grande".
+func startsSecondSubject(w *syntax.Word) bool {
+	followsPhrase := w.Previous.Has(tag.Noun, tag.Name, tag.Adjective) && !isModifier(w.Previous)
+	return w.Has(tag.Determiner) && followsPhrase && canStartSubject(w) && followsClause(w)
 }
 
 // followsOpeningPhrase covers "por la noche mi madre cocina" and "un día la niña salió".
@@ -175,7 +186,7 @@ func followsOpeningPhrase(w *syntax.Word) bool {
 
 // isComparisonWord reports whether w is "como", or "que" in "más alto que".
 func isComparisonWord(w *syntax.Word) bool {
-	isComparative := func(word *syntax.Word) bool { return word.In("comparative") || word.Is("doble") }
+	isComparative := func(word *syntax.Word) bool { return word.In("comparative") }
 	return w.Is("como", "menos", "excepto", "ni") || w.Is("que") && w.FindBefore(5, isComparative) != nil
 }
 

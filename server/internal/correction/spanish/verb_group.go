@@ -100,8 +100,7 @@ func rejectsConjugatedVerb(verb *syntax.Word) bool {
 		isTransitive := !link.IsFormOf("poder", "soler", "deber")
 		canBeObject := isTransitive && verb.Can(tag.Noun) && !verb.Is("pago")
 		canBeAdverb := verb.In("adverb") || verb.In("manner") && (!verb.Is("vivo") || !verb.Next.Is("en", "con"))
-		followsShortAnswer := link.Previous.Is("no", "sí", "te", "se") && !verb.Has(tag.Third) // "no puedo trabajo mañana"
-		return !canBeObject && !canBeAdverb && !followsShortAnswer && !verb.In("stative", "reporting_verb", "impersonal")
+		return !canBeObject && !canBeAdverb && !canFollowCompleteModal(verb) && !verb.In("stative", "reporting_verb", "impersonal")
 	}
 	return false
 }
@@ -142,7 +141,8 @@ func takesLink(governor *syntax.Word) bool {
 		return !governor.Has(tag.Finite|tag.Third|tag.Singular) || findSubject(governor) != nil
 	case governor.IsFormOf("tener"):
 		return hasSubjectPosition(governor) && !isInRelativeClause(governor) && !governor.Next.Next.Is("comer", "beber", "cenar")
-	case governor.Is("va") && governor.Next.Is("de"): // "la cosa va de memorizar"
+	case governor.Is("va") && governor.Next.Is("de"), // "la cosa va de memorizar"
+		governor.IsFormOf("ir") && governor.Has(tag.Enclitic): // "debo irme dormir es importante"
 		return false
 	case governor.Is("ganas", "oportunidad"):
 		return governor.SkipBack(isModifier).IsFormOf("tener")

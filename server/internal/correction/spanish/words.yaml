@@ -6,13 +6,24 @@ forms:
   clause_opener: '@connector que cuando si mientras donde pues hola gracias embargo ejemplo veces ojalá'
   opening_adverb: no nunca siempre también hoy ayer anoche ahora luego después además normalmente entonces
   relative: que qué quien cuando si como cómo donde dónde cuanto cuánto cuál mientras
-  comparative: más mas menos mejor mejores peor mayor mayores menor menores igual mismo misma antes después
+  comparative: >-
+    más mas menos mejor mejores peor mayor mayores menor menores igual mismo misma antes después mismos mismas doble
+    triple peores superior inferior
   noun_link: de del
   time_determiner: todos todas cada
   function_word: para como sobre entre nada que cuando si salvo apenas hasta ni mientras y o uno según
+  # Adjectives that also open a sentence by themselves.
+  discourse_marker: bueno listo perfecto tranquilo tranquila estupendo exacto correcto entendido encantado encantada
+  # Nouns that are a sentence by themselves.
+  exclamation: perdón cuidado saludos felicidades
+  # Adverbs that stand for a whole predicate: "pero yo no".
+  short_answer: no también tampoco
+  # Words that follow a verb more often than an adjective or a noun.
+  after_verb: '@article @possessive @demonstrative @addressee algo esto eso bien si'
 
   # Pronouns and determiners
   subject: yo tú él ella usted nosotros nosotras vosotros vosotras ellos ellas ustedes
+  addressee: tú usted vosotros vosotras ustedes
   dative: me te le nos os les
   clitic: '@dative se'
   object_pronoun: lo la los las
@@ -21,6 +32,10 @@ forms:
   indefinite: un una unos unas
   article: '@indefinite el la los las'
   demonstrative: este esta estos estas ese esa esos esas aquel aquella aquellos aquellas
+  # Determiners that follow no other modifier of their noun.
+  phrase_opener: '@article @possessive @demonstrative cada algún alguna algunos algunas todo toda todos todas'
+  # Words that need not belong to the noun after them.
+  independent_modifier: lo qué tanto medio cuarto ambos
   masculine_before_stressed_a: el la un una al del algún alguna ningún ninguna
   cardinal: dos tres cuatro cinco seis siete ocho nueve diez once doce quince veinte treinta cuarenta cincuenta
 
@@ -29,7 +44,7 @@ forms:
   degree: muy tan bastante demasiado más menos poco súper realmente
   mid_adverb: >-
     @negation siempre también tampoco ya todavía normalmente generalmente usualmente realmente solo sólo casi
-  adverb: bien mal cerca fuera así mañana tarde adelante arriba temprano pronto gracias
+  adverb: bien mal cerca fuera así mañana tarde adelante arriba temprano pronto gracias solo
   location: aquí allí allá ahí cerca lejos debajo encima detrás delante afuera
 
   # Verbs
@@ -44,7 +59,7 @@ forms:
     solos solas mismo medio debido dado hecho puesto incluido incluso rumbo camino vía marino macho hembra súper rápido
     primero claro seguro igual derecho todo mucho poco muchísimo demasiado tanto antes bastante nuestro café mejor peor
     dura normal cierto escalar menudo incluida harto sinónimo conforme bienvenido bienvenida bienvenidos bienvenidas
-    sexy seria suficiente
+    sexy seria suficiente varios varias muchísima muchísimos muchísimas menuda
 
   # Nouns
   stressed_a: >-
@@ -52,11 +67,11 @@ forms:
     aura alga acta ansia asa alta alza haba arca aria asta
   two_numbers: >-
     gracias paraguas cumpleaños microondas lavavajillas lavaplatos rascacielos sacacorchos parabrisas rompecabezas
-    amazonas paparazzi botones
+    amazonas paparazzi botones traspiés metrópolis portaaviones salvavidas sacapuntas abrelatas
   # Nouns of set phrases, which no adjective describes and no verb governs: "otra vez", "en parte".
   adverbial_noun: >-
     vez veces verdad poco poquito rato favor embargo ejemplo general realidad fin parte cuenta falta caso todo medida
-    locura luces solo lástima pena
+    locura luces solo lástima pena sed duda mayoría
   vocative: señor señora señorita mamá papá dios
   # Words that are not verbs after a preposition: "a nado", "de hace un año".
   fixed_noun: hace solas oscuras leo nado escucha miras mira menudo
@@ -83,6 +98,8 @@ forms:
     holanda islandia marruecos hawái sevilla guadalajara bogotá tokio chicago sudamérica latinoamérica
   female_name: maría maria ana marta laura carmen elena sofía isabel julia sara paula
   first_name: '@female_name juan pedro carlos luis josé pablo miguel david javier antonio diego jorge'
+  # Names that are also adjectives.
+  also_name: china india serbia lisa clara linda marina blanca bella
   # Words that are names even in lower case, and capitalized words that are not names.
   name: '@first_name san santa york ángeles angeles vegas @region quito pisa mercedes'
   capitalized: ''
@@ -226,7 +243,7 @@ lemmas:
     juez jefe presidente cliente médico dj web tele pijama sauna maratón caza disco génesis escolta recluta vocal
     interlingua amazonas pilar microondas hematoma acompañante anagrama avestruz bocata champaña comandante concejal
     delta gobernante vodka zombi par manga enzima ex margarita rioja sirviente líder cría cercanías calor gallina pc
-    genio caparazón asistente gerente
+    genio caparazón asistente gerente casete sílice psicoanálisis portaaviones veleta gigante cookie
 
 tables:
   accented: {

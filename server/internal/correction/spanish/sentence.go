@@ -1,0 +1,90 @@
+package spanish
+
+import (
+	"dilo.app/server/internal/correction/syntax"
+	"dilo.app/server/internal/correction/tag"
+)
+
+// A transcript has no full stops. These functions find where one can be missing, so that no check joins the words of
+// two sentences. The tagger calls them too, so they use only the possible readings of the words ahead.
+
+// isPunctuated reports whether a punctuation mark follows w anywhere, which shows that sentence boundaries are marked.
+func isPunctuated(w *syntax.Word) bool {
+	return !w.SkipForward(func(*syntax.Word) bool { return true }).Is("")
+}
+
+// followsClause reports whether a finite verb precedes w with no conjunction or relative word in between.
+func followsClause(w *syntax.Word) bool {
+	return w.SkipBack(func(word *syntax.Word) bool {
+		return !word.Has(tag.Finite) && !word.In("relative") && (!word.In("connector") || isCoordinator(word) && word.Next != w)
+	}).Has(tag.Finite)
+}
+
+// canStartSentence reports whether w can be the first word of a subject or a verb, whatever its selected reading.
+func canStartSentence(w *syntax.Word) bool {
+	return canStartSubject(w) || canStartPredicate(w)
+}
+
+// canStartSubject reports whether a name or a noun phrase starts at first, and a verb that agrees with it follows.
+func canStartSubject(first *syntax.Word) bool {
+	head := first
+	if first.Can(tag.Determiner) {
+		head = first.SkipForward(func(w *syntax.Word) bool { return w.Can(tag.Determiner, tag.Numeral) || isPrenominal(w) })
+	}
+	isName := first.In("first_name", "also_name")
+	if !isName && (head == first || !head.Can(tag.Noun, tag.Name) || head.In("time_noun")) {
+		return false
+	}
+	verb := head.SkipForward(func(w *syntax.Word) bool {
+		isComplement := w.In("noun_link") || w.Previous.In("noun_link") || w.Previous.Previous.Is("de") && w.Previous.Can(tag.Determiner)
+		return isComplement || w.In("clitic", "mid_adverb") || w.Can(tag.Adjective, tag.Name) && !isLikelyVerb(w)
+	})
+	number := first.Get(tag.Number)
+	return !verb.In("impersonal") && isLikelyVerb(verb) &&
+		(number.Has(tag.Singular) && verb.Can(tag.Finite|tag.Third|tag.Singular) || verb.Can(tag.Finite|tag.Third|number))
+}
+
+// canStartPredicate reports whether w can be a verb in front of its object or subject: "limpia tu cuarto", "cortas tú".
+func canStartPredicate(w *syntax.Word) bool {
+	next := w.Next
+	if next.Is("a") && next.Next.In("possessive") {
+		next = next.Next
+	}
+	return w.Can(tag.Finite) && next.In("after_verb") && !canStartSubject(next)
+}
+
+// isDiscourseMarker tells "una tostada bueno mejor un café" from "una tostada bueno y barata".
+func isDiscourseMarker(w *syntax.Word) bool {
+	previous, next := w.Previous, w.Next
+	continuesPhrase := next.Has(tag.Boundary) || next.Is("y", "pero", "para", "con", "de", "en", "que") || next.In("mid_adverb")
+	isInSubject := isLikelyVerb(next) && !followsClause(w)
+	return w.In("discourse_marker") && previous.Has(tag.Noun, tag.Adjective) && !isModifier(previous) && !continuesPhrase && !isInSubject
+}
+
+// canEndSentence reports whether s can belong to the sentence before the verb, although it stands where a subject does.
+func canEndSentence(s *subject, verb *syntax.Word) bool {
+	before, after := s.first.Previous, s.last.Next
+	switch {
+	case before.Is("donde"): // "vamos donde mi tío"
+		return s.isPerson() && !before.Previous.In("place")
+	case after.Is("solo"): // "lo hice todo yo solo"
+		return before.Has(tag.Noun, tag.Pronoun) || before.In("location")
+	case !after.In("short_answer") || isPunctuated(verb):
+		return false
+	case s.first.StartsSentence(): // "yo también deberíamos ir"
+		return s.isPronoun() && !after.Is("no") && verb.Has(tag.First|tag.Plural)
+	}
+	// "Pero yo no" can be a whole clause, unless the verb form that learners default to follows directly.
+	isDefaultForm := verb.Has(tag.Present|tag.Singular|tag.Third) || verb.Has(tag.Third) && s.tags.Has(tag.Third|tag.Plural)
+	return after.Next != verb || !isDefaultForm
+}
+
+// canFollowCompleteModal covers "no puedo trabajo mañana" and "cuánto quiere acabo de cobrar". A learner who
+// conjugates a second verb gives it the ending of the modal, or the third person.
+func canFollowCompleteModal(verb *syntax.Word) bool {
+	modal := verb.Previous
+	if !modal.Has(tag.Finite) || verb.Can(tag.Finite|tag.Third) {
+		return false
+	}
+	return modal.Previous.Is("no", "sí") || isClitic(modal.Previous) || !verb.Can(tag.Finite|modal.Get(tag.Person))
+}
