@@ -7,7 +7,8 @@ import (
 
 // isInflectedAdjective excludes adjectives that also serve as adverbs or as nouns in apposition.
 func isInflectedAdjective(w *syntax.Word) bool {
-	if !w.Has(tag.Adjective) || w.In("invariable") || w.Can(tag.Gerund) || w.Next.Has(tag.Noun) && isPrenominal(w) {
+	isAdjectival := w.Has(tag.Adjective) || w.Has(tag.Participle) && !w.Can(tag.Finite) && !isPerfectParticiple(w)
+	if !isAdjectival || w.In("invariable") || w.Can(tag.Gerund) || w.Next.Has(tag.Noun) && isPrenominal(w) {
 		return false
 	}
 	// A compound colour is invariable: "ojos azul claro".
@@ -17,10 +18,15 @@ func isInflectedAdjective(w *syntax.Word) bool {
 	return !w.Can(tag.Noun) || w.In("usual_adjective", "state") || w.Previous.In("degree")
 }
 
+// isDegreeWord also covers the article of "un poco".
+func isDegreeWord(w *syntax.Word) bool {
+	return w.In("degree") || w.Is("un") && w.Next.Is("poco")
+}
+
 // skipAdjectivePhrase returns the word before "muy alto" or "alto y muy fuerte", given the last adjective.
 func skipAdjectivePhrase(adjective *syntax.Word) *syntax.Word {
 	return adjective.SkipBack(func(w *syntax.Word) bool {
-		return w.In("degree") || w.Is("un") && w.Next.Is("poco") || w.Has(tag.Adjective) && !w.In("invariable") ||
+		return isDegreeWord(w) || w.Has(tag.Adjective) && !w.In("invariable") ||
 			(isCoordinator(w) || w.Is("ni", "pero")) && w.Previous.Has(tag.Adjective)
 	})
 }
@@ -31,9 +37,10 @@ func checkAdjectiveAgreement(adjective *syntax.Word) *syntax.Fix {
 		return nil
 	}
 	noun := skipAdjectivePhrase(adjective)
-	isQuoted := noun.Is("color", "palabra") && !adjective.IsFormOf("favorito") // "de color roja", "la palabra bonito"
+	// The adjective is a value in "de color roja", "la palabra bonito" and "dos idiomas inglés y chino".
+	isValue := noun.In("naming_noun") && !adjective.In("preference") || noun.In("list_heading") && isListItem(adjective)
 	isDayAfterTomorrow := adjective.Is("pasado") && adjective.Next.Is("mañana")
-	if !noun.Has(tag.Noun) || noun.Can(tag.Infinitive) || noun.In("adverbial_noun") || isQuoted || isDayAfterTomorrow {
+	if !noun.Has(tag.Noun) || noun.Can(tag.Infinitive) || noun.In("adverbial_noun") || isValue || isDayAfterTomorrow {
 		return nil
 	}
 	if noun.Can(tag.Adjective) && !noun.In("person", "usual_noun") && !noun.Previous.In("possessive", "indefinite") {
@@ -62,19 +69,20 @@ func canDescribeAnotherWord(adjective, noun *syntax.Word) bool {
 	case noun.In("body_part") && describesBody && before.Is("con") && adjective.Previous == noun:
 		return false
 	case isBareComplement && !adjective.In("postnominal"), // "llegué a casa cansado"
-		before.Is("y", "e", "o", "ni", ",") && adjective.Has(tag.Plural),                   // "pan y queso frescos"
-		noun.Has(tag.Plural) && adjective.In("nationality") && adjective.Has(tag.Singular), // "los gobiernos español y…"
-		first.StartsClause && canBeVerb && !adjective.Next.Has(tag.Finite),                 // "este cuchillo corta bien"
-		noun.Previous.Has(tag.Numeral) && isCompared && !noun.In("person"),                 // "dos años mayor"
-		noun.In("school_subject") && adjective.In("school_subject"),                        // "estudio psicología español y arte"
+		before.Is("y", "e", "o", "ni", ",") && adjective.Has(tag.Plural),                                               // "pan y queso frescos"
+		noun.Has(tag.Plural) && adjective.In("nationality") && adjective.Has(tag.Singular) && isCoordinated(adjective), // "los gobiernos español y…"
+		first.StartsClause && canBeVerb && !adjective.Next.Has(tag.Finite),                                             // "este cuchillo corta bien"
+		noun.Previous.Has(tag.Numeral) && isCompared && !noun.In("person"),                                             // "dos años mayor"
+		noun.In("school_subject") && adjective.In("school_subject"),                                                    // "estudio psicología español y arte"
 		canDescribePerson, // "tiene pelo negro y delgada"
-		adjective.In("language") && before.Has(tag.Preposition), // "hablo con mi madre inglés"
-		noun.In("time_noun") && before.IsFormOf("estar"):        // "está todo el día sola"
+		adjective.In("language") && (before.Has(tag.Preposition) || isLikelyVerb(noun)), // "hablo con mi madre inglés"
+		noun.In("time_noun") && before.IsFormOf("estar"):                                // "está todo el día sola"
 		return true
 	}
 	canOpenSentence := adjective.Previous.Has(tag.Noun, tag.Adjective) && canStartSentence(adjective)
+	isComplement := !first.StartsClause && !before.Has(tag.Verb)
 	return canOpenSentence || agreesWithNextNoun(adjective) || canDescribeSubject(adjective, first) ||
-		agreesWithEarlierNoun(adjective, before)
+		isComplement && agreesWithEarlierNoun(adjective, before)
 }
 
 // agreesWithNextNoun covers "a mal tiempo buena cara".

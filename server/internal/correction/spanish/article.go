@@ -25,7 +25,10 @@ func checkGenericArticle(noun *syntax.Word) *syntax.Fix {
 
 func isLiked(noun *syntax.Word) bool {
 	verb := noun.SkipBack(func(w *syntax.Word) bool { return w.Is("mucho", "muchísimo") })
-	isLiking := verb.IsFormOf("gustar", "encantar", "fascinar", "interesar", "molestar") && verb.Previous.In("dative")
+	if verb.In("attitude") {
+		return verb.Has(tag.Finite) && !isClitic(verb.Previous) && noun.In("generic_subject") && !isInRelativeClause(verb)
+	}
+	isLiking := verb.In("dative_attitude") && verb.Previous.In("dative")
 	isQuestionTag := noun.Is("verdad") // "te gusta verdad"
 	return isLiking && !isQuestionTag && verb.Has(tag.Finite|tag.Third) && !verb.Has(tag.Conditional) && !isInRelativeClause(verb)
 }
@@ -41,7 +44,7 @@ func lacksOwnArticle(noun *syntax.Word) bool {
 }
 
 func isGenericSubject(noun *syntax.Word) bool {
-	opensClause := noun.Previous.Is("", ".", "porque") || noun.Previous.Is("que") && noun.Previous.Previous.In("reporting_verb")
+	opensClause := noun.Previous.Is("", ".", "porque", "cuando") || noun.Previous.Is("que") && noun.Previous.Previous.In("reporting_verb")
 	verb := noun.SkipForward(func(w *syntax.Word) bool { return w.Has(tag.Adjective) || isMidAdverb(w) })
 	isAgent := noun.Is("gente", "personas") && !noun.Next.Has(tag.Adjective) &&
 		(verb.Has(tag.Finite) || verb.Is("que") && noun.StartsSentence())
@@ -51,7 +54,7 @@ func isGenericSubject(noun *syntax.Word) bool {
 
 func isFavorite(noun *syntax.Word) bool {
 	// A school subject can be the name of a class: "mi clase favorita es matemáticas".
-	return noun.Previous.IsFormOf("ser") && noun.Previous.Previous.IsFormOf("favorito", "preferido") && !noun.In("school_subject")
+	return noun.Previous.IsFormOf("ser") && noun.Previous.Previous.In("preference") && !noun.In("school_subject")
 }
 
 func chooseArticle(noun *syntax.Word) string {

@@ -14,6 +14,9 @@ func checkSubjectAgreement(verb *syntax.Word) *syntax.Fix {
 	if !verb.Has(tag.Finite) || verb.In("impersonal", "like_gustar") {
 		return nil
 	}
+	if precedesPluralNoun(verb) {
+		return verb.Replace(verb.Inflect(tag.Third | tag.Plural))
+	}
 	s := findAntecedent(verb)
 	if s != nil && verb.Has(tag.Third) && !verb.AgreesWith(s.tags) && !findComplement(verb).In("judgement") {
 		return verb.Replace(verb.Inflect(tag.Third | s.tags&tag.Number))
@@ -33,6 +36,17 @@ func checkSubjectAgreement(verb *syntax.Word) *syntax.Fix {
 	return verb.Replace(verb.Inflect(target))
 }
 
+// precedesPluralNoun covers "mi comida favorita es los tacos", where "ser" agrees with its predicate.
+func precedesPluralNoun(verb *syntax.Word) bool {
+	first := verb.Next
+	if !verb.Is("es", "era") || !first.In("article", "possessive") || first.Has(tag.Singular) || canStartSubject(first) {
+		return false
+	}
+	head, _ := findPhraseEnd(first)
+	isPlural := head != nil && head.Has(tag.Noun) && getNumber(head) == tag.Plural && !head.In("time_noun", "school_subject")
+	return isPlural && !first.Next.Has(tag.Numeral) && verb.Previous.Has(tag.Noun, tag.Adjective, tag.Infinitive)
+}
+
 // checkPluralPredicate corrects "es muy aburridas" and "amigos que es simpáticos".
 func checkPluralPredicate(verb *syntax.Word) *syntax.Fix {
 	complement := findComplement(verb)
@@ -46,14 +60,15 @@ func checkPluralPredicate(verb *syntax.Word) *syntax.Fix {
 // checkCoordinatedPerson corrects "toco el piano y canta", where a third person has no subject to refer to.
 func checkCoordinatedPerson(verb *syntax.Word) *syntax.Fix {
 	conjunction := verb.SkipBack(isMidAdverb)
-	if !conjunction.Is("y", "pero") || !verb.In("pastime") || !verb.Has(tag.Present|tag.Third|tag.Singular) {
+	needsPerson := verb.In("pastime") || verb.IsFormOf("tener") && verb.SkipForward(isModifier).In("body_part")
+	if !conjunction.Is("y", "pero", "cuando") || !needsPerson || !verb.Has(tag.Present|tag.Third|tag.Singular) {
 		return nil
 	}
 	earlier := conjunction.SkipBack(func(w *syntax.Word) bool {
 		return !w.Has(tag.Finite, tag.Name, tag.Pronoun, tag.Enclitic) &&
 			!w.In("person", "pet", "collective", "indefinite", "possessive")
 	})
-	isOwnAction := earlier.In("pastime") && earlier.Has(tag.Present|tag.First|tag.Singular) && !isClitic(earlier.Previous)
+	isOwnAction := (earlier.In("pastime") || isCopula(earlier)) && earlier.Has(tag.Present|tag.First|tag.Singular) && !isClitic(earlier.Previous)
 	if !isOwnAction || verb.Next.In("subject", "possessive", "first_name") {
 		return nil
 	}
@@ -94,7 +109,7 @@ func isCertainSubject(s *subject, verb *syntax.Word) bool {
 		return false
 	case verb.Next.Is("que") || complement.Next.Has(tag.Infinitive) || complement.Is("mejor"): // "esas cosas es mejor…"
 		return s.isPerson() && !verb.Is("parece", "es") && (verb.Has(tag.Third) || s.head == s.last)
-	case isEquation && s.tags.Has(tag.Plural) && s.last.IsFormOf("favorito", "preferido"):
+	case isEquation && s.tags.Has(tag.Plural) && (s.last.In("preference") || complement.Get(tag.Number) == tag.Plural):
 		return true
 	case isEquation && (s.tags.Has(tag.Singular) || !s.isPerson() && complement.Has(tag.Determiner, tag.Pronoun)):
 		// The verb agrees with the predicate in "el problema son los precios".
@@ -106,7 +121,7 @@ func isCertainSubject(s *subject, verb *syntax.Word) bool {
 	case isCopula(verb):
 		return verb.Has(tag.Third) || verb.Is("fui", "estuve") && isPredicate
 	}
-	return verb.Has(tag.Third) && s.tags.Has(tag.Plural) && s.first.In("possessive", "article") && !isClitic(clitic)
+	return verb.Has(tag.Third) && s.tags.Has(tag.Plural) && s.first.In("phrase_opener") && !isClitic(clitic)
 }
 
 // requiresFiniteVerb excludes "¿yo trabajar?" and "quiere leer y yo dormir".

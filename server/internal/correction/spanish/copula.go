@@ -17,14 +17,13 @@ func hasPersonalSubject(verb *syntax.Word) bool {
 }
 
 func findComplement(copula *syntax.Word) *syntax.Word {
-	return copula.SkipForward(func(w *syntax.Word) bool {
-		return w.In("degree", "mid_adverb") || w.Is("un") && w.Next.Is("poco")
-	})
+	return copula.SkipForward(func(w *syntax.Word) bool { return isDegreeWord(w) || w.In("mid_adverb") })
 }
 
 // checkStateWithSer corrects "soy cansado" and "soy bien".
 func checkStateWithSer(verb *syntax.Word) *syntax.Fix {
-	if !verb.Has(tag.Verb) || !verb.IsFormOf("ser") || verb.Has(tag.Participle) || verb.Is("sé") || !describesState(verb) {
+	canBePassive := verb.Has(tag.Participle) && verb.Next.Can(tag.Participle)
+	if !verb.Has(tag.Verb) || !verb.IsFormOf("ser") || canBePassive || verb.Is("sé") || !describesState(verb) {
 		return nil
 	}
 	return verb.Replace(verb.InflectLemma("estar"))
@@ -38,7 +37,7 @@ func describesState(verb *syntax.Word) bool {
 		// "Fue" can be a passive or a form of "ir": "fue ocupado", "fue bien".
 		return false
 	case complement.Is("de"):
-		return next.Is("acuerdo", "vacaciones", "viaje", "pie") && hasPersonalSubject(verb)
+		return next.In("state_after_de") && hasPersonalSubject(verb)
 	case complement.Is("bien", "mal"):
 		isDegree := !complement.EndsPhrase() || next.Can(tag.Adjective, tag.Participle) || next.Is("tarde") ||
 			complement.Previous.Is("más")
@@ -46,8 +45,9 @@ func describesState(verb *syntax.Word) bool {
 		isAboutSkill := findGroupStart(finite).Previous.In("language") // "mi español es mal"
 		return !isDegree && !isAboutSkill && finite.Has(tag.Finite) &&
 			(hasPersonalSubject(finite) || findGroupStart(finite).StartsClause)
-	case complement.HasLemma("seguro", "orgulloso", "rodear", "cubrir", "lleno") && next.Is("de") &&
-		!next.Next.Is("sí", "mí", "si"):
+	case complement.Is("juntos", "juntas"):
+		return complement.EndsPhrase()
+	case next.Has(tag.Preposition) && next.Is(complement.Lookup("state_preposition")) && !next.Next.Is("sí", "mí", "si"):
 		return !next.Next.Has(tag.Infinitive) || hasPersonalSubject(verb)
 	case !complement.EndsPhrase() && !next.Is("de"), next.Is("por") && verb.Has(tag.Third) && !next.Next.Is("que"):
 		return false
@@ -57,7 +57,8 @@ func describesState(verb *syntax.Word) bool {
 		return s != nil && verb.Has(tag.Present, tag.Imperfect) && s.head.In("place", "thing")
 	case complement.In("mood") && hasPersonalSubject(verb):
 		isReady := complement.IsFormOf("listo") && next.Is("para") && complement.Previous == verb
-		return isReady || next.Is("hoy", "ahora", "porque") || findClauseOpener(verb).Is("hoy", "ahora", "cuando")
+		isOwnSadness := complement.IsFormOf("triste") && !verb.Has(tag.Third)
+		return isReady || isOwnSadness || next.In("occasion") || next.Is("porque") || findClauseOpener(verb).In("occasion")
 	}
 	return false
 }
@@ -68,27 +69,35 @@ func isSubjectPronoun(w *syntax.Word) bool {
 
 // checkLocationWithSer corrects "el hotel es en el centro". An event takes "ser", so the subject must be known.
 func checkLocationWithSer(verb *syntax.Word) *syntax.Fix {
-	if !verb.Has(tag.Finite, tag.Infinitive) || !verb.IsFormOf("ser") || verb.Has(tag.Past) {
+	if !verb.Has(tag.Finite, tag.Infinitive) || !verb.IsFormOf("ser") || verb.IsFormOf("ir") {
 		return nil
 	}
+	s, complement := findSubject(verb), findComplement(verb)
+	noun := complement.SkipForward(isModifier)
+	asksWhere := verb.Previous.Is("dónde", "donde") && verb.Previous.StartsClause &&
+		isDeterminer(complement) && noun.In("place", "thing", "person")
+	isDistance := s == nil && complement.Is("cerca", "lejos") && noun.Is("de") && noun.Next.In("possessive")
+	isPeriod := findClauseOpener(verb).Is("cuando") && verb.Has(tag.Imperfect) && (s == nil || s.isPerson()) // "cuando era en…"
+	isRegion := verb.Previous.In("region") && verb.Previous.StartsClause
+	isLocatable := isPeriod || (isRegion || hasConcreteSubject(verb)) && !canLackObject(verb)
+	if !asksWhere && !isDistance && (!isLocatable || !describesLocation(verb)) {
+		return nil
+	}
+	return verb.Replace(verb.InflectLemma("estar"))
+}
+
+func describesLocation(verb *syntax.Word) bool {
 	complement := findComplement(verb)
 	noun := complement.SkipForward(isModifier)
-	asksWhere := verb.Previous.Is("dónde", "donde") && verb.Previous.StartsClause
-	if asksWhere && isDeterminer(complement) && noun.In("place", "thing", "person") {
-		return verb.Replace(verb.InflectLemma("estar"))
+	switch complement.Form {
+	case "con":
+		return noun.In("person", "collective") && !verb.Has(tag.Finite|tag.Third)
+	case "en":
+		return noun.In("place", "region", "setting")
+	case "a", "al":
+		return noun.In("position")
 	}
-	s := findSubject(verb)
-	isRegion := verb.Previous.In("region") && verb.Previous.StartsClause
-	isLocatable := isRegion || hasPersonalSubject(verb) || s != nil && s.head.In("place", "thing")
-	isCompany := complement.Is("con") && noun.In("person", "collective") && !verb.Has(tag.Finite|tag.Third)
-	isLocation := isCompany || complement.In("location") && !complement.Next.In("article") ||
-		complement.Is("en") && (noun.In("place", "region") || noun.Is("trabajo", "clase", "año")) ||
-		complement.Is("a", "al") && noun.Is("derecha", "izquierda", "lado", "aire")
-	isDistance := s == nil && complement.Is("cerca", "lejos") && noun.Is("de") && noun.Next.In("possessive")
-	if isLocatable && isLocation && !isInRelativeClause(verb) || isDistance {
-		return verb.Replace(verb.InflectLemma("estar"))
-	}
-	return nil
+	return complement.In("location") && !complement.Next.In("article")
 }
 
 // checkIdentityWithEstar corrects "estoy estudiante" and "está muy inteligente".
@@ -103,13 +112,15 @@ func checkIdentityWithEstar(verb *syntax.Word) *syntax.Fix {
 	case canStartSubject(complement) && !complement.In("indefinite"): // "en qué año estamos mi hermana lo sabe"
 	case complement.Is("de"):
 		isIdentity = noun.In("region") || noun.Is("estados")
-	case verb.Previous.IsFormOf("favorito", "preferido"):
+	case verb.Previous.In("preference"):
 		isIdentity = complement.Has(tag.Determiner, tag.Noun, tag.Infinitive) && !noun.In("time_noun", "adverbial_noun")
 	case complement.In("indefinite", "possessive") && !complement.Next.Is("de"):
 		isDescribed := complement.In("indefinite") && complement.Next.In("prenominal")
 		isEvaluation := isDescribed && findGroupStart(verb).StartsSentence() && noun.EndsClause()
 		isIdentity = isEvaluation || noun.In("person") && hasPersonalSubject(verb) && !isInRelativeClause(verb) ||
-			complement.In("indefinite") && noun.In("classifier") && findSubject(verb) != nil
+			complement.In("indefinite") && noun.In("classifier", "person") && (findSubject(verb) != nil || !verb.Has(tag.Finite|tag.Third))
+	case complement.In("relation"):
+		isIdentity = complement.Has(tag.Plural) && verb.Has(tag.Plural) && complement.EndsPhrase()
 	case complement.Is("uno", "una") && complement.Next.Is("de"):
 		isIdentity = findSubject(verb) != nil
 	case complement.In("young") && complement.EndsPhrase():

@@ -161,7 +161,13 @@ func checkGustarAgreement(verb *syntax.Word) *syntax.Fix {
 	if number == 0 || canLackAccent || isEstablished || canBeReflexive || verb.AgreesWith(tag.Third|number) {
 		return nil
 	}
-	return verb.Replace(verb.Inflect(tag.Third | number))
+	inflected := verb.Inflect(tag.Third | number)
+	// The fix spans both nouns of "el café y el té", since the plural verb is wrong in an excerpt with only the first.
+	if _, next := findPhraseEnd(theme); isCoordinator(next) && !theme.Has(number) {
+		second, _ := findPhraseEnd(next.Next)
+		return syntax.ReplaceRange(verb, second, inflected, syntax.JoinRange(verb.Next, second))
+	}
+	return verb.Replace(inflected)
 }
 
 // getThemeNumber returns no tag when the phrase at first can be a time or the subject of the next clause.

@@ -64,6 +64,8 @@ func canStandAlone(w, noun *syntax.Word) bool {
 	switch {
 	case w.In("independent_modifier"), previous.Is("lo"), !w.In("phrase_opener") && !isDeterminer(w) && canStartPredicate(noun):
 		return true
+	case previous.Is("a") && previous.Previous.Is(w.Form): // "poco a poco"
+		return true
 	case w.Is("mucho", "poco", "demasiado", "cuánto", "bastante"): // "me gusta mucho música"
 		isDegree := isCopula(previous) && (noun.Can(tag.Adjective) || noun.In("young")) // "es demasiado chica"
 		isObject := previous.In("verb_with_object") || previous.Has(tag.Preposition, tag.Boundary) ||
@@ -94,7 +96,7 @@ func canTodoStandAlone(todo, noun *syntax.Word) bool {
 	case previous.Is("sobre", "ante", "del") && todo.Is("todo"), todo.Next.In("indefinite"), todo.Next == noun,
 		todo.Next.IsFormOf("cuánto"):
 		return true
-	case todo.Is("todos") && noun.Has(tag.Singular): // "dije a todos la verdad"
+	case todo.Is("todos") && noun.Has(tag.Singular) && !todo.StartsSentence(): // "dije a todos la verdad"
 		return true
 	case noun.In("time_noun"):
 		return false

@@ -38,9 +38,8 @@ func findLinkingVerb(adjective *syntax.Word) *syntax.Word {
 	if isMidAdverb(verb) {
 		verb = verb.Previous
 	}
-	isFeeling := adjective.In("state", "mood") || adjective.Is("feliz")
-	isFelt := isFeeling && verb.IsFormOf("sentir", "poner", "quedar") && verb.Previous.Is("se", "nos")
-	if finite := findFiniteVerb(verb); finite.Has(tag.Finite) && (isCopula(verb) || isFelt) {
+	isFelt := adjective.In("feeling") && verb.In("reflexive_copula") && verb.Previous.Is("se", "nos")
+	if finite := findFiniteVerb(verb); finite.Has(tag.Finite) && (isCopula(verb) || verb.IsFormOf("parecer") || isFelt) {
 		return finite
 	}
 	return nil
@@ -50,7 +49,10 @@ func findLinkingVerb(adjective *syntax.Word) *syntax.Word {
 func getPredicateTags(verb, adjective *syntax.Word) tag.Set {
 	number := verb.Get(tag.Number)
 	s := cmp.Or(findSubject(verb), findAntecedent(verb), findSharedSubject(verb, adjective))
+	pronoun := findGroupStart(verb).Previous
 	switch {
+	case pronoun.In("neuter_subject") && pronoun.StartsClause && verb.Has(tag.Third|tag.Singular):
+		return tag.Masculine | tag.Singular
 	case s == nil && isCoordinatedWithFeminine(adjective):
 		return number | tag.Feminine
 	case s == nil || !verb.AgreesWith(s.tags):
@@ -59,7 +61,7 @@ func getPredicateTags(verb, adjective *syntax.Word) tag.Set {
 			return 0
 		}
 		return number
-	case adjective.In("two_genders") || adjective.Is("ingeniero", "arquitecto", "abogado"): // "ella es médico"
+	case adjective.In("two_genders", "masculine_for_women"): // "ella es médico"
 		return number
 	case !s.isPerson() && (adjective.In("language") || adjective.In("colour") && s.last.IsFormOf("favorito")):
 		// The word is a noun in "mi especialización es inglés".
@@ -100,12 +102,12 @@ func isListItem(w *syntax.Word) bool {
 }
 
 func isPersonPredicate(w *syntax.Word) bool {
-	return (w.In("job") || w.IsFormOf("amigo")) && w.EndsClause() && !isCoordinator(w.Next)
+	return w.In("role") && w.EndsClause() && !isCoordinator(w.Next)
 }
 
 // checkPredicateNounGender corrects "ella es un estudiante" and "mi madre es un buen cocinero".
 func checkPredicateNounGender(noun *syntax.Word) *syntax.Fix {
-	if !noun.Has(tag.Noun|tag.Singular|tag.Masculine) || !noun.In("job") && !noun.IsFormOf("amigo") || noun.In("two_genders") {
+	if !noun.Has(tag.Noun|tag.Singular|tag.Masculine) || !noun.In("role") || noun.In("two_genders") {
 		return nil
 	}
 	first := findPhraseStart(noun)
@@ -114,7 +116,7 @@ func checkPredicateNounGender(noun *syntax.Word) *syntax.Fix {
 		return nil
 	}
 	s := findSubject(verb)
-	isWoman := s != nil && s.isPerson() && s.tags&tag.Gender == tag.Feminine && !s.head.IsFormOf("persona", "familia")
+	isWoman := s != nil && s.isPerson() && s.tags&tag.Gender == tag.Feminine && !s.head.In("epicene")
 	switch {
 	case !isWoman:
 		return nil
@@ -135,7 +137,7 @@ func checkDemonstrativeSubject(pronoun *syntax.Word) *syntax.Fix {
 	}
 	// A pronoun for a person keeps its gender in "este es mi pareja".
 	gender := getGender(noun)
-	if pronoun.AgreesWith(gender) || noun.IsFormOf("pareja", "persona", "mascota") {
+	if pronoun.AgreesWith(gender) || noun.In("epicene") {
 		return nil
 	}
 	return pronoun.Replace(pronoun.Inflect(tag.Determiner | gender))

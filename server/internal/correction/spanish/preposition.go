@@ -32,7 +32,7 @@ func checkPersonalA(verb *syntax.Word) *syntax.Fix {
 	lacksSubject := auxiliary.Has(tag.Finite) && !auxiliary.In("like_gustar") && findSubject(auxiliary) == nil
 	canBeSubject := lacksSubject && auxiliary.AgreesWith(tag.Third|head.Get(tag.Number))
 	following := head.SkipForward(func(w *syntax.Word) bool { return isMidAdverb(w) || isClitic(w) || w.Has(tag.Adjective) })
-	if !isPerson || canBeSubject || following.Has(tag.Finite) || following.Is("y") && following.Next.Is("yo") {
+	if !isPerson || canBeSubject || following.Has(tag.Finite|tag.Third) || following.Is("y") && following.Next.Is("yo") {
 		return nil
 	}
 	return first.InsertBefore("a")

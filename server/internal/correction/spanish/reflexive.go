@@ -25,8 +25,8 @@ func findControllingPronoun(infinitive *syntax.Word) string {
 	isLink := governor.Is("a", "que") && governor.Previous.IsFormOf("ir", "empezar", "comenzar", "tener")
 	if isLink {
 		governor = governor.Previous
-	} else if governor.IsFormOf("gustar", "encantar") && governor.Previous.Is("me", "te", "nos") {
-		return governor.Previous.Form
+	} else if isLikingVerb(governor) {
+		return governor.Previous.Lookup("reflexive_form")
 	} else if governor.Is("para", "sin", "y") || governor.Previous.Is("antes", "después") {
 		return findEarlierFirstPerson(governor)
 	} else if !governor.In("modal") {
@@ -60,8 +60,12 @@ func checkMissingReflexive(verb *syntax.Word) *syntax.Fix {
 			return verb.Replace(verb.Form + pronoun)
 		}
 	}
-	if verb.Has(tag.Finite) && hasPersonalSubject(verb) && !isInRelativeClause(verb) {
-		return verb.InsertBefore(getReflexivePronoun(verb))
+	finite := verb
+	if verb.Has(tag.Gerund) && isCopula(verb.Previous) || isPerfectParticiple(verb) {
+		finite = verb.Previous
+	}
+	if finite.Has(tag.Finite) && !isClitic(finite.Previous) && hasPersonalSubject(finite) && !isInRelativeClause(finite) {
+		return finite.InsertBefore(getReflexivePronoun(finite))
 	}
 	return nil
 }
@@ -71,13 +75,13 @@ func isUsedReflexively(verb *syntax.Word) bool {
 	next := verb.SkipForward(func(w *syntax.Word) bool { return w.In("degree") || w.Is("mucho", "temprano", "tarde") })
 	switch {
 	case verb.IsFormOf("sentir"):
-		return (next.In("state", "mood") || next.Is("bien", "mal", "mejor", "feliz")) && next.EndsPhrase()
+		return (next.In("feeling") || next.Is("bien", "mal", "mejor")) && next.EndsPhrase()
 	case verb.IsFormOf("llamar"):
 		return verb.Has(tag.Present) && next.Has(tag.Name) && next.EndsClause()
 	case verb.Lookup("reflexive_preposition") != "":
 		return next.Is(verb.Lookup("reflexive_preposition"))
 	case verb.IsFormOf("poner"):
-		return (next.In("mood") || next.Is("feliz", "contento", "contenta")) && next.EndsClause()
+		return next.In("feeling") && next.EndsClause()
 	case verb.IsFormOf("llevar"):
 		return next.Is("bien", "mal") && (next.Next.Is("con") || next.EndsClause())
 	case verb.Is("conocimos"):

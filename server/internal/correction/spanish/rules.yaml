@@ -77,6 +77,7 @@
     - '^ [@dative no] <finite> => no $1'
     - 'yo [soy|estoy|tengo|quiero|entiendo|hablo no] <noun>|<adjective> => no $1'
     - '^ @subject? [es|era|está|estaba|fue no] muy|un|una|en|mi|tan => no $1'
+    - '^ <determiner>? @subject|<noun>? [~ser|~estar no] @degree? <adjective> $ => no $1'
     - '!no ^ [tengo|hay no] <noun> => no $1'
     - 'no [tengo|hay no] <noun> => $1'
 
@@ -96,12 +97,13 @@
   es: «Gustar», «encantar» y «doler» concuerdan con la cosa, no con la persona.
   patterns:
     - '~tener|hay <determiner>|<numeral>? <noun.plural> que me [gusta|encanta] $ => $1:<plural>'
+    - '^ <determiner> <noun.plural> que me [gusta|encanta] son => $1:<plural>'
 
 - id: gustar-needs-a
   en: 'With “gustar”, say “me gusta” or “a ella le gusta”: the person is not the subject.'
   es: 'Se dice «me gusta» o «a ella le gusta»: la persona no es el sujeto.'
   patterns:
-    - 'a @possessive @person|@collective y [yo] nos @like_gustar => a mí'
+    - 'a @possessive @person|@collective y [yo|mi|mí] nos @like_gustar => a mí'
 
 - id: body-part-article
   en: With “doler” and reflexive verbs, body parts take the article, not “mi”.
@@ -111,6 +113,7 @@
     - 'me ~doler|~lavar|~cepillar|~romper [mis] @body_part => los'
     - '^ [mi @body_part duele] => me duele el $2'
     - '^ [yo? tengo dolor en mi] @body_part => me duele el'
+    - '^ yo? [rompí|lastimé|cepillo|cepillé mi|mis] @body_part => me $1 el'
 
 - id: age-with-tener
   importance: 1
@@ -168,13 +171,14 @@
     - '^ yo? [soy vivo] en|con => vivo'
     - '[es cuesta|cuestan] => $2'
     - '[hay es|son] @article|~mucho => $1'
+    - '^ @subject [es tiene|tenía|puede|quiere|fue] => $2'
 
 - id: second-verb-infinitive
   importance: 1
   en: A verb that follows another verb or a preposition stays in the infinitive.
   es: Después de otro verbo o de una preposición, el verbo va en infinitivo.
   patterns:
-    - 'favorito|favorita|favoritos|favoritas es|son [<gerund>] => $1:<infinitive>'
+    - '@preference|@plan <adjective>? ~ser [<gerund>] => $1:<infinitive>'
     - 'actividades|cosas|pasatiempos como [<gerund>] => $1:<infinitive>'
 
 - id: state-with-estar
@@ -288,6 +292,8 @@
   es: 'Las palabras que acompañan al nombre llevan su género: «un libro», «una casa», pero «el agua».'
   patterns:
     - 'por [la] tanto => lo'
+    - 'un [poca] => poco'
+    - '@possessive|la|una [futura] $ => futuro'
 
 - id: partitive-gender
   en: '“Uno” and “una” match the noun they count: “una de mis amigas”.'
@@ -317,7 +323,7 @@
   patterns:
     - '^ todo el mundo [<finite.third.plural>] => $1:<singular>'
     - '^ cuánto|cuanto|dónde|donde [cuesta|está] <determiner.plural> !@time_noun $ => $1:<plural>'
-    - 'favorito|favorita|problema [es] los|las|mis <noun.plural>|<name> / => son'
+    - '^ nadie [<finite.third.plural>] => $1:<singular>'
     - '^ cuánto|cuanto [cuestan] el|la|un|una|este|esta <noun> !y|e|,|con => cuesta'
 
 - id: past-time-needs-past
@@ -329,7 +335,7 @@
   en: 'Describe how things used to be with the imperfect: “cuando era niño”.'
   es: 'Para describir cómo era la vida antes, usa el imperfecto: «cuando era niño».'
   patterns:
-    - 'cuando yo? [tuve] <numeral> años => tenía'
+    - 'cuando @subject? [tuve|tuvo] <numeral> años => tenía'
 
 - id: missing-que
   en: 'Spanish does not drop “que”: “creo que…”.'
@@ -365,6 +371,7 @@
     - '^ [me tengo|tenía|tuve] @indefinite|@cardinal => $2'
     - '[me pienso|pensé] que => $2'
     - '[se nació] en|el => $2'
+    - '^ yo? no? [me recuerdo] que|cuando|@article => $2'
 
 - id: reflexive-agreement
   en: 'The reflexive pronoun matches the subject: “me”, “te”, “se”, “nos”.'
@@ -377,7 +384,9 @@
     - '[muy mucho] => muchísimo'
     - 'gusta|gustan|trabajo|duele|estudio [muy] @article => mucho'
     - '[muy] mejor|peor|más|menos => mucho'
-    - '~viajar|~trabajar|~dormir|~estudiar|~hablar|gusta [mucha|muchos|muchas] $ => mucho'
+    - '@intransitive|gusta [mucha|muchos|muchas] $ => mucho'
+    - '@intransitive [mucha] / => mucho'
+    - 'me|te|@object_pronoun @personal_object [mucha|muchos] / => mucho'
     - '~gustar|~amar [mucha|muchos|muchas] @possessive|@article|<infinitive> => mucho'
 
 - id: adjective-agreement
@@ -385,6 +394,7 @@
   es: El adjetivo concuerda con el nombre en género y número.
   patterns:
     - '~ver|~hacer|~querer|hay algo muy? [hermosa|bonita|nueva|buena|mala|divertida] $ => $1:<masculine>'
+    - '@possessive|la [mejora] @person => mejor'
 
 - id: predicate-agreement
   en: After “ser” or “estar”, the adjective agrees with the subject.
@@ -406,7 +416,7 @@
   patterns:
     - '[a el] !salvador|cairo|paso|<name>|<verb>|<preposition>|que|no => al'
     - '[de el] !salvador|cairo|paso|<name>|<verb>|<preposition>|que|no => del'
-    - '[al|del] la|los|las|mi|mis|un|una <noun> => $1:uncontracted'
+    - '[al|del] @possessive|@indefinite|la|los|las|muchos|muchas <noun> => $1:uncontracted'
 
 - id: ir-a
   en: “Ir” and “viajar” need “a” before a destination.
@@ -428,7 +438,7 @@
   en: Here the infinitive follows directly, without a preposition.
   es: Aquí el infinitivo va sin preposición.
   patterns:
-    - 'sueño|meta|objetivo|plan [es a|de] <infinitive> => es'
+    - '@plan [es a|de] <infinitive> => es'
     - '@dative [gusta|encanta al] <infinitive> => $1'
     - '^ es|fue|era muy? [difícil|fácil para|a] <infinitive> => $1'
     - 'difícil|fácil para [mí|mi para|a] <infinitive> => mí'
@@ -447,6 +457,12 @@
 - id: object-pronoun
   en: 'As an object, use “me” or “te” with the verb: “me ayuda”.'
   es: 'Como objeto se usa «me» o «te» junto al verbo: «me ayuda».'
+
+- id: indirect-pronoun
+  en: The person who gets or is told something is “le” or “les”.
+  es: La persona que recibe algo o a la que se dice algo es «le» o «les».
+  patterns:
+    - '!@clitic [la|los|las] ~dar|~regalar|~decir|~preguntar @indefinite|que|si => $1:dative_form'
 
 - id: personal-a
   en: A specific person as the object takes the personal “a”.
@@ -468,6 +484,7 @@
   patterns:
     - 'casarme|casarse|casó|casé [a] <name>|él|ella => con'
     - '~importante|~especial|importancia|~difícil|~fácil [a|por] mí|ti|nosotros / => para'
+    - '~tener mucho|tanto? respeto [para] => por'
     - '~salir [el] baño|restaurante|hotel|cuarto|parque|trabajo $ => del'
     - '~jugar [el] @sport / => al'
     - '~ir [a] bicicleta|coche|carro|autobús|tren => en'
@@ -533,7 +550,7 @@
     - 'tan <adjective> [que] @possessive <noun> $ => como'
     - 'más|menos <adjective> [como|de] yo|tú $ => que'
     - '~ser más|menos <adjective> [como|de] @possessive @person $ => que'
-    - '!@negation tengo|hay|cuesta|tiene|tenemos más|menos [que] @cardinal <noun> => de'
+    - '!@negation ~tener|hay|~costar|~durar|por|hace más|menos [que] <numeral> <noun> => de'
     - '~ser|~estar [tanto] <adjective> como @subject => tan'
     - 'más|menos ~alto|~bajo|joven|grande|inteligente [de mí] $ => que yo'
     - 'más|menos <adjective> que [@subject_pronoun] $ => $1:subject_pronoun'
@@ -730,7 +747,8 @@
   en: “Because of” is “por” or “a causa de”.
   es: Delante de un nombre se usa «por», no «porque de».
   patterns:
-    - '[porque de] <determiner> <noun> $ => por'
+    - '[porque de] <determiner> <adjective>? <noun> <adjective>? $ => por'
+    - '[porque de] esto|eso|él|ella|ellos $ => por'
     - '[porque del] <noun> $ => por el'
 
 - id: having-a-good-time

@@ -44,7 +44,7 @@ func findAntecedent(verb *syntax.Word) *subject {
 	// After a preposition, an earlier noun can be the antecedent.
 	before := head.SkipBack(isModifier)
 	isSetPhrase := head.In("adverbial_noun", "time_noun", "partitive") || before.Next == head && head.Has(tag.Singular)
-	if !head.Has(tag.Noun) || !before.IsFormOf("ser", "tener", "hay") || isSetPhrase {
+	if !head.Has(tag.Noun) || !before.In("verb_with_object") || isSetPhrase {
 		return nil
 	}
 	return &subject{first: head, head: head, last: head, tags: tag.Third | getNumber(head) | getGender(head)}
@@ -150,6 +150,11 @@ func isInRelativeClause(verb *syntax.Word) bool {
 	opener := start.SkipBack(func(w *syntax.Word) bool { return w.Is("a", "más", "menos") })
 	isReported := opener.Is("que") && opener.Previous.In("reporting_verb")
 	return opener.In("relative") && !isReported
+}
+
+// canLackObject is isInRelativeClause without the clauses of time and condition, whose opener is no object.
+func canLackObject(verb *syntax.Word) bool {
+	return isInRelativeClause(verb) && !findClauseOpener(verb).Is("cuando", "mientras", "si")
 }
 
 // findClauseOpener returns the word before the verb's subject, or before its group when it has none.

@@ -143,7 +143,7 @@ func selectContentWord(w *syntax.Word) {
 	case isFavorite(w) && w.CanBeIn("usual_noun"):
 		w.Select(tag.Noun)
 	case previous.In("degree") && !isLikelyVerb(w), previous.Is("bien") && isCopula(previous.Previous),
-		isCopula(w.SkipBack(syntax.IsDegree)), isCopula(opener):
+		isCopula(w.SkipBack(syntax.IsDegree)), isCopula(opener), previous.IsFormOf("parecer"):
 		w.Select(tag.Adjective, tag.Infinitive, tag.Noun)
 	case previous.Has(tag.Preposition, tag.Verb):
 		w.Select(tag.Infinitive, tag.Noun, tag.Adverb, tag.Adjective)
@@ -220,6 +220,10 @@ func isMidAdverb(w *syntax.Word) bool {
 
 func isCopula(w *syntax.Word) bool {
 	return w.Has(tag.Verb) && w.IsFormOf("ser", "estar")
+}
+
+func isCoordinated(w *syntax.Word) bool {
+	return isCoordinator(w.Previous) || isCoordinator(w.Next)
 }
 
 func isCoordinator(w *syntax.Word) bool {

@@ -33,8 +33,9 @@ func checkProgressive(verb *syntax.Word) *syntax.Fix {
 // checkInfinitive corrects "puedo pago", "me gusta nadando" and "para aprendiendo".
 func checkInfinitive(verb *syntax.Word) *syntax.Fix {
 	isGerund := verb.Has(tag.Gerund) && !verb.Has(tag.Enclitic)
-	isPresent := verb.Can(tag.Present) || verb.Is("vaya", "haga")
-	isConjugated := isPresent && isLikelyVerb(verb) && verb.Has(tag.Verb, tag.Noun, tag.Adjective)
+	// Without a linking word such as "a" in "voy a", a verb in another tense is likelier to start a new sentence.
+	isLinked := verb.Previous.Is("para", verb.Previous.Previous.Lookup("infinitive_link"))
+	isConjugated := (verb.Can(tag.Present) || verb.Is("vaya", "haga") || isLinked) && isLikelyVerb(verb) && verb.Has(tag.Verb, tag.Noun, tag.Adjective)
 	if isGerund && rejectsGerund(verb) || isConjugated && rejectsConjugatedVerb(verb) {
 		return verb.Replace(verb.Inflect(tag.Verb | tag.Infinitive))
 	}

@@ -24,6 +24,7 @@ forms:
   # Pronouns and determiners
   subject: yo tú él ella usted nosotros nosotras vosotros vosotras ellos ellas ustedes
   addressee: tú usted vosotros vosotras ustedes
+  neuter_subject: esto eso aquello todo
   dative: me te le nos os les
   clitic: '@dative se'
   object_pronoun: lo la los las
@@ -41,11 +42,15 @@ forms:
 
   # Adverbs
   negation: no nunca
-  degree: muy tan bastante demasiado más menos poco súper realmente
+  degree: >-
+    muy tan bastante demasiado más menos poco súper realmente absolutamente completamente extremadamente increíblemente
+    relativamente sumamente totalmente verdaderamente
   mid_adverb: >-
     @negation siempre también tampoco ya todavía normalmente generalmente usualmente realmente solo sólo casi
   adverb: bien mal cerca fuera así mañana tarde adelante arriba temprano pronto gracias solo
   location: aquí allí allá ahí cerca lejos debajo encima detrás delante afuera
+  # Words that limit a clause to one occasion.
+  occasion: hoy ahora cuando
 
   # Verbs
   impersonal: hay hace hacía hubo
@@ -68,18 +73,25 @@ forms:
   two_numbers: >-
     gracias paraguas cumpleaños microondas lavavajillas lavaplatos rascacielos sacacorchos parabrisas rompecabezas
     amazonas paparazzi botones traspiés metrópolis portaaviones salvavidas sacapuntas abrelatas
+  masculine_for_women: ingeniero arquitecto abogado
   # Nouns of set phrases, which no adjective describes and no verb governs: "otra vez", "en parte".
   adverbial_noun: >-
     vez veces verdad poco poquito rato favor embargo ejemplo general realidad fin parte cuenta falta caso todo medida
     locura luces solo lástima pena sed duda mayoría
   vocative: señor señora señorita mamá papá dios
+  # Nouns that a word, or a list of words, can follow as their value.
+  naming_noun: color palabra
+  list_heading: colores idiomas lenguas
   # Words that are not verbs after a preposition: "a nado", "de hace un año".
   fixed_noun: hace solas oscuras leo nado escucha miras mira menudo
   bare_after_todos: modos lados partes maneras formas horas direcciones luces sitios
+  state_after_de: acuerdo vacaciones viaje pie visita
+  position: derecha izquierda lado aire fondo
   without_article: '@vocative @month @weekday navidad dios internet'
   definite_noun: >-
     escuela universidad playa biblioteca futuro parque gimnasio mundo naturaleza piscina océano bosque aeropuerto
-    hospital supermercado iglesia jardín actualidad colegio cocina centro
+    hospital supermercado iglesia jardín actualidad colegio cocina centro trabajo oficina campus restaurante calle
+    desierto laboratorio ejército montañas
   weekday: lunes martes miércoles jueves viernes sábado domingo sábados domingos
   month: enero febrero marzo abril mayo junio julio agosto septiembre octubre noviembre diciembre
   duration: años meses semanas días horas minutos
@@ -87,7 +99,7 @@ forms:
   language: español inglés francés alemán italiano chino japonés portugués coreano ruso árabe
   school_subject: >-
     @language clases arte biología economía estadística filosofía física historia matemáticas música psicología química
-    sociología
+    sociología ciencias relaciones
   sport: >-
     fútbol tenis baloncesto béisbol golf voleibol ajedrez básquetbol hockey rugby waterpolo bádminton sóftbol vóleibol
   instrument: piano guitarra violín batería flauta trompeta saxofón clarinete instrumento instrumentos
@@ -95,7 +107,7 @@ forms:
     españa espana méxico mexico madrid barcelona inglaterra francia italia alemania argentina colombia perú londres
     canadá europa parís japón australia irlanda california brasil asia áfrica portugal grecia roma cuba ecuador
     venezuela uruguay paraguay bolivia guatemala honduras nicaragua panamá egipto tailandia corea vietnam rusia suiza
-    holanda islandia marruecos hawái sevilla guadalajara bogotá tokio chicago sudamérica latinoamérica
+    holanda islandia marruecos hawái sevilla guadalajara bogotá tokio chicago sudamérica latinoamérica irán
   female_name: maría maria ana marta laura carmen elena sofía isabel julia sara paula
   first_name: '@female_name juan pedro carlos luis josé pablo miguel david javier antonio diego jorge'
   # Names that are also adjectives.
@@ -116,12 +128,16 @@ lemmas:
     escuchar viajar sentir creer ver salir ir despertar duchar pintar escribir dormir correr beber pesar lucir mejorar
     hacer aprender conocer decir llevar volver caducar explorar recibir sacar empezar ofrecer reír sonreír esquiar
     disfrutar practicar necesitar terminar llegar tocar enseñar entender perder pedir compartir conseguir descubrir
-    probar manejar hornear acampar bucear relajar crecer abrir poner traer
+    probar manejar hornear acampar bucear relajar crecer abrir poner traer discutir transformar conducir preparar
+    celebrar organizar describir decidir elegir vender subir tener querer
   modal: poder querer necesitar deber preferir soler
   stative: ser estar tener haber hay parecer poder querer necesitar deber preferir saber sentir vivir
   reporting_verb: creer pensar saber decir recordar suponer entender preguntar imaginar explicar
   wish: querer esperar necesitar preferir recomendar desear dudar aconsejar pedir sugerir permitir exigir
   like_gustar: gustar encantar doler interesar fascinar importar apetecer
+  # Verbs about things in general, which are their object or, with a dative pronoun, their subject.
+  attitude: amar odiar adorar detestar
+  dative_attitude: gustar encantar fascinar interesar molestar
   takes_infinitive: '@modal @like_gustar @wish @reporting_verb @impersonal ser odiar amar significar incluir requerir'
   verb_with_object: tener hay haber beber comer tomar necesitar ser comprar querer dar hacer enseñar recibir ganar
   personal_object: >-
@@ -133,8 +149,11 @@ lemmas:
   indirect_object: dar preguntar agradecer enseñar
   reflexive: >-
     levantar acostar duchar divertir relajar graduar mudar quejar enamorar arrepentir afeitar maquillar bañar concentrar
-    sentar jubilar
+    sentar jubilar estresar desmayar emborrachar equivocar divorciar atrever
+  # Verbs that link an adjective to the subject when they are reflexive.
+  reflexive_copula: sentir poner quedar volver
   motion: ir viajar llegar volver regresar mudar venir
+  intransitive: viajar trabajar dormir estudiar hablar sonreír reír llorar caminar nadar bailar correr llover
   # Verbs whose place is a location and not a destination.
   stationary: almorzar bailar cenar cocinar comer desayunar dormir estar estudiar nacer pescar quedar trabajar vivir
   # Verbs whose subject is a person.
@@ -155,6 +174,7 @@ lemmas:
     español inglés americano mexicano francés alemán italiano chino canadiense estadounidense británico argentino
     colombiano japonés coreano
   postnominal: '@colour @nationality favorito'
+  preference: favorito preferido
   # Adjectives that the form table also lists as nouns or participles.
   usual_adjective: >-
     @postnominal alto bajo bueno malo barato caro largo corto limpio frío nuevo lleno pequeño grande viejo rico joven
@@ -165,17 +185,21 @@ lemmas:
     natural oscuro pelirrojo personal pobre práctico profesional romántico sabio sencillo soltero técnico universitario
     vegano vegetariano latino hispano asiático africano indio ruso griego seco cuadrado plano liso trabajador perezoso
     chistoso estudioso aventurero curioso extraño frito nocturno religioso creativo deportivo picante tropical elegante
-    optimista realista independiente profundo secreto privado precioso perfecto
+    optimista realista independiente profundo secreto privado precioso perfecto adoptivo secundario primario sintético
+    gráfico guatemalteco peruano cubano chileno venezolano filipino brasileño vietnamita tailandés irlandés original
+    principal similar ácido amargo caliente capaz católico conservador federal fijo hispánico industrial liberal lindo
+    malvado mental oficial particular pacífico semanal sucio tonto tradicional virtual
   state: >-
     cansado enfermo contento ocupado preocupado enfadado enojado emocionado resfriado embarazada sentado perdido muerto
     estresado asustado acostumbrado enamorado dispuesto mareado agotado harto deprimido confundido agradecido divorciado
     frustrado aterrorizado decepcionado aliviado avergonzado equivocado motivado sorprendido satisfecho acostado
-    aterrado interesado
+    aterrado interesado entusiasmado impresionado desilusionado atareado
   # States that only people can be in.
   personal_state: >-
     contento enfermo emocionado enojado estresado preocupado dispuesto muerto embarazada enamorado aliviado avergonzado
     asustado enfadado deprimido decepcionado
   mood: triste nervioso aburrido listo
+  feeling: '@state @mood feliz orgulloso'
   thing_state: cerrado abierto roto lleno vacío sucio mojado hinchado
   # Adjectives that can describe the subject from the end of a clause: "volvió a su casa feliz".
   manner: >-
@@ -184,7 +208,8 @@ lemmas:
   trait: >-
     inteligente importante necesario posible imposible honesto responsable tímido creativo famoso extrovertido
     introvertido afortunado trabajador paciente atlético generoso talentoso ambicioso humilde leal estudioso competitivo
-    religioso independiente amigable aventurero egoísta sociable popular valiente sincero
+    religioso independiente amigable aventurero egoísta sociable popular valiente sincero artístico perezoso comprensivo
+    inolvidable
   character: simpático cariñoso trabajador tímido generoso honesto extrovertido
   # Adjectives that describe a person, and so take the imperfect.
   appearance: alto bajo bonito delgado flaco gordo guapo hermoso moreno pequeño rubio
@@ -197,6 +222,9 @@ lemmas:
     artista terapeuta pediatra farmacéutico traductor contador consejero entrenador atleta bailarín cajero chef
     conductor director economista empresario fotógrafo gerente investigador pintor secretario vendedor voluntario
     biólogo cirujano carpintero bibliotecario luchador rapero comediante futbolista
+  # Nouns for a person that have a feminine and a plural, and agree after "ser".
+  role: '@job amigo compañero jugador alumno'
+  relation: amigo novio hermano compañero
   person: >-
     @job @nationality hermano hermanito hermanita amigo madre padre hijo esposo marido novio abuelo tío primo chico niño
     mujer hombre jefe mamá papá vecino persona compañero sobrino nieto muchacho alumno cliente adulto joven bebé policía
@@ -204,6 +232,8 @@ lemmas:
     trabajador turista autor señor anciano adolescente abuelito colega paciente pasajero viajero visitante ciudadano
     inmigrante héroe líder presidente princesa príncipe rey reina soldado tatarabuelo
   collective: gente familia
+  # Feminine nouns for people and animals of either sex.
+  epicene: persona pareja mascota familia
   young: niño pequeño joven chico adolescente
   pet: perro gato mascota
   place: >-
@@ -213,24 +243,32 @@ lemmas:
     dormitorio edificio laboratorio colegio clínica discoteca templo castillo catedral plaza desierto jardín panadería
     librería sitio
   event: boda clase concierto fiesta partido reunión
+  # Nouns besides places that someone can be in.
+  setting: trabajo clase año película programa serie equipo banda club ejército cama coche carro calle cuarto
+  # Nouns that an infinitive defines: "mi sueño es viajar".
+  plan: sueño meta objetivo plan pasatiempo vacaciones
   # Nouns that say what a subject is: "es una ciudad".
-  classifier: '@place actividad animal canción cosa deporte experiencia historia idea libro película problema'
+  classifier: >-
+    @place actividad animal canción cosa deporte experiencia historia idea libro película problema familia pareja equipo
   thing: >-
     @pet libro llave maleta coche carro pasaporte teléfono mesa bolso ventana computadora mochila silla cama lámpara
     botella vaso plato bicicleta reloj cartera celular móvil refrigerador
-  body_part: cabeza estómago espalda garganta pierna brazo pie mano diente ojo cara pelo rodilla cuello
+  body_part: >-
+    cabeza estómago espalda garganta pierna brazo pie mano diente ojo cara pelo rodilla cuello dedo tobillo muñeca codo
+    hombro nariz cabello
   time_noun: >-
     @weekday día noche tarde mañana semana mes año vez hora minuto momento rato fin verano invierno primavera otoño
     trimestre semestre siglo época
   partitive: mayoría mitad resto grupo montón tipo tercio parte par número cantidad verdad docena serie
   mass_noun: >-
     gente tarea dinero tiempo comida ropa agua música hambre sed miedo sueño calor frío suerte leche derecho experiencia
-    paciencia energía información amor
+    paciencia energía información amor personalidad
   generic_subject: >-
     @sport @language comida música vida educación familia gente perro gato pizza naturaleza salud tecnología pollo
     universidad escuela clima cultura historia ciencia amor amistad dinero deporte ejercicio playa persona animal niño
     estudiante hombre mujer chocolate helado café arte lectura política felicidad comunicación química biología
-    psicología pasta fruta vacación sushi taco hamburguesa verano invierno primavera otoño tarea matemáticas
+    psicología pasta fruta sushi taco hamburguesa verano invierno primavera otoño tarea matemáticas vacaciones película
+    clase planta árbol verdura vegetal caballo idioma programa videojuego canción examen
   # Nouns that the form table also lists as adjectives or frequent verbs.
   usual_noun: >-
     animal música trabajo ayuda cena juego vino camino viaje almuerzo estudio cuenta pregunta cocina baile futuro
@@ -268,7 +306,11 @@ tables:
   # Verbs that are reflexive when this preposition follows them directly.
   reflexive_preposition: {
     casar: con, convertir: en, especializar: en, preocupar: por, preparar: para, enfocar: en, reunir: con,
-    comunicar: con, acordar: de, despedir: de, alojar: en, hospedar: en }
+    comunicar: con, acordar: de, despedir: de, alojar: en, hospedar: en, enterar: de, burlar: de }
+  # Adjectives and participles that take "estar" when this preposition follows them.
+  state_preposition: {
+    seguro: de, orgulloso: de, rodear: de, cubrir: de, cubierto: de, lleno: de, relacionar: con, relacionado: con,
+    basar: en, ubicar: en, situar: en, obsesionar: con, casado: con }
   imperfect_of_ser: { fui: era, fue: era, fuiste: eras, fuimos: éramos, fueron: eran }
   prepositional: { yo: mí, tú: ti, me: mí, te: ti }
   with_pronoun: {
@@ -279,7 +321,11 @@ tables:
   uncontracted: { al: a, del: de }
   clitic_form: {
     mi: me, mí: me, ti: te, él: lo, ella: la, ellos: los, ellas: las, tú: te }
-  noun_form: { trabaja: trabajo, trabajar: trabajo, trabajas: trabajos, estudias: estudios, sonríe: sonrisa, viaja: viaje }
+  reflexive_form: { me: me, te: te, le: se, nos: nos, les: se }
+  dative_form: { lo: le, la: le, los: les, las: les }
+  noun_form: {
+    trabaja: trabajo, trabajar: trabajo, trabajas: trabajos, estudias: estudios, sonríe: sonrisa, viaja: viaje,
+    viajo: viaje, viajas: viajes, juega: juego, juegas: juegos, almuerza: almuerzo, desayuna: desayuno }
   neuter: { esto: este, eso: ese }
   irregular_first: {
     sabo: sé, teno: tengo, tieno: tengo, haco: hago, pono: pongo, salo: salgo, conoco: conozco, veno: vengo,
