@@ -96,7 +96,7 @@ func agreesWithNextNoun(adjective *syntax.Word) bool {
 func canDescribeSubject(adjective, first *syntax.Word) bool {
 	isPredicative := adjective.In("state", "manner") || adjective.Can(tag.Participle) && !adjective.In("usual_adjective")
 	isSubject := first.StartsClause && !first.Previous.Is("que")
-	isAttached := isSubject || first.Previous.IsFormOf("ser", "tener", "hay", "gustar", "encantar")
+	isAttached := isSubject || first.Previous.In("describing_verb")
 	return isPredicative && (!isAttached || adjective.Next.Has(tag.Preposition, tag.Verb))
 }
 
@@ -113,7 +113,8 @@ func agreesWithEarlierNoun(adjective, start *syntax.Word) bool {
 // checkMuyOrMucho corrects "estoy mucho cansado" and "tengo muy hambre".
 func checkMuyOrMucho(w *syntax.Word) *syntax.Fix {
 	next := w.Next
-	if w.Is("mucho") && isCopula(w.Previous) && precedesAdjective(w) && !next.In("comparative") {
+	isAttributive := w.Previous.Has(tag.Noun) && w.Previous.Previous.In("indefinite") && !next.Can(tag.Noun, tag.Adverb)
+	if w.Is("mucho") && (isCopula(w.Previous) || isAttributive) && precedesAdjective(w) && !next.In("comparative") {
 		return w.Replace("muy")
 	}
 	if w.Is("mucha", "muchos", "muchas") && w.Previous.Has(tag.Noun) && w.EndsClause() && findPhraseStart(w.Previous) != w.Previous {
@@ -129,7 +130,7 @@ func checkMuyOrMucho(w *syntax.Word) *syntax.Fix {
 // checkBien corrects "la comida es muy bien".
 func checkBien(w *syntax.Word) *syntax.Fix {
 	verb := w.SkipBack(syntax.IsDegree)
-	if !w.Is("bien") || !w.EndsClause() || !verb.Is("es", "son", "era", "eran") {
+	if !w.Is("bien") || !w.EndsClause() || !verb.IsFormOf("ser") || !verb.Has(tag.Present, tag.Imperfect) {
 		return nil
 	}
 	if s := findSubject(verb); s != nil && !s.isPerson() && s.tags&tag.Gender != 0 {

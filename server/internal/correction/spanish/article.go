@@ -37,7 +37,7 @@ func isLiked(noun *syntax.Word) bool {
 func lacksOwnArticle(noun *syntax.Word) bool {
 	other := noun.Previous.Previous
 	article := other.Previous
-	if !isCoordinator(noun.Previous) || !other.Has(tag.Noun) || !article.Is("el", "la", "los", "las") || !noun.EndsClause() {
+	if !isCoordinator(noun.Previous) || !other.Has(tag.Noun) || !article.In("definite") || !noun.EndsClause() {
 		return false
 	}
 	return (isLiked(article) || isFavorite(article)) && !article.AgreesWith(getGender(noun)|getNumber(noun))
@@ -83,7 +83,7 @@ func needsArticleAfterTodo(noun *syntax.Word) bool {
 	before := noun.Previous.Previous
 	switch {
 	case noun.Has(tag.Singular): // "en todo momento" is correct.
-		return noun.Is("mundo", "tiempo", "día", "noche", "semana", "año") && !before.Has(tag.Preposition)
+		return noun.In("whole_with_article") && !before.Has(tag.Preposition)
 	case noun.Can(tag.Adjective) || isLikelyVerb(noun) || noun.In("bare_after_todos"):
 		return false
 	}
@@ -98,9 +98,11 @@ func hasDefiniteModifier(noun *syntax.Word) bool {
 	if modifier.Is("mejor") {
 		return modifier.Previous.IsFormOf("ser") && noun.Next.Is("del")
 	}
-	isOrdinal := modifier.IsFormOf("próximo", "primer", "último", "siguiente")
+	if modifier.IsFormOf("mismo") {
+		return modifier.Previous.Is("en", "a", "de", "con") || modifier.Previous.IsFormOf("tener")
+	}
 	isAdverbial := modifier.StartsSentence() && !noun.Next.Is("de", "del") && !noun.EndsSentence()
-	return isOrdinal && noun.In("time_noun") && (isAdverbial || modifier.Previous.Is("durante"))
+	return modifier.In("ordinal") && noun.In("time_noun") && (isAdverbial || modifier.Previous.Is("durante"))
 }
 
 // isDefiniteInContext takes a noun without modifiers in front of it.
@@ -112,16 +114,17 @@ func isDefiniteInContext(noun *syntax.Word) bool {
 	case before.Is("durante"):
 		return noun.In("time_noun") && noun.Has(tag.Singular) && !next.Is("y", "santa") || noun.Is("vacaciones")
 	case before.Is("por"):
-		return noun.Is("noche") && before.Previous.Has(tag.Verb) && !before.Previous.IsFormOf("costar", "pagar", "cobrar", "ser")
+		return noun.Is("noche", "mundo") && before.Previous.Has(tag.Verb) && !before.Previous.In("price_verb")
 	case before.IsFormOf("ser"):
-		return noun.Is("persona", "cosa", "lugar", "parte") && next.Is("más")
+		return (noun.In("classifier") || noun.Is("persona", "parte")) && noun.Has(tag.Singular) && next.Is("más")
 	case noun.Is("escuela") && next.Is("primaria", "secundaria"):
 		return before.Is("en", "desde", "a", "durante")
 	case !noun.Has(tag.Singular) || next.Has(tag.Adjective, tag.Name, tag.Noun):
 		return false
 	case before.Is("a"):
-		isDestination := noun.In("place", "definite_noun") && !noun.Is("casa", "ciudad") || noun.Is("trabajo", "médico", "cama")
-		return before.Previous.IsFormOf("ir") && isDestination
+		verb := before.Previous
+		isDestination := noun.In("place") && !noun.Is("casa", "ciudad") || noun.Is("médico", "cama")
+		return verb.IsFormOf("ir") && isDestination || (verb.In("motion") || verb.IsFormOf("asistir")) && noun.In("definite_noun")
 	}
-	return before.Is("en", "desde") && noun.In("definite_noun") && noun.EndsPhrase()
+	return before.Is("en", "desde") && noun.In("definite_noun") && (noun.EndsPhrase() || next.Is("de") && next.Next.Has(tag.Name))
 }

@@ -121,7 +121,8 @@ func isCertainSubject(s *subject, verb *syntax.Word) bool {
 	case isCopula(verb):
 		return verb.Has(tag.Third) || verb.Is("fui", "estuve") && isPredicate
 	}
-	return verb.Has(tag.Third) && s.tags.Has(tag.Plural) && s.first.In("phrase_opener") && !isClitic(clitic)
+	return verb.Has(tag.Third) && s.tags.Has(tag.Plural) && s.first.In("phrase_opener", "plural_pronoun") &&
+		!clitic.In("dative", "object_pronoun")
 }
 
 // requiresFiniteVerb excludes "¿yo trabajar?" and "quiere leer y yo dormir".
@@ -156,10 +157,10 @@ func checkUnconjugatedVerb(verb *syntax.Word) *syntax.Fix {
 
 // conjugateLikePreviousVerb handles an infinitive that continues a clause with no other infinitive to join.
 func conjugateLikePreviousVerb(verb *syntax.Word) *syntax.Fix {
-	conjunction := verb.SkipBack(func(w *syntax.Word) bool { return w.Is("siempre", "luego", "después", "finalmente", "también") })
+	conjunction := verb.SkipBack(func(w *syntax.Word) bool { return w.In("sequence_adverb") })
 	model := conjunction.SkipBack(func(w *syntax.Word) bool { return !w.Has(tag.Verb) && !w.Can(tag.Infinitive) })
 	isProgressive := model.Has(tag.Gerund) && isCopula(model.Previous)
-	if !conjunction.Is("y", "o", "pero", "cuando", "mientras") || !model.Has(tag.Finite) && !isProgressive {
+	if !conjunction.In("same_subject_conjunction") || !model.Has(tag.Finite) && !isProgressive {
 		return nil
 	}
 	// The infinitive can be an object of the first verb, or the subject of a later one.

@@ -13,11 +13,11 @@ func isLikingVerb(w *syntax.Word) bool {
 
 // findTheme returns the first word of what is liked.
 func findTheme(verb *syntax.Word) *syntax.Word {
-	return verb.SkipForward(func(w *syntax.Word) bool { return w.Is("mucho", "muchísimo", "más", "también", "tanto", "bastante") })
+	return verb.SkipForward(func(w *syntax.Word) bool { return w.In("liking_adverb") })
 }
 
 func hasTheme(verb *syntax.Word) bool {
-	return findTheme(verb).Has(tag.Infinitive, tag.Determiner, tag.Noun, tag.Gerund)
+	return findTheme(verb).Has(tag.Infinitive, tag.Determiner, tag.Noun, tag.Name, tag.Gerund)
 }
 
 // findExperiencer returns the person in front of the verb group, with or without "a".
@@ -103,7 +103,7 @@ func isSpeakersLiking(verb *syntax.Word) bool {
 	start, theme := findGroupStart(verb), findTheme(verb)
 	earlier := start.SkipBack(func(w *syntax.Word) bool { return !w.Has(tag.Finite) && !w.In("person") })
 	followsSpeaker := start.Previous.In("connector") && earlier.Has(tag.Finite|tag.First|tag.Singular)
-	return (start.StartsSentence() || followsSpeaker) && (theme.In("pastime") || theme.Is("el", "la", "los", "las", "estar", "ir"))
+	return (start.StartsSentence() || followsSpeaker) && (theme.In("pastime", "definite") || theme.Is("estar", "ir"))
 }
 
 // checkMuchoPosition corrects "me gusta el cine mucho".

@@ -66,7 +66,7 @@ func canStandAlone(w, noun *syntax.Word) bool {
 		return true
 	case previous.Is("a") && previous.Previous.Is(w.Form): // "poco a poco"
 		return true
-	case w.Is("mucho", "poco", "demasiado", "cuánto", "bastante"): // "me gusta mucho música"
+	case w.In("adverbial_quantifier"): // "me gusta mucho música"
 		isDegree := isCopula(previous) && (noun.Can(tag.Adjective) || noun.In("young")) // "es demasiado chica"
 		isObject := previous.In("verb_with_object") || previous.Has(tag.Preposition, tag.Boundary) ||
 			w.StartsClause && noun.In("collective")

@@ -18,7 +18,7 @@ func checkPersonalA(verb *syntax.Word) *syntax.Fix {
 	}
 	first := verb.SkipForward(func(w *syntax.Word) bool { return w.Is("mucho") })
 	head := first
-	takesAnyPerson := verb.IsFormOf("ayudar", "invitar", "abrazar", "saludar", "apoyar") && first.Has(tag.Determiner, tag.Adjective) ||
+	takesAnyPerson := verb.In("always_personal_object") && first.Has(tag.Determiner, tag.Adjective) ||
 		verb.IsFormOf("conocer") && verb.Has(tag.Past) && first.Is("un", "una")
 	if takesAnyPerson || first.In("possessive", "demonstrative") || first.IsFormOf("todo") ||
 		first.In("article") && !first.In("indefinite") {
@@ -27,7 +27,7 @@ func checkPersonalA(verb *syntax.Word) *syntax.Fix {
 	isPersonalNoun := head.In("person") && !head.In("nationality") || head.Is("familia") && first.In("possessive")
 	isPerson := head != first && head.Has(tag.Noun) && isPersonalNoun || head.Is("nadie") || head.In("first_name")
 	if verb.IsFormOf("ayudar") {
-		isPerson = isPerson || head.Is("gente", "personas", "otros", "niños", "comunidad", "todos", "alguien")
+		isPerson = isPerson || head.In("people_in_general")
 	}
 	lacksSubject := auxiliary.Has(tag.Finite) && !auxiliary.In("like_gustar") && findSubject(auxiliary) == nil
 	canBeSubject := lacksSubject && auxiliary.AgreesWith(tag.Third|head.Get(tag.Number))
@@ -72,10 +72,8 @@ func checkLocation(preposition *syntax.Word) *syntax.Fix {
 	// "Vivo a dos casas" is a distance, and "ceno a las siete" a time.
 	isMeasure := preposition.Next.Has(tag.Numeral) || preposition.Next.Next.Has(tag.Numeral) || noun.IsFormOf("puerta")
 	// In "voy a comer a un restaurante", the destination belongs to the first verb.
-	followsMotion := verb.FindBefore(6, func(w *syntax.Word) bool {
-		return w.In("motion", "personal_object") ||
-			w.IsFormOf("salir")
-	}) != nil
+	takesDestination := func(w *syntax.Word) bool { return w.In("motion", "personal_object") || w.IsFormOf("salir") }
+	followsMotion := verb.FindBefore(6, takesDestination) != nil
 	if !noun.In("place", "region") || isMeasure || !verb.Has(tag.Verb) || !verb.In("stationary") ||
 		verb.Has(tag.Infinitive) && (followsMotion || verb.Previous.Is("a")) {
 		return nil
@@ -92,11 +90,11 @@ func checkDuration(preposition *syntax.Word) *syntax.Fix {
 		return nil
 	}
 	noun := preposition.SkipForward(func(w *syntax.Word) bool {
-		return w.Has(tag.Numeral) || w.IsFormOf("mucho", "varios") || w.Is("más", "de")
+		return w.Has(tag.Numeral) || w.In("approximate_count")
 	})
 	verb := preposition.SkipBack(func(w *syntax.Word) bool { return !w.Has(tag.Verb) && !w.In("indefinite") })
 	if noun == preposition.Next || !noun.In("duration") && !noun.Is("tiempo") || !verb.In("stationary", "pastime") ||
-		verb.IsFormOf("comprar", "cocinar", "estar", "quedar") {
+		verb.In("provision") && !verb.Is("estado") {
 		return nil
 	}
 	return preposition.Replace("por")

@@ -18,7 +18,7 @@ func checkPronounPosition(verb *syntax.Word) *syntax.Fix {
 		return nil
 	}
 	before, after := verb.Previous, verb.Next
-	isGoverned := before.Previous.In("modal") || before.Previous.Is("para", "a", "de", "gusta", "encanta")
+	isGoverned := before.Previous.In("modal", "infinitive_preposition") || isLikingVerb(before.Previous)
 	if (before.In("dative") || before.In("object_pronoun") && !verb.Can(tag.Noun)) && isGoverned {
 		return syntax.ReplaceRange(before, verb, verb.Form+before.Form)
 	}

@@ -75,9 +75,10 @@ func isUsedReflexively(verb *syntax.Word) bool {
 	next := verb.SkipForward(func(w *syntax.Word) bool { return w.In("degree") || w.Is("mucho", "temprano", "tarde") })
 	switch {
 	case verb.IsFormOf("sentir"):
-		return (next.In("feeling") || next.Is("bien", "mal", "mejor")) && next.EndsPhrase()
+		isGraded := next.Previous.In("degree") && next.Has(tag.Adjective) && !next.Can(tag.Noun)
+		return (next.In("feeling") || isGraded || next.Is("bien", "mal", "mejor")) && next.EndsPhrase()
 	case verb.IsFormOf("llamar"):
-		return verb.Has(tag.Present) && next.Has(tag.Name) && next.EndsClause()
+		return verb.Has(tag.Present) && next.Has(tag.Name) && (next.EndsClause() || next.Next.Has(tag.Name))
 	case verb.Lookup("reflexive_preposition") != "":
 		return next.Is(verb.Lookup("reflexive_preposition"))
 	case verb.IsFormOf("poner"):

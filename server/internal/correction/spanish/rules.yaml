@@ -321,7 +321,6 @@
   en: The verb ending must match the subject.
   es: La terminación del verbo concuerda con el sujeto.
   patterns:
-    - '^ todo el mundo [<finite.third.plural>] => $1:<singular>'
     - '^ cuánto|cuanto|dónde|donde [cuesta|está] <determiner.plural> !@time_noun $ => $1:<plural>'
     - '^ nadie [<finite.third.plural>] => $1:<singular>'
     - '^ cuánto|cuanto [cuestan] el|la|un|una|este|esta <noun> !y|e|,|con => cuesta'
@@ -342,7 +341,7 @@
   es: 'Aquí hace falta «que»: «creo que…».'
   patterns:
     - 'después [de] yo|tú|nosotros <past> => de que'
-    - 'hay|~tener muchas? [cosas] hacer|ver|visitar => cosas que'
+    - 'hay|~tener muchas? [cosas|mucho] hacer|ver|visitar|aprender => $1 que'
     - 'hasta|desde [@subject? estaba|era|tenía|fui|soy|llegué|empecé] => que $1 $2'
 
 - id: subjunctive
@@ -440,7 +439,7 @@
   patterns:
     - '@plan [es a|de] <infinitive> => es'
     - '@dative [gusta|encanta al] <infinitive> => $1'
-    - '^ es|fue|era muy? [difícil|fácil para|a] <infinitive> => $1'
+    - '^ es|fue|era muy? [difícil|fácil para] <infinitive> => $1'
     - 'difícil|fácil para [mí|mi para|a] <infinitive> => mí'
     - '~tener [que a] <infinitive> => que'
 
@@ -451,7 +450,7 @@
     - '[~buscar por] @indefinite|@possessive @thing|trabajo|hotel|restaurante|regalo => $1'
     - '!@object_pronoun|que [~buscar para] @indefinite|<noun> => $1'
     - '[~esperar por|para] el|un|mi autobús|tren|taxi|vuelo|bus => $1'
-    - '[~escuchar|~mirar|~ver a|de] la? música|radio|televisión|películas / => $1'
+    - '[~escuchar|~mirar|~ver a|de] @definite|@possessive? @media !<adjective> => $1'
     - '[~pedir por|para] la|un|una? cuenta|café|cerveza|taxi|ayuda $ => $1'
 
 - id: object-pronoun
@@ -494,7 +493,7 @@
     - 'un [montón|par] <noun.plural> / => $1 de'
     - '^ yo? sueño [de|sobre] <infinitive>|ti => con'
     - 'es|era|soy [uno|una] mis|sus|los|las <noun>|<adjective> => $1 de'
-    - '~viajar [el] mundo / => por el'
+    - '~viajar [en? el] mundo / => por el'
     - '~hablar|~tener un [poco] @language|agua|tiempo|dinero|comida $ => poco de'
     - '~clase|~profesor [del] @language $ => de'
     - '~ser muy? ~famoso|~conocido [para] su|sus|<infinitive> => por'
@@ -512,6 +511,7 @@
     - '[~visitar a] la|los|las|muchos|otros @place => $1'
     - '!~ser [todos|todas de] @possessive|los|las|nosotros => $1'
     - '~tener|hay [mucho|mucha|muchos|muchas de] <noun> => $1'
+    - '~tener @definite? [pelo|ojos|piel de] @colour|@hair_adjective / => $1'
 
 - id: time-with-hace
   en: “Ago” is “hace”, and “for” up to now is “desde hace”.
@@ -556,6 +556,7 @@
     - 'más|menos <adjective> que [@subject_pronoun] $ => $1:subject_pronoun'
     - '~ser mayor|menor [de] yo|tú|mi|él|ella => que'
     - 'como [me|mí] $ => yo'
+    - '@definite ~mismo <noun> [como] @subject|@possessive => que'
 
 - id: pronoun-after-preposition
   en: After a preposition use “mí” and “ti”; with “con”, “conmigo” and “contigo”.
@@ -573,7 +574,7 @@
     - '!~pensar [en los] @weekday => los'
     - '^ [a @weekday] !y|a => el $2'
     - '!~pensar [en los] fines de => los'
-    - '~nacer|es|fue [en el] <numeral> de @month => el'
+    - '~nacer|~morir|~casar|es|fue [en el?] <numeral> de @month => el'
     - '^ [en el? @weekday] => el $3'
 
 - id: clock-time
@@ -631,11 +632,12 @@
   es: «Bien» describe una acción; «bueno» describe un nombre.
   patterns:
     - '~hablar|~cocinar|~cantar|~bailar|~dormir @language? muy? [bueno] $ => bien'
-    - 'me siento muy? [bueno|buena] hoy? $ => bien'
+    - '@clitic ~sentir muy? [bueno|buena] hoy? $ => bien'
     - '@indefinite muy? [bien] @person|día|idea|trabajo|lugar => buen'
     - 'mi|tu|su @language no? es @degree? [bien] $ => bueno'
     - 'mi|tu|su @language no? es @degree? [mal] $ => malo'
     - '^ estoy muy? [bueno] ,? gracias => bien'
+    - '~ser @indefinite @person|@classifier muy [bien] / => bueno'
 
 - id: irregular-comparative
   en: “Better” is “mejor” and “worse” is “peor”, without “más”.
@@ -662,7 +664,7 @@
   en: Right after a noun, “who” is “que”.
   es: Justo después de un nombre se usa «que», no «quien».
   patterns:
-    - '@indefinite <adjective>? @person [quien] @clitic|no? <finite> => que'
+    - '@indefinite|~mucho <adjective>? @person [quien|quienes] @clitic|@mid_adverb? <finite> => que'
 
 - id: missing-ser
   importance: 1
@@ -812,6 +814,7 @@
     - '@cardinal [gente|gentes] => personas'
     - 'yo [amor] => amo'
     - '~ir [a|en|para] compras => de'
+    - '~estar [en] acuerdo => de'
     - '^ [en la otra mano] ,|@subject => por otro lado'
     - '@clitic [~mover] a @region => ~mudar'
     - '~tener una familia [larga] => grande'

@@ -83,8 +83,12 @@ func canEndSentence(s *subject, verb *syntax.Word) bool {
 // conjugates a second verb gives it the ending of the modal, or the third person.
 func canFollowCompleteModal(verb *syntax.Word) bool {
 	modal := verb.Previous
+	isShortAnswer := modal.Previous.In("short_answer") || modal.Previous.Is("sí") || isClitic(modal.Previous)
+	if verb.In("stative") {
+		return isShortAnswer || modal.Get(tag.Person) != tag.First || !hasSubjectPosition(modal)
+	}
 	if !modal.Has(tag.Finite) || verb.Can(tag.Finite|tag.Third) {
 		return false
 	}
-	return modal.Previous.Is("no", "sí") || isClitic(modal.Previous) || !verb.Can(tag.Finite|modal.Get(tag.Person))
+	return isShortAnswer || !verb.Can(tag.Finite|modal.Get(tag.Person))
 }

@@ -44,7 +44,8 @@ func findAntecedent(verb *syntax.Word) *subject {
 	// After a preposition, an earlier noun can be the antecedent.
 	before := head.SkipBack(isModifier)
 	isSetPhrase := head.In("adverbial_noun", "time_noun", "partitive") || before.Next == head && head.Has(tag.Singular)
-	if !head.Has(tag.Noun) || !before.In("verb_with_object") || isSetPhrase {
+	isOnlyNoun := before.In("verb_with_object", "like_gustar") || before.Next.StartsSentence()
+	if !head.Has(tag.Noun) || !isOnlyNoun || isSetPhrase {
 		return nil
 	}
 	return &subject{first: head, head: head, last: head, tags: tag.Third | getNumber(head) | getGender(head)}
@@ -54,6 +55,12 @@ func findAntecedent(verb *syntax.Word) *subject {
 func findNominal(last *syntax.Word) *subject {
 	if last.In("subject") {
 		return &subject{first: last, head: last, last: last, tags: last.Get(tag.Person | tag.Number | tag.Gender)}
+	}
+	if last.In("plural_pronoun") && !last.Has(tag.Determiner) {
+		return &subject{first: last, head: last, last: last, tags: tag.Third | tag.Plural}
+	}
+	if last.Is("dos") && last.Previous.Is("los") {
+		return &subject{first: last.Previous, head: last, last: last, tags: tag.Third | tag.Plural}
 	}
 	head := last.Next.SkipBack(func(w *syntax.Word) bool { return w.Has(tag.Adjective) || w.In("degree") && w != last })
 	if head.Has(tag.Name) && head.Previous.In("person") {
@@ -107,7 +114,7 @@ func joinCoordinatedSubject(right *subject) *subject {
 		return nil
 	case left == nil && !canBeName:
 		return right
-	case left == nil || !left.startsClause() || !left.isPerson() || !right.isPerson():
+	case left == nil || !left.startsClause() || !canJoin(left, right):
 		return nil
 	case left.head != left.last && !left.last.Has(tag.Adjective): // "el hijo de Ana y Luis"
 		return nil
@@ -125,8 +132,13 @@ func joinCoordinatedSubject(right *subject) *subject {
 	return &subject{first: left.first, head: left.head, last: right.last, tags: person | tag.Plural | gender}
 }
 
+// canJoin excludes two singular things, which can take a singular verb: "la oferta y la demanda sube".
+func canJoin(left, right *subject) bool {
+	return left.isPerson() && right.isPerson() || left.first.StartsSentence() && right.tags.Has(tag.Plural) && !right.isPronoun()
+}
+
 func (s *subject) isPerson() bool {
-	return s.head.In("subject", "person", "first_name", "collective")
+	return s.head.In("subject", "person", "first_name", "collective") || s.first.Is("todo") && s.head.Is("mundo")
 }
 
 func (s *subject) isPronoun() bool {

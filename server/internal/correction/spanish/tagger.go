@@ -45,7 +45,7 @@ func isPronounEl(w *syntax.Word) bool {
 	case next.Is("habla", "ama"):
 		return true
 	case !canFollowDeterminer(next):
-		return !next.Is("que", "de", "del", "más", "mas", "menos", "no", "te")
+		return !next.In("after_article")
 	case next.Can(tag.Noun|tag.Masculine) || next.In("stressed_a"):
 		return false
 	}
@@ -57,7 +57,7 @@ func isPronounEl(w *syntax.Word) bool {
 func isFormOfEstar(w *syntax.Word) bool {
 	previous, next := w.Previous, w.Next
 	followsSubject := previous.In("subject") || previous.Is("no", "dónde", "donde", "cómo")
-	if followsSubject || next.Is("en", "muy", "bien", "mal", "aquí", "cerca", "lejos") {
+	if followsSubject || next.In("after_estar") {
 		return true
 	}
 	isNoun := next.Can(tag.Noun) && !next.Can(tag.Adjective, tag.Participle|tag.Masculine) && !next.In("adverb")

@@ -2,9 +2,11 @@
 forms:
   # Clause structure
   connector: y e pero porque aunque entonces
+  same_subject_conjunction: y o pero cuando mientras
   subordinator: que quien quienes donde
   clause_opener: '@connector que cuando si mientras donde pues hola gracias embargo ejemplo veces ojalá'
   opening_adverb: no nunca siempre también hoy ayer anoche ahora luego después además normalmente entonces
+  sequence_adverb: siempre luego después finalmente también
   relative: que qué quien cuando si como cómo donde dónde cuanto cuánto cuál mientras
   comparative: >-
     más mas menos mejor mejores peor mayor mayores menor menores igual mismo misma antes después mismos mismas doble
@@ -12,6 +14,7 @@ forms:
   noun_link: de del
   time_determiner: todos todas cada
   function_word: para como sobre entre nada que cuando si salvo apenas hasta ni mientras y o uno según
+  infinitive_preposition: para sin por de a al sobre en
   # Adjectives that also open a sentence by themselves.
   discourse_marker: bueno listo perfecto tranquilo tranquila estupendo exacto correcto entendido encantado encantada
   # Nouns that are a sentence by themselves.
@@ -20,31 +23,41 @@ forms:
   short_answer: no también tampoco
   # Words that follow a verb more often than an adjective or a noun.
   after_verb: '@article @possessive @demonstrative @addressee algo esto eso bien si'
+  # Words besides nouns and adjectives that follow "el": "el de ayer".
+  after_article: que de del más mas menos no te
+  after_estar: en muy bien mal @location
 
   # Pronouns and determiners
   subject: yo tú él ella usted nosotros nosotras vosotros vosotras ellos ellas ustedes
   addressee: tú usted vosotros vosotras ustedes
   neuter_subject: esto eso aquello todo
+  plural_pronoun: ambos ambas todos todas algunos algunas
   dative: me te le nos os les
   clitic: '@dative se'
   object_pronoun: lo la los las
   pronoun: conmigo contigo vos
   possessive: mi tu su mis tus sus nuestro nuestra nuestros nuestras
   indefinite: un una unos unas
-  article: '@indefinite el la los las'
+  definite: el la los las
+  article: '@indefinite @definite'
   demonstrative: este esta estos estas ese esa esos esas aquel aquella aquellos aquellas
   # Determiners that follow no other modifier of their noun.
   phrase_opener: '@article @possessive @demonstrative cada algún alguna algunos algunas todo toda todos todas'
   # Words that need not belong to the noun after them.
   independent_modifier: lo qué tanto medio cuarto ambos
+  adverbial_quantifier: mucho poco demasiado cuánto bastante
   masculine_before_stressed_a: el la un una al del algún alguna ningún ninguna
   cardinal: dos tres cuatro cinco seis siete ocho nueve diez once doce quince veinte treinta cuarenta cincuenta
+  # Words of a quantity: "más de dos años".
+  approximate_count: mucho muchos muchas varios varias unos unas casi aproximadamente más de
 
   # Adverbs
   negation: no nunca
   degree: >-
     muy tan bastante demasiado más menos poco súper realmente absolutamente completamente extremadamente increíblemente
     relativamente sumamente totalmente verdaderamente
+  # Adverbs between "gusta" and what is liked.
+  liking_adverb: mucho muchísimo más también tanto bastante
   mid_adverb: >-
     @negation siempre también tampoco ya todavía normalmente generalmente usualmente realmente solo sólo casi
   adverb: bien mal cerca fuera así mañana tarde adelante arriba temprano pronto gracias solo
@@ -54,6 +67,7 @@ forms:
 
   # Verbs
   impersonal: hay hace hacía hubo
+  perfect_auxiliary: he has ha hemos han
   # Verbs, not nouns, after "la" or "los".
   verb_after_pronoun: >-
     extraño amo aprecio respeto odio recuerdo uso tomo encuentro cuento estudio paso cambio limpio corto apoyo
@@ -79,19 +93,23 @@ forms:
     vez veces verdad poco poquito rato favor embargo ejemplo general realidad fin parte cuenta falta caso todo medida
     locura luces solo lástima pena sed duda mayoría
   vocative: señor señora señorita mamá papá dios
+  people_in_general: gente personas otros niños comunidad todos alguien
   # Nouns that a word, or a list of words, can follow as their value.
   naming_noun: color palabra
   list_heading: colores idiomas lenguas
   # Words that are not verbs after a preposition: "a nado", "de hace un año".
-  fixed_noun: hace solas oscuras leo nado escucha miras mira menudo
+  fixed_noun: hace solas oscuras leo nado escucha miras mira menudo bordo
   bare_after_todos: modos lados partes maneras formas horas direcciones luces sitios
+  # Singular nouns that need the article after "todo".
+  whole_with_article: mundo tiempo día noche semana año
   state_after_de: acuerdo vacaciones viaje pie visita
   position: derecha izquierda lado aire fondo
   without_article: '@vocative @month @weekday navidad dios internet'
   definite_noun: >-
     escuela universidad playa biblioteca futuro parque gimnasio mundo naturaleza piscina océano bosque aeropuerto
     hospital supermercado iglesia jardín actualidad colegio cocina centro trabajo oficina campus restaurante calle
-    desierto laboratorio ejército montañas
+    desierto laboratorio ejército montañas suelo cielo extranjero lago tienda museo cafetería mercado estadio
+    preparatoria película noche
   weekday: lunes martes miércoles jueves viernes sábado domingo sábados domingos
   month: enero febrero marzo abril mayo junio julio agosto septiembre octubre noviembre diciembre
   duration: años meses semanas días horas minutos
@@ -103,11 +121,14 @@ forms:
   sport: >-
     fútbol tenis baloncesto béisbol golf voleibol ajedrez básquetbol hockey rugby waterpolo bádminton sóftbol vóleibol
   instrument: piano guitarra violín batería flauta trompeta saxofón clarinete instrumento instrumentos
+  media: música radio televisión tele películas canciones noticias videos deportes
   region: >-
     españa espana méxico mexico madrid barcelona inglaterra francia italia alemania argentina colombia perú londres
     canadá europa parís japón australia irlanda california brasil asia áfrica portugal grecia roma cuba ecuador
     venezuela uruguay paraguay bolivia guatemala honduras nicaragua panamá egipto tailandia corea vietnam rusia suiza
-    holanda islandia marruecos hawái sevilla guadalajara bogotá tokio chicago sudamérica latinoamérica irán
+    holanda islandia marruecos hawái sevilla guadalajara bogotá tokio chicago sudamérica latinoamérica irán alaska
+    austria bélgica berlín cancún dinamarca escocia florida hawai hawaii indonesia israel lisboa miami milán noruega
+    polonia suecia taiwán texas turquía valencia venecia disneylandia
   female_name: maría maria ana marta laura carmen elena sofía isabel julia sara paula
   first_name: '@female_name juan pedro carlos luis josé pablo miguel david javier antonio diego jorge'
   # Names that are also adjectives.
@@ -116,7 +137,7 @@ forms:
   name: '@first_name san santa york ángeles angeles vegas @region quito pisa mercedes'
   capitalized: ''
   # Words that the form table lacks without this accent.
-  unaccented: cuál cuáles vídeo vídeos chófer río doña doñas daños teñí
+  unaccented: cuál cuáles vídeo vídeos chófer río doña doñas daños teñí asía
 
 # Classes of lemmas, which include every inflected form.
 lemmas:
@@ -131,6 +152,12 @@ lemmas:
     probar manejar hornear acampar bucear relajar crecer abrir poner traer discutir transformar conducir preparar
     celebrar organizar describir decidir elegir vender subir tener querer
   modal: poder querer necesitar deber preferir soler
+  # Modal verbs that take no noun as their object.
+  auxiliary_modal: poder soler deber
+  intention: decidir planear intentar lograr
+  rejects_gerund: gustar encantar preferir poder
+  # Verbs that follow "me hace".
+  reaction: sentir reír sonreír llorar pensar
   stative: ser estar tener haber hay parecer poder querer necesitar deber preferir saber sentir vivir
   reporting_verb: creer pensar saber decir recordar suponer entender preguntar imaginar explicar
   wish: querer esperar necesitar preferir recomendar desear dudar aconsejar pedir sugerir permitir exigir
@@ -140,12 +167,18 @@ lemmas:
   dative_attitude: gustar encantar fascinar interesar molestar
   takes_infinitive: '@modal @like_gustar @wish @reporting_verb @impersonal ser odiar amar significar incluir requerir'
   verb_with_object: tener hay haber beber comer tomar necesitar ser comprar querer dar hacer enseñar recibir ganar
+  # Verbs after whose noun an adjective cannot describe the subject.
+  describing_verb: ser tener hay gustar encantar
   personal_object: >-
     visitar ver llamar conocer ayudar amar invitar extrañar abrazar besar admirar respetar esperar buscar cuidar apoyar
     saludar enseñar escuchar describir recoger acompañar llevar dar preguntar agradecer abandonar felicitar perdonar
     encontrar mirar querer odiar impresionar inspirar motivar animar proteger salvar matar asustar molestar convencer
     despertar criar educar entrevistar contratar adorar apreciar oír recordar sorprender obedecer adoptar presentar
-    atacar consolar defender entrenar rescatar perseguir telefonear
+    atacar consolar defender entrenar rescatar perseguir telefonear alimentar engañar atraer entretener arrestar
+    castigar regañar criticar insultar golpear lastimar juzgar ignorar interrumpir rechazar amenazar acusar culpar guiar
+    secuestrar asesinar reconocer
+  # Verbs that take "a" before an indefinite person too.
+  always_personal_object: ayudar invitar abrazar saludar apoyar besar visitar entrevistar acompañar
   indirect_object: dar preguntar agradecer enseñar
   reflexive: >-
     levantar acostar duchar divertir relajar graduar mudar quejar enamorar arrepentir afeitar maquillar bañar concentrar
@@ -154,12 +187,18 @@ lemmas:
   reflexive_copula: sentir poner quedar volver
   motion: ir viajar llegar volver regresar mudar venir
   intransitive: viajar trabajar dormir estudiar hablar sonreír reír llorar caminar nadar bailar correr llover
+  price_verb: costar pagar cobrar valer salir ser
+  # Verbs that can provide for a length of time: "cocino para tres días".
+  provision: comprar cocinar estar quedar
   # Verbs whose place is a location and not a destination.
-  stationary: almorzar bailar cenar cocinar comer desayunar dormir estar estudiar nacer pescar quedar trabajar vivir
+  stationary: >-
+    almorzar bailar cenar cocinar comer desayunar dormir estar estudiar nacer pescar quedar trabajar vivir jugar acampar
+    alojar descansar esquiar merendar
   # Verbs whose subject is a person.
   pastime: >-
     aprender bailar beber caminar cantar cocinar comer comprar correr dibujar dormir escribir escuchar estudiar explorar
-    hablar jugar leer mirar nadar pintar practicar tocar trabajar ver viajar visitar vivir
+    hablar jugar leer mirar nadar pintar practicar tocar trabajar ver viajar visitar vivir descansar esquiar hornear
+    pasear
   # Verbs whose object can be a clause with "que".
   takes_clause: creer pensar esperar saber opinar suponer significar descubrir
 
@@ -175,6 +214,7 @@ lemmas:
     colombiano japonés coreano
   postnominal: '@colour @nationality favorito'
   preference: favorito preferido
+  ordinal: próximo primer último siguiente
   # Adjectives that the form table also lists as nouns or participles.
   usual_adjective: >-
     @postnominal alto bajo bueno malo barato caro largo corto limpio frío nuevo lleno pequeño grande viejo rico joven
@@ -193,7 +233,7 @@ lemmas:
     cansado enfermo contento ocupado preocupado enfadado enojado emocionado resfriado embarazada sentado perdido muerto
     estresado asustado acostumbrado enamorado dispuesto mareado agotado harto deprimido confundido agradecido divorciado
     frustrado aterrorizado decepcionado aliviado avergonzado equivocado motivado sorprendido satisfecho acostado
-    aterrado interesado entusiasmado impresionado desilusionado atareado
+    aterrado interesado entusiasmado impresionado desilusionado atareado apurado
   # States that only people can be in.
   personal_state: >-
     contento enfermo emocionado enojado estresado preocupado dispuesto muerto embarazada enamorado aliviado avergonzado
@@ -214,6 +254,8 @@ lemmas:
   # Adjectives that describe a person, and so take the imperfect.
   appearance: alto bajo bonito delgado flaco gordo guapo hermoso moreno pequeño rubio
   judgement: importante necesario posible mejor probable imposible esencial normal bueno raro fundamental
+  # Adjectives that an infinitive follows directly: "es difícil aprender".
+  evaluation: '@judgement difícil fácil divertido caro barato común interesante útil peligroso agradable aburrido'
 
   # Nouns
   job: >-
@@ -221,7 +263,10 @@ lemmas:
     cocinero programador escritor actor actriz científico veterinario psicólogo mesero diseñador bombero cantante
     artista terapeuta pediatra farmacéutico traductor contador consejero entrenador atleta bailarín cajero chef
     conductor director economista empresario fotógrafo gerente investigador pintor secretario vendedor voluntario
-    biólogo cirujano carpintero bibliotecario luchador rapero comediante futbolista
+    biólogo cirujano carpintero bibliotecario luchador rapero comediante futbolista peluquero mecánico electricista
+    fontanero plomero panadero taxista recepcionista agricultor granjero jardinero niñero compositor productor poeta
+    novelista pianista guitarrista activista deportista tenista nadador instructor tutor psiquiatra nutricionista
+    técnico intérprete funcionario contable dependiente
   # Nouns for a person that have a feminine and a plural, and agree after "ser".
   role: '@job amigo compañero jugador alumno'
   relation: amigo novio hermano compañero
@@ -230,7 +275,9 @@ lemmas:
     mujer hombre jefe mamá papá vecino persona compañero sobrino nieto muchacho alumno cliente adulto joven bebé policía
     gemelo familiar pariente bisabuelo cuñado suegro padrastro madrastra amiguito dueño empleado invitado jugador
     trabajador turista autor señor anciano adolescente abuelito colega paciente pasajero viajero visitante ciudadano
-    inmigrante héroe líder presidente princesa príncipe rey reina soldado tatarabuelo
+    inmigrante héroe líder presidente princesa príncipe rey reina soldado tatarabuelo abuelita ahijado nuera yerno
+    hermanastro hermanastra hijastro exnovio prometido mellizo huésped dama caballero señorita desconocido enemigo
+    ladrón protagonista aficionado seguidor espectador lector socio entrevistador
   collective: gente familia
   # Feminine nouns for people and animals of either sex.
   epicene: persona pareja mascota familia
@@ -241,8 +288,13 @@ lemmas:
     oficina escuela cine mercado universidad casa puerta ciudad centro cocina habitación gimnasio apartamento iglesia
     pueblo isla montaña lago país océano piscina cafetería lugar bar teatro estadio zoológico bosque río campo sala
     dormitorio edificio laboratorio colegio clínica discoteca templo castillo catedral plaza desierto jardín panadería
-    librería sitio
-  event: boda clase concierto fiesta partido reunión
+    librería sitio aula academia acuario aldea barrio cabaña campamento capilla cárcel carretera comedor comisaría
+    consultorio cueva embajada fábrica facultad galería garaje gasolinera granja guardería hostal instituto lavandería
+    mansión mezquita palacio parada patio peluquería preparatoria rancho recepción refugio salón selva sótano taller
+    terraza valle vecindario volcán zoo
+  event: >-
+    boda clase concierto fiesta partido reunión festival funeral ceremonia conferencia cita entrevista evento graduación
+    espectáculo
   # Nouns besides places that someone can be in.
   setting: trabajo clase año película programa serie equipo banda club ejército cama coche carro calle cuarto
   # Nouns that an infinitive defines: "mi sueño es viajar".
@@ -252,7 +304,8 @@ lemmas:
     @place actividad animal canción cosa deporte experiencia historia idea libro película problema familia pareja equipo
   thing: >-
     @pet libro llave maleta coche carro pasaporte teléfono mesa bolso ventana computadora mochila silla cama lámpara
-    botella vaso plato bicicleta reloj cartera celular móvil refrigerador
+    botella vaso plato bicicleta reloj cartera celular móvil refrigerador sofá llavero billetera gafas paraguas toalla
+    ordenador televisor cuaderno lápiz bolígrafo taza chaqueta camisa zapato ascensor
   body_part: >-
     cabeza estómago espalda garganta pierna brazo pie mano diente ojo cara pelo rodilla cuello dedo tobillo muñeca codo
     hombro nariz cabello
@@ -302,11 +355,11 @@ tables:
   infinitive_link: {
     ir: a, aprender: a, empezar: a, comenzar: a, ayudar: a, enseñar: a, invitar: a, tener: que, acabar: de, tratar: de,
     terminar: de, antes: de, después: de, ganas: de, oportunidad: de, listo: para, acostumbrado: a, volver: a,
-    inspirar: a, motivar: a, animar: a, obligar: a, tender: a, atrever: a, dedicar: a, dispuesto: a }
+    inspirar: a, motivar: a, animar: a, obligar: a, tender: a, atrever: a, dedicar: a, dispuesto: a, aspirar: a }
   # Verbs that are reflexive when this preposition follows them directly.
   reflexive_preposition: {
     casar: con, convertir: en, especializar: en, preocupar: por, preparar: para, enfocar: en, reunir: con,
-    comunicar: con, acordar: de, despedir: de, alojar: en, hospedar: en, enterar: de, burlar: de }
+    comunicar: con, acordar: de, despedir: de, alojar: en, hospedar: en, enterar: de, burlar: de, parecer: a }
   # Adjectives and participles that take "estar" when this preposition follows them.
   state_preposition: {
     seguro: de, orgulloso: de, rodear: de, cubrir: de, cubierto: de, lleno: de, relacionar: con, relacionado: con,
