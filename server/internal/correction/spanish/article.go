@@ -11,7 +11,7 @@ func checkGenericArticle(noun *syntax.Word) *syntax.Fix {
 	if isColour && isFavorite(noun) {
 		return noun.InsertBefore("el")
 	}
-	canBeVerb := isLikelyVerb(noun) || noun.Can(tag.Infinitive)
+	canBeVerb := isLikelyVerb(noun) || noun.Can(tag.Infinitive) || canStartPredicate(noun)
 	canBeAdjective := noun.Can(tag.Adjective) && !noun.In("usual_noun", "language")
 	if !noun.Has(tag.Noun) || canBeVerb || canBeAdjective || noun.In("without_article", "adverb") || noun.Next.Is("como") {
 		return nil

@@ -79,7 +79,8 @@ func canStandAlone(w, noun *syntax.Word) bool {
 		return !noun.In("person") && !noun.Is("vacaciones", "clases") &&
 			(previous.Is("para") || previous.Is("a") && previous.StartsClause)
 	case w.In("demonstrative") && previous.Is("que") && isComparisonWord(previous) && noun.Can(tag.Finite), // "más que aquella lamento"
-		w.Has(tag.Adjective) && noun.In("exclamation", "month"): // "a los mayores perdón por"
+		w.Has(tag.Adjective) && noun.In("exclamation", "month"), // "a los mayores perdón por"
+		w.Next.Is(noun.Lookup("greeting")) && !w.In("article"):  // "bebí demasiado buenas noches"
 		return true
 	case w.Has(tag.Adjective):
 		isComplement := previous.Has(tag.Verb, tag.Preposition) && !previous.Is("de")
@@ -96,7 +97,8 @@ func canTodoStandAlone(todo, noun *syntax.Word) bool {
 	case previous.Is("sobre", "ante", "del") && todo.Is("todo"), todo.Next.In("indefinite"), todo.Next == noun,
 		todo.Next.IsFormOf("cuánto"):
 		return true
-	case todo.Is("todos") && noun.Has(tag.Singular) && !todo.StartsSentence(): // "dije a todos la verdad"
+	case todo.Is("todos") && noun.Has(tag.Singular) && previous.Has(tag.Preposition, tag.Verb), // "dije a todos la verdad"
+		!todo.StartsClause && !previous.StartsSentence() && canStartSubject(todo.Next): // "gracias por todo la cena estuvo bien"
 		return true
 	case noun.In("time_noun"):
 		return false
@@ -104,7 +106,7 @@ func canTodoStandAlone(todo, noun *syntax.Word) bool {
 		return !todo.AgreesWith(noun.Get(tag.Number))
 	}
 	// Without punctuation, "todo" can end a sentence: "eso es todo la cuenta por favor".
-	return todo.Is("todo") && previous.Has(tag.Verb) && (noun.Has(tag.Singular) || noun.SkipForward(isClitic).Has(tag.Finite)) &&
+	return todo.Is("todo") && previous.Has(tag.Verb) && (noun.Has(tag.Singular) || canStartSubject(todo.Next)) &&
 		!noun.In("collective", "place")
 }
 

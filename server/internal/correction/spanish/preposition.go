@@ -31,8 +31,8 @@ func checkPersonalA(verb *syntax.Word) *syntax.Fix {
 	}
 	lacksSubject := auxiliary.Has(tag.Finite) && !auxiliary.In("like_gustar") && findSubject(auxiliary) == nil
 	canBeSubject := lacksSubject && auxiliary.AgreesWith(tag.Third|head.Get(tag.Number))
-	following := head.SkipForward(func(w *syntax.Word) bool { return isMidAdverb(w) || isClitic(w) || w.Has(tag.Adjective) })
-	if !isPerson || canBeSubject || following.Has(tag.Finite|tag.Third) || following.Is("y") && following.Next.Is("yo") {
+	canBeNextSubject := canStartSubject(first) || head.Next.Is("y") && head.Next.Next.Is("yo")
+	if !isPerson || canBeSubject || canBeNextSubject {
 		return nil
 	}
 	return first.InsertBefore("a")
@@ -52,7 +52,8 @@ func checkDestination(verb *syntax.Word) *syntax.Fix {
 	canBeSubject := verb.Has(tag.Finite|tag.Third) && findSubject(verb) == nil && !verb.Has(tag.Conditional) ||
 		!verb.Has(tag.Finite) && findFiniteVerb(verb).Has(tag.Finite|tag.Third) && !hasPersonalSubject(findFiniteVerb(verb))
 	switch {
-	case !isPlace || canBeSubject || head.Next.Has(tag.Finite) || verb.Previous.Is("al"):
+	case !isPlace || canBeSubject || head.Next.Has(tag.Finite) || canStartSubject(first) || canLackObject(findFiniteVerb(verb)) ||
+		verb.Previous.Is("al"):
 		return nil
 	case first == verb.Next:
 		return verb.InsertAfter("a")

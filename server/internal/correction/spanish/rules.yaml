@@ -655,7 +655,7 @@
   en: “Me neither” and “not … either” are “tampoco”.
   es: En una frase negativa se usa «tampoco», no «también no».
   patterns:
-    - '@subject|<noun> [también no] <finite> => tampoco'
+    - '^ <determiner>? @subject|<noun> [también no] <finite> => tampoco'
     - '^ yo|a mí? [también no] $ => tampoco'
     - '[tampoco no] <finite> => tampoco'
 

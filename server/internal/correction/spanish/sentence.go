@@ -25,23 +25,28 @@ func canStartSentence(w *syntax.Word) bool {
 	return canStartSubject(w) || canStartPredicate(w)
 }
 
-// canStartSubject reports whether a name or a noun phrase starts at first, and a verb that agrees with it follows.
+// canStartSubject reports whether a name, an infinitive or a noun phrase starts at first, and an agreeing verb follows.
 func canStartSubject(first *syntax.Word) bool {
-	head := first
+	head, number := first, tag.Singular
 	if first.Can(tag.Determiner) {
 		head = first.SkipForward(func(w *syntax.Word) bool { return w.Can(tag.Determiner, tag.Numeral) || isPrenominal(w) })
+		number = first.Get(tag.Number)
 	}
-	isName := first.In("first_name", "also_name")
-	if !isName && (head == first || !head.Can(tag.Noun, tag.Name) || head.In("time_noun")) {
+	isNounPhrase := head != first && head.Can(tag.Noun, tag.Name) && !head.In("time_noun")
+	if !isNounPhrase && !first.In("name", "also_name") && !first.Is("nadie") && !first.Has(tag.Infinitive) {
 		return false
 	}
-	verb := head.SkipForward(func(w *syntax.Word) bool {
-		isComplement := w.In("noun_link") || w.Previous.In("noun_link") || w.Previous.Previous.Is("de") && w.Previous.Can(tag.Determiner)
-		return isComplement || w.In("clitic", "mid_adverb") || w.Can(tag.Adjective, tag.Name) && !isLikelyVerb(w)
-	})
-	number := first.Get(tag.Number)
-	return !verb.In("impersonal") && isLikelyVerb(verb) &&
-		(number.Has(tag.Singular) && verb.Can(tag.Finite|tag.Third|tag.Singular) || verb.Can(tag.Finite|tag.Third|number))
+	verb := head.SkipForward(canPrecedeVerb)
+	return isLikelyVerb(verb) && !verb.In("impersonal") && verb.Can(tag.Finite|tag.Third|number)
+}
+
+// canPrecedeVerb covers the words between a subject's noun and its verb: "blanca de mi tío no se" in "la casa … vende".
+func canPrecedeVerb(w *syntax.Word) bool {
+	link := w.Previous
+	if link.Can(tag.Determiner) {
+		link = link.Previous
+	}
+	return w.In("noun_link", "clitic", "mid_adverb") || link.In("noun_link") || w.Can(tag.Adjective, tag.Name) && !isLikelyVerb(w)
 }
 
 // canStartPredicate reports whether w can be a verb in front of its object or subject: "limpia tu cuarto", "cortas tú".
@@ -56,9 +61,11 @@ func canStartPredicate(w *syntax.Word) bool {
 // isDiscourseMarker tells "una tostada bueno mejor un café" from "una tostada bueno y barata".
 func isDiscourseMarker(w *syntax.Word) bool {
 	previous, next := w.Previous, w.Next
-	continuesPhrase := next.Has(tag.Boundary) || next.Is("y", "pero", "para", "con", "de", "en", "que") || next.In("mid_adverb")
-	isInSubject := isLikelyVerb(next) && !followsClause(w)
-	return w.In("discourse_marker") && previous.Has(tag.Noun, tag.Adjective) && !isModifier(previous) && !continuesPhrase && !isInSubject
+	if !w.In("discourse_marker") || !previous.Has(tag.Noun, tag.Adjective) || isModifier(previous) {
+		return false
+	}
+	endsSubject := (isLikelyVerb(next) || next.In("mid_adverb", "clitic")) && !followsClause(w)
+	return !next.Has(tag.Boundary) && !next.In("after_adjective") && !endsSubject
 }
 
 // canEndSentence reports whether s can belong to the sentence before the verb, although it stands where a subject does.

@@ -77,8 +77,6 @@ func selectReadings(w *syntax.Word) {
 		w.SetTags(tag.Name)
 	case isDiscourseMarker(w):
 		w.SetTags(tag.Interjection)
-	case w.Is("todo") && previous.Has(tag.Verb, tag.Preposition) && canStartSubject(w.Next) && !w.Next.AgreesWith(getModifierTags(w)):
-		w.SetTags(tag.Pronoun) // "gracias por todo la cena estuvo bien"
 	case w.In("pronoun") && !w.Can(tag.Pronoun):
 		w.SetTags(tag.Pronoun)
 	case w.Is("como") && previous.Is("yo", "no", "siempre", "nunca"), w.Is("fuera") && previous.Is("si", "que", "yo", "no"):

@@ -34,7 +34,7 @@ func checkInfinitiveLink(governor *syntax.Word) *syntax.Fix {
 	switch {
 	case expected == "" || governor.IsFormOf("ser") || !takesLink(governor):
 		return nil
-	case next.Has(tag.Infinitive) && !next.Is("poder", "deber"):
+	case next.Has(tag.Infinitive) && !next.Is("poder", "deber") && !canStartSubject(next):
 		return governor.InsertAfter(expected)
 	case !next.Next.Has(tag.Infinitive) || next.Next.Is("pesar", "partir", "ver"):
 		return nil

@@ -7,7 +7,7 @@ forms:
   clause_opener: '@connector que cuando si mientras donde pues hola gracias embargo ejemplo veces ojalá'
   opening_adverb: no nunca siempre también hoy ayer anoche ahora luego después además normalmente entonces
   sequence_adverb: siempre luego después finalmente también
-  relative: que qué quien cuando si como cómo donde dónde cuanto cuánto cuál mientras
+  relative: que qué quien cuando si como cómo donde dónde cuanto cuánto cuál mientras quién quiénes adonde adónde
   comparative: >-
     más mas menos mejor mejores peor mayor mayores menor menores igual mismo misma antes después mismos mismas doble
     triple peores superior inferior
@@ -23,6 +23,8 @@ forms:
   short_answer: no también tampoco
   # Words that follow a verb more often than an adjective or a noun.
   after_verb: '@article @possessive @demonstrative @addressee algo esto eso bien si'
+  # Words that follow an adjective more often than a discourse marker.
+  after_adjective: y pero para con de en que
   # Words besides nouns and adjectives that follow "el": "el de ayer".
   after_article: que de del más mas menos no te
   after_estar: en muy bien mal @location
@@ -44,7 +46,7 @@ forms:
   # Determiners that follow no other modifier of their noun.
   phrase_opener: '@article @possessive @demonstrative cada algún alguna algunos algunas todo toda todos todas'
   # Words that need not belong to the noun after them.
-  independent_modifier: lo qué tanto medio cuarto ambos
+  independent_modifier: lo qué tanto medio cuarto ambos medias demás
   adverbial_quantifier: mucho poco demasiado cuánto bastante
   masculine_before_stressed_a: el la un una al del algún alguna ningún ninguna
   cardinal: dos tres cuatro cinco seis siete ocho nueve diez once doce quince veinte treinta cuarenta cincuenta
