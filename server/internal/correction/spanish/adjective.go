@@ -56,60 +56,6 @@ func checkAdjectiveAgreement(adjective *syntax.Word) *syntax.Fix {
 	return adjective.Replace(adjective.Inflect(target))
 }
 
-// canDescribeAnotherWord reports whether the adjective can belong to something other than the noun before it.
-func canDescribeAnotherWord(adjective, noun *syntax.Word) bool {
-	first := findPhraseStart(noun)
-	before := first.Previous
-	isBareComplement := before.Has(tag.Preposition) && !isDeterminer(before) && first == noun && noun.Has(tag.Singular)
-	isCompared := adjective.In("comparative") || adjective.Previous.In("comparative")
-	canBeVerb := adjective.Previous == noun && adjective.Can(tag.Finite|tag.Third|noun.Get(tag.Number))
-	describesBody := adjective.In("colour", "hair_adjective")
-	canDescribePerson := noun.In("body_part") && !describesBody && isCoordinator(adjective.SkipBack(syntax.IsDegree))
-	switch {
-	case noun.In("body_part") && describesBody && before.Is("con") && adjective.Previous == noun:
-		return false
-	case isBareComplement && !adjective.In("postnominal"), // "llegué a casa cansado"
-		before.Is("y", "e", "o", "ni", ",") && adjective.Has(tag.Plural),                                               // "pan y queso frescos"
-		noun.Has(tag.Plural) && adjective.In("nationality") && adjective.Has(tag.Singular) && isCoordinated(adjective), // "los gobiernos español y…"
-		first.StartsClause && canBeVerb && !adjective.Next.Has(tag.Finite),                                             // "este cuchillo corta bien"
-		noun.Previous.Has(tag.Numeral) && isCompared && !noun.In("person"),                                             // "dos años mayor"
-		noun.In("school_subject") && adjective.In("school_subject"),                                                    // "estudio psicología español y arte"
-		canDescribePerson, // "tiene pelo negro y delgada"
-		adjective.In("language") && (before.Has(tag.Preposition) || isLikelyVerb(noun)), // "hablo con mi madre inglés"
-		noun.In("time_noun") && before.IsFormOf("estar"):                                // "está todo el día sola"
-		return true
-	}
-	canOpenSentence := adjective.Previous.Has(tag.Noun, tag.Adjective) && canStartSentence(adjective)
-	isComplement := !first.StartsClause && !before.Has(tag.Verb)
-	return canOpenSentence || agreesWithNextNoun(adjective) || canDescribeSubject(adjective, first) ||
-		isComplement && agreesWithEarlierNoun(adjective, before)
-}
-
-// agreesWithNextNoun covers "a mal tiempo buena cara".
-func agreesWithNextNoun(adjective *syntax.Word) bool {
-	noun := adjective.Next
-	isBareNoun := noun.Has(tag.Noun) && !noun.In("time_noun", "adverb", "vocative")
-	return isBareNoun && adjective.AgreesWith(noun.Get(tag.Gender|tag.Number))
-}
-
-// canDescribeSubject covers "estoy en la oficina ocupado". first starts the phrase of the noun before the adjective.
-func canDescribeSubject(adjective, first *syntax.Word) bool {
-	isPredicative := adjective.In("state", "manner") || adjective.Can(tag.Participle) && !adjective.In("usual_adjective")
-	isSubject := first.StartsClause && !first.Previous.Is("que")
-	isAttached := isSubject || first.Previous.In("describing_verb")
-	return isPredicative && (!isAttached || adjective.Next.Has(tag.Preposition, tag.Verb))
-}
-
-// agreesWithEarlierNoun covers "una tarta de queso casera".
-func agreesWithEarlierNoun(adjective, start *syntax.Word) bool {
-	for w := start; !w.Has(tag.Boundary, tag.Finite) && !w.In("clause_opener"); w = w.Previous {
-		if w.Has(tag.Noun, tag.Name, tag.Pronoun) && adjective.AgreesWith(w.Get(tag.Gender|tag.Number)) {
-			return true
-		}
-	}
-	return false
-}
-
 // checkMuyOrMucho corrects "estoy mucho cansado" and "tengo muy hambre".
 func checkMuyOrMucho(w *syntax.Word) *syntax.Fix {
 	next := w.Next

@@ -42,7 +42,7 @@ func checkDoubleNegative(verb *syntax.Word) *syntax.Fix {
 		return object.Replace(object.Lookup("negative_word"))
 	}
 	opener := verb.SkipBack(isSubjectPronoun)
-	if object.Is("nada", "nadie", "ningún", "ninguna") && !object.Next.Is("más", "menos") && opener.Is("", ".", "pero", "porque") {
+	if object.In("negative_object") && !object.Next.Is("más", "menos") && opener.Is("", ".", "pero", "porque") {
 		return verb.InsertBefore("no")
 	}
 	return nil

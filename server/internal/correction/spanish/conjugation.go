@@ -39,12 +39,14 @@ func checkSubjectAgreement(verb *syntax.Word) *syntax.Fix {
 // precedesPluralNoun covers "mi comida favorita es los tacos", where "ser" agrees with its predicate.
 func precedesPluralNoun(verb *syntax.Word) bool {
 	first := verb.Next
-	if !verb.Is("es", "era") || !first.In("article", "possessive") || first.Has(tag.Singular) || canStartSubject(first) {
+	isSingularCopula := verb.IsFormOf("ser") && verb.Has(tag.Third|tag.Singular)
+	if !isSingularCopula || !first.In("article", "possessive") || first.Has(tag.Singular) || canStartSubject(first) {
 		return false
 	}
 	head, _ := findPhraseEnd(first)
 	isPlural := head != nil && head.Has(tag.Noun) && getNumber(head) == tag.Plural && !head.In("time_noun", "school_subject")
-	return isPlural && !first.Next.Has(tag.Numeral) && verb.Previous.Has(tag.Noun, tag.Adjective, tag.Infinitive)
+	followsSubject := verb.Previous.Has(tag.Noun, tag.Adjective, tag.Infinitive) || verb.Previous.In("demonstrative")
+	return isPlural && !first.Next.Has(tag.Numeral) && (followsSubject || verb.StartsSentence())
 }
 
 // checkPluralPredicate corrects "es muy aburridas" and "amigos que es simpáticos".

@@ -64,7 +64,8 @@ func canStandAlone(w, noun *syntax.Word) bool {
 	switch {
 	case w.In("independent_modifier"), previous.Is("lo"), !w.In("phrase_opener") && !isDeterminer(w) && canStartPredicate(noun):
 		return true
-	case previous.Is("a") && previous.Previous.Is(w.Form): // "poco a poco"
+	case previous.Is("a") && previous.Previous.Is(w.Form), // "poco a poco"
+		w.Next.Is(noun.Lookup("greeting")) && !w.In("article"): // "comí demasiado buenas noches"
 		return true
 	case w.In("adverbial_quantifier"): // "me gusta mucho música"
 		isDegree := isCopula(previous) && (noun.Can(tag.Adjective) || noun.In("young")) // "es demasiado chica"
@@ -79,8 +80,7 @@ func canStandAlone(w, noun *syntax.Word) bool {
 		return !noun.In("person") && !noun.Is("vacaciones", "clases") &&
 			(previous.Is("para") || previous.Is("a") && previous.StartsClause)
 	case w.In("demonstrative") && previous.Is("que") && isComparisonWord(previous) && noun.Can(tag.Finite), // "más que aquella lamento"
-		w.Has(tag.Adjective) && noun.In("exclamation", "month"), // "a los mayores perdón por"
-		w.Next.Is(noun.Lookup("greeting")) && !w.In("article"):  // "bebí demasiado buenas noches"
+		w.Has(tag.Adjective) && noun.In("exclamation", "month"): // "a los mayores perdón por"
 		return true
 	case w.Has(tag.Adjective):
 		isComplement := previous.Has(tag.Verb, tag.Preposition) && !previous.Is("de")

@@ -25,7 +25,7 @@ func checkPredicateAgreement(adjective *syntax.Word) *syntax.Fix {
 	target := getPredicateTags(verb, adjective)
 	// In "los colores son rojo y azul", each one is singular.
 	isListed := target.Has(tag.Plural) && isListItem(adjective) &&
-		(next.Is("y", "e", ",", "o") || isListItem(next) || adjective.FindBefore(2, isListItem) != nil)
+		(isListSeparator(next) || isListItem(next) || adjective.FindBefore(2, isListItem) != nil)
 	if adjective.AgreesWith(target) || isListed {
 		return nil
 	}
@@ -136,9 +136,9 @@ func checkDemonstrativeSubject(pronoun *syntax.Word) *syntax.Fix {
 		return nil
 	}
 	// A pronoun for a person keeps its gender in "este es mi pareja".
-	gender := getGender(noun)
-	if pronoun.AgreesWith(gender) || noun.In("epicene") {
+	target := getGender(noun) | verb.Get(tag.Number)&noun.Get(tag.Number)
+	if pronoun.AgreesWith(target) || noun.In("epicene") {
 		return nil
 	}
-	return pronoun.Replace(pronoun.Inflect(tag.Determiner | gender))
+	return pronoun.Replace(pronoun.Inflect(tag.Determiner | target))
 }

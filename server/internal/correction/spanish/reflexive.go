@@ -22,7 +22,7 @@ func getReflexivePronoun(verb *syntax.Word) string {
 // findControllingPronoun returns the pronoun for whoever performs an infinitive: "me" in "voy a ducharme".
 func findControllingPronoun(infinitive *syntax.Word) string {
 	governor := infinitive.Previous
-	isLink := governor.Is("a", "que") && governor.Previous.IsFormOf("ir", "empezar", "comenzar", "tener")
+	isLink := governor.Is("a", "que") && governor.Previous.In("linked_auxiliary")
 	if isLink {
 		governor = governor.Previous
 	} else if isLikingVerb(governor) {
@@ -105,9 +105,8 @@ func checkReflexiveAgreement(verb *syntax.Word) *syntax.Fix {
 		}
 	}
 	// "Se" can also be "sé" without its accent: "no se tengo que pensar".
-	isPronominal := verb.In("reflexive") || verb.IsFormOf("llamar", "sentir", "despertar", "quedar")
 	isCertainClitic := verb.Previous.Is("se") && (verb.Has(tag.Plural) || findGroupStart(verb).Previous.Is("yo"))
-	if isCertainClitic && isPronominal && verb.Has(tag.Finite) && !verb.Has(tag.Third) {
+	if isCertainClitic && verb.In("often_reflexive") && verb.Has(tag.Finite) && !verb.Has(tag.Third) {
 		return verb.Previous.Replace(getReflexivePronoun(verb))
 	}
 	return nil

@@ -416,6 +416,7 @@
     - '[a el] !salvador|cairo|paso|<name>|<verb>|<preposition>|que|no => al'
     - '[de el] !salvador|cairo|paso|<name>|<verb>|<preposition>|que|no => del'
     - '[al|del] @possessive|@indefinite|la|los|las|muchos|muchas <noun> => $1:uncontracted'
+    - 'en [al] <noun> => el'
 
 - id: ir-a
   en: “Ir” and “viajar” need “a” before a destination.
@@ -573,7 +574,7 @@
     - '<noun>|<infinitive> [en el? @weekday] $ => el $3'
     - '!~pensar [en los] @weekday => los'
     - '^ [a @weekday] !y|a => el $2'
-    - '!~pensar [en los] fines de => los'
+    - '!~pensar [en los fines de ~semana] => los fines de semana'
     - '~nacer|~morir|~casar|es|fue [en el?] <numeral> de @month => el'
     - '^ [en el? @weekday] => el $3'
 

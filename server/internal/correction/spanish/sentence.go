@@ -27,17 +27,23 @@ func canStartSentence(w *syntax.Word) bool {
 
 // canStartSubject reports whether a name, an infinitive or a noun phrase starts at first, and an agreeing verb follows.
 func canStartSubject(first *syntax.Word) bool {
-	head, number := first, tag.Singular
-	if first.Can(tag.Determiner) {
-		head = first.SkipForward(func(w *syntax.Word) bool { return w.Can(tag.Determiner, tag.Numeral) || isPrenominal(w) })
-		number = first.Get(tag.Number)
-	}
-	isNounPhrase := head != first && head.Can(tag.Noun, tag.Name) && !head.In("time_noun")
-	if !isNounPhrase && !first.In("name", "also_name") && !first.Is("nadie") && !first.Has(tag.Infinitive) {
+	switch {
+	case first.Has(tag.Infinitive):
+		return first.Next.CanBeIn("usual_verb") && first.Next.Can(tag.Present) && canHaveNounSubject(first.Next, tag.Singular)
+	case first.In("name", "also_name") || first.Is("nadie"):
+		return canHaveNounSubject(first.SkipForward(canPrecedeVerb), tag.Singular)
+	case !first.Can(tag.Determiner):
 		return false
 	}
-	verb := head.SkipForward(canPrecedeVerb)
-	return isLikelyVerb(verb) && !verb.In("impersonal") && verb.Can(tag.Finite|tag.Third|number)
+	head := first.SkipForward(func(w *syntax.Word) bool { return w.Can(tag.Determiner, tag.Numeral) || isPrenominal(w) })
+	isNoun := head.Can(tag.Noun, tag.Name) && !head.In("time_noun")
+	return isNoun && canHaveNounSubject(head.SkipForward(canPrecedeVerb), first.Get(tag.Number))
+}
+
+// canHaveNounSubject excludes words such as "una" and "para", which the form table also lists as verbs.
+func canHaveNounSubject(verb *syntax.Word, number tag.Set) bool {
+	isVerb := isLikelyVerb(verb) && !verb.Can(tag.Determiner, tag.Preposition)
+	return isVerb && !verb.In("impersonal") && verb.Can(tag.Finite|tag.Third|number)
 }
 
 // canPrecedeVerb covers the words between a subject's noun and its verb: "blanca de mi tío no se" in "la casa … vende".

@@ -36,8 +36,7 @@ func findSubject(verb *syntax.Word) *subject {
 func findAntecedent(verb *syntax.Word) *subject {
 	relative := findGroupStart(verb).Previous
 	hasOwnSubject := verb.Next.Has(tag.Determiner, tag.Pronoun, tag.Name, tag.Noun, tag.Infinitive, tag.Gerund)
-	isIntransitive := verb.IsFormOf("ser", "estar", "vivir", "trabajar")
-	if !relative.Is("que") || isComparisonWord(relative) || !isIntransitive || hasOwnSubject {
+	if !relative.Is("que") || isComparisonWord(relative) || !verb.In("without_object") || hasOwnSubject {
 		return nil
 	}
 	head := relative.SkipBack(func(w *syntax.Word) bool { return w.Has(tag.Adjective) })

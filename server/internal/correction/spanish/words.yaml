@@ -34,6 +34,7 @@ forms:
   addressee: tú usted vosotros vosotras ustedes
   neuter_subject: esto eso aquello todo
   plural_pronoun: ambos ambas todos todas algunos algunas
+  negative_object: nada nadie ningún ninguna
   dative: me te le nos os les
   clitic: '@dative se'
   object_pronoun: lo la los las
@@ -157,6 +158,8 @@ lemmas:
   # Modal verbs that take no noun as their object.
   auxiliary_modal: poder soler deber
   intention: decidir planear intentar lograr
+  # Verbs whose subject also performs the infinitive after "a" or "que".
+  linked_auxiliary: ir empezar comenzar tener aprender volver
   rejects_gerund: gustar encantar preferir poder
   # Verbs that follow "me hace".
   reaction: sentir reír sonreír llorar pensar
@@ -185,10 +188,13 @@ lemmas:
   reflexive: >-
     levantar acostar duchar divertir relajar graduar mudar quejar enamorar arrepentir afeitar maquillar bañar concentrar
     sentar jubilar estresar desmayar emborrachar equivocar divorciar atrever
+  often_reflexive: '@reflexive llamar sentir despertar quedar'
   # Verbs that link an adjective to the subject when they are reflexive.
   reflexive_copula: sentir poner quedar volver
   motion: ir viajar llegar volver regresar mudar venir
   intransitive: viajar trabajar dormir estudiar hablar sonreír reír llorar caminar nadar bailar correr llover
+  # Verbs for which a relative "que" can only be the subject.
+  without_object: ser estar vivir trabajar
   price_verb: costar pagar cobrar valer salir ser
   # Verbs that can provide for a length of time: "cocino para tres días".
   provision: comprar cocinar estar quedar
@@ -230,7 +236,8 @@ lemmas:
     optimista realista independiente profundo secreto privado precioso perfecto adoptivo secundario primario sintético
     gráfico guatemalteco peruano cubano chileno venezolano filipino brasileño vietnamita tailandés irlandés original
     principal similar ácido amargo caliente capaz católico conservador federal fijo hispánico industrial liberal lindo
-    malvado mental oficial particular pacífico semanal sucio tonto tradicional virtual
+    malvado mental oficial particular pacífico semanal sucio tonto tradicional virtual culpable entero brillante civil
+    atractivo interno escolar académico grueso crudo
   state: >-
     cansado enfermo contento ocupado preocupado enfadado enojado emocionado resfriado embarazada sentado perdido muerto
     estresado asustado acostumbrado enamorado dispuesto mareado agotado harto deprimido confundido agradecido divorciado
@@ -328,7 +335,7 @@ lemmas:
   usual_noun: >-
     animal música trabajo ayuda cena juego vino camino viaje almuerzo estudio cuenta pregunta cocina baile futuro
     deporte comida bebida helado pescado vestido ensalada tostada químico físico matemáticas gato perro mundo hombre
-    tarde noche
+    tarde noche vegetal material interior exterior móvil récord uniforme inconveniente mamífero
   # Nouns with either gender, or whose gender is wrong in the form table.
   two_genders: >-
     mar radio capital cura policía guía orden frente corte cometa pendiente papa final margen azúcar arte internet
