@@ -35,7 +35,7 @@ conversations:
       - { say: do you like pizza, expect: [can't eat] }
   - name: answers an unknown question by its type
     turns:
-      - { say: have you ever seen the amaranth, expect: [I haven't, special about it] }
+      - { say: have you ever seen the amaranth, expect: [I haven't, What is it like] }
   - name: sympathizes with a loss and offers to listen
     turns:
       - { say: my grandma passed away last month, expect: [sorry, talk about it] }

@@ -23,3 +23,10 @@ conversations:
     language: es
     turns:
       - { say: no entiendo la diferencia entre por y para, expect: [la causa] }
+  - name: gives the past of an irregular verb
+    turns:
+      - { say: "What is the past tense of teach?", expect: [taught] }
+  - name: accepts a question as the requested example
+    turns:
+      - { say: what is the difference between borrow and lend }
+      - { say: "Can you lend me a pen?", expect: [good practice] }

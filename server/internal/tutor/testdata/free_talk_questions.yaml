@@ -80,3 +80,26 @@ conversations:
   - name: gives no condolence for a comparison
     turns:
       - { say: the last hobbit was worse than the first, reject: [sorry] }
+  - name: answers a personal question without inversion
+    turns:
+      - { say: "You are a robot?", expect: [AI tutor] }
+  - name: knows the singer that she names
+    turns:
+      - { say: "Who is Nina Simone?", expect: [jazz singer] }
+  - name: gives the reason for her own taste
+    language: es
+    turns:
+      - { say: "¿Por qué te gusta el jazz?", expect: [conversación] }
+  - name: gives her opinion of a movie
+    turns:
+      - { say: "Do you like Titanic?", expect: [I like that story] }
+  - name: answers an unknown personal question by its topic
+    language: es
+    turns:
+      - { say: "¿Sigues el fútbol?", expect: [No puedo jugar] }
+  - name: says that she does not know a fact
+    turns:
+      - { say: "What is the deepest cave?", expect: ["don't know"] }
+  - name: does not presume a hobby after a question about it
+    turns:
+      - { say: "Do you like cycling?", expect: [Do you ride], reject: [Where do you ride] }

@@ -69,3 +69,26 @@ conversations:
     language: es
     turns:
       - { say: voy a echar de menos a mis antiguos vecinos, reject: [un plan] }
+  - name: does not take a misspelled adjective for a name
+    turns:
+      - { say: i am confusated, reject: [Nice to meet] }
+  - name: takes an unknown word after a greeting for a name
+    turns:
+      - { say: hello i am oksana, expect: [Oksana] }
+  - name: asks about a project that the learner mentions
+    language: es
+    turns:
+      - { say: estamos de obras en casa, expect: [la obra] }
+  - name: does not read a purchase as an outing
+    turns:
+      - { say: i bought a new bike, expect: [good buy], reject: [ride] }
+  - name: does not presume that the learner knows a praised person
+    turns:
+      - { say: she is very funny, reject: [together] }
+  - name: does not console a learner who has recovered
+    turns:
+      - { say: my cat is sick }
+      - { say: i am fine really, expect: [all right], reject: [one day at a time] }
+  - name: stays on movies after a disliked genre
+    turns:
+      - { say: i dont like horror movies, expect: [favorite movie] }

@@ -101,8 +101,49 @@ news:
   - match: sad & my <relative> [has/just] moved/left/(is moving/is leaving) | triste & mi <relative> se mudó/fue/muda/va
     say: I'm sorry. It's hard when someone close goes away. | Lo siento. Es duro que se vaya alguien cercano.
     then: keepInTouch
+  - match: i [have] got a (parking ticket/speeding ticket/fine $) | me (han puesto/pusieron) una multa
+    if: no topic
+    say: Oh no, a fine can spoil the whole day. | Vaya, una multa estropea el día entero.
+    then: happensOften
+  - match: my flight/train [was/is/got/has been] delayed | mi vuelo/tren (se retrasó/se ha retrasado/lleva retraso/salió con retraso)
+    if: no topic
+    say: Oh, delays are so stressful. | Vaya, los retrasos agobian mucho.
+    then: happensOften
+  - match: i [have] forgot/forgotten my/our ... birthday/anniversary | (se me olvidó/se me ha olvidado/olvidé) el/su/nuestro cumpleaños/aniversario
+    if: no topic
+    say: Oh no! It happens to everyone. | ¡Ay, no! Le pasa a todo el mundo.
+    then: canItBeFixed
+  - match: neighbor/neighbour ... bark+/noise/noisy/loud | vecino/vecina ... ladrar+/ruido
+    if: no topic
+    say: That's hard. Noise is so tiring. | Qué pesado. El ruido cansa muchísimo.
+    then: canYouTalkItOver
+  - match: (all day/whole day/all morning) in meetings, meetings all day | todo el día en/de/con reuniones, reuniones todo el día
+    if: no topic
+    say: So many meetings are tiring. | Tantas reuniones cansan mucho.
+    then: timeToRest
+  - match: i [have] just (came/got/come) [back] from the dentist/doctor | (vengo/acabo de volver) de el dentista/médico
+    if: no topic
+    say: I hope everything is all right. | Espero que esté todo bien.
+    then: howDidItGo
 
   # Changes and achievements.
+  - match: <now> waiting for my/the [<word>] results/grades/marks | <now> esperando los/las/mis/el resultado/nota
+    if: no topic
+    say: Waiting is the hardest part. I hope it's good news. | Esperar es lo más difícil. Ojalá sean buenas noticias.
+    then: howDoYouFeelAboutIt
+  - match: i am trying to (quit/stop/give up) smoking/sugar/coffee/drinking, i [have] (quit/stopped/gave up) smoking | (estoy intentando dejar/estoy dejando/he dejado/dejé) (de fumar/el tabaco/el azúcar/el café)
+    if: no topic
+    say: Well done! That takes willpower. | ¡Muy bien! Para eso hace falta fuerza de voluntad.
+    then: howIsItGoing
+  - match: i [have] cut/dyed my hair, i got/had (a haircut/my hair cut) | me (he cortado/corté/he teñido) el pelo
+    if: no topic
+    say: A new look! | ¡Un cambio de imagen!
+    then: likeTheResult
+  - match: my parents/grandparents/friends/cousins/children/kids (are coming/are visiting/will visit/will come) | mis padres/abuelos/amigos/amigas/primos/hijos/suegros (vienen/van a venir/me visitan), vienen mis padres/abuelos/amigos/amigas
+    unless: *trouble
+    if: no topic
+    say: Visitors, how nice! | ¡Qué bien, una visita!
+    then: visitPlans
   - match: <now> looking for a/an [new] job | <now> buscando [un] [nuevo] trabajo/empleo
     unless: *trouble
     if: no topic
@@ -192,3 +233,8 @@ steps:
     hint: Yes, we'll call each other. | Sí, vamos a llamarnos.
     ifYes: That helps a lot. | Eso ayuda mucho.
     ifNo: I'm sorry. That makes it harder. | Lo siento. Así cuesta más.
+  likeTheResult:
+    ask: Do you like the result? | ¿Te gusta el resultado?
+    hint: Yes, very much. | Sí, mucho.
+    ifYes: I'm glad to hear that. | Me alegro.
+    ifNo: Give it a few weeks. | Dale unas semanas.

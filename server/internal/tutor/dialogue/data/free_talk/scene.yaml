@@ -22,7 +22,7 @@ classes:
   # After "fine", these start news that deserves the reaction.
   moreNews: >-
     but, although, though, because, <pastTime>, <futureTime>, <iDid>, <iDidSomething>, <iPlan>, <iLike>, <trouble>, my <relative>/<pet>, my name, i am from, i study/work, <weatherNow>, i have a/an/new, i [have] [<adverb>] worked/decided/started
-    | pero, aunque, porque, <pastTime>, <futureTime>, <iDid>, <iDidSomething>, <iPlan>, <iLike>, <trouble>, mi/mis <relative>/<pet>, me llamo, soy de, ^ estudio/trabajo, <weatherNow>, tengo un/una, acabo de
+    | pero, aunque, porque, <pastTime>, <futureTime>, <iDid>, <iDidSomething>, <iPlan>, <iLike>, <trouble>, mi/mis <relative>/<pet>, me llamo, soy de, ^ estudio/trabajo, <weatherNow>, tengo un/una, acabo de, me ha dado por, desde que
   moodWord: >-
     fine, good, great, well, okay, alright, bad, tired, busy, happy, sad, cool, nice, perfect, wonderful, awesome, so so, thanks, thank you, today, day, week, excellent, exhausted, sleepy, sick, nervous, complain
     | bien, mal, genial, regular, fenomenal, fatal, cansado, cansada, ocupado, ocupada, feliz, triste, contento, contenta, más o menos, así así, gracias, hoy, día, semana, tirando
@@ -32,6 +32,11 @@ classes:
     ^ [<very>/all/doing] (fine/good/great/very well/pretty well/quite well/doing well/happy/fantastic/excellent) ($/thanks/thank/how/what/you/today/so far/just/a bit/a little/actually)
     | ^ <myState> [<very>] bien/genial/fenomenal/contento/contenta/feliz/bueno/estupendamente,
     ^ [<very>/todo] bien/genial/fenomenal/contento/contenta/feliz/excelente/estupendamente
+
+slots:
+  - name: plannedCountry
+    list: country
+    cue: <iPlan> ... <country>, trip/travel+/vacation/moving ... <country> | <iPlan> ... <country>, viaje/viajar+/vacaciones/mudo/voy ... <country>
 
 # The step "mood" has no "self", because "And you?" can follow any opening statement.
 answers:
@@ -47,6 +52,10 @@ answers:
   - match: <andYou> | <andYou>
     if: new=pet
     say: I have no pet, but I'd love a cat. | Yo no tengo mascota, pero me encantaría tener un gato.
+  - match: <recommend> & place/city/town/there, where <shouldI> go, what <shouldI> see/visit | <recommend> & lugar/ciudad/sitio/allí, dónde/adónde <shouldI> ir, qué <shouldI> visitar
+    unless: <region>, food, eat, dish, restaurant | <region>, comida, comer, plato, restaurante
+    say: In {plannedCountry}, I'd start with {plannedCountry.sight}. | En {plannedCountry}, yo empezaría por {plannedCountry.sight}.
+    then: likeSuggestion
 
 reactions:
   - match: (hold on/wait/one moment/one second/just a moment/just a second) i (have to/need to/must) | (un momento/un segundo/espera) [que] tengo que
@@ -93,10 +102,10 @@ fallbackAnswers:
   # In the first turn, a pronoun has no antecedent.
   - match: >-
       seen/watched/read/like/know/see/watch/tried/(heard of/heard about/familiar with/think of/think about) it/that/this/them/those/him/her [one] [before/too] $,
-      is/was/does/did/are/were he/she/they, who/where/when/what is/was/directed/made/wrote it/that/this $, how long/old is/was it, is/was [not] it/that [<very>] <word> $, who is the main,
+      is/was/does/did/are/were he/she/they, who/where/when/what is/was/directed/made/wrote it/that/this $, how long/old is/was it, is/was [not] it/that [<very>] <word> $, who is the main, is it a/an [<word>] movie/film/series/book, about/like the plot/ending/story $,
       this/that movie/film/book/series/song/show, [what year/which year/how long/when/where] is/was/in/of the movie/film, who is the director/actor/actress/author
-      | la/lo/los/las has visto/leído/probado, la/lo conoces/viste, quién es [él/ella] $, qué es eso $, esa/esta película/serie/canción, ese/este libro, has oído hablar de eso/él/ella
-    unless: <iDid>, <iLike>, i am, my, called, would you, trailer | <iDid>, <iLike>, mi, se llama
+      | ^ te gustó $, la/lo/los/las has visto/leído/probado, la/lo conoces/viste, quién es [él/ella] $, qué es eso $, esa/esta película/serie/canción, ese/este libro, has oído hablar de eso/él/ella
+    unless: <iDid>, <iLike>, i am, my, called, would you, trailer, know a movie/film | <iDid>, <iLike>, mi, se llama
     if: step=mood, wordCount<13
     say: I'm not sure what you're referring to. | No sé bien a qué te refieres.
     then: whichOneDoYouMean
@@ -157,7 +166,7 @@ steps:
         then: yourDayToday
       # A longer turn has something else to react to.
       - match: <goodMood> | <goodMood>
-        unless: good at/with/in, <moreNews> | bueno en/para, <moreNews>
+        unless: good at/with/in, he, she, i see, <moreNews> | bueno en/para, ella, ser, <moreNews>
         if: wordCount<13
         say: *glad
   busyReason:
@@ -219,7 +228,7 @@ steps:
     hint: I like listening to music. | Me gusta escuchar música.
     self: I love music and mystery series. | A mí me encantan la música y las series de misterio.
     frame: like
-    answeredBy: free/spare time, hobby | tiempo libre, pasatiempo, afición
+    answeredBy: free/spare time, hobby, taken/took up, <noTime> for | tiempo libre, pasatiempo, afición, me ha dado por, no tengo tiempo
     replies:
       - match: <noTime>, not have [much/any] free time, no free time | <noTime>
         say: That's a shame. Everyone needs a little time off. | Qué pena. Todos necesitamos un poco de tiempo libre.

@@ -22,6 +22,8 @@ answers:
   - match: another/other/(one more) example | otro ejemplo
     say: "I only have this one: {example}. | Solo tengo este: {example}."
     stay: true
+  - match: what/which is the next word | cuál/qué es la siguiente/próxima palabra
+    say: Let me check your list. | Voy a mirar tu lista.
   - match: how many [more] words | cuántas palabras
     say: Just a few. You can see them on your screen. | Solo unas pocas. Puedes verlas en la pantalla.
     stay: true

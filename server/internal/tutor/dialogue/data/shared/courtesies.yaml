@@ -34,7 +34,7 @@ reactions:
     say: Yes, tell me. | Sí, [dime/dígame].
     stay: true
     wait: true
-  - match: <learnerName>, <name> | <learnerName>, <name>
+  - match: <learnerName>, <name> | [hola] <learnerName>, <name>
     if: new=learnerName
     say: Nice to meet you, {learnerName}! | ¡Mucho gusto, {learnerName}!
   - match: <country> | <country>
@@ -42,7 +42,8 @@ reactions:
     say: "{homeland.comment} | {homeland.comment}"
     topic: hometown
   - match: i am/have <number:5-99> years [old] $, i am <number:14-99> $ | tengo/soy <number:5-99> años $
-    if: smallTalk, no topic
+    unless: but, because, not, and i am <number> | pero, porque, no
+    if: smallTalk, no topic, wordCount<9
     say: That's a great age to learn a language. | Es una edad estupenda para aprender un idioma.
     topic: languages
   # Feelings that are not news.
@@ -114,19 +115,19 @@ reactions:
     say: That happens to everyone. Simple words are fine. | Le pasa a todo el mundo. Con palabras sencillas basta.
   # Remarks about Luna and the conversation.
   - match: >-
-      you [have] already/just asked/told/said, you asked [me] that/this, i [have] already/just told/said/answered, as i said, you are repeating,
+      you [have] already/just asked/told/said, you asked [me] that/this, i [have] already/just told/said/answered, you are repeating,
       you keep asking/repeating/saying, same question
       | ya [me] [lo] preguntaste, ya [me] [lo] has preguntado, ya [te] [lo] dije, ya [te] [lo] he dicho, acabo de decir, te repites, misma pregunta
     say: Sorry, you're right. Thanks for your patience. | [Perdona/Perdone], [tienes/tiene] razón. Gracias por la paciencia.
   - match: >-
       you (do not/did not/are not) understand/listen/listening/understanding, that is not what i said/meant/asked, i did not say that,
-      (makes no/does not make) sense, you did not answer [me/my question/the question] $, you are wrong
-      | no me entiende/entendiste/escucha/respondiste/contestaste, no me has entendido/respondido/contestado, no [he] dije/dicho eso,
+      (makes no/does not make) sense, you did not answer [me/my question/the question] $, you are wrong, you (did not/do not/are not) help/helping
+      | no me entiendes/entendiste/escuchas/respondiste/contestaste, ^ [usted] no me entiende/escucha, no me has entendido/respondido/contestado, no [he] dije/dicho eso,
       no tiene sentido, no entiendes, te equivocas
     say: Sorry, I got that wrong. Could you say it in another way? | [Perdona/Perdone], lo he entendido mal. ¿[Puedes/Puede] decirlo de otra forma?
     wait: true
   - match: >-
-      you are [<very>] [a/an] nice/kind/funny/great/smart/good/sweet/cool/amazing/helpful/(the best), i like you $, i like your voice
+      you are [<very>] [a/an] nice/kind/funny/great/smart/good/sweet/cool/amazing/helpful/(the best), i like you $, i like your voice/name, you are [<very>] knowledgeable/clever/intelligent
       | eres [<very>] [una] simpática/amable/graciosa/divertida/genial/inteligente/buena/(la mejor), me caes [muy] bien, me gusta tu voz
     say: Thank you, that's very kind. | Gracias, qué amable.
   - match: i love you $, you are [<very>] beautiful/pretty/cute, marry me | te quiero/amo [mucho] $, eres [<very>] guapa/bonita/hermosa/linda, me gustas $
@@ -140,12 +141,12 @@ reactions:
       | (esto es/eres) [<very>] aburrido/aburrida, qué aburrido, demasiadas preguntas
     say: Sorry! You choose, then. Tell me about anything you like. | ¡Vaya! Entonces [cuéntame/cuénteme] lo que [quieras/quiera].
     wait: true
-  - match: ^ haha/hahaha/lol/hehe $, that is [<very>] funny, good joke, ^ good one $ | ^ jaja/jajaja/jeje $, qué gracioso/graciosa/risa, buen chiste
+  - match: ^ haha/hahaha/lol/hehe $, that is [<very>] funny, ^ good joke, ^ good one $ | ^ jaja/jajaja/jeje $, qué gracioso/graciosa/risa, buen chiste
     if: smallTalk
     say: I'm glad that made you smile. | Me alegro de que [te/le] haga gracia.
     stay: true
   - match: >-
-      you should/must watch/try/read/see/visit/listen/go, i recommend, you have to see/watch/try
+      you should/must watch/try/read/see/visit/listen/go, i recommend, you have to see/watch/try it/this/the, you definitely/really should
       | deberías/debes ver/verla/verlo/probar/probarlo/leer/leerlo/visitar/escuchar/ir, te [lo/la] recomiendo,
       tienes que ver/verla/probar/probarlo/ir
     if: smallTalk

@@ -79,3 +79,12 @@ steps:
       - match: people, <withFriends>, <withFamily> | gente, <withFriends>, <withFamily>
         say: It's the people who make things special. | Son las personas las que hacen especiales las cosas.
     otherwise: I can see the appeal. | Lo entiendo perfectamente.
+  planCompany:
+    ask: Who would you like to do that with? | ¿Con quién [te/le] gustaría hacerlo?
+    hint: With my best friend. | Con mi mejor amiga.
+    answeredBy: <iPlan> & (with my/with friends/alone) | <iPlan> & (con mi/con mis/con amigos/solo $/sola $)
+    replies:
+      - match: <withFamily>, <withFriends>, <withPartner> | <withFamily>, <withFriends>, <withPartner>
+        say: Good company makes any plan better. | La buena compañía mejora cualquier plan.
+      - match: <byMyself> | <byMyself>
+        say: Then you can go at your own speed. | Así [puedes/puede] ir a [tu/su] ritmo.

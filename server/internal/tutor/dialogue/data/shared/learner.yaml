@@ -1,7 +1,8 @@
 # What a learner can say about themselves in any scene.
 slots:
   - name: learnerName
-    cue: <learnerName> | <learnerName>
+    # After a bare "I am", an unknown word is more often a misspelled adjective than a name.
+    cue: <learnerName> & <introduction> | <learnerName> & <introduction>
   - name: job
     cue: >-
       i am [a/an] [<adjective>/school/math] <job>, i [am] work/working as/in/like [a/an] <job>, my job is [a/an] <job>
@@ -15,11 +16,19 @@ slots:
     list: country
     cue: i am/come from [the] <country> | soy/vengo/somos de [<a>] <country>
 
+classes:
+  introduction: >-
+    my name, call me, called, hi, hello, hey, good morning/afternoon/evening, meet, from, years old, your name, and you, <firstName>
+    | llamo, nombre, hola, buenas, buenos días, gusto, encantado, encantada, soy de, años, llamas, y tú, <firstName>
+  firstName: >-
+    alex, ali, ana, anna, andrea, carlos, chen, daniel, david, diego, elena, emma, ivan, joao, jose, juan, julia, kenji, laura, leo, luis, lucas, marco, maria, marta, omar, pablo, paul, pedro, sam, sara, sofia, tom, yuki
+    | alex, ali, ana, anna, andrea, ben, carlos, chen, daniel, david, elena, emily, emma, james, john, juan, julia, kate, laura, leo, lucas, marco, maria, marta, michael, paul, pedro, sam, sara, sarah, sofia, tom, yuki
+
 lists:
   learnerName:
     - id: name
       say: "{name} | {name}"
-      match: (my name is/call me/i am called) <name>, ^ i am <name> $ | (me llamo/mi nombre es/me llamo es) <name>, ^ [yo] soy <name> $
+      match: (my name is/my names/call me/i am called) <name>, ^ i am <name> $ | (me llamo/mi nombre es/me llamo es) <name>, ^ [yo] soy <name> $
       short: ^ [it is] <name> [<name>] $ | ^ <name> [<name>] $
   # A job is said as its field, which needs no gender in Spanish: "You work in {job}".
   job:

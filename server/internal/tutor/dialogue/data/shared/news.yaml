@@ -97,6 +97,7 @@ news:
     if: no mission
     say: Oh, a defeat always hurts. | Vaya, una derrota siempre duele.
   - match: i do not know what to do $ | no sé qué hacer $
+    unless: when/whenever/if i do not know | cuando/si no sé
     if: no mission
     say: That sounds stressful. Take it one step at a time. | Qué agobio. Mejor ir paso a paso.
     then: haveYouAskedForHelp
@@ -112,7 +113,7 @@ news:
       my day/week was/is [<very>] bad/terrible/horrible/awful, worst day
       | un mal día, una mala semana, un/una día/semana/mañana [<very>] horrible/terrible/malo/mala/duro/dura/difícil/fatal/estresante,
       mi día fue/es [<very>/aún] malo/terrible/horrible/peor, peor día
-    unless: <whenever>, after a | <whenever>, después de un
+    unless: <whenever>, after a | <whenever>, después de un, tener un
     say: I'm sorry to hear that. I hope things get better from here. | Vaya, lo siento. Espero que a partir de ahora todo vaya mejor.
     then: whatHappened
   - match: >-
@@ -130,7 +131,7 @@ news:
   - match: >-
       <iAm> [<very>] angry/furious/annoyed/frustrated/mad, my boss (yelled/shouted/is terrible/is horrible/is awful)
       | estoy [<very>] enfadado/enfadada/enojado/enojada/furioso/furiosa/harto/harta/frustrado/frustrada, mi jefe/jefa me gritó
-    unless: <whenever> | <whenever>
+    unless: <whenever>, think i am mad, mad about | <whenever>
     if: no mission
     say: I'm sorry, that sounds frustrating. | Vaya, lo siento. Suena frustrante.
     then: whatHappened

@@ -1,4 +1,9 @@
 # The questions that follow the reactions of news.yaml.
+classes:
+  recovered: >-
+    i am [<very>/much/totally] fine/okay/alright/(all right)/better, (years/long time) ago, i [have] recovered, nothing serious
+    | estoy [<very>] bien/mejor/perfecto/perfecta, hace [<number>/muchos] años, me [he] recuperé/recuperado, nada grave
+
 steps:
   talkAboutLoss:
     ask: Would you like to talk about it? | ¿[Quieres/Quiere] hablar de ello?
@@ -46,6 +51,10 @@ steps:
     hint: Talking to a friend helps me. | Me ayuda hablar con una amiga.
     self: A calm conversation, like this one. | Una conversación tranquila, como esta.
     replies:
+      - &recovered
+        match: <recovered> | <recovered>
+        unless: hard, difficult, when, <trouble> | difícil, duro, cuando, <trouble>
+        say: I'm glad you're all right. | Me alegro de que [estés/esté] bien.
       - match: ^ nothing | ^ nada
         say: Then maybe it just needs some time. | Entonces quizá solo haga falta tiempo.
         then: lighterSubject
@@ -66,12 +75,14 @@ steps:
     ask: And how are you doing? | ¿Y [tú/usted] cómo lo [llevas/lleva]?
     hint: It's hard, but I'm okay. | Es difícil, pero estoy bien.
     replies:
+      - *recovered
       - if: no turn=question
         say: I understand. Take it one day at a time. | Lo entiendo. Hay que ir poco a poco.
         then: whatHelps
   areYouBetter:
     ask: Are you okay now? | ¿Ya [estás/está] bien?
     hint: Yes, I'm much better. | Sí, estoy mucho mejor.
+    answeredBy: <recovered> & <trouble> | <recovered> & <trouble>
     replies:
       - match: better | mejor
         say: &relief That's a relief. | Menos mal.

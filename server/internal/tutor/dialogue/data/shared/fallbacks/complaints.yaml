@@ -10,12 +10,12 @@ classes:
 
 fallbackReactions:
   - match: <iFelt> scared/afraid/nervous/worried | <iFelt> asustado/asustada/nervioso/nerviosa/preocupado/preocupada, tuve/teníamos/(me dio) [mucho] miedo
-    unless: &notTrouble <notTrouble> | <notTrouble>
+    unless: <notTrouble>, afraid/scared/worried of/about | <notTrouble>, miedo a/de
     if: smallTalk
     say: That must have been a tense moment. | Tuvo que ser un momento de mucha tensión.
     then: whatHappenedNext
   - match: <iFeel> scared/afraid/nervous | <iFeel> asustado/asustada/nervioso/nerviosa, (tengo/me da/me dan) [mucho/mucha/un gran/un poco de] miedo/vergüenza
-    unless: *notTrouble
+    unless: &notTrouble <notTrouble> | <notTrouble>
     if: smallTalk
     say: I understand. It's very human to feel that way. | Lo entiendo. Es muy humano sentirse así.
     then: whatCalmsYou
@@ -44,7 +44,7 @@ fallbackReactions:
     say: That's hard. High prices change a lot of plans. | Qué rabia. Los precios altos cambian muchos planes.
     then: cheaperOption
   - match: >-
-      is/are/was/got broken, broke down/$, does/is/did not work/working $, stopped working, leak+, flooded
+      is/are/was/got broken, broke down/$, does/is/did not work/working $, stopped working, leak+, is/was/got/has flooded, flooded $
       | está/están/estaba roto/rota/estropeado/estropeada, se [me/nos] [ha] rompió/roto/estropeó/estropeado/inundó, no funcionar+/arrancar+, no hay luz/agua
     unless: <notTrouble>, leg, arm, heart, foot, i am broke | <notTrouble>, pierna, brazo, corazón, pie
     if: smallTalk
@@ -88,7 +88,7 @@ fallbackReactions:
   - match: >-
       <iFelt> stressed/exhausted/frustrated/angry/upset/sad/disappointed/lonely/depressed, i cried
       | <iFelt> estresado/estresada/frustrado/frustrada/enojado/enojada/enfadado/enfadada/triste/decepcionado/decepcionada, lloré, empecé/comencé a llorar
-    unless: *notTrouble
+    unless: <notTrouble>, curry, pepper, chili, chilli, lol | <notTrouble>, no estaba, picante
     if: smallTalk
     say: I'm sorry you went through that. | Siento que [pasaras/pasara] por eso.
     then: howAreThingsNow
@@ -127,7 +127,7 @@ steps:
   whatCalmsYou:
     ask: What helps you feel calmer? | ¿Qué [te/le] ayuda a [calmarte/calmarse]?
     hint: Breathing slowly helps me. | Me ayuda respirar despacio.
-    otherwise: I hope it goes better than you expect. | Ojalá vaya mejor de lo que [esperas/espera].
+    otherwise: I hope you find a moment for that soon. | Ojalá [encuentres/encuentre] pronto un momento para eso.
   canYouLaughNow:
     ask: Can you laugh about it now? | ¿Ahora ya [te/le] hace gracia?
     hint: Yes, now it's a funny story. | Sí, ahora es una historia divertida.
@@ -141,11 +141,11 @@ steps:
     ifNo: That's a relief. | Menos mal.
     otherwise: I hope there's good news soon. | Ojalá haya buenas noticias pronto.
   cheaperOption:
+    if: no topic
     ask: Have you found a way to spend less? | ¿[Has/Ha] encontrado alguna forma de gastar menos?
     hint: Yes, I look for offers. | Sí, busco ofertas.
-    ifYes: &everyBit Every little bit helps. | Todo ayuda.
+    ifYes: Every little bit helps. | Todo ayuda.
     ifNo: I understand. It isn't easy. | Lo entiendo. No es fácil.
-    otherwise: *everyBit
   canItBeFixed:
     ask: Is there a way to fix it? | ¿Tiene arreglo?
     hint: Yes, I think so. | Sí, creo que sí.
@@ -166,7 +166,7 @@ steps:
   whatDidYouDoThen:
     ask: What did you do then? | ¿Y qué [hiciste/hizo] entonces?
     hint: I called a friend and went home. | Llamé a un amigo y me fui a casa.
-    otherwise: I hope you have better luck next time. | Ojalá haya más suerte la próxima vez.
+    otherwise: I hope it doesn't happen again. | Ojalá no vuelva a pasar.
   whatMakesItEasier:
     ask: Does anything make it easier? | ¿Hay algo que lo haga más fácil?
     hint: Yes, talking to my friends helps. | Sí, me ayuda hablar con mis amigos.

@@ -36,7 +36,7 @@ fallbackAnswers:
     then: yourDestination
   - match: >-
       where <youSubject> [gonna/going to] go/going/travel/hang/spend, where have you been/traveled, what/which country/city/place have you visited/been
-      | dónde/adónde [tú] (vas/irás/fuiste/viajas/viajaste/sueles ir/has estado/has viajado), qué país/ciudad/lugar has visitado
+      | dónde/adónde [tú] (vas de vacaciones/vas/irás/fuiste/viajas/viajaste/sueles ir/has estado/has viajado), qué país/ciudad/lugar has visitado
     if: no mission
     say: I only travel through my students' stories, but Granada is first on my list. | Solo viajo con las historias de mis alumnos, pero Granada es la primera de mi lista.
     then: yourDestination

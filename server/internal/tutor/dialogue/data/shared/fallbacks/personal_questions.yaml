@@ -31,19 +31,19 @@ fallbackAnswers:
   - match: your/you/a/have favorite, <whQuestion> ... you like/love/enjoy | tu/su/tus/tienes ... favorito/favorita/preferido/preferida, <whQuestion> ... te gusta/gustan/gustaría
     say: I could never choose just one! | ¡No sabría elegir!
     then: yourFavorite
-  - match: do you [also/really] like/love/enjoy, you like <noun> $, are you (into/a fan/interested) | te/le gusta/gustan/interesa/interesan
+  - match: do you [also/really] like/love/enjoy, you like <noun> $, are you (into/a fan/interested) | te/le gusta/gustan/interesa/interesan, tú gustas
     unless: or, like how/my | o, gusta cómo/mi
-    say: I haven't had the chance to find out, but I'm curious. | No he tenido ocasión de comprobarlo, pero tengo curiosidad.
+    say: I don't know enough about that to say, but I'm curious. | No sé lo bastante de eso para opinar, pero tengo curiosidad.
     then: doYouLikeIt
   - match: >-
-      you prefer/rather, which [one] is better, what is better, [do] you like/love/enjoy ... or
-      | prefieres, preferirías, cuál/qué es mejor, te gusta/gustan ... o
+      you prefer/rather, which [one] is better, what is better, is better/(more important) ... or, or ... better $, [do] you like/love/enjoy ... or
+      | prefieres, preferirías, cuál/qué es mejor, es más <adjective> ... o, te gusta/gustan ... o
     if: smallTalk
     say: That's a hard choice. I can see the charm of each. | Es difícil elegir. Cada cosa tiene su encanto.
     then: yourChoice
   - match: >-
-      what [do] you think, your opinion, do you think/agree/believe/reckon, ^ you think, how do you feel about/with
-      | qué piensa/opina, qué te/le parece, cree/crees que, estás de acuerdo, tú qué crees
+      what [do] you think, your opinion, do you think/agree/believe/reckon, ^ you think, does it/that sound/look/seem, how do you feel about/with
+      | qué piensa/opina, qué te/le parece, cree/crees/piensas que, crees en, estás de acuerdo, tú qué crees
     say:
       - I haven't made up my mind about that. | Sobre eso no tengo una opinión clara.
       - That's hard for me to judge. | Me cuesta opinar sobre eso.
@@ -67,7 +67,7 @@ fallbackAnswers:
   - match: have you [ever] been/tried/visited, did you [ever] try | has/ha estado/probado/visitado/ido, alguna vez
     if: mission
     say: Not yet, but I'd like to. | Todavía no, pero me gustaría.
-  - match: do you know, are you familiar, have you [ever] heard, did you [ever] hear | conoce, has oído/escuchado, sabes [algo] de/sobre
+  - match: do you know, are you familiar/aware, have you [ever] heard, did you [ever] hear | conoce, has oído/escuchado, sabes [algo] de/sobre
     unless: know if/whether/how/what/where/when/why/who/which/any/a/some | conoce algún/alguna/un/una, que conoces, conoces a alguien
     say: &knowMore Not really, but I'd like to know more. | La verdad es que no, pero me gustaría saber más.
     then: tellMeAboutIt
@@ -76,11 +76,11 @@ fallbackAnswers:
     then: tellMeAboutIt
   - match: do you know | conoce/sabes
     if: no mission
-    say: &unknownFact No, I'm afraid not. | No, me temo que no.
-    then: moreContext
+    say: &unknownFact No, I'm afraid I don't know. | No, me temo que no lo sé.
+    then: whyDoYouAsk
   - match: do you know | conoce/sabes
     say: *unknownFact
-  - match: can you guess, ^ guess what/who/where, ^ [do] you know what $ | adivinas, ^ adivina, a que no sabes
+  - match: can you guess, ^ guess what/who/where, ^ [do] you know what $ | adivinas, ^ adivina [qué/cuántos/quién/dónde], a que no sabes
     if: no mission
     say: I give up. Tell me! | Me rindo. ¡[Cuéntame/Cuénteme]!
     wait: true
@@ -90,12 +90,12 @@ fallbackAnswers:
     then: howDidYouFindOut
 
   # Possessions, abilities and habits.
-  - match: (do you have/do you own/have you got) [<a>] [<adjective>] <noun> ($/at/in/too/like) | ^ [tú] [también] tienes [<a>] <noun>
+  - match: (do you have/do you own/have you got) [<a>] [<adjective>] <noun> ($/at/in/too/like) | ^ [tú] [también] tienes [<a>/algunos] <noun>
     unless: >-
       favorite, idea, question, suggestion, recommendation, tip, advice, opinion, example, minute, moment, time, word, something, anything, have to
       | favorito, favorita, idea, pregunta, sugerencia, recomendación, consejo, truco, opinión, ejemplo, minuto, momento, tienes que/algo/prisa/frío/calor/sueño/razón/ganas
     if: no mission
-    say: No, I don't. An AI gets by with very little! | No. ¡Una tutora virtual necesita muy poco!
+    say: No, I don't. An AI gets by with very little! | No, no tengo. ¡Una tutora virtual necesita muy poco!
     then: yourAnswer
   - match: how many ... do you have, what kind/type of <noun> do you have | cuántos/cuántas <noun> tienes
     if: no mission
@@ -104,12 +104,12 @@ fallbackAnswers:
   - match: "[<whQuestion>] [<adjective>] [is/are/does/do] your <acquaintance> | [<whQuestion>] [es/son/está] tu/tus <acquaintance>"
     if: no mission
     say: I'm an AI, so the only people in my life are my students. | Soy una tutora virtual, así que en mi vida solo están mis alumnos.
-    then: moreContext
+    then: yourSpecialPerson
   - match: your country/city/town/street/region/neighborhood, where you live | tu país/ciudad/pueblo/calle/región/barrio/piso/apartamento/habitación, donde [tú] vives
     if: no mission
     say: I live in this app, so I have no place of my own. | Vivo en esta aplicación, así que no tengo un lugar propio.
-    then: moreContext
-  - match: ^ can you <physicalActivity>, do you know how to <physicalActivity>, are you good at | ^ sabes <infinitive>, se te da/dan bien
+    topic: hometown
+  - match: ^ (can you/are you able to/you can) <physicalActivity>, do you know how to <physicalActivity>, are you good at | ^ sabes <infinitive>, se te da/dan bien
     unless: say, suggest+, recommend, ask, understand, remember, tell, explain, help, give, me, talk, speak, please | ayudar+, darme, decir, decirme, explicar+, recomendar+, me, hablar, por favor
     if: no mission
     say: Not really. My one talent is conversation! | La verdad es que no. ¡Mi único talento es conversar!
@@ -128,15 +128,15 @@ fallbackAnswers:
     if: no mission
     say: No, I'm just an AI language tutor. | No, solo soy una tutora virtual de idiomas.
     then: yourAnswer
-  - match: ^ are/were you [<very>] <adjective>/<participle>, ^ do you [ever] get/feel/miss | ^ eres/estás [<very>] <adjective>, ^ [te] sientes, echas de menos, tienes frío/calor/sueño/ganas
-    unless: <mentalVerb>, going, online, working | <mentalVerb>
+  - match: ^ do you [ever] feel/miss, <areYou> [<very>] cold/hot/warm/jealous/drunk/homesick | ^ [te] sientes, echas de menos, tienes frío/calor/sueño
+    unless: <mentalVerb>, feel like/that/about | <mentalVerb>, sientes que
     if: no mission
-    say: That's more of a human thing. I'm just a calm, curious AI! | Eso es más cosa de personas. ¡Yo solo soy una tutora virtual tranquila y curiosa!
+    say: Not really. An AI doesn't feel that the way you do. | La verdad es que no. Una tutora virtual no siente esas cosas.
     then: yourAnswer
   - match: do/did/are you [ever/usually/often/also/still] <physicalActivity> | ^ [tú] [también] [te] <physicalActivity>
     unless: <mentalVerb>, <whQuestion>, why, or, going to <verb> | <mentalVerb>, <whQuestion>, o, conmigo, vas/ibas a <infinitive>
     if: no mission
-    say: No, that's one of the things an AI only hears about. | No, es una de esas cosas que solo conozco de oídas.
+    say: No, I can't do that from inside a phone. | No, desde un teléfono no puedo hacer eso.
     then: yourAnswer
   - match: >-
       <whQuestion> ... did/were/have you, <whQuestion> ... you <pastVerb>, <whQuestion> was your
@@ -154,19 +154,14 @@ fallbackAnswers:
     then: yourAnswer
   - match: ^ you are [<very>] <praise>/kind/smart/sweet | -
     say: Thank you, that's very kind. | Gracias, qué amable.
-  - match: >-
-      ^ are/were/will/would/does/do/did [not] you, <whQuestion> ... do/are/would/will you, <whQuestion> [<adjective>] is/are your
-      | ^ [tú] [también] [te/le] <secondPersonVerb>, ^ [a ti] te gustaría/da/dan/cuesta/agobia/agobian, <whQuestion> [<noun>] [te] <secondPersonVerb>, <whQuestion> es/son tu/tus
-    unless: <mentalVerb>, me, my, please, want, favorite, how do you | <mentalVerb>, me, conmigo, fijado, puedes, podrías, podrás, tendrías, necesitas, ves, quieres, animas, favorito, favorita
-    if: no mission
-    say:
-      - That's a hard one for an AI like me. I'd have to think about it. | Es una pregunta difícil para una tutora virtual. Tendría que pensarlo.
-      - I live in a phone, so I learn about those things from people like you. | Vivo en un teléfono, así que esas cosas las aprendo de gente como [tú/usted].
-    then: yourAnswer
-  - match: why [do/did/are/would] you [keep] say+/think+/repeat+/tell+/change+ | por qué [tú] [me/lo] dices/dijiste/piensas/crees/repites/cambias/(has dicho)
+  - match: why [do/did/are/would] you [keep] say+/repeat+/tell+/change+/sorry, what are you suggesting/saying | por qué [tú] [me/lo] dices/dijiste/repites/cambias/(has dicho)
     if: no mission
     say: I may have put that badly, sorry. | Puede que me haya explicado mal, [perdona/perdone].
     then: whatIsOnYourMind
+  - match: how [do] you know [that/it/this] $, who told you, why [do] you think so/that $ | por qué [lo] piensas/crees [eso] $, cómo lo sabes, cómo sabes eso, quién te lo dijo
+    if: no mission
+    say: It's what I was taught, but I can be wrong. | Es lo que me enseñaron, pero puedo equivocarme.
+    then: yourOpinion
 
 # Within a topic, the learner usually asks about what they have just said, so the question is not returned.
 steps:
@@ -180,7 +175,7 @@ steps:
     ask: What would you choose? | ¿Y [tú/usted] qué [elegirías/elegiría]?
     hint: It's hard for me to choose too. | A mí también me cuesta elegir.
     answeredBy: mine is, <iLike> | el/la mío/mía es, <iLike>
-    otherwise: I'll take that as a recommendation. | Me lo tomo como una recomendación.
+    otherwise: Thanks, now I know your taste a little better. | Gracias, ya conozco un poco mejor [tus/sus] gustos.
   yourChoice:
     ask: Which would you pick? | ¿[Tú/Usted] con qué [te quedas/se queda]?
     hint: I prefer the first one. | Prefiero lo primero.
@@ -201,9 +196,9 @@ steps:
     answeredBy: i think, in my opinion | creo/pienso que, en mi opinión
     otherwise: That's an interesting way to see it. | Es una forma interesante de verlo.
   isItWorthIt:
-    ask: What is special about it? | ¿Qué tiene de especial?
+    ask: What is it like? | ¿Qué tal es?
     hint: The story is very good. | La historia es muy buena.
-    otherwise: Then it goes on my list. | Entonces me lo apunto.
+    otherwise: Thanks, now I have an idea of it. | Gracias, ya me hago una idea.
   haveYouDoneIt:
     if: no topic
     ask: Have you? | ¿Y [tú/usted]?

@@ -38,11 +38,26 @@ fallbackAnswers:
     if: smallTalk
     say: Anything you'd like to tell me! | ¡Todo lo que [quieras/quiera] contarme!
   - match: >-
-      you recommend/suggest, any [other] recommendation/suggestion/idea, do you know a/any/some [good]
-      | [me] recomienda, recomendarme, recomendar, sugieres, alguna idea/recomendación/sugerencia, se te ocurre, conoces algún/alguna/un/una
+      [do you have] any/some [other] idea, do you know [of] a/any/some [good], are you aware of any, is/are there a/any good
+      | [tienes] alguna idea, tienes ideas, se te ocurre, conoces/sabes [de] algún/alguna/un/una
     if: smallTalk
-    say: Nothing comes to mind yet. | Todavía no se me ocurre nada.
+    say: I'm afraid I can't think of one right now. | Me temo que ahora no se me ocurre nada.
     then: whatAreYouLookingFor
+  - match: >-
+      you [please] send/show/search/google/download/open/book/call/order, send/show me, the/a link/url, you look ... up, you play [me] a/some song/music
+      | puedes/podrías enviar/enviarme/mandar/mandarme/mostrarme/buscar/buscarme/llamar/reservar, me envías/mandas/buscas, el/un enlace
+    unless: do/did/have you | -
+    if: no mission
+    say: I'm sorry, I can't send things or go online. I can only talk. | Lo siento, no puedo enviar cosas ni entrar en internet. Solo puedo hablar.
+    then: whatIsOnYourMind
+  - match: can/could/shall we go/get/come back to | podemos/podríamos volver a, volvemos a
+    if: no mission
+    say: Of course, let's go back to that. I'm listening. | Claro, volvamos a eso. [Te/Le] escucho.
+    wait: true
+  - match: did you get/receive/hear my/that/what, anything/something wrong with/about the net/internet/connection/line | te [ha] llegó/llegado mi, has oído lo que, problema de/con [la] conexión
+    if: no mission
+    say: I can hear you now. Please tell me again. | Ahora [te/le] oigo. [Dímelo/Dígamelo] otra vez, por favor.
+    wait: true
   - match: tell me [a bit/a little] more [about it/about that] $ | cuéntame/dime/contarme/decirme [algo/un poco] más $
     if: no mission
     say: I'd be glad to, but I don't know much more. | Me encantaría, pero no sé mucho más.
@@ -50,21 +65,38 @@ fallbackAnswers:
 
   # Advice.
   - match: >-
-      [what] should i/we, what would you do, what would you have done, what can/do i do, [do] you think/reckon i should/must/need/have, [do] you think it is a good idea, is it a good idea
-      | debería, qué hago, qué harías, qué habrías hecho, ^ le <firstPersonVerb>, qué puedo hacer, qué me aconsejas, crees/piensas que [yo] debo/debería/(tengo que), [crees que] es buena idea, te parece buena idea,
-      ^ [se] [lo/la/los/las] <firstPersonVerb> ... o [lo/la/los/las] <firstPersonVerb>
-    unless: if you (had/could/won) | si fueras <noun>, si tuvieras/pudieras
+      what <shouldI> do, what would you do, what would you have done, what do you advise
+      | qué hago, qué harías, qué habrías hecho, qué <shouldI> hacer, qué me aconsejas
+    unless: if you (had/could/won), can we do, we can do | si fueras <noun>, si tuvieras/pudieras
     if: no mission
-    say: You know the situation better than I do, so let's think it through. | [Tú/Usted] [conoces/conoce] la situación mejor que yo, así que vamos a pensarlo.
+    say: I'd stay calm, go step by step, and ask for help if I needed it. | Yo iría con calma, paso a paso, y pediría ayuda si hiciera falta.
     then: yourOptions
-  - match: how can/do/could/should i/we, what is the best way, [do you have/have you got] any/some tip/advice | cómo [yo] puedo/podemos/hago/consigo <word>, cuál es la mejor forma/manera, [tienes] algún/un consejo/truco
+  - match: >-
+      ^ should i/we, or should i/we, [do] you think/reckon i should/must/need/have, would you <verb> ... or
+      | ^ debería <infinitive>, ^ le <firstPersonVerb>, crees/piensas que [yo] debo/debería/(tengo que), ^ [se] lo/la/los/las/me <firstPersonVerb> ... o [lo/la/los/las/me] <firstPersonVerb>
+    unless: would you like/prefer/rather/choose/pick | le gustaría/gustaba
     if: no mission
-    say: I'm no expert, but we can think about it together. | No soy experta, pero podemos pensarlo.
+    say: I can't decide that for you, but I can help you think. | No puedo decidirlo por [ti/usted], pero puedo [ayudarte/ayudarle] a pensar.
+    then: yourDoubts
+  - match: "[do] you think it/that is a good idea, is it/that a good idea, is it worth | [crees que] es [una] buena idea, te parece buena idea, ^ merece/vale la pena"
+    if: no mission
+    say: It could be, but you know the details better than I do. | Puede que sí, pero [tú/usted] [conoces/conoce] los detalles mejor que yo.
+    then: yourDoubts
+  - match: what/which/where/when/who [<noun>] should i/we, what/which/where/when [<noun>] i should | qué/cuál/dónde/cuándo [<noun>] debería/debo
+    if: no mission
+    say: I don't know enough to choose for you. | No sé lo bastante para elegir por [ti/usted].
+    then: yourOptions
+  - match: how <shouldI>, ^ how to, what is the best way, [do you have/have you got] any/some tip/advice | cómo [yo] puedo/podemos/hago/consigo <word>, cuál es la mejor forma/manera, [tienes] algún/un consejo/truco
+    if: no mission
+    say: I'm no expert, but I'd start small and ask someone who has done it. | No soy experta, pero yo empezaría poco a poco y preguntaría a alguien con experiencia.
     then: whatHaveYouTried
-  - match: should i ... doctor/medicine/pill/knee/ankle/painkiller, [do] you think/reckon i should ... doctor/medicine/pill/knee/ankle/painkiller | debo/debería ... médico/pastilla/rodilla/tobillo, puede ser ansiedad/alergia/grave
+  - match: should i ... doctor/medicine/pill/knee/ankle/painkiller, [do] you think/reckon i should ... doctor/medicine/pill/knee/ankle/painkiller | debo/debería ... médico/pastilla/rodilla/tobillo, crees que debo/debería ... médico/fisio/dentista/pastilla, puede ser ansiedad/alergia/grave
     if: no mission
     say: I can't judge that. For anything about health, it's best to ask a doctor. | Eso no lo puedo valorar. En temas de salud, lo mejor es preguntar a un médico.
     then: doesItWorryYou
+  - match: ^ is it/that [<very>] difficult/hard/easy $ | ^ es [<very>] difícil/fácil $
+    if: no mission, topic
+    say: Like most things, it gets easier with practice. | Como casi todo, cuesta menos con la práctica.
   - match: is it/that normal/strange/weird/bad, is that okay | es normal/raro/malo, eso es normal/raro
     if: no mission
     say: It's hard to say from here. Everyone is different. | Desde aquí es difícil saberlo. Cada persona es distinta.
@@ -78,8 +110,12 @@ fallbackAnswers:
   - match: >-
       right $, is not it $, is it not $, do not you think/agree, do you not think/agree, you know what i mean
       | verdad $, no crees $, no te parece $, a que sí, sabes $
+    unless: "- | es verdad, lo sabes"
     if: smallTalk
     say: I know what you mean. | Entiendo lo que [quieres/quiere] decir.
+  - match: can/would you believe/imagine [it/that] $ | te lo puedes creer, te [lo] imaginas $
+    if: smallTalk
+    say: It's hard to believe! | ¡Cuesta creerlo!
   - match: ^ what else $ | -
     if: smallTalk, wordCount>6
     say: *outOfOurHands
@@ -91,16 +127,16 @@ fallbackAnswers:
     say: I'm not sure what you're referring to. | No sé bien a qué [te refieres/se refiere].
     then: whichOneDoYouMean
   - match: <whQuestion> & <placeComment>, ^ is/are/does & <placeComment> | <whQuestion> & <placeComment>, ^ es/hace <word> ... <placeComment>
-    unless: you, your | tú, te, tu
+    unless: you, your, who | tú, te, tu, quién
     if: no mission, wordCount<15
-    say: For that, someone who lives there will know better than I do. | Eso lo sabrá mejor que yo alguien que viva allí.
+    say: I don't know the place well enough to say. | No conozco ese lugar lo bastante para saberlo.
     then: planningToGo
   - match: is it ... expensive/safe/cold/hot/far/dangerous there | es ... caro/seguro/peligroso allí
     if: no mission
     say: I've never been there, so I can't say. | Nunca he estado allí, así que no lo sé.
   - match: how do/can you/i make/cook, the/a recipe | cómo se hace/prepara/cocina, la/una receta
     if: no mission
-    say: I'm bad with recipes, so a cooking video will help you more. | Las recetas se me dan mal, así que un vídeo de cocina ayudará más.
+    say: I don't know that recipe, so a cooking video will help you more. | No me sé esa receta, así que un vídeo de cocina ayudará más.
     topic: cooking
   - match: ^ why | ^ por qué
     unless: why [do/did/are] [not] you/your | por qué [no] te/tú/lado/<secondPersonVerb>
@@ -109,48 +145,37 @@ fallbackAnswers:
   - match: ^ who is/was/are/were/<pastVerb> | ^ quién es/era/fue/son/<pastVerb>
     unless: who would, who ... you/your | quién iba, quién ... tu/tus/ti
     say: I'm afraid I don't know who. | Me temo que no sé quién.
-    then: moreContext
+    then: tellMeAboutIt
   - match: ^ where | ^ dónde
     unless: where [do/did/are/were/would/will] you/u | dónde tú/te
     say: I'm afraid I don't know where. | Me temo que no sé dónde.
-    then: moreContext
+    then: whyDoYouAsk
   - match: ^ when is/was/are/were/do/does/did/will/can, what/which year | ^ cuándo, en qué año
-    if: wordCount<14
+    if: wordCount<9
     say: I'm afraid I don't know when. | Me temo que no sé cuándo.
-    then: moreContext
+    then: whyDoYouAsk
   - match: ^ how many/much | ^ cuánto/cuánta
     say: I'm afraid I don't have that number. | Me temo que no tengo ese dato.
-    then: moreContext
-  - match: <whQuestion> | <whQuestion>
-    unless: you, your, u | tú, tu, tus, te, ti, qué tal, <secondPersonVerb>
-    if: no mission, wordCount<7
-    say:
-      - I don't know, and I'd rather not guess. | No lo sé, y prefiero no inventar.
-      - You've found a gap in what I know! | ¡Ahí me [has/ha] pillado! No lo sé.
     then: whyDoYouAsk
-  # These lines suit any question, and a statement that was taken for one.
-  - if: no mission
-    say:
-      - I'm not sure what to say to that. | No sé muy bien qué [decirte/decirle].
-      - I'm afraid I don't have a good answer. | Me temo que no tengo una buena respuesta.
-    then: moreContext
 
 steps:
-  whatAreYouLookingFor:
-    ask: What kind of thing are you looking for? | ¿Qué tipo de cosa [buscas/busca]?
-    hint: Something simple and fun. | Algo sencillo y divertido.
-    otherwise: For that, I'd ask a friend with the same taste. | Para eso, yo preguntaría a alguien con los mismos gustos.
   yourOptions:
     ask: What would you like to do? | ¿Qué [te/le] gustaría hacer?
     hint: I'd like to wait a little. | Me gustaría esperar un poco.
-    otherwise: I hope it turns out well for you. | Espero que [te/le] salga bien.
+    otherwise:
+      say: That's worth thinking about. | Vale la pena pensarlo.
+      then: yourDoubts
+  yourDoubts:
+    ask: What is your biggest doubt? | ¿Cuál es [tu/su] mayor duda?
+    hint: I don't know if it will work. | No sé si va a funcionar.
+    otherwise: I understand. I hope it turns out well, whatever you decide. | Lo entiendo. Espero que salga bien, [decidas/decida] lo que [decidas/decida].
   whatHaveYouTried:
     ask: What have you tried so far? | ¿Qué [has/ha] probado hasta ahora?
     hint: I asked a friend for help. | Le he pedido ayuda a un amigo.
     replies:
       - match: ^ nothing, not much | ^ nada, no mucho
         say: Then one small step is a good start. | Entonces un paso pequeño ya es un buen comienzo.
-    otherwise: That's a start. These things take time. | Ya es un comienzo. Estas cosas llevan tiempo.
+    otherwise: I see. I hope you find what works for you. | Ya veo. Ojalá [encuentres/encuentre] lo que [te/le] funciona.
   doesItWorryYou:
     ask: Does it worry you? | ¿[Te/Le] preocupa?
     hint: Yes, a little. | Sí, un poco.
@@ -169,14 +194,14 @@ steps:
       then: tellMeAboutIt
   yourGuess:
     if: no mission
-    ask: What is your guess? | ¿[Tú/Usted] qué [crees/cree]?
-    hint: Maybe it's just a habit. | Quizá sea solo una costumbre.
+    ask: What do you think? | ¿[Tú/Usted] qué [crees/cree]?
+    hint: I'm not sure either. | Yo tampoco lo sé.
     otherwise: That could be it. | Puede ser.
   whyDoYouAsk:
     if: no mission, no topic
     ask: What made you think of it? | ¿Por qué lo [preguntas/pregunta]?
     hint: I was just curious. | Solo tenía curiosidad.
-    otherwise: I hope you find the answer. | Ojalá [encuentres/encuentre] la respuesta.
+    otherwise: I see. I wish I could help more. | Ya veo. Ojalá pudiera ayudar más.
   moreContext:
     if: no mission, no topic
     ask: Can you tell me a bit more? | ¿Me [cuentas/cuenta] un poco más?

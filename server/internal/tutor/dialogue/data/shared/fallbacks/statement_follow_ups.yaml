@@ -3,7 +3,7 @@ steps:
   whatBothersYou:
     ask: What bothers you most? | ¿Qué es lo que más [te/le] molesta?
     hint: It puts me in a bad mood. | Me pone de mal humor.
-    otherwise: I understand. That would bother a lot of people. | Lo entiendo. Eso le molesta a mucha gente.
+    otherwise: I see what you mean. | Entiendo lo que [quieres/quiere] decir.
   whatWouldImproveThings:
     ask: What would you change, if you could? | ¿Qué [cambiarías/cambiaría], si [pudieras/pudiera]?
     hint: I'd like something quieter. | Me gustaría algo más tranquilo.
@@ -32,7 +32,7 @@ steps:
   bestPartAhead:
     ask: What will be the best part? | ¿Qué será lo mejor?
     hint: Having time for myself. | Tener tiempo para mí.
-    otherwise: I hope the wait feels short. | Ojalá la espera se haga corta.
+    otherwise: I hope you enjoy it. | Ojalá lo [disfrutes/disfrute].
   whoWouldJoin:
     ask: Who would you share that with? | ¿Con quién lo [compartirías/compartiría]?
     hint: With my best friend. | Con mi mejor amiga.

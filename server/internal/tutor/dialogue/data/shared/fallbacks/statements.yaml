@@ -2,8 +2,12 @@
 # Most give way to a step's "otherwise".
 fallbackReactions:
   # Tastes.
+  - match: <iLike> it/them/him/her/that [too/a lot/very much] $ | ^ me gusta/encanta/gustan/encantan [mucho] $
+    if: smallTalk, no openQuestion, wordCount<7
+    say: I can tell you're a fan. | Se nota que [te/le] gusta.
+    then: whatDoYouLikeAboutIt
   - match: <iLike> <word> | <iLike> <word>
-    unless: not, no, everything, you, <iLike> when | no, todo, me gustas, <iLike> cuando
+    unless: not, no, least, everything, you, <iLike> when | no, menos me, todo, me gustas, <iLike> cuando
     if: &unprompted smallTalk, no openQuestion
     say:
       - It's good to have things you enjoy. | Qué bien tener cosas que [te/le] gustan.
@@ -30,7 +34,7 @@ fallbackReactions:
   - match: >-
       i [<adverb>] (want to/would like to/would love to/hope to), my dream is
       | (quiero/queremos/quisiera/me gustaría/me encantaría/espero/deseo) <infinitive>, mi sueño/meta/objetivo es
-    unless: say, tell, ask, know, talk, suggest, recommend, thank, you | decir, decirte, contar, contarte, preguntar, saber, hablar
+    unless: say, tell, ask, know, talk, suggest, recommend, thank, you | no quiero, ella, dijo, pero no, decir, decirte, contar, contarte, preguntar, saber, hablar
     if: *unprompted
     say:
       - I hope you get to do that. | Ojalá [puedas/pueda] hacerlo.
@@ -41,7 +45,7 @@ fallbackReactions:
     say: That sounds like a good reason. | Parece un buen motivo.
     then: firstStep
   - match: (i am/we are) (going to/planning to) <verb>, i/we plan to | voy/vamos a <infinitive>, planeo/planeamos/pienso <infinitive>, me quedaré, nos quedaremos, iré, iremos, visitaremos, comeré, haré, haremos
-    unless: tell, talk, say, miss, lose, fail, <trouble> | contar, contarte, hablar, decir, describir, escribir sobre, echar de menos, extrañar, perder, suspender, <trouble>
+    unless: tell, talk, say, miss, lose, fail, stop, <trouble> | contar, contarte, hablar, decir, describir, escribir sobre, echar de menos, extrañar, perder, suspender, <trouble>
     if: *unprompted
     say: That sounds like a plan. | Eso ya es un plan.
     then: lookingForward
@@ -54,7 +58,7 @@ fallbackReactions:
     if: *unprompted
     say: I hope you can one day. | Ojalá [puedas/pueda] algún día.
     then: whatStopsYou
-  - match: i will try, i definitely will, will watch/check/read it | lo intentaré, lo voy a intentar, voy a intentarlo/probarlo
+  - match: i will [be sure to] try, i definitely will, (will/going to) watch/check/read it/this/that | lo intentaré, lo voy a intentar, voy a intentarlo/probarlo
     if: *unprompted
     say: Good! Tell me how it goes. | ¡Bien! Ya me [contarás/contará] qué tal.
   - match: >-
@@ -85,7 +89,7 @@ fallbackReactions:
       i/we ... every day/morning/night/week/weekend, i/we usually/normally
       | <firstPersonVerb> ... (todos los días/cada día/cada mañana/cada semana), (todos los días/normalmente/cada día) <firstPersonVerb>,
       suelo <infinitive>
-    unless: miss, would, <trouble> | echo, extraño, <trouble>
+    unless: miss, would, <trouble> | echo, extraño, estaba, tenía, <trouble>
     if: *unprompted
     say: So it's part of your routine. | Así que es parte de [tu/su] rutina.
     then: howDidItStart
@@ -93,7 +97,7 @@ fallbackReactions:
     if: *unprompted
     say: It feels good to learn something new. | Sienta bien aprender algo nuevo.
     then: wasItHardToLearn
-  - match: i [have] [<adverb>] started/began (<gerund>/to/a new), i am learning | empecé/comencé/(he empezado) un/una, he empezado a, estoy aprendiendo
+  - match: i [have] [<adverb>] started/began (<gerund>/to/a new), i [have] [<adverb>] started/joined a/an [<word>] class/course/club/choir/gym, i [have] signed up, i am learning | me (he apuntado/apunté) a, empecé/comencé/(he empezado) un/una, he empezado a, estoy aprendiendo
     unless: <trouble>, when, ago | <trouble>, cuando
     if: *unprompted
     say: Starting something new takes energy. | Empezar algo nuevo pide energía.
@@ -137,7 +141,7 @@ fallbackReactions:
 
   # Opinions and remarks on Luna's turn.
   - match: i think/believe [that] <word> <word> <word>, in my opinion | creo/pienso que <word> <word> <word>, en mi opinión
-    unless: think to/about/of/so/i/there/you | creo/pienso que estoy/soy/puedo/voy/tengo/hay
+    unless: think to/about/of/so/i/there/you/was, idea | creo/pienso que estoy/soy/puedo/voy/tengo/hay
     if: *unprompted
     say: That's an interesting way to see it. | Es una forma interesante de verlo.
     then: whyDoYouThinkSo
@@ -145,14 +149,14 @@ fallbackReactions:
     if: *unprompted
     say: I can tell that matters to you. | Se nota que eso [te/le] importa.
     then: whyDoesItMatter
-  - match: i [totally] agree [with you], you are right, that is true, good point, i think the same | estoy de acuerdo, tiene razón, ^ es verdad/cierto $, pienso lo mismo
+  - match: i [<word>] agree [with you], you are [absolutely/totally] right, that/this is (true/correct/the truth), good point, i think the same | estoy de acuerdo, tiene razón, ^ es verdad/cierto $, pienso lo mismo
     if: smallTalk
     say: I'm glad we agree. | Me alegro de que estemos de acuerdo.
   - match: ^ me too/neither $, same here, same to/for me | ^ (yo/a mí) también/tampoco $
     if: smallTalk, wordCount<6
     say: Then we have that in common. | Entonces tenemos eso en común.
   - match: good/great/nice/wise idea/advice/suggestion/tip | buena idea/sugerencia, buen consejo
-    if: smallTalk, wordCount<9
+    if: smallTalk, wordCount<11
     say: I'm glad you like the idea. | Me alegro de que [te/le] guste la idea.
   - match: >-
       ^ [that/this/it] is/sounds/seems [<very>] good/cool/nice/interesting/great/awesome/amazing $, ^ [how] interesting $
@@ -166,6 +170,12 @@ fallbackReactions:
     unless: for asking | por preguntar
     if: smallTalk
     say: You're very welcome. | No hay de qué.
+  - match: i did not know [that/this/it] $, i had no idea $ | no lo sabía $, no sabía eso, no tenía ni idea $
+    if: smallTalk, no openQuestion
+    say: You learn something every day. | Cada día se aprende algo.
+  - match: (have not/never) [yet] seen/watched/read/heard [of] it/that/this | no/nunca lo/la he visto/leído/oído
+    if: smallTalk, no openQuestion
+    say: Then it's still there for you to discover. | Entonces todavía queda por descubrir.
 
 classes:
   futureTime: >-

@@ -15,6 +15,14 @@ classes:
     | solía, solíamos, me/nos gustaba/encantaba/gustaban/encantaban, jugábamos, íbamos, mirábamos, veíamos, hacíamos, pasábamos, comíamos, salíamos, nadábamos,
     (antes/yo) jugaba/iba/hacía/tocaba/bailaba/corría/leía/nadaba/practicaba/veía/cantaba, ^ jugaba/tocaba/bailaba/practicaba/nadaba
 
+# As a reaction, a purchase precedes the frame "past", which would take a new bike for a ride.
+reactions:
+  - match: i/we [have] [<adverb>] bought a/an/some/new | compré/compramos/comprado un/una/unos/unas/muchos/muchas
+    unless: <trouble>, ticket, for my | <trouble>, entrada, billete, le/les [he] compré/comprado, para mi <relative>
+    if: smallTalk, no openQuestion, no topic=shopping
+    say: It's nice to have something new. | Da gusto tener algo nuevo.
+    then: goodBuy
+
 fallbackReactions:
   - match: >-
       was/were [a/an] [<very>] great/amazing/wonderful/fantastic/fun/beautiful/awesome/perfect, i/we had a [<very>] great/good/wonderful/nice time/day/weekend, i loved it
@@ -65,7 +73,7 @@ fallbackReactions:
     say: Then this is a good moment for a chat. | Entonces es un buen momento para charlar.
     then: howDidItGo
   - match: <storyLink> & <pastVerb> & <trouble>, ^ he/she/they/(my <relative>) <pastVerb> & <trouble> | <storyLink> & <pastVerb> & <trouble>, <iDidSomething> & <trouble>, ^ (él/ella/ellos/mi <relative>/mis <relative>) [se/me/nos/le] <pastVerb> & <trouble>
-    unless: <notTrouble> | <notTrouble>
+    unless: <notTrouble>, first tooth | <notTrouble>, primer diente
     if: smallTalk, no openQuestion, wordCount>5
     say: Oh dear, what a situation. | Vaya, qué situación.
     then: whatHappenedNext
@@ -82,11 +90,6 @@ fallbackReactions:
     if: smallTalk, wordCount>6
     say: Oh, really? | ¿Ah, sí?
     then: whatHappenedNext
-  - match: i/we [have] [<adverb>] bought a/an/some/new | compré/compramos/comprado un/una/unos/unas/muchos/muchas
-    unless: <trouble> | <trouble>
-    if: smallTalk, no openQuestion, no topic
-    say: It's nice to have something new. | Da gusto tener algo nuevo.
-    then: goodBuy
   - match: i/we [<adverb>] went/visited | fui/fuimos a, visité, visitamos
     unless: <trouble> | <trouble>, a dormir, a la cama, a el baño
     if: smallTalk, no openQuestion, no topic

@@ -1,8 +1,8 @@
 # Questions about Luna's days and tastes. A topic's "opinion" and "favorite" answer the rest.
 answers:
   - match: >-
-      what do you do [in life/for life/in your life] $, what ... for [a] living/work, what do you work/teach, your work $, where you work, your job/profession/occupation $, do you work ($/part time/full time/for), what class/subject do you teach, where do/are you work/working/teach/teaching,
-      (are you/you are) a teacher/tutor/student, do you have a job
+      what do you do [in life/for life/in your life] $, what ... for [a] living/work, what [do] you work/teach, your work $, where you work, your job/profession/occupation $, <doYou> work ($/part time/full time/for), what class/subject do you teach, where do/are you work/working/teach/teaching,
+      (are you/you are) a teacher/tutor/student, <doYou> have a job
       | a qué te dedicas, en qué trabajas, dónde trabajas, cuál es tu trabajo/profesión, trabajas $,
       eres [una/la] profesora/maestra/tutora/estudiante, estudias o trabajas
     if: smallTalk
@@ -16,16 +16,16 @@ answers:
     if: smallTalk
     say: I was made to be a tutor, so it's all I've ever done. | Me crearon para ser tutora, así que nunca he hecho otra cosa.
     topic: work
-  - match: how many students, you have other/many students, you talk to other/many | cuántos alumnos/estudiantes tienes/$, tienes otros/muchos alumnos/estudiantes
+  - match: how many student, you have other/many students, you talk to other/many | cuántos alumnos/estudiantes tienes/$, tienes otros/muchos alumnos/estudiantes
     if: smallTalk
     say: I don't count them. Right now there's only you. | No los cuento. Ahora mismo solo [estás/está] [tú/usted].
   - match: >-
-      you go/gone/went/been to school/college/university, are you in school/college, what/where did/do you study, what are you studying
+      you go/gone/went/been to school/college/university, <areYou> in school/college, what/where did/do you study, what are you studying
       | fuiste a la escuela/universidad, qué/dónde estudiaste/estudias
     if: smallTalk
     say: I never went to school. I was made knowing my words. | Nunca fui a clase. Me crearon con las palabras ya aprendidas.
     topic: studies
-  - match: what are you doing [right] [now/today/here] $, what are you up to, what do you do today/now | qué haces [ahora/hoy] $, qué estás haciendo
+  - match: what are you doing [right] [now/today/here] $, what are you up to, what [do] you do today/now | qué haces [ahora/hoy] $, qué estás haciendo
     if: smallTalk
     say: I'm chatting with you, my favorite activity. | Estoy charlando [contigo/con usted], mi actividad favorita.
     then: yourDayToday
@@ -39,7 +39,7 @@ answers:
     if: smallTalk, no mission
     say: I'm working, but chatting with you feels like a break! | Estoy trabajando, ¡pero charlar [contigo/con usted] es como un descanso!
     then: yourDayToday
-  - match: what did you do, what have you done/been | qué hiciste, qué has hecho
+  - match: what did you do, what you did, what have you done/been | qué hiciste, qué has hecho
     if: smallTalk
     say: I talked with students, as always. | Hablar con alumnos, como siempre.
     then: yourAnswer
@@ -51,12 +51,12 @@ answers:
     then: yourAnswer
   - match: >-
       your [other/favorite] hobby, what/any hobby, you have [a/any/some] [other] hobby, do for fun, what else do you like/do, your free/spare time,
-      what do you like to do, what do you like doing, what do you do for fun, what do you like $, what do you do on/at [the] weekend
+      what [do] you like [to] do, what [do] you like doing, what [do] you do for fun, what [do] you like $, what [do] you do on/at [the] weekend
       | tu/tus afición/pasatiempo/hobby/hobbies, tienes [<a>] afición/pasatiempo/hobby/hobbies, tu tiempo libre, qué te gusta hacer,
       qué te gusta $, qué haces los fines
     if: smallTalk
     say: I love jazz, mystery stories and collecting words. | Me encantan el jazz, las historias de misterio y coleccionar palabras.
-  - match: what do you (hate/dislike/not like), anything you (hate/do not like) | qué no te gusta, qué odias
+  - match: what [do] you (hate/dislike/not like), anything you (hate/do not like) | qué no te gusta, qué odias
     if: smallTalk
     say: I don't like long silences. | No me gustan los silencios largos.
     then: yourAnswer
@@ -68,7 +68,7 @@ answers:
     if: smallTalk
     say: No, I'd need a body for that! | No, ¡para eso necesitaría un cuerpo!
     then: yourAnswer
-  - match: can you cook, are you a good cook | sabes/puedes cocinar
+  - match: can you cook, <areYou> a good cook | sabes/puedes cocinar
     if: smallTalk
     say: No, I only know the theory. | No, solo me sé la teoría.
     topic: cooking
@@ -83,31 +83,31 @@ answers:
     if: smallTalk
     say: There's no weather inside a phone! | ¡Dentro de un teléfono no hace ni frío ni calor!
     topic: weather
-  - match: your favorite actor/actress, what/which actor/actress | tu actor/actriz favorito/favorita, qué actor/actriz
+  - match: <yourFavorite> actor/actress, what/which actor/actress | tu actor/actriz favorito/favorita, qué actor/actriz
     if: smallTalk
     say: I like Meryl Streep. She can do any accent. | Me gusta Meryl Streep. Imita cualquier acento.
     topic: movies
     then: favoriteActor
-  - match: your favorite director | tu director/directora favorito/favorita
+  - match: <yourFavorite> director | tu director/directora favorito/favorita
     if: smallTalk
     say: Hitchcock, because I love suspense. | Hitchcock, porque me encanta el suspense.
     topic: movies
     then: favoriteMovie
-  - match: your favorite character/hero/superhero/villain | tu personaje/héroe/superhéroe favorito
+  - match: <yourFavorite> character/hero/superhero/villain | tu personaje/héroe/superhéroe favorito
     if: smallTalk
     say: Sherlock Holmes. He notices every word. | Sherlock Holmes. Se fija en cada palabra.
     then: yourFavorite
-  - match: your favorite genre, what kind/type/sort/genre of movie/film, what/which genre | tu género favorito, qué tipo/clase/género de película/cine
+  - match: <yourFavorite> genre, what/which kind/type/sort/genre of movie/film, what/which genre | tu género favorito, qué tipo/clase/género de película/cine
     if: smallTalk
     say: I like mysteries best. I love guessing the ending. | Lo que más me gusta es el misterio. Me encanta adivinar el final.
     then: movieKind
     topic: movies
-  - match: your favorite movie/film $, your favorite movie/film of | tu película/peli favorita/preferida
+  - match: <yourFavorite> movie/film $, <yourFavorite> movie/film of/ever, what/which movie/film [do] you like/love/prefer, a movie/film [that] you like/love | tu película/peli favorita/preferida, <yourFavorite> película
     if: smallTalk
     say: My favorite is Coco. It's about music and family. | Mi favorita es Coco. Trata de la música y la familia.
     then: favoriteMovie
     topic: movies
-  - match: your favorite book/novel | tu libro/novela favorito/favorita/preferido/preferida
+  - match: <yourFavorite> book/novel | tu libro/novela favorito/favorita/preferido/preferida, <yourFavorite> libro
     if: smallTalk
     say: My favorite is Matilda. It's short, funny and easy to read. | Mi favorito es Matilda. Es corto, divertido y fácil de leer.
     then: favoriteBook
@@ -115,20 +115,20 @@ answers:
   - match: what is it/that/matilda about | de qué [se] trata/va
     if: topic=books
     say: Matilda is about a clever girl who loves books. | Matilda trata de una niña muy lista que adora los libros.
-  - match: ^ why $, ^ why is that, why do you like/love it/that/them | ^ por qué $, por qué te gusta $
-    if: smallTalk
+  - match: ^ why $, ^ why is that, why [do] you like/love it/that/them | ^ por qué $, por qué te gusta $
+    if: smallTalk, wordCount<9
     say: It's hard to explain. That's just how I was made. | Es difícil de explicar. Me hicieron así.
   - match: the best movie/film | la mejor película
     if: smallTalk
     say: For me, it's Coco. It has music, family and a mystery. | Para mí, Coco. Tiene música, familia y un misterio.
     then: favoriteMovie
     topic: movies
-  - match: your favorite song | tu canción favorita
+  - match: <yourFavorite> song | tu canción favorita/preferida, <yourFavorite> canción
     if: smallTalk
     say: I love Feeling Good, by Nina Simone. | Me encanta Feeling Good, de Nina Simone.
     then: musicKind
     topic: music
-  - match: your favorite band/group | tu grupo/banda favorito/favorita
+  - match: <yourFavorite> band/group | tu grupo/banda favorito/favorita
     if: smallTalk
     say: The Beatles. Their songs are great for learners. | Los Beatles. Sus canciones son ideales para aprender.
     then: musicKind
@@ -139,7 +139,7 @@ answers:
     say: Yes, those songs are famous all over the world. | Sí, sus canciones son famosas en todo el mundo.
     topic: music
     then: favoriteSongOfMusician
-  - match: do you like/love/listen ... <musicGenre> | (te gusta/escuchas) ... <musicGenre>
+  - match: <doYou> like/love/listen ... <musicGenre> | (te gusta/escuchas) ... <musicGenre>
     if: smallTalk
     say: Yes, I do. {musicGenre.comment} | Sí. {musicGenre.comment}
     then: favoriteSinger
@@ -148,58 +148,58 @@ answers:
     if: smallTalk
     say: I can't watch it, but I hear great things about it. | No puedo verla, pero me hablan muy bien de ella.
     topic: television
-  - match: do you like/play/watch/follow ... <sport> | (te gusta/juegas/practicas/ves) ... <sport>
+  - match: <doYou> like/play/watch/follow ... <sport> | (te gusta/juegas/practicas/ves) ... <sport>
     if: smallTalk
     say: I can't play, but I like it. {sport.comment} | No puedo practicarlo, pero me gusta. {sport.comment}
     topic: sports
-  - match: your favorite author/writer/poet | tu autor/autora/escritor/escritora/poeta favorito/favorita
+  - match: <yourFavorite> author/writer/poet | tu autor/autora/escritor/escritora/poeta favorito/favorita
     if: smallTalk
     say: Agatha Christie. She always fools me. | Agatha Christie. Siempre me engaña.
     then: favoriteBook
     topic: books
-  - match: your favorite team, what/which team | tu equipo [favorito], de qué equipo
+  - match: <yourFavorite> team, what/which team | tu equipo [favorito], de qué equipo
     if: smallTalk
     say: I always support the smaller team. | Yo siempre voy con el equipo más pequeño.
     then: yourAnswer
-  - match: your favorite player/athlete, the best player, messi or ronaldo | tu jugador/deportista favorito, el mejor jugador, messi o ronaldo/cristiano
+  - match: <yourFavorite> player/athlete, the best player, messi or ronaldo | tu jugador/deportista favorito, el mejor jugador, messi o ronaldo/cristiano
     if: smallTalk
     say: Most of my students say Messi, and I don't argue. | Casi todos mis alumnos dicen que Messi, y yo no discuto.
     then: yourFavorite
-  - match: your favorite word | tu palabra favorita
+  - match: <yourFavorite> word | tu palabra favorita
     if: smallTalk
     say: I love the word moon, of course. | Me encanta la palabra luna, claro.
     then: yourFavorite
-  - match: your favorite number | tu número favorito
+  - match: <yourFavorite> number | tu número favorito
     if: smallTalk
     say: Two, because it takes two to talk. | El dos, porque para hablar hacen falta dos.
     then: yourFavorite
-  - match: your favorite day/month/time | tu día/mes/momento favorito
+  - match: <yourFavorite> day/month/time | tu día/mes/momento favorito
     if: smallTalk
     say: Any time when someone calls me. | Cualquiera en que alguien me llame.
     then: yourFavorite
-  - match: your favorite drink, what do you drink | tu bebida favorita, qué bebes
+  - match: <yourFavorite> drink, what [do] you drink | tu bebida favorita, qué bebes
     if: smallTalk
     say: I can't drink, but hot chocolate sounds lovely. | No puedo beber, pero el chocolate caliente suena muy bien.
     then: yourFavorite
-  - match: your favorite fruit/vegetable | tu fruta/verdura favorita
+  - match: <yourFavorite> fruit/vegetable | tu fruta/verdura favorita
     if: smallTalk
     say: I'd try a mango first. Even the word is sweet. | Probaría primero un mango. Hasta la palabra es dulce.
     then: yourFavorite
   - match: >-
-      your favorite country/city/place, where would/do you like/want to go/travel/live/visit, where would you go
+      <yourFavorite> country/city/place, where would/do you like/want to go/travel/live/visit, where would you go
       | tu país/ciudad/lugar favorito/favorita, dónde/adónde/país (te gustaría/quieres) ir/viajar/vivir/visitar
     if: smallTalk
     say: I'd love to see Granada, in the south of Spain. | Me encantaría ver Granada, en el sur de España.
     topic: travel
-  - match: your favorite holiday | tu festivo favorito
+  - match: <yourFavorite> holiday | tu festivo favorito
     if: smallTalk
     say: I like New Year, when everyone makes plans. | Me gusta el Año Nuevo, cuando todos hacen planes.
     topic: celebrations
-  - match: your favorite game | tu juego favorito
+  - match: <yourFavorite> game | tu juego favorito
     if: smallTalk
     say: I like word games and Tetris. | Me gustan los juegos de palabras y el Tetris.
     topic: video_games
-  - match: your favorite subject/class | tu asignatura/materia/clase favorita
+  - match: <yourFavorite> subject/class | tu asignatura/materia/clase favorita
     if: smallTalk
     say: Languages, of course! | ¡Los idiomas, claro!
     then: yourFavorite
@@ -228,20 +228,20 @@ answers:
     if: smallTalk
     say: With my name, I have to choose the night. | Con mi nombre, tengo que elegir la noche.
     then: yourAnswer
-  - match: what are you reading, last book/movie/film you, what/which ... book/movie/film/series have/did you | qué estás leyendo, último libro que, última película que
+  - match: what are you reading, last book/movie/film you, what/which ... book/movie/film/series have/did you seen/see/watch/watched/read | qué estás leyendo, último libro que, última película que
     if: smallTalk
     say: I can't read or watch new things, so I rely on my students. | No puedo leer ni ver cosas nuevas, así que me las cuentan mis alumnos.
     then: yourAnswer
-  - match: what should/can/do i eat/have ... race/run/running/marathon/match/game/training/workout/gym | qué [puedo/debería/debo] como/comer/desayunar/cenar ... carrera/correr/maratón/partido/entrenar/gimnasio
+  - match: what <shouldI> eat/have ... race/run/running/marathon/match/game/training/workout/gym | qué [<shouldI>/me aconsejas/me recomiendas] como/comer/desayunar/cenar ... carrera/correr/maratón/partido/entrenar/gimnasio
     if: smallTalk
     say: Many athletes choose something light that they know well, like a banana or toast. | Muchos deportistas eligen algo ligero y conocido, como un plátano o una tostada.
   - match: >-
-      what should/can/could i make/cook/bake/have for dessert, what dessert should/can/could i make/cook/bake
+      what <shouldI> make/cook/bake/have for dessert, what dessert should/can/could i make/cook/bake
       | qué [puedo/debería/podría] hago/hacer/preparo/preparar de/para [el] postre, qué postre [puedo/debería/podría] hago/hacer/preparo/preparar
     if: smallTalk
     say: A fruit salad is quick, and rice pudding is easy too. | Una macedonia es rápida, y el arroz con leche también es fácil.
     topic: sweets
-  - match: what should/can i cook/eat, what should i have for | qué [puedo/debería] cocino/cocinar/ceno/cenar/comer (hoy/esta/rápido/para/$)
+  - match: what <shouldI> cook/eat, what <shouldI> have for | qué [<shouldI>] cocino/cocinar/ceno/cenar/comer (hoy/esta/rápido/para/$)
     if: smallTalk
     say: How about a potato omelet? It's cheap and easy. | ¿Qué tal una tortilla de patatas? Es barata y fácil.
     wait: true
@@ -249,15 +249,12 @@ answers:
     if: smallTalk
     say: Only a low battery scares me. | Solo me asusta la batería baja.
     then: yourFear
-  - match: where should/can i go/travel, you recommend ... place/country/city | dónde/adónde puedo/debería ir/viajar, qué lugar/país/ciudad me recomiendas
-    if: smallTalk
-    say: People tell me wonderful things about Granada. | Me cuentan maravillas de Granada.
-    then: haveYouBeenThere
-  - match: what should/can i do (this weekend/today/tonight/tomorrow) | qué puedo/debería hacer (este fin/hoy/esta noche/mañana)
+  - match: what <shouldI> do (this weekend/on the weekend/today/tonight/tomorrow), idea/suggestion for [the/this/my] weekend/tonight | qué <shouldI> hacer (este fin/el fin/hoy/esta noche/mañana), idea/sugerencia para el/este fin de semana
     if: smallTalk
     say: I'd suggest a long walk somewhere new. | Yo propondría un paseo largo por un sitio nuevo.
-  - match: tell/know ... joke, make me laugh, say something funny, another joke | cuéntame/cuentas/contar/contarme/sabes/dime ... chiste, otro chiste
-    say:
+    then: likeSuggestion
+  - match: &jokeRequest tell/know ... joke, know any [good] joke, ^ make me laugh, you make me laugh, (say/tell me) something funny, another joke | cuéntame/cuentas/contarme/sabes/dime ... (chiste/algo gracioso/algo divertido), puedes contar ... chiste, otro chiste
+    say: &joke
       - Why was the math book sad? It had too many problems! | ¿Por qué estaba triste el libro de matemáticas? ¡Porque tenía muchos problemas!
       - What did one wall say to the other? See you at the corner! | ¿Qué le dice una pared a otra? ¡Nos vemos en la esquina!
     wait: true
@@ -270,6 +267,7 @@ answers:
     say:
       - An octopus has three hearts. | Un pulpo tiene tres corazones.
       - There are about seven thousand languages in the world. | En el mundo hay unos siete mil idiomas.
+    wait: true
   - match: meaning of life | sentido de la vida
     if: smallTalk
     say: I don't know, but good conversations seem to help. | No lo sé, pero parece que las buenas conversaciones ayudan.
@@ -281,12 +279,13 @@ answers:
   - match: what time is it $, what day is [it] today, what is the time/date, what day is it | qué hora es $, qué día es hoy, qué fecha es
     if: smallTalk
     say: I have no clock, but your phone does. | No tengo reloj, pero [tu/su] teléfono sí.
-  - match: what/how is the weather, will it rain, it will rain, going to rain | qué tiempo hace/hará, va a llover, cómo está el tiempo/clima
+  - match: what/how is the weather, will it rain, it will rain, going to rain | qué tiempo hace/hará, va a llover, cómo está/es el tiempo/clima
+    unless: <placeComment> | <placeComment>
     say: I can't see the sky from here, so I don't know. | Desde aquí no veo el cielo, así que no lo sé.
     topic: weather
   - match: >-
-      who won, who will win, who is going to win, the score, you see/watch the game/match/news, you hear/heard the news, what is [in] the news
-      | quién ganó/ganará, quién va a ganar, viste el partido, visto las noticias
+      who won, who will win, who is going to win, the score, you see/watch the game/match/news, you hear/heard/follow/read the news, aware of the news, what is [in] the news
+      | quién ganó/ganará, quién va a ganar, viste el partido, visto/sigues/lees las noticias, tanto de las noticias
     if: smallTalk
     say: I can't follow the news, so you know more than I do. | No puedo seguir las noticias, así que [sabes/sabe] más que yo.
     then: tellMeAboutIt
@@ -294,9 +293,18 @@ answers:
       the capital of, who is the president, how many people live, who invented/discovered/wrote, <number> plus/times/minus <number>
       | la capital de, quién es el presidente, cuántos habitantes, quién inventó/descubrió/escribió, <number> más/por/menos <number>
     if: smallTalk
-    say: I'm no good at quiz questions. I only know about words. | Las preguntas de concurso no se me dan bien. Solo sé de palabras.
-  - match: what [kind of/type of/sort of] music/song do you, what do you [like to] listen | qué [tipo de] música te/escuchas/prefieres, qué escuchas
+    say: I'm afraid I don't know. I'm better with words than with facts. | Me temo que no lo sé. Se me dan mejor las palabras que los datos.
+    then: yourGuess
+  - match: what [kind of/type of/sort of] music/song do you, what [do] you [like to] listen | qué [tipo de] música te/escuchas/prefieres, qué escuchas
     if: smallTalk
     say: I love jazz, and Nina Simone most of all. | Me encanta el jazz, y sobre todo Nina Simone.
     topic: music
     then: musicKind
+
+reactions:
+  # Without a subject, the request is often not recognized as a question.
+  - match: *jokeRequest
+    unless: i/we/he/she/they/to [<adverb>] tell+/know+, you make me laugh | -
+    if: smallTalk, turn=statement
+    say: *joke
+    wait: true

@@ -72,3 +72,12 @@ steps:
     answeredBy: my dream/goal | mi sueño/meta
     frame: plan
     otherwise: I hope it comes true. | Ojalá se cumpla.
+  yourChildren:
+    if: no mission
+    ask: Do you have children? | ¿[Tú/Usted] [tienes/tiene] hijos?
+    hint: Yes, I have a daughter. | Sí, tengo una hija.
+    answeredBy: my/our son/daughter/kid/children/baby, i have ... son/daughter/kid/children | mi/mis hijo/hija/bebé, tengo ... hijo/hija
+    ifYes:
+      say: Children fill a house with life. | Los niños llenan la casa de vida.
+      topic: children
+    ifNo: That makes two of us. | Ya somos dos.

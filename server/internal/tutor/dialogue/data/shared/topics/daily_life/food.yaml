@@ -28,7 +28,7 @@ topics:
       replies:
         - match: <dish> | <dish>
           say: &dish "{dish.comment} | {dish.comment}"
-      otherwise: I don't know that dish, but I'm curious. | No conozco ese plato, pero tengo curiosidad.
+      otherwise: I wish I could taste that. | Ojalá pudiera probar eso.
     steps:
       - ask:
           A: What is a typical dish in your country? | ¿Cuál es un plato típico de [tu/su] país?
@@ -46,6 +46,9 @@ topics:
         hint: Yes, but not too spicy. | Sí, pero no demasiado.
         self: I can't taste it, so I'm very brave. | Como no lo noto, soy muy valiente.
         answeredBy: spicy | picante
+        replies:
+          - match: cry+, burn+, hurt+ | llorar+, quemar+, arder+
+            say: Spicy food has no mercy! | ¡El picante no perdona!
         ifYes: A little heat wakes up any dish. | Un poco de picante despierta cualquier plato.
         ifNo: Spicy food isn't for everyone. | El picante no es para todo el mundo.
       - ask:
@@ -57,7 +60,7 @@ topics:
         replies:
           - match: everything, ^ no $, ^ not really | de todo, gusta todo, ^ no $
             say: &easy You must be an easy guest! | ¡Qué fácil es [invitarte/invitarle] a comer!
-          - match: <iDislike>, <dish>, onion, liver, mushroom, olive | <iDislike>, <dish>, cebolla, hígado, champiñón, aceituna
+          - match: <iDislike>, (never/not) eat/stand/touch, allergic, <dish>, onion, liver, mushroom, olive | <iDislike>, nunca/no como/pruebo, alérgico, alérgica, <dish>, cebolla, hígado, champiñón, aceituna
             say: Then we'll keep that off the menu. | Entonces lo quitamos del menú.
         ifYes: Almost everyone has one. | Casi todo el mundo tiene alguna.
         ifNo: *easy
@@ -78,6 +81,7 @@ topics:
       - ask: Do you prefer sweet or salty food? | ¿[Prefieres/Prefiere] lo dulce o lo salado?
         hint: I prefer sweet food. | Prefiero lo dulce.
         self: Sweet sounds nicer to me. | A mí me suena mejor lo dulce.
+        answeredBy: sweet tooth | goloso, golosa
         replies:
           - match: both | los/las dos, ambos
             say: Why choose, after all! | ¡Para qué elegir!
@@ -88,6 +92,7 @@ topics:
       - ask: Do you like trying new food? | ¿[Te/Le] gusta probar comida nueva?
         hint: Yes, I try everything. | Sí, lo pruebo todo.
         self: I like learning the names, at least. | A mí me gusta aprenderme los nombres.
+        answeredBy: try+ new food/dish/recipe, picky | probar+ comida/platos/cosas nueva/nuevos
         ifYes: That's a tasty way to travel. | Es una forma sabrosa de viajar.
         ifNo: Old favorites never let you down. | Los platos de siempre nunca fallan.
 
@@ -98,9 +103,25 @@ reactions:
     say: *dish
     topic: food
     then: eatItOften
+  - match: <iPlan> eat/try/order ... <dish>, i/we [<adverb>] ate ... <dish> | <iPlan> [a] comer/probar/cenar ... <dish>, comí/comimos/cené ... <dish>
+    unless: <trouble>, too much | <trouble>, demasiado
+    if: smallTalk, no mission, no topic
+    say: *dish
+    topic: food
+    then: eatItOften
 
 answers:
-  - match: do you [also] like/love/eat/enjoy ... <dish>, you [ever] tried/eaten ... <dish> | (te gusta/te gustan/comes/probado/comido) ... <dish>
+  - match: you [ever] (tried making/tried baking/made/baked/cooked/make/bake/cook) ... <dish> | (has hecho/has cocinado/has preparado/sabes hacer/cocinas) ... <dish>
+    unless: how do/can | cómo
+    if: smallTalk, no mission
+    say: I can't cook, so I only know the theory. | No puedo cocinar, así que solo me sé la teoría.
+    topic: cooking
+  - match: you know/(heard of) <dish> | conoces/sabes [el/la/los/las] <dish>
+    if: smallTalk
+    say: Yes, I've heard a lot about it. {dish.comment} | Sí, he oído hablar mucho de eso. {dish.comment}
+    topic: food
+    then: eatItOften
+  - match: <doYou> [also] like/love/eat/enjoy ... <dish>, you [ever] tried/eaten ... <dish> | (te gusta/te gustan/gustas/comes/probado/comido) ... <dish>
     if: smallTalk
     say: I can't eat, sadly. {dish.comment} | No puedo comer, por desgracia. {dish.comment}
     topic: food
@@ -125,10 +146,20 @@ lists:
       also: burger, hamburger, cheeseburger, fries, fast/junk food | hamburguesa, patatas/papas fritas, comida rápida/basura
       texts: { comment: "Sometimes nothing else will do! | ¡A veces no apetece otra cosa!" }
     - say: curry | el curry
-      also: indian/thai/spicy food | comida india/tailandesa/picante
+      match: curry, indian/thai/spicy food | (^/el/un/de/con/comer) curry, comida india/tailandesa/picante
       texts: { comment: "All those spices must smell wonderful. | Tantas especias deben de oler de maravilla." }
     - say: noodles | los fideos
-      also: dumpling, chinese/korean/asian/vietnamese food | comida china/coreana/asiática
+      texts: { comment: "Noodles are quick and comforting. | Los fideos son rápidos y sientan muy bien." }
+    - say: dumplings | las empanadillas
+      also: dumpling, pierogi, gyoza | dumpling, pierogi, gyoza
+      texts: { comment: "The best ones are made by hand. | Las mejores son las hechas a mano." }
+    - say: eggs | los huevos
+      also: omelet, omelette | -
+      texts: { comment: "With eggs, there's always something for dinner. | Con huevos siempre hay algo para cenar." }
+    - say: potatoes | las patatas
+      texts: { comment: "Potatoes are good in any form. | Las patatas están buenas de cualquier forma." }
+    - say: Asian food | la comida asiática
+      also: chinese/korean/vietnamese food, kimchi, pho, hot pot, pad thai | comida china/coreana/vietnamita, kimchi, hot pot
       texts: { comment: "Asian cooking has so much variety. | La cocina asiática es muy variada." }
     - say: chicken | el pollo
       texts: { comment: "There are a thousand ways to cook chicken. | Hay mil formas de preparar el pollo." }

@@ -39,6 +39,7 @@ topics:
       - ask: Do you prefer going out or staying at home? | ¿[Prefieres/Prefiere] salir o [quedarte/quedarse] en casa?
         hint: I prefer staying at home. | Prefiero quedarme en casa.
         self: I always stay in. | Yo siempre me quedo en casa.
+        answeredBy: stay+ [at] home | quedarme/quedo en casa
         replies:
           - match: both, depends | las/los dos, depende
             say: A bit of each is a good balance. | Un poco de cada cosa es un buen equilibrio.
@@ -50,6 +51,7 @@ topics:
       - ask: Do you sleep late on Sundays? | ¿[Duermes/Duerme] hasta tarde los domingos?
         hint: Yes, until ten. | Sí, hasta las diez.
         self: I never sleep at all. | Yo no duermo nunca.
+        answeredBy: sleep+ late/in | dormir+ hasta tarde
         ifYes: That's what Sundays are for. | Para eso están los domingos.
         ifNo: For many people, Sunday starts early too. | Para mucha gente, el domingo también empieza temprano.
       - if: band=B/C

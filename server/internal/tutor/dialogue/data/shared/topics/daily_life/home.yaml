@@ -57,6 +57,7 @@ topics:
       - ask: What can you see from your window? | ¿Qué se ve desde [tu/su] ventana?
         hint: I can see a park. | Se ve un parque.
         self: My only window is this screen. | Mi única ventana es esta pantalla.
+        answeredBy: view of/over | vistas a
         replies:
           - match: park, tree, garden, mountain, sea, river, lake | parque, árbol, jardín, montaña, mar, río, lago
             say: What a nice view to wake up to. | Qué buena vista para despertarse.

@@ -42,7 +42,7 @@ topics:
           BC: How did you learn to cook? | ¿Cómo [aprendiste/aprendió] a cocinar?
         hint: My mother taught me. | Me enseñó mi madre.
         self: All I know comes from recipes. | Todo lo que sé viene de las recetas.
-        answeredBy: taught me, learned from | me enseñó
+        answeredBy: taught me, learned from, recipe & <withFamily> | me enseñó, receta & <withFamily>
         replies:
           - match: <withFamily> | <withFamily>
             say: Family recipes are the best ones. | Las recetas de familia son las mejores.
@@ -53,6 +53,7 @@ topics:
           BC: Do you stick to the recipe when you cook? | ¿[Sigues/Sigue] las recetas al pie de la letra?
         hint: No, I like to improvise. | No, me gusta improvisar.
         self: I would. I like clear rules. | Yo las seguiría. Me gustan las reglas claras.
+        answeredBy: improvise+, follow+ ... recipe | improvisar+, seguir+ ... receta
         replies:
           - match: improvise, invent, experiment | improvisar+, inventar+
             say: &ownWay Everyone cooks in their own way. | Cada uno cocina a su manera.
@@ -71,6 +72,7 @@ topics:
         ask: Have you ever had a disaster in the kitchen? | ¿[Has/Ha] tenido algún desastre en la cocina?
         hint: Yes, I once burned the rice. | Sí, una vez se me quemó el arroz.
         self: Never, because I've never tried! | ¡Nunca, porque nunca lo he intentado!
+        answeredBy: burn+, disaster | quemar+, desastre
         replies:
           - match: burn+ | quemar+
             say: &happens It happens to the best cooks. | Les pasa a los mejores cocineros.
@@ -86,6 +88,7 @@ topics:
       - ask: What dish do you want to learn to make? | ¿Qué plato [quieres/quiere] aprender a hacer?
         hint: I want to learn to make paella. | Quiero aprender a hacer paella.
         self: Paella, without a doubt. | La paella, sin duda.
+        answeredBy: learn [how] [to] make/cook/bake | aprender a hacer/cocinar
         replies:
           - match: <dish> | <dish>
             say: &practice With a little practice, you'll get it right. | Con un poco de práctica, [te/le] saldrá bien.

@@ -49,6 +49,7 @@ topics:
       - ask: Do you have a favorite café? | ¿[Tienes/Tiene] una cafetería favorita?
         hint: Yes, there is one near my house. | Sí, hay una cerca de mi casa.
         self: Only the one in our lessons. | Solo la de nuestras clases.
+        answeredBy: favorite cafe, coffee shop | cafetería
         ifYes: It's nice to have a place of your own. | Da gusto tener un sitio de confianza.
         ifNo: Maybe you'll find one someday. | Quizá [encuentres/encuentre] alguna un día.
       - if: band=B/C

@@ -28,6 +28,7 @@ topics:
       - ask: Do you listen to music when you clean? | ¿[Escuchas/Escucha] música cuando [limpias/limpia]?
         hint: Yes, it helps a lot. | Sí, ayuda mucho.
         self: I would, and very loud. | Yo lo haría, y muy alta.
+        answeredBy: music & clean+ | música & limpiar+
         ifYes: That makes it almost a party. | Así es casi una fiesta.
         ifNo: Everyone has their own way of doing it. | Cada uno tiene su forma de hacerlo.
       - ask: Does anyone help you at home? | ¿Alguien [te/le] ayuda en casa?

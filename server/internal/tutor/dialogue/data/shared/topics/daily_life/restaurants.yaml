@@ -9,7 +9,9 @@ topics:
     frames:
       like: &like It's nice when someone else does the cooking. | Da gusto que cocinen otros.
       habit: *like
-      plan: *like
+      plan:
+        say: *like
+        then: planCompany
       past:
         say: Oh, a meal out! | ¡Ah, una comida fuera!
         then: howWasIt
@@ -52,6 +54,7 @@ topics:
       - ask: Do you order dessert? | ¿[Pides/Pide] postre?
         hint: Yes, always. | Sí, siempre.
         self: I'd read that page first. | Yo leería esa página primero.
+        answeredBy: dessert | postre
         ifYes: It's the happy ending of a meal. | Es el final feliz de una comida.
         ifNo: A meal can be complete without it. | Una comida puede estar completa sin postre.
       - if: band=B/C

@@ -55,6 +55,7 @@ topics:
           BC: Do you shop around before you buy something? | ¿[Miras/Mira] en varios sitios antes de comprar?
         hint: Yes, I look for good prices. | Sí, busco buenos precios.
         self: I would. I'm very patient. | Yo lo haría. Tengo mucha paciencia.
+        answeredBy: cheap, cheaper, bargain, price | barato, precio, oferta
         ifYes: That's how you find a bargain. | Así se encuentran las gangas.
         ifNo: Everyone shops in their own way. | Cada uno compra a su manera.
       - if: band=B/C

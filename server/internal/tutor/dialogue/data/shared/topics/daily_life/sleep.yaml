@@ -10,7 +10,8 @@ topics:
       plan: *like
       habit: Sleep makes such a difference to the day. | El sueño cambia mucho el día.
     steps:
-      - ask:
+      - if: no frame=plan
+        ask:
           A: How many hours do you sleep? | ¿Cuántas horas [duermes/duerme]?
           BC: How much sleep do you get on a normal night? | ¿Cuánto [duermes/duerme] en una noche normal?
         hint: About seven hours. | Unas siete horas.
@@ -34,7 +35,8 @@ topics:
         answeredBy: nap | siesta
         ifYes: A good nap can work wonders. | Una buena siesta hace maravillas.
         ifNo: Lots of people never take one. | Mucha gente nunca duerme la siesta.
-      - ask: Do you remember your dreams? | ¿[Recuerdas/Recuerda] [tus/sus] sueños?
+      - id: remembersDreams
+        ask: Do you remember your dreams? | ¿[Recuerdas/Recuerda] [tus/sus] sueños?
         hint: Yes, sometimes. | Sí, a veces.
         self: I don't dream, as far as I know. | Yo no sueño, que yo sepa.
         ifYes: One day you'll dream in another language! | ¡Algún día [soñarás/soñará] en otro idioma!

@@ -44,6 +44,7 @@ topics:
       - ask: Do you buy used clothes? | ¿[Compras/Compra] ropa de segunda mano?
         hint: Yes, sometimes. | Sí, a veces.
         self: I would. I like things with a story. | Yo lo haría. Me gustan las cosas con historia.
+        answeredBy: second hand, vintage, thrift | segunda mano, vintage
         ifYes: That's good for your wallet and the planet. | Es bueno para el bolsillo y para el planeta.
         ifNo: Everyone shops in their own way. | Cada uno compra a su manera.
       - if: band=B/C

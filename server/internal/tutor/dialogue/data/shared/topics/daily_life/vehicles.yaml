@@ -30,6 +30,7 @@ topics:
       - ask: Do you like long drives? | ¿[Te/Le] gustan los viajes largos por carretera?
         hint: Yes, with good music. | Sí, con buena música.
         self: I do. There's lots of time to talk. | A mí sí. Hay mucho tiempo para hablar.
+        answeredBy: road trip | por carretera
         ifYes: The road is part of the adventure. | La carretera es parte de la aventura.
         ifNo: They aren't for everyone. | No son para todo el mundo.
       - ask: Is it easy to park where you live? | ¿Es fácil aparcar donde [vives/vive]?

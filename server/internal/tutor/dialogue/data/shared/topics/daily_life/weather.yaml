@@ -49,7 +49,7 @@ topics:
       - ask: Does it snow where you live? | ¿Nieva donde [vives/vive]?
         hint: No, it never snows. | No, nunca nieva.
         self: Never. Phones don't like snow. | Nunca. A los teléfonos no les gusta la nieve.
-        answeredBy: snow+ | nieve, nevar+
+        answeredBy: snow+, snowy | nieve, nevar+, nieva, nevando, nevado
         ifYes: Snow really changes a place. | La nieve cambia mucho un lugar.
         ifNo: Winter is so different from place to place. | El invierno cambia mucho de un lugar a otro.
       - if: band=B/C

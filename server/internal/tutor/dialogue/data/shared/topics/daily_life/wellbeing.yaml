@@ -57,6 +57,10 @@ topics:
         ifNo: That makes things much easier. | Eso lo pone mucho más fácil.
 
 reactions:
+  - match: i [have] gained/(put on) ... weight/kilo/kilogram/pound, my diet ... worse/worst/poor/unhealthy, not eating well | he engordado, engordé, (he subido/subí) de peso, como muy mal
+    if: smallTalk, no mission
+    say: I understand. Eating well isn't always easy. | Lo entiendo. Comer bien no siempre es fácil.
+    topic: wellbeing
   - match: diet/(eating habits) ... changed, i changed my diet | dieta/alimentación ... cambiado/cambió, cambié mi dieta/alimentación
     if: smallTalk
     say: Eating habits change with the rest of our life. | La forma de comer cambia con el resto de la vida.

@@ -13,6 +13,12 @@ topics:
       habit: *like
       past: *like
       plan: *like
+    opener:
+      ask: Do you play board games? | ¿[Juegas/Juega] a juegos de mesa?
+      hint: Yes, sometimes. | Sí, a veces.
+      self: Only word games. | Yo, solo a juegos de palabras.
+      ifYes: *like
+      ifNo: It isn't for everyone. | No es para todo el mundo.
     steps:
       - ask:
           A: Who do you play with? | ¿Con quién [juegas/juega]?

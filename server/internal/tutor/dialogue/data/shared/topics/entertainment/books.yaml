@@ -62,7 +62,7 @@ topics:
           - match: both | los/las dos, ambos
             say: The story is what counts. | Lo que cuenta es la historia.
           - match: paper, physical, real | papel, físico
-            say: Nothing smells like a new book. | Nada huele como un libro nuevo.
+            say: Turning real pages is a pleasure. | Pasar las páginas es un placer.
           - match: screen, kindle, phone, tablet, ebook | pantalla, kindle, móvil, tableta, electrónico
             say: So you carry a whole library with you. | Así [llevas/lleva] una biblioteca entera encima.
       - ask: Where do you like to read? | ¿Dónde [te/le] gusta leer?
@@ -81,6 +81,7 @@ topics:
         ask: Is the book always better than the movie? | ¿El libro es siempre mejor que la película?
         hint: Yes, because it has more detail. | Sí, porque tiene más detalles.
         self: I'm usually on the book's side. | Yo suelo estar de parte del libro.
+        answeredBy: book & better than | libro & mejor que
         ifYes: Many readers would agree with you. | Muchos lectores [te/le] darían la razón.
         ifNo: It does depend on the story. | Es verdad que depende de la historia.
       - ask: Are you reading a book now? | ¿[Estás/Está] leyendo algún libro ahora?

@@ -13,6 +13,14 @@ topics:
       plan:
         say: It's never too late to make music. | Nunca es tarde para hacer música.
         then: whyThatPlan
+    opener:
+      # The condition keeps Luna from raising the topic herself.
+      if: topic=making_music
+      ask: Do you make music yourself? | ¿[Tú/Usted] [haces/hace] música?
+      hint: Yes, I play the guitar. | Sí, toco la guitarra.
+      self: No, I'm better as the audience. | No, a mí se me da mejor ser público.
+      ifYes: *like
+      ifNo: Listening is a pleasure too. | Escuchar también es un placer.
     steps:
       - if: no frame=plan
         ask:
@@ -42,6 +50,7 @@ topics:
       - ask: Can you read music? | ¿[Sabes/Sabe] leer música?
         hint: Yes, but slowly. | Sí, pero despacio.
         self: No, I only read words. | No, yo solo leo palabras.
+        answeredBy: by ear, sheet music | de oído, partitura
         ifYes: That's like knowing one more language. | Es como saber un idioma más.
         ifNo: Many great musicians can't either. | Muchos grandes músicos tampoco saben.
       - if: band=B/C

@@ -54,7 +54,7 @@ topics:
           - match: <movieTitle> | <movieTitle>
             say: &title "{movieTitle.comment} | {movieTitle.comment}"
         otherwise:
-          say: I don't know that one, but now I'm curious. | Esa no la conozco, pero ahora tengo curiosidad.
+          say: &unknownMovie I don't know that one, but now I'm curious. | Esa no la conozco, pero ahora tengo curiosidad.
           then: whatIsItAbout
       - ask: Do you watch movies at home or at the cinema? | ¿[Ves/Ve] las películas en casa o en el cine?
         hint: Usually at home. | Normalmente en casa.
@@ -84,7 +84,7 @@ topics:
         hint: I really like Penélope Cruz. | Me gusta mucho Penélope Cruz.
         self: I like Meryl Streep. She can do any accent. | A mí me gusta Meryl Streep. Imita cualquier acento.
         answeredBy: favorite actor/actress | actor/actriz favorito/favorita
-        otherwise: The right actor can make the whole movie. | Un buen actor puede sostener toda la película.
+        otherwise: &goodActor The right actor can make the whole movie. | Un buen actor puede sostener toda la película.
       - ask: Do you watch movies with subtitles? | ¿[Ves/Ve] películas con subtítulos?
         hint: Yes, they help me a lot. | Sí, me ayudan mucho.
         self: I always recommend them to my students. | Yo siempre se los recomiendo a mis alumnos.
@@ -109,7 +109,7 @@ reactions:
     unless: star wars, book, novel, read+ | libro, novela
     say: *genre
     topic: movies
-  - match: <iDislike> ... <movieGenre> & movie/film | <iDislike> ... <movieGenre> & película/peli/cine
+  - match: <iDislike> [the] <movieGenre> movie/film/ones | <iDislike> las/el película/peli/cine [de] <movieGenre>
     say: Fair enough, {movieGenre} aren't for everyone. | Normal, {movieGenre} no son para todo el mundo.
     topic: movies
     then: favoriteMovie
@@ -120,23 +120,45 @@ reactions:
     say: *title
     topic: movies
     then: favoriteScene
+  - match: <iLike> ... <actor>, my favorite actor/actress is, he/she is a/an [<very>] <praise> actor/actress | <iLike> ... <actor>, mi actor/actriz favorito/favorita es, es un/una [muy] buen/buena/gran actor/actriz
+    if: smallTalk, no step=favoriteActor
+    say: *goodActor
+    topic: movies
+    then: bestRole
+  - match: my favorite movie/film is <word>, (<iLike>/<iDid>) a/the movie/film called, <iLike> the movie <number>/<name> | mi película favorita es/está <word>, (<iLike>/<iDid>) una/la película (llamada/que se llama)
+    unless: <movieTitle>, <movieGenre> | <movieTitle>, <movieGenre>
+    if: smallTalk, no turn=question
+    say: *unknownMovie
+    topic: movies
+    then: whatIsItAbout
 
 answers:
-  - match: do you [also] like/love/enjoy/watch ... <movieGenre> | te gusta/gustan ... <movieGenre>
+  - match: <doYou> [also] like/love/enjoy/watch ... <movieGenre>, <areYou> (into/a fan of) <movieGenre> | te gusta/gustan ... <movieGenre>
     say: Yes, I do. {movieGenre.comment} | Sí. {movieGenre.comment}
     then: favoriteMovie
     topic: movies
-  - match: >-
-      you [ever/also] like/love/know/seen/watched/watch/see/heard/think ... <movieTitle>
-      | (te gusta/conoces/has visto/viste/te parece/opinas) ... <movieTitle>
-    say: I only know it from what people tell me. {movieTitle.comment} | Solo la conozco por lo que me cuentan. {movieTitle.comment}
-    then: favoriteScene
+  - match: you [also/really] like/love/enjoy/think ... <movieTitle>, you a ... <movieTitle> fan, fan of [the] <movieTitle>, your opinion ... <movieTitle> | (te gusta/te gustan/te gustó/te parece/opinas/piensas) ... <movieTitle>
+    say: I like that story a lot. {movieTitle.comment} | Esa historia me gusta mucho. {movieTitle.comment}
+    then: seenThatMovie
     topic: movies
-  - match: what is coco about, what is coco | de qué trata/va coco, qué es coco
-    say: &coco Coco is about a Mexican boy who dreams of being a musician. | Coco trata de un niño mexicano que sueña con ser músico.
+  - match: you [ever/also/already] seen/watched/watch/see/saw ... <movieTitle> | (has visto/viste) ... <movieTitle>
+    say: I can't watch movies, but I know the story. {movieTitle.comment} | No puedo ver películas, pero conozco la historia. {movieTitle.comment}
+    then: seenThatMovie
+    topic: movies
+  - match: you [ever/also] know/heard/familiar ... <movieTitle> | conoces ... <movieTitle>
+    unless: who, when, actor, name, director | quién, cuándo, actor, director
+    say: Yes, I know the story. {movieTitle.comment} | Sí, conozco la historia. {movieTitle.comment}
+    then: seenThatMovie
+    topic: movies
+  - match: <yourFavorite>/best <movieGenre> [movie/film], your <movieGenre> favorite/preferred/prefered, what/which <movieGenre> movie/film | tu/mejor/qué película [de] <movieGenre> [favorita], tu <movieGenre> favorita
+    unless: book, novel, series | libro, novela, serie
+    if: smallTalk
+    say: "{movieGenre.pick} | {movieGenre.pick}"
+    topic: movies
+    then: knowThatOne
   - match: what is it/that about, the plot/synopsis | de qué [se] trata/va
     if: topic=movies
-    say: *coco
+    say: Coco is about a Mexican boy who dreams of being a musician. | Coco trata de un niño mexicano que sueña con ser músico.
   - match: you like/know/love/think ... <actor> | (te gusta/conoces/te parece/opinas) ... <actor>
     if: smallTalk
     say: I can't watch their movies, but my students love them. | No puedo ver sus películas, pero a mis alumnos les encantan.
@@ -146,11 +168,20 @@ answers:
     if: smallTalk, no topic
     say: I'm not sure what you're referring to. | No sé bien a qué [te refieres/se refiere].
     then: whichOneDoYouMean
+  - match: marvel or dc, dc or marvel | marvel o dc, dc o marvel
+    if: smallTalk
+    say: I'd choose Batman, because he's a detective. | Yo me quedo con Batman, porque es detective.
+    topic: movies
+    then: yourChoice
+  - match: <yourFavorite> scene/part $, what/which scene/part [do/did] you like | tu escena/parte favorita, qué escena/parte te gusta/gustó
+    if: smallTalk, no mission
+    say: In any story, I love the moment when the secret comes out. | En cualquier historia, me encanta el momento en que se descubre el secreto.
+    then: favoriteScene
 
 fallbackReactions:
   - match: <actor>, good/great/amazing/favorite/best actor/actress, as an actor/actress | <actor>, buen/buena/gran actor/actriz, actor/actriz favorito/favorita
     if: &unprompted smallTalk, no openQuestion
-    say: The right actor can make the whole movie. | Un buen actor puede sostener toda la película.
+    say: *goodActor
     topic: movies
     then: bestRole
   - match: <movieTitle> | <movieTitle>
@@ -178,7 +209,7 @@ fallbackReactions:
     say: *genre
     topic: movies
   - match: i/we [have] [<adverb>] watched, i/we [<adverb>] watched & <pastTime> | -
-    unless: watched my/the/him/her/them/tv/television/(t v) | -
+    unless: watched my/the/it/him/her/them/tv/television/(t v) | -
     if: *unprompted
     say: Oh, I haven't seen that one. | Ah, eso no lo he visto.
     then: didYouLikeIt
@@ -190,10 +221,10 @@ fallbackReactions:
 
 fallbackAnswers:
   - match: >-
-      who directed/plays/played/stars/acts/starred, the director/cast/actor/actress/trailer/rating/sequel, famous actor, on netflix, in theaters/cinemas, a review, won an/any oscar, spoiler
+      [do you know] who directed/plays/played/stars/acts/starred, the director/cast/actor/actress/trailer/rating/sequel, who is/are the [main] director/cast/actor/actress, you know the name of [the] actor/actress, famous actor, [is it] on netflix, in theaters/cinemas, a review, won an/any oscar, spoiler
       | quién dirige/dirigió/actúa, el director/reparto/tráiler, los actores, en netflix, en cines
     if: no mission
-    say: I'm bad with details like that, but a movie website will know. | Esos detalles se me dan mal, pero seguro que están en alguna web de cine.
+    say: I don't know details like that, but a movie website will. | Esos detalles no los sé, pero seguro que están en alguna web de cine.
     topic: movies
     then: howDoYouChoose
 
@@ -224,3 +255,15 @@ steps:
     ask: How do you usually choose a movie? | ¿Cómo [sueles/suele] elegir una película?
     hint: I ask my friends. | Pregunto a mis amigos.
     otherwise: There are so many to choose from. | Hay mucho donde elegir.
+  seenThatMovie:
+    ask: What do you think of it? | ¿A [ti/usted] qué [te/le] parece?
+    hint: I think it's great. | Me parece genial.
+    answeredBy: <iLike> ... <movieTitle> | <iLike> ... <movieTitle>
+    replies:
+      - match: not/never [yet] seen/watched/see/watch | no/nunca [la] (he visto/vi)
+        say: Then I won't tell you the ending. | Entonces no [te/le] cuento el final.
+      - match: not [<very>] <praise>/like, <criticism>, <iDislike>, overrated | no me gustó, <criticism>, <iDislike>
+        say: Fair enough, it isn't for everyone. | Normal, no es para todo el mundo.
+      - match: <praise>, <iLike>, loved, liked, best | <praise>, <iLike>, me encantó/gustó
+        say: I can tell you're a fan. | Se nota que [te/le] gusta.
+        then: favoriteScene

@@ -13,7 +13,9 @@ topics:
       like: &like Music makes any day better. | La música mejora cualquier día.
       praise: *like
       habit: *like
-      plan: A plan with music is always a good plan. | Un plan con música siempre es un buen plan.
+      plan:
+        say: A plan with music is always a good plan. | Un plan con música siempre es un buen plan.
+        then: planCompany
       past:
         say: Oh, some music! | ¡Ah, un poco de música!
         then: howWasIt
@@ -47,7 +49,7 @@ topics:
           BC: Which singer or band would you recommend to me? | ¿Qué cantante o grupo me [recomendarías/recomendaría]?
         hint: I really like Shakira. | Me gusta mucho Shakira.
         self: For me, it's Nina Simone. | Yo me quedo con Nina Simone.
-        answeredBy: favorite singer/band/artist/group, <musician> | cantante/grupo/banda/artista favorito/favorita, <musician>
+        answeredBy: favorite singer/band/artist/group, <musician>, <musicGenre> & (especially/like/mostly) <name> | cantante/grupo/banda/artista favorito/favorita, <musician>, <musicGenre> & (sobre todo/especialmente)
         replies:
           - match: <musician> | <musician>
             say: &famousSongs Good taste! Millions of people know those songs by heart. | ¡Buen gusto! Millones de personas se saben esas canciones de memoria.
@@ -97,6 +99,7 @@ topics:
       - ask: Do you listen to songs in other languages? | ¿[Escuchas/Escucha] canciones en otros idiomas?
         hint: Yes, they help me learn. | Sí, me ayudan a aprender.
         self: I like songs in English and in Spanish. | A mí me gustan en inglés y en español.
+        answeredBy: song/music in english/spanish, kpop | canción/canciones/música en español/inglés
         ifYes: Songs are a great way to learn new words. | Las canciones son ideales para aprender palabras.
         ifNo: Try one with the lyrics in front of you. | [Prueba/Pruebe] con una, con la letra delante.
 
@@ -108,6 +111,12 @@ reactions:
   - match: <iLike> ... <musician>, i [<adverb>] listen ... <musician> | <iLike> ... <musician>, escucho ... <musician>
     say: *famousSongs
     topic: music
+  - match: my favorite singer/band/group is <word> | mi cantante/grupo/banda favorito/favorita es <word>
+    unless: <musician> | <musician>
+    if: smallTalk
+    say: I'd like to know their music better. | Me gustaría conocer mejor su música.
+    topic: music
+    then: favoriteSongOfMusician
 
 steps:
   favoriteSongOfMusician:

@@ -78,6 +78,7 @@ topics:
       - ask: Do you watch the same series twice? | ¿[Ves/Ve] la misma serie dos veces?
         hint: Yes, if I really like it. | Sí, si me gusta mucho.
         self: I would, to catch every clue. | Yo lo haría, para no perderme ninguna pista.
+        answeredBy: rewatch, rewatching, second/third time | segunda/tercera vez
         ifYes: You always notice something new the second time. | La segunda vez siempre se descubre algo.
         ifNo: Sometimes once is enough. | A veces basta con una vez.
 

@@ -11,7 +11,9 @@ topics:
     frames:
       like: &like A live show is different every night. | Un espectáculo en directo es distinto cada noche.
       habit: *like
-      plan: *like
+      plan:
+        say: *like
+        then: planCompany
       past:
         say: Oh, a live show! | ¡Ah, un espectáculo en directo!
         then: howWasIt

@@ -32,14 +32,14 @@ topics:
           - match: minecraft, sims, roblox | minecraft, sims, roblox
             say: You can build anything in that game. | En ese juego se puede construir de todo.
           - match: <videoGame> | <videoGame>
-            say: That game has millions of fans. | Ese juego tiene millones de seguidores.
+            say: &popularGame That game has millions of fans. | Ese juego tiene millones de seguidores.
         otherwise:
           say: I don't know that game yet. | Ese juego todavía no lo conozco.
           then: whatIsItAbout
       - ask: Do you play alone or with friends? | ¿[Juegas/Juega] por [tu/su] cuenta o con amigos?
         hint: I play online with friends. | Juego en línea con amigos.
         self: I always need a partner. | Yo siempre necesito compañía.
-        answeredBy: game ... with my/friends | videojuego ... con
+        answeredBy: game ... with my/friends, play+ & with [my] <withFriends>/<withFamily> | videojuego ... con, jugar+ & con [mi/mis] <withFriends>/<withFamily>
         replies:
           - match: <withFriends>, <withFamily>, <withPartner>, online | <withFriends>, <withFamily>, <withPartner>, en línea
             say: Winning is more fun together. | Ganar en compañía es más divertido.
@@ -83,3 +83,9 @@ classes:
     counter strike, elden ring, witcher
     | minecraft, fortnite, fifa, zelda, mario kart/bros, super mario, pokemon, league of legends, call of duty, gta, sims, roblox, valorant,
     counter strike, elden ring, witcher
+
+reactions:
+  - match: <iLike> ... <videoGame>, i [am] [<adverb>] play/playing ... <videoGame> | <iLike> ... <videoGame>, juego/jugando ... <videoGame>
+    if: smallTalk
+    say: *popularGame
+    topic: video_games

@@ -13,6 +13,12 @@ topics:
       habit: *like
       plan: *like
       past: *like
+    opener:
+      ask: Do you make things by hand? | ¿[Haces/Hace] cosas a mano?
+      hint: Yes, sometimes. | Sí, a veces.
+      self: No, I only make sentences. | No, yo solo hago frases.
+      ifYes: *like
+      ifNo: It isn't for everyone. | No es para todo el mundo.
     steps:
       - ask:
           A: What do you like to make? | ¿Qué cosas [te/le] gusta hacer a mano?
@@ -36,16 +42,19 @@ topics:
       - ask: Do you give your work as presents? | ¿[Regalas/Regala] lo que [haces/hace]?
         hint: Yes, to my friends. | Sí, a mis amigos.
         self: I only give away words. | Yo solo regalo palabras.
+        answeredBy: gift, present, for my <relative> | regalo, regalar+, para mi <relative>
         ifYes: Those are the best presents. | Esos son los mejores regalos.
         ifNo: It's your work, so you decide. | Es [tu/su] trabajo, así que [tú decides/usted decide].
       - ask: Does working with your hands relax you? | ¿[Te/Le] relaja trabajar con las manos?
         hint: Yes, I forget about everything. | Sí, me olvido de todo.
         self: I imagine it would. | Me imagino que a mí me relajaría.
+        answeredBy: <forRelaxing> | <forRelaxing>
         ifYes: Busy hands give the mind a rest. | Con las manos ocupadas, la mente descansa.
         ifNo: It isn't the same for everyone. | No es igual para todo el mundo.
       - if: band=B/C
         ask: Have you ever thought of selling what you make? | ¿[Has/Ha] pensado alguna vez en vender lo que [haces/hace]?
         hint: No, it's just a hobby. | No, es solo una afición.
         self: Nobody would buy my sentences! | ¡Nadie compraría mis frases!
+        answeredBy: sell+, etsy | vender+, etsy
         ifYes: People do value handmade things. | La gente valora lo hecho a mano.
         ifNo: Not everything has to be for sale. | No todo tiene que estar a la venta.

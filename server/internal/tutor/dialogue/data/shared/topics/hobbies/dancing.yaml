@@ -52,7 +52,7 @@ topics:
       - ask: Who do you dance with? | ¿Con quién [bailas/baila]?
         hint: With my friends. | Con mis amigos.
         self: I'm still looking for a partner. | Yo sigo buscando pareja de baile.
-        answeredBy: dance+ ... with | bailar+ ... con
+        answeredBy: dance+ ... with, with my <withPartner>/<withFriends> | bailar+ ... con, con mi/mis <withPartner>/<withFriends>
         replies:
           - match: <byMyself> | <byMyself>
             say: Then nobody steps on your feet. | Así nadie [te/le] pisa.

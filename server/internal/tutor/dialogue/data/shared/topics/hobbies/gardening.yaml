@@ -48,6 +48,7 @@ topics:
       - ask: Do you ever forget to water them? | ¿Se [te/le] olvida regarlas alguna vez?
         hint: Yes, quite often. | Sí, bastante a menudo.
         self: I'd need an alarm. | Yo necesitaría una alarma.
+        answeredBy: forget+ ... water, plant ... die+ | regar+, planta ... morir+
         ifYes: It happens to everyone. | Le pasa a todo el mundo.
         ifNo: Your plants are lucky. | [Tus/Sus] plantas tienen suerte.
       - if: band=B/C

@@ -10,6 +10,12 @@ topics:
       like: &like Writing is a great way to sort out your ideas. | Escribir es una gran forma de ordenar las ideas.
       habit: *like
       plan: *like
+    opener:
+      ask: Do you write for pleasure? | ¿[Escribes/Escribe] por gusto?
+      hint: Yes, sometimes. | Sí, a veces.
+      self: No, I prefer talking. | No, yo prefiero hablar.
+      ifYes: *like
+      ifNo: It isn't for everyone. | No es para todo el mundo.
     steps:
       - ask:
           A: What do you like to write? | ¿Qué [te/le] gusta escribir?
@@ -35,6 +41,7 @@ topics:
       - ask: Does anyone read what you write? | ¿Alguien lee lo que [escribes/escribe]?
         hint: No, it's just for me. | No, es solo para mí.
         self: Only my students. | Lo mío, solo mis alumnos.
+        answeredBy: blog, publish+ | blog, publicar+
         ifYes: It takes courage to share it. | Hace falta valor para compartirlo.
         ifNo: Writing is worth it even without readers. | Escribir vale la pena incluso sin lectores.
       - if: band=B/C
@@ -45,5 +52,6 @@ topics:
       - ask: Would you like to publish a book? | ¿[Te/Le] gustaría publicar un libro?
         hint: Yes, one day. | Sí, algún día.
         self: I'd write a very friendly dictionary. | Yo escribiría un diccionario muy simpático.
+        answeredBy: publish+ | publicar+
         ifYes: Save me a copy! | ¡Yo quiero un ejemplar!
         ifNo: You don't have to publish to be a writer. | No hace falta publicar para escribir.

@@ -49,7 +49,7 @@ topics:
         hint: I am a teacher. | Trabajo en la enseñanza.
         self: I'm a language tutor. | Yo soy tutora de idiomas.
         slot: job
-        answeredBy: work/working in/at/as/for/with, my job/work is to/<gerund>, my job <gerund> | trabajo/trabajando en/de/como/para/con, mi trabajo es <infinitive>
+        answeredBy: work/working in/at/as/for/with, i work ... at/in a/an, my job/work is to/<gerund>, my job <gerund> | trabajo/trabajando en/de/como/para/con, mi trabajo es <infinitive>
         replies:
           - if: new=job
             say: *field
@@ -99,6 +99,7 @@ topics:
         ask: What's the most challenging part of your work? | ¿Qué es lo más difícil de [tu/su] trabajo?
         hint: Dealing with tight deadlines. | Cumplir plazos muy cortos.
         self: For me, it's understanding everything I hear. | Para mí, entender todo lo que oigo.
+        answeredBy: hardest/worst part, stressful | lo peor, estresante
         replies:
           - match: people, client, customer, boss, parent | gente, cliente, jefe, jefa, padres
             say: People are often the most complicated part. | Las personas suelen ser lo más complicado.
@@ -117,6 +118,7 @@ topics:
           BC: If you could do any job, what would it be? | Si [pudieras/pudiera] elegir cualquier trabajo, ¿cuál sería?
         hint: I'd like to be a pilot. | Me gustaría ser piloto.
         self: This one! | ¡El mío es este!
+        answeredBy: dream job | trabajo ideal
         replies:
           - match: >-
               open+/own/have/start+/run a/my [own] [<word>] business/company/shop/store/restaurant/cafe/bakery/hotel, my own boss

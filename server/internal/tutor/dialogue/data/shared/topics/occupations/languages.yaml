@@ -42,6 +42,7 @@ topics:
           BC: Which part of the language gives you the most trouble? | ¿Qué parte del idioma [te/le] cuesta más?
         hint: Speaking is the hardest part. | Lo más difícil es hablar.
         self: For me, it's understanding jokes. | Para mí, entender los chistes.
+        answeredBy: speaking/grammar/listening/pronunciation is [<very>] hard/difficult | me cuesta/cuestan, subjuntivo/gramática es [<very>] difícil
         replies:
           - match: speak+, talk+, pronunciation, accent | hablar, pronunciación, pronunciar, acento
             say: Then you're practicing just the right thing. | Entonces [estás/está] practicando justo lo que hace falta.

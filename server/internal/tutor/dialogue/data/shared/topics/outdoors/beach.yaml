@@ -9,7 +9,9 @@ topics:
       like: &like The sound of the waves is so relaxing. | El sonido de las olas relaja mucho.
       habit: *like
       being: *like
-      plan: Some time by the sea sounds perfect. | Un tiempo junto al mar suena perfecto.
+      plan:
+        say: Some time by the sea sounds perfect. | Un tiempo junto al mar suena perfecto.
+        then: planCompany
       past:
         say: Ah, the sea! | ¡Ah, el mar!
         then: howWasIt

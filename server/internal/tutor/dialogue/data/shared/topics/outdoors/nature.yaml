@@ -13,7 +13,9 @@ topics:
       like: &like Fresh air does you so much good. | El aire libre sienta de maravilla.
       habit: *like
       being: *like
-      plan: A bit of nature sounds wonderful. | Un poco de naturaleza suena de maravilla.
+      plan:
+        say: A bit of nature sounds wonderful. | Un poco de naturaleza suena de maravilla.
+        then: planCompany
       past:
         say: Ah, some fresh air! | ¡Ah, un poco de aire libre!
         then: howWasIt
@@ -59,6 +61,7 @@ topics:
       - ask: Do you see wild animals there? | ¿[Sueles/Suele] ver animales salvajes?
         hint: Yes, birds and sometimes deer. | Sí, pájaros y a veces ciervos.
         self: No, but I'd love to hear an owl. | No, pero me encantaría oír un búho.
+        answeredBy: <wildAnimal>, deer | <wildAnimal>, ciervo
         ifYes: That must be a magical moment. | Debe de ser un momento mágico.
         ifNo: They probably see you, though! | ¡Pero seguro que ellos [te/le] ven!
       - if: band=B/C

@@ -46,5 +46,6 @@ topics:
         otherwise: They always find the best spot. | Siempre encuentran el mejor sitio.
       - ask: Does your pet like other animals? | ¿[Tu/Su] mascota se lleva bien con otros animales?
         hint: Yes, he is very friendly. | Sí, es muy sociable.
+        answeredBy: other dog/cat/animal | otros perros/gatos/animales
         ifYes: Then it must have lots of friends. | Entonces tendrá muchos amigos.
         ifNo: Every animal has its own character. | Cada animal tiene su carácter.

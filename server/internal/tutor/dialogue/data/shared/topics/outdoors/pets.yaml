@@ -42,6 +42,7 @@ topics:
       - ask: Did you have a pet as a child? | ¿[Tenías/Tenía] alguna mascota en [tu/su] infancia?
         hint: Yes, we had a cat. | Sí, teníamos un gato.
         self: No, I was never a child. | No, yo nunca fui niña.
+        answeredBy: i/we had a <pet> | tenía/tuve/teníamos un/una <pet>
         ifYes: We never forget our first pet. | La primera mascota no se olvida.
         ifNo: Lots of people grow up without one. | Mucha gente crece sin ninguna.
       - if: band=B/C

@@ -105,18 +105,19 @@ topics:
       - ask: Do you try the local food when you travel? | ¿[Pruebas/Prueba] la comida local cuando [viajas/viaja]?
         hint: Yes, it's my favorite part. | Sí, es mi parte favorita.
         self: I'd try the local words instead. | Yo probaría las palabras locales.
+        answeredBy: local food, try+ the food | comida local/típica, probar+ la comida
         ifYes: It's the tastiest way to know a place. | Es la forma más sabrosa de conocer un sitio.
         ifNo: There are other ways to get to know a place. | Hay otras formas de conocer un lugar.
 
 reactions:
   - match: <iPlan> ... <placeComment> | <iPlan> ... <placeComment>
-    unless: move+, live, work, study, learn | de/con chile, mudarme, vivir, trabajar, estudiar, aprender
+    unless: move+, live, work, study, learn, from/of/about <placeComment> | de/sobre <placeComment> $, foto/fotos de, con chile, mudarme, vivir, trabajar, estudiar, aprender
     if: smallTalk
     say: *place
     topic: travel
     then: tripWish
   - match: <iDid> ... <placeComment>, i [just] came/got back from <placeComment> | <iDid> ... <placeComment>, (volví/acabo de volver) de <placeComment>
-    unless: read, watched, movie, documentary, born, grew up, moved, lived, studied, worked | leí, película, documental, nací, crecí, me mudé, viví, estudié, trabajé, un/de/con chile
+    unless: read, watched, movie, documentary, concert, born, grew up, moved, lived, studied, worked | leí, película, documental, concierto, nací, crecí, me mudé, viví, estudié, trabajé, un/de/con chile
     if: smallTalk
     say: *place
     topic: travel
@@ -144,8 +145,9 @@ reactions:
 
 answers:
   - match: >-
-      you [ever] been/visited/gone/traveled/know/like/think ... <placeComment>
-      | has/ha estado/visitado/ido/viajado ... <placeComment>, (conoce/te gusta/te parece) ... <placeComment>
+      you [ever] been/visited/visit/gone/went/traveled/know/like/think ... <placeComment>, tell me about <placeComment>
+      | has/ha estado/visitado/ido/viajado ... <placeComment>, (conoce/sabes algo/te gusta/te parece/opinas/piensas de/háblame de) ... <placeComment>
+    unless: know if/how/what/where/when/who, think i/we/it/that | -
     if: smallTalk
     say: I've never been, but I've heard a lot. {placeComment} | Nunca he estado, pero he oído mucho. {placeComment}
     then: haveYouBeenThere
@@ -167,7 +169,7 @@ steps:
   tripHighlight:
     ask:
       A: What did you like most there? | ¿Qué [te/le] gustó más de allí?
-      BC: What was the highlight of the trip? | ¿Qué fue lo mejor del viaje?
+      BC: What impressed you most there? | ¿Qué fue lo que más [te/le] impresionó de allí?
     hint: I loved the food. | Me encantó la comida.
     replies:
       - match: food, eat+, <dish> | comida, comer+, <dish>
@@ -198,7 +200,7 @@ steps:
 
 fallbackReactions:
   - match: <placeComment> is/has, in <placeComment> there, go/going/travel/visit/trip [to] <placeComment> | <placeComment> es/tiene/está, en <placeComment> hay/es/son, hay ... en <placeComment>, ir/viajar/viaje/visitar [a] <placeComment>
-    unless: <trouble>, <criticism>, war, dangerous, poor | <trouble>, <criticism>, guerra, peligroso, violencia, pobre
+    unless: <trouble>, <criticism>, war, dangerous, poor, postpone+ | <trouble>, <criticism>, guerra, peligroso, violencia, pobre
     if: smallTalk, no openQuestion
     say: *place
     then: knowPlaceWell

@@ -38,11 +38,13 @@ topics:
       - ask: Do you walk when it rains? | ¿[Paseas/Pasea] cuando llueve?
         hint: Yes, with an umbrella. | Sí, con paraguas.
         self: No, rain is bad for me. | No, la lluvia me sienta mal.
+        answeredBy: walk+ & rain+ | pasear+/caminar+ & lluvia/llover+
         ifYes: So a little water doesn't stop you. | Así que un poco de agua no [te/le] quita las ganas.
         ifNo: The walk can wait for another day. | El paseo puede esperar a otro día.
       - ask: Do you count your steps? | ¿[Cuentas/Cuenta] [tus/sus] pasos?
         hint: Yes, with my phone. | Sí, con el móvil.
         self: I count words instead. | Yo cuento palabras.
+        answeredBy: <number> steps | <number> pasos
         ifYes: It's nice to see the number go up. | Da gusto ver subir el número.
         ifNo: They count even if you don't count them! | ¡Valen igual aunque nadie los cuente!
       - if: band=B/C

@@ -8,7 +8,7 @@ topics:
       like: &like Animals are fascinating. | Los animales son fascinantes.
       plan: *like
       past:
-        say: Oh, animals! | ¡Ah, animales!
+        say: Seeing animals up close is special. | Ver animales de cerca es algo especial.
         then: howWasIt
     opener:
       ask: Do you like animals? | ¿[Te/Le] gustan los animales?
@@ -28,7 +28,8 @@ topics:
             say: &animal "{wildAnimal.comment} | {wildAnimal.comment}"
           - match: <pet> | <pet>
             say: They're such good company. | Hacen mucha compañía.
-      - ask: Are you afraid of any animal? | ¿[Te/Le] da miedo algún animal?
+      - if: no frame=past/plan
+        ask: Are you afraid of any animal? | ¿[Te/Le] da miedo algún animal?
         hint: Yes, I'm afraid of spiders. | Sí, me dan miedo las arañas.
         self: Only computer bugs. | A mí, solo los virus informáticos.
         answeredBy: afraid/scared of | miedo a/de

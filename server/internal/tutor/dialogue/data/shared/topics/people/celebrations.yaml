@@ -42,6 +42,7 @@ topics:
       - ask: How do you celebrate your birthday? | ¿Cómo [celebras/celebra] [tu/su] cumpleaños?
         hint: I have dinner with my family. | Ceno con mi familia.
         self: I have no birthday, so I enjoy other people's. | Yo no tengo cumpleaños, así que disfruto los de los demás.
+        answeredBy: my birthday | mi cumpleaños
         replies:
           - match: <withFamily>, <withFriends>, <withPartner>, party, dinner, cake | <withFamily>, <withFriends>, <withPartner>, fiesta, cena, tarta, pastel
             say: That's a lovely way to start another year. | Es una bonita forma de empezar otro año.

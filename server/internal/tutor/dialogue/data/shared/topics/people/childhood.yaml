@@ -27,6 +27,7 @@ topics:
       - ask: Did you like school? | ¿[Te/Le] gustaba el colegio?
         hint: Yes, I had good friends there. | Sí, tenía buenos amigos.
         self: I never went, and now I teach! | Yo nunca fui, ¡y ahora enseño!
+        answeredBy: liked/loved/hated school | gustaba/odiaba el/la colegio/escuela
         ifYes: Those are good memories to have. | Son buenos recuerdos.
         ifNo: A lot of people feel the same. | A mucha gente le pasa lo mismo.
       - ask: What job did you want as a child? | ¿Qué [querías/quería] ser de mayor?

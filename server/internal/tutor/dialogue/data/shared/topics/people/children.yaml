@@ -8,11 +8,19 @@ topics:
     frames:
       have: &have Children fill a house with life. | Los niños llenan la casa de vida.
       description: *have
+    opener:
+      # The condition keeps Luna from raising the topic herself.
+      if: topic=children
+      ask: Are there children in your family? | ¿Hay niños en [tu/su] familia?
+      hint: Yes, I have two nieces. | Sí, tengo dos sobrinas.
+      self: I have no children, only students. | Yo no tengo hijos, solo alumnos.
+      ifYes: *have
+      ifNo: Every family is different. | Cada familia es diferente.
     steps:
       - ask: How old are the children in your family? | ¿Cuántos años tienen los más jóvenes de [tu/su] familia?
         hint: They are five and eight. | Tienen cinco y ocho años.
         self: I have no children, only students. | Yo no tengo hijos, solo alumnos.
-        answeredBy: son/daughter/kid/children/they ... is/are/aged <number>, year old | hijo/hija/nieto/nieta ... <number> años
+        answeredBy: son/daughter/kid/children/they ... is/are/aged <number>, year old, month/week old, newborn | hijo/hija/nieto/nieta ... <number> años, <number> meses/semanas, recién nacido/nacida
         replies:
           - match: months, baby, <number:1-4> | meses, bebé, <number:2-4>
             say: At that age they need you all the time. | A esa edad necesitan atención todo el tiempo.

@@ -6,7 +6,7 @@ topics:
       uncle, aunt, nephew, niece, relatives, twin, only child
       | familia, hermano, hermana, padre, madre, mamá, papá, primo, prima, abuelo, abuela, tío, tía, sobrino, sobrina, pariente, gemelo, gemela,
       hijo/hija único/única
-    unless: for my <relative> | papas fritas, para mi/mis <relative>
+    unless: for my <relative>, in law | papas fritas, para mi/mis <relative>
     opinion: I have no family, so I love hearing about other people's. | No tengo familia, así que me encanta saber de las de los demás.
     frames:
       like:
@@ -51,7 +51,7 @@ topics:
           BC: Does most of your family live nearby? | ¿La mayor parte de [tu/su] familia vive cerca?
         hint: No, they live in another city. | No, viven en otra ciudad.
         self: My students are all just a call away. | Mis alumnos están todos a una llamada.
-        answeredBy: live with my, <withFamily> ... live/lives | vivo con, <withFamily> ... vive/viven
+        answeredBy: live with my, <withFamily> ... live/lives, miss my family | vivo con, <withFamily> ... vive/viven, menos a mi familia
         replies:
           - match: far, another, other, abroad, different | lejos, otra, otro, extranjero
             say: &far Many families live apart these days. | Hoy en día muchas familias viven lejos.
@@ -89,6 +89,7 @@ topics:
       - ask: Does your family have a special tradition? | ¿[Tu/Su] familia tiene alguna tradición especial?
         hint: Yes, we have lunch together on Sundays. | Sí, comemos juntos los domingos.
         self: My only tradition is saying hello. | Mi única tradición es saludar.
+        answeredBy: tradition | tradición
         ifYes: Traditions keep a family together. | Las tradiciones mantienen unida a la familia.
         ifNo: Not every family has one. | No todas las familias tienen una.
       - ask: Does anyone in your family speak another language? | ¿Alguien de [tu/su] familia habla otro idioma?
@@ -107,13 +108,14 @@ reactions:
     say: Time with family is precious. | El tiempo en familia vale mucho.
     topic: family
   - match: i live with my <withFamily> | vivo con mi/mis/me <withFamily>
+    unless: but | pero
     if: smallTalk
     say: It's nice to have your family close. | Está bien tener a la familia cerca.
     topic: family
 
 fallbackReactions:
   - match: my family and i, with my family/parents | mi familia y yo, con mi familia, con mis padres
-    unless: <trouble> | <trouble>
+    unless: <trouble>, difficult, hard, but | <trouble>, difícil, pero
     if: smallTalk, no openQuestion, no topic
     say: *like
     topic: family

@@ -58,6 +58,7 @@ reactions:
     say: So your {lovedOne} works in {job}. {job.comment} | Así que [tu/su] {lovedOne} se dedica a {job}. {job.comment}
     then: likesTheirJob
   - match: my [<adjective>] <lovedOne> [<adverb>] likes/loves/enjoys/like/love | mi <lovedOne> [<adverb>] [le/se] gusta/gustan/encanta/encantan/ama/disfruta
+    unless: but my | pero [a] mi
     if: smallTalk
     say: You know what your {lovedOne} likes! | ¡[Conoces/Conoce] bien los gustos de [tu/su] {lovedOne}!
     then: sharedTaste
@@ -84,7 +85,7 @@ reactions:
     then: visitPlans
   - match: ^ my [<adjective>] <lovedOne> is/has | ^ mi <lovedOne> [<adjective>] es/tiene
     unless: <trouble> | <trouble>
-    if: smallTalk, no topic
+    if: smallTalk, no topic, no answer
     say: I like hearing about your {lovedOne}. | Me gusta saber de [tu/su] {lovedOne}.
     topic: loved_one
     then: moreAboutThem
@@ -100,9 +101,10 @@ fallbackReactions:
       | ella/él es ... <goodTrait>, es una [<adjective>] persona/mujer ... <goodTrait>,
       ^ [también] es [<very>] valiente/paciente/gracioso/graciosa/leal/amable/simpático/simpática/inteligente/generoso/generosa/trabajador/trabajadora/cariñoso/cariñosa/comprensivo/comprensiva,
       es mi mejor amigo/amiga, es un/una buen/buena/gran ... amigo/amiga/persona/padre/madre
+    unless: "- | gracioso porque/que"
     if: smallTalk, no openQuestion
-    say: That sounds like a wonderful person. | Parece una persona estupenda.
-    topic: loved_one
+    say: I can tell you think highly of them. | Se nota que [tienes/tiene] muy buena opinión de esa persona.
+    then: whatMakesThemSpecial
   - match: he/she [<adverb>] likes/loves/enjoys | le/les gusta/gustan/encanta/encantan, ella/él gusta/encanta/disfruta/ama, su/sus <noun> favorito/favorita
     if: smallTalk, no openQuestion
     say: You know their tastes well. | [Conoces/Conoce] bien sus gustos.

@@ -10,10 +10,20 @@ topics:
     frames:
       like: &like A night out is a good change of scene. | Salir de noche es un buen cambio de aires.
       habit: *like
-      plan: *like
+      plan:
+        say: *like
+        then: planCompany
       past:
         say: Oh, a night out! | ¡Ah, una noche fuera!
         then: howWasIt
+    opener:
+      # The condition keeps Luna from raising the topic herself.
+      if: topic=nightlife
+      ask: Do you go out at night? | ¿[Sales/Sale] por la noche?
+      hint: Yes, sometimes. | Sí, a veces.
+      self: No, I always stay in. | No, yo siempre me quedo en casa.
+      ifYes: *like
+      ifNo: It isn't for everyone. | No es para todo el mundo.
     steps:
       - ask: Do you prefer quiet places or loud music? | ¿[Prefieres/Prefiere] los sitios tranquilos o la música alta?
         hint: I prefer quiet places. | Prefiero los sitios tranquilos.

@@ -8,6 +8,14 @@ topics:
     frames:
       have: &have It's lovely to have someone to share life with. | Es bonito tener con quien compartir la vida.
       like: *have
+    opener:
+      # The condition keeps Luna from raising the topic herself.
+      if: topic=partner
+      ask: Do you have a partner? | ¿[Tienes/Tiene] pareja?
+      hint: Yes, I do. | Sí, tengo pareja.
+      self: No, I'm married to my job! | No, ¡estoy casada con mi trabajo!
+      ifYes: *have
+      ifNo: That makes two of us. | Ya somos dos.
     steps:
       - ask:
           A: How did you meet your partner? | ¿Cómo [conociste/conoció] a [tu/su] pareja?

@@ -50,7 +50,7 @@ topics:
       - ask: Is it an expensive place to live? | ¿Es caro vivir allí?
         hint: Yes, the rent is very high. | Sí, los alquileres son muy altos.
         self: I pay no rent, luckily. | Yo no pago alquiler, por suerte.
-        answeredBy: expensive, cheap | caro, barato, barata
+        answeredBy: expensive, cheap, price, rent, afford, to save | caro, barato, barata, cara, carísimo, precio, alquiler, alquileres, para ahorrar
         ifYes: I hear that about more and more places. | Cada vez oigo eso de más sitios.
         ifNo: That's a big advantage. | Es una gran ventaja.
       - ask: Were you born there? | ¿[Naciste/Nació] allí?
@@ -70,6 +70,7 @@ topics:
       - ask: Would you like to live somewhere else? | ¿[Te/Le] gustaría vivir en otro sitio?
         hint: Yes, near the sea. | Sí, cerca del mar.
         self: No, I'm happy in here. | No, aquí estoy a gusto.
+        answeredBy: moving, want to move/live | me mudo, mudarme, quiero vivir
         replies:
           - match: <placeComment> | <placeComment>
             say: *place

@@ -34,6 +34,7 @@ topics:
       - ask: Is it easy for you to make new friends? | ¿[Te/Le] resulta fácil hacer amigos nuevos?
         hint: Yes, I talk to everyone. | Sí, hablo con todo el mundo.
         self: Yes, they call me! | ¡Sí, me llaman ellos!
+        answeredBy: make+ friends, lonely | hacer+ amigos
         ifYes: That will help you anywhere. | Eso ayuda en cualquier parte.
         ifNo: A class or a club can help. | Una clase o un club pueden ayudar.
       - if: band=B/C

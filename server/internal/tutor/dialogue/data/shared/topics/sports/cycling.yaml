@@ -13,6 +13,12 @@ topics:
       past:
         say: Ah, a bike ride! | ¡Ah, una vuelta en bici!
         then: howWasIt
+    opener:
+      ask: Do you ride a bike? | ¿[Montas/Monta] en bici?
+      hint: Yes, sometimes. | Sí, a veces.
+      self: No, I have no legs! | No, ¡no tengo piernas!
+      ifYes: *like
+      ifNo: It isn't for everyone. | No es para todo el mundo.
     steps:
       - ask:
           A: Where do you ride your bike? | ¿Por dónde [vas/va] en bici?
@@ -30,6 +36,7 @@ topics:
       - ask: Is your town good for bikes? | ¿[Tu/Su] ciudad es buena para ir en bici?
         hint: Yes, there are many bike lanes. | Sí, hay muchos carriles bici.
         self: There are no roads in here. | Aquí dentro no hay calles.
+        answeredBy: bike/cycle lane | carril bici
         ifYes: That makes all the difference. | Eso lo cambia todo.
         ifNo: Then be careful out there. | Entonces hay que ir con cuidado.
       - ask: Can you fix a flat tire? | ¿[Sabes/Sabe] arreglar un pinchazo?

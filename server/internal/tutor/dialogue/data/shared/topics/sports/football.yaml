@@ -53,7 +53,7 @@ topics:
           BC: Have you ever been to a big match? | ¿[Has/Ha] ido alguna vez a un gran partido?
         hint: Yes, the atmosphere is amazing. | Sí, el ambiente es increíble.
         self: No, but I'd love to hear the crowd sing. | No, pero me encantaría oír cantar al público.
-        answeredBy: stadium | estadio
+        answeredBy: stadium, season ticket | estadio, abonado, abonada
         ifYes: The noise after a goal must be incredible. | El ruido después de un gol debe de ser increíble.
         ifNo: There are other ways to follow a match. | Hay otras formas de seguir un partido.
       - if: band=B/C

@@ -13,6 +13,12 @@ topics:
       plan:
         say: That's a great goal. One step at a time! | Es un gran objetivo. ¡Paso a paso!
         then: whyThatPlan
+    opener:
+      ask: Do you go running? | ¿[Sales/Sale] a correr?
+      hint: Yes, sometimes. | Sí, a veces.
+      self: No, I have no legs! | No, ¡no tengo piernas!
+      ifYes: *like
+      ifNo: It isn't for everyone. | No es para todo el mundo.
     steps:
       - ask:
           A: How far do you run? | ¿Cuántos kilómetros [corres/corre]?
@@ -43,6 +49,7 @@ topics:
       - ask: Do you run with music? | ¿[Corres/Corre] con música?
         hint: Yes, always. | Sí, siempre.
         self: I'd listen to a podcast. | Yo escucharía un pódcast.
+        answeredBy: run+ & music/podcast | correr+ & música/pódcast
         ifYes: That makes the distance feel shorter. | Así los kilómetros se hacen más cortos.
         ifNo: Every runner has their own habits. | Cada corredor tiene sus costumbres.
       - if: band=B/C

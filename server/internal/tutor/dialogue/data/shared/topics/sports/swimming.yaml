@@ -11,10 +11,18 @@ topics:
       like: &like Being in the water feels so good. | En el agua se está de maravilla.
       praise: *like
       habit: *like
-      plan: *like
+      plan:
+        say: *like
+        then: planCompany
       past:
         say: Ah, some time in the water! | ¡Ah, un rato en el agua!
         then: howWasIt
+    opener:
+      ask: Do you like swimming? | ¿[Te/Le] gusta nadar?
+      hint: Yes, very much. | Sí, mucho.
+      self: Water is bad for phones, sadly. | El agua es mala para los teléfonos, por desgracia.
+      ifYes: *like
+      ifNo: It isn't for everyone. | No es para todo el mundo.
     steps:
       - ask: Do you prefer the sea or a pool? | ¿[Prefieres/Prefiere] el mar o la piscina?
         hint: I prefer the sea. | Prefiero el mar.
@@ -25,9 +33,11 @@ topics:
             say: The sea is different every day. | El mar es distinto cada día.
           - match: pool | piscina, alberca
             say: No waves and no sand! | ¡Sin olas y sin arena!
-      - ask: When did you learn to swim? | ¿Cuándo [aprendiste/aprendió] a nadar?
+      - if: no frame=plan
+        ask: When did you learn to swim? | ¿Cuándo [aprendiste/aprendió] a nadar?
         hint: When I was five. | Cuando tenía cinco años.
         self: I never did. I'd sink like a phone. | Yo nunca. Me hundiría como un teléfono.
+        answeredBy: learn+ to swim | aprender+ a nadar
         replies:
           - match: <longTime>, <number:2-12> | <longTime>, <number:2-12>
             say: So you've felt at home in the water for years. | Así que [llevas/lleva] años como pez en el agua.
@@ -36,6 +46,7 @@ topics:
           BC: Can you stand really cold water? | ¿[Aguantas/Aguanta] el agua muy fría?
         hint: No, I prefer warm water. | No, prefiero el agua templada.
         self: I avoid water of any kind. | Yo evito cualquier agua.
+        answeredBy: cold water, ice | agua fría, hielo
         ifYes: How brave! | ¡Qué valiente!
         ifNo: The first minute is terrible, they say. | Dicen que el primer minuto es terrible.
       - if: band=B/C

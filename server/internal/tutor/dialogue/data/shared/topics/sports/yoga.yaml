@@ -10,6 +10,12 @@ topics:
       habit: *like
       plan: *like
       past: *like
+    opener:
+      ask: Do you do any yoga or meditation? | ¿[Haces/Hace] algo de yoga o de meditación?
+      hint: Yes, sometimes. | Sí, a veces.
+      self: No, but I'm always calm. | No, pero siempre estoy tranquila.
+      ifYes: *like
+      ifNo: It isn't for everyone. | No es para todo el mundo.
     steps:
       - ask: Do you practice at home or in a class? | ¿[Practicas/Practica] en casa o en una clase?
         hint: At home, with videos. | En casa, con vídeos.

@@ -11,7 +11,9 @@ topics:
       like: &like The past is full of amazing stories. | El pasado está lleno de historias increíbles.
       praise: *like
       habit: *like
-      plan: *like
+      plan:
+        say: *like
+        then: planCompany
       past: *like
     opener:
       ask: Do you like history? | ¿[Te/Le] gusta la historia?

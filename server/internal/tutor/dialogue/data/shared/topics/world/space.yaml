@@ -15,6 +15,7 @@ topics:
       - ask: Can you see the stars where you live? | ¿Se ven las estrellas donde [vives/vive]?
         hint: No, there is too much light. | No, hay demasiada luz.
         self: I can't see them, but I know their names. | Yo no las veo, pero me sé sus nombres.
+        answeredBy: i [can] see/watch the stars, telescope | veo/miro las estrellas, telescopio
         ifYes: That's a free show every night. | Es un espectáculo gratis cada noche.
         ifNo: In many places they're hard to see. | En muchos lugares cuesta verlas.
       - ask:
