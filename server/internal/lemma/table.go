@@ -13,7 +13,7 @@ import (
 	"dilo.app/server/internal/language"
 )
 
-//go:embed data/*.tsv.gz
+//go:embed data/*.gz
 var dataFiles embed.FS
 
 // rowOffset is the byte offset of a line in rowData.text. It takes a tenth of the memory of a parsed row.
@@ -47,6 +47,7 @@ func LoadTables() {
 	for _, table := range tables {
 		table.byLemma.loadRows()
 	}
+	loadEnglishSpellings()
 }
 
 func newFormTable(path string) formTable {

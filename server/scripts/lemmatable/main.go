@@ -1,5 +1,5 @@
-// Command lemmatable builds the form tables of internal/lemma from Apertium's morphological analysers.
-// It needs the Debian packages apertium-eng-spa and lttoolbox-dev. Run it in server/:
+// Command lemmatable builds the data of internal/lemma from Apertium's morphological analysers and SCOWL's word lists.
+// It needs the Debian packages apertium-eng-spa, lttoolbox-dev, wamerican-large and wbritish-large. Run it in server/:
 //
 //	go run ./scripts/lemmatable
 package main
@@ -39,9 +39,17 @@ var excludedPathPattern = regexp.MustCompile(`^([ivxlcdm]+<num><mf><sg>|students
 
 func main() {
 	sourceDirectory := flag.String("source", "/usr/share/apertium/apertium-eng-spa", "directory of the analysers")
+	wordListDirectory := flag.String("word-lists", "/usr/share/dict", "directory of the English word lists")
 	outputDirectory := flag.String("output", "internal/lemma/data", "directory of the form tables")
 	flag.Parse()
 
+	spellings, err := listEnglishSpellings(*wordListDirectory)
+	if err != nil {
+		log.Fatal(err)
+	}
+	if err := writeTable(filepath.Join(*outputDirectory, "en-spellings.txt.gz"), spellings); err != nil {
+		log.Fatal(err)
+	}
 	for lang, analyserFile := range analyserFiles {
 		rows, err := listRows(filepath.Join(*sourceDirectory, analyserFile))
 		if err != nil {
@@ -49,6 +57,9 @@ func main() {
 		}
 		if rows, err = applyAdditions(lang, rows); err != nil {
 			log.Fatal(err)
+		}
+		if lang == language.English {
+			rows = correctInflections(rows, spellings)
 		}
 		slices.Sort(rows)
 		rows = slices.Compact(rows)
@@ -80,19 +91,6 @@ func listRows(analyserPath string) ([]string, error) {
 		}
 	}
 	return rows, nil
-}
-
-var consonantYPattern = regexp.MustCompile(`[^aeiou]y$`)
-
-// correctSpelling replaces the misspellings that Apertium accepts, such as "citys" and "teachs".
-func correctSpelling(form, lemma string) string {
-	switch {
-	case form == "teachs":
-		return "teaches"
-	case form == lemma+"s" && consonantYPattern.MatchString(lemma):
-		return strings.TrimSuffix(lemma, "y") + "ies"
-	}
-	return form
 }
 
 func formatRow(form, lemma string, tags []string) string {
