@@ -71,7 +71,7 @@ func (r *revision) listClauses(spans []span) []clause {
 func (r *revision) fixClauses(rules *ruleSet, clauses []clause) (changed []span) {
 	unchangedLength := len(r.text)
 	for _, c := range slices.Backward(clauses) {
-		matchedRule, fix := rules.findFix(c)
+		matchedRule, fix := rules.findFix(c, r.turn.IsSpoken)
 		if fix == nil {
 			continue
 		}

@@ -18,7 +18,9 @@ const lookaheadWordCount = 3
 type rule struct {
 	ID string `yaml:"id"`
 	// Importance is 1 for a mistake that can obscure the meaning, -1 for a slight one, and otherwise 0.
-	Importance         int      `yaml:"importance"`
+	Importance int `yaml:"importance"`
+	// IsTypedOnly disables the rule for speech, where the recognizer chose the spelling.
+	IsTypedOnly        bool     `yaml:"typed_only"`
 	EnglishExplanation string   `yaml:"en"`
 	SpanishExplanation string   `yaml:"es"`
 	Patterns           []string `yaml:"patterns"`
@@ -76,11 +78,14 @@ func (s *ruleSet) addCheck(check ruleCheck, keys []string) {
 }
 
 // findFix returns the first fix in the clause, from the first rule that has any.
-func (s *ruleSet) findFix(c clause) (*rule, *syntax.Fix) {
+func (s *ruleSet) findFix(c clause, isSpoken bool) (*rule, *syntax.Fix) {
 	for _, index := range s.listCandidates(c) {
 		check := s.checks[index]
+		if isSpoken && check.rule.IsTypedOnly {
+			continue
+		}
 		for _, word := range c {
-			if fix := check.run(word); fix != nil {
+			if fix := check.run(word); fix != nil && !fix.ChangesFixedPhrase() {
 				return check.rule, fix
 			}
 		}

@@ -25,7 +25,7 @@ func checkOtherSubject(verb *syntax.Word) *syntax.Fix {
 
 // findAgreeingSubject returns the subject that the verb certainly has to agree with, or nil.
 func findAgreeingSubject(verb *syntax.Word) *subject {
-	if s := findGerundSubject(verb); s != nil {
+	if s := cmp.Or(findGerundSubject(verb), findSubjectBeforeRelativeClause(verb)); s != nil {
 		return s
 	}
 	canBePast := verb.Can(tag.Past) || verb.In("same_in_past")
@@ -61,9 +61,10 @@ func findAgreeingSubject(verb *syntax.Word) *subject {
 	return s
 }
 
-// findGerundSubject covers "cooking help me" and "watching movies make me happy".
+// findGerundSubject covers "cooking help me" and "watching movies are fun".
 func findGerundSubject(verb *syntax.Word) *subject {
-	if !verb.In("thing_verb") || !verb.Next.In("object") {
+	hasPredicate := verb.Is("are", "were") && verb.Previous.Has(tag.Noun) && !verb.Previous.In("follows_gerund") && !verb.Next.In("subject")
+	if !hasPredicate && (!verb.In("thing_verb") || !verb.Next.In("object")) {
 		return nil
 	}
 	gerund := verb.SkipBack(func(w *syntax.Word) bool {
@@ -71,12 +72,33 @@ func findGerundSubject(verb *syntax.Word) *subject {
 			(w.Has(tag.Noun, tag.Adjective, tag.Adverb, tag.Determiner) || w.Is("to", "with") && w.Next != verb)
 	})
 	// Other gerunds can modify a plural noun: "running shoes help me".
-	hasObject := gerund.IsFormOf("watch", "read", "play", "listen", "learn", "eat", "do", "go", "make", "take", "use", "talk")
+	hasObject := gerund.In("transitive_gerund", "pastime") || gerund.IsFormOf("listen", "learn", "do", "go", "talk")
 	isSubject := gerund.Can(tag.Gerund) && isSubjectPosition(gerund)
 	if !isSubject || verb.Previous.Has(tag.Noun) && verb.Previous != gerund && !hasObject {
 		return nil
 	}
 	return &subject{first: gerund, head: gerund, tags: tag.Third | tag.Singular}
+}
+
+// findSubjectBeforeRelativeClause covers "the movies that I like is old" and "people who live here is friendly".
+func findSubjectBeforeRelativeClause(verb *syntax.Word) *subject {
+	if !verb.Is("is", "was") || !findComplement(verb).Has(tag.Adjective) {
+		return nil
+	}
+	last := verb.Previous
+	if last.Has(tag.Noun, tag.Name) {
+		last = findPhraseStart(last).Previous
+	}
+	innerVerb := last.Next.SkipBack(func(w *syntax.Word) bool { return w.Has(tag.Adverb, tag.Preposition) })
+	opener := innerVerb.SkipBack(func(w *syntax.Word) bool { return w.In("mid_adverb", "have", "do", "modal") })
+	noun := opener.SkipBack(func(w *syntax.Word) bool { return w.Is("that", "which") })
+	if !innerVerb.Has(tag.Verb) || innerVerb.In("reporting_verb") || !opener.In("nominative") && !opener.Is("who", "that", "which") {
+		return nil
+	}
+	if s := findNominal(noun); s != nil && noun.Has(tag.Noun) && s.tags.Has(tag.Plural) && isSubjectPosition(s.first) {
+		return s
+	}
+	return nil
 }
 
 // findAntecedent covers "people who likes".
@@ -86,6 +108,7 @@ func findAntecedent(relative *syntax.Word) *subject {
 	switch {
 	case getNumber(noun) == 0 || !noun.In("countable", "strictly_uncountable") || noun.In("time_noun"):
 		return nil
+	case relative.Is("who") && noun.In("person") && first.Previous.Is("about", "for", "with") && !first.Previous.Previous.In("person"):
 	case first.Previous.Has(tag.Conjunction), first.Previous.Has(tag.Preposition) && !first.Previous.Previous.Has(tag.Verb):
 		// An earlier noun can be the antecedent: "a friend of my parents who lives here".
 		return nil
@@ -169,12 +192,15 @@ func checkExistential(verb *syntax.Word) *syntax.Fix {
 	if !verb.In("be") || !verb.Has(tag.Finite) || verb.Clitic != "" || !isStatement && !isAsked {
 		return nil
 	}
-	first := verb.SkipForward(func(w *syntax.Word) bool { return w.In("mid_adverb", "degree") || w.Is("there") })
+	first := verb.SkipForward(func(w *syntax.Word) bool { return w.In("mid_adverb", "degree") || w.Is("there", "enough") })
 	head := findPhraseHead(first)
-	if head != nil && head.Is("lot", "lots") && head.Next.Is("of") {
+	if first.In("everyone") {
+		return verb.Replace(conjugate(verb, &subject{tags: tag.Third | tag.Singular}))
+	}
+	if head != nil && head.Is("lot", "lots", "plenty") && head.Next.Is("of") {
 		head = findPhraseHead(head.Next.Next)
 	}
-	if head == nil || head.In("time_noun", "partitive") {
+	if head == nil || head.In("time_noun", "partitive") && !head.Is("kinds", "types") {
 		return nil
 	}
 	var isCertain bool
@@ -183,7 +209,8 @@ func checkExistential(verb *syntax.Word) *syntax.Fix {
 		isCertain = head.In("countable", "uncountable") || findPhraseStart(head).Next == head
 	case tag.Singular:
 		isOneThing := head.In("uncountable") || head.In("countable") && findPhraseStart(head) == first
-		isCertain = (isOneThing && first.Is("a", "an", "much", "one") || head.In("strictly_uncountable")) &&
+		isCertain = (isOneThing && first.Is("a", "an", "another", "much", "one") || first.Is("no") && first.Next == head && head.In("uncountable", "assessment") ||
+			head.In("strictly_uncountable")) &&
 			!head.Next.Is("and", "or", ",")
 	}
 	if !isCertain {

@@ -13,7 +13,8 @@ func checkPluralAfterArticle(noun *syntax.Word) *syntax.Fix {
 		return nil
 	}
 	article := noun.SkipBack(func(w *syntax.Word) bool { return w.In("usual_adjective", "degree", "language", "genre") })
-	isPredicate := article.SkipBack(isMidAdverb).Is("is", "was", "am") && !article.Previous.Previous.Is("there")
+	isPredicate := (article.SkipBack(isMidAdverb).Is("is", "was", "am") || article.Previous.Is("as", "be") && noun.In("person")) &&
+		!article.Previous.Previous.Is("there")
 	isCounted := article.Is("one") && article.Previous.Has(tag.Verb, tag.Preposition) && !noun.Can(tag.Verb)
 	isAdjacent := article.Next == noun && !article.Previous.Is("are", "were") || noun.In("time_noun") && hasOpinion(noun)
 	if !isCounted && (!article.Is("a", "an") || !isPredicate && !isAdjacent) || !noun.EndsPhrase() {
@@ -32,7 +33,8 @@ func checkExtraArticle(article *syntax.Word) *syntax.Fix {
 	}
 	adjective := article.SkipForward(syntax.IsDegree)
 	isAdjective := adjective.In("usual_adjective", "state") && (!adjective.Can(tag.Noun) || article.Next != adjective)
-	lacksNoun := adjective.EndsSentence() || adjective.Next.Is("because", "for", "in", "today", "than", "when")
+	lacksNoun := adjective.EndsSentence() || adjective.Next.Is("because", "for", "in", "to", "today", "than", "when") ||
+		adjective.Next.In("nominative")
 	if article.SkipBack(isMidAdverb).In("be") && isAdjective && lacksNoun {
 		return syntax.ReplaceRange(article, article.Next, article.Next.Form)
 	}
@@ -43,7 +45,6 @@ func checkExtraArticle(article *syntax.Word) *syntax.Fix {
 	isPlural := getNumber(noun) == tag.Plural && noun.In("countable", "plural_only") && !noun.Is("people", "ways") &&
 		!noun.Next.Has(tag.Finite)
 	switch {
-	case noun.Next.Is("can"): // "a garbage can"
 	case noun.Can(tag.Finite) && noun.Previous.Can(tag.Noun) && noun.Next.Is("out", "up", "down"): // "a nuclear war breaks out"
 	case noun.In("strictly_uncountable") && article.Next == noun && article.Previous.Has(tag.Verb, tag.Pronoun):
 		return article.Replace("some")
@@ -69,11 +70,10 @@ func chooseArticle(next *syntax.Word) string {
 // checkArticleSound corrects "a apple" and "an university".
 func checkArticleSound(article *syntax.Word) *syntax.Fix {
 	next := article.Next
-	isLetter := !article.Has(tag.Determiner) || article.Previous.Is("vitamin", "plan")
-	if !article.Is("a", "an") || isLetter || !next.Has(tag.Noun, tag.Adjective) {
+	if !article.Is("a", "an") || !article.Has(tag.Determiner) || !next.Has(tag.Noun, tag.Adjective) {
 		return nil
 	}
-	if article.Is("an") && (!consonantSoundPattern.MatchString(next.Form) || next.Is("historic", "historical", "fbi", "mba")) {
+	if article.Is("an") && !consonantSoundPattern.MatchString(next.Form) {
 		return nil
 	}
 	return article.Replace(chooseArticle(next))

@@ -10,12 +10,14 @@ import (
 // findBarePhrase returns the first word of a singular noun's phrase when it has no article or possessive, or nil.
 func findBarePhrase(noun *syntax.Word) *syntax.Word {
 	isVerb := noun.Can(tag.Gerund) && noun.Next.In("object") || noun.Can(tag.Verb) && noun.Next.Is("me", "us")
-	if !isSingularHead(noun) || isVerb || noun.Previous.Has(tag.Name) || isVocative(noun) || isInvariablePhrase(noun) {
+	isInName := noun.Previous.Has(tag.Name) || noun.In("relation") && noun.Next.Clitic == "'s" // "Uncle Tom's"
+	isDegree := noun.Is("way") && !noun.Previous.Has(tag.Adjective, tag.Determiner)            // "way too early"
+	if !isSingularHead(noun) || isVerb || isDegree || isInName || isVocative(noun) {
 		return nil
 	}
 	first := findPhraseStart(noun)
 	isInventory := (first.Previous.In("have") || first.Previous.Previous.Is("there")) && !noun.In("relation")
-	if isCoordinated(noun) && (!isInventory || !isSingularHead(noun.Next.Next)) {
+	if isCoordinated(noun) && (!isInventory && !hasOpinion(noun) && getNumber(noun.Next.Next) != tag.Plural || !isHead(noun.Next.Next)) {
 		return nil
 	}
 	if first.Is("what") && first.Next.In("opinion") || first.Is("such", "quite") && first.Next.In("usual_adjective") {
@@ -25,7 +27,7 @@ func findBarePhrase(noun *syntax.Word) *syntax.Word {
 		return nil
 	}
 	hasDeterminer := first.Has(tag.Determiner, tag.Numeral, tag.Name, tag.Comparative) && !first.In("definite_modifier")
-	isRepeated := noun.Next.Next.Is(noun.Form) || first.Previous.Previous.Is(noun.Form) // "door to door"
+	isRepeated := first == noun && (noun.Next.Next.Is(noun.Form) || noun.Previous.Previous.Is(noun.Form)) // "door to door"
 	isFavorite := first.Is("favorite", "favourite") && first.Previous.In("have")
 	if hasDeterminer || isRepeated || first.In("without_article") && !isFavorite {
 		return nil
@@ -46,12 +48,6 @@ func isVocative(noun *syntax.Word) bool {
 	return followsRemark || followsFormula || previous.Is("sorry", "welcome", "right", "sure", "know")
 }
 
-// isInvariablePhrase covers "happy birthday", "pure chance", "Uncle Tom's" and "way too many".
-func isInvariablePhrase(noun *syntax.Word) bool {
-	return noun.Is("birthday") && noun.Previous.Is("happy") || noun.Previous.Is("pure", "sheer") ||
-		noun.In("relation") && noun.Next.Clitic == "'s" || noun.Is("way") && noun.Next.Is("too")
-}
-
 // isSetPhrase covers "by car", "in person" and "take place".
 func isSetPhrase(noun *syntax.Word) bool {
 	return noun.Previous.Is("by", "per", "via") || noun.Is(strings.Fields(noun.Previous.Lookup("bare_after"))...)
@@ -63,14 +59,21 @@ func isAlwaysCountable(noun *syntax.Word) bool {
 
 // needsDeterminer reports whether the singular noun cannot stand bare, given its adjectives.
 func needsDeterminer(noun *syntax.Word) bool {
-	adjective := noun.Previous
-	isModified := adjective.Has(tag.Adjective) && !adjective.Can(tag.Determiner) && !adjective.In("institution_modifier") &&
-		(!noun.Is("language") || !adjective.In("language"))
+	adjective := findAdjective(noun)
+	isModified := adjective.Has(tag.Adjective) && !adjective.Can(tag.Determiner) &&
+		(!noun.In("institution") || !adjective.In("institution_modifier")) && (!noun.Is("language") || !adjective.In("language"))
 	return isAlwaysCountable(noun) || hasOpinion(noun) && noun.In("described_countable") || isModified && noun.In("modified_countable")
 }
 
+// findAdjective returns the word before the noun and its noun modifiers: "nice" for "nice winter vacation".
+func findAdjective(noun *syntax.Word) *syntax.Word {
+	return noun.SkipBack(func(w *syntax.Word) bool {
+		return w.Has(tag.Noun) && !w.Has(tag.Plural) && w.Next == noun && !w.In("uncountable")
+	})
+}
+
 func hasOpinion(noun *syntax.Word) bool {
-	adjective := noun.Previous
+	adjective := findAdjective(noun)
 	isGraded := adjective.Has(tag.Adjective) && adjective.Previous.Is("very", "really") ||
 		adjective.In("usual_adjective") && noun.Is("day")
 	return (adjective.In("opinion") || isGraded) && !adjective.Has(tag.Superlative) && !adjective.Is("little", "much")
@@ -80,11 +83,17 @@ func hasOpinion(noun *syntax.Word) bool {
 func canBeTitle(verb, noun *syntax.Word) bool {
 	isFavorite := verb.FindBefore(2, func(w *syntax.Word) bool { return w.Is("favorite", "favourite", "name", "title") }) != nil
 	takesTitle := isFavorite || verb.In("liking") || verb.IsFormOf("watch", "see", "read", "play", "know", "recommend", "visit")
-	isDescribed := noun.Previous.In("opinion", "genre", "origin") || noun.Is("movie", "film", "song", "novel")
+	isDescribed := noun.Previous.In("opinion", "genre", "origin") || isPlainAdjective(noun.Previous) && !isFavorite ||
+		noun.Is("movie", "film", "song", "novel")
 	return takesTitle && noun.Previous.Has(tag.Noun, tag.Name, tag.Adjective) && !isDescribed &&
 		!noun.Previous.Is("video", "computer", "tv", "new")
 }
 
 func isPlace(noun *syntax.Word) bool {
 	return noun.In("place") || noun.In("institution") && noun.Previous.Has(tag.Adjective, tag.Determiner)
+}
+
+// isPlainAdjective reports whether w is an adjective that rarely begins a name or a title, unlike "green" or "central".
+func isPlainAdjective(w *syntax.Word) bool {
+	return w.Has(tag.Adjective) && !w.In("colour", "name_adjective") && (w.In("usual_adjective", "origin") || !w.Can(tag.Noun))
 }

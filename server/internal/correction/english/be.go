@@ -56,15 +56,32 @@ func rejectsBe(verb *syntax.Word, s *subject) bool {
 	case verb.CanBeIn("linking_verb") && !verb.Is("become"):
 		return !s.isPerson() && (findComplement(verb).Can(tag.Adjective) || next.Is("like"))
 	case !s.isPerson():
-		hasObject := verb.CanBeIn("usual_verb") && !verb.Can(tag.Participle) && !verb.Is("like") && next.Is("me", "us")
-		return hasObject || verb.HasLemma("depend") || verb.HasLemma("talk") && next.Is("about")
+		return !s.head.In("takes_verb_predicate") && isActiveVerb(verb)
 	case verb.Is("live", "come"):
 		return next.Is("from") || verb.Is("live") && next.Is("in", "with", "?")
 	case verb.Is("like", "love"):
 		return next.In("sport", "genre") || next.Is("to", "pizza", "coffee", "music", "movies") ||
 			next.Is("it") && next.EndsPhrase() && !next.Next.Has(tag.Finite)
+	case verb.CanBeIn("stative"):
+		return !verb.In("also_predicate")
 	}
-	return verb.CanBeIn("stative") && !verb.In("also_predicate")
+	// Without a sign of a habit, the verb is likelier to lack "-ing".
+	return isActiveVerb(verb) && (verb.Previous.In("frequency") || !verb.Can(tag.Infinitive))
+}
+
+// isActiveVerb reports whether a present form after "be" can be neither a predicate nor a passive without its ending.
+func isActiveVerb(verb *syntax.Word) bool {
+	next := verb.Next
+	switch {
+	case verb.Can(tag.Participle, tag.Preposition, tag.Adjective, tag.Adverb) || verb.In("same_in_past", "interjection") || verb.Is("thank"):
+		return false
+	case verb.Can(tag.Noun) && !verb.In("plain_verb"):
+		hasComplement := next.Is("me", "us") || next.In("article", "possessive") && !precedesFiniteVerb(next) ||
+			verb.HasLemma("talk") && next.Is("about")
+		return verb.CanBeIn("usual_verb") && hasComplement
+	}
+	return verb.CanBeIn("intransitive") || next.In("article", "possessive", "object") && !next.Is("you") ||
+		verb.In("have", "thing_verb") && !verb.In("often_passive", "passive_preposition") && !verb.EndsClause() && !verb.In("uncountable")
 }
 
 // checkDoForBe corrects "I don't sure" and "do you interested in art".
@@ -88,22 +105,46 @@ func checkDoForBe(predicate *syntax.Word) *syntax.Fix {
 	return nil
 }
 
-// checkBeBeforePast corrects "I was went" and "it was happened".
+// checkBeBeforePast corrects "I was went", "it was happened" and "it has been disappeared".
 func checkBeBeforePast(verb *syntax.Word) *syntax.Fix {
-	auxiliary := verb.SkipBack(func(w *syntax.Word) bool { return w.Is("really") })
+	if !verb.Can(tag.Verb | tag.Past) {
+		return nil
+	}
+	auxiliary := verb.SkipBack(func(w *syntax.Word) bool { return isMidAdverb(w) && !w.Is("not") })
+	isIntransitive := verb.CanBeIn("intransitive") && !verb.Can(tag.Present, tag.Noun) && !verb.Next.Is("by") &&
+		(!verb.Next.Has(tag.Preposition) || !verb.Next.EndsPhrase()) // "I was laughed at"
+	if auxiliary.Is("been") && isIntransitive {
+		return auxiliary.Delete()
+	}
 	s := findSubject(auxiliary)
 	if !auxiliary.Is("am", "was", "were", "is", "are") || auxiliary.Clitic == "'s" || s == nil || isInRelativeClause(auxiliary) {
 		return nil
 	}
-	hasObject := verb.Next.In("article", "possessive") || verb.Next.Is("it") || verb.Next.Has(tag.Gerund)
-	isOnlyPast := verb.Can(tag.Verb|tag.Past) && !verb.Can(tag.Participle, tag.Noun, tag.Adjective, tag.Present) &&
-		!verb.In("be", "do", "have") && !verb.Is("broke", "woke")
-	isActive := verb.Is("went", "came", "happened", "died", "arrived", "became", "appeared") ||
-		verb.In("active_past") && s.isPerson() && hasObject || isOnlyPast && s.head.In("nominative") && !verb.Next.Is("by")
-	if !isActive {
+	hasObject := verb.Next.In("article", "possessive") || verb.Next.Is("it") || verb.Next.Has(tag.Gerund) ||
+		verb.CanBeIn("takes_to") && verb.Next.Is("to")
+	isOnlyPast := !verb.Can(tag.Participle, tag.Noun, tag.Adjective, tag.Present) && !verb.In("be", "do", "have") && !verb.Is("broke", "woke")
+	isActive := verb.In("active_past") && s.isPerson() && hasObject || isOnlyPast && s.head.In("nominative") && !verb.Next.Is("by")
+	if !isIntransitive && !isActive {
 		return nil
 	}
 	return auxiliary.Delete()
+}
+
+// checkBeBeforeBaseForm corrects "I will be cry" and "I am can swim".
+func checkBeBeforeBaseForm(be *syntax.Word) *syntax.Fix {
+	if !be.In("be") {
+		return nil
+	}
+	governor, verb := be.SkipBack(isMidAdverb), be.Next
+	followsAuxiliary := governor.Has(tag.Modal) && hasSubject(governor) && !governor.Previous.In("takes_verb_predicate") ||
+		governor.Is("to") && governor.Previous.In("takes_to")
+	precedesBaseForm := be.Is("be") && followsAuxiliary && verb.Can(tag.Infinitive) && (isActiveVerb(verb) || verb.Is("come", "become", "do", "end"))
+	precedesModal := be.Has(tag.Finite) && governor.In("nominative") && opensSentence(governor) && !be.In("negative") &&
+		verb.Has(tag.Modal) && verb.SkipForward(isMidAdverb).Has(tag.Infinitive)
+	if !precedesBaseForm && !precedesModal {
+		return nil
+	}
+	return be.Delete()
 }
 
 // checkContinuous corrects "she is cook now".
@@ -135,8 +176,9 @@ func checkPassive(verb *syntax.Word) *syntax.Fix {
 	case verb.In("passive_preposition") && verb.Next.Is(verb.Lookup("passive_preposition")):
 		isPassive = followsBe
 	case verb.In("often_passive"):
-		isAfterAuxiliary := governor.Is("been") || governor.Is("be") && findAuxiliary(governor).Has(tag.Modal)
-		isPassive = (followsBe && !s.isPerson() || isAfterAuxiliary) && verb.EndsPhrase()
+		isAfterAuxiliary := governor.Is("been") || governor.Is("be") && findAuxiliary(governor).Has(tag.Modal) || governor.IsFormOf("get")
+		isPatient := followsBe && (!s.isPerson() || governor.Has(tag.Past) && !verb.CanBeIn("activity", "stative"))
+		isPassive = (isPatient || isAfterAuxiliary) && verb.EndsPhrase()
 	case verb.Is("call", "name"):
 		isPassive = followsBe && verb.Next.Has(tag.Name) && !s.isPerson()
 	case verb.Next.Is("by"):

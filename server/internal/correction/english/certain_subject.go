@@ -23,11 +23,12 @@ func isCertainSubject(s *subject, verb *syntax.Word) bool {
 	case s.head.Has(tag.Pronoun):
 		hasObject := verb.In("thing_verb") && (verb.Next.In("object") || s.head.Is("this") && verb.Next.In("possessive", "article"))
 		return hasObject ||
-			verb.In("linking_verb", "stative", "do") && (!verb.In("be") || s.head.StartsSentence() && !verb.Next.In("subject"))
+			verb.In("linking_verb", "stative", "do") && (!verb.In("be") || isSubjectPosition(s.head) && !verb.Next.In("subject"))
 	case s.first == s.head:
 		return isCertainBareSubject(s, verb)
 	case !s.first.In("possessive") && s.first.Clitic == "" && !s.first.Is("the", "this", "that", "one", "every", "each", "a", "an"):
-		return s.first.Has(tag.Adjective, tag.Noun) && s.head.In("uncountable") && isCertainBareSubject(s, verb)
+		return s.first.Has(tag.Adjective, tag.Noun) && s.head.In("uncountable", "also_mass") && !s.first.CanBeIn("usual_verb") &&
+			isCertainBareSubject(s, verb)
 	case verb.Can(tag.Participle) && !verb.Is("become", "come"), verb.In("be") && verb.Next.Is("you"):
 		return false
 	}
@@ -55,9 +56,9 @@ func isCertainPluralSubject(s *subject, verb *syntax.Word) bool {
 // isCertainBareSubject covers "music help me".
 func isCertainBareSubject(s *subject, verb *syntax.Word) bool {
 	noun, opener := s.head, s.first.Previous
-	opensClause := opener.Has(tag.Boundary, tag.Conjunction, tag.Interjection) && !opener.In("relative") ||
-		opener.Is("think") || opener.Previous.Is("think")
-	if !opensClause || noun.In("person") || noun.Is("sir", "honey", "god") || noun.Can(tag.Verb) || verb.In("do") ||
+	opensClause := opener.Has(tag.Boundary, tag.Conjunction) && !opener.In("relative") || isSubjectPosition(s.first) || opener.Previous.Is("think")
+	canBeVerb := noun.Can(tag.Verb) && noun == s.first && !noun.In("uncountable")
+	if !opensClause || noun.In("person") || noun.Is("sir", "honey", "god") || canBeVerb || verb.In("do") && !verb.Next.In("stative") ||
 		verb.Next.In("subject") && !verb.In("takes_two_objects") && !verb.Is("make", "help") {
 		return false
 	}
@@ -69,7 +70,7 @@ func isCertainBareSubject(s *subject, verb *syntax.Word) bool {
 func canBeCommand(s *subject, verb *syntax.Word) bool {
 	isName := s.head.In("first_name")
 	switch {
-	case verb.Next.Is("to") && skipComplements(verb).Is("every"):
+	case verb.Next.Is("to") && skipComplements(verb).Is("every"), s.head.Is("everything", "something"):
 		return false
 	case verb.Is("don't"):
 		return !isName || !verb.Next.In("stative")

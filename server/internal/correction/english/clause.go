@@ -44,7 +44,7 @@ func startsClause(w *syntax.Word) bool {
 	endsClause := previous.Has(tag.Noun, tag.Name, tag.Adjective) && !canBeVerb && !previous.Is("worth")
 	followsClause := endsClause && w.Is("my", "your", "his", "our", "their", "it")
 	return followsClause || previous.Has(tag.Boundary, tag.Interjection) || previous.In("clause_opener") || isReported ||
-		previous.StartsClause && previous.In("opening_adverb") || followsOpeningPhrase(w)
+		previous.StartsClause && (previous.In("opening_adverb") || previous.Is("since")) || followsOpeningPhrase(w)
 }
 
 // followsOpeningPhrase covers "in my opinion cars are useful" and "last week the shop opened".

@@ -20,12 +20,13 @@ func isComplementVerb(verb *syntax.Word) bool {
 		return false
 	case startsQuestion(verb), verb.In("do", "have") && !governor.Has(tag.Verb) && !next.Has(tag.Boundary):
 		return false
-	case governor.FindBefore(3, func(w *syntax.Word) bool { return w.Is("if", "whatever", "anything", "all", "as") }) != nil:
+	case governor.FindBefore(3, func(w *syntax.Word) bool { return w.In("completes_verb") && (!w.Is("if") || w.Next.Is("you")) }) != nil:
 		// The first verb is complete in "if you want take mine".
 		return false
-	case verb.Is("work", "travel", "live", "study", "dance") &&
-		governor.IsFormOf("want", "decide", "able", "prefer", "plan", "hope"):
-		return isCertainVerb(verb) || verb.EndsPhrase() || verb.Is("study")
+	case governor.Is("able", "unable", "supposed", "how"):
+		return verb.Can(tag.Infinitive) && verb.CanBeIn("usual_verb") && !verb.Can(tag.Adjective) || isCertainVerb(verb)
+	case verb.Is("work", "travel", "live", "dance") && governor.IsFormOf("want", "decide", "prefer", "plan", "hope", "use"):
+		return isCertainVerb(verb) || verb.EndsPhrase()
 	case verb.Can(tag.Infinitive) && verb.CanBeIn("activity") && next.In("language", "sport"):
 		return true
 	}
@@ -36,9 +37,10 @@ func isComplementVerb(verb *syntax.Word) bool {
 func takesInfinitive(governor *syntax.Word) bool {
 	switch before := findGovernor(governor); {
 	case governor.In("adjective_with_to"):
-		return before.In("be") && before.Previous.In("subject") || governor.Is("nice", "glad") && governor.StartsClause
+		return before.In("be") && (before.SkipBack(func(w *syntax.Word) bool { return w.In("modal") }).In("subject") || governor.Is("able")) ||
+			governor.Is("nice", "glad") && governor.StartsClause
 	case governor.Is("how", "what", "where"):
-		return before.IsFormOf("know", "learn") || before.Previous.IsFormOf("teach", "show")
+		return before.IsFormOf("know", "learn", "decide", "teach") || before.Previous.IsFormOf("teach", "show")
 	case governor.Is("me", "him", "us", "them", "you"):
 		isRequest := before.In("takes_object_and_to") && (!before.IsFormOf("tell", "ask") || before.Has(tag.Past))
 		return isRequest || before.Is("like") && before.Previous.Is("would") ||
@@ -55,8 +57,14 @@ func takesInfinitive(governor *syntax.Word) bool {
 		return before.In("usual_adjective")
 	case governor.Is("order"):
 		return before.Is("in")
-	case governor.Is("time", "chance", "opportunity"):
-		return findPhraseStart(governor).Previous.In("have") && !hasOpinion(governor)
+	case governor.In("noun_with_to"):
+		return findPhraseStart(governor).Previous.In("have") && (!hasOpinion(governor) || !governor.Is("time"))
+	case governor.Is("way", "place"):
+		return governor.Previous.In("opinion") || governor.Previous.Is("only")
+	case governor.Is("went"):
+		return governor.Next.In("activity", "plain_verb") && !governor.Next.Is("to")
+	case governor.Is("not"):
+		return governor.Previous.Has(tag.Verb) && governor.Previous.IsFormOf("try", "prefer", "decide")
 	case governor.Is("used"):
 		return before.In("nominative")
 	case governor.Is("going"):
@@ -76,7 +84,7 @@ func checkMissingTo(verb *syntax.Word) *syntax.Fix {
 	}
 	// After "have", other verbs are likelier to lack their participle ending.
 	canBePerfect := governor.Clitic != "" ||
-		governor.In("have") && !governor.Previous.In("do") && !verb.Is("go", "get", "leave", "make", "stay", "wear", "wait", "pay")
+		governor.In("have") && !governor.Previous.In("do") && !verb.In("obligation")
 	if !isComplementVerb(verb) || !takesInfinitive(governor) || canBePerfect {
 		return nil
 	}

@@ -7,13 +7,16 @@ import (
 
 // checkDefiniteArticle corrects "I like main character", "movie was great" and "thanks for suggestion".
 func checkDefiniteArticle(noun *syntax.Word) *syntax.Fix {
+	if lacksArticleBeforeModifier(noun) {
+		return noun.InsertBefore("the")
+	}
 	first := findBarePhrase(noun)
 	switch {
-	case noun.Is("one") && noun.Previous.Is("same", "main", "first", "second", "third", "last"):
+	case noun.Is("one", "ones") && noun.Previous.In("definite_modifier") && !noun.Previous.Is("most"):
 		first = noun.Previous
-	case first == nil || !noun.In("countable", "definite_noun", "part") && !first.Is("same", "most"):
+	case first == nil || !noun.In("countable", "definite_noun", "part") && !first.Is("most"):
 		return nil
-	case noun.In("time_noun") && !first.Is("same", "whole") && !first.Previous.Is("during"): // "last week"
+	case noun.In("time_noun") && !first.Previous.Is("during") && !noun.Next.Is("of"): // "last week"
 		return nil
 	}
 	if !hasDefiniteModifier(first, noun) && !isDefiniteInContext(first, noun) {
@@ -22,21 +25,39 @@ func checkDefiniteArticle(noun *syntax.Word) *syntax.Fix {
 	return first.InsertBefore("the")
 }
 
+// lacksArticleBeforeModifier covers "same things", "whole day" and "for last three years", with a noun of any class.
+func lacksArticleBeforeModifier(modifier *syntax.Word) bool {
+	previous := modifier.SkipBack(isMidAdverb)
+	if modifier.Is("last", "past", "next", "first") {
+		return previous.Is("for", "in", "during", "over") && (modifier.Next.In("cardinal") || modifier.Next.Is("few")) &&
+			modifier.Next.Next.In("duration")
+	}
+	if !modifier.Is("same", "latest", "whole") || previous.Can(tag.Determiner) && !previous.Is("that") || previous.In("degree", "connector") {
+		return false
+	}
+	head := findPhraseHead(modifier.Next)
+	if head == nil || modifier.Is("whole") {
+		return head != nil && head.In("time_noun", "definite_noun") && getNumber(head) == tag.Singular && !previous.Has(tag.Numeral)
+	}
+	return previous.Has(tag.Verb, tag.Preposition) || precedesFiniteVerb(head)
+}
+
 // hasDefiniteModifier covers "same", "main", "first", "last" and superlatives.
 func hasDefiniteModifier(first, noun *syntax.Word) bool {
 	switch {
 	case first.Is("most"):
-		return first.Next.Has(tag.Adjective) && (first.Previous.In("be") || first.Previous.Is("of"))
+		return first.Next.Has(tag.Adjective) && (first.Previous.In("be") || first.Previous.Is("of") || isAlwaysCountable(noun) && isSubjectPosition(first))
 	case !first.In("definite_modifier") && !first.Has(tag.Superlative), first.Next.Has(tag.Determiner):
 		return false
-	case noun.Is("thing", "name", "person", "trip", "place", "prize", "century"), // "first thing tomorrow"
+	case noun.In("bare_after_ordinal") && !noun.Next.In("nominative"),
 		first.Is("first", "second", "third") && first.Next != noun:
 		return false
 	case first.Is("best") && (first.Previous.Is("for", "of") || first.Previous.In("liking")) && !first.Previous.Previous.Is("one"),
-		first.Is("same") && first.StartsSentence() && !precedesFiniteVerb(noun): // "the Oscar for best actor", "same problem here"
+		first.Is("same"): // "the Oscar for best actor", "same problem here"
 		return false
-	case noun.In("also_mass") && !first.Is("same", "main"): // "first class"
-		return first.Previous.In("be") && first.Has(tag.Superlative)
+	case noun.In("also_mass") && !first.Is("main"): // "first class"
+		isSubject := isSubjectPosition(first) && noun.Next.Is("is", "was") && !noun.In("time_noun")
+		return first.Previous.In("be") && first.Has(tag.Superlative) || isSubject || noun.Next.Is("of")
 	}
 	return isSubjectPosition(first) || isObjectPosition(first.SkipBack(isMidAdverb).Next)
 }
@@ -49,10 +70,10 @@ func isDefiniteInContext(first, noun *syntax.Word) bool {
 		isPredicate := governor.In("be") && !noun.Is("weekend")
 		isObject := isObjectPosition(noun) && !governor.Is("as") && !governor.In("have") && !isKind && !isPredicate &&
 			!isSetPhrase(noun)
-		return isObject || isSubjectPosition(noun) && next.Has(tag.Finite) || governor.Previous.Is("because", "beginning", "who")
+		return isObject || noun.StartsClause && next.Has(tag.Finite) && !noun.Previous.Previous.Has(tag.Noun) || governor.Previous.Is("because", "beginning", "who")
 	case isSubjectPosition(first):
 		return isDefiniteSubject(first, noun)
-	case noun.In("part") && first == noun && next.Is("of"):
+	case noun.In("part") && first == noun && next.Is("of"), noun.Is("difference") && first == noun && next.Is("between"):
 		return isObjectPosition(noun) && !governor.Is("in", "on", "as", "of", "by", "out") && !governor.In("be") && !noun.In("person")
 	case followsThanks(governor) && first == noun && noun.Is("conversation", "chat", "talk", "explanation"):
 		return true

@@ -9,7 +9,7 @@ import (
 func checkGenericPlural(noun *syntax.Word) *syntax.Fix {
 	isCountable := needsDeterminer(noun) && !noun.In("relation", "definite_noun") && !noun.Is("time", "season") ||
 		noun.In("generic_person", "mostly_plural") || noun.Is("woman")
-	if !isCountable || isSetPhrase(noun) || isInvariablePhrase(noun) || !isSingularHead(noun) ||
+	if !isCountable || isSetPhrase(noun) || !isSingularHead(noun) ||
 		!noun.EndsPhrase() && !noun.Next.Is("very", "so", "which") {
 		return nil
 	}

@@ -81,8 +81,7 @@ func takesGerund(link, verb *syntax.Word) bool {
 	governor := link.Previous
 	switch {
 	case link.Is("without", "by"):
-		return (!verb.Can(tag.Noun) || verb.CanBeIn("activity") && !verb.EndsPhrase()) && !verb.Is("fail", "leave", "express") &&
-			!governor.IsFormOf("come", "stop", "drop", "go")
+		return (!verb.Can(tag.Noun) || verb.CanBeIn("activity") && !verb.EndsPhrase()) && !governor.IsFormOf("come", "stop", "drop", "go")
 	case link.Is("before", "after", "while", "besides"):
 		return verb.CanBeIn("activity") && !verb.Is("do", "work", "practice", "use") && !verb.Next.Is("your", "me") &&
 			!governor.Is("a")
@@ -91,10 +90,13 @@ func takesGerund(link, verb *syntax.Word) bool {
 	case link.Is("for") && governor.Is("you", "much", "lot"):
 		return followsThanks(link)
 	}
-	if link.Is("of", "about", "for") && governor.Has(tag.Noun) && !verb.Can(tag.Noun, tag.Adjective) && verb.CanBeIn("activity") {
-		return !governor.In("partitive") && !verb.In("do")
+	isOnlyVerb := !verb.Can(tag.Noun, tag.Adjective) && verb.CanBeIn("activity") ||
+		verb.Next.In("article", "possessive", "language") && !precedesFiniteVerb(verb.Next)
+	if link.Is("of", "about", "for", "from") && (governor.Has(tag.Noun, tag.Adjective) || governor.In("object")) && isOnlyVerb {
+		isStranded := link.FindBefore(6, func(w *syntax.Word) bool { return w.In("question_word") || w.Is("who", "which") }) != nil
+		return !governor.In("partitive") && !verb.In("do") && !isStranded
 	}
-	expected, _ := governor.LookupPreposition("preposition_after")
+	expected, _ := governor.LookupChoice("preposition_after")
 	return link.Can(tag.Preposition) && !governor.Is("full") && link.Is(expected, governor.Lookup("gerund_preposition")) &&
 		(!governor.Has(tag.Verb) || !isInRelativeClause(governor))
 }
@@ -103,14 +105,15 @@ func takesGerund(link, verb *syntax.Word) bool {
 func checkVerbAsSubject(verb *syntax.Word) *syntax.Fix {
 	opensClause := verb.StartsClause && !verb.Previous.Is("and", "that", ",", "please", "then") &&
 		!verb.Previous.In("question_word")
-	isCommand := verb.Is("look", "wait", "listen") || verb.Next.In("object") || verb.Next.Is("your") ||
+	isRequest := verb.Is("look", "wait", "listen") || verb.Next.In("object") || verb.Next.Is("your") ||
 		verb.Is("come") && verb.Next.Is("on")
-	if !opensClause || !isActivityVerb(verb) || isCommand {
+	if !opensClause || !isActivityVerb(verb) || isRequest {
 		return nil
 	}
 	copula := skipComplements(verb)
 	hasEffect := copula.Is("makes", "helps", "gives") && copula.Next.In("object")
-	hasPredicate := findComplement(copula).Has(tag.Adjective) || copula.Next.Is("fun", "my")
+	hasPredicate := findComplement(copula).Has(tag.Adjective) || findComplement(copula).Is("fun", "my", "more", "one") ||
+		copula.Next.Is("a", "an") && copula != verb.Next && !verb.Next.In("degree")
 	if copula.Previous.In("subject") || !hasEffect && (!copula.Is("is", "was") || !hasPredicate) {
 		return nil
 	}
@@ -144,12 +147,13 @@ func isActivityVerb(w *syntax.Word) bool {
 
 // continuesGerunds excludes a verb that can share the subject, as in "I like reading and play tennis".
 func continuesGerunds(verb *syntax.Word) bool {
-	if !verb.Previous.Is("and", "or") || !isActivityVerb(verb) {
+	isListed := verb.Previous.Has(tag.Noun) && (verb.CanBeIn("pastime") || verb.Is("listen"))
+	if !isActivityVerb(verb) || !verb.Previous.Is("and", "or") && !isListed {
 		return false
 	}
 	earlier := verb.Previous.SkipBack(func(w *syntax.Word) bool { return !w.Has(tag.Verb, tag.Conjunction) && !w.Can(tag.Gerund) })
 	governor := earlier.SkipBack(isMidAdverb)
-	isGoverned := governor.In("be") && !governor.Is("am", "are") || governor.Previous.Is("hobbies") ||
-		governor.In("liking") && !governor.Can(tag.Infinitive)
+	isGoverned := governor.In("be") && !governor.Is("am", "are") && !isListed || governor.Previous.IsFormOf("hobby") ||
+		governor.In("liking") && (!governor.Can(tag.Infinitive) || isListed)
 	return earlier.Can(tag.Gerund) && earlier.CanBeIn("activity", "pastime") && !earlier.Is("going") && isGoverned
 }

@@ -12,10 +12,8 @@ func checkIndefiniteArticle(noun *syntax.Word) *syntax.Fix {
 		precedesPluralNoun(noun) {
 		return nil
 	}
-	isDegree := first.Is("way") // "way too early"
-	isHoliday := noun.Is("year") && noun.Previous.Is("new")
-	canBeName := noun.In("name_head") && first != noun && (!noun.Previous.In("usual_adjective", "noun_gerund") || noun.Previous.In("colour"))
-	if !needsDeterminer(noun) || isSetPhrase(noun) || isDegree || isHoliday || canBeName || !isIndefiniteInContext(first, noun) {
+	canBeName := noun.In("name_head") && first != noun && !isPlainAdjective(noun.Previous) && !noun.Previous.In("noun_gerund", "season")
+	if !needsDeterminer(noun) || isSetPhrase(noun) || canBeName || !isIndefiniteInContext(first, noun) {
 		return nil
 	}
 	return first.InsertBefore(chooseArticle(first))
@@ -27,8 +25,7 @@ func isIndefiniteInContext(first, noun *syntax.Word) bool {
 	switch {
 	case governor.In("be") && noun.Next.Has(tag.Finite) && !noun.Next.Next.In("subject"): // "I am glad school is over"
 		return false
-	case governor.In("be") && first == noun && noun.Is("subject", "key", "novel") && noun.Next.Is("to"), // "it is subject to change"
-		governor.IsFormOf("keep", "make") && noun.Is("time"): // "we made good time"
+	case governor.In("be") && first == noun && noun.Can(tag.Adjective) && noun.Next.Is("to"): // "it is subject to change"
 		return false
 	case governor.Is("is") && canBeTitle(governor, noun),
 		governor.StartsClause && governor.Is("be"), governor.Is("in") && governor.Previous.Is("come"): // "come in young man"
@@ -39,7 +36,7 @@ func isIndefiniteInContext(first, noun *syntax.Word) bool {
 		return governor.Previous.StartsClause && !governor.Previous.Previous.In("question_word") &&
 			(noun.In("job") || noun.Is("robot", "person") || first == noun && noun.Is("boy", "girl", "woman"))
 	case governor.In("be"):
-		return !isInverted(governor) && !governor.Previous.Is("who") &&
+		return (!isInverted(governor) && !governor.Previous.Is("who") || hasOpinion(noun) && noun.In("person")) &&
 			(first != noun || noun.In("job") || isClassified(governor) && !noun.Is("present"))
 	case governor.Is("it", "there", "he", "she") && governor.Previous.Is("is", "was"):
 		return isInverted(governor.Previous) && governor.Is("he", "she") == noun.In("person")
@@ -49,7 +46,8 @@ func isIndefiniteInContext(first, noun *syntax.Word) bool {
 		return findAuxiliary(governor).Is("would") ||
 			governor.Previous.In("linking_verb", "be") && (!first.Can(tag.Gerund) || first.Has(tag.Noun))
 	case governor.Has(tag.Verb):
-		return takesObject(governor) && !canBeTitle(governor, noun)
+		isDescribed := isPlainAdjective(findAdjective(noun)) && governor.IsFormOf("do", "learn", "study") && isPredicateVerb(governor)
+		return (takesObject(governor) || isDescribed) && !canBeTitle(governor, noun)
 	case governor.Is("as"):
 		return noun.In("job") || noun.Is("child", "result", "hobby", "gift", "present", "souvenir", "example")
 	case governor.Is("what"):
@@ -61,8 +59,7 @@ func isIndefiniteInContext(first, noun *syntax.Word) bool {
 func isIndefiniteAfterPreposition(preposition, first, noun *syntax.Word) bool {
 	verb := preposition.Previous
 	switch {
-	case noun.Is("time", "company") && noun.Previous.In("opinion") && preposition.Is("in"), // "in good time"
-		noun.Next.Is("to") && preposition.Is("from"):
+	case noun.Next.Is("to") && preposition.Is("from"):
 		return false
 	case preposition.Is("to"):
 		isDestination := verb.In("motion") || verb.IsFormOf("belong", "invite") || verb.Is("been")
@@ -70,7 +67,8 @@ func isIndefiniteAfterPreposition(preposition, first, noun *syntax.Word) bool {
 		return isDestination && !canBeInfinitive && (isPlace(noun) || noun.Is("movie", "game", "team", "group"))
 	}
 	// In other phrases, the noun is as likely to lack its plural or "the".
-	isDescribed := noun.Previous.In("usual_adjective", "origin") || hasOpinion(noun)
+	isDescribed := isPlainAdjective(noun.Previous) && isAlwaysCountable(noun) && !noun.In("usually_plural") ||
+		noun.Previous.In("usual_adjective", "origin") || hasOpinion(noun)
 	if preposition.Is("with", "without") && noun.In("tool") {
 		return true
 	}
@@ -82,7 +80,9 @@ func isIndefiniteAfterPreposition(preposition, first, noun *syntax.Word) bool {
 // isClassified tells "this film is thriller" from "my favorite animal is dog", which can lack "the" or the plural.
 func isClassified(copula *syntax.Word) bool {
 	if s := findSubject(copula); s != nil && s.head.Has(tag.Noun) {
-		return s.first.Is("this", "that") && s.head.In("experience") || s.isPerson() && copula.Next.In("person")
+		complement := findComplement(copula)
+		return s.first.Is("this", "that") || s.isPerson() && complement.In("person") || complement != copula.Next || complement.In("assessment")
 	}
-	return copula.Previous.Is("there", "it", "this", "that", "i", "he", "she", "here", "to", "today") || copula.Previous.In("region")
+	return copula.Previous.Is("there", "it", "this", "that", "i", "he", "she", "here", "to", "today") || copula.Previous.In("region") ||
+		copula.Previous.Has(tag.Modal)
 }

@@ -9,25 +9,17 @@ import (
 
 // checkMissingBe corrects "she very tired", "they working", "it will difficult" and "what your name".
 func checkMissingBe(complement *syntax.Word) *syntax.Fix {
+	if complement.In("degree", "mid_adverb") {
+		return nil
+	}
 	first := complement.SkipBack(func(w *syntax.Word) bool { return w.In("degree") || w.Is("not") }).Next
 	before := first.SkipBack(isMidAdverb)
-	if isVerblessEquation(before, complement) {
+	switch {
+	case isVerblessQuestion(before, complement), isVerblessExistential(before, complement):
 		return before.InsertAfter("is")
-	}
-	if before.Has(tag.Modal) && hasSubject(before) && isPredicateAdjective(complement) {
-		if complement.Can(tag.Infinitive, tag.Interjection) || complement.Is("sure", "right", "best", "better", "sorry") {
-			return nil
-		}
+	case lacksInfinitiveBe(before, complement):
 		return complement.SkipBack(syntax.IsDegree).Next.InsertBefore("be")
-	}
-	if before.Is("to") && before.Previous.IsFormOf("want", "need", "have") && complement.In("opinion", "state") &&
-		!complement.Can(tag.Infinitive) && complement.EndsPhrase() && !isInRelativeClause(before.Previous) {
-		return before.InsertAfter("be")
-	}
-	isGerund := complement.Has(tag.Gerund) && !complement.Is("being")
-	isLocation := complement.Is("at", "in") && before.In("nominative") && before.StartsSentence() &&
-		skipComplements(complement).Has(tag.Boundary)
-	if !isPredicateAdjective(complement) && !isGerund && !isLocation && !complement.Is("from", "a", "an") {
+	case !isPredicateAdjective(complement) && !startsPredicatePhrase(complement):
 		return nil
 	}
 	s := findSubjectWithoutVerb(first, complement)
@@ -40,15 +32,38 @@ func checkMissingBe(complement *syntax.Word) *syntax.Fix {
 	return before.InsertAfter(s.selectForm("am", "is", "are"))
 }
 
-// isVerblessEquation covers "what your name" and "this my book".
-func isVerblessEquation(pronoun, determiner *syntax.Word) bool {
-	isAsked := pronoun.Is("what", "who", "where", "which") && determiner.In("possessive")
-	isStated := pronoun.Is("this", "it", "he", "she") && (determiner.In("possessive") || determiner.Is("the"))
-	if !isAsked && !isStated || !opensSentence(pronoun) {
+// isVerblessQuestion covers "what your name" and "where the station".
+func isVerblessQuestion(questionWord, determiner *syntax.Word) bool {
+	isAsked := questionWord.Is("what", "who", "where", "which", "how") && determiner.In("possessive") ||
+		questionWord.Is("what") && determiner.Is("the") && determiner.Next.In("part", "definite_modifier")
+	if !isAsked || !opensSentence(questionWord) {
 		return false
 	}
 	head := findPhraseHead(determiner)
-	return head != nil && head.Has(tag.Singular) && head.EndsSentence() && (isAsked || !head.Next.Is("?"))
+	return head != nil && !head.Can(tag.Finite|tag.Third|tag.Singular) && !canPrecedeVerb(head) || head != nil && head.Is("name") && head.EndsSentence()
+}
+
+// isVerblessExistential covers "there a bank near here".
+func isVerblessExistential(there, determiner *syntax.Word) bool {
+	if !there.Is("there") || !isSubjectPosition(there) || !determiner.In("indefinite", "cardinal") {
+		return false
+	}
+	head := findPhraseHead(determiner)
+	return head != nil && !head.In("time_noun") && !canPrecedeVerb(determiner)
+}
+
+// lacksInfinitiveBe covers "it will difficult" and "I want to happy".
+func lacksInfinitiveBe(governor, complement *syntax.Word) bool {
+	isModal := governor.Has(tag.Modal) && hasSubject(governor)
+	if !isModal && (!governor.Is("to") || !governor.Previous.IsFormOf("want", "need", "have") || isInRelativeClause(governor.Previous)) {
+		return false
+	}
+	if complement.Is("a", "an") {
+		next := complement.SkipForward(syntax.IsDegree)
+		return (next.In("job") || next.In("opinion") && isModal) && !precedesFiniteVerb(complement)
+	}
+	return isPredicateAdjective(complement) && (isModal || complement.In("opinion", "state")) && !complement.Can(tag.Infinitive, tag.Interjection) &&
+		!complement.Is("sure", "right", "best", "better", "sorry")
 }
 
 // isPredicateAdjective excludes a word that can be the verb itself: "he married", "I tidy my room".
@@ -57,62 +72,81 @@ func isPredicateAdjective(w *syntax.Word) bool {
 		return w.Next.Has(tag.Gerund) || w.Next.Is("it")
 	}
 	canBePast := strings.HasSuffix(w.Form, "ed") && !w.Previous.In("degree", "negation") && !w.CanBeIn("emotion")
-	if canBePast || w.Is("relaxed") || !w.EndsPhrase() && !w.Next.Is("of") || w.Next.In("possessive") || w.Next.Is("like") {
+	isOnlyAdjective := w.Can(tag.Adjective) && !w.Can(tag.Verb, tag.Adverb, tag.Noun, tag.Determiner, tag.Pronoun)
+	isPassive := w.Can(tag.Participle) && w.CanBeIn("emotion") && !w.Is("relaxed")
+	isGraded := w.Can(tag.Adjective) && w.Previous.Is("very") && !w.Can(tag.Determiner, tag.Adverb)
+	if canBePast || !isOnlyAdjective && !isPassive && !isGraded && !w.In("state", "opinion") {
 		return false
 	}
-	isOnlyAdjective := w.Can(tag.Adjective) && !w.Can(tag.Verb, tag.Adverb, tag.Noun, tag.Determiner, tag.Pronoun)
-	isPassive := w.Can(tag.Participle) && w.CanBeIn("emotion")
-	return isOnlyAdjective || isPassive || w.In("state", "opinion")
+	return (w.EndsPhrase() || w.Next.Is("of", "thank")) && !w.Next.In("possessive") && !w.Next.Is("like")
+}
+
+// startsPredicatePhrase covers a gerund, a noun phrase and a prepositional phrase.
+func startsPredicatePhrase(w *syntax.Word) bool {
+	isPrepositional := w.In("predicate_preposition") && !w.Next.In("adverbial_noun", "opening_noun") && !canPrecedeVerb(w)
+	isNounPhrase := w.Is("a", "an") || (w.Is("the") || w.In("possessive")) && w.Has(tag.Determiner) && !canPrecedeVerb(w)
+	return isPrepositional || isNounPhrase && (w.Is("a", "an") || !w.Previous.Is("i", "we")) ||
+		w.Has(tag.Gerund) && !w.Is("being") || w.Is("one") && w.Next.Is("of") ||
+		w.Has(tag.Numeral) && w.Next.Is("years") && w.Next.Next.Is("old")
 }
 
 // findSubjectWithoutVerb excludes words that form one phrase with the complement: "that big", "my friend from Peru".
 func findSubjectWithoutVerb(first, complement *syntax.Word) *subject {
 	last := first.SkipBack(isMidAdverb)
 	s := findSubject(first)
-	if last.Is("that", "this") && last.StartsClause || s != nil && s.head.Has(tag.Name) && !s.first.Has(tag.Determiner) {
+	if last.Is("that", "this") && last.StartsClause || s != nil && (s.head.Has(tag.Name) && !s.first.Has(tag.Determiner) || s.head.In("collective")) {
 		s = &subject{first: findPhraseStart(last), head: last, tags: tag.Third | tag.Singular}
 	}
-	if s == nil || s.tags&tag.Number == 0 || s.first.Previous.Is("and", "than", "as", "about") || s.first.Previous.Has(tag.Determiner) {
+	if s == nil || s.tags&tag.Number == 0 || s.first.Previous.Is("than", "as", "about") || s.first.Previous.Has(tag.Determiner) {
 		return nil
 	}
-	isDefinite := !s.head.Has(tag.Noun) || s.first.In("possessive") || s.first.Is("the", "this")
-	isOpinion := s.first.Previous.Is("think", "because") && complement.EndsClause()
-	isInProgress := complement.Has(tag.Gerund) && complement.In("activity") && s.isPerson() && s.first != s.head &&
-		!s.first.Is("a", "an") && !hasLaterVerb(complement)
-	isRemark := (isOpinion || opensSentence(s.first)) &&
-		(isInProgress || (isDefinite || first.Is("very")) && isEvaluation(s, first, complement))
-	if isRemark || s.head.In("nominative") && !s.first.Previous.Is(",") {
+	opener := s.first.SkipBack(func(w *syntax.Word) bool { return w.Is("that") })
+	// "It" can be an object: "I think it important to ask".
+	isReported := opener.In("reporting_verb") && (opener != s.first.Previous || opener.Is("think") && (!s.head.Is("it") || complement.EndsClause()))
+	opensStatement := isReported || opensSentence(s.first) || opener.Is("because") || opener.Is("but", "so") && s.head.Is("it")
+	if opensStatement && isStatement(s, first, complement) || s.head.In("nominative") && (opensStatement || !opener.Is(",", "and")) {
 		return s
 	}
 	return nil
 }
 
-func isEvaluation(s *subject, first, complement *syntax.Word) bool {
+// isStatement reports whether a subject that can also stand alone, as an answer does, needs a verb before complement.
+func isStatement(s *subject, first, complement *syntax.Word) bool {
+	isDefinite := !s.head.Has(tag.Noun) || s.first.In("possessive") || s.first.Is("the", "this")
 	switch {
-	case s.head.Can(tag.Finite) && s.head.Previous.Has(tag.Noun, tag.Numeral) && s.head.Has(tag.Plural): // "this one looks good"
-		return false
-	case s.head.CanBeIn("linking_verb") && s.first.Is("this"): // "this sound very good"
-		return false
-	case s.head.Is("nothing", "something", "anything"): // "nothing really serious"
+	case s.head.Can(tag.Finite) && s.head.Previous.Has(tag.Noun, tag.Numeral) && s.head.Has(tag.Plural), // "this one looks good"
+		s.head.CanBeIn("linking_verb") && s.first.Is("this"), // "this sound very good"
+		s.head.In("everyone"):                                // "nothing really serious"
 		return false
 	case s.head.Is("it"):
-		return !complement.Is("from")
+		return true
+	case complement.Has(tag.Gerund):
+		return complement.In("activity") && s.isPerson() && s.first != s.head && !s.first.Is("a", "an") && !canPrecedeVerb(complement)
+	case s.head.Is("you"): // "you okay" is a question.
+		return first.Is("very") && complement.Has(tag.Adjective) || complement.Is("right", "welcome") && complement.Next.Has(tag.Boundary)
 	case complement.Is("a", "an"):
-		return complement.SkipForward(syntax.IsDegree).In("opinion")
-	case first.Is("very", "really", "so", "too", "not") && !s.head.Is("you"), first.Is("very", "really"):
-		return complement.Has(tag.Adjective)
-	case s.head.Is("you"):
-		return complement.Is("right", "welcome") && complement.Next.Has(tag.Boundary)
+		next := complement.SkipForward(syntax.IsDegree)
+		return isDefinite && (next.In("opinion") || next.In("job") && s.isPerson())
+	case complement.Has(tag.Determiner):
+		return s.head.Is("this") && skipComplements(complement).Has(tag.Boundary)
+	case !isPredicateAdjective(complement):
+		return false
+	case first != complement:
+		return isDefinite || first.Is("very")
+	case s.head.Has(tag.Noun):
+		return isDefinite && s.head.In("countable", "uncountable") && complement.In("opinion", "state") && !complement.Can(tag.Adverb, tag.Noun, tag.Past) &&
+			!canPrecedeVerb(complement)
 	}
-	if s.head.Has(tag.Noun) {
-		return s.head.In("countable", "uncountable") && complement.In("opinion") && complement.EndsClause() &&
-			!complement.Can(tag.Adverb, tag.Noun)
-	}
-	isPraise := complement.Is("great", "awesome", "cool", "nice", "amazing", "interesting", "true")
-	return s.head.Is("that") && isPraise && complement.EndsClause()
+	return s.head.Is("that", "this") && complement.In("praise") && complement.EndsClause()
 }
 
-// hasLaterVerb covers "the girl carrying a box looks tired", where the tagger can miss the verb.
-func hasLaterVerb(gerund *syntax.Word) bool {
-	return !gerund.SkipForward(func(w *syntax.Word) bool { return !w.Can(tag.Finite) || !w.CanBeIn("usual_verb") }).Has(tag.Boundary)
+// canPrecedeVerb is like precedesFiniteVerb, but allows for a verb that the tagger missed: "the girl carrying a box looks tired".
+func canPrecedeVerb(w *syntax.Word) bool {
+	isVerb := func(word *syntax.Word) bool {
+		return word.Has(tag.Finite) || word.Can(tag.Finite) && !word.Previous.Has(tag.Determiner, tag.Preposition) &&
+			(word.CanBeIn("usual_verb") || !word.Can(tag.Noun, tag.Adjective, tag.Adverb, tag.Preposition))
+	}
+	return isVerb(w.SkipForward(func(word *syntax.Word) bool {
+		return !isVerb(word) && !word.Is("but", "because") && !word.Next.In("nominative")
+	}))
 }

@@ -32,25 +32,24 @@ func lacksObject(verb *syntax.Word) bool {
 	if verb.In("needs_object") && !verb.In("liking") && verb.Next.Is("to", "for", "in", "with", "well") {
 		return !verb.Can(tag.Participle) && !verb.Next.Next.Can(tag.Verb, tag.Adverb)
 	}
-	if (verb.IsFormOf("watch") || verb.Is("saw")) && verb.Next.In("later_time") {
-		return verb.Next.EndsClause() || verb.Next.Next.In("time_noun")
-	}
-	if verb.In("usually_transitive") || verb.Is("see", "read") && verb.Next.Is("again") {
-		last := verb.SkipForward(func(w *syntax.Word) bool { return w.In("later_time") || w.Is("again", "yet", "someday") }).Previous
-		return verb.Has(tag.Infinitive) && last.EndsSentence() && (last != verb || !verb.Is("watch", "buy"))
-	}
 	last := verb.SkipForward(func(w *syntax.Word) bool {
-		return w.Is("too", "yet", "very", "so", "much", "lot") || w.Is("a") && w.Next.Is("lot")
+		return w.In("after_object") || w.Is("a") && w.Next.Is("lot") || w.In("time_noun") && w.Previous.Is("last")
 	}).Previous
 	precedesClause := last != verb && last.Next.In("nominative") ||
 		last.Next.Is("and", "so") && last.Next.Next.In("subject") && last.Next.Next.SkipForward(isMidAdverb).Has(tag.Finite)
 	switch {
 	case !last.EndsSentence() && !last.Next.Is("because", "but", "yes", "thanks", "thank") && !precedesClause:
 		return false
-	case verb.IsFormOf("miss"):
-		return last.Is("much")
-	case verb.Is("seen", "watched"): // "I have seen a lot" and "I just watched" are complete.
-		return !last.Is("much", "lot") && verb.Previous.In("mid_adverb", "have") && !verb.Previous.Is("just", "only")
+	case verb.In("needs_object"):
+		return true
+	case last.Is("much", "lot"): // "I have seen a lot" is complete.
+		return verb.IsFormOf("miss") && last.Is("much")
+	case verb.Is("seen", "watched") && last == verb: // So is "I just watched".
+		return verb.Previous.In("mid_adverb", "have") && !verb.Previous.Is("just", "only")
+	case verb.IsFormOf("watch", "see") || verb.Is("read") && last.Is("again"):
+		return last != verb && !verb.Previous.Is("will") || last.Is("again", "later", "tonight") && !verb.Is("see")
+	case verb.Is("believe", "do"):
+		return verb.Previous.Is("can't", "cannot", "couldn't") && !last.Is("so")
 	}
-	return verb.In("needs_object")
+	return verb.In("usually_transitive") && verb.Has(tag.Infinitive, tag.Past) && (last != verb || !verb.Is("buy"))
 }

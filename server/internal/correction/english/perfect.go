@@ -31,12 +31,15 @@ func checkSince(verb *syntax.Word) *syntax.Fix {
 		return nil
 	}
 	main := verb
-	if verb.Next.Has(tag.Gerund) || verb.In("be") && verb.Next.Has(tag.Participle) {
+	if verb.Next.Can(tag.Gerund) && verb.Next.CanBeIn("continuing") || verb.Next.Has(tag.Gerund) || verb.In("be") && verb.Next.Has(tag.Participle) {
 		main = verb.Next
 	}
 	link, s := skipComplements(main), findSubject(verb)
 	startsAtTime := link.Is("since") && isPointInTime(link.Next)
-	lastsYears := link.Is("for") && link.Next.Next.Is("years") && main.IsFormOf("know", "learn", "live")
+	unit := link.SkipForward(func(w *syntax.Word) bool {
+		return w.Has(tag.Numeral) || w.Is("about", "almost", "over", "many", "several")
+	})
+	lastsYears := link.Is("for") && unit.Is("years") && main.CanBeIn("continuing")
 	// "It is a year since" and "it is better since" are correct.
 	isImpersonal := s == nil || s.head.Is("it", "this") || !s.isPerson() && verb.In("be")
 	if isImpersonal || verb.Next.Has(tag.Comparative) || !startsAtTime && !lastsYears {

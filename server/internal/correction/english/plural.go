@@ -10,7 +10,7 @@ import (
 
 // checkMissingPlural corrects "two brother", "a lot of friend" and "one of my favorite".
 func checkMissingPlural(noun *syntax.Word) *syntax.Fix {
-	isAge := noun.Is("year", "month") && noun.Next.Is("old") && noun.Next.EndsClause()
+	isAge := noun.Is("year", "month") && noun.Next.Is("old") && noun.Next.EndsPhrase()
 	if !isAge && !isSingularHead(noun) || isCoordinated(noun) && !noun.In("person") || !needsPlural(noun) {
 		return nil
 	}

@@ -10,9 +10,20 @@ import (
 
 // checkPrepositionBefore corrects "in the internet", from the table preposition_before.
 func checkPrepositionBefore(noun *syntax.Word) *syntax.Fix {
-	expected, mistaken := noun.LookupPreposition("preposition_before")
-	preposition := noun.SkipBack(func(w *syntax.Word) bool { return w.In("article", "possessive") })
+	expected, mistaken := noun.LookupChoice("preposition_before")
+	preposition := noun.SkipBack(func(w *syntax.Word) bool { return w.In("article", "possessive") || w.Is("this") })
 	if !slices.Contains(mistaken, preposition.Form) || !noun.EndsPhrase() || preposition.Previous.In("governs_preposition") {
+		return nil
+	}
+	return preposition.Replace(expected)
+}
+
+// checkPrepositionAfterNoun corrects "the reason of this", from the table preposition_after_noun.
+func checkPrepositionAfterNoun(noun *syntax.Word) *syntax.Fix {
+	expected, mistaken := noun.LookupChoice("preposition_after_noun")
+	preposition, first := noun.Next, noun.Next.Next
+	hasComplement := first.Has(tag.Determiner, tag.Pronoun) && !first.In("time_determiner") || first.In("region") || first.Is("people")
+	if !slices.Contains(mistaken, preposition.Form) || !noun.Has(tag.Noun) || !hasComplement {
 		return nil
 	}
 	return preposition.Replace(expected)

@@ -53,3 +53,31 @@ func checkMuchOrMany(quantifier *syntax.Word) *syntax.Fix {
 	}
 	return quantifier.Replace(expected)
 }
+
+// checkMissingOf corrects "one my friends", "a lot things" and "this kind film".
+func checkMissingOf(quantity *syntax.Word) *syntax.Fix {
+	if !quantity.In("selects_from", "measure") || quantity.Next.In("time_determiner") {
+		return nil
+	}
+	previous, first := quantity.Previous, quantity.Next
+	head := findPhraseHead(first)
+	var lacksOf bool
+	switch {
+	case quantity.In("selects_from"):
+		// The word can end its own clause: "I have one my friends like".
+		opensPhrase := isSubjectPosition(quantity) || previous.In("be") || previous.Has(tag.Preposition)
+		lacksOf = opensPhrase && (first.Is("us", "them") || head != nil && getNumber(head) == tag.Plural && (first.In("possessive") || first.Is("the", "these")) &&
+			(isSubjectPosition(quantity) || !canPrecedeVerb(head)))
+	case head == nil || first.Has(tag.Determiner, tag.Numeral, tag.Comparative) || first.Can(tag.Adverb):
+	case quantity.IsFormOf("kind", "type"):
+		lacksOf = previous.Is("what", "this", "that", "every", "any", "all", "many", "different") && !head.In("person") && head.In("countable", "uncountable")
+	default:
+		governor := findPhraseStart(quantity).Previous
+		opensPhrase := isSubjectPosition(governor.Next) || governor.Has(tag.Verb, tag.Preposition) && !canPrecedeVerb(head)
+		lacksOf = opensPhrase && (previous.Is("a") || quantity.Has(tag.Plural)) && (getNumber(head) == tag.Plural || head.In("uncountable"))
+	}
+	if !lacksOf {
+		return nil
+	}
+	return quantity.InsertAfter("of")
+}

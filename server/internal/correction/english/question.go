@@ -21,7 +21,8 @@ func checkQuestionOrder(questionWord *syntax.Word) *syntax.Fix {
 		return nil
 	}
 	first := questionWord.SkipForward(func(w *syntax.Word) bool {
-		return w.In("question_modifier") || w.Has(tag.Noun) && w.Previous.Is("many", "much", "which", "what", "of")
+		takesNoun := questionWord.Is("which", "what") || questionWord.Next.Is("many", "much")
+		return w.In("question_modifier") || takesNoun && (w.Has(tag.Noun) || w.Is("other"))
 	})
 	last := cmp.Or(findPhraseHead(first), first)
 	s, verb := findNominal(last), last.SkipForward(func(w *syntax.Word) bool { return w.In("frequency") })

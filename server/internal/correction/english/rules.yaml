@@ -4,7 +4,7 @@
   es: «You're», «it's» y «they're» llevan el verbo «be»; «your», «its» y «their» son posesivos.
   patterns:
     - "^ [your] welcome|right $ => you're"
-    - "[its] @article|@possessive|not|raining|too|so|been|about|like => it's"
+    - "[its] @article|@possessive|not|raining|too|so|been|about|like|because|just|ok => it's"
     - "^ [its] @degree? <adjective> / => it's"
     - '^ [their] is|are => there'
 
@@ -18,11 +18,6 @@
   en: Before a noun, use “my”, “your”, “his”, “her” or “its”.
   es: Antes de un sustantivo, usa «my», «your», «his», «her» o «its».
   patterns:
-    - 'is|was|about|of [@possessive_form] favorite|favourite <noun>? $ => $1:possessive_form'
-    - 'what is [@possessive_form] name|hobby|job|opinion|major / => $1:possessive_form'
-    - '^ [@possessive_form] favorite|favourite <noun> is => $1:possessive_form'
-    - '^ [@possessive_form is?] name|hobby|major|job is => $1:possessive_form'
-    - 'thanks|you for [you] help|time|advice|answer|~suggestion|~recommendation $ => your'
     - 'i will? do|try [best] $ => my best'
 
 - id: irregular-past
@@ -58,6 +53,14 @@
   es: Los reflexivos son «myself», «himself», «ourselves» y «themselves».
   patterns:
     - '[@reflexive] => $1:reflexive'
+
+- id: spelling
+  importance: -1
+  typed_only: true
+  en: This word is spelled differently.
+  es: Esta palabra se escribe de otra manera.
+  patterns:
+    - '[@misspelling] => $1:misspelling'
 
 - id: age-with-be
   importance: 1
@@ -105,6 +108,7 @@
   patterns:
     - '^ [there have|has] a|an|many|<numeral> => there is'
     - '^ in my|the|this city|town|country|street|room [have|has] a|an|many|<numeral> => there is'
+    - '^ in my|the|this @place [are] many|some|lots|@cardinal => there are'
 
 - id: subject-pronoun
   en: The subject is “I”, “he”, “she”, “we” or “they”.
@@ -139,7 +143,7 @@
   es: Para personas se usa «who»; después de «everything» o «something», «that».
   patterns:
     - '^ @article @job|@relation|man|woman|person|people [which] <finite> => who'
-    - 'everything|something [what] @subject => that'
+    - 'everything|something|all|~thing [what] @nominative <finite> => that'
 
 - id: negation-after-auxiliary
   importance: 1
@@ -172,6 +176,7 @@
     - '@subject|that @be [no] easy|possible|bad|true|important|difficult / => not'
     - '@have [not|no any?] idea|time|money|problem|friends / => no'
     - 'there @be [no] many|much|enough => not'
+    - '@subject @modal [no] @plain_verb => not'
 
 - id: double-negative
   en: "One negative is enough: “I don't know anything”."
@@ -180,6 +185,7 @@
     - '@negative|never <verb> [@any_word] $ => $1:any_word'
     - '@negative|never know|have|do|see|want|understand [nothing] to|about|with|for => anything'
     - "don't|doesn't|didn't have|want|need [no] <noun> => any"
+    - 'without <gerund>? [@any_word] $ => $1:any_word'
 
 - id: no-do-with-modal
   en: A question with “can” or “be” has no “do”.
@@ -247,9 +253,12 @@
   es: Este verbo va solo, sin «am», «is» ni «are».
   patterns:
     - '@nominative [am|is|are having] a|<numeral> ~brother|~sister|~car $ => have'
-    - '@nominative [@modal be] go|come|eat|get|take|enjoy|become|have|make|see|buy|do => $1'
-    - '[@modal be] end|happen|begin|disappear|appear|exist / => $1'
     - '^ what [is] the|this|that|it <noun>? mean|talk about? $ => does'
+
+- id: be-with-modal
+  importance: 1
+  en: With “can”, “will” or “to”, the main verb needs no “be”.
+  es: Con «can», «will» o «to», el verbo principal no lleva «be».
 
 - id: be-not-do
   importance: 1
@@ -277,9 +286,10 @@
     - '^ it [directed|written|released|published|built|held] by|in => was $1'
     - '^ it|this [based|located|supposed|made] on|in|to|of|from => is $1'
     - '^ the|this|my <noun.singular> [based|located|supposed] on|in|to => is $1'
-    - '^ [there] many|several|lots|@cardinal|some <adjective>|of? <noun.plural> in|at|here|on => there are'
     - "^ please? [don't] afraid|late|sad|shy|angry|nervous|worried / => don't be"
     - '^ [what] the|this|that|it <noun>? about $ => what is'
+    - '@nominative @have [<gerund>] @article|@possessive|@language|here => been $1'
+    - '^ my favorite|favourite [<noun.singular>] <name> <name>? $ => $1 is'
 
 - id: missing-verb
   importance: 1
@@ -295,6 +305,7 @@
   patterns:
     - '~get|am [use] to => used'
     - '^ [compare] to|with => compared'
+    - 'a|an|the @experience|@place [call|name] <name> => $1:<verb.participle>'
 
 - id: continuous-needs-ing
   importance: 1
@@ -308,6 +319,9 @@
   importance: 1
   en: 'This verb takes “to” before another verb: “I want to go”.'
   es: 'Este verbo lleva «to» delante de otro verbo: «I want to go».'
+  patterns:
+    - "~prefer|~decide|~try [to don't] <verb> => not to"
+    - "i|we ~prefer|~try [don't] <verb> => not to"
 
 - id: perfect-needs-participle
   en: 'After “have” or “has”, use the participle: “I have gone”.'
@@ -425,7 +439,7 @@
   patterns:
     - '^ [this] are @possessive|the => these'
     - '[a|an other|another] => another'
-    - '^ [this] @small_number <noun.plural> are|were|have => these'
+    - '!<verb> [this] @small_number <noun.plural> !ago => these'
 
 - id: much-or-many
   en: “Many” goes with plurals, “much” with uncountable nouns, and “a lot of” with both.
@@ -433,16 +447,18 @@
   patterns:
     - '~have very? [few] money|time|@strictly_uncountable $ => little'
 
+- id: missing-of
+  en: 'This quantity needs “of”: “a lot of things”, “one of my friends”.'
+  es: 'Esta cantidad lleva «of»: «a lot of things», «one of my friends».'
+
 - id: a-lot-of
   en: Write “a lot”, and “a lot of” before a noun.
   es: Se escribe «a lot», y «a lot of» delante de un sustantivo.
   patterns:
-    - '<verb>|with a [lot] <noun.plural>|@uncountable / => lot of'
     - '[alot] => a lot'
     - '[a lots] of => a lot'
     - '<verb>|<preposition>|me [lot] of => a lot'
-    - '@liking|changed|thanks it? [lot] $ => a lot'
-    - '^ a? [lot|lots] people|things => $1 of'
+    - '<verb>|thanks|@object [lot] $ => a lot'
     - '<finite> a [lot of] .|because|but => lot'
 
 - id: plural-noun
@@ -494,6 +510,9 @@
     - 'i|we [~find] difficult|hard|easy|@opinion to => $1 it'
     - 'tell me|more [about] .|please => about it'
     - '^ no|@subject? have? never heard [of|about] $ => $1 it'
+    - 'thanks|you for [inviting|telling] $ => $1 me'
+    - 'i|we really? [like|love] here|there $ => $1 it'
+    - 'know how to [do] $ => do it'
 
 - id: work-as
   en: For a job, say “work as”.
@@ -506,6 +525,19 @@
   es: En inglés el adjetivo va delante del sustantivo.
   patterns:
     - 'have|has [the? eyes|hair @colour|long|short|blond|dark] $ => $3 $2'
+
+- id: possessive-s
+  en: "Show who owns something with “'s”: “my brother's car”."
+  es: "La posesión se marca con «'s»: «my brother's car»."
+  patterns:
+    - '^ [the car|house|name|dog|phone|birthday of @possessive @owner_form] is => $4 $5:owner_form $2'
+
+- id: missing-possessive
+  en: 'Say whose it is: “my wife”, “my free time”.'
+  es: 'En inglés se dice de quién es: «my wife», «my free time».'
+  patterns:
+    - '^ in [free|spare] time i => my $1'
+    - 'i @frequency? ~brush|~wash [the? teeth|hands|face|hair] / => my $2'
 
 - id: generic-plural
   importance: -1
@@ -534,6 +566,9 @@
     - 'about|for|of [future] $ => the future'
     - '[a] same <noun> => the'
     - '<verb>|@object|home all [time] $ => the time'
+    - '^ [next] day|morning @nominative <past> => the next'
+    - '@be [only] person|thing|way|reason|place who|that|to|i => the only'
+    - '~live|~travel|~study in|to [us] $ => the US'
 
 - id: singular-needs-article
   en: A singular countable noun needs an article, such as “a” or “the”.
@@ -554,6 +589,12 @@
     - 'today|tomorrow|yesterday|it is|was [holiday|pity|shame] / => a $1'
     - '~learn [language] / => a language'
     - '~do|~work for [living] $ => a living'
+    - '@nominative|to ~have [chat|conversation|barbecue|look|discussion] with|at|about => a $1'
+    - '@be|~have [variety] of => a variety'
+    - 'i|he|she am|is [<numeral>] year|years old @person => a $1'
+    - '@have [favorite|favourite] one $ => a $1'
+    - 'once|twice|times [day|week|month|year] $ => a $1'
+    - '^ what [shame|pity|surprise|coincidence] $ => a $1'
 
 - id: singular-after-a
   en: After “a”, “an” or “one”, the noun is singular.
@@ -566,10 +607,12 @@
     - '~have|@be [a @small_number] <noun.plural> $ => $2'
     - '~have [a free] time / => free'
     - 'per [a|an <noun>] => $2'
-    - '<verb>|<preposition> [a|an my|this|enough] <noun> => $2'
+    - '<verb>|<preposition> [a|an @possessive|this|enough|many|some|one] <noun> / => $2'
     - '~have|~eat [a breakfast|lunch|dinner] / !for|that|of => $2'
     - '~have|@be [a fun] $ => fun'
     - '@be [a hard] work $ => hard'
+    - '<verb> [a|an something|anything|nothing] => $2'
+    - '@nominative @be not? [a chinese|japanese|french|spanish|english|taiwanese] $ => $2'
 
 - id: a-or-an
   importance: -1
@@ -588,20 +631,19 @@
     - '^ [the last] week|weekend i|we went => last'
     - '~have|~eat [the breakfast|lunch|dinner] at <numeral> => $2'
     - '!nearly|almost|<gerund> all [the day] long? $ => day'
-    - '@liking|in|with [the nature] $ => $2'
+    - '@liking|in|with|of|to [the nature] $ => $2'
     - 'sport is [the @sport] $ => $2'
     - '@be|also [the one] of @possessive|the => one'
-    - '[the each|another] <noun> => $2'
+    - '[the each|another|every|both] <noun>|one => $2'
     - '~listen to [the classical|pop|rock|jazz music] $ => $2 music'
     - 'in|of|since|until [the @month] $ => $2'
     - '@nominative <verb> <noun>|@object|there? [the last] night|weekend $ => last'
-    - 'on|from [the facebook|youtube|netflix|instagram|twitter|skype] / => $2'
     - '~go|~travel|~come|there|@place by [the|a bus|train|car|plane|taxi|bike] / => $2'
-    - '<preposition>|<verb> [the @region] / => $2'
-    - 'after|before [the breakfast|lunch] $ => $2'
+    - '<preposition>|<verb> [the @without_the] / => $2'
+    - 'after|before|for [the breakfast|lunch] $ => $2'
     - '^ after [the work|school|breakfast|lunch] @nominative => $2'
     - 'see you [the|in next] week|time|@weekday !@subject => next'
-    - '~speak|~learn|~study [the @language|math|maths|physics|chemistry] $ => $2'
+    - '~speak|~learn|~study|~teach [the @language|@school_subject] $ => $2'
     - 'at [the night|midnight|noon|home] $ => $2'
     - '@liking [the @genre] movies|films .|because|but => $2'
 
@@ -624,31 +666,18 @@
     - '[almost] of @possessive|the|them|us => most'
     - '^ [almost] people|students|children|movies => most'
 
-- id: possessive-s
-  en: "Show who owns something with “'s”: “my brother's car”."
-  es: "La posesión se marca con «'s»: «my brother's car»."
-  patterns:
-    - '^ [the car|house|name|dog|phone|birthday of @possessive @owner_form] is => $4 $5:owner_form $2'
-    - '@possessive [@owner_form] car|house|name|birthday is => $1:owner_form'
-    - 'at|in|to @possessive [@owner_form] car|house|birthday => $1:owner_form'
-
 - id: double-comparative
   en: Use “-er” or “more”, and “-est” or “most”, but not both.
   es: El comparativo y el superlativo se marcan una sola vez.
   patterns:
-    - '@be|much|~feel|the|lot|even|~study|~work|~get|~become [more <comparative>] / => $2'
+    - '!any|no|some|once|<verb>|<numeral> [more <comparative>] !<noun.plural> => $2'
+    - '@be|@linking_verb|~study|~work|~get [more <comparative>] / => $2'
     - 'the [most <superlative>] => $2'
     - '@possessive [most favorite|favourite] => $2'
 
 - id: short-comparative
   en: Short adjectives compare with “-er” and “-est”.
   es: Los adjetivos cortos se comparan con «-er» y «-est».
-  patterns:
-    - '[more @short_adjective] than|that !<adjective>|<participle> => $2:<adjective.comparative>'
-    - '@be much? [more @short_adjective] now|today? $ => $2:<adjective.comparative>'
-    - '@be much? [more @short_adjective] to|for => $2:<adjective.comparative>'
-    - '@be the [most @short_adjective] !<gerund>|<participle> => $2:<adjective.superlative>'
-    - '~study|~work|~try|~practice @language? [more hard] / => harder'
 
 - id: irregular-comparative
   en: This adjective compares in a different way.
@@ -668,10 +697,15 @@
     - '<comparative>|more|less [that] before|usual|ever $ => than'
     - 'not so|as @usual_adjective [like] => as'
     - '@be much? <comparative> [that|then] @object|mine|yours|<name>|@possessive|the <noun>? $ => than'
+    - '@be|@linking_verb [very] <comparative> than|now|. => much'
+    - 'not [that] @usual_adjective as @article|@possessive|<name> => as'
+    - '@liking @object|<noun> more [that|then] <noun>|<name> $ => than'
 
 - id: comparative-before-than
   en: 'Before “than”, use a comparative: “taller”, “more expensive”.'
   es: 'Delante de «than» va un comparativo: «taller», «more expensive».'
+  patterns:
+    - '!the|@possessive [worst|best] than => $1:<adjective.comparative>'
 
 - id: superlative-not-comparative
   en: 'For number one, use the superlative: “the best”, “the most beautiful”.'
@@ -704,7 +738,7 @@
   en: In a negative sentence, use “either”, not “too”.
   es: «Tampoco» es «either» en una frase negativa.
   patterns:
-    - "i don't|can't|didn't|haven't <verb> a|any? it|<noun>? [too] $ !well => either"
+    - "i don't|can't|didn't|haven't <verb> <determiner>? @genre? it|<noun>? [too] $ !well => either"
 
 - id: superlative-in
   importance: -1
@@ -729,22 +763,21 @@
     - '@liking|~eat|~watch [@nationality] food|music|movies|culture $ => $1:nationality'
     - 'am|~live|born|~go|~come from|in|to [@country] $ => $1:country'
 
+- id: noun-form
+  en: 'After “a”, “the” or “my”, use the noun: “a decision”, “the difference”.'
+  es: 'Después de «a», «the» o «my» va el sustantivo: «a decision», «the difference».'
+
+- id: verb-form
+  en: 'This position needs the verb: “I will succeed”, “to decide”.'
+  es: 'Aquí hace falta el verbo: «I will succeed», «to decide».'
+
 - id: manner-adverb
   en: 'To say how you do something, use an adverb: “well”, “carefully”.'
   es: 'Para decir cómo se hace algo se usa un adverbio: «well», «carefully».'
-  patterns:
-    - '~speak|~sing|~play|~cook|~drive|~dance|~sleep @language|@sport? @degree? [@manner] $ => $1:manner'
 
-- id: adjective-after-be
-  en: After “be”, use the adjective, not the “-ly” adverb.
-  es: Después de «be» va el adjetivo, no el adverbio en «-ly».
-  patterns:
-    - '@be|~feel|~become @degree [@adverb_stem] $ => $1:adverb_stem'
-    - '@be not? very|so|too|quite [@adjective_form] / => $1:adjective_form'
-    - 'it is|was not? [safety|danger|truth|interest|health|difficulty] $ => $1:adjective_form'
-    - 'a|an [@adverb_stem] @countable / => $1:adverb_stem'
-    - '@be much? more [convenience|safety|health|difficulty] than|to => $1:adjective_form'
-    - '~sound|~seem @degree|more? [@adverb_stem] $ => $1:adverb_stem'
+- id: adjective-form
+  en: 'To describe a person or a thing, use the adjective: “it is dangerous”, “a slow train”.'
+  es: 'Para describir algo o a alguien se usa el adjetivo: «it is dangerous», «a slow train».'
 
 - id: adverb-after-object
   en: “Very much”, “a lot” and “well” go after the object.
@@ -754,17 +787,14 @@
   en: Before a verb, use “really”, not “very”.
   es: Delante de un verbo se usa «really», no «very».
   patterns:
-    - "@nominative|don't|am [very] like|likes|love|loves|want|enjoy|miss|need|hope|agree => really"
+    - "@nominative|don't|am [very] like|likes|love|want|enjoy|miss|need|hope|agree|looking => really"
 
 - id: frequency-position
   en: “Always”, “never” and “usually” go before the verb, but after “be”.
   es: «Always», «never» y «usually» van delante del verbo, pero detrás de «be».
   patterns:
-    - '@nominative [go|eat|drink|play|watch|take|get|work always|usually|never] => $2 $1'
     - '^ [always|never @nominative] <present> => $2 $1'
-    - '@nominative [always|never|usually am|is|are] late|tired|happy|busy|hungry => $2 $1'
     - '^ i|we [like|love|want|enjoy|watch|play also] !<conjunction>|. => also $1'
-    - 'i [also am] <verb>|<adjective>|a => $2 $1'
     - '^ [just|especially i] like|love|want|need|enjoy => I $1'
 
 - id: pronoun-before-particle
@@ -797,20 +827,13 @@
   en: 'This verb needs a preposition: “listen to”, “wait for”, “look at”.'
   es: 'Este verbo necesita una preposición: «listen to», «wait for», «look at».'
   patterns:
-    - '[~wait to?] me|him|them|us => $1 for'
-    - '@be|will [~wait] you|her / => $1 for'
-    - '[~look] this|that|the|@possessive ~picture|~photo|sky|menu|map|screen|face|~star $ => $1 at'
+    - '[~wait to] me|him|them|us => $1 for'
     - '@subject|to|will|can [~pay] the|my|your coffee|dinner|lunch|drinks|meal|food / => $1 for'
-    - '[~agree|~disagree] you|him|her|them|me $ => $1 with'
     - '@be [looking|searching] a|an|some <adjective>? job|@place|@experience / => $1 for'
-    - '[~talk|~speak] you|him|me $ => $1 to'
     - '@nominative|you|never|ever [heard] this|that? ~movie|~film => heard of'
-    - "@nominative|to|let's|can [~talk] <determiner>? @experience|it|something $ => $1 about"
-    - '@subject|@be|to [~wait] the|a|@possessive bus|train|taxi|flight|@person|reply|answer $ => $1 for'
-    - '[graduated] university|the|my => graduated from'
-    - '@subject|@mid_adverb|to|@modal [~listen] it !<finite> => $1 to'
-    - '[~communicate] people|others|~foreigner|each => $1 with'
+    - '[graduated] university => graduated from'
     - 'music|songs do|are you @frequency|like? to? [listen|listening] $ => $1 to'
+    - '[~apply] a|this|the <adjective>? job|visa|scholarship|position / => $1 for'
 
 - id: arrive-at-or-in
   en: Say “arrive at” a place, and “arrive in” a city or a country.
@@ -820,7 +843,6 @@
     - '~arrive late|early? [to] this|that|the|my city|town|country => in'
     - '~arrive [to] the|@possessive? @place|school|university|gate|work|class / => at'
     - '[~arrive] @region / => $1 in'
-    - '[~arrive] the|@possessive @place|school / => $1 at'
 
 - id: home-without-to
   en: “Home”, “there” and “abroad” take no “to”.
@@ -908,6 +930,10 @@
     - '~look forward [on|for|of] => to'
     - '~travel|~move [for|at] @region / => to'
 
+- id: noun-preposition
+  en: 'This noun takes a different preposition: “the reason for”, “an effect on”.'
+  es: 'Este sustantivo lleva otra preposición: «the reason for», «an effect on».'
+
 - id: verb-without-preposition
   en: This word takes no preposition in English.
   es: Esta palabra va sin preposición en inglés.
@@ -929,7 +955,6 @@
     - '^ [in|by|at] the other hand => on'
     - '[in] the same time $ => at'
     - '[in] the end of the|this|that => at'
-    - '~live|stuck|here [at|on] my|this|a city|country|town / => in'
     - '^ [in] first|least @subject => at'
     - '^ [in] this moment @nominative => at'
     - 'am|was [in] work $ => at'
@@ -940,8 +965,7 @@
     - '[in] a? rainy|sunny|cold|hot ~day => on'
     - '~teach @language|math|music [for] @object|@person => to'
     - 'first time [for|of] my life => in'
-    - 'the|a|main|no reason [of] this|that|it|my|<gerund> => for'
-    - 'effect|influence|impact [to|for] @possessive|@object|people => on'
+    - 'the|a|main|no reason [of] <gerund> => for'
     - 'my|a|our trip [for|at] @region last|was => to'
     - '~take part [at|on|to] <determiner> => in'
     - '~pay attention [on|with] <determiner>|@object => to'
@@ -949,8 +973,11 @@
     - 'is|something wrong [in|about|to] @object|@possessive => with'
     - '~take care [about] <determiner>|@object => of'
     - '[in] the age of <numeral> => at'
-    - '[in] this|that site|website / => on'
     - '[by] @possessive own $ => on'
+    - '^ [on|at] this|the picture|photo|movie|film|case|situation @subject|there|the => in'
+    - '^ [on] that|this moment|time @nominative => at'
+    - '~go [to|in] a? trip|vacation|holiday / => on'
+    - '^ welcome [in|at] @possessive|this|@region => to'
 
 - id: missing-preposition
   en: 'This expression needs its preposition: “because of”, “in front of”.'
@@ -959,27 +986,23 @@
     - '[because] the|this|my <noun> . => because of'
     - 'in [front] me|us|them|the|@possessive => front of'
     - '!@be [due] the|this|my !@time_noun|<determiner> => due to'
-    - 'what|this|that|every|any [kind|type] <noun.plural>|music|food|movie => $1 of'
     - '^ [thank|thanks you?] the|your <noun> $ => $1 $2 for'
     - 'it|that|i @be [kind] @opinion|tired|weird $ => kind of'
     - '!the [most] the time|people => most of'
     - '~remind [me] @possessive|a <noun> $ => me of'
     - '~go [out] a walk => out for'
     - '~take [care] @possessive|yourself|myself|him|them|me => care of'
-    - '[thousands|hundreds|millions|plenty] <noun.plural> => $1 of'
     - '~look [forward] <determiner>|<gerund>|it => forward to'
     - '@have never|ever? [been] @region / => been to'
-    - 'a [variety|piece|pair|cup|bottle] <noun.plural>|@uncountable / => $1 of'
-    - '[~talk|~speak|~listen] each other => $1 to'
-    - '[~chat|~agree] each other|others => $1 with'
-    - '!the|@liking [most|some|many|none] my|our|these <adjective>? <noun.plural> => $1 of'
+    - 'born [<numeral>|@month] $ => in $1'
+    - '~sleep|~wait|~stay|~talk|~live|~walk [long] time / => for a long'
+    - '^ thanks|thank you? [asking|helping|reading|listening|coming|telling] => for $1'
 
 - id: say-or-tell
   en: Say “tell someone”, but “say something”.
   es: Se dice «tell someone», pero «say something».
   patterns:
     - '^ @subject [told] that @subject => said'
-    - '[~say] the|a truth|lie $ => ~tell'
     - '[~say] me|us|him => ~tell'
 
 - id: explain-to
@@ -1009,34 +1032,24 @@
 - id: make-not-do
   en: This expression uses “make”, not “do”.
   es: Aquí «hacer» es «make».
-  patterns:
-    - '@subject|to [~do] <determiner> <adjective>? ~mistake|~decision|effort|reservation|cake / => ~make'
-    - '@subject|to [~do] a lot of mistakes|noise => ~make'
-    - '@subject|to|@frequency [~do] new? mistakes|friends => ~make'
 
 - id: do-not-make
   en: This expression uses “do”, not “make”.
   es: Aquí «hacer» es «do».
   patterns:
-    - '[~make] <determiner>? homework|housework|~exercise|~sport|yoga|shopping|laundry / => ~do'
     - '[~make] @object a favor|favour => ~do'
 
 - id: fixed-verb
   en: This expression uses a different verb.
   es: Esta expresión lleva otro verbo en inglés.
   patterns:
-    - '@subject|to [~make|~do] you? a question / => ~ask'
-    - "@subject|to|will|let's [~make] a party / => ~have"
-    - '[~lose] the|my|our bus|train|flight|plane / => ~miss'
-    - '[~win] a good|high? salary => ~earn'
+    - '@subject|to [~make|~do] you a question / => ~ask'
     - '@subject|to [~pass] my|our|the holidays|vacation|weekend in|at|with => ~spend'
     - '@nominative [practice|practise] sport / => do'
-    - '[put|make] attention / => pay'
     - '@nominative|to [~see|~assist] tv|television|netflix / => ~watch'
     - '@nominative|to [~pass] more|much|my? time at|with|in => ~spend'
-    - '[~win|~earn] some? weight => ~gain'
-    - '@nominative|to [~look] a? tv|television|~movie|~film $ => ~watch'
-    - "@subject|to|can|let's [~make|do|did] <determiner> ~photo|walk / => ~take"
+    - '@nominative [spent] a @degree? good|great|wonderful|nice|lovely time => had'
+    - '@nominative|to [~do|~play] shopping|skiing|swimming|bowling|fishing|camping|jogging / => ~go'
 
 - id: lend-or-borrow
   importance: 1
@@ -1084,23 +1097,19 @@
     - 'i think|hope|guess [that? yes] . => so'
     - '[terror] ~movie|~film => horror'
     - 'many|some|other [persons] / => people'
-    - "@modal|to|don't [loose] <determiner>|weight|time|money => lose"
     - '^ [thanks you] for|very|so => thank you'
     - '^ [thank] for => thanks'
     - '~want|~need|~have|like [other] coffee|question|drink|beer|one|chance $ => another'
     - '~know [any] about => anything'
-    - "@nominative [real] like|love|enjoy|want|don't => really"
-    - '^ [other] movie|film|thing|problem|option is|that|i => another'
+    - '^ [other] <adjective>? <noun.singular> is|was => another'
     - '@liking|~miss it|them|you [to] much => so'
     - 'i wish i [can] => could'
-    - "i|don't|didn't|can't @frequency|really? [@verb_form] !<verb> => $1:verb_form"
     - '@be|way|not [to] much|many|hard|expensive|late|long|bad|difficult / => too'
     - '^ me|you [to] $ => too'
     - '[off] course => of'
     - 'i [wish] you|it|they|he|she will|can|like|enjoy => hope'
     - '^ @nominative [though] @subject|that => thought'
     - '^ of [cause] => course'
-    - 'my|your|our|his|the|good|real|daily [@noun_form] / => $1:noun_form'
     - 'good|bad|important|only|one|another|first [think] is|i|that|about => thing'
     - '^ [sometime] @subject|@possessive => sometimes'
     - '@nominative [sometime] <finite> => sometimes'
@@ -1112,6 +1121,18 @@
     - '[such] kind of => this'
     - '~write|~speak|~say|~talk it? [by] @language $ => in'
     - '^ i|we like|love|enjoy <determiner>? <adjective>? <noun>|@object [much] $ => very much'
+    - '@nominative @frequency? [fell] @degree? free|alone|good|bad|happy|sad|better|tired => feel'
+    - '@be|~come [form] @region|the => from'
+    - '^ [were] are|is|do|did you|the|your => where'
+    - 'a|this|my|your|our @opinion|last|first|next? [travel] / => trip'
+    - '^ [beside] this|that|,|i => besides'
+    - '^ [dose] @subject|anyone|anybody => does'
+    - '@be [planing] to|a|my => planning'
+    - '@be @degree? [exited] about|to|for|because => excited'
+    - "^ [not] i don't|didn't|haven't|can't $ => no"
+    - 'let me introduce [me] $ => myself'
+    - 'a|an friend|colleague of [me] => mine'
+    - '^ [its] was|has|will => it'
 
 - id: every-day
   importance: -1

@@ -6,24 +6,78 @@ import (
 
 	"dilo.app/server/internal/correction/syntax"
 	"dilo.app/server/internal/correction/tag"
+	"dilo.app/server/internal/language"
+	"dilo.app/server/internal/lemma"
 )
 
-var compounds = strings.Fields(`something everything anything everybody myself yourself homework online weekend
-	superhero superheroes chatbot boyfriend girlfriend lifestyle workplace supermarket soundtrack airport football
-	basketball bookstore grandfather grandmother grandparents seafood classmate classmates furthermore
-	i'm i've don't didn't doesn't can't isn't`)
+// An unknown word with fewer letters is too often a name.
+const (
+	minLengthForLetterError = 5
+	minLengthForVowelError  = 7
+)
+
+const vowels = "aeiouy"
 
 // checkSplitWord corrects "super hero" and "don t".
 func checkSplitWord(w *syntax.Word) *syntax.Fix {
-	joined := w.Text + w.Next.Text
-	if w.Next.Is("m", "t", "s", "ve") {
-		joined = w.Text + "'" + w.Next.Text
-	}
-	isAdverb := joined == "maybe" && w.Previous.Has(tag.Boundary, tag.Interjection) && !w.Previous.Is(",")
-	isCompound := slices.Contains(compounds, joined) && !w.Next.Next.Has(tag.Numeral) // "on line two"
-	isPrefix := w.Next.Is("self") && w.Next.Next.Has(tag.Noun)                        // "my self confidence"
-	if w.Next.Has(tag.Boundary) || isPrefix || !isAdverb && !isCompound {
+	next := w.Next
+	if !w.In("compound") || !next.Is(strings.Fields(w.Lookup("compound"))...) {
 		return nil
 	}
-	return syntax.ReplaceRange(w, w.Next, joined)
+	switch {
+	case next.Next.Has(tag.Numeral), // "on line two"
+		next.Is("self") && next.Next.Has(tag.Noun), // "my self confidence"
+		w.Is("may") && !opensSentence(w):
+		return nil
+	case next.Is("m", "s", "t", "ve"):
+		return syntax.ReplaceRange(w, next, w.Form+"'"+next.Form)
+	}
+	return syntax.ReplaceRange(w, next, w.Form+next.Form)
+}
+
+// checkSpelling corrects "becuase" and "definately": an unknown word that one typical error separates from exactly one known word.
+func checkSpelling(w *syntax.Word) *syntax.Fix {
+	if len(w.Readings) > 0 || len(w.Form) < minLengthForLetterError || w.Written != w.Form || !isMisspelled(w) {
+		return nil
+	}
+	candidates := slices.DeleteFunc(listRespellings(w.Form), func(candidate string) bool {
+		return !lemma.IsEnglishSpelling(candidate) || len(lemma.Analyze(language.English, candidate)) == 0
+	})
+	slices.Sort(candidates)
+	if candidates = slices.Compact(candidates); len(candidates) != 1 {
+		return nil
+	}
+	return w.Replace(candidates[0])
+}
+
+// isMisspelled excludes rare words, names, Spanish words, and words that another rule corrects.
+func isMisspelled(w *syntax.Word) bool {
+	isPlain := !strings.ContainsFunc(w.Form, func(letter rune) bool { return letter < 'a' || letter > 'z' })
+	return isPlain && !w.IsInLexicon() && !lemma.IsEnglishSpelling(w.Form) && len(lemma.NewWord(language.Spanish, w.Token).Readings) == 0
+}
+
+// listRespellings doubles, undoubles or transposes letters, and replaces, deletes or inserts a vowel. It keeps the first letter.
+func listRespellings(form string) []string {
+	var respellings []string
+	for index := 1; index < len(form); index++ {
+		prefix, letter, suffix := form[:index], form[index:index+1], form[index+1:]
+		respellings = append(respellings, prefix+letter+letter+suffix)
+		if strings.HasSuffix(prefix, letter) {
+			respellings = append(respellings, prefix+suffix)
+		}
+		if suffix == "" {
+			break
+		}
+		respellings = append(respellings, prefix+suffix[:1]+letter+suffix[1:])
+		if len(form) < minLengthForVowelError {
+			continue
+		}
+		for vowel := range strings.SplitSeq(vowels, "") {
+			respellings = append(respellings, prefix+vowel+letter+suffix)
+			if strings.Contains(vowels, letter) {
+				respellings = append(respellings, prefix+vowel+suffix, prefix+suffix)
+			}
+		}
+	}
+	return respellings
 }

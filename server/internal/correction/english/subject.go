@@ -42,7 +42,7 @@ func findNominal(last *syntax.Word) *subject {
 	case last.In("subject"):
 		return &subject{first: last, head: last, tags: last.Get(tag.Person | tag.Number)}
 	case last.In("everyone") || last.Is("this", "that") && last.Has(tag.Pronoun),
-		last.In("first_name") && !last.Previous.Has(tag.Noun):
+		last.In("first_name") && !last.Previous.Has(tag.Noun), last.In("without_the") && isSubjectPosition(last):
 		return &subject{first: last, head: last, tags: tag.Third | tag.Singular}
 	case !last.Has(tag.Noun, tag.Name):
 		return nil
@@ -50,7 +50,7 @@ func findNominal(last *syntax.Word) *subject {
 	first := findPhraseStart(last)
 	if link := first.Previous; link.Is("of") && link.Previous.Is("one") {
 		return &subject{first: link.Previous, head: last, tags: tag.Third | tag.Singular}
-	} else if link.Is("of", "in", "near", "from") && link.Previous.Has(tag.Noun) {
+	} else if link.Is("of", "in", "near", "from") && (link.Previous.Has(tag.Noun) || link.Previous.In("everyone")) {
 		return findNominal(link.Previous)
 	}
 	return &subject{first: first, head: last, tags: tag.Third | getNumber(last)}
@@ -75,7 +75,8 @@ func findSubject(verb *syntax.Word) *subject {
 	case s.head.Is("you"), // "fine thanks and you"
 		s.first.Clitic == "'s" && previous.Previous.In("first_name", "relation"): // "Tom and Mary's son"
 		return nil
-	case left != nil && left.first.StartsClause && left.isPerson() && s.isPerson() && !left.first.Previous.Has(tag.Verb):
+	case left != nil && left.first.StartsClause && left.isPerson() && s.isPerson() && !left.first.Previous.Has(tag.Verb),
+		left != nil && isSubjectPosition(left.first) && left.tags.Has(tag.Plural) && s.tags.Has(tag.Plural) && !s.isPronoun():
 		return &subject{first: left.first, head: s.head, tags: tag.Third | tag.Plural}
 	case left != nil && left.first.StartsClause, previous.Previous.StartsClause && previous.Previous.Can(tag.Noun),
 		previous.Previous.Is(",") && !s.isPronoun():

@@ -119,7 +119,8 @@ func precedesNominal(determiner *syntax.Word) bool {
 func isVerbPosition(w *syntax.Word) bool {
 	previous := w.SkipBack(func(word *syntax.Word) bool { return isMidAdverb(word) || word.Is("very", "no") })
 	if s := findNominal(previous); s != nil {
-		isComparison := w.Next.Can(tag.Pronoun, tag.Name) || w.Next.In("possessive") // "people like you"
+		// "People like you" can be a comparison, but "people also like you" cannot.
+		isComparison := (w.Next.Can(tag.Pronoun, tag.Name) || w.Next.In("possessive")) && !w.Previous.Is("also", "really")
 		isSubject := s.first.StartsClause || s.first.Previous.In("do", "modal") || s.head.Is("you") && s.head.Previous.Has(tag.Noun)
 		return isSubject && s.isPerson() && (s.isPronoun() || !isComparison)
 	}
@@ -196,11 +197,12 @@ func isAttributive(w *syntax.Word) bool {
 
 // isCertainVerb reports whether w is a base form that cannot be a noun here: "play" but not "work", unless an object follows.
 func isCertainVerb(w *syntax.Word) bool {
-	if !w.Can(tag.Verb|tag.Infinitive) || w.Has(tag.Preposition) || w.Can(tag.Determiner) || w.Is("faint", "roast") {
+	if !w.Can(tag.Verb|tag.Infinitive) || w.Has(tag.Preposition) || w.Can(tag.Determiner) {
 		return false
 	}
 	hasObject := w.Next.In("possessive", "article", "object") && !w.Next.Is("you") && !w.Can(tag.Adjective)
-	isTransitive := hasObject && w.CanBeIn("usual_verb") && !w.In("uncountable")
+	hasPronounObject := w.Next.Is("me", "him", "us", "them") || w.Next.Is("it") && !w.Next.SkipForward(isMidAdverb).Can(tag.Finite)
+	isTransitive := hasObject && (w.CanBeIn("usual_verb") && !w.In("uncountable") || hasPronounObject)
 	return isTransitive || w.In("plain_verb") || !w.Can(tag.Noun, tag.Adjective, tag.Adverb)
 }
 

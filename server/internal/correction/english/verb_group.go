@@ -47,7 +47,7 @@ func requiresBaseForm(auxiliary, verb *syntax.Word) bool {
 		canBePreposition := governor.Is("going", "important", "necessary") && !verb.Next.In("object", "article") ||
 			isInRelativeClause(governor) && !governor.In("liking")
 		return (takesInfinitive(governor) || governor.In("liking") || governor.Previous.IsFormOf("help")) &&
-			!canBePreposition && !verb.In("be")
+			!canBePreposition && !verb.In("be") && !startsQuestion(verb)
 	case verb.Clitic != "", auxiliary.Clitic == "'d" && verb.Can(tag.Past): // "'d" can be "had" in "I'd forgot".
 		return false
 	case verb.In("be", "do", "have") && (verb.Next.In("subject") || verb.Next.Is("there", "that", "this")):
@@ -83,17 +83,19 @@ func isPerfectVerb(auxiliary, verb *syntax.Word) bool {
 	switch {
 	case verb.In("be") && !verb.Is("be"), verb.In("negative"), verb.Is("thank"), startsQuestion(verb):
 		return false
-	case verb.Is("saw", "finish"), verb.Can(tag.Infinitive) && verb.Previous.Is("never", "ever", "already"):
+	case verb.Is("saw"), verb.Can(tag.Infinitive) && verb.Previous.Is("never", "ever", "already"):
 		return true
-	case verb.Is("visit", "watch", "try", "gain", "start", "stop", "meet", "play", "use", "talk", "find", "buy", "win", "order"):
-		return !verb.Next.Has(tag.Boundary)
-	case verb.Is("change"):
-		return !auxiliary.Previous.In("nominative") && !auxiliary.Previous.Is("you") && !auxiliary.Next.Is("you")
 	case verb.Can(tag.Verb | tag.Past):
 		return !verb.Can(tag.Noun, tag.Adjective)
+	case !verb.Can(tag.Infinitive) || verb.Can(tag.Preposition, tag.Determiner):
+		return false
+	case !verb.Can(tag.Noun, tag.Adjective, tag.Adverb):
+		return true
 	}
-	hasObject := verb.Next.In("possessive") || verb.Next.Is("it", "the", "him", "them", "me")
-	return isCertainVerb(verb) && (!verb.Can(tag.Noun) || hasObject && !verb.CanBeIn("uncountable", "also_mass"))
+	next := verb.Next
+	hasObject := next.In("possessive", "article", "object") && !next.Is("you") && !precedesFiniteVerb(next)
+	canBeObject := verb.CanBeIn("uncountable", "countable", "linking_verb", "stative") && !verb.Is("live", "watch") && !auxiliary.In("negative")
+	return verb.CanBeIn("usual_verb") && (hasObject || !canBeObject && !next.Has(tag.Boundary) && (!next.Has(tag.Noun) || verb.In("plain_verb")))
 }
 
 // isPredicateVerb excludes a form that modifies the next noun: "a used car", "my swimming lesson".
@@ -157,4 +159,8 @@ func checkNegation(negation *syntax.Word) *syntax.Fix {
 		return negation.Replace(auxiliary)
 	}
 	return syntax.ReplaceRange(negation, verb, auxiliary, verb.Inflect(tag.Verb|tag.Infinitive))
+}
+
+func isCommand(verb *syntax.Word) bool {
+	return verb.Can(tag.Infinitive) && (verb.StartsSentence() || verb.Previous.Is("please"))
 }

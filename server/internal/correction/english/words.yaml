@@ -3,13 +3,15 @@ forms:
   # Clause structure
   connector: and but because so
   subordinator: that who which what where how
+  # Words after which "want" or "need" can end its clause.
+  completes_verb: all anything as if what whatever whenever wherever whichever
   clause_opener: '@connector @question_word if although though while whenever unless that whether'
   opening_adverb: >-
-    sometimes usually normally now today yesterday tomorrow maybe perhaps then also actually unfortunately personally
-    anyway lately recently nowadays honestly generally finally anyways however therefore besides moreover basically
-    luckily sadly hopefully obviously currently suddenly firstly secondly thirdly lastly especially probably furthermore
-    eventually fortunately overall certainly apparently meanwhile otherwise thus afterwards tonight someday nevertheless
-    additionally consequently often initially
+    absolutely actually additionally afterwards also anyway anyways apparently basically besides certainly clearly
+    consequently currently definitely especially eventually finally firstly fortunately furthermore generally honestly
+    hopefully however initially instead lastly lately later luckily maybe meanwhile moreover nevertheless normally now
+    nowadays obviously often otherwise overall perhaps personally probably recently sadly secondly someday sometimes
+    soon suddenly surely then therefore thirdly thus today tomorrow tonight unfortunately usually yesterday
   # Words that end an opening phrase: "in my opinion", "of course".
   opening_noun: opinion hand course fact example instance addition conclusion general contrast result
   relative: >-
@@ -18,6 +20,9 @@ forms:
   question_word: what where when why how
   question_modifier: time much many often long old of else
   noun_link: of
+  # Prepositions whose phrase can follow "be".
+  predicate_preposition: about at from in into on under
+  particle: around away back down into off out over through up
   time_determiner: every last next
   function_word: who while till except near
   interjection: yes yeah yep hello hi hey oh ok okay wow thanks please ah um uh hmm haha lol yea nope oops
@@ -34,7 +39,10 @@ forms:
   object: me you him her us them it
   clitic: ''
   possessive: my your his her our their
+  possessed_modifier: favorite favourite own
   article: a an the
+  indefinite: a an another lots many no several some
+  quantifier: enough few little many more most much no several
   everyone: everyone everybody nobody someone somebody everything nothing something anyone anybody
   small_number: two three four five six seven eight nine ten 2 3 4 5 6 7 8 9 10
   cardinal: >-
@@ -43,6 +51,9 @@ forms:
   plural_quantity: >-
     lot lots couple plenty kinds types sorts variety tons dozens hundreds thousands millions bunch pair number range
     majority
+  # Words that need "of" before a determiner, and those that need it before a noun.
+  selects_from: many most none one several some
+  measure: bottle bunch cup hundreds kind kinds lot lots millions pair piece thousands type types variety
 
   # Auxiliaries
   modal: can could will would should must might may shall can't cannot couldn't won't wouldn't shouldn't mustn't
@@ -55,10 +66,11 @@ forms:
 
   # Verbs that are not nouns without an article.
   plain_verb: >-
-    go buy eat drink visit play see speak talk pay take make cook swim read drive walk stay watch try find meet know
-    have do be learn ask leave get run come listen sing look wait call use start ride fly win tell say give move feel
-    spend wear write bring keep teach understand enjoy improve choose sit stand put send hear think pick join climb draw
-    catch throw sell hang lose cry wake become forget build begin decide continue
+    add ask be become begin bring build buy call carry catch choose climb come continue cook cry decide do draw drink
+    drive eat enjoy enter feel find fix fly forget get give go grow hang have hear hold improve join jump keep know
+    laugh learn leave lend listen look lose make marry meet move pay pick play pull push put raise read relax ride run
+    save say see sell send serve shoot shop shout sing sit ski speak spend stand start stay steal study swim take talk
+    teach tell think throw try understand use visit wait wake walk wash watch wear win write
   same_in_past: >-
     wound ground bore quit knit lay fit bet wet spit shed split burst cast thrust rid bid wed sweat upset beat hurt cost
     shut
@@ -67,30 +79,39 @@ forms:
   stative_gerund: knowing needing believing preferring owning belonging
   # Past forms that are not passive when an object follows.
   active_past: >-
-    enjoyed liked loved watched visited bought played studied started used wanted tried won received learned had
+    attended bought decided enjoyed entered had joined learned liked loved met planned played practiced received spent
+    started studied tried used visited wanted watched won
   feeling_verb: >-
-    relax depress bore tire worry confuse excite interest surprise scare disappoint frustrate embarrass stress marry
-    annoy shock relieve satisfy exhaust amaze frighten impress delight concern addict crowd complicate please thrill
-    refresh fascinate
-  # Transitive verbs that are neither nouns nor adjectives after "be".
+    addict amaze annoy bore complicate concern confuse crowd delight depress disappoint embarrass excite exhaust
+    fascinate frighten frustrate impress interest marry please refresh relax relieve satisfy scare shock stress surprise
+    terrify thrill tire worry
+  # Verbs whose base form after "be" is likelier to lack "-ed" than "-ing".
   often_passive: >-
-    accept achieve adapt add allow announce arrange attract avoid bring build cancel choose collect connect consider
-    create decide deliver describe destroy develop discover discuss divide eat educate encourage establish explain find
-    forget give hold improve include install introduce invent invite kill locate lose make organize postpone prepare
-    prevent prohibit protect provide publish receive recognise recognize recommend recycle reduce remove replace require
-    select sell send serve sing solve speak spend steal teach tell translate understand write
+    accept achieve adapt add admire admit adopt affect allow announce apply appreciate arrange arrest assign attract
+    avoid ban borrow bring build bury cancel choose collect combine confirm connect conquer consider convince create
+    decide define deliver describe destroy develop diagnose discover discuss divide dominate eat edit educate elect
+    employ encourage entertain establish examine expect explain find forget give hire hold identify ignore improve
+    include infect inform injure inspire install introduce invent invite involve isolate kill locate lose make motivate
+    oblige observe occupy operate organize persuade pollute postpone prepare prevent prohibit promote protect provide
+    publish punish receive recognise recognize recommend recover recycle reduce reject remove renew replace require
+    rewrite select sell send serve sing situate solve speak spend steal suggest surround teach tell transform translate
+    understand use vaccinate write
   # Verbs that are not nouns after a thing: "the shop open at nine".
   thing_verb: >-
-    leave open close start finish end cost taste smell look sound need ache take make go help change keep give affect
-    allow show cause offer work use feel talk tell bring remind come get become seem mean happen depend contain include
-    provide teach attract require grow begin improve enable encourage reduce develop exist belong consist describe
-    appear create involve continue remain represent explain pass focus stop
+    accept ache add affect agree allow amaze appear attract become begin belong bother bring cause change close come
+    consist contain continue cost create depend describe develop die differ disappear enable encourage end enjoy
+    entertain exist explain fascinate feel finish focus get give go grow happen help impress improve include inspire
+    involve keep lead leave look make mean motivate move need offer open pass prevent produce protect prove provide
+    reduce reflect relax remain remind represent require save say scare seem serve show smell sound start stay stop
+    suggest take talk taste teach tell use want work
   # Verbs of common commands: "everybody sit down".
   command_verb: >-
     be call calm close come follow freeze get give go have help hold keep leave let listen look move open put relax run
     say sit stand stay stop take tell thank wait watch
   # Verbs that need the perfect before "yet", unlike "I don't know yet".
   completed_verb: arrive buy choose decide finish receive try visit watch
+  # Verbs that are likelier to lack "to" than their participle after "have".
+  obligation: get go leave make pay stay wait wear
 
   # Adjectives and adverbs
   negation: not never
@@ -100,6 +121,8 @@ forms:
     recently almost suddenly finally truly simply absolutely mostly mainly especially currently hardly seldom certainly
     now occasionally kindly frequently generally regularly gradually constantly strongly highly
   degree: very so really too quite pretty extremely terribly fairly incredibly
+  # Adjectives whose adverb grades another adjective: "absolutely amazing".
+  intensifier: absolute complete definite extreme incredible total
   adverb: home back just still only well even today tonight tomorrow yesterday enough online abroad together anymore
   # "-ing" forms that are nouns before another noun: "swimming pool".
   noun_gerund: >-
@@ -108,6 +131,10 @@ forms:
   # Those that are nouns after an article: "the acting".
   activity_noun: acting singing dancing writing cooking
   later_time: later tonight tomorrow yesterday soon last twice already
+  # Words that show a habit or the present.
+  present_adverb: always every everyday now nowadays often sometimes usually
+  # Words that follow the object of a verb.
+  after_object: '@later_time again before much lot so someday too very yet'
   # Words that show that a verb is not about one past event.
   present_time: now today tomorrow tonight nowadays everyday still when whenever if
   state: >-
@@ -115,85 +142,140 @@ forms:
     welcome proud afraid hungry thirsty sick sleepy angry nervous glad lucky confused disappointed exhausted satisfied
     surprised
   opinion: >-
-    good great nice beautiful bad interesting funny amazing wonderful big small best excellent boring difficult
-    fantastic terrible cool hard perfect strange huge horrible lovely awesome special important sad healthy balanced
-    vegetarian vegan strict safe simple tough normal exciting fascinating famous popular useful delicious easy happy
-    busy cheap expensive cute quiet serious strong brilliant incredible awful weird scary comfortable dangerous large
-    peaceful pleasant unique unforgettable sunny rainy cloudy stressful successful common typical terrific chilly
-    convenient attractive impressive valuable
+    amazing amusing annoying attractive awesome awful bad balanced beautiful best big boring brilliant busy charming
+    cheap chilly clever cloudy comfortable common complicated confusing convenient cool cozy crazy creative cruel cute
+    dangerous decent delicious difficult disappointing dull easy effective elegant embarrassing enjoyable entertaining
+    excellent exciting exhausting expensive fabulous famous fantastic fascinating friendly frustrating funny generous
+    good gorgeous great happy hard healthy helpful hilarious honest horrible huge important impressive incredible
+    inspiring intense interesting large lonely lovely marvellous marvelous meaningful memorable mysterious nasty nice
+    normal ordinary outstanding painful peaceful perfect pleasant polite popular powerful quiet rainy rare realistic
+    reasonable relaxing reliable remarkable rewarding ridiculous romantic rude sad safe scary serious severe shy silly
+    simple small special spectacular strange stressful strict strong stupid successful suitable sunny talented tasty
+    terrible terrific tiny tiring tough tremendous typical ugly unforgettable unique unpleasant unusual useful useless
+    valuable vegan vegetarian weird wonderful
   colour: red blue green yellow black white brown
+  praise: amazing awesome cool crazy funny great interesting nice true
+  # Adjectives that often begin a name or a title: "Central Park".
+  name_adjective: >-
+    central dark eastern final golden grand holy little national northern royal southern ultimate united western wild
+  # Adjectives that name people after "the".
+  group_adjective: elderly homeless old poor rich sick strong unemployed weak wise young
   short_adjective: >-
-    big small cheap old young tall short fast slow easy happy hot cold long nice strong rich high large warm busy clean
-    hard heavy pretty funny safe near close early smart dark quick healthy good bad low weak thin fat wide deep cool
-    bright lucky lazy noisy tasty sweet soft poor
+    bad big bright busy cheap clean close cold cool dark deep dirty early easy fast fat fresh funny good happy hard
+    healthy heavy high hot large lazy long loud low lucky near new nice noisy old poor pretty quick rich safe scary
+    short slow small smart soft spicy strong sweet tall tasty thin tough ugly warm weak wide young
   adjective_with_to: >-
-    able nice hard easy difficult important necessary possible impossible glad ready happy fun great willing lucky
-    unable safe interesting eager pleased supposed allowed
+    able afraid allowed boring cheaper comfortable common convenient dangerous difficult eager easier easy essential
+    exciting expensive fun glad great happy hard harder helpful important impossible interesting lucky necessary nice
+    pleased possible proud ready safe safer supposed tough unable useful willing
+  # Objects of "have" that take an infinitive.
+  noun_with_to: ability anything chance nothing opportunity plan plans possibility reason something time
 
   # Nouns
   strictly_uncountable: >-
-    information advice furniture luggage baggage homework equipment housework money music traffic weather news research
-    progress stuff evidence feedback scenery software slang pollution luck rubbish jewelry jewellery entertainment
-    makeup garbage trash transportation sunshine courage clothing cash wildlife
+    advice baggage cash clothing courage entertainment equipment evidence feedback furniture garbage guidance hardware
+    homework housework information jewellery jewelry laughter leisure luck luggage machinery makeup merchandise money
+    music news nonsense poetry pollution progress research rubbish scenery seafood sightseeing slang software stationery
+    stuff sunshine traffic transportation trash underwear weather wildlife
   # Nouns that take "the" when they have no other determiner.
   definite_noun: >-
-    pandemic weather ending beginning internet world moment trailer director weekend sun sea ocean sky environment
-    countryside universe moon economy atmosphere ceiling floor ground army
+    army atmosphere beginning ceiling countryside director economy ending environment floor ground internet moment moon
+    ocean pandemic sea sky sun trailer universe weather weekend world
   definite_modifier: >-
     same main first last most whole second third following latest previous final entire nearest fourth fifth
   uncountable: >-
-    @strictly_uncountable time water work sugar milk food coffee bread rice fun help love sleep knowledge technology
-    health energy meat grammar patience pressure snow rain stress alcohol salt shopping nature electricity air beer
-    blood butter cheese chocolate confidence damage education fruit gas hair happiness heat ice juice mail noise oil
-    pain power practice sand soup space support tea trouble wine wind laundry pottery
+    @strictly_uncountable air alcohol attention beef beer blood bread butter cheese chocolate coffee comfort confidence
+    damage darkness dust education electricity employment energy enthusiasm fashion flour food freedom fruit fuel fun
+    gas grammar grass hair happiness health heat help honesty humidity humor humour ice independence inflation ink
+    insurance intelligence juice knowledge laundry love mail meat milk motivation nature noise nutrition oil pain pasta
+    patience peace pork pottery poverty power practice pressure privacy pronunciation rain rice safety salt sand
+    shopping sleep snow soup space spaghetti stress sugar support tea technology time tourism training transport trouble
+    unemployment violence vocabulary water wealth wind wine wood work
   plural_only: jeans trousers pants clothes sunglasses scissors
+  # Nouns of two_numbers that usually take a singular verb.
+  collective: band class family government group team
+  # Nouns that need no article after "first" or "last": "first prize".
+  bare_after_ordinal: century class grade name person place prize thing trip
+  # Plurals that an "-ing" form modifies: "eating habits".
+  follows_gerund: >-
+    abilities cards classes conditions disorders glasses habits hours lessons materials methods skills styles tools
+  # Nouns that belong to the subject when they have no determiner: "I live with my wife".
+  needs_owner: boss boyfriend brother daughter girlfriend hometown husband sister son wife
+  # Nouns of adjective_form that rarely follow "it is".
+  rare_predicate: beauty comfort convenience danger health importance inconvenience interest safety truth
   # Nouns whose plural is likelier than their singular with "a".
   mostly_plural: >-
-    bean blossom boot chore cookie drug dumpling earring egg eye firework flower glove grape ingredient lip noodle nut
-    pancake shoe skill sock subtitle symptom tooth vegetable word
+    bean blossom boot chip chopstick chore cookie crop drug dumpling earphone earring egg eye firework flower glove
+    grape headphone ingredient lip lyric noodle nut pancake peanut resource seed shoe skill sneaker sock subtitle
+    symptom tooth vegetable videogame word
   # Nouns that stay singular in a habit: "I like taking a walk".
   single_event: bath break bus diary nap shower taxi test train trip walk
   # Nouns of also_mass that need an article once an opinion describes them: "a nice day".
   described_countable: >-
-    ability activity advantage adventure amount appetite atmosphere career challenge chance character choice class
-    climate comedy community company competition connection conversation country culture dance day deal description diet
-    difference discussion disease distance drama effect effort environment evening experience expression family feeling
-    fever grade heart history holiday image impression improvement influence landscape language level life man memory
-    morning night noise opinion opportunity performance period personality place plot point population position price
-    process race rate risk room routine salary schedule school score season secret smell speech sport subject talk time
-    town tradition university vacation version view voice weekend woman
+    activity advantage adventure ambition amount appearance appetite approach argument atmosphere background balance
+    barbecue breakfast cake call career challenge chance character chat choice class climate cold color colour
+    combination comedy community company competition conclusion connection conversation country culture custom dance day
+    deal description design diet difference dinner disaster discovery discussion disease distance drama drink effect
+    effort email ending environment error evening experience expression family father feeling fever flavor flavour
+    friendship future grade heart history holiday image imagination impression improvement income influence landscape
+    language level life lunch man meaning melody memory mess mom morning mother mystery night noise offer opinion
+    opportunity painting performance period personality perspective place pleasure plot point population position post
+    price process race rate record relief reply rest review ride risk room routine run salad salary sale schedule school
+    score season secret shock size smell society sound source speech sport start structure style subject surprise swim
+    talk temperature time town tradition treasure university vacation variety version view visit voice war wedding
+    weekend woman
   # Those that need one after any adjective: "a foreign language".
-  modified_countable: college day face family holiday language man room school score town university vacation word
+  modified_countable: >-
+    activity advantage adventure amount approach argument atmosphere bed call challenge character choice climate college
+    combination community connection day deal description difference disaster discovery discussion disease drink email
+    error examination expression face family feeling flavor flavour grade heart holiday impression landscape language
+    level man nation occasion offer painting pencil personality perspective point price process rate reply review room
+    salary school score secret size source temperature town tv university vacation variety voice word
   two_numbers: >-
     family team staff government crew couple group band audience public committee majority rest number lot pair crowd
     jury army class fish sheep deer cattle youth series species data media aircraft personnel population council salmon
     mathematics maths physics economics politics gymnastics athletics measles diabetes means statistics ethics
     linguistics electronics headquarters sports states wars delegation party trout
-  without_article: favorite favourite own other such so too quite only half free rush
+  without_article: favorite favourite own other such so too quite only half free rush pure sheer
   # Words in front of a noun that leave it without an article: "in high school".
   institution_modifier: >-
     high middle elementary primary secondary junior medical graduate public private summer economy first enough
   # Nouns of set phrases, which no earlier word governs: "of course".
-  adverbial_noun: course all first least last general fact part way either both
+  adverbial_noun: >-
+    course all first least last general fact part way either both bit while second moment little best age rest deal turn
   weekday: >-
     monday tuesday wednesday thursday friday saturday sunday mondays tuesdays wednesdays thursdays fridays saturdays
     sundays
   month: january february march april may june july august september october november december
   season: summer winter spring autumn
   duration: years months weeks days hours minutes
-  language: english spanish french german italian chinese japanese portuguese korean russian arabic
-  demonym: '@language american british european asian australian canadian mexican indian'
+  language: >-
+    english spanish french german italian chinese japanese portuguese korean russian arabic cantonese mandarin hindi
+    dutch greek swedish turkish vietnamese thai catalan ukrainian hebrew indonesian
+  demonym: >-
+    @language american british european asian australian canadian mexican indian african brazilian argentinian chilean
+    colombian cuban egyptian irish peruvian scottish swiss taiwanese venezuelan
   origin: '@demonym foreign local'
   sport: football soccer tennis basketball volleyball golf baseball chess badminton rugby hockey cricket
-  genre: action comedy horror adventure drama romance war fantasy fiction crime animation mystery
+  school_subject: biology chemistry geography math mathematics maths physics psychology
+  genre: >-
+    action comedy horror adventure drama romance war fantasy fiction crime animation mystery thriller suspense superhero
+    anime zombie
   region: >-
-    london madrid paris spain england mexico france italy germany barcelona america europe japan china canada colombia
-    argentina peru chile brazil rome berlin ireland australia portugal india chicago boston tokyo lima korea russia
-    poland asia africa taiwan thailand vietnam singapore beijing shanghai seoul egypt greece sweden norway switzerland
-    venezuela ecuador cuba bolivia uruguay scotland indonesia malaysia california osaka kyoto hokkaido okinawa hawaii
-    sydney vancouver toronto moscow istanbul amsterdam vienna venice milan lisbon dublin bangkok dubai miami florida
-    texas austria belgium holland denmark finland hungary ukraine romania israel iran iraq pakistan morocco nigeria
-    kenya nepal cambodia guatemala panama honduras paraguay nicaragua bogota valencia seville
+    afghanistan africa alaska algeria america amsterdam andalusia argentina asia athens australia austria bangkok
+    bangladesh barcelona beijing belgium berlin bogota bolivia boston brazil brussels budapest bulgaria cairo california
+    cambodia canada cancun caracas catalonia chicago chile china colombia croatia cuba delhi denmark dubai dublin
+    ecuador edinburgh egypt england ethiopia europe finland florence florida france galicia geneva germany granada
+    greece guadalajara guatemala hanoi havana hawaii hiroshima hokkaido holland hollywood honduras houston hungary
+    iceland india indonesia iran iraq ireland israel istanbul italy jakarta jamaica japan kenya kobe korea kyoto lebanon
+    lima lisbon liverpool london madrid malaga malaysia manchester manila medellin melbourne mexico miami milan mongolia
+    monterrey montevideo montreal morocco moscow mumbai munich nagoya naples nepal nicaragua nigeria norway okinawa
+    orlando osaka pakistan panama paraguay paris peru poland portugal prague quito romania rome russia santiago sapporo
+    scotland seattle seoul serbia seville shanghai singapore slovakia spain stockholm sweden switzerland sydney syria
+    taipei taiwan texas thailand tokyo toronto tunisia ukraine uruguay valencia vancouver venezuela venice vienna
+    vietnam wales warsaw yokohama zurich
+  # Nouns that take no "the" when they end a phrase.
+  without_the: '@region covid disney facebook google instagram mankind netflix skype spotify tiktok twitter youtube'
   first_name: >-
     john tom peter paul david michael james sam ben alex carlos juan pedro luis pablo miguel jose mary maria anna ana
     sarah sara emma laura lucy lisa kate marta sofia elena julia jim jack jane mike bob tim tony andy kevin daniel susan
@@ -211,29 +293,37 @@ lemmas:
     be have know want need like love hate agree disagree depend understand prefer believe think seem belong live mean
     cost enjoy appreciate remember hope recommend exist
   activity: >-
-    work play study drink watch cook drive walk sleep look sing dance swim run travel talk wait listen eat go learn try
-    stay do write buy speak visit leave finish start take make wear think plan feel sit stand teach wonder wash chat cry
-    laugh prepare practice use search shop spend come get move enjoy meet ride climb draw paint exercise improve hang
-    choose pay pick carry ask fly grow jog ski smile smoke tell
+    ask bake borrow bring build buy carry celebrate chat choose climb collect come communicate complain cook cry dance
+    discuss do draw drink drive eat enjoy exercise explain explore feel finish fix fly get go grow hang hike improve jog
+    join kill laugh learn leave listen look lose make meet move paint pay pick plan play practice practise prepare put
+    read repeat ride run save search sell send shop shout sing sit skate ski sleep smile smoke speak spend stand start
+    stay study surf swim take talk teach tell think throw translate travel try use visit wait walk wash watch wear win
+    wonder work worry write
   # Verbs that tell the events of a story.
   event_verb: >-
-    arrive ask begin bring buy call catch choose come cook decide drink drive eat enter fall find finish get give go
-    invite join leave lose meet order pay pick play return run send sit spend start stay stop take talk tell visit wake
-    walk watch win
+    answer apologize arrive ask attend begin borrow break bring buy call catch choose climb close come cook decide
+    discover drink drive drop eat enter fall find finish get give go graduate happen head invite join jump knock leave
+    lose meet move notice open order pay pick play reach realize receive rent return ride run see send shout sing sit
+    spend start stay stop swim take talk tell throw turn visit wait wake walk watch win
   # Verbs whose object is plural in a habit: "I like taking photos".
   pastime: watch read play take eat write draw paint sing collect visit
   # Verbs whose forms are usually verbs, even when they can be nouns.
   usual_verb: >-
-    @stative @activity come arrive begin teach say get give explain sell open close wear help call feel taste smell
-    sound rise see meet read use change order book check pay ask move hope find ache hurt end rain miss practice spend
-    win lose tell laugh cry smile relax dream shop exercise chat affect allow happen keep show bring become provide
-    cause play improve follow offer contain include create remind stop turn recommend suggest add agree appear attract
-    bother build carry catch choose climb compare continue decide describe develop die draw encourage enter fail fly
-    forget grow hang hear hold introduce invite join jump kill lead let listen look love mention pass pick prepare pull
-    push put reach receive remember save send serve share sit stand surf throw wake wash wonder worry accept admire
-    avoid borrow celebrate collect consider depend deserve discuss earn expect fall focus fix hide imagine insist manage
-    produce protect realise realize reduce refuse require solve succeed suffer tend impress inspire
+    @activity @stative accept ache add admire affect agree allow appear arrive ask attract avoid bake bark become begin
+    book borrow bother bring build burn call carry catch cause celebrate change chat check choose climb close collect
+    come compare consider contain continue create cry decide depend describe deserve develop die differ discuss draw
+    dream earn encourage end enter exercise expect explain fail fall feed feel fill find fix fly focus follow forget get
+    give grow guess hang happen hear help hide hit hold hope hurt imagine impress improve include insist inspire
+    introduce invite join jump keep kick kill laugh lead let lie listen look lose love manage meet mention miss move
+    notice offer open order pass pay pick play practice practise pray prepare produce protect prove provide pull push
+    put rain raise reach read realise realize receive recommend reduce refuse relax remember remind require rise save
+    say see sell send serve share shine shop shout show sit smell smile solve sound spend stand steal stop struggle
+    succeed suffer suggest surf taste teach tell tend throw treat turn use wake wash wear win wish wonder worry
   linking_verb: look sound seem feel taste smell become
+  # Verbs that take an adverb of manner, and no adjective as their complement.
+  manner_verb: >-
+    answer behave breathe change communicate cook dance drive explain fit improve increase learn listen move play
+    pronounce react read sing sleep speak study talk understand use walk work write
   reporting_verb: think know hope guess believe remember suppose mean say hear understand regret miss bet
   demand: >-
     suggest insist demand recommend propose request require ask order advise urge prefer important essential necessary
@@ -241,21 +331,31 @@ lemmas:
   counterfactual: if wish though suppose rather only imagine as
   takes_whether: know wonder ask see sure tell check doubt care say decide matter idea me
   takes_to: >-
-    want need decide hope plan prefer try refuse start begin manage tend intend forgot learned learn expect afford
-    continue fail pretend wish attempt hesitate deserve struggle
+    afford attempt begin continue decide deserve expect fail forgot hesitate hope intend learn learned manage need plan
+    prefer pretend promise refuse start strive struggle tend threaten try want wish
   # "I want you to come".
-  takes_object_and_to: want ask tell allow encourage advise invite teach force expect need remind persuade
+  takes_object_and_to: >-
+    want ask tell allow encourage advise invite teach force expect need remind persuade enable convince require motivate
+    inspire urge warn permit
   takes_gerund: enjoy avoid finish keep miss practice stop quit consider
   # Verbs that reject "to" before another verb.
-  only_gerund: avoid enjoy finish imagine keep mind miss postpone recommend suggest
+  only_gerund: avoid consider deny dislike enjoy finish imagine keep mind miss postpone recommend risk suggest
   liking: like love hate enjoy prefer dislike
   # Verbs whose "-ed" form describes a person, and whose "-ing" form describes the cause.
   emotion: >-
-    amaze annoy bore confuse depress disappoint embarrass excite exhaust fascinate frighten frustrate interest relax
-    satisfy shock surprise terrify tire
-  needs_object: like love enjoy hate recommend appreciate adore dislike use solve afford
+    amaze amuse annoy bore confuse depress disappoint disgust embarrass excite exhaust fascinate frighten frustrate
+    interest overwhelm relax satisfy shock surprise terrify thrill tire
+  needs_object: like love enjoy hate recommend appreciate adore dislike use solve afford regret
+  # Verbs without a passive.
+  intransitive: >-
+    appear arrive become belong collapse come consist cry depend die disappear exist fall go graduate happen laugh live
+    occur participate remain rise seem sleep stay succeed suffer travel vanish
+  # Verbs of preposition_to_thing that reject even a bare noun.
+  never_transitive: complain major specialize
   # Verbs that need an object after "want to", "will" or "can't".
-  usually_transitive: watch buy afford recommend use find make bring take get wear fix solve mention put carry
+  usually_transitive: >-
+    watch buy afford recommend use find make bring take get wear fix solve mention put carry borrow download install
+    receive remove replace send
   # Verbs whose object can be a bare name, role or school subject.
   naming_verb: >-
     appoint call elect entitle label mean name pronounce say spell title turn type study learn teach major speak do work
@@ -263,16 +363,21 @@ lemmas:
   # Verbs whose "-ing" form does not modify a noun, unlike "swimming" and "writing".
   transitive_gerund: attend become buy choose find get give have join make open ride see take use visit watch wear
   takes_two_objects: give tell send buy show bring recommend ask offer lend teach
+  # Words whose object takes no adjective as a result, unlike "I painted a house red".
+  takes_no_result: be buy have in know meet need read see visit want watch wear
   # Verbs whose object is usually a known thing: "close the door".
   takes_definite_article: >-
     answer check clean close cross enter explain finish fix forget lock miss pass reach remember solve understand
+  # Words whose object is usually known already, unlike that of "have" or "find".
+  takes_known_object: ask call from help in leave love miss tell to visit with
   continuing: live work study know have learn play hurt
   motion: go come return walk drive travel get arrive move fly commute
   # Verbs whose "in" or "on" can follow the object: "hand the essay in".
   takes_particle: hand turn put send bring let try switch check have keep leave fit call invite
   # Words that decide the next preposition themselves: "interested in the internet".
   governs_preposition: >-
-    interested interest invest work believe look depend base focus rely comment stare glance laugh put advance
+    advance aim amazed angry arrive base believe career chance comment depend effect focus gaze glance impact influence
+    interest interested invest job laugh look point put rely shocked shout smile stare surprised throw work
 
   # Adjectives
   usual_adjective: >-
@@ -282,35 +387,51 @@ lemmas:
 
   # Nouns
   job: >-
-    accountant actor actress analyst architect artist assistant astronaut athlete author babysitter banker barber
-    beginner blogger businessman cashier chef clerk coach comedian composer consultant counselor dancer dentist designer
-    detective developer doctor driver economist editor electrician employee engineer entrepreneur expert fan farmer
-    firefighter freshman graduate guide guitarist hairdresser housekeeper housewife instructor intern interpreter
-    journalist lawyer librarian magician manager mechanic model musician nurse officer painter pharmacist photographer
-    pianist pilot player plumber poet policeman politician priest producer professor programmer psychologist
-    receptionist reporter researcher sailor salesman salesperson scientist secretary singer soldier specialist student
-    supervisor surgeon teacher technician therapist tourist trainer translator tutor undergraduate vet volunteer waiter
-    waitress writer
+    accountant actor actress ambassador analyst architect artist assistant astronaut astronomer athlete author
+    babysitter banker barber bartender beginner biologist blogger boxer builder businessman businesswoman butcher
+    captain carpenter cashier chef chemist clerk coach comedian composer consultant cook counselor critic dancer dealer
+    dentist designer detective developer diplomat doctor driver economist editor electrician employee engineer
+    entrepreneur expert fan farmer filmmaker firefighter fisherman florist freshman gamer gardener graduate guide
+    guitarist hairdresser headmaster historian housekeeper housewife instructor intern interpreter inventor investor
+    journalist judge lawyer lecturer librarian lifeguard magician manager mathematician mechanic model musician novelist
+    nurse nutritionist officer operator painter performer pharmacist philosopher photographer physician physicist
+    pianist pilot player playwright plumber poet policeman politician postman priest producer professor programmer
+    psychiatrist psychologist rapper receptionist referee reporter researcher sailor salesman salesperson scientist
+    secretary shopkeeper singer soldier sophomore specialist spy student supervisor surgeon teacher technician therapist
+    tourist trainee trainer translator tutor undergraduate vet veterinarian violinist volunteer waiter waitress writer
+    youtuber
   relation: >-
-    aunt boss boyfriend brother classmate colleague cousin coworker dad daughter father friend girlfriend grandchild
-    grandfather grandmother grandparent husband mom mother mum neighbor neighbour nephew niece parent partner roommate
-    sibling sister son teammate uncle wife
+    aunt boss boyfriend brother classmate colleague cousin coworker dad daughter father flatmate friend girlfriend
+    grandchild granddaughter grandfather grandma grandmother grandpa grandparent grandson husband mom mother mum
+    neighbor neighbour nephew niece parent partner roommate schoolmate sibling sister son stepfather stepmother teammate
+    uncle wife
+  # Nouns that often follow a possessive.
+  possessed: >-
+    @relation address advice age answer apartment bag bed bike birthday car cat city computer country day dog dream
+    email eye face family hair help hobby home hometown house idea job life major name office opinion party phone plan
+    question recommendation reply room suggestion time trip voice wedding weekend
   person: >-
-    @job @relation acquaintance adult applicant baby boy bride burglar candidate cat celebrity champion child citizen
-    client competitor customer dog employer enemy expert foreigner gentleman girl golfer groom guest guy hero
-    interviewer kid king lady leader learner listener lover man member newcomer opponent organizer owner participant
-    passenger person president prince princess queen reader relative resident runner speaker spectator stranger
-    superhero swimmer teenager thief traveler traveller user victim viewer villain visitor winner woman worker
+    @job @relation acquaintance addict adult adviser advisor agent amateur ancestor applicant baby bachelor boy bride
+    burglar buyer candidate cat celebrity champion child citizen client climber clown companion competitor consumer cop
+    creator customer cyclist dog employer enemy expert explorer extrovert fighter follower foreigner gentleman girl
+    golfer groom guest guy hero hunter idiot immigrant inhabitant interviewer introvert kid killer king lady landlady
+    landlord leader learner listener lover man member millionaire monk murderer newcomer opponent optimist organizer
+    orphan owner participant passenger pedestrian perfectionist person pessimist pirate president prince princess
+    prisoner pupil queen reader refugee relative resident rider robber runner scholar seller servant shopper skier
+    smoker speaker spectator stranger superhero supporter survivor swimmer teenager terrorist thief toddler traveler
+    traveller twin user vampire victim viewer villain visitor warrior widow winner witch witness wizard woman workaholic
+    worker zombie
   # People who are usually meant in general when they have no article: "good for children".
   generic_person: >-
     adult beginner child classmate colleague coworker customer foreigner friend kid learner speaker stranger student
     teenager tourist visitor
   place: >-
-    @local_place academy apartment aquarium area arena bakery bar bookshop bookstore buffet building cafe cafeteria
-    canteen casino castle cathedral center centre city clinic club company concert conference country dorm dormitory
-    exhibition factory farm festival flat forest gallery garage hall hometown hostel hotel house institute island lab
-    laboratory lake meeting mountain museum palace party place playground pub resort restaurant river room salon shop
-    shrine spa stadium studio suburb temple town village wedding
+    @local_place academy apartment aquarium area arena auditorium bakery bar bookshop bookstore boutique buffet building
+    cafe cafeteria canteen casino castle cathedral cemetery center centre city clinic club company concert conference
+    country diner disco dorm dormitory drugstore embassy exhibition factory farm festival flat forest gallery garage
+    hall hometown hostel hotel house institute island lab laboratory lake meeting mosque mountain museum nightclub
+    palace party place playground pub resort restaurant river room salon shop shrine skyscraper spa stadium studio
+    suburb temple town valley village warehouse wedding
   # Places that usually take "the": "I go to the gym".
   local_place: >-
     airport bank bathroom beach cafeteria cinema classroom counter garden gym hospital kitchen library lobby mall market
@@ -335,89 +456,130 @@ lemmas:
   experience: >-
     movie film book story novel show series game match job work lesson class trip day life experience news situation
     ending plot scene music song place question topic thing party weather idea
+  # Nouns that judge the subject: "traffic is a problem".
+  assessment: coincidence habit hobby joke masterpiece miracle mistake nightmare option problem
+  # Nouns that an action can define: "my dream is to travel".
+  takes_verb_predicate: >-
+    activity advice aim answer dream goal hobby idea job key mission option plan point problem purpose question rule
+    secret solution sport step task thing way work
   partitive: lot kind type sort half rest part percent dollar euro dozen variety bunch handful amount
+  unit: foot inch kilometer kilometre meter metre mile size
   # Nouns that name a part of a known thing: "the end of the film".
   part: >-
-    end beginning middle front top bottom center centre rest name title back side edge corner size price meaning purpose
-    result cost quality history theme story aim goal owner manager director president capital importance effect smell
-    sound author content plot ending
+    aim author back beginning birthday bottom capital cause center centre color colour content corner cost director east
+    edge effect end ending front future goal height history importance length majority manager meaning middle name north
+    number origin owner plot population possibility president price purpose quality rest result shape side size smell
+    sound south story surface taste theme title top topic value west winner
   # Nouns whose singular is rare after "some" or "more".
   usually_plural: >-
-    @mostly_plural activity actor animal app article book cartoon character child city classmate colleague comment
-    cookie correction country customer difference dish document episode essay event exam example film flower foreigner
-    friend game gift hobby hour instruction item kid lecture lesson letter magazine member message minute mistake month
-    movie note novel option pancake photo phrase picture place plan poem present problem product program question recipe
-    recommendation restaurant rule sandwich scene sentence shop show snack song souvenir store story student subject
-    suggestion task thing ticket tip topic tourist toy vegetable video website week word year
+    @mostly_plural accessory activity actor ad advertisement animal app appliance article band bird book candle car
+    cartoon cat character child city classmate coin colleague comic comment cookie correction country customer device
+    difference disadvantage dish document dog dollar episode essay event exam example facility factor feature film
+    flower foreigner friend game gift hobby hour idiom insect instruction issue item kid lecture lesson letter magazine
+    member meme message minute mistake month movie note novel option painting pancake pet photo phrase picture place
+    plan plant podcast poem present problem product program question recipe recommendation restaurant rule sandwich
+    scene sentence shop show snack song souvenir step sticker store story student subject suggestion task temple thing
+    ticket tip tool topic tourist toy tree trick tutorial vegetable video website week word year
   # Countable nouns that also stand without an article.
   also_mass: >-
-    ability action activity address advantage adventure age agreement alarm amount anime appetite argument art
-    atmosphere baseball basketball battle bed beer bet bonus breakfast bridge business cake call camp candy case cause
-    center centre challenge change character charge chat check cheese cherry chicken chocolate choice church cinema
-    class climate cloud coffee college color colour combination comedy community competition concern condition
-    connection contact contract conversation cost court cover credit crime culture curry dad dance day deal debate debt
-    delay deposit description design desire dessert detail development diet difference difficulty dinner direction
-    disappointment disaster discovery discussion disease distance divorce doubt drama drink duck duty effect effort
-    email emotion entry environment error examination exception exchange exercise expectation expense experience
-    explanation expression face fact failure family fantasy farewell father favour fear feeling fever fire fish flat
-    flavor flavour form fortune friendship fruit generation glass government grade guitar heart history holiday home
-    horror hospital illness impression improvement industry influence instruction intention interest introduction
-    investigation kindergarten lamb landscape language law lemon level licence license life limit loss lunch mail man
-    manga marriage massage material matter meaning memory mess mom mother mum muscle mushroom mystery nation night noise
-    note notice occasion offer olive onion opera operation orange order pain painting paper part passion peach pear
-    pencil pepper performance personality piano pie pizza play pleasure point policy population post potato practice
-    preparation president price prison process promotion property purchase purpose quality rabbit race radio rate reason
-    reference request responsibility review risk rock romance room rope salad salary sale sauce sausage school science
-    score season secret semester service shape shrimp sight size skill smell society soul sound soup speech speed spirit
-    sport stage steak stone strawberry study style subway success talent talk taste tax tea technique television
-    temperature term text theater theatre theory time tomato town track tradition tragedy translation treasure treatment
-    turkey turn tv university vacation value violin voice war wine word
+    ability action activity address advantage adventure age agreement alarm ambition amount analysis anime appearance
+    appetite approach argument arrangement art atmosphere attack backache barbecue baseball basketball battle bed beer
+    belief bet blessing bonus breakfast brick bridge bubble burden business cable cake call camp candy captain carpet
+    case cause celebration center centre challenge change character charge chat check cheese cherry chicken chocolate
+    choice church cinema class climate cloud code coffee college color colour combination comedy community competition
+    concern conclusion condition conflict connection contact contract contribution conversation cook cost court cover
+    crab credit crime cucumber culture currency curry custom dad dance day deal debate debt decoration delay delivery
+    demonstration deposit description desert design desire dessert detail development diamond diet difference difficulty
+    dinner direction disability disappointment disaster disco discovery discussion disease distance divorce donation
+    doubt drama drawing drink duck duty e-mail effect effort email emotion entry environment error examination exception
+    exchange exercise expectation expense experience explanation expression face fact failure family fantasy farewell
+    father fault favour fear feeling fever fire fish flat flavor flavour form fortune friendship fruit function
+    generation glass government grade graduation grandma grandpa guitar heart history holiday home horror hospital
+    illness impression improvement income industry infection influence injury instruction intention interest
+    introduction investigation investment kindergarten lamb landscape language law legend lemon level licence license
+    life limit loss lunch mail man manga marriage massage material matter meaning melody melon memory mess mom mother
+    movement mum muscle mushroom mystery nation necessity night noise note notice obligation occasion offer olive onion
+    opera operation orange order pain painting paper part passion payment peach pear pencil pepper performance
+    personality perspective piano pie pineapple pity pizza play pleasure point policy population post potato practice
+    preference preparation president price principle priority prison prisoner privilege process profession promotion
+    property pumpkin purchase purpose quality rabbit race radio rate reason record reference regulation religion reply
+    request responsibility review reward risk rock romance room rope salad salary sale sauce sausage scandal school
+    science score sculpture season secret seed semester sense service shadow shape shelter shift shock shrimp sight
+    signal size skill smell society soul sound soup source speech speed spirit sport stage steak stone strawberry
+    structure study style subway success talent talk taste tax tea technique television temperature term text theater
+    theatre theory thought time tomato town track tradition tragedy translation treasure treatment turkey turn tv
+    university vacation value variety violin voice war wave wine wish witness word
   # Model-labelled. Most candidates came from the CEFR-J Wordlist 1.5 (Yukio Tono, Tokyo University of Foreign Studies).
   countable: >-
-    @also_mass @person @place academy accent accessory accident account achievement adjective advertisement agency
-    airline airplane album alien ambulance angel animal ankle announcement answer ant apology app apple application
-    appointment area arm article assignment athlete attitude attraction automobile award baby backpack bag balcony ball
-    balloon banana band basket bat bath bathtub battery bean bear beard bedroom bee bell belt bench benefit beverage
-    bicycle bike biography bird birthday biscuit blackboard blanket blog blouse board boat body bomb bone book bookcase
-    bookshelf boot border bottle bowl box bracelet brain branch brand break brochure bucket budget bug building bullet
-    burger bus bush butterfly button cab cabin cabinet cage calculator calendar camera campaign candle cap car card
-    career carrot cartoon category cave cd celebrity cell cellphone century ceremony certificate chair championship
-    chance channel chapter chart chore cigarette circumstance clock closet coat cocktail coin coincidence collection
-    comic comment company complaint compliment composition computer concept consequence contest continent cookie copy
-    corner correction costume cottage couch counter country coupon course cow coward creature crisis croissant cup
-    curriculum curtain deadline decade decision degree department desk destination device dialect diary dictionary
-    dinosaur diploma director disadvantage discount dish document documentary doll dollar dolphin door dorm dragon
-    drawback drawer dream dress drug drum dumpling dvd ear earring earthquake egg elbow election element elephant
-    elevator emergency ending enemy engagement engine envelope episode errand essay euro event exam example excursion
-    excuse experiment explosion eye facility factor fairy fare feature fee fence field fight figure file film finger
-    firework flag flight flood flower fork fox fridge frog gadget game gang gap gate genius genre ghost gift giraffe
-    glove goal goat grape graph greeting group guidebook gun habit haircut hairstyle hall hamburger hammer handbag hat
-    headache helicopter helmet highway hill hobby hole homepage hometown horse hour hug hurricane idea idiom idol image
-    incident ingredient injection insect instrument internship interview invention invitation issue item jacket jar job
-    joke journal journey key keyboard kilo kilogram kilometer kilometre kimono kiss kite kitten knee knife lab
-    laboratory ladder lamp lane laptop leaf lecture leg lesson letter liar lie lifestyle line link lion lip list lizard
-    loan location lock locker lung machine magazine mansion map marathon mask masterpiece match meal medal memo menu
-    message meter method metre microphone microwave mile minute miracle mirror mission mistake misunderstanding model
-    moment monkey monster month monument mood mosquito motorbike motorcycle mouse movie mug musical nail name nap neck
-    necklace necktie needle neighborhood network newspaper nickname nightmare noodle nose notebook noun novel number nut
-    object office opinion opportunity option orchestra organization outfit oven package page pair pancake panda pandemic
-    paragraph parcel passage passport password path pattern pc pen penguin period pet phone photo photograph phrase
-    picnic picture piece pig pill pillow place plan plane planet plant platform playlist plot pocket podcast poem pond
-    position possibility postcard poster prescription present presentation printer prize problem procedure product
-    profile program programme project promise proposal proverb puppy purse puzzle qualification question questionnaire
-    quiz rainbow reaction receipt recipe recommendation refrigerator refund region relationship report requirement
-    reservation response restroom result ribbon ring road robot rocket role roof routine rule rumor rumour sample
-    sandwich scarf scene schedule scholarship scooter screen script seat section seminar sentence sequel session sheet
-    shelf ship shirt shoe shoulder show shower shrine sign sitcom site situation skirt sleeve slope smartphone smile
-    snack snake snowman sock sofa solution song soundtrack souvenir spider spoiler spoon spot stamp star statement
-    statue step stomachache storm story strategy street subject subtitle suburb suggestion suit suitcase surprise survey
-    sweater symbol symptom system table tablet tale tank target task tattoo taxi team teaspoon telephone tendency tent
-    test textbook theme thing threat thriller throat ticket tie tiger tip title toe tool tooth toothache topic tornado
-    tour tournament towel tower toy trailer train tree trend trick trip truck tube tune tunnel turtle typewriter typhoon
-    tyre umbrella uniform unit vaccine van vase vegetable vehicle verb version video view virus visa volcano walk wall
-    wallet way weapon website week weekday whale wheel window woman workout workshop world yard year
+    @also_mass @person @place academy accent accessory accident account achievement ad adjective advertisement
+    aftershock agency airline airplane aisle album alien allergy alley alphabet alternative ambulance angel animal ankle
+    anniversary announcement answer ant apology app apple appliance application appointment apron area arm armchair
+    arrow article aspect assignment association athlete attempt attitude attraction automobile avocado award baby
+    backache backpack backyard badge bag balcony ball balloon banana band bandage bargain barn barrel barrier basement
+    basket bat bath bathtub battery bean bear beard bedroom bee bell belt bench benefit beverage bicycle bike bikini
+    biography bird birthday biscuit blackboard blanket blockbuster blog blossom blouse board boat body bomb bone book
+    bookcase bookmark bookshelf boot booth border bottle bowl box bracelet brain branch brand break brochure browser
+    bruise bubble bucket budget bug building bulb bullet burger bus bush butterfly button cab cabin cabinet cage
+    calculator calendar camel camera campaign candle cap car card career carpet carrot cartoon cassette catalog
+    catastrophe category cave cd celebrity cell cellar cellphone cent century ceremony certificate chain chair
+    championship chance channel chapter chart chatbot cheek chimney chip choir chore cigarette circle circumstance
+    circus clock closet clue coat cocktail coin coincidence collar collection column coma comet comic comment committee
+    company complaint compliment component composition computer concept consequence console container contest continent
+    convention cookie copy corner correction costume cottage couch counter country coupon course cow coward cracker
+    creature crisis crocodile croissant crop crow cruise cube cup cupboard cupcake curriculum curtain cushion dam
+    database deadline decade decision definition degree department desk destination device diagram dialect diary
+    dictionary dilemma dinosaur diploma director disadvantage discount dish dishwasher document documentary doll dollar
+    dolphin donkey donut door dorm doughnut dragon drawback drawer dream dress drug drum dumpling dvd eagle ear earphone
+    earring earthquake ebook edition egg elbow election element elephant elevator emergency ending enemy engagement
+    engine entrance envelope episode era eraser errand escalator essay euro event exam example excursion excuse
+    expedition experiment explosion eye eyebrow facility factor fairy fare feather feature fee fence field fight figure
+    file film finger fireplace firework flag flaw flight flood flower folder forehead fork formula forum fountain fox
+    franchise freezer fridge frog funeral gadget game gang gap gate genius genre gesture ghost gift giraffe glove goal
+    goat gorilla grape graph greeting group guidebook gun habit haircut hairstyle hall hamburger hammer hamster handbag
+    handkerchief hat headache headline headphone heater helicopter helmet highway hike hill hint hobby hole homepage
+    hometown honeymoon horse hour hug hurricane icon idea idiom idol illusion illustration image incident ingredient
+    injection insect instrument internship intersection interview invention invitation ipad iphone ipod issue item
+    jacket jar jewel job joke journal journey jug jungle kangaroo kettle key keyboard kilo kilogram kilometer kilometre
+    kimono kiss kit kite kitten knee knife knot lab label laboratory ladder lamp lane laptop lawn layer leaf leaflet
+    lecture leg lesson letter liar lid lie lifestyle line link lion lip list lizard loan location lock locker lottery
+    lung machine magazine mailbox mansion map marathon mask masterpiece match meal medal meme memo menu message metaphor
+    meter method metre microphone microscope microwave mile minute miracle mirror mission mistake misunderstanding
+    mixture model moment monitor monkey monster month monument mood mosquito motorbike motorcycle motto mouse movie mug
+    musical myth nail name nap napkin neck necklace necktie needle neighborhood nest network newspaper nickname
+    nightmare noodle nose notebook noun novel nuisance number nut object objective obstacle office omelet omelette
+    opinion opportunity option orchestra organ organization outbreak outcome outfit outing outlet oven owl package page
+    pair pamphlet pancake panda pandemic parade paragraph parcel parrot passage passport password pastime path pattern
+    pc peanut pen penguin percentage period pet phase phenomenon phone photo photograph phrase picnic picture piece pig
+    pill pillow pipe place plan plane planet plant plate platform playlist plot pocket podcast poem pond portrait
+    position possibility postcard poster preposition prescription present presentation printer prize problem procedure
+    product profile program programme project promise pronoun proposal proverb province puppy purse puzzle pyramid
+    qualification question questionnaire queue quiz racket rainbow raincoat rainforest rat razor reaction receipt recipe
+    recommendation refrigerator refund region relationship remake remark report reputation requirement reservation
+    resource response restroom result ribbon riddle ring ritual road robot rocket role roof route routine rug rule rumor
+    rumour sailboat sample sandwich satellite sauna scarf scene schedule scholarship scooter screen screenshot script
+    seat section selfie seminar sentence sequel session shark sheet shelf shelter ship shirt shoe shortage shortcut
+    shoulder show shower shrine sidewalk sign signature sitcom site situation skateboard skeleton skirt sleeve slogan
+    slope smartphone smile smoothie snack snake sneaker snowball snowman snowstorm sock sofa solution song soundtrack
+    souvenir spaceship spider spoiler spoon spot stamp star statement statue step stereotype sticker stomachache storm
+    story storyline stove strategy street stroll subject submarine subtitle suburb suggestion suit suitcase summary
+    sunflower surname surprise survey swan sweater swimsuit sword syllable symbol symphony symptom synonym system
+    t-shirt table tablet tail tale tank target task tattoo taxi team teapot teaspoon telephone telescope tendency tent
+    test textbook theme thermometer thesis thing threat thriller throat thumb thunderstorm ticket tie tiger timetable
+    tip title toe tool tooth toothache toothbrush topic tornado tour tournament towel tower toy trailer train tram tray
+    treadmill treaty tree trend triangle tribe trick trilogy trip trophy truck tsunami tube tulip tune tunnel turtle
+    tutorial typewriter typhoon typo tyre umbrella uniform unit vaccine van vase vegetable vehicle verb version video
+    videogame view viewpoint virus visa volcano voucher voyage waffle walk wall wallet wardrobe wasp waterfall way
+    weapon webcam website week weekday whale wheel wheelchair window wing wolf woman workout workshop world worm wrist
+    yacht yard year zebra zone
 
 tables:
+  # The second parts of words that are written as one.
+  compound: {
+    air: port, any: thing, base: ball, basket: ball, birth: day, book: store, boy: friend, business: man, can: t,
+    chat: bot, class: mate mates, corona: virus, didn: t, doesn: t, don: t, every: thing body, foot: ball,
+    further: more, girl: friend, grand: father mother parents, home: work, house: wife, i: m ve, isn: t, it: s, let: s,
+    life: style, may: be, my: self, news: paper papers, on: line, police: man, room: mate mates, sea: food, some: thing,
+    sound: track, super: hero heroes market, that: s, week: end, work: place, your: self }
   # The forms for "I", for "he", and for "you", "we" and "they".
   conjugation: {
     am: am is are, is: am is are, are: am is are, was: was was were, were: was was were, have: have has have,
@@ -429,29 +591,51 @@ tables:
   base_form: { saw: see, fell: fall, felt: feel, found: find }
   participle: { saw: seen, fell: fallen }
   adjective_form: {
-    safety: safe, danger: dangerous, truth: true, interest: interesting, health: healthy, difficulty: difficult,
-    beauty: beautiful, importance: important, luck: lucky, convenience: convenient, success: successful,
-    happiness: happy, sadness: sad, fame: famous, stress: stressful, fashion: fashionable, confidence: confident,
-    patience: patient, intelligence: intelligent, difference: different, silence: silent, peace: peaceful,
-    pain: painful, noise: noisy, anger: angry, hunger: hungry, comfort: comfortable, romance: romantic, humor: humorous,
-    humour: humorous, violence: violent, tradition: traditional, nature: natural, power: powerful, mystery: mysterious,
-    emotion: emotional, creativity: creative, popularity: popular, talent: talented, spice: spicy, taste: tasty,
-    sun: sunny, wind: windy, cloud: cloudy, rain: rainy, pride: proud, excitement: exciting, fluency: fluent,
-    realist: realistic, help: helpful, use: useful, enjoy: enjoyable, inconvenience: inconvenient, anxiety: anxious,
-    surprise: surprising, crowd: crowded, loneliness: lonely, fool: foolish, depression: depressed, nerves: nervous,
-    attraction: attractive, harm: harmful, benefit: beneficial, meaning: meaningful, impress: impressive,
-    expense: expensive, sleep: sleepy }
+    anger: angry, anxiety: anxious, attract: attractive, attraction: attractive, beauty: beautiful, benefit: beneficial,
+    care: careful, challenge: challenging, cloud: cloudy, color: colorful, colour: colourful, comfort: comfortable,
+    confidence: confident, convenience: convenient, creativity: creative, crowd: crowded, curiosity: curious,
+    danger: dangerous, depression: depressed, difference: different, difficulty: difficult, dirt: dirty,
+    emotion: emotional, energy: energetic, enjoy: enjoyable, entertain: entertaining, entertainment: entertaining,
+    excitement: exciting, expense: expensive, fame: famous, fashion: fashionable, fear: afraid, fluency: fluent,
+    fog: foggy, fool: foolish, guilt: guilty, happiness: happy, harm: harmful, health: healthy, help: helpful,
+    honesty: honest, humidity: humid, humor: humorous, humour: humorous, hunger: hungry, importance: important,
+    impress: impressive, inconvenience: inconvenient, independence: independent, intelligence: intelligent,
+    interest: interesting, jealousy: jealous, kindness: kind, laziness: lazy, loneliness: lonely, luck: lucky,
+    luxury: luxurious, meaning: meaningful, mess: messy, mystery: mysterious, nature: natural, necessity: necessary,
+    nerves: nervous, noise: noisy, nostalgia: nostalgic, optimism: optimistic, pain: painful, patience: patient,
+    peace: peaceful, popularity: popular, power: powerful, pride: proud, rain: rainy, realist: realistic,
+    responsibility: responsible, risk: risky, romance: romantic, sadness: sad, safety: safe, salt: salty,
+    sickness: sick, silence: silent, sleep: sleepy, snow: snowy, spice: spicy, strength: strong, stress: stressful,
+    success: successful, sun: sunny, surprise: surprising, talent: talented, taste: tasty, thirst: thirsty,
+    tradition: traditional, truth: true, use: useful, violence: violent, wealth: wealthy, wind: windy,
+    wonder: wonderful }
   verb_form: {
-    thing: think, life: live, advice: advise, choice: choose, belief: believe, breath: breathe, weight: weigh,
-    complaint: complain, success: succeed, loss: lose, proof: prove, effect: affect, discrimination: discriminate,
-    communication: communicate, conversation: talk, decision: decide, explanation: explain, introduction: introduce,
-    preparation: prepare, response: respond, pronunciation: pronounce, image: imagine }
+    advice: advise, agreement: agree, analysis: analyze, apology: apologize, arrival: arrive, belief: believe,
+    breath: breathe, celebration: celebrate, choice: choose, communication: communicate, complaint: complain,
+    concentration: concentrate, connection: connect, contribution: contribute, conversation: talk, death: die,
+    decision: decide, description: describe, development: develop, discovery: discover, discrimination: discriminate,
+    discussion: discuss, effect: affect, emphasis: emphasize, explanation: explain, failure: fail, flight: fly,
+    graduation: graduate, growth: grow, image: imagine, imagination: imagine, improvement: improve,
+    introduction: introduce, invitation: invite, life: live, loose: lose, loss: lose, marriage: marry,
+    participation: participate, payment: pay, performance: perform, preparation: prepare, product: produce,
+    pronunciation: pronounce, proof: prove, protection: protect, recommendation: recommend, recovery: recover,
+    relaxation: relax, response: respond, sale: sell, solution: solve, song: sing, speech: speak, success: succeed,
+    suggestion: suggest, thing: think, translation: translate, weight: weigh }
   noun_form: {
-    live: life, advise: advice, choose: choice, thinks: things, believe: belief, breathe: breath, decide: decision,
-    arrive: arrival, suggest: suggestion, recommend: recommendation, explain: explanation, improve: improvement,
-    pronounce: pronunciation, complain: complaint, succeed: success, healthy: health, perform: performance,
-    complains: complaints, introduce: introduction, imagine: imagination, agree: agreement, discuss: discussion,
-    communicate: communication, prepare: preparation, develop: development }
+    achieve: achievement, advise: advice, agree: agreement, analyze: analysis, angry: anger, announce: announcement,
+    apologize: apology, appear: appearance, argue: argument, arrive: arrival, beautiful: beauty, begin: beginning,
+    behave: behavior, believe: belief, breathe: breath, celebrate: celebration, choose: choice,
+    communicate: communication, compete: competition, complain: complaint, complains: complaints, conclude: conclusion,
+    confident: confidence, connect: connection, decide: decision, describe: description, develop: development,
+    different: difference, difficult: difficulty, discover: discovery, discuss: discussion, educate: education,
+    encourage: encouragement, entertain: entertainment, expect: expectation, explain: explanation, grow: growth,
+    happy: happiness, healthy: health, imagine: imagination, important: importance, improve: improvement,
+    inform: information, introduce: introduction, invent: invention, invents: inventions, invite: invitation,
+    live: life, lonely: loneliness, lose: loss, marry: marriage, motivate: motivation, organize: organization,
+    perform: performance, prefer: preference, prepare: preparation, pronounce: pronunciation, proud: pride,
+    prove: proof, react: reaction, recommend: recommendation, respond: response, safe: safety, sick: sickness,
+    sing: singing, solve: solution, speak: speaking, succeed: success, suggest: suggestion, survive: survival,
+    thinks: things, translate: translation, true: truth, weigh: weight, write: writing }
   plural: { person: people }
   object_form: { i: me, he: him, she: her, we: us, they: them }
   subject_form: { him: he, her: she, us: we, them: they }
@@ -470,12 +654,23 @@ tables:
     experience: of, fear: of, because: of, plan: on, reason: for, useful: for, place: for, time: on }
   # Verbs that take their object directly, and the prepositions that learners add.
   direct_object: {
-    discuss: about, mention: about, describe: about, consider: about, regret: about, contact: with to, enter: in to,
-    reach: at, approach: to, enjoy: of, lack: of, resemble: to with, influence: on to, affect: on to, thank: to,
-    appreciate: for, phone: to, watch: to, like: of, need: of, despite: of, near: of from, recommend: about,
-    suit: to for, realize: about, realise: about, play: of, celebrate: for, emphasize: on, oppose: to against, obey: to,
-    request: for, demand: for, seek: for, access: to, await: for, resist: to, inform: to, scold: at, afford: for,
-    visit: to, love: of, fit: to, tell: to, attend: in, remember: of }
+    access: to, admire: to, affect: on to, afford: for, appreciate: for, approach: to, attend: in, await: for,
+    celebrate: for, choose: of, consider: about, contact: with to, control: of, demand: for, describe: about,
+    despite: of, discuss: about, emphasize: on, enjoy: of, enter: in to, fancy: for, fit: to, hate: of, hug: to,
+    influence: on to, inform: to, introduce: about, join: to, kiss: to, lack: of, like: of, love: of, mention: about,
+    miss: of, near: of from, need: of, obey: to, oppose: to against, overcome: from, phone: to, play: of, prefer: of,
+    reach: at, realise: about, realize: about, recommend: about, regret: about, remember: of, request: for,
+    resemble: to with, resist: to, respect: to, scold: at, seek: for, suit: to for, support: to, tell: to, thank: to,
+    understand: of, visit: to, watch: to }
+  # The preposition that a verb needs before a person, and before a thing.
+  preposition_to_person: {
+    agree: with, apologise: to, apologize: to, argue: with, care: about, chat: with, communicate: with, compete: with,
+    complain: to, cooperate: with, disagree: with, interact: with, laugh: at, listen: to, look: at, shout: at,
+    smile: at, speak: to, stare: at, talk: to, think: about, wait: for, yell: at }
+  preposition_to_thing: {
+    agree: with, apologise: for, apologize: for, arrive: at, care: about, chat: about, complain: about, disagree: with,
+    graduate: from, insist: on, laugh: at, listen: to, look: at, major: in, react: to, specialize: in, stare: at,
+    talk: about, think: about, wait: for }
   # The preposition between a verb and the place where it happens.
   location_preposition: {
     live: in, stay: at, work: at, born: in }
@@ -552,16 +747,32 @@ tables:
   noun_like_plural: {
     favorites: favorite, favourites: favourite, goods: good, news: new, others: other, reds: red, blues: blue,
     olds: old }
-  manner: {
-    good: well, bad: badly, fluent: fluently, careful: carefully, perfect: perfectly, beautiful: beautifully,
-    clear: clearly, correct: correctly, quiet: quietly, smooth: smoothly, terrible: terribly, proper: properly,
-    natural: naturally, different: differently, regular: regularly, frequent: frequently, polite: politely,
-    serious: seriously }
+  adverb_form: {
+    absolute: absolutely, accurate: accurately, actual: actually, bad: badly, beautiful: beautifully,
+    careful: carefully, careless: carelessly, clear: clearly, comfortable: comfortably, complete: completely,
+    confident: confidently, constant: constantly, correct: correctly, current: currently, definite: definitely,
+    different: differently, dramatic: dramatically, easy: easily, effective: effectively, efficient: efficiently,
+    extreme: extremely, final: finally, fluent: fluently, frequent: frequently, good: well, gradual: gradually,
+    honest: honestly, immediate: immediately, impulsive: impulsively, incorrect: incorrectly, incredible: incredibly,
+    independent: independently, natural: naturally, normal: normally, peaceful: peacefully, perfect: perfectly,
+    personal: personally, polite: politely, probable: probably, proper: properly, quiet: quietly, rapid: rapidly,
+    real: really, recent: recently, regular: regularly, rude: rudely, serious: seriously, smooth: smoothly,
+    successful: successfully, sudden: suddenly, terrible: terribly, total: totally, usual: usually }
   adverb_stem: {
-    easily: easy, slowly: slow, quickly: quick, carefully: careful, happily: happy, beautifully: beautiful,
-    naturally: natural, normally: normal, terribly: terrible, seriously: serious, perfectly: perfect,
-    comfortably: comfortable, differently: different, fluently: fluent, quietly: quiet, clearly: clear, safely: safe,
-    successfully: successful, warmly: warm, deliciously: delicious, sadly: sad }
+    badly: bad, beautifully: beautiful, calmly: calm, carefully: careful, clearly: clear, comfortably: comfortable,
+    conveniently: convenient, correctly: correct, currently: current, deeply: deep, deliciously: delicious,
+    differently: different, easily: easy, finally: final, fluently: fluent, happily: happy, heavily: heavy,
+    honestly: honest, loudly: loud, luckily: lucky, naturally: natural, nicely: nice, normally: normal,
+    peacefully: peaceful, perfectly: perfect, personally: personal, politely: polite, quickly: quick, quietly: quiet,
+    recently: recent, regularly: regular, sadly: sad, safely: safe, seriously: serious, slowly: slow,
+    specially: special, strongly: strong, successfully: successful, suddenly: sudden, terribly: terrible,
+    totally: total, usually: usual, warmly: warm }
+  # Frequent misspellings that checkSpelling cannot derive.
+  misspelling: {
+    aswell: as well, atleast: at least, boardgames: board games, eachother: each other, enought: enough,
+    enviroment: environment, everytime: every time, goverment: government, highschool: high school, hte: the,
+    icecream: ice cream, infact: in fact, infront: in front, ofcourse: of course, soo: so, teh: the,
+    thankyou: thank you, thier: their, wether: whether, wich: which, wiht: with, yea: yeah }
   reflexive: { hisself: himself, theirselves: themselves, theirself: themselves, ourselfs: ourselves, meself: myself }
   invented_word: {
     serie: series, nowdays: nowadays, sympatic: friendly, responsability: responsibility, responsable: responsible,
@@ -573,140 +784,313 @@ tables:
   country: {
     chinese: China, spanish: Spain, japanese: Japan, korean: Korea, french: France, italian: Italy, german: Germany }
   owner_form: {
-    brother: brother's, sister: sister's, mother: mother's, father: father's, friend: friend's, wife: wife's,
-    husband: husband's, son: son's, daughter: daughter's, uncle: uncle's, aunt: aunt's }
+    aunt: aunt's, brother: brother's, daughter: daughter's, father: father's, friend: friend's, husband: husband's,
+    mother: mother's, sister: sister's, son: son's, uncle: uncle's, wife: wife's }
+  # The verb that a noun takes, and the mistaken ones.
+  collocation:
+    accident: have, not make do
+    activity: do, not make
+    aerobics: do, not play make
+    appointment: make, not do
+    attention: pay, not put make take
+    barbecue: have, not make
+    bus: miss, not lose
+    cake: make, not do
+    choice: make, not do
+    chore: do, not make
+    complaint: make, not do
+    decision: make, not do
+    difference: make, not do
+    effort: make, not do
+    error: make, not do
+    exam: take, not make
+    exercise: do, not make play
+    film: watch, not look assist
+    flight: miss, not lose
+    friend: make, not do
+    goal: achieve, not arrive
+    gymnastics: do, not play make
+    homework: do, not make
+    housework: do, not make
+    internship: do, not make
+    joke: tell, not say
+    judo: do, not play make
+    karate: do, not play make
+    laundry: do, not make
+    lie: tell, not say
+    medicine: take, not eat
+    mistake: make, not do commit
+    money: make, not do
+    movie: watch, not look assist
+    nap: take, not make do
+    noise: make, not do
+    party: have, not make
+    photo: take, not make do
+    pilates: do, not play make
+    pill: take, not drink
+    plan: make, not do
+    plane: miss, not lose
+    progress: make, not do
+    promise: make, not do
+    question: ask, not make do
+    research: do, not make
+    reservation: make, not do
+    salary: earn, not win gain
+    selfie: take, not make do
+    sense: make, not do
+    shopping: do, not make
+    shower: take, not make do
+    sport: do, not make
+    story: tell, not say
+    suggestion: make, not do
+    television: watch, not look assist
+    train: miss, not lose
+    truth: tell, not say
+    tv: watch, not look assist
+    walk: take, not make
+    weight: gain, not win earn
+    workout: do, not make
+    yoga: do, not make play
+  # The preposition that follows a noun, and the mistaken ones.
+  preposition_after_noun:
+    access: to, not of
+    addiction: to, not on with for
+    advantage: of, not about
+    allergy: to, not of for with
+    approach: to, not about
+    attitude: to, not against
+    ban: on, not of
+    effect: on, not to
+    fan: of, not about
+    fear: of, not from
+    impact: on, not to
+    influence: on, not to for
+    interest: in, not about
+    passion: for, not about to
+    reason: for, not of
+    respect: for, not about
+    solution: to, not about
   # The preposition that follows a word, and the mistaken ones. "_" is the mistake of using none.
   preposition_after:
-    depend: on, not of from in _
-    listen: to, not at _
-    sorry: for, not by of
-    fan: of, not for
-    addicted: to, not in on of with at
-    allergic: to, not in on of with at
-    according: to, not with _
-    similar: to, not of with than
-    different: from, not of with
-    far: from, not of
-    responsible: for, not of
-    famous: for, not by of
-    afraid: of, not from
-    scared: of, not from
-    proud: of, not from about for with _
-    worried: about, not with of
-    care: about, not with
-    participate: in, not to of at _
-    laugh: at, not of from
-    congratulations: on, not for
-    focus: on, not at in to
-    concentrate: on, not at to in
-    belong: to, not at _
-    obsessed: with, not of for in to
-    graduate: from, not of
-    reply: to, not _
-    respond: to, not _
-    complain: about, not for
-    apologize: for, not of
-    rely: on, not in of _
-    insist: on, not in
-    consist: of, not on _
-    suffer: from, not of
-    deal: with, not about
-    satisfied: with, not of about at
-    familiar: with, not of about
-    pleased: with, not of
-    disappointed: with, not of from
-    excited: about, not of
-    curious: about, not of on for
-    passionate: about, not of for on
-    keen: on, not in of at
-    fond: of, not in on with _
-    full: of, not with
-    aware: of, not about
-    capable: of, not in
-    ashamed: of, not for about _
-    jealous: of, not with about _
-    tired: of, not about
-    based: on, not of
-    related: to, not with
-    suitable: for, not with
     absent: from, not of
-    crowded: with, not of
-    filled: with, not of
-    surprised: by, not of from
-    impressed: by, not of from about
+    according: to, not with _
     accustomed: to, not with
-    regardless: of, not _
-    plenty: of, not _
-    crazy: about, not of
-    worry: about, not of
-    nervous: about, not of
-    anxious: about, not of
-    bored: with, not about
-    popular: with, not to
-    dependent: on, not of to
-    independent: of, not to
-    superior: to, not than
-    inferior: to, not than
-    succeed: in, not on
-    specialize: in, not on at
-    specialise: in, not on at
-    contribute: to, not for in on
     adapt: to, not with
+    addicted: to, not in on of with at
     adjust: to, not with
+    afraid: of, not from with about
+    allergic: to, not in on of with at
+    amazed: by, not of from
+    angry: with, not to
+    anxious: about, not of
     apologise: for, not of
+    apologize: for, not of
     approve: of, not on
-    recover: from, not of
-    cope: with, not _
-    enthusiastic: about, not to of in
-    grateful: for, not about of
-    thankful: for, not of about
-    typical: of, not from
-    influenced: by, not from
-    inspired: by, not from
-    interested: in, not on for about of at with _
+    argue: with, not to
+    ashamed: of, not for about _
+    attracted: to, not from for
+    aware: of, not about
+    based: on, not of
+    believe: in, not on at
+    belong: to, not at _
+    benefit: from, not of
+    bored: with, not about
+    borrow: from, not to of
+    capable: of, not in
+    care: about, not with
+    committed: to, not with
+    complain: about, not for
+    concentrate: on, not at to in
+    concerned: about, not of
     confused: about, not of
+    congratulations: on, not for
+    consist: of, not on _
+    contribute: to, not for in on
+    cope: with, not _
+    covered: with, not of
+    crazy: about, not of
+    crowded: with, not of
+    curious: about, not of on for
+    deal: with, not about
+    dedicated: to, not with
+    depend: on, not of from in to about at _
+    dependent: on, not of to
+    depending: on, not of from in to _
+    devoted: to, not in with
+    differ: from, not to of
+    different: from, not of with
+    disappointed: with, not of from
+    enthusiastic: about, not to of in
+    equal: to, not with
+    escape: from, not of
+    excited: about, not of
+    exposed: to, not at
+    familiar: with, not of about
+    famous: for, not by of
+    fan: of, not for
+    far: from, not of
+    fascinated: by, not of from about
+    filled: with, not of
+    focus: on, not at in to of about
+    focused: on, not in at to
+    fond: of, not in on with _
+    frightened: of, not from
+    full: of, not with
+    glance: at, not to
+    graduate: from, not of
+    grateful: for, not about of
+    happy: with, not of
+    harmful: to, not with
+    impressed: by, not of from about
+    independent: of, not to
+    inferior: to, not than
+    influenced: by, not from
+    insist: on, not in
+    inspired: by, not from
+    interact: with, not to
+    interested: in, not on for about of at with _
+    invest: in, not on
+    involved: in, not to on at
+    jealous: of, not with about _
+    keen: on, not in of at
+    laugh: at, not of from
+    listen: to, not at _
+    mad: at, not to
+    major: in, not on at
+    nervous: about, not of
+    obsessed: with, not of for in to
+    participate: in, not to of at on _
+    passionate: about, not of for on
+    pleased: with, not of
+    plenty: of, not _
+    popular: with, not to
+    proud: of, not from about for with _
+    react: to, not at
+    recover: from, not of
+    refer: to, not at
+    regardless: of, not _
+    related: to, not with
+    rely: on, not in of to _
+    reply: to, not at _
+    resign: from, not of
+    respond: to, not _
+    responsible: for, not of
+    retire: from, not of
+    sad: about, not of
+    satisfied: with, not of about at to
+    scared: of, not from with
+    search: for, not about
+    shocked: by, not of from
+    similar: to, not of with than
+    sorry: for, not by of
+    specialise: in, not on at
+    specialize: in, not on at
+    stare: at, not to
+    succeed: in, not on
+    suffer: from, not of
+    suitable: for, not with
+    superior: to, not than
+    surprised: by, not of from
+    surrounded: by, not of from
+    terrified: of, not from
+    thankful: for, not of about
+    tired: of, not about
+    typical: of, not from
     upset: about, not of
+    worried: about, not with of
+    worry: about, not of
   # The preposition in front of a noun, and the mistaken ones.
   preposition_before:
-    internet: on, not in at
-    twitter: on, not in
-    spotify: on, not in
-    netflix: on, not in
-    youtube: on, not in
-    facebook: on, not in
-    instagram: on, not in
-    weekend: on, not in
-    vacation: on, not in
-    phone: on, not in
-    beach: on, not in
-    morning: in, not at on
     afternoon: in, not at on
-    evening: in, not at on
-    quarantine: in, not at on
-    past: in, not at
-    future: in, not at
-    opinion: in, not on at
-    website: on, not in
-    site: on, not in
-    tiktok: on, not in
-    holiday: on, not in
+    area: in, not at
+    balcony: on, not in
+    beach: on, not in
+    bedroom: in, not at
+    beginning: at, not on
     birthday: on, not in
-    island: on, not in
-    farm: on, not in
-    planet: on, not in
+    campus: on, not in
+    case: in, not at
+    channel: on, not in
     childhood: in, not at on
+    christmas: at, not in
+    city: in, not at
+    coast: on, not in
+    concert: at, not on
+    couch: on, not in
+    country: in, not at
     countryside: in, not at on
+    easter: at, not in
+    evening: in, not at on
+    facebook: on, not in
+    farm: on, not in
+    floor: on, not at
+    forest: in, not at
+    future: in, not at
+    garden: in, not on
+    google: on, not in
+    halloween: on, not in
+    holiday: on, not in
+    hometown: in, not at
+    honeymoon: on, not in
+    instagram: on, not in
+    internet: on, not in at
+    island: on, not in
     kitchen: in, not at
-    skies: in # No preposition is mistaken: "eyes on the skies".
+    laptop: on, not in
+    left: on, not in
+    life: in, not at
+    lockdown: in, not at
+    menu: on, not in
+    middle: in, not at on
+    mood: in, not on
+    morning: in, not at on
+    mountains: in, not at
+    neighborhood: in, not at on
+    neighbourhood: in, not at on
+    netflix: on, not in
+    newspaper: in, not at
+    opinion: in, not on at
+    outskirts: on, not in
+    page: on, not in
+    pandemic: during, not at
+    past: in, not at
+    phone: on, not in
+    picture: in, not at
+    planet: on, not in
+    quarantine: in, not at on
+    radio: on, not in
+    rain: in, not under
+    roof: on, not at
+    room: in, not at
+    screen: on, not in
+    site: on, not in
+    situation: in, not at
     sky: in, not on
     skype: on, not in
-    web: on, not in
-    menu: on, not in
     sofa: on, not in
+    spotify: on, not in
+    tablet: on, not in
+    terrace: on, not in
+    tiktok: on, not in
     trip: on, not in
-    world: in, not on
+    tv: on, not in
+    twitter: on, not in
+    vacation: on, not in
+    village: in, not on
+    web: on, not in
+    website: on, not in
     weekday: on, not in
-    campus: on, not in
-    outskirts: on, not in
-    coast: on, not in
-    rain: in, not under
+    weekend: on, not in
+    whatsapp: on, not in
+    world: in, not on
+    youtube: on, not in
+    zoom: on, not in
+
+# Correct phrases that resemble a mistake. No rule changes their words.
+fixed_phrases: [
+  9 to 5 job, a garbage can, a great deal, a trash can, an fbi, an historic, an historical, an mba, at play, bubble gum,
+  by express, common sense, exact same, fair game, game for, happy birthday, hide and seek, in bad company,
+  in good company, in good time, keep good time, keep watch, keeps good time, kept watch, made good time,
+  make good time, making good time, my pleasure, new year, nine to five job, no matter, on the skies, plan a,
+  playing dress up, so to speak, talk is cheap, the other way, vitamin a, wait my turn, wait our turn, wait your turn,
+  waited her turn, waited his turn, with great effort, without fail, without leave, word for word, year in and ]

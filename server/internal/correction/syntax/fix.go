@@ -18,6 +18,11 @@ type Fix struct {
 	Text        string
 }
 
+// ChangesFixedPhrase reports whether First and Last both belong to fixed phrases of the lexicon.
+func (f *Fix) ChangesFixedPhrase() bool {
+	return f.First.isInFixedPhrase && f.Last.isInFixedPhrase
+}
+
 // ReplaceRange returns the fix that replaces the words from first to last with parts. It returns nil
 // when that changes nothing or a part is empty, as the result of a failed Inflect or Lookup is.
 func ReplaceRange(first, last *Word, parts ...string) *Fix {

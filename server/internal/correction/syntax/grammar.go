@@ -46,6 +46,7 @@ func (g *Grammar) Parse(text string) []*Word {
 
 	for index, word := range words {
 		word.Previous, word.Next = words[max(index-1, 0)], words[min(index+1, len(words)-1)]
+		g.Lexicon.markFixedPhrases(words[index:])
 	}
 	for _, word := range words {
 		if !word.Has(tag.Boundary) {

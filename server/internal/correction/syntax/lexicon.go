@@ -8,19 +8,21 @@ import (
 	"go.yaml.in/yaml/v3"
 )
 
-// Lexicon holds a language's word classes and substitution tables.
+// Lexicon holds a language's word classes, substitution tables and fixed phrases.
 type Lexicon struct {
 	classNames                    map[string]bool
 	classesByForm, classesByLemma map[string][]string
 	tables                        map[string]map[string]string
+	fixedPhrasesByFirstForm       map[string][][]string
 }
 
 // lexiconFile is the format of words.yaml. A class lists its members with spaces between them,
 // and "@name" includes another class.
 type lexiconFile struct {
-	Forms  map[string]string            `yaml:"forms"`
-	Lemmas map[string]string            `yaml:"lemmas"`
-	Tables map[string]map[string]string `yaml:"tables"`
+	Forms        map[string]string            `yaml:"forms"`
+	Lemmas       map[string]string            `yaml:"lemmas"`
+	Tables       map[string]map[string]string `yaml:"tables"`
+	FixedPhrases []string                     `yaml:"fixed_phrases"`
 }
 
 // NewLexicon parses words.yaml. The keys of each table also form a class.
@@ -32,6 +34,11 @@ func NewLexicon(source []byte) (*Lexicon, error) {
 	lexicon := &Lexicon{
 		classNames: map[string]bool{}, tables: file.Tables,
 		classesByForm: map[string][]string{}, classesByLemma: map[string][]string{},
+		fixedPhrasesByFirstForm: map[string][][]string{},
+	}
+	for _, phrase := range file.FixedPhrases {
+		forms := strings.Split(phrase, " ")
+		lexicon.fixedPhrasesByFirstForm[forms[0]] = append(lexicon.fixedPhrasesByFirstForm[forms[0]], forms)
 	}
 	for _, section := range []map[string]string{file.Forms, file.Lemmas} {
 		for name := range section {
@@ -76,4 +83,17 @@ func (l *Lexicon) addMembers(file lexiconFile, includePath []string) error {
 // HasClass reports whether name is a class or a table.
 func (l *Lexicon) HasClass(name string) bool {
 	return l.classNames[name]
+}
+
+// markFixedPhrases sets isInFixedPhrase on the words of each fixed phrase that starts at words[0].
+func (l *Lexicon) markFixedPhrases(words []*Word) {
+	for _, forms := range l.fixedPhrasesByFirstForm[words[0].Form] {
+		candidate := words[:min(len(forms), len(words))]
+		if !slices.EqualFunc(candidate, forms, func(w *Word, form string) bool { return w.Form == form }) {
+			continue
+		}
+		for _, word := range candidate {
+			word.isInFixedPhrase = true
+		}
+	}
 }

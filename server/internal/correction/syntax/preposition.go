@@ -10,15 +10,15 @@ import (
 // noPreposition stands in a table for the mistake of leaving the preposition out.
 const noPreposition = "_"
 
-// LookupPreposition reads a table value such as "on, not of from _".
-func (w *Word) LookupPreposition(table string) (expected string, mistaken []string) {
+// LookupChoice reads a table value such as "on, not of from _".
+func (w *Word) LookupChoice(table string) (expected string, mistaken []string) {
 	expected, others, _ := strings.Cut(w.Lookup(table), ", not ")
 	return expected, strings.Fields(others)
 }
 
 // CheckPrepositionAfter corrects "it depends of the day" and "listen music", from the table preposition_after.
 func CheckPrepositionAfter(governor *Word) *Fix {
-	expected, mistaken := governor.LookupPreposition("preposition_after")
+	expected, mistaken := governor.LookupChoice("preposition_after")
 	if expected == "" || governor.Previous.Has(tag.Determiner, tag.Adjective) && !governor.Previous.In("degree") {
 		return nil
 	}

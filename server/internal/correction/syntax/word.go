@@ -15,8 +15,9 @@ type Word struct {
 	// StartsClause reports that a subject, or a verb without one, can stand here.
 	StartsClause bool
 
-	grammar     *Grammar
-	formClasses []string
+	grammar         *Grammar
+	formClasses     []string
+	isInFixedPhrase bool
 	// possible holds every reading, and selected those that the tagger chose in context.
 	possible, selected []reading
 }
@@ -87,6 +88,11 @@ func (w *Word) hasClass(readings []reading, classes []string) bool {
 		}
 	}
 	return false
+}
+
+// IsInLexicon reports whether any class or table lists the word's form.
+func (w *Word) IsInLexicon() bool {
+	return len(w.formClasses) > 0
 }
 
 // AppendKeys appends the word's form, and the lemmas and classes for which IsFormOf and In are true.
