@@ -103,3 +103,6 @@ conversations:
   - name: does not presume a hobby after a question about it
     turns:
       - { say: "Do you like cycling?", expect: [Do you ride], reject: [Where do you ride] }
+  - name: answers whether she has a favorite with that favorite
+    turns:
+      - { say: "Do you have a favorite city?", expect: [Granada] }

@@ -98,7 +98,7 @@ fallbackReactions:
     say: It feels good to learn something new. | Sienta bien aprender algo nuevo.
     then: wasItHardToLearn
   - match: i [have] [<adverb>] started/began (<gerund>/to/a new), i [have] [<adverb>] started/joined a/an [<word>] class/course/club/choir/gym, i [have] signed up, i am learning | me (he apuntado/apunté) a, empecé/comencé/(he empezado) un/una, he empezado a, estoy aprendiendo
-    unless: <trouble>, when, ago | <trouble>, cuando
+    unless: <trouble>, when, ago, could not | <trouble>, cuando, no pude
     if: *unprompted
     say: Starting something new takes energy. | Empezar algo nuevo pide energía.
     then: howIsItGoing

@@ -80,15 +80,11 @@ fallbackAnswers:
     say: I'm sorry, I don't know enough to help with that. | Lo siento, no sé lo bastante para ayudar con eso.
     then: moreContext
   - match: <whQuestion>, ^ is/are/was/were/does/did/will it/that/there/the/this/he/she/they | <whQuestion>
-    if: *shortQuestion
+    unless: when i, which is a/an, not <verb> what | cuando <word> <word> <word> <word>, así fue/es como
+    if: no mission
     say:
-      - Good question. I'm afraid I don't know the answer. | Buena pregunta. Me temo que no sé la respuesta.
+      - I'm afraid I don't know the answer to that. | Me temo que no sé la respuesta.
       - I don't know that, and I'd rather not guess. | Eso no lo sé, y prefiero no inventar.
-    then: yourGuess
-  - match: <whQuestion> | <whQuestion>
-    if: no mission, wordCount>13
-    unless: ^ when i, ^ which is | ^ cuando/como <verb>
-    say: I'm afraid I don't know the answer to that. | Me temo que no sé la respuesta.
     then: yourGuess
   # These lines also suit a statement that was taken for a question.
   - if: no mission

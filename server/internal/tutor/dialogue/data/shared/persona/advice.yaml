@@ -20,7 +20,7 @@ answers:
     if: smallTalk
     say: &generalTip Start with one small step, and talk to someone who has been through it. | Ayuda empezar por un paso pequeño y hablar con alguien que haya pasado por lo mismo.
     then: whatHaveYouTried
-  - match: <askAdvice> & make+/meet+/find+ [new/more] friend/people | <askAdvice> & hacer+/conocer+/encontrar+ [a/nuevos/más] amigo/gente, cómo hago amigos
+  - match: <askAdvice> & make+/meet+/find+ [new/more] friend/people/native | <askAdvice> & hacer+/conocer+/encontrar+ [a/nuevos/más] amigo/gente/nativos, cómo hago amigos
     if: smallTalk
     say: Join a class or a club. Seeing the same people every week helps a lot. | Ayuda apuntarse a una clase o a un club, y ver a la misma gente cada semana.
     then: whatHaveYouTried

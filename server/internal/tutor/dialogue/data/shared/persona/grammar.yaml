@@ -275,7 +275,7 @@ fallbackAnswers:
     say: I can't explain that well, but you can ask me what a word means. | Eso no sé explicarlo bien, pero [puedes/puede] preguntarme qué significa una palabra.
     wait: true
   - match: >-
-      (do/should/can) i/you say ... or, is it correct/right/natural to say, which [one] is correct, is there a word, more natural, [what is] [the] plural/opposite/past/synonym [tense] of, which preposition/tense, grammar
+      (do/should/can) i/you say ... or, is it correct/right/natural/okay to say, which [one] is correct, is there a word, more natural, [what is] [the] plural/opposite/past/synonym [tense] of, which preposition/tense, grammar
       | se dice ... o, ^ [o] se dice, frase/palabra correcta, ^ digo ... o, se puede decir, se escribe, es correcto decir, cuál es [el/la] correcto/correcta, hay una palabra, más natural, [qué/cuál] [es] el plural/contrario/pasado de, qué preposición, se conjuga/usa/usan, gramática, significa
     if: no mission
     say: I'm not sure, and I don't want to teach you something wrong. | No estoy segura, y no quiero [enseñarte/enseñarle] algo mal.

@@ -4,14 +4,14 @@ classes:
   areYou: are you, ^ you are, ^ do you are | eres, estás
   doYou: do you, ^ you | tú
   shouldI: should/can/could/do/must/shall i/we, i/we should/can/could/must | [yo] puedo/debo/debería/podría
-  yourFavorite: your/you [most] favorite/preferred/prefered/fave | tu/tus favorito/favorita
+  yourFavorite: your/you [most] favorite/preferred/prefered/fave, you have a favorite | tu/tus favorito/favorita
 
 answers:
   - match: >-
-      how are you, how is (it going/your day/everything/life/your week/your life), (how was/how about/tell me about) your/(you are) day/weekend/week, how have you been, what is up,
+      how are you, how is (it going/your day/everything/life/your week/your life), (how was/how about/tell me about) your/(you are) day/weekend/week/morning, how have you been, what is up,
       how do you do $, how are things, you have/having/had a good/nice day, <areYou> okay/fine/well/good $, how do you feel [today] $
       | cómo (estás/está usted/te va/le va/andas/te sientes/te encuentras/te ha ido/has estado/va todo), cómo está $,
-      qué tal (estás/está usted/tu día/su día/el día/todo/tu semana/tu fin de semana), qué tal $, hola (qué tal/cómo está),
+      qué tal (estás/está usted/tu día/su día/el día/todo/tu semana/tu mañana/tu tarde/tu fin de semana), qué tal $, hola (qué tal/cómo está),
       cómo fue/estuvo/va tu día/semana, qué es de tu vida, ^ qué pasa/hay $, tienes/tenido/tuviste un buen día, estás bien $
     unless: "- | ver/vemos qué tal"
     say:

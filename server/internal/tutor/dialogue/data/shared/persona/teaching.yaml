@@ -19,7 +19,7 @@ answers:
   - match: how <shouldI> remember/memorize/learn ... word/vocabulary | cómo [<shouldI>] recordar+/memorizar+/aprender+ ... palabra/vocabulario
     say: Use each new word in a sentence about your own life. | Ayuda usar cada palabra nueva en una frase sobre [tu/su] vida.
     then: whatHaveYouTried
-  - match: how <shouldI> ... listening/understand | cómo [puedo] ... entender/comprensión/escuchar
+  - match: how <shouldI> ... listening/understand | cómo [puedo] ... entender/comprensión/escuchar, qué hago si no entiendo
     if: smallTalk
     say: Listen to short, easy things many times. | Ayuda escuchar cosas cortas y fáciles muchas veces.
     then: whatHaveYouTried

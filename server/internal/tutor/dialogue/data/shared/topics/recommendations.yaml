@@ -20,7 +20,7 @@ answers:
     say: &genrePick "{movieGenre.pick} | {movieGenre.pick}"
     topic: movies
     then: knowThatOne
-  - match: <recommend> & movie/film, what <shouldI> watch | <recommend> & película/peli, qué <shouldI> ver/mirar $
+  - match: <recommend> & movie/film, what <shouldI> watch, <recommend> & something ... to watch | <recommend> & algo ... para ver, <recommend> & película/peli, qué <shouldI> ver/mirar $
     unless: <movieGenre>, this/that movie/film | <movieGenre>, esa/esta película
     if: smallTalk
     say: &moviePick I'd suggest Coco. It has music, family and a mystery. | Yo recomiendo Coco. Tiene música, familia y un misterio.

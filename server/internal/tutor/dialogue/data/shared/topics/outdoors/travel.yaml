@@ -146,7 +146,7 @@ reactions:
 answers:
   - match: >-
       you [ever] been/visited/visit/gone/went/traveled/know/like/think ... <placeComment>, tell me about <placeComment>
-      | has/ha estado/visitado/ido/viajado ... <placeComment>, (conoce/sabes algo/te gusta/te parece/opinas/piensas de/háblame de) ... <placeComment>
+      | has/ha estado/visitado/ido/viajado ... <placeComment>, (conoce/sabes algo/te gusta/te parece/opinas/piensas de/háblame de/me puedes hablar de/hablarme de) ... <placeComment>
     unless: know if/how/what/where/when/who, think i/we/it/that | -
     if: smallTalk
     say: I've never been, but I've heard a lot. {placeComment} | Nunca he estado, pero he oído mucho. {placeComment}
