@@ -51,7 +51,6 @@ export function CallOptionsButton({ choices }: Pick<CallPreferences, "choices">)
         <Sheet title={t("call.setup.options")} onClose={() => setIsSheetOpen(false)}>
           {isSubscribed && (
             <Section title={t("call.setup.length")}>
-              {" "}
               <SegmentedControl
                 accessibilityLabel={t("call.setup.length")}
                 options={CALL_LENGTHS_MINUTES.map((value) => ({ value, label: t("time.minutes", { count: value }) }))}
