@@ -1,8 +1,9 @@
 import { keepPreviousData, useQuery, type QueryClient } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 
+import { ChipList } from "@/components/chip-list";
 import { ErrorNotice } from "@/components/error-notice";
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
@@ -19,7 +20,6 @@ import { useServices } from "@/hooks/use-services";
 import { getBody, type ApiClient } from "@/lib/api/api-client";
 import type { Scenario } from "@/lib/api/schema.gen";
 import { MAX_SUGGESTED_WORD_COUNT, suggestCallWords, swapCallWord } from "@/lib/review/suggest-call-words";
-import { mergeClasses } from "@/lib/theme/merge-classes";
 import type { Word } from "@/lib/words/word";
 
 const SPARE_WORD_COUNT = 25;
@@ -110,14 +110,7 @@ export function SuggestedWords({ suggestion, isFromMemory }: SuggestedWordsProps
   if (words.length === 0) return <AppText color="muted">{t("call.setup.noWords")}</AppText>;
   return (
     <>
-      <ScrollView
-        horizontal={isSingleRow}
-        scrollEnabled={isSingleRow}
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        className="-mx-4 grow-0"
-        contentContainerClassName={mergeClasses("flex-row gap-x-1.5 px-4", !isSingleRow && "flex-wrap")}
-      >
+      <ChipList isSingleRow={isSingleRow} className="-mx-4">
         {words.map(({ id, term, translation }) => (
           <Touchable
             key={id}
@@ -143,7 +136,7 @@ export function SuggestedWords({ suggestion, isFromMemory }: SuggestedWordsProps
             </View>
           </Touchable>
         )}
-      </ScrollView>
+      </ChipList>
       {isSheetOpen && <WordSheet suggestion={suggestion} onClose={() => setIsSheetOpen(false)} />}
     </>
   );

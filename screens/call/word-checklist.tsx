@@ -1,9 +1,10 @@
 import { sortBy } from "es-toolkit";
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { View, type ScrollView } from "react-native";
 import { useStore } from "zustand";
 
+import { ChipList } from "@/components/chip-list";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { FadeInView } from "@/components/ui/fade-in-view";
@@ -69,17 +70,9 @@ export function WordChecklist({ session, isFromMemory, isSingleRow, onTypeWord }
 
   return (
     <View>
-      <ScrollView
-        ref={scrollView}
-        horizontal={isSingleRow}
-        showsHorizontalScrollIndicator={false}
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        className="max-h-[132px] grow-0"
-        contentContainerClassName={mergeClasses("flex-row gap-x-1.5 px-4", !isSingleRow && "flex-wrap")}
-      >
+      <ChipList ref={scrollView} isSingleRow={isSingleRow} className="max-h-[132px]">
         {orderedWords.map(renderChip)}
-      </ScrollView>
+      </ChipList>
       {selectedWord && (
         <FadeInView key={selectedWord.id} riseDistance={-6}>
           <TintedView hue="primary" className="mx-4 my-1 flex-row items-center gap-1 rounded-option border p-1.5">
