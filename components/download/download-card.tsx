@@ -6,6 +6,7 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { IconTile } from "@/components/ui/icon-tile";
 import { ProgressBar } from "@/components/ui/progress-bar";
+import { RowText } from "@/components/ui/row-text";
 import { useAccount } from "@/hooks/use-account";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useIsOnline } from "@/hooks/use-services";
@@ -35,12 +36,7 @@ export function DownloadCard({ collectionId, download, onResume }: DownloadCardP
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
         <IconTile icon={icon} hue={hue} />
-        <View accessible className="flex-1">
-          <AppText variant="strong">{t(`downloads.heading.${status}`)}</AppText>
-          <AppText variant="caption" color="muted">
-            {formatDownloadProgress(t, download)}
-          </AppText>
-        </View>
+        <RowText accessible title={t(`downloads.heading.${status}`)} subtitle={formatDownloadProgress(t, download)} />
       </View>
       {status !== "complete" && (
         <ProgressBar accessibilityLabel={t("downloads.progress")} percent={percent} hue={hue} />

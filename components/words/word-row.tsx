@@ -9,6 +9,7 @@ import { Icon } from "@/components/ui/icon";
 import { IconTile } from "@/components/ui/icon-tile";
 import { isPictureName, PictureTile } from "@/components/ui/picture";
 import { ProgressBar } from "@/components/ui/progress-bar";
+import { RowText } from "@/components/ui/row-text";
 import { Touchable } from "@/components/ui/touchable";
 import { useAccount } from "@/hooks/use-account";
 import type { Stage } from "@/lib/api/schema.gen";
@@ -37,14 +38,7 @@ export function WordRow({ word, collectionTitle }: { word: Word; collectionTitle
         onPress={() => setIsSheetOpen(true)}
         className="flex-1 flex-row items-center gap-3 py-3"
       >
-        <View className="flex-1">
-          <AppText variant="strong" accessibilityLanguage={collection.lang}>
-            {term}
-          </AppText>
-          <AppText variant="caption" color="muted" numberOfLines={2}>
-            {details.join(" · ")}
-          </AppText>
-        </View>
+        <RowText title={term} titleLang={collection.lang} subtitle={details.join(" · ")} maxSubtitleLines={2} />
         <View aria-hidden className="min-w-12 gap-0.5">
           <AppText variant="captionStrong" color="muted" className="text-right">
             {pausedLabel ?? t("collections.percent", { percent })}

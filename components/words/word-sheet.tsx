@@ -16,6 +16,7 @@ import { ListCard } from "@/components/ui/list-card";
 import { ListRow } from "@/components/ui/list-row";
 import { Notice } from "@/components/ui/notice";
 import { isPictureName, PictureTile } from "@/components/ui/picture";
+import { RowText } from "@/components/ui/row-text";
 import { Sheet } from "@/components/ui/sheet";
 import { useAccount } from "@/hooks/use-account";
 import { useCurrentTime } from "@/hooks/use-current-time";
@@ -53,12 +54,10 @@ export function WordSheet({ word, onClose }: WordSheetProps) {
     <Sheet title={word.term} onClose={onClose}>
       <View className="flex-row items-center gap-3">
         {isPictureName(word.picture) && <PictureTile name={word.picture} hue={hue} size={56} />}
-        <View className="flex-1">
-          <AppText variant="strong">{word.translation}</AppText>
-          <AppText variant="caption" color="muted">
-            {compact([word.level, formatStatus(t, word.state, now)]).join(" · ")}
-          </AppText>
-        </View>
+        <RowText
+          title={word.translation}
+          subtitle={compact([word.level, formatStatus(t, word.state, now)]).join(" · ")}
+        />
         <SpeakButton text={word.term} lang={lang} />
       </View>
       {definition ? (

@@ -8,6 +8,7 @@ import { ErrorNotice } from "@/components/error-notice";
 import { getMissionPicture } from "@/components/scenario-styles";
 import { AppText } from "@/components/ui/app-text";
 import { Picture, type PictureName } from "@/components/ui/picture";
+import { RowText } from "@/components/ui/row-text";
 import { TextField } from "@/components/ui/text-field";
 import { useAccount } from "@/hooks/use-account";
 import { useAnnouncement } from "@/hooks/use-announcement";
@@ -117,12 +118,7 @@ function MatchDescription({ match: { kind, mission, topic, situation } }: { matc
   return (
     <View accessible className="min-h-11 flex-row items-center gap-2.5">
       <Picture name={mission ? getMissionPicture(mission) : stylesByMatchKind[kind].picture} size={32} />
-      <View className="flex-1">
-        <AppText variant="bodyStrong">{title}</AppText>
-        <AppText variant="caption" color="muted">
-          {message}
-        </AppText>
-      </View>
+      <RowText title={title} titleVariant="bodyStrong" subtitle={message} />
     </View>
   );
 }

@@ -10,6 +10,7 @@ import { getMissionPicture, scenarioStyles } from "@/components/scenario-styles"
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { Picture } from "@/components/ui/picture";
+import { RowText } from "@/components/ui/row-text";
 import { TintedView } from "@/components/ui/tinted-view";
 import { Touchable } from "@/components/ui/touchable";
 import { useInterfaceLang } from "@/hooks/use-interface-lang";
@@ -38,12 +39,11 @@ export function ScenarioCard({ scenario, mission, children, ...pickerProps }: Sc
         </>
       ) : (
         <View accessible className="flex-row items-center gap-3">
-          <View className="flex-1">
-            <AppText variant="subheading">{t(`scenarios.${scenario}`)}</AppText>
-            <AppText variant="caption" color="muted">
-              {t(`call.setup.descriptions.${descriptionKey}`)}
-            </AppText>
-          </View>
+          <RowText
+            title={t(`scenarios.${scenario}`)}
+            titleVariant="subheading"
+            subtitle={t(`call.setup.descriptions.${descriptionKey}`)}
+          />
           <Picture name={picture} size={52} />
         </View>
       )}

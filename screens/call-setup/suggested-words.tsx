@@ -9,6 +9,7 @@ import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListCard } from "@/components/ui/list-card";
+import { RowText } from "@/components/ui/row-text";
 import { Sheet } from "@/components/ui/sheet";
 import { Skeleton } from "@/components/ui/skeleton";
 import { Touchable } from "@/components/ui/touchable";
@@ -152,14 +153,7 @@ function WordSheet({ suggestion, onClose }: Pick<SuggestedWordsProps, "suggestio
           // The key is the index, so that a screen reader's focus stays on the button after a swap.
           <View key={index} className="-ml-1 flex-row items-center gap-3 py-2">
             <AudioTile word={word} />
-            <View accessible className="flex-1">
-              <AppText variant="strong" accessibilityLanguage={word.collection.lang}>
-                {word.term}
-              </AppText>
-              <AppText variant="caption" color="muted">
-                {word.translation}{" "}
-              </AppText>
-            </View>
+            <RowText accessible title={word.term} titleLang={word.collection.lang} subtitle={word.translation} />
             {suggestion.canSwap && (
               <IconButton
                 accessibilityLabel={t("call.setup.swapWord", { term: word.term })}

@@ -4,9 +4,9 @@ import { View } from "react-native";
 
 import { OptionSheet } from "@/components/option-sheet";
 import { AddWordButton } from "@/components/transcript/add-word-button";
-import { AppText } from "@/components/ui/app-text";
 import { ListCard } from "@/components/ui/list-card";
 import { ListRow } from "@/components/ui/list-row";
+import { RowText } from "@/components/ui/row-text";
 import { Section } from "@/components/ui/section";
 import { useOwnCollections } from "@/hooks/use-own-collections";
 import { useSubscriptionGate } from "@/hooks/use-subscription-gate";
@@ -39,14 +39,7 @@ export function NewWordsSection({ call: { newWords, lang } }: { call: Call }) {
       <ListCard>
         {newWords.map((word) => (
           <View key={word.term} className="flex-row items-center gap-3 py-2">
-            <View accessible className="flex-1">
-              <AppText variant="strong" accessibilityLanguage={lang}>
-                {word.term}
-              </AppText>
-              <AppText variant="caption" color="muted">
-                {word.translation}
-              </AppText>
-            </View>
+            <RowText accessible title={word.term} titleLang={lang} subtitle={word.translation} />
             <AddWordButton word={word} lang={lang} collectionId={collectionId} onError={handleAdditionError} />
           </View>
         ))}

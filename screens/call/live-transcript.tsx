@@ -10,6 +10,7 @@ import { AppText } from "@/components/ui/app-text";
 import { FadeInView } from "@/components/ui/fade-in-view";
 import { IconButton } from "@/components/ui/icon-button";
 import { Picture } from "@/components/ui/picture";
+import { RowText } from "@/components/ui/row-text";
 import { TintedView } from "@/components/ui/tinted-view";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useIsOverdue } from "@/hooks/use-is-overdue";
@@ -111,16 +112,12 @@ function HintCard({ hint, lang, onPlay }: HintCardProps) {
   return (
     <FadeInView>
       <TintedView hue="warning" className="min-h-11 flex-row items-center gap-2 rounded-option border py-2 pl-3.5 pr-2">
-        <View className="flex-1">
-          <AppText variant="bodyStrong" accessibilityLanguage={hint && lang}>
-            {hint?.text ?? t("call.noHint")}
-          </AppText>
-          {hint?.translation ? (
-            <AppText variant="caption" color="muted">
-              {hint.translation}
-            </AppText>
-          ) : null}
-        </View>
+        <RowText
+          title={hint?.text ?? t("call.noHint")}
+          titleVariant="bodyStrong"
+          titleLang={hint && lang}
+          subtitle={hint?.translation}
+        />
         {hint && (
           <IconButton
             accessibilityLabel={t("common.playAudio", { text: hint.text })}

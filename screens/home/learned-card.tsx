@@ -7,6 +7,7 @@ import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { ProgressRing } from "@/components/ui/progress-ring";
+import { RowText } from "@/components/ui/row-text";
 import { Touchable } from "@/components/ui/touchable";
 import type { DayActivity } from "@/lib/progress/activity";
 import type { HomeSummary } from "@/lib/progress/home-summary";
@@ -30,12 +31,7 @@ export function LearnedCard({ summary: { learnedCount, startedCount, weekDays, t
         <View aria-hidden>
           <ProgressRing accessibilityLabel={title} percent={learnedPercent} centerText={String(learnedCount)} />
         </View>
-        <View className="flex-1">
-          <AppText variant="strong">{title}</AppText>
-          <AppText variant="caption" color="muted">
-            {subtitle}
-          </AppText>
-        </View>
+        <RowText title={title} subtitle={subtitle} />
         <Icon name="chevron-forward" size={18} color="muted" />
       </Touchable>
       <View

@@ -14,6 +14,7 @@ import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListCard } from "@/components/ui/list-card";
+import { RowText } from "@/components/ui/row-text";
 import { Sheet } from "@/components/ui/sheet";
 import { useAccount } from "@/hooks/use-account";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
@@ -97,12 +98,12 @@ function DownloadListRow({ collection }: { collection: Collection }) {
   return (
     <View className="flex-row items-center gap-3 py-3">
       <CollectionTile collection={collection} />
-      <View accessible className="flex-1">
-        <AppText variant="bodyStrong">{title}</AppText>
-        <AppText variant="caption" color="muted">
-          {download && formatDownloadProgress(t, download)}
-        </AppText>
-      </View>
+      <RowText
+        accessible
+        title={title}
+        titleVariant="bodyStrong"
+        subtitle={download && formatDownloadProgress(t, download)}
+      />
       <IconButton
         accessibilityLabel={t("downloads.removeCollection", { title })}
         icon="trash-outline"

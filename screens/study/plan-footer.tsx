@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { formatStepDetails, formatStepTitle, planStepIcons } from "@/components/plan-step-text";
-import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { IconTile } from "@/components/ui/icon-tile";
+import { RowText } from "@/components/ui/row-text";
 import { useEntitlement } from "@/hooks/use-account";
 import { useOpenPlanStep, usePlanSettings } from "@/hooks/use-daily-plan";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
@@ -38,12 +38,12 @@ export function PlanFooter() {
     <>
       <View accessible className="flex-row items-center gap-3 border-t border-border pt-2.5">
         <IconTile icon={planStepIcons[step.kind]} size={40} />
-        <View className="flex-1">
-          <AppText variant="bodyStrong">{t("home.plan.nextStep", { title: formatStepTitle(t, step) })}</AppText>
-          <AppText variant="caption" color="muted" numberOfLines={1}>
-            {formatStepDetails(t, step, interfaceLang)}
-          </AppText>
-        </View>
+        <RowText
+          title={t("home.plan.nextStep", { title: formatStepTitle(t, step) })}
+          titleVariant="bodyStrong"
+          subtitle={formatStepDetails(t, step, interfaceLang)}
+          maxSubtitleLines={1}
+        />
       </View>
       <Button label={t("common.continue")} isLoading={isOpening} onPress={() => openStep(step)} />
     </>

@@ -11,6 +11,7 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { IconTile } from "@/components/ui/icon-tile";
 import { ListCard } from "@/components/ui/list-card";
+import { RowText } from "@/components/ui/row-text";
 import { Section } from "@/components/ui/section";
 import { AudioTile } from "@/components/words/word-row";
 import { useUser } from "@/hooks/use-account";
@@ -172,14 +173,12 @@ function WordsSection({ title, words }: { title: string; words: Word[] }) {
         {words.map((word) => (
           <View key={word.id} className="-ml-1 flex-row items-center gap-3 py-2.5">
             <AudioTile word={word} />
-            <View className="flex-1">
-              <AppText variant="strong" accessibilityLanguage={word.collection.lang}>
-                {word.term}
-              </AppText>
-              <AppText variant="caption" color="muted" accessibilityLanguage={word.translationLang ?? undefined}>
-                {word.translation}
-              </AppText>
-            </View>
+            <RowText
+              title={word.term}
+              titleLang={word.collection.lang}
+              subtitle={word.translation}
+              subtitleLang={word.translationLang ?? undefined}
+            />
           </View>
         ))}
       </ListCard>
