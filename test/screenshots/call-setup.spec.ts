@@ -9,14 +9,15 @@ import {
   setMicrophoneClip,
 } from "@/test/browser/call-page";
 import { apiUrl } from "@/test/browser/environment";
-import { seededUsers } from "@/test/browser/test-user";
+import { createTestUser } from "@/test/browser/test-user";
 
 import { test } from "./screenshot-test";
 
 test.use({ launchOptions: microphoneLaunchOptions });
 
 test.beforeEach(async ({ app }) => {
-  await app.signIn(seededUsers.es);
+  const dueTerms = ["la leche", "quisiera", "el azúcar", "la cuenta", "para llevar"];
+  await app.signIn(await createTestUser({ themes: ["cafe"], dueTerms }));
   await openCallSetup(app);
   await expect(app.getButton(app.t("call.setup.swapWords"))).toBeVisible();
 });
@@ -71,6 +72,10 @@ test("custom scenario", async ({ app, page, captureScreen }) => {
   await app.enterText(app.t("call.setup.customLabel"), app.t("call.setup.customPlaceholder"));
   await expect(page.getByText(app.t("call.setup.matches.scene.message"))).toBeVisible();
   await captureScreen("call-setup-custom");
+
+  await app.enterText(app.t("call.setup.customLabel"), "Opening a bank account");
+  await expect(page.getByText(app.t("call.setup.matching"))).toBeHidden();
+  await captureScreen("call-setup-custom-role-play");
 
   await app.enterText(app.t("call.setup.customLabel"), "Quantum chromodynamics");
   await expect(app.getButton(app.t("call.setup.startFreeTalk"))).toBeVisible();

@@ -256,3 +256,20 @@ test("no words, then nothing due", async ({ app, page, captureScreen }) => {
   await expect(page.getByRole("heading", { name: app.t("study.empty.nothingDueTitle") })).toBeVisible();
   await captureScreen("study-nothing-due");
 });
+
+test("only locked words", async ({ app, page, captureScreen }) => {
+  const user = await createTestUser();
+  // Without a subscription, only the oldest own words can be studied.
+  await seedServerWords(user.api, airportWords.slice(0, 3));
+  await seedServerWords(user.api, airportWords.slice(3), "Travel");
+  await user.api.POST("/entitlement/purchases", { body: { store: "dev", receipt: "expired" } });
+  await app.signIn(user);
+  await expect(app.getButton(app.t("settings.seePlans"))).toBeVisible();
+  await captureScreen("home-locked-words");
+
+  await app.openTab("collections");
+  await app.pressRow("Travel,");
+  await app.pressButton(app.t("collections.study"));
+  await expect(page.getByRole("heading", { name: app.t("study.empty.lockedTitle") })).toBeVisible();
+  await captureScreen("study-locked");
+});
