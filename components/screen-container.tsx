@@ -1,14 +1,15 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
-import { useContext, type PropsWithChildren, type ReactNode } from "react";
-import { ScrollView, View, type ScrollViewProps } from "react-native";
+import { useContext, type PropsWithChildren, type ReactNode, type Ref } from "react";
+import { View, type ScrollView, type ScrollViewProps } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { mergeClasses } from "@/lib/theme/merge-classes";
 
 import { ToastOutlet } from "./toast-provider";
+import { DividedScrollView } from "./ui/divided-scroll-view";
 import { Gradient } from "./ui/gradient";
 import { ThemeScope } from "./ui/theme-scope";
 
@@ -22,6 +23,7 @@ interface ScreenContainerProps extends PropsWithChildren {
   isScrollable?: boolean;
   refreshControl?: ScrollViewProps["refreshControl"];
   contentClassName?: string;
+  scrollViewRef?: Ref<ScrollView>;
 }
 
 /** The root of every screen: background, safe areas, keyboard avoidance and scrolling. */
@@ -32,6 +34,7 @@ export function ScreenContainer({
   isScrollable = true,
   refreshControl,
   contentClassName,
+  scrollViewRef,
   children,
 }: ScreenContainerProps) {
   const insets = useSafeAreaInsets();
@@ -48,7 +51,9 @@ export function ScreenContainer({
           <View className="flex-1" style={{ paddingTop: Math.max(insets.top, 8), paddingBottom: bottomInset }}>
             {header}
             {/* One element type for both values of isScrollable, so that a change keeps the children's state. */}
-            <ScrollView
+            <DividedScrollView
+              ref={scrollViewRef}
+              hasFooter={Boolean(footer)}
               scrollEnabled={isScrollable}
               scrollsToTop={isScrollable}
               style={!isScrollable && { overflow: "visible" }}
@@ -60,7 +65,7 @@ export function ScreenContainer({
               )}
             >
               {children}
-            </ScrollView>
+            </DividedScrollView>
             {isFocused && <ToastOutlet />}
             {footer ? <View className="gap-2.5 px-4 py-2">{footer}</View> : null}
           </View>

@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, type TextInput } from "react-native";
+import type { ScrollView, TextInput } from "react-native";
 import { useStore } from "zustand";
 
 import { InitialSyncGate } from "@/components/initial-sync-gate";
@@ -128,15 +128,13 @@ function CallSetupForm({ header, preferences, missions, params }: CallSetupFormP
   );
 
   return (
-    <ScreenContainer header={header} footer={footer} isScrollable={false}>
-      <ScrollView ref={scrollView} keyboardShouldPersistTaps="handled" contentContainerClassName="gap-2.5 px-4 pb-3">
-        {!isSubscribed && <TrialCallCard />}
-        <ScenarioCard scenario={scenario} mission={mission} missions={missions} onSelectMission={setMissionId}>
-          {isCustom && <CustomScenarioForm custom={custom} fieldRef={customField} />}
-          <SuggestedWords suggestion={suggestion} isFromMemory={isFromMemory} />
-        </ScenarioCard>
-        <ScenarioGrid value={scenario} missions={missions} onChange={selectScenario} />
-      </ScrollView>
+    <ScreenContainer header={header} footer={footer} scrollViewRef={scrollView} contentClassName="gap-2.5 pb-3 pt-0">
+      {!isSubscribed && <TrialCallCard />}
+      <ScenarioCard scenario={scenario} mission={mission} missions={missions} onSelectMission={setMissionId}>
+        {isCustom && <CustomScenarioForm custom={custom} fieldRef={customField} />}
+        <SuggestedWords suggestion={suggestion} isFromMemory={isFromMemory} />
+      </ScenarioCard>
+      <ScenarioGrid value={scenario} missions={missions} onChange={selectScenario} />
     </ScreenContainer>
   );
 }

@@ -36,7 +36,7 @@ export function PlanFooter() {
 
   return (
     <>
-      <View accessible className="flex-row items-center gap-3 border-t border-border pt-2.5">
+      <View accessible className="flex-row items-center gap-3 pt-0.5">
         <IconTile icon={planStepIcons[step.kind]} size={40} />
         <RowText
           title={t("home.plan.nextStep", { title: formatStepTitle(t, step) })}

@@ -1,6 +1,7 @@
 import { useRef, type PropsWithChildren, type ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { View, type ScrollView } from "react-native";
 
+import { DividedScrollView } from "@/components/ui/divided-scroll-view";
 import { FadeInView } from "@/components/ui/fade-in-view";
 import { getCurrentAnswer } from "@/lib/study/session-state";
 
@@ -13,15 +14,16 @@ export function SessionLayout({ footer, children }: PropsWithChildren<{ footer: 
   const scrollViewRef = useRef<ScrollView>(null);
   return (
     <>
-      <ScrollView
+      <DividedScrollView
         ref={scrollViewRef}
+        hasFooter={Boolean(footer) && !answer?.feedback}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="grow px-4 pb-3 pt-2"
         // The feedback shrinks the viewport, and the marked answer at the end of the content must stay visible.
         onLayout={() => answer && scrollViewRef.current?.scrollToEnd({ animated: false })}
       >
         <FadeInView style={{ flexGrow: 1 }}>{children}</FadeInView>
-      </ScrollView>
+      </DividedScrollView>
       {answer?.feedback ? (
         <FeedbackPanel answer={answer} feedback={answer.feedback} />
       ) : (
