@@ -13,6 +13,13 @@ export const call = {
     },
     customLabel: "Describe the situation",
     customPlaceholder: "I’m returning shoes that don’t fit",
+    customExamples: {
+      bank: "At the bank",
+      taxi: "Taking a taxi",
+      pharmacy: "At the pharmacy",
+      hairdresser: "Getting a haircut",
+      vet: "At the vet",
+    },
     customErrors: { empty: "Tell Luna what the call is about.", tooLong: "Use up to {{maxLength}} characters." },
     matching: "Looking for a match…",
     matches: {

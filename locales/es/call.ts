@@ -15,6 +15,13 @@ export const call: typeof en.call = {
     },
     customLabel: "Describe la situación",
     customPlaceholder: "Quiero devolver unos zapatos que me quedan mal",
+    customExamples: {
+      bank: "En el banco",
+      taxi: "En un taxi",
+      pharmacy: "En la farmacia",
+      hairdresser: "En la peluquería",
+      vet: "En el veterinario",
+    },
     customErrors: {
       empty: "Dile a Luna de qué trata la llamada.",
       tooLong: "Usa {{maxLength}} caracteres como máximo.",

@@ -4,12 +4,15 @@ import { useState, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View, type TextInput } from "react-native";
 
+import { ChipList } from "@/components/chip-list";
 import { ErrorNotice } from "@/components/error-notice";
-import { getMissionPicture } from "@/components/scenario-styles";
+import { getMissionPicture, scenarioStyles } from "@/components/scenario-styles";
 import { AppText } from "@/components/ui/app-text";
+import { Badge } from "@/components/ui/badge";
 import { Picture, type PictureName } from "@/components/ui/picture";
 import { RowText } from "@/components/ui/row-text";
 import { TextField } from "@/components/ui/text-field";
+import { Touchable } from "@/components/ui/touchable";
 import { useAccount } from "@/hooks/use-account";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useColors } from "@/hooks/use-colors";
@@ -30,6 +33,14 @@ const stylesByMatchKind: Record<ScenarioMatch["kind"], { picture: PictureName }>
   language_model: { picture: "sparkles" },
   none: { picture: "thinking-face" },
 };
+
+const EXAMPLE_SCENARIOS = [
+  { name: "bank", picture: "bank" },
+  { name: "taxi", picture: "taxi" },
+  { name: "pharmacy", picture: "pill" },
+  { name: "hairdresser", picture: "scissors" },
+  { name: "vet", picture: "dog-face" },
+] as const;
 
 /** Holds the text of a custom scenario, and asks the server how the tutor would play it. */
 export function useCustomScenario(initialText: string, isSelected: boolean) {
@@ -99,8 +110,25 @@ export function CustomScenarioForm({ custom, fieldRef }: CustomScenarioFormProps
       )}
       {match && <MatchDescription match={match} />}
       {match?.mission && <MissionGoals mission={match.mission} />}
+      {(custom.text.trim() === "" || match?.kind === "none") && <ExampleScenarios onSelect={custom.setText} />}
       <ErrorNotice error={custom.matchError} />
     </>
+  );
+}
+
+function ExampleScenarios({ onSelect }: { onSelect: (text: string) => void }) {
+  const { t } = useTranslation();
+  return (
+    <ChipList isSingleRow className="-mx-4">
+      {EXAMPLE_SCENARIOS.map(({ name, picture }) => {
+        const text = t(`call.setup.customExamples.${name}`);
+        return (
+          <Touchable key={name} accessibilityLabel={text} onPress={() => onSelect(text)} className="justify-center">
+            <Badge label={text} picture={picture} hue={scenarioStyles.custom.hue} />
+          </Touchable>
+        );
+      })}
+    </ChipList>
   );
 }
 
@@ -114,10 +142,11 @@ function MatchDescription({ match: { kind, mission, topic, situation } }: { matc
   };
   const title = situation ? values.topic : t(`call.setup.matches.${kind}.title`, values);
   const message = situation?.[interfaceLang] ?? t(`call.setup.matches.${kind}.message`);
+  const { picture } = stylesByMatchKind[situation ? "scene" : kind];
   useAnnouncement(`${title}. ${message}`);
   return (
     <View accessible className="min-h-11 flex-row items-center gap-2.5">
-      <Picture name={mission ? getMissionPicture(mission) : stylesByMatchKind[kind].picture} size={32} />
+      <Picture name={mission ? getMissionPicture(mission) : picture} size={32} />
       <RowText title={title} titleVariant="bodyStrong" subtitle={message} />
     </View>
   );

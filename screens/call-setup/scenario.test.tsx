@@ -84,6 +84,15 @@ describe("a custom scenario", () => {
     expect(await screen.findByText("Your pet is ill.")).toBeOnTheScreen();
   });
 
+  test("can be filled in from an example", async () => {
+    await describeScenario({ kind: "none" });
+    await screen.findByText("Luna can’t play this yet");
+
+    await pressButton("At the bank");
+
+    expect(screen.getByLabelText("Describe the situation")).toHaveDisplayValue("At the bank");
+  });
+
   test("is sent with the call", async () => {
     const { services } = await describeScenario({ kind: "scene", mission: WRONG_ORDER });
 

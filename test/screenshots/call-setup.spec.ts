@@ -69,6 +69,8 @@ test("a typed call from memory", async ({ app, page, captureScreen }) => {
 
 test("custom scenario", async ({ app, page, captureScreen }) => {
   await selectOption(app, app.t("scenarios.custom"));
+  await captureScreen("call-setup-custom-empty");
+
   await app.enterText(app.t("call.setup.customLabel"), app.t("call.setup.customPlaceholder"));
   await expect(page.getByText(app.t("call.setup.matches.scene.message"))).toBeVisible();
   await captureScreen("call-setup-custom");
