@@ -31,6 +31,7 @@ export const call = {
     options: "Call options",
     length: "Length",
     words: "Words to use",
+    wordsPrefix: "Use:",
     wordsNote: "Each one that you use in the call counts as a review.",
     swapWords: "Swap all words",
     swapWord: "Swap {{term}}",

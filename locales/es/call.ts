@@ -39,6 +39,7 @@ export const call: typeof en.call = {
     options: "Opciones de llamada",
     length: "Duración",
     words: "Palabras que practicar",
+    wordsPrefix: "Usa:",
     wordsNote: "Cada una que uses en la llamada cuenta como repaso.",
     swapWords: "Cambiar todas las palabras",
     swapWord: "Cambiar {{term}}",

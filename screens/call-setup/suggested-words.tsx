@@ -112,6 +112,9 @@ export function SuggestedWords({ suggestion, isFromMemory }: SuggestedWordsProps
   return (
     <>
       <ChipList isSingleRow={isSingleRow} className="-mx-4">
+        <AppText variant="captionStrong" color="muted" className="mr-0.5 self-center">
+          {t("call.setup.wordsPrefix")}
+        </AppText>
         {words.map(({ id, term, translation }) => (
           <Touchable
             key={id}
