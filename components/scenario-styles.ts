@@ -1,3 +1,5 @@
+import type { TFunction } from "i18next";
+
 import type { Mission, Scenario } from "@/lib/api/schema.gen";
 import type { Hue } from "@/theme.config";
 
@@ -20,4 +22,9 @@ export const scenarioStyles: Record<Scenario, { picture: PictureName; hue: Hue }
 
 export function getMissionPicture({ picture, scenario }: Mission): PictureName {
   return isPictureName(picture) ? picture : scenarioStyles[scenario].picture;
+}
+
+export function formatScenarioDescription(t: TFunction, scenario: Scenario): string {
+  const hasOwnDescription = scenario === "free_talk" || scenario === "my_words" || scenario === "custom";
+  return t(`call.setup.descriptions.${hasOwnDescription ? scenario : "scene"}`);
 }

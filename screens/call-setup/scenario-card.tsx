@@ -6,7 +6,7 @@ import { formatMissionPosition } from "@/components/missions/format-mission-posi
 import { GoalList } from "@/components/missions/goal-list";
 import { MissionTile } from "@/components/missions/mission-tile";
 import { OptionSheet } from "@/components/option-sheet";
-import { getMissionPicture, scenarioStyles } from "@/components/scenario-styles";
+import { formatScenarioDescription, getMissionPicture, scenarioStyles } from "@/components/scenario-styles";
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { Picture } from "@/components/ui/picture";
@@ -28,8 +28,6 @@ interface ScenarioCardProps extends PropsWithChildren {
 export function ScenarioCard({ scenario, mission, children, ...pickerProps }: ScenarioCardProps) {
   const { t } = useTranslation();
   const { hue, picture } = scenarioStyles[scenario];
-  const descriptionKey =
-    scenario === "free_talk" || scenario === "my_words" || scenario === "custom" ? scenario : "scene";
   return (
     <TintedView hue={hue} className="gap-2 rounded-card border px-4 pb-2 pt-3">
       {mission ? (
@@ -42,7 +40,7 @@ export function ScenarioCard({ scenario, mission, children, ...pickerProps }: Sc
           <RowText
             title={t(`scenarios.${scenario}`)}
             titleVariant="subheading"
-            subtitle={t(`call.setup.descriptions.${descriptionKey}`)}
+            subtitle={formatScenarioDescription(t, scenario)}
           />
           <Picture name={picture} size={52} />
         </View>

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View, type NativeScrollEvent, type NativeSyntheticEvent } from "react-native";
 import { useStore } from "zustand";
 
-import { getMissionPicture } from "@/components/scenario-styles";
+import { formatScenarioDescription, getMissionPicture, scenarioStyles } from "@/components/scenario-styles";
 import { LearnerLine } from "@/components/transcript/learner-line";
 import type { WordSelection } from "@/components/transcript/tutor-text";
 import { AppText } from "@/components/ui/app-text";
@@ -16,7 +16,7 @@ import { useAnnouncement } from "@/hooks/use-announcement";
 import { useIsOverdue } from "@/hooks/use-is-overdue";
 import { useInterfaceLang } from "@/hooks/use-interface-lang";
 import { useIsShortWindow } from "@/hooks/use-is-short-window";
-import type { CallTurn, Hint, Mission, TargetLanguage } from "@/lib/api/schema.gen";
+import type { Call, CallTurn, Hint, TargetLanguage } from "@/lib/api/schema.gen";
 import type { CallSession } from "@/lib/call/call-session";
 import { canRespond } from "@/lib/call/call-state";
 import { mergeClasses } from "@/lib/theme/merge-classes";
@@ -35,17 +35,22 @@ interface LiveTranscriptProps {
   session: CallSession;
   isFromMemory: boolean;
   hasCaptions: boolean;
+  hasIntroduction: boolean;
   onSelectWord: (selection: WordSelection) => void;
 }
 
-export function LiveTranscript({ session, isFromMemory, hasCaptions, onSelectWord }: LiveTranscriptProps) {
+export function LiveTranscript({
+  session,
+  isFromMemory,
+  hasCaptions,
+  hasIntroduction,
+  onSelectWord,
+}: LiveTranscriptProps) {
   const { t } = useTranslation();
-  const { lang, mission, suggestedWords = [] } = session.call;
+  const { lang, suggestedWords = [] } = session.call;
   const state = useStore(session.state);
   const { turns, tutorLine, usedWords, corrections, partialTurnId, unsentText, isHintOpen } = state;
   const autoScrollProps = useAutoScroll(`${turns.length} ${isHintOpen} ${unsentText}`);
-  const isShortWindow = useIsShortWindow();
-  const hasIntroduction = state.isTyping && !isShortWindow;
   const hasTip = hasCaptions && !isHintOpen && suggestedWords.length > 0 && turns.length <= 1;
   const visibleTurns = turns.filter((turn) => hasCaptions || turn.id === tutorLine?.turnId);
   const promptedWord = suggestedWords.find((word) => word.id === tutorLine?.promptedWordId);
@@ -82,7 +87,7 @@ export function LiveTranscript({ session, isFromMemory, hasCaptions, onSelectWor
           {t(isFromMemory ? "call.memoryTip" : "call.wordsTip")}
         </AppText>
       )}
-      {hasIntroduction && mission && <MissionIntroduction mission={mission} />}
+      {hasIntroduction && <CallIntroduction call={session.call} />}
       {visibleTurns.map(renderTurn)}
       {isHintOpen && <HintCard hint={tutorLine?.hints[0]} lang={lang} onPlay={session.pronounceText} />}
       {unsentText !== null && <UnsentLine text={unsentText} lang={lang} />}
@@ -90,13 +95,18 @@ export function LiveTranscript({ session, isFromMemory, hasCaptions, onSelectWor
   );
 }
 
-/** Shows the situation at the start of a typed call, which has no stage. */
-function MissionIntroduction({ mission }: { mission: Mission }) {
+/** Shows the situation at the start of a call that has no stage. */
+function CallIntroduction({ call: { mission, scenario, customScenario } }: { call: Call }) {
+  const { t } = useTranslation();
   const interfaceLang = useInterfaceLang();
+  const isShortWindow = useIsShortWindow();
+  const picture = mission ? getMissionPicture(mission) : scenarioStyles[scenario].picture;
   return (
-    <View className="grow items-center justify-center gap-3 px-12 py-4">
-      <Picture name={getMissionPicture(mission)} size={88} />
-      <AppText className="text-center">{mission.situation[interfaceLang]}</AppText>
+    <View className={mergeClasses("grow items-center gap-3", isShortWindow ? "flex-row" : "justify-center px-10 py-4")}>
+      <Picture name={picture} size={isShortWindow ? 48 : 88} />
+      <AppText className={isShortWindow ? "flex-1" : "text-center"}>
+        {mission?.situation[interfaceLang] ?? customScenario ?? formatScenarioDescription(t, scenario)}
+      </AppText>
     </View>
   );
 }
