@@ -1,10 +1,17 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 
+import type { CallEvent } from "@/lib/api/schema.gen";
 import { findWordsByTerms } from "@/lib/words/word-queries";
-import { buildTranscript, buildTutorTurn, CORRECTION, SECOND_CORRECTION } from "@/test/builders/call-events";
+import {
+  buildNewCall,
+  buildTranscript,
+  buildTutorTurn,
+  CORRECTION,
+  SECOND_CORRECTION,
+} from "@/test/builders/call-events";
 import { createErrorResponse } from "@/test/fakes/fake-server";
-import { pressButton, selectOption } from "@/test/render-app";
-import { renderCall, toggleControl } from "@/test/render-call";
+import { pressButton, renderApp, selectOption } from "@/test/render-app";
+import { renderCall, toggleControl, waitForCallScreen } from "@/test/render-call";
 import { createTestServices } from "@/test/test-services";
 
 const GREETING = "¡Hola, buenos días! ¿Qué le pongo?";
@@ -24,6 +31,33 @@ test("Translate gives a reason for a line without a translation", async () => {
   await pressButton("Translate");
 
   expect(screen.getByText(/can’t translate this whole line/)).toBeOnTheScreen();
+});
+
+describe("at level A1", () => {
+  async function renderBeginnerCall() {
+    const { services, openScreen } = await renderApp(createTestServices());
+    const receiveEvents = (...events: CallEvent[]) => act(async () => services.socket.emitEvents(...events));
+    await openScreen("Call", { call: buildNewCall({ level: "A1" }), isManual: false, isFromMemory: false });
+    await waitForCallScreen();
+    services.socket.acceptConnection();
+    await receiveEvents(...buildTutorTurn());
+    return { receiveEvents };
+  }
+
+  test("the tutor's line is shown with its translation", async () => {
+    await renderBeginnerCall();
+
+    expect(screen.getByText("Hello, good morning! What can I get you?")).toBeOnTheScreen();
+  });
+
+  test("Hide also hides the translations of later lines", async () => {
+    const { receiveEvents } = await renderBeginnerCall();
+
+    await pressButton("Hide");
+    await receiveEvents(...buildTutorTurn({ text: "¿Algo más?", translation: "Anything else?" }));
+
+    expect(screen.queryByText("Anything else?")).not.toBeOnTheScreen();
+  });
 });
 
 test("an earlier tutor line can still be translated", async () => {

@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef } from "react";
+import { memo, useCallback, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View, type NativeScrollEvent, type NativeSyntheticEvent } from "react-native";
 import { useStore } from "zustand";
@@ -47,10 +47,12 @@ export function LiveTranscript({
   onSelectWord,
 }: LiveTranscriptProps) {
   const { t } = useTranslation();
-  const { lang, suggestedWords = [] } = session.call;
+  const { lang, level, suggestedWords = [] } = session.call;
   const state = useStore(session.state);
   const { turns, tutorLine, usedWords, corrections, partialTurnId, unsentText, isHintOpen } = state;
   const autoScrollProps = useAutoScroll(`${turns.length} ${isHintOpen} ${unsentText}`);
+  const [isAutoTranslated, setIsAutoTranslated] = useState(level === "A1");
+  const stopAutoTranslation = useCallback(() => setIsAutoTranslated(false), []);
   const hasTip = hasCaptions && !isHintOpen && suggestedWords.length > 0 && turns.length <= 1;
   const visibleTurns = turns.filter((turn) => hasCaptions || turn.id === tutorLine?.turnId);
   const promptedWord = suggestedWords.find((word) => word.id === tutorLine?.promptedWordId);
@@ -69,6 +71,8 @@ export function LiveTranscript({
         {...lineProps}
         promptedTerm={isFromMemory ? undefined : promptedWord?.term}
         hasCaptions={hasCaptions}
+        isAutoTranslated={isAutoTranslated && hasCaptions}
+        onHideTranslation={stopAutoTranslation}
         canReplay={canRespond(state)}
         onReplay={session.replayLineSlowly}
       />

@@ -23,6 +23,9 @@ interface TutorLineProps {
 interface CurrentTutorLineProps extends TutorLineProps {
   promptedTerm: string | undefined;
   hasCaptions: boolean;
+  /** Shows the translation, if there is one, before the learner asks for it. */
+  isAutoTranslated: boolean;
+  onHideTranslation: () => void;
   canReplay: boolean;
   onReplay: () => void;
 }
@@ -30,14 +33,23 @@ interface CurrentTutorLineProps extends TutorLineProps {
 export function CurrentTutorLine({
   promptedTerm,
   hasCaptions,
+  isAutoTranslated,
+  onHideTranslation,
   canReplay,
   onReplay,
   ...lineProps
 }: CurrentTutorLineProps) {
   const { t } = useTranslation();
   const { turn, onSelectWord } = lineProps;
-  const [isTranslated, setIsTranslated] = useState(false);
+  const [isTranslationRequested, setIsTranslationRequested] = useState(false);
+  const isTranslated = isTranslationRequested || (isAutoTranslated && Boolean(turn.translation));
   const isCompact = useIsNarrowWindow() || turn.text.length > MAX_LARGE_TEXT_LENGTH;
+
+  function toggleTranslation() {
+    setIsTranslationRequested(!isTranslated);
+    if (isTranslated) onHideTranslation();
+  }
+
   return (
     <FadeInView style={{ marginTop: 4 }}>
       {hasCaptions && (
@@ -60,7 +72,7 @@ export function CurrentTutorLine({
           icon="language"
           variant="plain"
           size="compact"
-          onPress={() => setIsTranslated(!isTranslated)}
+          onPress={toggleTranslation}
         />
         <Button
           label={t("call.replay")}
