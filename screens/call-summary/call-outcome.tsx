@@ -61,7 +61,7 @@ interface CallNoteProps {
   onCallAgain: () => void;
 }
 
-/** Explains why a call did not run its course. It renders nothing for one that did. */
+/** Explains why a call ended abnormally. It renders nothing for a normal end. */
 export function CallNote({ call, unsentText, onCallAgain }: CallNoteProps) {
   const { t } = useTranslation();
   const note = selectNote(call);
@@ -78,7 +78,7 @@ export function CallNote({ call, unsentText, onCallAgain }: CallNoteProps) {
   );
 }
 
-function selectNote(call: Call) {
+export function selectNote(call: Call) {
   const rating = rateCall(call);
   if (call.endReason === "server_error" || call.endReason === "capacity_reached") return call.endReason;
   if (rating === "dropped" || rating === "unconnected" || rating === "silent") return rating;

@@ -21,7 +21,7 @@ import { countLearnerWords } from "@/lib/call/rate-call";
 import { findNextMission, isMissionCompleted } from "@/lib/missions/missions";
 import type { ScreenProps } from "@/navigation/routes";
 
-import { CallHeadline, CallNote } from "./call-outcome";
+import { CallHeadline, CallNote, selectNote } from "./call-outcome";
 import { CorrectionsSection } from "./corrections-section";
 import { NewWordsSection } from "./new-words-section";
 import { StoredCall } from "./stored-call";
@@ -100,7 +100,8 @@ function NextMissionSection({ call, onOpen }: { call: Call; onOpen: (missionId: 
   const { data: missions = [] } = useMissions();
   const openMission = missions.find(({ id, isCompleted }) => id === call.mission?.id && !isCompleted);
   const mission = openMission ?? findNextMission(missions, call.mission?.scenario);
-  if (!mission) return null;
+  // CallNote already offers to repeat the call.
+  if (!mission || (openMission && selectNote(call))) return null;
   return (
     <Section title={t(openMission ? "call.summary.retryMission" : "call.summary.nextMission")}>
       <ListCard>

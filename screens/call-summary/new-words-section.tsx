@@ -19,7 +19,7 @@ export function NewWordsSection({ call: { newWords, lang } }: { call: Call }) {
   const { t } = useTranslation();
   const toast = useToast();
   const requireSubscription = useSubscriptionGate();
-  // Null stands for "From my calls", which may not exist yet.
+  // Null means "From my calls", which may not exist yet.
   const [collectionId, setCollectionId] = useState<string | null>(null);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const collections = useOwnCollections(lang);
