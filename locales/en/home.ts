@@ -69,6 +69,8 @@ export const home = {
   },
   learnedTitle: "Words learned",
   learnedOfStarted: "{{learnedCount, number}} of {{startedCount, number}} you have started",
+  nothingLearned_one: "{{count}} started. It counts once you remember it in a review",
+  nothingLearned_other: "{{count, number}} started. Each counts once you remember it in a review",
   nothingStarted: "Study a word to start your streak",
   activeDayCount_one: "You practised on {{count}} day this week",
   activeDayCount_other: "You practised on {{count}} days this week",
@@ -76,6 +78,6 @@ export const home = {
   masteredPercent: "{{percent}}% mastered",
   listenTo: "Listen to {{title}}",
   emptyTitle: "Add or pick a collection to start.",
-  emptyMessage: "Choose any theme or add your own words. Dilo brings each one back just before you forget it.",
+  emptyMessage: "Follow today’s plan, choose another theme, or add words of your own.",
   browseCollections: "Browse collections",
 };

@@ -71,6 +71,8 @@ export const home: typeof en.home = {
   },
   learnedTitle: "Palabras aprendidas",
   learnedOfStarted: "{{learnedCount, number}} de {{startedCount, number}} que has empezado",
+  nothingLearned_one: "{{count}} empezada. Contará al acertarla en un repaso",
+  nothingLearned_other: "{{count, number}} empezadas. Contarán al acertarlas en un repaso",
   nothingStarted: "Estudia una palabra para empezar tu racha",
   activeDayCount_one: "Has practicado {{count}} día esta semana",
   activeDayCount_other: "Has practicado {{count}} días esta semana",
@@ -78,6 +80,6 @@ export const home: typeof en.home = {
   masteredPercent: "{{percent}} % dominado",
   listenTo: "Escuchar {{title}}",
   emptyTitle: "Añade o elige una colección para empezar.",
-  emptyMessage: "Elige un tema o añade tus propias palabras. Dilo te las recuerda justo antes de que las olvides.",
+  emptyMessage: "Sigue el plan de hoy, elige otro tema o añade tus propias palabras.",
   browseCollections: "Ver colecciones",
 };

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { parseISO } from "date-fns";
+import type { TFunction } from "i18next";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -17,8 +18,7 @@ export function LearnedCard({ summary: { learnedCount, startedCount, weekDays, t
   const { t } = useTranslation();
   const navigation = useNavigation();
   const title = t("home.learnedTitle");
-  const subtitle =
-    startedCount === 0 ? t("home.nothingStarted") : t("home.learnedOfStarted", { learnedCount, startedCount });
+  const subtitle = formatSubtitle(t, learnedCount, startedCount);
   const learnedPercent = startedCount === 0 ? 0 : (learnedCount / startedCount) * 100;
 
   return (
@@ -46,6 +46,12 @@ export function LearnedCard({ summary: { learnedCount, startedCount, weekDays, t
       </View>
     </Card>
   );
+}
+
+function formatSubtitle(t: TFunction, learnedCount: number, startedCount: number): string {
+  if (startedCount === 0) return t("home.nothingStarted");
+  if (learnedCount === 0) return t("home.nothingLearned", { count: startedCount });
+  return t("home.learnedOfStarted", { learnedCount, startedCount });
 }
 
 function WeekDay({ day, isToday }: { day: DayActivity; isToday: boolean }) {
