@@ -34,7 +34,8 @@ export type StackParams = {
   TrickyWords: undefined;
   Listen: { collectionId: string };
   CollectionDetail: { collectionId: string };
-  WordEditor: { collectionId: string; wordId?: string };
+  /** `term` is the initial term of a new word. */
+  WordEditor: { collectionId: string; wordId?: string; term?: string };
   Import: { collectionId: string } | undefined;
   Credits: undefined;
   DeleteAccount: undefined;

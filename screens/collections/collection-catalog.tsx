@@ -31,11 +31,12 @@ interface CollectionCatalogProps {
   collections: CollectionSummary[];
   level: Level;
   onLevelChange: (level: Level) => void;
+  onAddWord: () => void;
   onImport: () => void;
 }
 
 /** Lists the enrolled and the own collections, then a grid of the other built-in collections of `level`. */
-export function CollectionCatalog({ collections, level, onLevelChange, onImport }: CollectionCatalogProps) {
+export function CollectionCatalog({ collections, level, onLevelChange, ...shortcutProps }: CollectionCatalogProps) {
   const { t } = useTranslation();
   const freeThemeHint = useFreeThemeHint();
   const columnCount = useIsLargeText() ? 1 : 2;
@@ -65,7 +66,7 @@ export function CollectionCatalog({ collections, level, onLevelChange, onImport 
           />
         </ListCardSegment>
       )}
-      <Shortcuts onImport={ownCollections.length === 0 ? onImport : undefined} />
+      <Shortcuts hasOwnCollection={ownCollections.length > 0} {...shortcutProps} />
       <View className="pb-1 pt-3">
         <Section
           title={t(enrolledCollections.length > 0 ? "collections.moreThemesSection" : "collections.themesSection")}
@@ -94,13 +95,17 @@ export function CollectionCatalog({ collections, level, onLevelChange, onImport 
   );
 }
 
-/** Links to the tricky words if there are any, and to Import if `onImport` is given. */
-function Shortcuts({ onImport }: { onImport?: () => void }) {
+interface ShortcutsProps extends Pick<CollectionCatalogProps, "onAddWord" | "onImport"> {
+  hasOwnCollection: boolean;
+}
+
+/** Links to the tricky words if there are any, and to the word editor and Import until there is an own collection. */
+function Shortcuts({ hasOwnCollection, onAddWord, onImport }: ShortcutsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const trickyWordCount = useDatabaseQuery(["trickyWordIds"], listTrickyWordIds).data?.length ?? 0;
 
-  if (trickyWordCount === 0 && !onImport) return null;
+  if (trickyWordCount === 0 && hasOwnCollection) return null;
   return (
     <View className="pt-2.5">
       <ListCard>
@@ -112,7 +117,15 @@ function Shortcuts({ onImport }: { onImport?: () => void }) {
             onPress={() => navigation.navigate("TrickyWords")}
           />
         )}
-        {onImport && (
+        {!hasOwnCollection && (
+          <ListRow
+            title={t("collections.addOwnWord")}
+            subtitle={t("collections.addOwnWordHint")}
+            leading={<PictureTile name="pencil" hue="pink" />}
+            onPress={onAddWord}
+          />
+        )}
+        {!hasOwnCollection && (
           <ListRow
             title={t("importWords.title")}
             subtitle={t("collections.importHint")}

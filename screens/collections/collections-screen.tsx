@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useMutation } from "@tanstack/react-query";
 import { useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -14,9 +15,11 @@ import { useAccount, useUser } from "@/hooks/use-account";
 import { useDatabaseQuery } from "@/hooks/use-database-query";
 import { useHasInitialData } from "@/hooks/use-initial-sync-state";
 import { useSubscriptionGate } from "@/hooks/use-subscription-gate";
+import { useToast } from "@/hooks/use-toast";
 import type { Level } from "@/lib/api/schema.gen";
+import { CALLS_THEME } from "@/lib/words/collection";
 import { createCollection } from "@/lib/words/collection-mutations";
-import { listCollections } from "@/lib/words/collection-queries";
+import { listCollections, type CollectionSummary } from "@/lib/words/collection-queries";
 
 import { CollectionCatalog } from "./collection-catalog";
 import { SearchResults } from "./search-results";
@@ -41,6 +44,7 @@ export function CollectionsScreen() {
     navigation.navigate("CollectionDetail", { collectionId });
   }
 
+  const openWordEditor = useOpenWordEditor(collectionsQuery.data);
   const openImport = () => requireSubscription(() => navigation.navigate("Import"), "import");
   const headerButtons = (
     <View className="-ml-2 flex-row gap-1.5">
@@ -76,12 +80,17 @@ export function CollectionsScreen() {
         <QueryContent query={collectionsQuery} skeletonHeights={SKELETON_HEIGHTS}>
           {(collections) =>
             searchText ? (
-              <SearchResults searchText={searchText} collections={collections} />
+              <SearchResults
+                searchText={searchText}
+                collections={collections}
+                onAddWord={() => openWordEditor(searchText)}
+              />
             ) : (
               <CollectionCatalog
                 collections={collections}
                 level={selectedLevel ?? level}
                 onLevelChange={setSelectedLevel}
+                onAddWord={() => openWordEditor("")}
                 onImport={openImport}
               />
             )
@@ -98,6 +107,24 @@ export function CollectionsScreen() {
       )}
     </ScreenContainer>
   );
+}
+
+/** Returns a function that starts a new word in the first own collection, and creates that collection if needed. */
+function useOpenWordEditor(collections: CollectionSummary[] = []) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { database } = useAccount();
+  const { targetLang } = useUser();
+  const toast = useToast();
+  return useMutation({
+    async mutationFn(term: string) {
+      const collectionId =
+        collections.find(({ isBuiltin, theme }) => !isBuiltin && theme !== CALLS_THEME)?.id ??
+        (await createCollection(database, { lang: targetLang, title: t("collections.defaultTitle") }));
+      navigation.navigate("WordEditor", { collectionId, term });
+    },
+    onError: toast.showError,
+  }).mutate;
 }
 
 function SearchField({ value, onChange }: { value: string; onChange: (value: string) => void }) {

@@ -28,6 +28,17 @@ test('acceptance check 1: a new collection "Travel" with one added word shows 1 
   expect(await screen.findByRole("button", { name: "Travel, 1 word, 0% mastered" })).toBeOnTheScreen();
 });
 
+test("the first own word creates a collection", async () => {
+  await renderCollections();
+
+  await pressButton(/^Add your own word/);
+  await enterText("Spanish word", "el paraguas");
+  await enterText("Translation", "umbrella");
+  await pressButton("Save");
+
+  expect(await screen.findByRole("button", { name: "My collection, 1 word, 0% mastered" })).toBeOnTheScreen();
+});
+
 test.each([
   ["   ", "This can’t be empty."],
   ["a".repeat(51), "Use 50 characters or fewer."],
@@ -83,6 +94,16 @@ describe("with own and built-in collections", () => {
     await enterText("Search words and collections", "zzz");
 
     expect(await screen.findByRole("heading", { name: "No matches" })).toBeOnTheScreen();
+  });
+
+  test("a search text without a match can be added to the own collection", async () => {
+    await enterText("Search words and collections", "el paraguas");
+
+    await pressButton("Add it as a new word");
+    await enterText("Translation", "umbrella");
+    await pressButton("Save");
+
+    expect(await screen.findByRole("button", { name: /^el paraguas, umbrella, Travel/ })).toBeOnTheScreen();
   });
 });
 

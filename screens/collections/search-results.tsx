@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { EmptyState } from "@/components/empty-state";
 import { QueryContent } from "@/components/query-content";
+import { Button } from "@/components/ui/button";
 import { ListCardSegment } from "@/components/ui/list-card";
 import { Section } from "@/components/ui/section";
 import { WordRow } from "@/components/words/word-row";
@@ -17,7 +18,13 @@ import { searchWords } from "@/lib/words/word-queries";
 import { CollectionRow } from "./collection-row";
 import { VirtualizedColumn } from "./virtualized-column";
 
-export function SearchResults({ searchText, collections }: { searchText: string; collections: CollectionSummary[] }) {
+interface SearchResultsProps {
+  searchText: string;
+  collections: CollectionSummary[];
+  onAddWord: () => void;
+}
+
+export function SearchResults({ searchText, collections, onAddWord }: SearchResultsProps) {
   const { t } = useTranslation();
   const interfaceLang = useInterfaceLang();
   const wordsQuery = useDatabaseQuery(["searchWords", searchText], (database, scope) =>
@@ -51,7 +58,9 @@ export function SearchResults({ searchText, collections }: { searchText: string;
         </ListCardSegment>
       ))}
       {wordsQuery.data && resultCount === 0 && (
-        <EmptyState title={t("collections.noResultsTitle")} message={t("collections.noResultsMessage")} />
+        <EmptyState title={t("collections.noResultsTitle")} message={t("collections.noResultsMessage")}>
+          <Button label={t("collections.addSearchedWord")} icon="add" variant="tinted" onPress={onAddWord} />
+        </EmptyState>
       )}
     </VirtualizedColumn>
   );

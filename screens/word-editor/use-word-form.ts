@@ -19,7 +19,7 @@ type WordFormValues = z.infer<typeof formSchema>;
 export type WordFormApi = UseFormReturn<WordFormValues>;
 
 /** Edits `word`, or creates a word when it is undefined. */
-export function useWordForm(collectionId: string, word: Word | undefined) {
+export function useWordForm(collectionId: string, word: Word | undefined, initialTerm = "") {
   const { database } = useAccount();
   const { haptics } = useServices();
   const scope = useStudyScope();
@@ -29,7 +29,7 @@ export function useWordForm(collectionId: string, word: Word | undefined) {
     resolver: zodResolver(formSchema),
     defaultValues: {
       collectionId,
-      term: word?.term ?? "",
+      term: word?.term ?? initialTerm,
       translation: word?.translation ?? "",
       example: word?.example ?? "",
       definition: word?.definition ?? "",

@@ -12,8 +12,8 @@ import type { ScreenProps } from "@/navigation/routes";
 import { WordForm } from "./word-form";
 
 export function WordEditorScreen({ route }: ScreenProps<"WordEditor">) {
-  const { collectionId, wordId } = route.params;
-  return wordId ? <StoredWordForm wordId={wordId} /> : <WordForm collectionId={collectionId} />;
+  const { collectionId, wordId, term } = route.params;
+  return wordId ? <StoredWordForm wordId={wordId} /> : <WordForm collectionId={collectionId} initialTerm={term} />;
 }
 
 function StoredWordForm({ wordId }: { wordId: string }) {

@@ -14,12 +14,18 @@ import { DeleteWordButton } from "./delete-word-button";
 import { useWordForm } from "./use-word-form";
 import { WordFields } from "./word-fields";
 
-export function WordForm({ collectionId, word }: { collectionId: string; word?: Word }) {
+interface WordFormProps {
+  collectionId: string;
+  word?: Word;
+  initialTerm?: string;
+}
+
+export function WordForm({ collectionId, word, initialTerm }: WordFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { targetLang } = useUser();
   const lang = word?.collection.lang ?? targetLang;
-  const { form, submission, submitForm } = useWordForm(collectionId, word);
+  const { form, submission, submitForm } = useWordForm(collectionId, word, initialTerm);
   const [isDeleted, setIsDeleted] = useState(false);
   const isFinished = submission.isSuccess || isDeleted;
 
