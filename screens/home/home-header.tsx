@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { getHours } from "date-fns";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { TabHeader } from "@/components/tab-header";
@@ -14,8 +15,8 @@ const MORNING_START_HOUR = 5;
 const AFTERNOON_START_HOUR = 12;
 const EVENING_START_HOURS: Record<TargetLanguage, number> = { en: 18, es: 20 };
 
-/** Greets the learner in the target language. `streakDays` is undefined while it loads. */
-export function HomeHeader({ now, streakDays }: { now: number; streakDays: number | undefined }) {
+/** Greets the learner in the target language. */
+export function HomeHeader({ now, trailing }: { now: number; trailing: ReactNode }) {
   const { t } = useTranslation();
   const { targetLang, level } = useUser();
   return (
@@ -23,12 +24,12 @@ export function HomeHeader({ now, streakDays }: { now: number; streakDays: numbe
       overline={`${t(`languages.${targetLang}`)} · ${level}`}
       title={t(`home.${getDayPeriod(getHours(now), targetLang)}Greeting`, { lng: targetLang })}
       titleLang={targetLang}
-      trailing={streakDays !== undefined && <StreakButton dayCount={streakDays} />}
+      trailing={trailing}
     />
   );
 }
 
-function StreakButton({ dayCount }: { dayCount: number }) {
+export function StreakButton({ dayCount }: { dayCount: number }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasStreak = dayCount > 0;

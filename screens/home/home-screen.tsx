@@ -29,7 +29,7 @@ import type { CollectionSummary } from "@/lib/words/collection-queries";
 
 import { CompletedPlanCard } from "./completed-plan-card";
 import { ExtraStudyCard } from "./extra-study-card";
-import { HomeHeader } from "./home-header";
+import { HomeHeader, StreakButton } from "./home-header";
 import { LearnedCard } from "./learned-card";
 import { PlanCard } from "./plan-card";
 
@@ -43,38 +43,53 @@ const SAMPLE_THEMES = [
 
 export function HomeScreen() {
   const now = useCurrentTime();
-  const settings = usePlanSettings();
-  const summaryQuery = useDatabaseQuery(["homeSummary", now, settings], (database, scope) =>
-    getHomeSummary(database, scope, settings),
-  );
   const refreshControl = useSyncRefreshControl();
   const hasFullHistory = useHasFullHistory();
-  const streakDays = hasFullHistory ? summaryQuery.data?.streak.currentDays : undefined;
-
+  const header = <HomeHeader now={now} trailing={hasFullHistory && <CurrentStreak now={now} />} />;
   return (
-    <ScreenContainer header={<HomeHeader now={now} streakDays={streakDays} />} refreshControl={refreshControl}>
+    <ScreenContainer header={header} refreshControl={refreshControl}>
       <InitialSyncGate skeletonHeights={SKELETON_HEIGHTS}>
-        <QueryContent query={summaryQuery} skeletonHeights={SKELETON_HEIGHTS}>
-          {(summary) => (
-            <FadeInView>
-              <View className="gap-3">
-                <TodaysPlan plan={summary.plan} streakDays={streakDays} />
-                <LockedWordsNotice />
-                {summary.wordCount === 0 ? (
-                  <NoWordsCard />
-                ) : (
-                  <>
-                    <ExtraStudyCard summary={summary} now={now} />
-                    <LearnedCard summary={summary} />
-                    {summary.lastPlayedCollection && <LastPlayedSection collection={summary.lastPlayedCollection} />}
-                  </>
-                )}
-              </View>
-            </FadeInView>
-          )}
-        </QueryContent>
+        <HomeContent now={now} hasFullHistory={hasFullHistory} />
       </InitialSyncGate>
     </ScreenContainer>
+  );
+}
+
+/** Its callers mount after the initial sync, because a summary of partial data offers the wrong plan. */
+function useHomeSummary(now: number) {
+  const settings = usePlanSettings();
+  return useDatabaseQuery(["homeSummary", now, settings], (database, scope) =>
+    getHomeSummary(database, scope, settings),
+  );
+}
+
+function CurrentStreak({ now }: { now: number }) {
+  const { data: summary } = useHomeSummary(now);
+  return summary ? <StreakButton dayCount={summary.streak.currentDays} /> : null;
+}
+
+function HomeContent({ now, hasFullHistory }: { now: number; hasFullHistory: boolean }) {
+  const summaryQuery = useHomeSummary(now);
+  return (
+    <QueryContent query={summaryQuery} skeletonHeights={SKELETON_HEIGHTS}>
+      {(summary) => (
+        <FadeInView>
+          <View className="gap-3">
+            <TodaysPlan plan={summary.plan} streakDays={hasFullHistory ? summary.streak.currentDays : undefined} />
+            <LockedWordsNotice />
+            {summary.wordCount === 0 ? (
+              <NoWordsCard />
+            ) : (
+              <>
+                <ExtraStudyCard summary={summary} now={now} />
+                <LearnedCard summary={summary} />
+                {summary.lastPlayedCollection && <LastPlayedSection collection={summary.lastPlayedCollection} />}
+              </>
+            )}
+          </View>
+        </FadeInView>
+      )}
+    </QueryContent>
   );
 }
 

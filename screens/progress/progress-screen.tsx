@@ -32,18 +32,25 @@ const SKELETON_HEIGHTS = [96, 210, 140, 140];
 
 export function ProgressScreen() {
   const { t } = useTranslation();
-  const today = formatLocalDate(useCurrentTime());
-  const summaryQuery = useDatabaseQuery(["progressSummary", today], getProgressSummary);
   const refreshControl = useSyncRefreshControl();
 
   return (
     <ScreenContainer header={<TabHeader title={t("common.progressTab")} />} refreshControl={refreshControl}>
       <InitialSyncGate skeletonHeights={SKELETON_HEIGHTS} needsHistory>
-        <QueryContent query={summaryQuery} skeletonHeights={SKELETON_HEIGHTS}>
-          {(summary) => <ProgressContent summary={summary} />}
-        </QueryContent>
+        <ProgressLoader />
       </InitialSyncGate>
     </ScreenContainer>
+  );
+}
+
+/** Mounts after the initial sync, so that it never shows a summary of partial data. */
+function ProgressLoader() {
+  const today = formatLocalDate(useCurrentTime());
+  const summaryQuery = useDatabaseQuery(["progressSummary", today], getProgressSummary);
+  return (
+    <QueryContent query={summaryQuery} skeletonHeights={SKELETON_HEIGHTS}>
+      {(summary) => <ProgressContent summary={summary} />}
+    </QueryContent>
   );
 }
 
