@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { listLevelOptions, listNativeLanguageOptions, listTargetLanguageOptions } from "@/components/profile-options";
 import { AppText } from "@/components/ui/app-text";
+import { IconTile } from "@/components/ui/icon-tile";
 import { ListCard } from "@/components/ui/list-card";
 import { Section } from "@/components/ui/section";
 import { useAccount, useUser } from "@/hooks/use-account";
@@ -12,6 +13,12 @@ import { DAILY_NEW_WORD_LIMIT } from "@/lib/review/new-words";
 import { MemoryRow } from "./memory-row";
 import { OptionRow } from "./settings-row";
 import { VoiceRow } from "./voice-row";
+
+const tilesByDailyWordCount = {
+  5: { icon: "walk", hue: "success" },
+  10: { icon: "bicycle", hue: "cyan" },
+  20: { icon: "rocket", hue: "secondary" },
+} as const;
 
 export function LearningSection() {
   const { t } = useTranslation();
@@ -56,6 +63,7 @@ export function LearningSection() {
             value,
             title: String(value),
             subtitle: t(`home.dailyNewWords.pace${value}`),
+            leading: <IconTile {...tilesByDailyWordCount[value]} />,
           }))}
           selectedValue={planSettings.dailyNewWordCount}
           onSelect={(dailyNewWordCount) => profile.update({ dailyNewWordCount })}
