@@ -10,8 +10,11 @@ import { SLOW_PLAYBACK_RATE } from "@/lib/call/tutor-player";
 import { isAttemptRunning } from "@/lib/speaking/speaking-controller";
 import { splitWords } from "@/lib/words/term-notation";
 
-/** The window width, in points, that each character needs for a sentence to fit on three lines of the larger size. */
-const WIDTH_PER_CHARACTER = 6;
+/** From largest to smallest, each with the window width in points that it needs per character of the sentence. */
+const SIZES = [
+  { variant: "title", widthPerCharacter: 12 },
+  { variant: "heading", widthPerCharacter: 6 },
+] as const;
 
 interface SpokenSentenceProps {
   speaking: Speaking;
@@ -25,7 +28,8 @@ export function SpokenSentence({ speaking, text, caption }: SpokenSentenceProps)
   const { t } = useTranslation();
   const { wordPlayer } = useAccount();
   const { status, wordIndexes, controller, expectation } = speaking;
-  const variant = text.length * WIDTH_PER_CHARACTER <= useWindowDimensions().width ? "heading" : "subheading";
+  const { width } = useWindowDimensions();
+  const variant = SIZES.find((size) => text.length * size.widthPerCharacter <= width)?.variant ?? "subheading";
 
   function getWordProps(index: number) {
     if (status === "accepted" || wordIndexes.includes(index)) return { color: "success" } as const;
