@@ -140,7 +140,7 @@ function MatchDescription({ match: { kind, mission, topic, situation } }: { matc
     mission: mission?.title[interfaceLang],
     topic: topic?.[interfaceLang],
   };
-  const title = situation ? values.topic : t(`call.setup.matches.${kind}.title`, values);
+  const title = situation && topic ? topic[interfaceLang] : t(`call.setup.matches.${kind}.title`, values);
   const message = situation?.[interfaceLang] ?? t(`call.setup.matches.${kind}.message`);
   const { picture } = stylesByMatchKind[situation ? "scene" : kind];
   useAnnouncement(`${title}. ${message}`);
