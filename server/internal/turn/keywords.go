@@ -36,13 +36,13 @@ func normalizePhrase(phrase string) string {
 // word means.
 func (u *utterance) confirmTurnMatches() {
 	u.confirmFinalMatches(true)
-	keywordText := strings.Join(u.keywordWords, " ")
+	keywordText, openText := strings.Join(u.keywordWords, " "), u.transcript.joinText(0)
 	isExpected := u.findExpectedPhrase() != ""
-	if !isExpected && intent.AsksAboutWord(u.transcript.joinText(0)) {
+	if !isExpected && intent.AsksAboutWord(openText) {
 		return
 	}
 	for _, match := range u.config.Matcher.FindMatches(keywordText) {
-		if isExpected || (u.hasSpeech() && !isShortKeyword(match.Text)) {
+		if isExpected || (u.hasSpeech() && !isShortKeyword(match.Text) && !isSubstituted(match.Text, keywordText, openText)) {
 			u.usage.confirmMatches(match)
 		}
 	}

@@ -60,6 +60,8 @@ type Update struct {
 	// ExpectedPhrase is set when the second recognizer understood an ended turn better than Transcript does.
 	// It is biased towards correct language, so it is no evidence about grammar or pronunciation.
 	ExpectedPhrase string
+	// KeywordTranscript is the second recognizer's transcript of an ended turn.
+	KeywordTranscript string
 	// NativeTranscript is an ended turn as it sounds in Config.NativeLanguage, unless it is clearly in Config.Language.
 	NativeTranscript string
 	// IsUnrecognized reports that an ended turn had speech, and Transcript is empty.
@@ -204,6 +206,7 @@ func (t *Turn) buildUpdate() Update {
 	if t.isEnded {
 		update.Alternatives = t.utterance.transcript.listAlternatives(leadingAlternativeCount)
 		update.ExpectedPhrase = t.utterance.findExpectedPhrase()
+		update.KeywordTranscript = strings.Join(t.utterance.keywordWords, " ")
 		update.NativeTranscript = strings.Join(t.utterance.nativeWords, " ")
 		update.IsUnrecognized = t.utterance.isUnrecognized()
 	}

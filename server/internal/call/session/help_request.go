@@ -32,6 +32,11 @@ func (c *conversation) detectHelpRequest(learnerUtterance utterance) (intent.Req
 	if request.Subject != "" {
 		return request, true
 	}
+	// Without its unfamiliar subject, which the first recognizer can drop, "qué significa pato" asks about the whole line.
+	subject, hasSubject := c.getIntentContext().FindTerm(learnerUtterance.keywordTranscript)
+	if request.Kind == intent.KindLost && hasSubject && !containsPhrase(text, subject) {
+		return intent.Request{Kind: intent.KindMeaning, Subject: subject}, true
+	}
 	_, usesPromptedWord := detection.FindTerm(c.Language, c.lastReply.PromptedTerm, text)
 	return request, !usesPromptedWord && len(c.detectProgress(text).GoalIDs) == 0
 }
@@ -46,13 +51,23 @@ func (c *conversation) answerHelpRequest(ctx context.Context, request intent.Req
 	case intent.KindLost:
 		answer.kind = tutor.KindLost
 	default:
-		explanation, err := c.explainSubject(ctx, request)
+		explanation, err := c.explainQuestion(ctx, request, learnerUtterance)
 		if err != nil {
 			return err
 		}
 		answer.kind, answer.explanation = tutor.KindExplanation, explanation
 	}
 	return c.runTutorTurn(ctx, answer)
+}
+
+// explainQuestion replaces a subject that has no explanation by the suggested word in either transcript of the turn.
+func (c *conversation) explainQuestion(ctx context.Context, request intent.Request, question utterance) (tutor.Explanation, error) {
+	explanation, err := c.explainSubject(ctx, request)
+	subject, found := c.getIntentContext().FindTerm(question.Text + ". " + question.keywordTranscript)
+	if err != nil || explanation.Text != "" || !found || request.Kind == intent.KindTranslation {
+		return explanation, err
+	}
+	return c.explainSubject(ctx, intent.Request{Kind: request.Kind, Subject: subject})
 }
 
 // explainSubject also offers the word in the summary, whatever its level, since the learner did not know it.

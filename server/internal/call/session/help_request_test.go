@@ -57,6 +57,7 @@ func TestWordThatIsAskedAboutInSpeechIsNotUsed(t *testing.T) {
 		"ambiguous question":              {partials: []string{"no entiendo la leche"}},
 		"native question around the word": {[]string{"guardas todas la leche", "guardas todas la leche min"}, "what does lot let mean"},
 		"native question without its end": {[]string{"guardas todas la leche"}, "what does lot let"},
+		"indirect native question":        {[]string{"sabe ironía la leche"}, "sorry i don't know what [unk]"},
 		"native question after the word":  {[]string{"la leche", "la leche guardas la min"}, "lot let what does that mean"},
 	} {
 		runCallTest(t, func(t *testing.T, c *testCall) {
@@ -83,6 +84,44 @@ func TestWordThatOnlyTheKeywordRecognizerFindsInARequestIsNotUsed(t *testing.T) 
 		c.endTurn()
 
 		assert.Empty(t, c.recorder.usedWords)
+	})
+}
+
+func TestKeywordRecognizerSuppliesAMisrecognizedSubject(t *testing.T) {
+	for _, transcript := range []string{"qué quiere decir", "qué quiere decir le eché"} {
+		runCallTest(t, func(t *testing.T, c *testCall) {
+			c.startSessionAndTurn()
+			c.sendSpeech(transcript)
+			c.recognizer.keywordText = "qué quiere decir leche"
+
+			c.endTurn()
+
+			assert.Equal(t, "leche", getLast(c.responder.requests).Explanation.Term, transcript)
+		})
+	}
+}
+
+func TestKeywordRecognizerDoesNotReplaceASubjectThatHasAMeaning(t *testing.T) {
+	runCallTest(t, func(t *testing.T, c *testCall) {
+		c.startSessionAndTurn()
+		c.sendSpeech("qué quiere decir lechuga")
+		c.recognizer.keywordText = "qué quiere decir leche"
+
+		c.endTurn()
+
+		assert.Equal(t, "lechuga", getLast(c.responder.requests).Explanation.Term)
+	})
+}
+
+func TestNativeQuestionWithoutARecognizedSubjectAsksAboutTheLine(t *testing.T) {
+	runCallTest(t, func(t *testing.T, c *testCall) {
+		c.startSessionAndTurn()
+		c.sendSpeech("muertos mi")
+		c.recognizer.nativeText = "what does phone lot mean"
+
+		c.endTurn()
+
+		assert.Equal(t, tutor.KindLost, getLast(c.responder.listKinds()))
 	})
 }
 

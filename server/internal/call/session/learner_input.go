@@ -27,7 +27,8 @@ type utterance struct {
 	tutor.Utterance
 	isSpoken bool
 	// isBiased reports that Text is the turn.Update.ExpectedPhrase.
-	isBiased bool
+	isBiased          bool
+	keywordTranscript string
 }
 
 // startTurn does nothing in a typed call, which must not depend on the recognizer.
@@ -59,7 +60,7 @@ func (c *conversation) buildTurnConfig() turn.Config {
 	}
 	config.ExpectedPhrases = slices.Concat(config.ExpectedPhrases, c.lastReply.ExpectedPhrases, c.getIntentContext().ListSpokenRequests())
 	for _, lang := range []language.Code{c.InterfaceLanguage, c.NativeLanguage} {
-		if requests := (intent.Context{Lang: lang}).ListSpokenRequests(); lang != c.Language && len(requests) > 0 {
+		if requests := intent.ListNativePhrases(lang); lang != c.Language && len(requests) > 0 {
 			config.NativeLanguage, config.NativePhrases = lang, requests
 		}
 	}
@@ -198,6 +199,9 @@ func (c *conversation) replaceNativeRequest(update turn.Update) turn.Update {
 			matchedTerms = append(matchedTerms, term.ParseTerm(c.Language, word.Term).Alternatives[0].Text)
 		}
 	}
+	if subject, found := c.getIntentContext().FindTerm(update.KeywordTranscript); found {
+		matchedTerms = append(matchedTerms, subject)
+	}
 	text, found := c.getIntentContext().TranscribeNativeRequest(update.NativeTranscript, update.Transcript, matchedTerms...)
 	if !found || update.ExpectedPhrase != "" {
 		return update
@@ -207,7 +211,7 @@ func (c *conversation) replaceNativeRequest(update turn.Update) turn.Update {
 
 func buildUtterance(turnID uuid.UUID, update turn.Update, typedText string) utterance {
 	spokenText := cmp.Or(update.ExpectedPhrase, update.Transcript)
-	result := utterance{turnID: turnID, isSpoken: spokenText != "", isBiased: update.ExpectedPhrase != ""}
+	result := utterance{turnID: turnID, isSpoken: spokenText != "", isBiased: update.ExpectedPhrase != "", keywordTranscript: update.KeywordTranscript}
 	result.Text = strings.TrimSpace(spokenText + " " + typedText)
 	if typedText == "" {
 		result.Alternatives = update.Alternatives

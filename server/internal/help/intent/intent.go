@@ -78,28 +78,16 @@ func (c Context) DetectRequest(text string, alternatives ...string) (Request, bo
 	return request, true
 }
 
-// TranscribeNativeRequest returns the text of a request that was spoken in the learner's own language. nativeText is
-// the turn's transcript in that language, which garbles a subject. targetText is its transcript in the target language,
-// and matchedTerms are the suggested words that any recognizer found.
-func (c Context) TranscribeNativeRequest(nativeText, targetText string, matchedTerms ...string) (string, bool) {
-	if request, _ := c.detectQuestion(nativeText); request.Kind == KindMeaning || hasQuestionOpening(nativeText) {
-		subjects := matchedTerms
-		if len(subjects) == 0 {
-			subjects = slices.DeleteFunc(lemma.Tokenize(targetText), func(word string) bool { return !c.isIntroduced(word) })
-		}
-		for lang, question := range grammar.SpokenQuestion {
-			if lang != c.Lang && len(subjects) > 0 {
-				return strings.Replace(question, "SUBJECT", slices.MaxFunc(subjects, func(a, b string) int { return len(a) - len(b) }), 1), true
+// FindTerm returns the longest suggested word that text has in its dictionary form, also as the subject of a question.
+func (c Context) FindTerm(text string) (subject string, found bool) {
+	for _, termText := range c.Terms {
+		for _, form := range term.ParseTerm(c.Lang, termText).Variants {
+			if len(form.Text) > len(subject) && containsWords(text, form.Text) {
+				subject = form.Text
 			}
 		}
 	}
-	// Speech in the target language yields arbitrary native words, so the request must be the whole turn.
-	for _, form := range grammar.Requests {
-		if consistsOf(listFoldedWords(nativeText), form.Phrases, 0) {
-			return nativeText, true
-		}
-	}
-	return "", false
+	return subject, subject != ""
 }
 
 func (c Context) detectQuestion(text string) (Request, bool) {
@@ -146,7 +134,7 @@ func (c Context) detectEcho(text string) (Request, bool) {
 	subject := strings.Trim(text, `¿?!.…"'“”‘’«» `)
 	form := term.SplitArticle(c.Lang, subject)
 	isEcho := c.isTerm(subject) && form.Article == "" ||
-		c.isInTutorText(subject) && (c.isTerm(subject) || isContentWord(c.Lang, correctSpelling(form.Text)))
+		containsWords(c.TutorText, subject) && (c.isTerm(subject) || isContentWord(c.Lang, correctSpelling(form.Text)))
 	if !isEcho || !strings.Contains(text, "?") || grammar.Fillers.countOtherWords(listFoldedWords(subject)) == 0 {
 		return Request{}, false
 	}
@@ -169,7 +157,7 @@ func (c Context) isIntroduced(subject string) bool {
 	// The first word of "round trip" can also be a preposition.
 	isCompound := c.Lang == language.English && strings.Contains(subject, " ") && first.CanBe(lemma.Noun) && first.CanBe(lemma.Verb)
 	return (c.isTerm(subject) && !first.Is("the")) ||
-		(c.isInTutorText(subject) && (isCompound || isContentWord(c.Lang, first.Text)) && !isOnlyParticiple(first))
+		(containsWords(c.TutorText, subject) && (isCompound || isContentWord(c.Lang, first.Text)) && !isOnlyParticiple(first))
 }
 
 // trimRemark removes a clause that follows a word of the call without punctuation: "barato no recuerdo".
@@ -195,8 +183,8 @@ func (c Context) isTerm(subject string) bool {
 	})
 }
 
-func (c Context) isInTutorText(subject string) bool {
-	return strings.Contains(foldText(c.TutorText).joined, " "+strings.Join(listFoldedWords(subject), " ")+" ")
+func containsWords(text, phrase string) bool {
+	return strings.Contains(foldText(text).joined, " "+strings.Join(listFoldedWords(phrase), " ")+" ")
 }
 
 func isContentWord(lang language.Code, text string) bool {

@@ -102,8 +102,8 @@ unfinishedQuestions:
 
 # How a spoken question about a meaning starts. They identify one whose other words were misrecognized.
 questionOpenings: >-
-  what does/is, what's, I don't understand,
-  qué significa/significan/quiere, significa, quiere decir, no entiendo
+  what does/is, what's, what means, I don't understand, can you explain,
+  qué significa/significan/quiere/es, significa, quiere decir, no entiendo/conozco, no sé qué es, puedes explicar
 
 # Other parts of a question about a word. After one of these or an opening, a spoken word counts only when the turn ends.
 questionCues: >-
@@ -163,9 +163,9 @@ requests:
     phrases: >-
       you repeat, repeat that/it/please, please repeat, say that/it again, say again, what did you say/ask,
       what did you just say, what you said, didn't/can't/couldn't hear you/that, didn't catch/get that/it,
-      what was the question, what was the last word/part, what's the question,
+      one more time please, what was the question, what was the last word/part, what's the question,
       puede/podría repetir, repítelo/repítalo/repetirlo/repetírmelo/repíteme, me repites, me lo repites/repite,
-      dilo/decirlo otra vez, decirlo de nuevo, qué has/ha dicho, qué dijiste, no te/le he oído, no te/le oigo/escuché,
+      dilo/decirlo otra vez, otra vez por favor, decirlo de nuevo, qué has/ha dicho, qué dijiste, no te/le he oído, no te/le oigo/escuché,
       cuál era/es la pregunta
     cues: >-
       repeat/repeating/again, once more/again, one more time, say/it/that another/other time, what you say/ask/asked, what was that/it you, what was/is your question,
@@ -276,3 +276,36 @@ spokenRequests:
 spokenQuestion:
   en: what does SUBJECT mean
   es: qué significa SUBJECT
+# The transcript of a native question whose subject no recognizer found.
+spokenLineQuestion:
+  en: what does that mean
+  es: qué significa eso
+
+# What the recognizer of the learner's own language expects beside `spokenRequests`.
+nativePhrases:
+  en:
+    - what is
+    - what means
+    - what is the meaning of
+    - what do you mean by
+    - i don't know what
+    - i don't understand the word
+    - can you explain
+    - can you speak more slowly
+    - one more time please
+  es:
+    - qué es
+    - cuál es el significado de
+    - no sé qué significa
+    - no sé qué es
+    - no entiendo la palabra
+    - no conozco la palabra
+    - puedes explicar
+    - puedes hablar más despacio
+    - otra vez por favor
+    - perdón
+
+# Anywhere in that recognizer's transcript, these show a question about a meaning.
+nativeQuestionCues: >-
+  does that mean, the meaning of, you mean by, I don't know what, understand the word,
+  qué significa, quiere decir, el significado de, entiendo/conozco la palabra

@@ -1,0 +1,47 @@
+package intent
+
+import (
+	"slices"
+	"strings"
+
+	"dilo.app/server/internal/language"
+	"dilo.app/server/internal/lemma"
+)
+
+// ListNativePhrases returns the requests, and their parts, that a recognizer of the learner's own language expects.
+func ListNativePhrases(lang language.Code) []string {
+	return slices.Concat(grammar.SpokenRequests[lang], grammar.NativePhrases[lang])
+}
+
+// TranscribeNativeRequest returns the text of a request that was spoken in the learner's own language. nativeText is
+// the turn's transcript in that language, which garbles a subject. targetText is its transcript in the target language,
+// and matchedTerms are the suggested words that any recognizer found.
+func (c Context) TranscribeNativeRequest(nativeText, targetText string, matchedTerms ...string) (string, bool) {
+	nativeWords, subjects := listFoldedWords(nativeText), matchedTerms
+	if len(subjects) == 0 {
+		subjects = slices.DeleteFunc(lemma.Tokenize(targetText), func(word string) bool { return !c.isIntroduced(word) })
+	}
+	request, _ := c.detectQuestion(nativeText)
+	isQuestion := request.Kind == KindMeaning || grammar.NativeQuestionCues.occursIn(nativeWords)
+	if len(subjects) > 0 && (isQuestion || hasQuestionOpening(nativeText)) {
+		subject := slices.MaxFunc(subjects, func(a, b string) int { return len(a) - len(b) })
+		return strings.Replace(grammar.SpokenQuestion[c.getOtherLanguage()], "SUBJECT", subject, 1), true
+	}
+	// Speech in the target language yields arbitrary native words, so the request must be the whole turn.
+	for _, form := range grammar.Requests {
+		if consistsOf(nativeWords, slices.Concat(form.Anywhere, form.Phrases), 0) {
+			return nativeText, true
+		}
+	}
+	if isQuestion {
+		return grammar.SpokenLineQuestion[c.getOtherLanguage()], true
+	}
+	return "", false
+}
+
+func (c Context) getOtherLanguage() language.Code {
+	if c.Lang == language.English {
+		return language.Spanish
+	}
+	return language.English
+}
