@@ -60,3 +60,9 @@ conversations:
     turns:
       - { say: i want to check out of room 305 }
       - { say: can i go up to the room for my charger, expect: [Here is the key], reject: [rooms available] }
+  - name: accepts an instruction that no rule knows
+    mission: hotel.check_in
+    language: en
+    level: B1
+    turns:
+      - { say: "Make sure nobody disturbs us.", expect: [take care of it] }

@@ -3,7 +3,7 @@ answers:
   - match: (watch/mind/look after/keep an eye on) my/our/this/it/these [<noun>] | (vigilar+/cuidar+/vigilarme/cuidarme/echar un ojo a/echarle un ojo a) [un momento] mi/el/la/las/esto [<noun>]
     if: &service scene=cafe/hotel/shop/airport/directions
     say: Of course, I'll keep an eye on it. | Claro, yo se lo vigilo.
-  - match: (<haveYou>/borrow/lend/use/<canI>/<canYou>) ... pen/pencil/tissue/paper | (<haveYou>/prestar+/dejar+/prestarme/dejarme/da) ... bolígrafo/boli/lápiz/pañuelo/papel
+  - match: (<haveYou>/borrow/lend/use/<canI>/<canYou>) ... pen/pencil/tissue, piece/sheet of paper | (<haveYou>/prestar+/dejar+/prestarme/dejarme/da) ... bolígrafo/boli/lápiz/pañuelo, trozo/hoja de papel
     if: &anyService scene=cafe/hotel/shop/airport/directions/role_plays
     say: Of course, here you are. | Claro, aquí tiene.
   - match: you take [us/me] a photo/picture [of us/of me] | me/nos [puede/podría] hacer+/sacar+/tomar+ una foto, hacernos/hacerme/sacarnos/sacarme/tomarnos una foto
@@ -12,7 +12,7 @@ answers:
   - match: <canI> take [a/some] photo/picture | <canI> hacer/sacar/tomar/hacerle [una] foto
     if: *service
     say: Of course, go ahead. | Claro, adelante.
-  - match: (use/borrow) your/the phone, make a [phone] call | (usar/prestar+/deja/prestarme) su/el teléfono/móvil, hacer una llamada
+  - match: (use/borrow) your/the phone, make a [phone] call | (usar/prestar+/deja/dejarme/dejaría/prestarme) su/el teléfono/móvil, hacer una llamada
     if: *anyService
     say: Of course, you can use this phone. | Claro, puede usar este teléfono.
   - match: charge my phone, <haveYou> a [phone] charger | cargar el/mi móvil/teléfono/celular, <haveYou> un cargador
@@ -43,6 +43,7 @@ answers:
   - match: >-
       ^ is/will/would that/this/it [be] (okay/alright/all right/fine/enough/do) $, is that/it/there a/any problem $, does that work $
       | ^ [le] vale/sirve/basta (así/esto/eso/con esto/con eso) $, ^ le vale/sirve $, ^ está bien así $, hay [algún] problema $, pasa algo $
+    unless: kilo, overweight | kilo, sobrepeso
     if: scene=cafe/hotel/shop/airport/directions, no smallTalk
     say: That's fine. | No hay ningún problema.
   - match: you remember me | se/te acuerda de mí, me recuerda $
@@ -57,10 +58,14 @@ fallbackAnswers:
     if: *anyService
     say: I'm afraid I don't know that for sure. | Me temo que eso no lo sé con seguridad.
   - match: do you [also] need/want [to see] my/our/the/his/her | necesita/quiere [también] [ver] mi/nuestro/el/la
+    unless: wife, husband, partner | mujer, marido, pareja
     if: scene=cafe/hotel/shop/airport/directions, no smallTalk
     say: That won't be necessary, thank you. | No hace falta, gracias.
+  - match: do you [also] need/want ... wife/husband/partner | necesita/quiere ... mujer/marido/pareja
+    if: scene=hotel/airport, no smallTalk
+    say: Yes, please, if you have it there. | Sí, por favor, si lo tiene a mano.
   - match: can/could you [please] <verb>, would you please/mind | <canYou> <infinitive>
-    if: scene=cafe/hotel/shop/airport/directions, no smallTalk
+    if: scene=cafe/hotel/shop/airport/directions
     unless: tell, explain, say, recommend, like | decir, decirme, explicar, recomendar
     say: I'll see what I can do. | Veré qué puedo hacer.
   - match: >-

@@ -1,8 +1,8 @@
 # Compliments, complaints and side remarks that suit any service scene.
 classes:
   compliment: >-
-    you (are/were/have been) [<very>] [a/an] kind/helpful/nice/good/friendly/patient/professional/lovely/sweet/great/amazing/star/angel/lifesaver/(the best)/(the nicest)/(the kindest)/(the friendliest)/(the most helpful), (kind/nice/sweet) of you, great/excellent/good service
-    | (es usted/usted es/eres/ha sido [usted]/son [ustedes]) [<very>] [un/una] amable/buena/simpática/atenta/paciente/profesional/encanto/sol/ángel/maja/(la mejor)/(la [<noun>] más amable)/(la [<noun>] más simpática), es muy amable/simpática, qué amable/maja/simpática, buen/excelente servicio
+    you (are/were/have been) [<very>] [a/an] kind/helpful/nice/good/friendly/patient/professional/lovely/sweet/great/amazing/star/angel/lifesaver/(the best)/(the nicest)/(the kindest)/(the friendliest)/(the most helpful), (kind/nice/sweet) of you, great/excellent/good service, you [have] helped [me] (a lot/so much), you saved me/my, a great/big help
+    | (es usted/usted es/eres/ha sido [usted]/son [ustedes]) [<very>] [un/una] amable/buena/simpática/atenta/paciente/profesional/encanto/sol/ángel/maja/(la mejor)/(la [<noun>] más amable)/(la [<noun>] más simpática), es muy amable/simpática, qué amable/maja/simpática, buen/excelente servicio, me ha/han atendido/tratado [muy] bien/fenomenal/genial/estupendamente, me ha ayudado mucho, me ha salvado, de gran/mucha ayuda
   bareYes: ^ yes/yeah/yep/sure [i do/one/actually] $ | ^ sí/claro [una/claro] $
   thanksFor: (thanks/thank you) [very much/so much/a lot] for <word>, many thanks, appreciate it | gracias por <word>, se lo agradezco
 
@@ -26,7 +26,7 @@ reactions:
   - match: not your fault, (do not/can not) blame you, not angry with/at you | no es (su culpa/culpa suya/tu culpa/culpa tuya), usted no tiene la culpa
     if: *service
     say: Thank you for being so understanding. | Gracias por su comprensión.
-  - match: sorry (to bother/for bothering/for the trouble/for all the/for so many/for shouting/if i) | perdone/perdón/disculpe/siento [por] (la molestia/las molestias/molestar/molestarla/tantas preguntas/que le moleste/si he/si le he)
+  - match: sorry (for keeping you/to keep you/to bother/for bothering/for the trouble/for all the/for so many/for shouting/if i) | perdone/perdón/disculpe/siento [por] (la molestia/las molestias/molestar/molestarla/tantas preguntas/que le moleste/si he/si le he)
     if: *service
     say: It's no trouble at all. | No es ninguna molestia.
   - match: >-
@@ -56,3 +56,33 @@ reactions:
     if: *task
     say: Of course, take your time. | Claro, tómese su tiempo.
     wait: true
+  - match: wish me luck | deséeme suerte
+    if: *service
+    say: Good luck! I'm sure it will go well. | ¡Mucha suerte! Seguro que va bien.
+  - match: (mention+ you/leave a good/write a good/five star) ... review | (dejaré/pondré/escribiré/voy a dejar) ... buena reseña
+    if: *service
+    say: That's very kind. Thank you! | Es usted muy amable. ¡Gracias!
+
+news:
+  - match: >-
+      (that is/here is/here comes/there is/i see) my/our/the taxi/cab/bus/train ($/outside/now/coming/over), my/our/the taxi/cab/bus/train (is here/is outside/is coming/is waiting/is leaving/has arrived), they are calling my flight
+      | (ahí/aquí/ya) (está/viene/llega/ha llegado/llegó) [aquí] el/mi taxi/autobús/bus/tren, el/mi taxi/autobús/tren [ya] (está aquí/está fuera/ha llegado/me espera) $, están llamando a mi vuelo
+    if: scene=cafe/hotel/shop/airport/directions, goal, turn=statement
+    say: Then I won't keep you. Have a good trip! | Entonces no le entretengo más. ¡Buen viaje!
+    alone: true
+    wait: true
+
+fallbackReactions:
+  # Requests, conditions and notices that no rule of the scene knows. Each wording suits any statement of its type.
+  - match: <instruction> | <instruction>
+    if: scene=cafe/hotel/shop/airport/directions/renting/interview/role_plays
+    say: Of course, I'll take care of it. | Claro, yo me encargo.
+  - match: <proviso> | <proviso>
+    if: scene=cafe/hotel/shop/airport/directions/renting/interview/role_plays, no smallTalk
+    say: That seems reasonable. I'll see what I can do. | Me parece razonable. Veré qué puedo hacer.
+  - match: if you do not mind, if that/it is okay/alright/possible/(all right), if possible, hope that/it is okay/alright, hope you do not mind | si no le/te importa/molesta, si es posible, si puede ser, si le/te parece bien, espero que no le/te importe/moleste
+    if: scene=cafe/hotel/shop/airport/directions/renting/interview/role_plays, turn=statement/question/request
+    say: That should be no problem. | No creo que haya problema.
+  - match: i/we would rather [not], i/we would prefer [not] to, i [have] changed my mind, on second thought | prefiero/preferiría/preferimos no, prefiero/preferiría/preferimos <infinitive>, he cambiado de idea/opinión, pensándolo bien/mejor
+    if: scene=cafe/hotel/shop/airport/directions/renting/role_plays, no smallTalk
+    say: Of course, as you prefer. | Claro, como [prefieras/prefiera].
