@@ -91,3 +91,30 @@ conversations:
     language: en
     turns:
       - { say: how big is the deposit, expect: [one month], reject: [square], goals: [deposit] }
+  - name: accepts the deposit that the learner offers
+    mission: renting.contract
+    language: en
+    level: C1
+    turns:
+      - { say: "How much is the deposit?" }
+      - { say: "That is steep. Would you settle for two?", expect: [Two months is fair], reject: [One month] }
+  - name: reacts to a condition and to a notice
+    mission: renting.contract
+    language: en
+    level: B1
+    turns:
+      - { say: "I want two years, provided there is a break clause.", expect: [add a clause] }
+      - { say: "My lawyer should see it first.", expect: [Take a copy] }
+  - name: answers a request about a room with permission
+    mission: renting.contract
+    language: en
+    level: B1
+    turns:
+      - { say: "Would you mind if I repainted the bedroom?", expect: [You can paint], reject: [two bedrooms] }
+  - name: needs a fault to complete the problem goal
+    mission: renting.repair
+    language: es
+    level: B1
+    turns:
+      - { say: "Mi primo llega mañana de viaje.", reject: [Habrá que mirarlo] }
+      - { say: "Se ha soltado una baldosa del pasillo.", goals: [problem] }

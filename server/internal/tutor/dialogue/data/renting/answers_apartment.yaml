@@ -9,10 +9,10 @@ answers:
     say: Of course, come this way. Take your time. | Claro, venga por aquí. Mire con calma.
   - match: bedroom, how many room/bedroom | dormitorio, habitación, habitaciones, cuarto, recámara
     if: no mission=repair
-    say: There are two bedrooms, one large and one small. | Hay dos dormitorios, uno grande y otro pequeño.
+    say: There are two bedrooms, one large and one small. Both have a bed, a closet and a window to the courtyard. | Hay dos dormitorios, uno grande y uno pequeño. Los dos tienen cama, armario y ventana al patio.
   - match: bathroom, shower, bathtub, toilet, bath | baño, ducha, bañera, cuarto de baño
     if: no mission=repair
-    say: There's one bathroom with a shower, at the end of the hall. | Hay un baño con ducha, al final del pasillo.
+    say: There's one bathroom at the end of the hall, with a shower and a window, but no bathtub. | Hay un baño al final del pasillo, con ducha y ventana, pero sin bañera.
   - match: how big/large, size, square | metros cuadrados, cuántos metros, tamaño, cómo de grande, qué tan grande, es grande, cuánto mide
     if: no mission=repair
     say: The apartment has sixty-five square meters. | El piso tiene sesenta y cinco metros cuadrados.
@@ -31,23 +31,26 @@ answers:
   - match: internet, wifi, wi fi, fiber, internet/wifi ... included | internet, wifi, fibra, internet/wifi ... incluido
     if: no mission=repair
     say: There's fast internet, for thirty euros a month. | Hay internet rápido, por treinta euros al mes.
+  - match: signal, reception, coverage | cobertura
+    if: no mission=repair
+    say: The phone signal is good in every room. | Hay buena cobertura en todas las habitaciones.
   - match: bed, sofa, tv, television, table, dishes, towel, sheet | cama, sofá, tele, televisión, mesa, platos, toalla, sábana
     if: no mission=repair
     say: There are two beds, a sofa, a table, a TV and dishes. Just bring sheets and towels. | Hay dos camas, sofá, mesa, tele y vajilla. Solo traiga sábanas y toallas.
   - match: window, light | ventana, tiene luz
     if: no mission=repair
-    say: The windows are new, and they face south. | Las ventanas son nuevas y dan al sur.
+    say: The windows are new, and the living room gets light all day. | Las ventanas son nuevas, y el salón tiene luz todo el día.
   - match: how old is the/this/it, building/<dwelling> ... old/new, renovated, built | antiguo, edificio ... viejo/nuevo, reformado, renovado, construyó, cuántos años tiene el
     if: no mission=repair
     say: The building is forty years old, and I renovated the apartment last year. | El edificio tiene cuarenta años, y reformé el piso el año pasado.
   - match: <pest> | <pest>
     if: no mission=repair
     say: We've never had any trouble like that. | Nunca hemos tenido problemas de ese tipo.
-  - match: photo, video, take [some/a] picture, measure | foto, vídeo, medir
+  - match: (take/make/send) ... photo/picture/video, <canI> measure, take measurements | (hacer+/sacar+/tomar+/grabar+/mandar+/enviar+/mandarle/enviarle) ... foto/vídeo, <canI> medir, tomar medidas
     say: That's a good idea. Please do. | Es buena idea. Adelante.
-  - match: last/previous tenant, who lived | inquilino anterior, último/anterior inquilino, quién vivía
+  - match: last/previous tenant, who lived, why ... (renting it/empty/vacant/available), how long ... empty/vacant | inquilino anterior, último/anterior inquilino, quién vivía, por qué ... (lo alquila/vacío/libre), cuánto ... vacío
     if: no mission=repair
-    say: A teacher lived here for five years, until she moved abroad. | Aquí vivió una profesora cinco años, hasta que se fue al extranjero.
+    say: A teacher lived here for five years, until she moved abroad last month. | Una profesora vivió aquí cinco años, hasta que se fue al extranjero el mes pasado.
 
   # The building and the area
   - match: <area> | <area>
@@ -77,6 +80,12 @@ answers:
     say: The trash and recycling bins are on the corner. | Los contenedores de basura y reciclaje están en la esquina.
   - match: doorman, concierge, mail, package, mailbox | portero, conserje, paquete, buzón
     say: The doorman is here in the mornings, and he takes packages. | El portero está por las mañanas y recoge los paquetes.
+  - match: construction, building work, any works | obras
+    if: no mission=repair
+    say: No building work is planned here. | No hay ninguna obra prevista.
+  - match: who clean+, cleaning, cleaner | quién limpia, limpieza
+    if: no mission=repair
+    say: A cleaner does the stairs every week, and I pay for that. | La escalera se limpia cada semana, y eso lo pago yo.
   - match: address, where is the <dwelling> | dirección, dónde está el piso
     say: It's 12 Olive Street, third floor. | Es la calle del Olivo, 12, tercero.
 

@@ -45,7 +45,9 @@ lists:
     - { say: the door | la puerta, also: "the/a lock, handle | cerradura, manilla" }
     - { say: the doorbell | el timbre, also: "bell, intercom | telefonillo, portero automático" }
     - { say: the smoke alarm | la alarma de humo, also: "smoke detector | detector de humo" }
-    - { say: the window | la ventana, also: "blinds, glass | persiana, cristal" }
+    - { say: the window | la ventana, also: glass | cristal }
+    - { say: the blind | la persiana, also: shutter | - }
+    - { say: the closet | el armario, also: "wardrobe, cupboard, cabinet | -" }
     - { say: the ceiling | el techo, also: roof | tejado }
     - { say: the wall | la pared }
     - { say: the elevator | el ascensor, also: lift | elevador }

@@ -29,8 +29,15 @@ fallbackAnswers:
     if: mission=repair, no shockRisk
     unless: use, touch, turn, fix, repair, rent, pay | usar+, tocar, encender, arreglar+, alquiler, pagar
     say: That's fine with me, but leave the repair to the technician. | Por mí no hay problema, pero deje la reparación al técnico.
-  - match: <canI>, <haveYou>, are you sure, does it/the, is/are it/the/this, do/should/must i, will it/the, ^ how/what/which/when/where/who | <canI>, hay, tiene, tengo que, ^ es/está/son/están, ^ qué/cuál/cómo/cuándo/dónde/quién/cuánto/cuánta
+  - match: contract, lease | contrato
+    if: no mission=repair
+    say: It's a standard contract, and we can go through it together. | Es un contrato normal, y podemos repasarlo punto por punto.
+  - match: >-
+      <canI>, <haveYou>, are you sure, does it/the, is/are it/the/this, do/should/must i, will it/the, ^ how/what/which/when/where/who, <askBusiness>
+      | <canI>, hay, tiene, tengo que, ^ es/está/son/están, ^ qué/cuál/cómo/cuándo/dónde/quién/cuánto/cuánta, <askBusiness>
     unless: about you $ | y usted $
-    say:
+    say: &checkLater
       - I'm not sure about that. I'll check and let you know. | De eso no estoy segura. Lo miro y se lo digo.
       - I'd have to check. I'll text you later. | Tendría que mirarlo. Luego le escribo.
+  - if: no smallTalk
+    say: *checkLater

@@ -26,7 +26,7 @@ missions:
           - match: <want> ... <feature>/<bedroom>/<requirement> | <want> ... <feature>/<bedroom>/<requirement>
             unless: to see/know/ask | ver, saber, preguntar
           - { if: "step=needs, turn=statement", match: "<feature>, <bedroom>, <requirement>, ^ <number:1-5> ($/is enough) | <feature>, <bedroom>, <requirement>, ^ <number:1-5> $, ^ con <number:2-5>", unless: "nice, beautiful, love | bonito, bonita, encanta" }
-          - { if: "step=needs, turn=statement, wordCount>4, no answer=unsure", match: <longPhrase> | <longPhrase>, unless: "<nonAnswer>, nice, beautiful, lovely, to see, the/your ad | <nonAnswer>, bonito, bonita, encanta, ver, anuncio" }
+          - { if: "step=needs, turn=statement", match: <housingWish> | <housingWish>, unless: "<nonAnswer>, to see, the/your ad | <nonAnswer>, ver, anuncio" }
         replies:
           - { match: "^ <number:1-2> ($/is enough) | ^ <number:1-2> $, ^ con dos me/nos/es", say: This one has two bedrooms. | Este tiene dos dormitorios. }
       - id: details
@@ -133,7 +133,7 @@ missions:
           simple: Is a three-month deposit too much? | ¿Tres meses de fianza es demasiado?
           hint: That's steep. I can offer one month and good references. | Me parece excesivo. Puedo ofrecerle un mes y buenas referencias.
           replies:
-            - { match: "two months, ^ two $, about/say/do two $ | dos meses, en/tal dos $", if: *anyTurn, say: "That's a fair offer, and it shows good faith. In fact, one month will do. | Es una oferta justa y demuestra buena fe. De hecho, me basta con un mes." }
+            - { match: "two months, ^ two $, about/say/do/for/accept/to/at/it two $ | dos meses, en/tal/con/acepta/aceptaría dos $", if: *anyTurn, say: "Two months is fair. Let's agree on that. | Dos meses me parece justo. Quedamos así.", set: hasDoubleDeposit, alone: true }
             - { match: "no problem, not a problem, is fine/okay, ^ no $ | no hay problema, sin/ningún problema, está bien, ^ no $", say: "Thank you. Since you're so reasonable, one month will do. | Gracias. Ya que es tan razonable, me basta con un mes." }
           otherwise: All right, you seem reliable. One month will do. | De acuerdo, parece de fiar. Me basta con un mes.
       - id: permission
@@ -168,7 +168,7 @@ missions:
       B: Hello, Luna speaking. I saw your missed call. | Hola, soy Luna. He visto su llamada perdida.
       C: Luna speaking. Sorry I missed you earlier, it's been one of those days. | Soy Luna. Perdone que no contestara antes, llevo un día de locos.
     plan: [problem, since, waterDamage, warningLight, fix, visit, visitHour, otherProblems]
-    closing: I'm sorry for the trouble. | Siento las molestias.
+    closing: Thank you for letting me know. | Gracias por avisarme.
     goals:
       - id: problem
         title: Describe the problem | Describe el problema
@@ -186,7 +186,7 @@ missions:
         when:
           - if: new=fixture
           - match: <breakdown>, <nuisance>, <without> <fixture>/water | <breakdown>, <nuisance>, <without> <fixture>/agua
-          - { if: "step=problem, turn=statement, wordCount>4, no answer=unsure/no", match: <longPhrase> | <longPhrase>, unless: "<nonAnswer>, problem, tenant, i am <name>, this is, calling | <nonAnswer>, problema, inquilino, inquilina, soy, llamo" }
+          - { if: "step=problem, turn=statement", match: <householdFault> | <householdFault> }
         replies:
           # A reaction of the scene answers a description after "yes".
           - { if: "answer=yes, wordCount>5", unless: "<nonAnswer>, problem | <nonAnswer>, problema" }

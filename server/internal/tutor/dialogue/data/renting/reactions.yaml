@@ -66,7 +66,7 @@ reactions:
     say:
       - I'm glad you like it. I lived here myself for years. | Me alegro de que le guste. Yo misma viví aquí varios años.
       - Thank you, I've put a lot of work into it. | Gracias, le he dedicado mucho trabajo.
-  - match: is/looks/seems [<very>] small/tiny, too small | es/parece [<very>] pequeño/pequeña/chico/chica, demasiado pequeño
+  - match: is/looks/seems [<very>] small/tiny, too small, smaller than | es/parece [<very>] pequeño/pequeña/chico/chica, demasiado pequeño, más pequeño/pequeña (que/de lo)
     if: no smallTalk
     say: It isn't huge, but I can take out some furniture. | No es enorme, pero puedo quitar algunos muebles.
   - match: is/are/looks/seems [<very>] old/dirty/ugly, (not like/hate) the/this color/wall/sofa/furniture/carpet/curtain | es/está/están/parece [<very>] viejo/vieja/sucio/sucia/feo/fea, no me gusta/gustan el/este/los/las color/sofá/muebles/cortinas
@@ -87,6 +87,11 @@ reactions:
     if: no smallTalk, no mission=repair, turn=statement/question/request
     unless: <deposit>, earn, salary, make about | <deposit>, gano, sueldo
     say: With {number} euros, we can reach an agreement. | Con {number} euros podemos llegar a un acuerdo.
+  - match: (take it/sign) (if/as long as/provided) you | (lo quedo/lo alquilo/firmo) (si/siempre que) me/lo/usted
+    unless: <number>, lower, reduce, discount | <number>, baja, rebaja, descuento
+    if: no mission=repair
+    say: That's fair. I'll see what I can do, and I'll call you tomorrow. | Me parece justo. Veré qué puedo hacer y le llamo mañana.
+    set: decided
   - match: >-
       i/we will take it, i/we (want/would like) (it $/to rent it/this apartment/this flat/to take it), i/we take it $, i am [<very>] interested $, it is a deal, ^ deal
       | me lo quedo, nos lo quedamos, lo quiero $, quiero/queremos alquilarlo/rentarlo, lo alquilo, me interesa [mucho] $, trato hecho
@@ -110,10 +115,16 @@ reactions:
     if: no mission=repair
     say: This is a friendly neighborhood for a fresh start. | Este barrio es muy acogedor para empezar de nuevo.
     stay: true
-  - match: think about it, time to think, talk to/with my <relative>, see+ other/more <dwelling> | pensarlo, pensármelo, lo voy a pensar, lo pensaré, tengo que pensar, hablar/hablarlo con mi <relative>, ver otros
+  - match: (think/decide/answer/wait/hold) & until/till <weekday>, (call/tell/let) you [know] on/by <weekday> | (pensar+/pensarlo/pensármelo/decidir/esperar) & hasta [el] <weekday>, le llamo/contesto/(digo algo) el <weekday>
+    if: no mission=repair, turn=statement/question/request
+    say: Of course. I can wait until {weekday}. | Por supuesto. Puedo esperar hasta {weekday}.
+    set: decided, isSigningDeferred
+  - match: >-
+      think about it, time to think, talk to/with my <relative>, see+ other/more <dwelling>, <want> think, more/others to see, another viewing
+      | pensarlo, pensármelo, lo voy a pensar, lo pensaré, tengo que pensar, hablar/hablarlo con mi <relative>, ver otros, otros/más [pisos] que/por ver, otra visita
     if: no mission=repair, turn=statement/question/request
     say: Of course. I can wait until Friday. | Por supuesto. Puedo esperar hasta el viernes.
-    set: decided
+    set: decided, isSigningDeferred
   - match: here to see, came/come to see, about the/your ad/apartment/flat, saw the/your ad | vengo/venía a ver, por el anuncio/piso, vi el/su anuncio
     if: mission=viewing
     say: You're in the right place, and it's still available. | Está en el sitio correcto, y sigue disponible.
@@ -166,17 +177,43 @@ reactions:
     if: mission=contract, turn=statement/question/request
     say: Every adult who lives here signs the contract. | Firman todos los adultos que vayan a vivir aquí.
     stay: true
-  - match: read it/the/this ... first/before, want/like/need to read, my lawyer | leerlo, leer el contrato, mi abogado
-    if: no mission=repair
-    say: Of course, read it calmly. There's no rush. | Por supuesto, léalo con calma. No hay prisa.
+  - match: read it/the/this ... first/before, want/like/need to read, <legalReview> | leerlo, leérmelo, leer el contrato, <legalReview>
+    if: no mission=repair, turn=statement/question/request
+    say: Of course. Take a copy to check before you sign. There's no rush. | Por supuesto. Llévese una copia para revisarla antes de firmar. No hay prisa.
+    set: isSigningDeferred
+  - match: only/just need/want it for <duration> | solo lo necesito/quiero [por/para] <duration>
+    if: mission=viewing, no new=stay
+    say: The minimum is six months, but you can leave earlier with a month's notice. | El mínimo son seis meses, pero puede irse antes avisando con un mes.
+    stay: true
+  - match: i am [a] (self employed/freelance/freelancer/student), not have a (pay slip/payslip/work contract/guarantor) | soy autónomo/autónoma/estudiante, no tengo (nómina/contrato de trabajo/aval/avalista)
+    if: no mission=repair, no smallTalk, no step=needs/household, turn=statement/question/request
+    say: That's no problem. A bank statement is enough for me. | No es problema. Me basta con un extracto del banco.
+    stay: true
+  - match: in writing, (put/add/write/include/state) ... (in/to/into) the contract/lease | por escrito, (poner+/ponerlo/añadir+/añadirlo/incluir+/incluirlo/conste/figure) ... en/a el contrato
+    if: no mission=repair, turn=statement/question/request
+    say: Of course. You'll have it in writing before you sign. | Por supuesto. Lo tendrá por escrito antes de firmar.
+    set: isSigningDeferred
+  - match: (<proviso>/<want>/with/add/include) ... (break clause/exit clause/leave early/leave earlier/option to leave) | (<proviso>/<want>/con/añadir/incluir) ... (cláusula de salida/cláusula de rescisión/irme antes/marcharme antes)
+    unless: what if, what happens | qué pasa, ^ y si
+    if: no mission=repair, turn=statement/question/request
+    say: I'll add a clause that lets you leave with a month's notice. | Añado una cláusula para que pueda irse avisando con un mes.
   - match: ^ [that/it] sounds good/great/perfect/fair/fine/reasonable, ^ that is good/great/perfect/fair/fine/reasonable/cheap, good price | ^ me parece [muy] bien/perfecto/justo/razonable, buen precio
     if: no step=sign
     say: I'm glad it suits you. | Me alegro de que le parezca bien.
     stay: true
-  - match: pay+ ... late, not pay ... this month | pagar ... tarde, no puedo pagar ... este mes
+  - match: pay+ ... late, rent ... late, late with the rent, not pay ... this month | pagar+/pagarle/pagarte & (más tarde/días tarde/retraso), pagar+ tarde, retrasar+/retrasarme ... alquiler/pago, no puedo pagar ... este mes
+    unless: if i pay, what happens | si pago, qué pasa
+    if: turn=statement/question/request
     say: Thank you for warning me. A few days late is all right. | Gracias por avisar. Por unos días no pasa nada.
     stay: true
-  - match: downstairs/below & stain/wet/water/leak+/ceiling | de abajo & mancha/agua/gotera/humedad/techo
+  - match: (leave/bring/drop/store/move) ... box/things/stuff & before/early/earlier | (dejar+/traer+/llevar+/meter) ... caja/cosas & antes, lo de las cajas
+    if: no mission=repair, turn=statement/question/request
+    say: You can bring some boxes a few days early. | Puede traer algunas cajas unos días antes.
+    stay: true
+  - match: i play [the] piano/guitar/violin/drums/cello/saxophone/trumpet | toco el/la piano/guitarra/violín/batería/saxofón/trompeta
+    if: no mission=repair, no smallTalk
+    say: Music is fine until ten at night. | Puede tocar hasta las diez de la noche.
+  - match: downstairs/below & stain/wet/water/leak+/ceiling, neighbor/neighbour ... downstairs/below & complain+/angry, downstairs neighbor/neighbour & complain+/angry | de abajo & mancha/agua/gotera/humedad/techo, de abajo & quejar+/enfadado/enfadada
     if: mission=repair
     say: Then it's urgent. I'll talk to the neighbor and call my insurance. | Entonces es urgente. Hablo con el vecino y llamo a mi seguro.
   - match: not see/find [a/the/any] washing machine | no veo/encuentro [la/una/ninguna] lavadora
@@ -188,11 +225,11 @@ reactions:
     say: That's no problem. I'd just add their name to the contract. | No hay problema. Solo añadiría su nombre al contrato.
 
 fallbackReactions:
-  - if: step=needs, turn=statement, wordCount>4, no answer=unsure
-    unless: <nonAnswer> | <nonAnswer>
-    say: That's good to know. Let's see if this one suits you. | Está bien saberlo. Veamos si este le encaja.
-  - if: step=problem, turn=statement, wordCount>4, no answer=unsure/no
-    unless: <nonAnswer>, tenant, i am <name>, this is, calling | <nonAnswer>, inquilino, inquilina, soy, llamo
+  - match: <housingWish> | <housingWish>
+    if: step=needs, turn=statement
+    say: That's good to know. Let's see if this one suits you. | Es bueno saberlo. A ver si este le encaja.
+  - match: <householdFault> | <householdFault>
+    if: step=problem, turn=statement
     say: Oh, I'm sorry. We'll have to look at that. | Vaya, lo siento. Habrá que mirarlo.
 
 answers:

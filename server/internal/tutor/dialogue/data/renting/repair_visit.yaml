@@ -24,7 +24,9 @@ steps:
       - { match: "<allDay>, soon, sooner, now | <allDay>, antes, ahora", say: "Then I'll ask for the first free slot. | Entonces pido el primer hueco libre." }
 
 reactions:
-  - match: at your expense, you (will/are) pay+/cover+, not have to pay | corre/correrá de/por su cuenta, corre/correrá a su cargo, paga usted, no tengo que pagar
+  - match: >-
+      at your expense, you (will/are) pay+/cover+, not have to pay, ^ i [have to/must/need to] pay [for] this/it/that/(the repair) $, not be (footing/paying) [for/the], i give/pay him/them [money] $
+      | corre/correrá de/por su cuenta, corre/correrá a su cargo, paga usted, no tengo que pagar, ^ [lo/la] pago yo $, ^ yo pago [esto/eso] $, le doy dinero
     if: mission=repair, turn=statement
     say: I pay for the repair. It costs you nothing. | La reparación la pago yo. A usted no le cuesta nada.
   - match: <askRepair> & <appointment> & <date> & <time> | <askRepair> & <appointment> & <date> & <time>
@@ -57,6 +59,10 @@ reactions:
     if: mission=repair, turn=statement/question/request
     say: I'll take fifty euros off the next rent. | Le descuento cincuenta euros del próximo alquiler.
     stay: true
+  - match: had to (buy/pay/order/eat out), it is costing me | (he tenido/tuve/hemos tenido) que (comprar/pagar/pedir/comer fuera)
+    if: goal=problem
+    say: Keep the receipts, and I'll take any extra cost off the rent. | Guarde los recibos y le descuento del alquiler cualquier gasto extra.
+    stay: true
 
 answers:
   - match: <askArrival> | <askArrival>
@@ -66,12 +72,17 @@ answers:
   - match: <askArrival> | <askArrival>
     if: mission=repair
     say: Someone can come today or tomorrow. They'll call you first. | Puede ir alguien hoy o mañana. Le llamarán antes.
+  - match: come/be ... sooner/earlier, any sooner/earlier, nothing sooner/earlier | venir/ser/pasar ... antes $, más pronto/temprano
+    if: mission=repair
+    say: I'll ask for the earliest visit, and I'll text you. | Pediré la primera hora libre y le mando un mensaje.
   - match: >-
-      <howMuch>, who ... pay+/bill/cover+, (have to/need to/must/should [i]) pay, pay ... technician/plumber/electrician, is it free, you [will] pay, pay for ... repair/it/plumber
-      | <howMuch>, quién ... pagar+/cargo, tengo que pagar, es gratis, de/por su cuenta, paga usted, usted [lo] paga, pagar+ ... reparación/arreglo/técnico/fontanero/electricista
+      <howMuch>, who ... pay+/bill/cover+, (have to/need to/must/should [i]) pay, pay ... technician/plumber/electrician, is it free, you [will] pay, pay for ... repair/it/plumber, <askWhoPays> [the repair/for the repair/the cost]
+      | <howMuch>, quién ... pagar+/cargo, tengo que pagar, es gratis, de/por su cuenta, paga usted, usted [lo] paga, pagar+ ... reparación/arreglo/técnico/fontanero/electricista, <askWhoPays> [los gastos] [de la reparación]
     if: mission=repair
     say: I pay for the repair. It costs you nothing. | La reparación la pago yo. A usted no le cuesta nada.
-  - match: (pay/cover/refund) ... electricity/bill/hotel/laundry/laundromat/damage/food/carpet/extra, reduce, less rent, pay less | (pagar+/cubrir+/devolver+) ... luz/factura/hotel/lavandería/daño/comida/alfombra, pagar menos
+  - match: >-
+      (pay/cover/refund) ... electricity/bill/hotel/laundry/laundromat/damage/food/carpet/extra, reduce, less rent, pay less, i pay ... you (deduct/refund/pay me)
+      | (pagar+/cubrir+/devolver+) ... luz/factura/hotel/lavandería/daño/comida/alfombra, pagar menos, me lo descuenta/devuelve
     unless: who | quién
     if: mission=repair
     say: Keep the receipts, and I'll take any extra cost off the rent. | Guarde los recibos y le descuento del alquiler cualquier gasto extra.
@@ -92,6 +103,12 @@ answers:
   - match: confirm, text me, message, let me know, call me, keep me posted | confirmar, confirmarme, confirma, mensaje, avisarme, me avisa, llamarme, me llama
     if: mission=repair
     say: Of course. I'll text you as soon as it's confirmed. | Claro. Le escribo en cuanto esté confirmado.
+  - match: if (he/they/nobody/no one) [does not/do not] come+/show+, if it happens/breaks again | si no viene/vienen/aparece, si vuelve a pasar/romperse/estropearse
+    if: mission=repair
+    say: Then call me right away, and I'll sort it out. | En ese caso, llámeme enseguida y lo soluciono.
+  - match: (he/they/technician/plumber) ... call/text/ring ... before/first | llamar+/llamarme/avisar+/avisarme antes
+    if: mission=repair
+    say: They'll call you half an hour before they come. | Le llamarán media hora antes de ir.
   - match: his/their name/number/phone, name/number of the, who is/will coming/come | cómo se llama el, nombre/número/teléfono de el, quién viene/vendrá, quién va a venir
     if: mission=repair
     say: His name is Paco. I'll text you his number. | Se llama Paco. Ahora le mando su número.
@@ -109,3 +126,6 @@ answers:
     set: studioOffered
   - match: lend, borrow, (<haveYou>/bring) ... heater/fan/blanket | prestar, prestarme, presta, (<haveYou>/traer/traerme) ... estufa/radiador/ventilador/manta
     say: I'll see what I can lend you today. | Hoy mismo miro qué puedo prestarle.
+  - match: (have to/need to/should i/must i) move/empty/clear/prepare | (tengo que/debo/hay que) mover/vaciar/quitar/preparar
+    if: mission=repair
+    say: Just leave some space for the technician to work. | Basta con que deje algo de sitio para que trabaje el técnico.

@@ -11,7 +11,7 @@ classes:
   damp: mold, mould, damp, humidity | moho, humedad
   noisyNeighbor: neighbor/neighbour & noise/noisy/loud/music/party | vecino/vecina & ruido/ruidoso/ruidosa/música/fiesta
   lostKey: lost/forgot/left my/the key, locked out | perdí/perdido/olvidé/dejé/dejado la/las/mi/mis llave
-  flood: flood+, water (everywhere/on the floor/all over), water ... (coming/falling) | inundado, inundada, inundación, agua (por todas partes/en el suelo/en el piso), cae agua
+  flood: flood+, water (everywhere/on the floor/on floor/in the floor/all over), water ... (coming/falling) | inundado, inundada, inundación, agua (por todas partes/en el suelo/en el piso), cae agua
   nuisance: <pest>, <damp>, <noisyNeighbor>, <lostKey>, <flood>, <hazard>, freezing, is [<very>] cold, cold water, smells bad, bad smell | <pest>, <damp>, <noisyNeighbor>, <lostKey>, <flood>, <hazard>, mucho/hace frío, agua/sale/está fría, huele mal, mal olor
   askRepair: >-
     plumber, technician, electrician, repairman, exterminator, (have/take) a look, look at it, sort it out, call/send him/her/them, send/call/get ... someone/somebody/person/man, (<canYou>/<want>/please/someone/somebody/you have to/you must/you should/you need to/^) ... fix/fixed/repair/repaired/replace/replaced/solve,
@@ -68,7 +68,7 @@ reactions:
     say: Of course, I'll pass that on. | Claro, se lo diré.
     alone: true
     stay: true
-  - match: i [will/can] send [you] [<a>] photo/picture/video, i took/have [<a>] photo/picture/video | le/te mando/envío/mandaré [<a>] foto/vídeo, tengo/hecho/hice [<a>] foto/vídeo
+  - match: i [will/can] send [you] [<a>] photo/picture/video, i took/have [<a>] photo/picture/video, <canI> send [you] [<a>] photo/picture/video | le/te mando/envío/mandaré [<a>] foto/vídeo, tengo/hecho/hice [<a>] foto/vídeo, le/te puedo mandar/enviar [<a>] foto/vídeo
     if: mission=repair
     say: Thank you, that will help the technician. | Gracias, eso le servirá al técnico.
   - match: i [will/can] (arrange/call/find/hire) & myself, i will call a/the plumber/technician/electrician/repairman | (llamo/busco) yo, voy a llamar a un/el fontanero/técnico/electricista
@@ -84,6 +84,22 @@ reactions:
   - match: my <relative>/roommate/neighbor ... (be/stay/is) [at] home/there/here | mi <relative>/compañero/compañera ... (estará/está/estar/queda) en casa
     if: mission=repair
     say: That helps. Anyone can open the door. | Eso ayuda. Puede abrir cualquiera.
+  - match: (need/needs/should buy/have to buy/time for) a new one, needs replacing, is [<very>] old | (hay que/habrá que/habría que) (cambiarlo/cambiarla/comprar), es/está [<very>] viejo/vieja
+    if: goal=problem
+    say: If it can't be fixed properly, I'll buy a new one. | Si no se puede arreglar bien, lo cambiaré.
+    stay: true
+  - match: i [have] [already] tried/checked/restarted/reset | ya [lo/la] [he] probé/probado/intenté/intentado/reinicié/reiniciado/comprobé/comprobado
+    if: goal=problem
+    say: Thank you for trying. It needs a professional, then. | Gracias por intentarlo. Entonces hace falta un profesional.
+    stay: true
+  - match: leave ... key ... with/under/at/in | dejar+ ... llave ... a/con/en/debajo
+    unless: left, locked | dejé, he dejado
+    if: goal=problem, turn=statement/question/request
+    say: Good idea. I'll tell the technician where the key is. | Buena idea. Le diré al técnico dónde está la llave.
+  - match: (i/we have/careful/there is/mind/watch out) & (<pet>/<petKind>) | (tengo/tenemos/cuidado/ojo) & (<pet>/<petKind>)
+    if: goal=fix
+    say: Thanks for the warning. I'll tell the technician about your pet. | Gracias por avisar. Le diré al técnico que tiene una mascota.
+    alone: true
   - match: error code, shows ... error, red light | código de error, marca/sale/da [un] error, luz roja
     if: mission=repair, no step=warningLight
     say: I'll tell the technician about that warning. | Le comentaré ese aviso al técnico.

@@ -35,7 +35,7 @@ news:
     if: mission=repair, no shockRisk
     say: &keepAway Oh no! Don't touch the appliance or its plug while there's water around it. | ¡Vaya! No toque el aparato ni su enchufe mientras haya agua alrededor.
     set: shockRisk
-  - { match: <escapingWater> | <escapingWater>, unless: "cold/hot water, clothes | agua fría/caliente, ropa", if: "fixture=appliance, no shockRisk", say: *keepAway, set: shockRisk }
+  - { match: <escapingWater> | <escapingWater>, unless: "cold/hot water, clothes, faucet, tap, toilet, shower | agua fría/caliente, ropa, grifo, cisterna, ducha", if: "fixture=appliance, no shockRisk", say: *keepAway, set: shockRisk }
   - match: oven/stove/barbecue/candle & (to heat/to warm/for heat/for heating/keep warm) | horno/fogón/barbacoa/vela/brasero & para calentar/calentarme/calentarnos
     if: fixture=heating/boiler, turn=statement/question/request
     say: Please don't heat the apartment that way, it's dangerous. I'll lend you a proper heater. | No caliente el piso así, por favor, es peligroso. Le presto un radiador.

@@ -15,6 +15,13 @@ classes:
   dwelling: apartment, flat, studio, house, room | piso, apartamento, departamento, estudio, casa, habitación, vivienda
   bedroom: bedroom, room, bed | dormitorio, habitación, habitaciones, cuarto, recámara
   housemates: <relative>, roommate, flatmate | <relative>, compañero, compañera
+  # Evidence that a statement which no other trigger knows answers a goal's open question.
+  housingWish: >-
+    (<want>/looking for/hoping/ideally/must have/important/priority/after) & (<dwelling>/place/home/somewhere/something/space/floor/building/<area>/live/rent/month/year/budget/euro), ^ something/somewhere/anything/nothing <word>, ^ [just] a/an ... <dwelling>/place/home, enough/more/of space/room, space/room for, my budget
+    | (<want>/importante/ideal/imprescindible/interesa) & (<dwelling>/sitio/lugar/algo/espacio/planta/edificio/<area>/vivir/alquilar/mes/año/presupuesto/euro), ^ algo/nada <word>, ^ un/una ... <dwelling>/sitio/lugar, que tenga/sea/esté/admita/acepte, espacio/sitio para, mi presupuesto
+  householdFault: >-
+    <fixture>, <room>, water, floor, tile, drawer, chair, table, shelf, curtain, balcony, stairs, key, paint, machine, thermostat, fan, switch, noise, sound, smell+, stain, loose, wet, will not <verb>, keeps <gerund>, can not open/close/lock/turn/use, fell, came off, railing, gate, wobbly, nest+, pigeon, wasp
+    | <fixture>, <room>, agua, suelo, baldosa, azulejo, cajón, silla, mesa, estante, cortina, balcón, escalera, llave, pintura, aparato, termostato, campana, interruptor, ruido, olor, huele, mancha, suelto, suelta, mojado, no puedo abrir/cerrar/encender/apagar/usar, se [me] [ha] cae/cayó/caído/apaga/soltado, barandilla, se mueve, nido, paloma, avispa
 
 slots:
   - name: moveDate
@@ -45,7 +52,7 @@ steps:
       - { match: "wife, husband, partner, girlfriend, boyfriend | mujer, esposa, esposo, marido, pareja, novio, novia", say: It's just the right size for a couple. | Tiene el tamaño justo para una pareja. }
       - { match: <housemates> | <housemates>, say: Then the two bedrooms will be useful. | Entonces les vendrán bien los dos dormitorios. }
       - { match: "alone, myself, just/only [for] me, only i, nobody, no one | solo, sola, nadie, para mí", unless: <pet> | <pet>, say: Then you'd have a spare room for guests. | Entonces le sobraría una habitación para las visitas. }
-      - { match: "(only/just/nobody/no one) & <pet> | solo/nadie & <pet>", say: Then you'll have plenty of room. | Entonces tendrán sitio de sobra. }
+      - { match: "(only/just/nobody/no one) & <pet> | solo/nadie & <pet>", say: Pets are welcome. You'll have plenty of room. | Las mascotas son bienvenidas. Entonces tendrán sitio de sobra. }
       - { match: "<number:2-4> | <number:2-4>", unless: <pet> | <pet>, say: "There's enough room for {number}. | Hay sitio de sobra para {number}." }
   pets:
     ask:
@@ -54,7 +61,7 @@ steps:
     again: By the way, do you have a dog or a cat? | Por cierto, ¿tiene perro o gato?
     hint: Yes, I have a cat. | Sí, tengo un gato.
     self: I have an old cat. | Yo tengo un gato muy mayor.
-    answeredBy: <pet>, pet | <pet>, mascota
+    answeredBy: <pet>, pet, <petKind> | <pet>, mascota, <petKind>
     if: no petsDiscussed
     replies:
       - { match: <pet> | <pet>, unless: "allergic, died | alergia, alérgico, alérgica, murió", say: "That's no problem. Pets are welcome here. | No hay problema. Aquí se admiten mascotas.", set: petsDiscussed }
@@ -71,7 +78,7 @@ steps:
     answeredBy: i will take it, i love/like (it/the apartment/the flat/this place), not like it | me lo quedo, me gusta/encanta el/este piso/apartamento/departamento
     replies:
       # A reaction of the scene answers these.
-      - { match: "love/like it, expensive, small, dark, old, think about, talk to/with | caro, pequeño, oscuro, viejo, pensar, pensarlo, hablar/hablarlo con" }
+      - { match: "love/like it, expensive, small, dark, old, think about, talk to/with | caro, pequeño, oscuro, viejo, pensar, pensarlo, hablar/hablarlo con", if: turn=statement }
       - { match: "can/could see/picture myself/us/ourselves, ^ i can/could $, am/are [<very>] interested | me veo, nos interesa", say: &holdApartment I'm so glad. I can hold it for you until Friday. | Me alegro mucho. Puedo reservárselo hasta el viernes. }
       - { if: answer=unsure, say: Take a day or two to think about it. | Tómese un par de días para pensarlo. }
     ifYes: *holdApartment
@@ -99,11 +106,11 @@ steps:
       - { match: "looking for [a] job/work, unemployed | busco/buscando trabajo, en paro", say: &guarantor Then someone can sign as your guarantor. | Entonces alguien puede firmar como avalista. }
       - { match: "freelance, freelancer, self employed, own business | autónomo, autónoma, freelance, mi negocio", say: Then your last tax return will do. | Entonces me vale su última declaración de impuestos. }
       - { match: "retired, pension, savings | jubilado, jubilada, pensión, ahorros", say: Then a bank statement will do. | Entonces me vale un extracto del banco. }
-      - { match: "<job>, i work | <job>, trabajo en/de/como/para", say: &paySlip Perfect. I'll just need your last pay slip. | Perfecto. Solo necesitaré su última nómina. }
+      - { match: "<job>, i work | <job>, trabajo en/de/como/para", unless: <legalReview> | <legalReview>, say: &paySlip Perfect. I'll just need your last pay slip. | Perfecto. Solo necesitaré su última nómina. }
     ifYes: *paySlip
     ifNo: *guarantor
   sign:
-    if: no signed
+    if: no signed, no isSigningDeferred
     ask:
       A: Do you want to sign now? | ¿Quiere firmar ahora?
       BC: Shall we go ahead and sign? | ¿Firmamos, entonces?
@@ -125,7 +132,7 @@ steps:
     hint: It started yesterday. | Empezó ayer.
     answeredBy: <lostKey>, since, ago, yesterday, last night/week, this morning, for <duration>, just now, stopped/broke/started ... <weekday>/today | <lostKey>, dejó/rompió/estropeó/empezó ... <weekday>/hoy, acaba de, hace un rato, semana pasada, desde, hace <duration>, ayer, anoche, esta mañana, lleva/llevo <duration>
     replies:
-      - { match: "week, fortnight, month, long time | semana, mes, mucho tiempo", unless: "- | fin de semana", say: "That long? I'm sorry. Next time, call me right away. | ¿Tanto tiempo? Lo siento. La próxima vez, llámeme enseguida." }
+      - { match: "week, fortnight, month, long time | semana, mes, mucho tiempo", unless: "second/third/fourth time | fin de semana, segunda/tercera/cuarta vez", say: "That long? I'm sorry. Next time, call me right away. | ¿Tanto tiempo? Lo siento. La próxima vez, llámeme enseguida." }
       - { match: "today, morning, hour, minute, just now | hoy, mañana, hora, minuto, un rato", say: &calledQuickly Thank you for calling so quickly. | Gracias por avisar tan pronto. }
       - { match: "yesterday, last night | ayer, anoche", say: *calledQuickly }
       - { match: <duration> | <duration>, say: "{duration} is too long to live like that. | {duration} así es demasiado." }
