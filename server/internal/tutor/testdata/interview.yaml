@@ -96,3 +96,16 @@ conversations:
     language: es
     turns:
       - { say: el puesto de responsable de comunicación, expect: [un puesto en comunicación], reject: [responsabilidad] }
+  - name: separates bikes from car parking
+    mission: interview.offer
+    language: en
+    level: B1
+    turns:
+      - { say: "Is there somewhere to lock up a bike?", expect: [room for bikes], reject: [Parking is free] }
+  - name: needs a relevant statement to complete an open goal
+    mission: interview.final_round
+    language: en
+    level: B1
+    turns:
+      - { say: "I had pasta for lunch today.", reject: [alone or] }
+      - { say: "Every day is the same routine there.", goals: [leaving] }

@@ -22,10 +22,19 @@ news:
     say: &offerStaysOpen I'm sorry to hear that. The offer stays open until Friday. | Lo lamento. La oferta sigue en pie hasta el viernes.
     set: offerAnswered, no accepted
     alone: true
+  - match: <needTime> & until/till <weekday> | <needTime> & hasta [el] <weekday>
+    if: mission=offer, turn=statement/question/request
+    say: Of course. I can wait until {weekday}. | Por supuesto. Puedo esperar hasta {weekday}.
+    set: offerAnswered
   - match: <needTime> | <needTime>
     if: mission=offer, turn=statement/question/request
     say: Of course. You have until Friday to think it over. | Por supuesto. Tiene hasta el viernes para pensarlo.
     set: offerAnswered
+  - match: <legalReview>, read the contract first/before, see it/(the offer)/(the contract) in writing | <legalReview>, leer/ver [antes/primero] el contrato antes/primero, verlo/verla por escrito
+    if: mission=offer, turn=statement/question/request
+    say: Of course. I'll email you the contract today, so it can be checked before you sign. | Por supuesto. Hoy le envío el contrato, para que pueda revisarlo antes de firmar.
+    set: offerAnswered
+    stay: true
   - match: <dateChange>, start/begin [on/next/the] <date> | <dateChange>, empezar/empiezo/empezaría/incorporarme [el/la] <date>
     unless: <vacation>, <remoteWork>, free, answer, sign | <vacation>, <remoteWork>, libre, respuesta, firmar
     if: goal=start, turn=statement/question/request
@@ -68,6 +77,10 @@ answers:
   - match: *confirmStart
     if: goal=start
     say: I'll confirm the exact date by email today. | Hoy le confirmo la fecha exacta por correo.
+  - match: <askPermission> ... start ... later/earlier/sooner | <askPermission> ... empezar+/incorporarme ... (más tarde/antes/después)
+    unless: morning, hour, some days | mañana, hora, algunos días
+    if: mission=offer
+    say: We can move the start date by a week or two. | Podemos mover la fecha de inicio una o dos semanas.
   - match: <askNextSteps> | <askNextSteps>
     if: mission=offer
     say: I'll send you the contract today, and you can answer by Friday. | Hoy le envío el contrato, y puede contestar hasta el viernes.
@@ -85,15 +98,19 @@ answers:
   - match: other candidate & better/good/experience | otro/otra candidato/candidata & mejor/bueno/experiencia
     say: I can't talk about other candidates, but you have a real chance. | No puedo hablar de otros candidatos, pero usted tiene opciones reales.
   - match: candidate, applicant, how many people applied | candidato, aspirante
-    say: Only a few candidates have come this far. | Han llegado hasta aquí muy pocos candidatos.
+    say: Only a few candidates have come this far, but I can't tell you about them. | Pocos candidatos han llegado hasta aquí, pero no puedo hablarle de ellos.
   - match: another/second/more interview, test, how long ... interview | otra/segunda entrevista, prueba, examen, cuánto dura la entrevista
     if: no mission=offer
     say: There are two short interviews in all, and no test. | En total son dos entrevistas cortas, y no hay examen.
+  - match: (who/where/how) ... send ... document/papers/reference/cv/resume | (quién/dónde/adónde/cómo) ... enviar+/mandar+ ... documento/papeles/referencia/currículum
+    say: Email everything to me. My address is on this card. | Envíemelo todo a mí. Mi correo está en esta tarjeta.
   - match: reference, document, resume, cv, portfolio, certificate | referencia, documento, currículum, cv, certificado
-    say: I have your application. Just email me two references. | Ya tengo su solicitud. Envíeme solo dos referencias por correo.
+    say: I have your application. Email me two references, and anything else that you'd like me to see. | Ya tengo su solicitud. Envíeme por correo dos referencias y lo que quiera que vea.
   - match: contact/call/email you, your email/number | contactar, llamarla, escribirle, su correo/número
     say: Here is my card. Write to me any time. | Aquí tiene mi tarjeta. Escríbame cuando quiera.
-  - match: concern/doubt/reservation/hesitation/hesitate/missing/worry/pause & my/me, anything about/in my profile/application/background/cv/resume, think of/about my profile/application/cv/resume, what ... i ... improve, feedback, any advice/tip | duda/dudar/preocupa/falta/parece/opina/convence/convenza & mi perfil/candidatura/currículum/experiencia, qué ... mejorar, algún consejo
+  - match: >-
+      concern/doubt/reservation/hesitation/hesitate/missing/worry/pause & my/me, anything about/in my profile/application/candidacy/background/cv/resume, think of/about my profile/application/cv/resume, what ... i ... improve, feedback, any advice/tip, you have [any] doubts/concerns/reservations [about me/about my <noun>]
+      | duda/dudar/preocupa/falta/parece/opina/convence/convenza & mi perfil/candidatura/currículum/experiencia, qué ... mejorar, algún consejo, tiene [alguna] duda sobre mí/mi [<noun>]
     say: Nothing worries me so far. I'd only like a few more examples. | De momento no me preocupa nada. Solo me gustaría oír algún ejemplo más.
   - match: by email/phone/message, email/text me, send/write [me] an/a email/message, email or, phone or, let me know | por correo/email/teléfono/mensaje, escribirme, (escribir/mandar/mandarme/enviar/enviarme) un correo/email/mensaje, avisarme
     unless: contract | contrato

@@ -18,6 +18,19 @@ classes:
   overwork: hours, schedule, stress, stressful, burnout, burned out, too much work, night shift, balance, family, kid, children, baby | horas, horario, estrés, estresante, demasiado/mucho trabajo, turno, conciliar, familia, hijo, bebé
   laterDate: after <word>, not until/before, end/beginning/middle of | después de, no ... hasta, finales/principios/mediados de
   amount: <price>, <number:100-9999999>, <number> (thousand/k/an hour/per hour) | <price>, <number:100-9999999>, <number> (mil/la hora/por hora)
+  # Evidence that a statement which no other trigger knows answers a goal's open question.
+  experienceDetail: >-
+    work+, job, career, experience, background, company, business, firm, agency, startup, office, shop, store, restaurant, hotel, factory, school, hospital, bank, client, customer, project, team, industry, sector, field, freelance, <duration>, i [have] spent/started/joined/helped/taught/trained/handled/looked, i have been, i used to, bar, cafe, farm, charity, warehouse, summer, season, years, help+, manage+, responsible, supplier, employer, for a/an ... <noun> $, ^ mostly/mainly
+    | trabajar+, trabajo, empleo, carrera, experiencia, trayectoria, empresa, negocio, agencia, oficina, tienda, restaurante, hotel, fábrica, colegio, hospital, banco, cliente, proyecto, equipo, sector, autónomo, autónoma, <duration>, me dedico/dedicaba/dediqué, dedicado, empecé, ayudaba, llevo, he sido/estado, daba/doy clases, bar, cafetería, campo, almacén, taller, verano, temporada, años, ayudar+, encargar+, gestionar+, llevaba, hacía, de cara a el público, ^ sobre todo, principalmente
+  strengthDetail: >-
+    strength, strong, skill, ability, quality, talent, best, good, well, fast, quickly, easily, calm, pressure, detail, problem, solution, result, deadline, people, team, colleague, client, customer, learn+, listen+, work+, always, never, say/says/tell ... i/me, i am [a/an] [<very>] <adjective> ($/person/worker), i consider myself, <selfDescription>
+    | fuerte, virtud, cualidad, capacidad, habilidad, facilidad, talento, mejor, bien, rápido, calma, presión, detalle, problema, solución, resultado, plazo, gente, equipo, compañero, cliente, aprender+, escuchar+, trabajar+, siempre, nunca, dicen que, soy [una persona] [<very>] <adjective>, me considero/adapto/esfuerzo/implico, <selfDescription>
+  leavingDetail: >-
+    job, work+, company, role, position, employer, career, field, sector, industry, project, team, contract, responsibility, skill, change, new, different, better, more, same, routine, tired, valued, future, stable, stability, time to, ready, <duration>, <selfDescription>, department, office, close+, something else
+    | trabajo, trabajar+, empleo, empresa, puesto, carrera, sector, proyecto, equipo, contrato, responsabilidad, cambio, cambiar+, nuevo, nueva, diferente, distinto, mejor, más, mismo, rutina, cansado, cansada, valorar+, futuro, estable, estabilidad, etapa, momento de, <duration>, <selfDescription>, departamento, oficina, cerrar+, otra cosa
+  weaknessDetail: >-
+    weak, weakness, flaw, mistake, trouble, tendency, habit, lack, struggle+, forget+, worry, avoid+, lose, slow, slowly, bad, badly, poor, too, often, always, never, better, working on, need to, should, i get <adjective>/<participle>, i find it, i (do not/can not/am not), i am <adjective> $, say/says/tell/told ... i/me, personally, criticism, feedback, saying no, hate, afraid, <selfDescription>, disaster, mess, terrible
+    | débil, defecto, fallo, error, tendencia, manía, me falta, costar+, olvidar+, me preocupo/pongo/agobio/enfado/aburro/distraigo/frustro/exijo/tomo/bloqueo, evitar+, pierdo, lento, lenta, mal, suelo, siempre, nunca, debería, tengo que, necesito, no sé/soy/puedo/consigo/hablo/soporto, soy <adjective> $, dicen que, crítica, decir que no, odio, miedo, vergüenza, <selfDescription>, desastre, fatal
 
 missions:
   - id: first_interview
@@ -50,7 +63,7 @@ missions:
           - if: step=experience, turn=statement
             match: <role>, <workActivity>, internship, volunteer+ | <role>, <workActivity>, prácticas, voluntario, voluntaria
             unless: <want>, apply+ | <want>
-          - { if: "step=experience, turn=statement, wordCount>4, no answer=unsure", match: <longPhrase> | <longPhrase>, unless: "<nonAnswer>, <want>, apply+ | <nonAnswer>, <want>" }
+          - { if: "step=experience, turn=statement, wordCount>4, no answer=unsure", match: <experienceDetail> | <experienceDetail>, unless: "<nonAnswer>, <want>, apply+ | <nonAnswer>, <want>" }
         replies:
           - if: answer=no, wordCount<4
             unless: <noExperience> | <noExperience>
@@ -76,8 +89,10 @@ missions:
             if: no step=position/namedRole/motivation, turn=statement
           - match: <iAm> ... <strength> | soy ... <strength>
             unless: <notOwnQuality> | <notOwnQuality>
-          - { if: step=strengths, match: "<selfPraise>, <tool>, <role>, <spokenLanguage>, languages | <selfPraise>, <tool>, <role>, <spokenLanguage>, idiomas" }
-          - { if: "step=strengths, turn=statement, wordCount>4, no answer=unsure", match: <longPhrase> | <longPhrase>, unless: "<nonAnswer> | <nonAnswer>" }
+          - { if: "step=strengths, no turn=request", match: "<selfPraise>, <tool>, <role>, <spokenLanguage>, languages | <selfPraise>, <tool>, <role>, <spokenLanguage>, idiomas" }
+          - { if: "step=strengths, turn=statement, wordCount>4, no answer=unsure", match: <strengthDetail> | <strengthDetail>, unless: "<nonAnswer> | <nonAnswer>" }
+        replies:
+          - { match: <strengthDetail> | <strengthDetail>, if: "turn=statement, wordCount>4, no answer=unsure", unless: "<nonAnswer>, <strength>, <selfPraise>, <tool>, <role>, <spokenLanguage>, good at/with/in, languages | <nonAnswer>, <strength>, <selfPraise>, <tool>, <role>, <spokenLanguage>, se me da/dan, idiomas", say: That would be useful in this job. | Eso sería útil en este puesto. }
         otherwise: *noted
         pushback:
           ask: With respect, every candidate tells me that. Can you back it up with an example? | Con todo respeto, eso me lo dicen todos los candidatos. ¿Puede demostrarlo con un ejemplo?
@@ -138,7 +153,7 @@ missions:
           - match: (<want>/because) ... <noGrowth>, <jobLoss>, i left/quit ... because | (<want>/porque) ... <noGrowth>, <jobLoss>, dejé ... porque
           - if: step=leaving, no turn=question
             match: <lowPay>, <badBoss>, <noGrowth>, <relocation>, <overwork>, <noExperience>, because, not like/happy, my [current/last/old] job/role/company/position | <lowPay>, <badBoss>, <noGrowth>, <relocation>, <overwork>, <noExperience>, porque, no me gusta/gustaba, mi [actual/último] trabajo/empresa/puesto
-          - { if: "step=leaving, turn=statement, wordCount>4, no answer=unsure", match: <longPhrase> | <longPhrase>, unless: "<nonAnswer> | <nonAnswer>" }
+          - { if: "step=leaving, turn=statement, wordCount>4, no answer=unsure", match: "<leavingDetail>, not/no ... <leavingDetail> | <leavingDetail>, no ... <leavingDetail>", unless: "<nonAnswer> | <nonAnswer>" }
         replies:
           - { match: <jobLoss> | <jobLoss>, say: I'm sorry. Losing a job can happen to anyone. | Lo siento. Quedarse sin trabajo le puede pasar a cualquiera. }
           - { match: <noExperience> | <noExperience>, say: A first job is a big step. | El primer trabajo es un gran paso. }
@@ -167,7 +182,7 @@ missions:
           - if: step=weakness
             match: <spokenLanguage>, <tool>, difficult, hard, i am too/<very> <adjective>, sometimes i, i sometimes, i tend, i can be, too much, improve, problem with, not like, stress, early | <spokenLanguage>, <tool>, difícil, soy <very> <adjective>, a veces <word>, tiendo a, demasiado, mejorar, problema con, no me gusta, estrés, madrugar, temprano
             unless: nothing, question | nada, pregunta
-          - { if: "step=weakness, turn=statement, wordCount>4, no answer=unsure", match: <longPhrase> | <longPhrase>, unless: "<nonAnswer>, nothing, none, no weakness, not have, perfect | <nonAnswer>, nada, ninguno, ninguna, no tengo, perfecto, perfecta" }
+          - { if: "step=weakness, turn=statement, wordCount>4, no answer=unsure", match: <weaknessDetail> | <weaknessDetail>, unless: "<nonAnswer>, nothing, none, no weakness, not have, perfect | <nonAnswer>, nada, ninguno, ninguna, no tengo, perfecto, perfecta" }
         replies:
           - match: &noWeakness no weakness, not have [any] weakness, not have any $, i am perfect, ^ nothing, ^ none | no tengo [ningún/ninguna] defecto/debilidad/debilidades, soy perfecto/perfecta, ^ nada, ^ ninguno/ninguna
             say: Nobody is perfect! Tell me just one small thing. | ¡Nadie es perfecto! Dígame solo una cosa pequeña.
@@ -175,9 +190,8 @@ missions:
           - { match: <weakness> | <weakness>, say: "{weakness.comment}. | {weakness.comment}." }
           - { match: <spokenLanguage> | <spokenLanguage>, say: "Your {spokenLanguage} will improve with daily use. | Su {spokenLanguage} mejorará con el uso diario." }
           - { match: <tool> | <tool>, say: Technical skills can be learned. We offer courses. | Lo técnico se aprende. Tenemos cursos. }
-        otherwise:
-          - We all have something to work on. | Todos tenemos algo que mejorar.
-          - I'll make a note of that. | Tomo nota.
+          - { match: <weaknessDetail> | <weaknessDetail>, if: "turn=statement, wordCount>4", unless: <nonAnswer> | <nonAnswer>, say: We all have something to work on. | Todos tenemos algo que mejorar. }
+        otherwise: I'll make a note of that. | Tomo nota.
         pushback:
           ask: That could be a real problem in this role. What are you doing about it? | Eso podría ser un verdadero problema en este puesto. ¿Qué está haciendo para corregirlo?
           simple: How will you improve? | ¿Cómo va a mejorar?
@@ -240,7 +254,8 @@ missions:
           hint: It's the market rate, and I'd get results from day one. | Es lo que paga el mercado, y daría resultados desde el primer día.
           replies:
             - { match: "another/other offer | otra oferta", say: "I don't want to lose you to another company. We'll match it. | No quiero que se vaya a otra empresa. La igualamos." }
-            - { match: "less, lower, flexible, negotiable, middle, halfway, <amount> | menos, bajar, flexible, negociable, punto medio, <amount>", say: "I appreciate the flexibility. We can agree on that. | Agradezco la flexibilidad. Podemos cerrarlo así." }
+            - { match: "less, lower, flexible, negotiable, middle, halfway | menos, bajar, flexible, negociable, punto medio", unless: "not ... less/lower/negotiable | no ... menos/bajar/negociable", say: "I appreciate the flexibility. We can agree on that. | Agradezco su flexibilidad. Podemos acordarlo así." }
+            - { match: <amount> | <amount>, unless: "percent, client, customer, sales | por ciento, cliente, ventas", if: turn=statement/question/request, say: "All right, we can agree on that figure. | De acuerdo, podemos cerrar esa cifra." }
           otherwise: All right, I'll find room in the budget. | De acuerdo, haré hueco en el presupuesto.
       - id: benefit
         title: Ask about vacation or another benefit | Pregunta por las vacaciones u otra ventaja
@@ -277,7 +292,9 @@ missions:
         slot: startDate
         when:
           - if: new=startDate
-          - { if: step=start, match: "<duration>, <anyTime>, <laterDate>, <month> | <duration>, <anyTime>, <laterDate>, <month>" }
+            unless: <remoteWork> | <remoteWork>
+          - { if: step=start, match: "<duration>, <anyTime>, <laterDate> | <duration>, <anyTime>, <laterDate>" }
+          - { if: step=start, match: <month> | <month>, unless: "trip, wedding, <vacation> | viaje, boda, <vacation>" }
         replies:
           - { match: "not [start] before/until <month> | no [puedo] [empezar] (antes de/hasta) <month>", say: &startsInMonth "Perfect, we'll expect you in {month}. | Perfecto, le esperamos en {month}.", set: &setMonth "startMonth={month}, no startDate" }
           - { if: new=startDate, say: "Perfect, we'll expect you {startDate}. | Perfecto, le esperamos {startDate}." }

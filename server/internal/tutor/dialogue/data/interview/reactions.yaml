@@ -77,7 +77,7 @@ reactions:
   - match: not have [a] (visa/work permit/papers), need a (visa/work permit) | no tengo (visado/visa/permiso de trabajo/papeles), necesito [un/una] (visado/visa/permiso de trabajo)
     say: We can help you apply for a work permit. | Podemos ayudarle a solicitar el permiso de trabajo.
     stay: true
-  - match: not have [a] (car/license/driving license), a problem ... not have [a] (car/license/driving license) | no tengo coche/carro/carnet/licencia
+  - match: not have [a] (car/license/driving license), a problem ... not have [a] (car/license/driving license), not have [a] (car/license) is [a] problem | no tengo coche/carro/carnet/licencia
     if: turn=statement/question
     say: You won't need a car to get here. The subway is close. | No necesita coche para venir. El metro está cerca.
     stay: true
@@ -109,7 +109,7 @@ reactions:
     unless: <strength> | <strength>
     say: We need people who are good at {role}. | Necesitamos gente que destaque en {role}.
   - match: <selfPraise>, languages | <selfPraise>, idiomas
-    if: step=strengths
+    if: step=strengths, no turn=request
     unless: <strength>, <tool>, <spokenLanguage>, <role> | <strength>, <tool>, <spokenLanguage>, <role>
     say: That would be an asset to our team. | Eso le vendría muy bien a nuestro equipo.
   - match: good at/with/in | se me da/dan bien, soy bueno/buena en/con/para
@@ -119,6 +119,9 @@ reactions:
     say: Then you'd be happy here. We care about people. | Entonces aquí estaría a gusto. Nos importan las personas.
 
   # Conditions
+  - match: (change/switch/move/go) to (<fullTime>/<partTime>) | (cambiar/pasar) a (<fullTime>/<partTime>)
+    if: turn=question/request
+    say: You can change your hours after the trial period. | Puede cambiar de jornada después del periodo de prueba.
   - match: <fullTime> | <fullTime>
     unless: &pastJob worked, was, now i work, my job | trabajé, trabajaba, trabajado, ahora trabajo, mi trabajo
     say: Full time, then. That's forty hours a week. | Jornada completa, entonces. Son cuarenta horas a la semana.
@@ -127,7 +130,7 @@ reactions:
     say: Part time is possible. That's twenty hours a week. | La media jornada es posible. Son veinte horas a la semana.
   - if: new=startDate, no step=start
     say: Starting {startDate} would suit us. | Nos viene bien que empiece {startDate}.
-  - match: too low/little, not enough, very low, bit low, expect+/want+/hoping [for] more $, more money | muy/es poco $, muy/demasiado/poco bajo, no es suficiente, esperaba/quiero más $, más dinero
+  - match: too low/little, not enough, very low, bit low, expect+/want+/hoping [for] more $, more money, expect+/hoping [for] a bit/little more | muy/es poco $, muy/demasiado/poco bajo, no es suficiente, esperaba/quiero más $, más dinero, esperaba (un poco/algo) más
     if: no step=leaving/weakness/experience/motivation, no smallTalk
     unless: <vacation>, days, experience, <amount> | <vacation>, días, experiencia, <amount>
     say: There's some room to negotiate, and we review salaries after six months. | Hay algo de margen para negociar, y revisamos el sueldo a los seis meses.
@@ -139,12 +142,15 @@ reactions:
     if: step=salary
     unless: <amount> | <amount>
     say: Most people in this job earn between 2000 and 2800 euros a month. | En este puesto se suele ganar entre 2000 y 2800 euros al mes.
-  - match: another/other offer, i have another/other interview | otra oferta, otras ofertas, tengo otra entrevista
+  - match: another/other offer [so i need to know], i have another/other interview | otra oferta, otras ofertas, tengo otra entrevista
     say: Then we'll have to move quickly. | Entonces tendremos que darnos prisa.
     stay: true
   - match: give ... notice, notice period | preaviso, avisar a/en mi
     say: Of course, you need to give notice first. | Claro, primero tiene que avisar a su empresa.
-  - match: can not work ... weekend/night/<weekday>/morning/afternoon/evening, <weekday>/weekend/morning/afternoon off/free | no puedo trabajar ... (fin de semana/fines de semana/noche/<weekday>/mañana/tarde), <weekday>/tarde/mañana libre, librar los
+  - match: >-
+      can not work ... weekend/night/<weekday>/morning/afternoon/evening, <weekday>/weekend/morning/afternoon off/free, i can only work, i (have/need) to leave at/by/before/early, i have class/classes/school on/in/until
+      | no puedo trabajar ... (fin de semana/fines de semana/noche/<weekday>/mañana/tarde), <weekday>/tarde/mañana libre, librar los, solo puedo trabajar, (tengo que/necesito) salir (a las/antes), tengo clase/clases los/por/hasta
+    if: turn=statement/question
     say: We can plan your schedule around that. | Podemos adaptar su horario a eso.
     stay: true
   - match: i have [<a>/<number>] [small/young/little] kid/children/child/baby/son/daughter | tengo [<a>/<number>] hijo/hija/niño/bebé

@@ -140,7 +140,7 @@ steps:
     hint: I want to lead a small team. | Quiero dirigir un equipo pequeño.
     self: Still here, I hope, with a bigger team. | Yo, espero que aquí, con un equipo más grande.
     replies:
-      - { match: "my own <noun>, entrepreneur, open/start a business/company/restaurant/shop | propio, propia, emprender, abrir, montar", say: You'd learn a lot here about running a business. | Aquí aprendería mucho sobre cómo llevar un negocio. }
+      - { match: "my own business/company/restaurant/shop/studio/agency/firm/clinic/practice/startup, my own boss, entrepreneur, open/start a business/company/restaurant/shop | propio/propia negocio/empresa/restaurante/tienda/estudio/agencia/clínica/jefe/jefa, negocio/empresa propio/propia, emprender, abrir/montar un/una/mi", say: You'd learn a lot here about running a business. | Aquí aprendería mucho sobre cómo llevar un negocio. }
       - { match: "your job/chair/position/place | su puesto/silla/lugar", say: Then I'd better watch my chair! | ¡Entonces tendré que vigilar mi silla! }
       - { match: "lead+, leader, manager, manage+, boss, director, senior, head, heading, promotion, responsibility, ceo | dirigir, dirigiendo, liderar, liderando, jefe, jefa, gerente, director, directora, ascender, responsabilidad", say: I like that ambition. Most of our managers started like you. | Me gusta esa ambición. Casi todos nuestros jefes empezaron como usted. }
       - { match: "here, this/your company, with you | aquí, esta/su empresa, con ustedes", say: We do like people who stay. | Nos gusta la gente que se queda. }

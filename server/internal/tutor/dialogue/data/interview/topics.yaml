@@ -10,7 +10,7 @@ topics:
         answeredBy: parking, not have a car | aparcamiento, parking, no tengo coche
         replies:
           - { match: "bus, metro, subway, train, tram | autobús, bus, metro, tren, tranvía", say: Then we'll pay for your travel card. | Entonces le pagamos el abono de transporte. }
-          - { match: "bike, bicycle | bici, bicicleta", say: There's a room for bikes downstairs. | Abajo hay un cuarto para las bicis. }
+          - { match: "bike, bicycle | bici, bicicleta", say: Several of us come by bike. | Varios venimos en bici. }
         ifYes: I'll reserve one for you. | Le reservo una.
         ifNo: Then I won't reserve one. | Entonces no la reservo.
       - if: accepted
