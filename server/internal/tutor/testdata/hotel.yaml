@@ -78,3 +78,11 @@ conversations:
     language: es
     turns:
       - { say: podría pedirme un taxi cuánto suele costar hasta el aeropuerto, expect: [taxi, euros] }
+  - name: follows up on the recommended restaurant
+    mission: hotel.check_in
+    language: en
+    level: B1
+    turns:
+      - { say: "Where can we eat?", expect: [Casa Carmen] }
+      - { say: "Is it expensive?", expect: [twenty euros] }
+      - { say: "I don't like fish.", expect: [Italian] }

@@ -53,11 +53,20 @@ answers:
     unless: where, hot water | dónde, agua caliente
     say: Of course, room service will bring it up. | Claro, se lo sube el servicio de habitaciones.
   - match: <advice> & restaurant/eat/dinner/food/tapas/lunch/seafood/paella, restaurant near/nearby/around, where ... eat/dinner/lunch, somewhere/place/anywhere ... eat/dinner | <advice> & restaurante/comer/cenar/tapas, sitio/lugar ... comer/cenar, restaurante ... cerca, dónde ... comer/cenar/almorzar
-    say: Try Casa Carmen, just around the corner. The fish is excellent. | Pruebe Casa Carmen, a la vuelta de la esquina. El pescado es excelente.
+    say: Try Casa Carmen, just around the corner. It has good fish, meat and vegetable dishes. | Pruebe Casa Carmen, a la vuelta de la esquina. Tiene buen pescado, carne y platos de verdura.
+    set: subject=restaurant
+  - match: local/typical/traditional food/dish, what ... (eat/try/order) | comida/plato típica/típico/local/tradicional, qué ... (comer/probar/pedir)
+    unless: <breakfast> | <breakfast>
+    say: You have to try our rice with seafood. | Tiene que probar nuestro arroz con marisco.
+  - match: >-
+      is it [very] expensive/cheap/far/open, <howMuch> [is it/does it cost] $, how do/can i get there, (need/have) to book/reserve, need a reservation, where is it $, (what time/when) does it open/close
+      | es/está [muy] caro/barato/lejos/abierto, <howMuch> $, cómo llego $, (hay que/hace falta/tengo que/necesito) reservar, dónde está $, (qué hora/cuándo) abre/cierra $
+    if: subject=restaurant, no mission=check_out
+    say: It's two minutes from here and open until midnight. Dinner is about twenty euros, and you don't need to book. | Está a dos minutos y abre hasta medianoche. Se cena por unos veinte euros, y no hace falta reservar.
   - match: book/reserve a table | reservar/reservarme [una] mesa
     say: Of course, I'll call and book a table for you. | Claro, llamo y le reservo una mesa.
   - match: restaurant, dinner, lunch | restaurante, cena, cenar, almuerzo, comedor
-    say: Our restaurant is on the ground floor. It's open until eleven at night. | Nuestro restaurante está en la planta baja. Abre hasta las once de la noche.
+    say: Our restaurant is on the ground floor, and it's open until eleven at night. Lunch and dinner are paid separately. | Nuestro restaurante está en la planta baja y abre hasta las once de la noche. La comida y la cena se pagan aparte.
   - match: bar, have/get a drink, terrace, rooftop | bar, tomar (algo/una copa), terraza, azotea
     unless: <noise> | <noise>
     say: The bar is on the roof terrace, and it's open until one. | El bar está en la azotea y abre hasta la una.
@@ -92,7 +101,7 @@ answers:
     say: Leave your laundry with us before ten, and it's back the same day. | Déjenos la ropa antes de las diez y la tendrá limpia el mismo día.
   - match: wheelchair, accessible, disabled | silla de ruedas, accesible, adaptada
     say: The whole hotel is accessible by wheelchair. | Todo el hotel es accesible en silla de ruedas.
-  - match: print, printer, computer, meeting room, business center | imprimir, impresora, ordenador, computadora, sala de reuniones
+  - match: print, printer, computer, meeting room, business center, print ... boarding pass | imprimir, impresora, ordenador, computadora, sala de reuniones, imprimir+ [la/mi tarjeta de embarque], imprimirme
     say: The lounge has desks, a computer and a printer. | En la sala hay mesas, un ordenador y una impresora.
   - match: allow/accept/take/bring ... pet/dog/cat, pet/dog/cat allowed/friendly/okay/stay | admitir+/aceptar+/permitir+/traer ... mascota/perro/gato/animal
     say: Yes, pets are welcome at no extra cost. | Sí, admitimos mascotas sin coste.
@@ -138,7 +147,7 @@ answers:
     if: mission=check_in
     say: Your room faces the garden, so it's very quiet. | Su habitación da al jardín, así que es muy tranquila.
   - match: quiet, quieter, noisy, [no] noise, face+ the street | tranquila, silenciosa, ruidosa, [no hay] ruido, da a la calle
-    if: goal=move, no smallTalk
+    if: goal=move
     say: The new room faces the garden, so it's very quiet. | La nueva da al jardín, así que es muy tranquila.
   - match: high/higher/top/low/lower floor | piso/planta [más] alto/alta/bajo, último piso
     if: mission=check_in
@@ -151,7 +160,9 @@ answers:
     if: mission=check_in
     say: It's room twelve, on the first floor, to the left of the elevator. | Es la doce, en la primera planta, a la izquierda del ascensor.
   - { match: *whereRoom, if: goal=move, say: "It's on the third floor, at the end of the corridor. | Está en la tercera planta, al final del pasillo." }
-  - match: room ready, when can/do i/we move/go/change, go up now, move (now/right away/today) | habitación [ya] [está] lista, está lista, (cuándo/qué hora) [me] puedo/podemos cambiarme/cambiar/cambiarnos/subir/entrar/mudarme/ir, subir ya/ahora
+  - match: >-
+      room ready, when can/do i/we move/go/change, go up now, move (now/right away/today), when ... room be ready
+      | habitación [ya] [está] lista, está lista, (cuándo/qué hora) [me] puedo/podemos cambiarme/cambiar/cambiarnos/subir/entrar/mudarme/ir, subir ya/ahora, cuándo estará lista
     if: no mission=check_out
     say: The room is ready, so you can go up now. | La habitación está lista, así que puede subir ya.
   - match: air conditioning/conditioner, ac, heating | aire [acondicionado], calefacción
@@ -199,6 +210,15 @@ answers:
   - match: (have/need) to pack, should i pack, move my things/stuff | hacer las/la maleta, recoger mis cosas
     if: goal=move
     say: Pack whenever you like, and Pablo will move your luggage. | Haga la maleta cuando quiera, y Pablo se la lleva.
+  - match: move/change back, (keep/stay in) it/(the suite)/(the new room) | volver a cambiarme, volver a la otra, quedarme en la nueva/suite
+    if: goal=move
+    say: The new room is yours until you leave. | La nueva habitación es suya hasta que se vaya.
+  - match: (when/how long/how soon) ... (bring/send/get) ... (them/it/<supply>) | (cuándo/cuánto) ... (traer+/subir+/traerlas/subirlas)
+    if: goal=supplies
+    say: Someone will bring it up in ten minutes. | Se lo suben en diez minutos.
+  - match: (<canI>/<want>) move/change/switch [rooms] (later/tomorrow/tonight/after/this afternoon/this evening) | (<canI>/<want>) cambiarme/cambiarnos/mudarme (luego/más tarde/mañana/después/esta tarde/esta noche)
+    if: goal=move
+    say: Of course, the room will wait for you. | Claro, le guardo la habitación.
   - match: upgrade, bigger/better room | habitación (mejor/más grande/superior)
     say: I have a suite free, at a hundred and eighty euros a night. | Tengo una suite libre, a ciento ochenta euros la noche.
   - match: difference | diferencia
@@ -210,7 +230,7 @@ answers:
     say: You can keep the room until two at no charge. | Puede quedarse en la habitación hasta las dos sin coste.
   - match: check out, checkout, <whatTime> & leave | check out, checkout, <whatTime> & salida/salir/dejar/irme
     unless: flight, plane, airport, taxi, bus, train, tour | vuelo, avión, aeropuerto, taxi, autobús, tren, visita
-    say: Checkout is at noon. | Hay que dejar la habitación a las doce.
+    say: Checkout is at any time until noon. | La salida es a cualquier hora hasta las doce.
   - match: (what time/when) ... (leave/set off/go), when do you think/recommend/suggest, enough time, (how much time/how long) ... allow/need, (make it/get there/arrive/be there) (in/on) time, will i make it | (qué hora/cuándo) ... salir/irme/irnos/salgo, (qué hora/cuándo) me recomienda/aconseja, me/nos da/dará tiempo, con cuánto/cuánta tiempo/antelación/margen, llego/llegaré/llegamos/llegar a tiempo
     if: mission=check_out, goal=leave
     say: The airport is twenty-five minutes away. Leave two and a half hours before your flight. | El aeropuerto está a veinticinco minutos. Salga dos horas y media antes del vuelo.
@@ -226,14 +246,19 @@ answers:
     say: Rooms are ready from two, or earlier if we can manage it. | Las habitaciones están listas desde las dos, o antes si podemos.
   - match: (another/extra/more/one more) night/day, night/day more, stay longer, extend | otra noche, noche/día más/extra, más noches/días, quedarme/quedarnos más tiempo, alargar, extender, ampliar
     unless: not, like this/that | no, así
-    say: Yes, you can stay longer at the same rate. | Sí, puede quedarse más tiempo con la misma tarifa.
+    say: Yes, you can stay longer at the same rate. I'll note it in your reservation. | Sí, puede quedarse más tiempo con la misma tarifa. Lo anoto en su reserva.
+  - match: >-
+      (<want>/<canI>/<canYou>/have to) (cancel/change/shorten) my/the/our reservation/booking/dates/stay, (<want>/<canI>/have to) leave [a day/one day] early/earlier
+      | (<want>/<canI>/<canYou>/tengo que) (cancelar/anular/cambiar/modificar/acortar) la/mi/las reserva/fechas/estancia, (<want>/<canI>/tengo que) irme [un día] antes
+    say: Of course, I'll update your reservation. There's no charge for that. | Claro, ahora actualizo su reserva. No tiene ningún coste.
   - match: cancel, cancellation, change my/the reservation/booking/dates, leave early/earlier | cancelar, cancelación, anular, cambiar/modificar la/mi/las reserva/fechas, irme antes
+    unless: taxi | taxi
     say: You can change or cancel a reservation for free until the day before. | Puede cambiar o cancelar una reserva gratis hasta el día anterior.
   - match: <compensation>, cheaper | <compensation>, más barato/barata
     if: no mission=check_in
     say: For the trouble, I can take twenty percent off one night. | Por las molestias, puedo descontarle el veinte por ciento de una noche.
   - { match: "<compensation>, cheaper | <compensation>, más barato/barata", say: "Our cheapest room is seventy euros, and from five nights you get ten percent off. | La más barata cuesta setenta euros, y a partir de cinco noches hay un diez por ciento de descuento." }
-  - { match: &total "<howMuch>, total, rate | <howMuch>, total, tarifa", if: "taxi, no step=pay", say: "A taxi is about thirty euros to the airport, and ten in town. | El taxi cuesta unos treinta euros al aeropuerto, y diez por la ciudad." }
+  - { match: &total "<howMuch>, total, rate | <howMuch>, total, tarifa", unless: "total, bill, room, owe, minibar | total, factura, cuenta, habitación, debo, minibar", if: "taxi, no step=pay", say: "A taxi is about thirty euros to the airport, and ten in town. | El taxi cuesta unos treinta euros al aeropuerto, y diez por la ciudad." }
   - { match: *total, unless: &priced "how much time, parking, garage, spa, massage, laundry, pool, gym, <wifi> | aparcamiento, estacionamiento, parking, garaje, spa, masaje, lavandería, piscina, gimnasio, <wifi>", if: corrected, say: It's two hundred euros in total. | Son doscientos euros en total. }
   - { match: *total, unless: *priced, if: mission=check_out, say: "With the minibar, it's two hundred and twenty euros. | Con el minibar, son doscientos veinte euros." }
   - { match: *total, unless: *priced, if: mission=room_problem, say: There's no extra charge for that. | No tiene ningún coste adicional. }
@@ -253,21 +278,27 @@ answers:
     say: Of course, we can split the payment. | Claro, podemos dividir el pago.
   - match: pay now/later/when/at, when ... pay, deposit | pago/pagar ahora/después/luego, cuándo ... pago/pagar/paga, depósito, fianza
     if: no mission=check_out
-    say: You pay when you leave, and there's no deposit. | Se paga a la salida, y no hay que dejar fianza.
+    say: You can pay now or when you leave, and there's no deposit. | Puede pagar ahora o a la salida, y no hay que dejar fianza.
+  - match: why ... [credit] card, you charge my card now | (por/para) qué ... tarjeta, cobran ... tarjeta ahora
+    if: mission=check_in
+    say: The card is only a guarantee. We charge nothing until you leave. | La tarjeta es solo una garantía. No cobramos nada hasta su salida.
+  - match: deposit [back], hold on my card | depósito, fianza
+    if: mission=check_out
+    say: We took no deposit, so nothing is held on your card. | No cobramos depósito, así que no hay nada retenido en su tarjeta.
   - match: <canI> pay [now/here] $ | <canI> pagar [ya/ahora/aquí] $
     if: mission=check_out
     say: You can pay right here. | Puede pagar aquí mismo.
   - match: tax, vat | impuesto, iva, tasa
     say: All taxes are included. | Todos los impuestos están incluidos.
-  - match: receipt, invoice, a copy, see the bill, email it/me, by email, company name | recibo, factura, copia, comprobante, ver la cuenta, por correo, nombre de la/mi empresa
-    say: Of course. I'll print the bill and email you a copy. | Claro. Le imprimo la factura y le envío una copia por correo.
+  - match: receipt, invoice, a copy, see the bill, email it/me, by email, company name, paper for my company/work/boss | recibo, factura, copia, comprobante, ver la cuenta, por correo, nombre de la/mi empresa, papel para mi/la empresa
+    say: Of course. I'll print the bill with the details that you need, and email you a copy. | Claro. Le imprimo la factura con los datos que necesite y le envío una copia por correo.
   - match: dollars, pounds, exchange, change money, atm, cash machine, bank | dólares, libras, cambiar dinero, casa de cambio, cajero, banco
     say: We only handle euros, but there's a bank with a cash machine across the street. | Solo trabajamos con euros, pero enfrente hay un banco con cajero.
 
   # Services
   - match: leave/store/keep/hold ... <bags>, <bags> storage/room | dejar/guardar/guardarme/guardan ... <bags>, consigna
     say: Of course, we can keep your luggage here for free. | Claro, le guardamos el equipaje aquí sin coste.
-  - match: help/carry/move/bring/take ... <bags>, help/carry/move ... my/our things/stuff | ayuda/ayudar/ayudarme/subir/llevar/bajar/trasladar ... <bags>, ayuda/ayudar/ayudarme/llevar/trasladar/mover ... cosas
+  - match: help/carry/move/bring/take ... <bags>, help/carry/move ... my/our things/stuff | ayudar+/ayudarme/subir/llevar/bajar/trasladar ... <bags>, ayuda/ayudar/ayudarme/llevar/trasladar/mover ... cosas
     say: Of course, my colleague Pablo will carry your luggage. | Claro, mi compañero Pablo le lleva el equipaje.
   - match: wake & <time> | (despertar+/despertarme/despertador) & <time>
     say: Of course, we'll wake you {time}. | Claro, le despertamos {time}.

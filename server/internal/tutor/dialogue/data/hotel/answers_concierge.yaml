@@ -11,6 +11,8 @@ answers:
   - { match: "how long, how much time | cuánto [tiempo] [se] tarda", if: taxi, say: *ride }
   - match: (when/how long/where) & taxi/cab | (cuándo/cuánto tarda/dónde) & taxi
     say: Taxis come to our door in about five minutes. | Los taxis llegan a nuestra puerta en unos cinco minutos.
+  - match: taxi/driver ... wait | taxi/taxista ... esperar+
+    say: The driver will wait for ten minutes. | El taxista espera diez minutos.
   - match: shuttle, transfer | traslado, lanzadera
     say: We have no shuttle, but a taxi to the airport is thirty euros. | No tenemos traslados, pero un taxi al aeropuerto cuesta treinta euros.
     then: offerTaxi
@@ -47,7 +49,7 @@ answers:
     say: There's a free concert in the main square every weekend. | Todos los fines de semana hay un concierto gratis en la plaza Mayor.
   - match: hotel [<very>] full/busy, many guests, fully booked | hotel [está] lleno/completo, lleno/completo el hotel, muchos huéspedes/clientes
     say: We're quite full this week. | Esta semana estamos casi completos.
-  - match: supermarket, shop, store, shopping, where ... buy | supermercado, tienda, compras, dónde ... comprar
+  - match: supermarket, shop, store, shopping, where ... buy, buy [some] flowers | supermercado, tienda, compras, dónde ... comprar, comprar flores
     say: There's a supermarket and several shops on this street. | En esta calle hay un supermercado y varias tiendas.
   - match: safe to/at/here/around, area/neighborhood safe, dangerous | zona/barrio [es] segura/seguro, es seguro/segura, peligroso
     say: It's a very safe area, even at night. | Es una zona muy segura, incluso de noche.
@@ -64,7 +66,9 @@ answers:
     say: Yes, this is the front desk of the Hotel Mirador. | Sí, esta es la recepción del Hotel Mirador.
   - match: see/show ... room first, <canI> see (the room/it first) | <canI> ver la/el habitación/cuarto, <canI> verla, enseñarme/mostrarme la/el habitación/cuarto
     say: Of course. Pablo will show you the room. | Claro. Pablo le enseña la habitación.
-  - match: how big/large, is the/my room big/small/large, is it big/bigger/smaller, same size, size of, what kind of bed/room, room have a ... bed | habitación/cuarto es grande, es grande la habitación, ^ es [más] grande $, cuántos metros, cómo es la/el habitación/cuarto, qué tipo de cama/habitación
+  - match: >-
+      how big/large, is the/my room big/small/large, is it big/bigger/smaller, same size, size of, what kind of bed/room, room have a ... bed, <haveYou> a double/king/big bed, does it have a ... bed
+      | habitación/cuarto es grande, es grande la habitación, ^ es [más] grande $, cuántos metros, cómo es la/el habitación/cuarto, qué tipo de cama/habitación, <haveYou> cama (de matrimonio/doble/grande)
     say: It's about twenty-five square meters, with a big bed and a desk. | Tiene unos veinticinco metros cuadrados, con cama grande y escritorio.
   - match: visitor, bring/invite a friend/guest, friend ... (come up/visit me/stay) | recibir visitas, invitar, traer [a] un amigo
     say: Visitors are welcome until eleven at night. | Puede recibir visitas hasta las once de la noche.
@@ -89,8 +93,9 @@ answers:
     if: goal=move, no smallTalk
     say: I checked room thirty myself this morning, and everything works. | Yo misma he revisado la treinta esta mañana, y todo funciona.
   - match: why, what happened, how is/can/could this/that/it, is it/this/that normal, always ... noisy/like, every night | por qué, qué [ha] pasó/pasado/pasa, cómo (es posible/puede ser), es normal, siempre ... ruido/así, todas las noches
+    unless: why should/must/(do i)/(can not), pay | por qué (tengo que/debo/no puedo/no puede), pagar
     if: mission=room_problem, no smallTalk, turn=question
-    say: It isn't normal. The boiler broke down, and there's a festival in the street this week. | No es lo normal. Se ha averiado la caldera, y esta semana hay fiestas en la calle.
+    say: The boiler broke down, and there's a festival in the street this week. It isn't normal. | Se averió la caldera, y esta semana hay fiestas en la calle. No es lo normal.
   - match: why, what happened, how did/can/could this/that/it, who ... drank/took/used, happen+ often | por qué, qué [ha] pasó/pasado, cómo (es posible/puede ser/ha pasado), pasa (mucho/a menudo)
     if: corrected, no smallTalk, turn=question
     say: The charge belonged to another room. It rarely happens, and I'm sorry. | El cargo era de otra habitación. Casi nunca pasa, y lo siento.
@@ -100,3 +105,8 @@ answers:
   - match: (book/reserve/reservation/come back/same room) & (next/again/summer/year) | (reservar/reserva/volver/misma habitación) & (próximo/próxima/que viene/verano/otra vez)
     if: mission=check_out
     say: We'd love to have you back. Write to us, and we'll give you the best price. | Nos encantará que vuelva. Escríbanos y le daremos el mejor precio.
+  - match: curtain, blinds, window open | cortina, persiana, se abre la ventana
+    if: turn=question/request
+    say: Every room has thick curtains, and windows that open. | Todas las habitaciones tienen cortinas gruesas y ventanas que se abren.
+  - match: <haveYou> ... sister/other/another hotel, part of a chain | <haveYou> otro/otros/más hotel, una cadena
+    say: This is our only hotel. | Este es nuestro único hotel.

@@ -16,7 +16,7 @@ fallbackAnswers:
   - match: <canYou> [please] [double] check/look | <canYou> comprobar/comprobarlo/revisar/revisarlo/mirar/mirarlo
     if: no smallTalk
     say: Let me check. | Lo compruebo.
-  - match: <canYou> | <canYou>
+  - match: <canYou>, can/could someone/somebody | <canYou>, alguien puede/podría, puede/podría alguien
     if: no smallTalk
     unless: tell, explain, recommend | decir, decirme, explicar, explicarme, recomendar, recomendarme
     say: Of course, I'll take care of it. | Claro, yo me encargo.
@@ -27,9 +27,15 @@ fallbackAnswers:
     say: I'll look it up and mark it on a map for you. | Ahora lo busco y se lo marco en un plano.
   - if: no smallTalk
     unless: you, your | usted, tú, te, su, le gusta
-    say:
+    say: &checkLater
       - I'm not sure, but I'll find out and let you know. | No estoy segura, pero lo averiguo y le aviso.
       - Let me ask my colleague about that. | Déjeme preguntárselo a mi compañero.
+  - match: <askBusiness> | <askBusiness>
+    if: smallTalk
+    unless: <askPermission>, <askWhoPays>, <whereIs> | <askPermission>, <askWhoPays>, <whereIs>
+    say: *checkLater
+  - match: <askPolicy> | <askPolicy>
+    say: *checkLater
 
 fallbackReactions:
   - match: <breakfast> | <breakfast>

@@ -109,7 +109,7 @@ missions:
       C: Good morning! You're up at the crack of dawn. | ¡Buenos días! Menudo madrugón se ha dado.
     set: booked
     plan: [problem, roomNumber, move, supplies, lastRequest]
-    closing: I'm sorry again for the trouble. | Disculpe de nuevo las molestias.
+    closing: I hope you enjoy the rest of your stay. | Espero que disfrute del resto de su estancia.
     goals:
       - id: problem
         title: Say what is wrong with your room | Di qué pasa en tu habitación
@@ -150,7 +150,7 @@ missions:
           - match: >-
               change, move, another, other ($/one), switch, swap, different, somewhere/anywhere else, not (want/like/stay in/sleep in) this/that/the room, not stay/sleep there
               | cambiar+, cambiarla, cambiarnos, otra, trasladar+, no (quiero/me gusta/puedo dormir en/quiero quedarme en) esta/esa/la habitación, no [puedo/quiero] dormir/seguir allí/ahí
-            unless: another hotel/problem/thing/night | otro hotel, otra vez/cosa/noche
+            unless: another hotel/problem/thing/night, <bags> | otro hotel, otra vez/cosa/noche, <bags>
             if: step=move, no new=supply
         say:
           A: You can have room thirty. It is quiet, and everything works. | Le doy la habitación treinta. Es tranquila y todo funciona.
@@ -163,6 +163,7 @@ missions:
             say: I understand. We do have other rooms free. | Lo entiendo. Tenemos otras habitaciones libres.
             stay: true
           - match: what can/could/will you do, what are you going to do, what ... options, what do you suggest/recommend, what (do i/can i/should i/am i supposed to) do, solution | qué (puede/pueden/puedo/va a/van a) hacer, qué hago, opciones, qué [me] sugiere/recomienda, solución
+            unless: do with | hago con
             if: turn=statement/question
             say: &roomFree We have other rooms free. You only need to ask. | Tenemos otras habitaciones libres. Solo tiene que pedirlo.
             wait: true

@@ -107,6 +107,18 @@ reactions:
     say: Pets are welcome here. | Aquí las mascotas son bienvenidas.
   - match: allergic, allergy, <iAm> vegetarian/vegan/celiac | alérgico, alérgica, alergia, soy vegetariano/vegetariana/vegano/vegana/celíaco/celíaca
     say: Thank you for telling me. I'll let the staff know. | Gracias por avisar. Se lo comunico al personal.
+  - match: not want/need/have/eat [the/any] <breakfast> | no quiero/queremos/necesito/tomo [el] <breakfast>, no desayuno
+    if: mission=check_in, no smallTalk, turn=statement
+    say: That's fine. Breakfast is optional, and the price is the same. | No hay problema. El desayuno es opcional, y el precio es el mismo.
+    stay: true
+  - match: i/we leave/(am leaving)/(are leaving)/(get up) [<very>] early | salgo/salimos/(me voy)/(nos vamos) [<very>] temprano/pronto
+    if: mission=check_in, no smallTalk, goal=nights
+    say: We can wake you and pack a breakfast. | Podemos despertarle y prepararle un desayuno para llevar.
+    stay: true
+  - match: (not like/not eat/hate) [the] fish/seafood/meat, something cheaper/different to eat | (no me gusta/no nos gusta/no como/no comemos/odio) [el/la] pescado/marisco/carne
+    if: subject=restaurant
+    say: Then try the Italian restaurant on the square. | Entonces pruebe el restaurante italiano de la plaza.
+    stay: true
   - match: confirmation/booking/reservation number/code/email | número/código/correo de reserva/confirmación
     if: mission=check_in, turn=statement
     say: Thank you, that helps me find it. | Gracias, así la encuentro enseguida.
@@ -136,6 +148,10 @@ reactions:
     if: no step=stayOpinion
     unless: <coldWater>, i/we did/do/have not [<word>] open/close | <coldWater>
     say: I'm sorry about {fixture}. I'll tell the technician. | Siento lo de {fixture}. Aviso al técnico.
+  - match: i/we/son/daughter [have/accidentally] broke/broken/stained/spilled <word> | rompí/rompimos/manché <word>, (he/hemos) roto/manchado <word>, se me [ha] rompió/roto/cayó/caído un/una
+    unless: my leg/arm/phone/suitcase | pierna, brazo, móvil, maleta
+    say: Thank you for telling me. Accidents happen, and there's no charge. | Gracias por decírmelo. Son cosas que pasan, y no se le cobra nada.
+    stay: true
   - match: <broken>, <lacking> water | <broken>, <lacking> agua
     if: no smallTalk
     unless: <coldWater>, my phone/leg/arm/car/card, i/we did/do/have not [<word>] open/close/work+ | <coldWater>, mi móvil/celular/coche/tarjeta
@@ -146,6 +162,9 @@ reactions:
     if: no smallTalk, no mission=check_in, no goal=move, no step=stayOpinion
     unless: <coldWater> | <coldWater>
     say: I'm sorry that you couldn't rest. That side of the hotel can be noisy. | Siento que no haya podido descansar. Ese lado del hotel puede ser ruidoso.
+  - match: not sleep/slept, barely/hardly slept, awake all night | no [he/hemos/pude/pudimos] [podido] dormí/dormimos/dormido/dormir, no [he] pegué/pegado ojo, apenas [he] dormí/dormido
+    if: goal=move
+    say: I'm sorry about your night. You'll rest much better in the new room. | Siento que haya pasado mala noche. En la nueva habitación descansará mucho mejor.
   - match: <dirty> | <dirty>
     if: no smallTalk
     say: That shouldn't happen. I'll send someone to clean right away. | Eso no debería pasar. Mando a alguien a limpiar ahora mismo.
@@ -179,6 +198,15 @@ reactions:
       - Of course, we'll bring you {supply} right away. | Claro, ahora mismo le subimos {supply}.
       - I'll send up {supply}. | Le mando {supply}.
     set: no supply
+  - match: (need/give me) ... to pack, (have/need) to pack | (necesito/tengo que/deme) ... (hacer la maleta/hacer las maletas/recoger mis cosas)
+    say: Take all the time you need. Pablo will help with your luggage. | Tómese el tiempo que necesite. Pablo le ayudará con el equipaje.
+    stay: true
+  - match: and [<a>] [pot/cup/bottle/glass] [of] [<adjective>] coffee/tea/water | y [<a>] [botella/taza/vaso] [de] café/agua
+    unless: hot water | agua caliente
+    if: new=supply
+    say: Of course. We'll bring it all up, with your drink. | Claro. Se lo subimos todo, con la bebida.
+    alone: true
+    set: no supply
   - match: have/is/are [a/some/two/several] [big/small/little] problem/issue/complaint, <want> (complain/make a complaint), (room/night/stay/this/it) (is/was/has been) a [<word>] nightmare/disaster, ^ terrible/awful/horrible/bad $ | tengo/hay/tenemos [un/una/dos/varios] [pequeño/gran] problema/queja, <want> (quejarme/poner una queja), (habitación/noche/estancia/esto/^) (es/fue/ha sido) un/una pesadilla/desastre, ^ [muy] fatal/horrible/mal $
     unless: <roomProblem>, <dispute> | <roomProblem>, <dispute>
     say: I'm sorry to hear that. What exactly is the problem? | Vaya, lo siento. ¿Cuál es el problema exactamente?
@@ -186,6 +214,9 @@ reactions:
   - match: unacceptable, ridiculous, not acceptable/fair/happy, <iAm> [<very>] angry/upset/disappointed/annoyed, terrible/worst/bad/horrible service/hotel/night, too long, paid a lot, not like this/the/my hotel/room | no me gusta este/el/la/mi hotel/habitación, inaceptable, vergüenza, ridículo, no es justo/aceptable, <iAm> [<very>] enfadado/enfadada/enojado/enojada/molesto/molesta, mal/peor/pésimo/mala servicio/hotel/noche, demasiado/mucho tiempo $
     if: no smallTalk
     say: You have every reason to complain, and I apologize. | Tiene toda la razón en quejarse, y le pido disculpas.
+  - match: hope ... not happen again | espero que no (vuelva a pasar/se repita)
+    say: I'll make sure of it personally. | Me ocuparé personalmente de que no se repita.
+    stay: true
   - match: nobody/one came/answered/come, already called/told/asked, second/third time, called ... times/twice | nadie vino/contestó/contesta, no vino/contesta nadie, ya llamé/avisé, segunda/tercera vez que
     say: I apologize, someone should have helped you. I'll handle it myself. | Le pido disculpas, alguien debería haberle atendido. Me encargo yo.
   - match: >-
@@ -195,10 +226,15 @@ reactions:
     unless: key | llave
     say: Don't worry, my colleague will go up and look for it. | No se preocupe, mi compañero sube a buscarlo.
     stay: true
+  - match: left/forgot/forget/lost my <noun> in/at/by [the] restaurant/bar/pool/gym/lobby/breakfast | dejé/dejado/olvidé/olvidado/perdí ... en el/la restaurante/bar/piscina/gimnasio/comedor
+    say: I'll check whether anyone has handed it in. | Voy a mirar si alguien lo ha entregado.
+    stay: true
   - match: stolen, stole, robbed | robado, robaron, robó
     say: I'm so sorry. I'll call security, and we'll help you report it. | Cuánto lo siento. Llamo a seguridad y le ayudamos a denunciarlo.
 
-  - match: (<want>/should/expect/deserve/hope/at least) & <compensation> | (<want>/debería/deberían/espero/merezco/por lo menos/a el menos) & <compensation>
+  - match: >-
+      (<want>/should/expect/deserve/hope/at least) & <compensation>, (not/never) (be charged/pay/be paying) for last night, last night will not be
+      | (<want>/debería/deberían/espero/merezco/por lo menos/a el menos) & <compensation>, no (me cobrarán/me cobren/pienso pagar/voy a pagar) la/esta noche
     if: no mission=check_in, no smallTalk
     say: For the trouble, I can take twenty percent off one night. | Por las molestias, puedo descontarle el veinte por ciento de una noche.
   - match: have/is a/an/my [important/big] meeting/interview/exam/presentation/conference/wedding, have to work | tengo una/un reunión/entrevista/examen/presentación/congreso/boda, tengo que trabajar
@@ -207,6 +243,15 @@ reactions:
     stay: true
 
   # Paying and leaving
+  - match: cancel [the/my/that] taxi/cab, not need/want a/the taxi/cab | cancele/cancelar/anule/anular [el/mi] taxi, no necesito/quiero/necesitamos [el/un] taxi
+    if: turn=statement/question/request
+    say: All right, no taxi. | De acuerdo, sin taxi.
+    set: no taxi
+  - match: <timeChange> | <timeChange>
+    unless: <departureTime>, <bags> | <departureTime>, <bags>
+    if: taxi, pickup, turn=statement/question/request
+    say: No problem. The taxi will be at the door {time}. | Sin problema. El taxi estará en la puerta {time}.
+    set: pickup={time}
   - match: <askTaxi> & <destination> & <time> | <askTaxi> & <destination> & <time>
     if: turn=statement/question/request
     unless: <departureTime> | <departureTime>
@@ -269,3 +314,7 @@ reactions:
   - match: here is/are my/the [room] key | aquí tiene/está/están la/mi llave
     if: goal=leave
     say: Thank you for the key. | Gracias por la llave.
+  - match: (<want>/i take/change to/switch to) the/a single $ | (<want>/cambiar a/mejor) la/una individual/sencilla $
+    if: mission=check_in, room, no new=room, turn=statement/question/request
+    say: A single room, then, at seventy euros a night. | Entonces una individual, a setenta euros la noche.
+    set: room=single_room

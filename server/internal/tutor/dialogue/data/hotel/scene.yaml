@@ -154,6 +154,7 @@ steps:
     answeredBy: (here/this) is my passport/id | aquí tiene/está mi/el pasaporte/dni/documento
     replies:
       - match: here (you are/you go/it is/is), there you, found it | aquí, tome, tenga, lo encontré
+        if: no turn=request
         unless: license, licence, id | carné, carnet, licencia, dni, no lo tengo
         say: &documentOkay Thank you, everything is in order. | Gracias, todo está en orden.
       - match: in my backpack/pocket/handbag, looking for it | en el/la/mi mochila/bolso/bolsillo, lo busco, buscándolo
@@ -164,7 +165,7 @@ steps:
         say: &showLater Don't worry. Any document with a photo will do, and you can bring it later. | No se preocupe. Sirve cualquier documento con foto, y puede traerlo más tarde.
       - match: license, licence, id, identity | carné, carnet, licencia, dni, cédula, identidad
         say: Yes, that will do. Thank you. | Sí, con eso basta. Gracias.
-      - { match: here | acá, say: *documentOkay }
+      - { match: here | acá, if: no turn=request, say: *documentOkay }
     ifYes: *documentOkay
     ifNo: *showLater
     otherwise: Thank you. | Gracias.

@@ -31,6 +31,8 @@ topics:
       - ask: Have you tried the local food? | ¿Ha probado la comida de aquí?
         hint: Yes, I had paella yesterday. | Sí, ayer comí paella.
         self: I eat paella every Sunday. | Yo como paella todos los domingos.
+        replies:
+          - { match: "recommend, suggest, should i try | recomendar+, sugerir+, debería probar", if: turn=question/request, say: You have to try our rice with seafood. | Tiene que probar nuestro arroz con marisco. }
         ifYes: I'm glad. We're very proud of our food. | Me alegro. Estamos muy orgullosos de nuestra cocina.
         ifNo: Try the rice with seafood when you can. | Pruebe el arroz con marisco cuando pueda.
         otherwise: My favorite is the rice with seafood. | Mi plato favorito es el arroz con marisco.

@@ -24,9 +24,9 @@ wordPrompts:
     hint: I prefer the swimming pool. | Prefiero la piscina.
     otherwise: Here you can enjoy both. | Aquí puede disfrutar de las dos.
   hotel.vacation:
-    ask: When do you usually take your vacation? | ¿Cuándo suele tener vacaciones?
-    hint: I take my vacation in August. | Tengo vacaciones en agosto.
-    otherwise: I take mine in November. | Yo las tengo en noviembre.
+    ask: Are you here for work, or on vacation? | ¿Ha venido por trabajo o de vacaciones?
+    hint: I'm on vacation. | Estoy de vacaciones.
+    otherwise: I hope you find time to see the city. | Espero que tenga tiempo de ver la ciudad.
   hotel.reservation:
     ask: How do you usually make a reservation, online or by phone? | ¿Cómo suele hacer una reserva, por internet o por teléfono?
     hint: I make the reservation online. | Hago la reserva por internet.
@@ -92,10 +92,12 @@ wordPrompts:
     hint: I keep my passport in the safe. | Guardo el pasaporte en la caja fuerte.
     otherwise: Always check it before you leave. | Revísela siempre antes de irse.
   journeys.getaway:
+    if: smallTalk
     ask: What's your ideal weekend getaway? | ¿Cuál es su escapada ideal de fin de semana?
     hint: A getaway to the mountains. | Una escapada a la montaña.
     otherwise: Two days away can work wonders. | Dos días fuera hacen milagros.
   journeys.itinerary:
+    if: smallTalk
     ask: Do you follow an itinerary, or improvise? | ¿Sigue un itinerario o improvisa?
     hint: I like to have an itinerary. | Me gusta tener un itinerario.
     otherwise: I plan the mornings and leave the evenings free. | Yo planeo las mañanas y dejo las tardes libres.
@@ -104,10 +106,12 @@ wordPrompts:
     hint: A long walk helps with jet lag. | Un buen paseo ayuda con el desfase horario.
     otherwise: Our guests say that sunlight works best. | Nuestros huéspedes dicen que lo mejor es el sol.
   journeys.unforgettable:
+    if: smallTalk
     ask: What makes a trip unforgettable for you? | ¿Qué hace que un viaje sea inolvidable para usted?
     hint: The people make it unforgettable. | La gente lo hace inolvidable.
     otherwise: For me, it's always the surprises. | Para mí, siempre son las sorpresas.
   journeys.sunset:
+    if: smallTalk
     ask: Where did you see your most beautiful sunset? | ¿Dónde ha visto la puesta de sol más bonita?
     hint: I saw a wonderful sunset in Greece. | Vi una puesta de sol preciosa en Grecia.
     otherwise: You should see the one from our roof. | Tiene que ver la de nuestra azotea.
