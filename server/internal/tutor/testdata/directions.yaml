@@ -44,3 +44,19 @@ conversations:
     mission: directions.wrong_bus
     turns:
       - { say: what time is the last bus in the evening, expect: [half past eleven] }
+  - name: changes a date instead of stating the policy
+    mission: directions.train_ticket
+    language: es
+    level: B1
+    turns:
+      - { say: "Un billete de ida y vuelta a Toledo para el sábado." }
+      - { say: "El domingo." }
+      - { say: "Quiero cambiar la vuelta al lunes.", expect: [Vuelve el lunes] }
+      - { say: "¿Cuánto es en total?", expect: [30 euros] }
+  - name: does not read the bus stop as a destination
+    mission: directions.wrong_bus
+    language: en
+    level: B1
+    turns:
+      - { say: "I took the wrong bus." }
+      - { say: "Where is the bus stop?", expect: [next to the kiosk], reject: [sixth stop] }

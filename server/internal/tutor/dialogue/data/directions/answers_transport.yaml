@@ -9,7 +9,9 @@ answers:
   - match: last <bus>, night <bus>, <bus> ... at night | último <bus>, nocturno, <bus> ... por la noche
     if: no mission=train_ticket
     say: The last bus leaves at half past eleven at night. | El último autobús sale a las once y media de la noche.
-  - match: how often, next <bus>/one, (when/what time) & (come/leave/arrive/<bus>), how long ... wait | cada cuánto, próximo/siguiente, (cuándo/qué hora) & (pasa/sale/llega/viene), cuánto ... esperar+
+  - match: >-
+      how often, next <bus>/one, (when/what time) & (come/leave/arrive/<bus>), how long ... wait, (when/what time) & next <bus> [number] [four]
+      | cada cuánto, próximo/siguiente, (cuándo/qué hora) & (pasa/sale/llega/viene), cuánto ... esperar+, (cuándo/qué hora) & el cuatro
     if: no mission=train_ticket
     unless: last | último
     say: The bus comes every ten minutes. The next one is in five. | El autobús pasa cada diez minutos. El próximo llega en cinco.
@@ -25,10 +27,10 @@ answers:
   - match: last stop, end of the line | última parada, final de trayecto
     if: mission=wrong_bus, turn=question
     say: The nine ends here, on the north edge of town. | El nueve termina aquí, en las afueras, al norte.
-  - match: <canI> stay/wait here/inside/on | <canI> quedarme/esperar aquí/dentro
+  - match: <canI> stay/wait here/inside | <canI> quedarme/esperar aquí/dentro
     if: mission=wrong_bus
     say: You can wait in here until the four comes. | Puede esperar aquí dentro hasta que llegue el cuatro.
-  - match: stay on, you go/going back, you take/drive me [back], this <bus> go back | quedarme, usted vuelve/regresa, me puede llevar [de vuelta], este <bus> vuelve/regresa
+  - match: stay on, you go/going back, you take/drive me [back], this <bus> go back, <canI> stay on [this/the] [<bus>] | quedarme, usted vuelve/regresa, me puede llevar [de vuelta], este <bus> vuelve/regresa, <canI> quedarme/seguir en este <bus>
     if: mission=wrong_bus
     say: I'm sorry, this bus is going to the garage now. | Lo siento, este autobús se va ya a la cochera.
   - match: day/weekly/tourist/travel pass/card/ticket | abono, bono, pase, tarjeta turística, tarjeta de transporte
@@ -39,6 +41,12 @@ answers:
   - match: take/accept/pay/use ... <payment> | aceptar+/pagar/usar ... <payment>
     say: Yes, you can pay {payment}. | Sí, puede pagar {payment}.
     set: payment={payment}
+  - match: pay ... phone/watch, apple/google pay | pagar ... móvil/teléfono/reloj
+    say: Yes, you can pay with your phone. | Sí, puede pagar con el móvil.
+  - match: how long ... <ticket>/valid | cuánto [tiempo] vale/dura/sirve mi/el <ticket>
+    unless: "- | cuánto vale"
+    if: no mission=train_ticket
+    say: A ticket is valid for an hour, on any bus. | El billete vale durante una hora, en cualquier autobús.
   - match: <askFare> | <askFare>
     if: mission=wrong_bus
     say: A ticket is two euros, but yours is valid for an hour, so you don't pay again. | El billete cuesta dos euros, pero el suyo vale durante una hora, así que no paga otra vez.
@@ -54,6 +62,13 @@ answers:
     set: askedBus
 
   # Trains
+  - match: <howMuch>, <howMuch> & total/altogether/both/everything/now/<trip>, total | <howMuch>, <howMuch> & total/todo/ahora/(los dos)/<trip>, total
+    unless: first class, one way, single, time | primera, solo ida
+    if: goal=ticket, trip=round
+    say: The round trip is {city.roundTrip} per person, before any discount. | La ida y vuelta son {city.roundTrip} por persona, sin contar descuentos.
+  - match: <howMuch> & total/altogether/everything/now, total | <howMuch> & total/todo/ahora, total
+    if: goal=ticket, trip=one_way
+    say: It's {city.price} per person in total, before any discount. | Son {city.price} por persona en total, sin contar descuentos.
   - match: <howMuch> & total/altogether/both/everything/now | <howMuch> & total/todo/ahora/(los dos)
     if: goal=ticket
     say: It's {city.price} per person each way, before any discount. | Son {city.price} por persona y trayecto, sin contar descuentos.
@@ -107,9 +122,18 @@ answers:
     say: First class is thirty euros more, with a wider seat and lunch. | La primera clase cuesta treinta euros más, con asiento más amplio y comida.
   - match: second/standard/economy class/ticket | segunda clase, clase turista
     say: Standard class, very good. | Clase turista, muy bien.
+  - match: (<want>/<canYou>/please) change the/my date/day/return/time | (<want>/<canYou>) cambiar/cambiarme la/el fecha/día/vuelta/hora
+    unless: if, later | si quiero/necesito, después, luego
+    if: mission=train_ticket, day
+    say: Of course. What shall I change it to? | Claro. ¿Para cuándo se lo cambio?
+    set: isChangingDate
+    wait: true
   - match: change/cancel ... <ticket>/date/it/time, [<howMuch> is the] cancellation, refund, refundable, flexible, money back, if i miss, plans change | cambiar/cancelar/anular/devolver ... <ticket>/fecha/hora/vuelta/dinero, cambiarlo, cancelarlo, anularlo, reembolso, reembolsable, si pierdo
     if: mission=train_ticket
     say: You can change or cancel for free until the train leaves. After that, it's ten euros. | Puede cambiarlo o anularlo gratis hasta la salida del tren. Después cuesta diez euros.
+  - match: open return/ticket, leave the return open | vuelta abierta, billete abierto, dejar abierta la vuelta
+    if: mission=train_ticket
+    say: I can leave the return open, at the same price. | Puedo dejarle la vuelta abierta, por el mismo precio.
   - match: cost/pay/charge extra/more, same price | cuesta más, mismo precio, suplemento
     if: step=seat
     say: Choosing a seat is free. | Elegir asiento es gratis.
@@ -141,8 +165,8 @@ answers:
   - match: passport, id, print, validate, on my phone | pasaporte, dni, identificación, imprimir, validar, en el móvil/celular
     if: mission=train_ticket
     say: Just show the ticket, on paper or on your phone. | Basta con enseñar el billete, en papel o en el móvil.
-  - match: wheelchair, accessible, elevator | silla de ruedas, accesible, ascensor
-    say: Everything is accessible, with ramps and elevators. | Todo es accesible, con rampas y ascensores.
+  - match: wheelchair, accessible, elevator, lift, stairs, escalator | silla de ruedas, accesible, ascensor, escalera
+    say: There are elevators and ramps everywhere, so you can avoid the stairs. | Hay ascensores y rampas en todas partes, así que puede evitar las escaleras.
   - match: receipt, invoice | recibo, factura
     say: Of course, here is your receipt. | Claro, aquí tiene su recibo.
   - match: (<want>/<canI>/<haveYou>/buy/sell/^) [me] [<a>] [train] <ticket> | (<want>/<canI>/<haveYou>/comprar+/^) [<a>] <ticket>
@@ -187,7 +211,7 @@ answers:
   - match: cross ... river/bridge | cruzar/cruzo ... río/puente
     if: mission=find_the_way
     say: You don't need to cross the river. | No hace falta cruzar el río.
-  - match: cross, first or second, which corner | cruzar, cruzo, primera o [la] segunda, qué esquina
+  - match: cross, first or second, which corner, the first/second/next [set of] light/corner/street | cruzar, cruzo, primera o [la] segunda, qué esquina, el/la primer/primera/segundo/segunda semáforo/esquina/calle
     if: mission=find_the_way
     say: Stay on this side, and turn {place.turn}. | Siga por esta acera y gire {place.turn}.
   - match: if i get lost, if i do not find | si me pierdo, si no lo/la encuentro
@@ -224,3 +248,5 @@ answers:
   - match: where am i, where are we, what stop/place is this | dónde estoy/estamos, qué parada es esta
     if: mission=wrong_bus, goal=lost
     say: This is the last stop, on the north edge of town. | Esta es la última parada, en las afueras, al norte de la ciudad.
+  - match: (driver/they/anyone/people) speak english/spanish | conductor/alguien habla inglés, hablan inglés
+    say: Most people speak a little English, but you're doing very well. | Casi todos hablan un poco de inglés, pero usted se explica muy bien.

@@ -27,7 +27,13 @@ fallbackAnswers:
     say: Not here, I'm afraid. | Aquí no, lo siento.
   - if: no smallTalk
     unless: you, your | usted, tú, te, su, le gusta
-    say: I'm not sure, and I wouldn't want to mislead you. | No estoy segura, y no quisiera informarle mal.
+    say: &checkLater I don't want to mislead you, so let me look that up. | No quisiera informarle mal, así que déjeme consultarlo.
+  - match: <askBusiness> | <askBusiness>
+    if: smallTalk
+    unless: <askPermission>, <askWhoPays>, <askWay> | <askPermission>, <askWhoPays>, <whereIs>
+    say: *checkLater
+  - match: <askPolicy> | <askPolicy>
+    say: *checkLater
 
 fallbackReactions:
   - match: <askFare> | <askFare>

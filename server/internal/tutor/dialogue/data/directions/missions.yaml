@@ -8,7 +8,7 @@ classes:
   # These have answers without a route.
   amenity: toilet, restroom, bathroom, restaurant, cafe, bar, taxi, parking, eat, is it/that, are you, your | baño, aseo, restaurante, cafetería, bar, taxi, aparcamiento, comer, usted, eso
   askDistance: >-
-    how far/long, how many minutes/blocks/meters/kilometers, how much time, far, is it/that near/close, <canI> [go] walk/walking, walking distance, a long walk/way, on/by foot
+    how far/long, how many minutes/blocks/meters/kilometers, how much time, far, is it/that near/close, <canI> [go] walk/walking, walking distance, a long walk/way, on/by foot, walkable, better off walking
     | lejos, a cuánto queda/está/estamos, está/queda/es/pilla [muy] cerca, cuánto [tiempo] [se] [va a] tarda/tardo/tardaré/tardar/toma/demora, cuánto tiempo, cuántos minutos/metros/kilómetros, cuántas cuadras, distancia, a pie, andando, caminando, <canI> caminar
   turnLeft: left | izquierda
   turnRight: (turn/go/then/the/my/a/and/take/to/bridge/square/corner/light/roundabout/fountain) right, right at/after | derecha
@@ -37,7 +37,7 @@ missions:
       B: Hello! I'm a city guide, and I see you're reading the street signs. | ¡Hola! Soy guía de la ciudad, y veo que está mirando los letreros.
       C: Hello there! These old streets are a maze, even for us guides. | ¡Hola! Estas callejuelas son un laberinto, hasta para los guías.
     plan: [way, confirm, distance, map, lastRequest]
-    closing: Enjoy the walk! | ¡Disfrute del paseo!
+    closing: Enjoy your visit! | ¡Disfrute de la visita!
     goals:
       - id: way
         title: Ask the way | Pregunta cómo llegar
@@ -214,7 +214,7 @@ missions:
           - match: <askLine> | <askLine>
           - if: step=line
             match: get+/go+ back, way back, get+ there/to, best way/bet, which ($/of/is), right bus, (<want>/where/to) ... <place> | volver, llegar, cuál, mejor forma/manera, (<want>/dónde/a/para) ... <place>
-            unless: taxi, walk, far, how long, you go/going, <ticket> | taxi, andando, a pie, lejos, cuánto, usted, <ticket>
+            unless: taxi, walk, far, how long, you go/going, <ticket>, the/bus stop | taxi, andando, a pie, lejos, cuánto, usted, <ticket>, parada
         say: For {place}, take number four, across the street, and get off at the sixth stop. | Para ir a {place}, tome el cuatro, al otro lado de la calle, y bájese en la sexta parada.
       - id: fare
         title: Ask about the ticket | Pregunta por el billete

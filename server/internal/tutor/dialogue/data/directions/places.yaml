@@ -136,42 +136,42 @@ lists:
       tags: [left]
       texts: { turn: left at the traffic light | a la izquierda en el semáforo, walk: ten minutes | diez minutos }
   city:
-    - { say: Seville | Sevilla, also: sevilla | -, price: 40, texts: { ride: two hours | dos horas } }
-    - { say: Madrid | Madrid, price: 30, texts: { ride: one hour | una hora } }
-    - { say: Barcelona | Barcelona, price: 55, texts: { ride: three hours | tres horas } }
-    - { say: Valencia | Valencia, price: 35, texts: { ride: two hours | dos horas } }
-    - { say: Granada | Granada, price: 45, texts: { ride: three hours | tres horas } }
-    - { say: Malaga | Málaga, price: 45, texts: { ride: three hours | tres horas } }
-    - { say: Cordoba | Córdoba, price: 35, texts: { ride: two hours | dos horas } }
-    - { say: Toledo | Toledo, price: 15, texts: { ride: one hour | una hora } }
-    - { say: Bilbao | Bilbao, price: 50, texts: { ride: four hours | cuatro horas } }
-    - { say: Salamanca | Salamanca, price: 25, texts: { ride: two hours | dos horas } }
-    - { say: Zaragoza | Zaragoza, price: 35, texts: { ride: two hours | dos horas } }
-    - { say: Santiago | Santiago, price: 55, texts: { ride: four hours | cuatro horas } }
-    - { say: Alicante | Alicante, price: 40, texts: { ride: three hours | tres horas } }
-    - { say: Cadiz | Cádiz, price: 50, texts: { ride: four hours | cuatro horas } }
-    - { say: Segovia | Segovia, price: 15, texts: { ride: one hour | una hora } }
-    - { say: Santander | Santander, price: 50, texts: { ride: four hours | cuatro horas } }
-    - { say: San Sebastian | San Sebastián, price: 55, texts: { ride: five hours | cinco horas } }
-    - { say: Porto | Oporto, price: 60, texts: { ride: seven hours | siete horas } }
-    - { say: York | York, price: 40, texts: { ride: two hours | dos horas } }
-    - { say: Oxford | Oxford, price: 25, texts: { ride: one hour | una hora } }
-    - { say: Cambridge | Cambridge, price: 25, texts: { ride: one hour | una hora } }
-    - { say: Manchester | Mánchester, price: 45, texts: { ride: two hours | dos horas } }
-    - { say: Liverpool | Liverpool, price: 45, texts: { ride: three hours | tres horas } }
-    - { say: Edinburgh | Edimburgo, price: 60, texts: { ride: five hours | cinco horas } }
-    - { say: New York | Nueva York, price: 60, texts: { ride: four hours | cuatro horas } }
-    - { say: Boston | Boston, price: 60, texts: { ride: four hours | cuatro horas } }
-    - { say: Chicago | Chicago, price: 90, texts: { ride: nine hours | nueve horas } }
-    - { say: Cuenca | Cuenca, price: 25, texts: { ride: one hour | una hora } }
-    - { say: Leon | León, price: 35, texts: { ride: two hours | dos horas } }
-    - { say: Murcia | Murcia, price: 40, texts: { ride: three hours | tres horas } }
-    - { say: Burgos | Burgos, price: 30, texts: { ride: two hours | dos horas } }
-    - { say: Pamplona | Pamplona, price: 45, texts: { ride: three hours | tres horas } }
-    - { say: Bath | Bath, price: 30, texts: { ride: two hours | dos horas } }
-    - { say: Lisbon | Lisboa, price: 60, texts: { ride: seven hours | siete horas } }
-    - { say: Paris | París, price: 110, texts: { ride: nine hours | nueve horas } }
-    - { say: London | Londres, price: 160, texts: { ride: thirteen hours | trece horas } }
+    - { say: Seville | Sevilla, also: sevilla | -, price: 40, texts: { ride: two hours | dos horas, roundTrip: 80 euros | 80 euros } }
+    - { say: Madrid | Madrid, price: 30, texts: { ride: one hour | una hora, roundTrip: 60 euros | 60 euros } }
+    - { say: Barcelona | Barcelona, price: 55, texts: { ride: three hours | tres horas, roundTrip: 110 euros | 110 euros } }
+    - { say: Valencia | Valencia, price: 35, texts: { ride: two hours | dos horas, roundTrip: 70 euros | 70 euros } }
+    - { say: Granada | Granada, price: 45, texts: { ride: three hours | tres horas, roundTrip: 90 euros | 90 euros } }
+    - { say: Malaga | Málaga, price: 45, texts: { ride: three hours | tres horas, roundTrip: 90 euros | 90 euros } }
+    - { say: Cordoba | Córdoba, price: 35, texts: { ride: two hours | dos horas, roundTrip: 70 euros | 70 euros } }
+    - { say: Toledo | Toledo, price: 15, texts: { ride: one hour | una hora, roundTrip: 30 euros | 30 euros } }
+    - { say: Bilbao | Bilbao, price: 50, texts: { ride: four hours | cuatro horas, roundTrip: 100 euros | 100 euros } }
+    - { say: Salamanca | Salamanca, price: 25, texts: { ride: two hours | dos horas, roundTrip: 50 euros | 50 euros } }
+    - { say: Zaragoza | Zaragoza, price: 35, texts: { ride: two hours | dos horas, roundTrip: 70 euros | 70 euros } }
+    - { say: Santiago | Santiago, price: 55, texts: { ride: four hours | cuatro horas, roundTrip: 110 euros | 110 euros } }
+    - { say: Alicante | Alicante, price: 40, texts: { ride: three hours | tres horas, roundTrip: 80 euros | 80 euros } }
+    - { say: Cadiz | Cádiz, price: 50, texts: { ride: four hours | cuatro horas, roundTrip: 100 euros | 100 euros } }
+    - { say: Segovia | Segovia, price: 15, texts: { ride: one hour | una hora, roundTrip: 30 euros | 30 euros } }
+    - { say: Santander | Santander, price: 50, texts: { ride: four hours | cuatro horas, roundTrip: 100 euros | 100 euros } }
+    - { say: San Sebastian | San Sebastián, price: 55, texts: { ride: five hours | cinco horas, roundTrip: 110 euros | 110 euros } }
+    - { say: Porto | Oporto, price: 60, texts: { ride: seven hours | siete horas, roundTrip: 120 euros | 120 euros } }
+    - { say: York | York, price: 40, texts: { ride: two hours | dos horas, roundTrip: 80 euros | 80 euros } }
+    - { say: Oxford | Oxford, price: 25, texts: { ride: one hour | una hora, roundTrip: 50 euros | 50 euros } }
+    - { say: Cambridge | Cambridge, price: 25, texts: { ride: one hour | una hora, roundTrip: 50 euros | 50 euros } }
+    - { say: Manchester | Mánchester, price: 45, texts: { ride: two hours | dos horas, roundTrip: 90 euros | 90 euros } }
+    - { say: Liverpool | Liverpool, price: 45, texts: { ride: three hours | tres horas, roundTrip: 90 euros | 90 euros } }
+    - { say: Edinburgh | Edimburgo, price: 60, texts: { ride: five hours | cinco horas, roundTrip: 120 euros | 120 euros } }
+    - { say: New York | Nueva York, price: 60, texts: { ride: four hours | cuatro horas, roundTrip: 120 euros | 120 euros } }
+    - { say: Boston | Boston, price: 60, texts: { ride: four hours | cuatro horas, roundTrip: 120 euros | 120 euros } }
+    - { say: Chicago | Chicago, price: 90, texts: { ride: nine hours | nueve horas, roundTrip: 180 euros | 180 euros } }
+    - { say: Cuenca | Cuenca, price: 25, texts: { ride: one hour | una hora, roundTrip: 50 euros | 50 euros } }
+    - { say: Leon | León, price: 35, texts: { ride: two hours | dos horas, roundTrip: 70 euros | 70 euros } }
+    - { say: Murcia | Murcia, price: 40, texts: { ride: three hours | tres horas, roundTrip: 80 euros | 80 euros } }
+    - { say: Burgos | Burgos, price: 30, texts: { ride: two hours | dos horas, roundTrip: 60 euros | 60 euros } }
+    - { say: Pamplona | Pamplona, price: 45, texts: { ride: three hours | tres horas, roundTrip: 90 euros | 90 euros } }
+    - { say: Bath | Bath, price: 30, texts: { ride: two hours | dos horas, roundTrip: 60 euros | 60 euros } }
+    - { say: Lisbon | Lisboa, price: 60, texts: { ride: seven hours | siete horas, roundTrip: 120 euros | 120 euros } }
+    - { say: Paris | París, price: 110, texts: { ride: nine hours | nueve horas, roundTrip: 220 euros | 220 euros } }
+    - { say: London | Londres, price: 160, texts: { ride: thirteen hours | trece horas, roundTrip: 320 euros | 320 euros } }
   trip:
     - { id: round, say: round trip | de ida y vuelta, match: "round trip, roundtrip, return ticket, a return, two way, both ways, and [come] back, i/we [will] come/coming back, go and return | ida y [de] vuelta/regreso, redondo, y vuelvo/volver/regreso", short: "return, round, ^ both | vuelta, volver, los/las dos, ambos, ambas" }
     - { id: one_way, say: one way | solo de ida, match: "one way, a single, single ticket | [solo] ida, sencillo", short: "single, only/just go/going/there, not come/coming back, flying/driving back | solo ir, no vuelvo, vuelvo en coche/avión/autobús, me quedo allí" }
