@@ -53,3 +53,11 @@ conversations:
     turns:
       - { say: quiero devolver estos zapatos }
       - { say: se me clavan en el talón, goals: [reason] }
+  - name: drops a gift idea that the learner rejects
+    mission: shop.gift
+    language: en
+    level: B1
+    turns:
+      - { say: "It's for my sister." }
+      - { say: "She likes plants.", expect: [flowerpot] }
+      - { say: "Thirty euros, but she already has too many pots.", expect: [something different], reject: [flowerpot] }

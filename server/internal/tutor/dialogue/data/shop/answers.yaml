@@ -6,7 +6,7 @@ classes:
   greetingCard: >-
     birthday/greeting/little/small/big card, add/write/include a card/note/message, card ... write/sign
     | tarjeta de cumpleaños/felicitación, tarjetita, poner/escribir/añadir una tarjeta/nota, tarjeta para escribir/firmar, dedicatoria
-  askAlteration: alter, altered, alteration, shorten, shortened, tailor, hem, repair, fix, take it in/up | arreglo, arreglar+, arreglarlo, arreglarla, acortar+, acortarlo, el bajo, reparar
+  askAlteration: alter, altered, alteration, shorten, shortened, tailor, hem, repair, fix, take it in/up, make it/them [a bit/a little/more] short/shorter | arreglo, arreglar+, arreglarlo, arreglarla, acortar+, acortarlo, el bajo, reparar
   suggest: what/how about | qué tal, y si
   askAdvice: recommend, recommendation, advice, suggest, suggestion, idea, most popular, best seller, what should i buy/get/wear, what would you buy/get/choose | qué compraría/elegiría/regalaría, recomendar+, recomendarme, recomendación, sugerir+, aconsejar+, consejo, alguna idea, más vendido/popular
 
@@ -22,18 +22,23 @@ answers:
   - match: <howMuch> | <howMuch>, cuánto me
     if: mission=returns, refunded
     say: You get {item.price} back. | Le devuelvo {item.price}.
-  - match: <howMuch>, pay ... difference/more/extra, same price, cost more/extra | <howMuch>, pagar ... diferencia/más/algo, mismo precio, cuesta/cuestan más
+  - match: (get/refund/give me) the difference | (devolver+/dar+/abonar+) la diferencia
+    if: mission=returns
+    say: If the price is lower now, you get the difference back. | Si ahora cuesta menos, le devolvemos la diferencia.
+  - match: <howMuch>, pay ... difference/more/extra, same price, cost more/extra, pay ... for the exchange | <howMuch>, pagar ... diferencia/más/algo, mismo precio, cuesta/cuestan más, pagar ... por el cambio
     if: mission=returns
     say: An exchange costs you nothing. | El cambio no le cuesta nada.
-  - match: <howMuch>, is it expensive, are they expensive | <howMuch>, es caro/cara
+  - match: <howMuch>, is it expensive, are they expensive, what does it/that come to | <howMuch>, es caro/cara
     say:
       A: It is {item.price}. | Son {item.price}.
       BC: That's {item.price}, and it's very good quality. | Son {item.price}, y la calidad es muy buena.
     set: priced
+  - { match: "<howMuch> [is/are] [<a>] [<noun>] | <howMuch> [<a>] [<noun>]", if: "mission=gift, idea", say: "It's twenty euros for {idea.gift}. | Son veinte euros por {idea.gift}." }
   - { match: <howMuch> | <howMuch>, if: "mission=gift, goal=budget", say: It's twenty euros. | Son veinte euros. }
+  - { match: "<howMuch>, prices | <howMuch>, precios", if: mission=gift, say: Most of our gifts cost between ten and fifty euros. | Casi todos nuestros regalos cuestan entre diez y cincuenta euros. }
   - match: <howMuch>, prices | <howMuch>, precios
     say: Gifts start at ten euros, shirts at thirty, and jackets at sixty. | Hay regalos desde diez euros, camisas desde treinta y chaquetas desde sesenta.
-  - match: <askDiscount> | <askDiscount>
+  - match: <askDiscount>, sale/final price | <askDiscount>, precio final/rebajado
     say: With our free customer card, you get ten percent off today. | Con nuestra tarjeta de cliente, que es gratis, hoy tiene un diez por ciento de descuento.
   - match: "[something/anything] (cheaper/less expensive/more cheap/more reasonable), something/anything cheap, cheap one | [algo] más barato/barata/económico/económica, menos caro/cara, algo barato"
     say: There's a similar one from last season, at half price. | Hay un modelo parecido de la temporada pasada, a mitad de precio.
@@ -58,14 +63,18 @@ answers:
     say: Above a hundred euros, you can pay in three installments. | A partir de cien euros puede pagar en tres plazos.
   - match: tax, vat | impuesto, iva
     say: Tax is included in all our prices. | Todos los precios incluyen impuestos.
-  - match: gift receipt, remove/hide/take off the price, take the price off | ticket/recibo/tique [de] regalo, quitar/quitarle el precio
+  - match: gift receipt, (remove/hide/cover/take off) the price [tag/label/sticker], take the price [tag] off | ticket/recibo/tique [de] regalo, quitar+/quitarle/tapar [la etiqueta de/la etiqueta con] el precio
     say: I'll remove the price and add a gift receipt. | Le quito el precio y pongo un recibo de regalo.
   - { match: <receipt> | <receipt>, if: "mission=returns, no goal=remedy", say: "The receipt helps, but I can also find the purchase in our system. | El recibo ayuda, pero también puedo buscar la compra en el sistema." }
+  - match: (email/send/text) [me] the/my/a <receipt> | (enviar+/mandar+/enviarme/mandarme) el/la <receipt>
+    say: Of course, I'll email it to you. | Claro, se lo envío por correo.
   - match: <receipt> | <receipt>
     say: Of course, I'll print your receipt. | Claro, le imprimo el recibo.
   - match: a/paper/plastic/extra/another bag/box $, <canI> ... bag/box | bolsa, una caja $
     if: no step=item/return/reason/recipient/interests
     say: Of course. Bags and boxes are free. | Claro. Las bolsas y las cajas son gratis.
+  - match: what ... write/put/say ... card | qué ... escribo/escribir/pongo/poner ... tarjeta
+    say: "Keep it simple: happy birthday, with all my love. | Algo sencillo: feliz cumpleaños, con todo mi cariño."
   - match: <greetingCard> | <greetingCard>
     say: Here is a little card for your message. It's free. | Aquí tiene una tarjeta para su mensaje. Es gratis.
   - match: is it/that free, cost/charge extra, (<howMuch>/free) & <askWrap> | es gratis, cuesta extra/algo, (<howMuch>/gratis) & <askWrap>
@@ -122,13 +131,20 @@ answers:
     unless: hate, go/goes with, suit | odio, combina, pega, queda
     say: Yes, we have that {color}. | Sí, lo tenemos {color}.
     set: color={color}
+  - match: (come/comes/<haveYou>) [it/them/this/these] in <color> | (viene/vienen/<haveYou>) en <color>
+    if: smallTalk
+    say: Yes, we have that {color}. | Sí, lo tenemos {color}.
   - match: (<askAdvice>/better/best/suit) & color | (<askAdvice>/mejor) & color
     say: I'd go for navy blue. It goes with everything. | Yo elegiría el azul marino. Combina con todo.
   - match: what/which/other/another/different/more/any color/colour, darker, lighter | qué/otro/otros/más/distinto/algún color, color diferente/distinto, más oscuro/claro
     unless: favorite | favorito
     say: It comes in many colors, such as black, white, blue and red. | Hay muchos colores, como negro, blanco, azul y rojo.
-  - match: my size, size am i, size do i, measure, european/american/us/uk size | mi talla, medir, medirme, talla europea/americana
+  - match: (what/which/know) ... my size, size am i, size do i, measure, european/american/us/uk size | (cuál/qué/sé) ... mi talla, medir, medirme, talla europea/americana
     say: Sizes change from country to country. I can measure you in a moment. | Las tallas cambian según el país. Le tomo las medidas en un momento.
+  - match: half size/sizes, <number> and a half | medio/medios número, <number> y medio
+    say: We only have whole sizes, but an insole can help. | Solo tenemos números enteros, pero una plantilla puede ayudar.
+  - match: <haveYou> ... my size | <haveYou> ... mi talla/número
+    say: Yes, I have every size in stock. | Sí, tengo todas las tallas.
   - match: what/which/other/another/different/any/all size, sizes, run small/large/big | qué/otra/otras/todas [las] talla, qué números, talla [<very>] grande/pequeño $
     say: We have every size, but this brand runs a little small. | Tenemos todas las tallas, pero esta marca viene algo pequeña.
   - match: something/anything else/different/similar/more, other/another/different style/model/option/one, more options, what else | algo más/diferente/distinto/parecido, otro modelo/estilo, otra cosa/opción, más opciones, qué más
@@ -147,8 +163,10 @@ answers:
     then: offerIdea
   - match: what do you have/sell $, what have you got $ | qué tiene/tienen/venden $
     say: We have clothes, shoes, accessories and small gifts. | Tenemos ropa, calzado, complementos y pequeños regalos.
-  - match: in stock, order it/them/one, get more, another/other store/branch | en stock, existencias, encargar, pedirlo, otra tienda/sucursal
+  - match: in stock, order it/them/one, get more, another/other store/branch, order my/the/a size | en stock, existencias, encargar, pedirlo, otra tienda/sucursal, pedir/encargar mi/la/el talla/número
     say: If something is out of stock, I can order it. It takes three days. | Si algo está agotado, se lo encargo. Tarda tres días.
+  - match: (call/text/tell/email/notify/let) me [know] when/if | (me avisa/me avisan/me llama/me llaman/avisarme/llamarme) cuando/si
+    say: Of course. Leave me your number, and I'll text you. | Claro. Déjeme su número y le mando un mensaje.
   - match: (<haveYou>/<want>) ... phone/laptop/computer/camera/television/tv/food/milk/bread/medicine/furniture | (<haveYou>/<want>) ... cámara/televisión/móvil/celular/ordenador/computadora/comida/leche/pan/medicina/mueble
     unless: my/the phone, charger | mi/el móvil/celular, cargador
     say: Sorry, we only sell clothes, shoes and gifts. | Lo siento, solo vendemos ropa, calzado y regalos.
@@ -159,7 +177,7 @@ answers:
     unless: protect, clean, cream, spray | proteger, limpiar, crema, espray
     say: We only use natural materials, such as cotton, wool and leather. | Solo usamos materiales naturales, como algodón, lana y piel.
   - match: wash, washable, washing machine, shrink, dry clean, iron | lavar+, lavarlo, lavarla, lavadora, encoge, tintorería, planchar
-    say: Wash it in cold water, and don't use the dryer. | Se lava con agua fría, y es mejor no usar secadora.
+    say: Wash it in cold water and don't use the dryer, and it won't shrink. | Si lo lava con agua fría y no usa secadora, no encoge.
   - match: waterproof, for [the] rain | impermeable, para la lluvia, resistente a el agua
     say: It's fine in light rain, but not in a storm. | Aguanta una lluvia ligera, pero no una tormenta.
   - match: warm, for [the] winter/summer | abriga, para [el] invierno/verano/frío
@@ -167,9 +185,9 @@ answers:
   - match: quality, last long, durable, comfortable | calidad, duradero, resistente, cómodo, cómoda
     if: turn=question, no smallTalk
     say: Our customers are very happy with this model. It lasts for years. | Los clientes están muy contentos con este modelo. Dura años.
-  - match: brand, where ... made, made in/locally/here/by, handmade, designer | marca, dónde ... hecho/hecha/fabrica, hecho en/a
+  - match: brand, where ... made, made in/locally/here/by, handmade, designer, made by hand | marca, dónde ... hecho/hecha/fabrica, hecho en/a, hecho/hecha a mano, artesanal
     if: turn=question
-    say: It's our own brand, made in Spain. | Es de nuestra propia marca, y se fabrica en España.
+    say: It's our own brand, made by hand in Spain. | Es de nuestra propia marca, y se hace a mano en España.
   - match: how do/does i/it/they/this look, suit me, look good/okay/nice, on me, what do you think $, do you like it $, make me look, do i look, would you wear/buy, is it too <adjective>, be honest | cómo me queda/quedan/veo, me hace (gordo/gorda/mayor), no es demasiado, me favorece, me queda/quedan/sienta bien, qué le/te parece $, qué opina $, qué tal me
     if: no smallTalk
     say: Honestly, I think it's a very good choice. | Sinceramente, me parece muy buena elección.
@@ -185,11 +203,13 @@ answers:
   - match: pocket | bolsillo
     if: item=worn
     say: It has two pockets. | Tiene dos bolsillos.
-  - match: what ... (wear/shoes/shirt) ... with | (con qué/qué zapatos/qué camisa) ... pongo/llevo/combina/combino/pega
+  - match: >-
+      what ... (wear/shoes/shirt) ... with, what/which [<noun>] (go/goes/would go) [well] with [this/it/that]
+      | (con qué/qué zapatos/qué camisa) ... pongo/llevo/combina/combino/pega, qué [<noun>] [le] va/van/pega/pegan/combina/combinan [bien] con, qué <noun> le iría/pegaría/quedaría
     say: Something simple and dark would go well. | Le iría bien algo sencillo y oscuro.
   - match: what/how ... say/sing & birthday | qué/cómo se dice/canta/felicita & cumpleaños
     say: We just say happy birthday! | ¡Decimos feliz cumpleaños!
-  - match: protect, shoe cream/polish, insole, laces | proteger, betún, plantilla, cordones
+  - match: protect, shoe cream/polish, insole, laces, spray | proteger, betún, plantilla, cordones, espray, spray, protegerlos, protegerlas
     say: Everything for shoe care is by the register. | Junto a la caja está todo para el cuidado del calzado.
   - match: warranty, guarantee | garantía
     say: Everything has a two-year warranty against defects. | Todo tiene dos años de garantía por defectos.
@@ -213,6 +233,8 @@ answers:
     say: The money goes back the same way that you paid. | El dinero se devuelve por el mismo medio con el que pagó.
   - match: store credit, voucher | un vale, crédito en
     say: I can give you a voucher. It's valid for a year. | Puedo hacerle un vale. Es válido durante un año.
+  - match: (<giveBack>/exchange/change) ... another/other/any store/shop/branch | (<giveBack>/cambiar+/cambiarlo/cambiarla) ... otra/cualquier tienda/sucursal
+    say: You can do that in any of our stores, with the receipt. | Puede hacerlo en cualquiera de nuestras tiendas, con el recibo.
   - match: <giveBack>, <askRefund>, exchange, change it/them, policy, if & not like/fit | <giveBack>, reembolso, cambiar, cambiarlo, cambiarla, cambiarlos, política, si no le/me gusta/queda/quedan
     if: no step=return/remedy
     say: &returnPolicy You have thirty days for a refund or an exchange, with the receipt. | Tiene treinta días para cambios y devoluciones, con el recibo.
@@ -227,8 +249,9 @@ answers:
   - match: hold/keep/reserve/save it/them/this | guardar+, guardármelo, reservar, apartar
     say: I can hold it for you until tomorrow evening. | Se lo puedo guardar hasta mañana por la tarde.
   - match: deliver, delivery, ship, shipping, send it, (buy/order/sell/shop) [it] online, online shop/store, website | envío, enviar+, a domicilio, por internet, en línea, página web
-    say: We have an online store, and home delivery costs five euros. | Tenemos tienda en internet, y el envío a domicilio cuesta cinco euros.
+    say: We deliver the next day for five euros, and you can also order online. | Lo enviamos al día siguiente por cinco euros, y también puede comprar por internet.
   - match: you/store/shop [be/is] open/close/closed/closing, opening/closing hours/time, open on/tomorrow/until | abren, abierto, abierta, cierran, hora abre/cierra, horario
+    unless: sorry for | perdone por
     say: We're open from ten to nine, every day except Sunday. | Abrimos de diez a nueve, todos los días menos el domingo.
   - match: men, women, kids, children, section, department | de/para hombre/caballero/señora/mujer/niños, sección
     if: no smallTalk, turn=question
@@ -278,7 +301,7 @@ answers:
     say: Of course. I'll cut the tags off for you. | Claro. Le corto las etiquetas.
   - match: fade, lose color, wrinkle | destiñe, pierde color, arruga
     say: Not if you follow the care label. | No, si sigue las instrucciones de la etiqueta.
-  - match: is it/this real $, genuine, original, fake | auténtico, auténtica, original, falso, de verdad $
+  - match: is it/this real $, genuine, original, fake, real silver/gold/leather, is it/this silver/gold | auténtico, auténtica, original, falso, de verdad $, es de plata/oro
     say: Everything we sell is genuine, and it's guaranteed. | Todo lo que vendemos es auténtico y tiene garantía.
   - match: sustainable, organic, recycled, vegan, ethical | sostenible, ecológico, orgánico, reciclado, vegano
     say: Look for the green label. That line is organic, with no animal products. | Busque la etiqueta verde. Esa línea es ecológica y sin productos animales.
@@ -296,5 +319,13 @@ answers:
     say: It has happened to a few customers with this model. | Con este modelo les ha pasado a varios clientes.
   - match: valid, expire | válido, caduca, vence
     say: Vouchers and gift cards are valid for a year, here and online. | Los vales y las tarjetas regalo duran un año, aquí y en internet.
-  - match: nuts, gluten, lactose, ingredients | frutos secos, nueces, gluten, lactosa, ingredientes
-    say: The ingredients are on the box. Let's check them together. | Los ingredientes vienen en la caja. Vamos a mirarlos.
+  - match: nuts, gluten, lactose, ingredients, diabetic, sugar, how long ... keep | frutos secos, nueces, gluten, lactosa, ingredientes, diabético, diabética, azúcar, cuándo caducan
+    say: The ingredients and the date are on the box. Let's check them together. | Los ingredientes y la fecha vienen en la caja. Vamos a mirarlo.
+  - match: easy/hard/difficult to use, complicated | fácil/difícil de usar, complicado, complicada
+    say: It's very simple, and it comes with instructions. | Es muy sencillo, y viene con instrucciones.
+  - match: when ... (pick/collect/take/get/ready) | cuándo ... (recoger+/recogerlo/recogerla/listo/lista)
+    if: mission=new_clothes, tried
+    say: It will be ready tomorrow, after five. | Estará mañana, a partir de las cinco.
+  - match: (take/be) long $, how long will it/that take | tarda/tardará mucho, cuánto [se] tarda $
+    if: mission=gift
+    say: It only takes a minute. | Es solo un minuto.

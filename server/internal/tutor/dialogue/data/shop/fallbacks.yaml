@@ -24,7 +24,13 @@ fallbackAnswers:
     say: I think so, but let me check with the manager. | Creo que sí, pero déjeme consultarlo con la encargada.
   - if: no smallTalk
     unless: you, your | usted, tú, te, su, le gusta
-    say: I'm not sure. I'll ask my colleague. | No estoy segura. Se lo pregunto a mi compañera.
+    say: &checkLater I'm not sure. I'll ask my colleague. | No estoy segura. Se lo pregunto a mi compañera.
+  - match: <askBusiness> | <askBusiness>
+    if: smallTalk
+    unless: <askPermission>, <askWhoPays> | <askPermission>, <askWhoPays>
+    say: *checkLater
+  - match: <askPolicy> | <askPolicy>
+    say: *checkLater
 
 fallbackReactions:
   - match: <reasonWord> | <reasonWord>

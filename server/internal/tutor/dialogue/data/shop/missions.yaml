@@ -5,7 +5,9 @@ classes:
   askExchange: >-
     exchange, swap, replace, replacement, change them/it/these/this/those/the/my/for, another/different/new/bigger/larger/smaller pair/size/one, size up/down/bigger/larger/smaller, <want> [a] change
     | cambiar, cambiarlo, cambiarlos, cambiarla, cambiarlas, cambiármelos, un/el cambio, otro par/número, otra talla, (talla/número/unos/unas) más grande/pequeño/pequeña, talla/número más/menos, unos nuevos
-  recipient: <relative>, boss, colleague, coworker, teacher, neighbor, roommate, flatmate, classmate, boy, girl, grandson, granddaughter, grandchild, godson, goddaughter, godmother, fiance, fiancee, stepmother, stepfather, twin, host | <relative>, jefe, jefa, compañero, compañera, colega, profesor, profesora, vecino, vecina, suegro, suegra, cuñado, cuñada, yerno, nuera, nieto, nieta, ahijado, ahijada, madrina, padrino, prometido, prometida, mi chico/chica, media naranja
+  recipient: >-
+    <relative>, boss, colleague, coworker, teacher, neighbor, roommate, flatmate, classmate, boy, girl, grandson, granddaughter, grandchild, godson, goddaughter, godmother, fiance, fiancee, stepmother, stepfather, twin, host, grandad, granddad, nan, nana, gran, auntie
+    | <relative>, jefe, jefa, compañero, compañera, colega, profesor, profesora, vecino, vecina, suegro, suegra, cuñado, cuñada, yerno, nuera, nieto, nieta, ahijado, ahijada, madrina, padrino, prometido, prometida, mi chico/chica, media naranja, yayo, yaya
   lowBudget: cheap, little, not [too/very] much/expensive, not a lot | barato, poco, lo menos, lo mínimo, no [muy] mucho/caro
   anyBudget: not matter/important/care/mind, no limit/object/problem, whatever it | no importa, da igual, sin límite, no es problema, lo que haga falta
   askWrap: wrap+, gift/nice/pretty paper/box/bag, pack it, nicer/prettier box/bag, a/some bow/ribbon, make it [look] nice/pretty, put/with/in/yes [<word>] paper, ^ [some] paper | un lazo, caja [más] bonita, ponerlo/dejarlo bonito, envolver+, envolverlo, envolverla, envolvérmelo, envolvérmela, envuelto, envuelta, papel/caja/bolsa de regalo, para regalo, empacar, poner+/ponerle/con [un] papel/lazo, ^ papel
@@ -80,7 +82,7 @@ missions:
           A: How much is it? | ¿Cuánto cuesta?
           BC: Could you tell me how much it costs? | ¿Podría decirme cuánto cuesta?
         when:
-          - match: <howMuch> | <howMuch>
+          - match: <howMuch>, what does it/that come to | <howMuch>
         set: priced
         ifNo: { say: "You don't know the price yet. Just ask me. | Todavía no sabe el precio. Pregúntemelo.", wait: true }
         pushback:
@@ -101,7 +103,7 @@ missions:
       C: Good afternoon! Back so soon, and with the box under your arm. | ¡Buenas tardes! De vuelta tan pronto, y con la caja bajo el brazo.
     set: item=shoes
     plan: [return, reason, receipt, remedy, newSize, lastRequest]
-    closing: Sorry for the trouble. | Disculpe las molestias.
+    closing: That's all taken care of. | Pues ya está todo resuelto.
     goals:
       - id: return
         title: Say what you want to return | Di qué quieres devolver

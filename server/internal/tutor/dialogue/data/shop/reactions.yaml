@@ -7,7 +7,9 @@ classes:
     broken, broke, hole, torn, ripped, stain, damaged, defect, defective, faulty, not work+/charge+, not turn+ on, stopped working, no sound, came/coming/fell/falling off/apart, scratch+, shrank, is stuck, button is missing
     | roto, rota, rompió, rompieron, agujero, mancha, dañado, dañada, defecto, defectuoso, no funciona/funcionan/suena/suenan/enciende/carga/cierra, no se oye/enciende, dejó/dejado de funcionar, despegó, despegado, despegada, encogió, atascada, atasca, falta un botón
   disliked: not like, not [really/very] satisfied, changed my/the mind, wrong color, ugly, already have | no me/le gusta/gustan/gustó/gustaron/convence, cambiado/cambié de idea/opinión, color equivocado, feo, fea, ya tengo
-  takeIt: i will take/buy/have/get it/them/this/these/that/both/two, i [will] take/buy it/them/this/the, <want> buy/take it/them, i want it/them $ | me lo/la/los/las llevo/quedo, me llevo/quedo [con] el/la/los/las, me lo/la/los/las voy a llevar, lo/la/los/las compro/quiero/llevo $, comprarlo, comprarla, comprarlos
+  takeIt: >-
+    i will take/buy/have/get it/them/this/these/that/both/two, i [will] take/buy it/them/this/the, <want> buy/take it/them, i want it/them $, i take/buy $
+    | me lo/la/los/las llevo/quedo, me llevo/quedo [con] el/la/los/las, me lo/la/los/las voy a llevar, lo/la/los/las compro/quiero/llevo $, comprarlo, comprarla, comprarlos
   reasonWord: >-
     small, big, size, color, fit, foot, feet, toe, heel, sole, pain, painful, walk, rub+, narrow, hard, stiff
     | pequeño, pequeña, grande, talla, número, color, queda, quedan, pie, dedo, punta, talón, suela, dolor, daño, andar, caminar, duro, estrecho
@@ -80,19 +82,31 @@ reactions:
   - match: her/his birthday, turning/turns <number>, <number> years old, anniversary | su cumpleaños, cumple <number>, tiene <number> años, aniversario
     if: mission=gift, goal=recipient, no smallTalk
     say: That deserves a good present! | ¡Eso merece un buen regalo!
+  - match: already has/have, has (too many/so many/lots of/a lot of/plenty of/enough) | ya tiene, tiene (demasiados/demasiadas/un montón)
+    unless: if | si ya
+    if: mission=gift, no sold, no smallTalk, turn=statement
+    say: Then let's find something different. | Entonces busquemos algo distinto.
+    set: no idea, no item
   - match: like/love/into/enjoy ... <interest> | gusta/encanta/gustan/encantan ... <interest>
     if: mission=gift, no smallTalk, no new=item, no step=interests
     say: Then {interest.gift} would be perfect. | Entonces {interest.gift} sería ideal.
     set: idea={interest}
+  - match: <color> paper/ribbon/bow | papel/lazo/cinta [de color] <color>
+    if: mission=gift, turn=statement/question/request
+    say: I have that color. It will look lovely. | Tengo ese color. Va a quedar precioso.
   - match: <takeIt> | <takeIt>
     if: no step=return/reason/receipt, no smallTalk
     unless: <pastTime>, ago, if, <askWrap> | <pastTime>, <askWrap>
     say: Great choice! | ¡Muy buena elección!
     set: sold
+  - match: <takeIt> & (if you/if i can/if i get/<proviso>) | <takeIt> & (si me/<proviso>)
+    unless: <askWrap>, <askAlteration>, <giveBack>, have, fit, size | <askWrap>, <askAlteration>, <giveBack>, queda, quedan, talla
+    if: no mission=returns, turn=statement/question/request
+    say: The most I can offer is ten percent off, with our free customer card. | Lo máximo que puedo ofrecerle es un diez por ciento, con nuestra tarjeta de cliente gratuita.
   - match: <hesitate> | <hesitate>
     if: no mission=returns, no smallTalk
     say: Of course. I can hold it for you until tomorrow. | Claro. Se lo puedo guardar hasta mañana.
-  - match: <very> expensive, that/it is expensive, too much $, not afford, over my budget | <very> caro/cara, qué/es/son caro/cara, es mucho/demasiado $, no me alcanza
+  - match: <very> expensive, that/it is expensive, too much $, not afford, over my budget, (out of/above/beyond) my budget/range | <very> caro/cara, qué/es/son caro/cara, es mucho/demasiado $, no me alcanza, (se me va/se sale/se pasa/fuera) de [el/mi] presupuesto
     if: no smallTalk, no mission=returns, no step=budget/item
     unless: <askDiscount>, cheaper | <askDiscount>, barato, barata
     say: I understand. With our free customer card, you get ten percent off. | Lo entiendo. Con nuestra tarjeta de cliente, que es gratis, tiene un diez por ciento menos.
@@ -111,6 +125,10 @@ reactions:
     set: sold
 
   # Problems and returns
+  - match: card (does not work/is not working/was declined/has expired/is expired/was canceled), lost my card | tarjeta [ya] (no funciona/ha caducado/está caducada), perdido la/mi tarjeta
+    say: No problem. We can use cash or another card. | No pasa nada. Podemos hacerlo en efectivo o con otra tarjeta.
+    alone: true
+    stay: true
   - { match: <tooSmall> | <tooSmall>, if: "mission=returns, no smallTalk", say: "I'm sorry. That model does run small. | Lo siento. Es verdad que ese modelo viene pequeño." }
   - { match: <tooBig> | <tooBig>, if: "mission=returns, no smallTalk", unless: "<tooSmall>, feet/foot is/are | <tooSmall>, pie", say: "I'm sorry. That model does run large. | Lo siento. Es verdad que ese modelo viene grande." }
   - { match: <badFit> | <badFit>, if: mission=returns, unless: "<tooSmall>, <tooBig> | <tooSmall>, <tooBig>", say: "I'm sorry. It's important to get the right fit. | Lo siento. Es importante dar con la talla adecuada." }
@@ -121,6 +139,11 @@ reactions:
   - { match: <badFit> | <badFit>, unless: if | si no, if: "mission=new_clothes, item, no smallTalk", say: I'll bring you another size. | Le traigo otra talla. }
   - { match: <disliked> | <disliked>, unless: if | si no, if: "no mission=returns, no smallTalk, no step=recipient/interests/budget/item/color", say: "No problem, I can show you something different. | No pasa nada, le enseño algo distinto." }
   - { match: <defect> | <defect>, if: no smallTalk, say: "Oh, I'm sorry. I'll get you a new one. | Vaya, perdone. Se lo cambio ahora mismo." }
+  - match: not want [a/the/any] (voucher/store credit/credit) | no quiero [un/el/ningún] vale
+    unless: <askRefund>, <askExchange> | <askRefund>, <askExchange>
+    if: mission=returns, no refunded
+    say: That's fine. You can have another size or your money back. | No hay problema. Puede llevarse otra talla o recuperar su dinero.
+    stay: true
   - match: <askRefund> | <askRefund>, devolver+ <askRefund>
     if: mission=returns, no refunded, turn=statement/question/request
     unless: when, how long | cuándo, cuánto
@@ -167,7 +190,7 @@ reactions:
     if: no smallTalk
     say: Then I'll be quick. | Entonces me doy prisa.
   - { match: <thanksFor> | <thanksFor>, say: Thank you for coming to us. | Gracias a usted por venir., stay: true }
-  - match: perfect now, much better, fit perfectly/well/now, these/they are [<very>] perfect/good/great/comfortable | ahora sí, mucho mejor, me queda/quedan [muy] bien/perfecto/perfectos
+  - match: perfect now, much better, fit perfectly/well/now, these/they are [<very>] perfect/good/great/comfortable, now [it] is good/perfect/okay/fine, that is better | ahora sí, mucho mejor, me queda/quedan [muy] bien/perfecto/perfectos, así mejor, este/esta sí $
     if: goal=remedy/try
     say: Wonderful, so that's your size. | Estupendo, entonces esa es su talla.
   - match: (rather/prefer to/just/only/want to) return | (prefiero/solo quiero/solo) <giveBack>
@@ -179,3 +202,8 @@ reactions:
     unless: <item> | <item>
     say: For something more special, we have watches, necklaces and perfumes. | Para algo más especial tenemos relojes, collares y perfumes.
     wait: true
+
+news:
+  - match: feet/foot/toe/heel & hurt+/ache+/sore/pain, blister | pie/dedo/talón & doler+/daño/dolor, herida, ampolla, rozadura
+    if: mission=returns
+    say: I'm sorry. Shoes should never hurt. | Lo siento. Unos zapatos nunca deberían hacer daño.

@@ -48,7 +48,7 @@ steps:
     hint: Blue, please. | Azul, por favor.
     slot: color
     replies:
-      - match: (not/except/but/nor/hate) [like/want] <color>, bright, light, pastel, colorful | (no/menos/ni/salvo/odio/nada de) [me gusta/sea] [el/en] <color>, alegre, claro $, vivo, pastel
+      - match: (not/except/anything but/but/nor/hate) [like/want] <color>, bright, light, pastel, colorful | (no/menos/ni/salvo/odio/nada de) [me gusta/sea] [el/en] <color>, alegre, claro $, vivo, pastel
         if: no new=color
         say: I'll bring you a few colors to choose from. | Le traigo varios colores para que elija.
       - match: any, whatever, not care/mind/matter, dark | cualquiera, da igual, no [me] importa, oscuro
@@ -137,7 +137,7 @@ steps:
     replies:
       - { match: "(maybe/perhaps/so/thinking of/thinking about) [<a>] <item> | (quizá/quizás/tal vez/a lo mejor/así que/pensaba en/pensado en) [<a>] <item>", if: turn=statement/question, say: "Then let's look at {item}. | Entonces vamos a ver {item}.", set: "item={item}" }
       - { match: <interest> | <interest>, if: turn=statement/question, say: "Then {interest.gift} would be perfect. | Entonces {interest.gift} sería ideal.", set: "idea={interest}" }
-      - { match: "<item> | <item>, le gusta/gustan ... <item>", if: turn=statement/question, unless: <haveYou> | ^ tiene/tienen, say: "Then let's look at {item}. | Entonces vamos a ver {item}.", set: "item={item}" }
+      - { match: "<item> | <item>, le gusta/gustan ... <item>", if: turn=statement/question, unless: "<haveYou>, already has | ^ tiene/tienen, ya tiene", say: "Then let's look at {item}. | Entonces vamos a ver {item}.", set: "item={item}" }
     answeredBy: like/love/into/enjoy ... <interest> | gusta/encanta/gustan/encantan ... <interest>
     otherwise: I'm sure we'll find something. | Seguro que encontramos algo.
   offerIdea:
@@ -161,6 +161,7 @@ steps:
   offerScarf:
     if: no idea, no sold, no item
     ask: How about this scarf, for twenty euros? | ¿Qué le parece esta bufanda, por veinte euros?
+    answeredBy: (already has/not/no) ... scarf/scarves | (ya tiene/no) ... bufanda/pañuelo
     again: So, will you take the scarf? | Entonces, ¿se lleva la bufanda?
     hint: Perfect, I'll take it. | Perfecto, me la llevo.
     replies: *giftObjections
