@@ -196,3 +196,9 @@ conversations:
     turns:
       - { say: i want the carrot cake }
       - { say: i am allergic to nuts, expect: [has nuts] }
+  - name: does not add the rejected coffee to the order
+    mission: cafe.wrong_order
+    language: es
+    level: B1
+    turns:
+      - { say: "Perdone, había pedido un té, no un café.", expect: [un té], reject: [y un café] }

@@ -6,11 +6,11 @@ classes:
     vegetarian, vegan, veggie, meatless, meat free, plant based, without/no [any] meat, not/no eat/have/contain/like/want [any] meat, have/contain/has/there [any] meat
     | vegetariano, vegetariana, vegano, vegana, vegetal, sin/no carne, nada de carne, carne no, no comer carne, no como/come/comen/comemos/lleve/tenga carne, no puede comer carne, lleva/tiene carne
   fresh: >-
-    fresh, freshly, frozen, homemade, made/baked here/today, make/bake ... yourself/yourselves/here, who make+/bake+
-    | fresco, fresca, congelado, casero, casera, es/son de hoy, natural, recién hecho/hecha, hace/hacen ustedes/usted/aquí, quién hace/prepara
+    fresh, freshly, frozen, homemade, made/baked here/today, make/bake ... yourself/yourselves/here, who make+/bake+, you make/made/bake/baked it/this/them $
+    | fresco, fresca, congelado, casero, casera, es/son de hoy, natural, recién hecho/hecha, hace/hacen ustedes/usted/aquí, quién hace/prepara, lo/la/los/las hace/hizo/(ha hecho) usted
   tableware: >-
     napkin, spoon, teaspoon, fork, knife, straw, lid, tray, cutlery, salt, pepper, ketchup, mustard, vinegar, (some/barbecue/hot/tomato/soy) sauce, toothpick, ashtray, (a/paper) bag, (another/extra/more/empty/clean) cup/glass/plate/chair, (some/more/extra) bread/ice
-    | servilleta, cuchara, cucharilla, tenedor, cuchillo, pajita, bandeja, cubiertos, sal, pimienta, kétchup, mostaza, vinagre, palillo, cenicero, una bolsa, otro/otra taza/vaso/plato/silla $, taza/vaso/plato/silla (más/vacío/limpio), (más/poco de/algo de) pan/hielo
+    | servilleta, cuchara, cucharilla, tenedor, cuchillo, pajita, bandeja, cubiertos, sal, pimienta, kétchup, mostaza, vinagre, palillo, cenicero, una bolsa, otro/otra taza/vaso/plato/silla $, taza/vaso/plato/silla (más/vacío/limpio), (más/poco de/algo de) pan/hielo, una/la tapa $, tapa para
   neighborhood: >-
     station, metro, subway, bus, bank, atm, cash machine, pharmacy, supermarket, parking, museum, park, taxi, hotel, post office, bookshop, bookstore, library, beach, cathedral, market, shop, center
     | estación, metro, autobús, parada, banco, cajero, farmacia, supermercado, aparcamiento, museo, parque, taxi, hotel, correos, librería, biblioteca, playa, catedral, mercado, tienda, centro
@@ -50,6 +50,8 @@ answers:
     if: no total
     unless: <payment> | <payment>
     say: There's nothing to pay yet. | Todavía no hay nada que pagar.
+  - match: minimum [for/to/with] [pay/paying] [by/with] [<payment>] | mínimo [para pagar] [con] [<payment>]
+    say: There's no minimum for cards. | No hay mínimo para pagar con tarjeta.
   - match: take/accept/pay/use ... <payment> | aceptar+/admitir+/pagar/usar ... <payment>
     say: Yes, you can pay {payment}. | Sí, puede pagar {payment}.
   - match: dollars, pounds, bitcoin, crypto | dólares, libras, pesos, bitcoin
@@ -60,7 +62,7 @@ answers:
     say: Of course, I'll print your receipt. | Claro, ahora le imprimo el recibo.
   - match: tip, tipping, service [is] included/charge | propina, servicio [está] incluido, incluido el servicio
     say: Service is included, so a tip is up to you. | El servicio está incluido, la propina es voluntaria.
-  - match: discount, loyalty, coupon, for free, on the house | descuento, fidelidad, cupón, invita la casa
+  - match: discount, loyalty, coupon, for free, on the house, stamp ... card, a stamp | descuento, fidelidad, cupón, invita la casa, sello, sellar+
     say: I can give you our card. Every tenth drink is free. | Le puedo dar nuestra tarjeta. La décima bebida es gratis.
   - match: <haveYou> change, change for [a] <number>, break a | <haveYou> cambio, cambio de <number>
     say: Yes, I have change. | Sí, tengo cambio.

@@ -42,6 +42,8 @@ answers:
     say: You can have it plain, or with vanilla, caramel or hazelnut. | Puede tomarlo normal, o con vainilla, caramelo o avellana.
   - match: <whatKind> wine/beer, alcohol | <whatKind> vino/cerveza, alcohol
     say: We have a local beer, and our own house wine. | Tenemos una cerveza de la zona, y el vino de la casa.
+  - match: (what/which) wine ... go+/recommend/suggest/with, recommend ... wine | qué vino ... va/recomienda/pega/con, recomendar+ ... vino
+    say: Our house wine goes well with everything on the menu. | El vino de la casa va bien con toda la carta.
   - match: (non/without/no/other than/besides/not) coffee [drinks] | sin café, no sea café, aparte de el café
     say: Apart from coffee, we have tea, hot chocolate, juice and lemonade. | Aparte de café, tenemos té, chocolate caliente, zumo y limonada.
   - match: (be/be made/come/make it/make that/do it) <caffeine>/<temperature>/<size> | (puede ser/viene/hacen) <caffeine>/<temperature>/<size>
@@ -67,9 +69,9 @@ answers:
     say: Just bring me your cup, and I'll fill it. | Tráigame su taza y se la lleno.
   - match: deliver, delivery | a domicilio
     say: We don't deliver, but everything can be packed to go. | No servimos a domicilio, pero todo se puede pedir para llevar.
-  - match: (have/has/contain/come with) milk/dairy/egg | lleva/contiene leche/huevo/lactosa
+  - match: (have/has/contain/come with) milk/dairy/egg, (anything/something) without egg/dairy/milk/butter | lleva/contiene leche/huevo/lactosa, algo sin huevo/leche/lactosa
     unless: <haveYou> milk/egg | -
-    say: The cakes have egg and butter. Any drink can be made without dairy. | Las tartas llevan huevo y mantequilla. Cualquier bebida se puede hacer sin lácteos.
+    say: The cakes have egg and butter, but the toast and the fruit don't. Any drink can be made without dairy. | Las tartas llevan huevo y mantequilla, pero las tostadas y la fruta no. Cualquier bebida puede ser sin leche.
   - match: good/best drink, what to get/order/choose, help me choose/decide | no sé qué pedir/tomar/elegir, ayuda a elegir
     say: You can't go wrong with our hot chocolate or a cappuccino. | Con el chocolate caliente o el capuchino seguro que acierta.
   - match: cheapest | más barato/barata/económico
@@ -78,7 +80,7 @@ answers:
     say: The matcha latte is new this month. | Este mes la novedad es el matcha latte.
   - match: <whatKind> juice [<haveYou>] | <whatKind> zumo/jugo [<haveYou>]
     say: We have fresh orange juice and apple juice. | Tenemos zumo natural de naranja y de manzana.
-  - match: <whatKind> cake/pastry/pie [<haveYou>], dessert, something/anything sweet | <whatKind> tarta/pastel/dulce [<haveYou>], postre, algo dulce
+  - match: <whatKind> cake/pastry/pie [<haveYou>], dessert, something/anything sweet, what <haveYou> for dessert | <whatKind> tarta/pastel/dulce [<haveYou>], postre, algo dulce, qué <haveYou> de postre, de postre qué <haveYou>
     say: We have chocolate cake, carrot cake, cheesecake and apple pie. | Tenemos tarta de chocolate, de zanahoria, de queso y de manzana.
     wait: true
   - match: something/anything with chocolate | algo con/de chocolate
@@ -96,7 +98,9 @@ answers:
     then: offerDrink
   - match: something/anything quick/fast, fastest, quickest | algo rápido, más rápido
     say: Sandwiches and salads are ready in two minutes. | Los bocadillos y las ensaladas están en dos minutos.
-  - match: portion, big enough, enough for, <food> [<very>] big/large/filling $, how big is/are the <food> | ración/raciones [es/son] [<very>] grande/pequeña/abundante, cómo son las raciones, suficiente para, <food> es [<very>] grande, es [<very>] grande el/la <food>
+  - match: >-
+      portion, big enough, enough for, <food> [<very>] big/large/filling $, how big is/are the <food>, how big/large is/are the/your portion/dish/plate
+      | ración/raciones [es/son] [<very>] grande/pequeña/abundante, cómo son las raciones, suficiente para, <food> es [<very>] grande, es [<very>] grande el/la <food>, cómo son de grandes las raciones
     unless: kid, child, half, portion of | niño, media
     say: Our portions are generous. One dish each is plenty. | Las raciones son generosas. Con un plato por persona basta.
   - match: <canI> share, half [a] portion, cut it in | <canI> compartir, media ración, cortar/cortarlo/cortarla/partir ... (mitad/en dos/en tres)
@@ -129,17 +133,19 @@ answers:
     say: The small is a cup, the medium is a mug, and the large is almost half a liter. | El pequeño es una taza, el mediano un tazón y el grande casi medio litro.
   - match: the/any/today/daily/lunch special, dish/menu of the day, set menu/lunch | plato/menú del día, algo/algún especial
     say: Today's set lunch is soup, roast chicken and dessert, for 12 euros. | El menú de hoy es sopa, pollo asado y postre, por 12 euros.
+  - match: (drink/dessert/coffee/bread) & include+ & menu/lunch/special, what ... (set menu/set lunch/special) include+ | (bebida/postre/café/pan) & incluir+/incluido/incluida/entra & menú, qué incluye/lleva/entra [en] el menú
+    say: The set lunch includes soup, a main course, bread, a drink and dessert. | El menú incluye sopa, plato principal, pan, bebida y postre.
   - match: <haveYou> ... <meatless> [<food>], <meatless> | <haveYou> ... <meatless>, <meatless>
     say: &meatless The salad, the soup and the pasta are vegan, and the Spanish omelet has no meat either. | La ensalada, la sopa y la pasta son veganas, y la tortilla tampoco lleva carne.
   - match: "[<haveYou> ...] gluten [free] [<food>] | [<haveYou> ...] [<food>] [sin] gluten"
     say: &glutenFree The brownie, the salad and the omelet are gluten-free, and we have gluten-free bread. | El brownie, la ensalada y la tortilla no llevan gluten, y tenemos pan sin gluten.
   - match: "[<haveYou> ...] nut/peanut/walnut/allergen [... <food>] | [tiene/lleva] (frutos secos/nueces/cacahuetes/alérgenos)"
     say: Only the carrot cake, the brownie and the almond croissant have nuts. | Solo llevan frutos secos la tarta de zanahoria, el brownie y el cruasán de almendras.
-  - match: <haveYou> [<a>] <milk> | <haveYou> <milk>
+  - match: <haveYou> [<a>] <milk>, is the/your milk <milk>, is the/your milk lactose free | <haveYou> <milk>, la leche es sin lactosa
     say: Yes, I can make any drink {milk}. | Sí, puedo preparar cualquier bebida {milk}.
   - match: <haveYou> [<a>] <extra> | <haveYou> <extra>
     say: Yes, I can make it {extra}. | Sí, se lo puedo poner {extra}.
-  - match: <haveYou> ... <caffeine> [coffee], caffeine | <haveYou> ... [café] <caffeine>, cafeína
+  - match: <haveYou> ... <caffeine> [coffee], caffeine, <haveYou> ... without caffeine | <haveYou> ... [café] <caffeine>, cafeína, algo sin cafeína, teína
     say: Any coffee can be decaf, and the chamomile tea has no caffeine. | Todos los cafés pueden ser descafeinados, y la manzanilla no tiene cafeína.
   - match: what <haveYou> ... <food> | qué <haveYou> ... <food>
     say: We have {food}, for {food.price}. | Tenemos {food}, por {food.price}.
@@ -163,11 +169,19 @@ answers:
     say: It's {food.about}. | Es {food.about}.
     set: offer={food}
     then: offerFood
+  - match: what comes with, come+ with (a side/anything/fries/salad/bread), side dish | con qué viene/va, guarnición, viene con (patatas/ensalada/pan/algo)
+    unless: <drink> | <drink>
+    say: Main dishes come with bread, and with potatoes or salad. | Los platos principales vienen con pan, y con patatas o ensalada.
+  - match: what is in the cake, what does the cake have | qué lleva/tiene la tarta
+    say: All our cakes have flour, egg, butter and sugar. The carrot cake also has nuts. | Todas las tartas llevan harina, huevo, mantequilla y azúcar. La de zanahoria lleva también nueces.
   - match: <fresh> | <fresh>
     say: &fresh We make everything fresh here each morning, even the bread. | Lo hacemos todo aquí cada mañana, hasta el pan.
   - { match: <food> & <fresh> | <food> & <fresh>, say: *fresh, set: "offer={food}", then: offerFood }
-  - match: kid/child/children menu/portion, for kid/child/children, high chair | menú infantil, para niños, trona
+  - match: kid/child/children menu/portion, for kid/child/children, high chair, chair/seat for the/a/my baby/child | menú infantil, para niños, trona, silla para el/un/mi bebé/niño/niña, silla de bebé
     say: We can make any dish in a child's portion, and we have high chairs. | Podemos hacer cualquier plato en ración infantil, y tenemos sillas para niños.
+  - match: (did you charge/are you charging/does that include/is that with) [me] [for] the <food>/tea | (ha cobrado/incluye/es con) el/la <food>/té
+    if: billed
+    say: The total is {total}, for everything that you ordered. | El total son {total}, por todo lo que ha pedido.
   - match: pay/charge ... again/twice/both/extra, if [it] is free, is it free | pagar/cobrar+ ... (otra vez/dos veces/de nuevo/los dos), es gratis
     if: mission=wrong_order
     unless: wifi, water | wifi, agua

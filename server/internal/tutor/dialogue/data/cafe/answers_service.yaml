@@ -21,6 +21,9 @@ answers:
   - match: where do/can/should i/we pay, pay here/now/first/later/after, pay at the | dónde [se] pago/paga/pagamos, pago/paga/pagamos (aquí/ahora/luego/después/en la barra/en caja)
     if: turn=question
     say: You can pay me here, whenever you like. | Puede pagarme aquí, cuando quiera.
+  - match: order here/at, table service, (do/should) i/we order | se pide (aquí/en), (hay que/tengo que) pedir (aquí/en), sirven en la mesa
+    unless: what | qué
+    say: You can order right here, with me. | Puede pedirme a mí, aquí mismo.
   - match: where do/should i wait/pick/collect, you bring it, call my name | dónde [lo] espero/recojo, me lo lleva a la mesa
     say: I'll bring it to you when it's ready. | Se lo llevo yo cuando esté listo.
   - match: heat/warm/toast it/that/this/up/the | calentar+, calienta
@@ -28,8 +31,10 @@ answers:
   - match: change my/the order, change it $, cancel my/the order | cambiar/cancelar mi/el pedido, cambiarlo $
     say: Of course. What would you like instead? | Claro. ¿Qué prefiere?
     wait: true
-  - match: how long [will/does] [it/that/the <word>] (take/$), how long ... wait, is ... ready, where is my <drink>/<food>/order/food, take long | cuánto [tiempo] [va a] tarda/tardar/tardará/falta, tarda mucho, está listo, dónde está mi (<drink>/<food>/pedido/comida/té)
-    if: no smallTalk
+  - match: >-
+      how long [will/does] [it/that/the <word>] (take/$), how long ... wait, is ... ready, where is my <drink>/<food>/order/food, take long, how long it [will] take/takes, will it be long, how much longer
+      | cuánto [tiempo] [va a] tarda/tardar/tardará/falta, tarda mucho, está listo, dónde está mi (<drink>/<food>/pedido/comida/té), falta/queda mucho [para la comida], va a tardar, tardará/tardarán mucho
+    unless: have you, did you | lleva
     say: It will only take a couple of minutes. | Solo serán un par de minutos.
 
   # The café
@@ -58,6 +63,9 @@ answers:
     say: Of course, I'll do it right now. | Claro, ahora mismo.
   - match: manager, owner, your boss, this your cafe/place, you own, you the cook/chef | encargado, encargada, gerente, dueño, dueña, su/el jefe, es suya/suyo, usted [es] la cocinera
     say: This is my café, and I do a bit of everything. | La cafetería es mía, y hago un poco de todo.
+  - match: speak/talk to/with the/a/your manager/owner/boss | hablar con el/la/su encargado/encargada/gerente/dueño/dueña/jefe/responsable
+    say: I'm the owner, so you can tell me. | Soy la dueña, así que puede decírmelo a mí.
+    wait: true
   - match: (always/usually/so/this/it/you/get) busy/crowded/hectic/packed/lively/noisy/quiet/calm/full/empty, busy day/morning/today, many customers/people | mucha/tanta gente, (siempre/tan/está) lleno/tranquilo/vacío, muchos clientes, mucho trabajo
     say: Mornings are busy, but the afternoons are quiet. | Por la mañana hay mucha gente, pero las tardes son tranquilas.
   - match: alone, by yourself, on your own, how many people work, any help | trabaja/está [usted] [siempre] sola, cuántos/cuántas [personas] trabajan
@@ -74,3 +82,12 @@ answers:
     say: It's Café Luna, like me. | Es el Café Luna, como yo.
   - match: do you like/drink coffee/tea | le/te gusta el café/té, toma/bebe café
     say: I love both coffee and tea, but I start every day with a cappuccino. | Me encantan el café y el té, pero siempre empiezo el día con un capuchino.
+  - match: newspaper, magazine, something to read | periódico, revista, algo para leer
+    say: Today's papers are by the door. | Los periódicos de hoy están junto a la puerta.
+  - match: (take/clear) ... cup/plate/glass/this/these away | (llevarse/retirar/retira/se lleva) ... taza/plato/vaso/esto
+    say: Of course, I'll take that away. | Claro, ahora se lo retiro.
+  - match: (bring/serve/come) ... (together/at the same time/first/afterwards) | (traer+/servir+/sacar+) ... (a la vez/todo junto/primero)
+    if: total
+    say: Of course, I'll tell the kitchen. | Claro, se lo digo a la cocina.
+  - match: where ... put/leave/throw ... cup/tray/plate/trash | dónde ... dejo/pongo/tiro ... taza/vaso/bandeja/plato
+    say: Just leave it on the table. | Déjelo en la mesa, sin más.

@@ -24,7 +24,7 @@ fallbackAnswers:
   - match: do you have/sell/serve/do/make, have you got, got any | ^ [no] tiene/tienen/tenéis/tendría/hay/queda/quedan/venden/sirven
     if: no smallTalk
     unless: near, nearby, around, have to, you ever, favorite | cerca, por aquí, barrio, zona, que, favorito, favorita
-    say: I'm afraid we don't have that. | Me temo que de eso no tenemos.
+    say: I don't think we have that, but I'll ask in the kitchen. | Creo que de eso no tenemos, pero lo pregunto en la cocina.
   - match: <canI> [please] have/get/order a/an/some | me/nos pone/trae/da un/una/unos/unas, <canI> pedir/tomar/tener un/una/unos/unas
     unless: bit, little, more, look, word, minute, moment | poco, más, minuto, momento
     say: &notOnMenu Sorry, I don't think that's on our menu. | Lo siento, creo que eso no está en la carta.
@@ -32,6 +32,15 @@ fallbackAnswers:
     say: &permitted That should be no problem. | No creo que haya problema.
   - match: <askPermission> | <askPermission>
     say: *permitted
+  - unless: you, your | usted, tú, te, su, le gusta
+    if: no smallTalk
+    say: &checkLater Let me check, and I'll tell you in a moment. | Déjeme comprobarlo y ahora se lo digo.
+  - match: <askBusiness> | <askBusiness>
+    if: smallTalk
+    unless: <askPermission>, <askWhoPays> | <askPermission>, <askWhoPays>
+    say: *checkLater
+  - match: <askPolicy> | <askPolicy>
+    say: *checkLater
 
 fallbackReactions:
   - match: <want> <a> [<adjective>] <noun> | <want> <a> <noun>

@@ -1,6 +1,6 @@
 classes:
   askBill: >-
-    (<want>/<canI>/<canYou>) ... bill/check, ^ [just] [the] bill/check $, (so/and/then/just/now) the bill/check, the bill/check please, (<want>/<canI>/ready to/time to/let me) [please] (pay/settle up), i/we [will] pay now, what do i/we owe, what i/we owe, what does that/it come to, is <number> [euro] enough
+    (<want>/<canI>/<canYou>) ... bill/check, ^ [just] [the] bill/check $, (so/and/then/just/now) the bill/check, the bill/check please, (<want>/<canI>/ready to/time to/let me) [please] (pay/settle up), i/we [will] pay now, what do i/we owe, what i/we owe, what does that/it come to, is <number> [euro] enough, i/we can have/get the bill/check
     | (<want>/<canI>/<canYou>/trae/traiga/da/das/pone/pasa) ... cuenta, ^ [solo] [la/el] cuenta $, la cuenta (por favor/cuando), (y/pues/entonces/solo/así que) la cuenta, (<want>/<canI>/voy a/vamos a) pagar, me/nos cobra, pago/pagamos ahora/ya, cóbreme, cóbrame, cobrarme, qué/cuánto le/te debo/debemos
   askSplit: >-
     split, divide, pay separately/separate/individually, separate bill/check, each pay+, pay+ ... own, share the bill/check, go dutch

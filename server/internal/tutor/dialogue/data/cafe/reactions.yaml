@@ -1,7 +1,33 @@
 reactions:
+  - match: (put/charged/added/included) [me] [for] the coffee, coffee is [still] on | (cobrado/puesto/incluido) el café, café (está/sale/aparece) en
+    if: mission=wrong_order, billed, turn=statement/question/request
+    say: Sorry, I'll cross it out. The total is without the coffee. | Perdone, lo tacho. El total ya va sin el café.
   - match: not [want to/going to] pay/paying/charge ... coffee | no [me/nos] [quiero/voy a/pienso] pagar/pago/cobre/cobres ... café
     if: mission=wrong_order
     say: Of course not. The coffee is on the house. | Claro que no. Al café invita la casa.
+  - match: compliments to the chef/cook, tell the chef/cook | felicite/felicitar/felicidades/enhorabuena a el/la cocinero/cocinera/chef
+    say: Thank you! I'll tell the kitchen. | ¡Gracias! Se lo diré a la cocina.
+    stay: true
+  - match: (we are/we will be/there are/there will be) <number:2-12>, one more chair, another chair | somos/seremos <number:2-12>, una silla más, otra silla
+    if: goal=table, no smallTalk, no new=food/drink, turn=statement/question/request
+    say: No problem, there are chairs for everyone. | No hay problema, hay sillas para todos.
+    stay: true
+  - match: (can not have/can not drink/not drink/avoid) caffeine | no puedo tomar cafeína, no tomo cafeína
+    if: no new=drink, no step=complain
+    say: Any coffee can be decaf, and the chamomile tea has no caffeine. | Cualquier café puede ser descafeinado, y la manzanilla no tiene cafeína.
+    stay: true
+  - match: (brought/have/use/in) my own cup/mug, reusable cup | (traigo/traído/tengo/en) mi [propio/propia] taza/vaso/termo
+    if: turn=statement/question/request
+    say: Good idea. I'll fill your cup. | Buena idea. Se lo sirvo ahí.
+    stay: true
+  - match: i/we did not order/have <word>, i/we never ordered | no (he pedido/hemos pedido/pedí/pedimos) <word>
+    if: billed, no mission=wrong_order
+    say: I'm sorry. You only pay for what you ordered, which is {total}. | Perdone. Solo paga lo que ha pedido, que son {total}.
+    stay: true
+  - match: not what i/we ordered/(asked for), i/we did not order this/that, wrong dish/order/plate | no es lo que [he/hemos] pedí/pedimos/pedido, no [he/hemos] pedí/pedido esto/eso
+    if: no mission=wrong_order
+    say: I'm so sorry. I'll bring you the right order at once. | Lo siento mucho. Ahora mismo le traigo lo que ha pedido.
+    stay: true
   - match: <theUsual> | <theUsual>
     if: no drink
     say: &usual "{fact_usual_order}, as always. | {fact_usual_order}, como siempre."
@@ -17,6 +43,10 @@ reactions:
       BC: Certainly. That comes to {total} altogether. | Por supuesto. En total son {total}.
     set: billed
     then: pay
+  - match: card (does not work/is not working/was declined/did not work) | tarjeta no funciona/va/pasa
+    if: billed, turn=statement/question/request
+    say: Don't worry. Try again, or pay in cash. | No se preocupe. Pruebe otra vez o pague en efectivo.
+    alone: true
   - if: new=payment, no payment=cash
     say: Of course, {payment}. Here is the reader. | Claro, {payment}. Aquí tiene el datáfono.
   - if: new=payment
@@ -46,6 +76,9 @@ reactions:
     if: total, no smallTalk, turn=statement
     unless: outside, today, weather, here, morning, because, something | fuera, hoy, día, aquí, mañana, porque, algo
     say: Oh, I'm sorry. I'll bring you a hot one right away. | Vaya, lo siento. Ahora mismo se lo cambio por algo recién hecho.
+  - match: cup/glass/mug is [<very>] hot, burned/burnt my | vaso/taza (quema/está muy caliente), me he quemado
+    say: Careful! I'll give you a second cup. | ¡Cuidado! Le pongo otro vaso.
+    stay: true
   - match: >-
       too sweet/bitter/strong/weak/salty, taste+ [<very>] bad/strange/weird/awful/burnt/terrible, <drink>/<food> is/was [<very>] bad/terrible/awful/horrible/disgusting/burnt/stale/raw/dry/undercooked/soggy/tough/salty, a/an fly/hair/bug/insect/animal in, something in my, is dirty
       | demasiado dulce/amargo/fuerte/salado/salada, sabe [<very>] mal/raro/fatal, está/es [<very>] malo/mala/horrible/asqueroso/quemado/quemada/crudo/cruda/duro/sucio/sucia, una mosca, un pelo/bicho
@@ -63,7 +96,7 @@ reactions:
     if: no smallTalk, turn=statement/request
     say: I'll bring that right away. | Ahora mismo se lo traigo.
   - match: (without/no/hold the) <topping>/garlic/sauce/salt/olives/pickles | sin <topping>/ajo/salsa/sal/aceitunas/pepinillos
-    if: food, no new=food/topping, no smallTalk
+    if: food, no new=topping, no smallTalk, turn=statement/question/request
     say: I'll tell the kitchen. | Se lo digo a la cocina.
     stay: true
   - match: (a little/a bit of/some) honey/lemon/sugar/cinnamon | (un poco de/un poquito de/algo de) miel/limón/azúcar/canela
@@ -109,13 +142,17 @@ reactions:
     say: We try to keep our prices fair. | Intentamos tener buenos precios.
   - match: bill/check/total [is] wrong, charged me, mistake in/on the bill/check | cuenta está mal, cobrado de más, error en la cuenta
     say: I'm sorry, let me check. I have {drink}, and the total is {total}. | Perdone, lo reviso. Tengo apuntado {drink}, y el total es de {total}.
-  - match: forget+/lost/left my wallet/money/purse, (do not have/have no) [any/enough] money | olvidé/olvidado/perdí/perdido/dejé/dejado la/mi cartera/billetera, no tengo/llevo [suficiente] dinero
+  - match: forget+/lost/left my wallet/money/purse, (do not have/have no) [any/enough] money | olvidé/olvidó/olvidado/perdí/perdido/dejé/dejado la/mi cartera/billetera, no tengo/llevo [suficiente] dinero
     if: no smallTalk, no new=payment
     say: Don't worry, you can pay next time. | No se preocupe, me lo paga otro día.
     set: payment=cash
   - match: only have/got a <number> $, <number> [euro] note/bill | billete [grande] de <number>
     say: No problem, I have change. | No pasa nada, tengo cambio.
     set: payment=cash
+  - match: i gave/give you [a] <number>, change is wrong, wrong change | le/te (di/he dado) [un billete de] <number>, cambio está mal, falta cambio
+    if: payment=cash, no new=payment
+    say: You're right, I'm sorry. Here is the rest of your change. | Tiene razón, perdone. Aquí tiene el resto del cambio.
+    stay: true
   - match: (<want>/^) the same $, same for | (<want>/^/yo/él/ella) lo mismo $, lo mismo para, otro igual
     if: food, no smallTalk, no new=food
     unless: <theUsual> | <theUsual>
@@ -154,3 +191,6 @@ reactions:
     say: No problem, we also have tea, juice and hot chocolate. | No pasa nada, también tenemos té, zumo y chocolate caliente.
   - match: waiting for my/a <relative>/colleague, waiting for someone | espero/esperando a [un/una/mi] <relative>/alguien
     say: No problem, you can wait here as long as you like. | Sin problema, puede esperar aquí todo lo que quiera.
+  - match: wifi/password [does/is] not work+, can not connect | no [me] funciona/va el/la wifi/contraseña/clave, wifi/contraseña/clave no funciona/va, no [me] puedo conectar/conectarme
+    say: Try it again, all in small letters. | Pruebe otra vez, todo en minúsculas.
+    stay: true

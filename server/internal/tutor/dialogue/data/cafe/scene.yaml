@@ -10,8 +10,8 @@ farewell:
 classes:
   # An item after the first or before the second is not an order.
   describing: >-
-    my [own], our [own], this, keep, charged for, this/that is, you [have] brought/gave/given/bring/give [me], i [already] had/ate/drank, i [already] got, i love, it is, smells/looks/tastes like, i usually/normally/always have/drink/take, (in my country/at home) we [usually] drink/eat/have
-    | este, quedarme [con], esto/este/eso es, me [ha] trajo/traído/dio/dado/puesto, [ya] [he] tomé/comí/bebí/tomado/comido, me encanta, en mi país <word>, huele/sabe a, parece, ^ es, <tea> es, normalmente/siempre tomo/pido
+    my [own], our [own], this, keep, charged for, this/that is, you [have] brought/gave/given/bring/give [me], i [already] had/ate/drank, i [already] got, i love, it is, smells/looks/tastes like, i usually/normally/always have/drink/take, (in my country/at home) we [usually] drink/eat/have, what is that/this, what are those, other than, apart from, besides
+    | este, quedarme [con], esto/este/eso es, me [ha] trajo/traído/dio/dado/puesto, [ya] [he] tomé/comí/bebí/tomado/comido, me encanta, en mi país <word>, huele/sabe a, parece, ^ es, <tea> es, normalmente/siempre tomo/pido, qué es ese/esa, que no sea [<a>] [típica/típico], aparte de
   condiment: honey, sugar, sweetener, milk, lemon, ice, spoon, straw, lid, glass | miel, azúcar, sacarina, leche, limón, hielo, cuchara, cucharilla, pajita, tapa, vaso
   described: >-
     is/was/are/tastes/looks/smells [<very>] <adjective>, makes/gives/keeps me, does not agree
@@ -21,22 +21,22 @@ slots:
   - name: drink
     many: true
     echo: "{drink} | {drink}"
-    except: <describing> [<a>] <drink>, <condiment> for/in/with the <drink>, <drink> <described>, bubble tea, (hope/charge+ [me] for/pay+ for) [that] the <drink>, is [[a] coffee] not [a/my] <drink> | (espero que/cobrar+/pagar+) el/la <drink>, <condiment> para/en/con el/la <drink>, <describing> [<a>] <drink>, <drink> <described>, [un] té de burbujas, no pedir+/ordenar+/querer+ [<a>] <drink>, no <drink> no, no es [un/una/mi] <drink>, es [un] café no [un] <drink>
+    except: <describing> [<a>] <drink>, <condiment> for/in/with the <drink>, <drink> <described>, bubble tea, (hope/charge+ [me] for/pay+ for) [that] the <drink>, is [[a] coffee] not [a/my] <drink> | (espero que/cobrar+/pagar+) el/la <drink>, <condiment> para/en/con el/la <drink>, <describing> [<a>] <drink>, <drink> <described>, [un] té de burbujas, no pedir+/ordenar+/querer+ [<a>] <drink>, no <drink> no, pedir+ [un] té no [un] café, no es [un/una/mi] <drink>, es [un] café no [un] <drink>
     fact: usual_order
   - name: size
     of: drink
     echo: "{size} | {size}"
     except: "something/anything <size> $, <size> breakfast/lunch/day/meeting/problem/table/group/family/portion/piece/slice/snack/<food>, portion is/are [<very>] <size> | algo/trozo/billete/ración/raciones/mesa/problema/ciudad/<food> [es/son] [<very>/más] <size>"
   - { name: milk, of: drink, echo: "{milk} | {milk}" }
-  - { name: sugar, of: drink, echo: "{sugar} | {sugar}" }
+  - { name: sugar, of: drink, echo: "{sugar} | {sugar}", except: "<sugar> on top | <sugar> [por] encima" }
   - { name: caffeine, of: drink, for: brewed }
   - { name: strength, of: drink, for: brewed }
   - name: temperature
     of: drink
     for: brewed
-    except: "<temperature> outside/day/weather, (today/weather/outside/i) is/am [<very>] <temperature> | hace/tengo/qué [<very>] <temperature>"
+    except: "warm it/this/that/them/up, <temperature> outside/day/weather, (today/weather/outside/i) is/am [<very>] <temperature> | hace/tengo/qué [<very>] <temperature>"
   - { name: extra, of: drink, many: true, echo: "{extra} | {extra}", except: "<food> with <extra> | <food> con <extra>" }
-  - { name: food, many: true, echo: "{food} | {food}", except: "<describing> [<a>] <food>, <food> <described>, candle on/in [<a>] <food> | <describing> [<a>] <food>, <food> <described>, vela en/a [<a>] <food>" }
+  - { name: food, many: true, echo: "{food} | {food}", except: "<describing> [<a>] <food>, <food> <described>, ^ the <food> have/has/contains, candle on/in [<a>] <food> | <describing> [<a>] <food>, <food> <described>, vela en/a [<a>] <food>" }
   - { name: topping, of: food, many: true, except: "bread and/with [olive] <topping> | pan y/con <topping>" }
   - name: place
     echo: "{place} | {place}"

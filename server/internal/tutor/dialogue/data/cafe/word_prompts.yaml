@@ -150,6 +150,7 @@ wordPrompts:
     hint: I like vegetables as a side dish. | De guarnición me gustan las verduras.
     otherwise: *noted
   cafe.savor:
+    if: smallTalk
     ask: Everyone is in such a rush here. What do you take time to savor? | Aquí todo el mundo va con prisa. ¿Qué le gusta saborear con calma?
     hint: I like to savor my first coffee of the day. | Me gusta saborear el primer café del día.
     otherwise: Some things shouldn't be rushed. | Hay cosas que merecen su tiempo.
