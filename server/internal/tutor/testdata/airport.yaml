@@ -73,3 +73,10 @@ conversations:
       - { say: i missed my flight }
       - { say: here you are }
       - { say: why was my flight late, expect: [storm], goals: [] }
+  - name: does not take a request for the passport
+    mission: airport.check_in
+    language: en
+    level: B1
+    turns:
+      - { say: "I'm flying to Rome." }
+      - { say: "Can I take this bottle of water with me?", expect: [Liquids], reject: [found your booking] }

@@ -8,6 +8,11 @@ answers:
   # The flight
   - match: (how long/how far/far) & gate | (cuánto/lejos) & puerta
     say: Gate twenty-two is a ten-minute walk from security. | La puerta veintidós está a diez minutos a pie del control.
+  - match: ^ is [it] far $, how far [is it] $ | ^ está/queda [muy] lejos $
+    if: goal=gate
+    say: Gate twenty-two is a ten-minute walk from security. | La puerta veintidós está a diez minutos a pie del control.
+  - match: if ... gate change+, gate change | si cambia/cambian [de/la] puerta, cambio de puerta
+    say: Any gate change appears on the screens, and we text you too. | Cualquier cambio de puerta sale en las pantallas, y además le mandamos un mensaje.
   - match: <askGate> | <askGate>, puerta de embarque
     if: no mission=lost_luggage
     say:
@@ -54,6 +59,9 @@ answers:
     say: Both flights land at the main airport. | Los dos vuelos llegan al aeropuerto principal.
   - match: flight/plane full, many people/passengers | vuelo/avión [va/está] lleno, muchos pasajeros
     say: There are still a few free seats. | Todavía quedan algunos asientos libres.
+  - match: (still/keep/same/booked/paid) & (business/first) class | (sigo/mantener+/misma/pagué/tenía) & (business/preferente/primera clase)
+    if: mission=missed_connection
+    say: You keep the class that you paid for. | Mantiene la clase que ha pagado.
   - match: upgrade, business class, to business, first class | clase ejecutiva/preferente, primera clase, business, mejorar/subir de clase
     say: Business class is two hundred euros more. You can pay for it at the gate. | La clase preferente cuesta doscientos euros más. Puede pagarla en la puerta.
   - match: change/choose/switch [my/the/a] seat, another/different/better seat | cambiar/elegir [de/mi/el] asiento, otro asiento
@@ -70,6 +78,9 @@ answers:
   - match: seat | asiento, plaza
     if: no mission=lost_luggage
     say: I have both window and aisle seats free. | Tengo asientos libres de ventanilla y de pasillo.
+  - match: keep ... seat, same seat, paid for a/my seat | mantener+/conservar+ ... asiento, mismo asiento
+    if: mission=missed_connection
+    say: You'll get the same kind of seat, at no cost. | Le doy el mismo tipo de asiento, sin coste.
   - match: (food/meal/lunch/dinner/breakfast/eat/drink/snack) & (flight/plane/board/served/serve/included) | (comida/comer/cenar/cena/desayuno/almuerzo/bebida) & (vuelo/avión/bordo/sirven/incluida)
     say: There's a free meal on board, with a drink. | A bordo se sirve una comida gratis, con bebida.
   - match: (vegetarian/vegan/gluten free/halal/kosher/special) [meal/food/option] | [comida/menú/opción] (vegetariano/vegetariana/vegano/vegana/sin gluten/especial)
@@ -96,7 +107,7 @@ answers:
     say: That depends on your nationality. The system will check it with your passport. | Depende de su nacionalidad. El sistema lo comprueba con su pasaporte.
   - match: you [also] need/want [to see] my/the [<adjective>] (passport/ticket/id/tag/number/boarding pass/visa) | necesita/quiere [también] [ver] mi/el/la (pasaporte/billete/boleto/etiqueta/número/tarjeta de embarque/resguardo/visado)
     say: Yes, please. That would help. | Sí, por favor. Me viene bien.
-  - match: if i miss | si pierdo
+  - match: if i miss, if ... (delayed/late/canceled/cancelled) [too/again] | si pierdo, si ... [se] (retrasa/cancela/cancelan)
     say: Come to our desk, and we'll put you on the next flight. | Venga a nuestro mostrador y le pondremos en el siguiente vuelo.
   - match: weather, turbulence, storm | qué tiempo, clima, turbulencia, tormenta
     if: turn=question
@@ -109,7 +120,9 @@ answers:
   - match: (<howMuch>/pay/fee/free) & (<bag>/extra/overweight), extra/second/another <bag>, how many <bag>, excess | (<howMuch>/pagar/gratis) & (<bag>/extra/exceso), otra/segunda <bag>, cuántas <bag>, exceso
     if: mission=check_in
     say: One suitcase is free. An extra one or a heavy one costs forty euros. | Una maleta es gratis. Una más, o una con sobrepeso, cuesta cuarenta euros.
-  - match: carry on, hand luggage/baggage, backpack, handbag, cabin, <carry> ... (on board/on the plane/with me) | equipaje/maleta de mano, mochila, bolso, cabina, <carry> ... (a bordo/conmigo)
+  - match: >-
+      carry on, hand luggage/baggage, backpack, handbag, cabin, <carry> ... (on board/on the plane/with me), <carry> it/this ... (in the plane/onto the plane/on)
+      | equipaje/maleta de mano, mochila, bolso, cabina, <carry> ... (a bordo/conmigo), <carry>/llevarla/llevarlo/subirla/subirlo ... (en/a) el avión
     if: mission=check_in
     unless: &specialItem liquid, water, bottle, wine, perfume, laptop, guitar, dog, cat, knife, scissors, food, sandwich, <medicine>, stroller | líquido, agua, botella, vino, perfume, portátil, guitarra, perro, gato, cuchillo, tijeras, comida, <medicine>, carrito
     say: You can take one small suitcase and one bag on board. | Puede subir a bordo una maleta pequeña y un bolso o mochila.
@@ -141,6 +154,10 @@ answers:
   - match: fragile | frágil
     if: mission=check_in
     say: I'll put a fragile label on it. | Le pongo una etiqueta de frágil.
+  - match: (<canI>/<want>) (get/have/take/collect) my <bag> [back/for tonight/tonight] | (<canI>/<want>) (recuperar/sacar/coger/recoger) mi/la <bag>
+    unless: <city>, do i | <city>
+    if: mission=missed_connection
+    say: I'm sorry, it has to stay with us. I can give you a kit for the night. | Lo siento, tiene que quedarse con nosotros. Puedo darle una bolsa de aseo para la noche.
   - match: "[my] <bag> [go+] [direct/directly/straight], my things | [mi] <bag> [va] [directa/directo/directamente], mis cosas"
     if: mission=missed_connection
     say: Your luggage is safe with us. It will go on your new flight automatically. | Su equipaje lo tenemos nosotros. Irá automáticamente en su nuevo vuelo.
@@ -159,9 +176,12 @@ answers:
   - match: (hotel/accommodation) & (meal/food/dinner/voucher) | (hotel/alojamiento) & (comida/cena/cupón)
     if: mission=missed_connection, no disputed
     say: Of course. Here are your vouchers for dinner and the airport hotel. | Claro. Aquí tiene los vales para la cena y el hotel del aeropuerto.
-  - match: (<whereIs>/far/which/shuttle) & hotel, how do/can i get there | (<whereIs>/lejos/cuál/qué) & hotel, cómo llego [allí/ahí] $
+  - match: (<whereIs>/far/which/shuttle) & hotel, how do/can i get there, how ... get back [here] | (<whereIs>/lejos/cuál/qué) & hotel, cómo llego [allí/ahí] $, cómo vuelvo
     if: no mission=lost_luggage
     say: The airport hotel is across from the terminal, five minutes on foot. | El hotel del aeropuerto está enfrente de la terminal, a cinco minutos a pie.
+  - match: (call/tell/contact/warn) ... hotel, my hotel in <city> | (avisar/llamar) ... hotel, hotel de/en <city>
+    if: mission=missed_connection
+    say: You can call them from this phone. If they charge you, send us the receipt. | Puede llamarles desde este teléfono. Si le cobran algo, envíenos el recibo.
   - match: hotel, accommodation, (where/place/somewhere) ... sleep/stay, put me/us up, a room | hotel, alojamiento, (dónde/sitio/lugar) ... dormir/duermo/quedo, una habitación, alojarme, pasar/paso la noche
     if: mission=missed_connection, no disputed
     say: We'll pay for a room at the airport hotel, with breakfast. Here is your voucher. | Le pagamos una habitación en el hotel del aeropuerto, con desayuno. Aquí tiene el vale.
@@ -175,11 +195,20 @@ answers:
     if: mission=missed_connection
     say: You can claim compensation or a refund with this form. We reply within two weeks. | Puede pedir una indemnización o un reembolso con este formulario. Respondemos en dos semanas.
   - { match: *claim, if: mission=lost_luggage, say: &expenses "Buy what you need and keep the receipts. We refund up to a hundred euros a day. | Compre lo necesario y guarde los recibos. Le devolvemos hasta cien euros al día." }
-  - { match: "buy, clothes, toothbrush, toiletries, wear, meantime, pay for | comprar, compro, ropa, cepillo, mientras tanto, me pongo", if: "mission=lost_luggage, no smallTalk", say: *expenses }
-  - match: <howMuch>, have/need to pay, free, cost, extra, who pay | <howMuch>, tengo que pagar, gratis, coste, costo, quién paga
+  - { match: "[<canI>] buy [some/new] [clothes], clothes, toothbrush, toiletries, wear, a suit, a dress, meantime, pay for | comprar, compro, ropa, cepillo, mientras tanto, un traje, un vestido, me pongo", if: "mission=lost_luggage, no smallTalk", say: *expenses }
+  - match: how much [money] ... spend [for/on] [clothes], spending limit | cuánto [dinero] ... gastar [en] [ropa]
+    if: mission=lost_luggage
+    say: We refund up to a hundred euros a day, with receipts. | Le devolvemos hasta cien euros al día, con los recibos.
+  - match: (where/how/who) ... send/give/submit ... receipt, how ... (claim/get the money) | (dónde/adónde/cómo/quién) ... enviar+/mandar+/entregar+/presentar+ ... recibo/factura/ticket, cómo ... (reclamo/reclamar/pido el dinero)
+    if: no mission=check_in
+    say: Send the receipts through our website, and we pay within two weeks. | Envíe los recibos por nuestra web, y le pagamos en dos semanas.
+  - match: <howMuch>, have/need to pay [for] [the] [delivery/ticket/flight/hotel], free, cost, pay extra, who pay | <howMuch>, tengo que pagar [el/la] [envío/entrega/billete/vuelo/hotel], gratis, coste, costo, quién paga
     if: no mission=check_in, no smallTalk
     unless: taxi, bus, train, wifi, lounge, compensation, voucher | taxi, autobús, tren, wifi, sala, indemnización, el vale
     say: You don't pay anything. The airline covers it. | Usted no paga nada. Lo cubre la aerolínea.
+  - match: (you/airline/who) ... pay+/cover+/refund+ ... taxi/train/bus | (me pagan/pagan/cubre/cubren/quién paga) ... taxi/tren/autobús
+    if: no mission=check_in
+    say: Keep the receipt, and we'll refund it. | Guarde el recibo y se lo devolvemos.
   - match: <howMuch>, have/need to pay, is it/that free, cost | <howMuch>, tengo que pagar, es gratis, cuesta
     if: mission=check_in
     unless: lounge, business, upgrade, wifi, first class | sala, clase, business, wifi
@@ -187,12 +216,13 @@ answers:
   - match: pay ... card/cash, take/accept card/cash | pagar ... tarjeta/efectivo, aceptan tarjeta/efectivo
     say: We take both cards and cash. | Aceptamos tarjeta y efectivo.
   - match: why [was/is] [my/the] [flight] [late/delayed], what happened | por qué, qué [ha] pasó/pasado
+    unless: why should/must/(do i)/(can not)/(do you), pay | por qué (tengo que/debo/no puedo/no puede/necesita), pagar
     if: mission=missed_connection, no smallTalk
     say: A storm closed the runway for an hour, and everything was delayed. | Una tormenta cerró la pista una hora y todo se retrasó.
   - match: why, what happened, how is/did/could this/that/it, where is it/my/the [<bag>] [now] $, know where | por qué, qué [ha] pasó/pasado, cómo es posible, dónde está [mi/la] [<bag>] [ahora] $, sabe dónde
     if: mission=lost_luggage, no smallTalk
     say: It looks like it stayed at your departure airport. It wasn't loaded in time. | Parece que se quedó en el aeropuerto de salida. No la cargaron a tiempo.
-  - match: if you do not find, if it is lost, if it does not, never find/arrive, lost forever, will/can you find | si no [la] encuentran/aparece/llega, si se pierde, la van a encontrar, puede/pueden encontrarla
+  - match: if you do not find, if it is lost, if it does not, never find/arrive, lost forever, will/can you find | si no [la] encuentran/aparece/llega, si se pierde, la van a encontrar, puede/pueden encontrarla, qué pasa si no [la] encuentran/aparece/llega
     if: mission=lost_luggage
     unless: number, call | número, llamar
     say: Almost all bags turn up in two days. If not, we pay for the suitcase and its contents. | Casi todas aparecen en dos días. Si no, le pagamos la maleta y su contenido.
@@ -204,12 +234,17 @@ answers:
     if: goal=delivery, no smallTalk
     unless: how are | cómo está, qué tal
     say: I'm sorry, there are no more flights today. It will come on the first one tomorrow. | Lo siento, hoy no hay más vuelos. Vendrá en el primero de mañana.
-  - match: call/contact/text/notify/email me/you, phone number, number ... call, let me know, track, how will/do i know, reference, copy | me [van a] llamar+/avisar+, llamarme, avisarme, contactar, número de teléfono/referencia, teléfono/número ... llamar+, seguimiento, cómo sé/sabré, copia
-    say: We'll text you. Our phone number and your reference are on this sheet. | Le mandaremos un mensaje. Nuestro teléfono y su referencia están en esta hoja.
-  - match: pick it up, come back, collect it, not at home/the, be (there/at home/at the hotel), if i am out/not | recogerla, (tengo que/hay que/puedo) volver/venir/estar, si no estoy
+  - match: >-
+      call/contact/text/notify/email me/you, phone number, number ... call, let me know, track, how will/do i know, reference, copy, is there a [phone] number, track/check/follow ... online/website/app
+      | me [van a] llamar+/avisar+, llamarme, avisarme, contactar, número de teléfono/referencia, teléfono/número ... llamar+, seguimiento, cómo sé/sabré, copia, seguirla/seguir/consultar/consultarlo/localizarla ... internet/web/aplicación, seguirla, hay un/algún teléfono/número
+    say: We'll text you. Our phone number, our website and your reference are on this sheet. | Le mandaremos un mensaje. En esta hoja están nuestro teléfono, nuestra web y su referencia.
+  - match: pick it up [myself], come back, collect it [myself] | recogerla [yo], (tengo que/hay que/puedo) volver/venir
     if: mission=lost_luggage
-    say: You don't need to come back or wait in. The driver will call you first. | No hace falta que vuelva ni que espere. El repartidor le llamará antes.
-  - match: form, sign, fill | formulario, firmar, firmo, rellenar, llenar
+    say: You can collect it here if you prefer, but we deliver it for free. | Puede recogerla aquí si lo prefiere, pero se la llevamos gratis.
+  - match: not at home/the, be (there/at home/at the hotel), if i am out/not, if nobody/(no one) is [at] home/there/in | (tengo que/hay que) estar, si no estoy, si no hay nadie [en casa]
+    if: mission=lost_luggage
+    say: The driver will call you first, and can leave it at your hotel or with a neighbor. | El repartidor le llamará antes, y puede dejarla en su hotel o en casa de un vecino.
+  - match: form, sign, fill in/out | formulario, firmar, firmo, rellenar/llenar algo
     say: I'll fill in the form. You only need to sign here. | Yo relleno el formulario. Usted solo tiene que firmar aquí.
   - match: what do/should/can i do, what now | qué hago, qué (puedo/debo/tengo que) hacer
     if: mission=lost_luggage

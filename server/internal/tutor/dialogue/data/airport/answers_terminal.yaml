@@ -9,7 +9,7 @@ answers:
     say: It's a new plane, with a hundred and eighty seats. | Es un avión nuevo, de ciento ochenta plazas.
   - match: boarding group, which/what group | grupo de embarque, qué grupo
     say: You board with group three. | Embarca con el grupo tres.
-  - match: (i have/my) [a] connection/layover/transfer, connecting flight | (tengo una/mi) conexión/escala
+  - match: (i have/my) [a] connection/layover/transfer, connecting flight, time ... connection, make my connection | (tengo una/mi) conexión/escala, tiempo ... conexión/escala
     if: mission=check_in
     say: Your connection looks fine, and your luggage goes straight through. | Tiene tiempo para la conexión, y el equipaje va directo al destino.
   - match: change the/my address, another/different address, (someone else/my <relative>) ... collect/receive/pick, leave it at/with | dejarla en/con, cambiar la/mi dirección, otra dirección, recogerla/recibirla (mi/otra)
@@ -24,7 +24,7 @@ answers:
   - match: security, passport control, immigration, where ... go now/next, what do i do now/next | seguridad, control, inmigración, migración, qué hago ahora
     if: no mission=lost_luggage
     say: Go through security next. It's at the end of this hall. | Ahora pase el control. Está al final de esta sala.
-  - match: have [enough] time [for/to] [a], how much time | tengo/da tiempo, cuánto tiempo tengo
+  - match: have [enough] time [for/to] [a] [coffee/eat/buy/shop] | tengo/da tiempo [de/para/a] [un] [café/comer/comprar], cuánto tiempo tengo
     if: no mission=lost_luggage
     say: You have plenty of time, more than an hour. | Tiene tiempo de sobra, más de una hora.
   - match: which/what/same/this/another/change terminal | qué/misma/esta/otra/de terminal
@@ -35,6 +35,8 @@ answers:
     say: The restrooms are on your right, next to the elevators. | Los aseos están a su derecha, junto a los ascensores.
   - match: restaurant, cafe, where ... eat/coffee/food/water/drink, place to eat, get/buy [a] coffee/water | restaurante, cafetería, dónde ... comer/café/comida/agua, tomar [un] café/algo
     say: There are several cafés and restaurants upstairs. | Hay varias cafeterías y restaurantes en la planta de arriba.
+  - match: fill/refill ... bottle, water fountain | llenar/rellenar ... botella, fuente de agua
+    say: There are water fountains after security, next to the restrooms. | Hay fuentes de agua después del control, junto a los aseos.
   - match: duty free, shop, store, souvenir, where ... buy | duty free, tienda, recuerdos, dónde ... comprar
     say: The shops are upstairs, and they're open until ten. | Las tiendas están arriba y abren hasta las diez.
   - match: lounge, vip, where ... wait/rest/sit, shower | sala vip, sala de espera, dónde ... esperar/espero/descansar, ducha
@@ -54,6 +56,7 @@ answers:
   - match: wheelchair, assistance | silla de ruedas, asistencia
     say: Of course. An assistant will be here in five minutes. | Claro. Un asistente vendrá en cinco minutos.
   - match: taxi, bus, train, subway, metro, uber, get/go to the/my city/center/hotel, downtown | taxi, autobús, tren, metro, uber, a el centro, a la ciudad, llego a mi/el hotel
+    unless: (send/stick/put/bring) it in/by [a] taxi | mandar+/enviar+ ... taxi
     say: Taxis and the train leave from the main exit. To the center, a taxi is thirty euros and the train is five. | Los taxis y el tren están en la salida principal. Al centro, el taxi cuesta treinta euros, y el tren, cinco.
   - match: leave the airport, go out/outside, visit/see the city | salir de el aeropuerto, visitar/ver la ciudad
     say: Yes, you can leave the airport. The center is twenty minutes away. | Sí, puede salir del aeropuerto. El centro está a veinte minutos.
@@ -73,8 +76,9 @@ answers:
   - match: which ... faster/quicker/better/best, what/which ... recommend/suggest, would you take/choose/do, difference | cuál ... rápido/mejor, qué/cuál ... recomienda/aconseja/cogería/elegiría/haría, diferencia
     if: mission=missed_connection, offered, no smallTalk
     say: Tonight's flight arrives first, but tomorrow's is direct and more comfortable. | El de esta noche llega antes, pero el de mañana es directo y más cómodo.
-  - match: <haveYou> a train, by train | <haveYou> [un] tren, en tren
-    if: step=rebook/flightChoice
+  - match: <haveYou> a train, by train, take a/the train | <haveYou> [un] tren, en tren, tomar/coger un/el tren
+    unless: center, centre, city, downtown, hotel | centro, ciudad, hotel
+    if: mission=missed_connection
     say: The train would take two days. Flying is much faster. | En tren tardaría dos días. En avión es mucho más rápido.
   - match: where ... use/spend, how ... use | dónde/cómo ... usar/usarlo/uso
     if: mission=missed_connection

@@ -3,7 +3,7 @@ fallbackAnswers:
     say: Me? I'd love to tell you, but there are people waiting! | ¿Yo? Se lo contaría con gusto, ¡pero hay gente esperando!
   - match: <askWhoPays> | <askWhoPays>
     say: Extra services have a charge, but when it's our fault, the airline pays. | Los servicios extra se pagan, pero si el fallo es nuestro, paga la aerolínea.
-  - match: <canI> take/bring/carry | <canI> llevar/subir/pasar
+  - match: <canI> take/bring/carry, i can take/bring/carry | <canI> llevar/subir/pasar
     if: mission=check_in
     unless: guitar, violin, cello | guitarra, violín
     say: If it isn't sharp, liquid or flammable, it should be fine. | Si no es cortante, líquido ni inflamable, no debería haber problema.
@@ -16,11 +16,17 @@ fallbackAnswers:
     say: I'm not sure. The information point by the entrance will know. | No lo sé con seguridad. En el punto de información de la entrada lo sabrán.
   - if: no smallTalk
     unless: you, your | usted, tú, te, su, le gusta
-    say:
+    say: &checkLater
       - I don't have that information here, but I'll ask. | No tengo esa información aquí, pero lo pregunto.
       - I'm not sure. Let me check with my colleague. | No estoy segura. Déjeme consultarlo con mi compañero.
   - match: <askPermission> | <askPermission>
     say: *askSupervisor
+  - match: <askBusiness> | <askBusiness>
+    if: smallTalk
+    unless: <askPermission>, <askWhoPays>, <whereIs> | <askPermission>, <askWhoPays>, <whereIs>
+    say: *checkLater
+  - match: <askPolicy> | <askPolicy>
+    say: *checkLater
 
 fallbackReactions:
   - match: <askGate> | <askGate>

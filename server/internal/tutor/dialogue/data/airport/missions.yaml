@@ -122,7 +122,7 @@ missions:
       C: Good afternoon! Catch your breath, the storm has played havoc with everything today. | ¡Buenas tardes! Recupere el aliento, la tormenta lo ha puesto todo patas arriba.
     set: destination=london
     plan: [explain, passport, rebook, flightChoice, voucher, lastRequest]
-    closing: Everything is arranged. I'm sorry for the long day. | Ya está todo arreglado. Siento que el día se haya hecho tan largo.
+    closing: Everything is arranged. I hope the rest of the trip goes well. | Ya está todo arreglado. Espero que el resto del viaje vaya bien.
     goals:
       - id: explain
         title: Explain what happened | Explica qué ha pasado

@@ -22,7 +22,7 @@ reactions:
   - if: new=luggage, luggage=cabin, mission=check_in
     say: That can go in the cabin with you. | Eso puede llevarlo en la cabina.
   - if: new=luggage, luggage=one, mission=check_in
-    unless: &heavy heavy, overweight, over the limit, <number:24-60> kilo/kg | pesada, pesa mucho/demasiado, sobrepeso, se pasa, <number:24-60> kilo
+    unless: &heavy heavy, overweight, over the limit, <number:24-60> kilo/kg, kilo/kg over/(too much) | pesada, pesa mucho/demasiado, sobrepeso, se pasa, <number:24-60> kilo, kilo de más
     say: One suitcase. The weight is fine. | Una maleta. El peso está bien.
   - if: new=luggage, luggage=several, mission=check_in
     say: "{luggage}. The first is free, and each extra one is forty euros. | {luggage}. La primera es gratis, y cada una de más cuesta cuarenta euros."
@@ -39,11 +39,27 @@ reactions:
   - match: have a photo/picture, show you a photo/picture | tengo una foto, enseño/enseñarle una foto
     if: mission=lost_luggage, no new=color, turn=statement/request
     say: A photo helps a lot. Thank you. | Una foto ayuda mucho. Gracias.
-  - match: (go/going/travel+/leave/leaving/move/moving) ... (another/different) city/town/hotel | voy/vamos/viajo/cambio ... (otra ciudad/otro hotel/de hotel)
+  - match: (go/going/travel+/leave/leaving/move/moving) ... (another/different) city/town/hotel, change+ hotel/hotels/address | voy/vamos/viajo/cambio ... (otra ciudad/otro hotel/de hotel), me cambio de hotel/dirección
     if: mission=lost_luggage
     say: Call us with the new address, and we'll deliver it there. | Llámenos con la nueva dirección y se la llevamos allí.
     stay: true
-  - match: (key/laptop/document/passport/money/jewelry/camera/charger) ... (inside/in it/in there/in the <bag>) | (llave/portátil/documento/pasaporte/dinero/joya/cámara/cargador) ... (dentro/en la <bag>)
+  - match: my/our <bag> ... (go/goes/going) ... (direct/directly/straight/through/to), or [do] i (have/need) to (collect/pick) | mi/la <bag> va/irá/sigue ... (directa/directo/directamente/a), o tengo que recogerla/recogerlo/recogerlas
+    if: mission=missed_connection, turn=statement/question/request
+    say: Your luggage will go on your new flight automatically. | Su equipaje irá automáticamente en el nuevo vuelo.
+    stay: true
+  - match: (someone/somebody) [else] [has] took/taken/stole/stolen | alguien se la [ha/haya] llevó/llevado, me la han robado
+    if: mission=lost_luggage, turn=statement/question/request
+    say: That's very rare. Most bags simply miss the plane. | Eso es muy raro. Lo normal es que la maleta no haya subido al avión.
+    stay: true
+  - match: (lost/not have/not find/threw away) [the/my] [baggage/luggage/bag] tag/sticker/receipt | (perdí/perdido/no tengo/no encuentro/tiré) [el/la/mi] resguardo/etiqueta/comprobante
+    if: mission=lost_luggage, no step=describe
+    say: No problem, I can find the number in your booking. | No pasa nada, puedo ver el número en su reserva.
+    stay: true
+  - match: only (here/staying/in town) [for] <duration>, i leave/(am leaving)/(fly home) [on] <date> | solo (estoy/estaré/me quedo) [aquí] <duration>, me voy/marcho [el] <date>
+    if: mission=lost_luggage
+    say: Then I'm marking it as urgent. If you've left, we'll send it to your next address. | Entonces lo marco como urgente. Si ya se ha ido, se la enviamos a su siguiente dirección.
+    stay: true
+  - match: (key/laptop/document/passport/money/jewelry/camera/charger) ... (inside/in it/in there/in the <bag>), valuables, valuable things | (llave/portátil/documento/pasaporte/dinero/joya/cámara/cargador) ... (dentro/en la <bag>), cosas/objetos de valor
     if: mission=lost_luggage, turn=statement/question
     say: Then I'm marking it as urgent. | Entonces la marco como urgente.
   - match: guitar, violin, cello, bike, bicycle, skis, surfboard, golf clubs | guitarra, violín, bici, bicicleta, esquís, tabla de surf
@@ -61,7 +77,7 @@ reactions:
   - if: new=seat, no smallTalk, no mission=lost_luggage
     say: I have {seat} for you. | Tengo {seat} para usted.
   - match: *heavy
-    if: mission=check_in
+    if: mission=check_in, turn=statement/question
     say: Above twenty-three kilos there's a fee, but you can move things to your hand luggage. | Por encima de veintitrés kilos hay recargo, pero puede pasar cosas al equipaje de mano.
   - match: <very> expensive, that is expensive, too much $ | <very> caro/cara, qué caro, es mucho/demasiado $
     if: mission=check_in, no smallTalk
@@ -75,7 +91,7 @@ reactions:
   - match: first time flying/i fly, first flight $, never flown, first time on a plane | primera vez que vuelo/viajo, mi primer vuelo $, nunca he volado
     if: mission=check_in
     say: How exciting! Just follow the signs, it's easy. | ¡Qué emoción! Solo tiene que seguir los carteles, es fácil.
-  - match: travel+/fly+ with my/a <relative> | viajo/viajando/vuelo/voy con mi/un <relative>
+  - match: travel+/fly+ with my/a <relative>, travel+/fly+ with <number> [small/young/little] <relative>/children | viajo/viajando/vuelo/voy con mi/un <relative>, viajo/viajamos/voy con <number>/mis <relative>
     if: no smallTalk, no mission=lost_luggage
     say: I'll make sure that you sit together. | Me aseguro de que se sienten juntos.
   - match: pregnant, broken leg, not walk, crutches | embarazada, pierna rota, no puedo/puede caminar/andar, muletas
@@ -100,6 +116,11 @@ reactions:
   # Delays
   - if: new=newFlight, mission=missed_connection, no smallTalk
     say: Done. You fly to {destination} {newFlight}. | Hecho. Vuela a {destination} {newFlight}.
+  - match: <askFlight> & today/tonight | <askFlight> & (hoy/esta noche)
+    unless: or, earlier, airline, <missedNext> | o mañana, antes, aerolínea, compañía, <missedNext>
+    if: mission=missed_connection, no newFlight, turn=statement/request
+    say: There's a flight to {destination} tonight at ten, and I've put you on it. | Hay un vuelo a {destination} esta noche a las diez, y ya tiene plaza en él.
+    set: newFlight=tonight
   - match: <askFlight> | <askFlight>
     if: mission=missed_connection, no newFlight, turn=statement/question/request
     unless: earlier, airline, <missedNext> | antes, aerolínea, compañía, <missedNext>
@@ -107,9 +128,10 @@ reactions:
       A: There is a flight to {destination} tonight at ten, and one tomorrow at eight. | Hay un vuelo a {destination} esta noche a las diez, y otro mañana a las ocho.
       BC: There's a flight to {destination} tonight at ten with a layover, or a direct one tomorrow at eight. | Hay un vuelo a {destination} esta noche a las diez con escala, o uno directo mañana a las ocho.
   - match: have/is/for ... meeting/wedding/interview/exam/conference/appointment/presentation/concert, have to work, getting married | tengo/es/para ... reunión/boda/entrevista/examen/congreso/cita/presentación/concierto, tengo que trabajar, se casa
+    unless: wish me luck | suerte
     if: no mission=check_in, no smallTalk
     say: I see why it's urgent. I'll give your case priority. | Entiendo la urgencia. Doy prioridad a su caso.
-  - match: <relative> is/are waiting | <relative> [me] (espera/esperan/está esperando/están esperando), me espera/esperan
+  - match: <relative> is/are waiting, <relative> is/are (picking me/meeting me/coming to get) | <relative> [me] (espera/esperan/está esperando/están esperando), me espera/esperan, <relative> (viene/va) a recogerme/buscarme, me recoge mi
     if: no new=newFlight, no smallTalk
     say: You can use our phone to let them know. | Puede usar nuestro teléfono para avisar.
   - match: not my fault, your fault | no es/fue mi culpa, no es/fue culpa mía, su culpa, culpa suya, culpa de ustedes/la
@@ -150,7 +172,8 @@ reactions:
     say: Buy what you need and keep the receipts. We refund up to a hundred euros a day. | Compre lo necesario y guarde los recibos. Le devolvemos hasta cien euros al día.
   - match: <bag> ... broken/damaged, broke/damaged my <bag> | <bag> ... rota/dañada/roto, roto/rompieron mi/la <bag>
     say: I'm sorry. I'll take a photo, and we'll repair or replace it. | Lo siento. Le hago una foto y se la reparamos o sustituimos.
-  - match: my [phone] number/email is | mi número/teléfono/correo es
+  - match: my [phone] number/email is, give/leave you ... number | mi número/teléfono/correo es, (le doy/le dejo/darle/dejarle) ... número/teléfono
+    if: turn=statement/question/request
     unless: flight number | número de vuelo
     say: Thank you, I've saved your contact details. | Gracias, ya tengo sus datos de contacto.
   - match: what a relief, thank god/goodness, great/good news, that is great/wonderful | qué alivio/bien, menos mal, gracias a dios, buena noticia

@@ -91,6 +91,7 @@ steps:
       - match: id, identity, license | dni, cédula, identidad, carné
         say: Let me see. Yes, that document is fine. | A ver. Sí, ese documento sirve.
       - match: here, there you, this, my passport | aquí, tome, tenga, acá, este es, mi pasaporte
+        if: no turn=request
         say: &passportOkay Thank you, I've found your booking. | Gracias, ya tengo su reserva.
     ifYes: *passportOkay
     ifNo: *otherDocument
@@ -178,9 +179,10 @@ steps:
     hint: At the Hotel Mirador. | En el Hotel Mirador.
     answeredBy: hotel, staying, my address | hotel, me alojo/quedo/hospedo, mi dirección
     replies:
+      - { match: "not know/remember/have the/my/an address, not know yet | no sé/recuerdo/tengo la dirección, todavía/aún no lo sé", say: &addressLater "You can give us the address later by phone. | Puede darnos la dirección más tarde, por teléfono." }
       - { match: "hotel, hostel | hotel, hostal", say: Good. The front desk can receive it for you. | Bien. En recepción pueden recogerla por usted. }
       - { match: "<relative>, home, house, apartment, airbnb, street | <relative>, casa, apartamento, piso, calle", say: "Good, I'll put that address in the report. | Bien, pongo esa dirección en el informe." }
-      - { if: answer=unsure, say: You can give us the address later by phone. | Puede darnos la dirección más tarde por teléfono. }
+      - { if: answer=unsure, say: *addressLater }
     otherwise: I'll add that to the report. | Lo añado al informe.
   lastRequest:
     ask:

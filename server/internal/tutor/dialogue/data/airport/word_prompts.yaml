@@ -9,9 +9,9 @@ wordPrompts:
     hint: I prefer a suitcase. | Prefiero una maleta.
     otherwise: I always pack too much. | Yo siempre llevo demasiadas cosas.
   airport.plane:
-    ask: Do you prefer the plane or the train? | ¿Prefiere el avión o el tren?
-    hint: I prefer the plane. | Prefiero el avión.
-    otherwise: For me it depends on the distance. | Para mí depende de la distancia.
+    ask: Do you often travel by plane? | ¿Viaja a menudo en avión?
+    hint: I take a plane twice a year. | Tomo un avión dos veces al año.
+    otherwise: Thank you for choosing us this time. | Gracias por elegirnos esta vez.
   airport.ticket:
     ask: Where did you buy your ticket? | ¿Dónde compró su billete?
     hint: I bought the ticket online. | Compré el billete por internet.
@@ -21,9 +21,9 @@ wordPrompts:
     hint: The airport is very big. | El aeropuerto es muy grande.
     otherwise: I still get lost in it sometimes. | Yo todavía me pierdo a veces.
   airport.travel:
-    ask: Who do you like to travel with? | ¿Con quién le gusta viajar?
-    hint: I like to travel with my family. | Me gusta viajar con mi familia.
-    otherwise: I usually go with a friend. | Yo suelo ir con una amiga.
+    ask: Do you travel with us often? | ¿Suele viajar con nosotros?
+    hint: I travel with you every year. | Suelo viajar con ustedes cada año.
+    otherwise: You earn points on every trip with us. | Con nosotros suma puntos en cada viaje.
   airport.boarding_pass:
     ask: Do you prefer your boarding pass on paper or on your phone? | ¿Prefiere la tarjeta de embarque en papel o en el móvil?
     hint: I prefer the boarding pass on paper. | Prefiero la tarjeta de embarque en papel.
@@ -33,9 +33,9 @@ wordPrompts:
     hint: I take very little luggage. | Llevo muy poco equipaje.
     otherwise: I always pack too much. | Yo siempre llevo demasiadas cosas.
   airport.flight:
-    ask: What was your longest flight? | ¿Cuál ha sido su vuelo más largo?
-    hint: My longest flight was twelve hours. | Mi vuelo más largo fue de doce horas.
-    otherwise: Mine was fourteen hours. | El mío fue de catorce horas.
+    ask: Is this your first flight with us? | ¿Es su primer vuelo con nosotros?
+    hint: No, it's my third flight. | No, es mi tercer vuelo.
+    otherwise: I'll note that in your booking. | Lo anoto en su reserva.
   airport.gate:
     ask: How early do you like to be at the gate? | ¿Con cuánto tiempo le gusta estar en la puerta de embarque?
     hint: I get to the gate an hour before. | Llego a la puerta de embarque una hora antes.
@@ -45,10 +45,12 @@ wordPrompts:
     hint: When there is a delay, I read. | Cuando hay un retraso, leo.
     otherwise: Nobody likes a delay. | A nadie le gustan los retrasos.
   airport.take_off:
+    if: smallTalk
     ask: How do you feel when the plane is about to take off? | ¿Qué siente cuando el avión va a despegar?
     hint: I love it when we take off. | Me encanta despegar.
     otherwise: My heart still races every time. | A mí todavía se me acelera el corazón.
   airport.land:
+    if: smallTalk
     ask: What's the first thing you do when you land? | ¿Qué es lo primero que hace al aterrizar?
     hint: When I land, I call my family. | Al aterrizar, llamo a mi familia.
     otherwise: I always look for a coffee. | Yo siempre busco un café.
@@ -57,18 +59,22 @@ wordPrompts:
     hint: I don't mind a layover. | No me importa hacer escala.
     otherwise: It's always time against money. | Siempre es tiempo contra dinero.
   airport.destination:
+    if: smallTalk
     ask: What's your favorite destination? | ¿Cuál es su destino favorito?
     hint: My favorite destination is the coast. | Mi destino favorito es la costa.
     otherwise: Mine is Lisbon. | El mío es Lisboa.
   airport.seat_belt:
+    if: smallTalk
     ask: When do you take off your seat belt on a flight? | ¿Cuándo se quita el cinturón de seguridad en un vuelo?
     hint: I keep my seat belt on. | Llevo siempre el cinturón de seguridad.
     otherwise: We recommend keeping it fastened. | Recomendamos llevarlo abrochado.
   airport.crew:
+    if: smallTalk
     ask: What do you value most in a crew? | ¿Qué valora más en una tripulación?
     hint: I like a friendly crew. | Me gusta una tripulación amable.
     otherwise: I'll pass that on to my colleagues. | Se lo diré a mis compañeros.
   airport.customs:
+    if: smallTalk
     ask: How long does customs take in your country? | ¿Cuánto se tarda en la aduana de su país?
     hint: Customs is quite fast. | La aduana es bastante rápida.
     otherwise: Here it's usually ten minutes. | Aquí suelen ser diez minutos.
@@ -77,10 +83,12 @@ wordPrompts:
     hint: I take any setback with humor. | Me tomo cualquier contratiempo con humor.
     otherwise: They make the best stories afterwards. | Luego son las mejores anécdotas.
   travel_problems.abroad:
+    if: smallTalk
     ask: What do you miss when you're abroad? | ¿Qué echa de menos cuando está en el extranjero?
     hint: Abroad, I miss my bed. | En el extranjero echo de menos mi cama.
     otherwise: I always miss our bread. | Yo siempre echo de menos nuestro pan.
   travel_problems.pack:
+    if: smallTalk
     ask: How long does it take you to pack? | ¿Cuánto tarda en hacer la maleta?
     hint: I can pack in an hour. | Puedo hacer la maleta en una hora.
     otherwise: I always leave it until the last night. | Yo siempre lo dejo para la última noche.
