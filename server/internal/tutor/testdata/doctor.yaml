@@ -152,3 +152,10 @@ conversations:
     turns:
       - { say: good morning doctor i need your help, expect: [happen] }
       - { say: another player stepped on me during practice, goals: [accident] }
+  - name: answers about another sport
+    mission: doctor.injury
+    language: en
+    level: B1
+    turns:
+      - { say: "I twisted my ankle." }
+      - { say: "Can I go swimming at least?", expect: [Not this week] }

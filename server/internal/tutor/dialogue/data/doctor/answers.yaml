@@ -11,7 +11,7 @@ classes:
     (<want>/<haveYou>/<mustI>/(<mayI> take/have/get/use/put)/(<canYou> [please] give/write/recommend [me])) [<a>/more] [<adjective>] (<remedy>/something for/anything for/prescription), prescribe, what/which <remedy>, <mayI> take something/anything, ^ something/anything for, give me something
     | (<want>/<haveYou>/<mustI>/me da/(<mayI> tomar/usar/ponerme)/(<canYou> dar/darme/hacer/hacerme/recomendar)) [<a>/más] (<remedy>/algo para/receta), recetar, recetarme, me receta, qué <remedy>, <mayI> tomar algo, darme/dar algo
   askRecovery: >-
-    (<mayI>/will i/what about) ... game/match/race/tournament/marathon/final, <mayI> ... (play/run/train/exercise/compete/ride/dance/<sport>), (when/how soon/how long) ... (be back/get back/back on/back to/fit/ready), any chance ... play+/fit/ready, is there any chance $, how long ... be out, how long ... recover+/recovery/heal+/rest/last/wait/better/play/without, how long <mustI> rest/wait, how long (will/does) it take, when ... better/heal/okay/fine, when ... feel better, how many days/weeks $, how long $
+    (<mayI>/will i/what about) ... game/match/race/tournament/marathon/final, <mayI> ... (play/run/train/exercise/compete/ride/dance/<sport>), (when/how soon/how long) ... (be back/get back/back on/back to/fit/ready), any chance ... play+/fit/ready, is there any chance $, how long ... be out, how long ... recover+/recovery/heal+/rest/last/wait/better/play/without, how long <mustI> rest/wait, how long (will/does) it take, when ... better/heal/okay/fine, when ... feel better, how many days/weeks $, how long $, how long am i out
     | <mayI> ... (jugar/competir/ejercicio/partido/torneo/carrera/maratón/<sport>), estaré/llegaré/llego ... partido/torneo/carrera, cuándo ... volver a el/la campo/pista/cancha/equipo, cuándo juego, ^ y el/mi partido $, cuánto ... recuperarme/recuperación/curarse/curar/sanar/reposo/durar+/tardar+/esperar/sin, cuánto ... <mustI> descansar/esperar, cuándo ... mejor/bien/curar+/recuperar+, cuántos/cuántas días/semanas $, cuánto tiempo $
   askDose: >-
     how often, how many times/pills/tablets/puffs, how/when (<mayI>/do i/to/i have to/i need to/am i supposed to) take/use, how [i] take/use, how many/much [<remedy>] (<mayI>/do i/i/to) take, when i take [it/them/the <remedy>] $,
@@ -63,6 +63,9 @@ answers:
   - match: *dose
     say: I'll write the dose and the times on the prescription. Never take more than that. | Le apunto la dosis y el horario en la receta. Nunca tome más de lo indicado.
   - match: <askMedicine> | <askMedicine>
+    if: mission=prescription, no goal=request
+    say: You'll have it in a few minutes. | La tendrá en unos minutos.
+  - match: <askMedicine> | <askMedicine>
     say:
       - I'll write you a prescription for something that will help. | Le voy a recetar algo que le ayudará.
       - It will be on your prescription. | Se lo pongo en la receta.
@@ -73,14 +76,23 @@ answers:
     say: For as long as your own doctor told you. Don't change that without asking. | Durante el tiempo que le dijo su médico. No lo cambie sin consultar.
   - match: *treatmentLength
     say: I'll write the number of days on the prescription, and then we'll review it. | Le apunto los días en la receta, y luego lo revisamos.
+  - match: <mayI> [still/at least] [go/do/ride] [to the/a/my/some] (swim/swimming/cycle/cycling/bike/yoga/pilates/gym/weights) | <mayI> [a el menos/por lo menos] [ir a/ir en/hacer/montar en] [el/la] (nadar/natación/piscina/bici/bicicleta/yoga/pilates/gimnasio/pesas)
+    unless: when, how long/soon | cuándo, cuánto
+    if: mission=injury, no urgent
+    say: Not this week. After that, you can try gentle exercise like that, and stop if it hurts. | Esta semana no. Después puede probar con un ejercicio suave como ese, y parar si le duele.
   - match: <askRecovery> | <askRecovery>
+    unless: sports drink | -
     if: mission=injury
     say: I'm afraid you'll need about three weeks without sports. | Me temo que necesitará unas tres semanas sin deporte.
+  - match: (any/play/back) sooner/earlier | puedo/podría/podré [jugar/volver] antes $
+    if: goal=recovery, no urgent
+    say: Only if the next checkup shows that it has healed. | Solo si en la próxima revisión vemos que ya se ha curado.
   - match: <askRecovery> | <askRecovery>
     unless: how long, how many, when | cuánto, cuántos, cuándo
     if: mission=prescription, no symptom
     say: Go gently, carry your medicine, and stop if you feel unwell. | Vaya con calma, lleve su medicina y pare si se encuentra mal.
   - match: <askRecovery> | <askRecovery>
+    unless: sports drink | -
     if: no mission=prescription
     say: Give it about a week, and no sports until then. If you're no better, come back. | Calcule una semana, y hasta entonces nada de deporte. Si no mejora, vuelva.
   - match: *serious
@@ -101,7 +113,7 @@ answers:
     say: It's possible, so I want an X-ray or a scan today. | Es posible, así que quiero hacerle hoy una radiografía o una ecografía.
   - match: x ray, xray, scan, mri, ultrasound | radiografía, rayos x, resonancia, ecografía, placa
     say: We can take an image today, just down the hall. | Podemos hacerle la prueba hoy, al fondo del pasillo.
-  - match: test, analysis, blood work | análisis, prueba, analítica, examen
+  - match: test, analysis, blood work, a sample | análisis, prueba, analítica, examen, una muestra
     say: The nurse can do the tests today. | La enfermera puede hacerle las pruebas hoy.
   - match: result, test result | resultado, resultado de ... análisis/prueba
     say: The results take two days. We'll call you. | Los resultados tardan dos días. Le llamaremos.
@@ -115,26 +127,32 @@ answers:
     say: We can lend you some crutches for free. | Podemos prestarle unas muletas sin coste.
   - match: if i tape/strap/bandage/wrap, play with [<a>] tape/bandage/brace | si me lo/la vendo, jugar con [<a>] venda/vendaje/tobillera/rodillera
     say: A bandage doesn't replace rest. You could make it worse. | Una venda no sustituye al reposo. Podría empeorar.
-  - match: bandage, dressing, brace, sling, tape | venda, vendaje, curita, tirita, rodillera, tobillera, cabestrillo
-    say: The nurse will put a bandage on. Keep it dry, and change it once a day. | La enfermera le pondrá una venda. No la moje y cámbiela una vez al día.
+  - match: bandage, dressing, brace, sling, tape, strap+ | venda, vendaje, curita, tirita, rodillera, tobillera, cabestrillo, vendado, vendada
+    say: The nurse will put a bandage on. Keep it dry, and less tight at night. | La enfermera le pondrá una venda. No la moje, y aflójela por la noche.
+  - match: shower/bath/wet & bandage/cast/dressing | ducharme/bañarme/mojar & venda/vendaje/escayola
+    say: You can shower, but cover it so that it stays dry. | Puede ducharse, pero cubra la zona para que no se moje.
   - match: ice, butter, toothpaste | hielo, mantequilla, pasta de dientes
     if: injury=burn
     say: Put only cool running water on a burn. | En una quemadura, ponga solo agua fresca del grifo.
   - match: ice, put/use/apply heat, hot or cold, cold or hot | hielo, pongo/poner/ponerme calor, frío o calor, calor o frío
     say: Ice is best for swelling. Wrap it in a cloth, fifteen minutes at a time. | Para la hinchazón, lo mejor es hielo envuelto en un paño, quince minutos cada vez.
-  - match: injection, shot, vaccine, tetanus | inyección, vacuna, tétanos, pinchazo
+  - match: vaccine, vaccination, tetanus [shot/injection], flu shot | vacuna, vacunarme, [inyección de el] tétanos
     say: The nurse will check your vaccines and tell you. | La enfermera revisará sus vacunas y se lo dirá.
+  - match: injection, a shot | inyección, pinchazo, infiltración
+    say: I'll only give you an injection if it's really necessary. | Solo le pondré una inyección si es realmente necesario.
   - match: will it/this/that hurt, going to hurt | va a doler, dolerá
     say: It may hurt a little. Tell me, and I'll stop. | Puede doler un poco. Avíseme y paro.
   - match: scar, a mark | cicatriz, quedar/quedará/dejará marca
     say: It may leave a small mark. Keep it out of the sun. | Puede quedar una pequeña marca. Protéjala del sol.
-  - match: contagious, infectious, infect, catch it, mask, pass/give it to, kiss, be near | contagioso, contagiosa, contagiar+, contagiarle, pegar, pegárselo, mascarilla, cubrebocas, besar
+  - match: >-
+      contagious, infectious, infect, catch it, mask, pass/give it to, kiss, be near, sleep with me, same bed, keep/stay away from, my <relative> (can/will/could) get/catch
+      | contagioso, contagiosa, contagiar+, contagiarle, pegar, pegárselo, mascarilla, cubrebocas, besar, dormir conmigo, misma cama, alejarme de, acercarme a
     if: no mission=injury
     say: It could be contagious. Until we know, wash your hands often and wear a mask. | Podría ser contagioso. Hasta que lo sepamos, lávese mucho las manos y use mascarilla.
   - match: specialist, referral, refer, second opinion, another doctor | especialista, derivar, segunda opinión, otro médico
     say: I can refer you to a specialist this week. | Puedo pedirle cita con un especialista esta semana.
-  - match: physiotherapy, physio, physical therapy, massage, stretch+ | fisioterapia, fisio, rehabilitación, masaje, estirar
-    say: Physical therapy can help once the pain goes down. | La fisioterapia puede ayudar cuando baje el dolor.
+  - match: physiotherapy, physio, physical therapy, massage, stretch+, what/which/any exercises [<mayI> do], physiotherapist | fisioterapia, fisio, rehabilitación, masaje, estirar, qué/algún ejercicio [<mayI> hacer], fisioterapeuta
+    say: Once the pain goes down, a physical therapist can show you some exercises. | Cuando baje el dolor, un fisioterapeuta puede enseñarle unos ejercicios.
   - match: *hospital
     say: Go to the hospital at once if it gets worse. It's ten minutes from here. | Vaya al hospital enseguida si empeora. Está a diez minutos de aquí.
   - match: if ... (worse/continue+/comes back/goes up), if ... not ... better/work/help/improve/stop/go, what <mayI> do if, what do i do if, if ... attack | si ... empeora/peor/sigue/continúa/sube/ataque/crisis, si no ... mejoro/mejora/funciona/pasa/baja, qué hago si
@@ -153,17 +171,22 @@ answers:
     say: That depends on the medicine. Ask the pharmacist before you take any extra. | Depende del medicamento. Pregunte en la farmacia antes de tomar una dosis de más.
   - match: with [my] other <remedy>, take ... with [my] <remedy>, <mayI> take ... with [my/other] <remedy>, take ... together, mix, combine, interact+ | con [mis] otros/otras/otro/otra <remedy>, <mayI> tomar/tomarla/tomarlo/tomarlas ... con [<a>/mi/mis] <remedy>, juntos, mezclar, combinar
     say: Show the pharmacist everything you take before you mix anything. | Antes de mezclar nada, enseñe en la farmacia todo lo que toma.
-  - match: the same, generic, different, difference, brand | lo mismo, la misma, el mismo, igual, genérico, diferente, diferencia, marca
+  - match: >-
+      the same, generic, different, difference, brand, the same ... country/home, same color/size, same name
+      | lo mismo, la misma, el mismo, igual, genérico, diferente, diferencia, marca, (lo mismo/la misma/el mismo/igual) ... país, mismo color/tamaño, se llama igual, mismo nombre
     if: mission=prescription
     say: I'll prescribe the same active ingredient, but the name and the box may be different. | Le receto el mismo principio activo, pero el nombre y la caja pueden cambiar.
   - match: stop taking | dejar de tomar/tomarla/tomarlo
     say: Please don't stop without talking to a doctor. | No lo deje sin hablar con un médico.
-  - match: fridge, refrigerator, store, keep it | nevera, refrigerador, guardar+
+  - match: fridge, refrigerator, store it/them, where/how ... keep it/them | nevera, refrigerador, guardar+
+    unless: "- | reposo, cama"
     say: Some medicines need the fridge, so check the box. Keep it away from children. | Algunos medicamentos van en la nevera, así que mire la caja. Guárdelo lejos de los niños.
   - match: natural, home remedy, honey, herbal, tea | natural, remedio casero, miel, infusión
     say: A warm drink can be soothing, but it doesn't replace the treatment. | Una bebida caliente alivia, pero no sustituye al tratamiento.
   - match: pharmacy, drugstore, chemist, pharmacy & open/close, where (<mayI>/do i/i) buy/get [<a>/this] [<remedy>] | farmacia, farmacia & abre/cierra/abierta, dónde ... comprar/compro/consigo/comprarla/comprarlo, dónde <mayI> comprar ... <remedy>
-    say: There's a pharmacy next door. It's open until ten. | Hay una farmacia aquí al lado. Abre hasta las diez.
+    say: There's a pharmacy next door. It's open every day until ten, and it has a night bell. | Hay una farmacia aquí al lado. Abre todos los días hasta las diez, y de noche tiene timbre.
+  - match: (need/show/take/bring) ... passport/id ... pharmacy | (necesito/enseñar/mostrar/llevar) ... pasaporte/dni ... farmacia
+    say: At the pharmacy, show the prescription and your ID. | En la farmacia, enseñe la receta y su documento de identidad.
   - match: without [a] prescription, over the counter | sin receta
     say: That depends on the medicine. With my prescription, you'll have no trouble. | Depende del medicamento. Con mi receta no tendrá problema.
   - match: <howMuch> & <remedy>, expensive/cheap/cheaper & <remedy>, is it expensive | <howMuch> & <remedy>, caro/cara/barato & <remedy>, es/son [muy] caro/cara
@@ -176,8 +199,10 @@ answers:
     say: The best time depends on the medicine. I'll write it on the prescription. | La mejor hora depende del medicamento. Se la apunto en la receta.
   - match: liquid, crush, chew, cut ... pill, swallow | líquido, triturar, masticar, partir ... pastilla, tragar
     say: Not every pill can be cut or crushed. Ask the pharmacist if it comes in another form. | No todas las pastillas se pueden partir. Pregunte en la farmacia si existe en otra forma.
-  - match: how many box, enough for, two/three/more boxes, prescription for a/one/two/three month, valid | cuántas/dos/tres/más cajas, suficiente para, para un/dos/tres mes, caduca, válida
-    say: The prescription is for one box, and it's valid for ten days. | La receta es para una caja y vale durante diez días.
+  - match: >-
+      how many box, enough for, two/three/more boxes, prescription for a/one/two/three month, valid, is [it/that] enough, will it/that (be enough/last), prescribe [me] two/more/extra, a spare
+      | cuántas/dos/tres/más cajas, suficiente para, para un/dos/tres mes, caduca, válida, es/será suficiente, me llega/llegará, recetar/recetarme dos/más, de repuesto, receta sirve/vale
+    say: I'll prescribe enough for now. The prescription is valid for ten days, in any pharmacy. | Le receto suficiente para estos días. La receta vale diez días, en cualquier farmacia.
   - match: vitamin, supplement, <mayI> take vitamin | vitamina, suplemento, <mayI> tomar vitamina
     say: Vitamins can affect some medicines, so ask the pharmacist first. | Las vitaminas pueden afectar a algunos medicamentos, así que pregunte antes en la farmacia.
   - match: name of ... <remedy>, <remedy> called | cómo se llama ... <remedy>, nombre de ... <remedy>

@@ -21,7 +21,9 @@ answers:
   - match: insurance, health/european card, covered, insurance & pay/cover | el/mi seguro, aceptan/acepta seguro, tarjeta sanitaria/europea, cubre, seguridad social
     unless: receipt, invoice, report | recibo, factura, informe
     say: We accept most insurance. Show your card at the front desk. | Aceptamos casi todos los seguros. Enseñe su tarjeta en recepción.
-  - match: receipt/invoice/report for my/the [travel] insurance, receipt, invoice, report, write it down | recibo/factura/informe para mi/el seguro [de viaje], recibo, factura, informe, escribir, escribirlo
+  - match: >-
+      receipt/invoice/report for my/the [travel] insurance, receipt, invoice, report, write it down, write it/that [down] for me
+      | recibo/factura/informe para mi/el seguro [de viaje], recibo, factura, informe, escribir, escribirlo, apuntar, apuntármelo, anotar, me lo apunta/escribe
     say: You'll get everything in writing at the front desk. | En recepción se lo darán todo por escrito.
   - match: call/email you, phone number, contact, your email | llamarla, llamarle, su/un teléfono/correo, número de teléfono, contactar
     say: Our number is on the prescription. Call any time. | Nuestro número está en la receta. Llame cuando quiera.
@@ -44,7 +46,7 @@ answers:
     say: The front desk can call you a taxi. | En recepción pueden pedirle un taxi.
   - match: by email, send ... prescription/report/note/result | por correo/email, enviar/enviarme/mandar/mandarme ... receta/informe/justificante/resultado
     say: The front desk can email you everything. | En recepción pueden enviárselo todo por correo.
-  - match: (<relative>/someone) ... (pick up/collect/buy/get) | (<relative>/alguien) ... recoger/recogerla/comprar/comprarla
+  - match: (<relative>/someone) ... (pick up/collect/buy/get) | (<relative>/alguien) ... recoger/recogerla/comprar/comprarla, recoger/recogerlo/recogerla/comprarlo/comprarla (mi <relative>/otra persona)
     say: Anyone can pick it up with the prescription. | Cualquiera puede recogerlo con la receta.
   - match: parking, park my/the car | aparcamiento, aparcar, parking
     say: Patients can park behind the clinic. | Los pacientes pueden aparcar detrás de la clínica.

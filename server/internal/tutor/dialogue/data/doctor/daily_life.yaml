@@ -11,7 +11,7 @@ answers:
   - match: <mayI> eat/avoid, diet, food, cake, sweets, chocolate, dessert | <mayI> comer/evitar, dieta, alimento, tarta, pastel, dulce, chocolate, postre
     if: mission=prescription, no urgent
     say: Keep to your usual diet, and be careful with sugar and salt. | Siga su dieta de siempre, y tenga cuidado con el azúcar y la sal.
-  - match: <mayI> drink/have/eat/take ... alcohol/beer/wine/coffee/milk/juice/grapefruit, alcohol, grapefruit | <mayI> beber/comer/tomar/tomarla/tomarlo ... alcohol/cerveza/vino/café/leche/zumo/pomelo, alcohol, pomelo
+  - match: <mayI> drink/have/eat/take ... alcohol/beer/wine/coffee/milk/juice/grapefruit, alcohol, grapefruit, glass of wine, a beer | <mayI> beber/comer/tomar/tomarla/tomarlo ... alcohol/cerveza/vino/café/leche/zumo/pomelo, alcohol, pomelo, copa de vino, una cerveza
     if: mission=prescription, no urgent
     say: Some medicines don't mix with that, so ask the pharmacist first. | Algunos medicamentos no se pueden mezclar con eso, así que pregunte antes en la farmacia.
   - match: <mayI> take/bring/carry ... plane/airplane/luggage/suitcase | <mayI> llevar/llevarla/llevarlo/llevarlas ... avión/maleta
@@ -38,10 +38,12 @@ answers:
   - match: to fast, fasting, eat before, <mustI> fast | ayunar, ir/venir/estar en ayunas, comer antes de
     if: no urgent
     say: For a blood test, eat nothing for eight hours before. | Para un análisis de sangre, no coma nada en las ocho horas anteriores.
-  - match: <mayI> ... work/school/class/office, back to work/school | <mayI> ... trabajar/trabajo/clase/escuela/oficina
+  - match: <mayI> ... work/school/class/office, back to work/school, how many/long [days] ... stay [at] home | <mayI> ... trabajar/trabajo/clase/escuela/oficina, cuántos días ... en casa
     if: no mission=prescription, no urgent
     say: Take three days off. I'll write you a note. | Descanse tres días. Le hago un justificante.
-  - match: note, certificate, sick leave, day off, (note/certificate/letter/paper) for [my] work/boss/school | justificante, certificado, la baja, incapacidad, nota, (justificante/certificado/nota/papel) para el/mi trabajo/jefe
+  - match: >-
+      note, certificate, sick leave, day off, (note/certificate/letter/paper) for [my] work/boss/school, paper for [my/the] university/college/coach
+      | justificante, certificado, la baja, incapacidad, nota, (justificante/certificado/nota/papel) para el/mi trabajo/jefe, papel para el/la/mi universidad/colegio/empresa/entrenador
     if: goal, no urgent
     say: I'll write you a note for three days, and we can extend it. | Le hago un justificante para tres días, y podemos ampliarlo.
   - match: alcohol, beer, wine, <mayI> drink/have [a/some] alcohol/beer/wine | alcohol, cerveza, vino, <mayI> beber/tomar [una] alcohol/cerveza/vino

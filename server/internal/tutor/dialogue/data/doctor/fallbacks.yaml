@@ -30,3 +30,5 @@ fallbackAnswers:
     say:
       - I can't be sure yet, and I'd rather not guess. | Aún no puedo asegurarlo, y prefiero no adivinar.
       - It's different for every patient, so I'd have to check. | Cada paciente es distinto, así que tendría que comprobarlo.
+  - if: no smallTalk
+    say: I'd like to check that before I answer. | Prefiero comprobarlo antes de responderle.

@@ -28,7 +28,7 @@ missions:
           - if: step=symptoms, turn=statement
             match: <otherComplaint> | <otherComplaint>
             unless: <notComplaint> | <notComplaint>
-          - { if: "step=symptoms, turn=statement, wordCount>4, no answer=unsure", match: <longPhrase> | <longPhrase>, unless: "<nonAnswer>, <notComplaint>, <unwell>, checkup, prescription | <nonAnswer>, <notComplaint>, <unwell>, revisión, receta" }
+          - { if: "step=symptoms, turn=statement, wordCount>4, no answer=unsure", match: "<symptomDetail>, not/no ... <symptomDetail> | <symptomDetail>, no ... <symptomDetail>", unless: "<nonAnswer>, <notComplaint>, <unwell>, checkup, prescription | <nonAnswer>, <notComplaint>, <unwell>, revisión, receta" }
         set: mainSymptom={symptom}
       - id: since
         title: Say when it started | Di cuándo empezó
@@ -106,7 +106,7 @@ missions:
           - match: <injury>, <fall>, accident, crash+, lifting, lifted | <injury>, <fall>, accidente, choqué, atropelló, levantando
           - { match: <sport> | <sport>, if: turn=statement }
           - { if: "step=accident, turn=statement", match: "cook+, kitchen, door, glass, stairs, ladder, bike, scooter, hammer, jump+, landed | cocinando, cocina, cocino, puerta, cristal, escalera, bici, moto, patinete, martillo, salté, saltando" }
-          - { if: "step=accident, turn=statement, wordCount>4, no answer=unsure", match: <longPhrase> | <longPhrase>, unless: "<nonAnswer>, <notComplaint>, <hurts>, <unwell> | <nonAnswer>, <notComplaint>, <hurts>, <unwell>" }
+          - { if: "step=accident, turn=statement, wordCount>4, no answer=unsure", match: <accidentDetail> | <accidentDetail>, unless: "<nonAnswer>, <notComplaint>, <hurts>, <unwell> | <nonAnswer>, <notComplaint>, <hurts>, <unwell>" }
           - { if: "step=accident, turn=statement", match: "i was <gerund>, when/while i <pastVerb> | estaba/iba <gerund>, mientras" }
       - id: pain
         title: Describe the pain | Describe el dolor
@@ -209,7 +209,7 @@ missions:
           - match: <condition>, <symptom>, <bodyPain>, for [the/my] pain/<bodyPart> | <condition>, <symptom>, <bodyPain>, para [el/la/mi] dolor/<bodyPart>
             unless: <notSymptom> | <notSymptom>
           - { if: step=purpose, match: "allergy, pain, sleep+, for my <noun> | alergia, dolor, dormir, para el/la/mi <noun>" }
-          - { if: "step=purpose, turn=statement, wordCount>4, no answer=unsure", match: <longPhrase> | <longPhrase>, unless: "<nonAnswer>, left, forgot, lost | <nonAnswer>, dejé, dejado, olvidé, perdí" }
+          - { if: "step=purpose, turn=statement, wordCount>4, no answer=unsure", match: <purposeDetail> | <purposeDetail>, unless: "<nonAnswer>, left, forgot, lost | <nonAnswer>, dejé, dejado, olvidé, perdí" }
         replies:
           - { if: new=condition, say: "For {condition}. I understand why you need it. | Para {condition}. Entiendo que la necesite." }
           - { match: "allergy, pain, sleep+ | alergia, dolor, dormir", say: "I understand why you need it, then. | Entonces entiendo que la necesite." }

@@ -4,6 +4,16 @@ classes:
     | duele/duelen mucho/muchísimo/bastante/demasiado, mucho dolor, dolor [muy] fuerte/agudo/intenso/horrible, insoportable, punzante, es [muy] fuerte/intenso
   strongWord: a lot, very much, bad, sharp, strong, terrible, horrible | mucho, muchísimo, bastante, agudo, fuerte, horrible
   mildPain: a little, a bit, mild, dull, not [so/too/very/that] bad/much/strong | poco, poquito, leve, no [me] [duele] mucho/tanto, no es [muy] fuerte
+  # Evidence that a statement which no other trigger knows answers a goal's open question.
+  symptomDetail: >-
+    <bodyPart>, feel+, body, skin, voice, energy, appetite, weight, sleep+, wake+, eat+, swallow+, breathe+, hear+, sweat+, shake+, itch+, burn+, spin+, weak, strange, blurry, toilet, bathroom, i keep <gerund>, i have been <gerund>, when/whenever/time i <verb>
+    | <bodyPart>, sentir+, encuentro, cuerpo, piel, voz, energía, fuerzas, apetito, hambre, peso, dormir+, despertar+, comer+, tragar+, respirar+, oigo, sudar+, temblar+, picar+, arder+, vueltas, débil, raro, rara, borroso, baño, me cuesta, no paro de, cuando me <verb>
+  accidentDetail: >-
+    <bodyPart>, hit, kick+, push+, bump+, knock+, step+, trip+, slip+, drop+, catch+, pull+, turn+, roll+, land+, collide+, tackle+, bite+, run+, walk+, play+, train+, climb+, carry+, ball, game, match, practice, gym, player, car, dog, ice, floor, ground, hole, <pastVerb> ... me/it, it ... <pastVerb>, during, while, suddenly, warm up
+    | <bodyPart>, golpe, golpear+, patada, empujar+, pisar+, tropezar+, resbalar+, caer+, pillar+, tirón, girar+, doblar+, chocar+, entrada, morder+, correr+, caminar+, jugar+, entrenar+, subir+, bajar+, cargar+, balón, pelota, partido, entrenamiento, gimnasio, jugador, coche, perro, hielo, suelo, agujero, me <pastVerb>, me he/ha <participle>, mal gesto/paso/movimiento, a el <infinitive>, durante, de repente
+  purposeDetail: >-
+    <bodyPart>, (it/they/pills/medicine) is/are for/to, take it/them for/to/because/when, help+, control+, prevent+, lower+, keep+ my, treat+, calm+, problem, disease, illness, condition, disorder, attack, level, blood, hormone, suffer+, diagnosed, without it/them, it/they stop/keep/make
+    | <bodyPart>, es/son/sirve/sirven/tomo para/porque/cuando/por, ayudar+, controlar+, prevenir+, evitar+, bajar+, regular, tratar+, calmar+, problema, enfermedad, trastorno, ataque, nivel, sangre, hormona, sufro, padezco, diagnosticaron, sin ella/ellas, sin eso/él/ellos, me la/lo/las mandaron/recetaron/mandó/recetó
 
 reactions:
   - match: <symptom>, <bodyPain> | <symptom>, <bodyPain>
@@ -78,7 +88,9 @@ reactions:
   - match: need+ ... (note/certificate/sick leave) | (necesitar+/hará falta/hace falta) ... (justificante/certificado/la baja)
     if: goal, no urgent, turn=statement
     say: I'll write you a note for three days, and we can extend it. | Le hago un justificante para tres días, y podemos ampliarlo.
-  - match: i/we have [<a>] [<adjective>] game/match/race/final/tournament, the final, important game/match, want to play, game/match is, my team | tengo/tenemos [<a>] partido/carrera/final/torneo, la final, partido [muy] importante, quiero jugar, el partido es, mi equipo
+  - match: >-
+      i/we have [<a>] [<adjective>] game/match/race/final/tournament, the final, important game/match, want to play, game/match is, my team, i am the captain
+      | tengo/tenemos [<a>] partido/carrera/final/torneo, la final, partido [muy] importante, quiero jugar, el partido es, mi equipo, soy el/la capitán/capitana
     say: I know the game matters, but your health comes first. | Sé que competir es importante, pero su salud es lo primero.
   - match: <medicine> & not help/work/helping/working | <medicine> & no [me] [ha] ayuda/ayudó/funciona/funcionó/hace/hizo/hecho/sirve
     say: If {medicine} didn't help, we'll try something else. | Si con {medicine} no mejora, probaremos otra cosa.
@@ -117,6 +129,7 @@ reactions:
     unless: <number:2-10> | <number:2-10>
     say: I'm sorry it hurts so much. We need to bring that down. | Siento que le duela tanto. Hay que bajar ese dolor.
   - match: <strongPain> | <strongPain>
+    unless: <number:2-10> | <number:2-10>
     if: no new=symptom, no new=bodyPart
     say: I'm sorry it hurts so much. | Siento que le duela tanto.
     stay: true
@@ -156,7 +169,7 @@ reactions:
     unless: afraid that/i/not/so/it | -
     say: It's natural to worry. I'll explain every step. | Es normal preocuparse. Le explicaré cada paso.
     stay: true
-  - match: (hate/afraid of/scared of/not like/not want) [<a>] needle/injection/hospital/pill/doctor | (odio/miedo a/miedo de/no me gustan/no quiero) [<a>] aguja/inyección/inyecciones/hospitales/pastilla/médico
+  - match: (hate/afraid of/scared of/not like/not want) [taking/to take] [<a>] needle/injection/hospital/pill/doctor | (odio/miedo a/miedo de/no me gustan/no me gusta tomar/no quiero/no quiero tomar) [<a>] aguja/inyección/inyecciones/hospitales/pastilla/médico
     say: Many patients feel the same. We'll only do what is necessary. | A muchos pacientes les pasa. Haremos solo lo necesario.
     stay: true
   - match: not want ... hospital/ambulance, it is nothing, not serious, i am fine/okay | no quiero ... hospital/ambulancia, no es nada/grave, estoy bien
@@ -198,6 +211,7 @@ reactions:
     say: That happens to a lot of travelers. Let's sort it out. | Les pasa a muchos viajeros. Vamos a solucionarlo.
     stay: true
   - match: it is called, the name is, <number> mg/milligram, i [usually/normally] take one/two/it/them | se llama, <number> mg/miligramos, tomo una/dos, la/las tomo cada/todos/por
+    unless: same | igual
     if: mission=prescription, turn=statement
     say: Thank you. That helps me find the equivalent here. | Gracias. Así puedo buscar el equivalente de aquí.
   - match: i (go/fly/return/am going) (back/home), i am here/staying (until/for <duration>) | vuelvo/regreso a mi país, (me quedo/estoy aquí) hasta, estoy aquí <duration>
@@ -270,10 +284,12 @@ fallbackReactions:
     unless: <notComplaint>, <hurts> | <notComplaint>, <hurts>
     say: That sounds uncomfortable. Let's look into it. | Parece molesto. Vamos a ver a qué se debe.
   - match: i have/feel/noticed, my <noun> is/are | tengo, siento, noto
+    unless: have to | tengo que
     if: no smallTalk
     say:
       - Thank you for telling me. I'll add that to my notes. | Gracias por decírmelo. Lo añado a mis notas.
       - I'll keep that in mind. | Lo tendré en cuenta.
-  - if: step=symptoms/accident/pain/purpose, turn=statement, wordCount>4, no answer=unsure
+  - match: <symptomDetail>, <accidentDetail>, <purposeDetail> | <symptomDetail>, <accidentDetail>, <purposeDetail>
+    if: step=symptoms/accident/pain/purpose, turn=statement, wordCount>4, no answer=unsure
     unless: <nonAnswer> | <nonAnswer>
     say: Thank you for explaining. I'll write that down. | Gracias por explicármelo. Lo anoto.

@@ -16,7 +16,7 @@ slots:
   - { name: injury, cue: <injury> | <injury>, except: "cut down/back, i am broke | -" }
   - { name: bodyPart, cue: <bodyPart> | <bodyPart>, except: "on foot, other hand, left/right handed, <bodyPart> height, wash+ my hands | a/de pie, es/muy cara, altura de el <bodyPart>" }
   - { name: condition, cue: <condition> | <condition>, except: "(under/a lot of/much/work) pressure, pressure at/in/on/from | mucha/bajo presión, presión en" }
-  - { name: onset, cue: <onset> | <onset>, except: "<duration> old, i am/was <duration> | (con/tenía/tengo/tiene/a los) <number> años" }
+  - { name: onset, cue: <onset> | <onset>, except: "<duration> old, i am/was <duration>, (enough/supply/prescription/pills/here/staying) for <duration> | para <duration>, (con/tenía/tengo/tiene/a los) <number> años" }
   - name: medicine
     cue: took/taken/taking/take/tried ... <medicine> | tomé/tomado/tomando/tomo/probé ... <medicine>
     except: (<want>/<canYou>/<canI>) ... <medicine> | (<want>/<canYou>/<canI>) ... <medicine>
@@ -177,7 +177,7 @@ steps:
     hint: Yes, but very slowly. | Sí, pero muy despacio.
     answeredBy: walk+, stand, weight on, limp+ | caminar+, andar, apoyar+, pisar+, cojeo
     replies:
-      - { match: &barely "a little, a bit, only, up to, just about, but not, not much/well/fully, limp+, slowly, barely, hardly, difficult, but ... <hurts>, with pain/help | solo, hasta, pero no, no mucho/bien, cojeo, cojeando, más o menos, con ayuda/dificultad, un poco, despacio, apenas, cuesta, difícil, pero [me] duele, con dolor", say: "Then don't force it. I can lend you some crutches. | Entonces no fuerce. Puedo prestarle unas muletas." }
+      - { match: &barely "a little, a bit, only, up to, just about, but not, not much/well/fully, limp+, slowly, barely, hardly, difficult, but ... <hurts>, with pain/help | casi no, solo, hasta, pero no, no mucho/bien, cojeo, cojeando, más o menos, con ayuda/dificultad, un poco, despacio, apenas, cuesta, difícil, pero [me] duele, con dolor", say: "Then don't force it. I can lend you some crutches. | Entonces no fuerce. Puedo prestarle unas muletas." }
       - { match: <hurts> | <hurts>, if: no answer=no, say: &stopIfPainful "If it hurts, don't force it. | Si le duele, no fuerce." }
     ifYes: Good, but walk as little as you can today. | Bien, pero hoy camine lo menos posible.
     ifNo: &needsTests Then don't try. We need to run some tests today. | Entonces no lo intente. Hay que hacer unas pruebas hoy.
@@ -232,7 +232,7 @@ steps:
     replies:
       - { match: "i do not have [<a>] <symptom>, i did not say | no tengo <symptom>, no [le] (he dicho/dije)", say: "Thank you, I'll correct my notes. | Gracias, lo corrijo en mis notas.", stay: true }
       - { match: "all/very/is clear, that covers, you ... answered | todo/muy/está/queda/quedado claro", unless: but | pero, say: I'm glad it's clear. | Me alegro de que quede claro. }
-      - { match: "^ okay/alright/perfect/understood $, thanks, thank you, i understand | ^ vale/perfecto/entendido $, gracias, de acuerdo, entiendo", if: wordCount<6, say: I'm glad to help. | Me alegra poder ayudar. }
+      - { match: "^ okay/alright/perfect/understood $, thanks, thank you, i understand | ^ vale/perfecto/entendido $, gracias, de acuerdo, entiendo", unless: "card | tarjeta", if: wordCount<6, say: I'm glad to help. | Me alegra poder ayudar. }
   followUp:
     if: no urgent
     ask:
