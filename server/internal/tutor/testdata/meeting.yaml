@@ -62,3 +62,10 @@ conversations:
     turns:
       - { say: let's go to the cinema on saturday, goals: [suggest, when] }
       - { say: no not saturday sunday, expect: [on sunday], reject: [saturday] }
+  - name: separates bringing a person from bringing a thing
+    mission: meeting.plans
+    language: es
+    level: B1
+    turns:
+      - { say: "¿Vamos al cine?" }
+      - { say: "¿Puedo llevar a mi hermano?", expect: [cuantos más] }

@@ -1,6 +1,8 @@
 # In this scene Luna plays a language teacher from Valencia, who is thirty and lives with her cat.
 classes:
-  askJob: what do you do $, what do you do for [a] living/work, your job/work/profession/occupation, where do you work, do you work, what you do $, you work as | en qué trabajas, a qué te dedicas, tu trabajo/profesión, dónde trabajas, trabajas $, trabajas o estudias, qué haces $
+  askJob: >-
+    what do you do $, what do you do for [a] living/work, your job/work/profession/occupation, where do you work, do you work, what you do $, you work as
+    | en qué trabajas, a qué te dedicas, tu trabajo/profesión, dónde trabajas, trabajas $, trabajas o estudias, qué haces $, qué haces tú $
   askOrigin: where are you from, where do you come from, where you from, where you are from, are you from, where were you born, your country/hometown, are you spanish | de dónde eres/vienes/es, eres de, dónde naciste, tu país/ciudad, eres española
   askHobby: your hobby, any hobby, free/spare time, for fun, what do you like $, you like to do, you like doing, you do on/at [the] weekend | tus aficiones/pasatiempos/hobbies, tu pasatiempo/hobby, tiempo libre, qué te gusta $, te gusta hacer, haces los fines de semana
   localPlace: >-
@@ -64,12 +66,12 @@ answers:
     say: A little, now that you mention it. | Un poco, ahora que lo dices.
   - match: take a photo/picture/selfie | (haces/hacerme/hacernos/hacemos/sacas) una foto
     say: Sure! Smile! | ¡Claro! ¡Sonríe!
-  - match: what is this food/dish/drink, did you make/cook/bring, who made/cooked | qué es esto/eso $, has hecho tú, quién [lo/la] [ha] hecho/hizo
+  - match: what is this food/dish/drink, did you make/cook, who made/cooked | qué es esto/eso $, has hecho tú, quién [lo/la] [ha] hecho/hizo
     if: mission=party
     say: Pablo made everything. You'll have to ask him. | Lo ha hecho todo Pablo. Tendrás que preguntarle a él.
   - match: <canI> smoke | <canI> fumar
     say: Better outside, I think. | Mejor fuera, creo.
-  - match: get/go home, taxi, last bus/train/metro | volver/vuelvo a casa, taxi, último autobús/tren/metro
+  - match: get/go home, taxi, last bus/train/metro, how ... you get+/go+ home | volver/vuelvo a casa, taxi, último autobús/tren/metro, vuelves/vas a casa
     if: mission=party
     say: The subway runs until two, and there are taxis in the square. | El metro funciona hasta las dos, y en la plaza hay taxis.
   - match: what did you do, how was your weekend | qué hiciste, qué has hecho, qué tal el/tu (fin de semana/finde)
@@ -111,7 +113,7 @@ answers:
   - match: you like/drink coffee/tea/wine/beer, what are you drinking | te gusta el café/té/vino, te gusta la cerveza, qué bebes/tomas, qué estás bebiendo/tomando
     say: I'm a coffee person by day, and it's lemonade at night. | De día soy de café, y de noche, de limonada.
   # The shared answers would say that a virtual tutor cannot eat or move.
-  - match: you like/love/enjoy/eat ... <dish>/food | (te gusta/te gustan/comes) ... <dish>/comida
+  - match: you like/love/enjoy/eat ... <dish>/food/spicy | (te gusta/te gustan/comes) ... <dish>/comida/picante
     unless: what, which | qué, cuál
     say: Yes, I love it. I eat almost everything. | Sí, muchísimo. Como casi de todo.
   - match: (do you/^ you) [also/ever] [like/love/enjoy/play/go/do/practice/watch] [to] [the] <pastime>, can you <pastime> | (te gusta/te gustan/juegas/practicas/haces/sabes/tocas/ves) [a] [<a>] <pastime>
@@ -129,7 +131,7 @@ answers:
     say: I've taught for eight years. I love the moment when someone starts to speak. | Llevo ocho años enseñando. Me encanta el momento en que alguien se lanza a hablar.
   - match: your student, teach kid/children/adult, which/what school | tus alumnos/estudiantes, enseñas a niños/adultos, qué escuela/colegio
     say: I teach adults, at a small school downtown. | Doy clase a adultos, en una escuela pequeña del centro.
-  - match: you miss, go back, you visit your | echas de menos, extrañas, vuelves a, visitas a tu/tus
+  - match: you miss, you go back, you visit your | echas de menos, extrañas, vuelves (a valencia/a tu/mucho/a menudo), visitas a tu/tus
     say: I miss the sea, so I go home every summer. | Echo de menos el mar, así que vuelvo a casa cada verano.
   - match: why did you move/come/leave | por qué viniste, por qué te mudaste/fuiste
     say: A school here offered me a job, and I never left. | Una escuela de aquí me ofreció trabajo, y ya no me fui.
@@ -156,9 +158,9 @@ answers:
   - match: what/which movie/film ... see/watch | qué película/peli ... ver/vemos
     if: goal=suggest/invite
     say: There's a new comedy that I'd love to see. | Hay una comedia nueva que me encantaría ver.
-  - match: <howMuch>, ticket, expensive, book a table, reservation | <howMuch>, entrada, es caro, reservar
+  - match: <howMuch>, ticket, expensive, book a table, reservation | <howMuch>, entrada, es caro, reservar, te parece caro
     unless: <price>, i have [the/<number>] ticket | <price>, tengo [las/<number>] entrada
-    if: goal=suggest/invite, no smallTalk
+    if: goal=suggest/invite
     say: It shouldn't cost much. I'll check tonight and book for us. | No será muy caro. Esta noche lo miro y reservo.
   - match: the weather, what weather | qué tiempo, hará/hace buen/mal tiempo
     if: no smallTalk
@@ -166,13 +168,13 @@ answers:
     say: They say it will be sunny all weekend. | Dicen que hará sol todo el fin de semana.
   - match: if it rains, if it is raining, if ... weather is bad | si llueve, si hace mal tiempo
     say: If it rains, we'll find a nice café. | Si llueve, buscamos una buena cafetería.
-  - match: how ... we/you get/go/come, pick you up, by bus/train/metro/subway/car | cómo vamos/llegamos/vas/vienes, te recojo, en autobús/tren/metro/coche
+  - match: how ... we/you get/go/come, pick you up, by bus/train/metro/subway/car, walk or, how ... we get back/home | cómo vamos/llegamos/vas/vienes, te recojo, en autobús/tren/metro/coche, vamos andando/caminando, te paso a buscar, cómo volvemos
     if: goal=suggest/invite
     say: We can go together. Any way is fine with me. | Podemos ir juntos. A mí me da igual cómo.
   - match: how long ... (take/last) $, until what time, what time ... back | cuánto dura/tarda/tardamos, cuánto se tarda, hasta qué hora, qué hora volvemos
     if: goal=suggest/invite, no smallTalk
     say: I'm not sure, but I'm in no hurry that day. | No estoy segura, pero ese día no tengo prisa.
-  - match: invite/ask/bring other/more people/friend/classmate, anyone/who else ... come+, just the two of us | invitar/invitamos a (más gente/otros/alguien), quién más viene, viene alguien más
+  - match: invite/ask/bring other/more people/friend/classmate, anyone/who else ... come+, just the two of us, invite ... class/others | invitar/invitamos a (más gente/otros/alguien), quién más viene, viene alguien más, invitamos/invitar a los/las de
     if: goal=suggest/invite
     say: Invite anyone you like. I'm happy either way. | Invita a quien quieras. A mí me parece bien todo.
   - match: your apartment/flat/house big/small/like/same, you like your apartment/flat/house | cómo es tu piso/casa, tu piso/casa es grande/igual, te gusta tu piso/casa
@@ -189,11 +191,14 @@ answers:
   - match: celebrating, occasion, his birthday | celebramos, celebra, su cumpleaños
     if: mission=party
     say: Pablo has a new apartment, and any excuse will do. | Pablo tiene piso nuevo, y cualquier excusa vale.
+  - match: bring/buy/get ... present/gift | traer+/comprar+ ... regalo
+    if: mission=party
+    say: I brought him a plant. He didn't want presents, so don't worry. | Le he traído una planta. No quería regalos, así que no te preocupes.
   - match: this song, this music | esta canción/música
     say: I love this song, but I never remember its name. | Me encanta esta canción, pero nunca recuerdo el título.
   - match: pablo, host, you know/meet him, whose party/house, your party/house/apartment | pablo, anfitrión, (de qué/cómo) lo conoces/conociste, de quién es la fiesta/casa, tu fiesta/casa
     if: mission=party
-    say: Pablo is the host. We went to school together. | Pablo es el anfitrión. Fuimos juntos al colegio.
+    say: Pablo is the host. He's an architect, and we went to school together. | Pablo es el anfitrión. Es arquitecto, y fuimos juntos al colegio.
     set: hostDiscussed
   - match: how do/did you know/meet <name>/her/them | (de qué/de dónde/cómo) conoces/conociste a
     unless: pablo | pablo
@@ -203,20 +208,22 @@ answers:
     if: mission=party
     say: Pablo is our host, the tall one by the window. | Pablo es el anfitrión, el alto que está junto a la ventana.
     set: hostDiscussed
-  - match: who is that/this/the man/woman/girl/guy/boy/person | quién es ese/esa/aquel/aquella, quién es el/la chico/chica
+  - match: who is that/this/the man/woman/girl/guy/boy/person | quién es ese/esa/aquel/aquella [chico/chica/hombre/mujer/señor/señora], quién es el/la chico/chica
     say: I only know the face. We can go and say hello later. | Solo me suena su cara. Luego podemos ir a saludar.
   - match: where ... coat/jacket/bag | dónde ... abrigo/chaqueta/bolso
     if: mission=party
     say: Everyone leaves their things in the bedroom. | Todo el mundo deja sus cosas en el dormitorio.
-  - match: you know anyone/anybody/many/everyone/people, you here alone/with, you come alone/with, introduce me | conoces a alguien/mucha/todos, has venido sola/con, viniste sola/con, con quién has/viniste, me presentas
+  - match: you know anyone/anybody/many/everyone/people, introduce me | conoces a alguien/mucha/todos, me presentas
     say: I know a few people. I'll introduce you. | Conozco a unos cuantos. Luego te los presento.
+  - match: you here alone/with, you come alone/with | has venido sola/con, viniste sola/con, con quién has/viniste
+    say: I came alone, but I know a few people. | He venido sola, pero conozco a unos cuantos.
   - match: you like/enjoying the party, think of/about the/this party, having fun, having a good time, come here often | te gusta/parece la fiesta, te diviertes, lo estás pasando, vienes mucho
     if: mission=party
     say: I come whenever Pablo has a party, and this one is great. | Vengo siempre que Pablo hace una fiesta, y esta está genial.
   - match: bathroom, toilet, restroom | baño, aseo
     if: no mission=neighbor
     say: It's down the hall, on the right. | Está al fondo del pasillo, a la derecha.
-  - match: (<whereIs>/is there/<want>) ... drink/food/beer/water/wine/eat | (<whereIs>/hay/<want>) ... bebida/comida/cerveza/agua/vino/beber/comer
+  - match: (<whereIs>/is there/<want>) ... drink/food/beer/water/wine/eat, anything vegetarian/vegan | (<whereIs>/hay/<want>) ... bebida/comida/cerveza/agua/vino/beber/comer, algo vegetariano/vegano
     if: mission=party
     unless: invite | invitar+, invitarte
     say: The food and drinks are in the kitchen. Help yourself. | La comida y la bebida están en la cocina. Sírvete.

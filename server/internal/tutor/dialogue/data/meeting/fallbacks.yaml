@@ -10,12 +10,15 @@ fallbackAnswers:
     say: I'm not sure. Try the main street, which has almost everything. | No estoy segura. Prueba en la calle principal, que tiene casi de todo.
   - match: you prefer/rather, ^ what/which/where/when ... (you want/you like to/shall we/should we/can we) | prefieres, ^ qué/cuál/dónde/cuándo ... quieres/apetece/podemos/vamos
     say: I'm easy to please, so you choose. | A mí me va bien todo, así que elige tú.
-  - match: <suggest>, would/will you [please] go/come | <suggest>, ^ vienes/vendrás
+  - match: <suggest>, would/will you [please] go/come | <suggest>, ^ vienes/vendrás, ^ invitamos/compramos/reservamos/llevamos/cogemos/pedimos
     unless: about you/yours/yourself, you want to know/hear | y tú, quieres saber/decir
     say:
       - Sure, why not! | ¡Claro, por qué no!
       - That sounds good to me. | Me parece bien.
-  - match: do/would you mind if, bother you, is it a problem | te molesta/importa/importaría si/que, es un problema
+  - match: shall/should i <verb>, do you want me to | quieres que, ^ te llevo/traigo/espero/llamo/ayudo
+    unless: <questionWord> shall/should | qué/dónde/cuándo/cómo quieres
+    say: That would be great, thank you! | ¡Sería genial, gracias!
+  - match: do/would you mind if, bother you, is it a problem, do/would you mind <noun> | te molesta/importa/importaría si/que, es un problema, te molesta/molestan el/la/los/las
     say: That doesn't bother me at all. | No me molesta para nada.
   - match: you know a/an/any/anyone/someone/somebody/where, you recommend | conoces [a] un/una/algún/alguna/alguien, sabes dónde, sabes de, me recomiendas
     say: Nothing comes to mind, but I'll ask around. | Ahora no se me ocurre nada, pero voy a preguntar.
@@ -39,4 +42,16 @@ fallbackAnswers:
     say: Only now and then. | Solo de vez en cuando.
   - match: ^ what/how/when/where/who/which ... do/did/are/were/would you, ^ what/who is/was/are your | ^ [con/a/de/en] qué/cómo/cuándo/dónde/quién [<noun>] [te] <secondPersonVerb>, ^ cuál/quién es/fue tu
     unless: mean, say, think, know | decir, dices, piensas, opinas, sabes
-    say: Oh, good question! I'd have to think about that. | ¡Ay, buena pregunta! Tendría que pensarlo.
+    say: &findOut Oh, good question! I'd have to think about that. | ¡Ay, buena pregunta! Tendría que pensarlo.
+  - unless: you, your | tú, te, tu, tus, ti, <secondPersonVerb>
+    if: no smallTalk
+    say: I'm not sure, but we can find out. | No estoy segura, pero lo podemos preguntar.
+  - match: <askBusiness> | <askBusiness>
+    unless: you, your | tú, te, tu, tus, ti, <secondPersonVerb>
+    if: smallTalk
+    say: *findOut
+
+fallbackReactions:
+  - match: if you do not mind, hope you do not mind, if that/it is okay/alright, is [it/that] okay $ | si no te importa/molesta, espero que no te importe/moleste
+    if: turn=statement/question/request
+    say: That's no problem at all. | No hay ningún problema.

@@ -178,11 +178,11 @@ missions:
         hint:
           A: I like movies. | Me gusta el cine.
           BC: I love hiking when the weather is good. | Me encanta el senderismo cuando hace buen tiempo.
-        self: I love jazz and hiking. | A mí me encantan el jazz y la montaña.
+        self: I spend most weekends outdoors, with my camera. | Yo paso casi todos los fines de semana al aire libre, con mi cámara.
         when:
           - match: <enjoy> ... <pastime> | <enjoy> ... <pastime>
           - { if: "step=hobby, turn=statement", match: "<pastime>, <enjoy> <word> | <pastime>, <enjoy> <word>", unless: "class, <suggest> | clase, <suggest>" }
-          - { if: "step=hobby, turn=statement, wordCount>4, no answer=unsure", match: <longPhrase> | <longPhrase>, unless: "<nonAnswer>, class, lesson, teacher, <suggest> | <nonAnswer>, clase, profesor, profesora, <suggest>" }
+          - { if: "step=hobby, turn=statement, wordCount>4, no answer=unsure", match: <hobbyDetail> | <hobbyDetail>, unless: "<nonAnswer>, class, lesson, teacher, <suggest> | <nonAnswer>, clase, profesor, profesora, <suggest>" }
       - id: suggest
         title: Suggest a plan | Propón un plan
         ask:

@@ -65,6 +65,7 @@ reactions:
     say: Don't worry, the best plans are free. | No te preocupes, los mejores planes son gratis.
     stay: true
   - match: i (will/can/could) bring/cook/make/prepare/buy/book | (llevo/compro/reservo/cocino) yo, yo llevo/compro/reservo/preparo, (voy a/puedo/pensaba) (llevar/cocinar/preparar/comprar/reservar/hacer un/hacer una)
+    unless: bring my/a/some <relative>/<pet>, bring someone | llevar a
     if: goal=suggest/invite
     say: That would be great, thank you! | ¡Sería genial, gracias!
     stay: true
@@ -88,6 +89,29 @@ reactions:
     if: goal=suggest/invite, turn=statement
     say: Of course, there's room for everyone! | ¡Claro, hay sitio para todos!
     stay: true
-  - match: i [will/can] send/text you the address/location/details/time | te mando/envío/paso la dirección/ubicación/hora
+  - match: i [will/can] send/text you the address/location/details/time, i will text/call/message you, i will let you know, i will confirm | te mando/envío/paso la dirección/ubicación/hora, te escribo/llamo/aviso/confirmo
     if: goal=suggest/invite
     say: Great, I'll look out for your message. | Genial, espero tu mensaje.
+  - match: not (need to/have to) bring, no need to bring, do not bring | no (hace falta que traigas/traigas/tienes que traer)
+    if: goal=suggest/invite
+    say: All right, I'll just bring my appetite! | ¡Vale, entonces solo llevo el hambre!
+    stay: true
+  - match: (have/need) to (be back/be home/get back/leave) by/before/at/early | tengo que (volver/estar en casa/irme) (antes de/a las/pronto/temprano)
+    if: goal=suggest/invite
+    say: No problem, we'll finish early. | No pasa nada, acabaremos pronto.
+    stay: true
+  - match: a bit/little later/earlier, make it later/earlier | [un poco] más tarde/temprano/pronto $, un poco antes
+    unless: <time>, <clock>, arrive, be | <time>, llegar+
+    if: goal=when/invite, no smallTalk, turn=statement/question/request
+    say: Sure. What time is better for you? | Claro. ¿A qué hora te viene mejor?
+    wait: true
+  - match: you can/could bring, bring your/a <relative>, bring anyone/someone/whoever | puedes traer a, trae/tráete a
+    unless: i bring, wine, dessert, something, drink | -
+    if: goal=suggest/invite, turn=statement/question/request
+    say: Thank you! I'll probably come alone. | ¡Gracias! Seguramente iré sola.
+    stay: true
+  - match: ^ text/call/message me, ^ let me know | escríbeme, llámame, avísame
+    unless: if you need | si necesitas
+    if: goal=suggest/invite
+    say: I will! | ¡Claro que sí!
+    stay: true

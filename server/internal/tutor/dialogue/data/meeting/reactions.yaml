@@ -2,6 +2,10 @@ classes:
   enjoy: >-
     i [really/also/usually/often/just/mostly] like/love/enjoy/play/practice/go/watch/do/listen, i am into, my hobby is/are, my hobbies are
     | me gusta/gustan/encanta/encantan/gusto, juego, practico, suelo, hago, toco, veo, escucho, voy, amo, mi afición/pasatiempo/hobby es
+  # Evidence that a statement which no other trigger knows describes a pastime.
+  hobbyDetail: >-
+    free/spare time, weekend, evening, hobby, passion, fan, favorite, fun, relax+, usually, often, mostly, sometimes, always, lately, every, spend+, collect+, learn+, make+, build+, volunteer+, friends, family, club, outdoors, ^ <gerund>, i have been <gerund>, taken/took up, <selfDescription>
+    | tiempo/rato libre, fin/fines de semana, finde, tardes, afición, pasión, apasiona, aficionado, aficionada, favorito, favorita, relajar+, normalmente, a menudo, a veces, siempre, últimamente, cada, paso, dedico, colecciono, aprender+, salgo, quedo, voluntario, voluntaria, amigos, familia, club, aire libre, ^ <infinitive>, me ha dado por, <selfDescription>
 
 news:
   - match: i [really] miss my/home/them/her/him, homesick | echo [mucho] de menos, extraño [mucho] a/mi/mis, los/las/la extraño
@@ -80,6 +84,9 @@ reactions:
     if: &anyTurn turn=statement/question/request
     say: I'm great, thanks! | ¡Muy bien, gracias!
     stay: true
+  - match: forgot/forgotten your name, not remember/catch/hear/get your name | olvidado/olvidé/olvidó tu nombre, no (recuerdo/me acuerdo de/he oído) tu nombre
+    say: No problem. I'm Luna! | No pasa nada. ¡Soy Luna!
+    stay: true
   - match: nice/beautiful/pretty/lovely/cool name, like/love your name | nombre [tan/muy/más] bonito/lindo, bonito/lindo nombre, me gusta tu nombre
     say: Thank you! My grandmother chose it. | ¡Gracias! Lo eligió mi abuela.
     stay: true
@@ -90,6 +97,10 @@ reactions:
     if: *anyTurn
     say: That's sweet of you, thank you. | Qué amable, gracias.
     stay: true
+  - match: like/love this song | me gusta/encanta esta canción
+    if: mission=party
+    say: Me too! I never remember its name. | ¡A mí también! Nunca me acuerdo de cómo se llama.
+    stay: true
   - match: great/nice/good/fun/cool party, party is [<very>] great/nice/good/fun, like/love this/the party/music/song | buena fiesta, fiesta es/está [<very>] genial/buena/divertida/bien, me gusta/encanta esta (fiesta/música/canción)
     if: mission=party
     say: Pablo always throws the best parties. | Pablo siempre hace las mejores fiestas.
@@ -98,6 +109,14 @@ reactions:
     if: mission=party, no smallTalk
     unless: city, town, job, work | ciudad, pueblo, trabajo
     say: It's quieter here by the window. | Aquí, junto a la ventana, se está más tranquilo.
+    stay: true
+  - match: (hot/warm/stuffy) in here | calor aquí
+    if: mission=party
+    say: It is! Let's stand by the window. | ¡Pues sí! Vamos junto a la ventana.
+    stay: true
+  - match: (have/need) to (leave/go) early/soon, can not stay long/late | (tengo que irme/me tengo que ir/me voy) pronto/temprano, no puedo quedarme mucho
+    if: mission=party
+    say: Then I'm glad I caught you! | ¡Pues me alegro de haberte visto antes!
     stay: true
   - match: <iAm> [<very>] hungry/thirsty, food is/looks | tengo [mucha] hambre/sed, la comida está
     if: mission=party, no smallTalk
@@ -151,6 +170,19 @@ reactions:
     if: mission=neighbor, turn=statement/question/request
     say: Don't worry, I can hardly hear anything through these walls. | No te preocupes, con estas paredes casi no se oye nada.
     stay: true
+  - match: if you [ever] need anything/something/help | si [alguna vez] necesitas algo/ayuda/cualquier, para lo que necesites
+    if: turn=statement/question/request
+    say: Thank you, and the same goes for you! | ¡Gracias, lo mismo te digo!
+    stay: true
+  - match: your music/tv/cat ... loud/noisy/noise, i [can] hear your | tu música/tele/gato ... oye/alta/ruido, (oigo/se oye) [mucho] tu
+    if: mission=neighbor, turn=statement/question/request
+    say: Oh, I'm sorry! I'll be more careful. | ¡Ay, perdona! Tendré más cuidado.
+    stay: true
+  - match: (having/throwing/planning/going to have) a [<word>] party | (voy a/vamos a) hacer/dar/celebrar una fiesta, hago/haré/haremos una fiesta
+    unless: <suggest>, come, invited | <suggest>, venir+, invitada
+    if: mission=neighbor
+    say: Thanks for telling me. A little noise won't bother me. | Gracias por avisar. Un poco de ruido no me molesta.
+    stay: true
   - match: (lived/living/been/live/am) here ... <duration>, came/arrived/moved ... <duration> ago | (vivo/estoy) aquí ... <duration>, llevo [aquí] <duration> aquí/en, llevo aquí <duration>, llegué/vine hace <duration>
     say: I hope you feel at home here. | Espero que aquí te sientas como en casa.
     stay: true
@@ -178,6 +210,7 @@ reactions:
     stay: true
 
 fallbackReactions:
-  - if: step=hobby, turn=statement, wordCount>4, no answer=unsure
+  - match: <hobbyDetail> | <hobbyDetail>
+    if: step=hobby, turn=statement, wordCount>4, no answer=unsure
     unless: <nonAnswer>, class, lesson, teacher | <nonAnswer>, clase, profesor, profesora
-    say: Now I know you a little better. | Ya te conozco un poco mejor.
+    say: Now I know you a little better. | Ahora te conozco un poco mejor.

@@ -14,7 +14,7 @@ classes:
   bareName: ^ [i am] <noun> $, ^ i am <noun> (and/from/nice) | ^ [soy] <noun> $, ^ soy <noun> (y/de/mucho/encantado/encantada)
   notName: <nationality>, <country>, <doingWell>, fine, good $, great, cool, party, sorry | <nationality>, <country>, bien, genial, fiesta, perdón
   doingWell: fine/good/well/great [thanks/thank you] (and/how about/what about) you | bien [gracias] y tú
-  unknownPlace: ^ from <word>, ^ <name> [<word>] $, town, village, city, valencia, here $ | ^ de <word>, ^ <name> [<word>] $, pueblo, ciudad, valencia, aquí $
+  unknownPlace: ^ from <word>, ^ <name> [<word>] $, town, village, city, valencia, (^/from/born/live) here $, originally from <word> | ^ de <word>, ^ <name> [<word>] $, pueblo, ciudad, valencia, (^/de/nací/vivo) aquí $
   nationality: >-
     american, british, english, irish, canadian, australian, spanish, mexican, colombian, argentinian, peruvian, chilean, venezuelan, brazilian, french, italian, german, polish, russian, ukrainian, turkish, indian, chinese, japanese, korean,
     scottish, dutch, belgian, swiss, austrian, swedish, norwegian, danish, finnish, greek, portuguese, romanian, czech, hungarian, egyptian, moroccan, nigerian, iranian, pakistani, thai, vietnamese, filipino, indonesian, cuban, ecuadorian, bolivian, dominican
@@ -87,7 +87,9 @@ steps:
     again: And do you enjoy what you do? | ¿Y disfrutas con lo que haces?
     hint: Yes, most days. | Sí, casi siempre.
     self: I love mine, except for grading exams. | A mí me encanta el mío, menos corregir exámenes.
-    answeredBy: like/love/hate my job, like/love/hate it, job/work/it is [<very>] boring/stressful/hard/great/interesting | gusta/encanta/odio mi trabajo, es [<very>] aburrido/estresante/duro/interesante
+    answeredBy: >-
+      like/love/hate my job, like/love/hate it, job/work/it is [<very>] boring/stressful/hard/great/interesting, not like/enjoy it/(my job)
+      | gusta/encanta/odio mi trabajo, es [<very>] aburrido/estresante/duro/interesante, (pero/y) [no] me gusta/encanta [mucho/nada] $, lo odio
     replies:
       - { match: "stress, stressful, tiring, boring, hard, hours | estrés, estresante, cansado, aburrido, duro, horas", say: Then you really deserve a night off. | Entonces te mereces una noche libre. }
       - { match: "most days, mostly, usually, i love/like/enjoy, a lot | casi siempre, en general, me encanta/gusta, mucho $", say: &luckyWithJob You're lucky. Not everyone can say that. | Qué suerte. No todo el mundo puede decirlo. }
@@ -116,7 +118,8 @@ steps:
       - { match: "divorce+, separated, broke up, war | divorcio, divorcié, separé, guerra", say: I'm sorry. I hope this is a good fresh start for you. | Lo siento. Espero que aquí tengas un buen comienzo. }
       - { match: "job, work+, office, company, position, transferred | puesto, empleo, traslado, trabajo, trabaja, trabajar, oficina, empresa", say: I came here for work too. I hope it goes well! | Yo también vine por trabajo. ¡Que te vaya muy bien! }
       - { match: "study+, university, school, learn+, master | estudiar, estudios, universidad, aprender, máster", say: It's a great city for students. | Es una ciudad estupenda para estudiar. }
-      - { match: "<relative>, for love | <relative>, amor", say: It's good to be near the people you love. | Es bueno estar cerca de la gente que quieres. }
+      - { match: "expecting, pregnant, having a baby, baby on the way | embarazada, esperamos/esperando un/una bebé/hijo/hija/niño/niña, vamos a tener un", say: "Congratulations! It's a lovely area for a baby. | ¡Enhorabuena! Es un barrio estupendo para un bebé." }
+      - { match: "<relative>, for love | <relative>, amor", unless: "bigger, space, room, small | grande, espacio, sitio, pequeño", say: It's good to be near the people you love. | Es bueno estar cerca de la gente que quieres. }
       - { match: "cheap, cheaper, price, rent, expensive | barato, precio, alquiler, caro", say: "Yes, rents are still reasonable here. | Sí, aquí los alquileres todavía son razonables." }
       - { match: "quiet, quieter, nice, beautiful, like, love, park, weather, safe | tranquilo, bonito, gusta, encanta, parque, clima, seguro", say: You chose well. It's a lovely place to live. | Has elegido bien. Aquí se vive de maravilla. }
       - { match: "bigger, space, small, change | grande, espacio, pequeño, cambio", say: A new home feels like a fresh start. | Una casa nueva es como empezar de cero. }
