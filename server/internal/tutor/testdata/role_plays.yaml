@@ -41,3 +41,19 @@ conversations:
     turns:
       - { say: i would like to take friday off, reject: [Which day] }
       - { say: can i take monday too, expect: [arrange] }
+  - name: reacts to a complaint after praise
+    custom: at the hairdresser
+    language: en
+    level: B1
+    turns:
+      - { say: "A haircut, please." }
+      - { say: "Ten centimeters." }
+      - { say: "Yes, please." }
+      - { say: "It's lovely, but the fringe is uneven.", expect: [even it out], reject: [so glad] }
+  - name: omits a step's comment when the turn is no answer
+    custom: at the post office
+    language: en
+    level: B1
+    turns:
+      - { say: "A package." }
+      - { say: "It's fragile.", expect: [red label], reject: [full address] }

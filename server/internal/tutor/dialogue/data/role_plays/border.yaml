@@ -25,12 +25,18 @@ missions:
         again: And how long is your stay? | ¿Y cuánto dura su estancia?
         hint: Two weeks. | Dos semanas.
         answeredBy: <duration> | <duration>
-        otherwise: For more than ninety days, you need a permit. | Para más de noventa días hace falta un permiso.
+        replies:
+          - match: <timeReference> | <timeReference>
+            if: turn=statement
+            say: For more than ninety days, you need a permit. | Para más de noventa días hace falta un permiso.
       - ask: Where will you be staying? | ¿Dónde se va a alojar?
         again: And what is your address here? | ¿Y cuál es su dirección aquí?
         hint: At a hotel in the center. | En un hotel del centro.
         answeredBy: hotel, stay+ with | hotel, en casa de
-        otherwise: I'll add that to the form. | Lo añado al formulario.
+        replies:
+          - match: <placeReference>, <relative>, apartment, hostel | <placeReference>, <relative>, piso, apartamento, hostal
+            if: turn=statement
+            say: I'll add that to the form. | Lo añado al formulario.
       - ask: Do you have anything to declare? | ¿Tiene algo que declarar?
         again: So, anything to declare? | Entonces, ¿algo que declarar?
         hint: No, nothing. | No, nada.

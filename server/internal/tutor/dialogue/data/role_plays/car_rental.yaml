@@ -19,7 +19,10 @@ missions:
         again: And how long do you need it? | ¿Y cuánto tiempo lo necesita?
         hint: For five days. | Para cinco días.
         answeredBy: <duration>, weekend | <duration>, fin de semana
-        otherwise: It's available for those days. | Está disponible para esos días.
+        replies:
+          - match: <timeReference> | <timeReference>
+            if: turn=statement
+            say: It's available for those days. | Está disponible para esos días.
       - showDocument
       - ask: Would you like full insurance? | ¿Quiere el seguro a todo riesgo?
         again: So, shall I add full insurance? | Entonces, ¿añado el seguro a todo riesgo?
@@ -30,7 +33,7 @@ missions:
       - lastQuestion
 
 answers:
-  - match: insurance, <howMuch> & insurance, cover, accident | seguro, <howMuch> & seguro, cubre, accidente
+  - match: insurance, <howMuch> & insurance, cover, accident, <howMuch> & cover | seguro, <howMuch> & seguro, cubre, accidente, <howMuch> & cubre
     if: mission=car_rental
     say: Full insurance covers all damage, for ten euros a day. | El seguro a todo riesgo cubre cualquier daño, por diez euros al día.
   - match: <howMuch>, <howMuch> & car | <howMuch>, <howMuch> & coche/carro
@@ -42,9 +45,9 @@ answers:
   - match: return, drop, bring it back | devolver, devolverlo, devuelvo
     if: mission=car_rental
     say: You can return it at any of our offices, until eight in the evening. | Puede devolverlo en cualquiera de nuestras oficinas, hasta las ocho de la tarde.
-  - match: automatic, gps, child/baby seat, second/another driver | automático, gps, silla, otro/segundo conductor
+  - match: automatic, gps, child/baby seat, second/another driver, my <relative> ... drive | automático, gps, silla, otro/segundo conductor, mi <relative> ... conducir/manejar
     if: mission=car_rental
-    say: Yes, for five euros more a day. | Sí, por cinco euros más al día.
+    say: That's no problem, for five euros more a day. | No hay problema, por cinco euros más al día.
   - match: (return/bring/give) ... full/tank/gas/fuel, fill ... tank | (devolver/devolverlo/devuelvo/entregarlo) ... lleno/tanque/depósito/gasolina, tanque, llenar
     if: mission=car_rental
     say: Please bring it back with a full tank. | Devuélvalo con el depósito lleno, por favor.
@@ -64,7 +67,7 @@ answers:
   - match: license, licence, how old, minimum age | licencia, carné, carnet, permiso, edad mínima
     if: mission=car_rental
     say: You need to be twenty-one and have a valid license. | Hay que tener veintiún años y un carné en vigor.
-  - match: break+ down, flat tire, emergency, if ... problem | avería, pinchazo, emergencia, se descompone/estropea, si ... problema
+  - match: break+ down, flat tire, emergency, if ... problem, what ... if ... break+ down | avería, pinchazo, emergencia, se descompone/estropea, si ... problema, qué hago/pasa si ... avería/pinchazo
     if: mission=car_rental
     say: Call the number on the key, day or night. | Llame al número de la llave, de día o de noche.
   - match: if ... late, (extra/more/another) day, extend, keep it longer | si ... tarde, día más/extra, más días
@@ -88,6 +91,12 @@ answers:
   - match: speed limit, how fast | límite de velocidad, qué velocidad
     if: mission=car_rental
     say: It's fifty in town and a hundred and twenty on the highway. | Cincuenta en ciudad y ciento veinte en autopista.
+  - match: air conditioning, bluetooth, spare tire/wheel | aire acondicionado, bluetooth, rueda de repuesto
+    if: mission=car_rental
+    say: All our cars have that. | Todos nuestros coches lo llevan.
+  - match: a fine, speeding/parking ticket | multa
+    if: mission=car_rental
+    say: Any fine is charged to your card. | Las multas se cargan en su tarjeta.
 
 reactions:
   - match: scratch, dent | arañazo, rayón, un golpe

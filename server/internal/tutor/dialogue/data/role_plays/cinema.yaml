@@ -14,13 +14,19 @@ missions:
         again: So, the six o'clock or the nine o'clock? | Entonces, ¿la sesión de las seis o la de las nueve?
         hint: At nine, please. | A las nueve, por favor.
         answeredBy: at six/nine | las seis/nueve
-        otherwise: The doors open fifteen minutes before. | Las puertas abren quince minutos antes.
+        replies:
+          - match: <number>, first, second, early, earlier, late, later | <number>, primera, segunda, última, temprano, tarde
+            if: turn=statement
+            say: The doors open fifteen minutes before. | Las puertas abren quince minutos antes.
       - ticketCount
       - ask: Where would you like to sit? | ¿Dónde quiere sentarse?
         again: So, at the front, in the middle or at the back? | Entonces, ¿delante, en el centro o detrás?
         hint: In the middle, please. | En el centro, por favor.
         answeredBy: in/at the middle/back/front | en el centro/medio, atrás, delante
-        otherwise: You'll see very well from there. | Desde ahí se ve muy bien.
+        replies:
+          - match: middle, center, back, front, aisle, row, side, anywhere, screen | centro, medio, atrás, detrás, fondo, delante, pasillo, fila, lado, igual, pantalla
+            if: turn=statement
+            say: You'll see very well from there. | Desde ahí se ve muy bien.
       - pay
 
 answers:

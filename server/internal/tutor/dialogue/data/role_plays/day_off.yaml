@@ -14,7 +14,10 @@ missions:
         again: So, when would it be? | Entonces, ¿cuándo sería?
         hint: Next Friday, if possible. | El próximo viernes, si es posible.
         answeredBy: <weekday>, <date>, tomorrow | <weekday>, <date>
-        otherwise: That's a busy week, but let's see. | Es una semana complicada, pero vamos a ver.
+        replies:
+          - match: <timeReference>, <ordinalDay> | <timeReference>
+            if: turn=statement
+            say: That's a busy week, but let's see. | Es una semana complicada, pero vamos a ver.
       - ask: May I ask what it's for? | ¿Puedo preguntarle para qué es?
         again: And what is the reason? | ¿Y cuál es el motivo?
         hint: My sister is getting married. | Se casa mi hermana.

@@ -24,7 +24,10 @@ missions:
       - ask: When was your last visit to a dentist? | ¿Cuándo fue al dentista por última vez?
         again: And when was your last checkup? | ¿Y cuándo fue su última revisión?
         hint: About a year ago. | Hace un año, más o menos.
-        otherwise: Thank you. Now open wide, please. | Gracias. Ahora abra bien la boca, por favor.
+        replies:
+          - match: <timeReference>, not remember | <timeReference>, no [me] acuerdo/recuerdo
+            if: turn=statement
+            say: Thank you. Now open wide, please. | Gracias. Ahora abra bien la boca, por favor.
       - ask: I see a small cavity. Shall I fix it today? | Veo una caries pequeña. ¿Se la arreglo hoy?
         again: So, shall we do the filling today? | Entonces, ¿hacemos hoy el empaste?
         hint: Yes, please. | Sí, por favor.
@@ -39,7 +42,7 @@ answers:
   - match: <howMuch>, <howMuch> & filling/cleaning/visit/treatment | <howMuch>, cuánto va a costar, <howMuch> & empaste/limpieza/consulta
     if: mission=dentist
     say: A filling is sixty euros, and a cleaning is forty. | El empaste son sesenta euros, y la limpieza, cuarenta.
-  - match: how long ... take | cuánto ... tardar+/durar+
+  - match: how long ... take, take long | cuánto ... tardar+/durar+, tarda/tardará mucho
     if: mission=dentist
     say: It takes about half an hour. | Se tarda una media hora.
   - match: eat, drink | comer, beber
@@ -63,6 +66,12 @@ answers:
   - match: come back, next/another appointment/visit | volver, próxima/otra cita/visita
     if: mission=dentist
     say: Reception will give you a date. | En recepción le darán cita.
+  - match: why ... cavity, what cause+ | por qué ... caries
+    if: mission=dentist
+    say: It's usually sugar, or a spot that the brush misses. | Suele ser por el azúcar, o por una zona a la que no llega el cepillo.
+  - match: filling & white/color/silver/see/last | empaste & blanco/color/nota/notará/dura
+    if: mission=dentist
+    say: The filling is white, and it lasts about ten years. | El empaste es blanco y dura unos diez años.
 
 reactions:
   - match: it will hurt, it is going to hurt | me va a doler
@@ -71,6 +80,9 @@ reactions:
   - match: nervous, scared, afraid | nervioso, nerviosa, miedo
     if: mission=dentist
     say: Many people feel that way. We'll go slowly. | Le pasa a mucha gente. Iremos despacio.
+  - match: gums | encías
+    if: mission=dentist, turn=statement/question/request
+    say: I'll have a look at your gums too. | Le miro también las encías.
 
 topics:
   - id: dentist_small_talk

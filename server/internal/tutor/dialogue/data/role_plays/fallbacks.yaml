@@ -12,12 +12,18 @@ fallbackAnswers:
     unless: &personal you, your | usted, le gusta
     say: Good question! I'd have to think about that. | ¡Buena pregunta! Tendría que pensarlo.
   - match: <askPermission>, <canYou> | <askPermission>, <canYou>
+    unless: <canYou> tell/explain/say | puede/podría ser/estar/tener, decirme, explicarme
     if: &meeting mission=teacher/work_meeting/day_off
     say: I think we can arrange that. | Creo que podemos organizarlo.
   - if: *meeting
     unless: *personal
     say: Let me look into that, and I'll write to you tomorrow. | Déjeme mirarlo y mañana le escribo.
+  - match: (could/can/might) it/this/that be, is it (because/from/normal/serious), do you think it | puede/pueden/podría/podrían ser, ^ será, es (por/normal), cree que es/tiene
+    unless: why | por qué
+    if: mission=vet/dentist/mechanic/pharmacy
+    say: It's possible, but I need to check before I can say. | Es posible, pero tengo que comprobarlo antes de asegurarlo.
   - match: <canYou> | <canYou>
+    unless: <canYou> tell/explain/say | puede/pueden/podría/podrían ser/estar/tener/comer/beber/salir, decirme, explicarme
     if: &service no smallTalk, no mission=in_laws/teacher/work_meeting/day_off/coworker
     say: I'll see what I can do. | Veré qué puedo hacer.
   - match: <askPermission> | <askPermission>
@@ -27,7 +33,11 @@ fallbackAnswers:
     say: That shouldn't be a problem. | No debería haber problema.
   - if: *service
     unless: *personal
-    say: I'm not sure, but I'll find out for you. | No estoy segura, pero se lo averiguo.
+    say: &checkLater I'm not sure, but I'll find out for you. | No estoy segura, pero se lo averiguo.
+  - match: <askBusiness> | <askBusiness>
+    unless: <askPermission>, <askWhoPays> | <askPermission>, <askWhoPays>
+    if: no mission=in_laws/coworker
+    say: *checkLater
   - match: <askWhoPays> | <askWhoPays>
     if: *social
     say: Don't worry, it's my treat. | No se preocupe, invito yo.

@@ -23,7 +23,10 @@ missions:
         again: And how long has it been like that? | ¿Y desde cuándo está así?
         hint: It started two days ago. | Empezó hace dos días.
         answeredBy: since, ago, yesterday, this morning | desde, hace <duration>, ayer, esta mañana
-        otherwise: You did well to bring it in. | Ha hecho bien en traerlo.
+        replies:
+          - match: <timeReference> | <timeReference>
+            if: turn=statement
+            say: You did well to bring it in. | Ha hecho bien en traerlo.
       - ask: Is there a warning light on? | ¿Hay alguna luz de aviso encendida?
         again: And did you see any warning light? | ¿Y ha visto alguna luz de aviso?
         hint: Yes, a red one. | Sí, una roja.
@@ -88,9 +91,10 @@ reactions:
   - match: here ... key, leave ... key | aquí ... llave, dejar+ ... llave
     if: mission=mechanic, turn=statement/question/request
     say: I'll keep the key in the office. | Guardo la llave en la oficina.
-  - match: need it/the/my [car] for/to/tomorrow/today | necesito [el/mi] [coche/carro] para/mañana/hoy
+  - match: need it/the/my [car] for/to/by/on/before/tomorrow/today | necesito [el/mi] [coche/carro] para/antes/mañana/hoy, lo necesito el
     if: mission=mechanic
     say: I understand. I'll start with yours. | Lo entiendo. Empezaré por el suyo.
+    stay: true
 
 topics:
   - id: mechanic_small_talk

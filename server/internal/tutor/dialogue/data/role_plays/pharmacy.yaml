@@ -19,7 +19,10 @@ missions:
         again: And how long has it been? | ¿Y desde cuándo le pasa?
         hint: Two days ago. | Hace dos días.
         answeredBy: since, ago, yesterday, for <duration>, prescription, sunscreen | desde, hace <duration>, ayer, receta, protector solar
-        otherwise: Thank you, that's useful to know. | Gracias, es útil saberlo.
+        replies:
+          - match: <timeReference> | <timeReference>
+            if: turn=statement
+            say: Thank you, that's useful to know. | Gracias, es útil saberlo.
       - ask: Are you taking any other medicine? | ¿Toma algún otro medicamento?
         again: And do you take anything else? | ¿Y toma alguna otra cosa?
         hint: No, nothing. | No, nada.
@@ -38,7 +41,7 @@ missions:
       - pay
 
 answers:
-  - match: how often, how many [pill/tablet/time/day/spoon], how/when ... take/use, dose, how long | cada cuánto, cuántas/cuántos [pastilla/veces/día/cucharada], cómo/cuándo ... tomar+/usar+, dosis, cuánto tiempo
+  - match: how often, how many [pill/tablet/time/day/spoon], how/when ... take/use, dose, how long, how many hours | cada cuánto, cuántas/cuántos [pastilla/veces/día/cucharada], cómo/cuándo ... tomar+/usar+, dosis, cuánto tiempo, cada cuántas horas
     if: mission=pharmacy
     say: I'll write the dose on the box. Don't take more than that. | Le apunto la dosis en la caja. No tome más de eso.
   - match: (with/before/after) food/meal/eating, empty stomach | con [la] comida, antes/después de comer, en ayunas
@@ -59,18 +62,27 @@ answers:
   - match: generic, something cheaper | genérico, algo más barato
     if: mission=pharmacy
     say: The generic one is the same, and it's three euros. | El genérico es igual y cuesta tres euros.
-  - match: (<haveYou>/<want>) ... bandage/plaster/sunscreen/tissue/mask/thermometer/vitamin/toothpaste/syrup/cream/aspirin/ibuprofen/paracetamol | (<haveYou>/<want>) ... tirita/venda/protector/pañuelo/mascarilla/termómetro/vitamina/jarabe/crema/aspirina/ibuprofeno/paracetamol
+  - match: (<haveYou>/<want>) ... repellent/drops/spray/bandage/plaster/sunscreen/tissue/mask/thermometer/vitamin/toothpaste/syrup/cream/aspirin/ibuprofen/paracetamol | (<haveYou>/<want>) ... repelente/gotas/espray/tirita/venda/protector/pañuelo/mascarilla/termómetro/vitamina/jarabe/crema/aspirina/ibuprofeno/paracetamol
     if: mission=pharmacy
     say: Yes, we have that. | Sí, tenemos.
   - match: doctor, clinic, hospital | médico, centro de salud, hospital
     if: mission=pharmacy
     say: If you're worried, see a doctor. The clinic is on the corner. | Si le preocupa, vaya al médico. El centro de salud está en la esquina.
+  - match: take ... with [my/other] ibuprofen/paracetamol/aspirin/antibiotic/medicine/medication/pill, together, mix, combine | tomar/tomarlo/tomarla ... con [el/la/mis/otros] ibuprofeno/paracetamol/aspirina/antibiótico/medicamento/pastilla, juntos, mezclar, combinar
+    if: mission=pharmacy
+    say: Show me everything that you take, and I'll check it before you mix anything. | Enséñeme todo lo que toma y lo compruebo antes de que mezcle nada.
+  - match: (how long/how soon/when) ... (to work/it work/start working/take effect) | (cuándo/cuánto) ... efecto
+    if: mission=pharmacy
+    say: It depends on the person. If you're no better in three days, see a doctor. | Depende de cada persona. Si no mejora en tres días, vaya al médico.
+  - match: recommend, which is better/best, what can/should i take | recomendar+, cuál es mejor, qué puedo tomar
+    if: mission=pharmacy
+    say: Many people take this one, but read the leaflet first. | Mucha gente se lleva este, pero lea antes el prospecto.
 
 reactions:
   - match: <iAm> allergic [to <word>], i have an/a [<word>] allergy | <iAm> alérgico/alérgica [a [<a>] <word>], tengo alergia
     if: mission=pharmacy
     say: Thank you for telling me. I'll check the ingredients carefully. | Gracias por avisar. Miro bien los ingredientes.
-  - match: pregnant, breastfeeding, for [a/my] child/children/baby/son/daughter | embarazada, lactancia, para [un/mi] niño/bebé/hijo/hija
+  - match: pregnant, breastfeeding, for [a/my] child/children/baby/son/daughter, for my/a <number> year old | embarazada, lactancia, para [un/mi] niño/bebé/hijo/hija, tiene <number:1-12> años
     if: mission=pharmacy, turn=statement/question/request
     say: In that case, ask a doctor before using any medicine. | En ese caso, consulte al médico antes de usar cualquier medicamento.
 

@@ -14,7 +14,10 @@ missions:
         again: And where were you at the time? | ¿Y dónde estaba en ese momento?
         hint: On the subway, this morning. | En el metro, esta mañana.
         answeredBy: on/in/at the subway/metro/bus/train/station/street/park/beach | en el/la metro/autobús/tren/estación/calle/parque/playa
-        otherwise: We'll check the cameras there. | Revisaremos las cámaras de la zona.
+        replies:
+          - match: <placeReference>, <timeReference> | <placeReference>, <timeReference>
+            if: turn=statement
+            say: We'll check the cameras there. | Revisaremos las cámaras de la zona.
       - ask: Can you describe what is missing? | ¿Puede describir lo que le falta?
         again: And what does it look like? | ¿Y cómo es?
         hint: It's small and black. | Es pequeño y negro.
@@ -30,6 +33,10 @@ answers:
   - match: find, get it back, chance, <howLong> | encontrar+, recuperar+, recuperarlo, <howLong>
     if: mission=police
     say: I can't promise anything, but we'll call you if it turns up. | No puedo prometer nada, pero le llamaremos si aparece.
+  - match: how long ... report | cuánto ... denuncia
+    unless: "- | <howMuch>"
+    if: mission=police
+    say: The report takes about ten minutes. | La denuncia lleva unos diez minutos.
   - match: copy, insurance | copia, seguro
     if: mission=police
     say: You'll get a copy for your insurance. | Le daremos una copia para el seguro.
@@ -42,7 +49,7 @@ answers:
   - match: call/contact me/you, phone/case/report number, how will i know, news | llamarme, me [van a] llamar+/avisar+, contactar, número de teléfono/denuncia/caso, noticias
     if: mission=police
     say: We'll call you with any news. Our number is on the report. | Le llamaremos si hay noticias. Nuestro número está en la denuncia.
-  - match: track, locate, location, block ... phone | rastrear, localizar, ubicación, bloquear ... móvil/teléfono/celular
+  - match: track, locate, location, block ... phone, find my phone/iphone | rastrear, localizar, ubicación, bloquear ... móvil/teléfono/celular, buscar mi móvil/iphone
     if: mission=police
     say: Block the phone today. If you see where it is, call us and don't go yourself. | Bloquee hoy el teléfono. Si ve dónde está, llámenos y no vaya usted.
   - match: lost and found, lost property, anyone/someone ... found/brought | objetos perdidos, alguien ... encontrado/traído
@@ -74,6 +81,17 @@ reactions:
   - match: he/she/man/woman was/had [a] tall/short/young/wearing/beard | era [un/una] alto/alta/bajo/joven/hombre/mujer/chico
     if: mission=police
     say: That description will help us. | Esa descripción nos ayudará.
+  - match: witness, someone/somebody saw | testigo, alguien lo vio
+    if: mission=police
+    say: A witness could help a lot. I'll add that to the report. | Un testigo puede ayudar mucho. Lo añado a la denuncia.
+  - match: <want> a copy | <want> una copia
+    if: mission=police
+    say: You'll get a copy for your insurance. | Le daremos una copia para el seguro.
+    stay: true
+  - match: "[already] canceled/cancelled/blocked my/the card/phone | [ya] [he] cancelado/cancelé/bloqueado/bloqueé la/las/el/mi/mis tarjeta/móvil"
+    if: mission=police
+    say: You did the right thing. | Ha hecho muy bien.
+    stay: true
 
 topics:
   - id: police_small_talk

@@ -14,7 +14,10 @@ missions:
         again: And what is the destination? | ¿Y cuál es el destino?
         hint: It's going to Canada. | Va a Canadá.
         answeredBy: to/in <country> | a/en <country>
-        otherwise: Please write the full address here. | Escriba aquí la dirección completa, por favor.
+        replies:
+          - match: <placeReference>, abroad | <placeReference>, extranjero
+            if: turn=statement
+            say: Please write the full address here. | Escriba aquí la dirección completa, por favor.
       - ask: Is there anything fragile inside? | ¿Lleva algo frágil dentro?
         again: And could anything in it break? | ¿Y hay algo que pueda romperse?
         hint: No, only clothes. | No, solo ropa.
@@ -32,12 +35,15 @@ missions:
       - pay
 
 answers:
-  - match: <howMuch>, <howMuch> & express/standard/package, <howLong>, difference | <howMuch>, <howMuch> & urgente/envío/paquete, <howLong>, diferencia
+  - match: <howMuch>, <howMuch> & express/standard/package, <howLong>, difference, cheapest, cheaper, fastest | <howMuch>, <howMuch> & urgente/envío/paquete, <howLong>, diferencia, más barata/barato/rápida
     if: mission=post_office
     say: Standard is twelve euros and takes a week. Express is twenty-five and takes two days. | El normal cuesta doce euros y tarda una semana. El urgente, veinticinco, y tarda dos días.
   - match: track+, insurance, insure, lost | seguimiento, seguir, seguro, asegurar, pierde
     if: mission=post_office
     say: Tracking and insurance are included. | El seguimiento y el seguro están incluidos.
+  - match: (tell/text/notify/let) me [know] when, how will i know | me avisan/avisa/avisarán cuando, cómo sé/sabré
+    if: mission=post_office
+    say: You'll get a message when it's delivered. | Le llegará un mensaje cuando lo entreguen.
   - match: stamp, box, envelope, tape, pen | sello, caja, sobre $, cinta, bolígrafo
     if: mission=post_office
     say: Of course, here you are. | Claro, aquí tiene.
@@ -62,7 +68,7 @@ answers:
   - match: nobody/not ... home | nadie ... casa, no está/están en casa, no hay nadie
     if: mission=post_office
     say: We leave a note and keep it for two weeks. | Dejamos un aviso y lo guardamos dos semanas.
-  - match: registered, certified, signature | certificado, certificada, firma
+  - match: registered, certified, signature | certificado, certificada, firma, certificar, certificarlo, certificarla
     if: mission=post_office
     say: With a signature, it's three euros more. | Con firma son tres euros más.
   - match: arrive by/before/on, in time | llegar+ (antes/para el/a tiempo)
@@ -86,3 +92,12 @@ topics:
         hint: No, I only send messages. | No, solo mando mensajes.
         ifYes: I love to hear that. | Me encanta oír eso.
         ifNo: Almost nobody does now. | Ya casi nadie lo hace.
+
+reactions:
+  - match: is [<very>] fragile, made of glass | es [<very>] frágil, de cristal
+    if: mission=post_office
+    say: I'll put a red label on it. | Le pongo una etiqueta roja.
+  - match: not know/have/remember the (zip/postal/post) code, not know the postcode | no sé/tengo/recuerdo el código postal
+    if: mission=post_office
+    say: I'll look it up for you. | Yo se lo busco.
+    stay: true

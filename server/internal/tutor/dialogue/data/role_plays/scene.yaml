@@ -17,8 +17,10 @@ steps:
     answeredBy: here is/are my passport/id/license/licence | aquí tiene/está mi pasaporte/carné/dni
     replies:
       - match: forgot, forget, left it, at home, only ... photo/copy | olvidar+, en casa, solo ... foto/copia
+        unless: pin, password, card | pin, contraseña, clave, tarjeta
         say: &later That's all right, you can show it to me later. | No pasa nada, puede enseñármelo más tarde.
       - match: <hereYouAre>, passport | <hereYouAre>, pasaporte
+        if: no turn=request
         say: &inOrder Thank you, that's all in order. | Gracias, está todo en orden.
     ifYes: *inOrder
     ifNo: *later
@@ -60,8 +62,8 @@ answers:
   - match: (what time/when) ... open/close, opening hours, you open | (qué hora/cuándo) ... abren/cierran/abre/cierra, horario, abren
     if: no mission=in_laws/teacher/work_meeting/day_off/coworker/border/police/taxi/gym/table_booking/cinema
     say: We're open Monday to Saturday, from nine to seven. | Abrimos de lunes a sábado, de nueve a siete.
-  - match: discount, cheaper, better price | descuento, más barato/barata, rebaja
-    if: *commercial
+  - match: discount, better price, make it cheaper | descuento, rebaja, mejor precio
+    if: no mission=in_laws/teacher/work_meeting/day_off/coworker/border/police/bank/post_office/taxi
     say: I can give you ten percent off. | Puedo hacerle un diez por ciento de descuento.
   - match: <whereIs> & toilet/restroom/bathroom, use the/your toilet/restroom/bathroom | <whereIs> & baño/aseo, usar el baño
     if: no mission=taxi/support/table_booking
@@ -80,6 +82,12 @@ answers:
   - match: *concession
     if: mission=museum
     say: A ticket is twelve euros. Children, students and seniors pay half. | La entrada cuesta doce euros. Los niños, los estudiantes y los jubilados pagan la mitad.
+  - match: (speak/talk/word) to/with the/a/your manager/supervisor/boss, complaint form | hablar con el/la/su encargado/encargada/responsable/director/directora/jefe, hoja de reclamaciones
+    if: no mission=in_laws/teacher/work_meeting/day_off/coworker/support/taxi
+    say: The manager isn't here now, but I'll ask her to call you today. | La encargada no está ahora, pero le pido que le llame hoy.
+  - match: installments, pay in parts, pay monthly | a plazos, en varias veces
+    if: mission=vet/dentist/mechanic
+    say: You can pay in three parts, at no extra cost. | Puede pagar en tres veces, sin coste extra.
 
 news:
   - match: chest pain/hurts, pain in my chest, can not breathe/swallow, fainted, overdose | dolor en/de [el] pecho, duele el pecho, no puedo respirar/tragar, desmayado, sobredosis
@@ -99,9 +107,16 @@ reactions:
   - match: i [will/can] wait | ^ [vale/bueno] [yo] espero [aquí/gracias] $, puedo esperar
     if: wordCount<8
     say: Thank you for your patience. | Gracias por su paciencia.
-  - match: (that/it) is [<very>] (expensive/a lot of money/steep) | es [<very>] caro/cara, qué caro
+  - match: (that/it) is [<very>] (expensive/a lot of money/steep), more than i expected/thought, sounds expensive, can not afford | es [<very>] caro/cara, qué caro, más [caro] de lo que pensaba/esperaba/creía, es mucho dinero, no me lo puedo permitir
     if: *commercial
     say: I understand. It's the best price I can offer. | Lo entiendo. Es el mejor precio que puedo ofrecerle.
   - match: in a hurry, i am [<very>] late, it is urgent | tengo [mucha] prisa, llego tarde, es urgente
     if: no mission=in_laws/coworker
     say: I'll be as quick as I can. | Iré lo más rápido posible.
+  - match: think about it, think it over, read it (at home/first), talk to my <relative> first | pensarlo, pensármelo, me lo (pienso/pensaré/voy a pensar/tengo que pensar), leerlo (en casa/antes/primero), consultarlo con
+    if: no mission=in_laws/border/police/taxi, turn=statement/question/request
+    say: Of course. There's no need to decide today. | Por supuesto. No hace falta decidirlo hoy.
+  - match: (call/text/ring/phone/tell) me (before/first/when/if/as soon), let me know | llámeme, avíseme, me llama/avisa antes/cuando/si
+    if: no mission=in_laws/coworker/border, turn=statement/question/request
+    say: Of course, I'll let you know. | Claro, yo le aviso.
+    stay: true

@@ -2,7 +2,9 @@ missions:
   - id: support
     title: Calling customer service | Llamar a atención al cliente
     situation: You have a problem with a service, an order or a bill. Luna takes your call. | Tienes un problema con un servicio, un pedido o una factura. Luna atiende tu llamada.
-    about: customer/tech/technical/it service/support, help desk, call center, internet provider/company, (internet/wifi) (is down/is not working/does not work), package/parcel/order (did not/never/has not) arrive+ | atención a el cliente, servicio/soporte técnico, compañía de internet/teléfono, internet no funciona, no funciona [el] internet, paquete/pedido no [ha] llega/llegó/llegado
+    about: >-
+      customer/tech/technical/it service/support, help desk, call center, internet provider/company, (internet/wifi) (is down/is not working/does not work), package/parcel/order (did not/never/has not) arrive+, phone/mobile/telephone company/provider/operator/carrier
+      | atención a el cliente, servicio/soporte técnico, compañía de internet/teléfono, internet no funciona, no funciona [el] internet, paquete/pedido no [ha] llega/llegó/llegado, compañía telefónica, compañía de móvil, operadora, operador de móvil
     greeting: Customer service, this is Luna. | Atención al cliente, le atiende Luna.
     closing: Your case number is four two seven. | Su número de incidencia es el cuatro dos siete.
     plan:
@@ -29,11 +31,17 @@ missions:
         again: And since when has this been a problem? | ¿Y desde cuándo tiene el problema?
         hint: Three days ago. | Hace tres días.
         answeredBy: since, ago, yesterday, for <duration> | desde, hace <duration>, ayer
-        otherwise: I'll mark it as urgent. | Lo marco como urgente.
+        replies:
+          - match: <timeReference> | <timeReference>
+            if: turn=statement
+            say: I'll mark it as urgent. | Lo marco como urgente.
       - if: cancellation
         ask: From what date shall I cancel it? | ¿A partir de qué fecha quiere cancelar?
         hint: From next month. | A partir del mes que viene.
-        otherwise: Done. You'll get a confirmation by email. | Hecho. Recibirá una confirmación por correo.
+        replies:
+          - match: <timeReference>, now, end, immediately | <timeReference>, ya, ahora, final
+            if: turn=statement
+            say: Done. You'll get a confirmation by email. | Hecho. Recibirá una confirmación por correo.
       - if: no cancellation
         ask: A specialist can call you tomorrow morning. Does that work? | Un especialista puede llamarle mañana por la mañana. ¿Le va bien?
         again: So, is tomorrow morning all right? | Entonces, ¿le va bien mañana por la mañana?
@@ -63,12 +71,15 @@ answers:
   - match: cancel, [have to pay a] cancellation fee, penalty | cancelar, baja, penalización, permanencia
     if: mission=support
     say: You can cancel at any time, at no cost. | Puede darse de baja cuando quiera, sin coste.
-  - match: technician, send someone/somebody, someone come | técnico, enviar/mandar a alguien, venir alguien
+  - match: technician, send someone/somebody, someone come, <howLong> ... technician | técnico, enviar/mandar a alguien, venir alguien, <howLong> ... técnico
     if: mission=support
     say: If we can't fix it by phone, a technician will come for free. | Si no se arregla por teléfono, irá un técnico sin coste.
   - match: why, what happened, what is the problem/reason, my area | por qué, qué ha pasado, qué pasa/pasó, cuál es el problema, mi zona
     if: mission=support
     say: It looks like a fault on our side. I'm sorry. | Parece un fallo nuestro. Lo siento.
+  - match: why & bill/charged/expensive, what is this charge | por qué & factura/cobrado/caro, qué es este cargo
+    if: mission=support
+    say: I see an extra charge here. If it's our mistake, we'll refund it. | Veo un cargo extra. Si es un error nuestro, se lo devolvemos.
   - match: what should/can/do i do, meantime, meanwhile | qué hago, qué puedo/debo hacer, mientras tanto
     if: mission=support
     say: You don't need to do anything. Just keep your phone nearby. | No tiene que hacer nada. Solo tenga el teléfono cerca.
@@ -78,7 +89,7 @@ answers:
   - match: customer/account/order number | número de cliente/cuenta/pedido
     if: mission=support
     say: It's at the top of your bill, but your name is enough. | Viene arriba en la factura, pero me basta con su nombre.
-  - match: today, sooner, earlier, faster | hoy, más pronto/rápido, puede ser antes
+  - match: today, sooner, earlier, faster, fix/solve it now | hoy, más pronto/rápido, puede ser antes, arreglarlo/solucionarlo ahora
     if: mission=support
     say: I'll ask for today, but I can't promise it. | Pediré que sea hoy, pero no puedo prometerlo.
   - match: <whereIs> & package/parcel/order | <whereIs> & paquete/pedido
@@ -93,6 +104,15 @@ answers:
   - match: email, in writing, confirmation | correo, por escrito, confirmación
     if: mission=support
     say: I'll email you a summary after this call. | Le envío un resumen por correo después de la llamada.
+  - match: keep my [phone] number | conservar/mantener mi/el número
+    if: mission=support
+    say: You can keep your number in any case. | Puede conservar su número en cualquier caso.
+  - match: roaming, abroad | roaming, extranjero
+    if: mission=support
+    say: Your plan works anywhere in Europe, at no extra cost. | Su tarifa funciona en toda Europa, sin coste extra.
+  - match: more data, cheaper/better/different plan, what plans | más datos/gigas, tarifa (más barata/mejor), otra tarifa, qué tarifas
+    if: mission=support
+    say: Ten gigabytes cost ten euros a month, and unlimited data costs twenty. | Diez gigas cuestan diez euros al mes, y los datos ilimitados, veinte.
 
 reactions:
   - match: restarted, reset, turned it off, already tried | reiniciar+, lo apagué, ya probé/intenté
@@ -104,6 +124,10 @@ reactions:
   - match: work from/at home, need it/internet for/to work | trabajo desde/en casa, necesito [internet] para trabajar
     if: mission=support
     say: Then I'll give it top priority. | Entonces le doy la máxima prioridad.
+  - match: another/other company/provider ... offer+/cheaper/less | otra compañía ... ofrecer+/barata/menos
+    if: mission=support
+    say: If you stay with us, I can match that price. | Si se queda con nosotros, puedo igualar ese precio.
+    stay: true
 
 topics:
   - id: support_small_talk

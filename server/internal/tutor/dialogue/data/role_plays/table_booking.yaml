@@ -16,12 +16,18 @@ missions:
         again: And how many will you be? | ¿Y cuántos serán?
         hint: For four people. | Para cuatro personas.
         answeredBy: <number> people/person/adult, table for <number>, we are <number>, <number> of us | <number> personas/adultos, mesa para <number>, somos/seremos <number>
-        otherwise: I have just the table. | Tengo la mesa ideal.
+        replies:
+          - match: <number>, <people>, <relative> | <number>, <people>, <relative>
+            if: turn=statement
+            say: I have just the table. | Tengo la mesa ideal.
       - ask: At what time? | ¿A qué hora?
         again: And what time will you come? | ¿Y a qué hora vendrán?
         hint: At nine, please. | A las nueve, por favor.
         answeredBy: at/around <number>, <number> pm | las <number>
-        otherwise: I've written that down. | Ya lo he anotado.
+        replies:
+          - match: <number>, <time> | <number>, <time>
+            if: turn=statement
+            say: I've written that down. | Ya lo he anotado.
       - ask: Would you like to sit inside or on the terrace? | ¿Prefiere dentro o en la terraza?
         again: So, inside or on the terrace? | Entonces, ¿dentro o en la terraza?
         hint: On the terrace, please. | En la terraza, por favor.

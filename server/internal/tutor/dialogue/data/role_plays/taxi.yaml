@@ -31,13 +31,13 @@ answers:
   - match: <howMuch>, <howMuch> & ride/trip/airport/station/center/hotel | <howMuch>, cuánto va a costar, <howMuch> & viaje/aeropuerto/estación/centro/hotel
     if: mission=taxi
     say: It's about eighteen euros. | Son unos dieciocho euros.
-  - match: <howLong>, <howLong> & airport/station/center/hotel, far | <howLong>, cuánto falta, lejos
+  - match: <howLong>, <howLong> & airport/station/center/hotel, far, make it, in/on time | <howLong>, cuánto falta, lejos, llegamos/llegaremos/llegaré (a tiempo/antes)
     if: mission=taxi
     say: The whole ride takes about twenty minutes. | El viaje entero dura unos veinte minutos.
   - match: suitcase, luggage, bag, trunk | maleta, equipaje, maletero
     if: mission=taxi
     say: Luggage goes in the trunk, at no charge. | El equipaje va en el maletero, sin coste.
-  - match: window, air conditioning, radio, music, slow, slower, stop, wait | ventana, ventanilla, aire, radio, música, parar, esperar, esperarme
+  - match: window, air conditioning, radio, music, slow, slower, stop, wait, heating, heater | ventana, ventanilla, aire, radio, música, parar, esperar, esperarme, calefacción
     if: mission=taxi
     say: Of course, no problem. | Claro, sin problema.
   - match: faster | más rápido

@@ -24,11 +24,14 @@ missions:
           - match: hours, cry+, tears | horas, llorar+
             say: That's too much. Stop after half an hour, and write me a note. | Es demasiado. Paren a la media hora y escríbame una nota.
             alone: true
-        otherwise: Twenty quiet minutes a day is enough at this age. | A esta edad bastan veinte minutos tranquilos al día.
+        otherwise: It helps me to know that. Twenty minutes a day should be enough. | Me ayuda saberlo. Con veinte minutos al día debería bastar.
       - ask: What does your child enjoy most? | ¿Con qué disfruta más en casa?
         again: And what does your child like doing? | ¿Y qué le gusta hacer después de clase?
         hint: Drawing and playing soccer. | Dibujar y jugar al fútbol.
-        otherwise: I can use that in class. | Puedo aprovechar eso en clase.
+        replies:
+          - match: like+, love+, enjoy+, <gerund>, sport, football, soccer, music, art, science, animal, game, book, lego, ^ <noun> $ | gustar+, encantar+, disfrutar+, <infinitive>, deporte, fútbol, música, ciencias, animal, juego, videojuego, libro, ^ [con] [<a>] <noun> $
+            if: turn=statement
+            say: I can use that in class. | Puedo aprovechar eso en clase.
       - ask: We have a free study group on Tuesdays. Are you interested? | Tenemos un grupo de apoyo gratis los martes. ¿Le interesa?
         again: So, shall I keep a place in the group? | Entonces, ¿le guardo una plaza en el grupo?
         hint: Yes, that would help. | Sí, nos vendría bien.
@@ -37,9 +40,7 @@ missions:
       - lastQuestion
 
 classes:
-  bullying: >-
-    bully+, tease+, laugh+ at, (make+ fun/pick+ on), hit+/push+/insult+ him/her/my
-    | acoso, se ríe/ríen/burla/burlan de, se mete/meten con, le pega/pegan/insulta/insultan
+  bullying: bully+, tease+, laugh+ at, (make+ fun/pick+ on), hit+/push+/insult+ him/her/my, bullying, bullied | acoso, se ríe/ríen/burla/burlan de, se mete/meten con, le pega/pegan/insulta/insultan, acosar+
 
 news:
   - match: <bullying> | <bullying>
@@ -51,10 +52,13 @@ answers:
   - match: talk/speak to/with ... parents/boy/girl | hablar con ... padres/niño/niña
     if: mission=teacher
     say: I'll speak to them this week and let you know. | Hablaré con ellos esta semana y le cuento.
+  - match: when & grade/mark/report | cuándo & nota/boletín
+    if: mission=teacher
+    say: Reports go home at the end of the month. | Las notas se entregan a final de mes.
   - match: how is he/she/my [son/daughter/child] [doing] [in] [the] [class/school], behave, behavior, grade, mark, progress | cómo va/está, qué tal va, se porta, comportamiento, nota
     if: mission=teacher
     say: Your child is kind and curious, but gets distracted sometimes. | Es amable y tiene mucha curiosidad, pero a veces se distrae.
-  - match: what/how can/should i/we ... help/do [<word>] [<word>] [<word>] [<word>] [<word>], advice, recommend | qué/cómo puedo/podemos ... hacer/ayudar/ayudarle/ayudarla, consejo, recomendar+
+  - match: what/how can/should i/we ... help/do [<word>] [<word>] [<word>] [<word>] [<word>], advice, recommend, how i/we can help [him/her] [at/in] [home] | qué/cómo puedo/podemos ... hacer/ayudar/ayudarle/ayudarla, consejo, recomendar+
     if: mission=teacher
     say: Practice a little together every day, and praise the effort. | Practiquen un poco cada día, y valore su esfuerzo.
   - match: friend, other children/kids | amigo, compañero, otros niños
@@ -66,6 +70,9 @@ answers:
   - match: what time | qué hora
     if: mission=teacher
     say: The group meets from four to five. | El grupo es de cuatro a cinco.
+  - match: (hand in/do/does/finish/bring) his/her/the homework | (entrega/hace/trae/termina) los/la deberes/tarea
+    if: mission=teacher
+    say: Most days, but sometimes it isn't finished. | Casi todos los días, pero a veces sin terminar.
   - match: how much/many homework/time, homework | cuántos deberes, cuánta tarea, cuánto tiempo, deberes
     if: mission=teacher
     say: There's a little every day, about twenty minutes. | Hay un poco cada día, unos veinte minutos.
@@ -99,9 +106,15 @@ answers:
   - match: <howMuch>, have to pay, is it free | <howMuch>, hay que pagar, es gratis
     if: mission=teacher
     say: The study group is free. | El grupo de apoyo es gratis.
+  - match: dyslexia, dyslexic, adhd, psychologist, learning problem/difficulty | dislexia, tdah, psicólogo, psicóloga, problema de aprendizaje
+    if: mission=teacher
+    say: I can't diagnose that, but our school psychologist can see your child. | Yo no puedo diagnosticarlo, pero la psicóloga del colegio puede hacer una valoración.
+  - match: punish+, be stricter | castigar+, castigarlo, castigarla
+    if: mission=teacher
+    say: Praise usually works better than punishment. | Los elogios suelen funcionar mejor que los castigos.
 
 reactions:
-  - match: other/another/different day, only [on] tuesday | otro día, solo [el/los] martes
+  - match: other/another/different day, only [on] tuesday, tuesday ... football/soccer/busy/practice/lesson | otro día, solo [el/los] martes, martes tiene/tenemos/(no puede)
     if: mission=teacher, turn=statement/question/request
     unless: the other day | el otro día
     say: There's also a group on Thursdays. | También hay un grupo los jueves.
@@ -114,6 +127,14 @@ reactions:
   - match: i will talk/speak to/with him/her/my | hablaré con, voy a hablar con
     if: mission=teacher
     say: Thank you. That will help a lot. | Gracias. Eso ayudará mucho.
+  - match: (can not/will not/cant) (come/be at school/be in class/attend), will miss/(be absent), going to miss | va a faltar, faltará, no (puede/podrá/va a poder/va a) venir/asistir
+    unless: i can not, tuesday | martes
+    if: mission=teacher, turn=statement/question/request
+    say: Thank you for telling me. I'll send the work home. | Gracias por avisar. Le mandaré las tareas a casa.
+    stay: true
+  - match: divorce+, separated, we [have] [just] moved, new baby | divorcio, divorciar+, separado, separando, nos hemos mudado
+    if: mission=teacher
+    say: Changes at home affect children a lot. I'll give some extra support. | Los cambios en casa afectan mucho a los niños. Le daré un poco más de apoyo.
 
 topics:
   - id: teacher_small_talk

@@ -19,7 +19,10 @@ missions:
         again: And what age is your pet? | ¿Y cuántos años tiene?
         hint: Five years old. | Tiene cinco años.
         answeredBy: year/month old | tiene <number> años/meses
-        otherwise: I'll put that in the file. | Lo apunto en su ficha.
+        replies:
+          - match: <number>, <duration>, old, young, puppy, kitten | <number>, <duration>, mayor, viejo, vieja, joven, cachorro
+            if: turn=statement
+            say: I'll put that in the file. | Lo apunto en su ficha.
       - ask: Have you noticed any other changes at home? | ¿Ha notado algún otro cambio en casa?
         again: And is anything else different? | ¿Y hay algo más fuera de lo normal?
         hint: Yes, he sleeps all day. | Sí, duerme todo el día.
@@ -40,12 +43,13 @@ answers:
   - match: <howMuch>, <howMuch> & test/visit/vaccine, expensive | <howMuch>, cuánto va a costar, <howMuch> & análisis/consulta/vacuna, caro
     if: mission=vet
     say: The visit is thirty-five euros, and the test is forty. | La consulta son treinta y cinco euros, y el análisis, cuarenta.
-  - match: <howLong>, result | <howLong>, resultado
+  - match: <howLong>, [<howLong> ...] result | <howLong>, [<howLong> ...] resultado
     if: mission=vet
-    say: We'll know more tomorrow. | Mañana sabremos más.
-  - match: what ... feed/eat | qué ... de comer, qué ... comer
+    say: We'll have the results tomorrow, and then we'll know more. | Mañana tendremos los resultados y sabremos más.
+  - match: what ... feed/eat, what ... give him/her/it [to eat], can he/she/it eat/have [<noun>] | qué ... de comer, qué ... comer, puede comer [<noun>], (puedo darle/le puedo dar) <noun>
+    unless: medicine, pill, ibuprofen, paracetamol, aspirin | medicina, pastilla, ibuprofeno, paracetamol, aspirina
     if: mission=vet
-    say: Give small portions of the usual food, and fresh water. | Dele poca cantidad de su comida de siempre, y agua fresca.
+    say: For now, give only small portions of the usual food, and fresh water. | De momento, dele solo un poco de su comida de siempre, y agua fresca.
   - match: food, eat, feed, water, medicine, pill, what should/can i | comida, comer, agua, medicina, pastilla, qué hago/debo/puedo
     if: mission=vet
     say: Offer fresh water, and never give medicine for people. | Ofrézcale agua fresca, y nunca le dé medicinas de personas.
@@ -64,7 +68,7 @@ answers:
   - match: walk, exercise, play, go outside, bath | pasear, paseo, ejercicio, jugar, bañar, bañarlo
     if: mission=vet
     say: Let's have a few quiet days first. | Primero, unos días de tranquilidad.
-  - match: stay here/overnight, take him/her/it home | quedarse aquí, llevarlo/llevarla/llevármelo a casa
+  - match: stay here/overnight, take him/her/it home, have to stay | quedarse aquí, llevarlo/llevarla/llevármelo a casa, tiene que quedarse
     if: mission=vet
     say: I'll decide after the examination. | Lo decidiré después de la revisión.
   - match: if ... worse, emergency, at night | si empeora, si ... peor, urgencia, por la noche
@@ -82,11 +86,21 @@ answers:
   - match: how ... give ... pill/medicine, how often, how many times | cómo ... doy/dar ... pastilla/medicina, cada cuánto, cuántas veces
     if: mission=vet
     say: I'll write down all the instructions for you. | Le apunto todas las instrucciones.
+  - match: stress, stressed, anxiety, jealous | estrés, ansiedad, celos
+    if: mission=vet
+    say: Stress can do that, but I want to rule out other causes first. | El estrés puede causarlo, pero antes quiero descartar otras causas.
+  - match: neuter+, spay+, sterilize+, microchip, chip, pet passport | castrar+, esterilizar+, microchip, chip, pasaporte
+    if: mission=vet
+    say: We do that here. Reception can give you a date. | Eso lo hacemos aquí. En recepción le dan cita.
 
 reactions:
   - match: <iAm> [<very>] worried/scared/afraid | <iAm> [<very>] preocupado/preocupada, tengo miedo
     if: mission=vet
     say: I understand. You did well to come. | Lo entiendo. Ha hecho bien en venir.
+  - match: he/she/it [sometimes/might/may/can] bite/scratch, he/she is [<very>] nervous/scared/aggressive | muerde, araña, está [<very>] nervioso/nerviosa/asustado/asustada
+    if: mission=vet, turn=statement/question/request
+    say: Thanks for the warning. I'll go slowly. | Gracias por avisar. Iré despacio.
+    stay: true
 
 topics:
   - id: vet_small_talk
@@ -101,3 +115,10 @@ topics:
         hint: No, only this one. | No, solo este.
         ifYes: Keep an eye on them too. | Esté pendiente de ellos también.
         ifNo: Then this one gets all the love. | Entonces se lleva todo el cariño.
+
+news:
+  - match: (ate/eaten/swallowed) [<a>] chocolate/poison/grape/pill/sock/bone/plastic | (comió/comido/tragó/tragado) [<a>] chocolate/veneno/uva/pastilla/calcetín/hueso/plástico
+    if: mission=vet
+    say: That can be serious. In real life, go to a vet at once. | Eso puede ser grave. En la vida real, vaya al veterinario enseguida.
+    alone: true
+    stay: true
