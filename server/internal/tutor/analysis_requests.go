@@ -35,10 +35,11 @@ func (a *analyzer) detectRequests() conversationRequests {
 		requests.skipsStep = true
 	}
 	for _, proposal := range a.cues.ProposeTopic.FindAffirmed(a.input) {
-		if overlapsAny(proposal.Span, listSpans(changes)) {
+		// "What do you want to talk about?" has no subject.
+		subject := pattern.Span{Start: proposal.End, End: len(a.input.Tokens)}
+		if overlapsAny(proposal.Span, listSpans(changes)) || (a.isInInquiry(proposal.Span) && len(a.listSpecificKeywords(subject, nil)) == 0 && a.findTopicWithin(subject) == nil) {
 			continue
 		}
-		subject := pattern.Span{Start: proposal.End, End: len(a.input.Tokens)}
 		requests.topic = a.findTopicWithin(subject)
 		// In a scene, "I want to talk about the deposit" belongs to the role-play.
 		isSceneSubject := a.mission != nil && (requests.topic == nil || a.findLongestRule(a.scene.Answers, subject, nil) != nil)

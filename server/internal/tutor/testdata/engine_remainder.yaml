@@ -32,3 +32,7 @@ conversations:
       - { say: /hint }
       - { say: what time do you close }
       - { say: no that's all thank you for your help, reject: [anything else] }
+  - name: does not defer the alternative of an answered question
+    mission: directions.train_ticket
+    turns:
+      - { say: "Is there food on the train? Or must I bring sandwiches?", expect: [café], reject: [not sure, "don't know"] }

@@ -36,3 +36,6 @@ conversations:
     turns:
       - { say: /hint }
       - { say: three nights but maybe four, expect: [3 nights] }
+  - name: does not read a question about the topic as a proposal
+    turns:
+      - { say: what do you want to talk about, reject: [teach me] }
