@@ -215,6 +215,9 @@ answers:
     say: Your ticket includes a seat and one suitcase. Each extra bag is forty euros. | Su billete incluye el asiento y una maleta. Cada maleta de más son cuarenta euros.
   - match: pay ... card/cash, take/accept card/cash | pagar ... tarjeta/efectivo, aceptan tarjeta/efectivo
     say: We take both cards and cash. | Aceptamos tarjeta y efectivo.
+  - match: where ... pay [for] [the] [second/extra] [<bag>] | dónde [se] pago/paga [la/el] [segunda/otra] [<bag>/exceso]
+    if: mission=check_in
+    say: You can pay here, by card or in cash. | Puede pagar aquí, con tarjeta o en efectivo.
   - match: why [was/is] [my/the] [flight] [late/delayed], what happened | por qué, qué [ha] pasó/pasado
     unless: why should/must/(do i)/(can not)/(do you), pay | por qué (tengo que/debo/no puedo/no puede/necesita), pagar
     if: mission=missed_connection, no smallTalk

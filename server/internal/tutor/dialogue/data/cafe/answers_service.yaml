@@ -5,7 +5,7 @@ answers:
   - match: in a [<word>] glass/mug/cup | en [un/una] vaso/taza
     if: drink
     say: Of course, I'll serve it that way. | Claro, se lo sirvo así.
-  - match: leftover, doggy/doggie bag, a box, wrap/pack it/this/the, take the rest | sobras, lo que sobra/sobre/queda, táper, envolver+, llevar el resto
+  - match: leftover, doggy/doggie bag, a box, wrap/pack it/this/the, take the rest, put it/them in a bag | sobras, lo que sobra/sobre/queda, táper, envolver+, llevar el resto, (poner+/meter+) en una bolsa
     say: I'll pack it for you to take home. | Se lo preparo para llevar.
   - match: come back in/later, (few/couple/more/five/two) [more] minutes $, more time to | volver/vuelve/vuelva (en/luego/más tarde), (unos/cinco/dos/par de) minutos [más] $
     if: step=drink/lunch/vegetarian/tableDrinks
@@ -47,6 +47,7 @@ answers:
   - match: "[<haveYou> ...] terrace/patio, sit/table/eat outside | [<haveYou> ...] terraza, sentarme/sentarnos/sentar/mesa/comer fuera/afuera"
     say: There's room on the terrace, at the same price. | Hay sitio en la terraza, al mismo precio.
   - match: sit, seat, (<haveYou>/<want>/<canI>) ... table, table/chair ... free/taken/available, table by/near | sentar+, sentarme, sentarnos, (<haveYou>/<want>) [una] mesa/sitio, mesa/sitio/silla & libre/ocupada/ocupado, mesa junto/cerca
+    unless: <neighborhood> | <neighborhood>
     say: You can sit wherever you like. | Puede sentarse donde quiera.
   - match: charge my, charger, socket, outlet, plug | cargar, cargador, enchufe
     say: There's an outlet under each table, and I can lend you a charger. | Hay un enchufe debajo de cada mesa, y puedo dejarle un cargador.

@@ -193,7 +193,7 @@ answers:
     say: About twenty a day, and you'd never be on your own. | Unos veinte al día, y siempre tendría ayuda.
   - match: why me, why did you choose/pick/call, why ... you ... hire me | por qué yo, por qué me [han] eligieron/elegido/llamaron
     say: Your application was clear, and we liked your attitude. | Su solicitud era clara y nos gustó su actitud.
-  - match: meet the team, see/visit the office, tour | conocer al equipo, ver/visitar la oficina
+  - match: meet the team, see/visit the office, tour, meet my/the boss/manager/colleague | conocer al equipo, ver/visitar la oficina, conocer [antes] a mi/mis/la/el jefe/jefa/compañero
     say: Of course, I'll show you around when we finish. | Claro, se lo enseño todo cuando terminemos.
   - match: worst, downside, not like about | lo peor, desventaja, no le gusta de
     say: December is very busy, and the coffee is terrible. | En diciembre hay muchísimo trabajo, y el café es horrible.

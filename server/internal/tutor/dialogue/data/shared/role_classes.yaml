@@ -38,7 +38,7 @@ classes:
     sleep, eat, study, learn, grow up, live, watch, play, travel, become, choose this/your, work before, go (on/last/yesterday)
     | duerme, durmió, descansa, estudia, estudió, aprendió, vivió, juega, lee, viaja, viajó, practica, baila, canta, madruga, eligió
   askPermission: >-
-    <canI>, (is/would/will) it/that [be] (a problem/okay/alright/all right) if, would/will it/that be a problem, is it/that allowed/permitted, are we allowed, would you mind if, would/do you object, any objection, would/do you mind me/my/us, is it fine if, ^ mind if, (is/would/will) it/that [be] (an issue/feasible/doable/possible) $
+    <canI>, (is/would/will) it/that [be] (a problem/okay/alright/all right) if, would/will it/that be a problem, is it/that allowed/permitted, are we allowed, would you mind if, would/do you object, any objection, would/do you mind me/my/us, is it fine if, ^ mind if, (is/would/will) it/that [be] (an issue/feasible/doable/possible) $, (is/would) it [be] (okay/alright/all right) to
     | <canI>, le/te importa/importaría/molesta/molestaría si/que, está permitido, se permite, (habría/hay/sería) [un/algún] problema si/en, pasa algo si, tiene/tendría/hay [algún] inconveniente, le/te parece/parecería bien si/que, me deja/dejaría/permite/permitiría <infinitive>, sería posible $
   askWhoPays: >-
     who [will/would/should/must/has to/is going to] pay+/cover+, who is paying, (i/we) (have to/need to/must/should) pay, (must/should/do/will) i/we pay, do/will you charge, who ... (responsible for/bears/foots) the cost/bill, whose expense, not be (footing/paying) the bill

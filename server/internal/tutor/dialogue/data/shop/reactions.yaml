@@ -36,8 +36,8 @@ reactions:
     say: I can show you {item} for {item.price}. | Puedo enseñarle {item} por {item.price}.
     stay: true
     wait: true
-  - match: i also need/want [<a>] <item>, <want> [<a>] <item> too/also | también <want> [<a>] <item>, <want> también [<a>] <item>
-    if: no step=lastRequest, no smallTalk
+  - match: i also need/want [<a>] <item>, <want> [<a>] <item> too/also, <canI> also take/have/get/buy [<a>] <item> | también <want> [<a>] <item>, <want> también [<a>] <item>, <canI> llevar/llevarme también [<a>] <item>
+    if: no smallTalk, turn=statement/question/request
     say: I also have {item} for {item.price}. | También tengo {item} por {item.price}.
   - match: can not afford/spend/pay more | no puedo gastar/pagar/permitirme más
     say: We'll stay under that. | No pasaremos de ahí.
@@ -190,7 +190,7 @@ reactions:
     if: no smallTalk
     say: Then I'll be quick. | Entonces me doy prisa.
   - { match: <thanksFor> | <thanksFor>, say: Thank you for coming to us. | Gracias a usted por venir., stay: true }
-  - match: perfect now, much better, fit perfectly/well/now, these/they are [<very>] perfect/good/great/comfortable, now [it] is good/perfect/okay/fine, that is better | ahora sí, mucho mejor, me queda/quedan [muy] bien/perfecto/perfectos, así mejor, este/esta sí $
+  - match: perfect now, much better, fit perfectly/well/now, these/they are [<very>] perfect/good/great/comfortable, now [it] is good/perfect/okay/fine, that is better | ahora sí, mucho mejor, [estos/estas] me queda/quedan/van [muy] bien/perfecto/perfectos, así mejor, este/esta sí $
     if: goal=remedy/try
     say: Wonderful, so that's your size. | Estupendo, entonces esa es su talla.
   - match: (rather/prefer to/just/only/want to) return | (prefiero/solo quiero/solo) <giveBack>
