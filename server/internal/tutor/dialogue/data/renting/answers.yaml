@@ -190,4 +190,4 @@ answers:
     if: no mission=repair
     say: As many plants as you like. They love that balcony. | Todas las plantas que quiera. En ese balcón crecen muy bien.
   - match: rule, allowed, forbidden | norma, regla, prohibido, permitido
-    say: No smoking indoors, and no noise after eleven. That's all. | No se puede fumar dentro ni hacer ruido después de las once. Nada más.
+    say: No smoking inside, and no noise after eleven. That's all. | No se puede fumar dentro ni hacer ruido después de las once. Nada más.
