@@ -44,7 +44,8 @@ func lacksOwnArticle(noun *syntax.Word) bool {
 }
 
 func isGenericSubject(noun *syntax.Word) bool {
-	opensClause := noun.Previous.Is("", ".", "porque", "cuando") || noun.Previous.Is("que") && noun.Previous.Previous.In("reporting_verb")
+	opener := noun.Previous
+	opensClause := opener.Is("", ".", "porque", "cuando") || opener.Is("que") && opener.Previous.In("reporting_verb")
 	verb := noun.SkipForward(func(w *syntax.Word) bool { return w.Has(tag.Adjective) || isMidAdverb(w) })
 	isAgent := noun.Is("gente", "personas") && !noun.Next.Has(tag.Adjective) &&
 		(verb.Has(tag.Finite) || verb.Is("que") && noun.StartsSentence())

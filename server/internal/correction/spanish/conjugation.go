@@ -70,7 +70,8 @@ func checkCoordinatedPerson(verb *syntax.Word) *syntax.Fix {
 		return !w.Has(tag.Finite, tag.Name, tag.Pronoun, tag.Enclitic) &&
 			!w.In("person", "pet", "collective", "indefinite", "possessive")
 	})
-	isOwnAction := (earlier.In("pastime") || isCopula(earlier)) && earlier.Has(tag.Present|tag.First|tag.Singular) && !isClitic(earlier.Previous)
+	isOwnAction := (earlier.In("pastime") || isCopula(earlier)) && earlier.Has(tag.Present|tag.First|tag.Singular) &&
+		!isClitic(earlier.Previous)
 	if !isOwnAction || verb.Next.In("subject", "possessive", "first_name") {
 		return nil
 	}

@@ -117,8 +117,9 @@ func checkIdentityWithEstar(verb *syntax.Word) *syntax.Fix {
 	case complement.In("indefinite", "possessive") && !complement.Next.Is("de"):
 		isDescribed := complement.In("indefinite") && complement.Next.In("prenominal")
 		isEvaluation := isDescribed && findGroupStart(verb).StartsSentence() && noun.EndsClause()
+		hasOwnSubject := findSubject(verb) != nil || !verb.Has(tag.Finite|tag.Third)
 		isIdentity = isEvaluation || noun.In("person") && hasPersonalSubject(verb) && !isInRelativeClause(verb) ||
-			complement.In("indefinite") && noun.In("classifier", "person") && (findSubject(verb) != nil || !verb.Has(tag.Finite|tag.Third))
+			complement.In("indefinite") && noun.In("classifier", "person") && hasOwnSubject
 	case complement.In("relation"):
 		isIdentity = complement.Has(tag.Plural) && verb.Has(tag.Plural) && complement.EndsPhrase()
 	case complement.Is("uno", "una") && complement.Next.Is("de"):

@@ -71,7 +71,8 @@ func prepositionNeedsInfinitive(preposition, verb *syntax.Word) bool {
 		// The form table lacks many nouns, and reads them only as verbs.
 		return false
 	}
-	return preposition.Is("para") || verb.Can(tag.Present) && (preposition.Is("sin", "de") || preposition.Is("a") && governor.Has(tag.Verb))
+	rejectsPresent := preposition.Is("sin", "de") || preposition.Is("a") && governor.Has(tag.Verb)
+	return preposition.Is("para") || rejectsPresent && verb.Can(tag.Present)
 }
 
 func verbNeedsInfinitive(governor, verb *syntax.Word) bool {

@@ -206,5 +206,5 @@ func isCounted(noun *syntax.Word) bool {
 	before := noun.Previous.Previous
 	isObject := before.Has(tag.Verb, tag.Preposition) || before.Is("y") && noun.In("person", "pet", "time_noun")
 	canBeAdjective := noun.Can(tag.Adjective) && !noun.In("person", "usual_noun")
-	return isObject && !canBeAdjective && !isLikelyVerb(noun) && !noun.In("adverb", "vocative", "mass_noun") && !noun.Is("grado")
+	return isObject && !canBeAdjective && !isLikelyVerb(noun) && !noun.In("uncounted")
 }

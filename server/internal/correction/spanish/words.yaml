@@ -325,6 +325,8 @@ lemmas:
   mass_noun: >-
     gente tarea dinero tiempo comida ropa agua música hambre sed miedo sueño calor frío suerte leche derecho experiencia
     paciencia energía información amor personalidad
+  # Words that a number in front of them does not count: "es para dos verdad".
+  uncounted: '@adverb @vocative @mass_noun @exclamation verdad grado'
   generic_subject: >-
     @sport @language comida música vida educación familia gente perro gato pizza naturaleza salud tecnología pollo
     universidad escuela clima cultura historia ciencia amor amistad dinero deporte ejercicio playa persona animal niño
