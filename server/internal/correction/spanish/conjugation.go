@@ -108,6 +108,8 @@ func isCertainSubject(s *subject, verb *syntax.Word) bool {
 	switch {
 	case clitic.In("object_pronoun") && (clitic.AgreesWith(s.tags) || !s.isPerson()): // "las manzanas las compro"
 		return false
+	case s.first == s.last && s.head.In("first_name") && verb.Has(tag.Second): // "Pedro vas a venir"
+		return false
 	case s.first.In("cardinal") || s.first.Has(tag.Numeral) || s.first.IsFormOf("cuánto"): // "dos euros es poco"
 		return false
 	case verb.Next.Is("que") || complement.Next.Has(tag.Infinitive) || complement.Is("mejor"): // "esas cosas es mejor…"

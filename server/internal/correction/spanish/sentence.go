@@ -52,7 +52,8 @@ func canPrecedeVerb(w *syntax.Word) bool {
 	if link.Can(tag.Determiner) {
 		link = link.Previous
 	}
-	return w.In("noun_link", "clitic", "mid_adverb") || link.In("noun_link") || w.Can(tag.Adjective, tag.Name) && !isLikelyVerb(w)
+	isComplement := w.In("noun_link") || link.In("noun_link")
+	return isComplement || w.In("clitic", "mid_adverb") || w.Is("lo") || w.Can(tag.Adjective, tag.Name) && !isLikelyVerb(w)
 }
 
 // canStartPredicate reports whether w can be a verb in front of its object or subject: "limpia tu cuarto", "cortas tú".

@@ -54,8 +54,9 @@ func takesLink(governor *syntax.Word) bool {
 		return !governor.Has(tag.Finite|tag.Third|tag.Singular) || findSubject(governor) != nil
 	case governor.IsFormOf("tener"):
 		return hasSubjectPosition(governor) && !isInRelativeClause(governor) && !governor.Next.Next.Is("comer", "beber", "cenar")
-	case governor.Is("va") && governor.Next.Is("de"), // "la cosa va de memorizar"
-		governor.IsFormOf("ir") && governor.Has(tag.Enclitic): // "debo irme dormir es importante"
+	case governor.In("motion") && governor.Next.Is("de"): // "volvió de pescar"
+		return false
+	case governor.IsFormOf("ir") && governor.Has(tag.Enclitic): // "debo irme dormir es importante"
 		return false
 	case governor.Is("ganas", "oportunidad"):
 		return governor.SkipBack(isModifier).IsFormOf("tener")

@@ -81,12 +81,12 @@ forms:
     solos solas mismo medio debido dado hecho puesto incluido incluso rumbo camino vía marino macho hembra súper rápido
     primero claro seguro igual derecho todo mucho poco muchísimo demasiado tanto antes bastante nuestro café mejor peor
     dura normal cierto escalar menudo incluida harto sinónimo conforme bienvenido bienvenida bienvenidos bienvenidas
-    sexy seria suficiente varios varias muchísima muchísimos muchísimas menuda
+    sexy seria suficiente varios varias muchísima muchísimos muchísimas menuda multiusos amateur locuaz
 
   # Nouns
   stressed_a: >-
     álgebra anca ánima ánfora agua águila aula alma arma hambre área hacha ala ave hada ancla asma alba habla ama arpa
-    aura alga acta ansia asa alta alza haba arca aria asta
+    aura alga acta ansia asa alta alza haba arca aria asta aspa
   two_numbers: >-
     gracias paraguas cumpleaños microondas lavavajillas lavaplatos rascacielos sacacorchos parabrisas rompecabezas
     amazonas paparazzi botones traspiés metrópolis portaaviones salvavidas sacapuntas abrelatas
@@ -101,7 +101,7 @@ forms:
   naming_noun: color palabra
   list_heading: colores idiomas lenguas
   # Words that are not verbs after a preposition: "a nado", "de hace un año".
-  fixed_noun: hace solas oscuras leo nado escucha miras mira menudo bordo
+  fixed_noun: hace solas oscuras leo nado escucha miras mira menudo bordo manejo
   bare_after_todos: modos lados partes maneras formas horas direcciones luces sitios
   # Singular nouns that need the article after "todo".
   whole_with_article: mundo tiempo día noche semana año
@@ -345,7 +345,7 @@ lemmas:
     juez jefe presidente cliente médico dj web tele pijama sauna maratón caza disco génesis escolta recluta vocal
     interlingua amazonas pilar microondas hematoma acompañante anagrama avestruz bocata champaña comandante concejal
     delta gobernante vodka zombi par manga enzima ex margarita rioja sirviente líder cría cercanías calor gallina pc
-    genio caparazón asistente gerente casete sílice psicoanálisis portaaviones veleta gigante cookie
+    genio caparazón asistente gerente casete sílice psicoanálisis portaaviones veleta gigante cookie salazón obstetra
 
 tables:
   accented: {
