@@ -292,7 +292,6 @@
   es: 'Las palabras que acompañan al nombre llevan su género: «un libro», «una casa», pero «el agua».'
   patterns:
     - 'por [la] tanto => lo'
-    - 'un [poca] => poco'
     - '@possessive|la|una [futura] $ => futuro'
 
 - id: partitive-gender
@@ -322,7 +321,6 @@
   es: La terminación del verbo concuerda con el sujeto.
   patterns:
     - '^ cuánto|cuanto|dónde|donde [cuesta|está] <determiner.plural> !@time_noun $ => $1:<plural>'
-    - '^ nadie [<finite.third.plural>] => $1:<singular>'
     - '^ cuánto|cuanto [cuestan] el|la|un|una|este|esta <noun> !y|e|,|con => cuesta'
 
 - id: past-time-needs-past
@@ -393,7 +391,6 @@
   es: El adjetivo concuerda con el nombre en género y número.
   patterns:
     - '~ver|~hacer|~querer|hay algo muy? [hermosa|bonita|nueva|buena|mala|divertida] $ => $1:<masculine>'
-    - '@possessive|la [mejora] @person => mejor'
 
 - id: predicate-agreement
   en: After “ser” or “estar”, the adjective agrees with the subject.
@@ -416,7 +413,6 @@
     - '[a el] !salvador|cairo|paso|<name>|<verb>|<preposition>|que|no => al'
     - '[de el] !salvador|cairo|paso|<name>|<verb>|<preposition>|que|no => del'
     - '[al|del] @possessive|@indefinite|la|los|las|muchos|muchas <noun> => $1:uncontracted'
-    - 'en [al] <noun> => el'
 
 - id: ir-a
   en: “Ir” and “viajar” need “a” before a destination.
@@ -484,7 +480,6 @@
   patterns:
     - 'casarme|casarse|casó|casé [a] <name>|él|ella => con'
     - '~importante|~especial|importancia|~difícil|~fácil [a|por] mí|ti|nosotros / => para'
-    - '~tener mucho|tanto? respeto [para] => por'
     - '~salir [el] baño|restaurante|hotel|cuarto|parque|trabajo $ => del'
     - '~jugar [el] @sport / => al'
     - '~ir [a] bicicleta|coche|carro|autobús|tren => en'
@@ -547,8 +542,7 @@
   en: Say “más … que”, “tan … como” and, before a number, “más de”.
   es: Se dice «más … que», «tan … como» y, con un número, «más de».
   patterns:
-    - 'tan <adjective> [que] @subject|<name> $ => como'
-    - 'tan <adjective> [que] @possessive <noun> $ => como'
+    - 'tan <adjective> [que] @possessive? @subject|<name>|<noun> $ => como'
     - 'más|menos <adjective> [como|de] yo|tú $ => que'
     - '~ser más|menos <adjective> [como|de] @possessive @person $ => que'
     - '!@negation ~tener|hay|~costar|~durar|por|hace más|menos [que] <numeral> <noun> => de'
@@ -557,7 +551,6 @@
     - 'más|menos <adjective> que [@subject_pronoun] $ => $1:subject_pronoun'
     - '~ser mayor|menor [de] yo|tú|mi|él|ella => que'
     - 'como [me|mí] $ => yo'
-    - '@definite ~mismo <noun> [como] @subject|@possessive => que'
 
 - id: pronoun-after-preposition
   en: After a preposition use “mí” and “ti”; with “con”, “conmigo” and “contigo”.
