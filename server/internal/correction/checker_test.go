@@ -170,6 +170,19 @@ func TestInaudibleMistakeIsCorrectedOnlyWhenTyped(t *testing.T) {
 	}
 }
 
+func TestMisspellingIsCorrectedOnlyWhenTyped(t *testing.T) {
+	checker, text := createChecker(t), "it is difficoult"
+
+	assert.Equal(t, "it is difficult", checker.CorrectText(Turn{Lang: language.English, Text: text}))
+	assert.Equal(t, text, checker.CorrectText(createSpokenTurn(language.English, text)))
+}
+
+func TestFixedPhraseIsKeptWhenItsClauseIsCorrected(t *testing.T) {
+	turn := Turn{Lang: language.English, Text: "they is on special offer"}
+
+	assert.Equal(t, "they are on special offer", createChecker(t).CorrectText(turn))
+}
+
 func TestMissingAccentsAloneAreNotCorrected(t *testing.T) {
 	assertNotCorrected(t, createChecker(t), language.Spanish, "el esta aqui y tu estas en el cafe")
 }

@@ -45,8 +45,9 @@ func (s *ruleSet) reviseTurn(turn Turn) *revision {
 		r.origins[offset] = span{offset, offset + 1}
 	}
 	unchecked := []span{{0, len(turn.Text)}}
+	cache := syntax.AnalysisCache{}
 	for pass := 0; len(unchecked) > 0; pass++ {
-		r.clauses = splitClauses(s.grammar.Parse(r.text))
+		r.clauses = splitClauses(s.grammar.ParseWithCache(r.text, cache))
 		if pass == maxPassCount {
 			r.dropMistakes(r.listClauses(unchecked))
 			break
@@ -67,15 +68,20 @@ func (r *revision) listClauses(spans []span) []clause {
 	return clauses
 }
 
-// fixClauses works from right to left, so that the offsets of the remaining words stay valid. It returns what it changed.
+// fixClauses works from right to left, so that the offsets of the remaining words stay valid. It returns
+// the whole span of each clause with a mistake, since a fix can divide the clause.
 func (r *revision) fixClauses(rules *ruleSet, clauses []clause) (changed []span) {
+	origins := make([]span, len(clauses))
+	for index, c := range clauses {
+		origins[index] = r.findOrigin(c[0], c[len(c)-1])
+	}
 	unchangedLength := len(r.text)
-	for _, c := range slices.Backward(clauses) {
+	for index, c := range slices.Backward(clauses) {
 		matchedRule, fix := rules.findFix(c, r.turn.IsSpoken)
 		if fix == nil {
 			continue
 		}
-		changed = append(changed, r.origins[min(fix.First.Start, unchangedLength)])
+		changed = append(changed, origins[index])
 		if fix.Last.End <= unchangedLength {
 			unchangedLength = fix.First.Start
 			r.applyFix(matchedRule, fix)

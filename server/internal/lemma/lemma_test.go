@@ -66,3 +66,21 @@ func TestListFormsReturnsEveryInflection(t *testing.T) {
 func TestRestoreAccentsFindsTheKnownSpelling(t *testing.T) {
 	assert.Equal(t, []string{"azúcar"}, lemma.RestoreAccents(language.Spanish, "azucar"))
 }
+
+func TestEnglishFormsAreSpelledCorrectly(t *testing.T) {
+	for _, lemmaText := range []string{"permit", "teach", "refresh", "city", "modern", "guarantee"} {
+		for _, analysis := range lemma.ListForms(language.English, lemmaText) {
+			assert.True(t, lemma.IsEnglishSpelling(analysis.Form), analysis.Form)
+		}
+	}
+}
+
+func TestIsEnglishSpellingAcceptsVariantsAndNames(t *testing.T) {
+	for _, form := range []string{"colored", "coloured", "beatles", "entrees"} {
+		assert.True(t, lemma.IsEnglishSpelling(form), form)
+	}
+}
+
+func TestIsEnglishSpellingRejectsAMisspelling(t *testing.T) {
+	assert.False(t, lemma.IsEnglishSpelling("permited"))
+}

@@ -6,6 +6,8 @@ import (
 	"regexp"
 	"slices"
 	"strings"
+
+	"dilo.app/server/internal/lemma"
 )
 
 var (
@@ -22,7 +24,7 @@ func listEnglishSpellings(directory string) ([]string, error) {
 		if err != nil {
 			return nil, err
 		}
-		spellings = append(spellings, plainWordPattern.FindAllString(strings.ToLower(string(content)), -1)...)
+		spellings = append(spellings, plainWordPattern.FindAllString(lemma.FoldAccents(strings.ToLower(string(content))), -1)...)
 	}
 	slices.Sort(spellings)
 	return slices.Compact(spellings), nil

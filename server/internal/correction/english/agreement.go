@@ -72,7 +72,7 @@ func findGerundSubject(verb *syntax.Word) *subject {
 			(w.Has(tag.Noun, tag.Adjective, tag.Adverb, tag.Determiner) || w.Is("to", "with") && w.Next != verb)
 	})
 	// Other gerunds can modify a plural noun: "running shoes help me".
-	hasObject := gerund.In("transitive_gerund", "pastime") || gerund.IsFormOf("listen", "learn", "do", "go", "talk")
+	hasObject := gerund.In("verbal_gerund")
 	isSubject := gerund.Can(tag.Gerund) && isSubjectPosition(gerund)
 	if !isSubject || verb.Previous.Has(tag.Noun) && verb.Previous != gerund && !hasObject {
 		return nil
@@ -119,10 +119,10 @@ func findAntecedent(relative *syntax.Word) *subject {
 		return nil
 	case first.Previous.IsFormOf("ask", "tell", "show"): // "ask the boys who wants it"
 		return nil
-	case verb.Is("is", "was") && verb.Next.Is("the", "your"): // "I love dogs who is your favorite singer"
+	case verb.Is("is", "was") && (verb.Next.Is("the", "your") || verb.Clitic != "" || !noun.In("person")): // "I love jazz who is your idol"
 		return nil
 	case !relative.Is("who") && verb.In("be", "linking_verb", "do"), verb.Is("makes", "means", "helps", "works"),
-		relative.Is("that") && verb.Next.Is("nothing"):
+		relative.Is("that") && (verb.Next.Is("nothing") || verb.Next.Is("me") && getNumber(noun) == tag.Plural):
 		// "That" can open a new sentence: "I like dogs that is why".
 		return nil
 	}
@@ -157,7 +157,7 @@ func findInvertedSubject(auxiliary *syntax.Word) *subject {
 	switch {
 	case auxiliary.Clitic != "": // "where's my keys" is common in speech.
 	case s.head.In("nominative"):
-		hasOwnVerb := auxiliary.In("be") && !auxiliary.StartsClause && last.Next.CanBeIn("liking") // "what love is I like films"
+		hasOwnVerb := auxiliary.In("be") && !auxiliary.StartsClause && last.Next.CanBeIn("liking", "modal") // "what love is I like films"
 		isCertain = !auxiliary.Is("were") && !hasOwnVerb
 	case auxiliary.In("do") && s.head.Is("it"):
 		isCertain = last.Next.Is("have", "mean", "cost", "matter") && !last.Next.Next.In("subject", "article")
@@ -165,7 +165,7 @@ func findInvertedSubject(auxiliary *syntax.Word) *subject {
 		hasMainVerb := last.SkipForward(isMidAdverb).Has(tag.Verb)
 		isCertain = hasMainVerb && (s.isPerson() || followsQuestionWord) && !auxiliary.Previous.Is("who")
 	case auxiliary.In("be") && s.head.Is("you"):
-		isCertain = followsQuestionWord
+		isCertain = followsQuestionWord && !auxiliary.Previous.Is("one") // "which one is you"
 	case auxiliary.In("be"):
 		isCertain = auxiliary.Previous.Is("where", "how", "much", "what", "who") && last.Next.Has(tag.Boundary) &&
 			s.tags.Has(tag.Plural)
@@ -182,39 +182,4 @@ func isSubjunctive(verb *syntax.Word, s *subject) bool {
 		return s.first.FindBefore(8, func(w *syntax.Word) bool { return w.CanBeIn("counterfactual") }) != nil
 	}
 	return verb.Can(tag.Infinitive) && s.first.FindBefore(4, func(w *syntax.Word) bool { return w.CanBeIn("demand") }) != nil
-}
-
-// checkExistential corrects "there is many people" and "there are a bank".
-func checkExistential(verb *syntax.Word) *syntax.Fix {
-	isStatement := (verb.Previous.Is("there") || verb.Previous.Is("here") && verb.Previous.StartsClause) &&
-		!verb.Previous.Previous.Can(tag.Gerund, tag.Preposition)
-	isAsked := verb.Next.Is("there") && verb.StartsClause
-	if !verb.In("be") || !verb.Has(tag.Finite) || verb.Clitic != "" || !isStatement && !isAsked {
-		return nil
-	}
-	first := verb.SkipForward(func(w *syntax.Word) bool { return w.In("mid_adverb", "degree") || w.Is("there", "enough") })
-	head := findPhraseHead(first)
-	if first.In("everyone") {
-		return verb.Replace(conjugate(verb, &subject{tags: tag.Third | tag.Singular}))
-	}
-	if head != nil && head.Is("lot", "lots", "plenty") && head.Next.Is("of") {
-		head = findPhraseHead(head.Next.Next)
-	}
-	if head == nil || head.In("time_noun", "partitive") && !head.Is("kinds", "types") {
-		return nil
-	}
-	var isCertain bool
-	switch getNumber(head) {
-	case tag.Plural:
-		isCertain = head.In("countable", "uncountable") || findPhraseStart(head).Next == head
-	case tag.Singular:
-		isOneThing := head.In("uncountable") || head.In("countable") && findPhraseStart(head) == first
-		isCertain = (isOneThing && first.Is("a", "an", "another", "much", "one") || first.Is("no") && first.Next == head && head.In("uncountable", "assessment") ||
-			head.In("strictly_uncountable")) &&
-			!head.Next.Is("and", "or", ",")
-	}
-	if !isCertain {
-		return nil
-	}
-	return verb.Replace(conjugate(verb, &subject{tags: tag.Third | getNumber(head)}))
 }

@@ -12,7 +12,9 @@ func checkPluralAfterArticle(noun *syntax.Word) *syntax.Fix {
 	if !noun.In("countable") || !isHead(noun) || getNumber(noun) != tag.Plural || noun.Is("ways") || isCoordinated(noun) {
 		return nil
 	}
-	article := noun.SkipBack(func(w *syntax.Word) bool { return w.In("usual_adjective", "degree", "language", "genre") })
+	article := noun.SkipBack(func(w *syntax.Word) bool {
+		return w.In("usual_adjective", "degree", "language", "genre")
+	})
 	isPredicate := (article.SkipBack(isMidAdverb).Is("is", "was", "am") || article.Previous.Is("as", "be") && noun.In("person")) &&
 		!article.Previous.Previous.Is("there")
 	isCounted := article.Is("one") && article.Previous.Has(tag.Verb, tag.Preposition) && !noun.Can(tag.Verb)
@@ -33,13 +35,13 @@ func checkExtraArticle(article *syntax.Word) *syntax.Fix {
 	}
 	adjective := article.SkipForward(syntax.IsDegree)
 	isAdjective := adjective.In("usual_adjective", "state") && (!adjective.Can(tag.Noun) || article.Next != adjective)
-	lacksNoun := adjective.EndsSentence() || adjective.Next.Is("because", "for", "in", "to", "today", "than", "when") ||
+	lacksNoun := adjective.EndsSentence() || adjective.Next.In("after_predicate") ||
 		adjective.Next.In("nominative")
 	if article.SkipBack(isMidAdverb).In("be") && isAdjective && lacksNoun {
 		return syntax.ReplaceRange(article, article.Next, article.Next.Form)
 	}
 	noun := article.SkipForward(func(w *syntax.Word) bool { return w.Has(tag.Adjective) || w.In("degree", "genre") })
-	if !isHead(noun) || isCoordinated(noun) || noun.Next.Has(tag.Verb) && noun.Next.Can(tag.Noun) {
+	if !isHead(noun) || isCoordinated(noun) || noun.Next.Has(tag.Verb) && noun.Next.Can(tag.Noun) || noun.Next.Is("can") {
 		return nil
 	}
 	isPlural := getNumber(noun) == tag.Plural && noun.In("countable", "plural_only") && !noun.Is("people", "ways") &&

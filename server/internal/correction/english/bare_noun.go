@@ -10,8 +10,8 @@ import (
 // findBarePhrase returns the first word of a singular noun's phrase when it has no article or possessive, or nil.
 func findBarePhrase(noun *syntax.Word) *syntax.Word {
 	isVerb := noun.Can(tag.Gerund) && noun.Next.In("object") || noun.Can(tag.Verb) && noun.Next.Is("me", "us")
-	isInName := noun.Previous.Has(tag.Name) || noun.In("relation") && noun.Next.Clitic == "'s" // "Uncle Tom's"
-	isDegree := noun.Is("way") && !noun.Previous.Has(tag.Adjective, tag.Determiner)            // "way too early"
+	isInName := noun.Previous.Has(tag.Name) || noun.In("person") && noun.Next.Clitic == "'s" // "Uncle Tom's"
+	isDegree := noun.Is("way") && !noun.Previous.Has(tag.Adjective, tag.Determiner)          // "way too early"
 	if !isSingularHead(noun) || isVerb || isDegree || isInName || isVocative(noun) {
 		return nil
 	}
@@ -28,7 +28,7 @@ func findBarePhrase(noun *syntax.Word) *syntax.Word {
 	}
 	hasDeterminer := first.Has(tag.Determiner, tag.Numeral, tag.Name, tag.Comparative) && !first.In("definite_modifier")
 	isRepeated := first == noun && (noun.Next.Next.Is(noun.Form) || noun.Previous.Previous.Is(noun.Form)) // "door to door"
-	isFavorite := first.Is("favorite", "favourite") && first.Previous.In("have")
+	isFavorite := first.In("favorite") && first.Previous.In("have")
 	if hasDeterminer || isRepeated || first.In("without_article") && !isFavorite {
 		return nil
 	}
@@ -45,7 +45,7 @@ func isVocative(noun *syntax.Word) bool {
 	followsRemark := copula != previous && copula.In("be") && copula.Previous.Is("that", "it")
 	followsFormula := previous.Is("are") && previous.Previous.Previous.Is("here", "there") ||
 		previous.Is("five") && previous.Previous.Is("me")
-	return followsRemark || followsFormula || previous.Is("sorry", "welcome", "right", "sure", "know")
+	return followsRemark || followsFormula || previous.In("before_vocative")
 }
 
 // isSetPhrase covers "by car", "in person" and "take place".
@@ -82,7 +82,7 @@ func hasOpinion(noun *syntax.Word) bool {
 // canBeTitle covers "I watched Toy Story", which a transcript has in lower case.
 func canBeTitle(verb, noun *syntax.Word) bool {
 	isFavorite := verb.FindBefore(2, func(w *syntax.Word) bool { return w.Is("favorite", "favourite", "name", "title") }) != nil
-	takesTitle := isFavorite || verb.In("liking") || verb.IsFormOf("watch", "see", "read", "play", "know", "recommend", "visit")
+	takesTitle := isFavorite || verb.In("liking", "takes_title")
 	isDescribed := noun.Previous.In("opinion", "genre", "origin") || isPlainAdjective(noun.Previous) && !isFavorite ||
 		noun.Is("movie", "film", "song", "novel")
 	return takesTitle && noun.Previous.Has(tag.Noun, tag.Name, tag.Adjective) && !isDescribed &&

@@ -26,7 +26,7 @@ func isCertainSubject(s *subject, verb *syntax.Word) bool {
 			verb.In("linking_verb", "stative", "do") && (!verb.In("be") || isSubjectPosition(s.head) && !verb.Next.In("subject"))
 	case s.first == s.head:
 		return isCertainBareSubject(s, verb)
-	case !s.first.In("possessive") && s.first.Clitic == "" && !s.first.Is("the", "this", "that", "one", "every", "each", "a", "an"):
+	case !s.first.In("possessive") && s.first.Clitic == "" && !s.first.In("singular_determiner"):
 		return s.first.Has(tag.Adjective, tag.Noun) && s.head.In("uncountable", "also_mass") && !s.first.CanBeIn("usual_verb") &&
 			isCertainBareSubject(s, verb)
 	case verb.Can(tag.Participle) && !verb.Is("become", "come"), verb.In("be") && verb.Next.Is("you"):
@@ -56,7 +56,8 @@ func isCertainPluralSubject(s *subject, verb *syntax.Word) bool {
 // isCertainBareSubject covers "music help me".
 func isCertainBareSubject(s *subject, verb *syntax.Word) bool {
 	noun, opener := s.head, s.first.Previous
-	opensClause := opener.Has(tag.Boundary, tag.Conjunction) && !opener.In("relative") || isSubjectPosition(s.first) || opener.Previous.Is("think")
+	opensClause := opener.Has(tag.Boundary, tag.Conjunction) && !opener.In("relative") || isSubjectPosition(s.first) ||
+		opener.Previous.Is("think")
 	canBeVerb := noun.Can(tag.Verb) && noun == s.first && !noun.In("uncountable")
 	if !opensClause || noun.In("person") || noun.Is("sir", "honey", "god") || canBeVerb || verb.In("do") && !verb.Next.In("stative") ||
 		verb.Next.In("subject") && !verb.In("takes_two_objects") && !verb.Is("make", "help") {
@@ -76,7 +77,7 @@ func canBeCommand(s *subject, verb *syntax.Word) bool {
 		return !isName || !verb.Next.In("stative")
 	case verb.In("be") && isName, s.head.Is("anyone", "anybody") && s.head.StartsSentence(): // "anyone know it"
 		return true
-	case s.first.Previous.Is("if", "when", "because", "think", "hope", "that", "what", "not"), !isName && !verb.In("command_verb"):
+	case s.first.Previous.In("before_statement"), !isName && !verb.In("command_verb"):
 		return false
 	}
 	return !verb.In("be", "stative") && !verb.Is("say") || verb.Next.Is("a", "some", "fun", "you", "not") ||

@@ -56,7 +56,7 @@ func followsOpeningPhrase(w *syntax.Word) bool {
 	first := findPhraseStart(last)
 	isTime := last.In("time_noun") && (first.In("time_determiner") || first.Is("this", "these", "one")) && first.StartsClause
 	preposition := first.Previous
-	isPrepositional := preposition.Is("in", "on", "at", "of", "for", "after", "during") && preposition.StartsClause
+	isPrepositional := preposition.In("opening_preposition") && preposition.StartsClause
 	opensPhrase := w.Is("the", "this", "everyone", "everybody", "everything", "many", "people") || w.In("possessive")
 	return isTime && opensPhrase || isPrepositional && (opensPhrase || last.In("opening_noun"))
 }
@@ -93,4 +93,22 @@ func precedesFiniteVerb(w *syntax.Word) bool {
 func followsThanks(preposition *syntax.Word) bool {
 	before := preposition.SkipBack(func(w *syntax.Word) bool { return w.Is("you", "so", "very", "much", "a", "lot") })
 	return preposition.Is("for") && before.Is("thank", "thanks")
+}
+
+// canPrecedeVerb is like precedesFiniteVerb, but allows for a verb that the tagger missed: "the girl carrying a box looks tired".
+func canPrecedeVerb(w *syntax.Word) bool {
+	isVerb := func(word *syntax.Word) bool {
+		return word.Has(tag.Finite) || word.Can(tag.Finite) && !word.Previous.Has(tag.Determiner, tag.Preposition) &&
+			(word.CanBeIn("usual_verb") || !word.Can(tag.Noun, tag.Adjective, tag.Adverb, tag.Preposition))
+	}
+	return isVerb(w.SkipForward(func(word *syntax.Word) bool {
+		return !isVerb(word) && !word.Is("but", "because") && !word.In("nominative")
+	}))
+}
+
+// findGovernor returns the word before an adjective and its adverbs.
+func findGovernor(adjective *syntax.Word) *syntax.Word {
+	return adjective.SkipBack(func(w *syntax.Word) bool {
+		return w.In("degree", "mid_adverb") || w.Is("bit", "little") || w.Is("a") && w.Next.Is("bit", "little")
+	})
 }

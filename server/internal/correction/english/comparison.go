@@ -17,7 +17,8 @@ func checkShortComparative(adjective *syntax.Word) *syntax.Fix {
 	case next.Has(tag.Gerund, tag.Participle), // "more hard working"
 		next.Is("and", "or", ",", "than") && next.Next.Has(tag.Adjective, tag.Participle): // "more sad than angry"
 		return nil
-	case marker.Is("most") && marker.Previous.In("article", "possessive") && (!next.Has(tag.Noun|tag.Plural) || marker.Previous.Previous.Is("of")):
+	case marker.Is("most") && marker.Previous.In("article", "possessive") &&
+		(!next.Has(tag.Noun|tag.Plural) || marker.Previous.Previous.Is("of")):
 		return syntax.ReplaceRange(marker, adjective, adjective.Inflect(tag.Adjective|tag.Superlative))
 	case marker.Is("more") && (adjective.EndsPhrase() && !adjective.Is("fat") || marker.Previous.Is("a") && isHead(next)):
 		return syntax.ReplaceRange(marker, adjective, adjective.Inflect(tag.Adjective|tag.Comparative))
@@ -37,4 +38,21 @@ func checkMissingComparative(adjective *syntax.Word) *syntax.Fix {
 		return nil
 	}
 	return adjective.Replace(cmp.Or(adjective.Inflect(tag.Comparative), "more "+adjective.Form))
+}
+
+// checkThan corrects "it is cheaper that mine" and "I like tea more then coffee".
+func checkThan(link *syntax.Word) *syntax.Fix {
+	if !link.Is("that", "then") {
+		return nil
+	}
+	adjective, first := link.Previous, link.Next
+	isComparative := adjective.Can(tag.Comparative) && !adjective.Is("later", "earlier") || adjective.Is("more", "less") ||
+		adjective.Can(tag.Adjective) && adjective.Previous.Is("more", "less")
+	last := cmp.Or(findPhraseHead(first), first)
+	isStandard := last.Has(tag.Noun, tag.Name) || last.In("object", "possessive_pronoun") || last.Is("before", "usual", "ever")
+	isDeterminer := link.Is("that") && last == first && isSingularHead(last) && !last.In("uncountable") // "better that way"
+	if !isComparative || !isStandard || isDeterminer || !last.EndsClause() || canPrecedeVerb(link) || last.Next.Is("and", ",") {
+		return nil
+	}
+	return link.Replace("than")
 }

@@ -25,7 +25,7 @@ func isComplementVerb(verb *syntax.Word) bool {
 		return false
 	case governor.Is("able", "unable", "supposed", "how"):
 		return verb.Can(tag.Infinitive) && verb.CanBeIn("usual_verb") && !verb.Can(tag.Adjective) || isCertainVerb(verb)
-	case verb.Is("work", "travel", "live", "dance") && governor.IsFormOf("want", "decide", "prefer", "plan", "hope", "use"):
+	case verb.Is("work", "travel", "live", "dance") && governor.In("intending"):
 		return isCertainVerb(verb) || verb.EndsPhrase()
 	case verb.Can(tag.Infinitive) && verb.CanBeIn("activity") && next.In("language", "sport"):
 		return true
@@ -37,7 +37,8 @@ func isComplementVerb(verb *syntax.Word) bool {
 func takesInfinitive(governor *syntax.Word) bool {
 	switch before := findGovernor(governor); {
 	case governor.In("adjective_with_to"):
-		return before.In("be") && (before.SkipBack(func(w *syntax.Word) bool { return w.In("modal") }).In("subject") || governor.Is("able")) ||
+		return before.In("be") && (before.SkipBack(func(w *syntax.Word) bool { return w.In("modal") }).In("subject") ||
+			governor.Is("able")) ||
 			governor.Is("nice", "glad") && governor.StartsClause
 	case governor.Is("how", "what", "where"):
 		return before.IsFormOf("know", "learn", "decide", "teach") || before.Previous.IsFormOf("teach", "show")
@@ -46,9 +47,9 @@ func takesInfinitive(governor *syntax.Word) bool {
 		return isRequest || before.Is("like") && before.Previous.Is("would") ||
 			before.Is("for") && before.Previous.In("adjective_with_to")
 	case governor.Is("is"):
-		return before.Is("dream", "goal", "plan", "job", "aim", "purpose") && findPhraseStart(before).In("possessive")
+		return before.In("intention") && findPhraseStart(before).In("possessive")
 	case governor.Is("wait"):
-		return before.Is("can't", "cannot") && governor.Next.Is("watch", "see", "go", "meet", "try", "travel", "visit")
+		return before.Is("can't", "cannot") && governor.Next.In("anticipated")
 	case governor.Is("sorry"):
 		return governor.Next.Is("hear", "bother")
 	case governor.IsFormOf("seem"):
@@ -73,7 +74,8 @@ func takesInfinitive(governor *syntax.Word) bool {
 		return (hasSubject(governor) || governor.Previous.Is("don't", "doesn't", "didn't")) && !isInverted(governor)
 	}
 	isWish := governor.IsFormOf("like", "love") && findAuxiliary(governor).Is("would")
-	return governor.Has(tag.Verb) && (isWish || governor.In("takes_to"))
+	isPassive := governor.Has(tag.Participle) && governor.Previous.In("be") && governor.IsFormOf("need", "want")
+	return governor.Has(tag.Verb) && !isPassive && (isWish || governor.In("takes_to"))
 }
 
 // checkMissingTo corrects "I want go" and "it is hard stay at home".
@@ -94,7 +96,7 @@ func checkMissingTo(verb *syntax.Word) *syntax.Fix {
 // isGerundForInfinitive covers "I want going home", but not "I want running shoes".
 func isGerundForInfinitive(verb *syntax.Word) bool {
 	governor := verb.Previous
-	rejectsGerund := governor.IsFormOf("want", "decide", "hope", "refuse", "promise") ||
+	rejectsGerund := governor.In("only_infinitive") ||
 		governor.Is("like") && governor.Previous.Is("would") && governor.Previous.Previous.Is("i")
 	return verb.Has(tag.Gerund) && verb.In("activity") && governor.Has(tag.Verb) && rejectsGerund &&
 		!verb.Next.Has(tag.Noun, tag.Finite) && !isInRelativeClause(governor) && !precedesFiniteVerb(verb)

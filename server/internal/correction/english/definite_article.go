@@ -1,6 +1,8 @@
 package english
 
 import (
+	"strings"
+
 	"dilo.app/server/internal/correction/syntax"
 	"dilo.app/server/internal/correction/tag"
 )
@@ -32,7 +34,8 @@ func lacksArticleBeforeModifier(modifier *syntax.Word) bool {
 		return previous.Is("for", "in", "during", "over") && (modifier.Next.In("cardinal") || modifier.Next.Is("few")) &&
 			modifier.Next.Next.In("duration")
 	}
-	if !modifier.Is("same", "latest", "whole") || previous.Can(tag.Determiner) && !previous.Is("that") || previous.In("degree", "connector") {
+	if !modifier.Is("same", "latest", "whole") || previous.Can(tag.Determiner) && !previous.Is("that") ||
+		previous.In("degree", "connector") {
 		return false
 	}
 	head := findPhraseHead(modifier.Next)
@@ -46,7 +49,8 @@ func lacksArticleBeforeModifier(modifier *syntax.Word) bool {
 func hasDefiniteModifier(first, noun *syntax.Word) bool {
 	switch {
 	case first.Is("most"):
-		return first.Next.Has(tag.Adjective) && (first.Previous.In("be") || first.Previous.Is("of") || isAlwaysCountable(noun) && isSubjectPosition(first))
+		return first.Next.Has(tag.Adjective) && (first.Previous.In("be") || first.Previous.Is("of") ||
+			isAlwaysCountable(noun) && isSubjectPosition(first))
 	case !first.In("definite_modifier") && !first.Has(tag.Superlative), first.Next.Has(tag.Determiner):
 		return false
 	case noun.In("bare_after_ordinal") && !noun.Next.In("nominative"),
@@ -70,11 +74,12 @@ func isDefiniteInContext(first, noun *syntax.Word) bool {
 		isPredicate := governor.In("be") && !noun.Is("weekend")
 		isObject := isObjectPosition(noun) && !governor.Is("as") && !governor.In("have") && !isKind && !isPredicate &&
 			!isSetPhrase(noun)
-		return isObject || noun.StartsClause && next.Has(tag.Finite) && !noun.Previous.Previous.Has(tag.Noun) || governor.Previous.Is("because", "beginning", "who")
+		return isObject || noun.StartsClause && next.Has(tag.Finite) && !noun.Previous.Previous.Has(tag.Noun) ||
+			governor.Previous.Is("because", "beginning", "who")
 	case isSubjectPosition(first):
 		return isDefiniteSubject(first, noun)
 	case noun.In("part") && first == noun && next.Is("of"), noun.Is("difference") && first == noun && next.Is("between"):
-		return isObjectPosition(noun) && !governor.Is("in", "on", "as", "of", "by", "out") && !governor.In("be") && !noun.In("person")
+		return isObjectPosition(noun) && !governor.In("compound_preposition") && !governor.In("be") && !noun.In("person")
 	case followsThanks(governor) && first == noun && noun.Is("conversation", "chat", "talk", "explanation"):
 		return true
 	case noun.In("also_mass", "partitive") && !noun.In("local_place"),
@@ -105,8 +110,8 @@ func isDefiniteAfterPreposition(first, noun *syntax.Word) bool {
 	case preposition.Is("for"):
 		return governor.Is("you") || followsThanks(preposition)
 	}
-	isLocalPlace := preposition.Is("in", "at", "on", "near", "from") && noun.In("local_place") && !governor.IsFormOf("work")
-	isLocated := preposition.Is("in", "on", "into", "under", "behind", "inside", "around", "near") && noun.In("location_noun", "event")
+	isLocalPlace := preposition.In("place_preposition") && noun.In("local_place") && !governor.IsFormOf("work")
+	isLocated := preposition.In("position_preposition") && noun.In("location_noun", "event")
 	return first == noun && (isLocalPlace || isLocated)
 }
 
@@ -118,8 +123,22 @@ func isDefiniteSubject(first, noun *syntax.Word) bool {
 	}
 	isSpecific := isAlwaysCountable(noun) && !noun.In("relation", "mostly_plural") && !noun.Is("apology", "visa") ||
 		noun.Is("reason", "room", "taste")
-	isSingularVerb := verb.Is("is", "was", "has", "doesn't", "isn't", "wasn't") || verb.Has(tag.Past) && verb.In("usual_verb")
+	isSingularVerb := verb.In("singular_auxiliary") || verb.Has(tag.Past) && verb.In("usual_verb")
 	isPlainNoun := first == noun && (!noun.CanBeIn("usual_verb") || verb.In("be")) ||
 		first.Next == noun && (first.In("origin") || first.Has(tag.Noun) && !first.Can(tag.Verb))
 	return isSpecific && isPlainNoun && isSingularVerb && !verb.Is("were") && !verb.Next.In("subject")
+}
+
+// checkExtraDefiniteArticle corrects "at the night" and "I play the tennis", from the table without_the_after.
+func checkExtraDefiniteArticle(article *syntax.Word) *syntax.Fix {
+	if !article.Is("the") {
+		return nil
+	}
+	noun := article.Next
+	classes := strings.Fields(article.Previous.Lookup("without_the_after"))
+	// A later phrase can make the noun specific: "the breakfast at the hotel".
+	if !noun.In(classes...) || !noun.EndsClause() && (!noun.In("sport") || !noun.EndsPhrase()) {
+		return nil
+	}
+	return syntax.ReplaceRange(article, noun, syntax.JoinRange(noun, noun))
 }

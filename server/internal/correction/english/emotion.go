@@ -20,13 +20,6 @@ func checkEmotionAdjective(adjective *syntax.Word) *syntax.Fix {
 	return nil
 }
 
-// findGovernor returns the word before an adjective and its adverbs.
-func findGovernor(adjective *syntax.Word) *syntax.Word {
-	return adjective.SkipBack(func(w *syntax.Word) bool {
-		return w.In("degree", "mid_adverb") || w.Is("bit", "little") || w.Is("a") && w.Next.Is("bit", "little")
-	})
-}
-
 // describesPerson excludes a person who causes the feeling: "he is boring", "am I boring you".
 func describesPerson(adjective *syntax.Word) bool {
 	governor := findGovernor(adjective)

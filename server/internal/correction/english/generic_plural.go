@@ -39,7 +39,8 @@ func isGeneric(first, noun *syntax.Word) bool {
 	case governor.Has(tag.Preposition):
 		return isGenericTopic(governor, noun)
 	}
-	isLiked := governor.Has(tag.Verb) && governor.In("liking") && !findAuxiliary(governor).Is("would")
+	isLiked := governor.Has(tag.Verb) && !governor.Previous.In("possessive", "article") && governor.In("liking") &&
+		!findAuxiliary(governor).Is("would")
 	isPlural := noun.In("mostly_plural") && first == noun && !noun.Is("word") && takesObject(governor) && !governor.In("be") ||
 		noun.Is("friend") && governor.IsFormOf("make")
 	return (isLiked || isPlural || isHabit(governor) && !noun.In("single_event")) && !canBeTitle(governor, noun)
@@ -52,11 +53,13 @@ func isGenericTopic(preposition, noun *syntax.Word) bool {
 	case noun.In("generic_person"):
 		isSought := governor.IsFormOf("look", "wait")
 		return preposition.Is("for", "among", "with") && !isSought || preposition.Is("to") && governor.IsFormOf("talk", "speak")
-	case preposition.Is("about") && governor.IsFormOf("talk", "learn", "study"):
+	case preposition.Is("about") && (governor.In("takes_topic", "experience")),
+		preposition.Is("as") && governor.Is("such"):
 		return noun.In("usually_plural")
 	}
-	return preposition.Is("in", "of", "about") && governor.Is("interested", "fan", "afraid", "scared", "fond", "full", "crazy") ||
-		preposition.Is("with", "without") && noun.Is("subtitle")
+	return preposition.Is("in", "of", "about") && governor.In("takes_generic") ||
+		preposition.Is("with", "without") && noun.In("mostly_plural") && !noun.Is("word", "skill", "egg") ||
+		preposition.Is("into") && governor.In("be", "mid_adverb")
 }
 
 func isHabit(verb *syntax.Word) bool {

@@ -17,7 +17,7 @@ func checkGerundComplement(verb *syntax.Word) *syntax.Fix {
 	case governor.Is("worth"), isSpentTime(governor):
 		needsGerund = isActivityVerb(verb) || verb.Is("see", "read")
 	case governor.Is("is", "are") &&
-		(governor.Previous.IsFormOf("hobby") || governor.Previous.Previous.Is("favorite", "favourite")):
+		(governor.Previous.IsFormOf("hobby") || governor.Previous.Previous.In("favorite")):
 		needsGerund = (verb.In("plain_verb") || verb.CanBeIn("pastime")) &&
 			governor.Previous.IsFormOf("hobby", "thing", "activity", "sport")
 	case governor.Has(tag.Verb) && governor.In("takes_gerund", "liking") && !governor.StartsClause:
@@ -134,7 +134,7 @@ func checkCoordinatedForm(verb *syntax.Word) *syntax.Fix {
 	isInfinitive := governor.Is("to") && (takesInfinitive(governor.Previous) || governor.Previous.In("liking"))
 	isBaseForm := earlier.Can(tag.Infinitive) && (isInfinitive || governor.Is("i", "we"))
 	// The gerund can be an object: "I study music and cooking".
-	if !isBaseForm || !earlier.In("activity") || earlier.Is("study", "learn", "go", "do", "try", "start", "finish") {
+	if !isBaseForm || !earlier.In("activity") || earlier.In("takes_activity_noun") {
 		return nil
 	}
 	return verb.Replace(verb.Inflect(tag.Infinitive))

@@ -49,7 +49,7 @@ func isIndefiniteInContext(first, noun *syntax.Word) bool {
 		isDescribed := isPlainAdjective(findAdjective(noun)) && governor.IsFormOf("do", "learn", "study") && isPredicateVerb(governor)
 		return (takesObject(governor) || isDescribed) && !canBeTitle(governor, noun)
 	case governor.Is("as"):
-		return noun.In("job") || noun.Is("child", "result", "hobby", "gift", "present", "souvenir", "example")
+		return noun.In("job", "role")
 	case governor.Is("what"):
 		return hasOpinion(noun) && noun.Next.Has(tag.Boundary)
 	}
@@ -73,15 +73,16 @@ func isIndefiniteAfterPreposition(preposition, first, noun *syntax.Word) bool {
 		return true
 	}
 	isOneThing := isPlace(noun) || isDescribed || noun.Is("trip", "tour", "headache", "interview") ||
-		verb.IsFormOf("look", "wait", "ask", "apply", "play", "search")
-	return isOneThing && preposition.Is("in", "at", "with", "for", "on", "from", "into", "near", "about")
+		verb.In("seeking")
+	return isOneThing && preposition.In("indefinite_preposition")
 }
 
 // isClassified tells "this film is thriller" from "my favorite animal is dog", which can lack "the" or the plural.
 func isClassified(copula *syntax.Word) bool {
 	if s := findSubject(copula); s != nil && s.head.Has(tag.Noun) {
 		complement := findComplement(copula)
-		return s.first.Is("this", "that") || s.isPerson() && complement.In("person") || complement != copula.Next || complement.In("assessment")
+		return s.first.Is("this", "that") || s.isPerson() && complement.In("person") || complement != copula.Next ||
+			complement.In("assessment")
 	}
 	return copula.Previous.Is("there", "it", "this", "that", "i", "he", "she", "here", "to", "today") || copula.Previous.In("region") ||
 		copula.Previous.Has(tag.Modal)

@@ -32,15 +32,19 @@ func checkMissingBe(complement *syntax.Word) *syntax.Fix {
 	return before.InsertAfter(s.selectForm("am", "is", "are"))
 }
 
-// isVerblessQuestion covers "what your name" and "where the station".
+// isVerblessQuestion covers "what your name" and "what the name of the film".
 func isVerblessQuestion(questionWord, determiner *syntax.Word) bool {
-	isAsked := questionWord.Is("what", "who", "where", "which", "how") && determiner.In("possessive") ||
+	isAsked := questionWord.In("asks_identity") && determiner.In("possessive") ||
 		questionWord.Is("what") && determiner.Is("the") && determiner.Next.In("part", "definite_modifier")
 	if !isAsked || !opensSentence(questionWord) {
 		return false
 	}
 	head := findPhraseHead(determiner)
-	return head != nil && !head.Can(tag.Finite|tag.Third|tag.Singular) && !canPrecedeVerb(head) || head != nil && head.Is("name") && head.EndsSentence()
+	if head == nil {
+		return false
+	}
+	canBeVerb := head.Can(tag.Finite) && head.Has(tag.Plural) && head.Previous.Has(tag.Noun) // "what your sister needs"
+	return !canBeVerb && !canPrecedeVerb(head)
 }
 
 // isVerblessExistential covers "there a bank near here".
@@ -62,8 +66,9 @@ func lacksInfinitiveBe(governor, complement *syntax.Word) bool {
 		next := complement.SkipForward(syntax.IsDegree)
 		return (next.In("job") || next.In("opinion") && isModal) && !precedesFiniteVerb(complement)
 	}
-	return isPredicateAdjective(complement) && (isModal || complement.In("opinion", "state")) && !complement.Can(tag.Infinitive, tag.Interjection) &&
-		!complement.Is("sure", "right", "best", "better", "sorry")
+	return isPredicateAdjective(complement) && (isModal || complement.In("opinion", "state")) &&
+		!complement.Can(tag.Infinitive, tag.Interjection) &&
+		!complement.In("after_modal")
 }
 
 // isPredicateAdjective excludes a word that can be the verb itself: "he married", "I tidy my room".
@@ -83,26 +88,31 @@ func isPredicateAdjective(w *syntax.Word) bool {
 
 // startsPredicatePhrase covers a gerund, a noun phrase and a prepositional phrase.
 func startsPredicatePhrase(w *syntax.Word) bool {
-	isPrepositional := w.In("predicate_preposition") && !w.Next.In("adverbial_noun", "opening_noun") && !canPrecedeVerb(w)
-	isNounPhrase := w.Is("a", "an") || (w.Is("the") || w.In("possessive")) && w.Has(tag.Determiner) && !canPrecedeVerb(w)
-	return isPrepositional || isNounPhrase && (w.Is("a", "an") || !w.Previous.Is("i", "we")) ||
-		w.Has(tag.Gerund) && !w.Is("being") || w.Is("one") && w.Next.Is("of") ||
-		w.Has(tag.Numeral) && w.Next.Is("years") && w.Next.Next.Is("old")
+	switch {
+	case w.In("predicate_preposition"):
+		return !w.Next.In("adverbial_noun", "opening_noun") && !canPrecedeVerb(w)
+	case w.Has(tag.Determiner) && (w.Is("the") || w.In("possessive")):
+		return !w.Previous.Is("i", "we") && !canPrecedeVerb(w)
+	case w.Has(tag.Numeral):
+		return w.Is("one") && w.Next.Is("of") || w.Next.Is("years") && w.Next.Next.Is("old")
+	}
+	return w.Is("a", "an") || w.Has(tag.Gerund) && !w.Is("being")
 }
 
 // findSubjectWithoutVerb excludes words that form one phrase with the complement: "that big", "my friend from Peru".
 func findSubjectWithoutVerb(first, complement *syntax.Word) *subject {
 	last := first.SkipBack(isMidAdverb)
 	s := findSubject(first)
-	if last.Is("that", "this") && last.StartsClause || s != nil && (s.head.Has(tag.Name) && !s.first.Has(tag.Determiner) || s.head.In("collective")) {
+	if last.Is("that", "this") && last.StartsClause ||
+		s != nil && (s.head.Has(tag.Name) && !s.first.Has(tag.Determiner) || s.head.In("collective")) {
 		s = &subject{first: findPhraseStart(last), head: last, tags: tag.Third | tag.Singular}
 	}
 	if s == nil || s.tags&tag.Number == 0 || s.first.Previous.Is("than", "as", "about") || s.first.Previous.Has(tag.Determiner) {
 		return nil
 	}
 	opener := s.first.SkipBack(func(w *syntax.Word) bool { return w.Is("that") })
-	// "It" can be an object: "I think it important to ask".
-	isReported := opener.In("reporting_verb") && (opener != s.first.Previous || opener.Is("think") && (!s.head.Is("it") || complement.EndsClause()))
+	canBeObject := s.head.Is("it") && !complement.EndsClause() // "I think it important to ask"
+	isReported := opener.In("reporting_verb") && opener.Next.Is("that") && opener.Next != s.first || opener.Is("think") && !canBeObject
 	opensStatement := isReported || opensSentence(s.first) || opener.Is("because") || opener.Is("but", "so") && s.head.Is("it")
 	if opensStatement && isStatement(s, first, complement) || s.head.In("nominative") && (opensStatement || !opener.Is(",", "and")) {
 		return s
@@ -134,19 +144,9 @@ func isStatement(s *subject, first, complement *syntax.Word) bool {
 	case first != complement:
 		return isDefinite || first.Is("very")
 	case s.head.Has(tag.Noun):
-		return isDefinite && s.head.In("countable", "uncountable") && complement.In("opinion", "state") && !complement.Can(tag.Adverb, tag.Noun, tag.Past) &&
+		return isDefinite && s.head.In("countable", "uncountable") && complement.In("opinion", "state") &&
+			!complement.Can(tag.Adverb, tag.Noun, tag.Past) &&
 			!canPrecedeVerb(complement)
 	}
 	return s.head.Is("that", "this") && complement.In("praise") && complement.EndsClause()
-}
-
-// canPrecedeVerb is like precedesFiniteVerb, but allows for a verb that the tagger missed: "the girl carrying a box looks tired".
-func canPrecedeVerb(w *syntax.Word) bool {
-	isVerb := func(word *syntax.Word) bool {
-		return word.Has(tag.Finite) || word.Can(tag.Finite) && !word.Previous.Has(tag.Determiner, tag.Preposition) &&
-			(word.CanBeIn("usual_verb") || !word.Can(tag.Noun, tag.Adjective, tag.Adverb, tag.Preposition))
-	}
-	return isVerb(w.SkipForward(func(word *syntax.Word) bool {
-		return !isVerb(word) && !word.Is("but", "because") && !word.Next.In("nominative")
-	}))
 }

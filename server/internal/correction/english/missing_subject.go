@@ -24,8 +24,8 @@ func isImpersonal(verb *syntax.Word) bool {
 		return hasPredicate(verb)
 	case "has":
 		return findComplement(verb).Is("been", "changed")
-	case "will", "would", "can", "could", "should":
-		return verb.Next.Is("be") && findComplement(verb.Next).In("opinion") && (verb.Is("will", "would", "can") || !verb.StartsSentence())
+	case "will", "would", "can":
+		return verb.Next.Is("be") && findComplement(verb.Next).In("opinion")
 	case "depends": // "Depends on the day" is common in speech.
 		return verb.Previous.Is("think", "because") || verb.Next.Is("of", "from")
 	}
@@ -39,30 +39,49 @@ func hasPredicate(copula *syntax.Word) bool {
 	complement := findComplement(copula)
 	next := complement.Next
 	switch {
-	case complement.In("subject", "language") || complement.Is("there", "that", "this"):
+	case complement.In("subject", "language", "demonstrative"), complement.Is("there"),
+		complement.CanBeIn("emotion") && complement.Can(tag.Participle):
 		return false
-	case copula.Previous.Is("because", "think", "if"), copula.Next.In("negation", "frequency"), complement.Is("because", "about", "like", "called"),
-		complement.Is("one") && next.Is("of") && (next.Next.Is("my") || next.Next.Next.Is("best", "most")):
+	case copula.Previous.Is("because", "think", "if"), copula.Next.In("negation", "frequency"), startsOnlyPredicate(complement):
 		return true
-	case next.Is("o'clock") && next.EndsPhrase() && !next.Next.Is("ok", "okay"), complement.Is("kind") && next.Is("of"),
-		next.Is("bit", "little") && next.Next.Can(tag.Adjective) && next.Next.EndsPhrase(), next.Is("best", "same") && next.EndsClause(),
-		complement.Is("more", "less") && next.Can(tag.Adjective) && next.EndsPhrase(), complement.Is("time") && next.Is("to"),
-		complement.Has(tag.Participle) && next.Can(tag.Preposition):
-		return true
-	case complement.Is("my"):
-		return next.Is("favorite", "favourite") && cmp.Or(findPhraseHead(complement), next).EndsClause()
 	case complement.In("article"):
-		head := findPhraseHead(complement)
-		if head == nil || complement.Is("the") {
-			return head != nil && head.Previous.Is("best")
-		}
-		return next.In("opinion", "degree") && (head.EndsPhrase() && !head.Next.Has(tag.Adverb)) || head.EndsSentence() && head.In("countable") &&
-			!head.Previous.Has(tag.Noun) && !head.Can(tag.Adjective) || head.Next.Is("about") || head.Previous.In("genre") && head.EndsClause()
+		return isPredicateNounPhrase(complement)
 	}
-	isAdjective := complement.Has(tag.Adjective) || complement.Is("fun", "ok", "okay", "raining", "snowing")
-	canBeSubject := complement.Can(tag.Gerund) && complement.Next.Has(tag.Preposition) && !complement.In("opinion")
+	isAdjective := complement.Has(tag.Adjective) || complement.In("impersonal_predicate")
+	canBeSubject := complement.Can(tag.Gerund) && next.Has(tag.Preposition) && !complement.In("opinion")
 	endsPhrase := complement.EndsPhrase() || complement.In("adjective_with_to") && next.In("plain_verb") && !next.Can(tag.Noun)
 	return isAdjective && !canBeSubject && endsPhrase && !next.Is("or")
+}
+
+// startsOnlyPredicate reports whether the phrase at first cannot be the subject of a question: "about love", "a bit sad".
+func startsOnlyPredicate(first *syntax.Word) bool {
+	second, third := first.Next, first.Next.Next
+	switch {
+	case first.Is("one") && second.Is("of"):
+		return third.Is("my") || third.Next.Is("best", "most")
+	case first.Is("my"):
+		return second.In("favorite") && cmp.Or(findPhraseHead(first), second).EndsClause()
+	case first.Is("more", "less"):
+		return second.Can(tag.Adjective) && second.EndsPhrase()
+	case second.Is("bit", "little"):
+		return third.Can(tag.Adjective) && third.EndsPhrase()
+	case second.Is("o'clock"):
+		return second.EndsPhrase() && !third.Has(tag.Interjection)
+	case first.Has(tag.Participle):
+		return second.Can(tag.Preposition) || first.Is("called")
+	}
+	return first.Is("because", "about", "like") || first.Is("kind") && second.Is("of") || first.Is("time") && second.Is("to")
+}
+
+// isPredicateNounPhrase tells "is a good movie" from "is a ticket expensive".
+func isPredicateNounPhrase(article *syntax.Word) bool {
+	head := findPhraseHead(article)
+	if article.Is("the") || head == nil {
+		return article.Next.Is("best", "same") && (head != nil || article.Next.EndsClause())
+	}
+	isDescribed := article.Next.In("opinion", "degree", "genre") && head.EndsPhrase() && !head.Next.Has(tag.Adverb)
+	isLast := head.EndsSentence() && head.In("countable") && !head.Previous.Has(tag.Noun) && !head.Can(tag.Adjective)
+	return isDescribed || isLast || head.Next.Is("about")
 }
 
 func lacksSubject(verb *syntax.Word) bool {
@@ -97,23 +116,4 @@ func lacksSubject(verb *syntax.Word) bool {
 	canEndSubject := opener.Is("that", "then", "today", "tomorrow", "yesterday", "thinking") || opener.IsFormOf("say", "mean") ||
 		opener.Has(tag.Verb) && (opener.StartsClause || before.CanBeIn("opinion"))
 	return verb.StartsClause && !canEndSubject && !opener.In("question_word")
-}
-
-// checkRepeatedSubject corrects "because the plot it's about time".
-func checkRepeatedSubject(pronoun *syntax.Word) *syntax.Fix {
-	verb := pronoun.Next
-	if !pronoun.Is("it", "they", "he", "she") || !verb.Has(tag.Finite) || !pronoun.Previous.Has(tag.Noun) {
-		return nil
-	}
-	s := findNominal(pronoun.Previous)
-	// At the start of a turn, the phrase can be an answer of its own: "the beach it is lovely".
-	if !s.first.Previous.Is("because", "but", "if", "when", "so") || s.head.In("time_noun", "adverbial_noun", "partitive", "vocative") ||
-		!s.first.In("possessive") && !s.first.Is("the", "this", "these", "people") {
-		return nil
-	}
-	isSameReferent := s.tags&tag.Number == pronoun.Get(tag.Number) && (pronoun.Is("they") || s.isPerson() != pronoun.Is("it"))
-	if !isSameReferent || !verb.In("be") && !s.isPerson() || precedesFiniteVerb(verb) {
-		return nil
-	}
-	return syntax.ReplaceRange(pronoun.Previous, verb, pronoun.Previous.Form, verb.Form)
 }

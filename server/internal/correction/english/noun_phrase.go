@@ -9,7 +9,8 @@ import (
 func isHead(w *syntax.Word) bool {
 	isPossessive := w.Next.Is("'", "’")
 	continuesPhrase := w.Next.Has(tag.Noun, tag.Name, tag.Gerund, tag.Numeral, tag.Adjective, tag.Participle)
-	startsAdjunct := w.Next.Is("called", "named", "alone") || w.Next.Has(tag.Numeral, tag.Adjective) && w.Next.Next.In("time_noun")
+	startsAdjunct := w.Next.Is("called", "named", "alone") || w.Next.Has(tag.Numeral, tag.Adjective) && w.Next.Next.In("time_noun") ||
+		w.Next.Has(tag.Numeral) && w.Previous.Has(tag.Numeral)
 	return w.Has(tag.Noun) && (!continuesPhrase || startsAdjunct) && !isPossessive
 }
 

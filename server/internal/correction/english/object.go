@@ -38,7 +38,7 @@ func lacksObject(verb *syntax.Word) bool {
 	precedesClause := last != verb && last.Next.In("nominative") ||
 		last.Next.Is("and", "so") && last.Next.Next.In("subject") && last.Next.Next.SkipForward(isMidAdverb).Has(tag.Finite)
 	switch {
-	case !last.EndsSentence() && !last.Next.Is("because", "but", "yes", "thanks", "thank") && !precedesClause:
+	case !last.EndsSentence() && !last.Next.In("after_clause") && !precedesClause:
 		return false
 	case verb.In("needs_object"):
 		return true

@@ -31,13 +31,13 @@ func checkSince(verb *syntax.Word) *syntax.Fix {
 		return nil
 	}
 	main := verb
-	if verb.Next.Can(tag.Gerund) && verb.Next.CanBeIn("continuing") || verb.Next.Has(tag.Gerund) || verb.In("be") && verb.Next.Has(tag.Participle) {
+	if verb.Next.Has(tag.Gerund) || verb.In("be") && verb.Next.Has(tag.Participle) {
 		main = verb.Next
 	}
 	link, s := skipComplements(main), findSubject(verb)
 	startsAtTime := link.Is("since") && isPointInTime(link.Next)
 	unit := link.SkipForward(func(w *syntax.Word) bool {
-		return w.Has(tag.Numeral) || w.Is("about", "almost", "over", "many", "several")
+		return w.Has(tag.Numeral) || w.In("approximation")
 	})
 	lastsYears := link.Is("for") && unit.Is("years") && main.CanBeIn("continuing")
 	// "It is a year since" and "it is better since" are correct.

@@ -11,7 +11,11 @@ import (
 // checkMissingPlural corrects "two brother", "a lot of friend" and "one of my favorite".
 func checkMissingPlural(noun *syntax.Word) *syntax.Fix {
 	isAge := noun.Is("year", "month") && noun.Next.Is("old") && noun.Next.EndsPhrase()
-	if !isAge && !isSingularHead(noun) || isCoordinated(noun) && !noun.In("person") || !needsPlural(noun) {
+	if !isAge && !isSingularHead(noun) {
+		return nil
+	}
+	sharesHead := isCoordinated(noun) && !noun.In("person") && (!isAlwaysCountable(noun) || !isHead(noun.Next.Next))
+	if sharesHead || !needsPlural(noun) {
 		return nil
 	}
 	return pluralizeNoun(noun)
@@ -32,7 +36,8 @@ func needsPlural(noun *syntax.Word) bool {
 		return false
 	case before.Is("of") && before.Previous.Is("one"):
 		return first != noun && !noun.Previous.Is("any") &&
-			(noun.In("countable") && !noun.In("two_numbers") || noun.Is("favorite", "favourite"))
+			(noun.In("countable") && (!noun.In("two_numbers") || noun.Previous.Has(tag.Adjective)) || noun.In("favorite")) &&
+			!first.Has(tag.Comparative)
 	case before.Is("of") && before.Previous.In("plural_quantity"):
 		return !first.Has(tag.Determiner) && (isAlwaysCountable(noun) || noun.In("usually_plural") || first.Is("different"))
 	case before.Is("of") && (before.Previous.Is("many", "both", "several", "few") || before.Previous.In("small_number")):
@@ -58,7 +63,7 @@ func isPluralSubject(first, noun *syntax.Word) bool {
 	verb := noun.Next
 	opensClause := first.StartsClause && !first.Previous.Is("and", ",", "if") && !first.Previous.In("question_word")
 	isGeneric := !first.Has(tag.Determiner, tag.Name) || first.Is("some", "most", "all") ||
-		noun.Previous.Is("favorite", "favourite")
+		noun.Previous.In("favorite")
 	isAsked := verb.Next.In("subject") || verb.Next.Is("there", "these", "those")
 	return verb.Is("are", "were") && opensClause && isGeneric && !isAsked && getNumber(noun) != 0
 }
@@ -87,7 +92,7 @@ func isCounted(first, noun *syntax.Word) bool {
 	if isLabel || isNumberedModifier(number, noun) || !number.In("cardinal") && !countPattern.MatchString(number.Form) {
 		return false
 	}
-	return noun.In("countable") && !isVocative(noun) && !noun.Is("grade", "century", "star", "discount", "bus")
+	return noun.In("countable") && !isVocative(noun) && !noun.In("labelled_by_number")
 }
 
 // isNumberedModifier covers "ten minute walk", "nine to five job" and "415 Green Street".
@@ -102,28 +107,32 @@ func isNumberedModifier(number, noun *syntax.Word) bool {
 }
 
 func hasPluralQuantifier(first, noun *syntax.Word) bool {
-	isObject := first.Previous.Has(tag.Verb, tag.Preposition) && !first.Previous.In("be")
+	governor := first.SkipBack(func(w *syntax.Word) bool { return w.In("object") && w.Previous.In("takes_two_objects") })
+	isObject := governor.Has(tag.Verb, tag.Preposition) && !governor.In("be")
 	switch {
 	case first.Is("some", "any") && first.Previous.Is("are", "were") && first.Previous.Previous.Is("there"):
 		return isAlwaysCountable(noun)
 	case first.Is("some", "most", "all", "other") && noun.In("generic_person") && !first.Next.Has(tag.Determiner):
 		return first.StartsClause && !noun.Next.Is("is", "was") || isObject
+	case first.Is("some", "most", "all") && first.Next == noun && isAlwaysCountable(noun) && isSubjectPosition(first):
+		return noun.Next.Has(tag.Present) && noun.Next.Can(tag.Infinitive)
 	case first.Is("some", "more"):
 		// After most prepositions, "some" can mean "one or another": "in some book".
-		return isObject && noun.In("usually_plural") && (!first.Previous.Is("in", "of", "at", "on") || noun.In("time_noun"))
+		return isObject && noun.In("usually_plural") && !first.Next.In("article") &&
+			(!governor.Is("in", "of", "at", "on", "without") || noun.In("time_noun"))
 	case first.Is("any"):
 		isListed := first.Previous.IsFormOf("have", "know") && noun.In("usually_plural") || first.Previous.Previous.Is("are")
-		return isListed && !noun.Is("problem", "place", "difference", "option", "thing", "comment") && !noun.In("time_noun")
+		return isListed && !noun.In("singular_after_any") && !noun.In("time_noun")
 	case first.Is("all"):
 		return first.Next.In("possessive") && noun.In("relation")
 	case first.Is("other", "different", "various"):
-		isCountable := isAlwaysCountable(noun) || noun.Is("language", "culture", "word", "sport", "activity", "color")
+		isCountable := isAlwaysCountable(noun) || noun.In("plural_after_other")
 		return isObject && first.Next == noun && isCountable && !noun.In("time_noun") && !noun.Is("question")
-	case first.Is("both") && !noun.Next.Has(tag.Boundary, tag.Finite), first.Next.Is("a"): // "both the boy and", "many a day"
+	case first.Is("both") && !noun.Next.Has(tag.Boundary, tag.Finite), first.Next.In("article"): // "both the boy and", "many a day"
 		return false
 	}
-	canBeVerb := noun.CanBeIn("usual_verb") && !noun.Is("book") || noun.Next.In("object")
-	isQuantified := first.Is("many", "several", "few", "these", "those", "both") || first.Is("a") && first.Next.Is("few")
+	canBeVerb := noun.CanBeIn("usual_verb") && !noun.Is("book") || noun.Next.In("object") || first.Next.Is("who")
+	isQuantified := first.In("plural_determiner") || first.Is("a") && first.Next.Is("few")
 	return isQuantified && !canBeVerb && !noun.Next.Is("is", "was") && (!noun.Is("time") || !takesObject(first.Previous))
 }
 

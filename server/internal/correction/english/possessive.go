@@ -28,12 +28,14 @@ func isPossessivePosition(pronoun, last, noun *syntax.Word) bool {
 	switch {
 	case noun.Next.Is("is", "was"):
 		return isSubjectPosition(pronoun) && (pronoun == last || !pronoun.Is("it") || noun.Is("name")) && !noun.Next.Next.In("subject")
-	case pronoun.Is("i", "it") && !last.Next.In("possessed_modifier"), !noun.EndsPhrase() && !noun.Has(tag.Boundary):
+	case pronoun.Is("i", "it") && !last.Next.In("possessed_modifier"), !noun.EndsPhrase() && !noun.Has(tag.Boundary),
+		pronoun.In("nominative") && noun.CanBeIn("usual_verb"):
 		return false
 	case governor.Is("is", "was"):
 		return governor.Previous.In("question_word") && !pronoun.Is("he", "she") || last.Next != noun
 	case governor.Has(tag.Preposition) || governor.Is("about"):
-		return (!governor.In("relative_time") || last.Next != noun) && (!noun.In("person") || pronoun.In("nominative")) && !noun.Next.Has(tag.Finite)
+		return (!governor.In("relative_time") || last.Next != noun) && (!noun.In("person") || pronoun.In("nominative")) &&
+			!noun.Next.Has(tag.Finite)
 	}
 	return governor.In("liking") && !noun.In("person") && !noun.CanBeIn("usual_verb") && noun.EndsClause()
 }
@@ -41,7 +43,8 @@ func isPossessivePosition(pronoun, last, noun *syntax.Word) bool {
 // checkOwnerNoun corrects "at my friend house".
 func checkOwnerNoun(owner *syntax.Word) *syntax.Fix {
 	noun := owner.Next
-	if !owner.In("relation") || getNumber(owner) != tag.Singular || !noun.In("possessed", "place") || noun.In("person") || !isSingularHead(noun) {
+	if !owner.In("relation") || getNumber(owner) != tag.Singular || !noun.In("possessed", "place") || noun.In("person") ||
+		!isSingularHead(noun) {
 		return nil
 	}
 	first := findPhraseStart(owner)
@@ -66,4 +69,20 @@ func checkMissingPossessive(noun *syntax.Word) *syntax.Fix {
 		return nil
 	}
 	return noun.InsertBefore(owner.Lookup("possessive_form"))
+}
+
+// checkItsAsSubject corrects "its animated movie" and "its two years", where no verb follows.
+func checkItsAsSubject(its *syntax.Word) *syntax.Fix {
+	if !its.Is("its") || !isSubjectPosition(its) || canPrecedeVerb(its.Next) {
+		return nil
+	}
+	first := its.Next
+	head := findPhraseHead(first)
+	// A noun phrase can be a whole answer: "its beautiful music".
+	isPredicate := first.In("degree", "mid_adverb") || first.Has(tag.Preposition) ||
+		head != nil && (first.Has(tag.Adjective) && head.Is("movie", "film", "book") || first.Has(tag.Numeral) && head.In("time_noun"))
+	if !isPredicate || first.Next.Is("own") {
+		return nil
+	}
+	return its.Replace("it's")
 }

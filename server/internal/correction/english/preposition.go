@@ -15,6 +15,9 @@ func checkPrepositionBefore(noun *syntax.Word) *syntax.Fix {
 	if !slices.Contains(mistaken, preposition.Form) || !noun.EndsPhrase() || preposition.Previous.In("governs_preposition") {
 		return nil
 	}
+	if preposition.Is("at") && preposition.FindBefore(4, func(w *syntax.Word) bool { return w.HasLemma("look") }) != nil {
+		return nil
+	}
 	return preposition.Replace(expected)
 }
 

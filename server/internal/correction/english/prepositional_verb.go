@@ -1,6 +1,8 @@
 package english
 
 import (
+	"cmp"
+
 	"dilo.app/server/internal/correction/syntax"
 	"dilo.app/server/internal/correction/tag"
 )
@@ -20,6 +22,8 @@ func checkPrepositionalVerb(verb *syntax.Word) *syntax.Fix {
 	switch object := findObject(verb); {
 	case object == nil || verb.IsFormOf("look") && object.IsFormOf("movie", "film"): // The expected verb is "watch".
 		return nil
+	case verb.IsFormOf("speak") && object.Is("them"): // "Them" can be languages.
+		return nil
 	case object.In("person") || object.In("object") && !object.Is("it") || object.Is("other", "others"):
 		return verb.InsertAfter(toPerson)
 	}
@@ -31,28 +35,46 @@ func isDeliberate(verb *syntax.Word) bool {
 	return verb.Has(tag.Gerund) || verb.Previous.Is("to", "must", "should") || verb.Previous.In("frequency")
 }
 
-// findObject returns the head of the phrase after verb, or nil when that phrase can be an adverbial or the next subject.
+// findObject returns the head of the phrase after verb, or nil when the verb can stand before that phrase without a preposition.
 func findObject(verb *syntax.Word) *syntax.Word {
-	first := verb.Next
-	head := findPhraseHead(first)
+	head := cmp.Or(findPronounObject(verb.Next), findNounObject(verb))
+	if head == nil || head.Next.In("particle") { // "look it up"
+		return nil
+	}
+	if verb.IsFormOf("look", "stare") && head.SkipForward(syntax.IsAdverb).Is("in") { // "look me in the eye"
+		return nil
+	}
+	return head
+}
+
+// findPronounObject excludes a pronoun that can be the next subject.
+func findPronounObject(first *syntax.Word) *syntax.Word {
 	switch {
 	case first.Is("each") && first.Next.Is("other"):
 		return first.Next
-	case first.Is("me", "him", "us", "them", "others"), first.Is("it") && first.EndsPhrase() && !first.SkipForward(isMidAdverb).Can(tag.Finite):
-		head = first
-	case head == nil && (first.In("object") || first.Is("something")) && (first.EndsSentence() || first.Next.In("connector")):
-		head = first
-	case head == nil || head.Has(tag.Name) || head.Previous.In("time_determiner") || head.Previous.Is("same", "other") ||
-		first.In("relative", "quantifier"):
-		return nil
-	case head.In("time_noun", "adverbial_noun", "partitive") || head.Previous.In("time_noun") || precedesFiniteVerb(head) || head.SkipForward(isMidAdverb).Can(tag.Finite):
-		return nil
-	case isCommand(verb) && !head.EndsSentence() && !verb.Previous.Is("please"): // "wait the bus for London"
-		return nil
-	case !first.Has(tag.Determiner) && !head.In("person", "experience") && !verb.In("never_transitive"): // "talk business", "look fun"
-		return nil
+	case first.Is("me", "him", "us", "them", "others"),
+		first.Is("it") && first.EndsPhrase() && !first.SkipForward(isMidAdverb).Can(tag.Finite),
+		first.Is("you", "her", "something") && (first.EndsSentence() || first.Next.In("connector")):
+		return first
 	}
-	if head.Next.In("particle") || head.SkipForward(syntax.IsAdverb).Is("in") && verb.IsFormOf("look", "stare") { // "look me in the eye"
+	return nil
+}
+
+// findNounObject excludes an adverbial, a predicate and the next subject.
+func findNounObject(verb *syntax.Word) *syntax.Word {
+	first := verb.Next
+	head := findPhraseHead(first)
+	switch {
+	case head == nil || head.Has(tag.Name) || first.In("relative", "quantifier"):
+		return nil
+	case head.In("time_noun", "adverbial_noun", "partitive"), head.Previous.In("time_noun", "time_determiner"),
+		first.Next.Is("same", "other"): // "wait a minute", "look the other way"
+		return nil
+	case canPrecedeVerb(head) && !head.Next.Is("to"), head.SkipForward(isMidAdverb).Can(tag.Finite),
+		verb.StartsSentence() && !head.EndsSentence(): // "look the bus is here"
+		return nil
+	case first.Has(tag.Adjective) && verb.In("linking_verb"),
+		!first.Has(tag.Determiner) && !head.In("person", "experience") && !verb.In("never_transitive"): // "look fun", "talk business"
 		return nil
 	}
 	return head

@@ -56,28 +56,39 @@ func checkMuchOrMany(quantifier *syntax.Word) *syntax.Fix {
 
 // checkMissingOf corrects "one my friends", "a lot things" and "this kind film".
 func checkMissingOf(quantity *syntax.Word) *syntax.Fix {
-	if !quantity.In("selects_from", "measure") || quantity.Next.In("time_determiner") {
-		return nil
-	}
-	previous, first := quantity.Previous, quantity.Next
-	head := findPhraseHead(first)
-	var lacksOf bool
-	switch {
-	case quantity.In("selects_from"):
-		// The word can end its own clause: "I have one my friends like".
-		opensPhrase := isSubjectPosition(quantity) || previous.In("be") || previous.Has(tag.Preposition)
-		lacksOf = opensPhrase && (first.Is("us", "them") || head != nil && getNumber(head) == tag.Plural && (first.In("possessive") || first.Is("the", "these")) &&
-			(isSubjectPosition(quantity) || !canPrecedeVerb(head)))
-	case head == nil || first.Has(tag.Determiner, tag.Numeral, tag.Comparative) || first.Can(tag.Adverb):
-	case quantity.IsFormOf("kind", "type"):
-		lacksOf = previous.Is("what", "this", "that", "every", "any", "all", "many", "different") && !head.In("person") && head.In("countable", "uncountable")
-	default:
-		governor := findPhraseStart(quantity).Previous
-		opensPhrase := isSubjectPosition(governor.Next) || governor.Has(tag.Verb, tag.Preposition) && !canPrecedeVerb(head)
-		lacksOf = opensPhrase && (previous.Is("a") || quantity.Has(tag.Plural)) && (getNumber(head) == tag.Plural || head.In("uncountable"))
-	}
-	if !lacksOf {
+	lacksOf := quantity.In("selects_from") && precedesGroup(quantity) || quantity.In("measure") && precedesMeasuredNoun(quantity)
+	if !lacksOf || quantity.Next.In("time_determiner") {
 		return nil
 	}
 	return quantity.InsertAfter("of")
+}
+
+// precedesGroup excludes a quantity that ends its own clause: "I have one my friends like".
+func precedesGroup(quantity *syntax.Word) bool {
+	first, isSubject := quantity.Next, isSubjectPosition(quantity)
+	if !isSubject && !quantity.Previous.In("be") && !quantity.Previous.Has(tag.Preposition) {
+		return false
+	}
+	head := findPhraseHead(first)
+	if head == nil {
+		return first.Is("us", "them") && !first.Next.Has(tag.Noun)
+	}
+	isDefinite := first.In("possessive") || first.Is("the", "these")
+	return isDefinite && getNumber(head) == tag.Plural && (isSubject || !canPrecedeVerb(head))
+}
+
+// precedesMeasuredNoun excludes an adverb before the next subject: "it rains a lot people say".
+func precedesMeasuredNoun(quantity *syntax.Word) bool {
+	first := quantity.Next
+	head := findPhraseHead(first)
+	switch {
+	case head == nil || first.Has(tag.Determiner, tag.Numeral, tag.Comparative) || first.Can(tag.Adverb):
+		return false
+	case quantity.IsFormOf("kind", "type"):
+		return quantity.Previous.In("before_kind") && !head.In("person") && head.In("countable", "uncountable")
+	case !quantity.Previous.Is("a") && !quantity.Has(tag.Plural), getNumber(head) != tag.Plural && !head.In("uncountable"):
+		return false
+	}
+	start := findPhraseStart(quantity)
+	return isSubjectPosition(start) || start.Previous.Has(tag.Verb, tag.Preposition) && !canPrecedeVerb(head)
 }

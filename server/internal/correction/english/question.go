@@ -56,7 +56,7 @@ func embedsQuestion(governor, auxiliary *syntax.Word) bool {
 		governor.Is("idea") && governor.Previous.Is("no"):
 		return !isQuestion(auxiliary) && !auxiliary.Next.Is("you", "your")
 	}
-	return governor.Is("asked") || governor.IsFormOf("tell") && governor.Previous.Is("you")
+	return governor.Is("asked") || governor.IsFormOf("tell") && governor.Previous.Is("you") && governor.Previous.Previous.In("modal")
 }
 
 // isSimpleQuestion excludes "when you come, can you call?" and "what you need is rest". Without a
@@ -89,7 +89,7 @@ func checkIndirectQuestion(auxiliary *syntax.Word) *syntax.Fix {
 	case s == nil || last.Is("matter", "problem") || !s.isPronoun() && !first.Has(tag.Determiner):
 		return nil
 	case auxiliary.In("be") && (last.EndsClause() || last.Next.Is("about", "from") && last.Next.EndsClause()),
-		auxiliary.Is("should", "can", "will", "would", "could") && last.Is("i", "we") && !isQuestion(auxiliary):
+		auxiliary.Has(tag.Modal) && last.Is("i", "we") && !isQuestion(auxiliary):
 		return syntax.ReplaceRange(auxiliary, last, syntax.JoinRange(first, last), auxiliary.Form)
 	case auxiliary.Is("do", "does") && last.Next.Can(tag.Infinitive):
 		return syntax.ReplaceRange(auxiliary, last.Next, syntax.JoinRange(first, last), conjugate(last.Next, s))

@@ -115,7 +115,7 @@
   es: Como sujeto se usan «I», «he», «she», «we» y «they».
   patterns:
     - '^ [me|i and my @person|family] <verb> => my $4 and I'
-    - '^ [him|them] is|are|was|were|has => $1:subject_form'
+    - '!and ^ [him|them] is|are|was|were|has => $1:subject_form'
     - '^ [me] like|want|need|have|am <determiner>|to|<noun> => I'
 
 - id: double-connector
@@ -126,9 +126,6 @@
   en: Say the subject only once.
   es: El sujeto se dice una sola vez.
   patterns:
-    - '^ @possessive favorite|favourite [<noun> it] is => $1'
-    - '^ this|that|the|my [movie|film|book|city|food|job|series|song it] is|was|has => $1'
-    - '!and|<verb> ^ @possessive [@relation he|she <finite>] => $1 $3'
     - '^ <gerund> [online|<noun.plural> it] is @degree|not? <adjective>|fun => $1'
 
 - id: object-pronoun
@@ -144,6 +141,7 @@
   patterns:
     - '^ @article @job|@relation|man|woman|person|people [which] <finite> => who'
     - 'everything|something|all|~thing [what] @nominative <finite> => that'
+    - 'i ~have a [@relation] lives|works|likes|loves|speaks|studies => $1 who'
 
 - id: negation-after-auxiliary
   importance: 1
@@ -181,11 +179,6 @@
 - id: double-negative
   en: "One negative is enough: “I don't know anything”."
   es: "En inglés basta una negación: «I don't know anything»."
-  patterns:
-    - '@negative|never <verb> [@any_word] $ => $1:any_word'
-    - '@negative|never know|have|do|see|want|understand [nothing] to|about|with|for => anything'
-    - "don't|doesn't|didn't have|want|need [no] <noun> => any"
-    - 'without <gerund>? [@any_word] $ => $1:any_word'
 
 - id: no-do-with-modal
   en: A question with “can” or “be” has no “do”.
@@ -305,7 +298,6 @@
   patterns:
     - '~get|am [use] to => used'
     - '^ [compare] to|with => compared'
-    - 'a|an|the @experience|@place [call|name] <name> => $1:<verb.participle>'
 
 - id: continuous-needs-ing
   importance: 1
@@ -470,6 +462,7 @@
     - 'my|your|our @language|speaking|listening|writing|communication [skill] $ => skills'
     - '~live with my [parent] / => parents'
     - '~express|~hurt|~share my|your|our|their [feeling] $ => feelings'
+    - '@be|~become good|best? [friend] with => friends'
 
 - id: number-without-s
   en: “Hundred”, “thousand” and “million” have no “-s” after a number.
@@ -501,7 +494,6 @@
   es: 'El verbo concuerda con su sujeto: «I am», «they are», «people like».'
   patterns:
     - '^ both|these|those [is|was] <adjective>|@degree|@possessive => $1:<plural>'
-    - '^ what [is] your hobbies|plans|interests $ => are'
 
 - id: missing-object
   en: This verb needs an object, such as “it”.
@@ -536,7 +528,6 @@
   en: 'Say whose it is: “my wife”, “my free time”.'
   es: 'En inglés se dice de quién es: «my wife», «my free time».'
   patterns:
-    - '^ in [free|spare] time i => my $1'
     - 'i @frequency? ~brush|~wash [the? teeth|hands|face|hair] / => my $2'
 
 - id: generic-plural
@@ -568,7 +559,6 @@
     - '<verb>|@object|home all [time] $ => the time'
     - '^ [next] day|morning @nominative <past> => the next'
     - '@be [only] person|thing|way|reason|place who|that|to|i => the only'
-    - '~live|~travel|~study in|to [us] $ => the US'
 
 - id: singular-needs-article
   en: A singular countable noun needs an article, such as “a” or “the”.
@@ -589,12 +579,11 @@
     - 'today|tomorrow|yesterday|it is|was [holiday|pity|shame] / => a $1'
     - '~learn [language] / => a language'
     - '~do|~work for [living] $ => a living'
-    - '@nominative|to ~have [chat|conversation|barbecue|look|discussion] with|at|about => a $1'
     - '@be|~have [variety] of => a variety'
     - 'i|he|she am|is [<numeral>] year|years old @person => a $1'
     - '@have [favorite|favourite] one $ => a $1'
     - 'once|twice|times [day|week|month|year] $ => a $1'
-    - '^ what [shame|pity|surprise|coincidence] $ => a $1'
+    - '~have [good|great|strong] sense of => a $1'
 
 - id: singular-after-a
   en: After “a”, “an” or “one”, the noun is singular.
@@ -624,27 +613,21 @@
   en: English does not use “the” here.
   es: Aquí el inglés no usa «the».
   patterns:
-    - '~play [the @sport] / => $2'
     - '^ [the life|love] is beautiful|hard|short|important|difficult => $2'
     - 'go|goes to [the bed] at|early|late => bed'
     - '~go to [the work] / => work'
     - '^ [the last] week|weekend i|we went => last'
     - '~have|~eat [the breakfast|lunch|dinner] at <numeral> => $2'
     - '!nearly|almost|<gerund> all [the day] long? $ => day'
-    - '@liking|in|with|of|to [the nature] $ => $2'
     - 'sport is [the @sport] $ => $2'
     - '@be|also [the one] of @possessive|the => one'
     - '[the each|another|every|both] <noun>|one => $2'
     - '~listen to [the classical|pop|rock|jazz music] $ => $2 music'
-    - 'in|of|since|until [the @month] $ => $2'
     - '@nominative <verb> <noun>|@object|there? [the last] night|weekend $ => last'
     - '~go|~travel|~come|there|@place by [the|a bus|train|car|plane|taxi|bike] / => $2'
     - '<preposition>|<verb> [the @without_the] / => $2'
-    - 'after|before|for [the breakfast|lunch] $ => $2'
     - '^ after [the work|school|breakfast|lunch] @nominative => $2'
     - 'see you [the|in next] week|time|@weekday !@subject => next'
-    - '~speak|~learn|~study|~teach [the @language|@school_subject] $ => $2'
-    - 'at [the night|midnight|noon|home] $ => $2'
     - '@liking [the @genre] movies|films .|because|but => $2'
 
 - id: determiner-order
@@ -689,17 +672,12 @@
   en: Say “bigger than”, “as big as” and “the same as”.
   es: Se dice «bigger than», «as big as» y «the same as».
   patterns:
-    - '@be more <adjective> [that|then] @object|mine|yours|<name> $ => than'
     - 'the same <noun>? [than|like] => as'
     - 'the same <noun>? [that] me|mine|yours|him|you $ => as'
     - 'as @short_adjective [than|like] => as'
     - '~prefer <noun>|<gerund> [than] <noun>|<gerund> $ => to'
-    - '<comparative>|more|less [that] before|usual|ever $ => than'
     - 'not so|as @usual_adjective [like] => as'
-    - '@be much? <comparative> [that|then] @object|mine|yours|<name>|@possessive|the <noun>? $ => than'
     - '@be|@linking_verb [very] <comparative> than|now|. => much'
-    - 'not [that] @usual_adjective as @article|@possessive|<name> => as'
-    - '@liking @object|<noun> more [that|then] <noun>|<name> $ => than'
 
 - id: comparative-before-than
   en: 'Before “than”, use a comparative: “taller”, “more expensive”.'
@@ -761,7 +739,7 @@
   patterns:
     - '~speak [@nationality] $ => $1:nationality'
     - '@liking|~eat|~watch [@nationality] food|music|movies|culture $ => $1:nationality'
-    - 'am|~live|born|~go|~come from|in|to [@country] $ => $1:country'
+    - 'am|~live|born|~go|come from|in|to [@country] $ => $1:country'
 
 - id: noun-form
   en: 'After “a”, “the” or “my”, use the noun: “a decision”, “the difference”.'
@@ -794,7 +772,6 @@
   es: «Always», «never» y «usually» van delante del verbo, pero detrás de «be».
   patterns:
     - '^ [always|never @nominative] <present> => $2 $1'
-    - '^ i|we [like|love|want|enjoy|watch|play also] !<conjunction>|. => also $1'
     - '^ [just|especially i] like|love|want|need|enjoy => I $1'
 
 - id: pronoun-before-particle
@@ -827,7 +804,6 @@
   en: 'This verb needs a preposition: “listen to”, “wait for”, “look at”.'
   es: 'Este verbo necesita una preposición: «listen to», «wait for», «look at».'
   patterns:
-    - '[~wait to] me|him|them|us => $1 for'
     - '@subject|to|will|can [~pay] the|my|your coffee|dinner|lunch|drinks|meal|food / => $1 for'
     - '@be [looking|searching] a|an|some <adjective>? job|@place|@experience / => $1 for'
     - '@nominative|you|never|ever [heard] this|that? ~movie|~film => heard of'
@@ -912,7 +888,7 @@
   en: This adjective takes a different preposition.
   es: Este adjetivo lleva otra preposición en inglés.
   patterns:
-    - 'am|is|are not? @degree? good|bad [in] @language|@sport|math|maths|sports|<gerund> => at'
+    - 'am|is|are not? @degree? good|bad [in] @language|@sport|@school_subject|sports|<gerund> => at'
     - 'in love [of] !course => with'
     - '^ same [to] me => for'
     - '@be|~live @degree? close [of|from] <determiner>|@object => to'
@@ -970,11 +946,10 @@
     - '~take part [at|on|to] <determiner> => in'
     - '~pay attention [on|with] <determiner>|@object => to'
     - '~help @object [about] <determiner> => with'
-    - 'is|something wrong [in|about|to] @object|@possessive => with'
+    - 'is|something wrong [about|to] @object|@possessive => with'
     - '~take care [about] <determiner>|@object => of'
     - '[in] the age of <numeral> => at'
     - '[by] @possessive own $ => on'
-    - '^ [on|at] this|the picture|photo|movie|film|case|situation @subject|there|the => in'
     - '^ [on] that|this moment|time @nominative => at'
     - '~go [to|in] a? trip|vacation|holiday / => on'
     - '^ welcome [in|at] @possessive|this|@region => to'
@@ -1026,7 +1001,6 @@
   patterns:
     - '~live|born [at|on|to] @region / => in'
     - '@be|~stay [in] home !<noun> => at'
-    - '~watch|~see it|@article? <noun>? [in the? tv|television] / => on $3'
     - '~live|is [in] the first|second|third|fourth|fifth|ground floor / => on'
 
 - id: make-not-do
@@ -1049,7 +1023,7 @@
     - '@nominative|to [~see|~assist] tv|television|netflix / => ~watch'
     - '@nominative|to [~pass] more|much|my? time at|with|in => ~spend'
     - '@nominative [spent] a @degree? good|great|wonderful|nice|lovely time => had'
-    - '@nominative|to [~do|~play] shopping|skiing|swimming|bowling|fishing|camping|jogging / => ~go'
+    - '@nominative|to [do|~play] shopping|skiing|bowling|fishing|camping|jogging / => ~go'
 
 - id: lend-or-borrow
   importance: 1
@@ -1123,10 +1097,8 @@
     - '^ i|we like|love|enjoy <determiner>? <adjective>? <noun>|@object [much] $ => very much'
     - '@nominative @frequency? [fell] @degree? free|alone|good|bad|happy|sad|better|tired => feel'
     - '@be|~come [form] @region|the => from'
-    - '^ [were] are|is|do|did you|the|your => where'
     - 'a|this|my|your|our @opinion|last|first|next? [travel] / => trip'
     - '^ [beside] this|that|,|i => besides'
-    - '^ [dose] @subject|anyone|anybody => does'
     - '@be [planing] to|a|my => planning'
     - '@be @degree? [exited] about|to|for|because => excited'
     - "^ [not] i don't|didn't|haven't|can't $ => no"

@@ -35,7 +35,7 @@ func findNominal(last *syntax.Word) *subject {
 	switch {
 	case last.Is("you"):
 		return &subject{first: last, head: last, tags: tag.Second | tag.Plural}
-	case last.Is("them", "us") && last.Previous.Is("of") && last.Previous.Previous.Is("most", "some", "many", "both", "all"):
+	case last.Is("them", "us") && last.Previous.Is("of") && last.Previous.Previous.In("plural_part"):
 		return &subject{first: last.Previous.Previous, head: last, tags: tag.Third | tag.Plural}
 	case last.Is("one") && last.Previous.Is("no"):
 		return &subject{first: last.Previous, head: last, tags: tag.Third | tag.Singular}
@@ -91,7 +91,7 @@ func findSubject(verb *syntax.Word) *subject {
 // followsObject reports whether s cannot be coordinated with left, the object before it: "I like tea and my wife like coffee".
 func followsObject(s, left *subject) bool {
 	governor := left.first.Previous
-	isObject := governor.Has(tag.Verb, tag.Preposition) && !governor.IsFormOf("see", "watch", "hear", "let", "make", "help", "have")
+	isObject := governor.Has(tag.Verb, tag.Preposition) && !governor.In("takes_bare_infinitive")
 	return isObject && (s.head.Is("he", "she") ||
 		s.isPerson() && (s.first.In("possessive") || s.first.Is("the")) && !left.isPerson() && !left.head.Has(tag.Name))
 }
@@ -151,11 +151,15 @@ func conjugate(verb *syntax.Word, s *subject) string {
 	if forms := strings.Fields(verb.Lookup("conjugation")); len(forms) > 0 {
 		return s.selectForm(forms[0], forms[1], forms[2])
 	}
-	base := verb.Inflect(tag.Verb | tag.Infinitive)
-	if verb.IsFormOf("be") {
+	switch {
+	case verb.IsFormOf("be"):
 		return s.selectForm("am", "is", "are")
+	case s.isThirdSingular():
+		return verb.Inflect(tag.Verb | tag.Present | tag.Third | tag.Singular)
+	case verb.Has(tag.Present) && verb.Can(tag.Infinitive):
+		return verb.Form
 	}
-	return s.selectForm(base, verb.Inflect(tag.Verb|tag.Present|tag.Third|tag.Singular), base)
+	return verb.Inflect(tag.Verb | tag.Infinitive)
 }
 
 func (s *subject) selectForm(firstSingular, thirdSingular, other string) string {

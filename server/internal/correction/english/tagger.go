@@ -42,7 +42,7 @@ func tagWord(w *syntax.Word) {
 	next := w.SkipForward(isMidAdverb)
 	if w.Clitic == "'d" && next.Can(tag.Participle) {
 		w.Respell("had")
-	} else if w.Clitic == "'s" && w.Is("is") && next.Is("been", "got", "had") {
+	} else if w.Clitic == "'s" && w.Is("is") && (next.Is("been", "got", "had") || isIntransitiveParticiple(next)) {
 		w.Respell("has")
 	}
 	expandChatSpelling(w)
@@ -76,7 +76,7 @@ func selectReadings(w *syntax.Word) {
 		w.SetTags(tag.Modal | tag.Finite)
 	case isInterjection(w):
 		w.SetTags(tag.Interjection)
-	case w.Is("mine", "yours", "hers", "ours", "theirs") && !followsDeterminer:
+	case w.In("possessive_pronoun") && !followsDeterminer:
 		w.Select(tag.Pronoun)
 	case w.Is("like") && !isVerbPosition(w):
 		w.Select(tag.Preposition)
@@ -154,6 +154,8 @@ func selectContentWord(w *syntax.Word) {
 		w.Select(tag.Numeral, tag.Noun, tag.Adjective, tag.Finite)
 	case w.CanBeIn("countable") && auxiliary.IsFormOf("be") && !w.Can(tag.Gerund):
 		w.Select(tag.Noun)
+	case auxiliary.IsFormOf("be") && w.CanBeIn("activity") && w.Can(tag.Gerund) && !w.Previous.In("degree"):
+		w.Select(tag.Gerund)
 	case auxiliary.IsFormOf("be") || w.Previous.In("degree") || previous.In("linking_verb"):
 		w.Select(tag.Adjective, tag.Gerund, tag.Participle, tag.Noun)
 	case w.CanBeIn("countable") && previous.In("object") && previous.Previous.In("takes_two_objects"):
@@ -202,7 +204,7 @@ func isCertainVerb(w *syntax.Word) bool {
 	}
 	hasObject := w.Next.In("possessive", "article", "object") && !w.Next.Is("you") && !w.Can(tag.Adjective)
 	hasPronounObject := w.Next.Is("me", "him", "us", "them") || w.Next.Is("it") && !w.Next.SkipForward(isMidAdverb).Can(tag.Finite)
-	isTransitive := hasObject && (w.CanBeIn("usual_verb") && !w.In("uncountable") || hasPronounObject)
+	isTransitive := hasObject && (w.CanBeIn("usual_verb") && !w.In("uncountable") || hasPronounObject && !w.Can(tag.Past))
 	return isTransitive || w.In("plain_verb") || !w.Can(tag.Noun, tag.Adjective, tag.Adverb)
 }
 
@@ -214,4 +216,9 @@ func isInterjection(w *syntax.Word) bool {
 
 func isMidAdverb(w *syntax.Word) bool {
 	return w.In("mid_adverb")
+}
+
+// isIntransitiveParticiple excludes a form that is also a present or an adjective: "come", "gone".
+func isIntransitiveParticiple(w *syntax.Word) bool {
+	return w.CanBeIn("intransitive") && strings.HasSuffix(w.Form, "ed") && w.Can(tag.Participle)
 }

@@ -33,18 +33,20 @@ func opensWithPastTime(first *syntax.Word) bool {
 
 func endsWithPastTime(verb *syntax.Word) bool {
 	marker := skipComplements(verb)
-	for marker.Is("for", "by", "into") && (marker.Next.In("article", "possessive", "object") || marker.Is("by") && marker.Next.In("countable")) {
+	for marker.Is("for", "by", "into") && (marker.Next.In("article", "possessive", "object") ||
+		marker.Is("by") && marker.Next.In("countable")) {
 		marker = skipComplements(marker)
 	}
 	if marker.Is("last") && marker.Next.In("time_noun") && !marker.Previous.Has(tag.Determiner, tag.Preposition) {
 		marker = marker.Next
 	} else if marker.Is("when") && marker.Next.In("nominative") && marker.Next.Next.Is("was", "were") {
-		return (!verb.In("stative") || verb.In("liking", "continuing")) && !marker.Previous.Has(tag.Preposition) && !precedesFiniteVerb(marker.Next.Next) && skipComplements(marker.Next.Next).Is("", ".")
+		return (!verb.In("stative") || verb.In("liking", "continuing")) && !marker.Previous.Has(tag.Preposition) &&
+			!precedesFiniteVerb(marker.Next.Next) && skipComplements(marker.Next.Next).Is("", ".")
 	} else if !marker.Is("yesterday", "ago") {
 		return false
 	}
 	// A clause that follows can be the one that the time belongs to.
-	endsPhrase := marker.EndsSentence() || marker.Next.Is("and", "but", "with", "at", "morning", "afternoon", "evening")
+	endsPhrase := marker.EndsSentence() || marker.Next.Is("and", "but", "with", "at") || marker.Next.In("time_noun")
 	return endsPhrase && !precedesFiniteVerb(marker)
 }
 

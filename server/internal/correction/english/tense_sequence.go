@@ -86,12 +86,13 @@ func continuesNarrative(verb *syntax.Word) bool {
 	}
 	link := s.first.SkipCommaBack()
 	earlier := link.SkipBack(func(w *syntax.Word) bool { return !w.Has(tag.Finite) && !w.In("present_time", "present_adverb") })
-	if link.Is("when", "while", "until", "after", "before") {
+	if link.In("time_conjunction") {
 		// The time can lie ahead: "I promised to call when I arrive".
 		hasInfinitive := link.SkipBack(func(w *syntax.Word) bool { return !w.Has(tag.Verb) }).Has(tag.Infinitive)
-		return isSimplePast(earlier) && !earlier.In("reporting_verb", "takes_whether") && !hasInfinitive && skipComplements(verb).Is("", ".")
+		return isSimplePast(earlier) && !earlier.In("reporting_verb", "takes_whether") && !hasInfinitive &&
+			skipComplements(verb).Is("", ".")
 	}
-	isSequence := link.Is("and", "then", "so", "suddenly", "finally") || link.Is("that") && link.Previous.Is("after")
+	isSequence := link.In("sequence_link") || link.Is("that") && link.Previous.Is("after")
 	return isSequence && isSimplePast(earlier) && earlier.In("event_verb")
 }
 

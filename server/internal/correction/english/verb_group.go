@@ -94,8 +94,10 @@ func isPerfectVerb(auxiliary, verb *syntax.Word) bool {
 	}
 	next := verb.Next
 	hasObject := next.In("possessive", "article", "object") && !next.Is("you") && !precedesFiniteVerb(next)
-	canBeObject := verb.CanBeIn("uncountable", "countable", "linking_verb", "stative") && !verb.Is("live", "watch") && !auxiliary.In("negative")
-	return verb.CanBeIn("usual_verb") && (hasObject || !canBeObject && !next.Has(tag.Boundary) && (!next.Has(tag.Noun) || verb.In("plain_verb")))
+	canBeObject := verb.CanBeIn("uncountable", "countable", "linking_verb", "stative") && !verb.Is("live", "watch") &&
+		!auxiliary.In("negative")
+	canModifyNoun := next.Has(tag.Noun) && !verb.In("plain_verb")
+	return verb.CanBeIn("usual_verb") && (hasObject || !canBeObject && !canModifyNoun && !next.Has(tag.Boundary))
 }
 
 // isPredicateVerb excludes a form that modifies the next noun: "a used car", "my swimming lesson".
@@ -124,7 +126,7 @@ func takesObject(verb *syntax.Word) bool {
 
 // checkMissingHave corrects "I never seen it".
 func checkMissingHave(verb *syntax.Word) *syntax.Fix {
-	if !verb.Is("seen", "been", "done", "gone", "eaten", "taken") {
+	if !verb.In("only_participle") {
 		return nil
 	}
 	s := findSubject(verb)
@@ -137,28 +139,6 @@ func checkMissingHave(verb *syntax.Word) *syntax.Fix {
 		return nil
 	}
 	return s.head.InsertAfter(s.selectForm("have", "has", "have"))
-}
-
-// checkNegation corrects "she no like" and "I not went".
-func checkNegation(negation *syntax.Word) *syntax.Fix {
-	verb := negation.SkipForward(func(w *syntax.Word) bool { return w.Is("really", "always") })
-	isMainVerb := verb.Can(tag.Verb|tag.Finite) && !verb.In("be")
-	canBeNominal := verb.Can(tag.Noun, tag.Adjective) && !verb.CanBeIn("usual_verb")
-	if !negation.Is("no", "not") || !isMainVerb || canBeNominal {
-		return nil
-	}
-	s := findSubject(negation)
-	if s == nil || !s.isPerson() && !s.isPronoun() || isSubjunctive(verb, s) {
-		return nil
-	}
-	auxiliary := s.selectForm("don't", "doesn't", "don't")
-	if !verb.Can(tag.Present) {
-		auxiliary = "didn't"
-	}
-	if verb != negation.Next {
-		return negation.Replace(auxiliary)
-	}
-	return syntax.ReplaceRange(negation, verb, auxiliary, verb.Inflect(tag.Verb|tag.Infinitive))
 }
 
 func isCommand(verb *syntax.Word) bool {

@@ -7,7 +7,7 @@ import (
 
 // checkNounForm corrects "I made a decide" and "the different between them", from the table noun_form.
 func checkNounForm(w *syntax.Word) *syntax.Fix {
-	if !w.In("noun_form") || !w.EndsPhrase() && !w.Next.Is("of") {
+	if !w.In("noun_form") || !w.EndsPhrase() && !w.Next.Is("of") || w.Next.In("particle") {
 		return nil
 	}
 	determiner := w.SkipBack(func(word *syntax.Word) bool { return word.Has(tag.Adjective) && !word.In("demonym", "group_adjective") })
@@ -46,7 +46,8 @@ func checkAdjectiveForm(w *syntax.Word) *syntax.Fix {
 	governor := w.SkipBack(func(word *syntax.Word) bool { return word.In("degree", "mid_adverb") || word.Is("more", "most") })
 	isGraded := w.Previous.In("degree") && !w.Previous.Is("really")
 	if w.In("adverb_stem") {
-		isPredicate := (governor.In("be") && isGraded || governor.In("linking_verb") && !governor.IsFormOf("look", "feel", "taste")) && w.EndsClause()
+		isPredicate := (governor.In("be") && isGraded || governor.In("linking_verb") && !governor.IsFormOf("look", "feel", "taste")) &&
+			w.EndsClause()
 		isAttribute := governor.In("article", "possessive") && !governor.Is("her") && w.Next.CanBeIn("countable", "uncountable") &&
 			!w.Next.Can(tag.Adjective, tag.Participle, tag.Gerund)
 		if !isPredicate && !isAttribute {

@@ -55,7 +55,8 @@ func checkFrequencyPosition(adverb *syntax.Word) *syntax.Fix {
 		return nil
 	}
 	previous, next := adverb.Previous, adverb.Next
-	if previous.In("nominative") && previous.StartsClause && next.Is("am", "is", "are") && !next.EndsClause() && !next.Next.Is("not") {
+	if previous.In("nominative") && previous.StartsClause && next.Is("am", "is", "are") && !next.EndsClause() &&
+		!next.Next.In("negation", "subject") {
 		return syntax.ReplaceRange(adverb, next, next.Form, adverb.Form)
 	}
 	isMainVerb := previous.Has(tag.Verb) && !previous.In("be", "do", "reporting_verb") && previous.Previous.In("nominative")
@@ -71,5 +72,5 @@ func checkFrequencyPosition(adverb *syntax.Word) *syntax.Fix {
 // startsObject reports whether a noun phrase at first is neither a time nor the subject of the next clause.
 func startsObject(first *syntax.Word) bool {
 	head := findPhraseHead(first)
-	return head != nil && !first.Can(tag.Participle) && !first.In("time_determiner") && !precedesFiniteVerb(head)
+	return head != nil && !first.Can(tag.Participle) && !head.Has(tag.Name) && !first.In("time_determiner") && !precedesFiniteVerb(head)
 }

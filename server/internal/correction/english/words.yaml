@@ -3,6 +3,15 @@ forms:
   # Clause structure
   connector: and but because so
   subordinator: that who which what where how
+  # Words that show that the clause before them is complete.
+  after_clause: because but thank thanks yes
+  # Words that can follow an adjective but not start its noun.
+  after_predicate: because for in than to today when
+  # Words that no command follows.
+  before_statement: because hope if not that think what when
+  # Words that introduce the next event of a story.
+  sequence_link: and finally so suddenly then
+  time_conjunction: after until when while
   # Words after which "want" or "need" can end its clause.
   completes_verb: all anything as if what whatever whenever wherever whichever
   clause_opener: '@connector @question_word if although though while whenever unless that whether'
@@ -18,10 +27,18 @@ forms:
     @question_word that who whom which whatever whichever whoever wherever whenever however all if as than everything
     anything
   question_word: what where when why how
+  asks_identity: how what where which who
   question_modifier: time much many often long old of else
   noun_link: of
   # Prepositions whose phrase can follow "be".
   predicate_preposition: about at from in into on under
+  # First words of "in front of", "on top of" and the like.
+  compound_preposition: as by in of on out
+  # Prepositions after which a described noun is likelier to lack "a" than "the".
+  indefinite_preposition: about at for from in into near on with
+  position_preposition: around behind in inside into near on under
+  place_preposition: at from in near on
+  opening_preposition: after at during for in of on
   particle: around away back down into off out over through up
   time_determiner: every last next
   function_word: who while till except near
@@ -39,8 +56,15 @@ forms:
   object: me you him her us them it
   clitic: ''
   possessive: my your his her our their
-  possessed_modifier: favorite favourite own
+  possessive_pronoun: hers mine ours theirs yours
+  favorite: favorite favourite
+  possessed_modifier: '@favorite own'
   article: a an the
+  # Determiners of "kind of" and "type of".
+  before_kind: all any different every many that this what
+  plural_determiner: both few many several these those
+  singular_determiner: a an each every one that the this
+  demonstrative: this that these those
   indefinite: a an another lots many no several some
   quantifier: enough few little many more most much no several
   everyone: everyone everybody nobody someone somebody everything nothing something anyone anybody
@@ -51,6 +75,10 @@ forms:
   plural_quantity: >-
     lot lots couple plenty kinds types sorts variety tons dozens hundreds thousands millions bunch pair number range
     majority
+  singular_quantity: a an another much one
+  approximation: about almost many over several
+  # Words that make "of them" a plural subject.
+  plural_part: all both many most some
   # Words that need "of" before a determiner, and those that need it before a noun.
   selects_from: many most none one several some
   measure: bottle bunch cup hundreds kind kinds lot lots millions pair piece thousands type types variety
@@ -60,6 +88,8 @@ forms:
   do: do does did don't doesn't didn't
   be: be been being am is are was were isn't aren't wasn't weren't ain't
   have: have has had haven't hasn't hadn't
+  finite_be: am are is was were
+  singular_auxiliary: doesn't has is isn't was wasn't
   negative: >-
     don't doesn't didn't isn't aren't wasn't weren't haven't hasn't hadn't can't cannot couldn't won't wouldn't
     shouldn't
@@ -77,6 +107,8 @@ forms:
   # Stative verbs that can follow "be" as another part of speech.
   also_predicate: like love hate live lives mean means cost costs hope own
   stative_gerund: knowing needing believing preferring owning belonging
+  # Frequent participles that are never a simple past.
+  only_participle: been done eaten gone seen taken
   # Past forms that are not passive when an object follows.
   active_past: >-
     attended bought decided enjoyed entered had joined learned liked loved met planned played practiced received spent
@@ -110,6 +142,10 @@ forms:
     say sit stand stay stop take tell thank wait watch
   # Verbs that need the perfect before "yet", unlike "I don't know yet".
   completed_verb: arrive buy choose decide finish receive try visit watch
+  # Verbs whose object can be an "-ing" noun: "I study cooking".
+  takes_activity_noun: do finish go learn start study try
+  # Verbs that often follow "can't wait to".
+  anticipated: go meet see travel try visit watch
   # Verbs that are likelier to lack "to" than their participle after "have".
   obligation: get go leave make pay stay wait wear
 
@@ -131,6 +167,8 @@ forms:
   # Those that are nouns after an article: "the acting".
   activity_noun: acting singing dancing writing cooking
   later_time: later tonight tomorrow yesterday soon last twice already
+  # Words that follow "rain" and "snow" as verbs.
+  weather_adjunct: a heavily here now outside today
   # Words that show a habit or the present.
   present_adverb: always every everyday now nowadays often sometimes usually
   # Words that follow the object of a verb.
@@ -160,14 +198,19 @@ forms:
     central dark eastern final golden grand holy little national northern royal southern ultimate united western wild
   # Adjectives that name people after "the".
   group_adjective: elderly homeless old poor rich sick strong unemployed weak wise young
+  impersonal_predicate: fun ok okay raining snowing
+  # Adjectives that can follow a modal without "be": "I can sure try".
+  after_modal: best better right sorry sure
   short_adjective: >-
     bad big bright busy cheap clean close cold cool dark deep dirty early easy fast fat fresh funny good happy hard
     healthy heavy high hot large lazy long loud low lucky near new nice noisy old poor pretty quick rich safe scary
     short slow small smart soft spicy strong sweet tall tasty thin tough ugly warm weak wide young
   adjective_with_to: >-
-    able afraid allowed boring cheaper comfortable common convenient dangerous difficult eager easier easy essential
-    exciting expensive fun glad great happy hard harder helpful important impossible interesting lucky necessary nice
-    pleased possible proud ready safe safer supposed tough unable useful willing
+    able afraid allowed cheaper comfortable common convenient dangerous difficult eager easier easy essential exciting
+    expensive fun glad great happy hard harder helpful important impossible interesting lucky necessary nice pleased
+    possible proud ready safe safer supposed tough unable willing
+  # Words whose preposition takes things in general: "afraid of dogs".
+  takes_generic: afraid crazy fan fond full interested scared
   # Objects of "have" that take an infinitive.
   noun_with_to: ability anything chance nothing opportunity plan plans possibility reason something time
 
@@ -192,6 +235,14 @@ forms:
     shopping sleep snow soup space spaghetti stress sugar support tea technology time tourism training transport trouble
     unemployment violence vocabulary water wealth wind wine wood work
   plural_only: jeans trousers pants clothes sunglasses scissors
+  plural_after_other: activity color culture language sport word
+  singular_after_any: comment difference option place problem thing
+  # Nouns that stay singular after a number: "the 10 bus".
+  labelled_by_number: bus century discount grade star
+  # Nouns that take "a" after "as", besides jobs.
+  role: child example gift hobby present result souvenir
+  # Nouns that take "is to": "my dream is to travel".
+  intention: aim dream goal job plan purpose
   # Nouns of two_numbers that usually take a singular verb.
   collective: band class family government group team
   # Nouns that need no article after "first" or "last": "first prize".
@@ -219,18 +270,18 @@ forms:
     effort email ending environment error evening experience expression family father feeling fever flavor flavour
     friendship future grade heart history holiday image imagination impression improvement income influence landscape
     language level life lunch man meaning melody memory mess mom morning mother mystery night noise offer opinion
-    opportunity painting performance period personality perspective place pleasure plot point population position post
-    price process race rate record relief reply rest review ride risk room routine run salad salary sale schedule school
-    score season secret shock size smell society sound source speech sport start structure style subject surprise swim
-    talk temperature time town tradition treasure university vacation variety version view visit voice war wedding
-    weekend woman
+    opportunity painting performance period personality perspective place plot point population position post price
+    process race rate record relief reply rest review ride risk room routine run salad salary sale schedule school score
+    season secret shock size smell society sound source speech sport start structure style subject surprise swim talk
+    temperature time town tradition treasure university vacation variety version view visit voice war wedding weekend
+    woman
   # Those that need one after any adjective: "a foreign language".
   modified_countable: >-
-    activity advantage adventure amount approach argument atmosphere bed call challenge character choice climate college
+    advantage adventure amount approach argument atmosphere bed call challenge character choice climate college
     combination community connection day deal description difference disaster discovery discussion disease drink email
     error examination expression face family feeling flavor flavour grade heart holiday impression landscape language
-    level man nation occasion offer painting pencil personality perspective point price process rate reply review room
-    salary school score secret size source temperature town tv university vacation variety voice word
+    level man nation occasion pencil personality perspective point process rate reply review room salary school score
+    size source temperature town tv university vacation variety voice word
   two_numbers: >-
     family team staff government crew couple group band audience public committee majority rest number lot pair crowd
     jury army class fish sheep deer cattle youth series species data media aircraft personnel population council salmon
@@ -257,6 +308,9 @@ forms:
     colombian cuban egyptian irish peruvian scottish swiss taiwanese venezuelan
   origin: '@demonym foreign local'
   sport: football soccer tennis basketball volleyball golf baseball chess badminton rugby hockey cricket
+  abstraction: nature
+  daily_point: home midnight night noon
+  meal: breakfast lunch
   school_subject: biology chemistry geography math mathematics maths physics psychology
   genre: >-
     action comedy horror adventure drama romance war fantasy fiction crime animation mystery thriller suspense superhero
@@ -282,6 +336,7 @@ forms:
     alice amy linda jenny nancy helen diego carmen
   # Nouns that also address the listener.
   vocative: man doctor officer mom dad
+  before_vocative: know right sorry sure welcome
   # Words that are names even in lower case, and capitalized words that are not names.
   name: '@first_name @region'
   capitalized: '@weekday @demonym i'
@@ -337,15 +392,22 @@ lemmas:
   takes_object_and_to: >-
     want ask tell allow encourage advise invite teach force expect need remind persuade enable convince require motivate
     inspire urge warn permit
+  # "I saw him leave".
+  takes_bare_infinitive: have hear help let make see watch
   takes_gerund: enjoy avoid finish keep miss practice stop quit consider
   # Verbs that reject "to" before another verb.
   only_gerund: avoid consider deny dislike enjoy finish imagine keep mind miss postpone recommend risk suggest
+  # Verbs that reject "-ing" in their complement.
+  only_infinitive: decide hope promise refuse want
   liking: like love hate enjoy prefer dislike
+  intending: decide hope plan prefer use want
+  # Verbs whose preposition takes one unknown thing: "look for a job".
+  seeking: apply ask look play search wait
   # Verbs whose "-ed" form describes a person, and whose "-ing" form describes the cause.
   emotion: >-
     amaze amuse annoy bore confuse depress disappoint disgust embarrass excite exhaust fascinate frighten frustrate
     interest overwhelm relax satisfy shock surprise terrify thrill tire
-  needs_object: like love enjoy hate recommend appreciate adore dislike use solve afford regret
+  needs_object: like love enjoy hate recommend appreciate adore dislike use solve afford
   # Verbs without a passive.
   intransitive: >-
     appear arrive become belong collapse come consist cry depend die disappear exist fall go graduate happen laugh live
@@ -355,14 +417,20 @@ lemmas:
   # Verbs that need an object after "want to", "will" or "can't".
   usually_transitive: >-
     watch buy afford recommend use find make bring take get wear fix solve mention put carry borrow download install
-    receive remove replace send
+    receive remove replace send regret
   # Verbs whose object can be a bare name, role or school subject.
   naming_verb: >-
     appoint call elect entitle label mean name pronounce say spell title turn type study learn teach major speak do work
     live stay ski
   # Verbs whose "-ing" form does not modify a noun, unlike "swimming" and "writing".
   transitive_gerund: attend become buy choose find get give have join make open ride see take use visit watch wear
+  # Verbs whose "-ing" form heads a subject: "watching movies".
+  verbal_gerund: '@transitive_gerund @pastime do go learn listen talk'
   takes_two_objects: give tell send buy show bring recommend ask offer lend teach
+  # Verbs that take "about" and a general topic.
+  takes_topic: know learn read study talk
+  # Verbs whose object is often a title or a name.
+  takes_title: know play read recommend see visit watch
   # Words whose object takes no adjective as a result, unlike "I painted a house red".
   takes_no_result: be buy have in know meet need read see visit want watch wear
   # Verbs whose object is usually a known thing: "close the door".
@@ -381,9 +449,9 @@ lemmas:
 
   # Adjectives
   usual_adjective: >-
-    @colour @short_adjective @opinion new expensive important intelligent modern comfortable friendly famous quiet
-    dangerous popular different romantic attractive convenient crowded dirty empty enjoyable fresh handsome helpful
-    impressive painful complicated ancient elegant traditional valuable
+    @colour @opinion @short_adjective active ancient attractive comfortable complicated convenient crowded dangerous
+    different dirty elegant empty enjoyable expensive famous fresh friendly handsome helpful important impressive
+    intelligent modern negative new painful popular positive quiet romantic traditional valuable
 
   # Nouns
   job: >-
@@ -496,19 +564,19 @@ lemmas:
     father fault favour fear feeling fever fire fish flat flavor flavour form fortune friendship fruit function
     generation glass government grade graduation grandma grandpa guitar heart history holiday home horror hospital
     illness impression improvement income industry infection influence injury instruction intention interest
-    introduction investigation investment kindergarten lamb landscape language law legend lemon level licence license
-    life limit loss lunch mail man manga marriage massage material matter meaning melody melon memory mess mom mother
-    movement mum muscle mushroom mystery nation necessity night noise note notice obligation occasion offer olive onion
-    opera operation orange order pain painting paper part passion payment peach pear pencil pepper performance
+    introduction investigation investment killer kindergarten lamb landscape language law legend lemon level licence
+    license life limit loss lunch mail man manga marriage massage material matter meaning melody melon memory mess mom
+    mother movement mum muscle mushroom mystery nation necessity night noise note notice obligation occasion offer olive
+    onion opera operation orange order pain painting paper part passion payment peach pear pencil pepper performance
     personality perspective piano pie pineapple pity pizza play pleasure point policy population post potato practice
     preference preparation president price principle priority prison prisoner privilege process profession promotion
     property pumpkin purchase purpose quality rabbit race radio rate reason record reference regulation religion reply
     request responsibility review reward risk rock romance room rope salad salary sale sauce sausage scandal school
     science score sculpture season secret seed semester sense service shadow shape shelter shift shock shrimp sight
-    signal size skill smell society soul sound soup source speech speed spirit sport stage steak stone strawberry
-    structure study style subway success talent talk taste tax tea technique television temperature term text theater
-    theatre theory thought time tomato town track tradition tragedy translation treasure treatment turkey turn tv
-    university vacation value variety violin voice war wave wine wish witness word
+    signal size skill smell society soul sound soup source speech speed spirit sport stage steak stone strategy
+    strawberry structure study style subway success talent talk taste tax tea technique television temperature term text
+    theater theatre theory thought time tomato town track tradition tragedy translation treasure treatment turkey turn
+    tv university vacation value variety violin voice war wave wine wish witness word
   # Model-labelled. Most candidates came from the CEFR-J Wordlist 1.5 (Yukio Tono, Tokyo University of Foreign Studies).
   countable: >-
     @also_mass @person @place academy accent accessory accident account achievement ad adjective advertisement
@@ -575,11 +643,11 @@ lemmas:
 tables:
   # The second parts of words that are written as one.
   compound: {
-    air: port, any: thing, base: ball, basket: ball, birth: day, book: store, boy: friend, business: man, can: t,
-    chat: bot, class: mate mates, corona: virus, didn: t, doesn: t, don: t, every: thing body, foot: ball,
-    further: more, girl: friend, grand: father mother parents, home: work, house: wife, i: m ve, isn: t, it: s, let: s,
-    life: style, may: be, my: self, news: paper papers, on: line, police: man, room: mate mates, sea: food, some: thing,
-    sound: track, super: hero heroes market, that: s, week: end, work: place, your: self }
+    air: port, any: thing, base: ball, basket: ball, birth: day, boy: friend, business: man, can: t, chat: bot,
+    class: mate mates, didn: t, doesn: t, don: t, every: thing body, foot: ball, further: more, girl: friend,
+    grand: father mother parents, home: work, house: wife, i: m ve, isn: t, it: s, let: s, life: style, may: be,
+    my: self, news: paper papers, on: line, police: man, room: mate mates, sea: food, some: thing, sound: track,
+    super: hero heroes market, that: s, week: end, work: place, your: self }
   # The forms for "I", for "he", and for "you", "we" and "they".
   conjugation: {
     am: am is are, is: am is are, are: am is are, was: was was were, were: was was were, have: have has have,
@@ -676,52 +744,59 @@ tables:
     live: in, stay: at, work: at, born: in }
   # Countable nouns that stand without an article after a word, in a set phrase.
   bare_after:
-    in: body budget degree film flight flower hand hospital line name number office person place position question response secret session step store surprise tune uniform view
-    on: account board budget camera course file film guard hand line loan schedule screen show site target topic tour trend video view
-    at: hand hospital issue market present sea table
-    for: example company
-    of: course
-    with: company
-    to: hospital market sea
-    into: account place position question view line
-    from: hospital office view
-    without: question
-    under: budget way
-    over: budget
-    off: topic course line
-    behind: schedule
-    take: place flight office issue account
-    keep: company house
-    make: way
-    give: way
-    follow: suit
-    play: ball bridge house pool
-    have: company
-    change: course
-    move: house
-    expect: company
-    get: company
-    need: company
-    want: company
-    like: company
-    close: shop
-    put: film
-    accept: visa
     abandon: ship
+    accept: visa
     alter: course
+    at: hand hospital issue market present sea table
+    behind: schedule
+    change: course
+    close: shop
+    expect: company
+    follow: suit
+    for: example company
+    from: hospital office view
+    get: company sun
+    give: way
+    have: company
+    in: body budget degree film flight flower hand hospital line name number office person place position question response secret session step store surprise tune uniform view
+    into: account place position question view line
+    keep: company house
+    like: company sun
+    love: sun
+    make: way
+    move: house
+    need: company sun
+    of: course
+    off: topic course line
+    on: account board budget camera course file film guard hand line loan schedule screen show site target topic tour trend video view
+    over: budget
+    play: ball bridge house pool
+    put: film
+    take: place flight office issue account
+    to: hospital market sea
+    under: budget way
+    want: company
+    with: company
+    without: question
+  # The classes of nouns that take no "the" after a word.
+  without_the_after: {
+    after: meal, at: daily_point, before: meal, enjoy: abstraction, in: abstraction month,
+    learn: language school_subject, like: abstraction, love: abstraction, of: abstraction month, play: sport,
+    since: month, speak: language, study: language school_subject, teach: language school_subject, to: abstraction,
+    until: month, with: abstraction }
   sensation: {
     hunger: hungry, hungry: hungry, thirst: thirsty, thirsty: thirsty, cold: cold, hot: hot, sleepy: sleepy,
     afraid: afraid, reason: right }
   irregular_past: {
-    goed: went, buyed: bought, eated: ate, drinked: drank, taked: took, maked: made, comed: came, runned: ran,
-    swimmed: swam, teached: taught, thinked: thought, catched: caught, bringed: brought, speaked: spoke, writed: wrote,
-    sleeped: slept, feeled: felt, leaved: left, meeted: met, payed: paid, sayed: said, selled: sold, sended: sent,
-    spended: spent, telled: told, knowed: knew, gived: gave, getted: got, finded: found, drived: drove, breaked: broke,
-    choosed: chose, falled: fell, flyed: flew, forgetted: forgot, losed: lost, readed: read, cutted: cut, hurted: hurt,
-    winned: won, weared: wore, understanded: understood, beginned: began, builded: built, growed: grew, keeped: kept,
-    sitted: sat, standed: stood, stealed: stole, throwed: threw, heared: heard, becomed: became, haved: had, doed: did,
-    rided: rode, drawed: drew, holded: held, hitted: hit, fighted: fought, studyed: studied, tryed: tried,
-    stoped: stopped, borned: born, costed: cost }
+    becomed: became, beginned: began, borned: born, breaked: broke, bringed: brought, builded: built, buyed: bought,
+    catched: caught, choosed: chose, comed: came, costed: cost, cutted: cut, doed: did, drawed: drew, drinked: drank,
+    drived: drove, eated: ate, falled: fell, feeled: felt, fighted: fought, finded: found, flyed: flew,
+    forgetted: forgot, getted: got, gived: gave, goed: went, growed: grew, haved: had, heared: heard, hitted: hit,
+    holded: held, hurted: hurt, keeped: kept, knowed: knew, leaved: left, losed: lost, maked: made, meeted: met,
+    payed: paid, readed: read, rided: rode, runned: ran, sayed: said, selled: sold, sended: sent, sitted: sat,
+    sleeped: slept, speaked: spoke, spended: spent, standed: stood, stealed: stole, stoped: stopped, studyed: studied,
+    swimmed: swam, taked: took, teached: taught, telled: told, thinked: thought, throwed: threw, tryed: tried,
+    understanded: understood, weared: wore, winned: won, writed: wrote }
   modal_with_s: {
     cans: can, musts: must, shoulds: should }
   irregular_plural: {
@@ -740,7 +815,7 @@ tables:
     expensiver: more expensive, beautifuler: more beautiful, beautifuller: more beautiful,
     interestinger: more interesting, importanter: more important, difficulter: more difficult,
     expensivest: most expensive, beautifulest: most beautiful, biger: bigger }
-  any_word: { nothing: anything, nobody: anybody, nowhere: anywhere }
+  any_word: { no: any, nobody: anybody, nothing: anything, nowhere: anywhere }
   plural_adjective: {
     differents: different, importants: important, beautifuls: beautiful, bigs: big, smalls: small,
     expensives: expensive, interestings: interesting, nices: nice, youngs: young, cheaps: cheap }
@@ -772,7 +847,7 @@ tables:
     aswell: as well, atleast: at least, boardgames: board games, eachother: each other, enought: enough,
     enviroment: environment, everytime: every time, goverment: government, highschool: high school, hte: the,
     icecream: ice cream, infact: in fact, infront: in front, ofcourse: of course, soo: so, teh: the,
-    thankyou: thank you, thier: their, wether: whether, wich: which, wiht: with, yea: yeah }
+    thankyou: thank you, thier: their, wich: which, wiht: with, yea: yeah }
   reflexive: { hisself: himself, theirselves: themselves, theirself: themselves, ourselfs: ourselves, meself: myself }
   invented_word: {
     serie: series, nowdays: nowadays, sympatic: friendly, responsability: responsibility, responsable: responsible,
@@ -971,7 +1046,7 @@ tables:
     regardless: of, not _
     related: to, not with
     rely: on, not in of to _
-    reply: to, not at _
+    reply: to, not _
     resign: from, not of
     respond: to, not _
     responsible: for, not of
@@ -1088,9 +1163,10 @@ tables:
 
 # Correct phrases that resemble a mistake. No rule changes their words.
 fixed_phrases: [
-  9 to 5 job, a garbage can, a great deal, a trash can, an fbi, an historic, an historical, an mba, at play, bubble gum,
-  by express, common sense, exact same, fair game, game for, happy birthday, hide and seek, in bad company,
-  in good company, in good time, keep good time, keep watch, keeps good time, kept watch, made good time,
-  make good time, making good time, my pleasure, new year, nine to five job, no matter, on the skies, plan a,
-  playing dress up, so to speak, talk is cheap, the other way, vitamin a, wait my turn, wait our turn, wait your turn,
+  9 to 5 job, a great deal, an fbi, an historic, an historical, an mba, at play, bubble gum, by express, cling film,
+  common sense, did more good, do more good, does more good, exact same, fair game, game for, happy birthday,
+  hide and seek, in bad company, in good company, in good time, keep good time, keep watch, keeps good time, kept watch,
+  made good time, make good time, making good time, my pleasure, new year, nine to five job, no matter,
+  on special offer, on the skies, plan a, playing dress up, so to speak, talk is cheap, talk show, talk shows,
+  talk the talk, talked the talk, visiting hour, vitamin a, wait my turn, wait our turn, wait your turn,
   waited her turn, waited his turn, with great effort, without fail, without leave, word for word, year in and ]

@@ -28,12 +28,30 @@ type Grammar struct {
 	TagWord func(*Word)
 }
 
+// AnalysisCache holds analyzed words by their text, for parsing several versions of one turn.
+type AnalysisCache map[string]lemma.Word
+
+func (c AnalysisCache) analyzeToken(lang language.Code, token lemma.Token) lemma.Word {
+	word, found := c[token.Text]
+	if !found {
+		word = lemma.NewWord(lang, token)
+		c[token.Text] = word
+	}
+	word.Token = token
+	return word
+}
+
 // Parse returns the tagged words of text, with a boundary at each end and for each run of punctuation.
 func (g *Grammar) Parse(text string) []*Word {
+	return g.ParseWithCache(text, AnalysisCache{})
+}
+
+// ParseWithCache is Parse with a cache that it reads and extends.
+func (g *Grammar) ParseWithCache(text string, cache AnalysisCache) []*Word {
 	var words []*Word
 	offset := 0
 	hasLowerCase := strings.ContainsFunc(text, unicode.IsLower)
-	for index, source := range g.findWords(text) {
+	for index, source := range g.findWords(text, cache) {
 		gap := text[offset:source.Start]
 		if index == 0 || strings.TrimSpace(gap) != "" {
 			words = append(words, g.newBoundary(gap, offset))
@@ -57,7 +75,7 @@ func (g *Grammar) Parse(text string) []*Word {
 }
 
 // findWords keeps "check-in" and "9:30" whole, so that no check matches a part of them.
-func (g *Grammar) findWords(text string) []lemma.Word {
+func (g *Grammar) findWords(text string, cache AnalysisCache) []lemma.Word {
 	var tokens []lemma.Token
 	for _, token := range lemma.FindTokens(text) {
 		last := len(tokens) - 1
@@ -70,7 +88,7 @@ func (g *Grammar) findWords(text string) []lemma.Word {
 	}
 	words := make([]lemma.Word, 0, len(tokens))
 	for index, token := range tokens {
-		word := lemma.NewWord(g.Lang, token)
+		word := cache.analyzeToken(g.Lang, token)
 		word.Written = text[token.Start:token.End]
 		if g.SplitWord == nil {
 			words = append(words, word)
