@@ -25,6 +25,11 @@ func (c *conversation) getIntentContext() intent.Context {
 func (c *conversation) detectHelpRequest(learnerUtterance utterance) (intent.Request, bool) {
 	text := learnerUtterance.Text
 	request, found := c.getIntentContext().DetectRequest(text, learnerUtterance.Alternatives...)
+	if !found && intent.HasQuestionCue(text) {
+		// The keyword recognizer adds only a subject that text lacks, because it also drops the article of "what is the bill".
+		request, found = c.getIntentContext().DetectTermQuestion(learnerUtterance.keywordTranscript)
+		found = found && !containsPhrase(text, request.Subject)
+	}
 	isHint := func(hint api.Hint) bool { return slices.Equal(lemma.Tokenize(hint.Text), lemma.Tokenize(text)) }
 	if !found || slices.ContainsFunc(c.lastReply.Help.Hints, isHint) {
 		return intent.Request{}, false

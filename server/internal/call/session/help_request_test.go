@@ -88,7 +88,7 @@ func TestWordThatOnlyTheKeywordRecognizerFindsInARequestIsNotUsed(t *testing.T) 
 }
 
 func TestKeywordRecognizerSuppliesAMisrecognizedSubject(t *testing.T) {
-	for _, transcript := range []string{"qué quiere decir", "qué quiere decir le eché"} {
+	for _, transcript := range []string{"qué quiere decir", "qué quiere decir le eché", "qué es le eché"} {
 		runCallTest(t, func(t *testing.T, c *testCall) {
 			c.startSessionAndTurn()
 			c.sendSpeech(transcript)

@@ -78,6 +78,12 @@ func (c Context) DetectRequest(text string, alternatives ...string) (Request, bo
 	return request, true
 }
 
+// DetectTermQuestion returns the question that text asks about a suggested word.
+func (c Context) DetectTermQuestion(text string) (Request, bool) {
+	request, found := c.detectQuestion(text)
+	return request, found && c.isTerm(request.Subject)
+}
+
 // FindTerm returns the longest suggested word that text has in its dictionary form, also as the subject of a question.
 func (c Context) FindTerm(text string) (subject string, found bool) {
 	for _, termText := range c.Terms {

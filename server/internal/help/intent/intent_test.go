@@ -205,3 +205,12 @@ func TestMisspelledRequestIsRecognized(t *testing.T) {
 func TestMisspelledSubjectIsTheWordOfTheCall(t *testing.T) {
 	assertRequests(t, englishCall, intent.KindMeaning, map[string]string{"what does patsry mean": "pastry", "what does pantry mean": "pantry"})
 }
+
+func TestNativeRequestIsCompletedFromItsStart(t *testing.T) {
+	for nativeText, expected := range map[string]string{"puedes hablar más yo": "puedes hablar más despacio", "cómo se dice [unk]": "cómo se dice"} {
+		text, found := englishCall.TranscribeNativeRequest(nativeText, "where this out loud")
+
+		assert.True(t, found, nativeText)
+		assert.Equal(t, expected, text)
+	}
+}

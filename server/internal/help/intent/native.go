@@ -8,6 +8,9 @@ import (
 	"dilo.app/server/internal/lemma"
 )
 
+// nativePrefixWordCount is the start of a native request that identifies it when its end is misrecognized.
+const nativePrefixWordCount = 3
+
 // ListNativePhrases returns the requests, and their parts, that a recognizer of the learner's own language expects.
 func ListNativePhrases(lang language.Code) []string {
 	return slices.Concat(grammar.SpokenRequests[lang], grammar.NativePhrases[lang])
@@ -35,6 +38,20 @@ func (c Context) TranscribeNativeRequest(nativeText, targetText string, matchedT
 	}
 	if isQuestion {
 		return grammar.SpokenLineQuestion[c.getOtherLanguage()], true
+	}
+	return c.completeNativeRequest(nativeWords)
+}
+
+func (c Context) completeNativeRequest(words []string) (string, bool) {
+	if len(words) < nativePrefixWordCount {
+		return "", false
+	}
+	for _, phrase := range ListNativePhrases(c.getOtherLanguage()) {
+		phraseWords := listFoldedWords(phrase)
+		if len(phraseWords) >= nativePrefixWordCount && slices.Equal(phraseWords[:nativePrefixWordCount], words[:nativePrefixWordCount]) {
+			_, isRequest := c.detectLineRequest(phrase)
+			return phrase, isRequest
+		}
 	}
 	return "", false
 }

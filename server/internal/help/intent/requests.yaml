@@ -155,7 +155,9 @@ requests:
       me he perdido, me perdí, estoy/poco/muy perdido/perdida/confundido/confundida, qué digo/respondo/contesto, cómo respondo/contesto,
       traduce/traducir/traducirlo/traducción, explicar/explica/explícame/explicarme/explicarlo/explícalo/explícamelo, pista/ejemplo,
       decirlo/dilo/palabras/pregunta más fácil/fáciles/simple/simples/sencillo/sencillas, de otra manera/forma
-    alone: help, in English/Spanish, English/Spanish please, ayuda, no comprende, en inglés/español, más fácil
+    alone: >-
+      help, in English/Spanish, English/Spanish please, how do you say,
+      cómo se dice, ayuda, no comprende, en inglés/español, más fácil
   - kind: repeat
     anywhere: >-
       can/could/would you repeat, can/could/would you please repeat, can/could you say that/it again,
