@@ -14,9 +14,9 @@ func TestKeywordText(t *testing.T) {
 		{"marks a misrecognized term as used", "an or range jews please", "an orange juice please", []string{"orange juice"}},
 		{"does not count for a short term", "i will be there", "i bill be there", nil},
 		{"does not count in a question about a meaning", "what does or range jews mean", "what orange juice me", nil},
-		{"does not replace a dissimilar word in a clear sentence", "i would like some water now", "i would like some orange juice now", nil},
-		{"replaces a similar word in a clear sentence", "i would like some or range jews now", "i would like some orange juice now", []string{"orange juice"}},
-		{"supplies a word that a clear sentence lacks", "i would like some now", "i would like some orange juice now", []string{"orange juice"}},
+		{"does not replace a dissimilar word in a clear sentence", "i would like some water now please", "i would like some orange juice now please", nil},
+		{"replaces a similar word in a clear sentence", "i would like some or range jews now please", "i would like some orange juice now please", []string{"orange juice"}},
+		{"supplies a word that a clear sentence lacks", "i would like some now please", "i would like some orange juice now please", []string{"orange juice"}},
 		{"does not count without speech", "", "orange juice", nil},
 	} {
 		t.Run(testCase.name, func(t *testing.T) {

@@ -13,7 +13,7 @@ import (
 const (
 	// A speaker is well understood when both transcripts have minSharedWordCount words, and minSharedWordRatio of the
 	// words beside the keyword.
-	minSharedWordCount = 3
+	minSharedWordCount = 6
 	minSharedWordRatio = 0.75
 )
 

@@ -76,9 +76,11 @@ questions:
       - START SUBJECT PAUSE (i )?(dont|do not|no) (understand|know|entiendo|la conozco|lo conozco)( it| this| that)? END
       - never heard (of )?SUBJECT END
       - what do you mean PAUSE SUBJECT END
+      - how (do you|do i|to) (spell|pronounce) SUBJECT END
       - START SUBJECT PAUSE que es( eso| esto)? END
       - (START|se|recuerdo|entiendo|pero|y|perdon|perdona|perdone|explicar|explicarme|decirme)( lo)? que (es|son) (eso de )?((el|la|los|las|una?) )?SUBJECT END
       - no (entiendo|entendi|comprendo) (lo de )?((el|la|los|las|una?) )?SUBJECT END
+      - como se (escribe|pronuncia) SUBJECT END
 
 # A turn that no pattern matches is also a question if it has a cue, one word of the call, and otherwise only `fillers`
 # and `requestWords`. For a translation, the word must be of the other language.
