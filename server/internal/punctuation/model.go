@@ -1,151 +1,68 @@
 package punctuation
 
 import (
-	"fmt"
-	"iter"
-	"math"
 	"slices"
+
+	"gonum.org/v1/gonum/blas"
+	"gonum.org/v1/gonum/blas/blas32"
 
 	"dilo.app/server/internal/language"
 )
 
+// layerCount must be even, so that the reversals between the layers restore the order of the words.
+const layerCount = 2
+
+// The labels that the model predicts for each word.
 const (
-	// bucketCount is the number of weights of each mood. A feature selects one by its hash.
-	bucketCount    = 1 << bucketBitCount
-	bucketBitCount = 18
-	// weightScale is the number of steps per unit in a stored weight, which is an int8.
-	weightScale = 32
-	// maxSentenceLength bounds the number of segments of a turn.
-	maxSentenceLength = 32
-	// statementBoundaryPenalty favors precision, because a statement that is cut in two loses its meaning.
-	statementBoundaryPenalty = 0.8
+	// labelSentenceStart marks the first word of a sentence.
+	labelSentenceStart = iota
+	// labelPhraseStart marks the first word of a sentence, and the word after a comma.
+	labelPhraseStart
+	// labelQuestion marks every word of a question.
+	labelQuestion
+	labelCount
 )
 
-type mood int
+type labelValues = [labelCount]float32
 
-const (
-	moodStatement mood = iota
-	moodQuestion
-	moodCount
-)
-
-// segment is a candidate sentence: a half-open range of word indexes, with its mood.
-type segment struct {
-	start, end int
-	mood       mood
-}
-
-// Model is a semi-Markov conditional random field. The score of a way to split a turn is the sum of the
-// weights of its segments' features.
+// Model labels the words of a turn. It sums the embeddings of each word's features, runs LSTM layers over them in
+// alternating directions, and maps each result to one logit per label.
 type Model struct {
-	lang    language.Code
-	weights [][moodCount]float32
+	lang       language.Code
+	embeddings map[string][]float32
+	layers     [layerCount][]float32
+	output     []float32
 }
 
 func newModel(lang language.Code) *Model {
-	return &Model{lang: lang, weights: make([][moodCount]float32, bucketCount)}
-}
-
-// MarshalBinary implements encoding.BinaryMarshaler.
-func (m *Model) MarshalBinary() ([]byte, error) {
-	var data []byte
-	for _, bucket := range m.weights {
-		for _, weight := range bucket {
-			data = append(data, byte(int8(max(math.MinInt8, min(math.MaxInt8, math.Round(float64(weight)*weightScale))))))
-		}
+	model := &Model{lang: lang, embeddings: map[string][]float32{}, output: make([]float32, labelCount*vectorSize)}
+	for index := range model.layers {
+		model.layers[index] = make([]float32, stepInputSize*gatesSize)
 	}
-	return data, nil
+	return model
 }
 
-// UnmarshalBinary implements encoding.BinaryUnmarshaler.
-func (m *Model) UnmarshalBinary(data []byte) error {
-	const weightCount = bucketCount * int(moodCount)
-	if len(data) != weightCount {
-		return fmt.Errorf("punctuation weights have %d bytes, expected %d", len(data), weightCount)
-	}
-	for index, value := range data {
-		m.weights[index/int(moodCount)][index%int(moodCount)] = float32(int8(value)) / weightScale
-	}
-	return nil
+type activations struct {
+	steps   [layerCount][]step
+	vectors []vector
+	logits  []labelValues
 }
 
-func (m *Model) sumWeights(features []feature, sentenceMood mood) (sum float64) {
-	for _, bucket := range features {
-		sum += float64(m.weights[bucket][sentenceMood])
-	}
-	return sum
-}
-
-// turnScores caches the score of each word in each position and mood.
-type turnScores struct {
-	model    *Model
-	features turnFeatures
-	words    [][positionCount][moodCount]float64
-}
-
-func (m *Model) scoreTurn(features turnFeatures) turnScores {
-	scores := turnScores{model: m, features: features, words: make([][positionCount][moodCount]float64, len(features.words))}
-	for index, word := range features.words {
-		for wordPosition := range positionCount {
-			for sentenceMood := range moodCount {
-				scores.words[index][wordPosition][sentenceMood] = m.sumWeights(word.byPosition[wordPosition], sentenceMood)
+func (m *Model) computeActivations(wordFeatures [][]string) activations {
+	result := activations{vectors: make([]vector, len(wordFeatures)), logits: make([]labelValues, len(wordFeatures))}
+	for index, features := range wordFeatures {
+		for _, feature := range features {
+			if embedding, found := m.embeddings[feature]; found {
+				addVector(result.vectors[index][:], embedding)
 			}
 		}
 	}
-	return scores
-}
-
-func (s turnScores) scoreSegment(candidate segment) float64 {
-	score := s.model.sumWeights(s.features.listSegmentFeatures(candidate), candidate.mood)
-	for index, wordPosition := range candidate.listPositions() {
-		score += s.words[index][wordPosition][candidate.mood]
+	for index, weights := range m.layers {
+		slices.Reverse(result.vectors)
+		result.steps[index] = runLayer(weights, result.vectors)
 	}
-	return score
-}
-
-// listPositions yields each word index with its position. The last word has two positions.
-func (s segment) listPositions() iter.Seq2[int, position] {
-	return func(yield func(int, position) bool) {
-		if !yield(s.start, positionFirst) {
-			return
-		}
-		for index := s.start + 1; index < s.end; index++ {
-			if !yield(index, positionInside) {
-				return
-			}
-		}
-		yield(s.end-1, positionLast)
+	for index := range result.vectors {
+		blas32.Gemv(blas.NoTrans, 1, wrapMatrix(m.output, vectorSize), wrapVector(result.vectors[index][:]), 0, wrapVector(result.logits[index][:]))
 	}
-}
-
-// listSegments returns every segment of a turn, ordered by end.
-func listSegments(wordCount int) []segment {
-	var segments []segment
-	for end := 1; end <= wordCount; end++ {
-		for start := max(0, end-maxSentenceLength); start < end; start++ {
-			segments = append(segments, segment{start, end, moodStatement}, segment{start, end, moodQuestion})
-		}
-	}
-	return segments
-}
-
-// findBestSegments returns the split with the highest score, by the Viterbi algorithm.
-func (s turnScores) findBestSegments() []segment {
-	// Both slices are indexed by the end of a prefix of the turn.
-	prefixScores, lastSegments := make([]float64, len(s.words)+1), make([]segment, len(s.words)+1)
-	for _, candidate := range listSegments(len(s.words)) {
-		score := prefixScores[candidate.start] + s.scoreSegment(candidate)
-		if candidate.start > 0 && candidate.mood == moodStatement {
-			score -= statementBoundaryPenalty
-		}
-		if lastSegments[candidate.end].end == 0 || score > prefixScores[candidate.end] {
-			prefixScores[candidate.end], lastSegments[candidate.end] = score, candidate
-		}
-	}
-	var segments []segment
-	for end := len(s.words); end > 0; end = lastSegments[end].start {
-		segments = append(segments, lastSegments[end])
-	}
-	slices.Reverse(segments)
-	return segments
+	return result
 }

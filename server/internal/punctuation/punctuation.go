@@ -1,21 +1,22 @@
 // Package punctuation finds the sentences and questions of a turn that has no punctuation, such as a
-// recognizer's transcript. docs/tutor.md describes how its weights are trained.
+// recognizer's transcript. docs/punctuation.md describes how its weights are trained.
 package punctuation
-
-//go:generate go run ./train
 
 import (
 	"embed"
 	"fmt"
 	"math"
-	"slices"
 
 	"dilo.app/server/internal/language"
 	"dilo.app/server/internal/lemma"
 )
 
-// temperature calibrates the probability of a question, which is overconfident on text unlike the training turns.
-const temperature = 2
+const (
+	// minBoundaryScore favors precision, because a sentence that is cut in two loses its meaning.
+	minBoundaryScore = 0.7
+	// moodChangeWeight scales the change in question probability between two words, which is evidence of a boundary.
+	moodChangeWeight = 0.6
+)
 
 //go:embed weights
 var weightFiles embed.FS
@@ -40,18 +41,33 @@ func Load(lang language.Code) (*Model, error) {
 // a statement: "tiene ascensor".
 func (m *Model) SplitTurn(text string, isRolePlay bool) []Sentence {
 	words := lemma.AnalyzeText(m.lang, text)
-	scores := m.scoreTurn(extractFeatures(words, isRolePlay))
+	logits := m.computeActivations(extractFeatures(words, isRolePlay)).logits
 	var sentences []Sentence
-	textEnd := len(text)
-	for _, best := range slices.Backward(scores.findBestSegments()) {
-		textStart := words[best.start].Start
-		if best.start == 0 {
-			textStart = 0
+	start, textStart := 0, 0
+	for end := 1; end <= len(words); end++ {
+		textEnd := len(text)
+		if end < len(words) {
+			if scoreBoundary(logits[end-1], logits[end]) < minBoundaryScore {
+				continue
+			}
+			textEnd = words[end].Start
 		}
-		logOdds := scores.scoreSegment(segment{best.start, best.end, moodQuestion}) - scores.scoreSegment(segment{best.start, best.end, moodStatement})
-		sentences = append(sentences, Sentence{Text: text[textStart:textEnd], QuestionProbability: 1 / (1 + math.Exp(-logOdds/temperature))})
-		textEnd = textStart
+		sentences = append(sentences, Sentence{Text: text[textStart:textEnd], QuestionProbability: computeQuestionProbability(logits[start:end])})
+		start, textStart = end, textEnd
 	}
-	slices.Reverse(sentences)
 	return sentences
+}
+
+func scoreBoundary(previous, next labelValues) float64 {
+	startProbability := (computeSigmoid(next[labelSentenceStart]) + computeSigmoid(next[labelPhraseStart])) / 2
+	moodChange := computeSigmoid(next[labelQuestion]) - computeSigmoid(previous[labelQuestion])
+	return float64(startProbability) + moodChangeWeight*math.Abs(float64(moodChange))
+}
+
+func computeQuestionProbability(wordLogits []labelValues) float64 {
+	var sum float32
+	for _, logits := range wordLogits {
+		sum += logits[labelQuestion]
+	}
+	return float64(computeSigmoid(sum / float32(len(wordLogits))))
 }
