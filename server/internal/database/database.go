@@ -39,7 +39,7 @@ func Open(url string) (*gorm.DB, error) {
 	// statements on each connection.
 	connectionConfig.DefaultQueryExecMode = pgx.QueryExecModeCacheDescribe
 	connectionConfig.DescriptionCacheCapacity = descriptionCacheCapacity
-	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(registerUTCTimestamps))
+	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(registerCodecs))
 	pool.SetMaxOpenConns(maxConnectionCount)
 	pool.SetMaxIdleConns(maxConnectionCount)
 	pool.SetConnMaxIdleTime(maxIdleTime)
@@ -81,8 +81,11 @@ func IsUnavailable(err error) bool {
 		errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, sql.ErrTxDone)
 }
 
-func registerUTCTimestamps(_ context.Context, connection *pgx.Conn) error {
-	codec := &pgtype.TimestamptzCodec{ScanLocation: time.UTC}
-	connection.TypeMap().RegisterType(&pgtype.Type{Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: codec})
+func registerCodecs(_ context.Context, connection *pgx.Conn) error {
+	timeCodec := &pgtype.TimestamptzCodec{ScanLocation: time.UTC}
+	connection.TypeMap().RegisterType(&pgtype.Type{Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: timeCodec})
+	// The driver value of a uuid.UUID is a string, which pgx converts to binary only after a slow, failed attempt.
+	uuidCodec := &pgtype.TextFormatOnlyCodec{Codec: pgtype.UUIDCodec{}}
+	connection.TypeMap().RegisterType(&pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: uuidCodec})
 	return nil
 }
