@@ -12,6 +12,8 @@ export function createSqlJsDatabaseService(initialContent?: Uint8Array): Databas
     async openConnection(userId) {
       const sqlJs = await initSqlJs();
       const sqlite = databasesByUserId.get(userId) ?? new sqlJs.Database(initialContent);
+      // By default, each transaction would create a journal in sql.js's emulated file system, which is slow.
+      sqlite.exec("PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = MEMORY");
       databasesByUserId.set(userId, sqlite);
       return createConnection(sqlite);
     },
