@@ -20,11 +20,12 @@ export async function upsertRows<Table extends SQLiteTable>(
   const jsonValues = sql.raw(columns.map((_, index) => `value ->> ${index}`).join());
   const newValues = sql.raw(columns.map(([, column]) => `excluded."${column.name}"`).join());
 
-  // SQLite needs "where true" to parse ON CONFLICT after a SELECT. The last line skips unchanged rows, which are
-  // common because a pull returns the rows that this device pushed.
+  // Without "materialized", SQLite would parse a tuple once for each column. It needs "where true" to parse ON CONFLICT
+  // after a SELECT. The last line skips unchanged rows, which are common because a pull returns the pushed rows.
   await executor.run(sql`
+    with tuples as materialized (select jsonb(value) as value from json_each(${JSON.stringify(tuples)}))
     insert into ${table} (${names})
-    select ${jsonValues} from json_each(${JSON.stringify(tuples)}) where true
+    select ${jsonValues} from tuples where true
     on conflict do update set (${names}) = (${newValues})
     where (${names}) is not (${newValues})`);
 }

@@ -47,11 +47,12 @@ export async function saveRemoteRows<Table extends SyncedTable>(
   table: Table,
   rows: Table["$inferInsert"][],
 ): Promise<void> {
+  if (rows.length === 0) return;
   const getRowId = createIdGetter(table);
   const changes = await executor
     .select({ rowId: pendingChanges.rowId })
     .from(pendingChanges)
-    .where(and(eq(pendingChanges.tableName, getTableName(table)), isOneOf(pendingChanges.rowId, rows.map(getRowId))));
+    .where(eq(pendingChanges.tableName, getTableName(table)));
   const pendingIds = new Set(changes.map((change) => change.rowId));
   const acceptedRows = rows.filter((row) => !pendingIds.has(getRowId(row)));
   await upsertRows(executor, table, acceptedRows);
