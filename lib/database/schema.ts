@@ -151,6 +151,7 @@ export const cards = sqliteTable(
     /** Null for a new word. */
     dueAt: integer("due_at"),
     createdAt: integer("created_at").notNull(),
+    level: text("level").$type<Level>(),
   },
   (table) => [
     index("cards_by_due_time").on(table.lang, table.isActive, table.dueAt),

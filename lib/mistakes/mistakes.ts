@@ -1,5 +1,5 @@
 import { millisecondsInDay } from "date-fns/constants";
-import { and, eq, gt, isNull, lt, lte, notInArray, or } from "drizzle-orm";
+import { and, eq, gt, isNull, lt, lte, or } from "drizzle-orm";
 import { compact, omit } from "es-toolkit";
 
 import type { Call, TargetLanguage } from "@/lib/api/schema.gen";
@@ -32,24 +32,21 @@ export async function applyCallMistakes(executor: Executor, { corrections, lang,
 export async function listDueMistakes(database: Database, lang: TargetLanguage): Promise<Mistake[]> {
   const now = database.getTime();
   const cutoff = getDayIntervalCutoff(now);
-  const reviewedIds = await listMistakeIdsReviewedToday(database);
   const isUnreviewed = or(isNull(reviewStates.wordId), gt(mistakes.madeAt, reviewStates.updatedAt));
   const rows = await database.read((executor) =>
     selectMistakes(executor)
-      .where(
-        and(
-          eq(mistakes.lang, lang),
-          notInArray(mistakes.id, reviewedIds),
-          or(isUnreviewed, lte(reviewStates.dueAt, cutoff)),
-        ),
-      )
+      .where(and(eq(mistakes.lang, lang), or(isUnreviewed, lte(reviewStates.dueAt, cutoff))))
       .orderBy(mistakes.madeAt),
   );
   const dueRows = rows.filter(({ mistake, state }) => {
     const isScheduled = state && state.stage !== "new" && state.updatedAt >= mistake.madeAt;
     return isScheduled ? isDue(state, now) : !state?.isPaused && mistake.madeAt + millisecondsInDay <= cutoff;
   });
+  if (dueRows.length === 0) return [];
+
+  const reviewedIds = await listMistakeIdsReviewedToday(database);
   return dueRows
+    .filter(({ mistake }) => !reviewedIds.includes(mistake.id))
     .slice(0, Math.max(0, DAILY_MISTAKE_LIMIT - reviewedIds.length))
     .map(({ mistake, state }) =>
       buildMistake(mistake, state ? omit(state, ["wordId", "updatedAt"]) : NEW_REVIEW_STATE),

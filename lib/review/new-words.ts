@@ -1,10 +1,10 @@
-import { and, desc, eq, gt, inArray, isNull, lt, notExists, notInArray, sql, type SQL } from "drizzle-orm";
+import { and, desc, eq, gt, inArray, isNull, lt, notExists, notInArray, or, sql, type SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/sqlite-core";
 import { uniqBy } from "es-toolkit";
 
 import { levelValues, type Level } from "@/lib/api/schema.gen";
 import type { Executor } from "@/lib/database/database";
-import { cards, collections, mistakes, reviewLogs, reviewStates, words } from "@/lib/database/schema";
+import { cards, collections, mistakes, reviewLogs, reviewStates } from "@/lib/database/schema";
 import { selectWordIds } from "@/lib/words/word";
 
 import { isReviewLog } from "./derive-state";
@@ -22,15 +22,17 @@ interface NewWordQuery {
 
 /** Selects new words in study order: manual and call words, imported words, then built-in words nearest `level`. */
 export async function selectNewWordIds(executor: Executor, { where, level, limit }: NewWordQuery): Promise<string[]> {
-  const isNew = and(where, eq(cards.stage, "new"), isNotPaused);
+  // An active card is never paused, so its state need not be read.
+  const isNew = and(where, eq(cards.stage, "new"), or(cards.isActive, isNotPaused));
   const selectOwnWordIds = (isSource: SQL) =>
     selectWordIds(executor, { where: and(isNew, isSource), orderBy: cards.createdAt, limit });
 
-  return [
+  const ownIds = [
     ...(await selectOwnWordIds(inArray(cards.source, ["manual", "call"]))),
     ...(await selectOwnWordIds(eq(cards.source, "import"))),
-    ...(await selectBuiltinWordIds(executor, { where: isNew, level, limit })),
-  ].slice(0, limit);
+  ];
+  if (ownIds.length >= limit) return ownIds.slice(0, limit);
+  return [...ownIds, ...(await selectBuiltinWordIds(executor, { where: isNew, level, limit: limit - ownIds.length }))];
 }
 
 /** Returns how many more new words the learner can start on the local date of `now`. */
@@ -79,12 +81,11 @@ async function selectBuiltinWordIds(executor: Executor, { where, level, limit }:
   const rows = await executor
     .select({ id: cards.wordId })
     .from(cards)
-    .innerJoin(words, eq(words.id, cards.wordId))
     .innerJoin(collections, eq(collections.id, cards.collectionId))
     .where(and(where, eq(cards.source, "builtin")))
     .orderBy(
-      sql`case ${words.level} ${sql.join(distanceCases, sql` `)} end`,
-      words.level,
+      sql`case ${cards.level} ${sql.join(distanceCases, sql` `)} end`,
+      cards.level,
       collections.sortIndex,
       cards.createdAt,
     )

@@ -65,6 +65,7 @@ export async function selectWordIds(executor: Executor, { where, orderBy, limit 
 
 /** Returns the words in the order of `wordIds`, without those that are unknown or deleted. */
 export async function loadWords(executor: Executor, wordIds: string[]): Promise<Word[]> {
+  if (wordIds.length === 0) return [];
   const rows = await executor
     .select(wordColumns)
     .from(cards)

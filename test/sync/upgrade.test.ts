@@ -3,6 +3,8 @@ import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { gunzipSync } from "node:zlib";
 
+import { sql } from "drizzle-orm";
+
 import { loadProfile } from "@/lib/account/profile";
 import { getBody } from "@/lib/api/api-client";
 import { createAudioCache } from "@/lib/audio/audio-cache";
@@ -68,6 +70,14 @@ describe("before any sync, a phone of release 1.0", () => {
       example: "El vuelo sale a las ocho.",
       state: { intervalDays: 1, reps: 2, lapses: 1 },
     });
+  });
+
+  test("has the cards that follow from its rows", async () => {
+    const missingCards = await device.database.read((executor) =>
+      executor.all(sql`select * from computed_cards except select * from cards`),
+    );
+
+    expect(missingCards).toEqual([]);
   });
 
   test("has its call", async () => {

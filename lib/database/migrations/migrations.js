@@ -8,6 +8,7 @@ import m0003 from './0003_track_unverified_states.sql';
 import m0004 from './0004_add_word_actions.sql';
 import m0005 from './0005_add_pictures.sql';
 import m0006 from './0006_add_mistakes.sql';
+import m0007 from './0007_add_card_level.sql';
 
   export default {
     journal,
@@ -18,7 +19,8 @@ m0002,
 m0003,
 m0004,
 m0005,
-m0006
+m0006,
+m0007
     }
   }
   
