@@ -1,11 +1,14 @@
 import { useIsFocused } from "@react-navigation/native";
 import { keepPreviousData, useQuery, useQueryClient, type QueryKey } from "@tanstack/react-query";
+import { throttle } from "es-toolkit";
 import { useEffect } from "react";
 
 import type { Database } from "@/lib/database/database";
 import type { StudyScope } from "@/lib/words/study-scope";
 
 import { useAccount, useStudyScope } from "./use-account";
+
+export const SYNC_RELOAD_INTERVAL_MS = 500;
 
 /** Reads from the local database, and again after each write. `key` names the query and lists its arguments. */
 export function useDatabaseQuery<Data>(
@@ -24,15 +27,29 @@ export function useDatabaseQuery<Data>(
   });
 }
 
-/** Reloads the results of useDatabaseQuery after each write. */
+/** Reloads the results of useDatabaseQuery after each write. The writes of a running sync share their reloads. */
 export function useDatabaseInvalidation() {
-  const { database } = useAccount();
+  const { database, sync } = useAccount();
   const queryClient = useQueryClient();
   useEffect(() => {
     const filters = { queryKey: ["database"] };
     // Invalidation alone does not restart a query that is loading for the first time.
-    return database.subscribe(
-      () => void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters)),
-    );
-  }, [database, queryClient]);
+    const reloadQueries = () =>
+      void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
+    const scheduleReload = throttle(reloadQueries, SYNC_RELOAD_INTERVAL_MS);
+
+    const unsubscribeFunctions = [
+      database.subscribe((origin) => {
+        if (origin === "sync" && sync.status.getState().isSyncing) scheduleReload();
+        else reloadQueries();
+      }),
+      sync.status.subscribe(({ isSyncing }) => {
+        if (!isSyncing) scheduleReload.flush();
+      }),
+    ];
+    return () => {
+      unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+      scheduleReload.cancel();
+    };
+  }, [database, sync, queryClient]);
 }
