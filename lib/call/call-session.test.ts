@@ -11,7 +11,7 @@ import { createTestServices } from "@/test/test-services";
 
 import { startCallSession } from "./call-session";
 
-/** Starts a session in which the learner has said "la leche". */
+/** Starts a session in which the learner has used "la leche". */
 async function startSession(overrides: Partial<Call> = {}) {
   const services = createTestServices();
   const account = await openAccount(services, await loadSessionStore(services.secureStorage), services.server.user);
