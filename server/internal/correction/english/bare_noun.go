@@ -61,7 +61,8 @@ func isAlwaysCountable(noun *syntax.Word) bool {
 func needsDeterminer(noun *syntax.Word) bool {
 	adjective := findAdjective(noun)
 	isModified := adjective.Has(tag.Adjective) && !adjective.Can(tag.Determiner) &&
-		(!noun.In("institution") || !adjective.In("institution_modifier")) && (!noun.Is("language") || !adjective.In("language"))
+		(!noun.In("institution") || !adjective.In("institution_modifier")) &&
+			(!noun.Is("language") || adjective.Is("foreign", "new", "second"))
 	return isAlwaysCountable(noun) || hasOpinion(noun) && noun.In("described_countable") || isModified && noun.In("modified_countable")
 }
 

@@ -35,6 +35,8 @@ func findGoverningVerb(noun *syntax.Word) *syntax.Word {
 		verb = findPhraseStart(verb.Previous).Previous
 	}
 	if !noun.Has(tag.Noun, tag.Name) || !verb.Has(tag.Verb) || verb.In("negative") || isInverted(verb) ||
+		verb.Previous.In("do") && !verb.Previous.In("negative") ||
+
 		!isPredicateVerb(verb) && !isCommand(verb) && !verb.Previous.In("liking") {
 		return nil
 	}

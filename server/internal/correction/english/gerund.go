@@ -147,7 +147,7 @@ func isActivityVerb(w *syntax.Word) bool {
 
 // continuesGerunds excludes a verb that can share the subject, as in "I like reading and play tennis".
 func continuesGerunds(verb *syntax.Word) bool {
-	isListed := verb.Previous.Has(tag.Noun) && (verb.CanBeIn("pastime") || verb.Is("listen"))
+	isListed := verb.Previous.Has(tag.Noun) && !verb.Previous.In("person") && (verb.CanBeIn("pastime") || verb.Is("listen"))
 	if !isActivityVerb(verb) || !verb.Previous.Is("and", "or") && !isListed {
 		return false
 	}

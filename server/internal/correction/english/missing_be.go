@@ -111,7 +111,7 @@ func findSubjectWithoutVerb(first, complement *syntax.Word) *subject {
 		return nil
 	}
 	opener := s.first.SkipBack(func(w *syntax.Word) bool { return w.Is("that") })
-	canBeObject := s.head.Is("it") && !complement.EndsClause() // "I think it important to ask"
+	canBeObject := s.head.Is("it") && !complement.EndsClause() || s.head.Has(tag.Name) // "I think it important to ask"
 	isReported := opener.In("reporting_verb") && opener.Next.Is("that") && opener.Next != s.first || opener.Is("think") && !canBeObject
 	opensStatement := isReported || opensSentence(s.first) || opener.Is("because") || opener.Is("but", "so") && s.head.Is("it")
 	if opensStatement && isStatement(s, first, complement) || s.head.In("nominative") && (opensStatement || !opener.Is(",", "and")) {

@@ -29,7 +29,7 @@ func isPossessivePosition(pronoun, last, noun *syntax.Word) bool {
 	case noun.Next.Is("is", "was"):
 		return isSubjectPosition(pronoun) && (pronoun == last || !pronoun.Is("it") || noun.Is("name")) && !noun.Next.Next.In("subject")
 	case pronoun.Is("i", "it") && !last.Next.In("possessed_modifier"), !noun.EndsPhrase() && !noun.Has(tag.Boundary),
-		pronoun.In("nominative") && noun.CanBeIn("usual_verb"):
+		noun.CanBeIn("usual_verb") && (pronoun.In("nominative") || governor.Is("of")):
 		return false
 	case governor.Is("is", "was"):
 		return governor.Previous.In("question_word") && !pronoun.Is("he", "she") || last.Next != noun

@@ -67,11 +67,11 @@ func findNounObject(verb *syntax.Word) *syntax.Word {
 	switch {
 	case head == nil || head.Has(tag.Name) || first.In("relative", "quantifier"):
 		return nil
-	case head.In("time_noun", "adverbial_noun", "partitive"), head.Previous.In("time_noun", "time_determiner"),
+	case head.In("time_noun", "adverbial_noun", "partitive"), head.Previous.In("time_noun", "time_determiner", "adverbial_noun"),
 		first.Next.Is("same", "other"): // "wait a minute", "look the other way"
 		return nil
 	case canPrecedeVerb(head) && !head.Next.Is("to"), head.SkipForward(isMidAdverb).Can(tag.Finite),
-		verb.StartsSentence() && !head.EndsSentence(): // "look the bus is here"
+		verb.StartsClause && (!head.EndsSentence() || head.In("person")): // "look the bus is here", "listen my son"
 		return nil
 	case first.Has(tag.Adjective) && verb.In("linking_verb"),
 		!first.Has(tag.Determiner) && !head.In("person", "experience") && !verb.In("never_transitive"): // "look fun", "talk business"

@@ -450,7 +450,7 @@
     - '[alot] => a lot'
     - '[a lots] of => a lot'
     - '<verb>|<preposition>|me [lot] of => a lot'
-    - '<verb>|thanks|@object [lot] $ => a lot'
+    - '!@article <verb>|thanks|@object [lot] $ => a lot'
     - '<finite> a [lot of] .|because|but => lot'
 
 - id: plural-noun
@@ -504,7 +504,6 @@
     - '^ no|@subject? have? never heard [of|about] $ => $1 it'
     - 'thanks|you for [inviting|telling] $ => $1 me'
     - 'i|we really? [like|love] here|there $ => $1 it'
-    - 'know how to [do] $ => do it'
 
 - id: work-as
   en: For a job, say “work as”.
@@ -1023,7 +1022,7 @@
     - '@nominative|to [~see|~assist] tv|television|netflix / => ~watch'
     - '@nominative|to [~pass] more|much|my? time at|with|in => ~spend'
     - '@nominative [spent] a @degree? good|great|wonderful|nice|lovely time => had'
-    - '@nominative|to [do|~play] shopping|skiing|bowling|fishing|camping|jogging / => ~go'
+    - '@nominative|to [do|~play] shopping|skiing|bowling|fishing|camping|jogging / !<finite> => ~go'
 
 - id: lend-or-borrow
   importance: 1

@@ -12,7 +12,7 @@ import (
 
 // An unknown word with fewer letters is too often a name.
 const (
-	minLengthForLetterError = 5
+	minLengthForLetterError = 6
 	minLengthForVowelError  = 7
 )
 

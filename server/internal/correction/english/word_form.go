@@ -55,7 +55,7 @@ func checkAdjectiveForm(w *syntax.Word) *syntax.Fix {
 		}
 		return w.Replace(w.Lookup("adverb_stem"))
 	}
-	if isGraded && governor.Is("a", "an") || isNounForPredicateAdjective(governor, w, isGraded) {
+	if isGraded && governor.Is("a", "an") && !w.Next.Has(tag.Adjective) || isNounForPredicateAdjective(governor, w, isGraded) {
 		return w.Replace(w.Lookup("adjective_form"))
 	}
 	return nil
@@ -63,7 +63,7 @@ func checkAdjectiveForm(w *syntax.Word) *syntax.Fix {
 
 // isNounForPredicateAdjective covers "it is so beauty", "I am luck" and "it is more convenience".
 func isNounForPredicateAdjective(copula, noun *syntax.Word, isGraded bool) bool {
-	if !copula.In("be", "linking_verb") || !noun.EndsPhrase() || noun.Next.Has(tag.Finite) {
+	if !copula.In("be", "linking_verb") || !noun.EndsPhrase() || noun.Next.Has(tag.Finite) || noun.Next.Is("enough") {
 		return false
 	}
 	s := findSubject(copula)

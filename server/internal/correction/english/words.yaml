@@ -277,11 +277,11 @@ forms:
     woman
   # Those that need one after any adjective: "a foreign language".
   modified_countable: >-
-    advantage adventure amount approach argument atmosphere bed call challenge character choice climate college
-    combination community connection day deal description difference disaster discovery discussion disease drink email
-    error examination expression face family feeling flavor flavour grade heart holiday impression landscape language
-    level man nation occasion pencil personality perspective point process rate reply review room salary school score
-    size source temperature town tv university vacation variety voice word
+    advantage adventure amount approach argument atmosphere bed call challenge choice climate college combination
+    community connection day deal description difference disaster discovery discussion disease drink email error
+    examination expression face family feeling flavor flavour grade heart holiday impression landscape language level
+    man nation occasion pencil personality perspective point process rate reply review room salary school score size
+    source temperature town tv university vacation variety voice word
   two_numbers: >-
     family team staff government crew couple group band audience public committee majority rest number lot pair crowd
     jury army class fish sheep deer cattle youth series species data media aircraft personnel population council salmon
@@ -294,6 +294,7 @@ forms:
   # Nouns of set phrases, which no earlier word governs: "of course".
   adverbial_noun: >-
     course all first least last general fact part way either both bit while second moment little best age rest deal turn
+    eternity laugh
   weekday: >-
     monday tuesday wednesday thursday friday saturday sunday mondays tuesdays wednesdays thursdays fridays saturdays
     sundays
@@ -410,8 +411,8 @@ lemmas:
   needs_object: like love enjoy hate recommend appreciate adore dislike use solve afford
   # Verbs without a passive.
   intransitive: >-
-    appear arrive become belong collapse come consist cry depend die disappear exist fall go graduate happen laugh live
-    occur participate remain rise seem sleep stay succeed suffer travel vanish
+    appear arrive become belong collapse come consist cry depend die disappear exist fall go graduate happen live occur
+    participate remain rise seem sleep stay succeed suffer travel vanish
   # Verbs of preposition_to_thing that reject even a bare noun.
   never_transitive: complain major specialize
   # Verbs that need an object after "want to", "will" or "can't".
@@ -445,7 +446,7 @@ lemmas:
   # Words that decide the next preposition themselves: "interested in the internet".
   governs_preposition: >-
     advance aim amazed angry arrive base believe career chance comment depend effect focus gaze glance impact influence
-    interest interested invest job laugh look point put rely shocked shout smile stare surprised throw work
+    interest interested invest job laugh look plug point put rely shocked shout smile stare surprised throw work
 
   # Adjectives
   usual_adjective: >-
@@ -563,7 +564,7 @@ lemmas:
     exchange exercise expectation expense experience explanation expression face fact failure family fantasy farewell
     father fault favour fear feeling fever fire fish flat flavor flavour form fortune friendship fruit function
     generation glass government grade graduation grandma grandpa guitar heart history holiday home horror hospital
-    illness impression improvement income industry infection influence injury instruction intention interest
+    illness illusion impression improvement income industry infection influence injury instruction intention interest
     introduction investigation investment killer kindergarten lamb landscape language law legend lemon level licence
     license life limit loss lunch mail man manga marriage massage material matter meaning melody melon memory mess mom
     mother movement mum muscle mushroom mystery nation necessity night noise note notice obligation occasion offer olive
@@ -571,9 +572,9 @@ lemmas:
     personality perspective piano pie pineapple pity pizza play pleasure point policy population post potato practice
     preference preparation president price principle priority prison prisoner privilege process profession promotion
     property pumpkin purchase purpose quality rabbit race radio rate reason record reference regulation religion reply
-    request responsibility review reward risk rock romance room rope salad salary sale sauce sausage scandal school
-    science score sculpture season secret seed semester sense service shadow shape shelter shift shock shrimp sight
-    signal size skill smell society soul sound soup source speech speed spirit sport stage steak stone strategy
+    reputation request responsibility review reward risk rock romance room rope salad salary sale sauce sausage scandal
+    school science score sculpture season secret seed semester sense service shadow shape shelter shift shock shrimp
+    sight signal size skill smell society soul sound soup source speech speed spirit sport stage steak stone strategy
     strawberry structure study style subway success talent talk taste tax tea technique television temperature term text
     theater theatre theory thought time tomato town track tradition tragedy translation treasure treatment turkey turn
     tv university vacation value variety violin voice war wave wine wish witness word
@@ -867,7 +868,7 @@ tables:
     activity: do, not make
     aerobics: do, not play make
     appointment: make, not do
-    attention: pay, not put make take
+    attention: pay, not put make
     barbecue: have, not make
     bus: miss, not lose
     cake: make, not do
@@ -1151,7 +1152,6 @@ tables:
     tv: on, not in
     twitter: on, not in
     vacation: on, not in
-    village: in, not on
     web: on, not in
     website: on, not in
     weekday: on, not in
@@ -1163,10 +1163,11 @@ tables:
 
 # Correct phrases that resemble a mistake. No rule changes their words.
 fixed_phrases: [
-  9 to 5 job, a great deal, an fbi, an historic, an historical, an mba, at play, bubble gum, by express, cling film,
-  common sense, did more good, do more good, does more good, exact same, fair game, game for, happy birthday,
-  hide and seek, in bad company, in good company, in good time, keep good time, keep watch, keeps good time, kept watch,
-  made good time, make good time, making good time, my pleasure, new year, nine to five job, no matter,
-  on special offer, on the skies, plan a, playing dress up, so to speak, talk is cheap, talk show, talk shows,
-  talk the talk, talked the talk, visiting hour, vitamin a, wait my turn, wait our turn, wait your turn,
+  9 to 5 job, a great deal, all you can eat buffet, an fbi, an historic, an historical, an mba, area of study, at play,
+  bad company, bubble gum, by express, cling film, common sense, did more good, do more good, does more good,
+  exact same, fair game, field of study, game for, happy birthday, hide and seek, in bad company, in concert,
+  in due course, in good company, in good time, keep good time, keep watch, keeps good time, kept watch, made good time,
+  make good time, making good time, my pleasure, new year, nine to five job, no matter, on special offer, on the skies,
+  one after another, pass sentence, plan a, playing dress up, public opinion, so to speak, talk is cheap, talk show,
+  talk shows, talk the talk, talked the talk, visiting hour, vitamin a, wait my turn, wait our turn, wait your turn,
   waited her turn, waited his turn, with great effort, without fail, without leave, word for word, year in and ]
