@@ -108,7 +108,8 @@ func findAntecedent(relative *syntax.Word) *subject {
 	switch {
 	case getNumber(noun) == 0 || !noun.In("countable", "strictly_uncountable") || noun.In("time_noun"):
 		return nil
-	case relative.Is("who") && noun.In("person") && first.Previous.Is("about", "for", "with") && !first.Previous.Previous.In("person"):
+	case relative.Is("who") && noun.In("person") && first.Previous.Is("about", "for", "with") && !first.Previous.Previous.In("person") &&
+		!verb.In("be"):
 	case first.Previous.Has(tag.Conjunction), first.Previous.Has(tag.Preposition) && !first.Previous.Previous.Has(tag.Verb):
 		// An earlier noun can be the antecedent: "a friend of my parents who lives here".
 		return nil

@@ -9,7 +9,8 @@ import (
 
 // findBarePhrase returns the first word of a singular noun's phrase when it has no article or possessive, or nil.
 func findBarePhrase(noun *syntax.Word) *syntax.Word {
-	isVerb := noun.Can(tag.Gerund) && noun.Next.In("object") || noun.Can(tag.Verb) && noun.Next.Is("me", "us")
+	isVerb := noun.Can(tag.Gerund) && noun.Next.In("object") || noun.Can(tag.Verb) && noun.Next.Is("me", "us") ||
+		noun.In("plain_verb") && noun.Next.Is("to") && noun.Next.Next.In("object")
 	isInName := noun.Previous.Has(tag.Name) || noun.In("person") && noun.Next.Clitic == "'s" // "Uncle Tom's"
 	isDegree := noun.Is("way") && !noun.Previous.Has(tag.Adjective, tag.Determiner)          // "way too early"
 	if !isSingularHead(noun) || isVerb || isDegree || isInName || isVocative(noun) {
@@ -62,14 +63,14 @@ func needsDeterminer(noun *syntax.Word) bool {
 	adjective := findAdjective(noun)
 	isModified := adjective.Has(tag.Adjective) && !adjective.Can(tag.Determiner) &&
 		(!noun.In("institution") || !adjective.In("institution_modifier")) &&
-			(!noun.Is("language") || adjective.Is("foreign", "new", "second"))
+		(!noun.Is("language") || adjective.Is("foreign", "new", "second"))
 	return isAlwaysCountable(noun) || hasOpinion(noun) && noun.In("described_countable") || isModified && noun.In("modified_countable")
 }
 
 // findAdjective returns the word before the noun and its noun modifiers: "nice" for "nice winter vacation".
 func findAdjective(noun *syntax.Word) *syntax.Word {
 	return noun.SkipBack(func(w *syntax.Word) bool {
-		return w.Has(tag.Noun) && !w.Has(tag.Plural) && w.Next == noun && !w.In("uncountable")
+		return w.Has(tag.Noun) && !w.Has(tag.Plural) && w.Next == noun && !w.Can(tag.Gerund) && !w.In("uncountable")
 	})
 }
 

@@ -14,7 +14,7 @@ func checkShortComparative(adjective *syntax.Word) *syntax.Fix {
 		return nil
 	}
 	switch {
-	case next.Has(tag.Gerund, tag.Participle), // "more hard working"
+	case next.Can(tag.Gerund, tag.Participle), // "more hard working"
 		next.Is("and", "or", ",", "than") && next.Next.Has(tag.Adjective, tag.Participle): // "more sad than angry"
 		return nil
 	case marker.Is("most") && marker.Previous.In("article", "possessive") &&

@@ -113,7 +113,7 @@ func checkVerbAsSubject(verb *syntax.Word) *syntax.Fix {
 	copula := skipComplements(verb)
 	hasEffect := copula.Is("makes", "helps", "gives") && copula.Next.In("object")
 	hasPredicate := findComplement(copula).Has(tag.Adjective) || findComplement(copula).Is("fun", "my", "more", "one") ||
-		copula.Next.Is("a", "an") && copula != verb.Next && !verb.Next.In("degree")
+		copula.Next.Is("a", "an") && copula != verb.Next && !verb.Next.In("degree", "demonstrative", "indefinite")
 	if copula.Previous.In("subject") || !hasEffect && (!copula.Is("is", "was") || !hasPredicate) {
 		return nil
 	}

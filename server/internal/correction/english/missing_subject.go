@@ -110,7 +110,7 @@ func lacksSubject(verb *syntax.Word) bool {
 		// The subject can be shared: "he is tall but is thin".
 		earlier := opener.FindBefore(maxClauseLength, func(w *syntax.Word) bool { return w.StartsClause })
 		hasOtherSubject := earlier != nil && (earlier.Is("i", "we") || earlier.Has(tag.Interjection))
-		isShared := opener.FindBefore(maxClauseLength, func(w *syntax.Word) bool { return w.Is("who", "which", "that") }) != nil
+		isShared := opener.FindBefore(maxClauseLength, func(w *syntax.Word) bool { return w.In("relative") }) != nil
 		return opener.StartsSentence() || before.Has(tag.Interjection) || hasOtherSubject && !isShared && verb.Has(tag.Present)
 	}
 	canEndSubject := opener.Is("that", "then", "today", "tomorrow", "yesterday", "thinking") || opener.IsFormOf("say", "mean") ||

@@ -40,7 +40,7 @@ func checkDoubleNegative(second *syntax.Word) *syntax.Fix {
 		return w.Has(tag.Verb) && !w.In("negative") || w.Is("to", "really") || w.Is("with", "about") && w.Next == second
 	})
 	// The word can open the next sentence: "I don't know nobody told me", "I don't no problem".
-	isObject := last != nil && (last.Next.Is("to") || !canPrecedeVerb(last)) && !last.Next.Has(tag.Adjective) &&
+	isObject := last != nil && (last.Next.Is("to") || !canPrecedeVerb(last)) && !last.Next.Has(tag.Adjective, tag.Determiner) &&
 		(first != second.Previous || first.Is("without"))
 	if !isObject || !first.In("negative") && !first.Is("never", "without") ||
 		second.Is("no") && !second.Previous.IsFormOf("have", "want", "need") {

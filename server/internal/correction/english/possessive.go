@@ -60,7 +60,8 @@ func checkOwnerNoun(owner *syntax.Word) *syntax.Fix {
 // checkMissingPossessive corrects "I live with wife".
 func checkMissingPossessive(noun *syntax.Word) *syntax.Fix {
 	governor := noun.Previous
-	if !noun.In("needs_owner") || !isHead(noun) || noun.Next.Is("of") || isCoordinated(noun) && noun.Next.Next.In("needs_owner") ||
+	if !noun.In("needs_owner") || !isHead(noun) || noun.Next.In("noun_link", "object") ||
+		isCoordinated(noun) && noun.Next.Next.In("needs_owner") ||
 		!governor.In("takes_known_object") {
 		return nil
 	}

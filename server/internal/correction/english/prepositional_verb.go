@@ -65,13 +65,14 @@ func findNounObject(verb *syntax.Word) *syntax.Word {
 	first := verb.Next
 	head := findPhraseHead(first)
 	switch {
-	case head == nil || head.Has(tag.Name) || first.In("relative", "quantifier"):
+	case head == nil || head.Has(tag.Name) || first.In("relative", "quantifier") || first.Clitic != "":
 		return nil
 	case head.In("time_noun", "adverbial_noun", "partitive"), head.Previous.In("time_noun", "time_determiner", "adverbial_noun"),
 		first.Next.Is("same", "other"): // "wait a minute", "look the other way"
 		return nil
 	case canPrecedeVerb(head) && !head.Next.Is("to"), head.SkipForward(isMidAdverb).Can(tag.Finite),
-		verb.StartsClause && (!head.EndsSentence() || head.In("person")): // "look the bus is here", "listen my son"
+		verb.StartsClause && (!head.EndsSentence() || head.In("person") ||
+			first.In("indefinite")): // "look the bus is here", "listen my son"
 		return nil
 	case first.Has(tag.Adjective) && verb.In("linking_verb"),
 		!first.Has(tag.Determiner) && !head.In("person", "experience") && !verb.In("never_transitive"): // "look fun", "talk business"

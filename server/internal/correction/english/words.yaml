@@ -272,7 +272,7 @@ forms:
     language level life lunch man meaning melody memory mess mom morning mother mystery night noise offer opinion
     opportunity painting performance period personality perspective place plot point population position post price
     process race rate record relief reply rest review ride risk room routine run salad salary sale schedule school score
-    season secret shock size smell society sound source speech sport start structure style subject surprise swim talk
+    season secret shock size smell society source speech sport start structure style subject surprise swim talk
     temperature time town tradition treasure university vacation variety version view visit voice war wedding weekend
     woman
   # Those that need one after any adjective: "a foreign language".
@@ -392,7 +392,7 @@ lemmas:
   # "I want you to come".
   takes_object_and_to: >-
     want ask tell allow encourage advise invite teach force expect need remind persuade enable convince require motivate
-    inspire urge warn permit
+    inspire urge permit
   # "I saw him leave".
   takes_bare_infinitive: have hear help let make see watch
   takes_gerund: enjoy avoid finish keep miss practice stop quit consider
@@ -482,14 +482,13 @@ lemmas:
   person: >-
     @job @relation acquaintance addict adult adviser advisor agent amateur ancestor applicant baby bachelor boy bride
     burglar buyer candidate cat celebrity champion child citizen client climber clown companion competitor consumer cop
-    creator customer cyclist dog employer enemy expert explorer extrovert fighter follower foreigner gentleman girl
-    golfer groom guest guy hero hunter idiot immigrant inhabitant interviewer introvert kid killer king lady landlady
-    landlord leader learner listener lover man member millionaire monk murderer newcomer opponent optimist organizer
-    orphan owner participant passenger pedestrian perfectionist person pessimist pirate president prince princess
-    prisoner pupil queen reader refugee relative resident rider robber runner scholar seller servant shopper skier
-    smoker speaker spectator stranger superhero supporter survivor swimmer teenager terrorist thief toddler traveler
-    traveller twin user vampire victim viewer villain visitor warrior widow winner witch witness wizard woman workaholic
-    worker zombie
+    creator customer cyclist dog employer enemy expert explorer fighter follower foreigner gentleman girl golfer groom
+    guest guy hero hunter idiot immigrant inhabitant interviewer introvert kid killer king lady landlady landlord leader
+    learner listener lover man member millionaire monk murderer newcomer opponent optimist organizer orphan owner
+    participant passenger pedestrian perfectionist person pessimist pirate president prince princess prisoner pupil
+    queen reader refugee relative resident rider robber runner scholar seller servant shopper skier smoker speaker
+    spectator stranger superhero supporter survivor swimmer teenager terrorist thief toddler traveler traveller twin
+    user vampire victim viewer villain visitor warrior widow winner witch witness wizard woman workaholic worker zombie
   # People who are usually meant in general when they have no article: "good for children".
   generic_person: >-
     adult beginner child classmate colleague coworker customer foreigner friend kid learner speaker stranger student
@@ -568,16 +567,16 @@ lemmas:
     introduction investigation investment killer kindergarten lamb landscape language law legend lemon level licence
     license life limit loss lunch mail man manga marriage massage material matter meaning melody melon memory mess mom
     mother movement mum muscle mushroom mystery nation necessity night noise note notice obligation occasion offer olive
-    onion opera operation orange order pain painting paper part passion payment peach pear pencil pepper performance
-    personality perspective piano pie pineapple pity pizza play pleasure point policy population post potato practice
-    preference preparation president price principle priority prison prisoner privilege process profession promotion
-    property pumpkin purchase purpose quality rabbit race radio rate reason record reference regulation religion reply
-    reputation request responsibility review reward risk rock romance room rope salad salary sale sauce sausage scandal
-    school science score sculpture season secret seed semester sense service shadow shape shelter shift shock shrimp
-    sight signal size skill smell society soul sound soup source speech speed spirit sport stage steak stone strategy
-    strawberry structure study style subway success talent talk taste tax tea technique television temperature term text
-    theater theatre theory thought time tomato town track tradition tragedy translation treasure treatment turkey turn
-    tv university vacation value variety violin voice war wave wine wish witness word
+    onion opera operation orange order organ pain painting paper part passion payment peach pear pencil pepper
+    performance personality perspective piano pie pineapple pity pizza play pleasure point policy population post potato
+    practice preference preparation president price principle priority prison prisoner privilege process profession
+    promotion property pumpkin purchase purpose quality rabbit race radio rate reason record reference regulation
+    religion reply reputation request responsibility review reward risk rock romance room rope salad salary sale sauce
+    sausage scandal school science score sculpture season secret seed semester sense service shadow shape shelter shift
+    shock shrimp sight signal size skill smell society soul sound soup source speech speed spirit sport stage steak
+    stone strategy strawberry structure study style subway success talent talk taste tax tea technique television
+    temperature term text theater theatre theory thought time tomato town track tradition tragedy translation treasure
+    treatment turkey turn tv university vacation value variety violin voice war wave wine wish witness word
   # Model-labelled. Most candidates came from the CEFR-J Wordlist 1.5 (Yukio Tono, Tokyo University of Foreign Studies).
   countable: >-
     @also_mass @person @place academy accent accessory accident account achievement ad adjective advertisement
@@ -615,10 +614,10 @@ lemmas:
     meter method metre microphone microscope microwave mile minute miracle mirror mission mistake misunderstanding
     mixture model moment monitor monkey monster month monument mood mosquito motorbike motorcycle motto mouse movie mug
     musical myth nail name nap napkin neck necklace necktie needle neighborhood nest network newspaper nickname
-    nightmare noodle nose notebook noun novel nuisance number nut object objective obstacle office omelet omelette
-    opinion opportunity option orchestra organ organization outbreak outcome outfit outing outlet oven owl package page
-    pair pamphlet pancake panda pandemic parade paragraph parcel parrot passage passport password pastime path pattern
-    pc peanut pen penguin percentage period pet phase phenomenon phone photo photograph phrase picnic picture piece pig
+    nightmare noodle nose notebook noun novel nuisance number nut object obstacle office omelet omelette opinion
+    opportunity option orchestra organ organization outbreak outcome outfit outing outlet oven owl package page pair
+    pamphlet pancake panda pandemic parade paragraph parcel parrot passage passport password pastime path pattern pc
+    peanut pen penguin percentage period pet phase phenomenon phone photo photograph phrase picnic picture piece pig
     pill pillow pipe place plan plane planet plant plate platform playlist plot pocket podcast poem pond portrait
     position possibility postcard poster preposition prescription present presentation printer prize problem procedure
     product profile program programme project promise pronoun proposal proverb province puppy purse puzzle pyramid
@@ -1163,11 +1162,12 @@ tables:
 
 # Correct phrases that resemble a mistake. No rule changes their words.
 fixed_phrases: [
-  9 to 5 job, a great deal, all you can eat buffet, an fbi, an historic, an historical, an mba, area of study, at play,
-  bad company, bubble gum, by express, cling film, common sense, did more good, do more good, does more good,
-  exact same, fair game, field of study, game for, happy birthday, hide and seek, in bad company, in concert,
-  in due course, in good company, in good time, keep good time, keep watch, keeps good time, kept watch, made good time,
-  make good time, making good time, my pleasure, new year, nine to five job, no matter, on special offer, on the skies,
-  one after another, pass sentence, plan a, playing dress up, public opinion, so to speak, talk is cheap, talk show,
-  talk shows, talk the talk, talked the talk, visiting hour, vitamin a, wait my turn, wait our turn, wait your turn,
-  waited her turn, waited his turn, with great effort, without fail, without leave, word for word, year in and ]
+  9 to 5 job, a great deal, all you can eat buffet, an fbi, an historic, an historical, an mba, area of study,
+  at all what, at play, bad company, bubble gum, by express, cling film, common sense, cried wolf, cry wolf,
+  crying wolf, did more good, do more good, does more good, exact same, fair game, field of study, game for,
+  happy birthday, hide and seek, in bad company, in concert, in due course, in good company, in good time,
+  keep good time, keep watch, keeps good time, kept watch, made good time, make good time, making good time,
+  my pleasure, new year, nine to five job, no matter, on special offer, on the skies, one after another, pass sentence,
+  plan a, playing dress up, public opinion, so to speak, talk is cheap, talk show, talk shows, talk the talk,
+  talked the talk, visiting hour, vitamin a, wait my turn, wait our turn, wait your turn, waited her turn,
+  waited his turn, with great effort, without fail, without leave, word for word, year in and ]
