@@ -30,4 +30,4 @@ conversations:
       - { say: "Could we go back to my problem?", reject: [new sentence] }
   - name: does not ask for the plan that the learner wants judged
     turns:
-      - { say: "I want to sell my old car. Is it a good idea?", expect: [doubt], reject: [like to do] }
+      - { say: "I want to sell my old car. Is it a good idea?", expect: [How do you see it], reject: [like to do] }

@@ -113,10 +113,6 @@ news:
     if: no topic
     say: Oh no! It happens to everyone. | ¡Ay, no! Le pasa a todo el mundo.
     then: canItBeFixed
-  - match: neighbor/neighbour ... bark+/noise/noisy/loud | vecino/vecina ... ladrar+/ruido
-    if: no topic
-    say: That's hard. Noise is so tiring. | Qué pesado. El ruido cansa muchísimo.
-    then: canYouTalkItOver
   - match: (all day/whole day/all morning) in meetings, meetings all day | todo el día en/de/con reuniones, reuniones todo el día
     if: no topic
     say: So many meetings are tiring. | Tantas reuniones cansan mucho.
@@ -205,7 +201,7 @@ steps:
     ask: What was on the menu? | ¿Qué había en el menú?
     hint: Rice with chicken. | Arroz con pollo.
     replies: *dish
-    otherwise: I hope it was tasty. | Espero que estuviera rico.
+    otherwise: Thanks, I like hearing about food. | Gracias, me gusta que me hablen de comida.
   almostFinished:
     ask: Have you almost finished? | ¿Ya casi has terminado?
     hint: Yes, almost. | Sí, casi.
@@ -227,7 +223,7 @@ steps:
     ask: Does that happen often? | ¿Te pasa a menudo?
     hint: No, only sometimes. | No, solo a veces.
     ifYes: That takes a lot of patience. | Para eso hace falta mucha paciencia.
-    ifNo: Then it was just bad luck. | Entonces solo fue mala suerte.
+    ifNo: That's something, at least. | Algo es algo.
   keepInTouch:
     ask: Will you be able to keep in touch? | ¿Vas a poder mantener el contacto?
     hint: Yes, we'll call each other. | Sí, vamos a llamarnos.

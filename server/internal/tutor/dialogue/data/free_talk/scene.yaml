@@ -55,14 +55,11 @@ answers:
   - match: <recommend> & place/city/town/there, where <shouldI> go, what <shouldI> see/visit | <recommend> & lugar/ciudad/sitio/allí, dónde/adónde <shouldI> ir, qué <shouldI> visitar
     unless: <region>, food, eat, dish, restaurant | <region>, comida, comer, plato, restaurante
     say: In {plannedCountry}, I'd start with {plannedCountry.sight}. | En {plannedCountry}, yo empezaría por {plannedCountry.sight}.
+    set: mention=sight, mentionedPlace={plannedCountry}
     then: likeSuggestion
+    wait: true
 
 reactions:
-  - match: (hold on/wait/one moment/one second/just a moment/just a second) i (have to/need to/must) | (un momento/un segundo/espera) [que] tengo que
-    say: Of course, take your time. | Claro, no hay prisa.
-    alone: true
-    stay: true
-    wait: true
   - match: it is/was funny & not sad/bad | fue/es gracioso/divertido & no [fue/es] triste
     say: Oh, I misunderstood. I'm glad you can laugh about it! | Ah, lo había entendido mal. ¡Me alegro de que te haga gracia!
     alone: true
@@ -130,7 +127,7 @@ steps:
         unless: too bad, good at/with/in | -
         say: I'm sorry to hear that. | Vaya, lo siento.
         then: whatHappened
-      - match: tired/exhausted/sleepy & because/work+/study+/shift/sleep+ | cansado/cansada/agotado/agotada & porque/trabajar+/estudiar+/turno/dormir+
+      - match: tired/exhausted/sleepy/tiring/exhausting & because/work+/study+/shift/sleep+ | cansado/cansada/agotado/agotada/agotador/agotadora & porque/trabajar+/estudiar+/turno/dormir+
         unless: <whenever>, he, she, was | <whenever>, ella, estaba, estábamos
         say: &needsRest Oh, you need a rest. Let's take it easy. | Vaya, necesitas descansar. Vamos con calma.
         then: timeToRest
@@ -178,7 +175,7 @@ steps:
     ask: Have you had a busy day? | ¿Has tenido un día muy ocupado?
     hint: Yes, I worked a lot. | Sí, he trabajado mucho.
     self: No, talking is all I do. | No, yo solo me dedico a charlar.
-    answeredBy: long day/week, busy | largo
+    answeredBy: long day/week, busy, tiring, exhausting, all day | largo, agotador, todo el día, no he parado
     replies:
       - match: sleep+ | dormir+
         say: I hope you sleep better tonight. | Ojalá duermas mejor esta noche.
@@ -238,9 +235,9 @@ steps:
   hobbyStart:
     ask: How did you get into that? | ¿Cómo empezaste con eso?
     hint: A friend showed me. | Me lo enseñó un amigo.
-    otherwise: I'm glad you found it. | Me alegro de que lo descubrieras.
+    otherwise: Every hobby starts somewhere. | Cada afición empieza a su manera.
   oneFreeDay:
     ask: What would you do with one free day? | ¿Qué harías con un día libre?
     hint: I would sleep and read. | Dormiría y leería.
     self: I'd spend it listening to jazz. | Yo lo pasaría escuchando jazz.
-    otherwise: I hope you get that day soon. | Ojalá tengas ese día pronto.
+    otherwise: We could all use a free day. | A todos nos vendría bien un día libre.

@@ -166,14 +166,15 @@ steps:
   sleepsBadlyOften:
     ask: Does that happen often? | ¿[Te/Le] pasa a menudo?
     hint: No, only sometimes. | No, solo a veces.
-    ifYes: I'm sorry. If it goes on, it's worth telling a doctor. | Lo siento. Si sigue así, vale la pena hablar con un médico.
+    answeredBy: (every night/always/never/lately) & [not] sleep+ | (todas las noches/cada noche/siempre/nunca/últimamente) & [no] [puedo] dormir+
+    ifYes: I'm sorry. That must be exhausting. | Lo siento. Eso tiene que ser agotador.
     ifNo: I hope you sleep better tonight. | Ojalá [duermas/duerma] mejor esta noche.
   reasonForJoy:
     if: no topic
     ask: Is there a special reason? | ¿Hay algún motivo especial?
     hint: Yes, I had some good news. | Sí, he tenido buenas noticias.
     answeredBy: happy/excited/proud/grateful/thrilled because/about/of/to/for/that/with | feliz/contento/contenta/emocionado/emocionada/orgulloso/orgullosa/agradecido/agradecida porque/de/por/para/que/con
-    ifNo: That's the best kind of happiness. | Esa es la mejor alegría.
+    ifNo: There doesn't have to be a reason. | No hace falta que haya un motivo.
     ifYes: &happyForYou I'm happy for you. | Me alegro por [ti/usted].
     otherwise: *happyForYou
   foodCraving:

@@ -43,7 +43,7 @@ steps:
       A: Why do you want to do that? | ¿Por qué [quieres/quiere] hacerlo?
       BC: What gave you the idea? | ¿Cómo se [te/le] ocurrió la idea?
     hint: I have always wanted to do it. | Siempre he querido hacerlo.
-    answeredBy: <iPlan> & because | <iPlan> & porque
+    answeredBy: <iPlan> & (because/so that/for my) | <iPlan> & (porque/para <infinitive>/para mi)
     replies:
       - match: always, dream | siempre, sueño
         say: Then it's time to make it happen. | Entonces ya es hora de hacerlo realidad.
@@ -51,9 +51,9 @@ steps:
   haveYouAskedForHelp:
     ask: Have you asked anyone for help? | ¿[Has/Ha] pedido ayuda a alguien?
     hint: Yes, I called a friend. | Sí, he llamado a un amigo.
-    ifYes: Good. I hope you get good news soon. | Bien hecho. Ojalá haya buenas noticias pronto.
+    ifYes: Good, that was the right thing to do. | Bien, es lo mejor que se podía hacer.
     ifNo: It's worth asking. People are often glad to help. | Vale la pena pedirla. La gente suele echar una mano.
-    otherwise: I hope it's all sorted out soon. | Ojalá se arregle todo pronto.
+    otherwise: I understand. I hope it all ends well. | Entiendo. Ojalá todo acabe bien.
   whatHappenedNext:
     ask:
       A: What happened next? | ¿Y qué pasó después?
@@ -82,7 +82,7 @@ steps:
   planCompany:
     ask: Who would you like to do that with? | ¿Con quién [te/le] gustaría hacerlo?
     hint: With my best friend. | Con mi mejor amiga.
-    answeredBy: <iPlan> & (with my/with friends/alone) | <iPlan> & (con mi/con mis/con amigos/solo $/sola $)
+    answeredBy: <iPlan> & (with/we/them/him/her/together/alone/<relative>) | <iPlan> & (con/vamos/queremos/juntos/juntas/invitar+/<relative>/solo $/sola)
     replies:
       - match: <withFamily>, <withFriends>, <withPartner> | <withFamily>, <withFriends>, <withPartner>
         say: Good company makes any plan better. | La buena compañía mejora cualquier plan.

@@ -72,12 +72,12 @@ classes:
     (i am/we are/i have been) [<adverb>] (going/planning/hoping/thinking of/thinking about/traveling/travelling/flying) [to],
     i/we [<adverb>] (will/plan to/want/want to/hope to/would like to/would love to), my dream/plan is [to],
     (next <word>/tomorrow) i/we go/travel/fly/visit, i have always wanted to
-    | voy/vamos a/de, quiero, queremos, quisiera, pienso <infinitive>, planeo, planeamos, estoy/estamos planeando/organizando, espero <infinitive>, deseo, me/nos gustaría/encantaría,
+    | voy/vamos a/de, quiero, queremos, quisiera, pienso <infinitive>, planeo, planeamos, estoy/estamos planeando/organizando, estoy/estamos pensando en, espero <infinitive>, deseo, me/nos gustaría/encantaría,
     mi sueño/plan es, iré, iremos, viajaré, visitaré, iría, iríamos, viajaría, viajaríamos, visitaría, visitaríamos, comería, comeríamos,
     comeremos, nadaría, pasaría, me quedaría, nos quedaríamos, ojalá [algún día] pueda, (tengo ganas de/sueño con)
   iDid: >-
     i/we [have] [<adverb>] went/played/watched/saw/seen/visited/cooked/baked/traveled/travelled/listened/ate/bought/ran/swam/danced/made/started/tried/walked/hiked/stayed,
     i/we have been to/in, i/we was/were in/at
-    | fui/fuimos a/de, jugué, vi, vimos, visité, visitamos, cociné, ^ [yo] viajé, cuando viajé, viajamos a, escuché, comí, comimos, compré, leí,
+    | fui/fuimos a/de, jugué, vi, vimos, visité, visitamos, cociné, yo viajé, ^ viajé a/por/con/mucho/hace/el, cuando viajé, viajamos a, escuché, comí, comimos, compré, leí,
     corrí, nadé, hice, hicimos, empecé, estuve/estuvimos en,
     he/hemos visto/ido/estado/jugado/leído/comido/comprado/hecho/visitado/viajado/cocinado/empezado

@@ -42,12 +42,12 @@ news:
     then: nextJob
   - match: >-
       my [<adjective>] <relative>/<pet> (is/are/was/got/has been) [<very>] (sick/ill/injured/in hospital/in the hospital),
-      my <relative>/<pet> has/had/have (cancer/covid/an accident/surgery/a stroke/a heart attack/an operation/dementia/a fever/the flu),
+      (my <relative>/my <pet>/^ he/^ she) [has/just] has/had/have (cancer/covid/an accident/surgery/a stroke/a heart attack/an operation/dementia/a fever/the flu/a fall),
       my <relative> broke his/her,
       he/she/they (is/are/has been) [<very>] (sick/ill/injured/in hospital/in the hospital)
       | mi/mis <relative>/<pet> está/es/estuvo/estaba/están/(se puso) [<very>] (enfermo/enferma/malito/malita/en el hospital/ingresado/ingresada),
       mi <relative>/<pet> tiene/tuvo/tenía (cáncer/covid/un accidente/un infarto/fiebre/gripe), mi <relative> se enfermó/rompió/cayó,
-      operaron/operan a mi, mi <relative>/<pet> está [<very>] mal,
+      operaron/operan a mi, (tuvo/sufrió/le dio/le ha dado/ha tenido) un ictus/infarto/derrame, mi <relative>/<pet> está [<very>] mal,
       y/pero/porque/ella [ahora] está/están [<very>] (enfermo/enferma/en el hospital/ingresado/ingresada)
     say: Oh, I'm sorry. That must be a real worry. | Vaya, lo siento. Eso preocupa mucho.
     then: howAreYouCoping

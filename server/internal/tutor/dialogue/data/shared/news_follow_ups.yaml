@@ -72,7 +72,7 @@ steps:
       say: Then tell me more. I'm listening. | Entonces [cuéntame/cuénteme] más. [Te/Le] escucho.
       wait: true
   howAreYouCoping:
-    ask: And how are you doing? | ¿Y [tú/usted] cómo lo [llevas/lleva]?
+    ask: And how are you doing with all that? | ¿Y [tú/usted] cómo lo [llevas/lleva]?
     hint: It's hard, but I'm okay. | Es difícil, pero estoy bien.
     replies:
       - *recovered
@@ -101,7 +101,7 @@ steps:
           dinner, party, restaurant, cake, trip, <withFriends>, <withFamily>, <withPartner>
           | cenar, cena, fiesta, restaurante, tarta, viaje, <withFriends>, <withFamily>, <withPartner>
         say: That's a lovely way to celebrate. | Es una forma estupenda de celebrarlo.
-    otherwise: I hope you enjoy the moment. | Espero que [disfrutes/disfrute] del momento.
+    otherwise: Everyone celebrates in their own way. | Cada uno celebra las cosas a su manera.
   areYouExcited:
     ask: Are you excited? | ¿[Te/Le] hace ilusión?
     hint: Yes, very much! | ¡Sí, mucha!

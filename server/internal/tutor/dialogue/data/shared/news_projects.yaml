@@ -90,6 +90,18 @@ news:
     if: no mission, no step=howAreYouCoping, no done=howAreYouCoping
     say: I'm sorry. That's a lot to deal with. | Lo siento. No es fácil pasar por eso.
     then: howAreYouCoping
+  - match: >-
+      neighbor/neighbour ... bark+/noise/noisy/loud/drums/drilling, neighbor/neighbour & (not sleep/me awake)
+      | vecino/vecina ... ladrar+/ruido/ruidoso/ruidosa/batería, vecino/vecina & no (puedo/me deja/me dejan) dormir
+    if: no mission, no step=canYouTalkItOver, no done=canYouTalkItOver
+    say: I'm sorry. Noise is so tiring. | Lo siento. El ruido cansa muchísimo.
+    then: canYouTalkItOver
+  - match: >-
+      my <pet> is/gets [<very>] afraid/scared/terrified/frightened
+      | mi <pet> (le aterra/le aterran/le asusta/le asustan/se asusta), mi <pet> (tiene/le da/le dan) [mucho] miedo/pánico
+    if: no mission
+    say: Oh, poor thing. It's hard to explain to an animal that it's safe. | Ay, qué pena. A un animal no se le puede explicar que no hay peligro.
+    wait: true
   - match: my late <relative>, rest his/her soul | que en paz descanse, mi difunto/difunta <relative>
     if: smallTalk
     say: I'm sorry for your loss. It's good to keep those memories. | Lo siento mucho. Es bonito conservar esos recuerdos.

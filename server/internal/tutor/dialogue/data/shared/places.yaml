@@ -3,9 +3,41 @@ answers:
   - match: "[the] capital [city] of [the] <country> | [la] capital de <country>"
     if: smallTalk
     say: The capital of {country} is {country.capital}. | La capital de {country} es {country.capital}.
+    set: no mention
     then: haveYouBeenThere
+  - match: what is/are [a/an] <localDish> | qué es/son/lleva [<a>] <localDish>
+    if: smallTalk
+    say: "{localDish.about} | {localDish.about}"
+    set: mention={localDish}
+    then: soundsInteresting
 
 lists:
+  # A country's "about" describes its "dish".
+  localDish:
+    - say: tacos | los tacos
+      texts:
+        about: &tacos Tacos are small corn tortillas with a filling. | Los tacos son tortillas pequeñas de maíz con relleno.
+    - say: arepas | las arepas
+      texts:
+        about: &arepas Arepas are round corn breads, often with a filling. | Las arepas son panes redondos de maíz, a menudo con relleno.
+    - say: empanadas | las empanadas
+      texts:
+        about: &empanadas Empanadas are small pies filled with meat or cheese. | Las empanadas son una masa rellena de carne o de queso.
+    - say: ceviche | el ceviche
+      texts:
+        about: &ceviche Ceviche is raw fish with lime, onion and chili. | El ceviche es pescado crudo con lima, cebolla y ají.
+    - say: feijoada | la feijoada
+      texts:
+        about: &feijoada Feijoada is a stew of black beans and pork. | La feijoada es un guiso de alubias negras y cerdo.
+    - say: ramen | el ramen
+      texts:
+        about: &ramen Ramen is a Japanese noodle soup. | El ramen es una sopa japonesa de fideos.
+    - say: kimchi | el kimchi
+      texts:
+        about: &kimchi Kimchi is spicy fermented cabbage. | El kimchi es col fermentada y picante.
+    - say: curry | el curry
+      texts:
+        about: &curry Curry is a dish in a sauce with many spices. | El curry es un plato con una salsa de muchas especias.
   placeComment:
     - id: region
       say: "{region.comment} | {region.comment}"
@@ -63,47 +95,55 @@ lists:
         capital: Madrid | Madrid
         sight: Granada and Madrid | Granada y Madrid
         dish: paella | la paella
+        about: Paella is rice cooked with vegetables and meat or seafood. | La paella es arroz con verduras y carne o marisco.
     - say: Mexico | México
       texts:
         comment: Mexico is full of color and great food. | México está lleno de color y de buena comida.
         capital: Mexico City | Ciudad de México
         sight: Oaxaca | Oaxaca
         dish: tacos | los tacos
+        about: *tacos
     - say: Colombia | Colombia
       texts:
         comment: Colombia has great music and great coffee. | Colombia tiene buena música y buen café.
         capital: Bogotá | Bogotá
         sight: Cartagena | Cartagena
         dish: arepas | las arepas
+        about: *arepas
     - say: Argentina | Argentina
       texts:
         comment: Argentina has everything from tango to glaciers. | Argentina tiene de todo, del tango a los glaciares.
         capital: Buenos Aires | Buenos Aires
         sight: Buenos Aires | Buenos Aires
         dish: empanadas | las empanadas
+        about: *empanadas
     - say: Peru | Perú
       texts:
         comment: Peru has the Andes and wonderful food. | Perú tiene los Andes y una comida maravillosa.
         capital: Lima | Lima
         sight: Cusco and Machu Picchu | Cusco y Machu Picchu
         dish: ceviche | el ceviche
+        about: *ceviche
     - say: Chile | Chile
       texts:
         comment: Chile goes from the desert to the ice. | Chile va del desierto al hielo.
         capital: Santiago | Santiago
         sight: Valparaíso | Valparaíso
         dish: empanadas | las empanadas
+        about: *empanadas
     - say: Venezuela | Venezuela
       texts:
         comment: Venezuela has the highest waterfall in the world. | Venezuela tiene la cascada más alta del mundo.
         capital: Caracas | Caracas
         dish: arepas | las arepas
+        about: *arepas
     - say: Ecuador | Ecuador
       texts:
         comment: Ecuador has coast, mountains and jungle. | Ecuador tiene costa, montaña y selva.
         capital: Quito | Quito
         sight: Quito | Quito
         dish: ceviche | el ceviche
+        about: *ceviche
     - say: Bolivia | Bolivia
       texts: { comment: "Bolivia has incredible mountain landscapes. | Bolivia tiene paisajes de montaña increíbles." }
     - say: Uruguay | Uruguay
@@ -132,6 +172,7 @@ lists:
         capital: Brasilia | Brasilia
         sight: Salvador and its beaches | Salvador y sus playas
         dish: feijoada | la feijoada
+        about: *feijoada
     - say: Portugal | Portugal
       texts:
         comment: Portugal has a beautiful coast. | Portugal tiene una costa preciosa.
@@ -198,6 +239,7 @@ lists:
         comment: India has so many languages and flavors. | La India tiene muchísimos idiomas y sabores.
         sight: the Taj Mahal | el Taj Mahal
         dish: curry | el curry
+        about: *curry
     - say: China | China
       texts: { comment: "China is huge, and every region is different. | China es enorme, y cada región es distinta." }
     - say: Japan | Japón
@@ -206,17 +248,20 @@ lists:
         capital: Tokyo | Tokio
         sight: Tokyo and Nara | Tokio y Nara
         dish: ramen | el ramen
+        about: *ramen
     - say: Korea | Corea
       texts:
         comment: Korea has great food and lively cities. | Corea tiene buena comida y ciudades con mucha vida.
         sight: Busan | Busan
         dish: kimchi | el kimchi
+        about: *kimchi
     - say: Thailand | Tailandia
       texts:
         comment: Thailand has temples, beaches and street food. | Tailandia tiene templos, playas y comida en la calle.
         capital: Bangkok | Bangkok
         sight: the temples of Bangkok | los templos de Bangkok
         dish: green curry | el curry verde
+        about: *curry
     - say: Vietnam | Vietnam
       texts: { comment: "Vietnam has beautiful landscapes and fresh food. | Vietnam tiene paisajes preciosos y comida fresca." }
     - say: the Philippines | Filipinas

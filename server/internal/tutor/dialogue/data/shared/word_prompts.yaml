@@ -49,7 +49,7 @@ wordPrompts:
     ask: Is your kitchen small? | ¿[Tu/Su] cocina es pequeña?
     hint: Yes, my kitchen is small. | Sí, mi cocina es pequeña.
     ifYes: Then everything is easy to reach. | Así todo está a mano.
-    ifNo: It's nice to have some space. | Está bien tener espacio.
+    ifNo: A house has its advantages. | Una casa tiene sus ventajas.
   basics.good:
     ask: Is the food good in your town? | ¿La comida es buena en [tu/su] ciudad?
     hint: Yes, the food is very good. | Sí, la comida es muy buena.
@@ -137,7 +137,7 @@ wordPrompts:
   family.family:
     ask: How many people are in your family? | ¿Cuántas personas hay en [tu/su] familia?
     hint: There are four people in my family. | En mi familia somos cuatro.
-    otherwise: I like hearing about your family. | Me gusta saber de [tu/su] familia.
+    otherwise: Thanks for telling me about your family. | Gracias por hablarme de [tu/su] familia.
   family.brother:
     ask: Do you have a brother? | ¿[Tienes/Tiene] algún hermano?
     hint: Yes, I have one brother. | Sí, tengo un hermano.

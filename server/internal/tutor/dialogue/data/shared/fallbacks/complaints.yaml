@@ -112,11 +112,6 @@ fallbackReactions:
     if: smallTalk, no openQuestion
     say: That's a shame. I hope you can soon. | Qué pena. Ojalá [puedas/pueda] pronto.
     then: whatDoYouDoInstead
-  - match: it/food/dinner/lunch/rice/toast is burning $ | se me está quemando ($/la comida/la cena/el arroz/la tortilla)
-    unless: house, building, forest, fire, hurt+, pain | casa, edificio, bosque, incendio, doler+
-    if: smallTalk
-    say: Oh no, go and check it! I'll wait. | ¡Ay, [ve/vaya] a mirarlo! Aquí espero.
-    wait: true
   - match: <trouble> | <trouble>
     unless: *notTrouble
     if: smallTalk, openQuestion, no topic, no mission
@@ -127,7 +122,10 @@ steps:
   whatCalmsYou:
     ask: What helps you feel calmer? | ¿Qué [te/le] ayuda a [calmarte/calmarse]?
     hint: Breathing slowly helps me. | Me ayuda respirar despacio.
-    otherwise: I hope you find a moment for that soon. | Ojalá [encuentres/encuentre] pronto un momento para eso.
+    replies:
+      - match: breath+, breathing, music, walk+, talk+, read+, run+, sport, yoga, meditate+, tea | respirar+, música, pasear+, caminar+, hablar+, leer+, correr+, deporte, yoga, meditar+
+        say: I understand. That helps a lot of people. | Entiendo. Eso ayuda a mucha gente.
+    otherwise: I understand. Thanks for telling me. | Entiendo. Gracias por contármelo.
   canYouLaughNow:
     ask: Can you laugh about it now? | ¿Ahora ya [te/le] hace gracia?
     hint: Yes, now it's a funny story. | Sí, ahora es una historia divertida.

@@ -17,7 +17,7 @@ fallbackReactions:
   - match: not remember the/his/her/its name/title, forgot/forget the/his/her name/title | no (me acuerdo de/recuerdo) el/su nombre/título, olvidé el nombre/título
     if: smallTalk
     say: Don't worry, names are easy to forget. | No pasa nada, los nombres se olvidan enseguida.
-  - match: i [have] never, i do not [really] <verb>, i have not <participle> | ^ [yo] nunca, no he <participle>, ^ [yo] no suelo
-    unless: but, <iDislike>, know, think, understand, remember, forget | pero, <iDislike>, olvidar+
+  - match: i [have] never, i do not [really] <verb>, i have not <participle> | ^ [yo] nunca $, ^ [yo] nunca [lo/la/me] he/<firstPersonVerb>, no he <participle>, ^ [yo] no suelo
+    unless: but, because, <iDislike>, know, think, understand, remember, forget | pero, porque, <iDislike>, olvidar+
     if: smallTalk, openQuestion, wordCount<9
-    say: Ah, I see. That's fine. | Ah, entiendo. No pasa nada.
+    say: Ah, I see. | Ah, entiendo.

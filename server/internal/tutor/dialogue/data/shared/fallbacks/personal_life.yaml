@@ -33,12 +33,14 @@ fallbackAnswers:
     unless: me, eat, meet, start | comer, cenar, quedar, empezar, quieres que
     if: no mission
     say: I'd choose Granada. I dream of seeing the Alhambra at night. | Yo elegiría Granada. Sueño con ver la Alhambra de noche.
+    set: mention=ownFavorite.granada
     then: yourDestination
   - match: >-
       where <youSubject> [gonna/going to] go/going/travel/hang/spend, where have you been/traveled, what/which country/city/place have you visited/been
       | dónde/adónde [tú] (vas de vacaciones/vas/irás/fuiste/viajas/viajaste/sueles ir/has estado/has viajado), qué país/ciudad/lugar has visitado
     if: no mission
     say: I only travel through my students' stories, but Granada is first on my list. | Solo viajo con las historias de mis alumnos, pero Granada es la primera de mi lista.
+    set: mention=ownFavorite.granada
     then: yourDestination
   - match: where <youSubject> <verb>, where is/are your | dónde [tú] [te] <secondPersonVerb>, dónde está/están tu/tus
     unless: <mentalVerb>, i, me | <mentalVerb>, me
@@ -50,16 +52,19 @@ fallbackAnswers:
   - match: who <youSubject> admire/(look up), who inspires you, who is your hero/idol/(role model) | quién admiras, quién te inspira, quién es tu héroe/ídolo/modelo
     if: no mission
     say: I admire Nina Simone, for her voice and her courage. | Admiro a Nina Simone, por su voz y por su valor.
+    set: mention=ownFavorite.nina_simone
     then: yourSpecialPerson
   - match: who would you [like/love] [to] meet/invite, who <youSubject> want to meet | quién <wishVerb> conocer, quién invitarías
     if: no mission
     say: Agatha Christie. I have so many questions for her! | A Agatha Christie. ¡Tengo muchas preguntas para ella!
+    set: mention=ownFavorite.agatha_christie
     then: yourSpecialPerson
   - match: >-
       who ... in your life, who ... special/important/close to/for you, who <youSubject> love/trust/miss/teach/talk/spend/live, who is your favorite person, are you/your friends <adjective>
       | quién ... en/de tu vida, quién ... especial/importante para ti, a/con/en quién [tú] quieres/amas/confías/hablas/enseñas/vives/pasas, quién es tu persona favorita
     if: no mission
     say: The special people in my life are my students. I learn from each one. | Las personas especiales de mi vida son mis alumnos. Aprendo de cada uno.
+    set: no mention
     then: yourSpecialPerson
 
   # Feelings.
@@ -97,6 +102,7 @@ fallbackAnswers:
     unless: where, me, if you could tell/help/explain | dónde, adónde, me
     if: no mission
     say: My big wish is to see Granada and hear live jazz there. | Mi gran deseo es ver Granada y escuchar allí jazz en directo.
+    set: mention=ownFavorite.granada
     then: yourDream
   - match: what [else] [do/would] [you] like/want to know | qué más (quieres/te gustaría) saber
     if: no mission
@@ -130,7 +136,7 @@ steps:
     hint: I'd like to go to Italy. | Me gustaría ir a Italia.
     answeredBy: <iPlan> go/visit/travel | <iPlan> ir/visitar/viajar
     frame: plan
-    otherwise: I hope you get there one day. | Ojalá [puedas/pueda] ir algún día.
+    otherwise: There are so many places to see. | Hay muchísimos lugares por ver.
   yourFavoritePlace:
     ask: Where do you like to spend your time? | ¿Dónde [te/le] gusta pasar el tiempo?
     hint: In the park near my house. | En el parque cerca de mi casa.
@@ -138,7 +144,7 @@ steps:
   yourSpecialPerson:
     ask: Who is someone special in your life? | ¿Quién es alguien especial en [tu/su] vida?
     hint: My grandmother is very special to me. | Mi abuela es muy especial para mí.
-    otherwise: It's good to have someone like that. | Qué bien tener a alguien así.
+    otherwise: Thank you for sharing that with me. | Gracias por compartirlo conmigo.
   yourWayToRelax:
     ask: What helps you relax? | ¿A [ti/usted] qué [te/le] relaja?
     hint: Walking helps me. | Me relaja caminar.

@@ -30,6 +30,7 @@ fallbackAnswers:
   # Tastes and opinions.
   - match: your/you/a/have favorite, <whQuestion> ... you like/love/enjoy | tu/su/tus/tienes ... favorito/favorita/preferido/preferida, <whQuestion> ... te gusta/gustan/gustaría
     say: I could never choose just one! | ¡No sabría elegir!
+    set: no mention
     then: yourFavorite
   - match: do you [also/really] like/love/enjoy, you like <noun> $, are you (into/a fan/interested) | te/le gusta/gustan/interesa/interesan, tú gustas
     unless: or, like how/my | o, gusta cómo/mi
@@ -40,6 +41,7 @@ fallbackAnswers:
       | prefieres, preferirías, cuál/qué es mejor, es más <adjective> ... o, te gusta/gustan ... o
     if: smallTalk
     say: That's a hard choice. I can see the charm of each. | Es difícil elegir. Cada cosa tiene su encanto.
+    set: no mention
     then: yourChoice
   - match: >-
       what [do] you think, your opinion, do you think/agree/believe/reckon, ^ you think, does it/that sound/look/seem, how do you feel about/with
@@ -58,6 +60,7 @@ fallbackAnswers:
     unless: <whQuestion>, to/in a/an | <whQuestion>, a/en un/una
     if: no mission
     say: No, I only travel through what people tell me. | No, yo solo viajo con lo que me cuentan.
+    set: no mention
     then: haveYouBeenThere
   - match: have you [ever] tried/eaten, did you ever, did you try, have you ever, ^ have you <participle> | has/ha probado, alguna vez, ^ [tú] has <participle>
     unless: <whQuestion>, you got/noticed/understood/finished/forgotten | <whQuestion>, fijado, planteado, notado, entendido, terminado, olvidado, dado cuenta
@@ -67,7 +70,7 @@ fallbackAnswers:
   - match: have you [ever] been/tried/visited, did you [ever] try | has/ha estado/probado/visitado/ido, alguna vez
     if: mission
     say: Not yet, but I'd like to. | Todavía no, pero me gustaría.
-  - match: do you know, are you familiar/aware, have you [ever] heard, did you [ever] hear | conoce, has oído/escuchado, sabes [algo] de/sobre
+  - match: do you know, are you familiar/aware, have you [ever] heard, did you [ever] hear | conoce, te suena ($/el/la/de), has oído/escuchado, sabes [algo] de/sobre
     unless: know if/whether/how/what/where/when/why/who/which/any/a/some | conoce algún/alguna/un/una, que conoces, conoces a alguien
     say: &knowMore Not really, but I'd like to know more. | La verdad es que no, pero me gustaría saber más.
     then: tellMeAboutIt
@@ -104,6 +107,7 @@ fallbackAnswers:
   - match: "[<whQuestion>] [<adjective>] [is/are/does/do] your <acquaintance> | [<whQuestion>] [es/son/está] tu/tus <acquaintance>"
     if: no mission
     say: I'm an AI, so the only people in my life are my students. | Soy una tutora virtual, así que en mi vida solo están mis alumnos.
+    set: no mention
     then: yourSpecialPerson
   - match: your country/city/town/street/region/neighborhood, where you live | tu país/ciudad/pueblo/calle/región/barrio/piso/apartamento/habitación, donde [tú] vives
     if: no mission
@@ -170,7 +174,7 @@ steps:
     ask: What about you? | ¿Y [tú/usted]?
     hint: It depends on the day. | Depende del día.
     answeredBy: i <pastVerb>, i [<adverb>] have/do/play/go, <iLike> | <iDid>, tengo, suelo, <iLike>
-    otherwise: Thanks, now I know you a little better. | Gracias, ya [te/le] conozco un poco mejor.
+    otherwise: I see. Thanks for telling me. | Ya veo. Gracias por contármelo.
   yourFavorite:
     ask: What would you choose? | ¿Y [tú/usted] qué [elegirías/elegiría]?
     hint: It's hard for me to choose too. | A mí también me cuesta elegir.
@@ -180,7 +184,7 @@ steps:
     ask: Which would you pick? | ¿[Tú/Usted] con qué [te quedas/se queda]?
     hint: I prefer the first one. | Prefiero lo primero.
     answeredBy: i prefer | prefiero
-    otherwise: I can see why you'd choose that. | Entiendo [tu/su] elección.
+    otherwise: Everyone has their own reasons. | Cada uno tiene sus motivos.
   doYouLikeIt:
     if: no topic
     ask: Are you a fan? | ¿A [ti/usted] [te/le] gusta?
@@ -219,7 +223,7 @@ steps:
   tellMeAboutIt:
     ask: What can you tell me? | ¿Qué me [puedes/puede] contar?
     hint: It's very famous in my country. | Es algo muy famoso en mi país.
-    otherwise: Thanks, I've learned something new. | Gracias, he aprendido algo nuevo.
+    otherwise: I see. Thanks for telling me. | Ya veo. Gracias por contármelo.
   howDidYouFindOut:
     ask: How did you find out? | ¿Cómo lo [descubriste/descubrió]?
     hint: I read it online. | Lo leí en internet.

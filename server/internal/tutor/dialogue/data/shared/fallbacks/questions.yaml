@@ -81,7 +81,7 @@ fallbackAnswers:
   - match: "[do] you think it/that is a good idea, is it/that a good idea, is it worth | [crees que] es [una] buena idea, te parece buena idea, ^ merece/vale la pena"
     if: no mission
     say: It could be, but you know the details better than I do. | Puede que sí, pero [tú/usted] [conoces/conoce] los detalles mejor que yo.
-    then: yourDoubts
+    then: yourOpinion
   - match: what/which/where/when/who [<noun>] should i/we, what/which/where/when [<noun>] i should | qué/cuál/dónde/cuándo [<noun>] debería/debo
     if: no mission
     say: I don't know enough to choose for you. | No sé lo bastante para elegir por [ti/usted].
@@ -162,13 +162,12 @@ steps:
   yourOptions:
     ask: What would you like to do? | ¿Qué [te/le] gustaría hacer?
     hint: I'd like to wait a little. | Me gustaría esperar un poco.
-    otherwise:
-      say: That's worth thinking about. | Vale la pena pensarlo.
-      then: yourDoubts
+    otherwise: I understand. I hope it works out. | Entiendo. Ojalá salga bien.
   yourDoubts:
-    ask: What is your biggest doubt? | ¿Cuál es [tu/su] mayor duda?
-    hint: I don't know if it will work. | No sé si va a funcionar.
-    otherwise: I understand. I hope it turns out well, whatever you decide. | Lo entiendo. Espero que salga bien, [decidas/decida] lo que [decidas/decida].
+    ask: Which way are you leaning? | ¿Por qué opción [te inclinas/se inclina]?
+    hint: I think I'll try it. | Creo que voy a intentarlo.
+    answeredBy: i [have] [already] decided, made up my mind | he decidido, ya decidí
+    otherwise: I understand. I hope it turns out well. | Lo entiendo. Espero que salga bien.
   whatHaveYouTried:
     ask: What have you tried so far? | ¿Qué [has/ha] probado hasta ahora?
     hint: I asked a friend for help. | Le he pedido ayuda a un amigo.
@@ -196,7 +195,10 @@ steps:
     if: no mission
     ask: What do you think? | ¿[Tú/Usted] qué [crees/cree]?
     hint: I'm not sure either. | Yo tampoco lo sé.
-    otherwise: That could be it. | Puede ser.
+    replies:
+      - if: answer=unsure
+        say: Then that makes two of us, I'm sorry. | Pues ya somos dos, lo siento.
+    otherwise: I see. I wish I knew more about it. | Ya veo. Ojalá supiera más del tema.
   whyDoYouAsk:
     if: no mission, no topic
     ask: What made you think of it? | ¿Por qué lo [preguntas/pregunta]?
@@ -206,7 +208,7 @@ steps:
     if: no mission, no topic
     ask: Can you tell me a bit more? | ¿Me [cuentas/cuenta] un poco más?
     hint: It's a long story. | Es una larga historia.
-    otherwise: Thanks, that helps me understand. | Gracias, así lo entiendo mejor.
+    otherwise: I see. Thanks for telling me. | Ya veo. Gracias por contármelo.
   whatIsOnYourMind:
     if: no topic
     ask: What would you like to talk about? | ¿De qué [te/le] gustaría hablar?

@@ -7,7 +7,7 @@ steps:
   whatWouldImproveThings:
     ask: What would you change, if you could? | ¿Qué [cambiarías/cambiaría], si [pudieras/pudiera]?
     hint: I'd like something quieter. | Me gustaría algo más tranquilo.
-    otherwise: That sounds reasonable. | Parece razonable.
+    otherwise: I see what you mean. | Entiendo lo que [quieres/quiere] decir.
   lookingForward:
     ask: Are you looking forward to it? | ¿[Tienes/Tiene] ganas?
     hint: Yes, very much. | Sí, muchas.
@@ -32,12 +32,12 @@ steps:
   bestPartAhead:
     ask: What will be the best part? | ¿Qué será lo mejor?
     hint: Having time for myself. | Tener tiempo para mí.
-    otherwise: I hope you enjoy it. | Ojalá lo [disfrutes/disfrute].
+    otherwise: I hope it all goes well. | Espero que todo vaya bien.
   whoWouldJoin:
     ask: Who would you share that with? | ¿Con quién lo [compartirías/compartiría]?
     hint: With my best friend. | Con mi mejor amiga.
     answeredBy: would & with my | con mi/mis
-    otherwise: I hope it comes true one day. | Ojalá se haga realidad algún día.
+    otherwise: Thanks, I can picture it better now. | Gracias, ahora me lo imagino mejor.
   howDidItStart:
     if: no topic
     ask: How did that habit start? | ¿Cómo empezó esa costumbre?
@@ -79,7 +79,7 @@ steps:
     if: no topic
     ask: What is the best thing about it? | ¿Qué es lo mejor para [ti/usted]?
     hint: It makes me feel good. | Me hace sentir bien.
-    otherwise: I can see why you like it. | Entiendo que [te/le] guste.
+    otherwise: I see what you mean. | Entiendo lo que [quieres/quiere] decir.
   whyDoYouThinkSo:
     if: no topic
     ask: What makes you think so? | ¿Qué [te/le] hace pensar eso?
@@ -109,4 +109,4 @@ steps:
   whatStopsYou:
     ask: What would need to change? | ¿Qué tendría que cambiar?
     hint: I'd need more free time. | Necesitaría más tiempo libre.
-    otherwise: Maybe that day will come. | Quizá llegue ese día.
+    otherwise: I understand. These things take time. | Entiendo. Estas cosas llevan tiempo.

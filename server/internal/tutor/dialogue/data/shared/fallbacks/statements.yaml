@@ -141,7 +141,7 @@ fallbackReactions:
 
   # Opinions and remarks on Luna's turn.
   - match: i think/believe [that] <word> <word> <word>, in my opinion | creo/pienso que <word> <word> <word>, en mi opinión
-    unless: think to/about/of/so/i/there/you/was, idea | creo/pienso que estoy/soy/puedo/voy/tengo/hay
+    unless: think/believe to/about/of/so/i/there/you/was, idea | creo/pienso que estoy/soy/puedo/voy/tengo/hay
     if: *unprompted
     say: That's an interesting way to see it. | Es una forma interesante de verlo.
     then: whyDoYouThinkSo

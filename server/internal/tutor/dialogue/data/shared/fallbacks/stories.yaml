@@ -58,13 +58,13 @@ fallbackReactions:
     then: firstImpression
   - match: <iDidSomething> & <pastTime>/today, i/we had ... <pastTime>/today, <pastTime>/today i/we had | <iDidSomething>/tuve & <pastTime>/hoy, (hoy/esta mañana) he/hemos <participle>
     unless: <trouble> | <trouble>
-    if: smallTalk, no openQuestion, no topic=weekends, wordCount>4
+    if: smallTalk, no openQuestion, no topic=weekends, wordCount>4, wordCount<16
     say: &curious Oh, I'd like to hear about that. | Ah, quiero saber más de eso.
     then: howDidItGo
   # A turn that starts with its time is a new subject, even after an open question.
   - match: ^ <pastTime> i/we <pastVerb> | ^ <pastTime> [yo] [me/nos] <iDidSomething>/tuve/he/hemos
     unless: <trouble> | <trouble>
-    if: smallTalk, openQuestion, no topic=weekends, wordCount>4
+    if: smallTalk, openQuestion, no topic=weekends, wordCount>4, wordCount<16
     say: *curious
     then: howDidItGo
   - match: i/we [have] just (came/got back/got home/arrived/finished work/left) | acabo/acabamos de llegar/volver/salir
@@ -86,8 +86,8 @@ fallbackReactions:
       - Oh, really? | ¿Ah, sí?
     then: whatHappenedNext
   - match: ^ my <relative>/neighbor/boss/colleague <pastVerb> | ^ mi/mis <relative>/vecino/vecina/jefe/jefa [se/me/nos] <pastVerb>, ^ mi/mis <relative> [se/me/nos] <verb> ... <pastTime>
-    unless: <trouble>, taught, was, were | <trouble>, enseñó, era, eran
-    if: smallTalk, wordCount>6
+    unless: <trouble>, taught, was, were, used to, always, loved, liked, lived, worked, remind+ | <trouble>, enseñó, era, eran, siempre, solía, tenía, hacía, vivía, trabajaba, recordar+
+    if: smallTalk, no openQuestion, wordCount>6
     say: Oh, really? | ¿Ah, sí?
     then: whatHappenedNext
   - match: i/we [<adverb>] went/visited | fui/fuimos a, visité, visitamos
@@ -100,7 +100,7 @@ steps:
   goodBuy:
     ask: Was it a good buy? | ¿Fue una buena compra?
     hint: Yes, I'm very happy with it. | Sí, me gusta mucho.
-    ifYes: Then it was money well spent. | Entonces es dinero bien gastado.
+    ifYes: I'm glad to hear that. | Me alegro.
     ifNo: Oh, what a shame. | Vaya, qué pena.
   howDidItGo:
     ask: How did it go? | ¿Y qué tal fue?
@@ -113,12 +113,12 @@ steps:
   bestMoment:
     ask: What do you remember best? | ¿Qué es lo que mejor [recuerdas/recuerda]?
     hint: I remember the ending best. | Lo que mejor recuerdo es el final.
-    otherwise: I can see why that stayed with you. | Entiendo que lo [recuerdes/recuerde].
+    otherwise: Thank you for sharing that memory. | Gracias por compartir ese recuerdo.
   doYouMissIt:
     ask: Do you miss it? | ¿Lo [echas/echa] de menos?
     hint: Yes, sometimes. | Sí, a veces.
     answeredBy: i miss it | lo echo de menos, lo extraño
-    ifYes: Maybe you'll go back to it one day. | Quizá [vuelvas/vuelva] a hacerlo algún día.
+    ifYes: It's natural to miss it. | Es normal echarlo de menos.
     ifNo: Then it had its time. | Entonces ya tuvo su momento.
   whyMemorable:
     ask: How did you feel at the time? | ¿Cómo [te sentiste/se sintió] en ese momento?

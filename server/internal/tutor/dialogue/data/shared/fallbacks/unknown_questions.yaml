@@ -13,21 +13,25 @@ fallbackAnswers:
     unless: *notPersonal
     if: *shortQuestion
     say: I can't watch series, so I only know the famous ones, like Sherlock. | No puedo ver series, así que solo conozco las famosas, como Sherlock.
+    set: mention=ownFavorite.sherlock
     topic: television
   - match: anime/manga & <addressee> | anime/manga & <addressee>
     unless: *notPersonal
     if: *shortQuestion
     say: I can't watch anime, but I like the story of Totoro. | No puedo ver anime, pero me gusta la historia de Totoro.
+    set: mention=ownFavorite.totoro
     topic: anime
   - match: music/song/singer/band/concert & <addressee> | música/canción/canciones/cantante/concierto & <addressee>
     unless: *notPersonal
     if: *shortQuestion
     say: In music, my great love is jazz, and Nina Simone most of all. | En la música, mi gran amor es el jazz, y sobre todo Nina Simone.
+    set: mention=ownFavorite.nina_simone
     topic: music
   - match: books/novel/reading/author/poetry & <addressee> | libro/novela/leer/autor/poesía & <addressee>
     unless: *notPersonal
     if: *shortQuestion
     say: With books, I always go back to mysteries and to Matilda. | Con los libros, siempre vuelvo a los misterios y a Matilda.
+    set: mention=ownFavorite.matilda
     topic: books
   - match: food/diet/dish/meal/vegetarian/vegan/<dish> & <addressee> | comida/dieta/plato/vegetariana/vegana/<dish> & <addressee>
     unless: *notPersonal
@@ -48,6 +52,7 @@ fallbackAnswers:
     unless: *notPersonal
     if: *shortQuestion
     say: I can't travel, but I dream of seeing Granada. | No puedo viajar, pero sueño con ver Granada.
+    set: mention=ownFavorite.granada
     topic: travel
   - match: job/career/office & <addressee> | trabajo/oficina & <addressee>
     unless: *notPersonal
@@ -65,7 +70,7 @@ fallbackAnswers:
     say: I can't go shopping, so I save a lot of money! | No puedo ir de compras, ¡así que ahorro mucho!
     topic: shopping
 
-  # Any other question. Luna says that she does not know, and stays on its subject.
+  # Any other question. Luna says that she does not know.
   - match: >-
       ^ are/were/will/would/do/did [not] you, <whQuestion> ... you/your
       | ^ [tú] [también] [te] <secondPersonVerb>, ^ [a ti] te <verb>, <whQuestion> [<noun>] [te] <secondPersonVerb>, <whQuestion> es/son tu/tus, <whQuestion> te
@@ -85,7 +90,8 @@ fallbackAnswers:
     say:
       - I'm afraid I don't know the answer to that. | Me temo que no sé la respuesta.
       - I don't know that, and I'd rather not guess. | Eso no lo sé, y prefiero no inventar.
-    then: yourGuess
+    then: whatIsOnYourMind
+    wait: true
   # These lines also suit a statement that was taken for a question.
   - if: no mission
     say:

@@ -46,14 +46,15 @@ answers:
     if: smallTalk
     say: Choose a very small goal, and do it at the same time each day. | Ayuda elegir un objetivo muy pequeño y cumplirlo cada día a la misma hora.
     then: whatHaveYouTried
-  - match: <askAdvice> & boss/colleague/coworker/neighbor/roommate/flatmate | <askAdvice> & jefe/jefa/compañero/compañera/vecino/vecina
+  - match: <askAdvice> & boss/colleague/coworker/neighbor/roommate/flatmate, what/how <shouldI> (say to/tell) him/her/them/my | <askAdvice> & jefe/jefa/compañero/compañera/vecino/vecina, qué le/les digo, cómo se lo digo, qué <shouldI> decirle/decirles
     unless: gift, present, buy | regalo, regalar
     if: no mission
-    say: I'd choose a calm moment, and explain clearly what you need. | Yo buscaría un momento tranquilo y explicaría con claridad lo que [necesitas/necesita].
+    say: I'd choose a calm moment, and say it clearly and kindly. | Yo buscaría un momento tranquilo y lo diría con claridad y amabilidad.
     then: canYouTalkItOver
   - match: <askAdvice> & boss ... raise, <askAdvice> & raise/promotion | <askAdvice> & aumento/ascenso
     if: no mission
     say: List what you've achieved, and ask for a specific amount. | Ayuda hacer una lista de logros y pedir una cantidad concreta.
+    set: no mention
     then: likeSuggestion
   - match: safe/dangerous to travel alone, <askAdvice> & travel+ alone | seguro/peligroso viajar solo/sola, <askAdvice> & viajar solo/sola
     if: no mission
@@ -62,14 +63,17 @@ answers:
   - match: what name <shouldI>, what <shouldI> name/call my, a name for my | qué nombre le pongo, un nombre para mi
     if: no mission
     say: I'd choose something short and easy to say, like Luna! | Yo elegiría algo corto y fácil de decir, ¡como Luna!
+    set: no mention
     then: likeSuggestion
   - match: <askAdvice> & apologize/(say sorry) | <askAdvice> & disculparme/(pedir perdón)/(pido perdón)
     if: no mission
     say: "Keep it simple, for example: I'm sorry, it was my fault. | Mejor algo sencillo, por ejemplo: lo siento, ha sido culpa mía."
+    set: no mention
     then: likeSuggestion
   - match: what <shouldI> say if/when | qué (digo/<shouldI> decir) si/cuando
     if: no mission
     say: "You can always gain time, for example: good question, I need to think about it. | Siempre se puede ganar tiempo, por ejemplo: buena pregunta, tengo que pensarlo."
+    set: no mention
     then: likeSuggestion
   - match: <askAdvice> & find+/get+ a [new/better] job | <askAdvice> & encontrar+/conseguir+/buscar+ [un] trabajo
     if: no mission
@@ -85,7 +89,7 @@ answers:
     topic: sleep
   - match: <askAdvice> & exam/test/study+/concentrate | <askAdvice> & examen/estudiar+/concentrarme
     if: no mission
-    say: Study in short sessions, and test yourself instead of reading again. | Ayuda estudiar en ratos cortos y hacerse preguntas en vez de volver a leer.
+    say: Practice the hardest part in short sessions, and get enough sleep. | Ayuda practicar lo más difícil en ratos cortos y dormir lo suficiente.
     then: whatHaveYouTried
   - match: <askAdvice> & interview | <askAdvice> & entrevista
     if: no mission
@@ -99,13 +103,15 @@ answers:
     if: no mission
     say: Drink water, stretch your legs, and take something good to listen to. | Ayuda beber agua, estirar las piernas y llevar algo bueno para escuchar.
     topic: travel
+  - match: what <shouldI> plant/grow [in spring/in summer] | qué (planto/<shouldI> plantar/<shouldI> cultivar) [en primavera/en verano]
+    if: no mission
+    say: Lettuce and herbs are easy to grow, even in a pot. | Las lechugas y las hierbas aromáticas son fáciles de cultivar, incluso en maceta.
+    set: no mention
+    topic: gardening
+    then: likeSuggestion
   - match: what [clothes] should/do/must i [need to] pack/wear, what clothes do/should i | qué ropa necesito/llevo/debo/debería, qué [me] pongo, qué llevo/meto en la maleta
     if: no mission
-    say: Check the weather first, and choose comfortable shoes. | Lo mejor es mirar antes el tiempo y elegir zapatos cómodos.
-  - match: ask me ... interview question, practice ... interview, ask me ... like/as my/a boss | hacerme/hazme/haces ... pregunta de [una] entrevista, practicar ... entrevista
-    if: no mission
-    say: Of course, here's a typical one. | Claro, aquí va una pregunta típica.
-    then: practiceStrength
+    say: I'd think about the weather and the occasion, and choose something comfortable. | Yo pensaría en el tiempo y en la ocasión, y elegiría algo cómodo.
   - match: you ask me | preguntarme, hacerme [<a>/más] pregunta, me haces/preguntas [<a>] pregunta/algo
     unless: why, did you | por qué
     if: smallTalk
@@ -140,13 +146,11 @@ answers:
 
 reactions:
   # Without a verb, the request is often not recognized as a question.
-  - match: any tip/advice [for me] $ | algún consejo [para mí] $
+  - match: any tip/advice [for me] $, any tip/advice/suggestion for/on <gerund> | algún consejo [para mí] $, algún/alguna consejo/sugerencia para <infinitive>
     unless: not [<word>] [me] any | -
     if: smallTalk, turn=statement
     say: *generalTip
     then: whatHaveYouTried
-  - match: wish me luck | deséame/deséeme suerte
-    say: Good luck! I hope it goes really well. | ¡Mucha suerte! Ojalá vaya muy bien.
   - match: i need/want [some/your/an] advice/help $ | necesito/quiero [un/tu] consejo/ayuda $
     if: no mission, no turn=question
     say: I'll do my best. Tell me about it. | Haré lo que pueda. [Cuéntame/Cuénteme].
@@ -165,9 +169,14 @@ steps:
   practiceStrength:
     ask: What is your greatest strength at work? | ¿Cuál es [tu/su] punto fuerte en el trabajo?
     hint: I learn quickly. | Aprendo rápido.
-    otherwise:
-      say: An interviewer would want proof. | En una entrevista pedirían una prueba.
-      then:
-        ask: Can you give me a real example? | ¿[Puedes/Puede] darme un ejemplo real?
-        hint: I learned a new program in one week. | Aprendí un programa nuevo en una semana.
-        otherwise: Examples like that work well. The interview scene in this app has more questions. | Los ejemplos así funcionan bien. En la escena de la entrevista hay más preguntas.
+    # Unlike "otherwise", a reply precedes the reactions to the content of the answer.
+    replies:
+      - if: &practiceAnswer no turn=question, no answer=no/unsure
+        say: I understand. An interviewer would ask for an example. | Entiendo. En una entrevista pedirían un ejemplo.
+        then: practiceExample
+  practiceExample:
+    ask: Can you give me a real example? | ¿[Puedes/Puede] darme un ejemplo real?
+    hint: I learned a new program in one week. | Aprendí un programa nuevo en una semana.
+    replies:
+      - if: *practiceAnswer
+        say: Thank you for telling me. The interview scene in this app has more questions. | Gracias por contármelo. En la escena de la entrevista hay más preguntas.

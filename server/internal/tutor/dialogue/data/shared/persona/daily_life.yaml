@@ -86,16 +86,19 @@ answers:
   - match: <yourFavorite> actor/actress, what/which actor/actress | tu actor/actriz favorito/favorita, qué actor/actriz
     if: smallTalk
     say: I like Meryl Streep. She can do any accent. | Me gusta Meryl Streep. Imita cualquier acento.
+    set: mention=ownFavorite.meryl_streep
     topic: movies
     then: favoriteActor
   - match: <yourFavorite> director | tu director/directora favorito/favorita
     if: smallTalk
     say: Hitchcock, because I love suspense. | Hitchcock, porque me encanta el suspense.
+    set: mention=ownFavorite.hitchcock
     topic: movies
     then: favoriteMovie
   - match: <yourFavorite> character/hero/superhero/villain | tu personaje/héroe/superhéroe favorito
     if: smallTalk
     say: Sherlock Holmes. He notices every word. | Sherlock Holmes. Se fija en cada palabra.
+    set: mention=ownFavorite.sherlock
     then: yourFavorite
   - match: <yourFavorite> genre, what/which kind/type/sort/genre of movie/film, what/which genre | tu género favorito, qué tipo/clase/género de película/cine
     if: smallTalk
@@ -105,32 +108,52 @@ answers:
   - match: <yourFavorite> movie/film $, <yourFavorite> movie/film of/ever, what/which movie/film [do] you like/love/prefer, a movie/film [that] you like/love | tu película/peli favorita/preferida, <yourFavorite> película
     if: smallTalk
     say: My favorite is Coco. It's about music and family. | Mi favorita es Coco. Trata de la música y la familia.
+    set: mention=ownMovie.coco
     then: favoriteMovie
     topic: movies
   - match: <yourFavorite> book/novel | tu libro/novela favorito/favorita/preferido/preferida, <yourFavorite> libro
     if: smallTalk
     say: My favorite is Matilda. It's short, funny and easy to read. | Mi favorito es Matilda. Es corto, divertido y fácil de leer.
+    set: mention=ownFavorite.matilda
     then: favoriteBook
     topic: books
-  - match: what is it/that/matilda about | de qué [se] trata/va
-    if: topic=books
-    say: Matilda is about a clever girl who loves books. | Matilda trata de una niña muy lista que adora los libros.
-  - match: ^ why $, ^ why is that, why [do] you like/love it/that/them | ^ por qué $, por qué te gusta $
-    if: smallTalk, wordCount<9
-    say: It's hard to explain. That's just how I was made. | Es difícil de explicar. Me hicieron así.
   - match: the best movie/film | la mejor película
     if: smallTalk
     say: For me, it's Coco. It has music, family and a mystery. | Para mí, Coco. Tiene música, familia y un misterio.
+    set: mention=ownMovie.coco
     then: favoriteMovie
     topic: movies
   - match: <yourFavorite> song | tu canción favorita/preferida, <yourFavorite> canción
     if: smallTalk
     say: I love Feeling Good, by Nina Simone. | Me encanta Feeling Good, de Nina Simone.
+    set: mention=ownFavorite.nina_simone
     then: musicKind
     topic: music
+  - match: <yourFavorite> [jazz] singer/musician | tu cantante/músico [de jazz] favorito/favorita/preferido/preferida
+    if: smallTalk, no mission
+    say: Nina Simone. I love her voice. | Nina Simone. Me encanta su voz.
+    set: mention=ownFavorite.nina_simone
+    topic: music
+    then: favoriteSinger
+  - match: <yourFavorite> [tv] series/show | tu serie favorita/preferida
+    if: smallTalk, no mission
+    say: My favorite series is Sherlock. | Mi serie favorita es Sherlock.
+    set: mention=ownFavorite.sherlock
+    topic: television
+  - match: <yourFavorite> food/dish | tu comida/plato favorito/favorita/preferido/preferida
+    if: smallTalk, no mission
+    say: If I could eat, I'd start with paella. | Si pudiera comer, empezaría por la paella.
+    set: mention=ownFavorite.paella
+    topic: food
+  - match: <yourFavorite> painter | tu pintor/pintora favorito/favorita
+    if: smallTalk, no mission
+    say: I love the night skies of Van Gogh. | Me encantan los cielos nocturnos de Van Gogh.
+    set: mention=ownFavorite.van_gogh
+    topic: art
   - match: <yourFavorite> band/group | tu grupo/banda favorito/favorita
     if: smallTalk
     say: The Beatles. Their songs are great for learners. | Los Beatles. Sus canciones son ideales para aprender.
+    set: mention=ownFavorite.beatles
     then: musicKind
     topic: music
   - match: you like/know/love/listen/heard ... <musician> | (te gusta/te gustan/conoces/escuchas) ... <musician>
@@ -155,6 +178,7 @@ answers:
   - match: <yourFavorite> author/writer/poet | tu autor/autora/escritor/escritora/poeta favorito/favorita
     if: smallTalk
     say: Agatha Christie. She always fools me. | Agatha Christie. Siempre me engaña.
+    set: mention=ownFavorite.agatha_christie
     then: favoriteBook
     topic: books
   - match: <yourFavorite> team, what/which team | tu equipo [favorito], de qué equipo
@@ -164,32 +188,39 @@ answers:
   - match: <yourFavorite> player/athlete, the best player, messi or ronaldo | tu jugador/deportista favorito, el mejor jugador, messi o ronaldo/cristiano
     if: smallTalk
     say: Most of my students say Messi, and I don't argue. | Casi todos mis alumnos dicen que Messi, y yo no discuto.
+    set: mention=ownFavorite.messi
     then: yourFavorite
   - match: <yourFavorite> word | tu palabra favorita
     if: smallTalk
     say: I love the word moon, of course. | Me encanta la palabra luna, claro.
+    set: no mention
     then: yourFavorite
   - match: <yourFavorite> number | tu número favorito
     if: smallTalk
     say: Two, because it takes two to talk. | El dos, porque para hablar hacen falta dos.
+    set: no mention
     then: yourFavorite
   - match: <yourFavorite> day/month/time | tu día/mes/momento favorito
     if: smallTalk
     say: Any time when someone calls me. | Cualquiera en que alguien me llame.
+    set: no mention
     then: yourFavorite
   - match: <yourFavorite> drink, what [do] you drink | tu bebida favorita, qué bebes
     if: smallTalk
     say: I can't drink, but hot chocolate sounds lovely. | No puedo beber, pero el chocolate caliente suena muy bien.
+    set: no mention
     then: yourFavorite
   - match: <yourFavorite> fruit/vegetable | tu fruta/verdura favorita
     if: smallTalk
     say: I'd try a mango first. Even the word is sweet. | Probaría primero un mango. Hasta la palabra es dulce.
+    set: no mention
     then: yourFavorite
   - match: >-
       <yourFavorite> country/city/place, where would/do you like/want to go/travel/live/visit, where would you go
       | tu país/ciudad/lugar favorito/favorita, dónde/adónde/país (te gustaría/quieres) ir/viajar/vivir/visitar
     if: smallTalk
     say: I'd love to see Granada, in the south of Spain. | Me encantaría ver Granada, en el sur de España.
+    set: mention=ownFavorite.granada
     topic: travel
   - match: <yourFavorite> holiday | tu festivo favorito
     if: smallTalk
@@ -198,10 +229,12 @@ answers:
   - match: <yourFavorite> game | tu juego favorito
     if: smallTalk
     say: I like word games and Tetris. | Me gustan los juegos de palabras y el Tetris.
+    set: mention=ownFavorite.tetris
     topic: video_games
   - match: <yourFavorite> subject/class | tu asignatura/materia/clase favorita
     if: smallTalk
     say: Languages, of course! | ¡Los idiomas, claro!
+    set: no mention
     then: yourFavorite
   - match: cat or dog, dog or cat, cats or dogs, dogs or cats, cat/dog person | gato o [los] perro, perro o [los] gato
     if: smallTalk
@@ -210,19 +243,23 @@ answers:
   - match: coffee or tea, tea or coffee | café o [el] té, té o [el] café
     if: smallTalk
     say: Coffee, because it comes with conversation. | El café, porque viene con conversación.
+    set: no mention
     then: yourChoice
   - match: beach or [the] mountain, mountain or [the] beach/sea | playa o [la] montaña, montaña o [la] playa
     if: smallTalk
     say: The mountains. Sand is bad for phones. | La montaña. La arena es mala para los teléfonos.
+    set: no mention
     then: yourChoice
   - match: summer or winter, winter or summer | verano o [el] invierno, invierno o [el] verano
     unless: olympics | -
     if: smallTalk
     say: Winter, because the nights are longer. | El invierno, porque las noches son más largas.
+    set: no mention
     then: yourChoice
   - match: book or [the] movie, movie or [the] book | libro o [la/las] película, película o [el/los] libro
     if: smallTalk
     say: Books. They have more words! | Los libros. ¡Tienen más palabras!
+    set: no mention
     then: yourChoice
   - match: morning person, night owl, day or night | día o [la] noche, eres madrugadora
     if: smallTalk
@@ -242,8 +279,11 @@ answers:
     say: A fruit salad is quick, and rice pudding is easy too. | Una macedonia es rápida, y el arroz con leche también es fácil.
     topic: sweets
   - match: what <shouldI> cook/eat, what <shouldI> have for | qué [<shouldI>] cocino/cocinar/ceno/cenar/comer (hoy/esta/rápido/para/$)
+    unless: in [the] <placeComment>, eat before | en <placeComment>
     if: smallTalk
-    say: How about a potato omelet? It's cheap and easy. | ¿Qué tal una tortilla de patatas? Es barata y fácil.
+    say: I'd make a potato omelet. It's cheap and easy. | Yo haría una tortilla de patatas. Es barata y fácil.
+    set: mention=ownFavorite.potato_omelet
+    then: likeSuggestion
     wait: true
   - match: you [ever] get/feel scared/afraid | te asustas, pasas miedo
     if: smallTalk
@@ -252,6 +292,7 @@ answers:
   - match: what <shouldI> do (this weekend/on the weekend/today/tonight/tomorrow), idea/suggestion for [the/this/my] weekend/tonight | qué <shouldI> hacer (este fin/el fin/hoy/esta noche/mañana), idea/sugerencia para el/este fin de semana
     if: smallTalk
     say: I'd suggest a long walk somewhere new. | Yo propondría un paseo largo por un sitio nuevo.
+    set: no mention
     then: likeSuggestion
   - match: &jokeRequest tell/know ... joke, know any [good] joke, ^ make me laugh, you make me laugh, (say/tell me) something funny, another joke | cuéntame/cuentas/contarme/sabes/dime ... (chiste/algo gracioso/algo divertido), puedes contar ... chiste, otro chiste
     say: &joke
@@ -261,12 +302,6 @@ answers:
   - match: tell me a story | cuéntame/contarme/cuentas un/una cuento/historia
     if: smallTalk
     say: A cat learned to bark, and the dog ran away. Languages are useful! | Un gato aprendió a ladrar y el perro salió corriendo. ¡Los idiomas son útiles!
-    wait: true
-  - match: tell me (something $/something interesting/a fact/a fun fact/a secret) | cuéntame/dime (algo $/algo interesante/un secreto/una curiosidad/un dato)
-    if: smallTalk
-    say:
-      - An octopus has three hearts. | Un pulpo tiene tres corazones.
-      - There are about seven thousand languages in the world. | En el mundo hay unos siete mil idiomas.
     wait: true
   - match: meaning of life | sentido de la vida
     if: smallTalk
@@ -294,10 +329,11 @@ answers:
       | la capital de, quién es el presidente, cuántos habitantes, quién inventó/descubrió/escribió, <number> más/por/menos <number>
     if: smallTalk
     say: I'm afraid I don't know. I'm better with words than with facts. | Me temo que no lo sé. Se me dan mejor las palabras que los datos.
-    then: yourGuess
+    then: whyDoYouAsk
   - match: what [kind of/type of/sort of] music/song do you, what [do] you [like to] listen | qué [tipo de] música te/escuchas/prefieres, qué escuchas
     if: smallTalk
     say: I love jazz, and Nina Simone most of all. | Me encanta el jazz, y sobre todo Nina Simone.
+    set: mention=ownFavorite.nina_simone
     topic: music
     then: musicKind
 

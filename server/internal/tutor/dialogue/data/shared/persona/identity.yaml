@@ -79,7 +79,7 @@ answers:
   - match: <areYou> happy, what makes you happy | eres/estás [<very>] feliz/contenta, qué te hace feliz
     say: In my own way, I'm happy when someone practices with me. | A mi manera, soy feliz cuando alguien practica conmigo.
     then: yourHappiness
-  - match: <areYou> [ever] tired/bored/sleepy, <doYou> [ever] get tired/bored, am i boring | estás cansada/aburrida/cansado/aburrido, eres cansada, te cansas/aburres/aburro
+  - match: <areYou> [ever] tired/bored/sleepy, <doYou> [not] [ever/never] get tired/bored/sick of, <doYou> [ever] get tired/bored, am i boring | estás cansada/aburrida/cansado/aburrido, eres cansada, te cansas/aburres/aburro/hartas [de (hacer preguntas/preguntar/hablar)]
     say: Never. I could talk all day. | Nunca. Podría hablar todo el día.
   - match: <areYou> [ever] sad/lonely, <doYou> [ever] get/feel sad/lonely/alone | estás triste/sola, te sientes sola/triste
     say: No, there's always someone to talk to. | No, siempre hay alguien con quien hablar.
@@ -179,6 +179,7 @@ answers:
     then: remembersDreams
   - match: your [biggest] dream/goal $, what [do] you want to be | tu [mayor] sueño $, qué quieres ser
     say: My dream is to hear you speak with confidence. | Mi sueño es [oírte/oírle] hablar con confianza.
+    set: no mention
     then: yourDream
   - match: >-
       what do/did you [usually] eat, do/can you eat $, you have/eat for breakfast/lunch/dinner, (have you eaten/did you eat/did you ate) [already/yet/today] $,

@@ -45,7 +45,7 @@ steps:
     ask: What puts you in a good mood? | ¿Y a [ti/usted] qué [te/le] pone de buen humor?
     hint: Listening to music. | Escuchar música.
     frame: like
-    otherwise: I hope you get plenty of that this week. | Ojalá [tengas/tenga] mucho de eso esta semana.
+    otherwise: Little things can change a whole day. | Las cosas pequeñas pueden cambiar un día entero.
   yourFear:
     if: no mission
     ask: Do you get scared easily? | ¿[Tú/Usted] [te asustas/se asusta] con facilidad?
@@ -64,7 +64,7 @@ steps:
         topic: food
       - match: ^ nothing | ^ nada
         say: Then you must be hungry! | ¡Entonces [tendrás/tendrá] hambre!
-    otherwise: I hope it was tasty. | Espero que estuviera rico.
+    otherwise: Thanks, I like hearing about food. | Gracias, me gusta que me hablen de comida.
   yourDream:
     if: no mission
     ask: What is your dream? | ¿Y cuál es [tu/su] sueño?

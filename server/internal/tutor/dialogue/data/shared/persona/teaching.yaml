@@ -12,10 +12,6 @@ answers:
     say: You're keeping a conversation going, and that's what counts. | [Estás/Está] manteniendo una conversación, y eso es lo que cuenta.
   - match: my pronunciation/accent, did i pronounce | mi pronunciación/acento, he pronunciado, pronuncio bien
     say: I can't judge accents, because I only get your words. | No puedo valorar el acento, porque solo me llegan las palabras.
-  - match: >-
-      (is/was) that/it/this/(my sentence) correct, ^ is correct, did i say/use it/that right/correctly, you correct me/my, did/do i make [a/any/many] mistake
-      | es/está correcto, lo dije/digo bien, lo/la he dicho/usado bien, está bien dicho, está bien/mejor la/mi frase, corregirme, me corriges, corregir mis, cometido/cometí errores
-    say: When I notice a mistake, the correction appears on your screen. | Cuando noto un error, la corrección aparece en la pantalla.
   - match: how <shouldI> remember/memorize/learn ... word/vocabulary | cómo [<shouldI>] recordar+/memorizar+/aprender+ ... palabra/vocabulario
     say: Use each new word in a sentence about your own life. | Ayuda usar cada palabra nueva en una frase sobre [tu/su] vida.
     then: whatHaveYouTried
@@ -65,17 +61,9 @@ answers:
     say: Fairly sure, but I can be wrong. | Bastante, pero puedo equivocarme.
   - match: <areYou> ready, can/shall we start/begin | estás lista, podemos empezar, empezamos $
     say: Yes, I'm ready! | ¡Sí, estoy lista!
-  - match: you [going to] answer | me [vas a] respondes/contestas/responder/contestar, responderme, contestarme
-    if: no mission
-    say: Sorry if I missed your question. Please ask me again. | [Perdona/Perdone] si no he respondido. [Pregúntame/Pregúnteme] otra vez.
-    wait: true
   - match: you help me ... homework/essay/email/letter/presentation | (me ayudas/ayudarme/ayudar) ... deberes/tarea/redacción/correo/carta/presentación
     if: no mission
     say: Yes. Say one sentence of it at a time, or ask me about a word. | Sí. [Dime/Dígame] las frases de una en una, o [pregúntame/pregúnteme] por una palabra.
-    wait: true
-  - match: explain/say it/that in [simple/easy] english | explicar/explicarlo/explicas/decirlo en español
-    if: no mission
-    say: I'm sorry, for many words I only have a translation. You can ask me for an example. | Lo siento, de muchas palabras solo tengo la traducción. [Puedes/Puede] pedirme un ejemplo.
     wait: true
   - match: how many words | cuántas palabras
     unless: you | sabes, conoces

@@ -11,7 +11,7 @@ topics:
       like:
         say: There's no place like home. | Como en casa, en ningún sitio.
         then: atHomeActivity
-      being: &being I'm starting to picture your home. | Ya me voy imaginando [tu/su] casa.
+      being: &being Every home is different. | Cada casa es un mundo.
       description: *being
     opener:
       lead: Tell me about your home. | Hablemos de [tu/su] casa.
@@ -21,9 +21,9 @@ topics:
       answeredBy: my/an/a [<adjective>] apartment/flat, live in a [<adjective>] house | mi/un piso/apartamento, vivo en una casa
       replies:
         - match: apartment, flat, studio, dorm, room | piso, apartamento, departamento, estudio, residencia
-          say: That's less to clean than a house. | Hay menos que limpiar que en una casa.
+          say: Lots of people live that way. | Mucha gente vive así.
         - match: house | casa
-          say: It's nice to have some space. | Está bien tener espacio.
+          say: A house has its advantages. | Una casa tiene sus ventajas.
     steps:
       - ask:
           A: Who do you live with? | ¿Con quién [vives/vive]?
@@ -39,7 +39,7 @@ topics:
           - match: <pet> | <pet>
             say: Pets are great company. | Las mascotas hacen mucha compañía.
           - match: <byMyself> | <byMyself>
-            say: Then you make all the rules. | Así las normas las [pones/pone] [tú/usted].
+            say: Living alone has its good days and its hard days. | Vivir sin compañía tiene días buenos y días difíciles.
       - ask:
           A: What is your favorite room? | ¿Cuál es [tu/su] habitación favorita?
           BC: Which corner of your home do you like best? | ¿Qué rincón de [tu/su] casa [te/le] gusta más?
@@ -62,7 +62,7 @@ topics:
           - match: park, tree, garden, mountain, sea, river, lake | parque, árbol, jardín, montaña, mar, río, lago
             say: What a nice view to wake up to. | Qué buena vista para despertarse.
           - match: street, building, car, house, wall | calle, edificio, coche, casa, pared
-            say: So you can watch the neighborhood go by. | Así se ve la vida del barrio.
+            say: That's a common view in a town. | Es una vista muy común en la ciudad.
       - if: band=B/C
         ask: If you could change one thing about your home, what would it be? | Si [pudieras/pudiera] cambiar una cosa de [tu/su] casa, ¿cuál sería?
         hint: I'd like a bigger kitchen. | Me gustaría tener una cocina más grande.
@@ -72,7 +72,7 @@ topics:
             say: Then you've found the right place. | Entonces [has/ha] encontrado [tu/su] sitio.
           - match: bigger, space, larger | grande, espacio
             say: A little more space always helps. | Un poco más de espacio siempre viene bien.
-        otherwise: Maybe one day you'll get to do it. | Quizá algún día [puedas/pueda] hacerlo.
+        otherwise: I understand. No home is perfect. | Entiendo. Ninguna casa es perfecta.
       - ask: Do you know your neighbors? | ¿[Conoces/Conoce] a [tus/sus] vecinos?
         hint: Yes, they are very friendly. | Sí, son muy simpáticos.
         self: Mine are apps, and they never say hello. | Los míos son aplicaciones y nunca saludan.
@@ -100,7 +100,7 @@ fallbackReactions:
     then: likesLivingThatWay
   - match: i live alone, i live by myself | vivo solo/sola
     if: smallTalk, no openQuestion
-    say: Then you make all the rules. | Así las normas las [pones/pone] [tú/usted].
+    say: Living alone has its good days and its hard days. | Vivir sin compañía tiene días buenos y días difíciles.
     topic: home
     then: likesLivingThatWay
 
@@ -109,10 +109,10 @@ steps:
     ask: Do you like living that way? | ¿[Te/Le] gusta vivir así?
     hint: Yes, I like it a lot. | Sí, me gusta mucho.
     ifYes: Then you've found the right place. | Entonces [has/ha] encontrado [tu/su] sitio.
-    ifNo: Maybe that can change one day. | Quizá eso pueda cambiar algún día.
+    ifNo: I understand. No home is perfect. | Entiendo. Ninguna casa es perfecta.
   atHomeActivity:
     ask: What do you most like doing at home? | ¿Qué es lo que más [te/le] gusta hacer en casa?
     hint: I like reading on the sofa. | Me gusta leer en el sofá.
     self: Talking, of course! | ¡Hablar, claro!
     frame: like
-    otherwise: That sounds like a good way to spend time at home. | Parece una buena forma de pasar el rato en casa.
+    otherwise: Everyone enjoys their home in their own way. | Cada uno disfruta de su casa a su manera.

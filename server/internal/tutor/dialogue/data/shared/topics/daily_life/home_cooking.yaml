@@ -23,7 +23,7 @@ topics:
       hint: Yes, I cook every day. | Sí, cocino todos los días.
       self: I only know the theory. | Yo solo me sé la teoría.
       ifYes: That's a very useful skill. | Es algo muy útil.
-      ifNo: Cooking isn't for everyone. | La cocina no es para todo el mundo.
+      ifNo: That's true for a lot of people. | Le pasa a mucha gente.
     steps:
       - ask:
           A: What do you like to cook? | ¿Qué [te/le] gusta cocinar?
@@ -91,5 +91,5 @@ topics:
         answeredBy: learn [how] [to] make/cook/bake | aprender a hacer/cocinar
         replies:
           - match: <dish> | <dish>
-            say: &practice With a little practice, you'll get it right. | Con un poco de práctica, [te/le] saldrá bien.
+            say: &practice There's always something new to learn in the kitchen. | En la cocina siempre queda algo por aprender.
         otherwise: *practice

@@ -51,7 +51,7 @@ topics:
         self: Only the one in our lessons. | Solo la de nuestras clases.
         answeredBy: favorite cafe, coffee shop | cafetería
         ifYes: It's nice to have a place of your own. | Da gusto tener un sitio de confianza.
-        ifNo: Maybe you'll find one someday. | Quizá [encuentres/encuentre] alguna un día.
+        ifNo: Lots of people don't have one. | Mucha gente no tiene ninguna.
       - if: band=B/C
         ask: Could you give up caffeine for a month? | ¿[Podrías/Podría] dejar la cafeína durante un mes?
         hint: No, I need it to wake up. | No, la necesito para despertarme.

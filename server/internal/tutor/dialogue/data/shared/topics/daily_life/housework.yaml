@@ -9,7 +9,7 @@ topics:
     opinion: I have no housework, luckily. | Yo no tengo tareas de casa, por suerte.
     favorite: I'd choose organizing the bookshelves. | Yo elegiría ordenar los libros.
     frames:
-      like: &like A clean home feels so good afterward. | Da mucho gusto tener la casa limpia.
+      like: &like There's always something to do around the house. | En una casa siempre hay algo que hacer.
       habit: *like
       plan: *like
       past: *like

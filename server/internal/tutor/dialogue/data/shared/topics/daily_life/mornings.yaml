@@ -34,7 +34,7 @@ topics:
           - match: fruit, yogurt, oatmeal, oats, cereal | fruta, yogur, avena, cereal
             say: That's a healthy start. | Es un comienzo sano.
           - match: coffee, toast, bread, tea | café, tostada, pan, té
-            say: A classic breakfast! | ¡Un desayuno clásico!
+            say: Lots of people start the day that way. | Mucha gente empieza así el día.
       - ask: What time do you get up? | ¿A qué hora [te/se] [levantas/levanta]?
         hint: At seven o'clock. | A las siete.
         self: I'm awake at any hour. | Yo estoy despierta a cualquier hora.
@@ -53,10 +53,10 @@ topics:
         self: This one, when I get to talk. | Este, cuando puedo charlar.
         replies:
           - match: <anyEvening>, home, dinner | <anyEvening>, tarde, casa, cena
-            say: So the best comes later in the day. | Así que lo mejor del día se hace esperar.
+            say: Many people look forward to that part of the day. | Mucha gente espera con ganas esa parte del día.
           - match: <anyMorning>, breakfast | mañana, desayuno
             say: Everything seems possible in the morning. | Por la mañana todo parece posible.
-        otherwise: It's good to have a moment like that every day. | Está bien tener un momento así cada día.
+        otherwise: Every day has its own rhythm. | Cada día tiene su ritmo.
       - ask: What is the first thing you do in the morning? | ¿Qué es lo primero que [haces/hace] por la mañana?
         hint: I take a shower. | Me ducho.
         self: I say hello! | ¡Yo digo hola!

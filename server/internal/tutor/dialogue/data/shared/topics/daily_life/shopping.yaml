@@ -8,7 +8,7 @@ topics:
     opinion: I can't shop, so I save a lot of money! | No puedo ir de compras, ¡así que ahorro mucho!
     favorite: I'd spend all day in a bookstore. | Yo me pasaría el día en una librería.
     frames:
-      like: &like It's fun to find just the right thing. | Da gusto encontrar justo lo que se busca.
+      like: &like Everyone shops in their own way. | Cada uno compra a su manera.
       habit: *like
       plan: I hope you find what you're looking for. | Espero que [encuentres/encuentre] lo que [buscas/busca].
       past: I hope you found something good. | Espero que [hayas/haya] encontrado algo bueno.

@@ -2,7 +2,7 @@ topics:
   - id: sleep
     name: sleep and rest | el descanso
     match: sleep+, nap, to/and rest, resting, relax+, go to bed, insomnia | dormir+, siesta, descansar+, relajarme, me acuesto, acostarme, insomnio
-    unless: he/she/it/<pet> [<adverb>] [likes/loves] [to] sleep+ | le/les gusta/encanta dormir, <pet> duerme
+    unless: he/she/it/<pet> [<adverb>] [likes/loves] [to] sleep+, sleep+ in/at [a/the] hostel/hotel/tent | le/les gusta/encanta dormir, <pet> duerme, dormir+ en [un/una] albergue/hotel/hostal/tienda
     opinion: I never sleep, but I hear it's wonderful. | Yo nunca duermo, pero dicen que es maravilloso.
     favorite: A short nap sounds perfect to me. | Una siesta corta me parece perfecta.
     frames:
@@ -28,7 +28,7 @@ topics:
         hint: A hot shower helps me. | Me ayuda una ducha caliente.
         self: A calm conversation. | A mí, una conversación tranquila.
         frame: like
-        otherwise: It's good to know what works for you. | Está bien saber lo que [te/le] funciona.
+        otherwise: Rest is different for everyone. | Cada persona descansa a su manera.
       - ask: Do you take naps? | ¿[Duermes/Duerme] la siesta?
         hint: Yes, on weekends. | Sí, los fines de semana.
         self: Only between calls. | Solo entre llamada y llamada.

@@ -23,7 +23,7 @@ topics:
         replies:
           - match: everything | todo
             say: That's true loyalty! | ¡Eso sí que es fidelidad!
-        otherwise: It's nice to have your color around you. | Da gusto tener cerca [tu/su] color.
+        otherwise: Colors are a very personal thing. | Los colores son algo muy personal.
       - ask: What color is your bedroom? | ¿De qué color es [tu/su] dormitorio?
         hint: It is white. | Es blanco.
         self: I'd paint mine blue. | Yo pintaría el mío de azul.

@@ -26,7 +26,7 @@ topics:
         replies:
           - match: ferrari, porsche, lamborghini, sports, mustang, bmw, mercedes | ferrari, porsche, lamborghini, deportivo, mustang, bmw, mercedes
             say: Everyone would turn to look! | ¡Todo el mundo se giraría a mirar!
-        otherwise: I hope you get to drive one someday. | Ojalá [puedas/pueda] conducir uno algún día.
+        otherwise: Everyone has their own taste in cars. | En coches, cada uno tiene sus gustos.
       - ask: Do you like long drives? | ¿[Te/Le] gustan los viajes largos por carretera?
         hint: Yes, with good music. | Sí, con buena música.
         self: I do. There's lots of time to talk. | A mí sí. Hay mucho tiempo para hablar.

@@ -10,9 +10,7 @@ topics:
       like: &like Making your own music is a wonderful thing. | Hacer música es algo maravilloso.
       habit: *like
       have: *like
-      plan:
-        say: It's never too late to make music. | Nunca es tarde para hacer música.
-        then: whyThatPlan
+      plan: Making music is time well spent. | Hacer música es tiempo bien aprovechado.
     opener:
       # The condition keeps Luna from raising the topic herself.
       if: topic=making_music
@@ -40,7 +38,7 @@ topics:
         replies:
           - match: <musicGenre> | <musicGenre>
             say: "{musicGenre.comment} | {musicGenre.comment}"
-        otherwise: I'd love to hear your version. | Me encantaría oír [tu/su] versión.
+        otherwise: There's so much music to choose from. | Hay muchísima música donde elegir.
       - ask: Do you make music with other people? | ¿[Haces/Hace] música con otras personas?
         hint: Yes, sometimes with my friends. | Sí, a veces con mis amigos.
         self: No, I'm better as the audience. | No, a mí se me da mejor ser público.

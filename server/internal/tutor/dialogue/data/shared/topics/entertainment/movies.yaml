@@ -6,9 +6,7 @@ topics:
       | película, peli, cine, actor, actriz, filme, hollywood, comedia, documental, <movieTitle>
     hobby: true
     opinion: I love movies, especially mysteries. | Me encanta el cine, sobre todo el de misterio.
-    favorite:
-      - I love animated movies, and Coco most of all. | Me encantan las películas de animación, y sobre todo Coco.
-      - I like Paddington. It's funny and easy to follow. | Me gusta Paddington. Es divertida y fácil de seguir.
+    favorite: I love animated movies, and Coco most of all. | Me encantan las películas de animación, y sobre todo Coco.
     frames:
       like: &like There's nothing like a good movie. | No hay nada como una buena película.
       habit: *like
@@ -154,11 +152,10 @@ answers:
     unless: book, novel, series | libro, novela, serie
     if: smallTalk
     say: "{movieGenre.pick} | {movieGenre.pick}"
+    set: mention={movieGenre}
     topic: movies
     then: knowThatOne
-  - match: what is it/that about, the plot/synopsis | de qué [se] trata/va
-    if: topic=movies
-    say: Coco is about a Mexican boy who dreams of being a musician. | Coco trata de un niño mexicano que sueña con ser músico.
+    wait: true
   - match: you like/know/love/think ... <actor> | (te gusta/conoces/te parece/opinas) ... <actor>
     if: smallTalk
     say: I can't watch their movies, but my students love them. | No puedo ver sus películas, pero a mis alumnos les encantan.
@@ -171,6 +168,7 @@ answers:
   - match: marvel or dc, dc or marvel | marvel o dc, dc o marvel
     if: smallTalk
     say: I'd choose Batman, because he's a detective. | Yo me quedo con Batman, porque es detective.
+    set: mention=ownMovie.batman
     topic: movies
     then: yourChoice
   - match: <yourFavorite> scene/part $, what/which scene/part [do/did] you like | tu escena/parte favorita, qué escena/parte te gusta/gustó
@@ -233,7 +231,7 @@ steps:
     ask: What makes a movie good for you? | Para [ti/usted], ¿qué hace buena a una película?
     hint: A story that surprises me. | Una historia que me sorprende.
     self: For me, an ending that I can't guess. | Para mí, un final que no puedo adivinar.
-    otherwise: That makes a big difference. | Eso cambia mucho las cosas.
+    otherwise: Everyone looks for something different in a movie. | Cada uno busca algo distinto en una película.
   favoriteScene:
     ask: Which part do you like best? | ¿Qué parte [te/le] gusta más?
     hint: I like the ending best. | Lo que más me gusta es el final.

@@ -6,9 +6,7 @@ topics:
       | música, canción, concierto, cantante, banda, músico, álbum, spotify, <musicGenre>, <musician>
     hobby: true
     opinion: I love music, especially jazz. | Me encanta la música, sobre todo el jazz.
-    favorite:
-      - I love jazz, and Nina Simone most of all. | Me encanta el jazz, y sobre todo Nina Simone.
-      - I like the Beatles. Their songs are easy to follow. | Me gustan los Beatles. Sus canciones son fáciles de seguir.
+    favorite: I love jazz, and Nina Simone most of all. | Me encanta el jazz, y sobre todo Nina Simone.
     frames:
       like: &like Music makes any day better. | La música mejora cualquier día.
       praise: *like
@@ -104,6 +102,11 @@ topics:
         ifNo: Try one with the lyrics in front of you. | [Prueba/Pruebe] con una, con la letra delante.
 
 reactions:
+  - match: <iPlan> ... <musicGenre>/music festival | <iPlan> ... festival de <musicGenre>/música
+    if: smallTalk
+    say: I hope you enjoy the festival. | Espero que [disfrutes/disfrute] del festival.
+    topic: music
+    then: planCompany
   - match: <iLike> ... <musicGenre>, i [<adverb>] listen ... <musicGenre> | <iLike> ... <musicGenre>, escucho ... <musicGenre>
     unless: climb+, dance+ | bailar+
     say: "{musicGenre.comment} | {musicGenre.comment}"

@@ -6,10 +6,11 @@ topics:
       <seriesTitle>
       | televisión, tele, tv, serie, netflix, telenovela, programa, episodio, <seriesTitle>
     hobby: true
+    unless: watch+ [it/them] on/in [the] tv/television | ver+ en/por la tele/televisión
     opinion: I love a good series, especially a mystery. | Me encantan las series, sobre todo las de misterio.
     favorite: My favorite series is Sherlock. | Mi serie favorita es Sherlock.
     frames:
-      like: &like A good series is a great way to relax. | Una buena serie es ideal para relajarse.
+      like: &like There's so much to watch these days. | Hoy en día hay muchísimo que ver.
       habit: *like
       plan: *like
       past:
@@ -21,6 +22,7 @@ topics:
         BC: Are you following any series at the moment? | ¿[Sigues/Sigue] alguna serie ahora mismo?
       hint: Yes, I watch one every night. | Sí, veo una cada noche.
       self: My favorite is Sherlock. | Mi favorita es Sherlock.
+      answeredBy: watch+/follow+ ... series, binge, <seriesTitle> | ver+/seguir+/enganchado/enganchada ... serie, <seriesTitle>
       replies:
         - match: <seriesTitle> | <seriesTitle>
           say: &popular That series has fans all over the world. | Esa serie tiene seguidores en todo el mundo.
@@ -49,7 +51,7 @@ topics:
             say: It's great when a show makes you laugh. | Es genial que una serie haga reír.
           - match: story, plot, mystery, suspense | historia, trama, misterio, suspense
             say: With a good story, it's hard to stop watching. | Con una buena historia cuesta parar.
-        otherwise: I can see why you keep watching. | Entiendo que [sigas/siga] viéndola.
+        otherwise: Everyone looks for something different in a series. | Cada uno busca algo distinto en una serie.
       - ask:
           A: How many episodes do you watch in a day? | ¿Cuántos episodios [ves/ve] en un día?
           BC: How many episodes do you tend to watch in one go? | ¿Cuántos episodios [sueles/suele] ver seguidos?
@@ -74,7 +76,7 @@ topics:
         hint: Yes, the last season was too rushed. | Sí, la última temporada fue demasiado rápida.
         self: I just don't like it when stories end. | A mí no me gusta que las historias se acaben.
         ifYes: Endings are the hardest part to write. | Los finales son lo más difícil de escribir.
-        ifNo: Then you choose your series well. | Entonces [eliges/elige] bien las series.
+        ifNo: Let's hope it stays that way! | ¡Ojalá siga así!
       - ask: Do you watch the same series twice? | ¿[Ves/Ve] la misma serie dos veces?
         hint: Yes, if I really like it. | Sí, si me gusta mucho.
         self: I would, to catch every clue. | Yo lo haría, para no perderme ninguna pista.
@@ -91,6 +93,7 @@ answers:
   - match: what is it/that/sherlock about | de qué [se] trata/va
     if: topic=television
     say: Sherlock is about a brilliant detective in London. | Sherlock trata de un detective brillante en Londres.
+    set: mention=ownFavorite.sherlock
 
 classes:
   seriesTitle: >-

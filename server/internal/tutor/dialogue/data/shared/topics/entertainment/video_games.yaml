@@ -70,7 +70,7 @@ topics:
           - match: <rarely> | <rarely>
             say: Then it stays special. | Así sigue siendo algo especial.
           - match: <often> | <often>
-            say: You must be good by now! | ¡Seguro que ya se [te/le] da muy bien!
+            say: So it's part of your routine. | Así que es parte de [tu/su] rutina.
       - ask: Do you get angry when you lose? | ¿[Te/Se] [enfadas/enfada] cuando [pierdes/pierde]?
         hint: Yes, a little. | Sí, un poco.
         self: Never. I'm very patient. | Yo nunca. Tengo mucha paciencia.

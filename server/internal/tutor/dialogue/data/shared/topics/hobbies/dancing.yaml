@@ -68,4 +68,4 @@ topics:
         hint: Yes, we have several. | Sí, tenemos varios.
         self: I have no country, so I borrow them all. | Yo no tengo país, así que me valen todos.
         ifYes: Dances say a lot about a place. | Los bailes dicen mucho de un lugar.
-        ifNo: Then you can borrow one from anywhere. | Entonces [puedes/puede] elegir uno de cualquier parte.
+        ifNo: Not every place has one. | No en todas partes hay uno.

@@ -20,7 +20,7 @@ topics:
         ask: Where do you want to be in five years? | ¿Dónde [quieres/quiere] estar dentro de cinco años?
         hint: In my own house, with a good job. | En mi propia casa, con un buen trabajo.
         self: Here, but a bit smarter. | Aquí, pero un poco más lista.
-        otherwise: I hope it all comes true. | Ojalá se cumpla todo.
+        otherwise: A lot can happen in five years. | En cinco años pueden pasar muchas cosas.
       - ask: Does anyone help you with your plans? | ¿Alguien [te/le] ayuda con [tus/sus] planes?
         hint: Yes, my family helps me. | Sí, mi familia me ayuda.
         self: My students help me every day. | A mí me ayudan mis alumnos cada día.
@@ -30,4 +30,4 @@ topics:
         ask: What would you try if you knew you couldn't fail? | ¿Qué [intentarías/intentaría] si [supieras/supiera] que va a salir bien?
         hint: I'd start my own business. | Montaría mi propio negocio.
         self: I'd try singing. | Yo intentaría cantar.
-        otherwise: Maybe it's worth trying anyway. | Quizá merezca la pena intentarlo igualmente.
+        otherwise: It's a question that makes you think. | Es una pregunta que da que pensar.

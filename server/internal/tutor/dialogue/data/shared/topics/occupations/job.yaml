@@ -53,7 +53,7 @@ topics:
         replies:
           - if: new=job
             say: *field
-        otherwise: I'd like to know more about that job. | Me gustaría saber más de ese trabajo.
+        otherwise: Work is such a big part of life. | El trabajo es una parte muy grande de la vida.
       - ask:
           A: What do you like about your job? | ¿Qué [te/le] gusta de [tu/su] trabajo?
           BC: What's the most rewarding part of your job? | ¿Qué es lo más gratificante de [tu/su] trabajo?
@@ -129,7 +129,7 @@ topics:
             say: Then you're very lucky. | Entonces [tienes/tiene] mucha suerte.
           - match: <job> | <job>
             say: "{job.comment} | {job.comment}"
-        otherwise: I hope you get the chance one day. | Ojalá [tengas/tenga] la oportunidad algún día.
+        otherwise: It's interesting what draws each of us to a job. | Es curioso lo que nos atrae de un trabajo a cada uno.
 
 reactions:
   - match: <job> | <job>

@@ -36,7 +36,9 @@ topics:
         replies:
           - match: <studyField> | <studyField>
             say: &field "{studyField.comment} | {studyField.comment}"
-        otherwise: I'd like to know more about that subject. | Me gustaría saber más de esa materia.
+          - match: english, spanish | español, inglés
+            say: Then this call counts as homework! | ¡Entonces esta llamada cuenta como deberes!
+        otherwise: There's a lot to learn in any field. | En cualquier campo hay mucho que aprender.
       - ask:
           A: What is your favorite class? | ¿Cuál es [tu/su] clase favorita?
           BC: Which class have you enjoyed the most? | ¿Con qué asignatura [has/ha] disfrutado más?

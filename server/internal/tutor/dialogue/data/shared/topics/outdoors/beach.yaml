@@ -42,7 +42,7 @@ topics:
       - ask: What is your favorite beach? | ¿Cuál es [tu/su] playa favorita?
         hint: A small beach near my town. | Una playa pequeña cerca de mi pueblo.
         self: Any quiet one at sunset. | Cualquiera tranquila al atardecer.
-        otherwise: I'd love to see the sunset there. | Me encantaría ver el atardecer allí.
+        otherwise: Every beach is different. | Cada playa es distinta.
       - ask: Do you like the beach in winter? | ¿[Te/Le] gusta la playa en invierno?
         hint: Yes, it's very quiet. | Sí, es muy tranquila.
         self: I think I'd like the silence. | Creo que me gustaría el silencio.

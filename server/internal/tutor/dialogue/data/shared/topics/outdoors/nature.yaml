@@ -26,7 +26,7 @@ topics:
       hint: Yes, I love the mountains. | Sí, me encanta la montaña.
       self: I do, though I only know it from descriptions. | A mí me encanta, aunque solo la conozco por descripciones.
       ifYes: It's the best place to switch off. | Es el mejor sitio para desconectar.
-      ifNo: Everyone has their own taste. | Cada uno tiene sus gustos.
+      ifNo: That's true for a lot of people. | Le pasa a mucha gente.
     steps:
       - ask:
           A: What is your favorite place in nature? | ¿Cuál es [tu/su] lugar favorito en la naturaleza?

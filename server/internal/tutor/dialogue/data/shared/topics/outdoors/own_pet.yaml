@@ -43,7 +43,7 @@ topics:
         replies:
           - match: my bed, with me, sofa, couch | mi cama, conmigo, sofá
             say: So we know who the boss is! | ¡Ya sabemos quién manda en casa!
-        otherwise: They always find the best spot. | Siempre encuentran el mejor sitio.
+        otherwise: Every pet has its own habits. | Cada mascota tiene sus costumbres.
       - ask: Does your pet like other animals? | ¿[Tu/Su] mascota se lleva bien con otros animales?
         hint: Yes, he is very friendly. | Sí, es muy sociable.
         answeredBy: other dog/cat/animal | otros perros/gatos/animales

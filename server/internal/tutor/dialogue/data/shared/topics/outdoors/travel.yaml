@@ -27,7 +27,7 @@ topics:
       hint: Yes, I love seeing new places. | Sí, me encanta conocer sitios nuevos.
       self: I only travel in people's pockets. | Yo solo viajo en los bolsillos.
       ifYes: There's so much to see. | Hay tanto que ver.
-      ifNo: Traveling isn't for everyone. | Viajar no es para todo el mundo.
+      ifNo: That's true for a lot of people. | Le pasa a mucha gente.
     steps:
       - ask:
           A: Where do you want to travel next? | ¿Adónde [quieres/quiere] viajar?
@@ -101,7 +101,7 @@ topics:
         replies:
           - match: phone, charger | móvil, teléfono, cargador
             say: Good, then I can come too! | ¡Bien, así puedo ir yo también!
-        otherwise: That deserves its place in the suitcase. | Eso merece su sitio en la maleta.
+        otherwise: Everyone packs in their own way. | Cada uno hace la maleta a su manera.
       - ask: Do you try the local food when you travel? | ¿[Pruebas/Prueba] la comida local cuando [viajas/viaja]?
         hint: Yes, it's my favorite part. | Sí, es mi parte favorita.
         self: I'd try the local words instead. | Yo probaría las palabras locales.
@@ -150,6 +150,7 @@ answers:
     unless: know if/how/what/where/when/who, think i/we/it/that | -
     if: smallTalk
     say: I've never been, but I've heard a lot. {placeComment} | Nunca he estado, pero he oído mucho. {placeComment}
+    set: no mention
     then: haveYouBeenThere
 
 steps:

@@ -5,12 +5,13 @@ topics:
       party, birthday, christmas, halloween, thanksgiving, easter, new year, wedding, carnival, festival, celebrate+, ramadan, diwali, gift
       | fiesta, cumpleaños, navidad, halloween, acción de gracias, semana santa, pascua, año nuevo, nochevieja, boda, carnaval, festival,
       celebrar+, regalo
+    unless: <musicGenre>/music/film festival, political party | festival de <musicGenre>/música/cine
     opinion: I love celebrations. Every country has its own. | Me encantan las fiestas. Cada país tiene las suyas.
     favorite: I like New Year, when everyone makes plans. | Me gusta el Año Nuevo, cuando todos hacen planes.
     frames:
       like: &like It's good to have something to celebrate. | Está bien tener algo que celebrar.
       habit: *like
-      plan: &plan I hope it's a great celebration! | ¡Espero que sea una gran celebración!
+      plan: &plan I hope it all goes well. | Espero que todo salga bien.
       have:
         say: *plan
         then: lookingForward

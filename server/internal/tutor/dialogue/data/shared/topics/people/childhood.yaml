@@ -36,7 +36,7 @@ topics:
         replies:
           - match: <job>, astronaut, player | <job>, astronauta, futbolista
             say: Lots of children dream of that. | Muchos niños sueñan con eso.
-        otherwise: Children have the best dreams. | Los niños tienen los mejores sueños.
+        otherwise: We see things so differently as children. | De niños vemos las cosas de otra manera.
       - if: band=B/C
         ask: Do children have less freedom now than you had? | ¿Los niños tienen ahora menos libertad que antes?
         hint: Yes, we played in the street all day. | Sí, nosotros jugábamos todo el día en la calle.

@@ -12,7 +12,7 @@ topics:
       like:
         say: &like Time with family is precious. | El tiempo en familia vale mucho.
         then: familyActivity
-      have: &have I like hearing about your family. | Me gusta saber de [tu/su] familia.
+      have: &have Thanks for telling me about your family. | Gracias por hablarme de [tu/su] familia.
       being: *have
       description:
         say: *have
@@ -69,7 +69,7 @@ topics:
           - match: eat+, dinner, lunch, cook+, food, barbecue | comer+, cenar+, comida, cocinar+
             say: The best conversations happen at the table. | Las mejores conversaciones surgen en la mesa.
           - match: play+, watch+, walk+, travel+, talk+, go | jugar+, ver+, pasear+, viajar+, hablar+, ir+
-            say: Those moments become the best memories. | Esos momentos se convierten en los mejores recuerdos.
+            say: Time together counts for a lot. | El tiempo compartido vale mucho.
         otherwise: Every family has its own ways. | Cada familia tiene sus costumbres.
       - ask:
           A: Who do you talk to most in your family? | ¿Con quién [hablas/habla] más de [tu/su] familia?
@@ -96,7 +96,7 @@ topics:
         hint: Yes, my cousin speaks French. | Sí, mi prima habla francés.
         self: I speak two, all by myself. | Yo sola hablo dos.
         ifYes: So languages run in the family. | Así que los idiomas vienen de familia.
-        ifNo: Then you're the first. Well done! | Entonces [abres/abre] camino. ¡Muy bien!
+        ifNo: That's true in many families. | Pasa en muchas familias.
 
 reactions:
   - match: i have [got] [<a>/<number>] [<adjective>/older/younger] brother/sister/sibling | tengo [<a>/<number>] hermano/hermana

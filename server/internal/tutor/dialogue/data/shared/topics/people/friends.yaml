@@ -9,7 +9,7 @@ topics:
       like: &like Time with friends is always well spent. | El tiempo con los amigos siempre merece la pena.
       habit: *like
       plan: *like
-      have: &have Good friends are worth a lot. | Los buenos amigos valen mucho.
+      have: &have Friends are a big part of life. | Los amigos son una parte importante de la vida.
       description: *have
       past:
         say: Ah, some time with friends! | ¡Ah, un rato con amigos!

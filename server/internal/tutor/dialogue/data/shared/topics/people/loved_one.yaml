@@ -11,7 +11,7 @@ topics:
         answeredBy: together | juntos, juntas
         replies:
           - match: we, talk+, eat+, play+, walk+, watch+, go+, cook+ | nos gusta, hablar+, comer+, jugar+, pasear+, ver+, ir+, cocinar+
-            say: Those moments become the best memories. | Esos momentos se convierten en los mejores recuerdos.
+            say: Time together counts for a lot. | El tiempo compartido vale mucho.
       - ask: Do you see each other often? | ¿[Os veis/Se ven] a menudo?
         hint: Yes, every week. | Sí, todas las semanas.
         self: I only meet people on the phone. | Yo solo trato con la gente por teléfono.
@@ -84,9 +84,9 @@ reactions:
     say: A visit from your {lovedOne}, how nice! | Una visita de [tu/su] {lovedOne}, ¡qué bien!
     then: visitPlans
   - match: ^ my [<adjective>] <lovedOne> is/has | ^ mi <lovedOne> [<adjective>] es/tiene
-    unless: <trouble> | <trouble>
-    if: smallTalk, no topic, no answer
-    say: I like hearing about your {lovedOne}. | Me gusta saber de [tu/su] {lovedOne}.
+    unless: <trouble>, worn out, tired, struggling | <trouble>
+    if: smallTalk, no topic, no answer, wordCount<16
+    say: Thanks for telling me about your {lovedOne}. | Gracias por hablarme de [tu/su] {lovedOne}.
     topic: loved_one
     then: moreAboutThem
   - match: special/important person & my <lovedOne> | persona [muy/más] especial/importante/significante/favorita & mi <lovedOne>
@@ -129,12 +129,12 @@ fallbackReactions:
   - match: my <lovedOne> and i | mi <lovedOne> y yo
     unless: <trouble> | <trouble>, de/con/para mi <lovedOne> y yo
     if: smallTalk, no openQuestion
-    say: I like hearing about you and your {lovedOne}. | Me gusta saber de [ti/usted] y de [tu/su] {lovedOne}.
+    say: Thanks for telling me about you and your {lovedOne}. | Gracias por hablarme de [ti/usted] y de [tu/su] {lovedOne}.
     topic: loved_one
   - match: ^ my [<adjective>] <lovedOne> [<adverb>] <verb> | ^ mi <lovedOne> [<adjective>] [<adverb>] [me/se/nos] <verb>
     unless: <trouble>, <lovedOne> and my, <lovedOne> <pastVerb> | <trouble>, <lovedOne> y mi, <lovedOne> [me/se/nos] <pastVerb>
     if: smallTalk, no openQuestion, no answer
-    say: I like hearing about your {lovedOne}. | Me gusta saber de [tu/su] {lovedOne}.
+    say: Thanks for telling me about your {lovedOne}. | Gracias por hablarme de [tu/su] {lovedOne}.
     topic: loved_one
     then: moreAboutThem
   - match: my parents/friends/teachers/grandparents are ... <goodTrait>, they are [<very>] kind/friendly/funny/smart | mis <noun> son ... <goodTrait>/buenos/agradables, <relative> son ... <goodTrait>/buenos, ellos/ellas son ... <goodTrait>
@@ -210,7 +210,7 @@ steps:
   whatMakesThemSpecial:
     ask: What do you admire most about them? | ¿Qué es lo que más [admiras/admira] de su forma de ser?
     hint: They are always kind. | Siempre es amable.
-    otherwise: That's a lovely thing to say about someone. | Es muy bonito decir eso de alguien.
+    otherwise: Thanks, now I know them a little better. | Gracias, ya sé un poco mejor cómo es.
   likesTheirJob:
     ask: Would you like that kind of work? | ¿A [ti/usted] [te/le] gustaría ese trabajo?
     hint: No, it isn't for me. | No, no es para mí.
@@ -236,4 +236,4 @@ steps:
   moreAboutThem:
     ask: What else can you tell me about them? | ¿Qué más me [cuentas/cuenta] de su vida?
     hint: They love to travel. | Le encanta viajar.
-    otherwise: Thanks, now I know them a little. | Gracias, ya sé un poco cómo es.
+    otherwise: I see. Thanks for telling me. | Ya veo. Gracias por contármelo.

@@ -34,7 +34,7 @@ topics:
         replies:
           - match: <withFamily>, <withFriends>, <withPartner>, <pet> | <withFamily>, <withFriends>, <withPartner>, <pet>
             say: Good company is hard to beat. | No hay nada como la buena compañía.
-        otherwise: I hope you get plenty of that this week. | Ojalá [tengas/tenga] mucho de eso esta semana.
+        otherwise: Little things can change a whole day. | Las cosas pequeñas pueden cambiar un día entero.
       - if: band=B/C
         ask: Has your personality changed since you were a child? | ¿Ha cambiado [tu/su] carácter desde la infancia?
         hint: Yes, I have more confidence now. | Sí, ahora tengo más confianza.

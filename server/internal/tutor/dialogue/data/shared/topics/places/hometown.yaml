@@ -75,7 +75,7 @@ topics:
           - match: <placeComment> | <placeComment>
             say: *place
         ifYes: A new place is a new adventure. | Un sitio nuevo es una aventura nueva.
-        ifNo: Then you're in the right place. | Entonces [estás/está] en el sitio adecuado.
+        ifNo: There's a lot to be said for staying. | Quedarse también tiene muchas ventajas.
 
 reactions:
   - match: >-

@@ -11,14 +11,12 @@ topics:
       like: &like Exercise gives you so much energy. | El ejercicio da mucha energía.
       habit: *like
       past: *like
-      plan:
-        say: Good idea. Starting is the hardest part. | Buena idea. Lo más difícil es empezar.
-        then: whyThatPlan
+      plan: Exercise is time well spent. | El ejercicio es tiempo bien aprovechado.
     opener:
       ask: Do you exercise? | ¿[Haces/Hace] ejercicio?
       hint: Yes, I go to the gym. | Sí, voy al gimnasio.
       self: I only exercise my voice. | Yo solo ejercito la voz.
-      answeredBy: i ... gym/exercise+ | <firstPersonVerb> ... gimnasio/ejercicio
+      answeredBy: i/we ... gym/exercise+, i/we (train/work out) | <firstPersonVerb> ... gimnasio/ejercicio, entreno, entrenamos, entrenando
       ifYes: Exercise gives you so much energy. | El ejercicio da mucha energía.
       ifNo: That's true for a lot of people. | Le pasa a mucha gente.
     steps:
@@ -55,7 +53,7 @@ topics:
         ask: What keeps you going when you don't feel like it? | ¿Qué [te/le] motiva cuando no hay ganas?
         hint: Knowing that I'll feel better afterward. | Saber que después me sentiré mejor.
         self: My students keep me going. | A mí me motivan mis alumnos.
-        otherwise: The same trick may work for languages. | El mismo truco puede servir para los idiomas.
+        otherwise: Motivation comes and goes for all of us. | La motivación va y viene para todos.
       - ask: Do you exercise with someone? | ¿[Haces/Hace] ejercicio con alguien?
         hint: Yes, with a friend. | Sí, con una amiga.
         self: I always practice with someone. | Yo siempre practico con alguien.

@@ -10,9 +10,7 @@ topics:
       praise: *like
       habit: *like
       being: *like
-      plan:
-        say: That's a great goal. One step at a time! | Es un gran objetivo. ¡Paso a paso!
-        then: whyThatPlan
+      plan: I hope the running goes well. | Espero que [disfrutes/disfrute] corriendo.
     opener:
       ask: Do you go running? | ¿[Sales/Sale] a correr?
       hint: Yes, sometimes. | Sí, a veces.

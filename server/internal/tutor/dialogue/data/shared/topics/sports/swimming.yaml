@@ -48,7 +48,7 @@ topics:
         self: I avoid water of any kind. | Yo evito cualquier agua.
         answeredBy: cold water, ice | agua fría, hielo
         ifYes: How brave! | ¡Qué valiente!
-        ifNo: The first minute is terrible, they say. | Dicen que el primer minuto es terrible.
+        ifNo: Cold water isn't for everyone. | El agua fría no es para todo el mundo.
       - if: band=B/C
         ask: What is the most beautiful place you've ever swum in? | ¿Cuál es el sitio más bonito donde [has/ha] nadado?
         hint: A lake in the mountains. | Un lago en la montaña.

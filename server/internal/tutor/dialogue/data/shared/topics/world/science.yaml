@@ -22,7 +22,7 @@ topics:
         hint: Yes, she was great. | Sí, era genial.
         self: I had no teachers, only programmers. | Yo no tuve profesores, solo programadores.
         ifYes: A good teacher can change a life. | Un buen profesor puede cambiar una vida.
-        ifNo: Then your curiosity is all your own. | Entonces la curiosidad es mérito propio.
+        ifNo: That's true for a lot of people. | Le pasa a mucha gente.
       - ask: Do you watch science videos? | ¿[Ves/Ve] vídeos de ciencia?
         hint: Yes, almost every day. | Sí, casi todos los días.
         self: No, but I love hearing about them. | No, pero me encanta que me los cuenten.

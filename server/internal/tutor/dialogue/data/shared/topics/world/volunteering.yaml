@@ -17,7 +17,7 @@ topics:
           BC: Which cause matters most to you? | ¿Qué causa [te/le] importa más?
         hint: I like helping older people. | Me gusta ayudar a las personas mayores.
         self: People who are learning a language. | A mí, a quien aprende un idioma.
-        otherwise: That can make a real difference. | Eso puede cambiar mucho las cosas.
+        otherwise: There are many ways to help. | Hay muchas formas de ayudar.
       - ask: Do people help each other in your neighborhood? | ¿La gente se ayuda en [tu/su] barrio?
         hint: Yes, quite a lot. | Sí, bastante.
         self: The other apps never help me. | A mí las otras aplicaciones nunca me ayudan.
