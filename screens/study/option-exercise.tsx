@@ -5,8 +5,10 @@ import { SpeakButton } from "@/components/speak-button";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { useAccount } from "@/hooks/use-account";
+import { useIsShortWindow } from "@/hooks/use-is-short-window";
 import { getTermUtterance } from "@/lib/audio/word-utterances";
 import type { StudyCard } from "@/lib/study/study-card";
+import { mergeClasses } from "@/lib/theme/merge-classes";
 import type { Word } from "@/lib/words/word";
 
 import { PromptPanel } from "./prompt-panel";
@@ -50,8 +52,9 @@ function TermPrompt({ word }: { word: Word }) {
 function AudioPrompt({ word }: { word: Word }) {
   const { t } = useTranslation();
   const { wordPlayer } = useAccount();
+  const isShortWindow = useIsShortWindow();
   return (
-    <View className="self-center rounded-full bg-primary-tint p-2">
+    <View className={mergeClasses("self-center rounded-full bg-primary-tint", !isShortWindow && "p-2")}>
       <IconButton
         accessibilityLabel={t("study.listen.play")}
         icon="volume-high"

@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { Touchable } from "@/components/ui/touchable";
+import { useIsShortWindow } from "@/hooks/use-is-short-window";
 import { isMistake } from "@/lib/mistakes/mistake";
 import { formatClozeOption } from "@/lib/study/cloze";
 import { getCurrentAnswer } from "@/lib/study/session-state";
@@ -24,6 +25,7 @@ const classNamesByVerdict = { correct: "border-success bg-success-tint", wrong: 
 export function QuizOptions({ card }: { card: StudyCard }) {
   const { session, state } = useStudySession();
   const { width, fontScale } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const feedback = getCurrentAnswer(state)?.feedback;
   const isCloze = card.mechanic === "cloze";
   const fitsColumn = (word: Word) => formatClozeOption(word).length * fontScale * GRID_WIDTH_PER_CHARACTER <= width;
@@ -41,7 +43,7 @@ export function QuizOptions({ card }: { card: StudyCard }) {
   }
 
   return (
-    <View className="flex-row flex-wrap gap-2.5">
+    <View className={mergeClasses("flex-row flex-wrap", isShortWindow ? "gap-2" : "gap-2.5")}>
       {card.options.map((word, index) => (
         <View key={word.id} className={isGrid ? "grow basis-2/5" : "w-full"}>
           <QuizOption
@@ -70,6 +72,7 @@ interface QuizOptionProps {
 
 function QuizOption({ text, lang, letter, verdict, isDisabled, onSelect }: QuizOptionProps) {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
   const style = verdict && VERDICT_STYLES[verdict];
   return (
     <VerdictAnimation verdict={verdict}>
@@ -79,7 +82,8 @@ function QuizOption({ text, lang, letter, verdict, isDisabled, onSelect }: QuizO
         disabled={isDisabled}
         onPress={() => onSelect()}
         className={mergeClasses(
-          "min-h-[58px] flex-row items-center gap-3 rounded-option border border-border bg-surface py-2.5 opacity-100",
+          "flex-row items-center gap-3 rounded-option border border-border bg-surface opacity-100",
+          isShortWindow ? "min-h-12 py-2" : "min-h-[58px] py-2.5",
           letter ? "px-4" : "px-2",
           verdict && classNamesByVerdict[verdict],
         )}

@@ -12,11 +12,12 @@ import { useStudySession } from "./use-study-session";
 export function SessionLayout({ footer, children }: PropsWithChildren<{ footer: ReactNode }>) {
   const answer = getCurrentAnswer(useStudySession().state);
   const scrollViewRef = useRef<ScrollView>(null);
+  const hasFooter = Boolean(footer) && !answer?.feedback;
   return (
     <>
       <DividedScrollView
         ref={scrollViewRef}
-        hasFooter={Boolean(footer) && !answer?.feedback}
+        hasFooter={hasFooter}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="grow px-4 pb-3 pt-2"
         // The feedback shrinks the viewport, and the marked answer at the end of the content must stay visible.
@@ -24,11 +25,8 @@ export function SessionLayout({ footer, children }: PropsWithChildren<{ footer: 
       >
         <FadeInView style={{ flexGrow: 1 }}>{children}</FadeInView>
       </DividedScrollView>
-      {answer?.feedback ? (
-        <FeedbackPanel answer={answer} feedback={answer.feedback} />
-      ) : (
-        <View className="gap-2.5 px-4 py-2">{footer}</View>
-      )}
+      {answer?.feedback && <FeedbackPanel answer={answer} feedback={answer.feedback} />}
+      {hasFooter && <View className="gap-2.5 px-4 py-2">{footer}</View>}
     </>
   );
 }

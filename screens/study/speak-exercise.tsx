@@ -104,7 +104,7 @@ function SelfGrading({ card }: { card: SpeakCard }) {
   const { session } = useStudySession();
   return (
     <>
-      <AppText color="muted" className="text-center">
+      <AppText variant="bodyStrong" color="muted" maxFontSizeMultiplier={1.4} className="text-center">
         {t(card.isPractice ? "speaking.practiceQuestion" : "study.flip.gradeQuestion")}
       </AppText>
       <GradeButtons card={card} onGrade={(grade) => void session.submitResponse(card, { kind: "grade", grade })} />
