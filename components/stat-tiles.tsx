@@ -21,7 +21,7 @@ export function StatTiles({ stats }: { stats: readonly Stat[] }) {
           hue={hue}
           accessible
           accessibilityLabel={`${value} ${label}`}
-          className="flex-1 items-center rounded-card border px-0.5 py-3"
+          className="flex-1 items-center rounded-card border px-1 py-3"
         >
           <AppText variant="heading" color={hue} maxFontSizeMultiplier={1.3}>
             {value}

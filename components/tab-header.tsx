@@ -19,11 +19,17 @@ export function TabHeader({ title, titleLang, overline, trailing }: TabHeaderPro
     <View className="min-h-[68px] flex-row items-center gap-3 px-4 py-2">
       <View className="flex-1">
         {overline ? (
-          <AppText variant="label" color="muted">
+          <AppText variant="label" color="muted" maxFontSizeMultiplier={1.4}>
             {overline}
           </AppText>
         ) : null}
-        <AppText role="heading" variant={isNarrow && overline ? "heading" : "title"} accessibilityLanguage={titleLang}>
+        <AppText
+          role="heading"
+          variant={isNarrow && overline ? "heading" : "title"}
+          // The header does not scroll, so a greeting stays on one line.
+          maxFontSizeMultiplier={overline ? 1.1 : 1.4}
+          accessibilityLanguage={titleLang}
+        >
           {title}
         </AppText>
       </View>

@@ -15,7 +15,7 @@ export function GoalList({ goals, completedGoalIds = [] }: { goals: Goal[]; comp
         const isCompleted = completedGoalIds.includes(goal.id);
         const title = goal.title[interfaceLang];
         return (
-          <View key={goal.id} className="flex-row gap-2">
+          <View key={goal.id} className="flex-row items-center gap-2">
             <Icon
               name={isCompleted ? "checkmark-circle" : "ellipse-outline"}
               size={21}

@@ -9,6 +9,7 @@ import type { IconName } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { Notice } from "@/components/ui/notice";
 import { TextField } from "@/components/ui/text-field";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { useIsNarrowWindow } from "@/hooks/use-is-narrow-window";
 import { useServices } from "@/hooks/use-services";
 import { MAX_LENGTHS } from "@/lib/api/max-lengths.gen";
@@ -32,7 +33,8 @@ export function CallFooter({ wordToType, ...controlProps }: CallFooterProps) {
   const { session } = controlProps;
   const state = useStore(session.state);
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const isNarrow = useIsNarrowWindow();
+  const isLargeText = useIsLargeText();
+  const isCompact = useIsNarrowWindow() || isLargeText;
   // The draft outlives the field, which a pause or a return to speech unmounts.
   const [draft, setDraft] = useState("");
   const mainButton = useRef<View>(null);
@@ -43,9 +45,9 @@ export function CallFooter({ wordToType, ...controlProps }: CallFooterProps) {
   const helpButton = (
     <Button
       label={t("call.lost")}
-      icon={isNarrow ? undefined : "help-circle"}
+      icon={isCompact ? undefined : "help-circle"}
       variant="neutral"
-      size={isNarrow || isTyping ? "compact" : "regular"}
+      size={isCompact || isTyping ? "compact" : "regular"}
       isDisabled={!canRespond(state)}
       className={isTyping ? "flex-1 rounded-full px-1" : "max-w-[45%] px-3.5"}
       onPress={session.simplifyLine}
@@ -64,7 +66,7 @@ export function CallFooter({ wordToType, ...controlProps }: CallFooterProps) {
           <Button
             ref={mainButton}
             label={t(`call.actions.${action.name}`)}
-            icon={action.icon}
+            icon={isLargeText ? undefined : action.icon}
             variant={action.name === "interrupt" ? "neutral" : "primary"}
             isDisabled={!action.run}
             className="flex-1 px-2"

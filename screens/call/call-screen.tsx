@@ -107,7 +107,7 @@ function ActiveCall({ navigation, route, session }: ScreenProps<"Call"> & { sess
         session={session}
         isFromMemory={isFromMemory}
         hasCaptions={hasCaptions}
-        hasIntroduction={avatarSize === null}
+        hasStage={avatarSize !== null}
         onSelectWord={selectWord}
       />
       {wordSelection && (

@@ -15,6 +15,7 @@ import { TintedView } from "@/components/ui/tinted-view";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useIsOverdue } from "@/hooks/use-is-overdue";
 import { useInterfaceLang } from "@/hooks/use-interface-lang";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { useIsShortWindow } from "@/hooks/use-is-short-window";
 import type { Call, CallTurn, Hint, TargetLanguage } from "@/lib/api/schema.gen";
 import type { CallSession } from "@/lib/call/call-session";
@@ -35,17 +36,11 @@ interface LiveTranscriptProps {
   session: CallSession;
   isFromMemory: boolean;
   hasCaptions: boolean;
-  hasIntroduction: boolean;
+  hasStage: boolean;
   onSelectWord: (selection: WordSelection) => void;
 }
 
-export function LiveTranscript({
-  session,
-  isFromMemory,
-  hasCaptions,
-  hasIntroduction,
-  onSelectWord,
-}: LiveTranscriptProps) {
+export function LiveTranscript({ session, isFromMemory, hasCaptions, hasStage, onSelectWord }: LiveTranscriptProps) {
   const { t } = useTranslation();
   const { lang, level, suggestedWords = [] } = session.call;
   const state = useStore(session.state);
@@ -53,6 +48,7 @@ export function LiveTranscript({
   const autoScrollProps = useAutoScroll(`${turns.length} ${isHintOpen} ${unsentText}`);
   const [isAutoTranslated, setIsAutoTranslated] = useState(level === "A1");
   const stopAutoTranslation = useCallback(() => setIsAutoTranslated(false), []);
+  const hasIntroduction = !useIsLargeText() && !hasStage;
   const hasTip = hasCaptions && !isHintOpen && suggestedWords.length > 0 && turns.length <= 1;
   const visibleTurns = turns.filter((turn) => hasCaptions || turn.id === tutorLine?.turnId);
   const promptedWord = suggestedWords.find((word) => word.id === tutorLine?.promptedWordId);
