@@ -43,18 +43,19 @@ export function SignUpScreen({ navigation }: ScreenProps<"SignUp">) {
         label={t("auth.password")}
         onSubmitEditing={submitForm}
       />
-      <Button
-        label={t("auth.hasAccount")}
-        variant="plain"
-        size="compact"
-        onPress={() => navigation.replace("SignIn", { email: form.getValues("email") })}
-      />
-      <View className="-mb-4 mt-auto">
+      <View className="-mb-3">
         <AppText variant="caption" color="muted" className="text-center">
           {t("auth.agreement")}
         </AppText>
         <LegalLinks />
       </View>
+      <Button
+        label={t("auth.hasAccount")}
+        variant="plain"
+        size="compact"
+        className="-mb-3 mt-auto"
+        onPress={() => navigation.replace("SignIn", { email: form.getValues("email") })}
+      />
     </AuthForm>
   );
 }
