@@ -102,7 +102,7 @@ export const settings = {
     title: "Credits",
     contentTitle: "Our content",
     contentMessage:
-      "Dilo’s collections, everyday dictionary and Luna’s lines are model-written. No native speaker has reviewed them, so you may find mistakes. We owe the rest to the people below.",
+      "Dilo’s collections, everyday dictionary and Luna’s lines were written by an AI model. No native speaker has reviewed them, so you may find mistakes. We owe the rest to the people below.",
     groups: { dictionaries: "Dictionaries", audio: "Speech and music", design: "Design" },
     descriptions: {
       apertium: "Translations and word forms",

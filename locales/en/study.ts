@@ -101,8 +101,8 @@ export const study = {
     title: "Tricky words",
     description:
       "You’ve missed these {{lapseCount}} times or more. Practice teaches them again, with no effect on your reviews.",
-    practice_one: "Practice {{count}} word",
-    practice_other: "Practice {{count}} words",
+    practice_one: "Practise {{count}} word",
+    practice_other: "Practise {{count}} words",
     emptyTitle: "No tricky words",
     emptyMessage: "A word that you miss {{lapseCount}} times shows up here for extra practice.",
   },

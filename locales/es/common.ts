@@ -11,7 +11,7 @@ export const common: typeof en.common = {
   loading: "Cargando",
   slowSync: "Descargando tus palabras. Solo tarda tanto la primera vez.",
   errorTitle: "No ha funcionado",
-  offline: "Sin conexión. Tu progreso se sincronizará después.",
+  offline: "Sin conexión. Se sincronizará después.",
   homeTab: "Inicio",
   collectionsTab: "Colecciones",
   progressTab: "Progreso",

@@ -31,7 +31,7 @@ test("lists the active, unmastered words with four lapses, starting with the mos
 test("practice teaches the words again", async () => {
   await renderTrickyWords();
 
-  await pressButton("Practice 2 words");
+  await pressButton("Practise 2 words");
 
   expect(await screen.findByRole("heading", { name: "Tricky word" })).toBeOnTheScreen();
 });
