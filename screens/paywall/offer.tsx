@@ -18,7 +18,7 @@ const MIN_FULL_LAYOUT_HEIGHT = 780;
 export function Offer({ reason, ...props }: PlanOptionsProps & { reason: PaywallReason | undefined }) {
   const { t } = useTranslation();
   const { freeLimits } = useEntitlement();
-  const isShortScreen = useIsShortScreen();
+  const isCompact = useIsCompactLayout();
   const { trialDays } = props.products[props.period];
   return (
     <>
@@ -28,14 +28,14 @@ export function Offer({ reason, ...props }: PlanOptionsProps & { reason: Paywall
           {t(`paywall.reasons.${reason}`, freeLimits)}
         </AppText>
       )}
-      {isShortScreen && <PlanOptions {...props} />}
+      {isCompact && <PlanOptions {...props} />}
       <BenefitList />
       {trialDays ? (
         <TrialTimeline trialDays={trialDays} />
       ) : (
         <Notice hue="primary" icon="information-circle" message={t("paywall.trialUsed")} />
       )}
-      {!isShortScreen && <PlanOptions {...props} />}
+      {!isCompact && <PlanOptions {...props} />}
       <AppText variant="caption" color="muted" className="px-2 text-center">
         {t("paywall.freePlan", freeLimits)}
       </AppText>
@@ -54,18 +54,18 @@ export function OfferSkeleton() {
 }
 
 export function OfferAvatar() {
-  return <Luna size={useIsShortScreen() ? 52 : 88} expression="happy" />;
+  return <Luna size={useIsCompactLayout() ? 52 : 88} expression="happy" />;
 }
 
 function OfferTitle({ title }: { title: string }) {
-  const isShortScreen = useIsShortScreen();
+  const isCompact = useIsCompactLayout();
   return (
-    <AppText role="heading" variant={isShortScreen ? "heading" : "title"} className="text-center">
+    <AppText role="heading" variant={isCompact ? "heading" : "title"} className="text-center">
       {title}
     </AppText>
   );
 }
 
-function useIsShortScreen(): boolean {
+function useIsCompactLayout(): boolean {
   return useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
 }

@@ -73,7 +73,7 @@ test("every mechanic and the summary", async ({ app, page, viewport, captureScre
     .click();
   await captureFeedback("study-choice-wrong");
 
-  // The browser has no on-screen keyboard, so a shorter viewport stands in for it.
+  // The browser has no on-screen keyboard, so a shorter viewport simulates it.
   const { width, height } = viewport!;
   await page.setViewportSize({ width, height: Math.round(height * (1 - KEYBOARD_HEIGHT_FRACTION)) });
   await app.enterText(app.t("study.type.answer"), "la compa");
