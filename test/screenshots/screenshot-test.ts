@@ -1,4 +1,4 @@
-import { expect } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 
 import { test as appTest } from "@/test/browser/app-page";
 import { listAccessibilityViolations } from "@/test/browser/audit-accessibility";
@@ -21,12 +21,11 @@ export const test = appTest.extend<{ captureScreen: (name: string) => Promise<vo
       await page.routeWebSocket("**/hot", () => undefined);
 
       await provideFixture(async (name) => {
+        // react-native-web can miss a change of the color scheme during a render.
+        await waitForIdleFrame(page);
         for (const colorScheme of ["dark", "light"] as const) {
           await page.emulateMedia({ colorScheme });
-          await page.evaluate(
-            () =>
-              new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve, { timeout: 1000 }))),
-          );
+          await waitForIdleFrame(page);
           expect.soft(await listAccessibilityViolations(page), `${name} in ${colorScheme}`).toEqual([]);
           await page.screenshot({ path: `screenshots/${viewport?.width}-${colorScheme}/${name}.png` });
         }
@@ -35,3 +34,9 @@ export const test = appTest.extend<{ captureScreen: (name: string) => Promise<vo
     { auto: true },
   ],
 });
+
+function waitForIdleFrame(page: Page) {
+  return page.evaluate(
+    () => new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve, { timeout: 1000 }))),
+  );
+}
