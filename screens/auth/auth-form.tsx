@@ -7,6 +7,7 @@ import { ScreenContainer } from "@/components/screen-container";
 import { ScreenHeader } from "@/components/screen-header";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
+import { useIsShortWindow } from "@/hooks/use-is-short-window";
 
 interface AuthFormProps extends PropsWithChildren {
   title: string;
@@ -18,10 +19,11 @@ interface AuthFormProps extends PropsWithChildren {
 
 /** The layout of the sign-up, sign-in and password reset screens. */
 export function AuthForm({ title, message, submitLabel, onSubmit, submission, children }: AuthFormProps) {
+  const isShortWindow = useIsShortWindow();
   return (
     <ScreenContainer
       header={<ScreenHeader />}
-      contentClassName="gap-4"
+      contentClassName={isShortWindow ? "gap-3" : "gap-4"}
       footer={
         <>
           <ErrorNotice error={submission.error} />
@@ -30,8 +32,8 @@ export function AuthForm({ title, message, submitLabel, onSubmit, submission, ch
       }
     >
       <View className="flex-row items-center gap-3">
-        <Luna size={84} expression={submission.error ? "concerned" : "listening"} />
-        <AppText role="heading" variant="title" className="flex-1">
+        <Luna size={isShortWindow ? 52 : 84} expression={submission.error ? "concerned" : "listening"} />
+        <AppText role="heading" variant={isShortWindow ? "heading" : "title"} className="flex-1">
           {title}
         </AppText>
       </View>
