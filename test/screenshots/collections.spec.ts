@@ -66,7 +66,7 @@ test("the collections of a non-subscriber", async ({ app, captureScreen }) => {
 
   await app.pressButton(t("collections.freeThemeConfirm"));
   await expect(app.getButton(t("collections.study"))).toBeVisible();
-  await captureScreen("collection-toast");
+  await captureScreen("collection-enrolled");
 
   await app.pressButton(t("common.back"));
   await captureScreen("collections-locked");
