@@ -67,6 +67,7 @@ export function ImportPreview({ source, defaultCollectionId, onChangeSource, onI
         <ColumnControls preview={preview} onChange={selectColumns} />
         {merge.rowCount > 0 && <MergeOffer {...merge} />}
       </PreviewList>
+      <View className="h-px bg-border" />
     </ScreenContainer>
   );
 }

@@ -107,8 +107,9 @@ function DownloadListRow({ collection }: { collection: Collection }) {
       <IconButton
         accessibilityLabel={t("downloads.removeCollection", { title })}
         icon="trash-outline"
-        iconSize={21}
+        iconSize={20}
         color="error"
+        className="-mr-2"
         onPress={() => removal.mutate([collection.id])}
       />
     </View>

@@ -1,6 +1,7 @@
 import { union } from "es-toolkit";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { EmptyState } from "@/components/empty-state";
 import { QueryContent } from "@/components/query-content";
@@ -47,6 +48,7 @@ export function TrickyWordsScreen({ navigation, route }: ScreenProps<"TrickyWord
       <QueryContent query={query} skeletonHeights={[44, 260]}>
         {({ words }) => <TrickyWordList words={words} />}
       </QueryContent>
+      {footer && <View className="h-px bg-border" />}
     </ScreenContainer>
   );
 }
