@@ -51,6 +51,7 @@ export function LiveTranscript({ session, isFromMemory, hasCaptions, hasStage, o
   const hasIntroduction = !useIsLargeText() && !hasStage;
   const hasTip = hasCaptions && !isHintOpen && suggestedWords.length > 0 && turns.length <= 1;
   const visibleTurns = turns.filter((turn) => hasCaptions || turn.id === tutorLine?.turnId);
+  const hasDivider = !hasStage || visibleTurns.length > 2;
   const promptedWord = suggestedWords.find((word) => word.id === tutorLine?.promptedWordId);
 
   function renderTurn(turn: CallTurn) {
@@ -79,11 +80,11 @@ export function LiveTranscript({ session, isFromMemory, hasCaptions, hasStage, o
     <ScrollView
       {...autoScrollProps}
       keyboardShouldPersistTaps="handled"
-      className={mergeClasses("mt-1 border-t", visibleTurns.length > 2 ? "border-white/10" : "border-transparent")}
+      className={mergeClasses("mt-1 border-t", hasDivider ? "border-white/10" : "border-transparent")}
       contentContainerClassName="grow justify-end gap-2 px-4 py-2"
     >
       {hasTip && (
-        <AppText variant="caption" color="muted" className="-mt-2 mb-auto">
+        <AppText variant="caption" color="muted" className={mergeClasses("mb-auto", !hasDivider && "-mt-2")}>
           {t(isFromMemory ? "call.memoryTip" : "call.wordsTip")}
         </AppText>
       )}
