@@ -103,7 +103,7 @@ function CallIntroduction({ call: { mission, scenario, customScenario } }: { cal
   const isShortWindow = useIsShortWindow();
   const picture = mission ? getMissionPicture(mission) : scenarioStyles[scenario].picture;
   return (
-    <View className={mergeClasses("grow items-center gap-3", isShortWindow ? "flex-row" : "justify-center px-10 py-4")}>
+    <View className={mergeClasses("grow items-center gap-3", isShortWindow ? "flex-row" : "justify-center px-12 py-4")}>
       <Picture name={picture} size={isShortWindow ? 48 : 88} />
       <AppText className={isShortWindow ? "flex-1" : "text-center"}>
         {mission?.situation[interfaceLang] ?? customScenario ?? formatScenarioDescription(t, scenario)}
