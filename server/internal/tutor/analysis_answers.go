@@ -137,4 +137,3 @@ func (a *analyzer) findSpecificAnswer(q question) *ruleMatch {
 	}
 	return a.findTopicAnswer(q)
 }
-
