@@ -122,15 +122,20 @@ func (s *selector) selectRecalledFact() FactKind {
 func (s *selector) replyToUtterance() {
 	s.applyAnalysis()
 	requests := s.analysis.requests
+	if requests.asksForWord {
+		s.closePreviousStep()
+		s.teachWord(s.selectRequestedWord())
+		return
+	}
 	if requests.changesSubject() {
 		s.changeSubject()
+		for _, answer := range s.analysis.answers {
+			s.applyOutcome(answer)
+		}
 		s.askNextStep()
 		return
 	}
-	if s.analysis.isRepair {
-		// The tutor probably took the topic from the turn that she misunderstood.
-		s.state.topic = currentTopic{}
-	}
+	s.leaveAbandonedTopic()
 	s.reactToActs()
 	switch {
 	case s.endsCall, requests.saysGoodbye && (requests.isGoodbyeCertain || s.previousStep == s.script.Prompts.GoodbyeCheck):
@@ -157,9 +162,6 @@ func (s *selector) applyAnalysis() {
 	s.state.completedGoalIDs = slices.Compact(slices.Sorted(slices.Values(goalIDs)))
 	for _, step := range slices.Concat(s.analysis.answeredSteps, s.analysis.remainder.anticipatedSteps) {
 		s.state.closeStep(step)
-	}
-	if slices.Contains(s.analysis.remainder.topics, s.findTopic(s.state.topic.id)) {
-		s.state.topic.discussedAt = s.state.turnCount
 	}
 }
 

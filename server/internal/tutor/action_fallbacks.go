@@ -60,7 +60,7 @@ func (s *selector) reactToOpenAnswer() {
 	case result.fallback != nil && (len(result.answers) == 0 || len(result.goals) > 0):
 		s.applyOutcome(s.matchTone(result.fallback))
 	case len(result.troubleSpans) > 0:
-		s.addLine(s.responses.Sympathy, nil)
+		s.addLine(s.selectSympathy(), nil)
 	}
 }
 

@@ -68,7 +68,7 @@ func (s *selector) findNextStep() *dialogue.Step {
 	}
 	// The opening questions of a call do not return once it has a subject.
 	hasSubject := len(s.state.closedTopicIDs) > 0 || s.state.turnCount > maxOpeningTurnCount ||
-		(s.state.turnCount > 1 && (s.findMentionedTopic() != nil || s.analysis.hasUnknownQuestion))
+		(s.state.turnCount > 1 && (s.analysis.hasUnknownQuestion || s.interruptsStory()))
 	for _, ref := range s.scene.Plan {
 		if step := ref.GetStep(); !hasSubject && s.isUnasked(step) {
 			return step

@@ -15,12 +15,19 @@ func (s *selector) matchTone(match *ruleMatch) *ruleMatch {
 	replacement := &ruleMatch{Outcome: dialogue.Outcome{Set: match.Set}, captures: match.captures}
 	hasOwnReaction := slices.ContainsFunc(result.reactions, func(other *ruleMatch) bool { return overlapsAny(other.span, result.troubleSpans) })
 	if len(s.lines) == 0 && !hasOwnReaction {
-		replacement.Say, s.hasSympathy = s.responses.Sympathy, true
+		replacement.Say, s.hasSympathy = s.selectSympathy(), true
 		if result.fallback != nil && overlapsAny(result.fallback.span, result.troubleSpans) {
 			replacement.Say, replacement.Then = result.fallback.Say, result.fallback.Then
 		}
 	}
 	return replacement
+}
+
+func (s *selector) selectSympathy() dialogue.Wording {
+	if s.analysis.isTroubleMinor {
+		return s.responses.MinorSympathy
+	}
+	return s.responses.Sympathy
 }
 
 // allowForContrast replaces the comment on an answer that the learner went on to qualify: "yes, but I sold my car".

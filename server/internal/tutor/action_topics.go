@@ -37,6 +37,19 @@ func (s *selector) findTopicStep() *dialogue.Step {
 	return nil
 }
 
+// leaveAbandonedTopic ends the current topic when the learner corrects the tutor, moves on, denies it or has long talked of other things.
+func (s *selector) leaveAbandonedTopic() {
+	const maxDigressionTurnCount = 2
+	result, current := s.analysis, &s.state.topic
+	if slices.Contains(result.remainder.topics, s.findTopic(current.id)) {
+		current.discussedAt = s.state.turnCount
+	}
+	isStale := !current.isRequested && s.state.turnCount > current.discussedAt+maxDigressionTurnCount
+	if result.isRepair || result.requests.skipsStep || result.remainder.deniesTopic || isStale {
+		*current = currentTopic{}
+	}
+}
+
 // isPreempted reports that the learner has said every keyword that step adds to topic, and so has probably answered it:
 // "he sleeps in my bed" before "Where does your pet sleep?".
 func (s *selector) isPreempted(step *dialogue.Step, topic *dialogue.Topic) bool {
@@ -64,32 +77,9 @@ func (s *selector) rejectTopic(topic *dialogue.Topic) {
 	}
 }
 
-// continueTopic names the current topic after a long digression, because its next question presupposes it.
-func (s *selector) continueTopic() {
-	const minDigressionTurnCount = 3
-	if s.state.turnCount >= s.state.topic.discussedAt+minDigressionTurnCount && !s.isService() {
-		s.addLine(s.responses.ResumeTopic, nil)
-	}
-	s.state.topic.discussedAt = s.state.turnCount
-}
-
-// findMentionedTopic returns a topic that the turn touched on and that the tutor can still open, or nil.
-func (s *selector) findMentionedTopic() *dialogue.Topic {
-	for _, topic := range s.analysis.remainder.topics {
-		if !slices.Contains(s.state.closedTopicIDs, topic.ID) && s.isUnasked(topic.Opener) {
-			return topic
-		}
-	}
-	return nil
-}
-
-// raiseTopic starts a topic that the learner mentioned, the scene's next one, or a shared one that has an opener, and returns its first step.
+// raiseTopic starts the scene's next topic, or a shared one that has an opener, and returns its first step.
 // It announces the change, unless hasTransition reports a line that already does.
 func (s *selector) raiseTopic(hasTransition bool) *dialogue.Step {
-	if topic := s.findMentionedTopic(); topic != nil && !s.isService() {
-		s.startTopic(topic, currentTopic{isFromLearner: true})
-		return topic.Opener
-	}
 	shared := s.script.Topics
 	offset := s.Variation * topicStride % len(shared)
 	for index, topic := range slices.Concat(s.scene.Topics, shared[offset:], shared[:offset]) {

@@ -30,10 +30,12 @@ func (s *selector) selectTransition(next *dialogue.Step) *dialogue.Step {
 	case next == nil && s.mission == nil && s.analysis.hasUnknownQuestion && s.previousStep != prompts.ChooseTopic:
 		// A topic of the tutor's own would look like an evasion.
 		return prompts.ChooseTopic
+	case next == nil && s.interruptsStory():
+		return prompts.SubjectCheck
 	case next == nil:
 		return s.raiseTopic(hasClosing)
 	case next == s.findTopicStep():
-		s.continueTopic()
+		s.state.topic.discussedAt = s.state.turnCount
 		return next
 	default:
 		return next
@@ -69,6 +71,15 @@ func (s *selector) needsElaboration(next *dialogue.Step) bool {
 	isUnknownStatement := s.isMiss && !result.isUnintelligible && (result.isLong || result.isOffTopic || next != s.findTopicStep()) && len(result.keywords) > 1
 	return result.news != nil || (len(result.troubleSpans) > 0 && result.stepReply == nil) || s.hasSympathy || result.remainder.aside.Length() > 0 ||
 		(isUnknownStatement && (next == nil || result.polarity == "" || next != s.findTopicStep()))
+}
+
+// interruptsStory reports a detailed turn of free talk, outside any topic, that no reply recognized.
+// It is false soon after the last SubjectCheck, which would become tedious.
+func (s *selector) interruptsStory() bool {
+	const minTurnDistance = 4
+	check := s.state.steps[s.script.Prompts.SubjectCheck.ID]
+	return s.mission == nil && s.state.topic.id == "" && s.state.pending.term == "" && s.analysis.isDetailed && s.analysis.stepReply == nil &&
+		(check.askCount == 0 || s.state.turnCount >= check.askedAt+minTurnDistance)
 }
 
 // returnsToTask reports that the learner of a service scene is busy with its business, so that small talk would interrupt.

@@ -113,7 +113,7 @@ func (s *selector) promptWord(word Word, step *dialogue.Step) {
 	s.state.promptedTerms = append(s.state.promptedTerms, word.Term)
 }
 
-// teachNextWord introduces, explains and asks for the next unused word. It reports false when none is left.
+// teachNextWord reports false when no unused word is left.
 func (s *selector) teachNextWord() bool {
 	index := slices.IndexFunc(s.SuggestedWords, func(word Word) bool {
 		return !word.IsUsed && !s.isUnspeakable(word) && !slices.Contains(s.state.promptedTerms, word.Term)
@@ -124,7 +124,24 @@ func (s *selector) teachNextWord() bool {
 		}
 		return false
 	}
-	word := s.SuggestedWords[index]
+	s.teachWord(s.SuggestedWords[index])
+	return true
+}
+
+// selectRequestedWord returns the suggested word that was prompted and used least often.
+func (s *selector) selectRequestedWord() Word {
+	countUses := func(word Word) int {
+		count := len(slices.DeleteFunc(slices.Clone(s.state.promptedTerms), func(term string) bool { return term != word.Term }))
+		if word.IsUsed {
+			count++
+		}
+		return count
+	}
+	return slices.MinFunc(s.SuggestedWords, func(a, b Word) int { return countUses(a) - countUses(b) })
+}
+
+// teachWord introduces, explains and asks for word.
+func (s *selector) teachWord(word Word) {
 	s.setWordVariables(word)
 	s.addLine(s.responses.LessonWord, nil)
 	// In band A, a definition is often harder than its word.
@@ -140,7 +157,6 @@ func (s *selector) teachNextWord() bool {
 	}
 	lessons := s.script.Prompts.Lessons
 	s.promptWord(word, cmp.Or(s.findScenePrompt(word), lessons[(s.Variation+len(s.state.promptedTerms))%len(lessons)]))
-	return true
 }
 
 // setWordVariables names a word by its translation when the learner practices from memory.

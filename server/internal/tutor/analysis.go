@@ -17,8 +17,11 @@ const (
 	turnTerm      = "term"
 )
 
-// minLongTurnLength is the token count from which an unrecognized turn gets a follow-up instead of a new topic.
-const minLongTurnLength = 7
+const (
+	// minLongTurnLength is the token count from which an unrecognized turn gets a follow-up instead of a new topic.
+	minLongTurnLength       = 7
+	minDetailedKeywordCount = 3
+)
 
 // analysis lists the dialogue acts of one utterance.
 type analysis struct {
@@ -31,7 +34,8 @@ type analysis struct {
 	// keywords are the content words of the statements.
 	keywords []*pattern.Token
 	// troubleSpans are the words that report something unpleasant.
-	troubleSpans []pattern.Span
+	troubleSpans   []pattern.Span
+	isTroubleMinor bool
 	// contrast is a statement that qualifies the answer before it, or empty.
 	contrast pattern.Span
 
@@ -60,6 +64,8 @@ type analysis struct {
 	isOffTopic          bool
 	isLong              bool
 	hasSeveralSentences bool
+	// isDetailed reports enough specific words for a story of the learner's own.
+	isDetailed bool
 	// isBarePolarity reports a yes or no without content words.
 	isBarePolarity   bool
 	isUnintelligible bool
@@ -101,14 +107,17 @@ func (c *conversation) analyzeUtterance(state State, text string) analysis {
 	a.questions = a.findQuestions()
 	a.answeredSteps = a.listAnsweredSteps()
 	if a.requests = a.detectRequests(); a.requests.changesSubject() {
+		a.matchLaterQuestions()
 		return a.analysis
 	}
 	a.polarity, a.isBarePolarity = a.detectPolarity()
 	a.fillSlots()
 	a.updateVariables()
 	a.keywords, a.troubleSpans, a.contrast = a.listStatedKeywords(), a.listTroubleSpans(), a.findContrast()
+	a.isTroubleMinor = !a.isService() && !slices.ContainsFunc(a.troubleSpans, func(span pattern.Span) bool { return !a.hasCue(span, a.cues.MinorTrouble) })
 	a.isRepair = a.cues.Misunderstanding.Matches(a.input)
 	a.isOffTopic, a.isLong = a.detectOffTopic(), len(a.input.Tokens) >= minLongTurnLength
+	a.isDetailed = len(a.listSpecificKeywords(a.input.GetSpan(), a.claimedSpans)) >= minDetailedKeywordCount
 	goodbyeSpans := slices.Clone(a.claimedSpans)
 	a.matchRules()
 	// At the hotel's desk, "me voy" checks out.

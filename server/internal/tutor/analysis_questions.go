@@ -97,7 +97,8 @@ func (a *analyzer) hasVerb(span pattern.Span) bool {
 // In a task, a possible question stays one, because it is answered only when a rule of the scene matches.
 func (a *analyzer) opensStatement(opener question) bool {
 	isDoubtful := opener.kind == questionPossible || a.isEmbedded(opener)
-	return a.getFinalToken(opener.Span).PrecedesPeriod && (a.isAmbiguous(opener) || (isDoubtful && a.isSmallTalk(a.step)))
+	return a.getFinalToken(opener.Span).PrecedesPeriod && !a.hasCue(opener.Span, a.cues.StatedQuestion) &&
+		(a.isAmbiguous(opener) || (isDoubtful && a.isSmallTalk(a.step)))
 }
 
 // isEmbedded reports an opener inside a clause that does not address the tutor: "I finish what is urgent".

@@ -15,6 +15,8 @@ type remainder struct {
 	aside pattern.Span
 	// topics are those that the statements of small talk mention.
 	topics []*dialogue.Topic
+	// deniesTopic reports that the current topic occurs only negated: "I don't dance".
+	deniesTopic bool
 	// anticipatedSteps are the questions of those topics that the statements already answer.
 	anticipatedSteps []*dialogue.Step
 }
@@ -32,6 +34,9 @@ func (a *analyzer) analyzeRemainder() remainder {
 		if !a.hasOtherObject(mention) {
 			result.topics = append(result.topics, mention.topic)
 		}
+	}
+	if current := a.findTopic(a.state.topic.id); current != nil && !slices.Contains(result.topics, current) {
+		result.deniesTopic = a.step.IfNo == nil && a.stepReply == nil && slices.ContainsFunc(current.Match.FindAll(a.input), func(match pattern.Match) bool { return match.IsNegated })
 	}
 	for _, topic := range a.listTopics() {
 		if topic.ID == a.state.topic.id || slices.Contains(result.topics, topic) {

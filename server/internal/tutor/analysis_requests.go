@@ -12,6 +12,7 @@ type conversationRequests struct {
 	saysGoodbye      bool
 	isGoodbyeCertain bool
 	declinesWords    bool
+	asksForWord      bool
 	rejectsTopic     bool
 	proposesTopic    bool
 	// skipsStep reports that the turn does not answer the pending step, because it changes the subject.
@@ -21,18 +22,25 @@ type conversationRequests struct {
 }
 
 func (r conversationRequests) changesSubject() bool {
-	return r.declinesWords || r.rejectsTopic || r.proposesTopic
+	return r.declinesWords || r.asksForWord || r.rejectsTopic || r.proposesTopic
 }
 
 func (a *analyzer) detectRequests() conversationRequests {
 	requests := conversationRequests{
 		declinesWords: a.cues.DeclineWords.Matches(a.input),
+		asksForWord:   a.mission == nil && len(a.SuggestedWords) > 0 && a.cues.RequestWord.Matches(a.input),
 	}
-	// A question after "let's change the subject" is the new subject.
+	// A question or a statement after "let's change the subject" is the new subject.
 	changes := a.cues.ChangeTopic.FindAffirmed(a.input)
 	for _, match := range changes {
 		requests.rejectsTopic = !slices.ContainsFunc(a.questions, func(q question) bool { return q.kind != questionPossible && q.Start >= match.End })
 		requests.skipsStep = true
+	}
+	for _, match := range a.cues.MoveOn.FindAffirmed(a.input) {
+		requests.skipsStep = true
+		if len(a.listSpecificKeywords(pattern.Span{Start: match.End, End: len(a.input.Tokens)}, nil)) > 0 {
+			a.claimedSpans = append(a.claimedSpans, match.Span)
+		}
 	}
 	for _, proposal := range a.cues.ProposeTopic.FindAffirmed(a.input) {
 		// "What do you want to talk about?" has no subject.
@@ -85,4 +93,17 @@ func (a *analyzer) isGoodbyeCertain() bool {
 	}
 	alternatives := a.Utterance.Alternatives
 	return len(a.input.Tokens) > 1 || len(alternatives) < 2 || isGoodbye(alternatives[1])
+}
+
+// matchLaterQuestions answers the questions after a proposal: "let's talk about plants, what can I grow in spring".
+func (a *analyzer) matchLaterQuestions() {
+	proposals := a.cues.ProposeTopic.FindAffirmed(a.input)
+	if len(proposals) == 0 {
+		return
+	}
+	if a.requests.topic != nil {
+		a.state.topic = currentTopic{id: a.requests.topic.ID}
+	}
+	a.claimedSpans = append(a.claimedSpans, pattern.Span{End: proposals[len(proposals)-1].End + 1})
+	a.matchDeferral(a.matchAnswers())
 }

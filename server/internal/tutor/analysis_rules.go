@@ -182,7 +182,7 @@ func (a *analyzer) findStepReply() *ruleMatch {
 	for _, span := range a.listReplySpans() {
 		for _, rule := range a.step.Replies {
 			match := a.matchTrigger(&rule.Trigger, rule.Outcome, span, a.isFreeStatement)
-			if match != nil && (match.span.Length() > 0 || span == a.input.GetSpan()) {
+			if match != nil && (match.span.Length() > 0 || span == a.input.GetSpan()) && !a.isInOtherRequest(match) {
 				return match
 			}
 		}
@@ -203,6 +203,13 @@ func (a *analyzer) findStepReply() *ruleMatch {
 		return nil
 	}
 	return match
+}
+
+// isInOtherRequest reports a reply that matched general words of a request about something else: "can I take this bottle".
+func (a *analyzer) isInOtherRequest(reply *ruleMatch) bool {
+	return slices.ContainsFunc(a.questions, func(q question) bool {
+		return q.kind == questionRequest && q.Overlaps(reply.span) && a.missesSubject(reply, q.Span)
+	})
 }
 
 // listReplySpans puts the first sentence of a small-talk answer before the others, and both before a reason or

@@ -92,6 +92,10 @@ func (a *analyzer) findFrame() *frameMatch {
 // because "I want a room" or "I have a car" then belongs to the scene.
 func (a *analyzer) acceptsFrame(frame *dialogue.Frame, topic *dialogue.Topic) bool {
 	isHobby := frame.ShowsHobby && topic.IsHobby
+	// In a detailed answer, "my desk is in my bedroom" is incidental to the subject of the question.
+	if !isHobby && frame.Say.IsEmpty() && a.isDetailed && a.step.Otherwise != nil && a.step.Frame == "" && topic.ID != a.state.topic.id {
+		return false
+	}
 	return !frame.Say.IsEmpty() || (topic.Frames[frame.ID] != nil && (isHobby || !a.isInFormalTask()))
 }
 

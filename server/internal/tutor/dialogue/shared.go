@@ -82,6 +82,7 @@ type Cues struct {
 	Adjunct            Phrases `yaml:"adjunct"`
 	NounSubject        Phrases `yaml:"nounSubject"`
 	Trouble            Phrases `yaml:"trouble"`
+	MinorTrouble       Phrases `yaml:"minorTrouble"`
 	NotTrouble         Phrases `yaml:"notTrouble"`
 	TroubleQuestion    Phrases `yaml:"troubleQuestion"`
 	Sympathy           Phrases `yaml:"sympathy"`
@@ -104,6 +105,8 @@ type Cues struct {
 	Situation          Phrases `yaml:"situation"`
 	ProposeTopic       Phrases `yaml:"proposeTopic"`
 	ChangeTopic        Phrases `yaml:"changeTopic"`
+	MoveOn             Phrases `yaml:"moveOn"`
+	RequestWord        Phrases `yaml:"requestWord"`
 	DeclineWords       Phrases `yaml:"declineWords"`
 }
 
@@ -113,6 +116,7 @@ type Responses struct {
 	Notice           Wording `yaml:"notice"`
 	Concession       Wording `yaml:"concession"`
 	Sympathy         Wording `yaml:"sympathy"`
+	MinorSympathy    Wording `yaml:"minorSympathy"`
 	Misunderstanding Wording `yaml:"misunderstanding"`
 	Confirmation     Wording `yaml:"confirmation"`
 	Replacement      Wording `yaml:"replacement"`
@@ -142,7 +146,6 @@ type Responses struct {
 	AcceptTopic      Wording `yaml:"acceptTopic"`
 	ChangeTopic      Wording `yaml:"changeTopic"`
 	NewTopic         Wording `yaml:"newTopic"`
-	ResumeTopic      Wording `yaml:"resumeTopic"`
 	ResumeMission    Wording `yaml:"resumeMission"`
 	DeclineWords     Wording `yaml:"declineWords"`
 	HiddenTerm       Wording `yaml:"hiddenTerm"`
@@ -159,6 +162,7 @@ type Prompts struct {
 	Clarification *Step   `yaml:"clarification"`
 	ChatCheck     *Step   `yaml:"chatCheck"`
 	TellMore      *Step   `yaml:"tellMore"`
+	SubjectCheck  *Step   `yaml:"subjectCheck"`
 	ChooseTopic   *Step   `yaml:"chooseTopic"`
 	UnknownTopic  *Step   `yaml:"unknownTopic"`
 	TopicSteps    []*Step `yaml:"topicSteps"`

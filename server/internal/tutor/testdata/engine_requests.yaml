@@ -39,3 +39,14 @@ conversations:
   - name: does not read a question about the topic as a proposal
     turns:
       - { say: what do you want to talk about, reject: [teach me] }
+  - name: teaches a suggested word on request
+    words: [journey]
+    turns:
+      - { say: can you give me a new word, expect: [journey] }
+  - name: answers a question after a proposed topic
+    turns:
+      - { say: "Let's talk about music. What is your favorite?", expect: [talk about music, jazz] }
+  - name: reads an imperative as a question
+    language: es
+    turns:
+      - { say: "Cuéntame algo curioso.", reject: [ya veo] }

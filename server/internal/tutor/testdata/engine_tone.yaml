@@ -18,3 +18,7 @@ conversations:
       - { say: i love cooking and i always follow a recipe }
       - { say: pasta }
       - { say: my mother, reject: [follow recipes] }
+  - name: offers no condolence for a nuisance
+    turns:
+      - { say: do you like cooking }
+      - { say: yes the kitchen is just too crowded, reject: [sorry] }

@@ -49,16 +49,21 @@ prompts:
       say:
         - Thanks for telling me. | Gracias por contármelo.
         - Now I understand it better. | Ahora lo entiendo mejor.
-      then:
-        ask: Shall we stay with this, or move on? | ¿Seguimos con esto o pasamos a otra cosa?
-        hint: Let's move on. | Pasemos a otra cosa.
-        replies:
-          - match: move on, other, another, something else, next, change | pasar+, otra, otro, cambiar+
-            say: All right. | De acuerdo.
-          - match: stay, continue, keep, with this, this one | seguir+, continuar+, con esto
-            if: wordCount<7, no turn=question
-            say: Go on, I'm listening. | Adelante, [te/le] escucho.
-            wait: true
+
+  # Asked in free talk before Luna leaves the learner's story for a topic of her own.
+  subjectCheck:
+    ask:
+      - Shall we stay with this, or move on? | ¿Seguimos con esto o pasamos a otra cosa?
+      - Do you want to say more about it, or shall we move on? | ¿[Quieres/Quiere] seguir con esto o pasamos a otra cosa?
+    hint: Let's move on. | Pasemos a otra cosa.
+    replies:
+      - match: move on, other, another, something else, next, change | pasar+, otra, otro, cambiar+
+        if: wordCount<8
+        say: All right. | De acuerdo.
+      - match: stay, continue, keep, with this, this one, say more, ^ yes $ | seguir+, continuar+, con esto, ^ sí $
+        if: wordCount<7, no turn=question
+        say: Go on, I'm listening. | Adelante, [te/le] escucho.
+        wait: true
 
   # Asked when the learner proposes a subject that no topic covers.
   unknownTopic: &unknownTopic

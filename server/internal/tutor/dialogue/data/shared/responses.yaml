@@ -16,6 +16,9 @@ responses:
   sympathy:
     - Oh, I'm sorry to hear that. | Vaya, lo siento.
     - Oh dear, I'm sorry. | Vaya, cuánto lo siento.
+  minorSympathy:
+    - Oh, that's no fun. | Vaya, qué fastidio.
+    - Oh dear. | Vaya.
   misunderstanding:
     - Sorry, I misunderstood. | [Perdona/Perdone], lo había entendido mal.
     - Ah, my mistake. | Ah, me he confundido.
@@ -97,7 +100,6 @@ responses:
     - Now a different question. | Ahora, otra pregunta.
     - I'm curious about something. | Tengo una curiosidad.
     - Let's change the subject. | Cambiemos de tema.
-  resumeTopic: We were talking about {topic}. | Estábamos hablando de {topic}.
   resumeMission:
     - Before I forget. | Antes de que se me olvide.
     - Let's go back for a moment. | Volvamos un momento a lo de antes.

@@ -19,7 +19,7 @@ cues:
     ^ tell me, tell me what/where/how/which/about, you did not mention, [can/could] you tell me, i [would] [just/also] want/like/need/wanted to know/ask, i (wonder/was wondering),
     (you did not answer/you did not tell/you did not say/you do not tell/you do not say/i asked/i was asking) [me/you] about/if/whether/what/where/when/how, i do not understand [the part/the thing] about
     | ^ dime/dígame, cuéntame/cuénteme/háblame/hábleme, me puede/podría decir, puede/podría decirme,
-    (quiero/quería/quisiera/necesito/me gustaría) saber/preguntar/preguntarle/preguntarte, ^ que si, te/le (pregunté/preguntaba/he preguntado), me preguntaba/pregunto,
+    (quiero/quería/quisiera/necesito/me gustaría) saber/preguntar/preguntarle/preguntarte, ^ que si, te/le (pregunto/pregunté/preguntaba/he preguntado), me preguntaba/pregunto,
     no [me] ha/has contestado/respondido/dicho ([a] lo de/nada de/nada sobre), no entiendo [bien] lo de
   # An opener that consists of one of these does not count in a sentence that ends with a period.
   ambiguousOpener: >-
@@ -29,7 +29,7 @@ cues:
     do/did/are/were/have/can/could/would/will/should [not] you/they, do/did/should/shall/must/will/am i/we, ^ are we, does/is/was/will [not] it/there/he/she, are there, does this/that/the/your,
     ^ is/are/was/were/does/has [not] <word>, is/are your, ^ you like/have/know/got, you like <noun> $, ^ any [<adjective>] <noun>, will my/the <noun> <verb>, ^ will/do/did/can/could/would the/a/an/it/this/that/these/my/your,
     can/could/will/would/should/did he/she/it/somebody/someone/anybody/anyone <verb>, can/could/does my/our <noun> <verb>,
-    is/are the/this/that/my/our [<noun>] [<noun>] <askedQuality>, is/are <noun> included/allowed/available, any recommendation/suggestion/advice $
+    is/are the/this/that/my/our [<noun>] [<noun>] <askedQuality>, is/are <noun> included/allowed/available, any recommendation/suggestion/advice/tip ($/for/on)
     | ^ [a ti/a usted/tú/usted] [no] te/le gusta/gustan/gustaría/gustó/interesa/parece/apetece, ^ [tú] [no] [me/te/lo/la] <secondPersonVerb>, ^ [tú] [no] tienes/eres/estás/puedes/sabes/conoces/has/vas/ves/lees/crees/hablas/trabajas/cocinas/juegas,
     ^ [usted/ustedes] tienen/tenéis/tendría/aceptan/acepta/admiten/venden/sirven/abren/cierran/hacen/ofrecen/conoce/incluye, ^ usted <verb>, ^ <verb> usted, <canYou>,
     te gusta/gustan, tú sabes/tienes/conoces/has/eres/prefieres <word>, alguna vez has/te, crees que, me recomienda, hay algún/alguna, ^ sabe si, <negativeQuestion>, ^ [no] lo/la/los/las tiene/tienen en,

@@ -10,8 +10,8 @@ cues:
     no ([lo] sé/estoy seguro/estoy segura) (creo que/supongo que/quizás/quizá/tal vez/a lo mejor)
   # With one of these, the learner says that Luna got them wrong. She then leaves the topic.
   misunderstanding: >-
-    ^ no [no] [sorry] i (mean/meant/said/am saying/am talking about/was talking about), i [have] [already/just] told you, you misunderstood, not what i meant/said, i did not say/mean, not ... i mean/meant, i am not talking about
-    | ^ no [no] (digo/decía/dije/he dicho/quiero decir/quería decir/te digo/le digo/me refiero/me refería/hablo de/hablaba de), me refería a, [no] me ha/has entendido mal, no me (ha entendido/has entendido/entendiste/entendió), te/le (he dicho/dije) que, no es eso, no [me] refiero
+    ^ no [no] [sorry] i (mean/meant/said/am saying/am talking about/was talking about), i [have] [already/just] told you, (as/like) i [have] [already/just] said/mentioned, ^ i said <noun> $, you misunderstood, not what i meant/said, i did not say/mean, not ... i mean/meant, i am not talking about
+    | ^ no [no] (digo/decía/dije/he dicho/quiero decir/quería decir/te digo/le digo/me refiero/me refería/hablo de/hablaba de), me refería a, [no] me ha/has entendido mal, no me (ha entendido/has entendido/entendiste/entendió), te/le (he dicho/dije) que, como [ya] te/le (dije/he dicho), no es eso, no [me] refiero
   # A short clause answers any open question of a topic, unless it has a phrase of fullClause after its answerPrefix.
   answerPrefix: >-
     <iLike>, my favorite [<noun>] is/are, it (is/would be) [called] <name>, it is called, i (think/guess/would say), probably, maybe, usually, mostly, definitely, for me, i/we [<adverb>] [would] go/use/choose/pick/do/make/take

@@ -32,6 +32,10 @@ classes:
 cues:
   trouble: <trouble> | <trouble>
   notTrouble: <notTrouble> | <notTrouble>
+  # These kinds of trouble get the response minorSympathy.
+  minorTrouble: >-
+    crowded, dirty, expensive, noisy, noise, boring, annoying, terrible, horrible, awful, worst, bad, difficult, hard, exhausting, burn+, stuck, reliable, shame, pity, embarrassing
+    | caro/cara/carísimo/carísima/ruidoso/ruidosa/ruido/sucio/sucia/aburrido/aburrida/terrible/horrible/fatal/peor/malo/mala/difícil/agotador/lástima, quemar+
   # A question of Luna's with one of these, in English, invites trouble.
   troubleQuestion: >-
     problem, hard, hardest, difficult, least, dislike, hate, miss, worry+, fear, scare+, stress, annoy+, bother+, wrong, happened, weakness, mistake, change, feel better, how are you doing, talk about it | -
