@@ -43,7 +43,9 @@ func (s *selector) resolvePreviousStep() {
 		s.addLine(s.responses.OtherLanguage, nil)
 	case result.isUnintelligible && !isRecognized:
 		s.addLine(s.responses.NotUnderstood, nil)
-	case s.isMiss && s.isService() && s.isInvitation(s.previousStep) && len(result.keywords) > 1:
+	case s.missesInvitedTurn() && result.hasThanks:
+		s.addLine(s.responses.Welcome, nil)
+	case s.missesInvitedTurn() && len(result.keywords) > 1:
 		s.addLine(s.responses.Notice, nil)
 	case !hasReaction && (isClosed || isRecognized || !result.isBarePolarity):
 		s.addLine(s.responses.Acknowledgement, nil)
@@ -109,4 +111,9 @@ func (s *selector) offersValues() bool {
 			return strings.Contains(text, ",") && len(slot.FindValues(pattern.NewInput(language.English, text, nil), false)) >= minValueCount
 		})
 	})
+}
+
+// missesInvitedTurn reports an unrecognized turn after "Anything else?" in a service scene.
+func (s *selector) missesInvitedTurn() bool {
+	return s.isMiss && s.isService() && s.isInvitation(s.previousStep)
 }

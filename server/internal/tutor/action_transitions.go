@@ -30,7 +30,7 @@ func (s *selector) selectTransition(next *dialogue.Step) *dialogue.Step {
 	case next == nil && s.mission == nil && s.analysis.hasUnknownQuestion && s.previousStep != prompts.ChooseTopic:
 		// A topic of the tutor's own would look like an evasion.
 		return prompts.ChooseTopic
-	case next == nil && s.interruptsStory():
+	case (next == nil || s.previousStep == prompts.TellMore) && s.interruptsStory():
 		return prompts.SubjectCheck
 	case next == nil:
 		return s.raiseTopic(hasClosing)
@@ -50,6 +50,10 @@ func (s *selector) findClosingCheck() *dialogue.Step {
 	switch {
 	case !s.isService() || !s.isMiss || !result.hasStatement || result.isBarePolarity || isShortRefusal || s.findTaskStep() != nil:
 		return nil
+	case s.missesInvitedTurn() && result.hasThanks && result.endsAsStatement:
+		return nil
+	case s.missesInvitedTurn() && !result.endsAsStatement && !result.hasThanks && !result.isUnintelligible && len(result.keywords) > 0:
+		return prompts.Clarification
 	case s.previousStep.Kind != dialogue.StepSmallTalk:
 		return prompts.AnythingElse
 	case s.previousStep == prompts.AnythingElse && !result.isUnintelligible && (result.polarity == polarityYes || result.hasWish):
@@ -73,13 +77,14 @@ func (s *selector) needsElaboration(next *dialogue.Step) bool {
 		(isUnknownStatement && (next == nil || result.polarity == "" || next != s.findTopicStep()))
 }
 
-// interruptsStory reports a detailed turn of free talk, outside any topic, that no reply recognized.
+// interruptsStory reports a turn of free talk that no rule recognized, and that follows TellMore or is detailed and outside any topic.
 // It is false soon after the last SubjectCheck, which would become tedious.
 func (s *selector) interruptsStory() bool {
 	const minTurnDistance = 4
 	check := s.state.steps[s.script.Prompts.SubjectCheck.ID]
-	return s.mission == nil && s.state.topic.id == "" && s.state.pending.term == "" && s.analysis.isDetailed && s.analysis.stepReply == nil &&
-		(check.askCount == 0 || s.state.turnCount >= check.askedAt+minTurnDistance)
+	isStory := s.previousStep == s.script.Prompts.TellMore || (s.state.topic.id == "" && s.state.pending.term == "" && s.analysis.isDetailed)
+	isRecognized := s.analysis.stepReply != nil || len(s.analysis.answers) > 0 || s.analysis.isBarePolarity || s.hasNewTopic
+	return s.mission == nil && isStory && !isRecognized && (check.askCount == 0 || s.state.turnCount >= check.askedAt+minTurnDistance)
 }
 
 // returnsToTask reports that the learner of a service scene is busy with its business, so that small talk would interrupt.
@@ -92,7 +97,8 @@ func (s *selector) returnsToTask() bool {
 	raisesBusiness := result.hasRequest || result.remainder.hasWish || isUnsatisfied || result.slots.isEchoed || digressesToScene || slices.ContainsFunc(result.answers, s.isSceneAnswer)
 	missesGoal := s.previousStep.Kind == dialogue.StepGoal && s.state.pending.missCount >= maxMissCount && result.polarity != polarityNo
 	completesMission := len(result.goals) > 0 && len(s.listOpenGoals(s.state)) == 0
-	return s.isService() && !s.hasNewTopic && !completesMission && (raisesBusiness || missesGoal || result.isRepair || len(result.troubleSpans) > 0)
+	return s.isService() && !s.hasNewTopic && !completesMission && !result.requests.endsBusiness &&
+		(raisesBusiness || missesGoal || result.isRepair || len(result.troubleSpans) > 0)
 }
 
 // declinesInvitation reports "no, that's all" after "Anything else?".

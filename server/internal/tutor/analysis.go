@@ -64,6 +64,8 @@ type analysis struct {
 	isOffTopic          bool
 	isLong              bool
 	hasSeveralSentences bool
+	// endsAsStatement is false when the last sentence can be a question.
+	endsAsStatement bool
 	// isDetailed reports enough specific words for a story of the learner's own.
 	isDetailed bool
 	// isBarePolarity reports a yes or no without content words.
@@ -101,7 +103,7 @@ func (c *conversation) analyzeUtterance(state State, text string) analysis {
 	if state.pending.term != "" {
 		_, a.usesTerm = detection.FindTerm(c.Language, state.pending.term, text)
 	}
-	a.hasSeveralSentences = len(a.input.ListSentences()) > 1
+	a.hasSeveralSentences, a.endsAsStatement = len(a.input.ListSentences()) > 1, a.getFinalToken(a.input.GetSpan()).PrecedesPeriod
 	a.negateRuledOutValues()
 	a.affirmRepairs()
 	a.questions = a.findQuestions()

@@ -79,10 +79,14 @@ func (a *analyzer) keepRole(answer *ruleMatch, q question) *ruleMatch {
 	if a.mission == nil || a.hasCue(q.Span, a.cues.IdentityQuestion) || a.isSceneAnswer(answer) {
 		return answer
 	}
-	if a.saysAny(answer.Say, a.cues.OutOfRole) {
+	switch {
+	case !a.saysAny(answer.Say, a.cues.OutOfRole):
+		return answer
+	case q.kind == questionRequest:
+		return a.findFallbackAnswer(q)
+	default:
 		return newSayMatch(a.script.Responses.InRoleAnswer)
 	}
-	return answer
 }
 
 func (c *conversation) isSceneAnswer(answer *ruleMatch) bool {

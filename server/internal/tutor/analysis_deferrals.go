@@ -11,27 +11,35 @@ import (
 // matchDeferral gives the last of unanswered a fallback, unless another answer or reaction covers it.
 func (a *analyzer) matchDeferral(unanswered []question) {
 	for _, q := range slices.Backward(unanswered) {
-		if !overlapsAny(q.Span, a.claimedSpans) && !a.isRestatement(q) {
+		if !overlapsAny(q.Span, a.claimedSpans) && !a.isIncidental(q) && !a.isRestatement(q) {
 			a.addAnswer(a.findFallbackAnswer(q), q.Span)
 			return
 		}
 	}
 }
 
+// isIncidental reports a question that needs no answer of its own: a part of a farewell or of an argument, a hesitant value
+// ("maybe three?"), or the alternative of an answered question.
+func (a *analyzer) isIncidental(q question) bool {
+	first := &a.input.Tokens[a.expandToSentence(q.Span).Start]
+	isArgument := a.step.Kind == dialogue.StepPushback && a.stepReply != nil
+	isHesitantValue := q.kind == questionMarkOnly && !first.Is("and", "y") && (q.End < len(a.input.Tokens) || len(a.reactions) > 0)
+	return a.requests.saysGoodbye || isArgument || isHesitantValue || (len(a.answers) > 0 && first.Is("or", "o"))
+}
+
 // isRestatement reports a question that adds no noun to what the turn already got: "I need a pillow, could you send one".
 func (a *analyzer) isRestatement(q question) bool {
+	keywords, isOpen := a.listSpecificKeywords(q.Span, nil), a.hasCue(q.Span, a.cues.Interrogative, a.cues.SecondPerson)
 	matches := slices.Clone(a.answers)
 	for _, reaction := range a.reactions {
-		if q.kind == questionRequest || overlapsGoal(q.Span, a.goals) || a.containsKeyword(reaction.Say.ListLines(a.band), a.listSpecificKeywords(q.Span, nil)) {
+		if q.kind == questionRequest || overlapsGoal(q.Span, a.goals) || (len(keywords) == 0 && !isOpen && !reaction.isShared) || a.containsKeyword(reaction.Say.ListLines(a.band), keywords) {
 			matches = append(matches, reaction)
 		}
 	}
-	if a.stepReply != nil && a.step.Kind != dialogue.StepSmallTalk && !a.hasCue(q.Span, a.cues.Interrogative, a.cues.SecondPerson) && a.followsDirectly(q, a.stepReply) {
+	if a.stepReply != nil && a.step.Kind != dialogue.StepSmallTalk && !isOpen && a.followsDirectly(q, a.stepReply) {
 		matches = append(matches, a.stepReply)
 	}
-	isHesitantValue := q.kind == questionMarkOnly && (q.End < len(a.input.Tokens) || len(a.reactions) > 0)
-	isAlternative := len(a.answers) > 0 && a.input.Tokens[a.expandToSentence(q.Span).Start].Is("or", "o")
-	return a.requests.saysGoodbye || isHesitantValue || isAlternative || (len(matches) > 0 && a.countUnexplainedNouns(q.Span, append(matches, a.listGoalMatches()...)...) == 0)
+	return len(matches) > 0 && a.countUnexplainedNouns(q.Span, append(matches, a.listGoalMatches()...)...) == 0
 }
 
 // followsDirectly reports that no other subject stands between match and q.

@@ -42,7 +42,7 @@ func (a *analyzer) fillItems(slot *dialogue.Slot, mentions []slotMention) {
 		case group.isPronoun:
 			list.describeOneItem(group.details, index > 0 && groups[index-1].isPronoun)
 		default:
-			list.describeAllItems(group.details)
+			list.describeAllItems(group.details, a.listDiscussedItems(list))
 		}
 	}
 	a.slots.variables[slot.Name] = list.items
@@ -57,6 +57,17 @@ func (a *analyzer) fillItems(slot *dialogue.Slot, mentions []slotMention) {
 			a.recordMention(mention)
 		}
 	}
+}
+
+// listDiscussedItems returns the indexes of the items that the tutor's last turn named.
+func (a *analyzer) listDiscussedItems(list *itemList) (indexes []int) {
+	for index, item := range list.items {
+		name := pattern.NewInput(a.Language, item.Say.RenderFragment(nil).Text(a.Language), nil)
+		if a.containsKeyword(a.renderLastLines(), a.listKeywords(name, name.GetSpan(), nil)) {
+			indexes = append(indexes, index)
+		}
+	}
+	return indexes
 }
 
 // groupMentions gives a head the details that directly precede it, and those that follow it before the next item.

@@ -130,12 +130,16 @@ func (a *analyzer) listUnexplainedKeywords(span pattern.Span, matches ...*ruleMa
 	for _, slot := range a.scene.Slots {
 		explained = append(explained, listSpans(slot.FindValues(a.input, false))...)
 	}
-	var lines []dialogue.Line
+	lines := a.renderLastLines()
 	for _, match := range matches {
 		explained, lines = append(explained, match.span), append(lines, match.Say.ListLines(a.band)...)
 	}
+	return a.listAbsentKeywords(lines, a.listKeywords(a.input, span, explained))
+}
+
+func (a *analyzer) renderLastLines() (lines []dialogue.Line) {
 	for _, line := range a.state.lastLines {
 		lines = append(lines, a.renderLine(line))
 	}
-	return a.listAbsentKeywords(lines, a.listKeywords(a.input, span, explained))
+	return lines
 }

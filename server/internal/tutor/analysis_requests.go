@@ -15,6 +15,8 @@ type conversationRequests struct {
 	asksForWord      bool
 	rejectsTopic     bool
 	proposesTopic    bool
+	// endsBusiness reports a closing "and that's all".
+	endsBusiness bool
 	// skipsStep reports that the turn does not answer the pending step, because it changes the subject.
 	skipsStep bool
 	// topic is the proposed topic, or nil when the script has none for it.
@@ -29,6 +31,7 @@ func (a *analyzer) detectRequests() conversationRequests {
 	requests := conversationRequests{
 		declinesWords: a.cues.DeclineWords.Matches(a.input),
 		asksForWord:   a.mission == nil && len(a.SuggestedWords) > 0 && a.cues.RequestWord.Matches(a.input),
+		endsBusiness:  a.cues.EndBusiness.Matches(a.input),
 	}
 	// A question or a statement after "let's change the subject" is the new subject.
 	changes := a.cues.ChangeTopic.FindAffirmed(a.input)

@@ -61,8 +61,8 @@ func (l *itemList) describeOneItem(details []slotMention, followsPronoun bool) {
 }
 
 // describeAllItems gives each detail to the items that lack its slot, or else to the last one that it fits.
-// Two values of one slot go to different items: "a small and a large".
-func (l *itemList) describeAllItems(details []slotMention) {
+// A single item of discussedIndexes takes it alone. Two values of one slot go to different items: "a small and a large".
+func (l *itemList) describeAllItems(details []slotMention, discussedIndexes []int) {
 	for position, mention := range details {
 		var fitting, lacking []int
 		for index, item := range l.items {
@@ -71,6 +71,9 @@ func (l *itemList) describeAllItems(details []slotMention) {
 					lacking = append(lacking, index)
 				}
 			}
+		}
+		if len(discussedIndexes) == 1 && slices.Contains(lacking, discussedIndexes[0]) {
+			lacking = discussedIndexes
 		}
 		hasRival := slices.ContainsFunc(details[position+1:], mention.isRival)
 		if len(lacking) == 0 {

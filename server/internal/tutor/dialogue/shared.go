@@ -105,6 +105,7 @@ type Cues struct {
 	Situation          Phrases `yaml:"situation"`
 	ProposeTopic       Phrases `yaml:"proposeTopic"`
 	ChangeTopic        Phrases `yaml:"changeTopic"`
+	EndBusiness        Phrases `yaml:"endBusiness"`
 	MoveOn             Phrases `yaml:"moveOn"`
 	RequestWord        Phrases `yaml:"requestWord"`
 	DeclineWords       Phrases `yaml:"declineWords"`
@@ -114,6 +115,7 @@ type Cues struct {
 type Responses struct {
 	Acknowledgement  Wording `yaml:"acknowledgement"`
 	Notice           Wording `yaml:"notice"`
+	Welcome          Wording `yaml:"welcome"`
 	Concession       Wording `yaml:"concession"`
 	Sympathy         Wording `yaml:"sympathy"`
 	MinorSympathy    Wording `yaml:"minorSympathy"`

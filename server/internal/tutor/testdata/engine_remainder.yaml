@@ -39,3 +39,19 @@ conversations:
     turns:
       - { say: the contractor vanished with our deposit three weeks ago }
       - { say: my desk is now in my bedroom between the paint buckets, expect: [move on] }
+  - name: accepts thanks that end the business
+    mission: shop.returns
+    turns:
+      - { say: /hint }
+      - { say: /hint }
+      - { say: /hint }
+      - { say: /hint }
+      - { say: what time do you close }
+      - { say: "Thank you. My knees feel younger already.", expect: [welcome], reject: [telling me] }
+  - name: gives a detail to the dish that was just discussed
+    mission: cafe.first_order
+    language: es
+    turns:
+      - { say: "Una tortilla y un pollo asado." }
+      - { say: "¿La tortilla lleva cebolla?" }
+      - { say: "Pues sin cebolla.", expect: [tortilla], reject: [pollo] }

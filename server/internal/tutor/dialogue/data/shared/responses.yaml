@@ -5,10 +5,11 @@ responses:
     - All right. | De acuerdo.
     - Ah, okay. | Ah, vale.
     - I understand. | Entiendo.
-  # The same for information that the learner volunteers in a service scene.
+  # The same for information, and for a turn with thanks, after "Anything else?" in a service scene.
   notice:
     - I understand. Thank you for telling me. | Lo entiendo. Gracias por decírmelo.
     - I see. I'll keep that in mind. | Ya veo. Lo tendré en cuenta.
+  welcome: You're very welcome. | No hay de qué.
   # These replace a small-talk comment after "yes, but…", after trouble, and after "no, I mean…".
   concession:
     - Ah, I see what you mean. | Ah, ya veo lo que [quieres/quiere] decir.

@@ -32,6 +32,8 @@ cues:
     | cambiar/cambiemos/cambia/cambiamos de/el tema, hablar/hablemos/hablamos de (otra cosa/algo diferente/algo más), otro tema, no quiero hablar de/sobre, prefiero no hablar, pregúntame otra cosa, siguiente pregunta
   # After one of these, Luna leaves the topic and chooses the next one herself.
   moveOn: ^ [let us/can we/we can] move on | pasemos/pasamos a otra cosa, ^ otra cosa
+  # After one of these, Luna does not ask whether there is anything else.
+  endBusiness: and (that is all/that is it/nothing else) $ | y (nada más/ya está/eso es todo) $
   requestWord: >-
     next word, (another/a new/one more/a different) word ($/to practice/to learn), review/repeat/practice/(go over) the/my/today words
     | siguiente palabra, (otra palabra/una palabra nueva/una palabra más) ($/para practicar), repasar/repasamos/repetir/practicar las/mis palabras

@@ -4,7 +4,7 @@ cues:
   # An explicit wish gets a reply even when no rule knows its object.
   wish: i/we [would] [also/just/really/still] want/need/prefer/rather, i/we would [also] like | quiero/queremos/quería/querría/quisiera/necesito/necesitamos/necesitaría/preferiría, me/nos gustaría
   replacement: >-
-    instead, actually, make that/it <a>, change [it/that/my order] to/for, change+ my mind, on second thought, i mean, i meant, i said, i ordered, i asked for, switch, would rather, no wait, sorry no, no sorry
+    instead, actually, make that/it <a>, change [it/that/my order] to/for, change+ my mind, on second thought, i mean, i meant, i said, i ordered, i asked for, switch, would rather, no wait, sorry no, sorry that is <number>, no sorry
     | ^ [no] mejor, <verb> mejor <a>, en vez, en lugar, en realidad, cambiar/cambio/cambie/cámbielo/cámbiamelo/cambiarlo [<a> <word>] por/a, cambiado/cambié de idea/opinión, quiero decir, digo, he dicho, dije, pedí, no espere/espera
   # The item inside one of these is replaced by the next one.
   substitution: change/swap/switch/replace the/my/that/a/one ... for/with/to | cambiar+/cámbieme/cámbiame/cambiarme el/la/mi/los/las/un/una ... por
@@ -31,4 +31,4 @@ cues:
   # Between two values of one slot, these make the second replace the first.
   selfCorrection: no, not, sorry, wait, oh, rather, better, but, so | no, perdón, perdone, perdona, espera, ay, mejor, pero, sino, así que
   # These keep the first value.
-  hedge: maybe, perhaps, possibly, might | quizá, quizás, tal vez, a lo mejor, puede que
+  hedge: maybe, perhaps, possibly, might, sometimes | a veces, quizá, quizás, tal vez, a lo mejor, puede que
