@@ -37,7 +37,6 @@ type Cues struct {
 	CompleteQuestion   Phrases `yaml:"completeQuestion"`
 	StatedQuestion     Phrases `yaml:"statedQuestion"`
 	AmbiguousOpener    Phrases `yaml:"ambiguousOpener"`
-	Unsplit            Phrases `yaml:"unsplit"`
 	NotQuestion        Phrases `yaml:"notQuestion"`
 	Proposal           Phrases `yaml:"proposal"`
 	IndirectQuestion   Phrases `yaml:"indirectQuestion"`

@@ -56,8 +56,6 @@ cues:
   returnQuestion: >-
     and you/yours/yourself $, what/how about you/yours/yourself $, ^ you $, what is yours, ^ do/are/have [not] you $, <noun> do you $
     | y [a/para] tú/ti/usted/vos $, y el/la tuyo/tuya/suyo/suya $, y tú/usted qué [tal] $
-  # No sentence ends inside one of these.
-  unsplit: no <onlyNoun>/sugar/milk/ice/cream, <noun> and the <noun> $, do you reckon/think/mean <word>, problem/okay/mind/possible/happen/alright if <word>, anything/something/chance/anywhere/somewhere [else] i/we, a rather <word>, my/the <noun> <noun> please $, the/my <noun> [<noun>] no/not <verb> | no <onlyNoun> $, mi <noun> no <verb>, problema/importa/pasa si <word>, a mi/mis <noun> [no] le/les, <noun> y el/la/los/las <noun> $
   notQuestion: >-
     what a/an, how nice/lovely/cool/sad/interesting/strange/funny/wonderful/awful $, ^ when/what/where/how i/we/he/she/they/my, ^ when it/the, ^ which is/was/means why/good/great/nice/very/really/a, ^ which was/means, ^ you know $, ^ tell me $,
     i/we/they do/did/have/can/could/would/will/should/am/are [not] i/we/you/they/it/there, he/she does it, ^ which is [<very>] ridiculous/crazy/annoying/funny/strange/true/sad/awful, ^ you are the/so/such/very, ^ there it is, ^ which is what/where/how, problem/thing/truth/reason/point/that/this/here is, ^ is/was [not] <very>/good/nice/okay/fine/great/bad/cold/hot/a/my/for/because/difficult/easy/important/better,
