@@ -34,9 +34,12 @@ cues:
   moveOn: ^ [let us/can we/we can] move on | pasemos/pasamos a otra cosa, ^ otra cosa
   # After one of these, Luna does not ask whether there is anything else.
   endBusiness: and (that is all/that is it/nothing else) $ | y (nada más/ya está/eso es todo) $
+  # With one of these, the learner asks for the lesson of a suggested word.
   requestWord: >-
-    next word, (another/a new/one more/a different) word ($/to practice/to learn), review/repeat/practice/(go over) the/my/today words
-    | siguiente palabra, (otra palabra/una palabra nueva/una palabra más) ($/para practicar), repasar/repasamos/repetir/practicar las/mis palabras
+    next word, (^/give me/<want>/<canI> <verb>/let us <verb>) (another/a new/one more/a different/more) word, (^/we/to/us) review/repeat/practice/(go over) the/my/today words,
+    (continue/go on/carry on/keep going/back) [with/to] the/my word/vocabulary/list/lesson
+    | siguiente/próxima palabra, (^/dame/das/darme/<want>) (otra palabra/una palabra nueva/una palabra más/más palabras), repasar/repasamos/repetir/practicar las/mis palabras,
+    seguir+/continuar+/volver+ con/a las/mis/la/el palabra/vocabulario/lista/lección
   declineWords: >-
     drop/skip/forget/stop/leave [about/with] the/these/my word/vocabulary/list, no more words/vocabulary, (can we/let us/want to/rather/like to) just talk/chat $, just want to talk/chat $,
     do not want to practice/study/learn/use/do ... word/vocabulary, enough [with the] words/vocabulary, tired of [the/these] words

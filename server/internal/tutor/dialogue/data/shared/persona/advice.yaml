@@ -130,12 +130,6 @@ answers:
     say: Of course, let's talk about your plans. | Claro, vamos a hablar de [tus/sus] planes.
     topic: goals
     then: inFiveYears
-  - match: >-
-      go over ... again, (we/you) review ... word/again, practice ... word again, go back to the word, repeat the words
-      | repasar/repasamos ... (palabra/otra vez/de nuevo), volver a la palabra, repetir las palabras
-    if: no mission
-    say: Of course. Try it in a new sentence, or ask me what it means. | Claro. [Prueba/Pruebe] con una frase nueva, o [pregúntame/pregúnteme] qué significa.
-    wait: true
   - match: how do/should you/i pronounce, how is it pronounced, is the <word> silent | cómo se pronuncia, cómo [lo] pronuncio, se pronuncia la
     if: no mission
     say: I can't explain sounds well, but you can ask me to repeat slowly. | No sé explicar bien los sonidos, pero [puedes/puede] pedirme que repita despacio.
