@@ -3,6 +3,7 @@ package test
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -107,4 +108,20 @@ func TestFactsAreErasedWithTheAccount(t *testing.T) {
 	var rowCount int64
 	require.NoError(t, server.App.DB.Table("user_facts").Count(&rowCount).Error)
 	assert.Zero(t, rowCount)
+}
+
+func TestTurnWaitsForAccountDeletionWithoutLockingItsCall(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	call := startCall(t, server.CreateSubscriber())
+	deletion := server.App.DB.Begin()
+	defer deletion.Rollback()
+	require.NoError(t, deletion.Exec("SELECT FROM users FOR UPDATE").Error)
+
+	call.SendText("Un capuchino, por favor.")
+
+	require.Eventually(t, func() bool {
+		return server.App.DB.Exec("SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'").RowsAffected > 0
+	}, 30*time.Second, 10*time.Millisecond)
+	assert.NoError(t, deletion.Exec("SELECT FROM calls FOR UPDATE NOWAIT").Error)
 }

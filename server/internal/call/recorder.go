@@ -60,15 +60,10 @@ func (r databaseRecorder) SaveCompletedGoal(ctx context.Context, goalID string) 
 }
 
 func (r databaseRecorder) SaveFact(ctx context.Context, fact tutor.Fact) error {
-	ctx, cancel := createStorageContext(ctx)
-	defer cancel()
-	// The foreign key locks the user's row, which finishCall locks before the call's, so this write cannot hold the call's.
-	err := r.db.WithContext(ctx).Clauses(clause.OnConflict{UpdateAll: true}).
-		Create(&factRow{UserID: r.userID, Kind: api.FactKind(fact.Kind), Value: convertText(fact.Value)}).Error
-	if err != nil {
-		return fmt.Errorf("save fact: %w", err)
-	}
-	return nil
+	row := factRow{UserID: r.userID, Kind: api.FactKind(fact.Kind), Value: convertText(fact.Value)}
+	return r.writeWhileActive(ctx, "fact", func(tx *gorm.DB) error {
+		return tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&row).Error
+	})
 }
 
 func (r databaseRecorder) SaveHintUse(ctx context.Context) error {
@@ -101,6 +96,10 @@ func (r databaseRecorder) writeWhileActive(ctx context.Context, subject string, 
 	ctx, cancel := createStorageContext(ctx)
 	defer cancel()
 	err := r.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		// A foreign key check of write can lock the user's row. Account deletion locks that row before the call's, so this must too.
+		if err := tx.Exec("SELECT FROM users WHERE id = ? FOR KEY SHARE", r.userID).Error; err != nil {
+			return err
+		}
 		activeIDs, err := renewHeartbeats(tx, []uuid.UUID{r.callID})
 		if err != nil {
 			return err
