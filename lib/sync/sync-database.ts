@@ -1,7 +1,7 @@
 import { isNotNull, isNull, type SQL } from "drizzle-orm";
 
 import { getBody, type ApiClient } from "@/lib/api/api-client";
-import type { ReviewLogPage, SaveResult } from "@/lib/api/schema.gen";
+import type { ReviewBatch, ReviewLogPage, SaveResult } from "@/lib/api/schema.gen";
 import { applyCalls } from "@/lib/call-history/call-history";
 import { isOneOf } from "@/lib/database/bulk-queries";
 import type { Database, Executor } from "@/lib/database/database";
@@ -102,17 +102,23 @@ async function pullVocabulary({ database, api }: SyncContext): Promise<void> {
 async function syncReviews({ database, api }: SyncContext): Promise<void> {
   const stateQueue = new PushQueue(database, reviewStates);
   const logQueue = new PushQueue(database, reviewLogs);
+  const sendBatch = (batch: ReviewBatch) => getBody(api.POST("/reviews/sync", { body: { ...batch, omitLogs: true } }));
+  let hasRowsToPush = true;
   await pullPages(database, {
     cursorKey: "reviewCursor",
     fetchPage: async (cursor) => {
+      // Reading a queue would delay the request until the previous page is stored.
+      if (!hasRowsToPush) return sendBatch({ cursor, states: [], logs: [] });
+
       const logs = (await logQueue.readBatch()).map(mappers.serializeLog);
       // States follow their logs, so that no device derives a state from part of its history.
       const isStateBatch = !logQueue.hasMore;
       const states = isStateBatch ? (await stateQueue.readBatch()).map(mappers.serializeState) : [];
-      const page = await getBody(api.POST("/reviews/sync", { body: { cursor, states, logs, omitLogs: true } }));
+      const page = await sendBatch({ cursor, states, logs });
       await logQueue.acknowledgeBatch(page.rejectedRows);
       if (isStateBatch) await stateQueue.acknowledgeBatch(page.rejectedRows);
-      return { ...page, hasMore: page.hasMore || stateQueue.hasMore || logQueue.hasMore };
+      hasRowsToPush = stateQueue.hasMore || logQueue.hasMore;
+      return { ...page, hasMore: page.hasMore || hasRowsToPush };
     },
     savePage: (executor, page) => saveRemoteRows(executor, reviewStates, page.states.map(mappers.parseState)),
   });
