@@ -62,6 +62,13 @@ var (
 	}
 )
 
+var (
+	// plainTextPattern matches English or Spanish words with one space between them.
+	plainTextPattern = regexp.MustCompile(`^[A-Za-záéíóúüñ]+(?: [A-Za-záéíóúüñ]+)*$`)
+	// ruleAbbreviations are those that rewrite-rules.json matches without any punctuation.
+	ruleAbbreviations = strings.Fields("nm nf adj adv sth smth sb smb")
+)
+
 // getNotation uses the English notation for a translation into any other language, since it has no gender rules.
 func getNotation(lang language.Code) *notation {
 	return cmp.Or(notations[lang], notations[language.English])
@@ -97,6 +104,13 @@ func readDataFile[Content any](name string) Content {
 		panic(fmt.Errorf("read embedded file %s: %w", name, err))
 	}
 	return content
+}
+
+// isPlainText reports whether text certainly has no notation. That holds for most terms, which can skip the slow rules.
+func (n *notation) isPlainText(text string) bool {
+	lowerText := strings.ToLower(text)
+	isInText := func(substring string) bool { return strings.Contains(lowerText, substring) }
+	return plainTextPattern.MatchString(text) && !slices.ContainsFunc(ruleAbbreviations, isInText) && !slices.ContainsFunc(n.placeholderNames, isInText)
 }
 
 func (n *notation) isArticle(word string) bool {

@@ -63,6 +63,14 @@ func (t Term) GetKey() string {
 
 // ParseTerm parses a term or a translation. Text without notation is its own only alternative.
 func ParseTerm(lang language.Code, text string) Term {
+	if !getNotation(lang).isPlainText(text) {
+		return parseNotation(lang, text)
+	}
+	form := SplitArticle(lang, text)
+	return Term{Alternatives: []Form{form}, Variants: []Form{form}, SpokenText: text}
+}
+
+func parseNotation(lang language.Code, text string) Term {
 	n := getNotation(lang)
 	rewrittenText := n.rewriteText(text)
 	alternatives := n.listAlternatives(n.removeAnnotations(rewrittenText), n.isWordChoice)
