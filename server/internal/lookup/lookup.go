@@ -6,6 +6,8 @@ import (
 	"slices"
 	"strings"
 
+	"github.com/maypok86/otter/v2"
+
 	"dilo.app/server/internal/content"
 	"dilo.app/server/internal/language"
 	"dilo.app/server/internal/lemma"
@@ -13,7 +15,10 @@ import (
 	"dilo.app/server/internal/term"
 )
 
-const maxTranslationCount = 5
+const (
+	maxTranslationCount  = 5
+	maxCachedResultCount = 5000
+)
 
 // leadingArticlePattern matches "to" and the definite articles of the languages in which the themes translate words.
 var leadingArticlePattern = regexp.MustCompile(`^(?:(?:to|el|l[aeo]s?|der|die|das|il?|gli|[ao]s?) |l')`)
@@ -67,6 +72,18 @@ func removeDefiniteArticle(translation string) string {
 type Dictionary struct {
 	lexicon lexicon
 	sources sources
+	// cache holds the most used results, because every call turn looks up the words of the tutor's line.
+	cache *otter.Cache[cacheKey, cacheEntry]
+}
+
+type cacheKey struct {
+	text     string
+	lang, to language.Code
+}
+
+type cacheEntry struct {
+	result Result
+	found  bool
 }
 
 // Load indexes catalog and the embedded dictionary files.
@@ -79,12 +96,24 @@ func Load(catalog *content.Catalog) (*Dictionary, error) {
 	if err != nil {
 		return nil, err
 	}
-	return &Dictionary{lexicon: index, sources: data}, nil
+	cache := otter.Must(&otter.Options[cacheKey, cacheEntry]{MaximumSize: maxCachedResultCount})
+	return &Dictionary{lexicon: index, sources: data, cache: cache}, nil
 }
 
 // LookUp returns the translations of text from lang into to, with a definition and an example in lang.
-// It reports false when no source has the term.
+// It reports false when no source has the term. The caller must not modify the result's OtherSenses.
 func (d *Dictionary) LookUp(text string, lang, to language.Code) (Result, bool) {
+	// Without the copy, a key could retain the whole request of which text is a substring.
+	key := cacheKey{text: strings.Clone(text), lang: lang, to: to}
+	entry, isCached := d.cache.GetIfPresent(key)
+	if !isCached {
+		entry.result, entry.found = d.lookUpVariants(text, lang, to)
+		d.cache.Set(key, entry)
+	}
+	return entry.result, entry.found
+}
+
+func (d *Dictionary) lookUpVariants(text string, lang, to language.Code) (Result, bool) {
 	for _, variant := range term.ParseTerm(lang, text).Variants {
 		if result, found := d.lookUpHeadword(parseHeadword(variant.String(), lang), lang, to); found {
 			return result, true

@@ -161,14 +161,26 @@ func TestEnglishTranslationHasTheAmericanSpelling(t *testing.T) {
 	assertTranslations(t, "es", map[string]string{"kilómetro": "kilometer", "civilización": "civilization"})
 }
 
-func TestOtherTranslationsAreDistinctAndFew(t *testing.T) {
+func TestTranslationsAreDistinct(t *testing.T) {
+	result, _ := loadDictionary(t).LookUp("potato", "en", "es")
+
+	assert.Equal(t, []string{"la patata", "la papa"}, result.ListTranslations())
+}
+
+func TestTranslationCountIsLimited(t *testing.T) {
+	result, _ := loadDictionary(t).LookUp("you", "en", "es")
+
+	assert.Len(t, result.ListTranslations(), maxTranslationCount)
+}
+
+func TestCachedResultBelongsToItsPairOfLanguages(t *testing.T) {
 	dictionary := loadDictionary(t)
 
-	potato, _ := dictionary.LookUp("potato", "en", "es")
-	you, _ := dictionary.LookUp("you", "en", "es")
-
-	assert.Equal(t, []string{"la patata", "la papa"}, potato.ListTranslations())
-	assert.Len(t, you.ListTranslations(), maxTranslationCount)
+	for _, langs := range [][2]language.Code{{"es", "en"}, {"es", "fr"}, {"en", "fr"}, {"es", "en"}} {
+		expected, _ := dictionary.lookUpVariants("pan", langs[0], langs[1])
+		result, _ := dictionary.LookUp("pan", langs[0], langs[1])
+		assert.Equal(t, expected, result)
+	}
 }
 
 func TestEnglishDefinitionHasThePartOfSpeechOfTheTranslation(t *testing.T) {

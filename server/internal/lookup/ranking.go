@@ -65,8 +65,9 @@ func (d *Dictionary) findTranslatedSenses(word headword, lang language.Code) []s
 			isMerged[index] = true
 		}
 	}
+	wordNetCache := map[string]wordNetSenses{}
 	for index, meaning := range senses {
-		senses[index].weight += d.estimateUsage(meaning, lang)
+		senses[index].weight += d.estimateUsage(meaning, lang, wordNetCache)
 		if word.prefix != "" && word.prefix == meaning.prefix {
 			senses[index].weight += prefixWeight
 		} else if word.prefix == meaning.prefix && meaning.isFromLexicon {
@@ -82,16 +83,21 @@ func (d *Dictionary) findTranslatedSenses(word headword, lang language.Code) []s
 	return sortByWeight(senses)
 }
 
-// estimateUsage weighs a sense by the frequency of its English word in that part of speech.
-func (d *Dictionary) estimateUsage(meaning sense, lang language.Code) int {
+// estimateUsage weighs a sense by the frequency of its English word in that part of speech. Senses often share
+// that word, so wordNetCache keeps the result of each search, which decompresses a block.
+func (d *Dictionary) estimateUsage(meaning sense, lang language.Code, wordNetCache map[string]wordNetSenses) int {
 	if meaning.isFromLexicon && (lang == language.Spanish || (meaning.partOfSpeech != lemma.Noun && isFunctionWord(meaning.text))) {
 		return commonUsageWeight
 	}
-	if lang == language.English {
-		return d.sources.findWordNetSenses(meaning.text, lang).findMainSense(meaning.partOfSpeech).weight
+	englishText := meaning.text
+	if lang == language.Spanish {
+		englishText = meaning.pairedText
 	}
-	weight := d.sources.findWordNetSenses(meaning.pairedText, language.English).findMainSense(meaning.partOfSpeech).weight
-	if areCognates(meaning.text, meaning.pairedText) {
+	if _, isCached := wordNetCache[englishText]; !isCached {
+		wordNetCache[englishText] = d.sources.findWordNetSenses(englishText, language.English)
+	}
+	weight := wordNetCache[englishText].findMainSense(meaning.partOfSpeech).weight
+	if lang == language.Spanish && areCognates(meaning.text, meaning.pairedText) {
 		weight += cognateWeight
 	}
 	return weight
