@@ -26,10 +26,10 @@ type client struct {
 func newClient(config Config) (*client, error) {
 	baseURL, err := url.Parse(config.URL)
 	if err != nil || baseURL.Host == "" || (baseURL.Scheme != "http" && baseURL.Scheme != "https") {
-		return nil, errors.New("chat URL must be an absolute http or https URL")
+		return nil, errors.New("CHAT_API_URL is not an absolute http or https URL")
 	}
 	if config.Model == "" {
-		return nil, errors.New("chat model name is empty")
+		return nil, errors.New("CHAT_MODEL is required when CHAT_API_URL is set")
 	}
 	if strings.Trim(baseURL.Path, "/") == "" {
 		baseURL.Path = "/v1"

@@ -45,7 +45,7 @@ type Responder struct {
 // NewResponder validates config. It does not contact the server.
 func NewResponder(config Config, builtin BuiltinTutor, logger *slog.Logger) (*Responder, error) {
 	if config.Timeout <= 0 {
-		return nil, fmt.Errorf("chat timeout is %s, expected a positive duration", config.Timeout)
+		return nil, fmt.Errorf("CHAT_TIMEOUT is %s, expected a positive duration", config.Timeout)
 	}
 	modelClient, err := newClient(config)
 	if err != nil {

@@ -120,10 +120,10 @@ func TestOnlyAFarewellOrAWrapUpEndsTheCall(t *testing.T) {
 
 func TestInvalidConfigIsRejected(t *testing.T) {
 	for config, expectedError := range map[chat.Config]string{
-		{Model: "model", Timeout: time.Second}:                        "URL",
-		{URL: "localhost:9140", Model: "model", Timeout: time.Second}: "URL",
-		{URL: "http://localhost:9140", Timeout: time.Second}:          "model name",
-		{URL: "http://localhost:9140", Model: "model"}:                "timeout",
+		{Model: "model", Timeout: time.Second}:                        "CHAT_API_URL is not",
+		{URL: "localhost:9140", Model: "model", Timeout: time.Second}: "CHAT_API_URL is not",
+		{URL: "http://localhost:9140", Timeout: time.Second}:          "CHAT_MODEL",
+		{URL: "http://localhost:9140", Model: "model"}:                "CHAT_TIMEOUT",
 	} {
 		_, err := chat.NewResponder(config, fallbackResponder{}, slog.New(slog.DiscardHandler))
 
