@@ -89,7 +89,14 @@ func printEngines(settings config.Config) {
 		program, _, _ := strings.Cut(commands[lang], " ")
 		fmt.Printf("Synthesis (%s): %s\n", lang, cmp.Or(program, "only the device's voice. Listen and downloads need espeak-ng"))
 	}
-	fmt.Printf("Tutor:          %s\n", cmp.Or(os.Getenv("CHAT_MODEL"), "built-in"))
+	fmt.Printf("Tutor:          %s\n", getTutorName(settings))
+}
+
+func getTutorName(settings config.Config) string {
+	if settings.ChatAPIURL == "" {
+		return "built-in"
+	}
+	return settings.ChatModel
 }
 
 func printLogins(port int) {
