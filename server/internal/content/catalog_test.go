@@ -121,7 +121,13 @@ func TestContainsTextMatchesCardTextInItsOwnLanguage(t *testing.T) {
 }
 
 func TestVersionIsTheSameAcrossLoads(t *testing.T) {
-	assert.Equal(t, loadCatalog(t).Version("fr"), loadCatalog(t).Version("fr"))
+	themes, err := readThemes()
+	require.NoError(t, err)
+
+	reloadedCatalog, err := newCatalog(themes)
+
+	require.NoError(t, err)
+	assert.Equal(t, loadCatalog(t).Version("fr"), reloadedCatalog.Version("fr"))
 }
 
 func TestVersionChangesWithTheNativeLanguage(t *testing.T) {
