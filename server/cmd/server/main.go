@@ -19,7 +19,7 @@ import (
 	"dilo.app/server/internal/speech"
 )
 
-// defaultMemoryLimitBytes is a soft limit. Without it, the heap doubles between collections, although its 60 MB of
+// defaultMemoryLimitBytes is a soft limit. Without it, the heap doubles between collections, although its 80 MB of
 // language data never change.
 const defaultMemoryLimitBytes = 220 << 20
 

@@ -110,7 +110,7 @@ func (c *conversation) printExchange() {
 			fmt.Printf("      [%s: %s]\n", label, text)
 		}
 	}
-	printValues("ticked", exchange.UsedTerms...)
+	printValues("used", exchange.UsedTerms...)
 	printValues("goal", exchange.GoalIDs...)
 	fmt.Println("Luna: " + exchange.Text)
 	printValues("prompts", exchange.PromptedTerm)

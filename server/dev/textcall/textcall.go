@@ -22,7 +22,7 @@ const lengthMinutes = 24 * 60
 type Exchange struct {
 	Text  string
 	Hints []string
-	// UsedTerms are the suggested words that the turn ticked.
+	// UsedTerms are the suggested words that the turn used.
 	UsedTerms    []string
 	PromptedTerm string
 	GoalIDs      []string
@@ -40,8 +40,7 @@ type Call struct {
 	cancel context.CancelCauseFunc
 }
 
-// ErrEnded reports a turn after the session ended the call.
-var ErrEnded = errors.New("the call has ended")
+var errEnded = errors.New("the call has ended")
 
 func startCall(session call.TutorSession, setup call.Setup) (*Call, error) {
 	setup.CallID, setup.InputMode, setup.LengthMinutes = uuid.New(), api.InputModeText, lengthMinutes
@@ -52,16 +51,16 @@ func startCall(session call.TutorSession, setup call.Setup) (*Call, error) {
 			Setup: setup, Inputs: c.inputs, SendEvent: c.receiveEvent, Recorder: discardingRecorder{},
 			FindOwnCards: func(context.Context, string) ([]help.Card, error) { return nil, nil },
 		})
-		c.cancel(errors.Join(ErrEnded, err))
+		c.cancel(errors.Join(errEnded, err))
 	}()
-	return c, c.awaitExchange()
+	return c, c.waitForExchange()
 }
 
 // Say sends a typed turn and waits for the tutor's reply.
 func (c *Call) Say(text string) (Exchange, error) {
 	select {
 	case c.inputs <- socket.Input{Type: socket.InputTextTurn, Text: text}:
-		err := c.awaitExchange()
+		err := c.waitForExchange()
 		return c.Last, err
 	case <-c.ctx.Done():
 		return Exchange{}, fmt.Errorf("say %q: %w", text, context.Cause(c.ctx))
@@ -70,7 +69,7 @@ func (c *Call) Say(text string) (Exchange, error) {
 
 // Close ends the call.
 func (c *Call) Close() {
-	c.cancel(ErrEnded)
+	c.cancel(errEnded)
 }
 
 func (c *Call) receiveEvent(event any) {
@@ -83,8 +82,8 @@ func (c *Call) receiveEvent(event any) {
 	}
 }
 
-// awaitExchange collects events up to the tutor's line, which is the last of a turn that Exchange holds.
-func (c *Call) awaitExchange() error {
+// waitForExchange collects events up to the tutor's line, which is the last of a turn that Exchange holds.
+func (c *Call) waitForExchange() error {
 	c.Last = Exchange{}
 	for {
 		select {

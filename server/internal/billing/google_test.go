@@ -56,16 +56,23 @@ func TestGoogleUsesLineItemInEffectDuringDeferredPlanChange(t *testing.T) {
 	require.Equal(t, billing.MonthlyProductID, purchase.ProductID)
 }
 
-func TestGoogleAcceptsTestPurchaseOnlyWhenAllowed(t *testing.T) {
+func TestGoogleRejectsTestPurchaseUnlessAllowed(t *testing.T) {
+	subscription := createSubscription()
+	subscription.TestPurchase = &struct{}{}
+
+	_, err := verifySubscription(t, playstore.StartServer(t), subscription)
+
+	requireInvalidReceipt(t, err, "test purchases are not allowed")
+}
+
+func TestGoogleAcceptsTestPurchaseWhenAllowed(t *testing.T) {
 	play := playstore.StartServer(t)
+	play.Config.AllowTestPurchases = true
 	subscription := createSubscription()
 	subscription.TestPurchase = &struct{}{}
 
 	_, err := verifySubscription(t, play, subscription)
-	requireInvalidReceipt(t, err, "test purchases are not allowed")
 
-	play.Config.AllowTestPurchases = true
-	_, err = verifySubscription(t, play, subscription)
 	require.NoError(t, err)
 }
 

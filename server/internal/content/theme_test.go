@@ -165,12 +165,12 @@ func TestWordsExistInSixLanguages(t *testing.T) {
 
 func TestTextsFitTheWordLimits(t *testing.T) {
 	for _, word := range listWords(t) {
-		assertLength(t, word.Term, 60, word)
-		assertLength(t, word.Example, 200, word)
+		assertLength(t, word.Term, api.MaxTermLength, word)
+		assertLength(t, word.Example, api.MaxExampleLength, word)
 		// A definition replaces a missing translation, so it has the same limit.
-		assertLength(t, word.Definition, 120, word)
+		assertLength(t, word.Definition, api.MaxTranslationLength, word)
 		for _, translation := range word.Translations {
-			assertLength(t, translation, 120, word)
+			assertLength(t, translation, api.MaxTranslationLength, word)
 		}
 	}
 }

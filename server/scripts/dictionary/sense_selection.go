@@ -43,7 +43,7 @@ func (w wikDict) findEvidence(word graphWord, spanishText string) senseEvidence 
 		scores[translation.graphWord] = translation.score
 	}
 	evidence := w.scoreGlosses(word, func(translation graphWord) float64 { return scores[translation] })
-	for _, translation := range w.graph.findTranslations(spanishWord, "") {
+	for _, translation := range w.graph.findTranslations(spanishWord) {
 		if translation.lang == "eng" {
 			evidence.synonymScores[translation.text] = translation.score
 		}

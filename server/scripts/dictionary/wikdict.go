@@ -75,7 +75,7 @@ func (w wikDict) triangulate() nativeTables {
 		if lang != language.English && lang != language.Spanish {
 			continue
 		}
-		for _, translation := range w.graph.findTranslations(word, "") {
+		for _, translation := range w.graph.findTranslations(word) {
 			to := languageCodes[translation.lang]
 			if to == "" || translation.voteCount < minVoteCount || translation.score < minTranslationScore {
 				continue
