@@ -34,20 +34,32 @@ classes:
     | [qué/cuándo/dónde/cómo/por qué] (usted <privateVerb>/<privateVerb> usted), ^ [usted] ha/has dormido/descansado/vivido/viajado, qué hizo/hiciste/hace/hará [usted] (ayer/anoche/esta noche/el fin de semana),
     dónde [se/te] [ha/has] compró/compraste/comprado su/sus/tu/tus, (es/está) usted [<very>] feliz/contenta/aburrida/triste/vegetariana, usted es/está feliz/contenta/aburrida/triste/vegetariana,
     [cómo/dónde/cuándo/cuál/qué] (es/está/son/están/hace/vive) su/sus marido/hijo/hija/padre/madre/familia/casa/cumpleaños/sueño/perro/gato
+  # Rules out a business answer that one keyword of a personal question would select: "do you like blue".
+  askAboutLuna: >-
+    <askPersonal>, <askPrivateLife>, (and/about) you/yourself $, do you usually/often/ever/wear/run/work, your own/job/life/shift/kids/children
+    | <askPersonal>, <askPrivateLife>, y [a] usted/tú/ti $, usted suele/prefiere/trabaja, suele/prefiere/trabaja usted, su/sus trabajo/vida/turno/hijos
+  # "You" as the subject or object of a question, which "thank you" is not.
+  addressesLuna: >-
+    do/did/are/were/have/had/can/could/will/would/about/and/for/to/with/if/what/where/when/why/how you, ^ you, your
+    | usted, tú, te, su, le gusta
+  # A request for a recommendation that names no object, unlike "can you recommend a dentist".
+  askAnyTip: >-
+    recommend [me/us] ($/anything/something/somewhere), what ... recommend, recommendation $, recommend ... place/see/visit/do/seeing/visiting/doing
+    | recomendar+/recomendarme/recomendarnos [usted] ($/algo), qué [más] [me/nos] [puede] recomendar+, recomendación $, recomendar+/recomendarme ... sitio/lugar/ver/visitar/hacer
   privateVerb: >-
     sleep, eat, study, learn, grow up, live, watch, play, travel, become, choose this/your, work before, go (on/last/yesterday)
     | duerme, durmió, descansa, estudia, estudió, aprendió, vivió, juega, lee, viaja, viajó, practica, baila, canta, madruga, eligió
   askPermission: >-
-    <canI>, (is/would/will) it/that [be] (a problem/okay/alright/all right) if, would/will it/that be a problem, is it/that allowed/permitted, are we allowed, would you mind if, would/do you object, any objection, would/do you mind me/my/us, is it fine if, ^ mind if, (is/would/will) it/that [be] (an issue/feasible/doable/possible) $, (is/would) it [be] (okay/alright/all right) to
-    | <canI>, le/te importa/importaría/molesta/molestaría si/que, está permitido, se permite, (habría/hay/sería) [un/algún] problema si/en, pasa algo si, tiene/tendría/hay [algún] inconveniente, le/te parece/parecería bien si/que, me deja/dejaría/permite/permitiría <infinitive>, sería posible $
+    <canI>, (is/would/will) it/that [be] (a problem/okay/alright/all right) if, would/will it/that be a problem, is it/that going to be (a problem/an issue/okay/alright), is it/that allowed/permitted, are we allowed, would you mind if, would/do you object, any objection, would/do you mind me/my/us, is it fine if, ^ mind if, (is/would/will) it/that [be] (an issue/feasible/doable/possible) $, (is/would) it [be] (okay/alright/all right) to
+    | <canI>, le/te importa/importaría/molesta/molestaría si/que, está permitido, se permite, (habría/hay/sería) [un/algún] problema si/en, pasa algo si, tiene/tendría/hay [algún] inconveniente, le/te parece/parecería bien si/que, me deja/dejaría/permite/permitiría <infinitive>, sería posible $, (será/sería/va a ser/supone/supondría) [un/algún] problema $
   askWhoPays: >-
     who [will/would/should/must/has to/is going to] pay+/cover+, who is paying, (i/we) (have to/need to/must/should) pay, (must/should/do/will) i/we pay, do/will you charge, who ... (responsible for/bears/foots) the cost/bill, whose expense, not be (footing/paying) the bill
     | quién [lo/la] [va a/tiene que] pagar+/cubrir+, tengo/tenemos/tendré/hay que pagar/pagarlo/pagarle, debo pagar, lo/la pago yo, me [lo] (cobran/cobrará/van a cobrar), quién (corre con/se hace cargo/asume), a cargo de quién
   # A question about the learner's own case or about Luna's business, and not about her life.
   askBusiness: >-
     <askPolicy>, do/will/should/must/would/am i/we, (is/are/will/does/did/has) my/our, what if, what happens, (is/are/does/will) the/this/that <noun>, is/are there a/an/any,
-    (do/does) it/they come/have/include/cost/work/need, ^ where/when/how i/we, could/can someone
-    | <askPolicy>, tengo/tenemos/tendré/hay que, tiene/tienen que <infinitive>, hace falta, qué pasa si, ^ y si, ^ hay un/una/algún/alguna, ^ [y] el/la <noun> tiene/lleva/incluye, ^ dónde pongo/dejo/tiro
+    (do/does) it/they come/have/include/cost/work/need, ^ where/when/how i/we, could/can someone, when/where/how can i/we, do you sell/serve/stock/rent, what time is/does, how much is/are/does/will
+    | <askPolicy>, tengo/tenemos/tendré/hay que, tiene/tienen que <infinitive>, hace falta, qué pasa si, ^ y si, ^ hay un/una/algún/alguna, ^ [y] el/la <noun> tiene/lleva/incluye, ^ dónde pongo/dejo/tiro, cuándo/dónde/cómo puedo/podemos, tienen, venden, cuánto cuesta/cuestan
   # A question in which "you" is Luna's business.
   askPolicy: >-
     why do/did you need/want/ask/charge, do/will you [also/still] accept/offer/charge/allow/provide/deliver/send/call/text/email/let/guarantee/check, do you [also] do <noun>, can not you, can you not, your policy/price/rate/website/system/staff/service/offer

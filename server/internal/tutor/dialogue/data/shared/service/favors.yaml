@@ -6,7 +6,7 @@ answers:
   - match: (<haveYou>/borrow/lend/use/<canI>/<canYou>) ... pen/pencil/tissue, piece/sheet of paper | (<haveYou>/prestar+/dejar+/prestarme/dejarme/da) ... bolígrafo/boli/lápiz/pañuelo, trozo/hoja de papel
     if: &anyService scene=cafe/hotel/shop/airport/directions/role_plays
     say: Of course, here you are. | Claro, aquí tiene.
-  - match: you take [us/me] a photo/picture [of us/of me] | me/nos [puede/podría] hacer+/sacar+/tomar+ una foto, hacernos/hacerme/sacarnos/sacarme/tomarnos una foto
+  - match: you take [us/me] [a/one/my/our] photo/picture [of us/of me] | me/nos [puede/podría] hacer+/sacar+/tomar+ una foto, hacernos/hacerme/sacarnos/sacarme/tomarnos una foto
     if: *service
     say: With pleasure. Smile! | Con mucho gusto. ¡Una sonrisa!
   - match: <canI> take [a/some] photo/picture | <canI> hacer/sacar/tomar/hacerle [una] foto
@@ -41,7 +41,7 @@ answers:
     if: *anyService
     say: Not always. The weather here is usually mild. | No siempre. Aquí el tiempo suele ser suave.
   - match: >-
-      ^ is/will/would that/this/it [be] (okay/alright/all right/fine/enough/do) $, is that/it/there a/any problem $, does that work $
+      ^ is/will/would that/this/it [be] (okay/alright/all right/fine/enough/do) $, is that/it/there [going to be] a/any problem $, does that work $
       | ^ [le] vale/sirve/basta (así/esto/eso/con esto/con eso) $, ^ le vale/sirve $, ^ está bien así $, hay [algún] problema $, pasa algo $
     unless: kilo, overweight | kilo, sobrepeso
     if: scene=cafe/hotel/shop/airport/directions, no smallTalk
@@ -52,6 +52,12 @@ answers:
   - match: (how is/what do you think of) my english/spanish/accent, is my english/spanish | (qué tal/cómo es/qué le parece) mi español/acento, hablo bien
     if: *anyService
     say: You speak well. I can follow you easily. | Habla bien. Le sigo sin problema.
+  - match: >-
+      [can/could/would/do] [you] recommend [me/us] a/an/any [good/nice/cheap] <noun>, what do/would you recommend for <word>
+      | [me/nos] [puede/podría] recomendar+/recomendarme un/una/algún/alguna [buen/buena] <noun>, qué [me/nos] recomienda para <word>
+    unless: movie, film, book, novel, song, music, series, podcast, learn+ | película, libro, novela, canción, música, serie, podcast, aprender
+    if: *service
+    say: Let me ask a colleague who knows more about that. | Déjeme preguntar a un compañero que sabe más de eso.
 
 fallbackAnswers:
   - match: do you know if/whether/where/what/when/how/which/why/who/a/any | sabe [usted] si/dónde/qué/cuándo/cómo/cuál/cuánto/quién, conoce [usted] un/una/algún/alguna

@@ -71,6 +71,10 @@ news:
     say: Then I won't keep you. Have a good trip! | Entonces no le entretengo más. ¡Buen viaje!
     alone: true
     wait: true
+  - match: leave/keep ... as (it is/they are) | déjelo/déjela/déjelos/déjelas/dejamos/deje ... como está/están
+    if: scene=cafe/hotel/shop/airport/directions/renting/role_plays, turn=statement/question/request
+    say: Then I won't change anything there. | Entonces eso no lo cambio.
+    stay: true
 
 fallbackReactions:
   # Requests, conditions and notices that no rule of the scene knows. Each wording suits any statement of its type.
