@@ -202,3 +202,8 @@ conversations:
     level: B1
     turns:
       - { say: "Perdone, había pedido un té, no un café.", expect: [un té], reject: [y un café] }
+  - name: reads an elliptical cake as a dish
+    mission: cafe.first_order
+    language: es
+    turns:
+      - { say: quiero una de queso, expect: [tarta de queso] }

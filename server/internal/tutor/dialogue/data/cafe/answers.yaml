@@ -61,6 +61,7 @@ answers:
   - match: receipt, invoice | recibo, ticket, tique, factura
     say: Of course, I'll print your receipt. | Claro, ahora le imprimo el recibo.
   - match: tip, tipping, service [is] included/charge | propina, servicio [está] incluido, incluido el servicio
+    unless: any/some tips, tips for/on/about | -
     say: Service is included, so a tip is up to you. | El servicio está incluido, la propina es voluntaria.
   - match: discount, loyalty, coupon, for free, on the house, stamp ... card, a stamp | descuento, fidelidad, cupón, invita la casa, sello, sellar+
     say: I can give you our card. Every tenth drink is free. | Le puedo dar nuestra tarjeta. La décima bebida es gratis.

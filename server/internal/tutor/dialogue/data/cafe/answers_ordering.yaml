@@ -17,7 +17,7 @@ answers:
     if: step=tableDrinks
     say: Our house wine and our lemonade go well with lunch. | El vino de la casa y la limonada van muy bien con la comida.
   - match: <askAdvice>, your favorite coffee/drink | <askAdvice>, su/tu café/bebida favorito/favorita
-    if: no smallTalk
+    unless: hotel, place, restaurant, shop, museum, movie, book, music, song, series | hotel, sitio, lugar, restaurante, tienda, museo, película, libro, música, canción, serie
     say: I love our cappuccino. It's very creamy. | A mí me encanta nuestro capuchino. Es muy cremoso.
     set: offer=drink.cappuccino
     then: offerDrink
@@ -30,8 +30,9 @@ answers:
   - match: <whatKind> milk [<haveYou>], (non dairy/dairy free/plant/plant based/vegan) milk, milk alternative/option | <whatKind> leche [<haveYou>], [<haveYou>] leche vegetal
     say: We have whole, non-fat, lactose-free, oat, soy and almond milk. | Tenemos leche entera, desnatada, sin lactosa, de avena, de soja y de almendras.
   - match: <whatKind> syrup/flavor/flavoring/sauce/topping [<haveYou>], syrup, flavor | <whatKind> sirope/sabor [<haveYou>], sirope, sabores
+    unless: flavor ... <food>, <food> flavor, ice cream | sabor ... <food>, helado
     say: We have vanilla, caramel, hazelnut and chocolate syrup. | Tenemos sirope de vainilla, de caramelo, de avellana y de chocolate.
-  - match: <whatKind> sweetener/sugar [<haveYou>], sweetener, sugar free, <haveYou> [<a>] <sugar>, where is the sugar | <whatKind> edulcorante/azúcar [<haveYou>], <haveYou> <sugar>, algo sin azúcar, dónde está el azúcar
+  - match: <whatKind> sweetener/sugar [<haveYou>], sweetener, sugar free, <haveYou> [<a>] <sugar>, where is [the] sugar, where ... find/get [the/some] sugar | <whatKind> edulcorante/azúcar [<haveYou>], <haveYou> <sugar>, algo sin azúcar, dónde está el azúcar
     say: Everything comes without sugar. There's white sugar, brown sugar, honey and sweetener on the counter. | Todo se sirve sin azúcar. En la barra hay azúcar blanco y moreno, miel y sacarina.
   - match: <haveYou> ... iced/cold <drink>/drinks, <drink> ... iced/cold $ | <haveYou> <drink>/bebidas (frío/frías/con hielo/helado)
     say: Yes, I can make any coffee or tea with ice. | Sí, puedo preparar cualquier café o té con hielo.
@@ -88,7 +89,7 @@ answers:
   - match: something/anything light/lighter/healthy/healthier/small, low calorie | algo ligero/sano/saludable/pequeño
     say: The fruit salad and the yogurt are our lightest options. | Lo más ligero que tenemos es la macedonia o el yogur.
   - match: something/anything [<very>] strong/stronger, wake me up | algo [<very>] fuerte, para despertarme
-    if: no smallTalk
+    unless: <askAboutLuna> | <askAboutLuna>
     say: Our espresso will wake you up. | Nuestro café solo despierta a cualquiera.
     set: offer=drink.espresso
     then: offerDrink
@@ -197,10 +198,13 @@ answers:
     say: Nothing on our menu is spicy. | No tenemos nada picante.
   - match: is/are ... <food>/<drink> good/nice/tasty | está/es bueno/buena/rico/rica, qué tal [está] <a> <food>/<drink>
     say: It's one of our customers' favorites. | Es de lo que más gusta a nuestros clientes.
-  - match: where ... coffee/beans ... from, what/which beans, where do you source/get/buy your/the coffee/beans | de dónde es/viene/traen el café, dónde compra/compran el café
+  - match: where ... coffee/beans ... from, what/which beans, where do you source/get/buy your/the coffee/beans, coffee [is] from <country>, where is/does it [come] from $ | de dónde viene $, de dónde es/viene/traen el/este café, café es de <country>, dónde compra/compran el café
     say: Our coffee comes from a small farm in Colombia. | Nuestro café viene de una finca pequeña de Colombia.
+  - match: "- | de dónde es $"
+    unless: "- | usted"
+    say: I'm from this neighborhood, and the coffee is from Colombia. | Yo soy de este barrio, y el café es de Colombia.
   - match: "(what <haveYou>/<haveYou>/something/anything/what) ... (to eat/food/breakfast/snack/for lunch), (<want>/^) [some] food/breakfast/lunch, <want> eat | (qué <haveYou>/<haveYou>/algo/qué) de/para comer/desayunar/picar, (<haveYou>/<want>/qué/^) comida/desayuno/desayunar"
-    if: no smallTalk
+    unless: <askAboutLuna> | <askAboutLuna>
     say: We have croissants, toast, sandwiches, salad, soup, omelet and cake. | Tenemos cruasanes, tostadas, bocadillos, ensalada, sopa, tortilla y tartas.
   - match: "[what <haveYou>] to drink, your/the drinks, beverage, <whatKind> drinks [<haveYou>], something/anything [<very>] cold/hot/warm/refreshing | [qué <haveYou>] de/para beber/tomar, <whatKind> bebidas [<haveYou>], algo frío/caliente/calentito/fresco/fresquito"
     say: We have coffee, tea and hot chocolate, and cold juice, lemonade and soft drinks. | Tenemos café, té y chocolate caliente, y también zumos, limonada y refrescos.

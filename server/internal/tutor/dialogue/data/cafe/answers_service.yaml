@@ -38,6 +38,8 @@ answers:
     say: It will only take a couple of minutes. | Solo serán un par de minutos.
 
   # The café
+  - match: (code/key/password) for/to the toilet/bathroom/restroom, toilet/bathroom/restroom code/key | clave/código/llave de/para el baño/aseo
+    say: The restroom is never locked. It's at the back. | El baño está siempre abierto. Está al fondo.
   - match: wifi, wi fi, internet, password | wifi, wi fi, internet, contraseña, clave
     say: The wifi is free, and the password is "luna123". | El wifi es gratis y la contraseña es "luna123".
   - match: toilet, bathroom, restroom, washroom, loo, wash my hands | baño, aseo, servicios, lavabo, el servicio $
@@ -52,7 +54,7 @@ answers:
   - match: charge my, charger, socket, outlet, plug | cargar, cargador, enchufe
     say: There's an outlet under each table, and I can lend you a charger. | Hay un enchufe debajo de cada mesa, y puedo dejarle un cargador.
   - match: laptop, i work/study here, how long can i stay | portátil, trabajar/estudiar aquí, cuánto [tiempo] puedo quedarme
-    if: no smallTalk
+    unless: <askAboutLuna> | <askAboutLuna>
     say: You can work here as long as you like. | Puede trabajar aquí todo el tiempo que quiera.
   - match: bring/allow+ ... dog/pet, dog/pet ... allowed/come/okay/welcome/friendly | entrar/traer/admiten/permiten/aceptan ... perro/mascota
     say: Yes, dogs are welcome here. | Sí, los perros son bienvenidos.

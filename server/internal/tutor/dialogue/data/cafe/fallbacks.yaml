@@ -16,7 +16,7 @@ fallbackAnswers:
     if: no smallTalk
     say: Let me check that in the kitchen for you. | Ahora se lo pregunto a la cocina.
   - match: near/around here, nearby, close by, in the area/neighborhood | cerca [de aquí], por aquí, en el barrio, en la zona
-    if: no smallTalk
+    unless: where do/did/are/were/would you, <askAboutLuna> | usted, <askAboutLuna>
     say: Try the main square, five minutes from here. Almost everything is there. | Pruebe en la plaza Mayor, a cinco minutos. Allí hay casi de todo.
   - match: <haveYou> something/anything | <haveYou> algo
     if: no smallTalk
@@ -32,7 +32,7 @@ fallbackAnswers:
     say: &permitted That should be no problem. | No creo que haya problema.
   - match: <askPermission> | <askPermission>
     say: *permitted
-  - unless: you, your | usted, tú, te, su, le gusta
+  - unless: <addressesLuna> | <addressesLuna>
     if: no smallTalk
     say: &checkLater Let me check, and I'll tell you in a moment. | Déjeme comprobarlo y ahora se lo digo.
   - match: <askBusiness> | <askBusiness>

@@ -120,10 +120,10 @@ lists:
     - { say: a cinnamon roll | un rollo de canela, also: cinnamon bun | -, price: 3 }
     - { say: some churros | unos churros, also: churro | churro, price: 3, texts: { about: fried dough with sugar | masa frita con azúcar } }
     - { id: cake, say: a piece of cake | un trozo de tarta, also: "cake, pie | tarta, pastel, torta, bizcocho", price: 4 }
-    - { say: a piece of chocolate cake | un trozo de tarta de chocolate, also: "chocolate cake, cake [of/with] chocolate | tarta/pastel/torta [de/con] chocolate", short: "^ [the] chocolate [one] $, the chocolate one | ^ [la/una] [de] chocolate $, la de chocolate", tags: [cake], price: 4 }
-    - { id: carrot_cake, say: a piece of carrot cake | un trozo de tarta de zanahoria, also: "carrot cake, cake [of/with] carrot | tarta/pastel/torta [de] zanahoria", short: carrot | zanahoria, tags: [cake], price: 4, texts: { about: a homemade cake with carrot and walnuts | una tarta casera con zanahoria y nueces } }
-    - { say: a piece of cheesecake | un trozo de tarta de queso, also: "cheesecake, cheese cake, cake [of] cheese | tarta/pastel/torta [de] queso", tags: [cake], price: 4 }
-    - { say: a piece of apple pie | un trozo de tarta de manzana, also: "apple pie/cake/tart, cake [of/with] apple | tarta/pastel/torta [de] manzana", tags: [cake], price: 4 }
+    - { say: a piece of chocolate cake | un trozo de tarta de chocolate, also: "chocolate cake, cake [of/with] chocolate | tarta/pastel/torta [de/con] chocolate, (una/la/trozo/porción) de chocolate", short: "^ [the] chocolate [one] $, the chocolate one | ^ [la/una] [de] chocolate $", tags: [cake], price: 4 }
+    - { id: carrot_cake, say: a piece of carrot cake | un trozo de tarta de zanahoria, also: "carrot cake, cake [of/with] carrot | tarta/pastel/torta [de] zanahoria, (una/la/trozo/porción) de zanahoria", short: carrot | zanahoria, tags: [cake], price: 4, texts: { about: a homemade cake with carrot and walnuts | una tarta casera con zanahoria y nueces } }
+    - { say: a piece of cheesecake | un trozo de tarta de queso, also: "cheesecake, cheese cake, cake [of] cheese | tarta/pastel/torta [de] queso, (una/la/trozo/porción) de queso", tags: [cake], price: 4 }
+    - { say: a piece of apple pie | un trozo de tarta de manzana, also: "apple pie/cake/tart, cake [of/with] apple | tarta/pastel/torta [de] manzana, (una/la/porción) de manzana", tags: [cake], price: 4 }
     - { say: an ice cream | un helado, match: "[vanilla/chocolate] ice cream | un/el helado [de <word>], helado de <word>", price: 3 }
     - { say: a fruit salad | una macedonia, also: "fruit | fruta, ensalada de fruta", price: 3.5 }
     - { say: a yogurt | un yogur, price: 2.5 }
