@@ -61,3 +61,18 @@ conversations:
       - { say: "It's for my sister." }
       - { say: "She likes plants.", expect: [flowerpot] }
       - { say: "Thirty euros, but she already has too many pots.", expect: [something different], reject: [flowerpot] }
+  - name: answers about the novel and not the material
+    mission: shop.gift
+    language: es
+    turns:
+      - { say: de qué es la novela, expect: [misterio] }
+  - name: answers about a color after the mission
+    mission: shop.returns
+    language: en
+    turns:
+      - { say: i want to return these shoes }
+      - { say: they are too small }
+      - { say: here is the receipt }
+      - { say: i want a refund }
+      - { say: no thanks }
+      - { say: do they come in black, expect: [in black] }

@@ -26,6 +26,7 @@ answers:
     if: mission=returns
     say: If the price is lower now, you get the difference back. | Si ahora cuesta menos, le devolvemos la diferencia.
   - match: <howMuch>, pay ... difference/more/extra, same price, cost more/extra, pay ... for the exchange | <howMuch>, pagar ... diferencia/más/algo, mismo precio, cuesta/cuestan más, pagar ... por el cambio
+    unless: much longer/time | -
     if: mission=returns
     say: An exchange costs you nothing. | El cambio no le cuesta nada.
   - match: <howMuch>, is it expensive, are they expensive, what does it/that come to | <howMuch>, es caro/cara
@@ -52,7 +53,7 @@ answers:
     if: no mission=returns
     say: Yes, you can pay {payment}. | Sí, puede pagar {payment}.
     set: payment={payment}
-  - match: where ... pay, <canI>/<want> pay, checkout, register, cashier, till | dónde ... pago/pagar/paga, <canI>/<want> pagar, dónde ... caja, me cobra
+  - match: where ... pay, <canI>/<want> pay, checkout, the/cash register, cashier, the till | dónde ... pago/pagar/paga, <canI>/<want> pagar, dónde ... caja, me cobra
     unless: <payment> | <payment>
     say: You can pay right here, with me. | Puede pagar aquí mismo, conmigo.
     set: sold
@@ -103,37 +104,36 @@ answers:
     say: That's a good idea for a gift. | Es una buena idea para un regalo.
     set: item={item}
     then: offerItem
-  - match: (<haveYou>/<whereIs>/show/what about/how about) ... <item> | (<haveYou>/<whereIs>/qué tal) ... <item>
+  - match: (<haveYou>/<whereIs>/show/<canI> see/what about/how about) ... <item> | (<haveYou>/<whereIs>/<canI> ver/qué tal) ... <item>
     say: I can show you {item} for {item.price}. | Puedo enseñarle {item} por {item.price}.
   - match: bigger, larger, smaller | más grande/pequeño/pequeña
-    if: mission=gift, no smallTalk
+    unless: <askAboutLuna> | <askAboutLuna>
+    if: mission=gift
     say: Yes, it comes in several sizes. | Sí, hay varios tamaños.
   - match: bigger, larger, size up | más grande, talla más, número más
-    if: no smallTalk, no step=fit/reason
+    unless: <askAboutLuna> | <askAboutLuna>
+    if: no step=fit/reason
     say: Yes, I'll bring you the next size up. | Sí, le traigo una talla más.
   - match: smaller, size down | [talla] más pequeño/pequeña/chico/chica, talla menos, número menos
-    if: no smallTalk, no step=fit
+    unless: <askAboutLuna> | <askAboutLuna>
+    if: no step=fit
     say: Yes, I'll bring you the next size down. | Sí, le traigo una talla menos.
   - match: <color> & <size> | <color> & <size>
     say: Yes, we have that {color}, {size}. | Sí, lo tenemos {color}, {size}.
     set: color={color}, size={size}
   - match: <size> | <size>
-    if: no smallTalk, no mission=gift
-    unless: run/too <size>, <tooSmall>, <tooBig>, euro | <tooSmall>, <tooBig>, euro
+    if: no mission=gift
+    unless: run/too <size>, <tooSmall>, <tooBig>, euro, <askAboutLuna> | <tooSmall>, <tooBig>, euro, <askAboutLuna>
     say: Yes, we have that {size}. | Sí, lo tenemos {size}.
     set: size={size}
   - match: <color> or [the/in] <color> | <color> o [el/la/en] <color>
-    if: no smallTalk
+    unless: <askAboutLuna> | <askAboutLuna>
     say: We have both, and I'd take it {color}. | Tenemos los dos, y yo lo elegiría {color}.
     set: color={color}
-  - match: <color> | <color>
-    if: no smallTalk
-    unless: hate, go/goes with, suit | odio, combina, pega, queda
+  - match: <color>, (come/comes/<haveYou>) [it/them/this/these] in <color> | <color>, (viene/vienen/<haveYou>) en <color>
+    unless: hate, go/goes with, suit, <askAboutLuna> | odio, combina, pega, queda, <askAboutLuna>
     say: Yes, we have that {color}. | Sí, lo tenemos {color}.
     set: color={color}
-  - match: (come/comes/<haveYou>) [it/them/this/these] in <color> | (viene/vienen/<haveYou>) en <color>
-    if: smallTalk
-    say: Yes, we have that {color}. | Sí, lo tenemos {color}.
   - match: (<askAdvice>/better/best/suit) & color | (<askAdvice>/mejor) & color
     say: I'd go for navy blue. It goes with everything. | Yo elegiría el azul marino. Combina con todo.
   - match: what/which/other/another/different/more/any color/colour, darker, lighter | qué/otro/otros/más/distinto/algún color, color diferente/distinto, más oscuro/claro
@@ -147,10 +147,10 @@ answers:
     say: Yes, I have every size in stock. | Sí, tengo todas las tallas.
   - match: what/which/other/another/different/any/all size, sizes, run small/large/big | qué/otra/otras/todas [las] talla, qué números, talla [<very>] grande/pequeño $
     say: We have every size, but this brand runs a little small. | Tenemos todas las tallas, pero esta marca viene algo pequeña.
-  - match: something/anything else/different/similar/more, other/another/different style/model/option/one, more options, what else | algo más/diferente/distinto/parecido, otro modelo/estilo, otra cosa/opción, más opciones, qué más
+  - match: something/anything [a bit/a little] else/different/similar/more, other/another/different style/model/option/one, more options, what else | algo más/diferente/distinto/parecido, otro modelo/estilo, otra cosa/opción, más opciones, qué más
     if: mission=gift, no sold
     then: otherGift
-  - match: something/anything else/different/similar/more, other/another/different style/model/option/one, more options | algo más/diferente/distinto/parecido, otro modelo/estilo, otra cosa/opción, más opciones
+  - match: something/anything [a bit/a little] else/different/similar/more, other/another/different style/model/option/one, more options | algo más/diferente/distinto/parecido, otro modelo/estilo, otra cosa/opción, más opciones
     say: Yes, I have two more styles, one classic and one more modern. | Sí, tengo dos modelos más, uno clásico y otro más moderno.
   - { match: <askAdvice> | <askAdvice>, if: "mission=gift, no smallTalk", say: "A scarf, a perfume or a good book never fails. | Una bufanda, un perfume o un buen libro nunca fallan." }
   - { match: <askAdvice> | <askAdvice>, if: "mission=returns, no smallTalk", say: I'd try another size before giving up on this model. | Yo probaría otra talla antes de descartar este modelo. }
@@ -173,8 +173,7 @@ answers:
 
   # The product
   - match: made of, material, fabric, cotton, wool, leather, silk, synthetic | de qué está/están/es/son, material, tela, algodón, lana, cuero, piel, seda, sintético
-    if: no smallTalk
-    unless: protect, clean, cream, spray | proteger, limpiar, crema, espray
+    unless: protect, clean, cream, spray, <askAboutLuna>, book, novel, chocolates | proteger, limpiar, crema, espray, <askAboutLuna>, libro, novela, bombones
     say: We only use natural materials, such as cotton, wool and leather. | Solo usamos materiales naturales, como algodón, lana y piel.
   - match: wash, washable, washing machine, shrink, dry clean, iron | lavar+, lavarlo, lavarla, lavadora, encoge, tintorería, planchar
     say: Wash it in cold water and don't use the dryer, and it won't shrink. | Si lo lava con agua fría y no usa secadora, no encoge.
@@ -183,18 +182,22 @@ answers:
   - match: warm, for [the] winter/summer | abriga, para [el] invierno/verano/frío
     say: It's a medium weight, good for most of the year. | Es de entretiempo, sirve para casi todo el año.
   - match: quality, last long, durable, comfortable | calidad, duradero, resistente, cómodo, cómoda
-    if: turn=question, no smallTalk
+    unless: <askAboutLuna> | <askAboutLuna>
+    if: turn=question
     say: Our customers are very happy with this model. It lasts for years. | Los clientes están muy contentos con este modelo. Dura años.
   - match: brand, where ... made, made in/locally/here/by, handmade, designer, made by hand | marca, dónde ... hecho/hecha/fabrica, hecho en/a, hecho/hecha a mano, artesanal
     if: turn=question
     say: It's our own brand, made by hand in Spain. | Es de nuestra propia marca, y se hace a mano en España.
   - match: how do/does i/it/they/this look, suit me, look good/okay/nice, on me, what do you think $, do you like it $, make me look, do i look, would you wear/buy, is it too <adjective>, be honest | cómo me queda/quedan/veo, me hace (gordo/gorda/mayor), no es demasiado, me favorece, me queda/quedan/sienta bien, qué le/te parece $, qué opina $, qué tal me
     if: no smallTalk
-    say: Honestly, I think it's a very good choice. | Sinceramente, me parece muy buena elección.
+    say: &goodChoice Honestly, I think it's a very good choice. | Sinceramente, me parece muy buena elección.
+  - match: suit me, look good/okay/nice on me, make me look, do i look | me queda/quedan/sienta/favorece, cómo me veo
+    say: *goodChoice
   - match: go/goes [well] with my/a/the/this/jeans, match | combina, combinar, pega con, va [bien] con
     say: It goes with almost anything, especially dark colors. | Combina con casi todo, sobre todo con colores oscuros.
-  - match: what is it about, who wrote, the author, what/which [kind of] book/novel, in english/spanish | de qué trata/va, autor, autora, qué [tipo de] libro/novela, en inglés/español
-    if: mission=gift, no smallTalk
+  - match: what is (it/the book/the novel) about, who wrote, the author, what/which [kind of] book/novel, in english/spanish | de qué trata/va, de qué es el/la libro/novela, autor, autora, qué [tipo de] libro/novela, en inglés/español
+    unless: <askAboutLuna> | <askAboutLuna>
+    if: mission=gift
     say: It's a mystery by a Spanish writer. We have it in English and Spanish. | Es una novela de misterio de una autora española. La tenemos en español y en inglés.
   - match: if she/he/they [already] has/have | si ya lo/la/los/las tiene
     say: With the gift receipt, it can be exchanged for thirty days. | Con el recibo de regalo se puede cambiar durante treinta días.
@@ -205,10 +208,12 @@ answers:
     say: It has two pockets. | Tiene dos bolsillos.
   - match: >-
       what ... (wear/shoes/shirt) ... with, what/which [<noun>] (go/goes/would go) [well] with [this/it/that]
-      | (con qué/qué zapatos/qué camisa) ... pongo/llevo/combina/combino/pega, qué [<noun>] [le] va/van/pega/pegan/combina/combinan [bien] con, qué <noun> le iría/pegaría/quedaría
+      | (con qué/qué zapatos/qué camisa) ... pongo/llevo/combinar+/pega, qué [<noun>] [le] va/van/pega/pegan/combina/combinan [bien] con, qué <noun> le iría/pegaría/quedaría
     say: Something simple and dark would go well. | Le iría bien algo sencillo y oscuro.
   - match: what/how ... say/sing & birthday | qué/cómo se dice/canta/felicita & cumpleaños
     say: We just say happy birthday! | ¡Decimos feliz cumpleaños!
+  - match: how ... clean/(look after)/(care for) | cómo [se] [lo/la/los/las] limpiar+/cuidar+
+    say: The care label explains it. For leather, a damp cloth is enough. | Lo explica la etiqueta. Para la piel basta un paño húmedo.
   - match: protect, shoe cream/polish, insole, laces, spray | proteger, betún, plantilla, cordones, espray, spray, protegerlos, protegerlas
     say: Everything for shoe care is by the register. | Junto a la caja está todo para el cuidado del calzado.
   - match: warranty, guarantee | garantía
@@ -254,23 +259,23 @@ answers:
     unless: sorry for | perdone por
     say: We're open from ten to nine, every day except Sunday. | Abrimos de diez a nueve, todos los días menos el domingo.
   - match: men, women, kids, children, section, department | de/para hombre/caballero/señora/mujer/niños, sección
-    if: no smallTalk, turn=question
-    unless: you have kids/children $ | tiene hijos
+    if: turn=question
+    unless: you have kids/children $, <askAboutLuna> | tiene hijos, <askAboutLuna>
     say: Women's clothes are on this floor. Men's and children's are upstairs. | La ropa de mujer está en esta planta. La de hombre y la de niño, arriba.
   - match: toilet, restroom, bathroom | baño, aseo, servicios
     say: The restrooms are upstairs, next to the elevator. | Los aseos están arriba, junto al ascensor.
   - match: elevator, lift, escalator, stairs, exit | ascensor, elevador, escalera, salida
     say: It's straight ahead, past the registers. | Está todo recto, pasadas las cajas.
   - match: parking, atm, cash machine, cafe, coffee, pharmacy | aparcamiento, estacionamiento, cajero, cafetería, un café, farmacia
-    if: no smallTalk
+    unless: <askAboutLuna>, coffee mug/cup/maker, likes/loves coffee | <askAboutLuna>
     say: You'll find that just across the street. | Lo tiene justo al otro lado de la calle.
   - match: wifi, wi fi | wifi, wi fi
     say: Our wifi is free, with no password. | Nuestro wifi es gratis y no tiene contraseña.
   - match: <canYou> help me $, <want> help $ | ayudarme $, me puede ayudar $, <want> ayuda $
     if: wordCount<9
     say: Of course, with pleasure. | Claro, con mucho gusto.
-  - match: longer, shorter, wider, looser, more elegant/formal/casual/modern, with/without [long/short] sleeves/flowers/stripes/hood, a long/short one | con/sin mangas/flores/rayas/capucha, de manga, sea largo/corto, más largo/larga/corto/corta/ancho/ancha/elegante/formal/informal/moderno
-    if: no smallTalk
+  - match: longer, shorter, wider, looser, wide fit, more elegant/formal/casual/modern, with/without [long/short] sleeves/flowers/stripes/hood, a long/short one | con/sin mangas/flores/rayas/capucha, de manga, horma ancha, sea largo/corto, más largo/larga/corto/corta/ancho/ancha/elegante/formal/informal/moderno
+    unless: <askAboutLuna>, much/any/no longer | <askAboutLuna>
     say: Yes, I have another model like that. Here it is. | Sí, tengo otro modelo así. Aquí está.
   - match: smell, scent, fragrance | olor, oler, olerlo, olerla, huele, aroma
     if: mission=gift
@@ -282,7 +287,6 @@ answers:
     if: mission=returns
     say: I can give you another size, a voucher or your money back. | Puedo darle otra talla, un vale o su dinero.
   - match: what ... think about/of this/these/that, how about this/these/that | qué le/te parece/parecen este/esta/estos/estas, qué tal este/esta/estos/estas
-    if: no smallTalk
     say: That's one of my favorites this season. | Es de lo que más me gusta esta temporada.
   - match: which [one] ... better/best/prefer/nicer | cuál ... mejor/prefiere
     if: no smallTalk
@@ -301,14 +305,14 @@ answers:
     say: Of course. I'll cut the tags off for you. | Claro. Le corto las etiquetas.
   - match: fade, lose color, wrinkle | destiñe, pierde color, arruga
     say: Not if you follow the care label. | No, si sigue las instrucciones de la etiqueta.
-  - match: is it/this real $, genuine, original, fake, real silver/gold/leather, is it/this silver/gold | auténtico, auténtica, original, falso, de verdad $, es de plata/oro
+  - match: is it/this real $, genuine, is/are it/this/they original, fake, real silver/gold/leather, is it/this silver/gold | auténtico, auténtica, es/son original, falso, de verdad $, es de plata/oro
     say: Everything we sell is genuine, and it's guaranteed. | Todo lo que vendemos es auténtico y tiene garantía.
   - match: sustainable, organic, recycled, vegan, ethical | sostenible, ecológico, orgánico, reciclado, vegano
     say: Look for the green label. That line is organic, with no animal products. | Busque la etiqueta verde. Esa línea es ecológica y sin productos animales.
-  - match: souvenir, typical, something local | recuerdo, típico, algo de aquí
+  - match: souvenir, typical, something local | un/algún/de recuerdo, recuerdos, típico, algo de aquí
     say: Our hand-painted fans are very typical. They're fifteen euros. | Nuestros abanicos pintados a mano son muy típicos. Cuestan quince euros.
   - match: jewelry, jewellery, ring, accessories | joyas, joyería, anillo, accesorios, complementos
-    if: no smallTalk
+    unless: <askAboutLuna> | <askAboutLuna>
     say: We have necklaces, bracelets and earrings, from twenty euros. | Tenemos collares, pulseras y pendientes, desde veinte euros.
   - match: <haveYou> flowers/cake/wine | <haveYou> flores/tarta/pastel/vino
     say: We don't, but the market next door does. | Nosotros no, pero en el mercado de al lado sí.
@@ -323,7 +327,7 @@ answers:
     say: The ingredients and the date are on the box. Let's check them together. | Los ingredientes y la fecha vienen en la caja. Vamos a mirarlo.
   - match: easy/hard/difficult to use, complicated | fácil/difícil de usar, complicado, complicada
     say: It's very simple, and it comes with instructions. | Es muy sencillo, y viene con instrucciones.
-  - match: when ... (pick/collect/take/get/ready) | cuándo ... (recoger+/recogerlo/recogerla/listo/lista)
+  - match: when ... (pick/collect/take/get/ready/come for) | cuándo ... (recoger+/recogerlo/recogerla/listo/lista/venir a por/pasar a por)
     if: mission=new_clothes, tried
     say: It will be ready tomorrow, after five. | Estará mañana, a partir de las cinco.
   - match: (take/be) long $, how long will it/that take | tarda/tardará mucho, cuánto [se] tarda $

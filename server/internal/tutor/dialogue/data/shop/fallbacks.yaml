@@ -7,11 +7,11 @@ fallbackAnswers:
     if: no smallTalk
     say: I'm sure we have something like that. | Seguro que tenemos algo así.
   - match: <haveYou> | <haveYou>
-    unless: near/around here, nearby | cerca, por aquí
+    unless: near/around here, nearby, problem, charge, way, chance | cerca, por aquí, problema, recargo, forma, manera, hay/tiene/tienen que
     if: no smallTalk
     say: I'm not sure we have that, but I'll check. | No sé si tenemos, pero lo miro.
   - match: near/around here, nearby, another/other shop/store, where can i buy/find/get | cerca [de aquí], por aquí, dónde puedo comprar/encontrar
-    if: no smallTalk
+    unless: where do/did/are/were/would you, <askAboutLuna> | usted, <askAboutLuna>
     say: Try the mall across the street. It has almost everything. | Pruebe en el centro comercial de enfrente. Tiene casi de todo.
   - match: <canI> [please] see/look/touch/open/(have a look), <canYou> show | <canI> ver/verlo/verla/verlos/tocar/tocarlo/abrirlo, <canYou> enseñar/mostrar/enseñarme, me lo/la/los/las enseña
     if: no smallTalk
@@ -23,7 +23,7 @@ fallbackAnswers:
     unless: tell, explain | decir, decirme, explicar
     say: I think so, but let me check with the manager. | Creo que sí, pero déjeme consultarlo con la encargada.
   - if: no smallTalk
-    unless: you, your | usted, tú, te, su, le gusta
+    unless: <addressesLuna> | <addressesLuna>
     say: &checkLater I'm not sure. I'll ask my colleague. | No estoy segura. Se lo pregunto a mi compañera.
   - match: <askBusiness> | <askBusiness>
     if: smallTalk

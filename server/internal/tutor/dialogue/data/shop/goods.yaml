@@ -15,7 +15,7 @@ lists:
     - { id: pants, say: some pants | unos pantalones, also: "pants, trousers | pantalón", price: 45, tags: [worn] }
     - { id: jeans, say: some jeans | unos vaqueros, also: "jeans | vaqueros, jeans, tejanos", price: 50, tags: [worn] }
     - { id: shorts, say: some shorts | unos pantalones cortos, also: "shorts | pantalón corto, shorts", price: 25, tags: [worn] }
-    - { id: shoes, say: some shoes | unos zapatos, also: "shoe, heels | zapato, tacones", price: 70, tags: [worn] }
+    - { id: shoes, say: some shoes | unos zapatos, also: "shoe, heels, loafers, moccasins, slippers | zapato, tacones, mocasines, náuticos, bailarinas", price: 70, tags: [worn] }
     - { id: sneakers, say: some sneakers | unas zapatillas, also: "sneaker, trainers, running/sport shoes | zapatilla, unos/estos tenis, deportivas", price: 65, tags: [worn] }
     - { id: boots, say: some boots | unas botas, also: "boot | bota", price: 85, tags: [worn] }
     - { id: sandals, say: some sandals | unas sandalias, also: "sandal | sandalia", price: 35, tags: [worn] }

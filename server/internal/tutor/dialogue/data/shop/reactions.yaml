@@ -1,7 +1,7 @@
 classes:
   tooSmall: >-
-    (too/very/bit/little/are/is/so) small/short/narrow, (too/very/are/is) little $, tight, pinch+ | (muy/demasiado/poco/algo/queda/quedan/quedaron/quedó/son/están/está/es/van) pequeño/pequeña/chico/chica/corto/corta/estrecho/estrecha/justo/justa, apretar+, apretado, apretada, ajustado, ajustada
-  tooBig: (too/very/bit/little/are/is/so) big/large/long/wide, loose, baggy | (muy/demasiado/poco/algo/queda/quedan/quedaron/quedó/son/están/está/es/van) grande/largo/larga/ancho/ancha, flojo, holgado
+    (too/very/bit/little/are/is/so) small/short/narrow, (too/very/are/is) little $, tight, pinch+ | (muy/demasiado/poco/pelín/algo/queda/quedan/quedaron/quedó/son/están/está/es/van) pequeño/pequeña/chico/chica/corto/corta/estrecho/estrecha/justo/justa, apretar+, apretado, apretada, ajustado, ajustada
+  tooBig: (too/very/bit/little/are/is/so) big/large/long/wide, loose, baggy | (muy/demasiado/poco/pelín/algo/queda/quedan/quedaron/quedó/son/están/está/es/van) grande/largo/larga/ancho/ancha, flojo, holgado
   badFit: not/no fit, wrong size, not my size, size is wrong, than the other, different sizes, they are [a] [size] <number:30-48>, uncomfortable, not comfortable, hurt+, killing me/my, blister | me [están] destrozar+/matar+, justísimo, no me queda/quedan/vale/valen/cabe/caben/entran/sirven/van, no es mi talla, talla equivocada/incorrecta, que el otro, son [un/el] <number:30-48>, rozan, ampolla, incómodo, incómoda, no son cómodos, me duele/duelen/lastiman, hace/hacen daño
   defect: >-
     broken, broke, hole, torn, ripped, stain, damaged, defect, defective, faulty, not work+/charge+, not turn+ on, stopped working, no sound, came/coming/fell/falling off/apart, scratch+, shrank, is stuck, button is missing

@@ -14,7 +14,7 @@ slots:
     except: <ownItem> | <ownItem>
   - name: size
     cue: size/wear/take/in/am/need/want/same/them/it [is] [a] <size>, <size> size/one/<item>, ^ <size> $ | talla/uso/llevo/soy/en/necesito/quiero/calzo [es] [la/el/una/un] <size>, ^ <size> $
-    except: <very>/are/is/than <size>, <size> party/problem/gift/present/wedding | <very>/queda/quedan/son/está/están/es/más/fiesta/hermana/hija <size>
+    except: <very>/are/is/than/run/runs/sometimes <size>, <size> party/problem/gift/present/wedding | (si talla/tallan/a veces) [la] <size>, <size> no la/el, <very>/queda/quedan/son/está/están/es/más/fiesta/hermana/hija <size>
     echo: "{size} | {size}"
   - name: color
     cue: (<want>/in) ... <color>, <color> <item>/one, think [the] <color> | (<want>/en/color) ... <color>, <item> <color>, (creo que/mejor) el/la <color>
@@ -151,7 +151,7 @@ steps:
         say: Of course. | Claro.
         set: item={item}, no priced
         then: offerItem
-      - match: already has/have, has ... already, not like/wear/use/drink/read/need/eat/cook, never wears/uses, hates, has (many/too many/a lot/lots), not her/his style, ^ not <a>, something else/different | ya tiene, tiene muchos/muchas, odia, nunca lleva/usa, otra cosa, algo diferente/distinto, no le gusta/gustan, no usa/lleva/bebe/toma/lee/necesita/come, no es su estilo
+      - match: already has/have/got, has ... already, (has/got) loads/plenty/tons, not like/wear/use/drink/read/need/eat/cook, never wears/uses, hates, has (many/too many/a lot/lots), not her/his style, ^ not <a>, something else/different | ya tiene, tiene (muchos/muchas/un montón/de sobra), odia, nunca lleva/usa, otra cosa, algo diferente/distinto, no le gusta/gustan, no usa/lleva/bebe/toma/lee/necesita/come, no es su estilo
         if: no new=item
         unless: (<suggest>/do you have) ... <item> | (<suggest>/tienen/tendrá) ... <item>
         say: Then let's think again. | Entonces pensemos en otra cosa.
