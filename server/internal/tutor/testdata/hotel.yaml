@@ -86,3 +86,8 @@ conversations:
       - { say: "Where can we eat?", expect: [Casa Carmen] }
       - { say: "Is it expensive?", expect: [twenty euros] }
       - { say: "I don't like fish.", expect: [Italian] }
+  - name: does not recommend sights for another object
+    mission: hotel.check_in
+    language: en
+    turns:
+      - { say: can you recommend a hairdresser, reject: [cathedral, movie] }

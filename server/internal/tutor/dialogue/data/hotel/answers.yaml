@@ -65,7 +65,7 @@ answers:
     say: It's two minutes from here and open until midnight. Dinner is about twenty euros, and you don't need to book. | Está a dos minutos y abre hasta medianoche. Se cena por unos veinte euros, y no hace falta reservar.
   - match: book/reserve a table | reservar/reservarme [una] mesa
     say: Of course, I'll call and book a table for you. | Claro, llamo y le reservo una mesa.
-  - match: restaurant, dinner, lunch | restaurante, cena, cenar, almuerzo, comedor
+  - match: restaurant, dinner, lunch, kitchen [still] open/close | cierra/abre la cocina, restaurante, cena, cenar, almuerzo, comedor
     say: Our restaurant is on the ground floor, and it's open until eleven at night. Lunch and dinner are paid separately. | Nuestro restaurante está en la planta baja y abre hasta las once de la noche. La comida y la cena se pagan aparte.
   - match: bar, have/get a drink, terrace, rooftop | bar, tomar (algo/una copa), terraza, azotea
     unless: <noise> | <noise>
@@ -83,6 +83,7 @@ answers:
     say: The pool is warm and safe for children, and there are towels up there. | La piscina tiene agua caliente, es segura para niños y allí hay toallas.
     set: subject=pool
   - match: pool, swim | piscina, alberca, pileta, nadar
+    unless: swim ... sea/beach/river, you swim | nadar ... mar/playa/río, sabe nadar
     say: The pool is on the roof. It's free, and open from nine to nine. | La piscina está en la azotea. Es gratis y abre de nueve a nueve.
     set: subject=pool
   - match: gym, fitness, work out | gimnasio, gym, hacer ejercicio
@@ -125,7 +126,7 @@ answers:
     if: subject=breakfast
     say: From seven to half past ten. | De siete a diez y media.
   - { match: *whenIsIt, if: subject=pool, say: From nine in the morning to nine at night. | De nueve de la mañana a nueve de la noche. }
-  - match: is it/that free/included, pay/cost/charge extra/more, extra cost/charge, same price, more expensive | es gratis, está incluido/incluida, pagar/cuesta más/extra/algo, coste/costo extra/adicional, mismo precio, más cara
+  - match: is it/that free/included, pay/cost/charge extra/more, extra cost/charge, surcharge, supplement, same price, more expensive | suplemento, recargo, es gratis, está incluido/incluida, pagar/cuesta más/extra/algo, coste/costo extra/adicional, mismo precio, más cara
     if: no taxi, no subject=garage
     unless: parking, spa, minibar, <breakfast>, <wifi>, taxi, more or less | más o menos, aparcamiento, parking, garaje, estacionamiento, spa, minibar, <breakfast>, <wifi>, taxi
     say: There's no extra charge for that. | No tiene ningún coste adicional.
@@ -143,7 +144,7 @@ answers:
   - match: *view
     if: mission=check_in
     say: I'll give you a room with a balcony. You can see the sea from it. | Le doy una habitación con balcón. Desde allí se ve el mar.
-  - match: "[<want>/<haveYou>] [a] quiet room, room quiet/noisy, is it quiet/noisy, face+ the street, light sleeper, street noise | [<want>/<haveYou>] [una] habitación [es] tranquila/silenciosa/ruidosa, es tranquila/ruidosa, da a la calle, sueño [muy] ligero, hay [mucho] ruido"
+  - match: "[<want>/<haveYou>] [a] quiet room, room quiet/noisy, is it quiet/noisy, face+ the street, light sleeper, street noise, room [far/further] away/far from | habitación [más] lejos/alejada/apartada, [<want>/<haveYou>] [una] habitación [es] tranquila/silenciosa/ruidosa, es tranquila/ruidosa, da a la calle, sueño [muy] ligero, hay [mucho] ruido"
     if: mission=check_in
     say: Your room faces the garden, so it's very quiet. | Su habitación da al jardín, así que es muy tranquila.
   - match: quiet, quieter, noisy, [no] noise, face+ the street | tranquila, silenciosa, ruidosa, [no hay] ruido, da a la calle
@@ -186,6 +187,9 @@ answers:
   - match: minibar, mini bar, fridge | minibar, nevera, refrigerador
     if: no mission=check_out
     say: The room has a small fridge with a minibar. Only the water is free. | La habitación tiene una nevera pequeña con minibar. Solo el agua es gratis.
+  - match: room for (<number:3-4>/a family/families) | habitación para (<number:3-4>/familias)
+    unless: room for <duration> | habitación para <duration>
+    say: Our family rooms have four beds. | Las habitaciones familiares tienen cuatro camas.
   - match: extra bed | cama supletoria/extra/adicional
     say: We can add a bed for twenty euros a night. | Podemos poner una cama supletoria por veinte euros la noche.
   - match: <supply> | <supply>
@@ -222,6 +226,7 @@ answers:
   - match: upgrade, bigger/better room | habitación (mejor/más grande/superior)
     say: I have a suite free, at a hundred and eighty euros a night. | Tengo una suite libre, a ciento ochenta euros la noche.
   - match: difference | diferencia
+    unless: pay+, time difference | pagar+, diferencia horaria
     if: mission=check_in, no smallTalk
     say: The single has one small bed. The double is bigger, and the suite has a living room. | La individual tiene una cama pequeña. La doble es más grande, y la suite tiene salón.
 
@@ -240,7 +245,7 @@ answers:
     say: A taxi is the quickest way. The airport is twenty-five minutes from here. | Lo más rápido es un taxi. El aeropuerto está a veinticinco minutos.
     then: offerTaxi
   - match: traffic | tráfico, atasco
-    if: no smallTalk
+    unless: <askAboutLuna> | <askAboutLuna>
     say: There's little traffic at this hour. | A esta hora hay poco tráfico.
   - match: (<whatTime>/early) & <checkIn> | <whatTime> & (<checkIn>/entrada)
     say: Rooms are ready from two, or earlier if we can manage it. | Las habitaciones están listas desde las dos, o antes si podemos.
@@ -292,7 +297,8 @@ answers:
     say: All taxes are included. | Todos los impuestos están incluidos.
   - match: receipt, invoice, a copy, see the bill, email it/me, by email, company name, paper for my company/work/boss | recibo, factura, copia, comprobante, ver la cuenta, por correo, nombre de la/mi empresa, papel para mi/la empresa
     say: Of course. I'll print the bill with the details that you need, and email you a copy. | Claro. Le imprimo la factura con los datos que necesite y le envío una copia por correo.
-  - match: dollars, pounds, exchange, change money, atm, cash machine, bank | dólares, libras, cambiar dinero, casa de cambio, cajero, banco
+  - match: dollars, pounds, exchange money/rate/office, currency, change money, atm, cash machine, bank | dólares, libras, cambiar dinero, casa de cambio, cajero, banco
+    unless: bank transfer/card/account | -
     say: We only handle euros, but there's a bank with a cash machine across the street. | Solo trabajamos con euros, pero enfrente hay un banco con cajero.
 
   # Services
@@ -303,6 +309,7 @@ answers:
   - match: wake & <time> | (despertar+/despertarme/despertador) & <time>
     say: Of course, we'll wake you {time}. | Claro, le despertamos {time}.
   - match: wake, alarm, morning call | despertar+, despertarme, despertador
+    unless: fire/smoke alarm, you wake up | -
     say: Of course, we can wake you. | Claro, podemos despertarle.
     then: wakeTime
   - match: manager, supervisor, your boss, complaint form | gerente, director, directora, encargado, responsable, su jefe, hoja de reclamaciones
@@ -311,7 +318,7 @@ answers:
     say: If anything arrives for you, I'll let you know. | Si llega algo para usted, yo le aviso.
   - match: doctor, hospital | médico, doctor, hospital
     say: I can call a doctor to the hotel. She usually comes within half an hour. | Puedo llamar a una médica. Suele venir al hotel en media hora.
-  - match: review, feedback | reseña, dejar una opinión
+  - match: a/good/online review, feedback | reseña, dejar una opinión
     say: You can leave a review on our website. Thank you! | Puede dejar una reseña en nuestra web. ¡Gracias!
   - match: <canYou> help me $, <want> help $ | ayudarme $, me puede ayudar $, <want> ayuda $
     if: wordCount<9

@@ -14,6 +14,7 @@ answers:
   - match: taxi/driver ... wait | taxi/taxista ... esperar+
     say: The driver will wait for ten minutes. | El taxista espera diez minutos.
   - match: shuttle, transfer | traslado, lanzadera
+    unless: bank/by transfer, transfer my/me | -
     say: We have no shuttle, but a taxi to the airport is thirty euros. | No tenemos traslados, pero un taxi al aeropuerto cuesta treinta euros.
     then: offerTaxi
   - match: (<whereIs>/how/get/go/way/bus/train) & <destination>, ^ [and] [to] [the] <destination> $ | (<whereIs>/cómo/ir/llegar/autobús/tren) & <destination>, ^ [y] [a] [el/la] <destination> $
@@ -28,7 +29,7 @@ answers:
     say: There's a place next door that rents cars and bikes. | Aquí al lado alquilan coches y bicicletas.
   - match: map | mapa, plano
     say: Here is a map. The hotel is right here. | Aquí tiene un mapa. El hotel está justo aquí.
-  - match: what ... see/visit, (what to/things to/what can i/what can we) do, places to, sights, sightseeing, attraction, recommend, museum, cathedral | qué ... ver/visitar, qué [se] puedo/puede/podemos hacer, lugares, sitios, recomendar+, museo, catedral
+  - match: what ... see/visit, (what to/things to/what can i/what can we) do, places to, sights, sightseeing, attraction, <askAnyTip>, museum, cathedral | qué ... ver/visitar, qué [se] puedo/puede/podemos hacer, lugares, sitios, <askAnyTip>, museo, catedral
     if: no step=problem/move/charge/roomType
     unless: movie, book, music, series, recommend this/the/your hotel | película, libro, música, serie, recomendar+ este/el hotel
     say: Don't miss the cathedral and the art museum. Both are a ten-minute walk away. | No se pierda la catedral y el museo de arte. Están a diez minutos a pie.
@@ -39,10 +40,11 @@ answers:
   - match: shop/store/supermarket & open/close/hours | tienda/supermercado & abre/abren/abierto/cierra/cierran/horario
     say: Most shops are open from ten to nine. | Casi todas las tiendas abren de diez a nueve.
   - match: "[where ...] [buy] souvenir/gift/present/postcard/stamp | [dónde ...] [comprar] recuerdo/regalo/postal/sello"
-    if: no smallTalk
+    unless: <askAboutLuna> | <askAboutLuna>
     say: The shop across the street has souvenirs, postcards and stamps. | En la tienda de enfrente hay recuerdos, postales y sellos.
   - match: to run/jog, go running/jogging, for a run/walk, a park | correr, pasear, dar un paseo, un parque
-    if: turn=question/request, no smallTalk
+    unless: <askAboutLuna> | <askAboutLuna>
+    if: turn=question/request
     say: There's a lovely park by the river, five minutes away. | Hay un parque precioso junto al río, a cinco minutos.
   - match: event, concert, festival, anything on/happening | evento, concierto, festival, espectáculo
     if: turn=question
@@ -79,18 +81,19 @@ answers:
   - match: (leave/give) a tip, i/to tip, tipping | propina
     say: Tips aren't expected here, but they're always appreciated. | Aquí la propina no es obligatoria, pero siempre se agradece.
   - match: nightlife, nightclub, go out, flamenco, dancing | vida nocturna, discoteca, salir de noche/fiesta, flamenco, bailar
-    if: no smallTalk
+    unless: <askAboutLuna> | <askAboutLuna>
     say: The streets by the river are full of bars with live music. | Las calles junto al río están llenas de bares con música en directo.
-  - match: museum/cathedral & open/close/hours | museo/catedral & abre/abierto/abierta/cierra/horario
-    say: It's open every day, from ten until eight. | Abre todos los días, de diez a ocho.
+  - match: museum/cathedral & open/close/hours/free/<howMuch> | museo/catedral & abre/abierto/abierta/cierra/horario/gratis/<howMuch>
+    say: It's open every day, from ten until eight. Admission is eight euros. | Abre todos los días, de diez a ocho. La entrada cuesta ocho euros.
   - match: wine, beer, snack | vino tinto/blanco, de vino, cerveza
-    unless: you like/drink | gusta
-    if: no smallTalk, no step=charge
+    unless: you like/drink, <askAboutLuna> | gusta, <askAboutLuna>
+    if: no step=charge
     say: Our bar can serve you that, and there's a supermarket on this street. | Se lo pueden servir en nuestro bar, y en esta calle hay un supermercado.
   - match: (leave/return/give back/do with) ... key | (dejo/dejar/devuelvo/devolver/hago con) ... llave
     say: You can leave the key here with me. | Puede dejarme la llave aquí.
   - match: is it/that clean/better/okay, does ... work, have hot water | está limpia/limpio, es mejor, funciona [bien] todo/la/el, tiene agua caliente
-    if: goal=move, no smallTalk
+    unless: <askAboutLuna> | <askAboutLuna>
+    if: goal=move
     say: I checked room thirty myself this morning, and everything works. | Yo misma he revisado la treinta esta mañana, y todo funciona.
   - match: why, what happened, how is/can/could this/that/it, is it/this/that normal, always ... noisy/like, every night | por qué, qué [ha] pasó/pasado/pasa, cómo (es posible/puede ser), es normal, siempre ... ruido/así, todas las noches
     unless: why should/must/(do i)/(can not), pay | por qué (tengo que/debo/no puedo/no puede), pagar

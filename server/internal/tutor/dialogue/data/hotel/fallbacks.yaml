@@ -9,10 +9,10 @@ fallbackAnswers:
   - match: <askRoom> | <askRoom>
     unless: the/my/our room | la/mi/nuestra habitación, el/mi cuarto
     if: no smallTalk
-    say: We have rooms available. | Tenemos habitaciones libres.
+    say: I'll check which rooms are free. | Voy a mirar qué habitaciones quedan libres.
   - match: <haveYou> | <haveYou>
     if: no smallTalk
-    say: I'm not sure we have that, but I'll find out for you. | No sé si tenemos, pero se lo averiguo.
+    say: I'm not sure, but I'll find out for you. | No lo sé seguro, pero se lo averiguo.
   - match: <canYou> [please] [double] check/look | <canYou> comprobar/comprobarlo/revisar/revisarlo/mirar/mirarlo
     if: no smallTalk
     say: Let me check. | Lo compruebo.
@@ -23,10 +23,10 @@ fallbackAnswers:
   - match: <askPermission> | <askPermission>
     say: That should be no problem. | No creo que haya problema.
   - match: <whereIs>, how ... get/go to, near/around here, nearby | <whereIs>, cómo ... ir/llegar, cerca de aquí, por aquí
-    if: no smallTalk
+    unless: where do/did/are/were/would you, <askAboutLuna> | usted, <askAboutLuna>
     say: I'll look it up and mark it on a map for you. | Ahora lo busco y se lo marco en un plano.
   - if: no smallTalk
-    unless: you, your | usted, tú, te, su, le gusta
+    unless: <addressesLuna> | <addressesLuna>
     say: &checkLater
       - I'm not sure, but I'll find out and let you know. | No estoy segura, pero lo averiguo y le aviso.
       - Let me ask my colleague about that. | Déjeme preguntárselo a mi compañero.

@@ -220,8 +220,8 @@ reactions:
   - match: nobody/one came/answered/come, already called/told/asked, second/third time, called ... times/twice | nadie vino/contestó/contesta, no vino/contesta nadie, ya llamé/avisé, segunda/tercera vez que
     say: I apologize, someone should have helped you. I'll handle it myself. | Le pido disculpas, alguien debería haberle atendido. Me encargo yo.
   - match: >-
-      left/forgot ... (in the/in my/in our) room/bathroom/safe/closet, left/forgot ... upstairs, look/search/check in the/my/our room
-      | dejé/dejado/olvidé/olvidado/dejó ... (en la/en mi/en el) habitación/cuarto/baño/armario/caja, dejé/dejado/olvidé ... arriba, buscar+/mirar+/buscarlo en la/el/mi habitación/cuarto
+      left/forgot ... (in the/in my/in our) room/bathroom/safe/closet, left/forgot ... upstairs, left/forgot ... (on/in/under/by) the bed/bedside/nightstand/drawer/wardrobe/shower, look/search/check in the/my/our room
+      | dejé/dejado/olvidé/olvidado/dejó ... (en la/en mi/en el) habitación/cuarto/baño/armario/caja, dejé/dejado/olvidé ... arriba, dejé/dejado/olvidé/olvidado ... (en/sobre) la/el cama/mesilla/mesita/cajón/ducha, buscar+/mirar+/buscarlo en la/el/mi habitación/cuarto
     if: turn=statement/question/request
     unless: key | llave
     say: Don't worry, my colleague will go up and look for it. | No se preocupe, mi compañero sube a buscarlo.
