@@ -60,3 +60,8 @@ conversations:
     turns:
       - { say: "I took the wrong bus." }
       - { say: "Where is the bus stop?", expect: [next to the kiosk], reject: [sixth stop] }
+  - name: does not sell a bus ticket for another purchase
+    mission: directions.find_the_way
+    language: es
+    turns:
+      - { say: dónde puedo comprar un cargador, reject: [billete] }

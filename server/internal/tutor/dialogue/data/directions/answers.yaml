@@ -27,8 +27,8 @@ answers:
     say: "{place} is on the other side of town, twenty minutes away by bus. | {place} está al otro lado de la ciudad, a veinte minutos en autobús."
     set: place={place}
   - match: <askDistance> | <askDistance>
-    if: mission=wrong_bus, no smallTalk
-    unless: wait+, <ticket> | esperar+, <ticket>
+    if: mission=wrong_bus
+    unless: wait+, <ticket>, <askAboutLuna> | esperar+, <ticket>, <askAboutLuna>
     say: It's twenty minutes by bus, and over an hour on foot. | Son veinte minutos en autobús, y más de una hora a pie.
   - match: (did/have) we [already] pass/passed/miss/missed/go, does this <bus> [not] go, is this [not] the <bus>/stop/way, what/which <bus>/line/number is this | (hemos pasado/pasamos/nos hemos pasado), este <bus> [no] va, no es este el, qué <bus>/línea es este/esta
     if: mission=wrong_bus
@@ -61,7 +61,8 @@ answers:
     say: It's a big bank with a green sign, a little further along. | Es un banco grande con un cartel verde, un poco más adelante.
   - { match: <askWay> & <place> | <askWay> & <place>, unless: *insidePlace, if: no mission=wrong_bus, say: *route, set: "place={place}" }
   - match: <askDistance> | <askDistance>
-    if: mission=find_the_way, no smallTalk
+    unless: <askAboutLuna> | <askAboutLuna>
+    if: mission=find_the_way
     say: It's about {place.walk} on foot. | Está a unos {place.walk} a pie.
   - match: <askTurn>, which way, and then, then what, after that, where is it $, how do/can i get there | <askTurn>, por dónde, y luego/después, dónde está $, cómo llego/voy [allí] $
     unless: north, south, east, west | norte, sur
@@ -111,13 +112,14 @@ answers:
   - match: toilet, restroom, bathroom | baño, aseo, servicios
     unless: train | tren
     say: There are public restrooms just over there, on the right. | Hay aseos públicos ahí mismo, a la derecha.
-  - match: recommend, suggest, where should/can i go, somewhere, any idea | recomendar+, sugerir+, adónde [puedo] ir, algún/un sitio/lugar, alguna idea
+  - match: <askAnyTip>, suggest, where should/can i go, somewhere, any idea | <askAnyTip>, sugerir+, adónde [puedo] ir, algún/un sitio/lugar, alguna idea
     if: mission=train_ticket, no goal=ticket
     say: Seville is lovely for a weekend, and Valencia has the beach. | Sevilla es preciosa para un fin de semana, y Valencia tiene playa.
-  - match: what ... see/visit, places to, things to do, sights, recommend, anything interesting, what/anything [else] ... worth [seeing/visiting] | qué ... ver/visitar, lugares, sitios, recomendar+, algo interesante, qué/algo [más] ... vale/merece la pena [ver/visitar]
+  - match: what ... see/visit, places to, things to do, sights, <askAnyTip>, anything interesting, what/anything [else] ... worth [seeing/visiting] | qué ... ver/visitar, lugares, sitios, <askAnyTip>, algo interesante, qué/algo [más] ... vale/merece la pena [ver/visitar]
     unless: restaurant, movie, book | restaurante, película, libro
     say: Don't miss the cathedral and the market. The old town is beautiful at sunset. | No se pierda la catedral ni el mercado. El casco antiguo es precioso al atardecer.
-  - match: souvenir, shops, shopping | recuerdos, tiendas, compras
+  - match: souvenir, shops, shopping, (where/somewhere/place) ... buy <a> [<word>] <onlyNoun> | recuerdos, tiendas, compras, dónde ... comprar+ <a> <noun>
+    unless: buy ... <ticket>/pass/card | comprar+ ... <ticket>/entrada/abono/tarjeta
     say: The best shops are around the main square. | Las mejores tiendas están alrededor de la plaza Mayor.
   - match: tour, guided, audio guide | tour, visita guiada, excursión, audioguía
     say: There's a guided tour every day at noon, in English and Spanish. | Hay una visita guiada todos los días a las doce, en inglés y en español.
@@ -132,6 +134,7 @@ answers:
   - match: parking, park my/the car | aparcar, estacionar, aparcamiento, estacionamiento
     say: There's a parking lot under the main square. | Hay un aparcamiento debajo de la plaza Mayor.
   - match: charge my, charger, use/borrow your phone | cargar, cargador, usar su/tu teléfono/móvil/celular
+    unless: buy | comprar+
     if: no mission=train_ticket
     say: You can use my charger for a few minutes. | Puede usar mi cargador unos minutos.
   - match: weather, rain | qué tiempo, clima, llover

@@ -3,7 +3,7 @@ answers:
   - match: get off/out/down, which/what stop | me/nos bajo/bajamos, bajar, bajarme, bajarnos, qué/cuál parada
     if: step=line
     say: Your stop is Plaza Mayor. The screen shows each stop. | Su parada es Plaza Mayor. La pantalla anuncia cada parada.
-  - match: get off/out/down, which/what stop, how many stops, name of the stop, stop called | me/nos bajo/bajamos, bajar, bajarme, bajarnos, qué/cuál parada, cuántas paradas, llama la parada
+  - match: get off/out/down, which/what stop, how many stops, name of the stop, stop called, my stop | mi parada, me/nos bajo/bajamos, bajar, bajarme, bajarnos, qué/cuál parada, cuántas paradas, llama la parada
     if: no mission=train_ticket
     say: Get off at the sixth stop, Plaza Mayor. The screen shows each stop. | Bájese en la sexta parada, Plaza Mayor. La pantalla anuncia cada parada.
   - match: last <bus>, night <bus>, <bus> ... at night | último <bus>, nocturno, <bus> ... por la noche
@@ -15,6 +15,8 @@ answers:
     if: no mission=train_ticket
     unless: last | último
     say: The bus comes every ten minutes. The next one is in five. | El autobús pasa cada diez minutos. El próximo llega en cinco.
+  - match: <haveYou> [any] change, exact/give change, change for a | <haveYou>/dan/da cambio, importe/dinero exacto/justo
+    say: You don't need the exact amount. We give change. | No hace falta el importe exacto. Damos cambio.
   - match: change, transfer, direct | transbordo, cambiar, directo
     if: mission=wrong_bus
     say: It's direct, so you don't need to change. | Es directo, así que no tiene que hacer transbordo.
@@ -33,9 +35,9 @@ answers:
   - match: stay on, you go/going back, you take/drive me [back], this <bus> go back, <canI> stay on [this/the] [<bus>] | quedarme, usted vuelve/regresa, me puede llevar [de vuelta], este <bus> vuelve/regresa, <canI> quedarme/seguir en este <bus>
     if: mission=wrong_bus
     say: I'm sorry, this bus is going to the garage now. | Lo siento, este autobús se va ya a la cochera.
-  - match: day/weekly/tourist/travel pass/card/ticket | abono, bono, pase, tarjeta turística, tarjeta de transporte
+  - match: day/weekly/tourist/travel pass/card/ticket | abono, bono, un/el/algún pase, tarjeta turística, tarjeta de transporte
     say: A day pass is six euros, for the bus and the subway. | El abono de un día cuesta seis euros y sirve para el autobús y el metro.
-  - match: where ... buy/get [a/the] <ticket>/it/one | dónde ... comprar+ [un/el] [<ticket>]
+  - match: where ... buy/get [a/the] <ticket>/it/one | dónde ... comprar+ [un/el/los/otro] (<ticket>/uno/$), dónde ... comprarlo
     if: no mission=train_ticket
     say: You can buy a ticket from the driver, in cash or by card. | Puede comprarle el billete al conductor, en efectivo o con tarjeta.
   - match: take/accept/pay/use ... <payment> | aceptar+/pagar/usar ... <payment>
@@ -56,12 +58,15 @@ answers:
     say: A bus or subway ticket is two euros. | El billete de autobús o de metro cuesta dos euros.
   - { match: "<howMuch>, free | <howMuch>, gratis", if: step=map, say: The map is free. | El mapa es gratis. }
   - match: <bus>, which/what line/number, public transport, by/take [the] subway/metro, tram | <bus>, qué línea/número, transporte público, en metro, tomar/coger el metro, tranvía
-    if: no mission=train_ticket, no smallTalk
-    unless: bus driver | conductor/conductora de autobús
+    if: no mission=train_ticket
+    unless: bus driver, <askAboutLuna> | conductor/conductora de autobús, <askAboutLuna>
     say: Bus number four is the best way. It stops across the street. | Lo mejor es el autobús número cuatro. Para al otro lado de la calle.
     set: askedBus
 
   # Trains
+  - match: <howMuch> [is] [it] [in total] ... (with/after) the/my/our [<word>] discount | <howMuch> [en total] ... con el/mi descuento
+    if: goal=ticket
+    say: It's {city.price} each way, less twenty percent for anyone with a discount. | Son {city.price} por trayecto, menos un veinte por ciento para quien tenga descuento.
   - match: <howMuch>, <howMuch> & total/altogether/both/everything/now/<trip>, total | <howMuch>, <howMuch> & total/todo/ahora/(los dos)/<trip>, total
     unless: first class, one way, single, time | primera, solo ida
     if: goal=ticket, trip=round
@@ -79,25 +84,29 @@ answers:
   - { match: <howMuch> | <howMuch>, if: goal=ticket, unless: first class | primera, say: It's forty euros each way. | Son cuarenta euros por trayecto. }
   - { match: <howMuch> | <howMuch>, if: mission=train_ticket, unless: first class | primera, say: Most tickets are about forty euros each way. | Casi todos los billetes cuestan unos cuarenta euros por trayecto. }
   - match: &duration how long, how many hours, how much time, (when/what time) & (arrive/get there/get in) | cuánto [tiempo] [se] tarda/dura/demora, cuánto tiempo, cuántas horas, (cuándo/qué hora) & llega/llego/llegamos
-    if: mission=train_ticket, no smallTalk
+    unless: <askAboutLuna> | <askAboutLuna>
+    if: mission=train_ticket
     say: You reach {city} {city.ride} after you leave. | Llega a {city} {city.ride} después de salir.
-  - { match: *duration, if: "mission=train_ticket, no smallTalk", say: The trip takes about three hours. | El viaje dura unas tres horas. }
+  - { match: *duration, if: mission=train_ticket, unless: "<askAboutLuna> | <askAboutLuna>", say: The trip takes about three hours. | El viaje dura unas tres horas. }
   - match: last train/one, train back, return train | último [tren], tren de vuelta/regreso
     if: mission=train_ticket
     say: The last train leaves at nine at night, in both directions. | El último tren sale a las nueve de la noche, en los dos sentidos.
+  - match: "[<canI>] smoke/vape | [<canI>] fumar/vapear"
+    unless: <askSmoking> | <askSmoking>
+    say: You can only smoke in the street. | Solo se puede fumar en la calle.
   - match: (what time/when) & platform/track | (qué hora/cuándo) & andén/vía
     say: The next one leaves at ten, from platform three. | El próximo sale a las diez, del andén tres.
   - match: platform, track, where ... train/leave/board/wait | andén, vía, plataforma, dónde ... tren/sale/subo/espero
     if: mission=train_ticket
     say: It's platform three, down the stairs on your left. | Es el andén tres, bajando la escalera de su izquierda.
   - match: (<askDeparture>/<haveYou>/<ticket>) & <city> | (<askDeparture>/<haveYou>/<ticket>) & <city>
-    if: mission=train_ticket, no smallTalk
-    unless: arrive, last | llega, último
+    if: mission=train_ticket
+    unless: arrive, last, <askAboutLuna> | llega, último, <askAboutLuna>
     say: Trains to {city} leave at ten, two, six and nine. | Los trenes a {city} salen a las diez, a las dos, a las seis y a las nueve.
     set: city={city}
   - match: <askDeparture>, what [trains] <haveYou> $, how often, earlier, later, train ... morning/afternoon/evening | <askDeparture>, cada cuánto, más temprano/tarde/pronto, tren ... mañana/tarde/noche
-    if: mission=train_ticket, no smallTalk
-    unless: last, back, be here/there | último, vuelta, estar, no sé cuándo
+    if: mission=train_ticket
+    unless: last, back, be here/there, <askAboutLuna> | último, vuelta, estar, no sé cuándo, <askAboutLuna>
     say: There's a train at ten in the morning, and then at two, six and nine. | Hay un tren a las diez de la mañana, y luego a las dos, a las seis y a las nueve.
   - match: (do i/do we/is there) [have] [enough] time for/to | (tengo/tenemos/hay/me da/nos da) tiempo de/a/para
     if: mission=train_ticket
@@ -109,7 +118,7 @@ answers:
     if: mission=train_ticket
     say: It's a direct train, so you don't need to change. | Es un tren directo, así que no tiene que hacer transbordo.
   - match: discount, reduction, student, senior, pensioner, (for/price/do) child/children/kid, child/children/kid pay/ticket/free | descuento, estudiante, jubilado, para niño, niño paga/pagan/gratis
-    if: no smallTalk
+    unless: <askAboutLuna> | <askAboutLuna>
     say: Students, children and seniors get twenty percent off. | Estudiantes, niños y jubilados tienen un veinte por ciento de descuento.
   - match: cheap, cheaper, cheapest, less expensive, slow/slower/local/regional train, <bus> | barato, barata, económico, más barato/económico, menos caro, tren lento, <bus>
     if: mission=train_ticket
@@ -128,7 +137,7 @@ answers:
     say: Of course. What shall I change it to? | Claro. ¿Para cuándo se lo cambio?
     set: isChangingDate
     wait: true
-  - match: change/cancel ... <ticket>/date/it/time, [<howMuch> is the] cancellation, refund, refundable, flexible, money back, if i miss, plans change | cambiar/cancelar/anular/devolver ... <ticket>/fecha/hora/vuelta/dinero, cambiarlo, cancelarlo, anularlo, reembolso, reembolsable, si pierdo
+  - match: change/cancel ... <ticket>/date/it/time, [<howMuch> is the] cancellation, refund, refundable, flexible, money back, [what happens] if i/we miss [the/my/our] [train], plans change | cambiar/cancelar/anular/devolver ... <ticket>/fecha/hora/vuelta/dinero, cambiarlo, cancelarlo, anularlo, reembolso, reembolsable, [qué pasa] si pierdo/perdemos [el] [tren]
     if: mission=train_ticket
     say: You can change or cancel for free until the train leaves. After that, it's ten euros. | Puede cambiarlo o anularlo gratis hasta la salida del tren. Después cuesta diez euros.
   - match: open return/ticket, leave the return open | vuelta abierta, billete abierto, dejar abierta la vuelta
@@ -141,7 +150,8 @@ answers:
     if: mission=train_ticket
     say: Your seat is reserved, in car five. | Su asiento va reservado, en el vagón cinco.
   - match: food, eat, dining/buffet/restaurant car, snack, (cafe/coffee/restaurant/bar) & (train/board) | comida, comer, (cafetería/café/restaurante/bar) & (tren/bordo)
-    if: mission=train_ticket, no smallTalk
+    unless: <askAboutLuna> | <askAboutLuna>
+    if: mission=train_ticket
     say: There's a café in car four, and you can bring your own food. | Hay cafetería en el vagón cuatro, y puede llevar su propia comida.
   - match: wifi, wi fi, internet, outlet, socket, plug, charge my, air conditioning, toilet, bathroom, restroom | wifi, internet, enchufe, cargar, aire acondicionado, baño, aseo
     if: mission=train_ticket
@@ -217,7 +227,8 @@ answers:
   - match: if i get lost, if i do not find | si me pierdo, si no lo/la encuentro
     say: Just ask anyone. People here are very helpful. | Pregunte a cualquiera. Aquí la gente es muy amable.
   - match: crowded, busy, full, many people/tourists, queue, long line | lleno, mucha gente, muchos turistas, cola, fila
-    if: no smallTalk, turn=question
+    unless: <askAboutLuna> | <askAboutLuna>
+    if: turn=question
     say: It's quiet today, but weekends get busy. | Hoy está tranquilo, pero los fines de semana se llena.
   - match: best view, viewpoint, sunset | mejor vista, mirador, atardecer
     say: The best view is from the castle, at sunset. | La mejor vista es la del castillo, al atardecer.

@@ -14,10 +14,11 @@ fallbackAnswers:
     if: mission=train_ticket
     say: If you can carry it, you can take it on the train. | Si puede cargar con ello, puede subirlo al tren.
   - match: near/around here, nearby, where can i buy/find/get | cerca de aquí, por aquí, dónde puedo comprar/encontrar
-    if: no smallTalk
+    unless: where do/did/are/were/would you, <askAboutLuna> | usted, <askAboutLuna>
     say: Try the streets around the main square. Almost everything is there. | Pruebe por la plaza Mayor. Allí hay casi de todo.
   - match: <askWay> | <askWay>
-    if: no mission=train_ticket, no smallTalk
+    unless: where do/did/are/were/would you, <askAboutLuna> | usted, <askAboutLuna>
+    if: no mission=train_ticket
     say: I'm not sure about that one. They'll know at the tourist office. | Eso no lo sé con seguridad. En la oficina de turismo lo sabrán.
   - match: <askPermission> | <askPermission>
     say: That should be no problem. | No creo que haya problema.
@@ -26,7 +27,7 @@ fallbackAnswers:
     unless: idea, recommendation, suggestion, tip, favorite | idea, recomendación, consejo, favorito
     say: Not here, I'm afraid. | Aquí no, lo siento.
   - if: no smallTalk
-    unless: you, your | usted, tú, te, su, le gusta
+    unless: <addressesLuna> | <addressesLuna>
     say: &checkLater I don't want to mislead you, so let me look that up. | No quisiera informarle mal, así que déjeme consultarlo.
   - match: <askBusiness> | <askBusiness>
     if: smallTalk
