@@ -80,3 +80,8 @@ conversations:
     turns:
       - { say: "I'm flying to Rome." }
       - { say: "Can I take this bottle of water with me?", expect: [Liquids], reject: [found your booking] }
+  - name: names the gate with the boarding time
+    mission: airport.check_in
+    language: en
+    turns:
+      - { say: what time is boarding, expect: [half past eleven, twenty-two] }

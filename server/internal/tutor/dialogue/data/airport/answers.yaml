@@ -20,7 +20,7 @@ answers:
       BC: You leave from gate twenty-two. Turn left after security and follow the signs. | Sale por la puerta veintidós. Gire a la izquierda tras el control y siga los carteles.
   - match: <whatTime> & board+, <whatTime> & gate, <whatTime> & <enterPlane> | <whatTime> & (embarque/embarcar+/abordar+/abordaje/puerta/<enterPlane>)
     if: mission=check_in
-    say: Boarding starts at half past eleven. | El embarque empieza a las once y media.
+    say: Boarding starts at half past eleven, at gate twenty-two. | El embarque empieza a las once y media, en la puerta veintidós.
   - match: ^ [and] [at] what time $ | ^ [y] [a] qué hora $
     if: mission=check_in, no smallTalk
     say: Boarding starts at half past eleven. | El embarque empieza a las once y media.
@@ -40,8 +40,8 @@ answers:
     if: mission=missed_connection
     say: It's six hours until tonight's flight. | Faltan seis horas para el vuelo de esta noche.
   - match: on time, any/a delay, delayed, be/is/running late, canceled, cancelled | a tiempo, a su hora, puntual, hay/tiene/lleva/con/algún retraso, retrasado, demorado, cancelado
-    if: no mission=lost_luggage, no smallTalk
-    unless: was, first flight | llegó, primer vuelo
+    if: no mission=lost_luggage
+    unless: was, first flight, <askAboutLuna> | llegó, primer vuelo, <askAboutLuna>
     say: For now, the flight is on time. | De momento, el vuelo sale a su hora.
   - { match: &direct "direct, nonstop, [how long is the] layover/stopover/stop, change planes, connection | directo, [cuánto [tiempo] dura la] escala, cambiar de avión, conexión", if: mission=missed_connection, say: "Tonight's flight stops in Paris for two hours. Tomorrow's is direct. | El de esta noche hace dos horas de escala en París. El de mañana es directo." }
   - { match: *direct, if: mission=check_in, say: It's a direct flight. | Es un vuelo directo. }
@@ -69,12 +69,15 @@ answers:
     say: Of course. Window or aisle? | Claro. ¿Ventanilla o pasillo?
     wait: true
   - match: <seat> | <seat>
-    if: no smallTalk, no mission=lost_luggage, no new=seat
-    unless: <whereIs> | <whereIs>
+    if: no mission=lost_luggage, no new=seat
+    unless: <whereIs>, <askAboutLuna> | <whereIs>, <askAboutLuna>
     say: Yes, I have {seat} for you. | Sí, tengo {seat} para usted.
     set: seat={seat}
   - match: my seat, which/what seat/row, seat number | mi asiento, qué asiento/fila, número de asiento
     say: You have {seat}. The number is on your boarding pass. | Tiene {seat}. El número viene en la tarjeta de embarque.
+  - match: sit/seat (together/next to my/with my/beside my) | sentarnos/ir/asientos juntos/juntas, sentarme (con/junto a/a el lado de) mi
+    if: no mission=lost_luggage
+    say: I'll give you seats next to each other. | Les doy asientos contiguos.
   - match: seat | asiento, plaza
     if: no mission=lost_luggage
     say: I have both window and aisle seats free. | Tengo asientos libres de ventanilla y de pasillo.
@@ -139,8 +142,8 @@ answers:
   - match: knife, scissors, razor | cuchillo, navaja, tijeras
     say: Sharp objects must go in a checked bag. | Los objetos cortantes tienen que ir facturados.
   - match: guitar, violin, instrument, bike, bicycle, skis, surfboard, golf | guitarra, violín, instrumento, bici, bicicleta, esquís, tabla de surf
-    if: mission=check_in, no smallTalk
-    unless: seat | asiento
+    if: mission=check_in
+    unless: seat, <askAboutLuna> | asiento, <askAboutLuna>
     say: That goes as special luggage, at desk number one. | Eso va como equipaje especial, en el mostrador uno.
     set: specialLuggage
   - match: <howMuch> & guitar/violin/instrument/bike/bicycle/skis/surfboard/golf | <howMuch> [facturar/llevar] & guitarra/violín/instrumento/bici/bicicleta/esquís/tabla
@@ -149,7 +152,8 @@ answers:
   - match: stroller, pushchair, car seat | carrito de bebé, cochecito, carriola
     say: It travels for free, and you can keep it until the gate. | Viaja gratis, y puede llevarlo hasta la puerta.
   - match: my dog/cat/pet, (<howMuch>/pay) & dog/cat/pet, take/bring/allow ... dog/cat/pet, pets allowed | (<howMuch>/pagar) & perro/gato/mascota, mi perro/gato/mascota, llevar/admiten/permiten ... perro/gato/mascota
-    if: mission=check_in, no smallTalk
+    unless: <askAboutLuna> | <askAboutLuna>
+    if: mission=check_in
     say: Pets under eight kilos can travel in the cabin, for fifty euros. | Las mascotas de menos de ocho kilos pueden ir en cabina, por cincuenta euros.
   - match: fragile | frágil
     if: mission=check_in
@@ -195,7 +199,7 @@ answers:
     if: mission=missed_connection
     say: You can claim compensation or a refund with this form. We reply within two weeks. | Puede pedir una indemnización o un reembolso con este formulario. Respondemos en dos semanas.
   - { match: *claim, if: mission=lost_luggage, say: &expenses "Buy what you need and keep the receipts. We refund up to a hundred euros a day. | Compre lo necesario y guarde los recibos. Le devolvemos hasta cien euros al día." }
-  - { match: "[<canI>] buy [some/new] [clothes], clothes, toothbrush, toiletries, wear, a suit, a dress, meantime, pay for | comprar, compro, ropa, cepillo, mientras tanto, un traje, un vestido, me pongo", if: "mission=lost_luggage, no smallTalk", say: *expenses }
+  - { match: "[<canI>] buy [some/new] [clothes], clothes, toothbrush, toiletries, wear, a suit, a dress, meantime, pay for | [<canI>] comprar [ropa], compro, ropa, cepillo, mientras tanto, un traje, un vestido, me pongo", if: mission=lost_luggage, unless: "<askAboutLuna> | <askAboutLuna>", say: *expenses }
   - match: how much [money] ... spend [for/on] [clothes], spending limit | cuánto [dinero] ... gastar [en] [ropa]
     if: mission=lost_luggage
     say: We refund up to a hundred euros a day, with receipts. | Le devolvemos hasta cien euros al día, con los recibos.
@@ -203,8 +207,8 @@ answers:
     if: no mission=check_in
     say: Send the receipts through our website, and we pay within two weeks. | Envíe los recibos por nuestra web, y le pagamos en dos semanas.
   - match: <howMuch>, have/need to pay [for] [the] [delivery/ticket/flight/hotel], free, cost, pay extra, who pay | <howMuch>, tengo que pagar [el/la] [envío/entrega/billete/vuelo/hotel], gratis, coste, costo, quién paga
-    if: no mission=check_in, no smallTalk
-    unless: taxi, bus, train, wifi, lounge, compensation, voucher | taxi, autobús, tren, wifi, sala, indemnización, el vale
+    if: no mission=check_in
+    unless: taxi, bus, train, wifi, lounge, compensation, voucher, <askAboutLuna> | taxi, autobús, tren, wifi, sala, indemnización, el vale, <askAboutLuna>
     say: You don't pay anything. The airline covers it. | Usted no paga nada. Lo cubre la aerolínea.
   - match: (you/airline/who) ... pay+/cover+/refund+ ... taxi/train/bus | (me pagan/pagan/cubre/cubren/quién paga) ... taxi/tren/autobús
     if: no mission=check_in
@@ -212,7 +216,7 @@ answers:
   - match: <howMuch>, have/need to pay, is it/that free, cost | <howMuch>, tengo que pagar, es gratis, cuesta
     if: mission=check_in
     unless: lounge, business, upgrade, wifi, first class | sala, clase, business, wifi
-    say: Your ticket includes a seat and one suitcase. Each extra bag is forty euros. | Su billete incluye el asiento y una maleta. Cada maleta de más son cuarenta euros.
+    say: Your ticket includes a seat and one suitcase. An extra or heavy bag is forty euros. | Su billete incluye el asiento y una maleta. Una maleta de más o con sobrepeso son cuarenta euros.
   - match: pay ... card/cash, take/accept card/cash | pagar ... tarjeta/efectivo, aceptan tarjeta/efectivo
     say: We take both cards and cash. | Aceptamos tarjeta y efectivo.
   - match: where ... pay [for] [the] [second/extra] [<bag>] | dónde [se] pago/paga [la/el] [segunda/otra] [<bag>/exceso]
@@ -223,19 +227,20 @@ answers:
     if: mission=missed_connection, no smallTalk
     say: A storm closed the runway for an hour, and everything was delayed. | Una tormenta cerró la pista una hora y todo se retrasó.
   - match: why, what happened, how is/did/could this/that/it, where is it/my/the [<bag>] [now] $, know where | por qué, qué [ha] pasó/pasado, cómo es posible, dónde está [mi/la] [<bag>] [ahora] $, sabe dónde
-    if: mission=lost_luggage, no smallTalk
+    unless: <askAboutLuna> | <askAboutLuna>
+    if: mission=lost_luggage
     say: It looks like it stayed at your departure airport. It wasn't loaded in time. | Parece que se quedó en el aeropuerto de salida. No la cargaron a tiempo.
   - match: if you do not find, if it is lost, if it does not, never find/arrive, lost forever, will/can you find | si no [la] encuentran/aparece/llega, si se pierde, la van a encontrar, puede/pueden encontrarla, qué pasa si no [la] encuentran/aparece/llega
     if: mission=lost_luggage
     unless: number, call | número, llamar
     say: Almost all bags turn up in two days. If not, we pay for the suitcase and its contents. | Casi todas aparecen en dos días. Si no, le pagamos la maleta y su contenido.
   - match: "[<whatTime>] <askDelivery> [<bag>] | <askDelivery>, qué hora"
-    if: mission=lost_luggage, no smallTalk
-    unless: close, open, bus, train | cierran, abren, autobús, tren
+    if: mission=lost_luggage
+    unless: close, open, bus, train, <askAboutLuna> | cierran, abren, autobús, tren, <askAboutLuna>
     say: We'll bring it to your address tomorrow before noon. | Se la llevamos a su dirección mañana antes del mediodía.
   - match: today, tonight, sooner, earlier, faster | hoy, esta noche, antes $, más rápido/pronto
-    if: goal=delivery, no smallTalk
-    unless: how are | cómo está, qué tal
+    if: goal=delivery
+    unless: how are, <askAboutLuna> | cómo está, qué tal, <askAboutLuna>
     say: I'm sorry, there are no more flights today. It will come on the first one tomorrow. | Lo siento, hoy no hay más vuelos. Vendrá en el primero de mañana.
   - match: >-
       call/contact/text/notify/email me/you, phone number, number ... call, let me know, track, how will/do i know, reference, copy, is there a [phone] number, track/check/follow ... online/website/app

@@ -39,7 +39,7 @@ answers:
     say: There are water fountains after security, next to the restrooms. | Hay fuentes de agua después del control, junto a los aseos.
   - match: duty free, shop, store, souvenir, where ... buy | duty free, tienda, recuerdos, dónde ... comprar
     say: The shops are upstairs, and they're open until ten. | Las tiendas están arriba y abren hasta las diez.
-  - match: lounge, vip, where ... wait/rest/sit, shower | sala vip, sala de espera, dónde ... esperar/espero/descansar, ducha
+  - match: lounge, vip, where ... wait/rest/sit/work, somewhere/anywhere quiet, quiet place, shower | sitio/lugar tranquilo, dónde ... trabajar, sala vip, sala de espera, dónde ... esperar/espero/descansar, ducha
     say: The waiting area is upstairs. The lounge next to it has showers and costs thirty euros. | La zona de espera está arriba. Al lado hay una sala con duchas, que cuesta treinta euros.
   - match: wifi, wi fi, internet | wifi, wi fi, internet
     say: The airport wifi is free, with no password. | El wifi del aeropuerto es gratis y no tiene contraseña.
@@ -47,7 +47,7 @@ answers:
     say: There are outlets under all the seats. | Hay enchufes debajo de todos los asientos.
   - match: use your/the phone, make a [phone] call, call my | usar su/el teléfono, hacer una llamada, llamar a mi
     say: Of course, you can use this phone. | Claro, puede usar este teléfono.
-  - match: atm, cash machine, exchange, change money | cajero, cambiar dinero, casa de cambio
+  - match: atm, cash machine, exchange money/office, currency, change money | cajero, cambiar dinero, casa de cambio
     say: The cash machine and the exchange office are by the main door. | El cajero y la oficina de cambio están junto a la puerta principal.
   - match: pharmacy, doctor, first aid | farmacia, médico, enfermería
     say: The pharmacy and the medical service are on the ground floor. | La farmacia y el servicio médico están en la planta baja.
@@ -84,7 +84,8 @@ answers:
     if: mission=missed_connection
     say: Just show the voucher in any restaurant upstairs. | Solo tiene que enseñar el vale en cualquier restaurante de arriba.
   - match: food, meal, lunch | comida, almuerzo, menú, dan [algo] de comer/cenar
-    if: mission=check_in, no smallTalk
+    unless: <askAboutLuna> | <askAboutLuna>
+    if: mission=check_in
     say: There's a free meal on board, and a menu for children. | A bordo hay una comida gratis, y menú para niños.
   - match: check in again, security again | facturar otra vez, volver a facturar/pasar, (control/check in) (otra vez/de nuevo)
     say: There's no need. Just go to the gate with your new boarding pass. | No hace falta. Vaya directamente a la puerta con su nueva tarjeta de embarque.

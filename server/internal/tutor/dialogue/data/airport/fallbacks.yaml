@@ -12,10 +12,10 @@ fallbackAnswers:
     unless: tell, explain | decir, decirme, explicar
     say: &askSupervisor I'll ask my supervisor, and we'll do what we can. | Lo consulto con mi supervisora y haremos lo posible.
   - match: <whereIs>, <haveYou> | <whereIs>, <haveYou>
-    if: no smallTalk
+    unless: where do/did/are/were/would you, <askAboutLuna> | usted, <askAboutLuna>
     say: I'm not sure. The information point by the entrance will know. | No lo sé con seguridad. En el punto de información de la entrada lo sabrán.
   - if: no smallTalk
-    unless: you, your | usted, tú, te, su, le gusta
+    unless: <addressesLuna> | <addressesLuna>
     say: &checkLater
       - I don't have that information here, but I'll ask. | No tengo esa información aquí, pero lo pregunto.
       - I'm not sure. Let me check with my colleague. | No estoy segura. Déjeme consultarlo con mi compañero.

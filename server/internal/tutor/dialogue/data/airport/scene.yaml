@@ -127,7 +127,7 @@ steps:
       - match: fragile, glass, bottle, wine | frágil, cristal, vidrio, botella, vino
         say: I'll put a fragile label on it. | Le pongo una etiqueta de frágil.
       - match: clothes, shoes, book, gift | ropa, zapatos, libro, regalo
-        say: &bagChecked Perfect, your luggage is checked in. | Perfecto, su equipaje queda facturado.
+        say: &bagChecked Then the suitcase is checked in. | Entonces la maleta queda facturada.
     ifYes: Please move that to your hand luggage. | Páselo al equipaje de mano, por favor.
     ifNo: *bagChecked
   flightChoice:
@@ -164,7 +164,7 @@ steps:
     replies:
       - match: <medicine> | <medicine>
         say: Because of the medicine, I'm marking it as urgent. The airport pharmacy can help you today. | Por la medicación, la marco como urgente. La farmacia del aeropuerto puede ayudarle hoy.
-      - match: laptop, computer, camera, jewelry, money, document, expensive, valuable | portátil, ordenador, computadora, cámara, joya, dinero, documento, valor
+      - match: laptop, computer, camera, jewelry, money, document, key, passport, expensive, valuable | llave, pasaporte, portátil, ordenador, computadora, cámara, joya, dinero, documento, valor
         say: I'll note that there are valuables inside. | Anoto que contiene objetos de valor.
       - match: gift, present, souvenir | regalo, recuerdo
         say: We'll do our best to get those gifts back to you. | Haremos lo posible por devolverle esos regalos.
@@ -181,7 +181,7 @@ steps:
     replies:
       - { match: "not know/remember/have the/my/an address, not know yet | no sé/recuerdo/tengo la dirección, todavía/aún no lo sé", say: &addressLater "You can give us the address later by phone. | Puede darnos la dirección más tarde, por teléfono." }
       - { match: "hotel, hostel | hotel, hostal", say: Good. The front desk can receive it for you. | Bien. En recepción pueden recogerla por usted. }
-      - { match: "<relative>, home, house, apartment, airbnb, street | <relative>, casa, apartamento, piso, calle", say: "Good, I'll put that address in the report. | Bien, pongo esa dirección en el informe." }
+      - { match: "<relative>, home, house, apartment, airbnb, street | <relative>, casa, apartamento, piso, calle", say: We'll call you to confirm the address. | Le llamaremos para confirmar la dirección. }
       - { if: answer=unsure, say: *addressLater }
     otherwise: I'll add that to the report. | Lo añado al informe.
   lastRequest:
