@@ -159,3 +159,13 @@ conversations:
     turns:
       - { say: "I twisted my ankle." }
       - { say: "Can I go swimming at least?", expect: [Not this week] }
+  - name: does not read a when clause as the recovery question
+    mission: doctor.injury
+    language: en
+    turns:
+      - { say: it hurts when i walk but when i sit it is okay, reject: [three weeks] }
+  - name: gives the price of an X-ray
+    mission: doctor.injury
+    language: en
+    turns:
+      - { say: how much will the x ray cost, expect: [thirty euros] }

@@ -11,8 +11,8 @@ classes:
     (<want>/<haveYou>/<mustI>/(<mayI> take/have/get/use/put)/(<canYou> [please] give/write/recommend [me])) [<a>/more] [<adjective>] (<remedy>/something for/anything for/prescription), prescribe, what/which <remedy>, <mayI> take something/anything, ^ something/anything for, give me something
     | (<want>/<haveYou>/<mustI>/me da/(<mayI> tomar/usar/ponerme)/(<canYou> dar/darme/hacer/hacerme/recomendar)) [<a>/más] (<remedy>/algo para/receta), recetar, recetarme, me receta, qué <remedy>, <mayI> tomar algo, darme/dar algo
   askRecovery: >-
-    (<mayI>/will i/what about) ... game/match/race/tournament/marathon/final, <mayI> ... (play/run/train/exercise/compete/ride/dance/<sport>), (when/how soon/how long) ... (be back/get back/back on/back to/fit/ready), any chance ... play+/fit/ready, is there any chance $, how long ... be out, how long ... recover+/recovery/heal+/rest/last/wait/better/play/without, how long <mustI> rest/wait, how long (will/does) it take, when ... better/heal/okay/fine, when ... feel better, how many days/weeks $, how long $, how long am i out
-    | <mayI> ... (jugar/competir/ejercicio/partido/torneo/carrera/maratón/<sport>), estaré/llegaré/llego ... partido/torneo/carrera, cuándo ... volver a el/la campo/pista/cancha/equipo, cuándo juego, ^ y el/mi partido $, cuánto ... recuperarme/recuperación/curarse/curar/sanar/reposo/durar+/tardar+/esperar/sin, cuánto ... <mustI> descansar/esperar, cuándo ... mejor/bien/curar+/recuperar+, cuántos/cuántas días/semanas $, cuánto tiempo $
+    (<mayI>/will i/what about) ... game/match/race/tournament/marathon/final, <mayI> ... (play/run/train/exercise/compete/ride/dance/<sport>), (when/how soon/how long) ... (be back/get back/back on/back to/fit/ready), any chance ... play+/fit/ready, is there any chance $, how long ... be out, how long ... recover+/recovery/heal+/rest/last/wait/better/play/without, how long <mustI> rest/wait, how long (will/does) it take, when (will/am/is/can/do/should/i will/it will) ... better/heal/okay/fine, how many days/weeks $, how long $, how long am i out
+    | <mayI> ... (jugar/competir/ejercicio/partido/torneo/carrera/maratón/<sport>), estaré/llegaré/llego ... partido/torneo/carrera, cuándo ... volver a el/la campo/pista/cancha/equipo, cuándo juego, ^ y el/mi partido $, cuánto ... recuperarme/recuperación/curarse/curar/sanar/reposo/durar+/tardar+/esperar/sin, cuánto ... <mustI> descansar/esperar, cuándo [me/se] (voy/va/estaré/estará/pondré/pondrá/sentiré/encontraré) ... mejor/bien, cuándo ... curar+/recuperar+, cuántos/cuántas días/semanas $, cuánto tiempo $
   askDose: >-
     how often, how many times/pills/tablets/puffs, how/when (<mayI>/do i/to/i have to/i need to/am i supposed to) take/use, how [i] take/use, how many/much [<remedy>] (<mayI>/do i/i/to) take, when i take [it/them/the <remedy>] $,
     what/which/about ... dose/dosage, ^ [and] [the] dose/dosage $, how many ... a/per/each day
@@ -27,7 +27,7 @@ answers:
   - match: <askAdvice>, <askMedicine>, <askDose> | <askAdvice>, <askMedicine>, <askDose>
     if: urgent
     say: Go to the emergency room now, and don't drive yourself. They will decide on the treatment. | Vaya a urgencias ahora, y no conduzca usted. Allí decidirán el tratamiento.
-  - match: &serious serious, (you think it is/could it be) [something] serious/dangerous/cancer, dangerous, is it bad/normal, worry, worried, going to die, will i die, be okay/fine/alright, cancer | grave, serio, peligroso, es malo/normal, preocuparme, preocupar, voy a morir, estar/poner bien, cáncer
+  - match: &serious serious, (you think it is/could it be) [something] serious/dangerous/cancer, dangerous, is it bad/normal, worry, worried, going to die, will i die, be okay/fine/alright, cancer | grave, es/algo/muy serio, peligroso, es malo/normal, preocuparme, preocupar, voy a morir, estar/poner bien, cáncer
     if: urgent
     say: It could be serious, yes. That's why you need the hospital now. | Podría ser grave, sí. Por eso tiene que ir al hospital ahora.
   - match: <askRecovery>, <mayI> ... work/home/wait/travel/fly/drive/eat/drink/sleep/rest/school | <askRecovery>, <mayI> ... trabajar/trabajo/casa/esperar/viajar/volar/conducir/manejar/comer/beber/dormir/descansar
@@ -111,6 +111,8 @@ answers:
     say: I can't tell without an X-ray or a scan. We'll do one today. | No puedo saberlo sin una radiografía o una ecografía. La haremos hoy.
   - match: you think ... broken/broke/torn/tore/fracture/sprain | cree que ... roto/rota/fractura/esguince/desgarro
     say: It's possible, so I want an X-ray or a scan today. | Es posible, así que quiero hacerle hoy una radiografía o una ecografía.
+  - match: (<howMuch>/cost/pay) & (x ray/xray/scan/mri/test/analysis) | (<howMuch>/costar+/pagar) & (radiografía/resonancia/ecografía/análisis/prueba)
+    say: Tests and X-rays start at thirty euros. Insurance usually covers them. | Las pruebas y las radiografías cuestan desde treinta euros. Suele cubrirlas el seguro.
   - match: x ray, xray, scan, mri, ultrasound | radiografía, rayos x, resonancia, ecografía, placa
     say: We can take an image today, just down the hall. | Podemos hacerle la prueba hoy, al fondo del pasillo.
   - match: test, analysis, blood work, a sample | análisis, prueba, analítica, examen, una muestra
@@ -135,6 +137,7 @@ answers:
     if: injury=burn
     say: Put only cool running water on a burn. | En una quemadura, ponga solo agua fresca del grifo.
   - match: ice, put/use/apply heat, hot or cold, cold or hot | hielo, pongo/poner/ponerme calor, frío o calor, calor o frío
+    unless: ice cream, drink | beber, bebida
     say: Ice is best for swelling. Wrap it in a cloth, fifteen minutes at a time. | Para la hinchazón, lo mejor es hielo envuelto en un paño, quince minutos cada vez.
   - match: vaccine, vaccination, tetanus [shot/injection], flu shot | vacuna, vacunarme, [inyección de el] tétanos
     say: The nurse will check your vaccines and tell you. | La enfermera revisará sus vacunas y se lo dirá.
@@ -145,8 +148,8 @@ answers:
   - match: scar, a mark | cicatriz, quedar/quedará/dejará marca
     say: It may leave a small mark. Keep it out of the sun. | Puede quedar una pequeña marca. Protéjala del sol.
   - match: >-
-      contagious, infectious, infect, catch it, mask, pass/give it to, kiss, be near, sleep with me, same bed, keep/stay away from, my <relative> (can/will/could) get/catch
-      | contagioso, contagiosa, contagiar+, contagiarle, pegar, pegárselo, mascarilla, cubrebocas, besar, dormir conmigo, misma cama, alejarme de, acercarme a
+      contagious, infectious, infect, catch it, mask, pass/give it to, kiss, [<canI>] kiss/hug/hold my <relative>, dangerous for (my <relative>/him/her/them), be near, sleep with me, same bed, keep/stay away from, my <relative> (can/will/could) get/catch
+      | contagioso, contagiosa, contagiar+, contagiarle, pegar, pegárselo, mascarilla, cubrebocas, besar, besar/abrazar a mi <relative>, peligroso para (mi <relative>/ella/ellos), dormir conmigo, misma cama, alejarme de, acercarme a
     if: no mission=injury
     say: It could be contagious. Until we know, wash your hands often and wear a mask. | Podría ser contagioso. Hasta que lo sepamos, lávese mucho las manos y use mascarilla.
   - match: specialist, referral, refer, second opinion, another doctor | especialista, derivar, segunda opinión, otro médico
@@ -167,7 +170,7 @@ answers:
   # Medicines
   - match: side/secondary effect, sleepy, drowsy, make me sleep/tired/fat/sick, is it safe $, bad for ... stomach | efecto secundario/adverso, tiene ... efecto, da/dan/dará/darán sueño, engorda, es seguro/segura $, malo/mala para el estómago
     say: Any medicine can have side effects, so read the label. If you get a rash or any swelling, get help at once. | Todo medicamento puede tener efectos secundarios, así que lea el prospecto. Si nota un sarpullido o hinchazón, pida ayuda enseguida.
-  - match: if i forget/miss, miss+/forget a/one dose/pill | si [se] [me] olvido/olvida/salto, olvido una dosis/pastilla
+  - match: if i forget/miss, miss+/forget a/one dose/pill, [should i] double (up/the dose), double dose | dosis doble, doblar la dosis, si [se] [me] olvido/olvida/salto, olvido una dosis/pastilla
     say: That depends on the medicine. Ask the pharmacist before you take any extra. | Depende del medicamento. Pregunte en la farmacia antes de tomar una dosis de más.
   - match: with [my] other <remedy>, take ... with [my] <remedy>, <mayI> take ... with [my/other] <remedy>, take ... together, mix, combine, interact+ | con [mis] otros/otras/otro/otra <remedy>, <mayI> tomar/tomarla/tomarlo/tomarlas ... con [<a>/mi/mis] <remedy>, juntos, mezclar, combinar
     say: Show the pharmacist everything you take before you mix anything. | Antes de mezclar nada, enseñe en la farmacia todo lo que toma.
@@ -197,7 +200,7 @@ answers:
     say: Don't raise the dose yourself. If it isn't enough, call me. | No suba la dosis por su cuenta. Si no es suficiente, llámeme.
   - match: morning or [at/in the] night/evening, take ... (at night/before bed) | mañana o [por la] noche, tomar/tomarla/tomarlo ... (por la noche/antes de dormir)
     say: The best time depends on the medicine. I'll write it on the prescription. | La mejor hora depende del medicamento. Se la apunto en la receta.
-  - match: liquid, crush, chew, cut ... pill, swallow | líquido, triturar, masticar, partir ... pastilla, tragar
+  - match: (in/as a) liquid, liquid form, crush, chew it/them, cut/swallow/chew ... pill/tablet | en líquido, triturar, masticarla, partir/tragar/masticar ... pastilla
     say: Not every pill can be cut or crushed. Ask the pharmacist if it comes in another form. | No todas las pastillas se pueden partir. Pregunte en la farmacia si existe en otra forma.
   - match: >-
       how many box, enough for, two/three/more boxes, prescription for a/one/two/three month, valid, is [it/that] enough, will it/that (be enough/last), prescribe [me] two/more/extra, a spare

@@ -32,7 +32,7 @@ answers:
   - match: <mayI> ... party/wedding/concert/friends | <mayI> ... fiesta/boda/concierto/amigos
     if: no urgent
     say: I'd stay at home this time. Your body needs the rest. | Yo esta vez me quedaría en casa. Su cuerpo necesita descanso.
-  - match: how much water, how much water <mustI> drink | cuánta agua, cuánta agua <mustI> beber/tomar
+  - match: how much water, how much water <mustI> drink, drink ... liquids/fluids | beber/tomar ... líquidos, cuánta agua, cuánta agua <mustI> beber/tomar
     if: no urgent
     say: Drink a little and often, unless a doctor has told you to drink less. | Beba poco y a menudo, salvo que un médico le haya dicho que beba menos.
   - match: to fast, fasting, eat before, <mustI> fast | ayunar, ir/venir/estar en ayunas, comer antes de

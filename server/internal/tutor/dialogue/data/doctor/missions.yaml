@@ -189,7 +189,8 @@ missions:
           simple: Do you have the old prescription? | ¿Tiene la receta anterior?
           hint: I have a photo of the box on my phone. | Tengo una foto de la caja en el móvil.
           replies:
-            - { match: "photo, picture, box, email, letter, app, here | foto, caja, correo, informe, aquí", say: "That will do nicely, thank you. | Con eso me basta, gracias." }
+            - { match: "(photo/picture/box/email/letter) & (would/will/is) that/it [be] do/enough/okay | (foto/caja/correo/informe) & [le] vale/sirve/basta", if: turn=statement/question, say: &proofAccepted "That will do nicely, thank you. | Con eso me basta, gracias.", alone: true }
+            - { match: "photo, picture, box, email, letter, app, here | foto, caja, correo, informe, aquí", say: *proofAccepted }
           otherwise: All right, I'll give you enough for one week. | De acuerdo, le daré lo justo para una semana.
       - id: purpose
         title: Say what the medicine is for | Di para qué es la medicina

@@ -104,6 +104,7 @@ steps:
     hint: Yes, I have a fever. | Sí, tengo fiebre.
     answeredBy: fever, feverish, temperature, degrees | fiebre, temperatura, calentura, grados
     replies:
+      - { match: "<number:37-39> (and [a] half/point five) | <number:37-39> (y medio/con cinco/coma cinco)", say: "{number} and a half. We need to watch that. | {number} y medio. Hay que vigilarlo." }
       - { match: "<number:37-39>, <number:99-103> | <number:37-39>", say: "{number} degrees. We need to watch that. | {number} grados. Hay que vigilarlo." }
       - { match: "no thermometer, not have a thermometer, not measure+/check+ | no tengo termómetro, no [me] [la] [he] medido/medí/mirado", say: &takeTemperature Then I'll take your temperature in a moment. | Entonces ahora le tomo la temperatura. }
       - { if: answer=unsure, say: *takeTemperature }
