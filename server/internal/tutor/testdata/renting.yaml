@@ -118,3 +118,13 @@ conversations:
     turns:
       - { say: "Mi primo llega mañana de viaje.", reject: [Habrá que mirarlo] }
       - { say: "Se ha soltado una baldosa del pasillo.", goals: [problem] }
+  - name: separates parking from a park
+    mission: renting.viewing
+    language: en
+    turns:
+      - { say: is there anywhere to park, expect: [garage] }
+  - name: reads podría as a request for permission
+    mission: renting.contract
+    language: es
+    turns:
+      - { say: podría pintar el dormitorio de azul, expect: [Puede pintar] }

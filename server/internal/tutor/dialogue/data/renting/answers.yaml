@@ -8,7 +8,7 @@ classes:
   otherCosts: include+, other/extra/additional cost/fee/charge, bill, utility, expenses, pay ... <utility>, (community/building/service) fee/charge | incluir+, incluido, incluida, otro coste/costo, gastos, servicios, factura, pagar/pago/paga ... <utility>, comunidad
   area: neighborhood, neighbourhood, area, around here | barrio, zona, vecindario, colonia
   regulated: >-
-    paint+, pet, <pet>, animal, smoke, smoking, party, guest, visitor, <relative> ... stay/visit/sleep, sublet, airbnb, hang, drill, shelf, shelves, picture, decorate, install, piano, guitar, violin, drums, instrument, barbecue, roommate, own furniture, change the, repaint+, <petKind>, repainted
+    paint+, pet, <pet>, animal, smoke, smoking, party, guest, visitor, <relative> ... stay/visit/sleep, sublet, airbnb, hang, drill+, shelf, shelves, bookshelf, bookshelves, picture, decorate, install, piano, guitar, violin, drums, instrument, barbecue, roommate, own furniture, change the, repaint+, <petKind>, repainted
     | pintar+, mascota, <pet>, animal, fumar, fiesta, invitado, visita, invitar, <relative> ... quedarse/dormir/visitarme, subarrendar, subalquilar, airbnb, colgar, agujero, estantería, cuadro, decorar, instalar, piano, guitarra, violín, instrumento, barbacoa, compartir, mis muebles, cambiar+ el/la/los/las, repintar, <petKind>
   petKind: greyhound, labrador, retriever, poodle, bulldog, terrier, beagle, husky, spaniel, shepherd, chihuahua, puppy, kitten, ferret, aquarium | galgo, labrador, caniche, pastor alemán, chihuahua, cachorro, gatito, perrito, hurón, acuario
 
@@ -52,12 +52,13 @@ answers:
   - match: reserve, hold/keep it | reservar, reservarlo, reservármelo, guardármelo, me lo guarda/reserva
     if: mission=viewing
     say: I can hold it for you until Friday. | Puedo reservárselo hasta el viernes.
-  - match: clean+/paint+ & before ... move/come/arrive, (will you/are you going to/will it be/will the <dwelling> be/<canYou>) clean+/paint+/repaint+ | limpiar+/pintar+/limpio & antes de, (van a/va a/<canYou>) pintar/limpiar/pintarlo/limpiarlo, pintarán, limpiarán
+  - match: clean+/paint+ & before ... move/come/arrive, (will you/are you going to/will it be/will the <dwelling> be/<canYou>) clean+/paint+/repaint+ | limpiar+/pintar+/limpio & antes de, (van a/va a/pueden/podrían/^ puede/podría usted/me [lo] puede/me [lo] podría) pintar/limpiar/pintarlo/limpiarlo, pintarán, limpiarán
     if: no mission=repair
     say: It will be cleaned and painted before you move in. | Estará limpio y pintado antes de que entre.
   - match: if ... (lose my job/can not pay) | si ... (pierdo el trabajo/no puedo pagar)
     say: Talk to me early, and we'll find a solution. | Hable conmigo cuanto antes y buscaremos una solución.
   - match: <otherCosts>, <utility>, <utility> & include+, rent/price include+ | <otherCosts>, <utility> & incluir+/incluido/incluida, el precio/alquiler incluye, y la luz, y el agua/gas
+    unless: water hard/soft/safe/good | agua dura/buena
     if: no mission=repair
     say: Water and the building fees are included. Electricity, gas and internet are separate. | El agua y la comunidad están incluidas. La luz, el gas e internet van aparte.
   - match: (<howMuch>/how big/how high/how expensive) ... <utility>/heating, <utility> [is/are] [<very>] expensive/high | cuánto ... <utility>/calefacción, <howMuch> ... <utility>/calefacción, <utility> es/son/sale [<very>] caro/cara/alto/alta
@@ -93,8 +94,8 @@ answers:
     if: no mission=repair
     say: Of course. I'll give you a copy to read calmly. | Claro. Le doy una copia para que la lea con calma.
   - match: >-
-      leave early/earlier/before, notice, cancel, break clause, penalty, move out, break/end/cancel the contract/lease, if i ... leave, get out of the contract/lease, terminate
-      | irme antes, penalización, multa, preaviso, cancelar, romper/cancelar/terminar el contrato, si me voy, si ... irme, dejar el piso, rescindir, marcharme, avisar+ con, cuánta antelación
+      leave early/earlier/before, much/give/month/months/of/what notice, notice period, cancel, break clause, penalty, move out, break/end/cancel the contract/lease, if i ... leave, get out of the contract/lease, terminate
+      | [qué pasa si] [tengo que/quiero] irme antes, penalización, multa, preaviso, cancelar, romper/cancelar/terminar el contrato, si me voy, si ... irme, dejar el piso, rescindir, marcharme, avisar+ con, cuánta antelación
     say: You can leave with one month's notice, and there's no penalty. | Puede irse avisando con un mes, sin penalización.
   - match: renew, extend, stay longer, renew/extend the contract/lease | renovar, prorrogar, quedarme más, renovar el contrato
     say: Yes, you can renew it every year. | Sí, puede renovarlo cada año.
@@ -149,9 +150,12 @@ answers:
     set: petsDiscussed
   - match: paint+, repaint+, (paint+/repaint+/repainted/repainting) ... <room>/wall, change the color, decorate, redecorate, wallpaper | pintar+, repintar, (pintar+/repintar) ... <room>/pared, cambiar el color, decorar, papel pintado
     say: You can paint, if you leave the walls white when you go. | Puede pintar, si deja las paredes blancas cuando se vaya.
-  - match: hang, drill, hole, shelf, shelves, picture, hang/put ... wall | colgar, agujero, taladrar, estantería, cuadro, colgar/poner ... pared
+  - match: hang, drill+, hole, shelf, shelves, bookshelf, bookshelves, picture, hang/put ... wall | colgar, agujero, taladrar, estantería, cuadro, colgar/poner ... pared
     if: no mission=repair
     say: Pictures and shelves are fine. Just fill the holes when you leave. | Puede poner cuadros y estanterías. Solo tape los agujeros al irse.
+  - match: smoke/fire/gas alarm/detector/exit/escape/extinguisher | detector de humo/gas, alarma de incendios, salida de emergencia/incendios, extintor
+    if: no mission=repair
+    say: The building has smoke alarms, extinguishers and an emergency exit. | El edificio tiene detectores de humo, extintores y salida de emergencia.
   - match: smoke, smoking | fumar
     if: no mission=repair
     say: Only on the balcony, please. | Solo en el balcón, por favor.

@@ -48,6 +48,9 @@ answers:
     say: We've never had any trouble like that. | Nunca hemos tenido problemas de ese tipo.
   - match: (take/make/send) ... photo/picture/video, <canI> measure, take measurements | (hacer+/sacar+/tomar+/grabar+/mandar+/enviar+/mandarle/enviarle) ... foto/vídeo, <canI> medir, tomar medidas
     say: That's a good idea. Please do. | Es buena idea. Adelante.
+  - match: what ... (last/previous) tenant do, what happened (with/to) the/your last/previous tenant | qué [le] hizo/pasó ... [último/anterior] inquilino [anterior]
+    if: mission=contract
+    say: There was some damage, and I had to pay for it. | Hubo algunos desperfectos, y me tocó pagarlos.
   - match: last/previous tenant, who lived, why ... (renting it/empty/vacant/available), how long ... empty/vacant | inquilino anterior, último/anterior inquilino, quién vivía, por qué ... (lo alquila/vacío/libre), cuánto ... vacío
     if: no mission=repair
     say: A teacher lived here for five years, until she moved abroad last month. | Una profesora vivió aquí cinco años, hasta que se fue al extranjero el mes pasado.

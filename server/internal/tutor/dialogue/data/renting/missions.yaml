@@ -8,7 +8,7 @@ missions:
       B: Hello, I'm Luna, the owner. Come in and have a look around. | Hola, soy Luna, la propietaria. Pase y eche un vistazo.
       C: Come on in, I'm Luna. Mind the boxes, the last tenant has only just moved out. | Pase, soy Luna. Cuidado con las cajas, el último inquilino acaba de irse.
     plan: [needs, household, details, pets, rent, impression]
-    closing: Let's sit down for a moment. | Sentémonos un momento.
+    closing: Now you've seen the whole apartment. | Pues ya ha visto todo el piso.
     goals:
       - id: needs
         title: Say what you are looking for | Di qué estás buscando

@@ -177,7 +177,7 @@ reactions:
     if: mission=contract, turn=statement/question/request
     say: Every adult who lives here signs the contract. | Firman todos los adultos que vayan a vivir aquí.
     stay: true
-  - match: read it/the/this ... first/before, want/like/need to read, <legalReview> | leerlo, leérmelo, leer el contrato, <legalReview>
+  - match: read it/the/this ... first/before, want/like/need to read, sleep on it, look it over, <legalReview> | con la almohada, lo revise/lea/mire, leerlo, leérmelo, leer el contrato, <legalReview>
     if: no mission=repair, turn=statement/question/request
     say: Of course. Take a copy to check before you sign. There's no rush. | Por supuesto. Llévese una copia para revisarla antes de firmar. No hay prisa.
     set: isSigningDeferred

@@ -124,7 +124,7 @@ answers:
     if: mission=repair
     say: Until it's fixed, you can use my empty studio downstairs. | Hasta que esté arreglado, puede usar el estudio que tengo vacío abajo.
     set: studioOffered
-  - match: lend, borrow, (<haveYou>/bring) ... heater/fan/blanket | prestar, prestarme, presta, (<haveYou>/traer/traerme) ... estufa/radiador/ventilador/manta
+  - match: lend, borrow, (<haveYou>/bring/ask+ about/ask+ for) ... heater/fan/blanket | prestar, prestarme, prestarnos, presta, (<haveYou>/[no] tendrá/traer/traerme/preguntaba por) ... estufa/radiador/ventilador/manta
     say: I'll see what I can lend you today. | Hoy mismo miro qué puedo prestarle.
   - match: (have to/need to/should i/must i) move/empty/clear/prepare | (tengo que/debo/hay que) mover/vaciar/quitar/preparar
     if: mission=repair
