@@ -109,3 +109,8 @@ conversations:
     turns:
       - { say: "I had pasta for lunch today.", reject: [alone or] }
       - { say: "Every day is the same routine there.", goals: [leaving] }
+  - name: answers about a clause and not the contract type
+    mission: interview.offer
+    language: es
+    turns:
+      - { say: "¿El contrato incluye alguna cláusula de no competencia?", expect: [confidencialidad] }

@@ -38,7 +38,7 @@ answers:
     say: You can ask for an advance after your first two weeks. | Puede pedir un adelanto después de las dos primeras semanas.
   - match: gross, net, tax, <pay> & gross/net/tax | bruto, neto, impuesto, <pay> & bruto/neto/impuesto
     say: All our figures are before tax. | Todas nuestras cifras son en bruto.
-  - match: bonus, commission, stock, <pay> & bonus/commission, (signing/sign on) bonus | bono, bonus, comisión, comisiones, paga extra, pagas, aguinaldo, cuántas/catorce/doce pagas
+  - match: bonus, incentive, commission, stock option, <pay> & bonus/commission, (signing/sign on) bonus | bono, bonus, plus [por objetivos], incentivo, variable, comisión, comisiones, paga extra, pagas, aguinaldo, cuántas/catorce/doce pagas
     say: There are twelve payments, and a bonus in December if the year goes well. | Son doce pagas, más una extra en diciembre si el año va bien.
   - match: tips, tips & <role>/share/keep | propina
     say: Any tips are shared by the whole team. | Las propinas se reparten entre todo el equipo.
@@ -89,6 +89,8 @@ answers:
     say: On the first day, you come at nine with your ID, and I introduce you to the team. | El primer día se viene a las nueve con el documento de identidad, y yo le presento al equipo.
 
   # Contract and benefits
+  - match: "[contract ...] (clause/non compete/noncompete/exclusivity/confidentiality/nda) | [contrato ...] (cláusula/exclusividad/confidencialidad)"
+    say: The only special clause is about confidentiality. | La única cláusula especial es la de confidencialidad.
   - match: contract, permanent, temporary | contrato, indefinido, fijo, temporal
     say: It's a permanent contract, with a three-month trial period. | Es un contrato indefinido, con tres meses de prueba.
   - match: trial, probation | periodo/período de prueba
@@ -117,7 +119,7 @@ answers:
     say: The subway is five minutes away, and we pay for your travel. | El metro está a cinco minutos, y le pagamos el transporte.
   - match: >-
       laptop, computer, a/company/work phone, equipment, tool, bring my [own] knife/knives/tool/laptop, knives
-      | portátil, ordenador, computadora, un móvil, móvil de empresa, herramienta, (traer/traigo/llevar) mi/mis [propio/propios] cuchillo/herramienta/portátil, cuchillo
+      | portátil, ordenador, computadora, equipo informático, un móvil, móvil de empresa, herramienta, (traer/traigo/llevar) mi/mis [propio/propios] cuchillo/herramienta/portátil, cuchillo
     say: We give you all the equipment that you need. | Le damos todo el material que necesite.
   - match: what/which software/program/technology/system, tech stack | qué programa/software/tecnología/sistema
     say: It depends on the team, and we teach you everything that we use. | Depende del equipo, y le enseñamos todo lo que usamos.
@@ -135,7 +137,7 @@ answers:
     say: The day starts with a short team meeting. Then you work on your own tasks, with a colleague to guide you. | El día empieza con una reunión corta. Luego se ocupa de sus tareas, con un compañero que le guía.
   - match: team, colleague, coworker, who ... work with, (how many people/how big/how large) ... team | equipo, compañero, colega, con quién, cuántas personas ... equipo
     say: It's a friendly team of eight people, from five countries. | Es un equipo muy agradable de ocho personas, de cinco países.
-  - match: boss, manager, supervisor, report+ to, management/leadership style | jefe, jefa, supervisor, responsable, de quién dependería/dependo, estilo de dirección/liderazgo
+  - match: boss, manager, supervisor, report+ to, management/leadership style | jefe, jefa, supervisor, el/la/mi responsable, de quién dependería/dependo, estilo de dirección/liderazgo
     say: Your manager would be Marta. She's demanding, but very fair. | Su jefa sería Marta. Es exigente, pero muy justa.
   - match: how many people/employee/worker, how big | cuántos empleados/trabajadores, cuántas personas, cuánta gente, tamaño
     say: About two hundred people work here. | Aquí trabajan unas doscientas personas.
@@ -183,7 +185,7 @@ answers:
     say: There's a union, and joining is voluntary. | Hay un sindicato, y apuntarse es voluntario.
   - match: diversity, foreigner, women, inclusive, disability | diversidad, extranjeros, mujeres, igualdad, discapacidad
     say: Our people come from twenty countries, and half of our managers are women. | Nuestra gente viene de veinte países, y la mitad de los jefes son mujeres.
-  - match: event, party, team building, social | evento, fiesta, actividades
+  - match: event, party, team building, social life/activities | evento, fiesta, actividades
     say: We have a summer trip and a dinner in December. | Hacemos una excursión en verano y una cena en diciembre.
   - match: work life, balance | conciliación, conciliar, equilibrio
     say: Nobody here answers emails after six. | Aquí nadie contesta correos después de las seis.

@@ -244,6 +244,7 @@ missions:
         when:
           - match: <amount> | <amount>
             unless: in/since <number:1980-2040>, million, <number:100-9999> people/employee/kilometer | en/desde <number:1980-2040>, millón, millones, <number:100-9999> persona/empleado/kilómetro
+          - match: not ... (below/under/less than/lower than) <amount> | no ... (bajar+ de/menos de/debajo de) [los] <amount>
           - { if: step=salary, match: "<number:15-99> $ | <number:15-99> $" }
         say:
           A: Okay, we can pay that. | De acuerdo, podemos pagar eso.

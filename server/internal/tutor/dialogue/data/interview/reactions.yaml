@@ -16,6 +16,7 @@ reactions:
     say: Everyone starts somewhere. We train our new people well. | Todos empezamos alguna vez. Aquí formamos bien a la gente nueva.
     set: isBeginner
   - match: <role> & <duration>, <workHistory> & <role> & <duration> | <role> & <duration>, <workHistory> & <role> & <duration>
+    unless: first, then, after, later | primero, luego, después
     if: new=tenure
     say:
       - "{tenure} in {role}. That's useful experience for us. | {tenure} en {role}. Esa experiencia nos interesa."
