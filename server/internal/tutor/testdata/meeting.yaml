@@ -69,3 +69,15 @@ conversations:
     turns:
       - { say: "¿Vamos al cine?" }
       - { say: "¿Puedo llevar a mi hermano?", expect: [cuantos más] }
+  - name: answers personal questions as a person
+    mission: meeting.party
+    language: en
+    turns:
+      - { say: where did you grow up, expect: [Valencia] }
+      - { say: when is your next update, reject: [computer] }
+      - { say: do you like the beach, reject: [phone] }
+  - name: accepts an invitation with come round
+    mission: meeting.neighbor
+    language: en
+    turns:
+      - { say: you must come round for a coffee, goals: [invite] }

@@ -4,7 +4,7 @@ classes:
     what do you do $, what do you do for [a] living/work, your job/work/profession/occupation, where do you work, do you work, what you do $, you work as
     | en qué trabajas, a qué te dedicas, tu trabajo/profesión, dónde trabajas, trabajas $, trabajas o estudias, qué haces $, qué haces tú $
   askOrigin: where are you from, where do you come from, where you from, where you are from, are you from, where were you born, your country/hometown, are you spanish | de dónde eres/vienes/es, eres de, dónde naciste, tu país/ciudad, eres española
-  askHobby: your hobby, any hobby, free/spare time, for fun, what do you like $, you like to do, you like doing, you do on/at [the] weekend | tus aficiones/pasatiempos/hobbies, tu pasatiempo/hobby, tiempo libre, qué te gusta $, te gusta hacer, haces los fines de semana
+  askHobby: your hobby, any hobby, free/spare time, for fun, what do you like $, you like to do, you like doing, you do on/at [the] weekend | tus aficiones/pasatiempos/hobbies, tienes alguna/algún afición/hobby, tu pasatiempo/hobby, tiempo libre, qué te gusta $, te gusta hacer, haces los fines de semana
   localPlace: >-
     supermarket, grocery, store, shop, market, bakery, restaurant, cafe, bar, park, gym, pharmacy, doctor, hospital, bank, atm, bus, metro, subway, station, school, parking, trash, garbage, rubbish, recycling, neighbourhood, neighborhood, area, neighbors, post office, laundry
     | supermercado, tienda, mercado, panadería, restaurante, cafetería, bar, parque, gimnasio, farmacia, médico, hospital, banco, cajero, autobús, metro, estación, parada, colegio, escuela, aparcar, basura, barrio, zona, vecinos, correos, lavandería
@@ -17,6 +17,30 @@ answers:
       BC: I teach languages, so I get paid to chat. | Doy clases de idiomas, así que me pagan por charlar.
   - match: <askOrigin> | <askOrigin>
     say: I'm from Valencia, on the coast of Spain. | Soy de Valencia, en la costa de España.
+  - match: you grow/grew up, your childhood, (when you were/were you like as) [a] little/young/child/kid | creciste, te criaste, tu infancia, de pequeña/niña, eras pequeña/niña
+    say: I grew up in Valencia, and I spent every summer on the beach. | Crecí en Valencia, y me pasaba los veranos en la playa.
+  - match: (what time/when) do you (get up/wake up/go to bed), you sleep, morning person | (qué hora/cuándo) te levantas/despiertas/acuestas, duermes, madrugas
+    say: I get up at seven, and I'm in bed by midnight. | Me levanto a las siete y me acuesto antes de las doce.
+  - match: you have/eat for breakfast | desayunas, has desayunado
+    say: Toast with tomato and a big coffee, every day. | Tostada con tomate y un buen café, todos los días.
+  - match: you afraid/scared, scares you, your [biggest] fear | tienes miedo, te da/dan miedo, te asusta
+    say: Only spiders scare me. | Solo me dan miedo las arañas.
+  - match: what did you (eat/have for lunch/have for dinner) | qué (has comido/has cenado/comiste/cenaste)
+    say: Just a salad and an omelet. | Solo una ensalada y una tortilla.
+  - match: your best friend, you have (many/a lot of/lots of) friends | tu mejor amigo/amiga, tienes muchos amigos
+    say: I have a few close friends. The oldest is Pablo, from school. | Tengo unos pocos buenos amigos. El más antiguo es Pablo, del colegio.
+  - match: your dream, what makes you happy | tu sueño, qué te hace feliz
+    say: For me, it's a little house by the sea, full of friends. | Para mí, una casita junto al mar, llena de amigos.
+  - match: you celebrate/spend christmas | celebras/pasas la/las navidad/navidades
+    say: I always spend Christmas with my parents, in Valencia. | Siempre paso la Navidad con mis padres, en Valencia.
+  - match: your first job | tu primer trabajo
+    say: I was a waitress at a beach bar. | Fui camarera en un bar de la playa.
+  - match: do you [like to] read, you like reading, what are you reading | ^ lees, te gusta leer, qué lees, qué estás leyendo
+    say: I read every night, mostly mysteries. | Leo todas las noches, sobre todo novelas de misterio.
+  - match: where ... pick you up | dónde te recojo/busco, dónde paso a
+    say: At my place. I'll send you the address. | En mi casa. Te mando la dirección.
+  - match: (you know/is there/where) ... (live music/jazz club/go dancing/go out) | (conoces/hay/dónde) ... (música en vivo/música en directo/ir a bailar/salir de noche)
+    say: There's a little jazz club by the river that I love. | Hay un pequeño club de jazz junto al río que me encanta.
   - match: <askHobby> | <askHobby>
     say: I love jazz, hiking and cooking for friends. | Me encantan el jazz, la montaña y cocinar para mis amigos.
   - match: you like/love/enjoy (your job/your work/teaching/being a teacher) | te gusta (tu trabajo/enseñar/ser profesora)
@@ -84,7 +108,7 @@ answers:
     say: I have one brother, Dani. My parents still live in Valencia. | Tengo un hermano, Dani. Mis padres siguen en Valencia.
   - match: you have [a/any] pet/<pet>, your cat, cat ... name, you live alone/with, who do you live | tienes [un/una/alguna] mascota/<pet>, tu gato, vives sola, con quién vives
     say: I live with my cat, Mango. He's orange and very lazy. | Vivo con mi gato, Mango. Es naranja y muy perezoso.
-  - match: your [phone] number, instagram, whatsapp, facebook, your email, keep in touch | tu número/teléfono/correo, instagram, whatsapp, facebook
+  - match: your [phone] number, (your/you have/you use/you on/me on) instagram/whatsapp/facebook, your email, keep in touch | tu número/teléfono/correo, (tu/tienes/usas/estás en/seguirte en/sigo en) instagram/whatsapp/facebook
     say: Sure, give me your phone and I'll add myself. | Claro, déjame tu móvil y me añado.
     set: numbersShared
   - match: are you free/busy/available, you have [any/a] [other] plans/time, (what are you doing/what will you do/are you doing anything/plans) ... weekend/tomorrow/tonight/later/<weekday> | estás libre/ocupada, tienes planes/tiempo, (qué haces/qué harás/qué vas/haces algo) ... semana/finde/mañana/noche/<weekday>
@@ -94,6 +118,9 @@ answers:
   - match: what time, when ... you/we, which/what day | a qué hora, cuándo ... puedes/quedamos/viene/quieres, qué día
     if: goal=suggest/invite, no smallTalk
     say: Any afternoon is good for me. | A mí me va bien cualquier tarde.
+  - match: (what time/when) (shall/should/do/can) we | (qué hora/cuándo) (quedamos/nos vemos)
+    if: goal=suggest/invite, smallTalk
+    say: Whenever you say. I'm free all day. | Cuando tú digas. Estoy libre todo el día.
   - match: where ... we meet | dónde quedamos, dónde nos vemos/encontramos
     say: The fountain in the square is easy to find. | La fuente de la plaza es fácil de encontrar.
   - match: bring/invite my/a <relative>/<pet>, my <relative> come | llevar/traer/invitar a mi/un/una <relative>/<pet>, venir mi <relative>
@@ -117,10 +144,13 @@ answers:
     unless: what, which | qué, cuál
     say: Yes, I love it. I eat almost everything. | Sí, muchísimo. Como casi de todo.
   - match: (do you/^ you) [also/ever] [like/love/enjoy/play/go/do/practice/watch] [to] [the] <pastime>, can you <pastime> | (te gusta/te gustan/juegas/practicas/haces/sabes/tocas/ves) [a] [<a>] <pastime>
-    unless: what, which, who, where | qué, cuál, quién, dónde
+    unless: <questionWord> | <questionWord>
     say:
       - Yes, though I'm no expert. | Sí, aunque no soy ninguna experta.
       - Now and then, especially on weekends. | De vez en cuando, sobre todo los fines de semana.
+  - match: you like/love/enjoy [the/a] (sea/<outing>) $ | te gusta/gustan [<a>] (mar/<outing>) $
+    unless: <questionWord>, would you | <questionWord>
+    say: Yes, especially with friends. | Sí, sobre todo con amigos.
   - match: you have a car/bike, you drive | tienes coche/carro/bici, conduces, manejas
     say: I don't drive. I go everywhere by bike. | No conduzco. Voy en bici a todas partes.
   - match: about/describe yourself, tell me about you | háblame de ti, cuéntame [algo] de/sobre ti
@@ -163,8 +193,7 @@ answers:
     if: goal=suggest/invite
     say: It shouldn't cost much. I'll check tonight and book for us. | No será muy caro. Esta noche lo miro y reservo.
   - match: the weather, what weather | qué tiempo, hará/hace buen/mal tiempo
-    if: no smallTalk
-    unless: valencia | valencia
+    unless: valencia, you like/prefer, favorite | valencia, gusta, prefieres, favorito
     say: They say it will be sunny all weekend. | Dicen que hará sol todo el fin de semana.
   - match: if it rains, if it is raining, if ... weather is bad | si llueve, si hace mal tiempo
     say: If it rains, we'll find a nice café. | Si llueve, buscamos una buena cafetería.
@@ -188,7 +217,7 @@ answers:
   - match: when ... party end/finish, what time ... leave/leaving/end/finish | cuándo/hora ... termina/acaba, hora te vas
     if: mission=party
     say: It ends around two, but I'm leaving at midnight. | Termina sobre las dos, pero yo me voy a medianoche.
-  - match: celebrating, occasion, his birthday | celebramos, celebra, su cumpleaños
+  - match: celebrating, occasion, his birthday | qué [se] celebramos/celebra, su cumpleaños
     if: mission=party
     say: Pablo has a new apartment, and any excuse will do. | Pablo tiene piso nuevo, y cualquier excusa vale.
   - match: bring/buy/get ... present/gift | traer+/comprar+ ... regalo

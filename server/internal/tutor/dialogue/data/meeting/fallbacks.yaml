@@ -32,7 +32,7 @@ fallbackAnswers:
   - match: <canYou> ... me/us, <canYou> bring/come/wait/send/call/buy/take | me/nos puedes/podrías, <canYou> traer/venir/esperar/mandarme/enviarme/llamarme/comprar/darme, me mandas/avisas/llamas/pasas/esperas
     unless: tell me, explain, recommend | decirme, decir, explicar, explicarme, recomendar, recomendarme
     say: Sure, no problem. | Claro, sin problema.
-  - match: do you [also] like/love/enjoy | te gusta/gustan
+  - match: (do/^) you [also] like/love/enjoy | te gusta/gustan
     say: I don't know it very well, but I'm curious. | No sé mucho de eso, pero me da curiosidad.
   - match: do not you think $, do you not think $, is not it $, is it not $ | no crees $, a que sí
     say: I think so too. | A mí también me lo parece.
@@ -43,11 +43,11 @@ fallbackAnswers:
   - match: ^ what/how/when/where/who/which ... do/did/are/were/would you, ^ what/who is/was/are your | ^ [con/a/de/en] qué/cómo/cuándo/dónde/quién [<noun>] [te] <secondPersonVerb>, ^ cuál/quién es/fue tu
     unless: mean, say, think, know | decir, dices, piensas, opinas, sabes
     say: &findOut Oh, good question! I'd have to think about that. | ¡Ay, buena pregunta! Tendría que pensarlo.
-  - unless: you, your | tú, te, tu, tus, ti, <secondPersonVerb>
+  - unless: <addressesLuna> | tú, te, tu, tus, ti, <secondPersonVerb>
     if: no smallTalk
     say: I'm not sure, but we can find out. | No estoy segura, pero lo podemos preguntar.
   - match: <askBusiness> | <askBusiness>
-    unless: you, your | tú, te, tu, tus, ti, <secondPersonVerb>
+    unless: <addressesLuna> | tú, te, tu, tus, ti, <secondPersonVerb>
     if: smallTalk
     say: *findOut
 

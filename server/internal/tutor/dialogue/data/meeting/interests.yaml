@@ -36,7 +36,7 @@ lists:
   outing:
     - { say: a coffee | un café, also: "cafe | cafetería, cafecito" }
     - { say: tea | un té, match: "tea | un/el té" }
-    - { say: a drink | tomar algo, also: "beer, wine, bar, pub | cerveza, copa, vino, bar, caña, trago" }
+    - { say: a drink | tomar algo, also: "beer, wine, bar, pub | cerveza, copa, vino, bar, caña, trago, vermú, vermut, aperitivo" }
     - { say: dinner | una cena, also: "- | cenar, cenamos" }
     - { say: a meal together | comer juntos, also: "lunch, brunch, breakfast, eat, restaurant, pizza, tapas, sushi, barbecue | comer, comemos, almorzar, desayunar, restaurante, pizza, tapas, sushi, tacos" }
     - { say: a movie | una película, also: "cinema, film | cine, peli" }

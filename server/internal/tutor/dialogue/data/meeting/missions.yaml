@@ -146,7 +146,7 @@ missions:
         when:
           - match: &proposal <suggest> ... <outing>, <suggest> [to] come/go/meet/hang/visit/play/watch/try/join | <suggest> ... <outing>, <suggest> venir/ir/quedar/salir/pasar/jugar/probar/vienes/vamos, te apuntas
             unless: <notSuggestion> | <notSuggestion>
-          - { if: step=invite, match: <outing> | <outing>, unless: <whereIs> | <whereIs> }
+          - { if: step=invite, match: "<outing>, my place/house & <date> | <outing>, mi casa & <date>", unless: <whereIs> | <whereIs> }
         ifYes: &tellMe { say: "Great, tell me your idea. | Genial, cuéntame tu idea.", wait: true }
         ifNo: &coffeeHint { say: "Here's a hint. I never say no to a coffee. | Te doy una pista. Nunca digo que no a un café.", wait: true }
         pushback:

@@ -38,6 +38,7 @@ reactions:
       - "{outing}? I'd love that! | ¿{outing}? ¡Me encantaría!"
       - "{outing} sounds great to me. | {outing} me parece genial."
   - { match: <outing> | <outing>, if: step=suggest/invite, say: *acceptOuting }
+  - { match: my place/house & <date> | mi casa & <date>, if: step=invite, say: "At your place {date}? I'd love that! | ¿En tu casa {date}? ¡Me encantaría!" }
   - match: <suggest> [to] come/go/meet/hang/visit/play/watch/try/join/study/practice | <suggest> venir/ir/quedar/salir/pasar/jugar/probar/estudiar/practicar/vienes/vamos, te apuntas
     unless: <date>, <time>, where, when, what time, how do/can/shall, <notSuggestion> | <date>, <time>, dónde, cómo, cuándo, hora, <notSuggestion>
     if: no step=meetingPoint, turn=statement/question/request

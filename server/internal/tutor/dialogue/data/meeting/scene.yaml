@@ -22,12 +22,12 @@ classes:
     escocés, escocesa, holandés, holandesa, belga, suizo, sueco, sueca, noruego, danés, griego, griega, portugués, portuguesa, rumano, rumana, ucraniano, ucraniana, turco, turca, marroquí, egipcio, egipcia, indio
   suggest: >-
     let us, shall we, why do not we/you, why we do not, how/what about, what if we, we can/could/should, can/could we, ^ [maybe] we go, (would you like/would you be interested/do you want/you want/do you fancy/are you up for/do you feel like), ^ fancy, ^ wanna, (would/can/will) you [please] go, invite you,
-    (^/you can/you could/you should/you must/you have to) come to/for/over/with, join me/us
-    | vamos a/al/de, podemos, podríamos, por qué no, qué tal si/un/una, qué te parece, y si, te apetece/gustaría/animas/vienes, quieres, te invito, invitarte, ven/vente a/con/conmigo, (puedes/podrías/tienes que) venir, te apuntas, ^ tomamos/cenamos/comemos/quedamos/salimos/hacemos/jugamos
+    (^/you can/you could/you should/you must/you have to) come to/for/over/with/round/around/by, inviting you, join me/us
+    | vamos a/al/de, podemos, podríamos, por qué no, qué tal si/un/una, qué te parece, y si, te apetece/gustaría/animas/vienes, quieres, te invito, invitarte, ven a/con/conmigo, vente, pásate, (puedes/podrías/tienes que) venir, te apuntas, ^ tomamos/cenamos/comemos/quedamos/salimos/hacemos/jugamos
   # An invitation to the activity under discussion, which it does not name.
   offerToJoin: >-
-    (you can/you could/you should/want to/like to) come with me/us, i can/could/will teach you
-    | puedes/podrías/quieres venir conmigo, ven/vente conmigo, te enseño $, puedo enseñarte $
+    (you can/you could/you should/want to/like to) come with me/us, if you (want/would like) to come, you are welcome to come/join, i can/could/will teach you
+    | puedes/podrías/quieres venir conmigo, ven/vente conmigo, si (te apetece/quieres) venir, te enseño $, puedo enseñarte $
   # With one of these, the words of a suggestion tell of a habit or ask for information.
   notSuggestion: every, usually, always, often, what/where (do you want/would you like/can we/shall we) | todos los, todas las, siempre, normalmente, a veces, cada, qué/dónde quieres/podemos, mi <relative> y yo vamos
 
@@ -72,6 +72,7 @@ steps:
     slot: job
     answeredBy: i work, i study, i am studying/working, i am [a] student/retired/unemployed, between jobs | trabajo en/de/como, estudio, soy estudiante, jubilado, jubilada
     replies:
+      - { match: "[just] quit/left my/the job, just quit/resigned | (acabo de dejar/he dejado/dejé) el/mi trabajo", say: That's a big change. I hope it goes well! | Es un gran cambio. ¡Que te vaya muy bien! }
       - { match: "teacher, teach, (work/working/^) at/in a [<word>] school | profesor, profesora, maestro, maestra, (trabajo/^) en un/una escuela/colegio", unless: "a student, my <relative> is, to be/become | estudiante, mi <relative> es, para/quiero ser", say: "You work in education? Me too! | ¿Trabajas en la enseñanza? ¡Yo también!" }
       - { match: "nurse, doctor | enfermero, enfermera, médico, médica", unless: "my <relative> is, to be/become | mi <relative> es, para/quiero ser", say: Looking after patients is hard work. I admire that. | Cuidar a los pacientes es un trabajo duro. Lo admiro. }
       - { match: "programmer, developer, software, with computer, in it | programador, programadora, desarrollador, informático, informática, software", unless: study+ | estudio, say: Now I know who to call when my computer breaks! | ¡Ya sé a quién llamar cuando falle mi ordenador! }
@@ -145,7 +146,7 @@ steps:
     hint: Yes, sometimes. | Sí, a veces.
     self: Not as much as I'd like. | Yo menos de lo que me gustaría.
     ifYes: Oh, nice! | ¡Qué bien!
-    ifNo: Fair enough. | Bueno, no pasa nada.
+    ifNo: Fair enough. | Ah, entiendo.
     otherwise: Ah, I see. | Ah, ya veo.
     answeredBy: <suggest> | <suggest>
   meetingPoint:
