@@ -57,3 +57,8 @@ conversations:
     turns:
       - { say: "A package." }
       - { say: "It's fragile.", expect: [red label], reject: [full address] }
+  - name: does not ask an age that the learner gave
+    custom: I take my dog to the vet
+    language: en
+    turns:
+      - { say: he is thirteen and he does not eat, reject: [How old] }

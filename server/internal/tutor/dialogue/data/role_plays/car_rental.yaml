@@ -36,7 +36,7 @@ answers:
   - match: insurance, <howMuch> & insurance, cover, accident, <howMuch> & cover | seguro, <howMuch> & seguro, cubre, accidente, <howMuch> & cubre
     if: mission=car_rental
     say: Full insurance covers all damage, for ten euros a day. | El seguro a todo riesgo cubre cualquier daño, por diez euros al día.
-  - match: <howMuch>, <howMuch> & car | <howMuch>, <howMuch> & coche/carro
+  - match: <askCost>, <howMuch> & car | <askCost>, <howMuch> & coche/carro
     if: mission=car_rental
     say: A small car is thirty euros a day, and a big one is fifty. | El coche pequeño cuesta treinta euros al día, y el grande, cincuenta.
   - match: gas, petrol, fuel, diesel, tank | gasolina, diésel, combustible, depósito
@@ -67,7 +67,7 @@ answers:
   - match: license, licence, how old, minimum age | licencia, carné, carnet, permiso, edad mínima
     if: mission=car_rental
     say: You need to be twenty-one and have a valid license. | Hay que tener veintiún años y un carné en vigor.
-  - match: break+ down, flat tire, emergency, if ... problem, what ... if ... break+ down | avería, pinchazo, emergencia, se descompone/estropea, si ... problema, qué hago/pasa si ... avería/pinchazo
+  - match: break+ down, flat tire, emergency, if ... problem/accident, what ... if ... break+ down | si ... accidente, avería, pinchazo, emergencia, se descompone/estropea, si ... problema, qué hago/pasa si ... avería/pinchazo
     if: mission=car_rental
     say: Call the number on the key, day or night. | Llame al número de la llave, de día o de noche.
   - match: if ... late, (extra/more/another) day, extend, keep it longer | si ... tarde, día más/extra, más días
@@ -76,7 +76,7 @@ answers:
   - match: toll, highway | peaje, autopista, caseta
     if: mission=car_rental
     say: Some highways have tolls, and they aren't included. | Algunas autopistas son de peaje, y no va incluido.
-  - match: another/other country, border, abroad | otro país, frontera, extranjero
+  - match: another/other country, border, abroad, <canI> ... to/into <country> | <canI> ... a <country>, otro país, frontera, extranjero
     if: mission=car_rental
     say: Crossing the border costs thirty euros more. | Cruzar la frontera cuesta treinta euros más.
   - match: park, parking | aparcar, estacionar, aparcamiento

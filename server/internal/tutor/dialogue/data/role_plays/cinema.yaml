@@ -30,7 +30,7 @@ missions:
       - pay
 
 answers:
-  - match: <howMuch>, <howMuch> & ticket | <howMuch>, <howMuch> & entrada/boleto
+  - match: <askCost>, <howMuch> & ticket | <askCost>, <howMuch> & entrada/boleto
     if: mission=cinema
     say: Tickets are nine euros each. | Cada entrada cuesta nueve euros.
   - match: what/which movie/film, what is on/playing/showing | qué película, qué ponen/hay/dan, cartelera

@@ -39,7 +39,7 @@ answers:
   - match: will/does it hurt, going to hurt, painful, anesthesia, anesthetic, injection | va a doler, dolerá, duele mucho, anestesia, inyección
     if: mission=dentist
     say: I'll numb the area, so you'll hardly feel it. | Le pongo anestesia, así que casi no lo notará.
-  - match: <howMuch>, <howMuch> & filling/cleaning/visit/treatment | <howMuch>, cuánto va a costar, <howMuch> & empaste/limpieza/consulta
+  - match: <askCost>, <howMuch> & filling/cleaning/visit/treatment | <askCost>, <howMuch> & empaste/limpieza/consulta
     if: mission=dentist
     say: A filling is sixty euros, and a cleaning is forty. | El empaste son sesenta euros, y la limpieza, cuarenta.
   - match: how long ... take, take long | cuánto ... tardar+/durar+, tarda/tardará mucho

@@ -9,7 +9,7 @@ fallbackAnswers:
     if: *social
     say: That sounds nice. | Suena bien.
   - if: *social
-    unless: &personal you, your | usted, le gusta
+    unless: &personal <addressesLuna> | usted, le gusta
     say: Good question! I'd have to think about that. | ¡Buena pregunta! Tendría que pensarlo.
   - match: <askPermission>, <canYou> | <askPermission>, <canYou>
     unless: <canYou> tell/explain/say | puede/podría ser/estar/tener, decirme, explicarme
@@ -51,8 +51,8 @@ fallbackReactions:
   - match: maybe/perhaps he/she/we/i/you can/could, it would be better | quizás/quizá ... puede/pueda/podemos/podría, tal vez ... puede/pueda/podemos/podría, sería mejor
     if: *meeting
     say: That's worth trying. | Vale la pena probarlo.
-  - match: i [will] buy/take it/this/that/them | me lo/la/los/las llevo, lo/la/los/las compro
-    if: no smallTalk, mission=market/pharmacy/phone_shop/hairdresser/car_rental
+  - match: i [will] buy/take it/this/that/them/one | me lo/la/los/las llevo, me llevo uno/una, lo/la/los/las compro
+    if: mission=market/pharmacy/phone_shop/hairdresser/car_rental
     say: Very good, it's yours. | Muy bien, se lo preparo.
   - match: <want> | <want>
     if: no smallTalk, no mission=in_laws/coworker

@@ -55,7 +55,7 @@ answers:
   - match: (transfer/give/pass) ... to my/a <relative>/someone, another branch/location, gyms in | (pasar/pasársela/pasárselo/ceder/transferir) ... a mi/un/una <relative>, otro centro, gimnasios en
     if: mission=gym
     say: A membership is personal, and this is our only gym. | La cuota es personal, y este es nuestro único gimnasio.
-  - match: <howMuch>, <howMuch> & membership, fee, penalty, notice, charge+, pay | <howMuch>, cuota, matrícula, penalización, cobrar+, pagar
+  - match: <askCost>, <howMuch> & membership, fee, penalty, notice, charge+, pay | <askCost>, cuota, matrícula, penalización, cobrar+, pagar
     if: mission=gym
     say: It's thirty euros a month. Joining and canceling are free, from the next month. | Son treinta euros al mes. El alta y la baja son gratis, desde el mes siguiente.
   - match: class, pool, sauna, trainer, yoga | clase, piscina, sauna, entrenador, yoga

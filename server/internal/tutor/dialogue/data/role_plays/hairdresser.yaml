@@ -54,7 +54,7 @@ answers:
   - match: <howMuch> & beard/shave | <howMuch> & barba/afeitado
     if: mission=hairdresser
     say: A cut is twenty euros, and the beard is eight more. | El corte son veinte euros, y la barba, ocho más.
-  - match: <howMuch>, <howMuch> & haircut/cut/color/wash | <howMuch>, <howMuch> & corte/tinte/lavado
+  - match: <askCost>, <howMuch> & haircut/cut/color/wash | <askCost>, <howMuch> & corte/tinte/lavado
     if: mission=hairdresser
     say: A cut is twenty euros, and color is forty. | El corte son veinte euros, y el tinte, cuarenta.
   - match: <howLong> | <howLong>
@@ -108,6 +108,10 @@ answers:
     say: You can leave your things on that chair. | Puede dejar sus cosas en esa silla.
 
 reactions:
+  - match: i like/love ... my/the/this hair/haircut/cut/result | me gusta/encanta ... (el corte/el resultado/cómo ha quedado)
+    unless: hair long/short/longer/shorter/curly/straight | -
+    if: mission=hairdresser
+    say: I'm so glad you like it! | ¡Cuánto me alegro de que le guste!
   - match: (still/forgot/forget) ... beard/mustache/bangs/fringe/sides | (falta/faltan/olvidado/queda) ... barba/bigote/flequillo/patillas
     if: mission=hairdresser
     say: I'll do that right now. | Ahora mismo me ocupo.

@@ -37,7 +37,7 @@ answers:
   - match: <howMuch> & total/all/everything/altogether/owe | <howMuch> & total/todo/debo
     if: mission=market
     say: It's six euros in total. | Son seis euros en total.
-  - match: <howMuch>, <howMuch> & <produce> | <howMuch>, <howMuch> & <produce>
+  - match: <askCost>, <howMuch> & <produce> | <askCost>, <howMuch> & <produce>
     if: mission=market
     say: Today all the fruit and vegetables are two euros a kilo. | Hoy toda la fruta y la verdura está a dos euros el kilo.
   - match: <haveYou> ... <produce> | <haveYou> ... <produce>

@@ -41,7 +41,7 @@ missions:
       - lastQuestion
 
 answers:
-  - match: <howMuch>, <howMuch> & repair/car, estimate, quote, expensive | <howMuch>, cuánto va a costar, <howMuch> & reparación/arreglo, presupuesto, caro
+  - match: <askCost>, <howMuch> & repair/car, estimate, quote, expensive | <askCost>, <howMuch> & reparación/arreglo, presupuesto, caro
     if: mission=mechanic
     say: About two hundred euros. I'll call you before I do anything. | Unos doscientos euros. Le llamo antes de tocar nada.
   - match: <howLong>, <howLong> & car, ready | <howLong>, <howLong> & coche/carro, listo

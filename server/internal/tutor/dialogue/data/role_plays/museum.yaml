@@ -21,7 +21,7 @@ missions:
       - lastQuestion
 
 answers:
-  - match: <howMuch>, <howMuch> & ticket/exhibition/entrance | <howMuch>, <howMuch> & entrada/boleto/exposición
+  - match: <askCost>, <howMuch> & ticket/exhibition/entrance | <askCost>, <howMuch> & entrada/boleto/exposición
     if: mission=museum
     say: A ticket is twelve euros, or fifteen with the special exhibition. | La entrada cuesta doce euros, o quince con la exposición temporal.
   - match: "[<howMuch> ...] audio guide, what language | [<howMuch> ...] audioguía, qué idioma"

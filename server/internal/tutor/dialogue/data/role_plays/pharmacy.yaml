@@ -56,7 +56,7 @@ answers:
   - match: need a prescription, without [a] prescription, antibiotic, stronger | necesito receta, sin receta, antibiótico, más fuerte
     if: mission=pharmacy
     say: Antibiotics and strong medicines need a prescription. | Los antibióticos y los medicamentos fuertes necesitan receta.
-  - match: <howMuch>, <howMuch> & medicine/syrup/pill/cream/box | <howMuch>, <howMuch> & medicamento/jarabe/pastilla/crema/caja
+  - match: <askCost>, <howMuch> & medicine/syrup/pill/cream/box | <askCost>, <howMuch> & medicamento/jarabe/pastilla/crema/caja
     if: mission=pharmacy
     say: It's six euros. | Son seis euros.
   - match: generic, something cheaper | genérico, algo más barato

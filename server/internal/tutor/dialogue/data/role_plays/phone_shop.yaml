@@ -33,7 +33,7 @@ missions:
       - lastQuestion
 
 answers:
-  - match: <howMuch>, <howMuch> & sim/card/plan, what/which plan, difference, how many giga/gigabyte | <howMuch>, <howMuch> & sim/tarjeta/tarifa, qué tarifa/plan, diferencia, cuántos gigas/datos
+  - match: <askCost>, <howMuch> & sim/card/plan, what/which plan, difference, how many giga/gigabyte | <askCost>, <howMuch> & sim/tarjeta/tarifa, qué tarifa/plan, diferencia, cuántos gigas/datos
     if: mission=phone_shop
     say: Ten gigabytes cost ten euros a month, and unlimited data costs twenty. | Diez gigas cuestan diez euros al mes, y los datos ilimitados, veinte.
   - match: abroad, roaming, international, other country, my country | extranjero, roaming, internacional, otro país, mi país

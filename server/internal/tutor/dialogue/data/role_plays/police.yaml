@@ -40,9 +40,12 @@ answers:
   - match: copy, insurance | copia, seguro
     if: mission=police
     say: You'll get a copy for your insurance. | Le daremos una copia para el seguro.
-  - match: passport, embassy, card, what should/do/can i do | pasaporte, embajada, tarjeta, qué hago/debo/puedo
+  - match: passport, embassy, card, what should/do/can i do | pasaporte, embajada, tarjeta, qué hago, qué debo/puedo hacer
     if: mission=police
     say: Cancel your bank cards today. For a passport, call your embassy. | Cancele hoy sus tarjetas. Para el pasaporte, llame a su embajada.
+  - match: do you want/need [to see] (it/them/a photo/a picture) | ^ lo/la/los/las quiere/necesita, quiere verla/verlo, quiere/necesita [ver] una foto
+    if: mission=police
+    say: Yes, please. I'll add it to the report. | Sí, por favor. Lo añado a la denuncia.
   - match: camera, video | cámara, vídeo
     if: mission=police
     say: We'll ask for the recordings today. | Hoy pediremos las grabaciones.
@@ -61,7 +64,7 @@ answers:
   - match: <canI> fly/travel, my flight | <canI> volar/viajar, mi vuelo
     if: mission=police
     say: Show the report to your embassy and your airline. | Enseñe la denuncia en su embajada y a su aerolínea.
-  - match: <howMuch>, have to pay | <howMuch>, tengo que pagar
+  - match: <askCost>, have to pay | <askCost>, tengo que pagar
     if: mission=police
     say: The report is free. | La denuncia es gratis.
   - match: interpreter, translator | intérprete, traductor
@@ -75,12 +78,16 @@ answers:
     say: Of course, you can use this phone. | Claro, puede usar este teléfono.
 
 reactions:
-  - match: inside, in it, it had | dentro, adentro
+  - match: (had/were/my <noun> was) ... (inside/in it), inside [it] [there] was/were, it had | llevaba/tenía/había ... dentro/adentro, dentro/adentro llevaba/tenía/había/estaba/estaban/iba
     if: mission=police
     say: I'll add that to the list. | Lo añado a la lista.
   - match: he/she/man/woman was/had [a] tall/short/young/wearing/beard | era [un/una] alto/alta/bajo/joven/hombre/mujer/chico
     if: mission=police
     say: That description will help us. | Esa descripción nos ayudará.
+  - match: i have [got] a/the photo/picture/receipt/serial | tengo una/la/el foto/factura/(número de serie)
+    if: mission=police
+    say: That will help us to identify it. | Eso nos ayudará con la identificación.
+    stay: true
   - match: witness, someone/somebody saw | testigo, alguien lo vio
     if: mission=police
     say: A witness could help a lot. I'll add that to the report. | Un testigo puede ayudar mucho. Lo añado a la denuncia.

@@ -35,7 +35,7 @@ missions:
       - pay
 
 answers:
-  - match: <howMuch>, <howMuch> & express/standard/package, <howLong>, difference, cheapest, cheaper, fastest | <howMuch>, <howMuch> & urgente/envío/paquete, <howLong>, diferencia, más barata/barato/rápida
+  - match: <askCost>, <howMuch> & express/standard/package, <howLong>, difference, cheapest, cheaper, fastest | <askCost>, <howMuch> & urgente/envío/paquete, <howLong>, diferencia, más barata/barato/rápida
     if: mission=post_office
     say: Standard is twelve euros and takes a week. Express is twenty-five and takes two days. | El normal cuesta doce euros y tarda una semana. El urgente, veinticinco, y tarda dos días.
   - match: track+, insurance, insure, lost | seguimiento, seguir, seguro, asegurar, pierde

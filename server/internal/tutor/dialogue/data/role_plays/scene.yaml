@@ -7,6 +7,7 @@ farewell: It was a pleasure. Have a good day! | Ha sido un placer. ¡Que tenga u
 
 classes:
   howLong: how long/soon, how much time, how many days/minutes/hours, when | cuánto [tiempo] [se] tarda/tardan/tardará/tardamos/dura/demora, cuánto va/van/vamos a tardar, cuánto tiempo, cuántos días, cuándo
+  askCost: <howMuch>, what ... cost, the cost $ | <howMuch>, cuánto [me] va a costar/salir, el coste $
   hereYouAre: here, this is, of course, sure | aquí, tome, tenga, claro, por supuesto
 
 steps:
@@ -59,7 +60,7 @@ answers:
   - match: receipt, invoice | recibo, factura, ticket
     if: *commercial
     say: Of course, I'll give you a receipt. | Claro, ahora le doy el recibo.
-  - match: (what time/when) ... open/close, opening hours, you open | (qué hora/cuándo) ... abren/cierran/abre/cierra, horario, abren
+  - match: (what time/when) ... open/close, opening hours, you [are] open | (qué hora/cuándo) ... abren/cierran/abre/cierra, horario, abren
     if: no mission=in_laws/teacher/work_meeting/day_off/coworker/border/police/taxi/gym/table_booking/cinema
     say: We're open Monday to Saturday, from nine to seven. | Abrimos de lunes a sábado, de nueve a siete.
   - match: discount, better price, make it cheaper | descuento, rebaja, mejor precio

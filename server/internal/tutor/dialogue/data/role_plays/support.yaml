@@ -68,7 +68,7 @@ answers:
   - match: (do with/return/send back/keep) the router/equipment, what should/do i do with the router/equipment | (qué hago con/devolver/devuelvo) el router/equipo
     if: mission=support
     say: If we need it back, we'll collect it for free. | Si hay que devolverlo, lo recogemos sin coste.
-  - match: cancel, [have to pay a] cancellation fee, penalty | cancelar, baja, penalización, permanencia
+  - match: cancel, [have to pay a] cancellation fee, penalty | cancelar, baja, [tengo que pagar] [alguna/una] penalización, permanencia
     if: mission=support
     say: You can cancel at any time, at no cost. | Puede darse de baja cuando quiera, sin coste.
   - match: technician, send someone/somebody, someone come, <howLong> ... technician | técnico, enviar/mandar a alguien, venir alguien, <howLong> ... técnico
@@ -118,6 +118,9 @@ reactions:
   - match: restarted, reset, turned it off, already tried | reiniciar+, lo apagué, ya probé/intenté
     if: mission=support
     say: Thank you for trying that. | Gracias por intentarlo.
+  - match: charged/billed ... twice/double, overcharged | cobrar+ ... (dos veces/de más/doble)
+    if: mission=support
+    say: I'm sorry. We'll refund what you paid in error. | Lo siento. Le devolveremos lo cobrado por error.
   - match: second/third time, already called, called before/yesterday/twice | segunda/tercera vez, ya llamé, ya he llamado
     if: mission=support
     say: I'm sorry you had to call again. | Siento que haya tenido que volver a llamar.

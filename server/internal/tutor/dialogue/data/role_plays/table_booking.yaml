@@ -44,7 +44,7 @@ answers:
   - match: menu, what [kind/type] [of] food/dish, specialty, recommend | menú, carta, qué [tipo] [de] comida/plato, especialidad, recomendar+
     if: mission=table_booking
     say: We serve Spanish food, and our rice dishes are famous. | Servimos comida española, y nuestros arroces son famosos.
-  - match: <howMuch>, <howMuch> & person/dinner/menu, expensive | <howMuch>, <howMuch> & persona/cena/menú, caro
+  - match: <askCost>, <howMuch> & person/dinner/menu, expensive | <askCost>, <howMuch> & persona/cena/menú, caro
     if: mission=table_booking
     say: It's about thirty euros per person. | Son unos treinta euros por persona.
   - match: cake, candle, surprise | tarta, pastel, vela, sorpresa

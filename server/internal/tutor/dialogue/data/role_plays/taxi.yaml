@@ -28,7 +28,7 @@ missions:
       - pay
 
 answers:
-  - match: <howMuch>, <howMuch> & ride/trip/airport/station/center/hotel | <howMuch>, cuánto va a costar, <howMuch> & viaje/aeropuerto/estación/centro/hotel
+  - match: <askCost>, <howMuch> & ride/trip/airport/station/center/hotel | <askCost>, <howMuch> & viaje/aeropuerto/estación/centro/hotel
     if: mission=taxi
     say: It's about eighteen euros. | Son unos dieciocho euros.
   - match: <howLong>, <howLong> & airport/station/center/hotel, far, make it, in/on time | <howLong>, cuánto falta, lejos, llegamos/llegaremos/llegaré (a tiempo/antes)
@@ -43,7 +43,7 @@ answers:
   - match: faster | más rápido
     if: mission=taxi
     say: I'll go as fast as the limit allows. | Iré tan rápido como permita el límite.
-  - match: recommend, restaurant, should i see/visit | recomendar+, restaurante, qué ... ver/visitar
+  - match: <askAnyTip>, restaurant, should i see/visit | <askAnyTip>, restaurante, qué ... ver/visitar
     if: mission=taxi
     say: Go to the old town. The best restaurants are there too. | Vaya al casco antiguo. Allí están también los mejores restaurantes.
   - match: pick me up, come back, your number/card, book | recogerme, buscarme, su número/tarjeta, reservar

@@ -29,7 +29,7 @@ missions:
         again: And what does your child like doing? | ¿Y qué le gusta hacer después de clase?
         hint: Drawing and playing soccer. | Dibujar y jugar al fútbol.
         replies:
-          - match: like+, love+, enjoy+, <gerund>, sport, football, soccer, music, art, science, animal, game, book, lego, ^ <noun> $ | gustar+, encantar+, disfrutar+, <infinitive>, deporte, fútbol, música, ciencias, animal, juego, videojuego, libro, ^ [con] [<a>] <noun> $
+          - match: like+, love+, enjoy+, <gerund>, sport, football, soccer, music, art, science, animal, game, book, lego, computer, ^ <noun> $ | gustar+, encantar+, disfrutar+, <infinitive>, deporte, fútbol, música, ciencias, animal, juego, videojuego, libro, ^ [con] [<a>] <noun> $
             if: turn=statement
             say: I can use that in class. | Puedo aprovechar eso en clase.
       - ask: We have a free study group on Tuesdays. Are you interested? | Tenemos un grupo de apoyo gratis los martes. ¿Le interesa?
@@ -70,16 +70,16 @@ answers:
   - match: what time | qué hora
     if: mission=teacher
     say: The group meets from four to five. | El grupo es de cuatro a cinco.
-  - match: (hand in/do/does/finish/bring) his/her/the homework | (entrega/hace/trae/termina) los/la deberes/tarea
+  - match: (hand in/do/does/finish/bring) his/her/the homework, hand+ it in | (entrega/hace/trae/termina) los/la deberes/tarea
     if: mission=teacher
     say: Most days, but sometimes it isn't finished. | Casi todos los días, pero a veces sin terminar.
   - match: how much/many homework/time, homework | cuántos deberes, cuánta tarea, cuánto tiempo, deberes
     if: mission=teacher
     say: There's a little every day, about twenty minutes. | Hay un poco cada día, unos veinte minutos.
-  - match: tutor, private/extra lesson/class/help | profesor/clase particular, clases extra, refuerzo
+  - match: tutor, recommend a [private] tutor, private/extra lesson/class/help | profesor/clase particular, clases extra, refuerzo
     if: mission=teacher
     say: Let's try the school's study group first. | Probemos primero con el grupo de apoyo del colegio.
-  - match: pass, fail, repeat the year | aprobar+, suspender+, reprobar+, repetir [el] curso/año
+  - match: pass, [at risk of] fail+ [the year], repeat the year | aprobar+, suspender+, reprobar+, repetir [el] curso/año
     if: mission=teacher
     say: With a little work, I expect a good end to the year. | Con un poco de trabajo, espero un buen final de curso.
   - match: good at, best/favorite/worst subject, what/which subject, strength | se le da bien/mejor, qué asignatura/materia, punto fuerte
@@ -88,7 +88,7 @@ answers:
   - match: attention, participate, listen, talk in class | atención, participar+, escucha, habla en clase
     if: mission=teacher
     say: Mornings go well. It's harder after lunch. | Por la mañana va bien. Después de comer le cuesta más.
-  - match: contact/email/call/write you, your email, meet again, keep me informed | contactar, escribirle, llamarla, su correo, otra reunión
+  - match: contact/email/call/write you, your email, meet again, keep me informed, [best way to] (keep/stay/get/be) in touch | en contacto, contactar, escribirle, llamarla, su correo, otra reunión
     if: mission=teacher
     say: Write to me whenever you like. I answer the same day. | Escríbame cuando quiera. Contesto el mismo día.
   - match: what/which book/app/material | qué libro/aplicación/material
@@ -103,7 +103,7 @@ answers:
   - match: lunch, eat | comedor, come bien
     if: mission=teacher
     say: Lunch is no problem at all. | En el comedor no hay ningún problema.
-  - match: <howMuch>, have to pay, is it free | <howMuch>, hay que pagar, es gratis
+  - match: <askCost>, have to pay, is it free | <askCost>, hay que pagar, es gratis
     if: mission=teacher
     say: The study group is free. | El grupo de apoyo es gratis.
   - match: dyslexia, dyslexic, adhd, psychologist, learning problem/difficulty | dislexia, tdah, psicólogo, psicóloga, problema de aprendizaje

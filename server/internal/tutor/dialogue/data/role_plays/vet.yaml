@@ -18,7 +18,7 @@ missions:
       - ask: How old is your pet? | ¿Qué edad tiene su mascota?
         again: And what age is your pet? | ¿Y cuántos años tiene?
         hint: Five years old. | Tiene cinco años.
-        answeredBy: year/month old | tiene <number> años/meses
+        answeredBy: year/month old, he/she is [only/almost/nearly] <number> | tiene/de <number> años/meses
         replies:
           - match: <number>, <duration>, old, young, puppy, kitten | <number>, <duration>, mayor, viejo, vieja, joven, cachorro
             if: turn=statement
@@ -40,7 +40,7 @@ answers:
   - match: serious, dangerous, be okay/fine, die, operation, surgery, what is wrong, what does he/she/it have | grave, peligroso, poner+ bien, morir+, operar+, operación, qué tiene, qué le pasa/ocurre
     if: mission=vet
     say: I can't say yet. The test will tell us more. | Aún no puedo decirlo. El análisis nos dirá más.
-  - match: <howMuch>, <howMuch> & test/visit/vaccine, expensive | <howMuch>, cuánto va a costar, <howMuch> & análisis/consulta/vacuna, caro
+  - match: <askCost>, <howMuch> & test/visit/vaccine, expensive | <askCost>, <howMuch> & análisis/consulta/vacuna, caro
     if: mission=vet
     say: The visit is thirty-five euros, and the test is forty. | La consulta son treinta y cinco euros, y el análisis, cuarenta.
   - match: <howLong>, [<howLong> ...] result | <howLong>, [<howLong> ...] resultado
@@ -50,7 +50,7 @@ answers:
     unless: medicine, pill, ibuprofen, paracetamol, aspirin | medicina, pastilla, ibuprofeno, paracetamol, aspirina
     if: mission=vet
     say: For now, give only small portions of the usual food, and fresh water. | De momento, dele solo un poco de su comida de siempre, y agua fresca.
-  - match: food, eat, feed, water, medicine, pill, what should/can i | comida, comer, agua, medicina, pastilla, qué hago/debo/puedo
+  - match: food, eat, feed, water, medicine, pill, what should/can i do | comida, comer, agua, medicina, pastilla, qué hago, qué debo/puedo hacer
     if: mission=vet
     say: Offer fresh water, and never give medicine for people. | Ofrézcale agua fresca, y nunca le dé medicinas de personas.
   - match: hurt, pain | doler+, dolor
