@@ -104,7 +104,7 @@ conversations:
   - name: keeps the role until asked whether she is an AI
     mission: airport.check_in
     turns:
-      - { say: do you like wine, expect: [all day], reject: [can't drink] }
+      - { say: do you like wine, expect: [another day], reject: [can't drink] }
       - { say: are you a robot, expect: [not a person] }
   - name: gives the hint after a missed goal, and no small talk after the second miss
     mission: renting.repair

@@ -44,8 +44,8 @@ responses:
     - Let me check whether that's possible. | Voy a comprobar si es posible.
   # Replaces an answer that would leave the role of a mission.
   inRoleAnswer:
-    - Oh, I could talk about that all day! | ¡Ay, de eso podría hablar todo el día!
-    - That's a long story, for another day. | Es una larga historia, para otro día.
+    - Ah, I'll tell you that another day! | ¡Ah, eso [te/se] lo cuento otro día!
+    - Let me keep that to myself for now. | Eso me lo guardo, de momento.
   notUnderstood:
     - Sorry, I didn't understand that. | [Perdona/Perdone], no lo he entendido.
     - Sorry, I didn't get that. | Lo siento, no [te/le] he entendido bien.

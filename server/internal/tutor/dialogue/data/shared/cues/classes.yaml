@@ -21,7 +21,7 @@ classes:
     do you [guys/also/still] have/sell/serve/offer/do/carry/make, have you [got], ^ you have/got, if you have, if there is/are, is/are there, got any
     | tiene/tienen/tenéis/tendría/tendrían/hay/queda/quedan/venden/sirven/ofrecen
   howMuch: >-
-    how much, what is the price/cost/total/damage, what/the price, what do/does ... cost, what do i/we owe
+    how much, what is the price/cost/total/damage, what/the price, what do/does/will/is ... cost, what do i/we owe
     | cuánto cuesta/cuestan/costaría/vale/valen/es/son/sería/será/sale/cobran, cuánto [le/te] debo/debemos, qué [le/te] debo, qué/el precio,
     cuánto tengo que pagar, a cuánto está/están
   whereIs: >-

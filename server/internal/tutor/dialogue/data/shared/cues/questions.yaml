@@ -16,7 +16,7 @@ cues:
     qué me/nos recomienda/aconseja/sugiere, cómo (se llama/te llamas/puedo/llego), ^ tú/usted qué/cómo/cuándo
   # These ask in the form of a statement.
   statedQuestion: >-
-    ^ tell me, tell me what/where/how/which/about, you did not mention, [can/could] you tell me, i [would] [just/also] want/like/need/wanted to know/ask, i (wonder/was wondering),
+    ^ tell me, tell me what/where/how/which/about, you did not mention, i do not suppose, [can/could] you tell me, i [would] [just/also] want/like/need/wanted to know/ask, i (wonder/was wondering),
     (you did not answer/you did not tell/you did not say/you do not tell/you do not say/i asked/i was asking) [me/you] about/if/whether/what/where/when/how, i do not understand [the part/the thing] about
     | ^ dime/dígame, cuéntame/cuénteme/háblame/hábleme, me puede/podría decir, puede/podría decirme,
     (quiero/quería/quisiera/necesito/me gustaría) saber/preguntar/preguntarle/preguntarte, ^ que si, te/le (pregunto/pregunté/preguntaba/he preguntado), me preguntaba/pregunto,

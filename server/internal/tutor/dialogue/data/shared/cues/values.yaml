@@ -15,7 +15,7 @@ cues:
     (one [of them/of those]/another [one]/the other [one]/the first [one]/the second [one]) [with/without/no]
     | (uno/otro/otra/una de ellas/uno de ellos/el primero/el segundo) [con/sin]
   # Directly before an item, these give its quantity, which is one without a number.
-  quantity: only/just a/an, for the <number:2-20> of us the/a | solo/solamente un/una, nosotros/nosotras/los/las <number:2-20> el/la/un/una
+  quantity: only/just a/an, for the <number:2-20> of us the/a, <number:2-20> of us will have/take the/a | solo/solamente un/una, nosotros/nosotras/los/las <number:2-20> el/la/un/una
   container: >-
     [cup/glass/bottle/mug/piece/slice/order/portion/shot/pair] of [the/your/those] | taza/vaso/botella/trozo/porción/ración/pedazo/par de
   # Between a frame and a topic, these show that the activity is somebody else's.
