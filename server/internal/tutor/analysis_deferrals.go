@@ -19,12 +19,13 @@ func (a *analyzer) matchDeferral(unanswered []question) {
 }
 
 // isIncidental reports a question that needs no answer of its own: a part of a farewell or of an argument, a hesitant value
-// ("maybe three?"), or the alternative of an answered question.
+// ("maybe three?"), or the alternative or reason that continues an answered question ("is it far? I have a heavy bag?").
 func (a *analyzer) isIncidental(q question) bool {
 	first := &a.input.Tokens[a.expandToSentence(q.Span).Start]
 	isArgument := a.step.Kind == dialogue.StepPushback && a.stepReply != nil
 	isHesitantValue := q.kind == questionMarkOnly && !first.Is("and", "y") && (q.End < len(a.input.Tokens) || len(a.reactions) > 0)
-	return a.requests.saysGoodbye || isArgument || isHesitantValue || (len(a.answers) > 0 && first.Is("or", "o"))
+	isContinuation := first.Is("or", "o") || (q.opener.Length() == 0 && a.hasCue(q.Span, a.cues.Statement))
+	return a.requests.saysGoodbye || isArgument || isHesitantValue || (len(a.answers) > 0 && isContinuation)
 }
 
 // isRestatement reports a question that adds no noun to what the turn already got: "I need a pillow, could you send one".

@@ -72,7 +72,8 @@ func (a *analyzer) detectGoodbye() (saysGoodbye, isCertain bool) {
 	exclusions := listSpans(a.cues.NotGoodbye.FindAll(a.input))
 	for _, cue := range cues {
 		spans := slices.DeleteFunc(listSpans(cue.FindAll(a.input)), func(span pattern.Span) bool {
-			return (a.isInQuestion(span) && !a.hasCue(span, a.cues.Farewell)) || overlapsAny(span, slices.Concat(exclusions, a.claimedSpans))
+			isInQuestion := a.isInQuestion(span) || a.getFinalToken(span).PrecedesQuestionMark
+			return (isInQuestion && !a.hasCue(span, a.cues.Farewell)) || overlapsAny(span, slices.Concat(exclusions, a.claimedSpans))
 		})
 		for _, span := range spans {
 			a.claimedSpans = append(a.claimedSpans, pattern.Span{Start: span.Start, End: a.expandToClause(span).End})

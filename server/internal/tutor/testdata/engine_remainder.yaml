@@ -48,3 +48,8 @@ conversations:
       - { say: /hint }
       - { say: what time do you close }
       - { say: "Thank you. My knees feel younger already.", expect: [welcome], reject: [telling me] }
+  - name: does not defer the reason for an answered question
+    mission: directions.find_the_way
+    turns:
+      - { say: /hint }
+      - { say: "Is it far? I have a heavy bag?", expect: [minutes], reject: [look that up, not sure] }

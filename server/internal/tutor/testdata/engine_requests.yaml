@@ -34,3 +34,7 @@ conversations:
     language: es
     turns:
       - { say: "Cuéntame algo curioso.", reject: [ya veo] }
+  - name: does not end the call on a question about going
+    mission: airport.check_in
+    turns:
+      - { say: which gate i need to go, expect: [gate], reject: [good trip, end our call] }

@@ -22,3 +22,15 @@ conversations:
       - { say: "Una tortilla y un pollo asado." }
       - { say: "¿La tortilla lleva cebolla?" }
       - { say: "Pues sin cebolla.", expect: [tortilla], reject: [pollo] }
+  - name: does not read the morning as tomorrow
+    mission: meeting.plans
+    language: es
+    turns:
+      - { say: vamos al cine }
+      - { say: el sábado por la mañana a las nueve, expect: [sábado] }
+  - name: rules out a day on which the learner works
+    mission: meeting.plans
+    language: es
+    turns:
+      - { say: vamos al cine }
+      - { say: hoy trabajo pero mañana a las cinco, expect: [mañana], reject: [hoy] }

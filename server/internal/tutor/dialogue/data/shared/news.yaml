@@ -89,7 +89,7 @@ news:
       | perdí/perdido [a] mi/mis/el/la/las móvil/teléfono/celular/cartera/llave/bolso/pasaporte/<pet>, mi <pet> se escapó/perdió,
       mi/el/la móvil/teléfono/celular/cartera/bolso/pasaporte lo/la (he perdido/perdí), se me (perdió/ha perdido) el/la/mi móvil/teléfono/celular/cartera/bolso/pasaporte,
       me (he dejado/dejé) el/la/mi móvil/teléfono/celular/cartera/bolso en el asiento/autobús/tren/taxi/avión
-    say: Oh no, I'm sorry. I hope that ends well. | Vaya, lo siento. Ojalá aparezca pronto.
+    say: Oh no, I'm sorry. I hope that ends well. | Vaya, lo siento. Ojalá se solucione pronto.
     then: haveYouAskedForHelp
   - match: >-
       (we/my team) lost (the game/the match/the final/yesterday/again/<number:1-9>)

@@ -75,11 +75,11 @@ cues:
     | ^ <haveYou>, qué tal, bien $, posible, disponible, libre, le/te parece/va/viene/vale, puede/podría ser, acepta/aceptaría, <canYou>
   tagQuestion: >-
     can you do that, is that okay/possible/alright/fine, is that a problem $, would that be okay/possible, okay $, right $, you know $, please $, is it possible $
-    | vale $, verdad $, pasa algo $, no $, sabe $, puede ser $, es/sería posible $, está bien $, de acuerdo $
+    | vale $, verdad $, pasa algo $, no $, sabe $, puede ser $, es/sería posible/viable $, está bien $, de acuerdo $
   # These turn the statement before them into a request.
   permissionTag: >-
-    if you do not mind, (if/hope) that/it is okay/alright/possible/(all right), is that okay/possible/alright/feasible/(all right)/(a problem) $, would that be okay/possible/(a problem)/(an issue) $
-    | si no te/le importa, si (es posible/puede ser), es/sería posible $, hay [algún] problema $
+    if you do not mind, (if/hope) that/it is okay/alright/possible/feasible/(all right), is that okay/possible/alright/feasible/(all right)/(a problem) $, would that be okay/possible/(a problem)/(an issue) $
+    | si no te/le importa, si (es posible/puede ser), es/sería posible/viable $, hay [algún] problema $, espero que no sea [un] problema/inconveniente
   opinionQuestion: >-
     do you [not] [also/really/ever] like/love/enjoy/play/watch/follow/read/listen/cook/travel/practice/do/go, ^ you like, you like <noun> $, what do you think, ^ what/how about, what do you make of, are you (into/a fan/interested), your opinion, how do you feel about
     | te/le gusta/gustan/encanta/interesa/interesan, qué piensa/opina, qué te/le parece/parecen, ^ [tú] juegas/practicas/escuchas/lees/ves/cocinas/viajas/haces, tu/su opinión

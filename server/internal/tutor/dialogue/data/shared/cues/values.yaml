@@ -24,9 +24,9 @@ cues:
 
   # The value in one of these is negated by the words after it.
   ruledOut: >-
-    [on] <date>/<time> (i/we) (can not/can not make it/can not come/am busy/are busy/am not free/have to work) $, <date>/<time> i/we can not i/we/because/sorry, <date>/<time> (is not/does not) good/possible/okay/work, <date>/<time> is impossible/bad,
+    [on] <date>/<time> (i/we) (can not/can not make it/can not come/am busy/are busy/am not free/have to work) $, <date>/<time> i/we can not i/we/because/sorry, <date>/<time> (is not/does not) good/possible/okay/work, <date>/<time> is impossible/bad, <date> i work but,
     (anything/everything/any <noun>) but/except [<a>] <word>, <noun> no wait
-    | [el] <date>/<time> no [puedo/podemos/podré/puede ser] $, [el] <date>/<time> no puedo/podemos mejor/el/porque/que/es/trabajo/tengo/estoy/voy/ir/venir/quedar/lo, ^ no [el] <date> no, [el] <date>/<time> no me/nos va/viene, [el] <date>/<time> [es] imposible,
+    | [el] <date>/<time> no [puedo/podemos/podré/puede ser] $, [el] <date>/<time> no puedo/podemos mejor/el/porque/que/es/trabajo/tengo/estoy/voy/ir/venir/quedar/lo, ^ no [el] <date> no, [el] <date>/<time> no me/nos va/viene, [el] <date>/<time> [es] imposible, [el] <date> trabajo pero,
     (todo/cualquiera/cualquier <noun>) menos [<a>] <word>, <noun> no espera/espere
   # Between two values of one slot, these make the second replace the first.
   selfCorrection: no, not, sorry, wait, oh, rather, better, but, so | no, perdón, perdone, perdona, espera, ay, mejor, pero, sino, así que

@@ -234,6 +234,6 @@ steps:
     ifYes: &enjoyVisit I hope you enjoy the visit. | Espero que [disfrutes/disfrute] de la visita.
     otherwise: *enjoyVisit
   moreAboutThem:
-    ask: What else can you tell me about them? | ¿Qué más me [cuentas/cuenta] de su vida?
+    ask: What else can you tell me? | ¿Qué más me [cuentas/cuenta]?
     hint: They love to travel. | Le encanta viajar.
     otherwise: I see. Thanks for telling me. | Ya veo. Gracias por contármelo.
