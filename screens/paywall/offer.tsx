@@ -7,6 +7,7 @@ import { Notice } from "@/components/ui/notice";
 import { Skeleton } from "@/components/ui/skeleton";
 import { useEntitlement } from "@/hooks/use-account";
 import type { PaywallReason } from "@/navigation/routes";
+import type { Product } from "@/services/billing/billing-service";
 
 import { BenefitList } from "./benefit-list";
 import { PlanOptions, type PlanOptionsProps } from "./plan-options";
@@ -14,15 +15,24 @@ import { TrialTimeline } from "./trial-timeline";
 
 const MIN_FULL_LAYOUT_HEIGHT = 780;
 
+interface OfferProps extends PlanOptionsProps {
+  reason: PaywallReason | undefined;
+  /** The footer has a notice. A smaller title and no trial details keep the plans visible above it. */
+  hasNotice: boolean;
+}
+
 /** On a short screen the plans come first, so that the prices are visible without scrolling. */
-export function Offer({ reason, ...props }: PlanOptionsProps & { reason: PaywallReason | undefined }) {
+export function Offer({ reason, hasNotice, ...props }: OfferProps) {
   const { t } = useTranslation();
   const { freeLimits } = useEntitlement();
   const isCompact = useIsCompactLayout();
   const { trialDays } = props.products[props.period];
   return (
     <>
-      <OfferTitle title={trialDays ? t("paywall.trialTitle", { trialDays }) : t("paywall.title")} />
+      <OfferTitle
+        title={trialDays ? t("paywall.trialTitle", { trialDays }) : t("paywall.title")}
+        isSmall={isCompact || hasNotice}
+      />
       {reason && (
         <AppText color="muted" className="-mt-2 text-center">
           {t(`paywall.reasons.${reason}`, freeLimits)}
@@ -30,11 +40,7 @@ export function Offer({ reason, ...props }: PlanOptionsProps & { reason: Paywall
       )}
       {isCompact && <PlanOptions {...props} />}
       <BenefitList />
-      {trialDays ? (
-        <TrialTimeline trialDays={trialDays} />
-      ) : (
-        <Notice hue="primary" icon="information-circle" message={t("paywall.trialUsed")} />
-      )}
+      {!hasNotice && <TrialDetails trialDays={trialDays} />}
       {!isCompact && <PlanOptions {...props} />}
       <AppText variant="caption" color="muted" className="px-2 text-center">
         {t("paywall.freePlan", freeLimits)}
@@ -45,9 +51,10 @@ export function Offer({ reason, ...props }: PlanOptionsProps & { reason: Paywall
 
 export function OfferSkeleton() {
   const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
   return (
     <>
-      <OfferTitle title={t("paywall.title")} />
+      <OfferTitle title={t("paywall.title")} isSmall={isCompact} />
       <Skeleton blockHeights={[142, 74, 108]} />
     </>
   );
@@ -57,13 +64,18 @@ export function OfferAvatar() {
   return <Luna size={useIsCompactLayout() ? 52 : 88} expression="happy" />;
 }
 
-function OfferTitle({ title }: { title: string }) {
-  const isCompact = useIsCompactLayout();
+function OfferTitle({ title, isSmall }: { title: string; isSmall: boolean }) {
   return (
-    <AppText role="heading" variant={isCompact ? "heading" : "title"} className="text-center">
+    <AppText role="heading" variant={isSmall ? "heading" : "title"} className="text-center">
       {title}
     </AppText>
   );
+}
+
+function TrialDetails({ trialDays }: Pick<Product, "trialDays">) {
+  const { t } = useTranslation();
+  if (trialDays) return <TrialTimeline trialDays={trialDays} />;
+  return <Notice hue="primary" icon="information-circle" message={t("paywall.trialUsed")} />;
 }
 
 function useIsCompactLayout(): boolean {

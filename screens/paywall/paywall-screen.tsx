@@ -10,7 +10,7 @@ import { Button } from "@/components/ui/button";
 import { useAccount, useEntitlement, useUser } from "@/hooks/use-account";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { usePurchase } from "@/hooks/use-purchase";
-import { useServices } from "@/hooks/use-services";
+import { useIsOnline, useServices } from "@/hooks/use-services";
 import { loadProducts } from "@/lib/entitlement/products";
 import type { PaywallReason, ScreenProps } from "@/navigation/routes";
 import type { Product } from "@/services/billing/billing-service";
@@ -41,6 +41,8 @@ function PurchaseForm({ reason, onClose }: { reason: PaywallReason | undefined; 
   const products = useQuery({ queryKey: ["products"], queryFn: () => loadProducts(billing) });
   const [period, setPeriod] = useState<Product["period"]>("year");
   const purchase = usePurchase();
+  const isOnline = useIsOnline();
+  const hasNotice = purchase.outcome !== undefined || purchase.error !== null || !isOnline;
 
   const header = <PaywallHeader onClose={onClose}>{!products.isLoadingError && <OfferAvatar />}</PaywallHeader>;
   const footer = (
@@ -62,7 +64,15 @@ function PurchaseForm({ reason, onClose }: { reason: PaywallReason | undefined; 
 
   function renderContent() {
     if (products.data) {
-      return <Offer reason={reason} products={products.data} period={period} onSelectPeriod={setPeriod} />;
+      return (
+        <Offer
+          reason={reason}
+          hasNotice={hasNotice}
+          products={products.data}
+          period={period}
+          onSelectPeriod={setPeriod}
+        />
+      );
     }
     return products.isError ? <StoreUnavailable onRetry={() => void products.refetch()} /> : <OfferSkeleton />;
   }

@@ -74,6 +74,16 @@ describe("the offer", () => {
     expect(await screen.findByRole("button", { name: "Start free trial" })).toBeEnabled();
   });
 
+  test("omits the trial's timeline while a purchase notice is shown", async () => {
+    await renderPaywall(createServices({ outcome: "pending" }));
+    await screen.findByText("Day 5");
+
+    await pressButton("Start free trial");
+
+    await screen.findByText(/waiting for approval/);
+    expect(screen.queryByText("Day 5")).not.toBeOnTheScreen();
+  });
+
   test("cannot be bought offline", async () => {
     const { services } = await renderPaywall();
 
