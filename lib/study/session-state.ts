@@ -1,4 +1,4 @@
-import { compact, minBy, uniq, uniqBy } from "es-toolkit";
+import { compact, minBy, uniq } from "es-toolkit";
 
 import { isMistake } from "@/lib/mistakes/mistake";
 import type { RecordedReview } from "@/lib/review/record-review";
@@ -139,11 +139,10 @@ export function getRoundProgress({ steps, stepIndex }: SessionState) {
   };
 }
 
-/** Only the first answer for a word counts. */
+/** A word is missed if any of its answers, including practice, was wrong or skipped. */
 export function getSessionResult({ answers }: SessionState) {
-  const firstAnswers = uniqBy(answers, ({ card }) => card.word);
-  const words = firstAnswers.map(({ card }) => card.word);
-  const missedWords = firstAnswers.filter(({ grade }) => grade === GRADES.again).map(({ card }) => card.word);
+  const words = uniq(answers.map(({ card }) => card.word));
+  const missedWords = uniq(answers.filter(({ grade }) => grade === GRADES.again).map(({ card }) => card.word));
   // A mistake is asked at most once a day, whatever its state's dueAt.
   const wordAnswers = answers.filter(({ card }) => !isMistake(card.word));
   const nextDueState = minBy(compact(wordAnswers.map(({ review }) => review?.state)), getDueStart);

@@ -102,6 +102,19 @@ test("a screen reader reads every step of a lesson once", async () => {
   ]);
 });
 
+test("the summary counts a word with a skipped practice step as missed", async () => {
+  await renderLesson();
+  for (const label of ["Got it", "Got it", "key", "Continue", "ducha", "Continue"]) await pressButton(label);
+  await submitTypedAnswer("llave");
+  await pressButton("Continue");
+
+  await pressButton("I don’t know");
+  await pressButton("Continue");
+
+  expect(await screen.findByLabelText("1 / 2 correct")).toBeOnTheScreen();
+  expect(screen.getByText("¡Bien hecho!")).toBeOnTheScreen();
+});
+
 describe("completing the sentence of a mature word", () => {
   async function renderTypedCloze() {
     const words = [
