@@ -3,6 +3,7 @@ import { subDays } from "date-fns";
 import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
 import { noop } from "es-toolkit";
 
+import * as homeSummary from "@/lib/progress/home-summary";
 import { setLastPlayedCollection } from "@/lib/progress/last-played";
 import { recordReview } from "@/lib/review/record-review";
 import { GRADES } from "@/lib/review/schedule-review";
@@ -52,6 +53,16 @@ test("updates the greeting on return to the foreground", async () => {
   await act(async () => services.lifecycle.isForeground.setState(true));
 
   expect(screen.getByRole("heading", { name: "¡Buenas noches!" })).toBeOnTheScreen();
+});
+
+test("reads no summary before the first sync has stored the words", async () => {
+  const getHomeSummary = jest.spyOn(homeSummary, "getHomeSummary");
+  failEverySync();
+
+  await renderApp(services);
+
+  await screen.findByRole("button", { name: "Try again" });
+  expect(getHomeSummary).toHaveBeenCalledTimes(0);
 });
 
 test("explains a first sync that takes long", async () => {

@@ -4,6 +4,7 @@ import { range } from "es-toolkit";
 
 import { saveCall } from "@/lib/call-history/call-history";
 import type { Database } from "@/lib/database/database";
+import * as progressSummary from "@/lib/progress/progress-summary";
 import { CallSummaryScreen } from "@/screens/call-summary/call-summary-screen";
 import { buildCall, buildUsedWord, seedReviewLogs } from "@/test/builders/history";
 import { buildCompletedCall, LUNCH } from "@/test/builders/missions";
@@ -126,6 +127,16 @@ test("shows no streak while a new installation lacks part of its history", async
 
   expect(await screen.findByRole("button", { name: "Try again" })).toBeOnTheScreen();
   expect(screen.queryByText(/in a row/)).not.toBeOnTheScreen();
+});
+
+test("reads no summary before the first sync has stored the history", async () => {
+  const getProgressSummary = jest.spyOn(progressSummary, "getProgressSummary");
+  services.server.setHandler("GET /reviews/logs", () => createErrorResponse(503, "service_unavailable"));
+
+  await openProgress();
+
+  await screen.findByRole("button", { name: "Try again" });
+  expect(getProgressSummary).toHaveBeenCalledTimes(0);
 });
 
 test("forecasts the due words of each day, with the overdue ones today", async () => {
