@@ -14,6 +14,7 @@ export const SYNC_RELOAD_INTERVAL_MS = 500;
 export function useDatabaseQuery<Data>(
   key: QueryKey,
   readData: (database: Database, scope: StudyScope) => Promise<Data>,
+  { reloadsWhileCovered = false } = {},
 ) {
   const { database, userId } = useAccount();
   const scope = useStudyScope();
@@ -22,7 +23,7 @@ export function useDatabaseQuery<Data>(
     queryKey: ["database", userId, scope, ...key],
     queryFn: () => readData(database, scope),
     // A covered screen reloads when it is shown again, so that it does not delay the visible one.
-    enabled: isFocused,
+    enabled: isFocused || reloadsWhileCovered,
     placeholderData: keepPreviousData,
   });
 }

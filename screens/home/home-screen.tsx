@@ -1,5 +1,5 @@
-import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -58,9 +58,23 @@ export function HomeScreen() {
 /** Its callers mount after the initial sync, because a summary of partial data offers the wrong plan. */
 function useHomeSummary(now: number) {
   const settings = usePlanSettings();
-  return useDatabaseQuery(["homeSummary", now, settings], (database, scope) =>
-    getHomeSummary(database, scope, settings),
+  // Reload below a call's summary, so that the plan is already current when the summary closes.
+  const reloadsWhileCovered = useIsCallSummaryOpen();
+  return useDatabaseQuery(
+    ["homeSummary", now, settings],
+    (database, scope) => getHomeSummary(database, scope, settings),
+    { reloadsWhileCovered },
   );
+}
+
+function useIsCallSummaryOpen(): boolean {
+  const navigation = useNavigation();
+  const [isOpen, setIsOpen] = useState(false);
+  useEffect(() => {
+    const stack = navigation.getParent();
+    return stack?.addListener("state", ({ data }) => setIsOpen(data.state.routes.at(-1)?.name === "CallSummary"));
+  }, [navigation]);
+  return isOpen;
 }
 
 function CurrentStreak({ now }: { now: number }) {
@@ -95,10 +109,16 @@ function HomeContent({ now, hasFullHistory }: { now: number; hasFullHistory: boo
 
 function TodaysPlan({ plan, streakDays }: { plan: DailyPlan; streakDays: number | undefined }) {
   const isCompleted = plan.steps.length > 0 && !plan.nextStep;
-  const [wasOpen, setWasOpen] = useState(!isCompleted);
-  if (!isCompleted && !wasOpen) setWasOpen(true);
+  const isFocused = useIsFocused();
+  const [status, setStatus] = useState<"open" | "justCompleted" | "completed">(isCompleted ? "completed" : "open");
+  if (!isCompleted && status !== "open") setStatus("open");
+  // Delay the celebration until Home is focused. The card animates on mount, so `status` is its key.
+  if (isCompleted && status === "open" && isFocused) setStatus("justCompleted");
   if (!isCompleted) return <PlanCard plan={plan} />;
-  return <CompletedPlanCard steps={plan.steps} streakDays={streakDays} isJustCompleted={wasOpen} />;
+  const isJustCompleted = status === "justCompleted";
+  return (
+    <CompletedPlanCard key={status} steps={plan.steps} streakDays={streakDays} isJustCompleted={isJustCompleted} />
+  );
 }
 
 function NoWordsCard() {

@@ -99,6 +99,32 @@ test("completing the last step is celebrated", async () => {
   expect(services.haptics.play).toHaveBeenCalledWith("success");
 });
 
+describe("below the summary of a call that completes the plan", () => {
+  beforeEach(async () => {
+    await learnCafeTheme();
+    const { account, openScreen } = await renderApp(services);
+    await screen.findByText("Say it to Luna");
+    const call = buildCall();
+    await openScreen("CallSummary", { callId: call.id });
+    await act(() => saveCall(account.database, call));
+  });
+
+  const findCompletedPlan = () => screen.findByText("¡Listo por hoy!", { includeHiddenElements: true });
+
+  test("Home already has the completed plan", async () => {
+    expect(await findCompletedPlan()).toBeOnTheScreen();
+  });
+
+  test("the celebration waits until the summary closes", async () => {
+    await findCompletedPlan();
+    expect(services.haptics.play).not.toHaveBeenCalledWith("success");
+
+    await pressButton("Done");
+
+    expect(services.haptics.play).toHaveBeenCalledWith("success");
+  });
+});
+
 test("a non-subscriber completes the plan without the spent call and the locked theme", async () => {
   Object.assign(services.server.entitlement, { status: "none", isTrialCallAvailable: false });
   await learnCafeTheme();
