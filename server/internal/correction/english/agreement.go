@@ -33,7 +33,7 @@ func findAgreeingSubject(verb *syntax.Word) *subject {
 		verb.Is("need") && verb.Next.Is("not") || verb.Is("sort") && verb.Next.Is("of")
 	isPresent := verb.Has(tag.Verb|tag.Present) && !canBePast && !isInvariable
 	isAuxiliary := verb.In("conjugation") && verb.Has(tag.Finite)
-	if !isPresent && !isAuxiliary {
+	if !isPresent && !isAuxiliary || startsSingularQuestion(verb) || verb.Is("do", "don't") && verb.Next.Is("you") {
 		return nil
 	}
 	s := findSubject(verb)
@@ -51,6 +51,9 @@ func findAgreeingSubject(verb *syntax.Word) *subject {
 	if s == nil || s.tags&tag.Number == 0 || isSubjunctive(verb, s) || !s.isPronoun() && !isCertainSubject(s, verb) {
 		return nil
 	}
+	if canBeMisparsed(s, verb) {
+		return nil
+	}
 	// "You guys" and "we students" are noun phrases.
 	if s.head.Is("you", "we") && verb.Can(tag.Noun|tag.Plural) && !verb.In("usual_verb") {
 		return nil
@@ -59,6 +62,24 @@ func findAgreeingSubject(verb *syntax.Word) *subject {
 		return nil
 	}
 	return s
+}
+
+// canBeMisparsed reports whether s can be half of a subject, as in "Sheila and I are",
+// or an object before a command, as in "he guessed my weight keep me informed".
+func canBeMisparsed(s *subject, verb *syntax.Word) bool {
+	before := s.first.Previous
+	switch {
+	case before.Is("and") && before.Previous.Has(tag.Name, tag.Noun, tag.Pronoun) && !s.head.Is("it"):
+		return verb.Is("are", "were") || before.Previous.Is("you") && verb.Can(tag.Infinitive)
+	case before.Is("than", "as") && s.head.Is("he", "she"): // "she is younger than he come here"
+		return verb.Can(tag.Infinitive)
+	case verb.Previous.In("first_name") && verb.Previous.Previous.Has(tag.Noun) && !s.isThirdSingular(): // "in the home Tom has"
+		return true
+	}
+	canBeObject := before.Has(tag.Name, tag.Noun, tag.Verb, tag.Adjective) && !before.IsFormOf("say", "think") ||
+		before.Is("but") && before.Previous.Is("nothing")
+	isThing := s.first.In("possessive") && !s.isPerson()
+	return canBeObject && isThing && (startsCommand(verb) || verb.Is("don't"))
 }
 
 // findGerundSubject covers "cooking help me" and "watching movies are fun".
@@ -108,12 +129,14 @@ func findAntecedent(relative *syntax.Word) *subject {
 	switch {
 	case getNumber(noun) == 0 || !noun.In("countable", "strictly_uncountable") || noun.In("time_noun"):
 		return nil
-	case relative.Is("who") && noun.In("person") && first.Previous.Is("about", "for", "with") && !first.Previous.Previous.In("person") &&
+	case relative.Is("who") && (!noun.In("person") || verb.Is("knows")), // "there are two cakes who wants one"
+		relative.Is("that") && verb.Can(tag.Noun|tag.Singular) && !verb.Next.Can(tag.Noun) &&
+			verb.SkipForward(isMidAdverb).Can(tag.Past, tag.Finite|tag.Third|tag.Singular): // "I have a piano that book is mine"
+		return nil
+	case relative.Is("who") && first.Previous.Is("about", "for", "with") && !first.Previous.Previous.In("person") &&
 		!verb.In("be"):
 	case first.Previous.Has(tag.Conjunction), first.Previous.Has(tag.Preposition) && !first.Previous.Previous.Has(tag.Verb):
 		// An earlier noun can be the antecedent: "a friend of my parents who lives here".
-		return nil
-	case relative.Is("who") && !noun.In("person") && first.Previous.Can(tag.Preposition): // "the couple that is in the car who are"
 		return nil
 	case verb.In("be", "do") && verb.Next.In("subject") ||
 		verb.Clitic != "" && verb.Next.Is("your"): // "she is my friend who do you like"
@@ -122,7 +145,7 @@ func findAntecedent(relative *syntax.Word) *subject {
 		return nil
 	case verb.Is("is", "was") && (verb.Next.Is("the", "your") || verb.Clitic != "" || !noun.In("person")): // "I love jazz who is your idol"
 		return nil
-	case !relative.Is("who") && verb.In("be", "linking_verb", "do"), verb.Is("makes", "means", "helps", "works"),
+	case !relative.Is("who") && verb.In("be", "linking_verb", "do"), verb.Is("makes", "means", "helps", "works", "depends"),
 		relative.Is("that") && (verb.Next.Is("nothing") || verb.Next.Is("me") && getNumber(noun) == tag.Plural):
 		// "That" can open a new sentence: "I like dogs that is why".
 		return nil

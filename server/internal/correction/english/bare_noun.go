@@ -28,9 +28,9 @@ func findBarePhrase(noun *syntax.Word) *syntax.Word {
 		return nil
 	}
 	hasDeterminer := first.Has(tag.Determiner, tag.Numeral, tag.Name, tag.Comparative) && !first.In("definite_modifier")
-	isRepeated := first == noun && (noun.Next.Next.Is(noun.Form) || noun.Previous.Previous.Is(noun.Form)) // "door to door"
+	isRepeated := noun.Next.Next.Is(noun.Form) || first == noun && noun.Previous.Previous.Is(noun.Form) // "door to door"
 	isFavorite := first.In("favorite") && first.Previous.In("have")
-	if hasDeterminer || isRepeated || first.In("without_article") && !isFavorite {
+	if hasDeterminer || noun.Previous.Is("one") || isRepeated || first.In("without_article") && !isFavorite {
 		return nil
 	}
 	return first
@@ -43,7 +43,8 @@ func isVocative(noun *syntax.Word) bool {
 	}
 	previous := noun.Previous
 	copula := noun.SkipBack(func(w *syntax.Word) bool { return w.Has(tag.Adjective) || w.In("degree") })
-	followsRemark := copula != previous && copula.In("be") && copula.Previous.Is("that", "it")
+	followsRemark := copula != previous && copula.In("be") && (copula.Previous.Is("that", "it", "this") ||
+		copula.Is("are") && !copula.Previous.Is("you"))
 	followsFormula := previous.Is("are") && previous.Previous.Previous.Is("here", "there") ||
 		previous.Is("five") && previous.Previous.Is("me")
 	return followsRemark || followsFormula || previous.In("before_vocative")

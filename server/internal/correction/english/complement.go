@@ -23,6 +23,9 @@ func isComplementVerb(verb *syntax.Word) bool {
 	case governor.FindBefore(3, func(w *syntax.Word) bool { return w.In("completes_verb") && (!w.Is("if") || w.Next.Is("you")) }) != nil:
 		// The first verb is complete in "if you want take mine".
 		return false
+	case canEndSentence(governor) && !verb.Is("see", "meet", "hear", "talk"),
+		governor.Has(tag.Verb) && isInRelativeClause(governor) && (startsCommand(verb) || verb.Next.In("particle") || verb.Next.Is("not")):
+		return false
 	case governor.Is("able", "unable", "supposed", "how"):
 		return verb.Can(tag.Infinitive) && verb.CanBeIn("usual_verb") && !verb.Can(tag.Adjective) || isCertainVerb(verb)
 	case verb.Is("work", "travel", "live", "dance") && governor.In("intending"):
@@ -31,6 +34,20 @@ func isComplementVerb(verb *syntax.Word) bool {
 		return true
 	}
 	return isCertainVerb(verb)
+}
+
+// canEndSentence reports whether governor is complete without a second verb: "she is happy", "when does it start".
+func canEndSentence(governor *syntax.Word) bool {
+	before := governor.SkipBack(isMidAdverb)
+	if governor.In("object") {
+		return before.IsFormOf("invite", "persuade", "convince")
+	}
+	if before.Is("no", "old") { // "no time to", "old enough to"
+		return false
+	}
+	s := findSubject(governor)
+	hasAgent := before.In("nominative") || before.Is("and", "let's", "will", "should", "must") || s != nil && s.isPerson()
+	return before.Is("than") || governor.CanBeIn("optional_infinitive") && !hasAgent
 }
 
 // takesInfinitive reports whether a verb after governor needs "to" and its base form.
@@ -57,7 +74,7 @@ func takesInfinitive(governor *syntax.Word) bool {
 	case governor.Is("enough"):
 		return before.In("usual_adjective")
 	case governor.Is("order"):
-		return before.Is("in")
+		return before.Is("in") && !before.Previous.CanBeIn("be") && !before.Previous.Is("put")
 	case governor.In("noun_with_to"):
 		return findPhraseStart(governor).Previous.In("have") && (!hasOpinion(governor) || !governor.Is("time"))
 	case governor.Is("way", "place"):

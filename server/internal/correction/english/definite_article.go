@@ -18,7 +18,12 @@ func checkDefiniteArticle(noun *syntax.Word) *syntax.Fix {
 		first = noun.Previous
 	case first == nil || !noun.In("countable", "definite_noun", "part") && !first.Is("most"):
 		return nil
-	case noun.In("time_noun") && !first.Previous.Is("during") && !noun.Next.Is("of"): // "last week"
+	case noun.In("time_noun") && !first.Previous.Is("during") && !noun.Next.Is("of"), // "last week"
+		first.Is("last", "next") && first.Next.In("time_noun") && first.Next != noun,
+		first.Previous.In("cardinal"),                   // "the forty first president"
+		first.Previous.Is("from") && noun.Next.Is("to"), // "from floor to ceiling"
+		first.Previous.Is("to") && first.Previous.Previous.Previous.Is("from"),
+		first.Previous.Is("let's"), first.Previous.Is("to") && first.Previous.Previous.In("have", "takes_to"): // "I have to ground you"
 		return nil
 	}
 	if !hasDefiniteModifier(first, noun) && !isDefiniteInContext(first, noun) {

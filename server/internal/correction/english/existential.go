@@ -21,7 +21,9 @@ func checkExistential(verb *syntax.Word) *syntax.Fix {
 	if head != nil && head.Is("lot", "lots", "plenty") && head.Next.Is("of") {
 		head = findPhraseHead(head.Next.Next)
 	}
-	if head == nil || head.In("time_noun", "partitive") && !head.Is("kinds", "types") {
+	// The last of two nouns can be the next subject: "there was no answer phones don't work here".
+	if head == nil || head.Previous.Has(tag.Noun) && head.Next.Can(tag.Finite) && !head.Next.Has(tag.Preposition) ||
+		head.In("time_noun", "partitive") && !head.Is("kinds", "types") {
 		return nil
 	}
 	var isCertain bool

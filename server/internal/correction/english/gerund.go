@@ -81,17 +81,18 @@ func takesGerund(link, verb *syntax.Word) bool {
 	governor := link.Previous
 	switch {
 	case link.Is("without", "by"):
-		return (!verb.Can(tag.Noun) || verb.CanBeIn("activity") && !verb.EndsPhrase()) && !governor.IsFormOf("come", "stop", "drop", "go")
+		return (!verb.Can(tag.Noun) || verb.CanBeIn("activity") && !verb.EndsPhrase()) &&
+			!governor.IsFormOf("come", "stop", "drop", "go", "close")
 	case link.Is("before", "after", "while", "besides"):
 		return verb.CanBeIn("activity") && !verb.Is("do", "work", "practice", "use") && !verb.Next.Is("your", "me") &&
-			!governor.Is("a")
+			!governor.Is("a", "that") && !verb.Next.Is("ahead")
 	case link.Is("to"):
 		return governor.Is("forward", "addicted") || isAccustomed(governor)
 	case link.Is("for") && governor.Is("you", "much", "lot"):
 		return followsThanks(link)
 	}
 	isOnlyVerb := !verb.Can(tag.Noun, tag.Adjective) && verb.CanBeIn("activity") ||
-		verb.Next.In("article", "possessive", "language") && !precedesFiniteVerb(verb.Next)
+		verb.Next.In("article", "possessive", "language") && !precedesFiniteVerb(verb.Next) && !startsStatement(verb.Next)
 	if link.Is("of", "about", "for", "from") && (governor.Has(tag.Noun, tag.Adjective) || governor.In("object")) && isOnlyVerb {
 		isStranded := link.FindBefore(6, func(w *syntax.Word) bool { return w.In("question_word") || w.Is("who", "which") }) != nil
 		return !governor.In("partitive") && !verb.In("do") && !isStranded
@@ -105,8 +106,8 @@ func takesGerund(link, verb *syntax.Word) bool {
 func checkVerbAsSubject(verb *syntax.Word) *syntax.Fix {
 	opensClause := verb.StartsClause && !verb.Previous.Is("and", "that", ",", "please", "then") &&
 		!verb.Previous.In("question_word")
-	isRequest := verb.Is("look", "wait", "listen") || verb.Next.In("object") || verb.Next.Is("your") ||
-		verb.Is("come") && verb.Next.Is("on")
+	isRequest := verb.Is("look", "wait", "listen") || verb.Next.In("object") || verb.Next.Is("your", "this", "back", "here") ||
+		verb.Is("come", "go") && verb.Next.Is("on") && !verb.Next.Next.In("countable", "article")
 	if !opensClause || !isActivityVerb(verb) || isRequest {
 		return nil
 	}
@@ -114,7 +115,10 @@ func checkVerbAsSubject(verb *syntax.Word) *syntax.Fix {
 	hasEffect := copula.Is("makes", "helps", "gives") && copula.Next.In("object")
 	hasPredicate := findComplement(copula).Has(tag.Adjective) || findComplement(copula).Is("fun", "my", "more", "one") ||
 		copula.Next.Is("a", "an") && copula != verb.Next && !verb.Next.In("degree", "demonstrative", "indefinite")
-	if copula.Previous.In("subject") || !hasEffect && (!copula.Is("is", "was") || !hasPredicate) {
+	// "Get on the bus this is our stop" has a second subject.
+	hasOwnSubject := copula.Previous.In("subject", "demonstrative") || copula.Previous.Is("there") || copula.Clitic != "" ||
+		copula.Previous.Previous.Is("this") && !copula.Previous.Previous.Previous.Has(tag.Preposition)
+	if hasOwnSubject || !hasEffect && (!copula.Is("is", "was") || !hasPredicate) {
 		return nil
 	}
 	return verb.Replace(verb.Inflect(tag.Verb | tag.Gerund))
@@ -155,5 +159,6 @@ func continuesGerunds(verb *syntax.Word) bool {
 	governor := earlier.SkipBack(isMidAdverb)
 	isGoverned := governor.In("be") && !governor.Is("am", "are") && !isListed || governor.Previous.IsFormOf("hobby") ||
 		governor.In("liking") && (!governor.Can(tag.Infinitive) || isListed)
-	return earlier.Can(tag.Gerund) && earlier.CanBeIn("activity", "pastime") && !earlier.Is("going") && isGoverned
+	isPerceived := isListed && earlier.Is("watching") && !verb.Next.Has(tag.Noun) // "watching planes take off"
+	return earlier.Can(tag.Gerund) && earlier.CanBeIn("activity", "pastime") && !earlier.Is("going") && isGoverned && !isPerceived
 }

@@ -49,7 +49,7 @@ var checks = map[string]syntax.Check{
 	"comparative-before-than":    checkMissingComparative,
 	"be-before-past":             checkBeBeforePast,
 	"subject-needs-ing":          checkVerbAsSubject,
-	"verb-preposition":           syntax.CheckPrepositionAfter,
+	"verb-preposition":           checkPrepositionAfter,
 	"fixed-preposition":          checkPrepositionBefore,
 	"needs-the":                  checkDefiniteArticle,
 	"missing-have":               checkMissingHave,

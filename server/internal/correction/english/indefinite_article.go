@@ -23,7 +23,10 @@ func checkIndefiniteArticle(noun *syntax.Word) *syntax.Fix {
 func isIndefiniteInContext(first, noun *syntax.Word) bool {
 	governor := first.SkipBack(isMidAdverb)
 	switch {
-	case governor.In("be") && noun.Next.Has(tag.Finite) && !noun.Next.Next.In("subject"): // "I am glad school is over"
+	case governor.Has(tag.Verb) && noun.Next.Has(tag.Finite) && !noun.Next.Next.In("subject"): // "I am glad school is over"
+		return false
+	case isUniqueRole(governor, noun), governor.Is("let's"), isAddressee(governor, noun),
+		governor.Is("need") && governor.Next.Is("not"): // "you need not answer"
 		return false
 	case governor.In("be") && first == noun && noun.Can(tag.Adjective) && noun.Next.Is("to"): // "it is subject to change"
 		return false
@@ -54,6 +57,20 @@ func isIndefiniteInContext(first, noun *syntax.Word) bool {
 		return hasOpinion(noun) && noun.Next.Has(tag.Boundary)
 	}
 	return governor.Is("such") || governor.Is("quite") && first != noun || isIndefiniteAfterPreposition(governor, first, noun)
+}
+
+// isAddressee covers "the situation is stable doctor", where a person cannot describe the subject.
+func isAddressee(copula, noun *syntax.Word) bool {
+	s := findSubject(copula)
+	return copula.In("be") && noun.In("vocative", "relation") && s != nil && s.head.Has(tag.Noun) && !s.isPerson()
+}
+
+// isUniqueRole covers "he is professor of French" and "she served as interpreter".
+func isUniqueRole(governor, noun *syntax.Word) bool {
+	if governor.Is("as") {
+		return governor.FindBefore(3, func(w *syntax.Word) bool { return w.HasLemma("serve", "act", "appoint", "elect") }) != nil
+	}
+	return governor.In("be") && governor.Next == noun && noun.Next.Is("of") && noun.In("job") && !noun.Is("student")
 }
 
 func isIndefiniteAfterPreposition(preposition, first, noun *syntax.Word) bool {

@@ -15,7 +15,7 @@ func isHead(w *syntax.Word) bool {
 }
 
 func isSingularHead(w *syntax.Word) bool {
-	return isHead(w) && w.Get(tag.Number) == tag.Singular
+	return isHead(w) && w.Get(tag.Number) == tag.Singular && !canHaveObject(w)
 }
 
 // precedesPluralNoun covers "phone calls", where the tagger can read the head as a verb.

@@ -35,7 +35,7 @@ func needsPlural(noun *syntax.Word) bool {
 		isCoordinated(noun) && precedesPluralNoun(noun.Next.Next):                        // "detective and police shows"
 		return false
 	case before.Is("of") && before.Previous.Is("one"):
-		return first != noun && !noun.Previous.Is("any") &&
+		return first != noun && !noun.Previous.Is("any") && !first.Next.In("article") &&
 			(noun.In("countable") && (!noun.In("two_numbers") || noun.Previous.Has(tag.Adjective)) || noun.In("favorite")) &&
 			!first.Has(tag.Comparative)
 	case before.Is("of") && before.Previous.In("plural_quantity"):
@@ -49,7 +49,7 @@ func needsPlural(noun *syntax.Word) bool {
 	case !noun.In("countable"):
 		isOnlyNoun := !noun.Can(tag.Verb, tag.Adjective, tag.Adverb) && !noun.In("uncountable", "two_numbers")
 		return isOnlyNoun && first.Is("many", "several") && !noun.Previous.Has(tag.Noun) && !first.Next.Is("a", "an") &&
-			noun.EndsPhrase()
+			noun.EndsPhrase() && !noun.Next.Is("is", "was")
 	case isPluralSubject(first, noun), isPluralPredicate(first, noun):
 		return true
 	case first == noun:
@@ -124,7 +124,7 @@ func hasPluralQuantifier(first, noun *syntax.Word) bool {
 		isListed := first.Previous.IsFormOf("have", "know") && noun.In("usually_plural") || first.Previous.Previous.Is("are")
 		return isListed && !noun.In("singular_after_any") && !noun.In("time_noun")
 	case first.Is("all"):
-		return first.Next.In("possessive") && noun.In("relation")
+		return first.Next.In("possessive") && noun.In("relation") && !first.Previous.Is("after", "at", "in", "it") // "after all my mother"
 	case first.Is("other", "different", "various"):
 		isCountable := isAlwaysCountable(noun) || noun.In("plural_after_other")
 		return isObject && first.Next == noun && isCountable && !noun.In("time_noun") && !noun.Is("question")
@@ -133,7 +133,8 @@ func hasPluralQuantifier(first, noun *syntax.Word) bool {
 	}
 	canBeVerb := noun.CanBeIn("usual_verb") && !noun.Is("book") || noun.Next.In("object") || first.Next.Is("who")
 	isQuantified := first.In("plural_determiner") || first.Is("a") && first.Next.Is("few")
-	return isQuantified && !canBeVerb && !noun.Next.Is("is", "was") && (!noun.Is("time") || !takesObject(first.Previous))
+	return isQuantified && !canBeVerb && !noun.Is("present") && !noun.Previous.Is("one") && !noun.Next.Is("is", "was") &&
+		(!noun.Is("time") || !takesObject(first.Previous))
 }
 
 var countPattern = regexp.MustCompile(`^([2-9]|[1-9][0-9]{1,2})$`)

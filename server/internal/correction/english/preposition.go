@@ -21,6 +21,15 @@ func checkPrepositionBefore(noun *syntax.Word) *syntax.Fix {
 	return preposition.Replace(expected)
 }
 
+// checkPrepositionAfter corrects "listen music", but not "I wasn't listening look at me".
+func checkPrepositionAfter(governor *syntax.Word) *syntax.Fix {
+	fix, next := syntax.CheckPrepositionAfter(governor), governor.Next
+	if fix == nil || startsStatement(next) || canHaveObject(next) || next.In("plain_verb") {
+		return nil
+	}
+	return fix
+}
+
 // checkPrepositionAfterNoun corrects "the reason of this", from the table preposition_after_noun.
 func checkPrepositionAfterNoun(noun *syntax.Word) *syntax.Fix {
 	expected, mistaken := noun.LookupChoice("preposition_after_noun")

@@ -19,6 +19,8 @@ func checkDeterminerNumber(determiner *syntax.Word) *syntax.Fix {
 		if getNumber(noun) == tag.Plural && noun.In("countable", "time_noun") && !noun.CanBeIn("usual_verb") {
 			return noun.Replace(noun.Inflect(tag.Singular))
 		}
+	case isObjectPosition(determiner) && !determiner.StartsClause && !determiner.Previous.Is("of") && startsStatement(noun):
+		// The determiner can be a pronoun that ends a sentence: "I can't use this cars are expensive".
 	case determiner.Is("these", "those"):
 		if getNumber(noun) == tag.Singular && (noun.Next.Is("is", "was") || noun.In("strictly_uncountable")) {
 			return determiner.Replace(determiner.Lookup("other_number"))
@@ -82,7 +84,7 @@ func precedesMeasuredNoun(quantity *syntax.Word) bool {
 	first := quantity.Next
 	head := findPhraseHead(first)
 	switch {
-	case head == nil || first.Has(tag.Determiner, tag.Numeral, tag.Comparative) || first.Can(tag.Adverb):
+	case head == nil || first.Has(tag.Determiner, tag.Numeral, tag.Comparative) || first.Can(tag.Adverb) || head.Next.Is("me"):
 		return false
 	case quantity.IsFormOf("kind", "type"):
 		return quantity.Previous.In("before_kind") && !head.In("person") && head.In("countable", "uncountable")

@@ -86,6 +86,9 @@ func checkIndirectQuestion(auxiliary *syntax.Word) *syntax.Fix {
 	last := cmp.Or(findPhraseHead(first), first)
 	s := findNominal(last)
 	switch {
+	case governor.Has(tag.Participle), governor.Previous.Previous.Previous.Is("what"), // "what do you know what is your job"
+		governor.Next.Is("me") && !governor.IsFormOf("tell", "ask", "show"): // "they remember me why should I go"
+		return nil
 	case s == nil || last.Is("matter", "problem") || !s.isPronoun() && !first.Has(tag.Determiner):
 		return nil
 	case auxiliary.In("be") && (last.EndsClause() || last.Next.Is("about", "from") && last.Next.EndsClause()),

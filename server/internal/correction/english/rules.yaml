@@ -387,7 +387,7 @@
   en: You are talking about the past, so this verb is in the past too.
   es: Hablas del pasado, así que este verbo también va en pasado.
   patterns:
-    - '@nominative thought that? @subject [is|am|are] => $1:<verb.past>'
+    - '!than|as @nominative thought that? @subject [is|am|are] => $1:<verb.past>'
     - '@nominative thought that? @subject [will] => would'
     - 'i wish i|we|it [have|has|know|live|am|is] !<participle>|never|not => $1:<verb.past>'
 
@@ -1083,7 +1083,7 @@
     - 'i [wish] you|it|they|he|she will|can|like|enjoy => hope'
     - '^ @nominative [though] @subject|that => thought'
     - '^ of [cause] => course'
-    - 'good|bad|important|only|one|another|first [think] is|i|that|about => thing'
+    - '!<noun>|@subject|@modal good|bad|important|only|one|another|first [think] is|i|that|about => thing'
     - '^ [sometime] @subject|@possessive => sometimes'
     - '@nominative [sometime] <finite> => sometimes'
     - '[today] morning|afternoon|evening / => this'

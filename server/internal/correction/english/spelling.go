@@ -14,9 +14,14 @@ import (
 const (
 	minLengthForLetterError = 6
 	minLengthForVowelError  = 7
+	// minLengthForRareWord applies when words.yaml does not list the respelling: "revolut" is not "revolt".
+	minLengthForRareWord = 9
 )
 
-const vowels = "aeiouy"
+const (
+	vowels     = "aeiouy"
+	consonants = "bcdfghjklmnpqrstvwxz"
+)
 
 // checkSplitWord corrects "super hero" and "don t".
 func checkSplitWord(w *syntax.Word) *syntax.Fix {
@@ -37,17 +42,52 @@ func checkSplitWord(w *syntax.Word) *syntax.Fix {
 
 // checkSpelling corrects "becuase" and "definately": an unknown word that one typical error separates from exactly one known word.
 func checkSpelling(w *syntax.Word) *syntax.Fix {
-	if len(w.Readings) > 0 || len(w.Form) < minLengthForLetterError || w.Written != w.Form || !isMisspelled(w) {
+	if len(w.Readings) > 0 || len(w.Form) < minLengthForLetterError || w.Written != w.Form || !isMisspelled(w) || canBeName(w) {
 		return nil
 	}
-	candidates := slices.DeleteFunc(listRespellings(w.Form), func(candidate string) bool {
-		return !lemma.IsEnglishSpelling(candidate) || len(lemma.Analyze(language.English, candidate)) == 0
-	})
-	slices.Sort(candidates)
-	if candidates = slices.Compact(candidates); len(candidates) != 1 {
+	candidates := filterKnownWords(listRespellings(w.Form))
+	if len(candidates) != 1 || len(filterKnownWords(append(listConsonantInsertions(w.Form), candidates[0]))) != 1 {
+		return nil
+	}
+	respelled := *w
+	respelled.Respell(candidates[0])
+	if len(w.Form) < minLengthForRareWord && !respelled.IsInLexicon() && !respelled.IsLemmaInLexicon() {
 		return nil
 	}
 	return w.Replace(candidates[0])
+}
+
+// canBeName covers "called pepperr", "my friend harmonie" and a neighbour of another name.
+func canBeName(w *syntax.Word) bool {
+	previous := w.Previous
+	isIntroduced := previous.Is("called", "named") || previous.Previous.Is("name") ||
+		previous.In("person") && previous.Has(tag.Singular) && previous.Previous.In("possessive")
+	isLink := func(word *syntax.Word) bool { return word.Is("and", "or", "de", "the") }
+	return isIntroduced || isUnknownWord(w.SkipBack(isLink)) || isUnknownWord(w.SkipForward(isLink))
+}
+
+func isUnknownWord(w *syntax.Word) bool {
+	return w.Has(tag.Name) && len(w.Readings) == 0 && w.Written == w.Form && !w.IsInLexicon()
+}
+
+// filterKnownWords returns the distinct forms that both SCOWL and the form table list.
+func filterKnownWords(forms []string) []string {
+	forms = slices.DeleteFunc(forms, func(form string) bool {
+		return !lemma.IsEnglishSpelling(form) || len(lemma.Analyze(language.English, form)) == 0
+	})
+	slices.Sort(forms)
+	return slices.Compact(forms)
+}
+
+// listConsonantInsertions finds the alternatives that make a respelling ambiguous: "stuying" is "staying" or "studying".
+func listConsonantInsertions(form string) []string {
+	var insertions []string
+	for index := 1; index < len(form); index++ {
+		for consonant := range strings.SplitSeq(consonants, "") {
+			insertions = append(insertions, form[:index]+consonant+form[index:])
+		}
+	}
+	return insertions
 }
 
 // isMisspelled excludes rare words, names, Spanish words, and words that another rule corrects.

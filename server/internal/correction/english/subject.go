@@ -120,9 +120,15 @@ func isInverted(w *syntax.Word) bool {
 		return false
 	}
 	followsQuestionPhrase := (w.Previous.Previous.Is("how", "what", "which") || skipQuestionPhrase(w).Is("how", "what", "which")) &&
-		!w.Previous.In("subject")
+		!w.Previous.In("subject", "demonstrative", "first_name") && !endsIndirectQuestion(w)
 	isAfterDay := w.Previous.Is("today", "yesterday", "tomorrow") && !w.Next.In("subject") // "today is a holiday"
 	return w.StartsClause && !isAfterDay || w.Previous.In("question_word") || followsQuestionPhrase
+}
+
+// endsIndirectQuestion covers "I don't know what love is".
+func endsIndirectQuestion(verb *syntax.Word) bool {
+	opener := verb.Previous.Previous
+	return opener.Is("what") && opener.Previous.IsFormOf("know") && verb.Is("is") && verb.Next.Is("i", "we", "they")
 }
 
 // skipQuestionPhrase returns the word before "kind of music" or "many books", when w follows one.

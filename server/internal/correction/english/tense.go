@@ -27,7 +27,11 @@ func opensWithPastTime(first *syntax.Word) bool {
 	earlier := marker.FindBefore(maxClauseLength, func(w *syntax.Word) bool {
 		return w.Has(tag.Finite, tag.Participle) || w.In("relative_time")
 	})
-	followsPresent := earlier != nil && earlier.Has(tag.Present) && !earlier.Can(tag.Past)
+	followsPresent := earlier != nil && earlier.Has(tag.Present) && !earlier.Can(tag.Past) && !earlier.IsFormOf("remember")
+	hasPastVerb := marker.FindBefore(6, isSimplePast) != nil
+	if hasPastVerb && !marker.Previous.Has(tag.Boundary, tag.Interjection) && !marker.Previous.In("connector") || marker.Is("every") {
+		return false
+	}
 	return marker.StartsClause || followsPresent && !marker.Previous.Has(tag.Determiner, tag.Preposition, tag.Verb)
 }
 

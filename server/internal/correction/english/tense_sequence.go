@@ -46,7 +46,8 @@ func sharesPastSubject(verb *syntax.Word) bool {
 		return false
 	}
 	earlier := conjunction.SkipBack(func(w *syntax.Word) bool {
-		return !w.Has(tag.Verb, tag.Modal, tag.Conjunction) && !w.In("plain_verb") && !w.StartsClause &&
+		return !w.Has(tag.Verb, tag.Modal, tag.Conjunction) && !w.In("plain_verb") && !w.StartsClause && !startsCommand(w) &&
+			!w.CanBeIn("same_in_past") &&
 			(!w.Previous.Is("to") || !w.Can(tag.Infinitive))
 	})
 	s := findSubject(earlier)

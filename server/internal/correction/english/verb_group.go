@@ -18,11 +18,6 @@ func hasSubject(auxiliary *syntax.Word) bool {
 	return pronoun.In("nominative") && !pronoun.Previous.In("relative") && !findComplement(auxiliary).In("be", "have")
 }
 
-// startsQuestion covers a question that follows without punctuation: "yes I have do you like it".
-func startsQuestion(verb *syntax.Word) bool {
-	return verb.In("do", "have") && verb.Next.In("subject") && !verb.Next.Is("it")
-}
-
 // checkBaseForm corrects "didn't went", "can speaks", "can to swim" and "want to going".
 func checkBaseForm(verb *syntax.Word) *syntax.Fix {
 	auxiliary := findAuxiliary(verb)
@@ -87,7 +82,9 @@ func isPerfectVerb(auxiliary, verb *syntax.Word) bool {
 		return true
 	case verb.Can(tag.Verb | tag.Past):
 		return !verb.Can(tag.Noun, tag.Adjective)
-	case !verb.Can(tag.Infinitive) || verb.Can(tag.Preposition, tag.Determiner):
+	case !verb.Can(tag.Infinitive) || verb.Can(tag.Preposition, tag.Determiner),
+		auxiliary.Next == verb && auxiliary.Previous.In("subject") &&
+			auxiliary.Previous.Previous.Has(tag.Noun): // "the only one we have take it"
 		return false
 	case !verb.Can(tag.Noun, tag.Adjective, tag.Adverb):
 		return true

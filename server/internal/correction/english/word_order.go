@@ -42,7 +42,8 @@ func checkAdverbPosition(verb *syntax.Word) *syntax.Fix {
 	if first.In("language", "sport") || first.EndsSentence() && (first.In("object") || first.Has(tag.Gerund)) {
 		head = first
 	}
-	if head == nil || !head.EndsPhrase() || head.Next.Has(tag.Finite) || head.In("time_noun") && !head.In("season") ||
+	if head == nil || startsCommand(first) || startsStatement(first) || first.Is("anymore") || !head.EndsPhrase() ||
+		head.Next.Has(tag.Finite) || head.In("time_noun") && !head.In("season") ||
 		head.In("uncountable") && head == first && adverb.Previous.Is("so") { // "I missed so much work"
 		return nil
 	}

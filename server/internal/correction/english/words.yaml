@@ -40,6 +40,8 @@ forms:
   place_preposition: at from in near on
   opening_preposition: after at during for in of on
   particle: around away back down into off out over through up
+  # Words that often follow the verb of a command.
+  command_complement: ahead away back down here me off these this up your yourself
   time_determiner: every last next
   function_word: who while till except near
   interjection: yes yeah yep hello hi hey oh ok okay wow thanks please ah um uh hmm haha lol yea nope oops
@@ -336,7 +338,7 @@ forms:
     sarah sara emma laura lucy lisa kate marta sofia elena julia jim jack jane mike bob tim tony andy kevin daniel susan
     alice amy linda jenny nancy helen diego carmen
   # Nouns that also address the listener.
-  vocative: man doctor officer mom dad
+  vocative: man doctor officer mom dad waiter
   before_vocative: know right sorry sure welcome
   # Words that are names even in lower case, and capitalized words that are not names.
   name: '@first_name @region'
@@ -389,6 +391,10 @@ lemmas:
   takes_to: >-
     afford attempt begin continue decide deserve expect fail forgot hesitate hope intend learn learned manage need plan
     prefer pretend promise refuse start strive struggle tend threaten try want wish
+  # Words that take a verb but also often end a sentence.
+  optional_infinitive: >-
+    begin continue dangerous enough fail finish fun great happy impossible learn manage nice place prefer ready safe
+    start stop time try
   # "I want you to come".
   takes_object_and_to: >-
     want ask tell allow encourage advise invite teach force expect need remind persuade enable convince require motivate
@@ -844,10 +850,11 @@ tables:
     totally: total, usually: usual, warmly: warm }
   # Frequent misspellings that checkSpelling cannot derive.
   misspelling: {
-    aswell: as well, atleast: at least, boardgames: board games, eachother: each other, enought: enough,
-    enviroment: environment, everytime: every time, goverment: government, highschool: high school, hte: the,
-    icecream: ice cream, infact: in fact, infront: in front, ofcourse: of course, soo: so, teh: the,
-    thankyou: thank you, thier: their, wich: which, wiht: with, yea: yeah }
+    allright: alright, aswell: as well, atleast: at least, boardgames: board games, eachother: each other,
+    enought: enough, enviroment: environment, everytime: every time, goverment: government, highschool: high school,
+    hte: the, icecream: ice cream, infact: in fact, infront: in front, ofcourse: of course, restrants: restaurants,
+    restraunt: restaurant, restraunts: restaurants, soo: so, teh: the, thankyou: thank you, thier: their, wich: which,
+    wiht: with, yea: yeah }
   reflexive: { hisself: himself, theirselves: themselves, theirself: themselves, ourselfs: ourselves, meself: myself }
   invented_word: {
     serie: series, nowdays: nowadays, sympatic: friendly, responsability: responsibility, responsable: responsible,
@@ -1163,11 +1170,15 @@ tables:
 # Correct phrases that resemble a mistake. No rule changes their words.
 fixed_phrases: [
   9 to 5 job, a great deal, all you can eat buffet, an fbi, an historic, an historical, an mba, area of study,
-  at all what, at play, bad company, bubble gum, by express, cling film, common sense, cried wolf, cry wolf,
-  crying wolf, did more good, do more good, does more good, exact same, fair game, field of study, game for,
-  happy birthday, hide and seek, in bad company, in concert, in due course, in good company, in good time,
-  keep good time, keep watch, keeps good time, kept watch, made good time, make good time, making good time,
-  my pleasure, new year, nine to five job, no matter, on special offer, on the skies, one after another, pass sentence,
-  plan a, playing dress up, public opinion, so to speak, talk is cheap, talk show, talk shows, talk the talk,
-  talked the talk, visiting hour, vitamin a, wait my turn, wait our turn, wait your turn, waited her turn,
-  waited his turn, with great effort, without fail, without leave, word for word, year in and ]
+  at all what, at play, bad company, big game, bubble gum, by express, climate change, cling film, come what may,
+  common sense, cried wolf, cry wolf, crying wolf, did more good, do more good, does more good, exact same, fair game,
+  field of study, game for, good afternoon, good evening, good morning, good night, happy birthday, happy go lucky,
+  have proofread, hide and seek, in bad company, in concert, in due course, in good company, in good time,
+  in the holidays, internet explorer, keep good time, keep watch, keeps good time, kept watch, lost and found,
+  lot of activity, made good time, make good time, making good time, man to man, my pleasure, new year,
+  nine to five job, no matter, old hat, on special offer, on the skies, one after another, open source, pass sentence,
+  pay day, plan a, playing dress up, plug in, plugged in, public opinion, same sex, second to last, so to speak,
+  talk is cheap, talk man to man, talk show, talk shows, talk the talk, talked the talk, thanks for the invite,
+  tooth and nail, trash can is, until we meet again, visiting hour, vitamin a, wait a while, wait my turn,
+  wait our turn, wait your turn, waited her turn, waited his turn, win first prize, with great effort, without fail,
+  without leave, won first place, won first prize, word for word, year in and ]

@@ -28,6 +28,11 @@ type reading struct {
 	lemmaClasses []string
 }
 
+// Is reports whether the word's form is one of forms. Unlike lemma.Word.Is, it does not copy the word.
+func (w *Word) Is(forms ...string) bool {
+	return slices.Contains(forms, w.Form)
+}
+
 // Has reports whether a selected reading has all the tags of one of alternatives.
 func (w *Word) Has(alternatives ...tag.Set) bool {
 	return hasTags(w.selected, alternatives)
@@ -95,6 +100,11 @@ func (w *Word) IsInLexicon() bool {
 	return len(w.formClasses) > 0
 }
 
+// IsLemmaInLexicon reports whether any class or table lists one of the word's possible lemmas.
+func (w *Word) IsLemmaInLexicon() bool {
+	return slices.ContainsFunc(w.possible, func(r reading) bool { return len(w.grammar.Lexicon.classesByForm[r.lemma]) > 0 })
+}
+
 // AppendKeys appends the word's form, and the lemmas and classes for which IsFormOf and In are true.
 func (w *Word) AppendKeys(keys []string) []string {
 	keys = append(append(keys, w.Form), w.formClasses...)
@@ -125,7 +135,10 @@ func (w *Word) Select(preferences ...tag.Set) {
 	if index := slices.IndexFunc(preferences, func(preference tag.Set) bool { return w.Can(preference) }); index >= 0 {
 		tags = preferences[index]
 	}
-	w.selected = slices.DeleteFunc(slices.Clone(w.possible), func(r reading) bool { return !r.tags.Has(tags) })
+	isRejected := func(r reading) bool { return !r.tags.Has(tags) }
+	if w.selected = w.possible; slices.ContainsFunc(w.possible, isRejected) {
+		w.selected = slices.DeleteFunc(slices.Clone(w.possible), isRejected)
+	}
 }
 
 // SkipBack returns the nearest word before w that does not satisfy isSkipped. It stops at a boundary.
