@@ -163,6 +163,17 @@ func (p *Provider) FindExample(learner Learner, line Line, subject string) strin
 	return meaning.Example
 }
 
+// FindDefinition returns the dictionary's definition in lang for the sense of meaning, or "".
+func (p *Provider) FindDefinition(lang language.Code, meaning Meaning) string {
+	entry, _ := p.dictionary.LookUp(meaning.Term, lang, meaning.TranslationLang)
+	for _, current := range slices.Concat([]lookup.Sense{entry.Sense}, entry.OtherSenses) {
+		if len(entry.OtherSenses) == 0 || hasVariant(meaning.Translation, newTermKey(meaning.TranslationLang, current.Translation)) {
+			return current.Definition
+		}
+	}
+	return ""
+}
+
 // newTermKey is equal for terms that differ only in case, accents, punctuation, notes or a leading article.
 func newTermKey(lang language.Code, text string) termKey {
 	text, _, _ = strings.Cut(text, " (")

@@ -122,3 +122,19 @@ func TestNewWordIsAtOrAboveTheLearnersLevel(t *testing.T) {
 		assert.Equal(t, expected, meaning.Term, level)
 	}
 }
+
+func TestDefinitionIsInTheTargetLanguage(t *testing.T) {
+	provider := createProvider(t)
+	for _, testCase := range []struct {
+		learner           Learner
+		subject, expected string
+	}{
+		{englishLearner, "give in", "to finally agree to what you had refused"},
+		{englishLearner, "receipt", "a paper that proves you have paid"},
+		{spanishLearner, "leche", "bebida blanca que dan las vacas"},
+	} {
+		meaning, _ := provider.FindMeaning(testCase.learner, Line{}, testCase.subject)
+
+		assert.Equal(t, testCase.expected, provider.FindDefinition(testCase.learner.Lang, meaning), testCase.subject)
+	}
+}

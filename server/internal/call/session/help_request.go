@@ -55,6 +55,9 @@ func (c *conversation) answerHelpRequest(ctx context.Context, request intent.Req
 		answer.kind, c.prefersSlowSpeech = tutor.KindSlower, true
 	case intent.KindLost:
 		answer.kind = tutor.KindLost
+		if definition := c.defineExplainedWord(learnerUtterance.Text); definition.Text != "" {
+			answer.kind, answer.explanation = tutor.KindExplanation, definition
+		}
 	default:
 		explanation, err := c.explainQuestion(ctx, request, learnerUtterance)
 		if err != nil {
@@ -63,6 +66,18 @@ func (c *conversation) answerHelpRequest(ctx context.Context, request intent.Req
 		answer.kind, answer.explanation = tutor.KindExplanation, explanation
 	}
 	return c.runTutorTurn(ctx, answer)
+}
+
+// defineExplainedWord answers "explain it in English" after an explanation. For other requests, Text is empty.
+func (c *conversation) defineExplainedWord(requestText string) tutor.Explanation {
+	if c.explainedMeaning.Term == "" || !c.getIntentContext().NamesCallLanguage(requestText) {
+		return tutor.Explanation{}
+	}
+	return tutor.Explanation{
+		Kind: tutor.ExplanationMeaning,
+		Term: term.ParseTerm(c.Language, c.explainedMeaning.Term).SpokenText,
+		Text: c.engines.Help.FindDefinition(c.Language, c.explainedMeaning),
+	}
 }
 
 // explainQuestion replaces a subject that has no explanation by the suggested word in either transcript of the turn.
@@ -77,6 +92,7 @@ func (c *conversation) explainQuestion(ctx context.Context, request intent.Reque
 
 // explainSubject also offers the word in the summary, whatever its level, since the learner did not know it.
 func (c *conversation) explainSubject(ctx context.Context, request intent.Request) (tutor.Explanation, error) {
+	c.explainedMeaning = help.Meaning{}
 	learner, provider := c.getLearner(), c.engines.Help
 	ownCards, err := c.FindOwnCards(ctx, term.SplitArticle(c.Language, request.Subject).Text)
 	if err != nil {
@@ -99,6 +115,7 @@ func (c *conversation) explainSubject(ctx context.Context, request intent.Reques
 	} else {
 		return explanation, nil
 	}
+	c.explainedMeaning = meaning
 	return explanation, c.Recorder.SaveNewWords(ctx, []api.NewWord{convertMeaning(meaning)})
 }
 

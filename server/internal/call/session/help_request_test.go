@@ -6,6 +6,7 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"dilo.app/server/api"
+	"dilo.app/server/internal/language"
 	"dilo.app/server/internal/socket"
 	"dilo.app/server/internal/tutor"
 )
@@ -219,5 +220,34 @@ func TestRecognizerExpectsTheStepsAnswersAndTheHelpRequests(t *testing.T) {
 
 		assert.Subset(t, c.recognizer.config.Keywords, []string{"pequeño", "grande", "no entiendo", "qué significa leche"})
 		assert.Contains(t, c.recognizer.config.NativeKeywords, "i don't understand")
+	})
+}
+
+func TestRequestForTheCallLanguageDefinesTheExplainedWord(t *testing.T) {
+	for _, text := range []string{"I don't speak Spanish, can you explain it in English?", "in english please"} {
+		runCallTest(t, func(t *testing.T, c *testCall) {
+			c.setup.Language, c.setup.NativeLanguage = language.English, language.Spanish
+			c.startSession()
+			c.sendText("what does receipt mean")
+
+			c.sendText(text)
+
+			explanation := getLast(c.responder.requests).Explanation
+			assert.Equal(t, "receipt", explanation.Term, text)
+			assert.Equal(t, "a paper that proves you have paid", explanation.Text, text)
+		})
+	}
+}
+
+func TestRequestForTheCallLanguageAfterAnotherLineAsksAboutThatLine(t *testing.T) {
+	runCallTest(t, func(t *testing.T, c *testCall) {
+		c.setup.Language, c.setup.NativeLanguage = language.English, language.Spanish
+		c.startSession()
+		c.sendText("what does receipt mean")
+		c.sendText("a coffee")
+
+		c.sendText("can you explain it in English?")
+
+		assert.Equal(t, tutor.KindLost, getLast(c.responder.listKinds()))
 	})
 }

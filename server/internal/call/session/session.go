@@ -66,6 +66,8 @@ type conversation struct {
 	tutorLines      []help.Line
 	lastReply       tutor.Reply
 	lastTutorTurnID uuid.UUID
+	// explainedMeaning is the meaning that lastReply gives, or the zero value.
+	explainedMeaning help.Meaning
 	// isHintUsed refers to the hint of lastReply.
 	isHintUsed        bool
 	prefersSlowSpeech bool

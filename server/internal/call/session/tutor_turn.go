@@ -75,7 +75,7 @@ func (c *conversation) rememberExchange(turn tutorTurn, reply tutor.Reply) {
 	c.history = append(c.history, tutor.Turn{Speaker: api.SpeakerTutor, Text: reply.Text})
 	// An explanation quotes its word without the context that gave it its sense.
 	if turn.kind != tutor.KindExplanation {
-		c.tutorLines = append(c.tutorLines, convertReply(reply))
+		c.tutorLines, c.explainedMeaning = append(c.tutorLines, convertReply(reply)), help.Meaning{}
 	}
 	c.words.recordTutorTurn(reply.PromptedTerm)
 	c.lastReply, c.isHintUsed, c.idleSince = reply, false, time.Now()

@@ -35,6 +35,7 @@ type requestGrammar struct {
 	Requests           []requestForm
 	RequestWords       phraseList `yaml:"requestWords"`
 	Statements         phraseList
+	Topics             phraseList
 	SceneDeterminers   phraseList                  `yaml:"sceneDeterminers"`
 	ScenePhrases       map[api.Scenario]phraseList `yaml:"scenePhrases"`
 	SpellingVariants   map[string][]string         `yaml:"spellingVariants"`

@@ -63,11 +63,17 @@ func (c Context) listSubjects() []string {
 // DetectRequest returns the request that text makes. alternatives are the other transcripts of a spoken turn.
 func (c Context) DetectRequest(text string, alternatives ...string) (Request, bool) {
 	request, found := c.detectQuestion(text)
+	if grammar.Topics.occursIn(listFoldedWords(text)) && (!found || !c.isTerm(request.Subject)) {
+		return Request{}, false
+	}
 	if !found {
 		if request, found = c.detectLineRequest(text); found {
 			return request, true
 		}
-		return c.detectCuedQuestion(text)
+		if request, found = c.detectCuedQuestion(text); found {
+			return request, true
+		}
+		return c.detectAlternativeQuestion(text, alternatives)
 	}
 	// An unfamiliar word is the likeliest one to be misrecognized, so prefer a subject that the call has introduced.
 	for _, alternative := range alternatives {
@@ -76,6 +82,20 @@ func (c Context) DetectRequest(text string, alternatives ...string) (Request, bo
 		}
 	}
 	return request, true
+}
+
+// detectAlternativeQuestion recovers a question about a suggested word whose opening is misrecognized in text:
+// "que esa actividad". If text has an opening, an alternative may only lack the article of "what is the bill".
+func (c Context) detectAlternativeQuestion(text string, alternatives []string) (Request, bool) {
+	for _, alternative := range alternatives {
+		if !hasQuestionOpening(alternative) || hasQuestionOpening(text) {
+			continue
+		}
+		if request, found := c.DetectTermQuestion(alternative); found {
+			return request, true
+		}
+	}
+	return Request{}, false
 }
 
 // DetectTermQuestion returns the question that text asks about a suggested word.
@@ -105,6 +125,11 @@ func (c Context) detectQuestion(text string) (Request, bool) {
 		}
 		isForeign := request.Kind == KindTranslation && c.isForeignWord(request.Subject)
 		if current.isAmbiguous && !isForeign && !c.isIntroduced(request.Subject) {
+			continue
+		}
+		// "Sorry, I don't understand" is not about "sorry", even if the tutor has just said that word.
+		isOpeningFiller := current.subject.Start == folded.spans[1].Start && len(trimFillers(listFoldedWords(request.Subject))) == 0
+		if current.isAmbiguous && request.Kind == KindMeaning && isOpeningFiller {
 			continue
 		}
 		if request.Kind == KindTranslation && c.namesOtherLanguage(folded.words) {
@@ -145,6 +170,11 @@ func (c Context) detectEcho(text string) (Request, bool) {
 		return Request{}, false
 	}
 	return Request{Kind: KindMeaning, Subject: subject}, true
+}
+
+// NamesCallLanguage reports whether text asks for an answer in c.Lang, as "explain it in English" does in an English call.
+func (c Context) NamesCallLanguage(text string) bool {
+	return grammar.LanguageNames[c.Lang].occursIn(listFoldedWords(text))
 }
 
 func (c Context) namesOtherLanguage(words []string) bool {

@@ -163,6 +163,7 @@ func TestOnlyTheSubjectOfAQuestionIsAskedAbout(t *testing.T) {
 
 func TestRemarkAfterTheSubjectIsNotPartOfIt(t *testing.T) {
 	assertRequests(t, spanishCall, intent.KindMeaning, map[string]string{"que significa mediana no recuerdo": "mediana"})
+	assertRequests(t, spanishCall, intent.KindTranslation, map[string]string{"cómo se dice leak en español lo necesito": "leak"})
 }
 
 func TestCueAmongRequestWordsIsARequest(t *testing.T) {
@@ -213,4 +214,43 @@ func TestNativeRequestIsCompletedFromItsStart(t *testing.T) {
 		assert.True(t, found, nativeText)
 		assert.Equal(t, expected, text)
 	}
+}
+
+func TestTalkAboutAMeaningOrTheTutorsWordsIsNoRequest(t *testing.T) {
+	for _, text := range []string{
+		"what is the meaning of your name", "what does your name mean", "qué significa tu nombre", "what is the meaning of life",
+		"what does family mean to you", "interesting what you said", "I understand what you said", "I know what you mean",
+		"you don't know pastry really", "el está muy confundido",
+	} {
+		assertRequests(t, englishCall, "", map[string]string{text: ""})
+	}
+	assertRequests(t, englishCall, intent.KindRepeat, map[string]string{"sorry what you said": "", "I didn't hear what you said": ""})
+}
+
+func TestSuggestedWordIsAskedAboutInATopicPhrase(t *testing.T) {
+	call := intent.Context{Lang: language.English, Terms: []string{"life"}}
+
+	assertRequests(t, call, intent.KindMeaning, map[string]string{"what is the meaning of life": "life"})
+}
+
+func TestOpeningFillerIsNoSubject(t *testing.T) {
+	call := intent.Context{Lang: language.English, TutorText: "Sorry, we have no oat milk."}
+
+	assertRequests(t, call, intent.KindLost, map[string]string{"Sorry, I don't understand": ""})
+	assertRequests(t, call, intent.KindMeaning, map[string]string{"what is sorry": "sorry"})
+}
+
+func TestAlternativeTranscriptRestoresTheOpeningOfAQuestion(t *testing.T) {
+	call := intent.Context{Lang: language.Spanish, Terms: []string{"la actividad"}}
+
+	request, _ := call.DetectRequest("que esa actividad", "que esa actividad", "actividad", "que es actividad")
+
+	assert.Equal(t, intent.Request{Kind: intent.KindMeaning, Subject: "actividad"}, request)
+	assert.True(t, intent.MayAskAbout(language.Spanish, "que esa actividad", "actividad"))
+}
+
+func TestAlternativeTranscriptWithoutTheArticleIsNoRequest(t *testing.T) {
+	_, found := englishCall.DetectRequest("what is the bill", "what is the bill", "what is bill")
+
+	assert.False(t, found)
 }

@@ -79,7 +79,8 @@ func MayAskAbout(lang language.Code, text, subject string) bool {
 	isFirst := term.SplitArticle(lang, prefix).Text == term.SplitArticle(lang, subject).Text
 	followingWords := strings.Fields(after)
 	mayPrecedeQuestion := len(followingWords) < minFollowingWordCount || grammar.TrailingQuestionCues.measurePrefix(followingWords) > 0
-	return !found || HasQuestionCue(text) || (isFirst && mayPrecedeQuestion)
+	mayStartQuestion := grammar.TrailingQuestionCues.measurePrefix(trimFillers(strings.Fields(before))) > 0
+	return !found || HasQuestionCue(text) || mayStartQuestion || (isFirst && mayPrecedeQuestion)
 }
 
 func findQuestions(text foldedText) (questions []question) {
@@ -118,10 +119,14 @@ func trimSubject(text foldedText, start, end int) (Span, bool) {
 	}
 	// A filler can itself be the subject: "how do you say thank you".
 	for index := start + max(1, grammar.Fillers.measurePrefix(text.words[start:end])); index < end; index++ {
-		if grammar.Fillers.countOtherWords(text.words[index:clauseEnd]) == 0 {
+		if rest := text.words[index:clauseEnd]; grammar.Fillers.countOtherWords(rest) == 0 || startsWithLanguageName(rest) {
 			end = index
 		}
 	}
 	subject := text.words[start:end]
 	return Span{text.spans[start].Start, text.spans[end-1].End}, grammar.EmptySubjects.measurePrefix(subject) < len(subject)
+}
+
+func startsWithLanguageName(words []string) bool {
+	return slices.Concat(grammar.LanguageNames[language.English], grammar.LanguageNames[language.Spanish]).measurePrefix(words) > 0
 }

@@ -112,7 +112,7 @@ questionCues: >-
   what, mean/means/meaning, don't know/understand, the word, how do/to, explain/define/translate/example/sentence, never heard,
   qué es/son, significado, no comprendo/conozco, la palabra, cómo se, explica/explícame/traduce/ejemplo/frase
 
-# The start of a question that follows its subject. Elsewhere it is too common to be a cue.
+# The start of a question, after its subject or at the start of the turn. Elsewhere it is too common to be a cue.
 trailingQuestionCues: qué
 
 # Requests about the tutor's last line, as phrases in which "/" separates the choices for one word. With `anywhere` the
@@ -166,13 +166,13 @@ requests:
       puedes/podrías repetir/repetirlo/repetírmelo, repite/repita por favor
     phrases: >-
       you repeat, repeat that/it/please, please repeat, say that/it again, say again, what did you say/ask,
-      what did you just say, what you said, didn't/can't/couldn't hear you/that, didn't catch/get that/it,
+      what did you just say, didn't/can't/couldn't hear you/that, didn't catch/get that/it,
       one more time please, what was the question, what was the last word/part, what's the question,
       puede/podría repetir, repítelo/repítalo/repetirlo/repetírmelo/repíteme, me repites, me lo repites/repite,
       dilo/decirlo otra vez, otra vez por favor, decirlo de nuevo, qué has/ha dicho, qué dijiste, no te/le he oído, no te/le oigo/escuché,
       cuál era/es la pregunta
     cues: >-
-      repeat/repeating/again, once more/again, one more time, say/it/that another/other time, what you say/ask/asked, what was that/it you, what was/is your question,
+      repeat/repeating/again, once more/again, one more time, say/it/that another/other time, what you say/said/ask/asked, what was that/it you, what was/is your question,
       don't/didn't/can't/couldn't/not/cannot/quite hear/catch, don't/didn't/can't/not listen you, wasn't listening, wasn't paying attention, missed what,
       spell that/it/this, is it/that written/spelled, you write that/it,
       repite/repita/repites/repetir, otra/otro vez/ves, de nuevo, una vez más, una/uno más vez, qué dijo/dices/preguntaste, qué me dijo/dijiste/preguntó/preguntaste, cómo dices,
@@ -212,7 +212,16 @@ requestWords: >-
 # Phrases with which a cue belongs to a statement: "it is too slow".
 statements: >-
   I/we speak/talk/mean, for example, too/very/so/is/it's/was/I'm/am slow/slower, means nothing, I translate/explain,
-  I can/will translate/explain, puedo explicar/traducir, muy/demasiado/es/soy lento/lenta, quiero decir que, por ejemplo
+  I know/understand/get/hear what you, that's/is what you, I can/will translate/explain,
+  puedo explicar/traducir, muy/demasiado/es/soy lento/lenta, quiero decir que, por ejemplo,
+  está/estás muy confundido/confundida/perdido/perdida
+
+# Phrases that make a meaning the topic of the conversation. Such a turn can only ask about a suggested word.
+topics: >-
+  meaning of your/my/his/her/their name, your/my/his/her/their name mean/means, means your/my name, meaning of life,
+  mean/means to/for you, you don't know,
+  significa tu/mi/su nombre, quiere decir tu/mi/su nombre, significado de tu/mi/su nombre, significado de la vida,
+  significa para ti/usted/mí
 
 # After one of these, a word is a thing in the scene: "can you spell your name".
 sceneDeterminers: the/my/your/mi/tu/su
