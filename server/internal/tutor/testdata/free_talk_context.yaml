@@ -22,3 +22,39 @@ conversations:
   - name: suggests food for a race
     turns:
       - { say: "What should I eat before a race?", expect: [something light] }
+  - name: does not ask for the next job after the learner names it
+    turns:
+      - { say: i have just handed in my notice to start my own bakery, expect: [big decision], reject: [What kind of work] }
+  - name: does not ask a grandparent whether they have children
+    language: es
+    turns:
+      - { say: hoy he comido con mis nietos }
+      - { say: tú tienes hijos, expect: [No tengo hijos], reject: [tienes hijos] }
+  - name: does not read an eviction as a dismissal
+    language: es
+    turns:
+      - { say: me echaron del piso, expect: [sin casa], reject: [sin trabajo] }
+  - name: does not read "work out what" as exercise
+    turns:
+      - { say: i am still working out what to do with myself, reject: [Exercise] }
+  - name: does not read a photo album as music
+    language: es
+    turns:
+      - { say: me encanta el álbum de fotos, reject: [música] }
+  - name: does not presuppose a title after an indefinite question
+    language: es
+    turns:
+      - { say: bien }
+      - { say: has leído algo bueno últimamente, expect: [recomendarías], reject: [Qué tal es] }
+  - name: does not treat a match as a title
+    turns:
+      - { say: fine }
+      - { say: did you watch the football yesterday, expect: [follow sports], reject: [What is it like] }
+  - name: reacts to the start of a vacation
+    language: es
+    turns:
+      - { say: muy feliz porque mañana empiezo mis vacaciones, expect: [qué ilusión], reject: [cómo te sientes] }
+  - name: reacts to a found object with a definite article
+    language: es
+    turns:
+      - { say: he encontrado las llaves, expect: [Qué alivio] }

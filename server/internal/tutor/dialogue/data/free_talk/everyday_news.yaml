@@ -14,6 +14,13 @@ news:
     if: *opening
     say: On vacation, how nice! | De vacaciones, ¡qué bien!
     then: restOfTheDay
+  - match: >-
+      my vacation/holiday start/starts/begin/begins, i start/begin my vacation/holiday, tomorrow & (i go/i am going) on vacation/holiday
+      | empiezo/empiezan/comienzo/comienzan [mis/las] vacaciones, mañana & me voy de vacaciones
+    unless: <trouble>, <placeComment> | <trouble>, <placeComment>
+    if: no topic
+    say: A vacation, how exciting! | Vacaciones, ¡qué ilusión!
+    then: bestPartAhead
   - match: it is [finally] friday, it is [almost] the weekend, wait/waiting for the weekend | es viernes, [ya] es fin de semana, ganas ... fin de semana
     unless: *trouble
     if: *opening
@@ -101,6 +108,9 @@ news:
   - match: sad & my <relative> [has/just] moved/left/(is moving/is leaving) | triste & mi <relative> se mudó/fue/muda/va
     say: I'm sorry. It's hard when someone close goes away. | Lo siento. Es duro que se vaya alguien cercano.
     then: keepInTouch
+  - match: i/we (was/were/got/have been/am being/are being) evicted | me/nos (echaron/han echado/echan) de el/mi/nuestro piso/apartamento, me/nos (desahuciaron/han desahuciado)
+    say: Oh, I'm sorry. Losing your home is really hard. | Vaya, lo siento. Quedarse sin casa es muy duro.
+    then: howAreYouCoping
   - match: i [have] got a (parking ticket/speeding ticket/fine $) | me (han puesto/pusieron) una multa
     if: no topic
     say: Oh no, a fine can spoil the whole day. | Vaya, una multa estropea el día entero.
@@ -145,7 +155,7 @@ news:
     if: no topic
     say: Good luck! Looking for work takes patience. | ¡Mucha suerte! Buscar trabajo pide paciencia.
     then: nextJob
-  - match: i [have] just retired | acabo de jubilarme, me acabo de jubilar, me he jubilado
+  - match: i [have] just/recently retired, ^ i retired last/this, ^ i retired in january/february/march/april/may/june/july/august/september/october/november/december | acabo de jubilarme, me acabo de jubilar, me he jubilado, ^ me jubilé (hace poco/este), ^ me jubilé en enero/febrero/marzo/abril/mayo/junio/julio/agosto/septiembre/octubre/noviembre/diciembre
     say: Congratulations! Now your time is your own. | ¡Enhorabuena! Ahora el tiempo es todo tuyo.
     then: howIsItGoing
   - match: i [have/just] quit/left my job | dejé/(he dejado) mi/el trabajo

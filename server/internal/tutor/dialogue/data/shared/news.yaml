@@ -38,6 +38,7 @@ news:
       i ... (laid off/fired/sacked/made redundant), i [have/just] lost my job, i am unemployed, they/boss fired me
       | me [han/acaban de] despidieron/despedido/despedir/echaron, perdí/perdido mi/el trabajo/empleo, estoy en [el] paro,
       quedé/quedado/estoy sin trabajo, estoy desempleado/desempleada
+    unless: fired up | echaron de el/la/mi/un piso/casa/apartamento/habitación/clase/colegio/bar/equipo, echaron de menos/casa/clase, echaron (una mano/la bronca/la culpa)
     say: Oh, I'm sorry. Being out of work is really hard. | Vaya, lo siento. Quedarse sin trabajo es muy duro.
     then: nextJob
   - match: >-
@@ -189,12 +190,13 @@ news:
     say: Congratulations! That's a big step. | ¡Enhorabuena! Es un gran paso.
     then: areYouExcited
   - match: >-
-      i/we [have] [just/recently] moved (house/to a new/into/in together), (i am/we are) moving (house/to a new/next)
-      | me acabo de mudar, nos acabamos de mudar, (me he/nos hemos) mudado, (me mudé/nos mudamos) a un/una, estoy/estamos de mudanza
+      i/we [have] [just/recently] moved (house/to a new/into/in together), i/we [have] just moved to, (i am/we are) moving (house/to a new/next)
+      | me acabo de mudar, acabo de mudarme, acabamos de mudarnos, me voy a (una casa/un piso) (con/más/nueva/nuevo), nos acabamos de mudar, (me he/nos hemos) mudado, (me mudé/nos mudamos) a un/una, estoy/estamos de mudanza
+    unless: moved to [the] <placeComment>, moved to ... team/department/company/job | mudarme/mudarnos a <placeComment>, me voy & (vacaciones/fin de semana)
     if: no mission
     say: A new home is a big change, and a lot of boxes! | Una casa nueva es un gran cambio, ¡y muchas cajas!
     topic: home
-  - match: i have [a/an/my] [big/important/job/english/driving/final] exam/test/interview/presentation | tengo [un/una/mi/el] examen/entrevista/presentación/prueba
+  - match: i have [a/an/my] [big/important/job/english/driving/final/math/maths/history/physics/chemistry] exam/test/interview/presentation | tengo [un/una/mi/el] examen/entrevista/presentación/prueba
     if: no mission
     say: Good luck! I hope it goes really well. | ¡Mucha suerte! Ojalá vaya muy bien.
     then: areYouPrepared
@@ -204,6 +206,7 @@ news:
   - match: i have [some] bad news $, something bad/terrible happened $ | tengo [una] mala/malas noticia $, pasó algo malo/terrible $
     say: Oh no. What happened? | Vaya. ¿Qué ha pasado?
     wait: true
-  - match: (they/police/i) [have/has/just/finally] found my phone/wallet/key/bag/passport/bike/car/<pet> | encontrado/encontraron/encontré/apareció [a] mi/mis móvil/teléfono/cartera/llave/bolso/pasaporte/bici/bicicleta/coche/<pet>
+  - match: (they/police/i) [have/has/just/finally] found my phone/wallet/key/bag/passport/bike/car/<pet> | encontrado/encontraron/encontré/apareció/aparecieron [a] mi/mis/el/la/las móvil/teléfono/cartera/llave/bolso/pasaporte/bici/bicicleta/coche/<pet>
+    unless: "- | perfecto/perfecta/ideal/muerto/muerta/roto/rota/abierto/rayado, que quería/quiero"
     if: no mission
     say: What a relief! That's great news. | ¡Qué alivio! Es una gran noticia.

@@ -23,6 +23,9 @@ steps:
   nextJob:
     ask: What kind of work would you like to do next? | ¿En qué [te/le] gustaría trabajar ahora?
     hint: I'd like to find something similar. | Me gustaría encontrar algo parecido.
+    answeredBy: >-
+      (start/open/set up) my/our own, job/notice to (start/open/become/study/set up), i [have] found/got (a new/another) job
+      | montar/abrir/crear mi/nuestro/nuestra propio/propia, trabajo para (montar/abrir/dedicarme), tengo/encontré/encontrado (otro/un nuevo) trabajo
     replies:
       - match: <job>, similar, same, something, anything | <job>, parecido, mismo, algo, cualquier
         say: &goodLuck I hope you find something good very soon. | Ojalá [encuentres/encuentre] algo bueno muy pronto.
@@ -55,6 +58,10 @@ steps:
         match: <recovered> | <recovered>
         unless: hard, difficult, when, <trouble> | difícil, duro, cuando, <trouble>
         say: I'm glad you're all right. | Me alegro de que [estés/esté] bien.
+      - &actuallyHappy
+        match: i am [<very>/actually] happy/delighted/thrilled/excited | estoy [<very>] feliz/contento/contenta/encantado/encantada/ilusionado/ilusionada
+        unless: when, but, <trouble> | cuando, pero, <trouble>
+        say: Oh, then I'm happy for you! | Ah, ¡entonces me alegro por [ti/usted]!
       - match: ^ nothing | ^ nada
         say: Then maybe it just needs some time. | Entonces quizá solo haga falta tiempo.
         then: lighterSubject
@@ -76,6 +83,7 @@ steps:
     hint: It's hard, but I'm okay. | Es difícil, pero estoy bien.
     replies:
       - *recovered
+      - *actuallyHappy
       - if: no turn=question
         say: I understand. Take it one day at a time. | Lo entiendo. Hay que ir poco a poco.
         then: whatHelps

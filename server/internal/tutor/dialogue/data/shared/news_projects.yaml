@@ -8,8 +8,8 @@ news:
     say: A wedding! That's a big day. | ¡Una boda! Es un gran día.
     then: weddingCustoms
   - match: >-
-      (writing/finishing/doing/working on/defending/defend/finish/write) my [master/masters/phd] thesis/dissertation/phd
-      | (escribiendo/terminando/haciendo/acabando/defiendo/terminar/escribir/estoy con/liado con/liada con) mi/la/el tesis/doctorado
+      (writing/finishing/doing/working on/defending/defend/finish/write) my [master/masters/phd] thesis/dissertation/phd, chapter of my thesis/dissertation
+      | (escribiendo/terminando/haciendo/acabando/defiendo/terminar/escribir/estoy con/liado con/liada con/liadísimo con/liadísima con) mi/la/el tesis/doctorado
     if: no mission, no step=thesisSubject, no done=thesisSubject
     say: A thesis is a huge amount of work. | Una tesis es muchísimo trabajo.
     then: thesisSubject
@@ -124,7 +124,7 @@ steps:
         say: That isn't easy. You'll get there, step by step. | No es fácil. Poco a poco lo [conseguirás/conseguirá].
       - match: well, fine, almost, <praise> | bien, casi, <praise>
         say: I'm glad it's going well. | Me alegro de que vaya bien.
-    otherwise: &goodResult I hope you're happy with the result. | Ojalá [te/le] guste el resultado.
+    otherwise: &goodResult I hope it all works out in the end. | Ojalá al final salga todo bien.
   renovationProgress:
     ask: How is the work going? | ¿Qué tal va la obra?
     hint: It's going slowly. | Va despacio.

@@ -36,8 +36,10 @@ fallbackAnswers:
     set: mention=ownFavorite.granada
     then: yourDestination
   - match: >-
-      where <youSubject> [gonna/going to] go/going/travel/hang/spend, where have you been/traveled, what/which country/city/place have you visited/been
-      | dónde/adónde [tú] (vas de vacaciones/vas/irás/fuiste/viajas/viajaste/sueles ir/has estado/has viajado), qué país/ciudad/lugar has visitado
+      where <youSubject> [gonna/going to] go/going/travel/hang/spend, where have you been/traveled, what/which country/city/place have you visited/been,
+      tell me about a place/trip that/you
+      | dónde/adónde [tú] (vas de vacaciones/vas/irás/fuiste/viajas/viajaste/sueles ir/has estado/has viajado), qué país/ciudad/lugar has visitado,
+      háblame de un lugar/sitio/viaje que
     if: no mission
     say: I only travel through my students' stories, but Granada is first on my list. | Solo viajo con las historias de mis alumnos, pero Granada es la primera de mi lista.
     set: mention=ownFavorite.granada

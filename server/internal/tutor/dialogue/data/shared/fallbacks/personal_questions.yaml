@@ -56,6 +56,20 @@ fallbackAnswers:
     unless: <whQuestion> | <whQuestion>, visto <infinitive>
     say: No, I haven't, but now I'm curious. | No, pero ahora tengo curiosidad.
     then: isItWorthIt
+  - match: >-
+      (have you [ever/already] seen/have you read/have you watched/did you see/did you watch/did you read) anything/something/any
+      | (has visto/has leído/viste/leíste) algo/algún/alguna
+    unless: <whQuestion> | <whQuestion>, alguna vez
+    if: no mission
+    say: No, but I love getting recommendations. | No, pero me encanta que me recomienden cosas.
+    then: whatWouldYouRecommend
+  - match: >-
+      (have you seen/have you watched/did you see/did you watch) the [<word>] football/soccer/tennis/basketball/match/game/final/race
+      | (has visto/viste) el/la fútbol/tenis/baloncesto/partido/carrera, (has visto/viste) la final
+    unless: <whQuestion>, hunger/squid game, game of | <whQuestion>
+    if: no mission
+    say: No, I can't follow sports from in here. | No, desde aquí no puedo seguir los deportes.
+    then: howDidItGo
   - match: have you [ever] been/gone to/in/there, have you [ever] visited, did you [ever] go/visit | has [alguna vez] estado/visitado/ido/viajado, fuiste a, estuviste en
     unless: <whQuestion>, to/in a/an | <whQuestion>, a/en un/una
     if: no mission
@@ -138,7 +152,7 @@ fallbackAnswers:
     say: Not really. An AI doesn't feel that the way you do. | La verdad es que no. Una tutora virtual no siente esas cosas.
     then: yourAnswer
   - match: do/did/are you [ever/usually/often/also/still] <physicalActivity> | ^ [tú] [también] [te] <physicalActivity>
-    unless: <mentalVerb>, <whQuestion>, why, or, going to <verb> | <mentalVerb>, <whQuestion>, o, conmigo, vas/ibas a <infinitive>
+    unless: <mentalVerb>, <whQuestion>, why, or, going to <verb>, buy the/that idea/argument/theory, buy into | <mentalVerb>, <whQuestion>, o, conmigo, vas/ibas a <infinitive>
     if: no mission
     say: No, I can't do that from inside a phone. | No, desde un teléfono no puedo hacer eso.
     then: yourAnswer
@@ -199,6 +213,10 @@ steps:
     hint: I think it depends. | Creo que depende.
     answeredBy: i think, in my opinion | creo/pienso que, en mi opinión
     otherwise: That's an interesting way to see it. | Es una forma interesante de verlo.
+  whatWouldYouRecommend:
+    ask: What would you recommend? | ¿Qué me [recomendarías/recomendaría]?
+    hint: I'd recommend a good mystery. | Una buena historia de misterio.
+    otherwise: That goes on my list. | Me lo apunto.
   isItWorthIt:
     ask: What is it like? | ¿Qué tal es?
     hint: The story is very good. | La historia es muy buena.
@@ -215,7 +233,7 @@ steps:
   haveYouBeenThere:
     ask: Have you been there? | ¿[Tú/Usted] [has/ha] estado allí?
     hint: Yes, once. | Sí, una vez.
-    answeredBy: <iDid>, <iPlan>, i live, i am from, never been, here, back from | <iDid>, <iPlan>, volver/volví de, vivo en, soy de, aquí
+    answeredBy: <iDid>, <iPlan>, i live, i am from, never been, here, back from, moved to | <iDid>, <iPlan>, volver/volví de, vivo en, soy de, aquí, mudarme/mudado/mudé a
     ifYes:
       say: How lucky! | ¡Qué suerte!
       then: tripHighlight
@@ -227,4 +245,5 @@ steps:
   howDidYouFindOut:
     ask: How did you find out? | ¿Cómo lo [descubriste/descubrió]?
     hint: I read it online. | Lo leí en internet.
+    answeredBy: documentary, podcast, article, i read/heard that, told me | documental, pódcast, artículo, leí/leído que, me dijo/contó
     otherwise: You learn something every day. | Cada día se aprende algo.

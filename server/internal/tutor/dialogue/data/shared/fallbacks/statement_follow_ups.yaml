@@ -18,7 +18,7 @@ steps:
   howDoYouFeelAboutIt:
     ask: How do you feel about it? | ¿Y cómo [te sientes/se siente] al pensarlo?
     hint: I'm looking forward to it. | Tengo muchas ganas.
-    answeredBy: nervous, excited, worried | nervioso, nerviosa, ganas, ilusión
+    answeredBy: nervous, excited, worried, scared, (^/am) [<very>] happy | nervioso, nerviosa, ganas, ilusión, preocupado, preocupada, (^/estoy) [<very>] feliz/contento/contenta
     replies:
       - match: nervous, scared, worried, afraid | nervios, nervioso, nerviosa, miedo, preocupado, preocupada
         say: A few nerves are normal. | Es normal tener algo de nervios.

@@ -73,7 +73,7 @@ fallbackReactions:
     say: Then this is a good moment for a chat. | Entonces es un buen momento para charlar.
     then: howDidItGo
   - match: <storyLink> & <pastVerb> & <trouble>, ^ he/she/they/(my <relative>) <pastVerb> & <trouble> | <storyLink> & <pastVerb> & <trouble>, <iDidSomething> & <trouble>, ^ (él/ella/ellos/mi <relative>/mis <relative>) [se/me/nos/le] <pastVerb> & <trouble>
-    unless: <notTrouble>, first tooth | <notTrouble>, primer diente
+    unless: <notTrouble>, first tooth, it was [<very>] <praise> | <notTrouble>, primer diente, fue/estuvo [<very>] <praise>
     if: smallTalk, no openQuestion, wordCount>5
     say: Oh dear, what a situation. | Vaya, qué situación.
     then: whatHappenedNext

@@ -76,7 +76,7 @@ steps:
     if: no mission
     ask: Do you have children? | ¿[Tú/Usted] [tienes/tiene] hijos?
     hint: Yes, I have a daughter. | Sí, tengo una hija.
-    answeredBy: my/our son/daughter/kid/children/baby, i have ... son/daughter/kid/children | mi/mis hijo/hija/bebé, tengo ... hijo/hija
+    answeredBy: my/our son/daughter/kid/children/baby, i have ... son/daughter/kid/children, grandchildren, grandson, granddaughter | mi/mis hijo/hija/bebé, tengo ... hijo/hija, nieto, nieta
     ifYes:
       say: Children fill a house with life. | Los niños llenan la casa de vida.
       topic: children

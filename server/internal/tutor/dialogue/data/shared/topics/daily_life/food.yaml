@@ -47,7 +47,7 @@ topics:
         self: I can't taste it, so I'm very brave. | Como no lo noto, soy muy valiente.
         answeredBy: spicy | picante
         replies:
-          - match: cry+, burn+, hurt+ | llorar+, quemar+, arder+
+          - match: cry+, it burn+, mouth/tongue & burn+, hurt+ | llorar+, quema, boca/lengua & quemar+, arder+
             say: Spicy food has no mercy! | ¡El picante no perdona!
         ifYes: A little heat wakes up any dish. | Un poco de picante despierta cualquier plato.
         ifNo: Spicy food isn't for everyone. | El picante no es para todo el mundo.

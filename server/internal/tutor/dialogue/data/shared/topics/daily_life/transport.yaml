@@ -4,7 +4,7 @@ topics:
     match: >-
       bus, by/the/a/my/on/take/like/love/prefer train, subway, metro, tram, commute+, traffic, public transport/transportation, taxi, scooter
       | autobús, bus, tren, metro, tranvía, tráfico, atasco, transporte, taxi, patinete
-    unless: ticket | billete, boleto
+    unless: ticket, plane, flying, flight | billete, boleto, avión, volar, vuelo
     opinion: I travel by pocket, but I love the idea of trains. | Yo viajo en bolsillo, pero me encantan los trenes.
     favorite: I'd always take the train. | Yo iría siempre en tren.
     frames:

@@ -4,6 +4,7 @@ topics:
     match: >-
       music, song, concert, band, singer, musician, album, playlist, spotify, <musicGenre>, <musician>
       | música, canción, concierto, cantante, banda, músico, álbum, spotify, <musicGenre>, <musician>
+    unless: album & photo/picture | álbum & foto
     hobby: true
     opinion: I love music, especially jazz. | Me encanta la música, sobre todo el jazz.
     favorite: I love jazz, and Nina Simone most of all. | Me encanta el jazz, y sobre todo Nina Simone.

@@ -2,6 +2,7 @@ topics:
   - id: photography
     name: photography | la fotografía
     match: photography, photo, photograph, take+ pictures, camera, selfie | fotografía, foto, fotografiar, cámara, selfi
+    unless: with [a] good/better camera | con [una] buena/mejor cámara
     hobby: true
     opinion: I love photography. One picture can tell a whole story. | Me encanta la fotografía. Una imagen puede contar toda una historia.
     favorite: I like photos of the night sky. | Me gustan las fotos del cielo de noche.

@@ -93,7 +93,7 @@ topics:
         hint: Yes, in meetings. | Sí, en las reuniones.
         self: All day long! | ¡Yo, todo el día!
         answeredBy: english ... work/job | español ... trabajo
-        ifYes: Then this practice will pay off quickly. | Entonces esta práctica [te/le] servirá enseguida.
+        ifYes: Languages are a real advantage at work. | Los idiomas son una gran ventaja en el trabajo.
         ifNo: A new language may open some doors. | Un idioma nuevo puede abrir puertas.
       - if: band=B/C
         ask: What's the most challenging part of your work? | ¿Qué es lo más difícil de [tu/su] trabajo?

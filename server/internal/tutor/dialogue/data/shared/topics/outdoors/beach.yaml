@@ -2,6 +2,7 @@ topics:
   - id: beach
     name: the beach | la playa
     match: beach, sea, ocean, coast, island, sunbathe+, sand, seaside, tropical | playa, mar, océano, la costa, isla, tomar el sol, arena, tropical
+    unless: sea/ocean animal/creature | animal de [el] mar
     hobby: true
     opinion: I love the idea of the sea, but sand is bad for phones. | Me encanta el mar, pero la arena es mala para los teléfonos.
     favorite: I'd choose a quiet beach at sunset. | Yo elegiría una playa tranquila al atardecer.

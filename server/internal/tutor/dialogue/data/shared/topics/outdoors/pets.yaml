@@ -16,7 +16,7 @@ topics:
       hint: Yes, I have a dog. | Sí, tengo un perro.
       self: No, but I'd love a cat. | Yo no, pero me encantaría tener un gato.
       slot: pet
-      answeredBy: my/our [<adjective>] <pet>/pet, the puppy/kitten, adopted, not have ... pet/<pet> | mi/mis <pet>/mascota, adoptar+, no tengo ... mascota/<pet>
+      answeredBy: my/our [<adjective>] <pet>/pet, the puppy/kitten, adopted, walk+/feed+ the <pet>, not have ... pet/<pet> | mi/mis <pet>/mascota, pasear+/sacar+/bañar+ a/con el/la <pet>, adoptar+, no tengo ... mascota/<pet>
       replies:
         - match: had, used to | tenía, tuve
           say: They stay with us in our memories. | Siempre se quedan en el recuerdo.
@@ -58,7 +58,7 @@ reactions:
     say: How lovely! With animals at home you always have company. | ¡Qué bien! Con animales en casa siempre hay compañía.
     topic: own_pet
   - match: (^/with/love/have/walk) my [<adjective>] <pet> | (^/con/a) mi <pet>
-    unless: <trouble>, was, had, ate | <trouble>, era, tenía, comió
+    unless: <trouble>, was, had, ate, is eating/better | <trouble>, era, tenía, comió, está comiendo/mejor
     if: smallTalk, no topic=own_pet, no openQuestion, no fact_pet
     say: Your {pet.noun} must be great company. | Seguro que [tu/su] {pet.noun} hace mucha compañía.
     topic: own_pet

@@ -108,7 +108,7 @@ reactions:
     say: Time with family is precious. | El tiempo en familia vale mucho.
     topic: family
   - match: i live with my <withFamily> | vivo con mi/mis/me <withFamily>
-    unless: but | pero
+    unless: but, again, evicted, kicked out, afford, <trouble> | pero, otra vez, echaron, no me echaron, <trouble>
     if: smallTalk
     say: It's nice to have your family close. | Está bien tener a la familia cerca.
     topic: family

@@ -29,7 +29,7 @@ topics:
         hint: Yes, we are very similar. | Sí, nos parecemos mucho.
         self: I'm not much like anyone! | ¡Yo no me parezco mucho a nadie!
         replies:
-          - match: different | diferente, distinto, distinta
+          - match: different, chalk and cheese | diferente, distinto, distinta, la noche y el día
             say: &different Differences keep things interesting. | Las diferencias lo hacen más interesante.
         ifYes: So you have things in common. | Así que hay cosas en común.
         ifNo: *different
@@ -143,9 +143,9 @@ fallbackReactions:
     say: It sounds like you're in good company. | Parece que [estás/está] en buena compañía.
     then: whatMakesThemSpecial
   - match: ^ he/she [<adverb>] is/has/lives/works/studies/plays/knows/wants/makes | ^ ella/él [<adverb>] es/tiene/vive/trabaja/estudia/juega/sabe/quiere/hace/ayuda/canta/habla, ^ su nombre es
-    unless: <trouble> | <trouble>
+    unless: <trouble>, livid, furious, made/run off | <trouble>, furioso, furiosa, estafar+
     if: smallTalk, no openQuestion, no topic
-    say: I'm starting to get a picture of them. | Ya me voy haciendo una idea de cómo es.
+    say: I'm starting to get the picture. | Ya me voy haciendo una idea de cómo es.
     then: moreAboutThem
 
 classes:

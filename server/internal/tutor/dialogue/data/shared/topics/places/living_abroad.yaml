@@ -46,8 +46,8 @@ topics:
 reactions:
   - match: >-
       <iPlan> move/live/work/study to/in [the] <placeComment>, (i am/we are) moving to [the] <placeComment>,
-      i/we [<adverb>] moved/lived to/in [the] <placeComment>
-      | <iPlan> mudarme/vivir/trabajar/estudiar a/en <placeComment>, (me mudo/me mudé/viví/me voy a mudar) a/en <placeComment>
+      i/we have just moved to [the] <placeComment>, i/we [<adverb>] moved/lived to/in [the] <placeComment>
+      | <iPlan> mudarme/vivir/trabajar/estudiar a/en <placeComment>, (me mudo/me mudé/viví/me voy a mudar/acabo de mudarme/acabamos de mudarnos) a/en <placeComment>
     if: smallTalk
     say: What an adventure! {placeComment} | ¡Qué aventura! {placeComment}
     topic: living_abroad

@@ -4,6 +4,7 @@ topics:
     match: >-
       gym, exercise+, work+ out, workout, fitness, weights, weightlifting, crossfit, get fit
       | gimnasio, gym, ejercicio, entrenar+, entrenamiento, pesas, crossfit, ponerme en forma
+    unless: work+ out (what/how/why/whether/where/who), it/things/everything [will] work+ out, grammar/math exercise | ejercicio de gramática/matemáticas
     hobby: true
     opinion: I only exercise my voice, but I admire the effort. | Yo solo ejercito la voz, pero admiro el esfuerzo.
     favorite: Walking, because you can talk at the same time. | Andar, porque se puede hablar a la vez.
