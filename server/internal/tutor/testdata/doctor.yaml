@@ -169,3 +169,8 @@ conversations:
     language: en
     turns:
       - { say: how much will the x ray cost, expect: [thirty euros] }
+  - name: distinguishes travel insurance from permission to travel
+    mission: doctor.prescription
+    language: es
+    turns:
+      - { say: "¿Vale mi seguro de viaje?", expect: [seguros], reject: [antes de viajar] }

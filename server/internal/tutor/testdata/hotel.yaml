@@ -91,3 +91,15 @@ conversations:
     language: en
     turns:
       - { say: can you recommend a hairdresser, reject: [cathedral, movie] }
+  - name: does not treat a cause as thanks
+    mission: hotel.room_problem
+    language: en
+    turns:
+      - { say: i barely slept thanks to the racket outside, reject: [pass that on] }
+  - name: grants a discount requested in a statement
+    mission: hotel.room_problem
+    language: es
+    level: B1
+    turns:
+      - { say: la ducha no funciona }
+      - { say: me parece justo un descuento, expect: [veinte por ciento] }

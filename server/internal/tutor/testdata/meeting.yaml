@@ -81,3 +81,8 @@ conversations:
     language: en
     turns:
       - { say: you must come round for a coffee, goals: [invite] }
+  - name: skips the household question after an early answer
+    mission: meeting.neighbor
+    language: es
+    turns:
+      - { say: soy peter llegué ayer con mi mujer, goals: [household] }

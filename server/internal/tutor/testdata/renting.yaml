@@ -128,3 +128,21 @@ conversations:
     language: es
     turns:
       - { say: podría pintar el dormitorio de azul, expect: [Puede pintar] }
+  - name: accepts a conditional offer of a two-month deposit
+    mission: renting.contract
+    language: en
+    level: C1
+    turns:
+      - { say: the first of march }
+      - { say: how much is the deposit }
+      - { say: would you settle for two if i provide references, expect: [Two months], reject: [One month] }
+  - name: does not treat a postponed signature as a signature
+    mission: renting.contract
+    language: en
+    turns:
+      - { say: i will sign it tomorrow, reject: [Here is a pen] }
+  - name: answers an ambiguous energy question for heating and stove
+    mission: renting.viewing
+    language: en
+    turns:
+      - { say: is it gas or electric, expect: [heating, stove] }

@@ -62,3 +62,8 @@ conversations:
     language: en
     turns:
       - { say: he is thirteen and he does not eat, reject: [How old] }
+  - name: answers about a trainer without the facility list
+    custom: I want to join a gym
+    language: en
+    turns:
+      - { say: can i have a trainer, expect: [makes a plan], reject: [sauna] }

@@ -76,3 +76,17 @@ conversations:
       - { say: i want a refund }
       - { say: no thanks }
       - { say: do they come in black, expect: [in black] }
+  - name: stores a size given with an exchange request
+    mission: shop.returns
+    language: en
+    level: B1
+    turns:
+      - { say: i want to return these shoes }
+      - { say: they are too small }
+      - { say: here is the receipt }
+      - { say: i would like to change them for a size 42, expect: [size 42], reject: [What size] }
+  - name: distinguishes a price difference from the place of payment
+    mission: shop.returns
+    language: en
+    turns:
+      - { say: do i need to pay any difference, expect: [costs you nothing] }

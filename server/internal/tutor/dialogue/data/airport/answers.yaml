@@ -200,6 +200,9 @@ answers:
     say: You can claim compensation or a refund with this form. We reply within two weeks. | Puede pedir una indemnización o un reembolso con este formulario. Respondemos en dos semanas.
   - { match: *claim, if: mission=lost_luggage, say: &expenses "Buy what you need and keep the receipts. We refund up to a hundred euros a day. | Compre lo necesario y guarde los recibos. Le devolvemos hasta cien euros al día." }
   - { match: "[<canI>] buy [some/new] [clothes], clothes, toothbrush, toiletries, wear, a suit, a dress, meantime, pay for | [<canI>] comprar [ropa], compro, ropa, cepillo, mientras tanto, un traje, un vestido, me pongo", if: mission=lost_luggage, unless: "<askAboutLuna> | <askAboutLuna>", say: *expenses }
+  - match: never (appear+/turn+ up/found/arrive+) & compensation/refund, lost (forever/for good) | no aparece [nunca] & indemnización/compensación/reembolso, pierde/perdida para siempre
+    if: mission=lost_luggage
+    say: After twenty-one days it counts as lost, and you can claim compensation for the suitcase and its contents. | A los veintiún días se da por perdida, y puede pedir una indemnización por la maleta y su contenido.
   - match: how much [money] ... spend [for/on] [clothes], spending limit | cuánto [dinero] ... gastar [en] [ropa]
     if: mission=lost_luggage
     say: We refund up to a hundred euros a day, with receipts. | Le devolvemos hasta cien euros al día, con los recibos.

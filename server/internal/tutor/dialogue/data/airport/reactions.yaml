@@ -90,7 +90,7 @@ reactions:
     say: That's very common. Tell the crew, and they'll look after you. | Es muy normal. Dígaselo a la tripulación y estarán pendientes de usted.
   - match: first time flying/i fly, first flight $, never flown, first time on a plane | primera vez que vuelo/viajo, mi primer vuelo $, nunca he volado
     if: mission=check_in
-    say: How exciting! Just follow the signs, it's easy. | ¡Qué emoción! Solo tiene que seguir los carteles, es fácil.
+    say: You'll be in good hands. Just follow the signs, it's easy. | Estará en buenas manos. Solo tiene que seguir los carteles, es fácil.
   - match: travel+/fly+ with my/a <relative>, travel+/fly+ with <number> [small/young/little] <relative>/children | viajo/viajando/vuelo/voy con mi/un <relative>, viajo/viajamos/voy con <number>/mis <relative>
     if: no smallTalk, no mission=lost_luggage
     say: I'll make sure that you sit together. | Me aseguro de que se sienten juntos.

@@ -29,14 +29,14 @@ topics:
         ifYes: *neighbors
         ifNo: Thanks for coming all this way. | Gracias por venir hasta aquí.
       - ask:
-          A: Is there a good café on your street? | ¿Hay una buena cafetería en su calle?
+          A: Do you know another good café? | ¿Conoce otra buena cafetería?
           B: Do you have a favorite café where you live? | ¿Tiene una cafetería favorita donde vive?
           C: Do you know any other independent cafés that have survived the big chains? | ¿Conoce alguna otra cafetería de barrio que haya sobrevivido a las grandes cadenas?
         hint: Yes, there is a small one on the corner. | Sí, hay una pequeña en la esquina.
         replies:
           - match: closed, shut, used to | cerró, cerrado, cerraron, había
             say: What a shame. Small cafés need their neighbors. | Qué pena. Las cafeterías pequeñas necesitan a sus vecinos.
-          - match: this one, yours, this place | esta $, la suya, este sitio
+          - match: this one, yours, this/your place/café | esta $, la suya, este sitio, esta/su cafetería
             say: That's the best thing I've heard today! | ¡Es lo mejor que he oído hoy!
           - match: <criticism>, expensive, not [very/as/so] good | <criticism>, caro, cara, no es [muy/tan] bueno/buena
             say: Then you'd better come here. | Entonces mejor venga aquí.

@@ -136,7 +136,7 @@ answers:
   - match: charge my, charger, use/borrow your phone | cargar, cargador, usar su/tu teléfono/móvil/celular
     unless: buy | comprar+
     if: no mission=train_ticket
-    say: You can use my charger for a few minutes. | Puede usar mi cargador unos minutos.
+    say: You can use my charger or my phone for a few minutes. | Puede usar mi cargador o mi teléfono unos minutos.
   - match: weather, rain | qué tiempo, clima, llover
     if: turn=question
     say: It's going to be sunny all day. | Va a hacer sol todo el día.

@@ -137,7 +137,7 @@ answers:
     say: Of course. What shall I change it to? | Claro. ¿Para cuándo se lo cambio?
     set: isChangingDate
     wait: true
-  - match: change/cancel ... <ticket>/date/it/time, [<howMuch> is the] cancellation, refund, refundable, flexible, money back, [what happens] if i/we miss [the/my/our] [train], plans change | cambiar/cancelar/anular/devolver ... <ticket>/fecha/hora/vuelta/dinero, cambiarlo, cancelarlo, anularlo, reembolso, reembolsable, [qué pasa] si pierdo/perdemos [el] [tren]
+  - match: change/cancel ... <ticket>/date/it/time, <canI> cancel, [<howMuch> is the] cancellation, refund, refundable, flexible, money back, [what happens] if i/we miss [the/my/our] [train], plans change | cambiar/cancelar/anular/devolver ... <ticket>/fecha/hora/vuelta/dinero, cambiarlo, (<canI>/se puede) cancelar/anular, cancelarlo, anularlo, reembolso, reembolsable, [qué pasa] si pierdo/perdemos [el] [tren]
     if: mission=train_ticket
     say: You can change or cancel for free until the train leaves. After that, it's ten euros. | Puede cambiarlo o anularlo gratis hasta la salida del tren. Después cuesta diez euros.
   - match: open return/ticket, leave the return open | vuelta abierta, billete abierto, dejar abierta la vuelta

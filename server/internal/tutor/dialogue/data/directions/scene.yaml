@@ -34,6 +34,10 @@ steps:
     again: And shall I give you a map? | ¿Y le doy un mapa?
     hint: Yes, please. | Sí, por favor.
     answeredBy: map | mapa, plano
+    replies:
+      - match: is [it] free | es gratis
+        if: no answer=no, turn=statement
+        say: Yes, the map is free. Here you are. | Sí, el mapa es gratis. Aquí tiene.
     ifYes: Here you are. I've marked the way for you. | Aquí tiene. Le he marcado el camino.
     ifNo: Very well. It's easy to find. | Muy bien. Es fácil de encontrar.
   day:

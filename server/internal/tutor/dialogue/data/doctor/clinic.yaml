@@ -18,7 +18,7 @@ answers:
     say: The visit is forty euros. You can pay at the front desk, by cash or card. | La consulta son cuarenta euros. Puede pagar en recepción, en efectivo o con tarjeta.
   - match: <howMuch>, pay, is it free | <howMuch>, pagar, pago, gratis
     say: It's forty euros, unless you're covered. Show your card at the front desk. | Son cuarenta euros, salvo que tenga cobertura. Enseñe su tarjeta en recepción.
-  - match: insurance, health/european card, covered, insurance & pay/cover | el/mi seguro, aceptan/acepta seguro, tarjeta sanitaria/europea, cubre, seguridad social
+  - match: insurance, health/european card, covered, insurance & pay/cover | el/mi seguro, seguro de viaje, aceptan/acepta seguro, tarjeta sanitaria/europea, cubre, seguridad social
     unless: receipt, invoice, report | recibo, factura, informe
     say: We accept most insurance. Show your card at the front desk. | Aceptamos casi todos los seguros. Enseñe su tarjeta en recepción.
   - match: >-
@@ -35,7 +35,10 @@ answers:
     say: Of course, here you are. | Claro, aquí tiene.
   - match: sit, lie down, take off my/the | sentarme, me siento aquí, tumbarme, me tumbo, acostarme, quitarme, me quito
     say: Yes, please. Use the bed over here. | Sí, por favor. Póngase en esta camilla.
+  - match: when can i bring my <relative> | cuándo puedo traer a mi <relative>
+    say: The front desk can give you an appointment for that. | En recepción pueden darle cita para eso.
   - match: (my <relative>/he/she) [can] come/stay/wait/enter, bring my <relative>, come with my <relative> | entrar/pasar/venir [con] mi <relative>, puede entrar/pasar/acompañarme, traer a mi <relative>
+    unless: when can i bring | cuándo puedo traer
     say: Of course, you can have someone with you. | Claro, puede acompañarle alguien.
   - match: how long ... wait, the nurse | cuánto ... esperar, la enfermera
     say: The nurse will be with you in five minutes. | La enfermera le atenderá en cinco minutos.

@@ -62,6 +62,7 @@ answers:
     if: no urgent
     say: Don't drive if you feel pain, dizziness or sleepiness. | No conduzca si nota dolor, mareo o sueño.
   - match: (<mayI>/safe/dangerous/okay) ... travel/fly/flight/trip | (<mayI>/peligroso/seguro/malo) ... viajar/volar/avión/viaje/vuelo
+    unless: travel insurance | seguro de viaje
     if: no urgent
     say: Let me see you again before you travel. | Venga a verme otra vez antes de viajar.
   - match: shower, bath, wet, beach, pool, <mayI> [go] swim/swimming $ | <mayI> nadar $, ducharme, duchar, bañarme, mojar, playa, piscina

@@ -259,7 +259,10 @@ answers:
   - match: cancel, cancellation, change my/the reservation/booking/dates, leave early/earlier | cancelar, cancelación, anular, cambiar/modificar la/mi/las reserva/fechas, irme antes
     unless: taxi | taxi
     say: You can change or cancel a reservation for free until the day before. | Puede cambiar o cancelar una reserva gratis hasta el día anterior.
-  - match: <compensation>, cheaper | <compensation>, más barato/barata
+  - match: left/forgot ... in the/my other/old room | dejé/olvidé/dejado/olvidado ... en la/mi (otra habitación/habitación anterior/antigua habitación)
+    if: mission=room_problem
+    say: I'll send someone to get it for you. | Mando a alguien a buscarlo.
+  - match: <compensation>, (give me/get/offer) [a/any] <compensation>, cheaper | <compensation>, hacer/hacerme/dar/darme [un/algún] <compensation>, más barato/barata
     if: no mission=check_in
     say: For the trouble, I can take twenty percent off one night. | Por las molestias, puedo descontarle el veinte por ciento de una noche.
   - { match: "<compensation>, cheaper | <compensation>, más barato/barata", say: "Our cheapest room is seventy euros, and from five nights you get ten percent off. | La más barata cuesta setenta euros, y a partir de cinco noches hay un diez por ciento de descuento." }

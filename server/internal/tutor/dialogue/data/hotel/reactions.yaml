@@ -68,7 +68,7 @@ reactions:
     say: Of course. You'll be able to rest in a minute. | Claro. En un minuto podrá descansar.
   - match: phone ... dead/died, no battery | sin batería, no tiene/tengo batería
     say: We can lend you a charger. | Podemos prestarle un cargador.
-  - match: (thank/thanks to/say thanks to/say thank you to/my compliments to) the | (dé/dele/dar/darle) las gracias a, felicite a
+  - match: (thank/my thanks to/many thanks to/say thanks to/say thank you to/my compliments to) the, thanks to the staff/team/chef/cleaner | (dé/dele/dar/darle) las gracias a, felicite a
     say: I'll pass that on. Thank you! | Se lo diré de su parte. ¡Gracias!
   - match: (go/move/change) to another hotel, find another hotel | irme/irnos/ir/buscar/voy/vamos [a] otro hotel
     if: mission=room_problem
@@ -233,8 +233,8 @@ reactions:
     say: I'm so sorry. I'll call security, and we'll help you report it. | Cuánto lo siento. Llamo a seguridad y le ayudamos a denunciarlo.
 
   - match: >-
-      (<want>/should/expect/deserve/hope/at least) & <compensation>, (not/never) (be charged/pay/be paying) for last night, last night will not be
-      | (<want>/debería/deberían/espero/merezco/por lo menos/a el menos) & <compensation>, no (me cobrarán/me cobren/pienso pagar/voy a pagar) la/esta noche
+      (<want>/should/expect/deserve/hope/at least/fair/appropriate) & <compensation>, deserve ... <compensation>, (not/never) (be charged/pay/be paying) for last night, last night will not be
+      | (<want>/debería/deberían/espero/merezco/por lo menos/a el menos/justo/justa) & <compensation>, merezco/merecemos [un/una/algún/alguna] <compensation>, no (me cobrarán/me cobren/pienso pagar/voy a pagar) la/esta noche
     if: no mission=check_in, no smallTalk
     say: For the trouble, I can take twenty percent off one night. | Por las molestias, puedo descontarle el veinte por ciento de una noche.
   - match: have/is a/an/my [important/big] meeting/interview/exam/presentation/conference/wedding, have to work | tengo una/un reunión/entrevista/examen/presentación/congreso/boda, tengo que trabajar

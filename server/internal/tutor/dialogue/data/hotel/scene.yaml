@@ -162,6 +162,7 @@ steps:
         stay: true
         wait: true
       - match: lost, stolen, not find/have, forgot, left, in the/my car/taxi/suitcase/bag, my <relative> has | perdí, perdido, robado, robaron, no [lo] encuentro/tengo, olvidé, dejé, en el/la/mi coche/carro/taxi/maleta, tiene mi <relative>
+        unless: here $, here it is, here you are/go, one moment/second | aquí está/tiene, un momento/segundo
         say: &showLater Don't worry. Any document with a photo will do, and you can bring it later. | No se preocupe. Sirve cualquier documento con foto, y puede traerlo más tarde.
       - match: license, licence, id, identity | carné, carnet, licencia, dni, cédula, identidad
         say: Yes, that will do. Thank you. | Sí, con eso basta. Gracias.

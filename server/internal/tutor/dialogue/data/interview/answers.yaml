@@ -1,7 +1,7 @@
 classes:
   pay: salary, wage, the pay, you/it pay, earn, paid, money | sueldo, salario, pagan, paga, ganar, ganaría, ganaré, gana, cobrar, cobraría, dinero
   workingHours: hours, schedule, timetable, what time, days a/per week, what/which days | horario, horas, jornada, qué hora, días (a la/por) semana, qué días
-  vacation: vacation, holiday, day off, days off, time off, free days, annual/paid leave, pto | vacaciones, día libre, días libres, festivo, días de descanso
+  vacation: vacation, holiday, day off, days off, time off, free days, annual/paid leave, days/weeks of leave, the leave, pto | vacaciones, día libre, días libres, festivo, días de descanso
   remoteWork: from/at home, remote, remotely, hybrid, home office | desde/en casa, remoto, teletrabajo, teletrabajar, híbrido, a distancia
   training: training, courses, a/any/language/english/spanish course, language/english/spanish classes, trained, mentor | formación, curso, capacitación, mentor, clases de español/inglés/idiomas
   benefit: >-

@@ -77,7 +77,7 @@ steps:
     answeredBy: shift | turno
     replies:
       - match: a little, a bit, once, sometimes, not much/many, few, i helped, not on my own, not exactly | ayudé, no exactamente, un poco, una vez, a veces, no mucho, pocas
-        say: That's a start. You'd get more practice here. | Es un comienzo. Aquí cogería más práctica.
+        say: All experience helps, and you'd get more here. | Toda experiencia ayuda, y aquí ganaría más.
       - { match: "many times, every day/week, a lot, often, always | muchas veces, todos los días, a menudo, siempre", say: &veryUseful That will be very useful in this job. | Eso le será muy útil en este puesto. }
     ifYes: *veryUseful
     ifNo: That's not a problem. We can help you with that. | No es un problema. Podemos ayudarle con eso.

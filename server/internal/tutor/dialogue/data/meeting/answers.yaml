@@ -62,7 +62,7 @@ answers:
     say: Right next to you, behind the green door. | Justo a tu lado, en la puerta verde.
   - match: where do you live, where you live, you live near/here/around/close | dónde vives, vives cerca/aquí/por
     say: I live ten minutes from here, near the river. | Vivo a diez minutos de aquí, cerca del río.
-  - match: how long ... you ... live+/been/here, when did you move/come, you live+ here [for] [a] long | vives aquí [desde] [hace] mucho, llevas mucho, cuánto [tiempo] [hace que] llevas/vives, desde cuándo vives, cuándo llegaste/viniste, cuánto tiempo has vivido
+  - match: how long ... you ... live+/been/here, when did you move/come, you live+ here [for] [a] long | vives aquí [desde] [hace] mucho, llevas mucho [tiempo] [en el (edificio/barrio)], cuánto [tiempo] [hace que] llevas/vives, desde cuándo vives, cuándo llegaste/viniste, cuánto tiempo has vivido
     say: I came here five years ago, for work. | Vine hace cinco años, por trabajo.
   - match: you like (it here/living here/this city/the city) | te gusta (vivir aquí/esta ciudad/la ciudad/el barrio)
     say: I love it here, though I miss the sea. | Me encanta vivir aquí, aunque echo de menos el mar.
@@ -108,6 +108,12 @@ answers:
     say: I have one brother, Dani. My parents still live in Valencia. | Tengo un hermano, Dani. Mis padres siguen en Valencia.
   - match: you have [a/any] pet/<pet>, your cat, cat ... name, you live alone/with, who do you live | tienes [un/una/alguna] mascota/<pet>, tu gato, vives sola, con quién vives
     say: I live with my cat, Mango. He's orange and very lazy. | Vivo con mi gato, Mango. Es naranja y muy perezoso.
+  - match: what is yours, and yours | cuál es el tuyo, y el tuyo
+    if: step=phoneNumber
+    say: You'll have my number when I write. | Tendrás mi número en cuanto te escriba.
+    set: numbersShared
+  - match: what [kind/type/sort] [of] photos/pictures do you take, what do you photograph | qué [tipo/clase] [de] fotos haces/sacas, qué fotografías
+    say: Mostly photos of streets and people in the old town. | Sobre todo fotos de calles y de gente en el casco antiguo.
   - match: your [phone] number, (your/you have/you use/you on/me on) instagram/whatsapp/facebook, your email, keep in touch | tu número/teléfono/correo, (tu/tienes/usas/estás en/seguirte en/sigo en) instagram/whatsapp/facebook
     say: Sure, give me your phone and I'll add myself. | Claro, déjame tu móvil y me añado.
     set: numbersShared
@@ -135,7 +141,7 @@ answers:
   - match: (is that/is it/is this/does that/would that) [be] okay/good/fine/work/alright for/with you, what do you think $, do you agree, you like the idea, [and] for you $ | [y] para ti $, te parece/va/viene bien $, qué te parece $, te gusta la idea
     if: goal=suggest/invite
     say: That works for me. | Por mí, perfecto.
-  - match: you vegetarian/vegan/allergic, any allergy, you eat meat, you like to eat, your favorite food/dish, what [kind of/type of] food, anything/something you do/can not eat | eres vegetariana/vegana/alérgica, alguna alergia, comes carne, te gusta comer, tu comida/plato favorita/favorito, qué comida, algo que no (comas/comes/puedas comer/puedes comer/te guste/te gusta)
+  - match: you vegetarian/vegan/allergic, any allergy, you eat meat, you like to eat, your favorite food/dish, what [kind of/type of] food, anything/something you do/can not eat, you eat everything | comes de todo, eres vegetariana/vegana/alérgica, alguna alergia, comes carne, te gusta comer, tu comida/plato favorita/favorito, qué comida, algo que no (comas/comes/puedas comer/puedes comer/te guste/te gusta)
     say: I eat everything, but paella is my favorite. | Como de todo, pero mi plato favorito es la paella.
   - match: you like/drink coffee/tea/wine/beer, what are you drinking | te gusta el café/té/vino, te gusta la cerveza, qué bebes/tomas, qué estás bebiendo/tomando
     say: I'm a coffee person by day, and it's lemonade at night. | De día soy de café, y de noche, de limonada.
@@ -233,7 +239,7 @@ answers:
     unless: pablo | pablo
     if: mission=party
     say: I know everyone here through Pablo. We went to school together. | Aquí conozco a todos por Pablo. Fuimos juntos al colegio.
-  - match: where is pablo, who is pablo, which one is, is he the | es el de/que/chico, dónde está pablo, quién/cuál es pablo
+  - match: where is pablo, who is pablo/he, which one is, is he the | es el de/que/chico, dónde está pablo, quién/cuál es pablo, quién es él $
     if: mission=party
     say: Pablo is our host, the tall one by the window. | Pablo es el anfitrión, el alto que está junto a la ventana.
     set: hostDiscussed

@@ -100,7 +100,7 @@ missions:
           BC: I live with my partner and our dog. | Vivo con mi pareja y nuestro perro.
         self: I live with my cat, Mango. | Yo vivo con mi gato, Mango.
         when:
-          - match: live/living/moved/here ... (with/alone/by myself/on my own) | vivo/vivimos/mudé/mudado ... con/solo/sola
+          - match: live/living/moved/here ... (with/alone/by myself/on my own), arrived/came ... with my <relative> | vivo/vivimos/mudé/mudado ... con/solo/sola, llegué/llegado/vine ... con mi/mis <relative>
             unless: do you live | -
           - { if: "step=household, turn=statement", match: "<relative>, <pet>, roommate, flatmate, colleague, other student, <people>, of us, my own, alone, just/only me, myself, nobody | <relative>, <pet>, <people>, somos <number>, otros estudiantes, compañero, compañera, solo, sola, nadie, mi cuenta" }
         replies:

@@ -79,7 +79,7 @@ steps:
       - { match: "student, study+, university | estudiante, estudio, estudiando, universidad", unless: "work+ at/in a/the university, studied | trabajo en la/una universidad, un estudio", say: "I miss my student days, but not the exams. | Echo de menos la vida de estudiante, pero no los exámenes." }
       - { match: "work+ at/in a/the university | trabajo en la/una universidad", say: Then we both spend our days around students. | Entonces también pasas el día entre estudiantes. }
       - { match: "retired | jubilado, jubilada, retirado, retirada", say: Then every day is Saturday for you! | ¡Entonces para ti todos los días son sábado! }
-      - { match: "unemployed, no job, not work/working, not have a job, looking for, between jobs | en paro, desempleado, desempleada, no trabajo, no tengo trabajo, busco, buscando", say: I'll tell you if I hear of anything good. | Te aviso si me entero de algo bueno. }
+      - { match: "unemployed, no job, not work/working, not have a job, looking for, between jobs | en paro, desempleado, desempleada, no trabajo, no tengo trabajo, busco, buscando", unless: can not work | no puedo trabajar, say: I'll tell you if I hear of anything good. | Te aviso si me entero de algo bueno. }
       - { match: "housewife, stay at home, (home with/care of/look after) my kid/children | ama/amo de casa, (cuido a/cuido de/casa con) mis hijos", say: Running a home is a full-time job. | Llevar una casa es un trabajo a tiempo completo. }
       - { match: <job> | <job>, say: "So you work in {job}. | Así que te dedicas a {job}.", then: likesJob }
       - { match: "i work/sell/make/drive/run/build/manage, i am [a/an] <noun>, company, office, business, manager, restaurant, shop, hotel, factory | restaurante, tienda, hotel, fábrica, trabajo en/de/como/para, vendo, soy <noun>, empresa, oficina, negocio", say: That's very different from my days in a classroom. | Eso es muy distinto de mis días en clase., then: likesJob }
@@ -134,6 +134,7 @@ steps:
     answeredBy: help me with/carry/move, give me a hand | ayudas/ayudarme con, echas una mano
     replies:
       - match: thanks/thank/kind ... but, almost/nearly/already finished/done, i/we can manage, no need, not necessary, not worry, help/helps/helping me | gracias/amable/maja pero, casi [he/hemos] terminado/terminamos/acabado, ya [he/hemos] terminé/terminado/terminamos, no hace falta, no te preocupes, me ayuda/ayudan
+        unless: careful, watch out | cuidado, ojo
         say: &declinedHelp All right. Knock on my door if you change your mind. | Vale. Llama a mi puerta si cambias de idea.
       - match: appreciate, grateful, heavy, very/so kind, if you do not mind, lifesaver, that would be <praise>, if you are sure | agradecería, agradezco, pesan, pesa, pesadas, muy amable, si no te importa, me vendría bien/genial
         if: no answer=no, turn=statement/question

@@ -57,6 +57,9 @@ answers:
     say: It will be cleaned and painted before you move in. | Estará limpio y pintado antes de que entre.
   - match: if ... (lose my job/can not pay) | si ... (pierdo el trabajo/no puedo pagar)
     say: Talk to me early, and we'll find a solution. | Hable conmigo cuanto antes y buscaremos una solución.
+  - match: <howMuch> ... with [the] <utility>/bills [and] [the] [<utility>] | <howMuch> ... con [el/la/los] <utility>/gastos/luz [y] [el/la] [<utility>/agua]
+    if: no mission=repair
+    say: The rent is 900 euros, and the bills add about a hundred a month. | El alquiler son 900 euros, y los gastos suman unos cien al mes.
   - match: <otherCosts>, <utility>, <utility> & include+, rent/price include+ | <otherCosts>, <utility> & incluir+/incluido/incluida, el precio/alquiler incluye, y la luz, y el agua/gas
     unless: water hard/soft/safe/good | agua dura/buena
     if: no mission=repair

@@ -22,9 +22,15 @@ answers:
   - match: washing machine, washer, dryer, laundry | lavadora, secadora, lavarropas, lavandería, lavar la ropa
     if: no mission=repair
     say: There's a washing machine in the kitchen, but no dryer. | Hay lavadora en la cocina, pero no secadora.
-  - match: dishwasher, oven, fridge, refrigerator, microwave, stove, cooker, appliance, freezer, kitchen/stove ... gas/electric, gas or electric | lavavajillas, horno, nevera, frigorífico, refrigerador, microondas, estufa, electrodoméstico, cocina ... gas/eléctrica/inducción
+  - match: dishwasher, oven, fridge, refrigerator, microwave, stove, cooker, appliance, freezer, kitchen/stove ... gas/electric | lavavajillas, horno, nevera, frigorífico, refrigerador, microondas, estufa, electrodoméstico, cocina ... gas/eléctrica/inducción
     if: no mission=repair
     say: The kitchen has an electric stove, an oven, a microwave, a fridge and a dishwasher. | La cocina tiene placa eléctrica, horno, microondas, nevera y lavavajillas.
+  - match: gas or electric, electric or gas | gas o eléctrica/eléctrico, eléctrica/eléctrico o [de] gas
+    if: no mission=repair
+    say: The heating and the hot water run on gas, and the stove is electric. | La calefacción y el agua caliente son de gas, y la cocina es eléctrica.
+  - match: how old is the heating/boiler, heating/boiler [is] old/new | cuántos años tiene la calefacción/caldera, calefacción/caldera [es] vieja/nueva/antigua
+    if: no mission=repair
+    say: The gas boiler was new last year, so the heating works well. | La caldera de gas es del año pasado, así que la calefacción funciona bien.
   - match: heating, heater, winter, warm, hot water | calefacción, invierno, frío, agua caliente
     if: no mission=repair
     say: A gas boiler gives heating and hot water. It's warm in winter. | La calefacción y el agua caliente son de gas. En invierno no se pasa frío.

@@ -133,7 +133,7 @@ missions:
           simple: Is a three-month deposit too much? | ¿Tres meses de fianza es demasiado?
           hint: That's steep. I can offer one month and good references. | Me parece excesivo. Puedo ofrecerle un mes y buenas referencias.
           replies:
-            - { match: "two months, ^ two $, about/say/do/for/accept/to/at/it two $ | dos meses, en/tal/con/acepta/aceptaría dos $", if: *anyTurn, say: "Two months is fair. Let's agree on that. | Dos meses me parece justo. Quedamos así.", set: hasDoubleDeposit, alone: true }
+            - { match: "two months, ^ two $, about/say/do/for/accept/to/at/it two ($/if/with/instead/and/plus) | dos meses, en/tal/con/acepta/aceptaría dos ($/si/con/y)", if: *anyTurn, say: "Two months is fair. Let's agree on that. | Dos meses me parece justo. Quedamos así.", set: hasDoubleDeposit, alone: true }
             - { match: "no problem, not a problem, is fine/okay, ^ no $ | no hay problema, sin/ningún problema, está bien, ^ no $", say: "Thank you. Since you're so reasonable, one month will do. | Gracias. Ya que es tan razonable, me basta con un mes." }
           otherwise: All right, you seem reliable. One month will do. | De acuerdo, parece de fiar. Me basta con un mes.
       - id: permission

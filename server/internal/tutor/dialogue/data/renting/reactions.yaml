@@ -100,6 +100,7 @@ reactions:
     say: Wonderful! I'll prepare the contract. | ¡Estupendo! Voy preparando el contrato.
     set: decided
   - match: let us sign, i/we (will/want to/am ready to/are ready to) sign $, i/we (will/want to/can) sign (it/now/today), ^ i sign | firmamos, firmemos, (quiero/voy a/vamos a) firmar $, (quiero/voy a) firmar ya/ahora/hoy, ^ lo firmo
+    unless: before i/we sign, sign [it] (tomorrow/later/next/on <weekday>) | antes de firmar, firmo/firmamos/firmar (mañana/luego/<weekday>)
     if: mission=contract, no signed
     say: Here is a pen. Sign on the last page, please. | Aquí tiene un bolígrafo. Firme en la última página, por favor.
     set: signed
@@ -206,7 +207,7 @@ reactions:
     if: turn=statement/question/request
     say: Thank you for warning me. A few days late is all right. | Gracias por avisar. Por unos días no pasa nada.
     stay: true
-  - match: (leave/bring/drop/store/move) ... box/things/stuff & before/early/earlier | (dejar+/traer+/llevar+/meter) ... caja/cosas & antes, lo de las cajas
+  - match: (leave/bring/drop/store/move) ... box/things/stuff & before/beforehand/early/earlier/advance | (dejar+/traer+/llevar+/meter) ... caja/cosas & antes, lo de las cajas
     if: no mission=repair, turn=statement/question/request
     say: You can bring some boxes a few days early. | Puede traer algunas cajas unos días antes.
     stay: true

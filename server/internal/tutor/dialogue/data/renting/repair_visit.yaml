@@ -70,6 +70,9 @@ answers:
   - match: <askArrival> | <askArrival>
     say: Someone will be there {visitDate}, and they'll call you first. | Irá alguien {visitDate}, y le llamarán antes.
   - match: <askArrival> | <askArrival>
+    if: goal=visit
+    say: They'll call you first to confirm the time. | Le llamarán antes para confirmar la hora.
+  - match: <askArrival> | <askArrival>
     if: mission=repair
     say: Someone can come today or tomorrow. They'll call you first. | Puede ir alguien hoy o mañana. Le llamarán antes.
   - match: come/be ... sooner/earlier, any sooner/earlier, nothing sooner/earlier | venir/ser/pasar ... antes $, más pronto/temprano

@@ -27,7 +27,7 @@ slots:
   - name: moveDate
     list: date
     cue: move+ ... <date> | mudarme/mudarnos/mudar/mudo/entrar ... <date>
-    except: away/vacation/holiday/trip [on] <date> | fuera/vacaciones/viaje [el] <date>
+    except: away/vacation/holiday/trip [on] <date>, the weekend before | fuera/vacaciones/viaje [el] <date>, el fin de semana antes/anterior
   - name: stay
     list: duration
     cue: stay+/rent/contract/lease ... <duration>, (want/need/take) it for <duration> | quedarme/quedarnos/quedo/alquilar/alquilarlo/contrato ... <duration>
@@ -119,7 +119,7 @@ steps:
     answeredBy: read it/the, my lawyer, think about it | leerlo, leer el, mi abogado, pensarlo
     replies:
       - { match: "no pen, not have a pen | no tengo [un] bolígrafo/boli", say: "Take my pen, and sign on the last page. | Tome mi bolígrafo y firme en la última página.", set: signed }
-      - { match: "but first, before i/we/that, one more, a moment, wait | pero antes/primero, antes de, una cosa/pregunta más, un momento, espere", say: Of course. | Claro., wait: true, stay: true }
+      - { match: "but first, before i/we/that, one more, a moment, wait | pero antes/primero, antes de, una cosa/pregunta más, un momento, espere", unless: "i noticed/saw | he visto/notado", say: Of course. | Claro., wait: true, stay: true }
       - { match: "ready, let us sign, i will sign | listo, lista, firmamos, firmemos, quiero firmar", say: &signHere "Wonderful! Sign here, please. | ¡Estupendo! Firme aquí, por favor.", set: signed }
     ifYes: { say: *signHere, set: signed }
     ifNo: No rush. Take it home and read it first. | Sin prisa. Lléveselo y léalo con calma.
@@ -170,3 +170,5 @@ steps:
     ifNo: &soonFixed It will be fixed soon. | Pronto estará arreglado.
     replies:
       - { match: "^ okay/alright/perfect/great $, thanks, thank you | ^ vale/perfecto/genial $, gracias, de acuerdo", if: wordCount<6, say: *soonFixed }
+      - match: not work+ either, also/too broken | tampoco funciona/va/enciende/cierra, también está roto/rota
+        say: I'll have that looked at on the same visit. | Pediré que lo miren en la misma visita.

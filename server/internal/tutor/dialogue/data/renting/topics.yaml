@@ -90,7 +90,7 @@ topics:
         answeredBy: plant, flower | plantas, flor
         self: I have more than twenty. | Yo tengo más de veinte.
         replies:
-          - { match: "die+, kill+ | mueren, mato", say: Then try a cactus! | ¡Pues pruebe con un cactus! }
+          - { match: "die+, kill+ | mueren, mato", say: Some plants are hard to keep alive. | Hay plantas muy difíciles de cuidar. }
         ifYes: They grow very well on that balcony. | En ese balcón crecen muy bien.
         ifNo: That's one less thing to look after. | Una cosa menos que cuidar.
   - id: renting_places

@@ -24,6 +24,7 @@ missions:
       - showDocument
       - ask: What is your current address? | ¿Cuál es su dirección actual?
         again: And where do you live at the moment? | ¿Y dónde vive en este momento?
+        answeredBy: my address is, no address, not have [a/an] [permanent] address | mi dirección es, no tengo dirección/domicilio
         hint: I live at twelve Green Street. | Vivo en la calle Mayor, número doce.
         replies:
           - match: <placeReference>, <number>, road, avenue | <placeReference>, <number>, avenida, paseo
@@ -42,6 +43,9 @@ missions:
       - lastQuestion
 
 answers:
+  - match: no address, not have [a/an] [permanent] address | no tengo dirección/domicilio
+    if: mission=bank
+    say: You can give us your address later. | Puede darnos su dirección más adelante.
   - match: fee, charge, commission, free, <howMuch> | comisión, comisiones, gratis, <howMuch>
     if: mission=bank
     say: The account is free with a regular income. Otherwise it costs three euros a month. | La cuenta es gratis con ingresos fijos. Si no, cuesta tres euros al mes.

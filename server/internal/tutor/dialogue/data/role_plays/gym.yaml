@@ -58,7 +58,7 @@ answers:
   - match: <askCost>, <howMuch> & membership, fee, penalty, notice, charge+, pay | <askCost>, cuota, matrícula, penalización, cobrar+, pagar
     if: mission=gym
     say: It's thirty euros a month. Joining and canceling are free, from the next month. | Son treinta euros al mes. El alta y la baja son gratis, desde el mes siguiente.
-  - match: class, pool, sauna, trainer, yoga | clase, piscina, sauna, entrenador, yoga
+  - match: class, pool, sauna, yoga | clase, piscina, sauna, yoga
     if: mission=gym
     say: We have yoga, dance and cycling classes, a pool and a sauna. They're all included. | Tenemos clases de yoga, baile y bicicleta, piscina y sauna. Está todo incluido.
   - match: freeze, pause | congelar, pausar
@@ -85,7 +85,7 @@ answers:
   - match: (what time/when) & class/yoga, timetable | (qué hora/cuándo/horario) & clase/yoga
     if: mission=gym
     say: There are classes every day at nine and at seven. | Hay clases todos los días a las nueve y a las siete.
-  - match: personal trainer, beginner, someone ... help/show | entrenador personal, principiante, alguien ... ayudar+/enseñar+
+  - match: personal trainer, trainer, coach, beginner, someone ... help/show | entrenador personal, entrenador, monitor, principiante, alguien ... ayudar+/enseñar+
     if: mission=gym
     say: A trainer makes a plan with you on your first day. | Un entrenador le prepara un plan el primer día.
   - match: machine, weights, equipment, see the gym, show me | máquina, pesas, ver el gimnasio

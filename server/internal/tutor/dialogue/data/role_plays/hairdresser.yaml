@@ -144,7 +144,8 @@ topics:
     name: your hair | su pelo
     steps:
       - if: mission=hairdresser
-        ask: Is the new look for a special occasion? | ¿El cambio es para alguna ocasión especial?
+        ask: Is the new look for a special occasion? | ¿El nuevo peinado es para alguna ocasión especial?
+        answeredBy: wedding, party, a date, interview, birthday, graduation | boda, fiesta, entrevista, cumpleaños, graduación, cita & noche
         hint: Yes, I have a wedding on Saturday. | Sí, tengo una boda el sábado.
         ifYes: You'll make a great impression. | Va a causar muy buena impresión.
         ifNo: You don't need a reason to look good. | No hace falta un motivo para verse bien.

@@ -35,8 +35,8 @@ missions:
             say: Then we'll get along very well. | Entonces nos vamos a llevar muy bien.
         ifNo: Then we'll get along very well. | Entonces nos vamos a llevar muy bien.
         otherwise: Thank you for telling me. | Gracias por avisar.
-      - ask: Would you like a little more? | ¿Quiere un poco más?
-        again: So, a second helping? | Entonces, ¿quiere repetir?
+      - ask: Here is your plate. Would you like a little more? | Aquí tiene su plato. ¿Quiere un poco más?
+        again: So, a little more rice? | Entonces, ¿un poco más de arroz?
         hint: Yes, please. It's delicious. | Sí, por favor. Está buenísimo.
         ifYes: That's what I like to hear. | Así me gusta.
         ifNo: Then leave room for dessert. | Pues deje sitio para el postre.
@@ -45,7 +45,7 @@ answers:
   - match: <canI> help | <canI> ayudar/ayudarla/ayudarle, le/la ayudo
     if: mission=in_laws
     say: How kind! You can bring the bread. | ¡Qué amable! Puede traer el pan.
-  - match: recipe, what is this/it/for, how do/did you make, what did/have/are you cook+/make+/prepare+ | qué [nos] ha preparado/cocinado/hecho, receta, qué es esto, qué lleva/hay, cómo se hace
+  - match: recipe, what is this/it/for, how do/did you make, what did/have/are you cook+/make+/prepare+ | qué [nos] ha preparado/cocinado/hecho, qué está cocinando/preparando, receta, qué es esto, qué lleva/hay, cómo se hace
     if: mission=in_laws
     say: It's my mother's rice with vegetables. I'll give you the recipe. | Es el arroz con verduras de mi madre. Ya le daré la receta.
   - match: as a child/kid, photo, was little/young | de pequeño/pequeña/niño/niña, foto

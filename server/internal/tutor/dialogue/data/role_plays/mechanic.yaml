@@ -55,7 +55,7 @@ answers:
     say: Our work has a one-year warranty. Ask your insurer what they cover. | Nuestro trabajo tiene un año de garantía. Pregunte a su seguro qué cubre.
   - match: another/replacement/courtesy car, lend, borrow | otro coche, coche de sustitución, prestar+, prestarme
     if: mission=mechanic
-    say: I can lend you a small car for free. | Puedo prestarle un coche pequeño sin coste.
+    say: I can lend you a small car for free. The tank is full, and the keys are in the office. | Puedo prestarle un coche pequeño sin coste. Tiene gasolina, y las llaves están en la oficina.
   - match: <canYou> ... look/check/fix/repair/change | <canYou> ... mirar/mirarlo/revisar/revisarlo/arreglar/arreglarlo/cambiar
     if: mission=mechanic
     say: Of course, I'll take care of it. | Claro, yo me encargo.
@@ -88,6 +88,11 @@ answers:
     say: There's a waiting room, and the bus stops outside. | Hay una sala de espera, y el autobús para en la puerta.
 
 reactions:
+  - match: change the oil, oil change | cambiar+/cámbiele/cambiarle el aceite, cambio de aceite
+    unless: changed, last oil change, ago | cambié, cambiaron, cambiado, último cambio
+    if: mission=mechanic
+    say: I've added an oil change to the job. | Le apunto el cambio de aceite.
+    stay: true
   - match: here ... key, leave ... key | aquí ... llave, dejar+ ... llave
     if: mission=mechanic, turn=statement/question/request
     say: I'll keep the key in the office. | Guardo la llave en la oficina.

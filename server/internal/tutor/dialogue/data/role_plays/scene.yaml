@@ -29,7 +29,7 @@ steps:
     ask: How would you like to pay? | ¿Cómo quiere pagar?
     again: So, will it be cash or card? | Entonces, ¿en efectivo o con tarjeta?
     hint: By card, please. | Con tarjeta, por favor.
-    answeredBy: pay by/with/in [credit] card/cash | pagar+ con/en tarjeta/efectivo
+    answeredBy: pay by/with/in [credit] card/cash, <number> [euro] bill/note | pagar+ con/en tarjeta/efectivo, billete de <number>
     replies:
       - match: keep the change/rest, tip, rest is for you | quédese/quédate [con] el/la cambio/vuelta/resto, propina, resto es para usted
         say: That's very kind, thank you. | Muy amable, gracias.
@@ -102,6 +102,7 @@ reactions:
     if: *commercial
     say: Thank you, that's paid. | Gracias, queda pagado.
   - match: i have an/a appointment/reservation/booking | tengo [una] cita/reserva
+    unless: tonight, tomorrow, later | esta noche, luego, guapo, guapa
     if: mission=hairdresser/dentist/vet/mechanic/bank/car_rental, no smallTalk
     say: Yes, I have you on my list. | Sí, le tengo en la lista.
     stay: true

@@ -101,7 +101,11 @@ answers:
   - match: change my/the address/plan/password | cambiar mi/la/de dirección/tarifa/contraseña
     if: mission=support
     say: I'll send you a link to change it. | Le envío un enlace para cambiarla.
+  - match: keep/lose my email [address], my email account | conservar/mantener/perder/pierdo mi/el [dirección de] correo, mi cuenta de correo
+    if: mission=support
+    say: You can keep your email address. | Puede conservar su dirección de correo.
   - match: email, in writing, confirmation | correo, por escrito, confirmación
+    unless: email account | cuenta de correo
     if: mission=support
     say: I'll email you a summary after this call. | Le envío un resumen por correo después de la llamada.
   - match: keep my [phone] number | conservar/mantener mi/el número

@@ -24,7 +24,7 @@ missions:
           - match: hours, cry+, tears | horas, llorar+
             say: That's too much. Stop after half an hour, and write me a note. | Es demasiado. Paren a la media hora y escríbame una nota.
             alone: true
-        otherwise: It helps me to know that. Twenty minutes a day should be enough. | Me ayuda saberlo. Con veinte minutos al día debería bastar.
+        otherwise: It helps me to know that. Twenty minutes of homework a day should be enough. | Me ayuda saberlo. Con veinte minutos de deberes al día debería bastar.
       - ask: What does your child enjoy most? | ¿Con qué disfruta más en casa?
         again: And what does your child like doing? | ¿Y qué le gusta hacer después de clase?
         hint: Drawing and playing soccer. | Dibujar y jugar al fútbol.
@@ -61,7 +61,7 @@ answers:
   - match: what/how can/should i/we ... help/do [<word>] [<word>] [<word>] [<word>] [<word>], advice, recommend, how i/we can help [him/her] [at/in] [home] | qué/cómo puedo/podemos ... hacer/ayudar/ayudarle/ayudarla, consejo, recomendar+
     if: mission=teacher
     say: Practice a little together every day, and praise the effort. | Practiquen un poco cada día, y valore su esfuerzo.
-  - match: friend, other children/kids | amigo, compañero, otros niños
+  - match: friend, classmate, other children/kids, [how is (he/she)] get+ on/along with [the] [other] [children/kids] | amigo, compañero, otros niños, cómo se lleva con
     if: mission=teacher
     say: Your child has two or three good friends in class. | Tiene dos o tres buenos amigos en clase.
   - match: exam, test | examen

@@ -61,7 +61,7 @@ lists:
       also: this evening | -
     - say: the day after tomorrow | pasado mañana
     - say: tomorrow | mañana
-      match: tomorrow | ^ mañana, (para/hasta/desde/de/es/mejor/<verb>) mañana, mañana (por la/mismo), (<noun>/bien/no/tal) mañana a la/las
+      match: tomorrow | ^ mañana, (para/hasta/desde/de/es/mejor/pero/<verb>) mañana, mañana (por la/por favor/mismo), (<noun>/bien/no/tal) mañana a la/las
     - id: day_of_month
       say: on {month} {number} | el {number} de {month}
       match: <month> [the] <number:1-31>, <number:1-31> [of] <month> | <number:1-31> [de] <month>

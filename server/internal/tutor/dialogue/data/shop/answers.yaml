@@ -25,8 +25,8 @@ answers:
   - match: (get/refund/give me) the difference | (devolver+/dar+/abonar+) la diferencia
     if: mission=returns
     say: If the price is lower now, you get the difference back. | Si ahora cuesta menos, le devolvemos la diferencia.
-  - match: <howMuch>, pay ... difference/more/extra, same price, cost more/extra, pay ... for the exchange | <howMuch>, pagar ... diferencia/más/algo, mismo precio, cuesta/cuestan más, pagar ... por el cambio
-    unless: much longer/time | -
+  - match: <howMuch>, [<want>/i need to/i have to] pay ... difference/more/extra, same price, cost more/extra, pay ... for the exchange | <howMuch>, [<want>/tengo que] pagar ... diferencia/más/algo, mismo precio, cuesta/cuestan más, pagar ... por el cambio
+    unless: much longer/time, spray, polish, insole, laces | espray, spray, betún, plantilla, cordones
     if: mission=returns
     say: An exchange costs you nothing. | El cambio no le cuesta nada.
   - match: <howMuch>, is it expensive, are they expensive, what does it/that come to | <howMuch>, es caro/cara
@@ -54,7 +54,7 @@ answers:
     say: Yes, you can pay {payment}. | Sí, puede pagar {payment}.
     set: payment={payment}
   - match: where ... pay, <canI>/<want> pay, checkout, the/cash register, cashier, the till | dónde ... pago/pagar/paga, <canI>/<want> pagar, dónde ... caja, me cobra
-    unless: <payment> | <payment>
+    unless: <payment>, pay ... difference/more/extra | <payment>, pagar ... diferencia/más
     say: You can pay right here, with me. | Puede pagar aquí mismo, conmigo.
     set: sold
   - match: (take/accept/pay/in) dollars/pounds/yen | (aceptar+/pagar con/en) dólares/libras/pesos
@@ -215,7 +215,7 @@ answers:
   - match: how ... clean/(look after)/(care for) | cómo [se] [lo/la/los/las] limpiar+/cuidar+
     say: The care label explains it. For leather, a damp cloth is enough. | Lo explica la etiqueta. Para la piel basta un paño húmedo.
   - match: protect, shoe cream/polish, insole, laces, spray | proteger, betún, plantilla, cordones, espray, spray, protegerlos, protegerlas
-    say: Everything for shoe care is by the register. | Junto a la caja está todo para el cuidado del calzado.
+    say: Everything for shoe care is by the register, at six euros each. | Junto a la caja está todo para el cuidado del calzado, a seis euros cada cosa.
   - match: warranty, guarantee | garantía
     say: Everything has a two-year warranty against defects. | Todo tiene dos años de garantía por defectos.
   - match: <askAlteration> | <askAlteration>
@@ -316,6 +316,9 @@ answers:
     say: We have necklaces, bracelets and earrings, from twenty euros. | Tenemos collares, pulseras y pendientes, desde veinte euros.
   - match: <haveYou> flowers/cake/wine | <haveYou> flores/tarta/pastel/vino
     say: We don't, but the market next door does. | Nosotros no, pero en el mercado de al lado sí.
+  - match: my change | mi cambio/vuelta, y la vuelta $
+    if: no mission=returns
+    say: Here is your change. | Aquí tiene su cambio.
   - match: <haveYou> change, change for a | <haveYou> cambio, cambio de <number>
     say: Yes, I have change. | Sí, tengo cambio.
   - match: why ... small/big/broke, is it/that normal, other people/customers | por qué ... pequeños/grandes/rompieron, es normal, otros clientes

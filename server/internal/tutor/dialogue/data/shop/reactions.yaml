@@ -150,6 +150,11 @@ reactions:
     say: Of course, I'll refund you {item.price}. | Claro, le devuelvo {item.price}.
     set: refunded, no exchanged
   - match: <askExchange> | <askExchange>
+    unless: <askRefund> | <askRefund>
+    if: mission=returns, no exchanged, new=size, turn=statement/question/request
+    say: Of course, we can exchange {item.the}. Here you are, {size}. | Claro, le cambiamos {item.the}. Aquí tiene, {size}.
+    set: exchanged, no refunded
+  - match: <askExchange> | <askExchange>
     if: mission=returns, no exchanged, turn=statement/question/request
     unless: <askRefund> | <askRefund>
     say: Of course, we can exchange {item.the}. I have all the sizes in stock. | Claro, le cambiamos {item.the}. Tengo todas las tallas.

@@ -13,7 +13,7 @@ slots:
     cue: (<want>/<canI>/buy+/return+/exchange/change/see/show me/for/this/these/that/those/maybe/perhaps/thinking) ... <item>, ^ [<a>] [<color>] <item> ($/sounds/is/would), take the <item> | (<want>/<canI>/comprar+/devolver/cambiar/ver/este/esta/estos/estas/ese/esa/quizás/quizá/tal vez/mejor/pensaba/pensado/regalarle) ... <item>, ^ [<a>] <item> [<color>] ($/está/es/suena/me)
     except: <ownItem> | <ownItem>
   - name: size
-    cue: size/wear/take/in/am/need/want/same/them/it [is] [a] <size>, <size> size/one/<item>, ^ <size> $ | talla/uso/llevo/soy/en/necesito/quiero/calzo [es] [la/el/una/un] <size>, ^ <size> $
+    cue: size/wear/take/in/am/need/want/same/them/it [is] [a] <size>, change/exchange/swap ... for [a] <size>, <size> size/one/<item>, ^ <size> $ | talla/uso/llevo/soy/en/necesito/quiero/calzo [es] [la/el/una/un] <size>, cambiar+/cambiarlo/cambiarla/cambiarlos/cambiarlas ... por [la/el/una/un] <size>, ^ <size> $
     except: <very>/are/is/than/run/runs/sometimes <size>, <size> party/problem/gift/present/wedding | (si talla/tallan/a veces) [la] <size>, <size> no la/el, <very>/queda/quedan/son/está/están/es/más/fiesta/hermana/hija <size>
     echo: "{size} | {size}"
   - name: color

@@ -1,7 +1,7 @@
 # Questions that customers ask Luna about herself. Each service scene answers them in its persona.yaml.
 classes:
   askOrigin: >-
-    where [are] you from, where do you come from, where were you born, are you from here/around/this, you are from here $, are you [a] local/spanish, were you born here, your accent from
+    where [are] you from, where do you come from, where were you born, are you from here/around/this, you are from here $, you are from this city/town, are you [a] local/spanish, were you born here, your accent from
     | de dónde (eres/es usted), usted de dónde es, de dónde es $, (eres/es usted/usted es) (de aquí/de esta/española), nació aquí, dónde nació
   askHome: >-
     where do you live, [do] you live near/here/nearby/far/close/around/in, how long have you lived
