@@ -9,8 +9,11 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"dilo.app/server/api"
+	"dilo.app/server/internal/content"
+	"dilo.app/server/internal/lemma"
 	"dilo.app/server/test/apitest"
 )
 
@@ -105,15 +108,21 @@ func TestLookupRefusesInvalidParameters(t *testing.T) {
 }
 
 // BenchmarkLookup reports the 95th percentile of GET /lookup, whose target is 10 ms.
+// It looks up each distinct word of the built-in examples, so that the cache does not answer.
 func BenchmarkLookup(b *testing.B) {
 	user := apitest.StartServer(b).CreateUser()
+	catalog, err := content.Load()
+	require.NoError(b, err)
 	var paths []string
-	for _, term := range []string{"boarding pass", "Woke up", "light", "zebras", "serendipitous"} {
-		paths = append(paths, formatLookupPath(term, "en", "es"), formatLookupPath(term, "en", "de"))
+	for _, collection := range catalog.ListCollections() {
+		for _, word := range collection.Words {
+			for _, token := range lemma.Tokenize(word.Example) {
+				paths = append(paths, formatLookupPath(token, string(word.Lang), "fr"))
+			}
+		}
 	}
-	for _, term := range []string{"azucar", "me di cuenta", "dámelo", "los martillos", "fui"} {
-		paths = append(paths, formatLookupPath(term, "es", "en"), formatLookupPath(term, "es", "fr"))
-	}
+	slices.Sort(paths)
+	paths = slices.Compact(paths)
 
 	var durations []time.Duration
 	for b.Loop() {
