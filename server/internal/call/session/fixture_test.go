@@ -64,6 +64,8 @@ type testCall struct {
 	events    []any
 	endReason api.EndReason
 	err       error
+	// resultMutex orders getEndReason before an end that a timer causes.
+	resultMutex sync.Mutex
 }
 
 // runCallTest runs test with a fake clock. synctest fails it if a goroutine outlives the call.
@@ -98,12 +100,21 @@ func (c *testCall) startSession() {
 	}
 	sendEvent := func(event any) { c.events = append(c.events, event) }
 	go func() {
-		c.endReason, c.err = session.Run(c.ctx, call.ActiveCall{
+		endReason, err := session.Run(c.ctx, call.ActiveCall{
 			Setup: c.setup, Inputs: c.inputs, SendEvent: sendEvent, Recorder: &c.recorder,
 			FindOwnCards: func(context.Context, string) ([]help.Card, error) { return nil, nil },
 		})
+		c.resultMutex.Lock()
+		defer c.resultMutex.Unlock()
+		c.endReason, c.err = endReason, err
 	}()
 	synctest.Wait()
+}
+
+func (c *testCall) getEndReason() api.EndReason {
+	c.resultMutex.Lock()
+	defer c.resultMutex.Unlock()
+	return c.endReason
 }
 
 func (c *testCall) startSessionAndTurn() {

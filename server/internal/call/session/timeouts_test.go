@@ -27,7 +27,7 @@ func requireTutorTurnAfter(t *testing.T, c *testCall, delay time.Duration, expec
 func requireSilenceTimeoutAfter(t *testing.T, c *testCall, delay time.Duration) {
 	t.Helper()
 	advanceClock(delay - time.Millisecond)
-	require.Empty(t, c.endReason)
+	require.Empty(t, c.getEndReason())
 	advanceClock(time.Millisecond)
 	require.Equal(t, api.EndReasonSilenceTimeout, c.endReason)
 }
