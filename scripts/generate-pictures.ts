@@ -14,7 +14,11 @@ const sources = [
     filePattern: /(?<!\.test)\.tsx?$/,
     namePattern: /(?:\bpicture(?:: |=)|<Picture(?:Tile)?\s+name=)"([a-z0-9-]+)"/g,
   },
-  { directories: ["server/internal"], filePattern: /\.yaml$/, namePattern: /(?:^[ -]*|[{,] *)picture: "?([\w-]+)/gm },
+  {
+    directories: ["server/internal/content", "server/internal/tutor"],
+    filePattern: /\.yaml$/,
+    namePattern: /(?:^[ -]*|[{,] *)picture: "?([\w-]+)/gm,
+  },
 ];
 
 function readPictures(filePath: string, namePattern: RegExp): [name: string, svgBody: string][] {
