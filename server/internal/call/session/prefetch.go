@@ -2,6 +2,7 @@ package session
 
 import (
 	"context"
+	"fmt"
 
 	"dilo.app/server/internal/sentence"
 	"dilo.app/server/internal/turn"
@@ -16,7 +17,13 @@ func (c *conversation) prefetchReply(ctx context.Context, update turn.Update) {
 	}
 	request := c.buildRequest(tutor.KindReply, tutor.Utterance{Text: update.Transcript})
 	request.WordsToPrompt = c.words.listWordsToPrompt(tutor.KindReply)
-	isStarted := c.prefetcher.TryGo(func() error {
+	isStarted := c.prefetcher.TryGo(func() (err error) {
+		// The HTTP recovery does not cover this goroutine, whose panic would stop the server.
+		defer func() {
+			if value := recover(); value != nil {
+				err = fmt.Errorf("panic: %v", value)
+			}
+		}()
 		reply, err := c.engines.Predictor.Respond(ctx, request)
 		if sentences := sentence.SplitText(reply.Text); len(sentences) > 0 {
 			c.synthesizeSentence(ctx, sentences[0])
