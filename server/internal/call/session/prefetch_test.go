@@ -48,3 +48,21 @@ func TestReplyDoesNotWaitForTheAudioOfAWrongPrediction(t *testing.T) {
 		assert.Equal(t, tutor.KindReply, getLast(c.responder.listKinds()))
 	})
 }
+
+func TestCallContinuesAfterAPanicOfThePrefetch(t *testing.T) {
+	runCallTest(t, func(t *testing.T, c *testCall) {
+		c.predictor.reply.Text = "Un té."
+		c.synthesizer = func(_ context.Context, sentence string) ([]byte, error) {
+			if sentence == "Un té." {
+				panic("synthesizer failure")
+			}
+			return nil, nil
+		}
+		c.startSessionAndTurn()
+
+		c.sendSpeech("un café")
+		c.sendSilence(2 * time.Second)
+
+		assert.Equal(t, tutor.KindReply, getLast(c.responder.listKinds()))
+	})
+}

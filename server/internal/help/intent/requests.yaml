@@ -295,9 +295,9 @@ spokenLineQuestion:
   es: qué significa eso
 
 # What the recognizer of the learner's own language expects beside `spokenRequests`.
+# A bare "what is" is left out, because accented speech in the target language resembles it.
 nativePhrases:
   en:
-    - what is
     - what means
     - what is the meaning of
     - what do you mean by
@@ -307,7 +307,6 @@ nativePhrases:
     - can you speak more slowly
     - one more time please
   es:
-    - qué es
     - cuál es el significado de
     - no sé qué significa
     - no sé qué es
