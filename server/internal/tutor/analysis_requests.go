@@ -33,11 +33,20 @@ func (a *analyzer) detectRequests() conversationRequests {
 		asksForWord:   a.mission == nil && len(a.SuggestedWords) > 0 && a.cues.RequestWord.Matches(a.input),
 		endsBusiness:  a.cues.EndBusiness.Matches(a.input),
 	}
-	// A question or a statement after "let's change the subject" is the new subject.
-	changes := a.cues.ChangeTopic.FindAffirmed(a.input)
-	for _, match := range changes {
-		requests.rejectsTopic = !slices.ContainsFunc(a.questions, func(q question) bool { return q.kind != questionPossible && q.Start >= match.End })
+	a.detectTopicChange(&requests)
+	a.detectTopicProposal(&requests)
+	// A single sentence with the prompted word is practice, whatever it says.
+	if !a.usesTerm || a.hasSeveralSentences {
+		requests.saysGoodbye, requests.isGoodbyeCertain = a.detectGoodbye()
+	}
+	return requests
+}
+
+// detectTopicChange takes a question after "let's change the subject", or any words after "let's move on", as the new subject.
+func (a *analyzer) detectTopicChange(requests *conversationRequests) {
+	for _, match := range a.cues.ChangeTopic.FindAffirmed(a.input) {
 		requests.skipsStep = true
+		requests.rejectsTopic = !slices.ContainsFunc(a.questions, func(q question) bool { return q.kind != questionPossible && q.Start >= match.End })
 	}
 	for _, match := range a.cues.MoveOn.FindAffirmed(a.input) {
 		requests.skipsStep = true
@@ -45,22 +54,22 @@ func (a *analyzer) detectRequests() conversationRequests {
 			a.claimedSpans = append(a.claimedSpans, match.Span)
 		}
 	}
+}
+
+func (a *analyzer) detectTopicProposal(requests *conversationRequests) {
 	for _, proposal := range a.cues.ProposeTopic.FindAffirmed(a.input) {
-		// "What do you want to talk about?" has no subject.
 		subject := pattern.Span{Start: proposal.End, End: len(a.input.Tokens)}
-		if overlapsAny(proposal.Span, listSpans(changes)) || (a.isInInquiry(proposal.Span) && len(a.listSpecificKeywords(subject, nil)) == 0 && a.findTopicWithin(subject) == nil) {
+		topic := a.findTopicWithin(subject)
+		// Neither "let's talk about something else" nor "what do you want to talk about?" has a subject.
+		isChange := overlapsAny(proposal.Span, listSpans(a.cues.ChangeTopic.FindAffirmed(a.input)))
+		isInquiry := topic == nil && a.isInInquiry(proposal.Span) && len(a.listSpecificKeywords(subject, nil)) == 0
+		if isChange || isInquiry {
 			continue
 		}
-		requests.topic = a.findTopicWithin(subject)
 		// In a scene, "I want to talk about the deposit" belongs to the role-play.
-		isSceneSubject := a.mission != nil && (requests.topic == nil || a.findLongestRule(a.scene.Answers, subject, nil) != nil)
-		requests.proposesTopic = !isSceneSubject && (requests.topic != nil || !requests.rejectsTopic)
+		isSceneSubject := a.mission != nil && (topic == nil || a.findLongestRule(a.scene.Answers, subject, nil) != nil)
+		requests.topic, requests.proposesTopic = topic, !isSceneSubject && (topic != nil || !requests.rejectsTopic)
 	}
-	// A single sentence with the prompted word is practice, whatever it says.
-	if !a.usesTerm || a.hasSeveralSentences {
-		requests.saysGoodbye, requests.isGoodbyeCertain = a.detectGoodbye()
-	}
-	return requests
 }
 
 // detectGoodbye is certain of a goodbye that ends the turn, of two different signs of leaving, and of one with thanks.
