@@ -32,24 +32,25 @@ type requestGrammar struct {
 		Kind Kind
 		Cues phraseList
 	} `yaml:"cuedQuestions"`
-	Requests           []requestForm
-	RequestWords       phraseList `yaml:"requestWords"`
-	Statements         phraseList
-	Topics             phraseList
-	SceneDeterminers   phraseList                  `yaml:"sceneDeterminers"`
-	ScenePhrases       map[api.Scenario]phraseList `yaml:"scenePhrases"`
-	SpellingVariants   map[string][]string         `yaml:"spellingVariants"`
-	MisspelledWords    []string                    `yaml:"misspelledWords"`
-	Predicates         phraseList
-	Fillers            phraseList
-	SubjectPrefixes    phraseList                   `yaml:"subjectPrefixes"`
-	EmptySubjects      phraseList                   `yaml:"emptySubjects"`
-	LanguageNames      map[language.Code]phraseList `yaml:"languageNames"`
-	SpokenRequests     map[language.Code][]string   `yaml:"spokenRequests"`
-	SpokenQuestion     map[language.Code]string     `yaml:"spokenQuestion"`
-	SpokenLineQuestion map[language.Code]string     `yaml:"spokenLineQuestion"`
-	NativePhrases      map[language.Code][]string   `yaml:"nativePhrases"`
-	NativeQuestionCues phraseList                   `yaml:"nativeQuestionCues"`
+	Requests                []requestForm
+	RequestWords            phraseList `yaml:"requestWords"`
+	Statements              phraseList
+	Topics                  phraseList
+	SceneDeterminers        phraseList                  `yaml:"sceneDeterminers"`
+	ScenePhrases            map[api.Scenario]phraseList `yaml:"scenePhrases"`
+	SpellingVariants        map[string][]string         `yaml:"spellingVariants"`
+	MisspelledWords         []string                    `yaml:"misspelledWords"`
+	Predicates              phraseList
+	Fillers                 phraseList
+	SubjectPrefixes         phraseList                   `yaml:"subjectPrefixes"`
+	EmptySubjects           phraseList                   `yaml:"emptySubjects"`
+	LanguageNames           map[language.Code]phraseList `yaml:"languageNames"`
+	SpokenRequests          map[language.Code][]string   `yaml:"spokenRequests"`
+	SpokenQuestion          map[language.Code]string     `yaml:"spokenQuestion"`
+	SpokenLineQuestion      map[language.Code]string     `yaml:"spokenLineQuestion"`
+	NativePhrases           map[language.Code][]string   `yaml:"nativePhrases"`
+	AmbiguousNativeOpenings phraseList                   `yaml:"ambiguousNativeOpenings"`
+	NativeQuestionCues      phraseList                   `yaml:"nativeQuestionCues"`
 
 	unfinishedExpressions []*regexp.Regexp
 }

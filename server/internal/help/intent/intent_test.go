@@ -142,6 +142,12 @@ func TestNativeQuestionMustStartTheTurn(t *testing.T) {
 	}
 }
 
+func TestBareNativeCopulaOpensNoQuestion(t *testing.T) {
+	_, found := intent.Context{Lang: "en"}.TranscribeNativeRequest("qué es falta repite", "the case was found", "case")
+
+	assert.False(t, found)
+}
+
 func TestNativeRequestMustBeTheWholeTurn(t *testing.T) {
 	for nativeText, expected := range map[string]bool{"no entiendo": true, "no entiendo mesa": false, "qué": false} {
 		_, found := englishCall.TranscribeNativeRequest(nativeText, "no in the end")

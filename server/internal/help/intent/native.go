@@ -26,7 +26,8 @@ func (c Context) TranscribeNativeRequest(nativeText, targetText string, matchedT
 	}
 	request, _ := c.detectQuestion(nativeText)
 	isQuestion := request.Kind == KindMeaning || grammar.NativeQuestionCues.occursIn(nativeWords)
-	if len(subjects) > 0 && (isQuestion || hasQuestionOpening(nativeText)) {
+	hasOpening := hasQuestionOpening(nativeText) && !grammar.AmbiguousNativeOpenings.occursIn(nativeWords)
+	if len(subjects) > 0 && (isQuestion || hasOpening) {
 		subject := slices.MaxFunc(subjects, func(a, b string) int { return len(a) - len(b) })
 		return strings.Replace(grammar.SpokenQuestion[c.getOtherLanguage()], "SUBJECT", subject, 1), true
 	}

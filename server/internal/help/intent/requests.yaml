@@ -295,7 +295,6 @@ spokenLineQuestion:
   es: qué significa eso
 
 # What the recognizer of the learner's own language expects beside `spokenRequests`.
-# A bare "what is" is left out, because accented speech in the target language resembles it.
 nativePhrases:
   en:
     - what means
@@ -320,4 +319,7 @@ nativePhrases:
 # Anywhere in that recognizer's transcript, these show a question about a meaning.
 nativeQuestionCues: >-
   does that mean, the meaning of, you mean by, I don't know what, understand the word,
-  qué significa, quiere decir, el significado de, entiendo/conozco la palabra
+  qué significa, quiere decir, el significado de, entiendo/conozco la palabra, no sé qué es
+
+# These openings show no question in that transcript, because accented speech in the target language resembles them.
+ambiguousNativeOpenings: what is, qué es
