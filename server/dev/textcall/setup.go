@@ -21,8 +21,6 @@ import (
 	"dilo.app/server/internal/tutor"
 )
 
-var nativeLanguages = map[language.Code]language.Code{language.English: language.Spanish, language.Spanish: language.English}
-
 // Options describes a call. The zero value is free talk in English at level A2.
 type Options struct {
 	// Scenario is implied by Mission or Custom.
@@ -71,10 +69,10 @@ func Start(options Options) (*Call, error) {
 		scenario = string(api.ScenarioCustom)
 	}
 	lang := cmp.Or(language.Code(options.Language), language.English)
-	setup := call.Setup{InterfaceLanguage: nativeLanguages[lang], Setup: tutor.Setup{
+	setup := call.Setup{InterfaceLanguage: lang.OtherTarget(), Setup: tutor.Setup{
 		Scenario:  api.Scenario(cmp.Or(scenario, options.Scenario, string(api.ScenarioFreeTalk))),
 		MissionID: options.Mission, CustomScenario: options.Custom, Variation: options.Variation,
-		Language: lang, NativeLanguage: nativeLanguages[lang], Level: language.Level(cmp.Or(options.Level, "A2")),
+		Language: lang, NativeLanguage: lang.OtherTarget(), Level: language.Level(cmp.Or(options.Level, "A2")),
 	}}
 	if !setup.Scenario.Valid() || !api.Level(setup.Level).Valid() || setup.NativeLanguage == "" || setup.Variation < 0 {
 		return nil, fmt.Errorf("invalid scenario %q, language %q, level %q or variation %d", setup.Scenario, lang, setup.Level, setup.Variation)
@@ -95,7 +93,7 @@ func findWord(catalog *content.Catalog, lang language.Code, text string) tutor.W
 	for _, collection := range catalog.ListCollections() {
 		for _, word := range collection.Words {
 			if word.Lang == lang && strings.HasSuffix(word.Term, text) && term.ParseTerm(lang, word.Term).GetKey() == term.ParseTerm(lang, text).GetKey() {
-				translation, _ := word.Translate(nativeLanguages[lang])
+				translation, _ := word.Translate(lang.OtherTarget())
 				return tutor.Word{Term: text, Translation: translation, Example: word.Example, Definition: word.Definition}
 			}
 		}

@@ -10,6 +10,14 @@ const (
 	Spanish Code = "es"
 )
 
+// OtherTarget returns the target language that c is not.
+func (c Code) OtherTarget() Code {
+	if c == English {
+		return Spanish
+	}
+	return English
+}
+
 // Level is a CEFR level from "A1" to "C2". Levels sort as strings.
 type Level string
 

@@ -4,7 +4,6 @@ import (
 	"slices"
 
 	"dilo.app/server/internal/detection"
-	"dilo.app/server/internal/language"
 	"dilo.app/server/internal/tutor/dialogue"
 	"dilo.app/server/internal/tutor/pattern"
 )
@@ -235,7 +234,7 @@ func (a *analyzer) detectOtherLanguage(text string) bool {
 	const minUnknownCount = 2
 	unknownCount := countUnknownTokens(a.input)
 	return unknownCount >= minUnknownCount && unknownCount*2 >= len(a.input.Tokens) &&
-		countUnknownTokens(a.script.NewInput(getOtherLanguage(a.Language), text))*3 <= unknownCount
+		countUnknownTokens(a.script.NewInput(a.Language.OtherTarget(), text))*3 <= unknownCount
 }
 
 func countUnknownTokens(input *pattern.Input) (count int) {
@@ -245,13 +244,6 @@ func countUnknownTokens(input *pattern.Input) (count int) {
 		}
 	}
 	return count
-}
-
-func getOtherLanguage(lang language.Code) language.Code {
-	if lang == language.English {
-		return language.Spanish
-	}
-	return language.English
 }
 
 func listSpans(matches []pattern.Match) []pattern.Span {

@@ -31,7 +31,7 @@ func (c *conversation) renderReply(selected action) Reply {
 		IsGoodbye:       selected.endsCall,
 		PromptedTerm:    selected.promptedTerm,
 		ExpectedPhrases: c.listExpectedPhrases(selected),
-		Help:            Help{Language: getOtherLanguage(c.Language), Translation: text.Translation(c.Language)},
+		Help:            Help{Language: c.Language.OtherTarget(), Translation: text.Translation(c.Language)},
 	}
 	for _, source := range selected.hints {
 		line := c.renderLine(source)

@@ -46,7 +46,7 @@ func (w wordIndex) findEntries(lang language.Code, text string) []content.Word {
 func (w wordIndex) getTexts(lang language.Code, word Word) (example, definition dialogue.Line) {
 	examples := map[language.Code]string{language.English: word.Example, language.Spanish: word.Example}
 	definitions := map[language.Code]string{language.English: word.Definition, language.Spanish: word.Definition}
-	otherLang := getOtherLanguage(lang)
+	otherLang := lang.OtherTarget()
 	for _, entry := range w.findEntries(lang, word.Term) {
 		for _, counterpart := range w.catalog.ListThemeWords(otherLang, entry.Theme) {
 			if counterpart.Key == entry.Key && entry.Example == word.Example && entry.Definition == word.Definition {

@@ -29,7 +29,7 @@ func (c Context) TranscribeNativeRequest(nativeText, targetText string, matchedT
 	hasOpening := hasQuestionOpening(nativeText) && !grammar.AmbiguousNativeOpenings.occursIn(nativeWords)
 	if len(subjects) > 0 && (isQuestion || hasOpening) {
 		subject := slices.MaxFunc(subjects, func(a, b string) int { return len(a) - len(b) })
-		return strings.Replace(grammar.SpokenQuestion[c.getOtherLanguage()], "SUBJECT", subject, 1), true
+		return strings.Replace(grammar.SpokenQuestion[c.Lang.OtherTarget()], "SUBJECT", subject, 1), true
 	}
 	// Speech in the target language yields arbitrary native words, so the request must be the whole turn.
 	for _, form := range grammar.Requests {
@@ -38,7 +38,7 @@ func (c Context) TranscribeNativeRequest(nativeText, targetText string, matchedT
 		}
 	}
 	if isQuestion {
-		return grammar.SpokenLineQuestion[c.getOtherLanguage()], true
+		return grammar.SpokenLineQuestion[c.Lang.OtherTarget()], true
 	}
 	return c.completeNativeRequest(nativeWords)
 }
@@ -47,7 +47,7 @@ func (c Context) completeNativeRequest(words []string) (string, bool) {
 	if len(words) < nativePrefixWordCount {
 		return "", false
 	}
-	for _, phrase := range ListNativePhrases(c.getOtherLanguage()) {
+	for _, phrase := range ListNativePhrases(c.Lang.OtherTarget()) {
 		phraseWords := listFoldedWords(phrase)
 		if len(phraseWords) >= nativePrefixWordCount && slices.Equal(phraseWords[:nativePrefixWordCount], words[:nativePrefixWordCount]) {
 			_, isRequest := c.detectLineRequest(phrase)
@@ -55,11 +55,4 @@ func (c Context) completeNativeRequest(words []string) (string, bool) {
 		}
 	}
 	return "", false
-}
-
-func (c Context) getOtherLanguage() language.Code {
-	if c.Lang == language.English {
-		return language.Spanish
-	}
-	return language.English
 }
