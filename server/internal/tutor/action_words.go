@@ -30,7 +30,7 @@ func (s *selector) askWordPrompt(nextStep *dialogue.Step) bool {
 		}
 	}
 	words := slices.DeleteFunc(slices.Clone(s.WordsToPrompt), func(word Word) bool {
-		return s.isUnspeakable(word) || (s.Scenario != api.ScenarioMyWords && s.lacksSubject(word) && s.findScenePrompt(word) == nil)
+		return isUnspeakable(word) || (s.Scenario != api.ScenarioMyWords && s.lacksSubject(word) && s.findScenePrompt(word) == nil)
 	})
 	followsWordPrompt := s.state.pending.term != "" && s.Scenario != api.ScenarioMyWords
 	if len(words) == 0 || followsWordPrompt || (nextStep != nil && nextStep.Kind == dialogue.StepPushback) {
@@ -63,8 +63,12 @@ func (s *selector) askWordPrompt(nextStep *dialogue.Step) bool {
 	return true
 }
 
-func (s *selector) isUnspeakable(word Word) bool {
+func isUnspeakable(word Word) bool {
 	return newQuotedItems(word.Term) == nil
+}
+
+func (c *conversation) listSpeakableWords() []Word {
+	return slices.DeleteFunc(slices.Clone(c.SuggestedWords), isUnspeakable)
 }
 
 // lacksSubject reports a term that gives an invitation nothing to talk about: a function word, a goodbye or a request for help.
@@ -116,7 +120,7 @@ func (s *selector) promptWord(word Word, step *dialogue.Step) {
 // teachNextWord reports false when no unused word is left.
 func (s *selector) teachNextWord() bool {
 	index := slices.IndexFunc(s.SuggestedWords, func(word Word) bool {
-		return !word.IsUsed && !s.isUnspeakable(word) && !slices.Contains(s.state.promptedTerms, word.Term)
+		return !word.IsUsed && !isUnspeakable(word) && !slices.Contains(s.state.promptedTerms, word.Term)
 	})
 	if index < 0 {
 		if len(s.state.promptedTerms) > 0 && len(s.WordsToPrompt) == 0 {
@@ -137,7 +141,7 @@ func (s *selector) selectRequestedWord() Word {
 		}
 		return count
 	}
-	return slices.MinFunc(s.SuggestedWords, func(a, b Word) int { return countUses(a) - countUses(b) })
+	return slices.MinFunc(s.listSpeakableWords(), func(a, b Word) int { return countUses(a) - countUses(b) })
 }
 
 // teachWord introduces, explains and asks for word.

@@ -30,7 +30,7 @@ func (r conversationRequests) changesSubject() bool {
 func (a *analyzer) detectRequests() conversationRequests {
 	requests := conversationRequests{
 		declinesWords: a.cues.DeclineWords.Matches(a.input),
-		asksForWord:   a.mission == nil && len(a.SuggestedWords) > 0 && a.cues.RequestWord.Matches(a.input),
+		asksForWord:   a.mission == nil && a.cues.RequestWord.Matches(a.input) && len(a.listSpeakableWords()) > 0,
 		endsBusiness:  a.cues.EndBusiness.Matches(a.input),
 	}
 	a.detectTopicChange(&requests)

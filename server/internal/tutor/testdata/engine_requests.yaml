@@ -38,3 +38,7 @@ conversations:
     mission: airport.check_in
     turns:
       - { say: which gate i need to go, expect: [gate], reject: [good trip, end our call] }
+  - name: skips a requested word that consists of symbols
+    words: ["***", journey]
+    turns:
+      - { say: can you give me a new word, expect: [journey] }
